@@ -1,0 +1,22 @@
+// Each function returns NaN for an empty `values` array.
+
+export function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+export function computeRootMeanSquare(values: readonly number[]): number {
+  return Math.sqrt(computeMean(values.map((value) => value * value)));
+}
+
+/** `percent` is in [0, 100]. Interpolates linearly between the two nearest ranks. */
+export function computePercentile(values: readonly number[], percent: number): number {
+  const sortedValues = [...values].sort((a, b) => a - b);
+  const rank = (percent / 100) * (sortedValues.length - 1);
+  const lowerValue = sortedValues[Math.floor(rank)];
+  const upperValue = sortedValues[Math.ceil(rank)];
+  return lowerValue + (upperValue - lowerValue) * (rank % 1);
+}
+
+export function computeMedian(values: readonly number[]): number {
+  return computePercentile(values, 50);
+}

@@ -1,0 +1,17 @@
+import type { Vector3 } from '../math/vector3';
+
+/**
+ * - `accelerometer`: m/s², gravity included (z is +9.81 with the screen up).
+ * - `gyroscope`: rad/s.
+ * - `magnetometer`: µT, as calibrated by the operating system.
+ * - `magnetometer_uncalibrated`: µT, hard-iron offset included.
+ */
+export type MotionSensorType =
+  'accelerometer' | 'gyroscope' | 'magnetometer' | 'magnetometer_uncalibrated';
+
+/** Device axes: x to the right of the screen, y to its top, z out of it. */
+export interface MotionSample extends Vector3 {
+  readonly sensor: MotionSensorType;
+  /** Time of the measurement on the monotonic clock. */
+  readonly timestampMs: number;
+}

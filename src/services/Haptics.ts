@@ -1,0 +1,5 @@
+export type HapticPattern = 'tick' | 'pulse' | 'doublePulse' | 'longPulse';
+
+export interface Haptics {
+  playPattern(pattern: HapticPattern): void;
+}

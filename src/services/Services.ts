@@ -1,0 +1,38 @@
+import type { AppLifecycle } from './AppLifecycle';
+import type { Clipboard } from './Clipboard';
+import type { Clock } from './Clock';
+import type { Connectivity } from './Connectivity';
+import type { Database } from './Database';
+import type { DeviceLocale } from './DeviceLocale';
+import type { FilePicker } from './FilePicker';
+import type { FileStorage } from './FileStorage';
+import type { Haptics } from './Haptics';
+import type { LayoutDirection } from './LayoutDirection';
+import type { LocationProvider } from './LocationProvider';
+import type { MotionSensors } from './MotionSensors';
+import type { Permissions } from './Permissions';
+import type { RandomSource } from './RandomSource';
+import type { ScreenReader } from './ScreenReader';
+import type { ScreenWakeLock } from './ScreenWakeLock';
+import type { ShareSheet } from './ShareSheet';
+
+/** Every device and network capability. An entry point creates the object and passes it in. */
+export interface Services {
+  readonly appLifecycle: AppLifecycle;
+  readonly clipboard: Clipboard;
+  readonly clock: Clock;
+  readonly connectivity: Connectivity;
+  readonly database: Database;
+  readonly deviceLocale: DeviceLocale;
+  readonly filePicker: FilePicker;
+  readonly fileStorage: FileStorage;
+  readonly haptics: Haptics;
+  readonly layoutDirection: LayoutDirection;
+  readonly locationProvider: LocationProvider;
+  readonly motionSensors: MotionSensors;
+  readonly permissions: Permissions;
+  readonly randomSource: RandomSource;
+  readonly screenReader: ScreenReader;
+  readonly screenWakeLock: ScreenWakeLock;
+  readonly shareSheet: ShareSheet;
+}

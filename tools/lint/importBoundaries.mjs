@@ -1,0 +1,91 @@
+import { readdirSync } from 'node:fs';
+
+/** The directories of `src` that each directory of `src` may import, besides itself. */
+const ALLOWED_LAYERS = {
+  app: ['features', 'ui', 'runtime', 'store', 'i18n', 'services', 'core'],
+  features: ['ui', 'runtime', 'store', 'i18n', 'services', 'core'],
+  ui: ['runtime', 'store', 'i18n', 'services', 'core'],
+  runtime: ['store', 'i18n', 'services', 'core'],
+  store: ['services', 'core'],
+  i18n: ['services', 'core'],
+  native: ['services', 'core'],
+  services: ['core'],
+  core: [],
+};
+
+const DEVICE_LIBRARIES = {
+  group: [
+    '@dr.pogodin/react-native-fs',
+    '@maplibre/maplibre-react-native',
+    '@op-engineering/op-sqlite',
+    '@react-native-clipboard/*',
+    '@react-native-community/*',
+    '@react-native-documents/*',
+    '@sayem314/react-native-keep-awake',
+    'react-native-haptic-feedback',
+    'react-native-image-picker',
+    'react-native-keychain',
+    'react-native-localize',
+    'react-native-nfc-manager',
+    'react-native-nitro-*',
+    'react-native-permissions',
+    'react-native-quick-*',
+    'react-native-restart',
+    'react-native-share',
+    'react-native-tcp-socket',
+    'react-native-vision-camera*',
+    'react-native-watch-connectivity',
+    'react-native-zeroconf',
+  ],
+  message: 'Only src/native imports a library that accesses the device.',
+};
+
+const NODE_MODULES = { regex: '^node:', message: 'Node modules do not exist on the phone.' };
+
+const REACT_LIBRARIES = {
+  regex: '^(react|@react-|@xstate/react|@shopify/)',
+  allowTypeImports: true,
+  message: 'This layer runs without React and React Native.',
+};
+
+const layerZones = Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowedLayers],
+  message: `src/${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
+}));
+
+const featureZones = readdirSync(new URL('../../src/features', import.meta.url)).map((feature) => ({
+  target: `./src/features/${feature}`,
+  from: './src/features',
+  except: [feature],
+  message: 'A feature never imports another feature.',
+}));
+
+const developmentZone = {
+  target: './src',
+  from: ['./dev', './server', './test', './tools'],
+  message: 'src ships to the phone and never imports development or server code.',
+};
+
+function restrictImports(...patterns) {
+  return { 'no-restricted-imports': ['error', { patterns }] };
+}
+
+export const importBoundaryConfigs = [
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    rules: {
+      'import-x/no-restricted-paths': [
+        'error',
+        { zones: [...layerZones, ...featureZones, developmentZone] },
+      ],
+      ...restrictImports(NODE_MODULES, DEVICE_LIBRARIES),
+    },
+  },
+  { files: ['src/native/**/*.{ts,tsx}'], rules: restrictImports(NODE_MODULES) },
+  {
+    files: ['src/{core,services,store,i18n,runtime}/**/*.{ts,tsx}'],
+    rules: restrictImports(NODE_MODULES, DEVICE_LIBRARIES, REACT_LIBRARIES),
+  },
+];

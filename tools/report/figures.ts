@@ -1,0 +1,50 @@
+/** A measured value. Without a limit it is printed for information, such as a peer's result. */
+export interface Figure {
+  readonly label: string;
+  readonly value: number;
+  readonly unit?: string;
+  readonly maximum?: number;
+  readonly minimum?: number;
+}
+
+function hasLimit(figure: Figure): boolean {
+  return figure.maximum !== undefined || figure.minimum !== undefined;
+}
+
+/** A NaN `value` misses every limit. */
+export function isLimitMissed(figure: Figure): boolean {
+  const { value, minimum = -Infinity, maximum = Infinity } = figure;
+  return hasLimit(figure) && !(value >= minimum && value <= maximum);
+}
+
+function formatQuantity(value: number, unit = ''): string {
+  const roundedValue = Number.isInteger(value) ? value : Number(value.toPrecision(4));
+  return `${roundedValue} ${unit}`.trim();
+}
+
+function formatVerdict(figure: Figure): string {
+  if (!hasLimit(figure)) {
+    return '';
+  }
+  const limits = [
+    figure.minimum === undefined ? '' : `>= ${formatQuantity(figure.minimum, figure.unit)}`,
+    figure.maximum === undefined ? '' : `<= ${formatQuantity(figure.maximum, figure.unit)}`,
+  ];
+  return `${isLimitMissed(figure) ? 'MISSED' : 'ok    '}  ${limits.filter(Boolean).join(', ')}`;
+}
+
+/** Prints each figure beside its limit and sets a non-zero exit code when one is missed. */
+export function reportFigures(figures: readonly Figure[]): void {
+  const labelWidth = Math.max(...figures.map((figure) => figure.label.length));
+  for (const figure of figures) {
+    const quantity = formatQuantity(figure.value, figure.unit).padStart(14);
+    const line = `${figure.label.padEnd(labelWidth)}  ${quantity}  ${formatVerdict(figure)}`;
+    console.log(line.trimEnd());
+  }
+  const checkedCount = figures.filter(hasLimit).length;
+  const missedCount = figures.filter(isLimitMissed).length;
+  console.log(`${checkedCount - missedCount} passed, ${missedCount} failed`);
+  if (missedCount > 0 || checkedCount === 0) {
+    process.exitCode = 1;
+  }
+}
