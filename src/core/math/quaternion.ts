@@ -56,3 +56,14 @@ export function rotateVector({ x, y, z, w }: Quaternion, vector: Vector3): Vecto
     z: vector.z + w * crossZ + x * crossY - y * crossX,
   };
 }
+
+/** Returns the right-handed rotation about `rotationRad` by an angle equal to its norm. */
+export function convertRotationVector(rotationRad: Vector3): Quaternion {
+  const { x, y, z } = rotationRad;
+  const angleRad = Math.sqrt(x * x + y * y + z * z);
+  if (angleRad === 0) {
+    return IDENTITY_QUATERNION;
+  }
+  const factor = Math.sin(angleRad / 2) / angleRad;
+  return { x: x * factor, y: y * factor, z: z * factor, w: Math.cos(angleRad / 2) };
+}

@@ -32,3 +32,14 @@ export function computeNorm({ x, y, z }: Vector3): number {
 export function normalizeVector(vector: Vector3): Vector3 {
   return scaleVector(vector, 1 / computeNorm(vector));
 }
+
+export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+
+/** Returns `from` at a `fraction` of 0 and `to` at 1. */
+export function interpolateVectors(from: Vector3, to: Vector3, fraction: number): Vector3 {
+  return {
+    x: from.x + (to.x - from.x) * fraction,
+    y: from.y + (to.y - from.y) * fraction,
+    z: from.z + (to.z - from.z) * fraction,
+  };
+}

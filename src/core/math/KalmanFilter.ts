@@ -1,0 +1,87 @@
+/**
+ * A Kalman filter for sparse models. The prediction is a sequence of elementary steps of O(n) each,
+ * and measurements are scalar, so no matrix is multiplied or inverted.
+ */
+export class KalmanFilter {
+  private readonly state: number[];
+  private readonly covariance: number[][];
+
+  /** Every state starts at 0 with a variance of 0. `resetState` sets its prior. */
+  constructor(stateCount: number) {
+    this.state = new Array<number>(stateCount).fill(0);
+    this.covariance = this.state.map(() => [...this.state]);
+  }
+
+  getState(index: number): number {
+    return this.state[index];
+  }
+
+  getStandardDeviation(index: number): number {
+    return Math.sqrt(this.covariance[index][index]);
+  }
+
+  /** Returns a state and sets it to 0, for an error state that the caller applies elsewhere. */
+  consumeState(index: number): number {
+    const value = this.state[index];
+    this.state[index] = 0;
+    return value;
+  }
+
+  /** Replaces a state and removes its correlation with the other states. */
+  resetState(index: number, value: number, standardDeviation: number): void {
+    this.state[index] = value;
+    this.covariance[index].fill(0);
+    for (const row of this.covariance) {
+      row[index] = 0;
+    }
+    this.covariance[index][index] = standardDeviation * standardDeviation;
+  }
+
+  /** Prediction step: state[targetIndex] += factor * state[sourceIndex]. Indices may be equal. */
+  addScaledState(targetIndex: number, sourceIndex: number, factor: number): void {
+    const { state, covariance } = this;
+    const stateCount = state.length;
+    const targetRow = covariance[targetIndex];
+    const sourceRow = covariance[sourceIndex];
+    state[targetIndex] += factor * state[sourceIndex];
+    for (let columnIndex = 0; columnIndex < stateCount; columnIndex++) {
+      targetRow[columnIndex] += factor * sourceRow[columnIndex];
+    }
+    for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
+      const row = covariance[rowIndex];
+      row[targetIndex] += factor * row[sourceIndex];
+    }
+  }
+
+  /** Prediction step: a random walk of `noiseDensity` (state units per √s) during `intervalS`. */
+  addProcessNoise(index: number, noiseDensity: number, intervalS: number): void {
+    this.covariance[index][index] += noiseDensity * noiseDensity * intervalS;
+  }
+
+  /**
+   * `jacobian` holds the derivative of the measurement by each state, `innovation` is the measured
+   * minus the predicted value, and `variance` must be positive.
+   */
+  applyMeasurement(jacobian: readonly number[], innovation: number, variance: number): void {
+    const { state, covariance } = this;
+    const stateCount = state.length;
+    const crossCovariance = covariance.map((row) => sumProducts(row, jacobian));
+    const innovationVariance = sumProducts(crossCovariance, jacobian) + variance;
+    for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
+      const gain = crossCovariance[rowIndex] / innovationVariance;
+      const row = covariance[rowIndex];
+      state[rowIndex] += gain * innovation;
+      for (let columnIndex = 0; columnIndex < stateCount; columnIndex++) {
+        row[columnIndex] -= gain * crossCovariance[columnIndex];
+      }
+    }
+  }
+}
+
+function sumProducts(a: readonly number[], b: readonly number[]): number {
+  let sum = 0;
+  for (let index = 0, count = a.length; index < count; index++) {
+    sum += a[index] * b[index];
+  }
+  return sum;
+}

@@ -1,0 +1,134 @@
+import { computeNorm, type Vector3 } from '../math/vector3';
+import { CalibrationMonitor } from './CalibrationMonitor';
+import { convertFieldToEnu, type ExpectedField } from './ExpectedField';
+import { type FieldObservation, HeadingFilter } from './HeadingFilter';
+import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
+import type { MotionSample } from './MotionSample';
+import type { OrientationEstimate } from './OrientationEstimate';
+import { TiltFilter } from './TiltFilter';
+
+/** The system-calibrated stream takes over when the uncalibrated one has no sample for this long. */
+const UNCALIBRATED_STREAM_TIMEOUT_MS = 500;
+
+/** A zero vector has no direction. iOS reports a zero field until it has calibrated the sensor. */
+function isSampleUsable(sample: MotionSample): boolean {
+  const norm = computeNorm(sample);
+  return Number.isFinite(norm + sample.timestampMs) && (norm > 0 || sample.sensor === 'gyroscope');
+}
+
+/** Fuses the motion sensors into an orientation. docs/accuracy/orientation.md has the method. */
+export class OrientationFilter {
+  private readonly hasGyroscope: boolean;
+  private readonly tiltFilter = new TiltFilter();
+  private headingFilter: HeadingFilter | null = null;
+  /** The calibration of the fields in `headingFilter`. Null denotes the system's calibration. */
+  private headingCalibration: MagnetometerCalibration | null = null;
+  private calibration: MagnetometerCalibration | null = null;
+  private calibrationMonitor = new CalibrationMonitor();
+  private appCalibratedObservation: FieldObservation | null = null;
+  private expectedEnuUt: Vector3 | null = null;
+  private timestampMs = 0;
+
+  constructor(options: { hasGyroscope: boolean }) {
+    this.hasGyroscope = options.hasGyroscope;
+  }
+
+  /** Samples must be in time order. Those before the first accelerometer sample are ignored. */
+  addSample(sample: MotionSample): void {
+    const isReady = sample.sensor === 'accelerometer' || this.tiltFilter.hasTilt();
+    if (!isReady || !isSampleUsable(sample)) {
+      return;
+    }
+    this.timestampMs = sample.timestampMs;
+    switch (sample.sensor) {
+      case 'accelerometer':
+        this.tiltFilter.addAccelerometerSample(sample);
+        break;
+      case 'gyroscope':
+        if (this.hasGyroscope) {
+          this.tiltFilter.addGyroscopeSample(sample);
+        }
+        break;
+      case 'magnetometer':
+        this.addSystemCalibratedSample(sample);
+        break;
+      case 'magnetometer_uncalibrated':
+        this.addUncalibratedSample(sample);
+        break;
+    }
+  }
+
+  /** `field` is null while the position is unknown. */
+  setExpectedField(field: ExpectedField | null): void {
+    this.expectedEnuUt = field === null ? null : convertFieldToEnu(field);
+  }
+
+  /** With a null `calibration`, the filter uses the system-calibrated `magnetometer` stream. */
+  setCalibration(calibration: MagnetometerCalibration | null): void {
+    if (JSON.stringify(calibration) !== JSON.stringify(this.calibration)) {
+      this.calibration = calibration;
+      this.calibrationMonitor = new CalibrationMonitor();
+      this.appCalibratedObservation = null;
+    }
+  }
+
+  /** Returns null until the first accelerometer sample. */
+  getEstimate(): OrientationEstimate | null {
+    if (!this.tiltFilter.hasTilt()) {
+      return null;
+    }
+    const deviceToLevel = this.tiltFilter.getDeviceToLevel(this.timestampMs);
+    return {
+      timestampMs: this.timestampMs,
+      deviceToMagneticEnu: this.headingFilter?.getDeviceToEnu(deviceToLevel) ?? deviceToLevel,
+      headingErrorDeg: this.headingFilter?.getErrorDeg() ?? null,
+      isFieldDisturbed: this.headingFilter?.isFieldDisturbed() ?? false,
+      isCalibrationOutdated: this.calibrationMonitor.isOutdated(),
+    };
+  }
+
+  private addUncalibratedSample(sample: MotionSample): void {
+    if (this.calibration !== null && !this.calibrationMonitor.isOutdated()) {
+      const fieldUt = applyCalibration(this.calibration, sample);
+      this.appCalibratedObservation = this.createObservation(fieldUt);
+      this.updateHeading(this.appCalibratedObservation, this.calibration);
+    }
+  }
+
+  private addSystemCalibratedSample(sample: MotionSample): void {
+    const observation = this.createObservation(sample);
+    const appObservation = this.appCalibratedObservation;
+    if (
+      appObservation !== null &&
+      Math.abs(sample.timestampMs - appObservation.timestampMs) < UNCALIBRATED_STREAM_TIMEOUT_MS
+    ) {
+      this.calibrationMonitor.compareObservations(appObservation, observation);
+    } else {
+      this.updateHeading(observation, null);
+    }
+  }
+
+  /** A change of `calibration` invalidates the learned offset and field, so it restarts the heading. */
+  private updateHeading(
+    observation: FieldObservation,
+    calibration: MagnetometerCalibration | null,
+  ): void {
+    if (this.headingFilter === null || calibration !== this.headingCalibration) {
+      this.headingFilter = new HeadingFilter(observation);
+      this.headingCalibration = calibration;
+    } else {
+      this.headingFilter.addObservation(observation);
+    }
+  }
+
+  private createObservation(fieldUt: Vector3): FieldObservation {
+    const { timestampMs, expectedEnuUt, tiltFilter } = this;
+    return {
+      timestampMs,
+      fieldUt,
+      expectedEnuUt,
+      deviceToLevel: tiltFilter.getDeviceToLevel(timestampMs),
+      isGyroscopeActive: tiltFilter.isGyroscopeActive(timestampMs),
+    };
+  }
+}
