@@ -1,0 +1,46 @@
+import type { Services } from '../src/services/Services';
+import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
+import { createFakeClipboard } from './fakes/fakeClipboard';
+import { createFakeClock } from './fakes/fakeClock';
+import { createFakeConnectivity } from './fakes/fakeConnectivity';
+import { createFakeDatabase } from './fakes/fakeDatabase';
+import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
+import { createFakeFilePicker } from './fakes/fakeFilePicker';
+import { createFakeFileStorage } from './fakes/fakeFileStorage';
+import { createFakeHaptics } from './fakes/fakeHaptics';
+import { createFakeLayoutDirection } from './fakes/fakeLayoutDirection';
+import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
+import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
+import { createFakePermissions } from './fakes/fakePermissions';
+import { createFakeRandomSource } from './fakes/fakeRandomSource';
+import { createFakeScreenReader } from './fakes/fakeScreenReader';
+import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
+import { createFakeShareSheet } from './fakes/fakeShareSheet';
+import { createFakeTicker } from './fakes/fakeTicker';
+import type { Simulator } from './simulator/Simulator';
+
+/** Starts an app process on `simulator`. An earlier process is terminated; the disk is kept. */
+export function createFakeServices(simulator: Simulator): Services {
+  simulator.terminateApp();
+  const fileStorage = createFakeFileStorage(simulator);
+  return {
+    appLifecycle: createFakeAppLifecycle(simulator),
+    clipboard: createFakeClipboard(simulator),
+    clock: createFakeClock(simulator),
+    connectivity: createFakeConnectivity(simulator),
+    database: createFakeDatabase(simulator),
+    deviceLocale: createFakeDeviceLocale(simulator),
+    filePicker: createFakeFilePicker(simulator, fileStorage),
+    fileStorage,
+    haptics: createFakeHaptics(simulator),
+    layoutDirection: createFakeLayoutDirection(simulator),
+    locationProvider: createFakeLocationProvider(simulator),
+    motionSensors: createFakeMotionSensors(simulator),
+    permissions: createFakePermissions(simulator),
+    randomSource: createFakeRandomSource(),
+    screenReader: createFakeScreenReader(simulator),
+    screenWakeLock: createFakeScreenWakeLock(simulator),
+    shareSheet: createFakeShareSheet(simulator, fileStorage),
+    ticker: createFakeTicker(simulator),
+  };
+}

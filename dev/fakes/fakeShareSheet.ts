@@ -1,0 +1,17 @@
+import type { FileStorage } from '../../src/services/FileStorage';
+import type { ShareSheet } from '../../src/services/ShareSheet';
+import type { Simulator } from '../simulator/Simulator';
+
+export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStorage): ShareSheet {
+  return {
+    shareText: async (text) => simulator.recordEvent('sharedText', text),
+
+    async shareFile(path, mimeType) {
+      const name = path.slice(path.lastIndexOf('/') + 1);
+      const file = { name, bytes: await fileStorage.readBytes(path) };
+      simulator.sharedFiles.push(file);
+      simulator.recordEvent('sharedFile', name);
+      simulator.host.exportFile(file, mimeType);
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import { MS_PER_SECOND } from '../../src/core/units/time';
+import type { Ticker } from '../../src/services/Ticker';
+import type { Simulator } from '../simulator/Simulator';
+
+export function createFakeTicker(simulator: Simulator): Ticker {
+  return {
+    subscribeToTicks(listener) {
+      let lastTickTimeMs = simulator.getMonotonicTimeMs();
+      const unsubscribe = simulator.subscribeToTicks(() => {
+        if (simulator.getMonotonicTimeMs() - lastTickTimeMs >= MS_PER_SECOND) {
+          lastTickTimeMs = simulator.getMonotonicTimeMs();
+          listener();
+        }
+      });
+      return simulator.resources.trackResource('ticker', unsubscribe);
+    },
+  };
+}

@@ -1,0 +1,16 @@
+/** What the app did to the outside world. The comments describe `detail`. */
+export type SimulatorEventType =
+  | 'announcement' // The text.
+  | 'clipboardWrite' // The text.
+  | 'haptic' // The pattern.
+  | 'permissionPrompt' // The permission name.
+  | 'restart' // `rtl` or `ltr`.
+  | 'settingsOpened' // `app` or `location`.
+  | 'sharedFile' // The file name.
+  | 'sharedText'; // The text.
+
+export interface SimulatorEvent {
+  readonly type: SimulatorEventType;
+  readonly detail: string;
+  readonly unixTimeMs: number;
+}

@@ -1,0 +1,33 @@
+import type { SqlJsConfig } from 'sql.js';
+
+import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
+import type { Disk } from './Disk';
+import { MemoryDisk } from './MemoryDisk';
+
+export interface NamedFile {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}
+
+/** The parts of the simulated operating system that differ between Jest and the browser. */
+export interface SimulatorHost {
+  readonly disk: Disk;
+  readonly sqlJsConfig: SqlJsConfig;
+  promptForPermission(name: PermissionName): Promise<PermissionStatus>;
+  /** `acceptedTypes` has the syntax of `<input accept>`. Resolves to null on cancellation. */
+  chooseFile(acceptedTypes: string): Promise<NamedFile | null>;
+  exportFile(file: NamedFile, mimeType: string): void;
+  restartApp(): void;
+}
+
+/** Has no user: it grants every prompt and cancels every picker. */
+export function createHeadlessHost(): SimulatorHost {
+  return {
+    disk: new MemoryDisk(),
+    sqlJsConfig: {},
+    promptForPermission: async () => 'granted',
+    chooseFile: async () => null,
+    exportFile: () => {},
+    restartApp: () => {},
+  };
+}

@@ -1,0 +1,14 @@
+import { DEFAULT_DEVICE_STATE } from './state/deviceState';
+import { DEFAULT_LOCATION_STATE } from './state/locationState';
+import { DEFAULT_MOTION_STATE } from './state/motionState';
+import { DEFAULT_PERMISSION_STATE } from './state/permissionState';
+
+/** One entry per file of `state/`. Keys are unique across files, and values are JSON. */
+export const DEFAULT_SIMULATOR_STATE = {
+  ...DEFAULT_DEVICE_STATE,
+  ...DEFAULT_LOCATION_STATE,
+  ...DEFAULT_MOTION_STATE,
+  ...DEFAULT_PERMISSION_STATE,
+};
+
+export type SimulatorState = Readonly<typeof DEFAULT_SIMULATOR_STATE>;
