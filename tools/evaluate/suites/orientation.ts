@@ -1,0 +1,183 @@
+import path from 'node:path';
+
+import { computeMean } from '../../../src/core/math/statistics';
+import type { Figure } from '../../report/figures';
+import { runAhrs, runOrientationFilter } from '../motion/orientationEstimators';
+import type { SensorLog, TimedOrientation } from '../motion/parseSensorLog';
+import {
+  listRecordings,
+  readSensorLog,
+  readTruthOrientations,
+  type Recording,
+} from '../motion/recordings';
+import { type CompletedCalibration, runCalibrationSession } from '../motion/runCalibrationSession';
+import { type OrientationScore, scoreOrientations } from '../motion/scoreOrientations';
+import type { SuiteContext } from '../SuiteContext';
+
+interface OrientationTruth {
+  readonly group: string;
+  readonly north: 'true' | 'magnetic';
+  readonly declination_deg?: number;
+  readonly field_inclination_deg: number;
+  readonly field_intensity_ut: number;
+  /** Relative to the data directory. */
+  readonly calibration_log?: string;
+}
+
+interface RecordingResult {
+  readonly group: string;
+  readonly appScore: OrientationScore;
+  readonly peerScores: ReadonlyMap<string, OrientationScore>;
+}
+
+/** By `calibration_log`. Null for a session that did not succeed. */
+type Calibrations = ReadonlyMap<string, CompletedCalibration | null>;
+
+const MAXIMUM_HEADING_RMSE_DEG: Partial<Record<string, number>> = {
+  viewed_undisturbed: 3,
+  carried_undisturbed: 3,
+  imu_undisturbed: 3,
+  viewed_disturbed: 7,
+  carried_disturbed: 5,
+};
+const MINIMUM_COVERAGE_PERCENT = 85;
+const MAXIMUM_INCLINATION_RMSE_DEG = 2;
+const PHONE_GROUP_PATTERN = /^(viewed|carried)_/;
+
+const OS_PEER_NAME = 'phone OS';
+const PEERS: Record<string, (log: SensorLog) => TimedOrientation[]> = {
+  [OS_PEER_NAME]: (log) => log.osOrientations,
+  'ahrs Madgwick': (log) => runAhrs(log.motionSamples, { algorithm: 'Madgwick' }),
+  'ahrs Madgwick, beta 0.1': (log) =>
+    runAhrs(log.motionSamples, { algorithm: 'Madgwick', beta: 0.1 }),
+  'ahrs Mahony': (log) => runAhrs(log.motionSamples, { algorithm: 'Mahony' }),
+};
+
+function runCalibrations(
+  recordings: Recording<OrientationTruth>[],
+  dataDirectory: string,
+): Calibrations {
+  const logPaths = new Set(recordings.flatMap(({ truth }) => truth.calibration_log ?? []));
+  return new Map(
+    [...logPaths].sort().map((logPath) => {
+      const log = readSensorLog(path.join(dataDirectory, logPath));
+      return [logPath, runCalibrationSession(log.motionSamples)];
+    }),
+  );
+}
+
+function formatOrientationCsv(orientations: readonly TimedOrientation[]): string {
+  const rows = orientations.map(({ timestampMs, deviceToEnu: { x, y, z, w } }) =>
+    [timestampMs / 1000, x, y, z, w].map((value) => value.toFixed(7)).join(','),
+  );
+  return ['timestamp_s,x,y,z,w', ...rows, ''].join('\n');
+}
+
+function evaluateRecording(
+  { name, logPath, truth }: Recording<OrientationTruth>,
+  calibrations: Calibrations,
+  context: SuiteContext,
+): RecordingResult {
+  const log = readSensorLog(logPath);
+  const estimates = runOrientationFilter(
+    log.motionSamples,
+    { intensityUt: truth.field_intensity_ut, inclinationDeg: truth.field_inclination_deg },
+    calibrations.get(truth.calibration_log ?? '')?.calibration ?? null,
+  );
+  if (estimates.length === 0) {
+    throw new Error(`${logPath} has no accelerometer sample`);
+  }
+  context.writeOutput(`orientation/${name}.csv`, formatOrientationCsv(estimates));
+
+  const truthRows = readTruthOrientations(logPath);
+  const declinationDeg = truth.north === 'true' ? (truth.declination_deg ?? NaN) : 0;
+  const peerScores = new Map<string, OrientationScore>();
+  for (const [peerName, runPeer] of Object.entries(PEERS)) {
+    const peerEstimates = runPeer(log);
+    if (peerEstimates.length > 0) {
+      peerScores.set(peerName, scoreOrientations(peerEstimates, truthRows, declinationDeg));
+    }
+  }
+  const appScore = scoreOrientations(estimates, truthRows, declinationDeg);
+  return { group: truth.group, appScore, peerScores };
+}
+
+function averageMetric(
+  scores: readonly OrientationScore[],
+  metric: keyof OrientationScore,
+): number {
+  return computeMean(scores.map((score) => score[metric]));
+}
+
+function getPeerScores(results: readonly RecordingResult[], peerName: string): OrientationScore[] {
+  return results.flatMap((result) => result.peerScores.get(peerName) ?? []);
+}
+
+function createPeerFigures(
+  results: readonly RecordingResult[],
+  metric: keyof OrientationScore,
+): Figure[] {
+  return Object.keys(PEERS).flatMap((peerName) => {
+    const scores = getPeerScores(results, peerName);
+    return scores.length === 0
+      ? []
+      : { label: `  ${peerName}`, value: averageMetric(scores, metric), unit: 'deg' };
+  });
+}
+
+/** The app's tilt must also be no worse than the operating system's. */
+function computeInclinationLimitDeg(results: readonly RecordingResult[]): number {
+  const osScores = getPeerScores(results, OS_PEER_NAME);
+  const osRmseDeg = osScores.length > 0 ? averageMetric(osScores, 'inclinationRmseDeg') : Infinity;
+  return Math.min(MAXIMUM_INCLINATION_RMSE_DEG, osRmseDeg);
+}
+
+function createGroupFigures(group: string, results: readonly RecordingResult[]): Figure[] {
+  const appScores = results.map((result) => result.appScore);
+  function createAppFigure(title: string, metric: keyof OrientationScore): Figure {
+    const label = `${group} (${results.length}): ${title}`;
+    return { label, value: averageMetric(appScores, metric), unit: 'deg' };
+  }
+  return [
+    {
+      ...createAppFigure('heading RMSE', 'headingRmseDeg'),
+      maximum: MAXIMUM_HEADING_RMSE_DEG[group],
+    },
+    ...createPeerFigures(results, 'headingRmseDeg'),
+    createAppFigure('heading MAE', 'headingMaeDeg'),
+    createAppFigure('median ± value', 'medianDisplayedErrorDeg'),
+    {
+      ...createAppFigure('± value covers the error', 'coveragePercent'),
+      unit: '%',
+      minimum: MINIMUM_COVERAGE_PERCENT,
+    },
+    {
+      ...createAppFigure('inclination RMSE', 'inclinationRmseDeg'),
+      maximum: PHONE_GROUP_PATTERN.test(group) ? computeInclinationLimitDeg(results) : undefined,
+    },
+    ...createPeerFigures(results, 'inclinationRmseDeg'),
+  ];
+}
+
+export function evaluateSuite(context: SuiteContext): Figure[] {
+  const recordings = listRecordings<OrientationTruth>(
+    path.join(context.dataDirectory, 'orientation'),
+  );
+  const calibrations = runCalibrations(recordings, context.dataDirectory);
+  const results = recordings.map((recording) =>
+    evaluateRecording(recording, calibrations, context),
+  );
+  const groups = [...new Set(results.map((result) => result.group))].sort();
+  const groupFigures = groups.flatMap((group) =>
+    createGroupFigures(
+      group,
+      results.filter((result) => result.group === group),
+    ),
+  );
+  const calibrationFigures = [...calibrations].map(([logPath, completedCalibration]) => ({
+    label: `${logPath}: time to success`,
+    value: completedCalibration?.durationS ?? Infinity,
+    unit: 's',
+  }));
+  return [...groupFigures, ...calibrationFigures];
+}
