@@ -7,7 +7,8 @@ export interface LocationProvider {
   subscribeToEnabled(listener: (isEnabled: boolean) => void): Unsubscribe;
   /**
    * Delivers about one fix per `intervalMs`, the first as soon as one is available. Requires the
-   * location permission. At most one subscription exists at a time.
+   * location permission. At most one subscription exists at a time, and `listener` is never
+   * called before this method returns.
    */
   subscribeToFixes(intervalMs: number, listener: (fix: LocationFix) => void): Unsubscribe;
   /** Opens the system screen that has the location switch. */

@@ -15,6 +15,7 @@ import type { RandomSource } from './RandomSource';
 import type { ScreenReader } from './ScreenReader';
 import type { ScreenWakeLock } from './ScreenWakeLock';
 import type { ShareSheet } from './ShareSheet';
+import type { Ticker } from './Ticker';
 
 /** Every device and network capability. An entry point creates the object and passes it in. */
 export interface Services {
@@ -35,4 +36,5 @@ export interface Services {
   readonly screenReader: ScreenReader;
   readonly screenWakeLock: ScreenWakeLock;
   readonly shareSheet: ShareSheet;
+  readonly ticker: Ticker;
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../ui/components/AppText';
+import type { IconName } from '../ui/components/Icon';
+import { StateView } from '../ui/components/StateView';
+import { useLocalization } from '../ui/hooks/useLocalization';
+import { Screen, ScreenContent } from '../ui/layout/Screen';
+
+interface FailureScreenProps {
+  readonly icon: IconName;
+  readonly title: string;
+  readonly message: string;
+  /** The technical error message, for a bug report. */
+  readonly cause: string;
+  readonly onRetry?: () => void;
+}
+
+export function FailureScreen({ cause, onRetry, ...stateProps }: FailureScreenProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <Screen>
+      <ScreenContent>
+        <StateView
+          {...stateProps}
+          tone="error"
+          primaryAction={onRetry && { label: t('common.actions.retry'), onPress: onRetry }}
+        >
+          <AppText selectable variant="labelMedium" color="onSurfaceVariant" align="center">
+            {cause}
+          </AppText>
+        </StateView>
+      </ScreenContent>
+    </Screen>
+  );
+}

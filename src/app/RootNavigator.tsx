@@ -1,0 +1,71 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { CompassScreen } from '../features/compass/CompassScreen';
+import { NavigateScreen } from '../features/navigate/NavigateScreen';
+import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
+import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
+import { TargetDetailScreen } from '../features/targets/detail/TargetDetailScreen';
+import { EditTargetScreen } from '../features/targets/form/EditTargetScreen';
+import { TargetsScreen } from '../features/targets/list/TargetsScreen';
+import { ToolsScreen } from '../features/tools/ToolsScreen';
+import { useObservable } from '../ui/hooks/useObservable';
+import { useRuntime } from '../ui/hooks/useRuntime';
+import type { StackRoutes, TabRoutes } from '../ui/navigation/routes';
+import { useAppTheme } from '../ui/theme/AppTheme';
+import { TabBar } from './TabBar';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Compass" component={CompassScreen} />
+      <Tabs.Screen name="Targets" component={TargetsScreen} />
+      <Tabs.Screen name="Tools" component={ToolsScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function RootNavigator(): ReactElement {
+  const { services, store } = useRuntime();
+  const { colors, dark } = useAppTheme();
+  const isMotionReduced = useReducedMotion();
+  const hasCompletedOnboarding = useObservable(store.hasCompletedOnboarding);
+  return (
+    <NavigationContainer
+      direction={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'}
+      theme={{ ...DarkTheme, dark, colors: { ...DarkTheme.colors, background: colors.background } }}
+    >
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+      >
+        {hasCompletedOnboarding ? (
+          <>
+            <Stack.Screen name="Tabs" component={TabNavigator} />
+
+            <Stack.Screen name="Calibration" component={CalibrationScreen} />
+            <Stack.Screen name="Navigate" component={NavigateScreen} />
+
+            <Stack.Screen name="AddTarget" component={AddTargetScreen} />
+            <Stack.Screen name="EditTarget" component={EditTargetScreen} />
+            <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
+
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+          </>
+        ) : (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,68 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Banner } from '../ui/components/Banner';
+import { useLocalization } from '../ui/hooks/useLocalization';
+import { useObservable } from '../ui/hooks/useObservable';
+import { useRuntime } from '../ui/hooks/useRuntime';
+import { SCREEN_MARGIN } from '../ui/theme/metrics';
+import { FailureScreen } from './FailureScreen';
+
+/** Renders `children` once the store has loaded, and reports its read and write failures. */
+export function StoreGate({ children }: PropsWithChildren): ReactElement | null {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const status = useObservable(store.status);
+  switch (status.state) {
+    case 'loading':
+      return null;
+    case 'ready':
+      return <WriteErrorFrame>{children}</WriteErrorFrame>;
+    case 'unreadable':
+      return (
+        <FailureScreen
+          icon="database-alert-outline"
+          title={t('common.storage.unreadableTitle')}
+          message={t('common.storage.unreadableMessage')}
+          cause={status.cause}
+          onRetry={store.openDatabase}
+        />
+      );
+    case 'newer_version':
+      return (
+        <FailureScreen
+          icon="update"
+          title={t('common.storage.newerVersionTitle')}
+          message={t('common.storage.newerVersionMessage')}
+          cause={status.cause}
+        />
+      );
+  }
+}
+
+/** While a write has failed, a banner takes over the top inset and the screens move below it. */
+function WriteErrorFrame({ children }: PropsWithChildren): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const insets = useSafeAreaInsets();
+  const hasWriteError = useObservable(store.writeError) !== null;
+  return (
+    <>
+      {hasWriteError && (
+        <View role="alert" style={{ paddingTop: insets.top, paddingHorizontal: SCREEN_MARGIN }}>
+          <Banner
+            tone="error"
+            icon="content-save-alert-outline"
+            title={t('common.storage.writeFailedTitle')}
+            message={t('common.storage.writeFailedMessage')}
+            action={{ label: t('common.actions.retry'), onPress: store.flushChanges }}
+          />
+        </View>
+      )}
+      <SafeAreaInsetsContext value={hasWriteError ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { createEventEmitter, type EventStream, type SourceStarter } from './EventStream';
+
+/** A current value. Listeners are called after each change, not on subscription. */
+export interface Observable<Value> extends EventStream<Value> {
+  /** Returns the same object until the value changes. */
+  readonly getValue: () => Value;
+}
+
+export interface MutableObservable<Value> extends Observable<Value> {
+  readonly setValue: (value: Value) => void;
+}
+
+/** `startSource` feeds the value while it has listeners; see `createEventEmitter`. */
+export function createObservable<Value>(
+  initialValue: Value,
+  startSource?: SourceStarter,
+): MutableObservable<Value> {
+  const changes = createEventEmitter<Value>(startSource);
+  let currentValue = initialValue;
+  return {
+    subscribe: changes.subscribe,
+    getValue: () => currentValue,
+    setValue(value) {
+      if (!Object.is(value, currentValue)) {
+        currentValue = value;
+        changes.emitEvent(value);
+      }
+    },
+  };
+}

@@ -1,0 +1,87 @@
+export const en = {
+  actions: {
+    allow: 'Allow',
+    back: 'Back',
+    cancel: 'Cancel',
+    clear: 'Clear',
+    close: 'Close',
+    continue: 'Continue',
+    copy: 'Copy',
+    delete: 'Delete',
+    done: 'Done',
+    edit: 'Edit',
+    more: 'More options',
+    openSettings: 'Open phone settings',
+    rename: 'Rename',
+    retry: 'Try again',
+    save: 'Save',
+    share: 'Share',
+    undo: 'Undo',
+  },
+  tabs: {
+    compass: 'Compass',
+    targets: 'Targets',
+    track: 'Track',
+    sky: 'Sky',
+    tools: 'Tools',
+  },
+  copied: 'Copied',
+  loading: 'Loading',
+  name: 'Name',
+  unknownValue: 'Unknown',
+  actionFailed: 'That didn’t work: {{cause}}',
+  validation: {
+    required: 'This can’t be empty.',
+    tooLong: 'Too long. The limit is {{maximum}} characters.',
+    invalid: 'This isn’t a valid value.',
+  },
+  discard: {
+    title: 'Discard what you entered?',
+    message: 'It hasn’t been saved yet.',
+    confirm: 'Discard',
+  },
+  location: {
+    denied: {
+      title: 'Location is off',
+      message: 'No distances or true north.',
+      action: 'Allow',
+    },
+    blocked: {
+      title: 'Location is blocked',
+      message: 'Allow it in phone settings.',
+      action: 'Settings',
+    },
+    disabled: {
+      title: 'Phone location is off',
+      message: 'No distances or true north.',
+      action: 'Turn on',
+    },
+    approximate: {
+      title: 'Location is approximate',
+      message: 'Distances need precise location.',
+      action: 'Allow',
+    },
+    searching: {
+      title: 'Finding where you are',
+      message: 'Quickest outdoors, under open sky',
+    },
+    lost: {
+      title: 'No satellite signal',
+      message: 'Last position {{age}}',
+    },
+  },
+  storage: {
+    writeFailedTitle: 'Changes aren’t saved yet',
+    writeFailedMessage: 'Free some space and keep the app open.',
+    unreadableTitle: 'Your data can’t be opened',
+    unreadableMessage:
+      'Nothing has been deleted. Free some space or restart your phone, then try again.',
+    newerVersionTitle: 'Update the app',
+    newerVersionMessage:
+      'Your data was saved by a newer version. It is safe and will open after you update.',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your saved places are safe.',
+  },
+} as const;

@@ -1,0 +1,90 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  actions: {
+    allow: 'Permitir',
+    back: 'Atrás',
+    cancel: 'Cancelar',
+    clear: 'Borrar',
+    close: 'Cerrar',
+    continue: 'Continuar',
+    copy: 'Copiar',
+    delete: 'Eliminar',
+    done: 'Listo',
+    edit: 'Editar',
+    more: 'Más opciones',
+    openSettings: 'Abrir ajustes del teléfono',
+    rename: 'Renombrar',
+    retry: 'Reintentar',
+    save: 'Guardar',
+    share: 'Compartir',
+    undo: 'Deshacer',
+  },
+  tabs: {
+    compass: 'Brújula',
+    targets: 'Destinos',
+    track: 'Ruta',
+    sky: 'Cielo',
+    tools: 'Utilidades',
+  },
+  copied: 'Copiado',
+  loading: 'Cargando',
+  name: 'Nombre',
+  unknownValue: 'Desconocido',
+  actionFailed: 'No ha funcionado: {{cause}}',
+  validation: {
+    required: 'Este campo no puede estar vacío.',
+    tooLong: 'Demasiado largo. El límite es de {{maximum}} caracteres.',
+    invalid: 'Este valor no es válido.',
+  },
+  discard: {
+    title: '¿Descartar lo que has escrito?',
+    message: 'Todavía no se ha guardado.',
+    confirm: 'Descartar',
+  },
+  location: {
+    denied: {
+      title: 'Ubicación desactivada',
+      message: 'Sin distancias ni norte verdadero.',
+      action: 'Permitir',
+    },
+    blocked: {
+      title: 'Ubicación bloqueada',
+      message: 'Permítela en los ajustes.',
+      action: 'Ajustes',
+    },
+    disabled: {
+      title: 'Ubicación del teléfono apagada',
+      message: 'Sin distancias ni norte verdadero.',
+      action: 'Activar',
+    },
+    approximate: {
+      title: 'Ubicación aproximada',
+      message: 'Hace falta la ubicación precisa.',
+      action: 'Permitir',
+    },
+    searching: {
+      title: 'Buscando tu ubicación',
+      message: 'Es más rápido a cielo abierto',
+    },
+    lost: {
+      title: 'Sin señal de satélite',
+      message: 'Última posición {{age}}',
+    },
+  },
+  storage: {
+    writeFailedTitle: 'Los cambios no se han guardado',
+    writeFailedMessage: 'Libera espacio sin cerrar la app.',
+    unreadableTitle: 'No se pueden abrir tus datos',
+    unreadableMessage:
+      'No se ha borrado nada. Libera espacio o reinicia el teléfono y vuelve a intentarlo.',
+    newerVersionTitle: 'Actualiza la app',
+    newerVersionMessage:
+      'Tus datos son de una versión más reciente. Están a salvo y se abrirán al actualizar.',
+  },
+  crash: {
+    title: 'Algo ha fallado',
+    message: 'Tus lugares guardados están a salvo.',
+  },
+};

@@ -1,0 +1,90 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  actions: {
+    allow: 'Autoriser',
+    back: 'Retour',
+    cancel: 'Annuler',
+    clear: 'Effacer',
+    close: 'Fermer',
+    continue: 'Continuer',
+    copy: 'Copier',
+    delete: 'Supprimer',
+    done: 'Terminé',
+    edit: 'Modifier',
+    more: 'Plus d’options',
+    openSettings: 'Ouvrir les réglages',
+    rename: 'Renommer',
+    retry: 'Réessayer',
+    save: 'Enregistrer',
+    share: 'Partager',
+    undo: 'Annuler',
+  },
+  tabs: {
+    compass: 'Boussole',
+    targets: 'Repères',
+    track: 'Trajet',
+    sky: 'Ciel',
+    tools: 'Outils',
+  },
+  copied: 'Copié',
+  loading: 'Chargement',
+  name: 'Nom',
+  unknownValue: 'Inconnu',
+  actionFailed: 'Cela n’a pas fonctionné : {{cause}}',
+  validation: {
+    required: 'Ce champ ne peut pas être vide.',
+    tooLong: 'Trop long. La limite est de {{maximum}} caractères.',
+    invalid: 'Cette valeur n’est pas valide.',
+  },
+  discard: {
+    title: 'Abandonner votre saisie ?',
+    message: 'Elle n’a pas encore été enregistrée.',
+    confirm: 'Abandonner',
+  },
+  location: {
+    denied: {
+      title: 'Position désactivée',
+      message: 'Ni distances ni nord vrai.',
+      action: 'Autoriser',
+    },
+    blocked: {
+      title: 'Position bloquée',
+      message: 'Autorisez-la dans les réglages.',
+      action: 'Réglages',
+    },
+    disabled: {
+      title: 'Localisation éteinte',
+      message: 'Ni distances ni nord vrai.',
+      action: 'Activer',
+    },
+    approximate: {
+      title: 'Position approximative',
+      message: 'Il faut la position exacte.',
+      action: 'Autoriser',
+    },
+    searching: {
+      title: 'Recherche de votre position',
+      message: 'Plus rapide dehors, à ciel ouvert',
+    },
+    lost: {
+      title: 'Pas de signal satellite',
+      message: 'Dernière position {{age}}',
+    },
+  },
+  storage: {
+    writeFailedTitle: 'Modifications non enregistrées',
+    writeFailedMessage: 'Libérez de l’espace sans fermer l’app.',
+    unreadableTitle: 'Impossible d’ouvrir vos données',
+    unreadableMessage:
+      'Rien n’a été supprimé. Libérez de l’espace ou redémarrez le téléphone, puis réessayez.',
+    newerVersionTitle: 'Mettez l’app à jour',
+    newerVersionMessage:
+      'Vos données viennent d’une version plus récente. Elles sont intactes et s’ouvriront après la mise à jour.',
+  },
+  crash: {
+    title: 'Un problème est survenu',
+    message: 'Vos lieux enregistrés sont intacts.',
+  },
+};

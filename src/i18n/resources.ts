@@ -1,0 +1,35 @@
+import type { Language } from '../core/locale/Language';
+import { common } from './locales/common';
+import { compass } from './locales/compass';
+import { guidance } from './locales/guidance';
+import { navigate } from './locales/navigate';
+import { onboarding } from './locales/onboarding';
+import { settings } from './locales/settings';
+import { targets } from './locales/targets';
+import { tools } from './locales/tools';
+import { units } from './locales/units';
+
+/** Each key is the first segment of its feature's translation keys. */
+const FEATURE_RESOURCES = {
+  common,
+  compass,
+  guidance,
+  navigate,
+  onboarding,
+  targets,
+  settings,
+  tools,
+  units,
+};
+
+type FeatureResources = typeof FEATURE_RESOURCES;
+
+export type EnglishResources = {
+  [Feature in keyof FeatureResources]: FeatureResources[Feature]['en'];
+};
+
+export function getLanguageResources(language: Language): Record<string, object> {
+  return Object.fromEntries(
+    Object.entries(FEATURE_RESOURCES).map(([feature, resources]) => [feature, resources[language]]),
+  );
+}

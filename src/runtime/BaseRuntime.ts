@@ -1,0 +1,72 @@
+import type { MagneticField } from '../core/geodesy/magneticField';
+import type { OrientationEstimate } from '../core/orientation/OrientationEstimate';
+import type { Observable } from '../core/state/Observable';
+import type { Localization } from '../i18n/Localization';
+import type { NetworkState } from '../services/Connectivity';
+import type { Services } from '../services/Services';
+import { type AppStore, createAppStore } from '../store/AppStore';
+import { Feedback } from './Feedback';
+import { observeForeground, observeNetwork } from './observeDeviceState';
+import { observeLocalization } from './observeLocalization';
+import {
+  createMotionSampleStream,
+  type MotionSampleStream,
+  observeMotion,
+} from './orientation/motionSamples';
+import { type Heading, observeHeading } from './orientation/observeHeading';
+import { observeOrientation } from './orientation/observeOrientation';
+import { PermissionTracker } from './PermissionTracker';
+import { MagneticFieldTracker } from './position/MagneticFieldTracker';
+import { observeLocationAccess } from './position/observeLocationAccess';
+import { PositionTracker } from './position/PositionTracker';
+
+/** What every feature builds on. A sensor runs only while one of these has a listener. */
+export interface BaseRuntime {
+  readonly services: Services;
+  readonly store: AppStore;
+  readonly localization: Observable<Localization>;
+  readonly feedback: Feedback;
+  readonly permissions: PermissionTracker;
+  readonly isForeground: Observable<boolean>;
+  readonly network: Observable<NetworkState | null>;
+  readonly motionSamples: MotionSampleStream;
+  readonly position: PositionTracker;
+  readonly magneticField: Observable<MagneticField | null>;
+  readonly orientation: Observable<OrientationEstimate | null>;
+  readonly heading: Observable<Heading | null>;
+}
+
+export function createBaseRuntime(services: Services): BaseRuntime {
+  const store = createAppStore(services);
+  const permissions = new PermissionTracker(services);
+  const motionSamples = createMotionSampleStream(services.motionSensors);
+  const magneticFieldTracker = new MagneticFieldTracker(store, services.clock);
+  const magneticField = magneticFieldTracker.field;
+  const position = new PositionTracker({
+    services,
+    settings: store.settings,
+    access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
+    isMoving: observeMotion(motionSamples),
+    magneticField: magneticFieldTracker,
+  });
+  const orientation = observeOrientation({
+    motionSensors: services.motionSensors,
+    motionSamples,
+    magneticField,
+    calibration: store.magnetometerCalibration,
+  });
+  return {
+    services,
+    store,
+    localization: observeLocalization(store.settings, services),
+    feedback: new Feedback(services, store),
+    permissions,
+    isForeground: observeForeground(services.appLifecycle),
+    network: observeNetwork(services.connectivity),
+    motionSamples,
+    position,
+    magneticField,
+    orientation,
+    heading: observeHeading({ orientation, positionState: position.state, magneticField }),
+  };
+}

@@ -1,0 +1,54 @@
+import { createObservable } from '../core/state/Observable';
+import type { HapticPattern } from '../services/Haptics';
+import type { Services } from '../services/Services';
+import type { AppStore } from '../store/AppStore';
+
+const MINIMUM_GUIDANCE_INTERVAL_MS = 3000;
+
+export interface Toast {
+  readonly message: string;
+  readonly tone?: 'success' | 'warning' | 'error';
+  readonly actions?: readonly { readonly label: string; readonly onPress: () => void }[];
+}
+
+/** Haptics, screen-reader announcements and toasts. */
+export class Feedback {
+  readonly toast = createObservable<Toast | null>(null);
+  private lastAnnouncement = { text: '', timestampMs: -Infinity };
+
+  constructor(
+    private readonly services: Pick<Services, 'clock' | 'haptics' | 'screenReader'>,
+    private readonly store: AppStore,
+  ) {}
+
+  /** Has no effect while the `haptics` setting is off. */
+  playHaptic(pattern: HapticPattern): void {
+    if (this.store.settings.getValue().haptics) {
+      this.services.haptics.playPattern(pattern);
+    }
+  }
+
+  /** For an event that must not be missed, such as arrival. */
+  announceEvent(text: string): void {
+    this.lastAnnouncement = { text, timestampMs: this.services.clock.getMonotonicTimeMs() };
+    this.services.screenReader.announceText(text);
+  }
+
+  /** For a changing reading. Drops `text` if it repeats or follows an announcement within 3 s. */
+  announceGuidance(text: string): void {
+    const elapsedMs = this.services.clock.getMonotonicTimeMs() - this.lastAnnouncement.timestampMs;
+    if (elapsedMs >= MINIMUM_GUIDANCE_INTERVAL_MS && text !== this.lastAnnouncement.text) {
+      this.announceEvent(text);
+    }
+  }
+
+  /** Replaces the visible toast. */
+  showToast(toast: Toast): void {
+    this.toast.setValue(toast);
+    this.announceEvent(toast.message);
+  }
+
+  dismissToast(): void {
+    this.toast.setValue(null);
+  }
+}

@@ -1,0 +1,16 @@
+import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
+import type { Services } from '../services/Services';
+import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
+import { syncLayoutDirection } from './syncLayoutDirection';
+
+/** The long-lived objects of the app. They work with no screen mounted. */
+export type Runtime = BaseRuntime;
+
+/** Starts loading the store; `store.status` reports the outcome. */
+export function createRuntime(services: Services): Runtime {
+  const baseRuntime = createBaseRuntime(services);
+  syncLayoutDirection(baseRuntime.store, services.layoutDirection);
+  void baseRuntime.store.openDatabase();
+  services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
+  return baseRuntime;
+}

@@ -1,0 +1,22 @@
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../core/state/Observable';
+import type { AppLifecycle } from '../services/AppLifecycle';
+import type { Connectivity, NetworkState } from '../services/Connectivity';
+
+export function observeForeground(appLifecycle: AppLifecycle): Observable<boolean> {
+  const isForeground = createObservable(appLifecycle.isForeground());
+  appLifecycle.subscribeToForeground(isForeground.setValue);
+  return isForeground;
+}
+
+/** Null until the system has reported a state. */
+export function observeNetwork(connectivity: Connectivity): Observable<NetworkState | null> {
+  const network: MutableObservable<NetworkState | null> = createObservable<NetworkState | null>(
+    null,
+    () => connectivity.subscribeToState(network.setValue),
+  );
+  return network;
+}

@@ -1,0 +1,126 @@
+import { convertToSeaLevelAltitudeM } from '../../core/geodesy/geoid';
+import type { LocationFix } from '../../core/geodesy/LocationFix';
+import { selectRefreshIntervalMs } from '../../core/guidance/refreshInterval';
+import { combineSubscriptions } from '../../core/state/EventStream';
+import { createObservable, type Observable } from '../../core/state/Observable';
+import { MS_PER_SECOND } from '../../core/units/time';
+import type { Services } from '../../services/Services';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { Settings } from '../../store/settings';
+import type { MagneticFieldTracker } from './MagneticFieldTracker';
+import type { LocationAccess } from './observeLocationAccess';
+import type { Position, PositionState } from './PositionState';
+
+/** A fix stays current for one refresh interval plus this time. */
+const FIX_TIMEOUT_MS = 15_000;
+
+interface Dependencies {
+  readonly services: Pick<Services, 'clock' | 'locationProvider' | 'ticker'>;
+  readonly settings: Observable<Settings>;
+  readonly access: Observable<LocationAccess>;
+  readonly isMoving: Observable<boolean>;
+  readonly magneticField: MagneticFieldTracker;
+}
+
+function createPosition(fix: LocationFix): Position {
+  const altitudeM =
+    fix.ellipsoidHeightM === null ? null : convertToSeaLevelAltitudeM(fix, fix.ellipsoidHeightM);
+  return { ...fix, altitudeM };
+}
+
+/** Holds the app's one location subscription, which runs while `state` has listeners. */
+export class PositionTracker {
+  private readonly mutableState = createObservable<PositionState>(
+    { status: 'checking', position: null },
+    () => this.startTracking(),
+  );
+  readonly state: Observable<PositionState> = this.mutableState;
+
+  private lastPosition: Position | null = null;
+  private expiryTimestampMs = -Infinity;
+  private fixSubscription: { intervalMs: number; unsubscribe: Unsubscribe } | null = null;
+  private unsubscribeFromMotion: Unsubscribe | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  private startTracking(): Unsubscribe {
+    const { access, services, settings } = this.dependencies;
+    const unsubscribe = combineSubscriptions(
+      access.subscribe(this.updateTracking),
+      settings.subscribe(this.updateTracking),
+      services.ticker.subscribeToTicks(this.updateTracking),
+    );
+    this.updateTracking();
+    return () => {
+      unsubscribe();
+      this.setMotionDetection(false);
+      this.setFixInterval(null);
+    };
+  }
+
+  private readonly handleFix = (fix: LocationFix): void => {
+    if (this.lastPosition !== null && fix.timestampMs < this.lastPosition.timestampMs) {
+      return;
+    }
+    this.lastPosition = createPosition(fix);
+    this.expiryTimestampMs = fix.timestampMs + this.selectIntervalMs(fix) + FIX_TIMEOUT_MS;
+    this.dependencies.magneticField.recordFix(fix);
+    this.updateTracking();
+  };
+
+  private readonly updateTracking = (): void => {
+    const access = this.dependencies.access.getValue();
+    const canReceiveFixes = access === 'granted' || access === 'approximate';
+    const isAutomatic = this.dependencies.settings.getValue().refreshMode === 'auto';
+    this.setMotionDetection(access === 'granted' && isAutomatic);
+    this.setFixInterval(canReceiveFixes ? this.selectIntervalMs(this.getCurrentPosition()) : null);
+    this.publishState(access);
+  };
+
+  private getCurrentPosition(): Position | null {
+    const nowMs = this.dependencies.services.clock.getMonotonicTimeMs();
+    return nowMs <= this.expiryTimestampMs ? this.lastPosition : null;
+  }
+
+  private selectIntervalMs(fix: LocationFix | null): number {
+    const { refreshMode, fixedIntervalS } = this.dependencies.settings.getValue();
+    return refreshMode === 'fixed'
+      ? fixedIntervalS * MS_PER_SECOND
+      : selectRefreshIntervalMs({ fix, isMoving: this.dependencies.isMoving.getValue() });
+  }
+
+  private setMotionDetection(isEnabled: boolean): void {
+    if (isEnabled) {
+      this.unsubscribeFromMotion ??= this.dependencies.isMoving.subscribe(this.updateTracking);
+    } else {
+      this.unsubscribeFromMotion?.();
+      this.unsubscribeFromMotion = null;
+    }
+  }
+
+  /** A null `intervalMs` stops the receiver. */
+  private setFixInterval(intervalMs: number | null): void {
+    if (intervalMs === this.fixSubscription?.intervalMs) {
+      return;
+    }
+    const { locationProvider } = this.dependencies.services;
+    this.fixSubscription?.unsubscribe();
+    this.fixSubscription =
+      intervalMs === null
+        ? null
+        : {
+            intervalMs,
+            unsubscribe: locationProvider.subscribeToFixes(intervalMs, this.handleFix),
+          };
+  }
+
+  private publishState(access: LocationAccess): void {
+    const fixStatus = this.getCurrentPosition() === null ? 'searching' : 'active';
+    const status = access === 'granted' ? fixStatus : access;
+    const position = access === 'granted' ? this.lastPosition : null;
+    const previousState = this.state.getValue();
+    if (status !== previousState.status || position !== previousState.position) {
+      this.mutableState.setValue({ status, position });
+    }
+  }
+}

@@ -1,0 +1,70 @@
+import { bytesToHex } from '@noble/hashes/utils.js';
+import { createStore } from 'tinybase';
+
+import { getErrorMessage } from '../core/errors/getErrorMessage';
+import { createObservable, type Observable } from '../core/state/Observable';
+import type { Services } from '../services/Services';
+import { NewerSchemaError } from './migrations';
+import { bindSchema, type StoreSchema } from './schema';
+import { createDefaultSettings, type Settings } from './settings';
+import { createSqlitePersister, type SqlitePersister } from './SqlitePersister';
+
+const ID_BYTE_COUNT = 12;
+
+export type StoreStatus =
+  | { readonly state: 'loading' | 'ready' }
+  | { readonly state: 'unreadable' | 'newer_version'; readonly cause: string };
+
+export interface AppStore extends StoreSchema, Omit<SqlitePersister, 'startPersisting'> {
+  readonly status: Observable<StoreStatus>;
+  /**
+   * Loads the database once and never rejects; `status` has the outcome. After a failure the file
+   * is unchanged, and another call tries again.
+   */
+  openDatabase(): Promise<void>;
+  /** Listeners see the writes of `action` together, and they reach the disk together. */
+  runTransaction<Result>(action: () => Result): Result;
+  updateSettings(changes: Partial<Settings>): void;
+  /** A random entity ID, unique across devices. */
+  createId(): string;
+  /** The current time in ISO 8601 format. */
+  createTimestamp(): string;
+}
+
+export function createAppStore(
+  services: Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'randomSource'>,
+): AppStore {
+  const store = createStore();
+  const schema = bindSchema(store, createDefaultSettings(services.deviceLocale));
+  const { startPersisting, ...persister } = createSqlitePersister(store, services.database);
+  const status = createObservable<StoreStatus>({ state: 'loading' });
+  let loadPromise: Promise<void> | null = null;
+
+  async function loadDatabase(): Promise<void> {
+    try {
+      await startPersisting();
+      status.setValue({ state: 'ready' });
+    } catch (error) {
+      loadPromise = null;
+      status.setValue({
+        state: error instanceof NewerSchemaError ? 'newer_version' : 'unreadable',
+        cause: getErrorMessage(error),
+      });
+    }
+  }
+
+  return {
+    ...schema,
+    ...persister,
+    status,
+    openDatabase() {
+      loadPromise ??= loadDatabase();
+      return loadPromise;
+    },
+    runTransaction: (action) => store.transaction(action),
+    updateSettings: (changes) =>
+      schema.settings.setValue({ ...schema.settings.getValue(), ...changes }),
+    createId: () => bytesToHex(services.randomSource.getRandomBytes(ID_BYTE_COUNT)),
+    createTimestamp: () => new Date(services.clock.getUnixTimeMs()).toISOString(),
+  };
+}

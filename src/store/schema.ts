@@ -1,0 +1,39 @@
+import type { Store } from 'tinybase';
+
+import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
+import type { MutableObservable } from '../core/state/Observable';
+import type { Collection } from './collections';
+import { createNullableValue, createStoredValue } from './createStoredValue';
+import type { KnownPosition } from './KnownPosition';
+import type { Settings } from './settings';
+import { createTable, type Table } from './Table';
+import type { Target } from './targets';
+
+/** Everything in the store. A change to a released shape needs an entry in `migrations.ts`. */
+export interface StoreSchema {
+  readonly targets: Table<Target>;
+  readonly collections: Table<Collection>;
+
+  readonly settings: MutableObservable<Settings>;
+
+  // State of this device.
+  readonly hasCompletedOnboarding: MutableObservable<boolean>;
+  readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
+  readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
+  /** The direction for which the app restarted; null once that direction is in effect. */
+  readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
+}
+
+export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema {
+  return {
+    targets: createTable(store, 'targets'),
+    collections: createTable(store, 'collections'),
+
+    settings: createStoredValue(store, 'settings', defaultSettings),
+
+    hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
+    magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
+    lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
+    pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
+  };
+}

@@ -1,0 +1,59 @@
+import { boolean, number, object, type ObjectSchema, string } from 'yup';
+
+import { COORDINATE_FORMATS, type CoordinateFormat } from '../core/coordinates/formatCoordinates';
+import { isLanguage, type Language, LANGUAGES } from '../core/locale/Language';
+import { UNIT_SYSTEMS, type UnitSystem } from '../core/units/length';
+import type { DeviceLocale } from '../services/DeviceLocale';
+
+export const THEME_NAMES = ['dark', 'light', 'night'] as const;
+export type ThemeName = (typeof THEME_NAMES)[number];
+
+export const NORTH_REFERENCES = ['true', 'magnetic'] as const;
+export type NorthReference = (typeof NORTH_REFERENCES)[number];
+
+export const REFRESH_MODES = ['auto', 'fixed'] as const;
+export type RefreshMode = (typeof REFRESH_MODES)[number];
+
+export const MINIMUM_FIXED_INTERVAL_S = 1;
+export const MAXIMUM_FIXED_INTERVAL_S = 300;
+
+export interface Settings {
+  readonly language: Language;
+  readonly units: UnitSystem;
+  readonly theme: ThemeName;
+  readonly northRef: NorthReference;
+  readonly coordinateFormat: CoordinateFormat;
+  readonly haptics: boolean;
+  readonly refreshMode: RefreshMode;
+  readonly fixedIntervalS: number;
+}
+
+export const fixedIntervalSchema = number()
+  .required()
+  .integer()
+  .min(MINIMUM_FIXED_INTERVAL_S)
+  .max(MAXIMUM_FIXED_INTERVAL_S);
+
+export const settingsSchema: ObjectSchema<Settings> = object({
+  language: string().required().oneOf(LANGUAGES),
+  units: string().required().oneOf(UNIT_SYSTEMS),
+  theme: string().required().oneOf(THEME_NAMES),
+  northRef: string().required().oneOf(NORTH_REFERENCES),
+  coordinateFormat: string().required().oneOf(COORDINATE_FORMATS),
+  haptics: boolean().required(),
+  refreshMode: string().required().oneOf(REFRESH_MODES),
+  fixedIntervalS: fixedIntervalSchema,
+});
+
+export function createDefaultSettings(deviceLocale: DeviceLocale): Settings {
+  return {
+    language: deviceLocale.getPreferredLanguages().find(isLanguage) ?? 'en',
+    units: deviceLocale.isMetric() ? 'metric' : 'imperial',
+    theme: 'dark',
+    northRef: 'true',
+    coordinateFormat: 'decimal',
+    haptics: true,
+    refreshMode: 'auto',
+    fixedIntervalS: 5,
+  };
+}

@@ -1,0 +1,61 @@
+import type { Changes, Content, Store, Tables, Values } from 'tinybase';
+
+import type { Database, SqlStatement } from '../services/Database';
+
+export async function readStoreContent(database: Database): Promise<Content> {
+  const storedRows = await database.executeQuery<{
+    table_name: string;
+    row_id: string;
+    json: string;
+  }>('SELECT table_name, row_id, json FROM store_rows ORDER BY rowid');
+  const storedValues = await database.executeQuery<{ key: string; json: string }>(
+    'SELECT key, json FROM store_values',
+  );
+  const tables: Tables = {};
+  for (const { table_name: tableName, row_id: rowId, json } of storedRows) {
+    tables[tableName] ??= {};
+    tables[tableName][rowId] = JSON.parse(json);
+  }
+  const values: Values = {};
+  for (const { key, json } of storedValues) {
+    values[key] = JSON.parse(json);
+  }
+  return [tables, values];
+}
+
+function createRowStatement(store: Store, tableName: string, rowId: string): SqlStatement {
+  if (!store.hasRow(tableName, rowId)) {
+    return {
+      sql: 'DELETE FROM store_rows WHERE table_name = ? AND row_id = ?',
+      parameters: [tableName, rowId],
+    };
+  }
+  return {
+    sql: `INSERT INTO store_rows (table_name, row_id, json) VALUES (?, ?, ?)
+      ON CONFLICT (table_name, row_id) DO UPDATE SET json = excluded.json`,
+    parameters: [tableName, rowId, JSON.stringify(store.getRow(tableName, rowId))],
+  };
+}
+
+function createValueStatement(store: Store, key: string): SqlStatement {
+  if (!store.hasValue(key)) {
+    return { sql: 'DELETE FROM store_values WHERE key = ?', parameters: [key] };
+  }
+  return {
+    sql: 'INSERT OR REPLACE INTO store_values (key, json) VALUES (?, ?)',
+    parameters: [key, JSON.stringify(store.getValue(key))],
+  };
+}
+
+/** Returns the statements that write the current state of each row and value in `changes`. */
+export function createChangeStatements(store: Store, changes: Changes): SqlStatement[] {
+  const [tableChanges, valueChanges] = changes;
+  const rowStatements = Object.entries(tableChanges).flatMap(([tableName, rowChanges]) =>
+    // TinyBase reports `undefined` for a table whose last row was deleted.
+    rowChanges === undefined
+      ? [{ sql: 'DELETE FROM store_rows WHERE table_name = ?', parameters: [tableName] }]
+      : Object.keys(rowChanges).map((rowId) => createRowStatement(store, tableName, rowId)),
+  );
+  const valueStatements = Object.keys(valueChanges).map((key) => createValueStatement(store, key));
+  return [...rowStatements, ...valueStatements];
+}

@@ -1,0 +1,143 @@
+import { boolean, number, object, type ObjectSchema, string } from 'yup';
+
+import type { LatLon } from '../core/geodesy/LatLon';
+import type { AppStore } from './AppStore';
+import {
+  createNameSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  timestampSchema,
+} from './fieldSchemas';
+import type { Entity } from './Table';
+
+export const MAXIMUM_TARGET_NAME_LENGTH = 60;
+export const MAXIMUM_NOTE_LENGTH = 10_000;
+
+export const TARGET_SOURCES = [
+  'map',
+  'coords',
+  'photo',
+  'qr',
+  'note',
+  'library',
+  'here',
+  'file',
+  'gnss',
+  'link',
+] as const;
+export type TargetSource = (typeof TARGET_SOURCES)[number];
+
+export const TARGET_COLOURS = ['blue', 'violet', 'pink', 'orange', 'yellow', 'gray'] as const;
+export type TargetColour = (typeof TARGET_COLOURS)[number];
+
+export const TARGET_ICONS = [
+  'car',
+  'home',
+  'bed',
+  'tent',
+  'food',
+  'water',
+  'flag',
+  'people',
+  'tower',
+  'landmark',
+  'city',
+  'mountain',
+  'holySite',
+] as const;
+export type TargetIcon = (typeof TARGET_ICONS)[number];
+
+const FIX_TYPES = ['single', 'float', 'fixed'] as const;
+
+export interface Target extends Entity, LatLon {
+  readonly name: string;
+  /** Metres above mean sea level. */
+  readonly alt: number | null;
+  readonly source: TargetSource;
+  readonly collectionId: string | null;
+  readonly colour: TargetColour;
+  /** With null, the pin shows the first letter of `name`. */
+  readonly icon: TargetIcon | null;
+  readonly note: string;
+  /** A `FileStorage` path below `photos/`. */
+  readonly photoUri: string | null;
+  /** Horizontal accuracy, when the position was measured by this device. */
+  readonly accuracyM: number | null;
+  /** Set when the position came from the positioning engine. */
+  readonly fixType: (typeof FIX_TYPES)[number] | null;
+  readonly showOnCompass: boolean;
+  /** Whether the user sent the target to the watch. */
+  readonly showOnWatch: boolean;
+  /** Whether the watch acknowledged the current version of the target. */
+  readonly syncedToWatch: boolean;
+  readonly createdAt: string;
+  readonly updatedAt: string;
+}
+
+export const targetNameSchema = createNameSchema(MAXIMUM_TARGET_NAME_LENGTH);
+export const targetNoteSchema = string().defined().max(MAXIMUM_NOTE_LENGTH);
+
+export const targetSchema: ObjectSchema<Target> = object({
+  id: idSchema,
+  name: targetNameSchema,
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  alt: number().nullable().defined(),
+  source: string().required().oneOf(TARGET_SOURCES),
+  collectionId: idSchema.nullable(),
+  colour: string().required().oneOf(TARGET_COLOURS),
+  icon: string().oneOf(TARGET_ICONS).nullable().defined(),
+  note: targetNoteSchema,
+  photoUri: string()
+    .matches(/^photos\/[\w-]+\.\w+$/)
+    .nullable()
+    .defined(),
+  accuracyM: number().min(0).nullable().defined(),
+  fixType: string().oneOf(FIX_TYPES).nullable().defined(),
+  showOnCompass: boolean().required(),
+  showOnWatch: boolean().required(),
+  syncedToWatch: boolean().required(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+
+export type TargetChanges = Partial<
+  Omit<Target, 'id' | 'createdAt' | 'updatedAt' | 'syncedToWatch'>
+>;
+export type TargetDraft = TargetChanges & Pick<Target, 'name' | 'lat' | 'lon' | 'source'>;
+
+/** The caller has validated `draft`. */
+export function addTarget(store: AppStore, draft: TargetDraft): Target {
+  const timestamp = store.createTimestamp();
+  const target: Target = {
+    id: store.createId(),
+    name: draft.name,
+    lat: draft.lat,
+    lon: draft.lon,
+    alt: draft.alt ?? null,
+    source: draft.source,
+    collectionId: draft.collectionId ?? null,
+    colour: draft.colour ?? 'blue',
+    icon: draft.icon ?? null,
+    note: draft.note ?? '',
+    photoUri: draft.photoUri ?? null,
+    accuracyM: draft.accuracyM ?? null,
+    fixType: draft.fixType ?? null,
+    showOnCompass: draft.showOnCompass ?? true,
+    showOnWatch: draft.showOnWatch ?? false,
+    syncedToWatch: false,
+    createdAt: timestamp,
+    updatedAt: timestamp,
+  };
+  store.targets.putEntity(target);
+  return target;
+}
+
+export function updateTarget(store: AppStore, targetId: string, changes: TargetChanges): void {
+  store.targets.updateEntity(targetId, {
+    ...changes,
+    syncedToWatch: false,
+    updatedAt: store.createTimestamp(),
+  });
+}

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { type Tone, TONE_COLORS } from '../theme/colors';
+import { RADII } from '../theme/metrics';
+import type { Action } from './Action';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { InlineButton } from './InlineButton';
+import { Spinner } from './Spinner';
+
+export interface BannerProps {
+  /** `pending` shows a spinner. */
+  readonly icon: IconName | 'pending';
+  readonly title: string;
+  readonly message?: string;
+  readonly tone?: Tone;
+  readonly action?: Action;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** Reports a state while the rest of the screen keeps working. */
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+  style,
+}: BannerProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const { content, container } = TONE_COLORS[tone];
+  const isNeutral = tone === 'neutral';
+  const button = action && <InlineButton {...action} color={isNeutral ? 'primary' : content} />;
+  return (
+    <Card fill={container} style={[styles.banner, style]}>
+      {icon === 'pending' ? (
+        <Spinner />
+      ) : (
+        <Icon name={icon} color={isNeutral ? 'onSurfaceVariant' : content} />
+      )}
+      <View style={styles.texts}>
+        <AppText variant="labelLarge" weight={600}>
+          {title}
+        </AppText>
+        {message !== undefined && (
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {message}
+          </AppText>
+        )}
+        {isLargeText && <View style={styles.stackedAction}>{button}</View>}
+      </View>
+      {!isLargeText && button}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: 56,
+    borderRadius: RADII.banner,
+    paddingStart: 16,
+    paddingEnd: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  texts: { flex: 1, paddingVertical: 10, paddingStart: 12, paddingEnd: 6 },
+  stackedAction: { alignItems: 'flex-end' },
+});

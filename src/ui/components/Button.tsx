@@ -1,0 +1,95 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+import { useAppTheme } from '../theme/AppTheme';
+import type { ColorToken } from '../theme/colors';
+import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
+import type { Action } from './Action';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive';
+
+interface ButtonColors {
+  readonly content: ColorToken;
+  readonly fill?: ColorToken;
+  readonly border?: ColorToken;
+}
+
+const BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
+  filled: { content: 'onPrimary', fill: 'primary' },
+  tonal: { content: 'onSurface', fill: 'surfaceVariant' },
+  text: { content: 'primary' },
+  destructive: { content: 'background', fill: 'error' },
+};
+
+const NIGHT_BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
+  filled: { content: 'primary', fill: 'primaryContainer', border: 'primary' },
+  tonal: { content: 'onSurface', fill: 'surfaceVariant', border: 'outlineVariant' },
+  text: { content: 'primary' },
+  destructive: { content: 'error', fill: 'errorContainer', border: 'error' },
+};
+
+const BUTTON_HEIGHT = 52;
+
+interface ButtonProps extends Action {
+  readonly variant?: ButtonVariant;
+  readonly isDisabled?: boolean;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'filled',
+  isDisabled = false,
+  style,
+}: ButtonProps): ReactElement {
+  const { colors, isNight } = useAppTheme();
+  const enabledColors = (isNight ? NIGHT_BUTTON_COLORS : BUTTON_COLORS)[variant];
+  const { content, fill, border }: ButtonColors = isDisabled
+    ? { content: 'outline', fill: enabledColors.fill && 'surfaceVariant' }
+    : enabledColors;
+  const isEmphasized = variant === 'filled' || variant === 'destructive';
+  return (
+    <Touchable
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        variant === 'text' && styles.textButton,
+        fill && { backgroundColor: colors[fill] },
+        border && { borderColor: colors[border], borderWidth: NIGHT_OUTLINE_WIDTH },
+        style,
+      ]}
+    >
+      {icon && <Icon name={icon} size={20} color={content} />}
+      <AppText
+        variant="titleMedium"
+        color={content}
+        weight={isEmphasized ? 600 : 500}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: BUTTON_HEIGHT,
+    borderRadius: BUTTON_HEIGHT / 2,
+    paddingHorizontal: 16,
+    paddingVertical: 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+  textButton: { minHeight: MINIMUM_TOUCH_SIZE },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  readonly title: ReactNode;
+  readonly subtitle?: ReactNode;
+  readonly icon?: IconName;
+  /** A badge or tile in place of `icon`. */
+  readonly leading?: ReactNode;
+  /** The current value of a setting. */
+  readonly value?: string;
+  readonly trailing?: ReactNode;
+  readonly hasChevron?: boolean;
+  readonly isDestructive?: boolean;
+  /** Limits `title` and `subtitle`, which otherwise wrap without limit. */
+  readonly maximumLineCount?: number;
+  readonly onPress?: () => void;
+  readonly onLongPress?: TouchableProps['onLongPress'];
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  value,
+  trailing,
+  hasChevron = false,
+  isDestructive = false,
+  maximumLineCount,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <AppText variant="bodyMedium" color="onSurfaceVariant" style={!isLargeText && styles.value}>
+      {value}
+    </AppText>
+  );
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
+      <View style={styles.texts}>
+        <AppText
+          variant="titleMedium"
+          color={isDestructive ? 'error' : 'onSurface'}
+          numberOfLines={maximumLineCount}
+        >
+          {title}
+        </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="bodyMedium" color="onSurfaceVariant" numberOfLines={maximumLineCount}>
+            {subtitle}
+          </AppText>
+        )}
+        {isLargeText && valueText}
+      </View>
+      {!isLargeText && valueText}
+      {trailing}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
+        </View>
+      )}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View {...accessibilityProps} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      {...accessibilityProps}
+      onPress={() => onPress()}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 54,
+    paddingHorizontal: 16,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+  },
+  texts: { flex: 1, gap: 1, paddingVertical: 12 },
+  value: { maxWidth: '42%', textAlign: 'end' },
+  chevron: { marginStart: -8, marginEnd: -4 },
+});

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import type { Position, PositionState } from '../../runtime/position/PositionState';
+import { useFailureToast } from '../hooks/useFailureToast';
+import { useLocalization } from '../hooks/useLocalization';
+import { useRuntime } from '../hooks/useRuntime';
+import { useAgeMs } from '../hooks/useTicks';
+import { Banner, type BannerProps } from './Banner';
+
+interface LocationBannerProps extends Pick<BannerProps, 'style'> {
+  readonly state: PositionState;
+}
+
+/** Says why there is no current position and offers the fix. Renders nothing when there is one. */
+export function LocationBanner({ state, style }: LocationBannerProps): ReactElement | null {
+  const { permissions, services } = useRuntime();
+  const { t } = useLocalization();
+  const showFailure = useFailureToast();
+  const { status, position } = state;
+
+  function enableLocation(): void {
+    const request =
+      status === 'disabled'
+        ? services.locationProvider.openSettings()
+        : permissions.requestOrOpenSettings('location');
+    request.catch(showFailure);
+  }
+
+  if (status === 'active' || status === 'checking') {
+    return null;
+  }
+  if (position !== null) {
+    return <LostSignalBanner position={position} style={style} />;
+  }
+  return (
+    <Banner
+      icon={status === 'searching' ? 'pending' : 'map-marker-off-outline'}
+      title={t(`common.location.${status}.title`)}
+      message={t(`common.location.${status}.message`)}
+      action={
+        status === 'searching'
+          ? undefined
+          : { label: t(`common.location.${status}.action`), onPress: enableLocation }
+      }
+      style={style}
+    />
+  );
+}
+
+interface LostSignalBannerProps extends Pick<BannerProps, 'style'> {
+  readonly position: Position;
+}
+
+function LostSignalBanner({ position, style }: LostSignalBannerProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const ageMs = useAgeMs(position.timestampMs);
+  return (
+    <Banner
+      icon="crosshairs-question"
+      title={t('common.location.lost.title')}
+      message={t('common.location.lost.message', { age: formatter.formatAge(ageMs) })}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import {
+  createCenteredViewBox,
+  createTickPath,
+  listTickAngles,
+} from '../instruments/polarGeometry';
+import { useAppTheme } from '../theme/AppTheme';
+import { type Tone, TONE_COLORS } from '../theme/colors';
+import type { Action } from './Action';
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+const RING_SIZE = 168;
+const DISC_RADIUS = 56;
+const MINOR_TICK_PATH = createTickPath(listTickAngles(5, 30), RING_SIZE / 2, 5);
+const MAJOR_TICK_PATH = createTickPath(listTickAngles(30), RING_SIZE / 2, 10);
+
+interface StateEmblemProps extends PropsWithChildren {
+  readonly tone: Tone;
+}
+
+/** The tick ring and disc of a full-screen state, around an icon or a drawing. */
+export function StateEmblem({ tone, children }: StateEmblemProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View aria-hidden style={styles.emblem}>
+      <Svg viewBox={createCenteredViewBox(RING_SIZE)} style={StyleSheet.absoluteFill}>
+        <Path d={MINOR_TICK_PATH} stroke={colors.outline} strokeOpacity={0.6} />
+        <Path d={MAJOR_TICK_PATH} stroke={colors.outline} strokeWidth={1.5} />
+        <Circle r={DISC_RADIUS} fill={colors[TONE_COLORS[tone].container]} />
+      </Svg>
+      <View>{children}</View>
+    </View>
+  );
+}
+
+interface StateViewProps extends PropsWithChildren {
+  readonly icon: IconName;
+  readonly tone: Tone;
+  readonly title: string;
+  readonly message: string;
+  readonly primaryAction?: Action;
+  readonly secondaryAction?: Action;
+}
+
+/** The full-screen pattern for empty, error, denied, unsupported and offline states. */
+export function StateView({
+  icon,
+  tone,
+  title,
+  message,
+  primaryAction,
+  secondaryAction,
+  children,
+}: StateViewProps): ReactElement {
+  return (
+    <View style={styles.container}>
+      <StateEmblem tone={tone}>
+        <Icon name={icon} size={44} color={TONE_COLORS[tone].content} />
+      </StateEmblem>
+      <AppText role="heading" variant="titleLarge" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      <AppText color="onSurfaceVariant" align="center" style={styles.message}>
+        {message}
+      </AppText>
+      {primaryAction && <Button {...primaryAction} style={styles.primaryButton} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+    paddingHorizontal: 16,
+    paddingTop: 24,
+    paddingBottom: 56,
+  },
+  emblem: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  title: { marginTop: 20 },
+  message: { maxWidth: 300 },
+  primaryButton: { minWidth: 248, maxWidth: '100%', marginTop: 16 },
+});

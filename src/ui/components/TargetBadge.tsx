@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Target, TargetIcon } from '../../store/targets';
+import { useAppTheme } from '../theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+export const TARGET_ICON_NAMES: Record<TargetIcon, IconName> = {
+  car: 'car',
+  home: 'home',
+  bed: 'bed',
+  tent: 'tent',
+  food: 'silverware-fork-knife',
+  water: 'water',
+  flag: 'flag',
+  people: 'account-multiple',
+  tower: 'eiffel-tower',
+  landmark: 'bank',
+  city: 'city-variant-outline',
+  mountain: 'image-filter-hdr',
+  holySite: 'star-four-points-outline',
+};
+
+/** The first code point of `name`, so that an emoji stays whole. */
+export function getInitial(name: string): string {
+  return (Array.from(name.trim())[0] ?? '').toUpperCase();
+}
+
+interface TargetBadgeProps {
+  readonly target: Pick<Target, 'name' | 'colour' | 'icon'>;
+  readonly size?: number;
+}
+
+/** A target's circle, with its icon or initial. */
+export function TargetBadge({ target, size = 40 }: TargetBadgeProps): ReactElement {
+  const { colors, isNight, targetColors } = useAppTheme();
+  const targetColor = targetColors[target.colour];
+  const glyphColor = isNight ? targetColor : colors.background;
+  const backgroundColor = isNight ? colors.background : targetColor;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.badge,
+        { width: size, height: size, backgroundColor, borderColor: targetColor },
+      ]}
+    >
+      {target.icon === null ? (
+        <AppText
+          weight={600}
+          allowFontScaling={false}
+          style={{ color: glyphColor, fontSize: size * 0.44, lineHeight: size * 0.7 }}
+        >
+          {getInitial(target.name)}
+        </AppText>
+      ) : (
+        <Icon
+          name={TARGET_ICON_NAMES[target.icon]}
+          size={Math.round(size * 0.6)}
+          tint={glyphColor}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    borderRadius: RADII.full,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,26 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useIsScreenActive } from './useIsScreenActive';
+import { useRuntime } from './useRuntime';
+
+/** Calls `listener` when the screen becomes active, and then once a second while it is. */
+export function useTickListener(listener: () => void): void {
+  const { ticker } = useRuntime().services;
+  const isScreenActive = useIsScreenActive();
+  const handleTick = useEffectEvent(listener);
+  useEffect(() => {
+    if (!isScreenActive) {
+      return undefined;
+    }
+    handleTick();
+    return ticker.subscribeToTicks(() => handleTick());
+  }, [isScreenActive, ticker]);
+}
+
+/** The time since `timestampMs` on the monotonic clock. Renders once a second. */
+export function useAgeMs(timestampMs: number): number {
+  const { clock } = useRuntime().services;
+  const [nowMs, setNowMs] = useState(() => clock.getMonotonicTimeMs());
+  useTickListener(() => setNowMs(clock.getMonotonicTimeMs()));
+  return Math.max(0, nowMs - timestampMs);
+}

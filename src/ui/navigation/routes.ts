@@ -1,0 +1,35 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Compass: undefined;
+  Targets: undefined;
+  Tools: undefined;
+};
+
+export type StackRoutes = {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+
+  Calibration: undefined;
+  Navigate: { targetId: string };
+
+  AddTarget: undefined;
+  EditTarget: { targetId: string };
+  TargetDetail: { targetId: string };
+
+  Settings: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+/** Features reach each other through route names, never through imports. */
+export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
+  return useNavigation();
+}

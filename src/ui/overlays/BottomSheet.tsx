@@ -1,0 +1,83 @@
+import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
+import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../components/AppText';
+import { getSurfaceStyle } from '../components/Card';
+import { useAppTheme } from '../theme/AppTheme';
+import { RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { Overlay } from './Overlay';
+
+const SLIDE_TIMING = { duration: 250, easing: Easing.bezier(0.2, 0, 0, 1) };
+const SLIDE_DISTANCE = 160;
+const DISMISS_DRAG_DISTANCE = 80;
+
+interface BottomSheetProps extends PropsWithChildren {
+  readonly title: string;
+  readonly subtitle?: string;
+  readonly onDismiss: () => void;
+}
+
+/** Visible while mounted. Dragging its header down dismisses it. */
+export function BottomSheet({
+  title,
+  subtitle,
+  onDismiss,
+  children,
+}: BottomSheetProps): ReactElement {
+  const theme = useAppTheme();
+  const insets = useSafeAreaInsets();
+  const offsetY = useSharedValue(SLIDE_DISTANCE);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+
+  const dragResponder = useMemo(
+    () =>
+      PanResponder.create({
+        onStartShouldSetPanResponder: () => true,
+        onPanResponderMove: (_event, { dy }) => offsetY.set(Math.max(0, dy)),
+        onPanResponderRelease: (_event, { dy }) =>
+          dy > DISMISS_DRAG_DISTANCE ? onDismiss() : offsetY.set(withTiming(0, SLIDE_TIMING)),
+      }),
+    [offsetY, onDismiss],
+  );
+
+  return (
+    <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
+      <Animated.View style={[styles.sheet, getSurfaceStyle(theme, 'surface'), slideStyle]}>
+        <View {...dragResponder.panHandlers} style={styles.header}>
+          <View style={[styles.handle, { backgroundColor: theme.colors.outline }]} />
+          <AppText role="heading" variant="titleLarge" align="center">
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+        >
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { justifyContent: 'flex-end', paddingTop: 24 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADII.sheet, borderTopRightRadius: RADII.sheet },
+  header: { alignItems: 'center', gap: 4, padding: SCREEN_MARGIN, paddingTop: 12 },
+  handle: { width: 32, height: 4, borderRadius: 2, marginBottom: 14 },
+  content: { paddingHorizontal: SCREEN_MARGIN, gap: 12 },
+});

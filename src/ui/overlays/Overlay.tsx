@@ -1,0 +1,58 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLocalization } from '../hooks/useLocalization';
+import { useAppTheme } from '../theme/AppTheme';
+
+interface OverlayProps extends PropsWithChildren {
+  readonly label: string;
+  /** Called for a tap on the backdrop and for the system's back action. */
+  readonly onDismiss: () => void;
+  /** Positions `children` in the space between the status bar and the keyboard. */
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/**
+ * The modal layer of dialogs, sheets and menus. It is visible while mounted. A native modal, unlike
+ * a portal, keeps the screen reader's focus inside it on both platforms.
+ */
+export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={label}
+      onRequestClose={onDismiss}
+    >
+      <Pressable
+        role="button"
+        aria-label={t('common.actions.close')}
+        onPress={onDismiss}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
+        <View onAccessibilityEscape={onDismiss} style={[styles.layer, style]}>
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,22 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { ThemeProvider } from 'react-native-paper';
+
+import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { createAppTheme, useAppTheme } from './AppTheme';
+
+/** Keeps a full-screen sky or camera view dark in the light theme. The night theme stays red. */
+export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
+  const theme = useAppTheme();
+  const isScreenActive = useIsScreenActive();
+  const darkTheme = useMemo(
+    () => (theme.dark ? theme : createAppTheme('dark', theme.script)),
+    [theme],
+  );
+  return (
+    <ThemeProvider theme={darkTheme}>
+      {isScreenActive && <StatusBar barStyle="light-content" />}
+      {children}
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,96 @@
+import type { ThemeName } from '../../store/settings';
+import type { TargetColour } from '../../store/targets';
+
+const DARK_COLORS = {
+  background: '#000000',
+  surface: '#111416',
+  surfaceVariant: '#1E2326',
+  outlineVariant: '#2B3135',
+  outline: '#707A80',
+  onSurface: '#F2F5F4',
+  onSurfaceVariant: '#A0AAAF',
+  primary: '#5CEBBB',
+  onPrimary: '#00241A',
+  primaryContainer: '#0C2E25',
+  warning: '#FFC257',
+  warningContainer: '#2B2008',
+  error: '#FF8F85',
+  errorContainer: '#331210',
+};
+
+export type ColorToken = keyof typeof DARK_COLORS;
+export type Palette = Readonly<Record<ColorToken, string>>;
+
+export const PALETTES: Record<ThemeName, Palette> = {
+  dark: DARK_COLORS,
+  light: {
+    background: '#FFFFFF',
+    surface: '#F1F4F3',
+    surfaceVariant: '#E2E8E6',
+    outlineVariant: '#CDD5D3',
+    outline: '#667176',
+    onSurface: '#0A0F0E',
+    onSurfaceVariant: '#414B4F',
+    primary: '#00664D',
+    onPrimary: '#FFFFFF',
+    primaryContainer: '#CBF3E3',
+    warning: '#744600',
+    warningContainer: '#FFEBC2',
+    error: '#AE2018',
+    errorContainer: '#FDE6E3',
+  },
+  night: {
+    background: '#000000',
+    surface: '#100000',
+    surfaceVariant: '#1E0000',
+    outlineVariant: '#420000',
+    outline: '#C80000',
+    onSurface: '#FF3624',
+    onSurfaceVariant: '#F5180C',
+    primary: '#FF3624',
+    onPrimary: '#000000',
+    primaryContainer: '#240000',
+    warning: '#FF3624',
+    warningContainer: '#240000',
+    error: '#FF3624',
+    errorContainer: '#240000',
+  },
+};
+
+const NIGHT_RED = PALETTES.night.primary;
+
+export const TARGET_PALETTES: Record<ThemeName, Readonly<Record<TargetColour, string>>> = {
+  dark: {
+    blue: '#82B8FF',
+    violet: '#BFA6FF',
+    pink: '#FF9CC6',
+    orange: '#FFA871',
+    yellow: '#EBD975',
+    gray: '#C5CED2',
+  },
+  light: {
+    blue: '#1757B8',
+    violet: '#6438BF',
+    pink: '#AB1F63',
+    orange: '#A84400',
+    yellow: '#6E5E00',
+    gray: '#465055',
+  },
+  night: {
+    blue: NIGHT_RED,
+    violet: NIGHT_RED,
+    pink: NIGHT_RED,
+    orange: NIGHT_RED,
+    yellow: NIGHT_RED,
+    gray: NIGHT_RED,
+  },
+};
+
+export type Tone = 'primary' | 'neutral' | 'warning' | 'error';
+
+export const TONE_COLORS: Record<Tone, { content: ColorToken; container: ColorToken }> = {
+  primary: { content: 'primary', container: 'primaryContainer' },
+  neutral: { content: 'onSurface', container: 'surfaceVariant' },
+  warning: { content: 'warning', container: 'warningContainer' },
+  error: { content: 'error', container: 'errorContainer' },
+};
