@@ -1,0 +1,43 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  turn: {
+    left: 'استدر يسارًا {{angle}}',
+    right: 'استدر يمينًا {{angle}}',
+    ahead: 'إلى الأمام مباشرة',
+  },
+  spokenTurn: {
+    left: 'استدر يسارًا {{angle}}',
+    right: 'استدر يمينًا {{angle}}',
+    ahead: 'إلى الأمام مباشرة',
+  },
+  onCourse: 'في الاتجاه الصحيح',
+  spokenOnCourse: 'في الاتجاه الصحيح',
+  head: 'اتجه نحو {{bearing}}',
+  spokenHead: 'اتجه نحو {{bearing}}',
+  summary: '{{name}}، {{distance}}، {{instruction}}',
+  staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
+  noPosition: 'في انتظار تحديد موقعك',
+  arrival: {
+    title: 'لقد وصلت',
+    message: '{{name}} في نطاق {{distance}} تقريبًا.',
+  },
+  course: {
+    title: 'حسب اتجاه سيرك',
+    message: 'تدوير الهاتف لا يحرّك السهم.',
+  },
+  poorCompass: {
+    title: 'قد يكون السهم غير دقيق',
+    message: 'ابتعد عن المعادن.',
+    action: 'معايرة',
+  },
+  noCompass: {
+    title: 'ابدأ المشي ليظهر السهم',
+    message: 'لا يحتوي هذا الهاتف على مستشعر بوصلة.',
+  },
+  poorFix: {
+    title: 'إشارة الأقمار ضعيفة',
+    message: 'قد يبلغ الخطأ في موقعك {{distance}}.',
+  },
+};

@@ -1,0 +1,40 @@
+export const en = {
+  turn: {
+    left: 'Turn left {{angle}}',
+    right: 'Turn right {{angle}}',
+    ahead: 'Straight ahead',
+  },
+  spokenTurn: {
+    left: 'turn left {{angle}}',
+    right: 'turn right {{angle}}',
+    ahead: 'straight ahead',
+  },
+  onCourse: 'On course',
+  spokenOnCourse: 'on course',
+  head: 'Head {{bearing}}',
+  spokenHead: 'head {{bearing}}',
+  summary: '{{name}}, {{distance}}, {{instruction}}',
+  staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
+  noPosition: 'Waiting for your position',
+  arrival: {
+    title: 'You’re here',
+    message: '{{name}} is within about {{distance}}.',
+  },
+  course: {
+    title: 'Using your direction of travel',
+    message: 'Turning the phone won’t move the arrow.',
+  },
+  poorCompass: {
+    title: 'The arrow may be wrong',
+    message: 'Move away from metal.',
+    action: 'Calibrate',
+  },
+  noCompass: {
+    title: 'Start walking to get an arrow',
+    message: 'This phone has no compass sensor.',
+  },
+  poorFix: {
+    title: 'Weak satellite signal',
+    message: 'Your position may be {{distance}} off.',
+  },
+} as const;

@@ -1,0 +1,43 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  turn: {
+    left: '{{angle}} à gauche',
+    right: '{{angle}} à droite',
+    ahead: 'Tout droit',
+  },
+  spokenTurn: {
+    left: 'tournez de {{angle}} à gauche',
+    right: 'tournez de {{angle}} à droite',
+    ahead: 'tout droit',
+  },
+  onCourse: 'Bonne direction',
+  spokenOnCourse: 'bonne direction',
+  head: 'Cap {{bearing}}',
+  spokenHead: 'cap {{bearing}}',
+  summary: '{{name}}, {{distance}}, {{instruction}}',
+  staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
+  noPosition: 'En attente de votre position',
+  arrival: {
+    title: 'Vous y êtes',
+    message: '{{name}} est dans un rayon d’environ {{distance}}.',
+  },
+  course: {
+    title: 'Selon votre sens de déplacement',
+    message: 'Tourner le téléphone ne bouge pas la flèche.',
+  },
+  poorCompass: {
+    title: 'La flèche peut se tromper',
+    message: 'Éloignez-vous du métal.',
+    action: 'Étalonner',
+  },
+  noCompass: {
+    title: 'Marchez pour voir la flèche',
+    message: 'Ce téléphone n’a pas de boussole.',
+  },
+  poorFix: {
+    title: 'Signal satellite faible',
+    message: 'Votre position peut être décalée de {{distance}}.',
+  },
+};
