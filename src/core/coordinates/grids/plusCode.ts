@@ -16,7 +16,7 @@ function snapToCellCentre(angleDeg: number, cellSizeDeg: number): number {
   return (Math.floor(angleDeg / cellSizeDeg + 1e-6) + 0.5) * cellSizeDeg;
 }
 
-/** For example `8FW4V75V+9R2`. */
+/** For example `8FW4V75V+9R6`. */
 export function formatPlusCode(position: LatLon): string {
   // pluscodes rounds the first ten digits and the last one separately. On a cell edge they can
   // disagree by 14 m, so it receives the cell centre.

@@ -19,12 +19,12 @@ export interface UtmCoordinates {
 export const POLAR_ZONE = 0;
 export const UPS_FALSE_ORIGIN_M = 2_000_000;
 export const ZONE_COUNT = 60;
+export const SOUTH_FALSE_NORTHING_M = 10_000_000;
+export const SOUTH_LIMIT_DEG = -80;
+export const NORTH_LIMIT_DEG = 84;
 
 const FALSE_EASTING_M = 500_000;
-const SOUTH_FALSE_NORTHING_M = 10_000_000;
 const ZONE_WIDTH_DEG = 6;
-const SOUTH_LIMIT_DEG = -80;
-const NORTH_LIMIT_DEG = 84;
 const BAND_LETTERS = 'CDEFGHJKLMNPQRSTUVWX';
 const BAND_HEIGHT_DEG = 8;
 

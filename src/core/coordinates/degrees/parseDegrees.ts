@@ -1,0 +1,72 @@
+import { combineInterpretations } from '../combineResults';
+import type { LocationParseResult } from '../LocationParseResult';
+import { validateLocation } from '../validateLocation';
+import { findAnglePairs } from './findAnglePairs';
+import { type Angle, findAngles, hasAxisMarker, hasDegreeMark } from './findAngles';
+import { resolveAnglePair } from './resolveAnglePair';
+import { resolveEmbeddedPairs } from './resolveEmbeddedPairs';
+import { rewriteNotations } from './rewriteNotations';
+import { tokenize } from './tokenize';
+
+/** Comparing overlapping pairs takes quadratic time. A longer list is a file to import. */
+const MAXIMUM_NUMBER_COUNT = 200;
+
+const PAIR_WITH_ALTITUDE = /^(-?\d+\.\d+), ?(-?\d+\.\d+), ?(-?\d{1,5}(?:\.\d{1,3})?)(?: ?m)?$/;
+
+/** "48,8584" is one value. "48,85" is a pair, because that is its only complete interpretation. */
+const SINGLE_DECIMAL_COMMA_VALUE = /^[+-]?\d{1,3},(?!1[0-7]\d$|180$)\d{3,}$/;
+
+/** A minus sign or punctuation: "- 33.8, 151.2", "48.8 - 2.2", "48.8-2.2" and "Camp-33.8, 151.2". */
+const AMBIGUOUS_DASH =
+  /(?:^- |(?<=[\d°'"] ?)- |-(?<=(?:[.,]\d{1,20}|[a-z°]|\d['"])-)(?<!\de-))(?=\d)/gim;
+/** ISO 6709 signs both values and has no separator. */
+const ISO_6709_PAIR = /^[+-][\d.]+[+-][\d.]+\/?$/;
+
+function isLoneCoordinate(angle: Angle): boolean {
+  return angle.label === 'lat' || (hasAxisMarker(angle) && hasDegreeMark(angle));
+}
+
+function parseAnglePairs(text: string): LocationParseResult {
+  const tokens = tokenize(text);
+  if (tokens.filter(({ kind }) => kind === 'number').length > MAXIMUM_NUMBER_COUNT) {
+    return { error: 'no_location' };
+  }
+  const spansText = (first: Angle, last: Angle): boolean =>
+    first.startIndex === 0 && last.endIndex === tokens.length;
+
+  const angles = findAngles(tokens);
+  const singleAngle = angles.find((angle) => spansText(angle, angle));
+  // "N 47° 33.454" is one latitude, although it also splits into two angles.
+  if (singleAngle !== undefined && (singleAngle.hemisphere || hasDegreeMark(singleAngle))) {
+    return { error: 'incomplete' };
+  }
+
+  const pairs = findAnglePairs(tokens, angles);
+  const wholeTextPairs = pairs.filter(([first, second]) => spansText(first, second));
+  if (wholeTextPairs.length > 0) {
+    return combineInterpretations(wholeTextPairs.map(resolveAnglePair));
+  }
+
+  const result = resolveEmbeddedPairs(pairs);
+  const hasNoPair = 'error' in result && result.error === 'no_location';
+  const hasOneCoordinate = singleAngle !== undefined || angles.some(isLoneCoordinate);
+  return hasNoPair && hasOneCoordinate ? { error: 'incomplete' } : result;
+}
+
+/** Reads decimal degrees, DDM or DMS from normalised `text`, alone or inside prose. */
+export function parseDegrees(text: string): LocationParseResult {
+  const altitudeMatch = PAIR_WITH_ALTITUDE.exec(text);
+  if (altitudeMatch !== null) {
+    const [lat, lon, alt] = altitudeMatch.slice(1).map(Number);
+    return validateLocation({ lat, lon, alt });
+  }
+  if (SINGLE_DECIMAL_COMMA_VALUE.test(text)) {
+    return { error: 'incomplete' };
+  }
+  const rewrittenText = rewriteNotations(text);
+  const dashReplacements = ISO_6709_PAIR.test(text) ? [' -'] : [' -', ' '];
+  const variants = new Set(
+    dashReplacements.map((replacement) => rewrittenText.replace(AMBIGUOUS_DASH, replacement)),
+  );
+  return combineInterpretations(Array.from(variants, parseAnglePairs));
+}

@@ -1,0 +1,77 @@
+import { combineInterpretations, combineOccurrences } from '../combineResults';
+import type { LocationParseResult } from '../LocationParseResult';
+import type { AnglePair } from './findAnglePairs';
+import { type Angle, countFractionDigits, hasDegreeMark } from './findAngles';
+import { resolveAnglePair } from './resolveAnglePair';
+
+const DEGREES_WITH_AT_MOST_THREE_DIGITS = /^[+-]?\d{1,3}(?!\d)/;
+
+function isMarkedAsCoordinate(angle: Angle): boolean {
+  const hasMinutes = angle.components.length > 1;
+  if (angle.hemisphere !== undefined) {
+    return hasMinutes || hasDegreeMark(angle) || countFractionDigits(angle) > 0;
+  }
+  return angle.label !== undefined || (hasMinutes && hasDegreeMark(angle));
+}
+
+/** Prices and times have two fraction digits; a comma before three is a thousands separator. */
+function hasCoordinatePrecision(pair: AnglePair): boolean {
+  const digitCounts = pair.map(countFractionDigits);
+  const hasDecimalPoints = pair.every(({ components }) => components.join('').includes('.'));
+  return (
+    (Math.min(...digitCounts) >= 1 && Math.max(...digitCounts) >= 4) ||
+    (Math.min(...digitCounts) >= 3 && hasDecimalPoints)
+  );
+}
+
+/** Whether `pair` differs from the other numbers of a message, and has the same markers twice. */
+function isRecognizable(pair: AnglePair): boolean {
+  const [first, second] = pair;
+  return (
+    (first.hemisphere === undefined) === (second.hemisphere === undefined) &&
+    (first.label === undefined) === (second.label === undefined) &&
+    pair.every(({ components }) => DEGREES_WITH_AT_MOST_THREE_DIGITS.test(components[0])) &&
+    (pair.every(isMarkedAsCoordinate) || hasCoordinatePrecision(pair))
+  );
+}
+
+function containsPair(outer: AnglePair, inner: AnglePair): boolean {
+  return outer[0].startIndex <= inner[0].startIndex && outer[1].endIndex >= inner[1].endIndex;
+}
+
+function removeNestedPairs(pairs: readonly AnglePair[]): AnglePair[] {
+  return pairs.filter(
+    (pair) => !pairs.some((other) => containsPair(other, pair) && !containsPair(pair, other)),
+  );
+}
+
+/** In the list "a, b, c, d", removes the pair (b, c). In "a, b, c", both pairs remain. */
+function removeBridgingPairs(pairs: readonly AnglePair[]): AnglePair[] {
+  const keptPairs: AnglePair[] = [];
+  for (const pair of pairs) {
+    const overlapsPrevious = keptPairs.some((kept) => kept[1].numberIndex === pair[0].numberIndex);
+    const overlapsNext = pairs.some((next) => next[0].numberIndex === pair[1].numberIndex);
+    if (!overlapsPrevious || !overlapsNext) {
+      keptPairs.push(pair);
+    }
+  }
+  return keptPairs;
+}
+
+/**
+ * Resolves the coordinates among all the `pairs` of a longer text. A single adjacent marker, as in
+ * "48.8584, 2.2945 west gate", may be prose, so the pair is interpreted with and without it.
+ */
+export function resolveEmbeddedPairs(pairs: readonly AnglePair[]): LocationParseResult {
+  const recognizedPairs = removeBridgingPairs(removeNestedPairs(pairs.filter(isRecognizable)));
+  // Pairs that start at the same number differ in their markers and are one occurrence.
+  const numberIndices = new Set(recognizedPairs.map(([first]) => first.numberIndex));
+  return combineOccurrences(
+    Array.from(numberIndices, (numberIndex) => {
+      const interpretations = recognizedPairs
+        .filter(([first]) => first.numberIndex === numberIndex)
+        .flatMap((recognizedPair) => pairs.filter((pair) => containsPair(pair, recognizedPair)));
+      return combineInterpretations(interpretations.map(resolveAnglePair));
+    }),
+  );
+}

@@ -1,0 +1,93 @@
+import { combineInterpretations } from '../combineResults';
+import { HEMISPHERE_WORDS } from '../degrees/vocabulary';
+import { type Extraction, extractMatches } from '../extractMatches';
+import type { LocationParseResult } from '../LocationParseResult';
+import {
+  convertFromUtm,
+  isInBand,
+  isNorthernBand,
+  isPolarBand,
+  NORTH_LIMIT_DEG,
+  POLAR_ZONE,
+  SOUTH_FALSE_NORTHING_M,
+  SOUTH_LIMIT_DEG,
+  type UtmCoordinates,
+  ZONE_COUNT,
+} from './utm';
+
+type GridPoint = Omit<UtmCoordinates, 'isNorth'>;
+
+const INVALID: LocationParseResult = { error: 'invalid_grid_reference' };
+
+/** UTM and UPS overlap by 30′. The same margin admits a rounded value at the edge of a band. */
+const BAND_MARGIN_DEG = 0.5;
+const MINIMUM_EASTING_M = 100_000;
+const MAXIMUM_EASTING_M = 900_000;
+
+const ZONE = String.raw`\b(?<!\d[.,])(\d{1,2}) ?([a-z]|north|south|nord|sud|norte|sur)`;
+const GAP = String.raw`[\s,;:/]`;
+const FRACTION = String.raw`(?:\.\d+|,\d{1,3})?(?!\d)`;
+const EASTING = String.raw`(?:(?:e|x|easting)[ :=]{0,3})?(\d{5,7}${FRACTION})(?: ?m)?(?: ?e)?`;
+const NORTHING = String.raw`(?:(?:n|y|northing)[ :=]{0,3})?(\d{1,9}${FRACTION})(?! \d{3} \d{3})`;
+const UTM_PATTERN = new RegExp(`${ZONE}${GAP}{0,3}${EASTING}${GAP}{1,3}${NORTHING}`, 'gi');
+
+const UPS_PATTERN = /\b([ABYZ]) (\d{6,7}(?:\.\d+)?)(?: ?mE)?,? (\d{6,7}(?:\.\d+)?)(?!\d)/g;
+
+function resolveInBand(
+  point: GridPoint,
+  bandLetter: string,
+  marginDeg: number,
+): LocationParseResult {
+  const location = convertFromUtm({ ...point, isNorth: isNorthernBand(bandLetter) });
+  return isInBand(location.lat, bandLetter, marginDeg) ? { location } : INVALID;
+}
+
+function resolveInHemisphere(point: GridPoint, isNorth: boolean): LocationParseResult {
+  const location = convertFromUtm({ ...point, isNorth });
+  const isInGrid =
+    location.lat >= SOUTH_LIMIT_DEG - BAND_MARGIN_DEG &&
+    location.lat <= NORTH_LIMIT_DEG + BAND_MARGIN_DEG;
+  return isInGrid ? { location } : INVALID;
+}
+
+function isInZoneRange({ zone, eastingM, northingM }: GridPoint): boolean {
+  const isEastingValid = eastingM >= MINIMUM_EASTING_M && eastingM <= MAXIMUM_EASTING_M;
+  return zone >= 1 && zone <= ZONE_COUNT && isEastingValid && northingM <= SOUTH_FALSE_NORTHING_M;
+}
+
+function parseUtmMatch(match: RegExpExecArray): LocationParseResult {
+  const [, zoneText, designator, eastingText, northingText] = match;
+  const point = {
+    zone: Number(zoneText),
+    eastingM: Number(eastingText.replace(',', '.')),
+    northingM: Number(northingText.replace(',', '.')),
+  };
+  const letter = designator.toUpperCase();
+  if (!isInZoneRange(point) || isPolarBand(letter)) {
+    return INVALID;
+  }
+  // Band N is in the northern hemisphere, so both meanings of N agree. Band S is also northern.
+  if (letter === 'N' || designator.length > 1) {
+    return resolveInHemisphere(point, HEMISPHERE_WORDS.get(designator.toLowerCase()) === 'N');
+  }
+  if (letter === 'S') {
+    return combineInterpretations([
+      resolveInBand(point, 'S', 0),
+      resolveInHemisphere(point, false),
+    ]);
+  }
+  return resolveInBand(point, letter, BAND_MARGIN_DEG);
+}
+
+/** Extracts "31U 448252 5411955" and its variants from normalised `text`. */
+export function extractUtm(text: string): Extraction {
+  return extractMatches(text, UTM_PATTERN, parseUtmMatch);
+}
+
+/** Extracts polar coordinates such as "Z 2106113 1398202" from normalised `text`. */
+export function extractUps(text: string): Extraction {
+  return extractMatches(text, UPS_PATTERN, ([, bandLetter, easting, northing]) => {
+    const point = { zone: POLAR_ZONE, eastingM: Number(easting), northingM: Number(northing) };
+    return resolveInBand(point, bandLetter, BAND_MARGIN_DEG);
+  });
+}
