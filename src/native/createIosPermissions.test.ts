@@ -1,0 +1,39 @@
+import { createIosPermissions } from './createIosPermissions';
+
+function createLibrary(checkedStatus, accuracy) {
+  return {
+    check: async () => checkedStatus,
+    request: async () => 'granted',
+    checkLocationAccuracy: async () => accuracy,
+    requestLocationAccuracy: jest.fn(),
+  };
+}
+
+test.each([
+  ['granted', 'full', 'granted'],
+  ['granted', 'reduced', 'approximate'],
+  ['denied', 'reduced', 'denied'],
+  ['blocked', 'reduced', 'blocked'],
+])('maps %s location with %s accuracy to %s', async (status, accuracy, expected) => {
+  const permissions = createIosPermissions(createLibrary(status, accuracy));
+  expect(await permissions.checkPermission('location')).toBe(expected);
+});
+
+test.each(['localNetwork', 'nearbyDevices', 'notifications', 'photoLocation'])(
+  'grants %s without a prompt',
+  async (name) => {
+    expect(await createIosPermissions({}).requestPermission(name)).toBe('granted');
+  },
+);
+
+test('asks for precise location when approximate location was granted earlier', async () => {
+  const library = createLibrary('granted', 'reduced');
+  await createIosPermissions(library).requestPermission('location');
+  expect(library.requestLocationAccuracy).toHaveBeenCalledTimes(1);
+});
+
+test('shows no second prompt when the user chooses approximate location', async () => {
+  const library = createLibrary('denied', 'reduced');
+  await createIosPermissions(library).requestPermission('location');
+  expect(library.requestLocationAccuracy).not.toHaveBeenCalled();
+});

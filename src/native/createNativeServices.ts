@@ -1,0 +1,94 @@
+import * as fileSystem from '@dr.pogodin/react-native-fs';
+import { open as openConnection } from '@op-engineering/op-sqlite';
+import Clipboard from '@react-native-clipboard/clipboard';
+import * as netInfo from '@react-native-community/netinfo';
+import * as documentPicker from '@react-native-documents/picker';
+import * as keepAwake from '@sayem314/react-native-keep-awake';
+import {
+  AccessibilityInfo,
+  AppState,
+  I18nManager,
+  Linking,
+  PermissionsAndroid,
+  Platform,
+  Vibration,
+} from 'react-native';
+import hapticFeedback from 'react-native-haptic-feedback';
+import * as imagePicker from 'react-native-image-picker';
+import * as localize from 'react-native-localize';
+import * as permissionLibrary from 'react-native-permissions';
+import * as base64 from 'react-native-quick-base64';
+import { randomBytes } from 'react-native-quick-crypto';
+import Restart from 'react-native-restart';
+import Share from 'react-native-share';
+
+import type { Services } from '../services/Services';
+import { createAndroidPermissions } from './createAndroidPermissions';
+import { createAndroidAppLifecycle, createIosAppLifecycle } from './createAppLifecycle';
+import { createClipboard } from './createClipboard';
+import { createClock } from './createClock';
+import { createConnectivity } from './createConnectivity';
+import { createDatabase } from './createDatabase';
+import { createDataDirectory } from './createDataDirectory';
+import { createDeviceLocale } from './createDeviceLocale';
+import { createFilePicker } from './createFilePicker';
+import { createFileStorage } from './createFileStorage';
+import { createHaptics } from './createHaptics';
+import { createIosPermissions } from './createIosPermissions';
+import { createLayoutDirection } from './createLayoutDirection';
+import { createLocationProvider } from './createLocationProvider';
+import { createMotionSensors } from './createMotionSensors';
+import { createRandomSource } from './createRandomSource';
+import { createScreenReader } from './createScreenReader';
+import { createScreenWakeLock } from './createScreenWakeLock';
+import { createShareSheet } from './createShareSheet';
+import { createTicker } from './createTicker';
+import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
+import { nativeLocation } from './specs/NativeLocation';
+import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
+import { nativeMotionSensors } from './specs/NativeMotionSensors';
+import { nativeTicker } from './specs/NativeTicker';
+
+/** Passes each native module and device library to its adapter. Adapters import only their types. */
+export function createNativeServices(): Services {
+  const platform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const appLifecycle = nativeAppVisibility
+    ? createAndroidAppLifecycle(nativeAppVisibility)
+    : createIosAppLifecycle(AppState);
+  const dataDirectory = createDataDirectory(fileSystem, platform);
+  const fileStorage = createFileStorage(fileSystem, base64, dataDirectory);
+  const permissions =
+    Platform.OS === 'android'
+      ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
+      : createIosPermissions(permissionLibrary);
+  const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
+
+  return {
+    appLifecycle,
+    clipboard: createClipboard(Clipboard),
+    clock: createClock(nativeMonotonicClock),
+    connectivity: createConnectivity(netInfo, platform),
+    database: createDatabase(openConnection, dataDirectory),
+    deviceLocale: createDeviceLocale(localize),
+    filePicker: createFilePicker({
+      documentPicker,
+      imagePicker,
+      fileSystem,
+      dataDirectory,
+      permissions,
+      randomSource,
+      platform,
+    }),
+    fileStorage,
+    haptics: createHaptics({ hapticFeedback, vibration: Vibration, appLifecycle, platform }),
+    layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
+    locationProvider: createLocationProvider(nativeLocation, Linking, platform),
+    motionSensors: createMotionSensors(nativeMotionSensors, platform),
+    permissions,
+    randomSource,
+    screenReader: createScreenReader(AccessibilityInfo),
+    screenWakeLock: createScreenWakeLock(keepAwake),
+    shareSheet: createShareSheet(Share, fileStorage),
+    ticker: createTicker(nativeTicker),
+  };
+}

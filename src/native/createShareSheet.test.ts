@@ -1,0 +1,20 @@
+import { createShareSheet } from './createShareSheet';
+
+const fileStorage = { getUri: (path) => `file:///cache/${path}` };
+
+test('shares a temporary file by its URI and MIME type', async () => {
+  const open = jest.fn();
+  await createShareSheet({ open }, fileStorage).shareFile('temporary/code.png', 'image/png');
+  expect(open).toHaveBeenCalledWith({
+    url: 'file:///cache/temporary/code.png',
+    type: 'image/png',
+    failOnCancel: false,
+  });
+});
+
+test('rejects a file outside the temporary directory', async () => {
+  const shareSheet = createShareSheet({ open: jest.fn() }, fileStorage);
+  await expect(shareSheet.shareFile('photos/1f.jpg', 'image/jpeg')).rejects.toThrow(
+    'must be below temporary/',
+  );
+});

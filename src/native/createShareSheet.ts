@@ -1,0 +1,23 @@
+import type Share from 'react-native-share';
+
+import { type FileStorage, TEMPORARY_DIRECTORY } from '../services/FileStorage';
+import type { ShareSheet } from '../services/ShareSheet';
+
+export function createShareSheet(
+  library: Pick<typeof Share, 'open'>,
+  fileStorage: Pick<FileStorage, 'getUri'>,
+): ShareSheet {
+  return {
+    shareText: async (text) => {
+      await library.open({ message: text, failOnCancel: false });
+    },
+
+    shareFile: async (path, mimeType) => {
+      // For a file outside its FileProvider's directories the library opens an empty sheet.
+      if (!path.startsWith(`${TEMPORARY_DIRECTORY}/`)) {
+        throw new Error(`path must be below ${TEMPORARY_DIRECTORY}/, received "${path}"`);
+      }
+      await library.open({ url: fileStorage.getUri(path), type: mimeType, failOnCancel: false });
+    },
+  };
+}
