@@ -1,3 +1,4 @@
+<?xml version="1.0" encoding="utf-8"?>
 <resources>
-    <string name="app_name">Hello App Display Name</string>
+    <string name="app_name">Offline Navigation</string>
 </resources>

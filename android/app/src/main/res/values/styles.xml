@@ -1,9 +1,12 @@
+<?xml version="1.0" encoding="utf-8"?>
 <resources>
-
-    <!-- Base application theme. -->
+    <!-- From Android 12 the launch screen is the launcher icon on windowBackground. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
-        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="colorAccent">@color/app_accent</item>
+        <item name="android:windowBackground">@color/app_background</item>
+        <!-- The app draws its own themes, which the system must not invert. -->
+        <item name="android:forceDarkAllowed">false</item>
+        <!-- Inputs draw their own outline. AppCompat's drawable can crash TextInput (react-native#29452). -->
+        <item name="android:editTextBackground">@android:color/transparent</item>
     </style>
-
 </resources>
