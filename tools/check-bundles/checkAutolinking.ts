@@ -1,0 +1,48 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { PhonePlatform } from '../../src/native/PhonePlatform';
+import { assertNoProblems } from '../check-native/runChecks';
+import { runProgram } from '../check-native/runProgram';
+
+type PlatformConfigurations = Partial<Record<PhonePlatform, object | null>>;
+
+/** The output of `react-native config`, which Gradle and CocoaPods read. */
+interface AutolinkingConfiguration {
+  readonly project: PlatformConfigurations;
+  readonly dependencies: Partial<Record<string, { platforms: PlatformConfigurations }>>;
+}
+
+/** The platforms for which an installed package ships a native project. */
+function listNativePlatforms(packageName: string): PhonePlatform[] {
+  const fileNames = readdirSync(join('node_modules', packageName));
+  const platforms: PhonePlatform[] = [];
+  if (fileNames.includes('android')) {
+    platforms.push('android');
+  }
+  if (fileNames.some((fileName) => fileName.endsWith('.podspec'))) {
+    platforms.push('ios');
+  }
+  return platforms;
+}
+
+export function checkAutolinking(): string {
+  const configuration = JSON.parse(
+    runProgram('node_modules/.bin/react-native', ['config']),
+  ) as AutolinkingConfiguration;
+  if (!configuration.project.android || !configuration.project.ios) {
+    throw new Error('react-native config must find both the Android and the iOS project');
+  }
+  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
+    dependencies: Record<string, string>;
+  };
+  const libraryNames = Object.keys(dependencies).filter((name) => name !== 'react-native');
+  assertNoProblems(
+    libraryNames.flatMap((name) =>
+      listNativePlatforms(name)
+        .filter((platform) => !configuration.dependencies[name]?.platforms[platform])
+        .map((platform) => `${name} is not linked on ${platform}`),
+    ),
+  );
+  return `${Object.keys(configuration.dependencies).length} libraries`;
+}

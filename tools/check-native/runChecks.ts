@@ -1,0 +1,30 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+/** Returns a summary of what it verified, and throws on failure. All checks share the directory. */
+export type Check = (temporaryDirectory: string) => string;
+
+export function assertNoProblems(problems: readonly string[]): void {
+  if (problems.length > 0) {
+    throw new Error(problems.join('\n'));
+  }
+}
+
+/** Runs every check, also after a failure, then throws if any failed. */
+export function runChecks(checks: Record<string, Check>): void {
+  const temporaryDirectory = mkdtempSync(join(tmpdir(), 'toolkit-check-'));
+  const failedNames: string[] = [];
+  for (const [name, check] of Object.entries(checks)) {
+    try {
+      console.log(`PASS ${name}: ${check(temporaryDirectory)}`);
+    } catch (error) {
+      failedNames.push(name);
+      console.error(`FAIL ${name}:\n${error instanceof Error ? error.message : error}`);
+    }
+  }
+  rmSync(temporaryDirectory, { recursive: true });
+  if (failedNames.length > 0) {
+    throw new Error(`Failed checks: ${failedNames.join(', ')}`);
+  }
+}
