@@ -1,7 +1,7 @@
 import type { MotionSample } from '../../src/core/orientation/MotionSample';
 import type { MotionSensors } from '../../src/services/MotionSensors';
 import { MotionSensorModel } from '../simulator/MotionSensorModel';
-import type { SensorLogRow } from '../simulator/replay/parseSensorLog';
+import type { SensorLogRow } from '../simulator/replay/readLogRows';
 import type { Simulator } from '../simulator/Simulator';
 
 const TICKS_PER_BATCH = 2;

@@ -7,14 +7,17 @@ import { AppResources } from './AppResources';
 import { PhoneMotion } from './motion/PhoneMotion';
 import { loadRecording } from './replay/loadRecording';
 import { LogReplay } from './replay/LogReplay';
-import { SimulatedClock, TICK_INTERVAL_MS, TICK_INTERVAL_S } from './SimulatedClock';
+import {
+  DEFAULT_UNIX_TIME_MS,
+  SimulatedClock,
+  TICK_INTERVAL_MS,
+  TICK_INTERVAL_S,
+} from './SimulatedClock';
 import type { SimulatorEvent, SimulatorEventType } from './SimulatorEvent';
 import { createHeadlessHost, type NamedFile, type SimulatorHost } from './SimulatorHost';
 import { DEFAULT_SIMULATOR_STATE, type SimulatorState } from './SimulatorState';
 import type { Attitude } from './state/motionState';
 
-/** 21:41 in Paris, with a first-quarter Moon above the horizon. */
-export const DEFAULT_UNIX_TIME_MS = Date.parse('2027-01-15T20:41:00Z');
 /** Not 0, so that code which mistakes a timestamp for a duration fails its tests. */
 const DEFAULT_MONOTONIC_TIME_MS = 1_000_000;
 

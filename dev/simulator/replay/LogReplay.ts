@@ -1,7 +1,7 @@
 import { clampToRange } from '../../../src/core/math/clampToRange';
 import { TICK_INTERVAL_MS } from '../SimulatedClock';
 import type { Recording } from './loadRecording';
-import type { SensorLogRow } from './parseSensorLog';
+import type { SensorLogRow } from './readLogRows';
 
 /**
  * The attitude jumps where a log starts and ends. A gap with no sample makes that physically

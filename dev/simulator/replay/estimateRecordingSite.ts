@@ -13,7 +13,7 @@ import {
   computeFieldMismatchUt,
   convertFieldToEnu,
 } from '../../../src/core/orientation/ExpectedField';
-import type { SensorLogRow } from './parseSensorLog';
+import type { SensorLogRow } from './readLogRows';
 
 const MAXIMUM_MISMATCH_UT = 5;
 const GRID_SPACING_DEG = 5;

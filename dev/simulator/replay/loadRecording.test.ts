@@ -2,7 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { computeMagneticField } from '../../../src/core/geodesy/magneticField';
 import { convertFieldToEnu } from '../../../src/core/orientation/ExpectedField';
-import { DEFAULT_UNIX_TIME_MS } from '../Simulator';
+import { DEFAULT_UNIX_TIME_MS } from '../SimulatedClock';
 import { loadRecording } from './loadRecording';
 
 const PARIS = { lat: 48.853, lon: 2.3055 };
@@ -45,9 +45,9 @@ test('chooses a site with the recorded field when the current one differs', () =
 
 test.each([
   ['sensor log, received 0', createFile('a.truth.csv.gz')],
-  ['a.csv.gz is not a gzip file', createFile('a.csv.gz', HEADER)],
-  ['a.csv must have the header', createFile('a.csv', 'name,lat,lon', 'Home,1,2')],
-  ['a.csv, line 2', createFile('a.csv', HEADER, '0,gyroscope,fast,0,0,')],
+  ['a.csv.gz is not a sensor log: invalid gzip data', createFile('a.csv.gz', HEADER)],
+  ['timestamp_s must be a number', createFile('a.csv', 'name,lat,lon', 'Home,1,2')],
+  ['no sensor row', createFile('a.csv', HEADER)],
 ])('rejects a file with the message "%s"', (expectedMessage, file) => {
   expect(() => loadInParis(file)).toThrow(expectedMessage);
 });

@@ -5,7 +5,7 @@ import { getErrorMessage } from '../../../src/core/errors/getErrorMessage';
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import type { NamedFile } from '../SimulatorHost';
 import { estimateRecordingSite } from './estimateRecordingSite';
-import { parseSensorLog, type SensorLogRow } from './parseSensorLog';
+import { readLogRows, type SensorLogRow } from './readLogRows';
 
 const LOG_NAME_PATTERN = /(?<!\.truth)\.csv(\.gz)?$/;
 
@@ -41,7 +41,7 @@ export function loadRecording(
   if (logFiles.length !== 1) {
     throw new Error(`Expected one .csv or .csv.gz sensor log, received ${logFiles.length}`);
   }
-  const rows = parseSensorLog(logFiles[0]);
+  const rows = readLogRows(logFiles[0]);
   const truthFile = files.find(({ name }) => name.endsWith('.json'));
   const knownSite = truthFile && parseSite(truthFile);
   return {

@@ -21,6 +21,8 @@ export interface DeviceState {
   readonly isRightToLeft: boolean;
   /** The system text size. The browser preview reads it when the app starts. */
   readonly fontScale: number;
+  /** Simulated seconds per real second in the browser. At 0, only the methods advance the time. */
+  readonly timeScale: number;
 }
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
@@ -38,4 +40,5 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   timeZone: 'Europe/Paris',
   isRightToLeft: false,
   fontScale: 1,
+  timeScale: 1,
 };

@@ -1,0 +1,52 @@
+import { isRightToLeftLanguage, type Language } from '../src/core/locale/Language';
+import type { Runtime } from '../src/runtime/Runtime';
+import type { Settings, ThemeName } from '../src/store/settings';
+import { loadSampleData, type SampleDataName } from './sample-data/loadSampleData';
+import type { SimulatorState } from './simulator/SimulatorState';
+
+/** The state of a phone and of the app on it, before the first screen renders. */
+export interface AppSetup {
+  /** When false or absent, onboarding is complete and the location permission is granted. */
+  readonly isFreshInstall?: boolean;
+  /** The phone's language, which the app adopts. */
+  readonly language?: Language;
+  readonly theme?: ThemeName;
+  readonly settings?: Partial<Omit<Settings, 'language' | 'theme'>>;
+  readonly sampleData?: readonly SampleDataName[];
+  readonly simulatorState?: Partial<SimulatorState>;
+  /** The wall-clock time at launch. */
+  readonly unixTimeMs?: number;
+}
+
+export function createInitialState(setup: AppSetup): Partial<SimulatorState> {
+  const { isFreshInstall, language = 'en', simulatorState } = setup;
+  return {
+    preferredLanguages: [language],
+    isRightToLeft: isRightToLeftLanguage(language),
+    ...simulatorState,
+    permissions: {
+      location: isFreshInstall ? 'denied' : 'granted',
+      ...simulatorState?.permissions,
+    },
+  };
+}
+
+/** Stores what `setup` describes. An unreadable database is left for the app to report. */
+export async function applyAppSetup(runtime: Runtime, setup: AppSetup): Promise<void> {
+  const { store } = runtime;
+  await store.openDatabase();
+  if (store.status.getValue().state !== 'ready') {
+    return;
+  }
+  if (!setup.isFreshInstall) {
+    store.hasCompletedOnboarding.setValue(true);
+  }
+  if (setup.theme) {
+    store.updateSettings({ theme: setup.theme });
+  }
+  if (setup.settings) {
+    store.updateSettings(setup.settings);
+  }
+  await loadSampleData(runtime, setup.sampleData ?? []);
+  await store.flushChanges();
+}

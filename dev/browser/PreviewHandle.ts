@@ -1,0 +1,17 @@
+import type { Runtime } from '../../src/runtime/Runtime';
+import type { Services } from '../../src/services/Services';
+import type { Simulator } from '../simulator/Simulator';
+
+/** What the phone page offers to the panel and to Chromium tests. */
+export interface PreviewHandle {
+  readonly simulator: Simulator;
+  readonly services: Services;
+  readonly runtime: Runtime;
+}
+
+declare global {
+  interface Window {
+    /** Set on the phone page when the app has started. */
+    preview?: PreviewHandle;
+  }
+}

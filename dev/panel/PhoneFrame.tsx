@@ -1,0 +1,53 @@
+import { type ReactElement, type Ref, useState, useSyncExternalStore } from 'react';
+
+import { clampToRange } from '../../src/core/math/clampToRange';
+import { Segments } from './controls/Segments';
+
+const PHONE_SIZES = {
+  regular: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+};
+type PhoneSizeName = keyof typeof PHONE_SIZES;
+
+const BEZEL_PX = 10;
+/** The page's padding and the size control. */
+const RESERVED_HEIGHT_PX = 76;
+const MINIMUM_SCALE = 0.5;
+
+interface PhoneFrameProps {
+  readonly url: string;
+  readonly frameRef: Ref<HTMLIFrameElement>;
+}
+
+function subscribeToResize(listener: () => void): () => void {
+  addEventListener('resize', listener);
+  return () => removeEventListener('resize', listener);
+}
+
+export function PhoneFrame({ url, frameRef }: PhoneFrameProps): ReactElement {
+  const [sizeName, setSizeName] = useState<PhoneSizeName>('regular');
+  const windowHeight = useSyncExternalStore(subscribeToResize, () => innerHeight);
+  const size = PHONE_SIZES[sizeName];
+  const outerWidth = size.width + 2 * BEZEL_PX;
+  const outerHeight = size.height + 2 * BEZEL_PX;
+  const scale = clampToRange((windowHeight - RESERVED_HEIGHT_PX) / outerHeight, MINIMUM_SCALE, 1);
+
+  return (
+    <div className="stage">
+      <div style={{ width: outerWidth * scale, height: outerHeight * scale }}>
+        <div className="phone" data-size={sizeName} style={{ padding: BEZEL_PX, scale }}>
+          <iframe ref={frameRef} title="Phone" src={url} {...size} />
+        </div>
+      </div>
+      <Segments
+        label="Screen"
+        value={sizeName}
+        options={[
+          { value: 'regular', label: '390 × 844' },
+          { value: 'small', label: '320 × 568' },
+        ]}
+        onChange={setSizeName}
+      />
+    </div>
+  );
+}

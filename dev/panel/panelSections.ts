@@ -1,0 +1,23 @@
+import type { ComponentType } from 'react';
+
+import type { IconName } from '../browser/Icon';
+import type { PreviewHandle } from '../browser/PreviewHandle';
+import { DeviceSection } from './sections/DeviceSection';
+import { LocationSection } from './sections/LocationSection';
+import { MotionSection } from './sections/MotionSection';
+import { PermissionsSection } from './sections/PermissionsSection';
+
+interface PanelSection {
+  readonly title: string;
+  readonly icon: IconName;
+  /** Returns `Card` elements. It renders after each state change and four times a second. */
+  readonly Component: ComponentType<PreviewHandle>;
+}
+
+/** The panel's tabs. */
+export const PANEL_SECTIONS: readonly PanelSection[] = [
+  { title: 'Motion', icon: 'rotate-3d-variant', Component: MotionSection },
+  { title: 'Position and time', icon: 'map-clock-outline', Component: LocationSection },
+  { title: 'Permissions', icon: 'shield-check-outline', Component: PermissionsSection },
+  { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },
+];

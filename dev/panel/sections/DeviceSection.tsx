@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+
+import type { PreviewHandle } from '../../browser/PreviewHandle';
+import { Card } from '../controls/Card';
+import { Field } from '../controls/Field';
+import { Segments } from '../controls/Segments';
+import { StateSwitch } from '../controls/StateSwitch';
+
+export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
+  const state = simulator.getState();
+
+  function setFontScale(fontScale: number): void {
+    simulator.setState({ fontScale });
+    simulator.host.restartApp();
+  }
+
+  return (
+    <>
+      <Card title="Network">
+        <StateSwitch simulator={simulator} stateKey="isAirplaneMode" label="Airplane mode" />
+        <StateSwitch simulator={simulator} stateKey="isWifiEnabled" label="Wi-Fi" />
+        <StateSwitch
+          simulator={simulator}
+          stateKey="hasWifiNetwork"
+          label="Known network in range"
+        />
+        <StateSwitch simulator={simulator} stateKey="hasInternet" label="Internet" />
+      </Card>
+      <Card title="Sensors (restarts the app)">
+        <StateSwitch simulator={simulator} stateKey="hasGyroscope" label="Gyroscope" restartsApp />
+        <StateSwitch
+          simulator={simulator}
+          stateKey="hasMagnetometer"
+          label="Magnetometer"
+          restartsApp
+        />
+      </Card>
+      <Card title="System">
+        <Segments
+          label="Text size"
+          value={state.fontScale}
+          options={[
+            { value: 1, label: '100%' },
+            { value: 2, label: '200%' },
+          ]}
+          onChange={setFontScale}
+        />
+        <StateSwitch simulator={simulator} stateKey="isForeground" label="App in the foreground" />
+        <Field
+          label="Clipboard"
+          value={state.clipboardText}
+          onCommit={(clipboardText) => simulator.setState({ clipboardText })}
+        />
+      </Card>
+      <Card title="Storage faults">
+        <StateSwitch simulator={simulator} stateKey="isDiskFull" label="Disk full" />
+        <StateSwitch
+          simulator={simulator}
+          stateKey="isDatabaseUnreadable"
+          label="Database unreadable"
+        />
+      </Card>
+    </>
+  );
+}

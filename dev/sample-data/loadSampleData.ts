@@ -1,0 +1,20 @@
+import type { Runtime } from '../../src/runtime/Runtime';
+import { loadSampleTargets } from './loadSampleTargets';
+
+/** A loader uses fixed IDs, so loading twice adds nothing. */
+const LOADERS = {
+  targets: loadSampleTargets,
+} satisfies Record<string, (runtime: Runtime) => void | Promise<void>>;
+
+export type SampleDataName = keyof typeof LOADERS;
+
+export const SAMPLE_DATA_NAMES = Object.keys(LOADERS) as SampleDataName[];
+
+export async function loadSampleData(
+  runtime: Runtime,
+  names: readonly SampleDataName[],
+): Promise<void> {
+  for (const name of names) {
+    await LOADERS[name](runtime);
+  }
+}

@@ -1,0 +1,38 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './test/support/findChromium';
+
+// Workers inherit the variable. A directory per run lets several runs share one checkout.
+process.env.TEST_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: `${__dirname}/output/test-results/${process.env.TEST_RUN_ID}`,
+  // With PREVIEW_URL set, tests use that server, such as `npm run dev`, in place of a build.
+  globalSetup: process.env.PREVIEW_URL
+    ? undefined
+    : require.resolve('./test/support/servePreviewBuild'),
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: 'list',
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/Paris',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-background-networking',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        // Text is drawn as on a phone: with grey antialiasing and no hinting.
+        '--disable-lcd-text',
+        '--font-render-hinting=none',
+      ],
+    },
+  },
+});

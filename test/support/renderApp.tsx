@@ -1,0 +1,37 @@
+import { act, render } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { applyAppSetup, type AppSetup, createInitialState } from '../../dev/AppSetup';
+import { createFakeServices } from '../../dev/createFakeServices';
+import { Simulator } from '../../dev/simulator/Simulator';
+import { App } from '../../src/app/App';
+import { createTranslator } from '../../src/i18n/Localization';
+import { createRuntime } from '../../src/runtime/Runtime';
+
+/** The app's own provider starts from these, because Jest has no native view to measure. */
+const WINDOW_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app on a simulated phone. Query it with Testing Library's `screen`. */
+export async function renderApp(setup: AppSetup = {}) {
+  const simulator = new Simulator({
+    state: createInitialState(setup),
+    unixTimeMs: setup.unixTimeMs,
+  });
+  const runtime = createRuntime(createFakeServices(simulator));
+  await applyAppSetup(runtime, setup);
+  await render(
+    <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
+      <App runtime={runtime} />
+    </SafeAreaProvider>,
+  );
+  return {
+    simulator,
+    runtime,
+    t: createTranslator(setup.language ?? 'en'),
+    /** `simulator.advanceTime` inside `act`. */
+    advanceTime: (durationMs: number) => act(async () => simulator.advanceTime(durationMs)),
+  };
+}

@@ -1,0 +1,77 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, type Plugin } from 'vite';
+
+/** Libraries ship their browser code as `.web.*` files. The project has none. */
+const EXTENSIONS = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.mjs',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+/** Skia requires this only for a numeric Metro asset, which Vite never produces. */
+const UNUSED_MODULES = ['react-native/Libraries/Image/AssetRegistry'];
+
+const LOOPBACK_ADDRESS = '127.0.0.1';
+
+function resolvePath(relativePath: string): string {
+  return fileURLToPath(new URL(relativePath, import.meta.url));
+}
+
+/** Babel is slow, so it runs only on the project files that can contain a worklet. */
+function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: { include: /\.tsx?$/, exclude: /node_modules/ },
+        code: /'worklet'|react-native-(gesture-handler|reanimated|worklets)/,
+      },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          configFile: false,
+          sourceMaps: true,
+          parserOpts: {
+            plugins: filename.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript'],
+          },
+          plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        });
+        return { code: result?.code ?? source, map: result?.map };
+      },
+    },
+  };
+}
+
+export default defineConfig(({ mode }) => ({
+  root: resolvePath('dev'),
+  appType: 'mpa',
+  plugins: [createWorkletsPlugin(), react()],
+  define: { global: 'globalThis', __DEV__: mode === 'development' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
+  optimizeDeps: {
+    rolldownOptions: { external: UNUSED_MODULES, resolve: { extensions: EXTENSIONS } },
+  },
+  server: { host: LOOPBACK_ADDRESS },
+  preview: { host: LOOPBACK_ADDRESS },
+  // Only the Chromium tests use a build, so it favours build time and readable stack traces.
+  build: {
+    outDir: resolvePath('output/preview'),
+    emptyOutDir: true,
+    minify: false,
+    reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      external: UNUSED_MODULES,
+      input: [resolvePath('dev/index.html'), resolvePath('dev/phone.html')],
+    },
+  },
+}));
