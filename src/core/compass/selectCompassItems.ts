@@ -1,0 +1,47 @@
+import { computeSphericalDistanceM } from '../geodesy/distance';
+import type { LatLon } from '../geodesy/LatLon';
+import type { LocationFix } from '../geodesy/LocationFix';
+import { type NearestItem, selectNearest } from '../geodesy/selectNearest';
+import { normalizeSignedDegrees } from '../math/angles';
+import { clampToRange } from '../math/clampToRange';
+
+export const MAXIMUM_PIN_COUNT = 8;
+
+/** Closer than this, the scatter of consecutive fixes makes the bearing meaningless. */
+const MINIMUM_HERE_RADIUS_M = 5;
+/** A coarse fix must not report a target several streets away as "Here". */
+const MAXIMUM_HERE_RADIUS_M = 50;
+
+/** Both lists are ordered nearest first. */
+export interface CompassItems<Item> {
+  /** Within the position error, so their bearings are not shown. */
+  readonly hereItems: readonly NearestItem<Item>[];
+  readonly pinnedItems: readonly NearestItem<Item>[];
+}
+
+/** Selects the items at `fix` and the `MAXIMUM_PIN_COUNT` nearest of the others. */
+export function selectCompassItems<Item extends LatLon>(
+  fix: Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>,
+  items: readonly Item[],
+): CompassItems<Item> {
+  const hereRadiusM = clampToRange(fix.accuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
+  const hereCount = items.filter(
+    (item) => computeSphericalDistanceM(fix, item) <= hereRadiusM,
+  ).length;
+  const nearestItems = selectNearest(fix, items, hereCount + MAXIMUM_PIN_COUNT);
+  return {
+    hereItems: nearestItems.slice(0, hereCount),
+    pinnedItems: nearestItems.slice(hereCount),
+  };
+}
+
+/** The item that needs the smallest turn from `trueHeadingDeg`; the first one in a tie. */
+export function findClosestToHeading<Item extends { readonly bearingDeg: number }>(
+  items: readonly Item[],
+  trueHeadingDeg: number,
+): Item | undefined {
+  const turnsDeg = items.map(({ bearingDeg }) =>
+    Math.abs(normalizeSignedDegrees(bearingDeg - trueHeadingDeg)),
+  );
+  return items[turnsDeg.indexOf(Math.min(...turnsDeg))];
+}
