@@ -9,15 +9,22 @@ import { Icon, type IconName } from './Icon';
 interface IconTileProps {
   readonly icon: IconName;
   readonly tone?: Tone;
+  /** Swaps the two colours, for a tile on a card of the same tone. The night theme ignores it. */
+  readonly isFilled?: boolean;
 }
 
 /** The 40 dp rounded square at the start of a row. */
-export function IconTile({ icon, tone = 'neutral' }: IconTileProps): ReactElement {
-  const { colors } = useAppTheme();
+export function IconTile({
+  icon,
+  tone = 'neutral',
+  isFilled = false,
+}: IconTileProps): ReactElement {
+  const { colors, isNight } = useAppTheme();
   const { content, container } = TONE_COLORS[tone];
+  const [fill, iconColor] = isFilled && !isNight ? [content, container] : [container, content];
   return (
-    <View style={[styles.tile, { backgroundColor: colors[container] }]}>
-      <Icon name={icon} size={22} color={content} />
+    <View style={[styles.tile, { backgroundColor: colors[fill] }]}>
+      <Icon name={icon} size={22} color={iconColor} />
     </View>
   );
 }
