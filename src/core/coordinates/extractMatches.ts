@@ -10,6 +10,9 @@ export interface Extraction {
 /** U+FFFC OBJECT REPLACEMENT CHARACTER. */
 export const MATCH_PLACEHOLDER = '\ufffc';
 
+/** Merging duplicates takes quadratic time. A longer list is a file to import. */
+const MAXIMUM_MATCH_COUNT = 100;
+
 /** `pattern` has the `g` flag. `parseMatch` returns null for a match that is ordinary text. */
 export function extractMatches(
   text: string,
@@ -20,6 +23,9 @@ export function extractMatches(
   let remainingText = '';
   let copiedLength = 0;
   for (const match of text.matchAll(pattern)) {
+    if (results.length >= MAXIMUM_MATCH_COUNT) {
+      return { result: { error: 'no_location' }, remainingText: '' };
+    }
     const result = parseMatch(match);
     if (result !== null) {
       results.push(result);

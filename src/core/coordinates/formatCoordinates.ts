@@ -7,6 +7,9 @@ export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plus
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
+const UNPAIRED_SURROGATE =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
 /** Converting the rounded text back to a number turns "-0.00000" into a zero with no sign. */
 function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount));
@@ -60,7 +63,7 @@ export function formatCoordinates(position: LatLon, format: CoordinateFormat): s
 
 /** Parentheses delimit the label, and `encodeURIComponent` throws on an unpaired surrogate. */
 function encodeLabel(name: string): string {
-  return encodeURIComponent(name.replace(/[\ud800-\udfff]/gu, '\ufffd'))
+  return encodeURIComponent(name.replace(UNPAIRED_SURROGATE, '\ufffd'))
     .replace(/\(/g, '%28')
     .replace(/\)/g, '%29');
 }

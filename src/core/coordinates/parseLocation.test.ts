@@ -88,6 +88,11 @@ test('refuses a text above the maximum length', () => {
   expect(parseLocation(text)).toEqual({ error: 'no_location' });
 });
 
+test.each(['geo:48.8584,2.2945\n', '48.8584, 2.2945\n'])('refuses a list of 101 × %j', (line) => {
+  expect(parseLocation(line.repeat(100))).toHaveProperty('location');
+  expect(parseLocation(line.repeat(101))).toEqual({ error: 'no_location' });
+});
+
 test.each([
   ['91, 10', 'lat'],
   ['45, 181', 'lon'],

@@ -4,10 +4,10 @@ import { clampToRange } from '../math/clampToRange';
 import { decodeGeoidRow, GRID_COLUMN_COUNT, GRID_ROW_COUNT, GRID_SPACING_DEG } from './geoidGrid';
 import type { LatLon } from './LatLon';
 
-/** Rows are decoded on first use. One row takes 12 kB and covers 28 km of latitude. */
-const decodedRows = new Map<number, number[]>();
+/** Rows are decoded on first use. One row takes 6 kB and covers 28 km of latitude. */
+const decodedRows = new Map<number, Float32Array>();
 
-function getRowHeightsM(rowIndex: number): number[] {
+function getRowHeightsM(rowIndex: number): Float32Array {
   const heightsM = decodedRows.get(rowIndex) ?? decodeGeoidRow(encodedRows[rowIndex]);
   decodedRows.set(rowIndex, heightsM);
   return heightsM;

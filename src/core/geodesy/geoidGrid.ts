@@ -28,8 +28,9 @@ export function encodeGeoidRow(heightsM: readonly number[]): string {
 }
 
 /** Returns the row's heights in metres. */
-export function decodeGeoidRow(encodedRow: string): number[] {
-  const heightsM: number[] = [];
+export function decodeGeoidRow(encodedRow: string): Float32Array {
+  const heightsM = new Float32Array(GRID_COLUMN_COUNT);
+  let columnIndex = 0;
   let value = 0;
   let zigzagValue = 0;
   let digitWeight = 1;
@@ -39,7 +40,7 @@ export function decodeGeoidRow(encodedRow: string): number[] {
     digitWeight *= RADIX;
     if (digit < RADIX) {
       value += zigzagValue % 2 === 1 ? -(zigzagValue + 1) / 2 : zigzagValue / 2;
-      heightsM.push(value * HEIGHT_RESOLUTION_M);
+      heightsM[columnIndex++] = value * HEIGHT_RESOLUTION_M;
       zigzagValue = 0;
       digitWeight = 1;
     }

@@ -7,8 +7,10 @@ export type AnglePair = readonly [Angle, Angle];
 const GAP_KINDS: readonly TokenKind[] = ['separator', 'digitComma', 'conjunction'];
 const MAXIMUM_GAP_LENGTH = 3;
 
-function hasAllUnitMarks(angle: Angle): boolean {
-  return hasDegreeMark(angle) && angle.marks.length === angle.components.length;
+/** Whether marks delimit `angle`, so that it cannot have absorbed or lost an adjacent number. */
+function isDelimited(angle: Angle): boolean {
+  const hasAllUnitMarks = hasDegreeMark(angle) && angle.marks.length === angle.components.length;
+  return hasAllUnitMarks || (angle.components.length === 1 && angle.hemisphere !== undefined);
 }
 
 /** Groups of integers are a telephone number or a time unless something marks them as an angle. */
@@ -24,7 +26,7 @@ function isPlausibleAngle(angle: Angle, hasSeparator: boolean): boolean {
 
 function hasConsistentNotation(pair: AnglePair, gap: readonly Token[]): boolean {
   const [first, second] = pair;
-  if (first.components.length !== second.components.length && !pair.every(hasAllUnitMarks)) {
+  if (first.components.length !== second.components.length && !pair.every(isDelimited)) {
     return false;
   }
   const hasHemispheres = first.hemisphere !== undefined && second.hemisphere !== undefined;

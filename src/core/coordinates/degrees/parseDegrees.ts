@@ -16,14 +16,25 @@ const PAIR_WITH_ALTITUDE = /^(-?\d+\.\d+), ?(-?\d+\.\d+), ?(-?\d{1,5}(?:\.\d{1,3
 /** "48,8584" is one value. "48,85" is a pair, because that is its only complete interpretation. */
 const SINGLE_DECIMAL_COMMA_VALUE = /^[+-]?\d{1,3},(?!1[0-7]\d$|180$)\d{3,}$/;
 
-/** A minus sign or punctuation: "- 33.8, 151.2", "48.8 - 2.2", "48.8-2.2" and "Camp-33.8, 151.2". */
-const AMBIGUOUS_DASH =
-  /(?:^- |(?<=[\d°'"] ?)- |-(?<=(?:[.,]\d{1,20}|[a-z°]|\d['"])-)(?<!\de-))(?=\d)/gim;
+/** A dash that is either a minus sign or punctuation. */
+const AMBIGUOUS_DASH = new RegExp(
+  [
+    // Detached from its number: "- 33.8, 151.2", "48.8 - 2.2", "Location:- 12.9, 77.5".
+    String.raw`(?<=^|[\d°'":] ?)- (?=\d)`,
+    // Attached to the preceding text, exponents aside: "48.8-2.2", "Camp-33.8, 151.2".
+    String.raw`-(?=\d)(?<=(?:[.,]\d{1,20}|[a-z°]|\d['"])-)(?<!\de-)`,
+  ].join('|'),
+  'gim',
+);
 /** ISO 6709 signs both values and has no separator. */
 const ISO_6709_PAIR = /^[+-][\d.]+[+-][\d.]+\/?$/;
 
-function isLoneCoordinate(angle: Angle): boolean {
-  return angle.label === 'lat' || (hasAxisMarker(angle) && hasDegreeMark(angle));
+/** Whether exactly one number of a longer text is marked as a coordinate. */
+function hasLoneCoordinate(angles: readonly Angle[]): boolean {
+  const markedAngles = angles.filter(
+    (angle) => hasAxisMarker(angle) && (hasDegreeMark(angle) || angle.label !== undefined),
+  );
+  return new Set(markedAngles.map(({ numberIndex }) => numberIndex)).size === 1;
 }
 
 function parseAnglePairs(text: string): LocationParseResult {
@@ -49,7 +60,7 @@ function parseAnglePairs(text: string): LocationParseResult {
 
   const result = resolveEmbeddedPairs(pairs);
   const hasNoPair = 'error' in result && result.error === 'no_location';
-  const hasOneCoordinate = singleAngle !== undefined || angles.some(isLoneCoordinate);
+  const hasOneCoordinate = singleAngle !== undefined || hasLoneCoordinate(angles);
   return hasNoPair && hasOneCoordinate ? { error: 'incomplete' } : result;
 }
 

@@ -16,6 +16,7 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(\d) ?(?:deg(?:rees?|r[ée]s?)?|grados?|درجة|درجات)(?![a-zé])/gi, '$1°'],
   [/°,? ?(\d[\d.,]{0,12}) ?(?:min(?:ut[eo]s?)?|دقيقة|دقائق)(?![a-z])/gi, "°$1'"],
   [/',? ?(\d[\d.,]{0,12}) ?(?:sec(?:onde?s?)?|segundos?|ثانية)(?![a-z])/gi, `'$1"`],
+  [/(\d)o(?= ?\d[\d.,]{0,12} ?')/g, '$1°'],
   // The unit mark before the fraction, as on nautical charts: "51'.504".
   [/(\d)([°'"])(\.\d+)/g, '$1$3$2'],
   // Fixed-width fields: "485130N 0021740E" and NMEA's "4851.504,N,00217.670,E".
@@ -32,7 +33,7 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?<![\d.,])(\d{1,3})-(\d\d(?:\.\d+)? ?[NSEWO])(?![a-z])/g, '$1:$2'],
   // A sign as a word, or detached from its number after a separator: "48.85, - 2.29".
   [/(?:\b(?:minus|moins|menos)|سالب) (?=\d)/gi, ' -'],
-  [/([,;:=(] ?[+-]) (?=\d)/g, '$1'],
+  [/([,;=(] ?[+-]) (?=\d)/g, '$1'],
 ];
 
 /** Rewrites the less common notations of normalised `text` into those that `tokenize` reads. */

@@ -43,7 +43,7 @@ const LEXEME_PATTERNS: readonly (readonly [LexemeKind, string])[] = [
   ['separator', String.raw`[,;/|&\n-]`],
   ['word', `${LETTER}+(?:'${LETTER}+)*`],
   // White space, brackets, quotation marks, other punctuation and emoji.
-  ['ignored', String.raw`[ ()[\]{}<>'"«»°.:=!?*_@\ud800-\udfff]`],
+  ['ignored', String.raw`[ ()[\]{}<>'"«»°.:=!?*_@~≈\ud800-\udfff]`],
   ['prose', '.'],
 ];
 

@@ -9,10 +9,10 @@ function mapWordsTo<T>(value: T, words: readonly string[]): [string, T][] {
 }
 
 export const HEMISPHERE_WORDS: ReadonlyMap<string, Hemisphere> = new Map([
-  ...mapWordsTo<Hemisphere>('N', ['n', 'north', 'nord', 'norte', 'شمال', 'شمالا', 'الشمال']),
-  ...mapWordsTo<Hemisphere>('S', ['s', 'south', 'sud', 'sur', 'جنوب', 'جنوبا', 'الجنوب']),
-  ...mapWordsTo<Hemisphere>('E', ['e', 'east', 'est', 'este', 'شرق', 'شرقا', 'الشرق']),
-  ...mapWordsTo<Hemisphere>('W', ['w', 'o', 'west', 'ouest', 'oeste', 'غرب', 'غربا', 'الغرب']),
+  ...mapWordsTo<Hemisphere>('N', ['n', 'north', 'nord', 'norte', 'ش', 'شمال', 'شمالا', 'الشمال']),
+  ...mapWordsTo<Hemisphere>('S', ['s', 'south', 'sud', 'sur', 'ج', 'جنوب', 'جنوبا', 'الجنوب']),
+  ...mapWordsTo<Hemisphere>('E', ['e', 'east', 'est', 'este', 'ق', 'شرق', 'شرقا', 'الشرق']),
+  ...mapWordsTo<Hemisphere>('W', ['w', 'o', 'west', 'ouest', 'oeste', 'غ', 'غرب', 'غربا', 'الغرب']),
 ]);
 
 export const AXIS_LABELS: ReadonlyMap<string, Axis> = new Map([

@@ -5,7 +5,7 @@ import { POLAR_ZONE } from './utm';
 
 /** Groups: zone (absent in UPS), band, square, then two groups of digits or one joined group. */
 const MGRS_PATTERN =
-  /\b(?<!\d[.,:])(?:(\d{1,2}) ?)?([a-z]) ?([a-z]{2}) ?(\d{1,5} \d{1,6}|\d{1,12})\b(?![.,:]\d| ?°)/gi;
+  /\b(?<!\d[.,:])(?:(\d{1,2}) ?)?([a-z]) ?([a-z]{2}) ?(\d{1,7},? \d{1,7}|\d{1,14})\b(?![.,:]\d| ?°)/gi;
 
 /** "10 JAN 2027" and "1 LAT 48" also match the syntax of a reference. */
 const DATE_OR_LABEL =
@@ -23,14 +23,14 @@ function isOrdinaryText(match: RegExpExecArray): boolean {
     return !/^[ABYZ][A-Z]{2}$/.test(letters) || !polarDigits.test(digitText);
   }
   const isCapitalizedWord = /[A-Z][a-z]{2}/.test(matchedText);
-  const isShort = digitText.replace(' ', '').length < MINIMUM_EMBEDDED_DIGIT_COUNT;
+  const isShort = splitDigits(digitText).join('').length < MINIMUM_EMBEDDED_DIGIT_COUNT;
   return isCapitalizedWord || DATE_OR_LABEL.test(matchedText) || (isShort && !isWholeText);
 }
 
 function splitDigits(digitText: string): string[] {
   const halfLength = Math.floor(digitText.length / 2);
   return digitText.includes(' ')
-    ? digitText.split(' ')
+    ? digitText.split(/,? /)
     : [digitText.slice(0, halfLength), digitText.slice(halfLength)];
 }
 

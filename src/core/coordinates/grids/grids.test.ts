@@ -73,6 +73,7 @@ test.each([
   ['a northing with a digit too many', '31N 451415 54121710'],
   ['the band letter I', '31I 451415 5412171'],
   ['a column letter of another zone', '31U JQ 48252 11954'],
+  ['six digits an axis', '31U DQ 482520 119540'],
   ['a square outside its band', '31U DG 48252 11954'],
 ])('rejects %s', (_, text) => {
   expect(parseLocation(text)).toEqual({ error: 'invalid_grid_reference' });

@@ -90,6 +90,10 @@ export function unprojectTransverseMercator(
 
 /** Projects about the pole of the hemisphere that contains `position`. */
 export function projectPolarStereographic(position: LatLon): ProjectedPoint {
+  // The tangent of 90° is finite in floating point, which would put the pole in an adjacent cell.
+  if (Math.abs(position.lat) === 90) {
+    return { xM: 0, yM: 0 };
+  }
   const radiusM =
     UPS_EQUATOR_RADIUS_M * Math.exp(-convertToIsometricLatitude(Math.abs(position.lat)));
   const longitudeRad = toRadians(position.lon);

@@ -35,6 +35,7 @@ test.each([
 test.each([
   "https://www.google.com/maps/place/48%C2%B051'27.0%22N+2%C2%B017'33.0%22W/@48.1,-2.1,17z",
   'https://www.google.com/maps/place/Port/@48.1,-2.1,9z/data=!8m2!3d40.1!4d3.1!8m2!3d48.8575!4d-2.2925',
+  'https://consent.google.com/m?continue=https://www.google.com/maps/place/X/@48.1,2.1,9z/data%3D!3d48.8575!4d-2.2925',
   'https://maps.google.com/?ll=48.1,-2.1&q=48.8575,-2.2925',
   'https://www.bing.com/maps?cp=48.1~-2.1&sp=point.48.8575_-2.2925_Port',
   'https://yandex.ru/maps/?ll=-2.1,48.1&whatshere%5Bpoint%5D=-2.2925%2C48.8575',
@@ -96,6 +97,10 @@ test.each([
   'https://uri.amap.com/marker?position=116.4735,39.9932',
 ])('reports that %s needs the network', (text) => {
   expect(parseLocation(text)).toEqual({ error: 'needs_network' });
+});
+
+test('does not return the origin of a route that has no destination', () => {
+  expect(parseLocation('https://www.google.com/maps/dir/40.4,-3.7//').error).toBe('no_location');
 });
 
 test('offers both axis orders for a pair on an unknown site', () => {

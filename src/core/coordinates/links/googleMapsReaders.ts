@@ -8,6 +8,7 @@ import { decodeFormValue, type Link } from './splitLink';
 const PLACE_PIN = new RegExp(`!3d${DEGREES}!4d${DEGREES}`, 'g');
 /** Longitude first. Only a stop that the path gives by name has such an entry. */
 const NAMED_STOP_PIN = new RegExp(`!2m2!1d${DEGREES}!2d${DEGREES}`, 'g');
+const MAXIMUM_STOP_COUNT = 50;
 
 export const readPathViewport = createPatternReader(`/@${DEGREES},${DEGREES}`);
 
@@ -28,10 +29,15 @@ export function readDestinationParameter(link: Link): LocationParseResult | null
 
 /** The last stop of `/maps/dir/ORIGIN/…/DESTINATION`. */
 export function readDirectionsPath(link: Link): LocationParseResult | null {
-  const stops = listActionSegments(link, 'dir').filter(Boolean).map(parsePlaceQuery);
-  if (stops.length === 0) {
+  const segments = listActionSegments(link, 'dir');
+  const hasDestination = segments.slice(1).some(Boolean);
+  if (!hasDestination) {
     return null;
   }
+  if (segments.length > MAXIMUM_STOP_COUNT) {
+    return { error: 'no_location' };
+  }
+  const stops = segments.filter(Boolean).map(parsePlaceQuery);
   const destination = stops[stops.length - 1];
   const pins = Array.from(link.resource.matchAll(NAMED_STOP_PIN));
   if (!isSearchText(destination) || pins.length !== stops.filter(isSearchText).length) {

@@ -1,5 +1,5 @@
 import type { LocationParseResult } from '../LocationParseResult';
-import type { LinkReader } from './linkReaders';
+import { findParameter, type LinkReader } from './linkReaders';
 import { MAP_SITES, UNKNOWN_SITE } from './mapSites';
 import { isSearchText } from './parsePlaceQuery';
 import { type Link, splitLink } from './splitLink';
@@ -12,10 +12,16 @@ function isFromCoordinates(result: LocationParseResult): boolean {
   return 'location' in result || (!isSearchText(result) && result.error !== 'needs_network');
 }
 
+/** Consent pages, mail filters and social networks wrap a link in a parameter of their own. */
+function unwrapRedirect(link: Link): Link {
+  const targetUrl = findParameter(link, ['continue', 'url', 'u', 'q']) ?? '';
+  return /^https?:\/\//i.test(targetUrl) ? splitLink(targetUrl) : link;
+}
+
 /** Returns the destination, else the pin, else the viewport centre, else what is needed for one. */
 export function parseMapLink(url: string): LocationParseResult {
   // The query of Android's navigation intent has no question mark.
-  const link = splitLink(url.replace(/^google\.navigation:/i, '$&?'));
+  const link = unwrapRedirect(splitLink(url.replace(/^google\.navigation:/i, '$&?')));
   const site = MAP_SITES.find(({ pattern }) => pattern.test(link.host + link.path)) ?? UNKNOWN_SITE;
   const destinations = applyReaders(link, site.destinationReaders);
   if (destinations.length > 0) {
