@@ -2,6 +2,7 @@ import { normalizeSignedDegrees } from '../../core/math/angles';
 import type { Localization } from '../../i18n/Localization';
 
 export interface Instruction {
+  readonly direction: 'left' | 'right' | 'ahead';
   /** Such as "Turn right 48°". */
   readonly text: string;
   /** The end of a screen-reader sentence, such as "turn right 48 degrees". */
@@ -12,12 +13,17 @@ export interface Instruction {
 export function describeTurn(turnDeg: number, { t, formatter }: Localization): Instruction {
   const roundedTurnDeg = Math.round(normalizeSignedDegrees(turnDeg));
   if (roundedTurnDeg === 0) {
-    return { text: t('guidance.turn.ahead'), spokenText: t('guidance.spokenTurn.ahead') };
+    return {
+      direction: 'ahead',
+      text: t('guidance.turn.ahead'),
+      spokenText: t('guidance.spokenTurn.ahead'),
+    };
   }
-  const side = roundedTurnDeg > 0 ? 'right' : 'left';
+  const direction = roundedTurnDeg > 0 ? 'right' : 'left';
   const angle = formatter.formatAngle(Math.abs(roundedTurnDeg));
   return {
-    text: t(`guidance.turn.${side}`, { angle: angle.text }),
-    spokenText: t(`guidance.spokenTurn.${side}`, { angle: angle.spokenText }),
+    direction,
+    text: t(`guidance.turn.${direction}`, { angle: angle.text }),
+    spokenText: t(`guidance.spokenTurn.${direction}`, { angle: angle.spokenText }),
   };
 }

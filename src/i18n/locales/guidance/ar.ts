@@ -15,10 +15,10 @@ export const ar: Translation<typeof en> = {
   onCourse: 'في الاتجاه الصحيح',
   spokenOnCourse: 'في الاتجاه الصحيح',
   head: 'اتجه نحو {{bearing}}',
-  spokenHead: 'اتجه نحو {{bearing}}',
+  spokenNoHeading: 'الاتجاه غير معروف بعد',
   summary: '{{name}}، {{distance}}، {{instruction}}',
   staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
-  noPosition: 'في انتظار تحديد موقعك',
+  noPosition: 'موقعك غير معروف بعد',
   arrival: {
     title: 'لقد وصلت',
     message: '{{name}} في نطاق {{distance}} تقريبًا.',

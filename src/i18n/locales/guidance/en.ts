@@ -12,10 +12,10 @@ export const en = {
   onCourse: 'On course',
   spokenOnCourse: 'on course',
   head: 'Head {{bearing}}',
-  spokenHead: 'head {{bearing}}',
+  spokenNoHeading: 'no direction yet',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
-  noPosition: 'Waiting for your position',
+  noPosition: 'No position yet',
   arrival: {
     title: 'You’re here',
     message: '{{name}} is within about {{distance}}.',

@@ -15,10 +15,10 @@ export const es: Translation<typeof en> = {
   onCourse: 'Vas bien',
   spokenOnCourse: 'vas bien',
   head: 'Rumbo {{bearing}}',
-  spokenHead: 'rumbo {{bearing}}',
+  spokenNoHeading: 'aún sin dirección',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Desde tu última posición: {{name}}, {{distance}}, {{instruction}}',
-  noPosition: 'Esperando tu posición',
+  noPosition: 'Aún sin posición',
   arrival: {
     title: 'Has llegado',
     message: '{{name}} está en un radio de unos {{distance}}.',

@@ -15,10 +15,10 @@ export const fr: Translation<typeof en> = {
   onCourse: 'Bonne direction',
   spokenOnCourse: 'bonne direction',
   head: 'Cap {{bearing}}',
-  spokenHead: 'cap {{bearing}}',
+  spokenNoHeading: 'direction encore inconnue',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
-  noPosition: 'En attente de votre position',
+  noPosition: 'Position inconnue',
   arrival: {
     title: 'Vous y êtes',
     message: '{{name}} est dans un rayon d’environ {{distance}}.',

@@ -1,0 +1,16 @@
+/** `exitDeg` exceeds `enterDeg`, so that a shaking hand does not toggle the state. */
+export interface CourseTolerance {
+  readonly enterDeg: number;
+  readonly exitDeg: number;
+}
+
+export const DEFAULT_COURSE_TOLERANCE: CourseTolerance = { enterDeg: 5, exitDeg: 8 };
+
+/** `turnDeg` is the bearing minus the heading, in [-180, 180). */
+export function isWithinCourseTolerance(
+  turnDeg: number,
+  wasOnCourse: boolean,
+  { enterDeg, exitDeg }: CourseTolerance = DEFAULT_COURSE_TOLERANCE,
+): boolean {
+  return Math.abs(turnDeg) <= (wasOnCourse ? exitDeg : enterDeg);
+}

@@ -1,0 +1,172 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  cancelAnimation,
+  type DerivedValue,
+  Easing,
+  interpolate,
+  type SharedValue,
+  useAnimatedProps,
+  useAnimatedStyle,
+  useDerivedValue,
+  useReducedMotion,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, { Circle, Path, Rect } from 'react-native-svg';
+
+import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { ColorToken } from '../../../ui/theme/colors';
+import {
+  computeLoopPoint,
+  LOOP_LENGTH,
+  LOOP_PATH,
+  VERTEX_ARC_LENGTHS,
+  VERTEX_PHASES,
+} from './figureEightGeometry';
+
+const VIEW_BOX_SIZE = 280;
+const PHONE_VIEW_BOX_SIZE = 90;
+const LOOP_TIMING = { duration: 3000, easing: Easing.linear };
+/** Also the static pose under reduced motion. */
+const INITIAL_PHASE = 0.085;
+const TILT_DEG_PER_UNIT = 0.45;
+
+/** Translucent dashes that all end at the phone. Their overlap makes the trail fade and taper. */
+const TRAIL_LAYER_COUNT = 12;
+const TRAIL_LAYERS = Array.from({ length: TRAIL_LAYER_COUNT }, (_, index) => {
+  const ratio = index / TRAIL_LAYER_COUNT;
+  return { length: 0.58 * LOOP_LENGTH * (1 - ratio), width: 3 + 3 * ratio };
+});
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
+function useLoopPhase(): SharedValue<number> {
+  const isMotionReduced = useReducedMotion();
+  const phase = useSharedValue(INITIAL_PHASE);
+  useEffect(() => {
+    if (isMotionReduced) {
+      return undefined;
+    }
+    phase.set(withRepeat(withTiming(INITIAL_PHASE + 1, LOOP_TIMING), -1));
+    return () => cancelAnimation(phase);
+  }, [isMotionReduced, phase]);
+  return phase;
+}
+
+interface TrailLayerProps {
+  readonly endArcLength: DerivedValue<number>;
+  readonly length: number;
+  readonly width: number;
+  readonly color: ColorToken;
+  readonly opacity: number;
+}
+
+function TrailLayer({
+  endArcLength,
+  length,
+  width,
+  color,
+  opacity,
+}: TrailLayerProps): ReactElement {
+  const { colors } = useAppTheme();
+  const dashProps = useAnimatedProps(() => ({
+    strokeDashoffset: LOOP_LENGTH + length - endArcLength.get(),
+  }));
+  return (
+    <AnimatedPath
+      d={LOOP_PATH}
+      fill="none"
+      stroke={colors[color]}
+      strokeOpacity={opacity}
+      strokeWidth={width}
+      strokeDasharray={[length, LOOP_LENGTH - length]}
+      animatedProps={dashProps}
+    />
+  );
+}
+
+interface SizeProps {
+  readonly size: number;
+}
+
+function PhoneGlyph({ size }: SizeProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <Svg width={size} height={size} viewBox={createCenteredViewBox(PHONE_VIEW_BOX_SIZE)}>
+      <Rect x={-27} y={-44} width={54} height={88} rx={14} fill={colors.background} />
+      <Rect
+        x={-22}
+        y={-39}
+        width={44}
+        height={78}
+        rx={10}
+        fill={colors.surfaceVariant}
+        stroke={colors.onSurface}
+        strokeWidth={2}
+      />
+      <Circle cy={-31} r={2} fill={colors.onSurface} />
+      <Path d="M0 -12L9 12L0 7L-9 12Z" fill={colors.primary} />
+    </Svg>
+  );
+}
+
+/** A phone that demonstrates the calibration movement. */
+export function FigureEight({ size }: SizeProps): ReactElement {
+  const { colors } = useAppTheme();
+  const scale = size / VIEW_BOX_SIZE;
+  const phase = useLoopPhase();
+  const arcLength = useDerivedValue(() =>
+    interpolate(phase.get() % 1, VERTEX_PHASES, VERTEX_ARC_LENGTHS),
+  );
+  const phoneStyle = useAnimatedStyle(() => {
+    const { x, y } = computeLoopPoint(phase.get());
+    return {
+      transform: [
+        { translateX: x * scale },
+        { translateY: y * scale },
+        { rotate: `${-y * TILT_DEG_PER_UNIT}deg` },
+      ],
+    };
+  });
+  return (
+    <View style={[styles.figure, { width: size, height: size }]}>
+      <Svg viewBox={createCenteredViewBox(VIEW_BOX_SIZE)} style={StyleSheet.absoluteFill}>
+        <Path
+          d={LOOP_PATH}
+          fill="none"
+          stroke={colors.outline}
+          strokeWidth={2.5}
+          strokeLinecap="round"
+          strokeDasharray={[0.1, 8]}
+        />
+        {/* Hides the dots under the translucent trail. */}
+        <TrailLayer
+          endArcLength={arcLength}
+          length={TRAIL_LAYERS[0].length}
+          width={4}
+          color="background"
+          opacity={1}
+        />
+        {TRAIL_LAYERS.map((layer) => (
+          <TrailLayer
+            key={layer.length}
+            {...layer}
+            endArcLength={arcLength}
+            color="primary"
+            opacity={0.17}
+          />
+        ))}
+      </Svg>
+      <Animated.View testID="figure-eight-phone" style={phoneStyle}>
+        <PhoneGlyph size={PHONE_VIEW_BOX_SIZE * scale} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  figure: { alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,24 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  direction: 'الاتجاه',
+  height: 'الارتفاع',
+  walkingTime: 'سيرًا',
+  stop: 'إيقاف',
+  disableHaptics: 'إيقاف الاهتزاز',
+  enableHaptics: 'تشغيل الاهتزاز',
+  note: 'ملاحظتك',
+  remove: {
+    action: 'حذف الوجهة',
+    title: 'هل تريد حذف «{{name}}»؟',
+    message: 'ستُحذف الوجهة من هذا الهاتف، ولا يمكن التراجع عن ذلك.',
+    confirm: 'حذف',
+    done: 'تم حذف «{{name}}»',
+  },
+  deleted: {
+    title: 'حُذفت هذه الوجهة',
+    message: 'اختر وجهة أخرى لنرشدك إليها.',
+    action: 'عرض الوجهات',
+  },
+};

@@ -1,0 +1,24 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  direction: 'Direction',
+  height: 'Dénivelé',
+  walkingTime: 'À pied',
+  stop: 'Arrêter',
+  disableHaptics: 'Désactiver les vibrations',
+  enableHaptics: 'Activer les vibrations',
+  note: 'Votre note',
+  remove: {
+    action: 'Supprimer le repère',
+    title: 'Supprimer « {{name}} » ?',
+    message: 'Ce repère sera définitivement effacé de ce téléphone.',
+    confirm: 'Supprimer',
+    done: 'Repère « {{name}} » supprimé',
+  },
+  deleted: {
+    title: 'Ce repère a été supprimé',
+    message: 'Choisissez-en un autre pour lancer le guidage.',
+    action: 'Voir les repères',
+  },
+};

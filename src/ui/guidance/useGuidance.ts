@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { computeInitialBearingDeg } from '../../core/geodesy/bearing';
+import { computeDistanceM } from '../../core/geodesy/distance';
+import { detectArrival, MAXIMUM_ARRIVAL_FIX_ACCURACY_M } from '../../core/guidance/arrival';
+import { classifyHeadingAccuracy } from '../../core/orientation/heading';
+import type { Heading } from '../../runtime/orientation/observeHeading';
+import type { PositionState } from '../../runtime/position/PositionState';
+import { useLiveReading } from '../hooks/useLiveValue';
+import { usePositionState } from '../hooks/usePositionState';
+import { useRuntime } from '../hooks/useRuntime';
+import type { Destination, Guidance, GuidanceNotice, Leg } from './Guidance';
+import { useTurn } from './useTurn';
+
+function computeLeg({ status, position }: PositionState, destination: Destination): Leg | null {
+  if (position === null) {
+    return null;
+  }
+  return {
+    distanceM: computeDistanceM(position, destination.position),
+    trueBearingDeg: computeInitialBearingDeg(position, destination.position),
+    heightDifferenceM:
+      destination.altitudeM === null || position.altitudeM === null
+        ? null
+        : destination.altitudeM - position.altitudeM,
+    fixAccuracyM: position.accuracyM,
+    destinationAccuracyM: destination.accuracyM,
+    isFixStale: status !== 'active',
+  };
+}
+
+function selectHeadingNotice(
+  heading: Heading | null,
+  hasMagnetometer: boolean,
+): GuidanceNotice | null {
+  if (heading === null) {
+    return hasMagnetometer ? null : 'noCompass';
+  }
+  if (heading.source === 'course') {
+    return 'course';
+  }
+  return classifyHeadingAccuracy(heading.errorDeg) === 'poor' ? 'poorCompass' : null;
+}
+
+function useArrival(leg: Leg | null): boolean {
+  const [hadArrived, setHadArrived] = useState(false);
+  const hasArrived = leg !== null && detectArrival(leg, hadArrived);
+  if (hasArrived !== hadArrived) {
+    setHadArrived(hasArrived);
+  }
+  return hasArrived;
+}
+
+/** Live guidance to `destination`, which may move. `useGuidanceFeedback` adds haptics and speech. */
+export function useGuidance(destination: Destination): Guidance {
+  const { heading, services } = useRuntime();
+  const positionState = usePositionState();
+  const leg = computeLeg(positionState, destination);
+  const hasArrived = useArrival(leg);
+  const turn = useTurn(leg === null || hasArrived ? null : leg.trueBearingDeg);
+  const hasMagnetometer = services.motionSensors.hasSensor('magnetometer');
+  const headingNotice = useLiveReading(heading, (value) =>
+    selectHeadingNotice(value, hasMagnetometer),
+  );
+
+  const guidance = { destination, positionState, leg, hasArrived };
+  if (leg === null || leg.isFixStale) {
+    // A bearing from an old position is shown as a hint, but never confirmed as the course.
+    return { ...guidance, turn: turn && { ...turn, isOnCourse: false }, notice: null };
+  }
+  const fixNotice = leg.fixAccuracyM > MAXIMUM_ARRIVAL_FIX_ACCURACY_M ? 'poorFix' : null;
+  return { ...guidance, turn, notice: headingNotice ?? fixNotice };
+}

@@ -1,0 +1,62 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { type GuidanceReading, isSignificantChange } from '../../core/guidance/isSignificantChange';
+import { useLocalization } from '../hooks/useLocalization';
+import { useRuntime } from '../hooks/useRuntime';
+import { useTickListener } from '../hooks/useTicks';
+import { describeGuidance } from './describeGuidance';
+import type { Guidance } from './Guidance';
+
+function getReading({ leg, turn }: Guidance): GuidanceReading {
+  return {
+    distanceM: leg?.distanceM ?? 0,
+    turnDeg: turn === null || turn.isOnCourse ? 0 : turn.angleDeg,
+  };
+}
+
+function needsAnnouncement(announced: Guidance, current: Guidance): boolean {
+  return (
+    announced.hasArrived !== current.hasArrived ||
+    announced.notice !== current.notice ||
+    announced.leg?.isFixStale !== current.leg?.isFixStale ||
+    announced.turn?.isOnCourse !== current.turn?.isOnCourse ||
+    isSignificantChange(getReading(announced), getReading(current))
+  );
+}
+
+/** Plays the on-course and arrival haptics, and announces `guidance` to a screen reader. */
+export function useGuidanceFeedback(guidance: Guidance): void {
+  const { feedback } = useRuntime();
+  const localization = useLocalization();
+  const announcedGuidanceRef = useRef(guidance);
+  const { hasArrived } = guidance;
+  const isOnCourse = guidance.turn?.isOnCourse ?? false;
+
+  // `announceGuidance` drops repeated text, so a call on each tick only retries a throttled one.
+  function announceChanges(): void {
+    if (needsAnnouncement(announcedGuidanceRef.current, guidance)) {
+      announcedGuidanceRef.current = guidance;
+    }
+    if (!hasArrived) {
+      feedback.announceGuidance(describeGuidance(announcedGuidanceRef.current, localization));
+    }
+  }
+
+  const signalOnCourse = useEffectEvent(() => {
+    feedback.playHaptic('doublePulse');
+    announceChanges();
+  });
+  const signalArrival = useEffectEvent(() => {
+    feedback.playHaptic('longPulse');
+    feedback.announceEvent(describeGuidance(guidance, localization));
+  });
+
+  useTickListener(announceChanges);
+  useEffect(() => {
+    if (hasArrived) {
+      signalArrival();
+    } else if (isOnCourse) {
+      signalOnCourse();
+    }
+  }, [hasArrived, isOnCourse]);
+}

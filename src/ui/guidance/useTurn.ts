@@ -1,0 +1,48 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { type CourseTolerance, isWithinCourseTolerance } from '../../core/guidance/onCourse';
+import { normalizeSignedDegrees } from '../../core/math/angles';
+import { createObservable } from '../../core/state/Observable';
+import type { Heading } from '../../runtime/orientation/observeHeading';
+import { useAnimatedAngle } from '../hooks/useAnimatedAngle';
+import { useLiveListener, useLiveReading } from '../hooks/useLiveValue';
+import { useObservable } from '../hooks/useObservable';
+import { useRuntime } from '../hooks/useRuntime';
+import type { Turn } from './Guidance';
+
+// Both angles refer to true north, so the `northRef` setting has no effect on the turn.
+function computeTurnDeg(heading: Heading | null, trueBearingDeg: number | null): number | null {
+  if (heading === null || heading.trueHeadingDeg === null || trueBearingDeg === null) {
+    return null;
+  }
+  return normalizeSignedDegrees(trueBearingDeg - heading.trueHeadingDeg);
+}
+
+/** The turn from the current heading to `trueBearingDeg`. Null while either is unknown. */
+export function useTurn(trueBearingDeg: number | null, tolerance?: CourseTolerance): Turn | null {
+  const { heading } = useRuntime();
+  const [animatedAngleDeg, setAnimatedAngle] = useAnimatedAngle();
+  // An observable, so that the hysteresis sees every sample and only a transition renders.
+  const [onCourseState] = useState(() => createObservable(false));
+
+  function updateTurn(): void {
+    const turnDeg = computeTurnDeg(heading.getValue(), trueBearingDeg);
+    if (turnDeg === null) {
+      onCourseState.setValue(false);
+      return;
+    }
+    setAnimatedAngle(turnDeg);
+    onCourseState.setValue(isWithinCourseTolerance(turnDeg, onCourseState.getValue(), tolerance));
+  }
+
+  useLiveListener(heading, updateTurn);
+  const handleBearingChange = useEffectEvent(updateTurn);
+  useEffect(() => handleBearingChange(), [trueBearingDeg]);
+
+  const isOnCourse = useObservable(onCourseState);
+  const angleDeg = useLiveReading(heading, (value) => {
+    const turnDeg = computeTurnDeg(value, trueBearingDeg);
+    return turnDeg === null ? null : Math.round(turnDeg);
+  });
+  return angleDeg === null ? null : { angleDeg, animatedAngleDeg, isOnCourse };
+}
