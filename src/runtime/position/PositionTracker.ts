@@ -103,15 +103,16 @@ export class PositionTracker {
     if (intervalMs === this.fixSubscription?.intervalMs) {
       return;
     }
-    const { locationProvider } = this.dependencies.services;
+    const { clock, locationProvider } = this.dependencies.services;
     this.fixSubscription?.unsubscribe();
-    this.fixSubscription =
-      intervalMs === null
-        ? null
-        : {
-            intervalMs,
-            unsubscribe: locationProvider.subscribeToFixes(intervalMs, this.handleFix),
-          };
+    this.fixSubscription = null;
+    if (intervalMs !== null) {
+      const unsubscribe = locationProvider.subscribeToFixes(intervalMs, this.handleFix);
+      this.fixSubscription = { intervalMs, unsubscribe };
+      // A fix taken at rest must not stay current for its long interval once the user moves.
+      const latestExpiryMs = clock.getMonotonicTimeMs() + intervalMs + FIX_TIMEOUT_MS;
+      this.expiryTimestampMs = Math.min(this.expiryTimestampMs, latestExpiryMs);
+    }
   }
 
   private publishState(access: LocationAccess): void {

@@ -15,6 +15,8 @@ export interface ListRowProps extends AccessibilityProps {
   /** The current value of a setting. */
   readonly value?: string;
   readonly trailing?: ReactNode;
+  /** Moves a wide `trailing` below the texts at a large text size. */
+  readonly stacksTrailing?: boolean;
   readonly hasChevron?: boolean;
   readonly isDestructive?: boolean;
   /** Limits `title` and `subtitle`, which otherwise wrap without limit. */
@@ -30,6 +32,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  stacksTrailing = false,
   hasChevron = false,
   isDestructive = false,
   maximumLineCount,
@@ -38,6 +41,7 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const isLargeText = useIsLargeText();
+  const isTrailingStacked = isLargeText && stacksTrailing;
   const valueText = value !== undefined && (
     <AppText variant="bodyMedium" color="onSurfaceVariant" style={!isLargeText && styles.value}>
       {value}
@@ -61,9 +65,10 @@ export function ListRow({
           </AppText>
         )}
         {isLargeText && valueText}
+        {isTrailingStacked && trailing}
       </View>
       {!isLargeText && valueText}
-      {trailing}
+      {!isTrailingStacked && trailing}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" size={20} color="onSurfaceVariant" />

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { LANGUAGES } from '../../core/locale/Language';
+import { UNIT_SYSTEMS } from '../../core/units/length';
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
+import { THEME_NAMES } from '../../store/settings';
+import { ListGroup } from '../../ui/components/ListGroup';
+import { SectionHeader } from '../../ui/components/SectionHeader';
+import { SegmentedControl } from '../../ui/components/SegmentedControl';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { OptionRow } from './OptionRow';
+
+export function DisplaySection(): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const settings = useSettings();
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.display')} />
+      <ListGroup>
+        <View>
+          <View style={styles.themeControl}>
+            <SegmentedControl
+              options={THEME_NAMES.map((value) => ({
+                value,
+                label: t(`settings.themes.${value}`),
+              }))}
+              selectedValue={settings.theme}
+              onSelect={(theme) => store.updateSettings({ theme })}
+            />
+          </View>
+          <OptionRow
+            icon="translate"
+            title={t('settings.language')}
+            options={LANGUAGES.map((value) => ({ value, label: NATIVE_LANGUAGE_NAMES[value] }))}
+            selectedValue={settings.language}
+            onSelect={(language) => store.updateSettings({ language })}
+          />
+        </View>
+        <OptionRow
+          icon="ruler"
+          title={t('settings.units.title')}
+          options={UNIT_SYSTEMS.map((value) => ({
+            value,
+            label: t(`settings.units.${value}`),
+            description: t(`settings.units.${value}Description`),
+          }))}
+          selectedValue={settings.units}
+          onSelect={(units) => store.updateSettings({ units })}
+        />
+      </ListGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  themeControl: { padding: 12, paddingBottom: 4 },
+});

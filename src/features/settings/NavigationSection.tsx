@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { NORTH_REFERENCES } from '../../store/settings';
+import { ListGroup } from '../../ui/components/ListGroup';
+import { SectionHeader } from '../../ui/components/SectionHeader';
+import { SwitchRow } from '../../ui/components/SwitchRow';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { OptionRow } from './OptionRow';
+import { RefreshModeRow } from './RefreshModeRow';
+
+export function NavigationSection(): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const settings = useSettings();
+  return (
+    <>
+      <SectionHeader title={t('settings.sections.navigation')} />
+      <ListGroup>
+        <OptionRow
+          icon="compass-outline"
+          title={t('settings.north.title')}
+          options={NORTH_REFERENCES.map((value) => ({
+            value,
+            label: t(`settings.north.${value}`),
+            description: t(`settings.north.${value}Description`),
+          }))}
+          selectedValue={settings.northRef}
+          onSelect={(northRef) => store.updateSettings({ northRef })}
+        />
+        <RefreshModeRow />
+        <SwitchRow
+          icon="vibrate"
+          title={t('settings.haptics')}
+          isOn={settings.haptics}
+          onChange={(haptics) => store.updateSettings({ haptics })}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,94 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../ui/components/AppText';
+import { Button } from '../../../ui/components/Button';
+import { IconButton } from '../../../ui/components/IconButton';
+import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { useEntity } from '../../../ui/hooks/useEntity';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { usePositionState } from '../../../ui/hooks/usePositionState';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { DeleteTargetDialog } from '../DeleteTargetDialog';
+import { useRouteTarget } from '../useRouteTarget';
+import { TargetProperties } from './TargetProperties';
+import { TargetReadings } from './TargetReadings';
+
+export function TargetDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'TargetDetail'>): ReactElement | null {
+  const { targetId } = route.params;
+  const { t } = useLocalization();
+  const target = useRouteTarget(targetId);
+  const collection = useEntity(useRuntime().store.collections, target?.collectionId ?? null);
+  const positionState = usePositionState();
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  if (target === undefined) {
+    return null;
+  }
+  return (
+    <Screen
+      footer={
+        <Button
+          icon="navigation"
+          label={t('targets.detail.navigate')}
+          onPress={() => navigation.navigate('Navigate', { targetId })}
+        />
+      }
+    >
+      <AppBar>
+        <IconButton
+          icon="pencil-outline"
+          label={t('targets.edit')}
+          onPress={() => navigation.navigate('EditTarget', { targetId })}
+        />
+        <OverflowMenu
+          actions={[
+            {
+              icon: 'trash-can-outline',
+              label: t('common.actions.delete'),
+              isDestructive: true,
+              onPress: () => setIsDeleting(true),
+            },
+          ]}
+        />
+      </AppBar>
+      <ScreenContent style={styles.content}>
+        <View style={styles.header}>
+          <TargetBadge target={target} size={52} />
+          <View style={styles.titles}>
+            <AppText role="heading" variant="headlineMedium">
+              {target.name}
+            </AppText>
+            {collection && (
+              <AppText variant="bodyMedium" color="onSurfaceVariant">
+                {collection.name}
+              </AppText>
+            )}
+          </View>
+        </View>
+        <LocationBanner state={positionState} />
+        <TargetReadings
+          target={target}
+          position={positionState.position}
+          isStale={positionState.status !== 'active'}
+        />
+        <TargetProperties target={target} />
+      </ScreenContent>
+      {isDeleting && <DeleteTargetDialog target={target} onDismiss={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: 4 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import { type Target, updateTarget } from '../../../store/targets';
+import { Chip } from '../../../ui/components/Chip';
+import { CoordinateText } from '../../../ui/components/CoordinateText';
+import { IconButton } from '../../../ui/components/IconButton';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useSettings } from '../../../ui/hooks/useSettings';
+
+export function TargetProperties({ target }: { readonly target: Target }): ReactElement {
+  const { feedback, services, store } = useRuntime();
+  const { t } = useLocalization();
+  const { coordinateFormat } = useSettings();
+
+  function copyCoordinates(): void {
+    services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
+    feedback.showToast({ message: t('common.copied') });
+  }
+
+  return (
+    <ListGroup>
+      <ListRow
+        icon="crosshairs-gps"
+        title={<CoordinateText position={target} variant="titleMedium" />}
+        subtitle={
+          <CoordinateText
+            position={target}
+            format={coordinateFormat === 'decimal' ? 'dms' : 'decimal'}
+            variant="bodyMedium"
+            color="onSurfaceVariant"
+          />
+        }
+        trailing={
+          <View style={styles.copyButton}>
+            <IconButton
+              icon="content-copy"
+              color="onSurfaceVariant"
+              label={t('targets.detail.copyCoordinates')}
+              onPress={copyCoordinates}
+            />
+          </View>
+        }
+      />
+      {target.note !== '' && (
+        <ListRow
+          icon="note-text-outline"
+          title={target.note}
+          subtitle={t('targets.detail.yourNote')}
+        />
+      )}
+      <ListRow
+        icon="eye-outline"
+        title={t('targets.detail.showOn')}
+        stacksTrailing
+        trailing={
+          <View style={styles.chips}>
+            <Chip
+              label={t('common.tabs.compass')}
+              tone="neutral"
+              isSelected={target.showOnCompass}
+              onPress={() =>
+                updateTarget(store, target.id, { showOnCompass: !target.showOnCompass })
+              }
+            />
+          </View>
+        }
+      />
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  copyButton: { marginHorizontal: -12 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+});

@@ -1,0 +1,74 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import { parseLocation } from '../../../core/coordinates/parseLocation';
+import { type Target, type TargetChanges, updateTarget } from '../../../store/targets';
+import { Button } from '../../../ui/components/Button';
+import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
+import { useRouteTarget } from '../useRouteTarget';
+import { CoordinateField } from './CoordinateField';
+import { LocationPreview } from './LocationPreview';
+import { TargetFields } from './TargetFields';
+import { useTargetForm } from './useTargetForm';
+
+export function EditTargetScreen({ route }: StackScreenProps<'EditTarget'>): ReactElement | null {
+  const target = useRouteTarget(route.params.targetId);
+  return target === undefined ? null : <EditTargetForm target={target} />;
+}
+
+function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const { name, collectionId, colour, icon, note } = target;
+  const form = useTargetForm({ name, collectionId, colour, icon, note });
+  const initialText = formatCoordinates(target, 'decimal');
+  const [text, setText] = useState(initialText);
+  const parseResult = useMemo(() => parseLocation(text, target), [text, target]);
+  const location = 'location' in parseResult ? parseResult.location : null;
+  // `initialText` is rounded, so the stored position changes only when the text does.
+  const isMoved = text !== initialText;
+
+  function saveTarget(): void {
+    const values = form.submitValues();
+    if (location === null || values === null) {
+      return;
+    }
+    const { lat, lon, alt = null } = location;
+    const positionChanges: TargetChanges = isMoved
+      ? { lat, lon, alt, accuracyM: null, fixType: null }
+      : {};
+    updateTarget(store, target.id, { ...values, ...positionChanges });
+    navigation.popTo('TargetDetail', { targetId: target.id });
+  }
+
+  return (
+    <Screen
+      footer={
+        <Button
+          label={t('targets.form.save')}
+          isDisabled={location === null}
+          onPress={saveTarget}
+        />
+      }
+    >
+      <AppBar title={t('targets.edit')} navigationIcon="close" />
+      <ScreenContent style={styles.content}>
+        <CoordinateField text={text} parseResult={parseResult} onChangeText={setText} />
+        {isMoved && <LocationPreview location={location} colour={form.values.colour} />}
+        <TargetFields form={form} />
+      </ScreenContent>
+      <DiscardGuard hasUnsavedInput={isMoved || form.isEdited} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 16, paddingTop: 16 },
+});

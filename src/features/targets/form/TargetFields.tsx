@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+
+import { MAXIMUM_TARGET_NAME_LENGTH, TARGET_COLOURS, TARGET_ICONS } from '../../../store/targets';
+import { Icon } from '../../../ui/components/Icon';
+import { TARGET_ICON_NAMES } from '../../../ui/components/TargetBadge';
+import { TextField } from '../../../ui/forms/TextField';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { CollectionField } from './CollectionField';
+import { SwatchPicker } from './SwatchPicker';
+import type { TargetForm } from './useTargetForm';
+
+/** The fields that every source of a target shares. */
+export function TargetFields({ form }: { readonly form: TargetForm }): ReactElement {
+  const { t } = useLocalization();
+  const { colors, isNight, targetColors } = useAppTheme();
+  const { values, errors, changeValues } = form;
+  return (
+    <>
+      <TextField
+        label={t('common.name')}
+        value={values.name}
+        errorText={errors.name}
+        characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
+        onChangeText={(name) => changeValues({ name })}
+      />
+      <CollectionField
+        collectionId={values.collectionId}
+        onChange={(collectionId) => changeValues({ collectionId })}
+      />
+      <SwatchPicker
+        label={t('targets.form.colour')}
+        options={TARGET_COLOURS.map((value) => ({ value, label: t(`targets.colours.${value}`) }))}
+        selectedValue={values.colour}
+        onSelect={(colour) => changeValues({ colour })}
+        getFillColor={(colour) => (isNight ? colors.outlineVariant : targetColors[colour])}
+        renderGlyph={(_colour, isSelected) =>
+          isSelected && <Icon name="check" size={20} color={isNight ? 'primary' : 'background'} />
+        }
+      />
+      <SwatchPicker
+        label={t('targets.form.icon')}
+        options={[null, ...TARGET_ICONS].map((value) => ({
+          value,
+          label: t(`targets.icons.${value ?? 'initial'}`),
+        }))}
+        selectedValue={values.icon}
+        onSelect={(icon) => changeValues({ icon })}
+        getFillColor={() => colors.surfaceVariant}
+        renderGlyph={(icon) => (
+          <Icon name={icon === null ? 'format-letter-case' : TARGET_ICON_NAMES[icon]} size={20} />
+        )}
+      />
+      <TextField
+        label={t('targets.form.note')}
+        multiline
+        value={values.note}
+        errorText={errors.note}
+        onChangeText={(note) => changeValues({ note })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,7 @@
+export const en = {
+  title: 'Tools',
+  settings: {
+    title: 'Settings',
+    description: 'Units, language and theme',
+  },
+} as const;
