@@ -1,5 +1,5 @@
 import { type Angle, countFractionDigits, hasAxisMarker, hasDegreeMark } from './findAngles';
-import type { Token, TokenKind } from './tokenize';
+import type { Token, TokenKind } from './tokenizeText';
 
 /** Two adjacent angles, in text order. */
 export type AnglePair = readonly [Angle, Angle];

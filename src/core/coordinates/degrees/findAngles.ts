@@ -1,5 +1,5 @@
 import type { Axis } from '../LocationParseResult';
-import type { Token, TokenKind } from './tokenize';
+import type { Token, TokenKind } from './tokenizeText';
 import { AXIS_LABELS, type Hemisphere, HEMISPHERE_WORDS } from './vocabulary';
 
 /** The numeric part of an angle. */

@@ -6,7 +6,7 @@ import { type Angle, findAngles, hasAxisMarker, hasDegreeMark } from './findAngl
 import { resolveAnglePair } from './resolveAnglePair';
 import { resolveEmbeddedPairs } from './resolveEmbeddedPairs';
 import { rewriteNotations } from './rewriteNotations';
-import { tokenize } from './tokenize';
+import { tokenizeText } from './tokenizeText';
 
 /** Comparing overlapping pairs takes quadratic time. A longer list is a file to import. */
 const MAXIMUM_NUMBER_COUNT = 200;
@@ -38,7 +38,7 @@ function hasLoneCoordinate(angles: readonly Angle[]): boolean {
 }
 
 function parseAnglePairs(text: string): LocationParseResult {
-  const tokens = tokenize(text);
+  const tokens = tokenizeText(text);
   if (tokens.filter(({ kind }) => kind === 'number').length > MAXIMUM_NUMBER_COUNT) {
     return { error: 'no_location' };
   }

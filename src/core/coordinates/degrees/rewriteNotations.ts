@@ -36,7 +36,7 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/([,;=(] ?[+-]) (?=\d)/g, '$1'],
 ];
 
-/** Rewrites the less common notations of normalised `text` into those that `tokenize` reads. */
+/** Rewrites the less common notations of normalised `text` into those that `tokenizeText` reads. */
 export function rewriteNotations(text: string): string {
   return applyReplacements(text, NOTATION_REPLACEMENTS);
 }

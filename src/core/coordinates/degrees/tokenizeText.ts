@@ -87,7 +87,7 @@ function isRedundant(kind: TokenKind, precedingTokens: readonly Token[]): boolea
 }
 
 /** Splits normalised `text` into tokens, with no separator at either end. */
-export function tokenize(text: string): Token[] {
+export function tokenizeText(text: string): Token[] {
   const tokens: Token[] = [];
   for (const match of text.matchAll(LEXEME)) {
     const lexeme = match[0];
