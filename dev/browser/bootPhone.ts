@@ -40,7 +40,7 @@ function saveSnapshot(storageName: string, simulator: Simulator): void {
   localStorage.setItem(storageName, JSON.stringify(snapshot));
 }
 
-/** Both clocks include the time for which the page was closed. */
+/** The app opens in the foreground. Both clocks include the time for which the page was closed. */
 function loadSnapshot(storageName: string): SimulatorOptions | null {
   const json = localStorage.getItem(storageName);
   if (json === null) {
@@ -49,7 +49,7 @@ function loadSnapshot(storageName: string): SimulatorOptions | null {
   const { state, unixTimeMs, monotonicTimeMs, hostUnixTimeMs }: Snapshot = JSON.parse(json);
   const elapsedMs = Math.max(0, Date.now() - hostUnixTimeMs) * state.timeScale;
   return {
-    state,
+    state: { ...state, isForeground: true },
     unixTimeMs: unixTimeMs + elapsedMs,
     monotonicTimeMs: Math.ceil(monotonicTimeMs + elapsedMs),
   };

@@ -26,11 +26,12 @@ const LOGICAL_PROPERTIES = {
   ...createSideProperties('Right', 'End'),
 };
 
+/** phone.css defines the `--input-*` variables on text inputs, whose sides are physical. */
 const TEXT_ALIGNMENTS: Record<string, string | undefined> = {
   auto: 'var(--start-side)',
-  left: 'var(--start-side)',
+  left: 'var(--input-left, var(--start-side))',
   start: 'var(--start-side)',
-  right: 'var(--end-side)',
+  right: 'var(--input-right, var(--end-side))',
   end: 'var(--end-side)',
 };
 

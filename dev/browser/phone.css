@@ -53,12 +53,18 @@ body > div[style*='safe-area-inset-top'] {
 }
 
 :where([dir='rtl']) :is(input, textarea) {
+  --input-left: left;
+  --input-right: right;
   text-align: var(--start-side);
 }
 
-/* The system text size does not apply to SVG text. */
+/* Neither the system text size nor the layout direction applies inside an SVG. */
 svg {
   --font-scale: 1;
+}
+
+svg > * {
+  direction: ltr;
 }
 
 .system-bars {
@@ -115,6 +121,10 @@ svg {
   font:
     16px IBMPlexSans-Regular,
     sans-serif;
+}
+
+.background-cover {
+  animation: appear 0.15s 0.4s backwards;
 }
 
 .waiting-for-lock::after {

@@ -8,6 +8,7 @@ import { loadSampleData, SAMPLE_DATA_NAMES } from '../sample-data/loadSampleData
 import { Button } from './controls/Button';
 import { EventFeed } from './EventFeed';
 import { PANEL_SECTIONS } from './panelSections';
+import { useSensorRestartOnReplay } from './useSensorRestartOnReplay';
 
 interface SimulatorPanelProps {
   readonly preview: PreviewHandle;
@@ -19,6 +20,7 @@ export function SimulatorPanel({ preview, phoneName, onReset }: SimulatorPanelPr
   const { simulator, runtime } = preview;
   const [selectedSection, setSelectedSection] = useState(PANEL_SECTIONS[0]);
   useSimulatorUpdates(simulator);
+  useSensorRestartOnReplay(simulator);
 
   return (
     <>

@@ -51,6 +51,11 @@
   color: var(--text-muted);
 }
 
+/* Above the phone's shadow. */
+.stage .row {
+  position: relative;
+}
+
 .phone {
   --screen-radius: 40px;
   width: max-content;

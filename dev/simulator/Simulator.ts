@@ -164,11 +164,11 @@ export class Simulator {
 
   /**
    * Replaces the simulated sensors until the log ends. `files` holds a `.csv` or `.csv.gz` sensor
-   * log and, optionally, its `.truth.json`. The phone moves to the site of the recording.
+   * log and, optionally, its `.truth.json`, which moves the phone to the site of the recording.
    */
   startReplay(files: readonly NamedFile[]): void {
-    const recording = loadRecording(files, this.state.position, this.getUnixTimeMs());
-    this.setState({ position: recording.site, travelMode: 'still' });
+    const recording = loadRecording(files);
+    this.setState({ position: recording.site ?? this.state.position, travelMode: 'still' });
     this.replay.startPlayback(recording);
   }
 

@@ -125,6 +125,10 @@ input:is([type='text'], [type='number'], [type='datetime-local']) {
   font-size: 13px;
 }
 
+input[type='datetime-local'] {
+  width: 72%;
+}
+
 [role='switch'] {
   width: 38px;
   height: 22px;

@@ -19,11 +19,6 @@ const SITES = {
     altitudeM: 15,
     timeZone: 'America/New_York',
   },
-  Sydney: {
-    position: { lat: -33.8688, lon: 151.2093 },
-    altitudeM: 25,
-    timeZone: 'Australia/Sydney',
-  },
   Tromsø: { position: { lat: 69.6492, lon: 18.9553 }, altitudeM: 10, timeZone: 'Europe/Oslo' },
 };
 
