@@ -34,12 +34,17 @@ export class Feedback {
     this.services.screenReader.announceText(text);
   }
 
-  /** For a changing reading. Drops `text` if it repeats or follows an announcement within 3 s. */
-  announceGuidance(text: string): void {
+  /**
+   * For a changing reading. Drops `text` if it repeats or follows an announcement within 3 s.
+   * Returns whether `text` was announced.
+   */
+  announceGuidance(text: string): boolean {
     const elapsedMs = this.services.clock.getMonotonicTimeMs() - this.lastAnnouncement.timestampMs;
-    if (elapsedMs >= MINIMUM_GUIDANCE_INTERVAL_MS && text !== this.lastAnnouncement.text) {
-      this.announceEvent(text);
+    if (elapsedMs < MINIMUM_GUIDANCE_INTERVAL_MS || text === this.lastAnnouncement.text) {
+      return false;
     }
+    this.announceEvent(text);
+    return true;
   }
 
   /** Replaces the visible toast. */

@@ -9,10 +9,16 @@ import { Banner, type BannerProps } from './Banner';
 
 interface LocationBannerProps extends Pick<BannerProps, 'style'> {
   readonly state: PositionState;
+  /** Offered while the signal is lost and a last position exists. */
+  readonly lostSignalAction?: BannerProps['action'];
 }
 
 /** Says why there is no current position and offers the fix. Renders nothing when there is one. */
-export function LocationBanner({ state, style }: LocationBannerProps): ReactElement | null {
+export function LocationBanner({
+  state,
+  lostSignalAction,
+  style,
+}: LocationBannerProps): ReactElement | null {
   const { permissions, services } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
@@ -30,7 +36,7 @@ export function LocationBanner({ state, style }: LocationBannerProps): ReactElem
     return null;
   }
   if (position !== null) {
-    return <LostSignalBanner position={position} style={style} />;
+    return <LostSignalBanner position={position} action={lostSignalAction} style={style} />;
   }
   return (
     <Banner
@@ -47,11 +53,11 @@ export function LocationBanner({ state, style }: LocationBannerProps): ReactElem
   );
 }
 
-interface LostSignalBannerProps extends Pick<BannerProps, 'style'> {
+interface LostSignalBannerProps extends Pick<BannerProps, 'action' | 'style'> {
   readonly position: Position;
 }
 
-function LostSignalBanner({ position, style }: LostSignalBannerProps): ReactElement {
+function LostSignalBanner({ position, action, style }: LostSignalBannerProps): ReactElement {
   const { t, formatter } = useLocalization();
   const ageMs = useAgeMs(position.timestampMs);
   return (
@@ -59,6 +65,7 @@ function LostSignalBanner({ position, style }: LostSignalBannerProps): ReactElem
       icon="crosshairs-question"
       title={t('common.location.lost.title')}
       message={t('common.location.lost.message', { age: formatter.formatAge(ageMs) })}
+      action={action}
       style={style}
     />
   );

@@ -1,22 +1,16 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasLoadingDelayElapsed } from '../hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII } from '../theme/metrics';
 import { ListGroup } from './ListGroup';
 
-/** Content that loads sooner appears without a skeleton flashing before it. */
-const DISPLAY_DELAY_MS = 300;
-
 export function SkeletonList({ rowCount }: { readonly rowCount: number }): ReactElement | null {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsVisible(true), DISPLAY_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isVisible = useHasLoadingDelayElapsed();
 
   if (!isVisible) {
     return null;
