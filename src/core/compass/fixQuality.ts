@@ -1,12 +1,17 @@
 import type { LocationFix } from '../geodesy/LocationFix';
+import { MAXIMUM_ARRIVAL_FIX_ACCURACY_M } from '../guidance/arrival';
 import { MS_PER_SECOND } from '../units/time';
 
-/** A place that is saved with a larger error can be out of sight on return. */
-const MAXIMUM_ERROR_M = 30;
+/** A place that is saved farther from the user can be out of sight on return. */
+const MAXIMUM_TRAVELLED_DISTANCE_M = 30;
 /** Longer than the 30 s between the fixes of a phone that is still. */
 const MAXIMUM_AGE_MS = 45_000;
 
 export type FixQuality = 'good' | 'stale' | 'inaccurate';
+
+export function isFixInaccurate(fix: Pick<LocationFix, 'accuracyM'>): boolean {
+  return fix.accuracyM > MAXIMUM_ARRIVAL_FIX_ACCURACY_M;
+}
 
 /** Whether `fix` describes where the phone is `ageMs` later, well enough to save it as a target. */
 export function classifyFixQuality(
@@ -14,8 +19,8 @@ export function classifyFixQuality(
   ageMs: number,
 ): FixQuality {
   const travelledDistanceM = ((fix.speedMps ?? 0) * ageMs) / MS_PER_SECOND;
-  if (ageMs > MAXIMUM_AGE_MS || travelledDistanceM > MAXIMUM_ERROR_M) {
+  if (ageMs > MAXIMUM_AGE_MS || travelledDistanceM > MAXIMUM_TRAVELLED_DISTANCE_M) {
     return 'stale';
   }
-  return fix.accuracyM > MAXIMUM_ERROR_M ? 'inaccurate' : 'good';
+  return isFixInaccurate(fix) ? 'inaccurate' : 'good';
 }

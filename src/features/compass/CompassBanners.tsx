@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { isFixInaccurate } from '../../core/compass/fixQuality';
+import type { PositionState } from '../../runtime/position/PositionState';
+import { Banner } from '../../ui/components/Banner';
+import { Card } from '../../ui/components/Card';
+import { LocationBanner } from '../../ui/components/LocationBanner';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { RADII } from '../../ui/theme/metrics';
+import type { HeadingProblem } from './heading/observeCompassState';
+
+export function hasPositionProblem({ status, position }: PositionState): boolean {
+  return status === 'active'
+    ? position !== null && isFixInaccurate(position)
+    : status !== 'checking';
+}
+
+interface CompassBannersProps {
+  readonly headingProblem: HeadingProblem | null;
+  readonly positionState: PositionState;
+  readonly onShowPosition: () => void;
+}
+
+/** At most one banner about the heading and one about the position, joined into one shape. */
+export function CompassBanners({
+  headingProblem,
+  positionState,
+  onShowPosition,
+}: CompassBannersProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const { status, position } = positionState;
+  const calibrateAction = {
+    label: t('compass.banners.calibrate'),
+    onPress: () => navigation.navigate('Calibration'),
+  };
+  const detailsAction = { label: t('compass.banners.details'), onPress: onShowPosition };
+  const isDisturbed = headingProblem === 'disturbed';
+  return (
+    <Card style={styles.stack}>
+      {headingProblem && (
+        <Banner
+          tone="warning"
+          icon={isDisturbed ? 'magnet-on' : 'alert-outline'}
+          title={t(`compass.banners.${headingProblem}.title`)}
+          message={t(`compass.banners.${headingProblem}.message`)}
+          action={isDisturbed ? undefined : calibrateAction}
+          style={styles.banner}
+        />
+      )}
+      <LocationBanner
+        state={positionState}
+        lostSignalAction={detailsAction}
+        style={styles.banner}
+      />
+      {status === 'active' && position && isFixInaccurate(position) && (
+        <Banner
+          icon="crosshairs-question"
+          title={t('guidance.poorFix.title')}
+          message={t('guidance.poorFix.message', {
+            distance: formatter.formatDistance(position.accuracyM).text,
+          })}
+          action={detailsAction}
+          style={styles.banner}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { borderRadius: RADII.banner },
+  banner: { borderRadius: 0, borderWidth: 0 },
+});

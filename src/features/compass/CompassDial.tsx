@@ -1,0 +1,92 @@
+import { type ReactElement, useState } from 'react';
+
+import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
+import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { Dial } from '../../ui/instruments/dial/Dial';
+import { DialIndex } from '../../ui/instruments/dial/DialIndex';
+import { DialPins } from '../../ui/instruments/dial/DialPins';
+import { DialRose } from '../../ui/instruments/dial/DialRose';
+import { DialScale } from '../../ui/instruments/dial/DialScale';
+import { HereMarker } from '../../ui/instruments/dial/HereMarker';
+import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { DialDescription } from './heading/DialDescription';
+import { InactiveDial } from './heading/InactiveDial';
+import { type CompassObservable, selectHeadingDeg } from './heading/observeCompassState';
+import { TargetGroupSheet } from './targets/TargetGroupSheet';
+import type { CompassTarget } from './targets/useCompassTargets';
+import { useDialItems } from './targets/useDialItems';
+
+interface LiveIndexProps {
+  readonly compass: CompassObservable;
+  readonly radius: number;
+}
+
+/** A separate component, so that a change of the heading error renders nothing else. */
+function LiveIndex({ compass, radius }: LiveIndexProps): ReactElement {
+  const errorDeg = useLiveReading(compass, (state) => Math.round(state?.errorDeg ?? 0));
+  return <DialIndex radius={radius} errorDeg={errorDeg} />;
+}
+
+interface CompassDialProps extends LiveIndexProps {
+  readonly declinationDeg: number | null;
+  readonly targets: readonly CompassTarget[];
+}
+
+export function CompassDial({
+  compass,
+  radius,
+  declinationDeg,
+  targets,
+}: CompassDialProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { northRef } = useSettings();
+  const { hereItems, pinnedItems } = useDialItems(targets);
+  const [listedTargetIds, setListedTargetIds] = useState<readonly string[]>([]);
+  const hasHeading = useLiveReading(compass, (state) => state !== null);
+  const [trueHeadingDeg, setTrueHeading] = useAnimatedAngle();
+  useLiveListener(compass, (state) => {
+    if (state !== null) {
+      setTrueHeading(selectHeadingDeg(state, 'true'));
+    }
+  });
+
+  function openTargets(targetIds: readonly string[]): void {
+    if (targetIds.length === 1) {
+      navigation.navigate('TargetDetail', { targetId: targetIds[0] });
+    } else {
+      setListedTargetIds(targetIds);
+    }
+  }
+
+  const partProps = { radius, trueHeadingDeg };
+  const northBearingDeg = northRef === 'magnetic' ? (declinationDeg ?? 0) : 0;
+  const listedTargets = targets.filter(({ target }) => listedTargetIds.includes(target.id));
+  return (
+    <>
+      {hasHeading ? (
+        <Dial radius={radius}>
+          <DialDescription
+            compass={compass}
+            northRef={declinationDeg === null ? 'magnetic' : northRef}
+          />
+          <DialScale {...partProps} northBearingDeg={northBearingDeg} />
+          <LiveIndex compass={compass} radius={radius} />
+          <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
+          {hereItems.length > 0 ? (
+            <HereMarker radius={radius} items={hereItems} onPress={openTargets} />
+          ) : (
+            <DialRose {...partProps} northBearingDeg={northBearingDeg} />
+          )}
+          <DialPins {...partProps} items={pinnedItems} onPress={openTargets} />
+        </Dial>
+      ) : (
+        <InactiveDial radius={radius} />
+      )}
+      {listedTargets.length > 0 && (
+        <TargetGroupSheet targets={listedTargets} onDismiss={() => setListedTargetIds([])} />
+      )}
+    </>
+  );
+}

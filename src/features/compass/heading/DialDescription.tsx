@@ -1,0 +1,48 @@
+import { type ReactElement, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { normalizeSignedDegrees } from '../../../core/math/angles';
+import type { NorthReference } from '../../../store/settings';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useTickListener } from '../../../ui/hooks/useTicks';
+import type { CompassObservable } from './observeCompassState';
+import { useRoundedHeadingDeg } from './useRoundedHeadingDeg';
+
+/** Smaller turns are not announced, so that the user can explore the screen without interruption. */
+const MINIMUM_ANNOUNCED_TURN_DEG = 15;
+
+interface DialDescriptionProps {
+  readonly compass: CompassObservable;
+  readonly northRef: NorthReference;
+}
+
+/** The dial as one screen-reader sentence, which is also announced after a turn. */
+export function DialDescription({ compass, northRef }: DialDescriptionProps): ReactElement {
+  const { feedback } = useRuntime();
+  const { t, formatter } = useLocalization();
+  const headingDeg = useRoundedHeadingDeg(compass);
+  const source = useLiveReading(compass, (state) => state?.source ?? 'compass');
+  const sentence = t(`compass.dial.${source}`, {
+    heading:
+      headingDeg === null
+        ? t('common.unknownValue')
+        : formatter.formatBearing(headingDeg).spokenText,
+    north: t(`compass.north.${northRef}`),
+  });
+
+  const announcedHeadingDegRef = useRef(headingDeg);
+  useTickListener(() => {
+    if (headingDeg === null) {
+      return;
+    }
+    announcedHeadingDegRef.current ??= headingDeg;
+    const turnDeg = Math.abs(normalizeSignedDegrees(headingDeg - announcedHeadingDegRef.current));
+    if (turnDeg >= MINIMUM_ANNOUNCED_TURN_DEG && feedback.announceGuidance(sentence)) {
+      announcedHeadingDegRef.current = headingDeg;
+    }
+  });
+
+  return <View accessible role="img" aria-label={sentence} style={StyleSheet.absoluteFill} />;
+}

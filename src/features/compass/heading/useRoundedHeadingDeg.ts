@@ -1,0 +1,13 @@
+import { normalizeDegrees } from '../../../core/math/angles';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useSettings } from '../../../ui/hooks/useSettings';
+import { type CompassObservable, selectHeadingDeg } from './observeCompassState';
+
+/** The heading from the user's north reference, 0 to 359. */
+export function useRoundedHeadingDeg(compass: CompassObservable): number | null {
+  const { northRef } = useSettings();
+  return useLiveReading(
+    compass,
+    (state) => state && normalizeDegrees(Math.round(selectHeadingDeg(state, northRef))),
+  );
+}

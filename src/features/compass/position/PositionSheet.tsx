@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+
+import { formatCoordinates, formatGeoUri } from '../../../core/coordinates/formatCoordinates';
+import type { Position } from '../../../runtime/position/PositionState';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { CoordinateText } from '../../../ui/components/CoordinateText';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useSettings } from '../../../ui/hooks/useSettings';
+import { useAgeMs } from '../../../ui/hooks/useTicks';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+
+interface PositionSheetProps {
+  readonly position: Position;
+  readonly isCurrent: boolean;
+  readonly onDismiss: () => void;
+}
+
+/** Copy and Share close the sheet, because it would cover their toasts. */
+export function PositionSheet({
+  position,
+  isCurrent,
+  onDismiss,
+}: PositionSheetProps): ReactElement {
+  const { feedback, services } = useRuntime();
+  const { t, formatter } = useLocalization();
+  const showFailure = useFailureToast();
+  const ageMs = useAgeMs(position.timestampMs);
+  const coordinates = formatCoordinates(position, useSettings().coordinateFormat);
+  const { accuracyM, altitudeM } = position;
+
+  function copyCoordinates(): void {
+    services.clipboard.writeText(coordinates);
+    onDismiss();
+    feedback.showToast({ message: t('common.copied') });
+  }
+
+  function shareCoordinates(): void {
+    // iOS presents the share sheet from this modal, so the modal stays open until that closes.
+    services.shareSheet
+      .shareText(`${coordinates}\n${formatGeoUri(position)}`)
+      .finally(onDismiss)
+      .catch(showFailure);
+  }
+
+  return (
+    <BottomSheet
+      title={t(isCurrent ? 'compass.position.title' : 'compass.position.lastTitle')}
+      onDismiss={onDismiss}
+    >
+      <CoordinateText
+        position={position}
+        variant="headlineMedium"
+        weight={400}
+        align="center"
+        color={isCurrent ? 'onSurface' : 'onSurfaceVariant'}
+        selectable
+      />
+      <ListGroup>
+        <ListRow
+          icon="crosshairs-gps"
+          title={t('compass.position.accuracy')}
+          value={formatter.formatAccuracy(accuracyM).text}
+        />
+        <ListRow
+          icon="image-filter-hdr"
+          title={t('compass.readings.altitude')}
+          value={altitudeM === null ? UNKNOWN_VALUE : formatter.formatLength(altitudeM).text}
+        />
+        <ListRow
+          icon="clock-outline"
+          title={t('compass.position.updated')}
+          value={formatter.formatAge(ageMs)}
+        />
+      </ListGroup>
+      <ButtonRow>
+        <Button
+          variant="tonal"
+          icon="content-copy"
+          label={t('common.actions.copy')}
+          onPress={copyCoordinates}
+        />
+        <Button icon="share-variant" label={t('common.actions.share')} onPress={shareCoordinates} />
+      </ButtonRow>
+    </BottomSheet>
+  );
+}

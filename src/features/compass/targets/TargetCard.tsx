@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { findClosestToHeading } from '../../../core/compass/selectCompassItems';
+import { normalizeSignedDegrees } from '../../../core/math/angles';
+import type { Localization } from '../../../i18n/Localization';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { Icon } from '../../../ui/components/Icon';
+import { Reading } from '../../../ui/components/Reading';
+import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { Touchable } from '../../../ui/components/Touchable';
+import { describeTurn, type Instruction } from '../../../ui/guidance/describeTurn';
+import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { CompassObservable } from '../heading/observeCompassState';
+import type { CompassTarget } from './useCompassTargets';
+
+const MAXIMUM_AHEAD_TURN_DEG = 15;
+
+function describeDirection(turnDeg: number, localization: Localization): Instruction {
+  const instruction = describeTurn(turnDeg, localization);
+  const roundedTurnDeg = Math.round(normalizeSignedDegrees(turnDeg));
+  if (roundedTurnDeg === 0 || Math.abs(roundedTurnDeg) > MAXIMUM_AHEAD_TURN_DEG) {
+    return instruction;
+  }
+  const angle = localization.formatter.formatAngle(Math.abs(roundedTurnDeg)).text;
+  const textKey = roundedTurnDeg < 0 ? 'aheadLeft' : 'aheadRight';
+  return { ...instruction, text: localization.t(`compass.card.${textKey}`, { angle }) };
+}
+
+interface TargetCardProps {
+  readonly compass: CompassObservable;
+  /** At least one, nearest first. */
+  readonly targets: readonly CompassTarget[];
+}
+
+/** The target closest to the heading, or the nearest one while there is no heading. */
+export function TargetCard({ compass, targets }: TargetCardProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const formatBearing = useBearingFormat();
+  const isLargeText = useIsLargeText();
+  const trueHeadingDeg = useLiveReading(compass, (state) =>
+    typeof state?.trueHeadingDeg === 'number' ? Math.round(state.trueHeadingDeg) : null,
+  );
+
+  const pinnedTargets = targets.filter(({ isHere }) => !isHere);
+  const pinnedTarget =
+    trueHeadingDeg === null
+      ? pinnedTargets[0]
+      : findClosestToHeading(pinnedTargets, trueHeadingDeg);
+  const { target, bearingDeg, distance, isHere, isStale } = pinnedTarget ?? targets[0];
+  const direction =
+    trueHeadingDeg === null
+      ? formatBearing(bearingDeg)
+      : describeDirection(bearingDeg - trueHeadingDeg, localization);
+  const spokenText = t(isHere ? 'compass.pins.spokenHere' : 'compass.pins.spoken', {
+    name: target.name,
+    distance: distance.spokenText,
+    direction: direction.spokenText,
+  });
+  const distanceReading = !isHere && (
+    <View aria-hidden>
+      <Reading quantity={distance} size="medium" color={isStale ? 'onSurfaceVariant' : undefined} />
+    </View>
+  );
+
+  return (
+    <Card>
+      <Touchable
+        testID="target-card"
+        aria-label={spokenText}
+        onPress={() => navigation.navigate('TargetDetail', { targetId: target.id })}
+        style={styles.row}
+      >
+        <TargetBadge target={target} size={44} />
+        <View style={styles.texts}>
+          <AppText variant="titleMedium" numberOfLines={isLargeText ? 2 : 1}>
+            {target.name}
+          </AppText>
+          <AppText
+            variant="bodyMedium"
+            color="onSurfaceVariant"
+            numberOfLines={isLargeText ? 2 : 1}
+          >
+            {isHere ? t('compass.pins.here') : direction.text}
+          </AppText>
+          {isLargeText && distanceReading}
+        </View>
+        {!isLargeText && distanceReading}
+        <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 74, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  texts: { flex: 1, paddingVertical: 8, paddingStart: 10 },
+});

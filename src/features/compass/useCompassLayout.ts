@@ -1,0 +1,34 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { clampToRange } from '../../core/math/clampToRange';
+import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
+
+// Lengths are in dp.
+
+/** The dial shrinks to this radius before the screen scrolls. */
+const MINIMUM_DIAL_RADIUS = 140;
+const MAXIMUM_DIAL_RADIUS = 220;
+/** The chips, heading, readings, card, buttons and tab bar at the default text size. */
+const SURROUNDING_HEIGHT = 421;
+/** The part of `SURROUNDING_HEIGHT` that grows with the text size. */
+const SCALABLE_HEIGHT = 160;
+
+interface CompassLayout {
+  readonly dialRadius: number;
+  /** The screen scrolls, so the heading is smaller to keep the whole dial in view. */
+  readonly isCompact: boolean;
+}
+
+export function useCompassLayout(): CompassLayout {
+  const { fontScale } = useWindowDimensions();
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const surroundingHeight = SURROUNDING_HEIGHT + SCALABLE_HEIGHT * Math.max(0, fontScale - 1);
+  const availableRadius = (height - insets.top - insets.bottom - surroundingHeight) / 2;
+  const radius = clampToRange(availableRadius, MINIMUM_DIAL_RADIUS, MAXIMUM_DIAL_RADIUS);
+  return {
+    dialRadius: Math.floor(Math.min(radius, width / 2 - DIAL_MARGIN)),
+    isCompact: availableRadius < MINIMUM_DIAL_RADIUS,
+  };
+}

@@ -1,0 +1,87 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  addTarget: 'Añadir destino',
+  north: {
+    title: '¿Qué norte?',
+    true: 'Norte verdadero',
+    magnetic: 'Norte magnético',
+    magneticOnly: 'Solo magnético',
+    trueDescription: 'Hacia el Polo Norte, como en un mapa',
+    magneticDescription: 'Adonde apunta la aguja de una brújula',
+    modelOutdated:
+      'El modelo magnético ha caducado y el norte verdadero puede desviarse un poco. Actualiza la aplicación.',
+  },
+  accuracy: {
+    good: 'Buena {{error}}',
+    fair: 'Media {{error}}',
+    poor: 'Baja {{error}}',
+    spoken: 'Precisión de la brújula: {{accuracy}}. Calibrar',
+    course: 'Sentido de marcha',
+  },
+  dial: {
+    compass: 'Rumbo {{heading}}. {{north}}.',
+    course: 'Avanzas con rumbo {{heading}}. {{north}}.',
+    starting: { title: 'Iniciando la brújula', message: 'Mantén quieto el teléfono.' },
+    unsupported: {
+      title: 'Sin sensor de brújula',
+      message: 'Camina al aire libre para ver tu dirección.',
+    },
+  },
+  pins: {
+    here: 'Aquí',
+    spoken: '{{name}}, {{distance}}, {{direction}}',
+    spokenHere: '{{name}}, aquí',
+    group_one: '{{count}} lugar en esta dirección',
+    group_many: '{{count}} de lugares en esta dirección',
+    group_other: '{{count}} lugares en esta dirección',
+    hereGroup_one: '{{count}} lugar aquí',
+    hereGroup_many: '{{count}} de lugares aquí',
+    hereGroup_other: '{{count}} lugares aquí',
+  },
+  readings: {
+    east: '{{angle}} este',
+    west: '{{angle}} oeste',
+    altitude: 'Altitud',
+    modelOutdated: 'Modelo caducado',
+  },
+  card: {
+    aheadLeft: 'Delante, {{angle}} a la izq.',
+    aheadRight: 'Delante, {{angle}} a la dcha.',
+    empty: {
+      title: 'Guarda un lugar para volver',
+      message: 'Marca este punto o añade un destino.',
+    },
+    hidden: { title: 'Tus destinos están ocultos', message: 'Elige cuáles mostrar aquí.' },
+  },
+  banners: {
+    calibrate: 'Calibrar',
+    details: 'Detalles',
+    poor: { title: 'La brújula puede fallar', message: 'Dibuja un ocho en el aire.' },
+    disturbed: { title: 'Interferencia magnética', message: 'Aléjate de metales e imanes.' },
+    outdated: { title: 'Calibración caducada', message: 'Dibuja un ocho en el aire.' },
+  },
+  mark: {
+    action: 'Marcar aquí',
+    defaultName: 'Coche',
+    saved: 'Guardado: {{name}}',
+    renameTitle: 'Renombrar destino',
+    saveAnyway: 'Guardar igualmente',
+    stale: {
+      title: '¿Guardar tu última posición?',
+      message: 'Se midió {{age}}. Si te has movido desde entonces, el destino quedará mal situado.',
+    },
+    inaccurate: {
+      title: '¿Guardar una posición imprecisa?',
+      message:
+        'El destino puede desviarse {{distance}}. Esperar un momento a cielo abierto suele ayudar.',
+    },
+  },
+  position: {
+    title: 'Mi posición',
+    lastTitle: 'Última posición conocida',
+    accuracy: 'Precisión',
+    updated: 'Actualizada',
+  },
+};
