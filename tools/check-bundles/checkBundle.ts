@@ -21,6 +21,11 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   linux: 'linux64-bin/hermesc',
 };
 
+/** Metro writes one section per module. */
+interface IndexedSourceMap {
+  readonly sections: readonly { map: { sources: string[] } }[];
+}
+
 export function findForbiddenModules(modulePaths: readonly string[]): string[] {
   return modulePaths.filter(
     (path) =>
@@ -62,8 +67,10 @@ export function checkBundle(platform: PhonePlatform, temporaryDirectory: string)
     `--assets-dest=${join(temporaryDirectory, `${platform}-assets`)}`,
   ]);
 
-  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-  const modulePaths = sources.map((source) => relative('.', source));
+  const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexedSourceMap;
+  const modulePaths = sections
+    .flatMap(({ map }) => map.sources)
+    .map((source) => relative('.', source));
   if (!modulePaths.includes('index.js')) {
     throw new Error('The source map lacks index.js, so its paths cannot be checked');
   }

@@ -12,10 +12,10 @@ const RESOURCE_REFERENCE_PATTERN =
 
 export function findXmlProblems({ path, text }: SourceFile): string[] {
   const problems: string[] = [];
-  const errorHandler = (_level: string, message: string): void => {
+  const recordProblem = (_level: string, message: string): void => {
     problems.push(`${path}: ${message}`);
   };
-  new DOMParser({ locator: {}, errorHandler }).parseFromString(text, 'text/xml');
+  new DOMParser({ locator: {}, errorHandler: recordProblem }).parseFromString(text, 'text/xml');
   return problems;
 }
 

@@ -1,4 +1,10 @@
-import { PBXFileReference, PBXNativeTarget, PBXVariantGroup, XcodeProject } from '@bacons/xcode';
+import {
+  PBXFileReference,
+  PBXGroup,
+  PBXNativeTarget,
+  PBXVariantGroup,
+  XcodeProject,
+} from '@bacons/xcode';
 import { existsSync, readFileSync } from 'node:fs';
 import { basename, dirname, relative, resolve } from 'node:path';
 
@@ -9,15 +15,26 @@ const APP_TARGET_NAME = 'OfflineNavigation';
 const PROJECT_PATH = `ios/${APP_TARGET_NAME}.xcodeproj/project.pbxproj`;
 const MEMBER_EXTENSIONS = ['swift', 'm', 'mm', 'strings', 'xcstrings', 'storyboard', 'xcprivacy'];
 
+function resolveReference(reference: unknown): string[] {
+  if (PBXVariantGroup.is(reference)) {
+    // A localized file has one child per language, for which `getRealPath` throws.
+    const parentDirectory = resolveGroupDirectory(reference);
+    return reference.props.children.map(({ props }) => resolve(parentDirectory, props.path ?? ''));
+  }
+  return PBXFileReference.is(reference) ? [reference.getRealPath()] : [];
+}
+
+function resolveGroupDirectory(group: PBXGroup | PBXVariantGroup): string {
+  const parent = group.getReferrers().find((referrer) => PBXGroup.is(referrer));
+  return resolve(parent ? resolveGroupDirectory(parent) : 'ios', group.props.path ?? '');
+}
+
 /** The files that `target` compiles or copies, relative to the checkout. */
 function listMemberPaths(target: PBXNativeTarget): string[] {
   return [target.getSourcesBuildPhase(), target.getResourcesBuildPhase()]
     .flatMap((phase) => phase.props.files)
-    .flatMap(({ props: { fileRef } }): unknown[] =>
-      PBXVariantGroup.is(fileRef) ? fileRef.props.children : [fileRef],
-    )
-    .filter((reference) => PBXFileReference.is(reference))
-    .map((reference) => relative('.', reference.getRealPath()));
+    .flatMap((buildFile) => resolveReference(buildFile.props.fileRef))
+    .map((path) => relative('.', path));
 }
 
 /** A file below ios/NAME/ belongs to the target NAME. Any other belongs to at least one target. */
