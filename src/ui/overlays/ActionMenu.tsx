@@ -10,6 +10,7 @@ import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
+import { dismissAndRun } from './dismissAndRun';
 import { Overlay } from './Overlay';
 
 const APP_BAR_HEIGHT = 56;
@@ -52,10 +53,7 @@ export function ActionMenu({ label, actions, anchorY, onDismiss }: ActionMenuPro
               title={action.label}
               icon={action.icon}
               isDestructive={action.isDestructive}
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
+              onPress={() => dismissAndRun(onDismiss, action.onPress)}
             />
           ))}
         </ScrollView>

@@ -6,6 +6,7 @@ import { ButtonRow } from '../components/ButtonRow';
 import type { IconName } from '../components/Icon';
 import { useLocalization } from '../hooks/useLocalization';
 import { Dialog } from './Dialog';
+import { dismissAndRun } from './dismissAndRun';
 
 interface ConfirmDialogProps {
   readonly icon: IconName;
@@ -43,10 +44,7 @@ export function ConfirmDialog({
         <Button
           variant={isDestructive ? 'destructive' : 'filled'}
           label={confirmLabel}
-          onPress={() => {
-            onDismiss();
-            onConfirm();
-          }}
+          onPress={() => dismissAndRun(onDismiss, onConfirm)}
         />
       </ButtonRow>
     </Dialog>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { SelectionProps } from '../components/Option';
 import { RadioRow } from '../components/RadioRow';
 import { BottomSheet } from './BottomSheet';
+import { dismissAndRun } from './dismissAndRun';
 
 interface OptionSheetProps<Value> extends SelectionProps<Value>, PropsWithChildren {
   readonly title: string;
@@ -29,10 +30,7 @@ export function OptionSheet<Value>({
             title={label}
             subtitle={description}
             isSelected={value === selectedValue}
-            onPress={() => {
-              onDismiss();
-              onSelect(value);
-            }}
+            onPress={() => dismissAndRun(onDismiss, () => onSelect(value))}
           />
         ))}
       </View>

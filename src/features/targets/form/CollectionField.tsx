@@ -10,6 +10,7 @@ import { SelectField } from '../../../ui/forms/SelectField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 
@@ -48,7 +49,12 @@ export function CollectionField({ collectionId, onChange }: CollectionFieldProps
             variant="tonal"
             icon="folder-plus-outline"
             label={t('targets.form.newCollection')}
-            onPress={() => setOverlay('newCollection')}
+            onPress={() =>
+              dismissAndRun(
+                () => setOverlay(null),
+                () => setOverlay('newCollection'),
+              )
+            }
           />
         </OptionSheet>
       )}
