@@ -43,3 +43,8 @@ export function interpolateVectors(from: Vector3, to: Vector3, fraction: number)
     z: from.z + (to.z - from.z) * fraction,
   };
 }
+
+/** `points` must not be empty. */
+export function computeCentroid(points: readonly Vector3[]): Vector3 {
+  return scaleVector(points.reduce(addVectors), 1 / points.length);
+}

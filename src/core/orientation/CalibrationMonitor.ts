@@ -1,57 +1,61 @@
-import { rotateVector } from '../math/quaternion';
+import { MovingStatistics } from '../math/MovingStatistics';
 import { computeNorm, subtractVectors } from '../math/vector3';
-import { computeFieldMismatchUt } from './ExpectedField';
-import type { FieldObservation } from './HeadingFilter';
+import { FieldMonitor } from './FieldMonitor';
+import type { FieldObservation } from './FieldObservation';
 import { VectorStatistics } from './VectorStatistics';
 
 const COMPARISON_INTERVAL_MS = 100;
-const COMPARISON_TIME_CONSTANT_MS = 2000;
-/** Two valid calibrations of one sensor differ by less than this. */
-const MINIMUM_DIFFERENCE_UT = 8;
+const MINIMUM_COMPARISON_COUNT = 20;
+const COMPARISON_TIME_CONSTANT_MS = 10_000;
+/** The heading filter estimates and removes a smaller offset by itself. */
+const MINIMUM_DIFFERENCE_UT = 15;
 /** A changed hard-iron offset is constant in the device frame; a disturbance is not. */
-const MAXIMUM_RELATIVE_DIFFERENCE_DEVIATION = 0.4;
-const MINIMUM_EXCESS_ERROR_UT = 3;
-const CONFIRMATION_COUNT = 20;
-
-/** Adds `observation` to `levelField` and returns its distance from a constant geomagnetic field. */
-function updateFieldErrorUt(levelField: VectorStatistics, observation: FieldObservation): number {
-  const levelFieldUt = rotateVector(observation.deviceToLevel, observation.fieldUt);
-  levelField.addVector(levelFieldUt, observation.timestampMs);
-  return Math.hypot(
-    computeFieldMismatchUt(levelFieldUt, observation.expectedEnuUt),
-    levelField.getStandardDeviation(),
-  );
-}
+const MAXIMUM_RELATIVE_DIFFERENCE_DEVIATION = 0.5;
+/** A comparison fails when the app's field error exceeds the system's by this factor. */
+const FAILURE_ERROR_RATIO = 1.5;
+const MAXIMUM_FAILURE_RATE = 0.6;
 
 /**
- * Detects that the app's calibration is outdated: for 2 s it differs from the system's by a constant
- * offset, and the system's field is the more plausible of the two. The result is final.
+ * Detects that the app's calibration is outdated: it differs from the system's by a constant offset,
+ * and the system's field is usually the more plausible of the two. The result is final.
  */
 export class CalibrationMonitor {
   private readonly difference = new VectorStatistics(COMPARISON_TIME_CONSTANT_MS);
-  private readonly appLevelField = new VectorStatistics(COMPARISON_TIME_CONSTANT_MS);
-  private readonly systemLevelField = new VectorStatistics(COMPARISON_TIME_CONSTANT_MS);
+  private readonly failureRate = new MovingStatistics(COMPARISON_TIME_CONSTANT_MS);
+  private readonly appField = new FieldMonitor();
+  private readonly systemField = new FieldMonitor();
   private comparisonTimestampMs = -Infinity;
-  private failureCount = 0;
+  private comparisonCount = 0;
+  private isCalibrationOutdated = false;
 
   /** `app` and `system` are the latest observations with each of the two calibrations. */
   compareObservations(app: FieldObservation, system: FieldObservation): void {
     const { timestampMs } = system;
     const isDue = Math.abs(timestampMs - this.comparisonTimestampMs) >= COMPARISON_INTERVAL_MS;
-    if (!isDue || this.isOutdated()) {
+    if (!isDue || this.isCalibrationOutdated) {
       return;
     }
     this.comparisonTimestampMs = timestampMs;
-    this.difference.addVector(subtractVectors(app.fieldUt, system.fieldUt), timestampMs);
-    const excessErrorUt =
-      updateFieldErrorUt(this.appLevelField, app) -
-      updateFieldErrorUt(this.systemLevelField, system);
-    const hasFailed = this.hasConstantDifference() && excessErrorUt > MINIMUM_EXCESS_ERROR_UT;
-    this.failureCount = hasFailed ? this.failureCount + 1 : 0;
+    this.comparisonCount++;
+    this.difference.addVector(
+      subtractVectors(app.deviceFieldUt, system.deviceFieldUt),
+      timestampMs,
+    );
+
+    this.appField.addObservation(app);
+    this.systemField.addObservation(system);
+    const failureThresholdUt = FAILURE_ERROR_RATIO * this.systemField.getDisturbanceUt();
+    const failure = this.appField.getDisturbanceUt() > failureThresholdUt ? 1 : 0;
+    this.failureRate.addValue(failure, timestampMs);
+
+    this.isCalibrationOutdated =
+      this.comparisonCount >= MINIMUM_COMPARISON_COUNT &&
+      this.failureRate.getMean() > MAXIMUM_FAILURE_RATE &&
+      this.hasConstantDifference();
   }
 
   isOutdated(): boolean {
-    return this.failureCount >= CONFIRMATION_COUNT;
+    return this.isCalibrationOutdated;
   }
 
   private hasConstantDifference(): boolean {

@@ -1,5 +1,6 @@
-import { computeMean, computeRootMeanSquare } from '../math/statistics';
+import { computeMedian, computePercentile, computeRootMeanSquare } from '../math/statistics';
 import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
+import { computeSphericity } from './computeSphericity';
 import { fitEllipsoid } from './fitEllipsoid';
 import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
 import type { MotionSample } from './MotionSample';
@@ -14,44 +15,58 @@ export type CalibrationStatus =
 const MINIMUM_SAMPLE_DISTANCE_UT = 4;
 const MINIMUM_SAMPLE_INTERVAL_MS = 30;
 
-const SAMPLES_PER_FIT = 10;
-const REQUIRED_SAMPLE_COUNT = 300;
-const MAXIMUM_SAMPLE_COUNT = 1500;
-/** Of the 24 sectors of `getSectorIndex`. A rotation about one axis reaches at most 16. */
-const REQUIRED_SECTOR_COUNT = 18;
+const SAMPLES_PER_EVALUATION = 5;
+const MINIMUM_SAMPLE_COUNT = 300;
+/** Of sample count × sphericity: a hemisphere needs 300 samples and a narrower movement more. */
+const REQUIRED_COVERAGE = 200;
+/** Older samples are discarded, so a sphericity below 1/3 never completes. */
+const MAXIMUM_SAMPLE_COUNT = 600;
 
 // The geomagnetic intensity is 22-67 µT; buildings attenuate it.
 const MINIMUM_RADIUS_UT = 18;
 const MAXIMUM_RADIUS_UT = 75;
-const MAXIMUM_RESIDUAL_UT = 2.5;
+/** Root mean square over the inliers. */
+const MAXIMUM_RESIDUAL_UT = 2;
+/** Tolerates a brief disturbance, such as passing a belt buckle. */
+const INLIER_PERCENT = 90;
 
-/** Divides the sphere into 24 sectors of equal area: each octant, split by the dominant axis. */
-function getSectorIndex({ x, y, z }: Vector3): number {
-  const magnitudes = [Math.abs(x), Math.abs(y), Math.abs(z)];
-  const dominantAxisIndex = magnitudes.indexOf(Math.max(...magnitudes));
-  const octantIndex = (x > 0 ? 4 : 0) + (y > 0 ? 2 : 0) + (z > 0 ? 1 : 0);
-  return octantIndex * 3 + dominantAxisIndex;
+function computeProgress(samples: readonly Vector3[]): number {
+  const coverage = samples.length * computeSphericity(samples);
+  return Math.min(samples.length / MINIMUM_SAMPLE_COUNT, coverage / REQUIRED_COVERAGE);
 }
 
-function computeCoverage(fieldsUt: readonly Vector3[]): number {
-  const sectorCount = new Set(fieldsUt.map(getSectorIndex)).size;
-  return (
-    Math.min(1, sectorCount / REQUIRED_SECTOR_COUNT) *
-    Math.min(1, fieldsUt.length / REQUIRED_SAMPLE_COUNT)
-  );
+/** Returns the median corrected intensity, and each sample's absolute deviation from it. */
+function measureSphere(
+  calibration: MagnetometerCalibration,
+  samples: readonly Vector3[],
+): { radiusUt: number; residualsUt: number[] } {
+  const intensitiesUt = samples.map((sample) => computeNorm(applyCalibration(calibration, sample)));
+  const radiusUt = computeMedian(intensitiesUt);
+  return {
+    radiusUt,
+    residualsUt: intensitiesUt.map((intensityUt) => Math.abs(intensityUt - radiusUt)),
+  };
 }
 
-function isGeomagneticSphere(fieldsUt: readonly Vector3[]): boolean {
-  const intensitiesUt = fieldsUt.map(computeNorm);
-  const radiusUt = computeMean(intensitiesUt);
-  const residualUt = computeRootMeanSquare(
-    intensitiesUt.map((intensityUt) => intensityUt - radiusUt),
-  );
-  return (
+/** Fits all `samples`, fits again without the outliers, and accepts or rejects the result. */
+function finishCalibration(samples: readonly Vector3[]): CalibrationStatus {
+  const initialFit = fitEllipsoid(samples);
+  if (initialFit === null) {
+    return { state: 'rejected' };
+  }
+  const initialResidualsUt = measureSphere(initialFit, samples).residualsUt;
+  const outlierThresholdUt = computePercentile(initialResidualsUt, INLIER_PERCENT);
+  const inliers = samples.filter((_, index) => initialResidualsUt[index] <= outlierThresholdUt);
+  const calibration = fitEllipsoid(inliers);
+  if (calibration === null) {
+    return { state: 'rejected' };
+  }
+  const { radiusUt, residualsUt } = measureSphere(calibration, inliers);
+  const isAccepted =
     radiusUt >= MINIMUM_RADIUS_UT &&
     radiusUt <= MAXIMUM_RADIUS_UT &&
-    residualUt <= MAXIMUM_RESIDUAL_UT
-  );
+    computeRootMeanSquare(residualsUt) <= MAXIMUM_RESIDUAL_UT;
+  return isAccepted ? { state: 'succeeded', calibration } : { state: 'rejected' };
 }
 
 /** One figure-eight calibration. `succeeded` and `rejected` are final; a retry is a new session. */
@@ -65,8 +80,13 @@ export class CalibrationSession {
       return;
     }
     this.samples.push(sample);
-    if (this.samples.length % SAMPLES_PER_FIT === 0) {
-      this.status = this.evaluateFit(this.status.progress);
+    if (this.samples.length > MAXIMUM_SAMPLE_COUNT) {
+      this.samples.splice(0, SAMPLES_PER_EVALUATION);
+    }
+    if (this.samples.length % SAMPLES_PER_EVALUATION === 0) {
+      const progress = Math.max(this.status.progress, computeProgress(this.samples));
+      this.status =
+        progress < 1 ? { state: 'collecting', progress } : finishCalibration(this.samples);
     }
   }
 
@@ -75,7 +95,7 @@ export class CalibrationSession {
   }
 
   private isNewField(sample: MotionSample): boolean {
-    if (sample.sensor !== 'magnetometer_uncalibrated') {
+    if (sample.sensor !== 'magnetometer_uncalibrated' || !Number.isFinite(computeNorm(sample))) {
       return false;
     }
     if (this.samples.length === 0) {
@@ -86,22 +106,5 @@ export class CalibrationSession {
       sample.timestampMs - previousSample.timestampMs >= MINIMUM_SAMPLE_INTERVAL_MS &&
       computeNorm(subtractVectors(sample, previousSample)) >= MINIMUM_SAMPLE_DISTANCE_UT
     );
-  }
-
-  private evaluateFit(previousProgress: number): CalibrationStatus {
-    const calibration = fitEllipsoid(this.samples);
-    let coverage = 0;
-    if (calibration !== null) {
-      const fieldsUt = this.samples.map((sample) => applyCalibration(calibration, sample));
-      coverage = computeCoverage(fieldsUt);
-      if (coverage === 1) {
-        return isGeomagneticSphere(fieldsUt)
-          ? { state: 'succeeded', calibration }
-          : { state: 'rejected' };
-      }
-    }
-    return this.samples.length < MAXIMUM_SAMPLE_COUNT
-      ? { state: 'collecting', progress: Math.max(previousProgress, coverage) }
-      : { state: 'rejected' };
   }
 }

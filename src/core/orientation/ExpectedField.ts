@@ -1,4 +1,4 @@
-import { toRadians } from '../math/angles';
+import { toDegrees, toRadians } from '../math/angles';
 import { clampToRange } from '../math/clampToRange';
 import { computeNorm, type Vector3 } from '../math/vector3';
 
@@ -12,6 +12,8 @@ export interface ExpectedField {
 // The range of the geomagnetic intensity over the Earth's surface.
 const MINIMUM_INTENSITY_UT = 22;
 const MAXIMUM_INTENSITY_UT = 67;
+/** Keeps a deflection finite at the magnetic poles. */
+const MINIMUM_HORIZONTAL_INTENSITY_UT = 1;
 
 /** Returns the field in east-north-up coordinates with magnetic north, so x is 0. */
 export function convertFieldToEnu({ intensityUt, inclinationDeg }: ExpectedField): Vector3 {
@@ -39,4 +41,9 @@ export function computeFieldMismatchUt(
   }
   const horizontalUt = Math.hypot(levelFieldUt.x, levelFieldUt.y);
   return Math.hypot(horizontalUt - expectedEnuUt.y, levelFieldUt.z - expectedEnuUt.z);
+}
+
+/** Returns the angle that an arc of `arcUt` subtends on the circle of the horizontal field. */
+export function computeDeflectionDeg(arcUt: number, horizontalIntensityUt: number): number {
+  return toDegrees(arcUt / Math.max(MINIMUM_HORIZONTAL_INTENSITY_UT, horizontalIntensityUt));
 }

@@ -1,91 +1,160 @@
-import { toDegrees } from '../math/angles';
 import {
-  IDENTITY_QUATERNION,
   invertQuaternion,
   multiplyQuaternions,
   type Quaternion,
   rotateVector,
 } from '../math/quaternion';
-import { computeNorm, type Vector3 } from '../math/vector3';
-import { computeFieldMismatchUt } from './ExpectedField';
-import { HeadingModel } from './HeadingModel';
-import { VectorStatistics } from './VectorStatistics';
+import { addVectors, scaleVector, ZERO_VECTOR } from '../math/vector3';
+import { FieldMonitor } from './FieldMonitor';
+import type { FieldObservation } from './FieldObservation';
+import { type HeadingCorrection, HeadingHypothesis } from './HeadingHypothesis';
 
-export interface FieldObservation {
-  readonly timestampMs: number;
-  /** The calibrated field in the device frame. */
-  readonly fieldUt: Vector3;
-  readonly deviceToLevel: Quaternion;
-  readonly isGyroscopeActive: boolean;
-  readonly expectedEnuUt: Vector3 | null;
-}
+/** Five samples at 50 Hz. */
+const CORRECTION_INTERVAL_MS = 90;
+/** Time constant of the heading's low-pass filter while there is no gyroscope data. */
+const COMPASS_TIME_CONSTANT_MS = 150;
+/** A field farther than this from its prediction contradicts a hypothesis. */
+const MAXIMUM_RESIDUAL_UT = 10;
+/** Exceeds the attenuation in a building plus a typical calibration error. */
+const DISTURBANCE_THRESHOLD_UT = 15;
+/** The alternative replaces the primary hypothesis when its evidence is greater by this much. */
+const EVIDENCE_MARGIN_S = 0.2;
+const MAXIMUM_ERROR_DEG = 180;
 
-const CORRECTION_INTERVAL_S = 0.09;
-const COMPASS_TIME_CONSTANT_S = 0.15;
-const VARIATION_TIME_CONSTANT_MS = 500;
-const BASE_NOISE_UT = 2;
-const VARIATION_NOISE_FACTOR = 3;
-const INNOVATION_NOISE_FACTOR = 1;
-const INNOVATION_SCALE_UT = 3;
-const DISTURBANCE_THRESHOLD_UT = 10;
+// The variation is unknown just after an alignment, so a decaying prior is added to it.
+const INITIAL_VARIATION_UT = 10;
+const INITIAL_VARIATION_TIME_CONSTANT_MS = 700;
 
-/** Finds magnetic north in the level frame, rejects disturbed fields and estimates its error. */
+/**
+ * Finds magnetic north in the level frame and estimates the error.
+ *
+ * The primary hypothesis gives the heading and rejects fields that contradict it. It may itself rest
+ * on a disturbed field, so an alternative follows the rejected field and competes for evidence.
+ */
 export class HeadingFilter {
-  private readonly levelField = new VectorStatistics(VARIATION_TIME_CONSTANT_MS);
-  private model: HeadingModel;
-  private correctionTimestampMs: number;
-  private correctionDeviceToLevel = IDENTITY_QUATERNION;
-  private innovationUt = 0;
+  private readonly fieldMonitor = new FieldMonitor();
+  private primary: HeadingHypothesis;
+  private alternative: HeadingHypothesis | null = null;
+  private timestampMs: number;
+  private alignmentTimestampMs: number;
+  private intervalStart: FieldObservation;
+  private intervalFieldSumUt = ZERO_VECTOR;
+  private intervalSampleCount = 0;
 
   constructor(observation: FieldObservation) {
-    const { x, y, z } = rotateVector(observation.deviceToLevel, observation.fieldUt);
-    this.model = new HeadingModel(observation.expectedEnuUt ?? { x: 0, y: Math.hypot(x, y), z });
-    this.model.alignYaw(observation.fieldUt, observation.deviceToLevel, 1);
-    this.correctionTimestampMs = observation.timestampMs;
-    this.correctionDeviceToLevel = observation.deviceToLevel;
-    this.innovationUt = computeFieldMismatchUt({ x, y, z }, observation.expectedEnuUt);
+    this.fieldMonitor.addObservation(observation);
+    this.primary = new HeadingHypothesis(observation);
+    this.timestampMs = observation.timestampMs;
+    this.alignmentTimestampMs = observation.timestampMs;
+    this.intervalStart = observation;
   }
 
   addObservation(observation: FieldObservation): void {
-    const { timestampMs, fieldUt, deviceToLevel } = observation;
-    this.levelField.addVector(rotateVector(deviceToLevel, fieldUt), timestampMs);
-    const intervalS = Math.abs(timestampMs - this.correctionTimestampMs) / 1000;
-    if (!observation.isGyroscopeActive || intervalS > 1) {
-      this.model.alignYaw(
-        fieldUt,
-        deviceToLevel,
-        1 - Math.exp(-intervalS / COMPASS_TIME_CONSTANT_S),
-      );
-    } else if (intervalS >= CORRECTION_INTERVAL_S) {
-      const turn = multiplyQuaternions(
-        deviceToLevel,
-        invertQuaternion(this.correctionDeviceToLevel),
-      );
-      this.model.predictState(intervalS, 2 * Math.atan2(turn.z, turn.w));
-      this.innovationUt = computeNorm(this.model.computeInnovationUt(fieldUt, deviceToLevel));
-      const noiseUt = Math.hypot(
-        BASE_NOISE_UT,
-        VARIATION_NOISE_FACTOR * this.levelField.getStandardDeviation(),
-        INNOVATION_NOISE_FACTOR * this.innovationUt,
-        this.innovationUt ** 2 / INNOVATION_SCALE_UT,
-      );
-      this.model.measureField(fieldUt, deviceToLevel, noiseUt);
-    } else {
+    const sampleIntervalMs = Math.abs(observation.timestampMs - this.timestampMs);
+    this.timestampMs = observation.timestampMs;
+    if (observation.integrationDurationMs <= sampleIntervalMs) {
+      this.alignToField(observation, sampleIntervalMs);
       return;
     }
-    this.correctionTimestampMs = timestampMs;
-    this.correctionDeviceToLevel = deviceToLevel;
+    this.intervalFieldSumUt = addVectors(this.intervalFieldSumUt, observation.levelFieldUt);
+    this.intervalSampleCount++;
+    if (observation.timestampMs - this.intervalStart.timestampMs >= CORRECTION_INTERVAL_MS) {
+      const meanObservation = this.computeMeanObservation(observation);
+      this.fieldMonitor.addObservation(meanObservation);
+      this.updateHypotheses(this.createCorrection(meanObservation));
+      this.startInterval(observation);
+    }
+  }
+
+  /** Returns the time of the latest observation. */
+  getTimestampMs(): number {
+    return this.timestampMs;
   }
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
-    return this.model.getDeviceToEnu(deviceToLevel);
+    return this.primary.getDeviceToEnu(deviceToLevel);
   }
 
+  /** Returns the smaller of two bounds: the filter's own, and that from the current field alone. */
   getErrorDeg(): number {
-    return Math.hypot(3, toDegrees(this.model.getYawDeviationRad()));
+    const { primary, alternative } = this;
+    const doubt =
+      alternative === null
+        ? 0
+        : alternative.getEvidenceS() / (primary.getEvidenceS() + EVIDENCE_MARGIN_S);
+    const filterErrorDeg = Math.hypot(primary.getErrorDeg(), doubt * primary.getResidualDeg());
+    const compassErrorDeg = Math.hypot(
+      this.fieldMonitor.getCompassErrorDeg(),
+      primary.getResidualDeg(),
+    );
+    return Math.min(filterErrorDeg, compassErrorDeg, MAXIMUM_ERROR_DEG);
   }
 
   isFieldDisturbed(): boolean {
-    return this.innovationUt > DISTURBANCE_THRESHOLD_UT;
+    return (
+      this.fieldMonitor.getDisturbanceUt() > DISTURBANCE_THRESHOLD_UT ||
+      this.primary.getResidualUt() > MAXIMUM_RESIDUAL_UT
+    );
+  }
+
+  /** Without a gyroscope since the previous sample, the field is the only source of the heading. */
+  private alignToField(observation: FieldObservation, sampleIntervalMs: number): void {
+    this.fieldMonitor.addObservation(observation);
+    this.primary.alignToField(
+      observation,
+      1 - Math.exp(-sampleIntervalMs / COMPASS_TIME_CONSTANT_MS),
+    );
+    this.alternative = null;
+    this.alignmentTimestampMs = observation.timestampMs;
+    this.startInterval(observation);
+  }
+
+  private startInterval(observation: FieldObservation): void {
+    this.intervalStart = observation;
+    this.intervalFieldSumUt = ZERO_VECTOR;
+    this.intervalSampleCount = 0;
+  }
+
+  private computeMeanObservation(latest: FieldObservation): FieldObservation {
+    const levelFieldUt = scaleVector(this.intervalFieldSumUt, 1 / this.intervalSampleCount);
+    const deviceFieldUt = rotateVector(invertQuaternion(latest.deviceToLevel), levelFieldUt);
+    return { ...latest, levelFieldUt, deviceFieldUt };
+  }
+
+  private createCorrection(observation: FieldObservation): HeadingCorrection {
+    const { timestampMs, deviceToLevel } = observation;
+    const rotation = multiplyQuaternions(
+      deviceToLevel,
+      invertQuaternion(this.intervalStart.deviceToLevel),
+    );
+    const priorVariationUt =
+      INITIAL_VARIATION_UT *
+      Math.exp((this.alignmentTimestampMs - timestampMs) / INITIAL_VARIATION_TIME_CONSTANT_MS);
+    return {
+      observation,
+      intervalS: (timestampMs - this.intervalStart.timestampMs) / 1000,
+      // For a small angle, the rotation vector is twice the quaternion's vector part.
+      turnRad: 2 * rotation.z,
+      variationUt: Math.hypot(this.fieldMonitor.getVariationUt(), priorVariationUt),
+    };
+  }
+
+  private updateHypotheses(correction: HeadingCorrection): void {
+    const { primary, alternative } = this;
+    primary.applyCorrection(correction);
+    alternative?.applyCorrection(correction);
+    const smallestResidualUt = Math.min(
+      primary.getResidualUt(),
+      alternative?.getResidualUt() ?? Infinity,
+    );
+    if (
+      alternative !== null &&
+      alternative.getEvidenceS() > primary.getEvidenceS() + EVIDENCE_MARGIN_S
+    ) {
+      this.primary = alternative;
+      this.alternative = primary;
+    } else if (smallestResidualUt > MAXIMUM_RESIDUAL_UT) {
+      this.alternative = new HeadingHypothesis(correction.observation);
+    }
   }
 }

@@ -19,28 +19,22 @@ const SCALE = 2;
 const OFFSET_X = 3;
 const OFFSET_Y = 4;
 const OFFSET_Z = 5;
-/** The local field, in µT. Its east component is a disturbance with a mean of 0. */
-const FIELD_EAST = 6;
-const FIELD_NORTH = 7;
-const FIELD_UP = 8;
-const STATE_COUNT = 9;
+/** The local field in µT, which differs from the geomagnetic field inside a building. */
+const FIELD_NORTH = 6;
+const FIELD_UP = 7;
+const STATE_COUNT = 8;
 
 // Standard deviations of the priors.
 const INITIAL_YAW_RAD = 1;
-const INITIAL_DRIFT_RAD_PER_S = 0.002;
-const INITIAL_SCALE = 0.01;
-const INITIAL_OFFSET_UT = 2;
+const INITIAL_DRIFT_RAD_PER_S = 0.005;
+const INITIAL_SCALE = 0.02;
 const INITIAL_FIELD_UT = 4;
 
 // Process noise densities, per √s.
-const YAW_NOISE_RAD = 0.002;
-const DRIFT_NOISE_RAD_PER_S = 0.00005;
+const YAW_NOISE_RAD = 0.005;
+const DRIFT_NOISE_RAD_PER_S = 0.0003;
 const OFFSET_NOISE_UT = 0.03;
 const FIELD_NOISE_UT = 0.1;
-
-// FIELD_EAST is a first-order Gauss-Markov process.
-const EAST_FIELD_UT = 1;
-const EAST_FIELD_TIME_CONSTANT_S = 5;
 
 const EAST: Vector3 = { x: 1, y: 0, z: 0 };
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
@@ -50,24 +44,21 @@ const UP: Vector3 = { x: 0, y: 0, z: 1 };
 export class HeadingModel {
   private readonly kalmanFilter = new KalmanFilter(STATE_COUNT);
 
-  /** `fieldEnuUt` is the prior of the local field. */
-  constructor(fieldEnuUt: Vector3) {
+  /** The arguments are the prior mean of the local field and the prior deviation of the offset. */
+  constructor(levelFieldUt: Vector3, offsetDeviationUt: number) {
     const filter = this.kalmanFilter;
     filter.resetState(DRIFT, 0, INITIAL_DRIFT_RAD_PER_S);
     filter.resetState(SCALE, 0, INITIAL_SCALE);
-    for (const index of [OFFSET_X, OFFSET_Y, OFFSET_Z]) {
-      filter.resetState(index, 0, INITIAL_OFFSET_UT);
+    for (let index = OFFSET_X; index <= OFFSET_Z; index++) {
+      filter.resetState(index, 0, offsetDeviationUt);
     }
-    filter.resetState(FIELD_EAST, 0, EAST_FIELD_UT);
-    filter.resetState(FIELD_NORTH, fieldEnuUt.y, INITIAL_FIELD_UT);
-    filter.resetState(FIELD_UP, fieldEnuUt.z, INITIAL_FIELD_UT);
+    filter.resetState(FIELD_NORTH, Math.hypot(levelFieldUt.x, levelFieldUt.y), INITIAL_FIELD_UT);
+    filter.resetState(FIELD_UP, levelFieldUt.z, INITIAL_FIELD_UT);
   }
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
-    return multiplyQuaternions(
-      createAxisRotation(UP, this.kalmanFilter.getState(YAW)),
-      deviceToLevel,
-    );
+    const levelToEnu = createAxisRotation(UP, this.kalmanFilter.getState(YAW));
+    return multiplyQuaternions(levelToEnu, deviceToLevel);
   }
 
   getYawDeviationRad(): number {
@@ -75,7 +66,8 @@ export class HeadingModel {
   }
 
   getLocalFieldEnuUt(): Vector3 {
-    return this.getVectorState(FIELD_EAST);
+    const filter = this.kalmanFilter;
+    return { x: 0, y: filter.getState(FIELD_NORTH), z: filter.getState(FIELD_UP) };
   }
 
   /** Rotates north towards the measured field by `gain` in [0, 1] and marks the yaw as unknown. */
@@ -85,36 +77,32 @@ export class HeadingModel {
     this.kalmanFilter.resetState(YAW, yawRad, INITIAL_YAW_RAD);
   }
 
-  /** `turnRad` is the device's rotation about the vertical during `intervalS`. */
+  /** `turnRad` is the device's anticlockwise rotation about the vertical during `intervalS`. */
   predictState(intervalS: number, turnRad: number): void {
     const filter = this.kalmanFilter;
     filter.addScaledState(YAW, DRIFT, intervalS);
     filter.addScaledState(YAW, SCALE, turnRad);
     filter.addProcessNoise(YAW, YAW_NOISE_RAD, intervalS);
     filter.addProcessNoise(DRIFT, DRIFT_NOISE_RAD_PER_S, intervalS);
-    for (const index of [OFFSET_X, OFFSET_Y, OFFSET_Z]) {
+    for (let index = OFFSET_X; index <= OFFSET_Z; index++) {
       filter.addProcessNoise(index, OFFSET_NOISE_UT, intervalS);
     }
-    filter.addScaledState(
-      FIELD_EAST,
-      FIELD_EAST,
-      Math.expm1(-intervalS / EAST_FIELD_TIME_CONSTANT_S),
-    );
-    filter.addProcessNoise(
-      FIELD_EAST,
-      EAST_FIELD_UT * Math.sqrt(2 / EAST_FIELD_TIME_CONSTANT_S),
-      intervalS,
-    );
     filter.addProcessNoise(FIELD_NORTH, FIELD_NOISE_UT, intervalS);
     filter.addProcessNoise(FIELD_UP, FIELD_NOISE_UT, intervalS);
   }
 
-  /** Returns the measured minus the predicted field, in east-north-up coordinates. */
+  /**
+   * Returns the measured minus the predicted field in cylindrical coordinates, which are linear in
+   * the yaw error: x is the clockwise arc from north, y the horizontal intensity and z is up.
+   */
   computeInnovationUt(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {
-    return subtractVectors(
-      this.convertToEnu(deviceFieldUt, deviceToLevel),
-      this.getLocalFieldEnuUt(),
-    );
+    const { x, y, z } = this.convertToEnu(deviceFieldUt, deviceToLevel);
+    const localFieldUt = this.getLocalFieldEnuUt();
+    return {
+      x: Math.atan2(x, y) * localFieldUt.y,
+      y: Math.hypot(x, y) - localFieldUt.y,
+      z: z - localFieldUt.z,
+    };
   }
 
   /** `noiseUt` is the standard deviation of each component of `deviceFieldUt`. */
@@ -127,33 +115,29 @@ export class HeadingModel {
     const up = rotateVector(enuToDevice, UP);
     // Each measurement changes the state, so the next one needs a new innovation.
     filter.applyMeasurement(
-      [filter.getState(FIELD_NORTH), 0, 0, east.x, east.y, east.z, 1, 0, 0],
+      [filter.getState(FIELD_NORTH), 0, 0, east.x, east.y, east.z, 0, 0],
       this.computeInnovationUt(deviceFieldUt, deviceToLevel).x,
       variance,
     );
     filter.applyMeasurement(
-      [0, 0, 0, north.x, north.y, north.z, 0, 1, 0],
+      [0, 0, 0, north.x, north.y, north.z, 1, 0],
       this.computeInnovationUt(deviceFieldUt, deviceToLevel).y,
       variance,
     );
     filter.applyMeasurement(
-      [0, 0, 0, up.x, up.y, up.z, 0, 0, 1],
+      [0, 0, 0, up.x, up.y, up.z, 0, 1],
       this.computeInnovationUt(deviceFieldUt, deviceToLevel).z,
       variance,
     );
   }
 
   private convertToEnu(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {
-    const correctedFieldUt = subtractVectors(deviceFieldUt, this.getVectorState(OFFSET_X));
-    return rotateVector(this.getDeviceToEnu(deviceToLevel), correctedFieldUt);
-  }
-
-  private getVectorState(firstIndex: number): Vector3 {
     const filter = this.kalmanFilter;
-    return {
-      x: filter.getState(firstIndex),
-      y: filter.getState(firstIndex + 1),
-      z: filter.getState(firstIndex + 2),
-    };
+    const correctedFieldUt = subtractVectors(deviceFieldUt, {
+      x: filter.getState(OFFSET_X),
+      y: filter.getState(OFFSET_Y),
+      z: filter.getState(OFFSET_Z),
+    });
+    return rotateVector(this.getDeviceToEnu(deviceToLevel), correctedFieldUt);
   }
 }

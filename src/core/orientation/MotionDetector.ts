@@ -1,6 +1,6 @@
+import { MovingStatistics } from '../math/MovingStatistics';
 import { computeNorm } from '../math/vector3';
 import type { MotionSample } from './MotionSample';
-import { VectorStatistics } from './VectorStatistics';
 
 const ACCELERATION_TIME_CONSTANT_MS = 500;
 /** Hand tremor stays below 0.2 m/s², and walking exceeds 0.8 m/s². */
@@ -10,16 +10,16 @@ const HOLD_DURATION_MS = 3000;
 
 /** Detects walking from the variation of the acceleration's norm, which tilting does not change. */
 export class MotionDetector {
-  private readonly acceleration = new VectorStatistics(ACCELERATION_TIME_CONSTANT_MS);
+  private readonly acceleration = new MovingStatistics(ACCELERATION_TIME_CONSTANT_MS);
   private motionTimestampMs = -Infinity;
   private timestampMs = 0;
 
   addSample(sample: MotionSample): void {
-    if (sample.sensor !== 'accelerometer') {
+    if (sample.sensor !== 'accelerometer' || !Number.isFinite(computeNorm(sample))) {
       return;
     }
     this.timestampMs = sample.timestampMs;
-    this.acceleration.addVector({ x: 0, y: 0, z: computeNorm(sample) }, sample.timestampMs);
+    this.acceleration.addValue(computeNorm(sample), sample.timestampMs);
     if (this.acceleration.getStandardDeviation() > MOTION_THRESHOLD_MPS2) {
       this.motionTimestampMs = sample.timestampMs;
     }

@@ -1,14 +1,20 @@
-import { computeNorm, type Vector3 } from '../math/vector3';
+import { rotateVector } from '../math/quaternion';
+import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
 import { CalibrationMonitor } from './CalibrationMonitor';
 import { convertFieldToEnu, type ExpectedField } from './ExpectedField';
-import { type FieldObservation, HeadingFilter } from './HeadingFilter';
+import type { FieldObservation } from './FieldObservation';
+import { HeadingFilter } from './HeadingFilter';
 import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
 import type { MotionSample } from './MotionSample';
 import type { OrientationEstimate } from './OrientationEstimate';
 import { TiltFilter } from './TiltFilter';
 
-/** The system-calibrated stream takes over when the uncalibrated one has no sample for this long. */
-const UNCALIBRATED_STREAM_TIMEOUT_MS = 500;
+/** The system-calibrated stream takes over after this many samples with no uncalibrated one. */
+const MAXIMUM_UNPAIRED_SAMPLE_COUNT = 25;
+/** The heading is unknown when no magnetometer sample has arrived for this long. */
+const MAGNETOMETER_TIMEOUT_MS = 2000;
+/** A larger change of the expected field, as after a flight, invalidates the learned local field. */
+const MAXIMUM_EXPECTED_FIELD_CHANGE_UT = 3;
 
 /** A zero vector has no direction. iOS reports a zero field until it has calibrated the sensor. */
 function isSampleUsable(sample: MotionSample): boolean {
@@ -26,6 +32,7 @@ export class OrientationFilter {
   private calibration: MagnetometerCalibration | null = null;
   private calibrationMonitor = new CalibrationMonitor();
   private appCalibratedObservation: FieldObservation | null = null;
+  private unpairedSampleCount = 0;
   private expectedEnuUt: Vector3 | null = null;
   private timestampMs = 0;
 
@@ -60,7 +67,16 @@ export class OrientationFilter {
 
   /** `field` is null while the position is unknown. */
   setExpectedField(field: ExpectedField | null): void {
+    const previousEnuUt = this.expectedEnuUt;
     this.expectedEnuUt = field === null ? null : convertFieldToEnu(field);
+    if (
+      previousEnuUt !== null &&
+      this.expectedEnuUt !== null &&
+      computeNorm(subtractVectors(this.expectedEnuUt, previousEnuUt)) >
+        MAXIMUM_EXPECTED_FIELD_CHANGE_UT
+    ) {
+      this.headingFilter = null;
+    }
   }
 
   /** With a null `calibration`, the filter uses the system-calibrated `magnetometer` stream. */
@@ -81,16 +97,25 @@ export class OrientationFilter {
     return {
       timestampMs: this.timestampMs,
       deviceToMagneticEnu: this.headingFilter?.getDeviceToEnu(deviceToLevel) ?? deviceToLevel,
-      headingErrorDeg: this.headingFilter?.getErrorDeg() ?? null,
+      headingErrorDeg: this.getHeadingErrorDeg(),
       isFieldDisturbed: this.headingFilter?.isFieldDisturbed() ?? false,
       isCalibrationOutdated: this.calibrationMonitor.isOutdated(),
     };
+  }
+
+  private getHeadingErrorDeg(): number | null {
+    if (this.headingFilter === null) {
+      return null;
+    }
+    const ageMs = this.timestampMs - this.headingFilter.getTimestampMs();
+    return ageMs > MAGNETOMETER_TIMEOUT_MS ? null : this.headingFilter.getErrorDeg();
   }
 
   private addUncalibratedSample(sample: MotionSample): void {
     if (this.calibration !== null && !this.calibrationMonitor.isOutdated()) {
       const fieldUt = applyCalibration(this.calibration, sample);
       this.appCalibratedObservation = this.createObservation(fieldUt);
+      this.unpairedSampleCount = 0;
       this.updateHeading(this.appCalibratedObservation, this.calibration);
     }
   }
@@ -98,10 +123,8 @@ export class OrientationFilter {
   private addSystemCalibratedSample(sample: MotionSample): void {
     const observation = this.createObservation(sample);
     const appObservation = this.appCalibratedObservation;
-    if (
-      appObservation !== null &&
-      Math.abs(sample.timestampMs - appObservation.timestampMs) < UNCALIBRATED_STREAM_TIMEOUT_MS
-    ) {
+    this.unpairedSampleCount++;
+    if (appObservation !== null && this.unpairedSampleCount <= MAXIMUM_UNPAIRED_SAMPLE_COUNT) {
       this.calibrationMonitor.compareObservations(appObservation, observation);
     } else {
       this.updateHeading(observation, null);
@@ -121,14 +144,16 @@ export class OrientationFilter {
     }
   }
 
-  private createObservation(fieldUt: Vector3): FieldObservation {
+  private createObservation(deviceFieldUt: Vector3): FieldObservation {
     const { timestampMs, expectedEnuUt, tiltFilter } = this;
+    const deviceToLevel = tiltFilter.getDeviceToLevel(timestampMs);
     return {
       timestampMs,
-      fieldUt,
+      deviceFieldUt,
+      levelFieldUt: rotateVector(deviceToLevel, deviceFieldUt),
+      deviceToLevel,
       expectedEnuUt,
-      deviceToLevel: tiltFilter.getDeviceToLevel(timestampMs),
-      isGyroscopeActive: tiltFilter.isGyroscopeActive(timestampMs),
+      integrationDurationMs: tiltFilter.getIntegrationDurationMs(timestampMs),
     };
   }
 }

@@ -1,3 +1,4 @@
+import { clampToRange } from '../math/clampToRange';
 import { KalmanFilter } from '../math/KalmanFilter';
 import {
   convertRotationVector,
@@ -10,12 +11,15 @@ import {
 } from '../math/quaternion';
 import {
   addVectors,
+  computeDotProduct,
+  interpolateVectors,
   scaleVector,
   subtractVectors,
   type Vector3,
   ZERO_VECTOR,
 } from '../math/vector3';
 import type { MotionSample } from './MotionSample';
+import { VectorStatistics } from './VectorStatistics';
 
 // State indices. Tilt (rad) and velocity (m/s) are in the level frame, bias (rad/s) in the device's.
 const TILT_X = 0;
@@ -36,13 +40,22 @@ const TILT_CORRECTION_INTERVAL_S = 0.1;
 /** Time constant of the accelerometer's low-pass filter while there is no gyroscope data. */
 const GRAVITY_TIME_CONSTANT_S = 0.3;
 
-// Standard deviations of the priors, and noise densities (per √s for states, times √s for velocity).
+// Standard deviations of the priors.
 const INITIAL_TILT_RAD = 0.1;
 const INITIAL_VELOCITY_MPS = 0.5;
 const INITIAL_BIAS_RAD_PER_S = 0.003;
-const TILT_NOISE_RAD = 0.003;
+
+// Process noise densities, per √s.
+const TILT_NOISE_RAD = 0.002;
 const BIAS_NOISE_RAD_PER_S = 0.0001;
-const VELOCITY_NOISE_MPS = 0.3;
+
+// The noise density (m/s × √s) of the zero-velocity measurement is proportional to the activity: the
+// acceleration's standard deviation relative to that of a walk. Tilt therefore settles fast at rest.
+const WALKING_VELOCITY_NOISE_MPS = 0.4;
+const WALKING_ACCELERATION_MPS2 = 1;
+const MINIMUM_ACTIVITY = 0.03;
+const MAXIMUM_ACTIVITY = 1.5;
+const ACTIVITY_TIME_CONSTANT_MS = 1000;
 
 /** Returns the shortest rotation that points `vector` up, as a rotation vector. */
 function computeLevellingRotationRad({ x, y, z }: Vector3): Vector3 {
@@ -63,11 +76,13 @@ function computeLevellingRotationRad({ x, y, z }: Vector3): Vector3 {
  */
 export class TiltFilter {
   private readonly kalmanFilter = new KalmanFilter(STATE_COUNT);
+  private readonly levelAcceleration = new VectorStatistics(ACTIVITY_TIME_CONSTANT_MS);
   private deviceToLevel = IDENTITY_QUATERNION;
   private biasRadPerS = ZERO_VECTOR;
   private angularRateRadPerS = ZERO_VECTOR;
   private velocityMps = ZERO_VECTOR;
   private uncorrectedDurationS = 0;
+  private integrationStartTimestampMs = 0;
   private gyroscopeTimestampMs = -Infinity;
   private accelerometerTimestampMs = -Infinity;
 
@@ -81,26 +96,27 @@ export class TiltFilter {
     return this.accelerometerTimestampMs !== -Infinity;
   }
 
-  isGyroscopeActive(timestampMs: number): boolean {
-    return Math.abs(timestampMs - this.gyroscopeTimestampMs) <= MAXIMUM_SAMPLE_INTERVAL_MS;
+  /** Returns for how long the gyroscope has been integrated without a gap, or 0 during a gap. */
+  getIntegrationDurationMs(timestampMs: number): number {
+    return this.isGyroscopeActive(timestampMs) ? timestampMs - this.integrationStartTimestampMs : 0;
   }
 
   /** Extrapolates from the latest gyroscope sample, because the sensors are not synchronised. */
   getDeviceToLevel(timestampMs: number): Quaternion {
-    if (!this.isGyroscopeActive(timestampMs)) {
-      return this.deviceToLevel;
-    }
-    const intervalS = (timestampMs - this.gyroscopeTimestampMs) / 1000;
-    const rotation = convertRotationVector(scaleVector(this.angularRateRadPerS, intervalS));
-    return multiplyQuaternions(this.deviceToLevel, rotation);
+    return this.isGyroscopeActive(timestampMs)
+      ? this.integrateAngularRate(this.angularRateRadPerS, timestampMs)
+      : this.deviceToLevel;
   }
 
   addGyroscopeSample(sample: MotionSample): void {
-    if (!this.isGyroscopeActive(sample.timestampMs)) {
-      this.restartIntegration();
+    const angularRateRadPerS = subtractVectors(sample, this.computeHorizontalBias());
+    if (this.isGyroscopeActive(sample.timestampMs)) {
+      const meanRateRadPerS = interpolateVectors(this.angularRateRadPerS, angularRateRadPerS, 0.5);
+      this.deviceToLevel = this.integrateAngularRate(meanRateRadPerS, sample.timestampMs);
+    } else {
+      this.restartIntegration(sample.timestampMs);
     }
-    this.angularRateRadPerS = subtractVectors(sample, this.biasRadPerS);
-    this.deviceToLevel = this.getDeviceToLevel(sample.timestampMs);
+    this.angularRateRadPerS = angularRateRadPerS;
     this.gyroscopeTimestampMs = sample.timestampMs;
   }
 
@@ -109,9 +125,10 @@ export class TiltFilter {
     const intervalS = intervalMs / 1000;
     this.accelerometerTimestampMs = sample.timestampMs;
     const accelerationMps2 = rotateVector(this.getDeviceToLevel(sample.timestampMs), sample);
+    this.levelAcceleration.addVector(accelerationMps2, sample.timestampMs);
     if (intervalMs > MAXIMUM_SAMPLE_INTERVAL_MS) {
       this.rotateLevelFrame(computeLevellingRotationRad(accelerationMps2));
-      this.restartIntegration();
+      this.restartIntegration(sample.timestampMs);
     } else if (this.isGyroscopeActive(sample.timestampMs)) {
       this.integrateAcceleration(accelerationMps2, intervalS);
     } else {
@@ -120,7 +137,27 @@ export class TiltFilter {
     }
   }
 
-  private restartIntegration(): void {
+  private isGyroscopeActive(timestampMs: number): boolean {
+    return Math.abs(timestampMs - this.gyroscopeTimestampMs) <= MAXIMUM_SAMPLE_INTERVAL_MS;
+  }
+
+  /** The heading filter estimates the drift about the vertical; it must not be corrected twice. */
+  private computeHorizontalBias(): Vector3 {
+    const up = rotateVector(invertQuaternion(this.deviceToLevel), { x: 0, y: 0, z: 1 });
+    return subtractVectors(
+      this.biasRadPerS,
+      scaleVector(up, computeDotProduct(up, this.biasRadPerS)),
+    );
+  }
+
+  private integrateAngularRate(angularRateRadPerS: Vector3, endTimestampMs: number): Quaternion {
+    const intervalS = (endTimestampMs - this.gyroscopeTimestampMs) / 1000;
+    const rotation = convertRotationVector(scaleVector(angularRateRadPerS, intervalS));
+    return multiplyQuaternions(this.deviceToLevel, rotation);
+  }
+
+  private restartIntegration(timestampMs: number): void {
+    this.integrationStartTimestampMs = timestampMs;
     this.velocityMps = ZERO_VECTOR;
     this.uncorrectedDurationS = 0;
     this.kalmanFilter.resetState(TILT_X, 0, INITIAL_TILT_RAD);
@@ -162,7 +199,10 @@ export class TiltFilter {
 
   private measureZeroVelocity(intervalS: number): void {
     const filter = this.kalmanFilter;
-    const variance = VELOCITY_NOISE_MPS ** 2 / intervalS;
+    const activity = this.levelAcceleration.getStandardDeviation() / WALKING_ACCELERATION_MPS2;
+    const noiseDensity =
+      WALKING_VELOCITY_NOISE_MPS * clampToRange(activity, MINIMUM_ACTIVITY, MAXIMUM_ACTIVITY);
+    const variance = (noiseDensity * noiseDensity) / intervalS;
     const { x, y } = this.velocityMps;
     filter.applyMeasurement(VELOCITY_X_JACOBIAN, -x, variance);
     filter.applyMeasurement(VELOCITY_Y_JACOBIAN, -y - filter.getState(VELOCITY_Y), variance);

@@ -1,37 +1,34 @@
-import {
-  computeDotProduct,
-  interpolateVectors,
-  subtractVectors,
-  type Vector3,
-  ZERO_VECTOR,
-} from '../math/vector3';
+import { MovingStatistics } from '../math/MovingStatistics';
+import type { Vector3 } from '../math/vector3';
 
-/** Exponentially weighted mean and standard deviation of an irregularly sampled vector. */
+/** `MovingStatistics` of each component of a vector. */
 export class VectorStatistics {
-  private mean = ZERO_VECTOR;
-  private variance = 0;
-  private weightSum = 0;
-  private timestampMs = -Infinity;
+  private readonly x: MovingStatistics;
+  private readonly y: MovingStatistics;
+  private readonly z: MovingStatistics;
 
-  constructor(private readonly timeConstantMs: number) {}
+  constructor(timeConstantMs: number) {
+    this.x = new MovingStatistics(timeConstantMs);
+    this.y = new MovingStatistics(timeConstantMs);
+    this.z = new MovingStatistics(timeConstantMs);
+  }
 
   addVector(vector: Vector3, timestampMs: number): void {
-    const decay = Math.exp(-Math.abs(timestampMs - this.timestampMs) / this.timeConstantMs);
-    this.timestampMs = timestampMs;
-    this.weightSum = this.weightSum * decay + 1;
-    const weight = 1 / this.weightSum;
-    const deviation = subtractVectors(vector, this.mean);
-    this.mean = interpolateVectors(this.mean, vector, weight);
-    this.variance =
-      (1 - weight) * (this.variance + weight * computeDotProduct(deviation, deviation));
+    this.x.addValue(vector.x, timestampMs);
+    this.y.addValue(vector.y, timestampMs);
+    this.z.addValue(vector.z, timestampMs);
   }
 
   getMean(): Vector3 {
-    return this.mean;
+    return { x: this.x.getMean(), y: this.y.getMean(), z: this.z.getMean() };
   }
 
   /** Returns the root mean square distance from the mean. */
   getStandardDeviation(): number {
-    return Math.sqrt(this.variance);
+    return Math.hypot(
+      this.x.getStandardDeviation(),
+      this.y.getStandardDeviation(),
+      this.z.getStandardDeviation(),
+    );
   }
 }

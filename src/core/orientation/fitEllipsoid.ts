@@ -1,11 +1,5 @@
 import { type LinearEquation, solveLeastSquares } from '../math/solveLeastSquares';
-import {
-  addVectors,
-  scaleVector,
-  subtractVectors,
-  type Vector3,
-  ZERO_VECTOR,
-} from '../math/vector3';
+import { computeCentroid, subtractVectors, type Vector3 } from '../math/vector3';
 import type { MagnetometerCalibration } from './MagnetometerCalibration';
 
 const UNKNOWN_COUNT = 9;
@@ -54,7 +48,7 @@ function computeMatrixSquareRoot(rows: number[][]): number[][] {
  */
 export function fitEllipsoid(fieldsUt: readonly Vector3[]): MagnetometerCalibration | null {
   // The offset is ten times the radius, so the equations are ill-conditioned without centring.
-  const meanUt = scaleVector(fieldsUt.reduce(addVectors, ZERO_VECTOR), 1 / fieldsUt.length);
+  const meanUt = computeCentroid(fieldsUt);
   const equations = fieldsUt.map((fieldUt) =>
     createEllipsoidEquation(subtractVectors(fieldUt, meanUt)),
   );

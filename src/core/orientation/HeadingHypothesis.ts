@@ -1,0 +1,154 @@
+import { toDegrees } from '../math/angles';
+import { MovingStatistics } from '../math/MovingStatistics';
+import type { Quaternion } from '../math/quaternion';
+import { computeNorm, ZERO_VECTOR } from '../math/vector3';
+import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
+import type { FieldObservation } from './FieldObservation';
+import { HeadingModel } from './HeadingModel';
+
+export interface HeadingCorrection {
+  /** Holds the mean field of the interval. */
+  readonly observation: FieldObservation;
+  readonly intervalS: number;
+  /** The device's anticlockwise rotation about the vertical during the interval. */
+  readonly turnRad: number;
+  /** Standard deviation of the recent field in the level frame. */
+  readonly variationUt: number;
+}
+
+// Prior of the remaining hard-iron offset. A field that matches the geomagnetic one implies a small offset.
+const MINIMUM_OFFSET_DEVIATION_UT = 0.7;
+const OFFSET_MISMATCH_FACTOR = 0.2;
+
+// The measurement noise grows with each sign of a disturbance, so that the gyroscope takes over.
+const MINIMUM_NOISE_UT = 2;
+const VARIATION_NOISE_FACTOR = 4;
+const INNOVATION_NOISE_FACTOR = 2;
+const MISMATCH_NOISE_FACTOR = 0.5;
+/** Above this yaw deviation, an east innovation indicates a yaw error rather than a disturbance. */
+const SETTLED_YAW_DEVIATION_RAD = 0.1;
+
+// An interval counts as evidence with a quarter of its duration at either of the two scales.
+const EVIDENCE_RESIDUAL_SCALE_UT = 8;
+const EVIDENCE_MISMATCH_SCALE_UT = 8;
+const EVIDENCE_TIME_CONSTANT_S = 15;
+
+// Terms of the displayed error, which are added in quadrature.
+const MINIMUM_ERROR_DEG = 2.5;
+const YAW_DEVIATION_ERROR_FACTOR = 1.5;
+const MISMATCH_ERROR_FACTOR = 0.7;
+/** A building changes the intensity by this much without a lasting effect on the direction. */
+const TOLERATED_MISMATCH_UT = 8;
+/** Disturbances along a path are correlated, so they bias the heading more than noise would. */
+const RESIDUAL_ERROR_FACTOR = 0.6;
+/** A larger residual is rejected almost completely and adds no further bias. */
+const MAXIMUM_BIASING_RESIDUAL_DEG = 45;
+const RESIDUAL_TIME_CONSTANT_MS = 20_000;
+
+function computeCauchyWeight(value: number, scale: number): number {
+  return 1 / (1 + (value / scale) ** 2);
+}
+
+/** The assumption that one observed field is the geomagnetic field, and the evidence for it. */
+export class HeadingHypothesis {
+  private readonly model: HeadingModel;
+  private readonly recentResidualDeg = new MovingStatistics(RESIDUAL_TIME_CONSTANT_MS);
+  private innovationUt = ZERO_VECTOR;
+  private evidenceS = 0;
+  /** Mean mismatch of the fields on which the heading rests, weighted by their evidence. */
+  private supportingMismatchUt = 0;
+
+  constructor(observation: FieldObservation) {
+    const { levelFieldUt, expectedEnuUt } = observation;
+    const mismatchUt = computeFieldMismatchUt(levelFieldUt, expectedEnuUt);
+    this.model = new HeadingModel(
+      expectedEnuUt ?? levelFieldUt,
+      Math.hypot(MINIMUM_OFFSET_DEVIATION_UT, OFFSET_MISMATCH_FACTOR * mismatchUt),
+    );
+    this.alignToField(observation, 1);
+  }
+
+  /** Rotates north towards the observed field by `gain` in [0, 1] and discards the evidence. */
+  alignToField({ deviceFieldUt, deviceToLevel }: FieldObservation, gain: number): void {
+    this.model.alignYaw(deviceFieldUt, deviceToLevel, gain);
+    this.innovationUt = ZERO_VECTOR;
+    this.evidenceS = 0;
+  }
+
+  applyCorrection(correction: HeadingCorrection): void {
+    const { observation, intervalS, turnRad, variationUt } = correction;
+    const { deviceFieldUt, deviceToLevel, levelFieldUt, expectedEnuUt } = observation;
+    const mismatchUt = computeFieldMismatchUt(levelFieldUt, expectedEnuUt);
+    this.model.predictState(intervalS, turnRad);
+    this.innovationUt = this.model.computeInnovationUt(deviceFieldUt, deviceToLevel);
+    this.model.measureField(
+      deviceFieldUt,
+      deviceToLevel,
+      this.computeNoiseUt(variationUt, mismatchUt),
+    );
+    this.addEvidence(correction, mismatchUt);
+    this.recentResidualDeg.addValue(
+      Math.min(this.getResidualDeg(), MAXIMUM_BIASING_RESIDUAL_DEG),
+      observation.timestampMs,
+    );
+  }
+
+  getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
+    return this.model.getDeviceToEnu(deviceToLevel);
+  }
+
+  /** Returns the recent duration for which a steady, plausible field agreed with this hypothesis. */
+  getEvidenceS(): number {
+    return this.evidenceS;
+  }
+
+  /** Returns the distance between the latest field and its prediction. */
+  getResidualUt(): number {
+    return computeNorm(this.innovationUt);
+  }
+
+  /** Returns the angle between the latest field's north and the estimated north. */
+  getResidualDeg(): number {
+    return this.convertArcToDegrees(Math.abs(this.innovationUt.x));
+  }
+
+  getErrorDeg(): number {
+    const excessMismatchUt = Math.max(0, this.supportingMismatchUt - TOLERATED_MISMATCH_UT);
+    return Math.hypot(
+      MINIMUM_ERROR_DEG,
+      YAW_DEVIATION_ERROR_FACTOR * toDegrees(this.model.getYawDeviationRad()),
+      RESIDUAL_ERROR_FACTOR * this.recentResidualDeg.getMean(),
+      MISMATCH_ERROR_FACTOR * this.convertArcToDegrees(excessMismatchUt),
+    );
+  }
+
+  private convertArcToDegrees(arcUt: number): number {
+    return computeDeflectionDeg(arcUt, this.model.getLocalFieldEnuUt().y);
+  }
+
+  private computeNoiseUt(variationUt: number, mismatchUt: number): number {
+    const { x, y, z } = this.innovationUt;
+    const yawUncertainty = Math.hypot(
+      1,
+      this.model.getYawDeviationRad() / SETTLED_YAW_DEVIATION_RAD,
+    );
+    return Math.hypot(
+      MINIMUM_NOISE_UT,
+      VARIATION_NOISE_FACTOR * variationUt,
+      INNOVATION_NOISE_FACTOR * Math.hypot(x / yawUncertainty, y, z),
+      MISMATCH_NOISE_FACTOR * mismatchUt,
+    );
+  }
+
+  private addEvidence({ intervalS, variationUt }: HeadingCorrection, mismatchUt: number): void {
+    const residualUt = Math.hypot(this.getResidualUt(), variationUt);
+    const weight =
+      computeCauchyWeight(residualUt, EVIDENCE_RESIDUAL_SCALE_UT) *
+      computeCauchyWeight(mismatchUt, EVIDENCE_MISMATCH_SCALE_UT);
+    const addedEvidenceS = weight * weight * intervalS;
+    this.evidenceS =
+      this.evidenceS * Math.exp(-intervalS / EVIDENCE_TIME_CONSTANT_S) + addedEvidenceS;
+    this.supportingMismatchUt +=
+      (mismatchUt - this.supportingMismatchUt) * (addedEvidenceS / this.evidenceS);
+  }
+}
