@@ -5,6 +5,22 @@ import { findChromium } from './test/support/findChromium';
 // Workers inherit the variable. A directory per run lets several runs share one checkout.
 process.env.TEST_RUN_ID ??= String(process.pid);
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // These start a renderer for the address bar in every test, which slows each page load.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last `--disable-features`, so Playwright's own entries are repeated.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: `${__dirname}/output/test-results/${process.env.TEST_RUN_ID}`,
@@ -28,6 +44,7 @@ export default defineConfig({
       executablePath: findChromium(),
       args: [
         '--disable-background-networking',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
         // Text is drawn as on a phone: with grey antialiasing and no hinting.
         '--disable-lcd-text',

@@ -52,7 +52,7 @@ function convertToLogicalStyles(styles: readonly Style[]): StyleChange {
   const css: Style = { ...DIRECTION_CSS[String(mergedStyle.direction)] };
   for (const [name, value] of Object.entries(mergedStyle)) {
     if (name in LOGICAL_PROPERTIES && value !== undefined) {
-      css[LOGICAL_PROPERTIES[name]] = value;
+      css[LOGICAL_PROPERTIES[name]] = typeof value === 'number' ? `${value}px` : value;
     } else if (name === 'textAlign') {
       css.textAlign = TEXT_ALIGNMENTS[String(value ?? 'auto')] ?? value;
     } else if (name === 'writingDirection' && (value === 'ltr' || value === 'rtl')) {

@@ -180,6 +180,28 @@ test.describe('phone page', () => {
     expect((await phone.takeSharedFile()).bytes).toEqual(bytes);
   });
 
+  test('keeps the tab bar above the home bar', async ({ openApp }) => {
+    const { page } = await openApp();
+
+    const { y, height } = await page.getByRole('tab', { name: 'Tools' }).boundingBox();
+
+    expect(844 - y - height).toBe(34);
+  });
+
+  test('puts the first tab on the right in Arabic', async ({ openApp }) => {
+    const { page, t } = await openApp({ language: 'ar' });
+
+    const { x } = await page.getByRole('tab', { name: t('common.tabs.compass') }).boundingBox();
+
+    expect(x).toBeGreaterThan(390 / 2);
+  });
+
+  test('scales a 12 dp tab label only up to its multiplier of 1.2', async ({ openApp }) => {
+    const { page } = await openApp({ simulatorState: { fontScale: 2 } });
+
+    await expect(page.getByRole('tab').getByText('Tools')).toHaveCSS('font-size', '14.4px');
+  });
+
   test('reports a console error to the fixture', async ({ page, browserErrors }) => {
     await page.evaluate(() => console.error('Expected'));
 
