@@ -49,10 +49,11 @@ const styles = StyleSheet.create({
   card: {
     minHeight: LEG_CARD_HEIGHT,
     paddingVertical: 12,
+    paddingHorizontal: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignContent: 'center',
     rowGap: 8,
   },
-  cell: { flexGrow: 1, minWidth: '33%', paddingHorizontal: 4 },
+  cell: { flexGrow: 1, minWidth: '28%', paddingHorizontal: 4 },
 });

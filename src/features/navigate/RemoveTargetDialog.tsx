@@ -26,7 +26,7 @@ export function RemoveTargetDialog({ target, onDismiss }: RemoveTargetDialogProp
   return (
     <ConfirmDialog
       isDestructive
-      icon="delete-outline"
+      icon="trash-can-outline"
       title={t('navigate.remove.title', { name: target.name })}
       message={t('navigate.remove.message')}
       confirmLabel={t('navigate.remove.confirm')}

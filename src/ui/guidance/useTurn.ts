@@ -41,8 +41,11 @@ export function useTurn(trueBearingDeg: number | null, tolerance?: CourseToleran
 
   const isOnCourse = useObservable(onCourseState);
   const angleDeg = useLiveReading(heading, (value) => {
-    const turnDeg = computeTurnDeg(value, trueBearingDeg);
+    // Sampling continues without a bearing, so that the first turn uses a current heading.
+    const turnDeg = computeTurnDeg(value, trueBearingDeg ?? 0);
     return turnDeg === null ? null : Math.round(turnDeg);
   });
-  return angleDeg === null ? null : { angleDeg, animatedAngleDeg, isOnCourse };
+  return angleDeg === null || trueBearingDeg === null
+    ? null
+    : { angleDeg, animatedAngleDeg, isOnCourse };
 }

@@ -72,6 +72,6 @@ export function CalibrationProgress({ progress }: CalibrationProgressProps): Rea
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', paddingTop: 12, gap: 16 },
+  container: { paddingTop: 16, gap: 12 },
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

@@ -160,7 +160,7 @@ export function FigureEight({ size }: SizeProps): ReactElement {
           />
         ))}
       </Svg>
-      <Animated.View testID="figure-eight-phone" style={phoneStyle}>
+      <Animated.View style={phoneStyle}>
         <PhoneGlyph size={PHONE_VIEW_BOX_SIZE * scale} />
       </Animated.View>
     </View>

@@ -1,7 +1,7 @@
 // A lemniscate of Gerono around (0, 0), with y down. `phase` in [0, 1] is one loop from the centre.
 
-const HALF_WIDTH = 122;
-const HALF_HEIGHT = 53;
+const HALF_WIDTH = 112;
+const HALF_HEIGHT = 48;
 const SEGMENT_COUNT = 120;
 
 export function computeLoopPoint(phase: number): { x: number; y: number } {

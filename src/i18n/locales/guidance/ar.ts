@@ -21,7 +21,7 @@ export const ar: Translation<typeof en> = {
   noPosition: 'موقعك غير معروف بعد',
   arrival: {
     title: 'لقد وصلت',
-    message: '{{name}} في نطاق {{distance}} تقريبًا.',
+    message: 'تجد {{name}} في نطاق {{distance}} تقريبًا.',
   },
   course: {
     title: 'حسب اتجاه سيرك',

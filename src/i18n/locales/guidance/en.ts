@@ -25,8 +25,8 @@ export const en = {
     message: 'Turning the phone won’t move the arrow.',
   },
   poorCompass: {
-    title: 'The arrow may be wrong',
-    message: 'Move away from metal.',
+    title: 'Arrow may be wrong',
+    message: 'Keep clear of metal.',
     action: 'Calibrate',
   },
   noCompass: {

@@ -52,7 +52,7 @@ export const en = {
     },
     succeeded: {
       title: 'Your compass\nis calibrated',
-      message: 'The app will tell you if it needs it again.',
+      message: 'The app will tell you when to repeat this.',
     },
     rejected: {
       title: 'Something disturbed the compass',

@@ -1,0 +1,75 @@
+import { computeDestination } from '../../src/core/geodesy/bearing';
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+
+test.use({ defaultSetup: { sampleData: ['targets'], simulatorState: { trueHeadingDeg: 14 } } });
+
+test('shows the distance and the turn to the target', async ({ openApp, page }) => {
+  await openNavigateScreen(await openApp());
+
+  await expect(page.getByRole('group', { name: '240 metres', exact: true })).toBeVisible();
+  await expect(page.getByText('Turn right 48°').filter({ visible: true })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('points the arrow to the right for a right turn in Arabic', async ({ openApp, page }) => {
+  await openNavigateScreen(await openApp({ language: 'ar' }));
+
+  const getRotationDeg = () =>
+    page.getByTestId('guidance-arrow').evaluate((arrow) => {
+      const matrix = new DOMMatrix(getComputedStyle(arrow).transform);
+      return Math.round((Math.atan2(matrix.b, matrix.a) * 180) / Math.PI);
+    });
+  await expect.poll(getRotationDeg).toBe(48);
+});
+
+test('announces the turn, the course and the arrival', async ({ openApp }) => {
+  const position = computeDestination(PARKED_CAR.position, PARKED_CAR.trueBearingDeg + 180, 30);
+  const phone = await openApp({ simulatorState: { position } });
+  const { simulator } = phone;
+  const getAnnouncements = () => simulator.getEventDetails('announcement');
+
+  await openNavigateScreen(phone);
+  await expect.poll(getAnnouncements).toContain('Parked car, 30 metres, turn right 48 degrees');
+
+  await simulator.rotatePhone({ trueHeadingDeg: PARKED_CAR.trueBearingDeg });
+  await expect.poll(getAnnouncements).toContain('Parked car, 30 metres, on course');
+
+  await simulator.walkSteps(40);
+  await simulator.advanceTime(5000);
+  await expect
+    .poll(getAnnouncements)
+    .toContain('You’re here. Parked car is within about 6 metres.');
+});
+
+test('plays no haptic after vibration is turned off', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openNavigateScreen(phone);
+
+  await page.getByRole('button', { name: 'Turn vibration off' }).click();
+  await phone.simulator.rotatePhone({ trueHeadingDeg: PARKED_CAR.trueBearingDeg });
+
+  await expect(page.getByText('On course')).toBeVisible();
+  expect(await phone.simulator.getEventDetails('haptic')).toEqual([]);
+});
+
+test('holds the wake lock until guidance stops', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openNavigateScreen(phone);
+  await expect.poll(phone.simulator.getActiveResources).toContain('screenWakeLock');
+
+  await page.getByRole('button', { name: 'Stop' }).click();
+
+  await expect.poll(phone.simulator.getActiveResources).not.toContain('screenWakeLock');
+});
+
+test('removes the target after arrival and confirmation', async ({ openApp, page }) => {
+  await openNavigateScreen(await openApp({ simulatorState: { position: PARKED_CAR.position } }));
+
+  await page.getByRole('button', { name: 'Remove target' }).click();
+  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+
+  await expect(page.getByRole('button', { name: 'Hotel' })).toBeVisible();
+  await expect(page.getByRole('button', { name: PARKED_CAR.name })).toHaveCount(0);
+});

@@ -1,0 +1,101 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+test.use({ defaultSetup: { isFreshInstall: true } });
+
+async function skipLanguageAndPermissions(page: Page) {
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Not now' }).click();
+}
+
+async function performCalibration({ page, simulator }: Phone) {
+  await page.getByRole('progressbar', { name: 'Calibration progress' }).waitFor();
+  await expect.poll(simulator.getActiveResources).toContain('motionSensors');
+  await simulator.waveFigureEight();
+}
+
+function getStoredCalibration(phone: Phone) {
+  return phone.evaluate(({ runtime }) => runtime.store.magnetometerCalibration.getValue());
+}
+
+test('restarts right-to-left when Arabic is chosen', async ({ openApp, page }) => {
+  const phone = await openApp();
+
+  const restart = page.waitForEvent('load');
+  await page.getByRole('radio', { name: 'العربية' }).click();
+  await restart;
+
+  await expect(page.getByRole('heading', { name: 'اعرف طريقك' })).toBeVisible();
+  expect(await phone.simulator.getState()).toMatchObject({ isRightToLeft: true });
+});
+
+test('requests only the location permission', async ({ openApp, page }) => {
+  const { simulator } = await openApp({
+    simulatorState: { promptAnswers: { location: 'denied' } },
+  });
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Allow location' }).click();
+
+  await expect(page.getByText('3 of 3')).toBeVisible();
+  expect(await simulator.getEventDetails('permissionPrompt')).toEqual(['location']);
+});
+
+test('has no accessibility violation in any step', async ({ openApp, page }) => {
+  await openApp();
+
+  for (const buttonName of ['Continue', 'Not now', 'Skip for now']) {
+    const button = page.getByRole('button', { name: buttonName });
+    await button.waitFor();
+    await expectAccessible(page);
+    await button.click();
+  }
+});
+
+test('stores the hard-iron offset that a figure eight measures', async ({ openApp, page }) => {
+  const hardIronOffsetUt = { x: 20, y: -40, z: 90 };
+  const phone = await openApp({ simulatorState: { hardIronOffsetUt } });
+  await skipLanguageAndPermissions(page);
+
+  await performCalibration(phone);
+
+  expect((await getStoredCalibration(phone))?.offsetUt).toEqual([
+    expect.closeTo(hardIronOffsetUt.x, 0),
+    expect.closeTo(hardIronOffsetUt.y, 0),
+    expect.closeTo(hardIronOffsetUt.z, 0),
+  ]);
+});
+
+test('offers a retry in place of storing a disturbed calibration', async ({ openApp, page }) => {
+  const phone = await openApp({ simulatorState: { hasMagneticDisturbance: true } });
+  await skipLanguageAndPermissions(page);
+  await performCalibration(phone);
+  expect(await getStoredCalibration(phone)).toBeNull();
+
+  await phone.simulator.setState({ hasMagneticDisturbance: false });
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await performCalibration(phone);
+
+  await expect(page.getByRole('button', { name: 'Open compass' })).toBeEnabled();
+});
+
+test('omits calibration on a phone without a magnetometer', async ({ openApp, page }) => {
+  await openApp({ simulatorState: { hasMagnetometer: false } });
+
+  await skipLanguageAndPermissions(page);
+
+  await expect(page.getByRole('tab', { name: 'Compass' })).toBeVisible();
+});
+
+test('does not return after a restart', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await skipLanguageAndPermissions(page);
+  await page.getByRole('button', { name: 'Skip for now' }).click();
+
+  await phone.restartApp();
+
+  await expect(page.getByRole('tab', { name: 'Compass' })).toBeVisible();
+});

@@ -1,0 +1,56 @@
+import type { SimulatorState } from '../../dev/simulator/SimulatorState';
+import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+import { test } from './fixtures';
+
+const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
+  'off-course': { trueHeadingDeg: 14, altitudeM: 33 },
+  'on-course': { trueHeadingDeg: PARKED_CAR.trueBearingDeg },
+  driving: { travelMode: 'driving' },
+  'poor-compass': { hasMagneticDisturbance: true },
+  'poor-fix': { fixAccuracyM: 80 },
+  'no-compass': { hasMagnetometer: false },
+  searching: { hasSatelliteSignal: false },
+  'location-denied': { permissions: { location: 'denied' } },
+  'location-approximate': { permissions: { location: 'approximate' } },
+};
+
+for (const [name, simulatorState] of Object.entries(SIMULATOR_STATES)) {
+  test(name, async ({ openApp, captureScreen }) => {
+    const phone = await openApp({ sampleData: ['targets'], simulatorState });
+    await openNavigateScreen(phone);
+    await phone.simulator.advanceTime(10_000);
+    await captureScreen(name);
+  });
+}
+
+test('signal lost', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await openNavigateScreen(phone);
+  await phone.simulator.advanceTime(3000);
+  await phone.simulator.setState({ hasSatelliteSignal: false });
+  await phone.simulator.advanceTime(60_000);
+  await captureScreen('signal-lost');
+});
+
+test('arrival', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { position: PARKED_CAR.position },
+  });
+  await phone.evaluate(
+    ({ runtime }, id) => runtime.store.targets.updateEntity(id, { note: 'Opposite the bakery' }),
+    PARKED_CAR.id,
+  );
+  await openNavigateScreen(phone);
+  await phone.simulator.advanceTime(3000);
+  await captureScreen('arrived');
+  await phone.page.getByRole('button', { name: phone.t('navigate.remove.action') }).click();
+  await captureScreen('remove-confirmation');
+});
+
+test('deleted target', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await openNavigateScreen(phone);
+  await phone.evaluate(({ runtime }, id) => runtime.store.targets.deleteEntity(id), PARKED_CAR.id);
+  await captureScreen('target-deleted');
+});

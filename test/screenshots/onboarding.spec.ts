@@ -1,0 +1,49 @@
+import { openNavigateScreen } from '../support/openNavigateScreen';
+import { test } from './fixtures';
+
+const DISTURBED_SETUP = {
+  sampleData: ['targets'],
+  simulatorState: { hasMagneticDisturbance: true },
+} as const;
+
+test('steps', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ isFreshInstall: true, simulatorState: { timeScale: 0 } });
+  const { page, simulator, t } = phone;
+  await captureScreen('language');
+  await page.getByRole('button', { name: t('common.actions.continue') }).click();
+  await captureScreen('permissions');
+  await page.getByRole('button', { name: t('onboarding.permissions.skip') }).click();
+  await page.getByRole('progressbar').waitFor();
+  await phone.evaluate((preview) => preview.simulator.motion.figureEight.startWave());
+  await simulator.advanceTime(9000);
+  await captureScreen('calibration');
+  await simulator.waveFigureEight();
+  await captureScreen('calibration-succeeded');
+});
+
+test('calibration near metal', async ({ openApp, captureScreen }) => {
+  const phone = await openApp(DISTURBED_SETUP);
+  await openNavigateScreen(phone);
+  await phone.page.getByRole('button', { name: phone.t('guidance.poorCompass.action') }).click();
+  await captureScreen('recalibration');
+  await phone.simulator.waveFigureEight();
+  await captureScreen('recalibration-rejected');
+});
+
+const AVAILABLE_SENSORS = {
+  'no-magnetometer': ['accelerometer', 'gyroscope'],
+  'system-calibration-only': ['accelerometer', 'gyroscope', 'magnetometer'],
+};
+
+for (const [name, availableSensors] of Object.entries(AVAILABLE_SENSORS)) {
+  test(name, async ({ openApp, captureScreen }) => {
+    const phone = await openApp(DISTURBED_SETUP);
+    await openNavigateScreen(phone);
+    // The sensors change after the banner appears, because it needs a magnetometer.
+    await phone.evaluate(({ services }, sensors) => {
+      services.motionSensors.hasSensor = (sensor) => sensors.includes(sensor);
+    }, availableSensors);
+    await phone.page.getByRole('button', { name: phone.t('guidance.poorCompass.action') }).click();
+    await captureScreen(name);
+  });
+}
