@@ -31,11 +31,13 @@ export function PhoneFrame({ url, frameRef }: PhoneFrameProps): ReactElement {
   const outerWidth = size.width + 2 * BEZEL_PX;
   const outerHeight = size.height + 2 * BEZEL_PX;
   const scale = clampToRange((windowHeight - RESERVED_HEIGHT_PX) / outerHeight, MINIMUM_SCALE, 1);
+  // Playwright's hit test in a frame accounts for `transform`, but not for the `scale` property.
+  const transform = `scale(${scale})`;
 
   return (
     <div className="stage">
       <div style={{ width: outerWidth * scale, height: outerHeight * scale }}>
-        <div className="phone" data-size={sizeName} style={{ padding: BEZEL_PX, scale }}>
+        <div className="phone" data-size={sizeName} style={{ padding: BEZEL_PX, transform }}>
           <iframe ref={frameRef} title="Phone" src={url} {...size} />
         </div>
       </div>

@@ -128,8 +128,9 @@ function ReplayCard({ simulator }: PreviewHandle): ReactElement {
       ) : (
         <>
           <p className="hint">
-            {progress.name}: {formatSeconds(progress.elapsedMs)} of{' '}
-            {formatSeconds(progress.durationMs)}
+            {progress.name}
+            <br />
+            {formatSeconds(progress.elapsedMs)} of {formatSeconds(progress.durationMs)}
           </p>
           <progress aria-label="Replay" value={progress.elapsedMs} max={progress.durationMs} />
           <Button icon="stop" label="Stop replay" onClick={() => simulator.replay.stopPlayback()} />
