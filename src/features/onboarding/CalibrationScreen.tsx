@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { StateView } from '../../ui/components/StateView';
+import { useIsScreenActive } from '../../ui/hooks/useIsScreenActive';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
@@ -23,14 +24,19 @@ function MeasuredCalibration(): ReactElement {
   );
 }
 
-export function CalibrationScreen(): ReactElement {
-  const { motionSensors } = useRuntime().services;
+function UnsupportedCalibration(): ReactElement {
+  const { motionSamples, services } = useRuntime();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  if (motionSensors.hasSensor('magnetometer_uncalibrated')) {
-    return <MeasuredCalibration />;
-  }
-  const reason = motionSensors.hasSensor('magnetometer') ? 'systemOnly' : 'noMagnetometer';
+  const reason = services.motionSensors.hasSensor('magnetometer') ? 'systemOnly' : 'noMagnetometer';
+
+  // The operating system's own calibration needs the magnetometer to be running.
+  const isSampling = useIsScreenActive() && reason === 'systemOnly';
+  useEffect(
+    () => (isSampling ? motionSamples.subscribe(() => undefined) : undefined),
+    [isSampling, motionSamples],
+  );
+
   return (
     <Screen>
       <AppBar title={t('onboarding.calibration.title')} navigationIcon="close" />
@@ -44,5 +50,14 @@ export function CalibrationScreen(): ReactElement {
         />
       </ScreenContent>
     </Screen>
+  );
+}
+
+export function CalibrationScreen(): ReactElement {
+  const { motionSensors } = useRuntime().services;
+  return motionSensors.hasSensor('magnetometer_uncalibrated') ? (
+    <MeasuredCalibration />
+  ) : (
+    <UnsupportedCalibration />
   );
 }

@@ -14,7 +14,7 @@ function getReading({ leg, turn }: Guidance): GuidanceReading {
   };
 }
 
-function needsAnnouncement(announced: Guidance, current: Guidance): boolean {
+function isAnnouncementDue(announced: Guidance, current: Guidance): boolean {
   return (
     announced.hasArrived !== current.hasArrived ||
     announced.notice !== current.notice ||
@@ -34,7 +34,7 @@ export function useGuidanceFeedback(guidance: Guidance): void {
 
   // `announceGuidance` drops repeated text, so a call on each tick only retries a throttled one.
   function announceChanges(): void {
-    if (needsAnnouncement(announcedGuidanceRef.current, guidance)) {
+    if (isAnnouncementDue(announcedGuidanceRef.current, guidance)) {
       announcedGuidanceRef.current = guidance;
     }
     if (!hasArrived) {
