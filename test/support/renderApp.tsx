@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { applyAppSetup, type AppSetup, createInitialState } from '../../dev/AppSetup';
@@ -22,14 +23,19 @@ export async function renderApp(setup: AppSetup = {}) {
   });
   const runtime = createRuntime(createFakeServices(simulator));
   await applyAppSetup(runtime, setup);
+  const onRender = jest.fn();
   await render(
     <SafeAreaProvider initialMetrics={WINDOW_METRICS}>
-      <App runtime={runtime} />
+      <Profiler id="app" onRender={onRender}>
+        <App runtime={runtime} />
+      </Profiler>
     </SafeAreaProvider>,
   );
   return {
     simulator,
     runtime,
+    /** Called once for each React commit. */
+    onRender,
     t: createTranslator(setup.language ?? 'en'),
     /** `simulator.advanceTime` inside `act`. */
     advanceTime: (durationMs: number) => act(async () => simulator.advanceTime(durationMs)),
