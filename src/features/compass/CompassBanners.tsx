@@ -37,16 +37,15 @@ export function CompassBanners({
     onPress: () => navigation.navigate('Calibration'),
   };
   const detailsAction = { label: t('compass.banners.details'), onPress: onShowPosition };
-  const isDisturbed = headingProblem === 'disturbed';
   return (
     <Card style={styles.stack}>
       {headingProblem && (
         <Banner
           tone="warning"
-          icon={isDisturbed ? 'magnet-on' : 'alert-outline'}
+          icon={headingProblem === 'disturbed' ? 'magnet-on' : 'alert-outline'}
           title={t(`compass.banners.${headingProblem}.title`)}
           message={t(`compass.banners.${headingProblem}.message`)}
-          action={isDisturbed ? undefined : calibrateAction}
+          action={calibrateAction}
           style={styles.banner}
         />
       )}

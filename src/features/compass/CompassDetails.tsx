@@ -35,18 +35,19 @@ export function CompassDetails({
   const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
   const bannerCount = Number(headingProblem !== null) + Number(hasPositionProblem(positionState));
   const { status, position } = positionState;
+  const hasReadings = bannerCount < 2 && (position !== null || magneticField !== null);
   const hasCard = bannerCount === 0 && position !== null && !hasToast;
   const showPosition = (): void => setIsPositionSheetOpen(true);
   return (
     <>
-      {bannerCount < 2 && (
+      {hasReadings && (
         <PositionReadings
           positionState={positionState}
           magneticField={magneticField}
           onShowPosition={showPosition}
         />
       )}
-      <View style={[styles.bottom, bannerCount === 2 && styles.inDialMargin]}>
+      <View style={[styles.bottom, !hasReadings && styles.inDialMargin]}>
         {bannerCount > 0 && (
           <CompassBanners
             headingProblem={headingProblem}

@@ -37,21 +37,23 @@ export function CompassScreen(): ReactElement {
   const targets = useCompassTargets(positionState);
   useNorthHaptic();
 
+  const buttons = (
+    <ButtonRow>
+      <MarkHereButton positionState={positionState} />
+      <Button
+        icon="plus"
+        label={t('compass.addTarget')}
+        onPress={() => navigation.navigate('AddTarget')}
+      />
+    </ButtonRow>
+  );
+  // On a screen that scrolls, fixed buttons would hide the banner that turns the location on.
+  const areButtonsFixed = !(isCompact && isLocationOff(positionState.status));
+
   return (
-    <Screen
-      footer={
-        <ButtonRow>
-          <MarkHereButton positionState={positionState} />
-          <Button
-            icon="plus"
-            label={t('compass.addTarget')}
-            onPress={() => navigation.navigate('AddTarget')}
-          />
-        </ButtonRow>
-      }
-    >
+    <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
-        <View style={[styles.chips, isLargeText && styles.wrappedChips]}>
+        <View style={[styles.chips, isLargeText && styles.stackedChips]}>
           <NorthReferenceChip magneticField={magneticField} />
           <AccuracyChip compass={compass} />
         </View>
@@ -68,6 +70,7 @@ export function CompassScreen(): ReactElement {
           magneticField={magneticField}
           targets={targets}
         />
+        {!areButtonsFixed && <View style={styles.scrollingButtons}>{buttons}</View>}
       </ScreenContent>
     </Screen>
   );
@@ -81,5 +84,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  wrappedChips: { flexWrap: 'wrap' },
+  stackedChips: { flexDirection: 'column', alignItems: 'center' },
+  scrollingButtons: { paddingVertical: 12 },
 });

@@ -3,6 +3,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { clampToRange } from '../../core/math/clampToRange';
 import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
+import { useAppTheme } from '../../ui/theme/AppTheme';
 
 // Lengths are in dp.
 
@@ -13,6 +14,8 @@ const MAXIMUM_DIAL_RADIUS = 220;
 const SURROUNDING_HEIGHT = 421;
 /** The part of `SURROUNDING_HEIGHT` that grows with the text size. */
 const SCALABLE_HEIGHT = 160;
+/** Arabic lines are taller. */
+const EXTRA_HEIGHTS = { latin: 0, arabic: 16 };
 
 interface CompassLayout {
   readonly dialRadius: number;
@@ -21,10 +24,12 @@ interface CompassLayout {
 }
 
 export function useCompassLayout(): CompassLayout {
+  const { script } = useAppTheme();
   const { fontScale } = useWindowDimensions();
   const { width, height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const surroundingHeight = SURROUNDING_HEIGHT + SCALABLE_HEIGHT * Math.max(0, fontScale - 1);
+  const surroundingHeight =
+    SURROUNDING_HEIGHT + EXTRA_HEIGHTS[script] + SCALABLE_HEIGHT * Math.max(0, fontScale - 1);
   const availableRadius = (height - insets.top - insets.bottom - surroundingHeight) / 2;
   const radius = clampToRange(availableRadius, MINIMUM_DIAL_RADIUS, MAXIMUM_DIAL_RADIUS);
   return {

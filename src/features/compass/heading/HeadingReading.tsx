@@ -55,7 +55,7 @@ export function HeadingReading({ compass, isCompact }: HeadingReadingProps): Rea
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', marginBottom: -4 },
   side: { flex: 1, justifyContent: 'flex-end' },
   startSide: { alignItems: 'flex-end' },
   endSide: { alignItems: 'flex-start' },

@@ -59,7 +59,7 @@ export const ar: Translation<typeof en> = {
     calibrate: 'معايرة',
     details: 'التفاصيل',
     poor: { title: 'قد تكون البوصلة غير دقيقة', message: 'حرّك الهاتف على شكل 8.' },
-    disturbed: { title: 'تشويش مغناطيسي', message: 'ابتعد عن المعادن والمغناطيس.' },
+    disturbed: { title: 'تشويش مغناطيسي', message: 'ابتعد عن المعادن.' },
     outdated: { title: 'المعايرة قديمة', message: 'حرّك الهاتف على شكل 8.' },
   },
   mark: {

@@ -48,7 +48,7 @@ export const en = {
     calibrate: 'Calibrate',
     details: 'Details',
     poor: { title: 'Compass may be wrong', message: 'Move it in a figure eight.' },
-    disturbed: { title: 'Magnetic interference', message: 'Move away from metal and magnets.' },
+    disturbed: { title: 'Magnetic interference', message: 'Move away from metal.' },
     outdated: { title: 'Calibration is out of date', message: 'Move it in a figure eight.' },
   },
   mark: {

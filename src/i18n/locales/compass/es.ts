@@ -59,7 +59,7 @@ export const es: Translation<typeof en> = {
     calibrate: 'Calibrar',
     details: 'Detalles',
     poor: { title: 'La brújula puede fallar', message: 'Dibuja un ocho en el aire.' },
-    disturbed: { title: 'Interferencia magnética', message: 'Aléjate de metales e imanes.' },
+    disturbed: { title: 'Interferencia magnética', message: 'Aléjate del metal.' },
     outdated: { title: 'Calibración caducada', message: 'Dibuja un ocho en el aire.' },
   },
   mark: {

@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
     poor: { title: 'Boussole peu fiable', message: 'Dessinez un huit en l’air.' },
     disturbed: {
       title: 'Perturbation magnétique',
-      message: 'Éloignez-vous du métal et des aimants.',
+      message: 'Éloignez-vous du métal.',
     },
     outdated: { title: 'Étalonnage à refaire', message: 'Dessinez un huit en l’air.' },
   },

@@ -1,0 +1,213 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createOutdatedCalibration } from '../../../test/support/compassSetup';
+import { renderApp } from '../../../test/support/renderApp';
+
+const TEXT_UPDATE_INTERVAL_MS = 200;
+
+/** Renders the app with the sample targets, and runs it until it has a fix and a heading. */
+async function renderCompass(setup = {}) {
+  const app = await renderApp({ sampleData: ['targets'], ...setup });
+  const refreshText = () => act(async () => jest.advanceTimersByTime(TEXT_UPDATE_INTERVAL_MS));
+  async function runSensors(durationMs: number) {
+    await app.advanceTime(durationMs);
+    await refreshText();
+  }
+  await runSensors(4000);
+  return { ...app, refreshText, runSensors };
+}
+
+const pressButton = (label: string) => fireEvent.press(screen.getByText(label));
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe('rendering', () => {
+  test('sensor samples cause no render', async () => {
+    const { simulator, advanceTime, onRender, runtime } = await renderCompass();
+    // Motion shortens the refresh interval, and a fix does cause a render.
+    simulator.setState({ hasSatelliteSignal: false, trueHeadingDeg: 90 });
+    onRender.mockClear();
+
+    await advanceTime(3000);
+
+    expect(runtime.heading.getValue().trueHeadingDeg).toBeCloseTo(90, -1);
+    expect(onRender).not.toHaveBeenCalled();
+  });
+
+  test('one text refresh renders the result of all earlier samples', async () => {
+    const { simulator, advanceTime, onRender, refreshText } = await renderCompass();
+    simulator.setState({ hasSatelliteSignal: false, trueHeadingDeg: 50 });
+    await advanceTime(3000);
+    onRender.mockClear();
+
+    await refreshText();
+
+    expect(onRender).toHaveBeenCalledTimes(1);
+    expect(screen.getByTestId('target-card')).toHaveTextContent(/Parked carAhead, 1\d° right/);
+  });
+});
+
+describe('states', () => {
+  test.each([
+    ['Location is blocked', { permissions: { location: 'blocked' } }],
+    ['Location is approximate', { permissions: { location: 'approximate' } }],
+    ['Phone location is off', { isLocationEnabled: false }],
+    ['Finding where you are', { hasSatelliteSignal: false }],
+    ['Weak satellite signal', { fixAccuracyM: 120 }],
+    ['Ahead, 5° left', { hasGyroscope: false }],
+    ['62° ENE', { hasMagnetometer: false }],
+    [
+      'Compass may be wrong',
+      { systemCalibrationErrorUt: { x: 0, y: 0, z: -35 }, isLocationEnabled: false },
+    ],
+  ])('shows "%s" for %j', async (expected, simulatorState) => {
+    await renderCompass({ simulatorState });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  test('says that the dial shows the direction of travel in a vehicle', async () => {
+    const { runSensors } = await renderCompass({ simulatorState: { travelMode: 'driving' } });
+
+    await runSensors(30_000);
+
+    expect(screen.getByText('Direction of travel')).toBeOnTheScreen();
+  });
+
+  test('a hidden target has no pin', async () => {
+    const { runtime } = await renderCompass();
+    expect(screen.getByLabelText(/^Hotel/)).toBeOnTheScreen();
+
+    await act(async () => runtime.store.targets.updateEntity('hotel', { showOnCompass: false }));
+
+    expect(screen.queryByLabelText(/^Hotel/)).toBeNull();
+  });
+
+  test('notes an outdated magnetic model', async () => {
+    await renderCompass({ unixTimeMs: Date.UTC(2031, 0, 1) });
+
+    expect(screen.getByText('Model outdated')).toBeOnTheScreen();
+  });
+
+  test('reports an outdated calibration', async () => {
+    const { runtime, simulator, runSensors } = await renderCompass();
+    const calibration = createOutdatedCalibration(simulator.getState());
+    await act(async () => runtime.store.magnetometerCalibration.setValue(calibration));
+
+    await runSensors(10_000);
+
+    expect(screen.getByText('Calibration is out of date')).toBeOnTheScreen();
+  });
+
+  test('marks distances as approximate after the signal is lost', async () => {
+    const { simulator, runSensors } = await renderCompass();
+    simulator.setState({ hasSatelliteSignal: false });
+
+    await runSensors(50_000);
+
+    expect(screen.getByText('~240 m')).toBeOnTheScreen();
+  });
+});
+
+describe('feedback', () => {
+  test('a turn through north plays one tick', async () => {
+    const { simulator, runSensors } = await renderCompass();
+    simulator.setState({ trueHeadingDeg: 20 });
+
+    await runSensors(3000);
+
+    expect(simulator.getEventDetails('haptic')).toEqual(['tick']);
+  });
+
+  test('a turn is announced once', async () => {
+    const { simulator, runSensors } = await renderCompass();
+    simulator.setState({ trueHeadingDeg: 45 });
+
+    await runSensors(5000);
+    await runSensors(10_000);
+
+    expect(simulator.getEventDetails('announcement')).toEqual([
+      expect.stringMatching(/^Facing 4\d degrees north-east\. True north\.$/),
+    ]);
+  });
+});
+
+describe('Mark here', () => {
+  test('saves the altitude and accuracy of the fix', async () => {
+    const { runtime } = await renderCompass({ sampleData: [] });
+
+    await pressButton('Mark here');
+
+    expect(runtime.store.targets.getValue()).toMatchObject([
+      { lat: expect.closeTo(48.853, 6), alt: expect.closeTo(35), accuracyM: 4, source: 'here' },
+    ]);
+  });
+
+  test('plays a medium haptic', async () => {
+    const { simulator } = await renderCompass();
+
+    await pressButton('Mark here');
+
+    expect(simulator.getEventDetails('haptic')).toEqual(['pulse']);
+  });
+
+  test('gives each target its own name', async () => {
+    await renderCompass();
+
+    await pressButton('Mark here');
+    await pressButton('Mark here');
+
+    expect(screen.getByText('Parked car 3 saved here')).toBeOnTheScreen();
+  });
+
+  test('renames the target from the toast', async () => {
+    const { runtime } = await renderCompass({ sampleData: [] });
+
+    await pressButton('Mark here');
+    await pressButton('Rename');
+    await fireEvent.changeText(screen.getByDisplayValue('Parked car'), ' Tent ');
+    await pressButton('Save');
+
+    expect(runtime.store.targets.getValue()).toMatchObject([{ name: 'Tent' }]);
+  });
+
+  test.each([
+    ['Save a rough position?', { fixAccuracyM: 120 }],
+    ['Save your last position?', { hasSatelliteSignal: false }],
+  ])('saves only after asking "%s"', async (question, stateChanges) => {
+    const { runtime, simulator, runSensors } = await renderCompass({ sampleData: [] });
+    simulator.setState(stateChanges);
+    await runSensors(50_000);
+
+    await pressButton('Mark here');
+    expect(screen.getByText(question)).toBeOnTheScreen();
+    expect(runtime.store.targets.getValue()).toHaveLength(0);
+
+    await pressButton('Save anyway');
+    await act(async () => jest.runOnlyPendingTimers());
+    expect(runtime.store.targets.getValue()).toHaveLength(1);
+  });
+});
+
+describe('My position', () => {
+  test('copies the coordinates in the format of the settings', async () => {
+    const { simulator } = await renderCompass({ settings: { coordinateFormat: 'dms' } });
+
+    await pressButton('My position');
+    await pressButton('Copy');
+
+    expect(simulator.getState().clipboardText).toMatch(/^48°\s?51.*N.*2°\s?18.*E$/);
+  });
+
+  test('shares the coordinates with a geo URI', async () => {
+    const { simulator } = await renderCompass();
+
+    await pressButton('My position');
+    await pressButton('Share');
+
+    expect(simulator.getEventDetails('sharedText')).toEqual([
+      '48.85300, 2.30550\ngeo:48.853,2.3055',
+    ]);
+  });
+});
