@@ -19,8 +19,8 @@ const SAMPLES_PER_EVALUATION = 5;
 const MINIMUM_SAMPLE_COUNT = 300;
 /** Of sample count × sphericity: a hemisphere needs 300 samples and a narrower movement more. */
 const REQUIRED_COVERAGE = 200;
-/** Older samples are discarded, so a sphericity below 1/3 never completes. */
-const MAXIMUM_SAMPLE_COUNT = 600;
+/** Older samples are discarded, so a sphericity below 0.5 never completes. */
+const MAXIMUM_SAMPLE_COUNT = 400;
 
 // The geomagnetic intensity is 22-67 µT; buildings attenuate it.
 const MINIMUM_RADIUS_UT = 18;

@@ -3,7 +3,7 @@ import type { FieldObservation } from './FieldObservation';
 import { VectorStatistics } from './VectorStatistics';
 
 const VARIATION_TIME_CONSTANT_MS = 400;
-const DISTURBANCE_TIME_CONSTANT_MS = 1500;
+const DISTURBANCE_TIME_CONSTANT_MS = 1000;
 /** Error of a magnetic heading in an undisturbed field, from calibration, tilt and declination. */
 const MINIMUM_COMPASS_ERROR_DEG = 3;
 /** Ratio of the unobservable east disturbance, at its 90th percentile, to the observable one. */

@@ -5,6 +5,7 @@ import {
   rotateVector,
 } from '../math/quaternion';
 import { addVectors, scaleVector, ZERO_VECTOR } from '../math/vector3';
+import { MS_PER_SECOND } from '../units/time';
 import { FieldMonitor } from './FieldMonitor';
 import type { FieldObservation } from './FieldObservation';
 import { type HeadingCorrection, HeadingHypothesis } from './HeadingHypothesis';
@@ -78,11 +79,14 @@ export class HeadingFilter {
   /** Returns the smaller of two bounds: the filter's own, and that from the current field alone. */
   getErrorDeg(): number {
     const { primary, alternative } = this;
-    const doubt =
+    const evidenceRatio =
       alternative === null
         ? 0
         : alternative.getEvidenceS() / (primary.getEvidenceS() + EVIDENCE_MARGIN_S);
-    const filterErrorDeg = Math.hypot(primary.getErrorDeg(), doubt * primary.getResidualDeg());
+    const filterErrorDeg = Math.hypot(
+      primary.getErrorDeg(),
+      evidenceRatio * primary.getResidualDeg(),
+    );
     const compassErrorDeg = Math.hypot(
       this.fieldMonitor.getCompassErrorDeg(),
       primary.getResidualDeg(),
@@ -132,7 +136,7 @@ export class HeadingFilter {
       Math.exp((this.alignmentTimestampMs - timestampMs) / INITIAL_VARIATION_TIME_CONSTANT_MS);
     return {
       observation,
-      intervalS: (timestampMs - this.intervalStart.timestampMs) / 1000,
+      intervalS: (timestampMs - this.intervalStart.timestampMs) / MS_PER_SECOND,
       // For a small angle, the rotation vector is twice the quaternion's vector part.
       turnRad: 2 * rotation.z,
       variationUt: Math.hypot(this.fieldMonitor.getVariationUt(), priorVariationUt),

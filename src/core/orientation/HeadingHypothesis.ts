@@ -28,17 +28,18 @@ const MISMATCH_NOISE_FACTOR = 0.5;
 /** Above this yaw deviation, an east innovation indicates a yaw error rather than a disturbance. */
 const SETTLED_YAW_DEVIATION_RAD = 0.1;
 
+// An established hypothesis ignores outliers, because a steady one would accumulate at any weight.
+const OUTLIER_RESIDUAL_UT = 15;
+
 // An interval counts as evidence with a quarter of its duration at either of the two scales.
 const EVIDENCE_RESIDUAL_SCALE_UT = 8;
 const EVIDENCE_MISMATCH_SCALE_UT = 8;
 const EVIDENCE_TIME_CONSTANT_S = 15;
+const ESTABLISHED_EVIDENCE_S = 0.5;
 
 // Terms of the displayed error, which are added in quadrature.
 const MINIMUM_ERROR_DEG = 2.5;
 const YAW_DEVIATION_ERROR_FACTOR = 1.5;
-const MISMATCH_ERROR_FACTOR = 0.7;
-/** A building changes the intensity by this much without a lasting effect on the direction. */
-const TOLERATED_MISMATCH_UT = 8;
 /** Disturbances along a path are correlated, so they bias the heading more than noise would. */
 const RESIDUAL_ERROR_FACTOR = 0.6;
 /** A larger residual is rejected almost completely and adds no further bias. */
@@ -55,8 +56,6 @@ export class HeadingHypothesis {
   private readonly recentResidualDeg = new MovingStatistics(RESIDUAL_TIME_CONSTANT_MS);
   private innovationUt = ZERO_VECTOR;
   private evidenceS = 0;
-  /** Mean mismatch of the fields on which the heading rests, weighted by their evidence. */
-  private supportingMismatchUt = 0;
 
   constructor(observation: FieldObservation) {
     const { levelFieldUt, expectedEnuUt } = observation;
@@ -81,11 +80,11 @@ export class HeadingHypothesis {
     const mismatchUt = computeFieldMismatchUt(levelFieldUt, expectedEnuUt);
     this.model.predictState(intervalS, turnRad);
     this.innovationUt = this.model.computeInnovationUt(deviceFieldUt, deviceToLevel);
-    this.model.measureField(
-      deviceFieldUt,
-      deviceToLevel,
-      this.computeNoiseUt(variationUt, mismatchUt),
-    );
+    const isOutlier = this.isEstablished() && this.getResidualUt() > OUTLIER_RESIDUAL_UT;
+    if (!isOutlier) {
+      const noiseUt = this.computeNoiseUt(variationUt, mismatchUt);
+      this.model.measureField(deviceFieldUt, deviceToLevel, noiseUt);
+    }
     this.addEvidence(correction, mismatchUt);
     this.recentResidualDeg.addValue(
       Math.min(this.getResidualDeg(), MAXIMUM_BIASING_RESIDUAL_DEG),
@@ -109,21 +108,23 @@ export class HeadingHypothesis {
 
   /** Returns the angle between the latest field's north and the estimated north. */
   getResidualDeg(): number {
-    return this.convertArcToDegrees(Math.abs(this.innovationUt.x));
+    return computeDeflectionDeg(Math.abs(this.innovationUt.x), this.model.getLocalFieldEnuUt().y);
   }
 
+  /** Returns Infinity without evidence: the covariance cannot reveal a steady disturbance. */
   getErrorDeg(): number {
-    const excessMismatchUt = Math.max(0, this.supportingMismatchUt - TOLERATED_MISMATCH_UT);
+    if (!this.isEstablished()) {
+      return Infinity;
+    }
     return Math.hypot(
       MINIMUM_ERROR_DEG,
       YAW_DEVIATION_ERROR_FACTOR * toDegrees(this.model.getYawDeviationRad()),
       RESIDUAL_ERROR_FACTOR * this.recentResidualDeg.getMean(),
-      MISMATCH_ERROR_FACTOR * this.convertArcToDegrees(excessMismatchUt),
     );
   }
 
-  private convertArcToDegrees(arcUt: number): number {
-    return computeDeflectionDeg(arcUt, this.model.getLocalFieldEnuUt().y);
+  private isEstablished(): boolean {
+    return this.evidenceS > ESTABLISHED_EVIDENCE_S;
   }
 
   private computeNoiseUt(variationUt: number, mismatchUt: number): number {
@@ -148,7 +149,5 @@ export class HeadingHypothesis {
     const addedEvidenceS = weight * weight * intervalS;
     this.evidenceS =
       this.evidenceS * Math.exp(-intervalS / EVIDENCE_TIME_CONSTANT_S) + addedEvidenceS;
-    this.supportingMismatchUt +=
-      (mismatchUt - this.supportingMismatchUt) * (addedEvidenceS / this.evidenceS);
   }
 }

@@ -3,8 +3,8 @@ import { computeNorm } from '../math/vector3';
 import type { MotionSample } from './MotionSample';
 
 const ACCELERATION_TIME_CONSTANT_MS = 500;
-/** Hand tremor stays below 0.2 m/s², and walking exceeds 0.8 m/s². */
-const MOTION_THRESHOLD_MPS2 = 0.5;
+/** Standard deviation: above that of hand tremor, below that of a slow walk. */
+const MOTION_THRESHOLD_MPS2 = 0.35;
 /** Bridges a short stop, such as at a door. */
 const HOLD_DURATION_MS = 3000;
 

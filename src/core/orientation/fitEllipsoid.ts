@@ -6,9 +6,9 @@ const UNKNOWN_COUNT = 9;
 const SHAPE_UNKNOWN_COUNT = 5;
 /**
  * Weight of the prior that the ellipsoid is a sphere, which keeps the fit stable when the points
- * cover only part of it: an equation's noise (100 µT²) over a typical shape coefficient (0.05).
+ * cover only part of it: an equation's noise (50 µT²) over a typical shape coefficient (0.05).
  */
-const SPHERE_PRIOR_WEIGHT = 2000;
+const SPHERE_PRIOR_WEIGHT = 1000;
 
 const SPHERE_PRIOR: LinearEquation[] = Array.from({ length: SHAPE_UNKNOWN_COUNT }, (_, index) => {
   const coefficients = new Array<number>(UNKNOWN_COUNT).fill(0);

@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 
 import type { Quaternion } from '../../../src/core/math/quaternion';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 
 export interface TimedOrientation {
   readonly timestampMs: number;
@@ -36,7 +37,7 @@ export function parseNumberColumn(row: CsvRow, columnName: string): number {
 }
 
 function parseTimestampMs(row: CsvRow): number {
-  return parseNumberColumn(row, 'timestamp_s') * 1000;
+  return parseNumberColumn(row, 'timestamp_s') * MS_PER_SECOND;
 }
 
 /** Reads the columns `timestamp_s,x,y,z,w`. */

@@ -1,6 +1,7 @@
 import { CalibrationSession } from '../../../src/core/orientation/CalibrationSession';
 import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 
 export interface CompletedCalibration {
   readonly calibration: MagnetometerCalibration;
@@ -16,7 +17,7 @@ export function runCalibrationSession(
     session.addSample(sample);
     const status = session.getStatus();
     if (status.state === 'succeeded') {
-      const durationS = (sample.timestampMs - samples[0].timestampMs) / 1000;
+      const durationS = (sample.timestampMs - samples[0].timestampMs) / MS_PER_SECOND;
       return { calibration: status.calibration, durationS };
     }
   }

@@ -1,6 +1,7 @@
 import path from 'node:path';
 
 import { computeMean } from '../../../src/core/math/statistics';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
 import { runAhrs, runOrientationFilter } from '../motion/orientationEstimators';
 import type { SensorLog, TimedOrientation } from '../motion/parseSensorLog';
@@ -68,7 +69,7 @@ function runCalibrations(
 
 function formatOrientationCsv(orientations: readonly TimedOrientation[]): string {
   const rows = orientations.map(({ timestampMs, deviceToEnu: { x, y, z, w } }) =>
-    [timestampMs / 1000, x, y, z, w].map((value) => value.toFixed(7)).join(','),
+    [timestampMs / MS_PER_SECOND, x, y, z, w].map((value) => value.toFixed(7)).join(','),
   );
   return ['timestamp_s,x,y,z,w', ...rows, ''].join('\n');
 }

@@ -1,0 +1,52 @@
+import { KalmanFilter } from './KalmanFilter';
+
+const POSITION = 0;
+const VELOCITY = 1;
+
+/** Position 0 ± 3 and velocity 1 ± 2, predicted for 2 s to a position of 2 ± 5. */
+function createPredictedFilter() {
+  const filter = new KalmanFilter(2);
+  filter.resetState(POSITION, 0, 3);
+  filter.resetState(VELOCITY, 1, 2);
+  filter.addScaledState(POSITION, VELOCITY, 2);
+  return filter;
+}
+
+test('addScaledState propagates the mean', () => {
+  expect(createPredictedFilter().getState(POSITION)).toBe(2);
+});
+
+test('addScaledState propagates the variance', () => {
+  expect(createPredictedFilter().getStandardDeviation(POSITION)).toBe(5);
+});
+
+test('process noise grows with the square root of the interval', () => {
+  const filter = new KalmanFilter(1);
+  filter.addProcessNoise(POSITION, 3, 4);
+  expect(filter.getStandardDeviation(POSITION)).toBe(6);
+});
+
+test('a measurement as certain as the state halves the variance', () => {
+  const filter = createPredictedFilter();
+  filter.applyMeasurement([1, 0], 10, 25);
+  expect(filter.getStandardDeviation(POSITION) ** 2).toBeCloseTo(12.5, 9);
+});
+
+test('a measurement corrects a correlated state', () => {
+  const filter = createPredictedFilter();
+  filter.applyMeasurement([1, 0], 10, 25);
+  // The gain is the covariance of 8 over the innovation variance of 50.
+  expect(filter.getState(VELOCITY)).toBeCloseTo(2.6, 9);
+});
+
+test('resetState removes the correlation', () => {
+  const filter = createPredictedFilter();
+  filter.resetState(POSITION, 0, 5);
+  filter.applyMeasurement([1, 0], 10, 25);
+  expect(filter.getState(VELOCITY)).toBe(1);
+});
+
+test('consumeState returns a state once', () => {
+  const filter = createPredictedFilter();
+  expect([filter.consumeState(POSITION), filter.consumeState(POSITION)]).toEqual([2, 0]);
+});
