@@ -16,8 +16,8 @@ const FAILURE_ERROR_RATIO = 1.5;
 const MAXIMUM_FAILURE_RATE = 0.6;
 
 /**
- * Detects that the app's calibration is outdated: it differs from the system's by a constant offset,
- * and the system's field is usually the more plausible of the two. The result is final.
+ * Detects that the app's calibration is outdated: it differs from the system's by a constant
+ * offset, and the system's field is usually the more plausible of the two. The result is final.
  */
 export class CalibrationMonitor {
   private readonly difference = new VectorStatistics(COMPARISON_TIME_CONSTANT_MS);

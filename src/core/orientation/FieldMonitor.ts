@@ -29,7 +29,9 @@ export class FieldMonitor {
     );
   }
 
-  /** Returns the field's standard deviation in the level frame. Meaningful with a gyroscope only. */
+  /**
+   * Returns the field's standard deviation in the level frame. Meaningful with a gyroscope only.
+   */
   getVariationUt(): number {
     return this.levelField.getStandardDeviation();
   }

@@ -29,8 +29,9 @@ const INITIAL_VARIATION_TIME_CONSTANT_MS = 700;
 /**
  * Finds magnetic north in the level frame and estimates the error.
  *
- * The primary hypothesis gives the heading and rejects fields that contradict it. It may itself rest
- * on a disturbed field, so an alternative follows the rejected field and competes for evidence.
+ * The primary hypothesis gives the heading and rejects fields that contradict it. It may itself
+ * rest on a disturbed field, so an alternative follows the rejected field and competes for
+ * evidence.
  */
 export class HeadingFilter {
   private readonly fieldMonitor = new FieldMonitor();

@@ -16,7 +16,8 @@ export interface HeadingCorrection {
   readonly variationUt: number;
 }
 
-// Prior of the remaining hard-iron offset. A field that matches the geomagnetic one implies a small offset.
+// Prior of the remaining hard-iron offset. A field that matches the geomagnetic one implies a small
+// offset.
 const MINIMUM_OFFSET_DEVIATION_UT = 0.7;
 const OFFSET_MISMATCH_FACTOR = 0.2;
 
@@ -96,7 +97,9 @@ export class HeadingHypothesis {
     return this.model.getDeviceToEnu(deviceToLevel);
   }
 
-  /** Returns the recent duration for which a steady, plausible field agreed with this hypothesis. */
+  /**
+   * Returns the recent duration for which a steady, plausible field agreed with this hypothesis.
+   */
   getEvidenceS(): number {
     return this.evidenceS;
   }

@@ -13,7 +13,9 @@ import { TiltFilter } from './TiltFilter';
 const MAXIMUM_UNPAIRED_SAMPLE_COUNT = 25;
 /** The heading is unknown when no magnetometer sample has arrived for this long. */
 const MAGNETOMETER_TIMEOUT_MS = 2000;
-/** A larger change of the expected field, as after a flight, invalidates the learned local field. */
+/**
+ * A larger change of the expected field, as after a flight, invalidates the learned local field.
+ */
 const MAXIMUM_EXPECTED_FIELD_CHANGE_UT = 3;
 
 /** A zero vector has no direction. iOS reports a zero field until it has calibrated the sensor. */
@@ -131,7 +133,9 @@ export class OrientationFilter {
     }
   }
 
-  /** A change of `calibration` invalidates the learned offset and field, so it restarts the heading. */
+  /**
+   * A change of `calibration` invalidates the learned offset and field, so it restarts the heading.
+   */
   private updateHeading(
     observation: FieldObservation,
     calibration: MagnetometerCalibration | null,

@@ -36,8 +36,9 @@ const INITIAL_BIAS_RAD_PER_S = 0.003;
 const TILT_NOISE_RAD = 0.002;
 const BIAS_NOISE_RAD_PER_S = 0.0001;
 
-// The noise density (m/s × √s) of the zero-velocity measurement is proportional to the activity: the
-// acceleration's standard deviation relative to that of a walk. Tilt therefore settles fast at rest.
+// The noise density (m/s × √s) of the zero-velocity measurement is proportional to the activity:
+// the acceleration's standard deviation relative to that of a walk. Tilt therefore settles fast at
+// rest.
 const WALKING_VELOCITY_NOISE_MPS = 0.4;
 const WALKING_ACCELERATION_MPS2 = 1;
 const MINIMUM_ACTIVITY = 0.03;

@@ -29,8 +29,8 @@ const TILT_CORRECTION_INTERVAL_S = 0.1;
 const GRAVITY_TIME_CONSTANT_S = 0.3;
 const LEVEL_ACCELERATION_TIME_CONSTANT_MS = 1000;
 /**
- * A mean acceleration farther than this from the vertical (0.5 g sideways) indicates a rotation that
- * the gyroscope missed, as it does when it saturates.
+ * A mean acceleration farther than this from the vertical (0.5 g sideways) indicates a rotation
+ * that the gyroscope missed, as it does when it saturates.
  */
 const MAXIMUM_TILT_ERROR_RAD = 0.45;
 /** The mean acceleration is meaningful after this long. */

@@ -11,8 +11,8 @@ import {
 
 /**
  * Returns how evenly `points` extend in three dimensions, whatever their centre and scale: 1 for a
- * sphere, 2/3 for a hemisphere and 0 for a plane. It is the harmonic mean of the eigenvalues of their
- * scatter matrix, divided by the arithmetic mean.
+ * sphere, 2/3 for a hemisphere and 0 for a plane. It is the harmonic mean of the eigenvalues of
+ * their scatter matrix, divided by the arithmetic mean.
  */
 export function computeSphericity(points: readonly Vector3[]): number {
   const centroid = computeCentroid(points);

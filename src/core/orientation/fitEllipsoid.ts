@@ -29,8 +29,8 @@ function createEllipsoidEquation({ x, y, z }: Vector3): LinearEquation {
 }
 
 /**
- * Returns the square root of the symmetric 3 × 3 matrix A as (3 I + 6 A − A²) / 8, its Taylor series
- * about I. The error is below 0.001 for eigenvalues in [0.8, 1.2].
+ * Returns the square root of the symmetric 3 × 3 matrix A as (3 I + 6 A − A²) / 8, its Taylor
+ * series about I. The error is below 0.001 for eigenvalues in [0.8, 1.2].
  */
 function computeMatrixSquareRoot(rows: number[][]): number[][] {
   return rows.map((row, rowIndex) =>

@@ -45,8 +45,8 @@ function findNearestEstimates(
 }
 
 /**
- * `estimates` have magnetic north and must not be empty. `declinationDeg` (east positive) turns them
- * to the north of `truthRows`. No offset is removed.
+ * `estimates` have magnetic north and must not be empty. `declinationDeg` (east positive) turns
+ * them to the north of `truthRows`. No offset is removed.
  */
 export function scoreOrientations(
   estimates: readonly EstimatedOrientation[],
