@@ -11,7 +11,13 @@ const UNTRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/tools'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/server',
+    '<rootDir>/test',
+    '<rootDir>/tools',
+  ],
   transformIgnorePatterns: [`/node_modules/(?!${UNTRANSFORMED_PACKAGES.join('|')})`],
 };
 
