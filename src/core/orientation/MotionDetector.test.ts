@@ -38,3 +38,11 @@ test.each([
   addMotionSamples(detector, { ...HELD_STILL, startS: 10, endS: 10 + restDurationS });
   expect(detector.isMoving()).toBe(expected);
 });
+
+test('detects a vehicle that starts at 2 m/s² within 1 s', () => {
+  const detector = new MotionDetector();
+  const getAccelerationMps2 = () => ({ x: 2, y: 0, z: 0 });
+  addMotionSamples(detector, { ...HELD_STILL, endS: 10 });
+  addMotionSamples(detector, { ...HELD_STILL, getAccelerationMps2, startS: 10, endS: 11 });
+  expect(detector.isMoving()).toBe(true);
+});
