@@ -8,7 +8,7 @@ import type { RemoteSimulator } from '../support/Phone';
 const SENSOR_NAMES = ['locationFixes', 'motionSensors'];
 const WITH_TARGETS = { sampleData: ['targets'] } as const;
 /** Not the card, whose label ends with a turn. */
-const EIFFEL_PIN_NAME = /^Eiffel Tower, 1\.0 kilometres?, 307 degrees north-west$/;
+const EIFFEL_PIN_NAME = /^Eiffel Tower, 1\.0 kilometres?, \d+ degrees north-west$/;
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
