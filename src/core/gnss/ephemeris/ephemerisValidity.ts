@@ -1,0 +1,52 @@
+import { computeNorm } from '../../math/vector3';
+import { type GpsTime, subtractTimes, toGpsSeconds } from '../model/GpsTime';
+import { type Constellation, getConstellation, parseSatelliteId } from '../model/SatelliteId';
+import type { Ephemeris } from './Ephemeris';
+
+/** The largest distance from `referenceTime` at which the orbit error stays within a few metres. */
+const MAXIMUM_AGES_S: Readonly<Record<Constellation, number>> = {
+  gps: 7260,
+  galileo: 10_800,
+  beidou: 7260,
+  glonass: 1860,
+  qzss: 7260,
+};
+
+/** GLONASS orbits at 25,500 km, and the QZSS apogee is at 45,500 km. */
+const MINIMUM_ORBIT_RADIUS_M = 2e7;
+const MAXIMUM_ORBIT_RADIUS_M = 5e7;
+const MAXIMUM_ECCENTRICITY = 0.5;
+
+/** The lowest QZSS health bit describes a signal that the engine does not use. */
+const QZSS_HEALTH_MASK = 0b111110;
+
+export function getEphemerisAgeS(ephemeris: Ephemeris, time: GpsTime): number {
+  return Math.abs(subtractTimes(time, ephemeris.referenceTime));
+}
+
+export function isEphemerisCurrent(ephemeris: Ephemeris, time: GpsTime): boolean {
+  return (
+    getEphemerisAgeS(ephemeris, time) <= MAXIMUM_AGES_S[getConstellation(ephemeris.satelliteId)]
+  );
+}
+
+export function isEphemerisHealthy(ephemeris: Ephemeris): boolean {
+  if (ephemeris.kind === 'keplerian' && ephemeris.rangeAccuracyM < 0) {
+    return false;
+  }
+  const isQzss = getConstellation(ephemeris.satelliteId) === 'qzss';
+  return (isQzss ? ephemeris.health & QZSS_HEALTH_MASK : ephemeris.health) === 0;
+}
+
+/** False for a record that cannot describe a navigation satellite, such as one of all zeros. */
+export function isEphemerisPlausible(ephemeris: Ephemeris): boolean {
+  const isGlonass = ephemeris.kind === 'glonass';
+  const radiusM = isGlonass ? computeNorm(ephemeris.positionM) : ephemeris.sqrtSemiMajorAxis ** 2;
+  return (
+    parseSatelliteId(ephemeris.satelliteId) === ephemeris.satelliteId &&
+    Number.isFinite(toGpsSeconds(ephemeris.referenceTime)) &&
+    radiusM >= MINIMUM_ORBIT_RADIUS_M &&
+    radiusM <= MAXIMUM_ORBIT_RADIUS_M &&
+    (isGlonass || (ephemeris.eccentricity >= 0 && ephemeris.eccentricity <= MAXIMUM_ECCENTRICITY))
+  );
+}

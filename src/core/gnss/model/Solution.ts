@@ -1,0 +1,45 @@
+import type { GeodeticPosition } from '../../geodesy/ecef';
+import type { Vector3 } from '../../math/vector3';
+import type { GpsTime } from './GpsTime';
+import type { SatelliteId } from './SatelliteId';
+
+/**
+ * `single`: one receiver, metres. `float`: relative to a base station, decimetres. `fixed`: with the
+ * integer carrier ambiguities resolved, centimetres.
+ */
+export type FixType = 'single' | 'float' | 'fixed';
+
+/** An observed satellite that has an ephemeris. */
+export interface SolutionSatellite {
+  readonly satelliteId: SatelliteId;
+  /** Clockwise from true north, in [0, 360). */
+  readonly azimuthDeg: number;
+  readonly elevationDeg: number;
+  /** Of its strongest signal. */
+  readonly cn0DbHz: number | null;
+  readonly isUsed: boolean;
+}
+
+export interface Solution {
+  /** The epoch's time minus the receiver clock bias. */
+  readonly time: GpsTime;
+  readonly fixType: FixType;
+  readonly position: GeodeticPosition;
+  readonly positionEcefM: Vector3;
+  /** Horizontal radius of 68% confidence. */
+  readonly accuracyM: number;
+  /** Vertical error bound of 68% confidence. */
+  readonly verticalAccuracyM: number;
+  /** x is east, y is north and z is up. */
+  readonly velocityEnuMps: Vector3;
+  readonly satellites: readonly SolutionSatellite[];
+}
+
+/**
+ * `too-few-satellites`: not enough usable signals. `no-ephemeris`: enough signals, but too few of
+ * their satellites have a valid orbit. `inconsistent-measurements`: the ranges agree on no position.
+ */
+export type NoSolutionReason = 'too-few-satellites' | 'no-ephemeris' | 'inconsistent-measurements';
+
+export type SolutionResult =
+  { readonly solution: Solution } | { readonly solution: null; readonly reason: NoSolutionReason };
