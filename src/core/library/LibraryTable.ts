@@ -1,0 +1,24 @@
+import type { Language } from '../locale/Language';
+
+export type TranslatedName = Readonly<Record<Language, string>>;
+
+/**
+ * The format of `assets/library/places.json`. Each array has one element per place, most important
+ * place first. Hermes stores such arrays of literals in its bytecode, so they need no parsing.
+ */
+export interface LibraryTable {
+  readonly ids: readonly string[];
+  /** Indexes into `LIBRARY_CATEGORIES`. */
+  readonly categoryIndexes: readonly number[];
+  readonly latitudesDeg: readonly number[];
+  readonly longitudesDeg: readonly number[];
+  /** Results of `createSearchKey`. */
+  readonly searchKeys: readonly string[];
+  /** An empty string stands for the English name. */
+  readonly names: Readonly<Record<Language, readonly string[]>>;
+  /** ISO 3166-1 codes separated by spaces. Empty in a disputed territory. */
+  readonly countryKeys: readonly string[];
+  readonly countryNamesByKey: Readonly<Partial<Record<string, TranslatedName>>>;
+  readonly regionNamesById: Readonly<Partial<Record<string, TranslatedName>>>;
+  readonly altitudesMById: Readonly<Partial<Record<string, number>>>;
+}

@@ -1,0 +1,28 @@
+import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
+
+/** People omit these rather than type a space: "xian", "st peters", "washington dc". */
+const OMITTED_PUNCTUATION = /['‘’.]/g;
+
+/** Each pattern and replacement derives another spelling from a normalized name. */
+const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
+  [/\bst\b/g, 'saint'],
+  [/\bsaint\b/g, 'st'],
+  [/^mount /, 'mt '],
+  [/^mount /, ''],
+  [/^fort /, 'ft '],
+  // The Arabic article is written as part of its noun.
+  [/(^| )\u0627\u0644(?=\S{3})/g, '$1'],
+];
+
+/** The distinct normalized spellings by which a place with these `names` is found. */
+export function listSearchNames(names: readonly string[]): string[] {
+  const searchNames = new Set(
+    names.flatMap((name) => [name, name.replace(OMITTED_PUNCTUATION, '')]).map(normalizeSearchText),
+  );
+  for (const [pattern, replacement] of SPELLING_RULES) {
+    for (const searchName of [...searchNames]) {
+      searchNames.add(searchName.replace(pattern, replacement));
+    }
+  }
+  return [...searchNames];
+}

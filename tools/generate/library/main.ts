@@ -1,0 +1,21 @@
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { runCommand } from '../../cli/runCommand';
+import { createLibraryTable } from './createLibraryTable';
+import { listCities } from './listCities';
+import { readTranslations } from './readTranslations';
+
+const OUTPUT_PATH = path.join(__dirname, '../../../assets/library/places.json');
+
+function main(): void {
+  const packageDirectory = process.argv.at(2);
+  if (packageDirectory === undefined) {
+    throw new Error('Usage: tsx tools/generate/library/main.ts LIBGEONAMES_COMMON_DIRECTORY');
+  }
+  const places = listCities(readTranslations(packageDirectory));
+  writeFileSync(OUTPUT_PATH, `${JSON.stringify(createLibraryTable(places), null, 1)}\n`);
+  console.log(`Wrote ${places.length} places to ${OUTPUT_PATH}`);
+}
+
+runCommand(main);
