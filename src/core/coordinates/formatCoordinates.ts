@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
+import { replaceUnpairedSurrogates } from '../text/replaceUnpairedSurrogates';
 import { formatMgrs } from './grids/mgrs';
 import { formatPlusCode } from './grids/plusCode';
 import { formatUtm } from './grids/utm';
@@ -6,9 +7,6 @@ import { formatUtm } from './grids/utm';
 export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plusCode'] as const;
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
-
-const UNPAIRED_SURROGATE =
-  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
 /** Converting the rounded text back to a number turns "-0.00000" into a zero with no sign. */
 function roundToDecimals(value: number, decimalCount: number): number {
@@ -61,9 +59,9 @@ export function formatCoordinates(position: LatLon, format: CoordinateFormat): s
   }
 }
 
-/** Parentheses delimit the label, and `encodeURIComponent` throws on an unpaired surrogate. */
+/** Parentheses delimit the label. */
 function encodeLabel(name: string): string {
-  return encodeURIComponent(name.replace(UNPAIRED_SURROGATE, '\ufffd'))
+  return encodeURIComponent(replaceUnpairedSurrogates(name))
     .replace(/\(/g, '%28')
     .replace(/\)/g, '%29');
 }

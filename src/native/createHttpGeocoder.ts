@@ -1,0 +1,84 @@
+import { getErrorMessage } from '../core/errors/getErrorMessage';
+import { replaceUnpairedSurrogates } from '../core/text/replaceUnpairedSurrogates';
+import { type GeocodedPlace, type Geocoder, GeocoderError } from '../services/Geocoder';
+
+const DEFAULT_TIMEOUT_MS = 8000;
+/** About 10 cm. */
+const COORDINATE_DECIMAL_COUNT = 6;
+
+const HTTP_OK = 200;
+const HTTP_NOT_FOUND = 404;
+const HTTP_TOO_MANY_REQUESTS = 429;
+
+interface HttpResponse {
+  readonly status: number;
+  readonly body: string;
+}
+
+/** `timeoutMs` covers the body as well as the headers. */
+async function sendRequest(url: string, timeoutMs: number): Promise<HttpResponse> {
+  const controller = new AbortController();
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  try {
+    const response = await fetch(url, {
+      headers: { Accept: 'application/json' },
+      credentials: 'omit',
+      signal: controller.signal,
+    });
+    return { status: response.status, body: await response.text() };
+  } catch (error) {
+    throw controller.signal.aborted
+      ? new GeocoderError('timeout', `The geocoder did not respond within ${timeoutMs} ms`)
+      : new GeocoderError('unreachable', `The geocoder request failed: ${getErrorMessage(error)}`);
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+function parseBody({ status, body }: HttpResponse): unknown {
+  if (status !== HTTP_OK) {
+    const failure = status === HTTP_TOO_MANY_REQUESTS ? 'rate_limited' : 'http_error';
+    throw new GeocoderError(failure, `The geocoder responded with HTTP ${status}`);
+  }
+  try {
+    return JSON.parse(body);
+  } catch {
+    throw new GeocoderError('invalid_response', 'The geocoder response is not JSON');
+  }
+}
+
+function isAngle(value: unknown, limitDeg: number): value is number {
+  return typeof value === 'number' && Math.abs(value) <= limitDeg;
+}
+
+function parsePlace(value: unknown): GeocodedPlace {
+  const { lat, lon, label } = (value ?? {}) as Record<string, unknown>;
+  if (!isAngle(lat, 90) || !isAngle(lon, 180) || typeof label !== 'string' || !label.trim()) {
+    throw new GeocoderError(
+      'invalid_response',
+      'A place must have lat in [-90, 90], lon in [-180, 180] and a non-empty label',
+    );
+  }
+  return { lat, lon, label };
+}
+
+/** The client of the server in `server/`. `baseUrl` is the part of the URL before `/geocode`. */
+export function createHttpGeocoder(baseUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS): Geocoder {
+  const endpointUrl = `${baseUrl.replace(/\/$/, '')}/geocode`;
+  return {
+    async search(text, limit) {
+      const query = `q=${encodeURIComponent(replaceUnpairedSurrogates(text))}&limit=${limit}`;
+      const places = parseBody(await sendRequest(`${endpointUrl}/search?${query}`, timeoutMs));
+      if (!Array.isArray(places)) {
+        throw new GeocoderError('invalid_response', 'The search response is not an array');
+      }
+      return places.slice(0, limit).map(parsePlace);
+    },
+
+    async reverse(lat, lon) {
+      const query = `lat=${lat.toFixed(COORDINATE_DECIMAL_COUNT)}&lon=${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
+      const response = await sendRequest(`${endpointUrl}/reverse?${query}`, timeoutMs);
+      return response.status === HTTP_NOT_FOUND ? null : parsePlace(parseBody(response));
+    },
+  };
+}
