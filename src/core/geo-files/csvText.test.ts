@@ -1,0 +1,27 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { formatCsv, unescapeFormula } from './csvText';
+
+function writeAndReadCell(cell) {
+  return Papa.parse(formatCsv([['first', cell]]), { delimiter: ',' }).data[0][1];
+}
+
+test.each(['=1+1', '+33 1', '-x', '@SUM(A1)', '\t=1', '=1\n+1'])(
+  'escapes the formula %j',
+  (text) => {
+    expect(writeAndReadCell(text)).toBe(`'${text}`);
+  },
+);
+
+test('writes a negative number unescaped and null as an empty cell', () => {
+  expect(formatCsv([[-3.5, null, 'a,b']])).toBe('\ufeff-3.5,,"a,b"\r\n');
+});
+
+test('restores any text that it escaped', () => {
+  const textArbitrary = fc.string({ unit: fc.constantFrom(...`'=+-@",\t\n a`) });
+  fc.assert(
+    fc.property(textArbitrary, (text) => unescapeFormula(writeAndReadCell(text)) === text),
+    { seed: 1 },
+  );
+});
