@@ -67,8 +67,8 @@ test('holds the wake lock until guidance stops', async ({ openApp, page }) => {
 test('removes the target after arrival and confirmation', async ({ openApp, page }) => {
   await openNavigateScreen(await openApp({ simulatorState: { position: PARKED_CAR.position } }));
 
-  await page.getByRole('button', { name: 'Remove target' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
+  await page.getByRole('button', { name: 'Delete target' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
 
   await expect(page.getByRole('button', { name: 'Hotel' })).toBeVisible();
   await expect(page.getByRole('button', { name: PARKED_CAR.name })).toHaveCount(0);

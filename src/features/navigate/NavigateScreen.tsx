@@ -21,9 +21,9 @@ import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { type StackScreenProps, useAppNavigation } from '../../ui/navigation/routes';
+import { DeleteTargetDialog } from '../../ui/overlays/DeleteTargetDialog';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
 import { NoteCard } from './NoteCard';
-import { RemoveTargetDialog } from './RemoveTargetDialog';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
 const HEIGHT_WITHOUT_RING = 380;
@@ -93,7 +93,11 @@ function TargetGuidance({ target }: TargetGuidanceProps): ReactElement {
         </View>
       </ScreenContent>
       {isConfirmingRemoval && (
-        <RemoveTargetDialog target={target} onDismiss={() => setIsConfirmingRemoval(false)} />
+        <DeleteTargetDialog
+          target={target}
+          onConfirm={navigation.popToTop}
+          onDismiss={() => setIsConfirmingRemoval(false)}
+        />
       )}
     </Screen>
   );

@@ -14,7 +14,7 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
-import { DeleteTargetDialog } from '../DeleteTargetDialog';
+import { DeleteTargetDialog } from '../../../ui/overlays/DeleteTargetDialog';
 import { useRouteTarget } from '../useRouteTarget';
 import { TargetProperties } from './TargetProperties';
 import { TargetReadings } from './TargetReadings';

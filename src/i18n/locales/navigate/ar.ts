@@ -11,10 +11,6 @@ export const ar: Translation<typeof en> = {
   note: 'ملاحظتك',
   remove: {
     action: 'حذف الوجهة',
-    title: 'هل تريد حذف «{{name}}»؟',
-    message: 'ستُحذف الوجهة من هذا الهاتف، ولا يمكن التراجع عن ذلك.',
-    confirm: 'حذف',
-    done: 'تم حذف «{{name}}»',
   },
   deleted: {
     title: 'حُذفت هذه الوجهة',

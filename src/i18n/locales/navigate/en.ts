@@ -7,11 +7,7 @@ export const en = {
   enableHaptics: 'Turn vibration on',
   note: 'Your note',
   remove: {
-    action: 'Remove target',
-    title: 'Remove “{{name}}”?',
-    message: 'It will be deleted from this phone. This can’t be undone.',
-    confirm: 'Remove',
-    done: '“{{name}}” removed',
+    action: 'Delete target',
   },
   deleted: {
     title: 'This target was deleted',

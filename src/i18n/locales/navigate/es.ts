@@ -11,10 +11,6 @@ export const es: Translation<typeof en> = {
   note: 'Tu nota',
   remove: {
     action: 'Eliminar destino',
-    title: '¿Eliminar «{{name}}»?',
-    message: 'Se borrará de este teléfono. No se puede deshacer.',
-    confirm: 'Eliminar',
-    done: 'Se ha eliminado «{{name}}»',
   },
   deleted: {
     title: 'Este destino se ha eliminado',

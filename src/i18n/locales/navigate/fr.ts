@@ -11,10 +11,6 @@ export const fr: Translation<typeof en> = {
   note: 'Votre note',
   remove: {
     action: 'Supprimer le repère',
-    title: 'Supprimer « {{name}} » ?',
-    message: 'Ce repère sera définitivement effacé de ce téléphone.',
-    confirm: 'Supprimer',
-    done: 'Repère « {{name}} » supprimé',
   },
   deleted: {
     title: 'Ce repère a été supprimé',

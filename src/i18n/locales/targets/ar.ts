@@ -91,5 +91,6 @@ export const ar: Translation<typeof en> = {
   remove: {
     title: 'هل تريد حذف هذه الوجهة؟',
     message: 'ستُحذف «{{name}}» من هذا الهاتف. لا يمكن التراجع عن ذلك.',
+    done: 'تم حذف «{{name}}»',
   },
 };

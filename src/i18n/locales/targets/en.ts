@@ -88,5 +88,6 @@ export const en = {
   remove: {
     title: 'Delete this target?',
     message: '“{{name}}” will be removed from this phone. You can’t undo this.',
+    done: '“{{name}}” deleted',
   },
 } as const;

@@ -92,5 +92,6 @@ export const es: Translation<typeof en> = {
   remove: {
     title: '¿Eliminar este destino?',
     message: '«{{name}}» se eliminará de este teléfono. No se puede deshacer.',
+    done: 'Se ha eliminado «{{name}}»',
   },
 };

@@ -92,5 +92,6 @@ export const fr: Translation<typeof en> = {
   remove: {
     title: 'Supprimer ce repère ?',
     message: '« {{name}} » sera supprimé de ce téléphone. Cette action est définitive.',
+    done: 'Suppression de « {{name}} » effectuée',
   },
 };
