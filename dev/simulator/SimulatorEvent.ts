@@ -2,6 +2,7 @@
 export type SimulatorEventType =
   | 'announcement' // The text.
   | 'clipboardWrite' // The text.
+  | 'geocoderRequest' // The search text or the coordinates.
   | 'haptic' // The pattern.
   | 'permissionPrompt' // The permission name.
   | 'restart' // `rtl` or `ltr`.

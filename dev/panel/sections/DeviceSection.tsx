@@ -25,6 +25,16 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
           label="Known network in range"
         />
         <StateSwitch simulator={simulator} stateKey="hasInternet" label="Internet" />
+        <Segments
+          label="Fake geocoder"
+          value={state.geocoderOutcome}
+          options={[
+            { value: 'success', label: 'OK' },
+            { value: 'timeout', label: 'Timeout' },
+            { value: 'rate_limited', label: '429' },
+          ]}
+          onChange={(geocoderOutcome) => simulator.setState({ geocoderOutcome })}
+        />
       </Card>
       <Card title="Sensors (restarts the app)">
         <StateSwitch simulator={simulator} stateKey="hasGyroscope" label="Gyroscope" restartsApp />
@@ -50,6 +60,11 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
           label="Clipboard"
           value={state.clipboardText}
           onCommit={(clipboardText) => simulator.setState({ clipboardText })}
+        />
+        <Field
+          label="Open a geo: link"
+          value={state.incomingLink ?? ''}
+          onCommit={(incomingLink) => simulator.setState({ incomingLink })}
         />
       </Card>
       <Card title="Storage faults">
