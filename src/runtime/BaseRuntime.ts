@@ -16,6 +16,7 @@ import {
 import { type Heading, observeHeading } from './orientation/observeHeading';
 import { observeOrientation } from './orientation/observeOrientation';
 import { PermissionTracker } from './PermissionTracker';
+import { PhotoStorage } from './photos';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';
 import { observeLocationAccess } from './position/observeLocationAccess';
 import { PositionTracker } from './position/PositionTracker';
@@ -27,6 +28,7 @@ export interface BaseRuntime {
   readonly localization: Observable<Localization>;
   readonly feedback: Feedback;
   readonly permissions: PermissionTracker;
+  readonly photos: PhotoStorage;
   readonly isForeground: Observable<boolean>;
   readonly network: Observable<NetworkState | null>;
   readonly motionSamples: MotionSampleStream;
@@ -61,6 +63,7 @@ export function createBaseRuntime(services: Services): BaseRuntime {
     localization: observeLocalization(store.settings, services),
     feedback: new Feedback(services, store),
     permissions,
+    photos: new PhotoStorage(store, services.fileStorage),
     isForeground: observeForeground(services.appLifecycle),
     network: observeNetwork(services.connectivity),
     motionSamples,

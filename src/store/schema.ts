@@ -22,6 +22,8 @@ export interface StoreSchema {
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
   /** The direction for which the app restarted; null once that direction is in effect. */
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
+  /** A `geo:` link that waits for onboarding to end, which can include a restart. */
+  readonly pendingGeoLink: MutableObservable<string | null>;
 }
 
 export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema {
@@ -35,5 +37,6 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
+    pendingGeoLink: createNullableValue(store, 'pendingGeoLink'),
   };
 }
