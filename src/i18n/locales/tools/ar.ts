@@ -3,8 +3,29 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   title: 'الأدوات',
+  link: {
+    title: 'جلسة ربط',
+    description: 'اعثر على أصدقائك دون بيانات الجوال',
+  },
+  measure: {
+    title: 'القياس',
+    description: 'المسافة والمساحة والمسطرة والميزان',
+  },
+  camera: {
+    title: 'عرض الكاميرا',
+    description: 'وجهاتك فوق المشهد الحقيقي',
+  },
+  gnss: {
+    title: 'الموقع الدقيق',
+    description: 'الأقمار الصناعية والإشارة والدقة',
+  },
+  qibla: {
+    title: 'القبلة',
+    description: 'اتجاه الكعبة',
+    bearing: '{{bearing}} من الشمال الحقيقي',
+  },
   settings: {
     title: 'الإعدادات',
-    description: 'الوحدات واللغة والمظهر',
+    description: 'الوحدات واللغة والساعة والنسخ الاحتياطي',
   },
 };

@@ -1,7 +1,28 @@
 export const en = {
   title: 'Tools',
+  link: {
+    title: 'Link session',
+    description: 'Find friends without mobile data',
+  },
+  measure: {
+    title: 'Measure',
+    description: 'Distance, area, ruler and level',
+  },
+  camera: {
+    title: 'Camera view',
+    description: 'Your targets on the real scene',
+  },
+  gnss: {
+    title: 'Precise position',
+    description: 'Satellites, signal and accuracy',
+  },
+  qibla: {
+    title: 'Qibla',
+    description: 'The direction of the Kaaba',
+    bearing: '{{bearing}} from true north',
+  },
   settings: {
     title: 'Settings',
-    description: 'Units, language and theme',
+    description: 'Units, language, watch, backup',
   },
 } as const;

@@ -3,8 +3,29 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   title: 'Utilidades',
+  link: {
+    title: 'Sesión de grupo',
+    description: 'Encuentra a tus amigos sin datos móviles',
+  },
+  measure: {
+    title: 'Medir',
+    description: 'Distancia, área, regla y nivel',
+  },
+  camera: {
+    title: 'Vista de cámara',
+    description: 'Tus destinos sobre la escena real',
+  },
+  gnss: {
+    title: 'Posición precisa',
+    description: 'Satélites, señal y precisión',
+  },
+  qibla: {
+    title: 'Alquibla',
+    description: 'La dirección de la Kaaba',
+    bearing: '{{bearing}} desde el norte verdadero',
+  },
   settings: {
     title: 'Ajustes',
-    description: 'Unidades, idioma y tema',
+    description: 'Unidades, idioma, reloj, copia de seguridad',
   },
 };

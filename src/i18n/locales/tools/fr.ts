@@ -3,8 +3,29 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   title: 'Outils',
+  link: {
+    title: 'Session de groupe',
+    description: 'Retrouvez vos amis sans données mobiles',
+  },
+  measure: {
+    title: 'Mesurer',
+    description: 'Distance, surface, règle et niveau',
+  },
+  camera: {
+    title: 'Vue caméra',
+    description: 'Vos repères dans le paysage',
+  },
+  gnss: {
+    title: 'Position précise',
+    description: 'Satellites, signal et précision',
+  },
+  qibla: {
+    title: 'Qibla',
+    description: 'La direction de la Kaaba',
+    bearing: '{{bearing}} depuis le nord vrai',
+  },
   settings: {
     title: 'Réglages',
-    description: 'Unités, langue et thème',
+    description: 'Unités, langue, montre, sauvegarde',
   },
 };

@@ -1,0 +1,44 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { AppText } from '../../ui/components/AppText';
+import { getSurfaceStyle } from '../../ui/components/Card';
+import { Touchable } from '../../ui/components/Touchable';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../ui/theme/AppTheme';
+import { RADII } from '../../ui/theme/metrics';
+
+interface ToolTileProps extends PropsWithChildren {
+  readonly tool: 'link' | 'measure' | 'camera' | 'gnss';
+  readonly onPress: () => void;
+}
+
+/** `children` is the tool's illustration. */
+export function ToolTile({ tool, onPress, children }: ToolTileProps): ReactElement {
+  const { t } = useLocalization();
+  const theme = useAppTheme();
+  const flexBasis = useIsLargeText() ? '100%' : '40%';
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[styles.tile, getSurfaceStyle(theme, 'surface'), { flexBasis }]}
+    >
+      <View aria-hidden style={styles.illustration}>
+        <Svg width="100%" height={100} viewBox="-66 -50 132 100">
+          {children}
+        </Svg>
+      </View>
+      <AppText variant="titleMedium">{t(`tools.${tool}.title`)}</AppText>
+      <AppText variant="bodyMedium" color="onSurfaceVariant">
+        {t(`tools.${tool}.description`)}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, borderRadius: RADII.card, padding: 16, gap: 2 },
+  illustration: { paddingTop: 8, paddingBottom: 16 },
+});
