@@ -12,8 +12,16 @@ export class KalmanFilter {
     this.covariance = this.state.map(() => [...this.state]);
   }
 
+  get stateCount(): number {
+    return this.state.length;
+  }
+
   getState(index: number): number {
     return this.state[index];
+  }
+
+  getCovariance(rowIndex: number, columnIndex: number): number {
+    return this.covariance[rowIndex][columnIndex];
   }
 
   getStandardDeviation(index: number): number {
