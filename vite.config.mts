@@ -21,6 +21,9 @@ const UNUSED_MODULES = ['react-native/Libraries/Image/AssetRegistry'];
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
+/** With it, the preview searches through the real client, which the dev server forwards. */
+const { GEOCODER_URL } = process.env;
+
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
 }
@@ -60,7 +63,8 @@ export default defineConfig(({ mode }) => ({
   optimizeDeps: {
     rolldownOptions: { external: UNUSED_MODULES, resolve: { extensions: EXTENSIONS } },
   },
-  server: { host: LOOPBACK_ADDRESS },
+  envPrefix: 'GEOCODER_URL',
+  server: { host: LOOPBACK_ADDRESS, proxy: GEOCODER_URL ? { '/geocode/': GEOCODER_URL } : {} },
   preview: { host: LOOPBACK_ADDRESS },
   // Only the Chromium tests use a build, so it favours build time and readable stack traces.
   build: {

@@ -1,4 +1,5 @@
 import type { Services } from '../src/services/Services';
+import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
@@ -8,6 +9,7 @@ import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
 import { createFakeFilePicker } from './fakes/fakeFilePicker';
 import { createFakeFileStorage } from './fakes/fakeFileStorage';
 import { createFakeHaptics } from './fakes/fakeHaptics';
+import { createFakeIncomingLinks } from './fakes/fakeIncomingLinks';
 import { createFakeLayoutDirection } from './fakes/fakeLayoutDirection';
 import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
 import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
@@ -32,7 +34,9 @@ export function createFakeServices(simulator: Simulator): Services {
     deviceLocale: createFakeDeviceLocale(simulator),
     filePicker: createFakeFilePicker(simulator, fileStorage),
     fileStorage,
+    geocoder: createFakeGeocoder(simulator),
     haptics: createFakeHaptics(simulator),
+    incomingLinks: createFakeIncomingLinks(simulator),
     layoutDirection: createFakeLayoutDirection(simulator),
     locationProvider: createFakeLocationProvider(simulator),
     motionSensors: createFakeMotionSensors(simulator),

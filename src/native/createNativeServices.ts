@@ -23,6 +23,7 @@ import Restart from 'react-native-restart';
 import Share from 'react-native-share';
 
 import type { Services } from '../services/Services';
+import { BUILD_CONFIGURATION } from './buildConfiguration';
 import { createAndroidPermissions } from './createAndroidPermissions';
 import { createAndroidAppLifecycle, createIosAppLifecycle } from './createAppLifecycle';
 import { createClipboard } from './createClipboard';
@@ -34,6 +35,8 @@ import { createDeviceLocale } from './createDeviceLocale';
 import { createFilePicker } from './createFilePicker';
 import { createFileStorage } from './createFileStorage';
 import { createHaptics } from './createHaptics';
+import { createHttpGeocoder } from './createHttpGeocoder';
+import { createIncomingLinks } from './createIncomingLinks';
 import { createIosPermissions } from './createIosPermissions';
 import { createLayoutDirection } from './createLayoutDirection';
 import { createLocationProvider } from './createLocationProvider';
@@ -61,6 +64,7 @@ export function createNativeServices(): Services {
     Platform.OS === 'android'
       ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
       : createIosPermissions(permissionLibrary);
+  const { geocoderUrl } = BUILD_CONFIGURATION;
   const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
 
   return {
@@ -80,7 +84,9 @@ export function createNativeServices(): Services {
       platform,
     }),
     fileStorage,
+    geocoder: geocoderUrl === null ? null : createHttpGeocoder(geocoderUrl),
     haptics: createHaptics({ hapticFeedback, vibration: Vibration, appLifecycle, platform }),
+    incomingLinks: createIncomingLinks(Linking),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),

@@ -6,7 +6,9 @@ import type { Database } from './Database';
 import type { DeviceLocale } from './DeviceLocale';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
+import type { Geocoder } from './Geocoder';
 import type { Haptics } from './Haptics';
+import type { IncomingLinks } from './IncomingLinks';
 import type { LayoutDirection } from './LayoutDirection';
 import type { LocationProvider } from './LocationProvider';
 import type { MotionSensors } from './MotionSensors';
@@ -27,7 +29,10 @@ export interface Services {
   readonly deviceLocale: DeviceLocale;
   readonly filePicker: FilePicker;
   readonly fileStorage: FileStorage;
+  /** Null in a build that has no geocoder address. */
+  readonly geocoder: Geocoder | null;
   readonly haptics: Haptics;
+  readonly incomingLinks: IncomingLinks;
   readonly layoutDirection: LayoutDirection;
   readonly locationProvider: LocationProvider;
   readonly motionSensors: MotionSensors;

@@ -7,7 +7,7 @@ import { createNullableValue, createStoredValue } from './createStoredValue';
 import type { KnownPosition } from './KnownPosition';
 import type { Settings } from './settings';
 import { createTable, type Table } from './Table';
-import type { Target } from './targets';
+import type { Target, TargetSortOrder } from './targets';
 
 /** Everything in the store. A change to a released shape needs an entry in `migrations.ts`. */
 export interface StoreSchema {
@@ -19,6 +19,7 @@ export interface StoreSchema {
   // State of this device.
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
+  readonly targetSortOrder: MutableObservable<TargetSortOrder>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
   /** The direction for which the app restarted; null once that direction is in effect. */
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
@@ -35,6 +36,7 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
 
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
+    targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
     pendingGeoLink: createNullableValue(store, 'pendingGeoLink'),
