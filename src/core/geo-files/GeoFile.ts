@@ -1,0 +1,57 @@
+import type { LatLon } from '../geodesy/LatLon';
+
+export interface GeoPoint extends LatLon {
+  /** Metres above mean sea level. */
+  readonly alt: number | null;
+  readonly unixTimeMs: number | null;
+}
+
+/** Plain, trimmed text. A field that the file lacks is empty. */
+export interface GeoLabels {
+  readonly name: string;
+  readonly note: string;
+}
+
+export interface Waypoint extends GeoPoint, GeoLabels {
+  /** The GPX `type`, the KML `Folder` or the CSV `collection`. */
+  readonly group: string;
+}
+
+export interface GeoTrack extends GeoLabels {
+  /** No segment is empty, but a track can have no segment. */
+  readonly segments: readonly (readonly GeoPoint[])[];
+}
+
+export interface GeoRoute extends GeoLabels {
+  readonly points: readonly GeoPoint[];
+}
+
+/** docs/formats/waypoint-files.md states the condition of each reason. */
+export type SkipReason =
+  | 'missing_coordinates'
+  | 'invalid_coordinates'
+  | 'ambiguous_coordinates'
+  | 'latitude_out_of_range'
+  | 'longitude_out_of_range'
+  | 'invalid_altitude'
+  | 'extra_cells'
+  | 'note_too_long';
+
+export interface SkippedEntry {
+  /** From 1: the line of a GPX or KML file, the row of a CSV file, or the GeoJSON feature. */
+  readonly entryNumber: number;
+  readonly name: string;
+  readonly reason: SkipReason;
+}
+
+export interface ParsedWaypoint extends Waypoint, Pick<SkippedEntry, 'entryNumber'> {}
+
+export type GeoFileFormat = 'gpx' | 'kml' | 'kmz' | 'geojson' | 'csv';
+
+export interface GeoFile {
+  readonly format: GeoFileFormat;
+  readonly waypoints: readonly ParsedWaypoint[];
+  readonly tracks: readonly GeoTrack[];
+  readonly routes: readonly GeoRoute[];
+  readonly skippedEntries: readonly SkippedEntry[];
+}

@@ -1,0 +1,69 @@
+import { escapeUTF8 } from 'entities/lib/escape.js';
+
+import type { GeoLabels, GeoPoint, GeoTrack, Waypoint } from './GeoFile';
+
+export const GPX_MIME_TYPE = 'application/gpx+xml';
+
+/** About 0.1 mm. */
+const COORDINATE_DECIMAL_COUNT = 9;
+const ALTITUDE_DECIMAL_COUNT = 3;
+/** XML 1.0 cannot represent the other control characters, not even as references. */
+const FORBIDDEN_CHARACTERS = /[^\t\n\r -\ufffd]/g;
+
+export interface GpxContent {
+  readonly name: string;
+  readonly waypoints?: readonly Waypoint[];
+  readonly tracks?: readonly GeoTrack[];
+}
+
+/** Empty for an empty `text`. */
+function formatElement(name: string, text: string): string {
+  if (text === '') {
+    return '';
+  }
+  const content = escapeUTF8(text.replace(FORBIDDEN_CHARACTERS, '')).replaceAll('\r', '&#13;');
+  return `<${name}>${content}</${name}>`;
+}
+
+function formatLabels({ name, note }: GeoLabels): string {
+  return formatElement('name', name) + formatElement('desc', note);
+}
+
+function formatPoint(elementName: string, point: GeoPoint, labelElements = ''): string {
+  const { lat, lon, alt, unixTimeMs } = point;
+  const latitudeText = lat.toFixed(COORDINATE_DECIMAL_COUNT);
+  // The schema's longitude range is [-180, 180).
+  const longitudeText = lon.toFixed(COORDINATE_DECIMAL_COUNT).replace(/^180/, '-180');
+  const elevation = alt === null ? '' : `<ele>${alt.toFixed(ALTITUDE_DECIMAL_COUNT)}</ele>`;
+  const time = unixTimeMs === null ? '' : `<time>${new Date(unixTimeMs).toISOString()}</time>`;
+  const content = elevation + time + labelElements;
+  return `<${elementName} lat="${latitudeText}" lon="${longitudeText}">${content}</${elementName}>`;
+}
+
+function formatWaypoint(waypoint: Waypoint): string {
+  return formatPoint(
+    'wpt',
+    waypoint,
+    formatLabels(waypoint) + formatElement('type', waypoint.group),
+  );
+}
+
+function formatTrack(track: GeoTrack): string {
+  const segments = track.segments.map(
+    (points) =>
+      `<trkseg>\n${points.map((point) => formatPoint('trkpt', point)).join('\n')}\n</trkseg>\n`,
+  );
+  return `<trk>${formatLabels(track)}\n${segments.join('')}</trk>`;
+}
+
+/** Writes GPX 1.1. The text does not depend on the locale. */
+export function formatGpx({ name, waypoints = [], tracks = [] }: GpxContent): string {
+  return [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Offline Navigation Toolkit" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<metadata>${formatElement('name', name)}</metadata>`,
+    ...waypoints.map(formatWaypoint),
+    ...tracks.map(formatTrack),
+    '</gpx>\n',
+  ].join('\n');
+}

@@ -1,0 +1,113 @@
+import Papa from 'papaparse';
+
+import type { SlicedWork } from '../state/SlicedWork';
+import { type CsvField, type CsvLayout, findCsvLayout } from './csv/findCsvLayout';
+import { type AltitudeConventions, parseAltitudeCell } from './csv/parseAltitudeCell';
+import { parseAxisCells, parseLocationCell } from './csv/parsePositionCells';
+import { unescapeFormula } from './csvText';
+import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
+import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
+import { createPoint, parseUnixTimeMs } from './pointFields';
+
+type CsvRow = readonly string[];
+
+/** Leaves room for empty and skipped rows, and bounds the one step that cannot pause. */
+const MAXIMUM_ROW_COUNT = 4 * MAXIMUM_WAYPOINT_COUNT;
+const MISSING_VALUE = /^(?:[-–—?]+|#?n\/?a|nan|null|none|unknown)$/i;
+
+function getCell(row: CsvRow, { columnIndices }: CsvLayout, field: CsvField): string {
+  const columnIndex = columnIndices[field];
+  return columnIndex === -1 ? '' : unescapeFormula(row[columnIndex]?.trim() ?? '');
+}
+
+/** Empty also for a marker such as "N/A". */
+function getValueCell(row: CsvRow, layout: CsvLayout, field: CsvField): string {
+  const cell = getCell(row, layout, field);
+  return MISSING_VALUE.test(cell) ? '' : cell;
+}
+
+function appendHemisphere(angleCell: string, hemisphere: string): string {
+  return angleCell === '' || hemisphere === '' ? angleCell : `${angleCell} ${hemisphere}`;
+}
+
+function readPosition(row: CsvRow, layout: CsvLayout): ReturnType<typeof parseAxisCells> {
+  if (layout.columnIndices.location !== -1) {
+    return parseLocationCell(getValueCell(row, layout, 'location'));
+  }
+  const northOrSouth = layout.isLatitudeSouth ? 'S' : getCell(row, layout, 'latitudeHemisphere');
+  const eastOrWest = layout.isLongitudeWest ? 'W' : getCell(row, layout, 'longitudeHemisphere');
+  return parseAxisCells(
+    appendHemisphere(getValueCell(row, layout, 'latitude'), northOrSouth),
+    appendHemisphere(getValueCell(row, layout, 'longitude'), eastOrWest),
+  );
+}
+
+function readPoint(row: CsvRow, layout: CsvLayout, conventions: AltitudeConventions): PointResult {
+  // An unquoted delimiter, such as a decimal comma, has shifted the cells after it.
+  if (row.slice(layout.columnCount).some((cell) => cell.trim() !== '')) {
+    return 'extra_cells';
+  }
+  const position = readPosition(row, layout);
+  if (typeof position === 'string') {
+    return position;
+  }
+  const altitudeCell = getValueCell(row, layout, 'altitude');
+  const altitudeM =
+    altitudeCell === '' ? position.alt : parseAltitudeCell(altitudeCell, conventions);
+  if (Number.isNaN(altitudeM)) {
+    return 'invalid_altitude';
+  }
+  const unixTimeMs = parseUnixTimeMs(getCell(row, layout, 'time'));
+  return createPoint(position.lat, position.lon, altitudeM ?? NaN, unixTimeMs);
+}
+
+function findDecimalMark(rows: CsvRow[], layout: CsvLayout): AltitudeConventions['decimalMark'] {
+  for (const row of rows) {
+    if (/\d\.\d/.test(getCell(row, layout, 'latitude') || getCell(row, layout, 'location'))) {
+      return '.';
+    }
+    if (/\d,\d/.test(getCell(row, layout, 'latitude'))) {
+      return ',';
+    }
+  }
+  return null;
+}
+
+function splitRows(text: string, delimiter: string): CsvRow[] {
+  const options = { delimiter, newline: '\n', preview: MAXIMUM_ROW_COUNT } as const;
+  const { data, errors, meta } = Papa.parse<string[]>(text, options);
+  if (meta.truncated) {
+    throw new GeoFileError('too_many_points', `More than ${MAXIMUM_ROW_COUNT} rows`);
+  }
+  // After a quoting error, the rows that follow can be inside one cell.
+  if (errors.length > 0) {
+    throw new GeoFileError('unclosed_quote', errors[0].message, (errors[0].row ?? 0) + 1);
+  }
+  return data;
+}
+
+/** Reads one waypoint from each row below the header. */
+export function* parseCsv(text: string, builder: GeoFileBuilder): SlicedWork {
+  const layout = findCsvLayout(text);
+  const rows = splitRows(text, layout.delimiter);
+  const headerText = rows[layout.headerRowIndex].join('').trim();
+  const conventions = {
+    isInFeet: layout.isAltitudeInFeet,
+    decimalMark: findDecimalMark(rows, layout),
+  };
+  for (let rowIndex = layout.headerRowIndex + 1; rowIndex < rows.length; rowIndex++) {
+    const row = rows[rowIndex];
+    const rowText = row.join('').trim();
+    // Files that were joined together repeat the header.
+    if (rowText !== '' && rowText !== headerText) {
+      const entry = {
+        entryNumber: rowIndex + 1,
+        name: getCell(row, layout, 'name'),
+        note: getCell(row, layout, 'note'),
+        group: getCell(row, layout, 'group'),
+      };
+      builder.addWaypoint(entry, readPoint(row, layout, conventions));
+    }
+    yield rowIndex / rows.length;
+  }
+}

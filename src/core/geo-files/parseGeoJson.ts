@@ -1,0 +1,184 @@
+import { getErrorMessage } from '../errors/getErrorMessage';
+import type { SlicedWork } from '../state/SlicedWork';
+import type { GeoPoint } from './GeoFile';
+import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
+import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
+import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
+
+type JsonObject = Readonly<Record<string, unknown>>;
+
+interface FeatureContext {
+  readonly builder: GeoFileBuilder;
+  readonly entry: FileEntry;
+  readonly properties: JsonObject;
+  readonly progress: number;
+}
+
+// Property names in lower case, most specific first.
+const NAME_KEYS = ['name', 'title', 'label', 'nom', 'nombre', 'الاسم'];
+const NOTE_KEYS = ['description', 'desc', 'note', 'notes', 'comment', 'cmt', 'address'];
+const GROUP_KEYS = ['collection', 'group', 'folder'];
+const TIME_KEYS = ['time', 'timestamp'];
+
+const WGS84_NAME = /CRS:?84h?$|\b(?:4326|4979)$/i;
+
+function toObject(value: unknown): JsonObject {
+  return typeof value === 'object' && value !== null ? (value as JsonObject) : {};
+}
+
+function toArray(value: unknown): readonly unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
+function toText(value: unknown): string {
+  return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
+}
+
+function toNumber(value: unknown): number {
+  return typeof value === 'number' ? value : parseDecimal(toText(value));
+}
+
+/** Lowers the case of the keys. Google Takeout nests the name and the address in `location`. */
+function readProperties(feature: JsonObject): JsonObject {
+  const properties = toObject(feature.properties);
+  const entries = Object.entries({ ...toObject(properties.location), ...properties });
+  return Object.fromEntries(entries.map(([key, value]) => [key.toLowerCase(), value]));
+}
+
+function findText(properties: JsonObject, keys: readonly string[]): string {
+  const key = keys.find((candidate) => toText(properties[candidate]) !== '');
+  return key === undefined ? '' : toText(properties[key]);
+}
+
+function readPosition(position: unknown, time: unknown): PointResult {
+  const values = toArray(position);
+  if (values.length === 0) {
+    return 'missing_coordinates';
+  }
+  const unixTimeMs = parseUnixTimeMs(toText(time));
+  return createPoint(toNumber(values[1]), toNumber(values[0]), toNumber(values[2]), unixTimeMs);
+}
+
+function addWaypoint(position: unknown, { builder, entry, properties }: FeatureContext): void {
+  // Google Takeout writes [0, 0] for a saved place whose position it does not export.
+  const isPlaceholder =
+    'google_maps_url' in properties && toArray(position).every((value) => value === 0);
+  const point = readPosition(position, findText(properties, TIME_KEYS));
+  builder.addWaypoint(entry, isPlaceholder ? 'missing_coordinates' : point);
+}
+
+function* readLine(line: unknown, times: unknown, context: FeatureContext): SlicedWork<GeoPoint[]> {
+  const positions = toArray(line);
+  const points: GeoPoint[] = [];
+  for (let index = 0; index < positions.length; index++) {
+    const point = readPosition(positions[index], toArray(times)[index]);
+    if (context.builder.acceptPoint(context.entry, point)) {
+      points.push(point);
+    }
+    yield context.progress;
+  }
+  return points;
+}
+
+function* addRoutes(
+  lines: readonly unknown[],
+  times: unknown,
+  context: FeatureContext,
+): SlicedWork {
+  const { name, note } = context.entry;
+  for (const line of lines) {
+    context.builder.routes.push({ name, note, points: yield* readLine(line, times, context) });
+  }
+}
+
+function* addTracks(
+  lines: readonly unknown[],
+  times: unknown,
+  context: FeatureContext,
+): SlicedWork {
+  const { name, note } = context.entry;
+  for (let index = 0; index < lines.length; index++) {
+    const points = yield* readLine(lines[index], toArray(times)[index], context);
+    context.builder.tracks.push({ name, note, segments: points.length > 0 ? [points] : [] });
+  }
+}
+
+function* addGeometry(geometry: JsonObject, context: FeatureContext, depth: number): SlicedWork {
+  if (depth > MAXIMUM_NESTING_DEPTH) {
+    throw new GeoFileError('too_deep', `Geometries nest more than ${MAXIMUM_NESTING_DEPTH} deep`);
+  }
+  const coordinates = toArray(geometry.coordinates);
+  const { coordtimes, coordinateproperties } = context.properties;
+  const times = coordtimes ?? toObject(coordinateproperties).times;
+  switch (geometry.type) {
+    case 'Point':
+      return addWaypoint(coordinates, context);
+    case 'MultiPoint':
+      return coordinates.forEach((position) => addWaypoint(position, context));
+    case 'LineString':
+      return yield* addRoutes([coordinates], times, context);
+    case 'MultiLineString':
+      return yield* addTracks(coordinates, times, context);
+    case 'Polygon':
+      return yield* addRoutes(coordinates, null, context);
+    case 'MultiPolygon':
+      return yield* addRoutes(coordinates.flat(), null, context);
+    case 'GeometryCollection':
+      for (const member of toArray(geometry.geometries)) {
+        yield* addGeometry(toObject(member), context, depth + 1);
+      }
+      return;
+    default:
+      return context.builder.addWaypoint(context.entry, 'missing_coordinates');
+  }
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new GeoFileError('malformed', `Invalid JSON: ${getErrorMessage(error)}`);
+  }
+}
+
+/** Accepts a feature collection, a feature, a geometry, or an array of these. */
+function listFeatures(document: unknown): unknown[] {
+  const objects = (Array.isArray(document) ? document : [document]).map(toObject);
+  return objects.flatMap((object) => {
+    const crsName = findText(toObject(toObject(object.crs).properties), ['name', 'code', 'href']);
+    if (crsName !== '' && !WGS84_NAME.test(crsName)) {
+      throw new GeoFileError('unsupported_crs', `crs must be WGS 84, received "${crsName}"`);
+    }
+    if (Array.isArray(object.features)) {
+      return object.features;
+    }
+    if (object.type === 'Feature') {
+      return [object];
+    }
+    if ('type' in object && ('coordinates' in object || 'geometries' in object)) {
+      return [{ geometry: object }];
+    }
+    throw new GeoFileError('unsupported_format', 'The JSON document is not GeoJSON');
+  });
+}
+
+/**
+ * Reads RFC 7946. As in GPSBabel, a `LineString` and each ring of a polygon is a route, and each
+ * line of a `MultiLineString` is a track.
+ */
+export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork {
+  const features = listFeatures(parseJson(text));
+  for (let index = 0; index < features.length; index++) {
+    const feature = toObject(features[index]);
+    const properties = readProperties(feature);
+    const entry: FileEntry = {
+      entryNumber: index + 1,
+      name: findText(properties, NAME_KEYS),
+      note: findText(properties, NOTE_KEYS),
+      group: findText(properties, GROUP_KEYS),
+    };
+    const progress = index / features.length;
+    yield* addGeometry(toObject(feature.geometry), { builder, entry, properties, progress }, 1);
+    yield progress;
+  }
+}

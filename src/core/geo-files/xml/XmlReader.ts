@@ -1,0 +1,159 @@
+import { decodeXML } from 'entities/lib/decode.js';
+
+import { GeoFileError, MAXIMUM_NESTING_DEPTH } from '../GeoFileError';
+import { createLineCounter } from './createLineCounter';
+import type { XmlElement } from './XmlElement';
+
+const START_TAG = /<([^\s<>/]+)((?:\s[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*){0,500})?\/?)>/y;
+
+/**
+ * A pull parser. Unlike a DOM parser it can pause between elements, and it keeps no element that it
+ * has returned. It expands no entity that a document declares, and loads no external resource.
+ */
+export class XmlReader {
+  private rootName: string | null = null;
+  private offset = 0;
+  private depth = 0;
+  private openElement: XmlElement | null = null;
+  private isBeforeFirstChild = false;
+
+  /** `text` has line feeds as its only line endings. */
+  constructor(private readonly text: string) {}
+
+  /** The fraction of the document that has been read. */
+  getProgress(): number {
+    return this.offset / this.text.length;
+  }
+
+  /** Reads up to the root's start tag. */
+  readRootName(): string | null {
+    while (this.rootName === null && this.skipToMarkup()) {
+      this.readMarkup();
+    }
+    return this.rootName;
+  }
+
+  /**
+   * Returns the next element of `recordNames` to end, or null at the end of the document. Every
+   * other element becomes a child of its parent.
+   */
+  readRecord(recordNames: ReadonlySet<string>): XmlElement | null {
+    while (this.skipToMarkup()) {
+      const element = this.readMarkup();
+      if (element !== null) {
+        if (recordNames.has(element.name)) {
+          return element;
+        }
+        element.parent?.children.push(element);
+      }
+    }
+    if (this.openElement !== null) {
+      throw this.createError(`The document ends inside <${this.openElement.qualifiedName}>`);
+    }
+    return null;
+  }
+
+  /** Reads the character data before the next `<`. Returns false when there is no more markup. */
+  private skipToMarkup(): boolean {
+    const markupStart = this.text.indexOf('<', this.offset);
+    if (markupStart === -1) {
+      return false;
+    }
+    if (this.isBeforeFirstChild) {
+      const characters = this.text.slice(this.offset, markupStart);
+      this.appendText(characters.includes('&') ? decodeXML(characters) : characters);
+    }
+    this.offset = markupStart;
+    return true;
+  }
+
+  /** Returns the element that the markup ends, if any. */
+  private readMarkup(): XmlElement | null {
+    switch (this.text[this.offset + 1]) {
+      case '/':
+        return this.readEndTag();
+      case '?':
+        this.readSection('<?', '?>');
+        return null;
+      case '!':
+        this.readDeclaration();
+        return null;
+      default:
+        return this.readStartTag();
+    }
+  }
+
+  private readDeclaration(): void {
+    if (this.text.startsWith('<![CDATA[', this.offset)) {
+      this.appendText(this.readSection('<![CDATA[', ']]>'));
+    } else if (this.text.startsWith('<!--', this.offset)) {
+      this.readSection('<!--', '-->');
+    } else if (this.readSection('<!', '>').includes('ENTITY')) {
+      throw this.createError('Entity declarations are not supported');
+    }
+  }
+
+  private readStartTag(): XmlElement | null {
+    START_TAG.lastIndex = this.offset;
+    const match = START_TAG.exec(this.text);
+    if (match === null) {
+      throw this.createError('Malformed start tag');
+    }
+    const qualifiedName = match[1];
+    const element: XmlElement = {
+      name: qualifiedName.slice(qualifiedName.indexOf(':') + 1),
+      qualifiedName,
+      attributeText: match[2],
+      offset: this.offset,
+      parent: this.openElement,
+      children: [],
+      text: '',
+    };
+    this.rootName ??= element.name;
+    this.offset = START_TAG.lastIndex;
+    const isEmpty = element.attributeText.endsWith('/');
+    this.isBeforeFirstChild = !isEmpty;
+    if (isEmpty) {
+      return element;
+    }
+    this.openElement = element;
+    this.depth += 1;
+    if (this.depth > MAXIMUM_NESTING_DEPTH) {
+      throw new GeoFileError('too_deep', `Elements nest more than ${MAXIMUM_NESTING_DEPTH} deep`);
+    }
+    return null;
+  }
+
+  private readEndTag(): XmlElement {
+    const qualifiedName = this.readSection('</', '>').trimEnd();
+    const element = this.openElement;
+    if (element?.qualifiedName !== qualifiedName) {
+      throw this.createError('An end tag does not match its start tag');
+    }
+    this.openElement = element.parent;
+    this.depth -= 1;
+    this.isBeforeFirstChild = false;
+    return element;
+  }
+
+  /** Returns the text between `opening`, which is at the current offset, and `closing`. */
+  private readSection(opening: string, closing: string): string {
+    const contentStart = this.offset + opening.length;
+    const contentEnd = this.text.indexOf(closing, contentStart);
+    if (contentEnd === -1) {
+      throw this.createError(`"${opening}" has no "${closing}"`);
+    }
+    this.offset = contentEnd + closing.length;
+    return this.text.slice(contentStart, contentEnd);
+  }
+
+  private appendText(characters: string): void {
+    if (this.openElement !== null && this.isBeforeFirstChild) {
+      this.openElement.text += characters;
+    }
+  }
+
+  private createError(message: string): GeoFileError {
+    return new GeoFileError('malformed', message, createLineCounter(this.text)(this.offset));
+  }
+}

@@ -1,0 +1,80 @@
+import { errors, type ExpandedTags, load } from 'exifreader';
+
+import type { LatLon } from '../geodesy/LatLon';
+
+export interface PhotoLocation extends LatLon {
+  /** Metres above mean sea level. */
+  readonly alt: number | null;
+}
+
+export interface PhotoMetadata {
+  /** From the content, such as `jpeg` or `heic`. The iOS picker names a HEIC file `.jpg`. */
+  readonly fileType: string;
+  /** Null when the GPS tags are missing, zeroed or invalid. */
+  readonly location: PhotoLocation | null;
+}
+
+type ExifTags = NonNullable<ExpandedTags['exif']>;
+
+const GPS_TAG_NAMES = [
+  'GPSLatitude',
+  'GPSLatitudeRef',
+  'GPSLongitude',
+  'GPSLongitudeRef',
+  'GPSAltitude',
+  'GPSAltitudeRef',
+];
+const BELOW_SEA_LEVEL = 1;
+
+/** NaN unless `rational` is a numerator and a denominator, and also for 0/0. */
+function convertRational(rational: unknown): number {
+  return Array.isArray(rational) ? rational[0] / rational[1] : NaN;
+}
+
+/**
+ * `hemispheres` is the positive and then the negative reference. Without a reference the sign is
+ * unknown, and the result is NaN.
+ */
+function convertAngleDeg(parts: unknown, reference: unknown, hemispheres: 'NS' | 'EW'): number {
+  if (!Array.isArray(parts)) {
+    return NaN;
+  }
+  const [degrees, minutes, seconds] = parts.map(convertRational);
+  const sign =
+    { [hemispheres[0]]: 1, [hemispheres[1]]: -1 }[String(reference).toUpperCase()] ?? NaN;
+  // Cameras that store fractional minutes write the seconds as 0/0.
+  return sign * (degrees + (minutes || 0) / 60 + (seconds || 0) / 3600);
+}
+
+function readLocation(tags: ExifTags): PhotoLocation | null {
+  const lat = convertAngleDeg(tags.GPSLatitude?.value, tags.GPSLatitudeRef?.value, 'NS');
+  const lon = convertAngleDeg(tags.GPSLongitude?.value, tags.GPSLongitudeRef?.value, 'EW');
+  const isInRange = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  // Cameras write 0, 0 when they have no fix.
+  if (!isInRange || (lat === 0 && lon === 0)) {
+    return null;
+  }
+  const altitudeSign = tags.GPSAltitudeRef?.value === BELOW_SEA_LEVEL ? -1 : 1;
+  const altitudeM = altitudeSign * convertRational(tags.GPSAltitude?.value);
+  return { lat, lon, alt: Number.isFinite(altitudeM) ? altitudeM : null };
+}
+
+/**
+ * Reads the EXIF position. `bytes` is the whole file, because HEIC can store its tags at the end.
+ * Returns null when `bytes` is not an image.
+ */
+export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata | null {
+  try {
+    const includeTags = { file: ['FileType'], exif: GPS_TAG_NAMES };
+    const { file, exif = {} } = load(bytes, { expanded: true, includeTags });
+    const fileType = file?.FileType?.value;
+    return fileType === undefined || fileType === 'xml'
+      ? null
+      : { fileType, location: readLocation(exif) };
+  } catch (error) {
+    if (error instanceof errors.UnsupportedFormatError) {
+      return null;
+    }
+    throw error;
+  }
+}
