@@ -1,0 +1,15 @@
+import { startServer } from './processes';
+import { createTemporaryDatabase } from './temporaryDatabase';
+
+/** Runs `operation` with a server on an empty database, then removes both. */
+export async function withTemporaryServer<Result>(
+  operation: (serverUrl: string, databaseUrl: string) => Promise<Result>,
+): Promise<Result> {
+  const database = await createTemporaryDatabase();
+  try {
+    const server = await startServer(database.url);
+    return await operation(server.url, database.url).finally(server.stop);
+  } finally {
+    await database.drop();
+  }
+}
