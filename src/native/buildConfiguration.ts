@@ -1,0 +1,18 @@
+import type { OnlineMapSource } from '../core/map/OnlineMapSource';
+
+interface BuildConfiguration {
+  /** HTTPS base URL of the geocoder in `server/`. With null, the app offers no online search. */
+  readonly geocoderUrl: string | null;
+  /** With null, the map makes no request. */
+  readonly onlineMap: OnlineMapSource | null;
+}
+
+/** The servers that a phone build contacts. The values ship in the bundle, so none is a secret. */
+export const BUILD_CONFIGURATION: BuildConfiguration = {
+  geocoderUrl: null,
+  onlineMap: {
+    tileJsonUrl: 'https://tiles.openfreemap.org/planet',
+    styleUrls: {},
+    attribution: 'OpenFreeMap © OpenMapTiles © OpenStreetMap',
+  },
+};
