@@ -20,7 +20,7 @@ export const BEIDOU_WEEK_OFFSET = 1356;
 export const GALILEO_WEEK_OFFSET = 1024;
 
 /** GLONASS time is UTC plus 3 h. */
-const GLONASS_UTC_OFFSET_S = 3 * 3600;
+export const GLONASS_UTC_OFFSET_S = 3 * 3600;
 
 const GPS_EPOCH_UNIX_MS = Date.UTC(1980, 0, 6);
 

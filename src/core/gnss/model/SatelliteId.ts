@@ -56,3 +56,12 @@ export function getConstellation(satelliteId: SatelliteId): Constellation {
 export function getSatelliteNumber(satelliteId: SatelliteId): number {
   return Number(satelliteId.slice(1));
 }
+
+/** These satellites have their own orbit algorithm and navigation message format. */
+export function isBeidouGeostationary(satelliteId: SatelliteId): boolean {
+  if (getConstellation(satelliteId) !== 'beidou') {
+    return false;
+  }
+  const satelliteNumber = getSatelliteNumber(satelliteId);
+  return satelliteNumber <= 5 || satelliteNumber >= 59;
+}

@@ -1,0 +1,90 @@
+import { KalmanFilter } from '../../math/KalmanFilter';
+import type { Vector3 } from '../../math/vector3';
+import { SIGNAL_BIAS_COUNT } from './signalBands';
+
+// The state indices of the single-point filter. Vectors are east, north, up. Clock terms are
+// multiplied by the speed of light.
+
+/** The true minus the assumed position, in m. */
+export const POSITION_STATES = [0, 1, 2];
+/** In m/s. */
+export const VELOCITY_STATES = [3, 4, 5];
+/** The movement since the previous epoch, in m. */
+export const DISPLACEMENT_STATES = [6, 7, 8];
+/**
+ * The receiver clock's share of the current batch of measurements: its drift for Doppler, its change
+ * for carrier phase and its bias for pseudoranges. Phone clocks jump, so it is never predicted.
+ */
+export const CLOCK_STATE = 9;
+/** The error of the modelled vertical ionosphere delay at L1: overhead, then its two gradients. */
+export const IONOSPHERE_STATES = [10, 11, 12];
+/** The receiver's delay of each signal band, in m, by `SignalBand.biasIndex`. */
+export const SIGNAL_BIAS_STATES = Array.from(
+  { length: SIGNAL_BIAS_COUNT },
+  (_value, index) => 13 + index,
+);
+const STATE_COUNT = 13 + SIGNAL_BIAS_COUNT;
+
+const INITIAL_POSITION_DEVIATION_M = 100;
+const INITIAL_VELOCITY_DEVIATION_MPS = 100;
+const INITIAL_SIGNAL_BIAS_DEVIATION_M = 30;
+/** In m overhead, and in m per 1000 km for the gradients. */
+const IONOSPHERE_DEVIATIONS = [2, 1, 1];
+const IONOSPHERE_CORRELATION_TIME_S = 3600;
+
+/** In m/s per √s. Walkers and cars change their vertical speed far less than their horizontal. */
+const ACCELERATION_NOISE_DENSITIES = [1, 1, 0.3];
+/** In m per √s. It limits the averaging time, because range errors drift over minutes. */
+const POSITION_NOISE_DENSITY = 0.03;
+/** In m per √s. */
+const SIGNAL_BIAS_NOISE_DENSITY = 0.01;
+
+export function createFilter(): KalmanFilter {
+  const filter = new KalmanFilter(STATE_COUNT);
+  POSITION_STATES.forEach((state) => filter.resetState(state, 0, INITIAL_POSITION_DEVIATION_M));
+  VELOCITY_STATES.forEach((state) => filter.resetState(state, 0, INITIAL_VELOCITY_DEVIATION_MPS));
+  IONOSPHERE_STATES.forEach((state, index) =>
+    filter.resetState(state, 0, IONOSPHERE_DEVIATIONS[index]),
+  );
+  SIGNAL_BIAS_STATES.forEach((state) =>
+    filter.resetState(state, 0, INITIAL_SIGNAL_BIAS_DEVIATION_M),
+  );
+  return filter;
+}
+
+/** The white-noise acceleration model. Bar-Shalom, Li and Kirubarajan (2001), section 6.2.2. */
+function predictMotion(filter: KalmanFilter, intervalS: number): void {
+  ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
+    const velocityState = VELOCITY_STATES[axis];
+    const displacementState = DISPLACEMENT_STATES[axis];
+    // The displacement is the mean of the old and new velocities, times the interval.
+    filter.resetState(displacementState, 0, noiseDensity * Math.sqrt(intervalS ** 3 / 12));
+    filter.addScaledState(displacementState, velocityState, intervalS / 2);
+    filter.addProcessNoise(velocityState, noiseDensity, intervalS);
+    filter.addScaledState(displacementState, velocityState, intervalS / 2);
+    filter.addScaledState(POSITION_STATES[axis], displacementState, 1);
+    filter.addProcessNoise(POSITION_STATES[axis], POSITION_NOISE_DENSITY, intervalS);
+  });
+}
+
+export function predictStates(filter: KalmanFilter, intervalS: number): void {
+  predictMotion(filter, intervalS);
+  // A first-order Gauss-Markov process.
+  IONOSPHERE_STATES.forEach((state, index) => {
+    const noiseDensity =
+      IONOSPHERE_DEVIATIONS[index] * Math.sqrt(2 / IONOSPHERE_CORRELATION_TIME_S);
+    filter.addScaledState(state, state, -intervalS / IONOSPHERE_CORRELATION_TIME_S);
+    filter.addProcessNoise(state, noiseDensity, intervalS);
+  });
+  SIGNAL_BIAS_STATES.forEach((state) =>
+    filter.addProcessNoise(state, SIGNAL_BIAS_NOISE_DENSITY, intervalS),
+  );
+}
+
+export function getStateVector(filter: KalmanFilter, states: readonly number[]): Vector3 {
+  return {
+    x: filter.getState(states[0]),
+    y: filter.getState(states[1]),
+    z: filter.getState(states[2]),
+  };
+}

@@ -1,0 +1,56 @@
+import { RawEpochConverter } from '../../src/core/gnss/android/RawEpochConverter';
+import type { ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
+import type { NavigationData } from '../../src/core/gnss/navigation-message/NavigationData';
+import { NavigationMessageDecoder } from '../../src/core/gnss/navigation-message/NavigationMessageDecoder';
+import { type GnssLogEvent, parseGnssLog } from './parseGnssLog';
+import { type NavigationFile, parseRinexNavigation } from './parseRinexNavigation';
+import { parseRinexObservations } from './parseRinexObservations';
+import { readGnssText } from './readGnssText';
+import { isRinexText } from './splitRinexFile';
+
+export interface RoverRecord {
+  readonly epoch: ObservationEpoch;
+  /** What the rover decoded between the previous epoch and this one. */
+  readonly navigationData: readonly NavigationData[];
+}
+
+export interface Recording {
+  readonly roverRecords: readonly RoverRecord[];
+  readonly navigation: NavigationFile;
+}
+
+function convertLogEvents(events: readonly GnssLogEvent[]): RoverRecord[] {
+  const converter = new RawEpochConverter();
+  const decoder = new NavigationMessageDecoder();
+  const records: RoverRecord[] = [];
+  let navigationData: NavigationData[] = [];
+  for (const event of events) {
+    const latestEpoch = records.at(-1)?.epoch;
+    if (event.kind === 'navigation-message' && latestEpoch !== undefined) {
+      navigationData.push(decoder.decodeMessage(event.message, latestEpoch));
+    }
+    const epoch = event.kind === 'epoch' ? converter.convertEpoch(event.epoch) : null;
+    if (epoch !== null) {
+      records.push({ epoch, navigationData });
+      navigationData = [];
+    }
+  }
+  return records;
+}
+
+function parseRoverText(text: string): RoverRecord[] {
+  return isRinexText(text)
+    ? parseRinexObservations(text).map((epoch) => ({ epoch, navigationData: [] }))
+    : convertLogEvents(parseGnssLog(text));
+}
+
+/** `roverPath` is a GnssLogger log or RINEX 3 observations; `navigationPath` is RINEX 2 or 3. */
+export function readRecording(roverPath: string, navigationPath?: string): Recording {
+  return {
+    roverRecords: readGnssText(roverPath, parseRoverText),
+    navigation:
+      navigationPath === undefined
+        ? { ephemerides: [], ionosphere: null }
+        : readGnssText(navigationPath, parseRinexNavigation),
+  };
+}
