@@ -4,6 +4,7 @@ import type { IconName } from '../browser/Icon';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { DeviceSection } from './sections/DeviceSection';
 import { LocationSection } from './sections/LocationSection';
+import { MapAndCameraSection } from './sections/MapAndCameraSection';
 import { MotionSection } from './sections/MotionSection';
 import { PermissionsSection } from './sections/PermissionsSection';
 
@@ -20,4 +21,5 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Position and time', icon: 'map-clock-outline', Component: LocationSection },
   { title: 'Permissions', icon: 'shield-check-outline', Component: PermissionsSection },
   { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },
+  { title: 'Map and camera', icon: 'camera-outline', Component: MapAndCameraSection },
 ];

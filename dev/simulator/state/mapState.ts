@@ -1,0 +1,16 @@
+import type { OnlineMapSource } from '../../../src/core/map/OnlineMapSource';
+import { BUILD_CONFIGURATION } from '../../../src/native/buildConfiguration';
+
+export interface MapState {
+  /** Whether the preview may contact `onlineMapSource`. The app reads both when it starts. */
+  readonly isMapOnline: boolean;
+  readonly onlineMapSource: OnlineMapSource | null;
+  /** A map that is opened fails to load. */
+  readonly isMapBroken: boolean;
+}
+
+export const DEFAULT_MAP_STATE: MapState = {
+  isMapOnline: false,
+  onlineMapSource: BUILD_CONFIGURATION.onlineMap,
+  isMapBroken: false,
+};

@@ -1,0 +1,167 @@
+import type {
+  FillLayerSpecification,
+  LineLayerSpecification,
+} from '@maplibre/maplibre-gl-style-spec';
+import type { Feature, FeatureCollection, GeoJsonProperties, Position } from 'geojson';
+
+import { computeDestination, computeInitialBearingDeg } from '../geodesy/bearing';
+import { computeSphericalDistanceM } from '../geodesy/distance';
+import type { LatLon } from '../geodesy/LatLon';
+import type { Graticule } from './computeGraticule';
+import { UNDERLAY_ANCHOR_ID } from './createMapStyle';
+import {
+  computeMetresPerDp,
+  MAXIMUM_LATITUDE_DEG,
+  MAXIMUM_ZOOM,
+  unwrapLongitudeDeg,
+} from './viewport';
+
+const DEFAULT_LINE_WIDTH_DP = 4;
+const ERROR_BAND_OPACITY = 0.11;
+const GREAT_CIRCLE_STEP_M = 50_000;
+/** Dash and gap lengths are in line widths. The round caps add one width to each dash. */
+const PATTERN_PAINTS = {
+  solid: {},
+  dashed: { 'line-dasharray': [1.5, 2.25] },
+  dotted: { 'line-dasharray': [0.01, 2.25] },
+};
+
+/** GeoJSON that is drawn with a style and can change without reloading it. */
+export interface MapOverlay {
+  /** The `source` of each of `layers`. */
+  readonly id: string;
+  readonly data: FeatureCollection;
+  readonly layers: readonly (FillLayerSpecification | LineLayerSpecification)[];
+  /** The style layer below which `layers` are drawn. By default they are on top. */
+  readonly beforeId?: string;
+}
+
+export interface MapPolyline {
+  readonly points: readonly LatLon[];
+  readonly pattern: keyof typeof PATTERN_PAINTS;
+  readonly color: string;
+  readonly widthDp?: number;
+  /** Draws a band that extends this far on each side of the line. */
+  readonly errorM?: number;
+}
+
+function createLineFeature(coordinates: Position[], properties: GeoJsonProperties): Feature {
+  return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+}
+
+function createPolylineFeature(polyline: MapPolyline): Feature {
+  const { points, pattern, color, widthDp = DEFAULT_LINE_WIDTH_DP, errorM = 0 } = polyline;
+  let longitudeDeg = points[0].lon;
+  const coordinates = points.map(({ lat, lon }) => {
+    longitudeDeg = unwrapLongitudeDeg(lon, longitudeDeg);
+    return [longitudeDeg, lat];
+  });
+  const bandWidthAtZoom0Dp = (2 * errorM) / computeMetresPerDp({ center: points[0], zoom: 0 });
+  return createLineFeature(coordinates, { pattern, color, widthDp, bandWidthAtZoom0Dp });
+}
+
+export function createPolylineOverlay(id: string, polylines: readonly MapPolyline[]): MapOverlay {
+  const commonFields = {
+    type: 'line',
+    source: id,
+    layout: { 'line-cap': 'round', 'line-join': 'round' },
+  } as const;
+  const bandLayer: LineLayerSpecification = {
+    ...commonFields,
+    id: `${id}-error-band`,
+    filter: ['>', ['get', 'bandWidthAtZoom0Dp'], 0],
+    paint: {
+      'line-color': ['get', 'color'],
+      'line-opacity': ERROR_BAND_OPACITY,
+      'line-width': [
+        'interpolate',
+        ['exponential', 2],
+        ['zoom'],
+        0,
+        ['get', 'bandWidthAtZoom0Dp'],
+        MAXIMUM_ZOOM,
+        ['*', ['get', 'bandWidthAtZoom0Dp'], 2 ** MAXIMUM_ZOOM],
+      ],
+    },
+  };
+  const lineLayers = Object.entries(PATTERN_PAINTS).map(
+    ([pattern, paint]): LineLayerSpecification => ({
+      ...commonFields,
+      id: `${id}-${pattern}`,
+      filter: ['==', ['get', 'pattern'], pattern],
+      paint: { 'line-color': ['get', 'color'], 'line-width': ['get', 'widthDp'], ...paint },
+    }),
+  );
+  const features = polylines.filter(({ points }) => points.length > 1).map(createPolylineFeature);
+  return { id, data: { type: 'FeatureCollection', features }, layers: [bandLayer, ...lineLayers] };
+}
+
+/** Points on the shortest path, close enough for straight segments to follow its curve. */
+export function sampleGreatCircle(from: LatLon, to: LatLon): LatLon[] {
+  const distanceM = computeSphericalDistanceM(from, to);
+  const bearingDeg = computeInitialBearingDeg(from, to);
+  const segmentCount = Math.ceil(distanceM / GREAT_CIRCLE_STEP_M);
+  const points = Array.from({ length: segmentCount }, (_, index) =>
+    computeDestination(from, bearingDeg, (distanceM * index) / segmentCount),
+  );
+  return [...points, to];
+}
+
+export function createGraticuleOverlay(graticule: Graticule, color: string): MapOverlay {
+  const id = 'graticule';
+  const { west, south, east, north } = graticule.bounds;
+  const features = [
+    ...graticule.parallels.map(({ angleDeg, isMajor }) =>
+      createLineFeature(
+        [west, east].map((lon) => [lon, angleDeg]),
+        { isMajor },
+      ),
+    ),
+    ...graticule.meridians.map(({ angleDeg, isMajor }) =>
+      createLineFeature(
+        [south, north].map((lat) => [angleDeg, lat]),
+        { isMajor },
+      ),
+    ),
+  ];
+  return {
+    id,
+    beforeId: UNDERLAY_ANCHOR_ID,
+    data: { type: 'FeatureCollection', features },
+    layers: [
+      {
+        id,
+        type: 'line',
+        source: id,
+        paint: {
+          'line-color': color,
+          'line-opacity': ['case', ['==', ['get', 'isMajor'], true], 1, 0.45],
+        },
+      },
+    ],
+  };
+}
+
+/** Hides the world outline below tiles whose schema has no land polygons. */
+export function createLandOverlay(color: string): MapOverlay {
+  const id = 'land-underlay';
+  const north = MAXIMUM_LATITUDE_DEG;
+  const ring = [
+    [-180, -north],
+    [180, -north],
+    [180, north],
+    [-180, north],
+    [-180, -north],
+  ];
+  return {
+    id,
+    beforeId: UNDERLAY_ANCHOR_ID,
+    data: {
+      type: 'FeatureCollection',
+      features: [
+        { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } },
+      ],
+    },
+    layers: [{ id, type: 'fill', source: id, paint: { 'fill-color': color } }],
+  };
+}

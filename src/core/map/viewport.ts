@@ -1,0 +1,110 @@
+import { WGS84_SEMI_MAJOR_AXIS_M } from '../geodesy/earthModel';
+import type { LatLon } from '../geodesy/LatLon';
+import { normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
+import { clampToRange } from '../math/clampToRange';
+
+export const MINIMUM_ZOOM = 0;
+export const MAXIMUM_ZOOM = 20;
+/** The side of the Web Mercator square at zoom 0. Each zoom level doubles it. */
+const WORLD_SIZE_DP = 512;
+export const MAXIMUM_LATITUDE_DEG = 85.051;
+
+/** A north-up view. */
+export interface MapCamera {
+  readonly center: LatLon;
+  readonly zoom: number;
+}
+
+/** In dp. */
+export interface MapSize {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** In degrees, with `west` ≤ `east`. A view across the antimeridian extends beyond ±180. */
+export interface MapBounds {
+  readonly west: number;
+  readonly south: number;
+  readonly east: number;
+  readonly north: number;
+}
+
+/** The Mercator ordinate, scaled like longitude. */
+function projectLatitudeDeg(latitudeDeg: number): number {
+  const limitedDeg = clampToRange(latitudeDeg, -MAXIMUM_LATITUDE_DEG, MAXIMUM_LATITUDE_DEG);
+  return toDegrees(Math.asinh(Math.tan(toRadians(limitedDeg))));
+}
+
+function unprojectLatitudeDeg(ordinateDeg: number): number {
+  return toDegrees(Math.atan(Math.sinh(toRadians(ordinateDeg))));
+}
+
+/** The width of one degree of longitude. */
+export function computeDpPerDegree(zoom: number): number {
+  return (WORLD_SIZE_DP * 2 ** zoom) / 360;
+}
+
+export function computeMetresPerDp({ center, zoom }: MapCamera): number {
+  const parallelRadiusM = WGS84_SEMI_MAJOR_AXIS_M * Math.cos(toRadians(center.lat));
+  return (parallelRadiusM * toRadians(1)) / computeDpPerDegree(zoom);
+}
+
+/** The offset in dp from the top left corner. `position.lon` is not wrapped. */
+export function projectPosition(
+  position: LatLon,
+  { center, zoom }: MapCamera,
+  size: MapSize,
+): { readonly x: number; readonly y: number } {
+  const northwardDeg = projectLatitudeDeg(position.lat) - projectLatitudeDeg(center.lat);
+  return {
+    x: size.width / 2 + (position.lon - center.lon) * computeDpPerDegree(zoom),
+    y: size.height / 2 - northwardDeg * computeDpPerDegree(zoom),
+  };
+}
+
+export function computeVisibleBounds({ center, zoom }: MapCamera, size: MapSize): MapBounds {
+  const halfWidthDeg = size.width / 2 / computeDpPerDegree(zoom);
+  const halfHeightDeg = size.height / 2 / computeDpPerDegree(zoom);
+  return {
+    west: center.lon - halfWidthDeg,
+    south: unprojectLatitudeDeg(projectLatitudeDeg(center.lat) - halfHeightDeg),
+    east: center.lon + halfWidthDeg,
+    north: unprojectLatitudeDeg(projectLatitudeDeg(center.lat) + halfHeightDeg),
+  };
+}
+
+/** The equivalent of `longitudeDeg` that is within 180° of `referenceDeg`. */
+export function unwrapLongitudeDeg(longitudeDeg: number, referenceDeg: number): number {
+  return referenceDeg + normalizeSignedDegrees(longitudeDeg - referenceDeg);
+}
+
+function computeBounds(points: readonly LatLon[]): MapBounds {
+  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
+  for (const { lat, lon } of points) {
+    const longitudeDeg = unwrapLongitudeDeg(lon, points[0].lon);
+    bounds.west = Math.min(bounds.west, longitudeDeg);
+    bounds.east = Math.max(bounds.east, longitudeDeg);
+    bounds.south = Math.min(bounds.south, lat);
+    bounds.north = Math.max(bounds.north, lat);
+  }
+  return bounds;
+}
+
+/** The closest view that has all `points`, at least one, within a centred area of `size`. */
+export function fitCamera(
+  points: readonly LatLon[],
+  size: MapSize,
+  maximumZoom: number,
+): MapCamera {
+  const { west, south, east, north } = computeBounds(points);
+  const bottomDeg = projectLatitudeDeg(south);
+  const topDeg = projectLatitudeDeg(north);
+  const dpPerDegree = Math.min(size.width / (east - west), size.height / (topDeg - bottomDeg));
+  return {
+    center: {
+      lat: unprojectLatitudeDeg((bottomDeg + topDeg) / 2),
+      lon: normalizeSignedDegrees((west + east) / 2),
+    },
+    zoom: clampToRange(Math.log2(dpPerDegree / computeDpPerDegree(0)), MINIMUM_ZOOM, maximumZoom),
+  };
+}

@@ -1,0 +1,23 @@
+import { type DecodeOpts, decodeQR } from 'qr/decode.js';
+
+import type { LuminanceImage } from './LuminanceImage';
+
+/** A camera soon delivers another frame, so only a picture gets the decoder's slow retries. */
+const SEARCH_OPTIONS = {
+  frame: {},
+  picture: { effort: Infinity, timeLimit: 1500 },
+} satisfies Record<string, DecodeOpts>;
+
+/** Returns null when `image` contains no readable QR code. */
+export function decodeQrCode(
+  image: LuminanceImage,
+  source: keyof typeof SEARCH_OPTIONS,
+): string | null {
+  try {
+    // The decoder reads only the first plane of I420, which is the luminance.
+    return decodeQR(image, { format: 'I420', ...SEARCH_OPTIONS[source] });
+  } catch {
+    // The library reports an image without a code by throwing.
+    return null;
+  }
+}

@@ -1,0 +1,48 @@
+export const en = {
+  yourPosition: 'Your position',
+  droppedPin: 'Dropped pin',
+  pinHint: 'Touch and hold to drop a pin.',
+  scale: 'Scale: {{distance}}',
+  controls: {
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    recenter: 'Recentre the map',
+    dropPin: 'Drop a pin at the centre of the map',
+  },
+  noTiles: {
+    offline: 'No map while you’re offline',
+    slow: 'The street map hasn’t loaded',
+    uncovered: 'No street map here',
+    action: 'Maps',
+  },
+  unavailable: { title: 'Map unavailable', message: 'Everything else still works.' },
+  offlineMaps: {
+    title: 'Offline maps',
+    add: 'Add a map file',
+    adding: 'Adding the map',
+    addingMessage: 'A large file can take a few minutes.',
+    added: 'Added “{{name}}”',
+    emptyTitle: 'Streets with no signal',
+    emptyMessage: 'Add a map file (.pmtiles) of your area to see every street while offline.',
+    help: 'Map files of any area are free from protomaps.com. They stay on this phone and aren’t part of a backup.',
+    megabytes: '{{size}} MB',
+    gigabytes: '{{size}} GB',
+    detail: { streets: 'Every street', roads: 'Towns and main roads', overview: 'Overview' },
+    deleteLabel: 'Delete {{name}}',
+    deleteTitle: 'Delete “{{name}}”?',
+    deleteMessage: 'This frees {{size}}. Your targets and tracks are kept.',
+    errorTitle: 'That map wasn’t added',
+    errors: {
+      not_pmtiles: 'This isn’t a map file. Choose one that ends in .pmtiles.',
+      unsupported_version: 'This file has another format version. Choose a PMTiles version 3 file.',
+      truncated: 'This file is incomplete. Download it again.',
+      corrupt: 'This file is damaged. Download it again.',
+      unsupported_compression:
+        'This file’s compression isn’t supported. Choose one made with gzip.',
+      unsupported_content:
+        'This file holds no map that the app can draw. Choose a Protomaps, OpenMapTiles or picture map.',
+      duplicate: 'You’ve already added this map.',
+      too_large: 'This file is too large. The limit is {{maximum}}.',
+    },
+  },
+} as const;

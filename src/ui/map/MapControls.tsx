@@ -1,0 +1,142 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../components/Banner';
+import { Chip } from '../components/Chip';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useLocalization } from '../hooks/useLocalization';
+import { useAppNavigation } from '../navigation/routes';
+import { SCREEN_MARGIN } from '../theme/metrics';
+import type { MissingTileCause } from './useBaseMap';
+import type { MapCameraControl } from './useMapCamera';
+
+/** A lower map has no room for a banner above a column of buttons. */
+const MINIMUM_REGULAR_HEIGHT = 380;
+
+interface MapControlsProps {
+  readonly cameraControl: MapCameraControl;
+  readonly height: number;
+  /** Null while tiles are drawn or still expected. */
+  readonly missingTileCause: MissingTileCause | null;
+  readonly hasPin: boolean;
+  readonly onDropPinAtCenter?: () => void;
+}
+
+/** The notice and the buttons of an interactive map. */
+export function MapControls({
+  cameraControl,
+  height,
+  missingTileCause,
+  hasPin,
+  onDropPinAtCenter,
+}: MapControlsProps): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const isLow = height < MINIMUM_REGULAR_HEIGHT;
+  const isCompact = useIsLargeText() || isLow;
+
+  function renderNotice(): ReactElement | null {
+    if (missingTileCause === null) {
+      return onDropPinAtCenter && !hasPin ? (
+        <Chip tone="neutral" icon="gesture-tap-hold" label={t('map.pinHint')} />
+      ) : null;
+    }
+    const icon = missingTileCause === 'uncovered' ? 'map-outline' : 'cloud-off-outline';
+    const title = t(`map.noTiles.${missingTileCause}`);
+    const openOfflineMaps = (): void => navigation.navigate('OfflineMaps');
+    return isCompact ? (
+      <Chip
+        tone="neutral"
+        icon={icon}
+        label={title}
+        trailingIcon="chevron-right"
+        onPress={openOfflineMaps}
+      />
+    ) : (
+      <Banner
+        icon={icon}
+        title={title}
+        message={onDropPinAtCenter && t('map.pinHint')}
+        action={{ label: t('map.noTiles.action'), onPress: openOfflineMaps }}
+        style={styles.banner}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.container}>
+      {onDropPinAtCenter && (
+        <View style={styles.crosshair}>
+          <Icon name="plus" size={20} color="outline" />
+        </View>
+      )}
+      <View style={styles.notice}>{renderNotice()}</View>
+      <View style={[styles.buttons, isLow && styles.buttonRow]}>
+        <IconButton
+          variant="tonal"
+          icon="plus"
+          label={t('map.controls.zoomIn')}
+          onPress={() => cameraControl.changeZoom(1)}
+        />
+        <IconButton
+          variant="tonal"
+          icon="minus"
+          label={t('map.controls.zoomOut')}
+          onPress={() => cameraControl.changeZoom(-1)}
+        />
+        <IconButton
+          variant="tonal"
+          icon="crosshairs-gps"
+          label={t('map.controls.recenter')}
+          onPress={cameraControl.resumeFollowing}
+        />
+        {onDropPinAtCenter && (
+          <IconButton
+            variant="tonal"
+            icon="map-marker-plus"
+            color="primary"
+            label={t('map.controls.dropPin')}
+            onPress={onDropPinAtCenter}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+  crosshair: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  notice: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 12,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  banner: { flex: 1 },
+  // The latitude labels and the scale bar are on the left in every language.
+  buttons: {
+    direction: 'ltr',
+    marginHorizontal: 12,
+    marginBottom: 48,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  buttonRow: { flexDirection: 'row', marginBottom: 32, gap: 2 },
+});

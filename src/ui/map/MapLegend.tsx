@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { computeScaleBar } from '../../core/map/scaleBar';
+import { computeMetresPerDp, type MapCamera } from '../../core/map/viewport';
+import type { Observable } from '../../core/state/Observable';
+import { AppText } from '../components/AppText';
+import { useLocalization } from '../hooks/useLocalization';
+import { useObservable } from '../hooks/useObservable';
+import { useAppTheme } from '../theme/AppTheme';
+
+const MAXIMUM_BAR_WIDTH = 96;
+
+interface MapLegendProps {
+  readonly liveCamera: Observable<MapCamera>;
+  readonly attribution: string;
+  /** Replaces the attribution with room for the longitude labels. */
+  readonly hasGraticule: boolean;
+}
+
+/** The scale bar and, in the opposite corner, the attribution of the tiles. */
+export function MapLegend({ liveCamera, attribution, hasGraticule }: MapLegendProps): ReactElement {
+  const { t, formatter, units } = useLocalization();
+  const { colors } = useAppTheme();
+  const metresPerDp = computeMetresPerDp(useObservable(liveCamera));
+  const { value, unitName, widthDp } = computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units);
+  const distance = formatter.formatQuantity(value, unitName);
+  return (
+    <View style={[styles.legend, hasGraticule && styles.aboveLabels]}>
+      <View
+        accessible
+        role="img"
+        aria-label={t('map.scale', { distance: distance.spokenText })}
+        style={styles.scale}
+      >
+        <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+          {distance.text}
+        </AppText>
+        <View style={[styles.bar, { width: widthDp, borderColor: colors.onSurfaceVariant }]} />
+      </View>
+      {!hasGraticule && attribution !== '' && (
+        <AppText
+          variant="labelMedium"
+          weight={400}
+          script="latin"
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.attribution, { backgroundColor: colors.surface }]}
+        >
+          {attribution}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 10,
+    paddingHorizontal: 12,
+    direction: 'ltr',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 8,
+    pointerEvents: 'none',
+  },
+  aboveLabels: { bottom: 32 },
+  scale: { alignItems: 'flex-start', marginBottom: 2 },
+  bar: { height: 6, borderWidth: 1.25, borderTopWidth: 0 },
+  attribution: {
+    flexShrink: 1,
+    fontSize: 11,
+    paddingHorizontal: 5,
+    borderRadius: 5,
+    overflow: 'hidden',
+  },
+});

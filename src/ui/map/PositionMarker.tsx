@@ -1,0 +1,58 @@
+import { type ReactElement, useId } from 'react';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+
+import { useAnimatedTrueHeading } from '../hooks/useAnimatedAngle';
+import { createCenteredViewBox } from '../instruments/polarGeometry';
+import { useAppTheme } from '../theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
+
+const CONE_RADIUS = 64;
+const SIZE = 2 * CONE_RADIUS;
+/** A sector of 50° that points up. */
+const CONE_PATH = 'M0 0L-27 -58A64 64 0 0 1 27 -58Z';
+const ARROW_PATH = 'M0 -8.5L6.5 7L0 3.8L-6.5 7Z';
+
+/** The user on a north-up map. The arrow and cone appear only while the true heading is known. */
+export function PositionMarker(): ReactElement {
+  const { colors, isNight } = useAppTheme();
+  const gradientId = useId();
+  const trueHeadingDeg = useAnimatedTrueHeading();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${trueHeadingDeg?.get() ?? 0}deg` }],
+  }));
+  const [discColor, glyphColor] = isNight
+    ? [colors.background, colors.onSurface]
+    : [colors.onSurface, colors.background];
+  return (
+    <Animated.View style={rotationStyle}>
+      <Svg width={SIZE} height={SIZE} viewBox={createCenteredViewBox(SIZE)}>
+        <Defs>
+          <RadialGradient
+            id={gradientId}
+            cx={0}
+            cy={0}
+            r={CONE_RADIUS}
+            gradientUnits="userSpaceOnUse"
+          >
+            <Stop offset={0.2} stopColor={colors.primary} stopOpacity={0.55} />
+            <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
+          </RadialGradient>
+        </Defs>
+        {trueHeadingDeg && <Path d={CONE_PATH} fill={`url(#${gradientId})`} />}
+        <Circle r={16.5} fill={colors.background} />
+        <Circle
+          r={13}
+          fill={discColor}
+          stroke={colors.onSurface}
+          strokeWidth={NIGHT_OUTLINE_WIDTH}
+        />
+        {trueHeadingDeg ? (
+          <Path d={ARROW_PATH} fill={glyphColor} />
+        ) : (
+          <Circle r={5} fill={glyphColor} />
+        )}
+      </Svg>
+    </Animated.View>
+  );
+}
