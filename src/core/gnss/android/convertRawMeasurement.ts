@@ -21,6 +21,7 @@ export const NANOS_PER_SECOND = 1e9;
 // Flags of GnssMeasurement.getState().
 const STATE_TIME_OF_WEEK = 0x8 | 0x4000;
 const STATE_GLONASS_TIME_OF_DAY = 0x80 | 0x8000;
+const STATE_SUBFRAME_SYNC = 0x4;
 const STATE_CODE_LOCK = 0x1 | 0x400 | 0x800 | 0x10000;
 const STATE_MILLISECOND_AMBIGUOUS = 0x10;
 
@@ -30,21 +31,29 @@ const PHASE_RESET_OR_SLIP = 0x2 | 0x4;
 const PHASE_HALF_CYCLE_RESOLVED = 0x8;
 const PHASE_HALF_CYCLE_REPORTED = 0x10;
 
+const GPS_SUBFRAME_DURATION_S = 6;
 const MAXIMUM_TIME_UNCERTAINTY_NANOS = 500;
 const MAXIMUM_RATE_UNCERTAINTY_MPS = 10;
 
-function hasUnambiguousTransmitTime(
-  measurement: RawMeasurement,
-  constellation: Constellation,
-): boolean {
-  const { state } = measurement;
-  const timeFlags = constellation === 'glonass' ? STATE_GLONASS_TIME_OF_DAY : STATE_TIME_OF_WEEK;
+function isCodeLocked({ state, receivedSvTimeUncertaintyNanos }: RawMeasurement): boolean {
   return (
-    (state & timeFlags) !== 0 &&
     (state & STATE_CODE_LOCK) !== 0 &&
     (state & STATE_MILLISECOND_AMBIGUOUS) === 0 &&
-    measurement.receivedSvTimeUncertaintyNanos <= MAXIMUM_TIME_UNCERTAINTY_NANOS
+    receivedSvTimeUncertaintyNanos <= MAXIMUM_TIME_UNCERTAINTY_NANOS
   );
+}
+
+/** The transmit time wraps at this period. Returns null when it is too short to fix the range. */
+function getTransmitTimePeriodS(state: number, constellation: Constellation): number | null {
+  if (constellation === 'glonass') {
+    return (state & STATE_GLONASS_TIME_OF_DAY) === 0 ? null : SECONDS_PER_DAY;
+  }
+  if ((state & STATE_TIME_OF_WEEK) !== 0) {
+    return SECONDS_PER_WEEK;
+  }
+  return constellation === 'gps' && (state & STATE_SUBFRAME_SYNC) !== 0
+    ? GPS_SUBFRAME_DURATION_S
+    : null;
 }
 
 /** The time scale of `constellation` minus GPS time. */
@@ -55,14 +64,17 @@ function getTimeScaleOffsetS(constellation: Constellation, leapSecondCount: numb
   return constellation === 'beidou' ? -BEIDOU_TIME_OFFSET_S : 0;
 }
 
-/** Transmit times wrap every week, or every day for GLONASS. */
+/** Returns null while the travel time is ambiguous. */
 function computeTravelTimeS(
   measurement: RawMeasurement,
   constellation: Constellation,
   { timeOfWeekNanos, leapSecondCount }: ReceiveTime,
-): number {
-  const periodNanos =
-    (constellation === 'glonass' ? SECONDS_PER_DAY : SECONDS_PER_WEEK) * NANOS_PER_SECOND;
+): number | null {
+  const periodS = getTransmitTimePeriodS(measurement.state, constellation);
+  if (periodS === null || !isCodeLocked(measurement)) {
+    return null;
+  }
+  const periodNanos = periodS * NANOS_PER_SECOND;
   const offsetNanos = getTimeScaleOffsetS(constellation, leapSecondCount) * NANOS_PER_SECOND;
   const differenceNanos = timeOfWeekNanos - measurement.receivedSvTimeNanos + offsetNanos;
   const wrappedNanos = differenceNanos - Math.round(differenceNanos / periodNanos) * periodNanos;
@@ -81,7 +93,7 @@ export function convertRawMeasurement(
   const { satelliteId, signalCode, frequencyHz } = identity;
   const constellation = getConstellation(satelliteId);
   const travelTimeS = computeTravelTimeS(measurement, constellation, receiveTime);
-  if (!hasUnambiguousTransmitTime(measurement, constellation) || !Number.isFinite(travelTimeS)) {
+  if (travelTimeS === null || !Number.isFinite(travelTimeS)) {
     return null;
   }
   const {

@@ -8,7 +8,7 @@ import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { SatelliteId } from '../model/SatelliteId';
 import type { Solution, SolutionSatellite } from '../model/Solution';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
-import { applyCarrierPhaseUpdate, type PreviousSignals } from './carrierPhaseUpdate';
+import { applyCarrierPhaseUpdate } from './carrierPhaseUpdate';
 import { applyDopplerUpdate } from './dopplerUpdate';
 import {
   CLOCK_STATE,
@@ -56,7 +56,8 @@ export class SinglePointFilter {
   private readonly filter = createFilter();
   private readonly stationarityDetector = new StationarityDetector();
   private site: ReceiverSite;
-  private previous: (PreviousSignals & { readonly time: GpsTime }) | null = null;
+  private previous: { time: GpsTime; signals: SignalResidual[]; correctionEnuM: Vector3 } | null =
+    null;
 
   constructor(coarsePositionEcefM: Vector3) {
     this.site = createReceiverSite(coarsePositionEcefM);
@@ -72,8 +73,8 @@ export class SinglePointFilter {
     const intervalS = previous === null ? 1 : subtractTimes(time, previous.time);
     if (previous !== null) {
       predictStates(filter, intervalS);
-      this.moveSite();
     }
+    const predictedDisplacementEnuM = this.moveSite();
     const allSignals = computeSignalResiduals(satellites, { site: this.site, time, ionosphere });
     const signals = allSignals.filter(
       ({ geometry }) => geometry.elevationRad >= toRadians(ELEVATION_MASK_DEG),
@@ -81,21 +82,18 @@ export class SinglePointFilter {
     applyDopplerUpdate(filter, signals);
     let isStationary = false;
     if (previous !== null) {
-      applyCarrierPhaseUpdate(filter, signals, previous, intervalS);
+      applyCarrierPhaseUpdate(
+        filter,
+        signals,
+        { ...previous, predictedDisplacementEnuM },
+        intervalS,
+      );
       isStationary = this.stationarityDetector.detectStationarity(filter, intervalS);
     }
     if (isStationary) {
       applyZeroDisplacement(filter);
     }
-    const motionM = this.moveSite();
-    const moved = signals.map((signal) => {
-      const d = signal.geometry.directionEnu;
-      return {
-        ...signal,
-        pseudorangeM: signal.pseudorangeM + d.x * motionM.x + d.y * motionM.y + d.z * motionM.z,
-      };
-    });
-    const fit = fitPseudoranges(filter, moved);
+    const fit = fitPseudoranges(filter, signals);
     if (!(fit.scale <= MAXIMUM_RESIDUAL_SCALE)) {
       return null;
     }
@@ -104,7 +102,7 @@ export class SinglePointFilter {
       fit,
       (isStationary || previous === null ? STATIONARY_VF : MOVING_VF) * fit.scale ** SCALE_POWER,
     );
-    this.previous = { time, signals, correctionEnuM: addVectors(motionM, this.moveSite()) };
+    this.previous = { time, signals, correctionEnuM: this.moveSite() };
     const [eastM, northM, upM] = POSITION_STATES.map((state) => filter.getStandardDeviation(state));
     const usedSignals = signals.filter(
       (_signal, index) =>

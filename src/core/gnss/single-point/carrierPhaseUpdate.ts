@@ -12,10 +12,12 @@ import type { SignalResidual } from './signalResiduals';
 // Graas and Soloviev, 2004), so pseudoranges can be averaged over minutes while the receiver moves. A
 // cycle slip corrupts one change by a multiple of about 10 cm, and phones do not flag every slip.
 
-export interface PreviousSignals {
+export interface PreviousEpoch {
   readonly signals: readonly SignalResidual[];
-  /** The final position of that epoch minus the site that `signals` refer to. */
+  /** The final position of that epoch minus the site that its `signals` refer to. */
   readonly correctionEnuM: Vector3;
+  /** The site that the current signals refer to minus the final position of that epoch. */
+  readonly predictedDisplacementEnuM: Vector3;
 }
 
 interface PhaseChange {
@@ -34,7 +36,7 @@ const PHASE_VF = 1;
 
 function computePhaseChange(
   signal: SignalResidual,
-  previous: PreviousSignals,
+  previous: PreviousEpoch,
   intervalS: number,
 ): PhaseChange | null {
   const { satelliteId, signalCode, hasCycleSlip, hasHalfCycleAmbiguity } = signal.observation;
@@ -53,10 +55,14 @@ function computePhaseChange(
   ) {
     return null;
   }
+  // Both phases are referred to the final position of the previous epoch.
   const earlierPhaseM =
     earlier.carrierPhaseM +
     computeDotProduct(earlier.geometry.directionEnu, previous.correctionEnuM);
-  const changeM = signal.carrierPhaseM - earlierPhaseM;
+  const phaseM =
+    signal.carrierPhaseM -
+    computeDotProduct(signal.geometry.directionEnu, previous.predictedDisplacementEnuM);
+  const changeM = phaseM - earlierPhaseM;
   const dopplerMismatchM =
     signal.rangeRateMps === null || earlier.rangeRateMps === null
       ? null
@@ -83,7 +89,7 @@ function rejectDopplerMismatches(
 export function applyCarrierPhaseUpdate(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
-  previous: PreviousSignals,
+  previous: PreviousEpoch,
   intervalS: number,
 ): void {
   const changes = rejectDopplerMismatches(

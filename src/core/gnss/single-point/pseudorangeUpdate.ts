@@ -43,11 +43,12 @@ function computeIonosphereCoefficients({ geometry, frequencyHz }: SignalResidual
   };
 }
 
-/** Fits the position, clock bias, ionosphere and signal biases. The position states must be 0. */
+/** Fits the position, clock bias, ionosphere and signal biases. */
 export function fitPseudoranges(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
 ): RobustFit {
+  const positionErrorM = getStateVector(filter, POSITION_STATES);
   const ionosphereError = getStateVector(filter, IONOSPHERE_STATES);
   const observedBiasStates = SIGNAL_BIAS_STATES.filter((_state, biasIndex) =>
     signals.some(({ signalBand }) => signalBand.biasIndex === biasIndex),
@@ -71,7 +72,8 @@ export function fitPseudoranges(
     return {
       coefficients,
       innovation:
-        signal.pseudorangeM -
+        signal.pseudorangeM +
+        computeDotProduct(direction, positionErrorM) -
         computeDotProduct(ionosphere, ionosphereError) -
         filter.getState(biasState),
       standardDeviation: computePseudorangeDeviationM(signal),
