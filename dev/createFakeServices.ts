@@ -1,6 +1,7 @@
 import type { Services } from '../src/services/Services';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
+import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
@@ -9,9 +10,11 @@ import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
 import { createFakeFilePicker } from './fakes/fakeFilePicker';
 import { createFakeFileStorage } from './fakes/fakeFileStorage';
 import { createFakeHaptics } from './fakes/fakeHaptics';
+import { createFakeImageDecoder } from './fakes/fakeImageDecoder';
 import { createFakeIncomingLinks } from './fakes/fakeIncomingLinks';
 import { createFakeLayoutDirection } from './fakes/fakeLayoutDirection';
 import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
+import { createFakeMapRenderer } from './fakes/fakeMapRenderer';
 import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
 import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakeRandomSource } from './fakes/fakeRandomSource';
@@ -27,6 +30,7 @@ export function createFakeServices(simulator: Simulator): Services {
   const fileStorage = createFakeFileStorage(simulator);
   return {
     appLifecycle: createFakeAppLifecycle(simulator),
+    camera: createFakeCamera(simulator),
     clipboard: createFakeClipboard(simulator),
     clock: createFakeClock(simulator),
     connectivity: createFakeConnectivity(simulator),
@@ -36,9 +40,11 @@ export function createFakeServices(simulator: Simulator): Services {
     fileStorage,
     geocoder: createFakeGeocoder(simulator),
     haptics: createFakeHaptics(simulator),
+    imageDecoder: createFakeImageDecoder(fileStorage),
     incomingLinks: createFakeIncomingLinks(simulator),
     layoutDirection: createFakeLayoutDirection(simulator),
     locationProvider: createFakeLocationProvider(simulator),
+    mapRenderer: createFakeMapRenderer(simulator),
     motionSensors: createFakeMotionSensors(simulator),
     permissions: createFakePermissions(simulator),
     randomSource: createFakeRandomSource(),

@@ -6,6 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { CompassScreen } from '../features/compass/CompassScreen';
 import { NavigateScreen } from '../features/navigate/NavigateScreen';
+import { OfflineMapsScreen } from '../features/offline-maps/OfflineMapsScreen';
 import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="EditTarget" component={EditTargetScreen} />
             <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
 
+            <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         ) : (

@@ -1,7 +1,9 @@
 import type { Language } from '../core/locale/Language';
+import { camera } from './locales/camera';
 import { common } from './locales/common';
 import { compass } from './locales/compass';
 import { guidance } from './locales/guidance';
+import { map } from './locales/map';
 import { navigate } from './locales/navigate';
 import { onboarding } from './locales/onboarding';
 import { settings } from './locales/settings';
@@ -11,9 +13,11 @@ import { units } from './locales/units';
 
 /** Each key is the first segment of its feature's translation keys. */
 const FEATURE_RESOURCES = {
+  camera,
   common,
   compass,
   guidance,
+  map,
   navigate,
   onboarding,
   targets,

@@ -16,6 +16,7 @@ import {
 import hapticFeedback from 'react-native-haptic-feedback';
 import * as imagePicker from 'react-native-image-picker';
 import * as localize from 'react-native-localize';
+import { Images } from 'react-native-nitro-image';
 import * as permissionLibrary from 'react-native-permissions';
 import * as base64 from 'react-native-quick-base64';
 import { randomBytes } from 'react-native-quick-crypto';
@@ -24,6 +25,7 @@ import Share from 'react-native-share';
 
 import type { Services } from '../services/Services';
 import { BUILD_CONFIGURATION } from './buildConfiguration';
+import { createCamera } from './camera/createCamera';
 import { createAndroidPermissions } from './createAndroidPermissions';
 import { createAndroidAppLifecycle, createIosAppLifecycle } from './createAppLifecycle';
 import { createClipboard } from './createClipboard';
@@ -36,6 +38,7 @@ import { createFilePicker } from './createFilePicker';
 import { createFileStorage } from './createFileStorage';
 import { createHaptics } from './createHaptics';
 import { createHttpGeocoder } from './createHttpGeocoder';
+import { createImageDecoder } from './createImageDecoder';
 import { createIncomingLinks } from './createIncomingLinks';
 import { createIosPermissions } from './createIosPermissions';
 import { createLayoutDirection } from './createLayoutDirection';
@@ -46,6 +49,7 @@ import { createScreenReader } from './createScreenReader';
 import { createScreenWakeLock } from './createScreenWakeLock';
 import { createShareSheet } from './createShareSheet';
 import { createTicker } from './createTicker';
+import { createMapRenderer } from './map/createMapRenderer';
 import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
@@ -69,6 +73,7 @@ export function createNativeServices(): Services {
 
   return {
     appLifecycle,
+    camera: createCamera(),
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),
     connectivity: createConnectivity(netInfo, platform),
@@ -86,9 +91,11 @@ export function createNativeServices(): Services {
     fileStorage,
     geocoder: geocoderUrl === null ? null : createHttpGeocoder(geocoderUrl),
     haptics: createHaptics({ hapticFeedback, vibration: Vibration, appLifecycle, platform }),
+    imageDecoder: createImageDecoder((path) => Images.loadFromFileAsync(path), dataDirectory),
     incomingLinks: createIncomingLinks(Linking),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
+    mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
     permissions,
     randomSource,

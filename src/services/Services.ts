@@ -1,4 +1,5 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { Camera } from './Camera';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
@@ -8,9 +9,11 @@ import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { Geocoder } from './Geocoder';
 import type { Haptics } from './Haptics';
+import type { ImageDecoder } from './ImageDecoder';
 import type { IncomingLinks } from './IncomingLinks';
 import type { LayoutDirection } from './LayoutDirection';
 import type { LocationProvider } from './LocationProvider';
+import type { MapRenderer } from './MapRenderer';
 import type { MotionSensors } from './MotionSensors';
 import type { Permissions } from './Permissions';
 import type { RandomSource } from './RandomSource';
@@ -22,6 +25,7 @@ import type { Ticker } from './Ticker';
 /** Every device and network capability. An entry point creates the object and passes it in. */
 export interface Services {
   readonly appLifecycle: AppLifecycle;
+  readonly camera: Camera;
   readonly clipboard: Clipboard;
   readonly clock: Clock;
   readonly connectivity: Connectivity;
@@ -32,9 +36,11 @@ export interface Services {
   /** Null in a build that has no geocoder address. */
   readonly geocoder: Geocoder | null;
   readonly haptics: Haptics;
+  readonly imageDecoder: ImageDecoder;
   readonly incomingLinks: IncomingLinks;
   readonly layoutDirection: LayoutDirection;
   readonly locationProvider: LocationProvider;
+  readonly mapRenderer: MapRenderer;
   readonly motionSensors: MotionSensors;
   readonly permissions: Permissions;
   readonly randomSource: RandomSource;

@@ -5,6 +5,7 @@ import type { MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
 import { createNullableValue, createStoredValue } from './createStoredValue';
 import type { KnownPosition } from './KnownPosition';
+import type { OfflineMap } from './offlineMaps';
 import type { Settings } from './settings';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
@@ -17,6 +18,7 @@ export interface StoreSchema {
   readonly settings: MutableObservable<Settings>;
 
   // State of this device.
+  readonly offlineMaps: Table<OfflineMap>;
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
   readonly targetSortOrder: MutableObservable<TargetSortOrder>;
@@ -34,6 +36,7 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
 
     settings: createStoredValue(store, 'settings', defaultSettings),
 
+    offlineMaps: createTable(store, 'offlineMaps'),
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),

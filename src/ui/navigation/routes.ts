@@ -21,6 +21,7 @@ export type StackRoutes = {
   EditTarget: { targetId: string };
   TargetDetail: { targetId: string };
 
+  OfflineMaps: undefined;
   Settings: undefined;
 };
 
