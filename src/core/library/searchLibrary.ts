@@ -23,6 +23,8 @@ export interface LibrarySearchResult {
   readonly totalCount: number;
 }
 
+const LEADING_ARTICLE = /^(the|l|le|la|les|el|los|las) /;
+
 function includesEveryPattern(searchKey: string, patterns: readonly string[]): boolean {
   return patterns.every((pattern) => searchKey.includes(pattern));
 }
@@ -45,9 +47,13 @@ function filterByQuery(
   if (nameMatches.length > 0) {
     return nameMatches;
   }
-  return candidates.filter((entry) =>
+  const areaMatches = candidates.filter((entry) =>
     includesEveryPattern(entry.searchKey + createAreaSearchKey(entry, language), otherPatterns),
   );
+  if (areaMatches.length === 0 && LEADING_ARTICLE.test(normalizedQuery)) {
+    return filterByQuery(entries, normalizedQuery.replace(LEADING_ARTICLE, ''), language);
+  }
+  return areaMatches;
 }
 
 function selectPlaces(
@@ -62,8 +68,9 @@ function selectPlaces(
 
 /**
  * Finds the places in whose names, in any language, each word of `query` starts a word. If there is
- * none, words after the first may also match the region or country, as in "London, Canada".
- * Complete names come before partial matches. A query without words matches every place.
+ * none, words after the first may also match the region or country, as in "London, Canada", and
+ * then a leading article is ignored, as in "the Louvre". Complete names come before partial matches.
+ * A query without words matches every place.
  */
 export function searchLibrary(search: LibrarySearch): LibrarySearchResult {
   const { query, category, language, limit } = search;

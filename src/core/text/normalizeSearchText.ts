@@ -39,7 +39,8 @@ const LETTER_REPLACEMENTS: Readonly<Partial<Record<string, string>>> = {
   '\u06cc': '\u064a', // Farsi yeh to yeh
 };
 
-const UNFOLDED_CHARACTER = /[^a-z0-9 ]/g;
+/** Skips, for speed, the Latin and Arabic characters that `foldCharacter` would leave unchanged. */
+const UNFOLDED_CHARACTER = /[^a-z0-9 \u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/g;
 const REPEATED_SPACES = / {2,}/g;
 
 /** Caches `foldCharacter`, because `String.prototype.normalize` is slow on Hermes. */

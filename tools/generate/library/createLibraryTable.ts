@@ -8,7 +8,7 @@ import { listSearchNames } from './listSearchNames';
 import type { SourcePlace } from './SourcePlace';
 
 /** CLDR's long names for these codes state a political status, as in "Hong Kong SAR China". */
-const SHORT_NAME_COUNTRY_CODES = ['HK', 'MO', 'PS'];
+const SHORT_NAME_COUNTRY_CODES = ['HK', 'MO'];
 
 function getCountryName(countryCode: string, language: Language): string {
   const style = SHORT_NAME_COUNTRY_CODES.includes(countryCode) ? 'short' : 'long';

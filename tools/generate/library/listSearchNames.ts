@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 
 /** People omit these rather than type a space: "xian", "st peters", "washington dc". */
-const OMITTED_PUNCTUATION = /['‘’.]/g;
+const OMITTED_PUNCTUATION = /['‘’ʼ.]/g;
 
 /** Each pattern and replacement derives another spelling from a normalized name. */
 const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [

@@ -4,6 +4,7 @@ import path from 'node:path';
 import { runCommand } from '../../cli/runCommand';
 import { createLibraryTable } from './createLibraryTable';
 import { listCities } from './listCities';
+import { listCuratedPlaces } from './listCuratedPlaces';
 import { readTranslations } from './readTranslations';
 
 const OUTPUT_PATH = path.join(__dirname, '../../../assets/library/places.json');
@@ -13,7 +14,7 @@ function main(): void {
   if (packageDirectory === undefined) {
     throw new Error('Usage: tsx tools/generate/library/main.ts LIBGEONAMES_COMMON_DIRECTORY');
   }
-  const places = listCities(readTranslations(packageDirectory));
+  const places = [...listCuratedPlaces(), ...listCities(readTranslations(packageDirectory))];
   writeFileSync(OUTPUT_PATH, `${JSON.stringify(createLibraryTable(places), null, 1)}\n`);
   console.log(`Wrote ${places.length} places to ${OUTPUT_PATH}`);
 }
