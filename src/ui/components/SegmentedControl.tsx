@@ -9,11 +9,16 @@ import { Icon } from './Icon';
 import type { SelectionProps } from './Option';
 import { Touchable } from './Touchable';
 
+interface SegmentedControlProps<Value> extends SelectionProps<Value> {
+  readonly disabledValues?: readonly Value[];
+}
+
 export function SegmentedControl<Value>({
   options,
   selectedValue,
+  disabledValues = [],
   onSelect,
-}: SelectionProps<Value>): ReactElement {
+}: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const isStacked = useIsLargeText();
   const separatorStyle = isStacked ? styles.topSeparator : styles.startSeparator;
@@ -24,11 +29,14 @@ export function SegmentedControl<Value>({
     >
       {options.map(({ value, label }, index) => {
         const isSelected = value === selectedValue;
+        const isDisabled = disabledValues.includes(value);
+        const enabledColor = isSelected ? 'primary' : 'onSurface';
         return (
           <Touchable
             key={label}
             role="radio"
             aria-checked={isSelected}
+            disabled={isDisabled}
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
@@ -41,7 +49,7 @@ export function SegmentedControl<Value>({
             {isSelected && <Icon name="check" size={16} color="primary" />}
             <AppText
               variant="labelLarge"
-              color={isSelected ? 'primary' : 'onSurface'}
+              color={isDisabled ? 'outline' : enabledColor}
               align="center"
               style={styles.label}
             >
