@@ -6,6 +6,11 @@ export const idSchema = string()
 
 export const timestampSchema = string().required().datetime();
 
+export const photoUriSchema = string()
+  .matches(/^photos\/[\w-]+\.\w+$/)
+  .nullable()
+  .defined();
+
 export const latitudeSchema = number().required().min(-90).max(90);
 
 export const longitudeSchema = number().required().min(-180).max(180);

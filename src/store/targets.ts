@@ -7,6 +7,7 @@ import {
   idSchema,
   latitudeSchema,
   longitudeSchema,
+  photoUriSchema,
   timestampSchema,
 } from './fieldSchemas';
 import type { Entity } from './Table';
@@ -47,6 +48,9 @@ export const TARGET_ICONS = [
   'holySite',
 ] as const;
 export type TargetIcon = (typeof TARGET_ICONS)[number];
+
+export const TARGET_SORT_ORDERS = ['distance', 'name', 'newest'] as const;
+export type TargetSortOrder = (typeof TARGET_SORT_ORDERS)[number];
 
 const FIX_TYPES = ['single', 'float', 'fixed'] as const;
 
@@ -89,10 +93,7 @@ export const targetSchema: ObjectSchema<Target> = object({
   colour: string().required().oneOf(TARGET_COLOURS),
   icon: string().oneOf(TARGET_ICONS).nullable().defined(),
   note: targetNoteSchema,
-  photoUri: string()
-    .matches(/^photos\/[\w-]+\.\w+$/)
-    .nullable()
-    .defined(),
+  photoUri: photoUriSchema,
   accuracyM: number().min(0).nullable().defined(),
   fixType: string().oneOf(FIX_TYPES).nullable().defined(),
   showOnCompass: boolean().required(),
