@@ -5,6 +5,7 @@ import type { PreviewHandle } from '../browser/PreviewHandle';
 import { DeviceSection } from './sections/DeviceSection';
 import { LocationSection } from './sections/LocationSection';
 import { MapAndCameraSection } from './sections/MapAndCameraSection';
+import { MeasureSection } from './sections/MeasureSection';
 import { MotionSection } from './sections/MotionSection';
 import { PermissionsSection } from './sections/PermissionsSection';
 
@@ -22,4 +23,5 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Permissions', icon: 'shield-check-outline', Component: PermissionsSection },
   { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },
   { title: 'Map and camera', icon: 'camera-outline', Component: MapAndCameraSection },
+  { title: 'Measure', icon: 'ruler', Component: MeasureSection },
 ];

@@ -5,6 +5,7 @@ export type SimulatorEventType =
   | 'geocoderRequest' // The search text or the coordinates.
   | 'haptic' // The pattern.
   | 'permissionPrompt' // The permission name.
+  | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.
   | 'settingsOpened' // `app` or `location`.
   | 'sharedFile' // The file name.

@@ -2,6 +2,7 @@ import { DEFAULT_CAMERA_STATE } from './state/cameraState';
 import { DEFAULT_DEVICE_STATE } from './state/deviceState';
 import { DEFAULT_LOCATION_STATE } from './state/locationState';
 import { DEFAULT_MAP_STATE } from './state/mapState';
+import { DEFAULT_MEASURE_STATE } from './state/measureState';
 import { DEFAULT_MOTION_STATE } from './state/motionState';
 import { DEFAULT_PERMISSION_STATE } from './state/permissionState';
 import { DEFAULT_TARGET_SOURCE_STATE } from './state/targetSourceState';
@@ -12,6 +13,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_DEVICE_STATE,
   ...DEFAULT_LOCATION_STATE,
   ...DEFAULT_MAP_STATE,
+  ...DEFAULT_MEASURE_STATE,
   ...DEFAULT_MOTION_STATE,
   ...DEFAULT_PERMISSION_STATE,
   ...DEFAULT_TARGET_SOURCE_STATE,

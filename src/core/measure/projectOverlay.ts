@@ -1,0 +1,129 @@
+import { addVectors, scaleVector, type Vector3 } from '../math/vector3';
+import type { ArCamera, SurfaceHit } from './ArFrame';
+import { computePlaneAxes, type PlanePoint } from './planeAxes';
+import { computeSegmentLengthM, listSegments, type Segment } from './polyline';
+import { ViewProjector, type ViewSize } from './ViewProjector';
+
+/** The ring lies on the surface and keeps this apparent radius at any range. */
+const RETICLE_RADIUS_RAD = 0.07;
+const RETICLE_VERTEX_COUNT = 32;
+const POINT_RADIUS_DP = 6;
+const RETICLE_DOT_RADIUS_DP = 3;
+export const LABEL_SIZE_DP: ViewSize = { width: 64, height: 28 };
+
+export interface OverlayScene {
+  readonly camera: ArCamera;
+  readonly pointsM: readonly Vector3[];
+  readonly isClosed: boolean;
+  readonly reticle: SurfaceHit | null;
+}
+
+/** SVG paths and label centres, in dp. */
+export interface OverlayShapes {
+  readonly fillPath: string;
+  readonly segmentPath: string;
+  readonly pointPath: string;
+  /** From the last point to the reticle. */
+  readonly pendingSegmentPath: string;
+  readonly reticleRingPath: string;
+  readonly reticleDotPath: string;
+  /** One per segment of `listLabelledSegments`; null hides the label. */
+  readonly labelCenters: readonly (PlanePoint | null)[];
+}
+
+export const NO_OVERLAY_SHAPES: OverlayShapes = {
+  fillPath: '',
+  segmentPath: '',
+  pointPath: '',
+  pendingSegmentPath: '',
+  reticleRingPath: '',
+  reticleDotPath: '',
+  labelCenters: [],
+};
+
+/** The placed segments, followed by the pending one if there is one. */
+export function listLabelledSegments(scene: Omit<OverlayScene, 'camera'>): Segment<Vector3>[] {
+  const { pointsM, isClosed, reticle } = scene;
+  return listSegments(isClosed || !reticle ? pointsM : [...pointsM, reticle.positionM], isClosed);
+}
+
+function formatPoint({ x, y }: PlanePoint): string {
+  return `${x.toFixed(1)} ${y.toFixed(1)}`;
+}
+
+function createPolygonPath(vertices: readonly PlanePoint[]): string {
+  return vertices.length === 0 ? '' : `M${vertices.map(formatPoint).join('L')}Z`;
+}
+
+function createSegmentPath(segment: Segment<PlanePoint> | null): string {
+  return segment ? `M${formatPoint(segment.start)}L${formatPoint(segment.end)}` : '';
+}
+
+function createCirclePath(center: PlanePoint | null, radius: number): string {
+  if (center === null) {
+    return '';
+  }
+  const arc = `a${radius} ${radius} 0 1 0`;
+  const start = formatPoint({ x: center.x - radius, y: center.y });
+  return `M${start}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
+function listReticleVerticesM({ positionM, normal }: SurfaceHit, camera: ArCamera): Vector3[] {
+  const rangeM = computeSegmentLengthM({ start: camera.positionM, end: positionM });
+  const radiusM = rangeM * RETICLE_RADIUS_RAD;
+  const [xAxis, yAxis] = computePlaneAxes(normal);
+  return Array.from({ length: RETICLE_VERTEX_COUNT }, (_, index) => {
+    const angleRad = (2 * Math.PI * index) / RETICLE_VERTEX_COUNT;
+    const offsetM = addVectors(
+      scaleVector(xAxis, radiusM * Math.cos(angleRad)),
+      scaleVector(yAxis, radiusM * Math.sin(angleRad)),
+    );
+    return addVectors(positionM, offsetM);
+  });
+}
+
+/** Whether a box of `labelCount` label sizes around `center` contains `point`. */
+function isWithinLabelBox(center: PlanePoint, point: PlanePoint, labelCount: number): boolean {
+  return (
+    Math.abs(point.x - center.x) < (labelCount * LABEL_SIZE_DP.width) / 2 &&
+    Math.abs(point.y - center.y) < (labelCount * LABEL_SIZE_DP.height) / 2
+  );
+}
+
+/** Hides a label that would cover the ends of its segment or overlap an earlier label. */
+function placeLabels(segments: readonly (Segment<PlanePoint> | null)[]): (PlanePoint | null)[] {
+  const placedCenters: PlanePoint[] = [];
+  return segments.map((segment) => {
+    if (segment === null) {
+      return null;
+    }
+    const { start, end } = segment;
+    const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
+    const isOverlapping = placedCenters.some((other) => isWithinLabelBox(center, other, 2));
+    if (isOverlapping || isWithinLabelBox(center, start, 1)) {
+      return null;
+    }
+    placedCenters.push(center);
+    return center;
+  });
+}
+
+export function projectOverlay(scene: OverlayScene, viewSize: ViewSize): OverlayShapes {
+  const { camera, pointsM, isClosed, reticle } = scene;
+  const projector = new ViewProjector(camera, viewSize);
+  const segments = listLabelledSegments(scene).map((segment) => projector.projectSegment(segment));
+  const placedSegmentCount = listSegments(pointsM, isClosed).length;
+  const reticleCenter = reticle && projector.projectPoint(reticle.positionM);
+  const reticleVerticesM = reticle ? listReticleVerticesM(reticle, camera) : [];
+  return {
+    fillPath: isClosed ? createPolygonPath(projector.projectPolygon(pointsM)) : '',
+    segmentPath: segments.slice(0, placedSegmentCount).map(createSegmentPath).join(''),
+    pointPath: pointsM
+      .map((point) => createCirclePath(projector.projectPoint(point), POINT_RADIUS_DP))
+      .join(''),
+    pendingSegmentPath: segments.slice(placedSegmentCount).map(createSegmentPath).join(''),
+    reticleRingPath: createPolygonPath(projector.projectPolygon(reticleVerticesM)),
+    reticleDotPath: createCirclePath(reticleCenter, RETICLE_DOT_RADIUS_DP),
+    labelCenters: placeLabels(segments),
+  };
+}

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { canCloseOutline, type Outline } from '../../../core/measure/outline';
+import { Button } from '../../../ui/components/Button';
+import { Card } from '../../../ui/components/Card';
+import { IconButton } from '../../../ui/components/IconButton';
+import { Reading } from '../../../ui/components/Reading';
+import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { ArReading } from './describeArReading';
+
+interface ArControlsProps {
+  readonly outline: Outline;
+  readonly reading: ArReading;
+  readonly onAddPoint: () => void;
+  readonly onUndo: () => void;
+  readonly onChangeClosed: (isClosed: boolean) => void;
+  readonly onSave: () => void;
+}
+
+export function ArControls({
+  outline,
+  reading,
+  onAddPoint,
+  onUndo,
+  onChangeClosed,
+  onSave,
+}: ArControlsProps): ReactElement {
+  const { t } = useLocalization();
+  const insets = useSafeAreaInsets();
+  const isClosing = reading.pointAction === 'close';
+  // The panel extends behind the home indicator.
+  const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom + 8 };
+  return (
+    <Card style={[styles.panel, insetStyle]}>
+      <View style={styles.row}>
+        <View style={styles.reading}>
+          <Reading size="large" label={reading.caption} quantity={reading.quantity} />
+        </View>
+        <View style={styles.modes}>
+          <SegmentedControl
+            options={[
+              { value: false, label: t('measure.kinds.distance') },
+              { value: true, label: t('measure.kinds.area') },
+            ]}
+            disabledValues={canCloseOutline(outline) ? [] : [true]}
+            selectedValue={outline.isClosed}
+            onSelect={onChangeClosed}
+          />
+        </View>
+      </View>
+      <View style={[styles.row, styles.buttons]}>
+        <IconButton
+          variant="tonal"
+          icon="undo"
+          label={t('common.actions.undo')}
+          isDisabled={outline.anchors.length === 0}
+          onPress={onUndo}
+        />
+        <Button
+          icon={isClosing ? 'vector-square' : 'plus'}
+          label={t(isClosing ? 'measure.ar.closeShape' : 'measure.ar.addPoint')}
+          isDisabled={reading.pointAction === null}
+          onPress={onAddPoint}
+          style={styles.addButton}
+        />
+        <Button
+          variant="tonal"
+          label={t('common.actions.save')}
+          isDisabled={!reading.canSave}
+          onPress={onSave}
+          style={styles.saveButton}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: RADII.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 20,
+    gap: 16,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  reading: { flex: 1, paddingStart: 4 },
+  modes: { width: '52%', minWidth: 164 },
+  buttons: { flexWrap: 'wrap' },
+  addButton: { flexGrow: 3, maxWidth: '100%' },
+  saveButton: { flexGrow: 1 },
+});

@@ -1,0 +1,52 @@
+import { MM_PER_INCH, MM_PER_METRE } from '../../core/measure/rulerScale';
+import { METRES_PER_FOOT, type UnitSystem } from '../../core/units/length';
+import type { Quantity } from '../../i18n/formatters/NumberFormatter';
+import type { Formatter, Localization } from '../../i18n/Localization';
+import type { Measurement } from '../../store/measurements';
+
+const MM_PER_CM = 10;
+
+export function formatArLength(lengthM: number, formatter: Formatter): Quantity {
+  return formatter.formatLength(lengthM, { fractionDigitCount: 2 });
+}
+
+export function formatArea(areaM2: number, { formatter, units }: Localization): Quantity {
+  return units === 'metric'
+    ? formatter.formatQuantity(areaM2, 'squareMetre', { fractionDigitCount: 2 })
+    : formatter.formatQuantity(areaM2 / METRES_PER_FOOT ** 2, 'squareFoot', {
+        fractionDigitCount: 1,
+      });
+}
+
+export function formatRulerLength(
+  lengthMm: number,
+  units: UnitSystem,
+  formatter: Formatter,
+): Quantity {
+  return units === 'metric'
+    ? formatter.formatQuantity(lengthMm / MM_PER_CM, 'centimetre', { fractionDigitCount: 1 })
+    : formatter.formatQuantity(lengthMm / MM_PER_INCH, 'inch', { fractionDigitCount: 2 });
+}
+
+/** Unsigned: the instrument and its hint show the direction. */
+export function formatTilt(angleDeg: number, formatter: Formatter): Quantity {
+  return formatter.formatAngle(Math.abs(angleDeg), 1);
+}
+
+/** Formats `value` as the tool that measured it does. */
+export function formatMeasurement(
+  { kind, value, points }: Measurement,
+  localization: Localization,
+): Quantity {
+  const { formatter, units } = localization;
+  switch (kind) {
+    case 'area':
+      return formatArea(value, localization);
+    case 'level':
+      return formatTilt(value, formatter);
+    case 'distance':
+      return points.length === 0
+        ? formatRulerLength(value * MM_PER_METRE, units, formatter)
+        : formatArLength(value, formatter);
+  }
+}

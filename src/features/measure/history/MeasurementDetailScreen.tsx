@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Measurement } from '../../../store/measurements';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { Reading } from '../../../ui/components/Reading';
+import { StateView } from '../../../ui/components/StateView';
+import { useEntity } from '../../../ui/hooks/useEntity';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { formatMeasurement } from '../formatMeasurement';
+import { createShareText, listProperties } from './describeMeasurement';
+import { MeasurementActions } from './MeasurementActions';
+import { MeasurementPhoto } from './MeasurementPhoto';
+import { PhotoButton } from './PhotoButton';
+
+function MeasurementDetail({ measurement }: { readonly measurement: Measurement }): ReactElement {
+  const { shareSheet } = useRuntime().services;
+  const localization = useLocalization();
+  const showFailure = useFailureToast();
+  const { t, formatter } = localization;
+  const { name, photoUri, createdAt } = measurement;
+  const properties = listProperties(measurement, localization);
+
+  function shareMeasurement(): void {
+    shareSheet.shareText(createShareText(measurement, localization)).catch(showFailure);
+  }
+
+  const footer = (
+    <ButtonRow>
+      <PhotoButton measurement={measurement} />
+      <Button
+        icon="share-variant-outline"
+        label={t('common.actions.share')}
+        onPress={shareMeasurement}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <AppBar title={name}>
+        <MeasurementActions measurement={measurement} />
+      </AppBar>
+      <ScreenContent style={styles.content}>
+        <Reading
+          size="hero"
+          align="center"
+          label={formatter.formatDayAndTime(Date.parse(createdAt))}
+          quantity={formatMeasurement(measurement, localization)}
+        />
+        {photoUri !== null && (
+          <MeasurementPhoto key={photoUri} measurement={measurement} photoUri={photoUri} />
+        )}
+        {properties.length > 0 && (
+          <ListGroup>
+            {properties.map(({ label, value }) => (
+              <ListRow key={label} accessible title={label} value={value} />
+            ))}
+          </ListGroup>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+export function MeasurementDetailScreen({
+  route,
+}: StackScreenProps<'MeasurementDetail'>): ReactElement {
+  const { t } = useLocalization();
+  const measurement = useEntity(useRuntime().store.measurements, route.params.measurementId);
+  if (measurement !== undefined) {
+    return <MeasurementDetail measurement={measurement} />;
+  }
+  return (
+    <Screen>
+      <AppBar />
+      <ScreenContent>
+        <StateView
+          icon="trash-can-outline"
+          tone="neutral"
+          title={t('measure.detail.deleted')}
+          message={t('measure.detail.deletedMessage')}
+        />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 8, gap: 16 },
+});

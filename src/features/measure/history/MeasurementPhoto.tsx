@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import type { ArCamera } from '../../../core/measure/ArFrame';
+import { projectOverlay } from '../../../core/measure/projectOverlay';
+import { computeAspectRatio, type ViewSize } from '../../../core/measure/ViewProjector';
+import type { Measurement } from '../../../store/measurements';
+import { Banner } from '../../../ui/components/Banner';
+import { Card } from '../../../ui/components/Card';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { OutlineOverlay } from '../ar/OutlineOverlay';
+import { formatArLength } from '../formatMeasurement';
+import { useViewSize } from '../useViewSize';
+import { listSegmentLengthsM } from './describeMeasurement';
+
+interface SavedOverlayProps {
+  readonly measurement: Measurement;
+  readonly camera: ArCamera;
+  readonly viewSize: ViewSize;
+}
+
+function SavedOverlay({ measurement, camera, viewSize }: SavedOverlayProps): ReactElement {
+  const { formatter } = useLocalization();
+  const projectedShapes = projectOverlay(
+    { camera, pointsM: measurement.points, isClosed: measurement.kind === 'area', reticle: null },
+    viewSize,
+  );
+  const shapes = useDerivedValue(() => projectedShapes);
+  const labels = listSegmentLengthsM(measurement).map(
+    (lengthM) => formatArLength(lengthM, formatter).text,
+  );
+  return <OutlineOverlay shapes={shapes} labels={labels} viewSize={viewSize} />;
+}
+
+interface MeasurementPhotoProps {
+  readonly measurement: Measurement;
+  readonly photoUri: string;
+}
+
+/** An AR snapshot also shows the measured outline, in the current units. */
+export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProps): ReactElement {
+  const { fileStorage } = useRuntime().services;
+  const { t } = useLocalization();
+  const { colors, isNight } = useAppTheme();
+  const [viewSize, handleLayout] = useViewSize();
+  const [hasFailed, setHasFailed] = useState(false);
+  const camera = measurement.photoCamera;
+
+  if (hasFailed) {
+    return <Banner icon="image-off-outline" title={t('measure.photo.unreadable')} />;
+  }
+  return (
+    <Card
+      style={[styles.frame, { aspectRatio: camera ? computeAspectRatio(camera) : 1 }]}
+      onLayout={handleLayout}
+    >
+      <Image
+        accessible
+        aria-label={t('measure.photo.label')}
+        source={{ uri: fileStorage.getUri(photoUri) }}
+        resizeMode="contain"
+        style={StyleSheet.absoluteFill}
+        onError={() => setHasFailed(true)}
+      />
+      {isNight && <View style={[styles.nightFilter, { backgroundColor: colors.outline }]} />}
+      {camera && viewSize && (
+        <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { isolation: 'isolate' },
+  nightFilter: { position: 'absolute', inset: 0, mixBlendMode: 'multiply' },
+});

@@ -1,0 +1,47 @@
+import {
+  computePolylineLengthM,
+  computeSegmentLengthM,
+  listSegments,
+} from '../../../core/measure/polyline';
+import type { Localization } from '../../../i18n/Localization';
+import type { Measurement } from '../../../store/measurements';
+import { formatArLength, formatMeasurement, formatTilt } from '../formatMeasurement';
+
+interface MeasurementProperty {
+  readonly label: string;
+  readonly value: string;
+}
+
+export function listSegmentLengthsM({ points, kind }: Measurement): number[] {
+  return listSegments(points, kind === 'area').map(computeSegmentLengthM);
+}
+
+/** Everything but the name, the main value and the date. */
+export function listProperties(
+  measurement: Measurement,
+  { t, formatter }: Localization,
+): MeasurementProperty[] {
+  const { kind, points, pitchDeg, rollDeg } = measurement;
+  if (pitchDeg !== null && rollDeg !== null) {
+    return [
+      { label: t('measure.level.pitch'), value: formatTilt(pitchDeg, formatter).text },
+      { label: t('measure.level.roll'), value: formatTilt(rollDeg, formatter).text },
+    ];
+  }
+  const sides = listSegmentLengthsM(measurement).map((lengthM, index) => ({
+    label: t('measure.detail.side', { number: index + 1 }),
+    value: formatArLength(lengthM, formatter).text,
+  }));
+  if (kind === 'area') {
+    const perimeter = formatArLength(computePolylineLengthM(points, true), formatter);
+    return [{ label: t('measure.detail.perimeter'), value: perimeter.text }, ...sides];
+  }
+  return sides.length > 1 ? sides : [];
+}
+
+export function createShareText(measurement: Measurement, localization: Localization): string {
+  const { text } = formatMeasurement(measurement, localization);
+  return [{ label: measurement.name, value: text }, ...listProperties(measurement, localization)]
+    .map(({ label, value }) => label + localization.t('measure.detail.separator') + value)
+    .join('\n');
+}

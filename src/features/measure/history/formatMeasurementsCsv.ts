@@ -1,0 +1,32 @@
+import { type CsvCell, formatCsv } from '../../../core/geo-files/csvText';
+import { computePolylineLengthM } from '../../../core/measure/polyline';
+import type { Measurement } from '../../../store/measurements';
+import { listSegmentLengthsM } from './describeMeasurement';
+
+const HEADER = [
+  'name',
+  'kind',
+  'value',
+  'unit',
+  'perimeter_m',
+  'segments_m',
+  'pitch_deg',
+  'roll_deg',
+  'created_at',
+];
+
+/** Four digits resolve 0.1 mm. */
+function roundValue(value: number): number {
+  return Number(value.toFixed(4));
+}
+
+function createRow(measurement: Measurement): CsvCell[] {
+  const { name, kind, value, unit, points, pitchDeg, rollDeg, createdAt } = measurement;
+  const perimeterM = kind === 'area' ? roundValue(computePolylineLengthM(points, true)) : null;
+  const segmentsM = listSegmentLengthsM(measurement).map(roundValue).join(' ');
+  return [name, kind, roundValue(value), unit, perimeterM, segmentsM, pitchDeg, rollDeg, createdAt];
+}
+
+export function formatMeasurementsCsv(measurements: readonly Measurement[]): string {
+  return formatCsv([HEADER, ...measurements.map(createRow)]);
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { TiltAngles } from '../../../core/measure/inclination';
+import { Card } from '../../../ui/components/Card';
+import { InlineButton } from '../../../ui/components/InlineButton';
+import { Reading } from '../../../ui/components/Reading';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { formatTilt } from '../formatMeasurement';
+
+interface TiltCardProps {
+  readonly reading: TiltAngles | null;
+  readonly onRequestZero: () => void;
+}
+
+export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
+  return (
+    <Card style={[styles.card, !isLargeText && styles.row]}>
+      {(['pitch', 'roll'] as const).map((axis) => (
+        <View key={axis} style={!isLargeText && styles.cell}>
+          <Reading
+            size="small"
+            align="center"
+            label={t(`measure.level.${axis}`)}
+            quantity={reading && formatTilt(reading[`${axis}Deg`], formatter)}
+          />
+        </View>
+      ))}
+      <InlineButton label={t('measure.zeroing.action')} onPress={onRequestZero} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 14, paddingHorizontal: 8, alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Inclination } from '../../../core/measure/inclination';
+import { computeLevelOffset, type ZeroingError } from '../../../core/measure/levelOffsets';
+import type { Observable } from '../../../core/state/Observable';
+import { AppText } from '../../../ui/components/AppText';
+import { Banner } from '../../../ui/components/Banner';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { Dialog } from '../../../ui/overlays/Dialog';
+import type { LevelState } from './observeLevel';
+import { useRestingCapture } from './useRestingCapture';
+
+const ERROR_KEYS = { different_sides: 'differentSides', too_steep: 'tooSteep' } as const;
+
+interface ZeroingDialogProps {
+  readonly level: Observable<LevelState | null>;
+  readonly onDismiss: () => void;
+}
+
+/** Takes two readings, a half turn apart, and stores the offset of the side that the phone is on. */
+export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactElement {
+  const { store, feedback } = useRuntime();
+  const { t } = useLocalization();
+  const offsets = useObservable(store.levelOffsets);
+  const [firstInclination, setFirstInclination] = useState<Inclination | null>(null);
+  const [error, setError] = useState<ZeroingError | null>(null);
+
+  function finishZeroing(first: Inclination, second: Inclination): void {
+    const result = computeLevelOffset(first, second);
+    if ('error' in result) {
+      setError(result.error);
+      setFirstInclination(null);
+      feedback.announceEvent(t(`measure.zeroing.${ERROR_KEYS[result.error]}`));
+      return;
+    }
+    store.levelOffsets.setValue({ ...offsets, [first.side]: result.offset });
+    feedback.showToast({ message: t('measure.zeroing.saved') });
+    onDismiss();
+  }
+
+  const { isCapturing, startCapture } = useRestingCapture(level, (inclination) => {
+    if (firstInclination === null) {
+      setError(null);
+      setFirstInclination(inclination);
+      feedback.announceEvent(t('measure.zeroing.secondStep'));
+    } else {
+      finishZeroing(firstInclination, inclination);
+    }
+  });
+
+  function resetOffsets(): void {
+    store.levelOffsets.setValue({});
+    feedback.showToast({
+      message: t('measure.zeroing.cleared'),
+      actions: [
+        { label: t('common.actions.undo'), onPress: () => store.levelOffsets.setValue(offsets) },
+      ],
+    });
+    onDismiss();
+  }
+
+  return (
+    <Dialog
+      icon={firstInclination ? 'rotate-right' : 'spirit-level'}
+      title={t('measure.zeroing.title')}
+      onDismiss={onDismiss}
+    >
+      {error && (
+        <Banner
+          tone="error"
+          icon="alert-circle"
+          title={t(`measure.zeroing.${ERROR_KEYS[error]}`)}
+        />
+      )}
+      <AppText color="onSurfaceVariant" align="center">
+        {t(firstInclination ? 'measure.zeroing.secondStep' : 'measure.zeroing.firstStep')}
+      </AppText>
+      <ButtonRow>
+        <Button variant="tonal" label={t('common.actions.cancel')} onPress={onDismiss} />
+        <Button
+          label={t(isCapturing ? 'measure.zeroing.keepStill' : 'common.actions.continue')}
+          isDisabled={isCapturing}
+          onPress={startCapture}
+        />
+      </ButtonRow>
+      {Object.keys(offsets).length > 0 && (
+        <Button variant="text" label={t('measure.reset')} onPress={resetOffsets} />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,65 @@
+import { invertQuaternion, rotateVector } from '../../../core/math/quaternion';
+import { GravityAverager } from '../../../core/measure/GravityAverager';
+import {
+  computeInclination,
+  computeSlopeDeg,
+  type Inclination,
+} from '../../../core/measure/inclination';
+import { subtractOffset } from '../../../core/measure/levelOffsets';
+import { combineSubscriptions } from '../../../core/state/EventStream';
+import { createObservable, type Observable } from '../../../core/state/Observable';
+import type { BaseRuntime } from '../../../runtime/BaseRuntime';
+
+const UP = { x: 0, y: 0, z: 1 };
+// The exit threshold is larger, so that noise does not repeat the haptic.
+const LEVEL_ENTRY_DEG = 0.15;
+const LEVEL_EXIT_DEG = 0.35;
+
+/** An inclination with the user's zero applied. */
+export interface LevelReading extends Inclination {
+  readonly slopeDeg: number;
+  readonly isLevel: boolean;
+}
+
+export interface LevelState extends LevelReading {
+  readonly timestampMs: number;
+  /** Without the user's zero. Null while the phone moves. */
+  readonly restingInclination: Inclination | null;
+}
+
+export function observeLevel({
+  orientation,
+  motionSamples,
+  store,
+}: Pick<BaseRuntime, 'orientation' | 'motionSamples' | 'store'>): Observable<LevelState | null> {
+  const level = createObservable<LevelState | null>(null, startLevel);
+
+  function startLevel(): () => void {
+    const averager = new GravityAverager();
+    return combineSubscriptions(
+      motionSamples.subscribe((samples) => samples.forEach((sample) => averager.addSample(sample))),
+      orientation.subscribe((estimate) => {
+        if (estimate === null) {
+          return;
+        }
+        const previous = level.getValue();
+        const restingGravityMps2 = averager.getRestingGravityMps2();
+        const upward =
+          restingGravityMps2 ?? rotateVector(invertQuaternion(estimate.deviceToMagneticEnu), UP);
+        const rawInclination = computeInclination(upward, previous?.side ?? 'back');
+        const inclination = subtractOffset(rawInclination, store.levelOffsets.getValue());
+        const slopeDeg = computeSlopeDeg(inclination);
+        level.setValue({
+          ...inclination,
+          slopeDeg,
+          isLevel: slopeDeg < (previous?.isLevel ? LEVEL_EXIT_DEG : LEVEL_ENTRY_DEG),
+          timestampMs: estimate.timestampMs,
+          restingInclination: restingGravityMps2 && rawInclination,
+        });
+      }),
+      () => level.setValue(null),
+    );
+  }
+
+  return level;
+}

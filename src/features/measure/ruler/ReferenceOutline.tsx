@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReferenceObject } from '../../../core/measure/rulerScale';
+import { Icon } from '../../../ui/components/Icon';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
+import { ZERO_OFFSET_DP } from './Caliper';
+
+interface ReferenceOutlineProps {
+  readonly reference: ReferenceObject;
+  readonly heightDp: number;
+}
+
+/** Shows where the object lies. A card is wider than most phones, so it continues past one edge. */
+export function ReferenceOutline({ reference, heightDp }: ReferenceOutlineProps): ReactElement {
+  const { colors } = useAppTheme();
+  const isCard = reference === 'card';
+  return (
+    <View
+      style={[
+        styles.outline,
+        { height: heightDp, borderColor: colors.primary, backgroundColor: colors.primaryContainer },
+        isCard ? styles.card : styles.coin,
+      ]}
+    >
+      <Icon
+        name={isCard ? 'credit-card-chip-outline' : 'circle-double'}
+        size={56}
+        color="primary"
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  outline: {
+    marginTop: ZERO_OFFSET_DP,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  card: { marginStart: 56, marginEnd: -RADII.card, borderRadius: RADII.card },
+  coin: { alignSelf: 'center', aspectRatio: 1, borderRadius: RADII.full },
+});

@@ -1,0 +1,28 @@
+import { addMeasurement, type Measurement, type MeasurementDraft } from '../../store/measurements';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { formatMeasurement } from './formatMeasurement';
+
+/** Returns a function that saves under a default name and shows a toast that opens the result. */
+export function useSaveMeasurement(): (draft: Omit<MeasurementDraft, 'name'>) => Measurement {
+  const { store, feedback } = useRuntime();
+  const localization = useLocalization();
+  const navigation = useAppNavigation();
+  const { t } = localization;
+
+  return (draft) => {
+    const measurement = addMeasurement(store, { ...draft, name: t(`measure.kinds.${draft.kind}`) });
+    feedback.showToast({
+      message: t('measure.saved', { value: formatMeasurement(measurement, localization).text }),
+      actions: [
+        {
+          label: t('measure.view'),
+          onPress: () =>
+            navigation.navigate('MeasurementDetail', { measurementId: measurement.id }),
+        },
+      ],
+    });
+    return measurement;
+  };
+}
