@@ -32,7 +32,7 @@ function convertToPlanarPolygon(rings: Position[][]): Position[][] {
 }
 
 function writeWorldOutline(): void {
-  const topology = JSON.parse(
+  const topology: Parameters<typeof feature>[0] = JSON.parse(
     readFileSync(require.resolve('world-atlas/countries-50m.json'), 'utf8'),
   );
   const countries = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;

@@ -2,17 +2,20 @@ import type { ReactElement } from 'react';
 
 import { NORTH_REFERENCES } from '../../store/settings';
 import { ListGroup } from '../../ui/components/ListGroup';
+import { ListRow } from '../../ui/components/ListRow';
 import { SectionHeader } from '../../ui/components/SectionHeader';
 import { SwitchRow } from '../../ui/components/SwitchRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
+import { useAppNavigation } from '../../ui/navigation/routes';
 import { OptionRow } from './OptionRow';
 import { RefreshModeRow } from './RefreshModeRow';
 
 export function NavigationSection(): ReactElement {
   const { store } = useRuntime();
   const { t } = useLocalization();
+  const navigation = useAppNavigation();
   const settings = useSettings();
   return (
     <>
@@ -30,6 +33,12 @@ export function NavigationSection(): ReactElement {
           onSelect={(northRef) => store.updateSettings({ northRef })}
         />
         <RefreshModeRow />
+        <ListRow
+          hasChevron
+          icon="map-outline"
+          title={t('map.offlineMaps.title')}
+          onPress={() => navigation.navigate('OfflineMaps')}
+        />
         <SwitchRow
           icon="vibrate"
           title={t('settings.haptics')}
