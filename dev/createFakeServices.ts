@@ -1,5 +1,6 @@
 import type { Services } from '../src/services/Services';
 import { createFakeGeocoder } from './fakeGeocoder';
+import { createFakeAugmentedReality } from './fakes/ar/fakeAugmentedReality';
 import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
@@ -7,6 +8,7 @@ import { createFakeClock } from './fakes/fakeClock';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
 import { createFakeDatabase } from './fakes/fakeDatabase';
 import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
+import { createFakeDisplay } from './fakes/fakeDisplay';
 import { createFakeFilePicker } from './fakes/fakeFilePicker';
 import { createFakeFileStorage } from './fakes/fakeFileStorage';
 import { createFakeHaptics } from './fakes/fakeHaptics';
@@ -30,12 +32,14 @@ export function createFakeServices(simulator: Simulator): Services {
   const fileStorage = createFakeFileStorage(simulator);
   return {
     appLifecycle: createFakeAppLifecycle(simulator),
+    augmentedReality: createFakeAugmentedReality(simulator, fileStorage),
     camera: createFakeCamera(simulator),
     clipboard: createFakeClipboard(simulator),
     clock: createFakeClock(simulator),
     connectivity: createFakeConnectivity(simulator),
     database: createFakeDatabase(simulator),
     deviceLocale: createFakeDeviceLocale(simulator),
+    display: createFakeDisplay(simulator),
     filePicker: createFakeFilePicker(simulator, fileStorage),
     fileStorage,
     geocoder: createFakeGeocoder(simulator),

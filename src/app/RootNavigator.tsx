@@ -5,6 +5,10 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CompassScreen } from '../features/compass/CompassScreen';
+import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';
+import { MeasurementHistoryScreen } from '../features/measure/history/MeasurementHistoryScreen';
+import { MeasureScreen } from '../features/measure/MeasureScreen';
+import { RulerCalibrationScreen } from '../features/measure/ruler/RulerCalibrationScreen';
 import { NavigateScreen } from '../features/navigate/NavigateScreen';
 import { OfflineMapsScreen } from '../features/offline-maps/OfflineMapsScreen';
 import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
@@ -62,6 +66,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
 
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
+            <Stack.Screen name="Measure" component={MeasureScreen} />
+            <Stack.Screen name="MeasurementDetail" component={MeasurementDetailScreen} />
+            <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
+            <Stack.Screen name="RulerCalibration" component={RulerCalibrationScreen} />
+
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         ) : (

@@ -4,6 +4,7 @@ import { common } from './locales/common';
 import { compass } from './locales/compass';
 import { guidance } from './locales/guidance';
 import { map } from './locales/map';
+import { measure } from './locales/measure';
 import { navigate } from './locales/navigate';
 import { onboarding } from './locales/onboarding';
 import { settings } from './locales/settings';
@@ -18,6 +19,7 @@ const FEATURE_RESOURCES = {
   compass,
   guidance,
   map,
+  measure,
   navigate,
   onboarding,
   targets,

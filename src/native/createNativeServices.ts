@@ -7,6 +7,7 @@ import * as keepAwake from '@sayem314/react-native-keep-awake';
 import {
   AccessibilityInfo,
   AppState,
+  Dimensions,
   I18nManager,
   Linking,
   PermissionsAndroid,
@@ -28,12 +29,15 @@ import { BUILD_CONFIGURATION } from './buildConfiguration';
 import { createCamera } from './camera/createCamera';
 import { createAndroidPermissions } from './createAndroidPermissions';
 import { createAndroidAppLifecycle, createIosAppLifecycle } from './createAppLifecycle';
+import { createArView } from './createArView';
+import { createAugmentedReality } from './createAugmentedReality';
 import { createClipboard } from './createClipboard';
 import { createClock } from './createClock';
 import { createConnectivity } from './createConnectivity';
 import { createDatabase } from './createDatabase';
 import { createDataDirectory } from './createDataDirectory';
 import { createDeviceLocale } from './createDeviceLocale';
+import { createDisplay } from './createDisplay';
 import { createFilePicker } from './createFilePicker';
 import { createFileStorage } from './createFileStorage';
 import { createHaptics } from './createHaptics';
@@ -50,7 +54,10 @@ import { createScreenWakeLock } from './createScreenWakeLock';
 import { createShareSheet } from './createShareSheet';
 import { createTicker } from './createTicker';
 import { createMapRenderer } from './map/createMapRenderer';
+import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
 import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
+import { nativeAugmentedReality } from './specs/NativeAugmentedReality';
+import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
@@ -73,12 +80,19 @@ export function createNativeServices(): Services {
 
   return {
     appLifecycle,
+    augmentedReality: createAugmentedReality({
+      nativeModule: nativeAugmentedReality,
+      ArView: createArView(NativeArView, arViewCommands, dataDirectory),
+      linking: Linking,
+      platform,
+    }),
     camera: createCamera(),
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),
     connectivity: createConnectivity(netInfo, platform),
     database: createDatabase(openConnection, dataDirectory),
     deviceLocale: createDeviceLocale(localize),
+    display: createDisplay(Dimensions, nativeDisplay),
     filePicker: createFilePicker({
       documentPicker,
       imagePicker,

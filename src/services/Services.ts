@@ -1,10 +1,12 @@
 import type { AppLifecycle } from './AppLifecycle';
+import type { AugmentedReality } from './AugmentedReality';
 import type { Camera } from './Camera';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
 import type { Database } from './Database';
 import type { DeviceLocale } from './DeviceLocale';
+import type { Display } from './Display';
 import type { FilePicker } from './FilePicker';
 import type { FileStorage } from './FileStorage';
 import type { Geocoder } from './Geocoder';
@@ -25,12 +27,14 @@ import type { Ticker } from './Ticker';
 /** Every device and network capability. An entry point creates the object and passes it in. */
 export interface Services {
   readonly appLifecycle: AppLifecycle;
+  readonly augmentedReality: AugmentedReality;
   readonly camera: Camera;
   readonly clipboard: Clipboard;
   readonly clock: Clock;
   readonly connectivity: Connectivity;
   readonly database: Database;
   readonly deviceLocale: DeviceLocale;
+  readonly display: Display;
   readonly filePicker: FilePicker;
   readonly fileStorage: FileStorage;
   /** Null in a build that has no geocoder address. */

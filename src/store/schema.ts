@@ -1,10 +1,13 @@
 import type { Store } from 'tinybase';
 
+import type { LevelOffsets } from '../core/measure/levelOffsets';
+import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
 import type { MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
 import { createNullableValue, createStoredValue } from './createStoredValue';
 import type { KnownPosition } from './KnownPosition';
+import type { Measurement } from './measurements';
 import type { OfflineMap } from './offlineMaps';
 import type { Settings } from './settings';
 import { createTable, type Table } from './Table';
@@ -14,6 +17,7 @@ import type { Target, TargetSortOrder } from './targets';
 export interface StoreSchema {
   readonly targets: Table<Target>;
   readonly collections: Table<Collection>;
+  readonly measurements: Table<Measurement>;
 
   readonly settings: MutableObservable<Settings>;
 
@@ -22,6 +26,9 @@ export interface StoreSchema {
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
   readonly targetSortOrder: MutableObservable<TargetSortOrder>;
+  readonly rulerCalibration: MutableObservable<RulerCalibration | null>;
+  readonly levelOffsets: MutableObservable<LevelOffsets>;
+  readonly hasAcceptedArNotice: MutableObservable<boolean>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
   /** The direction for which the app restarted; null once that direction is in effect. */
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
@@ -33,6 +40,7 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
   return {
     targets: createTable(store, 'targets'),
     collections: createTable(store, 'collections'),
+    measurements: createTable(store, 'measurements'),
 
     settings: createStoredValue(store, 'settings', defaultSettings),
 
@@ -40,6 +48,9 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),
+    rulerCalibration: createNullableValue(store, 'rulerCalibration'),
+    levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
+    hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
     pendingGeoLink: createNullableValue(store, 'pendingGeoLink'),

@@ -22,6 +22,11 @@ export type StackRoutes = {
   TargetDetail: { targetId: string };
 
   OfflineMaps: undefined;
+  Measure: undefined;
+  MeasurementDetail: { measurementId: string };
+  MeasurementHistory: undefined;
+  RulerCalibration: undefined;
+
   Settings: undefined;
 };
 
