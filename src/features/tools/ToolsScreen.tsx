@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '../../ui/components/IconTile';
 import { ListGroup } from '../../ui/components/ListGroup';
@@ -7,6 +8,8 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { MeasureIllustration } from './toolIllustrations';
+import { ToolTile } from './ToolTile';
 
 export function ToolsScreen(): ReactElement {
   const { t } = useLocalization();
@@ -15,6 +18,11 @@ export function ToolsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('tools.title')} />
       <ScreenContent>
+        <View style={styles.grid}>
+          <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>
+            <MeasureIllustration />
+          </ToolTile>
+        </View>
         <ListGroup>
           <ListRow
             leading={<IconTile icon="cog-outline" />}
@@ -28,3 +36,7 @@ export function ToolsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 12, marginTop: 4, marginBottom: 12 },
+});
