@@ -1,9 +1,11 @@
 import type { Runtime } from '../../src/runtime/Runtime';
+import { loadSampleMeasurements } from './loadSampleMeasurements';
 import { loadSampleTargets } from './loadSampleTargets';
 
 /** A loader uses fixed IDs, so loading twice adds nothing. */
 const LOADERS = {
   targets: loadSampleTargets,
+  measurements: loadSampleMeasurements,
 } satisfies Record<string, (runtime: Runtime) => void | Promise<void>>;
 
 export type SampleDataName = keyof typeof LOADERS;

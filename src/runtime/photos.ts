@@ -8,7 +8,7 @@ type PhotoOwnerTable = Observable<readonly { readonly photoUri: string | null }[
 
 /** Every table whose entities have a `photoUri`. The photos of an unlisted table are deleted. */
 function listPhotoOwnerTables(store: AppStore): PhotoOwnerTable[] {
-  return [store.targets];
+  return [store.targets, store.measurements];
 }
 
 /** The `photoUri` of every entity that has one. */
