@@ -15,8 +15,12 @@ import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
+import { CollectionsScreen } from '../features/targets/collections/CollectionsScreen';
 import { TargetDetailScreen } from '../features/targets/detail/TargetDetailScreen';
+import { TargetMapScreen } from '../features/targets/detail/TargetMapScreen';
 import { EditTargetScreen } from '../features/targets/form/EditTargetScreen';
+import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLinkHooks';
+import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { useObservable } from '../ui/hooks/useObservable';
@@ -29,6 +33,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function TabNavigator(): ReactElement {
+  useGeoLinkOpener();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -46,6 +51,7 @@ export function RootNavigator(): ReactElement {
   const { colors, dark } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const hasCompletedOnboarding = useObservable(store.hasCompletedOnboarding);
+  useGeoLinkReceiver();
   return (
     <NavigationContainer
       direction={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'}
@@ -62,8 +68,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Navigate" component={NavigateScreen} />
 
             <Stack.Screen name="AddTarget" component={AddTargetScreen} />
+            <Stack.Screen name="Collections" component={CollectionsScreen} />
             <Stack.Screen name="EditTarget" component={EditTargetScreen} />
+            <Stack.Screen name="ImportTargets" component={ImportTargetsScreen} />
             <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
+            <Stack.Screen name="TargetMap" component={TargetMapScreen} />
 
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="Measure" component={MeasureScreen} />

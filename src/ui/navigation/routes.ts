@@ -17,9 +17,13 @@ export type StackRoutes = {
   Calibration: undefined;
   Navigate: { targetId: string };
 
-  AddTarget: undefined;
+  /** `text` is any location text, such as a `geo:` link. */
+  AddTarget: { tab?: 'library'; text?: string } | undefined;
+  Collections: undefined;
   EditTarget: { targetId: string };
+  ImportTargets: undefined;
   TargetDetail: { targetId: string };
+  TargetMap: { targetId: string };
 
   OfflineMaps: undefined;
   Measure: undefined;
