@@ -50,3 +50,17 @@ test('consumeState returns a state once', () => {
   const filter = createPredictedFilter();
   expect([filter.consumeState(POSITION), filter.consumeState(POSITION)]).toEqual([2, 0]);
 });
+
+test('appendState adds an uncorrelated state', () => {
+  const filter = createPredictedFilter();
+  const index = filter.appendState(7, 3);
+  filter.applyMeasurement([1, 0, 0], 10, 25);
+  expect([filter.getState(index), filter.getStandardDeviation(index)]).toEqual([7, 3]);
+});
+
+test('removeState moves the later states down with their variances', () => {
+  const filter = createPredictedFilter();
+  const expected = [filter.getState(VELOCITY), filter.getStandardDeviation(VELOCITY)];
+  filter.removeState(POSITION);
+  expect([filter.getState(0), filter.getStandardDeviation(0)]).toEqual(expected);
+});

@@ -45,6 +45,23 @@ export class KalmanFilter {
     this.covariance[index][index] = standardDeviation * standardDeviation;
   }
 
+  /** Adds a state that is uncorrelated with the others, and returns its index. */
+  appendState(value: number, standardDeviation: number): number {
+    const index = this.state.length;
+    this.state.push(value);
+    this.covariance.forEach((row) => row.push(0));
+    this.covariance.push([...this.state]);
+    this.resetState(index, value, standardDeviation);
+    return index;
+  }
+
+  /** The indices of the later states decrease by one. */
+  removeState(index: number): void {
+    this.state.splice(index, 1);
+    this.covariance.splice(index, 1);
+    this.covariance.forEach((row) => row.splice(index, 1));
+  }
+
   /** Prediction step: state[targetIndex] += factor * state[sourceIndex]. Indices may be equal. */
   addScaledState(targetIndex: number, sourceIndex: number, factor: number): void {
     const { state, covariance } = this;
@@ -73,7 +90,7 @@ export class KalmanFilter {
   applyMeasurement(jacobian: readonly number[], innovation: number, variance: number): void {
     const { state, covariance } = this;
     const stateCount = state.length;
-    const crossCovariance = covariance.map((row) => sumProducts(row, jacobian));
+    const crossCovariance = this.computeCrossCovariance(jacobian);
     const innovationVariance = sumProducts(crossCovariance, jacobian) + variance;
     for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
       const gain = crossCovariance[rowIndex] / innovationVariance;
@@ -83,6 +100,22 @@ export class KalmanFilter {
         row[columnIndex] -= gain * crossCovariance[columnIndex];
       }
     }
+  }
+
+  /** The covariance times `jacobian`. The covariance is symmetric, so a zero skips a whole row. */
+  private computeCrossCovariance(jacobian: readonly number[]): number[] {
+    const stateCount = this.state.length;
+    const crossCovariance = this.state.slice().fill(0);
+    for (let rowIndex = 0; rowIndex < stateCount; rowIndex++) {
+      const derivative = jacobian[rowIndex];
+      if (derivative !== 0) {
+        const row = this.covariance[rowIndex];
+        for (let columnIndex = 0; columnIndex < stateCount; columnIndex++) {
+          crossCovariance[columnIndex] += derivative * row[columnIndex];
+        }
+      }
+    }
+    return crossCovariance;
   }
 }
 
