@@ -25,7 +25,9 @@ const MINIMUM_CHANGE_DEG = 0.1;
  * An angle that springs along the shortest arc. The shared value is unwrapped, so it can leave
  * [0, 360). The first angle is applied without animation.
  */
-export function useAnimatedAngle(): [SharedValue<number>, (angleDeg: number) => void] {
+export function useAnimatedAngle(
+  minimumChangeDeg = MINIMUM_CHANGE_DEG,
+): [SharedValue<number>, (angleDeg: number) => void] {
   const animatedAngleDeg = useSharedValue(0);
   const destinationDegRef = useRef<number | null>(null);
   const setAngle = useCallback(
@@ -36,12 +38,12 @@ export function useAnimatedAngle(): [SharedValue<number>, (angleDeg: number) => 
         return;
       }
       const changeDeg = normalizeSignedDegrees(angleDeg - destinationDegRef.current);
-      if (Math.abs(changeDeg) >= MINIMUM_CHANGE_DEG) {
+      if (Math.abs(changeDeg) >= minimumChangeDeg) {
         destinationDegRef.current += changeDeg;
         animatedAngleDeg.set(withSpring(destinationDegRef.current, INSTRUMENT_SPRING));
       }
     },
-    [animatedAngleDeg],
+    [animatedAngleDeg, minimumChangeDeg],
   );
   return [animatedAngleDeg, setAngle];
 }
