@@ -11,12 +11,15 @@ interface LocationBannerProps extends Pick<BannerProps, 'style'> {
   readonly state: PositionState;
   /** Offered while the signal is lost and a last position exists. */
   readonly lostSignalAction?: BannerProps['action'];
+  /** Replaces the sentence about what needs the location. */
+  readonly message?: string;
 }
 
 /** Says why there is no current position and offers the fix. Renders nothing when there is one. */
 export function LocationBanner({
   state,
   lostSignalAction,
+  message,
   style,
 }: LocationBannerProps): ReactElement | null {
   const { permissions, services } = useRuntime();
@@ -42,7 +45,7 @@ export function LocationBanner({
     <Banner
       icon={status === 'searching' ? 'pending' : 'map-marker-off-outline'}
       title={t(`common.location.${status}.title`)}
-      message={t(`common.location.${status}.message`)}
+      message={message ?? t(`common.location.${status}.message`)}
       action={
         status === 'searching'
           ? undefined
