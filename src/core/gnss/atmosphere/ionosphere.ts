@@ -18,7 +18,9 @@ export const DEFAULT_IONOSPHERE_PARAMETERS: IonosphereParameters = {
 const NIGHT_DELAY_S = 5e-9;
 const PEAK_LOCAL_TIME_S = 50_400;
 const MINIMUM_PERIOD_S = 72_000;
-const SHELL_HEIGHT_M = 350_000;
+
+/** The ionosphere is modelled as a thin shell at this height. */
+export const IONOSPHERE_HEIGHT_M = 350_000;
 
 function evaluatePolynomial(coefficients: readonly number[], argument: number): number {
   return coefficients.reduceRight((sum, coefficient) => sum * argument + coefficient, 0);
@@ -32,7 +34,7 @@ export function getIonosphereFrequencyFactor(frequencyHz: number): number {
 /** The slant delay divided by the vertical delay, for a thin shell. */
 export function computeIonosphereSlantFactor(elevationRad: number): number {
   const sinZenithAtShell =
-    (MEAN_EARTH_RADIUS_M * Math.cos(elevationRad)) / (MEAN_EARTH_RADIUS_M + SHELL_HEIGHT_M);
+    (MEAN_EARTH_RADIUS_M * Math.cos(elevationRad)) / (MEAN_EARTH_RADIUS_M + IONOSPHERE_HEIGHT_M);
   return 1 / Math.sqrt(1 - sinZenithAtShell ** 2);
 }
 

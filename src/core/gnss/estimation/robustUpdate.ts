@@ -1,5 +1,4 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { computeMedian } from '../../math/statistics';
 import {
   createNormalEquations,
   invertSymmetricMatrix,
@@ -7,12 +6,13 @@ import {
   solveTriangularEquations,
   triangulateEquations,
 } from './normalEquations';
+import { selectMedian } from './selectMedian';
 
-// A Kalman update that tolerates outliers: iteratively reweighted least squares with the Cauchy loss
-// (Holland and Welsch, 1977) over the filter's prediction and a batch of measurements.
+// A Kalman update that tolerates outliers: iteratively reweighted least squares (Holland and Welsch,
+// 1977) over the filter's prediction and a batch of measurements.
 
 export interface Measurement {
-  /** The derivative by each state of `MeasurementBatch.stateIndices`. */
+  /** The derivative by each state of `MeasurementBatch.stateIndices`. Trailing zeros are optional. */
   readonly coefficients: readonly number[];
   /** The measured minus the predicted value. */
   readonly innovation: number;
@@ -28,18 +28,20 @@ export interface MeasurementBatch {
 
 export interface RobustFit {
   readonly stateIndices: readonly number[];
-  /** Of each measurement after the fit, in standard deviations. */
+  /** Each measurement minus its fitted value, in standard deviations. */
   readonly normalizedResiduals: readonly number[];
-  /** The spread of the residuals relative to the stated standard deviations. At least 1. */
+  /** The spread of the residuals divided by the stated standard deviations. At least 1. */
   readonly scale: number;
   /** The weighted measurements, without the prediction. */
   readonly equations: NormalEquations;
 }
 
-const ITERATION_COUNT = 4;
+const REWEIGHTING_ITERATION_COUNT = 4;
 
 /** The standard deviation of a normal distribution divided by its median absolute value. */
 const MEDIAN_TO_STANDARD_DEVIATION = 1.4826;
+
+const UNCONSTRAINED_VARIANCE = 1e6;
 
 /** The weight is one half at a residual of `halfWeightResidual`. */
 export function computeCauchyWeight(residual: number, halfWeightResidual: number): number {
@@ -48,22 +50,19 @@ export function computeCauchyWeight(residual: number, halfWeightResidual: number
 }
 
 function estimateScale(normalizedResiduals: readonly number[]): number {
-  return Math.max(
-    1,
-    MEDIAN_TO_STANDARD_DEVIATION * computeMedian(normalizedResiduals.map(Math.abs)),
-  );
+  const medianMagnitude = selectMedian(normalizedResiduals.map(Math.abs));
+  return Math.max(1, MEDIAN_TO_STANDARD_DEVIATION * medianMagnitude);
 }
 
 function computeNormalizedResidual(
-  measurement: Measurement,
+  { coefficients, innovation, standardDeviation }: Measurement,
   corrections: readonly number[],
 ): number {
-  const { coefficients } = measurement;
-  let residual = measurement.innovation;
-  for (let index = 0, count = corrections.length; index < count; index++) {
+  let residual = innovation;
+  for (let index = 0, count = coefficients.length; index < count; index++) {
     residual -= coefficients[index] * corrections[index];
   }
-  return residual / measurement.standardDeviation;
+  return residual / standardDeviation;
 }
 
 function accumulateMeasurement(
@@ -74,14 +73,15 @@ function accumulateMeasurement(
   const { coefficients, innovation, standardDeviation } = measurement;
   const information = weight / (standardDeviation * standardDeviation);
   const count = coefficients.length;
-  for (let rowIndex = 0; rowIndex < count; rowIndex++) {
-    const factor = information * coefficients[rowIndex];
+  const rightColumnIndex = equations.length;
+  // The outer loop is over columns, so that the zeros near the end skip the longest inner loops.
+  for (let columnIndex = 0; columnIndex < count; columnIndex++) {
+    const factor = information * coefficients[columnIndex];
     if (factor !== 0) {
-      const row = equations[rowIndex];
-      for (let columnIndex = rowIndex; columnIndex < count; columnIndex++) {
-        row[columnIndex] += factor * coefficients[columnIndex];
+      for (let rowIndex = 0; rowIndex <= columnIndex; rowIndex++) {
+        equations[rowIndex][columnIndex] += factor * coefficients[rowIndex];
       }
-      row[count] += factor * innovation;
+      equations[columnIndex][rightColumnIndex] += factor * innovation;
     }
   }
 }
@@ -102,28 +102,33 @@ function solveWithPrior(
   return solveTriangularEquations(rows);
 }
 
-/** Weights the measurements by their agreement with each other and with `filter`, which is not changed. */
-export function fitMeasurements(filter: KalmanFilter, batch: MeasurementBatch): RobustFit {
-  const { stateIndices, measurements, computeWeight } = batch;
+/**
+ * Weights the measurements by their agreement with each other and with `filter`, which is not changed.
+ * The prediction of `unconstrainedStates` is ignored.
+ */
+export function fitMeasurements(
+  filter: KalmanFilter,
+  { stateIndices, measurements, computeWeight }: MeasurementBatch,
+  unconstrainedStates: readonly number[] = [],
+): RobustFit {
   const priorInformation = invertSymmetricMatrix(
-    stateIndices.map((rowIndex) =>
-      stateIndices.map((columnIndex) => filter.getCovariance(rowIndex, columnIndex)),
-    ),
+    stateIndices.map((rowState, rowIndex) => {
+      const row = stateIndices.map((columnState) => filter.getCovariance(rowState, columnState));
+      row[rowIndex] += unconstrainedStates.includes(rowState) ? UNCONSTRAINED_VARIANCE : 0;
+      return row;
+    }),
   );
   let normalizedResiduals = measurements.map(
     ({ innovation, standardDeviation }) => innovation / standardDeviation,
   );
   let equations: NormalEquations = [];
   let scale = 1;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < REWEIGHTING_ITERATION_COUNT; iteration++) {
     scale = estimateScale(normalizedResiduals);
     equations = createNormalEquations(stateIndices.length);
     for (let index = 0; index < measurements.length; index++) {
-      accumulateMeasurement(
-        equations,
-        measurements[index],
-        computeWeight(normalizedResiduals[index] / scale),
-      );
+      const weight = computeWeight(normalizedResiduals[index] / scale);
+      accumulateMeasurement(equations, measurements[index], weight);
     }
     const corrections = solveWithPrior(equations, priorInformation);
     normalizedResiduals = measurements.map((measurement) =>

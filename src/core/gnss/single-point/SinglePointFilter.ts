@@ -1,14 +1,15 @@
 import { convertEnuToEcef } from '../../geodesy/ecef';
-import { normalizeDegrees, toDegrees, toRadians } from '../../math/angles';
+import { toRadians } from '../../math/angles';
 import { addVectors, type Vector3 } from '../../math/vector3';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
-import { applyFit } from '../estimation/robustUpdate';
+import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
-import type { SatelliteId } from '../model/SatelliteId';
-import type { Solution, SolutionSatellite } from '../model/Solution';
+import type { Solution } from '../model/Solution';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
+import { AccuracyEstimator } from './AccuracyEstimator';
 import { applyCarrierPhaseUpdate } from './carrierPhaseUpdate';
+import { DivergenceDetector } from './DivergenceDetector';
 import { applyDopplerUpdate } from './dopplerUpdate';
 import {
   CLOCK_STATE,
@@ -18,49 +19,55 @@ import {
   predictStates,
   VELOCITY_STATES,
 } from './filterStates';
-import { fitPseudoranges } from './pseudorangeUpdate';
+import { listSolutionSatellites } from './listSolutionSatellites';
+import { preparePseudorangeBatch } from './pseudorangeBatch';
 import type { SelectedSatellite } from './selectSatellites';
-import { computeSignalResiduals, type SignalResidual } from './signalResiduals';
+import { SignalHistory } from './SignalHistory';
+import { computeSignalResiduals } from './signalResiduals';
 import { applyZeroDisplacement, StationarityDetector } from './StationarityDetector';
 
-const ELEVATION_MASK_DEG = 10;
-const MAXIMUM_RESIDUAL_SCALE = 20;
-const MAXIMUM_USED_RESIDUAL = 5;
-const MOVING_VF = 2;
-const STATIONARY_VF = 4;
-const SCALE_POWER = 2;
+const ELEVATION_MASK_RAD = toRadians(10);
 
-function listSatellites(
-  signals: readonly SignalResidual[],
-  usedSignals: readonly SignalResidual[],
-): SolutionSatellite[] {
-  const satellites = new Map<SatelliteId, SolutionSatellite>();
-  const usedIds = new Set(usedSignals.map(({ observation }) => observation.satelliteId));
-  for (const { observation, geometry } of signals) {
-    const { satelliteId, cn0DbHz } = observation;
-    if ((cn0DbHz ?? 0) >= (satellites.get(satelliteId)?.cn0DbHz ?? 0)) {
-      satellites.set(satelliteId, {
-        satelliteId,
-        azimuthDeg: normalizeDegrees(toDegrees(geometry.azimuthRad)),
-        elevationDeg: toDegrees(geometry.elevationRad),
-        cn0DbHz,
-        isUsed: usedIds.has(satelliteId),
-      });
-    }
+/** In standard deviations. A pseudorange with a larger residual has almost no weight. */
+const MAXIMUM_USED_RESIDUAL = 5;
+
+// Pseudoranges within these times share their multipath error and count as one measurement. The
+// reflections change slowly while the antenna is at rest.
+const MOVING_CORRELATION_TIME_S = 3;
+const STATIONARY_CORRELATION_TIME_S = 15;
+
+/** `intervalS` is 0 in the first epoch, which is weighted like one second at rest. */
+function countCorrelatedEpochs(intervalS: number, isStationary: boolean): number {
+  if (intervalS === 0) {
+    return STATIONARY_CORRELATION_TIME_S;
   }
-  return Array.from(satellites.values());
+  const correlationTimeS = isStationary ? STATIONARY_CORRELATION_TIME_S : MOVING_CORRELATION_TIME_S;
+  return Math.max(1, correlationTimeS / intervalS);
 }
 
-/** The Kalman filter of one continuous run of epochs. */
+/**
+ * The Kalman filter of one continuous run of epochs. Doppler and carrier phase say precisely how the
+ * receiver moved; the far noisier pseudoranges, averaged along that path, say where it is.
+ */
 export class SinglePointFilter {
   private readonly filter = createFilter();
+  private readonly history = new SignalHistory();
   private readonly stationarityDetector = new StationarityDetector();
+  private readonly divergenceDetector = new DivergenceDetector();
+  private readonly accuracyEstimator = new AccuracyEstimator();
+  /** The assumed position, at which the range equations are linearised. */
   private site: ReceiverSite;
-  private previous: { time: GpsTime; signals: SignalResidual[]; correctionEnuM: Vector3 } | null =
-    null;
+  private time: GpsTime;
 
-  constructor(coarsePositionEcefM: Vector3) {
+  /** `time` is that of the first epoch. */
+  constructor(coarsePositionEcefM: Vector3, time: GpsTime) {
     this.site = createReceiverSite(coarsePositionEcefM);
+    this.time = time;
+  }
+
+  /** The time from the latest epoch to `time`. */
+  getIntervalS(time: GpsTime): number {
+    return subtractTimes(time, this.time);
   }
 
   /** Returns null when the pseudoranges contradict the filter, which must then be discarded. */
@@ -69,41 +76,35 @@ export class SinglePointFilter {
     satellites: readonly SelectedSatellite[],
     ionosphere: IonosphereParameters,
   ): Solution | null {
-    const { filter, previous } = this;
-    const intervalS = previous === null ? 1 : subtractTimes(time, previous.time);
-    if (previous !== null) {
-      predictStates(filter, intervalS);
-    }
-    const predictedDisplacementEnuM = this.moveSite();
+    const { filter, history } = this;
+    const intervalS = this.getIntervalS(time);
+    this.time = time;
+    predictStates(filter, intervalS);
+    const predictedDisplacementEnuM = this.moveSiteToEstimate();
     const allSignals = computeSignalResiduals(satellites, { site: this.site, time, ionosphere });
     const signals = allSignals.filter(
-      ({ geometry }) => geometry.elevationRad >= toRadians(ELEVATION_MASK_DEG),
+      ({ geometry }) => geometry.elevationRad >= ELEVATION_MASK_RAD,
     );
-    applyDopplerUpdate(filter, signals);
-    let isStationary = false;
-    if (previous !== null) {
-      applyCarrierPhaseUpdate(
-        filter,
-        signals,
-        { ...previous, predictedDisplacementEnuM },
-        intervalS,
-      );
-      isStationary = this.stationarityDetector.detectStationarity(filter, intervalS);
-    }
+
+    applyDopplerUpdate(filter, signals, history);
+    applyCarrierPhaseUpdate(filter, signals, { history, intervalS, predictedDisplacementEnuM });
+    const isStationary =
+      intervalS > 0 && this.stationarityDetector.detectStationarity(filter, intervalS);
     if (isStationary) {
-      applyZeroDisplacement(filter);
+      applyZeroDisplacement(filter, intervalS);
     }
-    const fit = fitPseudoranges(filter, signals);
-    if (!(fit.scale <= MAXIMUM_RESIDUAL_SCALE)) {
+
+    const batch = preparePseudorangeBatch(filter, signals);
+    const fit = fitMeasurements(filter, batch);
+    if (this.divergenceDetector.detectDivergence(filter, batch, fit)) {
       return null;
     }
-    applyFit(
-      filter,
-      fit,
-      (isStationary || previous === null ? STATIONARY_VF : MOVING_VF) * fit.scale ** SCALE_POWER,
+    applyFit(filter, fit, countCorrelatedEpochs(intervalS, isStationary) * fit.scale ** 2);
+    const residualsM = batch.measurements.map(
+      ({ standardDeviation }, index) => fit.normalizedResiduals[index] * standardDeviation,
     );
-    this.previous = { time, signals, correctionEnuM: this.moveSite() };
-    const [eastM, northM, upM] = POSITION_STATES.map((state) => filter.getStandardDeviation(state));
+    history.recordEpoch(signals, residualsM, this.moveSiteToEstimate());
+
     const usedSignals = signals.filter(
       (_signal, index) =>
         Math.abs(fit.normalizedResiduals[index]) <= MAXIMUM_USED_RESIDUAL * fit.scale,
@@ -113,15 +114,14 @@ export class SinglePointFilter {
       fixType: 'single',
       position: this.site.position,
       positionEcefM: this.site.positionEcefM,
-      accuracyM: Math.hypot(2 * eastM, 2 * northM, 1.5),
-      verticalAccuracyM: Math.hypot(2 * upM, 3),
       velocityEnuMps: getStateVector(filter, VELOCITY_STATES),
-      satellites: listSatellites(allSignals, usedSignals),
+      satellites: listSolutionSatellites(allSignals, usedSignals),
+      ...this.accuracyEstimator.estimateAccuracy(filter, residualsM, intervalS),
     };
   }
 
-  /** Moves the assumed site to the estimated position, and returns that movement. */
-  private moveSite(): Vector3 {
+  /** Returns the movement. The position states become 0. */
+  private moveSiteToEstimate(): Vector3 {
     const [x, y, z] = POSITION_STATES.map((state) => this.filter.consumeState(state));
     const { positionEcefM, axes } = this.site;
     this.site = createReceiverSite(addVectors(positionEcefM, convertEnuToEcef({ x, y, z }, axes)));

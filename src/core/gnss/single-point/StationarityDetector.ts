@@ -1,21 +1,41 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { interpolateVectors, scaleVector, type Vector3, ZERO_VECTOR } from '../../math/vector3';
-import { DISPLACEMENT_STATES, getStateVector } from './filterStates';
+import {
+  DISPLACEMENT_STATES,
+  getHorizontalDeviation,
+  getStateVector,
+  VELOCITY_STATES,
+} from './filterStates';
 
+// Below the slowest walk, and above the Doppler noise of a phone at rest.
 const MAXIMUM_SPEED_MPS = 0.5;
 const MAXIMUM_MEAN_SPEED_MPS = 0.2;
-const AVERAGING_TIME_S = 3;
-const MAXIMUM_NORMALIZED_DISPLACEMENT = 3;
-const STATIONARY_DISPLACEMENT_DEVIATION_M = 0.02;
+const SPEED_AVERAGING_TIME_S = 3;
 
+/** With a less certain speed, rest cannot be told from walking. */
+const MAXIMUM_SPEED_DEVIATION_MPS = 1;
+
+/** In standard deviations. With carrier phase, this detects a few centimetres of movement. */
+const MAXIMUM_NORMALIZED_DISPLACEMENT = 3;
+
+/** In m per √s: the drift of a hand that holds still. */
+const STATIONARY_NOISE_DENSITY = 0.02;
+
+/** Detects rest, in which integrating the Doppler noise would only make the position wander. */
 export class StationarityDetector {
   private meanVelocityMps: Vector3 = ZERO_VECTOR;
 
+  /** Call once an epoch, after the Doppler and carrier phase updates. */
   detectStationarity(filter: KalmanFilter, intervalS: number): boolean {
     const velocityMps = scaleVector(getStateVector(filter, DISPLACEMENT_STATES), 1 / intervalS);
-    const fraction = 1 - Math.exp(-intervalS / AVERAGING_TIME_S);
+    const fraction = 1 - Math.exp(-intervalS / SPEED_AVERAGING_TIME_S);
     this.meanVelocityMps = interpolateVectors(this.meanVelocityMps, velocityMps, fraction);
+    const speedDeviationMps = Math.min(
+      getHorizontalDeviation(filter, VELOCITY_STATES),
+      getHorizontalDeviation(filter, DISPLACEMENT_STATES) / intervalS,
+    );
     return (
+      speedDeviationMps <= MAXIMUM_SPEED_DEVIATION_MPS &&
       Math.hypot(velocityMps.x, velocityMps.y) <= MAXIMUM_SPEED_MPS &&
       Math.hypot(this.meanVelocityMps.x, this.meanVelocityMps.y) <= MAXIMUM_MEAN_SPEED_MPS &&
       DISPLACEMENT_STATES.every(
@@ -27,14 +47,15 @@ export class StationarityDetector {
   }
 }
 
-export function applyZeroDisplacement(filter: KalmanFilter): void {
+/** Tells the filter that the receiver has not moved during `intervalS`. */
+export function applyZeroDisplacement(filter: KalmanFilter, intervalS: number): void {
   for (const state of DISPLACEMENT_STATES) {
     const jacobian = new Array<number>(filter.stateCount).fill(0);
     jacobian[state] = 1;
     filter.applyMeasurement(
       jacobian,
       -filter.getState(state),
-      STATIONARY_DISPLACEMENT_DEVIATION_M ** 2,
+      STATIONARY_NOISE_DENSITY ** 2 * intervalS,
     );
   }
 }

@@ -1,22 +1,22 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { computeMedian } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import { applyFit, computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { selectMedian } from '../estimation/selectMedian';
 import { subtractTimes } from '../model/GpsTime';
 import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector } from './filterStates';
 import { computePhaseChangeDeviationM } from './measurementNoise';
 import { removeClockTerm } from './removeClockTerm';
+import type { SignalHistory } from './SignalHistory';
 import type { SignalResidual } from './signalResiduals';
 
 // The change of the carrier phase between two epochs measures the displacement to a centimetre (van
 // Graas and Soloviev, 2004), so pseudoranges can be averaged over minutes while the receiver moves. A
 // cycle slip corrupts one change by a multiple of about 10 cm, and phones do not flag every slip.
 
-export interface PreviousEpoch {
-  readonly signals: readonly SignalResidual[];
-  /** The final position of that epoch minus the site that its `signals` refer to. */
-  readonly correctionEnuM: Vector3;
-  /** The site that the current signals refer to minus the final position of that epoch. */
+export interface EpochStep {
+  readonly history: SignalHistory;
+  readonly intervalS: number;
+  /** The site that the current signals refer to minus the final position of the previous epoch. */
   readonly predictedDisplacementEnuM: Vector3;
 }
 
@@ -27,46 +27,35 @@ interface PhaseChange {
   readonly dopplerMismatchM: number | null;
 }
 
-const MAXIMUM_DOPPLER_MISMATCH_MPS = 0.5;
+/** Doppler samples the velocity only at the epochs, and a hand-held phone sways between them. */
+const MAXIMUM_DOPPLER_MISMATCH_MPS = 1;
 const PHASE_HALF_WEIGHT_RESIDUAL = 2;
+/** In standard deviations. */
 const MAXIMUM_INLIER_RESIDUAL = 3;
-/** One more than the unknowns, so that a slip shows in the residuals. */
-const MINIMUM_INLIER_COUNT = 5;
-const PHASE_VF = 1;
+/** Two more than the unknowns, so that a slip shows in the residuals. */
+const MINIMUM_INLIER_COUNT = 6;
 
-function computePhaseChange(
-  signal: SignalResidual,
-  previous: PreviousEpoch,
-  intervalS: number,
-): PhaseChange | null {
-  const { satelliteId, signalCode, hasCycleSlip, hasHalfCycleAmbiguity } = signal.observation;
-  if (signal.carrierPhaseM === null || hasCycleSlip) {
-    return null;
-  }
-  const earlier = previous.signals.find(
-    ({ observation }) =>
-      observation.satelliteId === satelliteId && observation.signalCode === signalCode,
-  );
+/** Returns null unless the phase was tracked, with the same orbit model, through both epochs. */
+function computePhaseChange(signal: SignalResidual, step: EpochStep): PhaseChange | null {
+  const { observation, ephemeris, geometry, carrierPhaseM, rangeRateMps } = signal;
+  const previous = step.history.findPreviousSignal(signal);
   if (
-    earlier === undefined ||
-    earlier.carrierPhaseM === null ||
-    earlier.observation.hasHalfCycleAmbiguity !== hasHalfCycleAmbiguity ||
-    subtractTimes(earlier.ephemeris.referenceTime, signal.ephemeris.referenceTime) !== 0
+    carrierPhaseM === null ||
+    observation.hasCycleSlip ||
+    previous === undefined ||
+    previous.carrierPhaseM === null ||
+    previous.signal.observation.hasHalfCycleAmbiguity !== observation.hasHalfCycleAmbiguity ||
+    subtractTimes(previous.signal.ephemeris.referenceTime, ephemeris.referenceTime) !== 0
   ) {
     return null;
   }
-  // Both phases are referred to the final position of the previous epoch.
-  const earlierPhaseM =
-    earlier.carrierPhaseM +
-    computeDotProduct(earlier.geometry.directionEnu, previous.correctionEnuM);
-  const phaseM =
-    signal.carrierPhaseM -
-    computeDotProduct(signal.geometry.directionEnu, previous.predictedDisplacementEnuM);
-  const changeM = phaseM - earlierPhaseM;
+  const siteChangeM = computeDotProduct(geometry.directionEnu, step.predictedDisplacementEnuM);
+  const changeM = carrierPhaseM - siteChangeM - previous.carrierPhaseM;
+  const previousRateMps = previous.signal.rangeRateMps;
   const dopplerMismatchM =
-    signal.rangeRateMps === null || earlier.rangeRateMps === null
+    rangeRateMps === null || previousRateMps === null
       ? null
-      : changeM - ((signal.rangeRateMps + earlier.rangeRateMps) / 2) * intervalS;
+      : changeM - ((rangeRateMps + previousRateMps) / 2) * step.intervalS;
   return { signal, changeM, dopplerMismatchM };
 }
 
@@ -75,7 +64,7 @@ function rejectDopplerMismatches(
   changes: readonly PhaseChange[],
   intervalS: number,
 ): PhaseChange[] {
-  const commonMismatchM = computeMedian(
+  const commonMismatchM = selectMedian(
     changes.map(({ dopplerMismatchM }) => dopplerMismatchM).filter((value) => value !== null),
   );
   return changes.filter(
@@ -89,14 +78,11 @@ function rejectDopplerMismatches(
 export function applyCarrierPhaseUpdate(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
-  previous: PreviousEpoch,
-  intervalS: number,
+  step: EpochStep,
 ): void {
   const changes = rejectDopplerMismatches(
-    signals
-      .map((signal) => computePhaseChange(signal, previous, intervalS))
-      .filter((change) => change !== null),
-    intervalS,
+    signals.map((signal) => computePhaseChange(signal, step)).filter((change) => change !== null),
+    step.intervalS,
   );
   if (changes.length < MINIMUM_INLIER_COUNT) {
     return;
@@ -119,6 +105,6 @@ export function applyCarrierPhaseUpdate(
     (residual) => Math.abs(residual) <= MAXIMUM_INLIER_RESIDUAL,
   );
   if (inliers.length >= MINIMUM_INLIER_COUNT) {
-    applyFit(filter, fit, PHASE_VF * fit.scale ** 2);
+    applyFit(filter, fit, fit.scale ** 2);
   }
 }

@@ -9,22 +9,32 @@ import {
 import { CLOCK_STATE, getStateVector, VELOCITY_STATES } from './filterStates';
 import { computeRangeRateDeviationMps } from './measurementNoise';
 import { removeClockTerm } from './removeClockTerm';
+import type { SignalHistory } from './SignalHistory';
 import type { SignalResidual } from './signalResiduals';
 
 const DOPPLER_HALF_WEIGHT_RESIDUAL = 2;
-const DOPPLER_VF = 1;
+/** Reflections repeat in consecutive epochs, so each epoch counts as half an independent one. */
+const DOPPLER_VARIANCE_FACTOR = 2;
 
-/** Updates the velocity: moving toward a satellite shortens its range. */
-export function applyDopplerUpdate(filter: KalmanFilter, signals: readonly SignalResidual[]): void {
+/**
+ * Updates the velocity: moving toward a satellite shortens its range. With `history`, signals that
+ * were reflected in the previous epoch get less weight.
+ */
+export function applyDopplerUpdate(
+  filter: KalmanFilter,
+  signals: readonly SignalResidual[],
+  history?: SignalHistory,
+): void {
   const velocityMps = getStateVector(filter, VELOCITY_STATES);
   const measurements: Measurement[] = [];
   for (const signal of signals) {
     if (signal.rangeRateMps !== null) {
       const direction = signal.geometry.directionEnu;
+      const pseudorangeResidualM = history?.findPreviousSignal(signal)?.pseudorangeResidualM ?? 0;
       measurements.push({
         coefficients: [-direction.x, -direction.y, -direction.z, 1],
         innovation: signal.rangeRateMps + computeDotProduct(direction, velocityMps),
-        standardDeviation: computeRangeRateDeviationMps(signal),
+        standardDeviation: computeRangeRateDeviationMps(signal, pseudorangeResidualM),
       });
     }
   }
@@ -36,5 +46,5 @@ export function applyDopplerUpdate(filter: KalmanFilter, signals: readonly Signa
     measurements: removeClockTerm(filter, measurements),
     computeWeight: (residual) => computeCauchyWeight(residual, DOPPLER_HALF_WEIGHT_RESIDUAL),
   });
-  applyFit(filter, fit, DOPPLER_VF * fit.scale ** 2);
+  applyFit(filter, fit, DOPPLER_VARIANCE_FACTOR * fit.scale ** 2);
 }

@@ -16,7 +16,10 @@ export const DISPLACEMENT_STATES = [6, 7, 8];
  * for carrier phase and its bias for pseudoranges. Phone clocks jump, so it is never predicted.
  */
 export const CLOCK_STATE = 9;
-/** The error of the modelled vertical ionosphere delay at L1: overhead, then its two gradients. */
+/**
+ * The error of the modelled vertical ionosphere delay at L1, in m: its east and north gradients over
+ * `IONOSPHERE_GRADIENT_DISTANCE_M`, and its value overhead. A second band makes them observable.
+ */
 export const IONOSPHERE_STATES = [10, 11, 12];
 /** The receiver's delay of each signal band, in m, by `SignalBand.biasIndex`. */
 export const SIGNAL_BIAS_STATES = Array.from(
@@ -27,13 +30,14 @@ const STATE_COUNT = 13 + SIGNAL_BIAS_COUNT;
 
 const INITIAL_POSITION_DEVIATION_M = 100;
 const INITIAL_VELOCITY_DEVIATION_MPS = 100;
-const INITIAL_SIGNAL_BIAS_DEVIATION_M = 30;
-/** In m overhead, and in m per 1000 km for the gradients. */
-const IONOSPHERE_DEVIATIONS = [2, 1, 1];
+export const INITIAL_SIGNAL_BIAS_DEVIATION_M = 30;
+
+export const IONOSPHERE_GRADIENT_DISTANCE_M = 1_000_000;
+const IONOSPHERE_DEVIATIONS_M = [0.5, 0.5, 1.5];
 const IONOSPHERE_CORRELATION_TIME_S = 3600;
 
 /** In m/s per √s. Walkers and cars change their vertical speed far less than their horizontal. */
-const ACCELERATION_NOISE_DENSITIES = [1, 1, 0.3];
+const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.2];
 /** In m per √s. It limits the averaging time, because range errors drift over minutes. */
 const POSITION_NOISE_DENSITY = 0.03;
 /** In m per √s. */
@@ -44,7 +48,7 @@ export function createFilter(): KalmanFilter {
   POSITION_STATES.forEach((state) => filter.resetState(state, 0, INITIAL_POSITION_DEVIATION_M));
   VELOCITY_STATES.forEach((state) => filter.resetState(state, 0, INITIAL_VELOCITY_DEVIATION_MPS));
   IONOSPHERE_STATES.forEach((state, index) =>
-    filter.resetState(state, 0, IONOSPHERE_DEVIATIONS[index]),
+    filter.resetState(state, 0, IONOSPHERE_DEVIATIONS_M[index]),
   );
   SIGNAL_BIAS_STATES.forEach((state) =>
     filter.resetState(state, 0, INITIAL_SIGNAL_BIAS_DEVIATION_M),
@@ -72,7 +76,7 @@ export function predictStates(filter: KalmanFilter, intervalS: number): void {
   // A first-order Gauss-Markov process.
   IONOSPHERE_STATES.forEach((state, index) => {
     const noiseDensity =
-      IONOSPHERE_DEVIATIONS[index] * Math.sqrt(2 / IONOSPHERE_CORRELATION_TIME_S);
+      IONOSPHERE_DEVIATIONS_M[index] * Math.sqrt(2 / IONOSPHERE_CORRELATION_TIME_S);
     filter.addScaledState(state, state, -intervalS / IONOSPHERE_CORRELATION_TIME_S);
     filter.addProcessNoise(state, noiseDensity, intervalS);
   });
@@ -87,4 +91,9 @@ export function getStateVector(filter: KalmanFilter, states: readonly number[]):
     y: filter.getState(states[1]),
     z: filter.getState(states[2]),
   };
+}
+
+/** The root sum of squares of the east and north standard deviations. */
+export function getHorizontalDeviation(filter: KalmanFilter, states: readonly number[]): number {
+  return Math.hypot(filter.getStandardDeviation(states[0]), filter.getStandardDeviation(states[1]));
 }

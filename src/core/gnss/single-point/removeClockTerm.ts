@@ -1,6 +1,6 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { computeMedian } from '../../math/statistics';
 import type { Measurement } from '../estimation/robustUpdate';
+import { selectMedian } from '../estimation/selectMedian';
 import { CLOCK_STATE } from './filterStates';
 
 /** In m or m/s: far more than the median can be wrong by, so the measurements alone decide. */
@@ -14,7 +14,7 @@ export function removeClockTerm(
   filter: KalmanFilter,
   measurements: readonly Measurement[],
 ): Measurement[] {
-  const clockTerm = computeMedian(measurements.map(({ innovation }) => innovation));
+  const clockTerm = selectMedian(measurements.map(({ innovation }) => innovation));
   filter.resetState(CLOCK_STATE, clockTerm, CLOCK_DEVIATION);
   return measurements.map(({ coefficients, innovation, standardDeviation }) => ({
     coefficients,

@@ -21,6 +21,8 @@ import type { SignalBand } from './signalBands';
  * site, would measure. What remains is the position error, the motion, the clock error and noise.
  */
 export interface SignalResidual {
+  /** The satellite ID and signal code. */
+  readonly signalId: string;
   readonly observation: Observation;
   readonly ephemeris: Ephemeris;
   readonly signalBand: SignalBand;
@@ -57,6 +59,7 @@ export function computeSignalResiduals(
       const ionosphereM = l1IonosphereM * getIonosphereFrequencyFactor(frequencyHz);
       const groupDelayM = SPEED_OF_LIGHT_MPS * getGroupDelayS(ephemeris, observation.signalCode);
       residuals.push({
+        signalId: observation.satelliteId + observation.signalCode,
         observation,
         ephemeris,
         signalBand,

@@ -22,18 +22,35 @@ const EXCLUSION_CANDIDATE_COUNT = 3;
 const MINIMUM_HEIGHT_M = -1000;
 const MAXIMUM_HEIGHT_M = 20_000;
 
+/**
+ * Receivers delay each band differently, some by kilometres. With enough satellites, each band gets
+ * its own clock bias; otherwise they share one.
+ */
+function createClockCoefficients(satellites: readonly SelectedSatellite[]): number[][] {
+  const biasIndices = satellites.map(({ signals }) => signals[0].signalBand.biasIndex);
+  const distinctIndices = Array.from(new Set(biasIndices));
+  const hasRedundancy = satellites.length >= MINIMUM_SATELLITE_COUNT + distinctIndices.length;
+  return biasIndices.map((biasIndex) =>
+    hasRedundancy ? distinctIndices.map((index) => (index === biasIndex ? 1 : 0)) : [1],
+  );
+}
+
 function linearizeRanges(
   satellites: readonly SelectedSatellite[],
   positionEcefM: Vector3,
-  clockBiasM: number,
 ): LinearEquation[] {
   const site = createReceiverSite(positionEcefM);
-  return satellites.map(({ transmitState, signals }) => {
+  const clockCoefficients = createClockCoefficients(satellites);
+  return satellites.map(({ transmitState, signals }, index) => {
     const { rangeM, directionEcef } = computeSatelliteGeometry(transmitState, site);
-    const predictedM = rangeM + clockBiasM - SPEED_OF_LIGHT_MPS * transmitState.clockBiasS;
     return {
-      coefficients: [-directionEcef.x, -directionEcef.y, -directionEcef.z, 1],
-      value: signals[0].pseudorangeM - predictedM,
+      coefficients: [
+        -directionEcef.x,
+        -directionEcef.y,
+        -directionEcef.z,
+        ...clockCoefficients[index],
+      ],
+      value: signals[0].pseudorangeM - (rangeM - SPEED_OF_LIGHT_MPS * transmitState.clockBiasS),
     };
   });
 }
@@ -44,18 +61,22 @@ function fitPosition(
   startEcefM: Vector3,
 ): CoarseFit | null {
   let positionEcefM = startEcefM;
-  let clockBiasM = 0;
   for (let iteration = 0; iteration < MAXIMUM_ITERATION_COUNT; iteration++) {
-    const equations = linearizeRanges(satellites, positionEcefM, clockBiasM);
-    const step = solveLeastSquares(equations);
-    if (step === null) {
+    const equations = linearizeRanges(satellites, positionEcefM);
+    const unknowns = solveLeastSquares(equations);
+    if (unknowns === null) {
       return null;
     }
-    const [x, y, z, clockStepM] = step;
+    const [x, y, z] = unknowns;
     positionEcefM = addVectors(positionEcefM, { x, y, z });
-    clockBiasM += clockStepM;
-    if (computeNorm({ x, y, z }) + Math.abs(clockStepM) < CONVERGED_STEP_M) {
-      return { satellites, positionEcefM, residualsM: equations.map(({ value }) => value) };
+    if (computeNorm({ x, y, z }) < CONVERGED_STEP_M) {
+      const residualsM = equations.map(({ coefficients, value }) =>
+        coefficients.reduce(
+          (residualM, coefficient, index) => residualM - coefficient * unknowns[index],
+          value,
+        ),
+      );
+      return { satellites, positionEcefM, residualsM };
     }
   }
   return null;

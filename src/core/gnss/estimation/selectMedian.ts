@@ -1,0 +1,7 @@
+/**
+ * The lower median, or NaN for no `values`. Unlike the mean of the two middle values, it lies in one
+ * of two distant clusters, never between them.
+ */
+export function selectMedian(values: readonly number[]): number {
+  return new Float64Array(values).sort()[(values.length - 1) >> 1] ?? NaN;
+}

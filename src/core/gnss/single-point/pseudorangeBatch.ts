@@ -1,0 +1,127 @@
+import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeDotProduct, type Vector3 } from '../../math/vector3';
+import {
+  computeIonosphereSlantFactor,
+  getIonosphereFrequencyFactor,
+  IONOSPHERE_HEIGHT_M,
+} from '../atmosphere/ionosphere';
+import {
+  computeCauchyWeight,
+  type Measurement,
+  type MeasurementBatch,
+} from '../estimation/robustUpdate';
+import { selectMedian } from '../estimation/selectMedian';
+import {
+  CLOCK_STATE,
+  getStateVector,
+  INITIAL_SIGNAL_BIAS_DEVIATION_M,
+  IONOSPHERE_GRADIENT_DISTANCE_M,
+  IONOSPHERE_STATES,
+  POSITION_STATES,
+  SIGNAL_BIAS_STATES,
+} from './filterStates';
+import { computePseudorangeDeviationM } from './measurementNoise';
+import { removeClockTerm } from './removeClockTerm';
+import type { SignalResidual } from './signalResiduals';
+
+// A reflected signal is always late, so a range that is too long loses weight sooner.
+const LONG_HALF_WEIGHT_RESIDUAL = 1.5;
+const SHORT_HALF_WEIGHT_RESIDUAL = 2.5;
+
+/** Reflections do not shift a whole band this far. Some chipsets delay one by kilometres. */
+const MAXIMUM_BAND_OFFSET_M = 100;
+
+function computePseudorangeWeight(residual: number): number {
+  return computeCauchyWeight(
+    residual,
+    residual > 0 ? LONG_HALF_WEIGHT_RESIDUAL : SHORT_HALF_WEIGHT_RESIDUAL,
+  );
+}
+
+function getBiasState({ signalBand }: SignalResidual): number {
+  return SIGNAL_BIAS_STATES[signalBand.biasIndex];
+}
+
+/** The derivatives of the pseudorange by the east gradient, north gradient and overhead delay. */
+function computeIonosphereCoefficients({ geometry, frequencyHz }: SignalResidual): Vector3 {
+  const direction = geometry.directionEnu;
+  const slantFactor = computeIonosphereSlantFactor(geometry.elevationRad);
+  const delayFactor = slantFactor * getIonosphereFrequencyFactor(frequencyHz);
+  const meanSinElevation = (direction.z + 1 / slantFactor) / 2;
+  const distanceToIonosphereM = IONOSPHERE_HEIGHT_M / meanSinElevation;
+  const gradientFactor = (delayFactor * distanceToIonosphereM) / IONOSPHERE_GRADIENT_DISTANCE_M;
+  return { x: gradientFactor * direction.x, y: gradientFactor * direction.y, z: delayFactor };
+}
+
+function createMeasurements(
+  filter: KalmanFilter,
+  signals: readonly SignalResidual[],
+  biasStates: readonly number[],
+): Measurement[] {
+  const positionErrorM = getStateVector(filter, POSITION_STATES);
+  const ionosphereErrorM = getStateVector(filter, IONOSPHERE_STATES);
+  const measurements = signals.map((signal) => {
+    const direction = signal.geometry.directionEnu;
+    const ionosphere = computeIonosphereCoefficients(signal);
+    const biasState = getBiasState(signal);
+    const coefficients = [-direction.x, -direction.y, -direction.z, 1];
+    coefficients.push(ionosphere.x, ionosphere.y, ionosphere.z);
+    for (let index = 0; biasStates[index] !== biasState; index++) {
+      coefficients.push(0);
+    }
+    coefficients.push(1);
+    const predictedM =
+      filter.getState(biasState) +
+      computeDotProduct(ionosphere, ionosphereErrorM) -
+      computeDotProduct(direction, positionErrorM);
+    return {
+      coefficients,
+      innovation: signal.pseudorangeM - predictedM,
+      standardDeviation: computePseudorangeDeviationM(signal),
+    };
+  });
+  return removeClockTerm(filter, measurements);
+}
+
+/** Restarts the bias of each band whose signals share a large offset. Returns true if it did. */
+function realignSignalBiases(
+  filter: KalmanFilter,
+  signals: readonly SignalResidual[],
+  measurements: readonly Measurement[],
+): boolean {
+  const suspectSignals = signals.filter(
+    (_signal, index) => Math.abs(measurements[index].innovation) > MAXIMUM_BAND_OFFSET_M,
+  );
+  let isRealigned = false;
+  for (const state of new Set(suspectSignals.map(getBiasState))) {
+    const bandMeasurements = measurements.filter(
+      (_measurement, index) => getBiasState(signals[index]) === state,
+    );
+    const offsetM = selectMedian(bandMeasurements.map(({ innovation }) => innovation));
+    if (Math.abs(offsetM) > MAXIMUM_BAND_OFFSET_M) {
+      filter.resetState(state, filter.getState(state) + offsetM, INITIAL_SIGNAL_BIAS_DEVIATION_M);
+      isRealigned = true;
+    }
+  }
+  return isRealigned;
+}
+
+/**
+ * Relates the pseudoranges to the position, clock bias, ionosphere and signal biases. It restarts the
+ * clock state of `filter`, and any signal bias that is far off.
+ */
+export function preparePseudorangeBatch(
+  filter: KalmanFilter,
+  signals: readonly SignalResidual[],
+): MeasurementBatch {
+  const biasStates = Array.from(new Set(signals.map(getBiasState)));
+  let measurements = createMeasurements(filter, signals, biasStates);
+  if (realignSignalBiases(filter, signals, measurements)) {
+    measurements = createMeasurements(filter, signals, biasStates);
+  }
+  return {
+    stateIndices: [...POSITION_STATES, CLOCK_STATE, ...IONOSPHERE_STATES, ...biasStates],
+    measurements,
+    computeWeight: computePseudorangeWeight,
+  };
+}
