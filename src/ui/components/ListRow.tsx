@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface ListRowProps extends AccessibilityProps {
+export interface ListRowProps extends AccessibilityProps, Pick<ViewProps, 'onAccessibilityAction'> {
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
   readonly icon?: IconName;

@@ -11,15 +11,18 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppTheme } from '../theme/AppTheme';
+import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
 
 interface ScreenProps extends PropsWithChildren {
   /** Buttons that stay at the bottom, above the keyboard. */
   readonly footer?: ReactNode;
+  /** Continues a panel at the bottom of the screen under the home bar. */
+  readonly bottomInsetColor?: ColorToken;
 }
 
 /** The root of a screen. It keeps its children clear of the system bars and the keyboard. */
-export function Screen({ children, footer }: ScreenProps): ReactElement {
+export function Screen({ children, footer, bottomInsetColor }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -35,6 +38,14 @@ export function Screen({ children, footer }: ScreenProps): ReactElement {
           </View>
         ) : null}
       </KeyboardAvoidingView>
+      {bottomInsetColor && (
+        <View
+          style={[
+            styles.bottomInset,
+            { height: paddingBottom, backgroundColor: colors[bottomInsetColor] },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -58,6 +69,7 @@ export function ScreenContent({ children, style }: ScreenContentProps): ReactEle
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  bottomInset: { position: 'absolute', bottom: 0, width: '100%' },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 12 },
 });
