@@ -20,9 +20,12 @@ import { createFakeMapRenderer } from './fakes/fakeMapRenderer';
 import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
 import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakeRandomSource } from './fakes/fakeRandomSource';
+import { createFakeRawGnss } from './fakes/fakeRawGnss';
 import { createFakeScreenReader } from './fakes/fakeScreenReader';
 import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
+import { createFakeSecretStorage } from './fakes/fakeSecretStorage';
 import { createFakeShareSheet } from './fakes/fakeShareSheet';
+import { createFakeTcpClient } from './fakes/fakeTcpClient';
 import { createFakeTicker } from './fakes/fakeTicker';
 import type { Simulator } from './simulator/Simulator';
 
@@ -52,9 +55,12 @@ export function createFakeServices(simulator: Simulator): Services {
     motionSensors: createFakeMotionSensors(simulator),
     permissions: createFakePermissions(simulator),
     randomSource: createFakeRandomSource(),
+    rawGnss: createFakeRawGnss(simulator),
     screenReader: createFakeScreenReader(simulator),
     screenWakeLock: createFakeScreenWakeLock(simulator),
+    secretStorage: createFakeSecretStorage(simulator),
     shareSheet: createFakeShareSheet(simulator, fileStorage),
+    tcpClient: createFakeTcpClient(simulator),
     ticker: createFakeTicker(simulator),
   };
 }

@@ -5,6 +5,11 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { CompassScreen } from '../features/compass/CompassScreen';
+import { CorrectionsScreen } from '../features/gnss/corrections/CorrectionsScreen';
+import { AveragePointScreen } from '../features/gnss/point/AveragePointScreen';
+import { PrecisePositionFrame } from '../features/gnss/PrecisePositionFrame';
+import { PrecisePositionScreen } from '../features/gnss/PrecisePositionScreen';
+import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiverScreen';
 import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';
 import { MeasurementHistoryScreen } from '../features/measure/history/MeasurementHistoryScreen';
 import { MeasureScreen } from '../features/measure/MeasureScreen';
@@ -58,6 +63,7 @@ export function RootNavigator(): ReactElement {
       theme={{ ...DarkTheme, dark, colors: { ...DarkTheme.colors, background: colors.background } }}
     >
       <Stack.Navigator
+        layout={({ children }) => <PrecisePositionFrame>{children}</PrecisePositionFrame>}
         screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
       >
         {hasCompletedOnboarding ? (
@@ -80,6 +86,10 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
             <Stack.Screen name="RulerCalibration" component={RulerCalibrationScreen} />
 
+            <Stack.Screen name="PrecisePosition" component={PrecisePositionScreen} />
+            <Stack.Screen name="Corrections" component={CorrectionsScreen} />
+            <Stack.Screen name="ExternalReceiver" component={ExternalReceiverScreen} />
+            <Stack.Screen name="AveragePoint" component={AveragePointScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
           </>
         ) : (

@@ -2,6 +2,7 @@ import type { Language } from '../core/locale/Language';
 import { camera } from './locales/camera';
 import { common } from './locales/common';
 import { compass } from './locales/compass';
+import { gnss } from './locales/gnss';
 import { guidance } from './locales/guidance';
 import { map } from './locales/map';
 import { measure } from './locales/measure';
@@ -17,6 +18,7 @@ const FEATURE_RESOURCES = {
   camera,
   common,
   compass,
+  gnss,
   guidance,
   map,
   measure,

@@ -16,6 +16,7 @@ import {
 } from 'react-native';
 import hapticFeedback from 'react-native-haptic-feedback';
 import * as imagePicker from 'react-native-image-picker';
+import * as keychain from 'react-native-keychain';
 import * as localize from 'react-native-localize';
 import { Images } from 'react-native-nitro-image';
 import * as permissionLibrary from 'react-native-permissions';
@@ -49,9 +50,12 @@ import { createLayoutDirection } from './createLayoutDirection';
 import { createLocationProvider } from './createLocationProvider';
 import { createMotionSensors } from './createMotionSensors';
 import { createRandomSource } from './createRandomSource';
+import { createRawGnss } from './createRawGnss';
 import { createScreenReader } from './createScreenReader';
 import { createScreenWakeLock } from './createScreenWakeLock';
+import { createSecretStorage } from './createSecretStorage';
 import { createShareSheet } from './createShareSheet';
+import { createTcpClient } from './createTcpClient';
 import { createTicker } from './createTicker';
 import { createMapRenderer } from './map/createMapRenderer';
 import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
@@ -61,6 +65,8 @@ import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
+import { nativeRawGnss } from './specs/NativeRawGnssAndroid';
+import { nativeTcpClient } from './specs/NativeTcpClient';
 import { nativeTicker } from './specs/NativeTicker';
 
 /** Passes each native module and device library to its adapter. Adapters import only their types. */
@@ -113,9 +119,12 @@ export function createNativeServices(): Services {
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
     permissions,
     randomSource,
+    rawGnss: createRawGnss(nativeRawGnss),
     screenReader: createScreenReader(AccessibilityInfo),
     screenWakeLock: createScreenWakeLock(keepAwake),
+    secretStorage: createSecretStorage(keychain),
     shareSheet: createShareSheet(Share, fileStorage),
+    tcpClient: createTcpClient(nativeTcpClient, base64),
     ticker: createTicker(nativeTicker),
   };
 }

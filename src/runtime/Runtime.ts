@@ -1,10 +1,13 @@
 import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
 import type { Services } from '../services/Services';
 import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
+import { GnssReceiver } from './gnss/GnssReceiver';
 import { syncLayoutDirection } from './syncLayoutDirection';
 
 /** The long-lived objects of the app. They work with no screen mounted. */
-export type Runtime = BaseRuntime;
+export interface Runtime extends BaseRuntime {
+  readonly gnss: GnssReceiver;
+}
 
 /** Starts loading the store; `store.status` reports the outcome. */
 export function createRuntime(services: Services): Runtime {
@@ -12,5 +15,5 @@ export function createRuntime(services: Services): Runtime {
   syncLayoutDirection(baseRuntime.store, services.layoutDirection);
   void baseRuntime.store.openDatabase();
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
-  return baseRuntime;
+  return { ...baseRuntime, gnss: new GnssReceiver(baseRuntime) };
 }

@@ -19,9 +19,12 @@ import type { MapRenderer } from './MapRenderer';
 import type { MotionSensors } from './MotionSensors';
 import type { Permissions } from './Permissions';
 import type { RandomSource } from './RandomSource';
+import type { RawGnss } from './RawGnss';
 import type { ScreenReader } from './ScreenReader';
 import type { ScreenWakeLock } from './ScreenWakeLock';
+import type { SecretStorage } from './SecretStorage';
 import type { ShareSheet } from './ShareSheet';
+import type { TcpClient } from './TcpClient';
 import type { Ticker } from './Ticker';
 
 /** Every device and network capability. An entry point creates the object and passes it in. */
@@ -48,8 +51,11 @@ export interface Services {
   readonly motionSensors: MotionSensors;
   readonly permissions: Permissions;
   readonly randomSource: RandomSource;
+  readonly rawGnss: RawGnss;
   readonly screenReader: ScreenReader;
   readonly screenWakeLock: ScreenWakeLock;
+  readonly secretStorage: SecretStorage;
   readonly shareSheet: ShareSheet;
+  readonly tcpClient: TcpClient;
   readonly ticker: Ticker;
 }

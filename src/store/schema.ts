@@ -5,6 +5,7 @@ import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
 import type { MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
+import type { CorrectionSource, ExternalReceiver } from './correctionSource';
 import { createNullableValue, createStoredValue } from './createStoredValue';
 import type { KnownPosition } from './KnownPosition';
 import type { Measurement } from './measurements';
@@ -20,6 +21,8 @@ export interface StoreSchema {
   readonly measurements: Table<Measurement>;
 
   readonly settings: MutableObservable<Settings>;
+  readonly correctionSource: MutableObservable<CorrectionSource | null>;
+  readonly externalReceiver: MutableObservable<ExternalReceiver | null>;
 
   // State of this device.
   readonly offlineMaps: Table<OfflineMap>;
@@ -45,6 +48,8 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     settings: createStoredValue(store, 'settings', defaultSettings),
 
     offlineMaps: createTable(store, 'offlineMaps'),
+    correctionSource: createNullableValue(store, 'correctionSource'),
+    externalReceiver: createNullableValue(store, 'externalReceiver'),
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),

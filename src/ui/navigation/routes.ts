@@ -31,6 +31,10 @@ export type StackRoutes = {
   MeasurementHistory: undefined;
   RulerCalibration: undefined;
 
+  PrecisePosition: undefined;
+  Corrections: undefined;
+  ExternalReceiver: undefined;
+  AveragePoint: undefined;
   Settings: undefined;
 };
 
