@@ -1,4 +1,4 @@
-import type { Row, Store } from 'tinybase';
+import type { Store } from 'tinybase';
 
 import type { Observable } from '../core/state/Observable';
 
@@ -19,17 +19,11 @@ export interface Table<TableEntity extends Entity> extends Observable<readonly T
   deleteEntity(id: string): void;
 }
 
-// TinyBase reserves these two prefixes and discards such a string without an error. Text from a
-// badly encoded file can start with U+FFFD, so an invisible U+2060 is put in front.
-const RESERVED_PREFIX = /^[\uFFFC\uFFFD]/;
-
-function convertToRow(fields: object): Row {
-  const row: Row = {};
-  for (const [name, value] of Object.entries(fields)) {
-    row[name] = typeof value === 'string' && RESERVED_PREFIX.test(value) ? `\u2060${value}` : value;
-  }
-  return row;
-}
+/**
+ * The only cell of a row: the JSON of an entity without its `id`. TinyBase takes about 20 µs per
+ * cell on Hermes, so a cell per field would make loading and importing several times slower.
+ */
+export const JSON_CELL_ID = 'json';
 
 export function createTable<TableEntity extends Entity>(
   store: Store,
@@ -44,10 +38,16 @@ export function createTable<TableEntity extends Entity>(
   }
 
   function readEntity(id: string): TableEntity {
-    const entity =
-      cachedEntities.get(id) ?? ({ ...store.getRow(tableName, id), id } as TableEntity);
+    const entity: TableEntity =
+      cachedEntities.get(id) ??
+      Object.assign(JSON.parse(String(store.getCell(tableName, id, JSON_CELL_ID))), { id });
     cachedEntities.set(id, entity);
     return entity;
+  }
+
+  function putEntity(entity: TableEntity): void {
+    invalidateCache(entity.id);
+    store.setCell(tableName, entity.id, JSON_CELL_ID, JSON.stringify({ ...entity, id: undefined }));
   }
 
   function listEntities(): readonly TableEntity[] {
@@ -55,7 +55,7 @@ export function createTable<TableEntity extends Entity>(
     return cachedList;
   }
 
-  // Listeners run when a transaction ends, so each write below also invalidates its row at once.
+  // Listeners run when a transaction ends, so each write also invalidates its row at once.
   store.addRowListener(tableName, null, (_store, _tableName, id) => invalidateCache(id));
 
   return {
@@ -65,14 +65,11 @@ export function createTable<TableEntity extends Entity>(
       return () => void store.delListener(listenerId);
     },
     getEntity: (id) => (store.hasRow(tableName, id) ? readEntity(id) : undefined),
-    putEntity({ id, ...fields }) {
-      invalidateCache(id);
-      store.setRow(tableName, id, convertToRow(fields));
-    },
+    putEntity,
     updateEntity(id, changes) {
       if (store.hasRow(tableName, id)) {
-        invalidateCache(id);
-        store.setPartialRow(tableName, id, convertToRow(changes));
+        const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
+        putEntity({ ...readEntity(id), ...Object.fromEntries(definedChanges) });
       }
     },
     deleteEntity(id) {

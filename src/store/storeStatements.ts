@@ -1,6 +1,7 @@
 import type { Changes, Content, Store, Tables, Values } from 'tinybase';
 
 import type { Database, SqlStatement } from '../services/Database';
+import { JSON_CELL_ID } from './Table';
 
 export async function readStoreContent(database: Database): Promise<Content> {
   const storedRows = await database.executeQuery<{
@@ -13,8 +14,10 @@ export async function readStoreContent(database: Database): Promise<Content> {
   );
   const tables: Tables = {};
   for (const { table_name: tableName, row_id: rowId, json } of storedRows) {
+    // A damaged row must fail the load, not the first screen that reads it.
+    JSON.parse(json);
     tables[tableName] ??= {};
-    tables[tableName][rowId] = JSON.parse(json);
+    tables[tableName][rowId] = { [JSON_CELL_ID]: json };
   }
   const values: Values = {};
   for (const { key, json } of storedValues) {
@@ -33,7 +36,7 @@ function createRowStatement(store: Store, tableName: string, rowId: string): Sql
   return {
     sql: `INSERT INTO store_rows (table_name, row_id, json) VALUES (?, ?, ?)
       ON CONFLICT (table_name, row_id) DO UPDATE SET json = excluded.json`,
-    parameters: [tableName, rowId, JSON.stringify(store.getRow(tableName, rowId))],
+    parameters: [tableName, rowId, String(store.getCell(tableName, rowId, JSON_CELL_ID))],
   };
 }
 
