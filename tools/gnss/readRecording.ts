@@ -2,6 +2,7 @@ import { RawEpochConverter } from '../../src/core/gnss/android/RawEpochConverter
 import type { ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
 import type { NavigationData } from '../../src/core/gnss/navigation-message/NavigationData';
 import { NavigationMessageDecoder } from '../../src/core/gnss/navigation-message/NavigationMessageDecoder';
+import type { Vector3 } from '../../src/core/math/vector3';
 import { type GnssLogEvent, parseGnssLog } from './parseGnssLog';
 import { type NavigationFile, parseRinexNavigation } from './parseRinexNavigation';
 import { parseRinexObservations } from './parseRinexObservations';
@@ -14,9 +15,15 @@ export interface RoverRecord {
   readonly navigationData: readonly NavigationData[];
 }
 
+export interface BaseRecording {
+  readonly positionEcefM: Vector3;
+  readonly epochs: readonly ObservationEpoch[];
+}
+
 export interface Recording {
   readonly roverRecords: readonly RoverRecord[];
   readonly navigation: NavigationFile;
+  readonly base?: BaseRecording;
 }
 
 function convertLogEvents(events: readonly GnssLogEvent[]): RoverRecord[] {
@@ -53,4 +60,9 @@ export function readRecording(roverPath: string, navigationPath?: string): Recor
         ? { ephemerides: [], ionosphere: null }
         : readGnssText(navigationPath, parseRinexNavigation),
   };
+}
+
+/** `basePath` is RINEX 3 observations. The position in its header is often approximate. */
+export function readBaseRecording(basePath: string, positionEcefM: Vector3): BaseRecording {
+  return { positionEcefM, epochs: readGnssText(basePath, parseRinexObservations) };
 }

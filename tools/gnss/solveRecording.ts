@@ -4,6 +4,7 @@ import { type GpsTime, subtractTimes } from '../../src/core/gnss/model/GpsTime';
 import type { SatelliteId } from '../../src/core/gnss/model/SatelliteId';
 import type { SolutionResult } from '../../src/core/gnss/model/Solution';
 import { PositioningEngine } from '../../src/core/gnss/PositioningEngine';
+import { EPOCH_TIME_TOLERANCE_S } from '../../src/core/gnss/rtk/BaseEpochQueue';
 import type { Recording } from './readRecording';
 
 /** A file can span days and the engine's store is bounded, so records are supplied as time passes. */
@@ -27,9 +28,20 @@ export function selectNearestEphemerides(
   );
 }
 
-/** Runs the app's engine forward over a recording. Returns one result for each rover epoch. */
-export function solveRecording({ roverRecords, navigation }: Recording): SolutionResult[] {
+/**
+ * Runs the app's engine forward over a recording. Returns one result for each rover epoch. Each base
+ * epoch reaches the engine `baseLatencyS` after its time.
+ */
+export function solveRecording(
+  { roverRecords, navigation, base }: Recording,
+  baseLatencyS = 0,
+): SolutionResult[] {
   const engine = new PositioningEngine();
+  if (base !== undefined) {
+    engine.setBasePosition(base.positionEcefM);
+  }
+  const baseEpochs = base?.epochs ?? [];
+  let baseIndex = 0;
   if (navigation.ionosphere !== null) {
     engine.setIonosphereParameters(navigation.ionosphere);
   }
@@ -51,6 +63,12 @@ export function solveRecording({ roverRecords, navigation }: Recording): Solutio
       if (ionosphere !== undefined) {
         engine.setIonosphereParameters(ionosphere);
       }
+    }
+    while (
+      baseIndex < baseEpochs.length &&
+      subtractTimes(baseEpochs[baseIndex].time, epoch.time) + baseLatencyS <= EPOCH_TIME_TOLERANCE_S
+    ) {
+      engine.addBaseEpoch(baseEpochs[baseIndex++]);
     }
     return engine.processRoverEpoch(epoch);
   });

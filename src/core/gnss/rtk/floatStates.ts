@@ -1,0 +1,42 @@
+import { KalmanFilter } from '../../math/KalmanFilter';
+import {
+  CLOCK_STATE,
+  DISPLACEMENT_STATES,
+  POSITION_STATES,
+  VELOCITY_STATES,
+} from '../single-point/filterStates';
+
+// The float filter has the motion and clock states of the single-point filter, then these, then the
+// states of a `StateRegistry`.
+
+/** The movement since the latest fixed solution, east, north and up, in m. */
+export const DISPLACEMENT_SINCE_FIX_STATES = [CLOCK_STATE + 1, CLOCK_STATE + 2, CLOCK_STATE + 3];
+const PERMANENT_STATE_COUNT = CLOCK_STATE + 4;
+
+/** In m and m/s. */
+const INITIAL_DEVIATION = 100;
+const ACC_H = 1;
+const ACC_V = 0.3;
+/** In m/s per √s. */
+const ACCELERATION_NOISE_DENSITIES = [ACC_H, ACC_H, ACC_V];
+
+export function createFloatStates(): KalmanFilter {
+  const filter = new KalmanFilter(PERMANENT_STATE_COUNT);
+  for (const state of [...POSITION_STATES, ...VELOCITY_STATES]) {
+    filter.resetState(state, 0, INITIAL_DEVIATION);
+  }
+  return filter;
+}
+
+export function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
+  ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
+    const velocityState = VELOCITY_STATES[axis];
+    const displacementState = DISPLACEMENT_STATES[axis];
+    filter.resetState(displacementState, 0, noiseDensity * Math.sqrt(intervalS ** 3 / 12));
+    filter.addScaledState(displacementState, velocityState, intervalS / 2);
+    filter.addProcessNoise(velocityState, noiseDensity, intervalS);
+    filter.addScaledState(displacementState, velocityState, intervalS / 2);
+    filter.addScaledState(POSITION_STATES[axis], displacementState, 1);
+    filter.addScaledState(DISPLACEMENT_SINCE_FIX_STATES[axis], displacementState, 1);
+  });
+}

@@ -1,0 +1,86 @@
+import { IntegerProblem } from './IntegerProblem';
+
+/** A cost is the squared Mahalanobis distance between the estimates and a vector of integers. */
+export interface IntegerSearchResult {
+  readonly integers: readonly number[];
+  readonly bestCost: number;
+  readonly secondBestCost: number;
+}
+
+/** Bounds the search time. Only estimates that are far from every integer vector need more. */
+const MAXIMUM_STEP_COUNT = 10_000;
+
+/** The estimate at `level`, given the residuals of the integers at the earlier levels. */
+function computeConditionalEstimate(
+  problem: IntegerProblem,
+  residuals: readonly number[],
+  level: number,
+): number {
+  const row = problem.regressionRows[level];
+  let estimate = problem.estimates[level];
+  for (let index = 0; index < level; index++) {
+    estimate -= row[index] * residuals[index];
+  }
+  return estimate;
+}
+
+/**
+ * Integer least squares by the LAMBDA method: a depth-first search that tries the integers of each
+ * level in order of distance (Schnorr and Euchner, 1994). `estimates` must not be empty. Returns null
+ * when the search exceeds `MAXIMUM_STEP_COUNT`.
+ */
+export function searchIntegers(
+  estimates: readonly number[],
+  covariance: readonly (readonly number[])[],
+): IntegerSearchResult | null {
+  const problem = new IntegerProblem(estimates, covariance);
+  const lastLevel = estimates.length - 1;
+  const integers = estimates.map(() => 0);
+  const residuals = estimates.map(() => 0);
+  const increments = estimates.map(() => 0);
+  const earlierCosts = estimates.map(() => 0);
+
+  function selectNearestInteger(level: number): void {
+    const estimate = computeConditionalEstimate(problem, residuals, level);
+    integers[level] = Math.round(estimate);
+    residuals[level] = estimate - integers[level];
+    increments[level] = residuals[level] < 0 ? -1 : 1;
+  }
+
+  /** Alternates between the two sides of the estimate: +1, -2, +3 and so on. */
+  function selectNextInteger(level: number): void {
+    const increment = increments[level];
+    integers[level] += increment;
+    residuals[level] -= increment;
+    increments[level] = increment > 0 ? -increment - 1 : -increment + 1;
+  }
+
+  let bestIntegers = integers;
+  let bestCost = Infinity;
+  let secondBestCost = Infinity;
+  let level = 0;
+  selectNearestInteger(level);
+  for (let stepCount = 0; stepCount < MAXIMUM_STEP_COUNT; stepCount++) {
+    const residual = residuals[level];
+    const cost = earlierCosts[level] + (residual * residual) / problem.conditionalVariances[level];
+    if (cost >= secondBestCost) {
+      if (level === 0) {
+        return { integers: problem.restoreIntegers(bestIntegers), bestCost, secondBestCost };
+      }
+      level--;
+      selectNextInteger(level);
+    } else if (level < lastLevel) {
+      level++;
+      earlierCosts[level] = cost;
+      selectNearestInteger(level);
+    } else {
+      secondBestCost = Math.max(cost, bestCost);
+      if (cost < bestCost) {
+        bestCost = cost;
+        bestIntegers = integers.slice();
+      }
+      selectNextInteger(level);
+    }
+  }
+  return null;
+}

@@ -1,0 +1,57 @@
+import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeDotProduct } from '../../math/vector3';
+import { applyFit, computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
+import { removeClockTerm } from '../single-point/removeClockTerm';
+import type { SingleDifference } from './singleDifferences';
+import type { StateRegistry } from './StateRegistry';
+
+const INITIAL_BIAS_DEVIATION_M = 30;
+/** In m per √s. */
+const BIAS_NOISE_DENSITY = 0.003;
+const LONG_HALF = 1.5;
+const SHORT_HALF = 3;
+const CODE_VF = 4;
+
+/** Returns the state of the difference between the receivers' delays in one band. */
+function getBiasState(registry: StateRegistry, biasIndex: number): number {
+  const key = `bias ${biasIndex}`;
+  if (!registry.hasState(key)) {
+    registry.addState(key, 0, INITIAL_BIAS_DEVIATION_M);
+  }
+  return registry.getIndex(key);
+}
+
+/** Returns the spread of the residuals relative to the noise of a survey receiver. */
+export function applyPseudorangeUpdate(
+  filter: KalmanFilter,
+  registry: StateRegistry,
+  differences: readonly SingleDifference[],
+  intervalS: number,
+): number {
+  const biasIndices = Array.from(
+    new Set(differences.map(({ rover }) => rover.signalBand.biasIndex)),
+  );
+  const biasStates = biasIndices.map((biasIndex) => getBiasState(registry, biasIndex));
+  biasStates.forEach((state) => filter.addProcessNoise(state, BIAS_NOISE_DENSITY, intervalS));
+  const positionM = getStateVector(filter, POSITION_STATES);
+  const measurements = differences.map(({ rover, pseudorangeM, gradientEnu, noise }) => {
+    const biasState = biasStates[biasIndices.indexOf(rover.signalBand.biasIndex)];
+    const coefficients = biasStates.map((state): number => (state === biasState ? 1 : 0));
+    coefficients.push(gradientEnu.x, gradientEnu.y, gradientEnu.z, 1);
+    return {
+      coefficients,
+      innovation:
+        pseudorangeM - computeDotProduct(gradientEnu, positionM) - filter.getState(biasState),
+      standardDeviation: noise.pseudorangeM,
+    };
+  });
+  const fit = fitMeasurements(filter, {
+    stateIndices: [...biasStates, ...POSITION_STATES, CLOCK_STATE],
+    measurements: removeClockTerm(filter, measurements),
+    computeWeight: (residual) =>
+      computeCauchyWeight(residual, residual > 0 ? LONG_HALF : SHORT_HALF),
+  });
+  applyFit(filter, fit, Math.max(1, CODE_VF / intervalS) * fit.scale ** 2);
+  return fit.scale;
+}

@@ -1,0 +1,69 @@
+import type { Observation } from '../../../src/core/gnss/model/ObservationEpoch';
+import { type Constellation, getConstellation } from '../../../src/core/gnss/model/SatelliteId';
+import { getCarrierFrequencyHz } from '../../../src/core/gnss/model/signals';
+import type { SolutionResult } from '../../../src/core/gnss/model/Solution';
+import type { Recording } from '../../gnss/readRecording';
+import { solveRecording } from '../../gnss/solveRecording';
+
+/** Returns one result for each rover epoch. */
+type RecordingSolver = (recording: Recording) => SolutionResult[];
+
+const MINIMUM_L1_FREQUENCY_HZ = 1.5e9;
+
+function solveWithSignals(
+  recording: Recording,
+  isKept: (observation: Observation) => boolean,
+): SolutionResult[] {
+  const roverRecords = recording.roverRecords.map(({ epoch, navigationData }) => ({
+    epoch: { time: epoch.time, observations: epoch.observations.filter(isKept) },
+    navigationData,
+  }));
+  return solveRecording({ ...recording, roverRecords });
+}
+
+function solveWithConstellations(
+  recording: Recording,
+  constellations: readonly Constellation[],
+): SolutionResult[] {
+  return solveWithSignals(recording, ({ satelliteId }) =>
+    constellations.includes(getConstellation(satelliteId)),
+  );
+}
+
+function isInL1Band({ satelliteId, signalCode }: Observation): boolean {
+  const frequencyHz = getCarrierFrequencyHz(getConstellation(satelliteId), signalCode, 0);
+  return frequencyHz !== null && frequencyHz >= MINIMUM_L1_FREQUENCY_HZ;
+}
+
+function solveWithRestarts(recording: Recording, epochCount: number): SolutionResult[] {
+  const results: SolutionResult[] = [];
+  for (let index = 0; index < recording.roverRecords.length; index += epochCount) {
+    const roverRecords = recording.roverRecords.slice(index, index + epochCount);
+    results.push(...solveRecording({ ...recording, roverRecords }));
+  }
+  return results;
+}
+
+function solveWithBaseInterval({ base, ...rover }: Recording, intervalS: number): SolutionResult[] {
+  return solveRecording({
+    ...rover,
+    base: base && {
+      ...base,
+      epochs: base.epochs.filter(({ time }) => Math.round(time.timeOfWeekS) % intervalS === 0),
+    },
+  });
+}
+
+/** Conditions of live use that the recordings lack, by label. */
+export const DEGRADED_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
+  'restart every 30 epochs': (recording) => solveWithRestarts(recording, 30),
+  'restart every epoch': (recording) => solveWithRestarts(recording, 1),
+  'corrections 2 s late': (recording) => solveRecording(recording, 2),
+  'corrections 5 s late': (recording) => solveRecording(recording, 5),
+  'corrections every 15 s': (recording) => solveWithBaseInterval(recording, 15),
+  'no GPS': (recording) =>
+    solveWithConstellations(recording, ['galileo', 'beidou', 'glonass', 'qzss']),
+  'GPS and Galileo only': (recording) => solveWithConstellations(recording, ['gps', 'galileo']),
+  'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
+  'L1 band only': (recording) => solveWithSignals(recording, isInL1Band),
+};
