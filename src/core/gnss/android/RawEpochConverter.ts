@@ -13,6 +13,9 @@ interface ClockBias {
 const NANOS_PER_WEEK = BigInt(SECONDS_PER_WEEK) * BigInt(NANOS_PER_SECOND);
 const INTEGER_PATTERN = /^-?\d{1,19}$/;
 
+/** The solver estimates the bias, but it must be close enough to identify a 6 s subframe. */
+const MAXIMUM_BIAS_UNCERTAINTY_NANOS = 1e9;
+
 /** A phone's clock drifts this far in hours. Before its first fix, the bias can be wrong by more. */
 const MAXIMUM_HELD_BIAS_ERROR_NANOS = 5e6;
 
@@ -29,6 +32,7 @@ export class RawEpochConverter {
     const { timeNanos, fullBiasNanos } = clock;
     if (
       fullBiasNanos === null ||
+      (clock.biasUncertaintyNanos ?? 0) > MAXIMUM_BIAS_UNCERTAINTY_NANOS ||
       !INTEGER_PATTERN.test(fullBiasNanos) ||
       !INTEGER_PATTERN.test(timeNanos)
     ) {

@@ -3,7 +3,7 @@ import { convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
 import { BitReader } from '../model/BitReader';
 import { type GpsTime, resolveTimeOfWeek } from '../model/GpsTime';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
-import type { SatelliteId } from '../model/SatelliteId';
+import { getConstellation, type SatelliteId } from '../model/SatelliteId';
 import { verifyGpsSubframe } from './gpsParity';
 import type { NavigationData } from './NavigationData';
 import { readAngleRad } from './subframeWords';
@@ -12,7 +12,6 @@ import { readAngleRad } from './subframeWords';
 
 const SUBFRAME_ID_BIT_OFFSET = 43;
 const HEADER_BIT_COUNT = 48;
-/** The page with the worldwide coefficients. */
 const IONOSPHERE_PAGE_ID = 56;
 
 function decodeIonosphere(subframe: Uint8Array): IonosphereParameters | undefined {
@@ -96,7 +95,10 @@ export class GpsMessageDecoder {
     }
     const subframeId = new BitReader(subframe, SUBFRAME_ID_BIT_OFFSET).readUnsigned(3);
     if (subframeId > 3) {
-      return { ionosphere: decodeIonosphere(subframe) };
+      // The coefficients of QZSS describe only Asia and Oceania.
+      return getConstellation(this.satelliteId) === 'gps'
+        ? { ionosphere: decodeIonosphere(subframe) }
+        : {};
     }
     this.subframesById.set(subframeId, subframe);
     const subframes = [1, 2, 3]

@@ -14,7 +14,6 @@ import { selectMedian } from '../estimation/selectMedian';
 import {
   CLOCK_STATE,
   getStateVector,
-  INITIAL_SIGNAL_BIAS_DEVIATION_M,
   IONOSPHERE_GRADIENT_DISTANCE_M,
   IONOSPHERE_STATES,
   POSITION_STATES,
@@ -30,6 +29,8 @@ const SHORT_HALF_WEIGHT_RESIDUAL = 2.5;
 
 /** Reflections do not shift a whole band this far. Some chipsets delay one by kilometres. */
 const MAXIMUM_BAND_OFFSET_M = 100;
+/** Large, because the offset includes any error of the position. */
+const REALIGNED_BIAS_DEVIATION_M = 1000;
 
 function computePseudorangeWeight(residual: number): number {
   return computeCauchyWeight(
@@ -99,7 +100,7 @@ function realignSignalBiases(
     );
     const offsetM = selectMedian(bandMeasurements.map(({ innovation }) => innovation));
     if (Math.abs(offsetM) > MAXIMUM_BAND_OFFSET_M) {
-      filter.resetState(state, filter.getState(state) + offsetM, INITIAL_SIGNAL_BIAS_DEVIATION_M);
+      filter.resetState(state, filter.getState(state) + offsetM, REALIGNED_BIAS_DEVIATION_M);
       isRealigned = true;
     }
   }
