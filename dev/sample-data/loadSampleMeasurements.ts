@@ -28,7 +28,9 @@ export function loadSampleMeasurements({ store, services }: Runtime): void {
       rollDeg: null,
       photoUri: null,
       photoCamera: null,
-      createdAt: new Date(services.clock.getUnixTimeMs() - index * SAMPLE_INTERVAL_MS).toISOString(),
+      createdAt: new Date(
+        services.clock.getUnixTimeMs() - index * SAMPLE_INTERVAL_MS,
+      ).toISOString(),
       ...sample,
     }),
   );

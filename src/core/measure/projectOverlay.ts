@@ -90,8 +90,11 @@ function isWithinLabelBox(center: PlanePoint, point: PlanePoint, labelCount: num
   );
 }
 
-/** Hides a label that would cover the ends of its segment or overlap an earlier label. */
-function placeLabels(segments: readonly (Segment<PlanePoint> | null)[]): (PlanePoint | null)[] {
+/** Hides a label that would cover the reticle, the ends of its segment or an earlier label. */
+function placeLabels(
+  segments: readonly (Segment<PlanePoint> | null)[],
+  reticleCenter: PlanePoint | null,
+): (PlanePoint | null)[] {
   const placedCenters: PlanePoint[] = [];
   return segments.map((segment) => {
     if (segment === null) {
@@ -100,7 +103,8 @@ function placeLabels(segments: readonly (Segment<PlanePoint> | null)[]): (PlaneP
     const { start, end } = segment;
     const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
     const isOverlapping = placedCenters.some((other) => isWithinLabelBox(center, other, 2));
-    if (isOverlapping || isWithinLabelBox(center, start, 1)) {
+    const coversReticle = reticleCenter !== null && isWithinLabelBox(center, reticleCenter, 1);
+    if (isOverlapping || coversReticle || isWithinLabelBox(center, start, 1)) {
       return null;
     }
     placedCenters.push(center);
@@ -124,6 +128,6 @@ export function projectOverlay(scene: OverlayScene, viewSize: ViewSize): Overlay
     pendingSegmentPath: segments.slice(placedSegmentCount).map(createSegmentPath).join(''),
     reticleRingPath: createPolygonPath(projector.projectPolygon(reticleVerticesM)),
     reticleDotPath: createCirclePath(reticleCenter, RETICLE_DOT_RADIUS_DP),
-    labelCenters: placeLabels(segments),
+    labelCenters: placeLabels(segments, reticleCenter),
   };
 }

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import type { Action } from '../components/Action';
 import { CameraPermissionGate } from '../camera/CameraPermissionGate';
+import type { Action } from '../components/Action';
 import { Spinner } from '../components/Spinner';
 import { StateView } from '../components/StateView';
 import { useFailureToast } from '../hooks/useFailureToast';

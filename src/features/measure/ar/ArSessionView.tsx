@@ -25,6 +25,7 @@ import { attachSnapshot } from './attachSnapshot';
 import { createOutlineDraft } from './createOutlineDraft';
 import { describeArReading } from './describeArReading';
 import { LiveOverlay } from './LiveOverlay';
+import { SurfaceSearchHint } from './SurfaceSearchHint';
 
 export interface ArSessionViewProps {
   readonly outline: Outline;
@@ -96,6 +97,7 @@ export function ArSessionView({
             viewSize={viewSize}
           />
         )}
+        {isScreenActive && reading.isSearching && <SurfaceSearchHint />}
         <ArStatusBar reading={reading} />
       </View>
       <ArControls

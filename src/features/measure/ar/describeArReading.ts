@@ -39,6 +39,7 @@ interface ArStatus {
 /** All text of the AR tab. */
 export interface ArReading {
   readonly status: ArStatus;
+  readonly isSearching: boolean;
   readonly caption: string;
   readonly quantity: Quantity | null;
   /** One per segment of `listLabelledSegments`. */
@@ -83,8 +84,10 @@ export function describeArReading(
   const totalLength = formatArLength(computePolylineLengthM(pointsM, isClosed), formatter);
   const canAddPoint = reticle !== null && pointsM.length < MAXIMUM_POINT_COUNT;
   const addAction = canAddPoint ? 'add' : null;
+  const trackingStatus = describeTracking(frame, pointsM.length, t);
   const lengthReading: ArReading = {
-    status: describeTracking(frame, pointsM.length, t),
+    status: trackingStatus,
+    isSearching: reticle === null && trackingStatus.tone !== 'warning',
     caption: t('measure.kinds.distance'),
     // With one point, the reading follows the reticle.
     quantity: pointsM.length > 1 ? totalLength : (segmentLengths[0] ?? null),
@@ -100,7 +103,9 @@ export function describeArReading(
   const area = computePolygonArea(pointsM);
   if ('error' in area) {
     const label = t(`measure.ar.status.${AREA_ERROR_KEYS[area.error]}`);
-    const status: ArStatus = { icon: 'alert-outline', label, tone: 'warning' };
+    const areaStatus: ArStatus = { icon: 'alert-outline', label, tone: 'warning' };
+    // Without tracking the outline is not drawn, so the tracking problem comes first.
+    const status = frame?.camera ? areaStatus : trackingStatus;
     return { ...lengthReading, status, caption, quantity: null, canSave: false };
   }
   return { ...lengthReading, caption, quantity: formatArea(area.areaM2, localization) };

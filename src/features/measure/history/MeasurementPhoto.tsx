@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { ArCamera } from '../../../core/measure/ArFrame';
 import { projectOverlay } from '../../../core/measure/projectOverlay';
 import { computeAspectRatio, type ViewSize } from '../../../core/measure/ViewProjector';
 import type { Measurement } from '../../../store/measurements';
+import { NightFilter } from '../../../ui/camera/NightFilter';
 import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { OutlineOverlay } from '../ar/OutlineOverlay';
 import { formatArLength } from '../formatMeasurement';
 import { useViewSize } from '../useViewSize';
@@ -44,7 +44,6 @@ interface MeasurementPhotoProps {
 export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProps): ReactElement {
   const { fileStorage } = useRuntime().services;
   const { t } = useLocalization();
-  const { colors, isNight } = useAppTheme();
   const [viewSize, handleLayout] = useViewSize();
   const [hasFailed, setHasFailed] = useState(false);
   const camera = measurement.photoCamera;
@@ -65,7 +64,7 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
         style={StyleSheet.absoluteFill}
         onError={() => setHasFailed(true)}
       />
-      {isNight && <View style={[styles.nightFilter, { backgroundColor: colors.outline }]} />}
+      <NightFilter />
       {camera && viewSize && (
         <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
       )}
@@ -75,5 +74,4 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
 
 const styles = StyleSheet.create({
   frame: { isolation: 'isolate' },
-  nightFilter: { position: 'absolute', inset: 0, mixBlendMode: 'multiply' },
 });

@@ -12,6 +12,8 @@ import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 import { computeFaceRadius, type InstrumentProps, LevelFace } from './LevelFace';
 
 const FACE_RANGE_DEG = 6;
+/** About half a dp on the face. */
+const MINIMUM_CHANGE_DEG = 0.025;
 const RING_ANGLES_DEG = [2, 4];
 const CHECK_PATH = 'M-9 0L-3 6L9 -6';
 
@@ -23,8 +25,8 @@ export const BubbleLevel = memo(function BubbleLevel({
 }: InstrumentProps): ReactElement {
   const { colors, isNight, fonts } = useAppTheme();
   const { formatter } = useLocalization();
-  const [pitchDeg, setPitch] = useAnimatedAngle();
-  const [rollDeg, setRoll] = useAnimatedAngle();
+  const [pitchDeg, setPitch] = useAnimatedAngle(MINIMUM_CHANGE_DEG);
+  const [rollDeg, setRoll] = useAnimatedAngle(MINIMUM_CHANGE_DEG);
   useLiveListener(source, (reading) => {
     if (reading !== null) {
       setPitch(reading.pitchDeg);

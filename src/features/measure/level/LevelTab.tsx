@@ -87,34 +87,32 @@ export function LevelTab(): ReactElement {
   const size = Math.max(MINIMUM_INSTRUMENT_SIZE, availableSize);
   return (
     <>
-      <View style={styles.page} onLayout={handleLayout}>
-        {viewSize && (
-          <ScreenContent style={styles.content}>
-            <View aria-hidden style={[styles.instrument, { width: size, height: size }]}>
-              {isFlatSide(side) ? (
-                <BubbleLevel size={size} isLevel={isLevel} source={source} />
-              ) : (
-                <PlumbLine size={size} isLevel={isLevel} source={source} side={side} />
-              )}
-            </View>
-            <View>
-              <Reading
-                size="hero"
-                align="center"
-                quantity={slope}
-                color={isLevel ? 'primary' : 'onSurface'}
-              />
-              <AppText
-                variant="titleMedium"
-                align="center"
-                color={isLevel ? 'primary' : 'onSurfaceVariant'}
-              >
-                {lockedReading ? t('measure.level.locked', { hint }) : hint}
-              </AppText>
-            </View>
-            <TiltCard reading={reading} onRequestZero={() => setIsZeroing(true)} />
-          </ScreenContent>
-        )}
+      <View style={[styles.page, viewSize === null && styles.hidden]} onLayout={handleLayout}>
+        <ScreenContent style={styles.content}>
+          <View aria-hidden style={[styles.instrument, { width: size, height: size }]}>
+            {isFlatSide(side) ? (
+              <BubbleLevel size={size} isLevel={isLevel} source={source} />
+            ) : (
+              <PlumbLine size={size} isLevel={isLevel} source={source} side={side} />
+            )}
+          </View>
+          <View>
+            <Reading
+              size="hero"
+              align="center"
+              quantity={slope}
+              color={isLevel ? 'primary' : 'onSurface'}
+            />
+            <AppText
+              variant="titleMedium"
+              align="center"
+              color={isLevel ? 'primary' : 'onSurfaceVariant'}
+            >
+              {lockedReading ? t('measure.level.locked', { hint }) : hint}
+            </AppText>
+          </View>
+          <TiltCard reading={reading} onRequestZero={() => setIsZeroing(true)} />
+        </ScreenContent>
       </View>
       <TabFooter>
         <Button
@@ -138,6 +136,7 @@ export function LevelTab(): ReactElement {
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  hidden: { opacity: 0 },
   content: { paddingTop: 20, paddingBottom: 4, justifyContent: 'space-between', gap: 8 },
   instrument: { alignSelf: 'center', overflow: 'hidden' },
 });

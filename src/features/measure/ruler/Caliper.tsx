@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 
@@ -17,6 +17,8 @@ interface CaliperProps extends PropsWithChildren {
   readonly spanDp: number;
   readonly label: string;
   readonly valueText: string;
+  /** `flex-start` keeps the handle clear of an object in the middle. */
+  readonly handleAlignment?: 'center' | 'flex-start';
   /** `changeDp` is the movement since the previous call, positive downward. */
   readonly onDrag: (changeDp: number) => void;
   /** A screen reader's adjustment. */
@@ -28,6 +30,7 @@ export function Caliper({
   spanDp,
   label,
   valueText,
+  handleAlignment = 'center',
   onDrag,
   onStep,
   children,
@@ -60,7 +63,14 @@ export function Caliper({
         >
           <View style={lineStyle} />
           <View
-            style={[styles.handle, { backgroundColor: handleFill, borderColor: colors.primary }]}
+            style={[
+              styles.handle,
+              {
+                alignSelf: handleAlignment,
+                backgroundColor: handleFill,
+                borderColor: colors.primary,
+              },
+            ]}
           >
             <Icon name="unfold-more-horizontal" color={isNight ? 'primary' : 'onPrimary'} />
           </View>
@@ -83,6 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   handle: {
+    marginHorizontal: 12,
     width: 72,
     height: 36,
     borderRadius: RADII.full,

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  card: { marginStart: 56, marginEnd: -RADII.card, borderRadius: RADII.card },
+  card: { marginStart: 96, marginEnd: -RADII.card, borderRadius: RADII.card },
   coin: { alignSelf: 'center', aspectRatio: 1, borderRadius: RADII.full },
 });

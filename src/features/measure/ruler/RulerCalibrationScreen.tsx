@@ -99,6 +99,7 @@ export function RulerCalibrationScreen({
             spanDp={spanDp}
             label={t('measure.calibration.marker')}
             valueText={scaleText}
+            handleAlignment="flex-start"
             onDrag={moveMarker}
             onStep={(direction) => moveMarker(direction * FINE_STEP_DP)}
           >

@@ -135,6 +135,7 @@ export const ar: Translation<typeof en> = {
     removeTitle: 'هل تريد إزالة هذه الصورة؟',
     removeMessage: 'سيبقى القياس نفسه محفوظًا.',
     unreadable: 'تعذّر عرض هذه الصورة',
+    notImage: 'هذا الملف ليس صورة.',
     tooLarge: 'هذه الصورة كبيرة جدًا. الحد الأقصى {{maximum}} ميغابايت.',
   },
 };

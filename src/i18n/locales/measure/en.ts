@@ -129,6 +129,7 @@ export const en = {
     removeTitle: 'Remove this photo?',
     removeMessage: 'The measurement itself is kept.',
     unreadable: 'This photo can’t be shown',
+    notImage: 'This file isn’t a photo.',
     tooLarge: 'This photo is too large. The limit is {{maximum}} MB.',
   },
 } as const;

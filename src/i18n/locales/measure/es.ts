@@ -137,6 +137,7 @@ export const es: Translation<typeof en> = {
     removeTitle: '¿Quitar esta foto?',
     removeMessage: 'La medida se conserva.',
     unreadable: 'No se puede mostrar esta foto',
+    notImage: 'Este archivo no es una foto.',
     tooLarge: 'Esta foto es demasiado grande. El límite es de {{maximum}} MB.',
   },
 };

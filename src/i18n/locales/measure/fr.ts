@@ -137,6 +137,7 @@ export const fr: Translation<typeof en> = {
     removeTitle: 'Retirer cette photo ?',
     removeMessage: 'La mesure elle-même est conservée.',
     unreadable: 'Impossible d’afficher cette photo',
+    notImage: 'Ce fichier n’est pas une photo.',
     tooLarge: 'Cette photo est trop lourde. La limite est de {{maximum}} Mo.',
   },
 };
