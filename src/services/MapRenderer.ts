@@ -40,6 +40,7 @@ export interface MapViewProps {
   readonly onCameraMove: (camera: MapCamera) => void;
   readonly onCameraIdle: (camera: MapCamera) => void;
   readonly onLongPress: (position: LatLon) => void;
+  readonly onStyleLoad: () => void;
   /** The renderer or the style failed. A tile that does not load is not an error. */
   readonly onError: () => void;
 }

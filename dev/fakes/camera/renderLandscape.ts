@@ -5,6 +5,14 @@ import type { CameraOptics } from '../../../src/services/Camera';
 
 type Color = readonly [red: number, green: number, blue: number];
 
+interface Ridge {
+  readonly meanElevationDeg: number;
+  readonly color: Color;
+  readonly hazeFraction: number;
+  /** The ridge line, by azimuth index. */
+  readonly elevationsDeg: Float32Array;
+}
+
 export const CAMERA_OPTICS: CameraOptics = { verticalFieldOfViewDeg: 66, frameAspectRatio: 3 / 4 };
 
 const AZIMUTH_SAMPLE_COUNT = 4096;
@@ -23,11 +31,7 @@ const RIDGES = [
   createRidge(4, [232, 212, 212], 1),
 ];
 
-function createRidge(
-  meanElevationDeg: number,
-  color: Color,
-  hazeFraction: number,
-): { color: Color; hazeFraction: number; elevationsDeg: Float32Array } {
+function createRidge(meanElevationDeg: number, color: Color, hazeFraction: number): Ridge {
   const elevationsDeg = Float32Array.from({ length: AZIMUTH_SAMPLE_COUNT + 1 }, (_, index) => {
     const azimuthRad = (2 * Math.PI * index) / AZIMUTH_SAMPLE_COUNT;
     return RIDGE_FREQUENCIES.reduce(
@@ -37,7 +41,7 @@ function createRidge(
       meanElevationDeg,
     );
   });
-  return { color, hazeFraction, elevationsDeg };
+  return { meanElevationDeg, color, hazeFraction, elevationsDeg };
 }
 
 function mixColors(from: Color, to: Color, fraction: number): Color {
@@ -60,9 +64,10 @@ function sampleColor(
     const lowSkyColor = mixColors(HORIZON_COLOR, SKY_COLOR, elevationDeg / 18);
     return mixColors(lowSkyColor, ZENITH_COLOR, (elevationDeg - 14) / 45);
   }
-  const { color, hazeFraction, elevationsDeg } = RIDGES[ridgeIndex];
+  const { meanElevationDeg, color, hazeFraction, elevationsDeg } = RIDGES[ridgeIndex];
   const depthDeg = elevationsDeg[azimuthIndex] - elevationDeg;
-  const ridgeColor = mixColors(color, HAZE_COLOR, hazeFraction * Math.min(1, depthDeg / 10));
+  const valleyFraction = Math.min(1, 0.4 + (meanElevationDeg - elevationDeg) / 12);
+  const ridgeColor = mixColors(color, HAZE_COLOR, hazeFraction * valleyFraction);
   if (depthDeg >= pixelSizeDeg) {
     return ridgeColor;
   }

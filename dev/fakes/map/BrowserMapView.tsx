@@ -54,6 +54,7 @@ function createMap(container: HTMLElement, getOptions: () => MapOptions): MapLib
   map.on('wheel', () => getOptions().onGestureStart());
   map.on('move', () => getOptions().onCameraMove(readCamera(map)));
   map.on('moveend', () => getOptions().onCameraIdle(readCamera(map)));
+  map.on('style.load', () => getOptions().onStyleLoad());
   map.on('error', (event) => {
     if (!('sourceId' in event)) {
       console.warn(event.error);

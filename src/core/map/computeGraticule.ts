@@ -8,7 +8,7 @@ import {
   type MapSize,
 } from './viewport';
 
-const MAXIMUM_MAJOR_SPACING_DP = 220;
+const MAXIMUM_MAJOR_SPACING_DP = 190;
 /** Replaces 50° and more, which do not divide 180°. */
 const MAXIMUM_MAJOR_STEP_DEG = 60;
 /** The lines cover this many view widths and heights, so that a pan does not reach their end. */

@@ -135,7 +135,7 @@ export function createGraticuleOverlay(graticule: Graticule, color: string): Map
         source: id,
         paint: {
           'line-color': color,
-          'line-opacity': ['case', ['==', ['get', 'isMajor'], true], 1, 0.45],
+          'line-opacity': ['case', ['==', ['get', 'isMajor'], true], 1, 0.55],
         },
       },
     ],

@@ -9,7 +9,7 @@ import {
   type ViewState,
 } from '@maplibre/maplibre-react-native';
 import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { convertFromLngLat, convertToLngLat } from '../../core/map/lngLat';
 import type { MapOverlay } from '../../core/map/overlays';
@@ -76,6 +76,7 @@ function MarkerView({ id, position, label, content, zIndex, onPress }: MapMarker
         aria-label={label}
         accessibilityActions={onPress && [{ name: 'activate' }]}
         onAccessibilityAction={onPress}
+        style={!onPress && styles.passiveMarker}
       >
         {content}
       </View>
@@ -95,6 +96,7 @@ export function NativeMapView({
   onCameraMove,
   onCameraIdle,
   onLongPress,
+  onStyleLoad,
   onError,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapRef>(null);
@@ -136,6 +138,7 @@ export function NativeMapView({
       onLongPress={({ nativeEvent }) => onLongPress(convertFromLngLat(nativeEvent.lngLat))}
       onDidFinishLoadingStyle={() => {
         hasStyleRef.current = true;
+        onStyleLoad();
       }}
       onDidFailLoadingMap={onError}
     >
@@ -149,3 +152,8 @@ export function NativeMapView({
     </MapLibreMap>
   );
 }
+
+const styles = StyleSheet.create({
+  // On Android a marker absorbs every press within its frame, so the content overflows a small one.
+  passiveMarker: { width: 8, height: 8, alignItems: 'center', justifyContent: 'center' },
+});

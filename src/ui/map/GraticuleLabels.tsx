@@ -15,6 +15,7 @@ const EDGE_MARGIN = 12;
 /** Half the width of the longest longitude label. */
 const SIDE_CLEARANCE = 36;
 const TOP_CLEARANCE = 24;
+const NOTICE_CLEARANCE = 92;
 /** The height of the longitude labels and the scale bar. */
 const BOTTOM_CLEARANCE = 64;
 
@@ -22,6 +23,8 @@ interface GraticuleLabelsProps {
   readonly graticule: Graticule;
   readonly liveCamera: Observable<MapCamera>;
   readonly size: MapSize;
+  /** Whether a notice covers the top of the map. */
+  readonly hasNotice: boolean;
 }
 
 /** With a decimal point in every language, like all coordinates in the app. */
@@ -34,13 +37,15 @@ export function GraticuleLabels({
   graticule,
   liveCamera,
   size,
+  hasNotice,
 }: GraticuleLabelsProps): ReactElement {
   const { colors } = useAppTheme();
   const camera = useObservable(liveCamera);
+  const topClearance = hasNotice ? NOTICE_CLEARANCE : TOP_CLEARANCE;
   const parallels = graticule.parallels
     .map((line) => ({ line, y: projectPosition({ lat: line.angleDeg, lon: 0 }, camera, size).y }))
     .filter(
-      ({ line, y }) => line.isMajor && y > TOP_CLEARANCE && y < size.height - BOTTOM_CLEARANCE,
+      ({ line, y }) => line.isMajor && y > topClearance && y < size.height - BOTTOM_CLEARANCE,
     );
   const meridians = graticule.meridians
     .map((line) => ({ line, x: projectPosition({ lat: 0, lon: line.angleDeg }, camera, size).x }))

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '../components/Banner';
@@ -8,7 +8,8 @@ import { IconButton } from '../components/IconButton';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppNavigation } from '../navigation/routes';
-import { SCREEN_MARGIN } from '../theme/metrics';
+import { useAppTheme } from '../theme/AppTheme';
+import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 import type { MissingTileCause } from './useBaseMap';
 import type { MapCameraControl } from './useMapCamera';
 
@@ -20,8 +21,17 @@ interface MapControlsProps {
   readonly height: number;
   /** Null while tiles are drawn or still expected. */
   readonly missingTileCause: MissingTileCause | null;
-  readonly hasPin: boolean;
   readonly onDropPinAtCenter?: () => void;
+}
+
+/** Its outline separates it from map colours that resemble its fill. */
+function MapButton(props: ComponentProps<typeof IconButton>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
+      <IconButton {...props} />
+    </View>
+  );
 }
 
 /** The notice and the buttons of an interactive map. */
@@ -29,7 +39,6 @@ export function MapControls({
   cameraControl,
   height,
   missingTileCause,
-  hasPin,
   onDropPinAtCenter,
 }: MapControlsProps): ReactElement {
   const { t } = useLocalization();
@@ -39,9 +48,7 @@ export function MapControls({
 
   function renderNotice(): ReactElement | null {
     if (missingTileCause === null) {
-      return onDropPinAtCenter && !hasPin ? (
-        <Chip tone="neutral" icon="gesture-tap-hold" label={t('map.pinHint')} />
-      ) : null;
+      return null;
     }
     const icon = missingTileCause === 'uncovered' ? 'map-outline' : 'cloud-off-outline';
     const title = t(`map.noTiles.${missingTileCause}`);
@@ -58,7 +65,7 @@ export function MapControls({
       <Banner
         icon={icon}
         title={title}
-        message={onDropPinAtCenter && t('map.pinHint')}
+        message={onDropPinAtCenter && t('map.noTiles.pinsWork')}
         action={{ label: t('map.noTiles.action'), onPress: openOfflineMaps }}
         style={styles.banner}
       />
@@ -74,27 +81,23 @@ export function MapControls({
       )}
       <View style={styles.notice}>{renderNotice()}</View>
       <View style={[styles.buttons, isLow && styles.buttonRow]}>
-        <IconButton
-          variant="tonal"
+        <MapButton
           icon="plus"
           label={t('map.controls.zoomIn')}
           onPress={() => cameraControl.changeZoom(1)}
         />
-        <IconButton
-          variant="tonal"
+        <MapButton
           icon="minus"
           label={t('map.controls.zoomOut')}
           onPress={() => cameraControl.changeZoom(-1)}
         />
-        <IconButton
-          variant="tonal"
+        <MapButton
           icon="crosshairs-gps"
           label={t('map.controls.recenter')}
           onPress={cameraControl.resumeFollowing}
         />
         {onDropPinAtCenter && (
-          <IconButton
-            variant="tonal"
+          <MapButton
             icon="map-marker-plus"
             color="primary"
             label={t('map.controls.dropPin')}
@@ -127,6 +130,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  button: { borderRadius: RADII.full, borderWidth: StyleSheet.hairlineWidth },
   banner: { flex: 1 },
   // The latitude labels and the scale bar are on the left in every language.
   buttons: {

@@ -31,7 +31,7 @@ export function MapLegend({ liveCamera, attribution, hasGraticule }: MapLegendPr
         accessible
         role="img"
         aria-label={t('map.scale', { distance: distance.spokenText })}
-        style={styles.scale}
+        style={[styles.scale, !hasGraticule && { backgroundColor: colors.surface }]}
       >
         <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
           {distance.text}
@@ -69,7 +69,13 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   aboveLabels: { bottom: 32 },
-  scale: { alignItems: 'flex-start', marginBottom: 2 },
+  scale: {
+    alignItems: 'center',
+    marginStart: -4,
+    paddingHorizontal: 5,
+    paddingBottom: 4,
+    borderRadius: 5,
+  },
   bar: { height: 6, borderWidth: 1.25, borderTopWidth: 0 },
   attribution: {
     flexShrink: 1,

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -35,7 +35,6 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
   const { MapView } = services.mapRenderer;
   const isMotionReduced = useReducedMotion();
   const mapViewRef = useRef<MapViewHandle>(null);
-  const [allowsHostedStyle, setAllowsHostedStyle] = useState(true);
 
   const lastKnownPosition = useObservable(store.lastKnownPosition);
   const defaultCenter = userPosition ?? lastKnownPosition;
@@ -47,11 +46,7 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
   );
   const { idleCamera, liveCamera } = cameraControl;
 
-  const baseMap = useBaseMap(
-    computeVisibleBounds(idleCamera, size),
-    allowsHostedStyle,
-    content.offlineMap,
-  );
+  const baseMap = useBaseMap(computeVisibleBounds(idleCamera, size), content.offlineMap);
   const tileStatus = useTileStatus(mapViewRef, baseMap, size);
   const graticule = useMemo(
     () => (tileStatus === 'drawn' ? null : computeGraticule(idleCamera, size)),
@@ -65,14 +60,6 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
       cameraControl.stopFollowing();
       feedback.playHaptic('tick');
       onDropPin(position);
-    }
-  }
-
-  function handleError(): void {
-    if (typeof baseMap.mapStyle === 'string') {
-      setAllowsHostedStyle(false);
-    } else {
-      onError();
     }
   }
 
@@ -90,10 +77,18 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
         onCameraMove={liveCamera.setValue}
         onCameraIdle={cameraControl.handleCameraIdle}
         onLongPress={dropPin}
-        onError={handleError}
+        onStyleLoad={() => baseMap.hostedStyle?.markLoaded()}
+        onError={baseMap.hostedStyle?.markFailed ?? onError}
       />
       {baseMap.schema === 'raster' && <NightFilter />}
-      {graticule && <GraticuleLabels graticule={graticule} liveCamera={liveCamera} size={size} />}
+      {graticule && (
+        <GraticuleLabels
+          graticule={graticule}
+          liveCamera={liveCamera}
+          size={size}
+          hasNotice={!isStatic}
+        />
+      )}
       <MapLegend
         liveCamera={liveCamera}
         attribution={baseMap.attribution}
@@ -104,7 +99,6 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
           cameraControl={cameraControl}
           height={size.height}
           missingTileCause={tileStatus === 'missing' ? baseMap.missingTileCause : null}
-          hasPin={pin !== null}
           onDropPinAtCenter={onDropPin && (() => dropPin(liveCamera.getValue().center))}
         />
       )}

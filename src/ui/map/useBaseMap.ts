@@ -11,11 +11,13 @@ import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
 import { useAppTheme } from '../theme/AppTheme';
 import { MAP_PALETTES } from './mapPalettes';
+import { type HostedStyle, useHostedStyle } from './useHostedStyle';
 
 export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
 
 export interface BaseMap {
   readonly mapStyle: MapViewProps['mapStyle'];
+  readonly hostedStyle: HostedStyle | null;
   /** Null without a tile source, and for a hosted style. */
   readonly schema: TileSchemaName | null;
   /** Null when the renderer cannot be asked whether tiles are drawn: raster or a hosted style. */
@@ -26,11 +28,7 @@ export interface BaseMap {
 }
 
 /** Chooses the tiles for `visibleBounds`: an offline map, else the server or its cache. */
-export function useBaseMap(
-  visibleBounds: MapBounds,
-  allowsHostedStyle: boolean,
-  forcedMap?: OfflineMap,
-): BaseMap {
+export function useBaseMap(visibleBounds: MapBounds, forcedMap?: OfflineMap): BaseMap {
   const { network, services, store } = useRuntime();
   const {
     fileStorage,
@@ -43,7 +41,8 @@ export function useBaseMap(
   const offlineMaps = useObservable(store.offlineMaps);
   const offlineMap = forcedMap ?? selectOfflineMap(offlineMaps, visibleBounds, hasOnlineTiles);
   const usesServer = hasOnlineTiles && offlineMap === null;
-  const styleUrl = usesServer && allowsHostedStyle ? onlineSource.styleUrls[themeName] : undefined;
+  const hostedStyle = useHostedStyle(usesServer ? onlineSource.styleUrls[themeName] : undefined);
+  const styleUrl = hostedStyle?.url;
 
   const styleFields = useMemo(() => {
     if (styleUrl !== undefined) {
@@ -67,6 +66,7 @@ export function useBaseMap(
   const causeWhileOnline = usesServer ? 'slow' : 'uncovered';
   return {
     ...styleFields,
+    hostedStyle,
     attribution: (offlineMap ?? onlineSource)?.attribution ?? '',
     missingTileCause: isOffline ? 'offline' : causeWhileOnline,
   };

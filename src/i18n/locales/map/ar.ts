@@ -16,6 +16,7 @@ export const ar: Translation<typeof en> = {
     offline: 'لا توجد خريطة دون اتصال',
     slow: 'لم تُحمَّل خريطة الشوارع',
     uncovered: 'لا توجد خريطة شوارع هنا',
+    pinsWork: 'ما زال بإمكانك وضع دبوس.',
     action: 'الخرائط',
   },
   unavailable: { title: 'الخريطة غير متاحة', message: 'كل ما عداها ما زال يعمل.' },

@@ -13,6 +13,7 @@ export const en = {
     offline: 'No map while you’re offline',
     slow: 'The street map hasn’t loaded',
     uncovered: 'No street map here',
+    pinsWork: 'You can still drop a pin.',
     action: 'Maps',
   },
   unavailable: { title: 'Map unavailable', message: 'Everything else still works.' },

@@ -16,6 +16,7 @@ export const es: Translation<typeof en> = {
     offline: 'No hay mapa sin conexión',
     slow: 'El callejero no se ha cargado',
     uncovered: 'Aquí no hay callejero',
+    pinsWork: 'Aún puedes poner un marcador.',
     action: 'Mapas',
   },
   unavailable: { title: 'Mapa no disponible', message: 'Todo lo demás sigue funcionando.' },

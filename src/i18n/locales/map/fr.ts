@@ -16,6 +16,7 @@ export const fr: Translation<typeof en> = {
     offline: 'Pas de carte hors ligne',
     slow: 'Le plan ne s’est pas chargé',
     uncovered: 'Pas de plan des rues ici',
+    pinsWork: 'Les épingles fonctionnent.',
     action: 'Cartes',
   },
   unavailable: { title: 'Carte indisponible', message: 'Tout le reste fonctionne.' },

@@ -1,0 +1,147 @@
+import { encodeQrPng } from '../../src/core/qr/encodeQrPng';
+import { expectAccessible } from '../support/expectAccessible';
+import { test as appTest, expect } from '../support/fixtures';
+import {
+  addMapFile,
+  dropPin,
+  openOfflineMaps,
+  openSourceTab,
+  TILE_SERVER_FIXTURE,
+} from '../support/mapSetup';
+
+const test = appTest.extend(TILE_SERVER_FIXTURE);
+
+/** Longer than the app's own timeouts for tiles and hosted styles. */
+const LOAD_TIMEOUT = { timeout: 15_000 };
+
+test('a long press on the offline grid drops a pin there', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { isAirplaneMode: true } });
+  await openSourceTab(phone, 'map');
+  await phone.page.getByText('No map while you’re offline').waitFor();
+  await phone.page.getByRole('img', { name: 'Scale: 100 metres' }).waitFor();
+
+  await dropPin(phone, 0.25, 0.5);
+
+  // A quarter of 390 dp at zoom 15 is 0.00209° of longitude, west of 48.8530, 2.3055.
+  await expect(phone.page.getByText(/48\.85(29|30)\d, 2\.303[34]\d/)).toBeVisible();
+  await expectAccessible(phone.page);
+});
+
+test('a button drops the pin at the centre of the map', async ({ openApp }) => {
+  const phone = await openApp();
+  await openSourceTab(phone, 'map');
+  await phone.page.getByRole('img', { name: 'Scale: 100 metres' }).waitFor();
+
+  await phone.page.getByRole('button', { name: 'Drop a pin at the centre' }).click();
+
+  await expect(phone.page.getByText(/48\.85(29|30)\d, 2\.305[45]\d/)).toBeVisible();
+});
+
+test('a target’s detail requests only the TileJSON and tiles around it', async ({
+  openApp,
+  tileServer,
+}) => {
+  const { page } = await openApp({
+    sampleData: ['targets'],
+    simulatorState: tileServer.createState(),
+  });
+  await page.getByRole('tab', { name: 'Targets' }).click();
+
+  await page.getByRole('button', { name: 'Parked car' }).click();
+
+  await page.getByText('© Test tiles').waitFor();
+  const expectedPath = /^\/(tiles\.json|14\/829[67]\/563[67]\.pbf)$/;
+  expect(tileServer.requestedPaths.filter((path) => !expectedPath.test(path))).toEqual([]);
+});
+
+test('viewed tiles are drawn offline after a restart', async ({ openApp, tileServer }) => {
+  const phone = await openApp({ simulatorState: tileServer.createState() });
+  await openSourceTab(phone, 'map');
+  await phone.page.getByText('© Test tiles').waitFor();
+
+  await phone.simulator.setState({ isAirplaneMode: true });
+  await phone.restartApp();
+  await openSourceTab(phone, 'map');
+
+  await expect(phone.page.getByText('© Test tiles')).toBeVisible(LOAD_TIMEOUT);
+});
+
+test('an unresponsive tile server is reported', async ({ openApp, tileServer }) => {
+  const simulatorState = tileServer.createState({ tileJsonPath: '/unresponsive.json' });
+  const phone = await openApp({ simulatorState });
+
+  await openSourceTab(phone, 'map');
+
+  await expect(phone.page.getByText('The street map hasn’t loaded')).toBeVisible(LOAD_TIMEOUT);
+});
+
+test('the app’s own style replaces a hosted style that times out', async ({
+  openApp,
+  tileServer,
+}) => {
+  const simulatorState = tileServer.createState({ stylePath: '/unresponsive.json' });
+  const phone = await openApp({ simulatorState });
+
+  await openSourceTab(phone, 'map');
+
+  await expect
+    .poll(() => tileServer.requestedPaths.slice(0, 2), LOAD_TIMEOUT)
+    .toEqual(['/unresponsive.json', '/tiles.json']);
+});
+
+test('a failed map loads on retry', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { isMapBroken: true } });
+  await openSourceTab(phone, 'map');
+  await phone.page.getByText('Map unavailable').waitFor();
+
+  await phone.simulator.setState({ isMapBroken: false });
+  await phone.page.getByRole('button', { name: 'Try again' }).click();
+
+  await expect(phone.page.getByRole('img', { name: 'Your position' })).toBeVisible();
+});
+
+test('an added map file is drawn without a request', async ({ openApp, tileServer }) => {
+  const phone = await openApp({ simulatorState: tileServer.createState() });
+  await openOfflineMaps(phone);
+  await addMapFile(phone);
+  await phone.page.getByText('Added “Paris”').waitFor();
+
+  await phone.restartApp();
+  await openSourceTab(phone, 'map');
+
+  await expect(phone.page.getByText('© OpenStreetMap')).toBeVisible(LOAD_TIMEOUT);
+  expect(tileServer.requestedPaths).toEqual([]);
+});
+
+test('a shared QR picture is read without the camera permission', async ({ openApp }) => {
+  const phone = await openApp();
+  await openSourceTab(phone, 'qr');
+  await phone.queueFileToPick({ name: 'code.png', bytes: encodeQrPng('geo:0,0?q=40,-3(Peñón)') });
+
+  await phone.page.getByRole('button', { name: 'Scan from a picture' }).click();
+
+  await expect(phone.page.getByLabel('Name', { exact: true })).toHaveValue('Peñón');
+});
+
+test('a picture without a QR code is reported', async ({ openApp }) => {
+  const phone = await openApp();
+  await openSourceTab(phone, 'qr');
+  await phone.queueFileToPick({ name: 'screen.png', bytes: await phone.page.screenshot() });
+
+  await phone.page.getByRole('button', { name: 'Scan from a picture' }).click();
+
+  await expect(phone.page.getByText('No QR code found in that picture')).toBeVisible(LOAD_TIMEOUT);
+});
+
+test('the camera and the torch stop in the background', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { permissions: { camera: 'granted' } } });
+  const listCameraResources = async () =>
+    (await phone.simulator.getActiveResources()).filter((name) => /camera|torch/.test(name));
+  await openSourceTab(phone, 'qr');
+  await phone.page.getByRole('button', { name: 'Turn on the torch' }).click();
+  await expect.poll(listCameraResources).toEqual(['camera', 'torch']);
+
+  await phone.simulator.setState({ isForeground: false });
+
+  await expect.poll(listCameraResources).toEqual([]);
+});
