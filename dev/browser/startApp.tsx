@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/app/App';
+import { createHttpGeocoder } from '../../src/native/createHttpGeocoder';
 import { createRuntime } from '../../src/runtime/Runtime';
 import { applyAppSetup, type AppSetup } from '../AppSetup';
 import { createFakeServices } from '../createFakeServices';
@@ -12,7 +13,11 @@ export async function startApp(
   simulator: Simulator,
   setup: AppSetup | null,
 ): Promise<void> {
-  const services = createFakeServices(simulator);
+  const fakeServices = createFakeServices(simulator);
+  // Vite forwards `/geocode/` to `GEOCODER_URL`, so the server needs no CORS headers.
+  const services = import.meta.env.GEOCODER_URL
+    ? { ...fakeServices, geocoder: createHttpGeocoder(location.origin) }
+    : fakeServices;
   const runtime = createRuntime(services);
   if (setup !== null) {
     await applyAppSetup(runtime, setup);

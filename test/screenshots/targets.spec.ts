@@ -1,27 +1,161 @@
+import { createPhoto, MONTMARTRE_TAGS } from '../support/createPhoto';
+import {
+  openAddTarget,
+  openTargetList,
+  pressButton,
+  selectSourceTab,
+} from '../support/targetScreens';
 import { test } from './fixtures';
 
-test('empty list and Add target', async ({ openApp, captureScreen }) => {
-  const { page, t } = await openApp();
-  await page.getByRole('tab', { name: t('common.tabs.targets') }).click();
-  await captureScreen('empty');
-  await page.getByRole('button', { name: t('targets.add') }).click();
-  await page.getByLabel(t('targets.coordinates.label')).fill('48°52′26″N 2°17′42″E');
+const PERMISSIONS = { location: 'granted', camera: 'granted', photoLocation: 'granted' } as const;
+const CSV_TEXT = `Nom;Latitude;Longitude
+Eiffel Tower;48,8584;2,2945
+Refuge du Goûter;45,851;6,8306
+Lac Blanc;95,981;6,889
+Aiguille du Midi;45,8786;6,8874
+Col de Balme;;
+Mer de Glace;45,9139;6,9372`;
+
+test('empty states and coordinates', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  const { page, t } = phone;
+  await openTargetList(phone);
+  await captureScreen('list-empty');
+  await pressButton(phone, 'targets.collections.title');
+  await captureScreen('collections-empty');
+  await pressButton(phone, 'common.actions.back');
+  await pressButton(phone, 'targets.add');
+  const field = page.getByLabel(t('targets.coordinates.label'));
+  await field.fill('48°52′26″N 2°17′42″E');
   await page.getByLabel(t('common.name'), { exact: true }).fill('Arc de Triomphe');
   await captureScreen('add-coordinates');
-  await page.getByLabel(t('targets.coordinates.label')).fill('91, 10');
-  await captureScreen('add-range-error');
-  await page.getByRole('button', { name: t('common.actions.close') }).click();
-  await captureScreen('add-discard');
+  await field.fill('91, 10');
+  await captureScreen('add-coordinates-error');
+  await field.fill('33S 500000 4000000');
+  await captureScreen('add-coordinates-ambiguous');
+  await field.fill('V75V+8Q Paris, France');
+  await captureScreen('add-coordinates-plus-code');
 });
 
-test('list and detail', async ({ openApp, captureScreen }) => {
-  const { page, t } = await openApp({ sampleData: ['targets'] });
-  await page.getByRole('tab', { name: t('common.tabs.targets') }).click();
+test('map and QR code', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { isAirplaneMode: true, permissions: PERMISSIONS },
+  });
+  await openAddTarget(phone, 'map');
+  await phone.page.getByText(phone.t('map.noTiles.action'), { exact: true }).waitFor();
+  await captureScreen('add-map');
+  await phone.page
+    .locator('canvas')
+    .last()
+    .click({ position: { x: 120, y: 150 }, delay: 800, force: true });
+  await captureScreen('add-map-pin');
+  await pressButton(phone, 'map.controls.dropPin');
+  await pressButton(phone, 'targets.map.usePin');
+  await captureScreen('add-map-form');
+  await phone.simulator.setState({ cameraQrText: 'https://example.org/menu' });
+  await selectSourceTab(phone, 'qr');
+  await phone.page.getByText(phone.t('targets.qr.noLocation')).waitFor();
+  await captureScreen('add-qr-error');
+});
+
+test('photo', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { permissions: PERMISSIONS } });
+  await openAddTarget(phone, 'photo');
+  await captureScreen('add-photo');
+  await phone.queueFileToPick(createPhoto());
+  await pressButton(phone, 'targets.photo.choose');
+  await captureScreen('add-photo-no-location');
+  await phone.queueFileToPick(createPhoto(MONTMARTRE_TAGS));
+  await pressButton(phone, 'targets.photo.chooseAnother');
+  await captureScreen('add-photo-form');
+  await phone.page.getByLabel(phone.t('common.name'), { exact: true }).fill('Sunset spot');
+  await pressButton(phone, 'targets.form.save');
+  await openTargetList(phone);
+  await phone.page.getByRole('button', { name: 'Sunset spot' }).click();
+  await captureScreen('detail-photo');
+  await pressButton(phone, 'targets.photo.expand');
+  await captureScreen('detail-photo-expanded');
+});
+
+test('note and library', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { isAirplaneMode: true } });
+  const { page, simulator, t } = phone;
+  await openAddTarget(phone, 'note');
+  await captureScreen('add-note-offline');
+  const field = page.getByLabel(t('targets.note.label'));
+  await field.fill('Picnic on Sunday at 48.8462, 2.3372');
+  await page.getByText(t('targets.note.coordinatesFound')).waitFor();
+  await captureScreen('add-note-coordinates');
+  await simulator.setState({ isAirplaneMode: false });
+  await field.fill('tower');
+  await pressButton(phone, 'targets.note.search');
+  await page.getByText(t('targets.sources.library')).waitFor();
+  await captureScreen('add-note-results');
+  await simulator.setState({ geocoderOutcome: 'rate_limited' });
+  await field.fill('12 rue Cler');
+  await pressButton(phone, 'targets.note.search');
+  await page.getByRole('button', { name: t('targets.library.browse') }).waitFor();
+  await captureScreen('add-note-unavailable');
+  await selectSourceTab(phone, 'library');
+  await page.getByRole('searchbox').fill('xyzzy');
+  await page.getByText(t('targets.library.emptyTitle')).waitFor();
+  await captureScreen('add-library-empty');
+  await page.getByRole('searchbox').fill('mont');
+  await page.getByText(t('targets.sort.distance')).waitFor();
+  await captureScreen('add-library');
+});
+
+test('list and collections', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  const { page, t } = phone;
+  await openTargetList(phone);
   await captureScreen('list');
-  await page.getByRole('button', { name: /Eiffel Tower|برج إيفل/ }).click();
-  await captureScreen('detail');
-  await page.getByRole('button', { name: t('common.actions.more') }).click();
-  await captureScreen('detail-menu');
+  await page.getByRole('button', { name: 'Hotel' }).click({ delay: 700 });
+  await captureScreen('list-menu');
+  await page.getByRole('menuitem', { name: t('targets.actions.move') }).click();
+  await captureScreen('list-move');
+  await page.getByRole('radio', { name: 'Paris weekend' }).click();
+  await page.getByRole('searchbox').fill('xyzzy');
+  await captureScreen('list-no-match');
+  await pressButton(phone, 'targets.collections.title');
+  await captureScreen('collections');
+  await page.getByRole('button', { name: 'Paris weekend' }).click();
+  await captureScreen('collections-actions');
   await page.getByRole('menuitem', { name: t('common.actions.delete') }).click();
-  await captureScreen('delete');
+  await captureScreen('collections-delete');
+});
+
+test('detail', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await openTargetList(phone);
+  await phone.page.getByRole('button', { name: 'Eiffel Tower' }).click();
+  await pressButton(phone, 'targets.detail.expandMap');
+  await phone.page.getByText(phone.t('map.noTiles.action'), { exact: true }).waitFor();
+  await captureScreen('detail-map');
+  await pressButton(phone, 'common.actions.back');
+  await captureScreen('detail');
+  await pressButton(phone, 'targets.share.action');
+  await captureScreen('detail-share');
+});
+
+test('import', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await openTargetList(phone);
+  await pressButton(phone, 'common.actions.more');
+  await phone.page.getByRole('menuitem', { name: phone.t('targets.import.title') }).click();
+  await captureScreen('import');
+  const trackPoints = '<trkpt lat="1" lon="2"/>'.repeat(900_000);
+  await phone.evaluate(
+    ({ simulator }, text) =>
+      simulator.filesToPick.push({ name: 'Alps.gpx', bytes: new TextEncoder().encode(text) }),
+    `<gpx><trk>${trackPoints}`,
+  );
+  await pressButton(phone, 'targets.import.choose');
+  await captureScreen('import-reading');
+  await phone.page.getByText(phone.t('targets.import.refused')).waitFor();
+  await captureScreen('import-refused');
+  await phone.queueFileToPick({ name: 'Chamonix 2027.csv', bytes: Buffer.from(CSV_TEXT) });
+  await pressButton(phone, 'targets.import.chooseAnother');
+  await captureScreen('import-preview');
 });

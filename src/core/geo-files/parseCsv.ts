@@ -7,12 +7,16 @@ import { parseAxisCells, parseLocationCell } from './csv/parsePositionCells';
 import { unescapeFormula } from './csvText';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
-import { createPoint, parseUnixTimeMs } from './pointFields';
+import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 
 type CsvRow = readonly string[];
 
 /** Leaves room for empty and skipped rows, and bounds the one step that cannot pause. */
 const MAXIMUM_ROW_COUNT = 4 * MAXIMUM_WAYPOINT_COUNT;
+const TOTAL_LABEL =
+  /^(?:(?:grand )?totals?|total g[ée]n[ée]ral|sum|somme|suma|المجموع|الإجمالي):?$/i;
+/** Spreadsheets round a sum for display. */
+const TOTAL_TOLERANCE_DEG = 0.01;
 const MISSING_VALUE = /^(?:[-–—?]+|#?n\/?a|nan|null|none|unknown)$/i;
 
 function getCell(row: CsvRow, { columnIndices }: CsvLayout, field: CsvField): string {
@@ -70,7 +74,28 @@ function findDecimalMark(rows: CsvRow[], layout: CsvLayout): AltitudeConventions
       return ',';
     }
   }
-  return null;
+  return layout.delimiter === ',' ? '.' : null;
+}
+
+/** A place can also be named "Total", so the latitude must be the sum of the latitudes above it. */
+function isTotalRow(rows: CsvRow[], rowIndex: number, layout: CsvLayout): boolean {
+  const readLatitude = (row: CsvRow): number => parseDecimal(getCell(row, layout, 'latitude'));
+  if (!rows[rowIndex].some((cell) => TOTAL_LABEL.test(cell.trim()))) {
+    return false;
+  }
+  const latitudes = rows.slice(0, rowIndex).map(readLatitude).filter(Number.isFinite);
+  const latitudeSum = latitudes.reduce((sum, latitude) => sum + latitude, 0);
+  const differenceDeg = Math.abs(readLatitude(rows[rowIndex]) - latitudeSum);
+  return latitudes.length > 1 && differenceDeg < TOTAL_TOLERANCE_DEG;
+}
+
+/** The index after the last row of data, which excludes a final row of totals. */
+function findEndIndex(rows: CsvRow[], layout: CsvLayout): number {
+  let lastIndex = rows.length - 1;
+  while (rows[lastIndex].join('').trim() === '') {
+    lastIndex -= 1;
+  }
+  return isTotalRow(rows, lastIndex, layout) ? lastIndex : lastIndex + 1;
 }
 
 function splitRows(text: string, delimiter: string): CsvRow[] {
@@ -95,7 +120,8 @@ export function* parseCsv(text: string, builder: GeoFileBuilder): SlicedWork {
     isInFeet: layout.isAltitudeInFeet,
     decimalMark: findDecimalMark(rows, layout),
   };
-  for (let rowIndex = layout.headerRowIndex + 1; rowIndex < rows.length; rowIndex++) {
+  const endIndex = findEndIndex(rows, layout);
+  for (let rowIndex = layout.headerRowIndex + 1; rowIndex < endIndex; rowIndex++) {
     const row = rows[rowIndex];
     const rowText = row.join('').trim();
     // Files that were joined together repeat the header.

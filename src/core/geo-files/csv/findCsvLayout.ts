@@ -39,6 +39,8 @@ const QUALIFIER =
 const FEET = /(?:^| )(?:ft|feet|pieds|pies|قدم)(?: |$)/;
 const SOUTH_OR_WEST = /^(?:s|south|sud|sur|w|o|west|ouest|oeste)$/;
 const AXIS_WITH_HEMISPHERE = /^((?:lat|lon|lng)[a-z]*) ([nsewo]|north|south|east|west)$/;
+/** As in `"geometry": {`, when other text precedes a JSON document. */
+const JSON_MEMBER = /":/;
 const NAME_WORD = /(?:^| )(?:name|nom|nombre|اسم)(?: |$)/;
 const ANGLE_PART = /^(?:lat|lon|lng)[a-z]* (?:min|minutes|minutos)$/;
 
@@ -104,6 +106,9 @@ function createLayout(
   delimiter: string,
   headerRowIndex: number,
 ): CsvLayout | null {
+  if (cells.some((cell) => JSON_MEMBER.test(cell))) {
+    return null;
+  }
   const headers = cells.map(parseHeader);
   const keys = headers.map(({ key }) => key);
   const columnIndices = findColumnIndices(keys);

@@ -1,10 +1,11 @@
 import { normalizeDigits } from '../../text/normalizeDigits';
 import { METRES_PER_FOOT } from '../../units/length';
 import { parseDecimal } from '../pointFields';
+import { normalizeSign } from './normalizeSign';
 
 export interface AltitudeConventions {
   readonly isInFeet: boolean;
-  /** The decimal mark of the file's coordinates; null when they show none. */
+  /** The decimal mark of the file's coordinates; null when neither they nor the delimiter show it. */
   readonly decimalMark: '.' | ',' | null;
 }
 
@@ -29,10 +30,9 @@ function parseGroupedDecimal(
 export function parseAltitudeCell(cell: string, conventions: AltitudeConventions): number {
   const text = normalizeDigits(cell)
     .replace(/[\s٬]|['’](?=\d)/g, '')
-    .replace('−', '-')
     .replace('٫', conventions.decimalMark ?? '.');
   const isInFeet = FOOT_SUFFIX.test(text) || (conventions.isInFeet && !METRE_SUFFIX.test(text));
-  const numberText = text.replace(isInFeet ? FOOT_SUFFIX : METRE_SUFFIX, '');
+  const numberText = normalizeSign(text.replace(isInFeet ? FOOT_SUFFIX : METRE_SUFFIX, ''));
   const altitude = parseGroupedDecimal(numberText, conventions.decimalMark);
   return isInFeet ? altitude * METRES_PER_FOOT : altitude;
 }

@@ -2,9 +2,7 @@ import type { ParsedLocation } from '../../coordinates/LocationParseResult';
 import { parseLocation } from '../../coordinates/parseLocation';
 import type { SkipReason } from '../GeoFile';
 import { parseDecimal } from '../pointFields';
-
-/** A spreadsheet's accounting format writes a negative number in parentheses. */
-const ACCOUNTING_NEGATIVE = /^\(([\d.,]+)\)$/;
+import { normalizeSign } from './normalizeSign';
 
 /** Reads a cell that holds a whole location, in any notation of `parseLocation`. */
 export function parseLocationCell(cell: string): ParsedLocation | SkipReason {
@@ -36,8 +34,8 @@ export function parseAxisCells(
   if (latitudeCell === '' || longitudeCell === '') {
     return 'missing_coordinates';
   }
-  const latitudeText = latitudeCell.replace(ACCOUNTING_NEGATIVE, '-$1');
-  const longitudeText = longitudeCell.replace(ACCOUNTING_NEGATIVE, '-$1');
+  const latitudeText = normalizeSign(latitudeCell);
+  const longitudeText = normalizeSign(longitudeCell);
   const lat = parseDecimal(latitudeText);
   const lon = parseDecimal(longitudeText);
   return Number.isNaN(lat) || Number.isNaN(lon)

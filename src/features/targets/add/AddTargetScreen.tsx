@@ -1,69 +1,151 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { parseLocation } from '../../../core/coordinates/parseLocation';
-import { addTarget, TARGET_COLOURS } from '../../../store/targets';
+import { addTarget, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
+import type { IconName } from '../../../ui/components/Icon';
+import { TopTabs } from '../../../ui/components/TopTabs';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { CoordinateField } from '../form/CoordinateField';
-import { LocationPreview } from '../form/LocationPreview';
 import { TargetFields } from '../form/TargetFields';
+import { useLocationText } from '../form/useLocationText';
 import { useTargetForm } from '../form/useTargetForm';
+import { type ChosenPlace, suggestFormValues } from './ChosenPlace';
+import { ChosenPlaceSummary } from './ChosenPlaceSummary';
+import { CoordinateSource } from './CoordinateSource';
+import { LibraryTab } from './LibraryTab';
+import { MapTab } from './MapTab';
+import { NoteTab } from './note/NoteTab';
+import { PhotoTab } from './PhotoTab';
+import { QrTab } from './QrTab';
+import {
+  SOURCE_TABS,
+  type SourceInputs,
+  type SourceTab,
+  type SourceTabProps,
+  useSourceInputs,
+} from './useSourceInputs';
 
-export function AddTargetScreen({ navigation }: StackScreenProps<'AddTarget'>): ReactElement {
-  const { store } = useRuntime();
+const TAB_ICONS: Record<SourceTab, IconName> = {
+  map: 'map-outline',
+  coords: 'crosshairs-gps',
+  photo: 'image-outline',
+  qr: 'qrcode-scan',
+  note: 'note-text-outline',
+  library: 'book-open-outline',
+};
+
+function hasUnsavedInput({ coordinateText, noteText, pin, places }: SourceInputs): boolean {
+  return coordinateText !== '' || noteText !== '' || pin !== null || places.qr !== undefined;
+}
+
+/** The view of a tab that has no place yet. The Coordinates tab always shows the form. */
+function SourceView({
+  pinColour,
+  ...sources
+}: SourceTabProps & { readonly pinColour: TargetColour }): ReactElement | null {
+  switch (sources.inputs.tab) {
+    case 'map':
+      return <MapTab {...sources} pinColour={pinColour} />;
+    case 'photo':
+      return <PhotoTab {...sources} />;
+    case 'qr':
+      return <QrTab {...sources} />;
+    case 'note':
+      return <NoteTab {...sources} />;
+    case 'library':
+      return <LibraryTab {...sources} />;
+    case 'coords':
+      return null;
+  }
+}
+
+export function AddTargetScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AddTarget'>): ReactElement {
+  const { photos, store } = useRuntime();
   const { t } = useLocalization();
-  const { position } = usePositionState();
-  const [text, setText] = useState('');
-  const parseResult = useMemo(() => parseLocation(text, position ?? undefined), [text, position]);
-  const location = 'location' in parseResult ? parseResult.location : null;
+  const showFailure = useFailureToast();
+  const [isSaving, setIsSaving] = useState(false);
+
+  const sources = useSourceInputs(route.params);
+  const { inputs, changeInputs } = sources;
+  const { tab } = inputs;
+  const textResult = useLocationText(inputs.coordinateText, usePositionState().position);
+  const typedPlace = 'location' in textResult ? textResult.location : null;
+  const place: ChosenPlace | null = tab === 'coords' ? typedPlace : (inputs.places[tab] ?? null);
+  const isFormVisible = tab === 'coords' || place !== null;
+
   // Consecutive targets get different colours.
   const [colour] = useState(
     TARGET_COLOURS[store.targets.getValue().length % TARGET_COLOURS.length],
   );
-  const form = useTargetForm({
-    name: location?.name ?? '',
-    collectionId: null,
-    colour,
-    icon: null,
-    note: '',
-  });
+  const form = useTargetForm({ ...suggestFormValues(place), collectionId: null, colour });
 
-  function saveTarget(): void {
+  async function saveTarget(): Promise<void> {
     const values = form.submitValues();
-    if (location !== null && values !== null) {
-      addTarget(store, { ...location, ...values, source: 'coords' });
+    if (place === null || values === null) {
+      return;
+    }
+    setIsSaving(true);
+    try {
+      const photo = inputs.photos[tab];
+      const photoUri = photo ? await photos.storePhoto(photo.path, photo.fileType) : null;
+      addTarget(store, { ...place, ...values, photoUri, source: tab });
       navigation.popTo('Tabs', { screen: 'Compass' });
+    } catch (error) {
+      setIsSaving(false);
+      showFailure(error);
     }
   }
 
   return (
     <Screen
+      bottomInsetColor={tab === 'map' && !isFormVisible ? 'surface' : undefined}
       footer={
-        <Button
-          label={t('targets.form.save')}
-          isDisabled={location === null}
-          onPress={saveTarget}
-        />
+        isFormVisible && (
+          <Button
+            label={t('targets.form.save')}
+            isDisabled={place === null || isSaving}
+            onPress={() => void saveTarget()}
+          />
+        )
       }
     >
       <AppBar title={t('targets.add')} navigationIcon="close" />
-      <ScreenContent style={styles.content}>
-        <CoordinateField text={text} parseResult={parseResult} onChangeText={setText} />
-        <LocationPreview location={location} colour={form.values.colour} />
-        <TargetFields form={form} />
-      </ScreenContent>
-      <DiscardGuard hasUnsavedInput={text !== '' || form.isEdited} />
+      <TopTabs
+        options={SOURCE_TABS.map((value) => ({
+          value,
+          label: t(`targets.tabs.${value}`),
+          icon: TAB_ICONS[value],
+        }))}
+        selectedValue={tab}
+        onSelect={(newTab) => changeInputs({ tab: newTab })}
+      />
+      {isFormVisible ? (
+        <ScreenContent key={tab} style={styles.content}>
+          {tab === 'coords' ? (
+            <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
+          ) : (
+            place && <ChosenPlaceSummary {...sources} place={place} form={form} />
+          )}
+          <TargetFields form={form} />
+        </ScreenContent>
+      ) : (
+        <SourceView {...sources} pinColour={form.values.colour} />
+      )}
+      <DiscardGuard hasUnsavedInput={hasUnsavedInput(inputs) || form.isEdited} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 16, paddingTop: 16 },
+  content: { gap: 16, paddingTop: 20 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { IconButton } from '../../../ui/components/IconButton';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { TargetBadge } from '../../../ui/components/TargetBadge';
@@ -14,8 +15,11 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
-import { DeleteTargetDialog } from '../../../ui/overlays/DeleteTargetDialog';
+import { TargetPhoto } from '../TargetPhoto';
 import { useRouteTarget } from '../useRouteTarget';
+import { useTargetActions } from '../useTargetActions';
+import { ShareTargetSheet } from './ShareTargetSheet';
+import { TargetMap } from './TargetMap';
 import { TargetProperties } from './TargetProperties';
 import { TargetReadings } from './TargetReadings';
 
@@ -28,7 +32,8 @@ export function TargetDetailScreen({
   const target = useRouteTarget(targetId);
   const collection = useEntity(useRuntime().store.collections, target?.collectionId ?? null);
   const positionState = usePositionState();
-  const [isDeleting, setIsDeleting] = useState(false);
+  const { listActions, dialog } = useTargetActions();
+  const [isSharing, setIsSharing] = useState(false);
 
   if (target === undefined) {
     return null;
@@ -49,16 +54,7 @@ export function TargetDetailScreen({
           label={t('targets.edit')}
           onPress={() => navigation.navigate('EditTarget', { targetId })}
         />
-        <OverflowMenu
-          actions={[
-            {
-              icon: 'trash-can-outline',
-              label: t('common.actions.delete'),
-              isDestructive: true,
-              onPress: () => setIsDeleting(true),
-            },
-          ]}
-        />
+        <OverflowMenu actions={listActions(target)} />
       </AppBar>
       <ScreenContent style={styles.content}>
         <View style={styles.header}>
@@ -74,15 +70,35 @@ export function TargetDetailScreen({
             )}
           </View>
         </View>
+        <TargetMap target={target} isStatic>
+          <View style={styles.expandButton}>
+            <IconButton
+              variant="tonal"
+              icon="arrow-expand"
+              label={t('targets.detail.expandMap')}
+              onPress={() => navigation.navigate('TargetMap', { targetId })}
+            />
+          </View>
+        </TargetMap>
         <LocationBanner state={positionState} />
         <TargetReadings
           target={target}
           position={positionState.position}
           isStale={positionState.status !== 'active'}
         />
+        {target.photoUri !== null && <TargetPhoto path={target.photoUri} height={200} />}
         <TargetProperties target={target} />
+        <ButtonRow>
+          <Button
+            variant="tonal"
+            icon="qrcode"
+            label={t('targets.share.action')}
+            onPress={() => setIsSharing(true)}
+          />
+        </ButtonRow>
       </ScreenContent>
-      {isDeleting && <DeleteTargetDialog target={target} onDismiss={() => setIsDeleting(false)} />}
+      {dialog}
+      {isSharing && <ShareTargetSheet target={target} onDismiss={() => setIsSharing(false)} />}
     </Screen>
   );
 }
@@ -91,4 +107,5 @@ const styles = StyleSheet.create({
   content: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: 4 },
   titles: { flex: 1 },
+  expandButton: { position: 'absolute', top: 8, end: 8 },
 });

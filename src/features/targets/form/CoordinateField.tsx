@@ -1,38 +1,47 @@
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type {
-  LocationErrorCode,
-  LocationParseResult,
-} from '../../../core/coordinates/LocationParseResult';
+  LocationTextError,
+  LocationTextResult,
+} from '../../../runtime/targets/resolveLocationText';
 import { IconButton } from '../../../ui/components/IconButton';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { TextField } from '../../../ui/forms/TextField';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { CandidateList } from './CandidateList';
 import { describeLocationError } from './describeLocationError';
 
 /** Every valid input passes through these errors, so they are not shown while the user types. */
-const UNFINISHED_INPUT_ERRORS: readonly LocationErrorCode[] = ['incomplete', 'no_location'];
+const UNFINISHED_INPUT_ERRORS: readonly LocationTextError['error'][] = [
+  'incomplete',
+  'no_location',
+];
 
 interface CoordinateFieldProps {
   readonly text: string;
-  readonly parseResult: LocationParseResult;
+  readonly result: LocationTextResult;
   readonly onChangeText: (text: string) => void;
 }
 
 export function CoordinateField({
   text,
-  parseResult,
+  result,
   onChangeText,
 }: CoordinateFieldProps): ReactElement {
   const { clipboard } = useRuntime().services;
-  const { t } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const showFailure = useFailureToast();
   const [isTyping, setIsTyping] = useState(false);
   const isErrorVisible =
-    'error' in parseResult &&
+    'error' in result &&
     text.trim() !== '' &&
-    !(isTyping && UNFINISHED_INPUT_ERRORS.includes(parseResult.error));
+    !(isTyping && UNFINISHED_INPUT_ERRORS.includes(result.error));
+  const candidates = ('error' in result && result.candidates) || [];
 
   function changeText(newText: string): void {
     setIsTyping(newText.length <= text.length + 1);
@@ -40,24 +49,35 @@ export function CoordinateField({
   }
 
   return (
-    <TextField
-      label={t('targets.coordinates.label')}
-      helperText={t('targets.coordinates.hint')}
-      errorText={isErrorVisible ? describeLocationError(parseResult, t) : undefined}
-      script="latin"
-      autoCapitalize="none"
-      autoCorrect={false}
-      value={text}
-      onChangeText={changeText}
-      onBlur={() => setIsTyping(false)}
-      trailing={
-        <IconButton
-          icon="clipboard-outline"
-          color="onSurfaceVariant"
-          label={t('targets.coordinates.paste')}
-          onPress={() => clipboard.readText().then(changeText, showFailure)}
-        />
-      }
-    />
+    <View>
+      <TextField
+        label={t('targets.coordinates.label')}
+        helperText={t('targets.coordinates.hint')}
+        errorText={isErrorVisible ? describeLocationError(result, localization) : undefined}
+        script="latin"
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={changeText}
+        onBlur={() => setIsTyping(false)}
+        trailing={
+          <IconButton
+            icon="clipboard-outline"
+            color="onSurfaceVariant"
+            label={t('targets.coordinates.paste')}
+            onPress={() => clipboard.readText().then(changeText, showFailure)}
+          />
+        }
+      />
+      {candidates.length > 0 && (
+        <>
+          <SectionHeader title={t('targets.coordinates.chooseCandidate')} />
+          <CandidateList
+            candidates={candidates}
+            onSelect={(candidate) => onChangeText(formatCoordinates(candidate, 'decimal'))}
+          />
+        </>
+      )}
+    </View>
   );
 }

@@ -1,8 +1,7 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import { parseLocation } from '../../../core/coordinates/parseLocation';
 import { type Target, type TargetChanges, updateTarget } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
@@ -15,6 +14,7 @@ import { useRouteTarget } from '../useRouteTarget';
 import { CoordinateField } from './CoordinateField';
 import { LocationPreview } from './LocationPreview';
 import { TargetFields } from './TargetFields';
+import { useLocationText } from './useLocationText';
 import { useTargetForm } from './useTargetForm';
 
 export function EditTargetScreen({ route }: StackScreenProps<'EditTarget'>): ReactElement | null {
@@ -30,8 +30,8 @@ function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
   const form = useTargetForm({ name, collectionId, colour, icon, note });
   const initialText = formatCoordinates(target, 'decimal');
   const [text, setText] = useState(initialText);
-  const parseResult = useMemo(() => parseLocation(text, target), [text, target]);
-  const location = 'location' in parseResult ? parseResult.location : null;
+  const result = useLocationText(text, target);
+  const location = 'location' in result ? result.location : null;
   // `initialText` is rounded, so the stored position changes only when the text does.
   const isMoved = text !== initialText;
 
@@ -60,7 +60,7 @@ function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
     >
       <AppBar title={t('targets.edit')} navigationIcon="close" />
       <ScreenContent style={styles.content}>
-        <CoordinateField text={text} parseResult={parseResult} onChangeText={setText} />
+        <CoordinateField text={text} result={result} onChangeText={setText} />
         {isMoved && <LocationPreview location={location} colour={form.values.colour} />}
         <TargetFields form={form} />
       </ScreenContent>

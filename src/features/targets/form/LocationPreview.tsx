@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
-import { computeDistanceM } from '../../../core/geodesy/distance';
-import type { LatLon } from '../../../core/geodesy/LatLon';
+import type { ResolvedLocation } from '../../../runtime/targets/resolveLocationText';
 import type { TargetColour } from '../../../store/targets';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
@@ -12,7 +11,6 @@ import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { Icon } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
-import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { BearingRotation } from '../../../ui/instruments/BearingRotation';
@@ -22,21 +20,23 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { describeLocality } from './describeLocality';
+import { DistanceAndBearingText } from './DistanceAndBearingText';
 
 const DIAL_SIZE = 88;
 const TICK_PATH = createTickPath(listTickAngles(15), DIAL_SIZE / 2 - 3, 4);
 const EXAMPLE_COORDINATES = '48.8584,\u00A02.2945';
 
 interface LocationPreviewProps {
-  readonly location: LatLon | null;
+  readonly location: Pick<ResolvedLocation, 'lat' | 'lon' | 'locality'> | null;
   readonly colour: TargetColour;
+  /** Defaults to the caption for typed text. */
+  readonly caption?: string;
 }
 
 /** Shows how the input was read and where that place lies, so that a mistake is visible. */
-export function LocationPreview({ location, colour }: LocationPreviewProps): ReactElement {
+export function LocationPreview({ location, colour, caption }: LocationPreviewProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const formatBearing = useBearingFormat();
-  const { position } = usePositionState();
   return (
     <Card style={styles.card}>
       <PreviewDial location={location} colour={colour} />
@@ -54,16 +54,14 @@ export function LocationPreview({ location, colour }: LocationPreviewProps): Rea
           <View style={styles.caption}>
             <Icon name="check-circle" size={16} color="primary" />
             <AppText variant="labelMedium" color="primary">
-              {t('targets.coordinates.readAs')}
+              {caption ?? t('targets.coordinates.readAs')}
             </AppText>
           </View>
           <CoordinateText position={location} variant="titleLarge" weight={400} />
-          {position && (
+          <DistanceAndBearingText destination={location} />
+          {location.locality && (
             <AppText variant="bodyMedium" color="onSurfaceVariant">
-              {t('targets.coordinates.distanceAndBearing', {
-                distance: formatter.formatDistance(computeDistanceM(position, location)).text,
-                bearing: formatBearing(computeInitialBearingDeg(position, location)).text,
-              })}
+              {describeLocality(location.locality, t)}
             </AppText>
           )}
         </View>

@@ -20,6 +20,7 @@ export function TargetFields({ form }: { readonly form: TargetForm }): ReactElem
       <TextField
         label={t('common.name')}
         value={values.name}
+        selectTextOnFocus
         errorText={errors.name}
         characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
         onChangeText={(name) => changeValues({ name })}

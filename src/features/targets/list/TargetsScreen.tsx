@@ -1,22 +1,35 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { Action } from '../../../ui/components/Action';
 import { Button } from '../../../ui/components/Button';
+import { IconButton } from '../../../ui/components/IconButton';
 import { StateView } from '../../../ui/components/StateView';
+import { SearchField } from '../../../ui/forms/SearchField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { TabHeader } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useExportActions } from '../useExportActions';
+import { SortButton } from './SortButton';
 import { TargetList } from './TargetList';
 
 export function TargetsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const targets = useObservable(useRuntime().store.targets);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const exportActions = useExportActions(t('targets.title'), targets);
+  const importAction: Action = {
+    icon: 'tray-arrow-down',
+    label: t('targets.import.title'),
+    onPress: () => navigation.navigate('ImportTargets'),
+  };
   const addAction: Action = {
     icon: 'plus',
     label: t('targets.add'),
@@ -24,7 +37,15 @@ export function TargetsScreen(): ReactElement {
   };
   return (
     <Screen>
-      <TabHeader title={t('targets.title')} />
+      <TabHeader title={t('targets.title')}>
+        <IconButton
+          icon="folder-plus-outline"
+          label={t('targets.collections.title')}
+          onPress={() => navigation.navigate('Collections')}
+        />
+        {targets.length > 0 && <SortButton />}
+        <OverflowMenu actions={[importAction, ...exportActions]} />
+      </TabHeader>
       {targets.length === 0 ? (
         <ScreenContent>
           <StateView
@@ -33,11 +54,22 @@ export function TargetsScreen(): ReactElement {
             title={t('targets.empty.title')}
             message={t('targets.empty.message')}
             primaryAction={addAction}
+            secondaryAction={{
+              label: t('targets.library.browse'),
+              onPress: () => navigation.navigate('AddTarget', { tab: 'library' }),
+            }}
           />
         </ScreenContent>
       ) : (
         <>
-          <TargetList targets={targets} />
+          <View style={styles.search}>
+            <SearchField
+              placeholder={t('targets.list.search')}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          <TargetList query={deferredQuery} />
           <Button {...addAction} style={styles.floatingButton} />
         </>
       )}
@@ -46,6 +78,7 @@ export function TargetsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 4 },
   floatingButton: {
     position: 'absolute',
     end: SCREEN_MARGIN,

@@ -1,26 +1,27 @@
-import type { Collection } from '../../../store/collections';
+import { type Collection, sortCollections } from '../../../store/collections';
 import type { Target } from '../../../store/targets';
 
-export interface TargetSection {
+export interface TargetGroup {
   readonly key: string;
   /** Null for the targets that are in no collection. */
   readonly collection: Collection | null;
-  readonly data: Target[];
+  readonly targets: Target[];
 }
 
-/** Targets without a collection come first, then each non-empty collection by `sortOrder`. */
+/** Targets without a collection come first, then each collection. A group can be empty. */
 export function groupTargets(
   targets: readonly Target[],
   collections: readonly Collection[],
-): TargetSection[] {
-  const ungroupedSection: TargetSection = { key: 'ungrouped', collection: null, data: [] };
-  const sectionsById = new Map<string | null, TargetSection>(
-    [...collections]
-      .sort((a, b) => a.sortOrder - b.sortOrder)
-      .map((collection) => [collection.id, { key: collection.id, collection, data: [] }]),
+): TargetGroup[] {
+  const defaultGroup: TargetGroup = { key: 'ungrouped', collection: null, targets: [] };
+  const groupsById = new Map<string | null, TargetGroup>(
+    sortCollections(collections).map((collection) => [
+      collection.id,
+      { key: collection.id, collection, targets: [] },
+    ]),
   );
   for (const target of targets) {
-    (sectionsById.get(target.collectionId) ?? ungroupedSection).data.push(target);
+    (groupsById.get(target.collectionId) ?? defaultGroup).targets.push(target);
   }
-  return [ungroupedSection, ...sectionsById.values()].filter(({ data }) => data.length > 0);
+  return [defaultGroup, ...groupsById.values()];
 }

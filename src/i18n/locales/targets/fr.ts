@@ -61,6 +61,8 @@ export const fr: Translation<typeof en> = {
     distanceAndBearing: 'À {{distance}} · {{bearing}}',
     emptyTitle: 'Aucun lieu à afficher',
     emptyMessage: 'La latitude d’abord, comme {{example}}',
+    search: 'Rechercher ce lieu',
+    chooseCandidate: 'Choisissez le bon lieu',
   },
   errors: {
     latitudeRange: 'La latitude doit être comprise entre −90 et 90.',
@@ -77,6 +79,8 @@ export const fr: Translation<typeof en> = {
     needs_network:
       'Ce lien n’a pas de coordonnées. Ouvrez-le dans un navigateur et copiez l’adresse complète.',
     no_location: 'Aucune coordonnée trouvée dans ce texte.',
+    too_long:
+      'Ce texte dépasse {{maximum}} caractères. Collez seulement le passage qui indique le lieu.',
   },
   detail: {
     distance: 'Distance',
@@ -88,10 +92,203 @@ export const fr: Translation<typeof en> = {
     yourNote: 'Votre note',
     showOn: 'Afficher sur',
     navigate: 'Me guider',
+    expandMap: 'Agrandir la carte',
   },
   remove: {
     title: 'Supprimer ce repère ?',
     message: '« {{name}} » sera supprimé de ce téléphone. Cette action est définitive.',
     done: 'Suppression de « {{name}} » effectuée',
+  },
+  tabs: {
+    map: 'Carte',
+    coords: 'Coordonnées',
+    photo: 'Photo',
+    qr: 'Code QR',
+    note: 'Note',
+    library: 'Bibliothèque',
+  },
+  place: {
+    near: '{{name}} (environs)',
+    far: '{{name}} (à {{distance}})',
+    change: 'Changer',
+    lookUpName: 'Chercher le nom',
+    noName: 'Aucun nom trouvé pour cet endroit.',
+    lookupFailed: 'Recherche indisponible. Saisissez un nom.',
+  },
+  map: {
+    noPin: 'Pas encore d’épingle',
+    usePin: 'Utiliser cet endroit',
+  },
+  photo: {
+    title: 'Retrouvez le lieu d’une photo',
+    message:
+      'La plupart des photos gardent leur lieu de prise de vue. La vôtre reste sur ce téléphone.',
+    choose: 'Choisir une photo',
+    chooseAnother: 'Choisir une autre photo',
+    noLocation: 'Aucun lieu dans cette photo',
+    untagged: 'Elle a été enregistrée sans lieu. Vous pouvez indiquer l’endroit vous-même.',
+    redacted:
+      'Le téléphone masque le lieu des photos. Autorisez l’accès aux photos ou indiquez l’endroit vous-même.',
+    dropPin: 'Placer une épingle',
+    unreadable: 'Photo inutilisable',
+    too_large: 'Elle dépasse {{maximum}} Mo.',
+    not_image: 'Ce fichier n’est pas une image, ou il est endommagé.',
+    remove: 'Retirer la photo',
+    expand: 'Voir la photo',
+    noPreview: 'Ce téléphone ne peut pas afficher la photo',
+  },
+  qr: {
+    noLocation: 'Aucun lieu dans ce code',
+    tryAnother: 'Essayez un code avec un lien de carte ou des coordonnées.',
+  },
+  note: {
+    label: 'Adresse, lieu ou message',
+    placeholder: 'Saisissez ou collez un texte',
+    search: 'Rechercher en ligne',
+    searching: 'Recherche…',
+    results: 'Résultats',
+    coordinatesFound: 'Trouvé dans votre texte',
+    enterCoordinates: 'Saisir des coordonnées',
+    offline: {
+      title: 'La recherche demande une connexion',
+      message: 'Vous êtes hors ligne. Les autres façons d’ajouter un repère fonctionnent.',
+    },
+    unconfigured: {
+      title: 'Recherche d’adresses indisponible',
+      message: 'Les coordonnées, liens de carte et lieux de la bibliothèque restent reconnus.',
+    },
+    failed: {
+      title: 'Recherche indisponible, saisissez des coordonnées',
+      message: 'Le service est occupé ou injoignable. Réessayez dans un instant.',
+    },
+    noResult: {
+      title: 'Aucun résultat en ligne',
+      message: 'Vérifiez l’orthographe, ou essayez seulement le nom et la ville.',
+    },
+    tooLong: {
+      title: 'Trop long pour une recherche',
+      message: 'Gardez seulement l’adresse, en {{maximum}} caractères au plus.',
+    },
+  },
+  library: {
+    browse: 'Parcourir la bibliothèque',
+    search: 'Rechercher un lieu',
+    categories: {
+      all: 'Tout',
+      landmark: 'Monuments',
+      city: 'Villes',
+      mountain: 'Montagnes',
+      holySite: 'Lieux saints',
+    },
+    count_one: '{{value}} lieu',
+    count_many: '{{value}} de lieux',
+    count_other: '{{value}} lieux',
+    partialCount: '{{shown}} lieux sur {{value}}',
+    emptyTitle: 'Absent de la bibliothèque',
+    emptyMessage:
+      'Elle contient les grandes villes, des monuments, des montagnes et des lieux saints.',
+  },
+  count_one: '{{value}} repère',
+  count_many: '{{value}} de repères',
+  count_other: '{{value}} repères',
+  list: {
+    search: 'Rechercher un repère',
+    noMatchTitle: 'Aucun repère trouvé',
+    noMatchMessage: 'Essayez un autre mot d’un nom, d’une note ou d’une collection.',
+    hidden: 'Hors de la boussole',
+  },
+  sort: {
+    title: 'Trier',
+    distance: 'Les plus proches d’abord',
+    name: 'Par nom',
+    newest: 'Les plus récents d’abord',
+  },
+  actions: {
+    move: 'Déplacer',
+    hide: 'Masquer sur la boussole',
+    show: 'Afficher sur la boussole',
+  },
+  collections: {
+    title: 'Collections',
+    emptyTitle: 'Aucune collection',
+    emptyMessage:
+      'Regroupez les repères d’un voyage pour les afficher, les masquer ou les partager ensemble.',
+    moveUp: 'Monter',
+    moveDown: 'Descendre',
+    remove: {
+      title: 'Supprimer « {{name}} » ?',
+      message: 'Cette collection contient {{targets}}. Une suppression est définitive.',
+      emptyMessage: 'Cette collection ne contient aucun repère.',
+      keep: 'Supprimer, garder les repères',
+      delete: 'Supprimer aussi les repères',
+    },
+  },
+  share: {
+    action: 'Partager en QR',
+    hint: 'Scannez pour enregistrer ce lieu, même sans réseau.',
+    picture: 'Partager l’image',
+    text: 'Partager en texte',
+  },
+  export: 'Exporter en {{format}}',
+  import: {
+    title: 'Importer un fichier',
+    introTitle: 'Retrouvez tous vos lieux',
+    introMessage:
+      'GPX, KML, KMZ, GeoJSON ou CSV. Vous verrez son contenu avant tout enregistrement.',
+    choose: 'Choisir un fichier',
+    chooseAnother: 'Choisir un autre fichier',
+    reading: 'Lecture du fichier',
+    saving: 'Enregistrement…',
+    new: 'Nouveaux repères',
+    skipped: 'Import impossible',
+    nothingNew: 'Rien de nouveau à importer',
+    duplicates: 'Déjà enregistrés ou en double',
+    duplicatesDetail: 'Ils ne sont pas ajoutés à nouveau',
+    tracks: 'Traces et itinéraires',
+    tracksDetail: 'Ils ne deviennent pas des repères',
+    fileGroups: 'Comme dans le fichier',
+    confirm_one: 'Importer {{value}} repère',
+    confirm_many: 'Importer {{value}} de repères',
+    confirm_other: 'Importer {{value}} repères',
+    done_one: '{{value}} repère importé',
+    done_many: '{{value}} de repères importés',
+    done_other: '{{value}} repères importés',
+    entries: {
+      line: 'Ligne {{number}}',
+      row: 'Ligne {{number}}',
+      item: 'Élément {{number}}',
+    },
+    reasons: {
+      missing_coordinates: 'Il manque la latitude ou la longitude.',
+      invalid_coordinates: 'Les coordonnées sont illisibles.',
+      ambiguous_coordinates: 'Les coordonnées peuvent désigner plusieurs lieux.',
+      latitude_out_of_range: 'La latitude n’est pas entre −90 et 90.',
+      longitude_out_of_range: 'La longitude n’est pas entre −180 et 180.',
+      invalid_altitude: 'L’altitude n’est pas un nombre clair.',
+      extra_cells:
+        'Plus de valeurs que de colonnes. Mettez entre guillemets celles qui ont une virgule.',
+      note_too_long: 'Sa note dépasse {{maximum}} caractères.',
+    },
+    refused: 'Impossible d’importer ce fichier',
+    errors: {
+      too_large: 'Il contient plus de {{megabytes}} Mo. Exportez-en une partie.',
+      too_many_points:
+        'Il contient plus de {{places}} lieux ou {{points}} de points. Exportez-en une partie.',
+      too_deep: 'Son contenu est imbriqué sur plus de {{depth}} niveaux.',
+      empty: 'Le fichier est vide.',
+      not_utf8: 'Ce n’est pas du texte UTF-8. Dans un tableur, enregistrez-le en « CSV UTF-8 ».',
+      unsupported_format:
+        'Ce n’est pas du GPX, KML, KMZ, GeoJSON ou CSV. Enregistrez d’abord un classeur en « CSV UTF-8 ».',
+      unsupported_crs:
+        'Ses coordonnées ne sont pas en WGS 84, le système du GPS. Exportez-le en EPSG:4326.',
+      missing_columns:
+        'Ce n’est pas du GPX, KML ou GeoJSON, et il n’a pas de colonnes « latitude » et « longitude ».',
+      duplicate_columns:
+        'La ligne {{line}} a plusieurs colonnes de latitude ou de longitude. Gardez-en une de chaque.',
+      unclosed_quote: 'Un guillemet de la ligne {{line}} est mal placé ou n’est pas refermé.',
+      malformed: 'Il est endommagé ou incomplet. Exportez-le ou téléchargez-le à nouveau.',
+      malformedLine:
+        'Il est endommagé ou incomplet à la ligne {{line}}. Exportez-le ou téléchargez-le à nouveau.',
+    },
   },
 };

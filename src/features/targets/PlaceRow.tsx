@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { LatLon } from '../../core/geodesy/LatLon';
+import type { IconName } from '../../ui/components/Icon';
+import { IconTile } from '../../ui/components/IconTile';
+import { ListRow, type ListRowProps } from '../../ui/components/ListRow';
+import { usePositionState } from '../../ui/hooks/usePositionState';
+import { DistanceAndArrow } from '../../ui/instruments/DistanceAndArrow';
+
+export interface PlaceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress'> {
+  readonly icon: IconName;
+  readonly position: LatLon;
+  /** Without it the row shows the distance but no arrow. */
+  readonly trueHeadingDeg?: SharedValue<number> | null;
+}
+
+/** A place that the user can choose, with its distance. */
+export function PlaceRow({
+  icon,
+  position,
+  trueHeadingDeg = null,
+  ...rowProps
+}: PlaceRowProps): ReactElement {
+  const positionState = usePositionState();
+  return (
+    <ListRow
+      {...rowProps}
+      leading={<IconTile icon={icon} />}
+      stacksTrailing
+      trailing={
+        <DistanceAndArrow
+          destination={position}
+          positionState={positionState}
+          trueHeadingDeg={trueHeadingDeg}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import { findNearestLibraryPlace } from '../../../core/library/findNearestLibraryPlace';
+import type { LibraryPlace } from '../../../core/library/LibraryPlace';
+import { truncateText } from '../../../core/text/truncateText';
+import type { Localization } from '../../../i18n/Localization';
+import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
+import type { TargetFormValues } from '../form/useTargetForm';
+
+/** Beyond this distance a suggested name states the distance instead of "Near". */
+const NEAR_DISTANCE_M = 25_000;
+
+/** A position that a source has found, with its suggestions for the form. */
+export interface ChosenPlace extends LatLon {
+  readonly alt?: number | null;
+  readonly name?: string;
+  readonly note?: string;
+  readonly icon?: TargetIcon;
+}
+
+export function convertLibraryPlace({
+  lat,
+  lon,
+  altitudeM,
+  name,
+  category,
+}: LibraryPlace): ChosenPlace {
+  return { lat, lon, alt: altitudeM, name, icon: category };
+}
+
+/** Names `position` after the nearest library place, with no network. */
+export function suggestPlaceName(
+  position: LatLon,
+  { t, formatter, language }: Localization,
+): string {
+  const { place, distanceM } = findNearestLibraryPlace(position, language);
+  return distanceM <= NEAR_DISTANCE_M
+    ? t('targets.place.near', { name: place.name })
+    : t('targets.place.far', {
+        name: place.name,
+        distance: formatter.formatDistance(distanceM).text,
+      });
+}
+
+/** A name that is too long is shortened, and its whole text goes into the note. */
+export function suggestFormValues(
+  place: ChosenPlace | null,
+): Pick<TargetFormValues, 'name' | 'note' | 'icon'> {
+  const fullName = place?.name ?? '';
+  const name = truncateText(fullName, MAXIMUM_TARGET_NAME_LENGTH);
+  const noteLines = [name === fullName ? '' : fullName, place?.note];
+  return { name, note: noteLines.filter(Boolean).join('\n'), icon: place?.icon ?? null };
+}

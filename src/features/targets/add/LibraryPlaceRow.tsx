@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { findMatchedRange } from '../../../core/library/findMatchedRange';
+import type { LibraryPlace } from '../../../core/library/LibraryPlace';
+import { AppText } from '../../../ui/components/AppText';
+import { TARGET_ICON_NAMES } from '../../../ui/components/TargetBadge';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { PlaceRow, type PlaceRowProps } from '../PlaceRow';
+
+interface LibraryPlaceRowProps extends Pick<PlaceRowProps, 'trueHeadingDeg' | 'onPress'> {
+  readonly place: LibraryPlace;
+  readonly query: string;
+}
+
+function highlightMatch(name: string, query: string): ReactNode {
+  const range = findMatchedRange(name, query);
+  return range === null ? (
+    name
+  ) : (
+    <>
+      {name.slice(0, range.startIndex)}
+      <AppText variant="titleMedium" color="primary">
+        {name.slice(range.startIndex, range.endIndex)}
+      </AppText>
+      {name.slice(range.endIndex)}
+    </>
+  );
+}
+
+export function LibraryPlaceRow({ place, query, ...rowProps }: LibraryPlaceRowProps): ReactElement {
+  const { t } = useLocalization();
+  const details = [t(`targets.icons.${place.category}`), place.regionName, place.countryName];
+  return (
+    <PlaceRow
+      {...rowProps}
+      icon={TARGET_ICON_NAMES[place.category]}
+      position={place}
+      title={highlightMatch(place.name, query)}
+      subtitle={details.filter(Boolean).join(' · ')}
+    />
+  );
+}

@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from 'react';
+
+import {
+  MAXIMUM_PHOTO_BYTE_COUNT,
+  pickTargetPhoto,
+} from '../../../runtime/targets/pickTargetPhoto';
+import { Button } from '../../../ui/components/Button';
+import { Spinner } from '../../../ui/components/Spinner';
+import { StateView } from '../../../ui/components/StateView';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { ScreenContent } from '../../../ui/layout/Screen';
+import { suggestPlaceName } from './ChosenPlace';
+import type { SourceTabProps } from './useSourceInputs';
+
+type PickStatus = 'idle' | 'reading' | 'too_large' | 'not_image';
+
+function PhotoState({
+  inputs,
+  changeInputs,
+  choosePlace,
+  attachPhoto,
+}: SourceTabProps): ReactElement {
+  const { services } = useRuntime();
+  const localization = useLocalization();
+  const { t } = localization;
+  const showFailure = useFailureToast();
+  const [status, setStatus] = useState<PickStatus>('idle');
+  const { photo } = inputs.photos;
+
+  async function pickPhoto(): Promise<void> {
+    setStatus('reading');
+    const result = await pickTargetPhoto(services).finally(() => setStatus('idle'));
+    if (result.status === 'picked') {
+      const { location } = result.photo;
+      attachPhoto('photo', result.photo);
+      if (location !== null) {
+        choosePlace('photo', { ...location, name: suggestPlaceName(location, localization) });
+      }
+    } else if (result.status !== 'cancelled') {
+      setStatus(result.status);
+    }
+  }
+
+  function showMap(): void {
+    attachPhoto('map', photo);
+    choosePlace('map');
+    changeInputs({ tab: 'map' });
+  }
+
+  const onPress = (): void => void pickPhoto().catch(showFailure);
+  const chooseAnotherAction = { label: t('targets.photo.chooseAnother'), onPress };
+
+  if (status === 'too_large' || status === 'not_image') {
+    return (
+      <StateView
+        icon="image-broken-variant"
+        tone="error"
+        title={t('targets.photo.unreadable')}
+        message={t(`targets.photo.${status}`, { maximum: MAXIMUM_PHOTO_BYTE_COUNT / 1e6 })}
+        primaryAction={chooseAnotherAction}
+      />
+    );
+  }
+  if (status === 'idle' && photo?.location === null) {
+    return (
+      <StateView
+        icon="image-off-outline"
+        tone="error"
+        title={t('targets.photo.noLocation')}
+        message={t(photo.isLocationRedacted ? 'targets.photo.redacted' : 'targets.photo.untagged')}
+        primaryAction={{ icon: 'map-marker', label: t('targets.photo.dropPin'), onPress: showMap }}
+        secondaryAction={chooseAnotherAction}
+      >
+        {photo.isLocationRedacted && (
+          <Button
+            variant="text"
+            label={t('common.actions.openSettings')}
+            onPress={() => void services.permissions.openSettings().catch(showFailure)}
+          />
+        )}
+      </StateView>
+    );
+  }
+  return (
+    <StateView
+      icon="image-marker-outline"
+      tone="primary"
+      title={t('targets.photo.title')}
+      message={t('targets.photo.message')}
+      primaryAction={
+        status === 'idle'
+          ? { icon: 'image-outline', label: t('targets.photo.choose'), onPress }
+          : undefined
+      }
+    >
+      {status === 'reading' && <Spinner size={40} />}
+    </StateView>
+  );
+}
+
+export function PhotoTab(props: SourceTabProps): ReactElement {
+  return (
+    <ScreenContent>
+      <PhotoState {...props} />
+    </ScreenContent>
+  );
+}

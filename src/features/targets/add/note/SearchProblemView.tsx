@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/Geocoder';
+import { Banner } from '../../../../ui/components/Banner';
+import type { IconName } from '../../../../ui/components/Icon';
+import { StateView } from '../../../../ui/components/StateView';
+import { useLocalization } from '../../../../ui/hooks/useLocalization';
+import type { SourceTab } from '../useSourceInputs';
+import type { SearchProblem } from './useOnlineSearch';
+
+const PROBLEM_ICONS: Record<SearchProblem, IconName> = {
+  unconfigured: 'cloud-off-outline',
+  offline: 'cloud-off-outline',
+  tooLong: 'text-long',
+  failed: 'cloud-alert-outline',
+  noResult: 'map-search-outline',
+};
+
+interface SearchProblemViewProps {
+  readonly problem: SearchProblem;
+  /** Shows a banner in place of the full-screen state. */
+  readonly hasOtherResults: boolean;
+  readonly onOpenTab: (tab: SourceTab) => void;
+}
+
+export function SearchProblemView({
+  problem,
+  hasOtherResults,
+  onOpenTab,
+}: SearchProblemViewProps): ReactElement {
+  const { t } = useLocalization();
+  const content = {
+    icon: PROBLEM_ICONS[problem],
+    tone: problem === 'failed' ? 'error' : 'neutral',
+    title: t(`targets.note.${problem}.title`),
+    message: t(`targets.note.${problem}.message`, { maximum: MAXIMUM_GEOCODER_QUERY_LENGTH }),
+  } as const;
+  return (
+    <View role="alert" style={hasOtherResults ? styles.banner : styles.state}>
+      {hasOtherResults ? (
+        <Banner {...content} />
+      ) : (
+        <StateView
+          {...content}
+          primaryAction={{
+            label: t('targets.note.enterCoordinates'),
+            onPress: () => onOpenTab('coords'),
+          }}
+          secondaryAction={{
+            label: t('targets.library.browse'),
+            onPress: () => onOpenTab('library'),
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginTop: 12 },
+  // Cancels the bottom padding of `StateView`, which would make the screen scroll.
+  state: { flexGrow: 1, marginBottom: -56 },
+});

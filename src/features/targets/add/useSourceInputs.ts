@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import { parseLocation } from '../../../core/coordinates/parseLocation';
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import type { LibraryCategory } from '../../../core/library/LibraryPlace';
+import type { PickedPhoto } from '../../../runtime/targets/pickTargetPhoto';
+import type { TargetSource } from '../../../store/targets';
+import type { StackRoutes } from '../../../ui/navigation/routes';
+import type { ChosenPlace } from './ChosenPlace';
+
+export const SOURCE_TABS = [
+  'map',
+  'coords',
+  'photo',
+  'qr',
+  'note',
+  'library',
+] as const satisfies TargetSource[];
+export type SourceTab = (typeof SOURCE_TABS)[number];
+
+/** What the user has entered on every tab. It is kept here, so that changing tabs loses nothing. */
+export interface SourceInputs {
+  readonly tab: SourceTab;
+  readonly coordinateText: string;
+  readonly noteText: string;
+  readonly libraryQuery: string;
+  readonly libraryCategory: LibraryCategory | null;
+  readonly pin: LatLon | null;
+  /** The photo that is saved with the target, by tab. */
+  readonly photos: Partial<Record<SourceTab, PickedPhoto>>;
+  /** A tab that has a place shows the form. */
+  readonly places: Partial<Record<SourceTab, ChosenPlace>>;
+}
+
+export interface SourceTabProps {
+  readonly inputs: SourceInputs;
+  readonly changeInputs: (changes: Partial<SourceInputs>) => void;
+  /** With no `place`, `tab` shows its source again. */
+  readonly choosePlace: (tab: SourceTab, place?: ChosenPlace) => void;
+  /** With no `photo`, `tab` has none. */
+  readonly attachPhoto: (tab: SourceTab, photo?: PickedPhoto) => void;
+}
+
+/** Routes `text` to the Note tab if it has an address to look up, and otherwise to Coordinates. */
+export function routeLocationText(text: string): Partial<SourceInputs> {
+  const result = parseLocation(text);
+  const isAddress = 'error' in result && result.query !== undefined && !result.shortPlusCode;
+  return isAddress
+    ? { tab: 'note', noteText: result.query }
+    : { tab: 'coords', coordinateText: text };
+}
+
+export function useSourceInputs(routeParams: StackRoutes['AddTarget']): SourceTabProps {
+  const [inputs, setInputs] = useState<SourceInputs>(() => ({
+    tab: routeParams?.tab ?? 'coords',
+    coordinateText: '',
+    noteText: '',
+    libraryQuery: '',
+    libraryCategory: null,
+    pin: null,
+    photos: {},
+    places: {},
+    ...(routeParams?.text === undefined ? {} : routeLocationText(routeParams.text)),
+  }));
+  return {
+    inputs,
+    changeInputs: (changes) => setInputs((previous) => ({ ...previous, ...changes })),
+    choosePlace: (tab, place) =>
+      setInputs((previous) => ({ ...previous, places: { ...previous.places, [tab]: place } })),
+    attachPhoto: (tab, photo) =>
+      setInputs((previous) => ({ ...previous, photos: { ...previous.photos, [tab]: photo } })),
+  };
+}

@@ -1,0 +1,117 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  type Collection,
+  moveCollection,
+  setCollectionVisibility,
+} from '../../../store/collections';
+import type { Target } from '../../../store/targets';
+import { Icon } from '../../../ui/components/Icon';
+import { IconTile } from '../../../ui/components/IconTile';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { MenuAction } from '../../../ui/overlays/ActionMenu';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { formatTargetCount } from '../formatTargetCount';
+import { useExportActions } from '../useExportActions';
+import { createVisibilityAction } from '../useTargetActions';
+import { CollectionNameDialog } from './CollectionNameDialog';
+import { DeleteCollectionDialog } from './DeleteCollectionDialog';
+
+interface CollectionRowProps {
+  readonly collection: Collection;
+  readonly targets: readonly Target[];
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+}
+
+/** A tap opens the collection's actions. */
+export function CollectionRow({
+  collection,
+  targets,
+  isFirst,
+  isLast,
+}: CollectionRowProps): ReactElement {
+  const { store } = useRuntime();
+  const localization = useLocalization();
+  const { t } = localization;
+  const [overlay, setOverlay] = useState<'actions' | 'rename' | 'delete' | null>(null);
+  const closeOverlay = (): void => setOverlay(null);
+  const { id, name } = collection;
+  const countText = formatTargetCount(targets.length, localization);
+  const isHidden = targets.length > 0 && targets.every((target) => !target.showOnCompass);
+
+  const exportActions = useExportActions(name, targets);
+  const actions: (MenuAction | false)[] = [
+    {
+      icon: 'pencil-outline',
+      label: t('common.actions.rename'),
+      onPress: () => setOverlay('rename'),
+    },
+    !isFirst && {
+      icon: 'arrow-up',
+      label: t('targets.collections.moveUp'),
+      onPress: () => moveCollection(store, id, -1),
+    },
+    !isLast && {
+      icon: 'arrow-down',
+      label: t('targets.collections.moveDown'),
+      onPress: () => moveCollection(store, id, 1),
+    },
+    targets.length > 0 &&
+      createVisibilityAction(!isHidden, () => setCollectionVisibility(store, id, isHidden), t),
+    ...exportActions,
+    {
+      icon: 'trash-can-outline',
+      label: t('common.actions.delete'),
+      isDestructive: true,
+      onPress: () => setOverlay('delete'),
+    },
+  ];
+
+  return (
+    <>
+      <ListRow
+        leading={<IconTile icon="folder-outline" />}
+        title={name}
+        subtitle={isHidden ? `${countText} · ${t('targets.list.hidden')}` : countText}
+        trailing={<Icon name="dots-vertical" color="onSurfaceVariant" />}
+        onPress={() => setOverlay('actions')}
+      />
+      {overlay === 'actions' && (
+        <BottomSheet title={name} subtitle={countText} onDismiss={closeOverlay}>
+          <View role="menu">
+            {actions
+              .filter((action) => action !== false)
+              .map(({ label, onPress, ...rowProps }) => (
+                <ListRow
+                  key={label}
+                  {...rowProps}
+                  role="menuitem"
+                  title={label}
+                  onPress={() => dismissAndRun(closeOverlay, onPress)}
+                />
+              ))}
+          </View>
+        </BottomSheet>
+      )}
+      {overlay === 'rename' && (
+        <CollectionNameDialog
+          currentName={name}
+          onSubmit={(newName) => store.collections.updateEntity(id, { name: newName })}
+          onDismiss={closeOverlay}
+        />
+      )}
+      {overlay === 'delete' && (
+        <DeleteCollectionDialog
+          collection={collection}
+          targetCount={targets.length}
+          onDismiss={closeOverlay}
+        />
+      )}
+    </>
+  );
+}

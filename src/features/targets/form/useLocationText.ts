@@ -1,0 +1,13 @@
+import { useMemo } from 'react';
+
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import {
+  type LocationTextResult,
+  resolveLocationText,
+} from '../../../runtime/targets/resolveLocationText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+
+export function useLocationText(text: string, reference: LatLon | null): LocationTextResult {
+  const { language } = useLocalization();
+  return useMemo(() => resolveLocationText(text, reference, language), [text, reference, language]);
+}

@@ -1,0 +1,165 @@
+import { type ReactElement, useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+
+import type { GeoFileFormat, SkippedEntry, Waypoint } from '../../../core/geo-files/GeoFile';
+import { commitImport, deriveCollectionName } from '../../../runtime/targets/commitImport';
+import type { ImportPlan } from '../../../runtime/targets/planImport';
+import { MAXIMUM_NOTE_LENGTH } from '../../../store/targets';
+import { Banner } from '../../../ui/components/Banner';
+import { Button } from '../../../ui/components/Button';
+import { CoordinateText } from '../../../ui/components/CoordinateText';
+import { IconTile } from '../../../ui/components/IconTile';
+import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListRow } from '../../../ui/components/ListRow';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen } from '../../../ui/layout/Screen';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { CollectionField } from '../form/CollectionField';
+import { PlaceRow } from '../PlaceRow';
+import { ImportSummary } from './ImportSummary';
+
+/** The option value for the file's own groups. No collection ID has a space. */
+const FILE_GROUPS = 'file groups';
+const ENTRY_KINDS = { gpx: 'line', kml: 'line', kmz: 'line', csv: 'row', geojson: 'item' } as const;
+/** Lets the button show its busy state before the transaction blocks the thread. */
+const COMMIT_DELAY_MS = 50;
+
+function EntryRow({
+  entry,
+  format,
+}: {
+  readonly entry: Waypoint | SkippedEntry;
+  readonly format: GeoFileFormat;
+}): ReactElement {
+  const { t, formatter } = useLocalization();
+  if (!('reason' in entry)) {
+    return (
+      <PlaceRow
+        icon="map-marker-outline"
+        position={entry}
+        title={entry.name}
+        subtitle={<CoordinateText position={entry} variant="bodyMedium" color="onSurfaceVariant" />}
+      />
+    );
+  }
+  const reference = t(`targets.import.entries.${ENTRY_KINDS[format]}`, {
+    number: entry.entryNumber,
+  });
+  return (
+    <ListRow
+      leading={<IconTile icon="alert-outline" tone="warning" />}
+      title={entry.name === '' ? reference : `${reference} · ${entry.name}`}
+      subtitle={t(`targets.import.reasons.${entry.reason}`, {
+        maximum: formatter.formatNumber(MAXIMUM_NOTE_LENGTH),
+      })}
+      maximumLineCount={4}
+    />
+  );
+}
+
+interface ImportPreviewProps {
+  readonly fileName: string;
+  readonly plan: ImportPlan;
+  readonly onChooseAnother: () => void;
+}
+
+export function ImportPreview({
+  fileName,
+  plan,
+  onChooseAnother,
+}: ImportPreviewProps): ReactElement {
+  const { feedback, store } = useRuntime();
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const showFailure = useFailureToast();
+  const [collectionId, setCollectionId] = useState<string | null>(FILE_GROUPS);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const { newWaypoints, skippedEntries } = plan;
+  const counts = { count: newWaypoints.length, value: formatter.formatNumber(newWaypoints.length) };
+  const defaultName = deriveCollectionName(fileName);
+  const hasGroups = newWaypoints.some(({ group }) => group !== '');
+  const fileGroupsLabel =
+    hasGroups || defaultName === '' ? t('targets.import.fileGroups') : defaultName;
+  const sections: { key: string; title: string; data: readonly (Waypoint | SkippedEntry)[] }[] = [
+    { key: 'skipped', title: t('targets.import.skipped'), data: skippedEntries },
+    { key: 'new', title: t('targets.import.new'), data: newWaypoints },
+  ];
+
+  async function saveImport(): Promise<void> {
+    setIsSaving(true);
+    await new Promise<void>((resolve) => setTimeout(resolve, COMMIT_DELAY_MS));
+    commitImport(
+      store,
+      plan,
+      collectionId === FILE_GROUPS
+        ? { kind: 'fileGroups', defaultName }
+        : { kind: 'collection', collectionId },
+    );
+    navigation.popTo('Tabs', { screen: 'Targets' });
+    // The app's storage banner reports a failed write.
+    if (await store.flushChanges()) {
+      feedback.showToast({ tone: 'success', message: t('targets.import.done', counts) });
+    }
+  }
+
+  return (
+    <Screen
+      footer={
+        newWaypoints.length === 0 ? (
+          <Button label={t('targets.import.chooseAnother')} onPress={onChooseAnother} />
+        ) : (
+          <Button
+            label={isSaving ? t('targets.import.saving') : t('targets.import.confirm', counts)}
+            isDisabled={isSaving}
+            onPress={() => void saveImport().catch(showFailure)}
+          />
+        )
+      }
+    >
+      <AppBar title={t('targets.import.title')} navigationIcon="close" />
+      <SectionList
+        sections={sections.filter(({ data }) => data.length > 0)}
+        stickySectionHeadersEnabled={false}
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        contentContainerStyle={styles.list}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ImportSummary fileName={fileName} plan={plan} />
+            {newWaypoints.length === 0 ? (
+              <Banner icon="information-outline" title={t('targets.import.nothingNew')} />
+            ) : (
+              <CollectionField
+                collectionId={collectionId}
+                extraOption={{ value: FILE_GROUPS, label: fileGroupsLabel }}
+                onChange={setCollectionId}
+              />
+            )}
+          </View>
+        }
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            title={section.title}
+            detail={formatter.formatNumber(section.data.length)}
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
+            <EntryRow entry={item} format={plan.format} />
+          </ListGroupItem>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
+  header: { gap: 16 },
+});

@@ -1,0 +1,117 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from 'react-native-paper';
+
+import { ImportSession, type ImportState } from '../../../runtime/targets/ImportSession';
+import { Button } from '../../../ui/components/Button';
+import { StateView } from '../../../ui/components/StateView';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { RADII } from '../../../ui/theme/metrics';
+import { describeRefusal } from './describeRefusal';
+import { ImportPreview } from './ImportPreview';
+
+function ReadingProgress({ session }: { readonly session: ImportSession }): ReactElement {
+  const { t } = useLocalization();
+  const progress = useLiveReading(session.progress, (fraction) => fraction);
+  return (
+    <>
+      <View style={styles.progress}>
+        <ProgressBar
+          aria-label={t('targets.import.reading')}
+          animatedValue={progress}
+          style={styles.progressBar}
+        />
+      </View>
+      <Button
+        variant="text"
+        label={t('common.actions.cancel')}
+        onPress={() => session.cancelReading()}
+      />
+    </>
+  );
+}
+
+interface ImportStatusProps {
+  readonly session: ImportSession;
+  readonly state: Exclude<ImportState, { status: 'planned' }>;
+}
+
+function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const onPress = (): void => void session.chooseFile();
+  switch (state.status) {
+    case 'idle':
+      return (
+        <StateView
+          icon="tray-arrow-down"
+          tone="primary"
+          title={t('targets.import.introTitle')}
+          message={t('targets.import.introMessage')}
+          primaryAction={{ icon: 'file-outline', label: t('targets.import.choose'), onPress }}
+        />
+      );
+    case 'reading':
+      return (
+        <StateView
+          icon="file-search-outline"
+          tone="neutral"
+          title={t('targets.import.reading')}
+          message={state.fileName}
+        >
+          <ReadingProgress session={session} />
+        </StateView>
+      );
+    case 'refused':
+    case 'failed':
+      return (
+        <StateView
+          icon="file-alert-outline"
+          tone="error"
+          title={t('targets.import.refused')}
+          message={
+            state.status === 'refused'
+              ? describeRefusal(state, localization)
+              : t('common.actionFailed', { cause: state.cause })
+          }
+          primaryAction={{ label: t('targets.import.chooseAnother'), onPress }}
+        />
+      );
+  }
+}
+
+export function ImportTargetsScreen(): ReactElement {
+  const runtime = useRuntime();
+  const { t } = useLocalization();
+  const [session] = useState(() => new ImportSession(runtime));
+  const state = useObservable(session.state);
+  useEffect(() => () => session.cancelReading(), [session]);
+
+  if (state.status === 'planned') {
+    return (
+      <ImportPreview
+        fileName={state.fileName}
+        plan={state.plan}
+        onChooseAnother={() => void session.chooseFile()}
+      />
+    );
+  }
+  return (
+    <Screen>
+      <AppBar title={t('targets.import.title')} navigationIcon="close" />
+      <ScreenContent>
+        <ImportStatus session={session} state={state} />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { width: 248, height: 6, marginTop: 20, marginBottom: 8 },
+  progressBar: { height: 6, borderRadius: RADII.full },
+});

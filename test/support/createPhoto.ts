@@ -1,0 +1,111 @@
+import { zlibSync } from 'fflate';
+import { crc32 } from 'node:zlib';
+
+type Rational = [numerator: number, denominator: number];
+
+const WIDTH = 480;
+const HEIGHT = 320;
+const GPS_TAG_IDS = {
+  latitudeRef: 1,
+  latitude: 2,
+  longitudeRef: 3,
+  longitude: 4,
+  altitudeRef: 5,
+  altitude: 6,
+};
+const GPS_DIRECTORY_TAG_ID = 0x8825;
+const GPS_DIRECTORY_OFFSET = 26;
+const FIELD_TYPES = { byte: 1, ascii: 2, long: 4, rational: 5 };
+
+export type GpsTags = Partial<Record<keyof typeof GPS_TAG_IDS, string | number | Rational[]>>;
+
+/** 48.8867 N, 2.3431 E, 130 m. */
+export const MONTMARTRE_TAGS: GpsTags = {
+  latitudeRef: 'N',
+  latitude: [
+    [48, 1],
+    [53, 1],
+    [1212, 100],
+  ],
+  longitudeRef: 'E',
+  longitude: [
+    [2, 1],
+    [20, 1],
+    [3516, 100],
+  ],
+  altitude: [[130, 1]],
+};
+
+function encodeInteger(value: number, byteCount: number) {
+  const bytes = Buffer.alloc(byteCount);
+  bytes.writeUIntBE(value, 0, byteCount);
+  return bytes;
+}
+
+function encodeEntry(tagId: number, fieldType: number, count: number, value: Buffer) {
+  const header = [encodeInteger(tagId, 2), encodeInteger(fieldType, 2), encodeInteger(count, 4)];
+  return Buffer.concat([...header, value], 12);
+}
+
+function encodeDirectory(entries: Buffer[]) {
+  return Buffer.concat([encodeInteger(entries.length, 2), ...entries, encodeInteger(0, 4)]);
+}
+
+/** A big-endian TIFF structure whose first directory only points to the GPS directory. */
+function encodeExif(tags: GpsTags) {
+  const rationals: Rational[] = [];
+  const rationalsOffset = GPS_DIRECTORY_OFFSET + 6 + 12 * Object.keys(tags).length;
+  const entries = Object.entries(tags).map(([name, value]) => {
+    if (typeof value === 'string') {
+      return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.ascii, 2, Buffer.from(value));
+    }
+    if (typeof value === 'number') {
+      return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.byte, 1, Buffer.of(value));
+    }
+    const offset = encodeInteger(rationalsOffset + 8 * rationals.length, 4);
+    rationals.push(...value);
+    return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.rational, value.length, offset);
+  });
+  const pointer = encodeInteger(GPS_DIRECTORY_OFFSET, 4);
+  return Buffer.concat([
+    Buffer.from('4d4d002a00000008', 'hex'),
+    encodeDirectory([encodeEntry(GPS_DIRECTORY_TAG_ID, FIELD_TYPES.long, 1, pointer)]),
+    encodeDirectory(entries),
+    ...rationals.flat().map((value) => encodeInteger(value, 4)),
+  ]);
+}
+
+/** A sunset behind hills. */
+function computePixel(x: number, y: number) {
+  if (y > 205 + 14 * Math.sin(x / 55) + 6 * Math.sin(x / 19)) {
+    return [38, 30, 58];
+  }
+  return Math.hypot(x - 300, y - 175) < 34
+    ? [255, 232, 170]
+    : [80 + 0.75 * y, 70 + 0.4 * y, 150 - 0.3 * y];
+}
+
+function encodeChunk(type: string, data: Uint8Array) {
+  const body = Buffer.concat([Buffer.from(type), data]);
+  return Buffer.concat([encodeInteger(data.length, 4), body, encodeInteger(crc32(body), 4)]);
+}
+
+/** A PNG photo, with EXIF data if `tags` is given. */
+export function createPhoto(tags?: GpsTags) {
+  const scanlines = Array.from({ length: HEIGHT }, (_row, y) => [
+    0,
+    ...Array.from({ length: WIDTH }, (_column, x) => computePixel(x, y)).flat(),
+  ]);
+  const rgbFormat = Buffer.of(8, 2, 0, 0, 0);
+  const bytes = Buffer.concat([
+    Buffer.from('89504e470d0a1a0a', 'hex'),
+    encodeChunk(
+      'IHDR',
+      Buffer.concat([encodeInteger(WIDTH, 4), encodeInteger(HEIGHT, 4), rgbFormat]),
+    ),
+    ...(tags ? [encodeChunk('eXIf', encodeExif(tags))] : []),
+    encodeChunk('IDAT', zlibSync(Uint8Array.from(scanlines.flat()))),
+    encodeChunk('IEND', Buffer.alloc(0)),
+  ]);
+  return { name: 'photo.png', bytes: new Uint8Array(bytes) };
+}
