@@ -1,0 +1,112 @@
+import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
+import { type GpsTime, subtractTimes } from '../model/GpsTime';
+import type { ObservationEpoch } from '../model/ObservationEpoch';
+import type { SatelliteId } from '../model/SatelliteId';
+import { decodeMessage } from './decodeMessage';
+import { FrameSplitter } from './FrameSplitter';
+import { PhaseTracker } from './PhaseTracker';
+import type {
+  EphemerisMessage,
+  GlonassBiasMessage,
+  ObservationMessage,
+  RtcmMessage,
+  SignalRecord,
+  StationMessage,
+} from './RtcmMessage';
+
+/** Half the resolution of an epoch time. */
+const EPOCH_TOLERANCE_S = 0.0005;
+/** A station that has not been surveyed yet sends the centre of the Earth. */
+const MINIMUM_STATION_RADIUS_M = 6.3e6;
+
+export interface EpochEvent {
+  readonly kind: 'epoch';
+  readonly epoch: ObservationEpoch;
+  /** Null until the station that measured `epoch` has sent its position. */
+  readonly stationPositionEcefM: Vector3 | null;
+}
+
+export type RtcmEvent = EpochEvent | EphemerisMessage | StationMessage | GlonassBiasMessage;
+
+/** Converts the bytes of one RTCM 3 stream to whole epochs, ephemerides and station data. */
+export class RtcmDecoder {
+  private readonly splitter = new FrameSplitter();
+  private phaseTracker = new PhaseTracker();
+  private station: StationMessage | null = null;
+  private observingStationId: number | null = null;
+  private pendingEpoch: { time: GpsTime; records: Map<string, SignalRecord> } | null = null;
+
+  /** Decoders that share `glonassChannels` learn the channels from each other's ephemerides. */
+  constructor(private readonly glonassChannels = new Map<SatelliteId, number>()) {}
+
+  /** `referenceTime` must be within 12 h of the time at which `chunk` was transmitted. */
+  decodeBytes(chunk: Uint8Array, referenceTime: GpsTime): RtcmEvent[] {
+    const context = { referenceTime, glonassChannels: this.glonassChannels };
+    return this.splitter.extractPayloads(chunk).flatMap((payload) => {
+      const message = decodeMessage(payload, context);
+      return message === null ? [] : this.handleMessage(message);
+    });
+  }
+
+  private handleMessage(message: RtcmMessage): RtcmEvent[] {
+    if (message.kind === 'observations') {
+      return this.addObservations(message);
+    }
+    if (message.kind === 'epochEnd') {
+      return this.finishEpoch();
+    }
+    if (message.kind === 'station') {
+      this.setStation(message);
+    } else if (message.kind === 'ephemeris' && message.ephemeris.kind === 'glonass') {
+      this.glonassChannels.set(message.ephemeris.satelliteId, message.ephemeris.frequencyChannel);
+    }
+    return [message];
+  }
+
+  private setStation(station: StationMessage): void {
+    const previousPositionM = this.station?.positionEcefM ?? station.positionEcefM;
+    // A network can substitute another station under the same ID. Its phases are unrelated.
+    if (computeNorm(subtractVectors(station.positionEcefM, previousPositionM)) > 0) {
+      this.phaseTracker = new PhaseTracker();
+    }
+    this.station = computeNorm(station.positionEcefM) >= MINIMUM_STATION_RADIUS_M ? station : null;
+  }
+
+  private addObservations({
+    stationId,
+    time,
+    records,
+    isLastOfEpoch,
+  }: ObservationMessage): EpochEvent[] {
+    const isSameStation = stationId === this.observingStationId;
+    const isSameEpoch =
+      this.pendingEpoch !== null &&
+      Math.abs(subtractTimes(time, this.pendingEpoch.time)) < EPOCH_TOLERANCE_S;
+    // An epoch whose last message was lost ends when the next begins.
+    const events = isSameStation && isSameEpoch ? [] : this.finishEpoch();
+    if (!isSameStation) {
+      this.observingStationId = stationId;
+      this.phaseTracker = new PhaseTracker();
+    }
+    this.pendingEpoch ??= { time, records: new Map() };
+    for (const record of records) {
+      this.pendingEpoch.records.set(record.satelliteId + record.signalCode, record);
+    }
+    return isLastOfEpoch ? [...events, ...this.finishEpoch()] : events;
+  }
+
+  private finishEpoch(): EpochEvent[] {
+    const { pendingEpoch, station } = this;
+    this.pendingEpoch = null;
+    if (pendingEpoch === null || pendingEpoch.records.size === 0) {
+      return [];
+    }
+    const { time, records } = pendingEpoch;
+    const observations = Array.from(records.values(), (record) =>
+      this.phaseTracker.createObservation(record, time),
+    );
+    const stationPositionEcefM =
+      station?.stationId === this.observingStationId ? station.positionEcefM : null;
+    return [{ kind: 'epoch', epoch: { time, observations }, stationPositionEcefM }];
+  }
+}

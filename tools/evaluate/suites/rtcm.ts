@@ -1,0 +1,160 @@
+import { existsSync, readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { ChunkedDecoder } from '../../../src/core/gnss/ntrip/ChunkedDecoder';
+import { parseSourceTable } from '../../../src/core/gnss/ntrip/sourceTable';
+import { FrameSplitter } from '../../../src/core/gnss/rtcm/FrameSplitter';
+import { RtcmDecoder } from '../../../src/core/gnss/rtcm/RtcmDecoder';
+import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
+import { parseRinexObservations } from '../../gnss/parseRinexObservations';
+import { readGnssText } from '../../gnss/readGnssText';
+import type { Figure } from '../../report/figures';
+import { compareEphemerides, compareEpochs, type Comparison } from '../rtcm/compareDecodedData';
+import type { SuiteContext } from '../SuiteContext';
+
+/** Smaller than most frames, so that they arrive in pieces as on a socket. */
+const PACKET_BYTE_COUNT = 97;
+const FRAME_OVERHEAD_BYTE_COUNT = 6;
+const PRINTED_MISMATCH_COUNT = 5;
+
+interface FrameCounts {
+  readonly frame_count: number;
+  readonly unframed_byte_count: number;
+  readonly frame_count_by_type: Readonly<Record<string, number>>;
+}
+
+function listFiles(directoryPath: string): string[] {
+  const names = existsSync(directoryPath) ? readdirSync(directoryPath) : [];
+  return names.map((name) => path.join(directoryPath, name));
+}
+
+function findFile(filePath: string): string | undefined {
+  return [filePath, `${filePath}.gz`].find((candidate) => existsSync(candidate));
+}
+
+function readPackets(filePath: string): Uint8Array[] {
+  const bytes = readGnssText(filePath, (text) => Buffer.from(text, 'latin1'));
+  return Array.from({ length: Math.ceil(bytes.length / PACKET_BYTE_COUNT) }, (_, index) =>
+    bytes.subarray(index * PACKET_BYTE_COUNT, (index + 1) * PACKET_BYTE_COUNT),
+  );
+}
+
+function countFrames(packets: readonly Uint8Array[]): FrameCounts {
+  const splitter = new FrameSplitter();
+  const payloads = packets.flatMap((packet) => splitter.extractPayloads(packet));
+  const countsByType: Record<string, number> = {};
+  for (const payload of payloads) {
+    const messageType = (payload[0] << 4) | (payload[1] >> 4);
+    countsByType[messageType] = (countsByType[messageType] ?? 0) + 1;
+  }
+  const framedByteCount =
+    Buffer.concat(payloads).length + payloads.length * FRAME_OVERHEAD_BYTE_COUNT;
+  return {
+    frame_count: payloads.length,
+    unframed_byte_count: Buffer.concat(packets).length - framedByteCount,
+    frame_count_by_type: countsByType,
+  };
+}
+
+function createExactFigure(label: string, value: number, expected: number): Figure {
+  return { label, value, minimum: expected, maximum: expected };
+}
+
+function evaluateFrames(name: string, actual: FrameCounts, expected: FrameCounts): Figure[] {
+  const expectedTypes = Object.entries(expected.frame_count_by_type);
+  const equalTypes = expectedTypes.filter(
+    ([type, count]) => actual.frame_count_by_type[type] === count,
+  );
+  return [
+    createExactFigure(`${name}, frames`, actual.frame_count, expected.frame_count),
+    createExactFigure(`${name}, types with equal counts`, equalTypes.length, expectedTypes.length),
+    createExactFigure(
+      `${name}, unframed bytes`,
+      actual.unframed_byte_count,
+      expected.unframed_byte_count,
+    ),
+  ];
+}
+
+function reportComparison(
+  label: string,
+  { expectedCount, mismatches, additionalCount }: Comparison,
+): Figure[] {
+  mismatches.slice(0, PRINTED_MISMATCH_COUNT).forEach((mismatch) => console.log(mismatch));
+  return [
+    { label: `${label} equal`, value: expectedCount - mismatches.length, minimum: expectedCount },
+    { label: `${label} not in the expected file`, value: additionalCount },
+  ];
+}
+
+function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Figure[] {
+  const observationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.obs'));
+  const navigationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.nav'));
+  const expectedEpochs = observationPath
+    ? readGnssText(observationPath, parseRinexObservations)
+    : [];
+  const expectedEphemerides = navigationPath
+    ? readGnssText(navigationPath, parseRinexNavigation).ephemerides
+    : [];
+  const referenceTime = expectedEpochs.at(0)?.time ?? expectedEphemerides.at(0)?.referenceTime;
+  if (referenceTime === undefined) {
+    return [];
+  }
+  const decoder = new RtcmDecoder();
+  const events = packets.flatMap((packet) => decoder.decodeBytes(packet, referenceTime));
+  const epochs = events.flatMap((event) => (event.kind === 'epoch' ? event.epoch : []));
+  const ephemerides = events.flatMap((event) =>
+    event.kind === 'ephemeris' ? event.ephemeris : [],
+  );
+  const name = path.basename(streamPath);
+  return [
+    ...reportComparison(`${name}, observations`, compareEpochs(epochs, expectedEpochs)),
+    ...reportComparison(
+      `${name}, ephemerides`,
+      compareEphemerides(ephemerides, expectedEphemerides),
+    ),
+  ];
+}
+
+function evaluateStreams(directoryPath: string): Figure[] {
+  const countsPath = findFile(path.join(directoryPath, 'expected_frame_counts.json'));
+  const expectedCounts: Record<string, FrameCounts> = countsPath
+    ? readGnssText(countsPath, JSON.parse)
+    : {};
+  return Object.entries(expectedCounts).flatMap(([name, expected]) => {
+    const streamPath = path.join(directoryPath, name);
+    const packets = readPackets(findFile(streamPath) ?? streamPath);
+    return [
+      ...evaluateFrames(name, countFrames(packets), expected),
+      ...evaluateContent(streamPath, packets),
+    ];
+  });
+}
+
+function evaluateChunkedBody(filePath: string): Figure[] {
+  const decoder = new ChunkedDecoder();
+  const counts = countFrames(readPackets(filePath).map((packet) => decoder.decodeBytes(packet)));
+  const name = path.basename(filePath);
+  return [
+    { label: `${name}, frames`, value: counts.frame_count },
+    { label: `${name}, chunk errors`, value: Number(decoder.status === 'malformed'), maximum: 0 },
+  ];
+}
+
+function evaluateSourceTable(filePath: string): Figure {
+  const text = readGnssText(filePath, String);
+  const expectedCount = new Set(text.match(/^STR;[^;]+/gm)).size;
+  return createExactFigure(
+    `${path.basename(filePath)}, mountpoints`,
+    parseSourceTable(text).length,
+    expectedCount,
+  );
+}
+
+export function evaluateSuite({ dataDirectory }: SuiteContext): Figure[] {
+  return [
+    ...evaluateStreams(path.join(dataDirectory, 'rtcm3-streams')),
+    ...listFiles(path.join(dataDirectory, 'ntrip-chunked-bodies')).flatMap(evaluateChunkedBody),
+    ...listFiles(path.join(dataDirectory, 'ntrip-source-tables')).map(evaluateSourceTable),
+  ];
+}
