@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { IconName } from '../browser/Icon';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { DeviceSection } from './sections/DeviceSection';
+import { GnssSection } from './sections/GnssSection';
 import { LocationSection } from './sections/LocationSection';
 import { MapAndCameraSection } from './sections/MapAndCameraSection';
 import { MeasureSection } from './sections/MeasureSection';
@@ -20,6 +21,7 @@ interface PanelSection {
 export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Motion', icon: 'rotate-3d-variant', Component: MotionSection },
   { title: 'Position and time', icon: 'map-clock-outline', Component: LocationSection },
+  { title: 'GNSS', icon: 'satellite-variant', Component: GnssSection },
   { title: 'Permissions', icon: 'shield-check-outline', Component: PermissionsSection },
   { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },
   { title: 'Map and camera', icon: 'camera-outline', Component: MapAndCameraSection },

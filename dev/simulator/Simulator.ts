@@ -4,6 +4,7 @@ import type { NetworkState } from '../../src/services/Connectivity';
 import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { AppResources } from './AppResources';
+import { GnssReplay } from './gnss/GnssReplay';
 import { PhoneMotion } from './motion/PhoneMotion';
 import { loadRecording } from './replay/loadRecording';
 import { LogReplay } from './replay/LogReplay';
@@ -38,6 +39,7 @@ export class Simulator {
   readonly host: SimulatorHost;
   readonly motion: PhoneMotion;
   readonly replay = new LogReplay();
+  readonly gnssReplay = new GnssReplay();
   readonly resources = new AppResources();
   readonly seed: number;
   /** The next file pickers return these, first to last, in place of asking the host. */

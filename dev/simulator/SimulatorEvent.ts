@@ -1,6 +1,7 @@
 /** What the app did to the outside world. The comments describe `detail`. */
 export type SimulatorEventType =
   | 'announcement' // The text.
+  | 'casterRequest' // The request line or the GGA sentence.
   | 'clipboardWrite' // The text.
   | 'geocoderRequest' // The search text or the coordinates.
   | 'haptic' // The pattern.

@@ -1,5 +1,6 @@
 import { DEFAULT_CAMERA_STATE } from './state/cameraState';
 import { DEFAULT_DEVICE_STATE } from './state/deviceState';
+import { DEFAULT_GNSS_STATE } from './state/gnssState';
 import { DEFAULT_LOCATION_STATE } from './state/locationState';
 import { DEFAULT_MAP_STATE } from './state/mapState';
 import { DEFAULT_MEASURE_STATE } from './state/measureState';
@@ -11,6 +12,7 @@ import { DEFAULT_TARGET_SOURCE_STATE } from './state/targetSourceState';
 export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_CAMERA_STATE,
   ...DEFAULT_DEVICE_STATE,
+  ...DEFAULT_GNSS_STATE,
   ...DEFAULT_LOCATION_STATE,
   ...DEFAULT_MAP_STATE,
   ...DEFAULT_MEASURE_STATE,

@@ -1,4 +1,5 @@
 import type { LocationFix } from '../../core/geodesy/LocationFix';
+import type { FixType } from '../../core/gnss/model/Solution';
 
 /**
  * - `checking`: the permission or the location switch is not known yet.
@@ -10,7 +11,14 @@ import type { LocationFix } from '../../core/geodesy/LocationFix';
 export type LocationStatus =
   'checking' | 'denied' | 'blocked' | 'approximate' | 'disabled' | 'searching' | 'active';
 
+/** A fix of the app's own positioning engine. */
+export interface PreciseFix extends LocationFix {
+  readonly fixType: FixType;
+}
+
 export interface Position extends LocationFix {
+  /** Absent for a fix of the system. */
+  readonly fixType?: FixType;
   /** Height above mean sea level. */
   readonly altitudeM: number | null;
 }

@@ -9,7 +9,7 @@ import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Settings } from '../../store/settings';
 import type { MagneticFieldTracker } from './MagneticFieldTracker';
 import type { LocationAccess } from './observeLocationAccess';
-import type { Position, PositionState } from './PositionState';
+import type { Position, PositionState, PreciseFix } from './PositionState';
 
 /** A fix stays current for one refresh interval plus this time. */
 const FIX_TIMEOUT_MS = 15_000;
@@ -38,10 +38,33 @@ export class PositionTracker {
 
   private lastPosition: Position | null = null;
   private expiryTimestampMs = -Infinity;
+  private systemFix: LocationFix | null = null;
+  private preciseFix: PreciseFix | null = null;
+  private isUsingPreciseFix = false;
   private fixSubscription: { intervalMs: number; unsubscribe: Unsubscribe } | null = null;
   private unsubscribeFromMotion: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
+
+  /**
+   * `fix` replaces the system's fixes while it is more accurate, until it is withdrawn. The caller
+   * must be subscribed to `state`.
+   */
+  offerPreciseFix(fix: PreciseFix): void {
+    this.preciseFix = fix;
+    if (this.isPreciseFixBetter()) {
+      // The system's fix of the same instant can have a slightly later timestamp.
+      const timestampMs = Math.max(fix.timestampMs, this.lastPosition?.timestampMs ?? -Infinity);
+      this.acceptFix({ ...fix, timestampMs });
+    } else {
+      this.refreshSystemFix();
+    }
+  }
+
+  withdrawPreciseFix(): void {
+    this.preciseFix = null;
+    this.refreshSystemFix();
+  }
 
   private startTracking(): Unsubscribe {
     const { access, services, settings } = this.dependencies;
@@ -58,15 +81,46 @@ export class PositionTracker {
     };
   }
 
+  private isPreciseFixBetter(): boolean {
+    const { preciseFix, systemFix } = this;
+    if (preciseFix === null || systemFix === null) {
+      return preciseFix !== null;
+    }
+    const hasSystemFixExpired = preciseFix.timestampMs > this.computeExpiryMs(systemFix);
+    return hasSystemFixExpired || preciseFix.accuracyM < systemFix.accuracyM;
+  }
+
+  /** A new subscription delivers a fix at once, instead of after up to one refresh interval. */
+  private refreshSystemFix(): void {
+    const intervalMs = this.fixSubscription?.intervalMs ?? null;
+    if (this.isUsingPreciseFix) {
+      this.isUsingPreciseFix = false;
+      this.setFixInterval(null);
+      this.setFixInterval(intervalMs);
+    }
+  }
+
+  private computeExpiryMs(fix: LocationFix): number {
+    return fix.timestampMs + this.selectIntervalMs(fix) + FIX_TIMEOUT_MS;
+  }
+
   private readonly handleFix = (fix: LocationFix): void => {
+    this.systemFix = fix;
+    if (!this.isPreciseFixBetter()) {
+      this.acceptFix(fix);
+    }
+  };
+
+  private acceptFix(fix: LocationFix): void {
     if (this.lastPosition !== null && fix.timestampMs < this.lastPosition.timestampMs) {
       return;
     }
     this.lastPosition = createPosition(fix);
-    this.expiryTimestampMs = fix.timestampMs + this.selectIntervalMs(fix) + FIX_TIMEOUT_MS;
+    this.isUsingPreciseFix = this.lastPosition.fixType !== undefined;
+    this.expiryTimestampMs = this.computeExpiryMs(fix);
     this.dependencies.magneticField.recordFix(fix);
     this.updateTracking();
-  };
+  }
 
   private readonly updateTracking = (): void => {
     const access = this.dependencies.access.getValue();

@@ -1,0 +1,25 @@
+import type { CorrectionSource, ExternalReceiver } from '../../../src/store/correctionSource';
+
+// The only two hosts on the simulated network. Neither opens a real socket.
+
+export const SIMULATED_CASTER: CorrectionSource = {
+  enabled: true,
+  host: 'caster.example.org',
+  port: 443,
+  mountpoint: 'PARIS01',
+  user: 'field-team',
+  usesTls: true,
+  sendsPosition: false,
+  ephemerisMountpoint: '',
+};
+
+export const SIMULATED_CASTER_PASSWORD = 'centimetre';
+
+/** This port speaks NTRIP 1 without TLS. `SIMULATED_CASTER.port` speaks NTRIP 2 with TLS. */
+export const SIMULATED_CASTER_PLAIN_PORT = 2101;
+
+export const SIMULATED_RECEIVER: ExternalReceiver = {
+  enabled: true,
+  host: 'receiver.local',
+  port: 9001,
+};

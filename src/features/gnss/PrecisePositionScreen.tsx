@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { GnssState } from '../../runtime/gnss/GnssState';
+import { Chip } from '../../ui/components/Chip';
+import { ListGroup } from '../../ui/components/ListGroup';
+import { ListRow } from '../../ui/components/ListRow';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useLiveValue } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { usePositionState } from '../../ui/hooks/usePositionState';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { ReceiverSection } from './receiver/ReceiverSection';
+import { SignalChart } from './satellites/SignalChart';
+import { SkyPlot } from './satellites/SkyPlot';
+import { AccuracyCard } from './status/AccuracyCard';
+import { StatusBanner } from './status/StatusBanner';
+import { UnsupportedView } from './status/UnsupportedView';
+import { useStreamLabel } from './status/useStreamLabel';
+
+function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const positionState = usePositionState();
+  const correctionLabel = useStreamLabel(state.correctionStream);
+  const { solution, satellites, baselineM } = state;
+  useScreenWakeLock();
+  return (
+    <>
+      <AccuracyCard solution={solution} positionState={positionState} />
+      <StatusBanner state={state} positionState={positionState} />
+      <SkyPlot satellites={satellites} />
+      {satellites.length > 0 && <SignalChart satellites={satellites} />}
+      <ListGroup>
+        <ListRow
+          icon="access-point"
+          title={t('gnss.corrections.title')}
+          value={correctionLabel}
+          hasChevron
+          onPress={() => navigation.navigate('Corrections')}
+        />
+        {baselineM !== null && (
+          <ListRow
+            icon="radio-tower"
+            title={t('gnss.corrections.baseline')}
+            value={formatter.formatDistance(baselineM).text}
+          />
+        )}
+      </ListGroup>
+      <ReceiverSection state={state} />
+    </>
+  );
+}
+
+/** Renders about once a second, with each epoch. */
+export function PrecisePositionScreen(): ReactElement {
+  const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
+  const state = useLiveValue(useRuntime().gnss.state);
+  const badge = state.isSupported ? (
+    <Chip tone="primary" icon="check" label={t('gnss.supported')} />
+  ) : (
+    <Chip tone="neutral" icon="cancel" label={t('gnss.unsupported.badge')} />
+  );
+  return (
+    <Screen>
+      <AppBar title={t('tools.gnss.title')}>
+        {!isLargeText && <View style={styles.barBadge}>{badge}</View>}
+      </AppBar>
+      <ScreenContent style={styles.content}>
+        {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
+        {state.isSupported ? <ReceiverStatus state={state} /> : <UnsupportedView />}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  barBadge: { marginEnd: 12 },
+  stackedBadge: { alignSelf: 'flex-start' },
+  content: { paddingTop: 4, gap: 12 },
+});

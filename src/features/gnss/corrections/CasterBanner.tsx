@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { StreamFailure, StreamState } from '../../../runtime/gnss/streams/StreamState';
+import type { Action } from '../../../ui/components/Action';
+import { Banner } from '../../../ui/components/Banner';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
+import { useStreamLabel } from '../status/useStreamLabel';
+import { useFailureText } from './useFailureText';
+
+interface CasterBannerProps {
+  readonly stream: StreamState;
+  readonly onDisableTls: () => void;
+  readonly onSendPosition: () => void;
+}
+
+/** The state of the saved caster. A failure comes with the action that most likely resolves it. */
+export function CasterBanner({
+  stream,
+  onDisableTls,
+  onSendPosition,
+}: CasterBannerProps): ReactElement | null {
+  const { gnss, store } = useRuntime();
+  const { t } = useLocalization();
+  const source = useObservable(store.correctionSource);
+  const streamLabel = useStreamLabel(stream);
+  const describeFailure = useFailureText();
+
+  function selectAction(failure: StreamFailure): Action {
+    if (failure === 'tls-handshake') {
+      return { label: t('gnss.failures.tls-handshake.action'), onPress: onDisableTls };
+    }
+    if (failure === 'no-data' && !source?.sendsPosition) {
+      return { label: t('gnss.consent.position.confirm'), onPress: onSendPosition };
+    }
+    return { label: t('gnss.retry'), onPress: () => gnss.reconnectToCaster() };
+  }
+
+  if (source === null || stream.status === 'off') {
+    return null;
+  }
+  if (stream.status === 'failed') {
+    return (
+      <ConnectionFailureBanner
+        host={source.host}
+        {...describeFailure(stream.failure, source.host)}
+        action={selectAction(stream.failure)}
+      />
+    );
+  }
+  return (
+    <Banner
+      icon={stream.status === 'connecting' ? 'pending' : 'access-point'}
+      title={streamLabel}
+    />
+  );
+}

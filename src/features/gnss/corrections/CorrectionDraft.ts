@@ -1,0 +1,37 @@
+import { string } from 'yup';
+
+import {
+  type CorrectionSource,
+  correctionSourceSchema,
+  passwordSchema,
+} from '../../../store/correctionSource';
+
+export const DEFAULT_PORTS = { tls: '443', plain: '2101' };
+
+export interface CorrectionDraft extends Omit<CorrectionSource, 'port' | 'sendsPosition'> {
+  readonly port: string;
+  readonly password: string;
+  /** The host to which the user agreed to send the position. The consent covers no other. */
+  readonly positionRecipient: string | null;
+}
+
+export const correctionDraftSchema = correctionSourceSchema
+  .omit(['sendsPosition'])
+  .shape({ password: passwordSchema, positionRecipient: string().nullable().defined() });
+
+export function createCorrectionDraft(
+  source: CorrectionSource | null,
+  password: string,
+): CorrectionDraft {
+  return {
+    enabled: source?.enabled ?? true,
+    host: source?.host ?? '',
+    port: String(source?.port ?? DEFAULT_PORTS.tls),
+    mountpoint: source?.mountpoint ?? '',
+    user: source?.user ?? '',
+    password,
+    usesTls: source?.usesTls ?? true,
+    positionRecipient: source?.sendsPosition ? source.host : null,
+    ephemerisMountpoint: source?.ephemerisMountpoint ?? '',
+  };
+}

@@ -1,0 +1,157 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Mountpoint } from '../../../core/gnss/ntrip/sourceTable';
+import type { GnssState } from '../../../runtime/gnss/GnssState';
+import type { CorrectionSource } from '../../../store/correctionSource';
+import { AppText } from '../../../ui/components/AppText';
+import { IconButton } from '../../../ui/components/IconButton';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AddressFields } from '../connection/AddressFields';
+import { ConnectionScreen } from '../connection/ConnectionScreen';
+import { useConnectionForm } from '../connection/useConnectionForm';
+import { CasterBanner } from './CasterBanner';
+import { CasterField, EphemerisMountpointField, PasswordField } from './CasterField';
+import { correctionDraftSchema, createCorrectionDraft, DEFAULT_PORTS } from './CorrectionDraft';
+import { DeleteCasterRow } from './DeleteCasterRow';
+import { type Caster, MountpointSheet } from './MountpointSheet';
+import { useConsent } from './useConsent';
+
+const CASTER_FIELD_NAMES = ['host', 'port', 'user', 'password', 'usesTls'] as const;
+
+interface CorrectionFormProps {
+  readonly source: CorrectionSource | null;
+  readonly password: string;
+  readonly state: GnssState;
+}
+
+export function CorrectionForm({
+  source,
+  password: savedPassword,
+  state,
+}: CorrectionFormProps): ReactElement {
+  const { gnss } = useRuntime();
+  const { t } = useLocalization();
+  const [listedCaster, setListedCaster] = useState<Caster | null>(null);
+  const form = useConnectionForm({
+    initialDraft: createCorrectionDraft(source, savedPassword),
+    schema: correctionDraftSchema,
+    stream: state.correctionStream,
+    saveValue: ({ password, positionRecipient, ...fields }) =>
+      gnss.saveCorrectionSource(
+        { ...fields, sendsPosition: positionRecipient === fields.host },
+        password,
+      ),
+  });
+  const { draft } = form;
+  const consent = useConsent(draft.host, source);
+
+  function confirmTransport(action: () => void): void {
+    if (draft.usesTls) {
+      action();
+    } else {
+      consent.confirmPlainText(action);
+    }
+  }
+
+  function submitForm(): void {
+    if (form.validateFields()) {
+      confirmTransport(() => form.submitDraft());
+    }
+  }
+
+  function listMountpoints(): void {
+    if (form.validateFields(CASTER_FIELD_NAMES)) {
+      const caster = correctionDraftSchema.pick(CASTER_FIELD_NAMES).cast(form.expandAddress());
+      confirmTransport(() => setListedCaster(caster));
+    }
+  }
+
+  function selectMountpoint({ name, requiresPosition }: Mountpoint): void {
+    form.updateDraft({ mountpoint: name });
+    if (requiresPosition && draft.positionRecipient !== draft.host) {
+      consent.confirmPositionUpload(form.updateDraft);
+    }
+  }
+
+  function setTls(usesTls: boolean): void {
+    const followsDefault = !usesTls && draft.port === DEFAULT_PORTS.tls;
+    form.updateDraft({ usesTls, port: followsDefault ? DEFAULT_PORTS.plain : draft.port });
+  }
+
+  function setPositionUpload(isOn: boolean): void {
+    if (!isOn) {
+      form.updateDraft({ positionRecipient: null });
+    } else if (form.validateFields(['host'])) {
+      consent.confirmPositionUpload(form.updateDraft);
+    }
+  }
+
+  return (
+    <ConnectionScreen
+      form={form}
+      title={t('gnss.corrections.title')}
+      switchTitle={t('gnss.corrections.enable')}
+      switchDescription={t('gnss.corrections.description')}
+      banner={
+        <CasterBanner
+          stream={state.correctionStream}
+          onDisableTls={() => consent.confirmPlainText(() => form.submitDraft({ usesTls: false }))}
+          onSendPosition={() => consent.confirmPositionUpload(form.submitDraft)}
+        />
+      }
+      onSubmit={submitForm}
+    >
+      <AppText role="heading" variant="labelLarge" color="onSurfaceVariant" style={styles.heading}>
+        {t('gnss.form.provider')}
+      </AppText>
+      <AddressFields form={form} hostLabel={t('gnss.form.host')} />
+      <CasterField
+        form={form}
+        name="mountpoint"
+        trailing={
+          <IconButton
+            icon="format-list-bulleted"
+            color="primary"
+            label={t('gnss.mountpoints.action')}
+            onPress={listMountpoints}
+          />
+        }
+      />
+      <CasterField form={form} name="user" />
+      <PasswordField form={form} />
+      <ListGroup>
+        <SwitchRow
+          title={t('gnss.form.tls')}
+          subtitle={t('gnss.form.tlsDescription')}
+          isOn={draft.usesTls}
+          onChange={setTls}
+        />
+        <SwitchRow
+          title={t('gnss.form.sendPosition')}
+          subtitle={t('gnss.form.sendPositionDescription')}
+          isOn={draft.positionRecipient === draft.host}
+          onChange={setPositionUpload}
+        />
+      </ListGroup>
+      <EphemerisMountpointField form={form} stream={state.ephemerisStream} />
+      {source !== null && <DeleteCasterRow />}
+      {listedCaster && (
+        <MountpointSheet
+          caster={listedCaster}
+          selectedName={draft.mountpoint}
+          onSelect={selectMountpoint}
+          onDismiss={() => setListedCaster(null)}
+        />
+      )}
+      {consent.dialog}
+    </ConnectionScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: 4, marginBottom: -4 },
+});

@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
+import { observeAveragedPoint } from '../../../runtime/gnss/observeAveragedPoint';
+import {
+  addTarget,
+  MAXIMUM_TARGET_NAME_LENGTH,
+  type Target,
+  targetNameSchema,
+} from '../../../store/targets';
+import { Banner } from '../../../ui/components/Banner';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
+import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
+import { TextField } from '../../../ui/forms/TextField';
+import { useLiveValue } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { PointSummary } from './PointSummary';
+
+/** Leaving asks for confirmation once this many seconds of averaging would be lost. */
+const GUARDED_SAMPLE_COUNT = 30;
+
+function findUnusedName(targets: readonly Target[], formatName: (index: number) => string): string {
+  const usedNames = new Set(targets.map(({ name }) => name));
+  let index = 1;
+  while (usedNames.has(formatName(index))) {
+    index += 1;
+  }
+  return formatName(index);
+}
+
+export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoint'>): ReactElement {
+  const { feedback, gnss, store } = useRuntime();
+  const { t } = useLocalization();
+  const [averagedPoint, setAveragedPoint] = useState(() => observeAveragedPoint(gnss.state));
+  const [defaultName] = useState(() =>
+    findUnusedName(store.targets.getValue(), (index) =>
+      t('gnss.point.defaultName', { index: String(index) }),
+    ),
+  );
+  const [name, setName] = useState(defaultName);
+  const point = useLiveValue(averagedPoint);
+  const { solution } = useLiveValue(gnss.state);
+  const nameError = getValidationMessage(targetNameSchema, name, t);
+  useScreenWakeLock();
+
+  function savePoint(): void {
+    if (point === null) {
+      return;
+    }
+    const { position, accuracyM, fixType } = point;
+    const target = addTarget(store, {
+      name: targetNameSchema.cast(name),
+      lat: position.lat,
+      lon: position.lon,
+      alt: convertToSeaLevelAltitudeM(position, position.ellipsoidHeightM),
+      accuracyM,
+      fixType,
+      source: 'gnss',
+      icon: 'flag',
+    });
+    feedback.playHaptic('pulse');
+    feedback.showToast({ message: t('gnss.point.saved', { name: target.name }) });
+    navigation.popTo('PrecisePosition');
+  }
+
+  const footer = (
+    <ButtonRow>
+      <Button
+        variant="tonal"
+        icon="restart"
+        label={t('gnss.point.restart')}
+        onPress={() => setAveragedPoint(observeAveragedPoint(gnss.state))}
+      />
+      <Button
+        icon="check"
+        label={t('gnss.point.save')}
+        isDisabled={point === null || nameError !== undefined}
+        onPress={savePoint}
+      />
+    </ButtonRow>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <AppBar title={t('gnss.point.title')} navigationIcon="close" />
+      <ScreenContent style={styles.content}>
+        {solution !== null && (point === null || solution.fixType === point.fixType) ? (
+          <Banner
+            icon="pending"
+            title={t('gnss.point.averaging.title')}
+            message={t('gnss.point.averaging.message')}
+          />
+        ) : (
+          <Banner
+            tone="warning"
+            icon="pause-circle-outline"
+            title={t('gnss.point.paused.title')}
+            message={t('gnss.point.paused.message')}
+          />
+        )}
+        <PointSummary point={point} />
+        <TextField
+          label={t('common.name')}
+          value={name}
+          characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
+          errorText={nameError}
+          selectTextOnFocus
+          onChangeText={setName}
+        />
+      </ScreenContent>
+      <DiscardGuard
+        hasUnsavedInput={name !== defaultName || (point?.sampleCount ?? 0) >= GUARDED_SAMPLE_COUNT}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 4, gap: 12 },
+});

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
+import { Banner } from '../../../ui/components/Banner';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
+
+/** Renders nothing while the external receiver is off or sends measurements. */
+export function ReceiverBanner({ stream }: { readonly stream: StreamState }): ReactElement | null {
+  const { gnss, store } = useRuntime();
+  const { t } = useLocalization();
+  const receiver = useObservable(store.externalReceiver);
+  if (stream.status === 'connecting') {
+    return <Banner icon="pending" title={t('gnss.stream.connecting')} />;
+  }
+  if (stream.status !== 'failed' || receiver === null) {
+    return null;
+  }
+  const cause = stream.failure === 'unusable-data' ? 'unusable' : 'unreachable';
+  return (
+    <ConnectionFailureBanner
+      host={receiver.host}
+      title={t(`gnss.receiver.${cause}.title`)}
+      message={t(`gnss.receiver.${cause}.message`)}
+      action={{ label: t('gnss.retry'), onPress: () => gnss.restartSession() }}
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { G, Text as SvgText } from 'react-native-svg';
+
+import { getConstellation, getSatelliteNumber } from '../../../core/gnss/model/SatelliteId';
+import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
+import { AppText } from '../../../ui/components/AppText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { getFontFamily, TYPE_SCALE } from '../../../ui/theme/typography';
+import { countSatellites } from './countSatellites';
+import { positionLabels } from './positionLabels';
+import { MarkerIcon, SatelliteMarker } from './SatelliteMarker';
+import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from './SkyGrid';
+
+const PLOT_SIZE = 288;
+const HORIZON_RADIUS = PLOT_SIZE / 2 - GRID_MARGIN;
+/** From this screen width, at the default text size, the legend fits in the plot's corners. */
+const CORNER_LEGEND_WIDTH = 360;
+
+interface SkyPlotProps {
+  readonly satellites: readonly TrackedSatellite[];
+}
+
+function SatelliteLayer({ satellites }: SkyPlotProps): ReactElement[] {
+  const { colors } = useAppTheme();
+  const markers = satellites.flatMap(({ direction, ...satellite }) => {
+    if (direction === null) {
+      return [];
+    }
+    const radius = HORIZON_RADIUS * (1 - Math.max(0, direction.elevationDeg) / 90);
+    return { ...satellite, ...computePolarPoint(direction.azimuthDeg, radius) };
+  });
+  const labelOffsets = positionLabels(markers);
+  return markers.map(({ satelliteId, isUsed, x, y }, index) => {
+    const labelOffset = labelOffsets[index];
+    return (
+      <G key={satelliteId} transform={`translate(${x.toFixed(1)} ${y.toFixed(1)})`}>
+        <SatelliteMarker
+          constellation={getConstellation(satelliteId)}
+          variant={isUsed ? 'used' : 'unused'}
+        />
+        {labelOffset && (
+          <SvgText
+            x={labelOffset.x}
+            y={labelOffset.y + BASELINE_OFFSET}
+            textAnchor="middle"
+            fontFamily={getFontFamily('latin', 400)}
+            fontSize={TYPE_SCALE.labelMedium.fontSize}
+            fill={colors.onSurfaceVariant}
+          >
+            {getSatelliteNumber(satelliteId)}
+          </SvgText>
+        )}
+      </G>
+    );
+  });
+}
+
+/** The sky seen from above: north is up and the zenith is at the centre. */
+export function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
+  const { t } = useLocalization();
+  const { width, fontScale } = useWindowDimensions();
+  const counts = countSatellites(satellites);
+  return (
+    <View accessible role="img" aria-label={t('gnss.sky.description', counts)}>
+      <Svg
+        width={PLOT_SIZE}
+        height={PLOT_SIZE}
+        viewBox={createCenteredViewBox(PLOT_SIZE)}
+        style={styles.plot}
+      >
+        <SkyGrid horizonRadius={HORIZON_RADIUS} />
+        <SatelliteLayer satellites={satellites} />
+      </Svg>
+      <View style={[styles.legend, width / fontScale >= CORNER_LEGEND_WIDTH && styles.inCorners]}>
+        <View style={styles.keys}>
+          {(['used', 'unused'] as const).map((variant) => (
+            <View key={variant} style={styles.key}>
+              <MarkerIcon constellation="gps" variant={variant} />
+              <AppText variant="labelMedium" weight={400} color="onSurfaceVariant">
+                {t(`gnss.sky.${variant}`)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <View>
+          <AppText variant="titleMedium" align="end">
+            {t('gnss.sky.count', counts)}
+          </AppText>
+          <AppText variant="labelMedium" weight={400} color="onSurfaceVariant" align="end">
+            {t('gnss.sky.satellites')}
+          </AppText>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { alignSelf: 'center', marginTop: -6 },
+  legend: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    paddingHorizontal: 4,
+  },
+  inCorners: { marginTop: -38 },
+  keys: { gap: 4 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: 5 },
+});

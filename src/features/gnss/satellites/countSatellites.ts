@@ -1,0 +1,11 @@
+import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
+
+export function countSatellites(satellites: readonly TrackedSatellite[]): {
+  used: string;
+  total: string;
+} {
+  return {
+    used: String(satellites.filter(({ isUsed }) => isUsed).length),
+    total: String(satellites.length),
+  };
+}

@@ -1,0 +1,34 @@
+export interface Point {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** A marker and a two-digit label both fit a box of this size, in dp. */
+const BOX = { width: 14, height: 12 };
+
+/** Below, above, right and left. */
+const LABEL_OFFSETS: readonly Point[] = [
+  { x: 0, y: 14 },
+  { x: 0, y: -14 },
+  { x: 15, y: 0 },
+  { x: -15, y: 0 },
+];
+
+function doBoxesOverlap(first: Point, second: Point): boolean {
+  return Math.abs(first.x - second.x) < BOX.width && Math.abs(first.y - second.y) < BOX.height;
+}
+
+/** The offset of each marker's label; null where every side has a marker or an earlier label. */
+export function positionLabels(markers: readonly Point[]): (Point | null)[] {
+  const occupiedBoxes = [...markers];
+  return markers.map((marker) => {
+    for (const offset of LABEL_OFFSETS) {
+      const label = { x: marker.x + offset.x, y: marker.y + offset.y };
+      if (!occupiedBoxes.some((box) => doBoxesOverlap(box, label))) {
+        occupiedBoxes.push(label);
+        return offset;
+      }
+    }
+    return null;
+  });
+}

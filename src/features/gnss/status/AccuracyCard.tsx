@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Solution } from '../../../core/gnss/model/Solution';
+import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
+import type { PositionState } from '../../../runtime/position/PositionState';
+import { Card } from '../../../ui/components/Card';
+import { InlineButton } from '../../../ui/components/InlineButton';
+import { Reading } from '../../../ui/components/Reading';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { FixProgress } from './FixProgress';
+import { getSystemPosition } from './getSystemPosition';
+import { PreciseCoordinates } from './PreciseCoordinates';
+
+interface AccuracyCardProps {
+  readonly solution: Solution | null;
+  readonly positionState: PositionState;
+}
+
+/** Shows the engine's solution or, without one, the chipset's position. */
+export function AccuracyCard({ solution, positionState }: AccuracyCardProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
+  const fix = solution
+    ? { ...solution.position, accuracyM: solution.accuracyM }
+    : getSystemPosition(positionState);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.readings}>
+        <Reading
+          size="large"
+          label={t(fix && !solution ? 'gnss.standardPosition' : 'gnss.accuracy')}
+          quantity={fix && formatPreciseAccuracy(fix.accuracyM, formatter)}
+        />
+        {fix && (
+          <View style={styles.coordinates}>
+            <PreciseCoordinates position={fix} accuracyM={fix.accuracyM} />
+          </View>
+        )}
+      </View>
+      <FixProgress currentStep={solution?.fixType ?? 'none'} />
+      {solution && (
+        <View style={isLargeText ? styles.stackedAction : styles.cornerAction}>
+          <InlineButton
+            label={t('gnss.point.action')}
+            onPress={() => navigation.navigate('AveragePoint')}
+          />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: 16, paddingVertical: 14, gap: 6 },
+  readings: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+  },
+  coordinates: { paddingBottom: 4 },
+  cornerAction: { position: 'absolute', top: 0, end: 6 },
+  stackedAction: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import { AppText } from '../../../ui/components/AppText';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+
+/** Six decimals resolve 11 cm, and eight resolve 1 mm. */
+const SIX_DECIMAL_RESOLUTION_M = 0.11;
+
+interface PreciseCoordinatesProps {
+  readonly position: LatLon;
+  readonly accuracyM: number;
+}
+
+/** Two lines of decimal degrees. The formats of the settings resolve only about a metre. */
+export function PreciseCoordinates({
+  position: { lat, lon },
+  accuracyM,
+}: PreciseCoordinatesProps): ReactElement {
+  const { formatter } = useLocalization();
+  const decimalCount = accuracyM < SIX_DECIMAL_RESOLUTION_M ? 8 : 6;
+  const lines = [
+    `${Math.abs(lat).toFixed(decimalCount)}° ${lat < 0 ? 'S' : 'N'}`,
+    `${Math.abs(lon).toFixed(decimalCount)}° ${lon < 0 ? 'W' : 'E'}`,
+  ];
+  return (
+    <AppText
+      variant="bodyMedium"
+      color="onSurfaceVariant"
+      script="latin"
+      align={useIsLargeText() ? 'start' : 'end'}
+    >
+      {lines.map(formatter.isolateText).join('\n')}
+    </AppText>
+  );
+}

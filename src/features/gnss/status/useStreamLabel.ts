@@ -1,0 +1,21 @@
+import { MS_PER_SECOND } from '../../../core/units/time';
+import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAgeMs } from '../../../ui/hooks/useTicks';
+
+/** "Receiving · 1 s ago", or the reason why not. */
+export function useStreamLabel(stream: StreamState): string {
+  const { t, formatter } = useLocalization();
+  const ageMs = useAgeMs(stream.status === 'receiving' ? stream.timestampMs : 0);
+  switch (stream.status) {
+    case 'receiving':
+      // The lower limit keeps a healthy stream from alternating between "now" and "1 s ago".
+      return t('gnss.stream.receiving', {
+        age: formatter.formatAge(Math.max(ageMs, MS_PER_SECOND)),
+      });
+    case 'failed':
+      return t(stream.willRetry ? 'gnss.stream.reconnecting' : 'gnss.stream.failed');
+    default:
+      return t(`gnss.stream.${stream.status}`);
+  }
+}

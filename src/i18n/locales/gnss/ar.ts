@@ -1,0 +1,249 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  accuracy: 'الدقة',
+  needsLocation: 'تتطلب إشارات الأقمار إذن الموقع الدقيق.',
+  retry: 'أعد المحاولة',
+  standardPosition: 'الموقع العادي',
+  stop: 'إيقاف',
+  supported: 'مدعوم',
+  unsupported: {
+    badge: 'غير مدعوم',
+    title: 'غير متاح على هذا الهاتف',
+    message: 'لا يوفّر إشارات الأقمار التفصيلية اللازمة. تظل البوصلة والوجهات والتتبع تعمل.',
+    back: 'العودة إلى الأدوات',
+  },
+  fix: {
+    label: 'نوع الحل: {{name}}',
+    none: 'لا حل',
+    single: 'منفرد',
+    float: 'عائم',
+    refining: 'عائم · يتحسّن',
+    fixed: 'ثابت',
+  },
+  noSolution: {
+    'too-few-satellites': {
+      title: 'جارٍ البحث عن الأقمار',
+      message: 'أسرع في الخارج تحت سماء مكشوفة',
+    },
+    'no-ephemeris': {
+      title: 'جارٍ قراءة مدارات الأقمار',
+      message: 'نحو دقيقة تحت سماء مكشوفة',
+    },
+    'inconsistent-measurements': {
+      title: 'الإشارات متضاربة',
+      message: 'ابتعد عن الجدران والأشجار',
+    },
+  },
+  noOrbits: {
+    title: 'لا توجد مدارات بعد',
+    message: 'المستقبِل لا يوفّرها. يمكن لخدمة تصحيحات إرسالها.',
+    withCorrections: 'لم ترسل نقطة البث أي مدارات. أضف نقطة بث للمدارات.',
+    action: 'إعداد',
+  },
+  sky: {
+    description: 'مخطط السماء. الأقمار المستخدمة: {{used}} من {{total}}.',
+    count: '{{used}} من {{total}}',
+    satellites: 'الأقمار',
+    used: 'مستخدم',
+    unused: 'غير مستخدم',
+  },
+  signal: {
+    title: 'قوة الإشارة',
+    description: '{{name}}: المستخدم {{used}} من {{total}}، متوسط القوة {{strength}} ديسيبل هرتز',
+  },
+  capabilities: {
+    phone: 'ما يوفّره هذا الهاتف',
+    external: 'ما يوفّره مستقبِلك',
+    yes: 'نعم',
+    no: 'لا',
+    unknown: 'ليس بعد',
+    rawSignals: {
+      title: 'الإشارات الخام',
+      description: 'تتيح للتطبيق حساب الموقع بنفسه',
+    },
+    dualFrequency: {
+      title: 'تردد مزدوج',
+      description: 'أكثر ثباتًا قرب المباني',
+    },
+    carrierPhase: {
+      title: 'طور الموجة الحاملة',
+      description: 'لازم لدقة السنتيمترات',
+    },
+    navigationMessages: {
+      title: 'رسائل الملاحة',
+      description: 'مدارات الأقمار دون إنترنت',
+    },
+  },
+  stream: {
+    off: 'متوقف',
+    connecting: 'جارٍ الاتصال…',
+    receiving: 'يستقبل · {{age}}',
+    reconnecting: 'جارٍ إعادة الاتصال…',
+    failed: 'راجع الإعدادات',
+  },
+  corrections: {
+    title: 'التصحيحات',
+    enable: 'استخدام التصحيحات',
+    description: 'قد تحسّن دقة موقعك إلى بضعة سنتيمترات. تتطلب اتصالًا.',
+    baseline: 'بُعد المحطة المرجعية',
+    lost: 'انقطعت التصحيحات.',
+    lostWithAccuracy: 'انقطعت التصحيحات. الدقة الآن {{accuracy}}.',
+  },
+  form: {
+    provider: 'من مزوّد التصحيحات',
+    host: 'عنوان خادم البث',
+    port: 'المنفذ',
+    mountpoint: 'نقطة البث',
+    user: 'اسم المستخدم',
+    password: 'كلمة المرور',
+    passwordHelp: 'تُحفظ بأمان على هذا الهاتف',
+    showPassword: 'إظهار كلمة المرور',
+    hidePassword: 'إخفاء كلمة المرور',
+    tls: 'تشفير الاتصال',
+    tlsDescription: 'يحمي TLS كلمة مرورك.',
+    sendPosition: 'إرسال موقعي',
+    sendPositionDescription: 'تحتاجه بعض الشبكات لاختيار محطة قريبة.',
+    ephemerisMountpoint: 'نقطة بث المدارات',
+    ephemerisHelp: 'اختياري. يلزم إذا لم يوفّر المستقبِل ولا نقطة البث المدارات.',
+    connect: 'حفظ واتصال',
+    invalidHost: 'أدخل اسم مضيف أو عنوان IP.',
+    invalidPort: 'من 1 إلى 65535',
+    invalidMountpoint: 'استخدم حروفًا لاتينية وأرقامًا دون مسافات.',
+    invalidUser: 'لا يمكن أن يحتوي الاسم على نقطتين رأسيتين.',
+  },
+  deleteCaster: {
+    action: 'حذف خادم البث',
+    title: 'حذف خادم البث؟',
+    message: 'سيُزال عنوانه وكلمة مرورك من هذا الهاتف.',
+  },
+  consent: {
+    plainText: {
+      title: 'الاتصال دون تشفير؟',
+      message:
+        'قد يقرأ آخرون على الشبكة كلمة مرورك وأي موقع ترسله إلى {{host}}، أو يعدّلون التصحيحات.',
+      confirm: 'اتصال',
+    },
+    position: {
+      title: 'إرسال موقعك؟',
+      message:
+        'سيتلقى {{host}} موقعك الدقيق كل 10 ثوانٍ أثناء الاتصال لاختيار التصحيحات المناسبة لمكانك.',
+      confirm: 'إرسال',
+    },
+  },
+  mountpoints: {
+    action: 'الاختيار من قائمة الخادم',
+    title: 'نقاط البث',
+    loading: 'جارٍ جلب القائمة…',
+    search: 'ابحث بالاسم أو المدينة',
+    needsPosition: 'تتطلب موقعك',
+    unsupported: 'غير مدعومة',
+    empty: 'لم يُعثر على نقاط بث. يمكنك كتابة واحدة في النموذج.',
+    more: 'يُعرض {{shown}} من {{total}}. ابحث للعثور على البقية.',
+  },
+  failures: {
+    offline: {
+      title: 'أنت غير متصل',
+      message: 'تتطلب التصحيحات بيانات الجوال أو Wi-Fi.',
+    },
+    unauthorized: {
+      title: 'اسم المستخدم أو كلمة المرور غير صحيحة',
+      message: 'تحقق منهما ومن حالة الأحرف.',
+    },
+    forbidden: {
+      title: 'رُفض الوصول',
+      message: 'اسأل المزوّد إن كان حسابك يشمل نقطة البث هذه.',
+    },
+    'unknown-mountpoint': {
+      title: 'نقطة البث غير موجودة',
+      message: 'تحقق من اسمها أو اختر واحدة من القائمة.',
+    },
+    timeout: {
+      title: 'خادم البث لا يستجيب',
+      message: 'تحقق من الشبكة والمنفذ ومن دعمه للتشفير.',
+    },
+    unreachable: {
+      title: 'تعذّر الوصول إلى خادم البث',
+      message: 'تحقق من العنوان والمنفذ.',
+    },
+    closed: {
+      title: 'أُغلق الاتصال',
+      message: 'إذا تكرر ذلك فتحقق من المنفذ والتشفير.',
+    },
+    'tls-handshake': {
+      title: 'هذا المنفذ لا يدعم التشفير',
+      message: 'استخدم منفذ TLS لدى المزوّد أو أوقف التشفير.',
+      action: 'إيقاف',
+    },
+    certificate: {
+      title: 'تعذّر التحقق من هوية الخادم',
+      message: 'لم تُرسل كلمة مرورك. تحقق من العنوان وتاريخ الهاتف.',
+    },
+    'caster-error': {
+      title: 'أبلغ خادم البث عن خطأ',
+      message: 'قد يكون مشغولًا. حاول لاحقًا.',
+    },
+    'not-ntrip': {
+      title: 'هذا ليس خادم بث',
+      message: 'تحقق من العنوان والمنفذ، أو سجّل الدخول إلى شبكة Wi-Fi.',
+    },
+    'no-data': {
+      title: 'تم الاتصال لكن لا تصل بيانات',
+      message: 'قد تكون المحطة متوقفة أو تنتظر موقعك.',
+    },
+    'unusable-data': {
+      title: 'لا يمكن استخدام هذا البث',
+      message: 'اختر نقطة بث RTCM 3 تتضمن الأرصاد وموقع المحطة.',
+    },
+    keychain: {
+      title: 'تعذّرت قراءة كلمة المرور',
+      message: 'أدخلها مجددًا ثم احفظ.',
+    },
+    'table-too-large': {
+      title: 'القائمة طويلة جدًا',
+      message: 'اكتب نقطة البث في النموذج.',
+    },
+  },
+  localNetwork: {
+    title: 'لا وصول إلى الشبكة المحلية',
+    message: 'يلزم للوصول إلى الأجهزة على شبكتك.',
+  },
+  receiver: {
+    title: 'مستقبِل خارجي',
+    enable: 'استخدام مستقبِل خارجي',
+    description: 'هوائيّه هو السبيل الموثوق لدقة السنتيمترات على أي هاتف.',
+    host: 'عنوان المستقبِل',
+    instructions:
+      'اتصل بشبكة Wi-Fi نفسها التي عليها المستقبِل. في إعداداته، فعّل خادم TCP بمخرجات RTCM 3: رسائل MSM7 كل ثانية، ورسائل المدارات إن توفرت.',
+    unreachable: {
+      title: 'لا بيانات من المستقبِل',
+      message: 'تحقق من تشغيله ومن الشبكة والعنوان والمنفذ.',
+    },
+    unusable: {
+      title: 'يرسل المستقبِل صيغة أخرى',
+      message: 'اضبط مخرجاته على RTCM 3 مع MSM7.',
+    },
+  },
+  point: {
+    action: 'حفظ نقطة',
+    title: 'حفظ نقطة',
+    averaging: {
+      title: 'جارٍ حساب المتوسط',
+      message: 'اثبت فوق النقطة ثم احفظ.',
+    },
+    paused: {
+      title: 'متوقف مؤقتًا',
+      message: 'تراجعت جودة الحل. المتوسط الحالي محفوظ.',
+    },
+    position: 'الموقع',
+    altitude: 'ارتفاع الهوائي عن البحر',
+    fixType: 'نوع الحل',
+    samples: 'القراءات',
+    scatter: 'التشتت',
+    defaultName: 'نقطة {{index}}',
+    restart: 'إعادة البدء',
+    save: 'حفظ الوجهة',
+    saved: 'حُفظت «{{name}}» في وجهاتك',
+  },
+};

@@ -1,0 +1,252 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  accuracy: 'Precisión',
+  needsLocation: 'Las señales de satélite requieren la ubicación precisa.',
+  retry: 'Reintentar',
+  standardPosition: 'Posición estándar',
+  stop: 'Desactivar',
+  supported: 'Compatible',
+  unsupported: {
+    badge: 'Incompatible',
+    title: 'No disponible en este teléfono',
+    message:
+      'No ofrece las señales de satélite detalladas que hacen falta. La brújula, los destinos y el seguimiento siguen funcionando.',
+    back: 'Volver a herramientas',
+  },
+  fix: {
+    label: 'Tipo de solución: {{name}}',
+    none: 'Ninguna',
+    single: 'Simple',
+    float: 'Flotante',
+    refining: 'Flotante…',
+    fixed: 'Fija',
+  },
+  noSolution: {
+    'too-few-satellites': {
+      title: 'Buscando satélites',
+      message: 'Es más rápido al aire libre, a cielo abierto',
+    },
+    'no-ephemeris': {
+      title: 'Leyendo las órbitas de los satélites',
+      message: 'Cerca de un minuto a cielo abierto',
+    },
+    'inconsistent-measurements': {
+      title: 'Las señales no coinciden',
+      message: 'Aléjate de muros y árboles',
+    },
+  },
+  noOrbits: {
+    title: 'Aún no hay órbitas',
+    message: 'El receptor no las facilita. Un servicio de correcciones puede enviarlas.',
+    withCorrections: 'Tu punto de montaje no ha enviado ninguna. Añade uno de órbitas.',
+    action: 'Configurar',
+  },
+  sky: {
+    description: 'Vista del cielo. Satélites en uso: {{used}} de {{total}}.',
+    count: '{{used}} de {{total}}',
+    satellites: 'satélites',
+    used: 'En uso',
+    unused: 'Sin usar',
+  },
+  signal: {
+    title: 'Intensidad de señal',
+    description:
+      '{{name}}: {{used}} de {{total}} en uso, intensidad media de {{strength}} decibelios-hercio',
+  },
+  capabilities: {
+    phone: 'Lo que ofrece este teléfono',
+    external: 'Lo que ofrece tu receptor',
+    yes: 'Sí',
+    no: 'No',
+    unknown: 'Aún no',
+    rawSignals: {
+      title: 'Señales en bruto',
+      description: 'La app calcula su propia posición',
+    },
+    dualFrequency: {
+      title: 'Doble frecuencia',
+      description: 'Más estable cerca de edificios',
+    },
+    carrierPhase: {
+      title: 'Fase de la portadora',
+      description: 'Necesaria para llegar al centímetro',
+    },
+    navigationMessages: {
+      title: 'Mensajes de navegación',
+      description: 'Órbitas sin internet',
+    },
+  },
+  stream: {
+    off: 'Desactivado',
+    connecting: 'Conectando…',
+    receiving: 'Recibiendo · {{age}}',
+    reconnecting: 'Reconectando…',
+    failed: 'Revisa los ajustes',
+  },
+  corrections: {
+    title: 'Correcciones',
+    enable: 'Usar correcciones',
+    description: 'Pueden afinar tu posición a pocos centímetros. Requieren conexión.',
+    baseline: 'Distancia a la base',
+    lost: 'Correcciones perdidas.',
+    lostWithAccuracy: 'Correcciones perdidas. Ahora {{accuracy}}.',
+  },
+  form: {
+    provider: 'Datos de tu proveedor de correcciones',
+    host: 'Dirección del caster',
+    port: 'Puerto',
+    mountpoint: 'Punto de montaje',
+    user: 'Nombre de usuario',
+    password: 'Contraseña',
+    passwordHelp: 'Se guarda de forma segura en este teléfono',
+    showPassword: 'Mostrar contraseña',
+    hidePassword: 'Ocultar contraseña',
+    tls: 'Cifrar la conexión',
+    tlsDescription: 'TLS protege tu contraseña.',
+    sendPosition: 'Enviar mi posición',
+    sendPositionDescription: 'Algunas redes la necesitan para elegir una estación cercana.',
+    ephemerisMountpoint: 'Punto de montaje de órbitas',
+    ephemerisHelp:
+      'Opcional. Útil si ni el receptor ni el punto de montaje facilitan las órbitas (efemérides).',
+    connect: 'Guardar y conectar',
+    invalidHost: 'Escribe un nombre de host o una dirección IP.',
+    invalidPort: 'De 1 a 65535',
+    invalidMountpoint: 'No uses espacios ni tildes.',
+    invalidUser: 'El nombre no puede contener dos puntos.',
+  },
+  deleteCaster: {
+    action: 'Eliminar este caster',
+    title: '¿Eliminar este caster?',
+    message: 'Su dirección y tu contraseña se borrarán de este teléfono.',
+  },
+  consent: {
+    plainText: {
+      title: '¿Conectar sin cifrado?',
+      message:
+        'Otros en la red podrían leer tu contraseña y la posición que envíes a {{host}}, o alterar las correcciones.',
+      confirm: 'Conectar',
+    },
+    position: {
+      title: '¿Enviar tu posición?',
+      message:
+        '{{host}} recibirá tu posición exacta cada 10 segundos durante la conexión, para adaptar las correcciones.',
+      confirm: 'Enviar',
+    },
+  },
+  mountpoints: {
+    action: 'Elegir de la lista del caster',
+    title: 'Puntos de montaje',
+    loading: 'Cargando la lista…',
+    search: 'Nombre o localidad',
+    needsPosition: 'Requiere tu posición',
+    unsupported: 'No compatible',
+    empty: 'No hay puntos de montaje. Puedes escribir uno en el formulario.',
+    more: 'Se muestran {{shown}} de {{total}}. Busca para ver los demás.',
+  },
+  failures: {
+    offline: {
+      title: 'No tienes conexión',
+      message: 'Las correcciones requieren datos móviles o wifi.',
+    },
+    unauthorized: {
+      title: 'Usuario o contraseña incorrectos',
+      message: 'Revisa ambos, incluidas las mayúsculas.',
+    },
+    forbidden: {
+      title: 'Acceso denegado',
+      message: 'Pregunta a tu proveedor si tu cuenta incluye este punto de montaje.',
+    },
+    'unknown-mountpoint': {
+      title: 'Punto de montaje no encontrado',
+      message: 'Revisa el nombre o elige uno de la lista.',
+    },
+    timeout: {
+      title: 'El caster no responde',
+      message: 'Revisa la cobertura, el puerto y si admite cifrado.',
+    },
+    unreachable: {
+      title: 'No se puede acceder al caster',
+      message: 'Revisa la dirección y el puerto.',
+    },
+    closed: {
+      title: 'Se cerró la conexión',
+      message: 'Si se repite, revisa el puerto y el cifrado.',
+    },
+    'tls-handshake': {
+      title: 'Este puerto no tiene cifrado',
+      message: 'Usa el puerto TLS de tu proveedor o desactiva el cifrado.',
+      action: 'Desactivar',
+    },
+    certificate: {
+      title: 'El caster no acredita su identidad',
+      message: 'No se envió tu contraseña. Revisa la dirección y la fecha del teléfono.',
+    },
+    'caster-error': {
+      title: 'El caster indica un error',
+      message: 'Puede estar saturado. Inténtalo más tarde.',
+    },
+    'not-ntrip': {
+      title: 'Eso no es un caster',
+      message: 'Revisa la dirección y el puerto, o inicia sesión en la wifi.',
+    },
+    'no-data': {
+      title: 'Conectado, pero no llega nada',
+      message: 'La estación puede estar caída o esperando tu posición.',
+    },
+    'unusable-data': {
+      title: 'Este flujo no se puede usar',
+      message: 'Elige un punto de montaje RTCM 3 con observaciones y posición de la estación.',
+    },
+    keychain: {
+      title: 'No se puede leer tu contraseña',
+      message: 'Escríbela de nuevo y guarda.',
+    },
+    'table-too-large': {
+      title: 'La lista es demasiado larga',
+      message: 'Escribe el punto de montaje en el formulario.',
+    },
+  },
+  localNetwork: {
+    title: 'Sin acceso a la red local',
+    message: 'Hace falta para llegar a los dispositivos de tu wifi.',
+  },
+  receiver: {
+    title: 'Receptor externo',
+    enable: 'Usar un receptor externo',
+    description: 'Su antena es la forma fiable de llegar al centímetro, con cualquier teléfono.',
+    host: 'Dirección del receptor',
+    instructions:
+      'Conéctate a la misma wifi que el receptor. En sus ajustes, activa un servidor TCP con salida RTCM 3: MSM7 cada segundo y, si las tiene, las efemérides.',
+    unreachable: {
+      title: 'El receptor no envía nada',
+      message: 'Revisa su alimentación, la wifi, la dirección y el puerto.',
+    },
+    unusable: {
+      title: 'El receptor envía otro formato',
+      message: 'Configura su salida en RTCM 3 con MSM7.',
+    },
+  },
+  point: {
+    action: 'Guardar punto',
+    title: 'Guardar un punto',
+    averaging: {
+      title: 'Promediando',
+      message: 'No te muevas del punto y luego guarda.',
+    },
+    paused: {
+      title: 'En pausa',
+      message: 'La solución ha empeorado. Se conserva tu promedio.',
+    },
+    position: 'Posición',
+    altitude: 'Altitud de la antena',
+    fixType: 'Tipo de solución',
+    samples: 'Lecturas',
+    scatter: 'Dispersión',
+    defaultName: 'Punto {{index}}',
+    restart: 'Reiniciar',
+    save: 'Guardar',
+    saved: '«{{name}}» se guardó en tus destinos',
+  },
+};

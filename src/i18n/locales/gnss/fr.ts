@@ -1,0 +1,252 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const fr: Translation<typeof en> = {
+  accuracy: 'Précision',
+  needsLocation: 'Les signaux satellites exigent la position exacte.',
+  retry: 'Réessayer',
+  standardPosition: 'Position standard',
+  stop: 'Désactiver',
+  supported: 'Compatible',
+  unsupported: {
+    badge: 'Incompatible',
+    title: 'Indisponible sur ce téléphone',
+    message:
+      'Il ne fournit pas les signaux satellites détaillés nécessaires. La boussole, les repères et le suivi restent disponibles.',
+    back: 'Retour aux outils',
+  },
+  fix: {
+    label: 'Type de solution : {{name}}',
+    none: 'Aucune',
+    single: 'Simple',
+    float: 'Flottante',
+    refining: 'Flottante…',
+    fixed: 'Fixe',
+  },
+  noSolution: {
+    'too-few-satellites': {
+      title: 'Recherche de satellites',
+      message: 'Plus rapide dehors, à ciel ouvert',
+    },
+    'no-ephemeris': {
+      title: 'Lecture des orbites des satellites',
+      message: 'Environ une minute à ciel ouvert',
+    },
+    'inconsistent-measurements': {
+      title: 'Les signaux se contredisent',
+      message: 'Éloignez-vous des murs et des arbres',
+    },
+  },
+  noOrbits: {
+    title: 'Pas encore d’orbites',
+    message: 'Le récepteur ne les fournit pas. Un service de corrections peut les envoyer.',
+    withCorrections: 'Votre point de montage n’en a pas envoyé. Ajoutez-en un pour les orbites.',
+    action: 'Configurer',
+  },
+  sky: {
+    description: 'Vue du ciel. Satellites utilisés : {{used}} sur {{total}}.',
+    count: '{{used}} sur {{total}}',
+    satellites: 'satellites',
+    used: 'Utilisé',
+    unused: 'Non utilisé',
+  },
+  signal: {
+    title: 'Force du signal',
+    description:
+      '{{name}} : {{used}} sur {{total}} en service, force moyenne {{strength}} décibels-hertz',
+  },
+  capabilities: {
+    phone: 'Ce que fournit ce téléphone',
+    external: 'Ce que fournit votre récepteur',
+    yes: 'Oui',
+    no: 'Non',
+    unknown: 'Pas encore',
+    rawSignals: {
+      title: 'Signaux bruts',
+      description: 'L’app calcule sa propre position',
+    },
+    dualFrequency: {
+      title: 'Double fréquence',
+      description: 'Plus stable près des bâtiments',
+    },
+    carrierPhase: {
+      title: 'Phase de la porteuse',
+      description: 'Nécessaire pour le centimètre',
+    },
+    navigationMessages: {
+      title: 'Messages de navigation',
+      description: 'Les orbites sans Internet',
+    },
+  },
+  stream: {
+    off: 'Désactivé',
+    connecting: 'Connexion…',
+    receiving: 'Reçu · {{age}}',
+    reconnecting: 'Reconnexion…',
+    failed: 'À vérifier',
+  },
+  corrections: {
+    title: 'Corrections',
+    enable: 'Utiliser les corrections',
+    description: 'Peut affiner votre position à quelques centimètres. Connexion requise.',
+    baseline: 'Distance à la base',
+    lost: 'Corrections perdues.',
+    lostWithAccuracy: 'Corrections perdues. Précision : {{accuracy}}.',
+  },
+  form: {
+    provider: 'Fourni par votre service de corrections',
+    host: 'Adresse du caster',
+    port: 'Port',
+    mountpoint: 'Point de montage',
+    user: 'Nom d’utilisateur',
+    password: 'Mot de passe',
+    passwordHelp: 'Conservé en sécurité sur ce téléphone',
+    showPassword: 'Afficher le mot de passe',
+    hidePassword: 'Masquer le mot de passe',
+    tls: 'Chiffrer la connexion',
+    tlsDescription: 'TLS protège votre mot de passe.',
+    sendPosition: 'Envoyer ma position',
+    sendPositionDescription: 'Certains réseaux en ont besoin pour choisir une station proche.',
+    ephemerisMountpoint: 'Point de montage des orbites',
+    ephemerisHelp:
+      'Facultatif. Utile si ni le récepteur ni le point de montage ne fournit les orbites (éphémérides).',
+    connect: 'Enregistrer et connecter',
+    invalidHost: 'Saisissez un nom d’hôte ou une adresse IP.',
+    invalidPort: 'De 1 à 65535',
+    invalidMountpoint: 'N’utilisez ni espaces ni accents.',
+    invalidUser: 'Le nom ne peut pas contenir de deux-points.',
+  },
+  deleteCaster: {
+    action: 'Supprimer ce caster',
+    title: 'Supprimer ce caster ?',
+    message: 'Son adresse et votre mot de passe seront effacés de ce téléphone.',
+  },
+  consent: {
+    plainText: {
+      title: 'Se connecter sans chiffrement ?',
+      message:
+        'Des tiers sur le réseau pourraient lire votre mot de passe et toute position envoyée à {{host}}, ou modifier les corrections.',
+      confirm: 'Se connecter',
+    },
+    position: {
+      title: 'Envoyer votre position ?',
+      message:
+        '{{host}} recevra votre position exacte toutes les 10 secondes pendant la connexion, pour adapter les corrections.',
+      confirm: 'Envoyer',
+    },
+  },
+  mountpoints: {
+    action: 'Choisir dans la liste du caster',
+    title: 'Points de montage',
+    loading: 'Chargement de la liste…',
+    search: 'Nom ou ville',
+    needsPosition: 'Position requise',
+    unsupported: 'Non pris en charge',
+    empty: 'Aucun point de montage trouvé. Vous pouvez en saisir un dans le formulaire.',
+    more: '{{shown}} affichés sur {{total}}. Recherchez pour trouver les autres.',
+  },
+  failures: {
+    offline: {
+      title: 'Vous êtes hors ligne',
+      message: 'Les corrections exigent les données mobiles ou le Wi-Fi.',
+    },
+    unauthorized: {
+      title: 'Nom ou mot de passe incorrect',
+      message: 'Vérifiez les deux, majuscules comprises.',
+    },
+    forbidden: {
+      title: 'Accès refusé',
+      message: 'Demandez à votre fournisseur si votre compte couvre ce point de montage.',
+    },
+    'unknown-mountpoint': {
+      title: 'Point de montage introuvable',
+      message: 'Vérifiez son nom ou choisissez-en un dans la liste.',
+    },
+    timeout: {
+      title: 'Le caster ne répond pas',
+      message: 'Vérifiez le réseau, le port et s’il accepte le chiffrement.',
+    },
+    unreachable: {
+      title: 'Caster injoignable',
+      message: 'Vérifiez l’adresse et le port.',
+    },
+    closed: {
+      title: 'La connexion a été fermée',
+      message: 'Si cela se répète, vérifiez le port et le chiffrement.',
+    },
+    'tls-handshake': {
+      title: 'Ce port n’est pas chiffré',
+      message: 'Utilisez le port TLS du fournisseur ou désactivez le chiffrement.',
+      action: 'Désactiver',
+    },
+    certificate: {
+      title: 'Identité du caster non vérifiée',
+      message: 'Votre mot de passe n’a pas été envoyé. Vérifiez l’adresse et la date du téléphone.',
+    },
+    'caster-error': {
+      title: 'Le caster signale une erreur',
+      message: 'Il est peut-être saturé. Réessayez plus tard.',
+    },
+    'not-ntrip': {
+      title: 'Ce n’est pas un caster',
+      message: 'Vérifiez l’adresse et le port, ou identifiez-vous sur le Wi-Fi.',
+    },
+    'no-data': {
+      title: 'Connecté, mais rien n’arrive',
+      message: 'La station est peut-être en panne ou attend votre position.',
+    },
+    'unusable-data': {
+      title: 'Ce flux est inutilisable',
+      message: 'Choisissez un point de montage RTCM 3 avec observations et position de la station.',
+    },
+    keychain: {
+      title: 'Mot de passe illisible',
+      message: 'Saisissez-le à nouveau et enregistrez.',
+    },
+    'table-too-large': {
+      title: 'La liste est trop longue',
+      message: 'Saisissez le point de montage dans le formulaire.',
+    },
+  },
+  localNetwork: {
+    title: 'Pas d’accès au réseau local',
+    message: 'Il est nécessaire pour joindre les appareils de votre Wi-Fi.',
+  },
+  receiver: {
+    title: 'Récepteur externe',
+    enable: 'Utiliser un récepteur externe',
+    description: 'Son antenne est le moyen fiable d’atteindre le centimètre, sur tout téléphone.',
+    host: 'Adresse du récepteur',
+    instructions:
+      'Rejoignez le même Wi-Fi que le récepteur. Dans ses réglages, activez un serveur TCP en RTCM 3 : MSM7 chaque seconde et, si possible, les éphémérides.',
+    unreachable: {
+      title: 'Le récepteur n’envoie rien',
+      message: 'Vérifiez son alimentation, le Wi-Fi, l’adresse et le port.',
+    },
+    unusable: {
+      title: 'Le récepteur envoie un autre format',
+      message: 'Réglez sa sortie sur RTCM 3 avec MSM7.',
+    },
+  },
+  point: {
+    action: 'Relever un point',
+    title: 'Relever un point',
+    averaging: {
+      title: 'Moyenne en cours',
+      message: 'Restez immobile sur le point, puis enregistrez.',
+    },
+    paused: {
+      title: 'En pause',
+      message: 'La solution s’est dégradée. Votre moyenne est conservée.',
+    },
+    position: 'Position',
+    altitude: 'Altitude de l’antenne',
+    fixType: 'Type de solution',
+    samples: 'Mesures',
+    scatter: 'Dispersion',
+    defaultName: 'Point {{index}}',
+    restart: 'Recommencer',
+    save: 'Enregistrer',
+    saved: '« {{name}} » ajouté à vos repères',
+  },
+};

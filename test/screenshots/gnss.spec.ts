@@ -1,0 +1,77 @@
+import {
+  advanceSeconds,
+  connectReceiver,
+  enterCaster,
+  openPrecisePosition,
+  pressButton,
+} from '../support/gnssScreens';
+import { test } from './fixtures';
+
+test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
+  test.slow();
+  const phone = await openPrecisePosition(openApp);
+  const { page, simulator, t } = phone;
+  await captureScreen('searching');
+  await advanceSeconds(phone, 1);
+  await captureScreen('reading-orbits');
+  await enterCaster(phone);
+  await captureScreen('corrections');
+  await pressButton(phone, 'gnss.form.connect');
+  await advanceSeconds(phone, 5);
+  await captureScreen('float');
+  await simulator.advanceTime(15_000);
+  await captureScreen('fixed');
+  await pressButton(phone, 'gnss.point.action');
+  await simulator.advanceTime(24_000);
+  await captureScreen('averaging');
+  await pressButton(phone, 'gnss.point.save');
+  await page.getByRole('button', { name: t('gnss.receiver.title') }).scrollIntoViewIfNeeded();
+  await captureScreen('capabilities');
+  await pressButton(phone, 'common.actions.back');
+  await page.getByRole('tab', { name: t('common.tabs.compass') }).click();
+  await simulator.setState({ casterMode: 'down' });
+  await advanceSeconds(phone, 2);
+  await captureScreen('lost-on-compass');
+});
+
+test('correction form', async ({ openApp, captureScreen }) => {
+  test.slow();
+  const phone = await openPrecisePosition(openApp, { hasNavigationMessages: false });
+  const { page, t } = phone;
+  await advanceSeconds(phone, 2);
+  await captureScreen('no-orbits');
+  await enterCaster(phone, { port: '70000', mountpoint: '' });
+  await pressButton(phone, 'gnss.form.connect');
+  await captureScreen('invalid-fields');
+  await page.getByLabel(t('gnss.form.port'), { exact: true }).fill('443');
+  await pressButton(phone, 'gnss.mountpoints.action');
+  await advanceSeconds(phone, 1);
+  await captureScreen('mountpoints');
+  await page.getByRole('radio', { name: 'NEAREST' }).click();
+  await captureScreen('position-consent');
+  await pressButton(phone, 'gnss.consent.position.confirm');
+  await page.getByLabel(t('gnss.form.port'), { exact: true }).fill('2101');
+  await pressButton(phone, 'gnss.form.connect');
+  await advanceSeconds(phone, 2);
+  await page.getByText(t('gnss.form.ephemerisHelp')).scrollIntoViewIfNeeded();
+  await captureScreen('no-tls');
+  await pressButton(phone, 'gnss.failures.tls-handshake.action');
+  await captureScreen('plain-text-consent');
+});
+
+test('unsupported phone', async ({ openApp, captureScreen }) => {
+  const phone = await openPrecisePosition(openApp, {
+    rawGnssSupport: 'unsupported',
+    promptAnswers: { localNetwork: 'denied' },
+  });
+  await advanceSeconds(phone, 1);
+  await captureScreen('unsupported');
+  await connectReceiver(phone);
+  await advanceSeconds(phone, 2);
+  await captureScreen('external-receiver');
+});
+
+test('location denied', async ({ openApp, captureScreen }) => {
+  await openPrecisePosition(openApp, { permissions: { location: 'denied' } });
+  await captureScreen('denied');
+});
