@@ -4,9 +4,12 @@ import path from 'node:path';
 import type { SolutionResult } from '../../../src/core/gnss/model/Solution';
 import { computeMedian, computePercentile } from '../../../src/core/math/statistics';
 import { formatSolutionsCsv } from '../../gnss/formatSolutionsCsv';
+import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
+import { readGnssText } from '../../gnss/readGnssText';
 import { readRecording, type Recording } from '../../gnss/readRecording';
 import { solveRecording } from '../../gnss/solveRecording';
 import type { Figure } from '../../report/figures';
+import { compareEphemerides } from '../rtcm/compareDecodedData';
 import type { SuiteContext } from '../SuiteContext';
 import { findDataFile } from './findDataFile';
 import { type PhoneReference, readPhoneReference } from './phoneReferences';
@@ -85,6 +88,22 @@ function createSetFigures(
   return figures.map((figure) => ({ ...figure, label: `${setName}: ${figure.label}` }));
 }
 
+/** Compares the ephemerides in a recording's navigation messages with another decoder's. */
+function evaluateDecodedEphemerides(setDirectory: string, { roverRecords }: Recording): Figure[] {
+  const expectedPath = findDataFile(setDirectory, 'expected_ephemeris.nav');
+  if (expectedPath === undefined) {
+    return [];
+  }
+  const { expectedCount, mismatches } = compareEphemerides(
+    roverRecords
+      .flatMap(({ navigationData }) => navigationData)
+      .flatMap(({ ephemeris }) => ephemeris ?? []),
+    readGnssText(expectedPath, parseRinexNavigation).ephemerides,
+  );
+  const label = `${path.basename(setDirectory)}: ephemerides decoded as expected`;
+  return [{ label, value: expectedCount - mismatches.length, minimum: expectedCount }];
+}
+
 /** Scores every phone recording in `dataDirectory` that has a truth. */
 export function evaluateSinglePoint({ dataDirectory, writeOutput }: SuiteContext): Figure[] {
   const figures: Figure[] = [];
@@ -103,6 +122,7 @@ export function evaluateSinglePoint({ dataDirectory, writeOutput }: SuiteContext
     const scoredEpochs = scoreEpochs(recording, results, reference);
     const scores = scoredEpochs.filter((score) => score !== null);
     figures.push(...createSetFigures(setName, scores, scoredEpochs.length));
+    figures.push(...evaluateDecodedEphemerides(setDirectory, recording));
     if (reference.hasPositions) {
       positionScores.push(...scores);
     }

@@ -8,7 +8,7 @@ import { getHorizontalDeviation, POSITION_STATES } from './filterStates';
 /** Orbit, satellite clock and atmosphere errors that look like a position shift. */
 const PERSISTENT_ERROR_M = 1.5;
 /** Position error per metre of median pseudorange residual, which measures the reflections. */
-const MULTIPATH_ERROR_FACTOR = 1.1;
+const MULTIPATH_ERROR_FACTOR = 1.2;
 const RESIDUAL_AVERAGING_TIME_S = 30;
 
 /** All satellites are above the horizon, so the height is less certain. */

@@ -1,0 +1,103 @@
+import { formatRinexFile } from '../../test/support/formatRinexFile';
+import { parseRinexNavigation } from './parseRinexNavigation';
+
+/** A record whose values are 1, 2, 3 and so on, in Fortran notation. */
+function formatRecord(start, lineCount = 8) {
+  const values = Array.from({ length: lineCount * 4 }, (_, index) =>
+    index.toExponential(12).replace('e+', 'D+0').padStart(19),
+  );
+  return Array.from({ length: lineCount }, (_, lineIndex) =>
+    lineIndex === 0
+      ? start + values.slice(1, 4).join('')
+      : ' '.repeat(start.length - 19) + values.slice(4 * lineIndex, 4 * lineIndex + 4).join(''),
+  );
+}
+
+function parseRecords(bodyLines, version = '3.04') {
+  return parseRinexNavigation(formatRinexFile(version, 'N', [], bodyLines)).ephemerides;
+}
+
+const GPS_RECORD = formatRecord('G05 2019 04 07 00 00 00');
+
+test('reads the fields of a GPS record in the order of the specification', () => {
+  expect(parseRecords(GPS_RECORD)).toEqual([
+    {
+      kind: 'keplerian',
+      satelliteId: 'G05',
+      clockReferenceTime: { week: 2048, timeOfWeekS: 0 },
+      clockBiasS: 1,
+      clockDriftSPerS: 2,
+      clockDriftRateSPerS2: 3,
+      issueOfData: 4,
+      radiusSineM: 5,
+      meanMotionCorrectionRadPerS: 6,
+      meanAnomalyRad: 7,
+      latitudeCosineRad: 8,
+      eccentricity: 9,
+      latitudeSineRad: 10,
+      sqrtSemiMajorAxis: 11,
+      referenceTime: { week: 2048, timeOfWeekS: 12 },
+      inclinationCosineRad: 13,
+      ascendingNodeRad: 14,
+      inclinationSineRad: 15,
+      inclinationRad: 16,
+      radiusCosineM: 17,
+      argumentOfPerigeeRad: 18,
+      ascendingNodeRateRadPerS: 19,
+      inclinationRateRadPerS: 20,
+      rangeAccuracyM: 24,
+      health: 25,
+      groupDelayS: 26,
+      clockIssueOfData: 27,
+      secondGroupDelayS: 0,
+    },
+  ]);
+});
+
+test('reads a RINEX 2 record like its RINEX 3 form', () => {
+  expect(parseRecords(formatRecord(' 5 19  4  7  0  0  0.0'), '2.11')).toEqual(
+    parseRecords(GPS_RECORD),
+  );
+});
+
+test('converts a BeiDou record to GPS time', () => {
+  expect(parseRecords(formatRecord('C20 2019 04 07 00 00 00'))).toMatchObject([
+    { clockReferenceTime: { timeOfWeekS: 14 }, referenceTime: { timeOfWeekS: 26 } },
+  ]);
+});
+
+test('converts a GLONASS record from UTC and kilometres', () => {
+  expect(parseRecords(formatRecord('R01 2019 04 07 00 15 00', 4))).toMatchObject([
+    { referenceTime: { week: 2048, timeOfWeekS: 918 }, positionM: { x: 4000, y: 8000, z: 12_000 } },
+  ]);
+});
+
+test('skips an SBAS record', () => {
+  expect(parseRecords([...formatRecord('S31 2019 04 07 00 00 00', 4), ...GPS_RECORD])).toHaveLength(
+    1,
+  );
+});
+
+test('rejects a truncated record by naming it', () => {
+  expect(() => parseRecords(GPS_RECORD.slice(0, 5))).toThrow(
+    'the record "G05 2019 04 07 00 00 00" must have 8 lines',
+  );
+});
+
+test.each([
+  ['2.11', ['  ', 'ION ALPHA'], ['  ', 'ION BETA']],
+  ['3.04', ['GPSA ', 'IONOSPHERIC CORR'], ['GPSB ', 'IONOSPHERIC CORR']],
+])('reads the ionosphere parameters of RINEX %s', (version, ...lines) => {
+  const header = lines.map(([prefix, label]) => [
+    `${prefix}  0.1000D+01  0.2000D+01 -0.3000D+01   .4000E+01`,
+    label,
+  ]);
+  expect(parseRinexNavigation(formatRinexFile(version, 'N', header, [])).ionosphere).toEqual({
+    amplitudeCoefficients: [1, 2, -3, 4],
+    periodCoefficients: [1, 2, -3, 4],
+  });
+});
+
+test('rejects an observation file', () => {
+  expect(() => parseRinexNavigation(formatRinexFile('3.04', 'O', [], []))).toThrow('type O');
+});
