@@ -6,6 +6,7 @@ import fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 
 import { MS_PER_MINUTE } from '../../src/core/units/time';
@@ -48,13 +49,18 @@ export async function createServer(config: ServerConfig): Promise<FastifyInstanc
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { querystringParser: parseQueryString },
-    logger: {
-      level: config.logLevel,
-      // The default serializer logs the query string and the client's address.
-      serializers: {
-        req: (request) => ({ method: request.method, url: request.routeOptions.url }),
-      },
-    },
+    // With strictNumbers, the text "Infinity" is converted and then skips the range checks.
+    ajv: { customOptions: { strictNumbers: false } },
+    logger: { level: config.logLevel },
+    // Fastify's request log has the query string and the client's address.
+    logController: new LogController({ disableRequestLogging: true }),
+  });
+  server.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
+    const route = request.routeOptions.url;
+    request.log.info(
+      { route, statusCode, durationMs: Math.round(elapsedTime) },
+      'Request completed',
+    );
   });
 
   const pool = createPool(config);

@@ -1,6 +1,9 @@
 import type { LatLon } from '../../src/core/geodesy/LatLon';
 import type { Language } from '../../src/core/locale/Language';
 
+/** Sources put the centre of one town kilometres apart, but two shops of a chain can be close. */
+export const EXTENTS_M = { locality: 3000, street: 3000, feature: 150 };
+
 /** A place as an importer reads it, before normalization. */
 export interface Place extends LatLon {
   /** The first is the default name in labels. */
@@ -9,6 +12,8 @@ export interface Place extends LatLon {
   readonly localizedNames: Partial<Record<Language, string>>;
   /** In [0, 1]; see `importance.ts`. */
   readonly importance: number;
+  /** Two places of one name are duplicates when each is within the other's extent. */
+  readonly extentM: number;
   /** An address is found only by a query with a number. */
   readonly isAddress: boolean;
   /** The enclosing areas that the label shows, smallest first. */

@@ -5,7 +5,7 @@ import { MAJOR_PLACE_IMPORTANCE } from './importance';
 import type { Place } from './Place';
 
 /** The columns of `places`, in the order of `createPlaceRow`. */
-export const PLACE_COPY_COLUMNS = `dataset_id, importance, lat, lon, primary_name_count,
+export const PLACE_COPY_COLUMNS = `dataset_id, importance, lat, lon, primary_name_count, extent_m,
   country_code, is_country_in_label, label_areas, area_words, names, search_names,
   localized_names, terms`;
 
@@ -54,6 +54,7 @@ export function createPlaceRow(datasetId: number, place: Place): CopyValue[] {
     place.lat,
     place.lon,
     primaryNameCount,
+    place.extentM,
     place.countryCode,
     place.isCountryInLabel,
     place.labelAreas.filter((area) => !place.primaryNames.includes(area)),

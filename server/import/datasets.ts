@@ -57,13 +57,13 @@ async function loadPlaces(
 async function loadWords(client: Client, datasetId: number): Promise<void> {
   const { majorWord, minorWord, addressWord, areaWord } = TERM_MARKERS;
   await client.query(
-    `INSERT INTO words_${datasetId} (dataset_id, word, is_major)
-     SELECT ${datasetId}, substr(term, 2) COLLATE "C" AS word, bool_or(left(term, 1) = $1)
+    `INSERT INTO words_${datasetId} (dataset_id, word, reversed_word, length, is_major)
+     SELECT ${datasetId}, word, reverse(word), length(word), bool_or(left(term, 1) = $1)
      FROM (
        SELECT unnest(tsvector_to_array(terms)) FROM places_${datasetId}
        UNION ALL
        SELECT $1 || unnest($3::text[])
-     ) AS terms (term)
+     ) AS terms (term), LATERAL (SELECT substr(term, 2) COLLATE "C") AS words (word)
      WHERE left(term, 1) = ANY ($2)
      GROUP BY word`,
     [majorWord, [majorWord, minorWord, addressWord, areaWord], COUNTRY_WORDS],

@@ -25,6 +25,8 @@ CREATE TABLE places (
   lon double precision NOT NULL,
   -- names starts with this many primary names; the others are alternate names.
   primary_name_count smallint NOT NULL,
+  -- Two places of one name are duplicates when each is within the other's extent.
+  extent_m smallint NOT NULL,
   country_code text,
   is_country_in_label boolean NOT NULL,
   label_areas text[] NOT NULL,
@@ -43,12 +45,14 @@ CREATE INDEX ON places USING gist (compute_unit_vector(lat, lon));
 -- The vocabulary for spelling correction.
 CREATE TABLE words (
   dataset_id integer NOT NULL,
+  length integer NOT NULL,
   is_major boolean NOT NULL,
-  word text COLLATE "C" NOT NULL
+  word text COLLATE "C" NOT NULL,
+  reversed_word text COLLATE "C" NOT NULL
 ) PARTITION BY LIST (dataset_id);
 
-CREATE INDEX ON words (word);
-CREATE INDEX ON words (length(word), word) WHERE is_major;
+CREATE INDEX ON words (length, word) INCLUDE (is_major);
+CREATE INDEX ON words (length, reversed_word) INCLUDE (word, is_major);
 
 -- Down Migration
 

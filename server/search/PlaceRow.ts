@@ -5,6 +5,7 @@ import type { Language } from '../../src/core/locale/Language';
 export interface PlaceRow extends LatLon {
   readonly importance: number;
   readonly primaryNameCount: number;
+  readonly extentM: number;
   readonly countryCode: string | null;
   readonly isCountryInLabel: boolean;
   readonly labelAreas: readonly string[];
@@ -19,6 +20,7 @@ export interface PlaceRow extends LatLon {
 export const PLACE_COLUMNS = `
   lat, lon, importance,
   primary_name_count AS "primaryNameCount",
+  extent_m AS "extentM",
   country_code AS "countryCode",
   is_country_in_label AS "isCountryInLabel",
   to_json(label_areas) AS "labelAreas",

@@ -1,17 +1,16 @@
 import { COUNTRY_WORDS, findCountryCodes } from '../text/countries';
 import { isNumber } from '../text/splitWords';
 import type { QueryWord } from './QueryWord';
-import { createTerm, type NameTier } from './terms';
+import { createTerm, type NameTier, type TermKind } from './terms';
 
 /** A shorter prefix matches too many index entries, so it is looked up as a complete word. */
-const MINIMUM_PREFIX_LENGTHS = { majorWord: 1, minorWord: 3, addressWord: 3, areaWord: 3 };
+const MINIMUM_PREFIX_LENGTHS = { majorWord: 1, minorWord: 2, addressWord: 2 };
 
 function joinAlternatives(queries: readonly string[]): string {
   return `(${queries.join('|')})`;
 }
 
-function listWordTerms(kind: NameTier | 'areaWord', word: QueryWord): string[] {
-  const isPrefix = word.isPrefix && word.text.length >= MINIMUM_PREFIX_LENGTHS[kind];
+function listWordTerms(kind: TermKind, word: QueryWord, isPrefix: boolean): string[] {
   return Array.from(word.qualityByWord.keys(), (text) =>
     isPrefix && text === word.text ? `${createTerm(kind, text)}:*` : createTerm(kind, text),
   );
@@ -19,23 +18,32 @@ function listWordTerms(kind: NameTier | 'areaWord', word: QueryWord): string[] {
 
 function listQualifierTerms(word: QueryWord): string[] {
   const countryWords = [...word.qualityByWord.keys()];
-  if (word.isPrefix && word.text.length >= MINIMUM_PREFIX_LENGTHS.areaWord) {
+  if (word.isQualifierPrefix) {
     countryWords.push(...COUNTRY_WORDS.filter((countryWord) => countryWord.startsWith(word.text)));
   }
   const countryCodes = new Set(countryWords.flatMap(findCountryCodes));
   return [
-    ...listWordTerms('areaWord', word),
+    ...listWordTerms('areaWord', word, word.isQualifierPrefix),
     ...Array.from(countryCodes, (code) => createTerm('countryCode', code)),
   ];
+}
+
+function listFullNameTerms(nameWords: readonly QueryWord[]): string[] {
+  if (nameWords.length === 1) {
+    return listWordTerms('fullName', nameWords[0], false);
+  }
+  const term = createTerm('fullName', nameWords.map((word) => word.text).join(''));
+  // The last word of "del r" is too short to be a prefix on its own, but "delr" is not.
+  const { isPrefix, text } = nameWords[nameWords.length - 1];
+  return [isPrefix && text.length < MINIMUM_PREFIX_LENGTHS.minorWord ? `${term}:*` : term];
 }
 
 /** The leading or the trailing words are a complete name, and the others are qualifiers. */
 function buildFullNameQuery(words: readonly QueryWord[], qualifierTerms: string[][]): string {
   function buildSpanQuery(startIndex: number, endIndex: number): string {
-    const nameTexts = words.slice(startIndex, endIndex).map((word) => word.text);
+    const nameTerms = listFullNameTerms(words.slice(startIndex, endIndex));
     const qualifiers = qualifierTerms.toSpliced(startIndex, endIndex - startIndex);
-    const nameTerm = createTerm('fullName', nameTexts.join(''));
-    return [nameTerm, ...qualifiers.map(joinAlternatives)].join('&');
+    return [nameTerms, ...qualifiers].map(joinAlternatives).join('&');
   }
 
   const spanQueries = [buildSpanQuery(0, words.length)];
@@ -51,7 +59,9 @@ function buildWordQuery(
   words: readonly QueryWord[],
   qualifierTerms: string[][],
 ): string {
-  const nameTerms = words.map((word) => listWordTerms(tier, word));
+  const nameTerms = words.map((word) =>
+    listWordTerms(tier, word, word.isPrefix && word.text.length >= MINIMUM_PREFIX_LENGTHS[tier]),
+  );
   if (words.length === 1) {
     return joinAlternatives(nameTerms[0]);
   }

@@ -1,70 +1,75 @@
 import type { Pool } from 'pg';
 
 import { runQuery } from '../database/runQuery';
-import { hasArabicLetter, isNumber } from '../text/splitWords';
 
-const LATIN_LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
-const ARABIC_LETTERS = [...'ءابتثجحخدذرزسشصضطظعغفقكلمنهوي'];
-
-const MINIMUM_ONE_EDIT_LENGTH = 3;
-const MINIMUM_TWO_EDIT_LENGTH = 7;
-const MAXIMUM_WORD_LENGTH = 30;
-const MAXIMUM_CORRECTION_COUNT = 100;
-const ONE_EDIT_QUALITY = 0.68;
-const TWO_EDIT_QUALITY = 0.42;
-
-// Two edits are too many to enumerate, so they are found by a scan, which is limited to the words
-// of major places that have the same first two letters.
-const CORRECTION_QUERY = `
-  (
-    SELECT word, ${ONE_EDIT_QUALITY}::float AS quality FROM words
-    WHERE word = ANY (string_to_array($2, ' '))
-    ORDER BY is_major DESC
-    LIMIT ${MAXIMUM_CORRECTION_COUNT}
-  )
-  UNION ALL
-  SELECT word, ${TWO_EDIT_QUALITY} FROM generate_series(length($1) - 2, length($1) + 2) AS word_length,
-  LATERAL (
-    SELECT word FROM words
-    WHERE is_major AND length(word) = word_length
-      AND word BETWEEN left($1, 2) AND left($1, 2) || U&'\\FFFF'
-      AND levenshtein_less_equal(word, $1, 2) <= 2
-    LIMIT ${MAXIMUM_CORRECTION_COUNT}
-  ) AS similar_words
-  WHERE length($1) >= ${MINIMUM_TWO_EDIT_LENGTH}
-  ORDER BY quality`;
-
-/** Every result of one deletion, transposition, substitution or insertion in `word`. */
-function listSingleEdits(word: string): string[] {
-  const letters = hasArabicLetter(word) ? ARABIC_LETTERS : LATIN_LETTERS;
-  const characters = [...word];
-  const edits: string[] = [];
-  for (let index = 0; index <= characters.length; index++) {
-    const head = characters.slice(0, index).join('');
-    const [current = '', next = '', ...remainder] = characters.slice(index);
-    const tail = remainder.join('');
-    edits.push(head + next + tail, head + next + current + tail);
-    for (const letter of letters) {
-      edits.push(head + letter + next + tail, head + letter + current + next + tail);
-    }
-  }
-  return edits;
+/** An indexed `word` of which the query word `text` may be a misspelling. */
+export interface Correction {
+  readonly text: string;
+  readonly word: string;
+  readonly editCount: 1 | 2;
 }
 
-/** The indexed words of which `word` may be a misspelling, each with its match quality. */
-export async function findCorrections(pool: Pool, word: string): Promise<Map<string, number>> {
-  if (
-    isNumber(word) ||
-    word.length < MINIMUM_ONE_EDIT_LENGTH ||
-    word.length > MAXIMUM_WORD_LENGTH
-  ) {
-    return new Map();
-  }
-  const rows = await runQuery<{ word: string; quality: number }>(pool, {
+const MINIMUM_TWO_EDIT_LENGTH = 7;
+/** The input limit of fuzzystrmatch is 255 characters. */
+const MAXIMUM_WORD_LENGTH = 100;
+/** For each index scan of a one-word query. Longer queries get fewer, since each costs more. */
+const MAXIMUM_CORRECTION_COUNT = 100;
+
+// One edit leaves the characters before the middle one intact, or those after it: even a
+// transposition touches only one side. So two short index ranges hold every such word.
+function buildOneEditScan(column: string, text: string, intactLength: string): string {
+  return `
+    SELECT word FROM words
+    WHERE length = ANY (ARRAY[length(text) - 1, length(text), length(text) + 1])
+      AND ${column} BETWEEN left(${text}, ${intactLength}) AND left(${text}, ${intactLength}) || U&'\\FFFF'
+      AND (levenshtein_less_equal(word, text, 1) <= 1 OR word = ANY (transpositions))
+    ORDER BY is_major DESC
+    LIMIT $2`;
+}
+
+// When some query words are not in the vocabulary, only those are corrected.
+// Two edits are a last resort, among the words with the same first three letters.
+const CORRECTION_QUERY = `
+  WITH query_words AS MATERIALIZED (
+    SELECT *, (SELECT count(*) > 0 FROM words WHERE length = length(text) AND word = text) AS is_known
+    FROM json_to_recordset($1) AS input (text text, transpositions text[])
+  ), suspect_words AS (
+    SELECT * FROM query_words WHERE is_known = (SELECT bool_and(is_known) FROM query_words)
+  )
+  SELECT text, word, "editCount" FROM suspect_words, LATERAL (
+    WITH one_edit AS (
+      (${buildOneEditScan('word', 'text', 'length(text) / 2')})
+      UNION ALL
+      (${buildOneEditScan('reversed_word', 'reverse(text)', '(length(text) - 1) / 2')})
+    )
+    SELECT word, 1 AS "editCount" FROM one_edit
+    UNION ALL
+    (
+      SELECT word, 2 FROM words
+      WHERE length(text) >= ${MINIMUM_TWO_EDIT_LENGTH} AND NOT EXISTS (SELECT FROM one_edit)
+        AND length = ANY (ARRAY(SELECT generate_series(length(text) - 2, length(text) + 2)))
+        AND word BETWEEN left(text, 3) AND left(text, 3) || U&'\\FFFF'
+        AND levenshtein_less_equal(word, text, 2) <= 2
+      LIMIT $2
+    )
+  ) AS corrections`;
+
+function listTranspositions(text: string): string[] {
+  const characters = [...text];
+  return characters
+    .slice(1)
+    .map((next, index) => characters.toSpliced(index, 2, next, characters[index]).join(''));
+}
+
+/** An edit is a deletion, an insertion, a substitution or a transposition of adjacent letters. */
+export function findCorrections(pool: Pool, texts: readonly string[]): Promise<Correction[]> {
+  const queryWords = [...new Set(texts)]
+    .filter((text) => text.length <= MAXIMUM_WORD_LENGTH)
+    .map((text) => ({ text, transpositions: listTranspositions(text) }));
+  const rowLimit = Math.ceil(MAXIMUM_CORRECTION_COUNT / Math.max(1, queryWords.length) ** 2);
+  return runQuery<Correction>(pool, {
     name: 'find_corrections',
     text: CORRECTION_QUERY,
-    values: [word, listSingleEdits(word).join(' ')],
+    values: [JSON.stringify(queryWords), rowLimit],
   });
-  // The rows are in ascending order of quality, so a word that occurs twice keeps the higher one.
-  return new Map(rows.map((row) => [row.word, row.quality]));
 }

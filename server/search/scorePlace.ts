@@ -7,12 +7,11 @@ export interface PlaceMatch {
   readonly place: PlaceRow;
   /** The index in `place.names` of the name that matches best. */
   readonly nameIndex: number;
-  /** The match quality, at most 1, plus the weighted importance. */
+  /** The match quality, in (0, 1], times (1 + importance). */
   readonly score: number;
 }
 
-const IMPORTANCE_WEIGHT = 0.6;
-/** Costs as much as a factor of 18 in population. */
+/** Costs as much as a factor of about 15 in population. */
 const ALTERNATE_NAME_FACTOR = 0.9;
 /** A large city has hundreds of alternate names, so one often resembles a query by chance. */
 const INEXACT_ALTERNATE_NAME_FACTOR = 0.7;
@@ -20,7 +19,9 @@ const DIFFERENT_SPACING_QUALITY = 0.95;
 /** The share of the quality that depends on how much of the name the query covers. */
 const COVERAGE_WEIGHT = 0.55;
 const STOP_WORD_WEIGHT = 0.2;
-const MISSING_WORD_QUALITY = 0.4;
+const MISSING_WORD_QUALITY = 0.5;
+/** Admits a complete name with four missing optional words. */
+const MINIMUM_QUALITY = 0.06;
 
 /** The quality of each query word and of each name word in one pairing of the two lists. */
 interface Alignment {
@@ -109,12 +110,12 @@ export function scorePlace(words: readonly QueryWord[], place: PlaceRow): PlaceM
     return index < place.primaryNameCount ? quality : quality * alternateFactor;
   });
   const bestQuality = Math.max(...qualities);
-  if (bestQuality <= 0) {
+  if (bestQuality < MINIMUM_QUALITY) {
     return null;
   }
   return {
     place,
     nameIndex: qualities.indexOf(bestQuality),
-    score: bestQuality + IMPORTANCE_WEIGHT * place.importance,
+    score: bestQuality * (1 + place.importance),
   };
 }

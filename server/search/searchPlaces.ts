@@ -8,7 +8,7 @@ import { findCandidates } from './findCandidates';
 import { findCorrections } from './findCorrections';
 import { formatResult, type GeocodeResult } from './formatResult';
 import type { PlaceRow } from './PlaceRow';
-import { createStrictWords, type QueryWord, relaxWord } from './QueryWord';
+import { createStrictWords, isCorrectable, type QueryWord, relaxWord } from './QueryWord';
 import { type PlaceMatch, scorePlace } from './scorePlace';
 
 export interface SearchRequest {
@@ -18,31 +18,28 @@ export interface SearchRequest {
 }
 
 /** No name with its qualifiers has more words, and the cost of a query grows with their square. */
-const MAXIMUM_WORD_COUNT = 20;
-/** The score of a hamlet's complete name. Below it, the query may be a misspelling. */
-const SUFFICIENT_SCORE = 1.15;
-/** Sources put the centre of one town kilometres apart, but two shops of a chain can be close. */
-const DUPLICATE_SETTLEMENT_DISTANCE_M = 3000;
-const DUPLICATE_FEATURE_DISTANCE_M = 150;
+const MAXIMUM_WORD_COUNT = 16;
+/** The score of a small town's incomplete name. Below it, the query may be a misspelling. */
+const SUFFICIENT_SCORE = 1.1;
+/** Matches below this fraction of the best score are omitted. */
+const MINIMUM_RELATIVE_SCORE = 0.4;
 
 function isSamePlace(first: PlaceRow, second: PlaceRow): boolean {
-  const maximumDistanceM =
-    first.isCountryInLabel && second.isCountryInLabel
-      ? DUPLICATE_SETTLEMENT_DISTANCE_M
-      : DUPLICATE_FEATURE_DISTANCE_M;
   const firstNames = first.searchNames.slice(0, first.primaryNameCount);
   const secondNames = second.searchNames.slice(0, second.primaryNameCount);
   return (
     firstNames.some((name) => secondNames.includes(name)) &&
-    computeSphericalDistanceM(first, second) <= maximumDistanceM
+    computeSphericalDistanceM(first, second) <= Math.min(first.extentM, second.extentM)
   );
 }
 
 function selectBestMatches(matches: readonly PlaceMatch[], limit: number): PlaceMatch[] {
+  const minimumScore = MINIMUM_RELATIVE_SCORE * Math.max(...matches.map(({ score }) => score));
   const bestMatches: PlaceMatch[] = [];
   for (const match of matches.toSorted((first, second) => second.score - first.score)) {
     if (
       bestMatches.length < limit &&
+      match.score >= minimumScore &&
       !bestMatches.some(({ place }) => isSamePlace(place, match.place))
     ) {
       bestMatches.push(match);
@@ -66,11 +63,8 @@ async function findMatches(pool: Pool, texts: string[], limit: number): Promise<
   if (strictMatches.some((match) => match.score >= SUFFICIENT_SCORE)) {
     return strictMatches;
   }
-  // Sequential, so that one request never holds more than one connection.
-  const relaxedWords: QueryWord[] = [];
-  for (const word of strictWords) {
-    relaxedWords.push(relaxWord(word, await findCorrections(pool, word.text)));
-  }
+  const corrections = await findCorrections(pool, texts.filter(isCorrectable));
+  const relaxedWords = strictWords.map((word) => relaxWord(word, corrections));
   return [...strictMatches, ...(await matchWords(pool, relaxedWords, limit))];
 }
 

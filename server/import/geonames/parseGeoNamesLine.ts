@@ -1,9 +1,9 @@
 import { CAPITAL_POPULATION_FACTOR, computeImportance } from '../importance';
-import { parseCountryCode, type Place } from '../Place';
+import { EXTENTS_M, parseCountryCode, type Place } from '../Place';
 import { abbreviateRegion, findRegionName } from './regions';
 
 const COLUMN_COUNT = 19;
-const COLUMN_INDEXES = {
+export const COLUMN_INDEXES = {
   name: 1,
   asciiName: 2,
   alternateNames: 3,
@@ -17,7 +17,9 @@ const COLUMN_INDEXES = {
   population: 14,
 } as const;
 
-const MAXIMUM_POPULATION = 1e11;
+const FEATURE_CLASSES = { region: 'A', building: 'S' };
+const CAPITAL_FEATURE_CODE = 'PPLC';
+
 /** Ranks a region below the city that it is named after. */
 const REGION_POPULATION_FACTOR = 0.01;
 /** GeoNames writes automatic romanizations, such as "lndn", in lower case. Nobody types them. */
@@ -34,20 +36,32 @@ function getCell(cells: readonly string[], column: ColumnName): string {
   return unquoteCell(cells[COLUMN_INDEXES[column]].trim());
 }
 
-function parseNumber(column: ColumnName, text: string, maximum: number): number {
+function parseAngleDeg(cells: readonly string[], column: ColumnName, maximum: number): number {
+  const text = getCell(cells, column);
   if (!/^[-+]?[\d.]+(e[-+]?\d+)?$/i.test(text) || !(Math.abs(Number(text)) <= maximum)) {
     throw new Error(`${column} must be a number in [-${maximum}, ${maximum}], received "${text}"`);
   }
   return Number(text);
 }
 
+/** Many names in Arabic script end with an Arabic comma and a region, which is removed. */
+function parseAlternateNames(cell: string): string[] {
+  const names = cell.split(',').filter((name) => !AUTOMATIC_ROMANIZATION.test(name));
+  return names.map((name) => name.split('،')[0]);
+}
+
 function parseImportance(cells: readonly string[]): number {
   const populationText = getCell(cells, 'population') || '0';
-  const population = parseNumber('population', populationText, MAXIMUM_POPULATION);
-  if (getCell(cells, 'featureCode') === 'PPLC') {
+  if (!/^-?\d+$/.test(populationText)) {
+    throw new Error(
+      `population must be an integer without separators, received "${populationText}"`,
+    );
+  }
+  const population = Number(populationText);
+  if (getCell(cells, 'featureCode') === CAPITAL_FEATURE_CODE) {
     return computeImportance(population * CAPITAL_POPULATION_FACTOR);
   }
-  const isRegion = getCell(cells, 'featureClass') === 'A';
+  const isRegion = getCell(cells, 'featureClass') === FEATURE_CLASSES.region;
   return computeImportance(isRegion ? population * REGION_POPULATION_FACTOR : population);
 }
 
@@ -62,21 +76,23 @@ export function parseGeoNamesLine(line: string): Place | null {
   }
   const name = getCell(cells, 'name');
   if (name === '') {
-    throw new Error('name is empty');
+    throw new Error('name (column 2) is empty');
   }
   const countryCode = getCell(cells, 'countryCode').toUpperCase();
   const regionCode = getCell(cells, 'admin1Code');
   const regionName = findRegionName(countryCode, regionCode);
   const countyName = findRegionName(countryCode, regionCode, getCell(cells, 'admin2Code'));
   return {
-    lat: parseNumber('latitude', getCell(cells, 'latitude'), 90),
-    lon: parseNumber('longitude', getCell(cells, 'longitude'), 180),
+    lat: parseAngleDeg(cells, 'latitude', 90),
+    lon: parseAngleDeg(cells, 'longitude', 180),
     primaryNames: [name, getCell(cells, 'asciiName') || name],
-    alternateNames: getCell(cells, 'alternateNames')
-      .split(',')
-      .filter((alternateName) => !AUTOMATIC_ROMANIZATION.test(alternateName)),
+    alternateNames: parseAlternateNames(getCell(cells, 'alternateNames')),
     localizedNames: {},
     importance: parseImportance(cells),
+    extentM:
+      getCell(cells, 'featureClass') === FEATURE_CLASSES.building
+        ? EXTENTS_M.feature
+        : EXTENTS_M.locality,
     isAddress: false,
     labelAreas: regionName === undefined ? [] : [regionName],
     qualifiers: [abbreviateRegion(regionCode, regionName), countyName ?? ''],

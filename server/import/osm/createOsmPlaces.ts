@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import { computeImportance } from '../importance';
-import { parseCountryCode, type Place } from '../Place';
+import { EXTENTS_M, parseCountryCode, type Place } from '../Place';
 import {
   computeOsmImportance,
   getAddress,
@@ -52,6 +52,13 @@ function describeSurroundings(feature: OsmFeature): Surroundings {
   };
 }
 
+function getExtentM(tags: OsmTags): number {
+  if (tags.place) {
+    return EXTENTS_M.locality;
+  }
+  return tags.highway ? EXTENTS_M.street : EXTENTS_M.feature;
+}
+
 /** A feature gives a place for its name and another for its address. */
 export function createOsmPlaces(feature: OsmFeature): Place[] {
   const { tags, lat, lon } = feature;
@@ -66,6 +73,7 @@ export function createOsmPlaces(feature: OsmFeature): Place[] {
       alternateNames: listAlternateNames(tags),
       localizedNames: getLocalizedNames(tags),
       importance: computeOsmImportance(tags),
+      extentM: getExtentM(tags),
       isAddress: false,
     });
   }
@@ -76,6 +84,7 @@ export function createOsmPlaces(feature: OsmFeature): Place[] {
       alternateNames: [],
       localizedNames: {},
       importance: computeImportance(0),
+      extentM: EXTENTS_M.feature,
       isAddress: true,
     });
   }

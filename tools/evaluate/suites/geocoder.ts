@@ -26,7 +26,7 @@ const MINIMUM_PERCENTS: Readonly<Partial<Record<string, number>>> = {
   localized_city: 88,
 };
 const GENERATED_CASE_COUNT = 500;
-const GENERATED_CASE_SEED = 1;
+const GENERATED_CASE_SEED = 100;
 
 function readSearchCases(filePath: string): SearchCase[] {
   return readCsv(filePath).map((row) => ({
