@@ -11,12 +11,15 @@ import { Touchable } from './Touchable';
 
 interface SegmentedControlProps<Value> extends SelectionProps<Value> {
   readonly disabledValues?: readonly Value[];
+  /** Sizes each segment by its label instead of equally, for a narrow control. */
+  readonly fitsLabels?: boolean;
 }
 
 export function SegmentedControl<Value>({
   options,
   selectedValue,
   disabledValues = [],
+  fitsLabels = false,
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const { colors } = useAppTheme();
@@ -40,7 +43,7 @@ export function SegmentedControl<Value>({
             onPress={() => onSelect(value)}
             style={[
               styles.segment,
-              !isStacked && styles.equalWidth,
+              !isStacked && (fitsLabels ? styles.labelWidth : styles.equalWidth),
               index > 0 && separatorStyle,
               { borderColor: colors.outline },
               isSelected && { backgroundColor: colors.primaryContainer },
@@ -74,6 +77,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   startSeparator: { borderStartWidth: 1 },
   topSeparator: { borderTopWidth: 1 },
   label: { flexShrink: 1 },
