@@ -12,12 +12,13 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   const phone = await openPrecisePosition(openApp);
   const { page, simulator, t } = phone;
   await captureScreen('searching');
-  await advanceSeconds(phone, 1);
+  await advanceSeconds(phone, 2);
   await captureScreen('reading-orbits');
   await enterCaster(phone);
   await captureScreen('corrections');
   await pressButton(phone, 'gnss.form.connect');
   await advanceSeconds(phone, 5);
+  await page.getByText(t('gnss.accuracy'), { exact: true }).scrollIntoViewIfNeeded();
   await captureScreen('float');
   await simulator.advanceTime(15_000);
   await captureScreen('fixed');

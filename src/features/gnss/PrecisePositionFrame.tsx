@@ -9,12 +9,12 @@ import { Icon } from '../../ui/components/Icon';
 import { InlineButton } from '../../ui/components/InlineButton';
 import { UNKNOWN_VALUE } from '../../ui/components/Reading';
 import { Touchable } from '../../ui/components/Touchable';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 
 function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
   const { gnss } = useRuntime();

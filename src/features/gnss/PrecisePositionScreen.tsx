@@ -22,6 +22,9 @@ import { StatusBanner } from './status/StatusBanner';
 import { UnsupportedView } from './status/UnsupportedView';
 import { useStreamLabel } from './status/useStreamLabel';
 
+/** Beyond this distance, the atmosphere above the base differs too much from that above the rover. */
+const DISTANT_BASE_M = 50_000;
+
 function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
@@ -35,23 +38,26 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
       <StatusBanner state={state} positionState={positionState} />
       <SkyPlot satellites={satellites} />
       {satellites.length > 0 && <SignalChart satellites={satellites} />}
-      <ListGroup>
-        <ListRow
-          icon="access-point"
-          title={t('gnss.corrections.title')}
-          value={correctionLabel}
-          hasChevron
-          onPress={() => navigation.navigate('Corrections')}
-        />
-        {baselineM !== null && (
+      <View>
+        <ListGroup>
           <ListRow
-            icon="radio-tower"
-            title={t('gnss.corrections.baseline')}
-            value={formatter.formatDistance(baselineM).text}
+            icon="access-point"
+            title={t('gnss.corrections.title')}
+            value={correctionLabel}
+            hasChevron
+            onPress={() => navigation.navigate('Corrections')}
           />
-        )}
-      </ListGroup>
-      <ReceiverSection state={state} />
+          {baselineM !== null && (
+            <ListRow
+              icon="radio-tower"
+              title={t('gnss.corrections.baseline')}
+              subtitle={baselineM > DISTANT_BASE_M ? t('gnss.corrections.distantBase') : undefined}
+              value={formatter.formatDistance(baselineM).text}
+            />
+          )}
+        </ListGroup>
+        <ReceiverSection state={state} />
+      </View>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { Unsubscribe } from '../../services/Unsubscribe';
-import type { CorrectionSource } from '../../store/correctionSource';
+import type { CorrectionSource, ExternalReceiver } from '../../store/correctionSource';
 import type { BaseRuntime } from '../BaseRuntime';
 import { writeCasterPassword } from './casterPassword';
 import { EphemerisCache } from './EphemerisCache';
@@ -62,6 +62,14 @@ export class GnssReceiver {
 
   reconnectToCaster(): void {
     this.session?.restartCorrections();
+  }
+
+  saveExternalReceiver(receiver: ExternalReceiver): void {
+    const previousSession = this.session;
+    this.runtime.store.externalReceiver.setValue(receiver);
+    if (this.session === previousSession && receiver.enabled) {
+      this.restartSession();
+    }
   }
 
   restartSession(): void {

@@ -27,9 +27,12 @@ const EPHEMERIS_TYPES = { gps: 1019, glonass: 1020, beidou: 1042, qzss: 1044, ga
 const GALILEO_ACCURACY_INDEX = 100;
 
 export function encodeFrame(payload: Uint8Array): Uint8Array {
-  const bytes = [FRAME_PREAMBLE, payload.length >> 8, payload.length, ...payload];
-  const crc = computeCrc24q(Uint8Array.from(bytes));
-  return Uint8Array.from([...bytes, crc >> 16, crc >> 8, crc]);
+  const frame = new Uint8Array(payload.length + 6);
+  frame.set([FRAME_PREAMBLE, payload.length >> 8, payload.length]);
+  frame.set(payload, 3);
+  const crc = computeCrc24q(frame.subarray(0, -3));
+  frame.set([crc >> 16, crc >> 8, crc], frame.length - 3);
+  return frame;
 }
 
 /** The payload of message 1005. */

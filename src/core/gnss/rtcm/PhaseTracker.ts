@@ -10,6 +10,7 @@ const ROLLOVER_CYCLES = 1500;
 interface PhaseHistory {
   readonly time: GpsTime;
   readonly lockTime: LockTime;
+  readonly isLegacy: boolean;
   readonly phaseMinusCodeCycles: number | undefined;
 }
 
@@ -32,17 +33,20 @@ export class PhaseTracker {
 
   /** The first phase of a signal counts as a slip, because its earlier lock is unknown. */
   createObservation(record: SignalRecord, time: GpsTime): Observation {
-    const { lockTime, phaseMinusCodeCycles, ...fields } = record;
+    const { lockTime, isLegacy, phaseMinusCodeCycles, ...fields } = record;
     if (fields.carrierPhaseCycles === null) {
       return { ...fields, hasCycleSlip: false };
     }
     const key = record.satelliteId + record.signalCode;
     const previous = this.histories.get(key);
-    const isContinuous = previous !== undefined && isLockContinuous(previous, lockTime, time);
+    // The two message formats can differ by whole cycles.
+    const isContinuous =
+      previous?.isLegacy === isLegacy && isLockContinuous(previous, lockTime, time);
     const rolloverCycles = isContinuous ? computeRolloverCycles(previous, record) : 0;
     this.histories.set(key, {
       time,
       lockTime,
+      isLegacy,
       phaseMinusCodeCycles:
         phaseMinusCodeCycles === undefined ? undefined : phaseMinusCodeCycles + rolloverCycles,
     });

@@ -31,6 +31,7 @@ export type RtcmEvent = EpochEvent | EphemerisMessage | StationMessage | Glonass
 /** Converts the bytes of one RTCM 3 stream to whole epochs, ephemerides and station data. */
 export class RtcmDecoder {
   private readonly splitter = new FrameSplitter();
+  private readonly msmSatelliteIds = new Set<SatelliteId>();
   private phaseTracker = new PhaseTracker();
   private station: StationMessage | null = null;
   private observingStationId: number | null = null;
@@ -63,11 +64,16 @@ export class RtcmDecoder {
     return [message];
   }
 
+  private resetSignalHistory(): void {
+    this.phaseTracker = new PhaseTracker();
+    this.msmSatelliteIds.clear();
+  }
+
   private setStation(station: StationMessage): void {
     const previousPositionM = this.station?.positionEcefM ?? station.positionEcefM;
     // A network can substitute another station under the same ID. Its phases are unrelated.
     if (computeNorm(subtractVectors(station.positionEcefM, previousPositionM)) > 0) {
-      this.phaseTracker = new PhaseTracker();
+      this.resetSignalHistory();
     }
     this.station = computeNorm(station.positionEcefM) >= MINIMUM_STATION_RADIUS_M ? station : null;
   }
@@ -86,11 +92,17 @@ export class RtcmDecoder {
     const events = isSameStation && isSameEpoch ? [] : this.finishEpoch();
     if (!isSameStation) {
       this.observingStationId = stationId;
-      this.phaseTracker = new PhaseTracker();
+      this.resetSignalHistory();
     }
     this.pendingEpoch ??= { time, records: new Map() };
     for (const record of records) {
-      this.pendingEpoch.records.set(record.satelliteId + record.signalCode, record);
+      if (!record.isLegacy) {
+        this.msmSatelliteIds.add(record.satelliteId);
+      }
+      // Many stations send each satellite in both formats, of which the MSM is the more precise.
+      if (!record.isLegacy || !this.msmSatelliteIds.has(record.satelliteId)) {
+        this.pendingEpoch.records.set(record.satelliteId + record.signalCode, record);
+      }
     }
     return isLastOfEpoch ? [...events, ...this.finishEpoch()] : events;
   }

@@ -18,7 +18,9 @@ export interface DecodingContext {
 /** An observation before it is compared with the previous one of its signal. */
 export interface SignalRecord extends Omit<Observation, 'hasCycleSlip'> {
   readonly lockTime: LockTime;
-  /** Messages 1004 and 1012 only: the transmitted difference, which rolls over. */
+  /** True for messages 1004 and 1012, false for an MSM. */
+  readonly isLegacy: boolean;
+  /** With `isLegacy`: the transmitted difference, which rolls over. */
   readonly phaseMinusCodeCycles?: number;
 }
 

@@ -73,6 +73,7 @@ function readSatellite(reader: BitReader, constellation: LegacyConstellation): S
         pseudorangeM: addOptional(rangeM, codeOffsetM),
         carrierPhaseCycles: convertToCycles(addOptional(rangeM, phaseOffsetM), frequencyHz),
         phaseMinusCodeCycles: convertToCycles(phaseOffsetM, frequencyHz) ?? undefined,
+        isLegacy: true,
         dopplerHz: null,
         cn0DbHz,
         hasHalfCycleAmbiguity: false,

@@ -140,6 +140,7 @@ export function decodeMsm(
         cn0DbHz: fine.cn0DbHz,
         hasHalfCycleAmbiguity: fine.hasHalfCycleAmbiguity,
         lockTime: fine.lockTime,
+        isLegacy: false,
       },
     ];
   });

@@ -19,7 +19,7 @@ export function ExternalReceiverScreen(): ReactElement {
     initialDraft: { enabled: true, host: '', ...receiver, port: String(receiver?.port ?? '') },
     schema: externalReceiverSchema,
     stream: receiverStream,
-    saveValue: async (value) => store.externalReceiver.setValue(value),
+    saveValue: async (value) => gnss.saveExternalReceiver(value),
   });
   return (
     <ConnectionScreen

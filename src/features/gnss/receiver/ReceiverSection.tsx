@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { GnssState } from '../../../runtime/gnss/GnssState';
 import { Icon } from '../../../ui/components/Icon';
@@ -37,7 +36,7 @@ export function ReceiverSection({ state }: { readonly state: GnssState }): React
   const streamLabel = useStreamLabel(state.receiverStream);
   const isPhone = state.receiverStream.status === 'off';
   return (
-    <View>
+    <>
       <SectionHeader
         title={t(isPhone ? 'gnss.capabilities.phone' : 'gnss.capabilities.external')}
       />
@@ -63,6 +62,6 @@ export function ReceiverSection({ state }: { readonly state: GnssState }): React
           onPress={() => navigation.navigate('ExternalReceiver')}
         />
       </ListGroup>
-    </View>
+    </>
   );
 }

@@ -7,12 +7,11 @@ import { useAgeMs } from '../../../ui/hooks/useTicks';
 export function useStreamLabel(stream: StreamState): string {
   const { t, formatter } = useLocalization();
   const ageMs = useAgeMs(stream.status === 'receiving' ? stream.timestampMs : 0);
+  // The lower limit keeps a healthy stream from alternating between 0 s and 1 s.
+  const duration = formatter.formatDuration(Math.max(ageMs, MS_PER_SECOND)).text;
   switch (stream.status) {
     case 'receiving':
-      // The lower limit keeps a healthy stream from alternating between "now" and "1 s ago".
-      return t('gnss.stream.receiving', {
-        age: formatter.formatAge(Math.max(ageMs, MS_PER_SECOND)),
-      });
+      return t('gnss.stream.receiving', { age: t('units.ago', { duration }) });
     case 'failed':
       return t(stream.willRetry ? 'gnss.stream.reconnecting' : 'gnss.stream.failed');
     default:

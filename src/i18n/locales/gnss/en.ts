@@ -36,7 +36,7 @@ export const en = {
   },
   noOrbits: {
     title: 'No satellite orbits yet',
-    message: 'The receiver isn’t sharing them. A correction service can send them.',
+    message: 'The receiver has shared none. A correction service can send them.',
     withCorrections: 'Your mountpoint hasn’t sent any. Add an orbit mountpoint.',
     action: 'Set up',
   },
@@ -60,7 +60,7 @@ export const en = {
     unknown: 'Not yet',
     rawSignals: {
       title: 'Raw signals',
-      description: 'Let the app work out its own position',
+      description: 'The app computes its own fix',
     },
     dualFrequency: {
       title: 'Dual frequency',
@@ -87,6 +87,7 @@ export const en = {
     enable: 'Use corrections',
     description: 'Can sharpen your position to a few centimetres. Needs a connection.',
     baseline: 'Base station distance',
+    distantBase: 'Too far for centimetres. Choose a nearer mountpoint.',
     lost: 'Corrections lost.',
     lostWithAccuracy: 'Corrections lost. Now {{accuracy}}.',
   },

@@ -39,7 +39,7 @@ export const es: Translation<typeof en> = {
   },
   noOrbits: {
     title: 'Aún no hay órbitas',
-    message: 'El receptor no las facilita. Un servicio de correcciones puede enviarlas.',
+    message: 'El receptor no ha facilitado ninguna. Un servicio de correcciones puede enviarlas.',
     withCorrections: 'Tu punto de montaje no ha enviado ninguna. Añade uno de órbitas.',
     action: 'Configurar',
   },
@@ -90,6 +90,7 @@ export const es: Translation<typeof en> = {
     enable: 'Usar correcciones',
     description: 'Pueden afinar tu posición a pocos centímetros. Requieren conexión.',
     baseline: 'Distancia a la base',
+    distantBase: 'Demasiado lejos para el centímetro. Elige un punto de montaje más cercano.',
     lost: 'Correcciones perdidas.',
     lostWithAccuracy: 'Correcciones perdidas. Ahora {{accuracy}}.',
   },

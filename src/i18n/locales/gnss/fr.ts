@@ -39,7 +39,7 @@ export const fr: Translation<typeof en> = {
   },
   noOrbits: {
     title: 'Pas encore d’orbites',
-    message: 'Le récepteur ne les fournit pas. Un service de corrections peut les envoyer.',
+    message: 'Le récepteur n’en a fourni aucune. Un service de corrections peut les envoyer.',
     withCorrections: 'Votre point de montage n’en a pas envoyé. Ajoutez-en un pour les orbites.',
     action: 'Configurer',
   },
@@ -90,6 +90,7 @@ export const fr: Translation<typeof en> = {
     enable: 'Utiliser les corrections',
     description: 'Peut affiner votre position à quelques centimètres. Connexion requise.',
     baseline: 'Distance à la base',
+    distantBase: 'Trop loin pour le centimètre. Choisissez un point de montage plus proche.',
     lost: 'Corrections perdues.',
     lostWithAccuracy: 'Corrections perdues. Précision : {{accuracy}}.',
   },

@@ -1,0 +1,27 @@
+import { createSecretStorage } from './createSecretStorage';
+
+function createKeychain(writeResult = {}) {
+  return {
+    ACCESSIBLE: { WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'AccessibleWhenUnlockedThisDeviceOnly' },
+    STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
+    getGenericPassword: async () => false,
+    setGenericPassword: jest.fn(async () => writeResult),
+  };
+}
+
+test('restricts a secret to this device', async () => {
+  const keychain = createKeychain();
+  await createSecretStorage(keychain).writeSecret('casterCredentials', 'secret');
+  expect(keychain.setGenericPassword.mock.calls[0][2].accessible).toMatch(/ThisDeviceOnly$/);
+});
+
+test('reads a missing secret as null', async () => {
+  expect(await createSecretStorage(createKeychain()).readSecret('casterCredentials')).toBeNull();
+});
+
+test('rejects when the keychain declines a write', async () => {
+  const storage = createSecretStorage(createKeychain(false));
+  await expect(storage.writeSecret('casterCredentials', 'secret')).rejects.toThrow(
+    'casterCredentials',
+  );
+});
