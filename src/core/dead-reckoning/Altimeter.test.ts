@@ -1,0 +1,65 @@
+import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
+import { convertToPressureHpa, expectWithin } from '../../../test/support/trailFixtures';
+import { Altimeter, computeFloorChange } from './Altimeter';
+
+const THREE_HOURS_S = 3 * 3600;
+const NOISE_HPA = 0.015;
+
+function readAltimeter(durationS, getPressureHpa, altimeter = new Altimeter()) {
+  const noise = new NoiseGenerator(1);
+  let reading = null;
+  for (let timeS = 0; timeS <= durationS; timeS++) {
+    const pressureHpa = getPressureHpa(timeS) + noise.generateScalar(NOISE_HPA);
+    reading = altimeter.addSample({ timestampMs: timeS * 1000, pressureHpa });
+  }
+  return reading;
+}
+
+test('rejects a weather drift of 1 hPa in three hours', () => {
+  expectWithin(readAltimeter(THREE_HOURS_S, (timeS) => 1000 - timeS / THREE_HOURS_S).heightM, 0, 1);
+});
+
+test('measures a climb during a weather drift', () => {
+  const reading = readAltimeter(
+    THREE_HOURS_S,
+    (timeS) => convertToPressureHpa(timeS > 5000 ? 6 : 0) + timeS / THREE_HOURS_S,
+  );
+  expectWithin(reading.heightM, 6, 1);
+});
+
+test('measures a walk up a 3% slope', () => {
+  expectWithin(readAltimeter(600, (timeS) => convertToPressureHpa(0.04 * timeS)).heightM, 24, 1);
+});
+
+test('ignores a stale first sample', () => {
+  expectWithin(readAltimeter(10, (timeS) => (timeS === 0 ? 997 : 1000)).heightM, 0, 0.5);
+});
+
+test.each([0, NaN, 101_325])('ignores a pressure of %d hPa', (pressureHpa) => {
+  expect(readAltimeter(10, () => pressureHpa)).toBeNull();
+});
+
+test.each([
+  { gapS: 60, changeM: 6, expectedHeightM: 6 },
+  { gapS: THREE_HOURS_S, changeM: 8, expectedHeightM: 0 },
+  { gapS: THREE_HOURS_S, changeM: 60, expectedHeightM: 60 },
+])(
+  'reads $changeM m across a gap of $gapS s as $expectedHeightM m',
+  ({ gapS, changeM, expectedHeightM }) => {
+    const altimeter = new Altimeter({ heightM: 0, pressureAltitudeM: 0 }, gapS * 1000);
+    expectWithin(
+      readAltimeter(5, () => convertToPressureHpa(changeM), altimeter).heightM,
+      expectedHeightM,
+      0.5,
+    );
+  },
+);
+
+test.each([
+  [-1.4, 3, 0],
+  [-4.5, 3, -2],
+  [4.5, 3, 2],
+  [9, 4.5, 2],
+])('converts %d m at %d m a floor to %i floors', (heightChangeM, floorHeightM, expected) => {
+  expect(computeFloorChange(heightChangeM, floorHeightM)).toBe(expected);
+});

@@ -1,0 +1,102 @@
+import { normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
+import { invertQuaternion, rotateVector } from '../math/quaternion';
+import {
+  computeDotProduct,
+  interpolateVectors,
+  normalizeVector,
+  type Vector3,
+} from '../math/vector3';
+import { CircularMean } from './CircularMean';
+import type { GaitCycle } from './GaitCycle';
+
+const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
+
+/** The means cover about the last 20 steps. */
+const DECAY_PER_STEP = 0.95;
+/** The mean tilt of a step in a swinging hand stays within this limit. */
+const MINIMUM_TILT_COSINE = Math.cos(toRadians(40));
+/** A phone on a limb exceeds 0.4 rad/s about one axis; one on the trunk or at the ear does not. */
+const MINIMUM_SWING_RAD2_PER_S2 = 0.4 ** 2;
+/** The surge has a concentration of 0.85 in a pocket, 0.5 at the ear and 0.15 in a swinging hand. */
+const MINIMUM_SURGE_CONCENTRATION = 0.35;
+const MINIMUM_POCKET_SURGE_CONCENTRATION = 0.6;
+/** Only a phone that is fixed to the trunk, as in a backpack, reaches this concentration. */
+const MINIMUM_RIGID_SURGE_CONCENTRATION = 0.95;
+const MINIMUM_RELIABLE_STEP_COUNT = 8;
+
+/** Returns the angle in [-90, 90) from `bearingDeg` to the nearer end of the axis at `axisDeg`. */
+function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
+  return normalizeSignedDegrees(2 * (axisDeg - bearingDeg)) / 2;
+}
+
+/** A period in which the phone keeps its attitude on the body, and what the gait reveals in it. */
+export class CarryPosition {
+  /** A device axis that is horizontal in this position. */
+  private readonly referenceAxis: Vector3;
+  // The means are relative to the bearing of `referenceAxis`.
+  private readonly surgeOffset = new CircularMean(DECAY_PER_STEP);
+  private readonly doubledSwingOffset = new CircularMean(DECAY_PER_STEP);
+  private readonly swingApexOffset = new CircularMean(DECAY_PER_STEP);
+  private deviceUp: Vector3;
+  private stepCount = 0;
+
+  constructor(firstCycle: GaitCycle) {
+    this.referenceAxis = rotateVector(invertQuaternion(firstCycle.deviceToEnu), NORTH);
+    this.deviceUp = firstCycle.deviceUp;
+  }
+
+  matchesCycle(cycle: GaitCycle): boolean {
+    return computeDotProduct(cycle.deviceUp, this.deviceUp) >= MINIMUM_TILT_COSINE;
+  }
+
+  addCycle(cycle: GaitCycle): void {
+    const yawDeg = this.computeYawDeg(cycle);
+    this.surgeOffset.addAngle(cycle.surge.bearingDeg - yawDeg, Math.sqrt(cycle.surge.weight));
+    this.doubledSwingOffset.addAngle(2 * (cycle.swing.bearingDeg - yawDeg), cycle.swing.weight);
+    this.swingApexOffset.addAngle(cycle.swingApex.bearingDeg - yawDeg, cycle.swingApex.weight);
+    this.stepCount++;
+    const weight = Math.max(1 / this.stepCount, 1 - DECAY_PER_STEP);
+    this.deviceUp = normalizeVector(interpolateVectors(this.deviceUp, cycle.deviceUp, weight));
+  }
+
+  getStepCount(): number {
+    return this.stepCount;
+  }
+
+  /** Returns a bearing that turns with the body and differs from the course by a constant. */
+  computeYawDeg(cycle: GaitCycle): number {
+    const { x, y } = rotateVector(cycle.deviceToEnu, this.referenceAxis);
+    return toDegrees(Math.atan2(x, y));
+  }
+
+  isGaitCourseReliable(): boolean {
+    return (
+      this.stepCount >= MINIMUM_RELIABLE_STEP_COUNT &&
+      (this.isSwinging() || this.surgeOffset.getConcentration() >= MINIMUM_SURGE_CONCENTRATION)
+    );
+  }
+
+  isRigidlyCarried(): boolean {
+    return this.surgeOffset.getConcentration() >= MINIMUM_RIGID_SURGE_CONCENTRATION;
+  }
+
+  /** Returns the course at `cycle` according to the gait alone. */
+  computeGaitCourseDeg(cycle: GaitCycle): number {
+    const yawDeg = this.computeYawDeg(cycle);
+    const surgeDeg = yawDeg + this.surgeOffset.getMeanDeg();
+    if (!this.isSwinging()) {
+      return surgeDeg;
+    }
+    const swingDeg = yawDeg + this.doubledSwingOffset.getMeanDeg() / 2;
+    if (this.surgeOffset.getConcentration() >= MINIMUM_POCKET_SURGE_CONCENTRATION) {
+      return surgeDeg + computeAngleToAxisDeg(surgeDeg, swingDeg) / 2;
+    }
+    // An arm's own acceleration masks the surge. It swings higher forward than backward.
+    const apexDeg = yawDeg + this.swingApexOffset.getMeanDeg();
+    return apexDeg + computeAngleToAxisDeg(apexDeg, swingDeg);
+  }
+
+  private isSwinging(): boolean {
+    return this.doubledSwingOffset.getMagnitude() >= MINIMUM_SWING_RAD2_PER_S2;
+  }
+}

@@ -1,0 +1,87 @@
+import { normalizeDegrees, normalizeSignedDegrees } from '../math/angles';
+import { computeHeadingDeg } from '../orientation/heading';
+import { CarryPosition } from './CarryPosition';
+import type { GaitCycle } from './GaitCycle';
+
+// A phone whose screen is being read, as components of the vertical in device axes: at most 70° of
+// tilt, 30° of roll, and 20° of pitch with the top edge down.
+const MINIMUM_VIEWED_UP_Z = 0.35;
+const MAXIMUM_VIEWED_UP_X = 0.5;
+const MINIMUM_VIEWED_UP_Y = -0.35;
+
+/** The phone still moves during this many steps on either side of a change of position. */
+const TRANSITION_STEP_COUNT = 2;
+
+// The gait is less precise than the other two sources, so it only overrides a gross error.
+const MAXIMUM_VIEWED_DISAGREEMENT_DEG = 60;
+const MAXIMUM_CARRIED_DISAGREEMENT_DEG = 25;
+
+function isScreenViewed({ deviceUp }: GaitCycle): boolean {
+  return (
+    deviceUp.z >= MINIMUM_VIEWED_UP_Z &&
+    Math.abs(deviceUp.x) <= MAXIMUM_VIEWED_UP_X &&
+    deviceUp.y >= MINIMUM_VIEWED_UP_Y
+  );
+}
+
+/**
+ * Finds the direction of travel. A viewed phone points along it. A phone that is put away during a
+ * walk inherits the earlier course. Otherwise the gait gives the direction.
+ */
+export class CourseEstimator {
+  private position: CarryPosition | null = null;
+  /** The courses of the last steps, oldest first. Empty after a stop. */
+  private recentCoursesDeg: number[] = [];
+  private inheritedCourseDeg: number | null = null;
+  /** The inherited course minus the yaw of `position`. */
+  private inheritedOffsetDeg: number | null = null;
+
+  /** Returns the course of the step, in [0, 360) clockwise from the orientation's north. */
+  addStep(cycle: GaitCycle): number {
+    if (cycle.intervalMs === null) {
+      this.recentCoursesDeg = [];
+      this.inheritedCourseDeg = null;
+    }
+    const courseDeg = normalizeDegrees(this.selectCourseDeg(cycle, this.updatePosition(cycle)));
+    this.recentCoursesDeg = [...this.recentCoursesDeg, courseDeg].slice(-TRANSITION_STEP_COUNT);
+    return courseDeg;
+  }
+
+  private updatePosition(cycle: GaitCycle): CarryPosition {
+    if (this.position === null || !this.position.matchesCycle(cycle)) {
+      this.position = new CarryPosition(cycle);
+      this.inheritedCourseDeg = this.recentCoursesDeg.at(0) ?? null;
+      this.inheritedOffsetDeg = null;
+      this.recentCoursesDeg = [];
+    }
+    this.position.addCycle(cycle);
+    if (
+      this.inheritedCourseDeg !== null &&
+      this.position.getStepCount() <= TRANSITION_STEP_COUNT + 1
+    ) {
+      this.inheritedOffsetDeg = this.inheritedCourseDeg - this.position.computeYawDeg(cycle);
+    }
+    return this.position;
+  }
+
+  private selectCourseDeg(cycle: GaitCycle, position: CarryPosition): number {
+    const gaitCourseDeg = position.computeGaitCourseDeg(cycle);
+    const isContradicted = (courseDeg: number, limitDeg: number): boolean =>
+      position.isGaitCourseReliable() &&
+      Math.abs(normalizeSignedDegrees(courseDeg - gaitCourseDeg)) > limitDeg;
+
+    if (isScreenViewed(cycle)) {
+      const headingDeg = computeHeadingDeg(cycle.deviceToEnu);
+      const isFlatInBag =
+        position.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
+      return isFlatInBag ? gaitCourseDeg : headingDeg;
+    }
+    if (this.inheritedOffsetDeg !== null) {
+      const courseDeg = position.computeYawDeg(cycle) + this.inheritedOffsetDeg;
+      return isContradicted(courseDeg, MAXIMUM_CARRIED_DISAGREEMENT_DEG)
+        ? gaitCourseDeg
+        : courseDeg;
+    }
+    return gaitCourseDeg;
+  }
+}

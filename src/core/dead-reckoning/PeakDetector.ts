@@ -1,0 +1,64 @@
+import { MovingStatistics } from '../math/MovingStatistics';
+import { MS_PER_SECOND } from '../units/time';
+import { LowPassFilter } from './LowPassFilter';
+
+export interface AccelerationPeak {
+  readonly timestampMs: number;
+  /** Rise of the filtered norm from the preceding valley. */
+  readonly amplitudeMps2: number;
+}
+
+/** Passes the cadence of a walk and suppresses its second harmonic. */
+const CUTOFF_HZ = 2.5;
+/** Delay of the two filter stages at a walking cadence. */
+const FILTER_DELAY_MS = 200;
+/** A longer interval is a dropout. Limiting it keeps the filters from ringing afterwards. */
+const MAXIMUM_SAMPLE_INTERVAL_MS = 100;
+const BASELINE_TIME_CONSTANT_MS = 1000;
+const MINIMUM_PEAK_MPS2 = 0.1;
+/** The signal must rise and then fall by this much. */
+const HYSTERESIS_MPS2 = 0.6;
+/** A sprinter's cadence is 4 Hz. */
+const MINIMUM_PEAK_INTERVAL_MS = 250;
+
+/** Finds the peaks of the acceleration's norm, which does not depend on the phone's attitude. */
+export class PeakDetector {
+  private readonly firstStage = new LowPassFilter(CUTOFF_HZ);
+  private readonly secondStage = new LowPassFilter(CUTOFF_HZ);
+  private readonly baseline = new MovingStatistics(BASELINE_TIME_CONSTANT_MS);
+  private timestampMs = -Infinity;
+  private previousPeakTimestampMs = -Infinity;
+  private valleyMps2 = 0;
+  /** The highest value of the current rise. Null while the signal falls. */
+  private maximum: AccelerationPeak | null = null;
+
+  /** `timestampMs` must increase. Returns a peak about 300 ms after it occurred. */
+  addNorm(normMps2: number, timestampMs: number): AccelerationPeak | null {
+    const valueMps2 = this.filterNorm(normMps2, timestampMs);
+    const riseMps2 = valueMps2 - this.valleyMps2;
+    const { maximum } = this;
+    if (valueMps2 > MINIMUM_PEAK_MPS2 && riseMps2 > (maximum?.amplitudeMps2 ?? HYSTERESIS_MPS2)) {
+      this.maximum = { timestampMs: timestampMs - FILTER_DELAY_MS, amplitudeMps2: riseMps2 };
+    } else if (maximum === null) {
+      this.valleyMps2 = Math.min(this.valleyMps2, valueMps2);
+    } else if (riseMps2 < maximum.amplitudeMps2 - HYSTERESIS_MPS2) {
+      this.maximum = null;
+      if (maximum.timestampMs - this.previousPeakTimestampMs >= MINIMUM_PEAK_INTERVAL_MS) {
+        this.previousPeakTimestampMs = maximum.timestampMs;
+        this.valleyMps2 = valueMps2;
+        return maximum;
+      }
+    }
+    return null;
+  }
+
+  private filterNorm(normMps2: number, timestampMs: number): number {
+    const intervalS =
+      Math.min(timestampMs - this.timestampMs, MAXIMUM_SAMPLE_INTERVAL_MS) / MS_PER_SECOND;
+    this.timestampMs = timestampMs;
+    const firstStageMps2 = this.firstStage.filterValue(normMps2, intervalS);
+    const filteredMps2 = this.secondStage.filterValue(firstStageMps2, intervalS);
+    this.baseline.addValue(filteredMps2, timestampMs);
+    return filteredMps2 - this.baseline.getMean();
+  }
+}

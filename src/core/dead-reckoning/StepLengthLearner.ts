@@ -1,0 +1,61 @@
+import type { Step } from './Pedometer';
+import {
+  addPlaneVectors,
+  computeLengthM,
+  computePlaneDistanceM,
+  createPlaneVector,
+  type PlaneVector,
+  ZERO_PLANE_VECTOR,
+} from './planeVector';
+
+export const DEFAULT_STEP_LENGTH_M = 0.75;
+export const MINIMUM_STEP_LENGTH_M = 0.3;
+export const MAXIMUM_STEP_LENGTH_M = 1.5;
+
+const MINIMUM_BASELINE_STEP_COUNT = 70;
+/** Keeps the error that the two fixes cause near 10% of the baseline. */
+const BASELINE_STEPS_PER_ACCURACY_M = 14;
+/** Displacement divided by path length. On a winding path, course errors would bias the scale. */
+const MINIMUM_STRAIGHTNESS = 0.85;
+const LEARNING_RATE = 0.4;
+
+/** Learns the walker's typical step length from straight stretches between two fixes. */
+export class StepLengthLearner {
+  private startPosition: PlaneVector | null = null;
+  // Since `startPosition`, for a step length of 1 m.
+  private unitDisplacement = ZERO_PLANE_VECTOR;
+  private unitPathLength = 0;
+
+  addStep({ magneticCourseDeg, lengthFactor }: Step): void {
+    const unitStep = createPlaneVector(magneticCourseDeg, lengthFactor);
+    this.unitDisplacement = addPlaneVectors(this.unitDisplacement, unitStep);
+    this.unitPathLength += lengthFactor;
+  }
+
+  /** Returns `stepLengthM`, moved towards the measured length if the fix completes a stretch. */
+  addFix(position: PlaneVector, accuracyM: number, stepLengthM: number): number {
+    const requiredCount = Math.max(
+      MINIMUM_BASELINE_STEP_COUNT,
+      BASELINE_STEPS_PER_ACCURACY_M * accuracyM,
+    );
+    if (this.startPosition !== null && this.unitPathLength < requiredCount) {
+      return stepLengthM;
+    }
+    const unitDistance = computeLengthM(this.unitDisplacement);
+    const measuredM =
+      computePlaneDistanceM(position, this.startPosition ?? position) / unitDistance;
+    const isUsable =
+      unitDistance >= MINIMUM_STRAIGHTNESS * this.unitPathLength &&
+      measuredM >= MINIMUM_STEP_LENGTH_M &&
+      measuredM <= MAXIMUM_STEP_LENGTH_M;
+    this.startStretch(position);
+    return isUsable ? stepLengthM + LEARNING_RATE * (measuredM - stepLengthM) : stepLengthM;
+  }
+
+  /** Discards the current stretch. Call it after travel that the steps do not explain. */
+  startStretch(position: PlaneVector): void {
+    this.startPosition = position;
+    this.unitDisplacement = ZERO_PLANE_VECTOR;
+    this.unitPathLength = 0;
+  }
+}

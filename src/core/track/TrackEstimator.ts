@@ -1,0 +1,264 @@
+import { computeFloorChange, type PressureSample } from '../dead-reckoning/Altimeter';
+import { CameraOdometer, type CameraPose } from '../dead-reckoning/CameraOdometer';
+import { computeErrorFraction, Pedometer, type Step } from '../dead-reckoning/Pedometer';
+import {
+  addPlaneVectors,
+  computeLengthM,
+  createPlaneVector,
+  type PlaneVector,
+  rotatePlaneVector,
+} from '../dead-reckoning/planeVector';
+import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
+import type { LocationFix } from '../geodesy/LocationFix';
+import type { MotionSample } from '../orientation/MotionSample';
+import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
+import { FIX_TIMEOUT_MS } from './FixValidator';
+import { HeightIntegrator } from './HeightIntegrator';
+import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, growErrorM } from './positionError';
+import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
+import type { Trail } from './Trail';
+import { convertToTrailFrame } from './trailFrame';
+import type { TrailPoint } from './TrailPoint';
+
+/** One instant on the monotonic clock and on the wall clock. */
+export interface ClockReading {
+  readonly timestampMs: number;
+  readonly unixTimeMs: number;
+}
+
+export interface TrackStatus {
+  /** The trail's last point with the current height and source mode. */
+  readonly position: TrailPoint;
+  /** Floors above the start. Null without a barometer. */
+  readonly floorChange: number | null;
+  readonly state: TrackState;
+}
+
+const START_POINT: TrailPoint = {
+  eastM: 0,
+  northM: 0,
+  heightM: null,
+  accuracyM: 1,
+  unixTimeMs: null,
+  source: 'dr',
+  isAfterGap: false,
+};
+
+/** A longer time without any input means that the system suspended the app. */
+const MOTION_TIMEOUT_MS = 5000;
+/** An older fix, such as a cached one, does not describe the current position. */
+const MAXIMUM_FIX_AGE_MS = 5000;
+/** Farther than a walker gets in the 5 s between two fixes. */
+const MAXIMUM_FUSED_DISTANCE_M = 10;
+/** Steps count again this long after the last fix at vehicle speed, as in an underground car park. */
+const VEHICLE_TIMEOUT_MS = 10_000;
+
+/**
+ * Maintains a trail from the sensors. docs/accuracy/track.md has the method. An instance covers one
+ * uninterrupted recording: to pause, discard it, and to resume, create another on the same trail.
+ */
+export class TrackEstimator {
+  private readonly state: MutableTrackState;
+  private readonly pedometer = new Pedometer();
+  private readonly cameraOdometer = new CameraOdometer();
+  private readonly stepLengthLearner = new StepLengthLearner();
+  private readonly fixIntegrator: FixIntegrator;
+  private readonly heightIntegrator: HeightIntegrator;
+  private orientation: OrientationEstimate | null = null;
+  private timestampMs: number;
+  private distanceSinceFixM = 0;
+
+  /** An empty `trail` gets its start point. Any other trail continues after a gap. */
+  constructor(
+    private readonly trail: Trail,
+    state: TrackState,
+    private readonly startTime: ClockReading,
+  ) {
+    const { timestampMs, unixTimeMs } = startTime;
+    if (trail.getPointCount() === 0) {
+      trail.appendPoint({ ...START_POINT, unixTimeMs });
+    } else {
+      this.appendGap(state.unixTimeMs, unixTimeMs);
+    }
+    const anchorIndex = Math.min(state.anchorIndex, trail.getPointCount() - 1);
+    this.timestampMs = timestampMs;
+    this.state = { ...state, anchorIndex };
+    this.fixIntegrator = new FixIntegrator(trail, this.state);
+    this.heightIntegrator = new HeightIntegrator(trail, this.state);
+  }
+
+  /** `orientation` is the orientation filter's estimate after `samples`. */
+  addMotionSamples(samples: readonly MotionSample[], orientation: OrientationEstimate): void {
+    this.advanceTime(orientation.timestampMs);
+    this.orientation = orientation;
+    for (const step of this.pedometer.addSamples(samples, orientation)) {
+      if (!this.isInVehicle()) {
+        this.addStep(step, orientation);
+      }
+    }
+  }
+
+  addPressureSample(sample: PressureSample): void {
+    this.advanceTime(sample.timestampMs);
+    this.heightIntegrator.addPressureSample(sample, this.getUnixTimeMs());
+    if (this.isInVehicle()) {
+      return;
+    }
+    const hasMoved = this.heightIntegrator.recordVerticalTravel(this.getUnixTimeMs());
+    if (hasMoved && !this.isAnchored()) {
+      this.heightIntegrator.anchorAtKnownElevator();
+    }
+  }
+
+  /** Ignores a fix that is stale, repeated, an outlier, or has an accuracy of 15 m or worse. */
+  addFix(fix: LocationFix): void {
+    const { trail, state } = this;
+    if (!this.isFixUsable(fix)) {
+      return;
+    }
+    this.advanceTime(fix.timestampMs);
+    const effect = this.fixIntegrator.addFix(fix, this.getUnixTimeMs());
+    if (effect === 'rejected' || state.origin === null) {
+      return;
+    }
+    const point = trail.getLastPoint();
+    if (point.source === 'dr') {
+      const source = this.distanceSinceFixM > 0 ? 'fused' : 'gnss';
+      trail.setPoint(trail.getPointCount() - 1, { ...point, source });
+    }
+    this.distanceSinceFixM = 0;
+    this.heightIntegrator.addFix(fix);
+    const position = convertToTrailFrame(state.origin, fix);
+    if (effect === 'corrected' && state.learnsStepLength) {
+      state.stepLengthM = this.stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
+    } else {
+      this.stepLengthLearner.startStretch(position);
+    }
+  }
+
+  /** While poses arrive, their displacement replaces that of the steps. */
+  addCameraPose(pose: CameraPose): void {
+    const { orientation } = this;
+    if (orientation === null || this.isInVehicle()) {
+      return;
+    }
+    this.advanceTime(pose.timestampMs);
+    const displacement = this.cameraOdometer.addPose(pose, orientation.deviceToMagneticEnu);
+    if (displacement !== null) {
+      this.advancePosition(displacement, orientation);
+    }
+  }
+
+  updateSettings(settings: Partial<TrackSettings>): void {
+    Object.assign(this.state, settings);
+  }
+
+  getStatus(): TrackStatus {
+    const { altimeter, floorHeightM } = this.state;
+    const point = this.trail.getLastPoint();
+    return {
+      position: {
+        ...point,
+        heightM: altimeter?.heightM ?? point.heightM,
+        source: this.isAnchored() ? point.source : 'dr',
+      },
+      floorChange: altimeter === null ? null : computeFloorChange(altimeter.heightM, floorHeightM),
+      state: { ...this.state, unixTimeMs: this.getUnixTimeMs() },
+    };
+  }
+
+  private advanceTime(timestampMs: number): void {
+    const intervalMs = timestampMs - this.timestampMs;
+    if (intervalMs > 0) {
+      this.timestampMs = timestampMs;
+    }
+    if (intervalMs > MOTION_TIMEOUT_MS && this.orientation !== null) {
+      this.appendGap(this.getUnixTimeMs() - Math.round(intervalMs), this.getUnixTimeMs());
+      this.orientation = null;
+    }
+  }
+
+  private getUnixTimeMs(): number {
+    return Math.round(this.startTime.unixTimeMs + this.timestampMs - this.startTime.timestampMs);
+  }
+
+  private getFixAgeMs(): number {
+    return this.timestampMs - (this.fixIntegrator.getLastFix()?.timestampMs ?? -Infinity);
+  }
+
+  private isFixUsable(fix: LocationFix): boolean {
+    return (
+      Number.isFinite(fix.lat + fix.lon) &&
+      fix.accuracyM >= 0 &&
+      fix.accuracyM < ANCHOR_ACCURACY_LIMIT_M &&
+      this.timestampMs - fix.timestampMs < Math.min(MAXIMUM_FIX_AGE_MS, this.getFixAgeMs())
+    );
+  }
+
+  private isAnchored(): boolean {
+    return (
+      this.getFixAgeMs() <= FIX_TIMEOUT_MS && this.distanceSinceFixM <= MAXIMUM_FUSED_DISTANCE_M
+    );
+  }
+
+  private wasLastFixInVehicle(): boolean {
+    return (this.fixIntegrator.getLastFix()?.speedMps ?? 0) >= MINIMUM_VEHICLE_SPEED_MPS;
+  }
+
+  private isInVehicle(): boolean {
+    return this.wasLastFixInVehicle() && this.getFixAgeMs() <= VEHICLE_TIMEOUT_MS;
+  }
+
+  private addStep(step: Step, orientation: OrientationEstimate): void {
+    this.state.stepCount++;
+    this.stepLengthLearner.addStep(step);
+    if (!this.cameraOdometer.wasTrackingAt(step.timestampMs)) {
+      const lengthM = step.lengthFactor * this.state.stepLengthM;
+      const displacement = addPlaneVectors(
+        this.cameraOdometer.takePendingDisplacement(),
+        createPlaneVector(step.magneticCourseDeg, lengthM),
+      );
+      this.advancePosition(displacement, orientation, this.timestampMs - step.timestampMs);
+    }
+  }
+
+  /** `magneticDisplacement` has magnetic north and ended `ageMs` ago. */
+  private advancePosition(
+    magneticDisplacement: PlaneVector,
+    orientation: OrientationEstimate,
+    ageMs = 0,
+  ): void {
+    const lastUnixTimeMs = this.trail.getLastPoint().unixTimeMs;
+    const unixTimeMs = Math.max(Math.round(this.getUnixTimeMs() - ageMs), lastUnixTimeMs ?? 0);
+    if (this.wasLastFixInVehicle() && this.distanceSinceFixM === 0) {
+      // The vehicle lost the satellites before it stopped.
+      this.appendGap(lastUnixTimeMs, unixTimeMs);
+      this.distanceSinceFixM = Infinity;
+    }
+    const point = this.trail.getLastPoint();
+    const displacement = rotatePlaneVector(magneticDisplacement, this.state.magneticNorthDeg);
+    const distanceM = computeLengthM(displacement);
+    this.state.distanceM += distanceM;
+    this.distanceSinceFixM += distanceM;
+    this.trail.appendPoint({
+      ...addPlaneVectors(point, displacement),
+      unixTimeMs,
+      heightM: this.state.altimeter?.heightM ?? (this.isAnchored() ? point.heightM : null),
+      accuracyM: growErrorM(point.accuracyM, distanceM, computeErrorFraction(orientation)),
+      source: this.isAnchored() ? 'fused' : 'dr',
+      isAfterGap: false,
+    });
+  }
+
+  /** Appends a point for each end of the gap, so that their times give its duration. */
+  private appendGap(startUnixTimeMs: number | null, endUnixTimeMs: number): void {
+    const start = { ...this.trail.getLastPoint(), unixTimeMs: startUnixTimeMs, isAfterGap: false };
+    const end: TrailPoint = { ...start, unixTimeMs: endUnixTimeMs, source: 'dr', isAfterGap: true };
+    this.trail.appendPoint(start);
+    this.trail.appendPoint({
+      ...end,
+      accuracyM: Math.hypot(start.accuracyM, computeGapErrorM(start, end)),
+    });
+  }
+}

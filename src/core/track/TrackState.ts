@@ -1,0 +1,88 @@
+import { boolean, number, object, type ObjectSchema } from 'yup';
+
+import { type AltimeterReading, DEFAULT_FLOOR_HEIGHT_M } from '../dead-reckoning/Altimeter';
+import {
+  DEFAULT_STEP_LENGTH_M,
+  MAXIMUM_STEP_LENGTH_M,
+  MINIMUM_STEP_LENGTH_M,
+} from '../dead-reckoning/StepLengthLearner';
+import type { LatLon } from '../geodesy/LatLon';
+
+export const MINIMUM_FLOOR_HEIGHT_M = 2;
+export const MAXIMUM_FLOOR_HEIGHT_M = 10;
+
+export interface TrackSettings {
+  /** Length of a typical step. */
+  readonly stepLengthM: number;
+  /** Whether fixes adjust `stepLengthM`. */
+  readonly learnsStepLength: boolean;
+  readonly floorHeightM: number;
+}
+
+/** Everything besides the points that describes a track and resumes its recording. It is JSON. */
+export interface TrackState extends TrackSettings {
+  /** Coordinates of the trail frame's (0, 0). Null until the first fix. */
+  readonly origin: LatLon | null;
+  /** Altitude above mean sea level of a `heightM` of 0, and its error. */
+  readonly startAltitude: { readonly altitudeM: number; readonly accuracyM: number } | null;
+  /** Bearing of magnetic north in the trail frame: add it to a magnetic heading. */
+  readonly magneticNorthDeg: number;
+  /** Excludes gaps. */
+  readonly distanceM: number;
+  readonly stepCount: number;
+  /** Index of the last corrected point. The next correction is spread over the points after it. */
+  readonly anchorIndex: number;
+  /** The last reading. Null without a barometer. */
+  readonly altimeter: (AltimeterReading & { readonly unixTimeMs: number }) | null;
+  /** Time of the last sensor input. Null before it, and for an imported track. */
+  readonly unixTimeMs: number | null;
+}
+
+export const trackStateSchema: ObjectSchema<TrackState> = object({
+  stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M).max(MAXIMUM_STEP_LENGTH_M),
+  learnsStepLength: boolean().required(),
+  floorHeightM: number().required().min(MINIMUM_FLOOR_HEIGHT_M).max(MAXIMUM_FLOOR_HEIGHT_M),
+  origin: object({
+    lat: number().required().min(-90).max(90),
+    lon: number().required().min(-180).max(180),
+  })
+    .nullable()
+    .defined(),
+  startAltitude: object({ altitudeM: number().required(), accuracyM: number().required().min(0) })
+    .nullable()
+    .defined(),
+  magneticNorthDeg: number().required().min(-180).max(180),
+  distanceM: number().required().min(0),
+  stepCount: number().required().integer().min(0),
+  anchorIndex: number().required().integer().min(0),
+  altimeter: object({
+    heightM: number().required(),
+    pressureAltitudeM: number().required(),
+    unixTimeMs: number().required(),
+  })
+    .nullable()
+    .defined(),
+  unixTimeMs: number().nullable().defined(),
+});
+
+/** `magneticNorthDeg` is the declination at the last known position. The first fix replaces it. */
+export function createTrackState(
+  values: Partial<TrackSettings & Pick<TrackState, 'magneticNorthDeg'>> = {},
+): TrackState {
+  return {
+    stepLengthM: values.stepLengthM ?? DEFAULT_STEP_LENGTH_M,
+    learnsStepLength: values.learnsStepLength ?? true,
+    floorHeightM: values.floorHeightM ?? DEFAULT_FLOOR_HEIGHT_M,
+    origin: null,
+    startAltitude: null,
+    magneticNorthDeg: values.magneticNorthDeg ?? 0,
+    distanceM: 0,
+    stepCount: 0,
+    anchorIndex: 0,
+    altimeter: null,
+    unixTimeMs: null,
+  };
+}
+
+/** The one instance that the parts of a `TrackEstimator` share. */
+export type MutableTrackState = { -readonly [Key in keyof TrackState]: TrackState[Key] };

@@ -1,0 +1,112 @@
+import { POSITION_SOURCES, type TrailPoint } from './TrailPoint';
+
+/** Chunk `k` holds the points from index `k * CHUNK_POINT_COUNT`. Part of the storage format. */
+export const CHUNK_POINT_COUNT = 256;
+
+// Columns of a point's row. NaN represents null.
+const EAST = 0;
+const NORTH = 1;
+const HEIGHT = 2;
+const ACCURACY = 3;
+const TIME = 4;
+const SOURCE = 5;
+const GAP = 6;
+const COLUMN_COUNT = 7;
+
+function convertNanToNull(value: number): number | null {
+  return Number.isNaN(value) ? null : value;
+}
+
+/** A sequence of points in typed arrays. A point keeps its index, but its values can change. */
+export class Trail {
+  private readonly chunks: Float64Array[] = [];
+  private readonly chunkRevisions: number[] = [];
+  private pointCount = 0;
+  private firstChangedIndex: number | null = null;
+
+  getPointCount(): number {
+    return this.pointCount;
+  }
+
+  getChunkCount(): number {
+    return this.chunks.length;
+  }
+
+  /** Increases whenever a point of the chunk is added or changed. */
+  getChunkRevision(chunkIndex: number): number {
+    return this.chunkRevisions[chunkIndex];
+  }
+
+  getPoint(index: number): TrailPoint {
+    const chunk = this.chunks[this.getChunkIndex(index)];
+    const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
+    return {
+      eastM: chunk[offset + EAST],
+      northM: chunk[offset + NORTH],
+      heightM: convertNanToNull(chunk[offset + HEIGHT]),
+      accuracyM: chunk[offset + ACCURACY],
+      unixTimeMs: convertNanToNull(chunk[offset + TIME]),
+      source: POSITION_SOURCES[chunk[offset + SOURCE]],
+      isAfterGap: chunk[offset + GAP] === 1,
+    };
+  }
+
+  /** Equals `getPoint(index).isAfterGap` and allocates nothing. */
+  isAfterGap(index: number): boolean {
+    const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
+    return this.chunks[this.getChunkIndex(index)][offset + GAP] === 1;
+  }
+
+  getLastPoint(): TrailPoint {
+    return this.getPoint(this.pointCount - 1);
+  }
+
+  /** Returns the points from `startIndex` up to, but excluding, `endIndex` or the trail's end. */
+  getPoints(startIndex = 0, endIndex = Infinity): TrailPoint[] {
+    const points: TrailPoint[] = [];
+    for (let index = startIndex; index < endIndex && index < this.pointCount; index++) {
+      points.push(this.getPoint(index));
+    }
+    return points;
+  }
+
+  appendPoint(point: TrailPoint): void {
+    if (this.pointCount % CHUNK_POINT_COUNT === 0) {
+      this.chunks.push(new Float64Array(CHUNK_POINT_COUNT * COLUMN_COUNT));
+      this.chunkRevisions.push(0);
+    }
+    this.pointCount++;
+    this.setPoint(this.pointCount - 1, point);
+  }
+
+  setPoint(index: number, point: TrailPoint): void {
+    const chunkIndex = this.getChunkIndex(index);
+    const chunk = this.chunks[chunkIndex];
+    const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
+    chunk[offset + EAST] = point.eastM;
+    chunk[offset + NORTH] = point.northM;
+    chunk[offset + HEIGHT] = point.heightM ?? NaN;
+    chunk[offset + ACCURACY] = point.accuracyM;
+    chunk[offset + TIME] = point.unixTimeMs ?? NaN;
+    chunk[offset + SOURCE] = POSITION_SOURCES.indexOf(point.source);
+    chunk[offset + GAP] = point.isAfterGap ? 1 : 0;
+    this.chunkRevisions[chunkIndex]++;
+    if (this.firstChangedIndex === null || index < this.firstChangedIndex) {
+      this.firstChangedIndex = index;
+    }
+  }
+
+  /** Returns the lowest index that was added or changed since the previous call, or null. */
+  takeFirstChangedIndex(): number | null {
+    const index = this.firstChangedIndex;
+    this.firstChangedIndex = null;
+    return index;
+  }
+
+  private getChunkIndex(index: number): number {
+    if (!(index >= 0 && index < this.pointCount)) {
+      throw new RangeError(`index must be in [0, ${this.pointCount}), received ${index}`);
+    }
+    return (index - (index % CHUNK_POINT_COUNT)) / CHUNK_POINT_COUNT;
+  }
+}

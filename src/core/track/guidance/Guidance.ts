@@ -1,0 +1,43 @@
+import type { PlaneVector } from '../../dead-reckoning/planeVector';
+
+export interface UpcomingCheckpoint {
+  readonly trailIndex: number;
+  /** Along the route, as is every distance to something ahead. */
+  readonly distanceM: number;
+}
+
+export interface Turn {
+  readonly distanceM: number;
+  /** In [-180, 180), positive to the right. Its magnitude is at least 35°. */
+  readonly angleDeg: number;
+}
+
+export interface UpcomingFloorChange {
+  /** 0 at the stairs or elevator, and while the user is on the wrong floor. */
+  readonly distanceM: number;
+  /** Positive is up. Never 0. */
+  readonly floorCount: number;
+  readonly heightChangeM: number;
+}
+
+export interface Guidance {
+  readonly status: 'on_trail' | 'off_trail' | 'arrived';
+  /** Where to draw the user: the estimate without the drift that matching has revealed. */
+  readonly position: PlaneVector;
+  /** The direction to walk, in the trail frame. Off the trail, it leads back to it. */
+  readonly bearingDeg: number;
+  /** To the destination. Off the trail, it includes `trailDistanceM`. */
+  readonly remainingDistanceM: number;
+  /** From `position` to the route. */
+  readonly trailDistanceM: number;
+  /** Those that are neither passed nor skipped, nearest first. */
+  readonly checkpoints: readonly UpcomingCheckpoint[];
+  /** Null if there is none within 100 m. */
+  readonly nextTurn: Turn | null;
+  readonly nextFloorChange: UpcomingFloorChange | null;
+  /**
+   * The user may have moved while nothing was recorded, so the directions hold only from where the
+   * recording stopped. A fix, an elevator ride on the route or `confirmPosition` ends this state.
+   */
+  readonly isPositionUncertain: boolean;
+}

@@ -1,0 +1,362 @@
+import {
+  createPoint,
+  createTrail,
+  createWalk,
+  expectWithin,
+  getGuidance,
+} from '../../../../test/support/trailFixtures';
+import { rotatePlaneVector } from '../../dead-reckoning/planeVector';
+import { createTrackState } from '../TrackState';
+import { createGuideState } from './GuideState';
+import { TrailGuide } from './TrailGuide';
+
+const SATELLITE = { source: 'gnss', accuracyM: 4 };
+const CORNER = [
+  [0, 0],
+  [0, 30],
+  [30, 30],
+];
+const LOOP = [
+  [0, 0],
+  [0, 60],
+  [30, 60],
+  [30, 30],
+  [-12, 30],
+];
+const ELEVATOR = [
+  [0, 0, 0],
+  [0, 30, 0],
+  [0, 30, 6],
+  [30, 30, 6],
+];
+
+function startGuide(
+  corners,
+  { checkpointIndices = [], direction = 'to_start', hasBarometer = true, values = {} } = {},
+) {
+  const trail = createTrail(createWalk(corners, values));
+  const guide = new TrailGuide(trail, createGuideState(trail, checkpointIndices, direction));
+  const state = {
+    ...createTrackState(),
+    altimeter: hasBarometer ? { heightM: 0, pressureAltitudeM: 0 } : null,
+  };
+  const readGuidance = () => getGuidance(guide, { position: trail.getLastPoint(), state });
+  function followPoints(points) {
+    return points.map((point) => {
+      trail.appendPoint(point);
+      return readGuidance();
+    });
+  }
+  const walkAlong = (path) => followPoints(createWalk(path, values)).at(-1);
+  const resumeAt = (position) =>
+    followPoints([
+      createPoint({ ...values, ...position, unixTimeMs: 3_600_000, isAfterGap: true }),
+    ])[0];
+  readGuidance();
+  return { guide, readGuidance, followPoints, walkAlong, resumeAt };
+}
+
+describe('along the trail', () => {
+  test('measures the remaining distance along the trail', () => {
+    expectWithin(startGuide(CORNER).readGuidance().remainingDistanceM, 60, 0.1);
+  });
+
+  test('points along the last leg', () => {
+    expectWithin(startGuide(CORNER).readGuidance().bearingDeg, 270, 1);
+  });
+
+  test('announces the next turn with its side and distance', () => {
+    const { nextTurn } = startGuide(CORNER).walkAlong([
+      [30, 30],
+      [12, 30],
+    ]);
+    expectWithin(nextTurn.angleDeg, -90, 5);
+    expectWithin(nextTurn.distanceM, 12, 1);
+  });
+
+  test('announces no turn after the last one', () => {
+    expect(
+      startGuide(CORNER).walkAlong([
+        [30, 30],
+        [0, 30],
+        [0, 24],
+      ]).nextTurn,
+    ).toBeNull();
+  });
+
+  test('arrives at the start', () => {
+    expect(startGuide(CORNER).walkAlong([...CORNER].reverse()).status).toBe('arrived');
+  });
+
+  test('has arrived on a trail of one point', () => {
+    expect(startGuide([[0, 0]]).readGuidance().status).toBe('arrived');
+  });
+
+  test('stays on the trail for 200 m with a heading error of 10°', () => {
+    const points = createWalk([
+      [0, 0],
+      [0, 200],
+    ]).map((point) => ({ ...point, ...rotatePlaneVector(point, 10) }));
+    const statuses = startGuide([
+      [0, 200],
+      [0, 0],
+    ])
+      .followPoints(points)
+      .map((guidance) => guidance.status);
+    expect([...new Set(statuses)]).toEqual(['on_trail', 'arrived']);
+  });
+});
+
+describe('off the trail', () => {
+  test('points back to the trail after a missed turn', () => {
+    const guidance = startGuide(CORNER).walkAlong([
+      [30, 30],
+      [-15, 30],
+    ]);
+    expect(guidance.status).toBe('off_trail');
+    expectWithin(guidance.bearingDeg, 90, 5);
+  });
+
+  test('rejoins the trail after a shortcut', () => {
+    const guidance = startGuide([
+      [0, 0],
+      [0, 90],
+      [30, 90],
+      [30, 21],
+    ]).walkAlong([
+      [30, 21],
+      [0, 21],
+    ]);
+    expect(guidance.status).toBe('on_trail');
+    expectWithin(guidance.remainingDistanceM, 21, 2);
+  });
+});
+
+describe('checkpoints', () => {
+  test('are listed in reverse with their distances', () => {
+    expect(startGuide(CORNER, { checkpointIndices: [20, 60] }).readGuidance().checkpoints).toEqual([
+      { trailIndex: 60, distanceM: expect.closeTo(15) },
+      { trailIndex: 20, distanceM: expect.closeTo(45) },
+    ]);
+  });
+
+  test('are dropped when reached', () => {
+    const { checkpoints } = startGuide(CORNER, { checkpointIndices: [20, 60] }).walkAlong([
+      [30, 30],
+      [16, 30],
+    ]);
+    expect(checkpoints).toMatchObject([{ trailIndex: 20 }]);
+  });
+
+  test('keep the loop that they lie on', () => {
+    expectWithin(
+      startGuide(LOOP, { checkpointIndices: [120] }).readGuidance().remainingDistanceM,
+      162,
+      1,
+    );
+  });
+
+  test('release their loop when skipped', () => {
+    const { guide, readGuidance } = startGuide(LOOP, { checkpointIndices: [120] });
+    guide.skipCheckpoint();
+    expectWithin(readGuidance().remainingDistanceM, 42, 2);
+  });
+
+  test('at a dead end lead out again', () => {
+    const { walkAlong } = startGuide(
+      [
+        [0, 0],
+        [0, 60],
+        [0, 30],
+      ],
+      { checkpointIndices: [80] },
+    );
+    expectWithin(
+      walkAlong([
+        [0, 30],
+        [0, 58],
+        [0, 45],
+      ]).remainingDistanceM,
+      45,
+      2,
+    );
+  });
+});
+
+describe('loops', () => {
+  test('are cut where the trail crosses itself', () => {
+    expectWithin(startGuide(LOOP).readGuidance().remainingDistanceM, 42, 2);
+  });
+
+  test('are kept if the crossing is on another floor', () => {
+    const corners = [
+      [0, 0],
+      [0, 60],
+      [30, 60, 3],
+      [30, 30, 3],
+      [-12, 30, 3],
+    ];
+    expectWithin(startGuide(corners).readGuidance().remainingDistanceM, 162, 1);
+  });
+
+  test('are kept indoors without a barometer', () => {
+    expectWithin(
+      startGuide(LOOP, { hasBarometer: false }).readGuidance().remainingDistanceM,
+      162,
+      1,
+    );
+  });
+
+  test.each([
+    { source: 'dr', accuracyM: 20, expectedM: 1242 },
+    { source: 'gnss', accuracyM: 4, expectedM: 42 },
+  ])(
+    'of 1,200 m leave $expectedM m to walk with the source $source',
+    ({ expectedM, ...values }) => {
+      const corners = [
+        [0, 0],
+        [0, 330],
+        [300, 330],
+        [300, 30],
+        [-12, 30],
+      ];
+      expectWithin(startGuide(corners, { values }).readGuidance().remainingDistanceM, expectedM, 2);
+    },
+  );
+
+  test('of 3 km through the aisles of a shop leave less than 200 m to walk', () => {
+    const corners = Array.from({ length: 60 }, (_, index) => {
+      const aisleEastM = 5 * ((index * 7) % 11);
+      return [
+        [aisleEastM, 30 * (index % 2)],
+        [aisleEastM, 30 * ((index + 1) % 2)],
+      ];
+    }).flat();
+    expect(startGuide(corners).readGuidance().remainingDistanceM).toBeLessThan(200);
+  });
+});
+
+describe('floors', () => {
+  test('announces an elevator with its distance', () => {
+    expect(startGuide(ELEVATOR).readGuidance().nextFloorChange).toEqual({
+      distanceM: expect.closeTo(30),
+      floorCount: -2,
+      heightChangeM: expect.closeTo(-6),
+    });
+  });
+
+  test('announces flights of stairs as one floor change', () => {
+    const stairs = [
+      [0, 0, 0],
+      [0, 20, 0],
+      [0, 26, -3],
+      [2, 26, -3],
+      [2, 20, -6],
+      [32, 20, -6],
+    ];
+    const { nextFloorChange } = startGuide(stairs).readGuidance();
+    expect(nextFloorChange.floorCount).toBe(2);
+    expectWithin(nextFloorChange.distanceM, 30, 1);
+  });
+
+  test('does not announce a hill as floors', () => {
+    expect(
+      startGuide(
+        [
+          [0, 0, 0],
+          [0, 90, 20],
+        ],
+        { values: SATELLITE },
+      ).readGuidance().nextFloorChange,
+    ).toBeNull();
+  });
+
+  test('does not arrive above the start', () => {
+    expect(
+      startGuide([
+        [0, 0, 0],
+        [0, 0, 6],
+      ]).readGuidance().status,
+    ).toBe('on_trail');
+  });
+
+  test('sends the user back after a ride past the floor', () => {
+    const guidance = startGuide(ELEVATOR).walkAlong([
+      [30, 30, 6],
+      [0, 30, 6],
+      [0, 30, -3],
+    ]);
+    expect(guidance.nextFloorChange).toMatchObject({ distanceM: 0, floorCount: 1 });
+  });
+
+  test('removes the position error at an elevator', () => {
+    const guidance = startGuide(ELEVATOR).walkAlong([
+      [30, 30, 6],
+      [9, 30, 6],
+      [9, 30, 0],
+    ]);
+    expect(guidance).toMatchObject({
+      remainingDistanceM: expect.closeTo(30),
+      nextFloorChange: null,
+    });
+  });
+});
+
+describe('a saved track', () => {
+  test.each([
+    { direction: 'to_start', expectedM: 12 },
+    { direction: 'to_end', expectedM: 48 },
+  ])('is followed $direction from the point nearest to a fix', ({ direction, expectedM }) => {
+    const guidance = startGuide(CORNER, { direction, values: SATELLITE }).resumeAt({
+      eastM: 2,
+      northM: 12,
+    });
+    expect(guidance).toMatchObject({ status: 'on_trail', isPositionUncertain: false });
+    expectWithin(guidance.remainingDistanceM, expectedM, 1);
+  });
+
+  test('is approached from a distant fix', () => {
+    const guidance = startGuide(CORNER, { values: SATELLITE }).resumeAt({
+      eastM: -500,
+      northM: 12,
+    });
+    expect(guidance).toMatchObject({ status: 'off_trail', bearingDeg: expect.closeTo(90, 0) });
+  });
+
+  test('that is circular is entered at its start', () => {
+    const { resumeAt } = startGuide(
+      [
+        [0, 0],
+        [0, 60],
+        [60, 60],
+        [60, 0],
+        [3, 0],
+      ],
+      { direction: 'to_end', values: SATELLITE },
+    );
+    expectWithin(resumeAt({ eastM: 3, northM: 0 }).remainingDistanceM, 237, 2);
+  });
+
+  test('starts at its end, marked as uncertain, without a fix', () => {
+    expect(startGuide(CORNER).resumeAt({ eastM: 30, northM: 30 })).toMatchObject({
+      remainingDistanceM: expect.closeTo(60),
+      isPositionUncertain: true,
+    });
+  });
+
+  test('restarts at its end when the user confirms to be there', () => {
+    const { guide, resumeAt, walkAlong, readGuidance } = startGuide(CORNER);
+    resumeAt({ eastM: 30, northM: 30 });
+    walkAlong([
+      [30, 30, 0],
+      [70, 50, 4],
+    ]);
+    guide.confirmPosition();
+    expect(readGuidance()).toMatchObject({
+      status: 'on_trail',
+      remainingDistanceM: expect.closeTo(60),
+      nextFloorChange: null,
+      isPositionUncertain: false,
+    });
+  });
+});

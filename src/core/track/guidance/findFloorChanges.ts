@@ -1,0 +1,93 @@
+import type { SlicedWork } from '../../state/SlicedWork';
+import { MINIMUM_FLOOR_CHANGE_M } from '../elevators';
+import { CHUNK_POINT_COUNT } from '../Trail';
+import type { Route } from './Route';
+
+export interface ProfilePoint {
+  readonly progressM: number;
+  readonly heightM: number;
+}
+
+/** Stairs, a ramp or an elevator on a route. */
+export interface FloorChange {
+  readonly start: ProfilePoint;
+  readonly end: ProfilePoint;
+}
+
+/** The height profile is divided into rises of at least this size. */
+const MINIMUM_RISE_M = 0.3;
+/** Below the slope of a gentle ramp in a car park. */
+const MINIMUM_INDOOR_SLOPE = 0.06;
+/** Under open sky, anything less steep than an elevator is terrain. */
+const MINIMUM_OUTDOOR_SLOPE = 1;
+/** Flights of stairs with a landing this long between them are one floor change. */
+const MAXIMUM_LANDING_LENGTH_M = 5;
+
+function computeRiseM({ start, end }: FloorChange): number {
+  return end.heightM - start.heightM;
+}
+
+function isSteep(change: FloorChange, minimumSlope: number): boolean {
+  const runM = change.end.progressM - change.start.progressM;
+  return Math.abs(computeRiseM(change)) >= Math.max(MINIMUM_RISE_M, minimumSlope * runM);
+}
+
+/** Returns the shortest steep rise from one of `recentPoints` to `end`, or null. */
+function findRise(recentPoints: readonly ProfilePoint[], end: ProfilePoint): FloorChange | null {
+  for (let index = recentPoints.length - 1; index >= 0; index--) {
+    const start = recentPoints[index];
+    if (Math.abs(end.heightM - start.heightM) >= MINIMUM_RISE_M) {
+      return isSteep({ start, end }, MINIMUM_INDOOR_SLOPE) ? { start, end } : null;
+    }
+  }
+  return null;
+}
+
+function appendRise(changes: FloorChange[], rise: FloorChange): void {
+  const last = changes.at(-1);
+  if (
+    last !== undefined &&
+    computeRiseM(last) * computeRiseM(rise) > 0 &&
+    rise.start.progressM - last.end.progressM <= MAXIMUM_LANDING_LENGTH_M
+  ) {
+    changes[changes.length - 1] = { start: last.start, end: rise.end };
+  } else {
+    changes.push(rise);
+  }
+}
+
+function isTerrain(route: Route, change: FloorChange): boolean {
+  const isOutdoors = [change.start, change.end].every(
+    ({ progressM }) => route.getVertexAt(progressM).source !== 'dr',
+  );
+  return isOutdoors && !isSteep(change, MINIMUM_OUTDOOR_SLOPE);
+}
+
+/** `route` must have barometric heights. The result is in the order of travel. */
+export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
+  const changes: FloorChange[] = [];
+  const maximumRunM = MINIMUM_RISE_M / MINIMUM_INDOOR_SLOPE;
+  let recentPoints: ProfilePoint[] = [];
+  for (let index = 0; index <= route.getLastIndex(); index++) {
+    const point = {
+      progressM: route.getProgressM(index),
+      heightM: route.vertices.getPoint(index).heightM ?? 0,
+    };
+    const rise = findRise(recentPoints, point);
+    if (rise !== null) {
+      appendRise(changes, rise);
+      recentPoints = [];
+    }
+    recentPoints.push(point);
+    while (point.progressM - recentPoints[0].progressM > maximumRunM) {
+      recentPoints.shift();
+    }
+    if (index % CHUNK_POINT_COUNT === 0) {
+      yield index / (route.getLastIndex() + 1);
+    }
+  }
+  return changes.filter(
+    (change) =>
+      Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M && !isTerrain(route, change),
+  );
+}

@@ -1,0 +1,151 @@
+import { computePlaneDistanceM } from '../../dead-reckoning/planeVector';
+import type { SlicedWork } from '../../state/SlicedWork';
+import { computeHeightChangeM, isSamePosition, SAME_FLOOR_TOLERANCE_M } from '../elevators';
+import { computeDriftVarianceM2, computeGapErrorM } from '../positionError';
+import { CHUNK_POINT_COUNT, type Trail } from '../Trail';
+import type { TrailPoint } from '../TrailPoint';
+
+export interface PathRequest {
+  readonly startIndex: number;
+  /** The path passes each of these that is below `startIndex`. */
+  readonly checkpointIndices: readonly number[];
+  readonly hasBarometricHeights: boolean;
+}
+
+interface Visit {
+  readonly index: number;
+  readonly point: TrailPoint;
+  /** Cumulative, from the start of the trail. */
+  readonly driftVarianceM2: number;
+  /** Of the best path from here to the start of the trail. */
+  readonly costM: number;
+}
+
+/** Two points in one grid cell of this size are at the same spot. */
+const CELL_SIZE_M = 2;
+/** Exceeds the number of cells along a great circle. */
+const CELL_ROW_LENGTH = 2 ** 25;
+/** Keeps the search linear in the number of points. An elevator adds a few visits per floor. */
+const MAXIMUM_VISITS_PER_CELL = 32;
+/** A loop is cut only if the true positions of its ends are likely within sight of each other. */
+const MAXIMUM_RELATIVE_ERROR_M = 10;
+const MINIMUM_SAVING_M = 1;
+/** Exceeds the storage resolution. Only anchoring at an elevator puts two visits this close. */
+const ELEVATOR_TOLERANCE_M = 0.02;
+
+function computeCellKey({ eastM, northM }: TrailPoint): number {
+  return Math.round(northM / CELL_SIZE_M) * CELL_ROW_LENGTH + Math.round(eastM / CELL_SIZE_M);
+}
+
+function computeTravelCostM(a: TrailPoint, b: TrailPoint): number {
+  return computePlaneDistanceM(a, b) + Math.abs(computeHeightChangeM(a, b));
+}
+
+function isSameFloor(a: TrailPoint, b: TrailPoint, hasBarometricHeights: boolean): boolean {
+  return hasBarometricHeights
+    ? Math.abs(computeHeightChangeM(a, b)) < SAME_FLOOR_TOLERANCE_M
+    : a.source !== 'dr' && b.source !== 'dr';
+}
+
+function computeRelativeErrorM(earlier: Visit, later: Visit): number {
+  return Math.min(
+    Math.sqrt(later.driftVarianceM2 - earlier.driftVarianceM2),
+    Math.hypot(earlier.point.accuracyM, later.point.accuracyM),
+  );
+}
+
+function createNextVisit(previous: Visit, point: TrailPoint): Visit {
+  const gapCostM = point.isAfterGap ? computeGapErrorM(previous.point, point) : 0;
+  return {
+    index: previous.index + 1,
+    point,
+    driftVarianceM2: previous.driftVarianceM2 + computeDriftVarianceM2(previous.point, point),
+    costM: previous.costM + computeTravelCostM(previous.point, point) + gapCostM,
+  };
+}
+
+/** Finds, point by point, the cheapest way back to index 0. */
+class PathSearch {
+  private readonly visitsByCell = new Map<number, Visit[]>();
+  private visit: Visit;
+  private cellKey: number;
+
+  constructor(
+    firstPoint: TrailPoint,
+    private readonly hasBarometricHeights: boolean,
+  ) {
+    this.visit = { index: 0, point: firstPoint, driftVarianceM2: 0, costM: 0 };
+    this.cellKey = computeCellKey(firstPoint);
+    this.requireLastPoint();
+  }
+
+  /** Makes every later path pass the last added point. */
+  requireLastPoint(): void {
+    this.visitsByCell.clear();
+    this.visitsByCell.set(this.cellKey, [this.visit]);
+  }
+
+  /** Returns the index that follows `point` on its way back. */
+  addPoint(point: TrailPoint): number {
+    const previous = this.visit;
+    const cellKey = computeCellKey(point);
+    const isRiding =
+      isSamePosition(previous.point, point) && previous.point.heightM !== point.heightM;
+    this.visit = createNextVisit(previous, point);
+    if (cellKey === this.cellKey && !isRiding) {
+      return previous.index;
+    }
+    this.cellKey = cellKey;
+    const visits = this.visitsByCell.get(cellKey) ?? [];
+    let nextIndex = previous.index;
+    for (const earlier of visits) {
+      const costM = earlier.costM + computeTravelCostM(earlier.point, point);
+      if (costM < this.visit.costM - MINIMUM_SAVING_M && this.isSameSpot(earlier, isRiding)) {
+        this.visit = { ...this.visit, costM };
+        nextIndex = earlier.index;
+      }
+    }
+    if (visits.length === MAXIMUM_VISITS_PER_CELL) {
+      // The first visits have the shortest way back, and the last ones the least drift.
+      visits.splice(MAXIMUM_VISITS_PER_CELL / 2, 1);
+    }
+    visits.push(this.visit);
+    this.visitsByCell.set(cellKey, visits);
+    return nextIndex;
+  }
+
+  private isSameSpot(earlier: Visit, isRiding: boolean): boolean {
+    const { point } = this.visit;
+    const isSameElevator =
+      isRiding && computePlaneDistanceM(earlier.point, point) < ELEVATOR_TOLERANCE_M;
+    return (
+      isSameFloor(earlier.point, point, this.hasBarometricHeights) &&
+      (isSameElevator || computeRelativeErrorM(earlier, this.visit) <= MAXIMUM_RELATIVE_ERROR_M)
+    );
+  }
+}
+
+/**
+ * Returns descending trail indices from `startIndex` to 0. They omit a loop wherever the trail
+ * returns to the same spot on the same floor with little drift in between.
+ */
+export function* findShortestPath(trail: Trail, request: PathRequest): SlicedWork<number[]> {
+  const { startIndex } = request;
+  const checkpointIndices = new Set(request.checkpointIndices);
+  const search = new PathSearch(trail.getPoint(0), request.hasBarometricHeights);
+  const nextIndices = new Int32Array(startIndex + 1);
+  for (let index = 1; index <= startIndex; index++) {
+    nextIndices[index] = search.addPoint(trail.getPoint(index));
+    if (checkpointIndices.has(index)) {
+      search.requireLastPoint();
+    }
+    if (index % CHUNK_POINT_COUNT === 0) {
+      yield index / startIndex;
+    }
+  }
+  const path = [startIndex];
+  for (let index = startIndex; index > 0; index = nextIndices[index]) {
+    path.push(nextIndices[index]);
+  }
+  return path;
+}

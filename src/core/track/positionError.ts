@@ -1,0 +1,37 @@
+import { computePlaneDistanceM } from '../dead-reckoning/planeVector';
+import { MS_PER_SECOND } from '../units/time';
+import type { TrailPoint } from './TrailPoint';
+
+/** A fix anchors the trail only if its accuracy is below this value. */
+export const ANCHOR_ACCURACY_LIMIT_M = 15;
+export const TYPICAL_ERROR_FRACTION = 0.1;
+
+/** Heading errors persist for about this distance. Beyond it, they partly cancel. */
+const ERROR_CORRELATION_LENGTH_M = 100;
+/** 5 m after 100 m. Constant errors of heading and step length cancel around a loop. */
+const DRIFT_VARIANCE_M2_PER_M = 0.25;
+const GAP_SPEED_MPS = 1;
+/** The extent of a large building. */
+const MAXIMUM_GAP_ERROR_M = 100;
+
+/** The error grows by `errorFraction` of `distanceM` at first, and later as a random walk. */
+export function growErrorM(errorM: number, distanceM: number, errorFraction: number): number {
+  const linearLimitM = errorFraction * ERROR_CORRELATION_LENGTH_M;
+  return errorM + errorFraction * distanceM * Math.min(1, linearLimitM / errorM);
+}
+
+/** Returns how far the user may have moved in the gap between two points, in either order. */
+export function computeGapErrorM(a: TrailPoint, b: TrailPoint): number {
+  if (a.unixTimeMs === null || b.unixTimeMs === null) {
+    return MAXIMUM_GAP_ERROR_M;
+  }
+  const durationS = Math.abs(b.unixTimeMs - a.unixTimeMs) / MS_PER_SECOND;
+  return Math.min(GAP_SPEED_MPS * durationS, MAXIMUM_GAP_ERROR_M);
+}
+
+/** Returns the variance that the segment from `previous` to `point` adds to the trail's shape. */
+export function computeDriftVarianceM2(previous: TrailPoint, point: TrailPoint): number {
+  return point.isAfterGap
+    ? computeGapErrorM(previous, point) ** 2
+    : DRIFT_VARIANCE_M2_PER_M * computePlaneDistanceM(previous, point);
+}

@@ -1,0 +1,56 @@
+import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
+import type { MotionSample } from '../../../src/core/orientation/MotionSample';
+import type { OrientationEstimate } from '../../../src/core/orientation/OrientationEstimate';
+import { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
+import { TrackEstimator } from '../../../src/core/track/TrackEstimator';
+import { createTrackState } from '../../../src/core/track/TrackState';
+import type { Trail } from '../../../src/core/track/Trail';
+
+/** The fields of a truth file that an estimator may receive. */
+export interface Site {
+  readonly declination_deg?: number;
+  readonly field_inclination_deg?: number;
+  readonly field_intensity_ut?: number;
+}
+
+export interface MotionBatch {
+  readonly samples: readonly MotionSample[];
+  readonly orientation: OrientationEstimate;
+}
+
+const BATCH_INTERVAL_MS = 40;
+
+/** Does what the app does: it feeds one orientation filter and reads it after each 40 ms batch. */
+export function createMotionBatches(
+  samples: readonly MotionSample[],
+  site: Site,
+  calibration: MagnetometerCalibration | null = null,
+): MotionBatch[] {
+  const { field_intensity_ut: intensityUt, field_inclination_deg: inclinationDeg } = site;
+  const filter = new OrientationFilter({
+    hasGyroscope: samples.some((sample) => sample.sensor === 'gyroscope'),
+  });
+  filter.setCalibration(calibration);
+  if (intensityUt !== undefined && inclinationDeg !== undefined) {
+    filter.setExpectedField({ intensityUt, inclinationDeg });
+  }
+  const batches: MotionBatch[] = [];
+  let startIndex = 0;
+  samples.forEach((sample, index) => {
+    filter.addSample(sample);
+    const endMs = (Math.floor(sample.timestampMs / BATCH_INTERVAL_MS) + 1) * BATCH_INTERVAL_MS;
+    const isBatchEnd = (samples.at(index + 1)?.timestampMs ?? Infinity) >= endMs;
+    const orientation = isBatchEnd ? filter.getEstimate() : null;
+    if (orientation !== null) {
+      batches.push({ samples: samples.slice(startIndex, index + 1), orientation });
+      startIndex = index + 1;
+    }
+  });
+  return batches;
+}
+
+/** Both of its clocks are the log's, so the `unixTimeMs` of a point is a log timestamp. */
+export function createLogEstimator(trail: Trail, site: Site): TrackEstimator {
+  const state = createTrackState({ magneticNorthDeg: site.declination_deg });
+  return new TrackEstimator(trail, state, { timestampMs: 0, unixTimeMs: 0 });
+}
