@@ -5,6 +5,7 @@ import { EphemerisStore } from './ephemeris/EphemerisStore';
 import type { GpsTime } from './model/GpsTime';
 import type { ObservationEpoch } from './model/ObservationEpoch';
 import type { SolutionResult } from './model/Solution';
+import { BaseStation } from './rtk/BaseStation';
 import { RtkSolver } from './rtk/RtkSolver';
 import { SinglePointSolver } from './single-point/SinglePointSolver';
 
@@ -15,7 +16,8 @@ import { SinglePointSolver } from './single-point/SinglePointSolver';
 export class PositioningEngine {
   private readonly ephemerides = new EphemerisStore();
   private readonly singlePointSolver = new SinglePointSolver();
-  private rtkSolver = new RtkSolver();
+  private readonly rtkSolver = new RtkSolver();
+  private baseStation = new BaseStation();
   private ionosphere = DEFAULT_IONOSPHERE_PARAMETERS;
 
   /** Returns true when `ephemeris` is new, so that a cache needs an update. */
@@ -33,22 +35,28 @@ export class PositioningEngine {
 
   /** The position of the base antenna. A changed position discards the earlier base epochs. */
   setBasePosition(positionEcefM: Vector3): void {
-    this.rtkSolver.setBasePosition(positionEcefM);
+    this.baseStation.setPosition(positionEcefM);
   }
 
   /** `epoch` holds all constellations. It may arrive before or after the rover epoch of its time. */
   addBaseEpoch(epoch: ObservationEpoch): void {
-    this.rtkSolver.addBaseEpoch(epoch);
+    this.baseStation.addEpoch(epoch);
   }
 
   /** Discards the base position and epochs, so that the next solution is `single`. */
   clearBase(): void {
-    this.rtkSolver = new RtkSolver();
+    this.baseStation = new BaseStation();
   }
 
   processRoverEpoch(epoch: ObservationEpoch): SolutionResult {
-    const result = this.singlePointSolver.solveEpoch(epoch, this.ephemerides, this.ionosphere);
-    const solution = this.rtkSolver.solveEpoch(epoch, result.solution, this.ephemerides);
-    return solution === null ? result : { solution };
+    const { ephemerides, ionosphere } = this;
+    const pairedEpoch = this.baseStation.pairEpoch(epoch, ephemerides, ionosphere);
+    const codeEpoch = pairedEpoch?.correctedEpoch ?? epoch;
+    const result = this.singlePointSolver.solveEpoch(codeEpoch, ephemerides, ionosphere);
+    if (pairedEpoch === null || result.solution === null) {
+      this.rtkSolver.resetFilter();
+      return result;
+    }
+    return { solution: this.rtkSolver.solveEpoch(pairedEpoch, result.solution) };
   }
 }

@@ -10,15 +10,22 @@ type RecordingSolver = (recording: Recording) => SolutionResult[];
 
 const MINIMUM_L1_FREQUENCY_HZ = 1.5e9;
 
+function solveWithRoverObservations(
+  recording: Recording,
+  convertObservations: (observations: readonly Observation[]) => Observation[],
+): SolutionResult[] {
+  const roverRecords = recording.roverRecords.map(({ epoch, navigationData }) => ({
+    epoch: { time: epoch.time, observations: convertObservations(epoch.observations) },
+    navigationData,
+  }));
+  return solveRecording({ ...recording, roverRecords });
+}
+
 function solveWithSignals(
   recording: Recording,
   isKept: (observation: Observation) => boolean,
 ): SolutionResult[] {
-  const roverRecords = recording.roverRecords.map(({ epoch, navigationData }) => ({
-    epoch: { time: epoch.time, observations: epoch.observations.filter(isKept) },
-    navigationData,
-  }));
-  return solveRecording({ ...recording, roverRecords });
+  return solveWithRoverObservations(recording, (observations) => observations.filter(isKept));
 }
 
 function solveWithConstellations(
@@ -65,5 +72,9 @@ export const DEGRADED_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
     solveWithConstellations(recording, ['galileo', 'beidou', 'glonass', 'qzss']),
   'GPS and Galileo only': (recording) => solveWithConstellations(recording, ['gps', 'galileo']),
   'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
+  'no Doppler or slip flags': (recording) =>
+    solveWithRoverObservations(recording, (observations) =>
+      observations.map((observation) => ({ ...observation, dopplerHz: null, hasCycleSlip: false })),
+    ),
   'L1 band only': (recording) => solveWithSignals(recording, isInL1Band),
 };

@@ -8,12 +8,18 @@ import {
   POSITION_STATES,
 } from '../single-point/filterStates';
 import { removeClockTerm } from '../single-point/removeClockTerm';
-import type { PhaseDifference } from './singleDifferences';
+import { countSatellites, type PhaseDifference } from './singleDifferences';
 import type { StateRegistry } from './StateRegistry';
 
-const MAXIMUM_AMBIGUITY_COUNT = 24;
-const AMBIGUITY_NOISE_DENSITY = 0.001;
+/** One for each satellite gives the geometry. A second band only bridges slips of the first. */
+const MAXIMUM_AMBIGUITY_COUNT = 20;
+/** An ambiguity absorbs the atmosphere and multipath, which drift by one deviation in this time. */
+const AMBIGUITY_DRIFT_TIME_S = 25;
+
+// In standard deviations.
+const HALF_WEIGHT_RESIDUAL = 2;
 const MAXIMUM_PHASE_RESIDUAL = 4;
+/** One more than the unknowns, so that the slipped signals can be told from the others. */
 const MINIMUM_CONSISTENT_SATELLITE_COUNT = 5;
 
 function isPhaseContinuous(current: PhaseDifference, previous: PhaseDifference): boolean {
@@ -30,10 +36,10 @@ function computePhaseDeviationM({ noise }: PhaseDifference): number {
   return Math.sqrt(noise.carrierPhaseM ** 2 + noise.rangeM ** 2);
 }
 
-export function countSatellites(phases: readonly PhaseDifference[]): number {
-  return new Set(phases.map(({ rover }) => rover.observation.satelliteId)).size;
-}
-
+/**
+ * Keeps one filter state, in m, for each continuously tracked carrier phase:
+ * phase = gradient · position + clock + ambiguity.
+ */
 export class AmbiguityTracker {
   private trackedPhases: PhaseDifference[] = [];
 
@@ -65,6 +71,10 @@ export class AmbiguityTracker {
     );
   }
 
+  /**
+   * Receivers do not flag every slip. The phases without one agree on a displacement and a clock
+   * change. Also restarts the clock state for the phase updates.
+   */
   private rejectCycleSlips(phases: readonly PhaseDifference[]): PhaseDifference[] {
     const { filter, registry } = this;
     if (phases.length === 0) {
@@ -80,7 +90,7 @@ export class AmbiguityTracker {
     const { normalizedResiduals } = fitMeasurements(filter, {
       stateIndices: [...DISPLACEMENT_STATES, CLOCK_STATE],
       measurements: removeClockTerm(filter, measurements),
-      computeWeight: (residual) => computeCauchyWeight(residual, 2),
+      computeWeight: (residual) => computeCauchyWeight(residual, HALF_WEIGHT_RESIDUAL),
     });
     const inliers = phases.filter(
       (_phase, index) => Math.abs(normalizedResiduals[index]) <= MAXIMUM_PHASE_RESIDUAL,
@@ -96,7 +106,7 @@ export class AmbiguityTracker {
     const ambiguityState = this.registry.getIndex(phase.signalId);
     filter.addProcessNoise(
       ambiguityState,
-      (AMBIGUITY_NOISE_DENSITY * computePhaseDeviationM(phase)) / 0.005,
+      computePhaseDeviationM(phase) / Math.sqrt(AMBIGUITY_DRIFT_TIME_S),
       intervalS,
     );
     const jacobian = new Array<number>(filter.stateCount).fill(0);
@@ -112,6 +122,7 @@ export class AmbiguityTracker {
     filter.applyMeasurement(jacobian, innovationM, computePhaseDeviationM(phase) ** 2);
   }
 
+  /** Fills the free states: new satellites first, and the least noisy signals first. */
   private addAmbiguities(untrackedPhases: PhaseDifference[]): void {
     const satelliteIds = new Set(
       this.trackedPhases.map(({ rover }) => rover.observation.satelliteId),

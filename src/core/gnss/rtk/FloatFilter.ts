@@ -14,14 +14,35 @@ import { applyPseudorangeUpdate } from './pseudorangeUpdate';
 import { hasCarrierPhase, type SingleDifference } from './singleDifferences';
 import { StateRegistry } from './StateRegistry';
 
+// Pseudoranges within this time count as one measurement. It grows from the first value to the
+// second, because tracking noise averages out in seconds and multipath remains.
+const INITIAL_CORRELATION_TIME_S = 4;
+const FINAL_CORRELATION_TIME_S = 30;
+
+// Some pseudorange errors never average out. A covariance without them favours wrong integers.
+const PERSISTENT_ERROR_M = 0.15;
+/** Position error per metre of median pseudorange residual. */
+const MULTIPATH_ERROR_FACTOR = 1.5;
+const RESIDUAL_AVERAGING_TIME_S = 30;
+/** East, north and up. */
+const AXIS_ERROR_FACTORS = [1, 1, 2];
+
+const MAXIMUM_FIX_AGE_S = 15;
+/** Consecutive fixes share their multipath, so an earlier one must not count as independent. */
 const FIX_DEVIATION_FACTOR = 2;
 
+/**
+ * The Kalman filter of the single differences, with real-valued ambiguities. Every `intervalS` is the
+ * time since the previous epoch, and 0 in the first.
+ */
 export class FloatFilter {
   private readonly filter = createFloatStates();
   private readonly registry = new StateRegistry(this.filter);
   private readonly ambiguityTracker = new AmbiguityTracker(this.filter, this.registry);
+  private elapsedS = 0;
+  private meanResidualM = 0;
   private site: ReceiverSite;
-  private latestFixEcefM: Vector3 | null = null;
+  private latestFix: { readonly positionEcefM: Vector3; readonly elapsedS: number } | null = null;
 
   constructor(initialPositionEcefM: Vector3) {
     this.site = createReceiverSite(initialPositionEcefM);
@@ -35,31 +56,53 @@ export class FloatFilter {
     return this.site;
   }
 
-  applyDifferences(differences: readonly SingleDifference[], intervalS: number): number {
+  applyDifferences(differences: readonly SingleDifference[], intervalS: number): void {
     applyDopplerUpdate(
       this.filter,
       differences.map(({ rover }) => rover),
     );
     this.ambiguityTracker.applyPhaseUpdate(differences.filter(hasCarrierPhase), intervalS);
-    return applyPseudorangeUpdate(this.filter, this.registry, differences, intervalS);
+    this.elapsedS += intervalS;
+    const correlationTimeS = Math.min(
+      INITIAL_CORRELATION_TIME_S + this.elapsedS,
+      FINAL_CORRELATION_TIME_S,
+    );
+    const residualM = applyPseudorangeUpdate(this.filter, this.registry, differences, {
+      intervalS,
+      varianceFactor: intervalS === 0 ? 1 : Math.max(1, correlationTimeS / intervalS),
+    });
+    const fraction =
+      intervalS === 0
+        ? 1
+        : intervalS / (Math.min(this.elapsedS, RESIDUAL_AVERAGING_TIME_S) + intervalS);
+    this.meanResidualM += fraction * (residualM - this.meanResidualM);
   }
 
   getFloatEstimate(): PositionEstimate {
-    return this.getEstimate(POSITION_STATES);
+    const { offsetEnuM, covarianceM2 } = this.getEstimate(POSITION_STATES);
+    const errorM = Math.hypot(PERSISTENT_ERROR_M, MULTIPATH_ERROR_FACTOR * this.meanResidualM);
+    return {
+      offsetEnuM,
+      covarianceM2: covarianceM2.map((row, axis) =>
+        row.map((element, column) =>
+          column === axis ? element + (errorM * AXIS_ERROR_FACTORS[axis]) ** 2 : element,
+        ),
+      ),
+    };
   }
 
   getVelocityEnuMps(): Vector3 {
     return getStateVector(this.filter, VELOCITY_STATES);
   }
 
-  /** The latest fixed position plus the movement since. Null before the first `recordFix`. */
+  /** The latest fixed position plus the movement since. Null without a recent fix. */
   getPropagatedFix(): PositionEstimate | null {
-    if (this.latestFixEcefM === null) {
+    if (this.latestFix === null || this.elapsedS - this.latestFix.elapsedS > MAXIMUM_FIX_AGE_S) {
       return null;
     }
     const { positionEcefM, axes } = this.site;
     const fixOffsetEnuM = convertEcefToEnu(
-      subtractVectors(this.latestFixEcefM, positionEcefM),
+      subtractVectors(this.latestFix.positionEcefM, positionEcefM),
       axes,
     );
     const { offsetEnuM, covarianceM2 } = this.getEstimate(DISPLACEMENT_SINCE_FIX_STATES);
@@ -68,7 +111,10 @@ export class FloatFilter {
 
   /** Leaves the float estimate unchanged, so that a false fix cannot corrupt it. */
   recordFix({ offsetEnuM, covarianceM2 }: PositionEstimate): void {
-    this.latestFixEcefM = this.convertOffsetToEcef(offsetEnuM);
+    this.latestFix = {
+      positionEcefM: this.convertOffsetToEcef(offsetEnuM),
+      elapsedS: this.elapsedS,
+    };
     DISPLACEMENT_SINCE_FIX_STATES.forEach((state, axis) =>
       this.filter.resetState(state, 0, FIX_DEVIATION_FACTOR * Math.sqrt(covarianceM2[axis][axis])),
     );

@@ -1,81 +1,93 @@
 import { convertEcefToGeodetic } from '../../geodesy/ecef';
-import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
-import type { EphemerisStore } from '../ephemeris/EphemerisStore';
-import { type GpsTime, subtractTimes } from '../model/GpsTime';
-import type { ObservationEpoch } from '../model/ObservationEpoch';
+import { computeNorm, subtractVectors } from '../../math/vector3';
+import { subtractTimes } from '../model/GpsTime';
 import type { Solution } from '../model/Solution';
-import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
-import { BaseEpochQueue } from './BaseEpochQueue';
+import type { PairedEpoch } from './BaseStation';
 import { FloatFilter } from './FloatFilter';
+import type { PositionEstimate } from './PositionEstimate';
 import { resolveAmbiguities } from './resolveAmbiguities';
 import { computeSingleDifferences, hasCarrierPhase } from './singleDifferences';
 
+/** After a longer gap, a cycle slip cannot be told from the drift of the atmosphere. */
 const MAXIMUM_GAP_S = 30;
-const BASE_POSITION_TOLERANCE_M = 0.001;
 
-/** Positions a rover relative to a base station. */
+/** The float filter restarts when it is this many accuracy radii from the code solution. */
+const MAXIMUM_DISAGREEMENT = 4;
+
+/** Antenna phase centres, which are not calibrated. */
+const ANTENNA_ERROR_M = 0.005;
+
+function describeEstimate(
+  filter: FloatFilter,
+  { offsetEnuM, covarianceM2 }: PositionEstimate,
+): Omit<Solution, 'time' | 'fixType' | 'satellites'> {
+  const positionEcefM = filter.convertOffsetToEcef(offsetEnuM);
+  return {
+    position: convertEcefToGeodetic(positionEcefM),
+    positionEcefM,
+    accuracyM: Math.sqrt(covarianceM2[0][0] + covarianceM2[1][1] + ANTENNA_ERROR_M ** 2),
+    verticalAccuracyM: Math.sqrt(covarianceM2[2][2] + ANTENNA_ERROR_M ** 2),
+    velocityEnuMps: filter.getVelocityEnuMps(),
+  };
+}
+
+function isDivergent(floatSolution: Solution, codeSolution: Solution): boolean {
+  const distanceM = computeNorm(
+    subtractVectors(floatSolution.positionEcefM, codeSolution.positionEcefM),
+  );
+  const accuracyM = Math.hypot(codeSolution.accuracyM, codeSolution.verticalAccuracyM);
+  return !(distanceM <= MAXIMUM_DISAGREEMENT * accuracyM);
+}
+
+/** Refines a position from corrected pseudoranges with the carrier phases of both receivers. */
 export class RtkSolver {
-  private baseSite: ReceiverSite | null = null;
-  private baseEpochs = new BaseEpochQueue();
-  private run: { readonly filter: FloatFilter; readonly time: GpsTime } | null = null;
+  private previous: { readonly filter: FloatFilter; readonly epoch: PairedEpoch } | null = null;
 
-  setBasePosition(positionEcefM: Vector3): void {
-    const previousEcefM = this.baseSite?.positionEcefM ?? positionEcefM;
-    if (computeNorm(subtractVectors(positionEcefM, previousEcefM)) > BASE_POSITION_TOLERANCE_M) {
-      this.baseEpochs = new BaseEpochQueue();
-      this.run = null;
-    }
-    this.baseSite = createReceiverSite(positionEcefM);
+  /** Call for a rover epoch that is not solved, because its cycle slip flags are then lost. */
+  resetFilter(): void {
+    this.previous = null;
   }
 
-  addBaseEpoch(epoch: ObservationEpoch): void {
-    this.baseEpochs.addEpoch(epoch);
-  }
-
-  solveEpoch(
-    rover: ObservationEpoch,
-    single: Solution | null,
-    ephemerides: EphemerisStore,
-  ): Solution | null {
-    const base = this.baseEpochs.takeEpoch(rover.time);
-    const { run } = this;
-    this.run = null;
-    if (base === null || this.baseSite === null || single === null) {
-      return null;
-    }
-    const elapsedS = run === null ? 0 : subtractTimes(rover.time, run.time);
-    const isContinuous = run !== null && elapsedS > 0 && elapsedS <= MAXIMUM_GAP_S;
-    const filter = isContinuous ? run.filter : new FloatFilter(single.positionEcefM);
-    const intervalS = isContinuous ? elapsedS : 1;
-    const sites = { rover: filter.predictSite(intervalS), base: this.baseSite };
-    const differences = computeSingleDifferences({ rover, base }, sites, ephemerides);
-    if (differences.length < 4) {
-      return null;
-    }
-    const scale = filter.applyDifferences(differences, intervalS);
-    if (!(scale < 100)) {
-      return null;
-    }
-    this.run = { filter, time: rover.time };
-    const phases = differences.filter(hasCarrierPhase);
-    const propagatedFix = filter.getPropagatedFix();
-    const floatEstimate = filter.getFloatEstimate();
-    const fix =
-      (propagatedFix && resolveAmbiguities(phases, propagatedFix)) ??
-      resolveAmbiguities(phases, floatEstimate);
-    if (fix !== null) {
-      filter.recordFix(fix.position);
-    }
-    const { offsetEnuM, covarianceM2 } = fix?.position ?? floatEstimate;
-    const positionEcefM = filter.convertOffsetToEcef(offsetEnuM);
-    return {
-      ...single,
-      fixType: fix === null ? 'float' : 'fixed',
-      position: convertEcefToGeodetic(positionEcefM),
-      positionEcefM,
-      accuracyM: 2 * Math.sqrt(covarianceM2[0][0] + covarianceM2[1][1]),
-      verticalAccuracyM: 2 * Math.sqrt(covarianceM2[2][2]),
-      velocityEnuMps: filter.getVelocityEnuMps(),
+  /** `codeSolution` is the solution of `epoch.correctedEpoch`. */
+  solveEpoch(epoch: PairedEpoch, codeSolution: Solution): Solution {
+    const { filter, intervalS } = this.continueFilter(epoch) ?? {
+      filter: new FloatFilter(codeSolution.positionEcefM),
+      intervalS: 0,
     };
+    this.previous = { filter, epoch };
+    const differences = computeSingleDifferences(epoch, filter.predictSite(intervalS));
+    if (differences.length === 0) {
+      this.resetFilter();
+      return codeSolution;
+    }
+    filter.applyDifferences(differences, intervalS);
+
+    const floatEstimate = filter.getFloatEstimate();
+    const phases = differences.filter(hasCarrierPhase);
+    const fix = resolveAmbiguities(phases, floatEstimate, filter.getPropagatedFix());
+    if (fix !== null) {
+      filter.recordFix(fix);
+      return { ...codeSolution, ...describeEstimate(filter, fix), fixType: 'fixed' };
+    }
+    const floatSolution = { ...codeSolution, ...describeEstimate(filter, floatEstimate) };
+    if (isDivergent(floatSolution, codeSolution)) {
+      this.resetFilter();
+      return { ...codeSolution, fixType: 'float' };
+    }
+    // With the noisy pseudoranges of a phone, the code solution is the more accurate one.
+    const solution =
+      floatSolution.accuracyM < codeSolution.accuracyM ? floatSolution : codeSolution;
+    return { ...solution, fixType: 'float' };
+  }
+
+  private continueFilter(epoch: PairedEpoch): { filter: FloatFilter; intervalS: number } | null {
+    const { previous } = this;
+    if (previous === null || previous.epoch.baseSite !== epoch.baseSite) {
+      return null;
+    }
+    const intervalS = subtractTimes(epoch.times.rover, previous.epoch.times.rover);
+    return intervalS > 0 && intervalS <= MAXIMUM_GAP_S
+      ? { filter: previous.filter, intervalS }
+      : null;
   }
 }

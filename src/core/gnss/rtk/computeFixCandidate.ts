@@ -6,19 +6,50 @@ import {
   ZERO_VECTOR,
 } from '../../math/vector3';
 import { solveTriangularEquations, triangulateEquations } from '../estimation/normalEquations';
-import { computeFloatAmbiguities, type DoubleDifference } from './doubleDifferences';
-import { searchIntegers } from './lambda/searchIntegers';
+import {
+  computeFloatAmbiguities,
+  type DoubleDifference,
+  formDoubleDifferences,
+} from './doubleDifferences';
+import { type IntegerCandidate, searchIntegers } from './lambda/searchIntegers';
 import type { PositionEstimate } from './PositionEstimate';
-import type { PhaseDifference } from './singleDifferences';
+import { countSatellites, type PhaseDifference } from './singleDifferences';
 
 /** The most likely integer ambiguities of one epoch, before validation. */
 export interface FixCandidate {
   readonly position: PositionEstimate;
+  readonly integers: readonly number[];
   readonly ambiguityCount: number;
-  readonly bestCost: number;
-  readonly secondBestCost: number;
+  readonly cost: number;
+  /** Integers that give another position cost at least this much more. */
+  readonly costMargin: number;
   /** The noise and multipath of each signal at `position`, in standard deviations. */
   readonly normalizedResiduals: ReadonlyMap<PhaseDifference, number>;
+}
+
+const MINIMUM_AMBIGUITY_COUNT = 5;
+/** A reflection can fit in every band of its satellite, so bands do not replace satellites. */
+const MINIMUM_SATELLITE_COUNT = 6;
+
+const CANDIDATE_COUNT = 6;
+const DISTINCT_POSITION_M = 0.08;
+
+/**
+ * The cost of the best candidate that gives another position than the first, or else a lower bound of
+ * it. The second best often differs only in one weak signal, which hardly moves the position.
+ */
+function findAlternativeCost(
+  candidates: readonly IntegerCandidate[],
+  gainsByAxis: readonly number[][],
+): number {
+  const bestIntegers = candidates[0].integers;
+  const alternative = candidates.find(({ integers }) => {
+    const shiftsM = gainsByAxis.map((gains) =>
+      gains.reduce((sum, gain, index) => sum + gain * (integers[index] - bestIntegers[index]), 0),
+    );
+    return Math.hypot(...shiftsM) > DISTINCT_POSITION_M;
+  });
+  return (alternative ?? candidates[candidates.length - 1]).cost;
 }
 
 function sumWeightedVectors(vectors: readonly Vector3[], weights: readonly number[]): Vector3 {
@@ -48,22 +79,31 @@ function computeNormalizedResiduals(
 /**
  * Searches the integers a, and conditions the position b on them (Teunissen, 1995):
  * b = b̂ - Q(b, a) Q(a)⁻¹ (â - a), with the covariance Q(b) - Q(b, a) Q(a)⁻¹ Q(a, b).
+ * `phases` are sorted, the least noisy first. Returns null when they are too few or fit no integers.
  */
 export function computeFixCandidate(
-  differences: readonly DoubleDifference[],
+  phases: readonly PhaseDifference[],
   prior: PositionEstimate,
 ): FixCandidate | null {
+  const differences = formDoubleDifferences(phases);
+  const satelliteCount = countSatellites(
+    differences.flatMap(({ phase, reference }) => [phase, reference]),
+  );
+  if (differences.length < MINIMUM_AMBIGUITY_COUNT || satelliteCount < MINIMUM_SATELLITE_COUNT) {
+    return null;
+  }
   const { estimates, covariance, positionCovariances } = computeFloatAmbiguities(
     differences,
     prior,
   );
-  const result = searchIntegers(estimates, covariance);
-  if (result === null) {
+  const candidates = searchIntegers(estimates, covariance, CANDIDATE_COUNT);
+  if (candidates === null) {
     return null;
   }
+  const [best] = candidates;
   const equations = covariance.map((row, index) => {
     const { x, y, z } = positionCovariances[index];
-    return row.concat([estimates[index] - result.integers[index], x, y, z]);
+    return row.concat([estimates[index] - best.integers[index], x, y, z]);
   });
   triangulateEquations(equations);
   const [weightedResiduals, ...gainsByAxis] = [0, 1, 2, 3].map((column) =>
@@ -76,9 +116,10 @@ export function computeFixCandidate(
   });
   return {
     position: { offsetEnuM: subtractVectors(prior.offsetEnuM, correctionM), covarianceM2 },
+    integers: best.integers,
     ambiguityCount: differences.length,
-    bestCost: result.bestCost,
-    secondBestCost: result.secondBestCost,
+    cost: best.cost,
+    costMargin: findAlternativeCost(candidates, gainsByAxis) - best.cost,
     normalizedResiduals: computeNormalizedResiduals(differences, weightedResiduals),
   };
 }

@@ -22,22 +22,37 @@ export interface ReceiverSeparation {
   readonly correctionAgeS: number;
 }
 
+// Tracking noise doubles for each 6 dB that C/N0 falls (Hartinger and Brunner, 1999).
 const REFERENCE_CN0_DB_HZ = 45;
-const CODE_FLOOR_M = 0.3;
-const CODE_NOISE_M = 0.3;
-const NO_PHASE_FACTOR = 2;
-const PHASE_FLOOR_M = 0.003;
-const PHASE_NOISE_M = 0.003;
-const IONOSPHERE_PER_BASELINE = 1e-6;
-const RANGE_PER_BASELINE = 0.3e-6;
-const RANGE_DRIFT_MPS = 0.002;
-const IONOSPHERE_DRIFT_MPS = 0.0005;
-const SEMICODELESS_DB = 8;
+const UNKNOWN_CN0_DB_HZ = 40;
+/** GPS L2 P(Y) is tracked without its code, which lowers C/N0 more than it adds noise. */
+const SEMICODELESS_SIGNAL_CODE = '2W';
+const SEMICODELESS_GAIN_DB = 4;
 
-function computeNoiseScale({ observation }: SignalResidual): number {
-  const cn0DbHz =
-    (observation.cn0DbHz ?? 40) + (observation.signalCode === '2W' ? SEMICODELESS_DB : 0);
-  return Math.exp(((REFERENCE_CN0_DB_HZ - cn0DbHz) * Math.LN10) / 20);
+// The noise at the reference C/N0. A strong signal has multipath of the same size.
+const PSEUDORANGE_NOISE_M = 0.3;
+const PHASE_NOISE_M = 0.003;
+/** The delay of each GLONASS channel differs between receiver models. */
+const GLONASS_PSEUDORANGE_FACTOR = 2;
+/** A signal without phase lock is often a reflection. */
+const UNLOCKED_PSEUDORANGE_FACTOR = 2;
+
+// Errors toward the zenith, in m per m of baseline.
+const IONOSPHERE_GRADIENT = 0.8e-6;
+const RANGE_GRADIENT = 0.3e-6;
+
+// The growth of errors with the age of the base epoch.
+const IONOSPHERE_DRIFT_MPS = 0.0005;
+const RANGE_DRIFT_MPS = 0.001;
+
+/** Several times faster than `Math.hypot`, which guards against overflow. */
+function addInQuadrature(a: number, b: number): number {
+  return Math.sqrt(a * a + b * b);
+}
+
+function getEffectiveCn0DbHz({ observation: { cn0DbHz, signalCode } }: SignalResidual): number {
+  const gainDb = signalCode === SEMICODELESS_SIGNAL_CODE ? SEMICODELESS_GAIN_DB : 0;
+  return (cn0DbHz ?? UNKNOWN_CN0_DB_HZ) + gainDb;
 }
 
 export function computeDifferenceNoise(
@@ -45,23 +60,24 @@ export function computeDifferenceNoise(
   base: SignalResidual,
   { baselineM, correctionAgeS }: ReceiverSeparation,
 ): DifferenceNoise {
-  const scale = Math.max(computeNoiseScale(rover), computeNoiseScale(base));
+  const lossDb =
+    REFERENCE_CN0_DB_HZ - Math.min(getEffectiveCn0DbHz(rover), getEffectiveCn0DbHz(base));
+  const noiseScale = addInQuadrature(1, Math.exp((Math.LN10 * lossDb) / 20));
+  const pseudorangeFactor =
+    (rover.ephemeris.kind === 'glonass' ? GLONASS_PSEUDORANGE_FACTOR : 1) *
+    (rover.carrierPhaseM === null ? UNLOCKED_PSEUDORANGE_FACTOR : 1);
   const { elevationRad, directionEnu } = rover.geometry;
+  const sinElevation = directionEnu.z;
   return {
-    pseudorangeM:
-      Math.sqrt(CODE_FLOOR_M ** 2 + (CODE_NOISE_M * scale) ** 2) *
-      (rover.carrierPhaseM === null ? NO_PHASE_FACTOR : 1) *
-      (rover.ephemeris.kind === 'glonass' ? 2 : 1),
-    carrierPhaseM: Math.sqrt(PHASE_FLOOR_M ** 2 + (PHASE_NOISE_M * scale) ** 2),
+    pseudorangeM: PSEUDORANGE_NOISE_M * noiseScale * pseudorangeFactor,
+    carrierPhaseM: PHASE_NOISE_M * noiseScale,
     ionosphereM:
-      Math.sqrt(
-        (IONOSPHERE_PER_BASELINE * baselineM) ** 2 + (IONOSPHERE_DRIFT_MPS * correctionAgeS) ** 2,
-      ) *
+      addInQuadrature(IONOSPHERE_GRADIENT * baselineM, IONOSPHERE_DRIFT_MPS * correctionAgeS) *
       computeIonosphereSlantFactor(elevationRad) *
       getIonosphereFrequencyFactor(rover.frequencyHz),
-    rangeM: Math.sqrt(
-      ((RANGE_PER_BASELINE * baselineM) / directionEnu.z) ** 2 +
-        (RANGE_DRIFT_MPS * correctionAgeS) ** 2,
+    rangeM: addInQuadrature(
+      (RANGE_GRADIENT * baselineM) / sinElevation,
+      RANGE_DRIFT_MPS * correctionAgeS,
     ),
   };
 }

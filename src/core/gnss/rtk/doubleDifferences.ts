@@ -1,5 +1,7 @@
 import { computeDotProduct, scaleVector, subtractVectors, type Vector3 } from '../../math/vector3';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
+import { getConstellation } from '../model/SatelliteId';
+import { getBand } from '../model/signals';
 import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
 
@@ -21,18 +23,21 @@ export interface FloatAmbiguities {
   readonly positionCovariances: readonly Vector3[];
 }
 
-const MERGE_QZSS = 1;
+/** More differences add weak signals, and search time that grows with the cube of their count. */
+const MAXIMUM_DIFFERENCE_COUNT = 24;
 
+/**
+ * Signals of one group have the same phase delay in each receiver. GPS and QZSS share groups, except
+ * on L2, where receivers disagree about a shift of a quarter cycle.
+ */
 function getGroupKey({ rover, base }: PhaseDifference): string {
-  const { signalCode, satelliteId } = rover.observation;
-  return (
-    (MERGE_QZSS && signalCode[0] !== '2' ? rover.signalBand.biasIndex : satelliteId[0]) +
-    signalCode +
-    base.observation.signalCode
-  );
+  const { satelliteId, signalCode } = rover.observation;
+  const system =
+    getBand(signalCode) === '2' ? getConstellation(satelliteId) : rover.signalBand.biasIndex;
+  return system + signalCode + base.observation.signalCode;
 }
 
-/** The first of `phases` in each group becomes its reference. */
+/** `phases` are sorted, the least noisy first. The first of each group becomes its reference. */
 export function formDoubleDifferences(phases: readonly PhaseDifference[]): DoubleDifference[] {
   const references = new Map<string, PhaseDifference>();
   const differences: DoubleDifference[] = [];
@@ -49,9 +54,10 @@ export function formDoubleDifferences(phases: readonly PhaseDifference[]): Doubl
       });
     }
   }
-  return differences;
+  return differences.slice(0, MAXIMUM_DIFFERENCE_COUNT);
 }
 
+/** Different satellites have independent errors. The signals of one share its ephemeris object. */
 function computeSingleCovarianceM2(a: PhaseDifference, b: PhaseDifference): number {
   if (a.rover.ephemeris !== b.rover.ephemeris) {
     return 0;
@@ -69,6 +75,7 @@ function computeNoiseCovariance(a: DoubleDifference, b: DoubleDifference): numbe
   return covarianceM2 / (a.wavelengthM * b.wavelengthM);
 }
 
+/** An ambiguity is the phase minus the range, so it has the errors of the phase and of the position. */
 export function computeFloatAmbiguities(
   differences: readonly DoubleDifference[],
   { offsetEnuM, covarianceM2 }: PositionEstimate,

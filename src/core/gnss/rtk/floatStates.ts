@@ -15,10 +15,8 @@ const PERMANENT_STATE_COUNT = CLOCK_STATE + 4;
 
 /** In m and m/s. */
 const INITIAL_DEVIATION = 100;
-const ACC_H = 1;
-const ACC_V = 0.3;
 /** In m/s per √s. */
-const ACCELERATION_NOISE_DENSITIES = [ACC_H, ACC_H, ACC_V];
+const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.3];
 
 export function createFloatStates(): KalmanFilter {
   const filter = new KalmanFilter(PERMANENT_STATE_COUNT);
@@ -28,6 +26,10 @@ export function createFloatStates(): KalmanFilter {
   return filter;
 }
 
+/**
+ * The white-noise acceleration model (Bar-Shalom, Li and Kirubarajan, 2001). The position changes by
+ * the displacement alone, which keeps it tied to the ambiguities.
+ */
 export function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
   ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
     const velocityState = VELOCITY_STATES[axis];

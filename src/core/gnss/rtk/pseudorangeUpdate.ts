@@ -1,6 +1,7 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct } from '../../math/vector3';
 import { applyFit, computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { selectMedian } from '../estimation/selectMedian';
 import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
 import { removeClockTerm } from '../single-point/removeClockTerm';
 import type { SingleDifference } from './singleDifferences';
@@ -9,9 +10,10 @@ import type { StateRegistry } from './StateRegistry';
 const INITIAL_BIAS_DEVIATION_M = 30;
 /** In m per √s. */
 const BIAS_NOISE_DENSITY = 0.003;
-const LONG_HALF = 1.5;
-const SHORT_HALF = 3;
-const CODE_VF = 4;
+
+// A reflected signal is always late, so a range that is too long loses weight sooner.
+const LONG_HALF_WEIGHT_RESIDUAL = 1.5;
+const SHORT_HALF_WEIGHT_RESIDUAL = 3;
 
 /** Returns the state of the difference between the receivers' delays in one band. */
 function getBiasState(registry: StateRegistry, biasIndex: number): number {
@@ -22,12 +24,12 @@ function getBiasState(registry: StateRegistry, biasIndex: number): number {
   return registry.getIndex(key);
 }
 
-/** Returns the spread of the residuals relative to the noise of a survey receiver. */
+/** Updates the position and the band biases. Returns the median absolute residual, in m. */
 export function applyPseudorangeUpdate(
   filter: KalmanFilter,
   registry: StateRegistry,
   differences: readonly SingleDifference[],
-  intervalS: number,
+  { intervalS, varianceFactor }: { intervalS: number; varianceFactor: number },
 ): number {
   const biasIndices = Array.from(
     new Set(differences.map(({ rover }) => rover.signalBand.biasIndex)),
@@ -50,8 +52,15 @@ export function applyPseudorangeUpdate(
     stateIndices: [...biasStates, ...POSITION_STATES, CLOCK_STATE],
     measurements: removeClockTerm(filter, measurements),
     computeWeight: (residual) =>
-      computeCauchyWeight(residual, residual > 0 ? LONG_HALF : SHORT_HALF),
+      computeCauchyWeight(
+        residual,
+        residual > 0 ? LONG_HALF_WEIGHT_RESIDUAL : SHORT_HALF_WEIGHT_RESIDUAL,
+      ),
   });
-  applyFit(filter, fit, Math.max(1, CODE_VF / intervalS) * fit.scale ** 2);
-  return fit.scale;
+  applyFit(filter, fit, varianceFactor * fit.scale ** 2);
+  return selectMedian(
+    measurements.map(({ standardDeviation }, index) =>
+      Math.abs(fit.normalizedResiduals[index] * standardDeviation),
+    ),
+  );
 }

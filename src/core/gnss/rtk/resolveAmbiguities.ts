@@ -1,20 +1,18 @@
-import { countSatellites } from './AmbiguityTracker';
 import { computeFixCandidate, type FixCandidate } from './computeFixCandidate';
-import { formDoubleDifferences } from './doubleDifferences';
 import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
+import { arePositionsConsistent, isCandidateContradicted, isCandidateValid } from './validateFix';
 
-const MAXIMUM_DD_COUNT = 32;
+/** About a tenth of a cycle. */
 const MAXIMUM_PHASE_NOISE_M = 0.018;
-const MINIMUM_SATELLITE_COUNT = 6;
-const MINIMUM_DD_COUNT = 5;
-const MAXIMUM_ATTEMPT_COUNT = 4;
-const MINIMUM_MARGIN = 15;
-const PRIOR_DOF = 5;
-const MAXIMUM_VF = 3;
-const MAXIMUM_FIX_DEVIATION_M = 0.1;
-const DROP_FRACTION = 0.1;
 
+const MAXIMUM_SUBSET_COUNT = 4;
+const EXCLUDED_FRACTION = 0.1;
+
+/** A wrong position does not fit this many double differences, so it needs no second search. */
+const CONCLUSIVE_AMBIGUITY_COUNT = 20;
+
+/** GLONASS satellites differ in frequency, so unequal receivers leave a fraction of a cycle. */
 function isResolvable({ rover, base, noise }: PhaseDifference): boolean {
   return (
     rover.ephemeris.kind !== 'glonass' &&
@@ -24,46 +22,72 @@ function isResolvable({ rover, base, noise }: PhaseDifference): boolean {
   );
 }
 
-function isValid({ bestCost, secondBestCost, ambiguityCount, position }: FixCandidate): boolean {
-  const vf = (bestCost + PRIOR_DOF) / (ambiguityCount - 3 + PRIOR_DOF);
-  const c = position.covarianceM2;
-  return (
-    vf <= MAXIMUM_VF &&
-    (secondBestCost - bestCost) / vf >= MINIMUM_MARGIN &&
-    Math.sqrt(c[0][0] + c[1][1] + c[2][2]) <= MAXIMUM_FIX_DEVIATION_M
-  );
+function excludeWorstPhases(
+  phases: readonly PhaseDifference[],
+  candidate: FixCandidate,
+): PhaseDifference[] {
+  const worstPhases = Array.from(candidate.normalizedResiduals)
+    .sort(([, a], [, b]) => Math.abs(b) - Math.abs(a))
+    .slice(0, Math.ceil(EXCLUDED_FRACTION * candidate.ambiguityCount))
+    .map(([phase]) => phase);
+  return phases.filter((phase) => !worstPhases.includes(phase));
 }
 
-export function resolveAmbiguities(
+/** Partial ambiguity resolution: repeats the search without the signals that fit worst. */
+function findValidSubset(
   phases: readonly PhaseDifference[],
   prior: PositionEstimate,
-): FixCandidate | null {
-  let subset = phases
-    .filter(isResolvable)
-    .sort((a, b) => a.noise.carrierPhaseM - b.noise.carrierPhaseM);
-  for (let attempt = 0; attempt < MAXIMUM_ATTEMPT_COUNT; attempt++) {
-    const differences = formDoubleDifferences(subset).slice(0, MAXIMUM_DD_COUNT);
-    if (differences.length < MINIMUM_DD_COUNT) {
-      return null;
-    }
-    const candidate = computeFixCandidate(differences, prior);
+): { subset: readonly PhaseDifference[]; candidate: FixCandidate } | null {
+  let subset = phases;
+  for (let subsetIndex = 0; subsetIndex < MAXIMUM_SUBSET_COUNT; subsetIndex++) {
+    const candidate = computeFixCandidate(subset, prior);
     if (candidate === null) {
-      subset = subset.slice(0, Math.floor(subset.length * 0.7));
-      continue;
-    }
-    if (
-      countSatellites(Array.from(candidate.normalizedResiduals.keys())) < MINIMUM_SATELLITE_COUNT
-    ) {
       return null;
     }
-    if (isValid(candidate)) {
-      return candidate;
+    if (isCandidateValid(candidate, phases.length - subset.length)) {
+      return { subset, candidate };
     }
-    const worst = Array.from(candidate.normalizedResiduals)
-      .sort((a, b) => Math.abs(b[1]) - Math.abs(a[1]))
-      .slice(0, Math.ceil(DROP_FRACTION * differences.length))
-      .map(([phase]) => phase);
-    subset = subset.filter((phase) => !worst.includes(phase));
+    subset = excludeWorstPhases(subset, candidate);
   }
   return null;
+}
+
+/** A false fix would confirm itself, so a search that ignores it must not find better integers. */
+function continueFix(
+  phases: readonly PhaseDifference[],
+  floatEstimate: PositionEstimate,
+  propagatedFix: PositionEstimate,
+): PositionEstimate | null {
+  const result = findValidSubset(phases, propagatedFix);
+  if (result === null) {
+    return null;
+  }
+  const { subset, candidate } = result;
+  const alternative =
+    candidate.ambiguityCount < CONCLUSIVE_AMBIGUITY_COUNT
+      ? computeFixCandidate(subset, floatEstimate)
+      : null;
+  return alternative !== null && isCandidateContradicted(candidate, alternative)
+    ? null
+    : candidate.position;
+}
+
+/**
+ * Returns the position with validated integer ambiguities, or null. The integers are searched anew in
+ * every epoch: first near `propagatedFix`, then near `floatEstimate`.
+ */
+export function resolveAmbiguities(
+  phases: readonly PhaseDifference[],
+  floatEstimate: PositionEstimate,
+  propagatedFix: PositionEstimate | null,
+): PositionEstimate | null {
+  const sortedPhases = phases
+    .filter(isResolvable)
+    .sort((a, b) => a.noise.carrierPhaseM - b.noise.carrierPhaseM);
+  const continuedFix = propagatedFix && continueFix(sortedPhases, floatEstimate, propagatedFix);
+  if (continuedFix !== null) {
+    return continuedFix;
+  }
+  const newFix = findValidSubset(sortedPhases, floatEstimate)?.candidate.position ?? null;
+  return newFix && propagatedFix && !arePositionsConsistent(newFix, propagatedFix) ? null : newFix;
 }

@@ -2,13 +2,12 @@ import { toRadians } from '../../math/angles';
 import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
 import { computeTroposphereSlantFactor } from '../atmosphere/troposphere';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
-import type { EphemerisStore } from '../ephemeris/EphemerisStore';
 import { subtractTimes } from '../model/GpsTime';
-import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { ReceiverSite } from '../orbit/satelliteGeometry';
 import { computeSignalResiduals, type SignalResidual } from '../single-point/signalResiduals';
+import type { PairedEpoch } from './BaseStation';
 import { computeDifferenceNoise, type DifferenceNoise } from './differenceNoise';
-import { pairSatellites, type ReceiverPair } from './pairSatellites';
+import type { ReceiverPair } from './pairSatellites';
 
 /**
  * The rover's residual of one signal minus the base's. Satellite errors and most of the atmosphere
@@ -32,19 +31,22 @@ export interface PhaseDifference extends SingleDifference {
 const ELEVATION_MASK_DEG = 10;
 /** The zenith troposphere delay decreases by 0.3 mm for each metre of height. */
 const ZENITH_DELAY_HEIGHT_GRADIENT = -3e-4;
-const UNIFORM_AMPLITUDE_S = 1e-8;
 
 /**
- * A constant vertical delay of 4.5 m. The broadcast model has steps at dawn and dusk, which reach the
- * two receivers at different times.
+ * The constant part of the broadcast model. Its daytime part starts and ends with a step of
+ * decimetres, which reaches the two receivers at different times.
  */
-const UNIFORM_IONOSPHERE: IonosphereParameters = {
-  amplitudeCoefficients: [UNIFORM_AMPLITUDE_S, 0, 0, 0],
-  periodCoefficients: [Infinity, 0, 0, 0],
+const NIGHT_IONOSPHERE: IonosphereParameters = {
+  amplitudeCoefficients: [0, 0, 0, 0],
+  periodCoefficients: [0, 0, 0, 0],
 };
 
 export function hasCarrierPhase(difference: SingleDifference): difference is PhaseDifference {
   return difference.carrierPhaseM !== null;
+}
+
+export function countSatellites(phases: readonly PhaseDifference[]): number {
+  return new Set(phases.map(({ rover }) => rover.observation.satelliteId)).size;
 }
 
 function computeGradientEnu({ geometry }: SignalResidual): Vector3 {
@@ -54,22 +56,22 @@ function computeGradientEnu({ geometry }: SignalResidual): Vector3 {
   return { x: -x, y: -y, z: troposphereGradient - z };
 }
 
+/** Omits signals below the elevation mask. */
 export function computeSingleDifferences(
-  epochs: ReceiverPair<ObservationEpoch>,
-  sites: ReceiverPair<ReceiverSite>,
-  ephemerides: EphemerisStore,
+  { times, satellites, baseSite }: PairedEpoch,
+  roverSite: ReceiverSite,
 ): SingleDifference[] {
-  const satellites = pairSatellites(epochs, ephemerides);
+  const sites = { rover: roverSite, base: baseSite };
   const [roverResiduals, baseResiduals] = (['rover', 'base'] as const).map((receiver) =>
     computeSignalResiduals(satellites[receiver], {
       site: sites[receiver],
-      time: epochs[receiver].time,
-      ionosphere: UNIFORM_IONOSPHERE,
+      time: times[receiver],
+      ionosphere: NIGHT_IONOSPHERE,
     }),
   );
   const separation = {
     baselineM: computeNorm(subtractVectors(sites.rover.positionEcefM, sites.base.positionEcefM)),
-    correctionAgeS: Math.abs(subtractTimes(epochs.rover.time, epochs.base.time)),
+    correctionAgeS: Math.abs(subtractTimes(times.rover, times.base)),
   };
   const differences: SingleDifference[] = [];
   roverResiduals.forEach((rover, index) => {
@@ -79,11 +81,10 @@ export function computeSingleDifferences(
       rover.geometry.elevationRad >= toRadians(ELEVATION_MASK_DEG) &&
       Number.isFinite(pseudorangeM)
     ) {
-      const { satelliteId, signalCode } = rover.observation;
       differences.push({
         rover,
         base,
-        signalId: satelliteId + signalCode + base.observation.signalCode,
+        signalId: rover.signalId + base.observation.signalCode,
         pseudorangeM,
         carrierPhaseM:
           rover.carrierPhaseM === null || base.carrierPhaseM === null

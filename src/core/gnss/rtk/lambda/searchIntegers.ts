@@ -1,10 +1,9 @@
 import { IntegerProblem } from './IntegerProblem';
 
-/** A cost is the squared Mahalanobis distance between the estimates and a vector of integers. */
-export interface IntegerSearchResult {
+export interface IntegerCandidate {
   readonly integers: readonly number[];
-  readonly bestCost: number;
-  readonly secondBestCost: number;
+  /** The squared Mahalanobis distance between `integers` and the estimates. */
+  readonly cost: number;
 }
 
 /** Bounds the search time. Only estimates that are far from every integer vector need more. */
@@ -26,13 +25,14 @@ function computeConditionalEstimate(
 
 /**
  * Integer least squares by the LAMBDA method: a depth-first search that tries the integers of each
- * level in order of distance (Schnorr and Euchner, 1994). `estimates` must not be empty. Returns null
- * when the search exceeds `MAXIMUM_STEP_COUNT`.
+ * level in order of distance (Schnorr and Euchner, 1994). Returns the `candidateCount` best, the
+ * best first, or null when the search exceeds `MAXIMUM_STEP_COUNT`. `estimates` must not be empty.
  */
 export function searchIntegers(
   estimates: readonly number[],
   covariance: readonly (readonly number[])[],
-): IntegerSearchResult | null {
+  candidateCount: number,
+): IntegerCandidate[] | null {
   const problem = new IntegerProblem(estimates, covariance);
   const lastLevel = estimates.length - 1;
   const integers = estimates.map(() => 0);
@@ -55,17 +55,19 @@ export function searchIntegers(
     increments[level] = increment > 0 ? -increment - 1 : -increment + 1;
   }
 
-  let bestIntegers = integers;
-  let bestCost = Infinity;
-  let secondBestCost = Infinity;
+  const candidates: IntegerCandidate[] = [];
+  let costLimit = Infinity;
   let level = 0;
   selectNearestInteger(level);
   for (let stepCount = 0; stepCount < MAXIMUM_STEP_COUNT; stepCount++) {
     const residual = residuals[level];
     const cost = earlierCosts[level] + (residual * residual) / problem.conditionalVariances[level];
-    if (cost >= secondBestCost) {
+    if (cost >= costLimit) {
       if (level === 0) {
-        return { integers: problem.restoreIntegers(bestIntegers), bestCost, secondBestCost };
+        return candidates.map((candidate) => ({
+          ...candidate,
+          integers: problem.restoreIntegers(candidate.integers),
+        }));
       }
       level--;
       selectNextInteger(level);
@@ -74,11 +76,9 @@ export function searchIntegers(
       earlierCosts[level] = cost;
       selectNearestInteger(level);
     } else {
-      secondBestCost = Math.max(cost, bestCost);
-      if (cost < bestCost) {
-        bestCost = cost;
-        bestIntegers = integers.slice();
-      }
+      candidates.push({ integers: integers.slice(), cost });
+      candidates.sort((a, b) => a.cost - b.cost).splice(candidateCount);
+      costLimit = candidates[candidateCount - 1]?.cost ?? Infinity;
       selectNextInteger(level);
     }
   }

@@ -1,0 +1,61 @@
+import { computeNorm, subtractVectors } from '../../math/vector3';
+import type { FixCandidate } from './computeFixCandidate';
+import { computeDeviationM, type PositionEstimate } from './PositionEstimate';
+
+const POSITION_UNKNOWN_COUNT = 3;
+/** The noise model counts as this many residuals, so that a few small ones prove nothing. */
+const MODEL_RESIDUAL_COUNT = 5;
+/** Wrong integers fit well once their worst signals are gone, so each exclusion keeps a cost. */
+const EXCLUSION_COST = 5;
+
+const MINIMUM_COST_MARGIN = 14;
+const MAXIMUM_FIX_DEVIATION_M = 0.1;
+const EXCESS_VARIANCE_EXPONENT = 1.5;
+
+const MAXIMUM_COST_EXCESS = 3;
+/** In standard deviations. */
+const MAXIMUM_POSITION_DIFFERENCE = 3;
+
+/** The measured variance of the residuals divided by the modelled one. */
+function estimateVarianceFactor(
+  { cost, ambiguityCount }: FixCandidate,
+  excludedCount: number,
+): number {
+  return (
+    (cost + MODEL_RESIDUAL_COUNT + EXCLUSION_COST * excludedCount) /
+    (ambiguityCount - POSITION_UNKNOWN_COUNT + MODEL_RESIDUAL_COUNT + excludedCount)
+  );
+}
+
+/**
+ * The difference test (Tiberius and de Jonge, 1995). With a correct noise model, the best integers
+ * are exp(margin / 2) times as likely as the second best. Residuals larger than modelled are seldom
+ * Gaussian, so they raise the required margin more than in proportion.
+ */
+export function isCandidateValid(candidate: FixCandidate, excludedCount: number): boolean {
+  const varianceFactor = estimateVarianceFactor(candidate, excludedCount);
+  const requiredMargin =
+    MINIMUM_COST_MARGIN * Math.max(varianceFactor, varianceFactor ** EXCESS_VARIANCE_EXPONENT);
+  return (
+    candidate.costMargin >= requiredMargin &&
+    computeDeviationM(candidate.position) <= MAXIMUM_FIX_DEVIATION_M
+  );
+}
+
+/** True when `alternative` explains the same phases clearly better, with other integers. */
+export function isCandidateContradicted(
+  candidate: FixCandidate,
+  alternative: FixCandidate,
+): boolean {
+  return (
+    candidate.integers.some((integer, index) => integer !== alternative.integers[index]) &&
+    candidate.cost - alternative.cost > MAXIMUM_COST_EXCESS * estimateVarianceFactor(alternative, 0)
+  );
+}
+
+export function arePositionsConsistent(a: PositionEstimate, b: PositionEstimate): boolean {
+  return (
+    computeNorm(subtractVectors(a.offsetEnuM, b.offsetEnuM)) <=
+    MAXIMUM_POSITION_DIFFERENCE * Math.hypot(computeDeviationM(a), computeDeviationM(b))
+  );
+}
