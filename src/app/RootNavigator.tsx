@@ -19,6 +19,8 @@ import { OfflineMapsScreen } from '../features/offline-maps/OfflineMapsScreen';
 import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
+import { SkyObjectScreen } from '../features/sky/detail/SkyObjectScreen';
+import { SkyScreen } from '../features/sky/SkyScreen';
 import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
 import { CollectionsScreen } from '../features/targets/collections/CollectionsScreen';
 import { TargetDetailScreen } from '../features/targets/detail/TargetDetailScreen';
@@ -46,6 +48,7 @@ function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Compass" component={CompassScreen} />
       <Tabs.Screen name="Targets" component={TargetsScreen} />
+      <Tabs.Screen name="Sky" getComponent={() => SkyScreen} />
       <Tabs.Screen name="Tools" component={ToolsScreen} />
     </Tabs.Navigator>
   );
@@ -79,6 +82,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ImportTargets" component={ImportTargetsScreen} />
             <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
             <Stack.Screen name="TargetMap" component={TargetMapScreen} />
+
+            <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
 
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="Measure" component={MeasureScreen} />

@@ -9,6 +9,7 @@ import { measure } from './locales/measure';
 import { navigate } from './locales/navigate';
 import { onboarding } from './locales/onboarding';
 import { settings } from './locales/settings';
+import { skyObjects } from './locales/skyObjects';
 import { targets } from './locales/targets';
 import { tools } from './locales/tools';
 import { units } from './locales/units';
@@ -26,6 +27,7 @@ const FEATURE_RESOURCES = {
   onboarding,
   targets,
   settings,
+  skyObjects,
   tools,
   units,
 };

@@ -11,6 +11,7 @@ import type { KnownPosition } from './KnownPosition';
 import type { Measurement } from './measurements';
 import type { OfflineMap } from './offlineMaps';
 import type { Settings } from './settings';
+import type { SkyPlace } from './skyPlace';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
 
@@ -23,6 +24,7 @@ export interface StoreSchema {
   readonly settings: MutableObservable<Settings>;
   readonly correctionSource: MutableObservable<CorrectionSource | null>;
   readonly externalReceiver: MutableObservable<ExternalReceiver | null>;
+  readonly skyPlace: MutableObservable<SkyPlace | null>;
 
   // State of this device.
   readonly offlineMaps: Table<OfflineMap>;
@@ -33,6 +35,8 @@ export interface StoreSchema {
   readonly levelOffsets: MutableObservable<LevelOffsets>;
   readonly hasAcceptedArNotice: MutableObservable<boolean>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
+  /** The Unix time before which CelesTrak's rate policy forbids another request. */
+  readonly nextSatelliteRequestTimeMs: MutableObservable<number>;
   /** The direction for which the app restarted; null once that direction is in effect. */
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
   /** A `geo:` link that waits for onboarding to end, which can include a restart. */
@@ -57,6 +61,8 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
     hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
+    skyPlace: createNullableValue(store, 'skyPlace'),
+    nextSatelliteRequestTimeMs: createStoredValue(store, 'nextSatelliteRequestTimeMs', 0),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
     pendingGeoLink: createNullableValue(store, 'pendingGeoLink'),
   };

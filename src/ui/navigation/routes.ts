@@ -7,6 +7,7 @@ import type {
 export type TabRoutes = {
   Compass: undefined;
   Targets: undefined;
+  Sky: undefined;
   Tools: undefined;
 };
 
@@ -24,6 +25,8 @@ export type StackRoutes = {
   ImportTargets: undefined;
   TargetDetail: { targetId: string };
   TargetMap: { targetId: string };
+
+  SkyObject: { objectId: string };
 
   OfflineMaps: undefined;
   Measure: undefined;

@@ -4,14 +4,14 @@ import {
   type LocationTextError,
   resolveLocationText,
 } from '../../../runtime/targets/resolveLocationText';
+import { describeLocationError } from '../../../ui/forms/describeLocationError';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { QrScanner } from '../../../ui/qr/QrScanner';
-import { describeLocationError } from '../form/describeLocationError';
 import { suggestPlaceName } from './ChosenPlace';
 import { routeLocationText, type SourceTabProps } from './useSourceInputs';
 
-export function QrTab({ changeInputs, choosePlace }: SourceTabProps): ReactElement {
+export function QrTab({ inputs, changeInputs, choosePlace }: SourceTabProps): ReactElement {
   const localization = useLocalization();
   const { t, language } = localization;
   const { position } = usePositionState();
@@ -26,7 +26,7 @@ export function QrTab({ changeInputs, choosePlace }: SourceTabProps): ReactEleme
         name: location.name ?? suggestPlaceName(location, localization),
       });
     } else if (result.error === 'ambiguous' || result.error === 'needs_geocoding') {
-      changeInputs(routeLocationText(text));
+      changeInputs(routeLocationText(text, inputs.noteText));
     } else {
       setScanError(result);
     }

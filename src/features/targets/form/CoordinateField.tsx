@@ -8,12 +8,12 @@ import type {
 } from '../../../runtime/targets/resolveLocationText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { describeLocationError } from '../../../ui/forms/describeLocationError';
 import { TextField } from '../../../ui/forms/TextField';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { CandidateList } from './CandidateList';
-import { describeLocationError } from './describeLocationError';
 
 /** Every valid input passes through these errors, so they are not shown while the user types. */
 const UNFINISHED_INPUT_ERRORS: readonly LocationTextError['error'][] = [
