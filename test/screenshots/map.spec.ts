@@ -10,7 +10,7 @@ import { test as screenshotTest } from './fixtures';
 const test = screenshotTest.extend(TILE_SERVER_FIXTURE);
 
 /** The renderer parses the world outline and the overlays in a worker. */
-const RENDERING_TIME_MS = 1500;
+const RENDERING_TIME_MS = 2500;
 
 test('grid and street map', async ({ openApp, captureScreen, tileServer }) => {
   const simulatorState = { ...tileServer.createState(), isAirplaneMode: true };
@@ -35,7 +35,9 @@ test('failed map and world outline', async ({ openApp, captureScreen }) => {
   await page.getByText(t('map.unavailable.title')).waitFor();
   await captureScreen('unavailable');
   await simulator.setState({ isMapBroken: false });
+  const outlineResponse = page.waitForResponse(/world.*\.json/);
   await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await outlineResponse;
   await page.waitForTimeout(RENDERING_TIME_MS);
   await captureScreen('world');
 });

@@ -62,8 +62,6 @@ export async function startTileServer() {
     response.setHeader('Access-Control-Allow-Origin', '*');
     if (url === '/tiles.json') {
       response.end(JSON.stringify({ tiles: [`${origin}/{z}/{x}/{y}.pbf`], maxzoom: 14 }));
-    } else if (url === '/style.json') {
-      response.end(JSON.stringify({ version: 8, sources: {}, layers: [] }));
     } else if (url.endsWith('.pbf')) {
       response.end(createStreetTile());
     } else if (url !== '/unresponsive.json') {

@@ -32,10 +32,13 @@ function convertToPlanarPolygon(rings: Position[][]): Position[][] {
 }
 
 function writeWorldOutline(): void {
-  const topology: Parameters<typeof feature>[0] = JSON.parse(
+  const topology = JSON.parse(
     readFileSync(require.resolve('world-atlas/countries-50m.json'), 'utf8'),
   );
-  const countries = feature(topology, 'countries') as FeatureCollection<Polygon | MultiPolygon>;
+  // The library's types cannot tell that the named object is a collection.
+  const countries = feature(topology, 'countries') as unknown as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
   const features = countries.features.map(({ geometry }) => {
     const polygons = geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;
     return {

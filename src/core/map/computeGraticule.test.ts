@@ -35,3 +35,10 @@ test('fractionDigitCount states each major parallel exactly', () => {
     }
   });
 });
+
+test('the step between meridians divides 360°', () => {
+  assertForEveryCamera(({ meridians: [first, second] }) => {
+    const stepCount = 360 / Number((second.angleDeg - first.angleDeg).toPrecision(3));
+    expect(stepCount).toBeCloseTo(Math.round(stepCount), 3);
+  });
+});

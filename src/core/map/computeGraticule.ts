@@ -9,8 +9,9 @@ import {
 } from './viewport';
 
 const MAXIMUM_MAJOR_SPACING_DP = 190;
-/** Replaces 50° and more, which do not divide 180°. */
-const MAXIMUM_MAJOR_STEP_DEG = 60;
+/** Larger preferred numbers do not divide 360°, so their lines differ between world copies. */
+const MAXIMUM_PREFERRED_STEP_DEG = 20;
+const WORLD_STEP_DEG = 60;
 /** The lines cover this many view widths and heights, so that a pan does not reach their end. */
 const EXTENT_FACTOR = 5;
 
@@ -29,10 +30,9 @@ export interface Graticule {
 }
 
 function listLines(minimumDeg: number, maximumDeg: number, dpPerDegree: number): GraticuleLine[] {
-  const majorStepDeg = Math.min(
-    MAXIMUM_MAJOR_STEP_DEG,
-    floorToPreferredNumber(MAXIMUM_MAJOR_SPACING_DP / dpPerDegree),
-  );
+  const preferredStepDeg = floorToPreferredNumber(MAXIMUM_MAJOR_SPACING_DP / dpPerDegree);
+  const majorStepDeg =
+    preferredStepDeg > MAXIMUM_PREFERRED_STEP_DEG ? WORLD_STEP_DEG : preferredStepDeg;
   const fractionDigitCount = Math.max(0, -Math.floor(Math.log10(majorStepDeg)));
   const stepDeg = majorStepDeg / 2;
   const lines: GraticuleLine[] = [];
@@ -44,11 +44,11 @@ function listLines(minimumDeg: number, maximumDeg: number, dpPerDegree: number):
 
 /** Parallels and meridians at round decimal degrees, in and around the view. */
 export function computeGraticule(camera: MapCamera, size: MapSize): Graticule {
+  const dpPerLongitudeDegree = computeDpPerDegree(camera.zoom);
   const bounds = computeVisibleBounds(camera, {
-    width: size.width * EXTENT_FACTOR,
+    width: Math.min(size.width * EXTENT_FACTOR, 360 * dpPerLongitudeDegree),
     height: size.height * EXTENT_FACTOR,
   });
-  const dpPerLongitudeDegree = computeDpPerDegree(camera.zoom);
   const dpPerLatitudeDegree = dpPerLongitudeDegree / Math.cos(toRadians(camera.center.lat));
   return {
     bounds,

@@ -62,6 +62,11 @@ export function projectPosition(
   };
 }
 
+export function computeCenterDistanceDp(position: LatLon, camera: MapCamera): number {
+  const { x, y } = projectPosition(position, camera, { width: 0, height: 0 });
+  return Math.hypot(x, y);
+}
+
 export function computeVisibleBounds({ center, zoom }: MapCamera, size: MapSize): MapBounds {
   const halfWidthDeg = size.width / 2 / computeDpPerDegree(zoom);
   const halfHeightDeg = size.height / 2 / computeDpPerDegree(zoom);

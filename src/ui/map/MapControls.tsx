@@ -21,6 +21,7 @@ interface MapControlsProps {
   readonly height: number;
   /** Null while tiles are drawn or still expected. */
   readonly missingTileCause: MissingTileCause | null;
+  readonly hasCrosshair: boolean;
   readonly onDropPinAtCenter?: () => void;
 }
 
@@ -39,6 +40,7 @@ export function MapControls({
   cameraControl,
   height,
   missingTileCause,
+  hasCrosshair,
   onDropPinAtCenter,
 }: MapControlsProps): ReactElement {
   const { t } = useLocalization();
@@ -74,7 +76,7 @@ export function MapControls({
 
   return (
     <View style={styles.container}>
-      {onDropPinAtCenter && (
+      {hasCrosshair && (
         <View style={styles.crosshair}>
           <Icon name="plus" size={20} color="outline" />
         </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { computeScaleBar } from '../../core/map/scaleBar';
 import { computeMetresPerDp, type MapCamera } from '../../core/map/viewport';
 import type { Observable } from '../../core/state/Observable';
+import { isolateLeftToRight } from '../../i18n/bidi';
 import { AppText } from '../components/AppText';
 import { useLocalization } from '../hooks/useLocalization';
 import { useObservable } from '../hooks/useObservable';
@@ -47,7 +48,7 @@ export function MapLegend({ liveCamera, attribution, hasGraticule }: MapLegendPr
           maxFontSizeMultiplier={1.3}
           style={[styles.attribution, { backgroundColor: colors.surface }]}
         >
-          {attribution}
+          {isolateLeftToRight(attribution)}
         </AppText>
       )}
     </View>

@@ -4,7 +4,11 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
 import { computeGraticule } from '../../core/map/computeGraticule';
-import { computeVisibleBounds, type MapSize } from '../../core/map/viewport';
+import {
+  computeCenterDistanceDp,
+  computeVisibleBounds,
+  type MapSize,
+} from '../../core/map/viewport';
 import type { MapViewHandle } from '../../services/MapRenderer';
 import { NightFilter } from '../camera/NightFilter';
 import { useObservable } from '../hooks/useObservable';
@@ -20,6 +24,7 @@ import { useMapOverlays } from './useMapOverlays';
 import { useTileStatus } from './useTileStatus';
 
 const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
+const MARKER_RADIUS_DP = 18;
 const CAMERA_ANIMATION_DURATION_MS = 250;
 
 interface MapSceneProps {
@@ -54,6 +59,9 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
   );
   const overlays = useMapOverlays(content, graticule, baseMap.schema === 'openmaptiles');
   const markers = useMapMarkers(content, idleCamera.center);
+  const isMarkerAtCenter = markers.some(
+    ({ position }) => computeCenterDistanceDp(position, idleCamera) < MARKER_RADIUS_DP,
+  );
 
   function dropPin(position: LatLon): void {
     if (onDropPin) {
@@ -99,6 +107,7 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
           cameraControl={cameraControl}
           height={size.height}
           missingTileCause={tileStatus === 'missing' ? baseMap.missingTileCause : null}
+          hasCrosshair={onDropPin !== undefined && !isMarkerAtCenter}
           onDropPinAtCenter={onDropPin && (() => dropPin(liveCamera.getValue().center))}
         />
       )}

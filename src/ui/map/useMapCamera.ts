@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
 import {
+  computeCenterDistanceDp,
   fitCamera,
   type MapCamera,
   type MapSize,
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
-  projectPosition,
 } from '../../core/map/viewport';
 import { clampToRange } from '../../core/math/clampToRange';
 import { createObservable, type MutableObservable } from '../../core/state/Observable';
@@ -33,9 +33,8 @@ export interface MapCameraControl {
 }
 
 function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
-  const shift = projectPosition(to.center, from, { width: 0, height: 0 });
   return (
-    Math.hypot(shift.x, shift.y) > MINIMUM_SHIFT_DP ||
+    computeCenterDistanceDp(to.center, from) > MINIMUM_SHIFT_DP ||
     Math.abs(to.zoom - from.zoom) > MINIMUM_ZOOM_CHANGE
   );
 }

@@ -30,8 +30,8 @@ export const es: Translation<typeof en> = {
     emptyMessage:
       'Añade un archivo de mapa (.pmtiles) de tu zona para ver todas las calles sin conexión.',
     help: 'Los archivos de mapa son gratuitos en protomaps.com. Se quedan en este teléfono y no forman parte de las copias de seguridad.',
-    megabytes: '{{size}} MB',
-    gigabytes: '{{size}} GB',
+    megabytes: '{{size}} MB',
+    gigabytes: '{{size}} GB',
     detail: {
       streets: 'Todas las calles',
       roads: 'Ciudades y carreteras',

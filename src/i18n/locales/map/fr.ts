@@ -30,8 +30,8 @@ export const fr: Translation<typeof en> = {
     emptyMessage:
       'Ajoutez un fichier de carte (.pmtiles) de votre région pour voir chaque rue hors ligne.',
     help: 'Les fichiers de carte sont gratuits sur protomaps.com. Ils restent sur ce téléphone et ne font pas partie des sauvegardes.',
-    megabytes: '{{size}} Mo',
-    gigabytes: '{{size}} Go',
+    megabytes: '{{size}} Mo',
+    gigabytes: '{{size}} Go',
     detail: {
       streets: 'Toutes les rues',
       roads: 'Villes et grands axes',
