@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Position, PositionState } from '../../runtime/position/PositionState';
-import { useFailureToast } from '../hooks/useFailureToast';
+import { useEnableLocation } from '../hooks/useEnableLocation';
 import { useLocalization } from '../hooks/useLocalization';
-import { useRuntime } from '../hooks/useRuntime';
 import { useAgeMs } from '../hooks/useTicks';
 import { Banner, type BannerProps } from './Banner';
 
@@ -22,18 +21,9 @@ export function LocationBanner({
   message,
   style,
 }: LocationBannerProps): ReactElement | null {
-  const { permissions, services } = useRuntime();
   const { t } = useLocalization();
-  const showFailure = useFailureToast();
   const { status, position } = state;
-
-  function enableLocation(): void {
-    const request =
-      status === 'disabled'
-        ? services.locationProvider.openSettings()
-        : permissions.requestOrOpenSettings('location');
-    request.catch(showFailure);
-  }
+  const enableLocation = useEnableLocation(status);
 
   if (status === 'active' || status === 'checking') {
     return null;
