@@ -1,0 +1,37 @@
+import {
+  Constellation as findEngineConstellation,
+  EquatorFromVector,
+  GeoVector,
+  Illumination,
+} from 'astronomy-engine';
+
+import { getConstellations } from './catalog/catalogs';
+import { DEGREES_PER_HOUR, ENGINE_BODIES, type NaturalObject } from './ephemeris';
+import type { Constellation, EquatorialPosition, SkyObject } from './SkyObject';
+
+/** Apparent visual magnitude. Null for a constellation or a satellite. */
+export function computeMagnitude(object: SkyObject, unixTimeMs: number): number | null {
+  if (object.kind === 'body') {
+    return Illumination(ENGINE_BODIES[object.id], new Date(unixTimeMs)).mag;
+  }
+  return 'magnitude' in object ? object.magnitude : null;
+}
+
+function computeEquatorialPosition(object: NaturalObject, unixTimeMs: number): EquatorialPosition {
+  if (object.kind !== 'body') {
+    return object;
+  }
+  const vector = GeoVector(ENGINE_BODIES[object.id], new Date(unixTimeMs), true);
+  const { ra, dec } = EquatorFromVector(vector);
+  return { rightAscensionDeg: ra * DEGREES_PER_HOUR, declinationDeg: dec };
+}
+
+/** The constellation whose IAU boundary contains `object`. Null for a constellation or a satellite. */
+export function findConstellation(object: SkyObject, unixTimeMs: number): Constellation | null {
+  if (object.kind === 'constellation' || object.kind === 'satellite') {
+    return null;
+  }
+  const { rightAscensionDeg, declinationDeg } = computeEquatorialPosition(object, unixTimeMs);
+  const { symbol } = findEngineConstellation(rightAscensionDeg / DEGREES_PER_HOUR, declinationDeg);
+  return getConstellations().find(({ designation }) => designation === symbol) ?? null;
+}

@@ -1,0 +1,58 @@
+import constellationsJson from '../../../../assets/sky/constellations.json';
+import messierJson from '../../../../assets/sky/messier.json';
+import milkyWayJson from '../../../../assets/sky/milky-way.json';
+import namedStarsJson from '../../../../assets/sky/named-stars.json';
+import starsJson from '../../../../assets/sky/stars.json';
+import type { Constellation, DeepSkyObject, Star } from '../SkyObject';
+import type { MilkyWaySample } from './MilkyWaySample';
+
+// Only functions refer to the JSON modules, so that Metro evaluates each one on its first use.
+
+let cachedStars: readonly Star[] | null = null;
+let cachedMilkyWaySamples: readonly MilkyWaySample[] | null = null;
+
+/** The stars that have `names`, brightest first. */
+export function getNamedStars(): readonly Star[] {
+  return namedStarsJson as Star[];
+}
+
+function createStars(): Star[] {
+  const namesById = new Map(getNamedStars().map(({ id, names }) => [id, names]));
+  const table = starsJson;
+  return table.ids.map((id, rowIndex) => ({
+    kind: 'star',
+    id,
+    designation: table.designations[rowIndex],
+    names: namesById.get(id) ?? null,
+    rightAscensionDeg: table.rightAscensionsDeg[rowIndex],
+    declinationDeg: table.declinationsDeg[rowIndex],
+    magnitude: table.magnitudes[rowIndex],
+    colorIndex: table.colorIndexes[rowIndex],
+  }));
+}
+
+/** Every star to magnitude 6, brightest first. */
+export function getStars(): readonly Star[] {
+  cachedStars ??= createStars();
+  return cachedStars;
+}
+
+/** M1 to M110, in that order. */
+export function getMessierObjects(): readonly DeepSkyObject[] {
+  return messierJson as DeepSkyObject[];
+}
+
+export function getConstellations(): readonly Constellation[] {
+  return constellationsJson as Constellation[];
+}
+
+/** Evenly spaced points of the Milky Way. Unlike outlines, they need no clipping when projected. */
+export function getMilkyWaySamples(): readonly MilkyWaySample[] {
+  const table = milkyWayJson;
+  cachedMilkyWaySamples ??= table.brightnesses.map((brightness, rowIndex) => ({
+    rightAscensionDeg: table.rightAscensionsDeg[rowIndex],
+    declinationDeg: table.declinationsDeg[rowIndex],
+    brightness,
+  }));
+  return cachedMilkyWaySamples;
+}

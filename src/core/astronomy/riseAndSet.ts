@@ -1,0 +1,91 @@
+import type { LatLon } from '../geodesy/LatLon';
+import { MS_PER_HOUR } from '../units/time';
+import {
+  computeAngularRadiusDeg,
+  MOON_RADIUS_KM,
+  type NaturalObject,
+  SUN_RADIUS_KM,
+} from './ephemeris';
+import { computeAirlessAltitudeDeg } from './frames';
+import { findPositiveIntervals, type TimeInterval } from './timeSearch';
+import { createTopocentricTrajectory } from './trajectory';
+
+/** The conventional refraction at the horizon, 34′. */
+const HORIZON_REFRACTION_DEG = 34 / 60;
+const RADII_KM: Partial<Record<string, number>> = { sun: SUN_RADIUS_KM, moon: MOON_RADIUS_KM };
+/** Longer than the time between two transits of the Moon. */
+const SEARCH_RADIUS_MS = 26 * MS_PER_HOUR;
+
+/** Near the horizon, an altitude changes by at most 2° within an hour of its extremum. */
+export const ALTITUDE_SCAN_OPTIONS = { stepMs: 2 * MS_PER_HOUR, grazingMargin: 2 };
+
+/** A time is null when the object does not cross the horizon within the searched interval. */
+export interface HorizonCrossings {
+  readonly riseTimeMs: number | null;
+  readonly setTimeMs: number | null;
+}
+
+export interface RiseAndSet extends HorizonCrossings {
+  readonly isUp: boolean;
+}
+
+/** The parts of `interval` in which the upper limb is above a sea-level horizon. */
+export function findIntervalsAboveHorizon(
+  object: NaturalObject,
+  location: LatLon,
+  interval: TimeInterval,
+): TimeInterval[] {
+  const computeVectorKm = createTopocentricTrajectory(object, location, interval.startTimeMs);
+  const radiusKm = RADII_KM[object.id] ?? 0;
+  function computeLimbAltitudeDeg(unixTimeMs: number): number {
+    const vectorKm = computeVectorKm(unixTimeMs);
+    const limbOffsetDeg = computeAngularRadiusDeg(radiusKm, vectorKm) + HORIZON_REFRACTION_DEG;
+    return computeAirlessAltitudeDeg(vectorKm) + limbOffsetDeg;
+  }
+  return findPositiveIntervals(computeLimbAltitudeDeg, interval, ALTITUDE_SCAN_OPTIONS);
+}
+
+/** The first rise and the first set of `upIntervals` that are not merely ends of `searchInterval`. */
+function selectCrossings(
+  upIntervals: readonly TimeInterval[],
+  searchInterval: TimeInterval,
+): HorizonCrossings {
+  const rising = upIntervals.find(({ startTimeMs }) => startTimeMs > searchInterval.startTimeMs);
+  const setting = upIntervals.find(({ endTimeMs }) => endTimeMs < searchInterval.endTimeMs);
+  return { riseTimeMs: rising?.startTimeMs ?? null, setTimeMs: setting?.endTimeMs ?? null };
+}
+
+/** The first rise and the first set in `interval`, in either order. `isUp` holds at its start. */
+export function findRiseAndSetWithin(
+  object: NaturalObject,
+  location: LatLon,
+  interval: TimeInterval,
+): RiseAndSet {
+  const upIntervals = findIntervalsAboveHorizon(object, location, interval);
+  const isUp = upIntervals[0]?.startTimeMs === interval.startTimeMs;
+  return { isUp, ...selectCrossings(upIntervals, interval) };
+}
+
+/**
+ * For an object that is up, its last rise and its next set; otherwise its next rise and the set that
+ * follows. Each is searched for 26 hours.
+ */
+export function findRiseAndSet(
+  object: NaturalObject,
+  location: LatLon,
+  unixTimeMs: number,
+): RiseAndSet {
+  const startTimeMs = unixTimeMs - SEARCH_RADIUS_MS;
+  const upInterval = findIntervalsAboveHorizon(object, location, {
+    startTimeMs,
+    endTimeMs: unixTimeMs + 2 * SEARCH_RADIUS_MS,
+  }).find(({ endTimeMs }) => endTimeMs > unixTimeMs);
+  if (upInterval === undefined || upInterval.startTimeMs > unixTimeMs + SEARCH_RADIUS_MS) {
+    return { isUp: false, riseTimeMs: null, setTimeMs: null };
+  }
+  const endTimeMs = Math.max(unixTimeMs, upInterval.startTimeMs) + SEARCH_RADIUS_MS;
+  return {
+    isUp: upInterval.startTimeMs <= unixTimeMs,
+    ...selectCrossings([upInterval], { startTimeMs, endTimeMs }),
+  };
+}

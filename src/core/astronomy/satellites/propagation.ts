@@ -1,0 +1,47 @@
+import { gstime, json2satrec, type SatRec, sgp4 } from 'satellite.js';
+
+import type { Vector3 } from '../../math/vector3';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
+import { convertEquatorialToEcef } from '../frames';
+import { classifyEpoch } from './elementAge';
+import type { Satellite } from './Satellite';
+
+const UNIX_EPOCH_JULIAN_DATE = 2_440_587.5;
+
+const cachedModels = new WeakMap<Satellite, SatRec>();
+
+function getModel(satellite: Satellite): SatRec {
+  let model = cachedModels.get(satellite);
+  if (model === undefined) {
+    // The parameter type requires these four fields, which have no effect on the propagation.
+    const unusedFields = {
+      OBJECT_ID: '',
+      ELEMENT_SET_NO: 0,
+      MEAN_MOTION_DOT: 0,
+      MEAN_MOTION_DDOT: 0,
+    };
+    model = json2satrec({ ...satellite.elements, ...unusedFields });
+    cachedModels.set(satellite, model);
+  }
+  return model;
+}
+
+/** The SGP4 position in the TEME frame. Null when the model fails, as it does after decay. */
+export function computeSatelliteTemeKm(
+  satellite: Satellite,
+  minutesSinceEpoch: number,
+): Vector3 | null {
+  const positionKm = sgp4(getModel(satellite), minutesSinceEpoch)?.position;
+  return positionKm && Number.isFinite(positionKm.x) ? positionKm : null;
+}
+
+/** Null when the elements have expired at `unixTimeMs` or the model fails. */
+export function computeSatelliteEcefKm(satellite: Satellite, unixTimeMs: number): Vector3 | null {
+  if (classifyEpoch(satellite.epochTimeMs, unixTimeMs) === 'expired') {
+    return null;
+  }
+  const minutesSinceEpoch = (unixTimeMs - satellite.epochTimeMs) / MS_PER_MINUTE;
+  const positionKm = computeSatelliteTemeKm(satellite, minutesSinceEpoch);
+  const meanSiderealAngleRad = gstime(UNIX_EPOCH_JULIAN_DATE + unixTimeMs / MS_PER_DAY);
+  return positionKm && convertEquatorialToEcef(positionKm, meanSiderealAngleRad);
+}

@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../components/Button';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { SkeletonList } from '../components/SkeletonList';
+import { Spinner } from '../components/Spinner';
+import { StateView } from '../components/StateView';
+import { useEnableLocation } from '../hooks/useEnableLocation';
+import { useLocalization } from '../hooks/useLocalization';
+import { usePositionState } from '../hooks/usePositionState';
+import { ScreenContent } from '../layout/Screen';
+
+interface NoObserverViewProps {
+  /** Opens a `PlaceChooser`, which the caller owns so that it stays open when a fix arrives. */
+  readonly onChoosePlace: () => void;
+}
+
+/** Fills a screen while `useObserver` returns null: the receiver is searching or location is off. */
+export function NoObserverView({ onChoosePlace }: NoObserverViewProps): ReactElement {
+  const { t } = useLocalization();
+  const { status } = usePositionState();
+  const enableLocation = useEnableLocation(status);
+  const chooseAction = { label: t('skyObjects.observer.chooseInstead'), onPress: onChoosePlace };
+
+  if (status === 'denied' || status === 'blocked' || status === 'disabled') {
+    return (
+      <ScreenContent>
+        <StateView
+          icon="map-marker-off-outline"
+          tone="warning"
+          title={t(`common.location.${status}.title`)}
+          message={t('skyObjects.observer.locationNeeded')}
+          primaryAction={{
+            label: t(
+              status === 'denied' ? 'skyObjects.observer.allow' : 'common.actions.openSettings',
+            ),
+            onPress: enableLocation,
+          }}
+          secondaryAction={chooseAction}
+        />
+      </ScreenContent>
+    );
+  }
+  return (
+    <ScreenContent style={styles.content}>
+      <ListGroup>
+        <ListRow
+          leading={<Spinner size={32} />}
+          title={t('common.location.searching.title')}
+          subtitle={t('common.location.searching.message')}
+        />
+        <Button variant="text" {...chooseAction} />
+      </ListGroup>
+      <SkeletonList rowCount={5} />
+      <SkeletonList rowCount={1} />
+    </ScreenContent>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 12, gap: 32 },
+});

@@ -1,0 +1,86 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { isLocationOff } from '../../runtime/position/PositionState';
+import { searchPlaceOptions } from '../../runtime/sky/searchPlaceOptions';
+import type { SkyPlace } from '../../store/skyPlace';
+import { AppText } from '../components/AppText';
+import { ListRow } from '../components/ListRow';
+import { LocationBanner } from '../components/LocationBanner';
+import { describeLocationError } from '../forms/describeLocationError';
+import { SearchField } from '../forms/SearchField';
+import { useDebouncedText } from '../hooks/useDebouncedText';
+import { useLocalization } from '../hooks/useLocalization';
+import { useObservable } from '../hooks/useObservable';
+import { usePositionState } from '../hooks/usePositionState';
+import { useRuntime } from '../hooks/useRuntime';
+import { BottomSheet } from '../overlays/BottomSheet';
+
+/** A sheet that stores a library place or typed coordinates as the observer, or clears the choice. */
+export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }): ReactElement {
+  const { services, store } = useRuntime();
+  const localization = useLocalization();
+  const { t } = localization;
+  const positionState = usePositionState();
+  const chosenPlace = useObservable(store.skyPlace);
+  const [text, setText] = useState('');
+  const query = useDebouncedText(text);
+  const { options, coordinateError } = useMemo(
+    () => searchPlaceOptions(query, localization),
+    [query, localization],
+  );
+
+  function storePlace(place: Omit<SkyPlace, 'unixTimeMs'> | null): void {
+    store.skyPlace.setValue(place && { ...place, unixTimeMs: services.clock.getUnixTimeMs() });
+    onDismiss();
+  }
+
+  return (
+    <BottomSheet title={t('skyObjects.observer.choose')} onDismiss={onDismiss}>
+      <SearchField
+        placeholder={t('skyObjects.observer.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      {text === '' && isLocationOff(positionState.status) && (
+        <LocationBanner state={positionState} message={t('skyObjects.observer.locationBenefit')} />
+      )}
+      <View style={styles.results}>
+        {text === '' && chosenPlace !== null && (
+          <ListRow
+            icon="crosshairs-gps"
+            title={t('skyObjects.observer.useLocation')}
+            onPress={() => storePlace(null)}
+          />
+        )}
+        {options.map(({ id, title, subtitle, place }) => (
+          <ListRow
+            key={id}
+            icon="map-marker-outline"
+            title={title}
+            subtitle={subtitle}
+            onPress={() => storePlace(place)}
+          />
+        ))}
+        {options.length === 0 && (
+          <AppText
+            role="alert"
+            color={coordinateError ? 'error' : 'onSurfaceVariant'}
+            align="center"
+            style={styles.message}
+          >
+            {coordinateError
+              ? describeLocationError(coordinateError, localization)
+              : t('skyObjects.observer.noMatch')}
+          </AppText>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The height of a full list, so that the field stays in place while the results change.
+  results: { minHeight: 402 },
+  message: { padding: 24 },
+});

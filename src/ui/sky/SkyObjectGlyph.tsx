@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { Circle, Path } from 'react-native-svg';
+
+import { computeMoonPhase } from '../../core/astronomy/moonPhase';
+import { FEATURED_SATELLITES } from '../../core/astronomy/satellites/Satellite';
+import type { BodyId, SkyObject } from '../../core/astronomy/SkyObject';
+import { BodyShape } from './glyphs/BodyShape';
+import { ConstellationShape } from './glyphs/ConstellationShape';
+import { DeepSkyShape } from './glyphs/DeepSkyShape';
+import { Glow } from './glyphs/Glow';
+import { GlyphFrame } from './glyphs/GlyphFrame';
+import { selectStarColor, STARLIGHT_COLOR } from './glyphs/glyphPalette';
+import { MoonShape } from './glyphs/MoonShape';
+import { useSceneColor } from './useSceneColor';
+
+const BODY_RADII: Record<BodyId, number> = {
+  sun: 11,
+  moon: 15,
+  mercury: 8,
+  venus: 12,
+  mars: 11,
+  jupiter: 15,
+  saturn: 10,
+  uranus: 12,
+  neptune: 12,
+};
+const SPARKLE_PATH = 'M0 -15L1.5 -1.5L15 0L1.5 1.5L0 15L-1.5 1.5L-15 0L-1.5 -1.5Z';
+const STATION_PATH =
+  'M-15 -10h4v20h-4ZM-10 -10h4v20h-4ZM6 -10h4v20h-4ZM11 -10h4v20h-4ZM-12 -1h24v2h-24ZM-2 -7h4v15h-4Z';
+const SATELLITE_PATH =
+  'M-6 -1l5 -5l7 7l-5 5ZM2 -8l6 -6l6 6l-6 6ZM-14 8l6 -6l6 6l-6 6ZM-6.5 5.5l12 -12l1 1l-12 12Z';
+const SPACECRAFT_COLOR = '#DCE3E8';
+
+interface SkyObjectShapeProps {
+  readonly object: SkyObject;
+  /** With `latitudeDeg`, it selects the phase and orientation of the Moon. */
+  readonly unixTimeMs: number;
+  readonly latitudeDeg: number;
+}
+
+/** A picture of `object` within 20 units of (0, 0), inside an `Svg`. */
+export function SkyObjectShape({
+  object,
+  unixTimeMs,
+  latitudeDeg,
+}: SkyObjectShapeProps): ReactElement {
+  const mapColor = useSceneColor();
+  switch (object.kind) {
+    case 'body':
+      return object.id === 'moon' ? (
+        <MoonShape
+          phase={computeMoonPhase(unixTimeMs)}
+          latitudeDeg={latitudeDeg}
+          radius={BODY_RADII.moon}
+        />
+      ) : (
+        <BodyShape bodyId={object.id} radius={BODY_RADII[object.id]} />
+      );
+    case 'star':
+      return (
+        <>
+          <Glow color={selectStarColor(object.colorIndex)} radius={16} opacity={0.8} />
+          <Path d={SPARKLE_PATH} fill={mapColor(selectStarColor(object.colorIndex))} />
+          <Circle r={2.6} fill={mapColor(STARLIGHT_COLOR)} />
+        </>
+      );
+    case 'deepSky':
+      return <DeepSkyShape type={object.type} />;
+    case 'constellation':
+      return <ConstellationShape constellation={object} />;
+    case 'satellite': {
+      const key = FEATURED_SATELLITES[object.id];
+      const isStation = key === 'iss' || key === 'tiangong';
+      return (
+        <Path d={isStation ? STATION_PATH : SATELLITE_PATH} fill={mapColor(SPACECRAFT_COLOR)} />
+      );
+    }
+  }
+}
+
+export function SkyObjectGlyph({
+  size,
+  ...shapeProps
+}: SkyObjectShapeProps & { readonly size?: number }): ReactElement {
+  return (
+    <GlyphFrame size={size}>
+      <SkyObjectShape {...shapeProps} />
+    </GlyphFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+
+import { useRuntime } from '../hooks/useRuntime';
+import { useTickListener } from '../hooks/useTicks';
+
+/** The wall-clock time, rounded down to a multiple of `resolutionMs`. Renders when that changes. */
+export function useUnixTimeMs(resolutionMs: number): number {
+  const { clock } = useRuntime().services;
+  const readTimeMs = (): number => Math.floor(clock.getUnixTimeMs() / resolutionMs) * resolutionMs;
+  const [unixTimeMs, setUnixTimeMs] = useState(readTimeMs);
+  useTickListener(() => setUnixTimeMs(readTimeMs()));
+  return unixTimeMs;
+}
