@@ -41,17 +41,18 @@ function detectTextFormat(text: string): keyof typeof TEXT_PARSERS {
   return rootName;
 }
 
-function* parseContent(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork<GeoFileFormat> {
-  if (ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte)) {
-    for (const kmlBytes of yield* extractKmlFiles(bytes)) {
-      yield* parseKml(decodeText(kmlBytes), builder);
-    }
-    return 'kmz';
-  }
+function* parseTextFile(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork<GeoFileFormat> {
   const text = decodeText(bytes);
   const format = detectTextFormat(text);
   yield* TEXT_PARSERS[format](text, builder);
   return format;
+}
+
+function* parseKmz(archive: Uint8Array, builder: GeoFileBuilder): SlicedWork<GeoFileFormat> {
+  for (const kmlBytes of yield* extractKmlFiles(archive)) {
+    yield* parseTextFile(kmlBytes, builder);
+  }
+  return 'kmz';
 }
 
 /**
@@ -64,7 +65,8 @@ export function* parseGeoFile(bytes: Uint8Array): SlicedWork<GeoFile> {
     throw new GeoFileError('too_large', message);
   }
   const builder = new GeoFileBuilder();
-  const format = yield* parseContent(bytes, builder);
+  const isZip = ZIP_SIGNATURE.every((byte, index) => bytes[index] === byte);
+  const format = yield* isZip ? parseKmz(bytes, builder) : parseTextFile(bytes, builder);
   const { waypoints, tracks, routes, skippedEntries } = builder;
   return { format, waypoints, tracks, routes, skippedEntries };
 }

@@ -28,10 +28,15 @@ export function useGeoLinkOpener(): void {
   const navigation = useAppNavigation();
   const link = useObservable(pendingGeoLink);
   useEffect(() => {
-    if (link !== null) {
+    if (link === null) {
+      return undefined;
+    }
+    // When onboarding ends, the stack replaces its state after this effect, which would undo a push.
+    const timer = setTimeout(() => {
       pendingGeoLink.setValue(null);
       // `push` keeps a form that is already open, with its input.
       navigation.push('AddTarget', { text: link });
-    }
+    }, 0);
+    return () => clearTimeout(timer);
   }, [link, navigation, pendingGeoLink]);
 }

@@ -1,7 +1,7 @@
 import { formatCoordinates, formatGeoUri } from '../../core/coordinates/formatCoordinates';
 import type { Target } from '../../store/targets';
 
-const LINK_DECIMAL_COUNT = 6;
+const LINK_DECIMAL_COUNT = 7;
 
 /**
  * The coordinates and the `geo:` link work offline. The web link is for messaging apps that do not
@@ -13,9 +13,9 @@ export function formatTargetMessage(target: Pick<Target, 'name' | 'lat' | 'lon' 
   );
   return [
     target.name,
-    // The label separates the latitude from a number at the end of the name.
-    `GPS ${formatCoordinates(target, 'decimal')}`,
-    formatGeoUri(target, target.name),
+    // Between the two, so that a number at the end of the name is not read as a latitude.
     `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}`,
+    formatCoordinates(target, 'decimal'),
+    formatGeoUri(target, target.name),
   ].join('\n');
 }

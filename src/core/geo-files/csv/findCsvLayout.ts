@@ -47,7 +47,6 @@ const ANGLE_PART = /^(?:lat|lon|lng)[a-z]* (?:min|minutes|minutos)$/;
 export interface CsvLayout {
   readonly delimiter: string;
   readonly headerRowIndex: number;
-  /** Without the empty cells at the end of the header row. */
   readonly columnCount: number;
   /** -1 for a field that the file lacks. */
   readonly columnIndices: Readonly<Record<CsvField, number>>;
@@ -126,7 +125,7 @@ function createLayout(
   return {
     delimiter,
     headerRowIndex,
-    columnCount: cells.map((cell) => cell.trim() !== '').lastIndexOf(true) + 1,
+    columnCount: cells.length,
     columnIndices,
     isAltitudeInFeet: headers[altitude]?.isInFeet ?? false,
     isLatitudeSouth: headers[latitude]?.isSouthOrWest ?? false,

@@ -36,7 +36,7 @@ const TAB_ICONS: Record<SourceTab, IconName> = {
   map: 'map-outline',
   coords: 'crosshairs-gps',
   photo: 'image-outline',
-  qr: 'qrcode-scan',
+  qr: 'qrcode',
   note: 'note-text-outline',
   library: 'book-open-outline',
 };

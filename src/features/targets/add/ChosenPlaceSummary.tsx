@@ -1,9 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { splitLabel } from '../../../runtime/targets/searchNote';
 import type { Geocoder } from '../../../services/Geocoder';
 import { Chip } from '../../../ui/components/Chip';
+import { IconButton } from '../../../ui/components/IconButton';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -28,6 +29,13 @@ function NameLookupChip({ geocoder, place, onFound }: NameLookupChipProps): Reac
   const { t } = useLocalization();
   const isOffline = useLiveValue(network)?.isOnline === false;
   const [isPending, setIsPending] = useState(false);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function lookUpName(): Promise<void> {
     setIsPending(true);
@@ -35,7 +43,8 @@ function NameLookupChip({ geocoder, place, onFound }: NameLookupChipProps): Reac
       const result = await geocoder.reverse(place.lat, place.lon);
       if (result === null) {
         feedback.showToast({ tone: 'warning', message: t('targets.place.noName') });
-      } else {
+      } else if (isMountedRef.current) {
+        // A late answer must not restore a place that the user has changed since.
         const { name } = splitLabel(result.label);
         onFound(name);
         feedback.announceEvent(name);
@@ -74,9 +83,22 @@ export function ChosenPlaceSummary({
   const { t } = useLocalization();
   const { tab } = inputs;
   const photo = inputs.photos[tab];
+  const canReplaceName = UNNAMED_SOURCES.includes(tab) && form.values.name === place.name;
   return (
     <View style={styles.summary}>
-      {photo && <TargetPhoto path={photo.path} height={132} />}
+      {photo && (
+        <View>
+          <TargetPhoto path={photo.path} height={132} />
+          <View style={styles.removeButton}>
+            <IconButton
+              variant="tonal"
+              icon="image-remove-outline"
+              label={t('targets.photo.remove')}
+              onPress={() => attachPhoto(tab)}
+            />
+          </View>
+        </View>
+      )}
       <LocationPreview
         location={place}
         colour={form.values.colour}
@@ -89,19 +111,11 @@ export function ChosenPlaceSummary({
           label={t('targets.place.change')}
           onPress={() => choosePlace(tab)}
         />
-        {geocoder && UNNAMED_SOURCES.includes(tab) && (
+        {geocoder && canReplaceName && (
           <NameLookupChip
             geocoder={geocoder}
             place={place}
-            onFound={(name) => form.changeValues({ name })}
-          />
-        )}
-        {photo && (
-          <Chip
-            tone="neutral"
-            icon="image-off-outline"
-            label={t('targets.photo.remove')}
-            onPress={() => attachPhoto(tab)}
+            onFound={(name) => choosePlace(tab, { ...place, name })}
           />
         )}
       </View>
@@ -111,5 +125,6 @@ export function ChosenPlaceSummary({
 
 const styles = StyleSheet.create({
   summary: { gap: 8, marginTop: -4 },
+  removeButton: { position: 'absolute', top: 8, end: 8 },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginBottom: -4 },
 });

@@ -6,7 +6,7 @@ import { Button } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { CoordinateField } from '../form/CoordinateField';
 import { LocationPreview } from '../form/LocationPreview';
-import type { SourceTabProps } from './useSourceInputs';
+import { routeAddress, type SourceTabProps } from './useSourceInputs';
 
 interface CoordinateSourceProps extends SourceTabProps {
   readonly result: LocationTextResult;
@@ -26,11 +26,7 @@ export function CoordinateSource({
 
   function searchAddress(): void {
     const address = error?.shortPlusCode ? inputs.coordinateText : (error?.query ?? '');
-    const { noteText } = inputs;
-    changeInputs({
-      tab: 'note',
-      noteText: noteText.includes(address) ? noteText : `${address}\n${noteText}`.trim(),
-    });
+    changeInputs(routeAddress(address, inputs.noteText));
   }
 
   return (

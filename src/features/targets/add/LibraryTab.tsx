@@ -15,7 +15,7 @@ import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useCoarsePosition } from '../useCoarsePosition';
 import { convertLibraryPlace } from './ChosenPlace';
 import { LibraryPlaceRow } from './LibraryPlaceRow';
-import type { SourceTabProps } from './useSourceInputs';
+import { routeAddress, type SourceTabProps } from './useSourceInputs';
 
 const RESULT_LIMIT = 100;
 
@@ -85,7 +85,7 @@ export function LibraryTab({ inputs, changeInputs, choosePlace }: SourceTabProps
             message={t('targets.library.emptyMessage')}
             secondaryAction={{
               label: t('targets.coordinates.search'),
-              onPress: () => changeInputs({ tab: 'note', noteText: inputs.noteText || query }),
+              onPress: () => changeInputs(routeAddress(query, inputs.noteText)),
             }}
           />
         }

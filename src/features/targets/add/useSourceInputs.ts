@@ -41,12 +41,17 @@ export interface SourceTabProps {
   readonly attachPhoto: (tab: SourceTab, photo?: PickedPhoto) => void;
 }
 
+/** Opens the Note tab with `address` above the text that the note already has. */
+export function routeAddress(address: string, noteText: string): Partial<SourceInputs> {
+  const combinedText = noteText.includes(address) ? noteText : `${address}\n${noteText}`.trim();
+  return { tab: 'note', noteText: combinedText };
+}
+
 /** Routes `text` to the Note tab if it has an address to look up, and otherwise to Coordinates. */
-export function routeLocationText(text: string): Partial<SourceInputs> {
+export function routeLocationText(text: string, noteText = ''): Partial<SourceInputs> {
   const result = parseLocation(text);
-  const isAddress = 'error' in result && result.query !== undefined && !result.shortPlusCode;
-  return isAddress
-    ? { tab: 'note', noteText: result.query }
+  return 'error' in result && result.query !== undefined && !result.shortPlusCode
+    ? routeAddress(result.query, noteText)
     : { tab: 'coords', coordinateText: text };
 }
 

@@ -1,16 +1,18 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Localization } from '../../../i18n/Localization';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import type { Target } from '../../../store/targets';
+import { Icon } from '../../../ui/components/Icon';
 import { ListRow } from '../../../ui/components/ListRow';
 import { TargetBadge } from '../../../ui/components/TargetBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
 
 /** Puts the menu below the finger. */
 const MENU_OFFSET = 24;
@@ -37,6 +39,20 @@ function describeTarget(target: Target, { t, formatter }: Localization): string 
     : t(`targets.sources.${target.source}`);
 }
 
+function HiddenMark(): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="img"
+      aria-label={t('targets.list.hidden')}
+      style={[styles.hiddenMark, { backgroundColor: colors.surface }]}
+    >
+      <Icon name="eye-off-outline" size={14} color="onSurfaceVariant" />
+    </View>
+  );
+}
+
 export const TargetRow = memo(function TargetRow({
   target,
   positionState,
@@ -48,15 +64,17 @@ export const TargetRow = memo(function TargetRow({
   const navigation = useAppNavigation();
   const { t } = localization;
   const { colors } = useAppTheme();
-  const description = describeTarget(target, localization);
   return (
     <View style={hasOpenMenu && { backgroundColor: colors.outlineVariant }}>
       <ListRow
-        leading={<TargetBadge target={target} />}
-        title={target.name}
-        subtitle={
-          target.showOnCompass ? description : `${t('targets.list.hidden')} · ${description}`
+        leading={
+          <View>
+            <TargetBadge target={target} />
+            {!target.showOnCompass && <HiddenMark />}
+          </View>
         }
+        title={target.name}
+        subtitle={describeTarget(target, localization)}
         maximumLineCount={1}
         trailing={
           <DistanceAndArrow
@@ -75,4 +93,8 @@ export const TargetRow = memo(function TargetRow({
       />
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  hiddenMark: { position: 'absolute', bottom: -5, end: -6, padding: 3, borderRadius: RADII.full },
 });

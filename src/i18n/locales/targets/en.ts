@@ -115,8 +115,8 @@ export const en = {
     usePin: 'Use this spot',
   },
   photo: {
-    title: 'Go back to a photo',
-    message: 'Most photos remember where they were taken. Yours stays on this phone.',
+    title: 'Find where a photo was taken',
+    message: 'Most photos remember their place. Yours stays on this phone.',
     choose: 'Choose a photo',
     chooseAnother: 'Choose another photo',
     noLocation: 'No location in this photo',
