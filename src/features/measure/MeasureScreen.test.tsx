@@ -43,7 +43,7 @@ describe('distance and area', () => {
 
     expect(onRender).not.toHaveBeenCalled();
     await refreshText();
-    expect(screen.getByLabelText('Length, 2.00 metres')).toBeTruthy();
+    expect(screen.getByLabelText('2.00 metres')).toBeTruthy();
   });
 
   test('a relocalisation between two points does not change their distance', async () => {
@@ -53,7 +53,7 @@ describe('distance and area', () => {
     await changeState({ arWorldOffsetM: { x: 0.3, y: 0, z: -0.5 } });
     await addPoint(RUG_CORNERS_M[1]);
 
-    expect(screen.getByLabelText('Length, 2.00 metres')).toBeTruthy();
+    expect(screen.getByLabelText('2.00 metres')).toBeTruthy();
   });
 
   test('no point can be added in the dark', async () => {

@@ -1,16 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canCloseOutline, type Outline } from '../../../core/measure/outline';
+import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Reading } from '../../../ui/components/Reading';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';
+
+const MINIMUM_REGULAR_WIDTH_DP = 360;
 
 interface ArControlsProps {
   readonly outline: Outline;
@@ -21,6 +25,7 @@ interface ArControlsProps {
   readonly onSave: () => void;
 }
 
+/** Its height does not depend on `reading`, because a resized camera view moves the reticle. */
 export function ArControls({
   outline,
   reading,
@@ -31,14 +36,25 @@ export function ArControls({
 }: ArControlsProps): ReactElement {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useWindowDimensions().width < MINIMUM_REGULAR_WIDTH_DP;
+  const isValueLong = (reading.quantity?.value.length ?? 0) > (isNarrow || isLargeText ? 4 : 5);
   const isClosing = reading.pointAction === 'close';
   // The panel extends behind the home indicator.
   const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom + 8 };
   return (
     <Card style={[styles.panel, insetStyle]}>
+      <AppText
+        variant="labelMedium"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        style={styles.caption}
+      >
+        {reading.caption}
+      </AppText>
       <View style={styles.row}>
         <View style={styles.reading}>
-          <Reading size="large" label={reading.caption} quantity={reading.quantity} />
+          <Reading size={isValueLong ? 'medium' : 'large'} quantity={reading.quantity} />
         </View>
         <View style={styles.modes}>
           <SegmentedControl
@@ -46,6 +62,7 @@ export function ArControls({
               { value: false, label: t('measure.kinds.distance') },
               { value: true, label: t('measure.kinds.area') },
             ]}
+            fitsLabels
             disabledValues={canCloseOutline(outline) ? [] : [true]}
             selectedValue={outline.isClosed}
             onSelect={onChangeClosed}
@@ -65,7 +82,7 @@ export function ArControls({
           label={t(isClosing ? 'measure.ar.closeShape' : 'measure.ar.addPoint')}
           isDisabled={reading.pointAction === null}
           onPress={onAddPoint}
-          style={styles.addButton}
+          style={[styles.addButton, isLargeText && styles.wideAddButton]}
         />
         <Button
           variant="tonal"
@@ -85,13 +102,15 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: 0,
     borderBottomRightRadius: 0,
     paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 20,
-    gap: 16,
+    paddingTop: 16,
+    gap: 2,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  caption: { paddingStart: 4 },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12 },
   reading: { flex: 1, paddingStart: 4 },
   modes: { width: '52%', minWidth: 164 },
-  buttons: { flexWrap: 'wrap' },
-  addButton: { flexGrow: 3, maxWidth: '100%' },
+  buttons: { marginTop: 14, flexWrap: 'wrap' },
+  addButton: { flexGrow: 3, flexBasis: '36%' },
+  wideAddButton: { flexBasis: '70%' },
   saveButton: { flexGrow: 1 },
 });

@@ -1,11 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import type { ArFrame } from '../../../core/measure/ArFrame';
 import { locateReticle, type Outline, resolvePointsM } from '../../../core/measure/outline';
 import { NO_OVERLAY_SHAPES, projectOverlay } from '../../../core/measure/projectOverlay';
 import type { Observable } from '../../../core/state/Observable';
-import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { OutlineOverlay, type OutlineOverlayProps } from './OutlineOverlay';
 
 interface LiveOverlayProps extends Omit<OutlineOverlayProps, 'shapes'> {
@@ -21,18 +20,20 @@ export function LiveOverlay({
   viewSize,
 }: LiveOverlayProps): ReactElement {
   const shapes = useSharedValue(NO_OVERLAY_SHAPES);
-  useLiveListener(latestFrame, (frame) => {
-    if (!frame?.camera) {
-      shapes.set(NO_OVERLAY_SHAPES);
-      return;
+
+  useEffect(() => {
+    function updateShapes(frame: ArFrame | null): void {
+      const scene = frame?.camera && {
+        camera: frame.camera,
+        pointsM: resolvePointsM(outline, frame),
+        isClosed: outline.isClosed,
+        reticle: locateReticle(outline, frame),
+      };
+      shapes.set(scene ? projectOverlay(scene, viewSize) : NO_OVERLAY_SHAPES);
     }
-    const scene = {
-      camera: frame.camera,
-      pointsM: resolvePointsM(outline, frame),
-      isClosed: outline.isClosed,
-      reticle: locateReticle(outline, frame),
-    };
-    shapes.set(projectOverlay(scene, viewSize));
-  });
+    updateShapes(latestFrame.getValue());
+    return latestFrame.subscribe(updateShapes);
+  }, [latestFrame, outline, shapes, viewSize]);
+
   return <OutlineOverlay shapes={shapes} labels={labels} viewSize={viewSize} />;
 }

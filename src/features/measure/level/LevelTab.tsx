@@ -22,9 +22,10 @@ import { selectLevelHint } from './selectLevelHint';
 import { TiltCard } from './TiltCard';
 import { ZeroingDialog } from './ZeroingDialog';
 
-/** The reading, the hint and the card, with their spacing. */
-const HEIGHT_WITHOUT_INSTRUMENT = 232;
-const MINIMUM_INSTRUMENT_SIZE = 200;
+/** The reading, the hint and the card, with their spacing, for each size of the reading. */
+const HEIGHTS_WITHOUT_INSTRUMENT = { hero: 232, large: 188 };
+const MINIMUM_HERO_PAGE_HEIGHT = 440;
+const MINIMUM_INSTRUMENT_SIZE = 176;
 const INSTRUMENT_MARGIN = 20;
 
 function roundReading({ side, isLevel, pitchDeg, rollDeg, slopeDeg }: LevelReading): LevelReading {
@@ -83,7 +84,11 @@ export function LevelTab(): ReactElement {
   }
 
   const { width = 0, height = 0 } = viewSize ?? {};
-  const availableSize = Math.min(width - 2 * INSTRUMENT_MARGIN, height - HEIGHT_WITHOUT_INSTRUMENT);
+  const readingSize = height < MINIMUM_HERO_PAGE_HEIGHT ? 'large' : 'hero';
+  const availableSize = Math.min(
+    width - 2 * INSTRUMENT_MARGIN,
+    height - HEIGHTS_WITHOUT_INSTRUMENT[readingSize],
+  );
   const size = Math.max(MINIMUM_INSTRUMENT_SIZE, availableSize);
   return (
     <>
@@ -98,7 +103,7 @@ export function LevelTab(): ReactElement {
           </View>
           <View>
             <Reading
-              size="hero"
+              size={readingSize}
               align="center"
               quantity={slope}
               color={isLevel ? 'primary' : 'onSurface'}

@@ -35,7 +35,7 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 14, paddingHorizontal: 8, alignItems: 'center', gap: 8 },
-  row: { flexDirection: 'row' },
+  card: { paddingVertical: 14, paddingHorizontal: 4, alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', gap: 0 },
   cell: { flex: 1 },
 });
