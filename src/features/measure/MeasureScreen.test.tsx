@@ -62,7 +62,7 @@ describe('distance and area', () => {
     await changeState({ arTrackingState: 'insufficient_light' });
 
     expect(screen.getByText('Too dark. Turn on a light.')).toBeTruthy();
-    expect(screen.getByText('Add point')).toBeDisabled();
+    expect(screen.getByRole('button', { name: /Add point/ })).toBeDisabled();
   });
 
   test('a tab change with unsaved points keeps the camera until it is confirmed', async () => {
