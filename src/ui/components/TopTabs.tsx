@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState, type ComponentRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
@@ -15,14 +16,32 @@ export function TopTabs<Value>({
   onSelect,
 }: SelectionProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const { isRightToLeft } = useLocalization();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [viewWidth, setViewWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
+  const scrollOffset =
+    Math.max(0, contentWidth - viewWidth) * (selectedIndex / Math.max(1, options.length - 1));
+
+  // Keeps the selected tab in view. The origin of a right-to-left offset differs between platforms.
+  useEffect(() => {
+    if (!isRightToLeft) {
+      scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
+    }
+  }, [isRightToLeft, scrollOffset]);
+
   return (
     <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
       <ScrollView
+        ref={scrollViewRef}
         horizontal
         role="tablist"
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
+        onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+        onContentSizeChange={(width) => setContentWidth(width)}
       >
         {options.map(({ value, label, icon }) => {
           const isSelected = value === selectedValue;
