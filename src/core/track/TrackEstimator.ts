@@ -15,7 +15,7 @@ import type { OrientationEstimate } from '../orientation/OrientationEstimate';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
-import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, growErrorM } from './positionError';
+import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, computeGrownErrorM } from './positionError';
 import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
 import type { Trail } from './Trail';
 import { convertToTrailFrame } from './trailFrame';
@@ -245,7 +245,7 @@ export class TrackEstimator {
       ...addPlaneVectors(point, displacement),
       unixTimeMs,
       heightM: this.state.altimeter?.heightM ?? (this.isAnchored() ? point.heightM : null),
-      accuracyM: growErrorM(point.accuracyM, distanceM, computeErrorFraction(orientation)),
+      accuracyM: computeGrownErrorM(point.accuracyM, distanceM, computeErrorFraction(orientation)),
       source: this.isAnchored() ? 'fused' : 'dr',
       isAfterGap: false,
     });

@@ -1,7 +1,7 @@
 import { POSITION_SOURCES, type TrailPoint } from './TrailPoint';
 
 /** Chunk `k` holds the points from index `k * CHUNK_POINT_COUNT`. Part of the storage format. */
-export const CHUNK_POINT_COUNT = 256;
+export const CHUNK_POINT_COUNT = 128;
 
 // Columns of a point's row. NaN represents null.
 const EAST = 0;

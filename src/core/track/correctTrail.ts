@@ -7,7 +7,7 @@ import {
 import {
   computeDriftVarianceM2,
   computeGapErrorM,
-  growErrorM,
+  computeGrownErrorM,
   TYPICAL_ERROR_FRACTION,
 } from './positionError';
 import type { Trail } from './Trail';
@@ -69,7 +69,11 @@ export function spreadCorrection(trail: Trail, anchorIndex: number, correction: 
 function computeEarlierErrorM(point: TrailPoint, next: TrailPoint): number {
   return next.isAfterGap
     ? Math.hypot(next.accuracyM, computeGapErrorM(point, next))
-    : growErrorM(next.accuracyM, computePlaneDistanceM(point, next), TYPICAL_ERROR_FRACTION);
+    : computeGrownErrorM(
+        next.accuracyM,
+        computePlaneDistanceM(point, next),
+        TYPICAL_ERROR_FRACTION,
+      );
 }
 
 /**

@@ -15,9 +15,18 @@ const GAP_SPEED_MPS = 1;
 const MAXIMUM_GAP_ERROR_M = 100;
 
 /** The error grows by `errorFraction` of `distanceM` at first, and later as a random walk. */
-export function growErrorM(errorM: number, distanceM: number, errorFraction: number): number {
+export function computeGrownErrorM(
+  errorM: number,
+  distanceM: number,
+  errorFraction: number,
+): number {
   const linearLimitM = errorFraction * ERROR_CORRELATION_LENGTH_M;
   return errorM + errorFraction * distanceM * Math.min(1, linearLimitM / errorM);
+}
+
+/** Returns the expected distance between the estimated ends of a closed loop. */
+export function computeLoopErrorM(lengthM: number): number {
+  return Math.sqrt(DRIFT_VARIANCE_M2_PER_M * lengthM);
 }
 
 /** Returns how far the user may have moved in the gap between two points, in either order. */

@@ -1,6 +1,6 @@
 // Chunk format, version 1:
 //   version    1 byte
-//   points     1 to 256, each a flags byte followed by zigzag LEB128 differences from the previous
+//   points     1 to 128, each a flags byte followed by zigzag LEB128 differences from the previous
 //              point: east, north and accuracy in cm, then height in cm and time in ms if present
 //   checksum   CRC-24Q of the preceding bytes, big-endian
 

@@ -19,7 +19,7 @@ export function computeBounds(points: readonly PlaneVector[]): PlaneBounds {
   return { southWest, northEast };
 }
 
-export function doBoundsIntersect(a: PlaneBounds, b: PlaneBounds): boolean {
+export function hasIntersection(a: PlaneBounds, b: PlaneBounds): boolean {
   return (
     a.southWest.eastM <= b.northEast.eastM &&
     b.southWest.eastM <= a.northEast.eastM &&

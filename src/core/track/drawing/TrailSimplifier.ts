@@ -3,7 +3,7 @@ import { clampToRange } from '../../math/clampToRange';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { CHUNK_POINT_COUNT, type Trail } from '../Trail';
 import type { PositionSource, TrailPoint } from '../TrailPoint';
-import { computeBounds, doBoundsIntersect, type PlaneBounds } from './PlaneBounds';
+import { computeBounds, hasIntersection, type PlaneBounds } from './PlaneBounds';
 import { simplifyPolyline } from './simplifyPolyline';
 
 /** A part of the trail with one line style. It starts at the last point of the part before it. */
@@ -102,7 +102,7 @@ export class TrailSimplifier {
     let wasVisible = false;
     for (let chunkIndex = 0; chunkIndex < this.trail.getChunkCount(); chunkIndex++) {
       const { bounds } = this.getOutline(chunkIndex);
-      const isVisible = viewport === undefined || doBoundsIntersect(bounds, viewport);
+      const isVisible = viewport === undefined || hasIntersection(bounds, viewport);
       if (isVisible) {
         this.getLevel(chunkIndex, level).forEach((polyline) =>
           appendPolyline(polylines, polyline, wasVisible),

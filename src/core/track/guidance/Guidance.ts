@@ -30,6 +30,8 @@ export interface Guidance {
   readonly remainingDistanceM: number;
   /** From `position` to the route. */
   readonly trailDistanceM: number;
+  /** The radius in which to look for the destination after arrival. */
+  readonly searchRadiusM: number;
   /** Those that are neither passed nor skipped, nearest first. */
   readonly checkpoints: readonly UpcomingCheckpoint[];
   /** Null if there is none within 100 m. */

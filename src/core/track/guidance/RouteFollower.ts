@@ -4,6 +4,7 @@ import {
   type PlaneVector,
   subtractPlaneVectors,
 } from '../../dead-reckoning/planeVector';
+import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import type { TrailPoint } from '../TrailPoint';
 import type { FloorChange } from './findFloorChanges';
@@ -100,6 +101,7 @@ export class RouteFollower {
       bearingDeg: computePlaneBearingDeg(subtractPlaneVectors(aimPoint, matcher.getPosition())),
       remainingDistanceM: routeDistanceM + (isOffTrail ? trailDistanceM : 0),
       trailDistanceM,
+      searchRadiusM: Math.max(radiusM, this.computeDestinationErrorM(position, state.distanceM)),
       checkpoints: this.checkpoints.map((checkpoint) => ({
         trailIndex: checkpoint.trailIndex,
         distanceM: Math.max(0, checkpoint.progressM - progressM),
@@ -120,6 +122,16 @@ export class RouteFollower {
       this.floorGuide?.moveToVertex(this.assumedVertexIndex);
       this.assumedVertexIndex = null;
     }
+  }
+
+  private computeDestinationErrorM(position: TrailPoint, travelledDistanceM: number): number {
+    const combinedErrorM = Math.hypot(
+      position.accuracyM,
+      this.route.vertices.getLastPoint().accuracyM,
+    );
+    return this.assumedVertexIndex === null
+      ? Math.min(combinedErrorM, computeLoopErrorM(travelledDistanceM))
+      : combinedErrorM;
   }
 
   private passGaps(): void {

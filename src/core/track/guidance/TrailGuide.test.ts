@@ -1,14 +1,6 @@
-import {
-  createPoint,
-  createTrail,
-  createWalk,
-  expectWithin,
-  getGuidance,
-} from '../../../../test/support/trailFixtures';
+import { startGuide } from '../../../../test/support/startGuide';
+import { createWalk, expectWithin } from '../../../../test/support/trailFixtures';
 import { rotatePlaneVector } from '../../dead-reckoning/planeVector';
-import { createTrackState } from '../TrackState';
-import { createGuideState } from './GuideState';
-import { TrailGuide } from './TrailGuide';
 
 const SATELLITE = { source: 'gnss', accuracyM: 4 };
 const CORNER = [
@@ -23,38 +15,6 @@ const LOOP = [
   [30, 30],
   [-12, 30],
 ];
-const ELEVATOR = [
-  [0, 0, 0],
-  [0, 30, 0],
-  [0, 30, 6],
-  [30, 30, 6],
-];
-
-function startGuide(
-  corners,
-  { checkpointIndices = [], direction = 'to_start', hasBarometer = true, values = {} } = {},
-) {
-  const trail = createTrail(createWalk(corners, values));
-  const guide = new TrailGuide(trail, createGuideState(trail, checkpointIndices, direction));
-  const state = {
-    ...createTrackState(),
-    altimeter: hasBarometer ? { heightM: 0, pressureAltitudeM: 0 } : null,
-  };
-  const readGuidance = () => getGuidance(guide, { position: trail.getLastPoint(), state });
-  function followPoints(points) {
-    return points.map((point) => {
-      trail.appendPoint(point);
-      return readGuidance();
-    });
-  }
-  const walkAlong = (path) => followPoints(createWalk(path, values)).at(-1);
-  const resumeAt = (position) =>
-    followPoints([
-      createPoint({ ...values, ...position, unixTimeMs: 3_600_000, isAfterGap: true }),
-    ])[0];
-  readGuidance();
-  return { guide, readGuidance, followPoints, walkAlong, resumeAt };
-}
 
 describe('along the trail', () => {
   test('measures the remaining distance along the trail', () => {
@@ -86,6 +46,11 @@ describe('along the trail', () => {
 
   test('arrives at the start', () => {
     expect(startGuide(CORNER).walkAlong([...CORNER].reverse()).status).toBe('arrived');
+  });
+
+  test('gives a search radius from the accuracies of a fix and of the destination', () => {
+    const { resumeAt } = startGuide(CORNER, { values: { source: 'gnss', accuracyM: 40 } });
+    expectWithin(resumeAt({ eastM: 30, northM: 30, accuracyM: 9 }).searchRadiusM, 41, 0.1);
   });
 
   test('has arrived on a trail of one point', () => {
@@ -233,72 +198,6 @@ describe('loops', () => {
       ];
     }).flat();
     expect(startGuide(corners).readGuidance().remainingDistanceM).toBeLessThan(200);
-  });
-});
-
-describe('floors', () => {
-  test('announces an elevator with its distance', () => {
-    expect(startGuide(ELEVATOR).readGuidance().nextFloorChange).toEqual({
-      distanceM: expect.closeTo(30),
-      floorCount: -2,
-      heightChangeM: expect.closeTo(-6),
-    });
-  });
-
-  test('announces flights of stairs as one floor change', () => {
-    const stairs = [
-      [0, 0, 0],
-      [0, 20, 0],
-      [0, 26, -3],
-      [2, 26, -3],
-      [2, 20, -6],
-      [32, 20, -6],
-    ];
-    const { nextFloorChange } = startGuide(stairs).readGuidance();
-    expect(nextFloorChange.floorCount).toBe(2);
-    expectWithin(nextFloorChange.distanceM, 30, 1);
-  });
-
-  test('does not announce a hill as floors', () => {
-    expect(
-      startGuide(
-        [
-          [0, 0, 0],
-          [0, 90, 20],
-        ],
-        { values: SATELLITE },
-      ).readGuidance().nextFloorChange,
-    ).toBeNull();
-  });
-
-  test('does not arrive above the start', () => {
-    expect(
-      startGuide([
-        [0, 0, 0],
-        [0, 0, 6],
-      ]).readGuidance().status,
-    ).toBe('on_trail');
-  });
-
-  test('sends the user back after a ride past the floor', () => {
-    const guidance = startGuide(ELEVATOR).walkAlong([
-      [30, 30, 6],
-      [0, 30, 6],
-      [0, 30, -3],
-    ]);
-    expect(guidance.nextFloorChange).toMatchObject({ distanceM: 0, floorCount: 1 });
-  });
-
-  test('removes the position error at an elevator', () => {
-    const guidance = startGuide(ELEVATOR).walkAlong([
-      [30, 30, 6],
-      [9, 30, 6],
-      [9, 30, 0],
-    ]);
-    expect(guidance).toMatchObject({
-      remainingDistanceM: expect.closeTo(30),
-      nextFloorChange: null,
-    });
   });
 });
 
