@@ -44,9 +44,9 @@ test('map and QR code', async ({ openApp, captureScreen }) => {
     simulatorState: { isAirplaneMode: true, permissions: PERMISSIONS },
   });
   await openAddTarget(phone, 'map');
-  await phone.page.getByText(phone.t('map.noTiles.action'), { exact: true }).waitFor();
+  await phone.page.getByText(phone.t('map.noTiles.offline')).waitFor();
   await captureScreen('add-map');
-  await dropPin(phone, 0.6, 0.28);
+  await dropPin(phone, 0.25, 0.5);
   await captureScreen('add-map-pin');
   await pressButton(phone, 'targets.map.usePin');
   await captureScreen('add-map-form');
@@ -132,7 +132,7 @@ test('detail', async ({ openApp, captureScreen }) => {
   await openTargetList(phone);
   await phone.page.getByRole('button', { name: 'Eiffel Tower' }).click();
   await pressButton(phone, 'targets.detail.expandMap');
-  await phone.page.getByText(phone.t('map.noTiles.action'), { exact: true }).waitFor();
+  await phone.page.getByText(phone.t('map.noTiles.uncovered')).waitFor();
   await captureScreen('detail-map');
   await pressButton(phone, 'common.actions.back');
   await captureScreen('detail');

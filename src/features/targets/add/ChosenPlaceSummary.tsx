@@ -126,5 +126,5 @@ export function ChosenPlaceSummary({
 const styles = StyleSheet.create({
   summary: { gap: 8, marginTop: -4 },
   removeButton: { position: 'absolute', top: 8, end: 8 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginBottom: -4 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginBottom: -4 },
 });

@@ -28,14 +28,15 @@ function highlightMatch(name: string, query: string): ReactNode {
 }
 
 export function LibraryPlaceRow({ place, query, ...rowProps }: LibraryPlaceRowProps): ReactElement {
-  const { t } = useLocalization();
+  const { t, isRightToLeft } = useLocalization();
   const details = [t(`targets.icons.${place.category}`), place.regionName, place.countryName];
   return (
     <PlaceRow
       {...rowProps}
       icon={TARGET_ICON_NAMES[place.category]}
       position={place}
-      title={highlightMatch(place.name, query)}
+      // A text span inside a word can break the joining and the order of its letters.
+      title={isRightToLeft ? place.name : highlightMatch(place.name, query)}
       subtitle={details.filter(Boolean).join(' · ')}
     />
   );
