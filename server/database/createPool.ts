@@ -4,7 +4,7 @@ import type { ServerConfig } from '../readServerConfig';
 
 /** Also bounds the wait for a free connection, so an overloaded server answers 503. */
 const CONNECTION_TIMEOUT_MS = 5000;
-/** The client-side timeout is longer by this margin. It applies when the database is unreachable. */
+/** The client-side timeout is longer by this margin. It detects an unreachable database. */
 const NETWORK_MARGIN_MS = 1000;
 
 // Each statement has one good plan, an index scan, and planning takes longer than running it.

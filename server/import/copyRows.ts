@@ -7,10 +7,11 @@ export type CopyValue = string | number | boolean | null | readonly (string | nu
 const CHUNK_LENGTH = 64 * 1024;
 
 function formatArray(elements: readonly (string | number)[]): string {
-  return `{${elements.map((element) => `"${String(element).replace(/["\\]/g, '\\$&')}"`).join(',')}}`;
+  const escapedElements = elements.map((element) => String(element).replace(/["\\]/g, '\\$&'));
+  return `{${escapedElements.map((element) => `"${element}"`).join(',')}}`;
 }
 
-/** Formats `value` for COPY's text format. Control characters, which no name needs, become spaces. */
+/** Formats `value` for COPY's text format. Control characters become spaces. */
 function formatValue(value: CopyValue): string {
   if (value === null) {
     return '\\N';

@@ -16,7 +16,7 @@ export interface Dataset {
   readonly source: PlaceSource;
 }
 
-const PROGRESS_INTERVAL_ROW_COUNT = 50_000;
+const PROGRESS_INTERVAL_ROW_COUNT = 20_000;
 /** Searches queue behind a waiting DROP TABLE, so it must not wait for a long reader. */
 const DROP_LOCK_TIMEOUT_MS = 10_000;
 

@@ -6,7 +6,7 @@ const MAXIMUM_POPULATION = 30_000_000;
 /** A national capital ranks like a city of this many times its population. */
 export const CAPITAL_POPULATION_FACTOR = 10;
 
-/** The importance, in [0.27, 1], of a settlement. Other places are given an equivalent population. */
+/** The importance, in [0.27, 1], of a settlement. Other places get an equivalent population. */
 export function computeImportance(population: number): number {
   const boundedPopulation = clampToRange(population, MINIMUM_POPULATION, MAXIMUM_POPULATION);
   return Math.log(boundedPopulation) / Math.log(MAXIMUM_POPULATION);

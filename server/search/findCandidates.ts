@@ -17,7 +17,9 @@ const CANDIDATE_QUERY = `
   FROM unnest($1::tsquery[], $2::integer[]) AS term_queries (term_query, row_limit),
   LATERAL (
     SELECT *
-    FROM (SELECT * FROM places WHERE terms @@ term_query LIMIT ${MAXIMUM_SORTED_ROW_COUNT}) AS matches
+    FROM (
+      SELECT * FROM places WHERE terms @@ term_query LIMIT ${MAXIMUM_SORTED_ROW_COUNT}
+    ) AS matches
     ORDER BY importance DESC
     LIMIT row_limit
   ) AS candidates

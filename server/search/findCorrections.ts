@@ -17,11 +17,11 @@ const MAXIMUM_CORRECTION_COUNT = 100;
 
 // One edit leaves the characters before the middle one intact, or those after it: even a
 // transposition touches only one side. So two short index ranges hold every such word.
-function buildOneEditScan(column: string, text: string, intactLength: string): string {
+function buildOneEditScan(column: string, intactPrefix: string): string {
   return `
     SELECT word FROM words
     WHERE length = ANY (ARRAY[length(text) - 1, length(text), length(text) + 1])
-      AND ${column} BETWEEN left(${text}, ${intactLength}) AND left(${text}, ${intactLength}) || U&'\\FFFF'
+      AND ${column} BETWEEN ${intactPrefix} AND ${intactPrefix} || U&'\\FFFF'
       AND (levenshtein_less_equal(word, text, 1) <= 1 OR word = ANY (transpositions))
     ORDER BY is_major DESC
     LIMIT $2`;
@@ -31,16 +31,17 @@ function buildOneEditScan(column: string, text: string, intactLength: string): s
 // Two edits are a last resort, among the words with the same first three letters.
 const CORRECTION_QUERY = `
   WITH query_words AS MATERIALIZED (
-    SELECT *, (SELECT count(*) > 0 FROM words WHERE length = length(text) AND word = text) AS is_known
+    SELECT *,
+      (SELECT count(*) > 0 FROM words WHERE length = length(text) AND word = text) AS is_known
     FROM json_to_recordset($1) AS input (text text, transpositions text[])
   ), suspect_words AS (
     SELECT * FROM query_words WHERE is_known = (SELECT bool_and(is_known) FROM query_words)
   )
   SELECT text, word, "editCount" FROM suspect_words, LATERAL (
     WITH one_edit AS (
-      (${buildOneEditScan('word', 'text', 'length(text) / 2')})
+      (${buildOneEditScan('word', 'left(text, length(text) / 2)')})
       UNION ALL
-      (${buildOneEditScan('reversed_word', 'reverse(text)', '(length(text) - 1) / 2')})
+      (${buildOneEditScan('reversed_word', 'left(reverse(text), (length(text) - 1) / 2)')})
     )
     SELECT word, 1 AS "editCount" FROM one_edit
     UNION ALL

@@ -65,7 +65,7 @@ function parseImportance(cells: readonly string[]): number {
   return computeImportance(isRegion ? population * REGION_POPULATION_FACTOR : population);
 }
 
-/** Parses a line of the GeoNames `geoname` table. Returns null for a blank, comment or header line. */
+/** Parses a line of the `geoname` table. Returns null for a blank, comment or header line. */
 export function parseGeoNamesLine(line: string): Place | null {
   if (/^\s*(#|"?geoname_?id\b|$)/i.test(line)) {
     return null;
