@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { CameraOverlayScreen } from '../features/camera-overlay/CameraOverlayScreen';
 import { CompassScreen } from '../features/compass/CompassScreen';
 import { CorrectionsScreen } from '../features/gnss/corrections/CorrectionsScreen';
 import { AveragePointScreen } from '../features/gnss/point/AveragePointScreen';
@@ -18,8 +19,10 @@ import { NavigateScreen } from '../features/navigate/NavigateScreen';
 import { OfflineMapsScreen } from '../features/offline-maps/OfflineMapsScreen';
 import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
+import { QiblaScreen } from '../features/qibla/QiblaScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SkyObjectScreen } from '../features/sky/detail/SkyObjectScreen';
+import { SkyMapScreen } from '../features/sky/map/SkyMapScreen';
 import { SkyScreen } from '../features/sky/SkyScreen';
 import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
 import { CollectionsScreen } from '../features/targets/collections/CollectionsScreen';
@@ -84,6 +87,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TargetMap" component={TargetMapScreen} />
 
             <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
+            <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
+            <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />
+            <Stack.Screen name="CameraOverlay" getComponent={() => CameraOverlayScreen} />
 
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="Measure" component={MeasureScreen} />

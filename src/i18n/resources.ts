@@ -1,5 +1,6 @@
 import type { Language } from '../core/locale/Language';
 import { camera } from './locales/camera';
+import { cameraOverlay } from './locales/cameraOverlay';
 import { common } from './locales/common';
 import { compass } from './locales/compass';
 import { gnss } from './locales/gnss';
@@ -8,7 +9,9 @@ import { map } from './locales/map';
 import { measure } from './locales/measure';
 import { navigate } from './locales/navigate';
 import { onboarding } from './locales/onboarding';
+import { qibla } from './locales/qibla';
 import { settings } from './locales/settings';
+import { skyMap } from './locales/skyMap';
 import { skyObjects } from './locales/skyObjects';
 import { targets } from './locales/targets';
 import { tools } from './locales/tools';
@@ -17,6 +20,7 @@ import { units } from './locales/units';
 /** Each key is the first segment of its feature's translation keys. */
 const FEATURE_RESOURCES = {
   camera,
+  cameraOverlay,
   common,
   compass,
   gnss,
@@ -26,7 +30,9 @@ const FEATURE_RESOURCES = {
   navigate,
   onboarding,
   targets,
+  qibla,
   settings,
+  skyMap,
   skyObjects,
   tools,
   units,

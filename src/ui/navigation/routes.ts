@@ -27,6 +27,9 @@ export type StackRoutes = {
   TargetMap: { targetId: string };
 
   SkyObject: { objectId: string };
+  SkyMap: { objectId?: string } | undefined;
+  Qibla: undefined;
+  CameraOverlay: { targetId?: string } | undefined;
 
   OfflineMaps: undefined;
   Measure: undefined;
