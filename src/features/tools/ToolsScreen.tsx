@@ -8,7 +8,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { GnssIllustration, MeasureIllustration } from './toolIllustrations';
+import { CameraIllustration, GnssIllustration, MeasureIllustration } from './toolIllustrations';
 import { ToolTile } from './ToolTile';
 
 export function ToolsScreen(): ReactElement {
@@ -21,6 +21,9 @@ export function ToolsScreen(): ReactElement {
         <View style={styles.grid}>
           <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>
             <MeasureIllustration />
+          </ToolTile>
+          <ToolTile tool="camera" onPress={() => navigation.navigate('CameraOverlay')}>
+            <CameraIllustration />
           </ToolTile>
           <ToolTile tool="gnss" onPress={() => navigation.navigate('PrecisePosition')}>
             <GnssIllustration />
