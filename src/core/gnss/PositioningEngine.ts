@@ -6,6 +6,7 @@ import type { GpsTime } from './model/GpsTime';
 import type { ObservationEpoch } from './model/ObservationEpoch';
 import type { SolutionResult } from './model/Solution';
 import { BaseStation } from './rtk/BaseStation';
+import { correctPseudoranges } from './rtk/correctPseudoranges';
 import { RtkSolver } from './rtk/RtkSolver';
 import { SinglePointSolver } from './single-point/SinglePointSolver';
 
@@ -51,12 +52,15 @@ export class PositioningEngine {
   processRoverEpoch(epoch: ObservationEpoch): SolutionResult {
     const { ephemerides, ionosphere } = this;
     const pairedEpoch = this.baseStation.pairEpoch(epoch, ephemerides, ionosphere);
-    const codeEpoch = pairedEpoch?.correctedEpoch ?? epoch;
-    const result = this.singlePointSolver.solveEpoch(codeEpoch, ephemerides, ionosphere);
-    if (pairedEpoch === null || result.solution === null) {
+    const solvePseudoranges = (codeEpoch: ObservationEpoch): SolutionResult =>
+      this.singlePointSolver.solveEpoch(codeEpoch, ephemerides, ionosphere);
+    if (pairedEpoch === null) {
       this.rtkSolver.resetFilter();
-      return result;
+      return solvePseudoranges(epoch);
     }
-    return { solution: this.rtkSolver.solveEpoch(pairedEpoch, result.solution) };
+    const { satellites, correctionsM } = pairedEpoch;
+    return this.rtkSolver.solveEpoch(pairedEpoch, () =>
+      solvePseudoranges(correctPseudoranges(epoch, satellites.rover, correctionsM)),
+    );
   }
 }

@@ -7,7 +7,7 @@ import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometr
 import type { SelectedSatellite } from '../single-point/selectSatellites';
 import { MINIMUM_SATELLITE_COUNT } from '../single-point/solveCoarsePosition';
 import { BaseEpochQueue } from './BaseEpochQueue';
-import { correctPseudoranges } from './correctPseudoranges';
+import { computeCorrectionsM } from './correctPseudoranges';
 import { pairSatellites, type ReceiverPair } from './pairSatellites';
 
 /** A rover epoch with the base's latest measurements of the same signals. */
@@ -16,8 +16,8 @@ export interface PairedEpoch {
   readonly satellites: ReceiverPair<readonly SelectedSatellite[]>;
   /** The same object until the base position changes. */
   readonly baseSite: ReceiverSite;
-  /** The whole rover epoch, with differential corrections in its pseudoranges. */
-  readonly correctedEpoch: ObservationEpoch;
+  /** The pseudorange error of each signal of `satellites`, in order. */
+  readonly correctionsM: readonly number[];
 }
 
 const POSITION_TOLERANCE_M = 0.001;
@@ -58,11 +58,11 @@ export class BaseStation {
       return null;
     }
     const times = { rover: rover.time, base: base.time };
-    const correctedEpoch = correctPseudoranges(rover, satellites, {
+    const correctionsM = computeCorrectionsM(satellites.base, {
       site,
       time: base.time,
       ionosphere,
     });
-    return correctedEpoch && { times, satellites, baseSite: site, correctedEpoch };
+    return correctionsM && { times, satellites, baseSite: site, correctionsM };
   }
 }

@@ -14,6 +14,9 @@ import { applyPseudorangeUpdate } from './pseudorangeUpdate';
 import { hasCarrierPhase, type SingleDifference } from './singleDifferences';
 import { StateRegistry } from './StateRegistry';
 
+/** A fixed rover needs pseudoranges only after it loses the fix, so they are processed less often. */
+export const FIXED_PSEUDORANGE_INTERVAL_S = 4.5;
+
 // Pseudoranges within this time count as one measurement. It grows from the first value to the
 // second, because tracking noise averages out in seconds and multipath remains.
 const INITIAL_CORRELATION_TIME_S = 4;
@@ -40,6 +43,7 @@ export class FloatFilter {
   private readonly registry = new StateRegistry(this.filter);
   private readonly ambiguityTracker = new AmbiguityTracker(this.filter, this.registry);
   private elapsedS = 0;
+  private pseudorangeElapsedS = 0;
   private meanResidualM = 0;
   private site: ReceiverSite;
   private latestFix: { readonly positionEcefM: Vector3; readonly elapsedS: number } | null = null;
@@ -62,7 +66,16 @@ export class FloatFilter {
       differences.map(({ rover }) => rover),
     );
     this.ambiguityTracker.applyPhaseUpdate(differences.filter(hasCarrierPhase), intervalS);
+    const wasFixed = this.latestFix?.elapsedS === this.elapsedS;
     this.elapsedS += intervalS;
+    if (!wasFixed || this.elapsedS - this.pseudorangeElapsedS >= FIXED_PSEUDORANGE_INTERVAL_S) {
+      this.applyPseudoranges(differences);
+    }
+  }
+
+  private applyPseudoranges(differences: readonly SingleDifference[]): void {
+    const intervalS = this.elapsedS - this.pseudorangeElapsedS;
+    this.pseudorangeElapsedS = this.elapsedS;
     const correlationTimeS = Math.min(
       INITIAL_CORRELATION_TIME_S + this.elapsedS,
       FINAL_CORRELATION_TIME_S,

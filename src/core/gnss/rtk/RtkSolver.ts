@@ -1,12 +1,18 @@
 import { convertEcefToGeodetic } from '../../geodesy/ecef';
 import { computeNorm, subtractVectors } from '../../math/vector3';
-import { subtractTimes } from '../model/GpsTime';
-import type { Solution } from '../model/Solution';
+import { selectMedian } from '../estimation/selectMedian';
+import { SPEED_OF_LIGHT_MPS } from '../model/constants';
+import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
+import type { Solution, SolutionResult } from '../model/Solution';
 import type { PairedEpoch } from './BaseStation';
-import { FloatFilter } from './FloatFilter';
+import { FIXED_PSEUDORANGE_INTERVAL_S, FloatFilter } from './FloatFilter';
 import type { PositionEstimate } from './PositionEstimate';
 import { resolveAmbiguities } from './resolveAmbiguities';
-import { computeSingleDifferences, hasCarrierPhase } from './singleDifferences';
+import {
+  computeSingleDifferences,
+  hasCarrierPhase,
+  type SingleDifference,
+} from './singleDifferences';
 
 /** After a longer gap, a cycle slip cannot be told from the drift of the atmosphere. */
 const MAXIMUM_GAP_S = 30;
@@ -39,55 +45,109 @@ function isDivergent(floatSolution: Solution, codeSolution: Solution): boolean {
   return !(distanceM <= MAXIMUM_DISAGREEMENT * accuracyM);
 }
 
-/** Refines a position from corrected pseudoranges with the carrier phases of both receivers. */
+/** Updates `filter`. Returns the fixed position, or null when no integers are valid. */
+function processDifferences(
+  filter: FloatFilter,
+  differences: readonly SingleDifference[],
+  intervalS: number,
+): PositionEstimate | null {
+  if (differences.length === 0) {
+    return null;
+  }
+  filter.applyDifferences(differences, intervalS);
+  const phases = differences.filter(hasCarrierPhase);
+  const fix = resolveAmbiguities(phases, filter.getFloatEstimate(), filter.getPropagatedFix());
+  if (fix !== null) {
+    filter.recordFix(fix);
+  }
+  return fix;
+}
+
+/** The epoch's time minus the rover's clock bias. */
+function computeSolutionTime(
+  { times }: PairedEpoch,
+  differences: readonly SingleDifference[],
+): GpsTime {
+  const clockBiasM = selectMedian(differences.map(({ rover }) => rover.pseudorangeM));
+  return addSeconds(times.rover, -clockBiasM / SPEED_OF_LIGHT_MPS);
+}
+
+/** Refines the code solution, which comes from corrected pseudoranges, with the carrier phases. */
 export class RtkSolver {
   private previous: { readonly filter: FloatFilter; readonly epoch: PairedEpoch } | null = null;
+  private latestCodeSolution: Solution | null = null;
 
   /** Call for a rover epoch that is not solved, because its cycle slip flags are then lost. */
   resetFilter(): void {
     this.previous = null;
   }
 
-  /** `codeSolution` is the solution of `epoch.correctedEpoch`. */
-  solveEpoch(epoch: PairedEpoch, codeSolution: Solution): Solution {
-    const { filter, intervalS } = this.continueFilter(epoch) ?? {
-      filter: new FloatFilter(codeSolution.positionEcefM),
-      intervalS: 0,
-    };
-    this.previous = { filter, epoch };
-    const differences = computeSingleDifferences(epoch, filter.predictSite(intervalS));
-    if (differences.length === 0) {
+  /** Calls `solveCode` at most once, and while the rover is fixed only every few seconds. */
+  solveEpoch(epoch: PairedEpoch, solveCode: () => SolutionResult): SolutionResult {
+    const { previous } = this;
+    const intervalS =
+      previous === null ? 0 : subtractTimes(epoch.times.rover, previous.epoch.times.rover);
+    if (
+      previous?.epoch.baseSite === epoch.baseSite &&
+      intervalS > 0 &&
+      intervalS <= MAXIMUM_GAP_S
+    ) {
+      return this.updateFilter(previous.filter, epoch, intervalS, solveCode);
+    }
+    const codeResult = solveCode();
+    this.latestCodeSolution = codeResult.solution;
+    if (codeResult.solution === null) {
       this.resetFilter();
-      return codeSolution;
+      return codeResult;
     }
-    filter.applyDifferences(differences, intervalS);
-
-    const floatEstimate = filter.getFloatEstimate();
-    const phases = differences.filter(hasCarrierPhase);
-    const fix = resolveAmbiguities(phases, floatEstimate, filter.getPropagatedFix());
-    if (fix !== null) {
-      filter.recordFix(fix);
-      return { ...codeSolution, ...describeEstimate(filter, fix), fixType: 'fixed' };
-    }
-    const floatSolution = { ...codeSolution, ...describeEstimate(filter, floatEstimate) };
-    if (isDivergent(floatSolution, codeSolution)) {
-      this.resetFilter();
-      return { ...codeSolution, fixType: 'float' };
-    }
-    // With the noisy pseudoranges of a phone, the code solution is the more accurate one.
-    const solution =
-      floatSolution.accuracyM < codeSolution.accuracyM ? floatSolution : codeSolution;
-    return { ...solution, fixType: 'float' };
+    return this.updateFilter(
+      new FloatFilter(codeResult.solution.positionEcefM),
+      epoch,
+      0,
+      () => codeResult,
+    );
   }
 
-  private continueFilter(epoch: PairedEpoch): { filter: FloatFilter; intervalS: number } | null {
-    const { previous } = this;
-    if (previous === null || previous.epoch.baseSite !== epoch.baseSite) {
-      return null;
+  private updateFilter(
+    filter: FloatFilter,
+    epoch: PairedEpoch,
+    intervalS: number,
+    solveCode: () => SolutionResult,
+  ): SolutionResult {
+    this.previous = { filter, epoch };
+    const differences = computeSingleDifferences(epoch, filter.predictSite(intervalS));
+    const fix = processDifferences(filter, differences, intervalS);
+    if (fix === null) {
+      return this.selectFloatSolution(filter, solveCode());
     }
-    const intervalS = subtractTimes(epoch.times.rover, previous.epoch.times.rover);
-    return intervalS > 0 && intervalS <= MAXIMUM_GAP_S
-      ? { filter: previous.filter, intervalS }
-      : null;
+    const time = computeSolutionTime(epoch, differences);
+    if (
+      this.latestCodeSolution === null ||
+      subtractTimes(time, this.latestCodeSolution.time) >= FIXED_PSEUDORANGE_INTERVAL_S
+    ) {
+      this.latestCodeSolution = solveCode().solution;
+    }
+    const satellites = this.latestCodeSolution?.satellites ?? [];
+    return { solution: { time, fixType: 'fixed', satellites, ...describeEstimate(filter, fix) } };
+  }
+
+  /** With the noisy pseudoranges of a phone, the code solution is the more accurate one. */
+  private selectFloatSolution(filter: FloatFilter, codeResult: SolutionResult): SolutionResult {
+    const codeSolution = codeResult.solution;
+    this.latestCodeSolution = codeSolution;
+    if (codeSolution === null) {
+      this.resetFilter();
+      return codeResult;
+    }
+    const floatSolution = {
+      ...codeSolution,
+      ...describeEstimate(filter, filter.getFloatEstimate()),
+    };
+    if (isDivergent(floatSolution, codeSolution)) {
+      this.resetFilter();
+    } else if (floatSolution.accuracyM < codeSolution.accuracyM) {
+      return { solution: { ...floatSolution, fixType: 'float' } };
+    }
+    return { solution: { ...codeSolution, fixType: 'float' } };
   }
 }

@@ -23,6 +23,8 @@ export interface FixCandidate {
   readonly cost: number;
   /** Integers that give another position cost at least this much more. */
   readonly costMargin: number;
+  /** Of the covariance of the float ambiguities, in cycles². */
+  readonly logDeterminant: number;
   /** The noise and multipath of each signal at `position`, in standard deviations. */
   readonly normalizedResiduals: ReadonlyMap<PhaseDifference, number>;
 }
@@ -33,6 +35,12 @@ const MINIMUM_SATELLITE_COUNT = 6;
 
 const CANDIDATE_COUNT = 6;
 const DISTINCT_POSITION_M = 0.08;
+const MAXIMUM_COST_MARGIN = 70;
+
+/** Candidates beyond this cost do not affect the validation, and a wider search is much slower. */
+function getCostLimit(bestCost: number): number {
+  return bestCost + MAXIMUM_COST_MARGIN;
+}
 
 /**
  * The cost of the best candidate that gives another position than the first, or else a lower bound of
@@ -49,7 +57,7 @@ function findAlternativeCost(
     );
     return Math.hypot(...shiftsM) > DISTINCT_POSITION_M;
   });
-  return (alternative ?? candidates[candidates.length - 1]).cost;
+  return (alternative ?? candidates[CANDIDATE_COUNT - 1])?.cost ?? getCostLimit(candidates[0].cost);
 }
 
 function sumWeightedVectors(vectors: readonly Vector3[], weights: readonly number[]): Vector3 {
@@ -96,8 +104,11 @@ export function computeFixCandidate(
     differences,
     prior,
   );
-  const candidates = searchIntegers(estimates, covariance, CANDIDATE_COUNT);
-  if (candidates === null) {
+  const candidates = searchIntegers(estimates, covariance, {
+    candidateCount: CANDIDATE_COUNT,
+    getCostLimit,
+  });
+  if (candidates === null || candidates.length === 0) {
     return null;
   }
   const [best] = candidates;
@@ -119,6 +130,7 @@ export function computeFixCandidate(
     integers: best.integers,
     ambiguityCount: differences.length,
     cost: best.cost,
+    logDeterminant: equations.reduce((sum, row, index) => sum + Math.log(row[index]), 0),
     costMargin: findAlternativeCost(candidates, gainsByAxis) - best.cost,
     normalizedResiduals: computeNormalizedResiduals(differences, weightedResiduals),
   };

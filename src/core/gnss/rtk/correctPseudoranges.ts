@@ -6,13 +6,12 @@ import {
   type RangeModel,
   type SignalResidual,
 } from '../single-point/signalResiduals';
-import type { ReceiverPair } from './pairSatellites';
 
 /** Orbit, clock and atmosphere errors stay below this. A wrong base position does not. */
 const MAXIMUM_MEDIAN_CORRECTION_M = 15;
 
-/** The median residual of a band is the base's clock and hardware delay, which is removed. */
-function computeCorrectionsM(baseResiduals: readonly SignalResidual[]): number[] {
+/** The median residual of a band is the base's clock and hardware delay. */
+function removeBandMedians(baseResiduals: readonly SignalResidual[]): number[] {
   const bandMediansM = new Map<number, number>();
   return baseResiduals.map(({ pseudorangeM, signalBand: { biasIndex } }) => {
     const medianM =
@@ -28,21 +27,30 @@ function computeCorrectionsM(baseResiduals: readonly SignalResidual[]): number[]
 }
 
 /**
- * Differential GNSS: subtracts the range errors that the base measures from the rover's pseudoranges.
- * Signals that the base lacks are unchanged. Returns null when the base's ranges contradict its
- * position, as they do between a change of station and the next position message.
+ * The pseudorange error of each signal of `baseSatellites`. Returns null when the ranges contradict
+ * the base position, as they do between a change of station and the next position message.
+ */
+export function computeCorrectionsM(
+  baseSatellites: readonly SelectedSatellite[],
+  baseModel: RangeModel,
+): number[] | null {
+  const correctionsM = removeBandMedians(computeSignalResiduals(baseSatellites, baseModel));
+  return selectMedian(correctionsM.map(Math.abs)) <= MAXIMUM_MEDIAN_CORRECTION_M
+    ? correctionsM
+    : null;
+}
+
+/**
+ * Differential GNSS: subtracts `correctionsM` from the signals of `pairedSatellites`. The other
+ * signals of `roverEpoch` are unchanged.
  */
 export function correctPseudoranges(
   roverEpoch: ObservationEpoch,
-  satellites: ReceiverPair<readonly SelectedSatellite[]>,
-  baseModel: RangeModel,
-): ObservationEpoch | null {
-  const correctionsM = computeCorrectionsM(computeSignalResiduals(satellites.base, baseModel));
-  if (!(selectMedian(correctionsM.map(Math.abs)) <= MAXIMUM_MEDIAN_CORRECTION_M)) {
-    return null;
-  }
+  pairedSatellites: readonly SelectedSatellite[],
+  correctionsM: readonly number[],
+): ObservationEpoch {
   const correctedRangesM = new Map<Observation, number>();
-  satellites.rover
+  pairedSatellites
     .flatMap(({ signals }) => signals)
     .forEach(({ observation, pseudorangeM }, index) =>
       correctedRangesM.set(observation, pseudorangeM - correctionsM[index]),

@@ -1,7 +1,12 @@
 import { computeFixCandidate, type FixCandidate } from './computeFixCandidate';
 import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
-import { arePositionsConsistent, isCandidateContradicted, isCandidateValid } from './validateFix';
+import {
+  arePositionsConsistent,
+  isCandidateContradicted,
+  isCandidateSignificant,
+  isCandidateValid,
+} from './validateFix';
 
 /** About a tenth of a cycle. */
 const MAXIMUM_PHASE_NOISE_M = 0.018;
@@ -72,6 +77,21 @@ function continueFix(
     : candidate.position;
 }
 
+function acquireFix(
+  phases: readonly PhaseDifference[],
+  floatEstimate: PositionEstimate,
+  propagatedFix: PositionEstimate | null,
+): PositionEstimate | null {
+  const candidate = findValidSubset(phases, floatEstimate)?.candidate;
+  if (candidate === undefined || !isCandidateSignificant(candidate, floatEstimate)) {
+    return null;
+  }
+  const { position } = candidate;
+  return propagatedFix === null || arePositionsConsistent(position, propagatedFix)
+    ? position
+    : null;
+}
+
 /**
  * Returns the position with validated integer ambiguities, or null. The integers are searched anew in
  * every epoch: first near `propagatedFix`, then near `floatEstimate`.
@@ -85,9 +105,5 @@ export function resolveAmbiguities(
     .filter(isResolvable)
     .sort((a, b) => a.noise.carrierPhaseM - b.noise.carrierPhaseM);
   const continuedFix = propagatedFix && continueFix(sortedPhases, floatEstimate, propagatedFix);
-  if (continuedFix !== null) {
-    return continuedFix;
-  }
-  const newFix = findValidSubset(sortedPhases, floatEstimate)?.candidate.position ?? null;
-  return newFix && propagatedFix && !arePositionsConsistent(newFix, propagatedFix) ? null : newFix;
+  return continuedFix ?? acquireFix(sortedPhases, floatEstimate, propagatedFix);
 }

@@ -12,6 +12,11 @@ const MINIMUM_COST_MARGIN = 14;
 const MAXIMUM_FIX_DEVIATION_M = 0.1;
 const EXCESS_VARIANCE_EXPONENT = 1.5;
 
+const SIGNIFICANCE_LEVEL = 1e-3;
+/** A rover with such noisy pseudoranges stays `float` for hours, and tries again in every epoch. */
+const NOISY_FLOAT_DEVIATION_M = 3;
+const NOISY_SIGNIFICANCE_LEVEL = 1e-7;
+
 const MAXIMUM_COST_EXCESS = 3;
 /** In standard deviations. */
 const MAXIMUM_POSITION_DIFFERENCE = 3;
@@ -39,6 +44,29 @@ export function isCandidateValid(candidate: FixCandidate, excludedCount: number)
   return (
     candidate.costMargin >= requiredMargin &&
     computeDeviationM(candidate.position) <= MAXIMUM_FIX_DEVIATION_M
+  );
+}
+
+/**
+ * The probability that phases without integer ambiguities, as many phones deliver, fit as well as
+ * `candidate`: the volume of the ellipsoid of its cost (Teunissen, de Jonge and Tiberius, 1996).
+ */
+function computeChanceProbability({ ambiguityCount, cost, logDeterminant }: FixCandidate): number {
+  let ballVolume = ambiguityCount % 2 === 0 ? 1 : 2 * Math.sqrt(cost);
+  for (let dimension = ambiguityCount; dimension >= 2; dimension -= 2) {
+    ballVolume *= (2 * Math.PI * cost) / dimension;
+  }
+  return ballVolume * Math.exp(logDeterminant / 2);
+}
+
+/** The additional test of a fix that no earlier fix supports. */
+export function isCandidateSignificant(
+  candidate: FixCandidate,
+  floatEstimate: PositionEstimate,
+): boolean {
+  const isNoisy = computeDeviationM(floatEstimate) > NOISY_FLOAT_DEVIATION_M;
+  return (
+    computeChanceProbability(candidate) <= (isNoisy ? NOISY_SIGNIFICANCE_LEVEL : SIGNIFICANCE_LEVEL)
   );
 }
 

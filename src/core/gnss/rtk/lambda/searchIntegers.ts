@@ -6,6 +6,12 @@ export interface IntegerCandidate {
   readonly cost: number;
 }
 
+export interface SearchLimits {
+  readonly candidateCount: number;
+  /** Candidates of this cost or more are omitted. `bestCost` is Infinity before the first one. */
+  getCostLimit(bestCost: number): number;
+}
+
 /** Bounds the search time. Only estimates that are far from every integer vector need more. */
 const MAXIMUM_STEP_COUNT = 10_000;
 
@@ -31,7 +37,7 @@ function computeConditionalEstimate(
 export function searchIntegers(
   estimates: readonly number[],
   covariance: readonly (readonly number[])[],
-  candidateCount: number,
+  { candidateCount, getCostLimit }: SearchLimits,
 ): IntegerCandidate[] | null {
   const problem = new IntegerProblem(estimates, covariance);
   const lastLevel = estimates.length - 1;
@@ -56,7 +62,7 @@ export function searchIntegers(
   }
 
   const candidates: IntegerCandidate[] = [];
-  let costLimit = Infinity;
+  let costLimit = getCostLimit(Infinity);
   let level = 0;
   selectNearestInteger(level);
   for (let stepCount = 0; stepCount < MAXIMUM_STEP_COUNT; stepCount++) {
@@ -78,7 +84,10 @@ export function searchIntegers(
     } else {
       candidates.push({ integers: integers.slice(), cost });
       candidates.sort((a, b) => a.cost - b.cost).splice(candidateCount);
-      costLimit = candidates[candidateCount - 1]?.cost ?? Infinity;
+      costLimit = Math.min(
+        getCostLimit(candidates[0].cost),
+        candidates[candidateCount - 1]?.cost ?? Infinity,
+      );
       selectNextInteger(level);
     }
   }
