@@ -58,6 +58,18 @@ test('keeps running on other screens until it is turned off', async ({ openApp }
   expect(await phone.simulator.getActiveResources()).not.toContain('rawGnss');
 });
 
+test('shows no bar while moving between its own screens', async ({ openApp }) => {
+  const phone = await openPrecisePosition(openApp);
+  await advanceSeconds(phone, 8);
+  await phone.evaluate(({ runtime }) => {
+    runtime.gnss.retainedState.subscribe(() => (window.wasRetained = true));
+  });
+  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'common.actions.close');
+  await expect(phone.page.getByRole('img', { name: 'Fix type: Single' })).toBeVisible();
+  expect(await phone.evaluate(() => window.wasRetained)).toBeUndefined();
+});
+
 test('keeps the form open after a wrong password', async ({ openApp }) => {
   const phone = await openPrecisePosition(openApp);
   await enterCaster(phone, { password: 'wrong' });

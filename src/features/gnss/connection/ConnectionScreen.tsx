@@ -9,6 +9,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { ConnectionForm } from './useConnectionForm';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 interface ConnectionScreenProps extends PropsWithChildren {
   readonly form: ConnectionForm;
@@ -32,9 +33,11 @@ export function ConnectionScreen({
 }: ConnectionScreenProps): ReactElement {
   const { t } = useLocalization();
   const { enabled } = form.draft;
+  // Between the banner and the keyboard, a small screen has no room for a field.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const footer = (
     <>
-      {!form.hasUnsavedInput && banner}
+      {!form.hasUnsavedInput && !isKeyboardVisible && banner}
       <Button label={t(enabled ? 'gnss.form.connect' : 'common.actions.save')} onPress={onSubmit} />
     </>
   );

@@ -28,7 +28,7 @@ function MountpointRow({ mountpoint, ...radioProps }: MountpointRowProps): React
   const { name, identifier, format, distanceM, isSupported, requiresPosition } = mountpoint;
   const details = [
     identifier !== name && identifier,
-    format,
+    format !== '' && formatter.isolateText(format),
     !isSupported && t('gnss.mountpoints.unsupported'),
     requiresPosition && t('gnss.mountpoints.needsPosition'),
   ];

@@ -14,7 +14,7 @@ const LABEL_OFFSETS: readonly Point[] = [
   { x: -15, y: 0 },
 ];
 
-function doBoxesOverlap(first: Point, second: Point): boolean {
+function areBoxesOverlapping(first: Point, second: Point): boolean {
   return Math.abs(first.x - second.x) < BOX.width && Math.abs(first.y - second.y) < BOX.height;
 }
 
@@ -24,7 +24,7 @@ export function positionLabels(markers: readonly Point[]): (Point | null)[] {
   return markers.map((marker) => {
     for (const offset of LABEL_OFFSETS) {
       const label = { x: marker.x + offset.x, y: marker.y + offset.y };
-      if (!occupiedBoxes.some((box) => doBoxesOverlap(box, label))) {
+      if (!occupiedBoxes.some((box) => areBoxesOverlapping(box, label))) {
         occupiedBoxes.push(label);
         return offset;
       }

@@ -29,7 +29,7 @@ export function AccuracyCard({ solution, positionState }: AccuracyCardProps): Re
     : getSystemPosition(positionState);
   return (
     <Card style={styles.card}>
-      <View style={styles.readings}>
+      <View style={!isLargeText && styles.readings}>
         <Reading
           size="large"
           label={t(fix && !solution ? 'gnss.standardPosition' : 'gnss.accuracy')}

@@ -137,7 +137,7 @@ export const en = {
     action: 'Choose from the caster’s list',
     title: 'Mountpoints',
     loading: 'Getting the list…',
-    search: 'Search by name or town',
+    search: 'Name or town',
     needsPosition: 'Needs your position',
     unsupported: 'Not supported',
     empty: 'No mountpoints found. You can still type one in the form.',
