@@ -2,6 +2,8 @@ import type { Services } from '../src/services/Services';
 import { createFakeGeocoder } from './fakeGeocoder';
 import { createFakeAugmentedReality } from './fakes/ar/fakeAugmentedReality';
 import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
+import { createFakeBackgroundExecution } from './fakes/fakeBackgroundExecution';
+import { createFakeBarometer } from './fakes/fakeBarometer';
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
@@ -36,6 +38,8 @@ export function createFakeServices(simulator: Simulator): Services {
   return {
     appLifecycle: createFakeAppLifecycle(simulator),
     augmentedReality: createFakeAugmentedReality(simulator, fileStorage),
+    backgroundExecution: createFakeBackgroundExecution(simulator),
+    barometer: createFakeBarometer(simulator),
     camera: createFakeCamera(simulator),
     clipboard: createFakeClipboard(simulator),
     clock: createFakeClock(simulator),

@@ -32,6 +32,8 @@ import { createAndroidPermissions } from './createAndroidPermissions';
 import { createAndroidAppLifecycle, createIosAppLifecycle } from './createAppLifecycle';
 import { createArView } from './createArView';
 import { createAugmentedReality } from './createAugmentedReality';
+import { createBackgroundExecution } from './createBackgroundExecution';
+import { createBarometer } from './createBarometer';
 import { createClipboard } from './createClipboard';
 import { createClock } from './createClock';
 import { createConnectivity } from './createConnectivity';
@@ -61,6 +63,8 @@ import { createMapRenderer } from './map/createMapRenderer';
 import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
 import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
 import { nativeAugmentedReality } from './specs/NativeAugmentedReality';
+import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
+import { nativeBarometer } from './specs/NativeBarometer';
 import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
@@ -92,6 +96,8 @@ export function createNativeServices(): Services {
       linking: Linking,
       platform,
     }),
+    backgroundExecution: createBackgroundExecution(nativeBackgroundExecution),
+    barometer: createBarometer(nativeBarometer, platform),
     camera: createCamera(),
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),

@@ -1,5 +1,7 @@
 import type { AppLifecycle } from './AppLifecycle';
 import type { AugmentedReality } from './AugmentedReality';
+import type { BackgroundExecution } from './BackgroundExecution';
+import type { Barometer } from './Barometer';
 import type { Camera } from './Camera';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
@@ -31,6 +33,8 @@ import type { Ticker } from './Ticker';
 export interface Services {
   readonly appLifecycle: AppLifecycle;
   readonly augmentedReality: AugmentedReality;
+  readonly backgroundExecution: BackgroundExecution;
+  readonly barometer: Barometer;
   readonly camera: Camera;
   readonly clipboard: Clipboard;
   readonly clock: Clock;
