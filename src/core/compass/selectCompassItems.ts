@@ -19,16 +19,17 @@ export interface CompassItems<Item> {
   readonly pinnedItems: readonly NearestItem<Item>[];
 }
 
-/** Selects the items at `fix` and the `MAXIMUM_PIN_COUNT` nearest of the others. */
+/** Selects the items at `fix` and the `maximumPinCount` nearest of the others. */
 export function selectCompassItems<Item extends LatLon>(
   fix: Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>,
   items: readonly Item[],
+  maximumPinCount = MAXIMUM_PIN_COUNT,
 ): CompassItems<Item> {
   const hereRadiusM = clampToRange(fix.accuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
   const hereCount = items.filter(
     (item) => computeSphericalDistanceM(fix, item) <= hereRadiusM,
   ).length;
-  const nearestItems = selectNearest(fix, items, hereCount + MAXIMUM_PIN_COUNT);
+  const nearestItems = selectNearest(fix, items, hereCount + maximumPinCount);
   return {
     hereItems: nearestItems.slice(0, hereCount),
     pinnedItems: nearestItems.slice(hereCount),

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isFixInaccurate } from '../../core/compass/fixQuality';
+import type { HeadingProblem } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Banner } from '../../ui/components/Banner';
 import { Card } from '../../ui/components/Card';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../ui/navigation/routes';
+import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
 import { RADII } from '../../ui/theme/metrics';
-import type { HeadingProblem } from './heading/observeCompassState';
 
 export function hasPositionProblem({ status, position }: PositionState): boolean {
   return status === 'active'
@@ -30,25 +30,11 @@ export function CompassBanners({
   onShowPosition,
 }: CompassBannersProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const navigation = useAppNavigation();
   const { status, position } = positionState;
-  const calibrateAction = {
-    label: t('compass.banners.calibrate'),
-    onPress: () => navigation.navigate('Calibration'),
-  };
   const detailsAction = { label: t('compass.banners.details'), onPress: onShowPosition };
   return (
     <Card style={styles.stack}>
-      {headingProblem && (
-        <Banner
-          tone="warning"
-          icon={headingProblem === 'disturbed' ? 'magnet-on' : 'alert-outline'}
-          title={t(`compass.banners.${headingProblem}.title`)}
-          message={t(`compass.banners.${headingProblem}.message`)}
-          action={calibrateAction}
-          style={styles.banner}
-        />
-      )}
+      {headingProblem && <HeadingProblemBanner problem={headingProblem} style={styles.banner} />}
       <LocationBanner
         state={positionState}
         lostSignalAction={detailsAction}

@@ -2,11 +2,11 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MagneticField } from '../../core/geodesy/magneticField';
+import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { CompassBanners, hasPositionProblem } from './CompassBanners';
-import type { CompassObservable } from './heading/observeCompassState';
 import { PositionReadings } from './position/PositionReadings';
 import { PositionSheet } from './position/PositionSheet';
 import { NoTargetCard } from './targets/NoTargetCard';

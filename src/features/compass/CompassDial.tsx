@@ -1,5 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
+import {
+  type CompassObservable,
+  selectHeadingDeg,
+} from '../../runtime/orientation/observeCompassState';
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useSettings } from '../../ui/hooks/useSettings';
@@ -9,11 +13,10 @@ import { DialPins } from '../../ui/instruments/dial/DialPins';
 import { DialRose } from '../../ui/instruments/dial/DialRose';
 import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { HereMarker } from '../../ui/instruments/dial/HereMarker';
+import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
 import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { DialDescription } from './heading/DialDescription';
-import { InactiveDial } from './heading/InactiveDial';
-import { type CompassObservable, selectHeadingDeg } from './heading/observeCompassState';
 import { TargetGroupSheet } from './targets/TargetGroupSheet';
 import type { CompassTarget } from './targets/useCompassTargets';
 import { useDialItems } from './targets/useDialItems';

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { observeCompassState } from '../../runtime/orientation/observeCompassState';
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { Button } from '../../ui/components/Button';
 import { ButtonRow } from '../../ui/components/ButtonRow';
@@ -11,13 +12,12 @@ import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
 import { MINIMUM_TOUCH_SIZE } from '../../ui/theme/metrics';
 import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
-import { AccuracyChip } from './heading/AccuracyChip';
 import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
-import { observeCompassState } from './heading/observeCompassState';
 import { useNorthHaptic } from './heading/useNorthHaptic';
 import { MarkHereButton } from './targets/MarkHereButton';
 import { useCompassTargets } from './targets/useCompassTargets';

@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { type CourseTolerance, isWithinCourseTolerance } from '../../core/guidance/onCourse';
 import { normalizeSignedDegrees } from '../../core/math/angles';
-import { createObservable } from '../../core/state/Observable';
+import { createObservable, type Observable } from '../../core/state/Observable';
 import type { Heading } from '../../runtime/orientation/observeHeading';
 import { useAnimatedAngle } from '../hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../hooks/useLiveValue';
@@ -19,8 +19,13 @@ function computeTurnDeg(heading: Heading | null, trueBearingDeg: number | null):
 }
 
 /** The turn from the current heading to `trueBearingDeg`. Null while either is unknown. */
-export function useTurn(trueBearingDeg: number | null, tolerance?: CourseTolerance): Turn | null {
-  const { heading } = useRuntime();
+export function useTurn(
+  trueBearingDeg: number | null,
+  tolerance?: CourseTolerance,
+  headingOverride?: Observable<Heading | null>,
+): Turn | null {
+  const runtime = useRuntime();
+  const heading = headingOverride ?? runtime.heading;
   const [animatedAngleDeg, setAnimatedAngle] = useAnimatedAngle();
   // An observable, so that the hysteresis sees every sample and only a transition renders.
   const [onCourseState] = useState(() => createObservable(false));

@@ -2,12 +2,12 @@ import { type ReactElement, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { normalizeSignedDegrees } from '../../../core/math/angles';
+import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import type { NorthReference } from '../../../store/settings';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
-import type { CompassObservable } from './observeCompassState';
 import { useRoundedHeadingDeg } from './useRoundedHeadingDeg';
 
 /** Smaller turns are not announced, so that the user can explore the screen without interruption. */

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
+import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import type { CompassObservable } from './observeCompassState';
 import { useRoundedHeadingDeg } from './useRoundedHeadingDeg';
 
 interface HeadingReadingProps {

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { NorthCrossingDetector } from '../../../core/compass/NorthCrossingDetector';
+import { selectHeadingDeg } from '../../../runtime/orientation/observeCompassState';
 import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
-import { selectHeadingDeg } from './observeCompassState';
 
 /** Plays a tick when the user turns the phone through north. */
 export function useNorthHaptic(): void {

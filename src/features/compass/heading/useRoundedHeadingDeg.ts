@@ -1,7 +1,10 @@
 import { normalizeDegrees } from '../../../core/math/angles';
+import {
+  type CompassObservable,
+  selectHeadingDeg,
+} from '../../../runtime/orientation/observeCompassState';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useSettings } from '../../../ui/hooks/useSettings';
-import { type CompassObservable, selectHeadingDeg } from './observeCompassState';
 
 /** The heading from the user's north reference, 0 to 359. */
 export function useRoundedHeadingDeg(compass: CompassObservable): number | null {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { findClosestToHeading } from '../../../core/compass/selectCompassItems';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Localization } from '../../../i18n/Localization';
+import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
@@ -16,7 +17,6 @@ import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import type { CompassObservable } from '../heading/observeCompassState';
 import type { CompassTarget } from './useCompassTargets';
 
 const MAXIMUM_AHEAD_TURN_DEG = 15;

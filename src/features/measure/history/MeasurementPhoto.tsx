@@ -11,9 +11,9 @@ import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { OutlineOverlay } from '../ar/OutlineOverlay';
 import { formatArLength } from '../formatMeasurement';
-import { useViewSize } from '../useViewSize';
 import { listSegmentLengthsM } from './describeMeasurement';
 
 interface SavedOverlayProps {

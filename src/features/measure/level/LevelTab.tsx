@@ -10,11 +10,11 @@ import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue'
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
+import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { ScreenContent } from '../../../ui/layout/Screen';
 import { formatTilt } from '../formatMeasurement';
 import { TabFooter } from '../TabFooter';
 import { useSaveMeasurement } from '../useSaveMeasurement';
-import { useViewSize } from '../useViewSize';
 import { BubbleLevel } from './BubbleLevel';
 import { type LevelReading, observeLevel } from './observeLevel';
 import { PlumbLine } from './PlumbLine';

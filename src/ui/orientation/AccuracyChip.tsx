@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 
-import { classifyHeadingAccuracy, type HeadingAccuracy } from '../../../core/orientation/heading';
-import { Chip } from '../../../ui/components/Chip';
-import { useLiveReading } from '../../../ui/hooks/useLiveValue';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import type { CompassObservable } from './observeCompassState';
+import { classifyHeadingAccuracy, type HeadingAccuracy } from '../../core/orientation/heading';
+import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
+import { Chip } from '../components/Chip';
+import { useLiveReading } from '../hooks/useLiveValue';
+import { useLocalization } from '../hooks/useLocalization';
+import { useAppNavigation } from '../navigation/routes';
+import { useAppTheme } from '../theme/AppTheme';
 
 const BAR_HEIGHTS = [4, 8.5, 13];
 const FILLED_BAR_COUNTS: Record<HeadingAccuracy, number> = { good: 3, fair: 2, poor: 1 };

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../ui/components/AppText';
-import { Icon } from '../../../ui/components/Icon';
-import { Spinner } from '../../../ui/components/Spinner';
-import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { Dial } from '../../../ui/instruments/dial/Dial';
-import type { DialPartProps } from '../../../ui/instruments/dial/dialGeometry';
-import { DialTicks } from '../../../ui/instruments/dial/DialTicks';
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { Spinner } from '../../components/Spinner';
+import { useHasLoadingDelayElapsed } from '../../hooks/useHasLoadingDelayElapsed';
+import { useLocalization } from '../../hooks/useLocalization';
+import { useRuntime } from '../../hooks/useRuntime';
+import { Dial } from './Dial';
+import type { DialPartProps } from './dialGeometry';
+import { DialTicks } from './DialTicks';
 
 /** Larger text does not fit the face. */
 const MAXIMUM_FONT_SCALE = 1.2;

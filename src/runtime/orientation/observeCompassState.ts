@@ -1,9 +1,9 @@
-import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
-import type { OrientationEstimate } from '../../../core/orientation/OrientationEstimate';
-import { createObservable, type Observable } from '../../../core/state/Observable';
-import type { BaseRuntime } from '../../../runtime/BaseRuntime';
-import type { Heading } from '../../../runtime/orientation/observeHeading';
-import type { NorthReference } from '../../../store/settings';
+import { classifyHeadingAccuracy } from '../../core/orientation/heading';
+import type { OrientationEstimate } from '../../core/orientation/OrientationEstimate';
+import { createObservable, type Observable } from '../../core/state/Observable';
+import type { NorthReference } from '../../store/settings';
+import type { BaseRuntime } from '../BaseRuntime';
+import type { Heading } from './observeHeading';
 
 /** Sensors restart when the user returns to the screen. The dial keeps its value for this long. */
 const HEADING_TIMEOUT_MS = 500;
