@@ -38,6 +38,7 @@ module.exports = {
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
+      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
       testMatch: ['**/*.test.tsx'],
     },
   ],

@@ -3,6 +3,7 @@ import type { Store } from 'tinybase';
 import type { LevelOffsets } from '../core/measure/levelOffsets';
 import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
+import type { SkyLayer } from '../core/projection/sky/SkyLayer';
 import type { MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
@@ -10,7 +11,7 @@ import { createNullableValue, createStoredValue } from './createStoredValue';
 import type { KnownPosition } from './KnownPosition';
 import type { Measurement } from './measurements';
 import type { OfflineMap } from './offlineMaps';
-import type { Settings } from './settings';
+import type { Settings, ThemeName } from './settings';
 import type { SkyPlace } from './skyPlace';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
@@ -34,6 +35,9 @@ export interface StoreSchema {
   readonly rulerCalibration: MutableObservable<RulerCalibration | null>;
   readonly levelOffsets: MutableObservable<LevelOffsets>;
   readonly hasAcceptedArNotice: MutableObservable<boolean>;
+  readonly hiddenSkyLayers: MutableObservable<readonly SkyLayer[]>;
+  /** The theme that the sky map's night switch returns to. */
+  readonly themeBeforeNight: MutableObservable<ThemeName>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
   /** The Unix time before which CelesTrak's rate policy forbids another request. */
   readonly nextSatelliteRequestTimeMs: MutableObservable<number>;
@@ -60,6 +64,8 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     rulerCalibration: createNullableValue(store, 'rulerCalibration'),
     levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
     hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),
+    hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
+    themeBeforeNight: createStoredValue<ThemeName>(store, 'themeBeforeNight', 'dark'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     skyPlace: createNullableValue(store, 'skyPlace'),
     nextSatelliteRequestTimeMs: createStoredValue(store, 'nextSatelliteRequestTimeMs', 0),
