@@ -41,6 +41,14 @@ test('sends the search text as one encoded parameter', async () => {
   expect(requestUrls).toEqual(['/geocode/search?q=A%26limit%3D9%20%23%C3%A9&limit=5']);
 });
 
+test('sends the language of the labels', async () => {
+  const geocoder = await createGeocoder(200, '[]');
+
+  await geocoder.search('Londres', 5, 'fr');
+
+  expect(requestUrls).toEqual(['/geocode/search?q=Londres&limit=5&lang=fr']);
+});
+
 test('sends a tiny coordinate without an exponent', async () => {
   const geocoder = await createGeocoder(200, JSON.stringify(PLACE));
 

@@ -1,4 +1,5 @@
 import { getErrorMessage } from '../core/errors/getErrorMessage';
+import type { Language } from '../core/locale/Language';
 import { replaceUnpairedSurrogates } from '../core/text/replaceUnpairedSurrogates';
 import { type GeocodedPlace, type Geocoder, GeocoderError } from '../services/Geocoder';
 
@@ -64,20 +65,24 @@ function parsePlace(value: unknown): GeocodedPlace {
 
 /** The client of the server in `server/`. `baseUrl` is the part of the URL before `/geocode`. */
 export function createHttpGeocoder(baseUrl: string, timeoutMs = DEFAULT_TIMEOUT_MS): Geocoder {
-  const endpointUrl = `${baseUrl.replace(/\/$/, '')}/geocode`;
+  function requestRoute(route: string, query: string, language?: Language): Promise<HttpResponse> {
+    const url = `${baseUrl.replace(/\/$/, '')}/geocode/${route}?${query}`;
+    return sendRequest(language === undefined ? url : `${url}&lang=${language}`, timeoutMs);
+  }
+
   return {
-    async search(text, limit) {
+    async search(text, limit, language) {
       const query = `q=${encodeURIComponent(replaceUnpairedSurrogates(text))}&limit=${limit}`;
-      const places = parseBody(await sendRequest(`${endpointUrl}/search?${query}`, timeoutMs));
+      const places = parseBody(await requestRoute('search', query, language));
       if (!Array.isArray(places)) {
         throw new GeocoderError('invalid_response', 'The search response is not an array');
       }
       return places.slice(0, limit).map(parsePlace);
     },
 
-    async reverse(lat, lon) {
+    async reverse(lat, lon, language) {
       const query = `lat=${lat.toFixed(COORDINATE_DECIMAL_COUNT)}&lon=${lon.toFixed(COORDINATE_DECIMAL_COUNT)}`;
-      const response = await sendRequest(`${endpointUrl}/reverse?${query}`, timeoutMs);
+      const response = await requestRoute('reverse', query, language);
       return response.status === HTTP_NOT_FOUND ? null : parsePlace(parseBody(response));
     },
   };

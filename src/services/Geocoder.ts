@@ -1,4 +1,5 @@
 import type { LatLon } from '../core/geodesy/LatLon';
+import type { Language } from '../core/locale/Language';
 
 /** In UTF-16 code units. Callers do not send a longer `text` to `search`. */
 export const MAXIMUM_GEOCODER_QUERY_LENGTH = 200;
@@ -27,10 +28,10 @@ export class GeocoderError extends Error {
   }
 }
 
-/** Both methods reject only with a `GeocoderError`. */
+/** Both methods reject only with a `GeocoderError`. `language` is that of the labels. */
 export interface Geocoder {
   /** At most `limit` places, best match first. */
-  search(text: string, limit: number): Promise<GeocodedPlace[]>;
+  search(text: string, limit: number, language?: Language): Promise<GeocodedPlace[]>;
   /** The nearest place, or null when the index has none. */
-  reverse(lat: number, lon: number): Promise<GeocodedPlace | null>;
+  reverse(lat: number, lon: number, language?: Language): Promise<GeocodedPlace | null>;
 }

@@ -1,3 +1,4 @@
+import type { Language } from '../../core/locale/Language';
 import { parseLocation } from '../../core/coordinates/parseLocation';
 import type { GeocodedPlace, Geocoder } from '../../services/Geocoder';
 
@@ -11,8 +12,12 @@ export function extractNoteQuery(noteText: string): string {
 }
 
 /** For a note with a short Plus Code, each result is that code's position near the found locality. */
-export async function searchNote(geocoder: Geocoder, noteText: string): Promise<GeocodedPlace[]> {
-  const places = await geocoder.search(extractNoteQuery(noteText), RESULT_LIMIT);
+export async function searchNote(
+  geocoder: Geocoder,
+  noteText: string,
+  language: Language,
+): Promise<GeocodedPlace[]> {
+  const places = await geocoder.search(extractNoteQuery(noteText), RESULT_LIMIT, language);
   const noteResult = parseLocation(noteText);
   const shortPlusCode = 'error' in noteResult ? noteResult.shortPlusCode : undefined;
   if (shortPlusCode === undefined) {

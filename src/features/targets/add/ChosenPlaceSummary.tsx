@@ -26,7 +26,7 @@ interface NameLookupChipProps {
 /** The position leaves the device only when the user taps this. */
 function NameLookupChip({ geocoder, place, onFound }: NameLookupChipProps): ReactElement {
   const { feedback, network } = useRuntime();
-  const { t } = useLocalization();
+  const { t, language } = useLocalization();
   const isOffline = useLiveValue(network)?.isOnline === false;
   const [isPending, setIsPending] = useState(false);
   const isMountedRef = useRef(false);
@@ -40,7 +40,7 @@ function NameLookupChip({ geocoder, place, onFound }: NameLookupChipProps): Reac
   async function lookUpName(): Promise<void> {
     setIsPending(true);
     try {
-      const result = await geocoder.reverse(place.lat, place.lon);
+      const result = await geocoder.reverse(place.lat, place.lon, language);
       if (result === null) {
         feedback.showToast({ tone: 'warning', message: t('targets.place.noName') });
       } else if (isMountedRef.current) {

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { extractNoteQuery, searchNote } from '../../../../runtime/targets/searchNote';
 import { type GeocodedPlace, MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/Geocoder';
 import { useLiveValue } from '../../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../../ui/hooks/useRuntime';
 
 /** `unconfigured`: the build has no geocoder address. `failed`: any `GeocoderFailure`. */
@@ -22,6 +23,7 @@ interface OnlineSearch {
 /** Sends `noteText` to the geocoder only on request. A result applies until the text changes. */
 export function useOnlineSearch(noteText: string): OnlineSearch {
   const { network, services } = useRuntime();
+  const { language } = useLocalization();
   const isOffline = useLiveValue(network)?.isOnline === false;
   const [statesByText, setStatesByText] = useState(new Map<string, OnlineSearchState>());
   const state = statesByText.get(noteText) ?? { status: 'idle' };
@@ -44,7 +46,7 @@ export function useOnlineSearch(noteText: string): OnlineSearch {
     }
     setState({ status: 'searching' });
     try {
-      const places = await searchNote(geocoder, noteText);
+      const places = await searchNote(geocoder, noteText, language);
       setState(
         places.length > 0
           ? { status: 'found', places }
