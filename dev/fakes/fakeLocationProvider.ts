@@ -67,7 +67,7 @@ export function createFakeLocationProvider(simulator: Simulator): LocationProvid
       simulator.resources.assertInactive('locationFixes');
       let nextFixTimeMs = -Infinity;
       let previousState = simulator.getState();
-      const unsubscribe = simulator.subscribeToTicks(() => {
+      const unsubscribe = simulator.subscribeToAppTicks(() => {
         // A position or accuracy that a test or the panel sets is reported at the next tick.
         const state = simulator.getState();
         const wasSetDirectly =

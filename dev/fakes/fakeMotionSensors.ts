@@ -34,7 +34,7 @@ export function createFakeMotionSensors(simulator: Simulator): MotionSensors {
       simulator.resources.assertInactive('motionSensors');
       let batch: MotionSample[] = [];
       let tickCount = 0;
-      const unsubscribe = simulator.subscribeToTicks(() => {
+      const unsubscribe = simulator.subscribeToAppTicks(() => {
         batch.push(...readTickSamples());
         tickCount += 1;
         if (tickCount % TICKS_PER_BATCH === 0 && batch.length > 0) {

@@ -6,7 +6,7 @@ export function createFakeTicker(simulator: Simulator): Ticker {
   return {
     subscribeToTicks(listener) {
       let lastTickTimeMs = simulator.getMonotonicTimeMs();
-      const unsubscribe = simulator.subscribeToTicks(() => {
+      const unsubscribe = simulator.subscribeToAppTicks(() => {
         if (simulator.getMonotonicTimeMs() - lastTickTimeMs >= MS_PER_SECOND) {
           lastTickTimeMs = simulator.getMonotonicTimeMs();
           listener();

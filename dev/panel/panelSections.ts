@@ -9,6 +9,7 @@ import { MapAndCameraSection } from './sections/MapAndCameraSection';
 import { MeasureSection } from './sections/MeasureSection';
 import { MotionSection } from './sections/MotionSection';
 import { PermissionsSection } from './sections/PermissionsSection';
+import { TrackSection } from './sections/TrackSection';
 
 interface PanelSection {
   readonly title: string;
@@ -21,6 +22,7 @@ interface PanelSection {
 export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Motion', icon: 'rotate-3d-variant', Component: MotionSection },
   { title: 'Position and time', icon: 'map-clock-outline', Component: LocationSection },
+  { title: 'Track', icon: 'map-marker-path', Component: TrackSection },
   { title: 'GNSS', icon: 'satellite-variant', Component: GnssSection },
   { title: 'Permissions', icon: 'shield-check-outline', Component: PermissionsSection },
   { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },

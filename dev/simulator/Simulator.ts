@@ -140,6 +140,15 @@ export class Simulator {
     return this.clock.subscribeToTicks(listener);
   }
 
+  /** Omits the ticks at which the app is suspended: in the background, with no hold. */
+  subscribeToAppTicks(listener: () => void): Unsubscribe {
+    return this.subscribeToTicks(() => {
+      if (this.state.isForeground || this.getActiveResources().includes('backgroundExecution')) {
+        listener();
+      }
+    });
+  }
+
   // Each of the next four methods advances the time until its motion has ended.
 
   rotatePhone(attitude: Partial<Attitude>): void {

@@ -5,6 +5,7 @@ export type SimulatorEventType =
   | 'clipboardWrite' // The text.
   | 'geocoderRequest' // The search text or the coordinates.
   | 'haptic' // The pattern.
+  | 'notification' // The title.
   | 'permissionPrompt' // The permission name.
   | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.

@@ -7,6 +7,7 @@ import { DEFAULT_MEASURE_STATE } from './state/measureState';
 import { DEFAULT_MOTION_STATE } from './state/motionState';
 import { DEFAULT_PERMISSION_STATE } from './state/permissionState';
 import { DEFAULT_TARGET_SOURCE_STATE } from './state/targetSourceState';
+import { DEFAULT_TRACK_STATE } from './state/trackState';
 
 /** One entry per file of `state/`. Keys are unique across files, and values are JSON. */
 export const DEFAULT_SIMULATOR_STATE = {
@@ -19,6 +20,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_MOTION_STATE,
   ...DEFAULT_PERMISSION_STATE,
   ...DEFAULT_TARGET_SOURCE_STATE,
+  ...DEFAULT_TRACK_STATE,
 };
 
 export type SimulatorState = Readonly<typeof DEFAULT_SIMULATOR_STATE>;

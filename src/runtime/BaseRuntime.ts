@@ -5,6 +5,7 @@ import type { Localization } from '../i18n/Localization';
 import type { NetworkState } from '../services/Connectivity';
 import type { Services } from '../services/Services';
 import { type AppStore, createAppStore } from '../store/AppStore';
+import { BackgroundHolds } from './background/BackgroundHolds';
 import { Feedback } from './Feedback';
 import { observeForeground, observeNetwork } from './observeDeviceState';
 import { observeLocalization } from './observeLocalization';
@@ -30,6 +31,7 @@ export interface BaseRuntime {
   readonly permissions: PermissionTracker;
   readonly photos: PhotoStorage;
   readonly isForeground: Observable<boolean>;
+  readonly background: BackgroundHolds;
   readonly network: Observable<NetworkState | null>;
   readonly motionSamples: MotionSampleStream;
   readonly position: PositionTracker;
@@ -41,6 +43,8 @@ export interface BaseRuntime {
 export function createBaseRuntime(services: Services): BaseRuntime {
   const store = createAppStore(services);
   const permissions = new PermissionTracker(services);
+  const localization = observeLocalization(store.settings, services);
+  const isForeground = observeForeground(services.appLifecycle);
   const motionSamples = createMotionSampleStream(services.motionSensors);
   const magneticFieldTracker = new MagneticFieldTracker(store, services.clock);
   const magneticField = magneticFieldTracker.field;
@@ -60,11 +64,17 @@ export function createBaseRuntime(services: Services): BaseRuntime {
   return {
     services,
     store,
-    localization: observeLocalization(store.settings, services),
+    localization,
     feedback: new Feedback(services, store),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),
-    isForeground: observeForeground(services.appLifecycle),
+    isForeground,
+    background: new BackgroundHolds({
+      execution: services.backgroundExecution,
+      localization,
+      isForeground,
+      permissions,
+    }),
     network: observeNetwork(services.connectivity),
     motionSamples,
     position,

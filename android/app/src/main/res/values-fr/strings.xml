@@ -1,4 +1,5 @@
 <?xml version="1.0" encoding="utf-8"?>
 <resources>
     <string name="app_name">Navigation hors ligne</string>
+    <string name="background_channel_name">Enregistrement et partage</string>
 </resources>
