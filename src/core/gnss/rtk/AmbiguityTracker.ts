@@ -12,7 +12,7 @@ import { countSatellites, type PhaseDifference } from './singleDifferences';
 import type { StateRegistry } from './StateRegistry';
 
 /** One for each satellite gives the geometry. A second band only bridges slips of the first. */
-const MAXIMUM_AMBIGUITY_COUNT = 20;
+const MAXIMUM_AMBIGUITY_COUNT = 16;
 /** An ambiguity absorbs the atmosphere and multipath, which drift by one deviation in this time. */
 const AMBIGUITY_DRIFT_TIME_S = 25;
 

@@ -40,3 +40,9 @@ test('reports the cycle slip of a repeated epoch once', () => {
   );
   expect(flags).toEqual([true, false]);
 });
+
+test('discards its epoch when the rover time steps back', () => {
+  const queue = createQueue([100]);
+  queue.takeEpoch(createTime(100));
+  expect(queue.takeEpoch(createTime(10))).toBeNull();
+});

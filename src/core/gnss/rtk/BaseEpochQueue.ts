@@ -29,6 +29,9 @@ export class BaseEpochQueue {
   takeEpoch(roverTime: GpsTime): ObservationEpoch | null {
     const isDue = ({ time }: ObservationEpoch): boolean =>
       subtractTimes(time, roverTime) <= EPOCH_TIME_TOLERANCE_S;
+    if (this.currentEpoch !== null && !isDue(this.currentEpoch)) {
+      this.currentEpoch = null;
+    }
     const slippedSignalIds = new Set<string>();
     for (const epoch of this.pendingEpochs.filter(isDue)) {
       if (this.currentEpoch === null || subtractTimes(epoch.time, this.currentEpoch.time) > 0) {

@@ -1,5 +1,6 @@
 import { convertEcefToEnu, convertEnuToEcef } from '../../geodesy/ecef';
 import { addVectors, subtractVectors, type Vector3 } from '../../math/vector3';
+import { selectMedian } from '../estimation/selectMedian';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { applyDopplerUpdate } from '../single-point/dopplerUpdate';
 import { getStateVector, POSITION_STATES, VELOCITY_STATES } from '../single-point/filterStates';
@@ -26,6 +27,8 @@ const FINAL_CORRELATION_TIME_S = 30;
 const PERSISTENT_ERROR_M = 0.15;
 /** Position error per metre of median pseudorange residual. */
 const MULTIPATH_ERROR_FACTOR = 1.5;
+/** Position error per metre of ionosphere error, which grows with the baseline. */
+const IONOSPHERE_ERROR_FACTOR = 2;
 const RESIDUAL_AVERAGING_TIME_S = 30;
 /** East, north and up. */
 const AXIS_ERROR_FACTORS = [1, 1, 2];
@@ -44,6 +47,7 @@ export class FloatFilter {
   private readonly ambiguityTracker = new AmbiguityTracker(this.filter, this.registry);
   private elapsedS = 0;
   private pseudorangeElapsedS = 0;
+  private ionosphereErrorM = 0;
   private meanResidualM = 0;
   private site: ReceiverSite;
   private latestFix: { readonly positionEcefM: Vector3; readonly elapsedS: number } | null = null;
@@ -88,12 +92,17 @@ export class FloatFilter {
       intervalS === 0
         ? 1
         : intervalS / (Math.min(this.elapsedS, RESIDUAL_AVERAGING_TIME_S) + intervalS);
+    this.ionosphereErrorM = selectMedian(differences.map(({ noise }) => noise.ionosphereM));
     this.meanResidualM += fraction * (residualM - this.meanResidualM);
   }
 
   getFloatEstimate(): PositionEstimate {
     const { offsetEnuM, covarianceM2 } = this.getEstimate(POSITION_STATES);
-    const errorM = Math.hypot(PERSISTENT_ERROR_M, MULTIPATH_ERROR_FACTOR * this.meanResidualM);
+    const errorM = Math.hypot(
+      PERSISTENT_ERROR_M,
+      MULTIPATH_ERROR_FACTOR * this.meanResidualM,
+      IONOSPHERE_ERROR_FACTOR * this.ionosphereErrorM,
+    );
     return {
       offsetEnuM,
       covarianceM2: covarianceM2.map((row, axis) =>

@@ -82,14 +82,15 @@ function acquireFix(
   floatEstimate: PositionEstimate,
   propagatedFix: PositionEstimate | null,
 ): PositionEstimate | null {
-  const candidate = findValidSubset(phases, floatEstimate)?.candidate;
-  if (candidate === undefined || !isCandidateSignificant(candidate, floatEstimate)) {
+  const result = findValidSubset(phases, floatEstimate);
+  if (result === null) {
     return null;
   }
-  const { position } = candidate;
-  return propagatedFix === null || arePositionsConsistent(position, propagatedFix)
-    ? position
-    : null;
+  const { subset, candidate } = result;
+  const isAccepted =
+    isCandidateSignificant(candidate, phases.length - subset.length, floatEstimate) &&
+    (propagatedFix === null || arePositionsConsistent(candidate.position, propagatedFix));
+  return isAccepted ? candidate.position : null;
 }
 
 /**

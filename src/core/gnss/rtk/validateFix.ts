@@ -17,6 +17,7 @@ const SIGNIFICANCE_LEVEL = 1e-3;
 const NOISY_FLOAT_DEVIATION_M = 3;
 const NOISY_SIGNIFICANCE_LEVEL = 1e-7;
 
+const CONTRADICTION_SIGNIFICANCE_LEVEL = 0.05;
 const MAXIMUM_COST_EXCESS = 3;
 /** In standard deviations. */
 const MAXIMUM_POSITION_DIFFERENCE = 3;
@@ -59,23 +60,34 @@ function computeChanceProbability({ ambiguityCount, cost, logDeterminant }: FixC
   return ballVolume * Math.exp(logDeterminant / 2);
 }
 
+/** The number of ways to choose the excluded signals. Each is another chance of a fit. */
+function countSubsets(keptCount: number, excludedCount: number): number {
+  let subsetCount = 1;
+  for (let index = 1; index <= excludedCount; index++) {
+    subsetCount *= (keptCount + index) / index;
+  }
+  return subsetCount;
+}
+
 /** The additional test of a fix that no earlier fix supports. */
 export function isCandidateSignificant(
   candidate: FixCandidate,
+  excludedCount: number,
   floatEstimate: PositionEstimate,
 ): boolean {
+  const probability =
+    computeChanceProbability(candidate) * countSubsets(candidate.ambiguityCount, excludedCount);
   const isNoisy = computeDeviationM(floatEstimate) > NOISY_FLOAT_DEVIATION_M;
-  return (
-    computeChanceProbability(candidate) <= (isNoisy ? NOISY_SIGNIFICANCE_LEVEL : SIGNIFICANCE_LEVEL)
-  );
+  return probability <= (isNoisy ? NOISY_SIGNIFICANCE_LEVEL : SIGNIFICANCE_LEVEL);
 }
 
-/** True when `alternative` explains the same phases clearly better, with other integers. */
+/** True when `alternative` explains the same phases with other integers, clearly better and not by chance. */
 export function isCandidateContradicted(
   candidate: FixCandidate,
   alternative: FixCandidate,
 ): boolean {
   return (
+    computeChanceProbability(alternative) <= CONTRADICTION_SIGNIFICANCE_LEVEL &&
     candidate.integers.some((integer, index) => integer !== alternative.integers[index]) &&
     candidate.cost - alternative.cost > MAXIMUM_COST_EXCESS * estimateVarianceFactor(alternative, 0)
   );
