@@ -1,6 +1,6 @@
 import type { Ephemeris } from '../../../src/core/gnss/ephemeris/Ephemeris';
 import { SECONDS_PER_DAY, toGpsSeconds } from '../../../src/core/gnss/model/GpsTime';
-import type { ObservationEpoch } from '../../../src/core/gnss/model/ObservationEpoch';
+import type { Observation, ObservationEpoch } from '../../../src/core/gnss/model/ObservationEpoch';
 
 /** One unit of the last digit: RINEX has 3 decimals for an observation, 12 digits for an orbit. */
 const OBSERVATION_TOLERANCE = 0.001;
@@ -70,6 +70,42 @@ function indexEphemerides(ephemerides: readonly Ephemeris[]): RecordsByKey {
       return [`${timeS} ${fields.satelliteId} ${message ?? ''}`, fields];
     }),
   );
+}
+
+function findSignal(
+  epoch: ObservationEpoch | undefined,
+  signal: Observation,
+): Observation | undefined {
+  return epoch?.observations.find(
+    ({ satelliteId, signalCode }) =>
+      satelliteId === signal.satelliteId && signalCode === signal.signalCode,
+  );
+}
+
+/**
+ * Copies to `expected` the slips that `actual` reports for a signal that the previous epoch lacks.
+ * `convbin` does not flag a lock time that is shorter than such a gap unless it has also decreased.
+ */
+export function addSlipsAfterGaps(
+  actual: readonly ObservationEpoch[],
+  expected: readonly ObservationEpoch[],
+): { epochs: ObservationEpoch[]; addedSlipCount: number } {
+  const actualByTime = new Map(actual.map((epoch) => [toGpsSeconds(epoch.time), epoch]));
+  let addedSlipCount = 0;
+  const epochs = expected.map(({ time, observations }, index) => ({
+    time,
+    observations: observations.map((signal) => {
+      const followsGap =
+        (findSignal(expected[index - 1], signal)?.carrierPhaseCycles ?? null) === null;
+      const hasDecodedSlip = findSignal(actualByTime.get(toGpsSeconds(time)), signal)?.hasCycleSlip;
+      if (signal.hasCycleSlip || !followsGap || !hasDecodedSlip) {
+        return signal;
+      }
+      addedSlipCount += 1;
+      return { ...signal, hasCycleSlip: true };
+    }),
+  }));
+  return { epochs, addedSlipCount };
 }
 
 export function compareEpochs(

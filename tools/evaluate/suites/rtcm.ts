@@ -9,7 +9,12 @@ import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
 import { parseRinexObservations } from '../../gnss/parseRinexObservations';
 import { readGnssText } from '../../gnss/readGnssText';
 import type { Figure } from '../../report/figures';
-import { compareEphemerides, compareEpochs, type Comparison } from '../rtcm/compareDecodedData';
+import {
+  addSlipsAfterGaps,
+  compareEphemerides,
+  compareEpochs,
+  type Comparison,
+} from '../rtcm/compareDecodedData';
 import type { SuiteContext } from '../SuiteContext';
 
 /** Smaller than most frames, so that they arrive in pieces as on a socket. */
@@ -106,9 +111,11 @@ function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Fi
   const ephemerides = events.flatMap((event) =>
     event.kind === 'ephemeris' ? event.ephemeris : [],
   );
+  const expected = addSlipsAfterGaps(epochs, expectedEpochs);
   const name = path.basename(streamPath);
   return [
-    ...reportComparison(`${name}, observations`, compareEpochs(epochs, expectedEpochs)),
+    ...reportComparison(`${name}, observations`, compareEpochs(epochs, expected.epochs)),
+    { label: `${name}, slips after gaps that convbin omits`, value: expected.addedSlipCount },
     ...reportComparison(
       `${name}, ephemerides`,
       compareEphemerides(ephemerides, expectedEphemerides),
