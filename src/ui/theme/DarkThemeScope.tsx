@@ -5,8 +5,16 @@ import { ThemeProvider } from 'react-native-paper';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { createAppTheme, useAppTheme } from './AppTheme';
 
-/** Keeps a full-screen sky or camera view dark in the light theme. The night theme stays red. */
-export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
+interface DarkThemeScopeProps extends PropsWithChildren {
+  /** False for a part of a screen, which leaves the status bar unchanged. */
+  readonly isFullScreen?: boolean;
+}
+
+/** Keeps a sky or camera view dark in the light theme. The night theme stays red. */
+export function DarkThemeScope({
+  isFullScreen = true,
+  children,
+}: DarkThemeScopeProps): ReactElement {
   const theme = useAppTheme();
   const isScreenActive = useIsScreenActive();
   const darkTheme = useMemo(
@@ -15,7 +23,7 @@ export function DarkThemeScope({ children }: PropsWithChildren): ReactElement {
   );
   return (
     <ThemeProvider theme={darkTheme}>
-      {isScreenActive && <StatusBar barStyle="light-content" />}
+      {isFullScreen && isScreenActive && <StatusBar barStyle="light-content" />}
       {children}
     </ThemeProvider>
   );
