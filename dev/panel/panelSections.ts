@@ -9,6 +9,7 @@ import { MapAndCameraSection } from './sections/MapAndCameraSection';
 import { MeasureSection } from './sections/MeasureSection';
 import { MotionSection } from './sections/MotionSection';
 import { PermissionsSection } from './sections/PermissionsSection';
+import { SkySection } from './sections/SkySection';
 import { TrackSection } from './sections/TrackSection';
 
 interface PanelSection {
@@ -28,4 +29,5 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Device', icon: 'cellphone-cog', Component: DeviceSection },
   { title: 'Map and camera', icon: 'camera-outline', Component: MapAndCameraSection },
   { title: 'Measure', icon: 'ruler', Component: MeasureSection },
+  { title: 'Sky', icon: 'star-four-points-outline', Component: SkySection },
 ];

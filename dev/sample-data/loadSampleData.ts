@@ -1,11 +1,13 @@
 import type { Runtime } from '../../src/runtime/Runtime';
 import { loadSampleMeasurements } from './loadSampleMeasurements';
+import { loadSampleSatellites } from './loadSampleSatellites';
 import { loadSampleTargets } from './loadSampleTargets';
 
 /** A loader uses fixed IDs, so loading twice adds nothing. */
 const LOADERS = {
   targets: loadSampleTargets,
   measurements: loadSampleMeasurements,
+  satellites: loadSampleSatellites,
 } satisfies Record<string, (runtime: Runtime) => void | Promise<void>>;
 
 export type SampleDataName = keyof typeof LOADERS;

@@ -9,6 +9,7 @@ export type SimulatorEventType =
   | 'permissionPrompt' // The permission name.
   | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.
+  | 'satelliteRequest' // The outcome.
   | 'settingsOpened' // `app` or `location`.
   | 'sharedFile' // The file name.
   | 'sharedText'; // The text.

@@ -9,6 +9,9 @@ import { getConstellations } from './catalog/catalogs';
 import { DEGREES_PER_HOUR, ENGINE_BODIES, type NaturalObject } from './ephemeris';
 import type { Constellation, EquatorialPosition, SkyObject } from './SkyObject';
 
+const NAKED_EYE_MAGNITUDE_LIMIT = 4.5;
+const BINOCULAR_MAGNITUDE_LIMIT = 7.5;
+
 /** Apparent visual magnitude. Null for a constellation or a satellite. */
 export function computeMagnitude(object: SkyObject, unixTimeMs: number): number | null {
   if (object.kind === 'body') {
@@ -34,4 +37,12 @@ export function findConstellation(object: SkyObject, unixTimeMs: number): Conste
   const { rightAscensionDeg, declinationDeg } = computeEquatorialPosition(object, unixTimeMs);
   const { symbol } = findEngineConstellation(rightAscensionDeg / DEGREES_PER_HOUR, declinationDeg);
   return getConstellations().find(({ designation }) => designation === symbol) ?? null;
+}
+
+/** What it takes to see an object of `magnitude` under a suburban sky. */
+export function selectOpticalAid(magnitude: number): 'nakedEye' | 'binoculars' | 'telescope' {
+  if (magnitude <= NAKED_EYE_MAGNITUDE_LIMIT) {
+    return 'nakedEye';
+  }
+  return magnitude <= BINOCULAR_MAGNITUDE_LIMIT ? 'binoculars' : 'telescope';
 }

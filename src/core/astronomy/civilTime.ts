@@ -33,7 +33,7 @@ export function computeEpochDay(unixTimeMs: number, timeZone: string): number {
   return Math.floor((unixTimeMs + computeUtcOffsetMs(unixTimeMs, timeZone)) / MS_PER_DAY);
 }
 
-function computeDayStartTimeMs(epochDay: number, timeZone: string): number {
+export function computeDayStartTimeMs(epochDay: number, timeZone: string): number {
   const utcMidnightMs = epochDay * MS_PER_DAY;
   // The offsets differ around a clock change, which in some zones skips or repeats midnight.
   const candidateTimesMs = [-MS_PER_DAY, MS_PER_DAY].map(

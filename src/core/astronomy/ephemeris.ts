@@ -14,7 +14,7 @@ import { computeNorm, scaleVector, type Vector3 } from '../math/vector3';
 import { computeEquatorialDirection } from './frames';
 import type { BodyId, FixedObject, SolarSystemBody } from './SkyObject';
 
-export const SUN_RADIUS_KM = 695_700;
+export const SUN_RADIUS_KM = 696_000;
 export const MOON_RADIUS_KM = 1737.4;
 export const DEGREES_PER_HOUR = 15;
 

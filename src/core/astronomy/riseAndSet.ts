@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
+import type { Vector3 } from '../math/vector3';
 import { MS_PER_HOUR } from '../units/time';
 import {
   computeAngularRadiusDeg,
@@ -6,7 +7,8 @@ import {
   type NaturalObject,
   SUN_RADIUS_KM,
 } from './ephemeris';
-import { computeAirlessAltitudeDeg } from './frames';
+import { computeAirlessAltitudeDeg, convertEnuToHorizontal } from './frames';
+import { computeTopocentricVectorKm } from './horizontalPosition';
 import { findPositiveIntervals, type TimeInterval } from './timeSearch';
 import { createTopocentricTrajectory } from './trajectory';
 
@@ -29,6 +31,20 @@ export interface RiseAndSet extends HorizonCrossings {
   readonly isUp: boolean;
 }
 
+function computeLimbAltitudeDeg(object: NaturalObject, lineOfSightKm: Vector3): number {
+  const radiusDeg = computeAngularRadiusDeg(RADII_KM[object.id] ?? 0, lineOfSightKm);
+  return computeAirlessAltitudeDeg(lineOfSightKm) + radiusDeg + HORIZON_REFRACTION_DEG;
+}
+
+export function isAboveHorizon(
+  object: NaturalObject,
+  location: LatLon,
+  unixTimeMs: number,
+): boolean {
+  const lineOfSightKm = computeTopocentricVectorKm(object, location, unixTimeMs);
+  return lineOfSightKm !== null && computeLimbAltitudeDeg(object, lineOfSightKm) > 0;
+}
+
 /** The parts of `interval` in which the upper limb is above a sea-level horizon. */
 export function findIntervalsAboveHorizon(
   object: NaturalObject,
@@ -36,17 +52,15 @@ export function findIntervalsAboveHorizon(
   interval: TimeInterval,
 ): TimeInterval[] {
   const computeVectorKm = createTopocentricTrajectory(object, location, interval.startTimeMs);
-  const radiusKm = RADII_KM[object.id] ?? 0;
-  function computeLimbAltitudeDeg(unixTimeMs: number): number {
-    const vectorKm = computeVectorKm(unixTimeMs);
-    const limbOffsetDeg = computeAngularRadiusDeg(radiusKm, vectorKm) + HORIZON_REFRACTION_DEG;
-    return computeAirlessAltitudeDeg(vectorKm) + limbOffsetDeg;
-  }
-  return findPositiveIntervals(computeLimbAltitudeDeg, interval, ALTITUDE_SCAN_OPTIONS);
+  return findPositiveIntervals(
+    (timeMs) => computeLimbAltitudeDeg(object, computeVectorKm(timeMs)),
+    interval,
+    ALTITUDE_SCAN_OPTIONS,
+  );
 }
 
 /** The first rise and the first set of `upIntervals` that are not merely ends of `searchInterval`. */
-function selectCrossings(
+export function selectCrossings(
   upIntervals: readonly TimeInterval[],
   searchInterval: TimeInterval,
 ): HorizonCrossings {
@@ -88,4 +102,21 @@ export function findRiseAndSet(
     isUp: upInterval.startTimeMs <= unixTimeMs,
     ...selectCrossings([upInterval], { startTimeMs, endTimeMs }),
   };
+}
+
+/** The first upper meridian transit after `startTimeMs`, and the altitude at that time. */
+export function findCulmination(
+  object: NaturalObject,
+  location: LatLon,
+  startTimeMs: number,
+): { timeMs: number; altitudeDeg: number } {
+  const computeVectorKm = createTopocentricTrajectory(object, location, startTimeMs);
+  const interval = { startTimeMs, endTimeMs: startTimeMs + SEARCH_RADIUS_MS };
+  // The transit ends the interval in which the object is east of the meridian.
+  const [{ endTimeMs: timeMs }] = findPositiveIntervals(
+    (unixTimeMs) => computeVectorKm(unixTimeMs).x,
+    interval,
+    ALTITUDE_SCAN_OPTIONS,
+  );
+  return { timeMs, altitudeDeg: convertEnuToHorizontal(computeVectorKm(timeMs)).altitudeDeg };
 }

@@ -1,3 +1,5 @@
+import { clampToRange } from '../math/clampToRange';
+
 /** Both ends are Unix times, as is every `…TimeMs` in this directory. */
 export interface TimeInterval {
   readonly startTimeMs: number;
@@ -23,6 +25,21 @@ const INVERSE_GOLDEN_RATIO = (Math.sqrt(5) - 1) / 2;
 
 export function createIntervalAround(centerTimeMs: number, radiusMs: number): TimeInterval {
   return { startTimeMs: centerTimeMs - radiusMs, endTimeMs: centerTimeMs + radiusMs };
+}
+
+export function containsTime(
+  { startTimeMs, endTimeMs }: TimeInterval,
+  unixTimeMs: number,
+): boolean {
+  return unixTimeMs >= startTimeMs && unixTimeMs < endTimeMs;
+}
+
+/** 0 up to the start of the interval, and 1 from its end. */
+export function computeIntervalFraction(
+  { startTimeMs, endTimeMs }: TimeInterval,
+  unixTimeMs: number,
+): number {
+  return clampToRange((unixTimeMs - startTimeMs) / (endTimeMs - startTimeMs), 0, 1);
 }
 
 /** Golden-section search. `computeValue` must be unimodal in `interval`. */
@@ -67,20 +84,6 @@ function sampleInterval(
     samples.push(createSample(computeValue, index * stepMs));
   }
   return samples;
-}
-
-/** The samples that are lower than both neighbours. Each is within `stepMs` of a local minimum. */
-export function listSampledMinima(
-  computeValue: TimeFunction,
-  interval: TimeInterval,
-  stepMs: number,
-): Sample[] {
-  const samples = sampleInterval(computeValue, interval, stepMs);
-  return samples
-    .slice(1, -1)
-    .filter(
-      ({ value }, index) => value < samples[index].value && value <= samples[index + 2].value,
-    );
 }
 
 /** Bisects between two samples of opposite signs, then interpolates linearly. */
@@ -129,7 +132,7 @@ function findGrazingExtrema(
   return extrema;
 }
 
-export function intersectIntervals(first: TimeInterval, second: TimeInterval): TimeInterval | null {
+function intersectIntervals(first: TimeInterval, second: TimeInterval): TimeInterval | null {
   const startTimeMs = Math.max(first.startTimeMs, second.startTimeMs);
   const endTimeMs = Math.min(first.endTimeMs, second.endTimeMs);
   return startTimeMs < endTimeMs ? { startTimeMs, endTimeMs } : null;

@@ -13,7 +13,11 @@ export interface OmmRecord {
   readonly MEAN_ANOMALY: number;
   /** Drag term, per Earth radius. */
   readonly BSTAR: number;
+  /** The app's own field: both source lines of a TLE, concatenated, when their columns are intact. */
+  readonly SOURCE_TLE?: string;
 }
+
+export const TLE_LINE_LENGTH = 69;
 
 export interface Satellite {
   readonly kind: 'satellite';

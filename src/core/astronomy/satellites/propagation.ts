@@ -1,26 +1,35 @@
-import { gstime, json2satrec, type SatRec, sgp4 } from 'satellite.js';
+import { gstime, json2satrec, type SatRec, sgp4, twoline2satrec } from 'satellite.js';
 
 import type { Vector3 } from '../../math/vector3';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
 import { convertEquatorialToEcef } from '../frames';
 import { classifyEpoch } from './elementAge';
-import type { Satellite } from './Satellite';
+import { type OmmRecord, type Satellite, TLE_LINE_LENGTH } from './Satellite';
 
 const UNIX_EPOCH_JULIAN_DATE = 2_440_587.5;
 
 const cachedModels = new WeakMap<Satellite, SatRec>();
 
+function createModel(elements: OmmRecord): SatRec {
+  // json2satrec truncates the epoch to 1 ms, which moves a deep-space orbit by a few centimetres.
+  const { SOURCE_TLE: lines } = elements;
+  if (lines !== undefined) {
+    return twoline2satrec(lines.slice(0, TLE_LINE_LENGTH), lines.slice(TLE_LINE_LENGTH));
+  }
+  // The parameter type requires these four fields, which have no effect on the propagation.
+  const unusedFields = {
+    OBJECT_ID: '',
+    ELEMENT_SET_NO: 0,
+    MEAN_MOTION_DOT: 0,
+    MEAN_MOTION_DDOT: 0,
+  };
+  return json2satrec({ ...elements, ...unusedFields });
+}
+
 function getModel(satellite: Satellite): SatRec {
   let model = cachedModels.get(satellite);
   if (model === undefined) {
-    // The parameter type requires these four fields, which have no effect on the propagation.
-    const unusedFields = {
-      OBJECT_ID: '',
-      ELEMENT_SET_NO: 0,
-      MEAN_MOTION_DOT: 0,
-      MEAN_MOTION_DDOT: 0,
-    };
-    model = json2satrec({ ...satellite.elements, ...unusedFields });
+    model = createModel(satellite.elements);
     cachedModels.set(satellite, model);
   }
   return model;

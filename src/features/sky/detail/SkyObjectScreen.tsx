@@ -1,18 +1,81 @@
 import type { ReactElement } from 'react';
 
 import { findSkyObject } from '../../../core/astronomy/catalog/findSkyObject';
+import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propagation';
+import { MS_PER_MINUTE } from '../../../core/units/time';
 import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
+import { Button } from '../../../ui/components/Button';
+import { StateView } from '../../../ui/components/StateView';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
-import { Screen } from '../../../ui/layout/Screen';
+import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
+import { useSatellites } from '../../../ui/sky/useSatellites';
+import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
+import { ObserverGate } from '../ObserverGate';
+import { skyStyles } from '../skyStyles';
+import { NaturalObjectDetails } from './NaturalObjectDetails';
+import { ObjectSummary } from './ObjectSummary';
+import { SatelliteDetails } from './SatelliteDetails';
 
-export function SkyObjectScreen({ route }: StackScreenProps<'SkyObject'>): ReactElement {
+export function SkyObjectScreen({
+  route,
+  navigation,
+}: StackScreenProps<'SkyObject'>): ReactElement {
   const localization = useLocalization();
-  const object = findSkyObject(route.params.objectId, []);
+  const { t } = localization;
+  const satellites = useSatellites();
+  const nowMs = useUnixTimeMs(MS_PER_MINUTE);
+  const { objectId } = route.params;
+  const object = findSkyObject(objectId, satellites ?? []);
+
+  if (object === null) {
+    return (
+      <Screen>
+        <AppBar />
+        {satellites && (
+          <StateView
+            icon="satellite-variant"
+            tone="neutral"
+            title={t('sky.detail.missingTitle')}
+            message={t('sky.satellites.expired.message')}
+            primaryAction={{
+              label: t('sky.satellites.update'),
+              onPress: () => navigation.navigate('Satellites'),
+            }}
+          />
+        )}
+      </Screen>
+    );
+  }
+  const hasPosition = object.kind !== 'satellite' || computeSatelliteEcefKm(object, nowMs) !== null;
   return (
-    <Screen>
-      <AppBar title={object ? formatSkyObjectName(object, localization) : undefined} />
+    <Screen
+      footer={
+        hasPosition && (
+          <Button
+            icon="target"
+            label={t('sky.detail.point')}
+            onPress={() => navigation.navigate('SkyMap', { objectId }, { pop: true })}
+          />
+        )
+      }
+    >
+      <AppBar title={formatSkyObjectName(object, localization)} />
+      <ObserverGate>
+        {(view) => (
+          <ScreenContent>
+            <ObjectSummary object={object} observer={view.observer} />
+            <ObserverBanner observer={view.observer} style={skyStyles.block} />
+            {object.kind === 'satellite' ? (
+              <SatelliteDetails satellite={object} {...view} />
+            ) : (
+              <NaturalObjectDetails object={object} {...view} />
+            )}
+          </ScreenContent>
+        )}
+      </ObserverGate>
     </Screen>
   );
 }

@@ -11,17 +11,21 @@ export interface MoonView {
   readonly latitudeDeg: number;
 }
 
-/** The SVG path of the sunlit part of a disc around (0, 0), with lunar north up. */
-export function createSunlitPath(
+/** The SVG arc from the south pole to the north pole of a disc around (0, 0), with north up. */
+export function createTerminatorArc(
   { longitudeDeg, illuminatedFraction }: MoonView['phase'],
   radius: number,
 ): string {
   const isWaxing = longitudeDeg < 180;
   const isGibbous = illuminatedFraction > 0.5;
-  const terminatorRadius = (radius * Math.abs(2 * illuminatedFraction - 1)).toFixed(3);
-  const limb = `A${radius} ${radius} 0 0 ${isWaxing ? 1 : 0} 0 ${radius}`;
-  const terminator = `A${terminatorRadius} ${radius} 0 0 ${isWaxing === isGibbous ? 1 : 0} 0 ${-radius}`;
-  return `M0 ${-radius}${limb}${terminator}Z`;
+  const minorRadius = (radius * Math.abs(2 * illuminatedFraction - 1)).toFixed(3);
+  return `A${minorRadius} ${radius} 0 0 ${isWaxing === isGibbous ? 1 : 0} 0 ${-radius}`;
+}
+
+/** The SVG path of the sunlit part of a disc around (0, 0), with lunar north up. */
+export function createSunlitPath(phase: MoonView['phase'], radius: number): string {
+  const limb = `A${radius} ${radius} 0 0 ${phase.longitudeDeg < 180 ? 1 : 0} 0 ${radius}`;
+  return `M0 ${-radius}${limb}${createTerminatorArc(phase, radius)}Z`;
 }
 
 export function MoonShape({

@@ -1,0 +1,139 @@
+import { WGS84_SEMI_MAJOR_AXIS_M } from '../../geodesy/earthModel';
+import { convertEcefToEnu } from '../../geodesy/ecef';
+import type { LatLon } from '../../geodesy/LatLon';
+import {
+  addVectors,
+  computeCrossProduct,
+  computeDotProduct,
+  computeNorm,
+  normalizeVector,
+  subtractVectors,
+  type Vector3,
+} from '../../math/vector3';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
+import {
+  computeAirlessAltitudeDeg,
+  computeLineOfSightKm,
+  convertEnuToHorizontal,
+  createSite,
+  type HorizontalPosition,
+  METRES_PER_KILOMETRE,
+  type Site,
+} from '../frames';
+import { TWILIGHT_ALTITUDES_DEG } from '../night';
+import { ALTITUDE_SCAN_OPTIONS } from '../riseAndSet';
+import { getBody } from '../SkyObject';
+import { findMinimumTimeMs, findPositiveIntervals, type TimeInterval } from '../timeSearch';
+import { createTopocentricTrajectory, type Trajectory } from '../trajectory';
+import { computeSatelliteEcefKm } from './propagation';
+import type { Satellite } from './Satellite';
+
+const MINIMUM_PASS_ALTITUDE_DEG = 10;
+const STEPS_PER_REVOLUTION = 12;
+/** Resolves the perigee of an eccentric orbit. */
+const MAXIMUM_STEP_MS = 20 * MS_PER_MINUTE;
+/** Half a step from a culmination of 10°, even an orbit of 200 km is above -5°. */
+const GRAZING_MARGIN_DEG = 15;
+const SHADOW_SCAN_OPTIONS = { stepMs: 4 * MS_PER_MINUTE, grazingMargin: 100 };
+const CULMINATION_TOLERANCE_MS = 500;
+const EARTH_RADIUS_KM = WGS84_SEMI_MAJOR_AXIS_M / METRES_PER_KILOMETRE;
+const NADIR: Vector3 = { x: 0, y: 0, z: -1 };
+
+export interface PassPoint extends HorizontalPosition {
+  readonly timeMs: number;
+}
+
+/** An arc above 10°. One that continues past an end of the searched interval is cut there. */
+export interface SatellitePass {
+  readonly satellite: Satellite;
+  readonly start: PassPoint;
+  readonly peak: PassPoint;
+  readonly end: PassPoint;
+}
+
+/** Predicts passes over one place, within weeks of `referenceTimeMs`. */
+export class PassPredictor {
+  private readonly site: Site;
+  /** From the centre of the Earth to the site, in the site's ENU frame. */
+  private readonly siteOffsetKm: Vector3;
+  private readonly computeSunKm: Trajectory;
+
+  constructor(location: LatLon, referenceTimeMs: number) {
+    this.site = createSite(location);
+    this.siteOffsetKm = convertEcefToEnu(this.site.positionKm, this.site.axes);
+    this.computeSunKm = createTopocentricTrajectory(getBody('sun'), location, referenceTimeMs);
+  }
+
+  /** Every pass, by day and in the Earth's shadow too. */
+  findPasses(satellite: Satellite, interval: TimeInterval): SatellitePass[] {
+    return this.findArcs(satellite, interval).map((arc) => this.createPass(satellite, arc));
+  }
+
+  /** The sunlit parts of the passes. They are visible when `interval` is dark. */
+  findSunlitPasses(satellite: Satellite, interval: TimeInterval): SatellitePass[] {
+    const computeClearanceKm = (timeMs: number): number =>
+      this.computeShadowClearanceKm(satellite, timeMs);
+    return this.findArcs(satellite, interval)
+      .flatMap((arc) => findPositiveIntervals(computeClearanceKm, arc, SHADOW_SCAN_OPTIONS))
+      .map((arc) => this.createPass(satellite, arc));
+  }
+
+  /** The parts of `interval` between civil dusk and civil dawn. */
+  findDarkIntervals(interval: TimeInterval): TimeInterval[] {
+    return findPositiveIntervals(
+      (timeMs) =>
+        TWILIGHT_ALTITUDES_DEG.civil - computeAirlessAltitudeDeg(this.computeSunKm(timeMs)),
+      interval,
+      ALTITUDE_SCAN_OPTIONS,
+    );
+  }
+
+  /** The least height of the ray from the satellite to the Sun's centre. Negative in shadow. */
+  computeShadowClearanceKm(satellite: Satellite, unixTimeMs: number): number {
+    const lineOfSightKm = this.computeSatelliteKm(satellite, unixTimeMs);
+    const sunDirection = normalizeVector(
+      subtractVectors(this.computeSunKm(unixTimeMs), lineOfSightKm),
+    );
+    const geocentricKm = addVectors(this.siteOffsetKm, lineOfSightKm);
+    const isOnDaySide = computeDotProduct(geocentricKm, sunDirection) > 0;
+    const distanceKm = computeNorm(
+      isOnDaySide ? geocentricKm : computeCrossProduct(geocentricKm, sunDirection),
+    );
+    return distanceKm - EARTH_RADIUS_KM;
+  }
+
+  /** A satellite without a position counts as below the horizon. */
+  private computeSatelliteKm(satellite: Satellite, unixTimeMs: number): Vector3 {
+    const positionKm = computeSatelliteEcefKm(satellite, unixTimeMs);
+    return positionKm === null ? NADIR : computeLineOfSightKm(this.site, positionKm);
+  }
+
+  private computeAltitudeDeg(satellite: Satellite, unixTimeMs: number): number {
+    return computeAirlessAltitudeDeg(this.computeSatelliteKm(satellite, unixTimeMs));
+  }
+
+  private findArcs(satellite: Satellite, interval: TimeInterval): TimeInterval[] {
+    const periodMs = MS_PER_DAY / satellite.elements.MEAN_MOTION;
+    return findPositiveIntervals(
+      (timeMs) => this.computeAltitudeDeg(satellite, timeMs) - MINIMUM_PASS_ALTITUDE_DEG,
+      interval,
+      {
+        stepMs: Math.min(periodMs / STEPS_PER_REVOLUTION, MAXIMUM_STEP_MS),
+        grazingMargin: GRAZING_MARGIN_DEG,
+      },
+    );
+  }
+
+  private createPass(satellite: Satellite, arc: TimeInterval): SatellitePass {
+    const peakTimeMs = findMinimumTimeMs(
+      (timeMs) => -this.computeAltitudeDeg(satellite, timeMs),
+      arc,
+      CULMINATION_TOLERANCE_MS,
+    );
+    const [start, peak, end] = [arc.startTimeMs, peakTimeMs, arc.endTimeMs].map((timeMs) => ({
+      timeMs,
+      ...convertEnuToHorizontal(this.computeSatelliteKm(satellite, timeMs)),
+    }));
+    return { satellite, start, peak, end };
+  }
+}

@@ -1,0 +1,69 @@
+import type { SlicedWork } from '../../../state/SlicedWork';
+import { decodeUtf8 } from '../../../text/decodeUtf8';
+import { createSatellite, type Satellite } from '../Satellite';
+import { ElementFileError, MAXIMUM_SATELLITE_COUNT } from './ElementFileError';
+import { findCsvHeaderIndex, readCsvRecords } from './readCsvRecords';
+import { readTleRecords } from './readTleRecords';
+import { type RawRecord, validateOmmRecord } from './validateOmmRecord';
+
+function readJsonRecords(text: string): RawRecord[] {
+  let content: unknown;
+  try {
+    content = JSON.parse(text);
+  } catch {
+    throw new ElementFileError('malformed_json');
+  }
+  const records = (Array.isArray(content) ? content : [content]).map(
+    (fields, index): RawRecord => ({ fields: fields ?? {}, entryNumber: index + 1 }),
+  );
+  return records.some(({ fields }) => fields.MEAN_MOTION !== undefined) ? records : [];
+}
+
+function* readRecords(text: string): SlicedWork<RawRecord[]> {
+  if (/^\s*[[{]/.test(text)) {
+    return readJsonRecords(text);
+  }
+  // The XML and key-value encodings of OMM have the keywords of a CSV header.
+  if (/^\s*(?:<|CCSDS_OMM_VERS\s*=)/.test(text)) {
+    return [];
+  }
+  const lines = text.split(/\r\n?|\n/);
+  const headerIndex = findCsvHeaderIndex(lines);
+  return yield* headerIndex === -1 ? readTleRecords(lines) : readCsvRecords(lines, headerIndex);
+}
+
+export function decodeElementFile(bytes: Uint8Array): string {
+  try {
+    return decodeUtf8(bytes);
+  } catch {
+    throw new ElementFileError('not_utf8');
+  }
+}
+
+/**
+ * Reads OMM JSON, OMM CSV or TLE, as the content selects. The result is not empty. One invalid
+ * record rejects the whole text with an `ElementFileError`.
+ */
+export function* parseElementFile(text: string): SlicedWork<Satellite[]> {
+  if (!/\S/.test(text)) {
+    throw new ElementFileError('empty');
+  }
+  const records = yield* readRecords(text);
+  if (records.length === 0) {
+    throw new ElementFileError('unsupported_format');
+  }
+  if (records.length > MAXIMUM_SATELLITE_COUNT) {
+    throw new ElementFileError('too_many_satellites');
+  }
+  const satellites: Satellite[] = [];
+  for (const record of records) {
+    satellites.push(createSatellite(validateOmmRecord(record)));
+    yield satellites.length / records.length;
+  }
+  return satellites;
+}
+
+/** OMM JSON with one record a line. */
+export function formatElementFile(satellites: readonly Satellite[]): string {
+  return `[\n${satellites.map(({ elements }) => JSON.stringify(elements)).join(',\n')}\n]\n`;
+}

@@ -1,0 +1,69 @@
+import Papa from 'papaparse';
+
+import type { SlicedWork } from '../../../state/SlicedWork';
+import { ElementFileError } from './ElementFileError';
+import type { RawRecord } from './validateOmmRecord';
+
+/** Title rows above the header are skipped up to this count. */
+const MAXIMUM_HEADER_INDEX = 20;
+const HEADER = /mean[ _-]?motion|norad[ _-]?cat[ _-]?id/i;
+const REQUIRED_COLUMNS = [
+  'NORAD_CAT_ID',
+  'EPOCH',
+  'MEAN_MOTION',
+  'ECCENTRICITY',
+  'INCLINATION',
+  'RA_OF_ASC_NODE',
+  'ARG_OF_PERICENTER',
+  'MEAN_ANOMALY',
+  'BSTAR',
+];
+
+/** Returns -1 when `lines` has no OMM header. */
+export function findCsvHeaderIndex(lines: readonly string[]): number {
+  return lines.slice(0, MAXIMUM_HEADER_INDEX).findIndex((line) => HEADER.test(line));
+}
+
+export function* readCsvRecords(
+  lines: readonly string[],
+  headerIndex: number,
+): SlicedWork<RawRecord[]> {
+  const delimiter = /[,;\t|]/.exec(lines[headerIndex])?.[0] ?? ',';
+  const rows = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), { delimiter }).data;
+  const keywords = rows[0].map((title) =>
+    title
+      .trim()
+      .toUpperCase()
+      .replace(/[\s-]+/g, '_'),
+  );
+  const missingColumn = REQUIRED_COLUMNS.find((keyword) => !keywords.includes(keyword));
+  if (missingColumn !== undefined) {
+    throw new ElementFileError('missing_column', { field: missingColumn });
+  }
+
+  const epochIndex = keywords.indexOf('EPOCH');
+  const records: RawRecord[] = [];
+  for (let rowIndex = 1; rowIndex < rows.length; rowIndex++) {
+    const cells = rows[rowIndex];
+    const entryNumber = headerIndex + rowIndex + 1;
+    // Concatenated files repeat the header.
+    if (cells[epochIndex] === rows[0][epochIndex] || cells.every(isBlank)) {
+      continue;
+    }
+    // With a cell too many or too few, valid numbers would land in the wrong columns.
+    if (
+      !cells.slice(keywords.length).every(isBlank) ||
+      !keywords.slice(cells.length).every(isBlank)
+    ) {
+      throw new ElementFileError('invalid_row', { entryNumber });
+    }
+    const fields = Object.fromEntries(keywords.map((keyword, index) => [keyword, cells[index]]));
+    records.push({ entryNumber, fields });
+    yield rowIndex / rows.length;
+  }
+  return records;
+}
+
+function isBlank(cell: string): boolean {
+  return cell.trim() === '';
+}

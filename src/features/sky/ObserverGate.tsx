@@ -1,0 +1,33 @@
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
+
+import { MS_PER_MINUTE } from '../../core/units/time';
+import { NoObserverView } from '../../ui/sky/NoObserverView';
+import { PlaceChooser } from '../../ui/sky/PlaceChooser';
+import { useObserver } from '../../ui/sky/useObserver';
+import { useUnixTimeMs } from '../../ui/sky/useUnixTimeMs';
+import type { SkyViewProps } from './SkyViewProps';
+
+interface ObserverGateProps {
+  /** Called again once a minute. */
+  readonly children: (view: SkyViewProps) => ReactNode;
+}
+
+/** Renders `children` once a place is known, and until then the way to get one. */
+export function ObserverGate({ children }: ObserverGateProps): ReactElement {
+  const observer = useObserver();
+  const nowMs = useUnixTimeMs(MS_PER_MINUTE);
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  return (
+    <>
+      {observer === null ? (
+        <NoObserverView onChoosePlace={() => setIsChoosingPlace(true)} />
+      ) : (
+        // The key discards the results for one place when the user chooses another.
+        <Fragment key={observer.source === 'chosen' ? `${observer.lat} ${observer.lon}` : 'device'}>
+          {children({ observer, nowMs })}
+        </Fragment>
+      )}
+      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+    </>
+  );
+}

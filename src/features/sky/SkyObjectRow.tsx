@@ -1,0 +1,92 @@
+import { memo, type ReactElement } from 'react';
+
+import { computeHorizontalPosition } from '../../core/astronomy/horizontalPosition';
+import { computeMoonPhase } from '../../core/astronomy/moonPhase';
+import { findRiseAndSet } from '../../core/astronomy/riseAndSet';
+import type { SkyObject } from '../../core/astronomy/SkyObject';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
+import type { Localization } from '../../i18n/Localization';
+import type { Observer } from '../../runtime/sky/Observer';
+import { formatSkyObjectName, formatSkyObjectType } from '../../runtime/sky/skyNames';
+import { AppText } from '../../ui/components/AppText';
+import { ListRow } from '../../ui/components/ListRow';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { SkyObjectGlyph } from '../../ui/sky/SkyObjectGlyph';
+import { useUnixTimeMs } from '../../ui/sky/useUnixTimeMs';
+import { describeRiseAndSet } from './describeRiseAndSet';
+import { RowValue } from './RowValue';
+import { describeElementAge } from './satellites/describeElementAge';
+import { useSkyFormatter } from './useSkyFormatter';
+
+const SATELLITE_UPDATE_INTERVAL_MS = 2 * MS_PER_SECOND;
+
+interface SkyObjectRowProps {
+  readonly object: SkyObject;
+  readonly observer: Observer;
+}
+
+function formatTitleSuffix(
+  object: SkyObject,
+  nowMs: number,
+  localization: Localization,
+): string | null {
+  if (object.id === 'moon') {
+    return localization.t(`skyObjects.phases.${computeMoonPhase(nowMs).name}`).toLowerCase();
+  }
+  if (object.kind === 'deepSky') {
+    return object.names
+      ? object.designation
+      : formatSkyObjectType(object, localization).toLowerCase();
+  }
+  return null;
+}
+
+/** Keeps its position current, and opens the object's detail. */
+export const SkyObjectRow = memo(function SkyObjectRow({
+  object,
+  observer,
+}: SkyObjectRowProps): ReactElement {
+  const localization = useLocalization();
+  const navigation = useAppNavigation();
+  const { formatAltitude, formatAzimuth, formatTime } = useSkyFormatter(observer);
+  const nowMs = useUnixTimeMs(
+    object.kind === 'satellite' ? SATELLITE_UPDATE_INTERVAL_MS : MS_PER_MINUTE,
+  );
+
+  const name = formatSkyObjectName(object, localization);
+  const suffix = formatTitleSuffix(object, nowMs, localization);
+  const position = computeHorizontalPosition(object, observer, nowMs);
+  const altitude = position && formatAltitude(position.altitudeDeg);
+  const azimuth = position && formatAzimuth(position.azimuthDeg);
+  const subtitle =
+    object.kind === 'satellite'
+      ? describeElementAge(object.epochTimeMs, nowMs, localization)
+      : describeRiseAndSet(
+          object,
+          findRiseAndSet(object, observer, nowMs),
+          localization.t,
+          formatTime,
+        );
+
+  return (
+    <ListRow
+      aria-label={[name, suffix, altitude?.spokenText, azimuth?.spokenText, subtitle]
+        .filter(Boolean)
+        .join(', ')}
+      leading={<SkyObjectGlyph object={object} unixTimeMs={nowMs} latitudeDeg={observer.lat} />}
+      title={
+        <>
+          {name}
+          {suffix !== null && (
+            <AppText variant="bodyMedium" color="onSurfaceVariant">{` · ${suffix}`}</AppText>
+          )}
+        </>
+      }
+      subtitle={subtitle}
+      trailing={altitude && azimuth && <RowValue value={altitude.text} detail={azimuth.text} />}
+      stacksTrailing
+      onPress={() => navigation.navigate('SkyObject', { objectId: object.id })}
+    />
+  );
+});

@@ -1,0 +1,7 @@
+import type { Observer } from '../../runtime/sky/Observer';
+
+/** The place and the current time for which a view shows the sky. */
+export interface SkyViewProps {
+  readonly observer: Observer;
+  readonly nowMs: number;
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NaturalObject } from '../../../core/astronomy/ephemeris';
+import { findCulmination, findRiseAndSet } from '../../../core/astronomy/riseAndSet';
+import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { AltitudeChart, CHART_CARD_PADDING } from '../AltitudeChart';
+import { describeRiseAndSet } from '../describeRiseAndSet';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+
+const CHART_HEIGHT = 128;
+const PAST_HOUR_COUNT = 6;
+/** The centres of four equal parts of the chart. */
+const LABEL_OFFSETS_HOURS = [3, 9, 15, 21];
+
+/** The altitude of `object` over 24 hours, with its rise, set and culmination as text. */
+export function AltitudeCard({
+  object,
+  observer,
+  nowMs,
+}: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
+  const { t, formatter } = useLocalization();
+  const { formatTime } = useSkyFormatter(observer);
+  const startTimeMs = (Math.floor(nowMs / MS_PER_HOUR) - PAST_HOUR_COUNT) * MS_PER_HOUR;
+  const interval = { startTimeMs, endTimeMs: startTimeMs + MS_PER_DAY };
+  const riseAndSet = findRiseAndSet(object, observer, nowMs);
+  const culmination = findCulmination(object, observer, riseAndSet.riseTimeMs ?? startTimeMs);
+  return (
+    <Card style={styles.card}>
+      <AppText variant="titleMedium">
+        {describeRiseAndSet(object, riseAndSet, t, formatTime)}
+      </AppText>
+      {culmination.altitudeDeg > 0 && (
+        <AppText variant="bodyMedium" color="onSurfaceVariant">
+          {t('sky.detail.culmination', {
+            angle: formatter.formatAngle(culmination.altitudeDeg).text,
+            time: formatTime(culmination.timeMs),
+          })}
+        </AppText>
+      )}
+      <View aria-hidden style={styles.chart}>
+        <AltitudeChart
+          objects={[object]}
+          interval={interval}
+          height={CHART_HEIGHT}
+          hasGrid
+          observer={observer}
+          nowMs={nowMs}
+        />
+        <View style={styles.axis}>
+          {LABEL_OFFSETS_HOURS.map((hourCount) => (
+            <AppText
+              key={hourCount}
+              variant="labelMedium"
+              weight={400}
+              color="onSurfaceVariant"
+              align="center"
+              maxFontSizeMultiplier={1.4}
+              style={styles.axisLabel}
+            >
+              {formatTime(startTimeMs + hourCount * MS_PER_HOUR)}
+            </AppText>
+          ))}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: 12, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 12 },
+  chart: { marginTop: 12, gap: 6 },
+  axis: { direction: 'ltr', flexDirection: 'row' },
+  axisLabel: { flex: 1 },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { NaturalObject } from '../../../core/astronomy/ephemeris';
+import { findNight } from '../../../core/astronomy/night';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { skyStyles } from '../skyStyles';
+import type { SkyViewProps } from '../SkyViewProps';
+import { SunWarning } from '../SunWarning';
+import { TwilightSection } from '../tonight/TwilightSection';
+import { AltitudeCard } from './AltitudeCard';
+import { listObjectProperties } from './listObjectProperties';
+
+export function NaturalObjectDetails({
+  object,
+  observer,
+  nowMs,
+}: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
+  const localization = useLocalization();
+  const isSun = object.id === 'sun';
+  return (
+    <>
+      {isSun && <SunWarning style={skyStyles.block} />}
+      <AltitudeCard object={object} observer={observer} nowMs={nowMs} />
+      <ListGroup style={skyStyles.block}>
+        {listObjectProperties(object, nowMs, localization).map(({ key, value }) => (
+          <ListRow
+            key={key}
+            accessible
+            title={localization.t(`sky.detail.properties.${key}`)}
+            value={value}
+          />
+        ))}
+      </ListGroup>
+      {isSun && <TwilightSection night={findNight(observer, nowMs)} observer={observer} />}
+    </>
+  );
+}

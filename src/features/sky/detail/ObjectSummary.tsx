@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
+import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
+import type { SkyObject } from '../../../core/astronomy/SkyObject';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
+import type { Observer } from '../../../runtime/sky/Observer';
+import { formatSkyObjectType } from '../../../runtime/sky/skyNames';
+import { AppText } from '../../../ui/components/AppText';
+import { Reading } from '../../../ui/components/Reading';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
+import { MoonPicture } from '../moon/MoonPicture';
+import { NightSkyCard, StarBackdrop } from '../NightSkyCard';
+import { useSkyFormatter } from '../useSkyFormatter';
+
+const PICTURE_SIZE = 124;
+
+interface ObjectSummaryProps {
+  readonly object: SkyObject;
+  readonly observer: Observer;
+}
+
+/** The picture, type and current position of `object`. */
+export function ObjectSummary({ object, observer }: ObjectSummaryProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { formatAltitude, formatAzimuth } = useSkyFormatter(observer);
+  const nowMs = useUnixTimeMs(object.kind === 'satellite' ? MS_PER_SECOND : MS_PER_MINUTE);
+  const position = computeHorizontalPosition(object, observer, nowMs);
+  const phase = object.id === 'moon' ? computeMoonPhase(nowMs) : null;
+  return (
+    <NightSkyCard style={styles.card}>
+      <View style={styles.readings}>
+        <AppText variant="labelLarge" color="primary">
+          {phase ? t(`skyObjects.phases.${phase.name}`) : formatSkyObjectType(object, localization)}
+        </AppText>
+        <Reading
+          size="medium"
+          label={t('skyObjects.position.height')}
+          quantity={position && formatAltitude(position.altitudeDeg)}
+        />
+        <Reading
+          size="medium"
+          label={t('skyObjects.position.direction')}
+          quantity={position && formatAzimuth(position.azimuthDeg)}
+        />
+      </View>
+      <StarBackdrop>
+        {phase ? (
+          <MoonPicture phase={phase} latitudeDeg={observer.lat} size={PICTURE_SIZE} />
+        ) : (
+          <SkyObjectGlyph
+            object={object}
+            unixTimeMs={nowMs}
+            latitudeDeg={observer.lat}
+            size={PICTURE_SIZE}
+          />
+        )}
+      </StarBackdrop>
+    </NightSkyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: 4, padding: 16, flexDirection: 'row', alignItems: 'center' },
+  readings: { flex: 1, gap: 6 },
+});

@@ -1,0 +1,112 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
+import { isInLowOrbit } from '../../../core/astronomy/satellites/findVisiblePasses';
+import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
+import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propagation';
+import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
+import { Banner } from '../../../ui/components/Banner';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { SkeletonList } from '../../../ui/components/SkeletonList';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { describeElementAge } from '../satellites/describeElementAge';
+import { PassRow } from '../satellites/PassRow';
+import { PassSheet } from '../satellites/PassSheet';
+import { useVisiblePasses } from '../satellites/useVisiblePasses';
+import { skyStyles } from '../skyStyles';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+
+const SEARCH_DAY_COUNT = 7;
+
+interface SatelliteDetailsProps extends SkyViewProps {
+  readonly satellite: Satellite;
+}
+
+function WeekPasses({ satellite, observer, nowMs }: SatelliteDetailsProps): ReactElement {
+  const { t } = useLocalization();
+  const { formatDay, formatTime } = useSkyFormatter(observer);
+  const satellites = useMemo(() => [satellite], [satellite]);
+  const { passes } = useVisiblePasses(satellites, SEARCH_DAY_COUNT, { observer, nowMs });
+  const [selectedPass, setSelectedPass] = useState<SatellitePass | null>(null);
+
+  if (passes === null) {
+    return <SkeletonList rowCount={3} />;
+  }
+  if (passes.length === 0) {
+    return (
+      <Banner
+        icon="eye-off-outline"
+        title={t('sky.passes.none')}
+        message={t(isInLowOrbit(satellite) ? 'sky.passes.explanation' : 'sky.passes.tooHigh')}
+      />
+    );
+  }
+  return (
+    <>
+      <ListGroup>
+        {passes.map((pass) => (
+          <PassRow
+            key={pass.start.timeMs}
+            pass={pass}
+            observer={observer}
+            title={formatDay(pass.start.timeMs)}
+            timeText={formatTime(pass.start.timeMs)}
+            onPress={() => setSelectedPass(pass)}
+          />
+        ))}
+      </ListGroup>
+      {selectedPass && (
+        <PassSheet
+          pass={selectedPass}
+          observer={observer}
+          onDismiss={() => setSelectedPass(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
+  const { satellite, nowMs } = props;
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const freshness = classifyEpoch(satellite.epochTimeMs, nowMs);
+  const hasPosition = computeSatelliteEcefKm(satellite, nowMs) !== null;
+  const state = hasPosition || freshness === 'expired' ? freshness : 'decayed';
+  return (
+    <>
+      {state !== 'fresh' && (
+        <Banner
+          icon="alert-outline"
+          tone="warning"
+          title={t(`sky.satellites.${state}.title`)}
+          message={t(`sky.satellites.${state}.message`)}
+          action={{
+            label: t('sky.satellites.update'),
+            onPress: () => navigation.navigate('Satellites', undefined, { pop: true }),
+          }}
+          style={skyStyles.block}
+        />
+      )}
+      {hasPosition && <SectionHeader title={t('sky.passes.week')} />}
+      {hasPosition && <WeekPasses {...props} />}
+      <ListGroup style={skyStyles.block}>
+        <ListRow
+          accessible
+          title={t('sky.detail.orbit')}
+          value={describeElementAge(satellite.epochTimeMs, nowMs, localization)}
+        />
+        <ListRow
+          accessible
+          title={t('sky.detail.properties.designation')}
+          value={`NORAD ${satellite.elements.NORAD_CAT_ID}`}
+        />
+      </ListGroup>
+    </>
+  );
+}

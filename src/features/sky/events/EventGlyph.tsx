@@ -1,0 +1,109 @@
+import { type ReactElement, useId } from 'react';
+import { Circle, ClipPath, Defs, G, LinearGradient, Stop } from 'react-native-svg';
+
+import {
+  getDisplayTimeMs,
+  type LunarEclipse,
+  type SkyEvent,
+  type SolarEclipse,
+} from '../../../core/astronomy/events/SkyEvent';
+import { getBody } from '../../../core/astronomy/SkyObject';
+import { Glow } from '../../../ui/sky/glyphs/Glow';
+import { GlyphFrame } from '../../../ui/sky/glyphs/GlyphFrame';
+import { BODY_COLORS, NIGHT_SKY_COLOR, STARLIGHT_COLOR } from '../../../ui/sky/glyphs/glyphPalette';
+import { SkyObjectShape } from '../../../ui/sky/SkyObjectGlyph';
+import { useSceneColor } from '../../../ui/sky/useSceneColor';
+
+const DISC_RADIUS = 14;
+/** For an eclipse that the observer does not see. */
+const TYPICAL_MOON_DISCS = {
+  partial: { right: 0.55, up: 0.45, radius: 1 },
+  annular: { right: 0, up: 0, radius: 0.84 },
+};
+/** From the limb that is deepest in the shadow to the opposite one. */
+const LUNAR_ECLIPSE_COLORS = {
+  penumbral: ['#6F6E68', BODY_COLORS.moon],
+  partial: ['#3A130C', BODY_COLORS.moon],
+  total: ['#5A1A0E', '#DD7440'],
+};
+const PAIR_TRANSFORMS = ['translate(-5 -5) scale(0.74)', 'translate(10 10) scale(0.42)'];
+
+function SolarEclipseShape({ eclipse }: { readonly eclipse: SolarEclipse }): ReactElement {
+  const mapColor = useSceneColor();
+  const clipId = useId();
+  const type = eclipse.viewing?.type ?? eclipse.type;
+  if (type === 'total') {
+    return (
+      <>
+        <Glow color={STARLIGHT_COLOR} radius={20} />
+        <Glow color={BODY_COLORS.sun} radius={18} />
+        <Circle
+          r={10.5}
+          fill={mapColor(NIGHT_SKY_COLOR)}
+          stroke={mapColor(STARLIGHT_COLOR)}
+          strokeWidth={0.7}
+        />
+      </>
+    );
+  }
+  const { right, up, radius } = eclipse.viewing?.moonDisc ?? TYPICAL_MOON_DISCS[type];
+  return (
+    <>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Circle r={DISC_RADIUS + 0.4} />
+        </ClipPath>
+      </Defs>
+      <Circle r={DISC_RADIUS} fill={mapColor(BODY_COLORS.sun)} />
+      <Circle
+        cx={right * DISC_RADIUS}
+        cy={-up * DISC_RADIUS}
+        r={radius * DISC_RADIUS}
+        fill={mapColor(NIGHT_SKY_COLOR)}
+        clipPath={`url(#${clipId})`}
+      />
+    </>
+  );
+}
+
+function LunarEclipseShape({ type }: Pick<LunarEclipse, 'type'>): ReactElement {
+  const mapColor = useSceneColor();
+  const gradientId = useId();
+  const [darkColor, brightColor] = LUNAR_ECLIPSE_COLORS[type];
+  return (
+    <>
+      <Defs>
+        <LinearGradient id={gradientId} x2="0.3" y2="1">
+          <Stop offset={0.2} stopColor={mapColor(darkColor)} />
+          <Stop offset={0.8} stopColor={mapColor(brightColor)} />
+        </LinearGradient>
+      </Defs>
+      <Circle r={DISC_RADIUS} fill={`url(#${gradientId})`} />
+    </>
+  );
+}
+
+interface EventGlyphProps {
+  readonly event: SkyEvent;
+  readonly latitudeDeg: number;
+  readonly size?: number;
+}
+
+export function EventGlyph({ event, latitudeDeg, size }: EventGlyphProps): ReactElement {
+  const viewProps = { unixTimeMs: getDisplayTimeMs(event), latitudeDeg };
+  return (
+    <GlyphFrame size={size}>
+      {event.kind === 'solarEclipse' && <SolarEclipseShape eclipse={event} />}
+      {event.kind === 'lunarEclipse' && <LunarEclipseShape type={event.type} />}
+      {event.kind === 'planet' && (
+        <SkyObjectShape object={getBody(event.planetId)} {...viewProps} />
+      )}
+      {event.kind === 'conjunction' &&
+        event.bodyIds.map((bodyId, index) => (
+          <G key={bodyId} transform={PAIR_TRANSFORMS[index]}>
+            <SkyObjectShape object={getBody(bodyId)} {...viewProps} />
+          </G>
+        ))}
+    </GlyphFrame>
+  );
+}

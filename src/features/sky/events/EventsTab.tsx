@@ -1,0 +1,132 @@
+import { type ReactElement, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { getDisplayTimeMs, type SkyEvent } from '../../../core/astronomy/events/SkyEvent';
+import { AppText } from '../../../ui/components/AppText';
+import { Banner } from '../../../ui/components/Banner';
+import { Button } from '../../../ui/components/Button';
+import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { SkeletonList } from '../../../ui/components/SkeletonList';
+import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
+import { FilterChips } from '../FilterChips';
+import { skyStyles } from '../skyStyles';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+import { formatEventExtent, formatEventTitle } from './describeEvent';
+import { EventCard } from './EventCard';
+import { EventRow } from './EventRow';
+import { EventSheet } from './EventSheet';
+import { useSkyEvents } from './useSkyEvents';
+
+const FILTERS = ['all', 'eclipses', 'conjunctions', 'planets'] as const;
+type EventFilter = (typeof FILTERS)[number];
+
+const FILTERS_BY_KIND: Record<SkyEvent['kind'], EventFilter> = {
+  solarEclipse: 'eclipses',
+  lunarEclipse: 'eclipses',
+  conjunction: 'conjunctions',
+  planet: 'planets',
+};
+
+export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { formatDate, formatDayAndTime, formatRelativeDay } = useSkyFormatter(observer);
+  const hasLoadingDelayElapsed = useHasLoadingDelayElapsed();
+  const [filter, setFilter] = useState<EventFilter>('all');
+  const [yearCount, setYearCount] = useState(1);
+  const [selectedEvent, setSelectedEvent] = useState<SkyEvent | null>(null);
+  const { events, isSearching } = useSkyEvents(yearCount, { observer, nowMs });
+  const [nextEvent, ...laterEvents] = (events ?? []).filter(
+    ({ kind }) => filter === 'all' || FILTERS_BY_KIND[kind] === filter,
+  );
+  const formatYear = (timeMs: number): string => formatDate(timeMs, { year: 'numeric' });
+  const years = laterEvents.map((event) => formatYear(getDisplayTimeMs(event)));
+
+  function renderRow(event: SkyEvent, index: number): ReactElement {
+    const year = years[index];
+    const isFirst = year !== years[index - 1];
+    return (
+      <>
+        {isFirst && (
+          <SectionHeader
+            title={year === formatYear(nowMs) ? t('sky.events.laterIn', { year }) : year}
+          />
+        )}
+        <ListGroupItem isFirst={isFirst} isLast={year !== years[index + 1]}>
+          <EventRow event={event} observer={observer} onPress={() => setSelectedEvent(event)} />
+        </ListGroupItem>
+      </>
+    );
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <ObserverBanner observer={observer} />
+      {nextEvent && (
+        <EventCard
+          event={nextEvent}
+          latitudeDeg={observer.lat}
+          onPress={() => setSelectedEvent(nextEvent)}
+        >
+          <AppText variant="labelMedium" color="primary">
+            {t('sky.events.next', { day: formatRelativeDay(getDisplayTimeMs(nextEvent), nowMs) })}
+          </AppText>
+          <AppText variant="titleLarge">{formatEventTitle(nextEvent, t)}</AppText>
+          <AppText variant="bodyMedium" color="onSurfaceVariant">
+            {`${formatDayAndTime(getDisplayTimeMs(nextEvent))}\n${formatEventExtent(nextEvent, localization)}`}
+          </AppText>
+        </EventCard>
+      )}
+    </View>
+  );
+  const footer = (
+    <View style={styles.footer}>
+      {isSearching && hasLoadingDelayElapsed && (
+        <Banner icon="pending" title={t('sky.events.searching')} />
+      )}
+      {events === null && <SkeletonList rowCount={6} />}
+      {!isSearching && (
+        <Button
+          variant="tonal"
+          label={t('sky.events.addYear')}
+          onPress={() => setYearCount(yearCount + 1)}
+        />
+      )}
+    </View>
+  );
+  return (
+    <>
+      <FilterChips
+        options={FILTERS.map((value) => ({ value, label: t(`sky.events.filters.${value}`) }))}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+      <FlatList
+        key={filter}
+        data={laterEvents}
+        keyExtractor={({ kind, timeMs }) => `${kind} ${timeMs}`}
+        windowSize={5}
+        contentContainerStyle={skyStyles.list}
+        ListHeaderComponent={header}
+        ListFooterComponent={footer}
+        renderItem={({ item, index }) => renderRow(item, index)}
+      />
+      {selectedEvent && (
+        <EventSheet
+          event={selectedEvent}
+          observer={observer}
+          onDismiss={() => setSelectedEvent(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: 6, gap: 12 },
+  footer: { paddingTop: 12, gap: 12 },
+});

@@ -1,0 +1,60 @@
+import { type ReactElement, useMemo, useState } from 'react';
+
+import { computeEpochDay } from '../../../core/astronomy/civilTime';
+import { findMoonQuarterTimeMs } from '../../../core/astronomy/moonPhase';
+import { AppText } from '../../../ui/components/AppText';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { ScreenContent } from '../../../ui/layout/Screen';
+import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
+import { skyStyles } from '../skyStyles';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+import { MoonCalendar } from './MoonCalendar';
+import { MoonSummary } from './MoonSummary';
+
+const LISTED_QUARTERS = ['full', 'new'] as const;
+
+export function MoonTab({ observer, nowMs }: SkyViewProps): ReactElement {
+  const { t } = useLocalization();
+  const { formatDayAndTime } = useSkyFormatter(observer);
+  const [chosenEpochDay, setChosenEpochDay] = useState<number | null>(null);
+  const todayEpochDay = computeEpochDay(nowMs, observer.timeZone);
+  const selectedEpochDay = chosenEpochDay ?? todayEpochDay;
+  const nextQuarters = useMemo(
+    () =>
+      LISTED_QUARTERS.map((quarter) => ({
+        quarter,
+        timeMs: findMoonQuarterTimeMs(quarter, nowMs, 'next'),
+      })).sort((first, second) => first.timeMs - second.timeMs),
+    [nowMs],
+  );
+  return (
+    <ScreenContent>
+      <ObserverBanner observer={observer} style={skyStyles.block} />
+      <MoonSummary epochDay={selectedEpochDay} observer={observer} nowMs={nowMs} />
+      <ListGroup>
+        <MoonCalendar
+          observer={observer}
+          todayEpochDay={todayEpochDay}
+          selectedEpochDay={selectedEpochDay}
+          onSelect={setChosenEpochDay}
+        />
+        {nextQuarters.map(({ quarter, timeMs }) => (
+          <ListRow
+            key={quarter}
+            accessible
+            title={
+              <AppText variant="bodyMedium" color="onSurfaceVariant">
+                {t(`sky.moon.next.${quarter}`)}
+              </AppText>
+            }
+            trailing={<AppText variant="labelLarge">{formatDayAndTime(timeMs)}</AppText>}
+            stacksTrailing
+          />
+        ))}
+      </ListGroup>
+    </ScreenContent>
+  );
+}

@@ -1,0 +1,81 @@
+import {
+  computeHeliocentricLongitudesDeg,
+  ORRERY_PLANET_IDS,
+  type OrreryPlanetId,
+} from '../../../core/astronomy/orrery';
+import {
+  layoutLabels,
+  listCandidatesAround,
+  type PlacedLabel,
+} from '../../../core/projection/layoutLabels';
+import { createCenteredRectangle, type ScreenPoint } from '../../../core/projection/screenGeometry';
+import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
+
+/** `orbitFraction` is relative to the outermost orbit; `radius` is in dp. Neither is to scale. */
+export const PLANET_METRICS: Record<OrreryPlanetId, { orbitFraction: number; radius: number }> = {
+  mercury: { orbitFraction: 0.17, radius: 3 },
+  venus: { orbitFraction: 0.27, radius: 4.5 },
+  earth: { orbitFraction: 0.36, radius: 5 },
+  mars: { orbitFraction: 0.45, radius: 4 },
+  jupiter: { orbitFraction: 0.65, radius: 10 },
+  saturn: { orbitFraction: 0.79, radius: 7.5 },
+  uranus: { orbitFraction: 0.91, radius: 6 },
+  neptune: { orbitFraction: 1, radius: 6 },
+};
+export const SUN_RADIUS = 9;
+const EDGE_MARGIN = 8;
+const LABEL_HEIGHT = 14;
+const LABEL_GAP = 3;
+/** An upper bound for the mean advance of the label font. */
+const LABEL_CHARACTER_WIDTH = 7.2;
+
+/** Coordinates are in dp from the Sun. The arrays follow `ORRERY_PLANET_IDS`. */
+export interface OrreryScene {
+  readonly longitudesDeg: readonly number[];
+  readonly positions: readonly ScreenPoint[];
+  readonly labels: readonly PlacedLabel[];
+}
+
+export function computeOrbitRadius(planetId: OrreryPlanetId, size: number): number {
+  return PLANET_METRICS[planetId].orbitFraction * (size / 2 - EDGE_MARGIN);
+}
+
+/** Half the width of the drawing, with Saturn's rings. */
+function computeExtent(planetId: OrreryPlanetId): number {
+  return PLANET_METRICS[planetId].radius * (planetId === 'saturn' ? 1.8 : 1);
+}
+
+/** The view from the north ecliptic pole, with the equinox to the right, in a square of `size`. */
+export function computeOrreryScene(
+  unixTimeMs: number,
+  size: number,
+  names: readonly string[],
+  previousLabels: readonly PlacedLabel[],
+): OrreryScene {
+  const longitudesDeg = computeHeliocentricLongitudesDeg(unixTimeMs);
+  const positions = ORRERY_PLANET_IDS.map((id, index) =>
+    computePolarPoint(90 - longitudesDeg[index], computeOrbitRadius(id, size)),
+  );
+  const requests = ORRERY_PLANET_IDS.map((id, index) => {
+    const labelSize = { width: names[index].length * LABEL_CHARACTER_WIDTH, height: LABEL_HEIGHT };
+    return {
+      id,
+      size: labelSize,
+      candidates: listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP, labelSize),
+    };
+  });
+  const obstacles = ORRERY_PLANET_IDS.map((id, index) =>
+    createSquare(positions[index], 2 * computeExtent(id)),
+  );
+  const sunPosition = { x: 0, y: 0 };
+  const labels = layoutLabels(requests, {
+    bounds: createSquare(sunPosition, size),
+    obstacles: [createSquare(sunPosition, 3 * SUN_RADIUS), ...obstacles],
+    previousLabels,
+  });
+  return { longitudesDeg, positions, labels };
+}
+
+function createSquare(center: ScreenPoint, size: number): PlacedLabel['rectangle'] {
+  return createCenteredRectangle(center, { width: size, height: size });
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
+import { MS_PER_MINUTE } from '../../../core/units/time';
+import type { Observer } from '../../../runtime/sky/Observer';
+import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
+import { Button } from '../../../ui/components/Button';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
+import { Timeline } from '../Timeline';
+import { useSkyFormatter } from '../useSkyFormatter';
+import { describeElementAge } from './describeElementAge';
+import { PassPlot } from './PassPlot';
+
+const STAGES = ['start', 'peak', 'end'] as const;
+
+interface PassSheetProps {
+  readonly pass: SatellitePass;
+  readonly observer: Observer;
+  readonly onDismiss: () => void;
+}
+
+export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const { formatDay } = useSkyFormatter(observer);
+  const nowMs = useUnixTimeMs(MS_PER_MINUTE);
+  const { satellite } = pass;
+  return (
+    <BottomSheet
+      title={formatSkyObjectName(satellite, localization)}
+      subtitle={`${formatDay(pass.start.timeMs)} · ${describeElementAge(satellite.epochTimeMs, nowMs, localization)}`}
+      onDismiss={onDismiss}
+    >
+      <PassPlot pass={pass} location={observer} />
+      <Timeline
+        observer={observer}
+        entries={STAGES.map((stage) => ({
+          title: t(`sky.passes.stages.${stage}`),
+          timeMs: pass[stage].timeMs,
+          position: pass[stage],
+        }))}
+      />
+      <Button
+        icon="target"
+        label={t('sky.detail.point')}
+        onPress={() =>
+          dismissAndRun(onDismiss, () =>
+            navigation.navigate('SkyMap', { objectId: satellite.id }, { pop: true }),
+          )
+        }
+      />
+    </BottomSheet>
+  );
+}

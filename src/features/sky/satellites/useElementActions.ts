@@ -1,0 +1,103 @@
+import { useState } from 'react';
+
+import { selectUsableSatellites } from '../../../core/astronomy/satellites/elementAge';
+import {
+  MAXIMUM_ELEMENT_FILE_MEGABYTES,
+  MAXIMUM_SATELLITE_COUNT,
+} from '../../../core/astronomy/satellites/formats/ElementFileError';
+import { getErrorMessage } from '../../../core/errors/getErrorMessage';
+import { MS_PER_MINUTE } from '../../../core/units/time';
+import type { ImportResult, UpdateResult } from '../../../runtime/sky/SatelliteCatalog';
+import type { BannerProps } from '../../../ui/components/Banner';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+interface ElementActions {
+  /** The running action, or the failure of the last one. */
+  readonly banner: BannerProps | null;
+  readonly isBusy: boolean;
+  readonly downloadUpdate: () => void;
+  readonly importFile: () => void;
+}
+
+function createErrorBanner(title: string, message: string): BannerProps {
+  return { icon: 'alert-circle-outline', tone: 'error', title, message };
+}
+
+export function useElementActions(): ElementActions {
+  const { feedback, satelliteCatalog, services } = useRuntime();
+  const { t, formatter } = useLocalization();
+  const [banner, setBanner] = useState<BannerProps | null>(null);
+
+  /** Null when `result` needs no explanation. */
+  function describeResult(result: UpdateResult | ImportResult): BannerProps | null {
+    switch (result.status) {
+      case 'cancelled':
+        return null;
+      case 'stored':
+        return selectUsableSatellites(result.satellites, services.clock.getUnixTimeMs()).length > 0
+          ? null
+          : createErrorBanner(
+              t('sky.satellites.unusable.title'),
+              t('sky.satellites.unusable.message'),
+            );
+      case 'refused': {
+        const { entryNumber, field } = result.error.location;
+        const limits = {
+          megabytes: MAXIMUM_ELEMENT_FILE_MEGABYTES,
+          maximum: formatter.formatNumber(MAXIMUM_SATELLITE_COUNT),
+        };
+        return createErrorBanner(
+          t('sky.satellites.importFailed'),
+          t(`sky.satellites.fileErrors.${result.error.code}`, { entryNumber, field, ...limits }),
+        );
+      }
+      default: {
+        const time = formatter.formatTime(
+          Math.ceil(result.retryTimeMs / MS_PER_MINUTE) * MS_PER_MINUTE,
+        );
+        const message = t(`sky.satellites.updateErrors.${result.status}`, { time });
+        return result.status === 'too_soon'
+          ? { icon: 'clock-outline', title: t('sky.satellites.tooSoon'), message }
+          : createErrorBanner(t('sky.satellites.updateFailed'), message);
+      }
+    }
+  }
+
+  function showOutcome(outcome: BannerProps | null): void {
+    setBanner(outcome);
+    if (outcome !== null) {
+      feedback.announceEvent(`${outcome.title}. ${outcome.message}`);
+    }
+  }
+
+  async function runAction(
+    pendingTitle: string,
+    action: Promise<UpdateResult | ImportResult>,
+  ): Promise<void> {
+    setBanner({ icon: 'pending', title: pendingTitle });
+    try {
+      const result = await action;
+      const outcome = describeResult(result);
+      showOutcome(outcome);
+      if (result.status === 'stored' && outcome === null) {
+        const count = result.satellites.length;
+        feedback.showToast({
+          tone: 'success',
+          message: t('sky.satellites.stored', { count, value: formatter.formatNumber(count) }),
+        });
+      }
+    } catch (error) {
+      showOutcome(createErrorBanner(t('sky.satellites.saveFailed'), getErrorMessage(error)));
+    }
+  }
+
+  return {
+    banner,
+    isBusy: banner?.icon === 'pending',
+    downloadUpdate: () =>
+      void runAction(t('sky.satellites.updating'), satelliteCatalog.downloadUpdate()),
+    importFile: () =>
+      void runAction(t('sky.satellites.importing'), satelliteCatalog.importPickedFile()),
+  };
+}

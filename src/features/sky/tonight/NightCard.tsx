@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Night } from '../../../core/astronomy/night';
+import { selectChartBodies } from '../../../core/astronomy/selectTonightObjects';
+import { computeIntervalFraction } from '../../../core/astronomy/timeSearch';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { AltitudeChart, CHART_CARD_PADDING, useChartWidth } from '../AltitudeChart';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+
+const CHART_HEIGHT = 74;
+/** Nearer to an end of the chart, "Now" would overlap the sunset or sunrise caption. */
+const NOW_LABEL_CLEARANCE = 116;
+
+export function NightCard({
+  night,
+  observer,
+  nowMs,
+}: SkyViewProps & { readonly night: Night }): ReactElement {
+  const { t } = useLocalization();
+  const { formatTime } = useSkyFormatter(observer);
+  const isLargeText = useIsLargeText();
+  const chartWidth = useChartWidth();
+  const { kind, sunsetTimeMs, sunriseTimeMs } = night;
+  const captions =
+    kind === 'regular'
+      ? [
+          sunsetTimeMs === null
+            ? t('sky.night.noSunset')
+            : t('sky.night.sunset', { time: formatTime(sunsetTimeMs) }),
+          sunriseTimeMs === null
+            ? t('sky.night.noSunrise')
+            : t('sky.night.sunrise', { time: formatTime(sunriseTimeMs) }),
+        ]
+      : [
+          t(`sky.night.${kind}`),
+          t(kind === 'polarDay' ? 'sky.night.noSunset' : 'sky.night.noSunrise'),
+        ];
+  const nowOffset = (computeIntervalFraction(night, nowMs) - 0.5) * chartWidth;
+  const hasNowLabel =
+    kind === 'regular' &&
+    !isLargeText &&
+    Math.abs(nowOffset) < chartWidth / 2 - NOW_LABEL_CLEARANCE;
+
+  return (
+    <Card accessible role="group" aria-label={captions.join(', ')} style={styles.card}>
+      <AltitudeChart
+        objects={selectChartBodies(observer, night)}
+        interval={night}
+        height={CHART_HEIGHT}
+        observer={observer}
+        nowMs={nowMs}
+      />
+      <View style={styles.captions}>
+        {captions.map((caption) => (
+          <AppText
+            key={caption}
+            variant="labelMedium"
+            weight={400}
+            color="onSurfaceVariant"
+            style={styles.caption}
+          >
+            {caption}
+          </AppText>
+        ))}
+        {hasNowLabel && (
+          <AppText
+            variant="labelMedium"
+            weight={600}
+            color="primary"
+            align="center"
+            style={[StyleSheet.absoluteFill, { transform: [{ translateX: nowOffset }] }]}
+          >
+            {t('sky.night.now')}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: 12, padding: CHART_CARD_PADDING, paddingBottom: 10, gap: 6 },
+  captions: { direction: 'ltr', flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  caption: { flexShrink: 1 },
+});

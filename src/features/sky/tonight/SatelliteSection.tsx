@@ -1,0 +1,99 @@
+import { type ReactElement, useMemo } from 'react';
+
+import {
+  selectUsableSatellites,
+  summarizeElements,
+} from '../../../core/astronomy/satellites/elementAge';
+import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
+import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
+import { IconTile } from '../../../ui/components/IconTile';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { describeElementAge } from '../satellites/describeElementAge';
+import { PassRow } from '../satellites/PassRow';
+import { useVisiblePasses } from '../satellites/useVisiblePasses';
+import type { SkyViewProps } from '../SkyViewProps';
+import { useSkyFormatter } from '../useSkyFormatter';
+
+const SEARCH_DAY_COUNT = 3;
+
+interface SatelliteSectionProps extends SkyViewProps {
+  readonly satellites: readonly Satellite[];
+}
+
+/** The next visible pass of each featured satellite, and the state of the elements. */
+export function SatelliteSection({
+  satellites,
+  observer,
+  nowMs,
+}: SatelliteSectionProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const { formatUpcomingTime } = useSkyFormatter(observer);
+  const featuredSatellites = useMemo(
+    () => satellites.filter(({ id }) => id in FEATURED_SATELLITES),
+    [satellites],
+  );
+  const { passes } = useVisiblePasses(featuredSatellites, SEARCH_DAY_COUNT, { observer, nowMs });
+  const listedSatellites = selectUsableSatellites(featuredSatellites, nowMs);
+  const { epochTimeMs, freshness } = summarizeElements(
+    listedSatellites.length > 0 ? listedSatellites : satellites,
+    nowMs,
+  );
+  const isFresh = freshness === 'fresh';
+
+  function renderRow(satellite: Satellite): ReactElement {
+    const pass = passes?.find((candidate) => candidate.satellite.id === satellite.id);
+    const rowProps = {
+      title: formatSkyObjectName(satellite, localization),
+      onPress: () => navigation.navigate('SkyObject', { objectId: satellite.id }),
+    };
+    return pass ? (
+      <PassRow
+        key={satellite.id}
+        {...rowProps}
+        pass={pass}
+        observer={observer}
+        timeText={t('sky.passes.next', { time: formatUpcomingTime(pass.start.timeMs, nowMs) })}
+      />
+    ) : (
+      <ListRow
+        key={satellite.id}
+        {...rowProps}
+        leading={
+          <SkyObjectGlyph object={satellite} unixTimeMs={nowMs} latitudeDeg={observer.lat} />
+        }
+        subtitle={t(passes === null ? 'sky.passes.searching' : 'sky.passes.noneSoon')}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('sky.satellites.title')}
+        detail={describeElementAge(epochTimeMs, nowMs, localization)}
+      />
+      <ListGroup>
+        {listedSatellites.map(renderRow)}
+        <ListRow
+          leading={
+            <IconTile
+              icon={isFresh ? 'orbit' : 'alert-outline'}
+              tone={isFresh ? 'neutral' : 'warning'}
+            />
+          }
+          title={t(isFresh ? 'sky.satellites.open' : `sky.satellites.${freshness}.title`)}
+          subtitle={isFresh ? undefined : t(`sky.satellites.${freshness}.message`)}
+          hasChevron
+          onPress={() => navigation.navigate('Satellites')}
+        />
+      </ListGroup>
+    </>
+  );
+}

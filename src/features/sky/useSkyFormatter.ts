@@ -1,0 +1,81 @@
+import { computeEpochDay } from '../../core/astronomy/civilTime';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
+import type { Quantity } from '../../i18n/formatters/NumberFormatter';
+import type { Observer } from '../../runtime/sky/Observer';
+import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+
+const MAXIMUM_UNDATED_DELAY_MS = 18 * MS_PER_HOUR;
+
+/** Times are in the observer's time zone, rounded to the nearest displayed unit. */
+export interface SkyFormatter {
+  formatTime(unixTimeMs: number): string;
+  formatTimeWithSeconds(unixTimeMs: number): string;
+  formatDate(unixTimeMs: number, options: Intl.DateTimeFormatOptions): string;
+  /** "Fri 22 Jan". */
+  formatDay(unixTimeMs: number): string;
+  formatDayAndTime(unixTimeMs: number): string;
+  /** The time alone within 18 hours of `nowMs`, otherwise with its weekday. */
+  formatUpcomingTime(unixTimeMs: number, nowMs: number): string;
+  /** "today", "tomorrow" or "in 8 days". */
+  formatRelativeDay(unixTimeMs: number, nowMs: number): string;
+  /** "38° up" or "12° below". */
+  formatAltitude(altitudeDeg: number): Quantity;
+  formatAzimuth(azimuthDeg: number): Quantity;
+}
+
+function roundTime(unixTimeMs: number, unitMs: number): number {
+  return Math.round(unixTimeMs / unitMs) * unitMs;
+}
+
+export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {
+  const { deviceLocale } = useRuntime().services;
+  const { t, formatter } = useLocalization();
+  const formatLocalBearing = useBearingFormat();
+  const formatTime = (unixTimeMs: number): string =>
+    formatter.formatTime(roundTime(unixTimeMs, MS_PER_MINUTE), timeZone);
+  const formatDate = (unixTimeMs: number, options: Intl.DateTimeFormatOptions): string =>
+    formatter.formatDateTime(roundTime(unixTimeMs, MS_PER_MINUTE), { ...options, timeZone });
+  const formatDay = (unixTimeMs: number): string =>
+    formatDate(unixTimeMs, { weekday: 'short', day: 'numeric', month: 'short' });
+
+  return {
+    formatTime,
+    formatDate,
+    formatDay,
+    formatTimeWithSeconds: (unixTimeMs) =>
+      formatter.formatDateTime(roundTime(unixTimeMs, MS_PER_SECOND), {
+        hour: '2-digit',
+        minute: '2-digit',
+        second: '2-digit',
+        hourCycle: deviceLocale.is24HourClock() ? 'h23' : 'h12',
+        timeZone,
+      }),
+    formatDayAndTime: (unixTimeMs) =>
+      t('units.dayAndTime', { day: formatDay(unixTimeMs), time: formatTime(unixTimeMs) }),
+    formatUpcomingTime: (unixTimeMs, nowMs) =>
+      unixTimeMs - nowMs <= MAXIMUM_UNDATED_DELAY_MS
+        ? formatTime(unixTimeMs)
+        : `${formatDate(unixTimeMs, { weekday: 'short' })} ${formatTime(unixTimeMs)}`,
+    formatRelativeDay(unixTimeMs, nowMs) {
+      const count = computeEpochDay(unixTimeMs, timeZone) - computeEpochDay(nowMs, timeZone);
+      return count > 1
+        ? t('sky.days.future', { count })
+        : t(count === 1 ? 'sky.days.tomorrow' : 'sky.days.today');
+    },
+    formatAltitude(altitudeDeg) {
+      const side = Math.round(altitudeDeg) < 0 ? 'below' : 'above';
+      const angle = formatter.formatAngle(Math.abs(altitudeDeg));
+      const text = t(`skyObjects.position.${side}`, { angle: angle.text });
+      return {
+        value: text,
+        unit: '',
+        text,
+        spokenText: t(`sky.spokenAltitude.${side}`, { angle: angle.spokenText }),
+      };
+    },
+    // The magnetic declination is known only for the current position.
+    formatAzimuth: source === 'current' ? formatLocalBearing : formatter.formatBearing,
+  };
+}
