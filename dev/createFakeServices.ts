@@ -23,6 +23,7 @@ import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
 import { createFakePermissions } from './fakes/fakePermissions';
 import { createFakeRandomSource } from './fakes/fakeRandomSource';
 import { createFakeRawGnss } from './fakes/fakeRawGnss';
+import { createFakeSatelliteDownloader } from './fakes/fakeSatelliteDownloader';
 import { createFakeScreenReader } from './fakes/fakeScreenReader';
 import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
 import { createFakeSecretStorage } from './fakes/fakeSecretStorage';
@@ -60,6 +61,7 @@ export function createFakeServices(simulator: Simulator): Services {
     permissions: createFakePermissions(simulator),
     randomSource: createFakeRandomSource(),
     rawGnss: createFakeRawGnss(simulator),
+    satelliteDownloader: createFakeSatelliteDownloader(simulator),
     screenReader: createFakeScreenReader(simulator),
     screenWakeLock: createFakeScreenWakeLock(simulator),
     secretStorage: createFakeSecretStorage(simulator),

@@ -23,6 +23,8 @@ import { QiblaScreen } from '../features/qibla/QiblaScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SkyObjectScreen } from '../features/sky/detail/SkyObjectScreen';
 import { SkyMapScreen } from '../features/sky/map/SkyMapScreen';
+import { SatellitesScreen } from '../features/sky/satellites/SatellitesScreen';
+import { SkySearchScreen } from '../features/sky/search/SkySearchScreen';
 import { SkyScreen } from '../features/sky/SkyScreen';
 import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
 import { CollectionsScreen } from '../features/targets/collections/CollectionsScreen';
@@ -86,6 +88,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
             <Stack.Screen name="TargetMap" component={TargetMapScreen} />
 
+            <Stack.Screen name="Satellites" getComponent={() => SatellitesScreen} />
+            <Stack.Screen name="SkySearch" getComponent={() => SkySearchScreen} />
             <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
             <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
             <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />

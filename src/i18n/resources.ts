@@ -11,6 +11,7 @@ import { navigate } from './locales/navigate';
 import { onboarding } from './locales/onboarding';
 import { qibla } from './locales/qibla';
 import { settings } from './locales/settings';
+import { sky } from './locales/sky';
 import { skyMap } from './locales/skyMap';
 import { skyObjects } from './locales/skyObjects';
 import { targets } from './locales/targets';
@@ -32,6 +33,7 @@ const FEATURE_RESOURCES = {
   targets,
   qibla,
   settings,
+  sky,
   skyMap,
   skyObjects,
   tools,

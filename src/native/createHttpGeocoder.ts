@@ -1,7 +1,7 @@
-import { getErrorMessage } from '../core/errors/getErrorMessage';
 import type { Language } from '../core/locale/Language';
 import { replaceUnpairedSurrogates } from '../core/text/replaceUnpairedSurrogates';
 import { type GeocodedPlace, type Geocoder, GeocoderError } from '../services/Geocoder';
+import { fetchJsonText, type HttpResponse } from './fetchJsonText';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 /** About 10 cm. */
@@ -11,29 +11,12 @@ const HTTP_OK = 200;
 const HTTP_NOT_FOUND = 404;
 const HTTP_TOO_MANY_REQUESTS = 429;
 
-interface HttpResponse {
-  readonly status: number;
-  readonly body: string;
-}
-
-/** `timeoutMs` covers the body as well as the headers. */
 async function sendRequest(url: string, timeoutMs: number): Promise<HttpResponse> {
-  const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
-  try {
-    const response = await fetch(url, {
-      headers: { Accept: 'application/json' },
-      credentials: 'omit',
-      signal: controller.signal,
-    });
-    return { status: response.status, body: await response.text() };
-  } catch (error) {
-    throw controller.signal.aborted
-      ? new GeocoderError('timeout', `The geocoder did not respond within ${timeoutMs} ms`)
-      : new GeocoderError('unreachable', `The geocoder request failed: ${getErrorMessage(error)}`);
-  } finally {
-    clearTimeout(timer);
+  const response = await fetchJsonText(url, timeoutMs);
+  if ('failure' in response) {
+    throw new GeocoderError(response.failure, response.message);
   }
+  return response;
 }
 
 function parseBody({ status, body }: HttpResponse): unknown {

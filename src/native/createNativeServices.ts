@@ -53,6 +53,7 @@ import { createLocationProvider } from './createLocationProvider';
 import { createMotionSensors } from './createMotionSensors';
 import { createRandomSource } from './createRandomSource';
 import { createRawGnss } from './createRawGnss';
+import { createSatelliteDownloader } from './createSatelliteDownloader';
 import { createScreenReader } from './createScreenReader';
 import { createScreenWakeLock } from './createScreenWakeLock';
 import { createSecretStorage } from './createSecretStorage';
@@ -126,6 +127,7 @@ export function createNativeServices(): Services {
     permissions,
     randomSource,
     rawGnss: createRawGnss(nativeRawGnss),
+    satelliteDownloader: createSatelliteDownloader(),
     screenReader: createScreenReader(AccessibilityInfo),
     screenWakeLock: createScreenWakeLock(keepAwake),
     secretStorage: createSecretStorage(keychain),

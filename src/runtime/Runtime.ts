@@ -2,11 +2,13 @@ import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
 import type { Services } from '../services/Services';
 import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
 import { GnssReceiver } from './gnss/GnssReceiver';
+import { SatelliteCatalog } from './sky/SatelliteCatalog';
 import { syncLayoutDirection } from './syncLayoutDirection';
 
 /** The long-lived objects of the app. They work with no screen mounted. */
 export interface Runtime extends BaseRuntime {
   readonly gnss: GnssReceiver;
+  readonly satelliteCatalog: SatelliteCatalog;
 }
 
 /** Starts loading the store; `store.status` reports the outcome. */
@@ -15,5 +17,9 @@ export function createRuntime(services: Services): Runtime {
   syncLayoutDirection(baseRuntime.store, services.layoutDirection);
   void baseRuntime.store.openDatabase();
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
-  return { ...baseRuntime, gnss: new GnssReceiver(baseRuntime) };
+  return {
+    ...baseRuntime,
+    gnss: new GnssReceiver(baseRuntime),
+    satelliteCatalog: new SatelliteCatalog(baseRuntime),
+  };
 }

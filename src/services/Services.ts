@@ -22,6 +22,7 @@ import type { MotionSensors } from './MotionSensors';
 import type { Permissions } from './Permissions';
 import type { RandomSource } from './RandomSource';
 import type { RawGnss } from './RawGnss';
+import type { SatelliteDownloader } from './SatelliteDownloader';
 import type { ScreenReader } from './ScreenReader';
 import type { ScreenWakeLock } from './ScreenWakeLock';
 import type { SecretStorage } from './SecretStorage';
@@ -56,6 +57,7 @@ export interface Services {
   readonly permissions: Permissions;
   readonly randomSource: RandomSource;
   readonly rawGnss: RawGnss;
+  readonly satelliteDownloader: SatelliteDownloader;
   readonly screenReader: ScreenReader;
   readonly screenWakeLock: ScreenWakeLock;
   readonly secretStorage: SecretStorage;

@@ -26,6 +26,8 @@ export type StackRoutes = {
   TargetDetail: { targetId: string };
   TargetMap: { targetId: string };
 
+  Satellites: undefined;
+  SkySearch: { kind?: 'star' | 'deepSky' | 'satellite' } | undefined;
   SkyObject: { objectId: string };
   SkyMap: { objectId?: string } | undefined;
   Qibla: undefined;

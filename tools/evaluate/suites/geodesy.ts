@@ -13,18 +13,13 @@ import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import { computeMagneticField } from '../../../src/core/geodesy/magneticField';
 import { computeQiblaBearingDeg } from '../../../src/core/geodesy/qibla';
 import { normalizeSignedDegrees } from '../../../src/core/math/angles';
+import { createErrorFigure } from '../../report/createErrorFigure';
 import type { Figure } from '../../report/figures';
 import { type CsvRow, getNumber, readCsv } from '../readCsv';
 import type { SuiteContext } from '../SuiteContext';
 
 function getPosition(row: CsvRow, columnSuffix = ''): LatLon {
   return { lat: getNumber(row, `lat${columnSuffix}`), lon: getNumber(row, `lon${columnSuffix}`) };
-}
-
-/** The figure is NaN, and so missed, when `errors` is empty or contains NaN. */
-function createErrorFigure(name: string, errors: number[], maximum: number, unit: string): Figure {
-  const value = errors.length === 0 ? NaN : Math.max(...errors.map(Math.abs));
-  return { label: `${name}, largest error of ${errors.length}`, value, unit, maximum };
 }
 
 function convertToUnixTimeMs(decimalYear: number): number {

@@ -7,12 +7,12 @@ import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from '../../../ui/instruments/SkyGrid';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../../../ui/theme/typography';
 import { countSatellites } from './countSatellites';
 import { positionLabels } from './positionLabels';
 import { MarkerIcon, SatelliteMarker } from './SatelliteMarker';
-import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from './SkyGrid';
 
 const PLOT_SIZE = 288;
 const HORIZON_RADIUS = PLOT_SIZE / 2 - GRID_MARGIN;
