@@ -16,6 +16,7 @@ import { skyMap } from './locales/skyMap';
 import { skyObjects } from './locales/skyObjects';
 import { targets } from './locales/targets';
 import { tools } from './locales/tools';
+import { track } from './locales/track';
 import { units } from './locales/units';
 
 /** Each key is the first segment of its feature's translation keys. */
@@ -37,6 +38,7 @@ const FEATURE_RESOURCES = {
   skyMap,
   skyObjects,
   tools,
+  track,
   units,
 };
 

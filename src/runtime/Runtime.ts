@@ -4,10 +4,12 @@ import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
 import { GnssReceiver } from './gnss/GnssReceiver';
 import { SatelliteCatalog } from './sky/SatelliteCatalog';
 import { syncLayoutDirection } from './syncLayoutDirection';
+import { TrackRecorder } from './track/TrackRecorder';
 
 /** The long-lived objects of the app. They work with no screen mounted. */
 export interface Runtime extends BaseRuntime {
   readonly gnss: GnssReceiver;
+  readonly track: TrackRecorder;
   readonly satelliteCatalog: SatelliteCatalog;
 }
 

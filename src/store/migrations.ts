@@ -13,6 +13,12 @@ const MIGRATIONS: readonly (readonly string[])[] = [
       PRIMARY KEY (table_name, row_id)
     )`,
     'CREATE TABLE store_values (key TEXT NOT NULL PRIMARY KEY, json TEXT NOT NULL)',
+    `CREATE TABLE trail_chunks (
+      session_id TEXT NOT NULL,
+      chunk_index INTEGER NOT NULL,
+      bytes BLOB NOT NULL,
+      PRIMARY KEY (session_id, chunk_index)
+    )`,
   ],
 ];
 

@@ -15,12 +15,16 @@ import type { Settings, ThemeName } from './settings';
 import type { SkyPlace } from './skyPlace';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
+import type { Checkpoint, TrackSession } from './tracks';
 
 /** Everything in the store. A change to a released shape needs an entry in `migrations.ts`. */
 export interface StoreSchema {
   readonly targets: Table<Target>;
   readonly collections: Table<Collection>;
   readonly measurements: Table<Measurement>;
+  /** Their points are in the SQL table `trail_chunks`; see trackChunks.ts. */
+  readonly tracks: Table<TrackSession>;
+  readonly checkpoints: Table<Checkpoint>;
 
   readonly settings: MutableObservable<Settings>;
   readonly correctionSource: MutableObservable<CorrectionSource | null>;
@@ -35,6 +39,8 @@ export interface StoreSchema {
   readonly rulerCalibration: MutableObservable<RulerCalibration | null>;
   readonly levelOffsets: MutableObservable<LevelOffsets>;
   readonly hasAcceptedArNotice: MutableObservable<boolean>;
+  readonly hasRequestedTrackPermissions: MutableObservable<boolean>;
+  readonly trailBackdrop: MutableObservable<'grid' | 'map'>;
   readonly hiddenSkyLayers: MutableObservable<readonly SkyLayer[]>;
   /** The theme that the sky map's night switch returns to. */
   readonly themeBeforeNight: MutableObservable<ThemeName>;
@@ -52,6 +58,8 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     targets: createTable(store, 'targets'),
     collections: createTable(store, 'collections'),
     measurements: createTable(store, 'measurements'),
+    tracks: createTable(store, 'tracks'),
+    checkpoints: createTable(store, 'checkpoints'),
 
     settings: createStoredValue(store, 'settings', defaultSettings),
 
@@ -64,6 +72,8 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     rulerCalibration: createNullableValue(store, 'rulerCalibration'),
     levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
     hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),
+    hasRequestedTrackPermissions: createStoredValue(store, 'hasRequestedTrackPermissions', false),
+    trailBackdrop: createStoredValue<'grid' | 'map'>(store, 'trailBackdrop', 'grid'),
     hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
     themeBeforeNight: createStoredValue<ThemeName>(store, 'themeBeforeNight', 'dark'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),

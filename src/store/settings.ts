@@ -1,6 +1,11 @@
 import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import { COORDINATE_FORMATS, type CoordinateFormat } from '../core/coordinates/formatCoordinates';
+import {
+  DEFAULT_STEP_LENGTH_M,
+  MAXIMUM_STEP_LENGTH_M,
+  MINIMUM_STEP_LENGTH_M,
+} from '../core/dead-reckoning/StepLengthLearner';
 import { isLanguage, type Language, LANGUAGES } from '../core/locale/Language';
 import { UNIT_SYSTEMS, type UnitSystem } from '../core/units/length';
 import type { DeviceLocale } from '../services/DeviceLocale';
@@ -26,6 +31,9 @@ export interface Settings {
   readonly haptics: boolean;
   readonly refreshMode: RefreshMode;
   readonly fixedIntervalS: number;
+  readonly stepLengthM: number;
+  /** Whether a recording with satellite fixes adjusts `stepLengthM`. */
+  readonly learnsStepLength: boolean;
 }
 
 export const fixedIntervalSchema = number()
@@ -43,6 +51,8 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   haptics: boolean().required(),
   refreshMode: string().required().oneOf(REFRESH_MODES),
   fixedIntervalS: fixedIntervalSchema,
+  stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M).max(MAXIMUM_STEP_LENGTH_M),
+  learnsStepLength: boolean().required(),
 });
 
 export function createDefaultSettings(deviceLocale: DeviceLocale): Settings {
@@ -55,5 +65,7 @@ export function createDefaultSettings(deviceLocale: DeviceLocale): Settings {
     haptics: true,
     refreshMode: 'auto',
     fixedIntervalS: 5,
+    stepLengthM: DEFAULT_STEP_LENGTH_M,
+    learnsStepLength: true,
   };
 }
