@@ -23,5 +23,6 @@ export function createRuntime(services: Services): Runtime {
     ...baseRuntime,
     gnss: new GnssReceiver(baseRuntime),
     satelliteCatalog: new SatelliteCatalog(baseRuntime),
+    track: new TrackRecorder(baseRuntime),
   };
 }
