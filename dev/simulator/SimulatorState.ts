@@ -1,6 +1,7 @@
 import { DEFAULT_CAMERA_STATE } from './state/cameraState';
 import { DEFAULT_DEVICE_STATE } from './state/deviceState';
 import { DEFAULT_GNSS_STATE } from './state/gnssState';
+import { DEFAULT_LINK_STATE } from './state/linkState';
 import { DEFAULT_LOCATION_STATE } from './state/locationState';
 import { DEFAULT_MAP_STATE } from './state/mapState';
 import { DEFAULT_MEASURE_STATE } from './state/measureState';
@@ -15,6 +16,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_CAMERA_STATE,
   ...DEFAULT_DEVICE_STATE,
   ...DEFAULT_GNSS_STATE,
+  ...DEFAULT_LINK_STATE,
   ...DEFAULT_LOCATION_STATE,
   ...DEFAULT_MAP_STATE,
   ...DEFAULT_MEASURE_STATE,
