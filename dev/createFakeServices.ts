@@ -28,8 +28,8 @@ import { createFakeScreenReader } from './fakes/fakeScreenReader';
 import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
 import { createFakeSecretStorage } from './fakes/fakeSecretStorage';
 import { createFakeShareSheet } from './fakes/fakeShareSheet';
-import { createFakeTcpClient } from './fakes/fakeTcpClient';
 import { createFakeTicker } from './fakes/fakeTicker';
+import { createFakeLinkServices } from './fakes/link/fakeLinkServices';
 import type { Simulator } from './simulator/Simulator';
 
 /** Starts an app process on `simulator`. An earlier process is terminated; the disk is kept. */
@@ -37,6 +37,7 @@ export function createFakeServices(simulator: Simulator): Services {
   simulator.terminateApp();
   const fileStorage = createFakeFileStorage(simulator);
   return {
+    ...createFakeLinkServices(simulator),
     appLifecycle: createFakeAppLifecycle(simulator),
     augmentedReality: createFakeAugmentedReality(simulator, fileStorage),
     backgroundExecution: createFakeBackgroundExecution(simulator),
@@ -66,7 +67,6 @@ export function createFakeServices(simulator: Simulator): Services {
     screenWakeLock: createFakeScreenWakeLock(simulator),
     secretStorage: createFakeSecretStorage(simulator),
     shareSheet: createFakeShareSheet(simulator, fileStorage),
-    tcpClient: createFakeTcpClient(simulator),
     ticker: createFakeTicker(simulator),
   };
 }

@@ -1,5 +1,6 @@
 import type { Runtime } from '../../src/runtime/Runtime';
 import type { Services } from '../../src/services/Services';
+import type { CompanionGroup } from '../companions/CompanionGroup';
 import type { Simulator } from '../simulator/Simulator';
 
 /** What the phone page offers to the panel and to Chromium tests. */
@@ -7,6 +8,7 @@ export interface PreviewHandle {
   readonly simulator: Simulator;
   readonly services: Services;
   readonly runtime: Runtime;
+  readonly companions: CompanionGroup;
 }
 
 declare global {

@@ -4,6 +4,7 @@ import { type AppSetup, createInitialState } from '../AppSetup';
 import { Simulator, type SimulatorOptions } from '../simulator/Simulator';
 import type { SimulatorState } from '../simulator/SimulatorState';
 import { chooseFile, downloadFile } from './browserFiles';
+import { createCrossTabMedium } from './createCrossTabMedium';
 import { IndexedDbDisk } from './IndexedDbDisk';
 import { runInRealTime } from './runInRealTime';
 import { showPermissionPrompt } from './showPermissionPrompt';
@@ -72,6 +73,7 @@ export async function bootPhone(phoneName: string, setup: AppSetup | null): Prom
     ...(loadSnapshot(storageName) ?? createInitialOptions(setup ?? { isFreshInstall: true })),
     host: {
       disk: await IndexedDbDisk.openDisk(storageName),
+      medium: createCrossTabMedium(),
       sqlJsConfig: { locateFile: () => sqlWasmUrl },
       promptForPermission: showPermissionPrompt,
       chooseFile,

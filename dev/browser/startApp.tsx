@@ -4,6 +4,7 @@ import { App } from '../../src/app/App';
 import { createHttpGeocoder } from '../../src/native/createHttpGeocoder';
 import { createRuntime } from '../../src/runtime/Runtime';
 import { applyAppSetup, type AppSetup } from '../AppSetup';
+import { CompanionGroup } from '../companions/CompanionGroup';
 import { createFakeServices } from '../createFakeServices';
 import type { Simulator } from '../simulator/Simulator';
 import { SystemBars } from './SystemBars';
@@ -28,5 +29,6 @@ export async function startApp(
       <SystemBars simulator={simulator} settings={runtime.store.settings} />
     </>,
   );
-  window.preview = { simulator, services, runtime };
+  const companions = new CompanionGroup(simulator, runtime.link);
+  window.preview = { simulator, services, runtime, companions };
 }

@@ -3,6 +3,7 @@ import type { SqlJsConfig } from 'sql.js';
 import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
 import type { Disk } from './Disk';
 import { MemoryDisk } from './MemoryDisk';
+import { WirelessMedium } from './wireless/WirelessMedium';
 
 export interface NamedFile {
   readonly name: string;
@@ -12,6 +13,8 @@ export interface NamedFile {
 /** The parts of the simulated operating system that differ between Jest and the browser. */
 export interface SimulatorHost {
   readonly disk: Disk;
+  /** Phones that share it reach each other by Wi-Fi and NFC. */
+  readonly medium: WirelessMedium;
   readonly sqlJsConfig: SqlJsConfig;
   promptForPermission(name: PermissionName): Promise<PermissionStatus>;
   /** `acceptedTypes` has the syntax of `<input accept>`. Resolves to null on cancellation. */
@@ -24,6 +27,7 @@ export interface SimulatorHost {
 export function createHeadlessHost(): SimulatorHost {
   return {
     disk: new MemoryDisk(),
+    medium: new WirelessMedium(),
     sqlJsConfig: {},
     promptForPermission: async () => 'granted',
     chooseFile: async () => null,

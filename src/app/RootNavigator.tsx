@@ -11,6 +11,8 @@ import { AveragePointScreen } from '../features/gnss/point/AveragePointScreen';
 import { PrecisePositionFrame } from '../features/gnss/PrecisePositionFrame';
 import { PrecisePositionScreen } from '../features/gnss/PrecisePositionScreen';
 import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiverScreen';
+import { LinkScreen } from '../features/link/LinkScreen';
+import { ScanInvitationScreen } from '../features/link/setup/ScanInvitationScreen';
 import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';
 import { MeasurementHistoryScreen } from '../features/measure/history/MeasurementHistoryScreen';
 import { MeasureScreen } from '../features/measure/MeasureScreen';
@@ -94,6 +96,9 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
             <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />
             <Stack.Screen name="CameraOverlay" getComponent={() => CameraOverlayScreen} />
+
+            <Stack.Screen name="Link" getComponent={() => LinkScreen} />
+            <Stack.Screen name="ScanInvitation" getComponent={() => ScanInvitationScreen} />
 
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="Measure" component={MeasureScreen} />

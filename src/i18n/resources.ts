@@ -5,6 +5,7 @@ import { common } from './locales/common';
 import { compass } from './locales/compass';
 import { gnss } from './locales/gnss';
 import { guidance } from './locales/guidance';
+import { link } from './locales/link';
 import { map } from './locales/map';
 import { measure } from './locales/measure';
 import { navigate } from './locales/navigate';
@@ -27,6 +28,7 @@ const FEATURE_RESOURCES = {
   compass,
   gnss,
   guidance,
+  link,
   map,
   measure,
   navigate,

@@ -18,12 +18,14 @@ import hapticFeedback from 'react-native-haptic-feedback';
 import * as imagePicker from 'react-native-image-picker';
 import * as keychain from 'react-native-keychain';
 import * as localize from 'react-native-localize';
+import * as nfcLibrary from 'react-native-nfc-manager';
 import { Images } from 'react-native-nitro-image';
 import * as permissionLibrary from 'react-native-permissions';
 import * as base64 from 'react-native-quick-base64';
 import { randomBytes } from 'react-native-quick-crypto';
 import Restart from 'react-native-restart';
 import Share from 'react-native-share';
+import Zeroconf from 'react-native-zeroconf';
 
 import type { Services } from '../services/Services';
 import { BUILD_CONFIGURATION } from './buildConfiguration';
@@ -60,6 +62,10 @@ import { createSecretStorage } from './createSecretStorage';
 import { createShareSheet } from './createShareSheet';
 import { createTcpClient } from './createTcpClient';
 import { createTicker } from './createTicker';
+import { createNfc } from './link/createNfc';
+import { createPeerDiscovery } from './link/createPeerDiscovery';
+import { createTcpServer } from './link/createTcpServer';
+import { createWifi } from './link/createWifi';
 import { createMapRenderer } from './map/createMapRenderer';
 import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
 import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
@@ -71,8 +77,10 @@ import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
 import { nativeRawGnss } from './specs/NativeRawGnssAndroid';
-import { nativeTcpClient } from './specs/NativeTcpClient';
+import { nativeTagEmulation } from './specs/NativeTagEmulationAndroid';
+import { nativeTcpSockets } from './specs/NativeTcpSockets';
 import { nativeTicker } from './specs/NativeTicker';
+import { nativeWifi } from './specs/NativeWifi';
 
 /** Passes each native module and device library to its adapter. Adapters import only their types. */
 export function createNativeServices(): Services {
@@ -124,6 +132,8 @@ export function createNativeServices(): Services {
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
     mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
+    nfc: createNfc(nfcLibrary, nativeTagEmulation, platform),
+    peerDiscovery: createPeerDiscovery(() => new Zeroconf()),
     permissions,
     randomSource,
     rawGnss: createRawGnss(nativeRawGnss),
@@ -132,7 +142,9 @@ export function createNativeServices(): Services {
     screenWakeLock: createScreenWakeLock(keepAwake),
     secretStorage: createSecretStorage(keychain),
     shareSheet: createShareSheet(Share, fileStorage),
-    tcpClient: createTcpClient(nativeTcpClient, base64),
+    tcpClient: createTcpClient(nativeTcpSockets, base64),
+    tcpServer: createTcpServer(nativeTcpSockets, base64),
     ticker: createTicker(nativeTicker),
+    wifi: createWifi(nativeWifi, Linking, platform),
   };
 }

@@ -3,12 +3,15 @@ import type { Services } from '../services/Services';
 import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
 import { GnssReceiver } from './gnss/GnssReceiver';
 import { SatelliteCatalog } from './sky/SatelliteCatalog';
+import { createLinkSession } from './link/createLinkSession';
+import type { LinkSession } from './link/LinkSession';
 import { syncLayoutDirection } from './syncLayoutDirection';
 import { TrackRecorder } from './track/TrackRecorder';
 
 /** The long-lived objects of the app. They work with no screen mounted. */
 export interface Runtime extends BaseRuntime {
   readonly gnss: GnssReceiver;
+  readonly link: LinkSession;
   readonly track: TrackRecorder;
   readonly satelliteCatalog: SatelliteCatalog;
 }
@@ -22,6 +25,7 @@ export function createRuntime(services: Services): Runtime {
   return {
     ...baseRuntime,
     gnss: new GnssReceiver(baseRuntime),
+    link: createLinkSession(baseRuntime),
     satelliteCatalog: new SatelliteCatalog(baseRuntime),
     track: new TrackRecorder(baseRuntime),
   };

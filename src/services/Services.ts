@@ -19,6 +19,8 @@ import type { LayoutDirection } from './LayoutDirection';
 import type { LocationProvider } from './LocationProvider';
 import type { MapRenderer } from './MapRenderer';
 import type { MotionSensors } from './MotionSensors';
+import type { Nfc } from './Nfc';
+import type { PeerDiscovery } from './PeerDiscovery';
 import type { Permissions } from './Permissions';
 import type { RandomSource } from './RandomSource';
 import type { RawGnss } from './RawGnss';
@@ -28,7 +30,9 @@ import type { ScreenWakeLock } from './ScreenWakeLock';
 import type { SecretStorage } from './SecretStorage';
 import type { ShareSheet } from './ShareSheet';
 import type { TcpClient } from './TcpClient';
+import type { TcpServer } from './TcpServer';
 import type { Ticker } from './Ticker';
+import type { Wifi } from './Wifi';
 
 /** Every device and network capability. An entry point creates the object and passes it in. */
 export interface Services {
@@ -54,6 +58,8 @@ export interface Services {
   readonly locationProvider: LocationProvider;
   readonly mapRenderer: MapRenderer;
   readonly motionSensors: MotionSensors;
+  readonly nfc: Nfc;
+  readonly peerDiscovery: PeerDiscovery;
   readonly permissions: Permissions;
   readonly randomSource: RandomSource;
   readonly rawGnss: RawGnss;
@@ -63,5 +69,7 @@ export interface Services {
   readonly secretStorage: SecretStorage;
   readonly shareSheet: ShareSheet;
   readonly tcpClient: TcpClient;
+  readonly tcpServer: TcpServer;
   readonly ticker: Ticker;
+  readonly wifi: Wifi;
 }

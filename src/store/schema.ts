@@ -29,6 +29,8 @@ export interface StoreSchema {
   readonly settings: MutableObservable<Settings>;
   readonly correctionSource: MutableObservable<CorrectionSource | null>;
   readonly externalReceiver: MutableObservable<ExternalReceiver | null>;
+  /** The text of the name field of link sessions, which can be invalid. */
+  readonly linkName: MutableObservable<string>;
   readonly skyPlace: MutableObservable<SkyPlace | null>;
 
   // State of this device.
@@ -77,6 +79,7 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
     themeBeforeNight: createStoredValue<ThemeName>(store, 'themeBeforeNight', 'dark'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
+    linkName: createStoredValue(store, 'linkName', ''),
     skyPlace: createNullableValue(store, 'skyPlace'),
     nextSatelliteRequestTimeMs: createStoredValue(store, 'nextSatelliteRequestTimeMs', 0),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),

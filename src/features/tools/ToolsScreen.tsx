@@ -8,7 +8,12 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { CameraIllustration, GnssIllustration, MeasureIllustration } from './toolIllustrations';
+import {
+  CameraIllustration,
+  GnssIllustration,
+  LinkIllustration,
+  MeasureIllustration,
+} from './toolIllustrations';
 import { ToolTile } from './ToolTile';
 
 export function ToolsScreen(): ReactElement {
@@ -19,6 +24,9 @@ export function ToolsScreen(): ReactElement {
       <TabHeader title={t('tools.title')} />
       <ScreenContent>
         <View style={styles.grid}>
+          <ToolTile tool="link" onPress={() => navigation.navigate('Link')}>
+            <LinkIllustration />
+          </ToolTile>
           <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>
             <MeasureIllustration />
           </ToolTile>
@@ -30,6 +38,13 @@ export function ToolsScreen(): ReactElement {
           </ToolTile>
         </View>
         <ListGroup>
+          <ListRow
+            leading={<IconTile icon="kaaba" />}
+            title={t('tools.qibla.title')}
+            subtitle={t('tools.qibla.description')}
+            hasChevron
+            onPress={() => navigation.navigate('Qibla')}
+          />
           <ListRow
             leading={<IconTile icon="cog-outline" />}
             title={t('tools.settings.title')}

@@ -16,7 +16,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Calibration: undefined;
-  Navigate: { targetId: string };
+  Navigate: { targetId: string } | { peerId: string } | { isMeetingPoint: true };
 
   /** `text` is any location text, such as a `geo:` link. */
   AddTarget: { tab?: 'library'; text?: string } | undefined;
@@ -32,6 +32,10 @@ export type StackRoutes = {
   SkyMap: { objectId?: string } | undefined;
   Qibla: undefined;
   CameraOverlay: { targetId?: string } | undefined;
+
+  Link: undefined;
+  /** `name` is the user's validated name in the session. */
+  ScanInvitation: { name: string };
 
   OfflineMaps: undefined;
   Measure: undefined;
