@@ -32,7 +32,6 @@ const DEVICE_LIBRARIES = {
     'react-native-quick-*',
     'react-native-restart',
     'react-native-share',
-    'react-native-tcp-socket',
     'react-native-vision-camera*',
     'react-native-watch-connectivity',
     'react-native-zeroconf',
