@@ -77,6 +77,11 @@ function TargetGuidance({ target }: TargetGuidanceProps): ReactElement {
     <Screen footer={footer}>
       <AppBar title={target.name} navigationIcon="close">
         <HapticsToggle />
+        <IconButton
+          icon="camera-outline"
+          label={t('cameraOverlay.title')}
+          onPress={() => navigation.navigate('CameraOverlay', { targetId: target.id })}
+        />
       </AppBar>
       <ScreenContent style={styles.content}>
         <GuidanceView guidance={guidance} ringSize={ringSize} />

@@ -32,7 +32,7 @@ interface Dependencies {
   readonly magneticField: Observable<MagneticField | null>;
 }
 
-function createCompassHeading(
+export function createCompassHeading(
   estimate: OrientationEstimate | null,
   declinationDeg: number | null,
 ): Heading | null {

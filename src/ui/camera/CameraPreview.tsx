@@ -17,6 +17,8 @@ interface CameraPreviewProps
   extends PropsWithChildren, Pick<CameraViewProps, 'isTorchOn' | 'onFrame' | 'onReady'> {
   /** What the user can do when the camera fails. */
   readonly secondaryAction?: Action;
+  /** Adds a frame to the failure view, for a screen whose app bar is one of `children`. */
+  readonly wrapFailure?: (failureView: ReactElement) => ReactElement;
 }
 
 /**
@@ -25,6 +27,7 @@ interface CameraPreviewProps
  */
 export function CameraPreview({
   secondaryAction,
+  wrapFailure = (failureView) => failureView,
   children,
   ...viewProps
 }: CameraPreviewProps): ReactElement {
@@ -35,7 +38,7 @@ export function CameraPreview({
   const handleError = useCallback((error: unknown) => setFailureCause(getErrorMessage(error)), []);
 
   if (failureCause !== null) {
-    return (
+    return wrapFailure(
       <ScreenContent>
         <StateView
           icon="camera-off-outline"
@@ -49,7 +52,7 @@ export function CameraPreview({
             {failureCause}
           </AppText>
         </StateView>
-      </ScreenContent>
+      </ScreenContent>,
     );
   }
   return (

@@ -91,6 +91,12 @@ export function TargetDetailScreen({
         <ButtonRow>
           <Button
             variant="tonal"
+            icon="camera-outline"
+            label={t('cameraOverlay.title')}
+            onPress={() => navigation.navigate('CameraOverlay', { targetId })}
+          />
+          <Button
+            variant="tonal"
             icon="qrcode"
             label={t('targets.share.action')}
             onPress={() => setIsSharing(true)}

@@ -6,8 +6,8 @@ import { useSceneColor } from '../useSceneColor';
 import { Glow } from './Glow';
 import { BODY_COLORS, NIGHT_SKY_COLOR } from './glyphPalette';
 
-const BELT_COLOR = '#B9825A';
-const RING_COLOR = '#BFA877';
+export const BELT_COLOR = '#B9825A';
+export const RING_COLOR = '#BFA877';
 /** The top and bottom of each of Jupiter's belts, in radii from the centre. */
 const JUPITER_BELTS = [
   [-0.72, -0.6],
@@ -26,6 +26,11 @@ function createBeltPath([top, bottom]: number[], radius: number): string {
   const [topX, bottomX] = [top, bottom].map((height) => radius * Math.sqrt(1 - height * height));
   const arc = `A${radius} ${radius} 0 0 1`;
   return `M${-topX} ${top * radius}H${topX}${arc} ${bottomX} ${bottom * radius}H${-bottomX}${arc} ${-topX} ${top * radius}Z`;
+}
+
+/** The SVG path of Jupiter's belts on a disc around (0, 0). */
+export function createBeltsPath(radius: number): string {
+  return JUPITER_BELTS.map((belt) => createBeltPath(belt, radius)).join('');
 }
 
 /** The Sun or a planet around (0, 0), inside an `Svg`. */
@@ -53,12 +58,7 @@ export function BodyShape({ bodyId, radius }: BodyShapeProps): ReactElement {
       </Defs>
       {bodyId === 'saturn' && <Ellipse {...ring} {...ringStyle} />}
       {disc}
-      {bodyId === 'jupiter' && (
-        <Path
-          d={JUPITER_BELTS.map((belt) => createBeltPath(belt, radius)).join('')}
-          fill={mapColor(BELT_COLOR)}
-        />
-      )}
+      {bodyId === 'jupiter' && <Path d={createBeltsPath(radius)} fill={mapColor(BELT_COLOR)} />}
       <Circle r={radius} fill={`url(#${shadeId})`} />
       {bodyId === 'saturn' && (
         <Path d={`M${-ring.rx} 0A${ring.rx} ${ring.ry} 0 0 0 ${ring.rx} 0`} {...ringStyle} />

@@ -1,0 +1,77 @@
+import { computeHorizontalPosition } from '../astronomy/horizontalPosition';
+import { computeMoonPhase } from '../astronomy/moonPhase';
+import { getBody } from '../astronomy/SkyObject';
+import { computeDistanceM, computeSphericalDistanceM } from '../geodesy/distance';
+import { MEAN_EARTH_RADIUS_M } from '../geodesy/earthModel';
+import type { LatLon } from '../geodesy/LatLon';
+import { computeQiblaBearingDeg, KAABA_POSITION } from '../geodesy/qibla';
+import { normalizeSignedDegrees, toDegrees } from '../math/angles';
+import { classifyHeadingAccuracy } from '../orientation/heading';
+import type { CourseTolerance } from './onCourse';
+
+export const QIBLA_TOLERANCE: CourseTolerance = { enterDeg: 3, exitDeg: 4 };
+
+/** The building and the Hijr beside it lie within this distance of `KAABA_POSITION`. */
+const KAABA_RADIUS_M = 20;
+/** With a larger position error, the user need not be in the courtyard. */
+const MAXIMUM_AT_KAABA_ERROR_M = 50;
+/** A person cannot tell the azimuth of a body that is nearer to the zenith. */
+const MAXIMUM_REFERENCE_ALTITUDE_DEG = 75;
+const MINIMUM_MOON_ILLUMINATED_FRACTION = 0.1;
+
+export interface Qibla {
+  readonly trueBearingDeg: number;
+  readonly distanceM: number;
+  /** The largest change of `trueBearingDeg` within the position error, at most 90. */
+  readonly bearingErrorDeg: number;
+  /** Set when the position error includes the Kaaba or its antipode, so that no bearing applies. */
+  readonly singularity: 'atKaaba' | 'nearKaaba' | 'antipode' | null;
+}
+
+export function computeQibla(position: LatLon, positionErrorM: number): Qibla {
+  const arcRad = computeSphericalDistanceM(position, KAABA_POSITION) / MEAN_EARTH_RADIUS_M;
+  // From the Earth's diameter through the Kaaba, at both ends of which all bearings converge.
+  const axisDistanceM = MEAN_EARTH_RADIUS_M * Math.sin(arcRad);
+  const nearSingularity = positionErrorM <= MAXIMUM_AT_KAABA_ERROR_M ? 'atKaaba' : 'nearKaaba';
+  const singularity = arcRad < Math.PI / 2 ? nearSingularity : 'antipode';
+  const hasBearing = axisDistanceM > KAABA_RADIUS_M + positionErrorM;
+  return {
+    trueBearingDeg: computeQiblaBearingDeg(position),
+    distanceM: computeDistanceM(position, KAABA_POSITION),
+    bearingErrorDeg: hasBearing ? toDegrees(Math.asin(positionErrorM / axisDistanceM)) : 90,
+    singularity: hasBearing ? null : singularity,
+  };
+}
+
+/** Whether the compass and the position together are accurate enough to confirm the direction. */
+export function canConfirmQibla({ bearingErrorDeg }: Qibla, headingErrorDeg: number): boolean {
+  return classifyHeadingAccuracy(Math.hypot(headingErrorDeg, bearingErrorDeg)) !== 'poor';
+}
+
+export interface CelestialReference {
+  readonly bodyId: 'sun' | 'moon';
+  /** From the body's azimuth to the bearing, in [-180, 180), positive to the right. */
+  readonly turnDeg: number;
+}
+
+/** Relates `trueBearingDeg` to the Sun, or else to the Moon. Null while neither is usable. */
+export function findCelestialReference(
+  trueBearingDeg: number,
+  position: LatLon,
+  unixTimeMs: number,
+): CelestialReference | null {
+  const isMoonBright =
+    computeMoonPhase(unixTimeMs).illuminatedFraction >= MINIMUM_MOON_ILLUMINATED_FRACTION;
+  const bodyIds: CelestialReference['bodyId'][] = isMoonBright ? ['sun', 'moon'] : ['sun'];
+  for (const bodyId of bodyIds) {
+    const { altitudeDeg, azimuthDeg } = computeHorizontalPosition(
+      getBody(bodyId),
+      position,
+      unixTimeMs,
+    );
+    if (altitudeDeg > 0 && altitudeDeg <= MAXIMUM_REFERENCE_ALTITUDE_DEG) {
+      return { bodyId, turnDeg: normalizeSignedDegrees(trueBearingDeg - azimuthDeg) };
+    }
+  }
+  return null;
+}

@@ -1,0 +1,81 @@
+import type { Satellite } from '../../astronomy/satellites/Satellite';
+import type {
+  Constellation,
+  DeepSkyObject,
+  SkyObject,
+  SolarSystemBody,
+  Star,
+} from '../../astronomy/SkyObject';
+import type { Quaternion } from '../../math/quaternion';
+import type { Vector3 } from '../../math/vector3';
+import type { Projection } from '../Projection';
+import type { ScreenPoint, ScreenSize } from '../screenGeometry';
+import type { ViewAxes } from '../viewRotation';
+import type { SkyLayer } from './SkyLayer';
+import type { SkyScene } from './SkyScene';
+import type { SkySymbol } from './SkySymbol';
+
+export interface SkySelection {
+  readonly object: SkyObject;
+  /** An airless ENU unit vector. */
+  readonly direction: Vector3;
+  readonly state: 'identified' | 'guiding' | 'found';
+}
+
+export interface SkyFrameInputs {
+  readonly scene: SkyScene;
+  readonly satellites: readonly SkySymbol<Satellite>[];
+  readonly selection: SkySelection | null;
+  readonly hiddenLayers: readonly SkyLayer[];
+  /** The true bearing of 0° on the horizon's scale: the declination for a magnetic scale. */
+  readonly northBearingDeg: number;
+  readonly rotation: Quaternion;
+  /** Across the width of `size`. */
+  readonly fieldOfViewDeg: number;
+  readonly size: ScreenSize;
+}
+
+export interface ProjectedSymbol<Subject extends SkyObject = SkyObject> extends ScreenPoint {
+  readonly object: Subject;
+  readonly radius: number;
+}
+
+export interface HorizonTick {
+  readonly azimuthDeg: number;
+  /** On the horizon. */
+  readonly point: ScreenPoint;
+  /** The unit screen vector from `point` toward the nadir. */
+  readonly normal: ScreenPoint;
+}
+
+export interface ProjectedSelection extends SkySelection {
+  /** Null when it is too far behind the view to be projected. */
+  readonly point: ScreenPoint | null;
+  /** From the centre of the view, clockwise from the top of the screen. */
+  readonly screenAngleDeg: number;
+}
+
+/** Everything in view, in screen coordinates. */
+export interface SkyFrame {
+  /** For ENU directions. */
+  readonly projection: Projection;
+  /** `projection.axes` as J2000 vectors. */
+  readonly equatorialAxes: ViewAxes;
+  /** The faintest star magnitude at this zoom. It can exceed that of the catalogue. */
+  readonly magnitudeLimit: number;
+  readonly groundOpacity: number;
+  readonly stars: readonly ProjectedSymbol<Star>[];
+  readonly deepSkyObjects: readonly ProjectedSymbol<DeepSkyObject>[];
+  readonly bodies: readonly ProjectedSymbol<SolarSystemBody>[];
+  readonly satellites: readonly ProjectedSymbol<Satellite>[];
+  /** The anchors of the names. */
+  readonly constellations: readonly ProjectedSymbol<Constellation>[];
+  /** Each two consecutive points are one line segment. */
+  readonly figurePoints: ScreenPoint[];
+  /** Those of the selected constellation, or else of the one nearest to the centre. */
+  readonly featuredFigurePoints: ScreenPoint[];
+  readonly horizonTicks: readonly HorizonTick[];
+  /** The direction of the Moon's lit limb, clockwise from the top of the screen. */
+  readonly moonLimbAngleDeg: number;
+  readonly selection: ProjectedSelection | null;
+}

@@ -1,0 +1,104 @@
+import type { SkyObject } from '../../astronomy/SkyObject';
+import { computeDotProduct, type Vector3 } from '../../math/vector3';
+import { projectDirection, type Projection } from '../Projection';
+import {
+  containsPoint,
+  type ScreenPoint,
+  type ScreenRectangle,
+  type ScreenSize,
+} from '../screenGeometry';
+import type { ProjectedSymbol } from './SkyFrame';
+import type { ConstellationFigure, SkySymbol } from './SkySymbol';
+
+/** A symbol whose centre is this far off the screen can still reach it with its glow. */
+const SCREEN_OVERSCAN = 24;
+/** The space between a star and the end of a constellation line. */
+const LINE_END_GAP = 4;
+
+/** Culls and projects the symbols of one coordinate frame for a stereographic view. */
+export class SymbolProjector {
+  private readonly viewport: ScreenRectangle;
+  /** The half-angle of a cone around the line of sight that contains `viewport`. */
+  private readonly extentRad: number;
+
+  /** With a `zenith`, symbols below the horizon are omitted. */
+  constructor(
+    private readonly projection: Projection,
+    { width, height }: ScreenSize,
+    private readonly zenith: Vector3 | null,
+  ) {
+    const { center, focalLength } = projection;
+    this.viewport = {
+      left: -SCREEN_OVERSCAN,
+      top: -SCREEN_OVERSCAN,
+      right: width + SCREEN_OVERSCAN,
+      bottom: height + SCREEN_OVERSCAN,
+    };
+    const cornerDistance = Math.hypot(
+      Math.max(center.x, width - center.x) + SCREEN_OVERSCAN,
+      Math.max(center.y, height - center.y) + SCREEN_OVERSCAN,
+    );
+    this.extentRad = 2 * Math.atan(cornerDistance / (2 * focalLength));
+  }
+
+  /** Projects the first `symbolCount` of `symbols`, and keeps their order. */
+  projectSymbols<Subject extends SkyObject>(
+    symbols: readonly SkySymbol<Subject>[],
+    symbolCount = symbols.length,
+  ): ProjectedSymbol<Subject>[] {
+    const { projection, viewport, zenith } = this;
+    const { x: forwardX, y: forwardY, z: forwardZ } = projection.axes.forward;
+    const minimumCosine = Math.cos(this.extentRad);
+    const projectedSymbols: ProjectedSymbol<Subject>[] = [];
+    for (let index = 0; index < symbolCount; index++) {
+      const { direction } = symbols[index];
+      // Inlined, because this runs 5,000 times a frame on an interpreter.
+      const cosine = direction.x * forwardX + direction.y * forwardY + direction.z * forwardZ;
+      if (cosine < minimumCosine || (zenith !== null && computeDotProduct(direction, zenith) < 0)) {
+        continue;
+      }
+      const point = projectDirection(projection, direction);
+      if (point !== null && containsPoint(viewport, point)) {
+        const { object, radius } = symbols[index];
+        projectedSymbols.push({ object, radius, x: point.x, y: point.y });
+      }
+    }
+    return projectedSymbols;
+  }
+
+  /** Returns the two ends of each line segment, consecutively. */
+  projectFigures(figures: readonly ConstellationFigure[]): ScreenPoint[] {
+    const endpoints: ScreenPoint[] = [];
+    const lines = figures
+      .filter((figure) => this.isFigureInView(figure))
+      .flatMap((figure) => figure.lines);
+    for (const line of lines) {
+      const points = line.map((vertex) => projectDirection(this.projection, vertex));
+      for (let index = 1; index < points.length; index++) {
+        appendSegment(endpoints, points[index - 1], points[index]);
+      }
+    }
+    return endpoints;
+  }
+
+  private isFigureInView({ axis, extentRad }: ConstellationFigure): boolean {
+    const maximumAngleRad = Math.min(Math.PI, this.extentRad + extentRad);
+    return computeDotProduct(axis, this.projection.axes.forward) >= Math.cos(maximumAngleRad);
+  }
+}
+
+function appendSegment(
+  endpoints: ScreenPoint[],
+  start: ScreenPoint | null,
+  end: ScreenPoint | null,
+): void {
+  if (start === null || end === null) {
+    return;
+  }
+  const gapFraction = LINE_END_GAP / Math.hypot(end.x - start.x, end.y - start.y);
+  if (gapFraction < 0.5) {
+    const gapX = (end.x - start.x) * gapFraction;
+    const gapY = (end.y - start.y) * gapFraction;
+    endpoints.push({ x: start.x + gapX, y: start.y + gapY }, { x: end.x - gapX, y: end.y - gapY });
+  }
+}

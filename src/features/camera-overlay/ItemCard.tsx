@@ -1,0 +1,132 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { LibraryPlace } from '../../core/library/LibraryPlace';
+import type { Quaternion } from '../../core/math/quaternion';
+import { computeAim } from '../../core/projection/aim';
+import { computeViewAngles, type ViewAngles } from '../../core/projection/viewRotation';
+import type { Observable } from '../../core/state/Observable';
+import { addTarget } from '../../store/targets';
+import type { Action } from '../../ui/components/Action';
+import { AppText } from '../../ui/components/AppText';
+import { Button } from '../../ui/components/Button';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { describeItem } from './items/describeItem';
+import { ItemBadge } from './items/ItemBadge';
+import { createItemId, type OverlayItem } from './items/OverlayItem';
+
+function findNearestToView(
+  items: readonly OverlayItem[],
+  view: ViewAngles,
+): OverlayItem | undefined {
+  const separationsDeg = items.map((item) => computeAim(view, item, false).separationDeg);
+  return items[separationsDeg.indexOf(Math.min(...separationsDeg))];
+}
+
+interface ItemButtonProps {
+  readonly item: OverlayItem;
+  readonly onSelect: (itemId: string) => void;
+}
+
+function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
+  const { feedback, store } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+
+  function saveLandmark({ name, lat, lon, altitudeM, category }: LibraryPlace): void {
+    const target = addTarget(store, {
+      name,
+      lat,
+      lon,
+      alt: altitudeM,
+      icon: category,
+      source: 'library',
+    });
+    onSelect(createItemId('target', target.id));
+    feedback.showToast({
+      message: t('cameraOverlay.saved', { name }),
+      tone: 'success',
+      actions: [
+        { label: t('common.actions.undo'), onPress: () => store.targets.deleteEntity(target.id) },
+      ],
+    });
+  }
+
+  function selectAction(): Action {
+    switch (item.kind) {
+      case 'target':
+        return {
+          label: t('targets.detail.navigate'),
+          onPress: () =>
+            navigation.navigate('Navigate', { targetId: item.target.id }, { pop: true }),
+        };
+      case 'landmark':
+        return { label: t('common.actions.save'), onPress: () => saveLandmark(item.place) };
+      case 'sky':
+        return {
+          label: t('compass.banners.details'),
+          onPress: () => navigation.navigate('SkyObject', { objectId: item.object.id }),
+        };
+    }
+  }
+
+  return (
+    <Button {...selectAction()} style={useIsLargeText() ? styles.stackedButton : styles.button} />
+  );
+}
+
+interface ItemCardProps extends Pick<ItemButtonProps, 'onSelect'> {
+  readonly items: readonly OverlayItem[];
+  readonly selectedItem: OverlayItem | undefined;
+  readonly rotation: Observable<Quaternion | null>;
+}
+
+/** Shows `selectedItem`, or else the one of `items` that is nearest to the line of sight. */
+export function ItemCard({
+  items,
+  selectedItem,
+  rotation,
+  onSelect,
+}: ItemCardProps): ReactElement | null {
+  const localization = useLocalization();
+  const view = useLiveReading(rotation, (value) => {
+    const angles = value && computeViewAngles(value);
+    return (
+      angles && {
+        azimuthDeg: Math.round(angles.azimuthDeg),
+        altitudeDeg: Math.round(angles.altitudeDeg),
+      }
+    );
+  });
+  const item = view && (selectedItem ?? findNearestToView(items, view));
+  if (!item) {
+    return null;
+  }
+  const { text, spokenText } = describeItem(item, view.azimuthDeg, localization);
+  return (
+    <View style={styles.card}>
+      <ItemBadge item={item} size={44} />
+      <View accessible role="group" aria-label={`${item.name}, ${spokenText}`} style={styles.texts}>
+        <AppText variant="titleMedium" numberOfLines={1}>
+          {item.name}
+        </AppText>
+        <AppText variant="bodyMedium" color="onSurfaceVariant">
+          {text}
+        </AppText>
+      </View>
+      <ItemButton item={item} onSelect={onSelect} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Two lines of description fit, so that the panel keeps its height while the angles change.
+  card: { minHeight: 62, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  texts: { flex: 1 },
+  button: { minWidth: 104 },
+  stackedButton: { width: '100%' },
+});

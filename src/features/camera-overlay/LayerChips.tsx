@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Chip } from '../../ui/components/Chip';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import type { OverlayLayer } from './items/OverlayItem';
+
+const LAYERS: readonly OverlayLayer[] = ['target', 'landmark', 'sky'];
+
+interface LayerChipsProps {
+  readonly hiddenLayers: readonly OverlayLayer[];
+  readonly onChange: (hiddenLayers: readonly OverlayLayer[]) => void;
+}
+
+export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <View style={styles.row}>
+      {LAYERS.map((layer) => {
+        const isShown = !hiddenLayers.includes(layer);
+        const otherLayers = hiddenLayers.filter((hiddenLayer) => hiddenLayer !== layer);
+        return (
+          <Chip
+            key={layer}
+            label={t(`cameraOverlay.layers.${layer}`)}
+            tone="neutral"
+            isSelected={isShown}
+            onPress={() => onChange(isShown ? [...otherLayers, layer] : otherLayers)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 4 },
+});

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { isFixInaccurate } from '../../core/compass/fixQuality';
+import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
+import type { PositionState } from '../../runtime/position/PositionState';
+import { Banner } from '../../ui/components/Banner';
+import { LocationBanner } from '../../ui/components/LocationBanner';
+import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
+
+interface OverlayBannerProps {
+  readonly positionState: PositionState;
+  readonly compass: CompassObservable;
+  readonly isFieldOfViewAssumed: boolean;
+}
+
+/** Reports the one condition that affects the labels most. */
+export function OverlayBanner({
+  positionState,
+  compass,
+  isFieldOfViewAssumed,
+}: OverlayBannerProps): ReactElement | null {
+  const { t, formatter } = useLocalization();
+  const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
+  const { status, position } = positionState;
+  if (status !== 'active' || position === null) {
+    return <LocationBanner state={positionState} message={t('cameraOverlay.locationNeeded')} />;
+  }
+  if (headingProblem !== null) {
+    return <HeadingProblemBanner problem={headingProblem} />;
+  }
+  if (isFixInaccurate(position)) {
+    const distance = formatter.formatDistance(position.accuracyM).text;
+    return (
+      <Banner
+        icon="crosshairs-question"
+        title={t('guidance.poorFix.title')}
+        message={t('guidance.poorFix.message', { distance })}
+      />
+    );
+  }
+  return isFieldOfViewAssumed ? (
+    <Banner
+      icon="camera-outline"
+      title={t('cameraOverlay.unknownOptics.title')}
+      message={t('cameraOverlay.unknownOptics.message')}
+    />
+  ) : null;
+}

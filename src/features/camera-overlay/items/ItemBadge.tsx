@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+
+import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import type { OverlayItem } from './OverlayItem';
+
+interface ItemBadgeProps {
+  readonly item: OverlayItem;
+  readonly size: number;
+}
+
+export function ItemBadge({ item, size }: ItemBadgeProps): ReactElement {
+  switch (item.kind) {
+    case 'target':
+      return <TargetBadge target={item.target} size={size} />;
+    case 'landmark':
+      return (
+        <TargetBadge
+          target={{ name: item.name, colour: 'gray', icon: item.place.category }}
+          size={size}
+        />
+      );
+    case 'sky':
+      return (
+        <SkyObjectGlyph
+          object={item.object}
+          unixTimeMs={item.unixTimeMs}
+          latitudeDeg={item.latitudeDeg}
+          size={size}
+        />
+      );
+  }
+}

@@ -1,0 +1,67 @@
+import { Canvas, Group, Path } from '@shopify/react-native-skia';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+
+import { clampToRange } from '../../../core/math/clampToRange';
+import { ANCHOR_RADII, type PlacedMarker } from '../../../core/projection/layoutMarkers';
+import type { Observable } from '../../../core/state/Observable';
+import { useLiveListener } from '../../../ui/hooks/useLiveValue';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+
+function createCirclePath({ request: { anchor, kind } }: PlacedMarker): string {
+  const radius = ANCHOR_RADII[kind];
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return anchor
+    ? `M${anchor.x - radius} ${anchor.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`
+    : '';
+}
+
+function createStemPath({ request: { anchor }, rectangle }: PlacedMarker): string {
+  if (anchor === null) {
+    return '';
+  }
+  // A label at the side of the screen is not centred on its anchor, so its stem slants.
+  const cornerRadius = (rectangle.bottom - rectangle.top) / 2;
+  const endX = clampToRange(
+    anchor.x,
+    rectangle.left + cornerRadius,
+    rectangle.right - cornerRadius,
+  );
+  const endY = clampToRange(anchor.y, rectangle.top, rectangle.bottom);
+  return `M${anchor.x} ${anchor.y}L${endX} ${endY}`;
+}
+
+/** A dot and a stem for each place in view, and a ring around each sky object. */
+export const MarkerAnchors = memo(function MarkerAnchors({
+  layout,
+}: {
+  readonly layout: Observable<readonly PlacedMarker[]>;
+}): ReactElement {
+  const { colors } = useAppTheme();
+  const linePath = useSharedValue('');
+  const dotPath = useSharedValue('');
+  useLiveListener(layout, (markers) => {
+    const places = markers.filter(({ request }) => request.kind === 'place');
+    const skyObjects = markers.filter(({ request }) => request.kind === 'sky');
+    linePath.set([...places.map(createStemPath), ...skyObjects.map(createCirclePath)].join(''));
+    dotPath.set(places.map(createCirclePath).join(''));
+  });
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Canvas style={StyleSheet.absoluteFill}>
+        <Group style="stroke">
+          {/* Dark casings keep the lines visible against a bright sky. */}
+          <Path path={linePath} color={colors.background} opacity={0.3} strokeWidth={3.5} />
+          <Path path={linePath} color={colors.onSurface} strokeWidth={1.5} />
+          <Path path={dotPath} color={colors.background} strokeWidth={3} />
+        </Group>
+        <Path path={dotPath} color={colors.onSurface} />
+      </Canvas>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,86 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import type { ScreenPoint } from '../../../core/projection/screenGeometry';
+import { Touchable } from '../../../ui/components/Touchable';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
+
+/** Larger labels would crowd each other off the screen. The panel's text has no such limit. */
+export const MAXIMUM_MARKER_FONT_SCALE = 1.3;
+/** 82% opaque, as a suffix of a `#RRGGBB` colour. */
+const PILL_ALPHA = 'D1';
+
+/** By item ID, the centre of each placed label relative to the centre of the view. */
+export type MarkerOffsets = Readonly<Partial<Record<string, ScreenPoint>>>;
+
+export interface MarkerPillProps {
+  readonly offsets: SharedValue<MarkerOffsets>;
+  readonly isSelected: boolean;
+  readonly onPress: (itemId: string) => void;
+}
+
+interface PillContentProps extends PropsWithChildren, Pick<ViewProps, 'onLayout' | 'style'> {
+  readonly itemId: string;
+  readonly label: string;
+  /** Removes an unplaced label from the reach of touch and screen readers. */
+  readonly isHidden?: boolean;
+}
+
+/** A button that follows its entry in `offsets`, and is invisible without one. Its parent centres it. */
+export function MarkerPill({
+  itemId,
+  label,
+  offsets,
+  isSelected,
+  isHidden = false,
+  onPress,
+  onLayout,
+  style,
+  children,
+}: MarkerPillProps & PillContentProps): ReactElement {
+  const { colors, isNight } = useAppTheme();
+  const positionStyle = useAnimatedStyle(() => {
+    const offset = offsets.get()[itemId];
+    return {
+      opacity: offset ? 1 : 0,
+      transform: [{ translateX: offset?.x ?? 0 }, { translateY: offset?.y ?? 0 }],
+    };
+  });
+  const restingBorderColor = isNight ? colors.outlineVariant : 'transparent';
+  const pillColors = {
+    backgroundColor: colors.background + PILL_ALPHA,
+    borderColor: isSelected ? colors.primary : restingBorderColor,
+  };
+  return (
+    <Animated.View
+      aria-hidden={isHidden}
+      onLayout={onLayout}
+      style={[styles.marker, isHidden && styles.hidden, positionStyle]}
+    >
+      <Touchable
+        aria-label={label}
+        disabled={isHidden}
+        onPress={() => onPress(itemId)}
+        style={[styles.pill, pillColors, style]}
+      >
+        {children}
+      </Touchable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: { position: 'absolute', maxWidth: '62%' },
+  hidden: { pointerEvents: 'none' },
+  pill: {
+    minHeight: MINIMUM_TOUCH_SIZE,
+    borderRadius: RADII.full,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+    paddingHorizontal: 6,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+});

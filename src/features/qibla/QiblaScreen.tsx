@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen } from '../../ui/layout/Screen';
+import { QiblaAccuracyChip } from '../../ui/qibla/QiblaAccuracyChip';
+import { QiblaView } from '../../ui/qibla/QiblaView';
+
+export function QiblaScreen(): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <Screen>
+      <AppBar title={t('qibla.title')}>
+        <QiblaAccuracyChip />
+      </AppBar>
+      <QiblaView />
+    </Screen>
+  );
+}

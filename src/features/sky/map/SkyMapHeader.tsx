@@ -1,0 +1,116 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { computeViewAngles } from '../../../core/projection/viewRotation';
+import type { Observer } from '../../../runtime/sky/Observer';
+import { AppText } from '../../../ui/components/AppText';
+import { IconButton } from '../../../ui/components/IconButton';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useSettings } from '../../../ui/hooks/useSettings';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useSkyFormatter } from '../useSkyFormatter';
+import type { SkyView } from './SkyView';
+
+/** On a narrower screen, the direction does not fit between the buttons. */
+const MINIMUM_INLINE_WIDTH = 380;
+
+function NightThemeButton(): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const { theme } = useSettings();
+  const isNight = theme === 'night';
+
+  function toggleTheme(): void {
+    if (isNight) {
+      store.updateSettings({ theme: store.themeBeforeNight.getValue() });
+    } else {
+      store.themeBeforeNight.setValue(theme);
+      store.updateSettings({ theme: 'night' });
+    }
+  }
+
+  return (
+    <IconButton
+      icon="weather-night"
+      variant={isNight ? 'tonal' : 'plain'}
+      label={t(isNight ? 'skyMap.night.turnOff' : 'skyMap.night.turnOn')}
+      onPress={toggleTheme}
+    />
+  );
+}
+
+interface ViewDirectionProps {
+  readonly view: SkyView;
+  readonly observer: Observer;
+}
+
+function ViewDirection({ view, observer }: ViewDirectionProps): ReactElement {
+  const { t } = useLocalization();
+  const { formatAltitude, formatAzimuth } = useSkyFormatter(observer);
+  const text = useLiveReading(view.rotation, (rotation) => {
+    if (rotation === null) {
+      return t('compass.dial.starting.title');
+    }
+    const { azimuthDeg, altitudeDeg } = computeViewAngles(rotation);
+    return t('skyMap.facing', {
+      azimuth: formatAzimuth(azimuthDeg).value,
+      altitude: formatAltitude(altitudeDeg).text,
+    });
+  });
+  return (
+    <AppText variant="labelMedium" color="onSurfaceVariant" numberOfLines={1}>
+      {text}
+    </AppText>
+  );
+}
+
+interface SkyMapHeaderProps extends ViewDirectionProps {
+  readonly onShowLayers: () => void;
+  readonly onSearch: () => void;
+}
+
+export function SkyMapHeader({
+  view,
+  observer,
+  onShowLayers,
+  onSearch,
+}: SkyMapHeaderProps): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText() || width < MINIMUM_INLINE_WIDTH;
+  return (
+    <>
+      <View style={styles.bar}>
+        <IconButton
+          icon="arrow-left"
+          label={t('common.actions.back')}
+          onPress={navigation.goBack}
+        />
+        <View style={styles.titles}>
+          <AppText role="heading" variant="titleLarge">
+            {t('skyMap.title')}
+          </AppText>
+          {!isStacked && <ViewDirection view={view} observer={observer} />}
+        </View>
+        <NightThemeButton />
+        <IconButton icon="layers-outline" label={t('skyMap.layers.title')} onPress={onShowLayers} />
+        <IconButton icon="magnify" label={t('skyMap.search.title')} onPress={onSearch} />
+      </View>
+      {isStacked && (
+        <View style={styles.stackedDirection}>
+          <ViewDirection view={view} observer={observer} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 56, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
+  titles: { flex: 1, marginStart: 4 },
+  stackedDirection: { marginStart: 56, marginTop: -10, marginBottom: 8 },
+});

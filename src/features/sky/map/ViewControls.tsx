@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { computeViewAngles } from '../../../core/projection/viewRotation';
+import { Chip } from '../../../ui/components/Chip';
+import { IconButton } from '../../../ui/components/IconButton';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { SkyView } from './SkyView';
+
+const ZOOM_STEP_FACTOR = 1.5;
+/** The rear camera of a phone that is held for reading points lower than this. */
+const READING_ALTITUDE_DEG = -45;
+
+interface ViewControlsProps {
+  readonly view: SkyView;
+  readonly hasSelection: boolean;
+}
+
+/** The buttons of the manual mode, or a hint while the phone points at the ground. */
+export function ViewControls({ view, hasSelection }: ViewControlsProps): ReactElement | null {
+  const { t } = useLocalization();
+  const hasMagnetometer = useRuntime().services.motionSensors.hasSensor('magnetometer');
+  const isFollowingPhone = useObservable(view.isFollowingPhone);
+  const isPointingDown = useLiveReading(
+    view.rotation,
+    (rotation) =>
+      rotation !== null && computeViewAngles(rotation).altitudeDeg < READING_ALTITUDE_DEG,
+  );
+  if (isFollowingPhone) {
+    return isPointingDown && !hasSelection ? (
+      <View style={[styles.row, styles.hint]}>
+        <Chip tone="neutral" icon="cellphone" label={t('skyMap.raiseHint')} />
+      </View>
+    ) : null;
+  }
+  return (
+    <View style={styles.row}>
+      <View style={styles.mode}>
+        {hasMagnetometer && (
+          <Chip
+            tone="primary"
+            icon="compass-outline"
+            label={t('skyMap.followPhone')}
+            onPress={() => view.isFollowingPhone.setValue(true)}
+          />
+        )}
+      </View>
+      <IconButton
+        variant="tonal"
+        icon="minus"
+        label={t('skyMap.zoomOut')}
+        onPress={() => view.zoomBy(1 / ZOOM_STEP_FACTOR)}
+      />
+      <IconButton
+        variant="tonal"
+        icon="plus"
+        label={t('skyMap.zoomIn')}
+        onPress={() => view.zoomBy(ZOOM_STEP_FACTOR)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: 12,
+    pointerEvents: 'box-none',
+  },
+  hint: { justifyContent: 'center' },
+  mode: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
+});

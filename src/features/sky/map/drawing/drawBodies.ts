@@ -1,0 +1,64 @@
+import type { SolarSystemBody } from '../../../../core/astronomy/SkyObject';
+import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
+import { BELT_COLOR, createBeltsPath, RING_COLOR } from '../../../../ui/sky/glyphs/BodyShape';
+import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../../../ui/sky/glyphs/glyphPalette';
+import { createSunlitPath } from '../../../../ui/sky/glyphs/MoonShape';
+import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
+
+type BodySymbol = ProjectedSymbol<SolarSystemBody>;
+
+const GLOW_RADIUS_RATIO = 3.4;
+const SUN_GLOW_RADIUS_RATIO = 7;
+const RING_TILT_DEG = -18;
+/** A waxing Moon is lit on the right, which is 90° from the top. */
+const WAXING_LIMB_ANGLE_DEG = 90;
+const WAXING_LONGITUDE_DEG = 90;
+
+function drawMoon(context: DrawingContext, moon: BodySymbol, illuminatedFraction: number): void {
+  const { canvas, frame, paints, mapColor } = context;
+  const color = mapColor(BODY_COLORS.moon);
+  const sunlitPath = createSunlitPath(
+    { longitudeDeg: WAXING_LONGITUDE_DEG, illuminatedFraction },
+    moon.radius,
+  );
+  const rotationDeg = frame.moonLimbAngleDeg - WAXING_LIMB_ANGLE_DEG;
+  drawGlow(context, moon, moon.radius * (1 + GLOW_RADIUS_RATIO * illuminatedFraction), color);
+  canvas.drawCircle(moon.x, moon.y, moon.radius, paints.getFill(mapColor(MOON_SHADOW_COLOR)));
+  drawTransformed(canvas, { origin: moon, rotationDeg }, () =>
+    drawSvgPath(canvas, sunlitPath, paints.getFill(color)),
+  );
+}
+
+function drawSunOrPlanet(context: DrawingContext, body: BodySymbol): void {
+  const { canvas, paints, mapColor } = context;
+  const { object, x, y, radius } = body;
+  const color = mapColor(BODY_COLORS[object.id]);
+  drawGlow(
+    context,
+    body,
+    radius * (object.id === 'sun' ? SUN_GLOW_RADIUS_RATIO : GLOW_RADIUS_RATIO),
+    color,
+  );
+  canvas.drawCircle(x, y, radius, paints.getFill(color));
+  if (object.id === 'jupiter') {
+    drawTransformed(canvas, { origin: body }, () =>
+      drawSvgPath(canvas, createBeltsPath(radius), paints.getFill(mapColor(BELT_COLOR))),
+    );
+  }
+  if (object.id === 'saturn') {
+    const ring = { x: -2 * radius, y: -0.6 * radius, width: 4 * radius, height: 1.2 * radius };
+    drawTransformed(canvas, { origin: body, rotationDeg: RING_TILT_DEG }, () =>
+      canvas.drawOval(ring, paints.getStroke(mapColor(RING_COLOR), 1.4)),
+    );
+  }
+}
+
+/** The Moon is drawn last, since it passes in front of every other body. */
+export function drawBodies(context: DrawingContext, moonIlluminatedFraction: number): void {
+  const { bodies } = context.frame;
+  const moon = bodies.find(({ object }) => object.id === 'moon');
+  bodies.filter((body) => body !== moon).forEach((body) => drawSunOrPlanet(context, body));
+  if (moon !== undefined) {
+    drawMoon(context, moon, moonIlluminatedFraction);
+  }
+}

@@ -1,0 +1,110 @@
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { NaturalObject } from '../../../../core/astronomy/ephemeris';
+import type { HorizontalPosition } from '../../../../core/astronomy/frames';
+import { findRiseAndSet } from '../../../../core/astronomy/riseAndSet';
+import type { SkyObject } from '../../../../core/astronomy/SkyObject';
+import { AppText } from '../../../../ui/components/AppText';
+import { useLocalization } from '../../../../ui/hooks/useLocalization';
+import { describeRiseAndSet } from '../../describeRiseAndSet';
+import { describeElementAge } from '../../satellites/describeElementAge';
+import type { SkyViewProps } from '../../SkyViewProps';
+import { useSkyFormatter } from '../../useSkyFormatter';
+
+interface LabelledValueProps {
+  readonly label: string;
+  readonly text: string;
+  readonly spokenText?: string;
+}
+
+function LabelledValue({ label, text, spokenText = text }: LabelledValueProps): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}, ${spokenText}`} style={styles.cell}>
+      <AppText variant="labelMedium" color="onSurfaceVariant">
+        {label}
+      </AppText>
+      <AppText variant="titleMedium">{text}</AppText>
+    </View>
+  );
+}
+
+function Note({ text }: { readonly text: string }): ReactElement {
+  return (
+    <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.note}>
+      {text}
+    </AppText>
+  );
+}
+
+function RiseAndSetTimes({
+  object,
+  observer,
+  nowMs,
+}: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
+  const { t } = useLocalization();
+  const { formatTime } = useSkyFormatter(observer);
+  const riseAndSet = useMemo(
+    () => findRiseAndSet(object, observer, nowMs),
+    [object, observer, nowMs],
+  );
+  const { isUp, riseTimeMs, setTimeMs } = riseAndSet;
+  if (riseTimeMs === null || setTimeMs === null) {
+    return <Note text={describeRiseAndSet(object, riseAndSet, t, formatTime)} />;
+  }
+  return (
+    <>
+      <LabelledValue
+        label={t(`skyObjects.position.${isUp ? 'rose' : 'rises'}`)}
+        text={formatTime(riseTimeMs)}
+      />
+      <LabelledValue label={t('skyObjects.position.sets')} text={formatTime(setTimeMs)} />
+    </>
+  );
+}
+
+interface ObjectReadingsProps extends SkyViewProps {
+  readonly object: SkyObject;
+  readonly position: HorizontalPosition;
+}
+
+export const ObjectReadings = memo(function ObjectReadings({
+  object,
+  position,
+  observer,
+  nowMs,
+}: ObjectReadingsProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const { formatAltitude, formatAzimuth } = useSkyFormatter(observer);
+  return (
+    <View style={styles.row}>
+      <LabelledValue
+        label={t('skyObjects.position.height')}
+        {...formatAltitude(position.altitudeDeg)}
+      />
+      <LabelledValue
+        label={t('skyObjects.position.direction')}
+        {...formatAzimuth(position.azimuthDeg)}
+      />
+      {object.kind === 'satellite' ? (
+        <Note text={describeElementAge(object.epochTimeMs, nowMs, localization)} />
+      ) : (
+        <RiseAndSetTimes object={object} observer={observer} nowMs={nowMs} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 12,
+    rowGap: 8,
+    paddingHorizontal: 4,
+  },
+  cell: { flexGrow: 1 },
+  note: { flexGrow: 1, flexBasis: '40%' },
+});

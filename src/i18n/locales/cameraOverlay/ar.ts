@@ -1,0 +1,30 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const ar: Translation<typeof en> = {
+  title: 'عرض الكاميرا',
+  permission: 'اسمح بالكاميرا لترى وجهاتك فوق المشهد الحقيقي.',
+  useCompass: 'استخدم البوصلة بدلًا منها',
+  noCompass:
+    'لا يستطيع هذا الهاتف معرفة اتجاه الكاميرا. ما زال بإمكانه إرشادك إلى وجهة أثناء المشي.',
+  locationNeeded: 'تحتاج التسميات إلى موقعك الدقيق.',
+  unknownOptics: {
+    title: 'التسميات أدق في وسط الشاشة',
+    message: 'لا يوفّر هذا الهاتف زاوية رؤية الكاميرا.',
+  },
+  empty: 'لا يوجد ما يُعرض هنا. أضف وجهة أو فعّل طبقات أخرى.',
+  saved: 'أُضيف {{name}} إلى وجهاتك',
+  layers: {
+    target: 'الوجهات',
+    landmark: 'المعالم',
+    sky: 'السماء',
+    peer: 'الأصدقاء',
+  },
+  offset: {
+    left: '{{angle}} يسارًا',
+    right: '{{angle}} يمينًا',
+    ahead: 'أمامك',
+    up: '{{angle}} للأعلى',
+    down: '{{angle}} للأسفل',
+  },
+};

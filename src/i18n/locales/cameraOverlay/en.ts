@@ -1,0 +1,27 @@
+export const en = {
+  title: 'Camera view',
+  permission: 'Allow the camera to see your targets on the real scene.',
+  useCompass: 'Use the compass instead',
+  noCompass:
+    'This phone can’t tell where its camera points. You can still be guided to a target while you walk.',
+  locationNeeded: 'Labels need your exact position.',
+  unknownOptics: {
+    title: 'Labels are best in the middle',
+    message: 'This phone doesn’t say how wide its camera sees.',
+  },
+  empty: 'Nothing to label here. Add a target, or turn on more layers.',
+  saved: '{{name}} added to your targets',
+  layers: {
+    target: 'Targets',
+    landmark: 'Landmarks',
+    sky: 'Sky',
+    peer: 'Friends',
+  },
+  offset: {
+    left: '{{angle}} left',
+    right: '{{angle}} right',
+    ahead: 'ahead',
+    up: '{{angle}} up',
+    down: '{{angle}} down',
+  },
+} as const;

@@ -1,0 +1,30 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Vista de cámara',
+  permission: 'Permite la cámara para ver tus destinos sobre la escena real.',
+  useCompass: 'Usar la brújula',
+  noCompass:
+    'Este teléfono no sabe hacia dónde apunta su cámara. Aun así, puede guiarte a un destino mientras caminas.',
+  locationNeeded: 'Las etiquetas necesitan tu posición exacta.',
+  unknownOptics: {
+    title: 'Etiquetas más exactas en el centro',
+    message: 'Este teléfono no indica el ángulo de su cámara.',
+  },
+  empty: 'No hay nada que mostrar aquí. Añade un destino o activa más capas.',
+  saved: 'Destino añadido: {{name}}',
+  layers: {
+    target: 'Destinos',
+    landmark: 'Lugares',
+    sky: 'Cielo',
+    peer: 'Amigos',
+  },
+  offset: {
+    left: '{{angle}} a la izq.',
+    right: '{{angle}} a la dcha.',
+    ahead: 'delante',
+    up: '{{angle}} arriba',
+    down: '{{angle}} abajo',
+  },
+};

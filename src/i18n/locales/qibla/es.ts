@@ -1,0 +1,49 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Alquibla',
+  face: 'Mira hacia {{bearing}}',
+  spokenTurn: 'Alquibla: {{instruction}}',
+  spokenBearing: 'Alquibla: {{bearing}}, desde el norte verdadero',
+  pulseHint: 'Notarás una vibración al mirar hacia ella.',
+  confirmed: {
+    title: 'Frente a la alquibla',
+    message: 'Mantén el teléfono plano y lejos del metal.',
+  },
+  unconfirmed: {
+    title: 'Más o menos por aquí',
+    message: 'Falta precisión para confirmarlo.',
+  },
+  bearing: {
+    true: 'Desde el norte verdadero',
+    magnetic: 'Desde el norte magnético',
+  },
+  distance: 'Hasta la Kaaba',
+  reference: {
+    sun: {
+      left: 'Está {{angle}} a la izquierda del Sol',
+      right: 'Está {{angle}} a la derecha del Sol',
+      ahead: 'Está en la dirección del Sol',
+    },
+    moon: {
+      left: 'Está {{angle}} a la izquierda de la Luna',
+      right: 'Está {{angle}} a la derecha de la Luna',
+      ahead: 'Está en la dirección de la Luna',
+    },
+    none: 'Ahora no hay Sol ni Luna para comprobarla',
+  },
+  atKaaba: {
+    title: 'Estás en la Kaaba',
+    message: 'Mira hacia la propia Kaaba. Aquí no necesitas brújula.',
+  },
+  nearKaaba: {
+    title: 'La Kaaba está muy cerca',
+    message:
+      'Tan cerca hace falta tu posición exacta. Sal al aire libre o sigue las filas de oración.',
+  },
+  antipode: {
+    title: 'Todas las direcciones llevan a la Kaaba',
+    message: 'Estás justo en el lado opuesto de la Tierra.',
+  },
+};

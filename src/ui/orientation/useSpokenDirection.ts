@@ -1,0 +1,44 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+
+import { isSignificantChange } from '../../core/guidance/isSignificantChange';
+import { useRuntime } from '../hooks/useRuntime';
+import { useTickListener } from '../hooks/useTicks';
+
+export interface SpokenDirection {
+  readonly text: string;
+  /** A different value is always announced. */
+  readonly instruction: string;
+  /** With the same `instruction`, only a significant change of this angle is announced. */
+  readonly angleDeg: number;
+  /** Its onset is announced at once, since the user would otherwise turn past the direction. */
+  readonly isAligned: boolean;
+}
+
+/** Tells a screen reader how to point the phone, and stays silent while the phone is still. */
+export function useSpokenDirection(direction: SpokenDirection): void {
+  const { feedback } = useRuntime();
+  const announcedRef = useRef<SpokenDirection | null>(null);
+
+  useTickListener(() => {
+    const announced = announcedRef.current;
+    const isDue =
+      announced?.instruction !== direction.instruction ||
+      isSignificantChange(
+        { distanceM: 0, turnDeg: announced.angleDeg },
+        { distanceM: 0, turnDeg: direction.angleDeg },
+      );
+    if (isDue && !direction.isAligned && feedback.announceGuidance(direction.text)) {
+      announcedRef.current = direction;
+    }
+  });
+
+  const announceAlignment = useEffectEvent(() => {
+    announcedRef.current = direction;
+    feedback.announceEvent(direction.text);
+  });
+  useEffect(() => {
+    if (direction.isAligned) {
+      announceAlignment();
+    }
+  }, [direction.isAligned]);
+}

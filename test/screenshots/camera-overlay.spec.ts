@@ -1,0 +1,53 @@
+import {
+  CAMERA_PERMISSIONS,
+  CHAMONIX,
+  createCameraAttitude,
+  openCameraView,
+} from '../support/pointingScreens';
+import { test } from './fixtures';
+
+test('labels', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { permissions: CAMERA_PERMISSIONS, ...createCameraAttitude(74, 4) },
+  });
+  const { simulator } = phone;
+  await openCameraView(phone);
+  await simulator.advanceTime(3000);
+  await captureScreen('1-targets');
+
+  await simulator.setState(CHAMONIX);
+  await simulator.advanceTime(31_000);
+  await simulator.rotatePhone(createCameraAttitude(178, 16));
+  await captureScreen('2-mountains');
+
+  await simulator.setState({ hasMagneticDisturbance: true });
+  await simulator.advanceTime(60_000);
+  await captureScreen('3-poor-accuracy');
+});
+
+test('states', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    simulatorState: {
+      permissions: { location: 'denied', camera: 'denied' },
+      isCameraBusy: true,
+      pitchDeg: 90,
+    },
+  });
+  const { page, simulator, t } = phone;
+  await openCameraView(phone);
+  await captureScreen('4-denied');
+
+  await simulator.setPromptAnswer('camera', 'granted');
+  await page.getByRole('button', { name: t('camera.denied.allow') }).click();
+  await captureScreen('5-camera-failed');
+
+  await simulator.setState({ isCameraBusy: false });
+  await page.getByRole('button', { name: t('common.actions.retry') }).click();
+  await captureScreen('6-no-position');
+});
+
+test('without a magnetometer', async ({ openApp, captureScreen }) => {
+  await openCameraView(await openApp({ simulatorState: { hasMagnetometer: false } }));
+  await captureScreen('7-no-compass');
+});

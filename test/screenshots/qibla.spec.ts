@@ -1,0 +1,43 @@
+import { KAABA_POSITION } from '../../src/core/geodesy/qibla';
+import { openQibla } from '../support/pointingScreens';
+import { test } from './fixtures';
+
+test('guidance', async ({ openApp, captureScreen }) => {
+  const { page, simulator, t } = await openApp({ simulatorState: { trueHeadingDeg: 87 } });
+  await page.getByRole('tab', { name: t('common.tabs.sky') }).click();
+  await page.getByRole('tab', { name: t('sky.tabs.qibla') }).click();
+  await simulator.advanceTime(3000);
+  await captureScreen('1-turning');
+
+  await simulator.rotatePhone({ trueHeadingDeg: 119 });
+  await captureScreen('2-facing');
+
+  await simulator.setState({ hasMagneticDisturbance: true });
+  await simulator.advanceTime(60_000);
+  await captureScreen('3-poor-accuracy');
+
+  await simulator.setState({ position: KAABA_POSITION, hasMagneticDisturbance: false });
+  await simulator.advanceTime(31_000);
+  await captureScreen('4-at-the-kaaba');
+});
+
+test('without location', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { permissions: { location: 'denied' } } });
+  await openQibla(phone);
+  await captureScreen('5-no-location');
+
+  await phone.evaluate(({ runtime }) =>
+    runtime.store.skyPlace.setValue({ name: 'Seattle', lat: 47.61, lon: -122.33, unixTimeMs: 0 }),
+  );
+  await captureScreen('6-chosen-place');
+
+  await phone.evaluate(({ runtime }) =>
+    runtime.store.skyPlace.setValue({ name: 'Mecca', lat: 21.43, lon: 39.83, unixTimeMs: 0 }),
+  );
+  await captureScreen('7-near-the-kaaba');
+});
+
+test('without a magnetometer', async ({ openApp, captureScreen }) => {
+  await openQibla(await openApp({ simulatorState: { hasMagnetometer: false } }));
+  await captureScreen('8-no-compass');
+});
