@@ -9,6 +9,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { QiblaAccuracyChip } from '../../ui/qibla/QiblaAccuracyChip';
 import { QiblaView } from '../../ui/qibla/QiblaView';
 import { PlaceChooser } from '../../ui/sky/PlaceChooser';
 import { EventsTab } from './events/EventsTab';
@@ -54,19 +55,25 @@ export function SkyScreen(): ReactElement {
           label={t('skyObjects.observer.choose')}
           onPress={() => setIsChoosingPlace(true)}
         />
-        <IconButton
-          icon="magnify"
-          color="onSurfaceVariant"
-          label={t('sky.search.title')}
-          onPress={() => navigation.navigate('SkySearch')}
-        />
-        <View style={styles.mapAction}>
-          {isLargeText ? (
-            <IconButton {...mapAction} variant="tonal" color="primary" />
-          ) : (
-            <Chip {...mapAction} tone="primary" />
-          )}
-        </View>
+        {tab === 'qibla' ? (
+          <QiblaAccuracyChip />
+        ) : (
+          <>
+            <IconButton
+              icon="magnify"
+              color="onSurfaceVariant"
+              label={t('sky.search.title')}
+              onPress={() => navigation.navigate('SkySearch')}
+            />
+            <View style={styles.mapAction}>
+              {isLargeText ? (
+                <IconButton {...mapAction} variant="tonal" color="primary" />
+              ) : (
+                <Chip {...mapAction} tone="primary" />
+              )}
+            </View>
+          </>
+        )}
       </TabHeader>
       <TopTabs
         options={TABS.map((value) => ({ value, label: t(`sky.tabs.${value}`) }))}
