@@ -37,6 +37,9 @@ import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLin
 import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
+import { TrackDetailScreen } from '../features/track/history/TrackDetailScreen';
+import { ResumePrompt } from '../features/track/ResumePrompt';
+import { TrackScreen } from '../features/track/TrackScreen';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
 import type { StackRoutes, TabRoutes } from '../ui/navigation/routes';
@@ -49,15 +52,19 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 function TabNavigator(): ReactElement {
   useGeoLinkOpener();
   return (
-    <Tabs.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tabs.Screen name="Compass" component={CompassScreen} />
-      <Tabs.Screen name="Targets" component={TargetsScreen} />
-      <Tabs.Screen name="Sky" getComponent={() => SkyScreen} />
-      <Tabs.Screen name="Tools" component={ToolsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tabs.Screen name="Compass" component={CompassScreen} />
+        <Tabs.Screen name="Targets" component={TargetsScreen} />
+        <Tabs.Screen name="Track" getComponent={() => TrackScreen} />
+        <Tabs.Screen name="Sky" getComponent={() => SkyScreen} />
+        <Tabs.Screen name="Tools" component={ToolsScreen} />
+      </Tabs.Navigator>
+      <ResumePrompt />
+    </>
   );
 }
 
@@ -92,6 +99,8 @@ export function RootNavigator(): ReactElement {
 
             <Stack.Screen name="Satellites" getComponent={() => SatellitesScreen} />
             <Stack.Screen name="SkySearch" getComponent={() => SkySearchScreen} />
+            <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailScreen} />
+
             <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
             <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
             <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />

@@ -7,6 +7,7 @@ import type {
 export type TabRoutes = {
   Compass: undefined;
   Targets: undefined;
+  Track: undefined;
   Sky: undefined;
   Tools: undefined;
 };
@@ -25,6 +26,8 @@ export type StackRoutes = {
   ImportTargets: undefined;
   TargetDetail: { targetId: string };
   TargetMap: { targetId: string };
+
+  TrackDetail: { sessionId: string };
 
   Satellites: undefined;
   SkySearch: { kind?: 'star' | 'deepSky' | 'satellite' } | undefined;
