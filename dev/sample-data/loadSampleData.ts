@@ -2,11 +2,13 @@ import type { Runtime } from '../../src/runtime/Runtime';
 import { loadSampleMeasurements } from './loadSampleMeasurements';
 import { loadSampleSatellites } from './loadSampleSatellites';
 import { loadSampleTargets } from './loadSampleTargets';
+import { loadSampleTracks } from './loadSampleTracks';
 
 /** A loader uses fixed IDs, so loading twice adds nothing. */
 const LOADERS = {
   targets: loadSampleTargets,
   measurements: loadSampleMeasurements,
+  tracks: loadSampleTracks,
   satellites: loadSampleSatellites,
 } satisfies Record<string, (runtime: Runtime) => void | Promise<void>>;
 

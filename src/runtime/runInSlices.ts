@@ -1,5 +1,5 @@
 /** Shorter than a frame at 60 Hz, so that instruments keep moving. */
-const SLICE_DURATION_MS = 12;
+export const SLICE_DURATION_MS = 12;
 
 interface SliceOptions<Progress> {
   readonly signal?: AbortSignal;

@@ -1,4 +1,4 @@
-import type { Changes, Store } from 'tinybase';
+import type { Store } from 'tinybase';
 import { createCustomPersister } from 'tinybase/persisters';
 
 import { getErrorMessage } from '../core/errors/getErrorMessage';
@@ -21,15 +21,17 @@ export interface SqlitePersister {
   queueStatements(statements: readonly SqlStatement[]): void;
 }
 
-/** Saves one SQL row per store row, and one SQL transaction per store transaction. */
+/** Saves one SQL row per store row. An SQL transaction holds only whole store transactions. */
 export function createSqlitePersister(store: Store, database: Database): SqlitePersister {
   const writeError = createObservable<string | null>(null);
   let unwrittenStatements: SqlStatement[] = [];
 
-  async function writeChanges(changes: Changes | undefined): Promise<void> {
-    const statements = unwrittenStatements.concat(
-      changes ? createChangeStatements(store, changes) : [],
-    );
+  function queueStatements(statements: readonly SqlStatement[]): void {
+    statements.forEach((statement) => unwrittenStatements.push(statement));
+  }
+
+  async function writeStatements(): Promise<void> {
+    const statements = unwrittenStatements;
     if (statements.length === 0) {
       return;
     }
@@ -46,7 +48,7 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
   const persister = createCustomPersister(
     store,
     () => readStoreContent(database),
-    (_getContent, changes) => writeChanges(changes),
+    writeStatements,
     // No other process writes the database, so there is no change listener to add or remove.
     () => undefined,
     () => undefined,
@@ -59,14 +61,16 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
       await migrateDatabase(database);
       // `persister.load` is not used, because it resolves after a read error.
       store.setContent(await readStoreContent(database));
+      // Queued at once, so that an earlier write cannot commit only a part of a transaction.
+      store.addDidFinishTransactionListener(() =>
+        queueStatements(createChangeStatements(store, store.getTransactionChanges())),
+      );
       await persister.startAutoSave();
     },
     async flushChanges() {
       await persister.save();
       return writeError.getValue() === null;
     },
-    queueStatements(statements) {
-      unwrittenStatements = unwrittenStatements.concat(statements);
-    },
+    queueStatements,
   };
 }

@@ -4,10 +4,7 @@ import type { TrailPoint } from '../../src/core/track/TrailPoint';
 
 const POINT_SPACING_M = 0.75;
 
-/** The International Standard Atmosphere. */
-export function convertToPressureHpa(altitudeM) {
-  return 1013.25 * (1 - 2.25577e-5 * altitudeM) ** 5.25588;
-}
+export { convertToPressureHpa } from '../../dev/fakes/fakeBarometer';
 
 export function createPoint(values = {}): TrailPoint {
   return {

@@ -12,7 +12,7 @@ const SCALE_UNITS = {
   ],
 } as const;
 
-interface ScaleBarLayout {
+export interface ScaleBarLayout {
   readonly value: number;
   readonly unitName: (typeof SCALE_UNITS)[UnitSystem][number]['unitName'];
   readonly widthDp: number;

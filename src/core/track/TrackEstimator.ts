@@ -35,7 +35,7 @@ export interface TrackStatus {
   readonly state: TrackState;
 }
 
-const START_POINT: TrailPoint = {
+export const START_POINT: TrailPoint = {
   eastM: 0,
   northM: 0,
   heightM: null,

@@ -9,6 +9,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { StepLengthRows } from '../../ui/track/StepLengthRows';
 import { OptionRow } from './OptionRow';
 import { RefreshModeRow } from './RefreshModeRow';
 
@@ -33,6 +34,7 @@ export function NavigationSection(): ReactElement {
           onSelect={(northRef) => store.updateSettings({ northRef })}
         />
         <RefreshModeRow />
+        <StepLengthRows />
         <ListRow
           hasChevron
           icon="map-outline"

@@ -15,6 +15,8 @@ export interface TimeFormatter {
   formatTime(unixTimeMs: number, timeZone?: string): string;
   /** "8 Jan 2027". */
   formatDate(unixTimeMs: number, timeZone?: string): string;
+  /** "Today", "Yesterday" or "8 Jan 2027". */
+  formatDay(unixTimeMs: number): string;
   /** "Today, 18:05", "Yesterday, 09:12" or "8 Jan 2027, 18:05". */
   formatDayAndTime(unixTimeMs: number): string;
   /** In the largest suitable unit: "48 s", "3 min", "1.5 h", "12 d". */
@@ -93,6 +95,7 @@ export function createTimeFormatter(
     formatDateTime,
     formatTime,
     formatDate,
+    formatDay,
     formatDuration,
     formatDayAndTime: (unixTimeMs) =>
       t('units.dayAndTime', { day: formatDay(unixTimeMs), time: formatTime(unixTimeMs) }),

@@ -43,6 +43,7 @@ export class PositionTracker {
   private isUsingPreciseFix = false;
   private fixSubscription: { intervalMs: number; unsubscribe: Unsubscribe } | null = null;
   private unsubscribeFromMotion: Unsubscribe | null = null;
+  private readonly refreshRequests = new Set<{ readonly maximumIntervalMs: number }>();
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -64,6 +65,20 @@ export class PositionTracker {
   withdrawPreciseFix(): void {
     this.preciseFix = null;
     this.refreshSystemFix();
+  }
+
+  /**
+   * Requests a fix now and, until the returned function is called, at least as often as the
+   * automatic refresh mode and `maximumIntervalMs` require, whatever the fixed interval is.
+   */
+  requireAdaptiveRefresh(maximumIntervalMs = Infinity): Unsubscribe {
+    const request = { maximumIntervalMs };
+    this.refreshRequests.add(request);
+    if (this.fixSubscription !== null) {
+      this.setFixInterval(null);
+      this.updateTracking();
+    }
+    return () => void this.refreshRequests.delete(request);
   }
 
   private startTracking(): Unsubscribe {
@@ -126,7 +141,8 @@ export class PositionTracker {
     const access = this.dependencies.access.getValue();
     const canReceiveFixes = access === 'granted' || access === 'approximate';
     const isAutomatic = this.dependencies.settings.getValue().refreshMode === 'auto';
-    this.setMotionDetection(access === 'granted' && isAutomatic);
+    const isAdaptive = isAutomatic || this.refreshRequests.size > 0;
+    this.setMotionDetection(access === 'granted' && isAdaptive);
     this.setFixInterval(canReceiveFixes ? this.selectIntervalMs(this.getCurrentPosition()) : null);
     this.publishState(access);
   };
@@ -138,9 +154,14 @@ export class PositionTracker {
 
   private selectIntervalMs(fix: LocationFix | null): number {
     const { refreshMode, fixedIntervalS } = this.dependencies.settings.getValue();
-    return refreshMode === 'fixed'
-      ? fixedIntervalS * MS_PER_SECOND
-      : selectRefreshIntervalMs({ fix, isMoving: this.dependencies.isMoving.getValue() });
+    const isMoving = this.dependencies.isMoving.getValue();
+    const adaptiveIntervalMs = selectRefreshIntervalMs({ fix, isMoving });
+    return Math.min(
+      refreshMode === 'fixed' ? fixedIntervalS * MS_PER_SECOND : adaptiveIntervalMs,
+      ...Array.from(this.refreshRequests, ({ maximumIntervalMs }) =>
+        Math.min(maximumIntervalMs, adaptiveIntervalMs),
+      ),
+    );
   }
 
   private setMotionDetection(isEnabled: boolean): void {

@@ -8,6 +8,7 @@ import { createObservable } from '../../core/state/Observable';
 import type { PickedFile } from '../../services/FilePicker';
 import type { BaseRuntime } from '../BaseRuntime';
 import { runInSlices } from '../runInSlices';
+import { deriveCollectionName } from './commitImport';
 import { type ImportPlan, planImport } from './planImport';
 
 export type ImportState =
@@ -64,10 +65,12 @@ export class ImportSession {
     this.state.setValue({ status: 'reading', fileName });
     const bytes = await services.fileStorage.readBytes(path);
     await services.fileStorage.deletePath(path);
-    const plan = await runInSlices(planImport(bytes, store.targets.getValue()), {
-      signal,
-      onProgress,
+    const work = planImport(bytes, store.targets.getValue(), {
+      savedSessions: store.tracks.getValue(),
+      defaultName: deriveCollectionName(fileName),
+      importUnixTimeMs: services.clock.getUnixTimeMs(),
     });
+    const plan = await runInSlices(work, { signal, onProgress });
     if (plan !== null) {
       this.state.setValue({ status: 'planned', fileName, plan });
     }

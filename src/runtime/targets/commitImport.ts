@@ -3,6 +3,7 @@ import { truncateText } from '../../core/text/truncateText';
 import type { AppStore } from '../../store/AppStore';
 import { findOrAddCollection, MAXIMUM_COLLECTION_NAME_LENGTH } from '../../store/collections';
 import { addTarget, TARGET_COLOURS, type Target } from '../../store/targets';
+import { putTrack } from '../../store/tracks';
 import type { ImportPlan } from './planImport';
 
 export type ImportDestination =
@@ -59,5 +60,6 @@ export function commitImport(
 ): void {
   store.runTransaction(() => {
     addWaypoints(store, plan.newWaypoints, destination);
+    plan.newTracks.forEach((track) => putTrack(store, track));
   });
 }

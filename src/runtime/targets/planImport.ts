@@ -6,6 +6,11 @@ import type { SlicedWork } from '../../core/state/SlicedWork';
 import { truncateText } from '../../core/text/truncateText';
 import { MAXIMUM_COLLECTION_NAME_LENGTH } from '../../store/collections';
 import { MAXIMUM_NOTE_LENGTH, MAXIMUM_TARGET_NAME_LENGTH, type Target } from '../../store/targets';
+import {
+  planTrackImport,
+  type TrackImportContext,
+  type TrackImportPlan,
+} from '../track/planTrackImport';
 
 /** A file with more groups uses that field for something else, such as an identifier. */
 const MAXIMUM_GROUP_COUNT = 200;
@@ -14,7 +19,7 @@ const CONTROL_CHARACTERS = /[^ -\uffff][^!-\uffff]*/g;
 const FULL_TURN_UNITS = 360e7;
 
 /** What an import would add. Nothing is stored until `commitImport`. */
-export interface ImportPlan extends Pick<GeoFile, 'format' | 'tracks' | 'routes'> {
+export interface ImportPlan extends Pick<GeoFile, 'format'>, TrackImportPlan {
   /** Their names, notes and groups are valid for targets and collections. */
   readonly newWaypoints: readonly Waypoint[];
   /** Waypoints that are targets already, or that the file repeats. */
@@ -55,8 +60,9 @@ function createPlaceKey({ name, lat, lon }: LatLon & { readonly name: string }):
 export function* planImport(
   bytes: Uint8Array,
   savedTargets: readonly Target[],
+  trackContext: TrackImportContext,
 ): SlicedWork<ImportPlan> {
-  const { format, waypoints, tracks, routes, ...file } = yield* parseGeoFile(bytes);
+  const { format, waypoints, ...file } = yield* parseGeoFile(bytes);
   const savedPlaceKeys = new Set<string>();
   for (const target of savedTargets) {
     savedPlaceKeys.add(createPlaceKey(target));
@@ -83,5 +89,6 @@ export function* planImport(
     yield 1;
   }
   const newWaypoints = [...newWaypointsByKey.values()];
-  return { format, tracks, routes, newWaypoints, duplicateCount, skippedEntries };
+  const trackPlan = yield* planTrackImport(file, trackContext);
+  return { ...trackPlan, format, newWaypoints, duplicateCount, skippedEntries };
 }

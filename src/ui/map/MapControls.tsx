@@ -26,7 +26,7 @@ interface MapControlsProps {
 }
 
 /** Its outline separates it from map colours that resemble its fill. */
-function MapButton(props: ComponentProps<typeof IconButton>): ReactElement {
+export function MapButton(props: ComponentProps<typeof IconButton>): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View style={[styles.button, { backgroundColor: colors.surface, borderColor: colors.outline }]}>

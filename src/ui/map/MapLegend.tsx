@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { computeScaleBar } from '../../core/map/scaleBar';
+import { computeScaleBar, type ScaleBarLayout } from '../../core/map/scaleBar';
 import { computeMetresPerDp, type MapCamera } from '../../core/map/viewport';
 import type { Observable } from '../../core/state/Observable';
 import { isolateLeftToRight } from '../../i18n/bidi';
@@ -12,6 +12,33 @@ import { useAppTheme } from '../theme/AppTheme';
 
 const MAXIMUM_BAR_WIDTH = 96;
 
+interface ScaleBarProps {
+  readonly layout: ScaleBarLayout;
+  readonly hasBackdrop?: boolean;
+}
+
+export function ScaleBar({
+  layout: { value, unitName, widthDp },
+  hasBackdrop,
+}: ScaleBarProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const { colors } = useAppTheme();
+  const distance = formatter.formatQuantity(value, unitName);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('map.scale', { distance: distance.spokenText })}
+      style={[styles.scale, hasBackdrop && { backgroundColor: colors.surface }]}
+    >
+      <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+        {distance.text}
+      </AppText>
+      <View style={[styles.bar, { width: widthDp, borderColor: colors.onSurfaceVariant }]} />
+    </View>
+  );
+}
+
 interface MapLegendProps {
   readonly liveCamera: Observable<MapCamera>;
   readonly attribution: string;
@@ -21,24 +48,15 @@ interface MapLegendProps {
 
 /** The scale bar and, in the opposite corner, the attribution of the tiles. */
 export function MapLegend({ liveCamera, attribution, hasGraticule }: MapLegendProps): ReactElement {
-  const { t, formatter, units } = useLocalization();
+  const { units } = useLocalization();
   const { colors } = useAppTheme();
   const metresPerDp = computeMetresPerDp(useObservable(liveCamera));
-  const { value, unitName, widthDp } = computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units);
-  const distance = formatter.formatQuantity(value, unitName);
   return (
     <View style={[styles.legend, hasGraticule && styles.aboveLabels]}>
-      <View
-        accessible
-        role="img"
-        aria-label={t('map.scale', { distance: distance.spokenText })}
-        style={[styles.scale, !hasGraticule && { backgroundColor: colors.surface }]}
-      >
-        <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
-          {distance.text}
-        </AppText>
-        <View style={[styles.bar, { width: widthDp, borderColor: colors.onSurfaceVariant }]} />
-      </View>
+      <ScaleBar
+        layout={computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units)}
+        hasBackdrop={!hasGraticule}
+      />
       {!hasGraticule && attribution !== '' && (
         <AppText
           variant="labelMedium"

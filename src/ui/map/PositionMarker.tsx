@@ -1,5 +1,5 @@
 import { type ReactElement, useId } from 'react';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { useAnimatedTrueHeading } from '../hooks/useAnimatedAngle';
@@ -15,11 +15,19 @@ const ARROW_PATH = 'M0 -8.5L6.5 7L0 3.8L-6.5 7Z';
 
 /** The user on a north-up map. The arrow and cone appear only while the true heading is known. */
 export function PositionMarker(): ReactElement {
+  return <HeadingMarker headingDeg={useAnimatedTrueHeading()} />;
+}
+
+interface HeadingMarkerProps {
+  /** Clockwise from the top of the screen. Null draws a dot. */
+  readonly headingDeg: Pick<SharedValue<number>, 'get'> | null;
+}
+
+export function HeadingMarker({ headingDeg }: HeadingMarkerProps): ReactElement {
   const { colors, isNight } = useAppTheme();
   const gradientId = useId();
-  const trueHeadingDeg = useAnimatedTrueHeading();
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${trueHeadingDeg?.get() ?? 0}deg` }],
+    transform: [{ rotate: `${headingDeg?.get() ?? 0}deg` }],
   }));
   const [discColor, glyphColor] = isNight
     ? [colors.background, colors.onSurface]
@@ -39,7 +47,7 @@ export function PositionMarker(): ReactElement {
             <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        {trueHeadingDeg && <Path d={CONE_PATH} fill={`url(#${gradientId})`} />}
+        {headingDeg && <Path d={CONE_PATH} fill={`url(#${gradientId})`} />}
         <Circle r={16.5} fill={colors.background} />
         <Circle
           r={13}
@@ -47,7 +55,7 @@ export function PositionMarker(): ReactElement {
           stroke={colors.onSurface}
           strokeWidth={NIGHT_OUTLINE_WIDTH}
         />
-        {trueHeadingDeg ? (
+        {headingDeg ? (
           <Path d={ARROW_PATH} fill={glyphColor} />
         ) : (
           <Circle r={5} fill={glyphColor} />

@@ -11,8 +11,8 @@ import {
 import { Button } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
+import { NoFixDialog } from './NoFixDialog';
 import { saveMarkedPosition } from './saveMarkedPosition';
 
 interface UnconfirmedMark {
@@ -21,7 +21,7 @@ interface UnconfirmedMark {
   readonly ageMs: number;
 }
 
-/** Saves the current position in one tap. A stale or inaccurate one needs a confirmation. */
+/** Saves the current position in one tap. Without a usable fix, it offers a track instead. */
 export function MarkHereButton({
   positionState,
 }: {
@@ -30,6 +30,7 @@ export function MarkHereButton({
   const { feedback, services, store } = useRuntime();
   const { t, formatter } = useLocalization();
   const [unconfirmedMark, setUnconfirmedMark] = useState<UnconfirmedMark | null>(null);
+  const [isPositionMissing, setIsPositionMissing] = useState(false);
   const [targetToRename, setTargetToRename] = useState<Target | null>(null);
 
   function savePosition(position: Position): void {
@@ -47,6 +48,7 @@ export function MarkHereButton({
   function markPosition(): void {
     const { status, position } = positionState;
     if (position === null) {
+      setIsPositionMissing(true);
       return;
     }
     const ageMs = services.clock.getMonotonicTimeMs() - position.timestampMs;
@@ -60,23 +62,22 @@ export function MarkHereButton({
 
   return (
     <>
-      <Button
-        variant="tonal"
-        icon="car"
-        label={t('compass.mark.action')}
-        isDisabled={positionState.position === null}
-        onPress={markPosition}
-      />
+      <Button variant="tonal" icon="car" label={t('compass.mark.action')} onPress={markPosition} />
+      {isPositionMissing && (
+        <NoFixDialog
+          title={t('track.offer.title')}
+          message={t('track.offer.message')}
+          onDismiss={() => setIsPositionMissing(false)}
+        />
+      )}
       {unconfirmedMark && (
-        <ConfirmDialog
-          icon="crosshairs-question"
+        <NoFixDialog
           title={t(`compass.mark.${unconfirmedMark.quality}.title`)}
           message={t(`compass.mark.${unconfirmedMark.quality}.message`, {
             age: formatter.formatAge(unconfirmedMark.ageMs),
             distance: formatter.formatDistance(unconfirmedMark.position.accuracyM).text,
           })}
-          confirmLabel={t('compass.mark.saveAnyway')}
-          onConfirm={() => savePosition(unconfirmedMark.position)}
+          onSaveAnyway={() => savePosition(unconfirmedMark.position)}
           onDismiss={() => setUnconfirmedMark(null)}
         />
       )}

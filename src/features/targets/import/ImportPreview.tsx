@@ -21,6 +21,7 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { CollectionField } from '../form/CollectionField';
 import { PlaceRow } from '../PlaceRow';
+import { describeImport } from './describeImport';
 import { ImportSummary } from './ImportSummary';
 
 /** The option value for the file's own groups. No collection ID has a space. */
@@ -74,14 +75,16 @@ export function ImportPreview({
   onChooseAnother,
 }: ImportPreviewProps): ReactElement {
   const { feedback, store } = useRuntime();
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();
   const [collectionId, setCollectionId] = useState<string | null>(FILE_GROUPS);
   const [isSaving, setIsSaving] = useState(false);
 
   const { newWaypoints, skippedEntries } = plan;
-  const counts = { count: newWaypoints.length, value: formatter.formatNumber(newWaypoints.length) };
+  const isEmpty = newWaypoints.length === 0 && plan.newTracks.length === 0;
+  const { confirmLabel, doneMessage } = describeImport(plan, localization);
   const defaultName = deriveCollectionName(fileName);
   const hasGroups = newWaypoints.some(({ group }) => group !== '');
   const fileGroupsLabel =
@@ -101,21 +104,21 @@ export function ImportPreview({
         ? { kind: 'fileGroups', defaultName }
         : { kind: 'collection', collectionId },
     );
-    navigation.popTo('Tabs', { screen: 'Targets' });
+    navigation.popTo('Tabs', { screen: newWaypoints.length > 0 ? 'Targets' : 'Track' });
     // The app's storage banner reports a failed write.
     if (await store.flushChanges()) {
-      feedback.showToast({ tone: 'success', message: t('targets.import.done', counts) });
+      feedback.showToast({ tone: 'success', message: doneMessage });
     }
   }
 
   return (
     <Screen
       footer={
-        newWaypoints.length === 0 ? (
+        isEmpty ? (
           <Button label={t('targets.import.chooseAnother')} onPress={onChooseAnother} />
         ) : (
           <Button
-            label={isSaving ? t('targets.import.saving') : t('targets.import.confirm', counts)}
+            label={isSaving ? t('targets.import.saving') : confirmLabel}
             isDisabled={isSaving}
             onPress={() => void saveImport().catch(showFailure)}
           />
@@ -132,9 +135,10 @@ export function ImportPreview({
         ListHeaderComponent={
           <View style={styles.header}>
             <ImportSummary fileName={fileName} plan={plan} />
-            {newWaypoints.length === 0 ? (
+            {isEmpty && (
               <Banner icon="information-outline" title={t('targets.import.nothingNew')} />
-            ) : (
+            )}
+            {newWaypoints.length > 0 && (
               <CollectionField
                 collectionId={collectionId}
                 extraOption={{ value: FILE_GROUPS, label: fileGroupsLabel }}

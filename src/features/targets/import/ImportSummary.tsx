@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { ImportPlan } from '../../../runtime/targets/planImport';
+import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../../runtime/track/planTrackImport';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -14,9 +15,7 @@ interface ImportSummaryProps {
 export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElement {
   const { t, formatter } = useLocalization();
   const placeCount = plan.newWaypoints.length + plan.duplicateCount;
-  const trackAndRouteCount =
-    plan.tracks.filter(({ segments }) => segments.length > 0).length +
-    plan.routes.filter(({ points }) => points.length > 0).length;
+  const duplicateCount = plan.duplicateCount + plan.duplicateTrackCount;
   return (
     <ListGroup>
       <ListRow
@@ -28,20 +27,30 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
         })}
         maximumLineCount={2}
       />
-      {plan.duplicateCount > 0 && (
+      {duplicateCount > 0 && (
         <ListRow
           leading={<IconTile icon="check-all" />}
           title={t('targets.import.duplicates')}
           subtitle={t('targets.import.duplicatesDetail')}
-          value={formatter.formatNumber(plan.duplicateCount)}
+          value={formatter.formatNumber(duplicateCount)}
         />
       )}
-      {trackAndRouteCount > 0 && (
+      {plan.newTracks.length > 0 && (
         <ListRow
           leading={<IconTile icon="map-marker-path" />}
           title={t('targets.import.tracks')}
-          subtitle={t('targets.import.tracksDetail')}
-          value={formatter.formatNumber(trackAndRouteCount)}
+          subtitle={t('track.import.detail')}
+          value={formatter.formatNumber(plan.newTracks.length)}
+        />
+      )}
+      {plan.excessTrackCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="alert-outline" tone="warning" />}
+          title={t('track.import.excess')}
+          subtitle={t('track.import.excessDetail', {
+            maximum: formatter.formatNumber(MAXIMUM_IMPORTED_TRACK_COUNT),
+          })}
+          value={formatter.formatNumber(plan.excessTrackCount)}
         />
       )}
     </ListGroup>

@@ -244,7 +244,6 @@ export const ar: Translation<typeof en> = {
     duplicates: 'محفوظة من قبل أو مكررة',
     duplicatesDetail: 'لن تُضاف مرة أخرى',
     tracks: 'المسارات والطرق',
-    tracksDetail: 'لا تتحول إلى وجهات',
     fileGroups: 'حسب مجموعات الملف',
     confirm_zero: 'لا وجهات للاستيراد',
     confirm_one: 'استيراد وجهة واحدة',

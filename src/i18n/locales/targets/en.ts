@@ -235,7 +235,6 @@ export const en = {
     duplicates: 'Already saved or repeated',
     duplicatesDetail: 'These aren’t added again',
     tracks: 'Tracks and routes',
-    tracksDetail: 'These don’t become targets',
     fileGroups: 'As grouped in the file',
     confirm_one: 'Import {{value}} target',
     confirm_other: 'Import {{value}} targets',

@@ -241,7 +241,6 @@ export const es: Translation<typeof en> = {
     duplicates: 'Ya guardados o repetidos',
     duplicatesDetail: 'No se añaden otra vez',
     tracks: 'Recorridos y rutas',
-    tracksDetail: 'No se convierten en destinos',
     fileGroups: 'Como en el archivo',
     confirm_one: 'Importar {{value}} destino',
     confirm_many: 'Importar {{value}} de destinos',

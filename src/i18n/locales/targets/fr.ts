@@ -245,7 +245,6 @@ export const fr: Translation<typeof en> = {
     duplicates: 'Déjà enregistrés ou en double',
     duplicatesDetail: 'Ils ne sont pas ajoutés à nouveau',
     tracks: 'Traces et itinéraires',
-    tracksDetail: 'Ils ne deviennent pas des repères',
     fileGroups: 'Comme dans le fichier',
     confirm_one: 'Importer {{value}} repère',
     confirm_many: 'Importer {{value}} de repères',

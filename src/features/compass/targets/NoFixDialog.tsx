@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '../../../ui/components/AppText';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { Dialog } from '../../../ui/overlays/Dialog';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+
+interface NoFixDialogProps {
+  readonly title: string;
+  readonly message: string;
+  /** Absent when there is no position to save. */
+  readonly onSaveAnyway?: () => void;
+  readonly onDismiss: () => void;
+}
+
+/** Offers to start a track at a place that "Mark here" cannot locate. */
+export function NoFixDialog({
+  title,
+  message,
+  onSaveAnyway,
+  onDismiss,
+}: NoFixDialogProps): ReactElement {
+  const { track } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const isTrackActive = track.getPhase() !== 'inactive';
+
+  function startTrack(): void {
+    track.stopTrack();
+    track.startTrack(t('compass.mark.defaultName'));
+    navigation.navigate('Tabs', { screen: 'Track' });
+  }
+
+  return (
+    <Dialog icon="crosshairs-question" title={title} onDismiss={onDismiss}>
+      <AppText color="onSurfaceVariant" align="center">
+        {isTrackActive ? `${message} ${t('track.offer.replaces')}` : message}
+      </AppText>
+      <Button
+        icon="shoe-print"
+        label={t('track.offer.action')}
+        onPress={() => dismissAndRun(onDismiss, startTrack)}
+      />
+      <ButtonRow>
+        <Button variant="tonal" label={t('common.actions.cancel')} onPress={onDismiss} />
+        {onSaveAnyway && (
+          <Button
+            variant="tonal"
+            label={t('compass.mark.saveAnyway')}
+            onPress={() => dismissAndRun(onDismiss, onSaveAnyway)}
+          />
+        )}
+      </ButtonRow>
+    </Dialog>
+  );
+}

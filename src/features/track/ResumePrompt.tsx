@@ -1,0 +1,44 @@
+import { AppText } from '../../ui/components/AppText';
+import { Button } from '../../ui/components/Button';
+import { Dialog } from '../../ui/overlays/Dialog';
+import { type ReactElement, useState } from 'react';
+import { useActiveTrack, useTrackPhase } from './useTrackPhase';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+
+/** Offers, above any tab, to continue the track that the previous process left unfinished. */
+export function ResumePrompt(): ReactElement | null {
+  const { track: recorder } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const phase = useTrackPhase();
+  const session = useActiveTrack()?.getSession();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (phase !== 'interrupted' || session === undefined || isDismissed) {
+    return null;
+  }
+
+  function resumeTrack(): void {
+    recorder.resumeTrack();
+    navigation.navigate('Tabs', { screen: 'Track' });
+  }
+
+  return (
+    <Dialog
+      icon="map-marker-path"
+      title={t(`track.interrupted.${session.state === 'returning' ? 'returning' : 'recording'}`)}
+      onDismiss={() => setIsDismissed(true)}
+    >
+      <AppText color="onSurfaceVariant" align="center">
+        {t('track.interrupted.message', { name: session.name })}
+      </AppText>
+      <Button icon="play" label={t('track.actions.resume')} onPress={resumeTrack} />
+      <Button
+        variant="tonal"
+        label={t('track.actions.stopAndSave')}
+        onPress={() => recorder.stopTrack()}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,45 @@
+import { ActiveTrack } from '../../runtime/track/ActiveTrack';
+import { Chip } from '../../ui/components/Chip';
+import type { PositionSource } from '../../core/track/TrailPoint';
+import type { ReactElement } from 'react';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+
+const SOURCE_ICONS = {
+  gnss: 'satellite-variant',
+  fused: 'satellite-variant',
+  dr: 'shoe-print',
+} as const;
+
+interface SourceChipProps {
+  readonly source: PositionSource;
+  /** Null before a recording without a fix. */
+  readonly accuracyM: number | null;
+}
+
+export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
+  const name = t(`track.sources.${source}`);
+  if (accuracyM === null) {
+    return <Chip tone="neutral" icon={SOURCE_ICONS[source]} label={name} />;
+  }
+  const accuracy = formatter.formatAccuracy(accuracyM);
+  return (
+    <Chip
+      tone="neutral"
+      icon={SOURCE_ICONS[source]}
+      label={isLargeText ? accuracy.text : `${name} · ${accuracy.text}`}
+      accessibilityLabel={`${name}, ${accuracy.spokenText}`}
+    />
+  );
+}
+
+export function LiveSourceChip({ track }: { readonly track: ActiveTrack }): ReactElement {
+  const reading = useLiveReading(track.status, ({ position }) => ({
+    source: position.source,
+    accuracyM: Math.max(1, Math.round(position.accuracyM)),
+  }));
+  return <SourceChip {...reading} />;
+}

@@ -1,0 +1,76 @@
+import type { Quantity } from '../../i18n/formatters/NumberFormatter';
+import type { ReactElement } from 'react';
+import { Reading } from '../../ui/components/Reading';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { describeFloorChange } from './describeFloorChange';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+
+/** Three large readings fit a phone of this width if they have this many characters together. */
+const LARGE_READING_LIMITS = { windowWidth: 360, characterCount: 9 };
+
+interface LabelledReading {
+  readonly label: string;
+  readonly quantity: Omit<Quantity, 'text'>;
+}
+
+/** A null value is omitted. */
+interface TrackReadingsProps {
+  readonly distanceM: number;
+  readonly stepCount: number | null;
+  readonly floorChange?: number | null;
+  readonly durationMs?: number | null;
+}
+
+export function TrackReadings({
+  distanceM,
+  stepCount,
+  floorChange = null,
+  durationMs = null,
+}: TrackReadingsProps): ReactElement {
+  const localization = useLocalization();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const { t, formatter } = localization;
+  const readings: LabelledReading[] = [
+    { label: t('track.readings.distance'), quantity: formatter.formatDistance(distanceM) },
+  ];
+  if (stepCount !== null) {
+    const value = formatter.formatNumber(stepCount);
+    readings.push({
+      label: t('track.readings.steps'),
+      quantity: { value, unit: '', spokenText: value },
+    });
+  }
+  if (floorChange !== null) {
+    readings.push({
+      label: t('track.readings.floors'),
+      quantity: describeFloorChange(floorChange, localization),
+    });
+  }
+  if (durationMs !== null) {
+    readings.push({
+      label: t('track.readings.duration'),
+      quantity: formatter.formatDuration(durationMs),
+    });
+  }
+  const characterCount = readings.map(({ quantity }) => quantity.value).join('').length;
+  const isLarge =
+    !isLargeText &&
+    width >= LARGE_READING_LIMITS.windowWidth &&
+    characterCount <= LARGE_READING_LIMITS.characterCount;
+  return (
+    <View style={styles.row}>
+      {readings.map((reading) => (
+        <View key={reading.label} style={styles.cell}>
+          <Reading {...reading} size={isLarge ? 'large' : 'medium'} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingStart: 8, columnGap: 12 },
+  cell: { flexGrow: 1 },
+});

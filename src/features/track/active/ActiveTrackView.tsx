@@ -1,0 +1,105 @@
+import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { CameraAid } from './CameraAid';
+import { GuidanceCard } from '../guidance/GuidanceCard';
+import { LiveSourceChip } from '../SourceChip';
+import { LiveTrail } from './LiveTrail';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { type ReactElement, useState } from 'react';
+import { RecordingButtons } from './RecordingButtons';
+import { RecordingHeader } from './RecordingHeader';
+import { ReturnButtons } from '../guidance/ReturnButtons';
+import { RouteProgress } from '../guidance/RouteProgress';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { TitleBar } from '../TitleBar';
+import { TrackNotice } from './TrackNotice';
+import { TrackOptionsButton } from './TrackOptionsButton';
+import type { TrackPhase } from '../../../runtime/track/TrackRecorder';
+import { TrackReadings } from '../TrackReadings';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+
+interface ActiveTrackViewProps {
+  readonly track: ActiveTrack;
+  readonly phase: Exclude<TrackPhase, 'inactive' | 'opening'>;
+}
+
+function LiveReadings({ track }: Pick<ActiveTrackViewProps, 'track'>): ReactElement {
+  const readings = useLiveReading(track.status, ({ state, floorChange }) => ({
+    distanceM: state.distanceM,
+    stepCount: state.stepCount,
+    floorChange,
+  }));
+  return <TrackReadings {...readings} />;
+}
+
+/** One layout for all phases, so that the drawing and the camera persist across them. */
+export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useAppTheme();
+  const [usesCamera, setUsesCamera] = useState(false);
+  const isReturning = phase === 'returning';
+  const isSensing = isReturning || phase === 'recording';
+  const panelColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  useScreenWakeLock(isReturning);
+
+  const toolbar = (
+    <>
+      <TrackOptionsButton track={track} usesCamera={usesCamera} onCameraChange={setUsesCamera} />
+      {!isReturning && <LiveSourceChip track={track} />}
+    </>
+  );
+  return (
+    <Screen>
+      {isReturning ? (
+        <TitleBar
+          title={t(`track.guidance.${track.getSession().guideState?.direction ?? 'to_start'}`)}
+        >
+          <LiveSourceChip track={track} />
+        </TitleBar>
+      ) : (
+        <RecordingHeader track={track} phase={phase} />
+      )}
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {isReturning && <GuidanceCard track={track} />}
+        {isSensing && <TrackNotice />}
+        <LiveTrail track={track} toolbar={toolbar}>
+          {usesCamera && isSensing && (
+            <CameraAid track={track} onTurnOff={() => setUsesCamera(false)} />
+          )}
+        </LiveTrail>
+        <View style={[styles.panel, panelColors]}>
+          {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
+        </View>
+      </ScrollView>
+      <View style={[styles.buttons, panelColors]}>
+        {isReturning ? (
+          <ReturnButtons track={track} />
+        ) : (
+          <RecordingButtons track={track} isRecording={phase === 'recording'} />
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  panel: {
+    minHeight: RADII.sheet,
+    marginHorizontal: -1,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 16,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  buttons: { padding: SCREEN_MARGIN, paddingTop: 12 },
+});

@@ -1,0 +1,73 @@
+import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { type Checkpoint, MAXIMUM_CHECKPOINT_COUNT } from '../../../store/tracks';
+import { CheckpointNameDialog } from '../CheckpointList';
+import { type ReactElement, useState } from 'react';
+import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+interface RecordingButtonsProps {
+  readonly track: ActiveTrack;
+  readonly isRecording: boolean;
+}
+
+export function RecordingButtons({ track, isRecording }: RecordingButtonsProps): ReactElement {
+  const { feedback, track: recorder } = useRuntime();
+  const localization = useLocalization();
+  const [checkpointToName, setCheckpointToName] = useState<Checkpoint | null>(null);
+  const { t } = localization;
+
+  function addCheckpoint(): void {
+    const checkpoint = track.addCheckpoint();
+    if (checkpoint === null) {
+      const message = t('track.checkpoint.limit', { maximum: MAXIMUM_CHECKPOINT_COUNT });
+      feedback.showToast({ tone: 'warning', message });
+      return;
+    }
+    feedback.playHaptic('pulse');
+    feedback.showToast({
+      message: t('track.checkpoint.added', { name: getCheckpointName(checkpoint, localization) }),
+      actions: [
+        { label: t('track.checkpoint.name'), onPress: () => setCheckpointToName(checkpoint) },
+      ],
+    });
+  }
+
+  function startReturn(): void {
+    // The action of a checkpoint's toast needs this component, which is about to unmount.
+    feedback.dismissToast();
+    recorder.startReturn();
+  }
+
+  return (
+    <>
+      <ButtonRow>
+        {track.getSession().state !== 'returning' && (
+          <Button
+            variant="tonal"
+            icon="arrow-u-left-top"
+            label={t('track.actions.return')}
+            onPress={startReturn}
+          />
+        )}
+        {isRecording ? (
+          <Button icon="flag-plus" label={t('track.checkpoint.add')} onPress={addCheckpoint} />
+        ) : (
+          <Button
+            icon="play"
+            label={t('track.actions.resume')}
+            onPress={() => recorder.resumeTrack()}
+          />
+        )}
+      </ButtonRow>
+      {checkpointToName && (
+        <CheckpointNameDialog
+          checkpoint={checkpointToName}
+          onDismiss={() => setCheckpointToName(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,99 @@
+import { Banner, type BannerProps } from '../../../ui/components/Banner';
+import { LocationBanner } from '../../../ui/components/LocationBanner';
+import type { ReactElement } from 'react';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { StyleSheet } from 'react-native';
+import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
+import { isLocationOff } from '../../../runtime/position/PositionState';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useEnableLocation } from '../../../ui/hooks/useEnableLocation';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLiveReading, useLiveValue } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { usePositionState } from '../../../ui/hooks/usePositionState';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+/** Reports the one condition that limits the recording or the guidance most. */
+export function TrackNotice(): ReactElement | null {
+  const { background, heading, permissions, services, track } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const showFailure = useFailureToast();
+  const positionState = usePositionState();
+  const enableLocation = useEnableLocation(positionState.status);
+  const backgroundStatus = useObservable(background.status);
+  const activityStatus = useLiveValue(permissions.observeStatus('activity'));
+  const uncertainDirection = useLiveReading(track.guidance, (guidance) =>
+    guidance?.isPositionUncertain ? guidance.direction : null,
+  );
+  const isCompassPoor = useLiveReading(
+    heading,
+    (value) => value?.source === 'compass' && classifyHeadingAccuracy(value.errorDeg) === 'poor',
+  );
+  const { barometer, motionSensors } = services;
+  const allowLabel = t('common.actions.allow');
+
+  function selectNotice(): BannerProps | null {
+    const getTexts = (
+      name: 'screenOn' | 'noFloors' | 'noCompass',
+    ): Pick<BannerProps, 'title' | 'message'> => ({
+      title: t(`track.notices.${name}.title`),
+      message: t(`track.notices.${name}.message`),
+    });
+    if (uncertainDirection !== null) {
+      return {
+        icon: 'map-marker-question-outline',
+        tone: 'warning',
+        title: t(`track.uncertain.${uncertainDirection}`),
+        message: t('track.uncertain.message'),
+        action: { label: t('track.uncertain.action'), onPress: () => track.confirmPosition() },
+      };
+    }
+    if (backgroundStatus === 'refused') {
+      const action = isLocationOff(positionState.status)
+        ? { label: allowLabel, onPress: enableLocation }
+        : undefined;
+      return { ...getTexts('screenOn'), icon: 'cellphone-lock', tone: 'warning', action };
+    }
+    const isActivityWithheld = activityStatus === 'denied' || activityStatus === 'blocked';
+    if (isActivityWithheld && barometer.requiresActivityPermission && barometer.isAvailable()) {
+      const onPress = (): void =>
+        void permissions.requestOrOpenSettings('activity').catch(showFailure);
+      return { ...getTexts('noFloors'), icon: 'stairs', action: { label: allowLabel, onPress } };
+    }
+    if (!motionSensors.hasSensor('magnetometer')) {
+      return { ...getTexts('noCompass'), icon: 'compass-off-outline' };
+    }
+    if (isCompassPoor) {
+      return {
+        icon: 'alert-outline',
+        tone: 'warning',
+        title: t('guidance.poorCompass.title'),
+        message: t('guidance.poorCompass.message'),
+        action: {
+          label: t('guidance.poorCompass.action'),
+          onPress: () => navigation.navigate('Calibration'),
+        },
+      };
+    }
+    return null;
+  }
+
+  const notice = selectNotice();
+  if (notice !== null) {
+    return <Banner {...notice} style={styles.banner} />;
+  }
+  // The source chip already shows a missing signal, which is normal indoors.
+  return positionState.status === 'searching' ? null : (
+    <LocationBanner
+      state={positionState}
+      message={t('track.notices.noLocation')}
+      style={styles.banner}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 8 },
+});

@@ -1,0 +1,72 @@
+import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { BackdropControl, FloorHeightRow } from '../trackOptions';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { CheckpointList } from '../CheckpointList';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { MapButton } from '../../../ui/map/MapControls';
+import { type ReactElement, useState } from 'react';
+import { StepLengthRows } from '../../../ui/track/StepLengthRows';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { useArAvailability } from '../../../ui/ar/useArAvailability';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+
+interface TrackOptionsProps {
+  readonly track: ActiveTrack;
+  readonly usesCamera: boolean;
+  readonly onCameraChange: (usesCamera: boolean) => void;
+}
+
+function TrackOptionsSheet({
+  track,
+  usesCamera,
+  onCameraChange,
+  onDismiss,
+}: TrackOptionsProps & { readonly onDismiss: () => void }): ReactElement {
+  const { t } = useLocalization();
+  const { availability } = useArAvailability();
+  const { floorHeightM, hasCoordinates } = useLiveReading(track.status, ({ state }) => ({
+    floorHeightM: state.altimeter && state.floorHeightM,
+    hasCoordinates: state.origin !== null,
+  }));
+  return (
+    <BottomSheet title={t('track.options.title')} onDismiss={onDismiss}>
+      <BackdropControl hasCoordinates={hasCoordinates} />
+      <ListGroup>
+        {floorHeightM !== null && (
+          <FloorHeightRow
+            floorHeightM={floorHeightM}
+            onChange={(heightM) => track.setFloorHeight(heightM)}
+          />
+        )}
+        <StepLengthRows />
+        {availability !== 'unsupported' && (
+          <SwitchRow
+            icon="camera-outline"
+            title={t('track.camera.title')}
+            subtitle={t('track.camera.detail')}
+            isOn={usesCamera}
+            onChange={(isOn) => dismissAndRun(onDismiss, () => onCameraChange(isOn))}
+          />
+        )}
+      </ListGroup>
+      <CheckpointList sessionId={track.getSession().id} />
+    </BottomSheet>
+  );
+}
+
+export function TrackOptionsButton(props: TrackOptionsProps): ReactElement {
+  const { t } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <MapButton
+        icon="tune-variant"
+        label={t('track.options.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <TrackOptionsSheet {...props} onDismiss={() => setIsOpen(false)} />}
+    </>
+  );
+}

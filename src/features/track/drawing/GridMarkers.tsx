@@ -1,0 +1,111 @@
+import { AppText } from '../../../ui/components/AppText';
+import { HeadingMarker } from '../../../ui/map/PositionMarker';
+import { MARKER_NAME_COLORS, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
+import { MOVE_TIMING, type TrailCameraControl } from './useTrailCamera';
+import { type PlaneVector, computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import type { TrailMarker, TrailScene } from './TrailScene';
+import { rotateScreenVector } from './TrailCamera';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+
+const LABEL_WIDTH = 128;
+/** A marker that is closer than this to a labelled one has no label. */
+const MINIMUM_LABEL_SPACING_DP = 56;
+
+interface AnchorProps extends PropsWithChildren {
+  readonly position: PlaneVector;
+  readonly control: TrailCameraControl;
+}
+
+/** Keeps `children` upright and centred on `position`. */
+function Anchor({ position: { eastM, northM }, control, children }: AnchorProps): ReactElement {
+  const { liveCamera, upBearingDeg } = control;
+  const livePosition = useSharedValue({ eastM, northM });
+  useEffect(
+    () => livePosition.set(withTiming({ eastM, northM }, MOVE_TIMING)),
+    [eastM, livePosition, northM],
+  );
+  const style = useAnimatedStyle(() => {
+    const camera = liveCamera.get();
+    const { x, y } = rotateScreenVector(
+      (livePosition.get().eastM - camera.eastM) * camera.dpPerM,
+      (camera.northM - livePosition.get().northM) * camera.dpPerM,
+      -upBearingDeg.get(),
+    );
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  return <Animated.View style={[styles.anchor, style]}>{children}</Animated.View>;
+}
+
+function selectLabelledMarkers(markers: readonly TrailMarker[], dpPerM: number): TrailMarker[] {
+  const labelledMarkers = markers.filter(({ state }) => state === 'next');
+  for (const marker of markers) {
+    const hasRoom = labelledMarkers.every(
+      ({ position }) =>
+        computePlaneDistanceM(position, marker.position) * dpPerM >= MINIMUM_LABEL_SPACING_DP,
+    );
+    if (hasRoom) {
+      labelledMarkers.push(marker);
+    }
+  }
+  return labelledMarkers;
+}
+
+interface GridMarkersProps {
+  readonly scene: TrailScene;
+  readonly control: TrailCameraControl;
+  readonly headingDeg: SharedValue<number> | null;
+}
+
+export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { upBearingDeg, settledCamera } = control;
+  const screenHeadingDeg = useDerivedValue(() => (headingDeg?.get() ?? 0) - upBearingDeg.get());
+  const labelledMarkers = selectLabelledMarkers(scene.markers, settledCamera.dpPerM);
+  return (
+    <>
+      {scene.markers.map((marker) => (
+        <Anchor key={marker.id} position={marker.position} control={control}>
+          <MarkerBadge symbol={marker.symbol} state={marker.state} />
+          {labelledMarkers.includes(marker) && (
+            <View style={styles.labelFrame}>
+              <AppText
+                variant="labelLarge"
+                color={MARKER_NAME_COLORS[marker.state]}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={[styles.label, { backgroundColor: `${colors.background}D0` }]}
+              >
+                {marker.name}
+              </AppText>
+            </View>
+          )}
+        </Anchor>
+      ))}
+      {scene.userPosition && (
+        <Anchor position={scene.userPosition} control={control}>
+          <HeadingMarker headingDeg={headingDeg && screenHeadingDeg} />
+        </Anchor>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', alignItems: 'center' },
+  labelFrame: {
+    position: 'absolute',
+    top: MARKER_SIZE + 6,
+    width: LABEL_WIDTH,
+    alignItems: 'center',
+  },
+  label: { maxWidth: LABEL_WIDTH, paddingHorizontal: 5, borderRadius: 6, overflow: 'hidden' },
+});

@@ -1,0 +1,48 @@
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { RADII } from '../../../ui/theme/metrics';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { TrailCameraControl } from './useTrailCamera';
+import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import Svg, { Path } from 'react-native-svg';
+
+const SIZE = 48;
+const POINTER_PATH = 'M0 -20L4.5 -12H-4.5Z';
+
+export function NorthIndicator({
+  upBearingDeg,
+}: Pick<TrailCameraControl, 'upBearingDeg'>): ReactElement {
+  const { colors } = useAppTheme();
+  const { t } = useLocalization();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-upBearingDeg.get()}deg` }],
+  }));
+  return (
+    <Card aria-hidden style={styles.disc}>
+      <Animated.View style={[styles.pointer, rotationStyle]}>
+        <Svg width={SIZE} height={SIZE} viewBox={createCenteredViewBox(SIZE)}>
+          <Path d={POINTER_PATH} fill={colors.primary} />
+        </Svg>
+      </Animated.View>
+      <AppText variant="labelLarge" weight={600} allowFontScaling={false}>
+        {t('units.cardinals.north')}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: SIZE,
+    height: SIZE,
+    borderRadius: RADII.full,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pointer: { position: 'absolute' },
+});

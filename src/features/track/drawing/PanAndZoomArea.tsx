@@ -1,0 +1,65 @@
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TrailCameraControl } from './useTrailCamera';
+import { rotateScreenVector, scaleCamera } from './TrailCamera';
+import { scheduleOnRN } from 'react-native-worklets';
+
+interface PanAndZoomAreaProps extends PropsWithChildren {
+  readonly control: TrailCameraControl;
+  /** Describes `children` to a screen reader. */
+  readonly label: string;
+}
+
+export function PanAndZoomArea({ control, label, children }: PanAndZoomAreaProps): ReactElement {
+  const { liveCamera, upBearingDeg, settleCamera } = control;
+
+  function reportCamera(): void {
+    'worklet';
+    scheduleOnRN(settleCamera, liveCamera.get());
+  }
+
+  const panGesture = usePanGesture({
+    averageTouches: true,
+    onActivate: reportCamera,
+    onDeactivate: reportCamera,
+    onUpdate: ({ changeX, changeY }) => {
+      'worklet';
+      const { eastM, northM, dpPerM } = liveCamera.get();
+      const { x, y } = rotateScreenVector(changeX, changeY, upBearingDeg.get());
+      liveCamera.set({ eastM: eastM - x / dpPerM, northM: northM + y / dpPerM, dpPerM });
+    },
+  });
+  const pinchGesture = usePinchGesture({
+    onActivate: reportCamera,
+    onDeactivate: reportCamera,
+    onUpdate: ({ scaleChange }) => {
+      'worklet';
+      liveCamera.set(scaleCamera(liveCamera.get(), scaleChange));
+    },
+  });
+  const gesture = useSimultaneousGestures(panGesture, pinchGesture);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View accessible role="img" aria-label={label} style={StyleSheet.absoluteFill}>
+        <View style={styles.content}>{children}</View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    pointerEvents: 'none',
+  },
+});

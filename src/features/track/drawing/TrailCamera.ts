@@ -1,0 +1,71 @@
+import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
+import {
+  type PlaneVector,
+  addPlaneVectors,
+  subtractPlaneVectors,
+} from '../../../core/dead-reckoning/planeVector';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { clampToRange } from '../../../core/math/clampToRange';
+import { toRadians } from '../../../core/math/angles';
+
+/** The centre of the view in the trail frame, and its scale. */
+export interface TrailCamera extends PlaneVector {
+  readonly dpPerM: number;
+}
+
+const MINIMUM_DP_PER_M = 1e-5;
+const MAXIMUM_DP_PER_M = 64;
+/** Shows about 50 m across a phone. */
+const DEFAULT_DP_PER_M = 8;
+/** Room for the controls and the marker labels, on each side. */
+const FIT_PADDING = { horizontal: 80, vertical: 64 };
+const MINIMUM_FIT_SIZE = 64;
+/** The scale changes in steps, so that the drawing does not shrink a little with each footstep. */
+const SCALE_STEPS_PER_DOUBLING = 4;
+
+export function scaleCamera(camera: TrailCamera, factor: number): TrailCamera {
+  'worklet';
+  return {
+    ...camera,
+    dpPerM: clampToRange(camera.dpPerM * factor, MINIMUM_DP_PER_M, MAXIMUM_DP_PER_M),
+  };
+}
+
+export function fitTrailCamera({ southWest, northEast }: PlaneBounds, size: ViewSize): TrailCamera {
+  const extent = subtractPlaneVectors(northEast, southWest);
+  const dpPerM = Math.min(
+    DEFAULT_DP_PER_M,
+    Math.max(MINIMUM_FIT_SIZE, size.width - 2 * FIT_PADDING.horizontal) / extent.eastM,
+    Math.max(MINIMUM_FIT_SIZE, size.height - 2 * FIT_PADDING.vertical) / extent.northM,
+  );
+  const scaleStep = Math.floor(Math.log2(dpPerM) * SCALE_STEPS_PER_DOUBLING);
+  return {
+    ...addPlaneVectors(southWest, extent, 0.5),
+    dpPerM: 2 ** (scaleStep / SCALE_STEPS_PER_DOUBLING),
+  };
+}
+
+export function createSquareBounds(center: PlaneVector, halfSideM: number): PlaneBounds {
+  const offset = { eastM: halfSideM, northM: halfSideM };
+  return {
+    southWest: subtractPlaneVectors(center, offset),
+    northEast: addPlaneVectors(center, offset),
+  };
+}
+
+/** Covers the view at any rotation and after one drag across it. */
+export function computeDrawnBounds(camera: TrailCamera, size: ViewSize): PlaneBounds {
+  return createSquareBounds(camera, (1.5 * Math.hypot(size.width, size.height)) / camera.dpPerM);
+}
+
+/** Rotates a vector whose y axis points down. */
+export function rotateScreenVector(
+  x: number,
+  y: number,
+  clockwiseDeg: number,
+): { x: number; y: number } {
+  'worklet';
+  const sine = Math.sin(toRadians(clockwiseDeg));
+  const cosine = Math.cos(toRadians(clockwiseDeg));
+  return { x: x * cosine - y * sine, y: x * sine + y * cosine };
+}

@@ -1,0 +1,196 @@
+import {
+  CURRENT_LEG_WIDTH_DP,
+  LATER_LEGS_WIDTH_DP,
+  LINE_STYLES,
+  LINE_STYLE_NAMES,
+  MUTED_LINE_STYLE,
+} from './lineStyles';
+import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/TrailPoint';
+import type { Palette } from '../../../ui/theme/colors';
+import type { ReactElement } from 'react';
+import type { RouteParts, TrailScene } from './TrailScene';
+import { StyleSheet } from 'react-native';
+import type { TrailCameraControl } from './useTrailCamera';
+import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { computeDrawnBounds } from './TrailCamera';
+import {
+  createChevronPath,
+  createErrorBandPath,
+  createGridPath,
+  createLinePath,
+} from './trailPaths';
+import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
+import { toRadians } from '../../../core/math/angles';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useDerivedValue } from 'react-native-reanimated';
+import {
+  Canvas,
+  DashPathEffect,
+  Group,
+  LinearGradient,
+  Path,
+  Rect,
+} from '@shopify/react-native-skia';
+
+const TOLERANCE_DP = 0.75;
+const ERROR_BAND_OPACITY = 0.11;
+const CHEVRON_SPACING_DP = 36;
+const CHEVRON_WING_DP = 5;
+const FADE_HEIGHT_DP = 20;
+
+interface StrokeProps {
+  readonly path: string;
+  readonly color: string;
+  readonly dpPerM: number;
+  readonly widthDp: number;
+  readonly dashDp?: readonly number[] | null;
+  readonly opacity?: number;
+}
+
+function Stroke({ path, color, dpPerM, widthDp, dashDp, opacity }: StrokeProps): ReactElement {
+  return (
+    <Path
+      path={path}
+      color={color}
+      opacity={opacity}
+      style="stroke"
+      strokeCap="round"
+      strokeJoin="round"
+      strokeWidth={widthDp / dpPerM}
+    >
+      {dashDp && <DashPathEffect intervals={dashDp.map((lengthDp) => lengthDp / dpPerM)} />}
+    </Path>
+  );
+}
+
+/** React context does not reach the children of a `Canvas`, so they receive the colours. */
+interface LayerProps {
+  readonly polylines: readonly TrailPolyline[];
+  readonly colors: Palette;
+  readonly dpPerM: number;
+}
+
+function selectPoints(
+  polylines: readonly TrailPolyline[],
+  styles: readonly TrailPolyline['style'][],
+): TrailPoint[][] {
+  return polylines.filter(({ style }) => styles.includes(style)).map(({ points }) => points);
+}
+
+function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
+  const bandPath = createErrorBandPath(selectPoints(polylines, POSITION_SOURCES));
+  return (
+    <>
+      <Path path={bandPath} color={colors.primary} opacity={ERROR_BAND_OPACITY} />
+      {LINE_STYLE_NAMES.map((name) => (
+        <Stroke
+          key={name}
+          {...LINE_STYLES[name]}
+          path={createLinePath(selectPoints(polylines, [name]))}
+          color={colors[LINE_STYLES[name].color]}
+          dpPerM={dpPerM}
+        />
+      ))}
+    </>
+  );
+}
+
+function RouteLayer({
+  polylines,
+  colors,
+  dpPerM,
+  route,
+}: LayerProps & { readonly route: RouteParts }): ReactElement {
+  const [currentLeg, laterLegs] = [route.currentLeg, route.laterLegs].map((parts) =>
+    parts.map((points) => simplifyPolyline(points, TOLERANCE_DP / dpPerM)),
+  );
+  const chevronPath = currentLeg
+    .map((points) =>
+      createChevronPath(points, CHEVRON_SPACING_DP / dpPerM, CHEVRON_WING_DP / dpPerM),
+    )
+    .join('');
+  const strokes = [
+    { ...MUTED_LINE_STYLE, path: createLinePath(selectPoints(polylines, POSITION_SOURCES)) },
+    { ...LINE_STYLES.gap, path: createLinePath(selectPoints(polylines, ['gap'])) },
+    { color: 'background', widthDp: 2 * LATER_LEGS_WIDTH_DP, path: createLinePath(laterLegs) },
+    { color: 'onSurface', widthDp: LATER_LEGS_WIDTH_DP, path: createLinePath(laterLegs) },
+    { color: 'primary', widthDp: CURRENT_LEG_WIDTH_DP, path: createLinePath(currentLeg) },
+    { color: 'onPrimary', widthDp: 1.75, path: chevronPath },
+  ] as const;
+  return (
+    <>
+      <Path
+        path={createErrorBandPath(currentLeg)}
+        color={colors.primary}
+        opacity={ERROR_BAND_OPACITY}
+      />
+      {strokes.map((stroke, index) => (
+        <Stroke key={index} {...stroke} color={colors[stroke.color]} dpPerM={dpPerM} />
+      ))}
+    </>
+  );
+}
+
+interface TrailCanvasProps {
+  readonly scene: TrailScene;
+  readonly size: ViewSize;
+  readonly control: TrailCameraControl;
+  readonly gridSpacingM: number;
+}
+
+/** The paths are built for the settled camera. Gestures and the heading only transform them. */
+export function TrailCanvas({
+  scene,
+  size,
+  control,
+  gridSpacingM,
+}: TrailCanvasProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { liveCamera, settledCamera, upBearingDeg } = control;
+  const { width, height } = size;
+  const { dpPerM } = settledCamera;
+  const bounds = computeDrawnBounds(settledCamera, size);
+  const layer = {
+    colors,
+    dpPerM,
+    polylines: scene.simplifier.getPolylines(TOLERANCE_DP / dpPerM, bounds),
+  };
+  const gridStroke = { color: colors.outlineVariant, widthDp: 1, dpPerM };
+  const transparentBackground = `${colors.background}00`;
+  const transform = useDerivedValue(() => [
+    { translateX: width / 2 },
+    { translateY: height / 2 },
+    { rotate: -toRadians(upBearingDeg.get()) },
+    { scale: liveCamera.get().dpPerM },
+    { translateX: -liveCamera.get().eastM },
+    { translateY: liveCamera.get().northM },
+  ]);
+
+  return (
+    <Canvas style={StyleSheet.absoluteFill}>
+      <Group transform={transform}>
+        <Stroke {...gridStroke} path={createGridPath(bounds, gridSpacingM / 2)} opacity={0.35} />
+        <Stroke {...gridStroke} path={createGridPath(bounds, gridSpacingM)} opacity={0.7} />
+        {scene.route === null ? (
+          <TrailLayer {...layer} />
+        ) : (
+          <RouteLayer {...layer} route={scene.route} />
+        )}
+      </Group>
+      <Rect x={0} y={0} width={width} height={height}>
+        <LinearGradient
+          start={{ x: 0, y: 0 }}
+          end={{ x: 0, y: height }}
+          colors={[
+            colors.background,
+            transparentBackground,
+            transparentBackground,
+            colors.background,
+          ]}
+          positions={[0, FADE_HEIGHT_DP / height, 1 - FADE_HEIGHT_DP / height, 1]}
+        />
+      </Rect>
+    </Canvas>
+  );
+}

@@ -1,0 +1,126 @@
+import { FloorRail } from './FloorRail';
+import { GridMarkers } from './GridMarkers';
+import { MapButton } from '../../../ui/map/MapControls';
+import { NorthIndicator } from './NorthIndicator';
+import { PanAndZoomArea } from './PanAndZoomArea';
+import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
+import type { ReactElement } from 'react';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { ScaleBar } from '../../../ui/map/MapLegend';
+import type { SharedValue } from 'react-native-reanimated';
+import { StyleSheet, View } from 'react-native';
+import { TrailCanvas } from './TrailCanvas';
+import type { TrailScene } from './TrailScene';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
+import { computeScaleBar } from '../../../core/map/scaleBar';
+import { createSquareBounds, fitTrailCamera } from './TrailCamera';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useTrailCamera } from './useTrailCamera';
+import { useViewSize } from '../../../ui/hooks/useViewSize';
+
+const MAXIMUM_SCALE_BAR_WIDTH = 88;
+/** A lower view has room for the current floor only. */
+const MINIMUM_FULL_RAIL_HEIGHT = 290;
+/** The heading-up view shows at least this far around the user. */
+const GUIDANCE_RADIUS_M = 12;
+
+export interface TrailGridProps {
+  readonly scene: TrailScene;
+  /** In the trail frame. */
+  readonly headingDeg: SharedValue<number> | null;
+  readonly floorChange: number | null;
+}
+
+function computeFollowedBounds({ route, simplifier, userPosition }: TrailScene): PlaneBounds {
+  if (route === null || userPosition === null) {
+    return simplifier.getBounds();
+  }
+  const routeDistanceM = computePlaneDistanceM(
+    userPosition,
+    route.currentLeg.at(0)?.at(0) ?? userPosition,
+  );
+  return createSquareBounds(userPosition, Math.max(GUIDANCE_RADIUS_M, routeDistanceM));
+}
+
+function SizedGrid({
+  scene,
+  headingDeg,
+  floorChange,
+  size,
+}: TrailGridProps & { readonly size: ViewSize }): ReactElement {
+  const { t, formatter, units } = useLocalization();
+  const control = useTrailCamera(
+    fitTrailCamera(computeFollowedBounds(scene), size),
+    scene.route && headingDeg,
+  );
+  const metresPerDp = 1 / control.settledCamera.dpPerM;
+  const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);
+  const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
+  const isLow = size.height < MINIMUM_FULL_RAIL_HEIGHT;
+  return (
+    <>
+      <PanAndZoomArea control={control} label={t('track.drawing', { distance })}>
+        <TrailCanvas
+          scene={scene}
+          size={size}
+          control={control}
+          gridSpacingM={scaleBar.widthDp * metresPerDp}
+        />
+        <GridMarkers scene={scene} control={control} headingDeg={headingDeg} />
+      </PanAndZoomArea>
+      <View style={styles.instruments}>
+        {!(isLow && floorChange !== null) && <NorthIndicator upBearingDeg={control.upBearingDeg} />}
+        {floorChange !== null && <FloorRail floorChange={floorChange} isCompact={isLow} />}
+      </View>
+      <View style={styles.controls}>
+        <View style={styles.scale}>
+          <ScaleBar layout={scaleBar} />
+        </View>
+        {!control.isFollowing && (
+          <>
+            <MapButton
+              icon="crosshairs-gps"
+              label={t('map.controls.recenter')}
+              onPress={control.resumeFollowing}
+            />
+            <MapButton
+              icon="minus"
+              label={t('map.controls.zoomOut')}
+              onPress={() => control.changeScale(0.5)}
+            />
+          </>
+        )}
+        <MapButton
+          icon={control.isFollowing ? 'magnify-plus-outline' : 'plus'}
+          label={t('map.controls.zoomIn')}
+          onPress={() => control.changeScale(2)}
+        />
+      </View>
+    </>
+  );
+}
+
+/** The trail on a grid. It is north-up, or heading-up while the scene has a route. */
+export function TrailGrid(props: TrailGridProps): ReactElement {
+  const [size, handleLayout] = useViewSize();
+  return (
+    <View onLayout={handleLayout} style={StyleSheet.absoluteFill}>
+      {size && <SizedGrid {...props} size={size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  instruments: { position: 'absolute', top: 8, end: SCREEN_MARGIN, gap: 12 },
+  controls: {
+    position: 'absolute',
+    bottom: 8,
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+    flexDirection: 'row',
+    gap: 8,
+    pointerEvents: 'box-none',
+  },
+  scale: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', pointerEvents: 'none' },
+});

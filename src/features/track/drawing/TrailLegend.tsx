@@ -1,0 +1,68 @@
+import { AppText } from '../../../ui/components/AppText';
+import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
+import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TrailScene } from './TrailScene';
+import { isSamePosition } from '../../../core/track/elevators';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import Svg, { Line } from 'react-native-svg';
+
+const SAMPLE_SCALE = 0.7;
+/** Coarse enough to be cheap. Simplification keeps every change of line style. */
+const STYLE_SCAN_TOLERANCE_M = 1000;
+
+export function TrailLegend({ simplifier }: Pick<TrailScene, 'simplifier'>): ReactElement {
+  const { colors } = useAppTheme();
+  const { t } = useLocalization();
+  const hasVisibleGap = simplifier
+    .getPolylines(STYLE_SCAN_TOLERANCE_M)
+    .some(
+      ({ style, points }) =>
+        style === 'gap' && !isSamePosition(points[0], points[points.length - 1]),
+    );
+  return (
+    <View aria-hidden style={styles.legend}>
+      {(hasVisibleGap ? LINE_STYLE_NAMES : POSITION_SOURCES).map((name) => {
+        const { color, widthDp, dashDp } = LINE_STYLES[name];
+        return (
+          <View key={name} style={styles.entry}>
+            <Svg width={24} height={4}>
+              <Line
+                x1={2}
+                y1={2}
+                x2={22}
+                y2={2}
+                stroke={colors[color]}
+                strokeLinecap="round"
+                strokeWidth={widthDp * SAMPLE_SCALE}
+                strokeDasharray={dashDp?.map((lengthDp) => lengthDp * SAMPLE_SCALE)}
+              />
+            </Svg>
+            <AppText
+              variant="labelMedium"
+              weight={400}
+              color="onSurfaceVariant"
+              maxFontSizeMultiplier={1.3}
+            >
+              {t(`track.legend.${name}`)}
+            </AppText>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: 8,
+    paddingTop: 4,
+    paddingBottom: 12,
+  },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,76 @@
+import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import type { ColorToken } from '../../../ui/theme/colors';
+import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
+import { GuidanceDisc, getFilledDiscContentColor } from '../../../ui/guidance/GuidanceDisc';
+import { Icon, type IconName } from '../../../ui/components/Icon';
+import type { Maneuver } from '../../../runtime/track/guidance/TrailGuidance';
+import type { ReactElement } from 'react';
+import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useWindowDimensions } from 'react-native';
+
+const DISC_SIZE = 88;
+const COMPACT_DISC_SIZE = 64;
+const MINIMUM_REGULAR_WINDOW_WIDTH = 360;
+const ARROW_FRACTION = 0.72;
+
+/** Returns the icon that replaces the arrow while there is no direction to walk in. */
+function selectSymbol(maneuver: Maneuver): IconName | null {
+  if (maneuver.kind === 'change_floor' && maneuver.distanceM === 0) {
+    return maneuver.floorCount > 0 ? 'stairs-up' : 'stairs-down';
+  }
+  return maneuver.kind === 'arrive' ? 'check-bold' : null;
+}
+
+function TurnArrow({
+  track,
+  size,
+  color,
+}: {
+  readonly track: ActiveTrack;
+  readonly size: number;
+  readonly color: ColorToken;
+}): ReactElement {
+  const { guidance } = useRuntime().track;
+  const [turnDeg, setTurn] = useAnimatedAngle();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${turnDeg.get()}deg` }],
+  }));
+  useLiveListener(track.headingDeg, (headingDeg) => {
+    const bearingDeg = guidance.getValue()?.bearingDeg;
+    if (headingDeg !== null && bearingDeg !== undefined) {
+      setTurn(bearingDeg - headingDeg);
+    }
+  });
+  return (
+    <Animated.View testID="trail-arrow" style={rotationStyle}>
+      <GuidanceArrow size={size} color={color} />
+    </Animated.View>
+  );
+}
+
+export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
+  const theme = useAppTheme();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
+  const { symbol, isOnCourse } = useLiveReading(useRuntime().track.guidance, (guidance) => ({
+    symbol: guidance && selectSymbol(guidance.maneuver),
+    isOnCourse: guidance?.isOnCourse ?? false,
+  }));
+  const size = isLargeText || width < MINIMUM_REGULAR_WINDOW_WIDTH ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const isFilled = isOnCourse || symbol !== null;
+  const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';
+  return (
+    <GuidanceDisc size={size} isFilled={isFilled}>
+      {symbol === null ? (
+        <TurnArrow track={track} size={size * ARROW_FRACTION} color={color} />
+      ) : (
+        <Icon name={symbol} size={size / 2} color={color} />
+      )}
+    </GuidanceDisc>
+  );
+}

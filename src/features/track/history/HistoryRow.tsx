@@ -1,0 +1,65 @@
+import { AppText } from '../../../ui/components/AppText';
+import { ListRow } from '../../../ui/components/ListRow';
+import { RADII } from '../../../ui/theme/metrics';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TrackSession } from '../../../store/tracks';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+const THUMBNAIL_SIZE = 56;
+const THUMBNAIL_PADDING = 11;
+const GRID_PATH = 'M14 0V56M28 0V56M42 0V56M0 14H56M0 28H56M0 42H56';
+
+function scaleCoordinate(fraction: number): number {
+  return THUMBNAIL_PADDING + fraction * (THUMBNAIL_SIZE - 2 * THUMBNAIL_PADDING);
+}
+
+function TrackThumbnail({ thumbnail }: Pick<TrackSession, 'thumbnail'>): ReactElement {
+  const { colors } = useAppTheme();
+  const polylines = thumbnail.map((points) => points.map((point) => point.map(scaleCoordinate)));
+  const start = polylines.at(0)?.at(0);
+  return (
+    <View aria-hidden style={[styles.thumbnail, { backgroundColor: colors.background }]}>
+      <Svg width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE}>
+        <Path d={GRID_PATH} stroke={colors.outlineVariant} strokeOpacity={0.6} />
+        <Path
+          d={polylines.map((points) => `M${points.join('L')}`).join('')}
+          fill="none"
+          stroke={colors.primary}
+          strokeWidth={2}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+        {start && <Circle cx={start[0]} cy={start[1]} r={3} fill={colors.onSurface} />}
+      </Svg>
+    </View>
+  );
+}
+
+export function HistoryRow({ session }: { readonly session: TrackSession }): ReactElement {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  const time = formatter.formatDayAndTime(Date.parse(session.startedAt));
+  const distance = formatter.formatDistance(session.distanceM);
+  const duration = formatter.formatDuration(session.durationMs);
+  return (
+    <ListRow
+      hasChevron
+      stacksTrailing
+      maximumLineCount={2}
+      leading={<TrackThumbnail thumbnail={session.thumbnail} />}
+      title={session.name}
+      subtitle={`${formatter.formatDay(Date.parse(session.startedAt))} · ${session.isImported ? t('track.history.imported') : duration.text}`}
+      trailing={<AppText variant="titleMedium">{distance.text}</AppText>}
+      aria-label={`${session.name}, ${distance.spokenText}, ${time}`}
+      onPress={() => navigation.navigate('TrackDetail', { sessionId: session.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { marginVertical: 14, borderRadius: RADII.field, overflow: 'hidden' },
+});

@@ -1,0 +1,75 @@
+import { Banner } from '../../../ui/components/Banner';
+import { type LoadedTrack, loadTrack } from '../../../runtime/track/loadTrack';
+import { type ReactElement, useEffect, useState } from 'react';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { StyleSheet, View } from 'react-native';
+import type { TrailScene } from '../drawing/TrailScene';
+import { TrailView } from '../drawing/TrailView';
+import { getErrorMessage } from '../../../core/errors/getErrorMessage';
+import { listFinishedMarkers } from '../drawing/listMarkers';
+import { useCheckpoints } from '../CheckpointList';
+import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+type LoadResult = { readonly track: LoadedTrack } | { readonly cause: string };
+
+function LoadedTrail({
+  track: { session, trail, simplifier },
+}: {
+  readonly track: LoadedTrack;
+}): ReactElement {
+  const localization = useLocalization();
+  const checkpoints = useCheckpoints(session.id);
+  const scene: TrailScene = {
+    simplifier,
+    state: session.estimatorState,
+    markers: listFinishedMarkers({ trail, checkpoints, localization }),
+    userPosition: null,
+    route: null,
+  };
+  return <TrailView scene={scene} headingDeg={null} floorChange={null} />;
+}
+
+/** Loads and draws the points of a finished track. */
+export function SavedTrail({ sessionId }: { readonly sessionId: string }): ReactElement {
+  const runtime = useRuntime();
+  const { t } = useLocalization();
+  const isSlow = useHasLoadingDelayElapsed();
+  const [result, setResult] = useState<LoadResult | null>(null);
+  const isLoading = result === null;
+
+  useEffect(() => {
+    if (!isLoading) {
+      return undefined;
+    }
+    const controller = new AbortController();
+    loadTrack(runtime, sessionId, controller.signal).then(
+      (track) => setResult({ track }),
+      (error) => controller.signal.aborted || setResult({ cause: getErrorMessage(error) }),
+    );
+    return () => controller.abort();
+  }, [isLoading, runtime, sessionId]);
+
+  if (result !== null && 'track' in result) {
+    return <LoadedTrail track={result.track} />;
+  }
+  return (
+    <View style={styles.placeholder}>
+      {isLoading && isSlow && <Banner icon="pending" title={t('track.opening')} />}
+      {!isLoading && (
+        <Banner
+          icon="alert-circle-outline"
+          tone="error"
+          title={t('track.history.unreadable')}
+          message={result.cause}
+          action={{ label: t('common.actions.retry'), onPress: () => setResult(null) }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  placeholder: { flex: 1, justifyContent: 'center', padding: SCREEN_MARGIN },
+});

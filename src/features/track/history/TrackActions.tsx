@@ -1,0 +1,82 @@
+import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import {
+  MAXIMUM_TRACK_NAME_LENGTH,
+  type TrackSession,
+  deleteTrack,
+  trackNameSchema,
+} from '../../../store/tracks';
+import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { type ReactElement, useState } from 'react';
+import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
+import { exportTrack } from '../../../runtime/track/exportTrack';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+export function TrackActions({ session }: { readonly session: TrackSession }): ReactElement {
+  const runtime = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const showFailure = useFailureToast();
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const { feedback, store } = runtime;
+
+  async function shareTrack(): Promise<void> {
+    if (!(await exportTrack(runtime, session.id))) {
+      feedback.showToast({ tone: 'warning', message: t('track.history.noCoordinates') });
+    }
+  }
+
+  function deleteAndLeave(): void {
+    navigation.goBack();
+    deleteTrack(store, session.id);
+  }
+
+  return (
+    <>
+      <OverflowMenu
+        actions={[
+          {
+            icon: 'pencil-outline',
+            label: t('common.actions.rename'),
+            onPress: () => setDialog('rename'),
+          },
+          {
+            icon: 'tray-arrow-up',
+            label: t('track.actions.export'),
+            onPress: () => void shareTrack().catch(showFailure),
+          },
+          {
+            icon: 'trash-can-outline',
+            label: t('common.actions.delete'),
+            isDestructive: true,
+            onPress: () => setDialog('delete'),
+          },
+        ]}
+      />
+      {dialog === 'rename' && (
+        <TextPromptDialog
+          title={t('track.history.renameTitle')}
+          label={t('common.name')}
+          initialText={session.name}
+          schema={trackNameSchema}
+          characterLimit={MAXIMUM_TRACK_NAME_LENGTH}
+          onSubmit={(name) => store.tracks.updateEntity(session.id, { name })}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          isDestructive
+          icon="trash-can-outline"
+          title={t('track.history.deleteTitle', { name: session.name })}
+          message={t('track.history.deleteMessage')}
+          confirmLabel={t('common.actions.delete')}
+          onConfirm={deleteAndLeave}
+          onDismiss={() => setDialog(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import type { Action } from '../../../ui/components/Action';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { AppText } from '../../../ui/components/AppText';
+import { BackdropControl, FloorHeightRow } from '../trackOptions';
+import { Banner } from '../../../ui/components/Banner';
+import { Button } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Card } from '../../../ui/components/Card';
+import { CheckpointList } from '../CheckpointList';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import type { ReactElement } from 'react';
+import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { SavedTrail } from './SavedTrail';
+import { Screen } from '../../../ui/layout/Screen';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
+import { TrackActions } from './TrackActions';
+import { TrackReadings } from '../TrackReadings';
+import type { TrackSession } from '../../../store/tracks';
+import { useEntity } from '../../../ui/hooks/useEntity';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useTrackPhase } from '../useTrackPhase';
+
+const DRAWING_HEIGHT_FRACTION = 0.46;
+
+function GuidanceButtons({ session }: { readonly session: TrackSession }): ReactElement {
+  const { track } = useRuntime();
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const phase = useTrackPhase();
+  if (phase !== 'inactive') {
+    return <Banner icon="record-circle-outline" title={t('track.history.busy')} />;
+  }
+
+  function followTrack(direction: RouteDirection): void {
+    track.followTrack(session.id, direction);
+    navigation.popTo('Tabs', { screen: 'Track' });
+  }
+
+  const forward: Action = {
+    icon: 'navigation-variant-outline',
+    label: t('track.actions.follow'),
+    onPress: () => followTrack('to_end'),
+  };
+  const backward: Action = {
+    icon: 'arrow-u-left-top',
+    label: t(session.isImported ? 'track.actions.reverse' : 'track.actions.return'),
+    onPress: () => followTrack('to_start'),
+  };
+  return (
+    <ButtonRow>
+      <Button variant="tonal" {...(session.isImported ? backward : forward)} />
+      <Button {...(session.isImported ? forward : backward)} />
+    </ButtonRow>
+  );
+}
+
+export function TrackDetailScreen({ route }: StackScreenProps<'TrackDetail'>): ReactElement {
+  const { tracks } = useRuntime().store;
+  const { formatter } = useLocalization();
+  const { height } = useWindowDimensions();
+  const session = useEntity(tracks, route.params.sessionId);
+  if (session === undefined) {
+    return (
+      <Screen>
+        <AppBar />
+      </Screen>
+    );
+  }
+  const { id, estimatorState, durationMs } = session;
+  return (
+    <Screen footer={<GuidanceButtons session={session} />}>
+      <AppBar title={session.name}>
+        <TrackActions session={session} />
+      </AppBar>
+      <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
+        <View style={{ height: height * DRAWING_HEIGHT_FRACTION }}>
+          <SavedTrail sessionId={id} />
+        </View>
+        <View style={styles.details}>
+          <Card style={styles.summary}>
+            <AppText variant="titleMedium" style={styles.date}>
+              {formatter.formatDayAndTime(Date.parse(session.startedAt))}
+            </AppText>
+            <TrackReadings
+              distanceM={session.distanceM}
+              stepCount={session.isImported ? null : session.steps}
+              durationMs={durationMs > 0 ? durationMs : null}
+            />
+          </Card>
+          <BackdropControl hasCoordinates={estimatorState.origin !== null} />
+          <CheckpointList sessionId={id} />
+          {estimatorState.altimeter !== null && (
+            <ListGroup>
+              <FloorHeightRow
+                floorHeightM={estimatorState.floorHeightM}
+                onChange={(floorHeightM) =>
+                  tracks.updateEntity(id, { estimatorState: { ...estimatorState, floorHeightM } })
+                }
+              />
+            </ListGroup>
+          )}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8, gap: 12 },
+  summary: { paddingHorizontal: 8, paddingVertical: 14, gap: 8 },
+  date: { paddingHorizontal: 8 },
+});

@@ -1,0 +1,25 @@
+import { combineSubscriptions } from '../../core/state/EventStream';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { BaseRuntime } from '../BaseRuntime';
+import { runWhile } from './runWhile';
+
+/** Acquires a background hold, and keeps the display on while the system refuses that. */
+export function preventSuspension(
+  { background, services }: BaseRuntime,
+  state: 'recording' | 'returning',
+): Unsubscribe {
+  return combineSubscriptions(
+    background.acquireHold({
+      purpose: 'step_counting',
+      createNotification: ({ t }) => ({
+        title: t(`track.notification.${state}.title`),
+        text: t(`track.notification.${state}.text`),
+      }),
+    }),
+    runWhile(
+      background.status,
+      (status) => status === 'refused',
+      () => services.screenWakeLock.acquireLock(),
+    ),
+  );
+}

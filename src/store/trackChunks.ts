@@ -1,0 +1,45 @@
+// Trail points are outside TinyBase, so that the app starts without reading any of them.
+
+import type { TrailChunk } from '../core/track/trailCodec';
+import type { Database } from '../services/Database';
+import type { SqlitePersister } from './SqlitePersister';
+
+type StatementQueue = Pick<SqlitePersister, 'queueStatements'>;
+
+export function queueChunkWrites(
+  store: StatementQueue,
+  sessionId: string,
+  chunks: readonly TrailChunk[],
+): void {
+  store.queueStatements(
+    chunks.map(({ chunkIndex, bytes }) => ({
+      sql: 'INSERT OR REPLACE INTO trail_chunks (session_id, chunk_index, bytes) VALUES (?, ?, ?)',
+      parameters: [sessionId, chunkIndex, bytes],
+    })),
+  );
+}
+
+export function queueChunkCopy(store: StatementQueue, sourceId: string, copyId: string): void {
+  store.queueStatements([
+    {
+      sql: `INSERT INTO trail_chunks (session_id, chunk_index, bytes)
+        SELECT ?, chunk_index, bytes FROM trail_chunks WHERE session_id = ?`,
+      parameters: [copyId, sourceId],
+    },
+  ]);
+}
+
+export function queueChunkDeletion(store: StatementQueue, sessionId: string): void {
+  store.queueStatements([
+    { sql: 'DELETE FROM trail_chunks WHERE session_id = ?', parameters: [sessionId] },
+  ]);
+}
+
+/** The result omits queued writes, so call `flushChanges` first. */
+export function readChunks(database: Database, sessionId: string): Promise<TrailChunk[]> {
+  return database.executeQuery<TrailChunk>(
+    `SELECT chunk_index AS chunkIndex, bytes FROM trail_chunks
+      WHERE session_id = ? ORDER BY chunk_index`,
+    [sessionId],
+  );
+}

@@ -1,0 +1,153 @@
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import {
+  addNamedCheckpoint,
+  openTrackTab,
+  pressButton,
+  rideElevator,
+  startGuidance,
+  startRecording,
+  UNDERGROUND,
+  walkSteps,
+} from '../support/trackScreens';
+
+const ROUTE_GPX = `<gpx version="1.1"><rte><name>Quay</name>
+  <rtept lat="48.853" lon="2.3055"/><rtept lat="48.854" lon="2.3055"/></rte></gpx>`;
+
+/** Returns the arrow's angle from the top of the screen, in [0, 180]. */
+function readArrowAngleDeg(page) {
+  return page.getByTestId('trail-arrow').evaluate((arrow) => {
+    const { a, b } = new DOMMatrix(getComputedStyle(arrow).transform);
+    return Math.abs((Math.atan2(b, a) * 180) / Math.PI);
+  });
+}
+
+async function openSampleTrack(openApp) {
+  const phone = await openApp({ sampleData: ['tracks'], simulatorState: UNDERGROUND });
+  await openTrackTab(phone);
+  await phone.page.getByRole('button', { name: 'Market hall' }).click();
+  return phone;
+}
+
+async function selectMenuItem(phone, name) {
+  await pressButton(phone, 'common.actions.more');
+  await phone.page.getByRole('menuitem', { name }).click();
+}
+
+test('acceptance 7: Return points back about 15 m after 20 steps in airplane mode', async ({
+  openApp,
+}) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  await startRecording(phone);
+  await walkSteps(phone, 20, 0);
+  await pressButton(phone, 'track.checkpoint.add');
+  const guidance = await startGuidance(phone);
+
+  await expect(guidance).toHaveAccessibleName('Turn around. 15 metres to Start');
+  await expect.poll(() => readArrowAngleDeg(phone.page)).toBeGreaterThan(175);
+  await expectAccessible(phone.page);
+});
+
+test('leads back to the car through turns, an elevator and a reload', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  const { page, simulator } = phone;
+  await pressButton(phone, 'compass.mark.action');
+  await pressButton(phone, 'track.offer.action');
+  await simulator.advanceTime(4000);
+  await walkSteps(phone, 20, 0);
+  await walkSteps(phone, 20, 90);
+  await addNamedCheckpoint(phone, 'Lift');
+  await rideElevator(phone, 6);
+  await expect(page.getByRole('group', { name: 'Floors, 2 floors above the start' })).toBeVisible();
+
+  await page.reload();
+  await pressButton(phone, 'track.actions.resume');
+  await simulator.advanceTime(4000);
+  await walkSteps(phone, 20, 0);
+  await expect(page.getByRole('group', { name: 'Steps, 60' })).toBeVisible();
+  await expectAccessible(page);
+
+  const guidance = await startGuidance(phone);
+  await expect(guidance).toHaveAccessibleName(/1[45] metres to Lift/);
+  await walkSteps(phone, 20, 180);
+  await expect(guidance).toHaveAccessibleName(/^Go down 2 floors\./);
+  await rideElevator(phone, -6);
+  await walkSteps(phone, 8, 270);
+  await expect(guidance).toContainText(/Turn left in (8|9|10)\sm/);
+  await walkSteps(phone, 12, 270);
+  await walkSteps(phone, 20, 180);
+  await expect(guidance).toContainText('You’re here');
+  await pressButton(phone, 'common.actions.done');
+  await expect(page.getByRole('button', { name: 'Parked car' })).toBeVisible();
+});
+
+test('returns along a saved track once the position is confirmed', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  const guidance = await startGuidance(phone);
+  await expect(guidance).toHaveAccessibleName(/position is uncertain/);
+  await pressButton(phone, 'track.uncertain.action');
+  await phone.simulator.advanceTime(400);
+  await expect(guidance).toHaveAccessibleName(
+    /^Turn left in 7\d metres\. 158 metres to Flower stall$/,
+  );
+});
+
+test('counts floors with a floor height that has a decimal comma', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  const { page } = phone;
+  await startRecording(phone);
+  await rideElevator(phone, -9);
+  await pressButton(phone, 'track.options.title');
+  await page.getByRole('button', { name: 'Floor height' }).click();
+  await page.getByRole('textbox').fill('4,5');
+  await pressButton(phone, 'common.actions.save');
+  await expect(page.getByLabel('Floors, 2 floors below the start')).toBeAttached();
+});
+
+test('pans the drawing with a drag', async ({ openApp }) => {
+  const { page } = await openSampleTrack(openApp);
+  const label = page.getByRole('img', { name: 'Drawing of the trail' }).getByText('Entrance');
+  const { x, y } = await label.boundingBox();
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 100, y, { steps: 10 });
+  await page.mouse.up();
+  await expect.poll(async () => (await label.boundingBox()).x - x).toBeGreaterThan(60);
+});
+
+test('renames a saved track', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  await selectMenuItem(phone, 'Rename');
+  await phone.page.getByRole('textbox').fill('Fish market');
+  await pressButton(phone, 'common.actions.save');
+  await pressButton(phone, 'common.actions.back');
+  await expect(phone.page.getByRole('button', { name: 'Fish market' })).toBeVisible();
+  await expectAccessible(phone.page);
+});
+
+test('deletes a saved track after a confirmation', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  await selectMenuItem(phone, 'Delete');
+  await pressButton(phone, 'common.actions.delete');
+  await expect(phone.page.getByText('2 walks')).toBeVisible();
+});
+
+test('exports a saved track as GPX', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  await selectMenuItem(phone, 'Export as GPX');
+  const { name, bytes } = await phone.takeSharedFile();
+  expect(name).toBe('Market hall.gpx');
+  expect(new TextDecoder().decode(bytes).match(/<trkpt /g)).toHaveLength(641);
+});
+
+test('follows an imported route', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { ...UNDERGROUND, hasSatelliteSignal: true } });
+  await phone.queueFileToPick({ name: 'quay.gpx', bytes: new TextEncoder().encode(ROUTE_GPX) });
+  await openTrackTab(phone);
+  await pressButton(phone, 'track.history.import');
+  await pressButton(phone, 'targets.import.choose');
+  await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
+  await phone.page.getByRole('button', { name: 'Quay' }).click();
+  const guidance = await startGuidance(phone, 'track.actions.follow');
+  await expect(guidance).toHaveAccessibleName('Straight ahead. 111 metres to End');
+});

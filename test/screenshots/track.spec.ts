@@ -1,0 +1,119 @@
+import {
+  addNamedCheckpoint,
+  openTrackTab,
+  pressButton,
+  rideElevator,
+  startGuidance,
+  startRecording,
+  UNDERGROUND,
+  walkSteps,
+} from '../support/trackScreens';
+import { test } from './fixtures';
+
+const OUTDOORS = { ...UNDERGROUND, hasSatelliteSignal: true, fixAccuracyM: 2 };
+
+test('history', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['tracks'],
+    simulatorState: { ...OUTDOORS, trueHeadingDeg: 312 },
+  });
+  await openTrackTab(phone);
+  await captureScreen('ready');
+  await phone.page.getByRole('button', { name: 'Market hall' }).click();
+  await captureScreen('detail');
+  await phone.page.getByText(phone.t('track.options.map'), { exact: true }).click();
+  await phone.page.getByRole('img', { name: 'Entrance' }).scrollIntoViewIfNeeded();
+  await captureScreen('detail-map');
+  await pressButton(phone, 'common.actions.more');
+  await phone.page.getByRole('menuitem', { name: phone.t('common.actions.delete') }).click();
+  await captureScreen('delete');
+});
+
+test('recording and return', async ({ openApp, captureScreen }) => {
+  test.slow();
+  const phone = await openApp({ simulatorState: OUTDOORS });
+  await startRecording(phone);
+  await walkSteps(phone, 34, 0);
+  await walkSteps(phone, 20, 90);
+  await addNamedCheckpoint(phone, 'Entrance');
+  await phone.simulator.setState({ hasSatelliteSignal: false });
+  await walkSteps(phone, 14, 90);
+  await walkSteps(phone, 30, 0);
+  await walkSteps(phone, 12, 270);
+  await rideElevator(phone, -6);
+  await addNamedCheckpoint(phone, 'Stairs');
+  await walkSteps(phone, 12, 270);
+  await walkSteps(phone, 24, 0);
+  await walkSteps(phone, 26, 90);
+  await addNamedCheckpoint(phone, 'Pay machine');
+  await walkSteps(phone, 26, 90);
+  await walkSteps(phone, 30, 180);
+  await captureScreen('recording');
+  await pressButton(phone, 'track.actions.pause');
+  await captureScreen('paused');
+  await pressButton(phone, 'track.options.title');
+  await captureScreen('options');
+  await phone.page.keyboard.press('Escape');
+
+  await startGuidance(phone);
+  await captureScreen('return-start');
+  await walkSteps(phone, 30, 0);
+  await walkSteps(phone, 39, 270);
+  await captureScreen('returning');
+  await walkSteps(phone, 30, 0);
+  await captureScreen('off-trail');
+  await walkSteps(phone, 30, 180);
+  await walkSteps(phone, 13, 270);
+  await walkSteps(phone, 24, 180);
+  await walkSteps(phone, 12, 90);
+  await captureScreen('floor-change');
+  await rideElevator(phone, 6);
+  await walkSteps(phone, 12, 90);
+  await walkSteps(phone, 30, 180);
+  await walkSteps(phone, 34, 270);
+  await walkSteps(phone, 34, 180);
+  await captureScreen('arrived');
+});
+
+test('interruption', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  await pressButton(phone, 'compass.mark.action');
+  await captureScreen('mark-here-offer');
+  await pressButton(phone, 'track.offer.action');
+  await phone.simulator.advanceTime(4000);
+  await walkSteps(phone, 40, 0);
+  await phone.simulator.advanceTime(2000);
+  await phone.restartApp();
+  await captureScreen('resume-prompt');
+  await phone.page.keyboard.press('Escape');
+  await phone.simulator.skipTime(3_600_000);
+  await openTrackTab(phone);
+  await captureScreen('interrupted');
+  await startGuidance(phone);
+  await captureScreen('uncertain');
+});
+
+test('permissions and camera', async ({ openApp, captureScreen }) => {
+  const permissions = {
+    location: 'blocked',
+    activity: 'blocked',
+    notifications: 'blocked',
+    camera: 'granted',
+  };
+  const phone = await openApp({
+    simulatorState: { ...UNDERGROUND, pitchDeg: 50, usesArCore: true, permissions },
+  });
+  await openTrackTab(phone);
+  await captureScreen('empty');
+  await startRecording(phone);
+  await walkSteps(phone, 20, 30);
+  await captureScreen('denied');
+  await pressButton(phone, 'track.options.title');
+  await phone.page.getByRole('switch', { name: phone.t('track.camera.title') }).click();
+  await captureScreen('camera-notice');
+  await pressButton(phone, 'common.actions.continue');
+  await phone.page.getByText(phone.t('track.camera.searching')).waitFor();
+  await phone.page.waitForTimeout(300);
+  await phone.simulator.advanceTime(2000);
+  await captureScreen('camera');
+});
