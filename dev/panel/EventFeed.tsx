@@ -12,6 +12,8 @@ const PERMANENT_RESOURCES = [
   'database',
   'fileStorage',
   'locationSwitch',
+  'watchConnection',
+  'watchMessages',
 ];
 
 export function EventFeed({ simulator }: { simulator: Simulator }): ReactElement {

@@ -18,6 +18,7 @@ import type { SimulatorEvent, SimulatorEventType } from './SimulatorEvent';
 import { createHeadlessHost, type NamedFile, type SimulatorHost } from './SimulatorHost';
 import { DEFAULT_SIMULATOR_STATE, type SimulatorState } from './SimulatorState';
 import type { Attitude } from './state/motionState';
+import { SimulatedWatch } from './watch/SimulatedWatch';
 
 /** Not 0, so that code which mistakes a timestamp for a duration fails its tests. */
 const DEFAULT_MONOTONIC_TIME_MS = 1_000_000;
@@ -42,6 +43,7 @@ export class Simulator {
   readonly gnssReplay = new GnssReplay();
   readonly resources = new AppResources();
   readonly seed: number;
+  readonly watch: SimulatedWatch;
   /** The next file pickers return these, first to last, in place of asking the host. */
   readonly filesToPick: NamedFile[] = [];
   readonly sharedFiles: NamedFile[] = [];
@@ -61,6 +63,7 @@ export class Simulator {
     );
     // The first listener, so every fake reads the state of the current tick.
     this.clock.subscribeToTicks(() => this.advanceTick());
+    this.watch = new SimulatedWatch(this);
   }
 
   getState(): SimulatorState {

@@ -10,7 +10,9 @@ export type SimulatorEventType =
   | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.
   | 'satelliteRequest' // The outcome.
-  | 'settingsOpened' // `app` or `location`.
+  | 'settingsOpened' // `app`, `location`, `nfc` or `wifi`.
+  | 'watchHaptic' // The pattern.
+  | 'watchOpened' // `app` or `storeListing`.
   | 'sharedFile' // The file name.
   | 'sharedText'; // The text.
 

@@ -10,6 +10,7 @@ import { DEFAULT_PERMISSION_STATE } from './state/permissionState';
 import { DEFAULT_SKY_STATE } from './state/skyState';
 import { DEFAULT_TARGET_SOURCE_STATE } from './state/targetSourceState';
 import { DEFAULT_TRACK_STATE } from './state/trackState';
+import { DEFAULT_WATCH_STATE } from './state/watchState';
 
 /** One entry per file of `state/`. Keys are unique across files, and values are JSON. */
 export const DEFAULT_SIMULATOR_STATE = {
@@ -25,6 +26,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_SKY_STATE,
   ...DEFAULT_TARGET_SOURCE_STATE,
   ...DEFAULT_TRACK_STATE,
+  ...DEFAULT_WATCH_STATE,
 };
 
 export type SimulatorState = Readonly<typeof DEFAULT_SIMULATOR_STATE>;

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { estimateWalkingTimeMs } from '../../core/guidance/walkingTime';
+import type { Leg } from '../../runtime/position/computeLeg';
 import { Card } from '../../ui/components/Card';
 import { Reading } from '../../ui/components/Reading';
-import type { Leg } from '../../ui/guidance/Guidance';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 

@@ -11,7 +11,7 @@ import { isLocationOff, type PositionState } from '../position/PositionState';
 const VEHICLE_ENTRY_SPEED_MPS = 5.5;
 const VEHICLE_EXIT_SPEED_MPS = 3;
 /** Without a magnetometer the course is the only direction, so it is used from walking speed. */
-const WALKING_SPEED_MPS = 0.8;
+export const WALKING_SPEED_MPS = 0.8;
 /** Applies when the receiver reports no course accuracy. */
 const DEFAULT_COURSE_ERROR_DEG = 10;
 
@@ -50,7 +50,7 @@ export function createCompassHeading(
   };
 }
 
-function createCourseHeading(
+export function createCourseHeading(
   { status, position }: PositionState,
   declinationDeg: number | null,
   minimumSpeedMps: number,

@@ -1,28 +1,15 @@
 import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { LatLon } from '../../core/geodesy/LatLon';
-import type { Proximity } from '../../core/guidance/arrival';
+import type { Leg, LegEnd } from '../../runtime/position/computeLeg';
 import type { PositionState } from '../../runtime/position/PositionState';
 
 export const DESTINATION_BADGE_SIZE = 36;
 
-export interface Destination {
+export interface Destination extends LegEnd {
   readonly name: string;
-  readonly position: LatLon;
   /** Drawn on the ring, `DESTINATION_BADGE_SIZE` wide. */
   readonly badge: ReactElement;
-  /** Height above mean sea level. */
-  readonly altitudeM: number | null;
-  /** Horizontal accuracy of `position`, if it was measured. */
-  readonly accuracyM: number | null;
-}
-
-/** The straight line from the latest fix to the destination. */
-export interface Leg extends Proximity {
-  readonly trueBearingDeg: number;
-  /** Positive when the destination is higher. Null when either altitude is unknown. */
-  readonly heightDifferenceM: number | null;
 }
 
 export interface Turn {

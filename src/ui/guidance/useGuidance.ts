@@ -1,33 +1,14 @@
 import { useState } from 'react';
 
-import { computeInitialBearingDeg } from '../../core/geodesy/bearing';
-import { computeDistanceM } from '../../core/geodesy/distance';
 import { detectArrival, MAXIMUM_ARRIVAL_FIX_ACCURACY_M } from '../../core/guidance/arrival';
 import { classifyHeadingAccuracy } from '../../core/orientation/heading';
 import type { Heading } from '../../runtime/orientation/observeHeading';
-import type { PositionState } from '../../runtime/position/PositionState';
+import { computeLeg, type Leg } from '../../runtime/position/computeLeg';
 import { useLiveReading } from '../hooks/useLiveValue';
 import { usePositionState } from '../hooks/usePositionState';
 import { useRuntime } from '../hooks/useRuntime';
-import type { Destination, Guidance, GuidanceNotice, Leg } from './Guidance';
+import type { Destination, Guidance, GuidanceNotice } from './Guidance';
 import { useTurn } from './useTurn';
-
-function computeLeg({ status, position }: PositionState, destination: Destination): Leg | null {
-  if (position === null) {
-    return null;
-  }
-  return {
-    distanceM: computeDistanceM(position, destination.position),
-    trueBearingDeg: computeInitialBearingDeg(position, destination.position),
-    heightDifferenceM:
-      destination.altitudeM === null || position.altitudeM === null
-        ? null
-        : destination.altitudeM - position.altitudeM,
-    fixAccuracyM: position.accuracyM,
-    destinationAccuracyM: destination.accuracyM,
-    isFixStale: status !== 'active',
-  };
-}
 
 function selectHeadingNotice(
   heading: Heading | null,

@@ -1,0 +1,41 @@
+import type { PhoneMessage } from './PhoneMessage';
+import type { WatchStatus } from './WatchStatus';
+
+export const WATCH_PROTOCOL_VERSION = 1;
+
+const MAXIMUM_STATUS_LENGTH = 4096;
+
+export function encodeMessage(message: PhoneMessage | WatchStatus): string {
+  return JSON.stringify({ version: WATCH_PROTOCOL_VERSION, ...message });
+}
+
+function parseFields(text: string): Record<string, unknown> {
+  try {
+    return { ...JSON.parse(text) };
+  } catch {
+    return {};
+  }
+}
+
+function isNullableString(value: unknown): value is string | null {
+  return value === null || typeof value === 'string';
+}
+
+/** An absent `revision` or `destinationId` is null, because both watches' encoders omit nulls. */
+export function decodeWatchStatus(text: string): WatchStatus | 'malformed' | 'otherVersion' {
+  if (text.length > MAXIMUM_STATUS_LENGTH) {
+    return 'malformed';
+  }
+  const { version, revision = null, destinationId = null, isActive } = parseFields(text);
+  if (typeof version !== 'number') {
+    return 'malformed';
+  }
+  if (version !== WATCH_PROTOCOL_VERSION) {
+    return 'otherVersion';
+  }
+  return isNullableString(revision) &&
+    isNullableString(destinationId) &&
+    typeof isActive === 'boolean'
+    ? { revision, destinationId, isActive }
+    : 'malformed';
+}

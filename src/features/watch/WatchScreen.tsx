@@ -1,0 +1,80 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { PairingState } from '../../runtime/watch/WatchChannel';
+import { Button } from '../../ui/components/Button';
+import { Chip } from '../../ui/components/Chip';
+import type { IconName } from '../../ui/components/Icon';
+import { StateView } from '../../ui/components/StateView';
+import { useFailureToast } from '../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import type { Tone } from '../../ui/theme/colors';
+import { usePairing } from '../../ui/watch/usePairing';
+import { SyncSummary } from './SyncSummary';
+
+const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
+  checking: { icon: 'watch', tone: 'neutral' },
+  noWatch: { icon: 'watch', tone: 'neutral' },
+  notInstalled: { icon: 'watch-import', tone: 'primary' },
+  outOfRange: { icon: 'watch-vibrate-off', tone: 'warning' },
+  otherVersion: { icon: 'update', tone: 'warning' },
+  connected: { icon: 'watch-vibrate', tone: 'primary' },
+};
+
+function useFooter(state: PairingState): ReactElement | undefined {
+  const { openOnWatch } = useRuntime().services.watchTransport;
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const showFailure = useFailureToast();
+  if (state === 'notInstalled' && openOnWatch !== undefined) {
+    return (
+      <Button
+        icon="download"
+        label={t('watch.actions.install')}
+        onPress={() => void openOnWatch('storeListing').catch(showFailure)}
+      />
+    );
+  }
+  if (state === 'connected' || state === 'outOfRange') {
+    return (
+      <Button
+        label={t('watch.actions.chooseTargets')}
+        onPress={() => navigation.popTo('Tabs', { screen: 'Targets' })}
+      />
+    );
+  }
+  return undefined;
+}
+
+export function WatchScreen(): ReactElement {
+  const { services, watch } = useRuntime();
+  const { t } = useLocalization();
+  const { state, title, message } = usePairing();
+  const footer = useFooter(state);
+  const { platform } = services.watchTransport;
+
+  useEffect(
+    () => services.ticker.subscribeToTicks(() => watch.refreshPairing()),
+    [services, watch],
+  );
+
+  return (
+    <Screen footer={footer}>
+      <AppBar title={t('watch.title')}>
+        {platform === 'watchOs' && <Chip icon="flask-outline" label={t('watch.beta')} />}
+      </AppBar>
+      <ScreenContent style={styles.content}>
+        <StateView {...APPEARANCES[state]} title={title} message={message} />
+        {(state === 'connected' || state === 'outOfRange') && <SyncSummary />}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 12 },
+});

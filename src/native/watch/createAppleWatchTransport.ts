@@ -1,0 +1,60 @@
+import type * as WatchConnectivity from 'react-native-watch-connectivity';
+
+import { combineSubscriptions } from '../../core/state/EventStream';
+import type { WatchTransport } from '../../services/WatchTransport';
+
+/** The application context holds about 262,000 bytes, and a UTF-16 code unit takes up to two. */
+const MAXIMUM_CONTEXT_LENGTH = 125_000;
+
+type Library = Pick<
+  typeof WatchConnectivity,
+  | 'getIsPaired'
+  | 'getIsWatchAppInstalled'
+  | 'getReachability'
+  | 'sendMessage'
+  | 'updateApplicationContext'
+  | 'watchEvents'
+>;
+
+/** Messages travel as JSON text, because a WatchConnectivity dictionary cannot contain null. */
+export function createAppleWatchTransport(library: Library): WatchTransport {
+  return {
+    platform: 'watchOs',
+
+    async getConnection() {
+      if (!(await library.getIsPaired())) {
+        return 'noWatch';
+      }
+      if (!(await library.getIsWatchAppInstalled())) {
+        return 'notInstalled';
+      }
+      return (await library.getReachability()) ? 'connected' : 'outOfRange';
+    },
+
+    subscribeToConnectionChanges: (listener) =>
+      combineSubscriptions(
+        library.watchEvents.addListener('paired', listener),
+        library.watchEvents.addListener('installed', listener),
+        library.watchEvents.addListener('reachability', listener),
+      ),
+
+    subscribeToMessages: (listener) =>
+      library.watchEvents.addListener('message', ({ text }) => {
+        if (typeof text === 'string') {
+          listener(text);
+        }
+      }),
+
+    // The library always requests a reply, so the watch app answers each message with an empty one.
+    sendMessage: (text) =>
+      new Promise((resolve, reject) => library.sendMessage({ text }, () => resolve(), reject)),
+
+    setDeferredMessages(texts) {
+      const totalLength = texts.reduce((sum, text) => sum + text.length, 0);
+      // A longer list travels only as messages. The context is still replaced, to drop the old list.
+      library.updateApplicationContext({
+        texts: totalLength <= MAXIMUM_CONTEXT_LENGTH ? texts : [],
+      });
+    },
+  };
+}
