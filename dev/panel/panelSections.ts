@@ -4,6 +4,7 @@ import type { IconName } from '../browser/Icon';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { DeviceSection } from './sections/DeviceSection';
 import { GnssSection } from './sections/GnssSection';
+import { LinkSection } from './sections/LinkSection';
 import { LocationSection } from './sections/LocationSection';
 import { MapAndCameraSection } from './sections/MapAndCameraSection';
 import { MeasureSection } from './sections/MeasureSection';
@@ -30,4 +31,5 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Map and camera', icon: 'camera-outline', Component: MapAndCameraSection },
   { title: 'Measure', icon: 'ruler', Component: MeasureSection },
   { title: 'Sky', icon: 'star-four-points-outline', Component: SkySection },
+  { title: 'Link', icon: 'access-point', Component: LinkSection },
 ];

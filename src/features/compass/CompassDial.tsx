@@ -15,11 +15,11 @@ import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { HereMarker } from '../../ui/instruments/dial/HereMarker';
 import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
 import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
-import { useAppNavigation } from '../../ui/navigation/routes';
 import { DialDescription } from './heading/DialDescription';
 import { TargetGroupSheet } from './targets/TargetGroupSheet';
 import type { CompassTarget } from './targets/useCompassTargets';
 import { useDialItems } from './targets/useDialItems';
+import { useOpenPlace } from './targets/useOpenPlace';
 
 interface LiveIndexProps {
   readonly compass: CompassObservable;
@@ -43,7 +43,7 @@ export function CompassDial({
   declinationDeg,
   targets,
 }: CompassDialProps): ReactElement {
-  const navigation = useAppNavigation();
+  const openPlace = useOpenPlace();
   const { northRef } = useSettings();
   const { hereItems, pinnedItems } = useDialItems(targets);
   const [listedTargetIds, setListedTargetIds] = useState<readonly string[]>([]);
@@ -55,9 +55,14 @@ export function CompassDial({
     }
   });
 
+  function selectTargets(targetIds: readonly string[]): CompassTarget[] {
+    return targets.filter(({ place }) => targetIds.includes(place.id));
+  }
+
   function openTargets(targetIds: readonly string[]): void {
-    if (targetIds.length === 1) {
-      navigation.navigate('TargetDetail', { targetId: targetIds[0] });
+    const pressedTargets = selectTargets(targetIds);
+    if (pressedTargets.length === 1) {
+      openPlace(pressedTargets[0].place);
     } else {
       setListedTargetIds(targetIds);
     }
@@ -65,7 +70,7 @@ export function CompassDial({
 
   const partProps = { radius, trueHeadingDeg };
   const northBearingDeg = northRef === 'magnetic' ? (declinationDeg ?? 0) : 0;
-  const listedTargets = targets.filter(({ target }) => listedTargetIds.includes(target.id));
+  const listedTargets = selectTargets(listedTargetIds);
   return (
     <>
       {hasHeading ? (

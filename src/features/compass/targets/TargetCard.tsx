@@ -9,15 +9,15 @@ import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { Reading } from '../../../ui/components/Reading';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
 import { Touchable } from '../../../ui/components/Touchable';
 import { describeTurn, type Instruction } from '../../../ui/guidance/describeTurn';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
+import { PlaceBadge } from './PlaceBadge';
 import type { CompassTarget } from './useCompassTargets';
+import { useOpenPlace } from './useOpenPlace';
 
 const MAXIMUM_AHEAD_TURN_DEG = 15;
 
@@ -42,7 +42,7 @@ interface TargetCardProps {
 export function TargetCard({ compass, targets }: TargetCardProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const navigation = useAppNavigation();
+  const openPlace = useOpenPlace();
   const formatBearing = useBearingFormat();
   const isLargeText = useIsLargeText();
   const trueHeadingDeg = useLiveReading(compass, (state) =>
@@ -54,13 +54,13 @@ export function TargetCard({ compass, targets }: TargetCardProps): ReactElement 
     trueHeadingDeg === null
       ? pinnedTargets[0]
       : findClosestToHeading(pinnedTargets, trueHeadingDeg);
-  const { target, bearingDeg, distance, isHere, isStale } = pinnedTarget ?? targets[0];
+  const { place, bearingDeg, distance, isHere, isStale } = pinnedTarget ?? targets[0];
   const direction =
     trueHeadingDeg === null
       ? formatBearing(bearingDeg)
       : describeDirection(bearingDeg - trueHeadingDeg, localization);
   const spokenText = t(isHere ? 'compass.pins.spokenHere' : 'compass.pins.spoken', {
-    name: target.name,
+    name: place.name,
     distance: distance.spokenText,
     direction: direction.spokenText,
   });
@@ -75,13 +75,13 @@ export function TargetCard({ compass, targets }: TargetCardProps): ReactElement 
       <Touchable
         testID="target-card"
         aria-label={spokenText}
-        onPress={() => navigation.navigate('TargetDetail', { targetId: target.id })}
+        onPress={() => openPlace(place)}
         style={styles.row}
       >
-        <TargetBadge target={target} size={44} />
+        <PlaceBadge place={place} size={44} />
         <View style={styles.texts}>
           <AppText variant="titleMedium" numberOfLines={isLargeText ? 2 : 1}>
-            {target.name}
+            {place.name}
           </AppText>
           <AppText
             variant="bodyMedium"

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListRow } from '../../../ui/components/ListRow';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { PlaceBadge } from './PlaceBadge';
 import type { CompassTarget } from './useCompassTargets';
+import { useOpenPlace } from './useOpenPlace';
 
 interface TargetGroupSheetProps {
   readonly targets: readonly CompassTarget[];
@@ -17,7 +17,7 @@ interface TargetGroupSheetProps {
 /** Lists the targets of a count pin. */
 export function TargetGroupSheet({ targets, onDismiss }: TargetGroupSheetProps): ReactElement {
   const { t } = useLocalization();
-  const navigation = useAppNavigation();
+  const openPlace = useOpenPlace();
   const formatBearing = useBearingFormat();
   const titleKey = targets.every(({ isHere }) => isHere) ? 'hereGroup' : 'group';
   return (
@@ -26,18 +26,18 @@ export function TargetGroupSheet({ targets, onDismiss }: TargetGroupSheetProps):
       onDismiss={onDismiss}
     >
       <View>
-        {targets.map(({ target, bearingDeg, distance, isHere }) => (
+        {targets.map(({ place, bearingDeg, distance, isHere }) => (
           <ListRow
-            key={target.id}
-            leading={<TargetBadge target={target} />}
-            title={target.name}
+            key={place.id}
+            leading={<PlaceBadge place={place} />}
+            title={place.name}
             subtitle={isHere ? t('compass.pins.here') : formatBearing(bearingDeg).text}
             value={isHere ? undefined : distance.text}
             maximumLineCount={2}
             hasChevron
             onPress={() => {
               onDismiss();
-              navigation.navigate('TargetDetail', { targetId: target.id });
+              openPlace(place);
             }}
           />
         ))}

@@ -4,41 +4,47 @@ import { isFixInaccurate } from '../../../core/compass/fixQuality';
 import { selectCompassItems } from '../../../core/compass/selectCompassItems';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { PositionState } from '../../../runtime/position/PositionState';
-import type { Target } from '../../../store/targets';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { type CompassPlace, listFixedPlaces, listPeerPlaces } from './CompassPlace';
 
 export interface CompassTarget {
-  readonly target: Target;
+  readonly place: CompassPlace;
   /** Clockwise from true north. */
   readonly bearingDeg: number;
   readonly distanceM: number;
   readonly distance: Quantity;
   /** Within the position error, so `bearingDeg` is meaningless. */
   readonly isHere: boolean;
-  /** Measured from a lost or inaccurate position. */
+  /** Measured from a lost or inaccurate position, or to the outdated position of a peer. */
   readonly isStale: boolean;
 }
 
-/** The targets on the compass, nearest first. Empty without a position. */
+/** The targets, peers and meeting point on the compass, nearest first. Empty without a position. */
 export function useCompassTargets({ status, position }: PositionState): readonly CompassTarget[] {
   const { formatter } = useLocalization();
-  const targets = useLiveValue(useRuntime().store.targets);
+  const { link, store } = useRuntime();
+  const targets = useLiveValue(store.targets);
+  const peers = useLiveValue(link.peers);
+  const meetingPoint = useLiveValue(link.meetingPoint);
+  const fixedPlaces = useMemo(
+    () => listFixedPlaces(targets, meetingPoint),
+    [meetingPoint, targets],
+  );
   return useMemo(() => {
     if (position === null) {
       return [];
     }
-    const visibleTargets = targets.filter(({ showOnCompass }) => showOnCompass);
-    const { hereItems, pinnedItems } = selectCompassItems(position, visibleTargets);
-    const isStale = status !== 'active' || isFixInaccurate(position);
-    return [...hereItems, ...pinnedItems].map(({ item, bearingDeg, distanceM }, index) => ({
-      target: item,
-      bearingDeg,
-      distanceM,
-      distance: formatter.formatDistance(distanceM, { positivePrefix: isStale ? '~' : undefined }),
-      isHere: index < hereItems.length,
-      isStale,
-    }));
-  }, [formatter, position, status, targets]);
+    const places = [...fixedPlaces, ...listPeerPlaces(peers)];
+    const { hereItems, pinnedItems } = selectCompassItems(position, places);
+    const isOriginStale = status !== 'active' || isFixInaccurate(position);
+    return [...hereItems, ...pinnedItems].map(({ item: place, bearingDeg, distanceM }, index) => {
+      const { source } = place;
+      const isStale = isOriginStale || (source.type === 'peer' && !source.peer.fix.isCurrent);
+      const positivePrefix = isStale ? '~' : undefined;
+      const distance = formatter.formatDistance(distanceM, { positivePrefix });
+      return { place, bearingDeg, distanceM, distance, isHere: index < hereItems.length, isStale };
+    });
+  }, [fixedPlaces, formatter, peers, position, status]);
 }

@@ -1,11 +1,13 @@
 import { useMemo } from 'react';
 
 import { PIN_SIZE } from '../../../core/compass/pinMetrics';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { MEETING_POINT_APPEARANCE } from '../../../runtime/link/meetingPointTargets';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { DialItem } from '../../../ui/instruments/dial/DialItem';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { CompassPlace } from './CompassPlace';
+import { PlaceBadge } from './PlaceBadge';
 import type { CompassTarget } from './useCompassTargets';
 
 interface DialItems {
@@ -15,26 +17,34 @@ interface DialItems {
 
 export function useDialItems(targets: readonly CompassTarget[]): DialItems {
   const { t } = useLocalization();
-  const { targetColors } = useAppTheme();
+  const { colors, targetColors } = useAppTheme();
   const formatBearing = useBearingFormat();
   return useMemo(() => {
+    function selectColor(source: CompassPlace['source']): string {
+      if (source.type === 'peer') {
+        return colors.onSurface;
+      }
+      return targetColors[
+        (source.type === 'target' ? source.target : MEETING_POINT_APPEARANCE).colour
+      ];
+    }
     function createDialItem({
-      target,
+      place,
       bearingDeg,
       distanceM,
       distance,
       isHere,
       isStale,
     }: CompassTarget): DialItem {
-      const { id, name, colour } = target;
+      const { id, name, source } = place;
       const direction = formatBearing(bearingDeg).spokenText;
       return {
         id,
         bearingDeg,
         distanceM,
         isStale,
-        badge: <TargetBadge target={target} size={PIN_SIZE} />,
-        color: targetColors[colour],
+        badge: <PlaceBadge place={place} size={PIN_SIZE} />,
+        color: selectColor(source),
         label: isHere ? t('compass.pins.here') : distance.text,
         accessibilityLabel: isHere
           ? t('compass.pins.spokenHere', { name })
@@ -45,5 +55,5 @@ export function useDialItems(targets: readonly CompassTarget[]): DialItems {
       hereItems: targets.filter(({ isHere }) => isHere).map(createDialItem),
       pinnedItems: targets.filter(({ isHere }) => !isHere).map(createDialItem),
     };
-  }, [formatBearing, t, targetColors, targets]);
+  }, [colors, formatBearing, t, targetColors, targets]);
 }

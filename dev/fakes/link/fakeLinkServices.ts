@@ -1,0 +1,70 @@
+import type { Nfc } from '../../../src/services/Nfc';
+import type { Services } from '../../../src/services/Services';
+import type { Wifi } from '../../../src/services/Wifi';
+import type { Simulator } from '../../simulator/Simulator';
+import { createFakeTcpClient } from '../fakeTcpClient';
+import { createFakeLocalTcpClient, createFakeTcpServer } from './fakeLocalSockets';
+import { createFakePeerDiscovery } from './fakePeerDiscovery';
+import { WifiRadio } from './WifiRadio';
+
+function isAndroid(simulator: Simulator): boolean {
+  return simulator.getState().linkPlatform === 'android';
+}
+
+function createFakeWifi(radio: WifiRadio): Wifi {
+  const { simulator } = radio;
+  return {
+    supportsWifiDirect: () => isAndroid(simulator),
+    readState: async () => ({
+      isEnabled: simulator.getNetworkState().isWifiEnabled || !isAndroid(simulator),
+      addresses: radio.listInterfaces(),
+    }),
+    createNetwork: async (credentials) => radio.enterGroup(credentials, true),
+    joinNetwork: async (credentials) => radio.enterGroup(credentials, false),
+    leaveNetwork: () => radio.leaveGroup(),
+    get openSettings() {
+      return isAndroid(simulator)
+        ? async () => simulator.recordEvent('settingsOpened', 'wifi')
+        : null;
+    },
+  };
+}
+
+function createFakeNfc(radio: WifiRadio): Nfc {
+  const { simulator } = radio;
+  const isEnabled = (): boolean => simulator.getState().nfcStatus === 'enabled';
+  return {
+    canEmulateTag: () => isAndroid(simulator) && simulator.getState().nfcStatus !== 'unsupported',
+    readsInSystemSheet: () => !isAndroid(simulator),
+    readStatus: async () => simulator.getState().nfcStatus,
+    startReading: (_sheetMessage, { onText }) =>
+      radio.receivePackets('nfcReader', (packet) => {
+        if (packet.type === 'nfc-text' && isEnabled()) {
+          onText(packet.text);
+        }
+      }),
+    startEmulating(text) {
+      simulator.resources.assertInactive('nfcTag');
+      return radio.receivePackets('nfcTag', (packet) => {
+        if (packet.type === 'nfc-tap' && isEnabled()) {
+          radio.sendPacket({ type: 'nfc-text', text });
+        }
+      });
+    },
+    openSettings: async () => simulator.recordEvent('settingsOpened', 'nfc'),
+  };
+}
+
+/** The services that reach the other phones on `simulator.host.medium`. */
+export function createFakeLinkServices(
+  simulator: Simulator,
+): Pick<Services, 'nfc' | 'peerDiscovery' | 'tcpClient' | 'tcpServer' | 'wifi'> {
+  const radio = new WifiRadio(simulator);
+  return {
+    nfc: createFakeNfc(radio),
+    peerDiscovery: createFakePeerDiscovery(radio),
+    tcpClient: createFakeLocalTcpClient(radio, createFakeTcpClient(simulator)),
+    tcpServer: createFakeTcpServer(radio),
+    wifi: createFakeWifi(radio),
+  };
+}

@@ -1,0 +1,25 @@
+import type { LatLon } from '../geodesy/LatLon';
+
+/** A session has at most one. */
+export interface MeetingPoint extends LatLon {
+  readonly name: string;
+  /** Height above mean sea level. */
+  readonly altitudeM: number | null;
+  readonly senderId: string;
+  readonly senderName: string;
+  /** One more than the revision of the meeting point that the sender replaced. */
+  readonly revision: number;
+}
+
+/** Concurrent revisions are ordered by `senderId`, so all members keep the same one. */
+export function isNewerMeetingPoint(
+  candidate: MeetingPoint,
+  current: MeetingPoint | null,
+): boolean {
+  if (current === null) {
+    return true;
+  }
+  return candidate.revision === current.revision
+    ? candidate.senderId > current.senderId
+    : candidate.revision > current.revision;
+}

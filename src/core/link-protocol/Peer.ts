@@ -1,0 +1,36 @@
+import type { LatLon } from '../geodesy/LatLon';
+
+export interface PeerFix extends LatLon {
+  readonly accuracyM: number;
+  /** Height above mean sea level. */
+  readonly altitudeM: number | null;
+  /** Time since the measurement. No message carries a wall-clock time. */
+  readonly ageMs: number;
+  /** False if the peer may have moved since the measurement. */
+  readonly isCurrent: boolean;
+}
+
+/**
+ * - `live`: heard within 30 s.
+ * - `stale`: heard within 5 min.
+ * - `lost`: removed from the session and its size limit. Only its last position is still listed.
+ */
+export type PeerStatus = 'live' | 'stale' | 'lost';
+
+/** Another member, at one instant. */
+export interface Peer {
+  readonly id: string;
+  readonly name: string;
+  readonly status: PeerStatus;
+  readonly lastSeenAgeMs: number;
+  readonly fix: PeerFix | null;
+}
+
+export interface LocatedPeer extends Peer {
+  readonly fix: PeerFix;
+}
+
+/** The peers that instruments point to: those in the session that have a position. */
+export function selectLocatedPeers(peers: readonly Peer[]): LocatedPeer[] {
+  return peers.filter((peer): peer is LocatedPeer => peer.status !== 'lost' && peer.fix !== null);
+}

@@ -1,0 +1,100 @@
+import { MS_PER_MINUTE } from '../units/time';
+import type { Peer, PeerStatus } from './Peer';
+import type { PeerRecord } from './PeerRecord';
+import { MAXIMUM_PEER_COUNT } from './protocolConstants';
+
+const STALE_AGE_MS = 30_000;
+const LOST_AGE_MS = 5 * MS_PER_MINUTE;
+/** A phone at rest takes one fix per 30 s. */
+const MAXIMUM_CURRENT_FIX_AGE_MS = 45_000;
+/** Includes the peers that are lost or have left. All records together fit one frame. */
+export const MAXIMUM_ENTRY_COUNT = 100;
+
+export type MergeOutcome = 'ignored' | 'full' | 'joined' | 'updated' | 'left';
+
+interface Entry {
+  readonly record: PeerRecord;
+  /** When the peer created `record`, on the local monotonic clock. */
+  readonly timestampMs: number;
+}
+
+export function classifyPeerAge(ageMs: number): PeerStatus {
+  if (ageMs >= LOST_AGE_MS) {
+    return 'lost';
+  }
+  return ageMs >= STALE_AGE_MS ? 'stale' : 'live';
+}
+
+function isInSession({ record, timestampMs }: Entry, nowMs: number): boolean {
+  return !record.hasLeft && classifyPeerAge(nowMs - timestampMs) !== 'lost';
+}
+
+function createPeer({ peerId, name, ageMs, fix }: PeerRecord): Peer {
+  const status = classifyPeerAge(ageMs);
+  const peer = { id: peerId, name, status, lastSeenAgeMs: ageMs };
+  if (fix === null) {
+    return { ...peer, fix };
+  }
+  const fixAgeMs = fix.ageMs + ageMs;
+  const isCurrent = fix.isCurrent && status === 'live' && fixAgeMs <= MAXIMUM_CURRENT_FIX_AGE_MS;
+  return { ...peer, fix: { ...fix, ageMs: fixAgeMs, isCurrent } };
+}
+
+/** The newest record of each peer, in order of arrival. `nowMs` is the local monotonic time. */
+export class PeerTable {
+  private readonly entries = new Map<string, Entry>();
+
+  constructor(private readonly localPeerId: string) {}
+
+  mergeRecord(record: PeerRecord, nowMs: number): MergeOutcome {
+    const previousEntry = this.entries.get(record.peerId);
+    const previousSequenceNumber = previousEntry?.record.sequenceNumber ?? -1;
+    if (record.peerId === this.localPeerId || record.sequenceNumber <= previousSequenceNumber) {
+      return 'ignored';
+    }
+    const entry = { record, timestampMs: nowMs - record.ageMs };
+    const isJoining = isInSession(entry, nowMs) && !this.hasMember(record.peerId, nowMs);
+    if (isJoining && !this.hasCapacityFor(record.peerId, nowMs)) {
+      return 'full';
+    }
+    this.entries.set(record.peerId, entry);
+    this.evictExcessEntry(nowMs);
+    if (record.hasLeft && previousEntry?.record.hasLeft === false) {
+      return 'left';
+    }
+    return isJoining ? 'joined' : 'updated';
+  }
+
+  hasCapacityFor(peerId: string, nowMs: number): boolean {
+    const members = Array.from(this.entries.values()).filter((entry) => isInSession(entry, nowMs));
+    return members.length < MAXIMUM_PEER_COUNT || this.hasMember(peerId, nowMs);
+  }
+
+  /** Includes the peers that have left, so that an older record cannot restore them. */
+  listRecords(nowMs: number): PeerRecord[] {
+    return Array.from(this.entries.values(), ({ record, timestampMs }) => ({
+      ...record,
+      ageMs: nowMs - timestampMs,
+    }));
+  }
+
+  listPeers(nowMs: number): Peer[] {
+    return this.listRecords(nowMs)
+      .filter(({ hasLeft }) => !hasLeft)
+      .map(createPeer);
+  }
+
+  private hasMember(peerId: string, nowMs: number): boolean {
+    const entry = this.entries.get(peerId);
+    return entry !== undefined && isInSession(entry, nowMs);
+  }
+
+  private evictExcessEntry(nowMs: number): void {
+    if (this.entries.size > MAXIMUM_ENTRY_COUNT) {
+      const [oldestEntry] = Array.from(this.entries.values())
+        .filter((entry) => !isInSession(entry, nowMs))
+        .sort((first, second) => first.timestampMs - second.timestampMs);
+      this.entries.delete(oldestEntry.record.peerId);
+    }
+  }
+}

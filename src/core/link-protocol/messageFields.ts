@@ -1,0 +1,150 @@
+import type { LatLon } from '../geodesy/LatLon';
+import { clampToRange } from '../math/clampToRange';
+import type { ByteReader } from './ByteReader';
+import type { ByteWriter } from './ByteWriter';
+import {
+  areCredentialsValid,
+  type HostedNetwork,
+  MAXIMUM_NETWORK_NAME_LENGTH,
+  MAXIMUM_PASSPHRASE_LENGTH,
+} from './HostedNetwork';
+import { type Endpoint, formatIpv4Address, parseIpv4Address } from './ipv4';
+import type { MeetingPoint } from './MeetingPoint';
+import type { PeerFix } from './Peer';
+import type { PeerRecord } from './PeerRecord';
+import { MAXIMUM_MEETING_POINT_NAME_LENGTH, MAXIMUM_PEER_NAME_LENGTH } from './protocolConstants';
+
+/** One unit is at most 1.2 cm. */
+const UNITS_PER_DEGREE = 1e7;
+const CM_PER_M = 100;
+const MAXIMUM_LENGTH_M = 10_000_000;
+const MAXIMUM_AGE_MS = 2 ** 32 - 1;
+
+interface Place extends LatLon {
+  readonly altitudeM: number | null;
+}
+
+function writeAge(writer: ByteWriter, ageMs: number): void {
+  writer.writeUint32(clampToRange(Math.round(ageMs), 0, MAXIMUM_AGE_MS));
+}
+
+function writeLength(writer: ByteWriter, lengthM: number): void {
+  writer.writeFixedPoint(clampToRange(lengthM, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M), CM_PER_M);
+}
+
+function writePlace(writer: ByteWriter, { lat, lon, altitudeM }: Place): void {
+  writer.writeFixedPoint(lat, UNITS_PER_DEGREE);
+  writer.writeFixedPoint(lon, UNITS_PER_DEGREE);
+  writer.writeBoolean(altitudeM !== null);
+  if (altitudeM !== null) {
+    writeLength(writer, altitudeM);
+  }
+}
+
+function readPlace(reader: ByteReader): Place {
+  return {
+    lat: reader.readFixedPoint(UNITS_PER_DEGREE, -90, 90),
+    lon: reader.readFixedPoint(UNITS_PER_DEGREE, -180, 180),
+    altitudeM: reader.readBoolean()
+      ? reader.readFixedPoint(CM_PER_M, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M)
+      : null,
+  };
+}
+
+function writeFix(writer: ByteWriter, fix: PeerFix | null): void {
+  writer.writeBoolean(fix !== null);
+  if (fix !== null) {
+    writePlace(writer, fix);
+    writeLength(writer, fix.accuracyM);
+    writeAge(writer, fix.ageMs);
+    writer.writeBoolean(fix.isCurrent);
+  }
+}
+
+function readFix(reader: ByteReader): PeerFix | null {
+  if (!reader.readBoolean()) {
+    return null;
+  }
+  return {
+    ...readPlace(reader),
+    accuracyM: reader.readFixedPoint(CM_PER_M, 0, MAXIMUM_LENGTH_M),
+    ageMs: reader.readUint32(),
+    isCurrent: reader.readBoolean(),
+  };
+}
+
+/** Port 0 encodes a null `endpoint`. */
+function writeEndpoint(writer: ByteWriter, endpoint: Endpoint | null): void {
+  writer.writeUint32((endpoint && parseIpv4Address(endpoint.address)) ?? 0);
+  writer.writeUint16(endpoint?.port ?? 0);
+}
+
+function readEndpoint(reader: ByteReader): Endpoint | null {
+  const address = formatIpv4Address(reader.readUint32());
+  const port = reader.readUint16();
+  return port === 0 ? null : { address, port };
+}
+
+export function writeRecord(writer: ByteWriter, record: PeerRecord): void {
+  writer.writeId(record.peerId);
+  writer.writeUint32(record.sequenceNumber);
+  writeAge(writer, record.ageMs);
+  writer.writeText(record.name);
+  writeEndpoint(writer, record.endpoint);
+  writeFix(writer, record.fix);
+  writer.writeBoolean(record.hasLeft);
+}
+
+export function readRecord(reader: ByteReader): PeerRecord {
+  return {
+    peerId: reader.readId(),
+    sequenceNumber: reader.readUint32(),
+    ageMs: reader.readUint32(),
+    name: reader.readText(MAXIMUM_PEER_NAME_LENGTH),
+    endpoint: readEndpoint(reader),
+    fix: readFix(reader),
+    hasLeft: reader.readBoolean(),
+  };
+}
+
+export function writeMeetingPoint(writer: ByteWriter, point: MeetingPoint): void {
+  writePlace(writer, point);
+  writer.writeText(point.name);
+  writer.writeId(point.senderId);
+  writer.writeText(point.senderName);
+  writer.writeUint32(point.revision);
+}
+
+export function readMeetingPoint(reader: ByteReader): MeetingPoint {
+  return {
+    ...readPlace(reader),
+    name: reader.readText(MAXIMUM_MEETING_POINT_NAME_LENGTH),
+    senderId: reader.readId(),
+    senderName: reader.readText(MAXIMUM_PEER_NAME_LENGTH),
+    revision: reader.readUint32(),
+  };
+}
+
+export function writeHostedNetwork(writer: ByteWriter, network: HostedNetwork | null): void {
+  writer.writeBoolean(network !== null);
+  if (network !== null) {
+    writer.writeId(network.ownerId);
+    writer.writeText(network.networkName);
+    writer.writeText(network.passphrase);
+  }
+}
+
+export function readHostedNetwork(reader: ByteReader): HostedNetwork | null {
+  if (!reader.readBoolean()) {
+    return null;
+  }
+  const network = {
+    ownerId: reader.readId(),
+    networkName: reader.readText(MAXIMUM_NETWORK_NAME_LENGTH),
+    passphrase: reader.readText(MAXIMUM_PASSPHRASE_LENGTH),
+  };
+  if (!areCredentialsValid(network)) {
+    throw new RangeError('networkName and passphrase must be those of a Wi-Fi Direct group');
+  }
+  return network;
+}

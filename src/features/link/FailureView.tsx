@@ -1,0 +1,98 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+
+import { MAXIMUM_PEER_COUNT } from '../../core/link-protocol/protocolConstants';
+import type { LinkFailure } from '../../runtime/link/LinkFailure';
+import type { LinkRequest } from '../../runtime/link/LinkRequest';
+import type { Action } from '../../ui/components/Action';
+import type { IconName } from '../../ui/components/Icon';
+import { StateView } from '../../ui/components/StateView';
+import { useFailureToast } from '../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import type { Tone } from '../../ui/theme/colors';
+import { useWifiSettingsAction } from './useWifiSettingsAction';
+
+/** A wrong code is reported beside its field instead. */
+type FullScreenFailure = Exclude<LinkFailure, 'wrong-code'>;
+
+interface FailureAppearance {
+  readonly icon: IconName;
+  readonly tone: Tone;
+  /** The main action. Without one, it is a retry. */
+  readonly remedy?: 'appSettings' | 'wifiSettings' | 'back';
+}
+
+const FAILURE_APPEARANCES: Record<FullScreenFailure, FailureAppearance> = {
+  'local-network-denied': { icon: 'lan-disconnect', tone: 'warning', remedy: 'appSettings' },
+  'nearby-devices-denied': { icon: 'access-point-off', tone: 'warning', remedy: 'appSettings' },
+  'wifi-off': { icon: 'wifi-off', tone: 'warning', remedy: 'wifiSettings' },
+  'no-wifi-to-host': { icon: 'wifi-off', tone: 'neutral', remedy: 'wifiSettings' },
+  'no-wifi-to-join': { icon: 'wifi-plus', tone: 'neutral', remedy: 'wifiSettings' },
+  'create-network-failed': { icon: 'access-point-remove', tone: 'error' },
+  'join-network-failed': { icon: 'wifi-alert', tone: 'error' },
+  'other-network': { icon: 'wifi-sync', tone: 'neutral', remedy: 'wifiSettings' },
+  'not-found': { icon: 'account-search-outline', tone: 'neutral' },
+  'not-inviting': { icon: 'eye-off-outline', tone: 'neutral' },
+  'expired-invitation': { icon: 'link-variant-off', tone: 'neutral', remedy: 'back' },
+  unreachable: { icon: 'wifi-cancel', tone: 'error' },
+  'other-version': { icon: 'update', tone: 'neutral', remedy: 'back' },
+  full: { icon: 'account-group-outline', tone: 'neutral' },
+  unexpected: { icon: 'alert-circle-outline', tone: 'error' },
+};
+
+interface FailureViewProps {
+  readonly failure: FullScreenFailure;
+  readonly errorMessage: string;
+  readonly request: LinkRequest;
+}
+
+/** Going back returns to the form. */
+export function FailureView({ failure, errorMessage, request }: FailureViewProps): ReactElement {
+  const { feedback, link, services } = useRuntime();
+  const { t } = useLocalization();
+  const showFailure = useFailureToast();
+  const { icon, tone, remedy } = FAILURE_APPEARANCES[failure];
+  const title = t(`link.failures.${failure}.title`);
+  usePreventRemove(true, () => link.dismissFailure());
+  useEffect(() => feedback.announceEvent(title), [feedback, title]);
+
+  const retry: Action = {
+    label: t('common.actions.retry'),
+    onPress: () => link.startSession(request),
+  };
+  const back: Action = { label: t('common.actions.back'), onPress: () => link.dismissFailure() };
+  const remedyActions = {
+    back,
+    wifiSettings: useWifiSettingsAction(
+      t(failure === 'wifi-off' ? 'link.turnOnWifi' : 'link.chooseWifi'),
+    ),
+    appSettings: {
+      label: t('common.actions.openSettings'),
+      onPress: () => void services.permissions.openSettings().catch(showFailure),
+    },
+  };
+  const remedyAction = remedy && remedyActions[remedy];
+  const [primaryAction, secondaryAction] = remedyAction ? [remedyAction, retry] : [retry, back];
+
+  return (
+    <Screen>
+      <AppBar title={t('tools.link.title')} />
+      <ScreenContent>
+        <StateView
+          icon={icon}
+          tone={tone}
+          title={title}
+          message={t(`link.failures.${failure}.message`, {
+            maximum: MAXIMUM_PEER_COUNT,
+            cause: errorMessage,
+          })}
+          primaryAction={primaryAction}
+          secondaryAction={remedy === 'back' ? undefined : secondaryAction}
+        />
+      </ScreenContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useSelector } from '@xstate/react';
+import { type ReactElement, useEffect, useState } from 'react';
+
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { FailureView } from './FailureView';
+import { ProgressView } from './ProgressView';
+import { SessionView } from './session/SessionView';
+import { HostForm } from './setup/HostForm';
+import { JoinForm } from './setup/JoinForm';
+import { type SetupTab, SetupTabs } from './setup/SetupTabs';
+
+const PROGRESS_STATES = ['preparing', 'joining', 'leaving'] as const;
+
+/** The form's input is kept here, so that it survives a failed attempt. */
+export function LinkScreen(): ReactElement {
+  const { link } = useRuntime();
+  const snapshot = useSelector(useObservable(link.actor), (value) => value);
+  const [tab, setTab] = useState<SetupTab>('host');
+  const [digits, setDigits] = useState('');
+  useEffect(() => () => link.dismissFailure(), [link]);
+
+  const progressState = PROGRESS_STATES.find((state) => snapshot?.matches(state));
+  if (progressState !== undefined) {
+    return <ProgressView state={progressState} />;
+  }
+  const context = snapshot?.context;
+  if (context?.group) {
+    return <SessionView group={context.group} isHost={context.request.method.type === 'host'} />;
+  }
+  if (context?.failure && context.failure !== 'wrong-code') {
+    const { failure, errorMessage, request } = context;
+    return <FailureView failure={failure} errorMessage={errorMessage} request={request} />;
+  }
+
+  const tabs = <SetupTabs selectedValue={tab} onSelect={setTab} />;
+  return tab === 'host' ? (
+    <HostForm tabs={tabs} />
+  ) : (
+    <JoinForm
+      tabs={tabs}
+      digits={digits}
+      isCodeWrong={context?.failure === 'wrong-code' && digits !== ''}
+      onChangeDigits={(changedDigits) => {
+        link.dismissFailure();
+        setDigits(changedDigits);
+      }}
+    />
+  );
+}

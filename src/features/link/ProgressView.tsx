@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/components/Button';
+import { Spinner } from '../../ui/components/Spinner';
+import { useHasLoadingDelayElapsed } from '../../ui/hooks/useHasLoadingDelayElapsed';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { EmblemHeading } from './EmblemHeading';
+
+interface ProgressViewProps {
+  readonly state: 'preparing' | 'joining' | 'leaving';
+}
+
+export function ProgressView({ state }: ProgressViewProps): ReactElement {
+  const { link } = useRuntime();
+  const { t } = useLocalization();
+  const isVisible = useHasLoadingDelayElapsed();
+  useScreenWakeLock();
+  const cancelButton = state !== 'leaving' && (
+    <Button variant="tonal" label={t('common.actions.cancel')} onPress={() => link.endSession()} />
+  );
+  return (
+    <Screen footer={isVisible && cancelButton}>
+      <AppBar title={t('tools.link.title')} />
+      <ScreenContent style={styles.content}>
+        {isVisible && (
+          <EmblemHeading
+            title={t(`link.progress.${state}.title`)}
+            message={t(`link.progress.${state}.message`)}
+          >
+            <Spinner size={44} />
+          </EmblemHeading>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+});

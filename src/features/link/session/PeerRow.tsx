@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
+import type { Peer } from '../../../core/link-protocol/Peer';
+import { AppText } from '../../../ui/components/AppText';
+import { Icon } from '../../../ui/components/Icon';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
+import { describeOutdatedPeer } from '../../../ui/link/describeOutdatedPeer';
+import { PeerBadge } from '../../../ui/link/PeerBadge';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { Viewpoint } from './Viewpoint';
+
+interface PeerRowProps {
+  readonly peer: Peer;
+  readonly viewpoint: Viewpoint;
+}
+
+function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
+  const localization = useLocalization();
+  const { t, formatter } = localization;
+  const formatBearing = useBearingFormat();
+  const warnings = describeOutdatedPeer(peer, localization);
+  if (warnings.length > 0) {
+    return (
+      <AppText variant="bodyMedium" color="warning">
+        <View style={styles.warningIcon}>
+          <Icon name="clock-alert-outline" size={15} color="warning" />
+        </View>
+        {` ${warnings.join('\n')}`}
+      </AppText>
+    );
+  }
+  const { position } = viewpoint.positionState;
+  const direction =
+    peer.fix === null
+      ? t('link.peers.noFix')
+      : position && formatBearing(computeInitialBearingDeg(position, peer.fix)).text;
+  const age = formatter.formatAge(peer.lastSeenAgeMs);
+  return <>{direction === null ? age : `${direction} · ${age}`}</>;
+}
+
+export function PeerRow({ peer, viewpoint }: PeerRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <ListRow
+      leading={<PeerBadge peer={peer} />}
+      title={peer.name}
+      subtitle={<PeerStatusText peer={peer} viewpoint={viewpoint} />}
+      trailing={
+        peer.fix && (
+          <DistanceAndArrow
+            {...viewpoint}
+            destination={peer.fix}
+            isDestinationStale={!peer.fix.isCurrent}
+          />
+        )
+      }
+      stacksTrailing
+      maximumLineCount={4}
+      onPress={() => navigation.navigate('Navigate', { peerId: peer.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // An inline view sits on the baseline.
+  warningIcon: { transform: [{ translateY: 2 }] },
+});

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import type { ConnectionProblem } from '../../../runtime/link/group/GroupState';
+import type { PositionState } from '../../../runtime/position/PositionState';
+import { Banner, type BannerProps } from '../../../ui/components/Banner';
+import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useWifiSettingsAction } from '../useWifiSettingsAction';
+
+const PROBLEM_APPEARANCES: Record<ConnectionProblem, Pick<BannerProps, 'icon' | 'tone'>> = {
+  'network-ended': { icon: 'access-point-off', tone: 'warning' },
+  'wifi-off': { icon: 'wifi-off', tone: 'warning' },
+  'no-wifi': { icon: 'wifi-alert', tone: 'warning' },
+  reconnecting: { icon: 'pending' },
+};
+
+interface SessionBannersProps {
+  readonly problem: ConnectionProblem | null;
+  readonly positionState: PositionState;
+}
+
+export function SessionBanners({ problem, positionState }: SessionBannersProps): ReactElement {
+  const { t } = useLocalization();
+  const backgroundStatus = useObservable(useRuntime().background.status);
+  const wifiAction = useWifiSettingsAction(t('link.problems.wifiAction'));
+  return (
+    <>
+      {problem !== null && (
+        <Banner
+          {...PROBLEM_APPEARANCES[problem]}
+          title={t(`link.problems.${problem}.title`)}
+          message={t(`link.problems.${problem}.message`)}
+          action={problem === 'reconnecting' ? undefined : wifiAction}
+        />
+      )}
+      <LocationBanner state={positionState} message={t('link.locationNeeded')} />
+      {backgroundStatus === 'refused' && (
+        <Banner
+          icon="cellphone-off"
+          tone="warning"
+          title={t('link.problems.background.title')}
+          message={t('link.problems.background.message')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '../../../ui/components/Button';
+import { Icon } from '../../../ui/components/Icon';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
+import { TextField } from '../../../ui/forms/TextField';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { EmblemHeading } from '../EmblemHeading';
+import { SetupLayout } from './SetupLayout';
+import { useHasRoomForEmblem } from './useHasRoomForEmblem';
+import { useNameField } from './useNameField';
+
+export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElement {
+  const { link, services } = useRuntime();
+  const { t } = useLocalization();
+  const { fieldProps, validateName } = useNameField();
+  const hasRoomForEmblem = useHasRoomForEmblem();
+  const [createsNetwork, setCreatesNetwork] = useState(false);
+
+  function hostSession(): void {
+    const name = validateName();
+    if (name !== null) {
+      link.startSession({ name, method: { type: 'host', createsNetwork } });
+    }
+  }
+
+  return (
+    <SetupLayout
+      tabs={tabs}
+      submitButton={<Button label={t('link.host.action')} onPress={hostSession} />}
+    >
+      <EmblemHeading title={t('link.host.title')} message={t('link.host.message')}>
+        {hasRoomForEmblem && <Icon name="access-point" size={56} color="primary" />}
+      </EmblemHeading>
+      <TextField {...fieldProps} />
+      {services.wifi.supportsWifiDirect() && (
+        <ListGroup>
+          <SwitchRow
+            title={t('link.host.ownNetwork')}
+            subtitle={t('link.host.ownNetworkDetail')}
+            isOn={createsNetwork}
+            onChange={setCreatesNetwork}
+          />
+        </ListGroup>
+      )}
+    </SetupLayout>
+  );
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+
+import { linkNameSchema } from '../../../store/linkName';
+import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
+import type { TextFieldProps } from '../../../ui/forms/TextField';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+interface NameField {
+  readonly fieldProps: TextFieldProps;
+  /** Returns the trimmed name, or null after showing why it is invalid. */
+  readonly validateName: () => string | null;
+}
+
+/** The text is stored as it is typed, so leaving the form loses nothing. */
+export function useNameField(): NameField {
+  const { feedback, store } = useRuntime();
+  const { t } = useLocalization();
+  const text = useObservable(store.linkName);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const isEmpty = text.trim() === '';
+  const errorText = isEmpty
+    ? t('link.name.required')
+    : getValidationMessage(linkNameSchema, text, t);
+  return {
+    fieldProps: {
+      label: t('link.name.label'),
+      value: text,
+      onChangeText: store.linkName.setValue,
+      errorText: wasSubmitted || !isEmpty ? errorText : undefined,
+      autoCapitalize: 'words',
+      autoComplete: 'given-name',
+      autoCorrect: false,
+      enterKeyHint: 'done',
+    },
+    validateName() {
+      setWasSubmitted(true);
+      if (errorText !== undefined) {
+        feedback.announceEvent(errorText);
+        return null;
+      }
+      return linkNameSchema.cast(text);
+    },
+  };
+}

@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Action } from '../../ui/components/Action';
+import { AppText } from '../../ui/components/AppText';
+import { Button } from '../../ui/components/Button';
+import { ButtonRow } from '../../ui/components/ButtonRow';
+import { IconButton } from '../../ui/components/IconButton';
+import type { Destination } from '../../ui/guidance/Guidance';
+import { GuidanceBanner } from '../../ui/guidance/GuidanceBanner';
+import { GuidanceView } from '../../ui/guidance/GuidanceView';
+import { useGuidance } from '../../ui/guidance/useGuidance';
+import { useGuidanceFeedback } from '../../ui/guidance/useGuidanceFeedback';
+import { useRingSize } from '../../ui/guidance/useRingSize';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
+
+/** The app bar, the readout, the card and the footer, with their spacing. */
+const HEIGHT_WITHOUT_RING = 380;
+const CAPTION_HEIGHT = 28;
+
+function HapticsToggle(): ReactElement {
+  const { store } = useRuntime();
+  const { t } = useLocalization();
+  const { haptics } = useSettings();
+  return (
+    <IconButton
+      icon={haptics ? 'vibrate' : 'vibrate-off'}
+      label={t(haptics ? 'navigate.disableHaptics' : 'navigate.enableHaptics')}
+      onPress={() => store.updateSettings({ haptics: !haptics })}
+    />
+  );
+}
+
+interface DestinationGuidanceProps {
+  readonly destination: Destination;
+  readonly appBarAction?: Required<Action>;
+  /** One line below the card. */
+  readonly caption?: string;
+  /** Replaces the card while `destination` is stale. */
+  readonly staleBanner?: ReactElement;
+  readonly arrivalCard?: ReactElement;
+  /** Offered beside "Done". */
+  readonly arrivalAction?: Action;
+}
+
+export function DestinationGuidance({
+  destination,
+  appBarAction,
+  caption,
+  staleBanner,
+  arrivalCard,
+  arrivalAction,
+}: DestinationGuidanceProps): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
+  const guidance = useGuidance(destination);
+  useGuidanceFeedback(guidance);
+  useScreenWakeLock();
+
+  function renderCard(): ReactElement | undefined {
+    if (guidance.hasArrived) {
+      return arrivalCard;
+    }
+    if (destination.isStale && guidance.positionState.status === 'active') {
+      return staleBanner;
+    }
+    return (
+      <GuidanceBanner
+        guidance={guidance}
+        fallback={guidance.leg && <LegCard leg={guidance.leg} />}
+        style={styles.card}
+      />
+    );
+  }
+
+  const footer = guidance.hasArrived ? (
+    <ButtonRow>
+      {arrivalAction && <Button {...arrivalAction} variant="tonal" />}
+      <Button icon="check" label={t('common.actions.done')} onPress={navigation.popToTop} />
+    </ButtonRow>
+  ) : (
+    <Button variant="tonal" icon="stop" label={t('navigate.stop')} onPress={navigation.goBack} />
+  );
+
+  return (
+    <Screen footer={footer}>
+      <AppBar title={destination.name} navigationIcon="close">
+        <HapticsToggle />
+        {appBarAction && <IconButton {...appBarAction} />}
+      </AppBar>
+      <ScreenContent style={styles.content}>
+        <GuidanceView guidance={guidance} ringSize={ringSize} />
+        <View style={styles.card}>{renderCard()}</View>
+        {caption !== undefined && (
+          <AppText
+            variant="bodyMedium"
+            color="onSurfaceVariant"
+            align="center"
+            style={styles.caption}
+          >
+            {caption}
+          </AppText>
+        )}
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 4 },
+  card: { minHeight: LEG_CARD_HEIGHT },
+  caption: { marginTop: 8 },
+});

@@ -1,0 +1,54 @@
+import type Zeroconf from 'react-native-zeroconf';
+
+import type { PeerDiscovery } from '../../services/PeerDiscovery';
+
+/** `_ontlink._tcp`, which NSBonjourServices in Info.plist must list. */
+const SERVICE_TYPE = { type: 'ontlink', protocol: 'tcp' };
+
+/** iOS reports the same error during its prompt as after a refusal, so the check has to wait. */
+const ACCESS_TIMEOUT_S = 12;
+
+/** `createZeroconf` is called at the first use. One instance runs one scan at a time. */
+export function createPeerDiscovery(createZeroconf: () => Zeroconf): PeerDiscovery {
+  let instance: Zeroconf | undefined;
+  const getZeroconf = (): Zeroconf => (instance ??= createZeroconf());
+
+  return {
+    async requestAccess() {
+      // On Android, the `Permissions` service has already shown the prompt.
+      const options = { ...SERVICE_TYPE, timeout: ACCESS_TIMEOUT_S, request: false };
+      return (await getZeroconf().checkLocalNetworkAccess(options)) !== 'denied';
+    },
+
+    startAdvertising({ sessionId, peerId, port }, onFailure) {
+      const zeroconf = getZeroconf();
+      const txt = { session: sessionId, peer: peerId };
+      const publication = zeroconf.publishService({ ...SERVICE_TYPE, name: peerId, port, txt });
+      let isActive = true;
+      publication.catch(() => isActive && onFailure());
+      return () => {
+        isActive = false;
+        // The system renames a service after a conflict. A failed publication needs no withdrawal.
+        publication
+          .then(
+            ({ name }) => zeroconf.unpublishService(name),
+            () => undefined,
+          )
+          .catch(console.error);
+      };
+    },
+
+    startBrowsing(listener) {
+      const zeroconf = getZeroconf();
+      const unsubscribe = zeroconf.subscribe('resolved', ({ ipv4, port, txt }) => {
+        const { session: sessionId = '', peer: peerId = '' } = txt;
+        ipv4.forEach((address) => listener({ sessionId, peerId, address, port }));
+      });
+      zeroconf.scan(SERVICE_TYPE);
+      return () => {
+        unsubscribe();
+        zeroconf.stop();
+      };
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import type { TcpServer } from '../../services/TcpServer';
+import type { Spec } from '../specs/NativeTcpSockets';
+import { type Base64Codec, wrapNativeConnection } from '../wrapNativeConnection';
+
+const ANY_PORT = 0;
+
+export function createTcpServer(nativeModule: Spec, base64: Base64Codec): TcpServer {
+  return {
+    startListening(preferredPort, listener) {
+      let isActive = true;
+      const subscriptions = [
+        nativeModule.onListenerFailure(listener.onFailure),
+        nativeModule.onIncomingConnection(({ connectionId, remoteAddress }) => {
+          const connection = wrapNativeConnection(nativeModule, base64, connectionId);
+          nativeModule.acceptConnection(connectionId);
+          listener.onConnection(connection, remoteAddress);
+        }),
+      ];
+
+      async function bindSocket(): Promise<void> {
+        for (const port of [preferredPort, ANY_PORT]) {
+          const boundPort = await nativeModule.startListening(port).catch(() => null);
+          if (!isActive) {
+            return;
+          }
+          if (boundPort !== null) {
+            listener.onListening(boundPort);
+            return;
+          }
+        }
+        listener.onFailure();
+      }
+
+      void bindSocket();
+      return () => {
+        isActive = false;
+        subscriptions.forEach((subscription) => subscription.remove());
+        nativeModule.stopListening();
+      };
+    },
+  };
+}

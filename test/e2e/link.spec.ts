@@ -1,0 +1,151 @@
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import {
+  addHostingCompanion,
+  addJoiningCompanions,
+  getButton,
+  hostSession,
+  joinByCode,
+  LINK_STATE,
+  openLinkScreen,
+  sendCompanionMeetingPoint,
+  setCompanionState,
+} from '../support/linkScreens';
+
+/** 100 m north of the first phone. */
+const GUEST_POSITION = { lat: 48.8539, lon: 2.3055 };
+
+test.use({ defaultSetup: { simulatorState: LINK_STATE } });
+
+async function openHost(openApp, options = {}) {
+  const phone = await openApp(options);
+  await openLinkScreen(phone, 'host');
+  return { phone, page: phone.page, digits: await hostSession(phone) };
+}
+
+/** Sam hosts in one page, and Lina has the join form open in another. */
+async function openTwoPhones(openApp, simulatorState = {}) {
+  const { phone: host, digits } = await openHost(openApp, { simulatorState });
+  const guest = await openApp({
+    phoneName: 'second',
+    simulatorState: { ...simulatorState, position: GUEST_POSITION },
+  });
+  await openLinkScreen(guest, 'join', 'Lina');
+  return { host, guest, digits };
+}
+
+test('acceptance 8: two phones that join by code see each other within 5 s', async ({
+  openApp,
+}) => {
+  const { host, guest, digits } = await openTwoPhones(openApp);
+  await joinByCode(guest, digits);
+  await Promise.all([
+    expect(getButton(host, /Lina.*0°.*100\sm/)).toBeVisible({ timeout: 5000 }),
+    expect(getButton(guest, /Sam.*180°.*100\sm/)).toBeVisible({ timeout: 5000 }),
+  ]);
+});
+
+test('acceptance 9: a phone that is turned off is marked stale after 30 s', async ({ openApp }) => {
+  const { host, guest, digits } = await openTwoPhones(openApp);
+  await joinByCode(guest, digits);
+  const row = getButton(host, /Lina/);
+  await expect(row).toBeVisible();
+  await host.simulator.setState({ timeScale: 0 });
+  await guest.page.close();
+  // The last contact was up to 2 s before the phone was turned off.
+  await host.simulator.advanceTime(27_000);
+  await expect(row).toHaveText(/· 2\d\ss ago/);
+  await host.simulator.advanceTime(4000);
+  await expect(row).toHaveText(/Last seen 3\d\ss ago/);
+});
+
+test('an NFC tap joins the network that a host without Wi-Fi has created', async ({ openApp }) => {
+  const { host, guest } = await openTwoPhones(openApp, { hasWifiNetwork: false });
+  await expect(host.page.getByText(/^DIRECT-/)).toBeVisible();
+  await guest.evaluate(({ simulator }) => simulator.host.medium.tapPhones());
+  await expect(getButton(guest, /Sam/)).toBeVisible();
+});
+
+test('joins by scanning a QR code', async ({ openApp }) => {
+  const phone = await openApp();
+  const { invitationText } = await addHostingCompanion(phone);
+  await openLinkScreen(phone, 'join');
+  await getButton(phone, 'Scan their code').click();
+  await phone.simulator.setState({ cameraQrText: invitationText });
+  await expect(getButton(phone, /Lina.*85\sm/)).toBeVisible();
+});
+
+test('joins after a wrong code is corrected in Arabic digits', async ({ openApp }) => {
+  const phone = await openApp();
+  const { digits, wrongDigits } = await addHostingCompanion(phone);
+  await openLinkScreen(phone, 'join');
+  await joinByCode(phone, wrongDigits);
+  await phone.simulator.advanceTime(5000);
+  await expect(phone.page.getByRole('alert')).toHaveText(/That code didn’t match/);
+  await expectAccessible(phone.page);
+  await joinByCode(
+    phone,
+    digits.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]),
+  );
+  await expect(getButton(phone, /Lina/)).toBeVisible();
+});
+
+test('prompts to turn Wi-Fi on, and keeps the typed code', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { isWifiEnabled: false } });
+  await openLinkScreen(phone, 'join');
+  await joinByCode(phone, '482916');
+  await getButton(phone, 'Turn on Wi-Fi').click();
+  expect(await phone.simulator.getEventDetails('settingsOpened')).toEqual(['wifi']);
+  await getButton(phone, 'Back').click();
+  await expect(phone.page.getByLabel('Six-digit session code')).toHaveValue('482916');
+});
+
+test('stops emulating the NFC tag when the invitation leaves the screen', async ({ openApp }) => {
+  const { phone } = await openHost(openApp);
+  await expect.poll(() => phone.simulator.getActiveResources()).toContain('nfcTag');
+  await getButton(phone, 'See on compass').click();
+  await expect.poll(() => phone.simulator.getActiveResources()).not.toContain('nfcTag');
+});
+
+test('follows a moving peer from its pin on the compass', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await getButton(phone, 'See on compass').click();
+  await getButton(phone, /Lina, 85 metres/)
+    .first()
+    .click();
+  await setCompanionState(phone, 0, { position: GUEST_POSITION });
+  await expect(page.getByRole('heading', { name: 'Lina' })).toBeVisible();
+  await expect(page.getByText(/Turn right.*48°/)).toBeVisible();
+});
+
+test('sends a target to the group as the meeting point', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp, { sampleData: ['targets'] });
+  await addJoiningCompanions(phone, {});
+  await expectAccessible(page);
+  await getButton(phone, 'Send a meeting point').click();
+  await getButton(phone, 'Parked car').click();
+  await expect
+    .poll(() =>
+      phone.evaluate(({ companions }) =>
+        companions.listCompanions()[0].link.meetingPoint.getValue(),
+      ),
+    )
+    .toMatchObject({ name: 'Parked car', senderName: 'Sam' });
+});
+
+test('keeps only a saved meeting point on the compass after the session ends', async ({
+  openApp,
+}) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await sendCompanionMeetingPoint(phone);
+  await getButton(phone, 'Save as a target').click();
+  await getButton(phone, 'End session').click();
+  await getButton(phone, /^End$/).click();
+  await expect(getButton(phone, 'Start session')).toBeVisible();
+  await getButton(phone, 'Back').click();
+  await page.getByRole('tab', { name: 'Compass' }).click();
+  await expect(getButton(phone, /Main stage/).first()).toBeVisible();
+  await expect(getButton(phone, /Lina/)).toHaveCount(0);
+});

@@ -1,0 +1,164 @@
+import {
+  addHostingCompanion,
+  addJoiningCompanions,
+  getButton,
+  hostSession,
+  joinByCode,
+  LINK_STATE,
+  openLinkScreen,
+  sendCompanionMeetingPoint,
+  setCompanionState,
+} from '../support/linkScreens';
+import { expect, test } from './fixtures';
+
+async function scrollToEnd({ page }) {
+  await page.mouse.move(160, 300);
+  await page.mouse.wheel(0, 4000);
+}
+
+test('host', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'], simulatorState: LINK_STATE });
+  const { page, simulator, t } = phone;
+  await openLinkScreen(phone, 'host');
+  await captureScreen('host-form');
+  await hostSession(phone);
+  await captureScreen('host-waiting');
+  await addJoiningCompanions(phone, {}, {}, {}, {});
+  await setCompanionState(phone, 3, { isOutOfRange: true });
+  await simulator.advanceTime(47_000);
+  await captureScreen('host-peers');
+  for (const [name, label] of [
+    ['host-qr-code', t('link.invitation.enlarge')],
+    ['host-meeting-point-sheet', t('link.meetingPoint.send')],
+    ['host-end-confirmation', t('link.end.action')],
+  ]) {
+    await getButton(phone, label).click();
+    await captureScreen(name);
+    await page.keyboard.press('Escape');
+  }
+  for (const [name, peerName] of [
+    ['follow-peer', /Lina/],
+    ['follow-stale-peer', /Diego/],
+  ]) {
+    await getButton(phone, peerName).click();
+    await captureScreen(name);
+    await getButton(phone, t('common.actions.close')).click();
+  }
+  await getButton(phone, t('link.showCompass')).click();
+  await captureScreen('compass');
+});
+
+test('member', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: LINK_STATE });
+  const { page, simulator, t } = phone;
+  const { digits, wrongDigits } = await addHostingCompanion(phone);
+  await openLinkScreen(phone, 'join');
+  await page.getByLabel(t('link.join.codeLabel')).fill('4829');
+  await captureScreen('join-form');
+  await simulator.setState({ nfcStatus: 'unsupported', cameraQrText: 'geo:1,2' });
+  await simulator.advanceTime(1000);
+  await captureScreen('join-no-nfc');
+  await getButton(phone, t('link.join.scan')).click();
+  await expect(page.getByText(t('link.join.notAnInvitation'))).toBeVisible();
+  await captureScreen('join-scanner');
+  await getButton(phone, t('common.actions.close')).click();
+  await simulator.setState({ nfcStatus: 'disabled' });
+  await joinByCode(phone, wrongDigits);
+  await captureScreen('join-searching');
+  await simulator.advanceTime(5000);
+  await captureScreen('join-wrong-code');
+
+  await joinByCode(phone, digits);
+  await expect(getButton(phone, t('link.invitation.show'))).toBeVisible();
+  await addJoiningCompanions(phone, { hasSatelliteSignal: false }, {}, {});
+  await setCompanionState(phone, 2, { hasSatelliteSignal: false });
+  await setCompanionState(phone, 3, { isOutOfRange: true });
+  await sendCompanionMeetingPoint(phone);
+  await simulator.advanceTime(310_000);
+  await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
+  await captureScreen('member-peers');
+  await scrollToEnd(phone);
+  await captureScreen('member-meeting-point');
+  await getButton(phone, /Omar/).click();
+  await captureScreen('member-follow-without-fix');
+});
+
+test('hosted network', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { ...LINK_STATE, hasWifiNetwork: false } });
+  const { simulator } = phone;
+  await openLinkScreen(phone, 'host');
+  await hostSession(phone);
+  await addJoiningCompanions(phone, {});
+  await captureScreen('own-network');
+  await simulator.setState({ isWifiEnabled: false, isLocationEnabled: false });
+  await simulator.advanceTime(1000);
+  await simulator.advanceTime(8000);
+  await captureScreen('own-network-interrupted');
+});
+
+test('locked code', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { ...LINK_STATE, nfcStatus: 'disabled' } });
+  await openLinkScreen(phone, 'host');
+  const digits = await hostSession(phone);
+  await addJoiningCompanions(phone, {});
+  await phone.evaluate(({ companions }) => companions.listCompanions()[0].link.endSession());
+  for (let index = 0; index <= 10; index++) {
+    await phone.simulator.advanceTime(5000);
+    await phone.evaluate(
+      ({ companions }, wrongDigits) =>
+        companions.listCompanions()[0].startSession({ type: 'code', digits: wrongDigits }),
+      digits === '000000' ? '000001' : '000000',
+    );
+  }
+  await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
+  await captureScreen('locked-code');
+});
+
+const JOIN_FAILURE_STATES = {
+  'wifi-off': { isWifiEnabled: false },
+  'no-wifi-to-join': { hasWifiNetwork: false },
+  'local-network-denied': { permissions: { localNetwork: 'blocked' } },
+  'not-found': { isMulticastBlocked: true },
+  unreachable: { isClientIsolated: true },
+  'other-version': { sendsOtherLinkVersion: true },
+  full: {},
+};
+
+const HOST_FAILURE_STATES = {
+  'nearby-devices-denied': { permissions: { localNetwork: 'granted', nearbyDevices: 'blocked' } },
+  'create-network-failed': { hasWifiDirectFault: true },
+  'no-wifi-to-host': { linkPlatform: 'ios' },
+};
+
+test('failures', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: LINK_STATE });
+  const { page, simulator, t } = phone;
+  const { digits } = await addHostingCompanion(phone);
+  const initialState = await simulator.getState();
+
+  async function captureFailure(failure) {
+    await simulator.advanceTime(11_000);
+    await expect(
+      page.getByRole('heading', { name: t(`link.failures.${failure}.title`) }),
+    ).toBeVisible();
+    await captureScreen(`failure-${failure}`);
+    await getButton(phone, t('common.actions.back')).first().click();
+  }
+
+  await openLinkScreen(phone, 'host');
+  for (const [failure, state] of Object.entries(HOST_FAILURE_STATES)) {
+    await simulator.setState({ ...initialState, hasWifiNetwork: false, ...state });
+    await getButton(phone, t('link.host.action')).click();
+    await captureFailure(failure);
+  }
+  await page.getByRole('radio', { name: t('link.tabs.join') }).click();
+  for (const [failure, state] of Object.entries(JOIN_FAILURE_STATES)) {
+    await simulator.setState({ ...initialState, ...state });
+    for (let index = 0; failure === 'full' && index < 20; index++) {
+      await phone.evaluate(({ companions }) => void companions.addMember());
+      await simulator.advanceTime(500);
+    }
+    await joinByCode(phone, digits);
+    await captureFailure(failure);
+  }
+});

@@ -1,0 +1,29 @@
+import { randomBytes } from 'node:crypto';
+
+import type { LatLon } from '../../src/core/geodesy/LatLon';
+import type { LinkServices } from '../../src/runtime/link/LinkDependencies';
+import { LinkSession } from '../../src/runtime/link/LinkSession';
+import type { LoopbackNetwork } from './LoopbackNetwork';
+import { observeFixedPosition } from './observeFixedPosition';
+
+/** The link session of a phone that stands at `position`. */
+export function createLoopbackSession(
+  { peerDiscovery, tcpClient, tcpServer, wifi }: LoopbackNetwork,
+  { clock, ticker }: Pick<LinkServices, 'clock' | 'ticker'>,
+  position: LatLon,
+): LinkSession {
+  const getRandomBytes = (byteCount: number): Uint8Array => new Uint8Array(randomBytes(byteCount));
+  return new LinkSession({
+    services: {
+      clock,
+      peerDiscovery,
+      randomSource: { getRandomBytes },
+      tcpClient,
+      tcpServer,
+      ticker,
+      wifi,
+    },
+    permissions: { requestPermission: async () => 'granted' },
+    positionState: observeFixedPosition(position, clock),
+  });
+}
