@@ -8,6 +8,7 @@ import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeClipboard } from './fakes/fakeClipboard';
 import { createFakeClock } from './fakes/fakeClock';
 import { createFakeConnectivity } from './fakes/fakeConnectivity';
+import { createFakeCryptography } from './fakes/fakeCryptography';
 import { createFakeDatabase } from './fakes/fakeDatabase';
 import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
 import { createFakeDisplay } from './fakes/fakeDisplay';
@@ -46,6 +47,7 @@ export function createFakeServices(simulator: Simulator): Services {
     clipboard: createFakeClipboard(simulator),
     clock: createFakeClock(simulator),
     connectivity: createFakeConnectivity(simulator),
+    cryptography: createFakeCryptography(),
     database: createFakeDatabase(simulator),
     deviceLocale: createFakeDeviceLocale(simulator),
     display: createFakeDisplay(simulator),

@@ -88,6 +88,14 @@ export function createFakeDatabase(simulator: Simulator): Database {
     }
   }
 
+  async function deleteStoredFile(): Promise<void> {
+    openConnection?.close();
+    openConnection = null;
+    await disk.deleteEntry(DATABASE_KEY);
+    // The fault belongs to the file.
+    simulator.setState({ isDatabaseUnreadable: false });
+  }
+
   return {
     executeQuery: <Row>(sql: string, parameters?: readonly SqlValue[]) =>
       enqueueOperation(async () => {
@@ -104,6 +112,14 @@ export function createFakeDatabase(simulator: Simulator): Database {
         const connection = await getConnection();
         runTransaction(connection, statements);
         await storeChanges(connection);
+      }),
+
+    deleteFile: () => enqueueOperation(deleteStoredFile),
+
+    moveFile: (directoryPath) =>
+      enqueueOperation(async () => {
+        await disk.writeEntry(`files/${directoryPath}/${DATABASE_KEY}`, await readStoredFile());
+        await deleteStoredFile();
       }),
   };
 }

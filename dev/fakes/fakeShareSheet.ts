@@ -12,6 +12,7 @@ export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStor
       simulator.sharedFiles.push(file);
       simulator.recordEvent('sharedFile', name);
       simulator.host.exportFile(file, mimeType);
+      return true;
     },
   };
 }

@@ -3,6 +3,7 @@ import { createDatabase } from './createDatabase';
 function createFixture() {
   const executedSql = [];
   const connection = {
+    close: jest.fn(),
     execute: jest.fn(async (sql) => {
       executedSql.push(sql);
       return { rows: [] };
@@ -15,11 +16,13 @@ function createFixture() {
   };
   const openConnection = jest.fn(() => connection);
   const dataDirectory = { absolutePath: '/data', ensureCreated: jest.fn() };
+  const fileStorage = { deletePath: jest.fn(), getByteCount: jest.fn(), moveFile: jest.fn() };
   return {
     executedSql,
+    fileStorage,
     connection,
     openConnection,
-    database: createDatabase(openConnection, dataDirectory),
+    database: createDatabase(openConnection, dataDirectory, fileStorage),
   };
 }
 
@@ -73,4 +76,29 @@ test('runs the call that follows a failed one', async () => {
     database.executeQuery('SELECT'),
   ]);
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test('deletes the file and its journal', async () => {
+  const { fileStorage, database } = createFixture();
+  await database.deleteFile();
+  const deletedPaths = fileStorage.deletePath.mock.calls.flat();
+  expect(deletedPaths).toEqual(['toolkit.sqlite', 'toolkit.sqlite-journal']);
+});
+
+test('replaces the connection after deleting the file', async () => {
+  const { connection, openConnection, database } = createFixture();
+  await database.executeQuery('SELECT 1');
+  await database.deleteFile();
+  await database.executeQuery('SELECT 2');
+  expect(connection.close).toHaveBeenCalledTimes(1);
+  expect(openConnection).toHaveBeenCalledTimes(2);
+});
+
+test('moves a file that has no journal', async () => {
+  const { fileStorage, database } = createFixture();
+  fileStorage.getByteCount.mockImplementation((path) => (path.endsWith('-journal') ? null : 4096));
+  await database.moveFile('quarantine');
+  expect(fileStorage.moveFile.mock.calls).toEqual([
+    ['toolkit.sqlite', 'quarantine/toolkit.sqlite'],
+  ]);
 });

@@ -1,11 +1,14 @@
 import type { DB, Scalar, SQLBatchTuple } from '@op-engineering/op-sqlite';
 
 import type { Database, SqlStatement, SqlValue } from '../services/Database';
+import type { FileStorage } from '../services/FileStorage';
 import type { DataDirectory } from './createDataDirectory';
 
 const DATABASE_FILE_NAME = 'toolkit.sqlite';
+/** `FileStorage` paths. The connection uses SQLite's default, a rollback journal. */
+const FILE_PATHS = [DATABASE_FILE_NAME, `${DATABASE_FILE_NAME}-journal`];
 
-type Connection = Pick<DB, 'execute' | 'executeBatch'>;
+type Connection = Pick<DB, 'close' | 'execute' | 'executeBatch'>;
 
 /** op-sqlite returns a BLOB as an `ArrayBuffer`. */
 function convertRow(row: Record<string, Scalar>): Record<string, Scalar> {
@@ -26,6 +29,7 @@ function convertStatement({ sql, parameters = [] }: SqlStatement): SQLBatchTuple
 export function createDatabase(
   openConnection: (options: { name: string; location: string }) => Connection,
   dataDirectory: DataDirectory,
+  fileStorage: Pick<FileStorage, 'deletePath' | 'getByteCount' | 'moveFile'>,
 ): Database {
   let connection: Connection | null = null;
   let lastOperation: Promise<unknown> = Promise.resolve();
@@ -39,11 +43,14 @@ export function createDatabase(
     return connection;
   }
 
+  function closeConnection(): void {
+    connection?.close();
+    connection = null;
+  }
+
   /** op-sqlite defers `executeBatch` but not `execute`, so it does not keep call order itself. */
-  function enqueueOperation<Result>(
-    operation: (activeConnection: Connection) => Promise<Result>,
-  ): Promise<Result> {
-    const result = lastOperation.then(getConnection).then(operation);
+  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
+    const result = lastOperation.then(operation);
     // The caller receives the rejection through `result`; later operations still run.
     lastOperation = result.catch(() => undefined);
     return result;
@@ -51,16 +58,36 @@ export function createDatabase(
 
   return {
     executeQuery: <Row>(sql: string, parameters: readonly SqlValue[] = []) =>
-      enqueueOperation(async (activeConnection) => {
+      enqueueOperation(async () => {
+        const activeConnection = await getConnection();
         const { rows } = await activeConnection.execute(sql, [...parameters]);
         return rows.map(convertRow) as Row[];
       }),
 
     executeTransaction: (statements) =>
-      enqueueOperation(async (activeConnection) => {
+      enqueueOperation(async () => {
+        const activeConnection = await getConnection();
         // `executeBatch` runs one transaction, and rejects an empty list.
         if (statements.length > 0) {
           await activeConnection.executeBatch(statements.map(convertStatement));
+        }
+      }),
+
+    deleteFile: () =>
+      enqueueOperation(async () => {
+        closeConnection();
+        for (const path of FILE_PATHS) {
+          await fileStorage.deletePath(path);
+        }
+      }),
+
+    moveFile: (directoryPath) =>
+      enqueueOperation(async () => {
+        closeConnection();
+        for (const path of FILE_PATHS) {
+          if ((await fileStorage.getByteCount(path)) !== null) {
+            await fileStorage.moveFile(path, `${directoryPath}/${path}`);
+          }
         }
       }),
   };

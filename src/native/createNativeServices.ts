@@ -22,7 +22,7 @@ import * as nfcLibrary from 'react-native-nfc-manager';
 import { Images } from 'react-native-nitro-image';
 import * as permissionLibrary from 'react-native-permissions';
 import * as base64 from 'react-native-quick-base64';
-import { randomBytes } from 'react-native-quick-crypto';
+import * as quickCrypto from 'react-native-quick-crypto';
 import Restart from 'react-native-restart';
 import Share from 'react-native-share';
 import Zeroconf from 'react-native-zeroconf';
@@ -39,6 +39,7 @@ import { createBarometer } from './createBarometer';
 import { createClipboard } from './createClipboard';
 import { createClock } from './createClock';
 import { createConnectivity } from './createConnectivity';
+import { createCryptography } from './createCryptography';
 import { createDatabase } from './createDatabase';
 import { createDataDirectory } from './createDataDirectory';
 import { createDeviceLocale } from './createDeviceLocale';
@@ -95,7 +96,7 @@ export function createNativeServices(): Services {
       ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
       : createIosPermissions(permissionLibrary);
   const { geocoderUrl } = BUILD_CONFIGURATION;
-  const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
+  const randomSource = createRandomSource((byteCount) => quickCrypto.randomBytes(byteCount));
 
   return {
     appLifecycle,
@@ -111,7 +112,8 @@ export function createNativeServices(): Services {
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),
     connectivity: createConnectivity(netInfo, platform),
-    database: createDatabase(openConnection, dataDirectory),
+    cryptography: createCryptography(() => quickCrypto),
+    database: createDatabase(openConnection, dataDirectory, fileStorage),
     deviceLocale: createDeviceLocale(localize),
     display: createDisplay(Dimensions, nativeDisplay),
     filePicker: createFilePicker({

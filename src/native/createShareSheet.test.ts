@@ -3,13 +3,19 @@ import { createShareSheet } from './createShareSheet';
 const fileStorage = { getUri: (path) => `file:///cache/${path}` };
 
 test('shares a temporary file by its URI and MIME type', async () => {
-  const open = jest.fn();
+  const open = jest.fn().mockResolvedValue({ success: true });
   await createShareSheet({ open }, fileStorage).shareFile('temporary/code.png', 'image/png');
   expect(open).toHaveBeenCalledWith({
     url: 'file:///cache/temporary/code.png',
     type: 'image/png',
     failOnCancel: false,
   });
+});
+
+test('resolves to false when the user dismisses the sheet', async () => {
+  const open = jest.fn().mockResolvedValue({ success: false, dismissedAction: true });
+  const shareSheet = createShareSheet({ open }, fileStorage);
+  expect(await shareSheet.shareFile('temporary/code.png', 'image/png')).toBe(false);
 });
 
 test('rejects a file outside the temporary directory', async () => {

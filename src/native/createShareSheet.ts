@@ -17,7 +17,9 @@ export function createShareSheet(
       if (!path.startsWith(`${TEMPORARY_DIRECTORY}/`)) {
         throw new Error(`path must be below ${TEMPORARY_DIRECTORY}/, received "${path}"`);
       }
-      await library.open({ url: fileStorage.getUri(path), type: mimeType, failOnCancel: false });
+      const url = fileStorage.getUri(path);
+      const { success } = await library.open({ url, type: mimeType, failOnCancel: false });
+      return success;
     },
   };
 }

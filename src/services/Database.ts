@@ -17,4 +17,8 @@ export interface Database {
   ): Promise<Row[]>;
   /** Commits all of `statements` or none of them. */
   executeTransaction(statements: readonly SqlStatement[]): Promise<void>;
+  /** Closes the file and deletes it with its journal. The next call creates an empty file. */
+  deleteFile(): Promise<void>;
+  /** Like `deleteFile`, but keeps both in the `FileStorage` directory `directoryPath`. */
+  moveFile(directoryPath: string): Promise<void>;
 }

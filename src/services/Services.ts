@@ -6,6 +6,7 @@ import type { Camera } from './Camera';
 import type { Clipboard } from './Clipboard';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
+import type { Cryptography } from './Cryptography';
 import type { Database } from './Database';
 import type { DeviceLocale } from './DeviceLocale';
 import type { Display } from './Display';
@@ -44,6 +45,7 @@ export interface Services {
   readonly clipboard: Clipboard;
   readonly clock: Clock;
   readonly connectivity: Connectivity;
+  readonly cryptography: Cryptography;
   readonly database: Database;
   readonly deviceLocale: DeviceLocale;
   readonly display: Display;

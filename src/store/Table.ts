@@ -25,6 +25,10 @@ export interface Table<TableEntity extends Entity> extends Observable<readonly T
  */
 export const JSON_CELL_ID = 'json';
 
+export function serializeEntity(entity: Entity): string {
+  return JSON.stringify({ ...entity, id: undefined });
+}
+
 export function createTable<TableEntity extends Entity>(
   store: Store,
   tableName: string,
@@ -47,7 +51,7 @@ export function createTable<TableEntity extends Entity>(
 
   function putEntity(entity: TableEntity): void {
     invalidateCache(entity.id);
-    store.setCell(tableName, entity.id, JSON_CELL_ID, JSON.stringify({ ...entity, id: undefined }));
+    store.setCell(tableName, entity.id, JSON_CELL_ID, serializeEntity(entity));
   }
 
   function listEntities(): readonly TableEntity[] {

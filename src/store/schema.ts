@@ -17,7 +17,10 @@ import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
 import type { Checkpoint, TrackSession } from './tracks';
 
-/** Everything in the store. A change to a released shape needs an entry in `migrations.ts`. */
+/**
+ * Everything in the store, each member under its own name. A new member needs an entry in
+ * `backupSchema.ts`, and a change to a released shape one in `migrations.ts`.
+ */
 export interface StoreSchema {
   readonly targets: Table<Target>;
   readonly collections: Table<Collection>;
@@ -46,6 +49,8 @@ export interface StoreSchema {
   readonly hiddenSkyLayers: MutableObservable<readonly SkyLayer[]>;
   /** The theme that the sky map's night switch returns to. */
   readonly themeBeforeNight: MutableObservable<ThemeName>;
+  /** The Unix time of the last backup that another app received. */
+  readonly lastBackupTimeMs: MutableObservable<number | null>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
   /** The Unix time before which CelesTrak's rate policy forbids another request. */
   readonly nextSatelliteRequestTimeMs: MutableObservable<number>;
@@ -78,6 +83,7 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     trailBackdrop: createStoredValue<'grid' | 'map'>(store, 'trailBackdrop', 'grid'),
     hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
     themeBeforeNight: createStoredValue<ThemeName>(store, 'themeBeforeNight', 'dark'),
+    lastBackupTimeMs: createNullableValue(store, 'lastBackupTimeMs'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     linkName: createStoredValue(store, 'linkName', ''),
     skyPlace: createNullableValue(store, 'skyPlace'),

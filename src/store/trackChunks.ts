@@ -1,22 +1,31 @@
 // Trail points are outside TinyBase, so that the app starts without reading any of them.
 
 import type { TrailChunk } from '../core/track/trailCodec';
-import type { Database } from '../services/Database';
+import type { Database, SqlStatement } from '../services/Database';
 import type { SqlitePersister } from './SqlitePersister';
 
 type StatementQueue = Pick<SqlitePersister, 'queueStatements'>;
+
+export function createChunkWrites(
+  sessionId: string,
+  chunks: readonly TrailChunk[],
+): SqlStatement[] {
+  return chunks.map(({ chunkIndex, bytes }) => ({
+    sql: 'INSERT OR REPLACE INTO trail_chunks (session_id, chunk_index, bytes) VALUES (?, ?, ?)',
+    parameters: [sessionId, chunkIndex, bytes],
+  }));
+}
+
+export function createChunkDeletion(sessionId: string): SqlStatement {
+  return { sql: 'DELETE FROM trail_chunks WHERE session_id = ?', parameters: [sessionId] };
+}
 
 export function queueChunkWrites(
   store: StatementQueue,
   sessionId: string,
   chunks: readonly TrailChunk[],
 ): void {
-  store.queueStatements(
-    chunks.map(({ chunkIndex, bytes }) => ({
-      sql: 'INSERT OR REPLACE INTO trail_chunks (session_id, chunk_index, bytes) VALUES (?, ?, ?)',
-      parameters: [sessionId, chunkIndex, bytes],
-    })),
-  );
+  store.queueStatements(createChunkWrites(sessionId, chunks));
 }
 
 export function queueChunkCopy(store: StatementQueue, sourceId: string, copyId: string): void {
@@ -30,9 +39,7 @@ export function queueChunkCopy(store: StatementQueue, sourceId: string, copyId: 
 }
 
 export function queueChunkDeletion(store: StatementQueue, sessionId: string): void {
-  store.queueStatements([
-    { sql: 'DELETE FROM trail_chunks WHERE session_id = ?', parameters: [sessionId] },
-  ]);
+  store.queueStatements([createChunkDeletion(sessionId)]);
 }
 
 /** The result omits queued writes, so call `flushChanges` first. */

@@ -31,31 +31,42 @@ function removeCopiedPart(session: TrackSession, trail: Trail, part: CopiedPart)
   };
 }
 
+/** Returns null for a copy of a saved track to which the user added no distance. */
+export function createFinishedTrack(
+  track: StoredTrack,
+  trail: Trail,
+  endedAt: string,
+): StoredTrack | null {
+  const { copiedPart, distanceM } = track.session;
+  const finishedSession: TrackSession = {
+    ...track.session,
+    state: 'finished',
+    endedAt,
+    guideState: null,
+    copiedPart: null,
+  };
+  if (copiedPart !== null && distanceM <= copiedPart.distanceM) {
+    return null;
+  }
+  return copiedPart === null || copiedPart.isRetained
+    ? { ...track, session: { ...finishedSession, thumbnail: createThumbnail(trail) } }
+    : removeCopiedPart(finishedSession, trail, copiedPart);
+}
+
 /**
  * Moves a track whose points are stored to History. Returns false for a copy of a saved track to
  * which the user added no distance, which is deleted instead.
  */
 export function storeFinishedTrack(store: AppStore, session: TrackSession, trail: Trail): boolean {
-  const { copiedPart } = session;
-  const finishedSession: TrackSession = {
-    ...session,
-    state: 'finished',
-    endedAt: store.createTimestamp(),
-    guideState: null,
-    copiedPart: null,
-  };
-  if (copiedPart !== null && session.distanceM <= copiedPart.distanceM) {
-    deleteTrack(store, session.id);
-    return false;
-  }
-  if (copiedPart === null || copiedPart.isRetained) {
-    store.tracks.putEntity({ ...finishedSession, thumbnail: createThumbnail(trail) });
-  } else {
-    const ownTrack = removeCopiedPart(finishedSession, trail, copiedPart);
-    store.runTransaction(() => {
+  const track = { session, checkpoints: [], chunks: [] };
+  const finishedTrack = createFinishedTrack(track, trail, store.createTimestamp());
+  store.runTransaction(() => {
+    if (finishedTrack === null || session.copiedPart?.isRetained === false) {
       deleteTrack(store, session.id);
-      putTrack(store, ownTrack);
-    });
-  }
-  return true;
+    }
+    if (finishedTrack !== null) {
+      putTrack(store, finishedTrack);
+    }
+  });
+  return finishedTrack !== null;
 }
