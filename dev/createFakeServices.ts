@@ -30,6 +30,7 @@ import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
 import { createFakeSecretStorage } from './fakes/fakeSecretStorage';
 import { createFakeShareSheet } from './fakes/fakeShareSheet';
 import { createFakeTicker } from './fakes/fakeTicker';
+import { createFakeWatchTransport } from './fakes/fakeWatchTransport';
 import { createFakeLinkServices } from './fakes/link/fakeLinkServices';
 import type { Simulator } from './simulator/Simulator';
 
@@ -70,5 +71,6 @@ export function createFakeServices(simulator: Simulator): Services {
     secretStorage: createFakeSecretStorage(simulator),
     shareSheet: createFakeShareSheet(simulator, fileStorage),
     ticker: createFakeTicker(simulator),
+    watchTransport: createFakeWatchTransport(simulator),
   };
 }

@@ -37,6 +37,7 @@ import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLin
 import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
+import { WatchScreen } from '../features/watch/WatchScreen';
 import { TrackDetailScreen } from '../features/track/history/TrackDetailScreen';
 import { ResumePrompt } from '../features/track/ResumePrompt';
 import { TrackScreen } from '../features/track/TrackScreen';
@@ -120,6 +121,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ExternalReceiver" component={ExternalReceiverScreen} />
             <Stack.Screen name="AveragePoint" component={AveragePointScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Watch" component={WatchScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />

@@ -19,6 +19,7 @@ import { targets } from './locales/targets';
 import { tools } from './locales/tools';
 import { track } from './locales/track';
 import { units } from './locales/units';
+import { watch } from './locales/watch';
 
 /** Each key is the first segment of its feature's translation keys. */
 const FEATURE_RESOURCES = {
@@ -42,6 +43,7 @@ const FEATURE_RESOURCES = {
   tools,
   track,
   units,
+  watch,
 };
 
 type FeatureResources = typeof FEATURE_RESOURCES;

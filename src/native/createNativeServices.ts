@@ -25,6 +25,7 @@ import * as base64 from 'react-native-quick-base64';
 import * as quickCrypto from 'react-native-quick-crypto';
 import Restart from 'react-native-restart';
 import Share from 'react-native-share';
+import * as watchConnectivity from 'react-native-watch-connectivity';
 import Zeroconf from 'react-native-zeroconf';
 
 import type { Services } from '../services/Services';
@@ -81,7 +82,10 @@ import { nativeRawGnss } from './specs/NativeRawGnssAndroid';
 import { nativeTagEmulation } from './specs/NativeTagEmulationAndroid';
 import { nativeTcpSockets } from './specs/NativeTcpSockets';
 import { nativeTicker } from './specs/NativeTicker';
+import { nativeWearDataLayer } from './specs/NativeWearDataLayerAndroid';
 import { nativeWifi } from './specs/NativeWifi';
+import { createAppleWatchTransport } from './watch/createAppleWatchTransport';
+import { createWearTransport } from './watch/createWearTransport';
 
 /** Passes each native module and device library to its adapter. Adapters import only their types. */
 export function createNativeServices(): Services {
@@ -147,6 +151,9 @@ export function createNativeServices(): Services {
     tcpClient: createTcpClient(nativeTcpSockets, base64),
     tcpServer: createTcpServer(nativeTcpSockets, base64),
     ticker: createTicker(nativeTicker),
+    watchTransport: nativeWearDataLayer
+      ? createWearTransport(nativeWearDataLayer)
+      : createAppleWatchTransport(watchConnectivity),
     wifi: createWifi(nativeWifi, Linking, platform),
   };
 }

@@ -7,6 +7,7 @@ import { createLinkSession } from './link/createLinkSession';
 import type { LinkSession } from './link/LinkSession';
 import { syncLayoutDirection } from './syncLayoutDirection';
 import { TrackRecorder } from './track/TrackRecorder';
+import { WatchSync } from './watch/WatchSync';
 
 /** The long-lived objects of the app. They work with no screen mounted. */
 export interface Runtime extends BaseRuntime {
@@ -14,6 +15,7 @@ export interface Runtime extends BaseRuntime {
   readonly link: LinkSession;
   readonly track: TrackRecorder;
   readonly satelliteCatalog: SatelliteCatalog;
+  readonly watch: WatchSync;
 }
 
 /** Starts loading the store; `store.status` reports the outcome. */
@@ -22,11 +24,14 @@ export function createRuntime(services: Services): Runtime {
   syncLayoutDirection(baseRuntime.store, services.layoutDirection);
   void baseRuntime.store.openDatabase();
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
+  const link = createLinkSession(baseRuntime);
+  const track = new TrackRecorder(baseRuntime);
   return {
     ...baseRuntime,
     gnss: new GnssReceiver(baseRuntime),
-    link: createLinkSession(baseRuntime),
+    link,
     satelliteCatalog: new SatelliteCatalog(baseRuntime),
-    track: new TrackRecorder(baseRuntime),
+    track,
+    watch: new WatchSync({ ...baseRuntime, link, track }),
   };
 }

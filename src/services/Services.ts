@@ -33,6 +33,7 @@ import type { ShareSheet } from './ShareSheet';
 import type { TcpClient } from './TcpClient';
 import type { TcpServer } from './TcpServer';
 import type { Ticker } from './Ticker';
+import type { WatchTransport } from './WatchTransport';
 import type { Wifi } from './Wifi';
 
 /** Every device and network capability. An entry point creates the object and passes it in. */
@@ -73,5 +74,6 @@ export interface Services {
   readonly tcpClient: TcpClient;
   readonly tcpServer: TcpServer;
   readonly ticker: Ticker;
+  readonly watchTransport: WatchTransport;
   readonly wifi: Wifi;
 }

@@ -51,6 +51,7 @@ export type StackRoutes = {
   ExternalReceiver: undefined;
   AveragePoint: undefined;
   Settings: undefined;
+  Watch: undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
