@@ -21,6 +21,22 @@ const DISABLED_CHROMIUM_FEATURES = [
   'PreconnectToSearch',
 ];
 
+/** This list replaces Playwright's own. */
+const DISABLED_CHROMIUM_FEATURES = [
+  // With these, every browser context loads two more pages for the address bar.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // These send requests of their own.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These interfere with automation.
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: `${__dirname}/output/test-results/${process.env.TEST_RUN_ID}`,
@@ -46,6 +62,10 @@ export default defineConfig({
         '--disable-background-networking',
         `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+        // Without a GPU, Chromium's own rasterizer is much faster than an emulated one.
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         // Text is drawn as on a phone: with grey antialiasing and no hinting.
         '--disable-lcd-text',
         '--font-render-hinting=none',
