@@ -1,5 +1,7 @@
 import { MoonPhase as computePhaseLongitudeDeg } from 'astronomy-engine';
 
+import type { LatLon } from '../geodesy/LatLon';
+import { normalizeDegrees, toRadians } from '../math/angles';
 import { MS_PER_DAY } from '../units/time';
 import { computeDayInterval, computeDayStartTimeMs } from './civilTime';
 import {
@@ -10,8 +12,6 @@ import {
   type MoonQuarter,
   selectIntermediatePhase,
 } from './moonPhase';
-import { normalizeDegrees, toRadians } from '../math/angles';
-import type { LatLon } from '../geodesy/LatLon';
 import { findRiseAndSet, findRiseAndSetWithin, type RiseAndSet } from './riseAndSet';
 import { getBody } from './SkyObject';
 import { containsTime } from './timeSearch';

@@ -68,7 +68,7 @@ export function selectTonightObjects(location: LatLon, unixTimeMs: number): Toni
 /** The Moon, and the planet that is up for the longest part of `night`. */
 export function selectChartBodies(location: LatLon, night: Night): NaturalObject[] {
   if (night.kind === 'polarDay') {
-    return [getBody('sun'), getBody('moon')];
+    return [getBody('moon'), getBody('sun')];
   }
   const planets = NAKED_EYE_PLANET_IDS.map(getBody);
   const durationsMs = planets.map((planet) =>

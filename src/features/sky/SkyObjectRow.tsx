@@ -39,7 +39,7 @@ function formatTitleSuffix(
       ? object.designation
       : formatSkyObjectType(object, localization).toLowerCase();
   }
-  return null;
+  return object.kind === 'star' ? localization.formatter.isolateText(object.designation) : null;
 }
 
 /** Keeps its position current, and opens the object's detail. */

@@ -7,6 +7,7 @@ import type { SkyPlace } from '../../store/skyPlace';
 import { type LocationTextError, resolveLocationText } from '../targets/resolveLocationText';
 
 const RESULT_LIMIT = 6;
+const SUGGESTION_POOL_SIZE = 30;
 
 interface PlaceOption {
   readonly id: string;
@@ -43,6 +44,21 @@ function createCoordinateOption({ lat, lon }: LatLon, { t, formatter }: Localiza
   };
 }
 
+/** The city in the name of `timeZone`, then the largest city of each of a few countries. */
+export function listSuggestedPlaces(
+  timeZone: string,
+  { language }: Localization,
+): PlaceSearchResult {
+  const searchCities = (query: string, limit: number): readonly LibraryPlace[] =>
+    searchLibrary({ query, category: 'city', language, origin: null, limit }).places;
+  const zoneCityName = timeZone.slice(timeZone.lastIndexOf('/') + 1);
+  const cities = [...searchCities(zoneCityName, 1), ...searchCities('', SUGGESTION_POOL_SIZE)];
+  const firstCities = cities.filter(
+    (city) => city === cities.find(({ countryName }) => countryName === city.countryName),
+  );
+  return { options: firstCities.slice(0, RESULT_LIMIT).map(createLibraryOption) };
+}
+
 /** Reads `query` as coordinates in any supported notation, or else as the name of a library place. */
 export function searchPlaceOptions(query: string, localization: Localization): PlaceSearchResult {
   const { language } = localization;
@@ -55,10 +71,8 @@ export function searchPlaceOptions(query: string, localization: Localization): P
       options: result.candidates.map((position) => createCoordinateOption(position, localization)),
     };
   }
-  const category = query.trim() === '' ? 'city' : null;
   const { places } = searchLibrary({
     query,
-    category,
     language,
     origin: null,
     limit: RESULT_LIMIT,

@@ -3,7 +3,7 @@ import {
   getMessierObjects,
   getNamedStars,
 } from '../../core/astronomy/catalog/catalogs';
-import type { Satellite } from '../../core/astronomy/satellites/Satellite';
+import { FEATURED_SATELLITES, type Satellite } from '../../core/astronomy/satellites/Satellite';
 import { type SkyObject, SOLAR_SYSTEM_BODIES } from '../../core/astronomy/SkyObject';
 import { normalizeSearchText } from '../../core/text/normalizeSearchText';
 import type { Localization } from '../../i18n/Localization';
@@ -48,35 +48,41 @@ function listCatalogNames(object: SkyObject): string[] {
   }
 }
 
+function createEntry(object: SkyObject, localization: Localization): SearchEntry {
+  const aliasKey = ALIAS_KEYS[object.id];
+  const aliases = aliasKey ? localization.t(`skyObjects.aliases.${aliasKey}`).split(',') : [];
+  const names = listCatalogNames(object).concat(formatSkyObjectName(object, localization), aliases);
+  return {
+    object,
+    nameKey: `|${names.map(normalizeName).join('|')}|`,
+    typeKey: normalizeName(formatSkyObjectType(object, localization)),
+  };
+}
+
+/** Normalizes one name and translates nothing, because an import can hold thousands of these. */
+function createUntranslatedEntry(satellite: Satellite, typeKey: string): SearchEntry {
+  const { OBJECT_NAME, NORAD_CAT_ID } = satellite.elements;
+  return { object: satellite, nameKey: `|${normalizeName(OBJECT_NAME)}|${NORAD_CAT_ID}|`, typeKey };
+}
+
 /** Covers the solar system, named stars, Messier objects, constellations and `satellites`. */
 export function createSkySearchIndex(
   satellites: readonly Satellite[],
   localization: Localization,
 ): SkySearchIndex {
-  const objects = [
+  const naturalObjects = [
     ...SOLAR_SYSTEM_BODIES,
     ...getNamedStars(),
     ...getMessierObjects(),
     ...getConstellations(),
-    ...satellites,
   ];
   const satelliteTypeKey = normalizeName(localization.t('skyObjects.types.satellite'));
-  return objects.map((object) => {
-    const aliasKey = ALIAS_KEYS[object.id];
-    const aliases = aliasKey ? localization.t(`skyObjects.aliases.${aliasKey}`).split(',') : [];
-    const names = listCatalogNames(object).concat(
-      formatSkyObjectName(object, localization),
-      aliases,
-    );
-    return {
-      object,
-      nameKey: `|${names.map(normalizeName).join('|')}|`,
-      typeKey:
-        object.kind === 'satellite'
-          ? satelliteTypeKey
-          : normalizeName(formatSkyObjectType(object, localization)),
-    };
-  });
+  const satelliteEntries = satellites.map((satellite) =>
+    satellite.id in FEATURED_SATELLITES
+      ? createEntry(satellite, localization)
+      : createUntranslatedEntry(satellite, satelliteTypeKey),
+  );
+  return naturalObjects.map((object) => createEntry(object, localization)).concat(satelliteEntries);
 }
 
 /** Exact names first, then prefixes, substrings and types. An empty `query` matches every object. */

@@ -2,9 +2,9 @@ import { memo, type ReactElement } from 'react';
 import { Circle, Path, Text as SvgText } from 'react-native-svg';
 
 import { useLocalization } from '../hooks/useLocalization';
-import { computePolarPoint, createTickPath, listTickAngles } from './polarGeometry';
 import { useAppTheme } from '../theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../theme/typography';
+import { computePolarPoint, createTickPath, listTickAngles } from './polarGeometry';
 
 const BEZEL_WIDTH = 10;
 /** From the horizon to the edge of the drawing: the bezel and the cardinal letters. */

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isLocationOff } from '../../runtime/position/PositionState';
-import { searchPlaceOptions } from '../../runtime/sky/searchPlaceOptions';
+import { listSuggestedPlaces, searchPlaceOptions } from '../../runtime/sky/searchPlaceOptions';
 import type { SkyPlace } from '../../store/skyPlace';
 import { AppText } from '../components/AppText';
 import { ListRow } from '../components/ListRow';
@@ -25,9 +25,13 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
   const chosenPlace = useObservable(store.skyPlace);
   const [text, setText] = useState('');
   const query = useDebouncedText(text);
+  const timeZone = services.deviceLocale.getTimeZone();
   const { options, coordinateError } = useMemo(
-    () => searchPlaceOptions(query, localization),
-    [query, localization],
+    () =>
+      query.trim() === ''
+        ? listSuggestedPlaces(timeZone, localization)
+        : searchPlaceOptions(query, localization),
+    [query, timeZone, localization],
   );
 
   function storePlace(place: Omit<SkyPlace, 'unixTimeMs'> | null): void {

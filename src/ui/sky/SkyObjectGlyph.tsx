@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { computeMoonPhase } from '../../core/astronomy/moonPhase';
-import { FEATURED_SATELLITES } from '../../core/astronomy/satellites/Satellite';
 import type { BodyId, SkyObject } from '../../core/astronomy/SkyObject';
 import { BodyShape } from './glyphs/BodyShape';
 import { ConstellationShape } from './glyphs/ConstellationShape';
@@ -11,6 +10,7 @@ import { Glow } from './glyphs/Glow';
 import { GlyphFrame } from './glyphs/GlyphFrame';
 import { selectStarColor, STARLIGHT_COLOR } from './glyphs/glyphPalette';
 import { MoonShape } from './glyphs/MoonShape';
+import { SatelliteShape } from './glyphs/SatelliteShape';
 import { useSceneColor } from './useSceneColor';
 
 const BODY_RADII: Record<BodyId, number> = {
@@ -25,11 +25,6 @@ const BODY_RADII: Record<BodyId, number> = {
   neptune: 12,
 };
 const SPARKLE_PATH = 'M0 -15L1.5 -1.5L15 0L1.5 1.5L0 15L-1.5 1.5L-15 0L-1.5 -1.5Z';
-const STATION_PATH =
-  'M-15 -10h4v20h-4ZM-10 -10h4v20h-4ZM6 -10h4v20h-4ZM11 -10h4v20h-4ZM-12 -1h24v2h-24ZM-2 -7h4v15h-4Z';
-const SATELLITE_PATH =
-  'M-6 -1l5 -5l7 7l-5 5ZM2 -8l6 -6l6 6l-6 6ZM-14 8l6 -6l6 6l-6 6ZM-6.5 5.5l12 -12l1 1l-12 12Z';
-const SPACECRAFT_COLOR = '#DCE3E8';
 
 interface SkyObjectShapeProps {
   readonly object: SkyObject;
@@ -68,13 +63,8 @@ export function SkyObjectShape({
       return <DeepSkyShape type={object.type} />;
     case 'constellation':
       return <ConstellationShape constellation={object} />;
-    case 'satellite': {
-      const key = FEATURED_SATELLITES[object.id];
-      const isStation = key === 'iss' || key === 'tiangong';
-      return (
-        <Path d={isStation ? STATION_PATH : SATELLITE_PATH} fill={mapColor(SPACECRAFT_COLOR)} />
-      );
-    }
+    case 'satellite':
+      return <SatelliteShape satellite={object} />;
   }
 }
 

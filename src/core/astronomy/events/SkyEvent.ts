@@ -77,9 +77,10 @@ export interface PlanetEvent {
 
 export type SkyEvent = SolarEclipse | LunarEclipse | Conjunction | PlanetEvent;
 
-/** The best time to look or, for an event that the observer cannot see, the event's own time. */
+/** The best time to look. An opposition, and an event that is not visible, keep their own time. */
 export function getDisplayTimeMs(event: SkyEvent): number {
-  return event.viewing?.timeMs ?? event.timeMs;
+  const isOpposition = event.kind === 'planet' && event.type === 'opposition';
+  return isOpposition || event.viewing === null ? event.timeMs : event.viewing.timeMs;
 }
 
 /** Empty unless `event` is an eclipse that has contacts for the observer. */

@@ -1,5 +1,6 @@
 import type { LatLon } from '../../geodesy/LatLon';
 import { normalizeSignedDegrees, toRadians } from '../../math/angles';
+import type { Vector3 } from '../../math/vector3';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../units/time';
 import { computeAngularRadiusDeg, SUN_RADIUS_KM } from '../ephemeris';
 import { computeSeparationDeg, convertEnuToHorizontal } from '../frames';
@@ -8,7 +9,6 @@ import { createIntervalAround, findMinimumTimeMs, findPositiveIntervals } from '
 import { createTopocentricTrajectory } from '../trajectory';
 import type { ContactName, EclipseContact, LocalSolarEclipse } from './SkyEvent';
 import { findVisiblePeakTimeMs } from './visibility';
-import type { Vector3 } from '../../math/vector3';
 
 /** 0.272281 Earth radii: the mean of the valleys on the limb, through which the last light passes. */
 const MOON_LIMB_RADIUS_KM = 1736.65;

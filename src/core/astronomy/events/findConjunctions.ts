@@ -2,7 +2,7 @@ import type { LatLon } from '../../geodesy/LatLon';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
 import { computeSeparationDeg } from '../frames';
-import { type BodyId, getBody, NAKED_EYE_PLANET_IDS } from '../SkyObject';
+import { getBody, NAKED_EYE_PLANET_IDS } from '../SkyObject';
 import {
   computeIntervalFraction,
   containsTime,

@@ -1,14 +1,17 @@
 import { gstime, json2satrec, type SatRec, sgp4, twoline2satrec } from 'satellite.js';
 
 import type { Vector3 } from '../../math/vector3';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from '../../units/time';
 import { convertEquatorialToEcef } from '../frames';
-import { classifyEpoch } from './elementAge';
+import { classifyEpoch, MAXIMUM_ELEMENT_AGE_MS } from './elementAge';
 import { type OmmRecord, type Satellite, TLE_LINE_LENGTH } from './Satellite';
 
 const UNIX_EPOCH_JULIAN_DATE = 2_440_587.5;
+/** After decay, SGP4 fails for at least as long as the satellite lasted, so no step skips that. */
+const LIFETIME_STEP_RATIO = 1.5;
 
 const cachedModels = new WeakMap<Satellite, SatRec>();
+const cachedLifetimesMs = new WeakMap<Satellite, number>();
 
 function createModel(elements: OmmRecord): SatRec {
   // json2satrec truncates the epoch to 1 ms, which moves a deep-space orbit by a few centimetres.
@@ -44,13 +47,32 @@ export function computeSatelliteTemeKm(
   return positionKm && Number.isFinite(positionKm.x) ? positionKm : null;
 }
 
-/** Null when the elements have expired at `unixTimeMs` or the model fails. */
+/** An element age at which the model fails. Later, it can return meaningless positions again. */
+function getLifetimeMs(satellite: Satellite): number {
+  let ageMs = cachedLifetimesMs.get(satellite);
+  if (ageMs === undefined) {
+    ageMs = MS_PER_HOUR;
+    while (
+      ageMs <= MAXIMUM_ELEMENT_AGE_MS &&
+      computeSatelliteTemeKm(satellite, ageMs / MS_PER_MINUTE) !== null
+    ) {
+      ageMs *= LIFETIME_STEP_RATIO;
+    }
+    cachedLifetimesMs.set(satellite, ageMs);
+  }
+  return ageMs;
+}
+
+/** Null when the elements have expired at `unixTimeMs` or the satellite has decayed. */
 export function computeSatelliteEcefKm(satellite: Satellite, unixTimeMs: number): Vector3 | null {
-  if (classifyEpoch(satellite.epochTimeMs, unixTimeMs) === 'expired') {
+  const ageMs = unixTimeMs - satellite.epochTimeMs;
+  if (
+    classifyEpoch(satellite.epochTimeMs, unixTimeMs) === 'expired' ||
+    ageMs >= getLifetimeMs(satellite)
+  ) {
     return null;
   }
-  const minutesSinceEpoch = (unixTimeMs - satellite.epochTimeMs) / MS_PER_MINUTE;
-  const positionKm = computeSatelliteTemeKm(satellite, minutesSinceEpoch);
+  const positionKm = computeSatelliteTemeKm(satellite, ageMs / MS_PER_MINUTE);
   const meanSiderealAngleRad = gstime(UNIX_EPOCH_JULIAN_DATE + unixTimeMs / MS_PER_DAY);
   return positionKm && convertEquatorialToEcef(positionKm, meanSiderealAngleRad);
 }

@@ -99,12 +99,12 @@ export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
         <ListRow
           accessible
           title={t('sky.detail.orbit')}
-          value={describeElementAge(satellite.epochTimeMs, nowMs, localization)}
+          subtitle={describeElementAge(satellite.epochTimeMs, nowMs, localization)}
         />
         <ListRow
           accessible
           title={t('sky.detail.properties.designation')}
-          value={`NORAD ${satellite.elements.NORAD_CAT_ID}`}
+          subtitle={`NORAD ${satellite.elements.NORAD_CAT_ID}`}
         />
       </ListGroup>
     </>

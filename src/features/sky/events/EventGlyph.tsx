@@ -66,16 +66,20 @@ function SolarEclipseShape({ eclipse }: { readonly eclipse: SolarEclipse }): Rea
   );
 }
 
-function LunarEclipseShape({ type }: Pick<LunarEclipse, 'type'>): ReactElement {
+function LunarEclipseShape({ eclipse }: { readonly eclipse: LunarEclipse }): ReactElement {
   const mapColor = useSceneColor();
   const gradientId = useId();
-  const [darkColor, brightColor] = LUNAR_ECLIPSE_COLORS[type];
+  const [darkColor, brightColor] = LUNAR_ECLIPSE_COLORS[eclipse.type];
+  const [darkOffset, brightOffset] =
+    eclipse.type === 'partial'
+      ? [0.8 * eclipse.obscuration, 0.8 * eclipse.obscuration + 0.2]
+      : [0.2, 0.8];
   return (
     <>
       <Defs>
-        <LinearGradient id={gradientId} x2="0.3" y2="1">
-          <Stop offset={0.2} stopColor={mapColor(darkColor)} />
-          <Stop offset={0.8} stopColor={mapColor(brightColor)} />
+        <LinearGradient id={gradientId} x2="0" y2="1">
+          <Stop offset={darkOffset} stopColor={mapColor(darkColor)} />
+          <Stop offset={brightOffset} stopColor={mapColor(brightColor)} />
         </LinearGradient>
       </Defs>
       <Circle r={DISC_RADIUS} fill={`url(#${gradientId})`} />
@@ -94,7 +98,7 @@ export function EventGlyph({ event, latitudeDeg, size }: EventGlyphProps): React
   return (
     <GlyphFrame size={size}>
       {event.kind === 'solarEclipse' && <SolarEclipseShape eclipse={event} />}
-      {event.kind === 'lunarEclipse' && <LunarEclipseShape type={event.type} />}
+      {event.kind === 'lunarEclipse' && <LunarEclipseShape eclipse={event} />}
       {event.kind === 'planet' && (
         <SkyObjectShape object={getBody(event.planetId)} {...viewProps} />
       )}

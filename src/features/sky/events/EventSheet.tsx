@@ -124,10 +124,14 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
       {event.viewing && event.kind === 'solarEclipse' && <SunWarning />}
       {contacts.length > 0 && <Timeline entries={timelineEntries} observer={observer} />}
       {event.viewing && event.kind === 'conjunction' && (
-        <BodyPositions bodyIds={event.bodyIds} timeMs={timeMs} observer={observer} />
+        <BodyPositions bodyIds={event.bodyIds} timeMs={event.viewing.timeMs} observer={observer} />
       )}
       {event.viewing && event.kind === 'planet' && (
-        <BodyPositions bodyIds={[event.planetId]} timeMs={timeMs} observer={observer} />
+        <BodyPositions
+          bodyIds={[event.planetId]}
+          timeMs={event.viewing.timeMs}
+          observer={observer}
+        />
       )}
       {event.viewing === null && (
         <AppText color="onSurfaceVariant" align="center">

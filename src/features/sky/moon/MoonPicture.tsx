@@ -15,7 +15,7 @@ import { createTerminatorArc, type MoonView } from '../../../ui/sky/glyphs/MoonS
 import { useSceneColor } from '../../../ui/sky/useSceneColor';
 import { CRATERS_PATH, DISC_RADIUS, MARIA_PATH } from './lunarSurface';
 
-const COLORS = { highlands: '#D5D2C8', maria: '#73767C', craters: '#F7F5EE', shadow: '#05070A' };
+const COLORS = { highlands: '#D5D2C8', maria: '#7B7D81', craters: '#F7F5EE', shadow: '#05070A' };
 const LIMB_COLORS = ['#00000000', '#00000055'];
 const DISC_PATH = `M0 ${-DISC_RADIUS}a1 1 0 0 0 0 ${2 * DISC_RADIUS}a1 1 0 0 0 0 ${-2 * DISC_RADIUS}Z`;
 /** Copies the red channel to the others, and makes the noise opaque. */
@@ -49,9 +49,9 @@ export function MoonPicture({
             <Group layer>
               <Path path={DISC_PATH} color={mapColor(COLORS.highlands)} />
               {[1, 2, 3].map((seed) => (
-                <Path key={seed} path={MARIA_PATH} color={mapColor(COLORS.maria)} opacity={0.42}>
-                  <DiscretePathEffect length={5} deviation={1.8 * seed} seed={seed} />
-                  <BlurMask blur={0.9 * seed} />
+                <Path key={seed} path={MARIA_PATH} color={mapColor(COLORS.maria)} opacity={0.36}>
+                  <DiscretePathEffect length={7} deviation={2.4 * seed} seed={seed} />
+                  <BlurMask blur={0.7 * seed ** 2} />
                 </Path>
               ))}
               {[5, 0.8].map((blur) => (
@@ -65,7 +65,7 @@ export function MoonPicture({
                 </Path>
               ))}
               {[0.05, 0.22].map((frequency) => (
-                <Path key={frequency} path={DISC_PATH} blendMode="softLight">
+                <Path key={frequency} path={DISC_PATH} blendMode="softLight" opacity={0.55}>
                   <FractalNoise freqX={frequency} freqY={frequency} octaves={3} />
                   <ColorMatrix matrix={GRAY_NOISE_MATRIX} />
                 </Path>

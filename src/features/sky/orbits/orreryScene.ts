@@ -8,7 +8,7 @@ import {
   listCandidatesAround,
   type PlacedLabel,
 } from '../../../core/projection/layoutLabels';
-import { createCenteredRectangle, type ScreenPoint } from '../../../core/projection/screenGeometry';
+import { createBoundingSquare, type ScreenPoint } from '../../../core/projection/screenGeometry';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 
 /** `orbitFraction` is relative to the outermost orbit; `radius` is in dp. Neither is to scale. */
@@ -65,17 +65,13 @@ export function computeOrreryScene(
     };
   });
   const obstacles = ORRERY_PLANET_IDS.map((id, index) =>
-    createSquare(positions[index], 2 * computeExtent(id)),
+    createBoundingSquare(positions[index], computeExtent(id)),
   );
   const sunPosition = { x: 0, y: 0 };
   const labels = layoutLabels(requests, {
-    bounds: createSquare(sunPosition, size),
-    obstacles: [createSquare(sunPosition, 3 * SUN_RADIUS), ...obstacles],
+    bounds: createBoundingSquare(sunPosition, size / 2),
+    obstacles: [createBoundingSquare(sunPosition, 1.5 * SUN_RADIUS), ...obstacles],
     previousLabels,
   });
   return { longitudesDeg, positions, labels };
-}
-
-function createSquare(center: ScreenPoint, size: number): PlacedLabel['rectangle'] {
-  return createCenteredRectangle(center, { width: size, height: size });
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import type { Observer } from '../../../runtime/sky/Observer';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -28,18 +29,26 @@ export function PassRow({ pass, observer, title, timeText, onPress }: PassRowPro
     to: to.spokenText,
     angle: peakAngle.spokenText,
   });
+  const flags =
+    classifyEpoch(satellite.epochTimeMs, start.timeMs) === 'fresh'
+      ? []
+      : [t('sky.passes.staleFlag')];
   return (
     <ListRow
-      aria-label={[title, timeText, duration.spokenText, spokenPath].join(', ')}
+      aria-label={[title, timeText, duration.spokenText, spokenPath, ...flags].join(', ')}
       leading={
         <SkyObjectGlyph object={satellite} unixTimeMs={start.timeMs} latitudeDeg={observer.lat} />
       }
       title={title}
-      subtitle={`${timeText} · ${duration.text}`}
+      subtitle={[timeText, duration.text, ...flags].join(' · ')}
       trailing={
         <RowValue
           value={t('sky.passes.peak', { angle: peakAngle.text })}
-          detail={t('sky.passes.path', { from: from.unit, to: to.unit })}
+          detail={
+            from.unit === to.unit
+              ? from.unit
+              : t('sky.passes.path', { from: from.unit, to: to.unit })
+          }
         />
       }
       stacksTrailing

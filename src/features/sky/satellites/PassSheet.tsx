@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
-import { MS_PER_MINUTE } from '../../../core/units/time';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
 import type { Observer } from '../../../runtime/sky/Observer';
 import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
 import { Button } from '../../../ui/components/Button';
@@ -29,7 +29,11 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
   const navigation = useAppNavigation();
   const { formatDay } = useSkyFormatter(observer);
   const nowMs = useUnixTimeMs(MS_PER_MINUTE);
-  const { satellite } = pass;
+  const { satellite, start, peak, end } = pass;
+  // A pass that the Earth's shadow cuts short can be highest at one of its ends.
+  const hasDistinctPeak =
+    Math.min(peak.timeMs - start.timeMs, end.timeMs - peak.timeMs) > MS_PER_SECOND;
+  const stages = STAGES.filter((stage) => stage !== 'peak' || hasDistinctPeak);
   return (
     <BottomSheet
       title={formatSkyObjectName(satellite, localization)}
@@ -39,7 +43,7 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
       <PassPlot pass={pass} location={observer} />
       <Timeline
         observer={observer}
-        entries={STAGES.map((stage) => ({
+        entries={stages.map((stage) => ({
           title: t(`sky.passes.stages.${stage}`),
           timeMs: pass[stage].timeMs,
           position: pass[stage],

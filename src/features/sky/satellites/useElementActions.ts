@@ -42,7 +42,7 @@ export function useElementActions(): ElementActions {
               t('sky.satellites.unusable.message'),
             );
       case 'refused': {
-        const { entryNumber, field } = result.error.location;
+        const { entryNumber = 0, field = '' } = result.error.location;
         const limits = {
           megabytes: MAXIMUM_ELEMENT_FILE_MEGABYTES,
           maximum: formatter.formatNumber(MAXIMUM_SATELLITE_COUNT),

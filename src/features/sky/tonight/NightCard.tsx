@@ -8,13 +8,14 @@ import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { AltitudeChart, CHART_CARD_PADDING, useChartWidth } from '../AltitudeChart';
 import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 const CHART_HEIGHT = 74;
-/** Nearer to an end of the chart, "Now" would overlap the sunset or sunrise caption. */
-const NOW_LABEL_CLEARANCE = 116;
+/** Half the width of "Now" and a gap. */
+const NOW_LABEL_CLEARANCE = 19;
 
 export function NightCard({
   night,
@@ -25,6 +26,8 @@ export function NightCard({
   const { formatTime } = useSkyFormatter(observer);
   const isLargeText = useIsLargeText();
   const chartWidth = useChartWidth();
+  const [sunsetSize, handleSunsetLayout] = useViewSize();
+  const [sunriseSize, handleSunriseLayout] = useViewSize();
   const { kind, sunsetTimeMs, sunriseTimeMs } = night;
   const captions =
     kind === 'regular'
@@ -41,10 +44,9 @@ export function NightCard({
           t(kind === 'polarDay' ? 'sky.night.noSunset' : 'sky.night.noSunrise'),
         ];
   const nowOffset = (computeIntervalFraction(night, nowMs) - 0.5) * chartWidth;
+  const captionWidth = (nowOffset < 0 ? sunsetSize : sunriseSize)?.width ?? Infinity;
   const hasNowLabel =
-    kind === 'regular' &&
-    !isLargeText &&
-    Math.abs(nowOffset) < chartWidth / 2 - NOW_LABEL_CLEARANCE;
+    !isLargeText && Math.abs(nowOffset) + NOW_LABEL_CLEARANCE < chartWidth / 2 - captionWidth;
 
   return (
     <Card accessible role="group" aria-label={captions.join(', ')} style={styles.card}>
@@ -56,9 +58,10 @@ export function NightCard({
         nowMs={nowMs}
       />
       <View style={styles.captions}>
-        {captions.map((caption) => (
+        {captions.map((caption, index) => (
           <AppText
             key={caption}
+            onLayout={index === 0 ? handleSunsetLayout : handleSunriseLayout}
             variant="labelMedium"
             weight={400}
             color="onSurfaceVariant"

@@ -25,7 +25,7 @@ interface SatelliteSectionProps extends SkyViewProps {
   readonly satellites: readonly Satellite[];
 }
 
-/** The next visible pass of each featured satellite, and the state of the elements. */
+/** The state of the elements, the Space Station, and each other featured satellite with a pass. */
 export function SatelliteSection({
   satellites,
   observer,
@@ -47,8 +47,11 @@ export function SatelliteSection({
   );
   const isFresh = freshness === 'fresh';
 
-  function renderRow(satellite: Satellite): ReactElement {
+  function renderRow(satellite: Satellite, index: number): ReactElement | null {
     const pass = passes?.find((candidate) => candidate.satellite.id === satellite.id);
+    if (pass === undefined && index > 0) {
+      return null;
+    }
     const rowProps = {
       title: formatSkyObjectName(satellite, localization),
       onPress: () => navigation.navigate('SkyObject', { objectId: satellite.id }),

@@ -240,6 +240,7 @@ export const ar: Translation<typeof en> = {
       peak: 'أعلى نقطة',
       end: 'الاختفاء',
     },
+    staleFlag: 'بيانات قديمة',
   },
   satellites: {
     title: 'الأقمار الصناعية',

@@ -226,6 +226,7 @@ export const en = {
       peak: 'Highest',
       end: 'Disappears',
     },
+    staleFlag: 'old data',
   },
   satellites: {
     title: 'Satellites',

@@ -232,6 +232,7 @@ export const es: Translation<typeof en> = {
       peak: 'Punto más alto',
       end: 'Desaparece',
     },
+    staleFlag: 'datos antiguos',
   },
   satellites: {
     title: 'Satélites',

@@ -234,6 +234,7 @@ export const fr: Translation<typeof en> = {
       peak: 'Au plus haut',
       end: 'Disparition',
     },
+    staleFlag: 'données anciennes',
   },
   satellites: {
     title: 'Satellites',

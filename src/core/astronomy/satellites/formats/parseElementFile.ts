@@ -20,7 +20,7 @@ function readJsonRecords(text: string): RawRecord[] {
 }
 
 function* readRecords(text: string): SlicedWork<RawRecord[]> {
-  if (/^\s*[[{]/.test(text)) {
+  if (/^\s*[[{]|"MEAN_MOTION"\s*:/.test(text)) {
     return readJsonRecords(text);
   }
   // The XML and key-value encodings of OMM have the keywords of a CSV header.

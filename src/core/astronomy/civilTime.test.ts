@@ -1,0 +1,42 @@
+import { MS_PER_DAY } from '../units/time';
+import { computeDayInterval, computeEpochDay, formatUtcOffset } from './civilTime';
+
+test.each([
+  ['a day of 23 hours', 'Europe/Paris', '2027-03-28', '2027-03-27T23:00Z', '2027-03-28T22:00Z'],
+  ['a day of 25 hours', 'Australia/Sydney', '2027-04-04', '2027-04-03T13:00Z', '2027-04-04T14:00Z'],
+  [
+    'a day that skips midnight',
+    'America/Sao_Paulo',
+    '2018-11-04',
+    '2018-11-04T03:00Z',
+    '2018-11-05T02:00Z',
+  ],
+  [
+    'a day that repeats its last hour',
+    'America/Sao_Paulo',
+    '2019-02-16',
+    '2019-02-16T02:00Z',
+    '2019-02-17T03:00Z',
+  ],
+  ['a day at UTC+14', 'Pacific/Kiritimati', '2027-01-01', '2026-12-31T10:00Z', '2027-01-01T10:00Z'],
+])('bounds %s', (_name, timeZone, date, expectedStart, expectedEnd) => {
+  expect(computeDayInterval(Date.parse(date) / MS_PER_DAY, timeZone)).toEqual({
+    startTimeMs: Date.parse(expectedStart),
+    endTimeMs: Date.parse(expectedEnd),
+  });
+});
+
+test('takes the date from the time zone', () => {
+  expect(computeEpochDay(Date.parse('2027-01-15T13:10Z'), 'Australia/Sydney')).toBe(
+    Date.parse('2027-01-16') / MS_PER_DAY,
+  );
+});
+
+test.each([
+  ['Europe/Paris', '2027-03-28T00:59Z', 'UTC+1'],
+  ['Europe/Paris', '2027-03-28T01:00Z', 'UTC+2'],
+  ['America/St_Johns', '2027-01-01', 'UTC−3:30'],
+  ['Europe/London', '2027-01-01', 'UTC'],
+])('formats the offset of %s at %s', (timeZone, time, expected) => {
+  expect(formatUtcOffset(Date.parse(time), timeZone)).toBe(expected);
+});

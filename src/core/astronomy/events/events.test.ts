@@ -1,0 +1,126 @@
+import { Observer, SearchLocalSolarEclipse } from 'astronomy-engine';
+
+import { LONGYEARBYEN, LUXOR, PARIS, SYDNEY } from '../../../../test/support/skySites';
+import { completeWork } from '../../state/SlicedWork';
+import { findLunarEclipses, findSolarEclipses } from './eclipses';
+import { findConjunctions } from './findConjunctions';
+import { findPlanetEvents } from './findPlanetEvents';
+import { findSkyEvents } from './findSkyEvents';
+import { computeCentralDurationMs } from './SkyEvent';
+
+function runSearch(search, location, start, end) {
+  return completeWork(
+    search(location, { startTimeMs: Date.parse(start), endTimeMs: Date.parse(end) }),
+  );
+}
+
+function formatUtcDate({ timeMs }) {
+  return new Date(timeMs).toISOString().slice(0, 10);
+}
+
+describe('the solar eclipse of 2027-08-02', () => {
+  const findViewing = (location) =>
+    runSearch(findSolarEclipses, location, '2027-08-01', '2027-08-03')[0].viewing;
+
+  test('is total in Luxor', () => {
+    expect(findViewing(LUXOR)).toMatchObject({ type: 'total', obscuration: 1 });
+  });
+
+  test('lasts within 5 s of its greatest duration, 6 min 23 s, in Luxor', () => {
+    expect(computeCentralDurationMs(findViewing(LUXOR).contacts) / 1000).toBeCloseTo(383, -1);
+  });
+
+  test('covers 51% of the Sun in Paris', () => {
+    expect(findViewing(PARIS)).toMatchObject({
+      type: 'partial',
+      obscuration: expect.closeTo(0.51, 2),
+    });
+  });
+
+  test('covers the lower part of the Sun in Paris, which is north of the path', () => {
+    expect(findViewing(PARIS).moonDisc.up).toBeLessThan(0);
+  });
+
+  test('is not visible in Sydney', () => {
+    expect(findViewing(SYDNEY)).toBeNull();
+  });
+
+  test('has the contacts of Astronomy Engine in Luxor, within 5 s', () => {
+    const eclipse = SearchLocalSolarEclipse(
+      new Date('2027-08-01'),
+      new Observer(LUXOR.lat, LUXOR.lon, 0),
+    );
+    const expected = [
+      eclipse.partial_begin,
+      eclipse.total_begin,
+      eclipse.peak,
+      eclipse.total_end,
+      eclipse.partial_end,
+    ];
+
+    expect(findViewing(LUXOR).contacts.map(({ timeMs }) => timeMs / 1000)).toEqual(
+      expected.map(({ time }) => expect.closeTo(time.date.getTime() / 1000, -1)),
+    );
+  });
+});
+
+test('the eclipse of 2028-01-26 is annular in Seville', () => {
+  const [{ viewing }] = runSearch(
+    findSolarEclipses,
+    { lat: 37.39, lon: -5.99 },
+    '2028-01-01',
+    '2028-02-01',
+  );
+
+  expect(viewing.type).toBe('annular');
+});
+
+test('an eclipse that peaks after sunset is reported as at sunset', () => {
+  const [{ viewing }] = runSearch(findSolarEclipses, PARIS, '2028-01-01', '2028-02-01');
+
+  expect(viewing.timeMs).toBeLessThan(
+    viewing.contacts.find(({ name }) => name === 'maximum').timeMs,
+  );
+});
+
+test.each([
+  ['Sydney', true, SYDNEY],
+  ['Paris', false, PARIS],
+])('the total lunar eclipse of 2026-03-03 is visible in %s: %s', (_name, expected, location) => {
+  const [{ viewing }] = runSearch(findLunarEclipses, location, '2026-03-01', '2026-04-01');
+
+  expect(viewing !== null).toBe(expected);
+});
+
+test('finds the conjunction of Jupiter and Saturn on 2020-12-21', () => {
+  expect(runSearch(findConjunctions, PARIS, '2020-12-21', '2020-12-22')).toMatchObject([
+    { bodyIds: ['jupiter', 'saturn'], separationDeg: expect.closeTo(0.1, 2) },
+  ]);
+});
+
+test('no conjunction is visible under the midnight sun', () => {
+  const viewings = runSearch(findConjunctions, LONGYEARBYEN, '2027-05-01', '2027-08-01').map(
+    ({ viewing }) => viewing,
+  );
+
+  expect(new Set(viewings)).toEqual(new Set([null]));
+});
+
+test('finds the opposition of Mars on 2027-02-19', () => {
+  const events = runSearch(findPlanetEvents, PARIS, '2027-01-01', '2028-01-01');
+
+  expect(events.filter(({ planetId }) => planetId === 'mars').map(formatUtcDate)).toEqual([
+    '2027-02-19',
+  ]);
+});
+
+test('two consecutive searches find the events of one search over both', () => {
+  const parts = [
+    ...runSearch(findSkyEvents, SYDNEY, '2027-01-01', '2027-02-20'),
+    ...runSearch(findSkyEvents, SYDNEY, '2027-02-20', '2027-05-01'),
+  ];
+
+  expect(parts.map(formatUtcDate).sort()).toEqual(
+    runSearch(findSkyEvents, SYDNEY, '2027-01-01', '2027-05-01').map(formatUtcDate).sort(),
+  );
+});

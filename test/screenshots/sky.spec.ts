@@ -1,0 +1,113 @@
+import { getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
+import { LONGYEARBYEN, LUXOR, SYDNEY } from '../support/skySites';
+import { expect, test } from './fixtures';
+
+const WITH_SATELLITES = {
+  sampleData: ['satellites'],
+  simulatorState: { satelliteElementAgeDays: 7 },
+} as const;
+
+test('tabs', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, WITH_SATELLITES);
+  const { page, t } = phone;
+  await expect(getButton(phone, t('skyObjects.satellites.iss'))).toBeAttached();
+  await captureScreen('01-tonight');
+  await page.getByText(t('sky.tonight.catalogs.deepSky')).scrollIntoViewIfNeeded();
+  await captureScreen('05-tonight-middle');
+  await page.getByText(t('sky.twilight.astronomical.title')).scrollIntoViewIfNeeded();
+  await captureScreen('06-tonight-end');
+  await selectSkyTab(phone, 'moon');
+  await captureScreen('02-moon');
+  await selectSkyTab(phone, 'events');
+  await expect(page.getByText(t('sky.events.laterIn', { year: 2027 }))).toBeAttached();
+  await captureScreen('03-events');
+  await selectSkyTab(phone, 'orbits');
+  await captureScreen('04-orbits');
+  await getButton(phone, t('sky.orbits.speeds.month')).click();
+  await captureScreen('07-orbits-speed');
+});
+
+test('search and detail', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp);
+  const { page, t } = phone;
+  await getButton(phone, t('sky.search.title')).click();
+  await page.getByRole('searchbox').fill('or');
+  await captureScreen('08-search');
+  const queries = {
+    '09-planet': 'saturn',
+    '10-nebula': 'M42',
+    '11-sun': 'sun',
+    '12-satellite-expired': '25544',
+  };
+  for (const [name, query] of Object.entries(queries)) {
+    await page.getByRole('searchbox').fill(query);
+    await getButton(phone, /, /).click();
+    await captureScreen(name);
+    await getButton(phone, t('common.actions.back')).click();
+  }
+  await page.getByRole('searchbox').fill('zzz');
+  await captureScreen('25-search-empty');
+});
+
+test('satellites', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, {
+    simulatorState: { isAirplaneMode: true, satelliteElementAgeDays: 20 },
+  });
+  const { page, t, simulator } = phone;
+  await getButton(phone, t('sky.satellites.expired.title')).click();
+  await phone.queueFileToPick({ name: 'notes.txt', bytes: Buffer.from('notes') });
+  await getButton(phone, t('sky.satellites.import')).click();
+  await captureScreen('13-satellites-expired-offline-refused');
+  await simulator.setState({ isAirplaneMode: false });
+  await getButton(phone, t('sky.satellites.update')).click();
+  await expect(getButton(phone, /\d\d:\d\d, /)).toBeAttached();
+  await captureScreen('14-satellites-stale');
+  await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
+  await getButton(phone, /\d\d:\d\d, /).click();
+  await captureScreen('15-pass');
+  await page.keyboard.press('Escape');
+  await getButton(phone, t('sky.satellites.all')).click();
+  await getButton(phone, t('skyObjects.satellites.iss')).click();
+  await captureScreen('16-satellite');
+});
+
+test('eclipses', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, {
+    simulatorState: { position: LUXOR, timeZone: 'Africa/Cairo' },
+  });
+  const { page, t } = phone;
+  await selectSkyTab(phone, 'events');
+  await getButton(phone, /°/).click();
+  await captureScreen('17-conjunction');
+  await getButton(phone, t('common.actions.done')).click();
+  await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
+  await captureScreen('18-eclipses');
+  await getButton(phone, t('sky.events.solarEclipse.total')).click();
+  await captureScreen('19-solar-eclipse');
+  await getButton(phone, t('common.actions.done')).click();
+  await getButton(phone, t('sky.events.lunarEclipse.partial')).click();
+  await captureScreen('20-lunar-eclipse');
+});
+
+test('observer', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, {
+    unixTimeMs: Date.UTC(2027, 5, 8, 22),
+    simulatorState: { hasSatelliteSignal: false },
+  });
+  const { t, simulator } = phone;
+  const choosePlace = (place) =>
+    phone.evaluate(({ runtime }, value) => runtime.store.skyPlace.setValue(value), {
+      ...place,
+      unixTimeMs: 0,
+    });
+  await captureScreen('21-searching');
+  await simulator.setPermission('location', 'denied');
+  await captureScreen('22-denied');
+  await choosePlace({ ...LONGYEARBYEN, name: 'Longyearbyen' });
+  await captureScreen('23-midnight-sun');
+  await choosePlace({ ...SYDNEY, name: 'Sydney' });
+  await selectSkyTab(phone, 'moon');
+  await captureScreen('24-southern-moon');
+  await getButton(phone, t('skyObjects.observer.change')).click();
+  await captureScreen('26-place-chooser');
+});

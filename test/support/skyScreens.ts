@@ -1,0 +1,17 @@
+import type { OpenAppOptions } from './fixtures';
+import type { Phone } from './Phone';
+
+export async function openSkyTab(openApp, options: OpenAppOptions = {}): Promise<Phone> {
+  const phone = await openApp(options);
+  await phone.page.getByRole('tab', { name: phone.t('common.tabs.sky') }).click();
+  return phone;
+}
+
+export function selectSkyTab({ page, t }: Phone, tab) {
+  return page.getByRole('tab', { name: t(`sky.tabs.${tab}`), exact: true }).click();
+}
+
+/** The first button of the top screen whose name contains `name`. */
+export function getButton({ page }: Phone, name: string | RegExp) {
+  return page.getByRole('button', { name }).first();
+}
