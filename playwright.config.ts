@@ -21,22 +21,6 @@ const DISABLED_CHROMIUM_FEATURES = [
   'PreconnectToSearch',
 ];
 
-/** This list replaces Playwright's own. */
-const DISABLED_CHROMIUM_FEATURES = [
-  // With these, every browser context loads two more pages for the address bar.
-  'WebUIOmniboxAimPopup',
-  'WebUIOmniboxPopup',
-  // These send requests of their own.
-  'AimEnabled',
-  'MediaRouter',
-  'NetworkTimeServiceQuerying',
-  'OptimizationHints',
-  'PreconnectToSearch',
-  // These interfere with automation.
-  'DestroyProfileOnBrowserClose',
-  'PaintHolding',
-];
-
 export default defineConfig({
   testDir: 'test/e2e',
   outputDir: `${__dirname}/output/test-results/${process.env.TEST_RUN_ID}`,
