@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { AppText } from '../ui/components/AppText';
 import type { IconName } from '../ui/components/Icon';
@@ -6,7 +6,7 @@ import { StateView } from '../ui/components/StateView';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { Screen, ScreenContent } from '../ui/layout/Screen';
 
-interface FailureScreenProps {
+interface FailureScreenProps extends PropsWithChildren {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
@@ -15,7 +15,12 @@ interface FailureScreenProps {
   readonly onRetry?: () => void;
 }
 
-export function FailureScreen({ cause, onRetry, ...stateProps }: FailureScreenProps): ReactElement {
+export function FailureScreen({
+  cause,
+  onRetry,
+  children,
+  ...stateProps
+}: FailureScreenProps): ReactElement {
   const { t } = useLocalization();
   return (
     <Screen>
@@ -25,6 +30,7 @@ export function FailureScreen({ cause, onRetry, ...stateProps }: FailureScreenPr
           tone="error"
           primaryAction={onRetry && { label: t('common.actions.retry'), onPress: onRetry }}
         >
+          {children}
           <AppText selectable variant="labelMedium" color="onSurfaceVariant" align="center">
             {cause}
           </AppText>

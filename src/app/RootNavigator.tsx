@@ -22,6 +22,10 @@ import { OfflineMapsScreen } from '../features/offline-maps/OfflineMapsScreen';
 import { CalibrationScreen } from '../features/onboarding/CalibrationScreen';
 import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { QiblaScreen } from '../features/qibla/QiblaScreen';
+import { AboutScreen } from '../features/settings/about/AboutScreen';
+import { LicensesScreen } from '../features/settings/about/LicensesScreen';
+import { RestoreBackupScreen } from '../features/settings/backup/RestoreBackupScreen';
+import { SaveBackupScreen } from '../features/settings/backup/SaveBackupScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SkyObjectScreen } from '../features/sky/detail/SkyObjectScreen';
 import { SkyMapScreen } from '../features/sky/map/SkyMapScreen';
@@ -121,11 +125,15 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="ExternalReceiver" component={ExternalReceiverScreen} />
             <Stack.Screen name="AveragePoint" component={AveragePointScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SaveBackup" getComponent={() => SaveBackupScreen} />
+            <Stack.Screen name="About" getComponent={() => AboutScreen} />
+            <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
             <Stack.Screen name="Watch" component={WatchScreen} />
           </>
         ) : (
           <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         )}
+        <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { QuarantineButton } from '../features/settings/QuarantineButton';
 import { Banner } from '../ui/components/Banner';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { useObservable } from '../ui/hooks/useObservable';
@@ -27,7 +28,9 @@ export function StoreGate({ children }: PropsWithChildren): ReactElement | null 
           message={t('common.storage.unreadableMessage')}
           cause={status.cause}
           onRetry={store.openDatabase}
-        />
+        >
+          <QuarantineButton />
+        </FailureScreen>
       );
     case 'newer_version':
       return (

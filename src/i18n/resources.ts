@@ -1,4 +1,5 @@
 import type { Language } from '../core/locale/Language';
+import { backup } from './locales/backup';
 import { camera } from './locales/camera';
 import { cameraOverlay } from './locales/cameraOverlay';
 import { common } from './locales/common';
@@ -23,6 +24,7 @@ import { watch } from './locales/watch';
 
 /** Each key is the first segment of its feature's translation keys. */
 const FEATURE_RESOURCES = {
+  backup,
   camera,
   cameraOverlay,
   common,

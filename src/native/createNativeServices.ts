@@ -22,7 +22,7 @@ import * as nfcLibrary from 'react-native-nfc-manager';
 import { Images } from 'react-native-nitro-image';
 import * as permissionLibrary from 'react-native-permissions';
 import * as base64 from 'react-native-quick-base64';
-import * as quickCrypto from 'react-native-quick-crypto';
+import { createCipheriv, createDecipheriv, randomBytes, scrypt } from 'react-native-quick-crypto';
 import Restart from 'react-native-restart';
 import Share from 'react-native-share';
 import * as watchConnectivity from 'react-native-watch-connectivity';
@@ -100,7 +100,7 @@ export function createNativeServices(): Services {
       ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
       : createIosPermissions(permissionLibrary);
   const { geocoderUrl } = BUILD_CONFIGURATION;
-  const randomSource = createRandomSource((byteCount) => quickCrypto.randomBytes(byteCount));
+  const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
 
   return {
     appLifecycle,
@@ -116,7 +116,7 @@ export function createNativeServices(): Services {
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),
     connectivity: createConnectivity(netInfo, platform),
-    cryptography: createCryptography(() => quickCrypto),
+    cryptography: createCryptography(() => ({ createCipheriv, createDecipheriv, scrypt })),
     database: createDatabase(openConnection, dataDirectory, fileStorage),
     deviceLocale: createDeviceLocale(localize),
     display: createDisplay(Dimensions, nativeDisplay),

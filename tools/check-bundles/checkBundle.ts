@@ -52,7 +52,11 @@ function compileBytecode(bundlePath: string): number {
   return statSync(bytecodePath).size;
 }
 
-export function checkBundle(platform: PhonePlatform, temporaryDirectory: string): string {
+/** Builds the release bundle. `modulePaths` are relative to the project root. */
+export function bundleApp(
+  platform: PhonePlatform,
+  temporaryDirectory: string,
+): { bundlePath: string; modulePaths: string[] } {
   const bundlePath = join(temporaryDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   runProgram('node_modules/.bin/react-native', [
@@ -74,6 +78,11 @@ export function checkBundle(platform: PhonePlatform, temporaryDirectory: string)
   if (!modulePaths.includes('index.js')) {
     throw new Error('The source map lacks index.js, so its paths cannot be checked');
   }
+  return { bundlePath, modulePaths };
+}
+
+export function checkBundle(platform: PhonePlatform, temporaryDirectory: string): string {
+  const { bundlePath, modulePaths } = bundleApp(platform, temporaryDirectory);
   assertNoProblems(findForbiddenModules(modulePaths).map((path) => `The bundle contains ${path}`));
 
   const bytecodeSizeMb = compileBytecode(bundlePath) / 1e6;

@@ -51,6 +51,11 @@ export type StackRoutes = {
   ExternalReceiver: undefined;
   AveragePoint: undefined;
   Settings: undefined;
+  SaveBackup: undefined;
+  /** Also available during onboarding. */
+  RestoreBackup: undefined;
+  About: undefined;
+  Licenses: undefined;
   Watch: undefined;
 };
 
