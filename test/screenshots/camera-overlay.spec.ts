@@ -1,3 +1,12 @@
+import { computeDestination } from '../../src/core/geodesy/bearing';
+import {
+  addJoiningCompanions,
+  hostSession,
+  LINK_STATE,
+  openLinkScreen,
+  sendCompanionMeetingPoint,
+  setCompanionState,
+} from '../support/linkScreens';
 import {
   CAMERA_PERMISSIONS,
   CHAMONIX,
@@ -24,6 +33,29 @@ test('labels', async ({ openApp, captureScreen }) => {
   await simulator.setState({ hasMagneticDisturbance: true });
   await simulator.advanceTime(60_000);
   await captureScreen('3-poor-accuracy');
+});
+
+test('friends', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    simulatorState: { ...LINK_STATE, ...createCameraAttitude(270, 2) },
+  });
+  const { page, simulator, t } = phone;
+  const { position } = await simulator.getState();
+  await openLinkScreen(phone, 'host');
+  await hostSession(phone);
+  await addJoiningCompanions(
+    phone,
+    { position: computeDestination(position, 20, 85) },
+    { position: computeDestination(position, 275, 140) },
+  );
+  await setCompanionState(phone, 1, { isOutOfRange: true });
+  await simulator.advanceTime(47_000);
+  await page.getByRole('button', { name: t('common.actions.back') }).click();
+  await openCameraView(phone);
+  await captureScreen('8-friends');
+
+  await sendCompanionMeetingPoint(phone);
+  await captureScreen('9-meeting-point');
 });
 
 test('states', async ({ openApp, captureScreen }) => {

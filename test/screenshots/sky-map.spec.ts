@@ -46,7 +46,7 @@ test('manual mode', async ({ openApp, captureScreen }) => {
 });
 
 test('sheets', async ({ openApp, captureScreen }) => {
-  const phone = await openApp();
+  const phone = await openApp({ sampleData: ['satellites'] });
   const { page, t } = phone;
   await openSkyMap(phone);
   await page.getByText(t('skyMap.raiseHint')).waitFor();
@@ -58,4 +58,13 @@ test('sheets', async ({ openApp, captureScreen }) => {
   await page.keyboard.press('Escape');
   await page.getByRole('button', { name: t('skyMap.search.title') }).click();
   await captureScreen('10-search');
+
+  await page.keyboard.press('Escape');
+  await page.mouse.move(100, 300);
+  await page.mouse.down();
+  await page.mouse.move(160, 300, { steps: 3 });
+  await page.mouse.up();
+  await searchSkyMap(phone, t('skyObjects.satellites.iss'));
+  await page.getByText(t('skyMap.aim.found', { name: t('skyObjects.satellites.iss') })).waitFor();
+  await captureScreen('11-satellite');
 });

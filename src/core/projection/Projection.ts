@@ -1,5 +1,5 @@
 import { toRadians } from '../math/angles';
-import { computeDotProduct, type Vector3 } from '../math/vector3';
+import type { Vector3 } from '../math/vector3';
 import type { ScreenPoint, ScreenSize } from './screenGeometry';
 import type { ViewAxes } from './viewRotation';
 
@@ -18,16 +18,18 @@ export interface Projection {
 }
 
 /** Null beyond 87° (perspective) or 154° (stereographic) from the line of sight. */
-export function projectDirection(projection: Projection, direction: Vector3): ScreenPoint | null {
+export function projectDirection(projection: Projection, { x, y, z }: Vector3): ScreenPoint | null {
   const { kind, axes, center, focalLength } = projection;
-  const cosine = computeDotProduct(direction, axes.forward);
+  const { right, up, forward } = axes;
+  // The dot products are inlined, because an interpreter runs this 1,000 times a frame.
+  const cosine = x * forward.x + y * forward.y + z * forward.z;
   const depth = kind === 'perspective' ? cosine : (1 + cosine) / 2;
   if (depth < MINIMUM_DEPTH) {
     return null;
   }
   return {
-    x: center.x + (focalLength * computeDotProduct(direction, axes.right)) / depth,
-    y: center.y - (focalLength * computeDotProduct(direction, axes.up)) / depth,
+    x: center.x + (focalLength * (x * right.x + y * right.y + z * right.z)) / depth,
+    y: center.y - (focalLength * (x * up.x + y * up.y + z * up.z)) / depth,
   };
 }
 

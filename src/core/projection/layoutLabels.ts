@@ -1,13 +1,13 @@
 import {
   containsRectangle,
   createCenteredRectangle,
-  hasOverlap,
+  isClearOf,
   type ScreenPoint,
   type ScreenRectangle,
   type ScreenSize,
 } from './screenGeometry';
 
-export const MINIMUM_LABEL_GAP = 2;
+const MINIMUM_LABEL_GAP = 5;
 
 /** Right, left, below and above, then the diagonals. */
 const NEIGHBOR_DIRECTIONS: readonly ScreenPoint[] = [
@@ -15,10 +15,10 @@ const NEIGHBOR_DIRECTIONS: readonly ScreenPoint[] = [
   { x: -1, y: 0 },
   { x: 0, y: 1 },
   { x: 0, y: -1 },
-  { x: 1, y: -1 },
-  { x: -1, y: -1 },
-  { x: 1, y: 1 },
-  { x: -1, y: 1 },
+  { x: 1, y: -0.6 },
+  { x: -1, y: -0.6 },
+  { x: 1, y: 0.6 },
+  { x: -1, y: 0.6 },
 ];
 
 export interface LabelRequest {
@@ -70,7 +70,7 @@ export function layoutLabels<Request extends LabelRequest>(
     const rectangle = createCenteredRectangle(center, size);
     return (
       containsRectangle(bounds, rectangle) &&
-      !occupiedRectangles.some((other) => hasOverlap(rectangle, other, MINIMUM_LABEL_GAP))
+      isClearOf(rectangle, occupiedRectangles, MINIMUM_LABEL_GAP)
     );
   }
 

@@ -17,7 +17,7 @@ import {
   type ViewAngles,
 } from './viewRotation';
 
-export const MAXIMUM_EDGE_MARKER_COUNT = 3;
+const MAXIMUM_EDGE_MARKER_COUNT = 3;
 export const ANCHOR_RADII = { place: 4, sky: 20 };
 
 const STEM_LENGTHS = { place: 24, sky: 28 };

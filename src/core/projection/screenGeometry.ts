@@ -41,12 +41,20 @@ export function containsRectangle(outer: ScreenRectangle, inner: ScreenRectangle
   );
 }
 
-/** Whether the rectangles overlap or are less than `gap` apart on both axes. */
-export function hasOverlap(first: ScreenRectangle, second: ScreenRectangle, gap: number): boolean {
-  return (
-    first.left < second.right + gap &&
-    second.left < first.right + gap &&
-    first.top < second.bottom + gap &&
-    second.top < first.bottom + gap
-  );
+/** Whether `rectangle` is at least `gap` from each of `others`, on one axis or both. */
+export function isClearOf(
+  rectangle: ScreenRectangle,
+  others: readonly ScreenRectangle[],
+  gap: number,
+): boolean {
+  const left = rectangle.left - gap;
+  const top = rectangle.top - gap;
+  const right = rectangle.right + gap;
+  const bottom = rectangle.bottom + gap;
+  for (const other of others) {
+    if (top < other.bottom && other.top < bottom && left < other.right && other.left < right) {
+      return false;
+    }
+  }
+  return true;
 }

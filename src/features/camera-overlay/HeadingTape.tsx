@@ -14,7 +14,6 @@ import { useLiveListener } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useAppTheme } from '../../ui/theme/AppTheme';
-import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 const DP_PER_DEGREE = 8;
 const LABEL_STEP_DEG = 10;
@@ -102,7 +101,7 @@ export const HeadingTape = memo(function HeadingTape({
 });
 
 const styles = StyleSheet.create({
-  tape: { height: 52, marginHorizontal: SCREEN_MARGIN, alignItems: 'center', overflow: 'hidden' },
+  tape: { height: 52, alignItems: 'center', overflow: 'hidden' },
   ticks: { position: 'absolute', top: 10 },
   labels: {
     position: 'absolute',

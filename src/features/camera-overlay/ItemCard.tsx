@@ -14,7 +14,7 @@ import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { useAppNavigation } from '../../ui/navigation/routes';
+import { type StackRoutes, useAppNavigation } from '../../ui/navigation/routes';
 import { describeItem } from './items/describeItem';
 import { ItemBadge } from './items/ItemBadge';
 import { createItemId, type OverlayItem } from './items/OverlayItem';
@@ -56,16 +56,23 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
     });
   }
 
+  function createNavigateAction(destination: StackRoutes['Navigate']): Action {
+    return {
+      label: t('targets.detail.navigate'),
+      onPress: () => navigation.navigate('Navigate', destination, { pop: true }),
+    };
+  }
+
   function selectAction(): Action {
     switch (item.kind) {
       case 'target':
-        return {
-          label: t('targets.detail.navigate'),
-          onPress: () =>
-            navigation.navigate('Navigate', { targetId: item.target.id }, { pop: true }),
-        };
+        return createNavigateAction({ targetId: item.target.id });
       case 'landmark':
         return { label: t('common.actions.save'), onPress: () => saveLandmark(item.place) };
+      case 'link':
+        return createNavigateAction(
+          item.peer ? { peerId: item.peer.id } : { isMeetingPoint: true },
+        );
       case 'sky':
         return {
           label: t('compass.banners.details'),

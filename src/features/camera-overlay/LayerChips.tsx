@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../ui/components/Chip';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
 import type { OverlayLayer } from './items/OverlayItem';
 
-const LAYERS: readonly OverlayLayer[] = ['target', 'landmark', 'sky'];
+const PERMANENT_LAYERS: readonly OverlayLayer[] = ['target', 'landmark', 'sky'];
 
 interface LayerChipsProps {
   readonly hiddenLayers: readonly OverlayLayer[];
@@ -14,9 +16,11 @@ interface LayerChipsProps {
 
 export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactElement {
   const { t } = useLocalization();
+  const isLinked = useObservable(useRuntime().link.group) !== null;
+  const layers = isLinked ? PERMANENT_LAYERS.concat('link') : PERMANENT_LAYERS;
   return (
     <View style={styles.row}>
-      {LAYERS.map((layer) => {
+      {layers.map((layer) => {
         const isShown = !hiddenLayers.includes(layer);
         const otherLayers = hiddenLayers.filter((hiddenLayer) => hiddenLayer !== layer);
         return (

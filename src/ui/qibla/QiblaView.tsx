@@ -24,8 +24,8 @@ import { useQiblaGuidance } from './useQiblaGuidance';
 
 const MINIMUM_DIAL_RADIUS = 124;
 const MAXIMUM_DIAL_RADIUS = 220;
-/** The instruction and the card with their spacing, at the default text size. */
-const TEXT_HEIGHT = 212;
+/** The instruction, a banner and the card with their spacing, at the default text size. */
+const TEXT_HEIGHT = 234;
 const OBSERVER_BANNER_HEIGHT = 68;
 const SINGULARITY_ICONS = {
   atKaaba: 'kaaba',
@@ -72,7 +72,9 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
           message={t(`qibla.${singularity}.message`)}
         />
       )}
-      {singularity === 'nearKaaba' && <LocationBanner state={positionState} />}
+      {singularity === 'nearKaaba' && (
+        <LocationBanner state={positionState} message={t('skyObjects.observer.locationNeeded')} />
+      )}
     </ScreenContent>
   );
 }

@@ -72,7 +72,7 @@ export interface SkyFrame {
   readonly constellations: readonly ProjectedSymbol<Constellation>[];
   /** Each two consecutive points are one line segment. */
   readonly figurePoints: ScreenPoint[];
-  /** Those of the selected constellation, or else of the one nearest to the centre. */
+  /** Those of the selected constellation, or else of a prominent one near the centre. */
   readonly featuredFigurePoints: ScreenPoint[];
   readonly horizonTicks: readonly HorizonTick[];
   /** The direction of the Moon's lit limb, clockwise from the top of the screen. */

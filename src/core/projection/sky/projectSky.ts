@@ -32,10 +32,12 @@ export const MAXIMUM_FIELD_OF_VIEW_DEG = 110;
 const CENTER_HEIGHT_FRACTION = 0.44;
 const DEFAULT_MAGNITUDE_LIMIT = 6.2;
 /** The star count triples per magnitude, so this keeps the count on the screen about constant. */
-const MAGNITUDES_PER_ZOOM_DOUBLING = 1.25;
+const MAGNITUDES_PER_ZOOM_DOUBLING = 1.3;
 /** The ground turns translucent between a level view and this altitude, to show what is below it. */
 const GROUND_FADE_END_DEG = -15;
 const MINIMUM_GROUND_OPACITY = 0.45;
+/** 1 - cos 16°: a figure 16° from the centre ties with a centred one of the next rank. */
+const FEATURED_RANK_PENALTY = 0.04;
 const TANGENT_STEP_RAD = 0.001;
 const NADIR: Vector3 = { x: 0, y: 0, z: -1 };
 const ZENITH: Vector3 = { x: 0, y: 0, z: 1 };
@@ -144,9 +146,11 @@ function findFeaturedFigure(
   selection: SkySelection | null,
   forward: Vector3,
 ): ConstellationFigure | undefined {
-  const cosines = figures.map(({ axis }) => computeDotProduct(axis, forward));
+  const scores = figures.map(
+    ({ axis, object }) => computeDotProduct(axis, forward) - FEATURED_RANK_PENALTY * object.rank,
+  );
   const selectedFigure = figures.find(({ object }) => object.id === selection?.object.id);
-  return selectedFigure ?? figures[cosines.indexOf(Math.max(...cosines))];
+  return selectedFigure ?? figures[scores.indexOf(Math.max(...scores))];
 }
 
 export function projectSky(inputs: SkyFrameInputs): SkyFrame {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { MeetingPointBadge } from '../../../ui/link/MeetingPointBadge';
+import { PeerBadge } from '../../../ui/link/PeerBadge';
 import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
 import type { OverlayItem } from './OverlayItem';
 
@@ -19,6 +21,12 @@ export function ItemBadge({ item, size }: ItemBadgeProps): ReactElement {
           target={{ name: item.name, colour: 'gray', icon: item.place.category }}
           size={size}
         />
+      );
+    case 'link':
+      return item.peer ? (
+        <PeerBadge peer={item.peer} size={size} />
+      ) : (
+        <MeetingPointBadge size={size} />
       );
     case 'sky':
       return (

@@ -1,6 +1,7 @@
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
+import { describeOutdatedPeer } from '../../../ui/link/describeOutdatedPeer';
 import type { OverlayItem } from './OverlayItem';
 
 type Phrase = Pick<Quantity, 'text' | 'spokenText'>;
@@ -52,10 +53,13 @@ export function describeItem(
 ): Phrase {
   const hasDirection = item.kind === 'sky' || !item.isHere;
   const hasElevation = item.kind === 'sky' || (hasDirection && item.hasElevation);
+  const warnings =
+    item.kind === 'link' && item.peer ? describeOutdatedPeer(item.peer, localization) : [];
   const phrases = [
     describeDistance(item, localization),
     hasDirection ? describeHorizontalOffset(item.azimuthDeg - viewAzimuthDeg, localization) : null,
     hasElevation ? describeVerticalOffset(item.altitudeDeg, localization) : null,
+    ...warnings.map((text) => ({ text, spokenText: text })),
   ].filter((phrase) => phrase !== null);
   return {
     text: phrases.map(({ text }) => text).join(' · '),

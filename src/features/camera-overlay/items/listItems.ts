@@ -7,6 +7,8 @@ import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
 import { listLibraryPlacesNear } from '../../../core/library/listLibraryPlacesNear';
+import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
+import { type Peer, selectLocatedPeers } from '../../../core/link-protocol/Peer';
 import type { Language } from '../../../core/locale/Language';
 import { computeElevationAngleDeg } from '../../../core/projection/elevationAngle';
 import type { Localization } from '../../../i18n/Localization';
@@ -16,17 +18,18 @@ import type { Target } from '../../../store/targets';
 import {
   createItemId,
   type LandmarkItem,
+  type LinkItem,
   type PlaceSighting,
   type SkyItem,
   type TargetItem,
 } from './OverlayItem';
 
-export const MAXIMUM_TARGET_COUNT = 24;
+const MAXIMUM_TARGET_COUNT = 24;
 const MAXIMUM_LANDMARK_COUNT = 12;
 const LANDMARK_RADIUS_M = 20_000;
 const MOUNTAIN_RADIUS_M = 200_000;
 /** A target this close to a library place stands for it. */
-const DUPLICATE_RADIUS_M = 100;
+const DUPLICATE_RADIUS_M = 200;
 const FAINTEST_STAR_MAGNITUDE = 1;
 /** The end of civil twilight, when the brightest stars appear. */
 const STARLIGHT_SUN_ALTITUDE_DEG = -6;
@@ -42,7 +45,7 @@ interface Place extends LatLon {
 }
 
 /** The `maximumCount` nearest of `places`, nearest first. */
-export function sightPlaces<Source extends Place>(
+function sightPlaces<Source extends Place>(
   { position, isFixLost }: Viewpoint,
   places: readonly Source[],
   maximumCount = places.length,
@@ -86,6 +89,32 @@ export function listTargetItems(
     name: target.name,
     target,
   }));
+}
+
+export function listLinkItems(
+  viewpoint: Viewpoint,
+  peers: readonly Peer[],
+  meetingPoint: MeetingPoint | null,
+): LinkItem[] {
+  const places = [
+    ...selectLocatedPeers(peers).map((peer) => ({
+      ...peer.fix,
+      id: peer.id,
+      name: peer.name,
+      peer,
+    })),
+    ...(meetingPoint ? [{ ...meetingPoint, id: 'meetingPoint', isCurrent: true, peer: null }] : []),
+  ].map((place) => ({ ...place, alt: place.altitudeM }));
+  return sightPlaces(viewpoint, places).map(
+    ({ source: { id, name, peer, isCurrent }, sighting }) => ({
+      ...sighting,
+      isStale: sighting.isStale || !isCurrent,
+      kind: 'link',
+      id: createItemId('link', id),
+      name,
+      peer,
+    }),
+  );
 }
 
 export function findNearbyLandmarks(position: LatLon, language: Language): LibraryPlace[] {

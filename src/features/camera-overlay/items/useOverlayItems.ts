@@ -7,7 +7,13 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
-import { findNearbyLandmarks, listLandmarkItems, listSkyItems, listTargetItems } from './listItems';
+import {
+  findNearbyLandmarks,
+  listLandmarkItems,
+  listLinkItems,
+  listSkyItems,
+  listTargetItems,
+} from './listItems';
 import type { OverlayItem, OverlayLayer } from './OverlayItem';
 
 /** The sky turns by 0.13° in this time. */
@@ -19,9 +25,11 @@ export function useOverlayItems(
   hiddenLayers: readonly OverlayLayer[],
   selectedItemId: string | null,
 ): readonly OverlayItem[] {
-  const { store } = useRuntime();
+  const { link, store } = useRuntime();
   const localization = useLocalization();
   const targets = useLiveValue(store.targets);
+  const peers = useLiveValue(link.peers);
+  const meetingPoint = useLiveValue(link.meetingPoint);
   const unixTimeMs = useUnixTimeMs(SKY_INTERVAL_MS);
   // It changes once per kilometre, so these two searches do not run for each fix.
   const coarsePosition = useObservable(store.lastKnownPosition);
@@ -42,6 +50,7 @@ export function useOverlayItems(
     const shownTargets = hiddenLayers.includes('target') ? [] : targets;
     const targetItems = listTargetItems(viewpoint, shownTargets, selectedItemId);
     const items = [
+      ...listLinkItems(viewpoint, peers, meetingPoint),
       ...targetItems,
       ...skyItems,
       ...listLandmarkItems(viewpoint, landmarks, targetItems),
@@ -50,5 +59,15 @@ export function useOverlayItems(
       ...items.filter(({ id }) => id === selectedItemId),
       ...items.filter(({ id }) => id !== selectedItemId),
     ];
-  }, [position, status, targets, landmarks, skyItems, hiddenLayers, selectedItemId]);
+  }, [
+    position,
+    status,
+    targets,
+    peers,
+    meetingPoint,
+    landmarks,
+    skyItems,
+    hiddenLayers,
+    selectedItemId,
+  ]);
 }

@@ -20,7 +20,7 @@ import type { ScreenRectangle, ScreenSize } from '../../../core/projection/scree
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import type { CameraOptics } from '../../../services/Camera';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
-import type { OverlayItem } from '../items/OverlayItem';
+import { isDockedByDefault, type OverlayItem } from '../items/OverlayItem';
 import { AnchoredLabel } from './AnchoredLabel';
 import { EdgeLabel, useEdgeLabelSize } from './EdgeLabel';
 import { MarkerAnchors } from './MarkerAnchors';
@@ -71,9 +71,10 @@ export function MarkerLayer({
   const anchoredOffsets = useSharedValue<MarkerOffsets>({});
   const edgeOffsets = useSharedValue<MarkerOffsets>({});
 
-  function createMarker({ id, kind, azimuthDeg, altitudeDeg }: OverlayItem): Marker | undefined {
+  function createMarker(item: OverlayItem): Marker | undefined {
+    const { id, kind, azimuthDeg, altitudeDeg } = item;
     const labelSize = labelSizes[id];
-    const canDock = id === selectedItemId || (kind !== 'sky' && kind !== 'landmark');
+    const canDock = id === selectedItemId || isDockedByDefault(item);
     return (
       labelSize && {
         id,

@@ -11,6 +11,7 @@ import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/them
 export const MAXIMUM_MARKER_FONT_SCALE = 1.3;
 /** 82% opaque, as a suffix of a `#RRGGBB` colour. */
 const PILL_ALPHA = 'D1';
+const OFF_SCREEN_OFFSET: ScreenPoint = { x: 0, y: -5000 };
 
 /** By item ID, the centre of each placed label relative to the centre of the view. */
 export type MarkerOffsets = Readonly<Partial<Record<string, ScreenPoint>>>;
@@ -28,7 +29,7 @@ interface PillContentProps extends PropsWithChildren, Pick<ViewProps, 'onLayout'
   readonly isHidden?: boolean;
 }
 
-/** A button that follows its entry in `offsets`, and is invisible without one. Its parent centres it. */
+/** A button at its entry in `offsets`, or off the screen without one. Its parent centres it. */
 export function MarkerPill({
   itemId,
   label,
@@ -42,11 +43,8 @@ export function MarkerPill({
 }: MarkerPillProps & PillContentProps): ReactElement {
   const { colors, isNight } = useAppTheme();
   const positionStyle = useAnimatedStyle(() => {
-    const offset = offsets.get()[itemId];
-    return {
-      opacity: offset ? 1 : 0,
-      transform: [{ translateX: offset?.x ?? 0 }, { translateY: offset?.y ?? 0 }],
-    };
+    const { x, y } = offsets.get()[itemId] ?? OFF_SCREEN_OFFSET;
+    return { transform: [{ translateX: x }, { translateY: y }] };
   });
   const restingBorderColor = isNight ? colors.outlineVariant : 'transparent';
   const pillColors = {
@@ -57,7 +55,7 @@ export function MarkerPill({
     <Animated.View
       aria-hidden={isHidden}
       onLayout={onLayout}
-      style={[styles.marker, isHidden && styles.hidden, positionStyle]}
+      style={[styles.marker, positionStyle]}
     >
       <Touchable
         aria-label={label}
@@ -73,7 +71,6 @@ export function MarkerPill({
 
 const styles = StyleSheet.create({
   marker: { position: 'absolute', maxWidth: '62%' },
-  hidden: { pointerEvents: 'none' },
   pill: {
     minHeight: MINIMUM_TOUCH_SIZE,
     borderRadius: RADII.full,

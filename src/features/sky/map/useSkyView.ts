@@ -3,7 +3,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { rotateAzimuth } from '../../../core/projection/viewRotation';
-import { useLiveListener } from '../../../ui/hooks/useLiveValue';
+import { useLiveListener, useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useDeclinationDeg } from '../../../ui/orientation/useDeclinationDeg';
 import { SkyView } from './SkyView';
@@ -12,8 +12,10 @@ const INITIAL_ALTITUDE_DEG = 30;
 
 /** Without a magnetometer, the view starts in manual mode, toward the equator. */
 export function useSkyView(observer: LatLon): SkyView {
-  const { orientation, services } = useRuntime();
-  const declinationDeg = useDeclinationDeg(observer);
+  const { magneticField, orientation, services } = useRuntime();
+  const observerDeclinationDeg = useDeclinationDeg(observer);
+  // The magnetometer is where the phone is, also while the map shows a distant place's sky.
+  const declinationDeg = useLiveValue(magneticField)?.declinationDeg ?? observerDeclinationDeg;
   const isMotionReduced = useReducedMotion();
   const [view] = useState(() => {
     const newView = new SkyView(isMotionReduced);

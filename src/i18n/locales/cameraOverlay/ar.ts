@@ -18,7 +18,7 @@ export const ar: Translation<typeof en> = {
     target: 'الوجهات',
     landmark: 'المعالم',
     sky: 'السماء',
-    peer: 'الأصدقاء',
+    link: 'الأصدقاء',
   },
   offset: {
     left: '{{angle}} يسارًا',

@@ -15,7 +15,7 @@ export const en = {
     target: 'Targets',
     landmark: 'Landmarks',
     sky: 'Sky',
-    peer: 'Friends',
+    link: 'Friends',
   },
   offset: {
     left: '{{angle}} left',

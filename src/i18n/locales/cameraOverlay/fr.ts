@@ -18,7 +18,7 @@ export const fr: Translation<typeof en> = {
     target: 'Repères',
     landmark: 'Sites',
     sky: 'Ciel',
-    peer: 'Amis',
+    link: 'Amis',
   },
   offset: {
     left: '{{angle}} à gauche',

@@ -1,12 +1,16 @@
 import { PointMode, type SkPaint } from '@shopify/react-native-skia';
 
-import { selectStarColor } from '../../../../ui/sky/glyphs/glyphPalette';
+import type { Star } from '../../../../core/astronomy/SkyObject';
+import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
+import { selectStarColor, STARLIGHT_COLOR } from '../../../../ui/sky/glyphs/glyphPalette';
 import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
 
 const FIGURE_OPACITY = 0.27;
 const FEATURED_FIGURE_OPACITY = 0.7;
 const MAXIMUM_GLOW_MAGNITUDE = 2.6;
 const GLOW_RADIUS_RATIO = 5;
+const CORE_RADIUS_RATIO = 0.72;
+const CORE_OPACITY = 0.75;
 /** Stars within this many magnitudes of the limit are dimmed, so that the figures stand out. */
 const FAINT_MAGNITUDE_RANGE = 1.2;
 const FAINT_STAR_OPACITY = 0.62;
@@ -26,7 +30,7 @@ export function drawFigures({ canvas, frame, paints, palette }: DrawingContext):
 
 function drawStarDiscs(
   { canvas, paints, mapColor }: DrawingContext,
-  stars: DrawingContext['frame']['stars'],
+  stars: readonly ProjectedSymbol<Star>[],
   opacity: number,
 ): void {
   const paintsByColor: Partial<Record<string, SkPaint>> = {};
@@ -38,10 +42,9 @@ function drawStarDiscs(
 }
 
 export function drawStars(context: DrawingContext): void {
-  const { frame, mapColor } = context;
-  for (const star of frame.stars.filter(
-    ({ object }) => object.magnitude < MAXIMUM_GLOW_MAGNITUDE,
-  )) {
+  const { canvas, frame, paints, mapColor } = context;
+  const brightStars = frame.stars.filter(({ object }) => object.magnitude < MAXIMUM_GLOW_MAGNITUDE);
+  for (const star of brightStars) {
     drawGlow(
       context,
       star,
@@ -53,6 +56,10 @@ export function drawStars(context: DrawingContext): void {
   const faintStars = frame.stars.filter(({ object }) => object.magnitude > faintMagnitude);
   drawStarDiscs(context, faintStars, FAINT_STAR_OPACITY);
   drawStarDiscs(context, frame.stars.slice(0, frame.stars.length - faintStars.length), 1);
+  const corePaint = paints.getFill(mapColor(STARLIGHT_COLOR), CORE_OPACITY);
+  brightStars.forEach(({ x, y, radius }) =>
+    canvas.drawCircle(x, y, radius * CORE_RADIUS_RATIO, corePaint),
+  );
 }
 
 export function drawDeepSkyObjects(context: DrawingContext): void {

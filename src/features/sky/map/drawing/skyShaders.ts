@@ -57,7 +57,7 @@ float computeMilkyWay(float3 direction) {
   float clouds = 0.5 * computeNoise(direction * 13.0)
     + 0.32 * computeNoise(direction.yzx * 31.0)
     + 0.18 * computeNoise(direction.zxy * 73.0);
-  return brightness / (0.75 + brightness) * (0.35 + 2.2 * clouds * clouds);
+  return brightness / (0.7 + 1.7 * brightness) * (0.35 + 2.2 * clouds * clouds);
 }
 
 half4 main(float2 point) {
@@ -70,7 +70,8 @@ half4 main(float2 point) {
   float daylight = smoothstep(NIGHT_SUN_HEIGHT, 0.1, sunDirection.z);
   float twilight = smoothstep(NIGHT_SUN_HEIGHT, 0.0, -abs(sunDirection.z));
   float sunProximity = exp(3.0 * (dot(direction, sunDirection) - 1.0));
-  color += daylight * daylightColor + twilight * sunProximity * exp(-6.0 * height) * twilightColor;
+  color += daylight * daylightColor;
+  color = mix(color, twilightColor, twilight * sunProximity * exp(-9.0 * height));
 
   float visibility = milkyWayOpacity * (1.0 - 0.7 * daylight) * (1.0 - 0.6 * exp(-9.0 * height));
   color += visibility * computeMilkyWay(viewToEquatorial * viewDirection) * milkyWayColor;

@@ -1,0 +1,77 @@
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+import {
+  CAMERA_PERMISSIONS,
+  CHAMONIX,
+  createCameraAttitude,
+  openCameraView,
+} from '../support/pointingScreens';
+
+const OFFLINE_STATE = { isAirplaneMode: true, permissions: CAMERA_PERMISSIONS };
+
+test('places a target by the field of view of the cropped frame, in Arabic too', async ({
+  openApp,
+  page,
+}) => {
+  const simulatorState = {
+    ...OFFLINE_STATE,
+    ...createCameraAttitude(PARKED_CAR.trueBearingDeg - 8, 0),
+  };
+  await openCameraView(await openApp({ language: 'ar', sampleData: ['targets'], simulatorState }));
+  // The frame's 66° span the 844 dp of the screen: 195 + 422 × tan 8° / tan 33°.
+  const expectedX = 286.3;
+
+  await expect
+    .poll(async () => {
+      const box = await page.getByRole('button', { name: /^Parked car/ }).boundingBox();
+      return box ? Math.abs(box.x + box.width / 2 - expectedX) : Infinity;
+    })
+    .toBeLessThan(4);
+});
+
+test('leads from an edge marker to the target', async ({ openApp, page }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { ...OFFLINE_STATE, ...createCameraAttitude(136, 0) },
+  });
+  await openNavigateScreen(phone);
+
+  await page.getByRole('button', { name: 'Camera view' }).click();
+  await expect(
+    page.getByRole('button', { name: 'Parked car, 240 metres, 74 degrees left' }),
+  ).toBeVisible();
+
+  await phone.simulator.rotatePhone({ trueHeadingDeg: PARKED_CAR.trueBearingDeg });
+  await expect(
+    page.getByRole('button', { name: 'Parked car, 240 metres', exact: true }),
+  ).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('saves a mountain in view as a target', async ({ openApp, page }) => {
+  const phone = await openApp({
+    simulatorState: { ...OFFLINE_STATE, ...CHAMONIX, ...createCameraAttitude(178, 16) },
+  });
+  await openCameraView(phone);
+
+  await page.getByRole('button', { name: 'Mont Blanc, 10.1 kilometres' }).click();
+  await page.getByText('10.1 km · 4° right · 20° up').waitFor();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  expect(await phone.evaluate(({ runtime }) => runtime.store.targets.getValue())).toMatchObject([
+    { name: 'Mont Blanc', icon: 'mountain' },
+  ]);
+});
+
+test('starts after the camera permission is granted', async ({ openApp, page }) => {
+  const phone = await openApp({
+    simulatorState: { ...OFFLINE_STATE, permissions: { location: 'granted', camera: 'denied' } },
+  });
+  await openCameraView(phone);
+
+  await phone.simulator.setPromptAnswer('camera', 'granted');
+  await page.getByRole('button', { name: 'Allow camera' }).click();
+
+  await expect(page.getByRole('heading', { name: '312° NW' })).toBeVisible();
+});

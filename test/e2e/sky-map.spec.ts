@@ -1,0 +1,110 @@
+import type { Page } from '@playwright/test';
+
+import { expectAccessible } from '../support/expectAccessible';
+import { expect, test } from '../support/fixtures';
+import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/pointingScreens';
+
+/** The line of sight on a screen of 390 × 844 dp. */
+const CENTER = { x: 195, y: 371 };
+
+// Sirius is in this direction from Paris when the tests start.
+test.use({
+  defaultSetup: { simulatorState: { isAirplaneMode: true, ...createCameraAttitude(146, 18) } },
+});
+
+function locateMap(page: Page, visibleName: string) {
+  return page.getByRole('img', { name: new RegExp(`In view:.*${visibleName}`) });
+}
+
+test('identifies a tapped star', async ({ openApp, page }) => {
+  await openSkyMap(await openApp());
+
+  await locateMap(page, 'Sirius').click({ position: CENTER });
+
+  await expect(page.getByRole('button', { name: 'Sirius Star · Canis Major' })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('guides to a planet by speech and vibration', async ({ openApp }) => {
+  const phone = await openApp();
+  const { simulator } = phone;
+  const getAnnouncements = () => simulator.getEventDetails('announcement');
+  await openSkyMap(phone);
+
+  await searchSkyMap(phone, 'Jupiter');
+  await expect.poll(getAnnouncements).toContain('Turn left. Jupiter: 55 degrees away');
+
+  await simulator.rotatePhone(createCameraAttitude(88, 17));
+  await expect.poll(getAnnouncements).toContain('Found: Jupiter. Planet · Leo');
+  expect(await simulator.getEventDetails('haptic')).toEqual(['pulse']);
+});
+
+test('warns before it guides to the Sun', async ({ openApp, page }) => {
+  const phone = await openApp();
+  const guidance = page.getByText(/Sun: \d+° away, below the horizon/);
+  await openSkyMap(phone);
+
+  await searchSkyMap(phone, 'Sun');
+  await expect(page.getByText('Never look at the Sun')).toBeVisible();
+  await expect(guidance).toBeHidden();
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(guidance).toBeVisible();
+});
+
+test('follows the phone again after a drag', async ({ openApp, page }) => {
+  await openSkyMap(await openApp());
+  await locateMap(page, 'Sirius').hover({ position: { x: 40, y: CENTER.y } });
+
+  await page.mouse.down();
+  await page.mouse.move(380, CENTER.y, { steps: 5 });
+  await expect(locateMap(page, 'Alphard')).toBeVisible();
+  await page.mouse.up();
+
+  await page.getByRole('button', { name: 'Follow my phone' }).click();
+  await expect(page.getByText('Facing 146° · 18° up')).toBeVisible();
+});
+
+test('widens the view with a pinch', async ({ openApp, page }) => {
+  await openSkyMap(await openApp());
+  await locateMap(page, 'Sirius').waitFor();
+  await expect(locateMap(page, 'Capella')).toBeHidden();
+  const session = await page.context().newCDPSession(page);
+
+  for (const [index, offset] of [160, 140, 120, 80, 40].entries()) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: index === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((offsetX) => ({ x: CENTER.x + offsetX, y: CENTER.y })),
+    });
+  }
+
+  await expect(locateMap(page, 'Capella')).toBeVisible();
+});
+
+test('draws nothing while the phone is still', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openSkyMap(phone);
+  await locateMap(page, 'Sirius').waitFor();
+  // The sky's rotation is applied at each multiple of 10 s.
+  await phone.simulator.setUnixTime(Date.parse('2027-01-15T20:41:08Z'));
+  await phone.simulator.setState({ timeScale: 0 });
+  await phone.simulator.advanceTime(4000);
+  await page.waitForTimeout(500);
+  const counter = await page.evaluateHandle(() => {
+    const counts = { frameCount: 0 };
+    const { clear } = WebGL2RenderingContext.prototype;
+    WebGL2RenderingContext.prototype.clear = function (mask) {
+      counts.frameCount++;
+      clear.call(this, mask);
+    };
+    return counts;
+  });
+  const getFrameCount = () => counter.evaluate(({ frameCount }) => frameCount);
+
+  await phone.simulator.advanceTime(4000);
+  await page.waitForTimeout(300);
+  expect(await getFrameCount()).toBe(0);
+
+  await phone.simulator.rotatePhone({ trueHeadingDeg: 150 });
+  await expect.poll(getFrameCount).toBeGreaterThan(0);
+});
