@@ -100,6 +100,15 @@ test('listens again after the system has closed the socket', async () => {
   expect(describePeers(scenario)).toEqual(['Lina: live']);
 });
 
+test('closes a connection that comes from outside the Wi-Fi subnet', async () => {
+  const scenario = await startLinkScenario();
+  const startListening = jest.spyOn(scenario.runtime.services.tcpServer, 'startListening');
+  await scenario.hostSession();
+  const connection = { closeConnection: jest.fn() };
+  startListening.mock.calls[0][1].onConnection(connection, '192.0.2.1');
+  expect(connection.closeConnection).toHaveBeenCalled();
+});
+
 test.each([
   ['wifi-off', { isWifiEnabled: false }],
   ['no-wifi', { isOutOfRange: true }],

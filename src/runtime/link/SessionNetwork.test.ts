@@ -58,6 +58,17 @@ test('joins by code, without discovery, after the user has connected to the host
   expect(describePeers(scenario)).toEqual(['Lina: live']);
 });
 
+test('joins a hosted network while a leftover group of this phone exists', async () => {
+  const scenario = await startLinkScenario(NO_ACCESS_POINT);
+  const owner = await scenario.addHost(NO_ACCESS_POINT);
+  await scenario.runtime.services.wifi.createNetwork({
+    networkName: 'DIRECT-old',
+    passphrase: '12345678',
+  });
+  await scenario.joinByInvitation(owner.getGroupState().invitationText);
+  expect(describePeers(scenario)).toEqual(['Lina: live']);
+});
+
 test('reports a hosted network that does not appear', async () => {
   const scenario = await startLinkScenario(NO_ACCESS_POINT);
   const owner = await scenario.addHost(NO_ACCESS_POINT);

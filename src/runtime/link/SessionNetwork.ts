@@ -4,7 +4,7 @@ import {
   type WifiCredentials,
 } from '../../core/link-protocol/HostedNetwork';
 import type { Invitation } from '../../core/link-protocol/Invitation';
-import { isLocalAddress } from '../../core/link-protocol/ipv4';
+import { type InterfaceAddress, isLocalAddress } from '../../core/link-protocol/ipv4';
 import { createObservable } from '../../core/state/Observable';
 import type { PermissionName } from '../../services/Permissions';
 import type { Unsubscribe } from '../../services/Unsubscribe';
@@ -40,27 +40,15 @@ export class SessionNetwork {
   async prepareNetwork(method: StartMethod): Promise<WifiCredentials | null> {
     const { peerDiscovery, ticker, wifi } = this.dependencies.services;
     await this.requirePermission('localNetwork', 'local-network-denied');
-    if (!(await peerDiscovery.requestAccess())) {
-      throw new LinkError('local-network-denied');
-    }
     this.state.setValue(await wifi.readState());
     this.assertNotReleased();
     this.stopPolling = ticker.subscribeToTicks(() => void this.pollState().catch(console.error));
-
-    const { isEnabled, addresses } = this.getState();
-    const isConnected = addresses.length > 0;
-    if (!isEnabled && !isConnected) {
-      throw new LinkError('wifi-off');
+    const credentials = await this.selectNetwork(method);
+    // Last, because the check can run until its timeout on a phone that has no network.
+    if (!(await peerDiscovery.requestAccess())) {
+      throw new LinkError('local-network-denied');
     }
-    if (method.type === 'host') {
-      return method.createsNetwork || !isConnected ? this.createNetwork() : null;
-    }
-    if (method.type === 'invitation') {
-      await this.reachInviter(method.invitation);
-    } else if (!isConnected) {
-      throw new LinkError('no-wifi-to-join');
-    }
-    return null;
+    return credentials;
   }
 
   leaveHostedNetwork(): void {
@@ -91,6 +79,22 @@ export class SessionNetwork {
     }
   }
 
+  private async selectNetwork(method: StartMethod): Promise<WifiCredentials | null> {
+    const isConnected = this.listExistingAddresses().length > 0;
+    if (!this.getState().isEnabled && !isConnected) {
+      throw new LinkError('wifi-off');
+    }
+    if (method.type === 'host') {
+      return method.createsNetwork || !isConnected ? this.createNetwork() : null;
+    }
+    if (method.type === 'invitation') {
+      await this.reachInviter(method.invitation);
+    } else if (!isConnected) {
+      throw new LinkError('no-wifi-to-join');
+    }
+    return null;
+  }
+
   private async createNetwork(): Promise<WifiCredentials> {
     const { randomSource, wifi } = this.dependencies.services;
     if (!wifi.supportsWifiDirect()) {
@@ -105,7 +109,7 @@ export class SessionNetwork {
     if (credentials !== null && !this.isOnHostedNetwork()) {
       await this.enterHostedNetwork({ role: 'client', credentials }, 'join-network-failed');
     }
-    const { addresses } = this.getState();
+    const addresses = this.listExistingAddresses();
     if (!isLocalAddress(endpoint.address, addresses)) {
       throw new LinkError(addresses.length === 0 ? 'no-wifi-to-join' : 'other-network');
     }
@@ -131,8 +135,15 @@ export class SessionNetwork {
     );
   }
 
+  /** Omits a group that this phone owns, which can be left over from a process that was killed. */
+  private listExistingAddresses(): InterfaceAddress[] {
+    return this.getState().addresses.filter(({ address }) => address !== GROUP_OWNER_ADDRESS);
+  }
+
   private isOnHostedNetwork(): boolean {
-    return isLocalAddress(GROUP_OWNER_ADDRESS, this.getState().addresses);
+    return this.request?.role === 'owner'
+      ? this.getState().addresses.some(({ address }) => address === GROUP_OWNER_ADDRESS)
+      : isLocalAddress(GROUP_OWNER_ADDRESS, this.listExistingAddresses());
   }
 
   /** Resolves to false after `NETWORK_TIMEOUT_MS`. */

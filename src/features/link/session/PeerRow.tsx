@@ -24,23 +24,27 @@ function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
   const { t, formatter } = localization;
   const formatBearing = useBearingFormat();
   const warnings = describeOutdatedPeer(peer, localization);
-  if (warnings.length > 0) {
-    return (
-      <AppText variant="bodyMedium" color="warning">
-        <View style={styles.warningIcon}>
-          <Icon name="clock-alert-outline" size={15} color="warning" />
-        </View>
-        {` ${warnings.join('\n')}`}
-      </AppText>
-    );
-  }
   const { position } = viewpoint.positionState;
   const direction =
     peer.fix === null
       ? t('link.peers.noFix')
       : position && formatBearing(computeInitialBearingDeg(position, peer.fix)).text;
   const age = formatter.formatAge(peer.lastSeenAgeMs);
-  return <>{direction === null ? age : `${direction} · ${age}`}</>;
+  const isLive = peer.status === 'live';
+  return (
+    <>
+      {isLive && (direction === null ? age : `${direction} · ${age}`)}
+      {warnings.length > 0 && (
+        <AppText variant="bodyMedium" color="warning">
+          {isLive && '\n'}
+          <View style={styles.warningIcon}>
+            <Icon name="clock-alert-outline" size={15} color="warning" />
+          </View>
+          {`\u00a0${warnings.join('\n')}`}
+        </AppText>
+      )}
+    </>
+  );
 }
 
 export function PeerRow({ peer, viewpoint }: PeerRowProps): ReactElement {

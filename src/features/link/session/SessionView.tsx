@@ -36,7 +36,8 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   const isLargeText = useIsLargeText();
   const state = useLiveValue(group.state);
   const viewpoint = { positionState: usePositionState(), trueHeadingDeg: useAnimatedTrueHeading() };
-  const [isInviting, setIsInviting] = useState(isHost);
+  // A host that returns to see its group does not show the session's secret to bystanders.
+  const [isInviting, setIsInviting] = useState(isHost && state.peers.length === 0);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   const statusChip =
@@ -45,6 +46,9 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
     ) : (
       <Chip icon="access-point-off" tone="warning" label={t('link.status.interrupted')} />
     );
+  const meetingPointSection = (
+    <MeetingPointSection group={group} point={state.meetingPoint} viewpoint={viewpoint} />
+  );
   const buttons = (
     <ButtonRow>
       <Button
@@ -84,6 +88,7 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
               </ListGroup>
             ))}
         </View>
+        {state.meetingPoint !== null && meetingPointSection}
         <PeerList peers={state.peers} viewpoint={viewpoint} />
         <AppText
           variant="bodyMedium"
@@ -93,7 +98,7 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
         >
           {t('link.privacy')}
         </AppText>
-        <MeetingPointSection group={group} point={state.meetingPoint} viewpoint={viewpoint} />
+        {state.meetingPoint === null && meetingPointSection}
       </ScreenContent>
       {isConfirmingEnd && (
         <ConfirmDialog

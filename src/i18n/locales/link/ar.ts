@@ -126,7 +126,7 @@ export const ar: Translation<typeof en> = {
     lastSeen: 'آخر ظهور {{age}}',
     fixAge: 'حُدّد الموقع {{age}}',
     noFix: 'لا يوجد موقع',
-    freshness: 'الظهور {{seenAge}} · الموقع {{fixAge}}',
+    freshness: 'آخر اتصال: {{seenAge}} · الموقع: {{fixAge}}',
   },
   meetingPoint: {
     title: 'نقطة اللقاء',

@@ -105,7 +105,7 @@ export const en = {
   status: { sharing: 'Sharing', interrupted: 'Not connected' },
   invitation: {
     codeLabel: 'Session code',
-    codeHint: 'Friends type it or scan it. No mobile data needed.',
+    codeHint: 'Friends type it or scan it.\nNo mobile data needed.',
     scanTitle: 'Scan to join',
     scanHint: 'It also connects friends to this Wi-Fi.',
     lockedTitle: 'Code turned off',
@@ -132,7 +132,7 @@ export const en = {
     lastSeen: 'Last seen {{age}}',
     fixAge: 'Position from {{age}}',
     noFix: 'No position',
-    freshness: 'Seen {{seenAge}} · position {{fixAge}}',
+    freshness: 'Last contact: {{seenAge}} · Position: {{fixAge}}',
   },
   meetingPoint: {
     title: 'Meeting point',

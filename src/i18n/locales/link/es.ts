@@ -107,7 +107,7 @@ export const es: Translation<typeof en> = {
   status: { sharing: 'En directo', interrupted: 'Sin conexión' },
   invitation: {
     codeLabel: 'Código de sesión',
-    codeHint: 'Se escribe o se escanea. Sin datos móviles.',
+    codeHint: 'Se escribe o se escanea.\nSin datos móviles.',
     scanTitle: 'Escanear para unirse',
     scanHint: 'También conecta a tus amigos a este wifi.',
     lockedTitle: 'Código desactivado',
@@ -134,7 +134,7 @@ export const es: Translation<typeof en> = {
     lastSeen: 'Último contacto {{age}}',
     fixAge: 'Posición de {{age}}',
     noFix: 'Sin posición',
-    freshness: 'Contacto {{seenAge}} · posición de {{fixAge}}',
+    freshness: 'Contacto: {{seenAge}} · Posición: {{fixAge}}',
   },
   meetingPoint: {
     title: 'Punto de encuentro',

@@ -114,7 +114,7 @@ export const fr: Translation<typeof en> = {
   status: { sharing: 'En direct', interrupted: 'Déconnecté' },
   invitation: {
     codeLabel: 'Code de session',
-    codeHint: 'À saisir ou à scanner. Sans données mobiles.',
+    codeHint: 'À saisir ou à scanner.\nSans données mobiles.',
     scanTitle: 'Scanner pour rejoindre',
     scanHint: 'Il connecte aussi vos amis à ce Wi-Fi.',
     lockedTitle: 'Code désactivé',
@@ -141,7 +141,7 @@ export const fr: Translation<typeof en> = {
     lastSeen: 'Dernier contact {{age}}',
     fixAge: 'Position relevée {{age}}',
     noFix: 'Pas de position',
-    freshness: 'Contact {{seenAge}} · position {{fixAge}}',
+    freshness: 'Contact : {{seenAge}} · Position : {{fixAge}}',
   },
   meetingPoint: {
     title: 'Point de rendez-vous',

@@ -1,5 +1,9 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- It has no aid-group: TagEmulationModule registers the application ID while an invitation is on screen. -->
 <host-apdu-service xmlns:android="http://schemas.android.com/apk/res/android"
     android:description="@string/app_name"
-    android:requireDeviceUnlock="true" />
+    android:requireDeviceUnlock="true">
+    <!-- No reader selects this ID. TagEmulationModule replaces it with the NDEF one during an emulation. -->
+    <aid-group android:category="other" android:description="@string/app_name">
+        <aid-filter android:name="F04F4E544C01" />
+    </aid-group>
+</host-apdu-service>
