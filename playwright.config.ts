@@ -49,7 +49,6 @@ export default defineConfig({
         // Without a GPU, Chromium's own rasterizer is much faster than an emulated one.
         '--disable-gpu-compositing',
         '--disable-gpu-rasterization',
-        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
         // Text is drawn as on a phone: with grey antialiasing and no hinting.
         '--disable-lcd-text',
         '--font-render-hinting=none',
