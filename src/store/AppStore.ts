@@ -8,6 +8,7 @@ import { NewerSchemaError } from './migrations';
 import { bindSchema, type StoreSchema } from './schema';
 import { createDefaultSettings, type Settings } from './settings';
 import { createSqlitePersister, type SqlitePersister } from './SqlitePersister';
+import { applyChanges, convertChangesToStatements, type StoreChanges } from './StoreChanges';
 
 const ID_BYTE_COUNT = 12;
 
@@ -24,6 +25,13 @@ export interface AppStore extends StoreSchema, Omit<SqlitePersister, 'startPersi
   openDatabase(): Promise<void>;
   /** Listeners see the writes of `action` together, and they reach the disk together. */
   runTransaction<Result>(action: () => Result): Result;
+  /** Like `flushChanges`, but rejects with the cause unless every change is on disk. */
+  requireFlush(): Promise<void>;
+  /**
+   * Writes `changes` in one SQL transaction and only then applies them in memory. After a
+   * rejection neither has changed, and the write is not repeated.
+   */
+  commitChanges(changes: StoreChanges): Promise<void>;
   updateSettings(changes: Partial<Settings>): void;
   /** A random entity ID, unique across devices. */
   createId(): string;
@@ -53,6 +61,20 @@ export function createAppStore(
     }
   }
 
+  async function requireFlush(): Promise<void> {
+    if (!(await persister.flushChanges())) {
+      throw new Error(`A database write failed: ${persister.writeError.getValue()}`);
+    }
+  }
+
+  async function commitChanges(changes: StoreChanges): Promise<void> {
+    // An earlier write that is still queued would overwrite `changes` when it is repeated.
+    await requireFlush();
+    await services.database.executeTransaction(convertChangesToStatements(changes));
+    // The persister writes these rows again, which supersedes any change made during the await.
+    store.transaction(() => applyChanges(schema, changes));
+  }
+
   return {
     ...schema,
     ...persister,
@@ -62,6 +84,8 @@ export function createAppStore(
       return loadPromise;
     },
     runTransaction: (action) => store.transaction(action),
+    requireFlush,
+    commitChanges,
     updateSettings: (changes) =>
       schema.settings.setValue({ ...schema.settings.getValue(), ...changes }),
     createId: () => bytesToHex(services.randomSource.getRandomBytes(ID_BYTE_COUNT)),

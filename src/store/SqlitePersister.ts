@@ -1,11 +1,12 @@
-import type { Store } from 'tinybase';
+import type { Store, Values } from 'tinybase';
 import { createCustomPersister } from 'tinybase/persisters';
 
 import { getErrorMessage } from '../core/errors/getErrorMessage';
 import { createObservable, type Observable } from '../core/state/Observable';
 import type { Database, SqlStatement } from '../services/Database';
 import { migrateDatabase } from './migrations';
-import { createChangeStatements, readStoreContent } from './storeStatements';
+import type { StoreChanges } from './StoreChanges';
+import { createChangeStatements, createValueStatement, readStoreContent } from './storeStatements';
 
 export interface SqlitePersister {
   /** The cause of the last failed write; null while every change is on disk or being written. */
@@ -19,18 +20,30 @@ export interface SqlitePersister {
    * they commit together with that transaction; otherwise call `flushChanges`.
    */
   queueStatements(statements: readonly SqlStatement[]): void;
+  /**
+   * Leaves only `retainedValues` in the store and drops the unwritten changes. The next write
+   * replaces the database file, because SQLite keeps deleted rows in free pages.
+   */
+  eraseContent(retainedValues: StoreChanges['values']): void;
 }
 
 /** Saves one SQL row per store row. An SQL transaction holds only whole store transactions. */
 export function createSqlitePersister(store: Store, database: Database): SqlitePersister {
   const writeError = createObservable<string | null>(null);
   let unwrittenStatements: SqlStatement[] = [];
+  let isErasurePending = false;
 
   function queueStatements(statements: readonly SqlStatement[]): void {
     statements.forEach((statement) => unwrittenStatements.push(statement));
   }
 
   async function writeStatements(): Promise<void> {
+    if (isErasurePending) {
+      await database.deleteFile();
+      await migrateDatabase(database);
+      isErasurePending = false;
+      writeError.setValue(null);
+    }
     const statements = unwrittenStatements;
     if (statements.length === 0) {
       return;
@@ -40,7 +53,9 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
       await database.executeTransaction(statements);
       writeError.setValue(null);
     } catch (error) {
-      unwrittenStatements = statements.concat(unwrittenStatements);
+      if (!isErasurePending) {
+        unwrittenStatements = statements.concat(unwrittenStatements);
+      }
       throw error;
     }
   }
@@ -72,5 +87,17 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
       return writeError.getValue() === null;
     },
     queueStatements,
+    eraseContent(retainedValues) {
+      isErasurePending = true;
+      unwrittenStatements = Object.entries(retainedValues).map(([key, value]) =>
+        createValueStatement(key, value),
+      );
+      store.transaction(() =>
+        store
+          .delTables()
+          .delValues()
+          .setValues(retainedValues as Values),
+      );
+    },
   };
 }

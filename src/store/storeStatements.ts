@@ -1,4 +1,4 @@
-import type { Changes, Content, Store, Tables, Values } from 'tinybase';
+import type { CellOrUndefined, Changes, Content, Store, Tables, Values } from 'tinybase';
 
 import type { Database, SqlStatement } from '../services/Database';
 import { JSON_CELL_ID } from './Table';
@@ -26,8 +26,13 @@ export async function readStoreContent(database: Database): Promise<Content> {
   return [tables, values];
 }
 
-function createRowStatement(store: Store, tableName: string, rowId: string): SqlStatement {
-  if (!store.hasRow(tableName, rowId)) {
+/** An undefined `json` deletes the row. */
+export function createRowStatement(
+  tableName: string,
+  rowId: string,
+  json: CellOrUndefined,
+): SqlStatement {
+  if (json === undefined) {
     return {
       sql: 'DELETE FROM store_rows WHERE table_name = ? AND row_id = ?',
       parameters: [tableName, rowId],
@@ -36,17 +41,18 @@ function createRowStatement(store: Store, tableName: string, rowId: string): Sql
   return {
     sql: `INSERT INTO store_rows (table_name, row_id, json) VALUES (?, ?, ?)
       ON CONFLICT (table_name, row_id) DO UPDATE SET json = excluded.json`,
-    parameters: [tableName, rowId, String(store.getCell(tableName, rowId, JSON_CELL_ID))],
+    parameters: [tableName, rowId, String(json)],
   };
 }
 
-function createValueStatement(store: Store, key: string): SqlStatement {
-  if (!store.hasValue(key)) {
+/** An undefined `value` deletes the key. */
+export function createValueStatement(key: string, value: unknown): SqlStatement {
+  if (value === undefined) {
     return { sql: 'DELETE FROM store_values WHERE key = ?', parameters: [key] };
   }
   return {
     sql: 'INSERT OR REPLACE INTO store_values (key, json) VALUES (?, ?)',
-    parameters: [key, JSON.stringify(store.getValue(key))],
+    parameters: [key, JSON.stringify(value)],
   };
 }
 
@@ -57,8 +63,12 @@ export function createChangeStatements(store: Store, changes: Changes): SqlState
     // TinyBase reports `undefined` for a table whose last row was deleted.
     rowChanges === undefined
       ? [{ sql: 'DELETE FROM store_rows WHERE table_name = ?', parameters: [tableName] }]
-      : Object.keys(rowChanges).map((rowId) => createRowStatement(store, tableName, rowId)),
+      : Object.keys(rowChanges).map((rowId) =>
+          createRowStatement(tableName, rowId, store.getCell(tableName, rowId, JSON_CELL_ID)),
+        ),
   );
-  const valueStatements = Object.keys(valueChanges).map((key) => createValueStatement(store, key));
+  const valueStatements = Object.keys(valueChanges).map((key) =>
+    createValueStatement(key, store.getValue(key)),
+  );
   return [...rowStatements, ...valueStatements];
 }

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
+import { CoordinateFormatRow } from './CoordinateFormatRow';
 import { OptionRow } from './OptionRow';
 
 export function DisplaySection(): ReactElement {
@@ -51,6 +52,7 @@ export function DisplaySection(): ReactElement {
           selectedValue={settings.units}
           onSelect={(units) => store.updateSettings({ units })}
         />
+        <CoordinateFormatRow />
       </ListGroup>
     </>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { usePairing } from '../../ui/watch/usePairing';
 import { NORTH_REFERENCES } from '../../store/settings';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -18,6 +19,7 @@ export function NavigationSection(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const settings = useSettings();
+  const watchPairing = usePairing();
   return (
     <>
       <SectionHeader title={t('settings.sections.navigation')} />
@@ -46,6 +48,13 @@ export function NavigationSection(): ReactElement {
           title={t('settings.haptics')}
           isOn={settings.haptics}
           onChange={(haptics) => store.updateSettings({ haptics })}
+        />
+        <ListRow
+          hasChevron
+          icon="watch"
+          title={t('watch.title')}
+          value={watchPairing.label}
+          onPress={() => navigation.navigate('Watch')}
         />
       </ListGroup>
     </>

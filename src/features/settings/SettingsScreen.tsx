@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { DataSection } from './DataSection';
 import { DisplaySection } from './DisplaySection';
 import { NavigationSection } from './NavigationSection';
 
@@ -14,6 +15,7 @@ export function SettingsScreen(): ReactElement {
       <ScreenContent>
         <DisplaySection />
         <NavigationSection />
+        <DataSection />
       </ScreenContent>
     </Screen>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { LANGUAGES } from '../../../core/locale/Language';
 import { NATIVE_LANGUAGE_NAMES } from '../../../i18n/languageNames';
@@ -10,6 +10,7 @@ import { RadioRow } from '../../../ui/components/RadioRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { useAppNavigation } from '../../../ui/navigation/routes';
 import { StepHeading } from '../StepHeading';
 import { useIsCompactLayout } from '../useIsCompactLayout';
 import { DialIllustration } from './DialIllustration';
@@ -20,9 +21,21 @@ export function LanguageStep(): ReactElement {
   const { store } = useRuntime();
   const { t, language: selectedLanguage } = useLocalization();
   const step = useOnboardingStep('LanguageStep');
+  const navigation = useAppNavigation();
   const isCompact = useIsCompactLayout();
   return (
-    <Screen footer={<Button label={t('common.actions.continue')} onPress={step.completeStep} />}>
+    <Screen
+      footer={
+        <View>
+          <Button label={t('common.actions.continue')} onPress={step.completeStep} />
+          <Button
+            variant="text"
+            label={t('backup.restore.title')}
+            onPress={() => navigation.navigate('RestoreBackup')}
+          />
+        </View>
+      }
+    >
       <StepIndicator step={step} />
       <ScreenContent>
         {!isCompact && <DialIllustration />}

@@ -1,0 +1,70 @@
+import type { EnglishResources } from '../../../i18n/resources';
+
+export const PUBLIC_DOMAIN = 'Public domain';
+
+export interface DataSource {
+  readonly name: string;
+  /** Absent where the source states none. */
+  readonly license?: string;
+}
+
+interface DataCredit {
+  readonly subject: keyof EnglishResources['settings']['about']['subjects'];
+  readonly sources: readonly DataSource[];
+}
+
+const GEONAMES = { name: 'GeoNames (geonames.org)', license: 'CC BY 4.0' };
+const WIKIPEDIA = { name: 'Wikipedia', license: 'CC BY-SA 4.0' };
+const OPENSTREETMAP = { name: '© OpenStreetMap contributors', license: 'ODbL 1.0' };
+
+/** docs/credits.md lists the same sources. */
+export const DATA_CREDITS: readonly DataCredit[] = [
+  {
+    subject: 'streetMap',
+    sources: [
+      OPENSTREETMAP,
+      { name: '© OpenMapTiles', license: 'CC BY 4.0' },
+      { name: 'OpenFreeMap' },
+    ],
+  },
+  { subject: 'worldOutline', sources: [{ name: 'Natural Earth', license: PUBLIC_DOMAIN }] },
+  { subject: 'cities', sources: [GEONAMES] },
+  { subject: 'countryNames', sources: [{ name: 'Unicode CLDR', license: 'Unicode License' }] },
+  {
+    subject: 'landmarks',
+    sources: [
+      { name: 'Wikidata', license: 'CC0' },
+      WIKIPEDIA,
+      { name: 'Worth a Journey', license: 'CC BY 4.0' },
+      GEONAMES,
+    ],
+  },
+  { subject: 'placeSearch', sources: [OPENSTREETMAP, GEONAMES] },
+  {
+    subject: 'magneticModel',
+    sources: [{ name: 'WMM2025, NOAA and BGS', license: PUBLIC_DOMAIN }],
+  },
+  { subject: 'geoid', sources: [{ name: 'EGM96, NGA', license: PUBLIC_DOMAIN }] },
+  {
+    subject: 'stars',
+    sources: [
+      { name: 'd3-celestial, Olaf Frohn', license: 'BSD-3-Clause' },
+      { name: 'XHIP, E. Anderson and C. Francis' },
+      { name: 'Cross Index, Kostjuk' },
+      { name: 'International Astronomical Union' },
+      WIKIPEDIA,
+      { name: 'SEDS Messier data, H. Frommert' },
+      { name: 'Milky Way Outline Catalog, J. R. Vieira' },
+    ],
+  },
+  { subject: 'satellites', sources: [{ name: 'CelesTrak' }] },
+  { subject: 'timeZones', sources: [{ name: 'Timezone Boundary Builder', license: 'ODbL 1.0' }] },
+  {
+    subject: 'fonts',
+    sources: [
+      { name: 'IBM Plex Sans', license: 'OFL 1.1' },
+      { name: 'Go Noto Kurrent', license: 'OFL 1.1' },
+      { name: 'Material Design Icons', license: 'Apache 2.0' },
+    ],
+  },
+];

@@ -1,0 +1,24 @@
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
+
+import { AppText } from '../../../ui/components/AppText';
+import { StateView } from '../../../ui/components/StateView';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+interface OutcomeViewProps extends Omit<ComponentProps<typeof StateView>, 'children'> {
+  readonly footnote?: string;
+}
+
+/** The end of a long step. It announces itself, because no action of the user opens it. */
+export function OutcomeView({ footnote, ...stateProps }: OutcomeViewProps): ReactElement {
+  const { feedback } = useRuntime();
+  useEffect(() => feedback.announceEvent(stateProps.title), [feedback, stateProps.title]);
+  return (
+    <StateView {...stateProps}>
+      {footnote !== undefined && (
+        <AppText variant="labelMedium" color="onSurfaceVariant" align="center">
+          {footnote}
+        </AppText>
+      )}
+    </StateView>
+  );
+}

@@ -1,0 +1,54 @@
+import { getErrorMessage } from '../core/errors/getErrorMessage';
+import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
+import { OFFLINE_MAP_DIRECTORY } from '../store/offlineMaps';
+import { createDefaultSettings } from '../store/settings';
+import { PHOTO_DIRECTORY } from './photos';
+import { QUARANTINE_DIRECTORY } from './quarantineDatabase';
+import type { Runtime } from './Runtime';
+
+const DIRECTORIES = [
+  PHOTO_DIRECTORY,
+  OFFLINE_MAP_DIRECTORY,
+  QUARANTINE_DIRECTORY,
+  TEMPORARY_DIRECTORY,
+];
+
+/** Keeps the language and skips onboarding, so that the current screen can report the outcome. */
+function eraseStore({ services, store }: Runtime): Promise<void> {
+  const { language } = store.settings.getValue();
+  store.eraseContent({
+    settings: { ...createDefaultSettings(services.deviceLocale), language },
+    hasCompletedOnboarding: true,
+  });
+  return store.requireFlush();
+}
+
+/**
+ * Ends the link session and the active track, then deletes everything that the app has stored.
+ * Every step runs even if an earlier one fails. A rejection names each cause.
+ */
+export async function deleteAllData(runtime: Runtime): Promise<void> {
+  const { gnss, link, satelliteCatalog, services, track, watch } = runtime;
+  const steps = [
+    () => link.endSession(),
+    () => track.deleteAllTracks(),
+    () => watch.deleteData(),
+    () => gnss.deleteData(),
+    () => satelliteCatalog.deleteStoredElements(),
+    () => services.mapRenderer.clearTileCache(),
+    ...DIRECTORIES.map((directory) => () => services.fileStorage.deletePath(directory)),
+    // Last, because the earlier steps write to the store and free the space for a new database.
+    () => eraseStore(runtime),
+  ];
+  const causes: string[] = [];
+  for (const runStep of steps) {
+    try {
+      await runStep();
+    } catch (error) {
+      causes.push(getErrorMessage(error));
+    }
+  }
+  if (causes.length > 0) {
+    throw new Error(causes.join('; '));
+  }
+}

@@ -1,0 +1,78 @@
+// Every member of `StoreSchema` is either named in `DeviceOnlyName` or has a schema below. The type
+// checker rejects this file until a new member is one or the other.
+
+import { type Schema, string } from 'yup';
+
+import { collectionSchema } from './collections';
+import { correctionSourceSchema, externalReceiverSchema } from './correctionSource';
+import { measurementSchema } from './measurements';
+import type { StoreSchema } from './schema';
+import { settingsSchema } from './settings';
+import { skyPlaceSchema } from './skyPlace';
+import type { EntityOf, TableName, ValueName, ValueOf } from './StoreChanges';
+import { targetSchema } from './targets';
+import { checkpointSchema, trackSessionSchema } from './tracks';
+
+/** A backup omits these, and a restore leaves them unchanged. */
+type DeviceOnlyName =
+  | 'hasAcceptedArNotice'
+  | 'hasCompletedOnboarding'
+  | 'hasRequestedTrackPermissions'
+  | 'hiddenSkyLayers'
+  | 'lastBackupTimeMs'
+  | 'lastKnownPosition'
+  | 'levelOffsets'
+  | 'magnetometerCalibration'
+  | 'nextSatelliteRequestTimeMs'
+  | 'offlineMaps'
+  | 'pendingGeoLink'
+  | 'pendingLayoutDirection'
+  | 'rulerCalibration'
+  | 'targetSortOrder'
+  | 'themeBeforeNight'
+  | 'trailBackdrop';
+
+export type BackupTableName = Exclude<TableName, DeviceOnlyName>;
+export type BackupValueName = Exclude<ValueName, DeviceOnlyName>;
+
+export type BackupTables = { readonly [Name in BackupTableName]: readonly EntityOf<Name>[] };
+export type BackupValues = { readonly [Name in BackupValueName]: ValueOf<Name> };
+
+export const BACKUP_TABLE_SCHEMAS: { [Name in BackupTableName]: Schema<EntityOf<Name>> } = {
+  targets: targetSchema,
+  collections: collectionSchema,
+  measurements: measurementSchema,
+  tracks: trackSessionSchema,
+  checkpoints: checkpointSchema,
+};
+
+export const BACKUP_VALUE_SCHEMAS: { [Name in BackupValueName]: Schema<ValueOf<Name>> } = {
+  settings: settingsSchema,
+  correctionSource: correctionSourceSchema.nullable(),
+  externalReceiver: externalReceiverSchema.nullable(),
+  // The unvalidated text of a field. The link screen validates it before each use.
+  linkName: string().defined(),
+  skyPlace: skyPlaceSchema.nullable(),
+};
+
+export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_TABLE_SCHEMAS) as BackupTableName[];
+export const BACKUP_VALUE_NAMES = Object.keys(BACKUP_VALUE_SCHEMAS) as BackupValueName[];
+
+export function readBackupTables(store: StoreSchema): BackupTables {
+  const entries = BACKUP_TABLE_NAMES.map((name) => [name, store[name].getValue()]);
+  return Object.fromEntries(entries);
+}
+
+export function readBackupValues(store: StoreSchema): BackupValues {
+  const entries = BACKUP_VALUE_NAMES.map((name) => [name, store[name].getValue()]);
+  return Object.fromEntries(entries);
+}
+
+/** Whether replacing the backed-up data would remove more than preferences. */
+export function hasBackupData(store: StoreSchema): boolean {
+  return (
+    BACKUP_TABLE_NAMES.some((name) => store[name].getValue().length > 0) ||
+    store.correctionSource.getValue() !== null ||
+    store.externalReceiver.getValue() !== null
+  );
+}
