@@ -60,7 +60,7 @@ test('leads back to the car through turns, an elevator and a reload', async ({ o
   await rideElevator(phone, 6);
   await expect(page.getByRole('group', { name: 'Floors, 2 floors above the start' })).toBeVisible();
 
-  await page.reload();
+  await phone.restartApp();
   await pressButton(phone, 'track.actions.resume');
   await simulator.advanceTime(4000);
   await walkSteps(phone, 20, 0);
@@ -102,6 +102,24 @@ test('counts floors with a floor height that has a decimal comma', async ({ open
   await page.getByRole('textbox').fill('4,5');
   await pressButton(phone, 'common.actions.save');
   await expect(page.getByLabel('Floors, 2 floors below the start')).toBeAttached();
+});
+
+test('measures the distance with the camera instead of the step length', async ({ openApp }) => {
+  const permissions = { ...UNDERGROUND.permissions, camera: 'granted' };
+  const phone = await openApp({
+    settings: { stepLengthM: 0.4 },
+    simulatorState: { ...UNDERGROUND, permissions, usesArCore: false },
+  });
+  const { page, simulator } = phone;
+  await startRecording(phone);
+  await pressButton(phone, 'track.options.title');
+  await page.getByRole('switch', { name: 'Use the camera' }).click();
+  await expect(async () => {
+    await simulator.advanceTime(1000);
+    await expect(page.getByText('Camera on')).toBeVisible({ timeout: 200 });
+  }).toPass();
+  await walkSteps(phone, 20, 0);
+  await expect(page.getByRole('group', { name: /^Distance, 1[45] metres/ })).toBeVisible();
 });
 
 test('pans the drawing with a drag', async ({ openApp }) => {

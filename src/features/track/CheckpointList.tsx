@@ -1,3 +1,7 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { getCheckpointName } from '../../runtime/track/guidance/describeTrailGuidance';
 import {
   type Checkpoint,
   MAXIMUM_CHECKPOINT_LABEL_LENGTH,
@@ -7,15 +11,12 @@ import {
 import { Icon } from '../../ui/components/Icon';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
-import { MarkerBadge } from './drawing/MarkerBadge';
-import { type ReactElement, useMemo, useState } from 'react';
 import { SectionHeader } from '../../ui/components/SectionHeader';
-import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
-import { View } from 'react-native';
-import { getCheckpointName } from '../../runtime/track/guidance/describeTrailGuidance';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
+import { MarkerBadge } from './drawing/MarkerBadge';
 
 export function useCheckpoints(sessionId: string): Checkpoint[] {
   const checkpoints = useObservable(useRuntime().store.checkpoints);

@@ -1,11 +1,12 @@
+import { type ReactElement, useState } from 'react';
+
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
-import { Dialog } from '../../ui/overlays/Dialog';
-import { type ReactElement, useState } from 'react';
-import { useActiveTrack, useTrackPhase } from './useTrackPhase';
-import { useAppNavigation } from '../../ui/navigation/routes';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { Dialog } from '../../ui/overlays/Dialog';
+import { useActiveTrack, useTrackPhase } from './useTrackPhase';
 
 /** Offers, above any tab, to continue the track that the previous process left unfinished. */
 export function ResumePrompt(): ReactElement | null {

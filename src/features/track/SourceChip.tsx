@@ -1,7 +1,8 @@
-import { ActiveTrack } from '../../runtime/track/ActiveTrack';
-import { Chip } from '../../ui/components/Chip';
-import type { PositionSource } from '../../core/track/TrailPoint';
 import type { ReactElement } from 'react';
+
+import type { PositionSource } from '../../core/track/TrailPoint';
+import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
+import { Chip } from '../../ui/components/Chip';
 import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';

@@ -1,7 +1,8 @@
-import { AppText } from '../../ui/components/AppText';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../ui/components/AppText';
+import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 /** A tab's title with a chip, which moves below the title when both do not fit. */
 export function TitleBar({

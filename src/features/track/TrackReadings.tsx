@@ -1,10 +1,11 @@
-import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { ReactElement } from 'react';
-import { Reading } from '../../ui/components/Reading';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import { describeFloorChange } from './describeFloorChange';
+
+import type { Quantity } from '../../i18n/formatters/NumberFormatter';
+import { Reading } from '../../ui/components/Reading';
 import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { describeFloorChange } from './describeFloorChange';
 
 /** Three large readings fit a phone of this width if they have this many characters together. */
 const LARGE_READING_LIMITS = { windowWidth: 360, characterCount: 9 };

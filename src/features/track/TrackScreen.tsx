@@ -1,12 +1,13 @@
-import { ActiveTrackView } from './active/ActiveTrackView';
-import { Banner } from '../../ui/components/Banner';
 import type { ReactElement } from 'react';
-import { ReadyView } from './ready/ReadyView';
-import { Screen, ScreenContent } from '../../ui/layout/Screen';
-import { TitleBar } from './TitleBar';
-import { useActiveTrack, useTrackPhase } from './useTrackPhase';
+
+import { Banner } from '../../ui/components/Banner';
 import { useHasLoadingDelayElapsed } from '../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { Screen, ScreenContent } from '../../ui/layout/Screen';
+import { ActiveTrackView } from './active/ActiveTrackView';
+import { ReadyView } from './ready/ReadyView';
+import { TitleBar } from './TitleBar';
+import { useActiveTrack, useTrackPhase } from './useTrackPhase';
 
 function OpeningView(): ReactElement {
   const { t } = useLocalization();

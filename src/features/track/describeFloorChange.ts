@@ -1,5 +1,5 @@
-import type { Localization } from '../../i18n/Localization';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
+import type { Localization } from '../../i18n/Localization';
 
 /** Such as "2 down". */
 export function describeFloorChange(

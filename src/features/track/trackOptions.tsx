@@ -1,12 +1,13 @@
-import { AppText } from '../../ui/components/AppText';
-import { LengthRow } from '../../ui/track/LengthRow';
+import type { ReactElement } from 'react';
+
 import { MAXIMUM_FLOOR_HEIGHT_M, MINIMUM_FLOOR_HEIGHT_M } from '../../core/track/TrackState';
 import { METRES_PER_FOOT } from '../../core/units/length';
-import type { ReactElement } from 'react';
+import { AppText } from '../../ui/components/AppText';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { LengthRow } from '../../ui/track/LengthRow';
 
 const FLOOR_HEIGHT_UNITS = {
   metric: { unitName: 'metre', unitLengthM: 1, fractionDigitCount: 1 },

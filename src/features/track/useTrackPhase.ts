@@ -1,7 +1,8 @@
-import { ActiveTrack } from '../../runtime/track/ActiveTrack';
+import { useSelector } from '@xstate/react';
+
+import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { type TrackPhase, selectPhase } from '../../runtime/track/TrackRecorder';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { useSelector } from '@xstate/react';
 
 export function useTrackPhase(): TrackPhase {
   return useSelector(useRuntime().track.getActor(), selectPhase);

@@ -1,5 +1,5 @@
-import type { Language } from '../../core/locale/Language';
 import { parseLocation } from '../../core/coordinates/parseLocation';
+import type { Language } from '../../core/locale/Language';
 import type { GeocodedPlace, Geocoder } from '../../services/Geocoder';
 
 const RESULT_LIMIT = 5;

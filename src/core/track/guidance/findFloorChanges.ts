@@ -22,6 +22,8 @@ const MINIMUM_INDOOR_SLOPE = 0.06;
 const MINIMUM_OUTDOOR_SLOPE = 1;
 /** Flights of stairs with a landing this long between them are one floor change. */
 const MAXIMUM_LANDING_LENGTH_M = 5;
+/** A floor change that has this share of its rise at one position is an elevator. */
+const MINIMUM_ELEVATOR_RISE_FRACTION = 0.7;
 
 function computeRiseM({ start, end }: FloorChange): number {
   return end.heightM - start.heightM;
@@ -63,6 +65,24 @@ function isTerrain(route: Route, change: FloorChange): boolean {
   return isOutdoors && !isSteep(change, MINIMUM_OUTDOOR_SLOPE);
 }
 
+/** Removes the steps beside an elevator that barometer noise or lag has joined to its rise. */
+function narrowToElevator(route: Route, change: FloorChange): FloorChange {
+  const { start, end } = change;
+  const getHeightM = (index: number): number => route.vertices.getPoint(index).heightM ?? 0;
+  let index = route.findVertexIndex(end.progressM);
+  for (; index > 0 && route.getProgressM(index) >= start.progressM; index--) {
+    const progressM = route.getProgressM(index);
+    const riseFraction = (getHeightM(index) - getHeightM(index - 1)) / computeRiseM(change);
+    if (
+      progressM === route.getProgressM(index - 1) &&
+      riseFraction >= MINIMUM_ELEVATOR_RISE_FRACTION
+    ) {
+      return { start: { ...start, progressM }, end: { ...end, progressM } };
+    }
+  }
+  return change;
+}
+
 /** `route` must have barometric heights. The result is in the order of travel. */
 export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
   const changes: FloorChange[] = [];
@@ -86,8 +106,10 @@ export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
       yield index / (route.getLastIndex() + 1);
     }
   }
-  return changes.filter(
-    (change) =>
-      Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M && !isTerrain(route, change),
-  );
+  return changes
+    .map((change) => narrowToElevator(route, change))
+    .filter(
+      (change) =>
+        Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M && !isTerrain(route, change),
+    );
 }

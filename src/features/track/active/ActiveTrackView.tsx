@@ -1,25 +1,26 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { CameraAid } from './CameraAid';
-import { GuidanceCard } from '../guidance/GuidanceCard';
-import { LiveSourceChip } from '../SourceChip';
-import { LiveTrail } from './LiveTrail';
-import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { type ReactElement, useState } from 'react';
-import { RecordingButtons } from './RecordingButtons';
-import { RecordingHeader } from './RecordingHeader';
-import { ReturnButtons } from '../guidance/ReturnButtons';
-import { RouteProgress } from '../guidance/RouteProgress';
-import { Screen } from '../../../ui/layout/Screen';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TitleBar } from '../TitleBar';
-import { TrackNotice } from './TrackNotice';
-import { TrackOptionsButton } from './TrackOptionsButton';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import type { TrackPhase } from '../../../runtime/track/TrackRecorder';
-import { TrackReadings } from '../TrackReadings';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+import { Screen } from '../../../ui/layout/Screen';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { GuidanceCard } from '../guidance/GuidanceCard';
+import { ReturnButtons } from '../guidance/ReturnButtons';
+import { RouteProgress } from '../guidance/RouteProgress';
+import { LiveSourceChip } from '../SourceChip';
+import { TitleBar } from '../TitleBar';
+import { TrackReadings } from '../TrackReadings';
+import { CameraAid } from './CameraAid';
+import { LiveTrail } from './LiveTrail';
+import { RecordingButtons } from './RecordingButtons';
+import { RecordingHeader } from './RecordingHeader';
+import { TrackNotice } from './TrackNotice';
+import { TrackOptionsButton } from './TrackOptionsButton';
 
 interface ActiveTrackViewProps {
   readonly track: ActiveTrack;
@@ -62,6 +63,9 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
       ) : (
         <RecordingHeader track={track} phase={phase} />
       )}
+      {usesCamera && isSensing && (
+        <CameraAid track={track} onTurnOff={() => setUsesCamera(false)} />
+      )}
       <ScrollView
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
@@ -69,11 +73,7 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
       >
         {isReturning && <GuidanceCard track={track} />}
         {isSensing && <TrackNotice />}
-        <LiveTrail track={track} toolbar={toolbar}>
-          {usesCamera && isSensing && (
-            <CameraAid track={track} onTurnOff={() => setUsesCamera(false)} />
-          )}
-        </LiveTrail>
+        <LiveTrail track={track} toolbar={toolbar} />
         <View style={[styles.panel, panelColors]}>
           {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
         </View>

@@ -1,25 +1,27 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { AppText } from '../../../ui/components/AppText';
-import type { ArFrame } from '../../../core/measure/ArFrame';
-import { ArGate } from '../../../ui/ar/ArGate';
-import { Card } from '../../../ui/components/Card';
-import { IconButton } from '../../../ui/components/IconButton';
-import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { ArFrame } from '../../../core/measure/ArFrame';
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { ArGate } from '../../../ui/ar/ArGate';
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { IconButton } from '../../../ui/components/IconButton';
 import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 
 interface CameraAidProps {
   readonly track: ActiveTrack;
   readonly onTurnOff: () => void;
 }
 
-function CameraTile({
+function CameraRow({
   track,
   onTurnOff,
   onMountChange,
@@ -49,7 +51,7 @@ function CameraTile({
   }
 
   return (
-    <Card style={styles.tile}>
+    <Card style={styles.row}>
       <View aria-hidden style={styles.image}>
         <ArView
           isActive={isScreenActive}
@@ -59,37 +61,35 @@ function CameraTile({
         />
       </View>
       <AppText
-        variant="labelMedium"
-        align="center"
+        variant="labelLarge"
         color={isTracking ? 'primary' : 'warning'}
-        maxFontSizeMultiplier={1.2}
         style={styles.caption}
       >
         {t(isTracking ? 'track.camera.tracking' : 'track.camera.searching')}
       </AppText>
+      <IconButton icon="close" label={t('track.camera.turnOff')} onPress={onTurnOff} />
     </Card>
   );
 }
 
-/** Feeds camera poses to `track`. Its set-up covers the drawing; the camera is a small tile. */
+/** Feeds camera poses to `track`. Its set-up covers the screen, and the running camera is one row. */
 export function CameraAid(props: CameraAidProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
+  const { top } = useSafeAreaInsets();
   const check = useArAvailability();
   const [isSetUp, setIsSetUp] = useState(false);
   return (
     <View
-      style={[
-        StyleSheet.absoluteFill,
-        isSetUp ? styles.transparent : { backgroundColor: colors.background },
-      ]}
+      accessibilityViewIsModal={!isSetUp}
+      style={!isSetUp && [styles.setup, { top, backgroundColor: colors.background }]}
     >
       <ArGate
         check={check}
         cameraMessage={t('track.camera.permission')}
         secondaryAction={{ label: t('track.camera.turnOff'), onPress: props.onTurnOff }}
       >
-        <CameraTile {...props} onMountChange={setIsSetUp} />
+        <CameraRow {...props} onMountChange={setIsSetUp} />
       </ArGate>
       {!isSetUp && (
         <View style={styles.close}>
@@ -106,15 +106,17 @@ export function CameraAid(props: CameraAidProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  transparent: { pointerEvents: 'none' },
-  close: { position: 'absolute', top: 8, end: SCREEN_MARGIN },
-  tile: {
-    width: 96,
-    marginTop: 64,
-    marginStart: SCREEN_MARGIN,
-    borderRadius: RADII.field,
-    borderWidth: 1,
+  setup: { position: 'absolute', start: 0, end: 0, bottom: 0, zIndex: 1 },
+  close: { position: 'absolute', top: 4, end: SCREEN_MARGIN },
+  row: {
+    marginHorizontal: SCREEN_MARGIN,
+    marginTop: 8,
+    paddingEnd: 4,
+    borderRadius: RADII.banner,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
   },
-  image: { height: 84 },
-  caption: { padding: 4 },
+  image: { width: 84, minHeight: 56, alignSelf: 'stretch' },
+  caption: { flex: 1 },
 });

@@ -1,11 +1,12 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
-import type { TrailScene } from '../drawing/TrailScene';
-import { TrailView } from '../drawing/TrailView';
-import { splitRoute } from '../drawing/splitRoute';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { splitRoute } from '../drawing/splitRoute';
+import type { TrailScene } from '../drawing/TrailScene';
+import { TrailView } from '../drawing/TrailView';
 import { useTrailMarkers } from './useTrailMarkers';
 
 /** Each change of the heading redraws the heading-up canvas, so noise below this is ignored. */
@@ -17,13 +18,13 @@ function useAnimatedTrailHeading(track: ActiveTrack): SharedValue<number> | null
   return useLiveReading(track.headingDeg, (value) => value !== null) ? headingDeg : null;
 }
 
-interface LiveTrailProps extends PropsWithChildren {
+interface LiveTrailProps {
   readonly track: ActiveTrack;
   readonly toolbar: ReactNode;
 }
 
 /** Renders when a point or the guidance changes, not for each sensor sample. */
-export function LiveTrail({ track, toolbar, children }: LiveTrailProps): ReactElement {
+export function LiveTrail({ track, toolbar }: LiveTrailProps): ReactElement {
   const { trail, simplifier } = track;
   const headingDeg = useAnimatedTrailHeading(track);
   const { guidance, markers } = useTrailMarkers(track);
@@ -38,17 +39,9 @@ export function LiveTrail({ track, toolbar, children }: LiveTrailProps): ReactEl
     state,
     markers,
     userPosition: guidance?.position ?? trail.getLastPoint(),
-    route:
-      guidance &&
-      splitRoute(
-        guidance.route,
-        guidance.progressM,
-        guidance.checkpoints.at(0)?.distanceM ?? Infinity,
-      ),
+    route: guidance && splitRoute(guidance),
   };
   return (
-    <TrailView scene={scene} headingDeg={headingDeg} floorChange={floorChange} toolbar={toolbar}>
-      {children}
-    </TrailView>
+    <TrailView scene={scene} headingDeg={headingDeg} floorChange={floorChange} toolbar={toolbar} />
   );
 }

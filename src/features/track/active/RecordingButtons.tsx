@@ -1,12 +1,13 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { type ReactElement, useState } from 'react';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
+import { type Checkpoint, MAXIMUM_CHECKPOINT_COUNT } from '../../../store/tracks';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
-import { type Checkpoint, MAXIMUM_CHECKPOINT_COUNT } from '../../../store/tracks';
-import { CheckpointNameDialog } from '../CheckpointList';
-import { type ReactElement, useState } from 'react';
-import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { CheckpointNameDialog } from '../CheckpointList';
 
 interface RecordingButtonsProps {
   readonly track: ActiveTrack;

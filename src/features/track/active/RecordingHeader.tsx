@@ -1,14 +1,15 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { MS_PER_SECOND } from '../../../core/units/time';
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
-import { MS_PER_SECOND } from '../../../core/units/time';
-import { type ReactElement, useState } from 'react';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { StyleSheet, View } from 'react-native';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 
 const PHASE_ICONS = {
   recording: { name: 'record-circle-outline', color: 'primary' },

@@ -1,11 +1,10 @@
-import { Banner, type BannerProps } from '../../../ui/components/Banner';
-import { LocationBanner } from '../../../ui/components/LocationBanner';
 import type { ReactElement } from 'react';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { StyleSheet } from 'react-native';
+
 import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
 import { isLocationOff } from '../../../runtime/position/PositionState';
-import { useAppNavigation } from '../../../ui/navigation/routes';
+import { Banner, type BannerProps } from '../../../ui/components/Banner';
+import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useEnableLocation } from '../../../ui/hooks/useEnableLocation';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveReading, useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -13,6 +12,8 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 
 /** Reports the one condition that limits the recording or the guidance most. */
 export function TrackNotice(): ReactElement | null {

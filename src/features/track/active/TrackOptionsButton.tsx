@@ -1,16 +1,17 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { BackdropControl, FloorHeightRow } from '../trackOptions';
-import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { CheckpointList } from '../CheckpointList';
-import { ListGroup } from '../../../ui/components/ListGroup';
-import { MapButton } from '../../../ui/map/MapControls';
 import { type ReactElement, useState } from 'react';
-import { StepLengthRows } from '../../../ui/track/StepLengthRows';
-import { SwitchRow } from '../../../ui/components/SwitchRow';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { MapButton } from '../../../ui/map/MapControls';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { StepLengthRows } from '../../../ui/track/StepLengthRows';
+import { CheckpointList } from '../CheckpointList';
+import { BackdropControl, FloorHeightRow } from '../trackOptions';
 
 interface TrackOptionsProps {
   readonly track: ActiveTrack;

@@ -1,13 +1,14 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
-import type { TrailMarker } from '../drawing/TrailScene';
+import { useState } from 'react';
+
 import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
-import { listGuidanceMarkers, listRecordingMarkers } from '../drawing/listMarkers';
-import { useCheckpoints } from '../CheckpointList';
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useState } from 'react';
+import { useCheckpoints } from '../CheckpointList';
+import { listGuidanceMarkers, listRecordingMarkers } from '../drawing/listMarkers';
+import type { TrailMarker } from '../drawing/TrailScene';
 
 function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | null): boolean {
   if (previous === null || current === null) {
@@ -15,6 +16,7 @@ function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | 
   }
   return (
     previous.route !== current.route ||
+    previous.status !== current.status ||
     previous.checkpoints.length !== current.checkpoints.length ||
     computePlaneDistanceM(previous.position, current.position) > 0
   );

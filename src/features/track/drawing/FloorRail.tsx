@@ -1,12 +1,13 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
-import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { describeFloorChange } from '../describeFloorChange';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
+import { describeFloorChange } from '../describeFloorChange';
 
 /** Returns three floors from the highest down. Null stands for several omitted ones. */
 function listFloors(floorChange: number): (number | null)[] {

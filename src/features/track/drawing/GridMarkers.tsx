@@ -1,9 +1,5 @@
-import { AppText } from '../../../ui/components/AppText';
-import { HeadingMarker } from '../../../ui/map/PositionMarker';
-import { MARKER_NAME_COLORS, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
-import { MOVE_TIMING, type TrailCameraControl } from './useTrailCamera';
-import { type PlaneVector, computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -11,10 +7,15 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { StyleSheet, View } from 'react-native';
-import type { TrailMarker, TrailScene } from './TrailScene';
-import { rotateScreenVector } from './TrailCamera';
+
+import { type PlaneVector, computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
+import { AppText } from '../../../ui/components/AppText';
+import { HeadingMarker } from '../../../ui/map/PositionMarker';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { MARKER_NAME_COLORS, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
+import { rotateScreenVector } from './TrailCamera';
+import type { TrailMarker, TrailScene } from './TrailScene';
+import { MOVE_TIMING, type TrailCameraControl } from './useTrailCamera';
 
 const LABEL_WIDTH = 128;
 /** A marker that is closer than this to a labelled one has no label. */

@@ -1,10 +1,11 @@
-import { AppText } from '../../../ui/components/AppText';
-import { Icon } from '../../../ui/components/Icon';
-import { RADII } from '../../../ui/theme/metrics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TrailMarker } from './TrailScene';
+
+import { AppText } from '../../../ui/components/AppText';
+import { Icon } from '../../../ui/components/Icon';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
+import type { TrailMarker } from './TrailScene';
 
 export const MARKER_SIZE = 26;
 

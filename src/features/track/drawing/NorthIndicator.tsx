@@ -1,14 +1,15 @@
-import { AppText } from '../../../ui/components/AppText';
-import { Card } from '../../../ui/components/Card';
-import { RADII } from '../../../ui/theme/metrics';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TrailCameraControl } from './useTrailCamera';
-import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
 import Svg, { Path } from 'react-native-svg';
+
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
+import type { TrailCameraControl } from './useTrailCamera';
 
 const SIZE = 48;
 const POINTER_PATH = 'M0 -20L4.5 -12H-4.5Z';

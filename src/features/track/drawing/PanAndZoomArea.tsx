@@ -1,14 +1,15 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { TrailCameraControl } from './useTrailCamera';
-import { rotateScreenVector, scaleCamera } from './TrailCamera';
 import { scheduleOnRN } from 'react-native-worklets';
+
+import { rotateScreenVector, scaleCamera } from './TrailCamera';
+import type { TrailCameraControl } from './useTrailCamera';
 
 interface PanAndZoomAreaProps extends PropsWithChildren {
   readonly control: TrailCameraControl;

@@ -1,12 +1,12 @@
-import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import {
   type PlaneVector,
   addPlaneVectors,
   subtractPlaneVectors,
 } from '../../../core/dead-reckoning/planeVector';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
-import { clampToRange } from '../../../core/math/clampToRange';
 import { toRadians } from '../../../core/math/angles';
+import { clampToRange } from '../../../core/math/clampToRange';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 
 /** The centre of the view in the trail frame, and its scale. */
 export interface TrailCamera extends PlaneVector {
@@ -18,7 +18,7 @@ const MAXIMUM_DP_PER_M = 64;
 /** Shows about 50 m across a phone. */
 const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
-const FIT_PADDING = { horizontal: 80, vertical: 64 };
+const FIT_PADDING = { horizontal: 80, vertical: 76 };
 const MINIMUM_FIT_SIZE = 64;
 /** The scale changes in steps, so that the drawing does not shrink a little with each footstep. */
 const SCALE_STEPS_PER_DOUBLING = 4;

@@ -1,30 +1,4 @@
 import {
-  CURRENT_LEG_WIDTH_DP,
-  LATER_LEGS_WIDTH_DP,
-  LINE_STYLES,
-  LINE_STYLE_NAMES,
-  MUTED_LINE_STYLE,
-} from './lineStyles';
-import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/TrailPoint';
-import type { Palette } from '../../../ui/theme/colors';
-import type { ReactElement } from 'react';
-import type { RouteParts, TrailScene } from './TrailScene';
-import { StyleSheet } from 'react-native';
-import type { TrailCameraControl } from './useTrailCamera';
-import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
-import { computeDrawnBounds } from './TrailCamera';
-import {
-  createChevronPath,
-  createErrorBandPath,
-  createGridPath,
-  createLinePath,
-} from './trailPaths';
-import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
-import { toRadians } from '../../../core/math/angles';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { useDerivedValue } from 'react-native-reanimated';
-import {
   Canvas,
   DashPathEffect,
   Group,
@@ -32,6 +6,33 @@ import {
   Path,
   Rect,
 } from '@shopify/react-native-skia';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { toRadians } from '../../../core/math/angles';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
+import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
+import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/TrailPoint';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { Palette } from '../../../ui/theme/colors';
+import {
+  CURRENT_LEG_WIDTH_DP,
+  LATER_LEGS_WIDTH_DP,
+  LINE_STYLES,
+  LINE_STYLE_NAMES,
+  MUTED_LINE_STYLE,
+} from './lineStyles';
+import { computeDrawnBounds } from './TrailCamera';
+import {
+  createChevronPath,
+  createErrorBandPath,
+  createGridPath,
+  createLinePath,
+} from './trailPaths';
+import type { RouteParts, TrailScene } from './TrailScene';
+import type { TrailCameraControl } from './useTrailCamera';
 
 const TOLERANCE_DP = 0.75;
 const ERROR_BAND_OPACITY = 0.11;
@@ -79,7 +80,7 @@ function selectPoints(
 }
 
 function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
-  const bandPath = createErrorBandPath(selectPoints(polylines, POSITION_SOURCES));
+  const bandPath = createErrorBandPath(selectPoints(polylines, POSITION_SOURCES), dpPerM);
   return (
     <>
       <Path path={bandPath} color={colors.primary} opacity={ERROR_BAND_OPACITY} />
@@ -121,7 +122,7 @@ function RouteLayer({
   return (
     <>
       <Path
-        path={createErrorBandPath(currentLeg)}
+        path={createErrorBandPath(route.searchArea ? [[route.searchArea]] : currentLeg, dpPerM)}
         color={colors.primary}
         opacity={ERROR_BAND_OPACITY}
       />

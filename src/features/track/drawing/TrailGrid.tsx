@@ -1,23 +1,24 @@
-import { FloorRail } from './FloorRail';
-import { GridMarkers } from './GridMarkers';
-import { MapButton } from '../../../ui/map/MapControls';
-import { NorthIndicator } from './NorthIndicator';
-import { PanAndZoomArea } from './PanAndZoomArea';
-import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import type { ReactElement } from 'react';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { ScaleBar } from '../../../ui/map/MapLegend';
-import type { SharedValue } from 'react-native-reanimated';
 import { StyleSheet, View } from 'react-native';
-import { TrailCanvas } from './TrailCanvas';
-import type { TrailScene } from './TrailScene';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { SharedValue } from 'react-native-reanimated';
+
 import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
 import { computeScaleBar } from '../../../core/map/scaleBar';
-import { createSquareBounds, fitTrailCamera } from './TrailCamera';
+import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useTrailCamera } from './useTrailCamera';
 import { useViewSize } from '../../../ui/hooks/useViewSize';
+import { MapButton } from '../../../ui/map/MapControls';
+import { ScaleBar } from '../../../ui/map/MapLegend';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { FloorRail } from './FloorRail';
+import { GridMarkers } from './GridMarkers';
+import { NorthIndicator } from './NorthIndicator';
+import { PanAndZoomArea } from './PanAndZoomArea';
+import { createSquareBounds, fitTrailCamera } from './TrailCamera';
+import { TrailCanvas } from './TrailCanvas';
+import type { TrailScene } from './TrailScene';
+import { useTrailCamera } from './useTrailCamera';
 
 const MAXIMUM_SCALE_BAR_WIDTH = 88;
 /** A lower view has room for the current floor only. */

@@ -1,13 +1,14 @@
-import { AppText } from '../../../ui/components/AppText';
-import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
-import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TrailScene } from './TrailScene';
-import { isSamePosition } from '../../../core/track/elevators';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
 import Svg, { Line } from 'react-native-svg';
+
+import { isSamePosition } from '../../../core/track/elevators';
+import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
+import { AppText } from '../../../ui/components/AppText';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
+import type { TrailScene } from './TrailScene';
 
 const SAMPLE_SCALE = 0.7;
 /** Coarse enough to be cheap. Simplification keeps every change of line style. */

@@ -1,17 +1,18 @@
-import { LATER_LEGS_WIDTH_DP, LINE_STYLES, MUTED_LINE_STYLE } from './lineStyles';
-import type { LatLon } from '../../../core/geodesy/LatLon';
-import { MapCanvas } from '../../../ui/map/MapCanvas';
-import type { MapPolyline } from '../../../core/map/overlays';
-import { MarkerBadge } from './MarkerBadge';
-import type { Palette } from '../../../ui/theme/colors';
-import type { PlaneVector } from '../../../core/dead-reckoning/planeVector';
 import { type ReactElement, useMemo } from 'react';
-import type { TrailPoint } from '../../../core/track/TrailPoint';
-import type { TrailScene } from './TrailScene';
+
+import type { PlaneVector } from '../../../core/dead-reckoning/planeVector';
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import type { MapPolyline } from '../../../core/map/overlays';
 import { computeMedian } from '../../../core/math/statistics';
-import { convertToLatLon } from '../../../core/track/trailFrame';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
+import { convertToLatLon } from '../../../core/track/trailFrame';
+import type { TrailPoint } from '../../../core/track/TrailPoint';
+import { MapCanvas } from '../../../ui/map/MapCanvas';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { Palette } from '../../../ui/theme/colors';
+import { LATER_LEGS_WIDTH_DP, LINE_STYLES, MUTED_LINE_STYLE } from './lineStyles';
+import { MarkerBadge } from './MarkerBadge';
+import type { TrailScene } from './TrailScene';
 
 /** Shows single buildings. */
 const MAXIMUM_FIT_ZOOM = 18;

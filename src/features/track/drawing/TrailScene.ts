@@ -1,7 +1,7 @@
 import type { PlaneVector } from '../../../core/dead-reckoning/planeVector';
+import type { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 import type { TrackState } from '../../../core/track/TrackState';
 import type { TrailPoint } from '../../../core/track/TrailPoint';
-import { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 
 export interface TrailMarker {
   readonly id: string;
@@ -19,6 +19,8 @@ export interface RouteParts {
   /** Up to the next checkpoint. */
   readonly currentLeg: TrailPoint[][];
   readonly laterLegs: TrailPoint[][];
+  /** After arrival, the destination with the search radius as its `accuracyM`. */
+  readonly searchArea: TrailPoint | null;
 }
 
 /** What the grid and the map both draw. */

@@ -1,21 +1,22 @@
-import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { TrailGrid, type TrailGridProps } from './TrailGrid';
 import { TrailLegend } from './TrailLegend';
 import { TrailMap } from './TrailMap';
-import { useObservable } from '../../../ui/hooks/useObservable';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 
 const MINIMUM_HEIGHT = 176;
 
-interface TrailViewProps extends TrailGridProps, PropsWithChildren {
+interface TrailViewProps extends TrailGridProps {
   /** Controls at the top, which overlap the grid and precede the map. */
   readonly toolbar?: ReactNode;
 }
 
-/** The trail on the backdrop that the user chose. `children` are drawn on top of it. */
-export function TrailView({ toolbar, children, ...gridProps }: TrailViewProps): ReactElement {
+/** The trail on the backdrop that the user chose. */
+export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactElement {
   const { scene } = gridProps;
   const backdrop = useObservable(useRuntime().store.trailBackdrop);
   const mapOrigin = backdrop === 'map' ? scene.state.origin : null;
@@ -25,7 +26,6 @@ export function TrailView({ toolbar, children, ...gridProps }: TrailViewProps): 
         {mapOrigin === null && <TrailGrid {...gridProps} />}
         {toolbar !== undefined && <View style={styles.toolbar}>{toolbar}</View>}
         {mapOrigin !== null && <TrailMap scene={scene} origin={mapOrigin} />}
-        {children}
       </View>
       {scene.route === null && <TrailLegend simplifier={scene.simplifier} />}
     </>

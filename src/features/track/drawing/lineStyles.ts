@@ -1,7 +1,7 @@
-import type { ColorToken } from '../../../ui/theme/colors';
 import type { MapPolyline } from '../../../core/map/overlays';
-import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
+import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
+import type { ColorToken } from '../../../ui/theme/colors';
 
 interface LineStyle {
   readonly color: ColorToken;
@@ -23,9 +23,9 @@ export const LINE_STYLES: Readonly<Record<TrailPolyline['style'], LineStyle>> = 
 /** The recorded trail below a route. */
 export const MUTED_LINE_STYLE: LineStyle = {
   color: 'outline',
-  widthDp: 3.5,
-  dashDp: [0.1, 9],
-  mapPattern: 'dotted',
+  widthDp: 2,
+  dashDp: null,
+  mapPattern: 'solid',
 };
 export const LATER_LEGS_WIDTH_DP = 3;
 export const CURRENT_LEG_WIDTH_DP = 13;

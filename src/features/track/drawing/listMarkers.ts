@@ -1,10 +1,10 @@
-import type { Checkpoint } from '../../../store/tracks';
-import type { Localization } from '../../../i18n/Localization';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
-import { Trail } from '../../../core/track/Trail';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
-import type { TrailMarker } from './TrailScene';
+import type { Trail } from '../../../core/track/Trail';
+import type { Localization } from '../../../i18n/Localization';
 import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
+import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+import type { Checkpoint } from '../../../store/tracks';
+import type { TrailMarker } from './TrailScene';
 
 type MarkerProgress = Pick<TrailMarker, 'state' | 'distanceM'>;
 
@@ -60,13 +60,15 @@ export function listGuidanceMarkers(source: MarkerSource, guidance: TrailGuidanc
   const isReturn = direction === 'to_start';
 
   function getProgress({ id, pointRef }: Checkpoint): MarkerProgress {
-    const upcoming = guidance.checkpoints.find(({ trailIndex }) => trailIndex === pointRef);
-    if (upcoming === undefined) {
+    if (!guidance.checkpoints.some(({ trailIndex }) => trailIndex === pointRef)) {
       return { state: 'passed', distanceM: null };
     }
     return {
       state: id === nextCheckpoint?.id ? 'next' : 'upcoming',
-      distanceM: upcoming.distanceM,
+      distanceM: Math.max(
+        0,
+        remainingDistanceM - route.getLengthM() + route.findProgressM(pointRef),
+      ),
     };
   }
 

@@ -1,6 +1,7 @@
-import { Route } from '../../../core/track/guidance/Route';
-import type { RouteParts } from './TrailScene';
+import type { Route } from '../../../core/track/guidance/Route';
 import type { TrailPoint } from '../../../core/track/TrailPoint';
+import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+import type { RouteParts } from './TrailScene';
 
 /** Bounds the work per step. Beyond it, the recorded trail shows the way. */
 const MAXIMUM_VERTEX_COUNT = 1000;
@@ -20,16 +21,19 @@ function sliceRoute(route: Route, startM: number, endM: number): TrailPoint[][] 
   return parts;
 }
 
-/** Splits the route after `progressM` at the end of the leg that is `legDistanceM` long. */
-export function splitRoute(route: Route, progressM: number, legDistanceM: number): RouteParts {
+/** Splits the remaining route at the next checkpoint. */
+export function splitRoute(guidance: TrailGuidance): RouteParts {
+  const { route, progressM, checkpoints, status, searchRadiusM } = guidance;
   const lastIndex = Math.min(
     route.getLastIndex(),
     route.findVertexIndex(progressM) + MAXIMUM_VERTEX_COUNT,
   );
   const endM = route.getProgressM(lastIndex);
-  const legEndM = Math.min(progressM + legDistanceM, endM);
+  const legEndM = Math.min(progressM + (checkpoints.at(0)?.distanceM ?? Infinity), endM);
   return {
     currentLeg: sliceRoute(route, progressM, legEndM),
     laterLegs: sliceRoute(route, legEndM, endM),
+    searchArea:
+      status === 'arrived' ? { ...route.vertices.getLastPoint(), accuracyM: searchRadiusM } : null,
   };
 }

@@ -1,4 +1,3 @@
-import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import {
   type PlaneVector,
   addPlaneVectors,
@@ -7,15 +6,24 @@ import {
   createPlaneVector,
   subtractPlaneVectors,
 } from '../../../core/dead-reckoning/planeVector';
+import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
+import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPoint } from '../../../core/track/TrailPoint';
 
 // Each function returns SVG path data in metres, with x to the east and y to the south.
 
+/** The trail's own line hides a band with a smaller radius. */
+const ERROR_BAND_TOLERANCE_DP = 2.5;
 const MAXIMUM_CHEVRON_COUNT = 60;
 const CHEVRON_WING_ANGLE_DEG = 135;
 
+/** Several times faster than `toFixed`. */
+function roundToCentimetre(lengthM: number): number {
+  return Math.round(lengthM * 100) / 100;
+}
+
 function formatPoint({ eastM, northM }: PlaneVector): string {
-  return `${eastM.toFixed(2)} ${(-northM).toFixed(2)}`;
+  return `${roundToCentimetre(eastM)} ${roundToCentimetre(-northM)}`;
 }
 
 export function createLinePath(polylines: readonly (readonly PlaneVector[])[]): string {
@@ -41,7 +49,7 @@ export function createGridPath({ southWest, northEast }: PlaneBounds, spacingM: 
 }
 
 function createErrorCircle(point: TrailPoint): string {
-  const radius = point.accuracyM.toFixed(2);
+  const radius = roundToCentimetre(point.accuracyM);
   const west = formatPoint({ ...point, eastM: point.eastM - point.accuracyM });
   const east = formatPoint({ ...point, eastM: point.eastM + point.accuracyM });
   return `M${west}A${radius} ${radius} 0 0 1 ${east}A${radius} ${radius} 0 0 1 ${west}Z`;
@@ -59,8 +67,14 @@ function createErrorTrapezoid(start: TrailPoint, end: TrailPoint): string {
 }
 
 /** Every contour is clockwise, so a nonzero fill draws their union with one opacity. */
-export function createErrorBandPath(polylines: readonly (readonly TrailPoint[])[]): string {
+export function createErrorBandPath(
+  polylines: readonly (readonly TrailPoint[])[],
+  dpPerM: number,
+): string {
+  const toleranceM = ERROR_BAND_TOLERANCE_DP / dpPerM;
   return polylines
+    .filter((points) => points.some(({ accuracyM }) => accuracyM > toleranceM))
+    .map((points) => simplifyPolyline(points, toleranceM))
     .flatMap((points) => [
       ...points.map(createErrorCircle),
       ...points.slice(1).map((point, index) => createErrorTrapezoid(points[index], point)),

@@ -1,11 +1,12 @@
+import { useEffect, useState } from 'react';
 import {
   type SharedValue,
   useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+
 import { type TrailCamera, scaleCamera } from './TrailCamera';
-import { useEffect, useState } from 'react';
 
 export const MOVE_TIMING = { duration: 250 };
 

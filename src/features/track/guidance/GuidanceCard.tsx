@@ -1,25 +1,26 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { AppText } from '../../../ui/components/AppText';
-import { Card } from '../../../ui/components/Card';
-import { Icon } from '../../../ui/components/Icon';
-import type { Localization } from '../../../i18n/Localization';
-import { ManeuverDisc } from './ManeuverDisc';
-import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
-import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ReactElement } from 'react';
-import { Spinner } from '../../../ui/components/Spinner';
 import { StyleSheet, View } from 'react-native';
-import { TONE_COLORS } from '../../../ui/theme/colors';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
+import type { Localization } from '../../../i18n/Localization';
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import {
   describeLaterFloorChange,
   describeManeuver,
   describeTrailGuidance,
   getLegName,
 } from '../../../runtime/track/guidance/describeTrailGuidance';
+import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { Icon } from '../../../ui/components/Icon';
+import { Spinner } from '../../../ui/components/Spinner';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { TONE_COLORS } from '../../../ui/theme/colors';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { ManeuverDisc } from './ManeuverDisc';
 
 interface CardTexts extends Pick<TrailGuidance, 'status'> {
   readonly distance: Quantity;

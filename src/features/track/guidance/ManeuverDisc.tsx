@@ -1,17 +1,18 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { ColorToken } from '../../../ui/theme/colors';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import type { Maneuver } from '../../../runtime/track/guidance/TrailGuidance';
+import { Icon, type IconName } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
 import { GuidanceDisc, getFilledDiscContentColor } from '../../../ui/guidance/GuidanceDisc';
-import { Icon, type IconName } from '../../../ui/components/Icon';
-import type { Maneuver } from '../../../runtime/track/guidance/TrailGuidance';
-import type { ReactElement } from 'react';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useWindowDimensions } from 'react-native';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { ColorToken } from '../../../ui/theme/colors';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;

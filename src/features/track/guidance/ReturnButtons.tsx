@@ -1,7 +1,8 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import type { ReactElement } from 'react';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
-import type { ReactElement } from 'react';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';

@@ -1,14 +1,15 @@
-import { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { AppText } from '../../../ui/components/AppText';
-import { Icon } from '../../../ui/components/Icon';
-import { MarkerBadge } from '../drawing/MarkerBadge';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { TrailMarker } from '../drawing/TrailScene';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+
+import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import { AppText } from '../../../ui/components/AppText';
+import { Icon } from '../../../ui/components/Icon';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useTrailMarkers } from '../active/useTrailMarkers';
+import { MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
+import type { TrailMarker } from '../drawing/TrailScene';
 
 /** Returns the last passed marker, the next ones and the destination. */
 function selectVisibleMarkers(
@@ -20,43 +21,56 @@ function selectVisibleMarkers(
   return [...markers.slice(firstIndex, -1).slice(0, maximumCount - 1), ...markers.slice(-1)];
 }
 
-function Stop({
-  marker,
-  isLast,
-}: {
-  readonly marker: TrailMarker;
-  readonly isLast: boolean;
-}): ReactElement {
+function UserArrow(): ReactElement {
   const { colors } = useAppTheme();
-  const { t, formatter, isRightToLeft } = useLocalization();
+  const { isRightToLeft } = useLocalization();
+  return (
+    <>
+      <View style={{ transform: [{ rotate: isRightToLeft ? '-90deg' : '90deg' }] }}>
+        <Icon name="navigation" size={18} />
+      </View>
+      <View style={[styles.currentLine, { backgroundColor: colors.primary }]} />
+    </>
+  );
+}
+
+interface MarkerColumnProps {
+  readonly marker: TrailMarker;
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+}
+
+function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElement {
+  const { colors } = useAppTheme();
+  const { t, formatter } = useLocalization();
   const { name, state, symbol, distanceM } = marker;
   const distance = distanceM === null ? null : formatter.formatDistance(distanceM);
   const passedText = t('track.guidance.passed');
-  const lineStyle = [
-    styles.line,
-    { backgroundColor: colors[state === 'passed' ? 'outline' : 'onSurface'] },
-  ];
+  const line = (
+    <View
+      style={[
+        styles.line,
+        { backgroundColor: colors[state === 'passed' ? 'outline' : 'onSurface'] },
+      ]}
+    />
+  );
   return (
     <View
       accessible
       role="group"
       aria-label={`${name}, ${distance?.spokenText ?? passedText}`}
-      style={styles.stop}
+      style={styles.column}
     >
       <View style={styles.track}>
         <View style={styles.segment}>
-          {state === 'next' && (
-            <>
-              <View style={{ transform: [{ rotate: isRightToLeft ? '-90deg' : '90deg' }] }}>
-                <Icon name="navigation" size={18} />
-              </View>
-              <View style={[styles.currentLine, { backgroundColor: colors.primary }]} />
-            </>
+          {state === 'next' && isFirst && (
+            <View style={[styles.currentLine, { backgroundColor: colors.primary }]} />
           )}
-          {state === 'upcoming' && <View style={lineStyle} />}
+          {state === 'next' && !isFirst && <UserArrow />}
+          {state === 'upcoming' && line}
         </View>
         <MarkerBadge symbol={symbol} state={state} />
-        <View style={styles.segment}>{!isLast && <View style={lineStyle} />}</View>
+        <View style={styles.segment}>{!isLast && line}</View>
       </View>
       <AppText
         variant="labelMedium"
@@ -82,8 +96,18 @@ export function RouteProgress({ track }: { readonly track: ActiveTrack }): React
   const visibleMarkers = selectVisibleMarkers(markers, isLargeText ? 2 : 4);
   return (
     <View style={styles.row}>
+      {visibleMarkers[0].state === 'next' && (
+        <View style={[styles.leadIn, visibleMarkers.length === 1 && styles.longLeadIn]}>
+          <UserArrow />
+        </View>
+      )}
       {visibleMarkers.map((marker, index) => (
-        <Stop key={marker.id} marker={marker} isLast={index === visibleMarkers.length - 1} />
+        <MarkerColumn
+          key={marker.id}
+          marker={marker}
+          isFirst={index === 0}
+          isLast={index === visibleMarkers.length - 1}
+        />
       ))}
     </View>
   );
@@ -91,7 +115,9 @@ export function RouteProgress({ track }: { readonly track: ActiveTrack }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -8, paddingTop: 4 },
-  stop: { flex: 1, alignItems: 'center' },
+  leadIn: { height: MARKER_SIZE, marginStart: 8, flexDirection: 'row', alignItems: 'center' },
+  longLeadIn: { flex: 2 },
+  column: { flex: 1, alignItems: 'center' },
   track: { alignSelf: 'stretch', flexDirection: 'row', gap: 3, marginBottom: 6 },
   segment: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2 },

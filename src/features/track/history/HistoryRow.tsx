@@ -1,13 +1,14 @@
-import { AppText } from '../../../ui/components/AppText';
-import { ListRow } from '../../../ui/components/ListRow';
-import { RADII } from '../../../ui/theme/metrics';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
 import type { TrackSession } from '../../../store/tracks';
+import { AppText } from '../../../ui/components/AppText';
+import { ListRow } from '../../../ui/components/ListRow';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
-import Svg, { Circle, Path } from 'react-native-svg';
+import { RADII } from '../../../ui/theme/metrics';
 
 const THUMBNAIL_SIZE = 56;
 const THUMBNAIL_PADDING = 11;

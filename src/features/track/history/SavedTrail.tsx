@@ -1,16 +1,17 @@
-import { Banner } from '../../../ui/components/Banner';
-import { type LoadedTrack, loadTrack } from '../../../runtime/track/loadTrack';
 import { type ReactElement, useEffect, useState } from 'react';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { StyleSheet, View } from 'react-native';
-import type { TrailScene } from '../drawing/TrailScene';
-import { TrailView } from '../drawing/TrailView';
+
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
-import { listFinishedMarkers } from '../drawing/listMarkers';
-import { useCheckpoints } from '../CheckpointList';
+import { type LoadedTrack, loadTrack } from '../../../runtime/track/loadTrack';
+import { Banner } from '../../../ui/components/Banner';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useCheckpoints } from '../CheckpointList';
+import { listFinishedMarkers } from '../drawing/listMarkers';
+import type { TrailScene } from '../drawing/TrailScene';
+import { TrailView } from '../drawing/TrailView';
 
 type LoadResult = { readonly track: LoadedTrack } | { readonly cause: string };
 

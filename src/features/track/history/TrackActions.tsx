@@ -1,18 +1,19 @@
-import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import { type ReactElement, useState } from 'react';
+
+import { exportTrack } from '../../../runtime/track/exportTrack';
 import {
   MAXIMUM_TRACK_NAME_LENGTH,
   type TrackSession,
   deleteTrack,
   trackNameSchema,
 } from '../../../store/tracks';
-import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
-import { type ReactElement, useState } from 'react';
-import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
-import { exportTrack } from '../../../runtime/track/exportTrack';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 
 export function TrackActions({ session }: { readonly session: TrackSession }): ReactElement {
   const runtime = useRuntime();

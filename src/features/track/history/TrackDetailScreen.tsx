@@ -1,27 +1,28 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import type { TrackSession } from '../../../store/tracks';
 import type { Action } from '../../../ui/components/Action';
-import { AppBar } from '../../../ui/layout/AppBar';
 import { AppText } from '../../../ui/components/AppText';
-import { BackdropControl, FloorHeightRow } from '../trackOptions';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { Card } from '../../../ui/components/Card';
-import { CheckpointList } from '../CheckpointList';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import type { ReactElement } from 'react';
-import type { RouteDirection } from '../../../core/track/guidance/planRoute';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { SavedTrail } from './SavedTrail';
-import { Screen } from '../../../ui/layout/Screen';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
-import { TrackActions } from './TrackActions';
-import { TrackReadings } from '../TrackReadings';
-import type { TrackSession } from '../../../store/tracks';
 import { useEntity } from '../../../ui/hooks/useEntity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen } from '../../../ui/layout/Screen';
+import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { CheckpointList } from '../CheckpointList';
+import { BackdropControl, FloorHeightRow } from '../trackOptions';
+import { TrackReadings } from '../TrackReadings';
 import { useTrackPhase } from '../useTrackPhase';
+import { SavedTrail } from './SavedTrail';
+import { TrackActions } from './TrackActions';
 
 const DRAWING_HEIGHT_FRACTION = 0.46;
 

@@ -1,22 +1,23 @@
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
 import { ANCHOR_ACCURACY_LIMIT_M } from '../../../core/track/positionError';
+import { selectHistory } from '../../../store/tracks';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { HistoryRow } from '../history/HistoryRow';
 import { ListGroupItem } from '../../../ui/components/ListGroupItem';
-import { type ReactElement, useMemo } from 'react';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { Screen } from '../../../ui/layout/Screen';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { SourceChip } from '../SourceChip';
-import { StartCard } from './StartCard';
-import { TitleBar } from '../TitleBar';
-import { selectHistory } from '../../../store/tracks';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { Screen } from '../../../ui/layout/Screen';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { HistoryRow } from '../history/HistoryRow';
+import { SourceChip } from '../SourceChip';
+import { TitleBar } from '../TitleBar';
+import { StartCard } from './StartCard';
 
 function ExpectedSourceChip(): ReactElement {
   const { status, position } = usePositionState();

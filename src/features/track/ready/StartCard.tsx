@@ -1,18 +1,19 @@
+import { type ReactElement, useId } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+
+import { ZERO_PLANE_VECTOR } from '../../../core/dead-reckoning/planeVector';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
-import { PositionMarker } from '../../../ui/map/PositionMarker';
-import { RADII } from '../../../ui/theme/metrics';
-import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { ZERO_PLANE_VECTOR } from '../../../core/dead-reckoning/planeVector';
-import { createGridPath } from '../drawing/trailPaths';
-import { createSquareBounds } from '../drawing/TrailCamera';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { PositionMarker } from '../../../ui/map/PositionMarker';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
+import { createSquareBounds } from '../drawing/TrailCamera';
+import { createGridPath } from '../drawing/trailPaths';
 
 const PICTURE = { width: 640, height: 176 };
 const GRID_BOUNDS = createSquareBounds(ZERO_PLANE_VECTOR, PICTURE.width / 2);

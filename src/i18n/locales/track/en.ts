@@ -127,7 +127,7 @@ export const en = {
     count_one: '{{value}} walk',
     count_other: '{{value}} walks',
     emptyTitle: 'No walks yet',
-    emptyMessage: 'Finished and imported walks appear here.',
+    emptyMessage: 'Saved walks appear here.',
     import: 'Import',
     imported: 'Imported',
     renameTitle: 'Rename walk',

@@ -46,10 +46,14 @@ test('leads to the start by announcements alone', async () => {
   ) {
     followAnnouncement(simulator, getAnnouncement());
   }
-  if (process.env.SHOW) console.log(simulator.getEventDetails('announcement').join('\n'));
   const { eastM, northM, heightM } = runtime.track.getActiveTrack().status.getValue().position;
   expect(getAnnouncement()).toMatch(/^You’re here/);
   expect(Math.hypot(eastM, northM, heightM)).toBeLessThan(5);
+});
+
+test('announces the elevator at its own position despite barometer noise', async () => {
+  const { runtime } = await startReturnToCar();
+  expectWithin(runtime.track.guidance.getValue().nextFloorChange.distanceM, 15, 1);
 });
 
 test('announces nothing while the user stands still', async () => {
