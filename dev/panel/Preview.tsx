@@ -4,6 +4,7 @@ import { createPhoneUrl } from '../browser/launchParameters';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { PhoneFrame } from './PhoneFrame';
 import { SimulatorPanel } from './SimulatorPanel';
+import { WatchFrame } from './watch/WatchFrame';
 
 const POLL_INTERVAL_MS = 100;
 
@@ -31,6 +32,7 @@ export function Preview({ phoneName }: { phoneName: string }): ReactElement {
   return (
     <main className="preview">
       <PhoneFrame frameRef={frameRef} url={createPhoneUrl({ phoneName, setup: null })} />
+      {preview && <WatchFrame simulator={preview.simulator} />}
       <aside className="panel" aria-label="Simulator">
         {preview ? (
           <SimulatorPanel preview={preview} phoneName={phoneName} onReset={resetPhone} />

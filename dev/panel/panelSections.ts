@@ -12,6 +12,7 @@ import { MotionSection } from './sections/MotionSection';
 import { PermissionsSection } from './sections/PermissionsSection';
 import { SkySection } from './sections/SkySection';
 import { TrackSection } from './sections/TrackSection';
+import { WatchSection } from './sections/WatchSection';
 
 interface PanelSection {
   readonly title: string;
@@ -32,4 +33,5 @@ export const PANEL_SECTIONS: readonly PanelSection[] = [
   { title: 'Measure', icon: 'ruler', Component: MeasureSection },
   { title: 'Sky', icon: 'star-four-points-outline', Component: SkySection },
   { title: 'Link', icon: 'access-point', Component: LinkSection },
+  { title: 'Watch', icon: 'watch', Component: WatchSection },
 ];

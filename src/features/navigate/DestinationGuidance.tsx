@@ -19,6 +19,7 @@ import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { useOpenOnWatch } from '../../ui/watch/useOpenOnWatch';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
@@ -40,6 +41,7 @@ function HapticsToggle(): ReactElement {
 
 interface DestinationGuidanceProps {
   readonly destination: Destination;
+  readonly watchDestinationId: string;
   readonly appBarAction?: Required<Action>;
   /** One line below the card. */
   readonly caption?: string;
@@ -52,6 +54,7 @@ interface DestinationGuidanceProps {
 
 export function DestinationGuidance({
   destination,
+  watchDestinationId,
   appBarAction,
   caption,
   staleBanner,
@@ -62,6 +65,7 @@ export function DestinationGuidance({
   const navigation = useAppNavigation();
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
   const guidance = useGuidance(destination);
+  const watchAction = useOpenOnWatch(watchDestinationId);
   useGuidanceFeedback(guidance);
   useScreenWakeLock();
 
@@ -87,7 +91,10 @@ export function DestinationGuidance({
       <Button icon="check" label={t('common.actions.done')} onPress={navigation.popToTop} />
     </ButtonRow>
   ) : (
-    <Button variant="tonal" icon="stop" label={t('navigate.stop')} onPress={navigation.goBack} />
+    <ButtonRow>
+      {watchAction && <Button {...watchAction} variant="tonal" />}
+      <Button variant="tonal" icon="stop" label={t('navigate.stop')} onPress={navigation.goBack} />
+    </ButtonRow>
   );
 
   return (

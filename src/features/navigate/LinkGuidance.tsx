@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
 import type { LocatedPeer } from '../../core/link-protocol/Peer';
+import {
+  formatPeerDestinationId,
+  MEETING_POINT_DESTINATION_ID,
+} from '../../core/watch-protocol/destinationIds';
 import { Banner } from '../../ui/components/Banner';
 import { DESTINATION_BADGE_SIZE } from '../../ui/guidance/Guidance';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
@@ -42,6 +46,7 @@ function LocatedPeerGuidance({ peer }: { readonly peer: LocatedPeer }): ReactEle
         isStale: !fix.isCurrent,
         badge: <PeerBadge peer={peer} size={DESTINATION_BADGE_SIZE} />,
       }}
+      watchDestinationId={formatPeerDestinationId(peer.id)}
       caption={t('link.peers.freshness', {
         seenAge: formatter.formatAge(lastSeenAgeMs),
         fixAge: formatter.formatAge(fix.ageMs),
@@ -93,6 +98,7 @@ export function MeetingPointGuidance(): ReactElement {
         accuracyM: null,
         badge: <MeetingPointBadge size={DESTINATION_BADGE_SIZE} />,
       }}
+      watchDestinationId={MEETING_POINT_DESTINATION_ID}
       caption={t('link.meetingPoint.sender', { name: point.senderName })}
     />
   );

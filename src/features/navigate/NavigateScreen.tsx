@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { formatTargetDestinationId } from '../../core/watch-protocol/destinationIds';
 import { TargetBadge } from '../../ui/components/TargetBadge';
 import { DESTINATION_BADGE_SIZE } from '../../ui/guidance/Guidance';
 import { useEntity } from '../../ui/hooks/useEntity';
@@ -40,6 +41,7 @@ function TargetGuidance({ targetId }: { readonly targetId: string }): ReactEleme
           accuracyM: target.accuracyM,
           badge: <TargetBadge target={target} size={DESTINATION_BADGE_SIZE} />,
         }}
+        watchDestinationId={formatTargetDestinationId(targetId)}
         appBarAction={{
           icon: 'camera-outline',
           label: t('cameraOverlay.title'),

@@ -13,6 +13,7 @@ import type { MenuAction } from '../../ui/overlays/ActionMenu';
 import { DeleteTargetDialog } from '../../ui/overlays/DeleteTargetDialog';
 import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
 import { CollectionPicker } from './collections/CollectionPicker';
+import { useWatchToggle } from './useWatchToggle';
 
 interface OpenDialog {
   readonly kind: 'rename' | 'move' | 'delete';
@@ -72,6 +73,7 @@ function TargetDialog({
 export function useTargetActions(): TargetActions {
   const { store } = useRuntime();
   const { t } = useLocalization();
+  const toggleWatch = useWatchToggle();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
 
   function listActions(target: Target): MenuAction[] {
@@ -87,6 +89,11 @@ export function useTargetActions(): TargetActions {
         icon: 'folder-move-outline',
         label: t('targets.actions.move'),
         onPress: () => setOpenDialog({ kind: 'move', target }),
+      },
+      {
+        icon: target.showOnWatch ? 'watch-export' : 'watch',
+        label: t(target.showOnWatch ? 'watch.actions.remove' : 'watch.actions.send'),
+        onPress: () => toggleWatch(target),
       },
       createVisibilityAction(target.showOnCompass, toggleVisibility, t),
       {

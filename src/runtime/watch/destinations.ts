@@ -50,14 +50,14 @@ export function createQiblaDestination({ localization }: WatchDependencies): Wat
   return { kind: 'qibla', entry: createEntry(QIBLA_DESTINATION_ID, name, 'qibla') };
 }
 
-function createPeerDestination({ id, name, status, fix }: LocatedPeer): WatchDestination {
+function createPeerDestination({ id, name, fix }: LocatedPeer): WatchDestination {
   return {
     kind: 'point',
     entry: createEntry(formatPeerDestinationId(id), name, 'peer'),
     position: fix,
     altitudeM: fix.altitudeM,
     accuracyM: fix.accuracyM,
-    outdatedAgeMs: status === 'live' && fix.isCurrent ? undefined : fix.ageMs,
+    outdatedAgeMs: fix.isCurrent ? undefined : fix.ageMs,
   };
 }
 

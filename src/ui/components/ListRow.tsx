@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface ListRowProps extends AccessibilityProps, Pick<ViewProps, 'onAccessibilityAction'> {
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
+  /** A small icon after `subtitle`, which stays visible when that is truncated. */
+  readonly subtitleMark?: ReactNode;
   readonly icon?: IconName;
   /** A badge or tile in place of `icon`. */
   readonly leading?: ReactNode;
@@ -28,6 +30,7 @@ export interface ListRowProps extends AccessibilityProps, Pick<ViewProps, 'onAcc
 export function ListRow({
   title,
   subtitle,
+  subtitleMark,
   icon,
   leading,
   value,
@@ -60,9 +63,17 @@ export function ListRow({
           {title}
         </AppText>
         {subtitle !== undefined && (
-          <AppText variant="bodyMedium" color="onSurfaceVariant" numberOfLines={maximumLineCount}>
-            {subtitle}
-          </AppText>
+          <View style={Boolean(subtitleMark) && styles.markedSubtitle}>
+            <AppText
+              variant="bodyMedium"
+              color="onSurfaceVariant"
+              numberOfLines={maximumLineCount}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+            {subtitleMark}
+          </View>
         )}
         {isLargeText && valueText}
         {isTrailingStacked && trailing}
@@ -105,6 +116,8 @@ const styles = StyleSheet.create({
     gap: 14,
   },
   texts: { flex: 1, gap: 1, paddingVertical: 12 },
+  markedSubtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flexShrink: 1 },
   value: { maxWidth: '42%', textAlign: 'end' },
   chevron: { marginStart: -8, marginEnd: -4 },
 });

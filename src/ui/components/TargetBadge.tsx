@@ -1,27 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Target, TargetIcon } from '../../store/targets';
+import type { Target } from '../../store/targets';
 import { useAppTheme } from '../theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
-
-export const TARGET_ICON_NAMES: Record<TargetIcon, IconName> = {
-  car: 'car',
-  home: 'home',
-  bed: 'bed',
-  tent: 'tent',
-  food: 'silverware-fork-knife',
-  water: 'water',
-  flag: 'flag',
-  people: 'account-multiple',
-  tower: 'eiffel-tower',
-  landmark: 'bank',
-  city: 'city-variant-outline',
-  mountain: 'image-filter-hdr',
-  holySite: 'star-four-points-outline',
-};
+import { Icon } from './Icon';
+import { TARGET_ICON_NAMES } from './targetIconNames';
 
 /** The first code point of `name`, so that an emoji stays whole. */
 export function getInitial(name: string): string {

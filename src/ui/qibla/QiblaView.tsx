@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../core/math/clampToRange';
 import type { ScreenSize } from '../../core/projection/screenGeometry';
+import { QIBLA_DESTINATION_ID } from '../../core/watch-protocol/destinationIds';
 import type { Observer } from '../../runtime/sky/Observer';
 import { LocationBanner } from '../components/LocationBanner';
 import { StateView } from '../components/StateView';
@@ -16,6 +17,7 @@ import { NoObserverView } from '../sky/NoObserverView';
 import { ObserverBanner } from '../sky/ObserverBanner';
 import { PlaceChooser } from '../sky/PlaceChooser';
 import { useObserver } from '../sky/useObserver';
+import { OpenOnWatchButton } from '../watch/OpenOnWatchButton';
 import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
 import { QiblaInstruction } from './QiblaInstruction';
@@ -60,7 +62,12 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
       <ObserverBanner observer={observer} style={styles.banner} />
       {singularity === null ? (
         <>
-          <QiblaDial guidance={guidance} radius={dialRadius} />
+          <View>
+            <QiblaDial guidance={guidance} radius={dialRadius} />
+            <View style={styles.watchButton}>
+              <OpenOnWatchButton destinationId={QIBLA_DESTINATION_ID} />
+            </View>
+          </View>
           <QiblaInstruction guidance={guidance} />
           <QiblaCard guidance={guidance} position={observer} />
         </>
@@ -95,5 +102,6 @@ export function QiblaView(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  watchButton: { position: 'absolute', bottom: 0, end: 0 },
   banner: { marginTop: 8 },
 });

@@ -7,8 +7,8 @@ interface OpenOnWatchButtonProps {
   readonly destinationId: string;
 }
 
-/** An app bar button, which is absent without a paired watch. */
+/** Absent without a paired watch. */
 export function OpenOnWatchButton({ destinationId }: OpenOnWatchButtonProps): ReactElement | null {
   const action = useOpenOnWatch(destinationId);
-  return action && <IconButton {...action} />;
+  return action && <IconButton {...action} variant="tonal" />;
 }

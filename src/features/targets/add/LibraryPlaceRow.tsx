@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { findMatchedRange } from '../../../core/library/findMatchedRange';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
 import { AppText } from '../../../ui/components/AppText';
-import { TARGET_ICON_NAMES } from '../../../ui/components/TargetBadge';
+import { TARGET_ICON_NAMES } from '../../../ui/components/targetIconNames';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { PlaceRow, type PlaceRowProps } from '../PlaceRow';
 

@@ -11,11 +11,13 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
+import { useWatchToggle } from '../useWatchToggle';
 
 export function TargetProperties({ target }: { readonly target: Target }): ReactElement {
   const { feedback, services, store } = useRuntime();
   const { t } = useLocalization();
   const { coordinateFormat } = useSettings();
+  const toggleWatch = useWatchToggle();
 
   function copyCoordinates(): void {
     services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
@@ -66,6 +68,12 @@ export function TargetProperties({ target }: { readonly target: Target }): React
               onPress={() =>
                 updateTarget(store, target.id, { showOnCompass: !target.showOnCompass })
               }
+            />
+            <Chip
+              label={t('watch.title')}
+              tone="neutral"
+              isSelected={target.showOnWatch}
+              onPress={() => toggleWatch(target)}
             />
           </View>
         }

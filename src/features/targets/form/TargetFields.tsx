@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MAXIMUM_TARGET_NAME_LENGTH, TARGET_COLOURS, TARGET_ICONS } from '../../../store/targets';
 import { Icon } from '../../../ui/components/Icon';
-import { TARGET_ICON_NAMES } from '../../../ui/components/TargetBadge';
+import { TARGET_ICON_NAMES } from '../../../ui/components/targetIconNames';
 import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';

@@ -13,6 +13,7 @@ import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
+import { WatchMark } from './WatchMark';
 
 /** Puts the menu below the finger. */
 const MENU_OFFSET = 24;
@@ -75,6 +76,7 @@ export const TargetRow = memo(function TargetRow({
         }
         title={target.name}
         subtitle={describeTarget(target, localization)}
+        subtitleMark={target.showOnWatch && <WatchMark isSynced={target.syncedToWatch} />}
         maximumLineCount={1}
         trailing={
           <DistanceAndArrow

@@ -1,0 +1,18 @@
+import type { TargetIcon } from '../../store/targets';
+import type { IconName } from './Icon';
+
+export const TARGET_ICON_NAMES: Record<TargetIcon, IconName> = {
+  car: 'car',
+  home: 'home',
+  bed: 'bed',
+  tent: 'tent',
+  food: 'silverware-fork-knife',
+  water: 'water',
+  flag: 'flag',
+  people: 'account-multiple',
+  tower: 'eiffel-tower',
+  landmark: 'bank',
+  city: 'city-variant-outline',
+  mountain: 'image-filter-hdr',
+  holySite: 'star-four-points-outline',
+};
