@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { getDisplayTimeMs, type SkyEvent } from '../../../core/astronomy/events/SkyEvent';
+import type { SkyEvent } from '../../../core/astronomy/events/SkyEvent';
 import { clampToRange } from '../../../core/math/clampToRange';
 import type { Localization } from '../../../i18n/Localization';
 
@@ -58,10 +58,10 @@ export function formatEventSummary(
   formatTime: (unixTimeMs: number) => string,
 ): string {
   const { t } = localization;
-  const time = formatTime(getDisplayTimeMs(event));
   if (event.viewing === null) {
     return t('sky.events.notVisible');
   }
+  const time = formatTime(event.viewing.timeMs);
   switch (event.kind) {
     case 'solarEclipse':
       return t('sky.events.solarSummary', {

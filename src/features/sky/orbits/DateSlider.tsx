@@ -50,15 +50,15 @@ export function DateSlider({
     transform: [{ translateX: (fraction.get() - 0.5) * trackWidth }],
   }));
 
-  function seekToTouch({ x }: { x: number }): void {
+  function handleTouch({ x }: { x: number }): void {
     const { startTimeMs, endTimeMs } = PLAYBACK_INTERVAL;
     seekTime(startTimeMs + ((x - TRACK_INSET) / trackWidth) * (endTimeMs - startTimeMs));
   }
   const dragGesture = usePanGesture({
     runOnJS: true,
     minDistance: 0,
-    onBegin: seekToTouch,
-    onUpdate: seekToTouch,
+    onBegin: handleTouch,
+    onUpdate: handleTouch,
   });
 
   const computeX = (year: number): number =>

@@ -64,8 +64,9 @@ export function computeOrreryScene(
       candidates: listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP, labelSize),
     };
   });
+  // The layout adds its own gap around each obstacle, so these are smaller than the drawings.
   const obstacles = ORRERY_PLANET_IDS.map((id, index) =>
-    createBoundingSquare(positions[index], computeExtent(id)),
+    createBoundingSquare(positions[index], computeExtent(id) - LABEL_GAP),
   );
   const sunPosition = { x: 0, y: 0 };
   const labels = layoutLabels(requests, {

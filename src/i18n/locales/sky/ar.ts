@@ -27,18 +27,18 @@ export const ar: Translation<typeof en> = {
   },
   horizon: {
     up: {
-      riseAndSet: 'شروق {{rise}} · غروب {{set}}',
-      riseOnly: 'شروق {{rise}} · لا غروب اليوم',
+      riseAndSet: 'شروق\u00A0{{rise}} · غروب\u00A0{{set}}',
+      riseOnly: 'شروق\u00A0{{rise}} · لا غروب اليوم',
       allDay: 'فوق الأفق طوال اليوم',
       always: 'فوق الأفق دائمًا هنا',
     },
     down: {
-      riseAndSet: 'شروق {{rise}} · غروب {{set}}',
-      riseOnly: 'شروق {{rise}} دون غروب',
+      riseAndSet: 'شروق\u00A0{{rise}} · غروب\u00A0{{set}}',
+      riseOnly: 'شروق\u00A0{{rise}} دون غروب',
       allDay: 'تحت الأفق طوال اليوم',
       always: 'تحت الأفق دائمًا هنا',
     },
-    setOnly: 'غروب {{set}}',
+    setOnly: 'غروب\u00A0{{set}}',
   },
   night: {
     now: 'الآن',

@@ -20,18 +20,18 @@ export const en = {
   },
   horizon: {
     up: {
-      riseAndSet: 'Rose {{rise}} · sets {{set}}',
-      riseOnly: 'Rose {{rise}} · doesn’t set today',
+      riseAndSet: 'Rose\u00A0{{rise}} · sets\u00A0{{set}}',
+      riseOnly: 'Rose\u00A0{{rise}} · doesn’t set today',
       allDay: 'Up all day and night',
       always: 'Never sets here',
     },
     down: {
-      riseAndSet: 'Rises {{rise}} · sets {{set}}',
-      riseOnly: 'Rises {{rise}} and stays up',
+      riseAndSet: 'Rises\u00A0{{rise}} · sets\u00A0{{set}}',
+      riseOnly: 'Rises\u00A0{{rise}} and stays up',
       allDay: 'Below the horizon all day',
       always: 'Never rises here',
     },
-    setOnly: 'Sets {{set}}',
+    setOnly: 'Sets\u00A0{{set}}',
   },
   night: {
     now: 'Now',

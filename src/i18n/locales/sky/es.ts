@@ -24,18 +24,18 @@ export const es: Translation<typeof en> = {
   },
   horizon: {
     up: {
-      riseAndSet: 'Salió {{rise}} · se pone {{set}}',
-      riseOnly: 'Salió {{rise}} · hoy no se pone',
+      riseAndSet: 'Salió\u00A0{{rise}} · se pone\u00A0{{set}}',
+      riseOnly: 'Salió\u00A0{{rise}} · hoy no se pone',
       allDay: 'No se pone en todo el día',
       always: 'Aquí nunca se pone',
     },
     down: {
-      riseAndSet: 'Sale {{rise}} · se pone {{set}}',
-      riseOnly: 'Sale {{rise}} y no se pone',
+      riseAndSet: 'Sale\u00A0{{rise}} · se pone\u00A0{{set}}',
+      riseOnly: 'Sale\u00A0{{rise}} y no se pone',
       allDay: 'No sale en todo el día',
       always: 'Aquí nunca sale',
     },
-    setOnly: 'Se pone {{set}}',
+    setOnly: 'Se pone\u00A0{{set}}',
   },
   night: {
     now: 'Ahora',

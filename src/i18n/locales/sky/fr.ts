@@ -24,18 +24,18 @@ export const fr: Translation<typeof en> = {
   },
   horizon: {
     up: {
-      riseAndSet: 'Lever {{rise}} · coucher {{set}}',
-      riseOnly: 'Lever {{rise}} · pas de coucher',
+      riseAndSet: 'Lever\u00A0{{rise}} · coucher\u00A0{{set}}',
+      riseOnly: 'Lever\u00A0{{rise}} · pas de coucher',
       allDay: 'Ne se couche pas de la journée',
       always: 'Ne se couche jamais ici',
     },
     down: {
-      riseAndSet: 'Lever {{rise}} · coucher {{set}}',
-      riseOnly: 'Lever {{rise}} · pas de coucher',
+      riseAndSet: 'Lever\u00A0{{rise}} · coucher\u00A0{{set}}',
+      riseOnly: 'Lever\u00A0{{rise}} · pas de coucher',
       allDay: 'Ne se lève pas de la journée',
       always: 'Ne se lève jamais ici',
     },
-    setOnly: 'Coucher {{set}}',
+    setOnly: 'Coucher\u00A0{{set}}',
   },
   night: {
     now: 'Maint.',

@@ -1,0 +1,19 @@
+import { ORRERY_PLANET_IDS } from '../../../core/astronomy/orrery';
+import { computeOrreryScene } from './orreryScene';
+
+function computeScene(date) {
+  return computeOrreryScene(Date.parse(date), 366, ORRERY_PLANET_IDS, []);
+}
+
+test.each(['2000-01-01', '2027-01-15', '2060-12-31'])('labels every planet on %s', (date) => {
+  expect(computeScene(date).labels.map(({ request }) => request.id)).toEqual(ORRERY_PLANET_IDS);
+});
+
+test('the Earth moves counterclockwise, from the right in September to the top in December', () => {
+  const [september, december] = ['2000-09-22', '2000-12-21'].map(
+    (date) => computeScene(date).positions[ORRERY_PLANET_IDS.indexOf('earth')],
+  );
+
+  expect(september.x).toBeGreaterThan(0);
+  expect(december.y).toBeCloseTo(-september.x, 1);
+});
