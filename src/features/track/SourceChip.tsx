@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { PositionSource } from '../../core/track/TrailPoint';
 import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { Chip } from '../../ui/components/Chip';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useIsCompact } from './useIsCompact';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',
@@ -21,7 +21,7 @@ interface SourceChipProps {
 
 export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const name = t(`track.sources.${source}`);
   if (accuracyM === null) {
     return <Chip tone="neutral" icon={SOURCE_ICONS[source]} label={name} />;
@@ -31,7 +31,7 @@ export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement
     <Chip
       tone="neutral"
       icon={SOURCE_ICONS[source]}
-      label={isLargeText ? accuracy.text : `${name} · ${accuracy.text}`}
+      label={isCompact ? accuracy.text : `${name} · ${accuracy.text}`}
       accessibilityLabel={`${name}, ${accuracy.spokenText}`}
     />
   );

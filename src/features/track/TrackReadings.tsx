@@ -3,12 +3,12 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { Reading } from '../../ui/components/Reading';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { describeFloorChange } from './describeFloorChange';
+import { useIsCompact } from './useIsCompact';
 
-/** Three large readings fit a phone of this width if they have this many characters together. */
-const LARGE_READING_LIMITS = { windowWidth: 360, characterCount: 9 };
+/** Three large values fit one row if they have this many characters together. */
+const MAXIMUM_LARGE_CHARACTER_COUNT = 9;
 
 interface LabelledReading {
   readonly label: string;
@@ -30,8 +30,7 @@ export function TrackReadings({
   durationMs = null,
 }: TrackReadingsProps): ReactElement {
   const localization = useLocalization();
-  const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { t, formatter } = localization;
   const readings: LabelledReading[] = [
     { label: t('track.readings.distance'), quantity: formatter.formatDistance(distanceM) },
@@ -56,10 +55,7 @@ export function TrackReadings({
     });
   }
   const characterCount = readings.map(({ quantity }) => quantity.value).join('').length;
-  const isLarge =
-    !isLargeText &&
-    width >= LARGE_READING_LIMITS.windowWidth &&
-    characterCount <= LARGE_READING_LIMITS.characterCount;
+  const isLarge = !isCompact && characterCount <= MAXIMUM_LARGE_CHARACTER_COUNT;
   return (
     <View style={styles.row}>
       {readings.map((reading) => (

@@ -12,6 +12,7 @@ import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { ReturnButtons } from '../guidance/ReturnButtons';
 import { RouteProgress } from '../guidance/RouteProgress';
+import { WatchButton } from '../guidance/WatchButton';
 import { LiveSourceChip } from '../SourceChip';
 import { TitleBar } from '../TitleBar';
 import { TrackReadings } from '../TrackReadings';
@@ -49,7 +50,7 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
   const toolbar = (
     <>
       <TrackOptionsButton track={track} usesCamera={usesCamera} onCameraChange={setUsesCamera} />
-      {!isReturning && <LiveSourceChip track={track} />}
+      {isReturning ? <WatchButton /> : <LiveSourceChip track={track} />}
     </>
   );
   return (

@@ -18,7 +18,7 @@ import type { TrailMarker, TrailScene } from './TrailScene';
 import { MOVE_TIMING, type TrailCameraControl } from './useTrailCamera';
 
 const LABEL_WIDTH = 128;
-/** A marker that is closer than this to a labelled one has no label. */
+/** A marker that is closer than this to another has no label, unless it is the next one. */
 const MINIMUM_LABEL_SPACING_DP = 56;
 
 interface AnchorProps extends PropsWithChildren {
@@ -46,18 +46,10 @@ function Anchor({ position: { eastM, northM }, control, children }: AnchorProps)
   return <Animated.View style={[styles.anchor, style]}>{children}</Animated.View>;
 }
 
-function selectLabelledMarkers(markers: readonly TrailMarker[], dpPerM: number): TrailMarker[] {
-  const labelledMarkers = markers.filter(({ state }) => state === 'next');
-  for (const marker of markers) {
-    const hasRoom = labelledMarkers.every(
-      ({ position }) =>
-        computePlaneDistanceM(position, marker.position) * dpPerM >= MINIMUM_LABEL_SPACING_DP,
-    );
-    if (hasRoom) {
-      labelledMarkers.push(marker);
-    }
-  }
-  return labelledMarkers;
+function hasLabel(marker: TrailMarker, markers: readonly TrailMarker[], dpPerM: number): boolean {
+  const isDistant = (other: TrailMarker): boolean =>
+    computePlaneDistanceM(other.position, marker.position) * dpPerM >= MINIMUM_LABEL_SPACING_DP;
+  return marker.state === 'next' || markers.every((other) => other === marker || isDistant(other));
 }
 
 interface GridMarkersProps {
@@ -70,13 +62,12 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
   const { colors } = useAppTheme();
   const { upBearingDeg, settledCamera } = control;
   const screenHeadingDeg = useDerivedValue(() => (headingDeg?.get() ?? 0) - upBearingDeg.get());
-  const labelledMarkers = selectLabelledMarkers(scene.markers, settledCamera.dpPerM);
   return (
     <>
       {scene.markers.map((marker) => (
         <Anchor key={marker.id} position={marker.position} control={control}>
           <MarkerBadge symbol={marker.symbol} state={marker.state} />
-          {labelledMarkers.includes(marker) && (
+          {hasLabel(marker, scene.markers, settledCamera.dpPerM) && (
             <View style={styles.labelFrame}>
               <AppText
                 variant="labelLarge"

@@ -19,7 +19,7 @@ const MAXIMUM_DP_PER_M = 64;
 const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
 const FIT_PADDING = { horizontal: 80, vertical: 76 };
-const MINIMUM_FIT_SIZE = 64;
+const MINIMUM_FIT_FRACTION = 0.5;
 /** The scale changes in steps, so that the drawing does not shrink a little with each footstep. */
 const SCALE_STEPS_PER_DOUBLING = 4;
 
@@ -35,8 +35,10 @@ export function fitTrailCamera({ southWest, northEast }: PlaneBounds, size: View
   const extent = subtractPlaneVectors(northEast, southWest);
   const dpPerM = Math.min(
     DEFAULT_DP_PER_M,
-    Math.max(MINIMUM_FIT_SIZE, size.width - 2 * FIT_PADDING.horizontal) / extent.eastM,
-    Math.max(MINIMUM_FIT_SIZE, size.height - 2 * FIT_PADDING.vertical) / extent.northM,
+    Math.max(MINIMUM_FIT_FRACTION * size.width, size.width - 2 * FIT_PADDING.horizontal) /
+      extent.eastM,
+    Math.max(MINIMUM_FIT_FRACTION * size.height, size.height - 2 * FIT_PADDING.vertical) /
+      extent.northM,
   );
   const scaleStep = Math.floor(Math.log2(dpPerM) * SCALE_STEPS_PER_DOUBLING);
   return {

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
@@ -8,15 +7,14 @@ import { Icon, type IconName } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
 import { GuidanceDisc, getFilledDiscContentColor } from '../../../ui/guidance/GuidanceDisc';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
+import { useIsCompact } from '../useIsCompact';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;
-const MINIMUM_REGULAR_WINDOW_WIDTH = 360;
 const ARROW_FRACTION = 0.72;
 
 /** Returns the icon that replaces the arrow while there is no direction to walk in. */
@@ -56,13 +54,12 @@ function TurnArrow({
 
 export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
   const theme = useAppTheme();
-  const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const { symbol, isOnCourse } = useLiveReading(useRuntime().track.guidance, (guidance) => ({
     symbol: guidance && selectSymbol(guidance.maneuver),
     isOnCourse: guidance?.isOnCourse ?? false,
   }));
-  const size = isLargeText || width < MINIMUM_REGULAR_WINDOW_WIDTH ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
   const isFilled = isOnCourse || symbol !== null;
   const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';
   return (
