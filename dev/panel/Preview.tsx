@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
-import { createPhoneUrl } from '../browser/launchParameters';
+import { createPhoneUrl, type LaunchParameters } from '../browser/launchParameters';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { PhoneFrame } from './PhoneFrame';
 import { SimulatorPanel } from './SimulatorPanel';
@@ -8,7 +8,7 @@ import { WatchFrame } from './watch/WatchFrame';
 
 const POLL_INTERVAL_MS = 100;
 
-export function Preview({ phoneName }: { phoneName: string }): ReactElement {
+export function Preview({ phoneName, setup }: LaunchParameters): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [preview, setPreview] = useState<PreviewHandle>();
 
@@ -31,7 +31,7 @@ export function Preview({ phoneName }: { phoneName: string }): ReactElement {
 
   return (
     <main className="preview">
-      <PhoneFrame frameRef={frameRef} url={createPhoneUrl({ phoneName, setup: null })} />
+      <PhoneFrame frameRef={frameRef} url={createPhoneUrl({ phoneName, setup })} />
       {preview && <WatchFrame simulator={preview.simulator} />}
       <aside className="panel" aria-label="Simulator">
         {preview ? (

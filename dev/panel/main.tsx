@@ -3,9 +3,9 @@ import { createRoot } from 'react-dom/client';
 import './layout.css';
 import './controls/controls.css';
 import { getRootElement } from '../browser/getRootElement';
-import { getPhoneName } from '../browser/launchParameters';
+import { consumeLaunchParameters } from '../browser/launchParameters';
 import { loadFonts } from '../browser/loadFonts';
 import { Preview } from './Preview';
 
 void loadFonts();
-createRoot(getRootElement()).render(<Preview phoneName={getPhoneName()} />);
+createRoot(getRootElement()).render(<Preview {...consumeLaunchParameters()} />);

@@ -10,8 +10,8 @@ async function chooseCarAction(frame, actionName: string) {
   await frame.getByRole('menuitem', { name: actionName }).click();
 }
 
-async function sendCarToWatch(openApp) {
-  const preview = await openBesideWatch(await openApp({ sampleData: ['targets'] }));
+async function sendCarToWatch(page) {
+  const preview = await openBesideWatch(page, { sampleData: ['targets'] });
   await preview.frame.getByRole('tab', { name: 'Targets' }).click();
   await chooseCarAction(preview.frame, 'Send to watch');
   await expect(preview.frame.getByRole('img', { name: 'On your watch' })).toBeVisible();
@@ -19,8 +19,8 @@ async function sendCarToWatch(openApp) {
   return preview;
 }
 
-test('follows a sent target on the watch as the user turns and walks', async ({ openApp }) => {
-  const { frame, watch, setState } = await sendCarToWatch(openApp);
+test('follows a sent target on the watch as the user turns and walks', async ({ page }) => {
+  const { frame, watch, setState } = await sendCarToWatch(page);
 
   await watch.getByRole('button', { name: /Parked car/ }).click();
   await setState({ trueHeadingDeg: CAR_BEARING_DEG - 45, isForeground: false });
@@ -36,8 +36,8 @@ test('follows a sent target on the watch as the user turns and walks', async ({ 
   ).toEqual(['onCourse']);
 });
 
-test('delivers an edit that was made out of range', async ({ openApp }) => {
-  const { page, frame, watch } = await sendCarToWatch(openApp);
+test('delivers an edit that was made out of range', async ({ page }) => {
+  const { frame, watch } = await sendCarToWatch(page);
   await page.getByRole('tab', { name: 'Watch' }).click();
   await page.getByLabel('Pairing').selectOption({ label: 'Out of range' });
   await chooseCarAction(frame, 'Rename');
@@ -50,8 +50,8 @@ test('delivers an edit that was made out of range', async ({ openApp }) => {
   await expect(watch.getByRole('button', { name: /Rental van/ })).toBeVisible();
 });
 
-test('removes a target with the chip in its details', async ({ openApp }) => {
-  const { frame, watch } = await sendCarToWatch(openApp);
+test('removes a target with the chip in its details', async ({ page }) => {
+  const { frame, watch } = await sendCarToWatch(page);
 
   await frame.getByRole('button', { name: /Parked car/ }).click();
   await frame.getByText('Watch', { exact: true }).click();
@@ -59,8 +59,8 @@ test('removes a target with the chip in its details', async ({ openApp }) => {
   await expect(watch).toContainText('No targets yet');
 });
 
-test('opens the target of Navigate on the watch', async ({ openApp }) => {
-  const { frame, watch } = await openBesideWatch(await openApp({ sampleData: ['targets'] }));
+test('opens the target of Navigate on the watch', async ({ page }) => {
+  const { frame, watch } = await openBesideWatch(page, { sampleData: ['targets'] });
   await frame.getByRole('tab', { name: 'Targets' }).click();
   await frame.getByRole('button', { name: /Louvre/ }).click();
   await frame.getByRole('button', { name: 'Navigate' }).click();
@@ -70,10 +70,8 @@ test('opens the target of Navigate on the watch', async ({ openApp }) => {
   await expect(watch).toContainText('Louvre2.5 km');
 });
 
-test('opens the Qibla on the watch', async ({ openApp }) => {
-  const { frame, watch } = await openBesideWatch(
-    await openApp({ simulatorState: { trueHeadingDeg: 119 } }),
-  );
+test('opens the Qibla on the watch', async ({ page }) => {
+  const { frame, watch } = await openBesideWatch(page, { simulatorState: { trueHeadingDeg: 119 } });
   await frame.getByRole('tab', { name: 'Tools' }).click();
   await frame.getByRole('button', { name: /Qibla/ }).click();
 
@@ -82,8 +80,8 @@ test('opens the Qibla on the watch', async ({ openApp }) => {
   await expect(watch).toContainText(/Qibla.*On course/);
 });
 
-test('opens return guidance on the watch', async ({ openApp }) => {
-  const { frame, watch } = await openBesideWatch(await openApp());
+test('opens return guidance on the watch', async ({ page }) => {
+  const { frame, watch } = await openBesideWatch(page);
   await frame.getByRole('tab', { name: 'Track' }).click();
   await frame.evaluate(walkAndReturn);
 

@@ -62,16 +62,16 @@ test('controls', async ({ openApp, captureScreen }) => {
   await phone.restartApp();
   await page.getByRole('tab', { name: t('common.tabs.track') }).click();
   await page.evaluate(walkAndReturn);
-  await page.getByRole('button', { name: t('watch.actions.open') }).click();
+  await page.getByRole('button', { name: t('watch.actions.open') }).waitFor();
   await captureScreen('return');
 });
 
-test('watch', async ({ openApp, captureScreen }) => {
-  const phone = await openApp({
+test('watch', async ({ page, defaultSetup, captureScreen }) => {
+  const { frame, watch, setState, advanceTime } = await openBesideWatch(page, {
+    ...defaultSetup,
     sampleData: ['targets'],
     simulatorState: { watchAppState: 'active', trueHeadingDeg: 14 },
   });
-  const { page, frame, watch, setState, advanceTime } = await openBesideWatch(phone);
   await page.addStyleTag({ content: WATCH_ONLY_STYLE });
   await page.setViewportSize(WATCH_VIEWPORT);
 

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
+import type { AppSetup } from '../../dev/AppSetup';
+import { DEFAULT_UNIX_TIME_MS } from '../../dev/simulator/SimulatedClock';
 import type { SimulatorState } from '../../dev/simulator/SimulatorState';
-import type { Phone } from './Phone';
 
 export async function openWatchSettings(page: Page, t: TFunction) {
   await page.getByRole('tab', { name: t('common.tabs.tools') }).click();
@@ -10,12 +11,11 @@ export async function openWatchSettings(page: Page, t: TFunction) {
   await page.getByRole('button', { name: new RegExp(`^${t('watch.title')}`) }).click();
 }
 
-/** Restarts `phone` on the preview page, where the watch is beside it. */
-export async function openBesideWatch(phone: Phone) {
-  const { page } = phone;
-  await phone.evaluate(({ runtime }) => runtime.store.flushChanges());
+/** Opens the preview page, where the watch is beside the phone. */
+export async function openBesideWatch(page: Page, setup: AppSetup = {}) {
+  const setupJson = JSON.stringify({ unixTimeMs: DEFAULT_UNIX_TIME_MS, ...setup });
   await page.setViewportSize({ width: 1366, height: 940 });
-  await page.goto('/');
+  await page.goto(`/?${new URLSearchParams({ setup: setupJson })}`);
   const watch = page.getByRole('region', { name: 'Watch screen' });
   await watch.waitFor();
   const [frame] = page.mainFrame().childFrames();

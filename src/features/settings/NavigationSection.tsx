@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { usePairing } from '../../ui/watch/usePairing';
 import { NORTH_REFERENCES } from '../../store/settings';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -11,6 +10,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { StepLengthRows } from '../../ui/track/StepLengthRows';
+import { usePairing } from '../../ui/watch/usePairing';
 import { OptionRow } from './OptionRow';
 import { RefreshModeRow } from './RefreshModeRow';
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PairingState } from '../../runtime/watch/WatchChannel';
 import { Button } from '../../ui/components/Button';
@@ -16,13 +16,14 @@ import type { Tone } from '../../ui/theme/colors';
 import { usePairing } from '../../ui/watch/usePairing';
 import { SyncSummary } from './SyncSummary';
 
+const NEUTRAL_APPEARANCE = { icon: 'watch', tone: 'neutral' } as const;
 const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
-  checking: { icon: 'watch', tone: 'neutral' },
-  noWatch: { icon: 'watch', tone: 'neutral' },
+  checking: NEUTRAL_APPEARANCE,
+  noWatch: NEUTRAL_APPEARANCE,
   notInstalled: { icon: 'watch-import', tone: 'primary' },
-  outOfRange: { icon: 'watch-vibrate-off', tone: 'warning' },
+  outOfRange: { icon: 'bluetooth-off', tone: 'warning' },
   otherVersion: { icon: 'update', tone: 'warning' },
-  connected: { icon: 'watch-vibrate', tone: 'primary' },
+  connected: { icon: 'watch', tone: 'primary' },
 };
 
 function useFooter(state: PairingState): ReactElement | undefined {
@@ -56,6 +57,9 @@ export function WatchScreen(): ReactElement {
   const { state, title, message } = usePairing();
   const footer = useFooter(state);
   const { platform } = services.watchTransport;
+  // An Apple Watch is `outOfRange` whenever its app is closed, which needs no warning.
+  const appearance =
+    platform === 'watchOs' && state === 'outOfRange' ? NEUTRAL_APPEARANCE : APPEARANCES[state];
 
   useEffect(
     () => services.ticker.subscribeToTicks(() => watch.refreshPairing()),
@@ -65,10 +69,14 @@ export function WatchScreen(): ReactElement {
   return (
     <Screen footer={footer}>
       <AppBar title={t('watch.title')}>
-        {platform === 'watchOs' && <Chip icon="flask-outline" label={t('watch.beta')} />}
+        {platform === 'watchOs' && (
+          <View style={styles.beta}>
+            <Chip icon="flask-outline" label={t('watch.beta')} />
+          </View>
+        )}
       </AppBar>
       <ScreenContent style={styles.content}>
-        <StateView {...APPEARANCES[state]} title={title} message={message} />
+        <StateView {...appearance} title={title} message={message} />
         {(state === 'connected' || state === 'outOfRange') && <SyncSummary />}
       </ScreenContent>
     </Screen>
@@ -76,5 +84,6 @@ export function WatchScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  beta: { marginEnd: 12 },
   content: { gap: 12 },
 });

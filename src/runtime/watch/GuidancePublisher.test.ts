@@ -112,6 +112,18 @@ test.each([
   },
 );
 
+test('does not restart the sensors when a closed watch app reconnects', async () => {
+  const { simulator, followTarget, advanceSeconds } = await startWatch();
+  await followTarget();
+  simulator.setState({ watchConnection: 'outOfRange', watchAppState: 'closed' });
+  await advanceSeconds(61);
+
+  simulator.setState({ watchConnection: 'connected' });
+  await advanceSeconds(1);
+
+  expect(listSensorResources(simulator)).toEqual([]);
+});
+
 test('stops the sensors when the followed target is deleted', async () => {
   const { simulator, runtime, followTarget, advanceSeconds } = await startWatch();
 

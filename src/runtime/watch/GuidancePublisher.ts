@@ -26,7 +26,7 @@ function isListVisible(status: WatchStatus | null): boolean {
 
 /** Answers each status with readings, and runs the phone's sensors only while the watch needs them. */
 export class GuidancePublisher {
-  /** Null after the silence timeout. */
+  /** Null while the watch needs no readings, as after the silence timeout. */
   private status: WatchStatus | null = null;
   private silenceDeadlineMs = -Infinity;
   private listDeadlineMs = -Infinity;
@@ -71,7 +71,8 @@ export class GuidancePublisher {
     }
     const timeoutMs = status.isActive ? ACTIVE_SILENCE_TIMEOUT_MS : INACTIVE_SILENCE_TIMEOUT_MS;
     this.silenceDeadlineMs = this.getTimeMs() + timeoutMs;
-    this.status = status;
+    // A closed watch app still names its last destination, which must not start the sensors.
+    this.status = status.isActive || this.stopSensors !== null ? status : null;
     this.updateSensors();
     this.sendUpdate();
   }

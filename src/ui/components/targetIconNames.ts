@@ -1,7 +1,7 @@
 import type { TargetIcon } from '../../store/targets';
 import type { IconName } from './Icon';
 
-export const TARGET_ICON_NAMES: Record<TargetIcon, IconName> = {
+export const TARGET_ICON_NAMES = {
   car: 'car',
   home: 'home',
   bed: 'bed',
@@ -15,4 +15,4 @@ export const TARGET_ICON_NAMES: Record<TargetIcon, IconName> = {
   city: 'city-variant-outline',
   mountain: 'image-filter-hdr',
   holySite: 'star-four-points-outline',
-};
+} as const satisfies Record<TargetIcon, IconName>;

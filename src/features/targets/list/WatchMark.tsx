@@ -8,7 +8,7 @@ export function WatchMark({ isSynced }: { readonly isSynced: boolean }): ReactEl
   const { t } = useLocalization();
   return (
     <View role="img" aria-label={t(isSynced ? 'watch.synced' : 'watch.pending')}>
-      <Icon name={isSynced ? 'watch' : 'watch-import'} size={16} color="onSurfaceVariant" />
+      <Icon name={isSynced ? 'watch' : 'sync'} size={16} color="onSurfaceVariant" />
     </View>
   );
 }
