@@ -75,6 +75,12 @@ describeWithDatabase('the HTTP server', () => {
     return statusCodes;
   }
 
+  test('forbids caching a response', async () => {
+    const { sendRequest } = await startTestServer();
+
+    expect((await sendRequest(SEARCH_PATH)).headers.get('Cache-Control')).toBe('no-store');
+  });
+
   test.each([
     ['search', 'q'],
     ['search?q=%20', 'q'],

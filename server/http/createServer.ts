@@ -63,6 +63,11 @@ export async function createServer(config: ServerConfig): Promise<FastifyInstanc
     );
   });
 
+  // A phone's HTTP cache would keep the URL, with its search text or coordinates, on the disk.
+  server.addHook('onSend', async (_, reply) => {
+    reply.header('Cache-Control', 'no-store');
+  });
+
   const pool = createPool(config);
   pool.on('error', () => server.log.warn('An idle database connection was lost'));
   server.addHook('onClose', () => pool.end());

@@ -1,6 +1,5 @@
 import { strToU8 } from 'fflate';
 
-import bundledRecords from '../../../assets/sky/satellites.json';
 import {
   ElementFileError,
   MAXIMUM_ELEMENT_FILE_MEGABYTES,
@@ -11,14 +10,15 @@ import {
   formatElementFile,
   parseElementFile,
 } from '../../core/astronomy/satellites/formats/parseElementFile';
-import { mergeSatellites, sortSatellites } from '../../core/astronomy/satellites/mergeSatellites';
-import { createSatellite, type Satellite } from '../../core/astronomy/satellites/Satellite';
+import { mergeSatellites } from '../../core/astronomy/satellites/mergeSatellites';
+import type { Satellite } from '../../core/astronomy/satellites/Satellite';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../core/units/time';
 import { TEMPORARY_DIRECTORY } from '../../services/FileStorage';
 import type { DownloadFailure, DownloadResult } from '../../services/SatelliteDownloader';
 import type { BaseRuntime } from '../BaseRuntime';
 import { runInSlices } from '../runInSlices';
+import { listBundledSatellites } from './listBundledSatellites';
 
 const ELEMENTS_PATH = 'satellites/elements.json';
 const PENDING_PATH = `${TEMPORARY_DIRECTORY}/satellite-elements.json`;
@@ -157,10 +157,6 @@ export class SatelliteCatalog {
     this.lastOperation = result.catch(() => undefined);
     return result;
   }
-}
-
-function listBundledSatellites(): Satellite[] {
-  return sortSatellites(bundledRecords.map(createSatellite));
 }
 
 async function parseInSlices(text: string): Promise<Satellite[]> {
