@@ -44,7 +44,7 @@ test('host', async ({ openApp, captureScreen }) => {
     await captureScreen(name);
     await getButton(phone, t('common.actions.close')).click();
   }
-  await getButton(phone, t('link.showCompass')).click();
+  await getButton(phone, t('common.tabs.compass')).click();
   await captureScreen('compass');
 });
 
@@ -78,7 +78,7 @@ test('member', async ({ openApp, captureScreen }) => {
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await captureScreen('member-peers');
   await scrollToEnd(phone);
-  await captureScreen('member-meeting-point');
+  await captureScreen('member-lost-peer');
   await getButton(phone, /Omar/).click();
   await captureScreen('member-follow-without-fix');
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
 import type { Peer } from '../../../core/link-protocol/Peer';
@@ -23,6 +23,7 @@ function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const formatBearing = useBearingFormat();
+  const { fontScale } = useWindowDimensions();
   const warnings = describeOutdatedPeer(peer, localization);
   const { position } = viewpoint.positionState;
   const direction =
@@ -38,7 +39,7 @@ function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
         <AppText variant="bodyMedium" color="warning">
           {isLive && '\n'}
           <View style={styles.warningIcon}>
-            <Icon name="clock-alert-outline" size={15} color="warning" />
+            <Icon name="clock-alert-outline" size={15 * fontScale} color="warning" />
           </View>
           {`\u00a0${warnings.join('\n')}`}
         </AppText>

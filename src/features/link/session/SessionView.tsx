@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
 import { AppText } from '../../../ui/components/AppText';
@@ -24,6 +24,9 @@ import { MeetingPointSection } from './MeetingPointSection';
 import { PeerList } from './PeerList';
 import { SessionBanners } from './SessionBanners';
 
+/** In a narrower window, the full label would stack the buttons over the peer list. */
+const MINIMUM_FULL_LABEL_WIDTH = 360;
+
 interface SessionViewProps {
   readonly group: LinkGroup;
   readonly isHost: boolean;
@@ -34,6 +37,7 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
+  const hasFullLabel = useWindowDimensions().width >= MINIMUM_FULL_LABEL_WIDTH;
   const state = useLiveValue(group.state);
   const viewpoint = { positionState: usePositionState(), trueHeadingDeg: useAnimatedTrueHeading() };
   // A host that returns to see its group does not show the session's secret to bystanders.
@@ -58,7 +62,7 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
       />
       <Button
         icon="compass-outline"
-        label={t('link.showCompass')}
+        label={t(hasFullLabel ? 'link.showCompass' : 'common.tabs.compass')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Compass' })}
       />
     </ButtonRow>

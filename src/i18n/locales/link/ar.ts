@@ -96,7 +96,7 @@ export const ar: Translation<typeof en> = {
     },
     unexpected: { title: 'لم تبدأ الجلسة', message: 'السبب: {{cause}}' },
   },
-  status: { sharing: 'تتم المشاركة', interrupted: 'غير متصل' },
+  status: { sharing: 'تتم المشاركة', interrupted: 'متوقفة' },
   invitation: {
     codeLabel: 'رمز الجلسة',
     codeHint: 'يكتبه أصدقاؤك أو يمسحونه، دون بيانات جوال.',

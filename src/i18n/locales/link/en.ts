@@ -102,7 +102,7 @@ export const en = {
     },
     unexpected: { title: 'The session didn’t start', message: 'Cause: {{cause}}' },
   },
-  status: { sharing: 'Sharing', interrupted: 'Not connected' },
+  status: { sharing: 'Sharing', interrupted: 'Paused' },
   invitation: {
     codeLabel: 'Session code',
     codeHint: 'Friends type it or scan it.\nNo mobile data needed.',

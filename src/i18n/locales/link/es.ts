@@ -104,7 +104,7 @@ export const es: Translation<typeof en> = {
     },
     unexpected: { title: 'La sesión no ha empezado', message: 'Causa: {{cause}}' },
   },
-  status: { sharing: 'En directo', interrupted: 'Sin conexión' },
+  status: { sharing: 'En directo', interrupted: 'En pausa' },
   invitation: {
     codeLabel: 'Código de sesión',
     codeHint: 'Se escribe o se escanea.\nSin datos móviles.',
@@ -131,7 +131,7 @@ export const es: Translation<typeof en> = {
     waitingHint: 'Aparecerán aquí al unirse',
     lostTitle: 'Fuera de alcance',
     lostDetail: 'Últimas posiciones conocidas',
-    lastSeen: 'Último contacto {{age}}',
+    lastSeen: 'Contacto {{age}}',
     fixAge: 'Posición de {{age}}',
     noFix: 'Sin posición',
     freshness: 'Contacto: {{seenAge}} · Posición: {{fixAge}}',
