@@ -39,8 +39,8 @@ export function createCryptography(getLibrary: () => CryptoLibrary): Cryptograph
   return {
     deriveKey: (password, salt, byteCount, { cost, blockSize, parallelization }) =>
       new Promise((resolve, reject) => {
-        // The default `maxmem` is 32 MiB, and OpenSSL needs slightly more than 128 × N × r bytes.
-        const maxmem = 2 * 128 * cost * blockSize;
+        // The default `maxmem` is 32 MiB, and OpenSSL needs 128 × r × (N + p + 2) bytes.
+        const maxmem = 2 * 128 * blockSize * (cost + parallelization);
         const options = { N: cost, r: blockSize, p: parallelization, maxmem };
         getLibrary().scrypt(password, salt, byteCount, options, (error, key) =>
           key === undefined ? reject(error) : resolve(new Uint8Array(key)),

@@ -113,6 +113,14 @@ test('a corrupt database file is reported and left unchanged', async () => {
   expect(await simulator.host.disk.readEntry(DATABASE_KEY)).toEqual(corruptBytes);
 });
 
+test('a row that is not JSON makes the database unreadable', async () => {
+  const { services, restartStore } = await openStore();
+
+  await services.database.executeQuery("INSERT INTO store_rows VALUES ('targets', 'a', '{')");
+
+  expect((await restartStore()).status.getValue().state).toBe('unreadable');
+});
+
 test('opens the existing data once a read failure has passed', async () => {
   const { simulator, store } = await openStore();
   const target = addTarget(store, DRAFT);

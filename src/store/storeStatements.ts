@@ -8,14 +8,19 @@ export async function readStoreContent(database: Database): Promise<Content> {
     table_name: string;
     row_id: string;
     json: string;
-  }>('SELECT table_name, row_id, json FROM store_rows ORDER BY rowid');
+    is_valid: number;
+  }>(
+    'SELECT table_name, row_id, json, json_valid(json) AS is_valid FROM store_rows ORDER BY rowid',
+  );
   const storedValues = await database.executeQuery<{ key: string; json: string }>(
     'SELECT key, json FROM store_values',
   );
   const tables: Tables = {};
-  for (const { table_name: tableName, row_id: rowId, json } of storedRows) {
+  for (const { table_name: tableName, row_id: rowId, json, is_valid: isValid } of storedRows) {
     // A damaged row must fail the load, not the first screen that reads it.
-    JSON.parse(json);
+    if (!isValid) {
+      throw new Error(`Row ${rowId} of ${tableName} is not valid JSON`);
+    }
     tables[tableName] ??= {};
     tables[tableName][rowId] = { [JSON_CELL_ID]: json };
   }

@@ -1,5 +1,6 @@
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { pressButton } from '../support/targetScreens';
 
 async function openSettings(page) {
   await page.getByRole('tab', { name: 'Tools' }).click();
@@ -91,6 +92,66 @@ test('an unreadable database is reported and opens whole after a retry', async (
 
   await page.getByRole('tab', { name: 'Targets' }).click();
   await expect(page.getByRole('button', { name: 'Eiffel Tower' })).toBeVisible();
+});
+
+test('an unreadable database can be set aside, after which a backup can be restored', async ({
+  openApp,
+}) => {
+  const phone = await openApp();
+  await phone.simulator.setState({ isDatabaseUnreadable: true });
+  await phone.restartApp();
+
+  await pressButton(phone, 'settings.quarantine.action');
+  await pressButton(phone, 'settings.quarantine.confirm');
+
+  await expect(phone.page.getByRole('button', { name: 'Restore a backup' })).toBeVisible();
+});
+
+test('acceptance 12: after Delete all data, targets, tracks and measurements are empty', async ({
+  openApp,
+}) => {
+  const phone = await openApp({ sampleData: ['targets', 'tracks', 'measurements'] });
+  const { page } = phone;
+  await openSettings(page);
+  await pressButton(phone, 'settings.deleteAll.title');
+  await expect(page.getByText('Your 6 targets, 3 walks, 4 measurements')).toBeVisible();
+
+  await pressButton(phone, 'settings.deleteAll.confirm');
+
+  await expect(page.getByText('All data deleted')).toBeVisible();
+  await pressButton(phone, 'common.actions.back');
+  await page.getByRole('tab', { name: 'Targets' }).click();
+  await expect(page.getByText('No targets yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Track' }).click();
+  await expect(page.getByText('No walks yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Tools' }).click();
+  await page.getByRole('button', { name: 'Measure' }).click();
+  await pressButton(phone, 'measure.history.title');
+  await expect(page.getByText('No measurements yet')).toBeVisible();
+});
+
+test('the coordinate format applies at once', async ({ openApp }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  const { page } = phone;
+  await openSettings(page);
+
+  await selectOption(page, 'Coordinates', 'Degrees and minutes');
+
+  await pressButton(phone, 'common.actions.back');
+  await page.getByRole('tab', { name: 'Targets' }).click();
+  await page.getByRole('button', { name: 'Eiffel Tower' }).click();
+  await expect(page.getByText('48°51.504′N')).toBeVisible();
+});
+
+test('About leads to the text of a licence', async ({ openApp }) => {
+  const phone = await openApp();
+  await openSettings(phone.page);
+
+  await pressButton(phone, 'settings.about.title');
+  await pressButton(phone, 'settings.about.licenses');
+  await phone.page.getByRole('button', { name: '@babel/runtime' }).click();
+
+  await expect(phone.page.getByText('Permission is hereby granted')).toBeVisible();
 });
 
 test('Settings has no serious accessibility finding', async ({ openApp }) => {

@@ -1,4 +1,15 @@
+import {
+  chooseBackupFile,
+  enterPassphrase,
+  openSettings,
+  openSettingsRow,
+  reduceKeyDerivationCost,
+  submitExportForm,
+} from '../support/settingsScreens';
+import { pressButton } from '../support/targetScreens';
 import { test } from './fixtures';
+
+const SAMPLE_SETUP = { sampleData: ['targets', 'tracks', 'measurements'] };
 
 test('tools and settings', async ({ openApp, captureScreen }) => {
   const { page, t } = await openApp();
@@ -6,6 +17,9 @@ test('tools and settings', async ({ openApp, captureScreen }) => {
   await captureScreen('tools');
   await page.getByRole('button', { name: t('tools.settings.title') }).click();
   await captureScreen('settings');
+  await page.getByRole('button', { name: t('settings.coordinates.title') }).click();
+  await captureScreen('coordinate-format');
+  await page.getByRole('radio', { name: t('settings.coordinates.dms') }).click();
   await page.getByRole('button', { name: t('settings.refresh.title') }).click();
   await captureScreen('refresh-mode');
   await page.getByRole('radio', { name: t('settings.refresh.fixed') }).click();
@@ -24,4 +38,79 @@ test('unreadable database', async ({ openApp, captureScreen }) => {
   await phone.simulator.setState({ isDatabaseUnreadable: true });
   await phone.restartApp();
   await captureScreen('database-unreadable');
+  await pressButton(phone, 'settings.quarantine.action');
+  await captureScreen('database-quarantine');
+});
+
+test('data and credits', async ({ openApp, captureScreen }) => {
+  const phone = await openApp(SAMPLE_SETUP);
+  await openSettings(phone);
+  await pressButton(phone, 'settings.deleteAll.title');
+  await captureScreen('delete-all');
+  await pressButton(phone, 'common.actions.cancel');
+  await captureScreen('data');
+  await pressButton(phone, 'settings.about.title');
+  await captureScreen('about');
+  await phone.page.getByText('CelesTrak').scrollIntoViewIfNeeded();
+  await captureScreen('credits');
+  await pressButton(phone, 'settings.about.licenses');
+  await captureScreen('licenses');
+  await phone.page.getByRole('button', { name: '@babel/runtime' }).click();
+  await captureScreen('license-text');
+});
+
+test('backup and restore', async ({ openApp, captureScreen }) => {
+  const phone = await openApp(SAMPLE_SETUP);
+  const { page, simulator, t } = phone;
+  await reduceKeyDerivationCost(phone);
+  await openSettings(phone);
+  await openSettingsRow(phone, 'backup.save.title');
+  await captureScreen('export');
+  await simulator.setState({ isDiskFull: true });
+  await submitExportForm(phone);
+  await page.getByText(t('backup.save.failed')).waitFor();
+  await captureScreen('export-disk-full');
+  await simulator.setState({ isDiskFull: false });
+  await pressButton(phone, 'backup.save.confirm');
+  const file = await phone.takeSharedFile();
+  await captureScreen('export-shared');
+  await pressButton(phone, 'common.actions.done');
+
+  await pressButton(phone, 'backup.restore.title');
+  await captureScreen('restore');
+  await chooseBackupFile(phone, { ...file, bytes: file.bytes.slice(0, 500) });
+  await captureScreen('restore-truncated');
+  await chooseBackupFile(phone, file);
+  await enterPassphrase(phone, 'another passphrase');
+  await captureScreen('restore-wrong-passphrase');
+  await enterPassphrase(phone);
+  await page.getByText(t('backup.restore.contents')).waitFor();
+  await captureScreen('restore-preview');
+  await page.getByRole('radio', { name: t('backup.restore.replace') }).click();
+  await pressButton(phone, 'backup.restore.confirm');
+  await captureScreen('restore-replace');
+  await pressButton(phone, 'backup.restore.replaceConfirm');
+  await captureScreen('restore-done');
+});
+
+test('unfinished export', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await reduceKeyDerivationCost(phone);
+  // The export stops before its third chunk until `resumeExport`, and the share sheet is dismissed.
+  await phone.evaluate(async ({ runtime, services: { fileStorage, shareSheet } }) => {
+    await fileStorage.writeBytes('photos/large.jpg', new Uint8Array(2e6));
+    runtime.store.targets.updateEntity('hotel', { photoUri: 'photos/large.jpg' });
+    const pause = new Promise((resolve) => (window.resumeExport = resolve));
+    let chunkCount = 0;
+    fileStorage.appendBytes = async () => (++chunkCount === 3 ? pause : undefined);
+    shareSheet.shareFile = async () => false;
+  });
+  await openSettings(phone);
+  await openSettingsRow(phone, 'backup.save.title');
+  await submitExportForm(phone, 'short', 'other');
+  await captureScreen('export-invalid');
+  await submitExportForm(phone);
+  await captureScreen('export-progress');
+  await phone.evaluate(() => window.resumeExport());
+  await captureScreen('export-not-shared');
 });

@@ -1,6 +1,10 @@
 import type { Localization } from '../../i18n/Localization';
 import type { AppStore } from '../../store/AppStore';
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00A0');
+}
+
 /** Such as "6 targets", "3 walks" and "2 measurements". */
 export function formatEntityCounts(
   store: AppStore,
@@ -10,8 +14,10 @@ export function formatEntityCounts(
     return { count: entities.length, value: formatter.formatNumber(entities.length) };
   }
   return {
-    targets: t('targets.count', createOptions(store.targets.getValue())),
-    tracks: t('track.history.count', createOptions(store.tracks.getValue())),
-    measurements: t('settings.measurementCount', createOptions(store.measurements.getValue())),
+    targets: preventLineBreaks(t('targets.count', createOptions(store.targets.getValue()))),
+    tracks: preventLineBreaks(t('track.history.count', createOptions(store.tracks.getValue()))),
+    measurements: preventLineBreaks(
+      t('settings.measurementCount', createOptions(store.measurements.getValue())),
+    ),
   };
 }

@@ -1,4 +1,5 @@
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import { StateView } from '../../../ui/components/StateView';
@@ -15,10 +16,19 @@ export function OutcomeView({ footnote, ...stateProps }: OutcomeViewProps): Reac
   return (
     <StateView {...stateProps}>
       {footnote !== undefined && (
-        <AppText variant="labelMedium" color="onSurfaceVariant" align="center">
+        <AppText
+          variant="labelMedium"
+          color="onSurfaceVariant"
+          align="center"
+          style={styles.footnote}
+        >
           {footnote}
         </AppText>
       )}
     </StateView>
   );
 }
+
+const styles = StyleSheet.create({
+  footnote: { marginTop: 12 },
+});

@@ -16,7 +16,7 @@ export const en = {
     show: 'Show what you typed',
     hide: 'Hide what you typed',
   },
-  keepOpen: 'Keep the app open. This can take a moment.',
+  keepOpen: 'Keep the app open for a moment.',
   save: {
     title: 'Save a backup',
     never: 'None yet',
@@ -39,8 +39,7 @@ export const en = {
   restore: {
     title: 'Restore a backup',
     introTitle: 'Bring your data back',
-    introMessage:
-      'Choose a backup from any phone. You’ll see what it holds before anything changes.',
+    introMessage: 'Choose a backup from any phone. You’ll see what it holds first.',
     choose: 'Choose a file',
     change: 'Change',
     passphraseHelp: 'The one you chose when you saved this backup.',
@@ -60,7 +59,7 @@ export const en = {
       'Your {{targets}}, {{tracks}}, {{measurements}} and settings will be replaced by those in the backup. You can’t undo this.',
     replaceConfirm: 'Replace',
     restoredTitle: 'Backup restored',
-    restoredMessage: 'Your data is on this phone and ready to use.',
+    restoredMessage: 'Your data is now on this phone.',
     unchanged: 'Nothing on this phone has changed.',
   },
   failures: {
