@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { Reading } from '../../ui/components/Reading';
