@@ -20,12 +20,12 @@ import {
 const MAXIMUM_EDGE_MARKER_COUNT = 3;
 export const ANCHOR_RADII = { place: 4, sky: 20 };
 
-const STEM_LENGTHS = { place: 24, sky: 28 };
+const STEM_LENGTHS = { place: 24, sky: 26 };
 const ROW_GAP = 6;
 /** Keeps a clamped label inside the bounds despite rounding errors. */
 const CLAMP_INSET = 1;
 /** Negative rows are above the anchor. */
-const ANCHORED_ROWS = { place: [-1, -2, -3, -4, 1, 2], sky: [1, -1] };
+const ANCHORED_ROWS = { place: [-1, -2, -3, -4, 1, 2], sky: [1, -1, 2, -2, 3, -3] };
 /** Edge markers start below the horizon, because labels of places are above it. */
 const SIDE_ROWS = [1, 2, 3, 0, -1, -2, -3];
 const TOP_AND_BOTTOM_ROWS = [0, 1, -1, 2, -2, 3, -3];

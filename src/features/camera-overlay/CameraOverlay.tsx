@@ -60,7 +60,7 @@ export function CameraOverlay({ targetId, capabilities }: CameraOverlayProps): R
     [items],
   );
   const selectedItem = items.find(({ id }) => id === selectedItemId);
-  const isEmpty = positionState.position !== null && markedItems.length === 0 && !selectedItem;
+  const isEmpty = markedItems.length === 0 && !selectedItem;
 
   return (
     <SceneLayout
@@ -73,20 +73,22 @@ export function CameraOverlay({ targetId, capabilities }: CameraOverlayProps): R
         />
       }
       panel={
-        <>
-          <ItemCard
-            items={markedItems}
-            selectedItem={selectedItem}
-            rotation={animator.rotation}
-            onSelect={setSelectedItemId}
-          />
-          {isEmpty && (
-            <AppText variant="bodyMedium" color="onSurfaceVariant">
-              {t('cameraOverlay.empty')}
-            </AppText>
-          )}
-          <LayerChips hiddenLayers={hiddenLayers} onChange={setHiddenLayers} />
-        </>
+        positionState.position && (
+          <>
+            <ItemCard
+              items={markedItems}
+              selectedItem={selectedItem}
+              rotation={animator.rotation}
+              onSelect={setSelectedItemId}
+            />
+            {isEmpty && (
+              <AppText variant="bodyMedium" color="onSurfaceVariant">
+                {t('cameraOverlay.empty')}
+              </AppText>
+            )}
+            <LayerChips hiddenLayers={hiddenLayers} onChange={setHiddenLayers} />
+          </>
+        )
       }
       renderScene={(size, bounds) => (
         <MarkerLayer

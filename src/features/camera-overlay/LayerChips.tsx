@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../ui/components/Chip';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import type { OverlayLayer } from './items/OverlayItem';
 
 const PERMANENT_LAYERS: readonly OverlayLayer[] = ['target', 'landmark', 'sky'];
@@ -19,7 +20,12 @@ export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactEl
   const isLinked = useObservable(useRuntime().link.group) !== null;
   const layers = isLinked ? PERMANENT_LAYERS.concat('link') : PERMANENT_LAYERS;
   return (
-    <View style={styles.row}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
       {layers.map((layer) => {
         const isShown = !hiddenLayers.includes(layer);
         const otherLayers = hiddenLayers.filter((hiddenLayer) => hiddenLayer !== layer);
@@ -33,10 +39,11 @@ export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactEl
           />
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: 4 },
+  scroller: { marginHorizontal: -SCREEN_MARGIN, marginTop: 8 },
+  row: { gap: 8, paddingHorizontal: SCREEN_MARGIN },
 });

@@ -32,5 +32,5 @@ export function OverlayHeader({ compass }: { readonly compass: CompassObservable
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '44%', marginEnd: 12 },
+  chip: { maxWidth: '48%', marginEnd: 12 },
 });

@@ -85,15 +85,16 @@ export function selectMappedSatellites(
   );
 }
 
-/** Those of `satellites` that are above the horizon. */
+/** Those of `satellites` that are above the horizon or have `selectedId`. */
 export function createSatelliteSymbols(
   satellites: readonly Satellite[],
   location: LatLon,
   unixTimeMs: number,
+  selectedId: string | null,
 ): SkySymbol<Satellite>[] {
   return satellites.flatMap((object) => {
     const position = computeHorizontalPosition(object, location, unixTimeMs);
-    return position !== null && position.altitudeDeg > 0
+    return position !== null && (position.altitudeDeg > 0 || object.id === selectedId)
       ? [{ object, direction: computeAirlessDirection(position), radius: SATELLITE_RADIUS }]
       : [];
   });

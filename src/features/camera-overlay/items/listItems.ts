@@ -45,7 +45,7 @@ interface Place extends LatLon {
 }
 
 /** The `maximumCount` nearest of `places`, nearest first. */
-function sightPlaces<Source extends Place>(
+function computeSightings<Source extends Place>(
   { position, isFixLost }: Viewpoint,
   places: readonly Source[],
   maximumCount = places.length,
@@ -77,10 +77,10 @@ export function listTargetItems(
   targets: readonly Target[],
   selectedItemId: string | null,
 ): TargetItem[] {
-  const sightings = sightPlaces(viewpoint, targets, MAXIMUM_TARGET_COUNT);
+  const sightings = computeSightings(viewpoint, targets, MAXIMUM_TARGET_COUNT);
   const selectedTarget = targets.find(({ id }) => createItemId('target', id) === selectedItemId);
   if (selectedTarget && !sightings.some(({ source }) => source === selectedTarget)) {
-    sightings.push(...sightPlaces(viewpoint, [selectedTarget]));
+    sightings.push(...computeSightings(viewpoint, [selectedTarget]));
   }
   return sightings.map(({ source: target, sighting }) => ({
     ...sighting,
@@ -105,7 +105,7 @@ export function listLinkItems(
     })),
     ...(meetingPoint ? [{ ...meetingPoint, id: 'meetingPoint', isCurrent: true, peer: null }] : []),
   ].map((place) => ({ ...place, alt: place.altitudeM }));
-  return sightPlaces(viewpoint, places).map(
+  return computeSightings(viewpoint, places).map(
     ({ source: { id, name, peer, isCurrent }, sighting }) => ({
       ...sighting,
       isStale: sighting.isStale || !isCurrent,
@@ -141,7 +141,7 @@ export function listLandmarkItems(
       ),
     )
     .map((place) => ({ ...place, alt: place.altitudeM }));
-  return sightPlaces(viewpoint, unmarkedPlaces).map(({ source: place, sighting }) => ({
+  return computeSightings(viewpoint, unmarkedPlaces).map(({ source: place, sighting }) => ({
     ...sighting,
     kind: 'landmark',
     id: createItemId('landmark', place.id),

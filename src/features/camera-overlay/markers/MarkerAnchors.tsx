@@ -17,7 +17,7 @@ function createCirclePath({ request: { anchor, kind } }: PlacedMarker): string {
     : '';
 }
 
-function createStemPath({ request: { anchor }, rectangle }: PlacedMarker): string {
+function createStemPath({ request: { anchor, kind }, rectangle }: PlacedMarker): string {
   if (anchor === null) {
     return '';
   }
@@ -29,10 +29,11 @@ function createStemPath({ request: { anchor }, rectangle }: PlacedMarker): strin
     rectangle.right - cornerRadius,
   );
   const endY = clampToRange(anchor.y, rectangle.top, rectangle.bottom);
-  return `M${anchor.x} ${anchor.y}L${endX} ${endY}`;
+  const startY = anchor.y + Math.sign(endY - anchor.y) * ANCHOR_RADII[kind];
+  return `M${anchor.x} ${startY}L${endX} ${endY}`;
 }
 
-/** A dot and a stem for each place in view, and a ring around each sky object. */
+/** A dot on each place in view and a ring around each sky object, with stems to their labels. */
 export const MarkerAnchors = memo(function MarkerAnchors({
   layout,
 }: {
@@ -44,7 +45,7 @@ export const MarkerAnchors = memo(function MarkerAnchors({
   useLiveListener(layout, (markers) => {
     const places = markers.filter(({ request }) => request.kind === 'place');
     const skyObjects = markers.filter(({ request }) => request.kind === 'sky');
-    linePath.set([...places.map(createStemPath), ...skyObjects.map(createCirclePath)].join(''));
+    linePath.set([...markers.map(createStemPath), ...skyObjects.map(createCirclePath)].join(''));
     dotPath.set(places.map(createCirclePath).join(''));
   });
   return (

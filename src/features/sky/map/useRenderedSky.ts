@@ -108,7 +108,12 @@ export function useRenderedSky({
   function propagateSatellites(): void {
     // In whole seconds, as for `trackedObject`, so that its mark stays on its symbol.
     const timeMs = Math.floor(services.clock.getUnixTimeMs() / MS_PER_SECOND) * MS_PER_SECOND;
-    satelliteSymbolsRef.current = createSatelliteSymbols(mappedSatellites, observer, timeMs);
+    satelliteSymbolsRef.current = createSatelliteSymbols(
+      mappedSatellites,
+      observer,
+      timeMs,
+      selectedId,
+    );
   }
 
   function hasSatelliteInView({ frame }: RenderedSky): boolean {

@@ -35,7 +35,7 @@ export const fr: Translation<typeof en> = {
     right: 'Tournez à droite',
     higher: 'Visez plus haut',
     lower: 'Visez plus bas',
-    found: 'En vue\u00A0: {{name}}',
+    found: 'Dans le viseur\u00A0: {{name}}',
     near: 'Près d’ici\u00A0: {{name}}',
   },
   away: '{{name}}\u00A0: à {{angle}} d’ici',
