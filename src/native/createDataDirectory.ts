@@ -5,7 +5,6 @@ import type { PhonePlatform } from './PhonePlatform';
 
 /** The private directory of the database and of every `FileStorage` file. */
 export interface DataDirectory {
-  readonly absolutePath: string;
   /** Creates the directory and excludes it from iCloud backups. Await it before any write. */
   ensureCreated(): Promise<void>;
   /** Returns the absolute location of a `FileStorage` path. */
@@ -37,8 +36,6 @@ export function createDataDirectory(
   let isCreated = false;
 
   return {
-    absolutePath,
-
     ensureCreated: async () => {
       if (!isCreated) {
         await fileSystem.mkdir(absolutePath, { NSURLIsExcludedFromBackupKey: true });

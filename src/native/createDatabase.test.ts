@@ -1,4 +1,5 @@
 import { createDatabase } from './createDatabase';
+import { createDataDirectory } from './createDataDirectory';
 
 function createFixture() {
   const executedSql = [];
@@ -15,10 +16,14 @@ function createFixture() {
     }),
   };
   const openConnection = jest.fn(() => connection);
-  const dataDirectory = { absolutePath: '/data', ensureCreated: jest.fn() };
+  const dataDirectory = createDataDirectory(
+    { DocumentDirectoryPath: '/app', mkdir: jest.fn() },
+    'android',
+  );
   const fileStorage = { deletePath: jest.fn(), getByteCount: jest.fn(), moveFile: jest.fn() };
   return {
     executedSql,
+    dataDirectory,
     fileStorage,
     connection,
     openConnection,
@@ -76,6 +81,15 @@ test('runs the call that follows a failed one', async () => {
     database.executeQuery('SELECT'),
   ]);
   expect(results.map(({ status }) => status)).toEqual(['rejected', 'fulfilled']);
+});
+
+test('deletes the same file that it opens', async () => {
+  const { dataDirectory, fileStorage, openConnection, database } = createFixture();
+  await database.executeQuery('SELECT 1');
+  await database.deleteFile();
+  const [{ location, name }] = openConnection.mock.calls[0];
+  const [deletedPath] = fileStorage.deletePath.mock.calls[0];
+  expect(dataDirectory.resolvePath(deletedPath)).toBe(`${location}/${name}`);
 });
 
 test('deletes the file and its journal', async () => {

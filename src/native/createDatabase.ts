@@ -3,6 +3,7 @@ import type { DB, Scalar, SQLBatchTuple } from '@op-engineering/op-sqlite';
 import type { Database, SqlStatement, SqlValue } from '../services/Database';
 import type { FileStorage } from '../services/FileStorage';
 import type { DataDirectory } from './createDataDirectory';
+import { getParentPath } from './filePaths';
 
 const DATABASE_FILE_NAME = 'toolkit.sqlite';
 /** `FileStorage` paths. The connection uses SQLite's default, a rollback journal. */
@@ -38,7 +39,7 @@ export function createDatabase(
     await dataDirectory.ensureCreated();
     connection ??= openConnection({
       name: DATABASE_FILE_NAME,
-      location: dataDirectory.absolutePath,
+      location: getParentPath(dataDirectory.resolvePath(DATABASE_FILE_NAME)),
     });
     return connection;
   }
