@@ -42,3 +42,21 @@ test('accepts a network fix when the GNSS fix is 10 s overdue', () => {
   const candidates = [createCandidate(0, 5, 'gps'), createCandidate(11_000, 40, 'network')];
   expect(listAcceptedTimestamps(1000, candidates)).toEqual([0, 11_000]);
 });
+
+test.each(['gps', 'fused', 'network'])(
+  'drops a cell tower fix after a recent %s fix',
+  (provider) => {
+    const candidates = [createCandidate(0, 10, provider), createCandidate(20_000, 2000, 'network')];
+    expect(listAcceptedTimestamps(1000, candidates)).toEqual([0]);
+  },
+);
+
+test('accepts a cell tower fix when the GNSS fix is 10 minutes old', () => {
+  const candidates = [createCandidate(0, 5, 'gps'), createCandidate(600_000, 2000, 'network')];
+  expect(listAcceptedTimestamps(1000, candidates)).toEqual([0, 600_000]);
+});
+
+test('accepts a much less accurate iOS fix', () => {
+  const candidates = [createCandidate(0, 5), createCandidate(1000, 65)];
+  expect(listAcceptedTimestamps(1000, candidates)).toEqual([0, 1000]);
+});

@@ -11,6 +11,9 @@ const INTERVAL_TOLERANCE_MS = 500;
 /** A fix that reduces `accuracyM` to less than this fraction is accepted before the interval ends. */
 const EARLY_ACCURACY_RATIO = 0.5;
 
+/** How fast the error of an accepted fix is assumed to grow: the speed of a runner. */
+const ERROR_GROWTH_MPS = 5;
+
 interface ProviderFix {
   readonly fix: LocationFix;
   /** The Android provider. Undefined on iOS. */
@@ -28,6 +31,11 @@ function shouldReplaceFix(previous: ProviderFix, next: ProviderFix, intervalMs: 
   }
   if (next.fix.accuracyM < previous.fix.accuracyM * EARLY_ACCURACY_RATIO) {
     return true;
+  }
+  const previousErrorM = previous.fix.accuracyM + (ERROR_GROWTH_MPS * elapsedMs) / 1000;
+  // iOS selects among its sources itself.
+  if (next.provider !== undefined && next.fix.accuracyM > previousErrorM) {
+    return false;
   }
   return previous.provider === GNSS_PROVIDER
     ? elapsedMs >= intervalMs + GNSS_TIMEOUT_MS
