@@ -1,5 +1,7 @@
 import { createLayoutDirection } from './createLayoutDirection';
 
+jest.useFakeTimers();
+
 test.each([true, false])('sets allowRTL and forceRTL to %s before it restarts', (isRightToLeft) => {
   const calls = [];
   const i18nManager = {
@@ -8,5 +10,14 @@ test.each([true, false])('sets allowRTL and forceRTL to %s before it restarts', 
   };
   const layoutDirection = createLayoutDirection(i18nManager, () => calls.push(['restart']));
   layoutDirection.restartWithDirection(isRightToLeft);
+  jest.runAllTimers();
   expect(calls).toEqual([['allowRTL', isRightToLeft], ['forceRTL', isRightToLeft], ['restart']]);
+});
+
+test('delays the restart, so that Android can write the direction', () => {
+  const restartApp = jest.fn();
+  const i18nManager = { allowRTL: jest.fn(), forceRTL: jest.fn() };
+  createLayoutDirection(i18nManager, restartApp).restartWithDirection(true);
+  jest.advanceTimersByTime(200);
+  expect(restartApp).not.toHaveBeenCalled();
 });

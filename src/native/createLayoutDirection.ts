@@ -2,6 +2,9 @@ import type { I18nManager } from 'react-native';
 
 import type { LayoutDirection } from '../services/LayoutDirection';
 
+/** Android writes the direction to disk asynchronously, and the restart kills the process. */
+const RESTART_DELAY_MS = 300;
+
 export function createLayoutDirection(
   i18nManager: Pick<typeof I18nManager, 'allowRTL' | 'forceRTL' | 'isRTL'>,
   restartApp: () => void,
@@ -13,7 +16,7 @@ export function createLayoutDirection(
       // `forceRTL(false)` alone keeps the layout right-to-left on a phone that is set to Arabic.
       i18nManager.allowRTL(isRightToLeft);
       i18nManager.forceRTL(isRightToLeft);
-      restartApp();
+      setTimeout(restartApp, RESTART_DELAY_MS);
     },
   };
 }
