@@ -6,8 +6,8 @@ import { simplifyPolyline } from './simplifyPolyline';
 /** One polyline of [x, y] per part between gaps, centred in the unit square. y points south. */
 export type Thumbnail = [number, number][][];
 
-/** Several samples per pixel of a thumbnail's line. */
-const MAXIMUM_SAMPLE_COUNT = 1000;
+/** About one sample per dp of a thumbnail's line. The app parses every thumbnail at its start. */
+const MAXIMUM_SAMPLE_COUNT = 200;
 const RELATIVE_TOLERANCE = 0.01;
 /** Keeps a few steps from filling the square. */
 const MINIMUM_EXTENT_M = 10;
