@@ -41,10 +41,10 @@ import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLin
 import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
-import { WatchScreen } from '../features/watch/WatchScreen';
 import { TrackDetailScreen } from '../features/track/history/TrackDetailScreen';
 import { ResumePrompt } from '../features/track/ResumePrompt';
 import { TrackScreen } from '../features/track/TrackScreen';
+import { WatchScreen } from '../features/watch/WatchScreen';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
 import type { StackRoutes, TabRoutes } from '../ui/navigation/routes';
@@ -63,16 +63,17 @@ function TabNavigator(): ReactElement {
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tabs.Screen name="Compass" component={CompassScreen} />
-        <Tabs.Screen name="Targets" component={TargetsScreen} />
+        <Tabs.Screen name="Targets" getComponent={() => TargetsScreen} />
         <Tabs.Screen name="Track" getComponent={() => TrackScreen} />
         <Tabs.Screen name="Sky" getComponent={() => SkyScreen} />
-        <Tabs.Screen name="Tools" component={ToolsScreen} />
+        <Tabs.Screen name="Tools" getComponent={() => ToolsScreen} />
       </Tabs.Navigator>
       <ResumePrompt />
     </>
   );
 }
 
+/** With `getComponent`, Metro evaluates a screen's modules when it first opens. */
 export function RootNavigator(): ReactElement {
   const { services, store } = useRuntime();
   const { colors, dark } = useAppTheme();
@@ -92,46 +93,47 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={TabNavigator} />
 
-            <Stack.Screen name="Calibration" component={CalibrationScreen} />
-            <Stack.Screen name="Navigate" component={NavigateScreen} />
+            <Stack.Screen name="Calibration" getComponent={() => CalibrationScreen} />
+            <Stack.Screen name="Navigate" getComponent={() => NavigateScreen} />
 
-            <Stack.Screen name="AddTarget" component={AddTargetScreen} />
-            <Stack.Screen name="Collections" component={CollectionsScreen} />
-            <Stack.Screen name="EditTarget" component={EditTargetScreen} />
-            <Stack.Screen name="ImportTargets" component={ImportTargetsScreen} />
-            <Stack.Screen name="TargetDetail" component={TargetDetailScreen} />
-            <Stack.Screen name="TargetMap" component={TargetMapScreen} />
+            <Stack.Screen name="AddTarget" getComponent={() => AddTargetScreen} />
+            <Stack.Screen name="Collections" getComponent={() => CollectionsScreen} />
+            <Stack.Screen name="EditTarget" getComponent={() => EditTargetScreen} />
+            <Stack.Screen name="ImportTargets" getComponent={() => ImportTargetsScreen} />
+            <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
+            <Stack.Screen name="TargetDetail" getComponent={() => TargetDetailScreen} />
+            <Stack.Screen name="TargetMap" getComponent={() => TargetMapScreen} />
 
-            <Stack.Screen name="Satellites" getComponent={() => SatellitesScreen} />
-            <Stack.Screen name="SkySearch" getComponent={() => SkySearchScreen} />
             <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailScreen} />
 
-            <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
-            <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
-            <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />
             <Stack.Screen name="CameraOverlay" getComponent={() => CameraOverlayScreen} />
+            <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />
+            <Stack.Screen name="Satellites" getComponent={() => SatellitesScreen} />
+            <Stack.Screen name="SkyMap" getComponent={() => SkyMapScreen} />
+            <Stack.Screen name="SkyObject" getComponent={() => SkyObjectScreen} />
+            <Stack.Screen name="SkySearch" getComponent={() => SkySearchScreen} />
 
             <Stack.Screen name="Link" getComponent={() => LinkScreen} />
             <Stack.Screen name="ScanInvitation" getComponent={() => ScanInvitationScreen} />
 
-            <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
-            <Stack.Screen name="Measure" component={MeasureScreen} />
-            <Stack.Screen name="MeasurementDetail" component={MeasurementDetailScreen} />
-            <Stack.Screen name="MeasurementHistory" component={MeasurementHistoryScreen} />
-            <Stack.Screen name="RulerCalibration" component={RulerCalibrationScreen} />
+            <Stack.Screen name="Measure" getComponent={() => MeasureScreen} />
+            <Stack.Screen name="MeasurementDetail" getComponent={() => MeasurementDetailScreen} />
+            <Stack.Screen name="MeasurementHistory" getComponent={() => MeasurementHistoryScreen} />
+            <Stack.Screen name="RulerCalibration" getComponent={() => RulerCalibrationScreen} />
 
-            <Stack.Screen name="PrecisePosition" component={PrecisePositionScreen} />
-            <Stack.Screen name="Corrections" component={CorrectionsScreen} />
-            <Stack.Screen name="ExternalReceiver" component={ExternalReceiverScreen} />
-            <Stack.Screen name="AveragePoint" component={AveragePointScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="SaveBackup" getComponent={() => SaveBackupScreen} />
+            <Stack.Screen name="AveragePoint" getComponent={() => AveragePointScreen} />
+            <Stack.Screen name="Corrections" getComponent={() => CorrectionsScreen} />
+            <Stack.Screen name="ExternalReceiver" getComponent={() => ExternalReceiverScreen} />
+            <Stack.Screen name="PrecisePosition" getComponent={() => PrecisePositionScreen} />
+
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
-            <Stack.Screen name="Watch" component={WatchScreen} />
+            <Stack.Screen name="SaveBackup" getComponent={() => SaveBackupScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Watch" getComponent={() => WatchScreen} />
           </>
         ) : (
-          <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+          <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
         <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
       </Stack.Navigator>
