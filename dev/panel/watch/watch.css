@@ -91,6 +91,11 @@
   --reading: var(--on-primary);
   color: var(--on-primary);
 
+  .watch-name,
+  .watch-caption {
+    width: 50%;
+  }
+
   circle {
     fill: var(--primary);
   }

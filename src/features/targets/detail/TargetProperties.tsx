@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import { type Target, updateTarget } from '../../../store/targets';
@@ -13,11 +13,15 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useWatchToggle } from '../useWatchToggle';
 
+/** In a narrower window, a row of two chips leaves no room for the title. */
+const MINIMUM_CHIP_ROW_WINDOW_WIDTH = 385;
+
 export function TargetProperties({ target }: { readonly target: Target }): ReactElement {
   const { feedback, services, store } = useRuntime();
   const { t } = useLocalization();
   const { coordinateFormat } = useSettings();
   const toggleWatch = useWatchToggle();
+  const isNarrow = useWindowDimensions().width < MINIMUM_CHIP_ROW_WINDOW_WIDTH;
 
   function copyCoordinates(): void {
     services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
@@ -60,7 +64,7 @@ export function TargetProperties({ target }: { readonly target: Target }): React
         title={t('targets.detail.showOn')}
         stacksTrailing
         trailing={
-          <View style={styles.chips}>
+          <View style={isNarrow ? styles.chipColumn : styles.chipRow}>
             <Chip
               label={t('common.tabs.compass')}
               tone="neutral"
@@ -84,5 +88,6 @@ export function TargetProperties({ target }: { readonly target: Target }): React
 
 const styles = StyleSheet.create({
   copyButton: { marginHorizontal: -12 },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  chipColumn: { alignItems: 'flex-start', gap: 12, paddingVertical: 10 },
+  chipRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
 });
