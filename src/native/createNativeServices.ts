@@ -82,6 +82,7 @@ import { nativeRawGnss } from './specs/NativeRawGnssAndroid';
 import { nativeTagEmulation } from './specs/NativeTagEmulationAndroid';
 import { nativeTcpSockets } from './specs/NativeTcpSockets';
 import { nativeTicker } from './specs/NativeTicker';
+import { nativeVibrator } from './specs/NativeVibratorAndroid';
 import { nativeWearDataLayer } from './specs/NativeWearDataLayerAndroid';
 import { nativeWifi } from './specs/NativeWifi';
 import { createAppleWatchTransport } from './watch/createAppleWatchTransport';
@@ -131,7 +132,13 @@ export function createNativeServices(): Services {
     }),
     fileStorage,
     geocoder: geocoderUrl === null ? null : createHttpGeocoder(geocoderUrl),
-    haptics: createHaptics({ hapticFeedback, vibration: Vibration, appLifecycle, platform }),
+    haptics: createHaptics({
+      androidVibrator: nativeVibrator,
+      hapticFeedback,
+      vibration: Vibration,
+      appLifecycle,
+      platform,
+    }),
     imageDecoder: createImageDecoder((path) => Images.loadFromFileAsync(path), dataDirectory),
     incomingLinks: createIncomingLinks(Linking),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
