@@ -61,12 +61,13 @@
         <!-- Measure installs ARCore on first use; phones without it can still install the app. -->
         <meta-data android:name="com.google.ar.core" android:value="optional" />
 
+        <!-- "nosensor" is the natural orientation, which the sensor axes follow. Large displays ignore "portrait". -->
         <activity
             android:name=".MainActivity"
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
-            android:screenOrientation="portrait"
+            android:screenOrientation="nosensor"
             android:windowSoftInputMode="adjustResize">
             <intent-filter>
                 <action android:name="android.intent.action.MAIN" />
