@@ -12,11 +12,13 @@ import { RADII } from '../../ui/theme/metrics';
 
 interface ToolTileProps extends PropsWithChildren {
   readonly tool: 'link' | 'measure' | 'camera' | 'gnss';
+  /** Replaces the description while the tool runs in the background. */
+  readonly status?: string;
   readonly onPress: () => void;
 }
 
 /** `children` is the tool's illustration. */
-export function ToolTile({ tool, onPress, children }: ToolTileProps): ReactElement {
+export function ToolTile({ tool, status, onPress, children }: ToolTileProps): ReactElement {
   const { t } = useLocalization();
   const theme = useAppTheme();
   const flexBasis = useIsLargeText() ? '100%' : '40%';
@@ -31,8 +33,8 @@ export function ToolTile({ tool, onPress, children }: ToolTileProps): ReactEleme
         </Svg>
       </View>
       <AppText variant="titleMedium">{t(`tools.${tool}.title`)}</AppText>
-      <AppText variant="bodyMedium" color="onSurfaceVariant">
-        {t(`tools.${tool}.description`)}
+      <AppText variant="bodyMedium" color={status ? 'primary' : 'onSurfaceVariant'}>
+        {status ?? t(`tools.${tool}.description`)}
       </AppText>
     </Touchable>
   );

@@ -5,6 +5,8 @@ import { IconTile } from '../../ui/components/IconTile';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
@@ -19,12 +21,17 @@ import { ToolTile } from './ToolTile';
 export function ToolsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
+  const isSharingPosition = useObservable(useRuntime().link.group) !== null;
   return (
     <Screen>
       <TabHeader title={t('tools.title')} />
       <ScreenContent>
         <View style={styles.grid}>
-          <ToolTile tool="link" onPress={() => navigation.navigate('Link')}>
+          <ToolTile
+            tool="link"
+            status={isSharingPosition ? t('tools.link.active') : undefined}
+            onPress={() => navigation.navigate('Link')}
+          >
             <LinkIllustration />
           </ToolTile>
           <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>

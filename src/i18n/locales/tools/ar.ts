@@ -6,6 +6,7 @@ export const ar: Translation<typeof en> = {
   link: {
     title: 'جلسة ربط',
     description: 'اعثر على أصدقائك دون بيانات الجوال',
+    active: 'مجموعتك ترى موقعك الآن',
   },
   measure: {
     title: 'القياس',

@@ -3,6 +3,7 @@ export const en = {
   link: {
     title: 'Link session',
     description: 'Find friends without mobile data',
+    active: 'Your group can see where you are',
   },
   measure: {
     title: 'Measure',

@@ -6,6 +6,7 @@ export const es: Translation<typeof en> = {
   link: {
     title: 'Sesión de grupo',
     description: 'Encuentra a tus amigos sin datos móviles',
+    active: 'Tu grupo puede ver dónde estás',
   },
   measure: {
     title: 'Medir',

@@ -6,6 +6,7 @@ export const fr: Translation<typeof en> = {
   link: {
     title: 'Session de groupe',
     description: 'Retrouvez vos amis sans données mobiles',
+    active: 'Votre groupe voit où vous êtes',
   },
   measure: {
     title: 'Mesurer',
