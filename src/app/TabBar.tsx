@@ -2,9 +2,13 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useTrackPhase } from '../features/track/useTrackPhase';
 import { AppText } from '../ui/components/AppText';
 import { Icon } from '../ui/components/Icon';
 import { useLocalization } from '../ui/hooks/useLocalization';
+import { useObservable } from '../ui/hooks/useObservable';
+import { useRuntime } from '../ui/hooks/useRuntime';
+import { ActivityDot, type TabActivity } from '../ui/navigation/ActivityDot';
 import type { TabRoutes } from '../ui/navigation/routes';
 import { useAppTheme } from '../ui/theme/AppTheme';
 import { TAB_BAR_HEIGHT } from '../ui/theme/metrics';
@@ -21,9 +25,35 @@ const TABS = {
   Tools: { labelKey: 'tools', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
 } as const;
 
+function useTrackActivity(): TabActivity | undefined {
+  const { t } = useLocalization();
+  const phase = useTrackPhase();
+  switch (phase) {
+    case 'recording':
+    case 'returning':
+      return { label: t(`track.notification.${phase}.title`), color: 'primary' };
+    case 'paused':
+    case 'interrupted':
+      return { label: t(`track.phases.${phase}`), color: 'warning' };
+    case 'inactive':
+    case 'opening':
+      return undefined;
+  }
+}
+
+function useLinkActivity(): TabActivity | undefined {
+  const { t } = useLocalization();
+  const group = useObservable(useRuntime().link.group);
+  return group === null ? undefined : { label: t('tools.link.active'), color: 'primary' };
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { colors } = useAppTheme();
   const { t } = useLocalization();
+  const activitiesByRoute: Record<string, TabActivity | undefined> = {
+    Track: useTrackActivity(),
+    Tools: useLinkActivity(),
+  };
   return (
     <View
       role="tablist"
@@ -32,10 +62,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {state.routes.map((route, index) => {
         const { labelKey, icon, selectedIcon } = TABS[route.name as keyof TabRoutes];
         const isSelected = index === state.index;
+        const label = t(`common.tabs.${labelKey}`);
+        const activity = activitiesByRoute[route.name];
         return (
           <Pressable
             key={route.key}
             role="tab"
+            aria-label={activity && `${label}, ${activity.label}`}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
@@ -48,6 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
                 name={isSelected ? selectedIcon : icon}
                 color={isSelected ? 'primary' : 'onSurfaceVariant'}
               />
+              {activity && <ActivityDot color={activity.color} />}
             </View>
             <AppText
               variant="labelMedium"
@@ -56,7 +90,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               numberOfLines={1}
               maxFontSizeMultiplier={1.2}
             >
-              {t(`common.tabs.${labelKey}`)}
+              {label}
             </AppText>
           </Pressable>
         );
