@@ -27,11 +27,7 @@ export function ToolsScreen(): ReactElement {
       <TabHeader title={t('tools.title')} />
       <ScreenContent>
         <View style={styles.grid}>
-          <ToolTile
-            tool="link"
-            status={isSharingPosition ? t('tools.link.active') : undefined}
-            onPress={() => navigation.navigate('Link')}
-          >
+          <ToolTile tool="link" onPress={() => navigation.navigate('Link')}>
             <LinkIllustration />
           </ToolTile>
           <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>
