@@ -12,7 +12,7 @@ import { SinglePointSolver } from './single-point/SinglePointSolver';
 
 /**
  * Turns ephemerides and the epochs of one rover, in time order, into positions. They are `float` or
- * `fixed` while it has a base position and recent base epochs, and `single` otherwise.
+ * `fixed` while it has the position and recent epochs of a base in range, and `single` otherwise.
  */
 export class PositioningEngine {
   private readonly ephemerides = new EphemerisStore();
@@ -20,6 +20,7 @@ export class PositioningEngine {
   private readonly rtkSolver = new RtkSolver();
   private baseStation = new BaseStation();
   private ionosphere = DEFAULT_IONOSPHERE_PARAMETERS;
+  private roverPositionEcefM: Vector3 | null = null;
 
   /** Returns true when `ephemeris` is new, so that a cache needs an update. */
   addEphemeris(ephemeris: Ephemeris): boolean {
@@ -50,11 +51,23 @@ export class PositioningEngine {
   }
 
   processRoverEpoch(epoch: ObservationEpoch): SolutionResult {
+    const result = this.solveEpoch(epoch);
+    if (result.solution === null) {
+      return result;
+    }
+    this.roverPositionEcefM = result.solution.positionEcefM;
+    // The first solution uses any base, because the baseline is unknown until then.
+    return this.baseStation.isOutOfRange(this.roverPositionEcefM)
+      ? { solution: { ...result.solution, fixType: 'single' } }
+      : result;
+  }
+
+  private solveEpoch(epoch: ObservationEpoch): SolutionResult {
     const { ephemerides, ionosphere } = this;
     const pairedEpoch = this.baseStation.pairEpoch(epoch, ephemerides, ionosphere);
     const solvePseudoranges = (codeEpoch: ObservationEpoch): SolutionResult =>
       this.singlePointSolver.solveEpoch(codeEpoch, ephemerides, ionosphere);
-    if (pairedEpoch === null) {
+    if (pairedEpoch === null || this.baseStation.isOutOfRange(this.roverPositionEcefM)) {
       this.rtkSolver.resetFilter();
       return solvePseudoranges(epoch);
     }

@@ -22,6 +22,9 @@ export interface PairedEpoch {
 
 const POSITION_TOLERANCE_M = 0.001;
 
+/** The usual range of differential GNSS. Beyond it, base and rover have different range errors. */
+const MAXIMUM_BASELINE_M = 300_000;
+
 /** The position and recent epochs of the reference receiver. */
 export class BaseStation {
   private site: ReceiverSite | null = null;
@@ -36,6 +39,15 @@ export class BaseStation {
       this.epochs = new BaseEpochQueue();
     }
     this.site = createReceiverSite(positionEcefM);
+  }
+
+  /** False while either position is unknown. */
+  isOutOfRange(roverPositionEcefM: Vector3 | null): boolean {
+    return (
+      this.site !== null &&
+      roverPositionEcefM !== null &&
+      computeNorm(subtractVectors(roverPositionEcefM, this.site.positionEcefM)) > MAXIMUM_BASELINE_M
+    );
   }
 
   addEpoch(epoch: ObservationEpoch): void {

@@ -173,3 +173,8 @@ describe('corrections', () => {
     expect(engine.processRoverEpoch(ROVER[3]).solution.fixType).toBe('single');
   });
 });
+
+test('stays single with a base 1,000 km away', () => {
+  const distantBase = simulateEpochs({ seed: 5, startEnuM: { x: 1_000_000, y: 0, z: -78_700 } });
+  expect(listFixTypes(solveEpochs(ROVER, distantBase))).toEqual(['single']);
+});
