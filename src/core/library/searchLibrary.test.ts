@@ -45,6 +45,15 @@ test.each([
 });
 
 test.each([
+  ['eiffel tower paris', ['Eiffel Tower']],
+  ['Paris, tour Eiffel', ['Eiffel Tower']],
+  ['the statue of liberty, New York', ['Statue of Liberty']],
+  ['eiffel tower london', []],
+])('narrows %s by its city', (query, expected) => {
+  expect(listNames(query)).toEqual(expected);
+});
+
+test.each([
   ['en', 'Cairo', 'Egypt'],
   ['ar', 'القاهرة', 'مصر'],
   ['fr', 'Le Caire', 'Égypte'],

@@ -1,3 +1,4 @@
+import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
 import { selectNearest } from '../geodesy/selectNearest';
 import type { Language } from '../locale/Language';
@@ -25,6 +26,10 @@ export interface LibrarySearchResult {
 
 const LEADING_ARTICLE = /^(the|l|le|la|les|el|los|las) /;
 
+/** A place within this distance of a city's centre counts as being in that city. */
+const CITY_RADIUS_M = 30_000;
+const MAXIMUM_CITY_WORD_COUNT = 3;
+
 function includesEveryPattern(searchKey: string, patterns: readonly string[]): boolean {
   return patterns.every((pattern) => searchKey.includes(pattern));
 }
@@ -34,12 +39,50 @@ function createAreaSearchKey(entry: LibraryEntry, language: Language): string {
   return createSearchKey([normalizeSearchText(`${regionName ?? ''} ${countryName ?? ''}`)]);
 }
 
+/** The entries that match `nameWords` and are in a city whose complete name is `cityWords`. */
+function filterByCity(
+  entries: readonly LibraryEntry[],
+  nameWords: readonly string[],
+  cityWords: readonly string[],
+): LibraryEntry[] {
+  const cityPattern = createExactPattern(cityWords.join(' '));
+  const cities = getLibraryEntries().filter(
+    (entry) => entry.category === 'city' && entry.searchKey.includes(cityPattern),
+  );
+  if (cities.length === 0) {
+    return [];
+  }
+  const namePatterns = nameWords.map(createPrefixPattern);
+  return entries.filter(
+    (entry) =>
+      includesEveryPattern(entry.searchKey, namePatterns) &&
+      cities.some((city) => computeSphericalDistanceM(city, entry) <= CITY_RADIUS_M),
+  );
+}
+
+/** Reads up to `MAXIMUM_CITY_WORD_COUNT` words at either end of `words` as the name of a city. */
+function filterByNameAndCity(
+  entries: readonly LibraryEntry[],
+  words: readonly string[],
+): LibraryEntry[] {
+  const matches: LibraryEntry[] = [];
+  const maximumWordCount = Math.min(MAXIMUM_CITY_WORD_COUNT, words.length - 1);
+  for (let wordCount = 1; wordCount <= maximumWordCount; wordCount++) {
+    matches.push(
+      ...filterByCity(entries, words.slice(0, -wordCount), words.slice(-wordCount)),
+      ...filterByCity(entries, words.slice(wordCount), words.slice(0, wordCount)),
+    );
+  }
+  return [...new Set(matches)];
+}
+
 function filterByQuery(
   entries: readonly LibraryEntry[],
   normalizedQuery: string,
   language: Language,
 ): readonly LibraryEntry[] {
-  const [firstPattern, ...otherPatterns] = normalizedQuery.split(' ').map(createPrefixPattern);
+  const words = normalizedQuery.split(' ');
+  const [firstPattern, ...otherPatterns] = words.map(createPrefixPattern);
   const candidates = entries.filter((entry) => entry.searchKey.includes(firstPattern));
   const nameMatches = candidates.filter((entry) =>
     includesEveryPattern(entry.searchKey, otherPatterns),
@@ -50,10 +93,11 @@ function filterByQuery(
   const areaMatches = candidates.filter((entry) =>
     includesEveryPattern(entry.searchKey + createAreaSearchKey(entry, language), otherPatterns),
   );
-  if (areaMatches.length === 0 && LEADING_ARTICLE.test(normalizedQuery)) {
+  const matches = areaMatches.length > 0 ? areaMatches : filterByNameAndCity(entries, words);
+  if (matches.length === 0 && LEADING_ARTICLE.test(normalizedQuery)) {
     return filterByQuery(entries, normalizedQuery.replace(LEADING_ARTICLE, ''), language);
   }
-  return areaMatches;
+  return matches;
 }
 
 function selectPlaces(
@@ -68,8 +112,9 @@ function selectPlaces(
 
 /**
  * Finds the places in whose names, in any language, each word of `query` starts a word. If there is
- * none, words after the first may also match the region or country, as in "London, Canada", and
- * then a leading article is ignored, as in "the Louvre". Complete names come before partial matches.
+ * none, words after the first may also match the region or country, as in "London, Canada"; then
+ * the query may start or end with a city, as in "Eiffel Tower, Paris"; and then a leading article is
+ * ignored, as in "the Louvre". Complete names come before partial matches.
  * A query without words matches every place.
  */
 export function searchLibrary(search: LibrarySearch): LibrarySearchResult {
