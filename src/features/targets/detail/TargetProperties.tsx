@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
 import { type Target, updateTarget } from '../../../store/targets';
 import { Chip } from '../../../ui/components/Chip';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -18,10 +19,11 @@ const MINIMUM_CHIP_ROW_WINDOW_WIDTH = 385;
 
 export function TargetProperties({ target }: { readonly target: Target }): ReactElement {
   const { feedback, services, store } = useRuntime();
-  const { t } = useLocalization();
+  const { t, formatter } = useLocalization();
   const { coordinateFormat } = useSettings();
   const toggleWatch = useWatchToggle();
   const isNarrow = useWindowDimensions().width < MINIMUM_CHIP_ROW_WINDOW_WIDTH;
+  const { accuracyM, alt, fixType } = target;
 
   function copyCoordinates(): void {
     services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
@@ -52,6 +54,25 @@ export function TargetProperties({ target }: { readonly target: Target }): React
           </View>
         }
       />
+      {accuracyM !== null && (
+        <ListRow
+          accessible
+          icon="bullseye"
+          title={t('gnss.accuracy')}
+          subtitle={fixType ? t('gnss.fix.label', { name: t(`gnss.fix.${fixType}`) }) : undefined}
+          value={formatPreciseAccuracy(accuracyM, formatter).text}
+        />
+      )}
+      {alt !== null && (
+        <ListRow
+          accessible
+          icon="image-filter-hdr"
+          title={t('compass.readings.altitude')}
+          value={
+            formatter.formatLength(alt, { fractionDigitCount: fixType === 'fixed' ? 2 : 0 }).text
+          }
+        />
+      )}
       {target.note !== '' && (
         <ListRow
           icon="note-text-outline"
