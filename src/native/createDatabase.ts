@@ -1,5 +1,6 @@
 import type { DB, Scalar, SQLBatchTuple } from '@op-engineering/op-sqlite';
 
+import { createOperationQueue } from '../core/state/createOperationQueue';
 import type { Database, SqlStatement, SqlValue } from '../services/Database';
 import type { FileStorage } from '../services/FileStorage';
 import type { DataDirectory } from './createDataDirectory';
@@ -33,7 +34,8 @@ export function createDatabase(
   fileStorage: Pick<FileStorage, 'deletePath' | 'getByteCount' | 'moveFile'>,
 ): Database {
   let connection: Connection | null = null;
-  let lastOperation: Promise<unknown> = Promise.resolve();
+  // op-sqlite defers `executeBatch` but not `execute`, so it does not keep call order itself.
+  const enqueueOperation = createOperationQueue();
 
   async function getConnection(): Promise<Connection> {
     await dataDirectory.ensureCreated();
@@ -47,14 +49,6 @@ export function createDatabase(
   function closeConnection(): void {
     connection?.close();
     connection = null;
-  }
-
-  /** op-sqlite defers `executeBatch` but not `execute`, so it does not keep call order itself. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    // The caller receives the rejection through `result`; later operations still run.
-    lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   return {

@@ -3,19 +3,20 @@ import { strFromU8, strToU8 } from 'fflate';
 import type { Ephemeris } from '../../core/gnss/ephemeris/Ephemeris';
 import type { GpsTime } from '../../core/gnss/model/GpsTime';
 import type { PositioningEngine } from '../../core/gnss/PositioningEngine';
+import { createOperationQueue } from '../../core/state/createOperationQueue';
 import type { FileStorage } from '../../services/FileStorage';
 
 const CACHE_PATH = 'gnss/ephemerides.json';
 
 /** Keeps ephemerides between sessions. Its operations run in call order. */
 export class EphemerisCache {
-  private lastOperation: Promise<void> = Promise.resolve();
+  private readonly enqueueOperation = createOperationQueue();
 
   constructor(private readonly fileStorage: FileStorage) {}
 
   /** The engine itself ignores expired records. */
   loadEphemerides(engine: PositioningEngine): void {
-    this.enqueueOperation(async () => {
+    this.enqueueCacheAccess(async () => {
       const bytes = await this.fileStorage.readBytes(CACHE_PATH);
       const ephemerides: Ephemeris[] = JSON.parse(strFromU8(bytes));
       ephemerides.forEach((ephemeris) => engine.addEphemeris(ephemeris));
@@ -23,7 +24,7 @@ export class EphemerisCache {
   }
 
   saveEphemerides(engine: PositioningEngine, time: GpsTime): void {
-    this.enqueueOperation(() =>
+    this.enqueueCacheAccess(() =>
       this.fileStorage.writeBytes(
         CACHE_PATH,
         strToU8(JSON.stringify(engine.listEphemerides(time))),
@@ -31,13 +32,12 @@ export class EphemerisCache {
     );
   }
 
-  async deleteCache(): Promise<void> {
-    await this.lastOperation;
-    await this.fileStorage.deletePath(CACHE_PATH);
+  deleteCache(): Promise<void> {
+    return this.enqueueOperation(() => this.fileStorage.deletePath(CACHE_PATH));
   }
 
-  private enqueueOperation(operation: () => Promise<void>): void {
+  private enqueueCacheAccess(operation: () => Promise<void>): void {
     // A missing, truncated or unwritable file is a cache miss: the satellites repeat their data.
-    this.lastOperation = this.lastOperation.then(operation).catch(() => undefined);
+    this.enqueueOperation(operation).catch(() => undefined);
   }
 }

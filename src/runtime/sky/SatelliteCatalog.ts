@@ -12,6 +12,7 @@ import {
 } from '../../core/astronomy/satellites/formats/parseElementFile';
 import { mergeSatellites } from '../../core/astronomy/satellites/mergeSatellites';
 import type { Satellite } from '../../core/astronomy/satellites/Satellite';
+import { createOperationQueue } from '../../core/state/createOperationQueue';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../core/units/time';
 import { TEMPORARY_DIRECTORY } from '../../services/FileStorage';
@@ -61,7 +62,8 @@ export class SatelliteCatalog {
   });
   /** Featured satellites first. Null until the first subscription has loaded it; never empty. */
   readonly satellites: Observable<readonly Satellite[] | null> = this.mutableSatellites;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  /** Serializes access to the stored file. */
+  private readonly enqueueOperation = createOperationQueue();
 
   constructor(private readonly runtime: Pick<BaseRuntime, 'services' | 'store'>) {}
 
@@ -149,13 +151,6 @@ export class SatelliteCatalog {
       // The file is missing or damaged. The screens show the age of what replaces it.
       return listBundledSatellites();
     }
-  }
-
-  /** Runs the operations on the stored file one at a time, in call order. */
-  private enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 }
 
