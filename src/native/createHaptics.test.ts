@@ -1,14 +1,17 @@
 import { createHaptics } from './createHaptics';
 
 test.each([
-  ['android', 'foreground', 'pulse', ['haptics']],
-  ['android', 'background', 'pulse', ['haptics']],
+  ['android', 'foreground', 'tick', ['haptics']],
+  ['android', 'foreground', 'pulse', ['waveform']],
+  ['android', 'background', 'pulse', ['waveform']],
   ['ios', 'foreground', 'pulse', ['haptics']],
   ['ios', 'background', 'pulse', ['vibration']],
   ['ios', 'background', 'tick', []],
 ])('in the %s %s plays a %s through %j', (platform, appState, pattern, expected) => {
   const usedOutputs = [];
+  const androidVibrator = { playWaveform: () => usedOutputs.push('waveform') };
   const haptics = createHaptics({
+    androidVibrator: platform === 'android' ? androidVibrator : null,
     hapticFeedback: { triggerPattern: () => usedOutputs.push('haptics') },
     vibration: { vibrate: () => usedOutputs.push('vibration') },
     appLifecycle: { isForeground: () => appState === 'foreground' },
@@ -16,4 +19,10 @@ test.each([
   });
   haptics.playPattern(pattern);
   expect(usedOutputs).toEqual(expected);
+});
+
+test('converts a double pulse to alternating off and on durations', () => {
+  const androidVibrator = { playWaveform: jest.fn() };
+  createHaptics({ androidVibrator, platform: 'android' }).playPattern('doublePulse');
+  expect(androidVibrator.playWaveform).toHaveBeenCalledWith([0, 80, 100, 80]);
 });

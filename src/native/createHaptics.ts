@@ -4,6 +4,7 @@ import type * as HapticFeedback from 'react-native-haptic-feedback';
 import type { AppLifecycle } from '../services/AppLifecycle';
 import type { HapticPattern, Haptics } from '../services/Haptics';
 import type { PhonePlatform } from './PhonePlatform';
+import type { Spec } from './specs/NativeVibratorAndroid';
 
 function createPulse(startMs: number, durationMs: number): HapticFeedback.HapticEvent {
   return { type: 'continuous', time: startMs, duration: durationMs, intensity: 1, sharpness: 0.5 };
@@ -23,7 +24,20 @@ const IOS_VIBRATION_DELAYS_MS: Record<Exclude<HapticPattern, 'tick'>, number[]> 
   longPulse: [0, 400, 400],
 };
 
+/** Converts `events` to the alternating off and on durations of an Android waveform. */
+function listWaveformDurationsMs(events: HapticFeedback.HapticEvent[]): number[] {
+  const durationsMs: number[] = [];
+  let previousEndMs = 0;
+  for (const { time, duration = 0 } of events) {
+    durationsMs.push(time - previousEndMs, duration);
+    previousEndMs = time + duration;
+  }
+  return durationsMs;
+}
+
 interface HapticsDependencies {
+  /** Absent on iOS. */
+  readonly androidVibrator?: Spec | null;
   readonly hapticFeedback: Pick<typeof HapticFeedback, 'triggerPattern'>;
   readonly vibration: Pick<typeof Vibration, 'vibrate'>;
   readonly appLifecycle: AppLifecycle;
@@ -31,6 +45,7 @@ interface HapticsDependencies {
 }
 
 export function createHaptics({
+  androidVibrator,
   hapticFeedback,
   vibration,
   appLifecycle,
@@ -38,6 +53,11 @@ export function createHaptics({
 }: HapticsDependencies): Haptics {
   return {
     playPattern: (pattern) => {
+      // The library vibrates as touch feedback, which Android's settings and Battery Saver suppress.
+      if (androidVibrator && pattern !== 'tick') {
+        androidVibrator.playWaveform(listWaveformDurationsMs(HAPTIC_EVENTS[pattern]));
+        return;
+      }
       const isCoreHapticsSuspended = platform === 'ios' && !appLifecycle.isForeground();
       if (!isCoreHapticsSuspended) {
         // The app has its own haptics setting, so guidance continues with the ringer silenced.
