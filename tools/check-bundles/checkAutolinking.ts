@@ -13,11 +13,14 @@ interface AutolinkingConfiguration {
   readonly dependencies: Partial<Record<string, { platforms: PlatformConfigurations }>>;
 }
 
-/** The platforms for which an installed package ships a native project. */
+/** react-native.config.js excludes these from the Android build. */
+const IOS_ONLY_LIBRARY_NAMES = ['react-native-image-picker', 'react-native-watch-connectivity'];
+
+/** The platforms for which the app needs an installed package's native project. */
 function listNativePlatforms(packageName: string): PhonePlatform[] {
   const fileNames = readdirSync(join('node_modules', packageName));
   const platforms: PhonePlatform[] = [];
-  if (fileNames.includes('android')) {
+  if (fileNames.includes('android') && !IOS_ONLY_LIBRARY_NAMES.includes(packageName)) {
     platforms.push('android');
   }
   if (fileNames.some((fileName) => fileName.endsWith('.podspec'))) {
@@ -43,6 +46,11 @@ export function checkAutolinking(): string {
         .filter((platform) => !configuration.dependencies[name]?.platforms[platform])
         .map((platform) => `${name} is not linked on ${platform}`),
     ),
+  );
+  assertNoProblems(
+    IOS_ONLY_LIBRARY_NAMES.filter(
+      (name) => configuration.dependencies[name]?.platforms.android,
+    ).map((name) => `${name} must not be linked on android`),
   );
   return `${Object.keys(configuration.dependencies).length} libraries`;
 }
