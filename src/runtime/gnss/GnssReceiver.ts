@@ -3,6 +3,7 @@ import { createObservable, type Observable } from '../../core/state/Observable';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { CorrectionSource, ExternalReceiver } from '../../store/correctionSource';
 import type { BaseRuntime } from '../BaseRuntime';
+import { subscribeWhile } from '../subscribeWhile';
 import { writeCasterPassword } from './casterPassword';
 import { EphemerisCache } from './EphemerisCache';
 import { GnssSession, type Rover } from './GnssSession';
@@ -92,7 +93,7 @@ export class GnssReceiver {
     this.unsubscribeFromInputs ??= combineSubscriptions(
       isForeground.subscribe(this.updateSession),
       store.externalReceiver.subscribe(this.updateSession),
-      subscribeWhile(isForeground, () => position.state.subscribe(this.updateSession)),
+      subscribeWhile(isForeground, Boolean, () => position.state.subscribe(this.updateSession)),
     );
     this.updateSession();
   }
@@ -134,14 +135,4 @@ export class GnssReceiver {
       this.updateSession();
     });
   }
-}
-
-/** Holds the subscription that `subscribe` creates only while `condition` is true. */
-function subscribeWhile(condition: Observable<boolean>, subscribe: () => Unsubscribe): Unsubscribe {
-  let unsubscribe = condition.getValue() ? subscribe() : null;
-  const unsubscribeFromCondition = condition.subscribe((isMet) => {
-    unsubscribe?.();
-    unsubscribe = isMet ? subscribe() : null;
-  });
-  return combineSubscriptions(unsubscribeFromCondition, () => unsubscribe?.());
 }

@@ -1,7 +1,7 @@
 import { combineSubscriptions } from '../../core/state/EventStream';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { BaseRuntime } from '../BaseRuntime';
-import { runWhile } from './runWhile';
+import { subscribeWhile } from '../subscribeWhile';
 
 /** Acquires a background hold, and keeps the display on while the system refuses that. */
 export function preventSuspension(
@@ -16,7 +16,7 @@ export function preventSuspension(
         text: t(`track.notification.${state}.text`),
       }),
     }),
-    runWhile(
+    subscribeWhile(
       background.status,
       (status) => status === 'refused',
       () => services.screenWakeLock.acquireLock(),

@@ -2,13 +2,13 @@ import { combineSubscriptions } from '../../core/state/EventStream';
 import type { TrackEstimator } from '../../core/track/TrackEstimator';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { BaseRuntime } from '../BaseRuntime';
-import { runWhile } from './runWhile';
+import { subscribeWhile } from '../subscribeWhile';
 
 function subscribeToPressure(
   { permissions, services: { barometer } }: BaseRuntime,
   estimator: TrackEstimator,
 ): Unsubscribe {
-  return runWhile(
+  return subscribeWhile(
     permissions.observeStatus('activity'),
     (status) =>
       barometer.isAvailable() && (status === 'granted' || !barometer.requiresActivityPermission),

@@ -9,8 +9,8 @@ import type { TrailGuide } from '../../../core/track/guidance/TrailGuide';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { BaseRuntime } from '../../BaseRuntime';
 import { SLICE_DURATION_MS } from '../../runInSlices';
+import { subscribeWhile } from '../../subscribeWhile';
 import type { ActiveTrack } from '../ActiveTrack';
-import { runWhile } from '../runWhile';
 import { GuidanceFeedback } from './GuidanceFeedback';
 import { selectManeuver } from './selectManeuver';
 import type { TrailGuidance } from './TrailGuidance';
@@ -93,7 +93,7 @@ export function startGuidance(
     track.headingDeg.subscribe(() => undefined),
     track.status.subscribe(updateGuidance),
     // A distant fix locates the user only when the next one agrees with it.
-    runWhile(
+    subscribeWhile(
       output,
       (guidance) => guidance?.isPositionUncertain ?? false,
       () => runtime.position.requireAdaptiveRefresh(FAST_INTERVAL_MS),

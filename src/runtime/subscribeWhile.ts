@@ -1,9 +1,9 @@
-import type { SourceStarter } from '../../core/state/EventStream';
-import type { Observable } from '../../core/state/Observable';
-import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { SourceStarter } from '../core/state/EventStream';
+import type { Observable } from '../core/state/Observable';
+import type { Unsubscribe } from '../services/Unsubscribe';
 
 /** Keeps a source running whenever the value of `observable` satisfies `predicate`. */
-export function runWhile<Value>(
+export function subscribeWhile<Value>(
   observable: Observable<Value>,
   predicate: (value: Value) => boolean,
   startSource: SourceStarter,
