@@ -6,11 +6,14 @@ export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStor
   return {
     shareText: async (text) => simulator.recordEvent('sharedText', text),
 
-    async shareFile(path, mimeType) {
+    async shareFile(path, mimeType, caption) {
       const name = path.slice(path.lastIndexOf('/') + 1);
       const file = { name, bytes: await fileStorage.readBytes(path) };
       simulator.sharedFiles.push(file);
       simulator.recordEvent('sharedFile', name);
+      if (caption !== undefined) {
+        simulator.recordEvent('sharedText', caption);
+      }
       simulator.host.exportFile(file, mimeType);
       return true;
     },

@@ -12,6 +12,12 @@ test('shares a temporary file by its URI and MIME type', async () => {
   });
 });
 
+test('passes the caption of a file as the message', async () => {
+  const open = jest.fn().mockResolvedValue({ success: true });
+  await createShareSheet({ open }, fileStorage).shareFile('temporary/a.jpg', 'image/jpeg', '2 m');
+  expect(open).toHaveBeenCalledWith(expect.objectContaining({ message: '2 m' }));
+});
+
 test('resolves to false when the user dismisses the sheet', async () => {
   const open = jest.fn().mockResolvedValue({ success: false, dismissedAction: true });
   const shareSheet = createShareSheet({ open }, fileStorage);

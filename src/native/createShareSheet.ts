@@ -12,13 +12,18 @@ export function createShareSheet(
       await library.open({ message: text, failOnCancel: false });
     },
 
-    shareFile: async (path, mimeType) => {
+    shareFile: async (path, mimeType, caption) => {
       // For a file outside its FileProvider's directories the library opens an empty sheet.
       if (!path.startsWith(`${TEMPORARY_DIRECTORY}/`)) {
         throw new Error(`path must be below ${TEMPORARY_DIRECTORY}/, received "${path}"`);
       }
       const url = fileStorage.getUri(path);
-      const { success } = await library.open({ url, type: mimeType, failOnCancel: false });
+      const { success } = await library.open({
+        url,
+        type: mimeType,
+        ...(caption !== undefined && { message: caption }),
+        failOnCancel: false,
+      });
       return success;
     },
   };

@@ -19,6 +19,8 @@ export interface SharedFile {
   readonly mimeType: string;
   /** A string is written as UTF-8. */
   readonly content: Uint8Array | string;
+  /** Text that is sent with the file. */
+  readonly caption?: string;
 }
 
 export function createSafeFileName(baseName: string, extension: string): string {
@@ -31,9 +33,9 @@ export function createSafeFileName(baseName: string, extension: string): string 
 /** The file stays until the next launch, because the recipient can read it after the sheet closes. */
 export async function shareFile(
   { fileStorage, shareSheet }: Pick<Services, 'fileStorage' | 'shareSheet'>,
-  { baseName, extension, mimeType, content }: SharedFile,
+  { baseName, extension, mimeType, content, caption }: SharedFile,
 ): Promise<void> {
   const path = `${TEMPORARY_DIRECTORY}/shared/${createSafeFileName(baseName, extension)}`;
   await fileStorage.writeBytes(path, typeof content === 'string' ? utf8ToBytes(content) : content);
-  await shareSheet.shareFile(path, mimeType);
+  await shareSheet.shareFile(path, mimeType, caption);
 }

@@ -5,5 +5,5 @@ export interface ShareSheet {
    * `path` is a `FileStorage` path below `temporary/`. The recipient sees its last segment.
    * Resolves to whether the user chose a recipient.
    */
-  shareFile(path: string, mimeType: string): Promise<boolean>;
+  shareFile(path: string, mimeType: string, caption?: string): Promise<boolean>;
 }

@@ -61,6 +61,21 @@ test('a saved length and its photo survive a restart', async ({ openApp }) => {
   await expect.poll(() => photo.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);
 });
 
+test('shares a length with its photo', async ({ openApp }) => {
+  const phone = await openMeasureScreen(openApp);
+  await addPoints(phone, RUG_CORNERS_M.slice(0, 2));
+  await pressButton(phone, 'Save');
+  await pressButton(phone, 'View');
+  await phone.page.getByRole('img', { name: 'Photo of the measurement' }).waitFor();
+
+  await pressButton(phone, 'Share');
+
+  expect((await phone.takeSharedFile()).name).toMatch(/\.jpeg$/);
+  expect(await phone.simulator.getEventDetails('sharedText')).toEqual([
+    expect.stringContaining('2.00'),
+  ]);
+});
+
 test('dragging the ruler marker by 14 mm adds 1.4 cm', async ({ openApp }) => {
   const phone = await openMeasureScreen(openApp, { simulatorState: WITHOUT_AR });
 

@@ -16,22 +16,19 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { formatMeasurement } from '../formatMeasurement';
-import { createShareText, listProperties } from './describeMeasurement';
+import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
 import { PhotoButton } from './PhotoButton';
+import { shareMeasurement } from './shareMeasurement';
 
 function MeasurementDetail({ measurement }: { readonly measurement: Measurement }): ReactElement {
-  const { shareSheet } = useRuntime().services;
+  const runtime = useRuntime();
   const localization = useLocalization();
   const showFailure = useFailureToast();
   const { t, formatter } = localization;
   const { name, photoUri, createdAt } = measurement;
   const properties = listProperties(measurement, localization);
-
-  function shareMeasurement(): void {
-    shareSheet.shareText(createShareText(measurement, localization)).catch(showFailure);
-  }
 
   const footer = (
     <ButtonRow>
@@ -39,7 +36,7 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
       <Button
         icon="share-variant-outline"
         label={t('common.actions.share')}
-        onPress={shareMeasurement}
+        onPress={() => void shareMeasurement(runtime, measurement).catch(showFailure)}
       />
     </ButtonRow>
   );
