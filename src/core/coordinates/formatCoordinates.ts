@@ -3,15 +3,11 @@ import { replaceUnpairedSurrogates } from '../text/replaceUnpairedSurrogates';
 import { formatMgrs } from './grids/mgrs';
 import { formatPlusCode } from './grids/plusCode';
 import { formatUtm } from './grids/utm';
+import { roundToDecimals } from '../math/roundToDecimals';
 
 export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plusCode'] as const;
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
-
-/** Converting the rounded text back to a number turns "-0.00000" into a zero with no sign. */
-function roundToDecimals(value: number, decimalCount: number): number {
-  return Number(value.toFixed(decimalCount));
-}
 
 function formatDecimal({ lat, lon }: LatLon): string {
   return [lat, lon].map((angleDeg) => roundToDecimals(angleDeg, 5).toFixed(5)).join(', ');
