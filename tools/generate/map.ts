@@ -5,6 +5,7 @@ import { feature } from 'topojson-client';
 
 import { FONT_STACK_NAME } from '../../src/core/map/createStreetLayers';
 import { unwrapLongitudeDeg } from '../../src/core/map/viewport';
+import { roundToDecimals } from '../../src/core/math/roundToDecimals';
 import { runCommand } from '../cli/runCommand';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/map');
@@ -19,7 +20,7 @@ function convertToPlanarRing(ring: Position[]): Position[] {
   let longitudeDeg = ring[0][0];
   const points = ring.map(([lon, lat]) => {
     longitudeDeg = unwrapLongitudeDeg(lon, longitudeDeg);
-    return [longitudeDeg, lat].map((angleDeg) => Number(angleDeg.toFixed(FRACTION_DIGIT_COUNT)));
+    return [longitudeDeg, lat].map((angleDeg) => roundToDecimals(angleDeg, FRACTION_DIGIT_COUNT));
   });
   const [first, last] = [points[0], points[points.length - 1]];
   const enclosesPole = Math.abs(last[0] - first[0]) > 180;

@@ -1,9 +1,9 @@
 import type { LatLon } from '../geodesy/LatLon';
+import { roundToDecimals } from '../math/roundToDecimals';
 import { replaceUnpairedSurrogates } from '../text/replaceUnpairedSurrogates';
 import { formatMgrs } from './grids/mgrs';
 import { formatPlusCode } from './grids/plusCode';
 import { formatUtm } from './grids/utm';
-import { roundToDecimals } from '../math/roundToDecimals';
 
 export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plusCode'] as const;
 

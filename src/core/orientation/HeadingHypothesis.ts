@@ -1,4 +1,5 @@
 import { toDegrees } from '../math/angles';
+import { computeCauchyWeight } from '../math/computeCauchyWeight';
 import { MovingStatistics } from '../math/MovingStatistics';
 import type { Quaternion } from '../math/quaternion';
 import { computeNorm, ZERO_VECTOR } from '../math/vector3';
@@ -46,10 +47,6 @@ const RESIDUAL_ERROR_FACTOR = 0.6;
 /** A larger residual is rejected almost completely and adds no further bias. */
 const MAXIMUM_BIASING_RESIDUAL_DEG = 45;
 const RESIDUAL_TIME_CONSTANT_MS = 20_000;
-
-function computeCauchyWeight(value: number, scale: number): number {
-  return 1 / (1 + (value / scale) ** 2);
-}
 
 /** The assumption that one observed field is the geomagnetic field, and the evidence for it. */
 export class HeadingHypothesis {

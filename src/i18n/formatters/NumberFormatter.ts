@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { isRightToLeftLanguage, type Language } from '../../core/locale/Language';
+import { roundToDecimals } from '../../core/math/roundToDecimals';
 import { isolateLeftToRight } from '../bidi';
 import type { EnglishResources } from '../resources';
 
@@ -29,11 +30,6 @@ export interface NumberFormatter {
   formatQuantity(value: number, unitName: UnitName, options?: QuantityOptions): Quantity;
 }
 
-function roundToDigits(value: number, fractionDigitCount: number): number {
-  // Adding 0 turns -0 into 0, which Intl would otherwise print with a sign.
-  return Number(value.toFixed(fractionDigitCount)) + 0;
-}
-
 export function createNumberFormatter(language: Language, t: TFunction): NumberFormatter {
   // Arabic text uses the digits 0-9 and a decimal point, which Intl's `ar` does not on every OS.
   const numberLocale = language === 'ar' ? 'en' : language;
@@ -48,7 +44,7 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
       minimumFractionDigits: fractionDigitCount,
       maximumFractionDigits: fractionDigitCount,
     });
-    const roundedValue = roundToDigits(value, fractionDigitCount);
+    const roundedValue = roundToDecimals(value, fractionDigitCount);
     const digits = formatsByDigitCount[fractionDigitCount].format(Math.abs(roundedValue));
     return roundedValue < 0 ? isolateText(`−${digits}`) : digits;
   }
@@ -57,7 +53,7 @@ export function createNumberFormatter(language: Language, t: TFunction): NumberF
     isolateText,
     formatNumber,
     formatQuantity(amount, unitName, { fractionDigitCount = 0, positivePrefix } = {}) {
-      const roundedAmount = roundToDigits(amount, fractionDigitCount);
+      const roundedAmount = roundToDecimals(amount, fractionDigitCount);
       const digits = formatNumber(roundedAmount, fractionDigitCount);
       const value =
         positivePrefix && roundedAmount > 0 ? isolateText(positivePrefix + digits) : digits;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { number } from 'yup';
 
 import { clampToRange } from '../../core/math/clampToRange';
+import { roundToDecimals } from '../../core/math/roundToDecimals';
 import { normalizeDigits } from '../../core/text/normalizeDigits';
 import type { UnitSystem } from '../../core/units/length';
 import type { UnitName } from '../../i18n/formatters/NumberFormatter';
@@ -39,7 +40,7 @@ export function LengthRow(props: LengthRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
   const { unitName, unitLengthM, fractionDigitCount } = inputUnits[units];
   const [value, minimum, maximum] = [lengthM, minimumM, maximumM].map((valueM) =>
-    Number((valueM / unitLengthM).toFixed(fractionDigitCount)),
+    roundToDecimals(valueM / unitLengthM, fractionDigitCount),
   );
   const quantity = formatter.formatQuantity(value, unitName, { fractionDigitCount });
   const schema = number()

@@ -1,8 +1,10 @@
+import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
+
 const DECIMAL_COUNT = 6;
 
 export function formatNumberCsv(header: string, rows: readonly (readonly number[])[]): string {
   const lines = rows.map((row) =>
-    row.map((value) => Number(value.toFixed(DECIMAL_COUNT))).join(','),
+    row.map((value) => roundToDecimals(value, DECIMAL_COUNT)).join(','),
   );
   return [header, ...lines, ''].join('\n');
 }

@@ -8,6 +8,7 @@ import type {
   Star,
   TranslatedNames,
 } from '../../../src/core/astronomy/SkyObject';
+import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
 import { runCommand } from '../../cli/runCommand';
 import { sampleMilkyWay } from './sampleMilkyWay';
 import {
@@ -52,7 +53,7 @@ function listStars(): Star[] {
         names: findNames(`star:${id}`),
         ...convertCoordinates(geometry.coordinates),
         magnitude: properties.mag,
-        colorIndex: Number(Number(properties.bv).toFixed(2)),
+        colorIndex: roundToDecimals(Number(properties.bv), 2),
       };
     })
     .sort((first, second) => first.magnitude - second.magnitude);

@@ -8,6 +8,7 @@ import {
   toDegrees,
   toRadians,
 } from '../../../src/core/math/angles';
+import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
 import { computeMean } from '../../../src/core/math/statistics';
 import { convertCoordinates, readFeatures, type SourceCoordinates } from './sourceData';
 
@@ -66,7 +67,7 @@ export function sampleMilkyWay(): MilkyWaySample[] {
     );
     return {
       ...convertCoordinates([rightAscensionDeg, declinationDeg]),
-      brightness: Number(computeMean(values).toFixed(2)),
+      brightness: roundToDecimals(computeMean(values), 2),
     };
   }).filter(({ brightness }) => brightness >= MINIMUM_BRIGHTNESS);
 }

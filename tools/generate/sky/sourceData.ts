@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { EquatorialPosition, TranslatedNames } from '../../../src/core/astronomy/SkyObject';
 import { normalizeDegrees } from '../../../src/core/math/angles';
+import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
 import { readCsv } from '../../evaluate/readCsv';
 
 export const SKY_ASSET_DIRECTORY = path.join(__dirname, '../../../assets/sky');
@@ -30,8 +31,8 @@ export function readFeatures<Properties, Coordinates = SourceCoordinates>(
 
 export function convertCoordinates(coordinates: SourceCoordinates): EquatorialPosition {
   return {
-    rightAscensionDeg: Number(normalizeDegrees(coordinates[0]).toFixed(4)),
-    declinationDeg: Number(coordinates[1].toFixed(4)),
+    rightAscensionDeg: roundToDecimals(normalizeDegrees(coordinates[0]), 4),
+    declinationDeg: roundToDecimals(coordinates[1], 4),
   };
 }
 

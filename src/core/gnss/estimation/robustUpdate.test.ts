@@ -1,5 +1,6 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import { KalmanFilter } from '../../math/KalmanFilter';
-import { applyFit, computeCauchyWeight, fitMeasurements } from './robustUpdate';
+import { applyFit, fitMeasurements } from './robustUpdate';
 
 /** State 2 is correlated with state 0 and is never measured. */
 function createFilter() {

@@ -43,12 +43,6 @@ const MEDIAN_TO_STANDARD_DEVIATION = 1.4826;
 
 const UNCONSTRAINED_VARIANCE = 1e6;
 
-/** The weight is one half at a residual of `halfWeightResidual`. */
-export function computeCauchyWeight(residual: number, halfWeightResidual: number): number {
-  const ratio = residual / halfWeightResidual;
-  return 1 / (1 + ratio * ratio);
-}
-
 function estimateScale(normalizedResiduals: readonly number[]): number {
   const medianMagnitude = selectMedian(normalizedResiduals.map(Math.abs));
   return Math.max(1, MEDIAN_TO_STANDARD_DEVIATION * medianMagnitude);

@@ -1,4 +1,5 @@
 import type { LatLon } from '../../geodesy/LatLon';
+import { roundToDecimals } from '../../math/roundToDecimals';
 
 const MINUTE_DECIMAL_COUNT = 5;
 /** Fix quality, satellite count and HDOP. Casters reject zeros, and use only the position. */
@@ -12,7 +13,7 @@ export interface GgaPosition extends LatLon {
 
 function formatDegreesAndMinutes(angleDeg: number, degreeDigitCount: number): string {
   // Rounding before the split prevents a value of 60 minutes.
-  const totalMinutes = Number((Math.abs(angleDeg) * 60).toFixed(MINUTE_DECIMAL_COUNT));
+  const totalMinutes = roundToDecimals(Math.abs(angleDeg) * 60, MINUTE_DECIMAL_COUNT);
   const degrees = String(Math.floor(totalMinutes / 60)).padStart(degreeDigitCount, '0');
   const minutes = (totalMinutes % 60).toFixed(MINUTE_DECIMAL_COUNT);
   return degrees + minutes.padStart(MINUTE_DECIMAL_COUNT + 3, '0');

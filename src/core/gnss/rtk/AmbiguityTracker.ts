@@ -1,6 +1,7 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct } from '../../math/vector3';
-import { computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { fitMeasurements } from '../estimation/robustUpdate';
 import {
   CLOCK_STATE,
   DISPLACEMENT_STATES,

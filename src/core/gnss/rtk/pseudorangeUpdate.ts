@@ -1,6 +1,7 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct } from '../../math/vector3';
-import { applyFit, computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
 import { selectMedian } from '../estimation/selectMedian';
 import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
 import { removeClockTerm } from '../single-point/removeClockTerm';

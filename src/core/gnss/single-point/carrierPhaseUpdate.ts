@@ -1,6 +1,7 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
-import { applyFit, computeCauchyWeight, fitMeasurements } from '../estimation/robustUpdate';
+import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
 import { selectMedian } from '../estimation/selectMedian';
 import { subtractTimes } from '../model/GpsTime';
 import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector } from './filterStates';

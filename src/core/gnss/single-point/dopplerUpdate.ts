@@ -1,11 +1,7 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct } from '../../math/vector3';
-import {
-  applyFit,
-  computeCauchyWeight,
-  fitMeasurements,
-  type Measurement,
-} from '../estimation/robustUpdate';
+import { applyFit, fitMeasurements, type Measurement } from '../estimation/robustUpdate';
 import { CLOCK_STATE, getStateVector, VELOCITY_STATES } from './filterStates';
 import { computeRangeRateDeviationMps } from './measurementNoise';
 import { removeClockTerm } from './removeClockTerm';

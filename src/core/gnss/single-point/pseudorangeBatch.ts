@@ -1,3 +1,4 @@
+import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import {
@@ -5,11 +6,7 @@ import {
   getIonosphereFrequencyFactor,
   IONOSPHERE_HEIGHT_M,
 } from '../atmosphere/ionosphere';
-import {
-  computeCauchyWeight,
-  type Measurement,
-  type MeasurementBatch,
-} from '../estimation/robustUpdate';
+import type { Measurement, MeasurementBatch } from '../estimation/robustUpdate';
 import { selectMedian } from '../estimation/selectMedian';
 import {
   CLOCK_STATE,

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../../math/roundToDecimals';
 import type { Trail } from '../Trail';
 import type { TrailPoint } from '../TrailPoint';
 import { computeBounds } from './PlaneBounds';
@@ -41,7 +42,7 @@ export function createThumbnail(trail: Trail): Thumbnail {
     northEast.eastM - southWest.eastM,
     northEast.northM - southWest.northM,
   );
-  const normalizeOffset = (offsetM: number): number => Number((0.5 + offsetM / extentM).toFixed(3));
+  const normalizeOffset = (offsetM: number): number => roundToDecimals(0.5 + offsetM / extentM, 3);
   return parts.map((points) =>
     simplifyPolyline(points, RELATIVE_TOLERANCE * extentM).map(({ eastM, northM }) => [
       normalizeOffset(eastM - centreEastM),

@@ -1,4 +1,5 @@
 import { type CsvCell, formatCsv } from '../../../core/geo-files/csvText';
+import { roundToDecimals } from '../../../core/math/roundToDecimals';
 import { computePolylineLengthM } from '../../../core/measure/polyline';
 import type { Measurement } from '../../../store/measurements';
 import { listSegmentLengthsM } from './describeMeasurement';
@@ -17,7 +18,7 @@ const HEADER = [
 
 /** Four digits resolve 0.1 mm. */
 function roundValue(value: number): number {
-  return Number(value.toFixed(4));
+  return roundToDecimals(value, 4);
 }
 
 function createRow(measurement: Measurement): CsvCell[] {

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { roundToDecimals } from '../../../core/math/roundToDecimals';
 import { isFlatSide } from '../../../core/measure/inclination';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { AppText } from '../../../ui/components/AppText';
@@ -29,7 +30,7 @@ const MINIMUM_INSTRUMENT_SIZE = 176;
 const INSTRUMENT_MARGIN = 20;
 
 function roundReading({ side, isLevel, pitchDeg, rollDeg, slopeDeg }: LevelReading): LevelReading {
-  const roundAngle = (angleDeg: number): number => Number(angleDeg.toFixed(1));
+  const roundAngle = (angleDeg: number): number => roundToDecimals(angleDeg, 1);
   return {
     side,
     isLevel,
