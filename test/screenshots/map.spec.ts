@@ -9,9 +9,6 @@ import { test as screenshotTest } from './fixtures';
 
 const test = screenshotTest.extend(TILE_SERVER_FIXTURE);
 
-/** The renderer parses the world outline and the overlays in a worker. */
-const RENDERING_TIME_MS = 2500;
-
 test('grid and street map', async ({ openApp, captureScreen, tileServer }) => {
   const simulatorState = { ...tileServer.createState(), isAirplaneMode: true };
   const phone = await openApp({ sampleData: ['targets'], simulatorState });
@@ -19,7 +16,6 @@ test('grid and street map', async ({ openApp, captureScreen, tileServer }) => {
   await openSourceTab(phone, 'map');
   await page.getByText(t('map.noTiles.offline')).waitFor();
   await dropPin(phone, 0.3, 0.42);
-  await page.waitForTimeout(RENDERING_TIME_MS);
   await captureScreen('offline-grid');
   await simulator.setState({ isAirplaneMode: false });
   await page.getByText('© Test tiles').waitFor();
@@ -38,7 +34,6 @@ test('failed map and world outline', async ({ openApp, captureScreen }) => {
   const outlineResponse = page.waitForResponse(/world.*\.json/);
   await page.getByRole('button', { name: t('common.actions.retry') }).click();
   await outlineResponse;
-  await page.waitForTimeout(RENDERING_TIME_MS);
   await captureScreen('world');
 });
 

@@ -6,6 +6,8 @@ import type { AppOptions } from '../support/fixtures';
 export default defineConfig<AppOptions>({
   ...baseConfig,
   testDir: '.',
+  // A test captures and audits up to ten screens.
+  timeout: 180_000,
   reporter: [['list'], ['./ContactSheetReporter.ts']],
   use: { ...baseConfig.use, deviceScaleFactor: 2 },
   projects: [

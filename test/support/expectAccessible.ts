@@ -1,16 +1,22 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-/** Fails on any serious or critical axe finding in the current screen. */
-export async function expectAccessible(page: Page): Promise<void> {
+/** Describes each serious or critical axe finding in the current screen. */
+export async function listAxeFindings(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page, which only cross-origin frames need.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .exclude('.system-bars')
     .exclude('iframe')
     .analyze();
-  const findings = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`),
     );
-  expect(findings, 'serious and critical axe findings').toEqual([]);
+}
+
+export async function expectAccessible(page: Page): Promise<void> {
+  expect(await listAxeFindings(page), 'serious and critical axe findings').toEqual([]);
 }

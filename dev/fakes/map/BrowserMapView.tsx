@@ -61,6 +61,10 @@ function createMap(container: HTMLElement, getOptions: () => MapOptions): MapLib
       getOptions().onError();
     }
   });
+  // Screenshots wait for this attribute to become `false`.
+  container.dataset.isMapDrawing = 'true';
+  map.on('dataloading', () => (container.dataset.isMapDrawing = 'true'));
+  map.on('idle', () => (container.dataset.isMapDrawing = 'false'));
   subscribeToLongPress(map, (position) => getOptions().onLongPress(position));
   return map;
 }
