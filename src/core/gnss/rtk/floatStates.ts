@@ -3,6 +3,7 @@ import {
   CLOCK_STATE,
   DISPLACEMENT_STATES,
   POSITION_STATES,
+  predictAxisMotion,
   VELOCITY_STATES,
 } from '../single-point/filterStates';
 
@@ -26,19 +27,10 @@ export function createFloatStates(): KalmanFilter {
   return filter;
 }
 
-/**
- * The white-noise acceleration model (Bar-Shalom, Li and Kirubarajan, 2001). The position changes by
- * the displacement alone, which keeps it tied to the ambiguities.
- */
+/** The position has no process noise of its own, which keeps it correlated with the ambiguities. */
 export function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
   ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
-    const velocityState = VELOCITY_STATES[axis];
-    const displacementState = DISPLACEMENT_STATES[axis];
-    filter.resetState(displacementState, 0, noiseDensity * Math.sqrt(intervalS ** 3 / 12));
-    filter.addScaledState(displacementState, velocityState, intervalS / 2);
-    filter.addProcessNoise(velocityState, noiseDensity, intervalS);
-    filter.addScaledState(displacementState, velocityState, intervalS / 2);
-    filter.addScaledState(POSITION_STATES[axis], displacementState, 1);
-    filter.addScaledState(DISPLACEMENT_SINCE_FIX_STATES[axis], displacementState, 1);
+    predictAxisMotion(filter, axis, noiseDensity, intervalS);
+    filter.addScaledState(DISPLACEMENT_SINCE_FIX_STATES[axis], DISPLACEMENT_STATES[axis], 1);
   });
 }

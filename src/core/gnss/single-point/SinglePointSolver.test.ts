@@ -1,5 +1,6 @@
 import { listSyntheticEphemerides } from '../../../../dev/simulator/gnss/listSyntheticEphemerides';
 import { ANTENNAS, SyntheticReceiver } from '../../../../dev/simulator/gnss/SyntheticReceiver';
+import { modifyObservations } from '../../../../test/support/syntheticRtk';
 import {
   computeEnuAxes,
   convertEcefToEnu,
@@ -62,16 +63,6 @@ const SATELLITE_IDS = [
   ...new Set(STATIC_EPOCHS[0].observations.map(({ satelliteId }) => satelliteId)),
 ];
 
-function modifyObservations(epochs, getOverrides) {
-  return epochs.map((epoch, index) => ({
-    ...epoch,
-    observations: epoch.observations.map((observation) => ({
-      ...observation,
-      ...getOverrides(observation, index),
-    })),
-  }));
-}
-
 function addPseudorangeErrors(epochs, getErrorM) {
   return modifyObservations(epochs, (observation, index) => ({
     pseudorangeM: observation.pseudorangeM + getErrorM(observation, index),
@@ -116,11 +107,11 @@ describe('position', () => {
   });
 
   test('follows a movement of 10 cm/s, which only the carrier phase reveals', () => {
-    const creepingErrorM = computeErrorsM(
+    const slowMotionErrorM = computeErrorsM(
       simulateEpochs({ velocityEnuMps: { x: 0.1, y: 0, z: 0 } }),
     ).at(-1);
     expect(
-      computeNorm(subtractVectors(creepingErrorM, computeErrorsM(STATIC_EPOCHS).at(-1))),
+      computeNorm(subtractVectors(slowMotionErrorM, computeErrorsM(STATIC_EPOCHS).at(-1))),
     ).toBeLessThan(0.2);
   });
 

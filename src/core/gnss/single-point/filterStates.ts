@@ -57,22 +57,31 @@ export function createFilter(): KalmanFilter {
 }
 
 /** The white-noise acceleration model. Bar-Shalom, Li and Kirubarajan (2001), section 6.2.2. */
-function predictMotion(filter: KalmanFilter, intervalS: number): void {
-  ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
-    const velocityState = VELOCITY_STATES[axis];
-    const displacementState = DISPLACEMENT_STATES[axis];
-    // The displacement is the mean of the old and new velocities, times the interval.
-    filter.resetState(displacementState, 0, noiseDensity * Math.sqrt(intervalS ** 3 / 12));
-    filter.addScaledState(displacementState, velocityState, intervalS / 2);
-    filter.addProcessNoise(velocityState, noiseDensity, intervalS);
-    filter.addScaledState(displacementState, velocityState, intervalS / 2);
-    filter.addScaledState(POSITION_STATES[axis], displacementState, 1);
-    filter.addProcessNoise(POSITION_STATES[axis], POSITION_NOISE_DENSITY, intervalS);
-  });
+export function predictAxisMotion(
+  filter: KalmanFilter,
+  axis: number,
+  accelerationNoiseDensity: number,
+  intervalS: number,
+): void {
+  const velocityState = VELOCITY_STATES[axis];
+  const displacementState = DISPLACEMENT_STATES[axis];
+  // The displacement is the mean of the old and new velocities, times the interval.
+  filter.resetState(
+    displacementState,
+    0,
+    accelerationNoiseDensity * Math.sqrt(intervalS ** 3 / 12),
+  );
+  filter.addScaledState(displacementState, velocityState, intervalS / 2);
+  filter.addProcessNoise(velocityState, accelerationNoiseDensity, intervalS);
+  filter.addScaledState(displacementState, velocityState, intervalS / 2);
+  filter.addScaledState(POSITION_STATES[axis], displacementState, 1);
 }
 
 export function predictStates(filter: KalmanFilter, intervalS: number): void {
-  predictMotion(filter, intervalS);
+  ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
+    predictAxisMotion(filter, axis, noiseDensity, intervalS);
+    filter.addProcessNoise(POSITION_STATES[axis], POSITION_NOISE_DENSITY, intervalS);
+  });
   // A first-order Gauss-Markov process.
   IONOSPHERE_STATES.forEach((state, index) => {
     const noiseDensity =
