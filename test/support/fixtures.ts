@@ -5,6 +5,7 @@ import { createPhoneUrl, DEFAULT_PHONE_NAME } from '../../dev/browser/launchPara
 import { DEFAULT_UNIX_TIME_MS } from '../../dev/simulator/SimulatedClock';
 import { monitorBrowser } from './monitorBrowser';
 import { Phone } from './Phone';
+import { resetContext, ReusableContext } from './ReusableContext';
 
 export interface OpenAppOptions extends AppSetup {
   /** Any name but the default opens another phone in a new page of the same browser context. */
@@ -23,22 +24,49 @@ interface AppFixtures {
   readonly browserErrors: string[];
 }
 
-export const test = baseTest.extend<AppOptions & AppFixtures>({
+interface WorkerFixtures {
+  readonly reusableContext: ReusableContext;
+}
+
+export const test = baseTest.extend<AppOptions & AppFixtures, WorkerFixtures>({
   defaultSetup: [{}, { option: true }],
 
   // The global setup sets the variable before it starts the workers.
   baseURL: process.env.PREVIEW_URL,
 
+  reusableContext: [({ browser }, use) => use(new ReusableContext(browser)), { scope: 'worker' }],
+
+  context: async (
+    { reusableContext, baseURL, deviceScaleFactor, hasTouch, locale, timezoneId },
+    use,
+  ) => {
+    const context = await reusableContext.acquireContext({
+      deviceScaleFactor,
+      hasTouch,
+      locale,
+      timezoneId,
+    });
+    await use(context);
+    await resetContext(context, new URL(baseURL).origin);
+  },
+
+  page: async ({ context, viewport }, use) => {
+    const [page] = context.pages();
+    await page.setViewportSize(viewport);
+    await use(page);
+  },
+
   browserErrors: [
     async ({ context }, use) => {
-      const errors = monitorBrowser(context);
+      const { errors, stopMonitoring } = monitorBrowser(context);
       await use(errors);
+      stopMonitoring();
       expect(errors, 'page errors, console errors and non-loopback requests').toEqual([]);
     },
     { auto: true },
   ],
 
-  openApp: async ({ context, page, defaultSetup }, use) => {
+  openApp: async ({ context, page, viewport, defaultSetup }, use) => {
     await use(async ({ phoneName = DEFAULT_PHONE_NAME, ...options } = {}) => {
       const setup: AppSetup = {
         unixTimeMs: DEFAULT_UNIX_TIME_MS,
@@ -46,7 +74,11 @@ export const test = baseTest.extend<AppOptions & AppFixtures>({
         ...options,
         simulatorState: { ...defaultSetup.simulatorState, ...options.simulatorState },
       };
-      const phonePage = phoneName === DEFAULT_PHONE_NAME ? page : await context.newPage();
+      let phonePage = page;
+      if (phoneName !== DEFAULT_PHONE_NAME) {
+        phonePage = await context.newPage();
+        await phonePage.setViewportSize(viewport);
+      }
       await phonePage.goto(createPhoneUrl({ phoneName, setup }));
       const phone = new Phone(phonePage, setup.language ?? 'en');
       await phone.waitForApp();

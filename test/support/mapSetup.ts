@@ -8,7 +8,7 @@ export const TILE_SERVER_FIXTURE = {
     const server = await startTileServer();
     await use(server);
     // A request that is still open would otherwise end in a console error.
-    await page.close();
+    await page.goto('about:blank');
     server.stopServer();
   },
 };

@@ -1,4 +1,11 @@
-import type { BrowserContext } from '@playwright/test';
+import type {
+  BrowserContext,
+  ConsoleMessage,
+  Page,
+  Request,
+  WebError,
+  WebSocket,
+} from '@playwright/test';
 
 const NETWORK_PROTOCOLS = ['http:', 'https:', 'ws:', 'wss:'];
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost', '[::1]'];
@@ -8,24 +15,47 @@ export function isExternalUrl(url: string): boolean {
   return NETWORK_PROTOCOLS.includes(protocol) && !LOOPBACK_HOSTNAMES.includes(hostname);
 }
 
-/** Returns a list that receives each page error, console error and non-loopback request. */
-export function monitorBrowser(context: BrowserContext): string[] {
+export interface BrowserMonitor {
+  /** Receives each page error, console error and non-loopback request. */
+  readonly errors: string[];
+  readonly stopMonitoring: () => void;
+}
+
+export function monitorBrowser(context: BrowserContext): BrowserMonitor {
   const errors: string[] = [];
-  function checkUrl(url: string): void {
-    if (isExternalUrl(url)) {
-      errors.push(`Non-loopback request: ${url}`);
-    }
+
+  function recordPageError(webError: WebError): void {
+    errors.push(`Page error: ${webError.error().stack || webError.error().message}`);
   }
 
-  context.on('weberror', (webError) =>
-    errors.push(`Page error: ${webError.error().stack || webError.error().message}`),
-  );
-  context.on('console', (message) => {
+  function checkConsoleMessage(message: ConsoleMessage): void {
     if (message.type() === 'error') {
       errors.push(`Console error: ${message.text()}`);
     }
-  });
-  context.on('request', (request) => checkUrl(request.url()));
-  context.on('page', (page) => page.on('websocket', (socket) => checkUrl(socket.url())));
-  return errors;
+  }
+
+  function checkRequest(request: Request | WebSocket): void {
+    if (isExternalUrl(request.url())) {
+      errors.push(`Non-loopback request: ${request.url()}`);
+    }
+  }
+
+  function monitorPage(page: Page): void {
+    page.on('websocket', checkRequest);
+  }
+
+  function stopMonitoring(): void {
+    context.off('weberror', recordPageError);
+    context.off('console', checkConsoleMessage);
+    context.off('request', checkRequest);
+    context.off('page', monitorPage);
+    context.pages().forEach((page) => page.off('websocket', checkRequest));
+  }
+
+  context.on('weberror', recordPageError);
+  context.on('console', checkConsoleMessage);
+  context.on('request', checkRequest);
+  context.on('page', monitorPage);
+  context.pages().forEach(monitorPage);
+  return { errors, stopMonitoring };
 }

@@ -15,7 +15,11 @@ export default async function servePreviewBuild(): Promise<() => Promise<void>> 
     configFile: join(__dirname, '../../vite.config.mts'),
     logLevel: 'error' as const,
     build: { outDir: outputDirectory },
-    preview: { port: 0 },
+    preview: {
+      port: 0,
+      // Without a `Content-Encoding`, Vite compresses 20 MB for each new browser context.
+      headers: { 'Cache-Control': 'max-age=86400, immutable', 'Content-Encoding': 'identity' },
+    },
   };
   await build(config);
   const server = await preview(config);
