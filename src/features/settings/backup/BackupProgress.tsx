@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import type { Observable } from '../../../core/state/Observable';
 import { Button } from '../../../ui/components/Button';
+import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { Spinner } from '../../../ui/components/Spinner';
 import { StateView } from '../../../ui/components/StateView';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
-import { RADII } from '../../../ui/theme/metrics';
 
 interface BackupProgressProps {
   readonly title: string;
@@ -30,13 +29,7 @@ export function BackupProgress({ title, progress, onCancel }: BackupProgressProp
       message={t('backup.keepOpen')}
     >
       <View style={styles.indicator}>
-        {fraction === null ? (
-          <Spinner />
-        ) : (
-          <View style={styles.bar}>
-            <ProgressBar aria-label={title} animatedValue={fraction} style={styles.bar} />
-          </View>
-        )}
+        {fraction === null ? <Spinner /> : <ProgressBar label={title} fraction={fraction} />}
       </View>
       {onCancel && <Button variant="text" label={t('common.actions.cancel')} onPress={onCancel} />}
     </StateView>
@@ -45,5 +38,4 @@ export function BackupProgress({ title, progress, onCancel }: BackupProgressProp
 
 const styles = StyleSheet.create({
   indicator: { height: 24, marginTop: 12, justifyContent: 'center' },
-  bar: { width: 248, height: 6, borderRadius: RADII.full },
 });

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 
 import { ImportSession, type ImportState } from '../../../runtime/targets/ImportSession';
 import { Button } from '../../../ui/components/Button';
+import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { StateView } from '../../../ui/components/StateView';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -11,7 +11,6 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
-import { RADII } from '../../../ui/theme/metrics';
 import { describeRefusal } from './describeRefusal';
 import { ImportPreview } from './ImportPreview';
 
@@ -21,11 +20,7 @@ function ReadingProgress({ session }: { readonly session: ImportSession }): Reac
   return (
     <>
       <View style={styles.progress}>
-        <ProgressBar
-          aria-label={t('targets.import.reading')}
-          animatedValue={progress}
-          style={styles.progressBar}
-        />
+        <ProgressBar label={t('targets.import.reading')} fraction={progress} />
       </View>
       <Button
         variant="text"
@@ -112,6 +107,5 @@ export function ImportTargetsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { width: 248, height: 6, marginTop: 20, marginBottom: 8 },
-  progressBar: { height: 6, borderRadius: RADII.full },
+  progress: { marginTop: 20, marginBottom: 8 },
 });
