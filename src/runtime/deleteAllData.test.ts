@@ -12,6 +12,7 @@ import { startLinkScenario } from '../../test/support/linkScenario';
 import { createElementFile } from '../../test/support/satelliteElements';
 import { flushPromises, launchRuntime } from '../../test/support/startRuntime';
 import { walkSteps } from '../../test/support/startTrack';
+import { startWatch } from '../../test/support/startWatch';
 import { addTarget } from '../store/targets';
 import { deleteAllData } from './deleteAllData';
 import { importOfflineMap } from './maps/offlineMapFiles';
@@ -101,6 +102,16 @@ test('clears the tile cache', async () => {
   await deleteAllData(runtime);
 
   expect(clearTileCache).toHaveBeenCalled();
+});
+
+test('empties the list on the watch', async () => {
+  const { runtime, followTarget, advanceSeconds, listWatchNames } = await startWatch();
+  await followTarget();
+
+  await deleteAllData(runtime);
+  await advanceSeconds(1);
+
+  expect(listWatchNames()).toEqual([]);
 });
 
 test('an active track writes nothing afterwards', async () => {

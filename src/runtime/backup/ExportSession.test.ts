@@ -8,7 +8,7 @@ import {
   startPopulatedPhone,
   startRecordingPhone,
 } from '../../../test/support/backupScenario';
-import { walkSteps } from '../../../test/support/startTrack';
+import { waitUntilOpened, walkSteps } from '../../../test/support/startTrack';
 import { decodeHeader } from '../../core/backup/BackupHeader';
 import { loadTrack } from '../track/loadTrack';
 import { ExportSession } from './ExportSession';
@@ -112,6 +112,20 @@ test('a track that is recording restores as a finished track with its points', a
   const { session, trail } = await loadTrack(destination.runtime, activeTrack.getSession().id);
   expect(session).toMatchObject({ state: 'finished', steps: 10 });
   expect(trail.getPointCount()).toBe(activeTrack.trail.getPointCount());
+});
+
+test('a walk along a saved track restores without the copy that guides it', async () => {
+  const [source, destination] = [await startRecordingPhone(), await startEmptyPhone()];
+  const { store, track } = source.runtime;
+  track.stopTrack();
+  track.followTrack(store.tracks.getValue()[0].id, 'to_end');
+  await waitUntilOpened(source.runtime);
+  source.simulator.advanceTime(4000);
+  walkSteps(source.simulator, 8, 90);
+
+  await restoreBackup(destination, await exportBackup(source));
+
+  expect(destination.runtime.store.tracks.getValue()).toMatchObject([{ steps: 10 }, { steps: 8 }]);
 });
 
 test('a recording continues after an export', async () => {

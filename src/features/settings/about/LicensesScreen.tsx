@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import notices from '../../../../assets/licenses/notices.json';
 import { AppText } from '../../../ui/components/AppText';
@@ -41,9 +41,11 @@ export function LicensesScreen(): ReactElement {
           subtitle={selectedNotice.license}
           onDismiss={() => setSelectedNotice(null)}
         >
-          <AppText selectable variant="bodyMedium" script="latin" style={styles.text}>
-            {selectedNotice.text}
-          </AppText>
+          <View style={styles.textBlock}>
+            <AppText selectable variant="bodyMedium" script="latin" style={styles.text}>
+              {selectedNotice.text}
+            </AppText>
+          </View>
         </BottomSheet>
       )}
     </Screen>
@@ -52,5 +54,7 @@ export function LicensesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { padding: SCREEN_MARGIN, paddingTop: 8 },
-  text: { direction: 'ltr', paddingHorizontal: 8 },
+  // The licences are in English whatever the app's language is.
+  textBlock: { direction: 'ltr', paddingHorizontal: 8 },
+  text: { writingDirection: 'ltr' },
 });
