@@ -40,3 +40,13 @@ test.each([
 ])('formats the offset of %s at %s', (timeZone, time, expected) => {
   expect(formatUtcOffset(Date.parse(time), timeZone)).toBe(expected);
 });
+
+test.each([
+  ['1/8/2027, 24:30', '2027-01-07T23:30Z'],
+  ['1/8/2027, 12:30 AM', '2027-01-07T23:30Z'],
+  ['1/8/2027, 12:30 PM', '2027-01-08T11:30Z'],
+  ['1/8/2027, 6:30 PM', '2027-01-08T17:30Z'],
+])('reads the offset from "%s", which is in another hour cycle', (text, timestamp) => {
+  jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValueOnce(() => text);
+  expect(formatUtcOffset(Date.parse(timestamp), 'Europe/Paris')).toBe('UTC+1');
+});

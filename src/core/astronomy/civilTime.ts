@@ -21,12 +21,23 @@ function getNumericFormat(timeZone: string): Intl.DateTimeFormat {
   return format;
 }
 
+/**
+ * Hermes leaves the hour cycle to the system's formatter: on Android it requests the hours 1 to 24,
+ * and on iOS the user's 12-hour setting can override `hourCycle`.
+ */
+function normalizeHour(hour: number, formattedText: string): number {
+  if (/[AP]M$/.test(formattedText)) {
+    return (hour % 12) + (formattedText.endsWith('PM') ? 12 : 0);
+  }
+  return hour % 24;
+}
+
 /** Local time minus UTC, with daylight saving. */
 export function computeUtcOffsetMs(unixTimeMs: number, timeZone: string): number {
   const minuteTimeMs = Math.floor(unixTimeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
   const text = getNumericFormat(timeZone).format(minuteTimeMs);
   const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);
-  return Date.UTC(year, month - 1, day, hour, minute) - minuteTimeMs;
+  return Date.UTC(year, month - 1, day, normalizeHour(hour, text), minute) - minuteTimeMs;
 }
 
 export function computeEpochDay(unixTimeMs: number, timeZone: string): number {
