@@ -4,6 +4,7 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { MM_PER_INCH } from '../../../core/measure/rulerScale';
 import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { getFontFamily } from '../../../ui/theme/typography';
@@ -42,15 +43,13 @@ interface RulerScalesProps {
 }
 
 function Scale({
-  unitName,
   mmPerUnit,
   edge,
   minorTickLengthsDp,
   dpPerMm,
   viewSize: { width, height },
 }: ScaleDefinition & RulerScalesProps): ReactElement {
-  const { colors, script } = useAppTheme();
-  const { t } = useLocalization();
+  const { colors } = useAppTheme();
   const dpPerUnit = dpPerMm * mmPerUnit;
   const tickSpacingDp = dpPerUnit / (minorTickLengthsDp.length + 1);
   const unitCount = Math.ceil((height - ZERO_OFFSET_DP) / dpPerUnit);
@@ -72,15 +71,6 @@ function Scale({
     <G textAnchor="middle">
       <Path d={minorTicks.join('')} stroke={colors.onSurfaceVariant} strokeOpacity={0.8} />
       <Path d={majorTicks.join('')} stroke={colors.onSurface} strokeWidth={1.5} />
-      <Text
-        x={computeX(LABEL_INSET_DP)}
-        y={ZERO_OFFSET_DP + 24}
-        fill={colors.onSurfaceVariant}
-        fontFamily={getFontFamily(script, 400)}
-        fontSize={14}
-      >
-        {t(`units.symbols.${unitName}`)}
-      </Text>
       {labelYs.map((y, index) => (
         <Text
           key={index}
@@ -99,6 +89,7 @@ function Scale({
 
 /** Centimetres on the physical left edge and inches on the right, in every layout direction. */
 export const RulerScales = memo(function RulerScales(props: RulerScalesProps): ReactElement {
+  const { t } = useLocalization();
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
       <Svg {...props.viewSize}>
@@ -106,6 +97,33 @@ export const RulerScales = memo(function RulerScales(props: RulerScalesProps): R
           <Scale key={scale.unitName} {...scale} {...props} />
         ))}
       </Svg>
+      {/* Not SVG text, which Android draws letter by letter, so that Arabic is unjoined and reversed. */}
+      <View style={styles.unitRow}>
+        {SCALES.map(({ unitName }) => (
+          <AppText
+            key={unitName}
+            variant="bodyMedium"
+            color="onSurfaceVariant"
+            align="center"
+            allowFontScaling={false}
+            style={styles.unit}
+          >
+            {t(`units.symbols.${unitName}`)}
+          </AppText>
+        ))}
+      </View>
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  unitRow: {
+    position: 'absolute',
+    top: ZERO_OFFSET_DP + 9,
+    width: '100%',
+    direction: 'ltr',
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  unit: { width: 2 * LABEL_INSET_DP },
 });
