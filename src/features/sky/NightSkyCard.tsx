@@ -1,6 +1,6 @@
 import { type PropsWithChildren, type ReactElement, useId } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Card } from '../../ui/components/Card';
 import { createCenteredViewBox } from '../../ui/instruments/polarGeometry';
@@ -43,11 +43,10 @@ export function NightSkyCard({
 export function StarBackdrop({ children }: PropsWithChildren): ReactElement {
   return (
     <View aria-hidden style={styles.picture}>
-      <Svg
-        viewBox={createCenteredViewBox(PICTURE_SIZE)}
-        style={[StyleSheet.absoluteFill, styles.stars]}
-      >
-        <StarField starCount={22} fieldRadius={PICTURE_SIZE * 0.62} starRadius={0.9} />
+      <Svg viewBox={createCenteredViewBox(PICTURE_SIZE)} style={StyleSheet.absoluteFill}>
+        <G opacity={0.55}>
+          <StarField starCount={22} fieldRadius={PICTURE_SIZE * 0.62} starRadius={0.9} />
+        </G>
       </Svg>
       <View>{children}</View>
     </View>
@@ -61,5 +60,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  stars: { opacity: 0.55 },
 });
