@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
+import { openOverlayCount } from './openOverlayCount';
 
 interface OverlayProps extends PropsWithChildren {
   readonly label: string;
@@ -29,6 +30,10 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  useEffect(() => {
+    openOverlayCount.setValue(openOverlayCount.getValue() + 1);
+    return () => openOverlayCount.setValue(openOverlayCount.getValue() - 1);
+  }, []);
   return (
     <Modal
       transparent

@@ -9,6 +9,7 @@ import { InlineButton } from '../components/InlineButton';
 import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
 import { RADII, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
+import { openOverlayCount } from './openOverlayCount';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTIONABLE_DURATION_MS = 10_000;
@@ -21,21 +22,22 @@ const TONE_ICONS = {
   error: { name: 'alert-circle', color: 'error' },
 } as const;
 
-/** Shows the toast of `Feedback` above every screen. */
+/** Shows the toast of `Feedback` above every screen. It does not expire below an overlay. */
 export function ToastHost(): ReactElement | null {
   const { feedback } = useRuntime();
   const toast = useObservable(feedback.toast);
+  const isCovered = useObservable(openOverlayCount) > 0;
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (toast === null) {
+    if (toast === null || isCovered) {
       return undefined;
     }
     const needsAttention = toast.actions !== undefined || toast.tone === 'error';
     const durationMs = needsAttention ? ACTIONABLE_DURATION_MS : MESSAGE_DURATION_MS;
     const timer = setTimeout(() => feedback.dismissToast(), durationMs);
     return () => clearTimeout(timer);
-  }, [feedback, toast]);
+  }, [feedback, isCovered, toast]);
 
   return (
     toast && (
