@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface ScreenProps extends PropsWithChildren {
   /** Buttons that stay at the bottom, above the keyboard. */
@@ -56,8 +57,10 @@ interface ScreenContentProps extends PropsWithChildren {
 
 /** The scrolling part of a `Screen`, with the screen margins. It is at least as tall as its space. */
 export function ScreenContent({ children, style }: ScreenContentProps): ReactElement {
+  const scrollViewRef = useScrollToFocusedInput();
   return (
     <ScrollView
+      ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}
