@@ -143,6 +143,48 @@ test('renames a target that a search found from its long-press menu', async ({ o
   await expect(page.getByRole('button', { name: 'Hostel' })).toBeVisible();
 });
 
+test.describe('a target from an RTK fix', () => {
+  const FIX = { lat: 48.85123456, lon: 2.30654321, alt: 35.42, accuracyM: 0.02, fixType: 'fixed' };
+
+  async function openFixedTarget(openApp) {
+    const phone = await openApp({ sampleData: ['targets'] });
+    await phone.evaluate(
+      ({ runtime }, fix) => runtime.store.targets.updateEntity('hotel', fix),
+      FIX,
+    );
+    await openTargetList(phone);
+    await phone.page.getByRole('button', { name: 'Hotel' }).click();
+    return phone;
+  }
+
+  async function editField(phone, label, text) {
+    await pressButton(phone, 'common.actions.edit');
+    await phone.page.getByRole('textbox', { name: label }).fill(text);
+    await pressButton(phone, 'targets.form.save');
+    return phone.evaluate(({ runtime }) => runtime.store.targets.getEntity('hotel'));
+  }
+
+  test('shows eight decimals, the accuracy, the fix type and the altitude', async ({ openApp }) => {
+    const { page } = await openFixedTarget(openApp);
+
+    for (const text of ['48.85123456, 2.30654321', /±2.*cm/, 'Fix type: Fixed', '35.42']) {
+      await expect(page.getByText(text)).toBeVisible();
+    }
+  });
+
+  test('keeps its exact position when the note is edited', async ({ openApp }) => {
+    const target = await editField(await openFixedTarget(openApp), 'Note', 'Brass pin');
+
+    expect(target).toMatchObject({ ...FIX, note: 'Brass pin' });
+  });
+
+  test('loses its accuracy and fix type when the coordinates are edited', async ({ openApp }) => {
+    const target = await editField(await openFixedTarget(openApp), 'Latitude', '48.86, 2.33');
+
+    expect(target).toMatchObject({ lat: 48.86, lon: 2.33, accuracyM: null, fixType: null });
+  });
+});
+
 test('deletes a collection and keeps its targets', async ({ openApp, page }) => {
   const phone = await openApp({ sampleData: ['targets'] });
   await openTargetList(phone);

@@ -122,6 +122,14 @@ test('measures the distance with the camera instead of the step length', async (
   await expect(page.getByRole('group', { name: /^Distance, 1[45] metres/ })).toBeVisible();
 });
 
+test('the tab bar shows a recording from another tab', async ({ openApp, page }) => {
+  await startRecording(await openApp({ simulatorState: UNDERGROUND }));
+
+  await page.getByRole('tab', { name: 'Compass' }).click();
+
+  await expect(page.getByRole('tab', { name: 'Track, Recording your walk' })).toBeVisible();
+});
+
 test('pans the drawing with a drag', async ({ openApp }) => {
   const { page } = await openSampleTrack(openApp);
   const label = page.getByRole('img', { name: 'Drawing of the trail' }).getByText('Entrance');

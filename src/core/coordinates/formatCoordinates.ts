@@ -9,8 +9,13 @@ export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plus
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
-function formatDecimal({ lat, lon }: LatLon): string {
-  return [lat, lon].map((angleDeg) => roundToDecimals(angleDeg, 5).toFixed(5)).join(', ');
+/** Six decimals resolve 11 cm, and eight resolve 1 mm. */
+const SIX_DECIMAL_RESOLUTION_M = 0.11;
+
+function formatDecimal({ lat, lon }: LatLon, decimalCount: number): string {
+  return [lat, lon]
+    .map((angleDeg) => roundToDecimals(angleDeg, decimalCount).toFixed(decimalCount))
+    .join(', ');
 }
 
 // Both sexagesimal formats round to their smallest unit first, so 59.99″ carries into the minutes.
@@ -37,11 +42,23 @@ function formatWithHemispheres(
   return `${latitudeText} ${longitudeText}`;
 }
 
-/** Locale-independent text that `parseLocation` reads back to within 2.5 m. */
-export function formatCoordinates(position: LatLon, format: CoordinateFormat): string {
+/** The decimals of a degree that preserve a position of the positioning engine. */
+export function selectPreciseDecimalCount(accuracyM: number): number {
+  return accuracyM < SIX_DECIMAL_RESOLUTION_M ? 8 : 6;
+}
+
+/**
+ * Locale-independent text that `parseLocation` reads back to within 2.5 m. `decimalCount` applies
+ * only to the `decimal` format.
+ */
+export function formatCoordinates(
+  position: LatLon,
+  format: CoordinateFormat,
+  decimalCount = 5,
+): string {
   switch (format) {
     case 'decimal':
-      return formatDecimal(position);
+      return formatDecimal(position, decimalCount);
     case 'dms':
       return formatWithHemispheres(position, formatDmsAngle);
     case 'ddm':

@@ -10,18 +10,21 @@ interface CoordinateTextProps extends Omit<AppTextProps, 'children' | 'script'> 
   readonly position: LatLon;
   /** Defaults to the user's setting. */
   readonly format?: CoordinateFormat;
+  /** For the `decimal` format. */
+  readonly decimalCount?: number;
 }
 
 export function CoordinateText({
   position,
   format,
+  decimalCount,
   ...textProps
 }: CoordinateTextProps): ReactElement {
   const { formatter } = useLocalization();
   const { coordinateFormat } = useSettings();
   return (
     <AppText {...textProps} script="latin">
-      {formatter.isolateText(formatCoordinates(position, format ?? coordinateFormat))}
+      {formatter.isolateText(formatCoordinates(position, format ?? coordinateFormat, decimalCount))}
     </AppText>
   );
 }

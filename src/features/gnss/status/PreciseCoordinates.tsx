@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { selectPreciseDecimalCount } from '../../../core/coordinates/formatCoordinates';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { AppText } from '../../../ui/components/AppText';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-
-/** Six decimals resolve 11 cm, and eight resolve 1 mm. */
-const SIX_DECIMAL_RESOLUTION_M = 0.11;
 
 interface PreciseCoordinatesProps {
   readonly position: LatLon;
@@ -19,7 +17,7 @@ export function PreciseCoordinates({
   accuracyM,
 }: PreciseCoordinatesProps): ReactElement {
   const { formatter } = useLocalization();
-  const decimalCount = accuracyM < SIX_DECIMAL_RESOLUTION_M ? 8 : 6;
+  const decimalCount = selectPreciseDecimalCount(accuracyM);
   const lines = [
     `${Math.abs(lat).toFixed(decimalCount)}° ${lat < 0 ? 'S' : 'N'}`,
     `${Math.abs(lon).toFixed(decimalCount)}° ${lon < 0 ? 'W' : 'E'}`,

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import {
+  formatCoordinates,
+  selectPreciseDecimalCount,
+} from '../../../core/coordinates/formatCoordinates';
 import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
 import { type Target, updateTarget } from '../../../store/targets';
 import { Chip } from '../../../ui/components/Chip';
@@ -24,9 +27,11 @@ export function TargetProperties({ target }: { readonly target: Target }): React
   const toggleWatch = useWatchToggle();
   const isNarrow = useWindowDimensions().width < MINIMUM_CHIP_ROW_WINDOW_WIDTH;
   const { accuracyM, alt, fixType } = target;
+  const decimalCount =
+    fixType === null || accuracyM === null ? undefined : selectPreciseDecimalCount(accuracyM);
 
   function copyCoordinates(): void {
-    services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
+    services.clipboard.writeText(formatCoordinates(target, coordinateFormat, decimalCount));
     feedback.showToast({ message: t('common.copied') });
   }
 
@@ -34,11 +39,14 @@ export function TargetProperties({ target }: { readonly target: Target }): React
     <ListGroup>
       <ListRow
         icon="crosshairs-gps"
-        title={<CoordinateText position={target} variant="titleMedium" />}
+        title={
+          <CoordinateText position={target} decimalCount={decimalCount} variant="titleMedium" />
+        }
         subtitle={
           <CoordinateText
             position={target}
             format={coordinateFormat === 'decimal' ? 'dms' : 'decimal'}
+            decimalCount={decimalCount}
             variant="bodyMedium"
             color="onSurfaceVariant"
           />
