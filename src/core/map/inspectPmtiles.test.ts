@@ -49,6 +49,13 @@ test('converts an HTML attribution to text', async () => {
   });
 });
 
+test('decodes the numeric and named entities of an attribution', async () => {
+  const metadata = { attribution: '&#169;&nbsp;IGN &mdash; G&eacute;oportail' };
+  expect(await inspectBytes(createPmtiles({ tileType: 2, metadata }))).toMatchObject({
+    summary: { attribution: '© IGN — Géoportail' },
+  });
+});
+
 test.each([
   ['an empty file', 'not_pmtiles', new Uint8Array(0)],
   ['an MBTiles file', 'not_pmtiles', Buffer.from('SQLite format 3\0')],

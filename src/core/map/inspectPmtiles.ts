@@ -1,3 +1,4 @@
+import { decodeHTML } from 'entities/lib/decode.js';
 import { gunzipSync, strFromU8 } from 'fflate';
 import { bytesToHeader, Compression, type Header, TileType } from 'pmtiles';
 import { array, type InferType, object, string } from 'yup';
@@ -110,14 +111,8 @@ function detectSchema(tileType: TileType, metadata: Metadata): TileSchemaName | 
 }
 
 function convertAttributionToText(html: string): string {
-  return html
-    .slice(0, MAXIMUM_ATTRIBUTION_HTML_LENGTH)
-    .replace(/<[^>]*>/g, '')
-    .replace(/&copy;/g, '©')
-    .replace(/&amp;/g, '&')
-    .replace(/(\s|&nbsp;)+/g, ' ')
-    .trim()
-    .slice(0, MAXIMUM_ATTRIBUTION_LENGTH);
+  const text = html.slice(0, MAXIMUM_ATTRIBUTION_HTML_LENGTH).replace(/<[^>]*>/g, '');
+  return decodeHTML(text).replace(/\s+/g, ' ').trim().slice(0, MAXIMUM_ATTRIBUTION_LENGTH);
 }
 
 /** Validates an archive of `byteCount` bytes. It reads only the header and the metadata. */

@@ -24,6 +24,12 @@ test('lists the map under its file name after a restart', async () => {
   expect(store.offlineMaps.getValue()).toMatchObject([{ name: 'Paris' }]);
 });
 
+test('truncates a long name between code points', async () => {
+  const prefix = 'a'.repeat(59);
+  const { result } = await startWithImport({ ...PARIS_FILE, name: `${prefix}🏔.pmtiles` });
+  expect(result.map.name).toBe(`${prefix}…`);
+});
+
 test('rejects the same archive under another name', async () => {
   const { simulator, runtime } = await startWithImport();
   simulator.filesToPick.push({ ...PARIS_FILE, name: 'Paris (1).pmtiles' });

@@ -1,4 +1,5 @@
 import { inspectPmtiles, type PmtilesError } from '../../core/map/inspectPmtiles';
+import { truncateText } from '../../core/text/truncateText';
 import type { PickedFile } from '../../services/FilePicker';
 import {
   getOfflineMapPath,
@@ -22,7 +23,7 @@ type Dependencies = Pick<BaseRuntime, 'services' | 'store'>;
 
 function createMapName(fileName: string): string {
   const baseName = fileName.replace(/\.pmtiles$/i, '');
-  return baseName.slice(0, MAXIMUM_MAP_NAME_LENGTH).trim() || DEFAULT_MAP_NAME;
+  return truncateText(baseName.trim(), MAXIMUM_MAP_NAME_LENGTH) || DEFAULT_MAP_NAME;
 }
 
 async function storeMapFile(
