@@ -5,7 +5,7 @@ import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { Chip } from '../../ui/components/Chip';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../ui/hooks/useIsCompact';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',

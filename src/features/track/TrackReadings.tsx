@@ -5,7 +5,7 @@ import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { Reading } from '../../ui/components/Reading';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { describeFloorChange } from './describeFloorChange';
-import { useIsCompact } from './useIsCompact';
+import { useIsCompact } from '../../ui/hooks/useIsCompact';
 
 /** Three large values fit one row if they have this many characters together. */
 const MAXIMUM_LARGE_CHARACTER_COUNT = 9;

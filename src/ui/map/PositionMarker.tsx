@@ -21,9 +21,13 @@ export function PositionMarker(): ReactElement {
 interface HeadingMarkerProps {
   /** Clockwise from the top of the screen. Null draws a dot. */
   readonly headingDeg: Pick<SharedValue<number>, 'get'> | null;
+  readonly coneColor?: 'primary' | 'onSurface';
 }
 
-export function HeadingMarker({ headingDeg }: HeadingMarkerProps): ReactElement {
+export function HeadingMarker({
+  headingDeg,
+  coneColor = 'primary',
+}: HeadingMarkerProps): ReactElement {
   const { colors, isNight } = useAppTheme();
   const gradientId = useId();
   const rotationStyle = useAnimatedStyle(() => ({
@@ -43,8 +47,8 @@ export function HeadingMarker({ headingDeg }: HeadingMarkerProps): ReactElement 
             r={CONE_RADIUS}
             gradientUnits="userSpaceOnUse"
           >
-            <Stop offset={0.2} stopColor={colors.primary} stopOpacity={0.55} />
-            <Stop offset={1} stopColor={colors.primary} stopOpacity={0} />
+            <Stop offset={0.2} stopColor={colors[coneColor]} stopOpacity={0.55} />
+            <Stop offset={1} stopColor={colors[coneColor]} stopOpacity={0} />
           </RadialGradient>
         </Defs>
         {headingDeg && <Path d={CONE_PATH} fill={`url(#${gradientId})`} />}

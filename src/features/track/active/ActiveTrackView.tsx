@@ -49,8 +49,9 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
 
   const toolbar = (
     <>
+      {!isReturning && <LiveSourceChip track={track} />}
       <TrackOptionsButton track={track} usesCamera={usesCamera} onCameraChange={setUsesCamera} />
-      {isReturning ? <WatchButton /> : <LiveSourceChip track={track} />}
+      {isReturning && <WatchButton />}
     </>
   );
   return (

@@ -6,6 +6,7 @@ import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
+import { useIsCompact } from '../../../ui/hooks/useIsCompact';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
@@ -44,9 +45,10 @@ function ElapsedTime({ track }: Pick<RecordingHeaderProps, 'track'>): ReactEleme
 export function RecordingHeader({ track, phase }: RecordingHeaderProps): ReactElement {
   const { track: recorder } = useRuntime();
   const { t } = useLocalization();
+  const isCompact = useIsCompact();
   return (
     <View style={styles.bar}>
-      <Icon {...PHASE_ICONS[phase]} size={22} />
+      {!isCompact && <Icon {...PHASE_ICONS[phase]} size={22} />}
       <View style={styles.title}>
         <AppText role="heading" variant="titleLarge">
           {t(`track.phases.${phase}`)}

@@ -84,7 +84,11 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
       ))}
       {scene.userPosition && (
         <Anchor position={scene.userPosition} control={control}>
-          <HeadingMarker headingDeg={headingDeg && screenHeadingDeg} />
+          <HeadingMarker
+            headingDeg={headingDeg && screenHeadingDeg}
+            // The current leg lies under the cone, in the primary colour.
+            coneColor={scene.route === null ? 'primary' : 'onSurface'}
+          />
         </Anchor>
       )}
     </>

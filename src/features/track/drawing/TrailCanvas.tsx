@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { toRadians } from '../../../core/math/angles';
+import { clampToRange } from '../../../core/math/clampToRange';
 import type { ViewSize } from '../../../core/measure/ViewProjector';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
@@ -35,7 +36,9 @@ import type { RouteParts, TrailScene } from './TrailScene';
 import type { TrailCameraControl } from './useTrailCamera';
 
 const TOLERANCE_DP = 0.75;
-const ERROR_BAND_OPACITY = 0.11;
+const MAXIMUM_BAND_OPACITY = 0.11;
+const MINIMUM_BAND_OPACITY = 0.05;
+const FULL_OPACITY_BAND_RADIUS_DP = 24;
 const CHEVRON_SPACING_DP = 36;
 const CHEVRON_WING_DP = 5;
 const FADE_HEIGHT_DP = 20;
@@ -79,11 +82,33 @@ function selectPoints(
   return polylines.filter(({ style }) => styles.includes(style)).map(({ points }) => points);
 }
 
+interface ErrorBandProps extends Omit<LayerProps, 'polylines'> {
+  readonly lines: readonly (readonly TrailPoint[])[];
+}
+
+/** The position error, to scale. Its opacity decreases with its radius, so the trail stands out. */
+function ErrorBand({ lines, colors, dpPerM }: ErrorBandProps): ReactElement {
+  const radiusDp = lines
+    .flat()
+    .reduce((maximumDp, { accuracyM }) => Math.max(maximumDp, accuracyM * dpPerM), 0);
+  const opacity = clampToRange(
+    (MAXIMUM_BAND_OPACITY * FULL_OPACITY_BAND_RADIUS_DP) / radiusDp,
+    MINIMUM_BAND_OPACITY,
+    MAXIMUM_BAND_OPACITY,
+  );
+  return (
+    <Path path={createErrorBandPath(lines, dpPerM)} color={colors.primary} opacity={opacity} />
+  );
+}
+
 function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
-  const bandPath = createErrorBandPath(selectPoints(polylines, POSITION_SOURCES), dpPerM);
   return (
     <>
-      <Path path={bandPath} color={colors.primary} opacity={ERROR_BAND_OPACITY} />
+      <ErrorBand
+        lines={selectPoints(polylines, POSITION_SOURCES)}
+        colors={colors}
+        dpPerM={dpPerM}
+      />
       {LINE_STYLE_NAMES.map((name) => (
         <Stroke
           key={name}
@@ -121,10 +146,10 @@ function RouteLayer({
   ] as const;
   return (
     <>
-      <Path
-        path={createErrorBandPath(route.searchArea ? [[route.searchArea]] : currentLeg, dpPerM)}
-        color={colors.primary}
-        opacity={ERROR_BAND_OPACITY}
+      <ErrorBand
+        lines={route.searchArea ? [[route.searchArea]] : currentLeg}
+        colors={colors}
+        dpPerM={dpPerM}
       />
       {strokes.map((stroke, index) => (
         <Stroke key={index} {...stroke} color={colors[stroke.color]} dpPerM={dpPerM} />

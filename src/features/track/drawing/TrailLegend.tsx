@@ -10,7 +10,7 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
 import type { TrailScene } from './TrailScene';
 
-const SAMPLE_SCALE = 0.7;
+const SAMPLE_SCALE = 0.62;
 /** Coarse enough to be cheap. Simplification keeps every change of line style. */
 const STYLE_SCAN_TOLERANCE_M = 1000;
 
@@ -29,11 +29,11 @@ export function TrailLegend({ simplifier }: Pick<TrailScene, 'simplifier'>): Rea
         const { color, widthDp, dashDp } = LINE_STYLES[name];
         return (
           <View key={name} style={styles.entry}>
-            <Svg width={24} height={4}>
+            <Svg width={20} height={4}>
               <Line
                 x1={2}
                 y1={2}
-                x2={22}
+                x2={18}
                 y2={2}
                 stroke={colors[color]}
                 strokeLinecap="round"
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     paddingTop: 4,
     paddingBottom: 12,
   },
-  entry: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

@@ -8,10 +8,10 @@ import { TrailGrid, type TrailGridProps } from './TrailGrid';
 import { TrailLegend } from './TrailLegend';
 import { TrailMap } from './TrailMap';
 
-const MINIMUM_HEIGHT = 176;
+const MINIMUM_HEIGHT = 152;
 
 interface TrailViewProps extends TrailGridProps {
-  /** Controls at the top, which overlap the grid and precede the map. */
+  /** Controls that form a column in the grid's top corner, or a row above the map. */
   readonly toolbar?: ReactNode;
 }
 
@@ -24,7 +24,11 @@ export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactEleme
     <>
       <View style={styles.drawing}>
         {mapOrigin === null && <TrailGrid {...gridProps} />}
-        {toolbar !== undefined && <View style={styles.toolbar}>{toolbar}</View>}
+        {toolbar !== undefined && (
+          <View style={[styles.toolbar, mapOrigin === null ? styles.column : styles.row]}>
+            {toolbar}
+          </View>
+        )}
         {mapOrigin !== null && <TrailMap scene={scene} origin={mapOrigin} />}
       </View>
       {scene.route === null && <TrailLegend simplifier={scene.simplifier} />}
@@ -35,12 +39,11 @@ export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactEleme
 const styles = StyleSheet.create({
   drawing: { flex: 1, minHeight: MINIMUM_HEIGHT },
   toolbar: {
-    paddingStart: SCREEN_MARGIN,
-    paddingEnd: SCREEN_MARGIN + MINIMUM_TOUCH_SIZE + 8,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: 8,
     pointerEvents: 'box-none',
   },
+  column: { marginEnd: MINIMUM_TOUCH_SIZE + 8, alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

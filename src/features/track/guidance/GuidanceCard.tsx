@@ -102,7 +102,7 @@ export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactE
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 128,
+    minHeight: 120,
     marginHorizontal: SCREEN_MARGIN,
     marginTop: 8,
     paddingHorizontal: 16,

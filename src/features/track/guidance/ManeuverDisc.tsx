@@ -11,7 +11,7 @@ import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue'
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../ui/hooks/useIsCompact';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;

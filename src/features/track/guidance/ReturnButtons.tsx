@@ -9,7 +9,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useIsCompact } from '../useIsCompact';
+import { useIsCompact } from '../../../ui/hooks/useIsCompact';
 
 export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
   const { track: recorder } = useRuntime();

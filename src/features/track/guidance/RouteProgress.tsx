@@ -4,21 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsCompact } from '../../../ui/hooks/useIsCompact';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useTrailMarkers } from '../active/useTrailMarkers';
 import { MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
 import type { TrailMarker } from '../drawing/TrailScene';
 
+const MAXIMUM_MARKER_COUNT = 4;
+
 /** Returns the last passed marker, the next ones and the destination. */
-function selectVisibleMarkers(
-  markers: readonly TrailMarker[],
-  maximumCount: number,
-): TrailMarker[] {
+function selectVisibleMarkers(markers: readonly TrailMarker[]): TrailMarker[] {
   const nextIndex = markers.findIndex(({ state }) => state !== 'passed');
-  const firstIndex = maximumCount > 2 ? Math.max(0, nextIndex - 1) : nextIndex;
-  return [...markers.slice(firstIndex, -1).slice(0, maximumCount - 1), ...markers.slice(-1)];
+  const firstIndex = Math.max(0, nextIndex - 1);
+  return [
+    ...markers.slice(firstIndex, -1).slice(0, MAXIMUM_MARKER_COUNT - 1),
+    ...markers.slice(-1),
+  ];
 }
 
 function UserArrow(): ReactElement {
@@ -87,13 +89,37 @@ function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElem
   );
 }
 
+function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactElement {
+  const { name, state, symbol, distanceM } = marker;
+  const distance = useLocalization().formatter.formatDistance(distanceM ?? 0);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${name}, ${distance.spokenText}`}
+      style={styles.destinationLine}
+    >
+      <View style={styles.segment}>
+        <UserArrow />
+      </View>
+      <MarkerBadge symbol={symbol} state={state} />
+      <AppText color="onSurfaceVariant">{name}</AppText>
+      <AppText variant="titleMedium">{distance.text}</AppText>
+    </View>
+  );
+}
+
+/** The markers along the route. A compact layout has room only for the destination. */
 export function RouteProgress({ track }: { readonly track: ActiveTrack }): ReactElement | null {
   const { guidance, markers } = useTrailMarkers(track);
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   if (guidance === null) {
     return null;
   }
-  const visibleMarkers = selectVisibleMarkers(markers, isLargeText ? 2 : 4);
+  if (isCompact) {
+    return <DestinationLine marker={markers[markers.length - 1]} />;
+  }
+  const visibleMarkers = selectVisibleMarkers(markers);
   return (
     <View style={styles.row}>
       {visibleMarkers[0].state === 'next' && (
