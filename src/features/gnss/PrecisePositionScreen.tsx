@@ -5,7 +5,7 @@ import type { GnssState } from '../../runtime/gnss/GnssState';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsCompact } from '../../ui/hooks/useIsCompact';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
@@ -65,7 +65,7 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
 /** Renders about once a second, with each epoch. */
 export function PrecisePositionScreen(): ReactElement {
   const { t } = useLocalization();
-  const isLargeText = useIsLargeText();
+  const isCompact = useIsCompact();
   const state = useLiveValue(useRuntime().gnss.state);
   const badge = state.isSupported ? (
     <Chip tone="primary" icon="check" label={t('gnss.supported')} />
@@ -75,10 +75,9 @@ export function PrecisePositionScreen(): ReactElement {
   return (
     <Screen>
       <AppBar title={t('tools.gnss.title')}>
-        {!isLargeText && <View style={styles.barBadge}>{badge}</View>}
+        {!isCompact && <View style={styles.badge}>{badge}</View>}
       </AppBar>
       <ScreenContent style={styles.content}>
-        {isLargeText && <View style={styles.stackedBadge}>{badge}</View>}
         {state.isSupported ? <ReceiverStatus state={state} /> : <UnsupportedView />}
       </ScreenContent>
     </Screen>
@@ -86,7 +85,6 @@ export function PrecisePositionScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  barBadge: { marginEnd: 12 },
-  stackedBadge: { alignSelf: 'flex-start' },
+  badge: { marginEnd: 12 },
   content: { paddingTop: 4, gap: 12 },
 });

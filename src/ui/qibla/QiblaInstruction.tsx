@@ -81,5 +81,5 @@ export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, minHeight: 76, justifyContent: 'center', gap: 4, paddingBottom: 8 },
+  container: { flexGrow: 1, minHeight: 76, justifyContent: 'center', gap: 8, paddingBottom: 8 },
 });

@@ -27,7 +27,7 @@ import { useQiblaGuidance } from './useQiblaGuidance';
 const MINIMUM_DIAL_RADIUS = 124;
 const MAXIMUM_DIAL_RADIUS = 220;
 /** The instruction, a banner and the card with their spacing, at the default text size. */
-const TEXT_HEIGHT = 234;
+const TEXT_HEIGHT = 244;
 const OBSERVER_BANNER_HEIGHT = 68;
 const SINGULARITY_ICONS = {
   atKaaba: 'kaaba',
@@ -59,7 +59,7 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
   useScreenWakeLock();
   return (
     <ScreenContent>
-      <ObserverBanner observer={observer} style={styles.banner} />
+      <ObserverBanner observer={observer} showsTimeZone={false} style={styles.banner} />
       {singularity === null ? (
         <>
           <View>

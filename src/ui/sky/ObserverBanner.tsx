@@ -11,10 +11,16 @@ import { useUnixTimeMs } from './useUnixTimeMs';
 
 interface ObserverBannerProps extends Pick<BannerProps, 'style'> {
   readonly observer: Observer;
+  /** False on a screen that shows no times. */
+  readonly showsTimeZone?: boolean;
 }
 
 /** Names a last known or chosen place and its time zone. A current fix needs no banner. */
-export function ObserverBanner({ observer, style }: ObserverBannerProps): ReactElement {
+export function ObserverBanner({
+  observer,
+  showsTimeZone = true,
+  style,
+}: ObserverBannerProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
   const { source, timeZone } = observer;
@@ -24,17 +30,16 @@ export function ObserverBanner({ observer, style }: ObserverBannerProps): ReactE
     () => (observer.source === 'current' ? '' : formatObserverName(observer, localization)),
     [observer, localization],
   );
+  const zone = formatter.isolateText(
+    `${timeZone.replace(/_/g, ' ')}, ${formatUtcOffset(unixTimeMs, timeZone)}`,
+  );
   return (
     <>
       {source !== 'current' && (
         <Banner
           icon={source === 'chosen' ? 'map-marker-outline' : 'crosshairs-question'}
           title={t(`skyObjects.observer.${source}`, { name })}
-          message={t('skyObjects.observer.timeZone', {
-            zone: formatter.isolateText(
-              `${timeZone.replace(/_/g, ' ')}, ${formatUtcOffset(unixTimeMs, timeZone)}`,
-            ),
-          })}
+          message={showsTimeZone ? t('skyObjects.observer.timeZone', { zone }) : undefined}
           action={{ label: t('skyObjects.observer.change'), onPress: () => setIsChoosing(true) }}
           style={style}
         />

@@ -59,10 +59,9 @@ export function describeItem(
     describeDistance(item, localization),
     hasDirection ? describeHorizontalOffset(item.azimuthDeg - viewAzimuthDeg, localization) : null,
     hasElevation ? describeVerticalOffset(item.altitudeDeg, localization) : null,
-    ...warnings.map((text) => ({ text, spokenText: text })),
   ].filter((phrase) => phrase !== null);
   return {
-    text: phrases.map(({ text }) => text).join(' · '),
-    spokenText: phrases.map(({ spokenText }) => spokenText).join(', '),
+    text: [phrases.map(({ text }) => text).join('\u00a0· '), ...warnings].join('\n'),
+    spokenText: [...phrases.map(({ spokenText }) => spokenText), ...warnings].join(', '),
   };
 }

@@ -24,13 +24,14 @@ const TEXT_WIDTH = 84;
 /** The badge, the arrow and their spacing. */
 const FIXED_WIDTH = 78;
 const HEIGHT = 48;
-/** These are physical directions, so they do not use the chevrons that mirror. */
 const EDGE_ICONS = {
-  left: 'menu-left',
-  right: 'menu-right',
-  top: 'menu-up',
-  bottom: 'menu-down',
+  left: 'chevron-left',
+  right: 'chevron-right',
+  top: 'chevron-up',
+  bottom: 'chevron-down',
 } as const;
+/** An edge is a physical direction, so this cancels the mirroring that `Icon` applies. */
+const RIGHT_TO_LEFT_EDGE_ICONS = { ...EDGE_ICONS, left: EDGE_ICONS.right, right: EDGE_ICONS.left };
 
 /** Constant, so that a changing angle does not move the label. */
 export function useEdgeLabelSize(): ScreenSize {
@@ -58,6 +59,7 @@ export function EdgeLabel({ item, edge, rotation, ...pillProps }: EdgeLabelProps
       ? describeHorizontalOffset(item.azimuthDeg - view.azimuthDeg, localization)
       : describeVerticalOffset(item.altitudeDeg - view.altitudeDeg, localization);
   });
+  const icons = localization.isRightToLeft ? RIGHT_TO_LEFT_EDGE_ICONS : EDGE_ICONS;
   const isArrowAtStart = edge === (localization.isRightToLeft ? 'right' : 'left');
   return (
     <MarkerPill
@@ -68,7 +70,7 @@ export function EdgeLabel({ item, edge, rotation, ...pillProps }: EdgeLabelProps
     >
       <ItemBadge item={item} size={MARKER_BADGE_SIZE} />
       <LabelTexts title={distance?.text ?? item.name} caption={offset?.text} />
-      <Icon name={EDGE_ICONS[edge]} size={22} />
+      <Icon name={icons[edge]} size={22} />
     </MarkerPill>
   );
 }

@@ -5,6 +5,7 @@ import Svg, { G, Text as SvgText } from 'react-native-svg';
 import { getConstellation, getSatelliteNumber } from '../../../core/gnss/model/SatelliteId';
 import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
 import { AppText } from '../../../ui/components/AppText';
+import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from '../../../ui/instruments/SkyGrid';
@@ -87,7 +88,7 @@ export function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
         </View>
         <View>
           <AppText variant="titleMedium" align="end">
-            {t('gnss.sky.count', counts)}
+            {satellites.length === 0 ? UNKNOWN_VALUE : t('gnss.sky.count', counts)}
           </AppText>
           <AppText variant="labelMedium" weight={400} color="onSurfaceVariant" align="end">
             {t('gnss.sky.satellites')}

@@ -21,10 +21,10 @@ export const ar: Translation<typeof en> = {
     link: 'الأصدقاء',
   },
   offset: {
-    left: '{{angle}} يسارًا',
-    right: '{{angle}} يمينًا',
+    left: '{{angle}}\u00A0يسارًا',
+    right: '{{angle}}\u00A0يمينًا',
     ahead: 'أمامك',
-    up: '{{angle}} للأعلى',
-    down: '{{angle}} للأسفل',
+    up: '{{angle}}\u00A0للأعلى',
+    down: '{{angle}}\u00A0للأسفل',
   },
 };

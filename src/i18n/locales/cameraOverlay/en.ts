@@ -18,10 +18,10 @@ export const en = {
     link: 'Friends',
   },
   offset: {
-    left: '{{angle}} left',
-    right: '{{angle}} right',
+    left: '{{angle}}\u00A0left',
+    right: '{{angle}}\u00A0right',
     ahead: 'ahead',
-    up: '{{angle}} up',
-    down: '{{angle}} down',
+    up: '{{angle}}\u00A0up',
+    down: '{{angle}}\u00A0down',
   },
 } as const;

@@ -21,10 +21,10 @@ export const es: Translation<typeof en> = {
     link: 'Amigos',
   },
   offset: {
-    left: '{{angle}} izquierda',
-    right: '{{angle}} derecha',
+    left: '{{angle}}\u00A0izquierda',
+    right: '{{angle}}\u00A0derecha',
     ahead: 'delante',
-    up: '{{angle}} arriba',
-    down: '{{angle}} abajo',
+    up: '{{angle}}\u00A0arriba',
+    down: '{{angle}}\u00A0abajo',
   },
 };

@@ -21,10 +21,10 @@ export const fr: Translation<typeof en> = {
     link: 'Amis',
   },
   offset: {
-    left: '{{angle}} à gauche',
-    right: '{{angle}} à droite',
+    left: '{{angle}}\u00A0à\u00A0gauche',
+    right: '{{angle}}\u00A0à\u00A0droite',
     ahead: 'devant',
-    up: '{{angle}} en haut',
-    down: '{{angle}} en bas',
+    up: '{{angle}}\u00A0plus\u00A0haut',
+    down: '{{angle}}\u00A0plus\u00A0bas',
   },
 };

@@ -6,6 +6,7 @@ import type { HorizontalPosition } from '../../../../core/astronomy/frames';
 import { findRiseAndSet } from '../../../../core/astronomy/riseAndSet';
 import type { SkyObject } from '../../../../core/astronomy/SkyObject';
 import { AppText } from '../../../../ui/components/AppText';
+import { useIsLargeText } from '../../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { describeRiseAndSet } from '../../describeRiseAndSet';
 import { describeElementAge } from '../../satellites/describeElementAge';
@@ -19,8 +20,14 @@ interface LabelledValueProps {
 }
 
 function LabelledValue({ label, text, spokenText = text }: LabelledValueProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View accessible role="group" aria-label={`${label}, ${spokenText}`} style={styles.cell}>
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${spokenText}`}
+      style={isLargeText ? styles.halfRow : styles.cell}
+    >
       <AppText variant="labelMedium" color="onSurfaceVariant">
         {label}
       </AppText>
@@ -31,7 +38,7 @@ function LabelledValue({ label, text, spokenText = text }: LabelledValueProps): 
 
 function Note({ text }: { readonly text: string }): ReactElement {
   return (
-    <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.note}>
+    <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.halfRow}>
       {text}
     </AppText>
   );
@@ -106,5 +113,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
   },
   cell: { flexGrow: 1 },
-  note: { flexGrow: 1, flexBasis: '40%' },
+  halfRow: { flexGrow: 1, flexBasis: '40%' },
 });
