@@ -1,14 +1,6 @@
-import { number, object, type ObjectSchema, string } from 'yup';
+import { number, string } from 'yup';
 
 import type { PmtilesSummary } from '../core/map/inspectPmtiles';
-import { TILE_SCHEMA_NAMES } from '../core/map/tileSchemas';
-import {
-  createNameSchema,
-  idSchema,
-  latitudeSchema,
-  longitudeSchema,
-  timestampSchema,
-} from './fieldSchemas';
 import type { Entity } from './Table';
 
 export const OFFLINE_MAP_DIRECTORY = 'maps';
@@ -20,20 +12,6 @@ export interface OfflineMap extends Entity, PmtilesSummary {
   readonly byteCount: number;
   readonly createdAt: string;
 }
-
-export const offlineMapSchema: ObjectSchema<OfflineMap> = object({
-  id: idSchema,
-  name: createNameSchema(MAXIMUM_MAP_NAME_LENGTH),
-  byteCount: number().required().integer().positive(),
-  schema: string().required().oneOf(TILE_SCHEMA_NAMES),
-  maximumZoom: number().required().integer().min(0),
-  west: longitudeSchema,
-  south: latitudeSchema,
-  east: longitudeSchema,
-  north: latitudeSchema,
-  attribution: string().defined(),
-  createdAt: timestampSchema,
-});
 
 /** A `FileStorage` path. */
 export function getOfflineMapPath(mapId: string): string {

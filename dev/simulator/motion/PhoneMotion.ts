@@ -4,7 +4,13 @@ import {
   multiplyQuaternions,
   type Quaternion,
 } from '../../../src/core/math/quaternion';
-import { addVectors, computeNorm, scaleVector, type Vector3 } from '../../../src/core/math/vector3';
+import {
+  addVectors,
+  computeNorm,
+  scaleVector,
+  type Vector3,
+  ZERO_VECTOR,
+} from '../../../src/core/math/vector3';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
 import type { Attitude, MotionState } from '../state/motionState';
 import { AngleSpring } from './AngleSpring';
@@ -12,7 +18,7 @@ import { convertAttitudeToQuaternion } from './convertAttitudeToQuaternion';
 import { Elevator } from './Elevator';
 import { FigureEight } from './FigureEight';
 import { Gait } from './Gait';
-import { NO_TRANSLATION, type Translation, ZERO_VECTOR } from './Translation';
+import { NO_TRANSLATION, type Translation } from './Translation';
 import { Vehicle } from './Vehicle';
 
 /** The ground truth that fake sensors measure. */

@@ -1,6 +1,4 @@
-import type { Vector3 } from '../../../src/core/math/vector3';
-
-export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
+import { type Vector3, ZERO_VECTOR } from '../../../src/core/math/vector3';
 
 /** Linear motion during one tick. x is east, y is true north, z is up. */
 export interface Translation {

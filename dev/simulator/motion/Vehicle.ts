@@ -4,9 +4,10 @@ import {
   computeNorm,
   scaleVector,
   subtractVectors,
+  ZERO_VECTOR,
 } from '../../../src/core/math/vector3';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
-import { type Translation, ZERO_VECTOR } from './Translation';
+import type { Translation } from './Translation';
 
 const MAXIMUM_ACCELERATION_MPS2 = 3;
 

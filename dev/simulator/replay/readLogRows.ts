@@ -1,11 +1,12 @@
 import { gunzipSync, strFromU8 } from 'fflate';
 
+import type { PressureSample } from '../../../src/core/dead-reckoning/Altimeter';
 import { getErrorMessage } from '../../../src/core/errors/getErrorMessage';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
-import { type LoggedPressure, parseSensorLog } from '../../../tools/evaluate/motion/parseSensorLog';
+import { parseSensorLog } from '../../../tools/evaluate/motion/parseSensorLog';
 import type { NamedFile } from '../SimulatorHost';
 
-export type SensorLogRow = MotionSample | (LoggedPressure & { readonly sensor: 'pressure' });
+export type SensorLogRow = MotionSample | (PressureSample & { readonly sensor: 'pressure' });
 
 function parseRows({ name, bytes }: NamedFile): SensorLogRow[] {
   const log = parseSensorLog(strFromU8(name.endsWith('.gz') ? gunzipSync(bytes) : bytes));

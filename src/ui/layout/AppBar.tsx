@@ -11,17 +11,10 @@ interface AppBarProps extends PropsWithChildren {
   readonly title?: string;
   /** `close` is for a task that the user finishes or abandons. */
   readonly navigationIcon?: 'back' | 'close';
-  /** Defaults to leaving the screen. */
-  readonly onNavigate?: () => void;
 }
 
 /** The top bar of a stack screen. `children` are the actions at its end. */
-export function AppBar({
-  title,
-  navigationIcon = 'back',
-  onNavigate,
-  children,
-}: AppBarProps): ReactElement {
+export function AppBar({ title, navigationIcon = 'back', children }: AppBarProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   return (
@@ -29,7 +22,7 @@ export function AppBar({
       <IconButton
         icon={navigationIcon === 'back' ? 'arrow-left' : 'close'}
         label={t(`common.actions.${navigationIcon}`)}
-        onPress={onNavigate ?? navigation.goBack}
+        onPress={navigation.goBack}
       />
       <View style={styles.title}>
         {title !== undefined && (

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import type { PressureSample } from '../../../src/core/dead-reckoning/Altimeter';
 import type { Quaternion } from '../../../src/core/math/quaternion';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
@@ -9,15 +10,10 @@ export interface TimedOrientation {
   readonly deviceToEnu: Quaternion;
 }
 
-export interface LoggedPressure {
-  readonly timestampMs: number;
-  readonly pressureHpa: number;
-}
-
 /** Each array is in time order. */
 export interface SensorLog {
   readonly motionSamples: MotionSample[];
-  readonly pressureSamples: LoggedPressure[];
+  readonly pressureSamples: PressureSample[];
   /** The operating system's own estimate, with magnetic north. */
   readonly osOrientations: TimedOrientation[];
 }

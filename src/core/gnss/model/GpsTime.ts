@@ -103,12 +103,8 @@ export function resolveTimeOfWeek(timeOfWeekS: number, reference: GpsTime): GpsT
 }
 
 /** Returns the instant nearest to `reference` with this `timeOfDayS` in GLONASS time. */
-export function resolveGlonassTimeOfDay(
-  timeOfDayS: number,
-  reference: GpsTime,
-  leapSecondCount = getLeapSecondCount(reference),
-): GpsTime {
-  const gpsTimeOfDayS = timeOfDayS - GLONASS_UTC_OFFSET_S + leapSecondCount;
+export function resolveGlonassTimeOfDay(timeOfDayS: number, reference: GpsTime): GpsTime {
+  const gpsTimeOfDayS = timeOfDayS - GLONASS_UTC_OFFSET_S + getLeapSecondCount(reference);
   return resolvePeriodicTime(gpsTimeOfDayS, SECONDS_PER_DAY, reference);
 }
 
