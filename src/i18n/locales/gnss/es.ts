@@ -12,7 +12,7 @@ export const es: Translation<typeof en> = {
     badge: 'Incompatible',
     title: 'No disponible en este teléfono',
     message:
-      'No ofrece las señales de satélite detalladas que hacen falta. La brújula, los destinos y el seguimiento siguen funcionando.',
+      'No ofrece las señales de satélite detalladas que hacen falta. La brújula, los destinos y las rutas siguen funcionando.',
     back: 'Volver a herramientas',
   },
   fix: {
@@ -20,7 +20,7 @@ export const es: Translation<typeof en> = {
     none: 'Ninguna',
     single: 'Simple',
     float: 'Flotante',
-    refining: 'Flotante…',
+    refining: 'Flotante',
     fixed: 'Fija',
   },
   noSolution: {
@@ -113,7 +113,7 @@ export const es: Translation<typeof en> = {
       'Opcional. Útil si ni el receptor ni el punto de montaje facilitan las órbitas (efemérides).',
     connect: 'Guardar y conectar',
     invalidHost: 'Escribe un nombre de host o una dirección IP.',
-    invalidPort: 'De 1 a 65535',
+    invalidPort: '1 a 65535',
     invalidMountpoint: 'No uses espacios ni tildes.',
     invalidUser: 'El nombre no puede contener dos puntos.',
   },
@@ -190,7 +190,7 @@ export const es: Translation<typeof en> = {
     },
     'not-ntrip': {
       title: 'Eso no es un caster',
-      message: 'Revisa la dirección y el puerto, o inicia sesión en la wifi.',
+      message: 'Revisa la dirección y el puerto, o inicia sesión en el wifi.',
     },
     'no-data': {
       title: 'Conectado, pero no llega nada',
@@ -219,10 +219,10 @@ export const es: Translation<typeof en> = {
     description: 'Su antena es la forma fiable de llegar al centímetro, con cualquier teléfono.',
     host: 'Dirección del receptor',
     instructions:
-      'Conéctate a la misma wifi que el receptor. En sus ajustes, activa un servidor TCP con salida RTCM 3: MSM7 cada segundo y, si las tiene, las efemérides.',
+      'Conéctate al mismo wifi que el receptor. En sus ajustes, activa un servidor TCP con salida RTCM 3: MSM7 cada segundo y, si las tiene, las efemérides.',
     unreachable: {
       title: 'El receptor no envía nada',
-      message: 'Revisa su alimentación, la wifi, la dirección y el puerto.',
+      message: 'Revisa su alimentación, el wifi, la dirección y el puerto.',
     },
     unusable: {
       title: 'El receptor envía otro formato',

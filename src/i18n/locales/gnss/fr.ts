@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   accuracy: 'Précision',
-  needsLocation: 'Les signaux satellites exigent la position exacte.',
+  needsLocation: 'Les signaux des satellites exigent la position exacte.',
   retry: 'Réessayer',
   standardPosition: 'Position standard',
   stop: 'Désactiver',
@@ -12,7 +12,7 @@ export const fr: Translation<typeof en> = {
     badge: 'Incompatible',
     title: 'Indisponible sur ce téléphone',
     message:
-      'Il ne fournit pas les signaux satellites détaillés nécessaires. La boussole, les repères et le suivi restent disponibles.',
+      'Il ne fournit pas les signaux satellites détaillés nécessaires. La boussole, les repères et les trajets restent disponibles.',
     back: 'Retour aux outils',
   },
   fix: {
@@ -20,7 +20,7 @@ export const fr: Translation<typeof en> = {
     none: 'Aucune',
     single: 'Simple',
     float: 'Flottante',
-    refining: 'Flottante…',
+    refining: 'Flottante',
     fixed: 'Fixe',
   },
   noSolution: {
@@ -63,7 +63,7 @@ export const fr: Translation<typeof en> = {
     unknown: 'Pas encore',
     rawSignals: {
       title: 'Signaux bruts',
-      description: 'L’app calcule sa propre position',
+      description: 'L’appli calcule sa propre position',
     },
     dualFrequency: {
       title: 'Double fréquence',
@@ -113,7 +113,7 @@ export const fr: Translation<typeof en> = {
       'Facultatif. Utile si ni le récepteur ni le point de montage ne fournit les orbites (éphémérides).',
     connect: 'Enregistrer et connecter',
     invalidHost: 'Saisissez un nom d’hôte ou une adresse IP.',
-    invalidPort: 'De 1 à 65535',
+    invalidPort: '1 à 65535',
     invalidMountpoint: 'N’utilisez ni espaces ni accents.',
     invalidUser: 'Le nom ne peut pas contenir de deux-points.',
   },

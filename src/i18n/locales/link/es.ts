@@ -95,8 +95,8 @@ export const es: Translation<typeof en> = {
         'Puede que este wifi aísle los teléfonos. Pide a alguien con Android que empiece con «Crear una red wifi».',
     },
     'other-version': {
-      title: 'Las aplicaciones no coinciden',
-      message: 'El otro teléfono tiene otra versión. Actualiza la aplicación en los dos.',
+      title: 'Las apps no coinciden',
+      message: 'El otro teléfono tiene otra versión. Actualiza la app en los dos.',
     },
     full: {
       title: 'La sesión está llena',
@@ -167,7 +167,7 @@ export const es: Translation<typeof en> = {
     reconnecting: { title: 'Reconectando', message: 'Ahora no hay nadie al alcance.' },
     wifiAction: 'Wifi',
     background: {
-      title: 'Mantén la aplicación abierta',
+      title: 'Mantén la app abierta',
       message: 'No se comparte con la pantalla apagada.',
     },
   },

@@ -100,9 +100,8 @@ export const fr: Translation<typeof en> = {
         'Ce Wi-Fi isole peut-être les téléphones. Demandez à un ami sous Android de démarrer avec « Créer un réseau Wi-Fi ».',
     },
     'other-version': {
-      title: 'Vos applications diffèrent',
-      message:
-        'L’autre téléphone a une version différente. Mettez l’application à jour sur les deux.',
+      title: 'Vos applis diffèrent',
+      message: 'L’autre téléphone a une version différente. Mettez l’appli à jour sur les deux.',
     },
     full: {
       title: 'La session est complète',
@@ -174,7 +173,7 @@ export const fr: Translation<typeof en> = {
     reconnecting: { title: 'Reconnexion', message: 'Personne n’est à portée pour le moment.' },
     wifiAction: 'Wi-Fi',
     background: {
-      title: 'Gardez l’application ouverte',
+      title: 'Gardez l’appli ouverte',
       message: 'Le partage s’interrompt quand l’écran est éteint.',
     },
   },

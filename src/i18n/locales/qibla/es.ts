@@ -22,14 +22,14 @@ export const es: Translation<typeof en> = {
   distance: 'Hasta la Kaaba',
   reference: {
     sun: {
-      left: 'Está {{angle}} a la izquierda del Sol',
-      right: 'Está {{angle}} a la derecha del Sol',
-      ahead: 'Está en la dirección del Sol',
+      left: 'Alquibla: {{angle}} a la izquierda del Sol',
+      right: 'Alquibla: {{angle}} a la derecha del Sol',
+      ahead: 'Alquibla: en la dirección del Sol',
     },
     moon: {
-      left: 'Está {{angle}} a la izquierda de la Luna',
-      right: 'Está {{angle}} a la derecha de la Luna',
-      ahead: 'Está en la dirección de la Luna',
+      left: 'Alquibla: {{angle}} a la izquierda de la Luna',
+      right: 'Alquibla: {{angle}} a la derecha de la Luna',
+      ahead: 'Alquibla: en la dirección de la Luna',
     },
     none: 'Ahora no hay Sol ni Luna para comprobarla',
   },

@@ -40,7 +40,7 @@ export const es: Translation<typeof en> = {
   night: {
     now: 'Ahora',
     sunset: 'Ocaso {{time}}',
-    sunrise: 'Amanece {{time}}',
+    sunrise: 'Amanecer {{time}}',
     noSunset: 'El Sol no se pone',
     noSunrise: 'El Sol no sale',
     polarDay: 'Sol de medianoche',
@@ -232,7 +232,7 @@ export const es: Translation<typeof en> = {
       peak: 'Punto más alto',
       end: 'Desaparece',
     },
-    staleFlag: 'datos antiguos',
+    staleFlag: 'incierto',
   },
   satellites: {
     title: 'Satélites',

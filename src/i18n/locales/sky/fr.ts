@@ -97,7 +97,7 @@ export const fr: Translation<typeof en> = {
   },
   detail: {
     point: 'Trouver dans le ciel',
-    culmination: 'Au plus haut à {{time}}, à {{angle}}',
+    culmination: 'Culmine à {{angle}} vers {{time}}',
     millions: '{{value}} millions de {{unit}}',
     orbit: 'Orbite',
     missingTitle: 'Aucune donnée pour ce satellite',
@@ -234,7 +234,7 @@ export const fr: Translation<typeof en> = {
       peak: 'Au plus haut',
       end: 'Disparition',
     },
-    staleFlag: 'données anciennes',
+    staleFlag: 'incertain',
   },
   satellites: {
     title: 'Satellites',

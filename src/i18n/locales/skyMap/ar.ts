@@ -25,7 +25,7 @@ export const ar: Translation<typeof en> = {
     ground: 'الأرض',
   },
   search: {
-    title: 'ابحث في السماء',
+    title: 'البحث في السماء',
     placeholder: 'كوكب أو نجم أو كوكبة',
     noMatch: 'لا يوجد جرم بهذا الاسم. جرّب «المريخ» أو «الجبار».',
     more: 'اكتب اسمًا للعثور على المزيد.',

@@ -22,7 +22,7 @@ export const en = {
     ground: 'Ground',
   },
   search: {
-    title: 'Find in the sky',
+    title: 'Search the sky',
     placeholder: 'Planet, star, constellation',
     noMatch: 'Nothing has that name. Try “Mars”, “Orion” or “M31”.',
     more: 'Type a name to find more.',

@@ -2,9 +2,9 @@ import type { Translation } from '../../Translation';
 import type { en } from './en';
 
 export const es: Translation<typeof en> = {
-  title: 'Mapa del cielo',
-  facing: 'Hacia {{azimuth}} · {{altitude}}',
-  inView: 'Mapa del cielo. A la vista: {{names}}',
+  title: 'Mapa celeste',
+  facing: 'Hacia {{azimuth}} · altura {{altitude}}',
+  inView: 'Mapa celeste. A la vista: {{names}}',
   nameSeparator: ', ',
   raiseHint: 'Levanta el teléfono hacia el cielo',
   followPhone: 'Seguir el teléfono',

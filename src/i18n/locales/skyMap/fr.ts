@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   title: 'Carte du ciel',
-  facing: 'Cap {{azimuth}} · {{altitude}}',
+  facing: 'Cap {{azimuth}} · hauteur {{altitude}}',
   inView: 'Carte du ciel. En vue\u00A0: {{names}}',
   nameSeparator: ', ',
   raiseHint: 'Levez votre téléphone vers le ciel',

@@ -55,8 +55,8 @@ export const es: Translation<typeof en> = {
   position: {
     height: 'Altura',
     direction: 'Dirección',
-    above: 'a {{angle}}',
-    below: 'a −{{angle}}',
+    above: '+{{angle}}',
+    below: '−{{angle}}',
     rose: 'Salió',
     rises: 'Sale',
     set: 'Se puso',

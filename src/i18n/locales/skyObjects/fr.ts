@@ -51,8 +51,8 @@ export const fr: Translation<typeof en> = {
   position: {
     height: 'Hauteur',
     direction: 'Direction',
-    above: 'à {{angle}}',
-    below: 'à −{{angle}}',
+    above: '+{{angle}}',
+    below: '−{{angle}}',
     rose: 'Lever',
     rises: 'Lever',
     set: 'Coucher',

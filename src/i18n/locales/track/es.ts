@@ -15,8 +15,8 @@ export const es: Translation<typeof en> = {
     stopAndSave: 'Detener y guardar',
     return: 'Volver',
     follow: 'Seguir',
-    reverse: 'Al revés',
-    skip: 'Saltar punto',
+    reverse: 'A la inversa',
+    skip: 'Omitir punto',
     keepRecording: 'Seguir grabando',
     export: 'Exportar como GPX',
   },
@@ -100,8 +100,8 @@ export const es: Translation<typeof en> = {
       message: 'Grabar con la pantalla apagada requiere la ubicación.',
     },
     noFloors: {
-      title: 'Plantas desactivadas',
-      message: 'Necesitan acceso a movimiento y forma física.',
+      title: 'No se cuentan las plantas',
+      message: 'Hace falta el acceso a movimiento y forma física.',
     },
     noCompass: {
       title: 'Sin sensor de brújula',

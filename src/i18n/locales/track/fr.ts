@@ -29,8 +29,8 @@ export const fr: Translation<typeof en> = {
   saved: '«\u00A0{{name}}\u00A0» est dans l’historique',
   opening: 'Ouverture du trajet',
   openFailed: 'Impossible d’ouvrir ce trajet\u00A0: {{cause}}',
-  sources: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Pas comptés' },
-  legend: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Pas seuls', gap: 'Non enregistré' },
+  sources: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Podomètre' },
+  legend: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Podomètre', gap: 'Non enregistré' },
   readings: { distance: 'Distance', steps: 'Pas', floors: 'Étages', duration: 'Durée' },
   floors: {
     up: 'plus haut',
@@ -99,11 +99,11 @@ export const fr: Translation<typeof en> = {
   notices: {
     screenOn: {
       title: 'Gardez l’appli ouverte',
-      message: 'Enregistrer écran éteint demande la localisation.',
+      message: 'Écran éteint, l’enregistrement exige la localisation.',
     },
     noFloors: {
-      title: 'Étages désactivés',
-      message: 'Ils demandent l’accès aux mouvements et à la forme.',
+      title: 'Étages non comptés',
+      message: 'Il faut l’accès aux mouvements et à la forme physique.',
     },
     noCompass: {
       title: 'Pas de boussole',
@@ -157,7 +157,7 @@ export const fr: Translation<typeof en> = {
     action: 'Enregistrer mes pas',
   },
   import: {
-    detail: 'Ils vont dans l’historique de l’onglet Trajet',
+    detail: 'À retrouver dans l’historique de l’onglet Trajet',
     excess: 'Traces non importées',
     excessDetail: 'Un import en ajoute au plus {{maximum}}',
     confirmAll: 'Tout importer',
