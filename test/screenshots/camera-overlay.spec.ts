@@ -63,6 +63,7 @@ test('states', async ({ openApp, captureScreen }) => {
     simulatorState: {
       permissions: { location: 'denied', camera: 'denied' },
       isCameraBusy: true,
+      reportsCameraOptics: false,
       pitchDeg: 90,
     },
   });
@@ -77,6 +78,15 @@ test('states', async ({ openApp, captureScreen }) => {
   await simulator.setState({ isCameraBusy: false });
   await page.getByRole('button', { name: t('common.actions.retry') }).click();
   await captureScreen('6-no-position');
+
+  await simulator.setPermission('location', 'granted');
+  await page.getByText(t('cameraOverlay.unknownOptics.title')).waitFor();
+  await captureScreen('10-unknown-optics');
+
+  for (const layer of ['landmark', 'sky']) {
+    await page.getByRole('checkbox', { name: t(`cameraOverlay.layers.${layer}`) }).click();
+  }
+  await captureScreen('11-empty');
 });
 
 test('without a magnetometer', async ({ openApp, captureScreen }) => {

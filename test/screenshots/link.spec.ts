@@ -130,26 +130,84 @@ const HOST_FAILURE_STATES = {
   'no-wifi-to-host': { linkPlatform: 'ios' },
 };
 
-test('failures', async ({ openApp, captureScreen }) => {
+/** Longer than every timeout of a session's start. */
+const FAILURE_DELAY_MS = 22_000;
+
+/** Returns to the form afterwards. */
+async function captureFailure(phone, captureScreen, failure) {
+  const { page, simulator, t } = phone;
+  await simulator.advanceTime(FAILURE_DELAY_MS);
+  await expect(
+    page.getByRole('heading', { name: t(`link.failures.${failure}.title`) }),
+  ).toBeVisible();
+  await captureScreen(`failure-${failure}`);
+  await getButton(phone, t('common.actions.back')).first().click();
+}
+
+async function scanInvitation(phone, invitationText) {
+  await phone.simulator.setState({ cameraQrText: invitationText });
+  await getButton(phone, phone.t('link.join.scan')).click();
+  await expect
+    .poll(() => phone.evaluate(({ runtime }) => runtime.link.actor.getValue() !== undefined))
+    .toBe(true);
+}
+
+test('invitation failures', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: LINK_STATE });
+  const { simulator } = phone;
+  const { digits, invitationText } = await addHostingCompanion(phone);
+
+  async function restartHostSession(createsNetwork) {
+    await phone.evaluate(({ companions }) => companions.listCompanions()[0].link.endSession());
+    await simulator.advanceTime(1000);
+    await phone.evaluate(
+      ({ companions }, method) => companions.listCompanions()[0].startSession(method),
+      { type: 'host', createsNetwork },
+    );
+    await simulator.advanceTime(5000);
+  }
+
+  await openLinkScreen(phone, 'join');
+  await phone.evaluate(({ companions }) =>
+    companions.listCompanions()[0].link.group.getValue().setCodeOnScreen(false),
+  );
+  await joinByCode(phone, digits);
+  await captureFailure(phone, captureScreen, 'not-inviting');
+
+  await restartHostSession(false);
+  await scanInvitation(phone, invitationText);
+  await captureFailure(phone, captureScreen, 'expired-invitation');
+
+  await simulator.setState({ accessPoint: 'cafe' });
+  await scanInvitation(phone, invitationText);
+  await captureFailure(phone, captureScreen, 'other-network');
+
+  await restartHostSession(true);
+  await setCompanionState(phone, 0, { isOutOfRange: true });
+  await scanInvitation(
+    phone,
+    await phone.evaluate(({ companions }) => companions.findInvitationText()),
+  );
+  await captureFailure(phone, captureScreen, 'join-network-failed');
+
+  await phone.evaluate(({ services }) => {
+    services.wifi.readState = () => Promise.reject(new Error('The Wi-Fi service is unavailable'));
+  });
+  await joinByCode(phone, digits);
+  await captureFailure(phone, captureScreen, 'unexpected');
+});
+
+test('network failures', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ simulatorState: LINK_STATE });
   const { page, simulator, t } = phone;
   const { digits } = await addHostingCompanion(phone);
   const initialState = await simulator.getState();
 
-  async function captureFailure(failure) {
-    await simulator.advanceTime(11_000);
-    await expect(
-      page.getByRole('heading', { name: t(`link.failures.${failure}.title`) }),
-    ).toBeVisible();
-    await captureScreen(`failure-${failure}`);
-    await getButton(phone, t('common.actions.back')).first().click();
-  }
-
   await openLinkScreen(phone, 'host');
   for (const [failure, state] of Object.entries(HOST_FAILURE_STATES)) {
     await simulator.setState({ ...initialState, hasWifiNetwork: false, ...state });
     await getButton(phone, t('link.host.action')).click();
-    await captureFailure(failure);
+    await captureFailure(phone, captureScreen, failure);
   }
   await page.getByRole('radio', { name: t('link.tabs.join') }).click();
   for (const [failure, state] of Object.entries(JOIN_FAILURE_STATES)) {
@@ -159,6 +217,6 @@ test('failures', async ({ openApp, captureScreen }) => {
       await simulator.advanceTime(500);
     }
     await joinByCode(phone, digits);
-    await captureFailure(failure);
+    await captureFailure(phone, captureScreen, failure);
   }
 });

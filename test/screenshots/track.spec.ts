@@ -25,6 +25,7 @@ test('history', async ({ openApp, captureScreen }) => {
   await phone.page.getByRole('img', { name: 'Entrance' }).scrollIntoViewIfNeeded();
   await captureScreen('detail-map');
   await pressButton(phone, 'common.actions.more');
+  await captureScreen('detail-menu');
   await phone.page.getByRole('menuitem', { name: phone.t('common.actions.delete') }).click();
   await captureScreen('delete');
 });
@@ -73,6 +74,24 @@ test('recording and return', async ({ openApp, captureScreen }) => {
   await walkSteps(phone, 34, 270);
   await walkSteps(phone, 34, 180);
   await captureScreen('arrived');
+});
+
+test('on the map', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: OUTDOORS });
+  const { page, t } = phone;
+  await startRecording(phone);
+  await walkSteps(phone, 34, 0);
+  await pressButton(phone, 'track.checkpoint.add');
+  await pressButton(phone, 'track.checkpoint.name');
+  await captureScreen('checkpoint-name');
+  await pressButton(phone, 'common.actions.cancel');
+  await walkSteps(phone, 30, 90);
+  await pressButton(phone, 'track.options.title');
+  await page.getByRole('radio', { name: t('track.options.map') }).click();
+  await page.keyboard.press('Escape');
+  await captureScreen('recording-map');
+  await startGuidance(phone);
+  await captureScreen('returning-map');
 });
 
 test('interruption', async ({ openApp, captureScreen }) => {

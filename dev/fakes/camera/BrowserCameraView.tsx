@@ -29,9 +29,10 @@ export function BrowserCameraView({
 }: CameraViewProps & SimulatorProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const reportError = useEffectEvent(onError);
-  const reportReady = useEffectEvent(() =>
-    onReady?.({ hasTorch: simulator.getState().hasTorch, optics: CAMERA_OPTICS }),
-  );
+  const reportReady = useEffectEvent(() => {
+    const { hasTorch, reportsCameraOptics } = simulator.getState();
+    onReady?.({ hasTorch, optics: reportsCameraOptics ? CAMERA_OPTICS : null });
+  });
   const reportFrame = useEffectEvent((canvas: HTMLCanvasElement) => {
     if (onFrame) {
       const frame = readLuminance(canvas, FRAME_HEIGHT_PX);

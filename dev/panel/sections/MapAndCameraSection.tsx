@@ -15,6 +15,11 @@ export function MapAndCameraSection({ simulator }: PreviewHandle): ReactElement 
           onCommit={(cameraQrText) => simulator.setState({ cameraQrText })}
         />
         <StateSwitch simulator={simulator} stateKey="hasTorch" label="Has a torch" />
+        <StateSwitch
+          simulator={simulator}
+          stateKey="reportsCameraOptics"
+          label="Reports its field of view"
+        />
         <StateSwitch simulator={simulator} stateKey="isCameraBusy" label="In use by another app" />
       </Card>
       <Card title="Map">

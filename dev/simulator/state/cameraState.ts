@@ -2,6 +2,8 @@ export interface CameraState {
   /** The text of a QR code in front of the camera. Empty for none. */
   readonly cameraQrText: string;
   readonly hasTorch: boolean;
+  /** Whether the camera reports its field of view. */
+  readonly reportsCameraOptics: boolean;
   /** Starting the camera fails, as when another app holds it. */
   readonly isCameraBusy: boolean;
 }
@@ -9,5 +11,6 @@ export interface CameraState {
 export const DEFAULT_CAMERA_STATE: CameraState = {
   cameraQrText: '',
   hasTorch: true,
+  reportsCameraOptics: true,
   isCameraBusy: false,
 };
