@@ -1,4 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { strFromU8 } from 'fflate';
 
 import type { SecretName, SecretStorage } from '../../src/services/SecretStorage';
 import type { Simulator } from '../simulator/Simulator';
@@ -18,7 +19,7 @@ export function createFakeSecretStorage(simulator: Simulator): SecretStorage {
       const bytes = await disk.readEntry(resolveKey(name));
       return bytes && strFromU8(bytes);
     },
-    writeSecret: async (name, value) => disk.writeEntry(resolveKey(name), strToU8(value)),
+    writeSecret: async (name, value) => disk.writeEntry(resolveKey(name), utf8ToBytes(value)),
     deleteSecret: async (name) => disk.deleteEntry(resolveKey(name)),
   };
 }

@@ -2,6 +2,8 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { getErrorMessage } from '../../src/core/errors/getErrorMessage';
+
 /** Returns a summary of what it verified, and throws on failure. All checks share the directory. */
 export type Check = (temporaryDirectory: string) => string;
 
@@ -20,7 +22,7 @@ export function runChecks(checks: Record<string, Check>): void {
       console.log(`PASS ${name}: ${check(temporaryDirectory)}`);
     } catch (error) {
       failedNames.push(name);
-      console.error(`FAIL ${name}:\n${error instanceof Error ? error.message : error}`);
+      console.error(`FAIL ${name}:\n${getErrorMessage(error)}`);
     }
   }
   rmSync(temporaryDirectory, { recursive: true });

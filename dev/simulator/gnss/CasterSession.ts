@@ -1,5 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { strFromU8, strToU8 } from 'fflate';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { strFromU8 } from 'fflate';
 
 import { computeDestination } from '../../../src/core/geodesy/bearing';
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
@@ -96,11 +96,11 @@ export class CasterSession {
       return;
     }
     if (station !== undefined) {
-      this.socket.sendBytes(strToU8('HTTP/1.0 401 Unauthorized\r\n\r\n'));
+      this.socket.sendBytes(utf8ToBytes('HTTP/1.0 401 Unauthorized\r\n\r\n'));
     } else if (this.version === 1 || request.startsWith('GET / ')) {
       this.sendSourceTable();
     } else {
-      this.socket.sendBytes(strToU8('HTTP/1.1 404 Not Found\r\n\r\n'));
+      this.socket.sendBytes(utf8ToBytes('HTTP/1.1 404 Not Found\r\n\r\n'));
     }
     this.socket.closeSocket();
   }
@@ -132,7 +132,7 @@ export class CasterSession {
       return `STR;${station.name};${station.town};${station.format};;2;GNSS;SIM;FRA;${position};0;Simulator;none;B;N;9600;\r\n`;
     });
     this.sendHeader('SOURCETABLE 200 OK', 'gnss/sourcetable');
-    this.sendBody(strToU8(`${records.join('')}ENDSOURCETABLE\r\n`));
+    this.sendBody(utf8ToBytes(`${records.join('')}ENDSOURCETABLE\r\n`));
   }
 
   private sendHeader(version1Status: string, contentType: string): void {
@@ -140,13 +140,13 @@ export class CasterSession {
       this.version === 1
         ? version1Status
         : `HTTP/1.1 200 OK\r\nContent-Type: ${contentType}\r\nTransfer-Encoding: chunked`;
-    this.socket.sendBytes(strToU8(`${header}\r\n\r\n`));
+    this.socket.sendBytes(utf8ToBytes(`${header}\r\n\r\n`));
   }
 
   private sendBody(bytes: Uint8Array): void {
-    const sizeLine = strToU8(`${bytes.length.toString(16)}\r\n`);
+    const sizeLine = utf8ToBytes(`${bytes.length.toString(16)}\r\n`);
     this.socket.sendBytes(
-      this.version === 1 ? bytes : concatBytes(sizeLine, bytes, strToU8('\r\n')),
+      this.version === 1 ? bytes : concatBytes(sizeLine, bytes, utf8ToBytes('\r\n')),
     );
   }
 }

@@ -1,5 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
-import { strToU8, zlibSync } from 'fflate';
+import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
+import { zlibSync } from 'fflate';
 
 import { createQrMatrix } from './createQrMatrix';
 
@@ -30,7 +30,7 @@ function computeCrc32(bytes: Uint8Array): number {
 }
 
 function encodeChunk(type: string, data: Uint8Array): Uint8Array {
-  const body = concatBytes(strToU8(type), data);
+  const body = concatBytes(utf8ToBytes(type), data);
   return concatBytes(encodeUint32(data.length), body, encodeUint32(computeCrc32(body)));
 }
 

@@ -1,4 +1,5 @@
-import { strFromU8, strToU8 } from 'fflate';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { strFromU8 } from 'fflate';
 
 import type { Ephemeris } from '../../core/gnss/ephemeris/Ephemeris';
 import type { GpsTime } from '../../core/gnss/model/GpsTime';
@@ -27,7 +28,7 @@ export class EphemerisCache {
     this.enqueueCacheAccess(() =>
       this.fileStorage.writeBytes(
         CACHE_PATH,
-        strToU8(JSON.stringify(engine.listEphemerides(time))),
+        utf8ToBytes(JSON.stringify(engine.listEphemerides(time))),
       ),
     );
   }

@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import {
   ElementFileError,
@@ -132,7 +132,7 @@ export class SatelliteCatalog {
     if (satellites.length > MAXIMUM_SATELLITE_COUNT) {
       throw new ElementFileError('too_many_satellites');
     }
-    await fileStorage.writeBytes(PENDING_PATH, strToU8(formatElementFile(satellites)));
+    await fileStorage.writeBytes(PENDING_PATH, utf8ToBytes(formatElementFile(satellites)));
     await fileStorage.moveFile(PENDING_PATH, ELEMENTS_PATH);
     this.mutableSatellites.setValue(satellites);
   }
