@@ -11,9 +11,9 @@ import { formatSkyObjectName, formatSkyObjectType } from '../../runtime/sky/skyN
 import { AppText } from '../../ui/components/AppText';
 import { ListRow } from '../../ui/components/ListRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { SkyObjectGlyph } from '../../ui/sky/SkyObjectGlyph';
-import { useUnixTimeMs } from '../../ui/sky/useUnixTimeMs';
 import { describeRiseAndSet } from './describeRiseAndSet';
 import { RowValue } from './RowValue';
 import { describeElementAge } from './satellites/describeElementAge';

@@ -11,7 +11,7 @@ import { ListGroup } from '../components/ListGroup';
 import { Reading } from '../components/Reading';
 import { useLocalization } from '../hooks/useLocalization';
 import { useSettings } from '../hooks/useSettings';
-import { useUnixTimeMs } from '../sky/useUnixTimeMs';
+import { useUnixTimeMs } from '../hooks/useUnixTimeMs';
 import { type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
 
 function describeReference(

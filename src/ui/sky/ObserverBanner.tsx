@@ -6,8 +6,8 @@ import type { Observer } from '../../runtime/sky/Observer';
 import { formatObserverName } from '../../runtime/sky/skyNames';
 import { Banner, type BannerProps } from '../components/Banner';
 import { useLocalization } from '../hooks/useLocalization';
+import { useUnixTimeMs } from '../hooks/useUnixTimeMs';
 import { PlaceChooser } from './PlaceChooser';
-import { useUnixTimeMs } from './useUnixTimeMs';
 
 interface ObserverBannerProps extends Pick<BannerProps, 'style'> {
   readonly observer: Observer;

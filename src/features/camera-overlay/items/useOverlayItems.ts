@@ -6,7 +6,7 @@ import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
+import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import {
   findNearbyLandmarks,
   listLandmarkItems,

@@ -1,8 +1,5 @@
+import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
 import type { Runtime } from '../../../runtime/Runtime';
-import {
-  MAXIMUM_PHOTO_BYTE_COUNT,
-  pickTargetPhoto,
-} from '../../../runtime/targets/pickTargetPhoto';
 
 const BYTES_PER_MB = 1_000_000;
 
@@ -12,7 +9,7 @@ export async function attachPickedPhoto(
   measurementId: string,
 ): Promise<void> {
   const { t } = localization.getValue();
-  const result = await pickTargetPhoto(services);
+  const result = await pickPhoto(services);
   if (result.status === 'picked') {
     const photoUri = await photos.storePhoto(result.photo.path, result.photo.fileType);
     store.measurements.updateEntity(measurementId, { photoUri, photoCamera: null });

@@ -14,7 +14,7 @@ import {
 } from '../../../core/state/Observable';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
-import { useUnixTimeMs } from '../../../ui/sky/useUnixTimeMs';
+import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import type { SkyView } from './SkyView';
 
 /** The sky turns by 0.04° in this time, a third of a dp at the default zoom. */

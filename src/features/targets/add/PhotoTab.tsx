@@ -1,9 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  MAXIMUM_PHOTO_BYTE_COUNT,
-  pickTargetPhoto,
-} from '../../../runtime/targets/pickTargetPhoto';
+import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
 import { Button } from '../../../ui/components/Button';
 import { Spinner } from '../../../ui/components/Spinner';
 import { StateView } from '../../../ui/components/StateView';
@@ -31,7 +28,7 @@ function PhotoState({
 
   async function pickPhoto(): Promise<void> {
     setStatus('reading');
-    const result = await pickTargetPhoto(services).finally(() => setStatus('idle'));
+    const result = await pickPhoto(services).finally(() => setStatus('idle'));
     if (result.status === 'picked') {
       const { location } = result.photo;
       attachPhoto('photo', result.photo);

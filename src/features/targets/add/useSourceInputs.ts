@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { parseLocation } from '../../../core/coordinates/parseLocation';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryCategory } from '../../../core/library/LibraryPlace';
-import type { PickedPhoto } from '../../../runtime/targets/pickTargetPhoto';
+import type { PickedPhoto } from '../../../runtime/pickPhoto';
 import type { TargetSource } from '../../../store/targets';
 import type { StackRoutes } from '../../../ui/navigation/routes';
 import type { ChosenPlace } from './ChosenPlace';

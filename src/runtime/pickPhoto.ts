@@ -1,5 +1,5 @@
-import { type PhotoMetadata, readPhotoMetadata } from '../../core/photos/readPhotoMetadata';
-import type { Services } from '../../services/Services';
+import { type PhotoMetadata, readPhotoMetadata } from '../core/photos/readPhotoMetadata';
+import type { Services } from '../services/Services';
 
 export const MAXIMUM_PHOTO_BYTE_COUNT = 100_000_000;
 
@@ -14,7 +14,7 @@ export type PhotoPickResult =
   | { readonly status: 'picked'; readonly photo: PickedPhoto }
   | { readonly status: 'cancelled' | 'too_large' | 'not_image' };
 
-export async function pickTargetPhoto({
+export async function pickPhoto({
   filePicker,
   fileStorage,
   permissions,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useRuntime } from '../hooks/useRuntime';
-import { useTickListener } from '../hooks/useTicks';
+import { useRuntime } from './useRuntime';
+import { useTickListener } from './useTicks';
 
 /** The wall-clock time, rounded down to a multiple of `resolutionMs`. Renders when that changes. */
 export function useUnixTimeMs(resolutionMs: number): number {
