@@ -5,6 +5,7 @@ import {
 } from '../../core/astronomy/catalog/catalogs';
 import { FEATURED_SATELLITES, type Satellite } from '../../core/astronomy/satellites/Satellite';
 import { type SkyObject, SOLAR_SYSTEM_BODIES } from '../../core/astronomy/SkyObject';
+import { completeWork, type SlicedWork } from '../../core/state/SlicedWork';
 import { normalizeSearchText } from '../../core/text/normalizeSearchText';
 import type { Localization } from '../../i18n/Localization';
 import { formatSkyObjectName, formatSkyObjectType } from './skyNames';
@@ -65,6 +66,25 @@ function createUntranslatedEntry(satellite: Satellite, typeKey: string): SearchE
   return { object: satellite, nameKey: `|${normalizeName(OBJECT_NAME)}|${NORAD_CAT_ID}|`, typeKey };
 }
 
+/** Returns a copy of `index` that also covers `satellites`. */
+export function* addSatellitesToIndex(
+  index: SkySearchIndex,
+  satellites: readonly Satellite[],
+  localization: Localization,
+): SlicedWork<SkySearchIndex> {
+  const typeKey = normalizeName(localization.t('skyObjects.types.satellite'));
+  const entries: SearchEntry[] = [];
+  for (const satellite of satellites) {
+    entries.push(
+      satellite.id in FEATURED_SATELLITES
+        ? createEntry(satellite, localization)
+        : createUntranslatedEntry(satellite, typeKey),
+    );
+    yield entries.length / satellites.length;
+  }
+  return index.concat(entries);
+}
+
 /** Covers the solar system, named stars, Messier objects, constellations and `satellites`. */
 export function createSkySearchIndex(
   satellites: readonly Satellite[],
@@ -76,13 +96,8 @@ export function createSkySearchIndex(
     ...getMessierObjects(),
     ...getConstellations(),
   ];
-  const satelliteTypeKey = normalizeName(localization.t('skyObjects.types.satellite'));
-  const satelliteEntries = satellites.map((satellite) =>
-    satellite.id in FEATURED_SATELLITES
-      ? createEntry(satellite, localization)
-      : createUntranslatedEntry(satellite, satelliteTypeKey),
-  );
-  return naturalObjects.map((object) => createEntry(object, localization)).concat(satelliteEntries);
+  const naturalIndex = naturalObjects.map((object) => createEntry(object, localization));
+  return completeWork(addSatellitesToIndex(naturalIndex, satellites, localization));
 }
 
 /** Exact names first, then prefixes, substrings and types. An empty `query` matches every object. */

@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import type { SkyObject } from '../../../core/astronomy/SkyObject';
 import type { Observer } from '../../../runtime/sky/Observer';
-import { createSkySearchIndex, searchSkyObjects } from '../../../runtime/sky/searchSkyObjects';
+import { searchSkyObjects } from '../../../runtime/sky/searchSkyObjects';
 import { formatSkyObjectName, formatSkyObjectType } from '../../../runtime/sky/skyNames';
 import { AppText } from '../../../ui/components/AppText';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -17,6 +17,7 @@ import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
 import { useSatellites } from '../../../ui/sky/useSatellites';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { useSkySearchIndex } from '../useSkySearchIndex';
 
 const MAXIMUM_RESULT_COUNT = 20;
 
@@ -32,11 +33,7 @@ export function SearchSheet({ observer, onChoose, onDismiss }: SearchSheetProps)
   const { formatAltitude } = useSkyFormatter(observer);
   const { height } = useWindowDimensions();
   const unixTimeMs = useRuntime().services.clock.getUnixTimeMs();
-  const satellites = useSatellites();
-  const index = useMemo(
-    () => createSkySearchIndex(satellites ?? [], localization),
-    [satellites, localization],
-  );
+  const index = useSkySearchIndex(useSatellites());
   const [query, setQuery] = useState('');
   const objects = searchSkyObjects(index, query);
 

@@ -5,7 +5,7 @@ import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
 import { FEATURED_SATELLITES } from '../../../core/astronomy/satellites/Satellite';
 import type { SkyObject } from '../../../core/astronomy/SkyObject';
 import { MS_PER_HOUR } from '../../../core/units/time';
-import { createSkySearchIndex, searchSkyObjects } from '../../../runtime/sky/searchSkyObjects';
+import { searchSkyObjects } from '../../../runtime/sky/searchSkyObjects';
 import { ListGroupItem } from '../../../ui/components/ListGroupItem';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { StateView } from '../../../ui/components/StateView';
@@ -22,22 +22,24 @@ import { FilterChips } from '../FilterChips';
 import { ObserverGate } from '../ObserverGate';
 import { SkyObjectRow } from '../SkyObjectRow';
 import { skyStyles } from '../skyStyles';
+import { useSkySearchIndex } from '../useSkySearchIndex';
 
 const KIND_FILTERS = ['all', 'body', 'star', 'deepSky', 'constellation', 'satellite'] as const;
 type KindFilter = (typeof KIND_FILTERS)[number];
 
 function useMatchingObjects(query: string): SkyObject[] {
-  const localization = useLocalization();
   const satellites = useSatellites();
   const hourTimeMs = useUnixTimeMs(MS_PER_HOUR);
-  const index = useMemo(() => {
-    // A featured satellite stays findable with expired elements, and its detail offers the update.
-    const listedSatellites = (satellites ?? []).filter(
-      ({ id, epochTimeMs }) =>
-        id in FEATURED_SATELLITES || classifyEpoch(epochTimeMs, hourTimeMs) !== 'expired',
-    );
-    return createSkySearchIndex(listedSatellites, localization);
-  }, [satellites, hourTimeMs, localization]);
+  // A featured satellite stays findable with expired elements, and its detail offers the update.
+  const listedSatellites = useMemo(
+    () =>
+      (satellites ?? []).filter(
+        ({ id, epochTimeMs }) =>
+          id in FEATURED_SATELLITES || classifyEpoch(epochTimeMs, hourTimeMs) !== 'expired',
+      ),
+    [satellites, hourTimeMs],
+  );
+  const index = useSkySearchIndex(listedSatellites);
   return useMemo(() => searchSkyObjects(index, query), [index, query]);
 }
 

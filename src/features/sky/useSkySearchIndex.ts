@@ -1,0 +1,31 @@
+import { useCallback, useMemo } from 'react';
+
+import type { Satellite } from '../../core/astronomy/satellites/Satellite';
+import {
+  addSatellitesToIndex,
+  createSkySearchIndex,
+  type SkySearchIndex,
+} from '../../runtime/sky/searchSkyObjects';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useSlicedWork } from './useSlicedWork';
+
+/** Covers a download. The thousands that a file can add are indexed between frames. */
+const INITIAL_SATELLITE_COUNT = 250;
+
+export function useSkySearchIndex(satellites: readonly Satellite[] | null): SkySearchIndex {
+  const localization = useLocalization();
+  const initialIndex = useMemo(
+    () => createSkySearchIndex(satellites?.slice(0, INITIAL_SATELLITE_COUNT) ?? [], localization),
+    [satellites, localization],
+  );
+  const createWork = useCallback(
+    () =>
+      addSatellitesToIndex(
+        initialIndex,
+        satellites?.slice(INITIAL_SATELLITE_COUNT) ?? [],
+        localization,
+      ),
+    [initialIndex, satellites, localization],
+  );
+  return useSlicedWork(createWork).result ?? initialIndex;
+}
