@@ -1,4 +1,5 @@
 import { computeSphericalDistanceM } from '../geodesy/distance';
+import { METRES_PER_DEGREE } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
 import type { LocationFix } from '../geodesy/LocationFix';
 import { type NearestItem, selectNearest } from '../geodesy/selectNearest';
@@ -26,8 +27,12 @@ export function selectCompassItems<Item extends LatLon>(
   maximumPinCount = MAXIMUM_PIN_COUNT,
 ): CompassItems<Item> {
   const hereRadiusM = clampToRange(fix.accuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
+  const hereRadiusDeg = hereRadiusM / METRES_PER_DEGREE;
+  // This runs for each fix, and the latitude test spares almost every item the trigonometry.
   const hereCount = items.filter(
-    (item) => computeSphericalDistanceM(fix, item) <= hereRadiusM,
+    (item) =>
+      Math.abs(item.lat - fix.lat) <= hereRadiusDeg &&
+      computeSphericalDistanceM(fix, item) <= hereRadiusM,
   ).length;
   const nearestItems = selectNearest(fix, items, hereCount + maximumPinCount);
   return {
