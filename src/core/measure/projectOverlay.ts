@@ -91,7 +91,7 @@ function isWithinLabelBox(center: PlanePoint, point: PlanePoint, labelCount: num
 }
 
 /** Hides a label that would cover the reticle, the ends of its segment or an earlier label. */
-function placeLabels(
+function layoutSegmentLabels(
   segments: readonly (Segment<PlanePoint> | null)[],
   reticleCenter: PlanePoint | null,
 ): (PlanePoint | null)[] {
@@ -128,6 +128,6 @@ export function projectOverlay(scene: OverlayScene, viewSize: ViewSize): Overlay
     pendingSegmentPath: segments.slice(placedSegmentCount).map(createSegmentPath).join(''),
     reticleRingPath: createPolygonPath(projector.projectPolygon(reticleVerticesM)),
     reticleDotPath: createCirclePath(reticleCenter, RETICLE_DOT_RADIUS_DP),
-    labelCenters: placeLabels(segments, reticleCenter),
+    labelCenters: layoutSegmentLabels(segments, reticleCenter),
   };
 }

@@ -12,7 +12,7 @@ import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from '../../../ui/instruments/S
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../../../ui/theme/typography';
 import { countSatellites } from './countSatellites';
-import { positionLabels } from './positionLabels';
+import { layoutSatelliteLabels } from './layoutSatelliteLabels';
 import { MarkerIcon, SatelliteMarker } from './SatelliteMarker';
 
 const PLOT_SIZE = 288;
@@ -33,7 +33,7 @@ function SatelliteLayer({ satellites }: SkyPlotProps): ReactElement[] {
     const radius = HORIZON_RADIUS * (1 - Math.max(0, direction.elevationDeg) / 90);
     return { ...satellite, ...computePolarPoint(direction.azimuthDeg, radius) };
   });
-  const labelOffsets = positionLabels(markers);
+  const labelOffsets = layoutSatelliteLabels(markers);
   return markers.map(({ satelliteId, isUsed, x, y }, index) => {
     const labelOffset = labelOffsets[index];
     return (

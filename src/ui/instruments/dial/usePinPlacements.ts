@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { type LabelledPin, type PinPlacement, placePins } from '../../../core/compass/placePins';
+import { type LabelledPin, type PinPlacement, layoutPins } from '../../../core/compass/layoutPins';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { useLiveListener } from '../../hooks/useLiveValue';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -15,12 +15,12 @@ interface IdentifiedPin extends LabelledPin {
   readonly id: string;
 }
 
-function placePinsById(
+function layoutPinsById(
   pins: readonly IdentifiedPin[],
   trueHeadingDeg: number,
   faceRadius: number,
 ): PlacementsById {
-  const placements = placePins(pins, { trueHeadingDeg, faceRadius });
+  const placements = layoutPins(pins, { trueHeadingDeg, faceRadius });
   return Object.fromEntries(pins.map(({ id }, index) => [id, placements[index]]));
 }
 
@@ -37,12 +37,12 @@ export function usePinPlacements(
     const turnDeg = normalizeSignedDegrees(trueHeadingDeg - layoutHeadingDegRef.current);
     if (Math.abs(turnDeg) >= LAYOUT_STEP_DEG) {
       layoutHeadingDegRef.current = trueHeadingDeg;
-      placements.set(placePinsById(pins, trueHeadingDeg, faceRadius));
+      placements.set(layoutPinsById(pins, trueHeadingDeg, faceRadius));
     }
   });
 
   useEffect(() => {
-    placements.set(placePinsById(pins, layoutHeadingDegRef.current, faceRadius));
+    placements.set(layoutPinsById(pins, layoutHeadingDegRef.current, faceRadius));
   }, [faceRadius, pins, placements]);
 
   return placements;

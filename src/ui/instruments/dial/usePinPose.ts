@@ -6,7 +6,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 
-import type { PinPlacement } from '../../../core/compass/placePins';
+import type { PinPlacement } from '../../../core/compass/layoutPins';
 import { computePolarPoint } from '../polarGeometry';
 import type { PlacementsById } from './usePinPlacements';
 

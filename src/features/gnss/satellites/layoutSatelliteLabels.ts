@@ -19,7 +19,7 @@ function areBoxesOverlapping(first: Point, second: Point): boolean {
 }
 
 /** The offset of each marker's label; null where every side has a marker or an earlier label. */
-export function positionLabels(markers: readonly Point[]): (Point | null)[] {
+export function layoutSatelliteLabels(markers: readonly Point[]): (Point | null)[] {
   const occupiedBoxes = [...markers];
   return markers.map((marker) => {
     for (const offset of LABEL_OFFSETS) {

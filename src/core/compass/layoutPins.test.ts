@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { toRadians } from '../math/angles';
-import { placePins } from './placePins';
+import { layoutPins } from './layoutPins';
 import { spreadPins } from './spreadPins';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 500 };
@@ -15,11 +15,11 @@ const sceneArbitrary = fc.record({
 });
 
 /** The placements with their screen coordinates. */
-function placeScene(scene: Partial<typeof DEFAULT_SCENE>) {
+function layoutScene(scene: Partial<typeof DEFAULT_SCENE>) {
   const { bearingsDeg, labelWidth, ...view } = { ...DEFAULT_SCENE, ...scene };
   const items = bearingsDeg.map((bearingDeg, index) => ({ bearingDeg, distanceM: index }));
   const pins = spreadPins(items, view.faceRadius).map((pin) => ({ ...pin, labelWidth }));
-  return placePins(pins, view).map((placement) => {
+  return layoutPins(pins, view).map((placement) => {
     const angleRad = toRadians(placement.bearingDeg - view.trueHeadingDeg);
     const y = -placement.radius * Math.cos(angleRad);
     const labelY = placement.labelOffsetY === null ? null : y + placement.labelOffsetY;
@@ -37,11 +37,11 @@ test.each([
   { trueHeadingDeg: 0, expected: 26 },
   { trueHeadingDeg: 180, expected: -26 },
 ])('a label faces the centre at heading $trueHeadingDeg', ({ trueHeadingDeg, expected }) => {
-  expect(placeScene({ trueHeadingDeg })).toMatchObject([{ radius: 94, labelOffsetY: expected }]);
+  expect(layoutScene({ trueHeadingDeg })).toMatchObject([{ radius: 94, labelOffsetY: expected }]);
 });
 
 test('the labels of two displaced pins face away from their dots', () => {
-  const placements = placeScene({ bearingsDeg: [62, 68], trueHeadingDeg: 312 });
+  const placements = layoutScene({ bearingsDeg: [62, 68], trueHeadingDeg: 312 });
   expect(placements.map((placement) => placement.labelOffsetY)).toEqual([-26, 26]);
 });
 
@@ -49,7 +49,7 @@ test.each([[[62, 68]], [[62, 65, 68]]])(
   'pins at %j keep their labels at every heading',
   (bearingsDeg) => {
     const headingsWithHiddenLabelDeg = [...Array(360).keys()].filter((trueHeadingDeg) =>
-      placeScene({ bearingsDeg, trueHeadingDeg }).some(({ labelY }) => labelY === null),
+      layoutScene({ bearingsDeg, trueHeadingDeg }).some(({ labelY }) => labelY === null),
     );
     expect(headingsWithHiddenLabelDeg).toEqual([]);
   },
@@ -58,7 +58,7 @@ test.each([[[62, 68]], [[62, 65, 68]]])(
 test('pin centres are at least 48 dp apart', () => {
   fc.assert(
     fc.property(sceneArbitrary, (scene) =>
-      listOrderedPairs(placeScene(scene)).every(
+      listOrderedPairs(layoutScene(scene)).every(
         ([first, second]) => Math.hypot(first.x - second.x, first.y - second.y) >= 48,
       ),
     ),
@@ -69,7 +69,7 @@ test('pin centres are at least 48 dp apart', () => {
 test('labels clear the face edge by 5 dp', () => {
   fc.assert(
     fc.property(sceneArbitrary, (scene) =>
-      placeScene(scene).every(
+      layoutScene(scene).every(
         ({ x, labelY }) =>
           labelY === null ||
           Math.hypot(Math.abs(x) + scene.labelWidth / 2, Math.abs(labelY) + 7) <=
@@ -83,7 +83,7 @@ test('labels clear the face edge by 5 dp', () => {
 test('labels do not intersect each other', () => {
   fc.assert(
     fc.property(sceneArbitrary, (scene) =>
-      listOrderedPairs(placeScene(scene)).every(
+      listOrderedPairs(layoutScene(scene)).every(
         ([first, second]) =>
           first.labelY === null ||
           second.labelY === null ||
@@ -98,7 +98,7 @@ test('labels do not intersect each other', () => {
 test('labels do not cover other pins', () => {
   fc.assert(
     fc.property(sceneArbitrary, (scene) =>
-      listOrderedPairs(placeScene(scene)).every(
+      listOrderedPairs(layoutScene(scene)).every(
         ([first, second]) =>
           first.labelY === null ||
           Math.abs(first.x - second.x) >= scene.labelWidth / 2 + 16 ||

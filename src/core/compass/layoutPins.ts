@@ -177,7 +177,7 @@ function countLabels(layout: readonly Candidate[]): number {
  * Positions the pins of `spreadPins` and their labels, which stay upright and so depend on the
  * heading. Earlier pins have priority. The result has the order of `pins`.
  */
-export function placePins(pins: readonly LabelledPin[], view: DialView): PinPlacement[] {
+export function layoutPins(pins: readonly LabelledPin[], view: DialView): PinPlacement[] {
   let bestLayout = createLayout(pins, view);
   for (const wideningDeg of WIDENINGS_DEG) {
     if (countLabels(bestLayout) === pins.length) {
