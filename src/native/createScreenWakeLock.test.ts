@@ -1,10 +1,10 @@
 import { createScreenWakeLock } from './createScreenWakeLock';
 
 function acquireTwoLocks() {
-  const screen = { isKeptOn: false };
+  const screen = { isWakeLockHeld: false };
   const wakeLock = createScreenWakeLock({
-    activateKeepAwake: () => (screen.isKeptOn = true),
-    deactivateKeepAwake: () => (screen.isKeptOn = false),
+    activateKeepAwake: () => (screen.isWakeLockHeld = true),
+    deactivateKeepAwake: () => (screen.isWakeLockHeld = false),
   });
   return { screen, releaseFirst: wakeLock.acquireLock(), releaseSecond: wakeLock.acquireLock() };
 }
@@ -13,12 +13,12 @@ test('keeps the screen on when one of two locks is released twice', () => {
   const { screen, releaseFirst } = acquireTwoLocks();
   releaseFirst();
   releaseFirst();
-  expect(screen.isKeptOn).toBe(true);
+  expect(screen.isWakeLockHeld).toBe(true);
 });
 
 test('lets the screen turn off after the last release', () => {
   const { screen, releaseFirst, releaseSecond } = acquireTwoLocks();
   releaseFirst();
   releaseSecond();
-  expect(screen.isKeptOn).toBe(false);
+  expect(screen.isWakeLockHeld).toBe(false);
 });

@@ -3,8 +3,8 @@ import { crc32 } from 'node:zlib';
 
 type Rational = [numerator: number, denominator: number];
 
-const WIDTH = 480;
-const HEIGHT = 320;
+const WIDTH_PX = 480;
+const HEIGHT_PX = 320;
 const GPS_TAG_IDS = {
   latitudeRef: 1,
   latitude: 2,
@@ -92,16 +92,16 @@ function encodeChunk(type: string, data: Uint8Array) {
 
 /** A PNG photo, with EXIF data if `tags` is given. */
 export function createPhoto(tags?: GpsTags) {
-  const scanlines = Array.from({ length: HEIGHT }, (_row, y) => [
+  const scanlines = Array.from({ length: HEIGHT_PX }, (_row, y) => [
     0,
-    ...Array.from({ length: WIDTH }, (_column, x) => computePixel(x, y)).flat(),
+    ...Array.from({ length: WIDTH_PX }, (_column, x) => computePixel(x, y)).flat(),
   ]);
   const rgbFormat = Buffer.of(8, 2, 0, 0, 0);
   const bytes = Buffer.concat([
     Buffer.from('89504e470d0a1a0a', 'hex'),
     encodeChunk(
       'IHDR',
-      Buffer.concat([encodeInteger(WIDTH, 4), encodeInteger(HEIGHT, 4), rgbFormat]),
+      Buffer.concat([encodeInteger(WIDTH_PX, 4), encodeInteger(HEIGHT_PX, 4), rgbFormat]),
     ),
     ...(tags ? [encodeChunk('eXIf', encodeExif(tags))] : []),
     encodeChunk('IDAT', zlibSync(Uint8Array.from(scanlines.flat()))),

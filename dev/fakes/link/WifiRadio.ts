@@ -102,13 +102,13 @@ export class WifiRadio {
     );
   }
 
-  private hearsOwner({ lastBeaconTimeMs }: GroupMembership): boolean {
+  private isOwnerReachable({ lastBeaconTimeMs }: GroupMembership): boolean {
     const nowMs = this.simulator.getMonotonicTimeMs();
     return lastBeaconTimeMs !== null && nowMs - lastBeaconTimeMs < BEACON_TIMEOUT_MS;
   }
 
   private maintainGroup(group: GroupMembership): void {
-    const hasLostOwner = group.lastBeaconTimeMs !== null && !this.hearsOwner(group);
+    const hasLostOwner = group.lastBeaconTimeMs !== null && !this.isOwnerReachable(group);
     if (group.isOwner && this.isOperating()) {
       this.sendPacket({ type: 'beacon', networkId: group.networkId });
     } else if (hasLostOwner && this.simulator.getState().linkPlatform === 'android') {
@@ -132,7 +132,7 @@ export class WifiRadio {
   }
 
   private listGroupInterfaces(): SimulatedInterface[] {
-    if (this.group === null || !(this.group.isOwner || this.hearsOwner(this.group))) {
+    if (this.group === null || !(this.group.isOwner || this.isOwnerReachable(this.group))) {
       return [];
     }
     const { networkId, isOwner } = this.group;

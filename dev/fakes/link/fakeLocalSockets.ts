@@ -17,11 +17,11 @@ interface SocketRoute {
 
 /** A socket that has missed one packet stays silent, so its peer learns of it only by a timeout. */
 function openSocket(radio: WifiRadio, route: SocketRoute): Connection {
-  let isBroken = false;
+  let isRouteLost = false;
 
   function canTransmit(): boolean {
-    isBroken ||= !radio.findInterface(route.networkId)?.carriesTcp;
-    return !isBroken;
+    isRouteLost ||= !radio.findInterface(route.networkId)?.carriesTcp;
+    return !isRouteLost;
   }
 
   function sendPacket(packet: Packet): void {

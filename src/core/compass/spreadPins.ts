@@ -23,7 +23,7 @@ export interface SpreadPin<Item> {
 type Cluster<Item> = readonly Item[];
 
 /** A small face needs more than 32° to keep two pins `MINIMUM_PIN_DISTANCE` apart. */
-function computeSeparationDeg(faceRadius: number): number {
+function computePinSeparationDeg(faceRadius: number): number {
   const chordAngleRad = 2 * Math.asin(MINIMUM_PIN_DISTANCE / 2 / (faceRadius - PIN_INSET));
   return Math.max(MINIMUM_SEPARATION_DEG, Math.ceil(toDegrees(chordAngleRad)));
 }
@@ -102,7 +102,7 @@ export function spreadPins<Item extends PinItem>(
   items: readonly Item[],
   faceRadius: number,
 ): SpreadPin<Item>[] {
-  const separationDeg = computeSeparationDeg(faceRadius);
+  const separationDeg = computePinSeparationDeg(faceRadius);
   return clusterItems(items, separationDeg)
     .flatMap((cluster) => spreadCluster(cluster, separationDeg))
     .sort((first, second) => first.items[0].distanceM - second.items[0].distanceM);

@@ -103,7 +103,7 @@ function computeSwing(frames: readonly MotionFrame[]): WeightedBearing {
 }
 
 /**
- * Returns the covariance of the vertical acceleration with the lean of `deviceUp`. At the apex the
+ * Returns the covariance of the vertical acceleration with the tilt of `deviceUp`. At the apex the
  * acceleration is lowest, and `deviceUp` leans back towards the shoulder.
  */
 function computeSwingApex(frames: readonly MotionFrame[], deviceUp: Vector3): WeightedBearing {
@@ -114,9 +114,9 @@ function computeSwingApex(frames: readonly MotionFrame[], deviceUp: Vector3): We
   let east = 0;
   let north = 0;
   frames.forEach((frame, index) => {
-    const lean = rotateVector(frame.deviceToEnu, deviceUp);
-    east += lean.x * (verticalsMps2[index] - meanMps2);
-    north += lean.y * (verticalsMps2[index] - meanMps2);
+    const deviceUpEnu = rotateVector(frame.deviceToEnu, deviceUp);
+    east += deviceUpEnu.x * (verticalsMps2[index] - meanMps2);
+    north += deviceUpEnu.y * (verticalsMps2[index] - meanMps2);
   });
   return createWeightedBearing(east, north);
 }

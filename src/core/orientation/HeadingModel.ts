@@ -10,18 +10,18 @@ import { subtractVectors, type Vector3 } from '../math/vector3';
 
 // State indices.
 /** Anticlockwise rotation from the level frame to magnetic east-north-up, in rad. */
-const YAW = 0;
-/** Rate of YAW that the remaining gyroscope bias causes, in rad/s. */
-const DRIFT = 1;
+const YAW_STATE = 0;
+/** Rate of YAW_STATE that the remaining gyroscope bias causes, in rad/s. */
+const DRIFT_STATE = 1;
 /** Relative scale error of the gyroscope. */
-const SCALE = 2;
+const SCALE_STATE = 2;
 /** The hard-iron offset that the calibration leaves, in µT in the device frame. */
-const OFFSET_X = 3;
-const OFFSET_Y = 4;
-const OFFSET_Z = 5;
+const OFFSET_X_STATE = 3;
+const OFFSET_Y_STATE = 4;
+const OFFSET_Z_STATE = 5;
 /** The local field in µT, which differs from the geomagnetic field inside a building. */
-const FIELD_NORTH = 6;
-const FIELD_UP = 7;
+const FIELD_NORTH_STATE = 6;
+const FIELD_UP_STATE = 7;
 const STATE_COUNT = 8;
 
 // Standard deviations of the priors.
@@ -47,48 +47,52 @@ export class HeadingModel {
   /** The arguments are the prior mean of the local field and the prior deviation of the offset. */
   constructor(levelFieldUt: Vector3, offsetDeviationUt: number) {
     const filter = this.kalmanFilter;
-    filter.resetState(DRIFT, 0, INITIAL_DRIFT_RAD_PER_S);
-    filter.resetState(SCALE, 0, INITIAL_SCALE);
-    for (let index = OFFSET_X; index <= OFFSET_Z; index++) {
+    filter.resetState(DRIFT_STATE, 0, INITIAL_DRIFT_RAD_PER_S);
+    filter.resetState(SCALE_STATE, 0, INITIAL_SCALE);
+    for (let index = OFFSET_X_STATE; index <= OFFSET_Z_STATE; index++) {
       filter.resetState(index, 0, offsetDeviationUt);
     }
-    filter.resetState(FIELD_NORTH, Math.hypot(levelFieldUt.x, levelFieldUt.y), INITIAL_FIELD_UT);
-    filter.resetState(FIELD_UP, levelFieldUt.z, INITIAL_FIELD_UT);
+    filter.resetState(
+      FIELD_NORTH_STATE,
+      Math.hypot(levelFieldUt.x, levelFieldUt.y),
+      INITIAL_FIELD_UT,
+    );
+    filter.resetState(FIELD_UP_STATE, levelFieldUt.z, INITIAL_FIELD_UT);
   }
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
-    const levelToEnu = createAxisRotation(UP, this.kalmanFilter.getState(YAW));
+    const levelToEnu = createAxisRotation(UP, this.kalmanFilter.getState(YAW_STATE));
     return multiplyQuaternions(levelToEnu, deviceToLevel);
   }
 
   getYawDeviationRad(): number {
-    return this.kalmanFilter.getStandardDeviation(YAW);
+    return this.kalmanFilter.getStandardDeviation(YAW_STATE);
   }
 
   getLocalFieldEnuUt(): Vector3 {
     const filter = this.kalmanFilter;
-    return { x: 0, y: filter.getState(FIELD_NORTH), z: filter.getState(FIELD_UP) };
+    return { x: 0, y: filter.getState(FIELD_NORTH_STATE), z: filter.getState(FIELD_UP_STATE) };
   }
 
   /** Rotates north towards the measured field by `gain` in [0, 1] and marks the yaw as unknown. */
   alignYaw(deviceFieldUt: Vector3, deviceToLevel: Quaternion, gain: number): void {
     const { x, y } = this.convertToEnu(deviceFieldUt, deviceToLevel);
-    const yawRad = this.kalmanFilter.getState(YAW) + gain * Math.atan2(x, y);
-    this.kalmanFilter.resetState(YAW, yawRad, INITIAL_YAW_RAD);
+    const yawRad = this.kalmanFilter.getState(YAW_STATE) + gain * Math.atan2(x, y);
+    this.kalmanFilter.resetState(YAW_STATE, yawRad, INITIAL_YAW_RAD);
   }
 
   /** `turnRad` is the device's anticlockwise rotation about the vertical during `intervalS`. */
   predictState(intervalS: number, turnRad: number): void {
     const filter = this.kalmanFilter;
-    filter.addScaledState(YAW, DRIFT, intervalS);
-    filter.addScaledState(YAW, SCALE, turnRad);
-    filter.addProcessNoise(YAW, YAW_NOISE_RAD, intervalS);
-    filter.addProcessNoise(DRIFT, DRIFT_NOISE_RAD_PER_S, intervalS);
-    for (let index = OFFSET_X; index <= OFFSET_Z; index++) {
+    filter.addScaledState(YAW_STATE, DRIFT_STATE, intervalS);
+    filter.addScaledState(YAW_STATE, SCALE_STATE, turnRad);
+    filter.addProcessNoise(YAW_STATE, YAW_NOISE_RAD, intervalS);
+    filter.addProcessNoise(DRIFT_STATE, DRIFT_NOISE_RAD_PER_S, intervalS);
+    for (let index = OFFSET_X_STATE; index <= OFFSET_Z_STATE; index++) {
       filter.addProcessNoise(index, OFFSET_NOISE_UT, intervalS);
     }
-    filter.addProcessNoise(FIELD_NORTH, FIELD_NOISE_UT, intervalS);
-    filter.addProcessNoise(FIELD_UP, FIELD_NOISE_UT, intervalS);
+    filter.addProcessNoise(FIELD_NORTH_STATE, FIELD_NOISE_UT, intervalS);
+    filter.addProcessNoise(FIELD_UP_STATE, FIELD_NOISE_UT, intervalS);
   }
 
   /**
@@ -115,7 +119,7 @@ export class HeadingModel {
     const up = rotateVector(enuToDevice, UP);
     // Each measurement changes the state, so the next one needs a new innovation.
     filter.applyMeasurement(
-      [filter.getState(FIELD_NORTH), 0, 0, east.x, east.y, east.z, 0, 0],
+      [filter.getState(FIELD_NORTH_STATE), 0, 0, east.x, east.y, east.z, 0, 0],
       this.computeInnovationUt(deviceFieldUt, deviceToLevel).x,
       variance,
     );
@@ -134,9 +138,9 @@ export class HeadingModel {
   private convertToEnu(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {
     const filter = this.kalmanFilter;
     const correctedFieldUt = subtractVectors(deviceFieldUt, {
-      x: filter.getState(OFFSET_X),
-      y: filter.getState(OFFSET_Y),
-      z: filter.getState(OFFSET_Z),
+      x: filter.getState(OFFSET_X_STATE),
+      y: filter.getState(OFFSET_Y_STATE),
+      z: filter.getState(OFFSET_Z_STATE),
     });
     return rotateVector(this.getDeviceToEnu(deviceToLevel), correctedFieldUt);
   }

@@ -5,7 +5,7 @@ const COMBINING_MARK =
   /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7\u0610-\u061a\u064b-\u065f\u0670\u06d6-\u06ed\ufe00-\ufe0f]/;
 
 /** Soft hyphen, transliteration signs such as ʿ, tatweel, and zero-width and direction controls. */
-const SILENT_CHARACTER =
+const IGNORABLE_CHARACTER =
   /[\u00ad\u02b9-\u02bb\u02bd-\u02bf\u061c\u0640\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
 
 /** Everything in Latin-1 but letters and digits; then Hebrew, Arabic, general and CJK punctuation. */
@@ -47,7 +47,7 @@ const REPEATED_SPACES = / {2,}/g;
 const foldedCharacters = new Map<string, string>();
 
 function foldDecomposedCharacter(character: string): string {
-  if (COMBINING_MARK.test(character) || SILENT_CHARACTER.test(character)) {
+  if (COMBINING_MARK.test(character) || IGNORABLE_CHARACTER.test(character)) {
     return '';
   }
   return LETTER_REPLACEMENTS[character] ?? (SEPARATOR.test(character) ? ' ' : character);

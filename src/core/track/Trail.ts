@@ -4,13 +4,13 @@ import { POSITION_SOURCES, type TrailPoint } from './TrailPoint';
 export const CHUNK_POINT_COUNT = 128;
 
 // Columns of a point's row. NaN represents null.
-const EAST = 0;
-const NORTH = 1;
-const HEIGHT = 2;
-const ACCURACY = 3;
-const TIME = 4;
-const SOURCE = 5;
-const GAP = 6;
+const EAST_COLUMN = 0;
+const NORTH_COLUMN = 1;
+const HEIGHT_COLUMN = 2;
+const ACCURACY_COLUMN = 3;
+const TIME_COLUMN = 4;
+const SOURCE_COLUMN = 5;
+const GAP_COLUMN = 6;
 const COLUMN_COUNT = 7;
 
 function convertNanToNull(value: number): number | null {
@@ -41,20 +41,20 @@ export class Trail {
     const chunk = this.chunks[this.getChunkIndex(index)];
     const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
     return {
-      eastM: chunk[offset + EAST],
-      northM: chunk[offset + NORTH],
-      heightM: convertNanToNull(chunk[offset + HEIGHT]),
-      accuracyM: chunk[offset + ACCURACY],
-      unixTimeMs: convertNanToNull(chunk[offset + TIME]),
-      source: POSITION_SOURCES[chunk[offset + SOURCE]],
-      isAfterGap: chunk[offset + GAP] === 1,
+      eastM: chunk[offset + EAST_COLUMN],
+      northM: chunk[offset + NORTH_COLUMN],
+      heightM: convertNanToNull(chunk[offset + HEIGHT_COLUMN]),
+      accuracyM: chunk[offset + ACCURACY_COLUMN],
+      unixTimeMs: convertNanToNull(chunk[offset + TIME_COLUMN]),
+      source: POSITION_SOURCES[chunk[offset + SOURCE_COLUMN]],
+      isAfterGap: chunk[offset + GAP_COLUMN] === 1,
     };
   }
 
   /** Equals `getPoint(index).isAfterGap` and allocates nothing. */
   isAfterGap(index: number): boolean {
     const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
-    return this.chunks[this.getChunkIndex(index)][offset + GAP] === 1;
+    return this.chunks[this.getChunkIndex(index)][offset + GAP_COLUMN] === 1;
   }
 
   getLastPoint(): TrailPoint {
@@ -83,13 +83,13 @@ export class Trail {
     const chunkIndex = this.getChunkIndex(index);
     const chunk = this.chunks[chunkIndex];
     const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
-    chunk[offset + EAST] = point.eastM;
-    chunk[offset + NORTH] = point.northM;
-    chunk[offset + HEIGHT] = point.heightM ?? NaN;
-    chunk[offset + ACCURACY] = point.accuracyM;
-    chunk[offset + TIME] = point.unixTimeMs ?? NaN;
-    chunk[offset + SOURCE] = POSITION_SOURCES.indexOf(point.source);
-    chunk[offset + GAP] = point.isAfterGap ? 1 : 0;
+    chunk[offset + EAST_COLUMN] = point.eastM;
+    chunk[offset + NORTH_COLUMN] = point.northM;
+    chunk[offset + HEIGHT_COLUMN] = point.heightM ?? NaN;
+    chunk[offset + ACCURACY_COLUMN] = point.accuracyM;
+    chunk[offset + TIME_COLUMN] = point.unixTimeMs ?? NaN;
+    chunk[offset + SOURCE_COLUMN] = POSITION_SOURCES.indexOf(point.source);
+    chunk[offset + GAP_COLUMN] = point.isAfterGap ? 1 : 0;
     this.chunkRevisions[chunkIndex]++;
     if (this.firstChangedIndex === null || index < this.firstChangedIndex) {
       this.firstChangedIndex = index;

@@ -22,23 +22,23 @@ interface FailureAppearance {
   readonly icon: IconName;
   readonly tone: Tone;
   /** The main action. Without one, it is a retry. */
-  readonly remedy?: 'appSettings' | 'wifiSettings' | 'back';
+  readonly recovery?: 'appSettings' | 'wifiSettings' | 'back';
 }
 
 const FAILURE_APPEARANCES: Record<FullScreenFailure, FailureAppearance> = {
-  'local-network-denied': { icon: 'lan-disconnect', tone: 'warning', remedy: 'appSettings' },
-  'nearby-devices-denied': { icon: 'access-point-off', tone: 'warning', remedy: 'appSettings' },
-  'wifi-off': { icon: 'wifi-off', tone: 'warning', remedy: 'wifiSettings' },
-  'no-wifi-to-host': { icon: 'wifi-off', tone: 'neutral', remedy: 'wifiSettings' },
-  'no-wifi-to-join': { icon: 'wifi-plus', tone: 'neutral', remedy: 'wifiSettings' },
+  'local-network-denied': { icon: 'lan-disconnect', tone: 'warning', recovery: 'appSettings' },
+  'nearby-devices-denied': { icon: 'access-point-off', tone: 'warning', recovery: 'appSettings' },
+  'wifi-off': { icon: 'wifi-off', tone: 'warning', recovery: 'wifiSettings' },
+  'no-wifi-to-host': { icon: 'wifi-off', tone: 'neutral', recovery: 'wifiSettings' },
+  'no-wifi-to-join': { icon: 'wifi-plus', tone: 'neutral', recovery: 'wifiSettings' },
   'create-network-failed': { icon: 'access-point-remove', tone: 'error' },
   'join-network-failed': { icon: 'wifi-alert', tone: 'error' },
-  'other-network': { icon: 'wifi-sync', tone: 'neutral', remedy: 'wifiSettings' },
+  'other-network': { icon: 'wifi-sync', tone: 'neutral', recovery: 'wifiSettings' },
   'not-found': { icon: 'account-search-outline', tone: 'neutral' },
   'not-inviting': { icon: 'eye-off-outline', tone: 'neutral' },
-  'expired-invitation': { icon: 'link-variant-off', tone: 'neutral', remedy: 'back' },
+  'expired-invitation': { icon: 'link-variant-off', tone: 'neutral', recovery: 'back' },
   unreachable: { icon: 'wifi-cancel', tone: 'error' },
-  'other-version': { icon: 'update', tone: 'neutral', remedy: 'back' },
+  'other-version': { icon: 'update', tone: 'neutral', recovery: 'back' },
   full: { icon: 'account-group-outline', tone: 'neutral' },
   unexpected: { icon: 'alert-circle-outline', tone: 'error' },
 };
@@ -54,7 +54,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
   const { feedback, link, services } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
-  const { icon, tone, remedy } = FAILURE_APPEARANCES[failure];
+  const { icon, tone, recovery } = FAILURE_APPEARANCES[failure];
   const title = t(`link.failures.${failure}.title`);
   usePreventRemove(true, () => link.dismissFailure());
   useEffect(() => feedback.announceEvent(title), [feedback, title]);
@@ -64,7 +64,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
     onPress: () => link.startSession(request),
   };
   const back: Action = { label: t('common.actions.back'), onPress: () => link.dismissFailure() };
-  const remedyActions = {
+  const recoveryActions = {
     back,
     wifiSettings: useWifiSettingsAction(
       t(failure === 'wifi-off' ? 'link.turnOnWifi' : 'link.chooseWifi'),
@@ -74,8 +74,8 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
       onPress: () => void services.permissions.openSettings().catch(showFailure),
     },
   };
-  const remedyAction = remedy && remedyActions[remedy];
-  const [primaryAction, secondaryAction] = remedyAction ? [remedyAction, retry] : [retry, back];
+  const recoveryAction = recovery && recoveryActions[recovery];
+  const [primaryAction, secondaryAction] = recoveryAction ? [recoveryAction, retry] : [retry, back];
 
   return (
     <Screen>
@@ -90,7 +90,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
             cause: errorMessage,
           })}
           primaryAction={primaryAction}
-          secondaryAction={remedy === 'back' ? undefined : secondaryAction}
+          secondaryAction={recovery === 'back' ? undefined : secondaryAction}
         />
       </ScreenContent>
     </Screen>

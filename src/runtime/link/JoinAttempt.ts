@@ -97,7 +97,7 @@ export class JoinAttempt {
         const record = member.createRecord(null);
         candidate.connection?.sendPlaintext(encodeMessage({ type: 'join', record }));
       },
-      onMessage: (message, { sessionId }) => this.handleAnswer(message, sessionId),
+      onMessage: (message, { sessionId }) => this.handleJoinResponse(message, sessionId),
       onClose: (cause) => {
         candidate.connection = null;
         candidate.closeCause = cause;
@@ -115,7 +115,7 @@ export class JoinAttempt {
       : null;
   }
 
-  private handleAnswer(message: LinkMessage, sessionId: string): void {
+  private handleJoinResponse(message: LinkMessage, sessionId: string): void {
     if (message.type === 'welcome') {
       const { secret, hostedNetwork, records } = message;
       const membership = { sessionId, secret, hostedNetwork, records };

@@ -7,9 +7,9 @@ import { createGuidance, createOverview } from './liveMessages';
 import type { WatchChannel } from './WatchChannel';
 import type { WatchDependencies } from './WatchDependencies';
 
-const ACTIVE_SILENCE_TIMEOUT_MS = MS_PER_MINUTE;
+const ACTIVE_STATUS_TIMEOUT_MS = MS_PER_MINUTE;
 /** A watch app is suspended while the wrist is down, and a pocketed phone cannot restart location. */
-const INACTIVE_SILENCE_TIMEOUT_MS = 10 * MS_PER_MINUTE;
+const INACTIVE_STATUS_TIMEOUT_MS = 10 * MS_PER_MINUTE;
 /** The time for which the list has distances, and in which a new choice reuses the running sensors. */
 const LIST_TIMEOUT_MS = 30_000;
 const SHOW_REQUEST_TIMEOUT_MS = MS_PER_MINUTE;
@@ -28,7 +28,7 @@ function isListVisible(status: WatchStatus | null): boolean {
 export class GuidancePublisher {
   /** Null while the watch needs no readings, as after the silence timeout. */
   private status: WatchStatus | null = null;
-  private silenceDeadlineMs = -Infinity;
+  private statusDeadlineMs = -Infinity;
   private listDeadlineMs = -Infinity;
   /** Repeated until a status confirms it. */
   private showRequest: ShowRequest | null = null;
@@ -69,8 +69,8 @@ export class GuidancePublisher {
     } else if (isListVisible(status) && !isListVisible(this.status)) {
       this.listDeadlineMs = this.getTimeMs() + LIST_TIMEOUT_MS;
     }
-    const timeoutMs = status.isActive ? ACTIVE_SILENCE_TIMEOUT_MS : INACTIVE_SILENCE_TIMEOUT_MS;
-    this.silenceDeadlineMs = this.getTimeMs() + timeoutMs;
+    const timeoutMs = status.isActive ? ACTIVE_STATUS_TIMEOUT_MS : INACTIVE_STATUS_TIMEOUT_MS;
+    this.statusDeadlineMs = this.getTimeMs() + timeoutMs;
     // A closed watch app still names its last destination, which must not start the sensors.
     this.status = status.isActive || this.stopSensors !== null ? status : null;
     this.updateSensors();
@@ -86,7 +86,7 @@ export class GuidancePublisher {
   }
 
   private applyTimeouts(): void {
-    if (this.getTimeMs() >= this.silenceDeadlineMs) {
+    if (this.getTimeMs() >= this.statusDeadlineMs) {
       this.status = null;
     }
     if (this.showRequest !== null && this.getTimeMs() >= this.showRequest.deadlineMs) {

@@ -79,17 +79,17 @@ export function findSolarEclipses(
   });
 }
 
-function createLunarEclipse(info: LunarEclipseInfo, location: LatLon): LunarEclipse {
+function createLunarEclipse(eclipse: LunarEclipseInfo, location: LatLon): LunarEclipse {
   const moon = getBody('moon');
-  const peakTimeMs = info.peak.date.getTime();
+  const peakTimeMs = eclipse.peak.date.getTime();
   const contactOffsetsMin: [ContactName, number][] = [
-    ['penumbralStart', -info.sd_penum],
-    ['partialStart', -info.sd_partial],
-    ['centralStart', -info.sd_total],
+    ['penumbralStart', -eclipse.sd_penum],
+    ['partialStart', -eclipse.sd_partial],
+    ['centralStart', -eclipse.sd_total],
     ['maximum', 0],
-    ['centralEnd', info.sd_total],
-    ['partialEnd', info.sd_partial],
-    ['penumbralEnd', info.sd_penum],
+    ['centralEnd', eclipse.sd_total],
+    ['partialEnd', eclipse.sd_partial],
+    ['penumbralEnd', eclipse.sd_penum],
   ];
   const contacts = contactOffsetsMin
     .filter(([name, offsetMin]) => name === 'maximum' || offsetMin !== 0)
@@ -100,14 +100,14 @@ function createLunarEclipse(info: LunarEclipseInfo, location: LatLon): LunarEcli
   // The penumbral phases of an umbral eclipse are too faint to count as seeing it.
   const mainPhase = createIntervalAround(
     peakTimeMs,
-    (info.sd_partial || info.sd_penum) * MS_PER_MINUTE,
+    (eclipse.sd_partial || eclipse.sd_penum) * MS_PER_MINUTE,
   );
   const visibleTimeMs = findVisiblePeakTimeMs(moon, location, mainPhase, peakTimeMs);
   return {
     kind: 'lunarEclipse',
     timeMs: peakTimeMs,
-    type: info.kind === EclipseKind.Annular ? 'partial' : info.kind,
-    obscuration: info.obscuration,
+    type: eclipse.kind === EclipseKind.Annular ? 'partial' : eclipse.kind,
+    obscuration: eclipse.obscuration,
     contacts,
     viewing: visibleTimeMs === null ? null : { timeMs: visibleTimeMs },
   };

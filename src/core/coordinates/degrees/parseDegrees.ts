@@ -30,7 +30,7 @@ const AMBIGUOUS_DASH = new RegExp(
 const ISO_6709_PAIR = /^[+-][\d.]+[+-][\d.]+\/?$/;
 
 /** Whether exactly one number of a longer text is marked as a coordinate. */
-function hasLoneCoordinate(angles: readonly Angle[]): boolean {
+function hasUnpairedCoordinate(angles: readonly Angle[]): boolean {
   const markedAngles = angles.filter(
     (angle) => hasAxisMarker(angle) && (hasDegreeMark(angle) || angle.label !== undefined),
   );
@@ -60,7 +60,7 @@ function parseAnglePairs(text: string): LocationParseResult {
 
   const result = resolveEmbeddedPairs(pairs);
   const hasNoPair = 'error' in result && result.error === 'no_location';
-  const hasOneCoordinate = singleAngle !== undefined || hasLoneCoordinate(angles);
+  const hasOneCoordinate = singleAngle !== undefined || hasUnpairedCoordinate(angles);
   return hasNoPair && hasOneCoordinate ? { error: 'incomplete' } : result;
 }
 

@@ -49,7 +49,9 @@ function removeNestedPairs(pairs: readonly AnglePair[]): AnglePair[] {
 function removeBridgingPairs(pairs: readonly AnglePair[]): AnglePair[] {
   const keptPairs: AnglePair[] = [];
   for (const pair of pairs) {
-    const overlapsPrevious = keptPairs.some((kept) => kept[1].numberIndex === pair[0].numberIndex);
+    const overlapsPrevious = keptPairs.some(
+      (keptPair) => keptPair[1].numberIndex === pair[0].numberIndex,
+    );
     const overlapsNext = pairs.some((next) => next[0].numberIndex === pair[1].numberIndex);
     if (!overlapsPrevious || !overlapsNext) {
       keptPairs.push(pair);

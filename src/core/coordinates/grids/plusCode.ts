@@ -11,7 +11,7 @@ const DIGIT_COUNT = 11;
 const CELL_HEIGHT_DEG = 1 / 40_000;
 const CELL_WIDTH_DEG = 1 / 32_000;
 
-function snapToCellCentre(angleDeg: number, cellSizeDeg: number): number {
+function snapToCellCenter(angleDeg: number, cellSizeDeg: number): number {
   // The epsilon keeps a decimal value that is on a cell edge from rounding into the lower cell.
   return (Math.floor(angleDeg / cellSizeDeg + 1e-6) + 0.5) * cellSizeDeg;
 }
@@ -20,8 +20,8 @@ function snapToCellCentre(angleDeg: number, cellSizeDeg: number): number {
 export function formatPlusCode(position: LatLon): string {
   // pluscodes rounds the first ten digits and the last one separately. On a cell edge they can
   // disagree by 14 m, so it receives the cell centre.
-  const latitude = snapToCellCentre(Math.min(position.lat, 90 - CELL_HEIGHT_DEG), CELL_HEIGHT_DEG);
-  const longitude = snapToCellCentre(position.lon, CELL_WIDTH_DEG);
+  const latitude = snapToCellCenter(Math.min(position.lat, 90 - CELL_HEIGHT_DEG), CELL_HEIGHT_DEG);
+  const longitude = snapToCellCenter(position.lon, CELL_WIDTH_DEG);
   const code = encode({ latitude, longitude }, DIGIT_COUNT);
   if (code === null) {
     throw new RangeError(`No Plus Code exists for lat ${position.lat}, lon ${position.lon}`);

@@ -87,11 +87,11 @@ function realignSignalBiases(
   signals: readonly SignalResidual[],
   measurements: readonly Measurement[],
 ): boolean {
-  const suspectSignals = signals.filter(
+  const outlierSignals = signals.filter(
     (_signal, index) => Math.abs(measurements[index].innovation) > MAXIMUM_BAND_OFFSET_M,
   );
   let isRealigned = false;
-  for (const state of new Set(suspectSignals.map(getBiasState))) {
+  for (const state of new Set(outlierSignals.map(getBiasState))) {
     const bandMeasurements = measurements.filter(
       (_measurement, index) => getBiasState(signals[index]) === state,
     );

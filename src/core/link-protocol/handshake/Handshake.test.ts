@@ -163,7 +163,7 @@ describe('attempt limit', () => {
     for (let index = 0; index < 10; index++) {
       const server = createServer(code);
       server.receiveFrame(createClient('code', null).firstFrame);
-      server.abandonHandshake();
+      server.abortHandshake();
     }
     expect(code.isLocked()).toBe(true);
   });
@@ -183,7 +183,7 @@ describe('attempt limit', () => {
     for (let index = 0; index < 10; index++) {
       const server = createServer(code);
       runHandshake(createClient('code', encodeCodePassword(code.digits)), server);
-      server.abandonHandshake();
+      server.abortHandshake();
     }
     expect(code.isLocked()).toBe(false);
   });

@@ -60,7 +60,7 @@ export class ServerHandshake implements Handshake {
   }
 
   /** Counts an unfinished handshake against the code. Call it when the connection closes. */
-  abandonHandshake(): void {
+  abortHandshake(): void {
     if (this.pendingChallenge?.hello.purpose === 'code') {
       this.options.code.recordFailure();
     }
@@ -98,7 +98,7 @@ export class ServerHandshake implements Handshake {
     }
     const keys = deriveConnectionKeys(computeSharedPoint(scalar, share), hello, challenge, share);
     if (!equalBytes(tag, keys.clientTag)) {
-      this.abandonHandshake();
+      this.abortHandshake();
       return refuseClient('wrong-password');
     }
     this.pendingChallenge = null;

@@ -35,8 +35,8 @@ function sampleParts(trail: Trail): TrailPoint[][] {
 export function createThumbnail(trail: Trail): Thumbnail {
   const parts = sampleParts(trail);
   const { southWest, northEast } = computeBounds(parts.flat());
-  const centreEastM = (southWest.eastM + northEast.eastM) / 2;
-  const centreNorthM = (southWest.northM + northEast.northM) / 2;
+  const centerEastM = (southWest.eastM + northEast.eastM) / 2;
+  const centerNorthM = (southWest.northM + northEast.northM) / 2;
   const extentM = Math.max(
     MINIMUM_EXTENT_M,
     northEast.eastM - southWest.eastM,
@@ -45,8 +45,8 @@ export function createThumbnail(trail: Trail): Thumbnail {
   const normalizeOffset = (offsetM: number): number => roundToDecimals(0.5 + offsetM / extentM, 3);
   return parts.map((points) =>
     simplifyPolyline(points, RELATIVE_TOLERANCE * extentM).map(({ eastM, northM }) => [
-      normalizeOffset(eastM - centreEastM),
-      normalizeOffset(centreNorthM - northM),
+      normalizeOffset(eastM - centerEastM),
+      normalizeOffset(centerNorthM - northM),
     ]),
   );
 }

@@ -76,7 +76,7 @@ export class RouteMatcher {
       this.isFollowing = !this.isOffRoute && match.courseCosine >= MINIMUM_FOLLOWING_COSINE;
     }
     if (this.isFollowing && !this.isAnchored()) {
-      this.absorbDrift(MAXIMUM_DRIFT_FRACTION * computeLengthM(travel));
+      this.compensateDrift(MAXIMUM_DRIFT_FRACTION * computeLengthM(travel));
     }
     const limitM = this.computeOffTrailDistanceM();
     this.isOffRoute =
@@ -170,7 +170,7 @@ export class RouteMatcher {
     return bestMatch;
   }
 
-  private absorbDrift(maximumM: number): void {
+  private compensateDrift(maximumM: number): void {
     const offset = this.getOffset();
     const offsetM = computeLengthM(offset);
     this.drift = addPlaneVectors(this.drift, offset, offsetM <= maximumM ? 1 : maximumM / offsetM);

@@ -73,7 +73,7 @@ const BRIGHT_CRATERS: Record<string, SurfaceCircle> = {
   manilius: [14, 9, 1],
 };
 
-function createCirclePath([lat, lon, radiusDeg]: SurfaceCircle): string {
+function createSurfaceCirclePath([lat, lon, radiusDeg]: SurfaceCircle): string {
   const axes = computeEnuAxes({ lat, lon });
   const radiusRad = toRadians(radiusDeg);
   const points = listTickAngles(20).map((angleDeg) => {
@@ -84,5 +84,5 @@ function createCirclePath([lat, lon, radiusDeg]: SurfaceCircle): string {
   return `M${points.join('L')}Z`;
 }
 
-export const MARIA_PATH = Object.values(MARIA).flat().map(createCirclePath).join('');
-export const CRATERS_PATH = Object.values(BRIGHT_CRATERS).map(createCirclePath).join('');
+export const MARIA_PATH = Object.values(MARIA).flat().map(createSurfaceCirclePath).join('');
+export const CRATERS_PATH = Object.values(BRIGHT_CRATERS).map(createSurfaceCirclePath).join('');

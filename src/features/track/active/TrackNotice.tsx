@@ -57,8 +57,8 @@ export function TrackNotice(): ReactElement | null {
         : undefined;
       return { ...getTexts('screenOn'), icon: 'cellphone-lock', tone: 'warning', action };
     }
-    const isActivityWithheld = activityStatus === 'denied' || activityStatus === 'blocked';
-    if (isActivityWithheld && barometer.requiresActivityPermission && barometer.isAvailable()) {
+    const isActivityDenied = activityStatus === 'denied' || activityStatus === 'blocked';
+    if (isActivityDenied && barometer.requiresActivityPermission && barometer.isAvailable()) {
       const onPress = (): void =>
         void permissions.requestOrOpenSettings('activity').catch(showFailure);
       return { ...getTexts('noFloors'), icon: 'stairs', action: { label: allowLabel, onPress } };

@@ -111,14 +111,14 @@ export class RtcmStream {
   private readonly handleTick = (): void => {
     const { attempt } = this;
     const nowMs = this.getTimestampMs();
-    const silenceTimeoutMs = this.options.isIntermittent
+    const idleTimeoutMs = this.options.isIntermittent
       ? USABLE_DATA_TIMEOUT_MS
       : RESPONSE_TIMEOUT_MS;
     if (attempt === null) {
       if (nowMs >= this.retryTimestampMs) {
         this.startAttempt();
       }
-    } else if (nowMs - attempt.byteTimestampMs >= silenceTimeoutMs) {
+    } else if (nowMs - attempt.byteTimestampMs >= idleTimeoutMs) {
       this.failAttempt(attempt, 'timeout');
     } else if (nowMs - attempt.usableTimestampMs >= USABLE_DATA_TIMEOUT_MS) {
       this.failAttempt(attempt, 'unusable-data');

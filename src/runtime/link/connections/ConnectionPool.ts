@@ -20,9 +20,9 @@ export interface PoolIdentity {
 
 export interface PoolDelegate {
   /** Returns `welcome` or `full`. */
-  answerJoin(record: PeerRecord): LinkMessage;
+  handleJoinRequest(record: PeerRecord): LinkMessage;
   /** Returns the first messages for a member that has connected, or null to refuse it. */
-  createGreeting(peerId: string): LinkMessage[] | null;
+  createInitialMessages(peerId: string): LinkMessage[] | null;
   /** An exception closes the connection that carried `message`. */
   receiveMessage(message: LinkMessage): void;
 }
@@ -69,7 +69,7 @@ export class ConnectionPool {
       takeRateLimitToken: () => this.tickHandshakeCount++ < MAXIMUM_HANDSHAKES_PER_TICK,
       getRandomBytes: this.services.randomSource.getRandomBytes,
     });
-    this.addConnection(socket, handshake, () => handshake.abandonHandshake());
+    this.addConnection(socket, handshake, () => handshake.abortHandshake());
   }
 
   addOutgoingConnection(socket: Connection, onClose: () => void): void {
@@ -133,14 +133,16 @@ export class ConnectionPool {
   private registerMember(peerId: string, candidate: MemberConnection): void {
     const existing = this.memberConnections.get(peerId);
     const isRedundant = existing !== undefined && existing.clientId < candidate.clientId;
-    const greeting = isRedundant ? null : this.delegate.createGreeting(peerId);
-    if (greeting === null) {
+    const initialMessages = isRedundant ? null : this.delegate.createInitialMessages(peerId);
+    if (initialMessages === null) {
       candidate.connection.closeConnection();
       return;
     }
     existing?.connection.closeConnection();
     this.memberConnections.set(peerId, candidate);
-    greeting.forEach((message) => candidate.connection.sendPlaintext(encodeMessage(message)));
+    initialMessages.forEach((message) =>
+      candidate.connection.sendPlaintext(encodeMessage(message)),
+    );
   }
 
   private routeMessage(
@@ -151,7 +153,7 @@ export class ConnectionPool {
     if (purpose === 'member') {
       this.delegate.receiveMessage(message);
     } else if (message.type === 'join' && message.record.peerId === remotePeerId) {
-      connection.sendPlaintext(encodeMessage(this.delegate.answerJoin(message.record)));
+      connection.sendPlaintext(encodeMessage(this.delegate.handleJoinRequest(message.record)));
       connection.drainConnection();
     } else {
       throw new Error(`Expected a join message of peer ${remotePeerId}, received ${message.type}`);

@@ -70,7 +70,7 @@ export class GroupReplica implements PoolDelegate {
     }
   }
 
-  answerJoin(record: PeerRecord): LinkMessage {
+  handleJoinRequest(record: PeerRecord): LinkMessage {
     if (this.mergeRecord(record) === 'full') {
       return { type: 'full' };
     }
@@ -78,7 +78,7 @@ export class GroupReplica implements PoolDelegate {
     return { type: 'welcome', secret, hostedNetwork, records: this.createSnapshot() };
   }
 
-  createGreeting(peerId: string): LinkMessage[] | null {
+  createInitialMessages(peerId: string): LinkMessage[] | null {
     const hasCapacity = this.table.hasCapacityFor(peerId, this.clock.getMonotonicTimeMs());
     // A member reaches itself if it has inherited the address of a peer.
     if (!hasCapacity || peerId === this.localPeerId) {
