@@ -6,7 +6,7 @@ import { createCenteredViewBox } from '../instruments/polarGeometry';
 import { useAppTheme } from '../theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
 
-const SIZE = 92;
+const MARKER_SIZE = 92;
 /** The tip is at the origin. */
 const PIN_PATH = 'M0 0C-5 -7 -15 -18 -15 -28A15 15 0 0 1 15 -28C15 -18 5 -7 0 0Z';
 
@@ -14,7 +14,7 @@ export function DroppedPin({ colour }: { readonly colour: TargetColour }): React
   const { colors, isNight, targetColors } = useAppTheme();
   const pinColor = targetColors[colour];
   return (
-    <Svg width={SIZE} height={SIZE} viewBox={createCenteredViewBox(SIZE)}>
+    <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox={createCenteredViewBox(MARKER_SIZE)}>
       <Circle r={26} fill={pinColor} fillOpacity={0.16} />
       <Path
         d={PIN_PATH}

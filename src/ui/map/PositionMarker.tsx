@@ -8,7 +8,7 @@ import { useAppTheme } from '../theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
 
 const CONE_RADIUS = 64;
-const SIZE = 2 * CONE_RADIUS;
+const MARKER_SIZE = 2 * CONE_RADIUS;
 /** A sector of 50° that points up. */
 const CONE_PATH = 'M0 0L-27 -58A64 64 0 0 1 27 -58Z';
 const ARROW_PATH = 'M0 -8.5L6.5 7L0 3.8L-6.5 7Z';
@@ -38,7 +38,7 @@ export function HeadingMarker({
     : [colors.onSurface, colors.background];
   return (
     <Animated.View style={rotationStyle}>
-      <Svg width={SIZE} height={SIZE} viewBox={createCenteredViewBox(SIZE)}>
+      <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox={createCenteredViewBox(MARKER_SIZE)}>
         <Defs>
           <RadialGradient
             id={gradientId}

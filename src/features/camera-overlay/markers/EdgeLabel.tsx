@@ -23,7 +23,7 @@ import { MarkerPill, type MarkerPillProps, MAXIMUM_MARKER_FONT_SCALE } from './M
 const TEXT_WIDTH = 84;
 /** The badge, the arrow and their spacing. */
 const FIXED_WIDTH = 78;
-const HEIGHT = 48;
+const LABEL_HEIGHT = 48;
 const EDGE_ICONS = {
   left: 'chevron-left',
   right: 'chevron-right',
@@ -36,7 +36,7 @@ const RIGHT_TO_LEFT_EDGE_ICONS = { ...EDGE_ICONS, left: EDGE_ICONS.right, right:
 /** Constant, so that a changing angle does not move the label. */
 export function useEdgeLabelSize(): ScreenSize {
   const fontScale = clampToRange(useWindowDimensions().fontScale, 1, MAXIMUM_MARKER_FONT_SCALE);
-  return { width: FIXED_WIDTH + TEXT_WIDTH * fontScale, height: HEIGHT * fontScale };
+  return { width: FIXED_WIDTH + TEXT_WIDTH * fontScale, height: LABEL_HEIGHT * fontScale };
 }
 
 interface EdgeLabelProps extends MarkerPillProps {

@@ -11,7 +11,7 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
 import type { TrailCameraControl } from './useTrailCamera';
 
-const SIZE = 48;
+const INDICATOR_SIZE = 48;
 const POINTER_PATH = 'M0 -20L4.5 -12H-4.5Z';
 
 export function NorthIndicator({
@@ -25,7 +25,11 @@ export function NorthIndicator({
   return (
     <Card aria-hidden style={styles.disc}>
       <Animated.View style={[styles.pointer, rotationStyle]}>
-        <Svg width={SIZE} height={SIZE} viewBox={createCenteredViewBox(SIZE)}>
+        <Svg
+          width={INDICATOR_SIZE}
+          height={INDICATOR_SIZE}
+          viewBox={createCenteredViewBox(INDICATOR_SIZE)}
+        >
           <Path d={POINTER_PATH} fill={colors.primary} />
         </Svg>
       </Animated.View>
@@ -38,8 +42,8 @@ export function NorthIndicator({
 
 const styles = StyleSheet.create({
   disc: {
-    width: SIZE,
-    height: SIZE,
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
     borderRadius: RADII.full,
     borderWidth: 1,
     alignItems: 'center',
