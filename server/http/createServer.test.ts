@@ -24,7 +24,7 @@ describeWithDatabase('the HTTP server', () => {
     cleanupSteps = [];
   });
 
-  afterAll(() => database?.drop());
+  afterAll(() => database?.dropDatabase());
 
   async function startTestServer(environment = {}) {
     const server = await createServer(
@@ -37,7 +37,7 @@ describeWithDatabase('the HTTP server', () => {
 
   async function startServerProcess() {
     const server = await startServer(database.url, { STATEMENT_TIMEOUT_MS: '20000' });
-    cleanupSteps.push(server.stop);
+    cleanupSteps.push(server.stopServer);
     return server;
   }
 
@@ -176,7 +176,7 @@ describeWithDatabase('the HTTP server', () => {
     while ((await lockClient.query(waitingQuery)).rowCount === 0) {
       await setTimeout(10);
     }
-    const exitCode = server.stop();
+    const exitCode = server.stopServer();
     await server.waitForOutput(/Shutting down/);
     await lockClient.query('COMMIT');
     expect((await response).status).toBe(200);
@@ -195,7 +195,7 @@ describeWithDatabase('the HTTP server', () => {
     await Promise.all(paths.map((path) => fetch(server.url + path)));
     await disconnectDatabase();
     await Promise.all(paths.map((path) => fetch(server.url + path)));
-    await server.stop();
+    await server.stopServer();
     expect(server.getOutput()).toContain('/geocode/reverse');
     expect(server.getOutput()).not.toMatch(/sydney|12\.345/i);
   });

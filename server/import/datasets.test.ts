@@ -27,7 +27,7 @@ describeWithDatabase('the import command', () => {
   afterAll(async () => {
     // `end` resolves before the sockets close, so dropping the database can still reach them.
     await pool?.on('error', () => undefined).end();
-    await database?.drop();
+    await database?.dropDatabase();
   });
 
   async function countResults(text) {
@@ -87,7 +87,7 @@ describeWithDatabase('the import command', () => {
 
   test('rejects a database that is not in UTF-8', async () => {
     const asciiDatabase = await createTemporaryDatabase('SQL_ASCII');
-    await expect(runImport(asciiDatabase.url).finally(asciiDatabase.drop)).rejects.toThrow(
+    await expect(runImport(asciiDatabase.url).finally(asciiDatabase.dropDatabase)).rejects.toThrow(
       'must be UTF8',
     );
   });

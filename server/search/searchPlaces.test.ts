@@ -25,8 +25,8 @@ describeWithDatabase("the app's client against a server with GeoNames and OSM da
   });
 
   afterAll(async () => {
-    await server?.stop();
-    await database?.drop();
+    await server?.stopServer();
+    await database?.dropDatabase();
   });
 
   async function searchLabels(text, limit = 5) {

@@ -17,7 +17,7 @@ export interface RunningProcess {
 export interface RunningServer extends RunningProcess {
   readonly url: string;
   /** Sends SIGTERM and resolves with the exit code. */
-  stop(): Promise<number | null>;
+  stopServer(): Promise<number | null>;
 }
 
 function startProcess(
@@ -78,9 +78,9 @@ export async function startServer(
     ...environment,
   });
   const [, url] = await server.waitForOutput(/listening at (http:[^"]+)/);
-  function stop(): Promise<number | null> {
+  function stopServer(): Promise<number | null> {
     server.child.kill('SIGTERM');
     return server.exitCode;
   }
-  return { ...server, url, stop };
+  return { ...server, url, stopServer };
 }

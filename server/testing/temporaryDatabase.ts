@@ -6,7 +6,7 @@ import { readDatabaseUrl } from '../readServerConfig';
 export interface TemporaryDatabase {
   readonly name: string;
   readonly url: string;
-  drop(): Promise<void>;
+  dropDatabase(): Promise<void>;
 }
 
 /** Runs one statement on a connection of its own. */
@@ -33,7 +33,7 @@ export async function createTemporaryDatabase(encoding = 'UTF8'): Promise<Tempor
   return {
     name,
     url: url.href,
-    async drop() {
+    async dropDatabase() {
       await executeSql(clusterUrl, `DROP DATABASE ${name} WITH (FORCE)`);
     },
   };

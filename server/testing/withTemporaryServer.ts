@@ -8,8 +8,8 @@ export async function withTemporaryServer<Result>(
   const database = await createTemporaryDatabase();
   try {
     const server = await startServer(database.url);
-    return await operation(server.url, database.url).finally(server.stop);
+    return await operation(server.url, database.url).finally(server.stopServer);
   } finally {
-    await database.drop();
+    await database.dropDatabase();
   }
 }
