@@ -55,7 +55,7 @@ export function createAndroidPermissions(
     return (await queryLocationPair(operation)).fine;
   }
 
-  /** react-native-permissions does not know ACCESS_LOCAL_NETWORK. */
+  /** react-native-permissions does not support ACCESS_LOCAL_NETWORK. */
   async function queryLocalNetwork(operation: Operation): Promise<PermissionStatus> {
     if (apiLevel < ANDROID_17_API_LEVEL) {
       return 'granted';

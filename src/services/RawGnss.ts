@@ -1,7 +1,7 @@
 import type { RawEpoch, RawNavigationMessage } from '../core/gnss/android/RawMeasurement';
 import type { Unsubscribe } from './Unsubscribe';
 
-/** One signal of Android's GnssStatus. The direction is 0, 0 while the chipset does not know it. */
+/** One signal of Android's GnssStatus. The direction is 0, 0 until the chipset has computed it. */
 export interface RawSatelliteStatus {
   readonly constellationType: number;
   readonly svid: number;
@@ -22,7 +22,7 @@ export interface RawGnssListener {
 
 /** The raw output of the phone's own satellite receiver. iOS exposes none. */
 export interface RawGnss {
-  /** Null when only a subscription can tell. */
+  /** Null when only a subscription can determine it. */
   hasMeasurements(): boolean | null;
   /**
    * Keeps the receiver on without duty cycling. Requires the precise location permission. At most

@@ -51,7 +51,7 @@ export function createTrail(points): Trail {
   return trail;
 }
 
-/** Updates `guide`, and plans its route first if it asks for that. */
+/** Updates `guide`, and plans its route first if it requires one. */
 export function getGuidance(guide, status) {
   if (guide.updateGuidance(status) === null) {
     completeWork(guide.planRoute(status));

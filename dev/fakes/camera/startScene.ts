@@ -8,7 +8,7 @@ const REDRAW_INTERVAL_MS = 50;
 /** The landscape is ray-cast on the CPU, so it has a lower resolution than the frame. */
 const LANDSCAPE_SCALE = 0.5;
 const QR_CODE_WIDTH_FRACTION = 0.42;
-/** Nobody holds a code exactly upright. */
+/** A hand-held code is never exactly upright. */
 const QR_CODE_ROTATION_RAD = -0.06;
 
 function drawQrCode(context: CanvasRenderingContext2D, text: string): void {
@@ -28,7 +28,7 @@ function drawQrCode(context: CanvasRenderingContext2D, text: string): void {
   context.resetTransform();
 }
 
-/** Keeps drawing what the simulated phone's rear camera sees. */
+/** Continuously renders the view of the simulated phone's rear camera. */
 export function startScene(context: CanvasRenderingContext2D, simulator: Simulator): Unsubscribe {
   const { width, height } = context.canvas;
   const landscape = new ImageData(width * LANDSCAPE_SCALE, height * LANDSCAPE_SCALE);

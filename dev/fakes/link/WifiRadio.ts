@@ -20,7 +20,7 @@ export interface SimulatedInterface extends InterfaceAddress {
 interface GroupMembership {
   readonly networkId: string;
   readonly isOwner: boolean;
-  /** Null until a client has heard the owner. */
+  /** Null until a client has received a beacon from the owner. */
   lastBeaconTimeMs: number | null;
   readonly release: Unsubscribe;
 }

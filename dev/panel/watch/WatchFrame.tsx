@@ -44,7 +44,7 @@ function WatchScreen({
   );
 }
 
-/** A round watch that knows only what the protocol's messages tell it. */
+/** A round watch whose only input is the protocol's messages. */
 export function WatchFrame({ simulator }: { simulator: Simulator }): ReactElement | null {
   useSimulatorUpdates(simulator);
   const { watchAppState, watchConnection, watchList } = simulator.getState();

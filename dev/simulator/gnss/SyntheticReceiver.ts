@@ -151,7 +151,7 @@ export class SyntheticReceiver {
     const satelliteNumber = getSatelliteNumber(ephemeris.satelliteId);
     const channel = ephemeris.kind === 'glonass' ? ephemeris.frequencyChannel : null;
     const gain = Math.sqrt(Math.sin(geometry.elevationRad));
-    // Every receiver sees this error of the broadcast clock, so corrections remove it.
+    // This error of the broadcast clock is common to all receivers, so corrections remove it.
     const clockErrorM = Math.sin(satelliteNumber ** 2);
     const rangeM =
       geometry.rangeM +

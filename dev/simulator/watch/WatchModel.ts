@@ -15,7 +15,7 @@ import type { FaceKind, WatchFace } from './WatchFace';
 
 const HEARTBEAT_INTERVAL_MS = 5000;
 const ACTIVE_READING_TIMEOUT_MS = 8000;
-/** In ambient mode the watch asks once a minute. */
+/** In ambient mode the watch polls once a minute. */
 const AMBIENT_READING_TIMEOUT_MS = 90_000;
 const RESPONSE_TIMEOUT_MS = 4000;
 

@@ -22,7 +22,7 @@ const CAPITAL_FEATURE_CODE = 'PPLC';
 
 /** Ranks a region below the city that it is named after. */
 const REGION_POPULATION_FACTOR = 0.01;
-/** GeoNames writes automatic romanizations, such as "lndn", in lower case. Nobody types them. */
+/** GeoNames writes automatic romanizations, such as "lndn", in lower case. No query uses them. */
 const AUTOMATIC_ROMANIZATION = /^[^A-Z\u0080-\uffff]*$/;
 
 type ColumnName = keyof typeof COLUMN_INDEXES;

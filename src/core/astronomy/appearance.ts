@@ -39,7 +39,7 @@ export function findConstellation(object: SkyObject, unixTimeMs: number): Conste
   return getConstellations().find(({ designation }) => designation === symbol) ?? null;
 }
 
-/** What it takes to see an object of `magnitude` under a suburban sky. */
+/** The optical aid required for an object of `magnitude` under a suburban sky. */
 export function selectOpticalAid(magnitude: number): 'nakedEye' | 'binoculars' | 'telescope' {
   if (magnitude <= NAKED_EYE_MAGNITUDE_LIMIT) {
     return 'nakedEye';

@@ -42,7 +42,7 @@ export interface GaitCycle extends AccelerationPeak {
 
 const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
-// Nobody swings an arm this fast during a step this slow.
+// This swing rate is implausible for a step of this duration.
 const MINIMUM_STRIDE_INTERVAL_MS = 900;
 const MINIMUM_STRIDE_SWING_RAD2_PER_S2 = 1;
 

@@ -1,4 +1,4 @@
-/** `exitDeg` exceeds `enterDeg`, so that a shaking hand does not toggle the state. */
+/** Hysteresis: `exitDeg` exceeds `enterDeg`, so that hand tremor does not toggle the state. */
 export interface CourseTolerance {
   readonly enterDeg: number;
   readonly exitDeg: number;

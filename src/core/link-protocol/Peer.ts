@@ -11,8 +11,8 @@ export interface PeerFix extends LatLon {
 }
 
 /**
- * - `live`: heard within 30 s.
- * - `stale`: heard within 5 min.
+ * - `live`: last update within 30 s.
+ * - `stale`: last update within 5 min.
  * - `lost`: removed from the session and its size limit. Only its last position is still listed.
  */
 export type PeerStatus = 'live' | 'stale' | 'lost';

@@ -73,7 +73,7 @@ test('tries a code on at most five advertisers', async () => {
   expect(scenario.getFailure()).toBe('wrong-code');
 });
 
-test('admits eight phones that ask at once, despite the rate limit', async () => {
+test('admits eight phones that join concurrently, despite the rate limit', async () => {
   const scenario = await startLinkScenario({ hasWifiNetwork: false });
   await scenario.hostSession();
   Array.from({ length: 8 }, () => scenario.companions.addMember());

@@ -65,7 +65,7 @@ class LoopbackGroup {
   }
 }
 
-/** The peers that were heard within one broadcast interval. */
+/** The peers whose last update is within one broadcast interval. */
 function listRecentPeers({ link }) {
   return link.peers.getValue().filter(({ lastSeenAgeMs }) => lastSeenAgeMs <= 2000);
 }

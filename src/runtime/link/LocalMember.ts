@@ -32,7 +32,7 @@ export class LocalMember {
     };
   }
 
-  /** It has no position, so the other members forget where this one was. */
+  /** It has no position, so the other members clear their copy of it. */
   createLeavingRecord(): PeerRecord {
     return { ...this.createRecord(null), fix: null, hasLeft: true };
   }

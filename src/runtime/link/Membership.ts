@@ -3,7 +3,7 @@ import type { PeerRecord } from '../../core/link-protocol/PeerRecord';
 import { SECRET_BYTE_COUNT } from '../../core/link-protocol/protocolConstants';
 import { createRandomId, type RandomByteGenerator } from '../../core/link-protocol/randomValues';
 
-/** What a phone knows when it enters a session. */
+/** The initial state of a phone that enters a session. */
 export interface Membership {
   readonly sessionId: string;
   readonly secret: Uint8Array;

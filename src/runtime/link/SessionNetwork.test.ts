@@ -58,7 +58,7 @@ test('joins by code, without discovery, after the user has connected to the host
   expect(describePeers(scenario)).toEqual(['Lina: live']);
 });
 
-test('joins a hosted network while a leftover group of this phone exists', async () => {
+test('joins a hosted network while a stale group of this phone exists', async () => {
   const scenario = await startLinkScenario(NO_ACCESS_POINT);
   const owner = await scenario.addHost(NO_ACCESS_POINT);
   await scenario.runtime.services.wifi.createNetwork({
@@ -78,7 +78,7 @@ test('reports a hosted network that does not appear', async () => {
   expect(scenario.getFailure()).toBe('join-network-failed');
 });
 
-test('hears the other clients of a hosted network over its one connection', async () => {
+test('receives the other clients of a hosted network over its one connection', async () => {
   const scenario = await joinHostedNetwork();
   await scenario.addMember(NO_ACCESS_POINT);
   await scenario.advanceTime(35_000);

@@ -25,7 +25,7 @@ const ELEMENTS_PATH = 'satellites/elements.json';
 const PENDING_PATH = `${TEMPORARY_DIRECTORY}/satellite-elements.json`;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
-/** CelesTrak renews its data every two hours, and blocks addresses that keep asking sooner. */
+/** CelesTrak renews its data every two hours, and blocks addresses that poll more often. */
 const REQUEST_INTERVAL_MS = 2 * MS_PER_HOUR;
 /** Shorter intervals, after a request that got no response. */
 const RETRY_INTERVALS_MS: Partial<Record<DownloadResult['status'], number>> = {

@@ -82,7 +82,7 @@ test('stops the sensors at once when the user leaves the watch app', async () =>
   expect(listSensorResources(simulator)).toEqual([]);
 });
 
-test('stops the sensors after a minute of silence', async () => {
+test('stops the sensors after a minute without a watch status', async () => {
   const { simulator, followTarget, advanceSeconds } = await startWatch();
   await followTarget();
 

@@ -26,7 +26,7 @@ function isListVisible(status: WatchStatus | null): boolean {
 
 /** Answers each status with readings, and runs the phone's sensors only while the watch needs them. */
 export class GuidancePublisher {
-  /** Null while the watch needs no readings, as after the silence timeout. */
+  /** Null while the watch needs no readings, as after the status timeout. */
   private status: WatchStatus | null = null;
   private statusDeadlineMs = -Infinity;
   private listDeadlineMs = -Infinity;

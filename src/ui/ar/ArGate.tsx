@@ -14,7 +14,7 @@ import type { ArAvailabilityCheck } from './useArAvailability';
 
 interface ArGateProps extends PropsWithChildren {
   readonly check: ArAvailabilityCheck;
-  /** Says what the camera enables on this screen. */
+  /** Describes what the camera enables on this screen. */
   readonly cameraMessage: string;
   /** What the user can do without AR. */
   readonly secondaryAction?: Action;

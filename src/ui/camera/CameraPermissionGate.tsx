@@ -9,7 +9,7 @@ import { useRuntime } from '../hooks/useRuntime';
 import { ScreenContent } from '../layout/Screen';
 
 interface CameraPermissionGateProps extends PropsWithChildren {
-  /** Says what the camera enables on this screen. */
+  /** Describes what the camera enables on this screen. */
   readonly message: string;
   /** What the user can do without the camera. */
   readonly secondaryAction?: Action;

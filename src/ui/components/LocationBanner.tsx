@@ -14,7 +14,7 @@ interface LocationBannerProps extends Pick<BannerProps, 'style'> {
   readonly message?: string;
 }
 
-/** Says why there is no current position and offers the fix. Renders nothing when there is one. */
+/** Shows why there is no current position, with a recovery action. Otherwise renders nothing. */
 export function LocationBanner({
   state,
   lostSignalAction,

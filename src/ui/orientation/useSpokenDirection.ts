@@ -14,7 +14,7 @@ export interface SpokenDirection {
   readonly isAligned: boolean;
 }
 
-/** Tells a screen reader how to point the phone, and stays silent while the phone is still. */
+/** Announces how to point the phone to a screen reader, except while the phone is stationary. */
 export function useSpokenDirection(direction: SpokenDirection): void {
   const { feedback } = useRuntime();
   const announcedRef = useRef<SpokenDirection | null>(null);

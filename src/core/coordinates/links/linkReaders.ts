@@ -51,7 +51,7 @@ export function createPatternReader(source: string, firstAxis: Axis = 'lat'): Li
   };
 }
 
-/** For a link that matches `pattern` and whose position only its site's server knows. */
+/** For a link that matches `pattern` and that only its site's server can resolve. */
 export function createNetworkOnlyReader(pattern: RegExp): LinkReader {
   return (link) => (pattern.test(link.resource) ? { error: 'needs_network' } : null);
 }

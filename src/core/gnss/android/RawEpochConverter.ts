@@ -27,7 +27,7 @@ const MAXIMUM_HELD_BIAS_ERROR_NANOS = 5e6;
 export class RawEpochConverter {
   private heldBias: ClockBias | null = null;
 
-  /** Returns null while the receiver does not know GPS time. */
+  /** Returns null while the receiver has not resolved GPS time. */
   convertEpoch({ clock, measurements }: RawEpoch): ObservationEpoch | null {
     const { timeNanos, fullBiasNanos } = clock;
     if (

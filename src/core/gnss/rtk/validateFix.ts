@@ -5,7 +5,7 @@ import { computeDeviationM, type PositionEstimate } from './PositionEstimate';
 const POSITION_UNKNOWN_COUNT = 3;
 /** The noise model counts as this many residuals, so that a few small ones prove nothing. */
 const MODEL_RESIDUAL_COUNT = 5;
-/** Wrong integers fit well once their worst signals are gone, so each exclusion keeps a cost. */
+/** Wrong integers fit well once their worst signals are excluded, so each exclusion has a cost. */
 const EXCLUSION_COST = 5;
 
 const MINIMUM_COST_MARGIN = 14;

@@ -9,7 +9,7 @@ const MAXIMUM_RESIDUAL_SCALE = 20;
 const CONTRADICTION_SCALE_RATIO = 2.5;
 const MAXIMUM_CONTRADICTION_COUNT = 3;
 
-/** Tells a filter that holds a wrong position from one whose measurements are merely poor. */
+/** Distinguishes a diverged filter from one whose measurements are noisy. */
 export class DivergenceDetector {
   private consecutiveContradictionCount = 0;
 

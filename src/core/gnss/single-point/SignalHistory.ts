@@ -9,7 +9,7 @@ export interface PreviousSignal {
   readonly pseudorangeResidualM: number;
 }
 
-/** Remembers the signals of the previous epoch. */
+/** Stores the signals of the previous epoch. */
 export class SignalHistory {
   private readonly previousSignals = new Map<string, PreviousSignal>();
 

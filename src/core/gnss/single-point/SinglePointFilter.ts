@@ -46,8 +46,8 @@ function countCorrelatedEpochs(intervalS: number, isStationary: boolean): number
 }
 
 /**
- * The Kalman filter of one continuous run of epochs. Doppler and carrier phase say precisely how the
- * receiver moved; the far noisier pseudoranges, averaged along that path, say where it is.
+ * The Kalman filter of one continuous run of epochs. Doppler and carrier phase measure the receiver's
+ * displacement; the far noisier pseudoranges, averaged along that path, determine its position.
  */
 export class SinglePointFilter {
   private readonly filter = createFilter();

@@ -21,7 +21,7 @@ const MAXIMUM_NORMALIZED_DISPLACEMENT = 3;
 /** In m per √s: the drift of a hand that holds still. */
 const STATIONARY_NOISE_DENSITY = 0.02;
 
-/** Detects rest, in which integrating the Doppler noise would only make the position wander. */
+/** Detects rest, in which integrating the Doppler noise would only add position drift. */
 export class StationarityDetector {
   private meanVelocityMps: Vector3 = ZERO_VECTOR;
 
@@ -47,7 +47,7 @@ export class StationarityDetector {
   }
 }
 
-/** Tells the filter that the receiver has not moved during `intervalS`. */
+/** Applies a pseudo-measurement of zero displacement over `intervalS`. */
 export function applyZeroDisplacement(filter: KalmanFilter, intervalS: number): void {
   for (const state of DISPLACEMENT_STATES) {
     const jacobian = new Array<number>(filter.stateCount).fill(0);

@@ -65,7 +65,7 @@ function startCodeHandshake(code, digits) {
   return () => server.receiveFrame(reply);
 }
 
-test('tells each side the session and the other peer', () => {
+test('returns the session and the remote peer to each side', () => {
   expect(runHandshake(createClient('member', SECRET), createServer())).toMatchObject({
     client: { result: { sessionId: SESSION_ID, remotePeerId: SERVER_ID } },
     server: { result: { purpose: 'member', remotePeerId: CLIENT_ID } },

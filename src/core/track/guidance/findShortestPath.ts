@@ -64,7 +64,7 @@ function createNextVisit(previous: Visit, point: TrailPoint): Visit {
   };
 }
 
-/** Finds, point by point, the cheapest way back to index 0. */
+/** Finds, point by point, the lowest-cost path back to index 0. */
 class PathSearch {
   private readonly visitsByCell = new Map<number, Visit[]>();
   private visit: Visit;

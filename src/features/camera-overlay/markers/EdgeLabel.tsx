@@ -45,7 +45,7 @@ interface EdgeLabelProps extends MarkerPillProps {
   readonly rotation: Observable<Quaternion | null>;
 }
 
-/** Says how far to turn or tilt toward an item that is out of view. */
+/** Shows how far to turn or tilt toward an item that is out of view. */
 export function EdgeLabel({ item, edge, rotation, ...pillProps }: EdgeLabelProps): ReactElement {
   const localization = useLocalization();
   const size = useEdgeLabelSize();

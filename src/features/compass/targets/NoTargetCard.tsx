@@ -8,7 +8,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 
-/** Says how to get a first pin: by saving a target, or by showing a hidden one. */
+/** Explains how to get a first pin: by saving a target, or by showing a hidden one. */
 export function NoTargetCard(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();

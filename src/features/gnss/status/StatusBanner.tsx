@@ -13,7 +13,7 @@ interface StatusBannerProps {
   readonly positionState: PositionState;
 }
 
-/** Says why the engine has no solution. Renders nothing when it has one. */
+/** Shows why the engine has no solution. Renders nothing when it has one. */
 export function StatusBanner({ state, positionState }: StatusBannerProps): ReactElement | null {
   const { t } = useLocalization();
   const navigation = useAppNavigation();

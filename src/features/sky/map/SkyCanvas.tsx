@@ -35,7 +35,7 @@ const SkyPicture = memo(function SkyPicture({ renderedSky }: RenderedSkyProps): 
     () => renderedSky.subscribe((sky) => sky && picture.set(sky.picture)),
     [picture, renderedSky],
   );
-  // On the UI thread, which alone knows when the previous picture is out of use.
+  // On the UI thread, because only it can determine when the previous picture is unused.
   useAnimatedReaction(
     () => picture.get(),
     (current, previous) => {

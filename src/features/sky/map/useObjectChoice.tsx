@@ -19,7 +19,7 @@ interface ObjectChoiceControls {
   readonly choice: ObjectChoice | null;
   /** Null clears the choice. */
   readonly identifyObject: (object: SkyObject | null) => void;
-  /** Asks first when the user would face the Sun. */
+  /** Requires confirmation when the user would face the Sun. */
   readonly requestGuidance: (object: SkyObject) => void;
   readonly sunWarningDialog: ReactElement | null;
 }

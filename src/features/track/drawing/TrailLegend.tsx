@@ -11,7 +11,7 @@ import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
 import type { TrailScene } from './TrailScene';
 
 const SAMPLE_SCALE = 0.62;
-/** Coarse enough to be cheap. Simplification keeps every change of line style. */
+/** Coarse, to limit the vertex count. Simplification keeps every change of line style. */
 const STYLE_SCAN_TOLERANCE_M = 1000;
 
 export function TrailLegend({ simplifier }: Pick<TrailScene, 'simplifier'>): ReactElement {

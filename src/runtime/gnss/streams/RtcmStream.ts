@@ -40,7 +40,7 @@ interface Attempt {
   isAwaitingBody: boolean;
 }
 
-/** An RTCM 3 stream that detects silence and reconnects with exponential backoff. */
+/** An RTCM 3 stream that has an idle timeout and reconnects with exponential backoff. */
 export class RtcmStream {
   private attempt: Attempt | null = null;
   private unsubscribeFromTicks: Unsubscribe | null = null;

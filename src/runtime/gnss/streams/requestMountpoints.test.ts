@@ -42,7 +42,7 @@ test('refuses a table above 4 MB', () => {
   expect(results).toEqual([{ failure: 'table-too-large' }]);
 });
 
-test('times out once after 15 s of silence', () => {
+test('times out once after 15 s without data', () => {
   const { simulator, results } = startRequest();
   simulator.advanceTime(20_000);
   expect(results).toEqual([{ failure: 'timeout' }]);

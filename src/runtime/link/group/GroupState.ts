@@ -4,7 +4,7 @@ import type { Peer } from '../../../core/link-protocol/Peer';
 
 /**
  * - `network-ended`: the owner of the hosted network has left, and no peer was reached since.
- * - `reconnecting`: the session has peers, and none of them was heard recently.
+ * - `reconnecting`: the session has peers, and none of them has sent a recent update.
  */
 export type ConnectionProblem = 'network-ended' | 'wifi-off' | 'no-wifi' | 'reconnecting';
 

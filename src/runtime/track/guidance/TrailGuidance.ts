@@ -3,7 +3,7 @@ import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Route } from '../../../core/track/guidance/Route';
 import type { Checkpoint } from '../../../store/tracks';
 
-/** The one thing to do next. A `distanceM` of 0 means now. */
+/** The user's next action. A `distanceM` of 0 means now. */
 export type Maneuver =
   | { readonly kind: 'arrive' | 'continue' }
   | { readonly kind: 'rejoin'; readonly distanceM: number }

@@ -45,7 +45,7 @@ interface GuidanceHeadingProps {
   readonly isCompassUnreliable: boolean;
 }
 
-/** Says where to point the phone: on screen, to a screen reader, and with a pulse on arrival. */
+/** Indicates where to point the phone: on screen, to a screen reader, and with a pulse on arrival. */
 export function GuidanceHeading({
   object,
   aim,
