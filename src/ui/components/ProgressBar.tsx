@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar as PaperProgressBar } from 'react-native-paper';
 
+import { useAppTheme } from '../theme/AppTheme';
 import { RADII } from '../theme/metrics';
 
 interface ProgressBarProps {
@@ -12,9 +12,19 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+  const { colors } = useAppTheme();
+  const percentage = Math.round(100 * fraction);
   return (
-    <View style={styles.bar}>
-      <PaperProgressBar aria-label={label} animatedValue={fraction} style={styles.bar} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>
   );
 }
