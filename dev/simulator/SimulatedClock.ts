@@ -1,4 +1,5 @@
 import { createEventEmitter } from '../../src/core/state/EventStream';
+import { MS_PER_SECOND } from '../../src/core/units/time';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 
 /** 21:41 in Paris, with a first-quarter Moon above the horizon. */
@@ -6,7 +7,7 @@ export const DEFAULT_UNIX_TIME_MS = Date.parse('2027-01-15T20:41:00Z');
 
 /** The period of the simulation, and of the motion sensors (50 Hz). */
 export const TICK_INTERVAL_MS = 20;
-export const TICK_INTERVAL_S = TICK_INTERVAL_MS / 1000;
+export const TICK_INTERVAL_S = TICK_INTERVAL_MS / MS_PER_SECOND;
 
 function assertDuration(durationMs: number): void {
   if (!Number.isFinite(durationMs) || durationMs < 0) {

@@ -1,4 +1,5 @@
 import type { LocationFix } from '../core/geodesy/LocationFix';
+import { MS_PER_SECOND } from '../core/units/time';
 
 const GNSS_PROVIDER = 'gps';
 
@@ -32,7 +33,7 @@ function shouldReplaceFix(previous: ProviderFix, next: ProviderFix, intervalMs: 
   if (next.fix.accuracyM < previous.fix.accuracyM * EARLY_ACCURACY_RATIO) {
     return true;
   }
-  const previousErrorM = previous.fix.accuracyM + (ERROR_GROWTH_MPS * elapsedMs) / 1000;
+  const previousErrorM = previous.fix.accuracyM + (ERROR_GROWTH_MPS * elapsedMs) / MS_PER_SECOND;
   // iOS selects among its sources itself.
   if (next.provider !== undefined && next.fix.accuracyM > previousErrorM) {
     return false;

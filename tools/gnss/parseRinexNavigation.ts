@@ -18,6 +18,7 @@ import {
   type SatelliteId,
 } from '../../src/core/gnss/model/SatelliteId';
 import type { Vector3 } from '../../src/core/math/vector3';
+import { METRES_PER_KILOMETRE } from '../../src/core/units/length';
 import { type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
 
 // RINEX 3.04, tables A5 to A14, and the GPS navigation file of RINEX 2.11.
@@ -52,7 +53,11 @@ function readFourValues(line: string, firstColumn: number, width: number): numbe
 function convertGlonassRecord({ satelliteId, epoch, rows }: NavigationRecord): GlonassEphemeris {
   const [clockRow, xRow, yRow, zRow] = rows;
   function readKilometres(index: number): Vector3 {
-    return { x: xRow[index] * 1000, y: yRow[index] * 1000, z: zRow[index] * 1000 };
+    return {
+      x: xRow[index] * METRES_PER_KILOMETRE,
+      y: yRow[index] * METRES_PER_KILOMETRE,
+      z: zRow[index] * METRES_PER_KILOMETRE,
+    };
   }
   return {
     kind: 'glonass',

@@ -16,9 +16,8 @@ import {
   subtractVectors,
   type Vector3,
 } from '../math/vector3';
+import { METRES_PER_KILOMETRE } from '../units/length';
 import type { EquatorialPosition } from './SkyObject';
-
-export const METRES_PER_KILOMETRE = 1000;
 
 /** A topocentric direction. */
 export interface HorizontalPosition {

@@ -1,6 +1,7 @@
 import { calculateMagneticField, MODEL_EPOCH, MODEL_VALID_UNTIL } from 'magvar';
 
 import { toDegrees } from '../math/angles';
+import { METRES_PER_KILOMETRE } from '../units/length';
 import type { LatLon } from './LatLon';
 
 export interface MagneticField {
@@ -29,7 +30,7 @@ export function computeMagneticField(
 ): MagneticField {
   // magvar logs a warning for a year outside the validity period. The field components are linear
   // in time, so two samples inside that period give the model's value for any year.
-  const heightKm = ellipsoidHeightM / 1000;
+  const heightKm = ellipsoidHeightM / METRES_PER_KILOMETRE;
   const first = calculateMagneticField(MODEL_EPOCH, position.lat, position.lon, heightKm);
   const second = calculateMagneticField(SECOND_SAMPLE_YEAR, position.lat, position.lon, heightKm);
   const decimalYear = convertToDecimalYear(unixTimeMs);

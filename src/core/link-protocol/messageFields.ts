@@ -1,5 +1,6 @@
 import type { LatLon } from '../geodesy/LatLon';
 import { clampToRange } from '../math/clampToRange';
+import { CM_PER_METRE } from '../units/length';
 import type { ByteReader } from './ByteReader';
 import type { ByteWriter } from './ByteWriter';
 import {
@@ -16,7 +17,6 @@ import { MAXIMUM_MEETING_POINT_NAME_LENGTH, MAXIMUM_PEER_NAME_LENGTH } from './p
 
 /** One unit is at most 1.2 cm. */
 const UNITS_PER_DEGREE = 1e7;
-const CM_PER_M = 100;
 const MAXIMUM_LENGTH_M = 10_000_000;
 const MAXIMUM_AGE_MS = 2 ** 32 - 1;
 
@@ -29,7 +29,7 @@ function writeAge(writer: ByteWriter, ageMs: number): void {
 }
 
 function writeLength(writer: ByteWriter, lengthM: number): void {
-  writer.writeFixedPoint(clampToRange(lengthM, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M), CM_PER_M);
+  writer.writeFixedPoint(clampToRange(lengthM, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M), CM_PER_METRE);
 }
 
 function writePlace(writer: ByteWriter, { lat, lon, altitudeM }: Place): void {
@@ -46,7 +46,7 @@ function readPlace(reader: ByteReader): Place {
     lat: reader.readFixedPoint(UNITS_PER_DEGREE, -90, 90),
     lon: reader.readFixedPoint(UNITS_PER_DEGREE, -180, 180),
     altitudeM: reader.readBoolean()
-      ? reader.readFixedPoint(CM_PER_M, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M)
+      ? reader.readFixedPoint(CM_PER_METRE, -MAXIMUM_LENGTH_M, MAXIMUM_LENGTH_M)
       : null,
   };
 }
@@ -67,7 +67,7 @@ function readFix(reader: ByteReader): PeerFix | null {
   }
   return {
     ...readPlace(reader),
-    accuracyM: reader.readFixedPoint(CM_PER_M, 0, MAXIMUM_LENGTH_M),
+    accuracyM: reader.readFixedPoint(CM_PER_METRE, 0, MAXIMUM_LENGTH_M),
     ageMs: reader.readUint32(),
     isCurrent: reader.readBoolean(),
   };

@@ -1,7 +1,5 @@
-import { METRES_PER_INCH } from '../units/length';
+import { MM_PER_INCH } from '../units/length';
 
-export const MM_PER_METRE = 1000;
-export const MM_PER_INCH = METRES_PER_INCH * MM_PER_METRE;
 const NOMINAL_DP_PER_MM = 160 / MM_PER_INCH;
 
 /** Covers every display size setting. A reported density outside it is wrong. */

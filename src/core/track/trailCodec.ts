@@ -6,6 +6,7 @@
 
 import { computeCrc24q } from '../gnss/rtcm/crc24q';
 import type { SlicedWork } from '../state/SlicedWork';
+import { CM_PER_METRE } from '../units/length';
 import { CHUNK_POINT_COUNT, Trail } from './Trail';
 import { POSITION_SOURCES, type TrailPoint } from './TrailPoint';
 
@@ -19,7 +20,6 @@ export class TrailChunkError extends Error {}
 
 const FORMAT_VERSION = 1;
 const CHECKSUM_BYTE_COUNT = 3;
-const CM_PER_METRE = 100;
 
 const SOURCE_MASK = 0b11;
 const GAP_FLAG = 0b100;

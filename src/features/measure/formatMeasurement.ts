@@ -1,5 +1,9 @@
-import { MM_PER_INCH, MM_PER_METRE } from '../../core/measure/rulerScale';
-import { METRES_PER_FOOT, type UnitSystem } from '../../core/units/length';
+import {
+  METRES_PER_FOOT,
+  MM_PER_INCH,
+  MM_PER_METRE,
+  type UnitSystem,
+} from '../../core/units/length';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { Formatter, Localization } from '../../i18n/Localization';
 import type { Measurement } from '../../store/measurements';

@@ -1,8 +1,7 @@
+import { BYTES_PER_GIGABYTE, BYTES_PER_MEGABYTE } from '../../core/units/dataSize';
 import type { Localization } from '../../i18n/Localization';
 import type { OfflineMap } from '../../store/offlineMaps';
 
-const BYTES_PER_MEGABYTE = 1e6;
-const BYTES_PER_GIGABYTE = 1e9;
 const MINIMUM_STREET_ZOOM = 13;
 const MINIMUM_ROAD_ZOOM = 8;
 

@@ -14,6 +14,7 @@ import { mergeSatellites } from '../../core/astronomy/satellites/mergeSatellites
 import type { Satellite } from '../../core/astronomy/satellites/Satellite';
 import { createOperationQueue } from '../../core/state/createOperationQueue';
 import { createObservable, type Observable } from '../../core/state/Observable';
+import { BYTES_PER_MEGABYTE } from '../../core/units/dataSize';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../core/units/time';
 import { TEMPORARY_DIRECTORY } from '../../services/FileStorage';
 import type { DownloadFailure, DownloadResult } from '../../services/SatelliteDownloader';
@@ -23,7 +24,6 @@ import { listBundledSatellites } from './listBundledSatellites';
 
 const ELEMENTS_PATH = 'satellites/elements.json';
 const PENDING_PATH = `${TEMPORARY_DIRECTORY}/satellite-elements.json`;
-const BYTES_PER_MEGABYTE = 1_000_000;
 
 /** CelesTrak renews its data every two hours, and blocks addresses that poll more often. */
 const REQUEST_INTERVAL_MS = 2 * MS_PER_HOUR;

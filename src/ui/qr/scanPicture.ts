@@ -1,4 +1,5 @@
 import { decodeQrCode } from '../../core/qr/decodeQrCode';
+import { BYTES_PER_MEGABYTE } from '../../core/units/dataSize';
 import type { Services } from '../../services/Services';
 
 export const MAXIMUM_PICTURE_SIZE_MB = 50;
@@ -17,7 +18,7 @@ export async function scanPicture({
   fileStorage,
   imageDecoder,
 }: Pick<Services, 'filePicker' | 'fileStorage' | 'imageDecoder'>): Promise<PictureScanResult> {
-  const pickResult = await filePicker.pickPhoto(MAXIMUM_PICTURE_SIZE_MB * 1e6);
+  const pickResult = await filePicker.pickPhoto(MAXIMUM_PICTURE_SIZE_MB * BYTES_PER_MEGABYTE);
   if (pickResult.status !== 'picked') {
     return pickResult;
   }

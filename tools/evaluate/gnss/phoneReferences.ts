@@ -18,6 +18,7 @@ import {
   interpolateVectors,
   subtractVectors,
 } from '../../../src/core/math/vector3';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 import { readGnssText } from '../../gnss/readGnssText';
 import { splitFields } from '../../gnss/splitRinexFile';
 import { findDataFile } from './findDataFile';
@@ -69,7 +70,7 @@ function parseFixedGgaPositions(text: string): Map<number, LatLon> {
 function parseTrajectoryReference(text: string): PhoneReference {
   const positions = parseFixedGgaPositions(text);
   function interpolatePosition(time: GpsTime): LatLon | null {
-    const timeOfDayS = (convertGpsTimeToUnixMs(time) / 1000) % SECONDS_PER_DAY;
+    const timeOfDayS = (convertGpsTimeToUnixMs(time) / MS_PER_SECOND) % SECONDS_PER_DAY;
     const beforeS = Math.floor(timeOfDayS + TIME_TOLERANCE_S);
     const before = positions.get(beforeS);
     const after = positions.get(Math.ceil(timeOfDayS - TIME_TOLERANCE_S));

@@ -5,6 +5,7 @@ import type { ExpectedField } from '../../../src/core/orientation/ExpectedField'
 import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
 import type { MotionSample, MotionSensorType } from '../../../src/core/orientation/MotionSample';
 import { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { EstimatedOrientation } from './scoreOrientations';
 
 /** The `ahrs` package's earth frame is north-west-up. */
@@ -47,7 +48,7 @@ export function runAhrs(
     const { accelerometer, magnetometer, gyroscope: previousGyroscope } = latestSamples;
     latestSamples[sample.sensor] = sample;
     if (sample.sensor === 'gyroscope' && accelerometer && magnetometer && previousGyroscope) {
-      const intervalS = (sample.timestampMs - previousGyroscope.timestampMs) / 1000;
+      const intervalS = (sample.timestampMs - previousGyroscope.timestampMs) / MS_PER_SECOND;
       filter.update(
         sample.x,
         sample.y,

@@ -11,7 +11,7 @@ import { computeSeparationDeg } from '../../../src/core/astronomy/frames';
 import type { TimeInterval } from '../../../src/core/astronomy/timeSearch';
 import { computeMedian } from '../../../src/core/math/statistics';
 import { completeWork } from '../../../src/core/state/SlicedWork';
-import { MS_PER_DAY } from '../../../src/core/units/time';
+import { MS_PER_DAY, MS_PER_SECOND } from '../../../src/core/units/time';
 import { createErrorFigure } from '../../report/createErrorFigure';
 import type { Figure } from '../../report/figures';
 import { type CsvRow, getNumber } from '../readCsv';
@@ -71,7 +71,7 @@ function compareEclipses(
 /** At the point of greatest eclipse, which the table rounds to 0.1°. */
 function computeCentralDurationErrorS(row: CsvRow): number {
   const eclipse = computeLocalSolarEclipse(getLocation(row), Date.parse(row.greatest_eclipse_ut));
-  const durationS = (computeCentralDurationMs(eclipse?.contacts ?? []) ?? 0) / 1000;
+  const durationS = (computeCentralDurationMs(eclipse?.contacts ?? []) ?? 0) / MS_PER_SECOND;
   return Math.abs(durationS - getNumber(row, 'central_duration_s'));
 }
 

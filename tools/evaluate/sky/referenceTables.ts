@@ -8,6 +8,7 @@ import {
 } from '../../../src/core/astronomy/frames';
 import { BODY_IDS, getBody, type SolarSystemBody } from '../../../src/core/astronomy/SkyObject';
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
+import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
 import { type CsvRow, getNumber, readCsv } from '../readCsv';
 
@@ -62,5 +63,8 @@ export function computeDirectionErrorDeg(
 
 /** From the ISO 8601 `expectedTime` to the nearest of `timesMs`. Infinite when there is none. */
 export function computeTimeErrorS(timesMs: readonly number[], expectedTime: string): number {
-  return Math.min(...timesMs.map((timeMs) => Math.abs(timeMs - Date.parse(expectedTime)))) / 1000;
+  return (
+    Math.min(...timesMs.map((timeMs) => Math.abs(timeMs - Date.parse(expectedTime)))) /
+    MS_PER_SECOND
+  );
 }

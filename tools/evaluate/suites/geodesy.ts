@@ -13,6 +13,7 @@ import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import { computeMagneticField } from '../../../src/core/geodesy/magneticField';
 import { computeQiblaBearingDeg } from '../../../src/core/geodesy/qibla';
 import { normalizeSignedDegrees } from '../../../src/core/math/angles';
+import { METRES_PER_KILOMETRE, MM_PER_METRE } from '../../../src/core/units/length';
 import { createErrorFigure } from '../../report/createErrorFigure';
 import type { Figure } from '../../report/figures';
 import { type CsvRow, getNumber, readCsv } from '../readCsv';
@@ -33,7 +34,7 @@ function evaluateMagneticModel(rows: CsvRow[]): Figure[] {
   const intensityErrorsNt: number[] = [];
   for (const row of rows) {
     const unixTimeMs = convertToUnixTimeMs(getNumber(row, 'decimal_year'));
-    const heightM = getNumber(row, 'height_km') * 1000;
+    const heightM = getNumber(row, 'height_km') * METRES_PER_KILOMETRE;
     const field = computeMagneticField(getPosition(row), heightM, unixTimeMs);
     declinationErrorsDeg.push(
       normalizeSignedDegrees(field.declinationDeg - getNumber(row, 'declination_deg')),
@@ -52,7 +53,9 @@ function computeDistanceErrorMm(row: CsvRow): number {
   const sphereDistanceM = getNumber(row, 'sphere_distance_m');
   const expectedM =
     sphereDistanceM < ELLIPSOID_THRESHOLD_M ? sphereDistanceM : getNumber(row, 'distance_m');
-  return (computeDistanceM(getPosition(row, '1'), getPosition(row, '2')) - expectedM) * 1000;
+  return (
+    (computeDistanceM(getPosition(row, '1'), getPosition(row, '2')) - expectedM) * MM_PER_METRE
+  );
 }
 
 function computeBearingErrorDeg(row: CsvRow): number {
@@ -87,9 +90,11 @@ function evaluateGrids(rows: CsvRow[]): Figure[] {
     };
     const { eastingM, northingM } = convertToUtm(position);
     forwardErrorsMm.push(
-      Math.hypot(eastingM - expected.eastingM, northingM - expected.northingM) * 1000,
+      Math.hypot(eastingM - expected.eastingM, northingM - expected.northingM) * MM_PER_METRE,
     );
-    inverseErrorsMm.push(computeSphericalDistanceM(convertFromUtm(expected), position) * 1000);
+    inverseErrorsMm.push(
+      computeSphericalDistanceM(convertFromUtm(expected), position) * MM_PER_METRE,
+    );
   }
   const mgrsMismatchCount = rows.filter(
     (row) => formatMgrs(getPosition(row)).replaceAll(' ', '') !== row.mgrs,

@@ -10,6 +10,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../../math/vector3';
+import { METRES_PER_KILOMETRE } from '../../units/length';
 import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
 import {
   computeAirlessAltitudeDeg,
@@ -17,7 +18,6 @@ import {
   convertEnuToHorizontal,
   createSite,
   type HorizontalPosition,
-  METRES_PER_KILOMETRE,
   type Site,
 } from '../frames';
 import { TWILIGHT_ALTITUDES_DEG } from '../night';

@@ -1,3 +1,5 @@
+import { MS_PER_SECOND } from '../../units/time';
+
 /**
  * An instant in GPS time, which started at 1980-01-06 00:00:00 UTC and has no leap seconds. The two
  * fields resolve 0.12 ns; a single count of seconds resolves 240 ns.
@@ -68,15 +70,17 @@ export function convertCalendarToGpsTime([
   minute,
   second,
 ]: readonly number[]): GpsTime {
-  const minuteStartS = (Date.UTC(year, month - 1, day, hour, minute) - GPS_EPOCH_UNIX_MS) / 1000;
+  const minuteStartS =
+    (Date.UTC(year, month - 1, day, hour, minute) - GPS_EPOCH_UNIX_MS) / MS_PER_SECOND;
   return addSeconds(createGpsTime(0, minuteStartS), second);
 }
 
 /** GPS time minus UTC, for a `time` from 1999 on. */
 export function getLeapSecondCount(time: GpsTime): number {
-  const calendarMs = GPS_EPOCH_UNIX_MS + toGpsSeconds(time) * 1000;
+  const calendarMs = GPS_EPOCH_UNIX_MS + toGpsSeconds(time) * MS_PER_SECOND;
   const step = LEAP_SECOND_STEPS.find(
-    ({ startUnixMs, leapSecondCount }) => calendarMs - leapSecondCount * 1000 >= startUnixMs,
+    ({ startUnixMs, leapSecondCount }) =>
+      calendarMs - leapSecondCount * MS_PER_SECOND >= startUnixMs,
   );
   return step?.leapSecondCount ?? LEAP_SECOND_COUNT_FROM_1999;
 }
@@ -84,11 +88,11 @@ export function getLeapSecondCount(time: GpsTime): number {
 export function convertUnixMsToGpsTime(unixMs: number): GpsTime {
   const step = LEAP_SECOND_STEPS.find(({ startUnixMs }) => unixMs >= startUnixMs);
   const leapSecondCount = step?.leapSecondCount ?? LEAP_SECOND_COUNT_FROM_1999;
-  return createGpsTime(0, (unixMs - GPS_EPOCH_UNIX_MS) / 1000 + leapSecondCount);
+  return createGpsTime(0, (unixMs - GPS_EPOCH_UNIX_MS) / MS_PER_SECOND + leapSecondCount);
 }
 
 export function convertGpsTimeToUnixMs(time: GpsTime): number {
-  return GPS_EPOCH_UNIX_MS + (toGpsSeconds(time) - getLeapSecondCount(time)) * 1000;
+  return GPS_EPOCH_UNIX_MS + (toGpsSeconds(time) - getLeapSecondCount(time)) * MS_PER_SECOND;
 }
 
 /** Returns the instant nearest to `reference` that is `offsetS` into a day or week. */

@@ -1,3 +1,4 @@
+import { METRES_PER_KILOMETRE } from '../../units/length';
 import type { GlonassEphemeris } from '../ephemeris/Ephemeris';
 import { BitReader } from '../model/BitReader';
 import { addSeconds, type GpsTime, resolveGlonassTimeOfDay, subtractTimes } from '../model/GpsTime';
@@ -47,9 +48,9 @@ function decodeEphemeris(
   const [x, y, z] = [first, second, third].map((bytes) => {
     const reader = new BitReader(bytes, COMPONENT_BIT_OFFSET);
     return {
-      velocityMps: reader.readSignMagnitude(24) * 2 ** -20 * 1000,
-      accelerationMps2: reader.readSignMagnitude(5) * 2 ** -30 * 1000,
-      positionM: reader.readSignMagnitude(27) * 2 ** -11 * 1000,
+      velocityMps: reader.readSignMagnitude(24) * 2 ** -20 * METRES_PER_KILOMETRE,
+      accelerationMps2: reader.readSignMagnitude(5) * 2 ** -30 * METRES_PER_KILOMETRE,
+      positionM: reader.readSignMagnitude(27) * 2 ** -11 * METRES_PER_KILOMETRE,
     };
   });
   const timeOfDayS =

@@ -1,3 +1,4 @@
+import { METRES_PER_KILOMETRE } from '../../units/length';
 import { convertSisaIndexToMetres, convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
 import type { BitReader } from '../model/BitReader';
 import {
@@ -19,9 +20,9 @@ const WEEK_BOUNDARY_MARGIN_S = 4 * 3600;
 /** DF110 to DF113, converted from kilometres. */
 export const GLONASS_SCALES = {
   timeS: 900,
-  velocityMps: 2 ** -20 * 1000,
-  positionM: 2 ** -11 * 1000,
-  accelerationMps2: 2 ** -30 * 1000,
+  velocityMps: 2 ** -20 * METRES_PER_KILOMETRE,
+  positionM: 2 ** -11 * METRES_PER_KILOMETRE,
+  accelerationMps2: 2 ** -30 * METRES_PER_KILOMETRE,
 };
 
 /**

@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
-import { MM_PER_INCH } from '../../../core/measure/rulerScale';
 import type { ViewSize } from '../../../core/measure/ViewProjector';
+import { MM_PER_INCH } from '../../../core/units/length';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { clampToRange } from '../../../core/math/clampToRange';
-import { MM_PER_METRE } from '../../../core/measure/rulerScale';
+import { MM_PER_METRE } from '../../../core/units/length';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';

@@ -4,10 +4,10 @@ import {
   selectOpticalAid,
 } from '../../../core/astronomy/appearance';
 import { computeGeocentricPositionKm, type NaturalObject } from '../../../core/astronomy/ephemeris';
-import { METRES_PER_KILOMETRE } from '../../../core/astronomy/frames';
 import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
 import type { SolarSystemBody } from '../../../core/astronomy/SkyObject';
 import { computeNorm } from '../../../core/math/vector3';
+import { METRES_PER_KILOMETRE } from '../../../core/units/length';
 import type { Localization } from '../../../i18n/Localization';
 
 interface ObjectProperty {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
 import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
 import { Button } from '../../../ui/components/Button';
 import { Spinner } from '../../../ui/components/Spinner';
@@ -55,7 +56,9 @@ function PhotoState({
         icon="image-broken-variant"
         tone="error"
         title={t('targets.photo.unreadable')}
-        message={t(`targets.photo.${status}`, { maximum: MAXIMUM_PHOTO_BYTE_COUNT / 1e6 })}
+        message={t(`targets.photo.${status}`, {
+          maximum: MAXIMUM_PHOTO_BYTE_COUNT / BYTES_PER_MEGABYTE,
+        })}
         primaryAction={chooseAnotherAction}
       />
     );

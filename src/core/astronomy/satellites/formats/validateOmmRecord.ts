@@ -1,4 +1,5 @@
 import { truncateText } from '../../../text/truncateText';
+import { MS_PER_SECOND } from '../../../units/time';
 import type { OmmRecord } from '../Satellite';
 import { ElementFileError } from './ElementFileError';
 
@@ -63,7 +64,9 @@ function readEpoch(record: RawRecord): string {
   if (Number.isNaN(wholeSecondsMs) || Number(day) > monthDayCount) {
     throw new ElementFileError('invalid_epoch', { entryNumber: record.entryNumber });
   }
-  return new Date(wholeSecondsMs + Math.round(Number(`0.${fraction}`) * 1000)).toISOString();
+  return new Date(
+    wholeSecondsMs + Math.round(Number(`0.${fraction}`) * MS_PER_SECOND),
+  ).toISOString();
 }
 
 /** Throws an `ElementFileError` for the first field that is missing or out of range. */
