@@ -158,7 +158,7 @@ test.describe('a target from an RTK fix', () => {
   }
 
   async function editField(phone, label, text) {
-    await pressButton(phone, 'common.actions.edit');
+    await pressButton(phone, 'targets.edit');
     await phone.page.getByRole('textbox', { name: label }).fill(text);
     await pressButton(phone, 'targets.form.save');
     return phone.evaluate(({ runtime }) => runtime.store.targets.getEntity('hotel'));

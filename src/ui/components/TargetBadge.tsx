@@ -8,9 +8,13 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { TARGET_ICON_NAMES } from './targetIconNames';
 
-/** The first code point of `name`, so that an emoji stays whole. */
+/** A pin with a digit would read as a count of grouped pins. */
+const CAPITAL_AFTER_NUMBER = /^\d.*? ([A-ZÀ-ÖØ-Þ])/;
+
+/** The first code point of `name`, so that an emoji stays whole, or "D" for "10 Downing Street". */
 export function getInitial(name: string): string {
-  return (Array.from(name.trim())[0] ?? '').toUpperCase();
+  const text = name.trim();
+  return CAPITAL_AFTER_NUMBER.exec(text)?.[1] ?? (Array.from(text)[0] ?? '').toUpperCase();
 }
 
 interface TargetBadgeProps {

@@ -1,0 +1,10 @@
+import { getInitial } from './TargetBadge';
+
+test.each([
+  [' hotel', 'H'],
+  ['🏕 Camp', '🏕'],
+  ['27.7 km from Paderborn', 'P'],
+  ['2025-01-09', '2'],
+])('the initial of "%s" is %s', (name, expected) => {
+  expect(getInitial(name)).toBe(expected);
+});
