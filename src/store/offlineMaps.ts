@@ -1,5 +1,3 @@
-import { number, string } from 'yup';
-
 import type { PmtilesSummary } from '../core/map/inspectPmtiles';
 import type { Entity } from './Table';
 

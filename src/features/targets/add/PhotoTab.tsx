@@ -27,7 +27,7 @@ function PhotoState({
   const [status, setStatus] = useState<PickStatus>('idle');
   const { photo } = inputs.photos;
 
-  async function pickPhoto(): Promise<void> {
+  async function choosePhoto(): Promise<void> {
     setStatus('reading');
     const result = await pickPhoto(services).finally(() => setStatus('idle'));
     if (result.status === 'picked') {
@@ -47,7 +47,7 @@ function PhotoState({
     changeInputs({ tab: 'map' });
   }
 
-  const onPress = (): void => void pickPhoto().catch(showFailure);
+  const onPress = (): void => void choosePhoto().catch(showFailure);
   const chooseAnotherAction = { label: t('targets.photo.chooseAnother'), onPress };
 
   if (status === 'too_large' || status === 'not_image') {
