@@ -1,11 +1,11 @@
 import { toRadians } from '../math/angles';
+import type { ScreenSize } from '../projection/screenGeometry';
 import { floorToPreferredNumber } from './scaleBar';
 import {
   computeDpPerDegree,
   computeVisibleBounds,
   type MapBounds,
   type MapCamera,
-  type MapSize,
 } from './viewport';
 
 const MAXIMUM_MAJOR_SPACING_DP = 190;
@@ -43,7 +43,7 @@ function listLines(minimumDeg: number, maximumDeg: number, dpPerDegree: number):
 }
 
 /** Parallels and meridians at round decimal degrees, in and around the view. */
-export function computeGraticule(camera: MapCamera, size: MapSize): Graticule {
+export function computeGraticule(camera: MapCamera, size: ScreenSize): Graticule {
   const dpPerLongitudeDegree = computeDpPerDegree(camera.zoom);
   const bounds = computeVisibleBounds(camera, {
     width: Math.min(size.width * EXTENT_FACTOR, 360 * dpPerLongitudeDegree),

@@ -2,6 +2,7 @@ import { WGS84_SEMI_MAJOR_AXIS_M } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
 import { normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
 import { clampToRange } from '../math/clampToRange';
+import type { ScreenSize } from '../projection/screenGeometry';
 
 export const MINIMUM_ZOOM = 0;
 export const MAXIMUM_ZOOM = 20;
@@ -13,12 +14,6 @@ export const MAXIMUM_LATITUDE_DEG = 85.051;
 export interface MapCamera {
   readonly center: LatLon;
   readonly zoom: number;
-}
-
-/** In dp. */
-export interface MapSize {
-  readonly width: number;
-  readonly height: number;
 }
 
 /** In degrees, with `west` ≤ `east`. A view across the antimeridian extends beyond ±180. */
@@ -53,7 +48,7 @@ export function computeMetresPerDp({ center, zoom }: MapCamera): number {
 export function projectPosition(
   position: LatLon,
   { center, zoom }: MapCamera,
-  size: MapSize,
+  size: ScreenSize,
 ): { readonly x: number; readonly y: number } {
   const northwardDeg = projectLatitudeDeg(position.lat) - projectLatitudeDeg(center.lat);
   return {
@@ -67,7 +62,7 @@ export function computeCenterDistanceDp(position: LatLon, camera: MapCamera): nu
   return Math.hypot(x, y);
 }
 
-export function computeVisibleBounds({ center, zoom }: MapCamera, size: MapSize): MapBounds {
+export function computeVisibleBounds({ center, zoom }: MapCamera, size: ScreenSize): MapBounds {
   const halfWidthDeg = size.width / 2 / computeDpPerDegree(zoom);
   const halfHeightDeg = size.height / 2 / computeDpPerDegree(zoom);
   return {
@@ -98,7 +93,7 @@ function computeBounds(points: readonly LatLon[]): MapBounds {
 /** The closest view that has all `points`, at least one, within a centred area of `size`. */
 export function fitCamera(
   points: readonly LatLon[],
-  size: MapSize,
+  size: ScreenSize,
   maximumZoom: number,
 ): MapCamera {
   const { west, south, east, north } = computeBounds(points);

@@ -1,13 +1,8 @@
 import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
 import { interpolateVectors, subtractVectors, type Vector3 } from '../math/vector3';
+import type { ScreenPoint, ScreenSize } from '../projection/screenGeometry';
 import type { ArCamera } from './ArFrame';
-import type { PlanePoint } from './planeAxes';
 import { listSegments, type Segment } from './polyline';
-
-export interface ViewSize {
-  readonly width: number;
-  readonly height: number;
-}
 
 const NEAR_PLANE_DEPTH_M = 0.02;
 /** The view spans ±1. The margin keeps the end of a clipped stroke out of sight. */
@@ -61,20 +56,20 @@ export class ViewProjector {
 
   constructor(
     private readonly camera: ArCamera,
-    private readonly viewSize: ViewSize,
+    private readonly viewSize: ScreenSize,
   ) {
     this.worldToCamera = invertQuaternion(camera.cameraToWorld);
   }
 
   /** Returns null for a point outside the view. */
-  projectPoint(pointM: Vector3): PlanePoint | null {
+  projectPoint(pointM: Vector3): ScreenPoint | null {
     const clipPoint = this.convertToClipPoint(pointM);
     const isVisible = CLIP_PLANES.every((plane) => plane(clipPoint) >= 0);
     return isVisible ? this.convertToViewPoint(clipPoint) : null;
   }
 
   /** Returns the visible part of the segment, or null. */
-  projectSegment({ start, end }: Segment<Vector3>): Segment<PlanePoint> | null {
+  projectSegment({ start, end }: Segment<Vector3>): Segment<ScreenPoint> | null {
     const visiblePart = CLIP_PLANES.reduce(clipSegment, {
       start: this.convertToClipPoint(start),
       end: this.convertToClipPoint(end),
@@ -88,7 +83,7 @@ export class ViewProjector {
   }
 
   /** Returns the vertices of the visible part of the polygon. */
-  projectPolygon(pointsM: readonly Vector3[]): PlanePoint[] {
+  projectPolygon(pointsM: readonly Vector3[]): ScreenPoint[] {
     const clipPoints = pointsM.map((point) => this.convertToClipPoint(point));
     const visiblePoints = CLIP_PLANES.reduce(clipPolygon, clipPoints);
     return visiblePoints.map((point) => this.convertToViewPoint(point));
@@ -104,7 +99,7 @@ export class ViewProjector {
     };
   }
 
-  private convertToViewPoint({ x, y, z }: Vector3): PlanePoint {
+  private convertToViewPoint({ x, y, z }: Vector3): ScreenPoint {
     const { width, height } = this.viewSize;
     return { x: ((1 + x / z) * width) / 2, y: ((1 - y / z) * height) / 2 };
   }

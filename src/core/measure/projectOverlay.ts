@@ -1,15 +1,16 @@
 import { addVectors, scaleVector, type Vector3 } from '../math/vector3';
+import type { ScreenPoint, ScreenSize } from '../projection/screenGeometry';
 import type { ArCamera, SurfaceHit } from './ArFrame';
-import { computePlaneAxes, type PlanePoint } from './planeAxes';
+import { computePlaneAxes } from './planeAxes';
 import { computeSegmentLengthM, listSegments, type Segment } from './polyline';
-import { ViewProjector, type ViewSize } from './ViewProjector';
+import { ViewProjector } from './ViewProjector';
 
 /** The ring lies on the surface and keeps this apparent radius at any range. */
 const RETICLE_RADIUS_RAD = 0.07;
 const RETICLE_VERTEX_COUNT = 32;
 const POINT_RADIUS_DP = 6;
 const RETICLE_DOT_RADIUS_DP = 3;
-export const LABEL_SIZE_DP: ViewSize = { width: 64, height: 28 };
+export const LABEL_SIZE_DP: ScreenSize = { width: 64, height: 28 };
 
 export interface OverlayScene {
   readonly camera: ArCamera;
@@ -28,7 +29,7 @@ export interface OverlayShapes {
   readonly reticleRingPath: string;
   readonly reticleDotPath: string;
   /** One per segment of `listLabelledSegments`; null hides the label. */
-  readonly labelCenters: readonly (PlanePoint | null)[];
+  readonly labelCenters: readonly (ScreenPoint | null)[];
 }
 
 export const NO_OVERLAY_SHAPES: OverlayShapes = {
@@ -47,19 +48,19 @@ export function listLabelledSegments(scene: Omit<OverlayScene, 'camera'>): Segme
   return listSegments(isClosed || !reticle ? pointsM : [...pointsM, reticle.positionM], isClosed);
 }
 
-function formatPoint({ x, y }: PlanePoint): string {
+function formatPoint({ x, y }: ScreenPoint): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 
-function createPolygonPath(vertices: readonly PlanePoint[]): string {
+function createPolygonPath(vertices: readonly ScreenPoint[]): string {
   return vertices.length === 0 ? '' : `M${vertices.map(formatPoint).join('L')}Z`;
 }
 
-function createSegmentPath(segment: Segment<PlanePoint> | null): string {
+function createSegmentPath(segment: Segment<ScreenPoint> | null): string {
   return segment ? `M${formatPoint(segment.start)}L${formatPoint(segment.end)}` : '';
 }
 
-function createCirclePath(center: PlanePoint | null, radius: number): string {
+function createCirclePath(center: ScreenPoint | null, radius: number): string {
   if (center === null) {
     return '';
   }
@@ -83,7 +84,7 @@ function listReticleVerticesM({ positionM, normal }: SurfaceHit, camera: ArCamer
 }
 
 /** Whether a box of `labelCount` label sizes around `center` contains `point`. */
-function isWithinLabelBox(center: PlanePoint, point: PlanePoint, labelCount: number): boolean {
+function isWithinLabelBox(center: ScreenPoint, point: ScreenPoint, labelCount: number): boolean {
   return (
     Math.abs(point.x - center.x) < (labelCount * LABEL_SIZE_DP.width) / 2 &&
     Math.abs(point.y - center.y) < (labelCount * LABEL_SIZE_DP.height) / 2
@@ -92,10 +93,10 @@ function isWithinLabelBox(center: PlanePoint, point: PlanePoint, labelCount: num
 
 /** Hides a label that would cover the reticle, the ends of its segment or an earlier label. */
 function layoutSegmentLabels(
-  segments: readonly (Segment<PlanePoint> | null)[],
-  reticleCenter: PlanePoint | null,
-): (PlanePoint | null)[] {
-  const placedCenters: PlanePoint[] = [];
+  segments: readonly (Segment<ScreenPoint> | null)[],
+  reticleCenter: ScreenPoint | null,
+): (ScreenPoint | null)[] {
+  const placedCenters: ScreenPoint[] = [];
   return segments.map((segment) => {
     if (segment === null) {
       return null;
@@ -112,7 +113,7 @@ function layoutSegmentLabels(
   });
 }
 
-export function projectOverlay(scene: OverlayScene, viewSize: ViewSize): OverlayShapes {
+export function projectOverlay(scene: OverlayScene, viewSize: ScreenSize): OverlayShapes {
   const { camera, pointsM, isClosed, reticle } = scene;
   const projector = new ViewProjector(camera, viewSize);
   const segments = listLabelledSegments(scene).map((segment) => projector.projectSegment(segment));

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { ViewSize } from '../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 
 /** Returns a view's size, which is null before its first layout, and its `onLayout` handler. */
-export function useViewSize(): [ViewSize | null, (event: LayoutChangeEvent) => void] {
-  const [size, setSize] = useState<ViewSize | null>(null);
+export function useViewSize(): [ScreenSize | null, (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<ScreenSize | null>(null);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     const { width, height } = nativeEvent.layout;

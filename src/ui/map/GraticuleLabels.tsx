@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { G, Text } from 'react-native-svg';
 
 import type { Graticule, GraticuleLine } from '../../core/map/computeGraticule';
-import { type MapCamera, type MapSize, projectPosition } from '../../core/map/viewport';
+import { type MapCamera, projectPosition } from '../../core/map/viewport';
 import { normalizeSignedDegrees } from '../../core/math/angles';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 import type { Observable } from '../../core/state/Observable';
 import { useObservable } from '../hooks/useObservable';
 import { useAppTheme } from '../theme/AppTheme';
@@ -22,7 +23,7 @@ const BOTTOM_CLEARANCE = 64;
 interface GraticuleLabelsProps {
   readonly graticule: Graticule;
   readonly liveCamera: Observable<MapCamera>;
-  readonly size: MapSize;
+  readonly size: ScreenSize;
   /** Whether a notice covers the top of the map. */
   readonly hasNotice: boolean;
 }

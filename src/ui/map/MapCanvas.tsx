@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import type { MapSize } from '../../core/map/viewport';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { Banner } from '../components/Banner';
 import { StateView } from '../components/StateView';
 import { useLocalization } from '../hooks/useLocalization';
@@ -50,7 +50,7 @@ export function MapCanvas({ style, children, ...content }: MapCanvasProps): Reac
   const { colors } = useAppTheme();
   const { position } = usePositionState();
   const { userPosition = position, isStatic = false } = content;
-  const [size, setSize] = useState<MapSize | null>(null);
+  const [size, setSize] = useState<ScreenSize | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
 
   function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {

@@ -4,11 +4,8 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
 import { computeGraticule } from '../../core/map/computeGraticule';
-import {
-  computeCenterDistanceDp,
-  computeVisibleBounds,
-  type MapSize,
-} from '../../core/map/viewport';
+import { computeCenterDistanceDp, computeVisibleBounds } from '../../core/map/viewport';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 import type { MapViewHandle } from '../../services/MapRenderer';
 import { NightFilter } from '../camera/NightFilter';
 import { useObservable } from '../hooks/useObservable';
@@ -29,7 +26,7 @@ const CAMERA_ANIMATION_DURATION_MS = 250;
 
 interface MapSceneProps {
   readonly content: MapContent;
-  readonly size: MapSize;
+  readonly size: ScreenSize;
   readonly onError: () => void;
 }
 

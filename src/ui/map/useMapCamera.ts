@@ -5,11 +5,11 @@ import {
   computeCenterDistanceDp,
   fitCamera,
   type MapCamera,
-  type MapSize,
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
 } from '../../core/map/viewport';
 import { clampToRange } from '../../core/math/clampToRange';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { createObservable, type MutableObservable } from '../../core/state/Observable';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
@@ -43,7 +43,7 @@ function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
 export function useMapCamera(
   fitPoints: readonly LatLon[],
   initialCenter: LatLon | null,
-  size: MapSize,
+  size: ScreenSize,
   maximumFitZoom: number,
 ): MapCameraControl {
   const fitSize = { width: size.width * FIT_FRACTION, height: size.height * FIT_FRACTION };

@@ -1,6 +1,6 @@
 import { type RefObject, useEffect, useState } from 'react';
 
-import type { MapSize } from '../../core/map/viewport';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
 import type { MapViewHandle, ViewRectangle } from '../../services/MapRenderer';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import type { BaseMap } from './useBaseMap';
@@ -17,7 +17,7 @@ export type TileStatus = keyof typeof POLL_INTERVALS_MS;
 async function hasTiles(
   mapView: MapViewHandle,
   layerIds: string[],
-  { width, height }: MapSize,
+  { width, height }: ScreenSize,
 ): Promise<boolean> {
   for (const fraction of QUERY_SIZE_FRACTIONS) {
     const [start, end] = [(1 - fraction) / 2, (1 + fraction) / 2];
@@ -37,7 +37,7 @@ async function hasTiles(
 export function useTileStatus(
   mapViewRef: RefObject<MapViewHandle | null>,
   { streetLayerIds, missingTileCause }: BaseMap,
-  size: MapSize,
+  size: ScreenSize,
 ): TileStatus {
   const isScreenActive = useIsScreenActive();
   const [status, setStatus] = useState<TileStatus>('loading');

@@ -1,25 +1,22 @@
-export interface Point {
-  readonly x: number;
-  readonly y: number;
-}
+import type { ScreenPoint } from '../../../core/projection/screenGeometry';
 
 /** A marker and a two-digit label both fit a box of this size, in dp. */
 const BOX = { width: 14, height: 12 };
 
 /** Below, above, right and left. */
-const LABEL_OFFSETS: readonly Point[] = [
+const LABEL_OFFSETS: readonly ScreenPoint[] = [
   { x: 0, y: 14 },
   { x: 0, y: -14 },
   { x: 15, y: 0 },
   { x: -15, y: 0 },
 ];
 
-function areBoxesOverlapping(first: Point, second: Point): boolean {
+function areBoxesOverlapping(first: ScreenPoint, second: ScreenPoint): boolean {
   return Math.abs(first.x - second.x) < BOX.width && Math.abs(first.y - second.y) < BOX.height;
 }
 
 /** The offset of each marker's label; null where every side has a marker or an earlier label. */
-export function layoutSatelliteLabels(markers: readonly Point[]): (Point | null)[] {
+export function layoutSatelliteLabels(markers: readonly ScreenPoint[]): (ScreenPoint | null)[] {
   const occupiedBoxes = [...markers];
   return markers.map((marker) => {
     for (const offset of LABEL_OFFSETS) {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import type { OverlayShapes } from '../../../core/measure/projectOverlay';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { SegmentLabel } from './SegmentLabel';
 import { useOverlayColors } from './useOverlayColors';
 
@@ -12,7 +12,7 @@ export interface OutlineOverlayProps {
   readonly shapes: DerivedValue<OverlayShapes>;
   /** The text for each of `shapes.labelCenters`. */
   readonly labels: readonly string[];
-  readonly viewSize: ViewSize;
+  readonly viewSize: ScreenSize;
 }
 
 const ShapeCanvas = memo(function ShapeCanvas({

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { LABEL_SIZE_DP, type OverlayShapes } from '../../../core/measure/projectOverlay';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { AppText } from '../../../ui/components/AppText';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
@@ -14,7 +14,7 @@ interface SegmentLabelProps {
   /** Into `shapes.labelCenters`. */
   readonly index: number;
   readonly shapes: DerivedValue<OverlayShapes>;
-  readonly viewSize: ViewSize;
+  readonly viewSize: ScreenSize;
 }
 
 /** Its parent centres it; a transform moves it to its segment. */

@@ -4,7 +4,8 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import type { ArCamera } from '../../../core/measure/ArFrame';
 import { projectOverlay } from '../../../core/measure/projectOverlay';
-import { computeAspectRatio, type ViewSize } from '../../../core/measure/ViewProjector';
+import { computeAspectRatio } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { Measurement } from '../../../store/measurements';
 import { NightFilter } from '../../../ui/camera/NightFilter';
 import { Banner } from '../../../ui/components/Banner';
@@ -19,7 +20,7 @@ import { listSegmentLengthsM } from './describeMeasurement';
 interface SavedOverlayProps {
   readonly measurement: Measurement;
   readonly camera: ArCamera;
-  readonly viewSize: ViewSize;
+  readonly viewSize: ScreenSize;
 }
 
 function SavedOverlay({ measurement, camera, viewSize }: SavedOverlayProps): ReactElement {

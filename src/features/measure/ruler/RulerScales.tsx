@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { MM_PER_INCH } from '../../../core/units/length';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -39,7 +39,7 @@ const SCALES: readonly ScaleDefinition[] = [
 
 interface RulerScalesProps {
   readonly dpPerMm: number;
-  readonly viewSize: ViewSize;
+  readonly viewSize: ScreenSize;
 }
 
 function Scale({

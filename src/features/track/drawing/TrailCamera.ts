@@ -5,7 +5,7 @@ import {
 } from '../../../core/dead-reckoning/planeVector';
 import { toRadians } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/clampToRange';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 
 /** The centre of the view in the trail frame, and its scale. */
@@ -31,7 +31,10 @@ export function scaleCamera(camera: TrailCamera, factor: number): TrailCamera {
   };
 }
 
-export function fitTrailCamera({ southWest, northEast }: PlaneBounds, size: ViewSize): TrailCamera {
+export function fitTrailCamera(
+  { southWest, northEast }: PlaneBounds,
+  size: ScreenSize,
+): TrailCamera {
   const extent = subtractPlaneVectors(northEast, southWest);
   const dpPerM = Math.min(
     DEFAULT_DP_PER_M,
@@ -56,7 +59,7 @@ export function createSquareBounds(center: PlaneVector, halfSideM: number): Plan
 }
 
 /** Covers the view at any rotation and after one drag across it. */
-export function computeDrawnBounds(camera: TrailCamera, size: ViewSize): PlaneBounds {
+export function computeDrawnBounds(camera: TrailCamera, size: ScreenSize): PlaneBounds {
   return createSquareBounds(camera, (1.5 * Math.hypot(size.width, size.height)) / camera.dpPerM);
 }
 

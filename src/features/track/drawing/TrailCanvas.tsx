@@ -12,7 +12,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { toRadians } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/clampToRange';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
 import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/TrailPoint';
@@ -160,7 +160,7 @@ function RouteLayer({
 
 interface TrailCanvasProps {
   readonly scene: TrailScene;
-  readonly size: ViewSize;
+  readonly size: ScreenSize;
   readonly control: TrailCameraControl;
   readonly gridSpacingM: number;
 }

@@ -4,7 +4,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
 import { computeScaleBar } from '../../../core/map/scaleBar';
-import type { ViewSize } from '../../../core/measure/ViewProjector';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useViewSize } from '../../../ui/hooks/useViewSize';
@@ -49,7 +49,7 @@ function SizedGrid({
   headingDeg,
   floorChange,
   size,
-}: TrailGridProps & { readonly size: ViewSize }): ReactElement {
+}: TrailGridProps & { readonly size: ScreenSize }): ReactElement {
   const { t, formatter, units } = useLocalization();
   const control = useTrailCamera(
     fitTrailCamera(computeFollowedBounds(scene), size),
