@@ -5,7 +5,7 @@ import type { GnssState } from '../../runtime/gnss/GnssState';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
-import { useIsCompact } from '../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
@@ -65,7 +65,7 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
 /** Renders about once a second, with each epoch. */
 export function PrecisePositionScreen(): ReactElement {
   const { t } = useLocalization();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   const state = useLiveValue(useRuntime().gnss.state);
   const badge = state.isSupported ? (
     <Chip tone="primary" icon="check" label={t('gnss.supported')} />
@@ -75,7 +75,7 @@ export function PrecisePositionScreen(): ReactElement {
   return (
     <Screen>
       <AppBar title={t('tools.gnss.title')}>
-        {!isCompact && <View style={styles.badge}>{badge}</View>}
+        {!isNarrow && <View style={styles.badge}>{badge}</View>}
       </AppBar>
       <ScreenContent style={styles.content}>
         {state.isSupported ? <ReceiverStatus state={state} /> : <UnsupportedView />}

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { MAXIMUM_PEER_COUNT } from '../../core/link-protocol/protocolConstants';
 import type { LinkFailure } from '../../runtime/link/LinkFailure';
@@ -8,6 +8,7 @@ import type { Action } from '../../ui/components/Action';
 import type { IconName } from '../../ui/components/Icon';
 import { StateView } from '../../ui/components/StateView';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
+import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
@@ -51,13 +52,13 @@ interface FailureViewProps {
 
 /** Going back returns to the form. */
 export function FailureView({ failure, errorMessage, request }: FailureViewProps): ReactElement {
-  const { feedback, link, services } = useRuntime();
+  const { link, services } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const { icon, tone, recovery } = FAILURE_APPEARANCES[failure];
   const title = t(`link.failures.${failure}.title`);
   usePreventRemove(true, () => link.dismissFailure());
-  useEffect(() => feedback.announceEvent(title), [feedback, title]);
+  useAnnouncement(title);
 
   const retry: Action = {
     label: t('common.actions.retry'),

@@ -5,7 +5,7 @@ import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { Chip } from '../../ui/components/Chip';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useIsCompact } from '../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',
@@ -21,7 +21,7 @@ interface SourceChipProps {
 
 export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   const name = t(`track.sources.${source}`);
   if (accuracyM === null) {
     return <Chip tone="neutral" icon={SOURCE_ICONS[source]} label={name} />;
@@ -31,7 +31,7 @@ export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement
     <Chip
       tone="neutral"
       icon={SOURCE_ICONS[source]}
-      label={isCompact ? accuracy.text : `${name} · ${accuracy.text}`}
+      label={isNarrow ? accuracy.text : `${name} · ${accuracy.text}`}
       accessibilityLabel={`${name}, ${accuracy.spokenText}`}
     />
   );

@@ -5,7 +5,7 @@ import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { Reading } from '../../ui/components/Reading';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { describeFloorChange } from './describeFloorChange';
-import { useIsCompact } from '../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 
 /** Three large values fit one row if they have this many characters together. */
 const MAXIMUM_LARGE_CHARACTER_COUNT = 9;
@@ -30,7 +30,7 @@ export function TrackReadings({
   durationMs = null,
 }: TrackReadingsProps): ReactElement {
   const localization = useLocalization();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   const { t, formatter } = localization;
   const readings: LabelledReading[] = [
     { label: t('track.readings.distance'), quantity: formatter.formatDistance(distanceM) },
@@ -55,7 +55,7 @@ export function TrackReadings({
     });
   }
   const characterCount = readings.map(({ quantity }) => quantity.value).join('').length;
-  const isLarge = !isCompact && characterCount <= MAXIMUM_LARGE_CHARACTER_COUNT;
+  const isLarge = !isNarrow && characterCount <= MAXIMUM_LARGE_CHARACTER_COUNT;
   return (
     <View style={styles.row}>
       {readings.map((reading) => (

@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 
 import { isLocalHost } from '../../../core/gnss/ntrip/address';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 
@@ -16,7 +17,7 @@ export function ConnectionFailureBanner({
   host,
   ...failure
 }: ConnectionFailureBannerProps): ReactElement {
-  const { feedback, permissions } = useRuntime();
+  const { permissions } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const status = useLiveValue(permissions.observeStatus('localNetwork'));
@@ -31,6 +32,6 @@ export function ConnectionFailureBanner({
         },
       }
     : failure;
-  useEffect(() => feedback.announceEvent(content.title), [feedback, content.title]);
+  useAnnouncement(content.title);
   return <Banner tone="warning" icon="alert-outline" {...content} />;
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 
@@ -19,6 +20,8 @@ export function FixProgress({ currentStep }: FixProgressProps): ReactElement {
   const isLargeText = useIsLargeText();
   const currentIndex = FIX_STEPS.indexOf(currentStep);
   const currentName = t(`gnss.fix.${currentStep === 'float' ? 'refining' : currentStep}`);
+  const description = t('gnss.fix.label', { name: currentName });
+  useAnnouncement(description);
   const currentColor = currentStep === 'none' ? 'onSurface' : 'primary';
   const currentLabel = (
     <AppText variant="labelMedium" weight={600} color={currentColor}>
@@ -26,7 +29,7 @@ export function FixProgress({ currentStep }: FixProgressProps): ReactElement {
     </AppText>
   );
   return (
-    <View accessible role="img" aria-label={t('gnss.fix.label', { name: currentName })}>
+    <View accessible role="img" aria-label={description}>
       <View style={styles.steps}>
         {FIX_STEPS.map((step, index) => (
           <View key={step} style={step === 'float' ? styles.wideStep : styles.step}>

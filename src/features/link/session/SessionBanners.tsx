@@ -4,6 +4,7 @@ import type { ConnectionProblem } from '../../../runtime/link/group/GroupState';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -25,6 +26,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
   const { t } = useLocalization();
   const backgroundStatus = useObservable(useRuntime().background.status);
   const wifiAction = useWifiSettingsAction(t('link.problems.wifiAction'));
+  useAnnouncement(problem && t(`link.problems.${problem}.title`));
   return (
     <>
       {problem !== null && (

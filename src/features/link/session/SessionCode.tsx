@@ -5,6 +5,7 @@ import { isolateLeftToRight } from '../../../i18n/bidi';
 import type { GroupState } from '../../../runtime/link/group/GroupState';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 
 function Hint({ text }: { readonly text: string }): ReactElement {
@@ -22,6 +23,7 @@ interface SessionCodeProps extends Pick<GroupState, 'code'> {
 
 export function SessionCode({ code, isCompact, onRenew }: SessionCodeProps): ReactElement {
   const { t } = useLocalization();
+  useAnnouncement(code?.isLocked ? t('link.invitation.lockedTitle') : null);
   if (code === null) {
     return (
       <>

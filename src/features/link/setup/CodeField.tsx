@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { CODE_DIGIT_COUNT, extractCodeDigits } from '../../../core/link-protocol/JoinCode';
 import { AppText } from '../../../ui/components/AppText';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
@@ -21,6 +22,7 @@ export function CodeField({ digits, errorText, onChangeDigits }: CodeFieldProps)
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(digits.length, CODE_DIGIT_COUNT - 1) : null;
+  useAnnouncement(errorText);
 
   function renderCell(index: number): ReactElement {
     const isActive = index === activeIndex;

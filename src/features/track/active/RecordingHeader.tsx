@@ -6,7 +6,8 @@ import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
-import { useIsCompact } from '../../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
@@ -45,13 +46,15 @@ function ElapsedTime({ track }: Pick<RecordingHeaderProps, 'track'>): ReactEleme
 export function RecordingHeader({ track, phase }: RecordingHeaderProps): ReactElement {
   const { track: recorder } = useRuntime();
   const { t } = useLocalization();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
+  const title = t(`track.phases.${phase}`);
+  useAnnouncement(title);
   return (
     <View style={styles.bar}>
-      {!isCompact && <Icon {...PHASE_ICONS[phase]} size={22} />}
+      {!isNarrow && <Icon {...PHASE_ICONS[phase]} size={22} />}
       <View style={styles.title}>
         <AppText role="heading" variant="titleLarge">
-          {t(`track.phases.${phase}`)}
+          {title}
         </AppText>
         <ElapsedTime track={track} />
       </View>

@@ -24,7 +24,7 @@ const MAXIMUM_SCALE_BAR_WIDTH = 88;
 /** A lower view has room for the current floor only. */
 const MINIMUM_FULL_RAIL_HEIGHT = 290;
 /** The heading-up view shows at least this far around the user. */
-const GUIDANCE_RADIUS_M = 12;
+const GUIDANCE_RADIUS_M = 16;
 
 export interface TrailGridProps {
   readonly scene: TrailScene;

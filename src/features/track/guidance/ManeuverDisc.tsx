@@ -11,7 +11,7 @@ import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue'
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
-import { useIsCompact } from '../../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;
@@ -54,12 +54,12 @@ function TurnArrow({
 
 export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
   const theme = useAppTheme();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   const { symbol, isOnCourse } = useLiveReading(useRuntime().track.guidance, (guidance) => ({
     symbol: guidance && selectSymbol(guidance.maneuver),
     isOnCourse: guidance?.isOnCourse ?? false,
   }));
-  const size = isCompact ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const size = isNarrow ? COMPACT_DISC_SIZE : DISC_SIZE;
   const isFilled = isOnCourse || symbol !== null;
   const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';
   return (

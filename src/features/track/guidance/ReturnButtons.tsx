@@ -9,12 +9,12 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useIsCompact } from '../../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 
 export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
   const { track: recorder } = useRuntime();
   const { t } = useLocalization();
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   const { hasArrived, hasCheckpoint } = useLiveReading(recorder.guidance, (guidance) => ({
     hasArrived: guidance?.status === 'arrived',
     hasCheckpoint: Boolean(guidance?.nextCheckpoint),
@@ -45,7 +45,7 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
     onPress: () => recorder.stopTrack(),
   };
   const variant = hasArrived ? 'filled' : 'tonal';
-  if (isCompact && otherAction !== null) {
+  if (isNarrow && otherAction !== null) {
     // Two stacked buttons would cover the drawing.
     return (
       <View style={styles.compactRow}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
-import { useIsCompact } from '../../../ui/hooks/useIsCompact';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useTrailMarkers } from '../active/useTrailMarkers';
@@ -109,14 +109,14 @@ function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactEl
   );
 }
 
-/** The markers along the route. A compact layout has room only for the destination. */
+/** The markers along the route. A narrow layout has room only for the destination. */
 export function RouteProgress({ track }: { readonly track: ActiveTrack }): ReactElement | null {
   const { guidance, markers } = useTrailMarkers(track);
-  const isCompact = useIsCompact();
+  const isNarrow = useIsNarrowLayout();
   if (guidance === null) {
     return null;
   }
-  if (isCompact) {
+  if (isNarrow) {
     return <DestinationLine marker={markers[markers.length - 1]} />;
   }
   const visibleMarkers = selectVisibleMarkers(markers);
