@@ -1,5 +1,9 @@
 import { computeDestination } from '../geodesy/bearing';
-import { findClosestToHeading, selectCompassItems } from './selectCompassItems';
+import {
+  findClosestToHeading,
+  selectCompassItems,
+  selectCompassItemsByPriority,
+} from './selectCompassItems';
 
 const ORIGIN = { lat: 48.853, lon: 2.3055 };
 
@@ -27,6 +31,18 @@ test('a coarse fix puts no item beyond 50 m here', () => {
 
 test('items that are here do not count toward the pin limit', () => {
   expect(selectDistancesM(4, [...Array(20).fill(1), 100]).pinned).toEqual([100]);
+});
+
+test('a priority item keeps its pin beside 8 nearer items', () => {
+  const [priorityItem, ...otherItems] = [900, 10, 20, 30, 40, 50, 60, 70, 80].map((distanceM) =>
+    computeDestination(ORIGIN, 90, distanceM),
+  );
+  const { pinnedItems } = selectCompassItemsByPriority(
+    { ...ORIGIN, accuracyM: 4 },
+    [priorityItem],
+    otherItems,
+  );
+  expect(pinnedItems.map(({ item }) => item)).toEqual([...otherItems.slice(0, 7), priorityItem]);
 });
 
 test('finds the item closest to the heading across north', () => {

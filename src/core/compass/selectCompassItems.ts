@@ -41,6 +41,22 @@ export function selectCompassItems<Item extends LatLon>(
   };
 }
 
+/** Like `selectCompassItems`, but `otherItems` get only the pins that `priorityItems` leave. */
+export function selectCompassItemsByPriority<Item extends LatLon>(
+  fix: Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>,
+  priorityItems: readonly Item[],
+  otherItems: readonly Item[],
+): CompassItems<Item> {
+  const usedPinCount = selectCompassItems(fix, priorityItems).pinnedItems.length;
+  const { hereItems, pinnedItems } = selectCompassItems(
+    fix,
+    otherItems,
+    MAXIMUM_PIN_COUNT - usedPinCount,
+  );
+  const selectedItems = [...hereItems, ...pinnedItems].map(({ item }) => item);
+  return selectCompassItems(fix, [...priorityItems, ...selectedItems]);
+}
+
 /** The item that needs the smallest turn from `trueHeadingDeg`; the first one in a tie. */
 export function findClosestToHeading<Item extends { readonly bearingDeg: number }>(
   items: readonly Item[],

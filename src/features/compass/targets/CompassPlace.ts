@@ -25,21 +25,28 @@ function createPlace(
   return { id, name, lat, lon, source };
 }
 
+interface FixedPlaces {
+  readonly targetPlaces: readonly CompassPlace[];
+  /** Empty, or the one meeting point. */
+  readonly meetingPlaces: readonly CompassPlace[];
+}
+
 /** A meeting point has no pin of its own where a target already has one. */
 export function listFixedPlaces(
   targets: readonly Target[],
   meetingPoint: MeetingPoint | null,
-): CompassPlace[] {
+): FixedPlaces {
   const visibleTargets = targets.filter(({ showOnCompass }) => showOnCompass);
-  const places = visibleTargets.map((target) =>
+  const targetPlaces = visibleTargets.map((target) =>
     createPlace(target.id, target.name, target, { type: 'target', target }),
   );
-  if (meetingPoint !== null && !hasTargetAt(meetingPoint, visibleTargets)) {
-    places.push(
-      createPlace('link:meeting-point', meetingPoint.name, meetingPoint, { type: 'meeting-point' }),
-    );
+  if (meetingPoint === null || hasTargetAt(meetingPoint, visibleTargets)) {
+    return { targetPlaces, meetingPlaces: [] };
   }
-  return places;
+  const meetingPlaces = [
+    createPlace('link:meeting-point', meetingPoint.name, meetingPoint, { type: 'meeting-point' }),
+  ];
+  return { targetPlaces, meetingPlaces };
 }
 
 export function listPeerPlaces(peers: readonly Peer[]): CompassPlace[] {

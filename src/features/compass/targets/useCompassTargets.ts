@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { isFixInaccurate } from '../../../core/compass/fixQuality';
-import { selectCompassItems } from '../../../core/compass/selectCompassItems';
+import { selectCompassItemsByPriority } from '../../../core/compass/selectCompassItems';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -28,7 +28,7 @@ export function useCompassTargets({ status, position }: PositionState): readonly
   const targets = useLiveValue(store.targets);
   const peers = useLiveValue(link.peers);
   const meetingPoint = useLiveValue(link.meetingPoint);
-  const fixedPlaces = useMemo(
+  const { targetPlaces, meetingPlaces } = useMemo(
     () => listFixedPlaces(targets, meetingPoint),
     [meetingPoint, targets],
   );
@@ -36,8 +36,12 @@ export function useCompassTargets({ status, position }: PositionState): readonly
     if (position === null) {
       return [];
     }
-    const places = [...fixedPlaces, ...listPeerPlaces(peers)];
-    const { hereItems, pinnedItems } = selectCompassItems(position, places);
+    const linkPlaces = [...meetingPlaces, ...listPeerPlaces(peers)];
+    const { hereItems, pinnedItems } = selectCompassItemsByPriority(
+      position,
+      linkPlaces,
+      targetPlaces,
+    );
     const isOriginStale = status !== 'active' || isFixInaccurate(position);
     return [...hereItems, ...pinnedItems].map(({ item: place, bearingDeg, distanceM }, index) => {
       const { source } = place;
@@ -46,5 +50,5 @@ export function useCompassTargets({ status, position }: PositionState): readonly
       const distance = formatter.formatDistance(distanceM, { positivePrefix });
       return { place, bearingDeg, distanceM, distance, isHere: index < hereItems.length, isStale };
     });
-  }, [fixedPlaces, formatter, peers, position, status]);
+  }, [formatter, meetingPlaces, peers, position, status, targetPlaces]);
 }
