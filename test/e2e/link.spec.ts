@@ -109,6 +109,13 @@ test('stops emulating the NFC tag when the invitation leaves the screen', async 
   await expect.poll(() => phone.simulator.getActiveResources()).not.toContain('nfcTag');
 });
 
+test('the Tools tab and its tile show that the position is shared', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await getButton(phone, 'Back').click();
+  await expect(page.getByRole('tab', { name: 'Your group can see where you are' })).toBeVisible();
+  await expect(getButton(phone, 'Your group can see where you are')).toBeVisible();
+});
+
 test('follows a moving peer from its pin on the compass', async ({ openApp }) => {
   const { phone, page } = await openHost(openApp);
   await addJoiningCompanions(phone, {});

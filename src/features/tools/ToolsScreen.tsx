@@ -21,13 +21,14 @@ import { ToolTile } from './ToolTile';
 export function ToolsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const isSharingPosition = useObservable(useRuntime().link.group) !== null;
+  const linkGroup = useObservable(useRuntime().link.group);
+  const linkStatus = linkGroup === null ? undefined : t('tools.link.active');
   return (
     <Screen>
       <TabHeader title={t('tools.title')} />
       <ScreenContent>
         <View style={styles.grid}>
-          <ToolTile tool="link" onPress={() => navigation.navigate('Link')}>
+          <ToolTile tool="link" status={linkStatus} onPress={() => navigation.navigate('Link')}>
             <LinkIllustration />
           </ToolTile>
           <ToolTile tool="measure" onPress={() => navigation.navigate('Measure')}>
