@@ -4,6 +4,7 @@ import { getErrorMessage } from '../../core/errors/getErrorMessage';
 import { quarantineDatabase } from '../../runtime/quarantineDatabase';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
+import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
@@ -14,6 +15,9 @@ export function QuarantineButton(): ReactElement {
   const { t } = useLocalization();
   const [isConfirming, setIsConfirming] = useState(false);
   const [failureCause, setFailureCause] = useState<string | null>(null);
+  const failureText =
+    failureCause === null ? null : t('common.actionFailed', { cause: failureCause });
+  useAnnouncement(failureText);
 
   function startQuarantine(): void {
     quarantineDatabase(runtime).catch((error) => setFailureCause(getErrorMessage(error)));
@@ -26,9 +30,9 @@ export function QuarantineButton(): ReactElement {
         label={t('settings.quarantine.action')}
         onPress={() => setIsConfirming(true)}
       />
-      {failureCause !== null && (
+      {failureText !== null && (
         <AppText role="alert" variant="bodyMedium" color="error" align="center">
-          {t('common.actionFailed', { cause: failureCause })}
+          {failureText}
         </AppText>
       )}
       {isConfirming && (

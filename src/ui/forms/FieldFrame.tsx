@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { RADII } from '../theme/metrics';
@@ -35,6 +36,7 @@ export function FieldFrame({
   const focusColor = isFocused ? 'primary' : undefined;
   const accentColor = errorText === undefined ? focusColor : 'error';
   const message = errorText ?? helperText;
+  useAnnouncement(errorText);
   return (
     <View>
       <AppText

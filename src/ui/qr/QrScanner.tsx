@@ -10,6 +10,7 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { IconButton } from '../components/IconButton';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFailureToast } from '../hooks/useFailureToast';
 import { useLocalization } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
@@ -38,6 +39,7 @@ export function QrScanner({ onScan, hint, error }: QrScannerProps): ReactElement
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isReadingPicture, setIsReadingPicture] = useState(false);
   const lastDetectionRef = useRef({ text: '', timestampMs: -Infinity });
+  useAnnouncement(error?.title);
 
   function reportScan(text: string): void {
     feedback.playHaptic('pulse');

@@ -12,6 +12,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
@@ -45,6 +46,7 @@ export function ExportForm({ draft, failure, onChange, onSubmit }: ExportFormPro
   const confirmationError = arePassphrasesEqual(draft.passphrase, draft.confirmation)
     ? undefined
     : t('backup.passphrase.mismatch');
+  useAnnouncement(failure && t('backup.save.failed'));
 
   function submitForm(): void {
     setShowsErrors(true);

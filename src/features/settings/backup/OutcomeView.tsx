@@ -1,9 +1,9 @@
-import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import { StateView } from '../../../ui/components/StateView';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 
 interface OutcomeViewProps extends Omit<ComponentProps<typeof StateView>, 'children'> {
   readonly footnote?: string;
@@ -11,8 +11,7 @@ interface OutcomeViewProps extends Omit<ComponentProps<typeof StateView>, 'child
 
 /** The end of a long step. It announces itself, because no action of the user opens it. */
 export function OutcomeView({ footnote, ...stateProps }: OutcomeViewProps): ReactElement {
-  const { feedback } = useRuntime();
-  useEffect(() => feedback.announceEvent(stateProps.title), [feedback, stateProps.title]);
+  useAnnouncement(stateProps.title);
   return (
     <StateView {...stateProps}>
       {footnote !== undefined && (

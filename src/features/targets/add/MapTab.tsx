@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type { TargetColour } from '../../../store/targets';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -28,6 +30,7 @@ export function MapTab({
   const localization = useLocalization();
   const { t } = localization;
   const targets = useObservable(useRuntime().store.targets);
+  useAnnouncement(pin && `${t('map.droppedPin')}, ${formatCoordinates(pin, 'decimal')}`);
   return (
     <>
       <MapCanvas
@@ -37,7 +40,7 @@ export function MapTab({
         onDropPin={(position) => changeInputs({ pin: position })}
       />
       <Card style={styles.panel}>
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <AppText variant="labelMedium" color="onSurfaceVariant">
             {t('map.droppedPin')}
           </AppText>
