@@ -47,8 +47,9 @@ export function CompassScreen(): ReactElement {
       />
     </ButtonRow>
   );
-  // On a screen that scrolls, fixed buttons would hide the banner that turns the location on.
-  const areButtonsFixed = !(isCompact && isLocationOff(positionState.status));
+  // On a screen that scrolls, fixed buttons would hide the banner that turns the location on. At a
+  // large text size they stack, and would hide everything below the dial.
+  const areButtonsFixed = !(isCompact && (isLargeText || isLocationOff(positionState.status)));
 
   return (
     <Screen footer={areButtonsFixed && buttons}>

@@ -36,11 +36,13 @@ export function Banner({
   const button = action && <InlineButton {...action} color={isNeutral ? 'primary' : content} />;
   return (
     <Card fill={container} style={[styles.banner, style]}>
-      {icon === 'pending' ? (
-        <Spinner />
-      ) : (
-        <Icon name={icon} color={isNeutral ? 'onSurfaceVariant' : content} />
-      )}
+      <View style={isLargeText && styles.firstLineIcon}>
+        {icon === 'pending' ? (
+          <Spinner />
+        ) : (
+          <Icon name={icon} color={isNeutral ? 'onSurfaceVariant' : content} />
+        )}
+      </View>
       <View style={styles.texts}>
         <AppText variant="labelLarge" weight={600}>
           {title}
@@ -66,6 +68,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  firstLineIcon: { alignSelf: 'flex-start', marginTop: 16 },
   texts: { flex: 1, paddingVertical: 10, paddingStart: 12, paddingEnd: 6 },
   stackedAction: { alignItems: 'flex-end' },
 });

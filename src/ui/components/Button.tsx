@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
@@ -48,6 +49,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, isNight } = useAppTheme();
+  const iconSize = useIsLargeText() ? 28 : 20;
   const enabledColors = (isNight ? NIGHT_BUTTON_COLORS : BUTTON_COLORS)[variant];
   const { content, fill, border }: ButtonColors = isDisabled
     ? { content: 'outline', fill: enabledColors.fill && 'surfaceVariant' }
@@ -65,7 +67,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={20} color={content} />}
+      {icon && <Icon name={icon} size={iconSize} color={content} />}
       <AppText
         variant="titleMedium"
         color={content}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useAppTheme } from '../theme/AppTheme';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../theme/metrics';
@@ -26,6 +27,7 @@ interface ChipProps {
 export function Chip(props: ChipProps): ReactElement {
   const { label, accessibilityLabel, leading, trailingIcon, isSelected, onPress } = props;
   const theme = useAppTheme();
+  const iconSize = useIsLargeText() ? 24 : 18;
   const tone = isSelected ? 'primary' : props.tone;
   const icon = isSelected ? 'check' : props.icon;
   const { content, container } = TONE_COLORS[tone ?? 'neutral'];
@@ -33,11 +35,11 @@ export function Chip(props: ChipProps): ReactElement {
   const chip = (
     <View style={[styles.chip, getSurfaceStyle(theme, tone ? container : 'surface')]}>
       {leading}
-      {icon && <Icon name={icon} size={18} color={content} />}
+      {icon && <Icon name={icon} size={iconSize} color={content} />}
       <AppText variant="labelLarge" color={content} style={styles.label}>
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} size={18} color="onSurfaceVariant" />}
+      {trailingIcon && <Icon name={trailingIcon} size={iconSize} color="onSurfaceVariant" />}
     </View>
   );
 

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
 import {
   createCenteredViewBox,
   createTickPath,
@@ -15,19 +16,22 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 
 const RING_SIZE = 168;
+/** Keeps the actions in view on a short screen and at a large text size. */
+const COMPACT_RING_SIZE = 96;
 const DISC_RADIUS = 56;
 const MINOR_TICK_PATH = createTickPath(listTickAngles(5, 30), RING_SIZE / 2, 5);
 const MAJOR_TICK_PATH = createTickPath(listTickAngles(30), RING_SIZE / 2, 10);
 
 interface StateEmblemProps extends PropsWithChildren {
   readonly tone: Tone;
+  readonly size?: number;
 }
 
 /** The tick ring and disc of a full-screen state, around an icon or a drawing. */
-export function StateEmblem({ tone, children }: StateEmblemProps): ReactElement {
+export function StateEmblem({ tone, size = RING_SIZE, children }: StateEmblemProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden style={styles.emblem}>
+    <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>
       <Svg viewBox={createCenteredViewBox(RING_SIZE)} style={StyleSheet.absoluteFill}>
         <Path d={MINOR_TICK_PATH} stroke={colors.outline} strokeOpacity={0.6} />
         <Path d={MAJOR_TICK_PATH} stroke={colors.outline} strokeWidth={1.5} />
@@ -57,15 +61,21 @@ export function StateView({
   secondaryAction,
   children,
 }: StateViewProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
-    <View style={styles.container}>
-      <StateEmblem tone={tone}>
-        <Icon name={icon} size={44} color={TONE_COLORS[tone].content} />
+    <View style={[styles.container, isCompact ? styles.compactPadding : styles.regularPadding]}>
+      <StateEmblem tone={tone} size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}>
+        <Icon name={icon} size={isCompact ? 32 : 44} color={TONE_COLORS[tone].content} />
       </StateEmblem>
-      <AppText role="heading" variant="titleLarge" align="center" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="titleLarge"
+        align="center"
+        style={isCompact ? styles.compactTitle : styles.title}
+      >
         {title}
       </AppText>
-      <AppText color="onSurfaceVariant" align="center" style={styles.message}>
+      <AppText color="onSurfaceVariant" align="center" style={!isCompact && styles.message}>
         {message}
       </AppText>
       {primaryAction && <Button {...primaryAction} style={styles.primaryButton} />}
@@ -76,17 +86,12 @@ export function StateView({
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 8,
-    paddingHorizontal: 16,
-    paddingTop: 24,
-    paddingBottom: 56,
-  },
-  emblem: { width: RING_SIZE, height: RING_SIZE, alignItems: 'center', justifyContent: 'center' },
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  regularPadding: { paddingHorizontal: 16, paddingTop: 24, paddingBottom: 56 },
+  compactPadding: { paddingVertical: 12 },
+  emblem: { alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: 20 },
+  compactTitle: { marginTop: 4 },
   message: { maxWidth: 300 },
   primaryButton: { minWidth: 248, maxWidth: '100%', marginTop: 16 },
 });

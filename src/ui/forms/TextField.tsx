@@ -1,9 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../components/AppText';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PlainTextInput, type PlainTextInputProps } from './PlainTextInput';
+
+/** At the default text size. */
+const MINIMUM_MULTILINE_HEIGHT = 80;
 
 export interface TextFieldProps extends FieldProps, Omit<PlainTextInputProps, 'style'> {
   readonly value: string;
@@ -24,6 +27,11 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const { fontScale } = useWindowDimensions();
+  const multilineStyle = [
+    styles.multilineInput,
+    { minHeight: MINIMUM_MULTILINE_HEIGHT * fontScale },
+  ];
   return (
     <FieldFrame
       label={label}
@@ -44,7 +52,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, inputProps.multiline && styles.multilineInput]}
+        style={[styles.input, inputProps.multiline && multilineStyle]}
       />
       {characterLimit !== undefined && (
         <AppText aria-hidden variant="labelMedium" color="onSurfaceVariant" style={styles.counter}>

@@ -15,6 +15,9 @@ import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
+/** Completes a bottom panel's margin on a phone with no home bar. */
+const MINIMUM_PANEL_INSET = 8;
+
 interface ScreenProps extends PropsWithChildren {
   /** Buttons that stay at the bottom, above the keyboard. */
   readonly footer?: ReactNode;
@@ -27,7 +30,8 @@ export function Screen({ children, footer, bottomInsetColor }: ScreenProps): Rea
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const paddingBottom = isAboveTabBar ? 0 : insets.bottom;
+  const minimumBottomInset = bottomInsetColor ? MINIMUM_PANEL_INSET : 0;
+  const paddingBottom = isAboveTabBar ? 0 : Math.max(insets.bottom, minimumBottomInset);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { roundToDecimals } from '../../../core/math/roundToDecimals';
 import { isFlatSide } from '../../../core/measure/inclination';
@@ -25,6 +25,8 @@ import { ZeroingDialog } from './ZeroingDialog';
 
 /** The reading, the hint and the card, with their spacing, for each size of the reading. */
 const HEIGHTS_WITHOUT_INSTRUMENT = { hero: 232, large: 188 };
+/** The part of those heights that grows with the text size. */
+const SCALABLE_HEIGHT = 110;
 const MINIMUM_HERO_PAGE_HEIGHT = 440;
 const MINIMUM_INSTRUMENT_SIZE = 176;
 const INSTRUMENT_MARGIN = 20;
@@ -56,6 +58,7 @@ export function LevelTab(): ReactElement {
   const runtime = useRuntime();
   const { t, formatter } = useLocalization();
   const saveMeasurement = useSaveMeasurement();
+  const { fontScale } = useWindowDimensions();
   const [viewSize, handleLayout] = useViewSize();
   const [isZeroing, setIsZeroing] = useState(false);
   const [lockedReading, setLockedReading] = useState<LevelReading | null>(null);
@@ -88,7 +91,7 @@ export function LevelTab(): ReactElement {
   const readingSize = height < MINIMUM_HERO_PAGE_HEIGHT ? 'large' : 'hero';
   const availableSize = Math.min(
     width - 2 * INSTRUMENT_MARGIN,
-    height - HEIGHTS_WITHOUT_INSTRUMENT[readingSize],
+    height - HEIGHTS_WITHOUT_INSTRUMENT[readingSize] - SCALABLE_HEIGHT * Math.max(0, fontScale - 1),
   );
   const size = Math.max(MINIMUM_INSTRUMENT_SIZE, availableSize);
   return (

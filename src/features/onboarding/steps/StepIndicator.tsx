@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
+import { useIsCompactLayout } from '../../../ui/hooks/useIsCompactLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
-import { useIsCompactLayout } from '../useIsCompactLayout';
 import type { OnboardingStep } from './useOnboardingStep';
 
 interface StepIndicatorProps {

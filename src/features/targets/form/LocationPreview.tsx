@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
@@ -25,6 +25,8 @@ import { DistanceAndBearingText } from './DistanceAndBearingText';
 
 const DIAL_SIZE = 88;
 const TICK_PATH = createTickPath(listTickAngles(15), DIAL_SIZE / 2 - 3, 4);
+/** In a narrower window, coordinates in `titleLarge` do not fit on one line beside the dial. */
+const MINIMUM_REGULAR_WIDTH = 375;
 const EXAMPLE_COORDINATES = '48.8584,\u00A02.2945';
 
 interface LocationPreviewProps {
@@ -37,6 +39,7 @@ interface LocationPreviewProps {
 /** Shows how the input was read and where that place lies, so that a mistake is visible. */
 export function LocationPreview({ location, colour, caption }: LocationPreviewProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const isNarrow = useWindowDimensions().width < MINIMUM_REGULAR_WIDTH;
   return (
     <Card style={styles.card}>
       <PreviewDial location={location} colour={colour} />
@@ -53,11 +56,15 @@ export function LocationPreview({ location, colour, caption }: LocationPreviewPr
         <View style={styles.texts}>
           <View style={styles.caption}>
             <Icon name="check-circle" size={16} color="primary" />
-            <AppText variant="labelMedium" color="primary">
+            <AppText variant="labelMedium" color="primary" style={styles.captionText}>
               {caption ?? t('targets.coordinates.readAs')}
             </AppText>
           </View>
-          <CoordinateText position={location} variant="titleLarge" weight={400} />
+          <CoordinateText
+            position={location}
+            variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+            weight={400}
+          />
           <DistanceAndBearingText destination={location} />
           {location.locality && (
             <AppText variant="bodyMedium" color="onSurfaceVariant">
@@ -104,6 +111,7 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 16 },
   texts: { flex: 1, gap: 3 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  captionText: { flexShrink: 1 },
   dial: { width: DIAL_SIZE, height: DIAL_SIZE, alignItems: 'center', justifyContent: 'center' },
   dot: { position: 'absolute', top: 1, width: 10, height: 10, borderRadius: 5 },
 });

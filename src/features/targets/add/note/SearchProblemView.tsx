@@ -5,6 +5,8 @@ import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/Geocoder';
 import { Banner } from '../../../../ui/components/Banner';
 import type { IconName } from '../../../../ui/components/Icon';
 import { StateView } from '../../../../ui/components/StateView';
+import { useAnnouncement } from '../../../../ui/hooks/useAnnouncement';
+import { useIsCompactLayout } from '../../../../ui/hooks/useIsCompactLayout';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import type { SourceTab } from '../useSourceInputs';
 import type { SearchProblem } from './useOnlineSearch';
@@ -30,14 +32,19 @@ export function SearchProblemView({
   onOpenTab,
 }: SearchProblemViewProps): ReactElement {
   const { t } = useLocalization();
+  const isCompact = useIsCompactLayout();
   const content = {
     icon: PROBLEM_ICONS[problem],
     tone: problem === 'failed' ? 'error' : 'neutral',
     title: t(`targets.note.${problem}.title`),
     message: t(`targets.note.${problem}.message`, { maximum: MAXIMUM_GEOCODER_QUERY_LENGTH }),
   } as const;
+  useAnnouncement(content.title);
   return (
-    <View role="alert" style={hasOtherResults ? styles.banner : styles.state}>
+    <View
+      role="alert"
+      style={hasOtherResults ? styles.banner : [styles.state, !isCompact && styles.regularState]}
+    >
       {hasOtherResults ? (
         <Banner {...content} />
       ) : (
@@ -59,6 +66,7 @@ export function SearchProblemView({
 
 const styles = StyleSheet.create({
   banner: { marginTop: 12 },
+  state: { flexGrow: 1 },
   // Cancels the bottom padding of `StateView`, which would make the screen scroll.
-  state: { flexGrow: 1, marginBottom: -56 },
+  regularState: { marginBottom: -56 },
 });

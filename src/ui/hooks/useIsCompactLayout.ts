@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from './useIsLargeText';
 
 const MINIMUM_REGULAR_HEIGHT = 700;
 
