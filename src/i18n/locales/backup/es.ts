@@ -6,7 +6,7 @@ export const es: Translation<typeof en> = {
     targets: 'Destinos',
     collections: 'Colecciones',
     tracks: 'Rutas',
-    measurements: 'Mediciones',
+    measurements: 'Medidas',
     photos: 'Fotos',
   },
   passphrase: {

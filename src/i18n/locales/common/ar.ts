@@ -55,7 +55,7 @@ export const ar: Translation<typeof en> = {
       action: 'الإعدادات',
     },
     disabled: {
-      title: 'خدمة الموقع مغلقة في الهاتف',
+      title: 'خدمة الموقع متوقفة في الهاتف',
       message: 'لا مسافات ولا شمال حقيقي.',
       action: 'تشغيل',
     },

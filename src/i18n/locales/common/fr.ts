@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
       action: 'Réglages',
     },
     disabled: {
-      title: 'Localisation éteinte',
+      title: 'Localisation désactivée',
       message: 'Ni distances ni nord vrai.',
       action: 'Activer',
     },
@@ -75,11 +75,11 @@ export const fr: Translation<typeof en> = {
   },
   storage: {
     writeFailedTitle: 'Modifications non enregistrées',
-    writeFailedMessage: 'Libérez de l’espace sans fermer l’app.',
+    writeFailedMessage: 'Libérez de l’espace sans fermer l’application.',
     unreadableTitle: 'Impossible d’ouvrir vos données',
     unreadableMessage:
       'Rien n’a été supprimé. Libérez de l’espace ou redémarrez le téléphone, puis réessayez.',
-    newerVersionTitle: 'Mettez l’app à jour',
+    newerVersionTitle: 'Mettez l’application à jour',
     newerVersionMessage:
       'Vos données viennent d’une version plus récente. Elles sont intactes et s’ouvriront après la mise à jour.',
   },

@@ -31,7 +31,7 @@ export const en = {
     detail: { streets: 'Every street', roads: 'Towns and main roads', overview: 'Overview' },
     deleteLabel: 'Delete {{name}}',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'This frees {{size}}. Your targets and tracks are kept.',
+    deleteMessage: 'This frees {{size}}. Your targets and walks are kept.',
     errorTitle: 'That map wasn’t added',
     errors: {
       not_pmtiles: 'This isn’t a map file. Choose a file with the .pmtiles extension.',

@@ -39,7 +39,7 @@ export const es: Translation<typeof en> = {
     },
     deleteLabel: 'Eliminar {{name}}',
     deleteTitle: '¿Eliminar «{{name}}»?',
-    deleteMessage: 'Se liberarán {{size}}. Tus destinos y recorridos se conservan.',
+    deleteMessage: 'Se liberarán {{size}}. Tus destinos y rutas se conservan.',
     errorTitle: 'No se ha añadido el mapa',
     errors: {
       not_pmtiles: 'No es un archivo de mapa. Elige uno que termine en .pmtiles.',

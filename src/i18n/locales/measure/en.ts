@@ -118,7 +118,7 @@ export const en = {
     side: 'Side {{number}}',
     separator: ': ',
     deleteTitle: 'Delete “{{name}}”?',
-    deleteMessage: 'This measurement will be removed from this phone for good.',
+    deleteMessage: 'This measurement will be removed from this phone. You can’t undo this.',
     deleted: 'Measurement deleted',
     deletedMessage: 'It is no longer on this phone.',
   },

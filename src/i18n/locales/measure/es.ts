@@ -126,7 +126,7 @@ export const es: Translation<typeof en> = {
     side: 'Lado {{number}}',
     separator: ': ',
     deleteTitle: '¿Eliminar «{{name}}»?',
-    deleteMessage: 'Esta medida se borrará de este teléfono para siempre.',
+    deleteMessage: 'Esta medida se eliminará de este teléfono. No se puede deshacer.',
     deleted: 'Medida eliminada',
     deletedMessage: 'Ya no está en este teléfono.',
   },

@@ -126,7 +126,7 @@ export const fr: Translation<typeof en> = {
     side: 'Côté {{number}}',
     separator: ' : ',
     deleteTitle: 'Supprimer « {{name}} » ?',
-    deleteMessage: 'Cette mesure sera définitivement effacée de ce téléphone.',
+    deleteMessage: 'Cette mesure sera supprimée de ce téléphone. Cette action est irréversible.',
     deleted: 'Mesure supprimée',
     deletedMessage: 'Elle n’est plus sur ce téléphone.',
   },

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   direction: 'الاتجاه',
-  height: 'الارتفاع',
+  height: 'فرق الارتفاع',
   walkingTime: 'سيرًا',
   stop: 'إيقاف',
   disableHaptics: 'إيقاف الاهتزاز',

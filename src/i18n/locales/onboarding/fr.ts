@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
     },
     succeeded: {
       title: 'Votre boussole\nest étalonnée',
-      message: 'L’appli vous dira s’il faut recommencer.',
+      message: 'L’application vous dira s’il faut recommencer.',
     },
     rejected: {
       title: 'La boussole a été perturbée',
@@ -70,7 +70,7 @@ export const fr: Translation<typeof en> = {
     systemOnly: {
       title: 'Ce téléphone s’étalonne tout seul',
       message:
-        'Dessinez quelques huit avec lui, loin du métal. L’appli ne peut pas mesurer la progression.',
+        'Dessinez quelques huit avec lui, loin du métal. L’application ne peut pas mesurer la progression.',
     },
     skip: 'Plus tard',
   },

@@ -37,9 +37,9 @@ export const es: Translation<typeof en> = {
     intervalRange: 'Escribe un número entero de {{minimum}} a {{maximum}}.',
   },
   haptics: 'Vibración',
-  measurementCount_one: '{{value}} medición',
-  measurementCount_many: '{{value}} de mediciones',
-  measurementCount_other: '{{value}} mediciones',
+  measurementCount_one: '{{value}} medida',
+  measurementCount_many: '{{value}} de medidas',
+  measurementCount_other: '{{value}} medidas',
   coordinates: {
     title: 'Coordenadas',
     decimal: 'Decimales',

@@ -83,7 +83,7 @@ export const ar: Translation<typeof en> = {
   detail: {
     distance: 'المسافة',
     direction: 'الاتجاه',
-    height: 'الارتفاع',
+    height: 'فرق الارتفاع',
     higher: '{{length}} أعلى',
     lower: '{{length}} أدنى',
     copyCoordinates: 'نسخ الإحداثيات',
@@ -182,7 +182,7 @@ export const ar: Translation<typeof en> = {
     count_few: '{{value}} أماكن',
     count_many: '{{value}} مكانًا',
     count_other: '{{value}} مكان',
-    partialCount: '{{shown}} مكان من أصل {{value}}',
+    partialCount: 'الأماكن: {{shown}} من أصل {{value}}',
     emptyTitle: 'غير موجود في المكتبة',
     emptyMessage: 'تضم المدن الكبرى والمعالم والجبال والأماكن المقدسة.',
   },

@@ -124,9 +124,9 @@ export const es: Translation<typeof en> = {
     choose: 'Elegir una foto',
     chooseAnother: 'Elegir otra foto',
     noLocation: 'Esta foto no tiene ubicación',
-    untagged: 'Se guardó sin lugar. Puedes señalar el punto tú.',
+    untagged: 'Se guardó sin lugar. Puedes señalar el punto en el mapa.',
     redacted:
-      'El teléfono oculta la ubicación de las fotos. Permite el acceso a las fotos o señala el punto tú.',
+      'El teléfono oculta la ubicación de las fotos. Permite el acceso a las fotos o señala el punto en el mapa.',
     dropPin: 'Marcar en el mapa',
     unreadable: 'No se puede usar esta foto',
     too_large: 'Ocupa más de {{maximum}} MB.',
@@ -192,7 +192,7 @@ export const es: Translation<typeof en> = {
     search: 'Buscar destinos',
     noMatchTitle: 'Ningún destino coincide',
     noMatchMessage: 'Prueba otra palabra de un nombre, una nota o una colección.',
-    hidden: 'Fuera de la brújula',
+    hidden: 'No se ve en la brújula',
   },
   sort: {
     title: 'Ordenar',

@@ -96,7 +96,7 @@ export const fr: Translation<typeof en> = {
   },
   remove: {
     title: 'Supprimer ce repère ?',
-    message: '« {{name}} » sera supprimé de ce téléphone. Cette action est définitive.',
+    message: '« {{name}} » sera supprimé de ce téléphone. Cette action est irréversible.',
     done: 'Suppression de « {{name}} » effectuée',
   },
   tabs: {
@@ -195,7 +195,7 @@ export const fr: Translation<typeof en> = {
     search: 'Rechercher un repère',
     noMatchTitle: 'Aucun repère trouvé',
     noMatchMessage: 'Essayez un autre mot d’un nom, d’une note ou d’une collection.',
-    hidden: 'Hors de la boussole',
+    hidden: 'Invisible sur la boussole',
   },
   sort: {
     title: 'Trier',
@@ -217,7 +217,7 @@ export const fr: Translation<typeof en> = {
     moveDown: 'Descendre',
     remove: {
       title: 'Supprimer « {{name}} » ?',
-      message: 'Cette collection contient {{targets}}. Une suppression est définitive.',
+      message: 'Cette collection contient {{targets}}. Une suppression est irréversible.',
       emptyMessage: 'Cette collection ne contient aucun repère.',
       keep: 'Supprimer, garder les repères',
       delete: 'Supprimer aussi les repères',
