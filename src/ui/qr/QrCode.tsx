@@ -12,7 +12,6 @@ interface QrCodeProps {
   readonly text: string;
   /** The side in dp, quiet zone included. */
   readonly size?: number;
-  readonly accessibilityLabel?: string;
 }
 
 function createModulePath(matrix: QrMatrix): string {
@@ -22,7 +21,7 @@ function createModulePath(matrix: QrMatrix): string {
 }
 
 /** Dark on light in every theme, because many scanners cannot read an inverted code. */
-export function QrCode({ text, size = 248, accessibilityLabel }: QrCodeProps): ReactElement {
+export function QrCode({ text, size = 248 }: QrCodeProps): ReactElement {
   const { t } = useLocalization();
   const { colors, isNight } = useAppTheme();
   const matrix = useMemo(() => createQrMatrix(text), [text]);
@@ -32,7 +31,7 @@ export function QrCode({ text, size = 248, accessibilityLabel }: QrCodeProps): R
     <View
       accessible
       role="img"
-      aria-label={accessibilityLabel ?? t('camera.qr.code')}
+      aria-label={t('camera.qr.code')}
       style={[styles.code, { width: size, height: size, backgroundColor }]}
     >
       <Svg width={size} height={size} viewBox={`0 0 ${matrix.length} ${matrix.length}`}>

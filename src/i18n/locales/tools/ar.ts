@@ -23,7 +23,6 @@ export const ar: Translation<typeof en> = {
   qibla: {
     title: 'القبلة',
     description: 'اتجاه الكعبة',
-    bearing: '{{bearing}} من الشمال الحقيقي',
   },
   settings: {
     title: 'الإعدادات',

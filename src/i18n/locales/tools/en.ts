@@ -20,7 +20,6 @@ export const en = {
   qibla: {
     title: 'Qibla',
     description: 'The direction of the Kaaba',
-    bearing: '{{bearing}} from true north',
   },
   settings: {
     title: 'Settings',

@@ -23,7 +23,6 @@ export const es: Translation<typeof en> = {
   qibla: {
     title: 'Alquibla',
     description: 'La dirección de la Kaaba',
-    bearing: '{{bearing}} desde el norte verdadero',
   },
   settings: {
     title: 'Ajustes',

@@ -23,7 +23,6 @@ export const fr: Translation<typeof en> = {
   qibla: {
     title: 'Qibla',
     description: 'La direction de la Kaaba',
-    bearing: '{{bearing}} depuis le nord vrai',
   },
   settings: {
     title: 'Réglages',

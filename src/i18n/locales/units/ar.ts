@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   symbols: {
-    millimetre: 'مم',
     centimetre: 'سم',
     metre: 'م',
     kilometre: 'كم',
@@ -19,12 +18,6 @@ export const ar: Translation<typeof en> = {
     day: 'يوم',
   },
   spoken: {
-    millimetre_zero: '{{value}} مليمتر',
-    millimetre_one: '{{value}} مليمتر',
-    millimetre_two: '{{value}} مليمتر',
-    millimetre_few: '{{value}} مليمترات',
-    millimetre_many: '{{value}} مليمتر',
-    millimetre_other: '{{value}} مليمتر',
     centimetre_zero: '{{value}} سنتيمتر',
     centimetre_one: '{{value}} سنتيمتر',
     centimetre_two: '{{value}} سنتيمتر',

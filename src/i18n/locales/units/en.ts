@@ -1,6 +1,5 @@
 export const en = {
   symbols: {
-    millimetre: 'mm',
     centimetre: 'cm',
     metre: 'm',
     kilometre: 'km',
@@ -16,8 +15,6 @@ export const en = {
     day: 'd',
   },
   spoken: {
-    millimetre_one: '{{value}} millimetre',
-    millimetre_other: '{{value}} millimetres',
     centimetre_one: '{{value}} centimetre',
     centimetre_other: '{{value}} centimetres',
     metre_one: '{{value}} metre',

@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   symbols: {
-    millimetre: 'mm',
     centimetre: 'cm',
     metre: 'm',
     kilometre: 'km',
@@ -19,9 +18,6 @@ export const es: Translation<typeof en> = {
     day: 'd',
   },
   spoken: {
-    millimetre_one: '{{value}} milímetro',
-    millimetre_many: '{{value}} milímetros',
-    millimetre_other: '{{value}} milímetros',
     centimetre_one: '{{value}} centímetro',
     centimetre_many: '{{value}} centímetros',
     centimetre_other: '{{value}} centímetros',

@@ -3,7 +3,6 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   symbols: {
-    millimetre: 'mm',
     centimetre: 'cm',
     metre: 'm',
     kilometre: 'km',
@@ -19,9 +18,6 @@ export const fr: Translation<typeof en> = {
     day: 'j',
   },
   spoken: {
-    millimetre_one: '{{value}} millimètre',
-    millimetre_many: '{{value}} millimètres',
-    millimetre_other: '{{value}} millimètres',
     centimetre_one: '{{value}} centimètre',
     centimetre_many: '{{value}} centimètres',
     centimetre_other: '{{value}} centimètres',
