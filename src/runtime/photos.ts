@@ -12,7 +12,7 @@ function listPhotoOwnerTables(store: AppStore): PhotoOwnerTable[] {
 }
 
 /** The `photoUri` of every entity that has one. */
-export function listReferencedPhotos(store: AppStore): Set<string> {
+function listReferencedPhotos(store: AppStore): Set<string> {
   const paths = new Set<string>();
   for (const table of listPhotoOwnerTables(store)) {
     for (const { photoUri } of table.getValue()) {

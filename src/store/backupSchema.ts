@@ -56,7 +56,7 @@ export const BACKUP_VALUE_SCHEMAS: { [Name in BackupValueName]: Schema<ValueOf<N
 };
 
 export const BACKUP_TABLE_NAMES = Object.keys(BACKUP_TABLE_SCHEMAS) as BackupTableName[];
-export const BACKUP_VALUE_NAMES = Object.keys(BACKUP_VALUE_SCHEMAS) as BackupValueName[];
+const BACKUP_VALUE_NAMES = Object.keys(BACKUP_VALUE_SCHEMAS) as BackupValueName[];
 
 export function readBackupTables(store: StoreSchema): BackupTables {
   const entries = BACKUP_TABLE_NAMES.map((name) => [name, store[name].getValue()]);

@@ -42,7 +42,7 @@ export function sortCollections(collections: readonly Collection[]): Collection[
   return [...collections].sort((first, second) => first.sortOrder - second.sortOrder);
 }
 
-export function listCollectionTargets(store: AppStore, collectionId: string): Target[] {
+function listCollectionTargets(store: AppStore, collectionId: string): Target[] {
   return store.targets.getValue().filter((target) => target.collectionId === collectionId);
 }
 

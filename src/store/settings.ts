@@ -16,7 +16,7 @@ export type ThemeName = (typeof THEME_NAMES)[number];
 export const NORTH_REFERENCES = ['true', 'magnetic'] as const;
 export type NorthReference = (typeof NORTH_REFERENCES)[number];
 
-export const REFRESH_MODES = ['auto', 'fixed'] as const;
+const REFRESH_MODES = ['auto', 'fixed'] as const;
 export type RefreshMode = (typeof REFRESH_MODES)[number];
 
 export const MINIMUM_FIXED_INTERVAL_S = 1;

@@ -10,7 +10,7 @@ function getClassName({ path }: SourceFile): string {
 }
 
 /** `NameTest.kt` selects `Name.kt`. A selected file selects each SDK-free file that it names. */
-export function selectTestedFiles(
+function selectTestedFiles(
   testFiles: readonly SourceFile[],
   mainFiles: readonly SourceFile[],
 ): SourceFile[] {

@@ -12,7 +12,7 @@ function hasLimit(figure: Figure): boolean {
 }
 
 /** A NaN `value` misses every limit. */
-export function isLimitMissed(figure: Figure): boolean {
+function isLimitMissed(figure: Figure): boolean {
   const { value, minimum = -Infinity, maximum = Infinity } = figure;
   return hasLimit(figure) && !(value >= minimum && value <= maximum);
 }

@@ -16,7 +16,7 @@ const HORIZONTAL_FIELD_OF_VIEW_DEG = 52;
 const VIEWING_AXIS: Vector3 = { x: 0, y: 0, z: -1 };
 
 /** `aspectRatio` is width over height. The depth row is that of an infinite far plane. */
-export function createProjectionMatrix(aspectRatio: number): number[] {
+function createProjectionMatrix(aspectRatio: number): number[] {
   const scaleX = 1 / Math.tan(toRadians(HORIZONTAL_FIELD_OF_VIEW_DEG / 2));
   const columns = [
     [scaleX, 0, 0, 0],

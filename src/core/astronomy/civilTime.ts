@@ -33,7 +33,7 @@ function normalizeHour(hour: number, formattedText: string): number {
 }
 
 /** Local time minus UTC, with daylight saving. */
-export function computeUtcOffsetMs(unixTimeMs: number, timeZone: string): number {
+function computeUtcOffsetMs(unixTimeMs: number, timeZone: string): number {
   const minuteTimeMs = Math.floor(unixTimeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
   const text = getNumericFormat(timeZone).format(minuteTimeMs);
   const [month, day, year, hour, minute] = text.split(/\D+/).map(Number);

@@ -7,7 +7,7 @@ import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 import { BackupError } from './BackupError';
 import type { ScryptParameters } from './ScryptParameters';
 
-export const BACKUP_VERSION = 1;
+const BACKUP_VERSION = 1;
 export const HEADER_BYTE_COUNT = 86;
 export const SALT_BYTE_COUNT = 32;
 export const VERIFIER_BYTE_COUNT = 16;

@@ -1,7 +1,7 @@
 import { type Inclination, isFlatSide, type RestingSide, type TiltAngles } from './inclination';
 
 /** A camera bump or a case tilts a phone by less than this. */
-export const MAXIMUM_OFFSET_DEG = 6;
+const MAXIMUM_OFFSET_DEG = 6;
 
 /** What the phone reads on a level surface, for each side that the user has zeroed. */
 export type LevelOffsets = Readonly<Partial<Record<RestingSide, TiltAngles>>>;

@@ -11,7 +11,7 @@ import { useLiveListener, useLiveReading } from './useLiveValue';
 import { useRuntime } from './useRuntime';
 
 /** Critically damped, about 150 ms. Instruments follow the sensors under reduced motion too. */
-export const INSTRUMENT_SPRING = {
+const INSTRUMENT_SPRING = {
   mass: 1,
   stiffness: 900,
   damping: 60,

@@ -24,7 +24,7 @@ export function parseCsvRows(text: string): CsvRow[] {
   return Papa.parse<CsvRow>(text, { header: true, delimiter: ',', skipEmptyLines: true }).data;
 }
 
-export function parseNumberColumn(row: CsvRow, columnName: string): number {
+function parseNumberColumn(row: CsvRow, columnName: string): number {
   const value = Number.parseFloat(row[columnName] ?? '');
   if (!Number.isFinite(value)) {
     throw new Error(`Column ${columnName} must be a number in row ${JSON.stringify(row)}`);

@@ -17,7 +17,7 @@ export interface UtmCoordinates {
 
 /** Universal Polar Stereographic (UPS): from 84° N and south of 80° S. */
 export const POLAR_ZONE = 0;
-export const UPS_FALSE_ORIGIN_M = 2_000_000;
+const UPS_FALSE_ORIGIN_M = 2_000_000;
 export const ZONE_COUNT = 60;
 export const SOUTH_FALSE_NORTHING_M = 10_000_000;
 export const SOUTH_LIMIT_DEG = -80;

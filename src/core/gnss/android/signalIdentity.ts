@@ -25,7 +25,7 @@ const QZSS_SVID_OFFSET = 192;
 /** Wider than the GLONASS channel range, and narrower than half the distance between two bands. */
 const BAND_TOLERANCE_HZ = 5e6;
 
-export function getAndroidConstellation(constellationType: number): Constellation | null {
+function getAndroidConstellation(constellationType: number): Constellation | null {
   return CONSTELLATIONS_BY_TYPE.get(constellationType) ?? null;
 }
 

@@ -4,8 +4,8 @@ import type { Constellation } from './SatelliteId';
 export type SignalCode = string;
 
 export const L1_FREQUENCY_HZ = 1575.42e6;
-export const L2_FREQUENCY_HZ = 1227.6e6;
-export const L5_FREQUENCY_HZ = 1176.45e6;
+const L2_FREQUENCY_HZ = 1227.6e6;
+const L5_FREQUENCY_HZ = 1176.45e6;
 
 /** Carrier frequency by band digit; for GLONASS, of channel 0. RINEX 3.04, section 5.1. */
 export const BAND_FREQUENCIES_HZ: Readonly<

@@ -2,7 +2,7 @@ import { type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
 
 /** Older corrections are not used. */
-export const MAXIMUM_CORRECTION_AGE_S = 30;
+const MAXIMUM_CORRECTION_AGE_S = 30;
 
 /** Receivers stamp the same instant with clocks that differ by some milliseconds. */
 export const EPOCH_TIME_TOLERANCE_S = 0.05;

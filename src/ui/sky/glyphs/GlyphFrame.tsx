@@ -6,7 +6,7 @@ import { createCenteredViewBox } from '../../instruments/polarGeometry';
 import { useAppTheme } from '../../theme/AppTheme';
 import { NIGHT_SKY_COLOR } from './glyphPalette';
 
-export const GLYPH_SIZE = 40;
+const GLYPH_SIZE = 40;
 
 /** A decorative drawing of 40 × 40 units around (0, 0). The light theme puts it on a dark disc. */
 export function GlyphFrame({
