@@ -58,6 +58,9 @@ test('correction form', async ({ openApp, captureScreen }) => {
   await captureScreen('no-tls');
   await pressButton(phone, 'gnss.failures.tls-handshake.action');
   await captureScreen('plain-text-consent');
+  await pressButton(phone, 'common.actions.cancel');
+  await pressButton(phone, 'gnss.deleteCaster.action');
+  await captureScreen('delete-caster');
 });
 
 test('unsupported phone', async ({ openApp, captureScreen }) => {

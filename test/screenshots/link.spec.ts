@@ -183,11 +183,12 @@ test('invitation failures', async ({ openApp, captureScreen }) => {
   await captureFailure(phone, captureScreen, 'other-network');
 
   await restartHostSession(true);
+  const getInvitationText = () =>
+    phone.evaluate(({ companions }) => companions.findInvitationText());
+  await expect.poll(getInvitationText).toBeDefined();
+  const networkInvitationText = await getInvitationText();
   await setCompanionState(phone, 0, { isOutOfRange: true });
-  await scanInvitation(
-    phone,
-    await phone.evaluate(({ companions }) => companions.findInvitationText()),
-  );
+  await scanInvitation(phone, networkInvitationText);
   await captureFailure(phone, captureScreen, 'join-network-failed');
 
   await phone.evaluate(({ services }) => {

@@ -7,9 +7,9 @@ export const en = {
   locationNeeded: 'Labels need your exact position.',
   unknownOptics: {
     title: 'Labels are best in the middle',
-    message: 'This phone doesn’t say how wide its camera sees.',
+    message: 'This camera’s angle of view is unknown.',
   },
-  empty: 'Nothing to label here. Add a target, or turn on more layers.',
+  empty: 'Nothing to label. Add a target or turn on a layer.',
   saved: '{{name}} added to your targets',
   layers: {
     target: 'Targets',
