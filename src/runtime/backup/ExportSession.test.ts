@@ -55,16 +55,25 @@ test('records no backup when the share sheet is dismissed', async () => {
   expect(phone.runtime.store.lastBackupTimeMs.getValue()).toBeNull();
 });
 
-test('a disk that fills up is reported, and the partial file is deleted', async () => {
+test('reports a disk that fills up', async () => {
   const phone = await startPopulatedPhone();
   const error = new Error('write failed: ENOSPC (No space left on device)');
   jest.spyOn(phone.runtime.services.fileStorage, 'appendBytes').mockRejectedValue(error);
 
   expect((await runExport(phone)).failure.code).toBe('disk_full');
+});
+
+test('deletes the partial file when the disk fills up', async () => {
+  const phone = await startPopulatedPhone();
+  const error = new Error('write failed: ENOSPC (No space left on device)');
+  jest.spyOn(phone.runtime.services.fileStorage, 'appendBytes').mockRejectedValue(error);
+
+  await runExport(phone);
+
   expect(await listStoredFiles(phone.simulator, 'temporary')).toEqual([]);
 });
 
-test('a cancelled export shares nothing and leaves no file', async () => {
+test('a cancelled export shares nothing', async () => {
   const { runtime, simulator } = await startPopulatedPhone();
   const session = new ExportSession(runtime);
   session.progress.subscribe(() => session.cancelExport());
@@ -72,6 +81,15 @@ test('a cancelled export shares nothing and leaves no file', async () => {
   await session.exportBackup(PASSPHRASE);
 
   expect(simulator.sharedFiles).toEqual([]);
+});
+
+test('a cancelled export leaves no file', async () => {
+  const { runtime, simulator } = await startPopulatedPhone();
+  const session = new ExportSession(runtime);
+  session.progress.subscribe(() => session.cancelExport());
+
+  await session.exportBackup(PASSPHRASE);
+
   expect(await listStoredFiles(simulator, 'temporary')).toEqual([]);
 });
 

@@ -120,14 +120,22 @@ test.each([
   expect(scenario.getGroupState().problem).toBe(expected);
 });
 
-test('removes a peer that leaves, and tells the user', async () => {
-  const scenario = await hostWithMember();
-  scenario.member.link.endSession();
-  await scenario.advanceTime(250);
-  expect([describePeers(scenario), scenario.runtime.feedback.toast.getValue().message]).toEqual([
-    [],
-    'Lina left the session',
-  ]);
+describe('a peer that leaves', () => {
+  let scenario;
+
+  beforeEach(async () => {
+    scenario = await hostWithMember();
+    scenario.member.link.endSession();
+    await scenario.advanceTime(250);
+  });
+
+  test('is removed from the group', () => {
+    expect(describePeers(scenario)).toEqual([]);
+  });
+
+  test('is reported in a toast', () => {
+    expect(scenario.runtime.feedback.toast.getValue().message).toBe('Lina left the session');
+  });
 });
 
 describe('meeting point', () => {

@@ -29,10 +29,15 @@ async function importRows(rows) {
   return runtime.store.targets.getValue();
 }
 
-test('stores nothing and leaves no file before the preview is confirmed', async () => {
+test('stores nothing before the preview is confirmed', async () => {
   await chooseFile(`${HEADER}Hut,1,2`);
 
   expect(runtime.store.targets.getValue()).toEqual([]);
+});
+
+test('deletes the copy of the picked file before the preview', async () => {
+  await chooseFile(`${HEADER}Hut,1,2`);
+
   expect(await runtime.services.fileStorage.listFiles('temporary')).toEqual([]);
 });
 
