@@ -16,10 +16,10 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { formatMeasurement } from '../formatMeasurement';
+import { attachPickedPhoto } from './attachPickedPhoto';
 import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
-import { PhotoButton } from './PhotoButton';
 import { shareMeasurement } from './shareMeasurement';
 
 function MeasurementDetail({ measurement }: { readonly measurement: Measurement }): ReactElement {
@@ -32,7 +32,14 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
 
   const footer = (
     <ButtonRow>
-      <PhotoButton measurement={measurement} />
+      {photoUri === null && (
+        <Button
+          variant="tonal"
+          icon="image-plus-outline"
+          label={t('measure.photo.add')}
+          onPress={() => void attachPickedPhoto(runtime, measurement.id).catch(showFailure)}
+        />
+      )}
       <Button
         icon="share-variant-outline"
         label={t('common.actions.share')}

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import type { ArCamera } from '../../../core/measure/ArFrame';
@@ -8,14 +8,15 @@ import { computeAspectRatio } from '../../../core/measure/ViewProjector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { Measurement } from '../../../store/measurements';
 import { NightFilter } from '../../../ui/camera/NightFilter';
-import { Banner } from '../../../ui/components/Banner';
 import { Card } from '../../../ui/components/Card';
+import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { OutlineOverlay } from '../ar/OutlineOverlay';
 import { formatArLength } from '../formatMeasurement';
 import { listSegmentLengthsM } from './describeMeasurement';
+import { RemovePhotoButton } from './RemovePhotoButton';
 
 interface SavedOverlayProps {
   readonly measurement: Measurement;
@@ -48,9 +49,18 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
   const [viewSize, handleLayout] = useViewSize();
   const [hasFailed, setHasFailed] = useState(false);
   const camera = measurement.photoCamera;
+  const removeButton = <RemovePhotoButton measurement={measurement} />;
 
   if (hasFailed) {
-    return <Banner icon="image-off-outline" title={t('measure.photo.unreadable')} />;
+    return (
+      <Card>
+        <ListRow
+          icon="image-off-outline"
+          title={t('measure.photo.unreadable')}
+          trailing={removeButton}
+        />
+      </Card>
+    );
   }
   return (
     <Card
@@ -69,10 +79,12 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
       {camera && viewSize && (
         <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
       )}
+      <View style={styles.removeButton}>{removeButton}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { isolation: 'isolate' },
+  removeButton: { position: 'absolute', top: 8, end: 8 },
 });
