@@ -1,6 +1,7 @@
 import { createPhoto, MONTMARTRE_TAGS } from '../support/createPhoto';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { openLongPressMenu } from '../support/openLongPressMenu';
 import type { Phone } from '../support/Phone';
 import {
   openAddTarget,
@@ -27,6 +28,17 @@ test('blocks saving a latitude of 91', async ({ openApp, page }) => {
   await expect(page.getByText('Latitude must be between −90 and 90.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save target' })).toBeDisabled();
   await expectAccessible(page);
+});
+
+test('announces a field error to a screen reader', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openAddTarget(phone, 'coords');
+
+  await page.getByLabel('Latitude, longitude').fill('91, 10');
+
+  await expect
+    .poll(() => phone.simulator.getEventDetails('announcement'))
+    .toContain('Latitude must be between −90 and 90.');
 });
 
 test('saves the chosen candidate of an ambiguous UTM reference', async ({ openApp, page }) => {
@@ -135,7 +147,7 @@ test('renames a target that a search found from its long-press menu', async ({ o
   await expect(page.getByRole('button', { name: 'Louvre' })).toHaveCount(0);
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Hotel' }).click({ delay: 700 });
+  await openLongPressMenu(page, page.getByRole('button', { name: 'Hotel' }));
   await page.getByRole('menuitem', { name: 'Rename' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Hostel');
   await page.getByRole('button', { name: 'Save' }).click();

@@ -18,7 +18,10 @@ export function describeGuidance(guidance: Guidance, localization: Localization)
   const { destination, leg, turn, hasArrived, notice } = guidance;
   const { name } = destination;
   if (leg === null) {
-    return t('guidance.noPosition');
+    const { status } = guidance.positionState;
+    return status === 'checking' || status === 'active'
+      ? t('guidance.noPosition')
+      : `${t('guidance.noPosition')}. ${t(`common.location.${status}.title`)}`;
   }
   if (hasArrived) {
     const distance = formatter.formatDistance(computeSearchRadiusM(leg)).spokenText;

@@ -119,3 +119,20 @@ test('guides a walking phone without a magnetometer', async () => {
 
   expect(result.current.turn?.isOnCourse).toBe(true);
 });
+
+test('announces "on course" within 3 s of another announcement', async () => {
+  const { runtime, simulator, simulateState } = await startGuidance({ trueHeadingDeg: 30 });
+  runtime.feedback.announceEvent('Copied');
+
+  await simulateState({ trueHeadingDeg: TRUE_BEARING_DEG }, 2000);
+
+  expect(simulator.getEventDetails('announcement').at(-1)).toBe('Car, 240 metres, on course');
+});
+
+test('announces why there is no position', async () => {
+  const { simulator } = await startGuidance({ isLocationEnabled: false });
+
+  expect(simulator.getEventDetails('announcement')).toContain(
+    'No position yet. Phone location is off',
+  );
+});

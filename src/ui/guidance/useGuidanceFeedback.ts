@@ -17,6 +17,7 @@ function getReading({ leg, turn }: Guidance): GuidanceReading {
 function isAnnouncementDue(announced: Guidance, current: Guidance): boolean {
   return (
     announced.hasArrived !== current.hasArrived ||
+    announced.positionState.status !== current.positionState.status ||
     announced.notice !== current.notice ||
     announced.leg?.isFixStale !== current.leg?.isFixStale ||
     announced.turn?.isOnCourse !== current.turn?.isOnCourse ||
@@ -42,9 +43,11 @@ export function useGuidanceFeedback(guidance: Guidance): void {
     }
   }
 
+  // Not throttled, because a user who cannot see the arrow would turn past the destination.
   const signalOnCourse = useEffectEvent(() => {
     feedback.playHaptic('doublePulse');
-    announceChanges();
+    announcedGuidanceRef.current = guidance;
+    feedback.announceEvent(describeGuidance(guidance, localization));
   });
   const signalArrival = useEffectEvent(() => {
     feedback.playHaptic('longPulse');

@@ -5,6 +5,7 @@ import { ImportSession, type ImportState } from '../../../runtime/targets/Import
 import { Button } from '../../../ui/components/Button';
 import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { StateView } from '../../../ui/components/StateView';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
@@ -40,6 +41,8 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const onPress = (): void => void session.chooseFile();
+  const isRejected = state.status === 'refused' || state.status === 'failed';
+  useAnnouncement(isRejected ? t('targets.import.refused') : null);
   switch (state.status) {
     case 'idle':
       return (
