@@ -180,3 +180,8 @@ svg > * {
 .system-prompt button:hover {
   background: #4a576a;
 }
+
+/* react-native-web ignores `selectionColor`, and the browser's blue would break the night theme. */
+::selection {
+  background: color-mix(in srgb, currentColor 30%, transparent);
+}
