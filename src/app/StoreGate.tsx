@@ -4,6 +4,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { QuarantineButton } from '../features/settings/QuarantineButton';
 import { Banner } from '../ui/components/Banner';
+import { useAnnouncement } from '../ui/hooks/useAnnouncement';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
@@ -50,6 +51,7 @@ function WriteErrorFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const hasWriteError = useObservable(store.writeError) !== null;
+  useAnnouncement(hasWriteError ? t('common.storage.writeFailedTitle') : null);
   return (
     <>
       {hasWriteError && (
