@@ -2,8 +2,9 @@ import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/wa
 import { test } from './fixtures';
 
 const WATCH_VIEWPORT = { width: 280, height: 280 };
-const WATCH_ONLY_STYLE =
-  '.watch { position: fixed; top: 16px; left: 16px; z-index: 9; outline: 99px solid var(--page) }';
+const WATCH_ONLY_STYLE = `
+  body :not(.watch, .watch *, iframe, :has(.watch, iframe)) { display: none }
+  .watch { position: fixed; top: 16px; left: 16px; z-index: 9; outline: 99px solid var(--page) }`;
 
 function sendSampleTargets({ runtime: { store } }) {
   for (const { id } of store.targets.getValue().slice(0, 3)) {

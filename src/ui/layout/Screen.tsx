@@ -65,6 +65,8 @@ export function ScreenContent({ children, style }: ScreenContentProps): ReactEle
   return (
     <ScrollView
       ref={scrollViewRef}
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}

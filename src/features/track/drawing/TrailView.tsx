@@ -8,7 +8,9 @@ import { TrailGrid, type TrailGridProps } from './TrailGrid';
 import { TrailLegend } from './TrailLegend';
 import { TrailMap } from './TrailMap';
 
-const MINIMUM_HEIGHT = 152;
+const MINIMUM_GRID_HEIGHT = 152;
+/** Includes the toolbar. */
+const MINIMUM_MAP_HEIGHT = 224;
 
 interface TrailViewProps extends TrailGridProps {
   /** Controls that form a column in the grid's top corner, or a row above the map. */
@@ -22,7 +24,7 @@ export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactEleme
   const mapOrigin = backdrop === 'map' ? scene.state.origin : null;
   return (
     <>
-      <View style={styles.drawing}>
+      <View style={mapOrigin === null ? styles.grid : styles.map}>
         {mapOrigin === null && <TrailGrid {...gridProps} />}
         {toolbar !== undefined && (
           <View style={[styles.toolbar, mapOrigin === null ? styles.column : styles.row]}>
@@ -37,7 +39,8 @@ export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  drawing: { flex: 1, minHeight: MINIMUM_HEIGHT },
+  grid: { flex: 1, minHeight: MINIMUM_GRID_HEIGHT },
+  map: { flex: 1, minHeight: MINIMUM_MAP_HEIGHT },
   toolbar: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 8,

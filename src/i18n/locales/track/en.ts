@@ -131,7 +131,7 @@ export const en = {
     import: 'Import',
     imported: 'Imported',
     renameTitle: 'Rename walk',
-    deleteTitle: 'Delete {{name}}?',
+    deleteTitle: 'Delete “{{name}}”?',
     deleteMessage: 'Its trail and checkpoints will be removed. You can’t undo this.',
     unreadable: 'This walk can’t be opened',
     noCoordinates: 'This walk has no satellite position, so it can’t be exported.',
