@@ -103,7 +103,9 @@ function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactEl
         <UserArrow />
       </View>
       <MarkerBadge symbol={symbol} state={state} />
-      <AppText color="onSurfaceVariant">{name}</AppText>
+      <AppText color="onSurfaceVariant" style={styles.destinationName}>
+        {name}
+      </AppText>
       <AppText variant="titleMedium">{distance.text}</AppText>
     </View>
   );
@@ -141,6 +143,8 @@ export function RouteProgress({ track }: { readonly track: ActiveTrack }): React
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginHorizontal: -8, paddingTop: 4 },
+  destinationLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  destinationName: { flexShrink: 1 },
   leadIn: { height: MARKER_SIZE, marginStart: 8, flexDirection: 'row', alignItems: 'center' },
   longLeadIn: { flex: 2 },
   column: { flex: 1, alignItems: 'center' },
