@@ -63,7 +63,7 @@ export function createFakeServices(simulator: Simulator): Services {
     mapRenderer: createFakeMapRenderer(simulator),
     motionSensors: createFakeMotionSensors(simulator),
     permissions: createFakePermissions(simulator),
-    randomSource: createFakeRandomSource(),
+    randomSource: createFakeRandomSource(simulator),
     rawGnss: createFakeRawGnss(simulator),
     satelliteDownloader: createFakeSatelliteDownloader(simulator),
     screenReader: createFakeScreenReader(simulator),

@@ -1,3 +1,4 @@
+import { rngChacha20 } from '@noble/ciphers/chacha.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
 import { type AppSetup, createInitialState } from '../AppSetup';
@@ -69,12 +70,14 @@ export async function bootPhone(phoneName: string, setup: AppSetup | null): Prom
     await IndexedDbDisk.deleteDisk(storageName);
   }
 
+  const randomGenerator = rngChacha20();
   const simulator = new Simulator({
     ...(loadSnapshot(storageName) ?? createInitialOptions(setup ?? { isFreshInstall: true })),
     host: {
       disk: await IndexedDbDisk.openDisk(storageName),
       medium: createCrossTabMedium(),
       sqlJsConfig: { locateFile: () => sqlWasmUrl },
+      getRandomBytes: (byteCount) => randomGenerator.randomBytes(byteCount),
       promptForPermission: showPermissionPrompt,
       chooseFile,
       exportFile: downloadFile,

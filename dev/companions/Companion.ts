@@ -66,14 +66,15 @@ export class Companion {
     mainSimulator: Simulator,
     state: Partial<SimulatorState> = {},
   ) {
-    const host = { ...createHeadlessHost(), medium: mainSimulator.host.medium };
+    const { medium, getRandomBytes } = mainSimulator.host;
+    const host = { ...createHeadlessHost(), medium, getRandomBytes };
     const simulator = new Simulator({ host, state });
     this.simulator = simulator;
     this.link = new LinkSession({
       services: {
         ...createFakeLinkServices(simulator),
         clock: createFakeClock(simulator),
-        randomSource: createFakeRandomSource(),
+        randomSource: createFakeRandomSource(simulator),
         ticker: createFakeTicker(simulator),
       },
       permissions: createFakePermissions(simulator),

@@ -2,6 +2,7 @@ import type { SqlJsConfig } from 'sql.js';
 
 import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
 import type { Disk } from './Disk';
+import { getSeededBytes } from './getSeededBytes';
 import { MemoryDisk } from './MemoryDisk';
 import { WirelessMedium } from './wireless/WirelessMedium';
 
@@ -16,6 +17,8 @@ export interface SimulatorHost {
   /** Phones that share it reach each other by Wi-Fi and NFC. */
   readonly medium: WirelessMedium;
   readonly sqlJsConfig: SqlJsConfig;
+  /** No two phones get the same bytes. */
+  getRandomBytes(byteCount: number): Uint8Array;
   promptForPermission(name: PermissionName): Promise<PermissionStatus>;
   /** `acceptedTypes` has the syntax of `<input accept>`. Resolves to null on cancellation. */
   chooseFile(acceptedTypes: string): Promise<NamedFile | null>;
@@ -29,6 +32,7 @@ export function createHeadlessHost(): SimulatorHost {
     disk: new MemoryDisk(),
     medium: new WirelessMedium(),
     sqlJsConfig: {},
+    getRandomBytes: getSeededBytes,
     promptForPermission: async () => 'granted',
     chooseFile: async () => null,
     exportFile: () => {},

@@ -1,10 +1,6 @@
-import { randomBytes } from 'node:crypto';
-
 import type { PeerRecord } from '../../src/core/link-protocol/PeerRecord';
 
-export function getRandomBytes(byteCount: number) {
-  return new Uint8Array(randomBytes(byteCount));
-}
+export { getSeededBytes as getRandomBytes } from '../../dev/simulator/getSeededBytes';
 
 export function createPeerId(peerNumber: number) {
   return peerNumber.toString(16).padStart(16, '0');

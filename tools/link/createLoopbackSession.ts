@@ -1,5 +1,4 @@
-import { randomBytes } from 'node:crypto';
-
+import { getSeededBytes } from '../../dev/simulator/getSeededBytes';
 import type { LatLon } from '../../src/core/geodesy/LatLon';
 import type { LinkServices } from '../../src/runtime/link/LinkDependencies';
 import { LinkSession } from '../../src/runtime/link/LinkSession';
@@ -12,12 +11,11 @@ export function createLoopbackSession(
   { clock, ticker }: Pick<LinkServices, 'clock' | 'ticker'>,
   position: LatLon,
 ): LinkSession {
-  const getRandomBytes = (byteCount: number): Uint8Array => new Uint8Array(randomBytes(byteCount));
   return new LinkSession({
     services: {
       clock,
       peerDiscovery,
-      randomSource: { getRandomBytes },
+      randomSource: { getRandomBytes: getSeededBytes },
       tcpClient,
       tcpServer,
       ticker,

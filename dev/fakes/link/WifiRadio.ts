@@ -30,10 +30,12 @@ interface GroupMembership {
  * has no DNS-SD, and Android does not reconnect to it.
  */
 export class WifiRadio {
-  private readonly hostOctets = crypto.getRandomValues(new Uint8Array(3));
+  private readonly hostOctets: Uint8Array;
   private group: GroupMembership | null = null;
 
-  constructor(readonly simulator: Simulator) {}
+  constructor(readonly simulator: Simulator) {
+    this.hostOctets = simulator.host.getRandomBytes(3);
+  }
 
   listInterfaces(): SimulatedInterface[] {
     if (!this.isOperating()) {
