@@ -6,6 +6,7 @@ import type { MutableObservable } from '../../../core/state/Observable';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import type { Guidance } from '../../../core/track/guidance/Guidance';
 import type { TrailGuide } from '../../../core/track/guidance/TrailGuide';
+import type { Clock } from '../../../services/Clock';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { BaseRuntime } from '../../BaseRuntime';
 import { SLICE_DURATION_MS } from '../../runInSlices';
@@ -20,10 +21,10 @@ const UPDATE_INTERVAL_MS = 200;
 const TRAIL_TOLERANCE: CourseTolerance = { enterDeg: 20, exitDeg: 35 };
 
 /** Returns whether `work` has ended. */
-function runSlice(work: SlicedWork): boolean {
-  const endTimeMs = Date.now() + SLICE_DURATION_MS;
+function runSlice(work: SlicedWork, clock: Clock): boolean {
+  const endTimeMs = clock.getMonotonicTimeMs() + SLICE_DURATION_MS;
   while (!work.next().done) {
-    if (Date.now() >= endTimeMs) {
+    if (clock.getMonotonicTimeMs() >= endTimeMs) {
       return false;
     }
   }
@@ -70,11 +71,12 @@ export function startGuidance(
 
   function updateGuidance(): void {
     const guide = track.getGuide();
-    const timestampMs = runtime.services.clock.getMonotonicTimeMs();
+    const { clock } = runtime.services;
+    const timestampMs = clock.getMonotonicTimeMs();
     if (guide === null || timestampMs - updateTimestampMs < UPDATE_INTERVAL_MS) {
       return;
     }
-    if (planningWork !== null && !runSlice(planningWork)) {
+    if (planningWork !== null && !runSlice(planningWork, clock)) {
       return;
     }
     const status = track.status.getValue();
