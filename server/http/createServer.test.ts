@@ -28,7 +28,12 @@ describeWithDatabase('the HTTP server', () => {
 
   async function startTestServer(environment = {}) {
     const server = await createServer(
-      readServerConfig({ DATABASE_URL: database.url, LOG_LEVEL: 'silent', ...environment }),
+      readServerConfig({
+        DATABASE_URL: database.url,
+        LOG_LEVEL: 'silent',
+        STATEMENT_TIMEOUT_MS: '60000',
+        ...environment,
+      }),
     );
     cleanupSteps.push(() => server.close());
     const url = await server.listen({ host: '127.0.0.1', port: 0 });
@@ -36,7 +41,7 @@ describeWithDatabase('the HTTP server', () => {
   }
 
   async function startServerProcess() {
-    const server = await startServer(database.url, { STATEMENT_TIMEOUT_MS: '20000' });
+    const server = await startServer(database.url);
     cleanupSteps.push(server.stopServer);
     return server;
   }

@@ -11,9 +11,6 @@ import { FIXTURE_DUMP } from '../testing/geoNamesFixture';
 import { runImport, startImport } from '../testing/processes';
 import { createTemporaryDatabase } from '../testing/temporaryDatabase';
 
-// Each test starts the command as a process, which is slow on a busy machine.
-jest.setTimeout(120_000);
-
 describeWithDatabase('the import command', () => {
   let database;
   let pool;

@@ -75,6 +75,7 @@ export async function startServer(
     PORT: '0',
     LOG_LEVEL: 'info',
     RATE_LIMIT_PER_MINUTE: '100000000',
+    STATEMENT_TIMEOUT_MS: '60000',
     ...environment,
   });
   const [, url] = await server.waitForOutput(/listening at (http:[^"]+)/);

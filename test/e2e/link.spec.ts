@@ -14,6 +14,8 @@ import {
 
 /** 100 m north of the first phone. */
 const GUEST_POSITION = { lat: 48.8539, lon: 2.3055 };
+/** A phone receives its packets only while its time advances. */
+const NETWORK_STEP_MS = 200;
 
 test.use({ defaultSetup: { simulatorState: LINK_STATE } });
 
@@ -38,11 +40,17 @@ test('acceptance 8: two phones that join by code see each other within 5 s', asy
   openApp,
 }) => {
   const { host, guest, digits } = await openTwoPhones(openApp);
+  await host.simulator.setState({ timeScale: 0 });
+  await guest.simulator.setState({ timeScale: 0 });
+
   await joinByCode(guest, digits);
-  await Promise.all([
-    expect(getButton(host, /Lina.*0°.*100\sm/)).toBeVisible({ timeout: 5000 }),
-    expect(getButton(guest, /Sam.*180°.*100\sm/)).toBeVisible({ timeout: 5000 }),
-  ]);
+  for (let elapsedMs = 0; elapsedMs < 5000; elapsedMs += NETWORK_STEP_MS) {
+    await guest.simulator.advanceTime(NETWORK_STEP_MS);
+    await host.simulator.advanceTime(NETWORK_STEP_MS);
+  }
+
+  await expect(getButton(host, /Lina.*0°.*100\sm/)).toBeVisible();
+  await expect(getButton(guest, /Sam.*180°.*100\sm/)).toBeVisible();
 });
 
 test('acceptance 9: a phone that is turned off is marked stale after 30 s', async ({ openApp }) => {

@@ -11,9 +11,6 @@ import {
 
 const test = appTest.extend(TILE_SERVER_FIXTURE);
 
-/** Longer than the app's own timeouts for tiles and hosted styles. */
-const LOAD_TIMEOUT = { timeout: 15_000 };
-
 test('a long press on the offline grid drops a pin there', async ({ openApp }) => {
   const phone = await openApp({ simulatorState: { isAirplaneMode: true } });
   await openSourceTab(phone, 'map');
@@ -63,7 +60,7 @@ test('viewed tiles are drawn offline after a restart', async ({ openApp, tileSer
   await phone.restartApp();
   await openSourceTab(phone, 'map');
 
-  await expect(phone.page.getByText('© Test tiles')).toBeVisible(LOAD_TIMEOUT);
+  await expect(phone.page.getByText('© Test tiles')).toBeVisible();
 });
 
 test('an unresponsive tile server is reported', async ({ openApp, tileServer }) => {
@@ -72,7 +69,7 @@ test('an unresponsive tile server is reported', async ({ openApp, tileServer }) 
 
   await openSourceTab(phone, 'map');
 
-  await expect(phone.page.getByText('The street map hasn’t loaded')).toBeVisible(LOAD_TIMEOUT);
+  await expect(phone.page.getByText('The street map hasn’t loaded')).toBeVisible();
 });
 
 test('the app’s own style replaces a hosted style that times out', async ({
@@ -85,7 +82,7 @@ test('the app’s own style replaces a hosted style that times out', async ({
   await openSourceTab(phone, 'map');
 
   await expect
-    .poll(() => tileServer.requestedPaths.slice(0, 2), LOAD_TIMEOUT)
+    .poll(() => tileServer.requestedPaths.slice(0, 2))
     .toEqual(['/unresponsive.json', '/tiles.json']);
 });
 
@@ -109,7 +106,7 @@ test('an added map file is drawn without a request', async ({ openApp, tileServe
   await phone.restartApp();
   await openSourceTab(phone, 'map');
 
-  await expect(phone.page.getByText('© OpenStreetMap')).toBeVisible(LOAD_TIMEOUT);
+  await expect(phone.page.getByText('© OpenStreetMap')).toBeVisible();
   expect(tileServer.requestedPaths).toEqual([]);
 });
 
@@ -130,7 +127,7 @@ test('a picture without a QR code is reported', async ({ openApp }) => {
 
   await phone.page.getByRole('button', { name: 'Scan from a picture' }).click();
 
-  await expect(phone.page.getByText('No QR code found in that picture')).toBeVisible(LOAD_TIMEOUT);
+  await expect(phone.page.getByText('No QR code found in that picture')).toBeVisible();
 });
 
 test('the camera and the torch stop in the background', async ({ openApp }) => {

@@ -104,7 +104,7 @@ test('the centimetre scale stays on the left in Arabic', async ({ openApp }) => 
     simulatorState: WITHOUT_AR,
   });
 
-  const unitLabel = page.locator('svg text', { hasText: t('units.symbols.centimetre') });
+  const unitLabel = page.locator('svg + div').getByText(t('units.symbols.centimetre'));
 
   expect((await unitLabel.boundingBox()).x).toBeLessThan(page.viewportSize().width / 4);
 });

@@ -16,6 +16,16 @@ function locateMap(page: Page, visibleName: string) {
   return page.getByRole('img', { name: new RegExp(`In view:.*${visibleName}`) });
 }
 
+/** Waits in the page, so that its 200 ms text timer and the frames after it have run. */
+function waitForPendingFrames(page: Page) {
+  return page.evaluate(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 500));
+    for (let frameCount = 0; frameCount < 10; frameCount++) {
+      await new Promise(requestAnimationFrame);
+    }
+  });
+}
+
 test('identifies a tapped star', async ({ openApp, page }) => {
   await openSkyMap(await openApp());
 
@@ -82,14 +92,18 @@ test('widens the view with a pinch', async ({ openApp, page }) => {
 });
 
 test('draws nothing while the phone is still', async ({ openApp, page }) => {
-  const phone = await openApp();
+  const phone = await openApp({ simulatorState: { timeScale: 0 } });
+  await expect.poll(phone.simulator.getActiveResources).toContain('locationFixes');
+  await phone.simulator.advanceTime(100);
   await openSkyMap(phone);
+  await page.getByRole('heading', { name: 'Sky map' }).waitFor();
+  await expect.poll(phone.simulator.getActiveResources).toContain('motionSensors');
+  await phone.simulator.advanceTime(4000);
   await locateMap(page, 'Sirius').waitFor();
   // The sky's rotation is applied at each multiple of 10 s.
   await phone.simulator.setUnixTime(Date.parse('2027-01-15T20:41:08Z'));
-  await phone.simulator.setState({ timeScale: 0 });
   await phone.simulator.advanceTime(4000);
-  await page.waitForTimeout(500);
+  await waitForPendingFrames(page);
   const counter = await page.evaluateHandle(() => {
     const counts = { frameCount: 0 };
     const { clear } = WebGL2RenderingContext.prototype;
@@ -102,7 +116,7 @@ test('draws nothing while the phone is still', async ({ openApp, page }) => {
   const getFrameCount = () => counter.evaluate(({ frameCount }) => frameCount);
 
   await phone.simulator.advanceTime(4000);
-  await page.waitForTimeout(300);
+  await waitForPendingFrames(page);
   expect(await getFrameCount()).toBe(0);
 
   await phone.simulator.rotatePhone({ trueHeadingDeg: 150 });

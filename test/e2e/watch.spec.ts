@@ -1,12 +1,13 @@
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { openLongPressMenu } from '../support/openLongPressMenu';
 import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/watchScreens';
 
 /** In the sample data, the car is 240 m away on this true bearing. */
 const CAR_BEARING_DEG = 62;
 
 async function chooseCarAction(frame, actionName: string) {
-  await frame.getByRole('button', { name: /Parked car/ }).click({ delay: 700 });
+  await openLongPressMenu(frame, frame.getByRole('button', { name: /Parked car/ }));
   await frame.getByRole('menuitem', { name: actionName }).click();
 }
 

@@ -91,7 +91,7 @@ describe('a host and 20 peers', () => {
   beforeAll(async () => {
     members = await group.addMembers(21);
     await group.advanceSeconds(12);
-  }, 120_000);
+  });
   afterAll(() => group.endSessions());
 
   test('converge', () => {

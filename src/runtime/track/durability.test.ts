@@ -48,7 +48,7 @@ test('loses nothing older than 5 s at 200 seeded termination points', async () =
     expect(getStepCount(runtime)).toBeGreaterThanOrEqual(expectedStepCount);
     runtime.track.resumeTrack();
   }
-}, 60_000);
+});
 
 test('saves the points of a period with a full disk once space is free', async () => {
   const { simulator, runtime } = await startTrack();
