@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { PositionSource } from '../../core/track/TrailPoint';
 import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { Chip } from '../../ui/components/Chip';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',

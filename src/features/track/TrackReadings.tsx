@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { Reading } from '../../ui/components/Reading';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { describeFloorChange } from './describeFloorChange';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 
 /** Three large values fit one row if they have this many characters together. */
 const MAXIMUM_LARGE_CHARACTER_COUNT = 9;

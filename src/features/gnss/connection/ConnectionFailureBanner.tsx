@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 
 import { isLocalHost } from '../../../core/gnss/ntrip/address';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 

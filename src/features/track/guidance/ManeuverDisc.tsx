@@ -7,11 +7,11 @@ import { Icon, type IconName } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
 import { GuidanceDisc, getFilledDiscContentColor } from '../../../ui/guidance/GuidanceDisc';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;

@@ -6,10 +6,10 @@ import type { Action } from '../../../ui/components/Action';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { IconButton } from '../../../ui/components/IconButton';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 
 export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
   const { track: recorder } = useRuntime();
