@@ -10,11 +10,7 @@ const UNTRANSFORMED_PACKAGES = [
   'tinybase',
 ];
 
-/** Node needs none of the transforms for Hermes, which are slow to apply and slow to run. */
-const NODE_BABEL_OPTIONS = {
-  configFile: false,
-  plugins: ['@babel/plugin-transform-typescript', '@babel/plugin-transform-modules-commonjs'],
-};
+const SOURCE_TRANSFORM = { '\\.[jt]sx?$': '<rootDir>/test/support/jestTransformer.js' };
 
 const sharedOptions = {
   roots: [
@@ -26,7 +22,11 @@ const sharedOptions = {
   ],
   // Each other global is read through an interceptor of `node:vm`, which slows numeric loops.
   sandboxInjectedGlobals: ['Array', 'Float64Array', 'Math', 'Number', 'Object', 'Uint8Array'],
-  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSFORMED_PACKAGES.join('|')})`],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${UNTRANSFORMED_PACKAGES.join('|')})`,
+    // React Native's renderer is large and already compiled.
+    '/Renderer/implementations/',
+  ],
 };
 
 module.exports = {
@@ -39,7 +39,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
-      transform: { '\\.[jt]s$': ['babel-jest', NODE_BABEL_OPTIONS], '\\.tsx$': 'babel-jest' },
+      transform: SOURCE_TRANSFORM,
       testMatch: ['**/*.test.ts'],
     },
     {
@@ -50,7 +50,10 @@ module.exports = {
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
-      transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+      transform: {
+        ...SOURCE_TRANSFORM,
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
       testMatch: ['**/*.test.tsx'],
     },
   ],
