@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon } from '../../../ui/components/Icon';
+import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { RADII } from '../../../ui/theme/metrics';
 import { useOverlayColors } from './useOverlayColors';
 
@@ -19,10 +20,15 @@ const SWEEP_AMPLITUDE_DP = 16;
 export function SurfaceSearchHint(): ReactElement {
   const { background, onSurface } = useOverlayColors();
   const phaseRad = useSharedValue(0);
+  const isScreenActive = useIsScreenActive();
   useEffect(() => {
+    if (!isScreenActive) {
+      return undefined;
+    }
     const sweep = withTiming(2 * Math.PI, { duration: SWEEP_PERIOD_MS, easing: Easing.linear });
     phaseRad.set(withRepeat(sweep, -1));
-  }, [phaseRad]);
+    return () => phaseRad.set(0);
+  }, [isScreenActive, phaseRad]);
   const sweepStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: SWEEP_AMPLITUDE_DP * Math.sin(phaseRad.get()) }],
   }));

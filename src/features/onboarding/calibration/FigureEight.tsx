@@ -16,6 +16,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
+import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
@@ -45,14 +46,16 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 function useLoopPhase(): SharedValue<number> {
   const isMotionReduced = useReducedMotion();
+  const isScreenActive = useIsScreenActive();
   const phase = useSharedValue(INITIAL_PHASE);
   useEffect(() => {
-    if (isMotionReduced) {
+    if (isMotionReduced || !isScreenActive) {
       return undefined;
     }
+    phase.set(INITIAL_PHASE);
     phase.set(withRepeat(withTiming(INITIAL_PHASE + 1, LOOP_TIMING), -1));
     return () => cancelAnimation(phase);
-  }, [isMotionReduced, phase]);
+  }, [isMotionReduced, isScreenActive, phase]);
   return phase;
 }
 
