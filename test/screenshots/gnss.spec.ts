@@ -28,6 +28,12 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   await pressButton(phone, 'gnss.point.save');
   await page.getByRole('button', { name: t('gnss.receiver.title') }).scrollIntoViewIfNeeded();
   await captureScreen('capabilities');
+  await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
+  await pressButton(phone, 'gnss.corrections.title');
+  await pressButton(phone, 'gnss.deleteCaster.action');
+  await captureScreen('delete-caster');
+  await pressButton(phone, 'common.actions.cancel');
+  await pressButton(phone, 'common.actions.back');
   await pressButton(phone, 'common.actions.back');
   await page.getByRole('tab', { name: t('common.tabs.compass') }).click();
   await simulator.setState({ casterMode: 'down' });
@@ -58,9 +64,6 @@ test('correction form', async ({ openApp, captureScreen }) => {
   await captureScreen('no-tls');
   await pressButton(phone, 'gnss.failures.tls-handshake.action');
   await captureScreen('plain-text-consent');
-  await pressButton(phone, 'common.actions.cancel');
-  await pressButton(phone, 'gnss.deleteCaster.action');
-  await captureScreen('delete-caster');
 });
 
 test('unsupported phone', async ({ openApp, captureScreen }) => {

@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { computeViewAngles } from '../../../core/projection/viewRotation';
+import type { Action } from '../../../ui/components/Action';
 import { Chip } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
@@ -18,6 +20,22 @@ const READING_ALTITUDE_DEG = -45;
 interface ViewControlsProps {
   readonly view: SkyView;
   readonly hasSelection: boolean;
+}
+
+/** With large text, a label would cover the centre of the map. */
+function FollowPhoneButton({ view }: Pick<ViewControlsProps, 'view'>): ReactElement {
+  const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
+  const action: Required<Action> = {
+    icon: 'compass-outline',
+    label: t('skyMap.followPhone'),
+    onPress: () => view.isFollowingPhone.setValue(true),
+  };
+  return isLargeText ? (
+    <IconButton variant="tonal" color="primary" {...action} />
+  ) : (
+    <Chip tone="primary" {...action} />
+  );
 }
 
 /** The buttons of the manual mode, or a hint while the phone points at the ground. */
@@ -39,16 +57,7 @@ export function ViewControls({ view, hasSelection }: ViewControlsProps): ReactEl
   }
   return (
     <View style={styles.row}>
-      <View style={styles.mode}>
-        {hasMagnetometer && (
-          <Chip
-            tone="primary"
-            icon="compass-outline"
-            label={t('skyMap.followPhone')}
-            onPress={() => view.isFollowingPhone.setValue(true)}
-          />
-        )}
-      </View>
+      <View style={styles.mode}>{hasMagnetometer && <FollowPhoneButton view={view} />}</View>
       <IconButton
         variant="tonal"
         icon="minus"

@@ -23,7 +23,7 @@ export const en = {
   },
   search: {
     title: 'Search the sky',
-    placeholder: 'Planet, star, constellation',
+    placeholder: 'Mars, Orion, M31…',
     noMatch: 'Nothing has that name. Try “Mars”, “Orion” or “M31”.',
     more: 'Type a name to find more.',
   },

@@ -26,7 +26,7 @@ export const es: Translation<typeof en> = {
   },
   search: {
     title: 'Buscar en el cielo',
-    placeholder: 'Planeta, estrella, constelación',
+    placeholder: 'Marte, Orión, M31…',
     noMatch: 'No hay nada con ese nombre. Prueba «Marte», «Orión» o «M31».',
     more: 'Escribe un nombre para encontrar más.',
   },

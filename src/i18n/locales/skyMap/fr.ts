@@ -26,7 +26,7 @@ export const fr: Translation<typeof en> = {
   },
   search: {
     title: 'Chercher dans le ciel',
-    placeholder: 'Planète, étoile, constellation',
+    placeholder: 'Mars, Orion, M31…',
     noMatch: 'Rien ne porte ce nom. Essayez Mars, Orion ou M31.',
     more: 'Saisissez un nom pour en trouver d’autres.',
   },
