@@ -3,11 +3,12 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/createPhoto';
 import { renderApp } from '../../../test/support/renderApp';
 
-const SCREEN_TIMEOUT = { timeout: 10_000 };
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 async function launchWithLink(incomingLink) {
   const app = await renderApp({ simulatorState: { incomingLink } });
-  await screen.findByText('Coordinates', {}, SCREEN_TIMEOUT);
+  await screen.findByText('Coordinates');
   return app;
 }
 
@@ -16,7 +17,7 @@ test('opens a geo link that arrives while the app runs', async () => {
 
   await act(async () => simulator.setState({ incomingLink: 'geo:40,-3' }));
 
-  expect(await screen.findByText('40.00000, -3.00000', {}, SCREEN_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText('40.00000, -3.00000')).toBeOnTheScreen();
 });
 
 test('puts the address of a launch link in the Note tab without sending it', async () => {
@@ -33,7 +34,7 @@ test('finds library places in a note when the build has no geocoder', async () =
   await fireEvent.press(screen.getByRole('tab', { name: /Note/ }));
   await fireEvent.changeText(screen.getByLabelText('Address, place or message'), 'Off to Kyoto');
 
-  expect(await screen.findByText('City · Japan', {}, SCREEN_TIMEOUT)).toBeOnTheScreen();
+  expect(await screen.findByText('City · Japan')).toBeOnTheScreen();
   expect(screen.getByText('Address search is unavailable')).toBeOnTheScreen();
 });
 
@@ -43,7 +44,7 @@ test('replaces the suggested name with the one that "Look up name" finds', async
   await fireEvent.press(screen.getByText('Photo'));
   await fireEvent.press(screen.getByText('Choose a photo'));
 
-  await fireEvent.press(await screen.findByText('Look up name', {}, SCREEN_TIMEOUT));
+  await fireEvent.press(await screen.findByText('Look up name'));
 
   expect(await screen.findByDisplayValue('Gare du Nord')).toBeOnTheScreen();
 });
