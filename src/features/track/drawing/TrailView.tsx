@@ -10,7 +10,7 @@ import { TrailMap } from './TrailMap';
 
 const MINIMUM_GRID_HEIGHT = 152;
 /** Includes the toolbar. */
-const MINIMUM_MAP_HEIGHT = 224;
+const MINIMUM_MAP_HEIGHT = 240;
 
 interface TrailViewProps extends TrailGridProps {
   /** Controls that form a column in the grid's top corner, or a row above the map. */

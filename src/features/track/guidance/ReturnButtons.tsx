@@ -47,13 +47,10 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
   const variant = hasArrived ? 'filled' : 'tonal';
   if (isNarrow && otherAction !== null) {
     // Two stacked buttons would cover the drawing.
+    const { label, onPress } = hasArrived ? stopAction : otherAction;
     return (
-      <View style={styles.compactRow}>
-        <Button
-          variant={variant}
-          {...(hasArrived ? stopAction : otherAction)}
-          style={styles.wideButton}
-        />
+      <View style={styles.narrowRow}>
+        <Button variant={variant} label={label} onPress={onPress} style={styles.wideButton} />
         <IconButton variant="tonal" {...(hasArrived ? otherAction : stopAction)} />
       </View>
     );
@@ -67,6 +64,6 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
 }
 
 const styles = StyleSheet.create({
-  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  narrowRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   wideButton: { flex: 1 },
 });
