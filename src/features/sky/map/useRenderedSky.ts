@@ -24,6 +24,8 @@ import { useDeclinationDeg } from '../../../ui/orientation/useDeclinationDeg';
 import { useSatellites } from '../../../ui/sky/useSatellites';
 import { useSceneColor } from '../../../ui/sky/useSceneColor';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { Backdrop } from './drawing/Backdrop';
+import { selectSkyPalette } from './drawing/skyPalette';
 import { type RenderedSky, SkyRenderer } from './drawing/SkyRenderer';
 import { useLabelFonts } from './drawing/useLabelFonts';
 import type { SkyView } from './SkyView';
@@ -43,9 +45,11 @@ function useRenderer(): SkyRenderer | null {
   const localization = useLocalization();
   const theme = useAppTheme();
   const mapColor = useSceneColor();
+  // Created while the fonts load, so that it does not lengthen the task of the first frame.
+  const backdrop = useMemo(() => new Backdrop(selectSkyPalette(theme.isNight)), [theme.isNight]);
   return useMemo(
-    () => fonts && new SkyRenderer({ fonts, fontScale, localization, theme }, mapColor),
-    [fonts, fontScale, localization, theme, mapColor],
+    () => fonts && new SkyRenderer({ fonts, fontScale, localization, theme }, mapColor, backdrop),
+    [fonts, fontScale, localization, theme, mapColor, backdrop],
   );
 }
 

@@ -5,7 +5,7 @@ import { layoutSkyLabels, type SkyLabel } from '../../../../core/projection/sky/
 import { projectSky } from '../../../../core/projection/sky/projectSky';
 import type { SkyFrame, SkyFrameInputs } from '../../../../core/projection/sky/SkyFrame';
 import type { SceneColorMapper } from '../../../../ui/sky/useSceneColor';
-import { Backdrop } from './Backdrop';
+import type { Backdrop } from './Backdrop';
 import { drawBodies } from './drawBodies';
 import type { DrawingContext } from './DrawingContext';
 import { drawSelection } from './drawSelection';
@@ -29,15 +29,14 @@ export interface RenderedSky {
 
 export class SkyRenderer {
   private readonly paints = new PaintCache();
-  private readonly backdrop: Backdrop;
   private readonly labelPainter: LabelPainter;
   private previousLabels: readonly SkyLabel[] = [];
 
   constructor(
     private readonly appearance: LabelAppearance,
     private readonly mapColor: SceneColorMapper,
+    private readonly backdrop: Backdrop,
   ) {
-    this.backdrop = new Backdrop(selectSkyPalette(appearance.theme.isNight));
     this.labelPainter = new LabelPainter(appearance);
   }
 
