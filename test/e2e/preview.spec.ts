@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import { resetContext } from '../support/ReusableContext';
 
 const LAPTOP_VIEWPORT = { width: 1366, height: 700 };
 
@@ -126,6 +127,20 @@ test.describe('phone page', () => {
       };
     });
     expect(restoredData).toEqual({ targetName: 'Hotel', byteCount: 1, isAirplaneMode: true });
+  });
+
+  test('has no data after the reset between two tests', async ({ openApp, context, page }) => {
+    const phone = await openApp({
+      sampleData: ['targets'],
+      simulatorState: { isAirplaneMode: true },
+    });
+
+    await resetContext(context, new URL(page.url()).origin);
+    await page.goto('/phone.html');
+
+    await phone.evaluate(({ runtime }) => runtime.store.openDatabase());
+    expect(await page.evaluate(countTargets)).toBe(0);
+    expect(await phone.simulator.getState()).toMatchObject({ isAirplaneMode: false });
   });
 
   test('gives a second phone its own disk', async ({ openApp }) => {
