@@ -11,6 +11,7 @@ import type { Action } from '../../ui/components/Action';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -100,6 +101,7 @@ export function ItemCard({
   onSelect,
 }: ItemCardProps): ReactElement | null {
   const localization = useLocalization();
+  const isNarrow = useIsNarrowLayout();
   const view = useLiveReading(rotation, (value) => {
     const angles = value && computeViewAngles(value);
     return (
@@ -116,7 +118,7 @@ export function ItemCard({
   const { text, spokenText } = describeItem(item, view.azimuthDeg, localization);
   return (
     <View style={styles.card}>
-      <ItemBadge item={item} size={44} />
+      {!isNarrow && <ItemBadge item={item} size={44} />}
       <View accessible role="group" aria-label={`${item.name}, ${spokenText}`} style={styles.texts}>
         <AppText variant="titleMedium" numberOfLines={1}>
           {item.name}

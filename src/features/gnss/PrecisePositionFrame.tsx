@@ -9,7 +9,7 @@ import { Icon } from '../../ui/components/Icon';
 import { InlineButton } from '../../ui/components/InlineButton';
 import { UNKNOWN_VALUE } from '../../ui/components/Reading';
 import { Touchable } from '../../ui/components/Touchable';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -20,7 +20,7 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
   const { gnss } = useRuntime();
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const solution = useObservable(gnss.retainedState)?.solution;
   const accuracy = solution && formatPreciseAccuracy(solution.accuracyM, formatter);
   return (
@@ -31,7 +31,7 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
         style={styles.status}
       >
         <Icon name="satellite-variant" size={20} color="primary" />
-        {!isLargeText && (
+        {!isNarrow && (
           <AppText variant="labelLarge" numberOfLines={1} style={styles.title}>
             {t('tools.gnss.title')}
           </AppText>

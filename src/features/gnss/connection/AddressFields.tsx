@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '../../../ui/forms/TextField';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { ConnectionForm } from './useConnectionForm';
 
@@ -22,10 +22,10 @@ interface AddressFieldsProps {
 
 export function AddressFields({ form, hostLabel, hostExample }: AddressFieldsProps): ReactElement {
   const { t } = useLocalization();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   return (
-    <View style={isLargeText ? styles.column : styles.row}>
-      <View style={!isLargeText && styles.host}>
+    <View style={isNarrow ? styles.column : styles.row}>
+      <View style={!isNarrow && styles.host}>
         <TextField
           {...VERBATIM_INPUT_PROPS}
           label={hostLabel}
@@ -37,7 +37,7 @@ export function AddressFields({ form, hostLabel, hostExample }: AddressFieldsPro
           onBlur={() => form.expandAddress()}
         />
       </View>
-      <View style={!isLargeText && styles.port}>
+      <View style={!isNarrow && styles.port}>
         <TextField
           script="latin"
           label={t('gnss.form.port')}

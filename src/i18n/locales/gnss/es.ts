@@ -13,7 +13,7 @@ export const es: Translation<typeof en> = {
     title: 'No disponible en este teléfono',
     message:
       'No ofrece las señales de satélite detalladas que hacen falta. La brújula, los destinos y las rutas siguen funcionando.',
-    back: 'Volver a herramientas',
+    back: 'Volver a Utilidades',
   },
   fix: {
     label: 'Tipo de solución: {{name}}',

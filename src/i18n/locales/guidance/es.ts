@@ -3,8 +3,8 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   turn: {
-    left: 'Gira {{angle}} a la izquierda',
-    right: 'Gira {{angle}} a la derecha',
+    left: '{{angle}} a la izquierda',
+    right: '{{angle}} a la derecha',
     ahead: 'Todo recto',
   },
   spokenTurn: {

@@ -112,7 +112,7 @@ export const es: Translation<typeof en> = {
     scanHint: 'También conecta a tus amigos a este wifi.',
     lockedTitle: 'Código desactivado',
     lockedHint: 'Demasiados intentos fallidos. Aún se puede escanear.',
-    renew: 'Nuevo código',
+    renew: 'Renovar',
     enlarge: 'Ampliar el código QR',
     sheetHint: 'Quien lo escanee podrá ver al grupo.',
     tapTitle: 'O junta los teléfonos',

@@ -118,7 +118,7 @@ export const fr: Translation<typeof en> = {
     scanHint: 'Il connecte aussi vos amis à ce Wi-Fi.',
     lockedTitle: 'Code désactivé',
     lockedHint: 'Trop d’essais erronés. Le scan fonctionne encore.',
-    renew: 'Nouveau code',
+    renew: 'Renouveler',
     enlarge: 'Agrandir le code QR',
     sheetHint: 'Toute personne qui le scanne voit le groupe.',
     tapTitle: 'Ou rapprochez les téléphones',

@@ -64,7 +64,7 @@ export const es: Translation<typeof en> = {
   actions: {
     send: 'Enviar al reloj',
     remove: 'Quitar del reloj',
-    open: 'Abrir en el reloj',
+    open: 'En el reloj',
     install: 'Instalar en el reloj',
     chooseTargets: 'Elegir destinos para enviar',
     details: 'Detalles',
