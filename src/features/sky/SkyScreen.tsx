@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/components/Chip';
 import { IconButton } from '../../ui/components/IconButton';
 import { TopTabs } from '../../ui/components/TopTabs';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';
@@ -37,7 +37,7 @@ function TabContent({ tab }: { readonly tab: SkyTab }): ReactElement {
 export function SkyScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const [tab, setTab] = useState<SkyTab>('tonight');
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
   const mapAction = {
@@ -66,7 +66,7 @@ export function SkyScreen(): ReactElement {
               onPress={() => navigation.navigate('SkySearch')}
             />
             <View style={styles.mapAction}>
-              {isLargeText ? (
+              {isNarrow ? (
                 <IconButton {...mapAction} variant="tonal" color="primary" />
               ) : (
                 <Chip {...mapAction} tone="primary" />

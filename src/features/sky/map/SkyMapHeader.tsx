@@ -16,6 +16,8 @@ import type { SkyView } from './SkyView';
 
 /** On a narrower screen, the direction does not fit between the buttons. */
 const MINIMUM_INLINE_WIDTH = 380;
+/** Keeps the title between the buttons in every language. */
+const MAXIMUM_TITLE_FONT_SCALE = 1.7;
 
 function NightThemeButton(): ReactElement {
   const { store } = useRuntime();
@@ -91,7 +93,12 @@ export function SkyMapHeader({
           onPress={navigation.goBack}
         />
         <View style={styles.titles}>
-          <AppText role="heading" variant="titleLarge">
+          <AppText
+            role="heading"
+            variant={isStacked ? 'titleMedium' : 'titleLarge'}
+            maxFontSizeMultiplier={MAXIMUM_TITLE_FONT_SCALE}
+            numberOfLines={1}
+          >
             {t('skyMap.title')}
           </AppText>
           {!isStacked && <ViewDirection view={view} observer={observer} />}

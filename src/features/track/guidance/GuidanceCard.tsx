@@ -15,6 +15,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { Spinner } from '../../../ui/components/Spinner';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -47,6 +48,7 @@ export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactE
     useRuntime().track.guidance,
     (guidance) => guidance && selectCardTexts(guidance, localization),
   );
+  const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
   const { t } = localization;
   if (texts === null) {
     return (
@@ -76,10 +78,10 @@ export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactE
             <AppText variant="displayMedium" script="latin">
               {distance.value}
             </AppText>
-            <AppText variant="titleLarge" weight={400}>
+            <AppText variant={legVariant} weight={400}>
               {distance.unit}
             </AppText>
-            <AppText variant="titleLarge" weight={400} numberOfLines={2} style={styles.shrinking}>
+            <AppText variant={legVariant} weight={400} numberOfLines={2} style={styles.shrinking}>
               {t('track.guidance.legTarget', { name: legName })}
             </AppText>
           </View>

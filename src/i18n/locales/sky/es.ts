@@ -24,13 +24,13 @@ export const es: Translation<typeof en> = {
   },
   horizon: {
     up: {
-      riseAndSet: 'Salió\u00A0{{rise}} · se pone\u00A0{{set}}',
+      riseAndSet: 'Salió\u00A0{{rise}} · se\u00A0pone\u00A0{{set}}',
       riseOnly: 'Salió\u00A0{{rise}} · hoy no se pone',
       allDay: 'No se pone en todo el día',
       always: 'Aquí nunca se pone',
     },
     down: {
-      riseAndSet: 'Sale\u00A0{{rise}} · se pone\u00A0{{set}}',
+      riseAndSet: 'Sale\u00A0{{rise}} · se\u00A0pone\u00A0{{set}}',
       riseOnly: 'Sale\u00A0{{rise}} y no se pone',
       allDay: 'No sale en todo el día',
       always: 'Aquí nunca sale',

@@ -44,7 +44,7 @@ export const es: Translation<typeof en> = {
   },
   drawing: 'Trazado de la ruta, de {{distance}}',
   checkpoint: {
-    add: 'Punto de paso',
+    add: 'Marcar',
     list: 'Puntos de paso',
     defaultName: 'Punto {{number}}',
     added: '{{name}} marcado',
