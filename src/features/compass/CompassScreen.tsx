@@ -48,7 +48,7 @@ export function CompassScreen(): ReactElement {
     </ButtonRow>
   );
   // On a screen that scrolls, fixed buttons would hide the banner that turns the location on. At a
-  // large text size they stack, and would hide everything below the dial.
+  // large text size they would hide everything below the dial.
   const areButtonsFixed = !(isCompact && (isLargeText || isLocationOff(positionState.status)));
 
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, useContext } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
@@ -34,6 +34,9 @@ const NIGHT_BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
 
 const BUTTON_HEIGHT = 52;
 
+/** While it is true, a button has no icon and less padding. */
+export const DenseButtonContext = createContext(false);
+
 interface ButtonProps extends Action {
   readonly variant?: ButtonVariant;
   readonly isDisabled?: boolean;
@@ -49,6 +52,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const { colors, isNight } = useAppTheme();
+  const isDense = useContext(DenseButtonContext);
   const iconSize = useIsLargeText() ? 28 : 20;
   const enabledColors = (isNight ? NIGHT_BUTTON_COLORS : BUTTON_COLORS)[variant];
   const { content, fill, border }: ButtonColors = isDisabled
@@ -61,13 +65,14 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isDense && styles.denseButton,
         variant === 'text' && styles.textButton,
         fill && { backgroundColor: colors[fill] },
         border && { borderColor: colors[border], borderWidth: NIGHT_OUTLINE_WIDTH },
         style,
       ]}
     >
-      {icon && <Icon name={icon} size={iconSize} color={content} />}
+      {icon && !isDense && <Icon name={icon} size={iconSize} color={content} />}
       <AppText
         variant="titleMedium"
         color={content}
@@ -92,6 +97,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 8,
   },
+  denseButton: { paddingHorizontal: 12 },
   textButton: { minHeight: MINIMUM_TOUCH_SIZE },
   label: { flexShrink: 1 },
 });

@@ -54,7 +54,7 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'error' : 'onSurfaceVariant'} />}
-      <View style={styles.texts}>
+      <View style={[styles.texts, value !== undefined && styles.textsBesideValue]}>
         <AppText
           variant="titleMedium"
           color={isDestructive ? 'error' : 'onSurface'}
@@ -116,8 +116,10 @@ const styles = StyleSheet.create({
     gap: 14,
   },
   texts: { flex: 1, gap: 1, paddingVertical: 12 },
+  // A long value wraps before a word of the title breaks.
+  textsBesideValue: { minWidth: '39%' },
   markedSubtitle: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   subtitle: { flexShrink: 1 },
-  value: { maxWidth: '42%', textAlign: 'end' },
+  value: { flexShrink: 1, maxWidth: '42%', textAlign: 'end' },
   chevron: { marginStart: -8, marginEnd: -4 },
 });

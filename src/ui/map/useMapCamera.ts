@@ -13,8 +13,8 @@ import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { createObservable, type MutableObservable } from '../../core/state/Observable';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
-/** The part of each side of the view that fitted points may occupy. */
-const FIT_FRACTION = 0.56;
+/** The part of each side of the view that fitted points may occupy, clear of the controls. */
+const FIT_FRACTIONS = { width: 0.48, height: 0.56 };
 /** Smaller changes of the fit are position noise, and the view does not follow them. */
 const MINIMUM_SHIFT_DP = 16;
 const MINIMUM_ZOOM_CHANGE = 0.2;
@@ -46,7 +46,10 @@ export function useMapCamera(
   size: ScreenSize,
   maximumFitZoom: number,
 ): MapCameraControl {
-  const fitSize = { width: size.width * FIT_FRACTION, height: size.height * FIT_FRACTION };
+  const fitSize = {
+    width: size.width * FIT_FRACTIONS.width,
+    height: size.height * FIT_FRACTIONS.height,
+  };
   const fittedCamera =
     fitPoints.length > 0 ? fitCamera(fitPoints, fitSize, maximumFitZoom) : WORLD_CAMERA;
   const [isFollowing, setIsFollowing] = useState(initialCenter === null);

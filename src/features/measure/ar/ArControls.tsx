@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   reading: { flex: 1, paddingStart: 4 },
   modes: { width: '52%', minWidth: 164 },
   buttons: { marginTop: 14, flexWrap: 'wrap' },
-  addButton: { flexGrow: 3, flexBasis: '36%' },
+  addButton: { flexGrow: 3, minWidth: '34%' },
   wideAddButton: { flexBasis: '70%' },
   saveButton: { flexGrow: 1 },
 });

@@ -5,6 +5,7 @@ import type { TiltAngles } from '../../../core/measure/inclination';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { Reading } from '../../../ui/components/Reading';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { formatTilt } from '../formatMeasurement';
 
@@ -15,10 +16,11 @@ interface TiltCardProps {
 
 export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, !isLargeText && styles.row]}>
       {(['pitch', 'roll'] as const).map((axis) => (
-        <View key={axis} style={styles.cell}>
+        <View key={axis} style={!isLargeText && styles.cell}>
           <Reading
             size="small"
             align="center"
@@ -33,14 +35,7 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingVertical: 14,
-    paddingHorizontal: 4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 4,
-  },
-  cell: { flexGrow: 1 },
+  card: { paddingVertical: 14, paddingHorizontal: 4, alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', gap: 0 },
+  cell: { flexGrow: 1, flexShrink: 1 },
 });

@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
     },
     succeeded: {
       title: 'Votre boussole\nest étalonnée',
-      message: 'L’application vous dira s’il faut recommencer.',
+      message: 'Nous vous dirons s’il faut recommencer.',
     },
     rejected: {
       title: 'La boussole a été perturbée',
