@@ -41,7 +41,11 @@ export function TargetPhoto({ path, height }: TargetPhotoProps): ReactElement {
       </Touchable>
       <NightFilter />
       {isExpanded && (
-        <Overlay label={t('targets.tabs.photo')} onDismiss={() => setIsExpanded(false)}>
+        <Overlay
+          backdropColor="background"
+          label={t('targets.tabs.photo')}
+          onDismiss={() => setIsExpanded(false)}
+        >
           <View style={[styles.fill, styles.frame, { backgroundColor: colors.background }]}>
             <Image source={source} resizeMode="contain" resizeMethod="resize" style={styles.fill} />
             <NightFilter />

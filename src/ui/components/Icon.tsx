@@ -16,7 +16,7 @@ const KAABA_PATH =
   'M3 5.2 9 3V5.8L3 7.6ZM10 3 21 5.2V7.6L10 5.8ZM3 9.4 9 7.8V21L3 20ZM10 7.8 21 9.4V20L10 21ZM15 13V18.6L18 18.4V13.2Z';
 
 /** These follow the reading direction. Turn and bearing arrows are physical and never mirror. */
-const MIRRORED_ICONS: readonly IconName[] = ['arrow-left', 'chevron-left', 'chevron-right'];
+const MIRRORED_ICONS: readonly IconName[] = ['arrow-left', 'chevron-left', 'chevron-right', 'undo'];
 
 interface IconProps {
   readonly name: IconName;

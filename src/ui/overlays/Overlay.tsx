@@ -12,12 +12,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
+import type { ColorToken } from '../theme/colors';
 import { openOverlayCount } from './openOverlayCount';
 
 interface OverlayProps extends PropsWithChildren {
   readonly label: string;
   /** Called for a tap on the backdrop and for the system's back action. */
   readonly onDismiss: () => void;
+  readonly backdropColor?: ColorToken;
   /** Positions `children` in the space between the status bar and the keyboard. */
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -26,7 +28,13 @@ interface OverlayProps extends PropsWithChildren {
  * The modal layer of dialogs, sheets and menus. It is visible while mounted. A native modal, unlike
  * a portal, keeps the screen reader's focus inside it on both platforms.
  */
-export function Overlay({ label, onDismiss, style, children }: OverlayProps): ReactElement {
+export function Overlay({
+  label,
+  onDismiss,
+  backdropColor = 'backdrop',
+  style,
+  children,
+}: OverlayProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -47,7 +55,7 @@ export function Overlay({ label, onDismiss, style, children }: OverlayProps): Re
         role="button"
         aria-label={t('common.actions.close')}
         onPress={onDismiss}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors[backdropColor] }]}
       />
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
         <View onAccessibilityEscape={onDismiss} style={[styles.layer, style]}>
