@@ -1,11 +1,12 @@
-import { type ReactElement, useSyncExternalStore } from 'react';
+import { type ReactElement, useCallback, useSyncExternalStore } from 'react';
 
+import { combineSubscriptions } from '../../src/core/state/EventStream';
 import type { Observable } from '../../src/core/state/Observable';
+import { MS_PER_MINUTE } from '../../src/core/units/time';
 import type { Settings } from '../../src/store/settings';
 import type { Simulator } from '../simulator/Simulator';
 import { formatClockTime } from './formatClockTime';
 import { Icon, type IconName } from './Icon';
-import { useSimulatorUpdates } from './useSimulatorUpdates';
 
 interface SystemBarsProps {
   readonly simulator: Simulator;
@@ -25,10 +26,24 @@ function getNetworkIcon(simulator: Simulator): IconName {
 
 /** What the operating system draws over the app. */
 export function SystemBars({ simulator, settings }: SystemBarsProps): ReactElement {
-  useSimulatorUpdates(simulator);
+  // Not a timer, so that every frequent timer in the phone's page is the app's.
+  const subscribeToSimulator = useCallback(
+    (listener: () => void) =>
+      combineSubscriptions(
+        simulator.subscribeToState((state) => state, listener),
+        simulator.subscribeToTicks(listener),
+      ),
+    [simulator],
+  );
   const { theme } = useSyncExternalStore(settings.subscribe, settings.getValue);
-  const { isForeground, timeZone } = simulator.getState();
-  const time = formatClockTime(simulator.getUnixTimeMs(), timeZone).slice(0, 'HH:MM'.length);
+  const { isForeground, timeZone } = useSyncExternalStore(subscribeToSimulator, () =>
+    simulator.getState(),
+  );
+  const minuteStartMs = useSyncExternalStore(
+    subscribeToSimulator,
+    () => Math.floor(simulator.getUnixTimeMs() / MS_PER_MINUTE) * MS_PER_MINUTE,
+  );
+  const time = formatClockTime(minuteStartMs, timeZone).slice(0, 'HH:MM'.length);
   return (
     <>
       {!isForeground && <div className="background-cover">The app is in the background</div>}
