@@ -52,7 +52,7 @@ test('saves the chosen candidate of an ambiguous UTM reference', async ({ openAp
   expect(await saveTarget(phone)).toMatchObject({ lat: expect.closeTo(-54.148, 3), lon: 15 });
 });
 
-test('prefills the form from a scanned geo URI', async ({ openApp, page }) => {
+test('acceptance 5: prefills the form from a scanned geo URI', async ({ openApp, page }) => {
   const phone = await openApp({
     simulatorState: { cameraQrText: 'geo:40.0,-3.0', permissions: { camera: 'granted' } },
   });
@@ -84,7 +84,10 @@ test('saves a photo at its GPS position and shows it after a restart', async ({
   );
 });
 
-test('offers a map pin for a photo without GPS, and keeps the photo', async ({ openApp, page }) => {
+test('acceptance 6: offers a map pin for a photo without GPS, and keeps the photo', async ({
+  openApp,
+  page,
+}) => {
   const phone = await openApp();
   await openAddTarget(phone, 'photo');
   await phone.queueFileToPick(createPhoto());
