@@ -19,7 +19,7 @@ interface OverlayProps extends PropsWithChildren {
   readonly label: string;
   /** Called for a tap on the backdrop and for the system's back action. */
   readonly onDismiss: () => void;
-  readonly backdropColor?: ColorToken;
+  readonly backdropColor?: ColorToken | 'backdrop';
   /** Positions `children` in the space between the status bar and the keyboard. */
   readonly style?: StyleProp<ViewStyle>;
 }
