@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
@@ -60,14 +61,24 @@ export function FieldFrame({
         {children}
       </View>
       {message !== undefined && (
-        <AppText
-          role={errorText === undefined ? undefined : 'alert'}
-          variant="bodyMedium"
-          color={errorText === undefined ? 'onSurfaceVariant' : 'error'}
-          style={styles.message}
-        >
-          {message}
-        </AppText>
+        <View style={styles.messageRow}>
+          {/* The night theme has one colour for errors and helper text. */}
+          {errorText !== undefined && (
+            <View
+              style={[styles.errorIcon, { height: TYPE_SCALE.bodyMedium.lineHeight * fontScale }]}
+            >
+              <Icon name="alert-circle" size={16} color="error" />
+            </View>
+          )}
+          <AppText
+            role={errorText === undefined ? undefined : 'alert'}
+            variant="bodyMedium"
+            color={errorText === undefined ? 'onSurfaceVariant' : 'error'}
+            style={styles.message}
+          >
+            {message}
+          </AppText>
+        </View>
       )}
     </View>
   );
@@ -84,5 +95,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   accentOutline: { borderWidth: 2, padding: 0 },
-  message: { marginTop: 6, marginHorizontal: 16 },
+  messageRow: { marginTop: 6, marginHorizontal: 16, flexDirection: 'row', gap: 6 },
+  errorIcon: { justifyContent: 'center' },
+  message: { flex: 1 },
 });
