@@ -12,6 +12,7 @@ import { GuidanceView } from '../../ui/guidance/GuidanceView';
 import { useGuidance } from '../../ui/guidance/useGuidance';
 import { useGuidanceFeedback } from '../../ui/guidance/useGuidanceFeedback';
 import { useRingSize } from '../../ui/guidance/useRingSize';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
@@ -64,6 +65,8 @@ export function DestinationGuidance({
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
+  // Stacked buttons that stay fixed would hide the banner's action.
+  const areButtonsFixed = !useIsLargeText();
   const guidance = useGuidance(destination);
   const watchAction = useOpenOnWatch(watchDestinationId);
   useGuidanceFeedback(guidance);
@@ -98,7 +101,7 @@ export function DestinationGuidance({
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen footer={areButtonsFixed && footer}>
       <AppBar title={destination.name} navigationIcon="close">
         <HapticsToggle />
         {appBarAction && <IconButton {...appBarAction} />}
@@ -116,6 +119,7 @@ export function DestinationGuidance({
             {caption}
           </AppText>
         )}
+        {!areButtonsFixed && <View style={styles.scrollingButtons}>{footer}</View>}
       </ScreenContent>
     </Screen>
   );
@@ -125,4 +129,5 @@ const styles = StyleSheet.create({
   content: { paddingBottom: 4 },
   card: { minHeight: LEG_CARD_HEIGHT },
   caption: { marginTop: 8 },
+  scrollingButtons: { paddingVertical: 12 },
 });

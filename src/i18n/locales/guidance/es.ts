@@ -38,6 +38,6 @@ export const es: Translation<typeof en> = {
   },
   poorFix: {
     title: 'Señal de satélite débil',
-    message: 'Tu posición puede desviarse {{distance}}.',
+    message: 'El error puede ser de {{distance}}.',
   },
 };

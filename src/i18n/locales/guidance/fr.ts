@@ -28,7 +28,7 @@ export const fr: Translation<typeof en> = {
     message: 'Tourner le téléphone ne bouge pas la flèche.',
   },
   poorCompass: {
-    title: 'La flèche peut se tromper',
+    title: 'Flèche peu fiable',
     message: 'Éloignez-vous du métal.',
     action: 'Étalonner',
   },

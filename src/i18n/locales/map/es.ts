@@ -26,7 +26,7 @@ export const es: Translation<typeof en> = {
     adding: 'Añadiendo el mapa',
     addingMessage: 'Un archivo grande puede tardar unos minutos.',
     added: 'Se ha añadido «{{name}}»',
-    emptyTitle: 'Calles sin cobertura',
+    emptyTitle: 'Calles, aun sin cobertura',
     emptyMessage:
       'Añade un archivo de mapa (.pmtiles) de tu zona para ver todas las calles sin conexión.',
     help: 'Los archivos de mapa son gratuitos en protomaps.com. Se quedan en este teléfono y no forman parte de las copias de seguridad.',

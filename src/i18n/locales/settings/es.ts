@@ -70,7 +70,7 @@ export const es: Translation<typeof en> = {
     confirm: 'Apartar',
   },
   about: {
-    title: 'Acerca de y créditos',
+    title: 'Información y créditos',
     version: 'Versión {{version}}',
     privacyTitle: 'Sin cuenta, anuncios ni rastreo',
     privacyMessage:

@@ -26,6 +26,6 @@ export const es: Translation<typeof en> = {
   },
   settings: {
     title: 'Ajustes',
-    description: 'Unidades, idioma, reloj, copia de seguridad',
+    description: 'Unidades, idioma, reloj, copias',
   },
 };
