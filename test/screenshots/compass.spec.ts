@@ -94,9 +94,10 @@ test('sheets', async ({ openApp, captureScreen }) => {
 test('count pin', async ({ openApp, captureScreen }) => {
   const phone = await openApp(WITH_TARGETS);
   await setShowOnCompass(phone, true);
-  const countPin = phone.page.getByRole('button', {
-    name: phone.t('compass.pins.group', { count: 4 }),
-  });
+  const locatePin = (count: number) =>
+    phone.page.getByRole('button', { name: phone.t('compass.pins.group', { count }) });
+  // A smaller dial merges one more pin.
+  const countPin = locatePin(4).or(locatePin(5));
   await expect(countPin).toBeVisible();
   await captureScreen('count-pin');
   await countPin.click();

@@ -11,6 +11,8 @@ const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
   'no-compass': { hasMagnetometer: false },
   searching: { hasSatelliteSignal: false },
   'location-denied': { permissions: { location: 'denied' } },
+  'location-blocked': { permissions: { location: 'blocked' } },
+  'location-switched-off': { isLocationEnabled: false },
   'location-approximate': { permissions: { location: 'approximate' } },
 };
 

@@ -6,10 +6,11 @@ import {
   reduceKeyDerivationCost,
   submitExportForm,
 } from '../support/settingsScreens';
-import { pressButton } from '../support/targetScreens';
+import { openTargetList, pressButton } from '../support/targetScreens';
 import { test } from './fixtures';
 
 const SAMPLE_SETUP = { sampleData: ['targets', 'tracks', 'measurements'] };
+const RENDER_ERROR_MESSAGE = 'collections.getValue failed';
 
 test('tools and settings', async ({ openApp, captureScreen }) => {
   const { page, t } = await openApp();
@@ -40,6 +41,21 @@ test('unreadable database', async ({ openApp, captureScreen }) => {
   await captureScreen('database-unreadable');
   await pressButton(phone, 'settings.quarantine.action');
   await captureScreen('database-quarantine');
+});
+
+test('render error', async ({ openApp, captureScreen, browserErrors }) => {
+  const phone = await openApp();
+  await openTargetList(phone);
+  await phone.evaluate(({ runtime }, message) => {
+    runtime.store.collections.getValue = () => {
+      throw new Error(message);
+    };
+  }, RENDER_ERROR_MESSAGE);
+  await pressButton(phone, 'targets.collections.title');
+  await phone.page.getByText(phone.t('common.crash.title')).waitFor();
+  await captureScreen('crash');
+  const unexpectedErrors = browserErrors.filter((error) => !error.includes(RENDER_ERROR_MESSAGE));
+  browserErrors.splice(0, browserErrors.length, ...unexpectedErrors);
 });
 
 test('data and credits', async ({ openApp, captureScreen }) => {

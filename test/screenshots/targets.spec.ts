@@ -127,7 +127,7 @@ test('list and collections', async ({ openApp, captureScreen }) => {
   await captureScreen('collections-delete');
 });
 
-test('detail', async ({ openApp, captureScreen }) => {
+test('detail and edit', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ sampleData: ['targets'] });
   await openTargetList(phone);
   await phone.page.getByRole('button', { name: 'Eiffel Tower' }).click();
@@ -136,8 +136,18 @@ test('detail', async ({ openApp, captureScreen }) => {
   await captureScreen('detail-map');
   await pressButton(phone, 'common.actions.back');
   await captureScreen('detail');
+  await phone.page.getByText(phone.t('targets.share.action')).scrollIntoViewIfNeeded();
+  await captureScreen('detail-scrolled');
   await pressButton(phone, 'targets.share.action');
   await captureScreen('detail-share');
+  await phone.page.keyboard.press('Escape');
+  await pressButton(phone, 'targets.edit');
+  await captureScreen('edit');
+  await phone.page.getByLabel(phone.t('common.name'), { exact: true }).fill('');
+  await pressButton(phone, 'targets.form.save');
+  await captureScreen('edit-invalid');
+  await pressButton(phone, 'common.actions.close');
+  await captureScreen('edit-discard');
 });
 
 test('import', async ({ openApp, captureScreen }) => {
@@ -160,4 +170,7 @@ test('import', async ({ openApp, captureScreen }) => {
   await phone.queueFileToPick({ name: 'Chamonix 2027.csv', bytes: Buffer.from(CSV_TEXT) });
   await pressButton(phone, 'targets.import.chooseAnother');
   await captureScreen('import-preview');
+  const confirmLabel = phone.t('targets.import.confirm', { count: 3, value: '3' });
+  await phone.page.getByRole('button', { name: confirmLabel }).click();
+  await captureScreen('import-done');
 });
