@@ -2,19 +2,14 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'n
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { bundleApp } from '../check-bundles/checkBundle';
-import { runCommand } from '../cli/runCommand';
+import { bundleApp } from '../../check-bundles/checkBundle';
+import { runCommand } from '../../cli/runCommand';
+import { createPackageNotice, NATIVE_NOTICES, type Notice } from './standardNotices';
 
 const OUTPUT_PATH = 'assets/licenses/notices.json';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice)/i;
 /** Greedy, so that it matches the innermost package of a path. */
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
-
-interface Notice {
-  readonly name: string;
-  readonly license: string;
-  readonly text: string;
-}
 
 const ASSET_LICENSES = [
   { name: 'd3-celestial', license: 'BSD-3-Clause', filePath: 'assets/sky/LICENSE.txt' },
@@ -23,29 +18,12 @@ const ASSET_LICENSES = [
   { name: 'IBM Plex Sans', license: 'OFL-1.1', filePath: 'assets/fonts/LICENSE.txt' },
 ];
 
-/** The main native libraries that the npm packages link. Their licence files are not on npm. */
-const NATIVE_NOTICES: readonly Notice[] = [
-  { name: 'AndroidX', license: 'Apache-2.0', text: 'https://github.com/androidx/androidx' },
-  { name: 'Hermes', license: 'MIT', text: 'https://github.com/facebook/hermes' },
-  {
-    name: 'MapLibre Native',
-    license: 'BSD-2-Clause',
-    text: 'https://github.com/maplibre/maplibre-native',
-  },
-  { name: 'OpenSSL', license: 'Apache-2.0', text: 'https://github.com/openssl/openssl' },
-  { name: 'Skia', license: 'BSD-3-Clause', text: 'https://skia.org' },
-  { name: 'SQLite', license: 'Public domain', text: 'https://sqlite.org/copyright.html' },
-];
-
 /** Joins the lines of each paragraph, because they are wrapped for a wider screen than a phone's. */
-function readLicenseText(filePath: string): string {
-  const paragraphs = readFileSync(filePath, 'utf8')
-    .trim()
-    .split(/\n\s*\n/);
+function unwrapParagraphs(text: string): string {
+  const paragraphs = text.trim().split(/\n\s*\n/);
   return paragraphs.map((paragraph) => paragraph.replace(/\s+/g, ' ').trim()).join('\n\n');
 }
 
-/** The `text` of a package that has no licence file is its address. */
 function readPackageNotice(directory: string): Notice {
   const { name, license } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8'));
   if (typeof license !== 'string') {
@@ -53,8 +31,10 @@ function readPackageNotice(directory: string): Notice {
   }
   const texts = readdirSync(directory)
     .filter((fileName) => LICENSE_FILE_PATTERN.test(fileName))
-    .map((fileName) => readLicenseText(path.join(directory, fileName)));
-  return { name, license, text: texts.join('\n\n') || `https://www.npmjs.com/package/${name}` };
+    .map((fileName) => readFileSync(path.join(directory, fileName), 'utf8'));
+  return texts.length > 0
+    ? { name, license, text: texts.join('\n\n') }
+    : createPackageNotice(name, license);
 }
 
 function listBundledPackageDirectories(): string[] {
@@ -75,10 +55,10 @@ async function main(): Promise<void> {
     ...listBundledPackageDirectories().map(readPackageNotice),
     ...ASSET_LICENSES.map(({ filePath, ...asset }) => ({
       ...asset,
-      text: readLicenseText(filePath),
+      text: readFileSync(filePath, 'utf8'),
     })),
     ...NATIVE_NOTICES,
-  ];
+  ].map((notice) => ({ ...notice, text: unwrapParagraphs(notice.text) }));
   const uniqueNotices = [...new Map(notices.map((notice) => [notice.name, notice])).values()];
   uniqueNotices.sort((first, second) => first.name.localeCompare(second.name, 'en'));
   writeFileSync(OUTPUT_PATH, `${JSON.stringify(uniqueNotices, null, 1)}\n`);
