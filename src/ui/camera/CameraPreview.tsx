@@ -4,13 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 import type { CameraViewProps } from '../../services/Camera';
 import type { Action } from '../components/Action';
-import { AppText } from '../components/AppText';
-import { StateView } from '../components/StateView';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
-import { useLocalization } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
-import { ScreenContent } from '../layout/Screen';
 import { PALETTES } from '../theme/colors';
+import { CameraFailureView } from './CameraFailureView';
 import { NightFilter } from './NightFilter';
 
 interface CameraPreviewProps
@@ -32,27 +29,17 @@ export function CameraPreview({
   ...viewProps
 }: CameraPreviewProps): ReactElement {
   const { CameraView } = useRuntime().services.camera;
-  const { t } = useLocalization();
   const isScreenActive = useIsScreenActive();
   const [failureCause, setFailureCause] = useState<string | null>(null);
   const handleError = useCallback((error: unknown) => setFailureCause(getErrorMessage(error)), []);
 
   if (failureCause !== null) {
     return wrapFailure(
-      <ScreenContent>
-        <StateView
-          icon="camera-off-outline"
-          tone="error"
-          title={t('camera.failed.title')}
-          message={t('camera.failed.message')}
-          primaryAction={{ label: t('common.actions.retry'), onPress: () => setFailureCause(null) }}
-          secondaryAction={secondaryAction}
-        >
-          <AppText variant="labelMedium" color="onSurfaceVariant" align="center">
-            {failureCause}
-          </AppText>
-        </StateView>
-      </ScreenContent>,
+      <CameraFailureView
+        cause={failureCause}
+        onRetry={() => setFailureCause(null)}
+        secondaryAction={secondaryAction}
+      />,
     );
   }
   return (

@@ -42,7 +42,7 @@ export function StateEmblem({ tone, size = RING_SIZE, children }: StateEmblemPro
   );
 }
 
-interface StateViewProps extends PropsWithChildren {
+export interface StateViewProps extends PropsWithChildren {
   readonly icon: IconName;
   readonly tone: Tone;
   readonly title: string;

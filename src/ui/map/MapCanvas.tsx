@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 
 import type { ScreenSize } from '../../core/projection/screenGeometry';
+import { AnnouncedStateView } from '../components/AnnouncedStateView';
 import { Banner } from '../components/Banner';
-import { StateView } from '../components/StateView';
 import { useLocalization } from '../hooks/useLocalization';
 import { usePositionState } from '../hooks/usePositionState';
 import { ScreenContent } from '../layout/Screen';
@@ -40,7 +40,7 @@ function MapFailure(props: {
     <Banner {...state} action={retryAction} style={styles.failureBanner} />
   ) : (
     <ScreenContent>
-      <StateView {...state} tone="error" secondaryAction={retryAction} />
+      <AnnouncedStateView {...state} tone="error" secondaryAction={retryAction} />
     </ScreenContent>
   );
 }

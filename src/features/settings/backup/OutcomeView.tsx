@@ -1,19 +1,18 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { AppText } from '../../../ui/components/AppText';
-import { StateView } from '../../../ui/components/StateView';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
+import type { StateViewProps } from '../../../ui/components/StateView';
 
-interface OutcomeViewProps extends Omit<ComponentProps<typeof StateView>, 'children'> {
+interface OutcomeViewProps extends Omit<StateViewProps, 'children'> {
   readonly footnote?: string;
 }
 
-/** The end of a long step. It announces itself, because no action of the user opens it. */
+/** The result of an export or a restore. */
 export function OutcomeView({ footnote, ...stateProps }: OutcomeViewProps): ReactElement {
-  useAnnouncement(stateProps.title);
   return (
-    <StateView {...stateProps}>
+    <AnnouncedStateView {...stateProps}>
       {footnote !== undefined && (
         <AppText
           variant="labelMedium"
@@ -24,7 +23,7 @@ export function OutcomeView({ footnote, ...stateProps }: OutcomeViewProps): Reac
           {footnote}
         </AppText>
       )}
-    </StateView>
+    </AnnouncedStateView>
   );
 }
 

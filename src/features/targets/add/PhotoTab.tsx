@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
 import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
+import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Button } from '../../../ui/components/Button';
 import { Spinner } from '../../../ui/components/Spinner';
 import { StateView } from '../../../ui/components/StateView';
@@ -52,7 +53,7 @@ function PhotoState({
 
   if (status === 'too_large' || status === 'not_image') {
     return (
-      <StateView
+      <AnnouncedStateView
         icon="image-broken-variant"
         tone="error"
         title={t('targets.photo.unreadable')}
@@ -65,7 +66,7 @@ function PhotoState({
   }
   if (status === 'idle' && photo?.location === null) {
     return (
-      <StateView
+      <AnnouncedStateView
         icon="image-off-outline"
         tone="error"
         title={t('targets.photo.noLocation')}
@@ -80,7 +81,7 @@ function PhotoState({
             onPress={() => void services.permissions.openSettings().catch(showFailure)}
           />
         )}
-      </StateView>
+      </AnnouncedStateView>
     );
   }
   return (

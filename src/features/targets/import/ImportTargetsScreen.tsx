@@ -2,10 +2,10 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ImportSession, type ImportState } from '../../../runtime/targets/ImportSession';
+import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Button } from '../../../ui/components/Button';
 import { ProgressBar } from '../../../ui/components/ProgressBar';
 import { StateView } from '../../../ui/components/StateView';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
@@ -41,8 +41,6 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const onPress = (): void => void session.chooseFile();
-  const isRejected = state.status === 'refused' || state.status === 'failed';
-  useAnnouncement(isRejected ? t('targets.import.refused') : null);
   switch (state.status) {
     case 'idle':
       return (
@@ -68,7 +66,7 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
     case 'refused':
     case 'failed':
       return (
-        <StateView
+        <AnnouncedStateView
           icon="file-alert-outline"
           tone="error"
           title={t('targets.import.refused')}
