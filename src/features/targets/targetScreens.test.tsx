@@ -57,3 +57,23 @@ test('a screen reader action opens the menu of a listed target', async () => {
 
   expect(screen.getByText('Hide on compass')).toBeOnTheScreen();
 });
+
+test('announces that a photo has no location', async () => {
+  const { simulator, t } = await launchWithLink('geo:40,-3');
+  simulator.filesToPick.push(createPhoto());
+  await fireEvent.press(screen.getByText('Photo'));
+
+  await fireEvent.press(screen.getByText('Choose a photo'));
+
+  await screen.findByText('Drop a pin on the map');
+  expect(simulator.getEventDetails('announcement')).toContain(t('targets.photo.noLocation'));
+});
+
+test('the night theme offers the colours by name', async () => {
+  await renderApp({ theme: 'night', simulatorState: { incomingLink: 'geo:40,-3' } });
+  await fireEvent.press(await screen.findByLabelText(/^Colour, /));
+
+  await fireEvent.press(screen.getByText('Pink'));
+
+  expect(await screen.findByLabelText('Colour, Pink')).toBeOnTheScreen();
+});

@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { MAXIMUM_TARGET_NAME_LENGTH, TARGET_COLOURS, TARGET_ICONS } from '../../../store/targets';
+import { MAXIMUM_TARGET_NAME_LENGTH, TARGET_ICONS } from '../../../store/targets';
 import { Icon } from '../../../ui/components/Icon';
 import { TARGET_ICON_NAMES } from '../../../ui/components/targetIconNames';
 import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { CollectionField } from './CollectionField';
+import { ColourField } from './ColourField';
 import { SwatchPicker } from './SwatchPicker';
 import type { TargetForm } from './useTargetForm';
 
 /** The fields that every source of a target shares. */
 export function TargetFields({ form }: { readonly form: TargetForm }): ReactElement {
   const { t } = useLocalization();
-  const { colors, isNight, targetColors } = useAppTheme();
+  const { colors } = useAppTheme();
   const { values, errors, changeValues } = form;
   return (
     <>
@@ -29,16 +30,7 @@ export function TargetFields({ form }: { readonly form: TargetForm }): ReactElem
         collectionId={values.collectionId}
         onChange={(collectionId) => changeValues({ collectionId })}
       />
-      <SwatchPicker
-        label={t('targets.form.colour')}
-        options={TARGET_COLOURS.map((value) => ({ value, label: t(`targets.colours.${value}`) }))}
-        selectedValue={values.colour}
-        onSelect={(colour) => changeValues({ colour })}
-        getFillColor={(colour) => (isNight ? colors.outlineVariant : targetColors[colour])}
-        renderGlyph={(_colour, isSelected) =>
-          isSelected && <Icon name="check" size={20} color={isNight ? 'primary' : 'background'} />
-        }
-      />
+      <ColourField colour={values.colour} onChange={(colour) => changeValues({ colour })} />
       <SwatchPicker
         label={t('targets.form.icon')}
         options={[null, ...TARGET_ICONS].map((value) => ({
