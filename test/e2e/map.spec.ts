@@ -87,11 +87,11 @@ test('the app’s own style replaces a hosted style that times out', async ({
 });
 
 test('a failed map loads on retry', async ({ openApp }) => {
-  const phone = await openApp({ simulatorState: { isMapBroken: true } });
+  const phone = await openApp({ simulatorState: { isMapLoadFailing: true } });
   await openSourceTab(phone, 'map');
   await phone.page.getByText('Map unavailable').waitFor();
 
-  await phone.simulator.setState({ isMapBroken: false });
+  await phone.simulator.setState({ isMapLoadFailing: false });
   await phone.page.getByRole('button', { name: 'Try again' }).click();
 
   await expect(phone.page.getByRole('img', { name: 'Your position' })).toBeVisible();

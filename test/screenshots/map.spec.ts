@@ -24,13 +24,13 @@ test('grid and street map', async ({ openApp, captureScreen, tileServer }) => {
 
 test('failed map and world outline', async ({ openApp, captureScreen }) => {
   const phone = await openApp({
-    simulatorState: { isMapBroken: true, permissions: { location: 'denied' } },
+    simulatorState: { isMapLoadFailing: true, permissions: { location: 'denied' } },
   });
   const { page, simulator, t } = phone;
   await openSourceTab(phone, 'map');
   await page.getByText(t('map.unavailable.title')).waitFor();
   await captureScreen('unavailable');
-  await simulator.setState({ isMapBroken: false });
+  await simulator.setState({ isMapLoadFailing: false });
   const outlineResponse = page.waitForResponse(/world.*\.json/);
   await page.getByRole('button', { name: t('common.actions.retry') }).click();
   await outlineResponse;

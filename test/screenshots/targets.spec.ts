@@ -50,7 +50,7 @@ test('map and QR code', async ({ openApp, captureScreen }) => {
   await captureScreen('add-map-pin');
   await pressButton(phone, 'targets.map.usePin');
   await captureScreen('add-map-form');
-  await phone.simulator.setState({ isMapBroken: true });
+  await phone.simulator.setState({ isMapLoadFailing: true });
   await pressButton(phone, 'targets.place.change');
   await phone.page.getByText(phone.t('map.unavailable.title')).waitFor();
   await captureScreen('add-map-unavailable');

@@ -31,8 +31,8 @@ function readCamera(map: MapLibreMap): MapCamera {
 /** Throws when the browser has no WebGL. `getOptions` returns the latest props. */
 function createMap(container: HTMLElement, getOptions: () => MapOptions): MapLibreMap {
   const { simulator, camera, isInteractive } = getOptions();
-  if (simulator.getState().isMapBroken) {
-    throw new Error('isMapBroken is set in the simulator');
+  if (simulator.getState().isMapLoadFailing) {
+    throw new Error('isMapLoadFailing is set in the simulator');
   }
   setWorkerUrl(workerUrl);
   registerProtocols(simulator);

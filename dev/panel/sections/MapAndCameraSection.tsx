@@ -29,7 +29,7 @@ export function MapAndCameraSection({ simulator }: PreviewHandle): ReactElement 
           label="Load tiles from the real server (restarts the app)"
           restartsApp
         />
-        <StateSwitch simulator={simulator} stateKey="isMapBroken" label="Map fails to load" />
+        <StateSwitch simulator={simulator} stateKey="isMapLoadFailing" label="Map fails to load" />
       </Card>
     </>
   );

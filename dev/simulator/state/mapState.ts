@@ -6,11 +6,11 @@ export interface MapState {
   readonly isMapOnline: boolean;
   readonly onlineMapSource: OnlineMapSource | null;
   /** A map that is opened fails to load. */
-  readonly isMapBroken: boolean;
+  readonly isMapLoadFailing: boolean;
 }
 
 export const DEFAULT_MAP_STATE: MapState = {
   isMapOnline: false,
   onlineMapSource: BUILD_CONFIGURATION.onlineMap,
-  isMapBroken: false,
+  isMapLoadFailing: false,
 };
