@@ -14,7 +14,7 @@ import {
 const DP_PER_MM = 460 / 25.4 / 3;
 const WITHOUT_AR = { arAvailability: 'unsupported' } as const;
 
-test('Area stays disabled with 2 points (acceptance check 10)', async ({ openApp }) => {
+test('acceptance 10: Area stays disabled with 2 points', async ({ openApp }) => {
   const phone = await openMeasureScreen(openApp);
 
   await addPoints(phone, RUG_CORNERS_M.slice(0, 2));
