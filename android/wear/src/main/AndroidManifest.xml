@@ -1,6 +1,8 @@
 <?xml version="1.0" encoding="utf-8"?>
 <manifest xmlns:android="http://schemas.android.com/apk/res/android">
 
+    <!-- The ongoing activity that keeps guidance on the screen is a notification. -->
+    <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.VIBRATE" />
     <!-- Ambient mode needs it up to Wear OS 4. -->
     <uses-permission android:name="android.permission.WAKE_LOCK" android:maxSdkVersion="33" />
