@@ -31,6 +31,7 @@ export function createArView(
   return function ArView({
     isActive,
     isRedOnly = false,
+    detectsSurfaces = true,
     anchors = [],
     onFrame,
     onError,
@@ -69,6 +70,7 @@ export function createArView(
         style={StyleSheet.absoluteFill}
         sessionActive={isActive}
         redOnly={isRedOnly}
+        detectsSurfaces={detectsSurfaces}
         anchorValues={encodeAnchors(anchors)}
         onArFrame={({ nativeEvent }) => onFrame(convertNativeArFrame(nativeEvent))}
         onSessionError={({ nativeEvent }) => onError(new Error(nativeEvent.message))}

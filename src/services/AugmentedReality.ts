@@ -15,6 +15,11 @@ export interface ArViewProps {
   readonly isActive: boolean;
   /** Shows only the red channel, for the night theme. */
   readonly isRedOnly?: boolean;
+  /**
+   * False tracks only the camera, as a long walk needs: detected surfaces accumulate in memory.
+   * It is true by default and must not change while the view is mounted.
+   */
+  readonly detectsSurfaces?: boolean;
   /** Points to track. Each `positionM` is read once, when its `id` first appears. */
   readonly anchors?: readonly ArAnchor[];
   /** Called for each camera frame, 30 to 60 times a second. */

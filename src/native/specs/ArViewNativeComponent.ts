@@ -33,6 +33,7 @@ type NativeSessionError = Readonly<{ message: string }>;
 export interface NativeProps extends ViewProps {
   sessionActive?: boolean;
   redOnly?: boolean;
+  detectsSurfaces?: boolean;
   /** ID, x, y and z of each anchor to track. */
   anchorValues?: ReadonlyArray<CodegenTypes.Double>;
   onArFrame?: CodegenTypes.DirectEventHandler<NativeArFrame>;

@@ -56,6 +56,7 @@ function CameraRow({
         <ArView
           isActive={isScreenActive}
           isRedOnly={isNight}
+          detectsSurfaces={false}
           onFrame={handleFrame}
           onError={handleError}
         />
