@@ -32,7 +32,7 @@ export type StackRoutes = {
   Satellites: undefined;
   SkySearch: { kind?: 'star' | 'deepSky' | 'satellite' } | undefined;
   SkyObject: { objectId: string };
-  SkyMap: { objectId?: string } | undefined;
+  SkyMap: { objectId?: string; unixTimeMs?: number } | undefined;
   Qibla: undefined;
   CameraOverlay: { targetId?: string } | undefined;
 
