@@ -24,8 +24,9 @@ export class StepLengthModel {
       MINIMUM_FULL_AMPLITUDE_MPS2,
       MAXIMUM_FULL_AMPLITUDE_MPS2,
     );
+    const isFirstStep = intervalMs === null || this.strideCoursesDeg.length === 0;
     // The yaw of the hips cancels between two steps of the same foot.
-    const earlierCoursesDeg = intervalMs === null ? [courseDeg] : this.strideCoursesDeg;
+    const earlierCoursesDeg = isFirstStep ? [courseDeg] : this.strideCoursesDeg;
     const turnRad =
       toRadians(Math.abs(normalizeSignedDegrees(courseDeg - earlierCoursesDeg[0]))) / 2;
     this.strideCoursesDeg = [...earlierCoursesDeg, courseDeg].slice(-2);
