@@ -7,7 +7,7 @@ import {
   type Vector3,
 } from '../math/vector3';
 import { CircularMean } from './CircularMean';
-import type { GaitCycle } from './GaitCycle';
+import type { GaitCycle, WeightedBearing } from './GaitCycle';
 
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
 
@@ -23,6 +23,8 @@ const MINIMUM_POCKET_SURGE_CONCENTRATION = 0.6;
 /** Only a phone that is fixed to the trunk, as in a backpack, reaches this concentration. */
 const MINIMUM_RIGID_SURGE_CONCENTRATION = 0.95;
 const MINIMUM_RELIABLE_STEP_COUNT = 8;
+/** The arm's own motion biases the sway axis, so it counts for less than the phone's heading. */
+const SWAY_WEIGHT = 0.4;
 
 /** Returns the angle in [-90, 90) from `bearingDeg` to the nearer end of the axis at `axisDeg`. */
 function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
@@ -35,9 +37,11 @@ export class CarryPosition {
   private readonly referenceAxis: Vector3;
   // The means are relative to the bearing of `referenceAxis`.
   private readonly surgeOffset = new CircularMean(DECAY_PER_STEP);
+  private readonly doubledSwayOffset = new CircularMean(DECAY_PER_STEP);
   private readonly doubledSwingOffset = new CircularMean(DECAY_PER_STEP);
   private readonly swingApexOffset = new CircularMean(DECAY_PER_STEP);
   private deviceUp: Vector3;
+  private previousYawDeg: number | null = null;
   private stepCount = 0;
 
   constructor(firstCycle: GaitCycle) {
@@ -52,6 +56,7 @@ export class CarryPosition {
   addCycle(cycle: GaitCycle): void {
     const yawDeg = this.computeYawDeg(cycle);
     this.surgeOffset.addAngle(cycle.surge.bearingDeg - yawDeg, Math.sqrt(cycle.surge.weight));
+    this.addSway(cycle.sway, yawDeg);
     this.doubledSwingOffset.addAngle(2 * (cycle.swing.bearingDeg - yawDeg), cycle.swing.weight);
     this.swingApexOffset.addAngle(cycle.swingApex.bearingDeg - yawDeg, cycle.swingApex.weight);
     this.stepCount++;
@@ -94,6 +99,26 @@ export class CarryPosition {
     // An arm's own acceleration masks the surge. It swings higher forward than backward.
     const apexDeg = yawDeg + this.swingApexOffset.getMeanDeg();
     return apexDeg + computeAngleToAxisDeg(apexDeg, swingDeg);
+  }
+
+  /**
+   * A hand seldom points the phone exactly along the course. Returns the clockwise correction of
+   * `headingDeg` that the sway indicates: at most 11.5°, and 0 if the sway has no consistent axis.
+   */
+  computeMisalignmentDeg(cycle: GaitCycle, headingDeg: number): number {
+    const swayCourseDeg = this.computeYawDeg(cycle) + this.doubledSwayOffset.getMeanDeg() / 2;
+    // sin(2x) / 2 is x for a small x, and 0 at 90°, where both ends of the axis are equally near.
+    const disagreementRad = Math.sin(2 * toRadians(swayCourseDeg - headingDeg)) / 2;
+    return SWAY_WEIGHT * this.doubledSwayOffset.getConcentration() * toDegrees(disagreementRad);
+  }
+
+  /** `sway` spans this step and the previous one, so it is compared with their mean yaw. */
+  private addSway(sway: WeightedBearing, yawDeg: number): void {
+    if (this.previousYawDeg !== null) {
+      const strideYawDeg = yawDeg + normalizeSignedDegrees(this.previousYawDeg - yawDeg) / 2;
+      this.doubledSwayOffset.addAngle(2 * (sway.bearingDeg - strideYawDeg), Math.sqrt(sway.weight));
+    }
+    this.previousYawDeg = yawDeg;
   }
 
   private isSwinging(): boolean {

@@ -25,7 +25,7 @@ function isScreenViewed({ deviceUp }: GaitCycle): boolean {
 }
 
 /**
- * Finds the direction of travel. A viewed phone points along it. A phone that is put away during a
+ * Finds the direction of travel. A viewed phone points roughly along it. A phone that is put away during a
  * walk inherits the earlier course. Otherwise the gait gives the direction.
  */
 export class CourseEstimator {
@@ -74,7 +74,9 @@ export class CourseEstimator {
       const headingDeg = computeHeadingDeg(cycle.deviceToEnu);
       const isFlatInBag =
         position.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
-      return isFlatInBag ? gaitCourseDeg : headingDeg;
+      return isFlatInBag
+        ? gaitCourseDeg
+        : headingDeg + position.computeMisalignmentDeg(cycle, headingDeg);
     }
     if (this.inheritedOffsetDeg !== null) {
       const courseDeg = position.computeYawDeg(cycle) + this.inheritedOffsetDeg;

@@ -34,6 +34,11 @@ export interface GaitCycle extends AccelerationPeak {
   readonly meanAngularSpeedRadPerS: number;
   /** The direction of travel according to the acceleration. */
   readonly surge: WeightedBearing;
+  /**
+   * The direction of travel, modulo 180°, according to the lateral sway. The weight is in (m/s²)²,
+   * and 0 for the first peak after a stop, which ends no stride.
+   */
+  readonly sway: WeightedBearing;
   /** The direction, modulo 180°, of a thigh's or arm's swing. The weight is in (rad/s)². */
   readonly swing: WeightedBearing;
   /** The end of the swing at which the phone is highest. */
@@ -63,11 +68,8 @@ function computeMeanOrientation(frames: readonly MotionFrame[]): Quaternion {
   return normalizeQuaternion(sum);
 }
 
-/**
- * A walker is an inverted pendulum: the forward acceleration leads the vertical one by a quarter of
- * a step. Returns the horizontal component of the fundamental frequency that has this phase.
- */
-function computeSurge(frames: readonly MotionFrame[]): WeightedBearing {
+/** Returns the Fourier coefficients of the east-north-up acceleration at the period of `frames`. */
+function computeFundamental(frames: readonly MotionFrame[]): [cosine: Vector3, sine: Vector3] {
   const cosineSum = { x: 0, y: 0, z: 0 };
   const sineSum = { x: 0, y: 0, z: 0 };
   frames.forEach((frame, index) => {
@@ -82,24 +84,44 @@ function computeSurge(frames: readonly MotionFrame[]): WeightedBearing {
     sineSum.y += y * sine;
     sineSum.z += z * sine;
   });
-  const east = cosineSum.x * sineSum.z - sineSum.x * cosineSum.z;
-  const north = cosineSum.y * sineSum.z - sineSum.y * cosineSum.z;
-  return createWeightedBearing(east, north);
+  return [cosineSum, sineSum];
 }
 
-/** Returns the perpendicular of the principal axis of the horizontal angular rate. */
-function computeSwing(frames: readonly MotionFrame[]): WeightedBearing {
+/** Returns the perpendicular, modulo 180°, of the horizontal principal axis of `vectorsEnu`. */
+function computePerpendicularAxis(vectorsEnu: readonly Vector3[]): WeightedBearing {
   let doubleAngleCosine = 0;
   let doubleAngleSine = 0;
-  for (const frame of frames) {
-    const { x, y } = rotateVector(frame.deviceToEnu, frame.angularRateRadPerS);
+  for (const { x, y } of vectorsEnu) {
     doubleAngleCosine += x * x - y * y;
     doubleAngleSine -= 2 * x * y;
   }
   return {
     bearingDeg: toDegrees(Math.atan2(doubleAngleSine, doubleAngleCosine)) / 2,
-    weight: Math.hypot(doubleAngleSine, doubleAngleCosine) / frames.length,
+    weight: Math.hypot(doubleAngleSine, doubleAngleCosine) / vectorsEnu.length,
   };
+}
+
+/**
+ * A walker is an inverted pendulum: the forward acceleration leads the vertical one by a quarter of
+ * a step. Returns the horizontal component of the fundamental frequency that has this phase.
+ */
+function computeSurge(frames: readonly MotionFrame[]): WeightedBearing {
+  const [cosine, sine] = computeFundamental(frames);
+  const east = cosine.x * sine.z - sine.x * cosine.z;
+  const north = cosine.y * sine.z - sine.y * cosine.z;
+  return createWeightedBearing(east, north);
+}
+
+/** The trunk sways from side to side once per stride. */
+function computeSway(strideFrames: readonly MotionFrame[]): WeightedBearing {
+  return computePerpendicularAxis(computeFundamental(strideFrames));
+}
+
+/** A limb rotates about the walker's lateral axis. */
+function computeSwing(frames: readonly MotionFrame[]): WeightedBearing {
+  return computePerpendicularAxis(
+    frames.map((frame) => rotateVector(frame.deviceToEnu, frame.angularRateRadPerS)),
+  );
 }
 
 /**
@@ -121,7 +143,7 @@ function computeSwingApex(frames: readonly MotionFrame[], deviceUp: Vector3): We
   return createWeightedBearing(east, north);
 }
 
-/** `frames` span one period of the peak, and `strideFrames` about two. Neither may be empty. */
+/** `frames` span one period of the peak, and `strideFrames` two. Neither may be empty. */
 export function createGaitCycle(
   peak: AccelerationPeak,
   intervalMs: number | null,
@@ -139,6 +161,7 @@ export function createGaitCycle(
       frames.map((frame) => computeNorm(frame.angularRateRadPerS)),
     ),
     surge: computeSurge(frames),
+    sway: intervalMs === null ? { bearingDeg: 0, weight: 0 } : computeSway(strideFrames),
     swing: computeSwing(frames),
     swingApex: computeSwingApex(strideFrames, deviceUp),
   };

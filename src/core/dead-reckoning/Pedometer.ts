@@ -39,7 +39,7 @@ export class Pedometer {
   private readonly validator = new StepValidator();
   private readonly courseEstimator = new CourseEstimator();
   private readonly lengthModel = new StepLengthModel();
-  /** The last `MAXIMUM_STEP_INTERVAL_MS`, oldest first. */
+  /** The last two step intervals at their longest, oldest first. */
   private readonly frames: MotionFrame[] = [];
   private angularRateRadPerS = ZERO_VECTOR;
   private timestampMs = -Infinity;
@@ -79,7 +79,7 @@ export class Pedometer {
       angularRateRadPerS: this.angularRateRadPerS,
       deviceToEnu: orientation.deviceToMagneticEnu,
     });
-    while (this.frames[0].timestampMs < this.timestampMs - MAXIMUM_STEP_INTERVAL_MS) {
+    while (this.frames[0].timestampMs < this.timestampMs - 2 * MAXIMUM_STEP_INTERVAL_MS) {
       this.frames.shift();
     }
   }
@@ -88,9 +88,14 @@ export class Pedometer {
     const elapsedMs = peak.timestampMs - this.peakTimestampMs;
     this.peakTimestampMs = peak.timestampMs;
     const intervalMs = elapsedMs > MAXIMUM_STEP_INTERVAL_MS ? null : elapsedMs;
-    const startTimestampMs = this.timestampMs - (intervalMs ?? TYPICAL_STEP_INTERVAL_MS);
-    const frames = this.frames.filter((frame) => frame.timestampMs > startTimestampMs);
-    return splitStride(createGaitCycle(peak, intervalMs, frames, this.frames));
+    const periodMs = intervalMs ?? TYPICAL_STEP_INTERVAL_MS;
+    const frames = this.getRecentFrames(periodMs);
+    const strideFrames = this.getRecentFrames(2 * periodMs);
+    return splitStride(createGaitCycle(peak, intervalMs, frames, strideFrames));
+  }
+
+  private getRecentFrames(durationMs: number): MotionFrame[] {
+    return this.frames.filter((frame) => frame.timestampMs > this.timestampMs - durationMs);
   }
 
   private createStep(cycle: GaitCycle): Step {
