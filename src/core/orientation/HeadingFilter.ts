@@ -9,6 +9,7 @@ import { MS_PER_SECOND } from '../units/time';
 import { FieldMonitor } from './FieldMonitor';
 import type { FieldObservation } from './FieldObservation';
 import { type HeadingCorrection, HeadingHypothesis } from './HeadingHypothesis';
+import { type LevelFrame, measureLevelBearingDeg } from './LevelFrame';
 
 /** Five samples at 50 Hz. */
 const CORRECTION_INTERVAL_MS = 90;
@@ -75,6 +76,14 @@ export class HeadingFilter {
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
     return this.primary.getDeviceToEnu(deviceToLevel);
+  }
+
+  getLevelFrame(): LevelFrame {
+    return {
+      startTimestampMs: this.alignmentTimestampMs,
+      estimatedBearingDeg: this.primary.getLevelBearingDeg(),
+      measuredBearingDeg: measureLevelBearingDeg(this.intervalStart, this.primary),
+    };
   }
 
   /** Returns the smaller of two bounds: the filter's own, and that from the current field alone. */

@@ -2,7 +2,7 @@ import { toDegrees } from '../math/angles';
 import { computeCauchyWeight } from '../math/computeCauchyWeight';
 import { MovingStatistics } from '../math/MovingStatistics';
 import type { Quaternion } from '../math/quaternion';
-import { computeNorm, ZERO_VECTOR } from '../math/vector3';
+import { computeNorm, type Vector3, ZERO_VECTOR } from '../math/vector3';
 import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
 import type { FieldObservation } from './FieldObservation';
 import { HeadingModel } from './HeadingModel';
@@ -85,13 +85,23 @@ export class HeadingHypothesis {
     }
     this.addEvidence(correction, mismatchUt);
     this.recentResidualDeg.addValue(
-      Math.min(this.getResidualDeg(), MAXIMUM_BIASING_RESIDUAL_DEG),
+      Math.min(Math.abs(this.getResidualDeg()), MAXIMUM_BIASING_RESIDUAL_DEG),
       observation.timestampMs,
     );
   }
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
     return this.model.getDeviceToEnu(deviceToLevel);
+  }
+
+  /** Returns the magnetic bearing of the level frame's y axis. */
+  getLevelBearingDeg(): number {
+    return -toDegrees(this.model.getYawRad());
+  }
+
+  /** Returns the hard-iron offset that the calibration leaves, in device axes. */
+  getOffsetUt(): Vector3 {
+    return this.model.getOffsetUt();
   }
 
   /**
@@ -106,9 +116,9 @@ export class HeadingHypothesis {
     return computeNorm(this.innovationUt);
   }
 
-  /** Returns the angle between the latest field's north and the estimated north. */
+  /** Returns the clockwise angle from the estimated north to the latest field's north. */
   getResidualDeg(): number {
-    return computeDeflectionDeg(Math.abs(this.innovationUt.x), this.model.getLocalFieldEnuUt().y);
+    return computeDeflectionDeg(this.innovationUt.x, this.model.getLocalFieldEnuUt().y);
   }
 
   /** Returns Infinity without evidence: the covariance cannot reveal a steady disturbance. */

@@ -61,12 +61,25 @@ export class HeadingModel {
   }
 
   getDeviceToEnu(deviceToLevel: Quaternion): Quaternion {
-    const levelToEnu = createAxisRotation(UP, this.kalmanFilter.getState(YAW_STATE));
+    const levelToEnu = createAxisRotation(UP, this.getYawRad());
     return multiplyQuaternions(levelToEnu, deviceToLevel);
+  }
+
+  getYawRad(): number {
+    return this.kalmanFilter.getState(YAW_STATE);
   }
 
   getYawDeviationRad(): number {
     return this.kalmanFilter.getStandardDeviation(YAW_STATE);
+  }
+
+  getOffsetUt(): Vector3 {
+    const filter = this.kalmanFilter;
+    return {
+      x: filter.getState(OFFSET_X_STATE),
+      y: filter.getState(OFFSET_Y_STATE),
+      z: filter.getState(OFFSET_Z_STATE),
+    };
   }
 
   getLocalFieldEnuUt(): Vector3 {
@@ -77,7 +90,7 @@ export class HeadingModel {
   /** Rotates north towards the measured field by `gain` in [0, 1] and marks the yaw as unknown. */
   alignYaw(deviceFieldUt: Vector3, deviceToLevel: Quaternion, gain: number): void {
     const { x, y } = this.convertToEnu(deviceFieldUt, deviceToLevel);
-    const yawRad = this.kalmanFilter.getState(YAW_STATE) + gain * Math.atan2(x, y);
+    const yawRad = this.getYawRad() + gain * Math.atan2(x, y);
     this.kalmanFilter.resetState(YAW_STATE, yawRad, INITIAL_YAW_RAD);
   }
 
@@ -136,12 +149,7 @@ export class HeadingModel {
   }
 
   private convertToEnu(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {
-    const filter = this.kalmanFilter;
-    const correctedFieldUt = subtractVectors(deviceFieldUt, {
-      x: filter.getState(OFFSET_X_STATE),
-      y: filter.getState(OFFSET_Y_STATE),
-      z: filter.getState(OFFSET_Z_STATE),
-    });
+    const correctedFieldUt = subtractVectors(deviceFieldUt, this.getOffsetUt());
     return rotateVector(this.getDeviceToEnu(deviceToLevel), correctedFieldUt);
   }
 }

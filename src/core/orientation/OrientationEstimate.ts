@@ -1,4 +1,5 @@
 import type { Quaternion } from '../math/quaternion';
+import type { LevelFrame } from './LevelFrame';
 
 export interface OrientationEstimate {
   /** Time of the latest sample, on the monotonic clock. */
@@ -10,6 +11,8 @@ export interface OrientationEstimate {
    * tilt is valid in either case.
    */
   readonly headingErrorDeg: number | null;
+  /** Null whenever `headingErrorDeg` is null. */
+  readonly levelFrame: LevelFrame | null;
   /** The measured field differs from the geomagnetic field, as it does near steel or a magnet. */
   readonly isFieldDisturbed: boolean;
   /** The calibration no longer fits the sensor, so the system's calibration is in use. */

@@ -96,21 +96,24 @@ export class OrientationFilter {
       return null;
     }
     const deviceToLevel = this.tiltFilter.getDeviceToLevel(this.timestampMs);
+    const activeHeadingFilter = this.getActiveHeadingFilter();
     return {
       timestampMs: this.timestampMs,
       deviceToMagneticEnu: this.headingFilter?.getDeviceToEnu(deviceToLevel) ?? deviceToLevel,
-      headingErrorDeg: this.getHeadingErrorDeg(),
+      headingErrorDeg: activeHeadingFilter?.getErrorDeg() ?? null,
+      levelFrame: activeHeadingFilter?.getLevelFrame() ?? null,
       isFieldDisturbed: this.headingFilter?.isFieldDisturbed() ?? false,
       isCalibrationOutdated: this.calibrationMonitor.isOutdated(),
     };
   }
 
-  private getHeadingErrorDeg(): number | null {
+  /** Returns null before the first magnetometer sample and after `MAGNETOMETER_TIMEOUT_MS`. */
+  private getActiveHeadingFilter(): HeadingFilter | null {
     if (this.headingFilter === null) {
       return null;
     }
     const ageMs = this.timestampMs - this.headingFilter.getTimestampMs();
-    return ageMs > MAGNETOMETER_TIMEOUT_MS ? null : this.headingFilter.getErrorDeg();
+    return ageMs > MAGNETOMETER_TIMEOUT_MS ? null : this.headingFilter;
   }
 
   private addUncalibratedSample(sample: MotionSample): void {

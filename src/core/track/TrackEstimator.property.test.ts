@@ -45,7 +45,8 @@ function runEvents(events) {
       estimator.addMotionSamples([], {
         timestampMs,
         deviceToMagneticEnu: IDENTITY_QUATERNION,
-        headingErrorDeg: null,
+        headingErrorDeg: 10,
+        levelFrame: { startTimestampMs: 0, estimatedBearingDeg: 0, measuredBearingDeg: 5 * y },
       });
       const cameraToWorld = createAxisRotation({ x: 1, y: 0, z: 0 }, -Math.PI / 2);
       for (let index = 0; index < 50; index++) {

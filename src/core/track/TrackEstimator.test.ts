@@ -1,6 +1,7 @@
 import { SimulatedTrack } from '../../../test/support/SimulatedTrack';
 import { expectWithin } from '../../../test/support/trailFixtures';
 import { createAxisRotation, multiplyQuaternions, rotateVector } from '../math/quaternion';
+import { projectOntoSegment } from './projectOntoSegment';
 import { TrackEstimator } from './TrackEstimator';
 import { createTrackState } from './TrackState';
 import { Trail } from './Trail';
@@ -19,6 +20,18 @@ describe('dead reckoning', () => {
     track.walkSteps(20);
     track.walkSteps(20, 90);
     expect(track.computeErrorM()).toBeLessThan(1);
+  });
+
+  test('keeps a straight walk straight when the field turns on the way', () => {
+    const track = new SimulatedTrack();
+    track.walkSteps(10);
+    track.simulator.setState({ systemCalibrationErrorUt: { x: 4, y: 0, z: 0 } });
+    track.walkSteps(36);
+    const points = track.trail.getPoints();
+    const deviationsM = points.map(
+      (point) => projectOntoSegment(point, points[0], points.at(-1)).distanceM,
+    );
+    expect(Math.max(...deviationsM)).toBeLessThan(0.5);
   });
 
   test('uses the step length that the user sets', () => {

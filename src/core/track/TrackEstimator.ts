@@ -12,6 +12,7 @@ import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
 import type { LocationFix } from '../geodesy/LocationFix';
 import type { MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import { CourseSmoother } from './CourseSmoother';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
@@ -63,6 +64,7 @@ export class TrackEstimator {
   private readonly pedometer = new Pedometer();
   private readonly cameraOdometer = new CameraOdometer();
   private readonly stepLengthLearner = new StepLengthLearner();
+  private readonly courseSmoother: CourseSmoother;
   private readonly fixIntegrator: FixIntegrator;
   private readonly heightIntegrator: HeightIntegrator;
   private orientation: OrientationEstimate | null = null;
@@ -84,6 +86,7 @@ export class TrackEstimator {
     const anchorIndex = Math.min(state.anchorIndex, trail.getPointCount() - 1);
     this.timestampMs = timestampMs;
     this.state = { ...state, anchorIndex };
+    this.courseSmoother = new CourseSmoother(trail);
     this.fixIntegrator = new FixIntegrator(trail, this.state);
     this.heightIntegrator = new HeightIntegrator(trail, this.state);
   }
@@ -249,6 +252,7 @@ export class TrackEstimator {
       source: this.isAnchored() ? 'fused' : 'dr',
       isAfterGap: false,
     });
+    this.courseSmoother.addLastSegment(orientation, this.state.anchorIndex);
   }
 
   /** Appends a point for each end of the gap, so that their times give its duration. */

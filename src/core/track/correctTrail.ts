@@ -3,6 +3,7 @@ import {
   computePlaneDistanceM,
   type PlaneVector,
   rotatePlaneVector,
+  subtractPlaneVectors,
 } from '../dead-reckoning/planeVector';
 import {
   computeDriftVarianceM2,
@@ -94,6 +95,27 @@ export function propagateAccuracy(
     }
     next = { ...point, accuracyM: errorM };
     trail.setPoint(index, next);
+  }
+}
+
+/**
+ * Rotates segments and keeps the trail connected. `clockwiseDegByIndex` identifies a segment by the
+ * index of its end point.
+ */
+export function rotateSegments(
+  trail: Trail,
+  clockwiseDegByIndex: ReadonlyMap<number, number>,
+): void {
+  const firstIndex = Math.min(trail.getPointCount(), ...clockwiseDegByIndex.keys());
+  let previous = trail.getPoint(firstIndex - 1);
+  let position: PlaneVector = previous;
+  for (let index = firstIndex; index < trail.getPointCount(); index++) {
+    const point = trail.getPoint(index);
+    const segment = subtractPlaneVectors(point, previous);
+    const clockwiseDeg = clockwiseDegByIndex.get(index) ?? 0;
+    position = addPlaneVectors(position, rotatePlaneVector(segment, clockwiseDeg));
+    trail.setPoint(index, { ...point, ...position });
+    previous = point;
   }
 }
 
