@@ -6,7 +6,7 @@ import type { SignalCode } from './signals';
 export interface Observation {
   readonly satelliteId: SatelliteId;
   readonly signalCode: SignalCode;
-  /** Null when the source omits the GLONASS channel; the ephemeris then supplies it. */
+  /** Null when the source omits the GLONASS channel. The solvers use the ephemeris's channel. */
   readonly frequencyHz: number | null;
   /** Travel time multiplied by the speed of light. It includes both clock errors. */
   readonly pseudorangeM: number | null;

@@ -4,6 +4,10 @@ import { selectMedian } from '../estimation/selectMedian';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { applyDopplerUpdate } from '../single-point/dopplerUpdate';
 import { getStateVector, POSITION_STATES, VELOCITY_STATES } from '../single-point/filterStates';
+import {
+  OBSTRUCTED_VARIANCE_FACTOR,
+  ObstructionDetector,
+} from '../single-point/ObstructionDetector';
 import { AmbiguityTracker } from './AmbiguityTracker';
 import {
   createFloatStates,
@@ -45,6 +49,7 @@ export class FloatFilter {
   private readonly filter = createFloatStates();
   private readonly registry = new StateRegistry(this.filter);
   private readonly ambiguityTracker = new AmbiguityTracker(this.filter, this.registry);
+  private readonly obstructionDetector = new ObstructionDetector();
   private elapsedS = 0;
   private pseudorangeElapsedS = 0;
   private ionosphereErrorM = 0;
@@ -65,28 +70,30 @@ export class FloatFilter {
   }
 
   applyDifferences(differences: readonly SingleDifference[], intervalS: number): void {
-    applyDopplerUpdate(
-      this.filter,
-      differences.map(({ rover }) => rover),
-    );
+    const roverSignals = differences.map(({ rover }) => rover);
+    const isObstructed = this.obstructionDetector.detectObstruction(roverSignals, intervalS);
+    if (!isObstructed) {
+      applyDopplerUpdate(this.filter, roverSignals);
+    }
     this.ambiguityTracker.applyPhaseUpdate(differences.filter(hasCarrierPhase), intervalS);
     const wasFixed = this.latestFix?.elapsedS === this.elapsedS;
     this.elapsedS += intervalS;
     if (!wasFixed || this.elapsedS - this.pseudorangeElapsedS >= FIXED_PSEUDORANGE_INTERVAL_S) {
-      this.applyPseudoranges(differences);
+      this.applyPseudoranges(differences, isObstructed);
     }
   }
 
-  private applyPseudoranges(differences: readonly SingleDifference[]): void {
+  private applyPseudoranges(differences: readonly SingleDifference[], isObstructed: boolean): void {
     const intervalS = this.elapsedS - this.pseudorangeElapsedS;
     this.pseudorangeElapsedS = this.elapsedS;
     const correlationTimeS = Math.min(
       INITIAL_CORRELATION_TIME_S + this.elapsedS,
       FINAL_CORRELATION_TIME_S,
     );
+    const correlatedEpochCount = intervalS === 0 ? 1 : Math.max(1, correlationTimeS / intervalS);
     const residualM = applyPseudorangeUpdate(this.filter, this.registry, differences, {
       intervalS,
-      varianceFactor: intervalS === 0 ? 1 : Math.max(1, correlationTimeS / intervalS),
+      varianceFactor: correlatedEpochCount * (isObstructed ? OBSTRUCTED_VARIANCE_FACTOR : 1),
     });
     const fraction =
       intervalS === 0

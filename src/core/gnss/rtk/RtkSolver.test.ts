@@ -123,6 +123,27 @@ describe('float solution', () => {
   });
 });
 
+describe('float solution after 6 s under a bridge', () => {
+  // Scattered signals are weak and have no phase lock, and their Doppler is that of a rover at rest.
+  const stationaryRover = simulateEpochs({ seed: 3, startEnuM: ROVER_MOTION.startEnuM });
+  const obstructedRover = modifyObservations(ROVER, ({ satelliteId, signalCode }, epochIndex) => {
+    const { dopplerHz } = stationaryRover[epochIndex].observations.find(
+      (other) => other.satelliteId === satelliteId && other.signalCode === signalCode,
+    );
+    return epochIndex >= 6 && { dopplerHz, cn0DbHz: 22, carrierPhaseCycles: null };
+  });
+  const solution = solveEpochs(obstructedRover, BASE).at(-1);
+
+  test('stays within 3 m of the moving rover', () => {
+    expect(solution.fixType).toBe('float');
+    expect(solution.errorM).toBeLessThan(3);
+  });
+
+  test('has an accuracy radius that covers its error', () => {
+    expect(solution.accuracyM).toBeGreaterThan(solution.errorM);
+  });
+});
+
 describe('corrections', () => {
   test('give a fix when they are 5 s late', () => {
     expectCorrectFixes(solveEpochs(ROVER.slice(5), BASE));

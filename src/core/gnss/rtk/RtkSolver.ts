@@ -4,6 +4,7 @@ import { selectMedian } from '../estimation/selectMedian';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { Solution, SolutionResult } from '../model/Solution';
+import { computeRedundancyFactor } from '../single-point/AccuracyEstimator';
 import type { PairedEpoch } from './BaseStation';
 import { FIXED_PSEUDORANGE_INTERVAL_S, FloatFilter } from './FloatFilter';
 import type { PositionEstimate } from './PositionEstimate';
@@ -34,6 +35,17 @@ function describeEstimate(
     accuracyM: Math.sqrt(covarianceM2[0][0] + covarianceM2[1][1] + ANTENNA_ERROR_M ** 2),
     verticalAccuracyM: Math.sqrt(covarianceM2[2][2] + ANTENNA_ERROR_M ** 2),
     velocityEnuMps: filter.getVelocityEnuMps(),
+  };
+}
+
+function createFloatSolution(filter: FloatFilter, codeSolution: Solution): Solution {
+  const estimate = describeEstimate(filter, filter.getFloatEstimate());
+  const redundancyFactor = computeRedundancyFactor(codeSolution.satellites);
+  return {
+    ...codeSolution,
+    ...estimate,
+    accuracyM: redundancyFactor * estimate.accuracyM,
+    verticalAccuracyM: redundancyFactor * estimate.verticalAccuracyM,
   };
 }
 
@@ -139,10 +151,7 @@ export class RtkSolver {
       this.resetFilter();
       return codeResult;
     }
-    const floatSolution = {
-      ...codeSolution,
-      ...describeEstimate(filter, filter.getFloatEstimate()),
-    };
+    const floatSolution = createFloatSolution(filter, codeSolution);
     if (isDivergent(floatSolution, codeSolution)) {
       this.resetFilter();
     } else if (floatSolution.accuracyM < codeSolution.accuracyM) {

@@ -20,6 +20,7 @@ export interface FixCandidate {
   readonly position: PositionEstimate;
   readonly integers: readonly number[];
   readonly ambiguityCount: number;
+  readonly satelliteCount: number;
   readonly cost: number;
   /** Integers that give another position cost at least this much more. */
   readonly costMargin: number;
@@ -129,6 +130,7 @@ export function computeFixCandidate(
     position: { offsetEnuM: subtractVectors(prior.offsetEnuM, correctionM), covarianceM2 },
     integers: best.integers,
     ambiguityCount: differences.length,
+    satelliteCount,
     cost: best.cost,
     logDeterminant: equations.reduce((sum, row, index) => sum + Math.log(row[index]), 0),
     costMargin: findAlternativeCost(candidates, gainsByAxis) - best.cost,

@@ -9,6 +9,10 @@ const MODEL_RESIDUAL_COUNT = 5;
 const EXCLUSION_COST = 5;
 
 const MINIMUM_COST_MARGIN = 14;
+// With few satellites, a wrong position can absorb the reflections in every band of one of them.
+const WEAK_GEOMETRY_SATELLITE_COUNT = 7;
+const WEAK_GEOMETRY_COST_MARGIN = 22;
+
 const MAXIMUM_FIX_DEVIATION_M = 0.1;
 const EXCESS_VARIANCE_EXPONENT = 1.5;
 
@@ -40,8 +44,12 @@ function estimateVarianceFactor(
  */
 export function isCandidateValid(candidate: FixCandidate, excludedCount: number): boolean {
   const varianceFactor = estimateVarianceFactor(candidate, excludedCount);
+  const minimumMargin =
+    candidate.satelliteCount <= WEAK_GEOMETRY_SATELLITE_COUNT
+      ? WEAK_GEOMETRY_COST_MARGIN
+      : MINIMUM_COST_MARGIN;
   const requiredMargin =
-    MINIMUM_COST_MARGIN * Math.max(varianceFactor, varianceFactor ** EXCESS_VARIANCE_EXPONENT);
+    minimumMargin * Math.max(varianceFactor, varianceFactor ** EXCESS_VARIANCE_EXPONENT);
   return (
     candidate.costMargin >= requiredMargin &&
     computeDeviationM(candidate.position) <= MAXIMUM_FIX_DEVIATION_M

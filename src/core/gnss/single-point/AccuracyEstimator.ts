@@ -1,7 +1,15 @@
+import { clampToRange } from '../../math/clampToRange';
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { selectMedian } from '../estimation/selectMedian';
-import type { Solution } from '../model/Solution';
+import type { Solution, SolutionSatellite } from '../model/Solution';
 import { getHorizontalDeviation, POSITION_STATES } from './filterStates';
+import { MINIMUM_SATELLITE_COUNT } from './solveCoarsePosition';
+
+interface EpochQuality {
+  readonly pseudorangeResidualsM: readonly number[];
+  readonly satellites: readonly SolutionSatellite[];
+  readonly intervalS: number;
+}
 
 // The filter's covariance covers only the errors that average out. Two terms add those that persist.
 
@@ -14,6 +22,19 @@ const RESIDUAL_AVERAGING_TIME_S = 30;
 /** All satellites are above the horizon, so the height is less certain. */
 const VERTICAL_ERROR_FACTOR = 1.5;
 
+/** With fewer satellites, a reflection moves the position instead of showing in the residuals. */
+const REDUNDANT_SATELLITE_COUNT = 12;
+
+/** The factor by which few satellites enlarge an accuracy. At least 1. */
+export function computeRedundancyFactor(satellites: readonly SolutionSatellite[]): number {
+  const satelliteCount = clampToRange(
+    satellites.filter(({ isUsed }) => isUsed).length,
+    MINIMUM_SATELLITE_COUNT,
+    REDUNDANT_SATELLITE_COUNT,
+  );
+  return Math.sqrt(REDUNDANT_SATELLITE_COUNT / satelliteCount);
+}
+
 /** Estimates the bounds that contain the position error with 68% confidence. */
 export class AccuracyEstimator {
   private meanResidualM: number | null = null;
@@ -21,8 +42,7 @@ export class AccuracyEstimator {
   /** Call once an epoch, after every update of `filter`. */
   estimateAccuracy(
     filter: KalmanFilter,
-    pseudorangeResidualsM: readonly number[],
-    intervalS: number,
+    { pseudorangeResidualsM, satellites, intervalS }: EpochQuality,
   ): Pick<Solution, 'accuracyM' | 'verticalAccuracyM'> {
     const residualM = selectMedian(pseudorangeResidualsM.map(Math.abs));
     const previousMeanM = this.meanResidualM ?? residualM;
@@ -32,12 +52,17 @@ export class AccuracyEstimator {
       PERSISTENT_ERROR_M,
       MULTIPATH_ERROR_FACTOR * this.meanResidualM,
     );
+    const redundancyFactor = computeRedundancyFactor(satellites);
     return {
-      accuracyM: Math.hypot(getHorizontalDeviation(filter, POSITION_STATES), persistentErrorM),
-      verticalAccuracyM: Math.hypot(
-        filter.getStandardDeviation(POSITION_STATES[2]),
-        VERTICAL_ERROR_FACTOR * persistentErrorM,
-      ),
+      accuracyM:
+        redundancyFactor *
+        Math.hypot(getHorizontalDeviation(filter, POSITION_STATES), persistentErrorM),
+      verticalAccuracyM:
+        redundancyFactor *
+        Math.hypot(
+          filter.getStandardDeviation(POSITION_STATES[2]),
+          VERTICAL_ERROR_FACTOR * persistentErrorM,
+        ),
     };
   }
 }

@@ -8,9 +8,9 @@ import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { Solution } from '../model/Solution';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { AccuracyEstimator } from './AccuracyEstimator';
-import { applyCarrierPhaseUpdate } from './carrierPhaseUpdate';
+import { applyCarrierPhaseUpdate, type EpochStep } from './carrierPhaseUpdate';
 import { DivergenceDetector } from './DivergenceDetector';
-import { applyDopplerUpdate } from './dopplerUpdate';
+import { applyDopplerUpdate, correctDopplerDisplacement } from './dopplerUpdate';
 import {
   CLOCK_STATE,
   createFilter,
@@ -20,10 +20,11 @@ import {
   VELOCITY_STATES,
 } from './filterStates';
 import { listSolutionSatellites } from './listSolutionSatellites';
+import { OBSTRUCTED_VARIANCE_FACTOR, ObstructionDetector } from './ObstructionDetector';
 import { preparePseudorangeBatch } from './pseudorangeBatch';
 import type { SelectedSatellite } from './selectSatellites';
 import { SignalHistory } from './SignalHistory';
-import { computeSignalResiduals } from './signalResiduals';
+import { computeSignalResiduals, type SignalResidual } from './signalResiduals';
 import { applyZeroDisplacement, StationarityDetector } from './StationarityDetector';
 
 const ELEVATION_MASK_RAD = toRadians(10);
@@ -52,6 +53,7 @@ function countCorrelatedEpochs(intervalS: number, isStationary: boolean): number
 export class SinglePointFilter {
   private readonly filter = createFilter();
   private readonly history = new SignalHistory();
+  private readonly obstructionDetector = new ObstructionDetector();
   private readonly stationarityDetector = new StationarityDetector();
   private readonly divergenceDetector = new DivergenceDetector();
   private readonly accuracyEstimator = new AccuracyEstimator();
@@ -86,8 +88,8 @@ export class SinglePointFilter {
       ({ geometry }) => geometry.elevationRad >= ELEVATION_MASK_RAD,
     );
 
-    applyDopplerUpdate(filter, signals, history);
-    applyCarrierPhaseUpdate(filter, signals, { history, intervalS, predictedDisplacementEnuM });
+    const isObstructed = this.obstructionDetector.detectObstruction(signals, intervalS);
+    this.updateMotion(signals, { history, intervalS, predictedDisplacementEnuM }, isObstructed);
     const isStationary =
       intervalS > 0 && this.stationarityDetector.detectStationarity(filter, intervalS);
     if (isStationary) {
@@ -99,7 +101,10 @@ export class SinglePointFilter {
     if (this.divergenceDetector.detectDivergence(filter, batch, fit)) {
       return null;
     }
-    applyFit(filter, fit, countCorrelatedEpochs(intervalS, isStationary) * fit.scale ** 2);
+    const varianceFactor =
+      countCorrelatedEpochs(intervalS, isStationary) *
+      (isObstructed ? OBSTRUCTED_VARIANCE_FACTOR : 1);
+    applyFit(filter, fit, varianceFactor * fit.scale ** 2);
     const residualsM = batch.measurements.map(
       ({ standardDeviation }, index) => fit.normalizedResiduals[index] * standardDeviation,
     );
@@ -109,15 +114,36 @@ export class SinglePointFilter {
       (_signal, index) =>
         Math.abs(fit.normalizedResiduals[index]) <= MAXIMUM_USED_RESIDUAL * fit.scale,
     );
+    const solutionSatellites = listSolutionSatellites(allSignals, usedSignals);
     return {
       time: addSeconds(time, -filter.getState(CLOCK_STATE) / SPEED_OF_LIGHT_MPS),
       fixType: 'single',
       position: this.site.position,
       positionEcefM: this.site.positionEcefM,
       velocityEnuMps: getStateVector(filter, VELOCITY_STATES),
-      satellites: listSolutionSatellites(allSignals, usedSignals),
-      ...this.accuracyEstimator.estimateAccuracy(filter, residualsM, intervalS),
+      satellites: solutionSatellites,
+      ...this.accuracyEstimator.estimateAccuracy(filter, {
+        pseudorangeResidualsM: residualsM,
+        satellites: solutionSatellites,
+        intervalS,
+      }),
     };
+  }
+
+  private updateMotion(
+    signals: readonly SignalResidual[],
+    step: EpochStep,
+    isObstructed: boolean,
+  ): void {
+    const { filter, history } = this;
+    const previousVelocityMps = getStateVector(filter, VELOCITY_STATES);
+    if (!isObstructed) {
+      applyDopplerUpdate(filter, signals, history);
+    }
+    const hasPhaseDisplacement = applyCarrierPhaseUpdate(filter, signals, step);
+    if (!hasPhaseDisplacement && step.intervalS > 0) {
+      correctDopplerDisplacement(filter, previousVelocityMps);
+    }
   }
 
   /** Returns the movement. The position states become 0. */

@@ -30,6 +30,7 @@ function simulateEpochs({
   velocityEnuMps = ZERO_VECTOR,
   epochCount = 15,
   getOffsetM = () => ZERO_VECTOR,
+  getDopplerVelocityMps = () => velocityEnuMps,
 } = {}) {
   const receiver = new SyntheticReceiver(ANTENNAS.phone, 1);
   return Array.from({ length: epochCount }, (_, index) => {
@@ -40,7 +41,7 @@ function simulateEpochs({
       convertEnuToEcef(positionEnuM, AXES),
     );
     const observations = receiver
-      .measureSatellites(time, { positionEcefM, velocityEnuMps })
+      .measureSatellites(time, { positionEcefM, velocityEnuMps: getDopplerVelocityMps(index) })
       .sort((a, b) => b.elevationDeg - a.elevationDeg)
       .flatMap(({ ephemeris, rangeRateMps, signals }) =>
         signals.map((signal) => ({
@@ -67,6 +68,10 @@ function addPseudorangeErrors(epochs, getErrorM) {
   return modifyObservations(epochs, (observation, index) => ({
     pseudorangeM: observation.pseudorangeM + getErrorM(observation, index),
   }));
+}
+
+function removeCarrierPhase(epochs) {
+  return modifyObservations(epochs, () => ({ carrierPhaseCycles: null }));
 }
 
 function solveEpochs(epochs, ephemerides = listSyntheticEphemerides(START)) {
@@ -121,7 +126,7 @@ describe('position', () => {
       getOffsetM: (index) => ({ x: -0.1 * index, y: 0, z: 0 }),
     });
     const [biasedErrorM, unbiasedErrorM] = [epochs, STATIC_EPOCHS].map((run) =>
-      computeErrorsM(modifyObservations(run, () => ({ carrierPhaseCycles: null }))).at(-1),
+      computeErrorsM(removeCarrierPhase(run)).at(-1),
     );
     expect(computeNorm(subtractVectors(biasedErrorM, unbiasedErrorM))).toBeLessThan(0.05);
   });
@@ -134,6 +139,40 @@ describe('faulty measurements', () => {
       faultyIds.includes(satelliteId) ? 599_585 : 0,
     );
     expect(computeFinalErrorM(epochs)).toBeLessThan(2);
+  });
+
+  test('a pseudorange that is 900 ms too long does not prevent the first position', () => {
+    const epochs = addPseudorangeErrors(STATIC_EPOCHS.slice(0, 1), ({ satelliteId }) =>
+      satelliteId === SATELLITE_IDS[3] ? 0.9 * SPEED_OF_LIGHT_MPS : 0,
+    );
+    expect(computeFinalErrorM(epochs)).toBeLessThan(2);
+  });
+
+  test('a wrong GLONASS channel in the observations does not change the position', () => {
+    const epochs = modifyObservations(
+      DRIVING_EPOCHS,
+      ({ satelliteId }) => satelliteId.startsWith('R') && { frequencyHz: 1598.0625e6 },
+    );
+    expect(computeFinalErrorM(epochs)).toBe(computeFinalErrorM(DRIVING_EPOCHS));
+  });
+
+  test('a Doppler speed that is 2% too low leaves the error below 1.5 m after a minute', () => {
+    const epochs = simulateEpochs({
+      velocityEnuMps: DRIVING_VELOCITY_MPS,
+      epochCount: 60,
+      getOffsetM: (index) => scaleVector(DRIVING_VELOCITY_MPS, 0.02 * index),
+    });
+    expect(computeFinalErrorM(removeCarrierPhase(epochs))).toBeLessThan(1.5);
+  });
+
+  test('a Doppler latency of 0.5 s leaves the error of an accelerating car below 1.5 m', () => {
+    // At 1 m/s², the distance is t² / 2 and the speed 0.5 s earlier is t - 0.5.
+    const epochs = simulateEpochs({
+      epochCount: 30,
+      getOffsetM: (index) => ({ x: index ** 2 / 2, y: 0, z: 0 }),
+      getDopplerVelocityMps: (index) => ({ x: index - 0.5, y: 0, z: 0 }),
+    });
+    expect(computeFinalErrorM(removeCarrierPhase(epochs))).toBeLessThan(1.5);
   });
 
   test('a satellite that is received by reflection is marked unused', () => {
@@ -172,9 +211,7 @@ describe('faulty measurements', () => {
       const epochs = simulateEpochs({
         getOffsetM: (index) => ({ x: index < 10 ? 0 : jumpM, y: 0, z: 0 }),
       });
-      expect(
-        computeFinalErrorM(modifyObservations(epochs, () => ({ carrierPhaseCycles: null }))),
-      ).toBeLessThan(2);
+      expect(computeFinalErrorM(removeCarrierPhase(epochs))).toBeLessThan(2);
     },
   );
 

@@ -2,6 +2,7 @@ import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import type { EphemerisStore } from '../ephemeris/EphemerisStore';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { SolutionResult } from '../model/Solution';
+import { rejectImpossibleRanges } from './rejectImpossibleRanges';
 import { groupBySatellite, selectSatellites } from './selectSatellites';
 import { SinglePointFilter } from './SinglePointFilter';
 import { MINIMUM_SATELLITE_COUNT, solveCoarsePosition } from './solveCoarsePosition';
@@ -19,10 +20,14 @@ export class SinglePointSolver {
     ionosphere: IonosphereParameters,
   ): SolutionResult {
     const { time } = epoch;
-    const satellites = selectSatellites(epoch, ephemerides);
-    if (satellites.length < MINIMUM_SATELLITE_COUNT) {
+    const selectedSatellites = selectSatellites(epoch, ephemerides);
+    if (selectedSatellites.length < MINIMUM_SATELLITE_COUNT) {
       const hasEnoughSignals = groupBySatellite(epoch).size >= MINIMUM_SATELLITE_COUNT;
       return { solution: null, reason: hasEnoughSignals ? 'no-ephemeris' : 'too-few-satellites' };
+    }
+    const satellites = rejectImpossibleRanges(selectedSatellites);
+    if (satellites.length < MINIMUM_SATELLITE_COUNT) {
+      return { solution: null, reason: 'inconsistent-measurements' };
     }
     const intervalS = this.filter?.getIntervalS(time) ?? 0;
     if (intervalS <= 0 || intervalS > MAXIMUM_GAP_S) {

@@ -75,18 +75,18 @@ function rejectDopplerMismatches(
   );
 }
 
-/** Updates the displacement, unless too few phase changes agree on one. */
+/** Updates the displacement and returns true, unless too few phase changes agree on one. */
 export function applyCarrierPhaseUpdate(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
   step: EpochStep,
-): void {
+): boolean {
   const changes = rejectDopplerMismatches(
     signals.map((signal) => computePhaseChange(signal, step)).filter((change) => change !== null),
     step.intervalS,
   );
   if (changes.length < MINIMUM_INLIER_COUNT) {
-    return;
+    return false;
   }
   const displacementM = getStateVector(filter, DISPLACEMENT_STATES);
   const measurements = changes.map(({ signal, changeM }) => {
@@ -105,7 +105,9 @@ export function applyCarrierPhaseUpdate(
   const inliers = fit.normalizedResiduals.filter(
     (residual) => Math.abs(residual) <= MAXIMUM_INLIER_RESIDUAL,
   );
-  if (inliers.length >= MINIMUM_INLIER_COUNT) {
-    applyFit(filter, fit, fit.scale ** 2);
+  if (inliers.length < MINIMUM_INLIER_COUNT) {
+    return false;
   }
+  applyFit(filter, fit, fit.scale ** 2);
+  return true;
 }

@@ -1,8 +1,16 @@
 import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { computeDotProduct } from '../../math/vector3';
+import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import { applyFit, fitMeasurements, type Measurement } from '../estimation/robustUpdate';
-import { CLOCK_STATE, getStateVector, VELOCITY_STATES } from './filterStates';
+import {
+  CLOCK_STATE,
+  DISPLACEMENT_STATES,
+  DOPPLER_LATENCY_STATE,
+  DOPPLER_SCALE_STATE,
+  getStateVector,
+  POSITION_STATES,
+  VELOCITY_STATES,
+} from './filterStates';
 import { computeRangeRateDeviationMps } from './measurementNoise';
 import { removeClockTerm } from './removeClockTerm';
 import type { SignalHistory } from './SignalHistory';
@@ -43,4 +51,20 @@ export function applyDopplerUpdate(
     computeWeight: (residual) => computeCauchyWeight(residual, DOPPLER_HALF_WEIGHT_RESIDUAL),
   });
   applyFit(filter, fit, DOPPLER_VARIANCE_FACTOR * fit.scale ** 2);
+}
+
+/**
+ * Adds to the horizontal position what the Doppler scale error and latency omit from the epoch's
+ * displacement. The pseudoranges then determine both, because they measure the position directly.
+ */
+export function correctDopplerDisplacement(
+  filter: KalmanFilter,
+  previousVelocityMps: Vector3,
+): void {
+  [previousVelocityMps.x, previousVelocityMps.y].forEach((previousMps, axis) => {
+    const displacementM = filter.getState(DISPLACEMENT_STATES[axis]);
+    const velocityChangeMps = filter.getState(VELOCITY_STATES[axis]) - previousMps;
+    filter.addScaledState(POSITION_STATES[axis], DOPPLER_SCALE_STATE, displacementM);
+    filter.addScaledState(POSITION_STATES[axis], DOPPLER_LATENCY_STATE, velocityChangeMps);
+  });
 }

@@ -21,15 +21,24 @@ export const CLOCK_STATE = 9;
  * `IONOSPHERE_GRADIENT_DISTANCE_M`, and its value overhead. A second band makes them observable.
  */
 export const IONOSPHERE_STATES = [10, 11, 12];
+/**
+ * The fraction by which the Doppler speed is too low. Reflections arrive from all directions, so on
+ * average they reduce it, by up to 2% in a city.
+ */
+export const DOPPLER_SCALE_STATE = 13;
+/** In s. A receiver that averages Doppler over time reports an earlier velocity. */
+export const DOPPLER_LATENCY_STATE = 14;
 /** The receiver's delay of each signal band, in m, by `SignalBand.biasIndex`. */
 export const SIGNAL_BIAS_STATES = Array.from(
   { length: SIGNAL_BIAS_COUNT },
-  (_value, index) => 13 + index,
+  (_value, index) => 15 + index,
 );
-const STATE_COUNT = 13 + SIGNAL_BIAS_COUNT;
+const STATE_COUNT = 15 + SIGNAL_BIAS_COUNT;
 
 const INITIAL_POSITION_DEVIATION_M = 1000;
 const INITIAL_VELOCITY_DEVIATION_MPS = 100;
+const INITIAL_DOPPLER_SCALE_DEVIATION = 0.01;
+const INITIAL_DOPPLER_LATENCY_DEVIATION_S = 0.2;
 const INITIAL_SIGNAL_BIAS_DEVIATION_M = 30;
 
 export const IONOSPHERE_GRADIENT_DISTANCE_M = 1_000_000;
@@ -42,6 +51,8 @@ const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.2];
 const POSITION_NOISE_DENSITY = 0.03;
 /** In m per √s. */
 const SIGNAL_BIAS_NOISE_DENSITY = 0.01;
+/** Per √s. */
+const DOPPLER_SCALE_NOISE_DENSITY = 0.0002;
 
 export function createFilter(): KalmanFilter {
   const filter = new KalmanFilter(STATE_COUNT);
@@ -53,6 +64,8 @@ export function createFilter(): KalmanFilter {
   SIGNAL_BIAS_STATES.forEach((state) =>
     filter.resetState(state, 0, INITIAL_SIGNAL_BIAS_DEVIATION_M),
   );
+  filter.resetState(DOPPLER_SCALE_STATE, 0, INITIAL_DOPPLER_SCALE_DEVIATION);
+  filter.resetState(DOPPLER_LATENCY_STATE, 0, INITIAL_DOPPLER_LATENCY_DEVIATION_S);
   return filter;
 }
 
@@ -82,6 +95,7 @@ export function predictStates(filter: KalmanFilter, intervalS: number): void {
     predictAxisMotion(filter, axis, noiseDensity, intervalS);
     filter.addProcessNoise(POSITION_STATES[axis], POSITION_NOISE_DENSITY, intervalS);
   });
+  filter.addProcessNoise(DOPPLER_SCALE_STATE, DOPPLER_SCALE_NOISE_DENSITY, intervalS);
   // A first-order Gauss-Markov process.
   IONOSPHERE_STATES.forEach((state, index) => {
     const noiseDensity =

@@ -24,16 +24,28 @@ import type { SignalResidual } from './signalResiduals';
 const LONG_HALF_WEIGHT_RESIDUAL = 1.5;
 const SHORT_HALF_WEIGHT_RESIDUAL = 2.5;
 
+// With this many satellites, enough remain after a stricter test of the long ranges.
+const STRICT_TEST_SATELLITE_COUNT = 16;
+const STRICT_LONG_HALF_WEIGHT_RESIDUAL = 1;
+
 /** Reflections do not shift a whole band this far. Some chipsets delay one by kilometres. */
 const MAXIMUM_BAND_OFFSET_M = 100;
 /** Large, because the offset includes any error of the position. */
 const REALIGNED_BIAS_DEVIATION_M = 1000;
 
-function computePseudorangeWeight(residual: number): number {
-  return computeCauchyWeight(
-    residual,
-    residual > 0 ? LONG_HALF_WEIGHT_RESIDUAL : SHORT_HALF_WEIGHT_RESIDUAL,
-  );
+function createWeightFunction(
+  signals: readonly SignalResidual[],
+): MeasurementBatch['computeWeight'] {
+  const satelliteCount = new Set(signals.map(({ observation }) => observation.satelliteId)).size;
+  const longHalfWeightResidual =
+    satelliteCount >= STRICT_TEST_SATELLITE_COUNT
+      ? STRICT_LONG_HALF_WEIGHT_RESIDUAL
+      : LONG_HALF_WEIGHT_RESIDUAL;
+  return (residual) =>
+    computeCauchyWeight(
+      residual,
+      residual > 0 ? longHalfWeightResidual : SHORT_HALF_WEIGHT_RESIDUAL,
+    );
 }
 
 function getBiasState({ signalBand }: SignalResidual): number {
@@ -120,6 +132,6 @@ export function preparePseudorangeBatch(
   return {
     stateIndices: [...POSITION_STATES, CLOCK_STATE, ...IONOSPHERE_STATES, ...biasStates],
     measurements,
-    computeWeight: computePseudorangeWeight,
+    computeWeight: createWeightFunction(signals),
   };
 }

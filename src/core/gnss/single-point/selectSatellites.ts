@@ -46,6 +46,7 @@ function selectSignals(
   ephemeris: Ephemeris,
 ): SelectedSignal[] {
   const constellation = getConstellation(ephemeris.satelliteId);
+  // The GLONASS channel of an observation can come from an outdated table.
   const channel = ephemeris.kind === 'glonass' ? ephemeris.frequencyChannel : null;
   const signals: SelectedSignal[] = [];
   for (const signalBand of SIGNAL_BANDS[constellation]) {
@@ -55,9 +56,7 @@ function selectSignals(
     if (observation === undefined || observation.pseudorangeM === null) {
       continue;
     }
-    const frequencyHz =
-      observation.frequencyHz ??
-      getCarrierFrequencyHz(constellation, observation.signalCode, channel);
+    const frequencyHz = getCarrierFrequencyHz(constellation, observation.signalCode, channel);
     if (frequencyHz !== null && signals.length < MAXIMUM_SIGNALS_PER_SATELLITE) {
       signals.push({
         observation,

@@ -1,0 +1,34 @@
+import { computePercentile } from '../../math/statistics';
+import type { SignalResidual } from './signalResiduals';
+
+/** Scattered pseudoranges share their errors, so that averaging many of them gains little. */
+export const OBSTRUCTED_VARIANCE_FACTOR = 5;
+
+/** The stronger signals are the direct ones, and weak new signals hardly change their C/N0. */
+const CN0_PERCENTILE = 75;
+const CN0_AVERAGING_TIME_S = 60;
+const MAXIMUM_CN0_LOSS_DB = 10;
+
+/**
+ * Detects that a bridge or a roof blocks the whole sky, from a sudden loss of C/N0. The receiver then
+ * tracks signals that the surroundings scatter. Their Doppler shifts agree on a speed near 0 whatever
+ * the true speed is, so no outlier test reveals them.
+ */
+export class ObstructionDetector {
+  private meanCn0DbHz: number | null = null;
+
+  /** Call once an epoch. Returns false when no signal has a C/N0. */
+  detectObstruction(signals: readonly SignalResidual[], intervalS: number): boolean {
+    const cn0ValuesDbHz = signals
+      .map(({ observation }) => observation.cn0DbHz)
+      .filter((value) => value !== null);
+    if (cn0ValuesDbHz.length === 0) {
+      return false;
+    }
+    const cn0DbHz = computePercentile(cn0ValuesDbHz, CN0_PERCENTILE);
+    const previousMeanDbHz = this.meanCn0DbHz ?? cn0DbHz;
+    const fraction = 1 - Math.exp(-intervalS / CN0_AVERAGING_TIME_S);
+    this.meanCn0DbHz = previousMeanDbHz + fraction * (cn0DbHz - previousMeanDbHz);
+    return this.meanCn0DbHz - cn0DbHz > MAXIMUM_CN0_LOSS_DB;
+  }
+}
