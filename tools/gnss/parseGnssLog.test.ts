@@ -23,6 +23,28 @@ test('keeps every digit of FullBiasNanos', () => {
   );
 });
 
+test('expands a FullBiasNanos in scientific notation', () => {
+  expect(parseRows(['Raw,10,-1.39104E18,5,'])[0].epoch.clock.fullBiasNanos).toBe(
+    '-1391040000000000000',
+  );
+});
+
+test('starts an epoch when a restarted clock repeats its TimeNanos', () => {
+  expect(
+    parseGnssLog('# Raw,TimeNanos,HardwareClockDiscontinuityCount\nRaw,10,1\nRaw,10,2'),
+  ).toHaveLength(2);
+});
+
+test('reads a CSV file whose header starts with MessageType', () => {
+  expect(parseGnssLog('MessageType,Svid,TimeNanos\nRaw,5,10')[0].epoch.clock.timeNanos).toBe('10');
+});
+
+test('reads absent uncertainties as 0, which rejects no measurement', () => {
+  expect(parseRows(['Raw,10,-1,5,'])[0].epoch.measurements).toMatchObject([
+    { receivedSvTimeUncertaintyNanos: 0, pseudorangeRateUncertaintyMetersPerSecond: 0 },
+  ]);
+});
+
 test('reads an empty cell and an absent column as null', () => {
   expect(parseRows(['Raw,10,-1,5,', ''])[0].epoch.measurements).toMatchObject([
     { carrierFrequencyHz: null, codeType: null },

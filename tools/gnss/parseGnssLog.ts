@@ -11,7 +11,11 @@ export type GnssLogEvent =
   | { readonly kind: 'epoch'; readonly epoch: RawEpoch }
   | { readonly kind: 'navigation-message'; readonly message: RawNavigationMessage };
 
+/** Matches `# Raw,utcTimeMillis,TimeNanos`, and the header of a CSV file of `Raw` rows. */
+const RAW_HEADER_PATTERN = /(Raw|MessageType),.*\bTimeNanos\b/;
+const NAVIGATION_HEADER_PATTERN = /#\s*Nav,/;
 const NAVIGATION_DATA_COLUMN = 'Data(Bytes)';
+const INTEGER_PATTERN = /^-?\d+$/;
 
 /** One line, with the column order that the log's own header declares. */
 class LogRow {
@@ -26,6 +30,16 @@ class LogRow {
   /** Returns null for an empty or absent cell. */
   getText(column: string): string | null {
     return this.cells[this.columnIndices.get(column) ?? this.cells.length]?.trim() || null;
+  }
+
+  /** Returns decimal digits, also for a cell such as `-1.3E18`, which a spreadsheet export has. */
+  getIntegerText(column: string): string | null {
+    const text = this.getText(column);
+    if (text === null || INTEGER_PATTERN.test(text)) {
+      return text;
+    }
+    const value = Math.round(Number(text));
+    return Number.isFinite(value) ? BigInt(value).toString() : null;
   }
 
   getOptionalNumber(column: string): number | null {
@@ -45,8 +59,8 @@ class LogRow {
 
 function parseClock(row: LogRow): RawClock {
   return {
-    timeNanos: row.getText('TimeNanos') ?? '',
-    fullBiasNanos: row.getText('FullBiasNanos'),
+    timeNanos: row.getIntegerText('TimeNanos') ?? '',
+    fullBiasNanos: row.getIntegerText('FullBiasNanos'),
     biasNanos: row.getOptionalNumber('BiasNanos'),
     biasUncertaintyNanos: row.getOptionalNumber('BiasUncertaintyNanos'),
     leapSecond: row.getOptionalNumber('LeapSecond'),
@@ -61,12 +75,11 @@ function parseMeasurement(row: LogRow): RawMeasurement {
     timeOffsetNanos: row.getOptionalNumber('TimeOffsetNanos') ?? 0,
     state: row.getNumber('State'),
     receivedSvTimeNanos: row.getNumber('ReceivedSvTimeNanos'),
-    receivedSvTimeUncertaintyNanos: row.getNumber('ReceivedSvTimeUncertaintyNanos'),
+    receivedSvTimeUncertaintyNanos: row.getOptionalNumber('ReceivedSvTimeUncertaintyNanos') ?? 0,
     cn0DbHz: row.getNumber('Cn0DbHz'),
     pseudorangeRateMetersPerSecond: row.getNumber('PseudorangeRateMetersPerSecond'),
-    pseudorangeRateUncertaintyMetersPerSecond: row.getNumber(
-      'PseudorangeRateUncertaintyMetersPerSecond',
-    ),
+    pseudorangeRateUncertaintyMetersPerSecond:
+      row.getOptionalNumber('PseudorangeRateUncertaintyMetersPerSecond') ?? 0,
     accumulatedDeltaRangeState: row.getNumber('AccumulatedDeltaRangeState'),
     accumulatedDeltaRangeMeters: row.getNumber('AccumulatedDeltaRangeMeters'),
     carrierFrequencyHz: row.getOptionalNumber('CarrierFrequencyHz'),
@@ -74,9 +87,15 @@ function parseMeasurement(row: LogRow): RawMeasurement {
   };
 }
 
-/** Reads a header line such as `# Raw,utcTimeMillis,TimeNanos`. */
-function findColumnIndices(lines: readonly string[], rowType: string): Map<string, number> | null {
-  const headerPattern = new RegExp(`#\\s*${rowType},`);
+/** A duty-cycled hardware clock can restart in every epoch, and repeat its time. */
+function getEpochKey(row: LogRow): string {
+  return `${row.getText('HardwareClockDiscontinuityCount')}:${row.getText('TimeNanos')}`;
+}
+
+function findColumnIndices(
+  lines: readonly string[],
+  headerPattern: RegExp,
+): Map<string, number> | null {
   const headerLine = lines.find((line) => headerPattern.test(line));
   return headerLine === undefined
     ? null
@@ -86,19 +105,19 @@ function findColumnIndices(lines: readonly string[], rowType: string): Map<strin
 /** Returns the `Raw` rows, grouped into epochs, and the `Nav` rows, in the order of the log. */
 export function parseGnssLog(text: string): GnssLogEvent[] {
   const lines = text.split('\n');
-  const rawColumns = findColumnIndices(lines, 'Raw');
-  const navigationColumns = findColumnIndices(lines, 'Nav');
+  const rawColumns = findColumnIndices(lines, RAW_HEADER_PATTERN);
+  const navigationColumns = findColumnIndices(lines, NAVIGATION_HEADER_PATTERN);
   if (rawColumns === null) {
     throw new Error('a GnssLogger log must have a "# Raw," header line');
   }
   const events: GnssLogEvent[] = [];
   let measurements: RawMeasurement[] = [];
-  let epochTimeNanos: string | null = null;
+  let epochKey: string | null = null;
   for (const line of lines) {
     if (line.startsWith('Raw,')) {
       const row = new LogRow(line.split(','), rawColumns);
-      if (row.getText('TimeNanos') !== epochTimeNanos) {
-        epochTimeNanos = row.getText('TimeNanos');
+      if (getEpochKey(row) !== epochKey) {
+        epochKey = getEpochKey(row);
         measurements = [];
         events.push({ kind: 'epoch', epoch: { clock: parseClock(row), measurements } });
       }

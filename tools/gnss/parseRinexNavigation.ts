@@ -19,7 +19,7 @@ import {
 } from '../../src/core/gnss/model/SatelliteId';
 import type { Vector3 } from '../../src/core/math/vector3';
 import { METRES_PER_KILOMETRE } from '../../src/core/units/length';
-import { type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
+import { findHeaderLines, type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
 
 // RINEX 3.04, tables A5 to A14, and the GPS navigation file of RINEX 2.11.
 
@@ -146,7 +146,7 @@ function convertRecord(record: NavigationRecord): Ephemeris {
   return ephemeris;
 }
 
-/** Returns null for a satellite of an unsupported system. */
+/** Returns null for a satellite of an unsupported system, and for a truncated or corrupt record. */
 function parseRecord(lines: readonly string[], isVersion2: boolean): NavigationRecord | null {
   const [firstLine] = lines;
   const indentWidth = isVersion2 ? 3 : 4;
@@ -166,13 +166,9 @@ function parseRecord(lines: readonly string[], isVersion2: boolean): NavigationR
   const lineCount =
     getConstellation(satelliteId) === 'glonass' ? GLONASS_LINE_COUNT : KEPLERIAN_LINE_COUNT;
   const isNumeric =
-    Number.isFinite(epoch.timeOfWeekS) && rows.every((row) => row.every(Number.isFinite));
-  if (rows.length < lineCount || !isNumeric) {
-    throw new Error(
-      `the record "${firstLine.slice(0, indentWidth + VALUE_WIDTH)}" must have ${lineCount} lines of numbers`,
-    );
-  }
-  return { satelliteId, epoch, rows };
+    Number.isFinite(epoch.timeOfWeekS) &&
+    rows.slice(0, lineCount).every((row) => row.every(Number.isFinite));
+  return rows.length >= lineCount && isNumeric ? { satelliteId, epoch, rows } : null;
 }
 
 /** A record starts with a satellite number; its other lines are indented. */
@@ -189,15 +185,14 @@ function groupRecordLines(bodyLines: readonly string[]): string[][] {
 }
 
 function readIonosphereCoefficients(
-  { header }: RinexFile,
+  { headerLines }: RinexFile,
   version2Label: string,
   version3Type: string,
 ): number[] | null {
   const values =
-    header.get(version2Label)?.[0].slice(2) ??
-    header
-      .get('IONOSPHERIC CORR')
-      ?.find((line) => line.startsWith(version3Type))
+    findHeaderLines(headerLines, version2Label).at(0)?.slice(2) ??
+    findHeaderLines(headerLines, 'IONOSPHERIC CORR')
+      .find((line) => line.startsWith(version3Type))
       ?.slice(5);
   const coefficients = readFourValues(values ?? '', 0, IONOSPHERE_VALUE_WIDTH);
   // Converters write zeros when they received no coefficients.
@@ -206,10 +201,16 @@ function readIonosphereCoefficients(
     : null;
 }
 
+/** Some RINEX 3 writers replace the type N with the constellation letter. */
+function isNavigationFile({ version, fileType }: RinexFile): boolean {
+  const majorVersion = Math.floor(version);
+  return majorVersion === 2 ? fileType === 'N' : majorVersion === 3 && /[NGRECJ]/.test(fileType);
+}
+
 export function parseRinexNavigation(text: string): NavigationFile {
   const file = splitRinexFile(text);
   const { version, fileType } = file;
-  if (fileType !== 'N' || !(version >= 2 && version < 4)) {
+  if (!isNavigationFile(file)) {
     throw new Error(
       `expected RINEX 2 or 3 navigation data (type N), received version ${version}, type ${fileType}`,
     );

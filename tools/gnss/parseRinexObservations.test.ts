@@ -74,6 +74,53 @@ test('skips the lines of an event', () => {
   );
 });
 
+test('skips the cycle slip records of an event that has a time', () => {
+  expect(parseBody(['> 2019 04 07 00 01  2.5000000  6  1', GPS_LINE])).toEqual([]);
+});
+
+test('skips an epoch that repeats the previous time', () => {
+  expect(parseBody([EPOCH_LINE, GPS_LINE, EPOCH_LINE, GPS_LINE])).toEqual(
+    parseBody([EPOCH_LINE, GPS_LINE]),
+  );
+});
+
+test('reads an epoch line whose fields are misaligned', () => {
+  expect(parseBody(['> 2019 4 7 0 1 2.5 0 1', GPS_LINE])).toEqual(
+    parseBody([EPOCH_LINE, GPS_LINE]),
+  );
+});
+
+test('reads header labels that are misaligned', () => {
+  const text = formatRinexFile('3.04', 'O', HEADER, [EPOCH_LINE, GPS_LINE]);
+  expect(parseRinexObservations(text.replace(/ (RINEX|SYS|END)/g, '$1'))).toEqual(
+    parseRinexObservations(text),
+  );
+});
+
+test.each([
+  ['GPS', 62.5],
+  ['BDT', 76.5],
+  ['GLO', 80.5],
+])('converts an epoch in %s time to the GPS time of week %d', (timeSystem, expectedS) => {
+  const header = [[timeSystem.padStart(51), 'TIME OF FIRST OBS']];
+  const [epoch] = parseRinexObservations(formatRinexFile('3.04', 'O', header, [EPOCH_LINE]));
+  expect(epoch.time.timeOfWeekS).toBe(expectedS);
+});
+
+test.each([
+  ['1I', '3.03', '2I'],
+  ['1X', '3.02', '2X'],
+  ['1X', '3.04', '1X'],
+])('reads the BeiDou code %s of RINEX %s as %s', (code, version, expectedCode) => {
+  const header = [[`C    1 C${code}`, 'SYS / # / OBS TYPES']];
+  const text = formatRinexFile(version, 'O', header, [EPOCH_LINE, 'C20  22000000.000']);
+  expect(parseRinexObservations(text)[0].observations[0].signalCode).toBe(expectedCode);
+});
+
+test('derives a missing C/N0 from the signal strength digit', () => {
+  expect(parseSatelliteLine('G05  20000000.125   105000000.250 7')[0].cn0DbHz).toBe(45);
+});
+
 test('rejects RINEX 2 by naming its version', () => {
   expect(() => parseRinexObservations(formatRinexFile('2.11', 'O', [], []))).toThrow(
     'received version 2.11',

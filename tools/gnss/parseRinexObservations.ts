@@ -2,7 +2,9 @@ import {
   addSeconds,
   BEIDOU_TIME_OFFSET_S,
   convertCalendarToGpsTime,
+  getLeapSecondCount,
   type GpsTime,
+  subtractTimes,
 } from '../../src/core/gnss/model/GpsTime';
 import type { Observation, ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
 import {
@@ -11,7 +13,7 @@ import {
   type SatelliteId,
 } from '../../src/core/gnss/model/SatelliteId';
 import { getCarrierFrequencyHz, type SignalCode } from '../../src/core/gnss/model/signals';
-import { type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
+import { findHeaderLines, type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
 
 // RINEX 3.04, tables A2 and A3.
 
@@ -30,18 +32,23 @@ const SATELLITE_ID_WIDTH = 3;
 const VALUE_WIDTH = 14;
 /** A value, a loss-of-lock digit and a signal strength digit. */
 const FIELD_WIDTH = 16;
-const EPOCH_FLAG_COLUMN = 31;
+const EPOCH_FLAG_FIELD_INDEX = 6;
 
 const CODE_OF_ZERO = '0'.charCodeAt(0);
 const CODE_OF_POINT = '.'.charCodeAt(0);
 const CODE_OF_MINUS = '-'.charCodeAt(0);
 
-/** GPS time minus each time system. */
-const TIME_SYSTEM_OFFSETS_S = new Map([
-  ['GPS', 0],
-  ['GAL', 0],
-  ['QZS', 0],
-  ['BDT', BEIDOU_TIME_OFFSET_S],
+const FIRST_B1C_VERSION = 3.04;
+/** The signal strength digit n stands for 6n to 6n + 5 dB-Hz. */
+const DB_HZ_PER_STRENGTH_DIGIT = 6;
+
+/** Each function returns GPS time minus the time system. */
+const TIME_SYSTEM_OFFSETS_S = new Map<string, (time: GpsTime) => number>([
+  ['GPS', () => 0],
+  ['GAL', () => 0],
+  ['QZS', () => 0],
+  ['BDT', () => BEIDOU_TIME_OFFSET_S],
+  ['GLO', getLeapSecondCount],
 ]);
 
 /**
@@ -71,11 +78,17 @@ function readValue(line: string, column: number | null): number | null {
   return digits === 0 ? null : digits / divisor;
 }
 
+/** The coarse C/N0 after a value, for a file without `S` observations. Returns null when blank or 0. */
+function readStrengthDigitDbHz(line: string, column: number | null): number | null {
+  const digit = column === null ? 0 : Number(line.charAt(column + FIELD_WIDTH - 1));
+  return digit > 0 ? (digit + 0.5) * DB_HZ_PER_STRENGTH_DIGIT : null;
+}
+
 /** Returns the observation types, such as `C1C`, by constellation letter. */
-function parseObservationTypes({ header }: RinexFile): Map<string, string[]> {
+function parseObservationTypes({ headerLines }: RinexFile): Map<string, string[]> {
   const typesByLetter = new Map<string, string[]>();
   let types: string[] = [];
-  for (const line of header.get('SYS / # / OBS TYPES') ?? []) {
+  for (const line of findHeaderLines(headerLines, 'SYS / # / OBS TYPES')) {
     if (!line.startsWith(' ')) {
       types = [];
       typesByLetter.set(line.charAt(0), types);
@@ -85,10 +98,16 @@ function parseObservationTypes({ header }: RinexFile): Map<string, string[]> {
   return typesByLetter;
 }
 
-function findGlonassChannel({ header }: RinexFile, satelliteId: SatelliteId): number | null {
-  const fields = (header.get('GLONASS SLOT / FRQ #') ?? []).flatMap(splitFields);
+function findGlonassChannel({ headerLines }: RinexFile, satelliteId: SatelliteId): number | null {
+  const fields = findHeaderLines(headerLines, 'GLONASS SLOT / FRQ #').flatMap(splitFields);
   const index = fields.indexOf(satelliteId);
   return index < 0 ? null : Number(fields[index + 1]);
+}
+
+/** RINEX 3.02 has BeiDou B1I in band 1. Later versions have it in band 2, and use `1X` for B1C. */
+function convertBeidouCode(code: SignalCode, version: number): SignalCode {
+  const isB1i = code === '1I' || code === '1Q' || (code === '1X' && version < FIRST_B1C_VERSION);
+  return isB1i ? `2${code.charAt(1)}` : code;
 }
 
 /** Returns no layouts for a satellite of an unsupported system. */
@@ -106,8 +125,7 @@ function createSignalLayouts(file: RinexFile, satelliteText: string): SignalLayo
     types.filter((type) => /^[CL]\d[A-Z]$/.test(type)).map((type) => type.slice(1)),
   );
   return Array.from(codes, (code) => {
-    // RINEX 3.02 named BeiDou B1I `1I`; the other versions name it `2I`.
-    const signalCode = constellation === 'beidou' && code === '1I' ? '2I' : code;
+    const signalCode = constellation === 'beidou' ? convertBeidouCode(code, file.version) : code;
     return {
       satelliteId,
       signalCode,
@@ -139,27 +157,40 @@ function parseObservation(line: string, layout: SignalLayout): Observation | nul
     pseudorangeM,
     carrierPhaseCycles,
     dopplerHz: readValue(line, layout.dopplerColumn),
-    cn0DbHz: readValue(line, layout.strengthColumn),
+    cn0DbHz:
+      readValue(line, layout.strengthColumn) ?? readStrengthDigitDbHz(line, layout.phaseColumn),
     hasCycleSlip: (lockFlags & 1) !== 0,
     hasHalfCycleAmbiguity: (lockFlags & 2) !== 0,
   };
 }
 
-function getTimeSystemOffsetS({ header }: RinexFile): number {
-  const timeSystem = header.get('TIME OF FIRST OBS')?.[0].slice(48, 51).trim() || 'GPS';
-  const offsetS = TIME_SYSTEM_OFFSETS_S.get(timeSystem);
-  if (offsetS === undefined) {
-    throw new Error(`the time system must be GPS, GAL, QZS or BDT, received ${timeSystem}`);
+function findTimeSystemOffset({ headerLines }: RinexFile): (time: GpsTime) => number {
+  const firstTimeLine = findHeaderLines(headerLines, 'TIME OF FIRST OBS').at(0);
+  const timeSystem = firstTimeLine?.match(/[A-Z]{3}/)?.[0] ?? 'GPS';
+  const getOffsetS = TIME_SYSTEM_OFFSETS_S.get(timeSystem);
+  if (getOffsetS === undefined) {
+    throw new Error(`the time system must be GPS, GAL, QZS, BDT or GLO, received ${timeSystem}`);
   }
-  return offsetS;
+  return getOffsetS;
 }
 
-function parseEpochTime(line: string): GpsTime {
-  const time = convertCalendarToGpsTime(splitFields(line.slice(1, 29)).map(Number));
+/** Returns null for an event, whose lines are not observations. Phone apps misalign the fields. */
+function parseEpochTime(line: string): GpsTime | null {
+  const fields = splitFields(line.slice(1));
+  // A count of 100 or more satellites follows the flag without a space.
+  const flag = fields.at(EPOCH_FLAG_FIELD_INDEX)?.charAt(0);
+  if (flag !== '0' && flag !== '1') {
+    return null;
+  }
+  const time = convertCalendarToGpsTime(fields.map(Number));
   if (!Number.isFinite(time.timeOfWeekS)) {
     throw new Error(`invalid epoch time in line "${line.trim()}"`);
   }
   return time;
+}
+
+function isRepeatedTime(time: GpsTime, previousTime: GpsTime | null): boolean {
+  return previousTime !== null && subtractTimes(time, previousTime) === 0;
 }
 
 export function parseRinexObservations(text: string): ObservationEpoch[] {
@@ -169,16 +200,18 @@ export function parseRinexObservations(text: string): ObservationEpoch[] {
       `expected RINEX 3 observations (type O), received version ${file.version}, type ${file.fileType}`,
     );
   }
-  const timeOffsetS = getTimeSystemOffsetS(file);
+  const getTimeOffsetS = findTimeSystemOffset(file);
   const layoutsBySatellite = new Map<string, SignalLayout[]>();
   const epochs: ObservationEpoch[] = [];
   let observations: Observation[] = [];
+  let previousTime: GpsTime | null = null;
   for (const line of file.bodyLines) {
     if (line.startsWith('>')) {
       observations = [];
-      // The other flags announce events, whose lines are not observations.
-      if (['0', '1'].includes(line.charAt(EPOCH_FLAG_COLUMN))) {
-        epochs.push({ time: addSeconds(parseEpochTime(line), timeOffsetS), observations });
+      const time = parseEpochTime(line);
+      if (time !== null && !isRepeatedTime(time, previousTime)) {
+        previousTime = time;
+        epochs.push({ time: addSeconds(time, getTimeOffsetS(time)), observations });
       }
       continue;
     }

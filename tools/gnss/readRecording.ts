@@ -51,6 +51,14 @@ function parseRoverText(text: string): RoverRecord[] {
     : convertLogEvents(parseGnssLog(text));
 }
 
+function parseNavigationText(text: string): NavigationFile {
+  const navigation = parseRinexNavigation(text);
+  if (navigation.ephemerides.length === 0) {
+    throw new Error('the navigation data has no complete record of a supported constellation');
+  }
+  return navigation;
+}
+
 /** `roverPath` is a GnssLogger log or RINEX 3 observations; `navigationPath` is RINEX 2 or 3. */
 export function readRecording(roverPath: string, navigationPath?: string): Recording {
   return {
@@ -58,7 +66,7 @@ export function readRecording(roverPath: string, navigationPath?: string): Recor
     navigation:
       navigationPath === undefined
         ? { ephemerides: [], ionosphere: null }
-        : readGnssText(navigationPath, parseRinexNavigation),
+        : readGnssText(navigationPath, parseNavigationText),
   };
 }
 

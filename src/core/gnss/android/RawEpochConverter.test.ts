@@ -49,6 +49,16 @@ test.each([
     { constellationType: 3, state: 0x81, carrierFrequencyHz: 1602e6 },
   ],
   ['GPS with only subframe synchronisation', 1000 % 6, { state: 0x7 }],
+  ['GPS with bit synchronisation but no code lock flag', 1000, { state: 0x400a }],
+  ['Galileo with only secondary code lock', 0.1, { constellationType: 6, state: 0xc22 }],
+  ['Galileo with only page synchronisation', 2, { constellationType: 6, state: 0x1422 }],
+  ['BeiDou with only subframe synchronisation', 2, { constellationType: 5, state: 0x7 }],
+  ['BeiDou with only D2 subframe synchronisation', 0.2, { constellationType: 5, state: 0x301 }],
+  [
+    'GLONASS with only string synchronisation',
+    2,
+    { constellationType: 3, state: 0x63, carrierFrequencyHz: 1602e6 },
+  ],
 ])('computes the pseudorange of %s within 1 mm', (_name, systemTimeS, overrides) => {
   const receivedSvTimeNanos = systemTimeS * 1e9 - TRAVEL_NANOS;
   expect(convertMeasurement({ ...overrides, receivedSvTimeNanos }).pseudorangeM).toBeCloseTo(
@@ -62,6 +72,11 @@ test('computes the pseudorange of a signal that was sent in the previous week', 
     { receivedSvTimeNanos: 604_800e9 - TRAVEL_NANOS },
     { timeNanos: '3' },
   );
+  expect(pseudorangeM).toBeCloseTo(EXPECTED_PSEUDORANGE_M, 3);
+});
+
+test('computes the pseudorange from a negated FullBiasNanos', () => {
+  const { pseudorangeM } = convertMeasurement({}, { fullBiasNanos: String(WEEK_START_NANOS - 3n) });
   expect(pseudorangeM).toBeCloseTo(EXPECTED_PSEUDORANGE_M, 3);
 });
 
@@ -84,6 +99,9 @@ test.each([
 
 test.each([
   [{ carrierFrequencyHz: 1.17645005e9 }, 'G05', '5Q', 1176.45e6],
+  [{ carrierFrequencyHz: 0 }, 'G05', '1C', 1575.42e6],
+  [{ codeType: '0' }, 'G05', '1C', 1575.42e6],
+  [{ constellationType: 5, carrierFrequencyHz: 1.57542003e9 }, 'C05', '1P', 1575.42e6],
   [{ constellationType: 4, svid: 196, codeType: 'UNKNOWN' }, 'J04', '1C', 1575.42e6],
   [
     { constellationType: 5, carrierFrequencyHz: 1.56109798e9, codeType: 'I' },

@@ -1,6 +1,7 @@
 import { createGpsTime, getLeapSecondCount, SECONDS_PER_WEEK } from '../model/GpsTime';
 import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
-import { convertRawMeasurement, NANOS_PER_SECOND } from './convertRawMeasurement';
+import { NANOS_PER_SECOND } from './computeTravelTime';
+import { convertRawMeasurement } from './convertRawMeasurement';
 import type { RawEpoch } from './RawMeasurement';
 
 /** The hardware clock minus GPS time. */
@@ -18,6 +19,11 @@ const MAXIMUM_BIAS_UNCERTAINTY_NANOS = 1e9;
 
 /** A phone's clock drifts this far in hours. Before its first fix, the bias can be wrong by more. */
 const MAXIMUM_HELD_BIAS_ERROR_NANOS = 5e6;
+
+/** Early Android 7 chipsets negate the bias, which would make GPS time negative. */
+function correctBiasSign(fullBiasNanos: bigint, timeNanos: bigint): bigint {
+  return fullBiasNanos > timeNanos ? -fullBiasNanos : fullBiasNanos;
+}
 
 /**
  * Converts Android's raw measurements to observations. Android revises its clock bias every epoch
@@ -39,7 +45,7 @@ export class RawEpochConverter {
       return null;
     }
     const bias = this.holdBias({
-      wholeNanos: BigInt(fullBiasNanos),
+      wholeNanos: correctBiasSign(BigInt(fullBiasNanos), BigInt(timeNanos)),
       fractionNanos: clock.biasNanos ?? 0,
       discontinuityCount: clock.hardwareClockDiscontinuityCount,
     });

@@ -21,6 +21,7 @@ const CONSTELLATIONS_BY_TYPE = new Map<number, Constellation>([
 ]);
 
 const QZSS_SVID_OFFSET = 192;
+const CODE_TYPE_PATTERN = /^[A-Z]$/;
 
 /** Wider than the GLONASS channel range, and narrower than half the distance between two bands. */
 const BAND_TOLERANCE_HZ = 5e6;
@@ -65,7 +66,9 @@ function getDefaultCodeType(constellation: Constellation, band: string): string 
 
 /** Replaces the reported frequency, which has single precision, with the exact one. */
 export function identifySignal(measurement: RawMeasurement): SignalIdentity | null {
-  const { carrierFrequencyHz, codeType } = measurement;
+  const { codeType } = measurement;
+  // Some loggers write 0 for an absent frequency.
+  const carrierFrequencyHz = measurement.carrierFrequencyHz || null;
   const satelliteId = identifySatellite(measurement.constellationType, measurement.svid);
   if (satelliteId === null) {
     return null;
@@ -76,7 +79,10 @@ export function identifySignal(measurement: RawMeasurement): SignalIdentity | nu
     return null;
   }
   const signalCode =
-    band + (codeType?.length === 1 ? codeType : getDefaultCodeType(constellation, band));
+    band +
+    (codeType !== null && CODE_TYPE_PATTERN.test(codeType)
+      ? codeType
+      : getDefaultCodeType(constellation, band));
   const bandFrequencyHz = BAND_FREQUENCIES_HZ[constellation][band];
   if (constellation !== 'glonass' || !(band in GLONASS_CHANNEL_SPACINGS_HZ)) {
     return { satelliteId, signalCode, frequencyHz: bandFrequencyHz };
