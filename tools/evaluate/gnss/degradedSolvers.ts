@@ -12,13 +12,33 @@ const MINIMUM_L1_FREQUENCY_HZ = 1.5e9;
 
 function solveWithRoverObservations(
   recording: Recording,
-  convertObservations: (observations: readonly Observation[]) => Observation[],
+  convertObservations: (
+    observations: readonly Observation[],
+    epochIndex: number,
+  ) => readonly Observation[],
 ): SolutionResult[] {
-  const roverRecords = recording.roverRecords.map(({ epoch, navigationData }) => ({
-    epoch: { time: epoch.time, observations: convertObservations(epoch.observations) },
+  const roverRecords = recording.roverRecords.map(({ epoch, navigationData }, epochIndex) => ({
+    epoch: { time: epoch.time, observations: convertObservations(epoch.observations, epochIndex) },
     navigationData,
   }));
   return solveRecording({ ...recording, roverRecords });
+}
+
+function solveWithOverrides(
+  recording: Recording,
+  overrides: Partial<Observation>,
+): SolutionResult[] {
+  return solveWithRoverObservations(recording, (observations) =>
+    observations.map((observation) => ({ ...observation, ...overrides })),
+  );
+}
+
+/** Keeps the navigation messages of the skipped epochs, like an ephemeris cache. */
+function solveWithLateStart(recording: Recording, skippedFraction: number): SolutionResult[] {
+  const firstEpochIndex = skippedFraction * recording.roverRecords.length;
+  return solveWithRoverObservations(recording, (observations, epochIndex) =>
+    epochIndex < firstEpochIndex ? [] : observations,
+  );
 }
 
 function solveWithSignals(
@@ -62,7 +82,7 @@ function solveWithBaseInterval({ base, ...rover }: Recording, intervalS: number)
 }
 
 /** Conditions of live use that the recordings lack, by label. */
-export const DEGRADED_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
+export const DEGRADED_RTK_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
   'restart every 30 epochs': (recording) => solveWithRestarts(recording, 30),
   'restart every epoch': (recording) => solveWithRestarts(recording, 1),
   'corrections 2 s late': (recording) => solveRecording(recording, 2),
@@ -73,8 +93,16 @@ export const DEGRADED_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
   'GPS and Galileo only': (recording) => solveWithConstellations(recording, ['gps', 'galileo']),
   'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
   'no Doppler or slip flags': (recording) =>
-    solveWithRoverObservations(recording, (observations) =>
-      observations.map((observation) => ({ ...observation, dopplerHz: null, hasCycleSlip: false })),
-    ),
+    solveWithOverrides(recording, { dopplerHz: null, hasCycleSlip: false }),
   'L1 band only': (recording) => solveWithSignals(recording, isInL1Band),
+};
+
+/** Shorter sessions and less capable phones than those of the recordings, by label. */
+export const DEGRADED_SINGLE_POINT_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
+  'without the first quarter': (recording) => solveWithLateStart(recording, 0.25),
+  'without the first half': (recording) => solveWithLateStart(recording, 0.5),
+  'without the first 70%': (recording) => solveWithLateStart(recording, 0.7),
+  'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
+  'no carrier phase': (recording) => solveWithOverrides(recording, { carrierPhaseCycles: null }),
+  'no Doppler': (recording) => solveWithOverrides(recording, { dopplerHz: null }),
 };

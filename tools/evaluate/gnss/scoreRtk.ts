@@ -7,6 +7,7 @@ import { computeNorm, subtractVectors, type Vector3 } from '../../../src/core/ma
 import type { Recording } from '../../gnss/readRecording';
 import { getNumber, readCsv } from '../readCsv';
 import { findDataFile } from './findDataFile';
+import type { HorizontalError } from './horizontalErrors';
 import type { RtkSet } from './rtkSets';
 
 export interface RtkReference {
@@ -15,11 +16,10 @@ export interface RtkReference {
   findPositionEcefM(time: GpsTime): Vector3 | undefined;
 }
 
-export interface EpochError {
+export interface EpochError extends HorizontalError {
+  readonly epochIndex: number;
   readonly fixType: FixType;
-  readonly horizontalErrorM: number;
   readonly errorM: number;
-  readonly accuracyM: number;
 }
 
 export interface RtkScore {
@@ -68,7 +68,7 @@ export function scoreRtk(
   results: readonly SolutionResult[],
   reference: RtkReference,
 ): RtkScore {
-  const errors = results.flatMap(({ solution }): EpochError[] => {
+  const errors = results.flatMap(({ solution }, epochIndex): EpochError[] => {
     const expectedEcefM = solution && reference.findPositionEcefM(solution.time);
     if (!expectedEcefM) {
       return [];
@@ -79,7 +79,7 @@ export function scoreRtk(
       computeEnuAxes(position),
     );
     const horizontalErrorM = Math.hypot(errorEnuM.x, errorEnuM.y);
-    return [{ fixType, accuracyM, horizontalErrorM, errorM: computeNorm(errorEnuM) }];
+    return [{ epochIndex, fixType, accuracyM, horizontalErrorM, errorM: computeNorm(errorEnuM) }];
   });
   const fixedRecords = roverRecords.filter(
     (_record, index) => results[index].solution?.fixType === 'fixed',

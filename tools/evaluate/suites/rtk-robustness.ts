@@ -1,5 +1,5 @@
 import type { Figure } from '../../report/figures';
-import { DEGRADED_SOLVERS } from '../gnss/degradedSolvers';
+import { DEGRADED_RTK_SOLVERS } from '../gnss/degradedSolvers';
 import { findRtkSets, readRtkRecording } from '../gnss/rtkSets';
 import { readRtkReference, scoreRtk } from '../gnss/scoreRtk';
 import type { SuiteContext } from '../SuiteContext';
@@ -12,7 +12,7 @@ export function evaluateSuite({ dataDirectory }: SuiteContext): Figure[] {
     const recording = readRtkRecording(set);
     const reference = readRtkReference(set);
     const maximum = Math.floor(MAXIMUM_FALSE_FIX_FRACTION * recording.roverRecords.length);
-    return Object.entries(DEGRADED_SOLVERS).flatMap(([condition, solveDegraded]) => {
+    return Object.entries(DEGRADED_RTK_SOLVERS).flatMap(([condition, solveDegraded]) => {
       const score = scoreRtk(recording, solveDegraded(recording), reference);
       const label = `${set.name}, ${condition}`;
       return [
