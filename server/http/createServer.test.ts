@@ -188,6 +188,12 @@ describeWithDatabase('the HTTP server', () => {
     expect(await exitCode).toBe(0);
   });
 
+  test('flushes its buffered log when it exits', async () => {
+    const server = await startServerProcess();
+    await server.stopServer();
+    expect(server.getOutput()).toContain('Shutting down');
+  });
+
   test('logs neither search text nor coordinates', async () => {
     const server = await startServerProcess();
     const paths = [

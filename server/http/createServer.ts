@@ -8,6 +8,7 @@ import fastify, {
   type FastifyRequest,
   LogController,
 } from 'fastify';
+import type { DestinationStream } from 'pino';
 
 import { MS_PER_MINUTE } from '../../src/core/units/time';
 import { createPool } from '../database/createPool';
@@ -44,38 +45,44 @@ function sendError(
 }
 
 /** Connects to the database on demand. `close` finishes the requests in progress. */
-export async function createServer(config: ServerConfig): Promise<FastifyInstance> {
+export async function createServer(
+  config: ServerConfig,
+  logStream: DestinationStream = process.stdout,
+): Promise<FastifyInstance> {
   const server = fastify({
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     requestTimeout: REQUEST_TIMEOUT_MS,
     routerOptions: { querystringParser: parseQueryString },
     // With strictNumbers, the text "Infinity" is converted and then skips the range checks.
     ajv: { customOptions: { strictNumbers: false } },
-    logger: { level: config.logLevel },
+    logger: { level: config.logLevel, stream: logStream },
     // Fastify's request log has the query string and the client's address.
     logController: new LogController({ disableRequestLogging: true }),
   });
-  server.addHook('onResponse', async (request, { statusCode, elapsedTime }) => {
+  server.addHook('onResponse', (request, { statusCode, elapsedTime }, done) => {
     const route = request.routeOptions.url;
     request.log.info(
       { route, statusCode, durationMs: Math.round(elapsedTime) },
       'Request completed',
     );
+    done();
   });
 
   // A phone's HTTP cache would keep the URL, with its search text or coordinates, on the disk.
-  server.addHook('onSend', async (_, reply) => {
+  server.addHook('onSend', (_, reply, _payload, done) => {
     reply.header('Cache-Control', 'no-store');
+    done();
   });
 
   const pool = createPool(config);
   pool.on('error', () => server.log.warn('An idle database connection was lost'));
   server.addHook('onClose', () => pool.end());
   // `close` waits for every keep-alive connection that was busy when it was called.
-  server.addHook('onSend', async (_, reply) => {
+  server.addHook('onSend', (_, reply, _payload, done) => {
     if (!server.server.listening) {
       reply.header('Connection', 'close');
     }
+    done();
   });
 
   await server.register(cors, {

@@ -32,6 +32,7 @@ async function unregisterDataset(client: Client, name: string): Promise<number |
 /** Blocks searches until the transaction ends, so it is the last step before COMMIT. */
 async function dropPartitions(client: Client, datasetId: number): Promise<void> {
   await client.query(`SET LOCAL lock_timeout = ${DROP_LOCK_TIMEOUT_MS}`);
+  // A search locks places before words, so the opposite order could deadlock.
   await client.query(`DROP TABLE places_${datasetId}, words_${datasetId}`);
 }
 

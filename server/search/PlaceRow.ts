@@ -16,15 +16,15 @@ export interface PlaceRow extends LatLon {
   readonly localizedNames: Partial<Record<Language, string>> | null;
 }
 
-// The driver parses JSON natively and PostgreSQL's array syntax in JavaScript, which is slower.
+// Queries convert the row to one JSON value, which the driver parses faster than separate columns.
 export const PLACE_COLUMNS = `
   lat, lon, importance,
   primary_name_count AS "primaryNameCount",
   extent_m AS "extentM",
   country_code AS "countryCode",
   is_country_in_label AS "isCountryInLabel",
-  to_json(label_areas) AS "labelAreas",
+  label_areas AS "labelAreas",
   area_words AS "areaWords",
-  to_json(names) AS names,
-  to_json(search_names) AS "searchNames",
+  names,
+  search_names AS "searchNames",
   localized_names AS "localizedNames"`;

@@ -19,6 +19,8 @@ const MINIMUM_PREFIX_QUALITY = 0.6;
 const MAXIMUM_PREFIX_QUALITY = 0.78;
 const QUALITY_BY_EDIT_COUNT = { 1: 0.65, 2: 0.45 };
 const MINIMUM_CORRECTABLE_LENGTH = 3;
+/** The input limit of fuzzystrmatch is 255 characters. */
+const MAXIMUM_CORRECTABLE_LENGTH = 100;
 /** Many country codes are also the start of a word, as "can" and "mar" are. */
 const ISO_ALPHA3_LENGTH = 3;
 
@@ -36,10 +38,11 @@ export function createStrictWords(texts: readonly string[]): QueryWord[] {
   }));
 }
 
-/** Country names, stop words, numbers and very short words are taken as typed. */
+/** Country names, stop words, numbers and very short or long words are taken as typed. */
 export function isCorrectable(text: string): boolean {
   return (
     text.length >= MINIMUM_CORRECTABLE_LENGTH &&
+    text.length <= MAXIMUM_CORRECTABLE_LENGTH &&
     !isOptionalWord(text) &&
     (text.length === ISO_ALPHA3_LENGTH || findCountryCodes(text).length === 0)
   );

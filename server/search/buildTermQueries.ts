@@ -1,7 +1,9 @@
-import { COUNTRY_WORDS, findCountryCodes } from '../text/countries';
+import { findCountryCodes, findCountryCodesByPrefix } from '../text/countries';
 import { isNumber } from '../text/splitWords';
 import type { QueryWord } from './QueryWord';
 import { createTerm, type NameTier, type TermKind } from './terms';
+
+type WordSpan = readonly [startIndex: number, endIndex: number];
 
 /** A shorter prefix matches too many index entries, so it is looked up as a complete word. */
 const MINIMUM_PREFIX_LENGTHS = { majorWord: 1, minorWord: 2, addressWord: 2 };
@@ -11,17 +13,16 @@ function joinAlternatives(queries: readonly string[]): string {
 }
 
 function listWordTerms(kind: TermKind, word: QueryWord, isPrefix: boolean): string[] {
-  return Array.from(word.qualityByWord.keys(), (text) =>
+  return [...word.qualityByWord.keys()].map((text) =>
     isPrefix && text === word.text ? `${createTerm(kind, text)}:*` : createTerm(kind, text),
   );
 }
 
 function listQualifierTerms(word: QueryWord): string[] {
-  const countryWords = [...word.qualityByWord.keys()];
-  if (word.isQualifierPrefix) {
-    countryWords.push(...COUNTRY_WORDS.filter((countryWord) => countryWord.startsWith(word.text)));
-  }
-  const countryCodes = new Set(countryWords.flatMap(findCountryCodes));
+  const countryCodes = new Set([
+    ...[...word.qualityByWord.keys()].flatMap(findCountryCodes),
+    ...(word.isQualifierPrefix ? findCountryCodesByPrefix(word.text) : []),
+  ]);
   return [
     ...listWordTerms('areaWord', word, word.isQualifierPrefix),
     ...Array.from(countryCodes, (code) => createTerm('countryCode', code)),
@@ -38,19 +39,24 @@ function listFullNameTerms(nameWords: readonly QueryWord[]): string[] {
   return [isPrefix && text.length < MINIMUM_PREFIX_LENGTHS.minorWord ? `${term}:*` : term];
 }
 
-/** The leading or the trailing words are a complete name, and the others are qualifiers. */
-function buildFullNameQuery(words: readonly QueryWord[], qualifierTerms: string[][]): string {
-  function buildSpanQuery(startIndex: number, endIndex: number): string {
-    const nameTerms = listFullNameTerms(words.slice(startIndex, endIndex));
-    const qualifiers = qualifierTerms.toSpliced(startIndex, endIndex - startIndex);
-    return [nameTerms, ...qualifiers].map(joinAlternatives).join('&');
-  }
+/** The words in [startIndex, endIndex) are a complete name, and the others are qualifiers. */
+function buildSpanQuery(
+  words: readonly QueryWord[],
+  qualifierTerms: string[][],
+  [startIndex, endIndex]: WordSpan,
+): string {
+  const nameTerms = listFullNameTerms(words.slice(startIndex, endIndex));
+  const qualifiers = qualifierTerms.toSpliced(startIndex, endIndex - startIndex);
+  return [nameTerms, ...qualifiers].map(joinAlternatives).join('&');
+}
 
-  const spanQueries = [buildSpanQuery(0, words.length)];
+/** The leading or the trailing words are a complete name. */
+function buildFullNameQuery(words: readonly QueryWord[], qualifierTerms: string[][]): string {
+  const spans: WordSpan[] = [[0, words.length]];
   for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
-    spanQueries.push(buildSpanQuery(0, splitIndex), buildSpanQuery(splitIndex, words.length));
+    spans.push([0, splitIndex], [splitIndex, words.length]);
   }
-  return joinAlternatives(spanQueries);
+  return joinAlternatives(spans.map((span) => buildSpanQuery(words, qualifierTerms, span)));
 }
 
 /** Every word is in a name or is a qualifier, and at least one is in a name. */
@@ -66,7 +72,8 @@ function buildWordQuery(
     return joinAlternatives(nameTerms[0]);
   }
   const wordTerms = nameTerms.map((terms, index) => [...terms, ...qualifierTerms[index]]);
-  return [nameTerms.flat(), ...wordTerms].map(joinAlternatives).join('&');
+  // The operand with every name term is last, since PostgreSQL stops at the first that fails.
+  return [...wordTerms, nameTerms.flat()].map(joinAlternatives).join('&');
 }
 
 /** The tsquery texts that find the candidates for `queryWords`, the most promising first. */

@@ -2,8 +2,15 @@ import type { Pool } from 'pg';
 
 import { runQuery } from '../database/runQuery';
 import { buildTermQueries } from './buildTermQueries';
+import type { Correction } from './findCorrections';
 import { PLACE_COLUMNS, type PlaceRow } from './PlaceRow';
 import type { QueryWord } from './QueryWord';
+
+interface Candidates {
+  readonly places: readonly PlaceRow[];
+  /** Null unless `places` is empty. */
+  readonly corrections: readonly Correction[] | null;
+}
 
 /** Bounds the cost of a word such as "street", which a large extract has millions of times. */
 const MAXIMUM_SORTED_ROW_COUNT = 20_000;
@@ -12,34 +19,50 @@ const EXTRA_FULL_NAME_COUNT = 15;
 const EXTRA_CANDIDATE_COUNT = 25;
 
 // The nested loop stops at the outer limit, so the later term queries run only when needed.
-const CANDIDATE_QUERY = `
-  SELECT ${PLACE_COLUMNS}
-  FROM unnest($1::tsquery[], $2::integer[]) AS term_queries (term_query, row_limit),
+const MATCH_QUERY = `
+  SELECT *
+  FROM unnest($1::tsquery[], $2::integer[])
+    WITH ORDINALITY AS term_queries (term_query, row_limit, query_number),
   LATERAL (
     SELECT *
     FROM (
       SELECT * FROM places WHERE terms @@ term_query LIMIT ${MAXIMUM_SORTED_ROW_COUNT}
-    ) AS matches
+    ) AS unsorted_matches
     ORDER BY importance DESC
     LIMIT row_limit
-  ) AS candidates
+  ) AS sorted_matches
   LIMIT $3`;
 
-/** The most important places that can match `words`. A place can occur twice. */
-export function findCandidates(
+// The later term queries also match the places of the first, so those duplicates are removed.
+const CANDIDATE_QUERY = `
+  SELECT
+    coalesce(json_agg(candidate), '[]') AS places,
+    CASE WHEN count(*) = 0 THEN find_corrections($4) END AS corrections
+  FROM (
+    SELECT ${PLACE_COLUMNS} FROM (${MATCH_QUERY}) AS matches
+    WHERE query_number = 1 OR NOT terms @@ $1[1]
+  ) AS candidate`;
+
+/**
+ * The most important places that can match `words`. When there are none, the same round trip
+ * finds the corrections of `correctableTexts`.
+ */
+export async function findCandidates(
   pool: Pool,
   words: readonly QueryWord[],
   resultLimit: number,
-): Promise<PlaceRow[]> {
+  correctableTexts: readonly string[] = [],
+): Promise<Candidates> {
   const termQueries = buildTermQueries(words);
   const candidateLimit = resultLimit + EXTRA_CANDIDATE_COUNT;
   // The first query is that of full names. Its lower limit leaves room for major partial matches.
   const rowLimits = termQueries.map((_, index) =>
     index === 0 ? resultLimit + EXTRA_FULL_NAME_COUNT : candidateLimit,
   );
-  return runQuery<PlaceRow>(pool, {
+  const [candidates] = await runQuery<Candidates>(pool, {
     name: 'find_candidates',
     text: CANDIDATE_QUERY,
-    values: [termQueries, rowLimits, candidateLimit],
+    values: [termQueries, rowLimits, candidateLimit, correctableTexts],
   });
+  return candidates;
 }

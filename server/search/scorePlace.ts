@@ -69,13 +69,23 @@ function computeTotalWeight(nameWords: readonly string[]): number {
   return nameWords.reduce((sum, word) => sum + (isStopWord(word) ? STOP_WORD_WEIGHT : 1), 0);
 }
 
+/** Returns 0 when `word` matches none of `indexedWords`. */
+function computeBestQuality(word: QueryWord, indexedWords: readonly string[]): number {
+  let bestQuality = 0;
+  for (const indexedWord of indexedWords) {
+    bestQuality = Math.max(bestQuality, computeWordQuality(word, indexedWord));
+  }
+  return bestQuality;
+}
+
 /** The quality that each query word has when it is not part of the name. */
 function computeQualifierQualities(words: readonly QueryWord[], place: PlaceRow): number[] {
-  const qualifierWords = [...place.areaWords.split(' '), ...getCountryWords(place.countryCode)];
+  const areaWords = place.areaWords.split(' ');
   return words.map((word) =>
     Math.max(
       word.isOptional ? MISSING_WORD_QUALITY : 0,
-      ...qualifierWords.map((qualifierWord) => computeWordQuality(word, qualifierWord)),
+      computeBestQuality(word, areaWords),
+      computeBestQuality(word, getCountryWords(place.countryCode)),
     ),
   );
 }

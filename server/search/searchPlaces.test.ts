@@ -69,6 +69,10 @@ describeWithDatabase("the app's client against a server with GeoNames and OSM da
     ['London Canda', 'Canada'],
   ])('corrects the typo in %s', expectFirstLabel);
 
+  test('corrects a typo that is also the prefix of a village', async () => {
+    await expectFirstLabel('pariso', 'Paris, Île-de-France');
+  });
+
   test.each([
     ['phila', 'Philadelphia'],
     ['san f', 'San Francisco'],
@@ -76,6 +80,7 @@ describeWithDatabase("the app's client against a server with GeoNames and OSM da
     ['san fran, california', 'San Francisco'],
     ['san fran california', 'San Francisco'],
     ['paris tex', 'Texas'],
+    ['london royau', 'United Kingdom'],
   ])('completes the prefix in %s', expectFirstLabel);
 
   test.each([

@@ -48,9 +48,8 @@ function selectBestMatches(matches: readonly PlaceMatch[], limit: number): Place
   return bestMatches;
 }
 
-async function matchWords(pool: Pool, words: QueryWord[], limit: number): Promise<PlaceMatch[]> {
-  const candidates = await findCandidates(pool, words, limit);
-  return candidates.flatMap((place) => scorePlace(words, place) ?? []);
+function scorePlaces(words: readonly QueryWord[], places: readonly PlaceRow[]): PlaceMatch[] {
+  return places.map((place) => scorePlace(words, place)).filter((match) => match !== null);
 }
 
 /** Matches `texts` as typed and, when that finds nothing convincing, with relaxed rules. */
@@ -59,13 +58,17 @@ async function findMatches(pool: Pool, texts: string[], limit: number): Promise<
     return [];
   }
   const strictWords = createStrictWords(texts);
-  const strictMatches = await matchWords(pool, strictWords, limit);
+  const correctableTexts = [...new Set(texts)].filter(isCorrectable);
+  const strictCandidates = await findCandidates(pool, strictWords, limit, correctableTexts);
+  const strictMatches = scorePlaces(strictWords, strictCandidates.places);
   if (strictMatches.some((match) => match.score >= SUFFICIENT_SCORE)) {
     return strictMatches;
   }
-  const corrections = await findCorrections(pool, texts.filter(isCorrectable));
+  const corrections =
+    strictCandidates.corrections ?? (await findCorrections(pool, correctableTexts));
   const relaxedWords = strictWords.map((word) => relaxWord(word, corrections));
-  return [...strictMatches, ...(await matchWords(pool, relaxedWords, limit))];
+  const relaxedCandidates = await findCandidates(pool, relaxedWords, limit);
+  return [...strictMatches, ...scorePlaces(relaxedWords, relaxedCandidates.places)];
 }
 
 /** The best matches first. With an unknown qualifier, the text before the first comma is used. */

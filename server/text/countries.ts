@@ -6,19 +6,43 @@ import { splitWords } from './splitWords';
 interface CountryIndex {
   readonly wordsByCode: Map<string, string[]>;
   readonly codesByWord: Map<string, string[]>;
+  readonly codesByPrefix: Map<string, string[]>;
 }
 
 const displayNames = new Map(
   LANGUAGES.map((language) => [language, new Intl.DisplayNames(language, { type: 'region' })]),
 );
 
+/** Caches `getCountryName`, because `Intl.DisplayNames` is slow. */
+const countryNames = new Map<string, string>();
+
 /** `countryCode` is an upper-case ISO 3166-1 alpha-2 code. */
 export function getCountryName(countryCode: string, language: Language): string {
-  return displayNames.get(language)?.of(countryCode) ?? countryCode;
+  const key = `${language}-${countryCode}`;
+  let name = countryNames.get(key);
+  if (name === undefined) {
+    name = displayNames.get(language)?.of(countryCode) ?? countryCode;
+    countryNames.set(key, name);
+  }
+  return name;
+}
+
+function listPrefixes(word: string): string[] {
+  return Array.from(word, (_, index) => word.slice(0, index + 1));
+}
+
+function addCountryCode(codesByKey: Map<string, string[]>, keys: string[], code: string): void {
+  for (const key of new Set(keys)) {
+    codesByKey.set(key, [...(codesByKey.get(key) ?? []), code]);
+  }
 }
 
 function buildCountryIndex(): CountryIndex {
-  const index: CountryIndex = { wordsByCode: new Map(), codesByWord: new Map() };
+  const index: CountryIndex = {
+    wordsByCode: new Map(),
+    codesByWord: new Map(),
+    codesByPrefix: new Map(),
+  };
   for (const [code, alpha3Code] of Object.entries(isoCountries.getAlpha2Codes())) {
     const names = LANGUAGES.flatMap((language) => [
       getCountryName(code, language),
@@ -26,14 +50,13 @@ function buildCountryIndex(): CountryIndex {
     ]);
     const words = [...new Set([code, alpha3Code, ...names].flatMap(splitWords))];
     index.wordsByCode.set(code, words);
-    for (const word of words) {
-      index.codesByWord.set(word, [...(index.codesByWord.get(word) ?? []), code]);
-    }
+    addCountryCode(index.codesByWord, words, code);
+    addCountryCode(index.codesByPrefix, words.flatMap(listPrefixes), code);
   }
   return index;
 }
 
-const { wordsByCode, codesByWord } = buildCountryIndex();
+const { wordsByCode, codesByWord, codesByPrefix } = buildCountryIndex();
 
 /** The ISO codes of all countries and the words of their names in the app's languages. */
 export const COUNTRY_WORDS: readonly string[] = [...codesByWord.keys()];
@@ -44,4 +67,9 @@ export function getCountryWords(countryCode: string | null): readonly string[] {
 
 export function findCountryCodes(word: string): readonly string[] {
   return codesByWord.get(word) ?? [];
+}
+
+/** The countries with a word that starts with `prefix`. */
+export function findCountryCodesByPrefix(prefix: string): readonly string[] {
+  return codesByPrefix.get(prefix) ?? [];
 }
