@@ -2,7 +2,9 @@ import type { Page } from '@playwright/test';
 
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/pointingScreens';
+import { getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
 
 /** The line of sight on a screen of 390 × 844 dp. */
 const CENTER = { x: 195, y: 371 };
@@ -89,6 +91,66 @@ test('widens the view with a pinch', async ({ openApp, page }) => {
   }
 
   await expect(locateMap(page, 'Capella')).toBeVisible();
+});
+
+test.describe('at another time', () => {
+  async function openTimeBar(phone: Phone): Promise<void> {
+    await openSkyMap(phone);
+    await getButton(phone, 'See another time').click();
+  }
+
+  async function openClosePair(phone: Phone): Promise<void> {
+    await selectSkyTab(phone, 'events');
+    await getButton(phone, 'Moon near Jupiter').click();
+    await getButton(phone, 'Show on sky map').click();
+  }
+
+  test('shows both bodies of a close pair', async ({ openApp, page }) => {
+    await openClosePair(await openSkyTab(openApp));
+
+    await expect(page.getByRole('button', { name: '23 Jan 2027, 23:00' })).toBeVisible();
+    await expect(locateMap(page, 'Jupiter, Moon')).toBeVisible();
+  });
+
+  test('returns to the present', async ({ openApp, page }) => {
+    await openClosePair(await openSkyTab(openApp));
+
+    await page.getByRole('button', { name: 'Back to now' }).click();
+
+    await expect(page.getByRole('group', { name: 'Rose, 19:52' })).toBeVisible();
+  });
+
+  test('advances as the time scale is dragged left', async ({ openApp, page }) => {
+    await openClosePair(await openSkyTab(openApp));
+    const scale = page.getByRole('slider', { name: 'Time' });
+
+    await scale.dragTo(scale, {
+      sourcePosition: { x: 300, y: 24 },
+      targetPosition: { x: 140, y: 24 },
+      steps: 8,
+    });
+
+    await expect(page.getByRole('button', { name: /^24 Jan 2027, 01:/ })).toBeVisible();
+  });
+
+  test('shows the sky of a chosen date', async ({ openApp, page }) => {
+    await openTimeBar(await openApp());
+
+    await page.getByRole('button', { name: '15 Jan 2027' }).click();
+    await page.getByRole('button', { name: 'Next month' }).click();
+    await page.getByRole('radio', { name: '28 February' }).click();
+
+    await expect(locateMap(page, 'Alphard')).toBeVisible();
+  });
+
+  test('warns about the Sun before any guidance by day', async ({ openApp, page }) => {
+    const phone = await openApp({ unixTimeMs: Date.parse('2027-01-15T12:00:00Z') });
+    await openTimeBar(phone);
+
+    await searchSkyMap(phone, 'Jupiter');
+
+    await expect(page.getByText('Never look at the Sun')).toBeVisible();
+  });
 });
 
 test('draws nothing while the phone is still', async ({ openApp, page }) => {

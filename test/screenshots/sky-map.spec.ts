@@ -1,4 +1,6 @@
 import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/pointingScreens';
+import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
+import { LUXOR } from '../support/skySites';
 import { test } from './fixtures';
 
 test('guidance', async ({ openApp, captureScreen }) => {
@@ -67,4 +69,47 @@ test('sheets', async ({ openApp, captureScreen }) => {
   await searchSkyMap(phone, t('skyObjects.satellites.iss'));
   await page.getByText(t('skyMap.aim.found', { name: t('skyObjects.satellites.iss') })).waitFor();
   await captureScreen('11-satellite');
+});
+
+test('a close pair at its time', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp);
+  const { page, t } = phone;
+  await selectSkyTab(phone, 'events');
+  await getButton(phone, /°/).click();
+  await getButton(phone, t('sky.showOnMap')).click();
+  await page.getByRole('img', { name: t('skyObjects.bodies.jupiter') }).waitFor();
+  await captureScreen('12-close-pair');
+
+  await getButton(phone, /2027/).click();
+  await captureScreen('13-date');
+});
+
+test('an eclipse at a chosen place', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp);
+  const { page, t } = phone;
+  await choosePlace(phone, { ...LUXOR, name: 'Luxor' });
+  await selectSkyTab(phone, 'events');
+  await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
+  await getButton(phone, t('sky.events.solarEclipse.total')).click();
+  await getButton(phone, t('sky.showOnMap')).click();
+  await page.getByRole('img', { name: t('skyObjects.bodies.sun') }).waitFor();
+  await captureScreen('14-eclipse');
+});
+
+test('sensor states', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    unixTimeMs: Date.parse('2027-01-15T14:00:00Z'),
+    simulatorState: { hasSatelliteSignal: false, ...createCameraAttitude(205, 20) },
+  });
+  const { page, simulator, t } = phone;
+  await openSkyMap(phone);
+  await captureScreen('15-searching');
+
+  await simulator.setState({ hasSatelliteSignal: true, hasMagneticDisturbance: true });
+  await page.getByRole('button', { name: t('skyMap.layers.title') }).waitFor();
+  await simulator.advanceTime(10_000);
+  await getButton(phone, t('compass.banners.calibrate')).waitFor();
+  // The disturbed heading would otherwise keep the map drawing.
+  await simulator.setState({ timeScale: 0 });
+  await captureScreen('16-poor-accuracy-by-day');
 });

@@ -1,4 +1,4 @@
-import { getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
+import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
 import { LONGYEARBYEN, LUXOR, SYDNEY } from '../support/skySites';
 import { expect, test } from './fixtures';
 
@@ -37,6 +37,7 @@ test('search and detail', async ({ openApp, captureScreen }) => {
     '09-planet': 'saturn',
     '10-nebula': 'M42',
     '11-sun': 'sun',
+    '27-moon': 'moon',
     '12-satellite-expired': '25544',
   };
   for (const [name, query] of Object.entries(queries)) {
@@ -82,6 +83,9 @@ test('eclipses', async ({ openApp, captureScreen }) => {
   await getButton(phone, t('common.actions.done')).click();
   await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
   await captureScreen('18-eclipses');
+  await getButton(phone, t('sky.events.solarEclipse.annular')).click();
+  await captureScreen('28-hidden-eclipse');
+  await getButton(phone, t('common.actions.done')).click();
   await getButton(phone, t('sky.events.solarEclipse.total')).click();
   await captureScreen('19-solar-eclipse');
   await getButton(phone, t('common.actions.done')).click();
@@ -95,19 +99,17 @@ test('observer', async ({ openApp, captureScreen }) => {
     simulatorState: { hasSatelliteSignal: false },
   });
   const { t, simulator } = phone;
-  const choosePlace = (place) =>
-    phone.evaluate(({ runtime }, value) => runtime.store.skyPlace.setValue(value), {
-      ...place,
-      unixTimeMs: 0,
-    });
   await captureScreen('21-searching');
   await simulator.setPermission('location', 'denied');
   await captureScreen('22-denied');
-  await choosePlace({ ...LONGYEARBYEN, name: 'Longyearbyen' });
+  await choosePlace(phone, { ...LONGYEARBYEN, name: 'Longyearbyen' });
   await captureScreen('23-midnight-sun');
-  await choosePlace({ ...SYDNEY, name: 'Sydney' });
+  await choosePlace(phone, { ...SYDNEY, name: 'Sydney' });
   await selectSkyTab(phone, 'moon');
   await captureScreen('24-southern-moon');
   await getButton(phone, t('skyObjects.observer.change')).click();
   await captureScreen('26-place-chooser');
+  await phone.page.getByRole('searchbox').fill('zzzz');
+  await phone.page.getByText(t('skyObjects.observer.noMatch')).waitFor();
+  await captureScreen('29-place-not-found');
 });

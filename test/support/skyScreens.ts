@@ -1,3 +1,4 @@
+import type { SkyPlace } from '../../src/store/skyPlace';
 import type { OpenAppOptions } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -14,4 +15,11 @@ export function selectSkyTab({ page, t }: Phone, tab) {
 /** The first button of the top screen whose name contains `name`. */
 export function getButton({ page }: Phone, name: string | RegExp) {
   return page.getByRole('button', { name }).first();
+}
+
+export function choosePlace(phone: Phone, place: Omit<SkyPlace, 'unixTimeMs'>) {
+  return phone.evaluate(({ runtime }, value) => runtime.store.skyPlace.setValue(value), {
+    ...place,
+    unixTimeMs: 0,
+  });
 }

@@ -103,7 +103,14 @@ export function AltitudeChart({
         </Defs>
         <Rect width={width} height={height} fill={mapColor(NIGHT_SKY_COLOR)} />
         <Rect width={width} height={height} fill={`url(#${gradientId})`} />
-        {hasGrid && <AltitudeGrid width={width} rangeDeg={rangeDeg} computeY={computeY} />}
+        {hasGrid && (
+          <AltitudeGrid
+            width={width}
+            rangeDeg={rangeDeg}
+            curveDeg={curves[0]}
+            computeY={computeY}
+          />
+        )}
         {objects.map((object, objectIndex) => (
           <Path
             key={object.id}

@@ -20,7 +20,7 @@ export function ObserverGate({ children }: ObserverGateProps): ReactElement {
   return (
     <>
       {observer === null ? (
-        <NoObserverView onChoosePlace={() => setIsChoosingPlace(true)} />
+        <NoObserverView hasListSkeleton onChoosePlace={() => setIsChoosingPlace(true)} />
       ) : (
         // The key discards the results for one place when the user chooses another.
         <Fragment key={observer.source === 'chosen' ? `${observer.lat} ${observer.lon}` : 'device'}>

@@ -18,6 +18,7 @@ import { describeRiseAndSet } from './describeRiseAndSet';
 import { RowValue } from './RowValue';
 import { describeElementAge } from './satellites/describeElementAge';
 import { useSkyFormatter } from './useSkyFormatter';
+import { useStackedPhrases } from './useStackedPhrases';
 
 const SATELLITE_UPDATE_INTERVAL_MS = 2 * MS_PER_SECOND;
 
@@ -68,6 +69,8 @@ export const SkyObjectRow = memo(function SkyObjectRow({
           localization.t,
           formatTime,
         );
+  const displayedSuffix = useStackedPhrases(suffix === null ? '' : ` · ${suffix}`);
+  const displayedSubtitle = useStackedPhrases(subtitle);
 
   return (
     <ListRow
@@ -79,11 +82,13 @@ export const SkyObjectRow = memo(function SkyObjectRow({
         <>
           {name}
           {suffix !== null && (
-            <AppText variant="bodyMedium" color="onSurfaceVariant">{` · ${suffix}`}</AppText>
+            <AppText variant="bodyMedium" color="onSurfaceVariant">
+              {displayedSuffix}
+            </AppText>
           )}
         </>
       }
-      subtitle={subtitle}
+      subtitle={displayedSubtitle}
       trailing={altitude && azimuth && <RowValue value={altitude.text} detail={azimuth.text} />}
       stacksTrailing
       onPress={() => navigation.navigate('SkyObject', { objectId: object.id })}

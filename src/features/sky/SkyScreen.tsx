@@ -49,12 +49,14 @@ export function SkyScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.sky')}>
-        <IconButton
-          icon="map-marker-outline"
-          color="onSurfaceVariant"
-          label={t('skyObjects.observer.choose')}
-          onPress={() => setIsChoosingPlace(true)}
-        />
+        {tab in OBSERVER_TABS && (
+          <IconButton
+            icon="map-marker-outline"
+            color="onSurfaceVariant"
+            label={t('skyObjects.observer.choose')}
+            onPress={() => setIsChoosingPlace(true)}
+          />
+        )}
         {tab === 'qibla' ? (
           <QiblaAccuracyChip />
         ) : (

@@ -25,7 +25,7 @@ export interface SkyFormatter {
   formatAzimuth(azimuthDeg: number): Quantity;
 }
 
-function roundTime(unixTimeMs: number, unitMs: number): number {
+export function roundTime(unixTimeMs: number, unitMs: number): number {
   return Math.round(unixTimeMs / unitMs) * unitMs;
 }
 

@@ -10,7 +10,7 @@ import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 
 const LABEL_MARGIN = 6;
 /** How far the shade behind the header extends below it. */
-const SCRIM_FADE_HEIGHT = 40;
+const SCRIM_FADE_HEIGHT = 24;
 
 function HeaderScrim({ width, height }: ScreenSize): ReactElement {
   const { colors } = useAppTheme();
@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
   scrim: { position: 'absolute', top: 0, pointerEvents: 'none' },
   top: { pointerEvents: 'box-none' },
-  banner: { paddingHorizontal: SCREEN_MARGIN, gap: 8, pointerEvents: 'box-none' },
+  banner: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN, gap: 8, pointerEvents: 'box-none' },
   bottom: { maxHeight: '50%', pointerEvents: 'box-none' },
   panel: {
     flexGrow: 0,

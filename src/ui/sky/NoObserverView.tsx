@@ -15,10 +15,15 @@ import { ScreenContent } from '../layout/Screen';
 interface NoObserverViewProps {
   /** Opens a `PlaceChooser`, which the caller owns so that it stays open when a fix arrives. */
   readonly onChoosePlace: () => void;
+  /** True when a list will follow, whose skeleton then shows during the search. */
+  readonly hasListSkeleton?: boolean;
 }
 
 /** Fills a screen while `useObserver` returns null: the receiver is searching or location is off. */
-export function NoObserverView({ onChoosePlace }: NoObserverViewProps): ReactElement {
+export function NoObserverView({
+  onChoosePlace,
+  hasListSkeleton = false,
+}: NoObserverViewProps): ReactElement {
   const { t } = useLocalization();
   const { status } = usePositionState();
   const enableLocation = useEnableLocation(status);
@@ -38,6 +43,19 @@ export function NoObserverView({ onChoosePlace }: NoObserverViewProps): ReactEle
             ),
             onPress: enableLocation,
           }}
+          secondaryAction={chooseAction}
+        />
+      </ScreenContent>
+    );
+  }
+  if (!hasListSkeleton) {
+    return (
+      <ScreenContent>
+        <StateView
+          icon="crosshairs-gps"
+          tone="neutral"
+          title={t('common.location.searching.title')}
+          message={t('common.location.searching.message')}
           secondaryAction={chooseAction}
         />
       </ScreenContent>

@@ -1,13 +1,19 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { formatUtcOffset } from '../../core/astronomy/civilTime';
 import { MS_PER_MINUTE } from '../../core/units/time';
 import type { Observer } from '../../runtime/sky/Observer';
-import { formatObserverName } from '../../runtime/sky/skyNames';
 import { Banner, type BannerProps } from '../components/Banner';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useLocalization } from '../hooks/useLocalization';
 import { useUnixTimeMs } from '../hooks/useUnixTimeMs';
 import { PlaceChooser } from './PlaceChooser';
+import { useObserverName } from './useObserverName';
+
+export const OBSERVER_ICONS = {
+  chosen: 'map-marker-outline',
+  lastKnown: 'crosshairs-question',
+} as const;
 
 interface ObserverBannerProps extends Pick<BannerProps, 'style'> {
   readonly observer: Observer;
@@ -21,23 +27,20 @@ export function ObserverBanner({
   showsTimeZone = true,
   style,
 }: ObserverBannerProps): ReactElement {
-  const localization = useLocalization();
-  const { t, formatter } = localization;
+  const { t, formatter } = useLocalization();
   const { source, timeZone } = observer;
   const unixTimeMs = useUnixTimeMs(MS_PER_MINUTE);
   const [isChoosing, setIsChoosing] = useState(false);
-  const name = useMemo(
-    () => (observer.source === 'current' ? '' : formatObserverName(observer, localization)),
-    [observer, localization],
-  );
+  const name = useObserverName(observer);
+  const utcOffset = formatUtcOffset(unixTimeMs, timeZone);
   const zone = formatter.isolateText(
-    `${timeZone.replace(/_/g, ' ')}, ${formatUtcOffset(unixTimeMs, timeZone)}`,
+    useIsNarrowLayout() ? utcOffset : `${timeZone.replace(/_/g, ' ')}, ${utcOffset}`,
   );
   return (
     <>
       {source !== 'current' && (
         <Banner
-          icon={source === 'chosen' ? 'map-marker-outline' : 'crosshairs-question'}
+          icon={OBSERVER_ICONS[source]}
           title={t(`skyObjects.observer.${source}`, { name })}
           message={showsTimeZone ? t('skyObjects.observer.timeZone', { zone }) : undefined}
           action={{ label: t('skyObjects.observer.change'), onPress: () => setIsChoosing(true) }}

@@ -1,5 +1,5 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { listSuggestedPlaces, searchPlaceOptions } from '../../runtime/sky/searchPlaceOptions';
@@ -21,6 +21,7 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
   const { services, store } = useRuntime();
   const localization = useLocalization();
   const { t } = localization;
+  const { height } = useWindowDimensions();
   const positionState = usePositionState();
   const chosenPlace = useObservable(store.skyPlace);
   const [text, setText] = useState('');
@@ -49,7 +50,8 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
       {text === '' && isLocationOff(positionState.status) && (
         <LocationBanner state={positionState} message={t('skyObjects.observer.locationBenefit')} />
       )}
-      <View style={styles.results}>
+      {/* At its full height, the sheet does not move the field when the results change. */}
+      <View style={{ minHeight: height }}>
         {text === '' && chosenPlace !== null && (
           <ListRow
             icon="crosshairs-gps"
@@ -84,7 +86,5 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
 }
 
 const styles = StyleSheet.create({
-  // The height of a full list, so that the field stays in place while the results change.
-  results: { minHeight: 402 },
   message: { padding: 24 },
 });

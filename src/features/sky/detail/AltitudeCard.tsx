@@ -11,6 +11,7 @@ import { AltitudeChart, CHART_CARD_PADDING } from '../AltitudeChart';
 import { describeRiseAndSet } from '../describeRiseAndSet';
 import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { useStackedPhrases } from '../useStackedPhrases';
 
 const CHART_HEIGHT = 128;
 const PAST_HOUR_COUNT = 6;
@@ -29,11 +30,10 @@ export function AltitudeCard({
   const interval = { startTimeMs, endTimeMs: startTimeMs + MS_PER_DAY };
   const riseAndSet = findRiseAndSet(object, observer, nowMs);
   const culmination = findCulmination(object, observer, riseAndSet.riseTimeMs ?? startTimeMs);
+  const title = useStackedPhrases(describeRiseAndSet(object, riseAndSet, t, formatTime));
   return (
     <Card style={styles.card}>
-      <AppText variant="titleMedium">
-        {describeRiseAndSet(object, riseAndSet, t, formatTime)}
-      </AppText>
+      <AppText variant="titleMedium">{title}</AppText>
       {culmination.altitudeDeg > 0 && (
         <AppText variant="bodyMedium" color="onSurfaceVariant">
           {t('sky.detail.culmination', {

@@ -9,6 +9,7 @@ import type { Observer } from '../../../runtime/sky/Observer';
 import { formatSkyObjectType } from '../../../runtime/sky/skyNames';
 import { AppText } from '../../../ui/components/AppText';
 import { Reading } from '../../../ui/components/Reading';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
@@ -17,6 +18,7 @@ import { NightSkyCard, StarBackdrop } from '../NightSkyCard';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 const PICTURE_SIZE = 124;
+const NARROW_PICTURE_SIZE = 100;
 
 interface ObjectSummaryProps {
   readonly object: SkyObject;
@@ -31,6 +33,7 @@ export function ObjectSummary({ object, observer }: ObjectSummaryProps): ReactEl
   const nowMs = useUnixTimeMs(object.kind === 'satellite' ? MS_PER_SECOND : MS_PER_MINUTE);
   const position = computeHorizontalPosition(object, observer, nowMs);
   const phase = object.id === 'moon' ? computeMoonPhase(nowMs) : null;
+  const pictureSize = useIsNarrowLayout() ? NARROW_PICTURE_SIZE : PICTURE_SIZE;
   return (
     <NightSkyCard style={styles.card}>
       <View style={styles.readings}>
@@ -50,13 +53,13 @@ export function ObjectSummary({ object, observer }: ObjectSummaryProps): ReactEl
       </View>
       <StarBackdrop>
         {phase ? (
-          <MoonPicture phase={phase} latitudeDeg={observer.lat} size={PICTURE_SIZE} />
+          <MoonPicture phase={phase} latitudeDeg={observer.lat} size={pictureSize} />
         ) : (
           <SkyObjectGlyph
             object={object}
             unixTimeMs={nowMs}
             latitudeDeg={observer.lat}
-            size={PICTURE_SIZE}
+            size={pictureSize}
           />
         )}
       </StarBackdrop>

@@ -6,9 +6,13 @@ import type { Observer } from '../../../runtime/sky/Observer';
 import { AppText } from '../../../ui/components/AppText';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { formatEventSummary, formatEventTitle } from './describeEvent';
 import { EventGlyph } from './EventGlyph';
+
+/** The longest month fits, so that the titles align. Arabic does not abbreviate months. */
+const DATE_WIDTHS = { latin: 36, arabic: 52 };
 
 interface EventRowProps {
   readonly event: SkyEvent;
@@ -19,11 +23,12 @@ interface EventRowProps {
 export function EventRow({ event, observer, onPress }: EventRowProps): ReactElement {
   const localization = useLocalization();
   const { formatDate, formatTime } = useSkyFormatter(observer);
+  const { script } = useAppTheme();
   const timeMs = getDisplayTimeMs(event);
   return (
     <ListRow
       leading={
-        <View style={styles.date}>
+        <View style={[styles.date, { minWidth: DATE_WIDTHS[script] }]}>
           <AppText variant="titleLarge" script="latin">
             {formatDate(timeMs, { day: 'numeric' })}
           </AppText>
@@ -41,5 +46,5 @@ export function EventRow({ event, observer, onPress }: EventRowProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  date: { minWidth: 36, alignItems: 'center' },
+  date: { alignItems: 'center' },
 });

@@ -21,6 +21,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
 import { RowValue } from '../RowValue';
+import { ShowOnMapButton } from '../ShowOnMapButton';
 import { SunWarning } from '../SunWarning';
 import { Timeline } from '../Timeline';
 import { useSkyFormatter } from '../useSkyFormatter';
@@ -66,6 +67,19 @@ function BodyPositions({ bodyIds, timeMs, observer }: BodyPositionsProps): React
 function formatMinutesAndSeconds(durationMs: number, { formatQuantity }: Formatter): string {
   const secondCount = Math.round(durationMs / MS_PER_SECOND);
   return `${formatQuantity(Math.floor(secondCount / 60), 'minute').text} ${formatQuantity(secondCount % 60, 'second').text}`;
+}
+
+function getMainBodyId(event: SkyEvent): BodyId {
+  switch (event.kind) {
+    case 'solarEclipse':
+      return 'sun';
+    case 'lunarEclipse':
+      return 'moon';
+    case 'conjunction':
+      return event.bodyIds[1];
+    case 'planet':
+      return event.planetId;
+  }
 }
 
 interface EventSheetProps {
@@ -122,6 +136,13 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         </AppText>
       </EventCard>
       {event.viewing && event.kind === 'solarEclipse' && <SunWarning />}
+      {event.viewing && (
+        <ShowOnMapButton
+          objectId={getMainBodyId(event)}
+          unixTimeMs={event.viewing.timeMs}
+          onDismiss={onDismiss}
+        />
+      )}
       {contacts.length > 0 && <Timeline entries={timelineEntries} observer={observer} />}
       {event.viewing && event.kind === 'conjunction' && (
         <BodyPositions bodyIds={event.bodyIds} timeMs={event.viewing.timeMs} observer={observer} />

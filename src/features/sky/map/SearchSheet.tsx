@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { HorizontalPosition } from '../../../core/astronomy/frames';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import type { SkyObject } from '../../../core/astronomy/SkyObject';
 import type { Observer } from '../../../runtime/sky/Observer';
@@ -11,7 +12,6 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { SearchField } from '../../../ui/forms/SearchField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
@@ -21,24 +21,48 @@ import { useSkySearchIndex } from '../useSkySearchIndex';
 
 const MAXIMUM_RESULT_COUNT = 20;
 
+interface SearchResult {
+  readonly object: SkyObject;
+  readonly position: HorizontalPosition | null;
+}
+
+function isAboveHorizon({ position }: SearchResult): boolean {
+  return position !== null && position.altitudeDeg > 0;
+}
+
+function sortAboveHorizonFirst(results: readonly SearchResult[]): SearchResult[] {
+  return [
+    ...results.filter(isAboveHorizon),
+    ...results.filter((result) => !isAboveHorizon(result)),
+  ];
+}
+
 interface SearchSheetProps {
   readonly observer: Observer;
+  readonly unixTimeMs: number;
   readonly onChoose: (object: SkyObject) => void;
   readonly onDismiss: () => void;
 }
 
-export function SearchSheet({ observer, onChoose, onDismiss }: SearchSheetProps): ReactElement {
+export function SearchSheet({
+  observer,
+  unixTimeMs,
+  onChoose,
+  onDismiss,
+}: SearchSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
   const { formatAltitude } = useSkyFormatter(observer);
   const { height } = useWindowDimensions();
-  const unixTimeMs = useRuntime().services.clock.getUnixTimeMs();
   const index = useSkySearchIndex(useSatellites());
   const [query, setQuery] = useState('');
   const objects = searchSkyObjects(index, query);
+  const results = objects.slice(0, MAXIMUM_RESULT_COUNT).map((object) => ({
+    object,
+    position: computeHorizontalPosition(object, observer, unixTimeMs),
+  }));
 
-  function renderRow(object: SkyObject): ReactElement {
-    const position = computeHorizontalPosition(object, observer, unixTimeMs);
+  function renderRow({ object, position }: SearchResult): ReactElement {
     return (
       <ListRow
         key={object.id}
@@ -62,7 +86,7 @@ export function SearchSheet({ observer, onChoose, onDismiss }: SearchSheetProps)
       />
       {/* The sheet keeps its full height, so that the field stays in place while results change. */}
       <View style={{ minHeight: height }}>
-        {objects.slice(0, MAXIMUM_RESULT_COUNT).map(renderRow)}
+        {(query === '' ? sortAboveHorizonFirst(results) : results).map(renderRow)}
         {(objects.length === 0 || objects.length > MAXIMUM_RESULT_COUNT) && (
           <AppText color="onSurfaceVariant" align="center" style={styles.message}>
             {t(objects.length === 0 ? 'skyMap.search.noMatch' : 'skyMap.search.more')}

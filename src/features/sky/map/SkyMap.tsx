@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MS_PER_MINUTE } from '../../../core/units/time';
@@ -9,17 +9,20 @@ import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
-import type { StackRoutes } from '../../../ui/navigation/routes';
 import { SceneLayout } from '../../../ui/orientation/SceneLayout';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { LayerSheet } from './LayerSheet';
+import { ObserverChip } from './ObserverChip';
 import { ObjectPanel } from './panel/ObjectPanel';
 import { SearchSheet } from './SearchSheet';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyMapBanners } from './SkyMapBanners';
 import { SkyMapHeader } from './SkyMapHeader';
+import type { SkyMapParams } from './SkyMapParams';
 import type { SkyView } from './SkyView';
+import { TimeBar } from './time/TimeBar';
+import { useChosenTime } from './time/useChosenTime';
+import { useMapTimeMs } from './time/useMapTimeMs';
 import { useObjectChoice } from './useObjectChoice';
 import { useSkyView } from './useSkyView';
 import { useTrackedObject } from './useTrackedObject';
@@ -35,20 +38,24 @@ function useHeadingProblem(view: SkyView): HeadingProblem | null {
 
 interface SkyMapProps {
   readonly observer: Observer;
-  readonly routeParams: StackRoutes['SkyMap'];
+  readonly routeParams: SkyMapParams | undefined;
 }
 
 export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
   const { colors } = useAppTheme();
-  const nowMs = useUnixTimeMs(MS_PER_MINUTE);
+  const [chosenTimeMs, setChosenTimeMs] = useChosenTime(routeParams);
+  const unixTimeMs = useMapTimeMs(chosenTimeMs, MS_PER_MINUTE);
+  // While the time scale is dragged, the map renders ahead of the panel's rise and set search.
+  const panelTimeMs = useDeferredValue(unixTimeMs);
   const view = useSkyView(observer);
   const headingProblem = useHeadingProblem(view);
   const { choice, identifyObject, requestGuidance, sunWarningDialog } = useObjectChoice(
     routeParams,
     observer,
     view,
+    chosenTimeMs,
   );
-  const trackedObject = useTrackedObject(choice, observer, view);
+  const trackedObject = useTrackedObject(choice, observer, view, chosenTimeMs);
   const [openSheet, setOpenSheet] = useState<'layers' | 'search' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useScreenWakeLock();
@@ -64,15 +71,34 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
             onSearch={() => setOpenSheet('search')}
           />
         }
-        banner={<SkyMapBanners observer={observer} headingProblem={headingProblem} />}
-        controls={<ViewControls view={view} hasSelection={choice !== null} />}
+        banner={
+          <>
+            <ObserverChip observer={observer} unixTimeMs={unixTimeMs} />
+            {chosenTimeMs !== null && (
+              <TimeBar
+                unixTimeMs={chosenTimeMs}
+                observer={observer}
+                onChange={setChosenTimeMs}
+                onReset={() => setChosenTimeMs(null)}
+              />
+            )}
+            <SkyMapBanners headingProblem={headingProblem} />
+          </>
+        }
+        controls={
+          <ViewControls
+            view={view}
+            hasSelection={choice !== null}
+            onChooseTime={chosenTimeMs === null ? () => setChosenTimeMs(unixTimeMs) : undefined}
+          />
+        }
         panel={
           trackedObject && (
             <ObjectPanel
               key={trackedObject.object.id}
               trackedObject={trackedObject}
               observer={observer}
-              nowMs={nowMs}
+              nowMs={panelTimeMs}
               isCompassUnreliable={headingProblem !== null}
               onGuide={requestGuidance}
               onClose={() => identifyObject(null)}
@@ -82,6 +108,7 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
         renderScene={(size, labelBounds) => (
           <SkyCanvas
             observer={observer}
+            chosenTimeMs={chosenTimeMs}
             view={view}
             trackedObject={trackedObject}
             size={size}
@@ -92,7 +119,12 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
       />
       {openSheet === 'layers' && <LayerSheet onDismiss={closeSheet} />}
       {openSheet === 'search' && (
-        <SearchSheet observer={observer} onChoose={requestGuidance} onDismiss={closeSheet} />
+        <SearchSheet
+          observer={observer}
+          unixTimeMs={unixTimeMs}
+          onChoose={requestGuidance}
+          onDismiss={closeSheet}
+        />
       )}
       {sunWarningDialog}
     </View>

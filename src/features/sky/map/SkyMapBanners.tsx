@@ -1,19 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import type { HeadingProblem } from '../../../runtime/orientation/observeCompassState';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { Banner } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { HeadingProblemBanner } from '../../../ui/orientation/HeadingProblemBanner';
-import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
 
 interface SkyMapBannersProps {
-  readonly observer: Observer;
   readonly headingProblem: HeadingProblem | null;
 }
 
-export function SkyMapBanners({ observer, headingProblem }: SkyMapBannersProps): ReactElement {
+export function SkyMapBanners({ headingProblem }: SkyMapBannersProps): ReactElement {
   const { motionSensors } = useRuntime().services;
   const { t } = useLocalization();
   const [isCompassNoticeShown, setIsCompassNoticeShown] = useState(
@@ -21,7 +18,6 @@ export function SkyMapBanners({ observer, headingProblem }: SkyMapBannersProps):
   );
   return (
     <>
-      <ObserverBanner observer={observer} />
       {headingProblem !== null && <HeadingProblemBanner problem={headingProblem} />}
       {isCompassNoticeShown && (
         <Banner

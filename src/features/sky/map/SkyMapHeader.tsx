@@ -11,6 +11,8 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
 import { useSkyFormatter } from '../useSkyFormatter';
 import type { SkyView } from './SkyView';
 
@@ -23,7 +25,7 @@ function NightThemeButton(): ReactElement {
   const { store } = useRuntime();
   const { t } = useLocalization();
   const { theme } = useSettings();
-  const isNight = theme === 'night';
+  const { colors, isNight } = useAppTheme();
 
   function toggleTheme(): void {
     if (isNight) {
@@ -35,12 +37,15 @@ function NightThemeButton(): ReactElement {
   }
 
   return (
-    <IconButton
-      icon="weather-night"
-      variant={isNight ? 'tonal' : 'plain'}
-      label={t(isNight ? 'skyMap.night.turnOff' : 'skyMap.night.turnOn')}
-      onPress={toggleTheme}
-    />
+    <View>
+      <IconButton
+        icon="weather-night"
+        variant={isNight ? 'tonal' : 'plain'}
+        label={t(isNight ? 'skyMap.night.turnOff' : 'skyMap.night.turnOn')}
+        onPress={toggleTheme}
+      />
+      {isNight && <View style={[styles.activeRing, { borderColor: colors.primary }]} />}
+    </View>
   );
 }
 
@@ -118,6 +123,13 @@ export function SkyMapHeader({
 
 const styles = StyleSheet.create({
   bar: { minHeight: 56, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
+  activeRing: {
+    position: 'absolute',
+    inset: 0,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+    borderRadius: RADII.full,
+    pointerEvents: 'none',
+  },
   titles: { flex: 1, marginStart: 4 },
   stackedDirection: { marginStart: 56, marginTop: -10, marginBottom: 8 },
 });

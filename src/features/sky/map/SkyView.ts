@@ -46,6 +46,14 @@ export class SkyView {
     }
   }
 
+  /** Also zooms out to the default, because a narrow view magnifies hand tremor. */
+  followPhone(): void {
+    this.fieldOfViewDeg.setValue(
+      Math.max(this.fieldOfViewDeg.getValue(), DEFAULT_FIELD_OF_VIEW_DEG),
+    );
+    this.isFollowingPhone.setValue(true);
+  }
+
   centerOn(angles: ViewAngles): void {
     this.moveTo(angles, SLEW_TIME_CONSTANT_MS);
   }

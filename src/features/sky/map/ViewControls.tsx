@@ -5,7 +5,7 @@ import { computeViewAngles } from '../../../core/projection/viewRotation';
 import type { Action } from '../../../ui/components/Action';
 import { Chip } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
@@ -20,26 +20,32 @@ const READING_ALTITUDE_DEG = -45;
 interface ViewControlsProps {
   readonly view: SkyView;
   readonly hasSelection: boolean;
+  /** Absent while a time is chosen. */
+  readonly onChooseTime?: () => void;
 }
 
-/** With large text, a label would cover the centre of the map. */
+/** In a narrow layout, a label does not fit beside the other buttons. */
 function FollowPhoneButton({ view }: Pick<ViewControlsProps, 'view'>): ReactElement {
   const { t } = useLocalization();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const action: Required<Action> = {
     icon: 'compass-outline',
     label: t('skyMap.followPhone'),
-    onPress: () => view.isFollowingPhone.setValue(true),
+    onPress: () => view.followPhone(),
   };
-  return isLargeText ? (
+  return isNarrow ? (
     <IconButton variant="tonal" color="primary" {...action} />
   ) : (
     <Chip tone="primary" {...action} />
   );
 }
 
-/** The buttons of the manual mode, or a hint while the phone points at the ground. */
-export function ViewControls({ view, hasSelection }: ViewControlsProps): ReactElement | null {
+/** The time button, with the buttons of the manual mode or a hint while the phone points down. */
+export function ViewControls({
+  view,
+  hasSelection,
+  onChooseTime,
+}: ViewControlsProps): ReactElement | null {
   const { t } = useLocalization();
   const hasMagnetometer = useRuntime().services.motionSensors.hasSensor('magnetometer');
   const isFollowingPhone = useObservable(view.isFollowingPhone);
@@ -48,28 +54,42 @@ export function ViewControls({ view, hasSelection }: ViewControlsProps): ReactEl
     (rotation) =>
       rotation !== null && computeViewAngles(rotation).altitudeDeg < READING_ALTITUDE_DEG,
   );
-  if (isFollowingPhone) {
-    return isPointingDown && !hasSelection ? (
-      <View style={[styles.row, styles.hint]}>
-        <Chip tone="neutral" icon="cellphone" label={t('skyMap.raiseHint')} />
-      </View>
-    ) : null;
+  // Guidance needs all the height that the panel leaves.
+  if (isFollowingPhone && hasSelection) {
+    return null;
   }
   return (
     <View style={styles.row}>
-      <View style={styles.mode}>{hasMagnetometer && <FollowPhoneButton view={view} />}</View>
-      <IconButton
-        variant="tonal"
-        icon="minus"
-        label={t('skyMap.zoomOut')}
-        onPress={() => view.zoomBy(1 / ZOOM_STEP_FACTOR)}
-      />
-      <IconButton
-        variant="tonal"
-        icon="plus"
-        label={t('skyMap.zoomIn')}
-        onPress={() => view.zoomBy(ZOOM_STEP_FACTOR)}
-      />
+      <View style={styles.mode}>
+        {isFollowingPhone && isPointingDown && (
+          <Chip tone="neutral" icon="cellphone" label={t('skyMap.raiseHint')} />
+        )}
+        {!isFollowingPhone && hasMagnetometer && <FollowPhoneButton view={view} />}
+      </View>
+      {!isFollowingPhone && (
+        <>
+          <IconButton
+            variant="tonal"
+            icon="minus"
+            label={t('skyMap.zoomOut')}
+            onPress={() => view.zoomBy(1 / ZOOM_STEP_FACTOR)}
+          />
+          <IconButton
+            variant="tonal"
+            icon="plus"
+            label={t('skyMap.zoomIn')}
+            onPress={() => view.zoomBy(ZOOM_STEP_FACTOR)}
+          />
+        </>
+      )}
+      {onChooseTime && (
+        <IconButton
+          variant="tonal"
+          icon="clock-outline"
+          label={t('skyMap.time.choose')}
+          onPress={onChooseTime}
+        />
+      )}
     </View>
   );
 }
@@ -83,6 +103,5 @@ const styles = StyleSheet.create({
     paddingBottom: 12,
     pointerEvents: 'box-none',
   },
-  hint: { justifyContent: 'center' },
   mode: { flex: 1, flexDirection: 'row', pointerEvents: 'box-none' },
 });

@@ -2,16 +2,17 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { findSkyObject } from '../../../core/astronomy/catalog/findSkyObject';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
-import type { SkyObject } from '../../../core/astronomy/SkyObject';
+import { getBody, type SkyObject } from '../../../core/astronomy/SkyObject';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { Aim } from '../../../core/projection/aim';
-import { needsSunWarning } from '../../../core/projection/sky/SkyScene';
+import { createSkyScene, needsSunWarning } from '../../../core/projection/sky/SkyScene';
 import { createObservable } from '../../../core/state/Observable';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import type { StackRoutes } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { useSatellites } from '../../../ui/sky/useSatellites';
+import { computeResolvingFieldOfViewDeg } from './computeResolvingFieldOfViewDeg';
+import type { SkyMapParams } from './SkyMapParams';
 import type { SkyView } from './SkyView';
 import type { ObjectChoice } from './useTrackedObject';
 
@@ -24,11 +25,12 @@ interface ObjectChoiceControls {
   readonly sunWarningDialog: ReactElement | null;
 }
 
-/** Starts with guidance to the object of `routeParams`, again whenever they are set. */
+/** Starts with the object of `routeParams`, again whenever they are set. */
 export function useObjectChoice(
-  routeParams: StackRoutes['SkyMap'],
+  routeParams: SkyMapParams | undefined,
   observer: LatLon,
   view: SkyView,
+  chosenTimeMs: number | null,
 ): ObjectChoiceControls {
   const { clock } = useRuntime().services;
   const { t } = useLocalization();
@@ -36,16 +38,37 @@ export function useObjectChoice(
   const [choice, setChoice] = useState<ObjectChoice | null>(null);
   const [hazardousObject, setHazardousObject] = useState<SkyObject | null>(null);
 
-  function startGuidance(object: SkyObject): void {
-    setChoice({ object, aim: createObservable<Aim | null>(null) });
-    const position = computeHorizontalPosition(object, observer, clock.getUnixTimeMs());
-    if (position !== null && !view.isFollowingPhone.getValue()) {
+  function centerOnObject(object: SkyObject, unixTimeMs: number): void {
+    const position = computeHorizontalPosition(object, observer, unixTimeMs);
+    if (position !== null) {
       view.centerOn(position);
     }
   }
 
+  function showObjectAt(object: SkyObject, unixTimeMs: number): void {
+    setChoice({ object });
+    centerOnObject(object, unixTimeMs);
+    view.fieldOfViewDeg.setValue(
+      computeResolvingFieldOfViewDeg(createSkyScene(observer, unixTimeMs), object.id),
+    );
+  }
+
+  function startGuidance(object: SkyObject): void {
+    setChoice({ object, aim: createObservable<Aim | null>(null) });
+    if (!view.isFollowingPhone.getValue()) {
+      centerOnObject(object, chosenTimeMs ?? clock.getUnixTimeMs());
+    }
+  }
+
+  function isSunHazard(object: SkyObject): boolean {
+    const nowMs = clock.getUnixTimeMs();
+    const isSunUp = computeHorizontalPosition(getBody('sun'), observer, nowMs).altitudeDeg > 0;
+    // At a chosen time, any object can be in the direction that the Sun has now.
+    return (chosenTimeMs !== null && isSunUp) || needsSunWarning(object, observer, nowMs);
+  }
+
   function requestGuidance(object: SkyObject): void {
-    if (needsSunWarning(object, observer, clock.getUnixTimeMs())) {
+    if (isSunHazard(object)) {
       setHazardousObject(object);
     } else {
       startGuidance(object);
@@ -55,13 +78,16 @@ export function useObjectChoice(
   const routeObject = routeParams?.objectId
     ? findSkyObject(routeParams.objectId, satellites ?? [])
     : null;
-  const handleRouteObject = useEffectEvent(requestGuidance);
+  const handleRouteObject = useEffectEvent((object: SkyObject) =>
+    chosenTimeMs === null ? requestGuidance(object) : showObjectAt(object, chosenTimeMs),
+  );
   useEffect(() => {
     if (routeObject !== null) {
       handleRouteObject(routeObject);
     }
   }, [routeObject, routeParams]);
 
+  const isNearSun = hazardousObject?.id !== 'sun' && chosenTimeMs === null;
   return {
     choice,
     identifyObject: (object) => setChoice(object && { object }),
@@ -70,7 +96,7 @@ export function useObjectChoice(
       <ConfirmDialog
         icon="weather-sunny-alert"
         title={t('skyMap.sunWarning.title')}
-        message={t(`skyMap.sunWarning.${hazardousObject.id === 'sun' ? 'sun' : 'nearSun'}`)}
+        message={t(`skyMap.sunWarning.${isNearSun ? 'nearSun' : 'sun'}`)}
         confirmLabel={t('common.actions.continue')}
         onConfirm={() => startGuidance(hazardousObject)}
         onDismiss={() => setHazardousObject(null)}

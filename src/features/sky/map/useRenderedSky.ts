@@ -19,7 +19,6 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useTickListener } from '../../../ui/hooks/useTicks';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { useDeclinationDeg } from '../../../ui/orientation/useDeclinationDeg';
 import { useSatellites } from '../../../ui/sky/useSatellites';
 import { useSceneColor } from '../../../ui/sky/useSceneColor';
@@ -29,10 +28,13 @@ import { selectSkyPalette } from './drawing/skyPalette';
 import { type RenderedSky, SkyRenderer } from './drawing/SkyRenderer';
 import { useLabelFonts } from './drawing/useLabelFonts';
 import type { SkyView } from './SkyView';
+import { useMapTimeMs } from './time/useMapTimeMs';
 import { SCENE_INTERVAL_MS, type TrackedObject } from './useTrackedObject';
 
 export interface SkyContent {
   readonly observer: Observer;
+  /** Null for the present. */
+  readonly chosenTimeMs: number | null;
   readonly view: SkyView;
   readonly trackedObject: TrackedObject | null;
   readonly size: ScreenSize;
@@ -71,6 +73,7 @@ function createSelection(trackedObject: TrackedObject | null): SkySelection | nu
 /** Records a frame whenever the view or its content changes, without a React render. */
 export function useRenderedSky({
   observer,
+  chosenTimeMs,
   view,
   trackedObject,
   size,
@@ -79,7 +82,7 @@ export function useRenderedSky({
   const { services, store } = useRuntime();
   const renderer = useRenderer();
   const hiddenLayers = useObservable(store.hiddenSkyLayers);
-  const unixTimeMs = useUnixTimeMs(SCENE_INTERVAL_MS);
+  const unixTimeMs = useMapTimeMs(chosenTimeMs, SCENE_INTERVAL_MS);
   const scene = useMemo(() => createSkyScene(observer, unixTimeMs), [observer, unixTimeMs]);
   const northBearingDeg = useNorthBearingDeg(observer);
   const satellites = useSatellites();
@@ -111,11 +114,11 @@ export function useRenderedSky({
 
   function propagateSatellites(): void {
     // In whole seconds, as for `trackedObject`, so that its mark stays on its symbol.
-    const timeMs = Math.floor(services.clock.getUnixTimeMs() / MS_PER_SECOND) * MS_PER_SECOND;
+    const nowMs = Math.floor(services.clock.getUnixTimeMs() / MS_PER_SECOND) * MS_PER_SECOND;
     satelliteSymbolsRef.current = createSatelliteSymbols(
       mappedSatellites,
       observer,
-      timeMs,
+      chosenTimeMs ?? nowMs,
       selectedId,
     );
   }
@@ -131,6 +134,9 @@ export function useRenderedSky({
   useLiveListener(view.rotation, renderFrame);
   useLiveListener(view.fieldOfViewDeg, renderFrame);
   useTickListener(() => {
+    if (chosenTimeMs !== null) {
+      return;
+    }
     const latestSky = renderedSky.getValue();
     propagateSatellites();
     if (latestSky !== null && hasSatelliteInView(latestSky)) {

@@ -14,8 +14,8 @@ import {
 } from '../../../core/state/Observable';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import type { SkyView } from './SkyView';
+import { useMapTimeMs } from './time/useMapTimeMs';
 
 /** The sky turns by 0.04° in this time, a third of a dp at the default zoom. */
 export const SCENE_INTERVAL_MS = 10 * MS_PER_SECOND;
@@ -40,8 +40,10 @@ export function useTrackedObject(
   choice: ObjectChoice | null,
   observer: LatLon,
   view: SkyView,
+  chosenTimeMs: number | null,
 ): TrackedObject | null {
-  const unixTimeMs = useUnixTimeMs(
+  const unixTimeMs = useMapTimeMs(
+    chosenTimeMs,
     choice?.object.kind === 'satellite' ? MS_PER_SECOND : SCENE_INTERVAL_MS,
   );
   const position = useMemo(

@@ -33,7 +33,9 @@ export function MoonCalendar({
   onSelect,
 }: MoonCalendarProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const [monthOffset, setMonthOffset] = useState(0);
+  const [monthOffset, setMonthOffset] = useState(
+    () => computeEpochMonth(selectedEpochDay) - computeEpochMonth(todayEpochDay),
+  );
   const epochMonth = computeEpochMonth(todayEpochDay) + monthOffset;
   const days = useMemo(
     () => listMoonDays(epochMonth, observer.timeZone),

@@ -13,6 +13,7 @@ import { View } from 'react-native';
 
 import { createTerminatorArc, type MoonView } from '../../../ui/sky/glyphs/MoonShape';
 import { useSceneColor } from '../../../ui/sky/useSceneColor';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { CRATERS_PATH, DISC_RADIUS, MARIA_PATH } from './lunarSurface';
 
 const COLORS = { highlands: '#D5D2C8', maria: '#7B7D81', craters: '#F7F5EE', shadow: '#05070A' };
@@ -20,6 +21,8 @@ const LIMB_COLORS = ['#00000000', '#00000055'];
 const DISC_PATH = `M0 ${-DISC_RADIUS}a1 1 0 0 0 0 ${2 * DISC_RADIUS}a1 1 0 0 0 0 ${-2 * DISC_RADIUS}Z`;
 /** Copies the red channel to the others, and makes the noise opaque. */
 const GRAY_NOISE_MATRIX = [1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 1, 0, 0, 0, 0, 0, 0, 0, 0, 1];
+/** Sets green and blue to 0.5, which a soft-light blend leaves unchanged. */
+const RED_NOISE_MATRIX = [1, 0, 0, 0, 0, 0, 0, 0, 0, 0.5, 0, 0, 0, 0, 0.5, 0, 0, 0, 0, 1];
 
 /** Extends past the limb, so that the blur softens only the terminator. */
 function createShadowPath(phase: MoonView['phase']): string {
@@ -35,6 +38,7 @@ export function MoonPicture({
   size,
 }: MoonView & { readonly size: number }): ReactElement {
   const mapColor = useSceneColor();
+  const { isNight } = useAppTheme();
   const transform = [
     { translateX: size / 2 },
     { translateY: size / 2 },
@@ -67,7 +71,7 @@ export function MoonPicture({
               {[0.05, 0.22].map((frequency) => (
                 <Path key={frequency} path={DISC_PATH} blendMode="softLight" opacity={0.55}>
                   <FractalNoise freqX={frequency} freqY={frequency} octaves={3} />
-                  <ColorMatrix matrix={GRAY_NOISE_MATRIX} />
+                  <ColorMatrix matrix={isNight ? RED_NOISE_MATRIX : GRAY_NOISE_MATRIX} />
                 </Path>
               ))}
               <Path path={DISC_PATH}>

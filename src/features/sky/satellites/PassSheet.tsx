@@ -4,18 +4,18 @@ import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredi
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
 import type { Observer } from '../../../runtime/sky/Observer';
 import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
-import { Button } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { ShowOnMapButton } from '../ShowOnMapButton';
 import { Timeline } from '../Timeline';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { describeElementAge } from './describeElementAge';
 import { PassPlot } from './PassPlot';
 
 const STAGES = ['start', 'peak', 'end'] as const;
+/** Before this, the satellite's current position says nothing about where the pass will be. */
+const GUIDANCE_LEAD_TIME_MS = 10 * MS_PER_MINUTE;
 
 interface PassSheetProps {
   readonly pass: SatellitePass;
@@ -26,7 +26,6 @@ interface PassSheetProps {
 export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const navigation = useAppNavigation();
   const { formatDay } = useSkyFormatter(observer);
   const nowMs = useUnixTimeMs(MS_PER_MINUTE);
   const { satellite, start, peak, end } = pass;
@@ -34,6 +33,7 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
   const hasDistinctPeak =
     Math.min(peak.timeMs - start.timeMs, end.timeMs - peak.timeMs) > MS_PER_SECOND;
   const stages = STAGES.filter((stage) => stage !== 'peak' || hasDistinctPeak);
+  const isImminent = start.timeMs - nowMs <= GUIDANCE_LEAD_TIME_MS;
   return (
     <BottomSheet
       title={formatSkyObjectName(satellite, localization)}
@@ -49,14 +49,10 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
           position: pass[stage],
         }))}
       />
-      <Button
-        icon="target"
-        label={t('sky.detail.point')}
-        onPress={() =>
-          dismissAndRun(onDismiss, () =>
-            navigation.navigate('SkyMap', { objectId: satellite.id }, { pop: true }),
-          )
-        }
+      <ShowOnMapButton
+        objectId={satellite.id}
+        unixTimeMs={isImminent ? undefined : peak.timeMs}
+        onDismiss={onDismiss}
       />
     </BottomSheet>
   );

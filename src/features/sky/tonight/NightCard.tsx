@@ -88,6 +88,12 @@ export function NightCard({
 
 const styles = StyleSheet.create({
   card: { marginTop: 12, padding: CHART_CARD_PADDING, paddingBottom: 10, gap: 6 },
-  captions: { direction: 'ltr', flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
+  captions: {
+    direction: 'ltr',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   caption: { flexShrink: 1 },
 });

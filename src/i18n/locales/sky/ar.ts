@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   openMap: 'خريطة السماء',
+  showOnMap: 'اعرض على خريطة السماء',
   percent: '{{percent}}%',
   tabs: {
     tonight: 'الليلة',

@@ -1,5 +1,6 @@
 export const en = {
   openMap: 'Sky map',
+  showOnMap: 'Show on sky map',
   percent: '{{percent}}%',
   tabs: {
     tonight: 'Tonight',

@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   openMap: 'Mapa celeste',
+  showOnMap: 'Ver en el mapa celeste',
   percent: '{{percent}}\u00A0%',
   tabs: {
     tonight: 'Esta noche',

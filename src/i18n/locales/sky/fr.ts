@@ -3,6 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   openMap: 'Carte du ciel',
+  showOnMap: 'Voir sur la carte du ciel',
   percent: '{{percent}}\u00A0%',
   tabs: {
     tonight: 'Ce soir',

@@ -11,6 +11,12 @@ export const ar: Translation<typeof en> = {
   zoomIn: 'تكبير',
   zoomOut: 'تصغير',
   noCompass: 'اسحب الخريطة لتتجول في السماء.',
+  time: {
+    choose: 'عرض وقت آخر',
+    scale: 'الوقت',
+    chooseDate: 'اختيار تاريخ',
+    reset: 'العودة إلى الآن',
+  },
   night: {
     turnOn: 'تشغيل الوضع الليلي الأحمر',
     turnOff: 'إيقاف الوضع الليلي الأحمر',
@@ -40,7 +46,6 @@ export const ar: Translation<typeof en> = {
   },
   away: '{{name}} على بُعد {{angle}}',
   awayBelowHorizon: '{{name}} على بُعد {{angle}}، تحت الأفق',
-  belowHorizon: 'تحت الأفق الآن',
   expiredElements: 'بيانات مداره قديمة جدًا. اضغط لتحديثها.',
   guide: 'أرشدني إليه',
   clearSelection: 'إلغاء التحديد',

@@ -8,6 +8,12 @@ export const en = {
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   noCompass: 'Drag the map to look around.',
+  time: {
+    choose: 'See another time',
+    scale: 'Time',
+    chooseDate: 'Choose a date',
+    reset: 'Back to now',
+  },
   night: {
     turnOn: 'Turn on night red',
     turnOff: 'Turn off night red',
@@ -37,7 +43,6 @@ export const en = {
   },
   away: '{{name}}: {{angle}} away',
   awayBelowHorizon: '{{name}}: {{angle}} away, below the horizon',
-  belowHorizon: 'Hidden below the horizon now',
   expiredElements: 'Its orbit data is too old. Tap to update it.',
   guide: 'Guide me to it',
   clearSelection: 'Clear the selection',

@@ -11,6 +11,12 @@ export const es: Translation<typeof en> = {
   zoomIn: 'Acercar',
   zoomOut: 'Alejar',
   noCompass: 'Arrastra el mapa para explorar.',
+  time: {
+    choose: 'Ver otro momento',
+    scale: 'Hora',
+    chooseDate: 'Elegir una fecha',
+    reset: 'Volver a ahora',
+  },
   night: {
     turnOn: 'Activar el rojo nocturno',
     turnOff: 'Desactivar el rojo nocturno',
@@ -40,7 +46,6 @@ export const es: Translation<typeof en> = {
   },
   away: '{{name}}: a {{angle}} de aquí',
   awayBelowHorizon: '{{name}}: a {{angle}}, bajo el horizonte',
-  belowHorizon: 'Ahora está bajo el horizonte',
   expiredElements: 'Sus datos de órbita son muy antiguos. Toca para actualizarlos.',
   guide: 'Guiarme hasta el astro',
   clearSelection: 'Quitar la selección',

@@ -11,6 +11,12 @@ export const fr: Translation<typeof en> = {
   zoomIn: 'Zoom avant',
   zoomOut: 'Zoom arrière',
   noCompass: 'Faites glisser la carte pour explorer.',
+  time: {
+    choose: 'Voir à un autre moment',
+    scale: 'Heure',
+    chooseDate: 'Choisir une date',
+    reset: 'Maintenant',
+  },
   night: {
     turnOn: 'Activer le rouge nuit',
     turnOff: 'Désactiver le rouge nuit',
@@ -40,7 +46,6 @@ export const fr: Translation<typeof en> = {
   },
   away: '{{name}}\u00A0: à {{angle}} d’ici',
   awayBelowHorizon: '{{name}}\u00A0: à {{angle}}, sous l’horizon',
-  belowHorizon: 'Sous l’horizon en ce moment',
   expiredElements: 'Données d’orbite trop anciennes. Touchez pour les mettre à jour.',
   guide: 'Me guider vers cet astre',
   clearSelection: 'Effacer la sélection',

@@ -64,7 +64,7 @@ export function GuidanceHeading({
 
   function formatSubtitle(angle: string): string {
     if (isFound) {
-      return isBelowHorizon ? t('skyMap.belowHorizon') : description;
+      return isBelowHorizon ? t('sky.tonight.belowHorizon') : description;
     }
     return t(isBelowHorizon ? 'skyMap.awayBelowHorizon' : 'skyMap.away', { name, angle });
   }

@@ -1,0 +1,50 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatUtcOffset } from '../../../core/astronomy/civilTime';
+import type { Observer } from '../../../runtime/sky/Observer';
+import { Chip } from '../../../ui/components/Chip';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { OBSERVER_ICONS } from '../../../ui/sky/ObserverBanner';
+import { PlaceChooser } from '../../../ui/sky/PlaceChooser';
+import { useObserverName } from '../../../ui/sky/useObserverName';
+
+interface ObserverChipProps {
+  readonly observer: Observer;
+  /** Determines the UTC offset. */
+  readonly unixTimeMs: number;
+}
+
+/** The compact form of `ObserverBanner`, which leaves the centre of the map free. */
+export function ObserverChip({ observer, unixTimeMs }: ObserverChipProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const isNarrow = useIsNarrowLayout();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { source, timeZone } = observer;
+  const name = useObserverName(observer);
+  const description = source !== 'current' && t(`skyObjects.observer.${source}`, { name });
+  const utcOffset = formatter.isolateText(formatUtcOffset(unixTimeMs, timeZone));
+  return (
+    <>
+      {source !== 'current' && (
+        <View style={styles.row}>
+          <Chip
+            tone="neutral"
+            icon={OBSERVER_ICONS[source]}
+            trailingIcon="chevron-down"
+            label={`${isNarrow ? name : description} · ${utcOffset}`}
+            accessibilityLabel={`${description}, ${utcOffset}`}
+            onPress={() => setIsChoosing(true)}
+          />
+        </View>
+      )}
+      {isChoosing && <PlaceChooser onDismiss={() => setIsChoosing(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The negative margin offsets the padding of the chip's touch target.
+  row: { flexDirection: 'row', marginBottom: -6, pointerEvents: 'box-none' },
+});

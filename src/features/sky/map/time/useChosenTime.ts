@@ -1,0 +1,15 @@
+import { useState } from 'react';
+
+import type { SkyMapParams } from '../SkyMapParams';
+
+/** The time that the map shows in place of the present, or null. New `routeParams` reset it. */
+export function useChosenTime(
+  routeParams: SkyMapParams | undefined,
+): [number | null, (unixTimeMs: number | null) => void] {
+  const routeTimeMs = routeParams?.unixTimeMs ?? null;
+  const [choice, setChoice] = useState({ routeParams, unixTimeMs: routeTimeMs });
+  return [
+    choice.routeParams === routeParams ? choice.unixTimeMs : routeTimeMs,
+    (unixTimeMs) => setChoice({ routeParams, unixTimeMs }),
+  ];
+}
