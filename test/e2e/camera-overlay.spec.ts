@@ -49,6 +49,21 @@ test('leads from an edge marker to the target', async ({ openApp, page }) => {
   await expectAccessible(page);
 });
 
+test('announces the direction of a target as the phone turns', async ({ openApp, page }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { ...OFFLINE_STATE, ...createCameraAttitude(136, 0) },
+  });
+  await openNavigateScreen(phone);
+  await page.getByRole('button', { name: 'Camera view' }).click();
+
+  await phone.simulator.rotatePhone({ trueHeadingDeg: PARKED_CAR.trueBearingDeg - 40 });
+
+  await expect
+    .poll(() => phone.simulator.getEventDetails('announcement'))
+    .toContainEqual(expect.stringMatching(/^Parked car, 240 metres, \d+ degrees\sright/));
+});
+
 test('saves a mountain in view as a target', async ({ openApp, page }) => {
   const phone = await openApp({
     simulatorState: { ...OFFLINE_STATE, ...CHAMONIX, ...createCameraAttitude(178, 16) },

@@ -25,6 +25,11 @@ test('labels', async ({ openApp, captureScreen }) => {
   await simulator.advanceTime(3000);
   await captureScreen('1-targets');
 
+  await phone.page.getByRole('button', { name: /^Parked car/ }).click();
+  await simulator.rotatePhone(createCameraAttitude(150, 4));
+  await captureScreen('12-selected-out-of-view');
+  await phone.page.getByRole('button', { name: /^Parked car/ }).click();
+
   await simulator.setState(CHAMONIX);
   await simulator.advanceTime(31_000);
   await simulator.rotatePhone(createCameraAttitude(178, 16));

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { normalizeDegrees } from '../../core/math/angles';
@@ -13,6 +13,7 @@ import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
+import { computeScaleLabelOpacity } from '../../ui/orientation/computeScaleLabelOpacity';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 
 const DP_PER_DEGREE = 8;
@@ -33,16 +34,32 @@ function createTapePath(halfSpanDeg: number, stepDeg: number, length: number): s
   ).join('');
 }
 
-function TapeLabel({ angleDeg }: { readonly angleDeg: number }): ReactElement {
+interface TapeLabelProps {
+  /** Outside [0, 360) where the tape continues past north. */
+  readonly angleDeg: number;
+  readonly headingDeg: SharedValue<number>;
+  readonly tapeWidth: number;
+}
+
+function TapeLabel({ angleDeg, headingDeg, tapeWidth }: TapeLabelProps): ReactElement {
   const { formatter } = useLocalization();
-  return angleDeg % 90 === 0 ? (
-    <AppText variant="titleMedium" weight={600} allowFontScaling={false}>
-      {formatter.formatBearing(angleDeg).unit}
-    </AppText>
-  ) : (
-    <AppText variant="labelMedium" weight={400} script="latin" allowFontScaling={false}>
-      {angleDeg}
-    </AppText>
+  const fadeStyle = useAnimatedStyle(() => {
+    const offset = DP_PER_DEGREE * (angleDeg - normalizeDegrees(headingDeg.get()));
+    return { opacity: computeScaleLabelOpacity(offset, tapeWidth) };
+  });
+  const transform = [{ translateX: angleDeg * DP_PER_DEGREE }];
+  return (
+    <Animated.View style={[styles.label, { transform }, fadeStyle]}>
+      {angleDeg % 90 === 0 ? (
+        <AppText variant="titleMedium" weight={600} allowFontScaling={false}>
+          {formatter.formatBearing(normalizeDegrees(angleDeg)).unit}
+        </AppText>
+      ) : (
+        <AppText variant="labelMedium" weight={400} script="latin" allowFontScaling={false}>
+          {normalizeDegrees(angleDeg)}
+        </AppText>
+      )}
+    </Animated.View>
   );
 }
 
@@ -87,12 +104,7 @@ export const HeadingTape = memo(function HeadingTape({
       </Animated.View>
       <Animated.View style={[styles.labels, labelStyle]}>
         {LABEL_ANGLES_DEG.map((angleDeg) => (
-          <View
-            key={angleDeg}
-            style={[styles.label, { transform: [{ translateX: angleDeg * DP_PER_DEGREE }] }]}
-          >
-            <TapeLabel angleDeg={normalizeDegrees(angleDeg)} />
-          </View>
+          <TapeLabel key={angleDeg} angleDeg={angleDeg} headingDeg={headingDeg} tapeWidth={width} />
         ))}
       </Animated.View>
       <View style={[styles.index, { backgroundColor: colors.primary }]} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { LibraryPlace } from '../../core/library/LibraryPlace';
+import { normalizeSignedDegrees } from '../../core/math/angles';
 import type { Quaternion } from '../../core/math/quaternion';
 import { computeAim } from '../../core/projection/aim';
 import { computeViewAngles, type ViewAngles } from '../../core/projection/viewRotation';
@@ -16,6 +17,7 @@ import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { type StackRoutes, useAppNavigation } from '../../ui/navigation/routes';
+import { useSpokenDirection } from '../../ui/orientation/useSpokenDirection';
 import { describeItem } from './items/describeItem';
 import { ItemBadge } from './items/ItemBadge';
 import { createItemId, type OverlayItem } from './items/OverlayItem';
@@ -87,6 +89,33 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
   );
 }
 
+interface ItemDescriptionProps {
+  readonly item: OverlayItem;
+  readonly viewAzimuthDeg: number;
+}
+
+/** Also announced to a screen reader as the phone turns. */
+function ItemDescription({ item, viewAzimuthDeg }: ItemDescriptionProps): ReactElement {
+  const { text, spokenText } = describeItem(item, viewAzimuthDeg, useLocalization());
+  const label = `${item.name}, ${spokenText}`;
+  useSpokenDirection({
+    text: label,
+    instruction: item.id,
+    angleDeg: normalizeSignedDegrees(item.azimuthDeg - viewAzimuthDeg),
+    isAligned: false,
+  });
+  return (
+    <View accessible role="group" aria-label={label} style={styles.texts}>
+      <AppText variant="titleMedium" numberOfLines={1}>
+        {item.name}
+      </AppText>
+      <AppText variant="bodyMedium" color="onSurfaceVariant">
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 interface ItemCardProps extends Pick<ItemButtonProps, 'onSelect'> {
   readonly items: readonly OverlayItem[];
   readonly selectedItem: OverlayItem | undefined;
@@ -100,7 +129,6 @@ export function ItemCard({
   rotation,
   onSelect,
 }: ItemCardProps): ReactElement | null {
-  const localization = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const view = useLiveReading(rotation, (value) => {
     const angles = value && computeViewAngles(value);
@@ -115,18 +143,10 @@ export function ItemCard({
   if (!item) {
     return null;
   }
-  const { text, spokenText } = describeItem(item, view.azimuthDeg, localization);
   return (
     <View style={styles.card}>
       {!isNarrow && <ItemBadge item={item} size={44} />}
-      <View accessible role="group" aria-label={`${item.name}, ${spokenText}`} style={styles.texts}>
-        <AppText variant="titleMedium" numberOfLines={1}>
-          {item.name}
-        </AppText>
-        <AppText variant="bodyMedium" color="onSurfaceVariant">
-          {text}
-        </AppText>
-      </View>
+      <ItemDescription item={item} viewAzimuthDeg={view.azimuthDeg} />
       <ItemButton item={item} onSelect={onSelect} />
     </View>
   );

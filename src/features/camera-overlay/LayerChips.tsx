@@ -8,7 +8,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import type { OverlayLayer } from './items/OverlayItem';
 
-const PERMANENT_LAYERS: readonly OverlayLayer[] = ['target', 'landmark', 'sky'];
+const LAYERS: readonly OverlayLayer[] = ['target', 'link', 'landmark', 'sky'];
 
 interface LayerChipsProps {
   readonly hiddenLayers: readonly OverlayLayer[];
@@ -18,7 +18,7 @@ interface LayerChipsProps {
 export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactElement {
   const { t } = useLocalization();
   const isLinked = useObservable(useRuntime().link.group) !== null;
-  const layers = isLinked ? PERMANENT_LAYERS.concat('link') : PERMANENT_LAYERS;
+  const layers = LAYERS.filter((layer) => isLinked || layer !== 'link');
   return (
     <ScrollView
       horizontal

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { isFixInaccurate } from '../../core/compass/fixQuality';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
@@ -23,6 +23,7 @@ export function OverlayBanner({
 }: OverlayBannerProps): ReactElement | null {
   const { t, formatter } = useLocalization();
   const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
+  const [isOpticsNoticeClosed, setIsOpticsNoticeClosed] = useState(false);
   const { status, position } = positionState;
   if (status !== 'active' || position === null) {
     return <LocationBanner state={positionState} message={t('cameraOverlay.locationNeeded')} />;
@@ -40,11 +41,12 @@ export function OverlayBanner({
       />
     );
   }
-  return isFieldOfViewAssumed ? (
+  return isFieldOfViewAssumed && !isOpticsNoticeClosed ? (
     <Banner
       icon="camera-outline"
       title={t('cameraOverlay.unknownOptics.title')}
       message={t('cameraOverlay.unknownOptics.message')}
+      action={{ label: t('common.actions.close'), onPress: () => setIsOpticsNoticeClosed(true) }}
     />
   ) : null;
 }

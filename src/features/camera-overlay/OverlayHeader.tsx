@@ -5,6 +5,7 @@ import {
   type CompassObservable,
   selectHeadingDeg,
 } from '../../runtime/orientation/observeCompassState';
+import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
@@ -17,11 +18,13 @@ export function OverlayHeader({ compass }: { readonly compass: CompassObservable
   const { northRef } = useSettings();
   const heading = useLiveReading(
     compass,
-    (state) => state && formatter.formatBearing(selectHeadingDeg(state, northRef)).text,
+    (state) => state && formatter.formatBearing(selectHeadingDeg(state, northRef)),
   );
+  // Large text has no room for the compass point beside the chip.
+  const title = useIsLargeText() ? heading?.value : heading?.text;
   return (
     <>
-      <AppBar title={heading ?? t('cameraOverlay.title')} navigationIcon="close">
+      <AppBar title={title ?? t('cameraOverlay.title')} navigationIcon="close">
         <View style={styles.chip}>
           <AccuracyChip compass={compass} />
         </View>
@@ -32,5 +35,5 @@ export function OverlayHeader({ compass }: { readonly compass: CompassObservable
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: '48%', marginEnd: 12 },
+  chip: { maxWidth: '60%', marginEnd: 12 },
 });
