@@ -1,5 +1,6 @@
 import { KAABA_POSITION } from '../../src/core/geodesy/qibla';
 import { openQibla } from '../support/pointingScreens';
+import { choosePlace } from '../support/skyScreens';
 import { test } from './fixtures';
 
 test('guidance', async ({ openApp, captureScreen }) => {
@@ -26,15 +27,22 @@ test('without location', async ({ openApp, captureScreen }) => {
   await openQibla(phone);
   await captureScreen('5-no-location');
 
-  await phone.evaluate(({ runtime }) =>
-    runtime.store.skyPlace.setValue({ name: 'Seattle', lat: 47.61, lon: -122.33, unixTimeMs: 0 }),
-  );
+  await choosePlace(phone, { name: 'Seattle', lat: 47.61, lon: -122.33 });
   await captureScreen('6-chosen-place');
 
-  await phone.evaluate(({ runtime }) =>
-    runtime.store.skyPlace.setValue({ name: 'Mecca', lat: 21.43, lon: 39.83, unixTimeMs: 0 }),
-  );
+  await choosePlace(phone, { name: 'Mecca', lat: 21.43, lon: 39.83 });
   await captureScreen('7-near-the-kaaba');
+
+  // The uncertainty of a chosen place is too large to confirm the Qibla from 7 km.
+  await choosePlace(phone, { name: 'Mina', lat: KAABA_POSITION.lat, lon: 39.893 });
+  await phone.simulator.rotatePhone({ trueHeadingDeg: 268.5 });
+  await phone.page.getByText(phone.t('qibla.unconfirmed.title')).waitFor();
+  await captureScreen('9-unconfirmed');
+});
+
+test('before the first fix', async ({ openApp, captureScreen }) => {
+  await openQibla(await openApp({ simulatorState: { hasSatelliteSignal: false } }));
+  await captureScreen('10-searching');
 });
 
 test('without a magnetometer', async ({ openApp, captureScreen }) => {

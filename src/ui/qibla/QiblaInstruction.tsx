@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Banner } from '../components/Banner';
 import { InstructionLine, TurnInstruction } from '../guidance/InstructionLine';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { useLocalization } from '../hooks/useLocalization';
 import { useSettings } from '../hooks/useSettings';
 import { HeadingProblemBanner } from '../orientation/HeadingProblemBanner';
@@ -46,6 +47,7 @@ function Instruction({ guidance }: QiblaInstructionProps): ReactElement {
 function Hint({ guidance }: QiblaInstructionProps): ReactElement | null {
   const { t } = useLocalization();
   const { haptics } = useSettings();
+  const isNarrow = useIsNarrowLayout();
   const { turn, alignment, headingProblem, isUsingCourse } = guidance;
   if (turn === null) {
     return null;
@@ -64,7 +66,11 @@ function Hint({ guidance }: QiblaInstructionProps): ReactElement | null {
   }
   const turningHint = t(haptics ? 'qibla.pulseHint' : 'qibla.confirmed.message');
   return (
-    <AppText color="onSurfaceVariant" align="center">
+    <AppText
+      variant={isNarrow ? 'bodyMedium' : 'bodyLarge'}
+      color="onSurfaceVariant"
+      align="center"
+    >
       {alignment === 'none' ? turningHint : t(`qibla.${alignment}.message`)}
     </AppText>
   );

@@ -80,7 +80,7 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
         />
       )}
       {singularity === 'nearKaaba' && (
-        <LocationBanner state={positionState} message={t('skyObjects.observer.locationNeeded')} />
+        <LocationBanner state={positionState} message={t('qibla.nearKaaba.locationNeeded')} />
       )}
     </ScreenContent>
   );
@@ -102,6 +102,6 @@ export function QiblaView(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  watchButton: { position: 'absolute', bottom: 0, end: 0 },
+  watchButton: { position: 'absolute', top: 6, end: -4 },
   banner: { marginTop: 8 },
 });

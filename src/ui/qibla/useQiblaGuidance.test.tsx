@@ -136,3 +136,12 @@ test('does not repeat the turn while the phone is still', async () => {
     ['Qibla: turn right 32 degrees'],
   );
 });
+
+test('announces the way back after the user turns past the Qibla', async () => {
+  const { simulator, advanceSeconds } = await startQibla({ trueHeadingDeg: 87 });
+
+  await act(async () => simulator.rotatePhone({ trueHeadingDeg: PARIS_QIBLA_DEG + 15 }));
+  await advanceSeconds(5);
+
+  expect(simulator.getEventDetails('announcement').at(-1)).toBe('Qibla: turn left 15 degrees');
+});

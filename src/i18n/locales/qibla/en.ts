@@ -38,6 +38,7 @@ export const en = {
     title: 'The Kaaba is close by',
     message:
       'This close, the direction needs your exact position. Step outside, or follow the prayer rows.',
+    locationNeeded: 'The arrow needs it here.',
   },
   antipode: {
     title: 'Every direction leads to the Kaaba',

@@ -41,6 +41,7 @@ export const es: Translation<typeof en> = {
     title: 'La Kaaba está muy cerca',
     message:
       'Tan cerca hace falta tu posición exacta. Sal al aire libre o sigue las filas de oración.',
+    locationNeeded: 'Aquí la flecha la necesita.',
   },
   antipode: {
     title: 'Todas las direcciones llevan a la Kaaba',

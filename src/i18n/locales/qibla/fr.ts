@@ -41,6 +41,7 @@ export const fr: Translation<typeof en> = {
     title: 'La Kaaba est toute proche',
     message:
       'D’aussi près, il faut votre position exacte. Sortez à ciel ouvert ou suivez les rangs de prière.',
+    locationNeeded: 'Ici, la flèche en a besoin.',
   },
   antipode: {
     title: 'Toutes les directions mènent à la Kaaba',
