@@ -185,3 +185,11 @@ svg > * {
 ::selection {
   background: color-mix(in srgb, currentColor 30%, transparent);
 }
+
+/*
+ * Without a GPU, Chromium skips the part of a WebGL canvas that an opaque scrolling panel covers, but
+ * flips that part vertically and so blanks the opposite end. A blur filter disables the culling.
+ */
+canvas {
+  filter: blur(0.01px);
+}
