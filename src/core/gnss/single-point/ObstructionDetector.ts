@@ -1,11 +1,11 @@
-import { computePercentile } from '../../math/statistics';
+import { selectQuantile } from '../estimation/selectQuantile';
 import type { SignalResidual } from './signalResiduals';
 
 /** Scattered pseudoranges share their errors, so that averaging many of them gains little. */
 export const OBSTRUCTED_VARIANCE_FACTOR = 5;
 
 /** The stronger signals are the direct ones, and weak new signals hardly change their C/N0. */
-const CN0_PERCENTILE = 75;
+const CN0_QUANTILE = 0.75;
 const CN0_AVERAGING_TIME_S = 60;
 const MAXIMUM_CN0_LOSS_DB = 10;
 
@@ -25,7 +25,7 @@ export class ObstructionDetector {
     if (cn0ValuesDbHz.length === 0) {
       return false;
     }
-    const cn0DbHz = computePercentile(cn0ValuesDbHz, CN0_PERCENTILE);
+    const cn0DbHz = selectQuantile(cn0ValuesDbHz, CN0_QUANTILE);
     const previousMeanDbHz = this.meanCn0DbHz ?? cn0DbHz;
     const fraction = 1 - Math.exp(-intervalS / CN0_AVERAGING_TIME_S);
     this.meanCn0DbHz = previousMeanDbHz + fraction * (cn0DbHz - previousMeanDbHz);

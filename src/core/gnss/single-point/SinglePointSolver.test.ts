@@ -93,6 +93,24 @@ function computeFinalErrorM(epochs) {
   return computeNorm(computeErrorsM(epochs).at(-1));
 }
 
+/** The distance between the final error vectors of two runs. */
+function computeFinalShiftM(epochs, referenceEpochs) {
+  return computeNorm(
+    subtractVectors(computeErrorsM(epochs).at(-1), computeErrorsM(referenceEpochs).at(-1)),
+  );
+}
+
+/** 40 s at 1 m/s², without carrier phase. The true speed in m/s equals `elapsedS`. */
+function simulateAcceleratingCar(getDopplerSpeedMps = (elapsedS) => elapsedS) {
+  return removeCarrierPhase(
+    simulateEpochs({
+      epochCount: 40,
+      getOffsetM: (elapsedS) => ({ x: elapsedS ** 2 / 2, y: 0, z: 0 }),
+      getDopplerVelocityMps: (elapsedS) => ({ x: getDopplerSpeedMps(elapsedS), y: 0, z: 0 }),
+    }),
+  );
+}
+
 describe('position', () => {
   test('is within 2 m in the first epoch', () => {
     expect(computeFinalErrorM(STATIC_EPOCHS.slice(0, 1))).toBeLessThan(2);
@@ -156,23 +174,14 @@ describe('faulty measurements', () => {
     expect(computeFinalErrorM(epochs)).toBe(computeFinalErrorM(DRIVING_EPOCHS));
   });
 
-  test('a Doppler speed that is 2% too low leaves the error below 1.5 m after a minute', () => {
-    const epochs = simulateEpochs({
-      velocityEnuMps: DRIVING_VELOCITY_MPS,
-      epochCount: 60,
-      getOffsetM: (index) => scaleVector(DRIVING_VELOCITY_MPS, 0.02 * index),
-    });
-    expect(computeFinalErrorM(removeCarrierPhase(epochs))).toBeLessThan(1.5);
+  test('a Doppler speed that is 2% too low moves the position by less than 0.5 m', () => {
+    const epochs = simulateAcceleratingCar((elapsedS) => 0.98 * elapsedS);
+    expect(computeFinalShiftM(epochs, simulateAcceleratingCar())).toBeLessThan(0.5);
   });
 
-  test('a Doppler latency of 0.5 s leaves the error of an accelerating car below 1.5 m', () => {
-    // At 1 m/s², the distance is t² / 2 and the speed 0.5 s earlier is t - 0.5.
-    const epochs = simulateEpochs({
-      epochCount: 30,
-      getOffsetM: (index) => ({ x: index ** 2 / 2, y: 0, z: 0 }),
-      getDopplerVelocityMps: (index) => ({ x: index - 0.5, y: 0, z: 0 }),
-    });
-    expect(computeFinalErrorM(removeCarrierPhase(epochs))).toBeLessThan(1.5);
+  test('a Doppler latency of 0.5 s moves the position by less than 0.5 m', () => {
+    const epochs = simulateAcceleratingCar((elapsedS) => elapsedS - 0.5);
+    expect(computeFinalShiftM(epochs, simulateAcceleratingCar())).toBeLessThan(0.5);
   });
 
   test('a satellite that is received by reflection is marked unused', () => {
