@@ -4,6 +4,7 @@ import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
 import { GnssReceiver } from './gnss/GnssReceiver';
 import { createLinkSession } from './link/createLinkSession';
 import type { LinkSession } from './link/LinkSession';
+import { retryFailedWrites } from './retryFailedWrites';
 import { SatelliteCatalog } from './sky/SatelliteCatalog';
 import { syncLayoutDirection } from './syncLayoutDirection';
 import { TrackRecorder } from './track/TrackRecorder';
@@ -22,6 +23,7 @@ export interface Runtime extends BaseRuntime {
 export function createRuntime(services: Services): Runtime {
   const baseRuntime = createBaseRuntime(services);
   syncLayoutDirection(baseRuntime.store, services.layoutDirection);
+  retryFailedWrites(baseRuntime.store, services.ticker);
   void baseRuntime.store.openDatabase();
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
   const link = createLinkSession(baseRuntime);

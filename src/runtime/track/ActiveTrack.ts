@@ -167,8 +167,9 @@ export class ActiveTrack {
     const hasNewPoints = this.trail.getPointCount() > this.session.pointCount;
     if (store.writeError.getValue() !== null) {
       // Further saves would grow the queue of failed writes without limit. The trail keeps them.
-      void store.flushChanges();
-    } else if (hasNewPoints || elapsedMs >= STANDSTILL_SAVE_INTERVAL_MS) {
+      return;
+    }
+    if (hasNewPoints || elapsedMs >= STANDSTILL_SAVE_INTERVAL_MS) {
       this.saveTrack();
       const { stepLengthM } = this.session;
       if (stepLengthM !== store.settings.getValue().stepLengthM) {
