@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createOutdatedCalibration } from '../../../test/support/compassSetup';
 import { renderApp } from '../../../test/support/renderApp';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/hooks/useDoubleTapGuard';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;
 
@@ -156,9 +157,19 @@ describe('Mark here', () => {
     await renderCompass();
 
     await pressButton('Mark here');
+    await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
     await pressButton('Mark here');
 
     expect(screen.getByText('Parked car 3 saved here')).toBeOnTheScreen();
+  });
+
+  test('saves one target on a double tap', async () => {
+    const { runtime } = await renderCompass({ sampleData: [] });
+
+    await pressButton('Mark here');
+    await pressButton('Mark here');
+
+    expect(runtime.store.targets.getValue()).toHaveLength(1);
   });
 
   test('renames the target from the toast', async () => {

@@ -132,3 +132,15 @@ describe('level', () => {
     expect(screen.getByLabelText('2.0 degrees')).toBeTruthy();
   });
 });
+
+test.each(['Ruler', 'Level'])('%s saves one measurement on a double tap', async (tabLabel) => {
+  const { runtime, advanceTime } = await renderMeasure();
+  await pressText(tabLabel);
+  await advanceTime(2000);
+  await refreshText();
+
+  await pressText('Save');
+  await pressText('Save');
+
+  expect(runtime.store.measurements.getValue()).toHaveLength(1);
+});

@@ -9,6 +9,7 @@ import {
   updateTarget,
 } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
+import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
@@ -60,9 +61,11 @@ export function MarkHereButton({
     }
   }
 
+  const markOnce = useDoubleTapGuard(markPosition);
+
   return (
     <>
-      <Button variant="tonal" icon="car" label={t('compass.mark.action')} onPress={markPosition} />
+      <Button variant="tonal" icon="car" label={t('compass.mark.action')} onPress={markOnce} />
       {isPositionMissing && (
         <NoFixDialog
           title={t('track.offer.title')}

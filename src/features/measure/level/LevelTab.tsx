@@ -7,6 +7,7 @@ import { createObservable, type Observable } from '../../../core/state/Observabl
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Reading } from '../../../ui/components/Reading';
+import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -87,6 +88,8 @@ export function LevelTab(): ReactElement {
     }
   }
 
+  const saveOnce = useDoubleTapGuard(saveReading);
+
   const { width = 0, height = 0 } = viewSize ?? {};
   const readingSize = height < MINIMUM_HERO_PAGE_HEIGHT ? 'large' : 'hero';
   const availableSize = Math.min(
@@ -135,7 +138,7 @@ export function LevelTab(): ReactElement {
           icon="check"
           label={t('common.actions.save')}
           isDisabled={reading === null}
-          onPress={saveReading}
+          onPress={saveOnce}
         />
       </TabFooter>
       {isZeroing && <ZeroingDialog level={level} onDismiss={() => setIsZeroing(false)} />}

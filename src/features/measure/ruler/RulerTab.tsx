@@ -7,6 +7,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
 import { Reading } from '../../../ui/components/Reading';
+import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { useAppNavigation } from '../../../ui/navigation/routes';
@@ -43,6 +44,9 @@ export function RulerTab(): ReactElement {
   const length = formatRulerLength(lengthMm, units, formatter);
   const otherUnits = units === 'metric' ? 'imperial' : 'metric';
   const readoutOffsetDp = computeReadoutOffsetDp(spanDp, readoutSize?.height ?? 0);
+  const saveOnce = useDoubleTapGuard(() =>
+    saveMeasurement({ kind: 'distance', value: lengthMm / MM_PER_METRE }),
+  );
 
   function moveMarker(changeMm: number): void {
     setRequestedLengthMm((previousMm) => limitLength(limitLength(previousMm) + changeMm));
@@ -92,7 +96,7 @@ export function RulerTab(): ReactElement {
           icon="check"
           label={t('common.actions.save')}
           isDisabled={lengthMm === 0}
-          onPress={() => saveMeasurement({ kind: 'distance', value: lengthMm / MM_PER_METRE })}
+          onPress={saveOnce}
         />
       </TabFooter>
     </>
