@@ -10,11 +10,15 @@ import { TARGET_ICON_NAMES } from './targetIconNames';
 
 /** A pin with a digit would read as a count of grouped pins. */
 const CAPITAL_AFTER_NUMBER = /^\d.*? ([A-ZÀ-ÖØ-Þ])/;
+/** Zero-width characters and direction marks, which pasted right-to-left text often starts with. */
+const INVISIBLE_PREFIX = /^[\s\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]+/;
+/** One code point, or the two regional indicators of a flag. */
+const FIRST_SYMBOL = /^(?:[\u{1f1e6}-\u{1f1ff}]{2}|.)/u;
 
-/** The first code point of `name`, so that an emoji stays whole, or "D" for "10 Downing Street". */
+/** The first visible symbol of `name`, or "D" for "10 Downing Street". */
 export function getInitial(name: string): string {
-  const text = name.trim();
-  return CAPITAL_AFTER_NUMBER.exec(text)?.[1] ?? (Array.from(text)[0] ?? '').toUpperCase();
+  const text = name.replace(INVISIBLE_PREFIX, '');
+  return CAPITAL_AFTER_NUMBER.exec(text)?.[1] ?? (FIRST_SYMBOL.exec(text)?.[0] ?? '').toUpperCase();
 }
 
 interface TargetBadgeProps {
