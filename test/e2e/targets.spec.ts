@@ -30,6 +30,16 @@ test('blocks saving a latitude of 91', async ({ openApp, page }) => {
   await expectAccessible(page);
 });
 
+test('saving without a name focuses the name field', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openAddTarget(phone, 'coords');
+  await page.getByLabel('Latitude, longitude').fill('48, 2');
+
+  await pressButton(phone, 'targets.form.save');
+
+  await expect(page.getByLabel('Name', { exact: true })).toBeFocused();
+});
+
 test('announces a field error to a screen reader', async ({ openApp, page }) => {
   const phone = await openApp();
   await openAddTarget(phone, 'coords');

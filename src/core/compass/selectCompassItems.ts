@@ -20,19 +20,28 @@ export interface CompassItems<Item> {
   readonly pinnedItems: readonly NearestItem<Item>[];
 }
 
+function computeHereRadiusM(accuracyM: number): number {
+  return clampToRange(accuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
+}
+
+/** Whether `point` is so close to `fix` that the bearing between them is meaningless. */
+export function isWithinPositionError(
+  fix: Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>,
+  point: LatLon,
+): boolean {
+  return computeSphericalDistanceM(fix, point) <= computeHereRadiusM(fix.accuracyM);
+}
+
 /** Selects the items at `fix` and the `maximumPinCount` nearest of the others. */
 export function selectCompassItems<Item extends LatLon>(
   fix: Pick<LocationFix, 'lat' | 'lon' | 'accuracyM'>,
   items: readonly Item[],
   maximumPinCount = MAXIMUM_PIN_COUNT,
 ): CompassItems<Item> {
-  const hereRadiusM = clampToRange(fix.accuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
-  const hereRadiusDeg = hereRadiusM / METRES_PER_DEGREE;
+  const hereRadiusDeg = computeHereRadiusM(fix.accuracyM) / METRES_PER_DEGREE;
   // This runs for each fix, and the latitude test spares almost every item the trigonometry.
   const hereCount = items.filter(
-    (item) =>
-      Math.abs(item.lat - fix.lat) <= hereRadiusDeg &&
-      computeSphericalDistanceM(fix, item) <= hereRadiusM,
+    (item) => Math.abs(item.lat - fix.lat) <= hereRadiusDeg && isWithinPositionError(fix, item),
   ).length;
   const nearestItems = selectNearest(fix, items, hereCount + maximumPinCount);
   return {

@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { DEFAULT_LOCATION_STATE } from '../../../dev/simulator/state/locationState';
 import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/createPhoto';
 import { renderApp } from '../../../test/support/renderApp';
+import { MAXIMUM_PIN_COUNT } from '../../core/compass/selectCompassItems';
+import { addCollection } from '../../store/collections';
+import { addTarget } from '../../store/targets';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -18,6 +22,18 @@ test('opens a geo link that arrives while the app runs', async () => {
   await act(async () => simulator.setState({ incomingLink: 'geo:40,-3' }));
 
   expect(await screen.findByText('40.00000, -3.00000')).toBeOnTheScreen();
+});
+
+test('saving a geo link returns to the unsaved form that it covered', async () => {
+  const { simulator } = await launchWithLink('geo:40,-3');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'Unsaved');
+  await act(async () => simulator.setState({ incomingLink: 'geo:41,-4' }));
+  await screen.findByText('41.00000, -4.00000');
+  await fireEvent.changeText(screen.getByLabelText('Name'), 'From the link');
+
+  await fireEvent.press(screen.getByText('Save target'));
+
+  expect(await screen.findByDisplayValue('Unsaved')).toBeOnTheScreen();
 });
 
 test('puts the address of a launch link in the Note tab without sending it', async () => {
@@ -76,4 +92,89 @@ test('the night theme offers the colours by name', async () => {
   await fireEvent.press(screen.getByText('Pink'));
 
   expect(await screen.findByLabelText('Colour, Pink')).toBeOnTheScreen();
+});
+
+describe('target detail', () => {
+  async function openDetail(draft) {
+    const app = await renderApp();
+    await act(async () =>
+      addTarget(app.runtime.store, { name: 'Pillar', source: 'gnss', ...draft }),
+    );
+    await fireEvent.press(screen.getByText('Targets'));
+    await fireEvent.press(screen.getByRole('button', { name: /Pillar/ }));
+    await app.advanceTime(4000);
+    return app;
+  }
+
+  test('shows no direction to a target at the current position', async () => {
+    await openDetail(DEFAULT_LOCATION_STATE.position);
+
+    expect(await screen.findByLabelText('Distance, 0 metres')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Direction, Unknown')).toBeOnTheScreen();
+  });
+
+  test('an edit that adds a space to the coordinates keeps the measured position', async () => {
+    const measuredPosition = { lat: 48.85841234, lon: 2.29451234, alt: 33.21, accuracyM: 0.02 };
+    const { runtime } = await openDetail(measuredPosition);
+    await fireEvent.press(screen.getByLabelText('Edit target'));
+
+    await fireEvent.changeText(screen.getByLabelText('Latitude, longitude'), '48.85841, 2.29451 ');
+    await fireEvent.press(screen.getByText('Save target'));
+
+    expect(runtime.store.targets.getValue()).toMatchObject([measuredPosition]);
+  });
+});
+
+describe('saving a distant target', () => {
+  async function saveDistantTarget(nearbyTargetCount) {
+    const { runtime, advanceTime } = await launchWithLink('geo:40,-3');
+    await act(async () => {
+      for (let index = 0; index < nearbyTargetCount; index += 1) {
+        addTarget(runtime.store, { name: 'Nearby', lat: 48.86, lon: 2.3, source: 'coords' });
+      }
+    });
+    await advanceTime(4000);
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Farm');
+    await fireEvent.press(screen.getByText('Save target'));
+  }
+
+  test('shows no toast when the target gets a pin', async () => {
+    await saveDistantTarget(MAXIMUM_PIN_COUNT - 1);
+
+    expect(screen.queryByText('“Farm” saved')).toBeNull();
+  });
+
+  test('offers to open a target that gets no pin', async () => {
+    await saveDistantTarget(MAXIMUM_PIN_COUNT);
+    expect(screen.getByText('“Farm” saved')).toBeOnTheScreen();
+
+    await fireEvent.press(screen.getByText('View'));
+
+    expect(await screen.findByRole('heading', { name: 'Farm' })).toBeOnTheScreen();
+  });
+});
+
+describe('renaming a collection', () => {
+  async function typeNewName(name) {
+    const { runtime } = await renderApp({ sampleData: ['targets'] });
+    await act(async () => addCollection(runtime.store, 'alps'));
+    await fireEvent.press(screen.getByText('Targets'));
+    await fireEvent.press(screen.getByLabelText('Collections'));
+    await fireEvent.press(screen.getByText('alps'));
+    await fireEvent.press(screen.getByText('Rename'));
+    await fireEvent.changeText(await screen.findByDisplayValue('alps'), name);
+  }
+
+  test('rejects the name of another collection', async () => {
+    await typeNewName('PARIS WEEKEND ');
+
+    expect(screen.getByText('You already have a collection with this name.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  test('accepts its own name in another letter case', async () => {
+    await typeNewName('Alps');
+
+    expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
@@ -8,6 +8,7 @@ import { getFontFamily, type Script, TYPE_SCALE } from '../theme/typography';
 export interface PlainTextInputProps extends TextInputProps {
   /** `latin` also makes the text left-to-right, as coordinates and host names need. */
   readonly script?: Script;
+  readonly ref?: Ref<TextInputInstance>;
 }
 
 /** A themed text input with no frame. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { isWithinPositionError } from '../../core/compass/selectCompassItems';
 import { computeInitialBearingDeg } from '../../core/geodesy/bearing';
 import { computeDistanceM } from '../../core/geodesy/distance';
 import type { LatLon } from '../../core/geodesy/LatLon';
@@ -35,12 +36,14 @@ export function DistanceAndArrow({
   const distance = formatter.formatDistance(computeDistanceM(position, destination), {
     positivePrefix: isStale ? '~' : undefined,
   });
+  const isHere = isWithinPositionError(position, destination);
   return (
     <View style={styles.row}>
       <AppText variant="titleMedium" color={color}>
         {distance.text}
       </AppText>
-      {trueHeadingDeg && (
+      {isHere && <Icon name="circle-slice-8" size={20} color={color} />}
+      {!isHere && trueHeadingDeg && (
         <BearingRotation
           trueBearingDeg={computeInitialBearingDeg(position, destination)}
           trueHeadingDeg={trueHeadingDeg}

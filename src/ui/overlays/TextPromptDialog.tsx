@@ -18,6 +18,8 @@ interface TextPromptDialogProps<Value> extends Pick<
   readonly schema: Schema<Value>;
   /** Replaces the generic validation messages. */
   readonly invalidMessage?: string;
+  /** Returns the error text for a value that `schema` accepts but the caller does not. */
+  readonly findConflict?: (value: Value) => string | undefined;
   readonly onSubmit: (value: Value) => void;
   /** Called whenever the dialog closes, also just before `onSubmit`. */
   readonly onDismiss: () => void;
@@ -29,13 +31,15 @@ export function TextPromptDialog<Value>({
   initialText,
   schema,
   invalidMessage,
+  findConflict,
   onSubmit,
   onDismiss,
   ...fieldProps
 }: TextPromptDialogProps<Value>): ReactElement {
   const { t } = useLocalization();
   const [text, setText] = useState(initialText);
-  const validationMessage = getValidationMessage(schema, text, t);
+  const validationMessage =
+    getValidationMessage(schema, text, t) ?? findConflict?.(schema.validateSync(text));
   const isValid = validationMessage === undefined;
 
   function submitText(): void {

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { addTarget, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
+import { addTarget, type Target, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import type { IconName } from '../../../ui/components/Icon';
 import { TopTabs } from '../../../ui/components/TopTabs';
@@ -19,6 +19,7 @@ import { useTargetForm } from '../form/useTargetForm';
 import { type ChosenPlace, suggestFormValues } from './ChosenPlace';
 import { ChosenPlaceSummary } from './ChosenPlaceSummary';
 import { CoordinateSource } from './CoordinateSource';
+import { isTargetOnDial } from './isTargetOnDial';
 import { LibraryTab } from './LibraryTab';
 import { MapTab } from './MapTab';
 import { NoteTab } from './note/NoteTab';
@@ -70,7 +71,7 @@ export function AddTargetScreen({
   navigation,
   route,
 }: StackScreenProps<'AddTarget'>): ReactElement {
-  const { photos, store } = useRuntime();
+  const { feedback, photos, store } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const [isSaving, setIsSaving] = useState(false);
@@ -78,7 +79,8 @@ export function AddTargetScreen({
   const sources = useSourceInputs(route.params);
   const { inputs, changeInputs } = sources;
   const { tab } = inputs;
-  const textResult = useLocationText(inputs.coordinateText, usePositionState().position);
+  const { position } = usePositionState();
+  const textResult = useLocationText(inputs.coordinateText, position);
   const typedPlace = 'location' in textResult ? textResult.location : null;
   const place: ChosenPlace | null = tab === 'coords' ? typedPlace : (inputs.places[tab] ?? null);
   const isFormVisible = tab === 'coords' || place !== null;
@@ -89,6 +91,14 @@ export function AddTargetScreen({
   );
   const form = useTargetForm({ ...suggestFormValues(place), collectionId: null, colour });
 
+  function showSavedToast({ id: targetId, name }: Target): void {
+    const openTarget = (): void => navigation.navigate('TargetDetail', { targetId });
+    feedback.showToast({
+      message: t('targets.form.saved', { name }),
+      actions: [{ label: t('targets.form.view'), onPress: openTarget }],
+    });
+  }
+
   async function saveTarget(): Promise<void> {
     const values = form.submitValues();
     if (place === null || values === null) {
@@ -98,8 +108,11 @@ export function AddTargetScreen({
     try {
       const photo = inputs.photos[tab];
       const photoUri = photo ? await photos.storePhoto(photo.path, photo.fileType) : null;
-      addTarget(store, { ...place, ...values, photoUri, source: tab });
+      const target = addTarget(store, { ...place, ...values, photoUri, source: tab });
       navigation.popTo('Tabs', { screen: 'Compass' });
+      if (!isTargetOnDial(target.id, store.targets.getValue(), position)) {
+        showSavedToast(target);
+      }
     } catch (error) {
       setIsSaving(false);
       showFailure(error);

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
 import { computeDistanceM } from '../../../core/geodesy/distance';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
@@ -36,6 +37,7 @@ export function TargetReadings({ target, position, isStale }: TargetReadingsProp
   const formatBearing = useBearingFormat();
   const color = isStale ? 'onSurfaceVariant' : 'onSurface';
   const altitudeM = position?.altitudeM ?? null;
+  const hasBearing = position !== null && !isWithinPositionError(position, target);
   return (
     <View style={styles.row}>
       <Reading
@@ -48,7 +50,7 @@ export function TargetReadings({ target, position, isStale }: TargetReadingsProp
         size="medium"
         color={color}
         label={t('targets.detail.direction')}
-        quantity={position && formatBearing(computeInitialBearingDeg(position, target))}
+        quantity={hasBearing ? formatBearing(computeInitialBearingDeg(position, target)) : null}
       />
       <Reading
         size="medium"

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import type { LocationTextResult } from '../../../runtime/targets/resolveLocationText';
 import { type Target, type TargetChanges, updateTarget } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
@@ -16,6 +17,16 @@ import { LocationPreview } from './LocationPreview';
 import { TargetFields } from './TargetFields';
 import { useLocationText } from './useLocationText';
 import { useTargetForm } from './useTargetForm';
+
+function haveSameLocation(first: LocationTextResult, second: LocationTextResult): boolean {
+  return (
+    'location' in first &&
+    'location' in second &&
+    first.location.lat === second.location.lat &&
+    first.location.lon === second.location.lon &&
+    first.location.alt === second.location.alt
+  );
+}
 
 export function EditTargetScreen({ route }: StackScreenProps<'EditTarget'>): ReactElement | null {
   const target = useRouteTarget(route.params.targetId);
@@ -32,8 +43,8 @@ function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
   const [text, setText] = useState(initialText);
   const result = useLocationText(text, target);
   const location = 'location' in result ? result.location : null;
-  // `initialText` is rounded, so the stored position changes only when the text does.
-  const isMoved = text !== initialText;
+  // `initialText` is rounded and has no altitude, so equivalent text keeps the stored position.
+  const isMoved = !haveSameLocation(result, useLocationText(initialText, target));
 
   function saveTarget(): void {
     const values = form.submitValues();

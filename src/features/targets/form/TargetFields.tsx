@@ -15,10 +15,11 @@ import type { TargetForm } from './useTargetForm';
 export function TargetFields({ form }: { readonly form: TargetForm }): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
-  const { values, errors, changeValues } = form;
+  const { values, errors, nameInputRef, changeValues } = form;
   return (
     <>
       <TextField
+        ref={nameInputRef}
         label={t('common.name')}
         value={values.name}
         selectTextOnFocus

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { type Ref, useRef, useState } from 'react';
+import type { TextInputInstance } from 'react-native';
 
 import { type Target, targetNameSchema, targetNoteSchema } from '../../../store/targets';
 import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
@@ -10,6 +11,7 @@ export interface TargetForm {
   readonly values: TargetFormValues;
   readonly errors: { readonly name?: string; readonly note?: string };
   readonly isEdited: boolean;
+  readonly nameInputRef: Ref<TextInputInstance>;
   changeValues(changes: Partial<TargetFormValues>): void;
   /** Returns the trimmed values, or null after making the errors visible. */
   submitValues(): TargetFormValues | null;
@@ -20,6 +22,7 @@ export function useTargetForm(initialValues: TargetFormValues): TargetForm {
   const { t } = useLocalization();
   const [edits, setEdits] = useState<Partial<TargetFormValues>>({});
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const nameInputRef = useRef<TextInputInstance>(null);
   const values = { ...initialValues, ...edits };
   const nameError = getValidationMessage(targetNameSchema, values.name, t);
   const noteError = getValidationMessage(targetNoteSchema, values.note, t);
@@ -27,9 +30,14 @@ export function useTargetForm(initialValues: TargetFormValues): TargetForm {
     values,
     errors: { name: wasSubmitted || values.name !== '' ? nameError : undefined, note: noteError },
     isEdited: JSON.stringify(values) !== JSON.stringify(initialValues),
+    nameInputRef,
     changeValues: (changes) => setEdits((previousEdits) => ({ ...previousEdits, ...changes })),
     submitValues() {
       setWasSubmitted(true);
+      if (nameError !== undefined) {
+        // Focus scrolls the field into view.
+        nameInputRef.current?.focus();
+      }
       return nameError === undefined && noteError === undefined
         ? { ...values, name: values.name.trim(), note: values.note.trim() }
         : null;

@@ -28,6 +28,8 @@ export const ar: Translation<typeof en> = {
     icon: 'الرمز',
     note: 'ملاحظة',
     save: 'حفظ الوجهة',
+    saved: 'تم حفظ «{{name}}»',
+    view: 'عرض',
   },
   colours: {
     blue: 'أزرق',
@@ -213,6 +215,7 @@ export const ar: Translation<typeof en> = {
     title: 'المجموعات',
     emptyTitle: 'لا توجد مجموعات بعد',
     emptyMessage: 'اجمع وجهات رحلتك لإظهارها أو إخفائها أو مشاركتها معًا.',
+    duplicateName: 'لديك مجموعة بهذا الاسم بالفعل.',
     moveUp: 'نقل للأعلى',
     moveDown: 'نقل للأسفل',
     remove: {
@@ -270,6 +273,7 @@ export const ar: Translation<typeof en> = {
       longitude_out_of_range: 'خط الطول ليس بين \u2066−180\u2069 و180.',
       invalid_altitude: 'الارتفاع ليس رقمًا واضحًا.',
       extra_cells: 'القيم أكثر من عناوين الأعمدة. ضع القيم التي فيها فاصلة بين علامتي اقتباس.',
+      network_link: 'هذا مجرد رابط إلى خريطة على الإنترنت. صدّر الخريطة من دون رابط شبكة.',
       note_too_long: 'تتجاوز ملاحظته {{maximum}} حرف.',
     },
     refused: 'يتعذّر استيراد هذا الملف',
@@ -278,7 +282,7 @@ export const ar: Translation<typeof en> = {
       too_many_points: 'فيه أكثر من {{places}} مكان أو {{points}} نقطة. صدّر جزءًا أصغر.',
       too_deep: 'محتواه متداخل في أكثر من {{depth}} مستوى.',
       empty: 'الملف فارغ.',
-      not_utf8: 'ليس نصًا بترميز UTF-8. احفظه من برنامج الجداول بصيغة «CSV UTF-8».',
+      not_utf8: 'ليس نصًا بترميز UTF-8. صدّره بصيغة GPX أو KML، أو احفظ الجدول بصيغة «CSV UTF-8».',
       unsupported_format:
         'ليس ملف GPX أو KML أو KMZ أو GeoJSON أو CSV. احفظ الجدول أولًا بصيغة «CSV UTF-8».',
       unsupported_crs: 'إحداثياته ليست بنظام WGS 84 المستخدم في GPS. صدّره بنظام EPSG:4326.',

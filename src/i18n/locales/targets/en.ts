@@ -25,6 +25,8 @@ export const en = {
     icon: 'Icon',
     note: 'Note',
     save: 'Save target',
+    saved: '“{{name}}” saved',
+    view: 'View',
   },
   colours: {
     blue: 'Blue',
@@ -203,6 +205,7 @@ export const en = {
     title: 'Collections',
     emptyTitle: 'No collections yet',
     emptyMessage: 'Group the targets of a trip, then show, hide or share them together.',
+    duplicateName: 'You already have a collection with this name.',
     moveUp: 'Move up',
     moveDown: 'Move down',
     remove: {
@@ -253,6 +256,7 @@ export const en = {
       longitude_out_of_range: 'The longitude isn’t between −180 and 180.',
       invalid_altitude: 'The altitude isn’t a clear number.',
       extra_cells: 'More values than column titles. Put values that contain a comma in quotes.',
+      network_link: 'It only links to an online map. Export that map without a network link.',
       note_too_long: 'Its note is over {{maximum}} characters.',
     },
     refused: 'This file can’t be imported',
@@ -262,7 +266,8 @@ export const en = {
         'It has more than {{places}} places or {{points}} points. Export a smaller part.',
       too_deep: 'Its content is nested more than {{depth}} levels deep.',
       empty: 'The file is empty.',
-      not_utf8: 'It isn’t UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.',
+      not_utf8:
+        'It isn’t UTF-8 text. Export it as GPX or KML, or save a spreadsheet as “CSV UTF-8”.',
       unsupported_format:
         'It isn’t GPX, KML, KMZ, GeoJSON or CSV. Save a spreadsheet as “CSV UTF-8” first.',
       unsupported_crs: 'Its coordinates aren’t in WGS 84, the GPS system. Export it as EPSG:4326.',

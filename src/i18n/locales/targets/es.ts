@@ -28,6 +28,8 @@ export const es: Translation<typeof en> = {
     icon: 'Icono',
     note: 'Nota',
     save: 'Guardar destino',
+    saved: 'Se ha guardado «{{name}}»',
+    view: 'Ver',
   },
   colours: {
     blue: 'Azul',
@@ -210,6 +212,7 @@ export const es: Translation<typeof en> = {
     emptyTitle: 'Aún no hay colecciones',
     emptyMessage:
       'Agrupa los destinos de un viaje para mostrarlos, ocultarlos o compartirlos juntos.',
+    duplicateName: 'Ya tienes una colección con este nombre.',
     moveUp: 'Subir',
     moveDown: 'Bajar',
     remove: {
@@ -261,6 +264,7 @@ export const es: Translation<typeof en> = {
       longitude_out_of_range: 'La longitud no está entre −180 y 180.',
       invalid_altitude: 'La altitud no es un número claro.',
       extra_cells: 'Hay más valores que columnas. Pon entre comillas los que tengan una coma.',
+      network_link: 'Solo es un enlace a un mapa en línea. Exporta ese mapa sin enlace de red.',
       note_too_long: 'Su nota supera los {{maximum}} caracteres.',
     },
     refused: 'No se puede importar este archivo',
@@ -270,7 +274,8 @@ export const es: Translation<typeof en> = {
         'Tiene más de {{places}} lugares o {{points}} de puntos. Exporta una parte más pequeña.',
       too_deep: 'Su contenido tiene más de {{depth}} niveles anidados.',
       empty: 'El archivo está vacío.',
-      not_utf8: 'No es texto UTF-8. En una hoja de cálculo, guárdalo como «CSV UTF-8».',
+      not_utf8:
+        'No es texto UTF-8. Expórtalo como GPX o KML, o guarda la hoja de cálculo como «CSV UTF-8».',
       unsupported_format:
         'No es GPX, KML, KMZ, GeoJSON ni CSV. Guarda antes la hoja de cálculo como «CSV UTF-8».',
       unsupported_crs:

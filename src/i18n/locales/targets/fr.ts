@@ -28,6 +28,8 @@ export const fr: Translation<typeof en> = {
     icon: 'Icône',
     note: 'Note',
     save: 'Enregistrer le repère',
+    saved: 'Enregistrement de « {{name}} » effectué',
+    view: 'Voir',
   },
   colours: {
     blue: 'Bleu',
@@ -213,6 +215,7 @@ export const fr: Translation<typeof en> = {
     emptyTitle: 'Aucune collection',
     emptyMessage:
       'Regroupez les repères d’un voyage pour les afficher, les masquer ou les partager ensemble.',
+    duplicateName: 'Vous avez déjà une collection de ce nom.',
     moveUp: 'Monter',
     moveDown: 'Descendre',
     remove: {
@@ -266,6 +269,7 @@ export const fr: Translation<typeof en> = {
       invalid_altitude: 'L’altitude n’est pas un nombre clair.',
       extra_cells:
         'Plus de valeurs que de colonnes. Mettez entre guillemets celles qui ont une virgule.',
+      network_link: 'Ce n’est qu’un lien vers une carte en ligne. Exportez-la sans lien réseau.',
       note_too_long: 'Sa note dépasse {{maximum}} caractères.',
     },
     refused: 'Impossible d’importer ce fichier',
@@ -275,7 +279,8 @@ export const fr: Translation<typeof en> = {
         'Il contient plus de {{places}} lieux ou {{points}} de points. Exportez-en une partie.',
       too_deep: 'Son contenu est imbriqué sur plus de {{depth}} niveaux.',
       empty: 'Le fichier est vide.',
-      not_utf8: 'Ce n’est pas du texte UTF-8. Dans un tableur, enregistrez-le en « CSV UTF-8 ».',
+      not_utf8:
+        'Ce n’est pas du texte UTF-8. Exportez-le en GPX ou KML, ou enregistrez le tableau en « CSV UTF-8 ».',
       unsupported_format:
         'Ce n’est pas du GPX, KML, KMZ, GeoJSON ou CSV. Enregistrez d’abord un classeur en « CSV UTF-8 ».',
       unsupported_crs:
