@@ -8,6 +8,8 @@ const FULL_WIDTH_OFFSET = 0xfee0;
 
 /** Applied in order. NFKC is no substitute: it turns º into o and ´ into a combining accent. */
 const CHARACTER_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  // A tatweel that extends no letter is typed as a minus sign.
+  [/(?<![\u0621-\u0652])\u0640(?=\d)/g, '-'],
   // Arabic diacritics, tatweel, the zero-width joiners and the emoji variation selector.
   [/[\u064b-\u0652]|\u0640|\u200c|\u200d|\ufe0f/g, ''],
   [/\u066b/g, '.'],

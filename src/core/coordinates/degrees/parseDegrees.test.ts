@@ -20,6 +20,8 @@ test.each([
   '－３３．８５７５，－７０．６５２５',
   '-٣٣،٨٥٧٥ -٧٠،٦٥٢٥',
   'minus 33.8575, minus 70.6525',
+  '(-)33.8575, (-)70.6525',
+  '\u064033.8575, \u064070.6525',
 ])('reads the punctuation of %j', (text) => {
   expect(parseLocation(text)).toEqual(EXPECTED);
 });
@@ -32,6 +34,12 @@ test.each([
   '33-51-27S 070-39-09W',
   '33-51.45S 070-39.15W',
   '335127S 0703909W',
+  'S335127 W0703909',
+  'S 33 51 450 W 070 39 150',
+  'S 33° 51. 450 W 070° 39. 150',
+  '33°51′27″0 S 70°39′09″0 W',
+  '33°51′27″S+70°39′09″W',
+  '33 درجة و51 دقيقة و27 ثانية جنوبا و70 درجة و39 دقيقة و9 ثانية غربا',
   "33o51.45'S 70o39.15'W",
   '33°51′27″S, 70.6525 W',
   '33°51′27″ج 70°39′09″غ',
@@ -60,6 +68,8 @@ test.each([
   'POINT (-70.6525 -33.8575)',
   '{"type": "Point", "coordinates": [-70.6525, -33.8575]}',
   'X: -70.6525 Y: -33.8575',
+  'X,Y: -70.6525, -33.8575',
+  'Longitude and latitude: -70.6525, -33.8575',
   '70° 39′ 09″ de longitude ouest et 33° 51′ 27″ de latitude sud',
   'W 70.6525 S 33.8575',
   '70.6525 W, -33.8575',
@@ -86,6 +96,7 @@ test.each([
   "It's 48.8584, 2.2945",
   'Tower - 48.8584, 2.2945',
   'Parking north 48.8584 N 2.2945 E',
+  'Meeting point (48.8584 2.2945)',
   'Gate E 48.8584 N, 2.2945 E',
 ])('takes no sign or axis from the prose of %j', (text) => {
   expect(parseLocation(text)).toEqual({ location: matchPosition(48.8584, 2.2945) });
@@ -96,6 +107,7 @@ test.each([
   ['48.8584-2.2945', [48.8584, -2.2945]],
   ['- 48.8584, 2.2945', [-48.8584, 2.2945]],
   ['Location:- 48.8584, 2.2945', [-48.8584, 2.2945]],
+  ['Lat - 48.8584 Long - 2.2945', [-48.8584, -2.2945]],
   ['Camp-48.8584, 2.2945', [-48.8584, 2.2945]],
   ['Meet at 48.8584, 2.2945 west entrance', [48.8584, -2.2945]],
   ['48.8584 2.2945 17.1234', [2.2945, 17.1234]],
@@ -154,4 +166,32 @@ test('reads a third value as the altitude', () => {
 
 test('does not fall back to a valid pair beside an invalid one', () => {
   expect(parseLocation('From 48.8584, 2.2945 to 98.8606, 2.3376').error).toBe('out_of_range');
+});
+
+test.each([
+  'MULTIPOINT ((-70.6525 -33.8575))',
+  'Camp POINT ZM (-70.6525 -33.8575 520 1)',
+  'ST_MakePoint(-70.6525, -33.8575)',
+  '{"type": "MultiPoint", "coordinates": [[-70.6525, -33.8575]]}',
+  "{'type': 'Point', 'coordinates': (-70.6525, -33.8575)}",
+  '{ type: "Point", coordinates: [-70.6525, -33.8575] }',
+  '<coordinates>-70.6525,-33.8575,0</coordinates>',
+  '<gx:coord>-70.6525 -33.8575 520</gx:coord>',
+])('reads the longitude first in the geometry %j', (text) => {
+  expect(parseLocation(text)).toEqual(EXPECTED);
+});
+
+test.each(['2° N', '90° E', '180° S', '270° O'])('ignores the compass heading %s', (heading) => {
+  expect(parseLocation(`${heading}\n33°51′27″ S 70°39′9″ W`)).toEqual(EXPECTED);
+});
+
+test.each(['20.8??', '20.8B7', '20.ABC', '2A.887', '20.8(A+B)'])(
+  'reports the unsolved minutes %s as incomplete',
+  (minutes) => {
+    expect(parseLocation(`N 47° 38.938' W 122° ${minutes}'`)).toEqual({ error: 'incomplete' });
+  },
+);
+
+test('does not read three digits as seconds', () => {
+  expect(parseLocation("48°51'030 N 2°17'045 E")).toEqual({ error: 'invalid_seconds' });
 });

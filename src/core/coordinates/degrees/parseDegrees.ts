@@ -19,8 +19,8 @@ const SINGLE_DECIMAL_COMMA_VALUE = /^[+-]?\d{1,3},(?!1[0-7]\d$|180$)\d{3,}$/;
 /** A dash that is either a minus sign or punctuation. */
 const AMBIGUOUS_DASH = new RegExp(
   [
-    // Detached from its number: "- 33.8, 151.2", "48.8 - 2.2", "Location:- 12.9, 77.5".
-    String.raw`(?<=^|[\d°'":] ?)- (?=\d)`,
+    // Detached from its number: "- 33.8, 151.2", "48.8 - 2.2", "Location:- 12.9", "Lat - 12.9".
+    String.raw`(?<=^|[\d°'":] ?|\b(?:lat|lon|lng)[a-z]{0,6}\.? ?)- (?=\d)`,
     // Attached to the preceding text, exponents aside: "48.8-2.2", "Camp-33.8, 151.2".
     String.raw`-(?=\d)(?<=(?:[.,]\d{1,20}|[a-z°]|\d['"])-)(?<!\de-)`,
   ].join('|'),

@@ -23,6 +23,11 @@ function hasConflictingMarkers(angle: Angle): boolean {
   return hasOppositeSign || (angle.label !== undefined && angle.label !== getAxis(angle));
 }
 
+/** In "48°51'030", the last digits may be thousandths of a minute. */
+function hasThreeDigitSeconds({ components }: Angle): boolean {
+  return /^\d{3}$/.test(components[2] ?? '');
+}
+
 function parseMagnitudes(angle: Angle): { degrees: number; minutes: number; seconds: number } {
   const [degrees, minutes = 0, seconds = 0] = angle.components.map((component) =>
     Math.abs(Number(component.replace(',', '.'))),
@@ -46,7 +51,7 @@ export function resolveAnglePair(pair: AnglePair): LocationParseResult {
   if (magnitudes.some(({ minutes }) => minutes >= 60)) {
     return { error: 'invalid_minutes' };
   }
-  if (magnitudes.some(({ seconds }) => seconds >= 60)) {
+  if (magnitudes.some(({ seconds }) => seconds >= 60) || pair.some(hasThreeDigitSeconds)) {
     return { error: 'invalid_seconds' };
   }
   const [firstDeg, secondDeg] = pair.map(convertToSignedDegrees);

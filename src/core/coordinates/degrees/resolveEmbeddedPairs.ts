@@ -45,6 +45,23 @@ function removeNestedPairs(pairs: readonly AnglePair[]): AnglePair[] {
   );
 }
 
+function hasEqualComponentCounts([first, second]: AnglePair): boolean {
+  return first.components.length === second.components.length;
+}
+
+function hasCommonNumber(pair: AnglePair, other: AnglePair): boolean {
+  return pair.some((angle) => other.some(({ numberIndex }) => numberIndex === angle.numberIndex));
+}
+
+/** In a compass app's "90° E 37°20′N 122°01′W", removes the pair of the heading and the latitude. */
+function removeMismatchedPairs(pairs: readonly AnglePair[]): AnglePair[] {
+  const matchedPairs = pairs.filter(hasEqualComponentCounts);
+  return pairs.filter(
+    (pair) =>
+      matchedPairs.includes(pair) || !matchedPairs.some((other) => hasCommonNumber(pair, other)),
+  );
+}
+
 /** In the list "a, b, c, d", removes the pair (b, c). In "a, b, c", both pairs remain. */
 function removeBridgingPairs(pairs: readonly AnglePair[]): AnglePair[] {
   const keptPairs: AnglePair[] = [];
@@ -65,7 +82,8 @@ function removeBridgingPairs(pairs: readonly AnglePair[]): AnglePair[] {
  * "48.8584, 2.2945 west gate", may be prose, so the pair is interpreted with and without it.
  */
 export function resolveEmbeddedPairs(pairs: readonly AnglePair[]): LocationParseResult {
-  const recognizedPairs = removeBridgingPairs(removeNestedPairs(pairs.filter(isRecognizable)));
+  const outermostPairs = removeNestedPairs(pairs.filter(isRecognizable));
+  const recognizedPairs = removeBridgingPairs(removeMismatchedPairs(outermostPairs));
   // Pairs that start at the same number differ in their markers and are one occurrence.
   const numberIndices = new Set(recognizedPairs.map(([first]) => first.numberIndex));
   return combineOccurrences(

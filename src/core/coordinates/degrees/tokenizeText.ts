@@ -25,6 +25,9 @@ export interface Token {
 /** Latin and Arabic letters. */
 const LETTER = String.raw`[a-z\u00c0-\u024f\u0621-\u064a]`;
 
+/** A placeholder, a formula, or a letter that starts no hemisphere and no label. */
+const UNKNOWN_DIGIT = String.raw`\?\?|\([a-z][-+*/]|(?![nsewo]|lat|lon|lng)[a-z]`;
+
 type LexemeKind = TokenKind | 'word' | 'ignored';
 
 /** The first pattern that matches wins. No pattern has a capturing group. */
@@ -33,6 +36,8 @@ const LEXEME_PATTERNS: readonly (readonly [LexemeKind, string])[] = [
   ['prose', String.raw`\d+(?:\.\d+){2,}`],
   ['prose', String.raw`(?<![.,:°'"])\d+(?:[-/]\d+)+(?![.,:]?\d| ?°)`],
   ['prose', String.raw`[+-]?\d+(?:\.\d+)?(?:e[+-]\d+|-(?! ?\w)| ?(?:k?m|ft)\b| ?[%€])`],
+  // A number with an unknown digit within its first three decimals: "122° 20.8B7".
+  ['prose', String.raw`[+-]?(?:\d+° ?)?\d+(?:\.\d{0,2})?(?:${UNKNOWN_DIGIT})`],
   ['number', String.raw`[+-]?(?:\d+(?:\.\d+)?|(?<![\w.])\.\d+)`],
   ['digitComma', String.raw`(?<=\d),(?=\d)`],
   ['digitColon', String.raw`(?<=\d):(?=\d)`],
@@ -48,6 +53,8 @@ const LEXEME_PATTERNS: readonly (readonly [LexemeKind, string])[] = [
 ];
 
 const LEXEME = new RegExp(LEXEME_PATTERNS.map(([, source]) => `(${source})`).join('|'), 'gi');
+
+const HEADER_KINDS: readonly TokenKind[] = ['label', 'separator', 'conjunction'];
 
 function classifyWord(word: string, previousToken: Token | undefined): TokenKind | 'ignored' {
   const lowerCaseWord = word.toLowerCase();
@@ -83,7 +90,7 @@ function isRedundant(kind: TokenKind, precedingTokens: readonly Token[]): boolea
   if (kind === 'separator' && precedingTokens.length === 0) {
     return true;
   }
-  return (kind === 'separator' || kind === 'label') && endsWithPrefixLabel(precedingTokens);
+  return HEADER_KINDS.includes(kind) && endsWithPrefixLabel(precedingTokens);
 }
 
 /** Splits normalised `text` into tokens, with no separator at either end. */

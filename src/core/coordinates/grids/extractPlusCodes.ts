@@ -11,6 +11,8 @@ const PLUS_CODE_PATTERN = new RegExp(
   'gi',
 );
 
+const CODE_WITH_SPACE = new RegExp(`^(${DIGIT}{8}) (${DIGIT}{2,3})$`);
+
 /** A number such as "25990000+" also has the syntax of an area code. */
 const LOWER_BOUND_NUMBER = /^\d+\+$/;
 const MAXIMUM_LOCALITY_LENGTH = 200;
@@ -51,6 +53,11 @@ function parsePlusCodeMatch(
   }
   const location = decodeShortPlusCode(code, reference);
   return location && { location };
+}
+
+/** Form decoding turns the unescaped `+` of a full code in a link into a space. */
+export function restorePlusSign(decodedValue: string): string {
+  return /[A-Z]/.test(decodedValue) ? decodedValue.replace(CODE_WITH_SPACE, '$1+$2') : decodedValue;
 }
 
 /** Extracts full and short Plus Codes from normalised `text`. */

@@ -2,6 +2,7 @@ import { combineInterpretations } from '../combineResults';
 import { HEMISPHERE_WORDS } from '../degrees/vocabulary';
 import { type Extraction, extractMatches } from '../extractMatches';
 import type { LocationParseResult } from '../LocationParseResult';
+import { applyReplacements } from '../normalizeCoordinateText';
 import {
   convertFromUtm,
   isInBand,
@@ -27,9 +28,19 @@ const MAXIMUM_EASTING_M = 900_000;
 const ZONE = String.raw`\b(?<!\d[.,])(\d{1,2}) ?([a-z]|north|south|nord|sud|norte|sur)`;
 const GAP = String.raw`[\s,;:/]`;
 const FRACTION = String.raw`(?:\.\d+|,\d{1,3})?(?!\d)`;
-const EASTING = String.raw`(?:(?:e|x|easting)[ :=]{0,3})?(\d{5,7}${FRACTION})(?: ?m)?(?: ?e)?`;
-const NORTHING = String.raw`(?:(?:n|y|northing)[ :=]{0,3})?(\d{1,9}${FRACTION})(?! \d{3} \d{3})`;
+const EASTING = String.raw`(?:(?:e|x|east(?:ing)?|este?)[ :=]{0,3})?(\d{5,7}${FRACTION})(?: ?m)?(?: ?e)?`;
+const NORTHING = String.raw`(?:(?:n|y|north(?:ing)?|nord|norte)[ :=]{0,3})?(?!\d(?:[ ,.]\d{3}){2})(\d{1,9}${FRACTION})`;
 const UTM_PATTERN = new RegExp(`${ZONE}${GAP}{0,3}${EASTING}${GAP}{1,3}${NORTHING}`, 'gi');
+
+/** Rewrites into the order and digits of `UTM_PATTERN`. Applied in order. */
+const UTM_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  // Grouped digits: "448,252 5,411,955", "X: 448.252 Y: 5.411.955".
+  [/\b(\d{3})[ ,.]?(\d{3})(\D{1,12}\d)([ ,.])(\d{3})\4(\d{3})(?!\d)/g, '$1$2$3$5$6'],
+  // Northing first: "5411955N 448252E".
+  [/\b(\d{7}(?:\.\d+)? ?m? ?N)[\s,;]+(\d{6,7}(?:\.\d+)? ?m? ?E)\b/g, '$2 $1'],
+  // Zone last: "448252 5411955 31U".
+  [/^(\d{6,7}(?:\.\d+)?[ ,mE]+\d{7}(?:\.\d+)?)[ ,mN]+(\d\d?[C-X])$/gm, '$2 $1'],
+];
 
 const UPS_PATTERN = /\b([ABYZ]) (\d{6,7}(?:\.\d+)?)(?: ?mE)?,? (\d{6,7}(?:\.\d+)?)(?!\d)/g;
 
@@ -81,7 +92,10 @@ function parseUtmMatch(match: RegExpExecArray): LocationParseResult {
 
 /** Extracts "31U 448252 5411955" and its variants from normalised `text`. */
 export function extractUtm(text: string): Extraction {
-  return extractMatches(text, UTM_PATTERN, parseUtmMatch);
+  const rewrittenText = applyReplacements(text, UTM_REPLACEMENTS);
+  // The other notations need the original digits of a text without UTM.
+  const hasUtm = rewrittenText.search(UTM_PATTERN) !== -1;
+  return extractMatches(hasUtm ? rewrittenText : text, UTM_PATTERN, parseUtmMatch);
 }
 
 /** Extracts polar coordinates such as "Z 2106113 1398202" from normalised `text`. */

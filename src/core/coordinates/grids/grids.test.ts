@@ -40,6 +40,12 @@ describe('UTM', () => {
     '31U 451415,5412171',
     '31U 451415,00 5412171,00',
     '31U E: 451415 N: 5412171',
+    'Zona 31 Norte Este: 451415 Norte: 5412171',
+    '31N 451415 5,412,171',
+    '31N X: 451.415 Y: 5.412.171',
+    '31U 451 415 5 412 171',
+    '31U 5412171N 451415E',
+    '451415 5412171 31U',
   ])('reads the variant %j', (text) => {
     const { location } = parseLocation(text);
     const expected = { lat: 48.8605996, lon: 2.3375936 };

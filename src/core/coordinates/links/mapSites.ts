@@ -43,7 +43,7 @@ const readLabelledParameters = createAxisReader(
 );
 /** `#map=ZOOM/LAT/LON` of OpenStreetMap; `#ZOOM/LAT/LON` of Leaflet and MapLibre. */
 const readFragmentViewport = createPatternReader(
-  String.raw`(?:[#&]map=[\d.]{1,6}/|#[\d.]{1,6}/(?=-?\d+\.))${DEGREES}/${DEGREES}`,
+  String.raw`(?:[#&](?:map|marker)=[\d.]{1,6}/|#[\d.]{1,6}/(?=-?\d+\.))${DEGREES}/${DEGREES}`,
 );
 const readShortLink = createNetworkOnlyReader(/^\/./);
 
@@ -91,7 +91,7 @@ export const MAP_SITES: readonly MapSite[] = [
   {
     pattern: createSitePattern(
       String.raw`goo\.gl|g\.co|g\.page|share\.google|maps\.apple|binged\.it|her\.is|ge0\.me`,
-      String.raw`w3w\.co|what3words\.com|bit\.ly|tinyurl\.com|t\.co`,
+      String.raw`w3w\.co|what3words\.com|coord\.info|bit\.ly|tinyurl\.com|t\.co`,
       // These use the GCJ-02 and BD-09 datums, which are hundreds of metres from WGS 84.
       String.raw`amap\.com|map\.baidu\.com|map\.qq\.com`,
     ),
@@ -195,6 +195,10 @@ export const MAP_SITES: readonly MapSite[] = [
       createAxisReader(['y'], ['x']),
       createNetworkOnlyReader(/^\/s\/|[?&]id=/),
     ],
+  },
+  {
+    pattern: createSitePattern(String.raw`geocaching\.com`),
+    readers: [createQueryReader('ll'), readLabelledParameters, readShortLink],
   },
   { pattern: createSitePattern(String.raw`plus\.codes`), readers: [readPlusCodePath] },
   {

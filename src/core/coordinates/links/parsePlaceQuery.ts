@@ -1,4 +1,5 @@
 import { attachName } from '../combineResults';
+import { restorePlusSign } from '../grids/extractPlusCodes';
 import type { LocationErrorCode, LocationParseResult } from '../LocationParseResult';
 import { parseCoordinateText } from '../parseCoordinateText';
 
@@ -29,7 +30,7 @@ export function splitLabel(query: string): { coordinateText: string; label?: str
 /** Parses a decoded link value that holds either coordinates, with any label, or search text. */
 export function parsePlaceQuery(query: string): LocationParseResult {
   const { coordinateText, label } = splitLabel(query);
-  const result = parseCoordinateText(coordinateText);
+  const result = parseCoordinateText(restorePlusSign(coordinateText));
   return 'error' in result && ADDRESS_ERRORS.includes(result.error)
     ? { error: 'needs_geocoding', query }
     : attachName(result, label);
