@@ -35,6 +35,7 @@ export type SkipReason =
   | 'longitude_out_of_range'
   | 'invalid_altitude'
   | 'extra_cells'
+  | 'network_link'
   | 'note_too_long';
 
 export interface SkippedEntry {

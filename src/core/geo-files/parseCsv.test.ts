@@ -42,6 +42,15 @@ test.each([
   ['degrees and minutes', 'name,lat,lon\nHut,13°30′S,72°15′O'],
   ['hemisphere columns', 'name,lat,N/S,lon,E/W\nHut,13.5,S,72.25,W'],
   ['hemispheres in the header', 'name,Latitude (°S),Longitude (°W)\nHut,13.5,72.25'],
+  ['French hemispheres in the header', 'Nom;Latitude sud;Longitude ouest\nHut;13,5;72,25'],
+  ['hemisphere columns without headers', 'name,lat,,lon,\nHut,13.5,S,72.25,W'],
+  ['hemisphere columns of one name', 'name,lat,hemisphere,lon,hemisphere\nHut,13.5,S,72.25,W'],
+  ['merged headers', 'name,lat,,,,lon,,,\nHut,13,30,0,S,72,15,0,W'],
+  ['minute and second columns', 'name,lat,min,sec,lon,min,sec\nHut,-13,30,0,-72,15,0'],
+  ['an open data portal column', 'Nom;Geo Point\nHut;-13.5, -72.25'],
+  ['a length beside X and Y', 'Nombre;Longitud;X;Y\nHut;120;-72,25;-13,5'],
+  ['QGIS geometry attributes', 'name,xcoord,ycoord\nHut,-72.25,-13.5'],
+  ['headers in brackets', '[name],[lat],[lon]\nHut,-13.5,-72.25'],
   ['formatted negatives', 'name,lat,lon\nHut,(13.5),72.25-'],
   ['one column of coordinates', 'Coordinates\nName,Coordinates\nHut,"-13.5, -72.25"'],
   ['well-known text', 'WKT,name\nPOINT (-72.25 -13.5),Hut'],
@@ -77,6 +86,36 @@ test.each([
   const file = parseContent(`Title\nname,lat,lon,alt\n${row}`);
 
   expect(file.skippedEntries).toEqual([{ entryNumber: 3, name: 'Hut', reason }]);
+});
+
+test('skips unquoted decimal commas that shift only empty cells beyond the header', () => {
+  const file = parseContent('name,lat,lon,note,group\nHut,45,8,6,9,,');
+
+  expect(file.skippedEntries).toMatchObject([{ reason: 'extra_cells' }]);
+});
+
+test.each(['[6.865, 45.832]', 'c(6.865, 45.832)', '6.865,45.832,0'])(
+  'skips the tuple %s, whose axis order is unknown',
+  (tuple) => {
+    const file = parseContent(`name,geometry\nHut,"${tuple}"`);
+
+    expect(file.skippedEntries).toMatchObject([{ reason: 'ambiguous_coordinates' }]);
+  },
+);
+
+test('reads each of two concatenated tables in its own column order', () => {
+  const file = parseContent('name,lat,lon\nHut,45,6\n\nlon,lat,name\n7,46,Camp');
+
+  expect(file.waypoints).toMatchObject([
+    { name: 'Hut', lat: 45, lon: 6 },
+    { name: 'Camp', lat: 46, lon: 7 },
+  ]);
+});
+
+test('does not take the values X and Y of a skipped row for a header', () => {
+  const file = parseContent('name,lat,lon,water,open\nHut,,,X,Y\nCamp,46,7,1,0');
+
+  expect(file.waypoints).toMatchObject([{ name: 'Camp', lat: 46, lon: 7 }]);
 });
 
 test('skips an altitude whose decimal mark is ambiguous', () => {

@@ -1,15 +1,19 @@
 import Papa from 'papaparse';
 
 import type { SlicedWork } from '../state/SlicedWork';
-import { type CsvField, type CsvLayout, findCsvLayout } from './csv/findCsvLayout';
+import {
+  type CsvField,
+  type CsvLayout,
+  type CsvRow,
+  findCsvLayout,
+  findNextLayout,
+} from './csv/findCsvLayout';
 import { type AltitudeConventions, parseAltitudeCell } from './csv/parseAltitudeCell';
 import { parseAxisCells, parseLocationCell } from './csv/parsePositionCells';
 import { unescapeFormula } from './csvText';
-import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
+import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
-
-type CsvRow = readonly string[];
 
 /** Leaves room for empty and skipped rows, and bounds the one step that cannot pause. */
 const MAXIMUM_ROW_COUNT = 4 * MAXIMUM_WAYPOINT_COUNT;
@@ -17,7 +21,12 @@ const TOTAL_LABEL =
   /^(?:(?:grand )?totals?|total g[ée]n[ée]ral|sum|somme|suma|المجموع|الإجمالي):?$/i;
 /** Spreadsheets round a sum for display. */
 const TOTAL_TOLERANCE_DEG = 0.01;
+const INTEGER = /^-?\d+$/;
 const MISSING_VALUE = /^(?:[-–—?]+|#?n\/?a|nan|null|none|unknown)$/i;
+
+function isEmptyRow(row: CsvRow): boolean {
+  return row.join('').trim() === '';
+}
 
 function getCell(row: CsvRow, { columnIndices }: CsvLayout, field: CsvField): string {
   const columnIndex = columnIndices[field];
@@ -28,6 +37,17 @@ function getCell(row: CsvRow, { columnIndices }: CsvLayout, field: CsvField): st
 function getValueCell(row: CsvRow, layout: CsvLayout, field: CsvField): string {
   const cell = getCell(row, layout, field);
   return MISSING_VALUE.test(cell) ? '' : cell;
+}
+
+function getAngleText(row: CsvRow, layout: CsvLayout, field: 'latitude' | 'longitude'): string {
+  const degreesCell = getValueCell(row, layout, field);
+  const startIndex = layout.columnIndices[field];
+  return degreesCell === '' || layout.columnsPerAxis === 1
+    ? degreesCell
+    : row
+        .slice(startIndex, startIndex + layout.columnsPerAxis)
+        .join(' ')
+        .trim();
 }
 
 function appendHemisphere(angleCell: string, hemisphere: string): string {
@@ -41,14 +61,30 @@ function readPosition(row: CsvRow, layout: CsvLayout): ReturnType<typeof parseAx
   const northOrSouth = layout.isLatitudeSouth ? 'S' : getCell(row, layout, 'latitudeHemisphere');
   const eastOrWest = layout.isLongitudeWest ? 'W' : getCell(row, layout, 'longitudeHemisphere');
   return parseAxisCells(
-    appendHemisphere(getValueCell(row, layout, 'latitude'), northOrSouth),
-    appendHemisphere(getValueCell(row, layout, 'longitude'), eastOrWest),
+    appendHemisphere(getAngleText(row, layout, 'latitude'), northOrSouth),
+    appendHemisphere(getAngleText(row, layout, 'longitude'), eastOrWest),
   );
 }
 
+/** Whether an unquoted delimiter has shifted the cells after it. */
+function hasShiftedCells(row: CsvRow, layout: CsvLayout): boolean {
+  const extraCells = row.slice(layout.columnCount);
+  // Two decimal commas add two cells, which are empty if the last two columns are.
+  const hasSplitDecimals = extraCells.length >= 2 && INTEGER.test(getCell(row, layout, 'latitude'));
+  return hasSplitDecimals || !isEmptyRow(extraCells);
+}
+
+function readEntry(row: CsvRow, rowIndex: number, layout: CsvLayout): FileEntry {
+  return {
+    entryNumber: rowIndex + 1,
+    name: getCell(row, layout, 'name'),
+    note: getCell(row, layout, 'note'),
+    group: getCell(row, layout, 'group'),
+  };
+}
+
 function readPoint(row: CsvRow, layout: CsvLayout, conventions: AltitudeConventions): PointResult {
-  // An unquoted delimiter, such as a decimal comma, has shifted the cells after it.
-  if (row.slice(layout.columnCount).some((cell) => cell.trim() !== '')) {
+  if (hasShiftedCells(row, layout)) {
     return 'extra_cells';
   }
   const position = readPosition(row, layout);
@@ -92,7 +128,7 @@ function isTotalRow(rows: CsvRow[], rowIndex: number, layout: CsvLayout): boolea
 /** The index after the last row of data, which excludes a final row of totals. */
 function findEndIndex(rows: CsvRow[], layout: CsvLayout): number {
   let lastIndex = rows.length - 1;
-  while (rows[lastIndex].join('').trim() === '') {
+  while (isEmptyRow(rows[lastIndex])) {
     lastIndex -= 1;
   }
   return isTotalRow(rows, lastIndex, layout) ? lastIndex : lastIndex + 1;
@@ -111,29 +147,24 @@ function splitRows(text: string, delimiter: string): CsvRow[] {
   return data;
 }
 
-/** Reads one waypoint from each row below the header. */
+/** Reads one waypoint from each row below the header. A further header starts a new table. */
 export function* parseCsv(text: string, builder: GeoFileBuilder): SlicedWork {
-  const layout = findCsvLayout(text);
+  let layout = findCsvLayout(text);
   const rows = splitRows(text, layout.delimiter);
-  const headerText = rows[layout.headerRowIndex].join('').trim();
-  const conventions = {
-    isInFeet: layout.isAltitudeInFeet,
-    decimalMark: findDecimalMark(rows, layout),
-  };
+  const decimalMark = findDecimalMark(rows, layout);
   const endIndex = findEndIndex(rows, layout);
   for (let rowIndex = layout.headerRowIndex + 1; rowIndex < endIndex; rowIndex++) {
-    const row = rows[rowIndex];
-    const rowText = row.join('').trim();
-    // Files that were joined together repeat the header.
-    if (rowText !== '' && rowText !== headerText) {
-      const entry = {
-        entryNumber: rowIndex + 1,
-        name: getCell(row, layout, 'name'),
-        note: getCell(row, layout, 'note'),
-        group: getCell(row, layout, 'group'),
-      };
-      builder.addWaypoint(entry, readPoint(row, layout, conventions));
-    }
     yield rowIndex / rows.length;
+    const row = rows[rowIndex];
+    if (isEmptyRow(row)) {
+      continue;
+    }
+    const point = readPoint(row, layout, { isInFeet: layout.isAltitudeInFeet, decimalMark });
+    const nextLayout = typeof point === 'string' ? findNextLayout(rows, rowIndex, layout) : null;
+    if (nextLayout === null) {
+      builder.addWaypoint(readEntry(row, rowIndex, layout), point);
+    } else {
+      layout = nextLayout;
+    }
   }
 }

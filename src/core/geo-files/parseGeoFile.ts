@@ -11,6 +11,8 @@ import { parseKml } from './parseKml';
 import { XmlReader } from './xml/XmlReader';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** A CSV file can also start with a bracket, as in the header "[Site]". */
+const JSON_START = /^\s*(?:\{|\[\s*[[\]{])/;
 const TEXT_PARSERS = { gpx: parseGpx, kml: parseKml, geojson: parseGeoJson, csv: parseCsv };
 
 /** Every line ending becomes a line feed. */
@@ -27,7 +29,7 @@ function detectTextFormat(text: string): keyof typeof TEXT_PARSERS {
   if (firstCharacter === undefined) {
     throw new GeoFileError('empty', 'The file is empty');
   }
-  if (firstCharacter === '{' || firstCharacter === '[') {
+  if (JSON_START.test(text)) {
     return 'geojson';
   }
   if (firstCharacter !== '<') {

@@ -58,6 +58,20 @@ test('skips the placeholder position of a Google Takeout place', () => {
   expect(file.skippedEntries).toMatchObject([{ reason: 'missing_coordinates' }]);
 });
 
+test('reads a Google Takeout pin from its link', () => {
+  const properties = { google_maps_url: 'http://maps.google.com/?q=45.8326,6.8652' };
+
+  const file = parseFeature({ type: 'Point', coordinates: [0, 0] }, properties);
+
+  expect(file.waypoints).toMatchObject([{ lat: 45.8326, lon: 6.8652 }]);
+});
+
+test('reads newline-delimited features', () => {
+  const line = '{"type":"Feature","geometry":{"type":"Point","coordinates":[2,1]}}\n';
+
+  expect(parseContent(line.repeat(3)).waypoints).toHaveLength(3);
+});
+
 test('refuses a projected coordinate system', () => {
   const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::3857' } };
 

@@ -1,5 +1,6 @@
 import { getErrorMessage } from '../errors/getErrorMessage';
 import type { SlicedWork } from '../state/SlicedWork';
+import { parseLocationCell } from './csv/parsePositionCells';
 import type { GeoPoint } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
@@ -59,12 +60,19 @@ function readPosition(position: unknown, time: unknown): PointResult {
   return createPoint(toNumber(values[1]), toNumber(values[0]), toNumber(values[2]), unixTimeMs);
 }
 
+function readLinkPosition(url: unknown): PointResult {
+  const position = parseLocationCell(toText(url));
+  return typeof position === 'string'
+    ? position
+    : createPoint(position.lat, position.lon, NaN, NaN);
+}
+
 function addWaypoint(position: unknown, { builder, entry, properties }: FeatureContext): void {
-  // Google Takeout writes [0, 0] for a saved place whose position it does not export.
+  // Google Takeout writes [0, 0] for a dropped pin or an address. The link may have the position.
   const isPlaceholder =
     'google_maps_url' in properties && toArray(position).every((value) => value === 0);
   const point = readPosition(position, findText(properties, TIME_KEYS));
-  builder.addWaypoint(entry, isPlaceholder ? 'missing_coordinates' : point);
+  builder.addWaypoint(entry, isPlaceholder ? readLinkPosition(properties.google_maps_url) : point);
 }
 
 function* readLine(line: unknown, times: unknown, context: FeatureContext): SlicedWork<GeoPoint[]> {
@@ -133,17 +141,18 @@ function* addGeometry(geometry: JsonObject, context: FeatureContext, depth: numb
   }
 }
 
-function parseJson(text: string): unknown {
+/** One document, or one per line in newline-delimited GeoJSON. */
+function parseDocuments(text: string): unknown[] {
   try {
-    return JSON.parse(text);
+    return JSON.parse(`[${text.replaceAll('}\n{', '},{')}]`);
   } catch (error) {
     throw new GeoFileError('malformed', `Invalid JSON: ${getErrorMessage(error)}`);
   }
 }
 
-/** Accepts a feature collection, a feature, a geometry, or an array of these. */
-function listFeatures(document: unknown): unknown[] {
-  const objects = (Array.isArray(document) ? document : [document]).map(toObject);
+/** Each document is a feature collection, a feature, a geometry, or an array of these. */
+function listFeatures(documents: readonly unknown[]): unknown[] {
+  const objects = documents.flat().map(toObject);
   return objects.flatMap((object) => {
     const crsName = findText(toObject(toObject(object.crs).properties), ['name', 'code', 'href']);
     if (crsName !== '' && !WGS84_NAME.test(crsName)) {
@@ -167,7 +176,7 @@ function listFeatures(document: unknown): unknown[] {
  * line of a `MultiLineString` is a track.
  */
 export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork {
-  const features = listFeatures(parseJson(text));
+  const features = listFeatures(parseDocuments(text));
   for (let index = 0; index < features.length; index++) {
     const feature = toObject(features[index]);
     const properties = readProperties(feature);

@@ -84,6 +84,23 @@ test.each([
   expect(parseContent(createKml(content)).skippedEntries).toMatchObject([{ reason }]);
 });
 
+test('reads the point of a photo overlay', () => {
+  const file = parseContent(`<kml><PhotoOverlay>${POINT}</PhotoOverlay></kml>`);
+
+  expect(file.waypoints).toMatchObject([{ lat: 1, lon: 2 }]);
+});
+
+test.each([
+  ['https://example.com/map.kml', ['network_link']],
+  ['layers/huts.kml', []],
+])('gives a network link to %s the skip reasons %j', (href, expectedReasons) => {
+  const file = parseContent(
+    `<kml><NetworkLink><Link><href>${href}</href></Link></NetworkLink></kml>`,
+  );
+
+  expect(file.skippedEntries.map(({ reason }) => reason)).toEqual(expectedReasons);
+});
+
 test('reads every KML file of a KMZ and no other entry', () => {
   const kmlBytes = Buffer.from(createKml(POINT));
   const binaryBytes = Buffer.of(0xff);

@@ -7,7 +7,7 @@ import { createLineCounter } from './xml/createLineCounter';
 import { findChild, getChildText, type XmlElement } from './xml/XmlElement';
 import { XmlReader } from './xml/XmlReader';
 
-const RECORD_NAMES = new Set(['Placemark']);
+const RECORD_NAMES = new Set(['Placemark', 'PhotoOverlay', 'NetworkLink']);
 const GEOMETRY_NAMES = new Set(['Point', 'LineString', 'LinearRing', 'Track']);
 
 /** Descends through `MultiGeometry`, `gx:MultiTrack` and the boundaries of a `Polygon`. */
@@ -27,6 +27,11 @@ function findGroupName({ parent }: XmlElement): string {
     return '';
   }
   return parent.name === 'Folder' ? getChildText(parent, 'name') : findGroupName(parent);
+}
+
+/** A relative link refers to another entry of a KMZ, which is read as a file of its own. */
+function hasRemoteLink(networkLink: XmlElement): boolean {
+  return networkLink.children.some((child) => getChildText(child, 'href').includes('://'));
 }
 
 function listChildTexts(element: XmlElement, name: string): string[] {
@@ -77,6 +82,14 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
   const reader = new XmlReader(text);
   const getLineNumber = createLineCounter(text);
 
+  function addSkippedRecord(entry: FileEntry, record: XmlElement): void {
+    if (record.name !== 'NetworkLink') {
+      builder.addWaypoint(entry, 'missing_coordinates');
+    } else if (hasRemoteLink(record)) {
+      builder.addWaypoint(entry, 'network_link');
+    }
+  }
+
   function* addTrack(entry: FileEntry, geometry: XmlElement): SlicedWork {
     const tuples = listTuples(geometry);
     const timeTexts = listChildTexts(geometry, 'when');
@@ -106,7 +119,7 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
     };
     const geometries = collectGeometries(record);
     if (geometries.length === 0) {
-      builder.addWaypoint(entry, 'missing_coordinates');
+      addSkippedRecord(entry, record);
     }
     for (const geometry of geometries) {
       if (geometry.name === 'Point') {

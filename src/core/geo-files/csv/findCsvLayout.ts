@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { HEMISPHERE_WORDS } from '../../coordinates/degrees/vocabulary';
 import { normalizeSearchText } from '../../text/normalizeSearchText';
 import { GeoFileError } from '../GeoFileError';
 
@@ -17,7 +18,7 @@ const HEADER_NAMES = {
   longitudeHemisphere:
     'e w|ew|e o|longitude ref|lon ref|longitude hemisphere|lon hemisphere|lon dir',
   location:
-    'coordinates|coords|lat lon|lat long|lat lng|latitude longitude|latlng|latlon|coordonnées|coordenadas|الإحداثيات|إحداثيات|wkt|geometry|gps|mgrs|utm|plus code|position|location|ubicación|الموقع|url|link',
+    'coordinates|coords|lat lon|lat long|lat lng|latitude longitude|latlng|latlon|coordonnées|coordenadas|الإحداثيات|إحداثيات|geo point|geo point 2d|wkt|geometry|gps|mgrs|utm|plus code|position|location|ubicación|الموقع|url|link',
   altitude: 'altitude|elevation|alt|ele|elev|altitud|elevación|höhe|الارتفاع|z',
   name: 'name|title|nom|titre|nombre|título|الاسم|اسم|label|waypoint|place|site|lieu|lugar|المكان|point|station|city|ville|ciudad|location|id',
   note: 'note|notes|description|desc|comment|comments|cmt|remarks|commentaire|remarque|remarques|nota|notas|descripción|comentario|ملاحظة|ملاحظات|الوصف|address|adresse|dirección|العنوان',
@@ -37,12 +38,19 @@ const NORMALIZED_HEADER_NAMES = Object.entries(HEADER_NAMES).map(([field, names]
 const QUALIFIER =
   /^(?:gps|geo|point|wgs|wgs84|84|decimal|dec|dd|dms|deg|degrees|degres|grados|in|en|m|meters|metres|metros|ft|feet|pieds|pies|م|متر|قدم)$/;
 const FEET = /(?:^| )(?:ft|feet|pieds|pies|قدم)(?: |$)/;
-const SOUTH_OR_WEST = /^(?:s|south|sud|sur|w|o|west|ouest|oeste)$/;
-const AXIS_WITH_HEMISPHERE = /^((?:lat|lon|lng)[a-z]*) ([nsewo]|north|south|east|west)$/;
+const AXIS_WITH_SUFFIX = /^((?:lat|lon|lng)[a-z]*) ([a-z]+)$/;
+/** As in "xcoord" and "Coordenada Y". */
+const CARTESIAN_AXIS = /^(?:coord[a-z]* )?([xy])(?: ?coord[a-z]*)?$/;
+/** A column that continues the angle on its left. The header is empty under a merged cell. */
+const CONTINUATION_HEADER =
+  /^(?:min|minut[eo]s|sec|seconde?s|seg|segundos|hem|hemis[a-z]+|dir|ref|)$/;
 /** As in `"geometry": {`, when other text precedes a JSON document. */
 const JSON_MEMBER = /":/;
+const NUMBER = /^-?[\d.,]+$/;
 const NAME_WORD = /(?:^| )(?:name|nom|nombre|اسم)(?: |$)/;
 const ANGLE_PART = /^(?:lat|lon|lng)[a-z]* (?:min|minutes|minutos)$/;
+
+export type CsvRow = readonly string[];
 
 export interface CsvLayout {
   readonly delimiter: string;
@@ -50,6 +58,8 @@ export interface CsvLayout {
   readonly columnCount: number;
   /** -1 for a field that the file lacks. */
   readonly columnIndices: Readonly<Record<CsvField, number>>;
+  /** The count of adjacent columns of each axis: degrees, then any minutes, seconds and hemisphere. */
+  readonly columnsPerAxis: number;
   readonly isAltitudeInFeet: boolean;
   /** Whether a header such as "Latitude (°S)" makes the unsigned values of its column negative. */
   readonly isLatitudeSouth: boolean;
@@ -67,12 +77,17 @@ function parseHeader(cell: string): Header {
   const spacedText = cell.slice(0, MAXIMUM_HEADER_LENGTH).replace(/([a-z]|GPS)(?=[A-Z])/g, '$1 ');
   const words = normalizeSearchText(spacedText).match(/[a-z0-9\u0621-\u064a]+/g) ?? [];
   const key = words.filter((word) => !QUALIFIER.test(word)).join(' ') || words.join(' ');
-  const axisMatch = AXIS_WITH_HEMISPHERE.exec(key);
+  const [, axisKey = '', suffix = ''] = AXIS_WITH_SUFFIX.exec(key) ?? [];
+  const hemisphere = HEMISPHERE_WORDS.get(suffix);
   return {
-    key: axisMatch?.[1] ?? key,
+    key: hemisphere === undefined ? key.replace(CARTESIAN_AXIS, '$1') : axisKey,
     isInFeet: FEET.test(words.join(' ')),
-    isSouthOrWest: SOUTH_OR_WEST.test(axisMatch?.[2] ?? ''),
+    isSouthOrWest: hemisphere === 'S' || hemisphere === 'W',
   };
+}
+
+function hasAxisColumns({ latitude, longitude }: CsvLayout['columnIndices']): boolean {
+  return latitude !== -1 && longitude !== -1;
 }
 
 function findColumnIndices(keys: readonly string[]): Record<CsvField, number> {
@@ -81,7 +96,13 @@ function findColumnIndices(keys: readonly string[]): Record<CsvField, number> {
     return [field, key === undefined ? -1 : keys.indexOf(key)];
   });
   const indices: Record<CsvField, number> = Object.fromEntries(entries);
-  if (indices.latitude !== -1 && indices.longitude !== -1) {
+  // Beside X and Y, a single "Longitud", "Länge" or "Breite" is a length.
+  const hasCartesianAxis = keys[indices.latitude] === 'y' || keys[indices.longitude] === 'x';
+  if (hasCartesianAxis && keys.includes('x') && keys.includes('y')) {
+    indices.latitude = keys.indexOf('y');
+    indices.longitude = keys.indexOf('x');
+  }
+  if (hasAxisColumns(indices)) {
     indices.location = -1;
   }
   if (indices.name === indices.location) {
@@ -95,16 +116,20 @@ function findColumnIndices(keys: readonly string[]): Record<CsvField, number> {
   return indices;
 }
 
+function countAngleColumns(keys: readonly string[], startIndex: number): number {
+  let endIndex = startIndex + 1;
+  while (endIndex < keys.length && CONTINUATION_HEADER.test(keys[endIndex])) {
+    endIndex += 1;
+  }
+  return endIndex - startIndex;
+}
+
 function countKnownColumns({ columnIndices }: CsvLayout): number {
   return Object.values(columnIndices).filter((index) => index !== -1).length;
 }
 
 /** Returns null unless `cells` names both axes or a column of whole locations. */
-function createLayout(
-  cells: string[],
-  delimiter: string,
-  headerRowIndex: number,
-): CsvLayout | null {
+function createLayout(cells: CsvRow, delimiter: string, headerRowIndex: number): CsvLayout | null {
   if (cells.some((cell) => JSON_MEMBER.test(cell))) {
     return null;
   }
@@ -112,7 +137,7 @@ function createLayout(
   const keys = headers.map(({ key }) => key);
   const columnIndices = findColumnIndices(keys);
   const { latitude, longitude, location, altitude } = columnIndices;
-  if (location === -1 && (latitude === -1 || longitude === -1)) {
+  if (location === -1 && !hasAxisColumns(columnIndices)) {
     return null;
   }
   const axisColumnCount = keys.filter(
@@ -127,10 +152,33 @@ function createLayout(
     headerRowIndex,
     columnCount: cells.length,
     columnIndices,
+    columnsPerAxis: Math.min(countAngleColumns(keys, latitude), countAngleColumns(keys, longitude)),
     isAltitudeInFeet: headers[altitude]?.isInFeet ?? false,
     isLatitudeSouth: headers[latitude]?.isSouthOrWest ?? false,
     isLongitudeWest: headers[longitude]?.isSouthOrWest ?? false,
   };
+}
+
+/** The layout below the header at `rowIndex` in concatenated tables, or null for a row of data. */
+export function findNextLayout(
+  rows: readonly CsvRow[],
+  rowIndex: number,
+  layout: CsvLayout,
+): CsvLayout | null {
+  const cells = rows[rowIndex];
+  if (cells.join('').trim() === rows[layout.headerRowIndex].join('').trim()) {
+    return layout;
+  }
+  // A number marks a row of data, and is much cheaper to find than the header names.
+  if (cells.some((cell) => NUMBER.test(cell))) {
+    return null;
+  }
+  const keys = cells.map((cell) => parseHeader(cell).key);
+  const indices = findColumnIndices(keys);
+  // "X" and "Y" also occur as values, so they need the header of the name column beside them.
+  const lacksName = indices.name === -1 && layout.columnIndices.name !== -1;
+  const isData = !hasAxisColumns(indices) || (keys[indices.latitude] === 'y' && lacksName);
+  return isData ? null : createLayout(cells, layout.delimiter, rowIndex);
 }
 
 /**

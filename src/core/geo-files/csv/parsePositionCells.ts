@@ -4,10 +4,16 @@ import type { SkipReason } from '../GeoFile';
 import { parseDecimal } from '../pointFields';
 import { normalizeSign } from './normalizeSign';
 
+/** A JSON array, an R vector or a KML tuple. GIS programs write these with the longitude first. */
+const UNLABELLED_TUPLE = /^(?:\[|c\()[-\d., ]+[\])]$|^-?\d+\.\d+,-?\d+\.\d+,0$/;
+
 /** Reads a cell that holds a whole location, in any notation of `parseLocation`. */
 export function parseLocationCell(cell: string): ParsedLocation | SkipReason {
   if (cell === '') {
     return 'missing_coordinates';
+  }
+  if (UNLABELLED_TUPLE.test(cell)) {
+    return 'ambiguous_coordinates';
   }
   const result = parseLocation(cell);
   if ('location' in result) {
