@@ -24,7 +24,8 @@ const GPS_TAG_NAMES = [
   'GPSAltitude',
   'GPSAltitudeRef',
 ];
-const BELOW_SEA_LEVEL = 1;
+/** Exif 3.0 adds the reference 3. */
+const NEGATIVE_ALTITUDE_REFERENCES: readonly unknown[] = [1, 3];
 
 /** NaN unless `rational` is a numerator and a denominator, and also for 0/0. */
 function convertRational(rational: unknown): number {
@@ -33,17 +34,21 @@ function convertRational(rational: unknown): number {
 
 /**
  * `hemispheres` is the positive and then the negative reference. Without a reference the sign is
- * unknown, and the result is NaN.
+ * unknown, and the result is NaN. A negative value is redundant with S or W, and NaN with N or E.
  */
 function convertAngleDeg(parts: unknown, reference: unknown, hemispheres: 'NS' | 'EW'): number {
   if (!Array.isArray(parts)) {
     return NaN;
   }
   const [degrees, minutes, seconds] = parts.map(convertRational);
-  const sign =
-    { [hemispheres[0]]: 1, [hemispheres[1]]: -1 }[String(reference).toUpperCase()] ?? NaN;
   // Cameras that store fractional minutes write the seconds as 0/0.
-  return sign * (degrees + (minutes || 0) / 60 + (seconds || 0) / 3600);
+  const fractionDeg = Math.abs(minutes || 0) / 60 + Math.abs(seconds || 0) / 3600;
+  const magnitudeDeg = fractionDeg > 1 ? NaN : Math.abs(degrees) + fractionDeg;
+  const hemisphere = String(reference).charAt(0).toUpperCase();
+  if (hemisphere === hemispheres[1]) {
+    return -magnitudeDeg;
+  }
+  return hemisphere === hemispheres[0] && degrees >= 0 ? magnitudeDeg : NaN;
 }
 
 function readLocation(tags: ExifTags): PhotoLocation | null {
@@ -54,7 +59,7 @@ function readLocation(tags: ExifTags): PhotoLocation | null {
   if (!isInRange || (lat === 0 && lon === 0)) {
     return null;
   }
-  const altitudeSign = tags.GPSAltitudeRef?.value === BELOW_SEA_LEVEL ? -1 : 1;
+  const altitudeSign = NEGATIVE_ALTITUDE_REFERENCES.includes(tags.GPSAltitudeRef?.value) ? -1 : 1;
   const altitudeM = altitudeSign * convertRational(tags.GPSAltitude?.value);
   return { lat, lon, alt: Number.isFinite(altitudeM) ? altitudeM : null };
 }
