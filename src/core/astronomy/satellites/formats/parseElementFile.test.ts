@@ -100,6 +100,12 @@ test.each([
     'invalid_tle_line',
     { entryNumber: 3 },
   ],
+  [
+    'a set on one line',
+    `${TLE}\n${ISS_TLE_LINES.join(' ')}`,
+    'invalid_tle_line',
+    { entryNumber: 4 },
+  ],
 ])('refuses %s', (_name, text, code, location) => {
   expect(catchError(text)).toMatchObject({ code, location });
 });

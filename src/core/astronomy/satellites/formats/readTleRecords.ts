@@ -13,6 +13,8 @@ const DATA_LINE = /^[12] +[A-Z]?\d{1,5}[A-Z]?(?: |$)/;
 const FIRST_LINE =
   /^1 +([A-HJ-NP-Z]\d{4}|\d{1,5})[A-Z]? .*?(\d\d)([ \d]{2}\d\.\d{8}) +\S+ +\S+ +([+-]?)(\d{5})([+-]\d)/;
 const SECOND_LINE = /^2 +(\w{1,5}) +(\S+) +(\S+) +(\d{7}) +(\S+) +(\S+) +(\d+\.\d{8})/;
+/** Identifies a first line that follows other text, such as a name or the "> " of a quoted mail. */
+const EPOCH_FIELD = / \d{5}\.\d{8} /;
 
 function parseCatalogNumber(text: string): number {
   return Number(`${ALPHA_5_DIGITS.indexOf(text[0])}${text.slice(1)}`);
@@ -92,6 +94,9 @@ export function* readTleRecords(lines: readonly string[]): SlicedWork<RawRecord[
       verifyChecksum(secondLine, index + 1);
       name = '';
     } else if (line !== '' && !line.startsWith('#')) {
+      if (EPOCH_FIELD.test(lines[index])) {
+        throw new ElementFileError('invalid_tle_line', { entryNumber: index + 1 });
+      }
       name = line.replace(/^0 /, '');
     }
     yield index / lines.length;
