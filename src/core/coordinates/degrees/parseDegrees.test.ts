@@ -195,3 +195,7 @@ test.each(['20.8??', '20.8B7', '20.ABC', '2A.887', '20.8(A+B)'])(
 test('does not read three digits as seconds', () => {
   expect(parseLocation("48°51'030 N 2°17'045 E")).toEqual({ error: 'invalid_seconds' });
 });
+
+test('does not truncate a fraction that has the letter O in place of a zero', () => {
+  expect(parseLocation('51.5007, -0.12O63')).toEqual({ error: 'no_location' });
+});

@@ -16,6 +16,9 @@ const PAIR_WITH_ALTITUDE = /^(-?\d+\.\d+), ?(-?\d+\.\d+), ?(-?\d{1,5}(?:\.\d{1,3
 /** "48,8584" is one value. "48,85" is a pair, because that is its only complete interpretation. */
 const SINGLE_DECIMAL_COMMA_VALUE = /^[+-]?\d{1,3},(?!1[0-7]\d$|180$)\d{3,}$/;
 
+/** A letter in place of 0 or 1, which would truncate the fraction: "-0.12O63". */
+const MISTYPED_FRACTION = /\d\.\d*[OoIl]+\d+(?![\d.°])/;
+
 /** A dash that is either a minus sign or punctuation. */
 const AMBIGUOUS_DASH = new RegExp(
   [
@@ -75,6 +78,9 @@ export function parseDegrees(text: string): LocationParseResult {
     return { error: 'incomplete' };
   }
   const rewrittenText = rewriteNotations(text);
+  if (MISTYPED_FRACTION.test(rewrittenText)) {
+    return { error: 'no_location' };
+  }
   const dashReplacements = ISO_6709_PAIR.test(text) ? [' -'] : [' -', ' '];
   const variants = new Set(
     dashReplacements.map((replacement) => rewrittenText.replace(AMBIGUOUS_DASH, replacement)),
