@@ -12,6 +12,7 @@ type PhoneSizeName = keyof typeof PHONE_SIZES;
 const BEZEL_PX = 10;
 /** The page's padding and the size control. */
 const RESERVED_HEIGHT_PX = 76;
+const RESERVED_WIDTH_PX = 16;
 const MINIMUM_SCALE = 0.5;
 
 interface PhoneFrameProps {
@@ -26,11 +27,16 @@ function subscribeToResize(listener: () => void): () => void {
 
 export function PhoneFrame({ url, frameRef }: PhoneFrameProps): ReactElement {
   const [sizeName, setSizeName] = useState<PhoneSizeName>('regular');
+  const windowWidth = useSyncExternalStore(subscribeToResize, () => innerWidth);
   const windowHeight = useSyncExternalStore(subscribeToResize, () => innerHeight);
   const size = PHONE_SIZES[sizeName];
   const outerWidth = size.width + 2 * BEZEL_PX;
   const outerHeight = size.height + 2 * BEZEL_PX;
-  const scale = clampToRange((windowHeight - RESERVED_HEIGHT_PX) / outerHeight, MINIMUM_SCALE, 1);
+  const fittingScale = Math.min(
+    (windowWidth - RESERVED_WIDTH_PX) / outerWidth,
+    (windowHeight - RESERVED_HEIGHT_PX) / outerHeight,
+  );
+  const scale = clampToRange(fittingScale, MINIMUM_SCALE, 1);
   // Playwright's hit test in a frame accounts for `transform`, but not for the `scale` property.
   const transform = `scale(${scale})`;
 

@@ -38,7 +38,7 @@
   flex-wrap: wrap;
   align-items: center;
   justify-content: center;
-  gap: 24px 48px;
+  gap: 24px 32px;
   min-height: 100vh;
   padding: 16px 24px;
   overflow: clip;
@@ -135,7 +135,7 @@ h2 {
 }
 
 .cards {
-  columns: 290px;
+  columns: 280px;
   column-gap: 12px;
 }
 

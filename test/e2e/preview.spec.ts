@@ -46,6 +46,22 @@ test.describe('frame and panel', () => {
     await expectAccessible(page);
   });
 
+  test('fits the phone into a narrow window', async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: 900 });
+
+    await openPreview(page);
+
+    await expect(page.getByTitle('Phone')).toBeInViewport({ ratio: 0.999 });
+  });
+
+  test('shows the calibration control without scrolling at 1280 × 720', async ({ page }) => {
+    await page.setViewportSize({ width: 1280, height: 720 });
+
+    await openPreview(page);
+
+    await expect(page.getByRole('button', { name: 'Wave a figure-eight' })).toBeInViewport();
+  });
+
   test('turns the app’s heading with the slider', async ({ page }) => {
     const frame = await openPreview(page);
     await frame.evaluate(subscribeToHeading);

@@ -86,7 +86,7 @@ progress {
 
 .slider {
   display: grid;
-  grid-template-columns: minmax(60px, auto) 1fr 42px;
+  grid-template-columns: minmax(60px, auto) 1fr minmax(42px, auto);
 }
 
 .slider input {
