@@ -36,6 +36,15 @@ test('saving a geo link returns to the unsaved form that it covered', async () =
   expect(await screen.findByDisplayValue('Unsaved')).toBeOnTheScreen();
 });
 
+test('previews coordinates at the current position as "Here"', async () => {
+  const { lat, lon } = DEFAULT_LOCATION_STATE.position;
+  const { advanceTime } = await launchWithLink(`geo:${lat},${lon}`);
+
+  await advanceTime(4000);
+
+  expect(await screen.findByText('Here')).toBeOnTheScreen();
+});
+
 test('puts the address of a launch link in the Note tab without sending it', async () => {
   const { simulator } = await launchWithLink('geo:0,0?q=Gare+de+Lyon');
 

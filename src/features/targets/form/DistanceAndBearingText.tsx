@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
 import { computeDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
@@ -17,14 +18,18 @@ export function DistanceAndBearingText({
   const { t, formatter } = useLocalization();
   const formatBearing = useBearingFormat();
   const { position } = usePositionState();
+  if (position === null) {
+    return null;
+  }
+  const text = isWithinPositionError(position, destination)
+    ? t('compass.pins.here')
+    : t('targets.coordinates.distanceAndBearing', {
+        distance: formatter.formatDistance(computeDistanceM(position, destination)).text,
+        bearing: formatBearing(computeInitialBearingDeg(position, destination)).text,
+      });
   return (
-    position && (
-      <AppText variant="bodyMedium" color="onSurfaceVariant">
-        {t('targets.coordinates.distanceAndBearing', {
-          distance: formatter.formatDistance(computeDistanceM(position, destination)).text,
-          bearing: formatBearing(computeInitialBearingDeg(position, destination)).text,
-        })}
-      </AppText>
-    )
+    <AppText variant="bodyMedium" color="onSurfaceVariant">
+      {text}
+    </AppText>
   );
 }

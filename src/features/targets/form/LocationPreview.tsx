@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
 import type { ResolvedLocation } from '../../../runtime/targets/resolveLocationText';
 import type { TargetColour } from '../../../store/targets';
@@ -87,7 +88,7 @@ function PreviewDial({ location, colour }: LocationPreviewProps): ReactElement {
         <Circle r={DIAL_SIZE / 2} fill={colors.background} />
         <Path d={TICK_PATH} stroke={colors.outline} />
       </Svg>
-      {location && position && trueHeadingDeg ? (
+      {location && position && trueHeadingDeg && !isWithinPositionError(position, location) ? (
         <BearingRotation
           trueBearingDeg={computeInitialBearingDeg(position, location)}
           trueHeadingDeg={trueHeadingDeg}
