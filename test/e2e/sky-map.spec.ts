@@ -112,6 +112,21 @@ test.describe('at another time', () => {
     await expect(locateMap(page, 'Jupiter, Moon')).toBeVisible();
   });
 
+  test('shows a satellite above the horizon during a later pass', async ({ openApp, page }) => {
+    // The sample elements come from the simulated download.
+    const phone = await openSkyTab(openApp, {
+      sampleData: ['satellites'],
+      simulatorState: { isAirplaneMode: false },
+    });
+    await getButton(phone, 'Space Station').click();
+
+    await getButton(phone, /\d\d:\d\d, /).click();
+    await getButton(phone, 'Show on sky map').click();
+
+    await expect(page.getByText(/^Facing \d+° · \d+° up/)).toBeVisible();
+    await expect(locateMap(page, 'Space Station')).toBeVisible();
+  });
+
   test('returns to the present', async ({ openApp, page }) => {
     await openClosePair(await openSkyTab(openApp));
 

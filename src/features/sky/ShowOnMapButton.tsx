@@ -4,9 +4,10 @@ import { Button } from '../../ui/components/Button';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { dismissAndRun } from '../../ui/overlays/dismissAndRun';
-import type { SkyMapParams } from './map/SkyMapParams';
 
-interface ShowOnMapButtonProps extends SkyMapParams {
+interface ShowOnMapButtonProps {
+  readonly objectId: string;
+  readonly unixTimeMs?: number;
   /** Closes the sheet that contains the button. */
   readonly onDismiss: () => void;
 }

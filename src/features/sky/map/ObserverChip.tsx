@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatUtcOffset } from '../../../core/astronomy/civilTime';
 import type { Observer } from '../../../runtime/sky/Observer';
 import { Chip } from '../../../ui/components/Chip';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { OBSERVER_ICONS } from '../../../ui/sky/ObserverBanner';
@@ -19,6 +20,7 @@ interface ObserverChipProps {
 /** The compact form of `ObserverBanner`, which leaves the centre of the map free. */
 export function ObserverChip({ observer, unixTimeMs }: ObserverChipProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
   const [isChoosing, setIsChoosing] = useState(false);
   const { source, timeZone } = observer;
@@ -28,7 +30,7 @@ export function ObserverChip({ observer, unixTimeMs }: ObserverChipProps): React
   return (
     <>
       {source !== 'current' && (
-        <View style={styles.row}>
+        <View style={[styles.row, !isLargeText && styles.withoutTouchPadding]}>
           <Chip
             tone="neutral"
             icon={OBSERVER_ICONS[source]}
@@ -45,6 +47,7 @@ export function ObserverChip({ observer, unixTimeMs }: ObserverChipProps): React
 }
 
 const styles = StyleSheet.create({
-  // The negative margin offsets the padding of the chip's touch target.
-  row: { flexDirection: 'row', marginBottom: -6, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', pointerEvents: 'box-none' },
+  // The chip is lower than its touch target, whose padding would push a time bar over the centre.
+  withoutTouchPadding: { marginTop: -10, marginBottom: -8 },
 });

@@ -9,6 +9,7 @@ import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+import type { StackRoutes } from '../../../ui/navigation/routes';
 import { SceneLayout } from '../../../ui/orientation/SceneLayout';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { LayerSheet } from './LayerSheet';
@@ -18,7 +19,6 @@ import { SearchSheet } from './SearchSheet';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyMapBanners } from './SkyMapBanners';
 import { SkyMapHeader } from './SkyMapHeader';
-import type { SkyMapParams } from './SkyMapParams';
 import type { SkyView } from './SkyView';
 import { TimeBar } from './time/TimeBar';
 import { useChosenTime } from './time/useChosenTime';
@@ -38,7 +38,7 @@ function useHeadingProblem(view: SkyView): HeadingProblem | null {
 
 interface SkyMapProps {
   readonly observer: Observer;
-  readonly routeParams: SkyMapParams | undefined;
+  readonly routeParams: StackRoutes['SkyMap'];
 }
 
 export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {

@@ -9,10 +9,10 @@ import { createSkyScene, needsSunWarning } from '../../../core/projection/sky/Sk
 import { createObservable } from '../../../core/state/Observable';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { StackRoutes } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { useSatellites } from '../../../ui/sky/useSatellites';
 import { computeResolvingFieldOfViewDeg } from './computeResolvingFieldOfViewDeg';
-import type { SkyMapParams } from './SkyMapParams';
 import type { SkyView } from './SkyView';
 import type { ObjectChoice } from './useTrackedObject';
 
@@ -27,7 +27,7 @@ interface ObjectChoiceControls {
 
 /** Starts with the object of `routeParams`, again whenever they are set. */
 export function useObjectChoice(
-  routeParams: SkyMapParams | undefined,
+  routeParams: StackRoutes['SkyMap'],
   observer: LatLon,
   view: SkyView,
   chosenTimeMs: number | null,

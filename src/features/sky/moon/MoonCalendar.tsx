@@ -10,6 +10,7 @@ import type { Observer } from '../../../runtime/sky/Observer';
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { InlineButton } from '../../../ui/components/InlineButton';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { formatEpochDay } from './formatEpochDay';
 import { COLUMN_WIDTH, MoonDayCell } from './MoonDayCell';
@@ -17,6 +18,16 @@ import { COLUMN_WIDTH, MoonDayCell } from './MoonDayCell';
 const DAYS_PER_WEEK = 7;
 /** 1900-01-01. */
 const MONDAY_EPOCH_DAY = -25_567;
+
+/** In a narrow layout, a label would break the month's name. */
+function TodayButton({ onPress }: { readonly onPress: () => void }): ReactElement {
+  const action = { label: useLocalization().t('units.today'), onPress };
+  return useIsNarrowLayout() ? (
+    <IconButton icon="calendar-today" color="primary" {...action} />
+  ) : (
+    <InlineButton {...action} />
+  );
+}
 
 interface MoonCalendarProps {
   readonly observer: Observer;
@@ -56,7 +67,7 @@ export function MoonCalendar({
           {monthName}
         </AppText>
         {(monthOffset !== 0 || selectedEpochDay !== todayEpochDay) && (
-          <InlineButton label={t('units.today')} onPress={showToday} />
+          <TodayButton onPress={showToday} />
         )}
         <IconButton
           icon="chevron-left"

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
-import type { SkyMapParams } from '../SkyMapParams';
+import type { StackRoutes } from '../../../../ui/navigation/routes';
 
 /** The time that the map shows in place of the present, or null. New `routeParams` reset it. */
 export function useChosenTime(
-  routeParams: SkyMapParams | undefined,
+  routeParams: StackRoutes['SkyMap'],
 ): [number | null, (unixTimeMs: number | null) => void] {
   const routeTimeMs = routeParams?.unixTimeMs ?? null;
   const [choice, setChoice] = useState({ routeParams, unixTimeMs: routeTimeMs });
