@@ -122,6 +122,17 @@ test('measures the distance with the camera instead of the step length', async (
   await expect(page.getByRole('group', { name: /^Distance, 1[45] metres/ })).toBeVisible();
 });
 
+test('announces that the app must stay open without the permissions', async ({ openApp }) => {
+  const permissions = { location: 'blocked', activity: 'blocked', notifications: 'blocked' };
+  const phone = await openApp({ simulatorState: { ...UNDERGROUND, permissions } });
+
+  await startRecording(phone);
+
+  await expect
+    .poll(() => phone.simulator.getEventDetails('announcement'))
+    .toContain('Keep the app open. Recording with the screen off needs location.');
+});
+
 test('the tab bar shows a recording from another tab', async ({ openApp, page }) => {
   await startRecording(await openApp({ simulatorState: UNDERGROUND }));
 

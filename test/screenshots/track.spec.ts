@@ -24,6 +24,8 @@ test('history', async ({ openApp, captureScreen }) => {
   await phone.page.getByText(phone.t('track.options.map'), { exact: true }).click();
   await phone.page.getByRole('img', { name: 'Entrance' }).scrollIntoViewIfNeeded();
   await captureScreen('detail-map');
+  await phone.page.getByRole('button', { name: 'Flower stall' }).scrollIntoViewIfNeeded();
+  await captureScreen('detail-checkpoints');
   await pressButton(phone, 'common.actions.more');
   await captureScreen('detail-menu');
   await phone.page.getByRole('menuitem', { name: phone.t('common.actions.delete') }).click();
@@ -74,6 +76,8 @@ test('recording and return', async ({ openApp, captureScreen }) => {
   await walkSteps(phone, 34, 270);
   await walkSteps(phone, 34, 180);
   await captureScreen('arrived');
+  await pressButton(phone, 'common.actions.done');
+  await captureScreen('saved');
 });
 
 test('on the map', async ({ openApp, captureScreen }) => {
@@ -112,6 +116,30 @@ test('interruption', async ({ openApp, captureScreen }) => {
   await captureScreen('interrupted');
   await startGuidance(phone);
   await captureScreen('uncertain');
+});
+
+test('without a compass, a barometer or a watch', async ({ openApp, captureScreen }) => {
+  const missingHardware = {
+    hasMagnetometer: false,
+    hasBarometer: false,
+    watchConnection: 'noWatch',
+  };
+  const phone = await openApp({ simulatorState: { ...UNDERGROUND, ...missingHardware } });
+  const { page, simulator, t } = phone;
+  await startRecording(phone);
+  await walkSteps(phone, 30, 0);
+  await captureScreen('no-compass');
+  await pressButton(phone, 'track.actions.return');
+  await captureScreen('planning');
+  await simulator.advanceTime(4000);
+  await walkSteps(phone, 10, 180);
+  await captureScreen('straight-ahead');
+  await pressButton(phone, 'map.controls.zoomIn');
+  await captureScreen('returning-zoomed');
+  await pressButton(phone, 'track.options.title');
+  await page.getByRole('button', { name: t('track.options.stepLength') }).click();
+  await page.getByRole('textbox').fill('5');
+  await captureScreen('step-length-invalid');
 });
 
 test('permissions and camera', async ({ openApp, captureScreen }) => {

@@ -17,9 +17,15 @@ interface SourceChipProps {
   readonly source: PositionSource;
   /** Null before a recording without a fix. */
   readonly accuracyM: number | null;
+  /** Shows only the icon and the accuracy, as a narrow layout always does. */
+  readonly isCompact?: boolean;
 }
 
-export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement {
+export function SourceChip({
+  source,
+  accuracyM,
+  isCompact = false,
+}: SourceChipProps): ReactElement {
   const { t, formatter } = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const name = t(`track.sources.${source}`);
@@ -31,16 +37,20 @@ export function SourceChip({ source, accuracyM }: SourceChipProps): ReactElement
     <Chip
       tone="neutral"
       icon={SOURCE_ICONS[source]}
-      label={isNarrow ? accuracy.text : `${name} · ${accuracy.text}`}
+      label={isCompact || isNarrow ? accuracy.text : `${name} · ${accuracy.text}`}
       accessibilityLabel={`${name}, ${accuracy.spokenText}`}
     />
   );
 }
 
-export function LiveSourceChip({ track }: { readonly track: ActiveTrack }): ReactElement {
+interface LiveSourceChipProps extends Pick<SourceChipProps, 'isCompact'> {
+  readonly track: ActiveTrack;
+}
+
+export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): ReactElement {
   const reading = useLiveReading(track.status, ({ position }) => ({
     source: position.source,
     accuracyM: Math.max(1, Math.round(position.accuracyM)),
   }));
-  return <SourceChip {...reading} />;
+  return <SourceChip {...reading} isCompact={isCompact} />;
 }

@@ -3,25 +3,26 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import type { TrackPhase } from '../../../runtime/track/TrackRecorder';
+import type { Action } from '../../../ui/components/Action';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { Screen } from '../../../ui/layout/Screen';
+import { MapButton } from '../../../ui/map/MapControls';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { ReturnButtons } from '../guidance/ReturnButtons';
+import { ReturnHeader } from '../guidance/ReturnHeader';
 import { RouteProgress } from '../guidance/RouteProgress';
-import { WatchButton } from '../guidance/WatchButton';
 import { LiveSourceChip } from '../SourceChip';
-import { TitleBar } from '../TitleBar';
 import { TrackReadings } from '../TrackReadings';
 import { CameraAid } from './CameraAid';
 import { LiveTrail } from './LiveTrail';
 import { RecordingButtons } from './RecordingButtons';
 import { RecordingHeader } from './RecordingHeader';
 import { TrackNotice } from './TrackNotice';
-import { TrackOptionsButton } from './TrackOptionsButton';
+import { TrackOptionsSheet } from './TrackOptionsSheet';
 
 interface ActiveTrackViewProps {
   readonly track: ActiveTrack;
@@ -42,26 +43,27 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   const [usesCamera, setUsesCamera] = useState(false);
+  const [areOptionsOpen, setAreOptionsOpen] = useState(false);
   const isReturning = phase === 'returning';
   const isSensing = isReturning || phase === 'recording';
   const panelColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   useScreenWakeLock(isReturning);
 
-  const toolbar = (
+  const optionsAction: Required<Action> = {
+    icon: 'tune-variant',
+    label: t('track.options.title'),
+    onPress: () => setAreOptionsOpen(true),
+  };
+  const recordingToolbar = (
     <>
-      {!isReturning && <LiveSourceChip track={track} />}
-      <TrackOptionsButton track={track} usesCamera={usesCamera} onCameraChange={setUsesCamera} />
-      {isReturning && <WatchButton />}
+      <LiveSourceChip track={track} />
+      <MapButton {...optionsAction} />
     </>
   );
   return (
     <Screen>
       {isReturning ? (
-        <TitleBar
-          title={t(`track.guidance.${track.getSession().guideState?.direction ?? 'to_start'}`)}
-        >
-          <LiveSourceChip track={track} />
-        </TitleBar>
+        <ReturnHeader track={track} optionsAction={optionsAction} />
       ) : (
         <RecordingHeader track={track} phase={phase} />
       )}
@@ -75,7 +77,7 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
       >
         {isReturning && <GuidanceCard track={track} />}
         {isSensing && <TrackNotice />}
-        <LiveTrail track={track} toolbar={toolbar} />
+        <LiveTrail track={track} toolbar={isReturning ? undefined : recordingToolbar} />
         <View style={[styles.panel, panelColors]}>
           {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
         </View>
@@ -87,6 +89,14 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
           <RecordingButtons track={track} isRecording={phase === 'recording'} />
         )}
       </View>
+      {areOptionsOpen && (
+        <TrackOptionsSheet
+          track={track}
+          usesCamera={usesCamera}
+          onCameraChange={setUsesCamera}
+          onDismiss={() => setAreOptionsOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

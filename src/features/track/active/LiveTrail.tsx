@@ -20,7 +20,7 @@ function useAnimatedTrailHeading(track: ActiveTrack): SharedValue<number> | null
 
 interface LiveTrailProps {
   readonly track: ActiveTrack;
-  readonly toolbar: ReactNode;
+  readonly toolbar?: ReactNode;
 }
 
 /** Renders when a point or the guidance changes, not for each sensor sample. */

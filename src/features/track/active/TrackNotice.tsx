@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
 import { isLocationOff } from '../../../runtime/position/PositionState';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useEnableLocation } from '../../../ui/hooks/useEnableLocation';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveReading, useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -14,6 +15,16 @@ import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+
+/** Announces a warning once, also if its condition ends and recurs, as compass accuracy does indoors. */
+function useWarningAnnouncement(notice: BannerProps | null): void {
+  const [latestWarning, setLatestWarning] = useState<string | null>(null);
+  const warning = notice?.tone === 'warning' ? `${notice.title}. ${notice.message}` : latestWarning;
+  if (warning !== latestWarning) {
+    setLatestWarning(warning);
+  }
+  useAnnouncement(warning);
+}
 
 /** Reports the one condition that limits the recording or the guidance most. */
 export function TrackNotice(): ReactElement | null {
@@ -82,6 +93,8 @@ export function TrackNotice(): ReactElement | null {
   }
 
   const notice = selectNotice();
+  // The spoken guidance already reports an uncertain position.
+  useWarningAnnouncement(uncertainDirection === null ? notice : null);
   if (notice !== null) {
     return <Banner {...notice} style={styles.banner} />;
   }

@@ -1,5 +1,5 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, {
   type SharedValue,
   useAnimatedStyle,
@@ -9,16 +9,14 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { type PlaneVector, computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
-import { AppText } from '../../../ui/components/AppText';
 import { HeadingMarker } from '../../../ui/map/PositionMarker';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { MARKER_NAME_COLORS, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
+import { MarkerBadge } from './MarkerBadge';
+import { MarkerLabel } from './MarkerLabel';
 import { rotateScreenVector } from './TrailCamera';
 import type { TrailMarker, TrailScene } from './TrailScene';
 import { MOVE_TIMING, type TrailCameraControl } from './useTrailCamera';
 
-const LABEL_WIDTH = 128;
-/** A marker that is closer than this to another has no label, unless it is the next one. */
+/** A marker that is closer than this to another has no label. */
 const MINIMUM_LABEL_SPACING_DP = 56;
 
 interface AnchorProps extends PropsWithChildren {
@@ -46,10 +44,14 @@ function Anchor({ position: { eastM, northM }, control, children }: AnchorProps)
   return <Animated.View style={[styles.anchor, style]}>{children}</Animated.View>;
 }
 
-function hasLabel(marker: TrailMarker, markers: readonly TrailMarker[], dpPerM: number): boolean {
+/** During guidance only the next marker has a label, because the others could cover the route. */
+function hasLabel(marker: TrailMarker, { markers, route }: TrailScene, dpPerM: number): boolean {
+  if (route !== null) {
+    return marker.state === 'next';
+  }
   const isDistant = (other: TrailMarker): boolean =>
     computePlaneDistanceM(other.position, marker.position) * dpPerM >= MINIMUM_LABEL_SPACING_DP;
-  return marker.state === 'next' || markers.every((other) => other === marker || isDistant(other));
+  return markers.every((other) => other === marker || isDistant(other));
 }
 
 interface GridMarkersProps {
@@ -59,7 +61,6 @@ interface GridMarkersProps {
 }
 
 export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): ReactElement {
-  const { colors } = useAppTheme();
   const { upBearingDeg, settledCamera } = control;
   const screenHeadingDeg = useDerivedValue(() => (headingDeg?.get() ?? 0) - upBearingDeg.get());
   return (
@@ -67,18 +68,8 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
       {scene.markers.map((marker) => (
         <Anchor key={marker.id} position={marker.position} control={control}>
           <MarkerBadge symbol={marker.symbol} state={marker.state} />
-          {hasLabel(marker, scene.markers, settledCamera.dpPerM) && (
-            <View style={styles.labelFrame}>
-              <AppText
-                variant="labelLarge"
-                color={MARKER_NAME_COLORS[marker.state]}
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-                style={[styles.label, { backgroundColor: `${colors.background}D0` }]}
-              >
-                {marker.name}
-              </AppText>
-            </View>
+          {hasLabel(marker, scene, settledCamera.dpPerM) && (
+            <MarkerLabel marker={marker} route={scene.route} upBearingDeg={upBearingDeg} />
           )}
         </Anchor>
       ))}
@@ -96,12 +87,5 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
 }
 
 const styles = StyleSheet.create({
-  anchor: { position: 'absolute', alignItems: 'center' },
-  labelFrame: {
-    position: 'absolute',
-    top: MARKER_SIZE + 6,
-    width: LABEL_WIDTH,
-    alignItems: 'center',
-  },
-  label: { maxWidth: LABEL_WIDTH, paddingHorizontal: 5, borderRadius: 6, overflow: 'hidden' },
+  anchor: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

@@ -21,10 +21,12 @@ import type { TrailScene } from './TrailScene';
 import { useTrailCamera } from './useTrailCamera';
 
 const MAXIMUM_SCALE_BAR_WIDTH = 88;
-/** A lower view has room for the current floor only. */
-const MINIMUM_FULL_RAIL_HEIGHT = 290;
+/** A lower view has room for the current floor and the minimum guidance radius only. */
+const MINIMUM_REGULAR_HEIGHT = 290;
 /** The heading-up view shows at least this far around the user. */
-const GUIDANCE_RADIUS_M = 16;
+const MINIMUM_GUIDANCE_RADIUS_M = 16;
+/** The heading-up view widens up to this radius to include the next marker. */
+const MAXIMUM_MARKER_RADIUS_M = 32;
 
 export interface TrailGridProps {
   readonly scene: TrailScene;
@@ -33,7 +35,10 @@ export interface TrailGridProps {
   readonly floorChange: number | null;
 }
 
-function computeFollowedBounds({ route, simplifier, userPosition }: TrailScene): PlaneBounds {
+function computeFollowedBounds(
+  { markers, route, simplifier, userPosition }: TrailScene,
+  isLow: boolean,
+): PlaneBounds {
   if (route === null || userPosition === null) {
     return simplifier.getBounds();
   }
@@ -41,7 +46,16 @@ function computeFollowedBounds({ route, simplifier, userPosition }: TrailScene):
     userPosition,
     route.currentLeg.at(0)?.at(0) ?? userPosition,
   );
-  return createSquareBounds(userPosition, Math.max(GUIDANCE_RADIUS_M, routeDistanceM));
+  const markerDistanceM = computePlaneDistanceM(
+    userPosition,
+    markers.find(({ state }) => state === 'next')?.position ?? userPosition,
+  );
+  const radiusM = Math.max(
+    MINIMUM_GUIDANCE_RADIUS_M,
+    routeDistanceM,
+    isLow ? 0 : Math.min(markerDistanceM, MAXIMUM_MARKER_RADIUS_M),
+  );
+  return createSquareBounds(userPosition, radiusM);
 }
 
 function SizedGrid({
@@ -51,14 +65,14 @@ function SizedGrid({
   size,
 }: TrailGridProps & { readonly size: ScreenSize }): ReactElement {
   const { t, formatter, units } = useLocalization();
+  const isLow = size.height < MINIMUM_REGULAR_HEIGHT;
   const control = useTrailCamera(
-    fitTrailCamera(computeFollowedBounds(scene), size),
+    fitTrailCamera(computeFollowedBounds(scene, isLow), size),
     scene.route && headingDeg,
   );
   const metresPerDp = 1 / control.settledCamera.dpPerM;
   const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);
   const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
-  const isLow = size.height < MINIMUM_FULL_RAIL_HEIGHT;
   return (
     <>
       <PanAndZoomArea control={control} label={t('track.drawing', { distance })}>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
@@ -15,15 +15,20 @@ import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { Spinner } from '../../../ui/components/Spinner';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { TONE_COLORS } from '../../../ui/theme/colors';
+import { type Tone, TONE_COLORS } from '../../../ui/theme/colors';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { ManeuverDisc } from './ManeuverDisc';
 
-interface CardTexts extends Pick<TrailGuidance, 'status'> {
+/** At the default text size. */
+const WORD_SPACING = 5;
+
+interface CardContent extends Pick<TrailGuidance, 'status'> {
+  readonly tone: Tone;
   readonly distance: Quantity;
   readonly legName: string;
   readonly instruction: string;
@@ -31,9 +36,10 @@ interface CardTexts extends Pick<TrailGuidance, 'status'> {
   readonly spokenText: string;
 }
 
-function selectCardTexts(guidance: TrailGuidance, localization: Localization): CardTexts {
+function selectCardContent(guidance: TrailGuidance, localization: Localization): CardContent {
   return {
     status: guidance.status,
+    tone: guidance.status === 'off_trail' ? 'warning' : 'primary',
     distance: localization.formatter.formatDistance(guidance.legDistanceM),
     legName: getLegName(guidance, localization),
     instruction: describeManeuver(guidance, localization),
@@ -42,62 +48,84 @@ function selectCardTexts(guidance: TrailGuidance, localization: Localization): C
   };
 }
 
+function LegHeadline({ status, distance, legName }: CardContent): ReactElement {
+  const { t } = useLocalization();
+  const { fontScale } = useWindowDimensions();
+  const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
+  if (status === 'arrived') {
+    return <AppText variant="headlineMedium">{t('guidance.arrival.title')}</AppText>;
+  }
+  return (
+    <View style={[styles.distance, { columnGap: WORD_SPACING * fontScale }]}>
+      <AppText variant="displayMedium" script="latin">
+        {distance.value}
+      </AppText>
+      <AppText variant={legVariant} weight={400}>
+        {distance.unit}
+      </AppText>
+      <AppText variant={legVariant} weight={400} numberOfLines={2} style={styles.shrinking}>
+        {t('track.guidance.legTarget', { name: legName })}
+      </AppText>
+    </View>
+  );
+}
+
+function Instructions({ tone, instruction, laterFloorChange }: CardContent): ReactElement {
+  return (
+    <View>
+      <AppText variant="titleMedium" color={TONE_COLORS[tone].content}>
+        {instruction}
+      </AppText>
+      {laterFloorChange !== null && (
+        <View style={styles.floorChange}>
+          <Icon name="stairs" size={18} color="onSurfaceVariant" />
+          <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.shrinking}>
+            {laterFloorChange}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** At a large text size, the instructions use the card's full width below the disc. */
 export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactElement {
   const localization = useLocalization();
-  const texts = useLiveReading(
+  const isLargeText = useIsLargeText();
+  const content = useLiveReading(
     useRuntime().track.guidance,
-    (guidance) => guidance && selectCardTexts(guidance, localization),
+    (guidance) => guidance && selectCardContent(guidance, localization),
   );
-  const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
-  const { t } = localization;
-  if (texts === null) {
+  if (content === null) {
     return (
       <Card style={styles.card}>
-        <Spinner />
-        <AppText variant="titleMedium">{t('track.guidance.planning')}</AppText>
+        <View style={styles.row}>
+          <Spinner />
+          <AppText variant="titleMedium" style={styles.texts}>
+            {localization.t('track.guidance.planning')}
+          </AppText>
+        </View>
       </Card>
     );
   }
-  const { status, distance, legName, instruction, laterFloorChange, spokenText } = texts;
-  const { content, container } = TONE_COLORS[status === 'off_trail' ? 'warning' : 'primary'];
+  const { tone, laterFloorChange, spokenText } = content;
   return (
     <Card
       accessible
       role="group"
       aria-label={laterFloorChange === null ? spokenText : `${spokenText}. ${laterFloorChange}`}
       testID="trail-guidance"
-      fill={container}
+      fill={TONE_COLORS[tone].container}
       style={styles.card}
     >
-      <ManeuverDisc track={track} />
-      <View style={styles.texts}>
-        {status === 'arrived' ? (
-          <AppText variant="headlineMedium">{t('guidance.arrival.title')}</AppText>
-        ) : (
-          <View style={styles.distance}>
-            <AppText variant="displayMedium" script="latin">
-              {distance.value}
-            </AppText>
-            <AppText variant={legVariant} weight={400}>
-              {distance.unit}
-            </AppText>
-            <AppText variant={legVariant} weight={400} numberOfLines={2} style={styles.shrinking}>
-              {t('track.guidance.legTarget', { name: legName })}
-            </AppText>
-          </View>
-        )}
-        <AppText variant="titleMedium" color={content}>
-          {instruction}
-        </AppText>
-        {laterFloorChange !== null && (
-          <View style={styles.floorChange}>
-            <Icon name="stairs" size={18} color="onSurfaceVariant" />
-            <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.shrinking}>
-              {laterFloorChange}
-            </AppText>
-          </View>
-        )}
+      <View style={styles.row}>
+        <ManeuverDisc track={track} />
+        <View style={styles.texts}>
+          <LegHeadline {...content} />
+          {!isLargeText && <Instructions {...content} />}
+        </View>
       </View>
+      {isLargeText && <Instructions {...content} />}
     </Card>
   );
 }
@@ -110,12 +138,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
     borderRadius: RADII.sheet,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 16,
+    justifyContent: 'center',
+    gap: 4,
   },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   texts: { flex: 1 },
-  distance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 5 },
+  distance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   floorChange: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   shrinking: { flexShrink: 1 },
 });

@@ -1,30 +1,59 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TRAIL_DESTINATION_ID } from '../../../core/watch-protocol/destinationIds';
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import type { Action } from '../../../ui/components/Action';
-import { Button } from '../../../ui/components/Button';
+import { Button, DenseButtonContext } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { IconButton } from '../../../ui/components/IconButton';
+import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useOpenOnWatch } from '../../../ui/watch/useOpenOnWatch';
+
+interface CompactButtonRowProps {
+  readonly labelledAction: Action;
+  readonly variant: 'filled' | 'tonal';
+  readonly iconActions: readonly Required<Action>[];
+}
+
+/** One labelled button and icon buttons. Unlike `ButtonRow`, it never stacks over the drawing. */
+function CompactButtonRow({
+  labelledAction,
+  variant,
+  iconActions,
+}: CompactButtonRowProps): ReactElement {
+  return (
+    <DenseButtonContext value={useIsNarrowLayout()}>
+      <View style={styles.compactRow}>
+        <Button variant={variant} {...labelledAction} style={styles.labelledButton} />
+        {iconActions.map((action) => (
+          <IconButton key={action.icon} variant="tonal" {...action} />
+        ))}
+      </View>
+    </DenseButtonContext>
+  );
+}
 
 export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
   const { track: recorder } = useRuntime();
   const { t } = useLocalization();
+  const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
+  const watchAction = useOpenOnWatch(TRAIL_DESTINATION_ID);
   const { hasArrived, hasCheckpoint } = useLiveReading(recorder.guidance, (guidance) => ({
     hasArrived: guidance?.status === 'arrived',
     hasCheckpoint: Boolean(guidance?.nextCheckpoint),
   }));
 
-  function selectOtherAction(): Required<Action> | null {
+  function selectRouteAction(): Required<Action> | null {
     if (hasCheckpoint) {
       return {
         icon: 'skip-next',
-        label: t('track.actions.skip'),
+        label: t(isLargeText ? 'track.actions.skipShort' : 'track.actions.skip'),
         onPress: () => recorder.skipCheckpoint(),
       };
     }
@@ -38,32 +67,35 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
     };
   }
 
-  const otherAction = selectOtherAction();
   const stopAction: Required<Action> = {
     icon: hasArrived ? 'check' : 'stop',
     label: t(hasArrived ? 'common.actions.done' : 'track.actions.stop'),
     onPress: () => recorder.stopTrack(),
   };
-  const variant = hasArrived ? 'filled' : 'tonal';
-  if (isNarrow && otherAction !== null) {
-    // Two stacked buttons would cover the drawing.
-    const { label, onPress } = hasArrived ? stopAction : otherAction;
+  const otherActions = [selectRouteAction(), hasArrived ? null : watchAction].filter(
+    (action) => action !== null,
+  );
+  const hasRoomForLabels = otherActions.length <= (isNarrow ? 0 : 1);
+  if (hasRoomForLabels) {
     return (
-      <View style={styles.narrowRow}>
-        <Button variant={variant} label={label} onPress={onPress} style={styles.wideButton} />
-        <IconButton variant="tonal" {...(hasArrived ? otherAction : stopAction)} />
-      </View>
+      <ButtonRow>
+        {otherActions.length > 0 && <Button variant="tonal" {...otherActions[0]} />}
+        <Button variant={hasArrived ? 'filled' : 'tonal'} {...stopAction} />
+      </ButtonRow>
     );
   }
+  if (hasArrived) {
+    return (
+      <CompactButtonRow variant="filled" labelledAction={stopAction} iconActions={otherActions} />
+    );
+  }
+  const [labelledAction, ...iconActions] = [...otherActions, stopAction];
   return (
-    <ButtonRow>
-      {otherAction && <Button variant="tonal" {...otherAction} />}
-      <Button variant={variant} {...stopAction} />
-    </ButtonRow>
+    <CompactButtonRow variant="tonal" labelledAction={labelledAction} iconActions={iconActions} />
   );
 }
 
 const styles = StyleSheet.create({
-  narrowRow: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  wideButton: { flex: 1 },
+  compactRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  labelledButton: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
+import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
@@ -12,6 +13,11 @@ import { MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
 import type { TrailMarker } from '../drawing/TrailScene';
 
 const MAXIMUM_MARKER_COUNT = 4;
+const LEG_LINE_STYLES = {
+  passed: { color: 'outline', height: 2 },
+  next: { color: 'primary', height: 4 },
+  upcoming: { color: 'onSurface', height: 2 },
+} as const;
 
 /** Returns the last passed marker, the next ones and the destination. */
 function selectVisibleMarkers(markers: readonly TrailMarker[]): TrailMarker[] {
@@ -24,16 +30,22 @@ function selectVisibleMarkers(markers: readonly TrailMarker[]): TrailMarker[] {
 }
 
 function UserArrow(): ReactElement {
-  const { colors } = useAppTheme();
   const { isRightToLeft } = useLocalization();
   return (
-    <>
-      <View style={{ transform: [{ rotate: isRightToLeft ? '-90deg' : '90deg' }] }}>
-        <Icon name="navigation" size={18} />
-      </View>
-      <View style={[styles.currentLine, { backgroundColor: colors.primary }]} />
-    </>
+    <View style={{ transform: [{ rotate: isRightToLeft ? '-90deg' : '90deg' }] }}>
+      <Icon name="navigation" size={18} />
+    </View>
   );
+}
+
+/** The line to a marker in `state`. `flex` is its share of the row's free width. */
+function LegLine({
+  state,
+  flex = 1,
+}: Pick<TrailMarker, 'state'> & { readonly flex?: number }): ReactElement {
+  const { colors } = useAppTheme();
+  const { color, height } = LEG_LINE_STYLES[state];
+  return <View style={{ flex, height, backgroundColor: colors[color] }} />;
 }
 
 interface MarkerColumnProps {
@@ -43,19 +55,10 @@ interface MarkerColumnProps {
 }
 
 function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElement {
-  const { colors } = useAppTheme();
   const { t, formatter } = useLocalization();
   const { name, state, symbol, distanceM } = marker;
   const distance = distanceM === null ? null : formatter.formatDistance(distanceM);
   const passedText = t('track.guidance.passed');
-  const line = (
-    <View
-      style={[
-        styles.line,
-        { backgroundColor: colors[state === 'passed' ? 'outline' : 'onSurface'] },
-      ]}
-    />
-  );
   return (
     <View
       accessible
@@ -65,14 +68,13 @@ function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElem
     >
       <View style={styles.track}>
         <View style={styles.segment}>
-          {state === 'next' && isFirst && (
-            <View style={[styles.currentLine, { backgroundColor: colors.primary }]} />
-          )}
           {state === 'next' && !isFirst && <UserArrow />}
-          {state === 'upcoming' && line}
+          {state !== 'passed' && <LegLine state={state} />}
         </View>
         <MarkerBadge symbol={symbol} state={state} />
-        <View style={styles.segment}>{!isLast && line}</View>
+        <View style={styles.segment}>
+          {!isLast && <LegLine state={state === 'passed' ? 'passed' : 'upcoming'} />}
+        </View>
       </View>
       <AppText
         variant="labelMedium"
@@ -89,7 +91,13 @@ function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElem
   );
 }
 
-function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactElement {
+interface DestinationLineProps {
+  readonly marker: TrailMarker;
+  /** The part of the route behind the user, from 0 to 1. */
+  readonly passedFraction: number;
+}
+
+function DestinationLine({ marker, passedFraction }: DestinationLineProps): ReactElement {
   const { name, state, symbol, distanceM } = marker;
   const distance = useLocalization().formatter.formatDistance(distanceM ?? 0);
   return (
@@ -100,7 +108,9 @@ function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactEl
       style={styles.destinationLine}
     >
       <View style={styles.segment}>
+        <LegLine state="passed" flex={passedFraction} />
         <UserArrow />
+        <LegLine state="next" flex={1 - passedFraction} />
       </View>
       <MarkerBadge symbol={symbol} state={state} />
       <AppText color="onSurfaceVariant" style={styles.destinationName}>
@@ -111,21 +121,32 @@ function DestinationLine({ marker }: Pick<MarkerColumnProps, 'marker'>): ReactEl
   );
 }
 
-/** The markers along the route. A narrow layout has room only for the destination. */
+function computePassedFraction({ status, progressM, route }: TrailGuidance): number {
+  return status === 'arrived' || progressM >= route.getLengthM()
+    ? 1
+    : progressM / route.getLengthM();
+}
+
+/** The markers along the route, or only the destination after arrival and in a narrow layout. */
 export function RouteProgress({ track }: { readonly track: ActiveTrack }): ReactElement | null {
   const { guidance, markers } = useTrailMarkers(track);
   const isNarrow = useIsNarrowLayout();
   if (guidance === null) {
     return null;
   }
-  if (isNarrow) {
-    return <DestinationLine marker={markers[markers.length - 1]} />;
-  }
   const visibleMarkers = selectVisibleMarkers(markers);
+  if (isNarrow || visibleMarkers.length === 1 || guidance.status === 'arrived') {
+    return (
+      <DestinationLine
+        marker={markers[markers.length - 1]}
+        passedFraction={computePassedFraction(guidance)}
+      />
+    );
+  }
   return (
     <View style={styles.row}>
       {visibleMarkers[0].state === 'next' && (
-        <View style={[styles.leadIn, visibleMarkers.length === 1 && styles.longLeadIn]}>
+        <View style={styles.leadIn}>
           <UserArrow />
         </View>
       )}
@@ -146,11 +167,8 @@ const styles = StyleSheet.create({
   destinationLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   destinationName: { flexShrink: 1 },
   leadIn: { height: MARKER_SIZE, marginStart: 8, flexDirection: 'row', alignItems: 'center' },
-  longLeadIn: { flex: 2 },
   column: { flex: 1, alignItems: 'center' },
   track: { alignSelf: 'stretch', flexDirection: 'row', gap: 3, marginBottom: 6 },
   segment: { flex: 1, flexDirection: 'row', alignItems: 'center' },
-  line: { flex: 1, height: 2 },
-  currentLine: { flex: 1, height: 4 },
   name: { maxWidth: '100%', paddingHorizontal: 2 },
 });

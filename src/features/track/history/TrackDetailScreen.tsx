@@ -77,7 +77,7 @@ export function TrackDetailScreen({ route }: StackScreenProps<'TrackDetail'>): R
         <TrackActions session={session} />
       </AppBar>
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
-        <View style={{ height: height * DRAWING_HEIGHT_FRACTION }}>
+        <View style={{ minHeight: height * DRAWING_HEIGHT_FRACTION }}>
           <SavedTrail sessionId={id} />
         </View>
         <View style={styles.details}>

@@ -17,6 +17,7 @@ export const ar: Translation<typeof en> = {
     follow: 'اتّباع',
     reverse: 'بالعكس',
     skip: 'تخطي النقطة',
+    skipShort: 'تخطي',
     keepRecording: 'متابعة التسجيل',
     export: 'تصدير بصيغة GPX',
   },

@@ -15,6 +15,7 @@ export const en = {
     follow: 'Follow',
     reverse: 'In reverse',
     skip: 'Skip checkpoint',
+    skipShort: 'Skip',
     keepRecording: 'Keep recording',
     export: 'Export as GPX',
   },

@@ -17,6 +17,7 @@ export const es: Translation<typeof en> = {
     follow: 'Seguir',
     reverse: 'A la inversa',
     skip: 'Omitir punto',
+    skipShort: 'Omitir',
     keepRecording: 'Seguir grabando',
     export: 'Exportar como GPX',
   },

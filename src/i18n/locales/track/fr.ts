@@ -18,7 +18,8 @@ export const fr: Translation<typeof en> = {
     follow: 'Suivre',
     reverse: 'Sens inverse',
     skip: 'Ignorer l’étape',
-    keepRecording: 'Continuer le trajet',
+    skipShort: 'Ignorer',
+    keepRecording: 'Tracer la suite',
     export: 'Exporter en GPX',
   },
   names: {

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
@@ -6,25 +6,25 @@ import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { MapButton } from '../../../ui/map/MapControls';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { StepLengthRows } from '../../../ui/track/StepLengthRows';
 import { CheckpointList } from '../CheckpointList';
 import { BackdropControl, FloorHeightRow } from '../trackOptions';
 
-interface TrackOptionsProps {
+interface TrackOptionsSheetProps {
   readonly track: ActiveTrack;
   readonly usesCamera: boolean;
   readonly onCameraChange: (usesCamera: boolean) => void;
+  readonly onDismiss: () => void;
 }
 
-function TrackOptionsSheet({
+export function TrackOptionsSheet({
   track,
   usesCamera,
   onCameraChange,
   onDismiss,
-}: TrackOptionsProps & { readonly onDismiss: () => void }): ReactElement {
+}: TrackOptionsSheetProps): ReactElement {
   const { t } = useLocalization();
   const { availability } = useArAvailability();
   const { floorHeightM, hasCoordinates } = useLiveReading(track.status, ({ state }) => ({
@@ -54,20 +54,5 @@ function TrackOptionsSheet({
       </ListGroup>
       <CheckpointList sessionId={track.getSession().id} />
     </BottomSheet>
-  );
-}
-
-export function TrackOptionsButton(props: TrackOptionsProps): ReactElement {
-  const { t } = useLocalization();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <MapButton
-        icon="tune-variant"
-        label={t('track.options.title')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <TrackOptionsSheet {...props} onDismiss={() => setIsOpen(false)} />}
-    </>
   );
 }
