@@ -117,6 +117,26 @@ test('stops emulating the NFC tag when the invitation leaves the screen', async 
   await expect.poll(() => phone.simulator.getActiveResources()).not.toContain('nfcTag');
 });
 
+test('stops emulating the NFC tag when the invitation is hidden', async ({ openApp }) => {
+  const { phone } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await expect.poll(() => phone.simulator.getActiveResources()).toContain('nfcTag');
+  await getButton(phone, 'Hide the invitation').click();
+  await expect.poll(() => phone.simulator.getActiveResources()).not.toContain('nfcTag');
+});
+
+test('announces a missing name once for each attempt', async ({ openApp }) => {
+  const phone = await openApp();
+  await openLinkScreen(phone, 'host', '');
+  await phone.simulator.clearEvents();
+
+  await getButton(phone, 'Start session').click();
+  await getButton(phone, 'Start session').click();
+
+  const errorText = phone.t('link.name.required');
+  expect(await phone.simulator.getEventDetails('announcement')).toEqual([errorText, errorText]);
+});
+
 test('the Tools tab and its tile show that the position is shared', async ({ openApp }) => {
   const { phone, page } = await openHost(openApp);
   await getButton(phone, 'Back').click();

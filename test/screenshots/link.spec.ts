@@ -19,8 +19,11 @@ async function scrollToEnd({ page }) {
 test('host', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ sampleData: ['targets'], simulatorState: LINK_STATE });
   const { page, simulator, t } = phone;
-  await openLinkScreen(phone, 'host');
+  await openLinkScreen(phone, 'host', '');
   await captureScreen('host-form');
+  await getButton(phone, t('link.host.action')).click();
+  await captureScreen('host-name-required');
+  await page.getByLabel(t('link.name.label')).fill('Sam');
   await hostSession(phone);
   await captureScreen('host-waiting');
   await addJoiningCompanions(phone, {}, {}, {}, {});
@@ -30,7 +33,7 @@ test('host', async ({ openApp, captureScreen }) => {
   for (const [name, label] of [
     ['host-qr-code', t('link.invitation.enlarge')],
     ['host-meeting-point-sheet', t('link.meetingPoint.send')],
-    ['host-end-confirmation', t('link.end.action')],
+    ['host-end-confirmation', new RegExp(`^${t('link.end.confirm')}`)],
   ]) {
     await getButton(phone, label).click();
     await captureScreen(name);
@@ -81,6 +84,9 @@ test('member', async ({ openApp, captureScreen }) => {
   await captureScreen('member-lost-peer');
   await getButton(phone, /Omar/).click();
   await captureScreen('member-follow-without-fix');
+  await getButton(phone, t('common.actions.close')).click();
+  await getButton(phone, t('link.invitation.show')).click();
+  await captureScreen('member-invitation');
 });
 
 test('hosted network', async ({ openApp, captureScreen }) => {

@@ -5,9 +5,8 @@ import { MAXIMUM_PEER_COUNT } from '../../core/link-protocol/protocolConstants';
 import type { LinkFailure } from '../../runtime/link/LinkFailure';
 import type { LinkRequest } from '../../runtime/link/LinkRequest';
 import type { Action } from '../../ui/components/Action';
+import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import type { IconName } from '../../ui/components/Icon';
-import { StateView } from '../../ui/components/StateView';
-import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -56,9 +55,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const { icon, tone, recovery } = FAILURE_APPEARANCES[failure];
-  const title = t(`link.failures.${failure}.title`);
   usePreventRemove(true, () => link.dismissFailure());
-  useAnnouncement(title);
 
   const retry: Action = {
     label: t('common.actions.retry'),
@@ -82,10 +79,10 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
     <Screen>
       <AppBar title={t('tools.link.title')} />
       <ScreenContent>
-        <StateView
+        <AnnouncedStateView
           icon={icon}
           tone={tone}
-          title={title}
+          title={t(`link.failures.${failure}.title`)}
           message={t(`link.failures.${failure}.message`, {
             maximum: MAXIMUM_PEER_COUNT,
             cause: errorMessage,

@@ -5,6 +5,7 @@ import type { WifiCredentials } from '../../../core/link-protocol/HostedNetwork'
 import type { GroupState } from '../../../runtime/link/group/GroupState';
 import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
 import { AppText } from '../../../ui/components/AppText';
+import { Button } from '../../../ui/components/Button';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -51,6 +52,7 @@ interface InvitationCardProps {
   readonly group: LinkGroup;
   readonly state: GroupState;
   readonly invitationText: string;
+  readonly onHide: () => void;
 }
 
 /** The code is accepted, and the NFC tag is emulated, only while this card's screen is active. */
@@ -58,6 +60,7 @@ export function InvitationCard({
   group,
   state,
   invitationText,
+  onHide,
 }: InvitationCardProps): ReactElement {
   const { services } = useRuntime();
   const { t } = useLocalization();
@@ -103,6 +106,14 @@ export function InvitationCard({
           subtitle={t('link.invitation.nfcOffHint')}
           hasChevron
           onPress={nfc.enableAction.onPress}
+        />
+      )}
+      {state.peers.length > 0 && (
+        <Button
+          variant="text"
+          icon="chevron-up"
+          label={t('link.invitation.hide')}
+          onPress={onHide}
         />
       )}
     </ListGroup>

@@ -41,7 +41,7 @@ export function SessionCode({ code, isCompact, onRenew }: SessionCodeProps): Rea
         <Hint text={t('link.invitation.lockedHint')} />
         <Button
           variant="tonal"
-          icon="refresh"
+          icon={isCompact ? undefined : 'refresh'}
           label={t('link.invitation.renew')}
           onPress={onRenew}
           style={styles.button}

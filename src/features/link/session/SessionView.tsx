@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
 import { AppText } from '../../../ui/components/AppText';
@@ -11,6 +11,7 @@ import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
@@ -24,9 +25,6 @@ import { MeetingPointSection } from './MeetingPointSection';
 import { PeerList } from './PeerList';
 import { SessionBanners } from './SessionBanners';
 
-/** In a narrower window, the full label would stack the buttons over the peer list. */
-const MINIMUM_FULL_LABEL_WIDTH = 360;
-
 interface SessionViewProps {
   readonly group: LinkGroup;
   readonly isHost: boolean;
@@ -37,7 +35,7 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const hasFullLabel = useWindowDimensions().width >= MINIMUM_FULL_LABEL_WIDTH;
+  const isNarrow = useIsNarrowLayout();
   const state = useLiveValue(group.state);
   const viewpoint = { positionState: usePositionState(), trueHeadingDeg: useAnimatedTrueHeading() };
   // A host that returns to see its group does not show the session's secret to bystanders.
@@ -53,16 +51,17 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   const meetingPointSection = (
     <MeetingPointSection group={group} point={state.meetingPoint} viewpoint={viewpoint} />
   );
+  // Short labels keep the buttons from stacking over the peer list.
   const buttons = (
     <ButtonRow>
       <Button
         variant="tonal"
-        label={t('link.end.action')}
+        label={t(isLargeText ? 'link.end.confirm' : 'link.end.action')}
         onPress={() => (state.peers.length > 0 ? setIsConfirmingEnd(true) : link.endSession())}
       />
       <Button
         icon="compass-outline"
-        label={t(hasFullLabel ? 'link.showCompass' : 'common.tabs.compass')}
+        label={t(isNarrow ? 'common.tabs.compass' : 'link.showCompass')}
         onPress={() => navigation.popTo('Tabs', { screen: 'Compass' })}
       />
     </ButtonRow>
@@ -79,7 +78,12 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
           <SessionBanners problem={state.problem} positionState={viewpoint.positionState} />
           {state.invitationText !== null &&
             (isInviting ? (
-              <InvitationCard group={group} state={state} invitationText={state.invitationText} />
+              <InvitationCard
+                group={group}
+                state={state}
+                invitationText={state.invitationText}
+                onHide={() => setIsInviting(false)}
+              />
             ) : (
               <ListGroup>
                 <ListRow
@@ -122,5 +126,5 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', marginEnd: 12 },
   cards: { gap: 12, paddingTop: 8 },
-  privacy: { marginTop: 20 },
+  privacy: { marginTop: 12 },
 });

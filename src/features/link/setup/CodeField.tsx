@@ -36,7 +36,7 @@ export function CodeField({ digits, errorText, onChangeDigits }: CodeFieldProps)
           index === CODE_DIGIT_COUNT / 2 && styles.groupStart,
           {
             borderColor: errorText === undefined ? validColor : colors.error,
-            borderWidth: isActive ? 2 : 1,
+            borderWidth: isActive || errorText !== undefined ? 2 : 1,
           },
         ]}
       >

@@ -23,12 +23,13 @@ export function useNameField(): NameField {
   const errorText = isEmpty
     ? t('link.name.required')
     : getValidationMessage(linkNameSchema, text, t);
+  const showsError = wasSubmitted || !isEmpty;
   return {
     fieldProps: {
       label: t('link.name.label'),
       value: text,
       onChangeText: store.linkName.setValue,
-      errorText: wasSubmitted || !isEmpty ? errorText : undefined,
+      errorText: showsError ? errorText : undefined,
       autoCapitalize: 'words',
       autoComplete: 'given-name',
       autoCorrect: false,
@@ -36,11 +37,14 @@ export function useNameField(): NameField {
     },
     validateName() {
       setWasSubmitted(true);
-      if (errorText !== undefined) {
-        feedback.announceEvent(errorText);
-        return null;
+      if (errorText === undefined) {
+        return linkNameSchema.cast(text);
       }
-      return linkNameSchema.cast(text);
+      // The field announces an error when it appears, but not on a later submission.
+      if (showsError) {
+        feedback.announceEvent(errorText);
+      }
+      return null;
     },
   };
 }

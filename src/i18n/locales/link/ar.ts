@@ -115,6 +115,7 @@ export const ar: Translation<typeof en> = {
     passphrase: 'كلمة المرور',
     show: 'دعوة صديق',
     showHint: 'عرض رمز لهذه الجلسة',
+    hide: 'إخفاء الدعوة',
   },
   peers: {
     title: 'معك',
@@ -128,6 +129,11 @@ export const ar: Translation<typeof en> = {
     noFix: 'لا يوجد موقع',
     freshness: 'آخر اتصال: {{seenAge}} · الموقع: {{fixAge}}',
   },
+  targetSearch: {
+    placeholder: 'ابحث في وجهاتك',
+    noTargets: 'تظهر هنا الأماكن التي تحفظها كوجهات.',
+    noMatch: 'لا توجد وجهة مطابقة.',
+  },
   meetingPoint: {
     title: 'نقطة اللقاء',
     send: 'إرسال نقطة لقاء',
@@ -135,9 +141,6 @@ export const ar: Translation<typeof en> = {
     change: 'تغيير نقطة اللقاء',
     sender: 'من {{name}}',
     here: 'مكاني الآن',
-    search: 'ابحث في وجهاتك',
-    noTargets: 'تظهر هنا الأماكن التي تحفظها كوجهات.',
-    noMatch: 'لا توجد وجهة مطابقة.',
     save: 'حفظ كوجهة',
     saved: 'تم حفظ {{name}}',
   },

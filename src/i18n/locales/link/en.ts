@@ -105,7 +105,7 @@ export const en = {
   status: { sharing: 'Sharing', interrupted: 'Paused' },
   invitation: {
     codeLabel: 'Session code',
-    codeHint: 'Friends type it or scan it.\nNo mobile data needed.',
+    codeHint: 'Friends type it or scan it. No\u00A0mobile data needed.',
     scanTitle: 'Scan to join',
     scanHint: 'It also connects friends to this Wi-Fi.',
     lockedTitle: 'Code turned off',
@@ -121,6 +121,7 @@ export const en = {
     passphrase: 'Password',
     show: 'Invite a friend',
     showHint: 'Show a code for this session',
+    hide: 'Hide the invitation',
   },
   peers: {
     title: 'With you',
@@ -134,6 +135,11 @@ export const en = {
     noFix: 'No position',
     freshness: 'Last contact: {{seenAge}} · Position: {{fixAge}}',
   },
+  targetSearch: {
+    placeholder: 'Search your targets',
+    noTargets: 'Places that you save as targets appear here.',
+    noMatch: 'No target matches.',
+  },
   meetingPoint: {
     title: 'Meeting point',
     send: 'Send a meeting point',
@@ -141,9 +147,6 @@ export const en = {
     change: 'Change the meeting point',
     sender: 'From {{name}}',
     here: 'Where I am now',
-    search: 'Search your targets',
-    noTargets: 'Places that you save as targets appear here.',
-    noMatch: 'No target matches.',
     save: 'Save as a target',
     saved: '{{name}} saved',
   },

@@ -123,6 +123,7 @@ export const es: Translation<typeof en> = {
     passphrase: 'Contraseña',
     show: 'Invitar a alguien',
     showHint: 'Mostrar un código de esta sesión',
+    hide: 'Ocultar la invitación',
   },
   peers: {
     title: 'Contigo',
@@ -136,6 +137,11 @@ export const es: Translation<typeof en> = {
     noFix: 'Sin posición',
     freshness: 'Contacto: {{seenAge}} · Posición: {{fixAge}}',
   },
+  targetSearch: {
+    placeholder: 'Buscar en tus destinos',
+    noTargets: 'Aquí aparecen los lugares que guardes como destinos.',
+    noMatch: 'Ningún destino coincide.',
+  },
   meetingPoint: {
     title: 'Punto de encuentro',
     send: 'Enviar un punto de encuentro',
@@ -143,9 +149,6 @@ export const es: Translation<typeof en> = {
     change: 'Cambiar el punto de encuentro',
     sender: 'De {{name}}',
     here: 'Donde estoy ahora',
-    search: 'Buscar en tus destinos',
-    noTargets: 'Aquí aparecen los lugares que guardes como destinos.',
-    noMatch: 'Ningún destino coincide.',
     save: 'Guardar como destino',
     saved: 'Se guardó {{name}}',
   },

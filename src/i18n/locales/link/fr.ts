@@ -129,6 +129,7 @@ export const fr: Translation<typeof en> = {
     passphrase: 'Mot de passe',
     show: 'Inviter un ami',
     showHint: 'Afficher un code pour cette session',
+    hide: 'Masquer l’invitation',
   },
   peers: {
     title: 'Avec vous',
@@ -142,6 +143,11 @@ export const fr: Translation<typeof en> = {
     noFix: 'Pas de position',
     freshness: 'Contact : {{seenAge}} · Position : {{fixAge}}',
   },
+  targetSearch: {
+    placeholder: 'Rechercher un repère',
+    noTargets: 'Les lieux enregistrés comme repères apparaissent ici.',
+    noMatch: 'Aucun repère ne correspond.',
+  },
   meetingPoint: {
     title: 'Point de rendez-vous',
     send: 'Envoyer un rendez-vous',
@@ -149,9 +155,6 @@ export const fr: Translation<typeof en> = {
     change: 'Changer de rendez-vous',
     sender: 'Envoyé par {{name}}',
     here: 'Là où je suis',
-    search: 'Rechercher un repère',
-    noTargets: 'Les lieux enregistrés comme repères apparaissent ici.',
-    noMatch: 'Aucun repère ne correspond.',
     save: 'Enregistrer comme repère',
     saved: 'Repère enregistré : {{name}}',
   },
