@@ -91,6 +91,17 @@ test('opens return guidance on the watch', async ({ page }) => {
   await expect(watch).toContainText(/Way back\d+ m(Left|Right) 1[678]\d°/);
 });
 
+test('sends a target from the pairing screen', async ({ openApp }) => {
+  const { page, simulator, t } = await openApp({ sampleData: ['targets'] });
+  await openWatchSettings(page, t);
+
+  await page.getByRole('button', { name: 'Choose targets' }).click();
+  await page.getByRole('switch', { name: 'Louvre' }).click();
+  await simulator.advanceTime(2000);
+
+  expect(JSON.stringify((await simulator.getState()).watchList)).toContain('Louvre');
+});
+
 test('offers to install the app on a watch that lacks it', async ({ openApp }) => {
   const { page, simulator, t } = await openApp({
     simulatorState: { watchConnection: 'notInstalled' },

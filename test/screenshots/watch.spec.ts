@@ -20,6 +20,9 @@ test('pairing', async ({ openApp, captureScreen }) => {
     await phone.evaluate(sendSampleTargets);
     await captureScreen(`pairing-${watchConnection}`);
   }
+  await phone.page.getByRole('button', { name: phone.t('watch.actions.chooseTargets') }).click();
+  await captureScreen('choose-targets');
+  await phone.page.keyboard.press('Escape');
   await phone.simulator.setState({ hasOtherWatchVersion: true, watchAppState: 'active' });
   await captureScreen('pairing-other-version');
 

@@ -29,17 +29,20 @@ export function SyncSummary(): ReactElement {
       )}
       <ListGroup>
         <ListRow
+          accessible
           icon="watch"
           title={t(`watch.platforms.${services.watchTransport.platform}`)}
           value={label}
         />
         <ListRow
+          accessible
           icon="map-marker-multiple-outline"
           title={t('watch.syncedTargets')}
           value={formatter.formatNumber(syncedCount)}
         />
         {pendingCount > 0 && (
           <ListRow
+            accessible
             icon="sync"
             title={t('watch.pending')}
             value={formatter.formatNumber(pendingCount)}

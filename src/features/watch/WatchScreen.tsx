@@ -1,20 +1,20 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PairingState } from '../../runtime/watch/WatchChannel';
+import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
 import type { IconName } from '../../ui/components/Icon';
-import { StateView } from '../../ui/components/StateView';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
-import { useAppNavigation } from '../../ui/navigation/routes';
 import type { Tone } from '../../ui/theme/colors';
 import { usePairing } from '../../ui/watch/usePairing';
 import { SyncSummary } from './SyncSummary';
+import { WatchTargetSheet } from './WatchTargetSheet';
 
 const NEUTRAL_APPEARANCE = { icon: 'watch', tone: 'neutral' } as const;
 const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
@@ -26,10 +26,9 @@ const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
   connected: { icon: 'watch', tone: 'primary' },
 };
 
-function useFooter(state: PairingState): ReactElement | undefined {
+function useFooter(state: PairingState, onChooseTargets: () => void): ReactElement | undefined {
   const { openOnWatch } = useRuntime().services.watchTransport;
   const { t } = useLocalization();
-  const navigation = useAppNavigation();
   const showFailure = useFailureToast();
   if (state === 'notInstalled' && openOnWatch !== undefined) {
     return (
@@ -41,12 +40,7 @@ function useFooter(state: PairingState): ReactElement | undefined {
     );
   }
   if (state === 'connected' || state === 'outOfRange') {
-    return (
-      <Button
-        label={t('watch.actions.chooseTargets')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Targets' })}
-      />
-    );
+    return <Button label={t('watch.actions.chooseTargets')} onPress={onChooseTargets} />;
   }
   return undefined;
 }
@@ -55,7 +49,8 @@ export function WatchScreen(): ReactElement {
   const { services, watch } = useRuntime();
   const { t } = useLocalization();
   const { state, title, message } = usePairing();
-  const footer = useFooter(state);
+  const [isChoosingTargets, setIsChoosingTargets] = useState(false);
+  const footer = useFooter(state, () => setIsChoosingTargets(true));
   const { platform } = services.watchTransport;
   // An Apple Watch is `outOfRange` whenever its app is closed, which needs no warning.
   const appearance =
@@ -76,9 +71,10 @@ export function WatchScreen(): ReactElement {
         )}
       </AppBar>
       <ScreenContent style={styles.content}>
-        <StateView {...appearance} title={title} message={message} />
+        <AnnouncedStateView {...appearance} title={title} message={message} />
         {(state === 'connected' || state === 'outOfRange') && <SyncSummary />}
       </ScreenContent>
+      {isChoosingTargets && <WatchTargetSheet onDismiss={() => setIsChoosingTargets(false)} />}
     </Screen>
   );
 }

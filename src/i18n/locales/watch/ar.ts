@@ -64,7 +64,7 @@ export const ar: Translation<typeof en> = {
     remove: 'إزالة من الساعة',
     open: 'فتح على الساعة',
     install: 'تثبيت على الساعة',
-    chooseTargets: 'اختيار وجهات لإرسالها',
+    chooseTargets: 'اختيار الوجهات',
     details: 'التفاصيل',
   },
   toasts: {

@@ -63,7 +63,7 @@ export const en = {
     remove: 'Remove from watch',
     open: 'Open on watch',
     install: 'Install on watch',
-    chooseTargets: 'Choose targets to send',
+    chooseTargets: 'Choose targets',
     details: 'Details',
   },
   toasts: {

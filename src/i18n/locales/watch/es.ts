@@ -66,7 +66,7 @@ export const es: Translation<typeof en> = {
     remove: 'Quitar del reloj',
     open: 'En el reloj',
     install: 'Instalar en el reloj',
-    chooseTargets: 'Elegir destinos para enviar',
+    chooseTargets: 'Elegir destinos',
     details: 'Detalles',
   },
   toasts: {

@@ -68,7 +68,7 @@ export const fr: Translation<typeof en> = {
     remove: 'Retirer de la montre',
     open: 'Sur la montre',
     install: 'Installer sur la montre',
-    chooseTargets: 'Choisir les repères à envoyer',
+    chooseTargets: 'Choisir les repères',
     details: 'Détails',
   },
   toasts: {
