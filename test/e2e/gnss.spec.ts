@@ -8,6 +8,9 @@ import {
   pressButton,
 } from '../support/gnssScreens';
 
+/** The engine runs on other screens only if its solution is more accurate than the system's fix. */
+const COARSE_SYSTEM_FIX = { fixAccuracyM: 10 };
+
 async function reachFixed(openApp) {
   const phone = await openPrecisePosition(openApp);
   await enterCaster(phone);
@@ -49,8 +52,17 @@ test('saves an averaged point with its accuracy and fix type', async ({ openApp 
   ]);
 });
 
+test('opens a saved point from its toast', async ({ openApp }) => {
+  const phone = await reachFixed(openApp);
+  await pressButton(phone, 'gnss.point.action');
+  await advanceSeconds(phone, 1);
+  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'gnss.point.view');
+  await expect(phone.page.getByRole('heading', { name: 'Point 1' })).toBeVisible();
+});
+
 test('keeps running on other screens until it is turned off', async ({ openApp }) => {
-  const phone = await openPrecisePosition(openApp);
+  const phone = await openPrecisePosition(openApp, COARSE_SYSTEM_FIX);
   await advanceSeconds(phone, 8);
   await pressButton(phone, 'common.actions.back');
   await expect(phone.page.getByRole('button', { name: /^Precise position, ±/ })).toBeVisible();
@@ -59,7 +71,7 @@ test('keeps running on other screens until it is turned off', async ({ openApp }
 });
 
 test('shows no bar while moving between its own screens', async ({ openApp }) => {
-  const phone = await openPrecisePosition(openApp);
+  const phone = await openPrecisePosition(openApp, COARSE_SYSTEM_FIX);
   await advanceSeconds(phone, 8);
   await phone.evaluate(({ runtime }) => {
     runtime.gnss.retainedState.subscribe(() => (window.wasRetained = true));

@@ -22,6 +22,8 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   await captureScreen('float');
   await simulator.advanceTime(15_000);
   await captureScreen('fixed');
+  await page.getByRole('img', { name: 'Galileo' }).scrollIntoViewIfNeeded();
+  await captureScreen('signal');
   await pressButton(phone, 'gnss.point.action');
   await simulator.advanceTime(24_000);
   await captureScreen('averaging');
@@ -39,6 +41,31 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   await simulator.setState({ casterMode: 'down' });
   await advanceSeconds(phone, 2);
   await captureScreen('lost-on-compass');
+});
+
+test('paused average', async ({ openApp, captureScreen }) => {
+  const phone = await openPrecisePosition(openApp);
+  await advanceSeconds(phone, 8);
+  await pressButton(phone, 'gnss.point.action');
+  await advanceSeconds(phone, 3);
+  await phone.simulator.setState({ hasSatelliteSignal: false });
+  await advanceSeconds(phone, 6);
+  await captureScreen('averaging-paused');
+  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'gnss.point.view');
+  await captureScreen('saved-point');
+});
+
+test('caster failures', async ({ openApp, captureScreen }) => {
+  const phone = await openPrecisePosition(openApp);
+  await enterCaster(phone, { password: 'wrong' });
+  await pressButton(phone, 'gnss.form.connect');
+  await advanceSeconds(phone, 2);
+  await captureScreen('wrong-password');
+  await phone.simulator.setState({ casterMode: 'down' });
+  await pressButton(phone, 'gnss.mountpoints.action');
+  await advanceSeconds(phone, 2);
+  await captureScreen('mountpoints-failed');
 });
 
 test('correction form', async ({ openApp, captureScreen }) => {

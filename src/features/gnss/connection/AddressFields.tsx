@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
   column: { gap: 16 },
   host: { flex: 1 },
-  port: { width: 108 },
+  port: { width: 132 },
 });

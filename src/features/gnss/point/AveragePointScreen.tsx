@@ -15,6 +15,7 @@ import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
 import { TextField } from '../../../ui/forms/TextField';
+import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -49,6 +50,8 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
   const point = useLiveValue(averagedPoint);
   const { solution } = useLiveValue(gnss.state);
   const nameError = getValidationMessage(targetNameSchema, name, t);
+  const isAveraging = solution !== null && (point === null || solution.fixType === point.fixType);
+  useAnnouncement(t(`gnss.point.${isAveraging ? 'averaging' : 'paused'}.message`));
   useScreenWakeLock();
 
   function savePoint(): void {
@@ -67,7 +70,15 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
       icon: 'flag',
     });
     feedback.playHaptic('pulse');
-    feedback.showToast({ message: t('gnss.point.saved', { name: target.name }) });
+    feedback.showToast({
+      message: t('gnss.point.saved', { name: target.name }),
+      actions: [
+        {
+          label: t('gnss.point.view'),
+          onPress: () => navigation.navigate('TargetDetail', { targetId: target.id }),
+        },
+      ],
+    });
     navigation.popTo('PrecisePosition');
   }
 
@@ -92,7 +103,7 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
     <Screen footer={footer}>
       <AppBar title={t('gnss.point.title')} navigationIcon="close" />
       <ScreenContent style={styles.content}>
-        {solution !== null && (point === null || solution.fixType === point.fixType) ? (
+        {isAveraging ? (
           <Banner
             icon="pending"
             title={t('gnss.point.averaging.title')}

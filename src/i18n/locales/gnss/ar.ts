@@ -246,5 +246,6 @@ export const ar: Translation<typeof en> = {
     restart: 'إعادة البدء',
     save: 'حفظ الوجهة',
     saved: 'حُفظت «{{name}}» في وجهاتك',
+    view: 'عرض',
   },
 };

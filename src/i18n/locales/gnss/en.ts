@@ -246,5 +246,6 @@ export const en = {
     restart: 'Restart',
     save: 'Save target',
     saved: '“{{name}}” saved to your targets',
+    view: 'View',
   },
 } as const;

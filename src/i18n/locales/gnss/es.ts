@@ -249,5 +249,6 @@ export const es: Translation<typeof en> = {
     restart: 'Reiniciar',
     save: 'Guardar',
     saved: '«{{name}}» se guardó en tus destinos',
+    view: 'Ver',
   },
 };

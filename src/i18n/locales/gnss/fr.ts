@@ -249,5 +249,6 @@ export const fr: Translation<typeof en> = {
     restart: 'Recommencer',
     save: 'Enregistrer',
     saved: '« {{name}} » ajouté à vos repères',
+    view: 'Voir',
   },
 };
