@@ -7,8 +7,10 @@ import { useAppTheme } from '../../ui/theme/AppTheme';
 
 // Lengths are in dp.
 
+/** Below this radius, the layout is compact. */
+const MINIMUM_REGULAR_DIAL_RADIUS = 140;
 /** The dial shrinks to this radius before the screen scrolls. */
-const MINIMUM_DIAL_RADIUS = 140;
+const MINIMUM_DIAL_RADIUS = 128;
 const MAXIMUM_DIAL_RADIUS = 220;
 /** The chips, heading, readings, card, buttons and tab bar at the default text size. */
 const SURROUNDING_HEIGHT = 421;
@@ -19,7 +21,7 @@ const EXTRA_HEIGHTS = { latin: 0, arabic: 16 };
 
 interface CompassLayout {
   readonly dialRadius: number;
-  /** The screen scrolls, so the heading is smaller to keep the whole dial in view. */
+  /** The screen is short, so the heading is smaller to keep the whole dial in view. */
   readonly isCompact: boolean;
 }
 
@@ -34,6 +36,6 @@ export function useCompassLayout(): CompassLayout {
   const radius = clampToRange(availableRadius, MINIMUM_DIAL_RADIUS, MAXIMUM_DIAL_RADIUS);
   return {
     dialRadius: Math.floor(Math.min(radius, width / 2 - DIAL_MARGIN)),
-    isCompact: availableRadius < MINIMUM_DIAL_RADIUS,
+    isCompact: availableRadius < MINIMUM_REGULAR_DIAL_RADIUS,
   };
 }

@@ -34,7 +34,7 @@ export function HeadingReading({ compass, isCompact }: HeadingReadingProps): Rea
   );
   // The degree sign is right of the digits in both layout directions.
   return (
-    <View aria-hidden testID="heading" style={styles.row}>
+    <View aria-hidden testID="heading" style={[styles.row, isCompact && styles.compactRow]}>
       <View style={[styles.side, styles.startSide]}>{isRightToLeft && degreeSign}</View>
       <AppText {...digitProps}>{headingDeg ?? UNKNOWN_VALUE}</AppText>
       <View style={[styles.side, styles.endSide]}>
@@ -56,6 +56,7 @@ export function HeadingReading({ compass, isCompact }: HeadingReadingProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginBottom: -4 },
+  compactRow: { marginTop: -6, marginBottom: -12 },
   side: { flex: 1, justifyContent: 'flex-end' },
   startSide: { alignItems: 'flex-end' },
   endSide: { alignItems: 'flex-start' },
