@@ -55,6 +55,14 @@ export function MapControls({
     const icon = missingTileCause === 'uncovered' ? 'map-outline' : 'cloud-off-outline';
     const title = t(`map.noTiles.${missingTileCause}`);
     const openOfflineMaps = (): void => navigation.navigate('OfflineMaps');
+    if (isCompact && onDropPinAtCenter === undefined) {
+      // A chip would cover the trail or the markers that the camera fits.
+      return (
+        <View style={styles.corner}>
+          <MapButton icon={icon} label={title} onPress={openOfflineMaps} />
+        </View>
+      );
+    }
     return isCompact ? (
       <Chip
         tone="neutral"
@@ -134,6 +142,7 @@ const styles = StyleSheet.create({
   },
   button: { borderRadius: RADII.full, borderWidth: StyleSheet.hairlineWidth },
   banner: { flex: 1 },
+  corner: { direction: 'ltr', flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   // The latitude labels and the scale bar are on the left in every language.
   buttons: {
     direction: 'ltr',
