@@ -4,10 +4,10 @@ import { sortTargets } from '../../runtime/targets/sortTargets';
 import { type Target, updateTarget } from '../../store/targets';
 import { SwitchRow } from '../../ui/components/SwitchRow';
 import { TargetBadge } from '../../ui/components/TargetBadge';
+import { TargetSearchList } from '../../ui/forms/TargetSearchList';
 import { useEntity } from '../../ui/hooks/useEntity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { TargetSearchList } from '../../ui/link/TargetSearchList';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
 
 function TargetSwitchRow({ target }: { readonly target: Target }): ReactElement {

@@ -7,10 +7,10 @@ import type { Target } from '../../../store/targets';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListRow } from '../../../ui/components/ListRow';
 import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { TargetSearchList } from '../../../ui/forms/TargetSearchList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
-import { TargetSearchList } from '../../../ui/link/TargetSearchList';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 
 interface MeetingPointSheetProps {

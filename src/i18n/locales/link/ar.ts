@@ -129,11 +129,6 @@ export const ar: Translation<typeof en> = {
     noFix: 'لا يوجد موقع',
     freshness: 'آخر اتصال: {{seenAge}} · الموقع: {{fixAge}}',
   },
-  targetSearch: {
-    placeholder: 'ابحث في وجهاتك',
-    noTargets: 'تظهر هنا الأماكن التي تحفظها كوجهات.',
-    noMatch: 'لا توجد وجهة مطابقة.',
-  },
   meetingPoint: {
     title: 'نقطة اللقاء',
     send: 'إرسال نقطة لقاء',

@@ -135,11 +135,6 @@ export const en = {
     noFix: 'No position',
     freshness: 'Last contact: {{seenAge}} · Position: {{fixAge}}',
   },
-  targetSearch: {
-    placeholder: 'Search your targets',
-    noTargets: 'Places that you save as targets appear here.',
-    noMatch: 'No target matches.',
-  },
   meetingPoint: {
     title: 'Meeting point',
     send: 'Send a meeting point',

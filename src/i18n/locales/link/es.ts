@@ -137,11 +137,6 @@ export const es: Translation<typeof en> = {
     noFix: 'Sin posición',
     freshness: 'Contacto: {{seenAge}} · Posición: {{fixAge}}',
   },
-  targetSearch: {
-    placeholder: 'Buscar en tus destinos',
-    noTargets: 'Aquí aparecen los lugares que guardes como destinos.',
-    noMatch: 'Ningún destino coincide.',
-  },
   meetingPoint: {
     title: 'Punto de encuentro',
     send: 'Enviar un punto de encuentro',

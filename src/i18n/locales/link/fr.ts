@@ -143,11 +143,6 @@ export const fr: Translation<typeof en> = {
     noFix: 'Pas de position',
     freshness: 'Contact : {{seenAge}} · Position : {{fixAge}}',
   },
-  targetSearch: {
-    placeholder: 'Rechercher un repère',
-    noTargets: 'Les lieux enregistrés comme repères apparaissent ici.',
-    noMatch: 'Aucun repère ne correspond.',
-  },
   meetingPoint: {
     title: 'Point de rendez-vous',
     send: 'Envoyer un rendez-vous',

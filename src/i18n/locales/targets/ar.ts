@@ -9,6 +9,11 @@ export const ar: Translation<typeof en> = {
     title: 'لا توجد وجهات بعد',
     message: 'احفظ مكانًا وستشير إليه البوصلة حتى دون إشارة.',
   },
+  searchList: {
+    placeholder: 'ابحث في وجهاتك',
+    noTargets: 'تظهر هنا الأماكن التي تحفظها كوجهات.',
+    noMatch: 'لا توجد وجهة مطابقة.',
+  },
   noCollection: 'بلا مجموعة',
   sources: {
     map: 'من الخريطة',

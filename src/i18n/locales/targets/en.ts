@@ -6,6 +6,11 @@ export const en = {
     title: 'No targets yet',
     message: 'Save a place and the compass will point to it, even without signal.',
   },
+  searchList: {
+    placeholder: 'Search your targets',
+    noTargets: 'Places that you save as targets appear here.',
+    noMatch: 'No target matches.',
+  },
   noCollection: 'No collection',
   sources: {
     map: 'From the map',

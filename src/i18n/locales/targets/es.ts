@@ -9,6 +9,11 @@ export const es: Translation<typeof en> = {
     title: 'Aún no hay destinos',
     message: 'Guarda un lugar y la brújula lo señalará, incluso sin cobertura.',
   },
+  searchList: {
+    placeholder: 'Buscar en tus destinos',
+    noTargets: 'Aquí aparecen los lugares que guardes como destinos.',
+    noMatch: 'Ningún destino coincide.',
+  },
   noCollection: 'Sin colección',
   sources: {
     map: 'Del mapa',

@@ -9,6 +9,11 @@ export const fr: Translation<typeof en> = {
     title: 'Aucun repère pour l’instant',
     message: 'Enregistrez un lieu : la boussole l’indiquera, même sans réseau.',
   },
+  searchList: {
+    placeholder: 'Rechercher un repère',
+    noTargets: 'Les lieux enregistrés comme repères apparaissent ici.',
+    noMatch: 'Aucun repère ne correspond.',
+  },
   noCollection: 'Sans collection',
   sources: {
     map: 'Depuis la carte',

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { searchTargets } from '../../runtime/targets/searchTargets';
 import type { Target } from '../../store/targets';
 import { AppText } from '../components/AppText';
-import { SearchField } from '../forms/SearchField';
 import { useLocalization } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
+import { SearchField } from './SearchField';
 
 /** The search reaches the remaining targets. */
 const MAXIMUM_ROW_COUNT = 20;
@@ -36,7 +36,7 @@ export function TargetSearchList({
     <>
       {targets.length >= MINIMUM_SEARCHABLE_TARGET_COUNT && (
         <SearchField
-          placeholder={t('link.targetSearch.placeholder')}
+          placeholder={t('targets.searchList.placeholder')}
           value={query}
           onChangeText={setQuery}
         />
@@ -49,7 +49,7 @@ export function TargetSearchList({
       </View>
       {listedTargets.length === 0 && (
         <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t(targets.length === 0 ? 'link.targetSearch.noTargets' : 'link.targetSearch.noMatch')}
+          {t(targets.length === 0 ? 'targets.searchList.noTargets' : 'targets.searchList.noMatch')}
         </AppText>
       )}
     </>
