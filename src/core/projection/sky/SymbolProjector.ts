@@ -48,13 +48,23 @@ export class SymbolProjector {
   ): ProjectedSymbol<Subject>[] {
     const { projection, viewport, zenith } = this;
     const { x: forwardX, y: forwardY, z: forwardZ } = projection.axes.forward;
+    const { x: rightX, y: rightY, z: rightZ } = projection.axes.right;
     const minimumCosine = Math.cos(this.extentRad);
+    // `rightward` is the horizontal offset from the centre, in units of twice the focal length.
+    const minimumRightward = (viewport.left - projection.center.x) / (2 * projection.focalLength);
+    const maximumRightward = (viewport.right - projection.center.x) / (2 * projection.focalLength);
     const projectedSymbols: ProjectedSymbol<Subject>[] = [];
     for (let index = 0; index < symbolCount; index++) {
       const { direction } = symbols[index];
-      // Inlined, because this runs 5,000 times a frame on an interpreter.
-      const cosine = direction.x * forwardX + direction.y * forwardY + direction.z * forwardZ;
-      if (cosine < minimumCosine || (zenith !== null && computeDotProduct(direction, zenith) < 0)) {
+      const { x, y, z } = direction;
+      // The dot products are inlined, because this runs 5,000 times a frame on an interpreter.
+      const cosine = x * forwardX + y * forwardY + z * forwardZ;
+      if (cosine < minimumCosine) {
+        continue;
+      }
+      const rightward = (x * rightX + y * rightY + z * rightZ) / (1 + cosine);
+      const isBesideViewport = rightward > maximumRightward || rightward < minimumRightward;
+      if (isBesideViewport || (zenith !== null && computeDotProduct(direction, zenith) < 0)) {
         continue;
       }
       const point = projectDirection(projection, direction);
@@ -73,9 +83,13 @@ export class SymbolProjector {
       .filter((figure) => this.isFigureInView(figure))
       .flatMap((figure) => figure.lines);
     for (const line of lines) {
-      const points = line.map((vertex) => projectDirection(this.projection, vertex));
-      for (let index = 1; index < points.length; index++) {
-        appendSegment(endpoints, points[index - 1], points[index]);
+      let start: ScreenPoint | null = null;
+      for (const vertex of line) {
+        const end = projectDirection(this.projection, vertex);
+        if (start !== null && end !== null && !isSegmentBeside(this.viewport, start, end)) {
+          appendSegment(endpoints, start, end);
+        }
+        start = end;
       }
     }
     return endpoints;
@@ -87,18 +101,21 @@ export class SymbolProjector {
   }
 }
 
-function appendSegment(
-  endpoints: ScreenPoint[],
-  start: ScreenPoint | null,
-  end: ScreenPoint | null,
-): void {
-  if (start === null || end === null) {
-    return;
-  }
-  const gapFraction = LINE_END_GAP / Math.hypot(end.x - start.x, end.y - start.y);
+function isSegmentBeside(
+  { left, right }: ScreenRectangle,
+  start: ScreenPoint,
+  end: ScreenPoint,
+): boolean {
+  return (start.x < left && end.x < left) || (start.x > right && end.x > right);
+}
+
+function appendSegment(endpoints: ScreenPoint[], start: ScreenPoint, end: ScreenPoint): void {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const gapFraction = LINE_END_GAP / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
   if (gapFraction < 0.5) {
-    const gapX = (end.x - start.x) * gapFraction;
-    const gapY = (end.y - start.y) * gapFraction;
+    const gapX = deltaX * gapFraction;
+    const gapY = deltaY * gapFraction;
     endpoints.push({ x: start.x + gapX, y: start.y + gapY }, { x: end.x - gapX, y: end.y - gapY });
   }
 }
