@@ -49,9 +49,11 @@ export function* findPlanetEvents(
 ): SlicedWork<PlanetEvent[]> {
   const events: PlanetEvent[] = [];
   for (const planetId of PLANET_IDS) {
+    const progressFraction = PLANET_IDS.indexOf(planetId) / PLANET_IDS.length;
     let startTimeMs = interval.startTimeMs;
     while (startTimeMs < interval.endTimeMs) {
       const event = searchNextEvent(planetId, startTimeMs);
+      yield progressFraction;
       if (event.timeMs < interval.endTimeMs) {
         events.push({
           kind: 'planet',
@@ -61,7 +63,7 @@ export function* findPlanetEvents(
         });
       }
       startTimeMs = event.timeMs + MS_PER_DAY;
-      yield PLANET_IDS.indexOf(planetId) / PLANET_IDS.length;
+      yield progressFraction;
     }
   }
   return events;
