@@ -55,7 +55,7 @@ export function MapControls({
     const icon = missingTileCause === 'uncovered' ? 'map-outline' : 'cloud-off-outline';
     const title = t(`map.noTiles.${missingTileCause}`);
     const openOfflineMaps = (): void => navigation.navigate('OfflineMaps');
-    if (isCompact && onDropPinAtCenter === undefined) {
+    if (isLow && onDropPinAtCenter === undefined) {
       // A chip would cover the trail or the markers that the camera fits.
       return (
         <View style={styles.corner}>
