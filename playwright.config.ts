@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromium } from './test/support/findChromium';
+import { findChromium } from './test/support/browser/findChromium';
 
 // Workers inherit the variable. A directory per run lets several runs share one checkout.
 process.env.TEST_RUN_ID ??= String(process.pid);
@@ -30,7 +30,7 @@ export default defineConfig({
   // With PREVIEW_URL set, tests use that server, such as `npm run dev`, in place of a build.
   globalSetup: process.env.PREVIEW_URL
     ? undefined
-    : require.resolve('./test/support/servePreviewBuild'),
+    : require.resolve('./test/support/browser/servePreviewBuild'),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -1,5 +1,5 @@
+import type { AppRuntime } from '../src/app/createRuntime';
 import { isRightToLeftLanguage, type Language } from '../src/core/locale/Language';
-import type { Runtime } from '../src/runtime/Runtime';
 import type { Settings, ThemeName } from '../src/store/settings';
 import { loadSampleData, type SampleDataName } from './sample-data/loadSampleData';
 import type { SimulatorState } from './simulator/SimulatorState';
@@ -32,7 +32,7 @@ export function createInitialState(setup: AppSetup): Partial<SimulatorState> {
 }
 
 /** Stores what `setup` describes. An unreadable database is left for the app to report. */
-export async function applyAppSetup(runtime: Runtime, setup: AppSetup): Promise<void> {
+export async function applyAppSetup(runtime: AppRuntime, setup: AppSetup): Promise<void> {
   const { store } = runtime;
   await store.openDatabase();
   if (store.status.getValue().state !== 'ready') {

@@ -1,37 +1,36 @@
 import type { Services } from '../src/services/Services';
 import { createFakeGeocoder } from './fakeGeocoder';
-import { createFakeAugmentedReality } from './fakes/ar/fakeAugmentedReality';
-import { createFakeAppLifecycle } from './fakes/fakeAppLifecycle';
-import { createFakeBackgroundExecution } from './fakes/fakeBackgroundExecution';
-import { createFakeBarometer } from './fakes/fakeBarometer';
-import { createFakeCamera } from './fakes/fakeCamera';
-import { createFakeClipboard } from './fakes/fakeClipboard';
-import { createFakeClock } from './fakes/fakeClock';
-import { createFakeConnectivity } from './fakes/fakeConnectivity';
-import { createFakeCryptography } from './fakes/fakeCryptography';
-import { createFakeDatabase } from './fakes/fakeDatabase';
-import { createFakeDeviceLocale } from './fakes/fakeDeviceLocale';
-import { createFakeDisplay } from './fakes/fakeDisplay';
-import { createFakeFilePicker } from './fakes/fakeFilePicker';
-import { createFakeFileStorage } from './fakes/fakeFileStorage';
-import { createFakeHaptics } from './fakes/fakeHaptics';
-import { createFakeImageDecoder } from './fakes/fakeImageDecoder';
-import { createFakeIncomingLinks } from './fakes/fakeIncomingLinks';
-import { createFakeLayoutDirection } from './fakes/fakeLayoutDirection';
-import { createFakeLocationProvider } from './fakes/fakeLocationProvider';
-import { createFakeMapRenderer } from './fakes/fakeMapRenderer';
-import { createFakeMotionSensors } from './fakes/fakeMotionSensors';
-import { createFakePermissions } from './fakes/fakePermissions';
-import { createFakeRandomSource } from './fakes/fakeRandomSource';
-import { createFakeRawGnss } from './fakes/fakeRawGnss';
-import { createFakeSatelliteDownloader } from './fakes/fakeSatelliteDownloader';
-import { createFakeScreenReader } from './fakes/fakeScreenReader';
-import { createFakeScreenWakeLock } from './fakes/fakeScreenWakeLock';
-import { createFakeSecretStorage } from './fakes/fakeSecretStorage';
-import { createFakeShareSheet } from './fakes/fakeShareSheet';
-import { createFakeTicker } from './fakes/fakeTicker';
-import { createFakeWatchTransport } from './fakes/fakeWatchTransport';
 import { createFakeLinkServices } from './fakes/link/fakeLinkServices';
+import { createFakeLocationProvider } from './fakes/location/fakeLocationProvider';
+import { createFakeRawGnss } from './fakes/location/fakeRawGnss';
+import { createFakeAugmentedReality } from './fakes/media/ar/fakeAugmentedReality';
+import { createFakeCamera } from './fakes/media/camera/fakeCamera';
+import { createFakeFilePicker } from './fakes/media/fakeFilePicker';
+import { createFakeImageDecoder } from './fakes/media/fakeImageDecoder';
+import { createFakeShareSheet } from './fakes/media/fakeShareSheet';
+import { createFakeMapRenderer } from './fakes/media/map/fakeMapRenderer';
+import { createFakeConnectivity } from './fakes/network/fakeConnectivity';
+import { createFakeSatelliteDownloader } from './fakes/network/fakeSatelliteDownloader';
+import { createFakeBarometer } from './fakes/sensors/fakeBarometer';
+import { createFakeMotionSensors } from './fakes/sensors/fakeMotionSensors';
+import { createFakeCryptography, createFakeRandomSource } from './fakes/storage/fakeCryptography';
+import { createFakeDatabase } from './fakes/storage/fakeDatabase';
+import { createFakeFileStorage } from './fakes/storage/fakeFileStorage';
+import { createFakeSecretStorage } from './fakes/storage/fakeSecretStorage';
+import { createFakeAppLifecycle } from './fakes/system/fakeAppLifecycle';
+import { createFakeBackgroundExecution } from './fakes/system/fakeBackgroundExecution';
+import { createFakeClipboard } from './fakes/system/fakeClipboard';
+import { createFakeHaptics } from './fakes/system/fakeHaptics';
+import { createFakeIncomingLinks } from './fakes/system/fakeIncomingLinks';
+import { createFakeDeviceLocale, createFakeLayoutDirection } from './fakes/system/fakeLocale';
+import { createFakePermissions } from './fakes/system/fakePermissions';
+import {
+  createFakeDisplay,
+  createFakeScreenReader,
+  createFakeScreenWakeLock,
+} from './fakes/system/fakeScreen';
+import { createFakeClock, createFakeTicker } from './fakes/system/fakeTime';
+import { createFakeWatchTransport } from './fakes/watch/fakeWatchTransport';
 import type { Simulator } from './simulator/Simulator';
 
 /** Starts an app process on `simulator`. An earlier process is terminated; the disk is kept. */

@@ -1,5 +1,5 @@
 import { selectNearest } from '../src/core/geodesy/selectNearest';
-import { type GeocodedPlace, type Geocoder, GeocoderError } from '../src/services/Geocoder';
+import { type GeocodedPlace, type Geocoder, GeocoderError } from '../src/services/network/Geocoder';
 import type { Simulator } from './simulator/Simulator';
 
 const PLACES: readonly GeocodedPlace[] = [

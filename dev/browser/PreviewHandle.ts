@@ -1,4 +1,4 @@
-import type { Runtime } from '../../src/runtime/Runtime';
+import type { AppRuntime } from '../../src/app/createRuntime';
 import type { Services } from '../../src/services/Services';
 import type { CompanionGroup } from '../companions/CompanionGroup';
 import type { Simulator } from '../simulator/Simulator';
@@ -7,7 +7,7 @@ import type { Simulator } from '../simulator/Simulator';
 export interface PreviewHandle {
   readonly simulator: Simulator;
   readonly services: Services;
-  readonly runtime: Runtime;
+  readonly runtime: AppRuntime;
   readonly companions: CompanionGroup;
 }
 

@@ -1,4 +1,4 @@
-import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
+import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 
 const REQUESTED_ACTIONS: Record<PermissionName, string> = {
   activity: 'access your physical activity',

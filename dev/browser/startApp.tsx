@@ -1,8 +1,8 @@
 import { createRoot } from 'react-dom/client';
 
 import { App } from '../../src/app/App';
-import { createHttpGeocoder } from '../../src/native/createHttpGeocoder';
-import { createRuntime } from '../../src/runtime/Runtime';
+import { createRuntime } from '../../src/app/createRuntime';
+import { createHttpGeocoder } from '../../src/native/network/createHttpGeocoder';
 import { applyAppSetup, type AppSetup } from '../AppSetup';
 import { CompanionGroup } from '../companions/CompanionGroup';
 import { createFakeServices } from '../createFakeServices';

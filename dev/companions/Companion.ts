@@ -1,19 +1,18 @@
-import type { LocationFix } from '../../src/core/geodesy/LocationFix';
+import type { LocationFix } from '../../src/core/position/LocationFix';
 import {
   createObservable,
   type MutableObservable,
   type Observable,
 } from '../../src/core/state/Observable';
-import type { GroupState } from '../../src/runtime/link/group/GroupState';
-import type { StartMethod } from '../../src/runtime/link/LinkRequest';
-import { LinkSession } from '../../src/runtime/link/LinkSession';
+import type { GroupState } from '../../src/features/link/model/group/GroupState';
+import type { StartMethod } from '../../src/features/link/model/LinkRequest';
+import { LinkSession } from '../../src/features/link/model/LinkSession';
 import type { PositionState } from '../../src/runtime/position/PositionState';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
-import { createFakeClock } from '../fakes/fakeClock';
-import { createFakePermissions } from '../fakes/fakePermissions';
-import { createFakeRandomSource } from '../fakes/fakeRandomSource';
-import { createFakeTicker } from '../fakes/fakeTicker';
 import { createFakeLinkServices } from '../fakes/link/fakeLinkServices';
+import { createFakeRandomSource } from '../fakes/storage/fakeCryptography';
+import { createFakePermissions } from '../fakes/system/fakePermissions';
+import { createFakeClock, createFakeTicker } from '../fakes/system/fakeTime';
 import { Simulator } from '../simulator/Simulator';
 import { createHeadlessHost } from '../simulator/SimulatorHost';
 import type { SimulatorState } from '../simulator/SimulatorState';

@@ -1,6 +1,6 @@
 import { computeDestination } from '../../src/core/geodesy/bearing';
 import { parseInvitation } from '../../src/core/link-protocol/Invitation';
-import type { LinkSession } from '../../src/runtime/link/LinkSession';
+import type { LinkSession } from '../../src/features/link/model/LinkSession';
 import type { Simulator } from '../simulator/Simulator';
 import type { SimulatorState } from '../simulator/SimulatorState';
 import { Companion } from './Companion';

@@ -1,4 +1,4 @@
-import type { Runtime } from '../../src/runtime/Runtime';
+import type { AppRuntime } from '../../src/app/createRuntime';
 import { loadSampleMeasurements } from './loadSampleMeasurements';
 import { loadSampleSatellites } from './loadSampleSatellites';
 import { loadSampleTargets } from './loadSampleTargets';
@@ -10,14 +10,14 @@ const LOADERS = {
   measurements: loadSampleMeasurements,
   tracks: loadSampleTracks,
   satellites: loadSampleSatellites,
-} satisfies Record<string, (runtime: Runtime) => void | Promise<void>>;
+} satisfies Record<string, (runtime: AppRuntime) => void | Promise<void>>;
 
 export type SampleDataName = keyof typeof LOADERS;
 
 export const SAMPLE_DATA_NAMES = Object.keys(LOADERS) as SampleDataName[];
 
 export async function loadSampleData(
-  runtime: Runtime,
+  runtime: AppRuntime,
   names: readonly SampleDataName[],
 ): Promise<void> {
   for (const name of names) {

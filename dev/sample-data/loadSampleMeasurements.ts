@@ -1,7 +1,7 @@
+import type { AppRuntime } from '../../src/app/createRuntime';
 import { MS_PER_HOUR } from '../../src/core/units/time';
-import type { Runtime } from '../../src/runtime/Runtime';
 import type { Measurement } from '../../src/store/measurements';
-import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../fakes/ar/room';
+import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../fakes/media/ar/room';
 
 const SAMPLE_INTERVAL_MS = 17 * MS_PER_HOUR;
 
@@ -19,7 +19,7 @@ const SAMPLES: readonly (Pick<Measurement, 'name' | 'kind' | 'value' | 'unit'> &
   { name: 'Wood screw', kind: 'distance', value: 0.064, unit: 'm' },
 ];
 
-export function loadSampleMeasurements({ store, services }: Runtime): void {
+export function loadSampleMeasurements({ store, services }: AppRuntime): void {
   SAMPLES.forEach((sample, index) =>
     store.measurements.putEntity({
       id: `sample-measurement-${index}`,

@@ -1,6 +1,6 @@
-import type { Runtime } from '../../src/runtime/Runtime';
+import type { AppRuntime } from '../../src/app/createRuntime';
 
 /** Stores the fake download's simulated elements. */
-export async function loadSampleSatellites({ satelliteCatalog }: Runtime): Promise<void> {
+export async function loadSampleSatellites({ satelliteCatalog }: AppRuntime): Promise<void> {
   await satelliteCatalog.downloadUpdate();
 }

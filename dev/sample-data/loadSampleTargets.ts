@@ -1,4 +1,4 @@
-import type { Runtime } from '../../src/runtime/Runtime';
+import type { AppRuntime } from '../../src/app/createRuntime';
 import type { Collection } from '../../src/store/collections';
 import { addTarget, type TargetDraft } from '../../src/store/targets';
 
@@ -75,7 +75,7 @@ const TARGET_DRAFTS: Record<string, TargetDraft> = {
   },
 };
 
-export function loadSampleTargets({ store }: Runtime): void {
+export function loadSampleTargets({ store }: AppRuntime): void {
   store.runTransaction(() => {
     store.collections.putEntity(EVERYDAY);
     store.collections.putEntity(PARIS_WEEKEND);

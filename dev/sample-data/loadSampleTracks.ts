@@ -1,4 +1,5 @@
-import { addPlaneVectors, createPlaneVector } from '../../src/core/dead-reckoning/planeVector';
+import type { AppRuntime } from '../../src/app/createRuntime';
+import { addPlaneVectors, createPlaneVector } from '../../src/core/math/planeVector';
 import { createThumbnail } from '../../src/core/track/drawing/createThumbnail';
 import { computeGrownErrorM, TYPICAL_ERROR_FRACTION } from '../../src/core/track/positionError';
 import { START_POINT } from '../../src/core/track/TrackEstimator';
@@ -7,7 +8,6 @@ import { Trail } from '../../src/core/track/Trail';
 import { encodeTrailChunks } from '../../src/core/track/trailCodec';
 import type { PositionSource } from '../../src/core/track/TrailPoint';
 import { MS_PER_HOUR } from '../../src/core/units/time';
-import type { Runtime } from '../../src/runtime/Runtime';
 import {
   type Checkpoint,
   createTrackSession,
@@ -126,7 +126,7 @@ function createSampleTrack({ id, name, ageHours, legs }: SampleTrack, nowMs: num
   return { session, checkpoints, chunks: [...encodeTrailChunks(trail)] };
 }
 
-export function loadSampleTracks({ store, services }: Runtime): void {
+export function loadSampleTracks({ store, services }: AppRuntime): void {
   SAMPLES.forEach((sample) =>
     putTrack(store, createSampleTrack(sample, services.clock.getUnixTimeMs())),
   );

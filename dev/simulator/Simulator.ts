@@ -1,7 +1,7 @@
 import { computeDestination } from '../../src/core/geodesy/bearing';
 import { createEventEmitter } from '../../src/core/state/EventStream';
-import type { NetworkState } from '../../src/services/Connectivity';
-import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
+import type { NetworkState } from '../../src/services/network/Connectivity';
+import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { AppResources } from './AppResources';
 import { GnssReplay } from './gnss/GnssReplay';

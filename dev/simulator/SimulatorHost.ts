@@ -1,6 +1,6 @@
 import type { SqlJsConfig } from 'sql.js';
 
-import type { PermissionName, PermissionStatus } from '../../src/services/Permissions';
+import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 import type { Disk } from './Disk';
 import { getSeededBytes } from './getSeededBytes';
 import { MemoryDisk } from './MemoryDisk';

@@ -1,7 +1,7 @@
 import { setTimeout } from 'node:timers/promises';
 import { Client } from 'pg';
 
-import { describeWithDatabase, importContent } from '../../test/support/geocoderServer';
+import { describeWithDatabase, importContent } from '../../test/support/servers/geocoderServer';
 import { readServerConfig } from '../readServerConfig';
 import { FIXTURE_DUMP } from '../testing/geoNamesFixture';
 import { startServer } from '../testing/processes';

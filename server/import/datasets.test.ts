@@ -4,7 +4,7 @@ import {
   describeWithDatabase,
   importContent,
   OSM_FIXTURE_PATH,
-} from '../../test/support/geocoderServer';
+} from '../../test/support/servers/geocoderServer';
 import { createPool } from '../database/createPool';
 import { searchPlaces } from '../search/searchPlaces';
 import { FIXTURE_DUMP } from '../testing/geoNamesFixture';

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { computeSphericalDistanceM } from '../../src/core/geodesy/distance';
-import { createHttpGeocoder } from '../../src/native/createHttpGeocoder';
+import { createHttpGeocoder } from '../../src/native/network/createHttpGeocoder';
 import {
   describeWithDatabase,
   importContent,
   OSM_FIXTURE_PATH,
-} from '../../test/support/geocoderServer';
+} from '../../test/support/servers/geocoderServer';
 import { FIXTURE_DUMP } from '../testing/geoNamesFixture';
 import { runImport, startServer } from '../testing/processes';
 import { createTemporaryDatabase, executeSql } from '../testing/temporaryDatabase';

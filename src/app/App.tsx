@@ -4,23 +4,23 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { Runtime } from '../runtime/Runtime';
 import { useObservable } from '../ui/hooks/useObservable';
-import { RuntimeContext } from '../ui/hooks/useRuntime';
 import { ToastHost } from '../ui/overlays/ToastHost';
 import { createAppTheme } from '../ui/theme/AppTheme';
+import type { AppRuntime } from './createRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
 import { RootNavigator } from './RootNavigator';
+import { RuntimeProvider } from './RuntimeProvider';
 import { StoreGate } from './StoreGate';
 
-export function App({ runtime }: { readonly runtime: Runtime }): ReactElement {
+export function App({ runtime }: { readonly runtime: AppRuntime }): ReactElement {
   const settings = useObservable(runtime.store.settings);
   const theme = useMemo(
     () => createAppTheme(settings.theme, settings.language === 'ar' ? 'arabic' : 'latin'),
     [settings.theme, settings.language],
   );
   return (
-    <RuntimeContext value={runtime}>
+    <RuntimeProvider runtime={runtime}>
       <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PaperProvider theme={theme}>
@@ -34,6 +34,6 @@ export function App({ runtime }: { readonly runtime: Runtime }): ReactElement {
           </PaperProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
-    </RuntimeContext>
+    </RuntimeProvider>
   );
 }

@@ -2,16 +2,16 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { useLinkSession } from '../features/link/useLinkSession';
 import { useTrackPhase } from '../features/track/useTrackPhase';
 import { AppText } from '../ui/components/AppText';
 import { Icon } from '../ui/components/Icon';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { useObservable } from '../ui/hooks/useObservable';
-import { useRuntime } from '../ui/hooks/useRuntime';
-import { ActivityDot, type TabActivity } from '../ui/navigation/ActivityDot';
 import type { TabRoutes } from '../ui/navigation/routes';
 import { useAppTheme } from '../ui/theme/AppTheme';
 import { TAB_BAR_HEIGHT } from '../ui/theme/metrics';
+import { ActivityDot, type TabActivity } from './ActivityDot';
 
 const TABS = {
   Compass: { labelKey: 'compass', icon: 'compass-outline', selectedIcon: 'compass' },
@@ -43,7 +43,7 @@ function useTrackActivity(): TabActivity | undefined {
 
 function useLinkActivity(): TabActivity | undefined {
   const { t } = useLocalization();
-  const group = useObservable(useRuntime().link.group);
+  const group = useObservable(useLinkSession().group);
   return group === null ? undefined : { label: t('tools.link.active'), color: 'primary' };
 }
 

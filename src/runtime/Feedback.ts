@@ -1,6 +1,6 @@
 import { createObservable } from '../core/state/Observable';
-import type { HapticPattern } from '../services/Haptics';
 import type { Services } from '../services/Services';
+import type { HapticPattern } from '../services/system/Haptics';
 import type { AppStore } from '../store/AppStore';
 
 const MINIMUM_GUIDANCE_INTERVAL_MS = 3000;

@@ -3,8 +3,8 @@ import {
   type MutableObservable,
   type Observable,
 } from '../core/state/Observable';
-import type { PermissionName, PermissionStatus } from '../services/Permissions';
 import type { Services } from '../services/Services';
+import type { PermissionName, PermissionStatus } from '../services/system/Permissions';
 
 export class PermissionTracker {
   private readonly statuses = new Map<PermissionName, MutableObservable<PermissionStatus | null>>();

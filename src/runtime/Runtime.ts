@@ -1,39 +1,85 @@
-import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
+import type { MagneticField } from '../core/geodesy/magneticField';
+import type { OrientationEstimate } from '../core/orientation/OrientationEstimate';
+import type { Observable } from '../core/state/Observable';
+import type { Localization } from '../i18n/Localization';
+import type { NetworkState } from '../services/network/Connectivity';
 import type { Services } from '../services/Services';
-import { type BaseRuntime, createBaseRuntime } from './BaseRuntime';
-import { GnssReceiver } from './gnss/GnssReceiver';
-import { createLinkSession } from './link/createLinkSession';
-import type { LinkSession } from './link/LinkSession';
-import { retryFailedWrites } from './retryFailedWrites';
-import { SatelliteCatalog } from './sky/SatelliteCatalog';
-import { syncLayoutDirection } from './syncLayoutDirection';
-import { TrackRecorder } from './track/TrackRecorder';
-import { WatchSync } from './watch/WatchSync';
+import { type AppStore, createAppStore } from '../store/AppStore';
+import { BackgroundHolds } from './BackgroundHolds';
+import { Feedback } from './Feedback';
+import { observeForeground, observeNetwork } from './observeDeviceState';
+import { observeLocalization } from './observeLocalization';
+import {
+  createMotionSampleStream,
+  type MotionSampleStream,
+  observeMotion,
+} from './orientation/motionSamples';
+import { type Heading, observeHeading } from './orientation/observeHeading';
+import { observeOrientation } from './orientation/observeOrientation';
+import { PermissionTracker } from './PermissionTracker';
+import { PhotoStorage } from './photos';
+import { MagneticFieldTracker } from './position/MagneticFieldTracker';
+import { observeLocationAccess } from './position/observeLocationAccess';
+import { PositionTracker } from './position/PositionTracker';
 
-/** The long-lived objects of the app. They work with no screen mounted. */
-export interface Runtime extends BaseRuntime {
-  readonly gnss: GnssReceiver;
-  readonly link: LinkSession;
-  readonly track: TrackRecorder;
-  readonly satelliteCatalog: SatelliteCatalog;
-  readonly watch: WatchSync;
+/** What every feature builds on. A sensor runs only while one of these has a listener. */
+export interface Runtime {
+  readonly services: Services;
+  readonly store: AppStore;
+  readonly localization: Observable<Localization>;
+  readonly feedback: Feedback;
+  readonly permissions: PermissionTracker;
+  readonly photos: PhotoStorage;
+  readonly isForeground: Observable<boolean>;
+  readonly background: BackgroundHolds;
+  readonly network: Observable<NetworkState | null>;
+  readonly motionSamples: MotionSampleStream;
+  readonly position: PositionTracker;
+  readonly magneticField: Observable<MagneticField | null>;
+  readonly orientation: Observable<OrientationEstimate | null>;
+  readonly heading: Observable<Heading | null>;
 }
 
-/** Starts loading the store; `store.status` reports the outcome. */
-export function createRuntime(services: Services): Runtime {
-  const baseRuntime = createBaseRuntime(services);
-  syncLayoutDirection(baseRuntime.store, services.layoutDirection);
-  retryFailedWrites(baseRuntime.store, services.ticker);
-  void baseRuntime.store.openDatabase();
-  services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
-  const link = createLinkSession(baseRuntime);
-  const track = new TrackRecorder(baseRuntime);
+export function createSharedRuntime(services: Services): Runtime {
+  const store = createAppStore(services);
+  const permissions = new PermissionTracker(services);
+  const localization = observeLocalization(store.settings, services);
+  const isForeground = observeForeground(services.appLifecycle);
+  const motionSamples = createMotionSampleStream(services.motionSensors);
+  const magneticFieldTracker = new MagneticFieldTracker(store, services.clock);
+  const magneticField = magneticFieldTracker.field;
+  const position = new PositionTracker({
+    services,
+    settings: store.settings,
+    access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
+    isMoving: observeMotion(motionSamples),
+    magneticField: magneticFieldTracker,
+  });
+  const orientation = observeOrientation({
+    motionSensors: services.motionSensors,
+    motionSamples,
+    magneticField,
+    calibration: store.magnetometerCalibration,
+  });
   return {
-    ...baseRuntime,
-    gnss: new GnssReceiver(baseRuntime),
-    link,
-    satelliteCatalog: new SatelliteCatalog(baseRuntime),
-    track,
-    watch: new WatchSync({ ...baseRuntime, link, track }),
+    services,
+    store,
+    localization,
+    feedback: new Feedback(services, store),
+    permissions,
+    photos: new PhotoStorage(store, services.fileStorage),
+    isForeground,
+    background: new BackgroundHolds({
+      execution: services.backgroundExecution,
+      localization,
+      isForeground,
+      permissions,
+    }),
+    network: observeNetwork(services.connectivity),
+    motionSamples,
+    position,
+    magneticField,
+    orientation,
+    heading: observeHeading({ orientation, positionState: position.state, magneticField }),
   };
 }

@@ -3,8 +3,8 @@ import {
   type MutableObservable,
   type Observable,
 } from '../core/state/Observable';
-import type { AppLifecycle } from '../services/AppLifecycle';
-import type { Connectivity, NetworkState } from '../services/Connectivity';
+import type { Connectivity, NetworkState } from '../services/network/Connectivity';
+import type { AppLifecycle } from '../services/system/AppLifecycle';
 
 export function observeForeground(appLifecycle: AppLifecycle): Observable<boolean> {
   const isForeground = createObservable(appLifecycle.isForeground());

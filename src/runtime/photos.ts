@@ -1,5 +1,5 @@
 import type { Observable } from '../core/state/Observable';
-import type { FileStorage } from '../services/FileStorage';
+import type { FileStorage } from '../services/storage/FileStorage';
 import type { AppStore } from '../store/AppStore';
 
 export const PHOTO_DIRECTORY = 'photos';

@@ -1,4 +1,4 @@
-import type { Ticker } from '../services/Ticker';
+import type { Ticker } from '../services/system/time';
 import type { AppStore } from '../store/AppStore';
 import { subscribeWhile } from './subscribeWhile';
 

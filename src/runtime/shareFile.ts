@@ -2,8 +2,8 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { replaceUnpairedSurrogates } from '../core/text/replaceUnpairedSurrogates';
 import { truncateText } from '../core/text/truncateText';
-import { TEMPORARY_DIRECTORY } from '../services/FileStorage';
 import type { Services } from '../services/Services';
+import { TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
 
 /** At three UTF-8 bytes per code unit, the name stays below the file systems' 255 bytes. */
 const MAXIMUM_BASE_NAME_LENGTH = 64;

@@ -1,5 +1,5 @@
 import { isRightToLeftLanguage } from '../core/locale/Language';
-import type { LayoutDirection } from '../services/LayoutDirection';
+import type { LayoutDirection } from '../services/system/locale';
 import type { AppStore } from '../store/AppStore';
 
 /** Restarts the app when the language needs the other layout direction and all data is on disk. */

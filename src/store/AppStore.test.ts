@@ -1,4 +1,4 @@
-import { DATABASE_KEY } from '../../dev/fakes/fakeDatabase';
+import { DATABASE_KEY } from '../../dev/fakes/storage/fakeDatabase';
 import { Simulator } from '../../dev/simulator/Simulator';
 import { launchRuntime, startRuntime } from '../../test/support/startRuntime';
 import { SCHEMA_VERSION } from './migrations';

@@ -3,7 +3,7 @@ import { createCustomPersister } from 'tinybase/persisters';
 
 import { getErrorMessage } from '../core/errors/getErrorMessage';
 import { createObservable, type Observable } from '../core/state/Observable';
-import type { Database, SqlStatement } from '../services/Database';
+import type { Database, SqlStatement } from '../services/storage/Database';
 import { migrateDatabase } from './migrations';
 import type { StoreChanges } from './StoreChanges';
 import { createChangeStatements, createValueStatement, readStoreContent } from './storeStatements';

@@ -1,4 +1,4 @@
-import type { SqlStatement } from '../services/Database';
+import type { SqlStatement } from '../services/storage/Database';
 import type { StoreSchema } from './schema';
 import { createRowStatement, createValueStatement } from './storeStatements';
 import { type Entity, serializeEntity, type Table } from './Table';

@@ -1,4 +1,4 @@
-import type { Database } from '../services/Database';
+import type { Database } from '../services/storage/Database';
 
 /**
  * The entry at index N upgrades schema version N to N + 1. A released entry is never edited.

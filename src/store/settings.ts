@@ -8,7 +8,7 @@ import {
 } from '../core/dead-reckoning/StepLengthLearner';
 import { isLanguage, type Language, LANGUAGES } from '../core/locale/Language';
 import { UNIT_SYSTEMS, type UnitSystem } from '../core/units/length';
-import type { DeviceLocale } from '../services/DeviceLocale';
+import type { DeviceLocale } from '../services/system/locale';
 
 export const THEME_NAMES = ['dark', 'light', 'night'] as const;
 export type ThemeName = (typeof THEME_NAMES)[number];

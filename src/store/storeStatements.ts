@@ -1,6 +1,6 @@
 import type { CellOrUndefined, Changes, Content, Store, Tables, Values } from 'tinybase';
 
-import type { Database, SqlStatement } from '../services/Database';
+import type { Database, SqlStatement } from '../services/storage/Database';
 import { JSON_CELL_ID } from './Table';
 
 export async function readStoreContent(database: Database): Promise<Content> {

@@ -1,7 +1,7 @@
 // Trail points are outside TinyBase, so that the app starts without reading any of them.
 
 import type { TrailChunk } from '../core/track/trailCodec';
-import type { Database, SqlStatement } from '../services/Database';
+import type { Database, SqlStatement } from '../services/storage/Database';
 import type { SqlitePersister } from './SqlitePersister';
 
 type StatementQueue = Pick<SqlitePersister, 'queueStatements'>;

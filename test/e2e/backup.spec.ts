@@ -1,7 +1,7 @@
 import { createPhoneUrl, DEFAULT_PHONE_NAME } from '../../dev/browser/launchParameters';
+import { Phone } from '../support/browser/Phone';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { Phone } from '../support/Phone';
 import {
   chooseBackupFile,
   enterPassphrase,
@@ -10,8 +10,8 @@ import {
   reduceKeyDerivationCost,
   saveBackup,
   submitExportForm,
-} from '../support/settingsScreens';
-import { pressButton } from '../support/targetScreens';
+} from '../support/screens/settingsScreens';
+import { pressButton } from '../support/screens/targetScreens';
 
 function readPhoneData(phone) {
   return phone.evaluate(async ({ runtime: { store }, services }) => ({

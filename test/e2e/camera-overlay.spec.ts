@@ -1,12 +1,12 @@
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
 import {
   CAMERA_PERMISSIONS,
   CHAMONIX,
   createCameraAttitude,
   openCameraView,
-} from '../support/pointingScreens';
+} from '../support/screens/pointingScreens';
 
 const OFFLINE_STATE = { isAirplaneMode: true, permissions: CAMERA_PERMISSIONS };
 

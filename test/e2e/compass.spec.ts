@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 
-import { setShowOnCompass } from '../support/compassSetup';
+import type { RemoteSimulator } from '../support/browser/Phone';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import type { RemoteSimulator } from '../support/Phone';
+import { setShowOnCompass } from '../support/screens/compassSetup';
 
 const SENSOR_NAMES = ['locationFixes', 'motionSensors'];
 const WITH_TARGETS = { sampleData: ['targets'] } as const;

@@ -6,7 +6,7 @@ import {
   enterCaster,
   openPrecisePosition,
   pressButton,
-} from '../support/gnssScreens';
+} from '../support/screens/gnssScreens';
 
 /** The engine runs on other screens only if its solution is more accurate than the system's fix. */
 const COARSE_SYSTEM_FIX = { fixAccuracyM: 10 };

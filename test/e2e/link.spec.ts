@@ -10,7 +10,7 @@ import {
   openLinkScreen,
   sendCompanionMeetingPoint,
   setCompanionState,
-} from '../support/linkScreens';
+} from '../support/screens/linkScreens';
 
 /** 100 m north of the first phone. */
 const GUEST_POSITION = { lat: 48.8539, lon: 2.3055 };

@@ -1,13 +1,13 @@
 import { encodeQrPng } from '../../src/core/qr/encodeQrPng';
 import { expectAccessible } from '../support/expectAccessible';
-import { test as appTest, expect } from '../support/fixtures';
+import { expect, test as appTest } from '../support/fixtures';
 import {
   addMapFile,
   dropPin,
   openOfflineMaps,
   openSourceTab,
   TILE_SERVER_FIXTURE,
-} from '../support/mapSetup';
+} from '../support/screens/mapSetup';
 
 const test = appTest.extend(TILE_SERVER_FIXTURE);
 

@@ -1,4 +1,4 @@
-import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../dev/fakes/ar/room';
+import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../dev/fakes/media/ar/room';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import {
@@ -8,7 +8,7 @@ import {
   openMeasureScreen,
   pressButton,
   selectTab,
-} from '../support/measureSetup';
+} from '../support/screens/measureSetup';
 
 /** The simulated display has 460 px per inch and 3 px per dp. */
 const DP_PER_MM = 460 / 25.4 / 3;

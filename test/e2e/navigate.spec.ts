@@ -1,7 +1,7 @@
 import { computeDestination } from '../../src/core/geodesy/bearing';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
 
 test.use({ defaultSetup: { sampleData: ['targets'], simulatorState: { trueHeadingDeg: 14 } } });
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import type { Phone } from '../support/browser/Phone';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
 
 test.use({ defaultSetup: { isFreshInstall: true } });
 

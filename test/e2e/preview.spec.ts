@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { resetContext } from '../support/browser/ReusableContext';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { resetContext } from '../support/ReusableContext';
 
 const LAPTOP_VIEWPORT = { width: 1366, height: 700 };
 

@@ -1,19 +1,19 @@
-import { test as baseTest, expect } from '../support/fixtures';
-import { advanceSeconds } from '../support/gnssScreens';
-import { addMapFile, TILE_SERVER_FIXTURE } from '../support/mapSetup';
-import { selectTab } from '../support/measureSetup';
-import { openNavigateScreen } from '../support/openNavigateScreen';
-import { openSkyMap } from '../support/pointingScreens';
+import { expect, test as baseTest } from '../support/fixtures';
+import { advanceSeconds } from '../support/screens/gnssScreens';
+import { addMapFile, TILE_SERVER_FIXTURE } from '../support/screens/mapSetup';
+import { selectTab } from '../support/screens/measureSetup';
+import { openNavigateScreen } from '../support/screens/openNavigateScreen';
+import { openSkyMap } from '../support/screens/pointingScreens';
 import {
   chooseBackupFile,
   enterPassphrase,
   openSettings,
   reduceKeyDerivationCost,
   saveBackup,
-} from '../support/settingsScreens';
-import { selectSkyTab } from '../support/skyScreens';
-import { openAddTarget, selectSourceTab } from '../support/targetScreens';
-import { pressButton, startRecording, walkSteps } from '../support/trackScreens';
+} from '../support/screens/settingsScreens';
+import { selectSkyTab } from '../support/screens/skyScreens';
+import { openAddTarget, selectSourceTab } from '../support/screens/targetScreens';
+import { pressButton, startRecording, walkSteps } from '../support/screens/trackScreens';
 
 const test = baseTest.extend(TILE_SERVER_FIXTURE);
 

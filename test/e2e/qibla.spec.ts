@@ -1,6 +1,6 @@
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openQibla } from '../support/pointingScreens';
+import { openQibla } from '../support/screens/pointingScreens';
 
 const FACING_EAST = { isAirplaneMode: true, trueHeadingDeg: 87 };
 

@@ -1,7 +1,7 @@
 import { expect, test } from '../support/fixtures';
-import { pressButton, selectTab } from '../support/measureSetup';
-import { openNavigateScreen } from '../support/openNavigateScreen';
-import { openSkyMap } from '../support/pointingScreens';
+import { pressButton, selectTab } from '../support/screens/measureSetup';
+import { openNavigateScreen } from '../support/screens/openNavigateScreen';
+import { openSkyMap } from '../support/screens/pointingScreens';
 
 /** Storage handles and listeners for system events, which use no sensor and no timer. */
 const PASSIVE_RESOURCES = [

@@ -1,6 +1,6 @@
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { pressButton } from '../support/targetScreens';
+import { pressButton } from '../support/screens/targetScreens';
 
 async function openSettings(page) {
   await page.getByRole('tab', { name: 'Tools' }).click();

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 
+import type { Phone } from '../support/browser/Phone';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/pointingScreens';
-import { getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
+import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/screens/pointingScreens';
+import { getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
 
 /** The line of sight on a screen of 390 × 844 dp. */
 const CENTER = { x: 195, y: 371 };

@@ -1,8 +1,8 @@
+import { createElementFile } from '../support/data/satelliteElements';
+import { LONGYEARBYEN, SYDNEY } from '../support/data/skySites';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { createElementFile } from '../support/satelliteElements';
-import { getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
-import { LONGYEARBYEN, SYDNEY } from '../support/skySites';
+import { getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
 
 function openOffline(openApp, simulatorState = {}) {
   return openSkyTab(openApp, { simulatorState: { isAirplaneMode: true, ...simulatorState } });

@@ -1,14 +1,14 @@
-import { createPhoto, MONTMARTRE_TAGS } from '../support/createPhoto';
+import { openLongPressMenu } from '../support/browser/openLongPressMenu';
+import type { Phone } from '../support/browser/Phone';
+import { createPhoto, MONTMARTRE_TAGS } from '../support/data/createPhoto';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openLongPressMenu } from '../support/openLongPressMenu';
-import type { Phone } from '../support/Phone';
 import {
   openAddTarget,
   openTargetList,
   pressButton,
   previewImport,
-} from '../support/targetScreens';
+} from '../support/screens/targetScreens';
 
 function listTargets(phone: Phone) {
   return phone.evaluate(({ runtime }) => runtime.store.targets.getValue());

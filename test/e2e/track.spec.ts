@@ -9,7 +9,7 @@ import {
   startRecording,
   UNDERGROUND,
   walkSteps,
-} from '../support/trackScreens';
+} from '../support/screens/trackScreens';
 
 const ROUTE_GPX = `<gpx version="1.1"><rte><name>Quay</name>
   <rtept lat="48.853" lon="2.3055"/><rtept lat="48.854" lon="2.3055"/></rte></gpx>`;

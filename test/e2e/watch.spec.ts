@@ -1,7 +1,7 @@
+import { openLongPressMenu } from '../support/browser/openLongPressMenu';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openLongPressMenu } from '../support/openLongPressMenu';
-import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/watchScreens';
+import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/screens/watchScreens';
 
 /** In the sample data, the car is 240 m away on this true bearing. */
 const CAR_BEARING_DEG = 62;

@@ -6,13 +6,13 @@ import {
   openLinkScreen,
   sendCompanionMeetingPoint,
   setCompanionState,
-} from '../support/linkScreens';
+} from '../support/screens/linkScreens';
 import {
   CAMERA_PERMISSIONS,
   CHAMONIX,
   createCameraAttitude,
   openCameraView,
-} from '../support/pointingScreens';
+} from '../support/screens/pointingScreens';
 import { test } from './fixtures';
 
 test('labels', async ({ openApp, captureScreen }) => {

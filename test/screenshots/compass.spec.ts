@@ -1,5 +1,5 @@
-import { createOutdatedCalibration, setShowOnCompass } from '../support/compassSetup';
 import type { OpenAppOptions } from '../support/fixtures';
+import { createOutdatedCalibration, setShowOnCompass } from '../support/screens/compassSetup';
 import { expect, test } from './fixtures';
 
 const WITH_TARGETS = { sampleData: ['targets'] } as const;

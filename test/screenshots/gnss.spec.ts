@@ -4,7 +4,7 @@ import {
   enterCaster,
   openPrecisePosition,
   pressButton,
-} from '../support/gnssScreens';
+} from '../support/screens/gnssScreens';
 import { test } from './fixtures';
 
 test('from no fix to a saved point', async ({ openApp, captureScreen }) => {

@@ -1,7 +1,7 @@
-import { enterCaster, openPrecisePosition } from '../support/gnssScreens';
-import { LINK_STATE, openLinkScreen } from '../support/linkScreens';
-import { openSettings, openSettingsRow } from '../support/settingsScreens';
-import { openAddTarget } from '../support/targetScreens';
+import { enterCaster, openPrecisePosition } from '../support/screens/gnssScreens';
+import { LINK_STATE, openLinkScreen } from '../support/screens/linkScreens';
+import { openSettings, openSettingsRow } from '../support/screens/settingsScreens';
+import { openAddTarget } from '../support/screens/targetScreens';
 import { expect, test } from './fixtures';
 
 const KEYBOARD_HEIGHT_FRACTION = 0.4;

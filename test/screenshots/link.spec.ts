@@ -8,7 +8,7 @@ import {
   openLinkScreen,
   sendCompanionMeetingPoint,
   setCompanionState,
-} from '../support/linkScreens';
+} from '../support/screens/linkScreens';
 import { expect, test } from './fixtures';
 
 async function scrollToEnd({ page }) {

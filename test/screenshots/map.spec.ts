@@ -4,7 +4,7 @@ import {
   openOfflineMaps,
   openSourceTab,
   TILE_SERVER_FIXTURE,
-} from '../support/mapSetup';
+} from '../support/screens/mapSetup';
 import { test as screenshotTest } from './fixtures';
 
 const test = screenshotTest.extend(TILE_SERVER_FIXTURE);

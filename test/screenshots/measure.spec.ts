@@ -1,4 +1,4 @@
-import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../dev/fakes/ar/room';
+import { PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../dev/fakes/media/ar/room';
 import { computeCentroid } from '../../src/core/math/vector3';
 import {
   addPoints,
@@ -7,7 +7,7 @@ import {
   openMeasureScreen,
   pressButton,
   selectTab,
-} from '../support/measureSetup';
+} from '../support/screens/measureSetup';
 import { test } from './fixtures';
 
 const RUG_VIEWPOINT_M = { x: 0, y: 0, z: -2.3 };

@@ -1,5 +1,5 @@
 import type { SimulatorState } from '../../dev/simulator/SimulatorState';
-import { openNavigateScreen, PARKED_CAR } from '../support/openNavigateScreen';
+import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
 import { test } from './fixtures';
 
 const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {

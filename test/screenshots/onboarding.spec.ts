@@ -1,4 +1,4 @@
-import { openNavigateScreen } from '../support/openNavigateScreen';
+import { openNavigateScreen } from '../support/screens/openNavigateScreen';
 import { test } from './fixtures';
 
 const DISTURBED_SETUP = {

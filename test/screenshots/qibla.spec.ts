@@ -1,6 +1,6 @@
 import { KAABA_POSITION } from '../../src/core/geodesy/qibla';
-import { openQibla } from '../support/pointingScreens';
-import { choosePlace } from '../support/skyScreens';
+import { openQibla } from '../support/screens/pointingScreens';
+import { choosePlace } from '../support/screens/skyScreens';
 import { test } from './fixtures';
 
 test('guidance', async ({ openApp, captureScreen }) => {

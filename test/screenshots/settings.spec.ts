@@ -5,8 +5,8 @@ import {
   openSettingsRow,
   reduceKeyDerivationCost,
   submitExportForm,
-} from '../support/settingsScreens';
-import { openTargetList, pressButton } from '../support/targetScreens';
+} from '../support/screens/settingsScreens';
+import { openTargetList, pressButton } from '../support/screens/targetScreens';
 import { test } from './fixtures';
 
 const SAMPLE_SETUP = { sampleData: ['targets', 'tracks', 'measurements'] };

@@ -1,6 +1,6 @@
-import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/pointingScreens';
-import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
-import { LUXOR } from '../support/skySites';
+import { LUXOR } from '../support/data/skySites';
+import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/screens/pointingScreens';
+import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
 import { test } from './fixtures';
 
 test('guidance', async ({ openApp, captureScreen }) => {

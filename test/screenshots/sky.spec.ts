@@ -1,5 +1,5 @@
-import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/skyScreens';
-import { LONGYEARBYEN, LUXOR, SYDNEY } from '../support/skySites';
+import { LONGYEARBYEN, LUXOR, SYDNEY } from '../support/data/skySites';
+import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
 import { expect, test } from './fixtures';
 
 const WITH_SATELLITES = {

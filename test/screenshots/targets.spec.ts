@@ -1,11 +1,11 @@
-import { createPhoto, MONTMARTRE_TAGS } from '../support/createPhoto';
-import { dropPin } from '../support/mapSetup';
+import { createPhoto, MONTMARTRE_TAGS } from '../support/data/createPhoto';
+import { dropPin } from '../support/screens/mapSetup';
 import {
   openAddTarget,
   openTargetList,
   pressButton,
   selectSourceTab,
-} from '../support/targetScreens';
+} from '../support/screens/targetScreens';
 import { test } from './fixtures';
 
 const PERMISSIONS = { location: 'granted', camera: 'granted', photoLocation: 'granted' } as const;

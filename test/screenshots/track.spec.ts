@@ -7,7 +7,7 @@ import {
   startRecording,
   UNDERGROUND,
   walkSteps,
-} from '../support/trackScreens';
+} from '../support/screens/trackScreens';
 import { test } from './fixtures';
 
 const OUTDOORS = { ...UNDERGROUND, hasSatelliteSignal: true, fixAccuracyM: 2 };

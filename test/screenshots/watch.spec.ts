@@ -1,4 +1,4 @@
-import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/watchScreens';
+import { openBesideWatch, openWatchSettings, walkAndReturn } from '../support/screens/watchScreens';
 import { test } from './fixtures';
 
 const WATCH_VIEWPORT = { width: 280, height: 280 };

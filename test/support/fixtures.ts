@@ -1,11 +1,11 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import type { AppSetup } from '../../dev/AppSetup';
 import { createPhoneUrl, DEFAULT_PHONE_NAME } from '../../dev/browser/launchParameters';
 import { DEFAULT_UNIX_TIME_MS } from '../../dev/simulator/SimulatedClock';
-import { monitorBrowser } from './monitorBrowser';
-import { Phone } from './Phone';
-import { resetContext, ReusableContext } from './ReusableContext';
+import { monitorBrowser } from './browser/monitorBrowser';
+import { Phone } from './browser/Phone';
+import { resetContext, ReusableContext } from './browser/ReusableContext';
 
 export interface OpenAppOptions extends AppSetup {
   /** Any name but the default opens another phone in a new page of the same browser context. */

@@ -6,8 +6,8 @@ import { applyAppSetup, type AppSetup, createInitialState } from '../../dev/AppS
 import { createFakeServices } from '../../dev/createFakeServices';
 import { Simulator } from '../../dev/simulator/Simulator';
 import { App } from '../../src/app/App';
+import { createRuntime } from '../../src/app/createRuntime';
 import { createTranslator } from '../../src/i18n/Localization';
-import { createRuntime } from '../../src/runtime/Runtime';
 
 /** The app's own provider starts from these, because Jest has no native view to measure. */
 const WINDOW_METRICS = {

@@ -1,7 +1,7 @@
 import { createFakeServices } from '../../dev/createFakeServices';
 import { Simulator } from '../../dev/simulator/Simulator';
 import type { SimulatorState } from '../../dev/simulator/SimulatorState';
-import { createRuntime } from '../../src/runtime/Runtime';
+import { createRuntime } from '../../src/app/createRuntime';
 
 /** Lets pending promises settle, such as a permission check or a database write. */
 export function flushPromises() {

@@ -8,7 +8,7 @@ import {
   parseElementFile,
 } from '../../src/core/astronomy/satellites/formats/parseElementFile';
 import { completeWork } from '../../src/core/state/SlicedWork';
-import { SATELLITE_ELEMENTS_URL } from '../../src/services/SatelliteDownloader';
+import { SATELLITE_ELEMENTS_URL } from '../../src/services/network/SatelliteDownloader';
 import { runCommand } from '../cli/runCommand';
 
 const OUTPUT_PATH = path.join(__dirname, '../../assets/sky/satellites.json');

@@ -1,4 +1,4 @@
-import { formatRinexFile } from '../../test/support/formatRinexFile';
+import { formatRinexFile } from '../../test/support/data/formatRinexFile';
 import { parseRinexNavigation } from './parseRinexNavigation';
 
 /** A record whose values are 1, 2, 3 and so on, in Fortran notation. */

@@ -1,4 +1,4 @@
-import { formatRinexFile } from '../../test/support/formatRinexFile';
+import { formatRinexFile } from '../../test/support/data/formatRinexFile';
 import { parseRinexObservations } from './parseRinexObservations';
 
 const HEADER = [

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { gzipSync } from 'node:zlib';
 
-import { formatRinexFile } from '../../test/support/formatRinexFile';
+import { formatRinexFile } from '../../test/support/data/formatRinexFile';
 import { readRecording } from './readRecording';
 
 const ROVER_TEXT = formatRinexFile('3.04', 'O', [], ['> 2019 04 07 00 01  2.5000000  0  0']);

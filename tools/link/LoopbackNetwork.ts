@@ -2,13 +2,12 @@ import { strictEqual } from 'node:assert';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { createEventEmitter } from '../../src/core/state/EventStream';
-import type { LinkServices } from '../../src/runtime/link/LinkDependencies';
-import type { Connection } from '../../src/services/Connection';
-import { createConnection } from '../../src/services/createConnection';
-import type { DiscoveredPeer, PeerDiscovery } from '../../src/services/PeerDiscovery';
-import type { TcpClient } from '../../src/services/TcpClient';
-import type { TcpServer } from '../../src/services/TcpServer';
-import type { Wifi } from '../../src/services/Wifi';
+import type { LinkServices } from '../../src/features/link/model/LinkDependencies';
+import type { DiscoveredPeer, PeerDiscovery } from '../../src/services/link/PeerDiscovery';
+import type { TcpServer } from '../../src/services/link/TcpServer';
+import type { Wifi } from '../../src/services/link/Wifi';
+import { type Connection, createConnection } from '../../src/services/network/Connection';
+import type { TcpClient } from '../../src/services/network/TcpClient';
 
 const LOOPBACK_ADDRESS = '127.0.0.1';
 

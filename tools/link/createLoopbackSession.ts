@@ -1,7 +1,7 @@
 import { getSeededBytes } from '../../dev/simulator/getSeededBytes';
 import type { LatLon } from '../../src/core/geodesy/LatLon';
-import type { LinkServices } from '../../src/runtime/link/LinkDependencies';
-import { LinkSession } from '../../src/runtime/link/LinkSession';
+import type { LinkServices } from '../../src/features/link/model/LinkDependencies';
+import { LinkSession } from '../../src/features/link/model/LinkSession';
 import type { LoopbackNetwork } from './LoopbackNetwork';
 import { observeFixedPosition } from './observeFixedPosition';
 

@@ -1,7 +1,7 @@
 import type { LatLon } from '../../src/core/geodesy/LatLon';
 import type { Observable } from '../../src/core/state/Observable';
 import type { PositionState } from '../../src/runtime/position/PositionState';
-import type { Clock } from '../../src/services/Clock';
+import type { Clock } from '../../src/services/system/time';
 
 /** Each reading is a fix at `position` that has just been taken. */
 export function observeFixedPosition(position: LatLon, clock: Clock): Observable<PositionState> {

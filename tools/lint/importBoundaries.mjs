@@ -13,6 +13,27 @@ const ALLOWED_LAYERS = {
   core: [],
 };
 
+/** The features that each feature may import. Each names only those above it, so no cycle forms. */
+const FEATURE_DEPENDENCIES = {
+  gnss: [],
+  map: [],
+  measure: [],
+  onboarding: [],
+  watch: [],
+  track: ['map', 'watch'],
+  backup: ['track'],
+  targets: ['gnss', 'map', 'track', 'watch'],
+  link: ['targets'],
+  observer: ['targets'],
+  navigate: ['link', 'targets', 'watch'],
+  qibla: ['observer', 'watch'],
+  sky: ['observer', 'qibla'],
+  'camera-overlay': ['link', 'sky'],
+  compass: ['link', 'track'],
+  tools: ['link'],
+  settings: ['backup', 'gnss', 'link', 'sky', 'track', 'watch'],
+};
+
 const DEVICE_LIBRARIES = {
   group: [
     '@dr.pogodin/react-native-fs',
@@ -54,12 +75,30 @@ const layerZones = Object.entries(ALLOWED_LAYERS).map(([layer, allowedLayers]) =
   message: `src/${layer} may import only: ${allowedLayers.join(', ') || 'itself'}.`,
 }));
 
-const featureZones = readdirSync(new URL('../../src/features', import.meta.url)).map((feature) => ({
-  target: `./src/features/${feature}`,
-  from: './src/features',
-  except: [feature],
-  message: 'A feature never imports another feature.',
-}));
+function createFeatureZone(feature) {
+  const features = Object.keys(FEATURE_DEPENDENCIES);
+  const precedingFeatures = features.slice(0, features.indexOf(feature));
+  const dependencies = FEATURE_DEPENDENCIES[feature];
+  if (!dependencies?.every((dependency) => precedingFeatures.includes(dependency))) {
+    throw new Error(`FEATURE_DEPENDENCIES must list "${feature}" after each of its dependencies`);
+  }
+  return {
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [feature, ...dependencies],
+    message: `FEATURE_DEPENDENCIES lets ${feature} import: ${dependencies.join(', ') || 'none'}.`,
+  };
+}
+
+const featureZones = readdirSync(new URL('../../src/features', import.meta.url)).map(
+  createFeatureZone,
+);
+
+const modelZone = {
+  target: './src/features/*/model/**',
+  from: ['./src/ui/**', './src/features/*/*.{ts,tsx}', './src/features/*/!(model)/**'],
+  message: 'A model imports no screen, component or hook.',
+};
 
 const developmentZone = {
   target: './src',
@@ -77,14 +116,17 @@ export const importBoundaryConfigs = [
     rules: {
       'import-x/no-restricted-paths': [
         'error',
-        { zones: [...layerZones, ...featureZones, developmentZone] },
+        { zones: [...layerZones, ...featureZones, modelZone, developmentZone] },
       ],
       ...restrictImports(NODE_MODULES, DEVICE_LIBRARIES),
     },
   },
   { files: ['src/native/**/*.{ts,tsx}'], rules: restrictImports(NODE_MODULES) },
   {
-    files: ['src/{core,services,store,i18n,runtime}/**/*.{ts,tsx}'],
+    files: [
+      'src/{core,services,store,i18n,runtime}/**/*.{ts,tsx}',
+      'src/features/*/model/**/*.{ts,tsx}',
+    ],
     rules: restrictImports(NODE_MODULES, DEVICE_LIBRARIES, REACT_LIBRARIES),
   },
 ];

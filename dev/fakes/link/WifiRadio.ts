@@ -7,7 +7,7 @@ import { combineSubscriptions } from '../../../src/core/state/EventStream';
 import type { Unsubscribe } from '../../../src/services/Unsubscribe';
 import type { Simulator } from '../../simulator/Simulator';
 import type { Packet } from '../../simulator/wireless/Packet';
-import { createFakeTicker } from '../fakeTicker';
+import { createFakeTicker } from '../system/fakeTime';
 
 const BEACON_TIMEOUT_MS = 4000;
 

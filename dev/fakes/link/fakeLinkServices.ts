@@ -1,8 +1,8 @@
-import type { Nfc } from '../../../src/services/Nfc';
+import type { Nfc } from '../../../src/services/link/Nfc';
+import type { Wifi } from '../../../src/services/link/Wifi';
 import type { Services } from '../../../src/services/Services';
-import type { Wifi } from '../../../src/services/Wifi';
 import type { Simulator } from '../../simulator/Simulator';
-import { createFakeTcpClient } from '../fakeTcpClient';
+import { createFakeTcpClient } from '../network/fakeTcpClient';
 import { createFakeLocalTcpClient, createFakeTcpServer } from './fakeLocalSockets';
 import { createFakePeerDiscovery } from './fakePeerDiscovery';
 import { WifiRadio } from './WifiRadio';

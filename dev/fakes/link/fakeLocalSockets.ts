@@ -1,8 +1,7 @@
 import { isOnSubnet } from '../../../src/core/link-protocol/ipv4';
-import type { Connection } from '../../../src/services/Connection';
-import { createConnection } from '../../../src/services/createConnection';
-import type { TcpClient } from '../../../src/services/TcpClient';
-import type { TcpServer } from '../../../src/services/TcpServer';
+import type { TcpServer } from '../../../src/services/link/TcpServer';
+import { type Connection, createConnection } from '../../../src/services/network/Connection';
+import type { TcpClient } from '../../../src/services/network/TcpClient';
 import type { Packet } from '../../simulator/wireless/Packet';
 import type { WifiRadio } from './WifiRadio';
 

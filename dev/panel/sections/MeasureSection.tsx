@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { computeCentroid, type Vector3 } from '../../../src/core/math/vector3';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
-import { computeAimingAttitude, PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../fakes/ar/room';
+import { computeAimingAttitude, PICTURE_CORNERS_M, RUG_CORNERS_M } from '../../fakes/media/ar/room';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { Select } from '../controls/Select';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PermissionStatus } from '../../../src/services/Permissions';
+import type { PermissionStatus } from '../../../src/services/system/Permissions';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
 import { PERMISSION_NAMES } from '../../browser/showPermissionPrompt';
 import { Card } from '../controls/Card';

@@ -1,4 +1,4 @@
-import type { NfcStatus } from '../../../src/services/Nfc';
+import type { NfcStatus } from '../../../src/services/link/Nfc';
 
 export interface LinkState {
   /** An iPhone creates no network, emulates no tag and reads tags in a system sheet. */

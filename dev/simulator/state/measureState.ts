@@ -1,7 +1,7 @@
 import type { Vector3 } from '../../../src/core/math/vector3';
 import type { ArTrackingState } from '../../../src/core/measure/ArFrame';
 import type { DisplayMetrics } from '../../../src/core/measure/rulerScale';
-import type { ArAvailability } from '../../../src/services/AugmentedReality';
+import type { ArAvailability } from '../../../src/services/media/AugmentedReality';
 
 export interface MeasureState {
   readonly arAvailability: ArAvailability;

@@ -1,4 +1,4 @@
-import type { PermissionName, PermissionStatus } from '../../../src/services/Permissions';
+import type { PermissionName, PermissionStatus } from '../../../src/services/system/Permissions';
 
 export type PermissionStatuses = Readonly<Partial<Record<PermissionName, PermissionStatus>>>;
 

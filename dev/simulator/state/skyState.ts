@@ -1,4 +1,4 @@
-import type { DownloadFailure } from '../../../src/services/SatelliteDownloader';
+import type { DownloadFailure } from '../../../src/services/network/SatelliteDownloader';
 
 export interface SkyState {
   /** How a satellite download ends while the phone is online. */

@@ -1,4 +1,4 @@
-import type { GeocoderFailure } from '../../../src/services/Geocoder';
+import type { GeocoderFailure } from '../../../src/services/network/Geocoder';
 
 export interface TargetSourceState {
   /** How every request to the fake geocoder ends while the phone is online. */

@@ -1,5 +1,5 @@
 import type { WatchList } from '../../../src/core/watch-protocol/PhoneMessage';
-import type { WatchConnection, WatchPlatform } from '../../../src/services/WatchTransport';
+import type { WatchConnection, WatchPlatform } from '../../../src/services/watch/WatchTransport';
 
 export interface WatchHardwareState {
   readonly watchPlatform: WatchPlatform;

@@ -2,7 +2,7 @@ import { computeMagneticField } from '../../../src/core/geodesy/magneticField';
 import { createEventEmitter } from '../../../src/core/state/EventStream';
 import { MS_PER_MINUTE } from '../../../src/core/units/time';
 import { WATCH_PROTOCOL_VERSION } from '../../../src/core/watch-protocol/messageCodec';
-import type { WatchConnection } from '../../../src/services/WatchTransport';
+import type { WatchConnection } from '../../../src/services/watch/WatchTransport';
 import type { Simulator } from '../Simulator';
 import { type CompassReading, WatchModel } from './WatchModel';
 

@@ -1,4 +1,4 @@
-import type { DiscoveredPeer } from '../../../src/services/PeerDiscovery';
+import type { DiscoveredPeer } from '../../../src/services/link/PeerDiscovery';
 
 /** The ID of a Wi-Fi Direct group contains its name and passphrase. */
 interface NetworkPacket {

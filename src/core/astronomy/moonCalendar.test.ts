@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { LONGYEARBYEN, PARIS } from '../../../test/support/skySites';
+import { LONGYEARBYEN, PARIS } from '../../../test/support/data/skySites';
 import { MS_PER_DAY } from '../units/time';
 import { computeEpochMonth, computeMoonDetails, listMoonDays } from './moonCalendar';
 

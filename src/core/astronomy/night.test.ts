@@ -1,7 +1,7 @@
 import { Body, Observer, SearchAltitude } from 'astronomy-engine';
 import fc from 'fast-check';
 
-import { LONGYEARBYEN, PARIS, SYDNEY } from '../../../test/support/skySites';
+import { LONGYEARBYEN, PARIS, SYDNEY } from '../../../test/support/data/skySites';
 import { MS_PER_HOUR } from '../units/time';
 import { findNight } from './night';
 

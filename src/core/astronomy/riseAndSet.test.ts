@@ -1,7 +1,7 @@
 import { Observer, SearchRiseSet } from 'astronomy-engine';
 import fc from 'fast-check';
 
-import { PARIS, SYDNEY } from '../../../test/support/skySites';
+import { PARIS, SYDNEY } from '../../../test/support/data/skySites';
 import { MS_PER_DAY, MS_PER_HOUR } from '../units/time';
 import { findSkyObject } from './catalog/findSkyObject';
 import { ENGINE_BODIES } from './ephemeris';

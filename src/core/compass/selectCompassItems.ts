@@ -1,10 +1,10 @@
 import { computeSphericalDistanceM } from '../geodesy/distance';
 import { METRES_PER_DEGREE } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
-import type { LocationFix } from '../geodesy/LocationFix';
 import { type NearestItem, selectNearest } from '../geodesy/selectNearest';
 import { normalizeSignedDegrees } from '../math/angles';
 import { clampToRange } from '../math/clampToRange';
+import type { LocationFix } from '../position/LocationFix';
 
 export const MAXIMUM_PIN_COUNT = 8;
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import path from 'node:path';
 
-import { positionArbitrary } from '../../../test/support/positionArbitrary';
+import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
 import { isExpectedResult, readLocationCases } from '../../../tools/evaluate/locationCases';
 import { computeSphericalDistanceM } from '../geodesy/distance';
 import { COORDINATE_FORMATS, formatCoordinates, formatGeoUri } from './formatCoordinates';

@@ -1,5 +1,5 @@
 import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
-import { convertToPressureHpa, expectWithin } from '../../../test/support/trailFixtures';
+import { convertToPressureHpa, expectWithin } from '../../../test/support/data/trailFixtures';
 import { Altimeter, computeFloorChange } from './Altimeter';
 
 const THREE_HOURS_S = 3 * 3600;

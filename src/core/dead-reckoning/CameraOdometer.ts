@@ -1,8 +1,4 @@
 import { normalizeSignedDegrees, toDegrees } from '../math/angles';
-import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
-import type { Vector3 } from '../math/vector3';
-import type { ArCamera } from '../measure/ArFrame';
-import { MS_PER_SECOND } from '../units/time';
 import {
   addPlaneVectors,
   computeLengthM,
@@ -10,7 +6,11 @@ import {
   type PlaneVector,
   rotatePlaneVector,
   ZERO_PLANE_VECTOR,
-} from './planeVector';
+} from '../math/planeVector';
+import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
+import type { Vector3 } from '../math/vector3';
+import type { ArCamera } from '../measure/ArFrame';
+import { MS_PER_SECOND } from '../units/time';
 
 /** A tracked pose in the AR world frame, which has y up and an arbitrary origin and heading. */
 export interface CameraPose extends Pick<ArCamera, 'positionM' | 'cameraToWorld'> {

@@ -1,4 +1,5 @@
 import { normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
+import { CircularMean } from '../math/CircularMean';
 import { invertQuaternion, rotateVector } from '../math/quaternion';
 import {
   computeDotProduct,
@@ -6,7 +7,6 @@ import {
   normalizeVector,
   type Vector3,
 } from '../math/vector3';
-import { CircularMean } from './CircularMean';
 import type { GaitCycle, WeightedBearing } from './GaitCycle';
 
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };

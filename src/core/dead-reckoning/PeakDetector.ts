@@ -1,6 +1,6 @@
+import { LowPassFilter } from '../math/LowPassFilter';
 import { MovingStatistics } from '../math/MovingStatistics';
 import { MS_PER_SECOND } from '../units/time';
-import { LowPassFilter } from './LowPassFilter';
 
 export interface AccelerationPeak {
   readonly timestampMs: number;

@@ -1,5 +1,5 @@
-import { createMotionSamples, createOrientation } from '../../../test/support/syntheticMotion';
-import { expectWithin } from '../../../test/support/trailFixtures';
+import { createMotionSamples, createOrientation } from '../../../test/support/data/syntheticMotion';
+import { expectWithin } from '../../../test/support/data/trailFixtures';
 import { multiplyQuaternions } from '../math/quaternion';
 import { Pedometer } from './Pedometer';
 

@@ -1,6 +1,6 @@
-import { createFakeMotionSensors } from '../../../dev/fakes/fakeMotionSensors';
+import { createFakeMotionSensors } from '../../../dev/fakes/sensors/fakeMotionSensors';
 import { Simulator } from '../../../dev/simulator/Simulator';
-import { expectWithin } from '../../../test/support/trailFixtures';
+import { expectWithin } from '../../../test/support/data/trailFixtures';
 import { normalizeSignedDegrees } from '../math/angles';
 import { OrientationFilter } from '../orientation/OrientationFilter';
 import { Pedometer } from './Pedometer';

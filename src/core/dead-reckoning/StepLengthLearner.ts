@@ -1,4 +1,3 @@
-import type { Step } from './Pedometer';
 import {
   addPlaneVectors,
   computeLengthM,
@@ -6,7 +5,8 @@ import {
   createPlaneVector,
   type PlaneVector,
   ZERO_PLANE_VECTOR,
-} from './planeVector';
+} from '../math/planeVector';
+import type { Step } from './Pedometer';
 
 export const DEFAULT_STEP_LENGTH_M = 0.75;
 export const MINIMUM_STEP_LENGTH_M = 0.3;

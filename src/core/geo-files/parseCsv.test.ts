@@ -4,7 +4,7 @@ import {
   captureParseError,
   parseContent,
   waypointsArbitrary,
-} from '../../../test/support/geoFiles';
+} from '../../../test/support/data/geoFiles';
 import { formatWaypointCsv } from './formatWaypointCsv';
 
 test('reads back any waypoints that formatWaypointCsv wrote', () => {

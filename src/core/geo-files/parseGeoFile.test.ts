@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
-import { captureParseError } from '../../../test/support/geoFiles';
+import { captureParseError } from '../../../test/support/data/geoFiles';
 import { GeoFileError, MAXIMUM_GEO_FILE_BYTE_COUNT, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
 
 const KML_TEXT =

@@ -4,7 +4,7 @@ import {
   captureParseError,
   parseContent,
   waypointsArbitrary,
-} from '../../../test/support/geoFiles';
+} from '../../../test/support/data/geoFiles';
 
 function parseFeature(geometry, properties = null) {
   return parseContent(JSON.stringify({ type: 'Feature', geometry, properties }));

@@ -5,7 +5,7 @@ import {
   parseContent,
   pointArbitrary,
   waypointsArbitrary,
-} from '../../../test/support/geoFiles';
+} from '../../../test/support/data/geoFiles';
 import { formatGpx } from './formatGpx';
 
 function parseWaypoint(content, attributes = 'lat="1" lon="2"') {

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
-import { captureParseError, parseContent, pointArbitrary } from '../../../test/support/geoFiles';
+import {
+  captureParseError,
+  parseContent,
+  pointArbitrary,
+} from '../../../test/support/data/geoFiles';
 import { MAXIMUM_GEO_FILE_BYTE_COUNT } from './GeoFileError';
 
 const POINT = '<Point><coordinates>2,1</coordinates></Point>';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { positionArbitrary } from '../../../test/support/positionArbitrary';
+import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
 import { normalizeSignedDegrees } from '../math/angles';
 import { computeDestination, computeInitialBearingDeg } from './bearing';
 import { computeSphericalDistanceM } from './distance';

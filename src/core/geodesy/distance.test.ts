@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
-import { positionArbitrary } from '../../../test/support/positionArbitrary';
+import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
 import { computeDistanceM, computeSphericalDistanceM } from './distance';
 
 const ORIGIN = { lat: 0, lon: 0 };

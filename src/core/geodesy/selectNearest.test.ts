@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { positionArbitrary } from '../../../test/support/positionArbitrary';
+import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
 import { computeSphericalDistanceM } from './distance';
 import { selectNearest } from './selectNearest';
 

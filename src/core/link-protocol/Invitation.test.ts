@@ -1,4 +1,4 @@
-import { getRandomBytes } from '../../../test/support/linkFixtures';
+import { getRandomBytes } from '../../../test/support/data/linkFixtures';
 import { createWifiCredentials } from './HostedNetwork';
 import { formatInvitation, parseInvitation } from './Invitation';
 

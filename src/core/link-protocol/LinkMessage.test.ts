@@ -1,4 +1,4 @@
-import { createPeerId, createRecord, SAMPLE_FIX } from '../../../test/support/linkFixtures';
+import { createPeerId, createRecord, SAMPLE_FIX } from '../../../test/support/data/linkFixtures';
 import { MAXIMUM_FRAME_BYTE_COUNT } from './framing';
 import { decodeMessage, encodeMessage } from './LinkMessage';
 import { MAXIMUM_ENTRY_COUNT } from './PeerTable';

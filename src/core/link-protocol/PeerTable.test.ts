@@ -1,4 +1,4 @@
-import { createPeerId, createRecord, SAMPLE_FIX } from '../../../test/support/linkFixtures';
+import { createPeerId, createRecord, SAMPLE_FIX } from '../../../test/support/data/linkFixtures';
 import { MAXIMUM_ENTRY_COUNT, PeerTable } from './PeerTable';
 
 const LOCAL_ID = createPeerId(0);

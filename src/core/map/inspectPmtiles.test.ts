@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { randomBytes } from 'node:crypto';
 
-import { createPmtiles } from '../../../test/support/createPmtiles';
+import { createPmtiles } from '../../../test/support/data/createPmtiles';
 import { inspectPmtiles } from './inspectPmtiles';
 
 function inspectBytes(bytes: Uint8Array) {

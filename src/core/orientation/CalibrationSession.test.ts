@@ -4,7 +4,7 @@ import {
   createOrientation,
   getFigureEightOrientation,
   HARD_IRON_OFFSET_UT,
-} from '../../../test/support/syntheticMotion';
+} from '../../../test/support/data/syntheticMotion';
 import { computeNorm, subtractVectors } from '../math/vector3';
 import { CalibrationSession } from './CalibrationSession';
 

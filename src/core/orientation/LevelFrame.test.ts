@@ -2,8 +2,8 @@ import {
   addMotionSamples,
   createOrientation,
   EXPECTED_FIELD,
-} from '../../../test/support/syntheticMotion';
-import { expectWithin } from '../../../test/support/trailFixtures';
+} from '../../../test/support/data/syntheticMotion';
+import { expectWithin } from '../../../test/support/data/trailFixtures';
 import { OrientationFilter } from './OrientationFilter';
 
 /** The level frame starts with the phone's axes, so this is also the frame's bearing. */

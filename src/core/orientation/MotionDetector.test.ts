@@ -2,7 +2,7 @@ import {
   addMotionSamples,
   createOrientation,
   getWalkingAccelerationMps2,
-} from '../../../test/support/syntheticMotion';
+} from '../../../test/support/data/syntheticMotion';
 import { MotionDetector } from './MotionDetector';
 
 /** Sway of the wrist, and tremor at 9 Hz. */

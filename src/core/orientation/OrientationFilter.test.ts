@@ -5,7 +5,7 @@ import {
   getFigureEightOrientation,
   getWalkingAccelerationMps2,
   HARD_IRON_OFFSET_UT,
-} from '../../../test/support/syntheticMotion';
+} from '../../../test/support/data/syntheticMotion';
 import { normalizeSignedDegrees, toDegrees } from '../math/angles';
 import { invertQuaternion, multiplyQuaternions } from '../math/quaternion';
 import { classifyHeadingAccuracy } from './heading';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createOrientation } from '../../../test/support/syntheticMotion';
+import { createOrientation } from '../../../test/support/data/syntheticMotion';
 import { normalizeSignedDegrees, toRadians } from '../math/angles';
 import { createAxisRotation, multiplyQuaternions } from '../math/quaternion';
 import { classifyHeadingAccuracy, computeHeadingDeg } from './heading';

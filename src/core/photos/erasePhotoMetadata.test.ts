@@ -1,4 +1,4 @@
-import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/createPhoto';
+import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/data/createPhoto';
 import { erasePhotoMetadata } from './erasePhotoMetadata';
 import { readPhotoMetadata } from './readPhotoMetadata';
 

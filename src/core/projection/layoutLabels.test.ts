@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listOverlappingLabels } from '../../../test/support/listOverlappingLabels';
+import { listOverlappingLabels } from '../../../test/support/browser/listOverlappingLabels';
 import { layoutLabels, listCandidatesAround } from './layoutLabels';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 200 };

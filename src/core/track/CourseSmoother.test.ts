@@ -1,11 +1,11 @@
-import { createPoint, createTrail, expectWithin } from '../../../test/support/trailFixtures';
+import { createPoint, createTrail, expectWithin } from '../../../test/support/data/trailFixtures';
 import {
   addPlaneVectors,
   computePlaneBearingDeg,
   computePlaneDistanceM,
   createPlaneVector,
   subtractPlaneVectors,
-} from '../dead-reckoning/planeVector';
+} from '../math/planeVector';
 import { CourseSmoother } from './CourseSmoother';
 import { isSamePosition } from './elevators';
 

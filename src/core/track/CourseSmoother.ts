@@ -6,7 +6,7 @@ import {
   type PlaneVector,
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
-} from '../dead-reckoning/planeVector';
+} from '../math/planeVector';
 import type { OrientationEstimate } from '../orientation/OrientationEstimate';
 import { rotateSegments } from './correctTrail';
 import type { Trail } from './Trail';

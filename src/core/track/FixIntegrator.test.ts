@@ -1,5 +1,5 @@
-import { SimulatedTrack } from '../../../test/support/SimulatedTrack';
-import { expectWithin } from '../../../test/support/trailFixtures';
+import { expectWithin } from '../../../test/support/data/trailFixtures';
+import { SimulatedTrack } from '../../../test/support/scenarios/SimulatedTrack';
 import { computeDestination } from '../geodesy/bearing';
 import { computeDistanceM } from '../geodesy/distance';
 

@@ -1,3 +1,6 @@
+import { computeSphericalDistanceM } from '../geodesy/distance';
+import type { LatLon } from '../geodesy/LatLon';
+import { computeMagneticField } from '../geodesy/magneticField';
 import {
   addPlaneVectors,
   computeComponentM,
@@ -6,11 +9,8 @@ import {
   type PlaneVector,
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
-} from '../dead-reckoning/planeVector';
-import { computeSphericalDistanceM } from '../geodesy/distance';
-import type { LatLon } from '../geodesy/LatLon';
-import type { LocationFix } from '../geodesy/LocationFix';
-import { computeMagneticField } from '../geodesy/magneticField';
+} from '../math/planeVector';
+import type { LocationFix } from '../position/LocationFix';
 import {
   measureTail,
   propagateAccuracy,

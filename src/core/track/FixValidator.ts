@@ -3,8 +3,8 @@ import {
   computeLengthM,
   computePlaneDistanceM,
   type PlaneVector,
-} from '../dead-reckoning/planeVector';
-import type { LocationFix } from '../geodesy/LocationFix';
+} from '../math/planeVector';
+import type { LocationFix } from '../position/LocationFix';
 import { MS_PER_SECOND } from '../units/time';
 import { ANCHOR_ACCURACY_LIMIT_M } from './positionError';
 

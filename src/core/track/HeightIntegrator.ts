@@ -1,7 +1,7 @@
 import { Altimeter, type PressureSample } from '../dead-reckoning/Altimeter';
-import { subtractPlaneVectors } from '../dead-reckoning/planeVector';
 import { convertToSeaLevelAltitudeM } from '../geodesy/geoid';
-import type { LocationFix } from '../geodesy/LocationFix';
+import { subtractPlaneVectors } from '../math/planeVector';
+import type { LocationFix } from '../position/LocationFix';
 import { measureTail, propagateAccuracy, spreadCorrection } from './correctTrail';
 import {
   computeHeightChangeM,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { convertToPressureHpa, getGuidance } from '../../../test/support/trailFixtures';
+import { convertToPressureHpa, getGuidance } from '../../../test/support/data/trailFixtures';
 import { createAxisRotation, IDENTITY_QUATERNION } from '../math/quaternion';
 import { createGuideState, guideStateSchema } from './guidance/GuideState';
 import { ROUTE_DIRECTIONS } from './guidance/planRoute';

@@ -1,5 +1,5 @@
-import { SimulatedTrack } from '../../../test/support/SimulatedTrack';
-import { expectWithin } from '../../../test/support/trailFixtures';
+import { expectWithin } from '../../../test/support/data/trailFixtures';
+import { SimulatedTrack } from '../../../test/support/scenarios/SimulatedTrack';
 import { createAxisRotation, multiplyQuaternions, rotateVector } from '../math/quaternion';
 import { projectOntoSegment } from './projectOntoSegment';
 import { TrackEstimator } from './TrackEstimator';

@@ -1,17 +1,17 @@
 import { computeFloorChange, type PressureSample } from '../dead-reckoning/Altimeter';
 import { CameraOdometer, type CameraPose } from '../dead-reckoning/CameraOdometer';
 import { computeErrorFraction, Pedometer, type Step } from '../dead-reckoning/Pedometer';
+import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
 import {
   addPlaneVectors,
   computeLengthM,
   createPlaneVector,
   type PlaneVector,
   rotatePlaneVector,
-} from '../dead-reckoning/planeVector';
-import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
-import type { LocationFix } from '../geodesy/LocationFix';
+} from '../math/planeVector';
 import type { MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import type { LocationFix } from '../position/LocationFix';
 import { CourseSmoother } from './CourseSmoother';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';

@@ -1,4 +1,4 @@
-import type { PlaneVector } from '../dead-reckoning/planeVector';
+import type { PlaneVector } from '../math/planeVector';
 
 /** Satellites alone, satellites with dead reckoning, or dead reckoning alone. */
 export const POSITION_SOURCES = ['gnss', 'fused', 'dr'] as const;

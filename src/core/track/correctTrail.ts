@@ -4,7 +4,7 @@ import {
   type PlaneVector,
   rotatePlaneVector,
   subtractPlaneVectors,
-} from '../dead-reckoning/planeVector';
+} from '../math/planeVector';
 import {
   computeDriftVarianceM2,
   computeGapErrorM,

@@ -1,4 +1,4 @@
-import { computePlaneDistanceM } from '../dead-reckoning/planeVector';
+import { computePlaneDistanceM } from '../math/planeVector';
 import { computeDriftVarianceM2 } from './positionError';
 import type { Trail } from './Trail';
 import type { TrailPoint } from './TrailPoint';

@@ -1,4 +1,4 @@
-import { computePlaneDistanceM } from '../dead-reckoning/planeVector';
+import { computePlaneDistanceM } from '../math/planeVector';
 import { MS_PER_SECOND } from '../units/time';
 import type { TrailPoint } from './TrailPoint';
 

@@ -1,5 +1,5 @@
-import type { PlaneVector } from '../dead-reckoning/planeVector';
 import { clampToRange } from '../math/clampToRange';
+import type { PlaneVector } from '../math/planeVector';
 
 export interface SegmentProjection {
   /** Position of the segment's nearest point: 0 at its start and 1 at its end. */

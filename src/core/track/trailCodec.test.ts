@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPoint, createTrail, createWalk } from '../../../test/support/trailFixtures';
+import { createPoint, createTrail, createWalk } from '../../../test/support/data/trailFixtures';
 import { computeCrc24q } from '../gnss/rtcm/crc24q';
 import { completeWork } from '../state/SlicedWork';
 import { decodeTrail, decodeTrailChunk, encodeTrailChunks, TrailChunkError } from './trailCodec';

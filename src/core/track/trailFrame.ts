@@ -1,17 +1,17 @@
 // The trail frame is the azimuthal equidistant projection about the track's origin, in metres. It
 // has true north at the origin and works at the poles and across the antimeridian.
 
+import { computeDestination, computeInitialBearingDeg } from '../geodesy/bearing';
+import { computeSphericalDistanceM } from '../geodesy/distance';
+import type { LatLon } from '../geodesy/LatLon';
+import { normalizeSignedDegrees } from '../math/angles';
 import {
   computeLengthM,
   computePlaneBearingDeg,
   createPlaneVector,
   type PlaneVector,
   subtractPlaneVectors,
-} from '../dead-reckoning/planeVector';
-import { computeDestination, computeInitialBearingDeg } from '../geodesy/bearing';
-import { computeSphericalDistanceM } from '../geodesy/distance';
-import type { LatLon } from '../geodesy/LatLon';
-import { normalizeSignedDegrees } from '../math/angles';
+} from '../math/planeVector';
 
 const BEARING_BASELINE_M = 100;
 

@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { rotateAzimuth } from '../../core/projection/viewRotation';
 import { observePointingCompass } from '../../runtime/orientation/observeCompassAtPlace';
-import type { CameraCapabilities, CameraOptics } from '../../services/Camera';
+import type { CameraCapabilities, CameraOptics } from '../../services/media/Camera';
 import { AppText } from '../../ui/components/AppText';
 import { useLiveListener, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import type { CameraCapabilities } from '../../services/Camera';
+import type { CameraCapabilities } from '../../services/media/Camera';
 import { CameraPermissionGate } from '../../ui/camera/CameraPermissionGate';
 import { CameraPreview } from '../../ui/camera/CameraPreview';
 import type { Action } from '../../ui/components/Action';

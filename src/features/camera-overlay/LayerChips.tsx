@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../ui/components/Chip';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { useLinkSession } from '../link/useLinkSession';
 import type { OverlayLayer } from './items/OverlayItem';
 
 const LAYERS: readonly OverlayLayer[] = ['target', 'link', 'landmark', 'sky'];
@@ -17,7 +17,7 @@ interface LayerChipsProps {
 
 export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactElement {
   const { t } = useLocalization();
-  const isLinked = useObservable(useRuntime().link.group) !== null;
+  const isLinked = useObservable(useLinkSession().group) !== null;
   const layers = LAYERS.filter((layer) => isLinked || layer !== 'link');
   return (
     <ScrollView

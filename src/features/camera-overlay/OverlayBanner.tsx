@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { isFixInaccurate } from '../../core/compass/fixQuality';
+import { isFixInaccurate } from '../../core/position/fixQuality';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Banner } from '../../ui/components/Banner';

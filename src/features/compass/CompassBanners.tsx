@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isFixInaccurate } from '../../core/compass/fixQuality';
+import { isFixInaccurate } from '../../core/position/fixQuality';
 import type { HeadingProblem } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Banner } from '../../ui/components/Banner';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createOutdatedCalibration } from '../../../test/support/compassSetup';
 import { renderApp } from '../../../test/support/renderApp';
+import { createOutdatedCalibration } from '../../../test/support/screens/compassSetup';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/hooks/useDoubleTapGuard';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;

@@ -2,7 +2,6 @@ import { type PropsWithChildren, type ReactElement, useMemo, useSyncExternalStor
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { formatPreciseAccuracy } from '../../runtime/gnss/formatPreciseAccuracy';
 import { AppText } from '../../ui/components/AppText';
 import { Card } from '../../ui/components/Card';
 import { Icon } from '../../ui/components/Icon';
@@ -12,12 +11,13 @@ import { Touchable } from '../../ui/components/Touchable';
 import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { formatPreciseAccuracy } from './model/formatPreciseAccuracy';
+import { useGnssReceiver } from './useGnssReceiver';
 
 function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
-  const { gnss } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
@@ -47,7 +47,7 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
 
 /** While the engine runs for other screens, a bar shows that. It counts as part of the top inset. */
 export function PrecisePositionFrame({ children }: PropsWithChildren): ReactElement {
-  const { retainedState } = useRuntime().gnss;
+  const { retainedState } = useGnssReceiver();
   const isRetained = useSyncExternalStore(
     retainedState.subscribe,
     () => retainedState.getValue() !== null,

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { GnssState } from '../../runtime/gnss/GnssState';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -9,11 +8,11 @@ import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import type { GnssState } from './model/GnssState';
 import { ReceiverSection } from './receiver/ReceiverSection';
 import { SignalChart } from './satellites/SignalChart';
 import { SkyPlot } from './satellites/SkyPlot';
@@ -21,6 +20,7 @@ import { AccuracyCard } from './status/AccuracyCard';
 import { StatusBanner } from './status/StatusBanner';
 import { UnsupportedView } from './status/UnsupportedView';
 import { useStreamLabel } from './status/useStreamLabel';
+import { useGnssReceiver } from './useGnssReceiver';
 
 /** Beyond this distance, the atmosphere above the base differs too much from that above the rover. */
 const DISTANT_BASE_M = 50_000;
@@ -66,7 +66,7 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
 export function PrecisePositionScreen(): ReactElement {
   const { t } = useLocalization();
   const isNarrow = useIsNarrowLayout();
-  const state = useLiveValue(useRuntime().gnss.state);
+  const state = useLiveValue(useGnssReceiver().state);
   const badge = state.isSupported ? (
     <Chip tone="primary" icon="check" label={t('gnss.supported')} />
   ) : (

@@ -2,8 +2,6 @@ import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { MAXIMUM_PEER_COUNT } from '../../core/link-protocol/protocolConstants';
-import type { LinkFailure } from '../../runtime/link/LinkFailure';
-import type { LinkRequest } from '../../runtime/link/LinkRequest';
 import type { Action } from '../../ui/components/Action';
 import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import type { IconName } from '../../ui/components/Icon';
@@ -13,6 +11,9 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { Tone } from '../../ui/theme/colors';
+import type { LinkFailure } from './model/LinkFailure';
+import type { LinkRequest } from './model/LinkRequest';
+import { useLinkSession } from './useLinkSession';
 import { useWifiSettingsAction } from './useWifiSettingsAction';
 
 /** A wrong code is reported beside its field instead. */
@@ -51,7 +52,8 @@ interface FailureViewProps {
 
 /** Going back returns to the form. */
 export function FailureView({ failure, errorMessage, request }: FailureViewProps): ReactElement {
-  const { link, services } = useRuntime();
+  const { services } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const { icon, tone, recovery } = FAILURE_APPEARANCES[failure];

@@ -2,19 +2,19 @@ import { useSelector } from '@xstate/react';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { useObservable } from '../../ui/hooks/useObservable';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { FailureView } from './FailureView';
 import { ProgressView } from './ProgressView';
 import { SessionView } from './session/SessionView';
 import { HostForm } from './setup/HostForm';
 import { JoinForm } from './setup/JoinForm';
 import { type SetupTab, SetupTabs } from './setup/SetupTabs';
+import { useLinkSession } from './useLinkSession';
 
 const PROGRESS_STATES = ['preparing', 'joining', 'leaving'] as const;
 
 /** The form's input is kept here, so that it survives a failed attempt. */
 export function LinkScreen(): ReactElement {
-  const { link } = useRuntime();
+  const link = useLinkSession();
   const snapshot = useSelector(useObservable(link.actor), (value) => value);
   const [tab, setTab] = useState<SetupTab>('host');
   const [digits, setDigits] = useState('');

@@ -5,18 +5,18 @@ import { Button } from '../../ui/components/Button';
 import { Spinner } from '../../ui/components/Spinner';
 import { useHasLoadingDelayElapsed } from '../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { EmblemHeading } from './EmblemHeading';
+import { useLinkSession } from './useLinkSession';
 
 interface ProgressViewProps {
   readonly state: 'preparing' | 'joining' | 'leaving';
 }
 
 export function ProgressView({ state }: ProgressViewProps): ReactElement {
-  const { link } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const isVisible = useHasLoadingDelayElapsed();
   useScreenWakeLock();

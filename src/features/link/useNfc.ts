@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { NfcStatus } from '../../services/Nfc';
+import type { NfcStatus } from '../../services/link/Nfc';
 import type { Action } from '../../ui/components/Action';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';

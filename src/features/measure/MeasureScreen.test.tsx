@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { computeAimingAttitude, RUG_CORNERS_M } from '../../../dev/fakes/ar/room';
+import { computeAimingAttitude, RUG_CORNERS_M } from '../../../dev/fakes/media/ar/room';
 import { renderApp } from '../../../test/support/renderApp';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;

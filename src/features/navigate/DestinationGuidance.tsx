@@ -7,10 +7,6 @@ import { Button } from '../../ui/components/Button';
 import { ButtonRow } from '../../ui/components/ButtonRow';
 import { IconButton } from '../../ui/components/IconButton';
 import type { Destination } from '../../ui/guidance/Guidance';
-import { GuidanceBanner } from '../../ui/guidance/GuidanceBanner';
-import { GuidanceView } from '../../ui/guidance/GuidanceView';
-import { useGuidance } from '../../ui/guidance/useGuidance';
-import { useGuidanceFeedback } from '../../ui/guidance/useGuidanceFeedback';
 import { useRingSize } from '../../ui/guidance/useRingSize';
 import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -20,8 +16,12 @@ import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { useOpenOnWatch } from '../../ui/watch/useOpenOnWatch';
+import { useOpenOnWatch } from '../watch/useOpenOnWatch';
+import { GuidanceBanner } from './GuidanceBanner';
+import { GuidanceView } from './GuidanceView';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
+import { useGuidance } from './useGuidance';
+import { useGuidanceFeedback } from './useGuidanceFeedback';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
 const HEIGHT_WITHOUT_RING = 380;

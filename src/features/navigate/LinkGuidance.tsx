@@ -9,11 +9,11 @@ import { Banner } from '../../ui/components/Banner';
 import { DESTINATION_BADGE_SIZE } from '../../ui/guidance/Guidance';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useRuntime } from '../../ui/hooks/useRuntime';
-import { describeOutdatedPeer } from '../../ui/link/describeOutdatedPeer';
-import { MeetingPointBadge } from '../../ui/link/MeetingPointBadge';
-import { PeerBadge } from '../../ui/link/PeerBadge';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { describeOutdatedPeer } from '../link/describeOutdatedPeer';
+import { MeetingPointBadge } from '../link/MeetingPointBadge';
+import { PeerBadge } from '../link/PeerBadge';
+import { useLinkSession } from '../link/useLinkSession';
 import { DestinationGuidance } from './DestinationGuidance';
 import { LEG_CARD_HEIGHT } from './LegCard';
 import { NoDestinationView } from './NoDestinationView';
@@ -66,7 +66,7 @@ function LocatedPeerGuidance({ peer }: { readonly peer: LocatedPeer }): ReactEle
 
 export function PeerGuidance({ peerId }: { readonly peerId: string }): ReactElement {
   const { t } = useLocalization();
-  const peer = useLiveValue(useRuntime().link.peers).find(({ id }) => id === peerId);
+  const peer = useLiveValue(useLinkSession().peers).find(({ id }) => id === peerId);
   if (peer === undefined) {
     return <NoLongerShared />;
   }
@@ -84,7 +84,7 @@ export function PeerGuidance({ peerId }: { readonly peerId: string }): ReactElem
 
 export function MeetingPointGuidance(): ReactElement {
   const { t } = useLocalization();
-  const point = useLiveValue(useRuntime().link.meetingPoint);
+  const point = useLiveValue(useLinkSession().meetingPoint);
   if (point === null) {
     return <NoLongerShared />;
   }

@@ -7,7 +7,7 @@ import { useEntity } from '../../ui/hooks/useEntity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { type StackScreenProps, useAppNavigation } from '../../ui/navigation/routes';
-import { DeleteTargetDialog } from '../../ui/overlays/DeleteTargetDialog';
+import { DeleteTargetDialog } from '../targets/DeleteTargetDialog';
 import { DestinationGuidance } from './DestinationGuidance';
 import { MeetingPointGuidance, PeerGuidance } from './LinkGuidance';
 import { NoDestinationView } from './NoDestinationView';

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';
-import { QiblaAccuracyChip } from '../../ui/qibla/QiblaAccuracyChip';
-import { QiblaView } from '../../ui/qibla/QiblaView';
+import { QiblaAccuracyChip } from './QiblaAccuracyChip';
+import { QiblaView } from './QiblaView';
 
 export function QiblaScreen(): ReactElement {
   const { t } = useLocalization();

@@ -1,17 +1,29 @@
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
-import { deleteAllData } from '../../runtime/deleteAllData';
 import { ListRow } from '../../ui/components/ListRow';
 import { Spinner } from '../../ui/components/Spinner';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
-import { formatEntityCounts } from './formatEntityCounts';
-import { useNavigationLock } from './useNavigationLock';
+import { formatEntityCounts } from '../backup/formatEntityCounts';
+import { useGnssReceiver } from '../gnss/useGnssReceiver';
+import { useLinkSession } from '../link/useLinkSession';
+import { useSatelliteCatalog } from '../sky/useSatelliteCatalog';
+import { useTrackRecorder } from '../track/useTrackRecorder';
+import { useWatchSync } from '../watch/useWatchSync';
+import { deleteAllData } from './model/deleteAllData';
 
 export function DeleteAllRow(): ReactElement {
   const runtime = useRuntime();
+  const models = {
+    gnss: useGnssReceiver(),
+    link: useLinkSession(),
+    satelliteCatalog: useSatelliteCatalog(),
+    track: useTrackRecorder(),
+    watch: useWatchSync(),
+  };
   const localization = useLocalization();
   const { t } = localization;
   const [isConfirming, setIsConfirming] = useState(false);
@@ -22,7 +34,7 @@ export function DeleteAllRow(): ReactElement {
   async function deleteData(): Promise<void> {
     setIsDeleting(true);
     try {
-      await deleteAllData(runtime);
+      await deleteAllData({ ...runtime, ...models });
       runtime.feedback.showToast({ message: t('settings.deleteAll.done') });
     } catch (error) {
       setFailureCause(getErrorMessage(error));

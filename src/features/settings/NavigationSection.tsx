@@ -9,8 +9,8 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { StepLengthRows } from '../../ui/track/StepLengthRows';
-import { usePairing } from '../../ui/watch/usePairing';
+import { StepLengthRows } from '../track/StepLengthRows';
+import { usePairing } from '../watch/usePairing';
 import { OptionRow } from './OptionRow';
 import { RefreshModeRow } from './RefreshModeRow';
 

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
-import { quarantineDatabase } from '../../runtime/quarantineDatabase';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
 import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
+import { quarantineDatabase } from './model/quarantineDatabase';
 
 /** For the screen that reports an unreadable database, which has no toast host. */
 export function QuarantineButton(): ReactElement {

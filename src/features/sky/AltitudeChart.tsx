@@ -14,12 +14,12 @@ import {
 import { createTopocentricTrajectory } from '../../core/astronomy/trajectory';
 import type { LatLon } from '../../core/geodesy/LatLon';
 import { clampToRange } from '../../core/math/clampToRange';
-import { BODY_COLORS, NIGHT_SKY_COLOR } from '../../ui/sky/glyphs/glyphPalette';
-import { SkyObjectShape } from '../../ui/sky/SkyObjectGlyph';
-import { useSceneColor } from '../../ui/sky/useSceneColor';
 import { PALETTES } from '../../ui/theme/colors';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { AltitudeGrid } from './AltitudeGrid';
+import { BODY_COLORS, NIGHT_SKY_COLOR } from './glyphs/glyphPalette';
+import { SkyObjectShape } from './glyphs/SkyObjectGlyph';
+import { useSceneColor } from './glyphs/useSceneColor';
 import type { SkyViewProps } from './SkyViewProps';
 
 export const CHART_CARD_PADDING = 16;

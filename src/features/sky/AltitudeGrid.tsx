@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { G, Path, Text as SvgText } from 'react-native-svg';
 
-import { STARLIGHT_COLOR } from '../../ui/sky/glyphs/glyphPalette';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { getFontFamily } from '../../ui/theme/typography';
+import { STARLIGHT_COLOR } from './glyphs/glyphPalette';
 
 const GRID_ALTITUDES_DEG = [20, 40, 60, 80];
 const EDGE_LABEL_X = 17;

@@ -4,10 +4,10 @@ import Svg, { Defs, G, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Card } from '../../ui/components/Card';
 import { createCenteredViewBox } from '../../ui/instruments/polarGeometry';
-import { StarField } from '../../ui/sky/glyphs/DeepSkyShape';
-import { NIGHT_SKY_COLOR } from '../../ui/sky/glyphs/glyphPalette';
-import { useSceneColor } from '../../ui/sky/useSceneColor';
 import { DarkThemeScope } from '../../ui/theme/DarkThemeScope';
+import { StarField } from './glyphs/DeepSkyShape';
+import { NIGHT_SKY_COLOR } from './glyphs/glyphPalette';
+import { useSceneColor } from './glyphs/useSceneColor';
 
 const HORIZON_COLOR = '#10243F';
 const PICTURE_SIZE = 132;

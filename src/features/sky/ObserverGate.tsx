@@ -2,9 +2,9 @@ import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { MS_PER_MINUTE } from '../../core/units/time';
 import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
-import { NoObserverView } from '../../ui/sky/NoObserverView';
-import { PlaceChooser } from '../../ui/sky/PlaceChooser';
-import { useObserver } from '../../ui/sky/useObserver';
+import { NoObserverView } from '../observer/NoObserverView';
+import { PlaceChooser } from '../observer/PlaceChooser';
+import { useObserver } from '../observer/useObserver';
 import type { SkyViewProps } from './SkyViewProps';
 
 interface ObserverGateProps {

@@ -1,4 +1,4 @@
-import type { Observer } from '../../runtime/sky/Observer';
+import type { Observer } from '../observer/model/Observer';
 
 /** The place and the current time for which a view shows the sky. */
 export interface SkyViewProps {

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { HorizontalPosition } from '../../core/astronomy/frames';
-import type { Observer } from '../../runtime/sky/Observer';
 import { AppText } from '../../ui/components/AppText';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import type { Observer } from '../observer/model/Observer';
 import { useSkyFormatter } from './useSkyFormatter';
 
 interface TimelineProps {

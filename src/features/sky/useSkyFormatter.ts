@@ -1,10 +1,10 @@
 import { computeEpochDay } from '../../core/astronomy/civilTime';
 import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
-import type { Observer } from '../../runtime/sky/Observer';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import type { Observer } from '../observer/model/Observer';
 
 const MAXIMUM_UNDATED_DELAY_MS = 18 * MS_PER_HOUR;
 

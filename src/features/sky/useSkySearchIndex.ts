@@ -1,13 +1,13 @@
 import { useCallback, useMemo } from 'react';
 
 import type { Satellite } from '../../core/astronomy/satellites/Satellite';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useSlicedWork } from '../../ui/hooks/useSlicedWork';
 import {
   addSatellitesToIndex,
   createSkySearchIndex,
   type SkySearchIndex,
-} from '../../runtime/sky/searchSkyObjects';
-import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useSlicedWork } from './useSlicedWork';
+} from './model/searchSkyObjects';
 
 /** Covers a download. The thousands that a file can add are indexed between frames. */
 const INITIAL_SATELLITE_COUNT = 250;

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { DEFAULT_LOCATION_STATE } from '../../../dev/simulator/state/locationState';
-import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/createPhoto';
+import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/data/createPhoto';
 import { renderApp } from '../../../test/support/renderApp';
 import { MAXIMUM_PIN_COUNT } from '../../core/compass/selectCompassItems';
 import { addCollection } from '../../store/collections';

@@ -1,9 +1,9 @@
-import { EXPORT_FORMATS, exportTargets } from '../../runtime/targets/exportTargets';
 import type { Target } from '../../store/targets';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import type { MenuAction } from '../../ui/overlays/ActionMenu';
+import { EXPORT_FORMATS, exportTargets } from './model/exportTargets';
 
 /** One action per file format, or none when `targets` is empty. `name` becomes the file name. */
 export function useExportActions(name: string, targets: readonly Target[]): MenuAction[] {

@@ -10,9 +10,9 @@ import {
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import type { MenuAction } from '../../ui/overlays/ActionMenu';
-import { DeleteTargetDialog } from '../../ui/overlays/DeleteTargetDialog';
 import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
 import { CollectionPicker } from './collections/CollectionPicker';
+import { DeleteTargetDialog } from './DeleteTargetDialog';
 import { useWatchToggle } from './useWatchToggle';
 
 interface OpenDialog {

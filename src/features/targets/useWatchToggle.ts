@@ -2,10 +2,12 @@ import { type Target, updateTarget } from '../../store/targets';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { useWatchSync } from '../watch/useWatchSync';
 
 /** Returns the function that sends a target to the watch, or removes it from there. */
 export function useWatchToggle(): (target: Target) => void {
-  const { feedback, store, watch } = useRuntime();
+  const { feedback, store } = useRuntime();
+  const watch = useWatchSync();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
 

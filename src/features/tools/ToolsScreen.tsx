@@ -6,10 +6,10 @@ import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { useLinkSession } from '../link/useLinkSession';
 import {
   CameraIllustration,
   GnssIllustration,
@@ -21,7 +21,7 @@ import { ToolTile } from './ToolTile';
 export function ToolsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
-  const linkGroup = useObservable(useRuntime().link.group);
+  const linkGroup = useObservable(useLinkSession().group);
   const linkStatus = linkGroup === null ? undefined : t('tools.link.active');
   return (
     <Screen>

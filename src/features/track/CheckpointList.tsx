@@ -1,11 +1,10 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { getCheckpointName } from '../../runtime/track/guidance/describeTrailGuidance';
 import {
   type Checkpoint,
-  MAXIMUM_CHECKPOINT_LABEL_LENGTH,
   checkpointLabelSchema,
+  MAXIMUM_CHECKPOINT_LABEL_LENGTH,
   selectCheckpoints,
 } from '../../store/tracks';
 import { Icon } from '../../ui/components/Icon';
@@ -17,6 +16,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
 import { MarkerBadge } from './drawing/MarkerBadge';
+import { getCheckpointName } from './model/guidance/describeTrailGuidance';
 
 export function useCheckpoints(sessionId: string): Checkpoint[] {
   const checkpoints = useObservable(useRuntime().store.checkpoints);

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { Dialog } from '../../ui/overlays/Dialog';
 import { useActiveTrack, useTrackPhase } from './useTrackPhase';
+import { useTrackRecorder } from './useTrackRecorder';
 
 /** Offers, above any tab, to continue the track that the previous process left unfinished. */
 export function ResumePrompt(): ReactElement | null {
-  const { track: recorder } = useRuntime();
+  const recorder = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const phase = useTrackPhase();

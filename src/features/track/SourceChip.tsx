@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import type { PositionSource } from '../../core/track/TrailPoint';
-import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
 import { Chip } from '../../ui/components/Chip';
 import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import type { ActiveTrack } from './model/ActiveTrack';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',

@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { LengthRow } from '../../ui/track/LengthRow';
+import { LengthRow } from './LengthRow';
 
 const FLOOR_HEIGHT_UNITS = {
   metric: { unitName: 'metre', unitLengthM: 1, fractionDigitCount: 1 },

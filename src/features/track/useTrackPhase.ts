@@ -1,13 +1,13 @@
 import { useSelector } from '@xstate/react';
 
-import type { ActiveTrack } from '../../runtime/track/ActiveTrack';
-import { type TrackPhase, selectPhase } from '../../runtime/track/TrackRecorder';
-import { useRuntime } from '../../ui/hooks/useRuntime';
+import type { ActiveTrack } from './model/ActiveTrack';
+import { selectPhase, type TrackPhase } from './model/TrackRecorder';
+import { useTrackRecorder } from './useTrackRecorder';
 
 export function useTrackPhase(): TrackPhase {
-  return useSelector(useRuntime().track.getActor(), selectPhase);
+  return useSelector(useTrackRecorder().getActor(), selectPhase);
 }
 
 export function useActiveTrack(): ActiveTrack | null {
-  return useSelector(useRuntime().track.getActor(), ({ context }) => context.track);
+  return useSelector(useTrackRecorder().getActor(), ({ context }) => context.track);
 }

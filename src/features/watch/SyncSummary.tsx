@@ -7,7 +7,7 @@ import { ListRow } from '../../ui/components/ListRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { usePairing } from '../../ui/watch/usePairing';
+import { usePairing } from './usePairing';
 
 export function SyncSummary(): ReactElement {
   const { services, store } = useRuntime();

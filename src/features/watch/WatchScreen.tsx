@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { PairingState } from '../../runtime/watch/WatchChannel';
 import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
@@ -12,8 +11,10 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { Tone } from '../../ui/theme/colors';
-import { usePairing } from '../../ui/watch/usePairing';
+import type { PairingState } from './model/WatchChannel';
 import { SyncSummary } from './SyncSummary';
+import { usePairing } from './usePairing';
+import { useWatchSync } from './useWatchSync';
 import { WatchTargetSheet } from './WatchTargetSheet';
 
 const NEUTRAL_APPEARANCE = { icon: 'watch', tone: 'neutral' } as const;
@@ -46,7 +47,8 @@ function useFooter(state: PairingState, onChooseTargets: () => void): ReactEleme
 }
 
 export function WatchScreen(): ReactElement {
-  const { services, watch } = useRuntime();
+  const { services } = useRuntime();
+  const watch = useWatchSync();
   const { t } = useLocalization();
   const { state, title, message } = usePairing();
   const [isChoosingTargets, setIsChoosingTargets] = useState(false);

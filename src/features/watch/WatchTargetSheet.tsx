@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import { sortTargets } from '../../runtime/targets/sortTargets';
 import { type Target, updateTarget } from '../../store/targets';
 import { SwitchRow } from '../../ui/components/SwitchRow';
 import { TargetBadge } from '../../ui/components/TargetBadge';
-import { TargetSearchList } from '../../ui/forms/TargetSearchList';
 import { useEntity } from '../../ui/hooks/useEntity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
+import { sortTargets } from '../targets/model/sortTargets';
+import { TargetSearchList } from '../targets/TargetSearchList';
 
 function TargetSwitchRow({ target }: { readonly target: Target }): ReactElement {
   const { store } = useRuntime();

@@ -1,6 +1,6 @@
 import type * as NfcLibrary from 'react-native-nfc-manager';
 
-import type { Nfc, NfcListener } from '../../services/Nfc';
+import type { Nfc, NfcListener } from '../../services/link/Nfc';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeTagEmulationAndroid';

@@ -1,6 +1,6 @@
 import * as base64 from 'base64-js';
 
-import { createNativeEvent } from '../../../test/support/createNativeEvent';
+import { createNativeEvent } from '../../../test/support/native/createNativeEvent';
 import { flushPromises } from '../../../test/support/startRuntime';
 import { createTcpServer } from './createTcpServer';
 

@@ -1,6 +1,6 @@
-import type { TcpServer } from '../../services/TcpServer';
+import type { TcpServer } from '../../services/link/TcpServer';
+import { type Base64Codec, wrapNativeConnection } from '../network/wrapNativeConnection';
 import type { Spec } from '../specs/NativeTcpSockets';
-import { type Base64Codec, wrapNativeConnection } from '../wrapNativeConnection';
 
 const ANY_PORT = 0;
 

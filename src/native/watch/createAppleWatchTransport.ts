@@ -1,7 +1,7 @@
 import type * as WatchConnectivity from 'react-native-watch-connectivity';
 
 import { combineSubscriptions } from '../../core/state/EventStream';
-import type { WatchTransport } from '../../services/WatchTransport';
+import type { WatchTransport } from '../../services/watch/WatchTransport';
 
 /** The application context holds about 262,000 bytes, and a UTF-16 code unit takes up to two. */
 const MAXIMUM_CONTEXT_LENGTH = 125_000;

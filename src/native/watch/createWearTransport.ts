@@ -1,4 +1,4 @@
-import type { WatchTransport } from '../../services/WatchTransport';
+import type { WatchTransport } from '../../services/watch/WatchTransport';
 import type { Spec } from '../specs/NativeWearDataLayerAndroid';
 
 interface Nodes {

@@ -6,7 +6,7 @@ import {
   type EventStream,
 } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
-import type { MotionSensors } from '../../services/MotionSensors';
+import type { MotionSensors } from '../../services/sensors/MotionSensors';
 
 export type MotionSampleStream = EventStream<readonly MotionSample[]>;
 

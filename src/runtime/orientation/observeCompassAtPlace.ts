@@ -1,10 +1,10 @@
 import { normalizeDegrees } from '../../core/math/angles';
 import { mapObservable } from '../../core/state/mapObservable';
-import type { BaseRuntime } from '../BaseRuntime';
+import type { Runtime } from '../Runtime';
 import { type CompassObservable, observeCompassState } from './observeCompassState';
 import { createCompassHeading, type Heading } from './observeHeading';
 
-type CompassRuntime = Pick<BaseRuntime, 'heading' | 'orientation' | 'services'>;
+type CompassRuntime = Pick<Runtime, 'heading' | 'orientation' | 'services'>;
 
 // `runtime.heading` has no true north without a recent fix. These functions take the declination of
 // a last known or chosen place instead.

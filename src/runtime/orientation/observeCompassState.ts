@@ -2,7 +2,7 @@ import { classifyHeadingAccuracy } from '../../core/orientation/heading';
 import type { OrientationEstimate } from '../../core/orientation/OrientationEstimate';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { NorthReference } from '../../store/settings';
-import type { BaseRuntime } from '../BaseRuntime';
+import type { Runtime } from '../Runtime';
 import type { Heading } from './observeHeading';
 
 /** Sensors restart when the user returns to the screen. The dial keeps its value for this long. */
@@ -46,7 +46,7 @@ export function observeCompassState({
   heading,
   orientation,
   services,
-}: Pick<BaseRuntime, 'heading' | 'orientation' | 'services'>): CompassObservable {
+}: Pick<Runtime, 'heading' | 'orientation' | 'services'>): CompassObservable {
   const state = createObservable<CompassState | null>(null, startSource);
   let expiryTimer: ReturnType<typeof setTimeout> | undefined;
   let problemChangeTimestampMs: number | null = null;

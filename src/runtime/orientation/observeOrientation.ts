@@ -4,7 +4,7 @@ import type { OrientationEstimate } from '../../core/orientation/OrientationEsti
 import { OrientationFilter } from '../../core/orientation/OrientationFilter';
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
-import type { MotionSensors } from '../../services/MotionSensors';
+import type { MotionSensors } from '../../services/sensors/MotionSensors';
 import type { MotionSampleStream } from './motionSamples';
 
 interface Dependencies {

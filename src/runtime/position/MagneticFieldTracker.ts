@@ -1,9 +1,9 @@
 import { computeSphericalDistanceM } from '../../core/geodesy/distance';
-import type { LocationFix } from '../../core/geodesy/LocationFix';
 import { computeMagneticField, type MagneticField } from '../../core/geodesy/magneticField';
+import type { LocationFix } from '../../core/position/LocationFix';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../core/units/time';
-import type { Clock } from '../../services/Clock';
+import type { Clock } from '../../services/system/time';
 import type { AppStore } from '../../store/AppStore';
 
 // `lastKnownPosition` is written again after this distance or this time.

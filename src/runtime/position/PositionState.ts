@@ -1,5 +1,5 @@
-import type { LocationFix } from '../../core/geodesy/LocationFix';
 import type { FixType } from '../../core/gnss/model/Solution';
+import type { LocationFix } from '../../core/position/LocationFix';
 
 /**
  * - `checking`: the permission or the location switch is not known yet.

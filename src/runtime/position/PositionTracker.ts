@@ -1,6 +1,6 @@
 import { convertToSeaLevelAltitudeM } from '../../core/geodesy/geoid';
-import type { LocationFix } from '../../core/geodesy/LocationFix';
-import { selectRefreshIntervalMs } from '../../core/guidance/refreshInterval';
+import type { LocationFix } from '../../core/position/LocationFix';
+import { selectRefreshIntervalMs } from '../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { MS_PER_SECOND } from '../../core/units/time';

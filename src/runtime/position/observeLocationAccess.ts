@@ -1,7 +1,7 @@
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
-import type { LocationProvider } from '../../services/LocationProvider';
-import type { PermissionStatus } from '../../services/Permissions';
+import type { LocationProvider } from '../../services/location/LocationProvider';
+import type { PermissionStatus } from '../../services/system/Permissions';
 import type { LocationStatus } from './PositionState';
 
 export type LocationAccess = Exclude<LocationStatus, 'searching' | 'active'> | 'granted';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { ArAvailability } from '../../services/AugmentedReality';
+import type { ArAvailability } from '../../services/media/AugmentedReality';
 import { useRuntime } from '../hooks/useRuntime';
 
 export interface ArAvailabilityCheck {

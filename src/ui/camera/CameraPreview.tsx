@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useCallback, useState } from
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
-import type { CameraViewProps } from '../../services/Camera';
+import type { CameraViewProps } from '../../services/media/Camera';
 import type { Action } from '../components/Action';
 import { useIsScreenActive } from '../hooks/useIsScreenActive';
 import { useRuntime } from '../hooks/useRuntime';

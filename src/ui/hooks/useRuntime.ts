@@ -1,13 +1,18 @@
-import { createContext, useContext } from 'react';
+import { type Context, createContext, useContext } from 'react';
 
 import type { Runtime } from '../../runtime/Runtime';
+
+/** Reads a context that `App` provides: the runtime, or a feature's model. */
+export function useRequiredContext<Value>(context: Context<Value | null>): Value {
+  const value = useContext(context);
+  if (value === null) {
+    throw new Error('context has no provider; add it to src/app/RuntimeProvider.tsx');
+  }
+  return value;
+}
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
 export function useRuntime(): Runtime {
-  const runtime = useContext(RuntimeContext);
-  if (runtime === null) {
-    throw new Error('useRuntime was called outside RuntimeContext');
-  }
-  return runtime;
+  return useRequiredContext(RuntimeContext);
 }

@@ -64,7 +64,7 @@ export type StackScreenProps<Name extends keyof StackRoutes> = NativeStackScreen
   Name
 >;
 
-/** Features reach each other through route names, never through imports. */
+/** A feature opens another feature's screen by its route name. */
 export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();
 }

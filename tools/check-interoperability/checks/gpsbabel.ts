@@ -8,7 +8,10 @@ import type { GeoFile, GeoTrack } from '../../../src/core/geo-files/GeoFile';
 import { parseGeoFile } from '../../../src/core/geo-files/parseGeoFile';
 import { type Language, LANGUAGES } from '../../../src/core/locale/Language';
 import { completeWork } from '../../../src/core/state/SlicedWork';
-import { exportTargets, type TargetExport } from '../../../src/runtime/targets/exportTargets';
+import {
+  exportTargets,
+  type TargetExport,
+} from '../../../src/features/targets/model/exportTargets';
 import { createAppStore } from '../../../src/store/AppStore';
 import { addCollection } from '../../../src/store/collections';
 import { addTarget } from '../../../src/store/targets';

@@ -12,10 +12,10 @@ import { ZERO_VECTOR } from '../../../src/core/math/vector3';
 import {
   type MountpointResult,
   requestMountpoints,
-} from '../../../src/runtime/gnss/streams/requestMountpoints';
-import { RtcmStream } from '../../../src/runtime/gnss/streams/RtcmStream';
-import type { CasterRequest } from '../../../src/runtime/gnss/streams/sendNtripRequest';
-import { createNtripTransport } from '../../../src/runtime/gnss/streams/transports';
+} from '../../../src/features/gnss/model/streams/requestMountpoints';
+import { RtcmStream } from '../../../src/features/gnss/model/streams/RtcmStream';
+import type { CasterRequest } from '../../../src/features/gnss/model/streams/sendNtripRequest';
+import { createNtripTransport } from '../../../src/features/gnss/model/streams/transports';
 import { runCommand } from '../../cli/runCommand';
 import { NODE_SERVICES } from './nodeServices';
 

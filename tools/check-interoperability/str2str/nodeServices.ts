@@ -2,7 +2,7 @@ import { strictEqual } from 'node:assert';
 import { connect } from 'node:net';
 
 import { MS_PER_SECOND } from '../../../src/core/units/time';
-import { createConnection } from '../../../src/services/createConnection';
+import { createConnection } from '../../../src/services/network/Connection';
 import type { Services } from '../../../src/services/Services';
 
 /** What the app's NTRIP client needs, on Node's clock and plain sockets. */

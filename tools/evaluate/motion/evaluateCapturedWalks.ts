@@ -2,12 +2,12 @@ import path from 'node:path';
 
 import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
 import type { CameraPose } from '../../../src/core/dead-reckoning/CameraOdometer';
+import { normalizeSignedDegrees } from '../../../src/core/math/angles';
 import {
   computeLengthM,
   computePlaneBearingDeg,
   subtractPlaneVectors,
-} from '../../../src/core/dead-reckoning/planeVector';
-import { normalizeSignedDegrees } from '../../../src/core/math/angles';
+} from '../../../src/core/math/planeVector';
 import {
   createAxisRotation,
   multiplyQuaternions,

@@ -1,4 +1,4 @@
-import { createOrientation } from '../../../test/support/syntheticMotion';
+import { createOrientation } from '../../../test/support/data/syntheticMotion';
 import { scoreOrientations } from './scoreOrientations';
 
 function createRow(timestampMs, headingDeg, pitchDeg = 0) {

@@ -1,11 +1,11 @@
+import { toDegrees } from '../../../src/core/math/angles';
 import {
   addPlaneVectors,
   computePlaneDistanceM,
   type PlaneVector,
   rotatePlaneVector,
   subtractPlaneVectors,
-} from '../../../src/core/dead-reckoning/planeVector';
-import { toDegrees } from '../../../src/core/math/angles';
+} from '../../../src/core/math/planeVector';
 import type { Site } from './replayMotion';
 
 export interface WalkTruth extends Site {

@@ -3,8 +3,8 @@ import path from 'node:path';
 import { runImport } from '../../../server/testing/processes';
 import { withTemporaryServer } from '../../../server/testing/withTemporaryServer';
 import { computeDistanceM } from '../../../src/core/geodesy/distance';
-import { createHttpGeocoder } from '../../../src/native/createHttpGeocoder';
-import type { GeocodedPlace } from '../../../src/services/Geocoder';
+import { createHttpGeocoder } from '../../../src/native/network/createHttpGeocoder';
+import type { GeocodedPlace } from '../../../src/services/network/Geocoder';
 import type { Figure } from '../../report/figures';
 import {
   generateSearchCases,

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { computePlaneDistanceM } from '../../../src/core/dead-reckoning/planeVector';
+import { computePlaneDistanceM } from '../../../src/core/math/planeVector';
 import { computeMean, computeMedian, computePercentile } from '../../../src/core/math/statistics';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 import { createGuideState } from '../../../src/core/track/guidance/GuideState';

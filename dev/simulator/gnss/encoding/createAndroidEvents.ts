@@ -6,7 +6,7 @@ import type {
 import { SPEED_OF_LIGHT_MPS } from '../../../../src/core/gnss/model/constants';
 import { type GpsTime, toGpsSeconds } from '../../../../src/core/gnss/model/GpsTime';
 import { getConstellation, getSatelliteNumber } from '../../../../src/core/gnss/model/SatelliteId';
-import type { RawSatelliteStatus } from '../../../../src/services/RawGnss';
+import type { RawSatelliteStatus } from '../../../../src/services/location/RawGnss';
 import type { GnssSimulatorState } from '../../state/gnssState';
 import { getSystemTimeS } from '../gnssTime';
 import type { MeasuredSatellite } from '../SyntheticReceiver';

@@ -1,6 +1,6 @@
 import { Body, DefineStar, Equator, Horizon, Observer } from 'astronomy-engine';
 
-import { SYDNEY } from '../../../../test/support/skySites';
+import { SYDNEY } from '../../../../test/support/data/skySites';
 import { convertEcefToEnu } from '../../geodesy/ecef';
 import { findConstellation } from '../appearance';
 import {

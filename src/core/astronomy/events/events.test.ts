@@ -1,6 +1,6 @@
 import { Observer, SearchLocalSolarEclipse } from 'astronomy-engine';
 
-import { LONGYEARBYEN, LUXOR, PARIS, SYDNEY } from '../../../../test/support/skySites';
+import { LONGYEARBYEN, LUXOR, PARIS, SYDNEY } from '../../../../test/support/data/skySites';
 import { completeWork } from '../../state/SlicedWork';
 import { findLunarEclipses, findSolarEclipses } from './eclipses';
 import { findConjunctions } from './findConjunctions';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { ecfToLookAngles, eciToEcf, gstime, propagate, twoline2satrec } from 'satellite.js';
 
-import { ISS_RECORD, ISS_TLE_LINES } from '../../../../test/support/satelliteElements';
-import { LONGYEARBYEN, PARIS, SYDNEY } from '../../../../test/support/skySites';
+import { ISS_RECORD, ISS_TLE_LINES } from '../../../../test/support/data/satelliteElements';
+import { LONGYEARBYEN, PARIS, SYDNEY } from '../../../../test/support/data/skySites';
 import { toDegrees, toRadians } from '../../math/angles';
 import { completeWork } from '../../state/SlicedWork';
 import { MS_PER_DAY } from '../../units/time';

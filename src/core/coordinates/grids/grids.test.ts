@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { toPoint } from 'mgrs';
 
-import { positionArbitrary } from '../../../../test/support/positionArbitrary';
+import { positionArbitrary } from '../../../../test/support/data/positionArbitrary';
 import { computeDestination } from '../../geodesy/bearing';
 import { computeSphericalDistanceM } from '../../geodesy/distance';
 import { parseLocation } from '../parseLocation';

@@ -1,4 +1,4 @@
-import { GPS_EPHEMERIS } from '../../../../test/support/referenceEphemerides';
+import { GPS_EPHEMERIS } from '../../../../test/support/data/referenceEphemerides';
 import { addSeconds } from '../model/GpsTime';
 import { EphemerisStore } from './EphemerisStore';
 

@@ -5,7 +5,7 @@ import {
   addGlonassParity,
   addGpsParity,
   packFields,
-} from '../../../../test/support/navigationMessages';
+} from '../../../../test/support/data/navigationMessages';
 import { computeSatelliteState } from '../orbit/computeSatelliteState';
 import { NavigationMessageDecoder } from './NavigationMessageDecoder';
 

@@ -1,6 +1,6 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import { generateMutations } from '../../../../test/support/rtcmSamples';
+import { generateMutations } from '../../../../test/support/data/rtcmSamples';
 import { ResponseParser } from './ResponseParser';
 
 const CHUNKED_HEADER = 'HTTP/1.1 200 OK\r\nTransfer-Encoding: chunked\r\n\r\n';

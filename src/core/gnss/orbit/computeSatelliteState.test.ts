@@ -1,4 +1,7 @@
-import { GLONASS_EPHEMERIS, GPS_EPHEMERIS } from '../../../../test/support/referenceEphemerides';
+import {
+  GLONASS_EPHEMERIS,
+  GPS_EPHEMERIS,
+} from '../../../../test/support/data/referenceEphemerides';
 import { toRadians } from '../../math/angles';
 import { computeDotProduct, computeNorm, subtractVectors } from '../../math/vector3';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';

@@ -1,4 +1,4 @@
-import { GPS_EPHEMERIS } from '../../../../test/support/referenceEphemerides';
+import { GPS_EPHEMERIS } from '../../../../test/support/data/referenceEphemerides';
 import { getGroupDelayS } from './groupDelay';
 
 // The carriers are 154 (L1), 120 (L2), 118 (E5b) and 115 (E5a) times 10.23 MHz.

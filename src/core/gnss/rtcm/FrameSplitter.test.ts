@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { encodeFrames, generateMutations } from '../../../../test/support/rtcmSamples';
+import { encodeFrames, generateMutations } from '../../../../test/support/data/rtcmSamples';
 import { computeCrc24q } from './crc24q';
 import { FrameSplitter } from './FrameSplitter';
 

@@ -12,7 +12,7 @@ import {
   SAMPLE_POSITION_ECEF_M,
   SAMPLE_SATELLITES,
   SAMPLE_TIME,
-} from '../../../../test/support/rtcmSamples';
+} from '../../../../test/support/data/rtcmSamples';
 import { addSeconds, SECONDS_PER_WEEK } from '../model/GpsTime';
 import { RtcmDecoder } from './RtcmDecoder';
 

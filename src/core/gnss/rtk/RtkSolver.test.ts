@@ -5,7 +5,7 @@ import {
   modifyObservations,
   simulateEpochs,
   solveEpochs,
-} from '../../../../test/support/syntheticRtk';
+} from '../../../../test/support/data/syntheticRtk';
 
 const MAXIMUM_FIX_ERROR_M = 0.03;
 const ROVER_MOTION = {

@@ -1,6 +1,6 @@
 import { listSyntheticEphemerides } from '../../../../dev/simulator/gnss/listSyntheticEphemerides';
 import { ANTENNAS, SyntheticReceiver } from '../../../../dev/simulator/gnss/SyntheticReceiver';
-import { modifyObservations } from '../../../../test/support/syntheticRtk';
+import { modifyObservations } from '../../../../test/support/data/syntheticRtk';
 import {
   computeEnuAxes,
   convertEcefToEnu,

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPeerId, getRandomBytes } from '../../../../test/support/linkFixtures';
+import { createPeerId, getRandomBytes } from '../../../../test/support/data/linkFixtures';
 import { encodeCodePassword, JoinCode } from '../JoinCode';
 import { ClientHandshake } from './ClientHandshake';
 import { ServerHandshake } from './ServerHandshake';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { listOverlappingLabels } from '../../../../test/support/listOverlappingLabels';
+import { listOverlappingLabels } from '../../../../test/support/browser/listOverlappingLabels';
 import { getBody } from '../../astronomy/SkyObject';
 import { createViewRotation } from '../viewRotation';
 import { findObjectAt } from './findObjectAt';

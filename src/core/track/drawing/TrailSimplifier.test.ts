@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createPoint, createTrail, createWalk } from '../../../../test/support/trailFixtures';
+import { createPoint, createTrail, createWalk } from '../../../../test/support/data/trailFixtures';
 import { completeWork } from '../../state/SlicedWork';
 import { projectOntoSegment } from '../projectOntoSegment';
 import { TrailSimplifier } from './TrailSimplifier';

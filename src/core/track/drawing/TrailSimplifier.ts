@@ -1,5 +1,5 @@
-import { computePlaneDistanceM } from '../../dead-reckoning/planeVector';
 import { clampToRange } from '../../math/clampToRange';
+import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { CHUNK_POINT_COUNT, type Trail } from '../Trail';
 import type { PositionSource, TrailPoint } from '../TrailPoint';

@@ -1,4 +1,4 @@
-import { createPoint, createTrail, createWalk } from '../../../../test/support/trailFixtures';
+import { createPoint, createTrail, createWalk } from '../../../../test/support/data/trailFixtures';
 import { createThumbnail } from './createThumbnail';
 
 test('centres the trail in the unit square with north up', () => {

@@ -1,4 +1,4 @@
-import { computePlaneDistanceM, type PlaneVector } from '../../dead-reckoning/planeVector';
+import { computePlaneDistanceM, type PlaneVector } from '../../math/planeVector';
 import { projectOntoSegment } from '../projectOntoSegment';
 
 function removeClosePoints<Point extends PlaneVector>(

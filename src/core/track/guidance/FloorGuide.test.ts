@@ -1,5 +1,5 @@
-import { startGuide } from '../../../../test/support/startGuide';
-import { expectWithin } from '../../../../test/support/trailFixtures';
+import { expectWithin } from '../../../../test/support/data/trailFixtures';
+import { startGuide } from '../../../../test/support/scenarios/startGuide';
 
 const SATELLITE = { source: 'gnss', accuracyM: 4 };
 const ELEVATOR = [

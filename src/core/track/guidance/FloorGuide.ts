@@ -1,5 +1,5 @@
 import { computeFloorChange } from '../../dead-reckoning/Altimeter';
-import { computePlaneDistanceM } from '../../dead-reckoning/planeVector';
+import { computePlaneDistanceM } from '../../math/planeVector';
 import { MINIMUM_FLOOR_CHANGE_M, SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import type { TrailPoint } from '../TrailPoint';
 import type { FloorChange } from './findFloorChanges';

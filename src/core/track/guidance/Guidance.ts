@@ -1,4 +1,4 @@
-import type { PlaneVector } from '../../dead-reckoning/planeVector';
+import type { PlaneVector } from '../../math/planeVector';
 
 export interface UpcomingCheckpoint {
   readonly trailIndex: number;

@@ -1,6 +1,6 @@
 import { array, boolean, number, object, type ObjectSchema, string } from 'yup';
 
-import { type PlaneVector, ZERO_PLANE_VECTOR } from '../../dead-reckoning/planeVector';
+import { type PlaneVector, ZERO_PLANE_VECTOR } from '../../math/planeVector';
 import type { Trail } from '../Trail';
 import { ROUTE_DIRECTIONS, type RouteDirection } from './planRoute';
 

@@ -3,7 +3,7 @@ import {
   computePlaneDistanceM,
   type PlaneVector,
   subtractPlaneVectors,
-} from '../../dead-reckoning/planeVector';
+} from '../../math/planeVector';
 import { isSamePosition } from '../elevators';
 import { computeGapErrorM } from '../positionError';
 import { Trail } from '../Trail';

@@ -3,7 +3,7 @@ import {
   computePlaneBearingDeg,
   type PlaneVector,
   subtractPlaneVectors,
-} from '../../dead-reckoning/planeVector';
+} from '../../math/planeVector';
 import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import type { TrailPoint } from '../TrailPoint';

@@ -6,7 +6,7 @@ import {
   type PlaneVector,
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
-} from '../../dead-reckoning/planeVector';
+} from '../../math/planeVector';
 import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
 import { projectOntoSegment } from '../projectOntoSegment';
 import type { TrailPoint } from '../TrailPoint';

@@ -1,5 +1,5 @@
-import { SimulatedTrack } from '../../../../test/support/SimulatedTrack';
-import { expectWithin, getGuidance } from '../../../../test/support/trailFixtures';
+import { expectWithin, getGuidance } from '../../../../test/support/data/trailFixtures';
+import { SimulatedTrack } from '../../../../test/support/scenarios/SimulatedTrack';
 import { createGuideState, guideStateSchema } from './GuideState';
 import { TrailGuide } from './TrailGuide';
 

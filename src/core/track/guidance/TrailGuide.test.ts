@@ -1,6 +1,6 @@
-import { startGuide } from '../../../../test/support/startGuide';
-import { createWalk, expectWithin } from '../../../../test/support/trailFixtures';
-import { rotatePlaneVector } from '../../dead-reckoning/planeVector';
+import { createWalk, expectWithin } from '../../../../test/support/data/trailFixtures';
+import { startGuide } from '../../../../test/support/scenarios/startGuide';
+import { rotatePlaneVector } from '../../math/planeVector';
 
 const SATELLITE = { source: 'gnss', accuracyM: 4 };
 const CORNER = [

@@ -1,8 +1,8 @@
 import {
   computePlaneDistanceM,
-  subtractPlaneVectors,
   type PlaneVector,
-} from '../../dead-reckoning/planeVector';
+  subtractPlaneVectors,
+} from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';

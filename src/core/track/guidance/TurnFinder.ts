@@ -1,5 +1,5 @@
-import { computePlaneBearingDeg, subtractPlaneVectors } from '../../dead-reckoning/planeVector';
 import { normalizeSignedDegrees } from '../../math/angles';
+import { computePlaneBearingDeg, subtractPlaneVectors } from '../../math/planeVector';
 import type { Turn } from './Guidance';
 import type { Route } from './Route';
 

@@ -1,4 +1,4 @@
-import { computePlaneDistanceM } from '../../dead-reckoning/planeVector';
+import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { computeHeightChangeM, isSamePosition, SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import { computeDriftVarianceM2, computeGapErrorM } from '../positionError';

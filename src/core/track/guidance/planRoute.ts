@@ -1,4 +1,4 @@
-import { computePlaneDistanceM, type PlaneVector } from '../../dead-reckoning/planeVector';
+import { computePlaneDistanceM, type PlaneVector } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { projectOntoSegment } from '../projectOntoSegment';
 import { CHUNK_POINT_COUNT, type Trail } from '../Trail';

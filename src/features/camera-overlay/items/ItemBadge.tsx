@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { TargetBadge } from '../../../ui/components/TargetBadge';
-import { MeetingPointBadge } from '../../../ui/link/MeetingPointBadge';
-import { PeerBadge } from '../../../ui/link/PeerBadge';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { MeetingPointBadge } from '../../link/MeetingPointBadge';
+import { PeerBadge } from '../../link/PeerBadge';
+import { SkyObjectGlyph } from '../../sky/glyphs/SkyObjectGlyph';
 import type { OverlayItem } from './OverlayItem';
 
 interface ItemBadgeProps {

@@ -1,7 +1,7 @@
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import { describeOutdatedPeer } from '../../../ui/link/describeOutdatedPeer';
+import { describeOutdatedPeer } from '../../link/describeOutdatedPeer';
 import type { OverlayItem } from './OverlayItem';
 
 type Phrase = Pick<Quantity, 'text' | 'spokenText'>;

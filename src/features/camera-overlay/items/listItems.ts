@@ -1,7 +1,6 @@
 import { getNamedStars } from '../../../core/astronomy/catalog/catalogs';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import { getBody, NAKED_EYE_PLANET_IDS } from '../../../core/astronomy/SkyObject';
-import { isFixInaccurate } from '../../../core/compass/fixQuality';
 import { selectCompassItems } from '../../../core/compass/selectCompassItems';
 import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
@@ -10,11 +9,12 @@ import { listLibraryPlacesNear } from '../../../core/library/listLibraryPlacesNe
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
 import { type Peer, selectLocatedPeers } from '../../../core/link-protocol/Peer';
 import type { Language } from '../../../core/locale/Language';
+import { isFixInaccurate } from '../../../core/position/fixQuality';
 import { computeElevationAngleDeg } from '../../../core/projection/elevationAngle';
 import type { Localization } from '../../../i18n/Localization';
 import type { Position } from '../../../runtime/position/PositionState';
-import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
 import type { Target } from '../../../store/targets';
+import { formatSkyObjectName } from '../../sky/model/skyNames';
 import {
   createItemId,
   type LandmarkItem,

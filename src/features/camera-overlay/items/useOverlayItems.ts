@@ -7,6 +7,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
+import { useLinkSession } from '../../link/useLinkSession';
 import {
   findNearbyLandmarks,
   listLandmarkItems,
@@ -25,7 +26,8 @@ export function useOverlayItems(
   hiddenLayers: readonly OverlayLayer[],
   selectedItemId: string | null,
 ): readonly OverlayItem[] {
-  const { link, store } = useRuntime();
+  const { store } = useRuntime();
+  const link = useLinkSession();
   const localization = useLocalization();
   const targets = useLiveValue(store.targets);
   const peers = useLiveValue(link.peers);

@@ -18,7 +18,7 @@ import {
 import { computeCameraFocalLength } from '../../../core/projection/Projection';
 import type { ScreenRectangle, ScreenSize } from '../../../core/projection/screenGeometry';
 import { createObservable, type Observable } from '../../../core/state/Observable';
-import type { CameraOptics } from '../../../services/Camera';
+import type { CameraOptics } from '../../../services/media/Camera';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { isDockedByDefault, type OverlayItem } from '../items/OverlayItem';
 import { AnchoredLabel } from './AnchoredLabel';

@@ -1,8 +1,8 @@
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
 import { type LocatedPeer, type Peer, selectLocatedPeers } from '../../../core/link-protocol/Peer';
-import { hasTargetAt } from '../../../runtime/link/meetingPointTargets';
 import type { Target } from '../../../store/targets';
+import { hasTargetAt } from '../../link/model/meetingPointTargets';
 
 type PlaceSource =
   | { readonly type: 'target'; readonly target: Target }

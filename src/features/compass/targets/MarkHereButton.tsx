@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { classifyFixQuality, type FixQuality } from '../../../core/compass/fixQuality';
+import { classifyFixQuality, type FixQuality } from '../../../core/position/fixQuality';
 import type { Position, PositionState } from '../../../runtime/position/PositionState';
 import {
   MAXIMUM_TARGET_NAME_LENGTH,

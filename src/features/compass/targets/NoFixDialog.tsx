@@ -4,10 +4,10 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { Dialog } from '../../../ui/overlays/Dialog';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { useTrackRecorder } from '../../track/useTrackRecorder';
 
 interface NoFixDialogProps {
   readonly title: string;
@@ -24,7 +24,7 @@ export function NoFixDialog({
   onSaveAnyway,
   onDismiss,
 }: NoFixDialogProps): ReactElement {
-  const { track } = useRuntime();
+  const track = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const isTrackActive = track.getPhase() !== 'inactive';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { TargetBadge } from '../../../ui/components/TargetBadge';
-import { MeetingPointBadge } from '../../../ui/link/MeetingPointBadge';
-import { PeerBadge } from '../../../ui/link/PeerBadge';
+import { MeetingPointBadge } from '../../link/MeetingPointBadge';
+import { PeerBadge } from '../../link/PeerBadge';
 import type { CompassPlace } from './CompassPlace';
 
 interface PlaceBadgeProps {

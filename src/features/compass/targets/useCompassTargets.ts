@@ -1,12 +1,13 @@
 import { useMemo } from 'react';
 
-import { isFixInaccurate } from '../../../core/compass/fixQuality';
 import { selectCompassItemsByPriority } from '../../../core/compass/selectCompassItems';
+import { isFixInaccurate } from '../../../core/position/fixQuality';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useLinkSession } from '../../link/useLinkSession';
 import { type CompassPlace, listFixedPlaces, listPeerPlaces } from './CompassPlace';
 
 export interface CompassTarget {
@@ -24,7 +25,8 @@ export interface CompassTarget {
 /** The targets, peers and meeting point on the compass, nearest first. Empty without a position. */
 export function useCompassTargets({ status, position }: PositionState): readonly CompassTarget[] {
   const { formatter } = useLocalization();
-  const { link, store } = useRuntime();
+  const { store } = useRuntime();
+  const link = useLinkSession();
   const targets = useLiveValue(store.targets);
   const peers = useLiveValue(link.peers);
   const meetingPoint = useLiveValue(link.meetingPoint);

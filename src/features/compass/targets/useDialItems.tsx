@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
 import { PIN_SIZE } from '../../../core/compass/pinMetrics';
-import { MEETING_POINT_APPEARANCE } from '../../../runtime/link/meetingPointTargets';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import type { DialItem } from '../../../ui/instruments/dial/DialItem';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { MEETING_POINT_APPEARANCE } from '../../link/model/meetingPointTargets';
+import type { DialItem } from '../dial/DialItem';
 import type { CompassPlace } from './CompassPlace';
 import { PlaceBadge } from './PlaceBadge';
 import type { CompassTarget } from './useCompassTargets';

@@ -3,11 +3,11 @@ import { Keyboard } from 'react-native';
 import { type Schema, ValidationError } from 'yup';
 
 import { isLocalHost, splitAddress } from '../../../core/gnss/ntrip/address';
-import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { StreamState } from '../model/streams/StreamState';
 
 interface AddressDraft {
   readonly enabled: boolean;

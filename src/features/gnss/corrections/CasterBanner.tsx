@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 
-import type { StreamFailure, StreamState } from '../../../runtime/gnss/streams/StreamState';
 import type { Action } from '../../../ui/components/Action';
 import { Banner } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
+import type { StreamFailure, StreamState } from '../model/streams/StreamState';
 import { useStreamLabel } from '../status/useStreamLabel';
+import { useGnssReceiver } from '../useGnssReceiver';
 import { useFailureText } from './useFailureText';
 
 interface CasterBannerProps {
@@ -22,7 +23,8 @@ export function CasterBanner({
   onDisableTls,
   onSendPosition,
 }: CasterBannerProps): ReactElement | null {
-  const { gnss, store } = useRuntime();
+  const { store } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const source = useObservable(store.correctionSource);
   const streamLabel = useStreamLabel(stream);

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
 import { IconButton } from '../../../ui/components/IconButton';
 import { TextField, type TextFieldProps } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { VERBATIM_INPUT_PROPS } from '../connection/AddressFields';
 import type { ConnectionForm, TextFieldName } from '../connection/useConnectionForm';
+import type { StreamState } from '../model/streams/StreamState';
 import type { CorrectionDraft } from './CorrectionDraft';
 
 interface FormProps {

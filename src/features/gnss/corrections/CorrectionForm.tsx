@@ -2,17 +2,17 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Mountpoint } from '../../../core/gnss/ntrip/sourceTable';
-import type { GnssState } from '../../../runtime/gnss/GnssState';
 import type { CorrectionSource } from '../../../store/correctionSource';
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AddressFields } from '../connection/AddressFields';
 import { ConnectionScreen } from '../connection/ConnectionScreen';
 import { useConnectionForm } from '../connection/useConnectionForm';
+import type { GnssState } from '../model/GnssState';
+import { useGnssReceiver } from '../useGnssReceiver';
 import { CasterBanner } from './CasterBanner';
 import { CasterField, EphemerisMountpointField, PasswordField } from './CasterField';
 import { correctionDraftSchema, createCorrectionDraft, DEFAULT_PORTS } from './CorrectionDraft';
@@ -33,7 +33,7 @@ export function CorrectionForm({
   password: savedPassword,
   state,
 }: CorrectionFormProps): ReactElement {
-  const { gnss } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const [listedCaster, setListedCaster] = useState<Caster | null>(null);
   const form = useConnectionForm({

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { readCasterPassword } from '../../../runtime/gnss/casterPassword';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -8,11 +7,14 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { readCasterPassword } from '../model/casterPassword';
+import { useGnssReceiver } from '../useGnssReceiver';
 import { CorrectionForm } from './CorrectionForm';
 
 /** Shows the form once the keychain has returned the saved password. */
 export function CorrectionsScreen(): ReactElement {
-  const { gnss, services, store } = useRuntime();
+  const { services, store } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const state = useLiveValue(gnss.state);

@@ -4,12 +4,12 @@ import { Card } from '../../../ui/components/Card';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import { useGnssReceiver } from '../useGnssReceiver';
 
 export function DeleteCasterRow(): ReactElement {
-  const { gnss } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();

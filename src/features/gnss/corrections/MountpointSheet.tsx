@@ -1,17 +1,14 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Mountpoint } from '../../../core/gnss/ntrip/sourceTable';
-import {
-  type MountpointResult,
-  requestMountpoints,
-} from '../../../runtime/gnss/streams/requestMountpoints';
-import type { CasterRequest } from '../../../runtime/gnss/streams/sendNtripRequest';
 import { Banner } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
+import { type MountpointResult, requestMountpoints } from '../model/streams/requestMountpoints';
+import type { CasterRequest } from '../model/streams/sendNtripRequest';
 import { MountpointList } from './MountpointList';
 import { useFailureText } from './useFailureText';
 

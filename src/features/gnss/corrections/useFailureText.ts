@@ -1,8 +1,8 @@
 import { isLocalHost } from '../../../core/gnss/ntrip/address';
-import type { MountpointFailure } from '../../../runtime/gnss/streams/requestMountpoints';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { MountpointFailure } from '../model/streams/requestMountpoints';
 
 type FailureDescriber = (
   failure: MountpointFailure,

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
-import { observeAveragedPoint } from '../../../runtime/gnss/observeAveragedPoint';
 import {
   addTarget,
   MAXIMUM_TARGET_NAME_LENGTH,
@@ -23,6 +22,8 @@ import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { observeAveragedPoint } from '../model/observeAveragedPoint';
+import { useGnssReceiver } from '../useGnssReceiver';
 import { PointSummary } from './PointSummary';
 
 /** Leaving asks for confirmation once this many seconds of averaging would be lost. */
@@ -38,7 +39,8 @@ function findUnusedName(targets: readonly Target[], formatName: (index: number) 
 }
 
 export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoint'>): ReactElement {
-  const { feedback, gnss, store } = useRuntime();
+  const { feedback, store } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const [averagedPoint, setAveragedPoint] = useState(() => observeAveragedPoint(gnss.state));
   const [defaultName] = useState(() =>

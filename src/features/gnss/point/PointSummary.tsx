@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
 import type { AveragedPoint } from '../../../core/gnss/averaging/PointAverager';
-import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Reading, UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
 import { PreciseCoordinates } from '../status/PreciseCoordinates';
 
 export function PointSummary({ point }: { readonly point: AveragedPoint | null }): ReactElement {

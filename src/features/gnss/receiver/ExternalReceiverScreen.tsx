@@ -8,10 +8,12 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AddressFields } from '../connection/AddressFields';
 import { ConnectionScreen } from '../connection/ConnectionScreen';
 import { useConnectionForm } from '../connection/useConnectionForm';
+import { useGnssReceiver } from '../useGnssReceiver';
 import { ReceiverBanner } from './ReceiverBanner';
 
 export function ExternalReceiverScreen(): ReactElement {
-  const { gnss, store } = useRuntime();
+  const { store } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const { receiverStream } = useLiveValue(gnss.state);
   const receiver = store.externalReceiver.getValue();

@@ -1,15 +1,17 @@
 import type { ReactElement } from 'react';
 
-import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
 import { Banner } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
+import type { StreamState } from '../model/streams/StreamState';
+import { useGnssReceiver } from '../useGnssReceiver';
 
 /** Renders nothing while the external receiver is off or sends measurements. */
 export function ReceiverBanner({ stream }: { readonly stream: StreamState }): ReactElement | null {
-  const { gnss, store } = useRuntime();
+  const { store } = useRuntime();
+  const gnss = useGnssReceiver();
   const { t } = useLocalization();
   const receiver = useObservable(store.externalReceiver);
   if (stream.status === 'connecting') {

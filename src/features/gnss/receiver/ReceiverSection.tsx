@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import type { GnssState } from '../../../runtime/gnss/GnssState';
 import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { GnssState } from '../model/GnssState';
 import { useStreamLabel } from '../status/useStreamLabel';
 
 const CAPABILITY_NAMES = [

@@ -8,11 +8,11 @@ import {
 } from '../../../core/gnss/model/SatelliteId';
 import { clampToRange } from '../../../core/math/clampToRange';
 import { computeMean } from '../../../core/math/statistics';
-import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { TrackedSatellite } from '../model/GnssState';
 import { countSatellites } from './countSatellites';
 import { MarkerIcon } from './SatelliteMarker';
 

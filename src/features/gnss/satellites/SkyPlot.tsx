@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text as SvgText } from 'react-native-svg';
 
 import { getConstellation, getSatelliteNumber } from '../../../core/gnss/model/SatelliteId';
-import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -11,6 +10,7 @@ import { computePolarPoint, createCenteredViewBox } from '../../../ui/instrument
 import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from '../../../ui/instruments/SkyGrid';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../../../ui/theme/typography';
+import type { TrackedSatellite } from '../model/GnssState';
 import { countSatellites } from './countSatellites';
 import { layoutSatelliteLabels } from './layoutSatelliteLabels';
 import { MarkerIcon, SatelliteMarker } from './SatelliteMarker';

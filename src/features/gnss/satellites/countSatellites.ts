@@ -1,4 +1,4 @@
-import type { TrackedSatellite } from '../../../runtime/gnss/GnssState';
+import type { TrackedSatellite } from '../model/GnssState';
 
 export function countSatellites(satellites: readonly TrackedSatellite[]): {
   used: string;

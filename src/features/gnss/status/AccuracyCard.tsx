@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Solution } from '../../../core/gnss/model/Solution';
-import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
@@ -10,6 +9,7 @@ import { Reading } from '../../../ui/components/Reading';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
 import { FixProgress } from './FixProgress';
 import { getSystemPosition } from './getSystemPosition';
 import { PreciseCoordinates } from './PreciseCoordinates';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { GnssState } from '../../../runtime/gnss/GnssState';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Banner } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { GnssState } from '../model/GnssState';
 import { ReceiverBanner } from '../receiver/ReceiverBanner';
 
 interface StatusBannerProps {

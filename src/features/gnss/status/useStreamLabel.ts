@@ -1,7 +1,7 @@
 import { MS_PER_SECOND } from '../../../core/units/time';
-import type { StreamState } from '../../../runtime/gnss/streams/StreamState';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAgeMs } from '../../../ui/hooks/useTicks';
+import type { StreamState } from '../model/streams/StreamState';
 
 /** "Receiving · 1 s ago", or the reason why not. */
 export function useStreamLabel(stream: StreamState): string {

@@ -2,8 +2,6 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { WifiCredentials } from '../../../core/link-protocol/HostedNetwork';
-import type { GroupState } from '../../../runtime/link/group/GroupState';
-import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { IconTile } from '../../../ui/components/IconTile';
@@ -13,6 +11,8 @@ import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
+import type { GroupState } from '../model/group/GroupState';
+import type { LinkGroup } from '../model/group/LinkGroup';
 import { useNfc } from '../useNfc';
 import { InvitationQrCode } from './InvitationQrCode';
 import { SessionCode } from './SessionCode';

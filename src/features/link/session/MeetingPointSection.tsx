@@ -1,8 +1,6 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
-import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
-import { hasTargetAt, saveMeetingPoint } from '../../../runtime/link/meetingPointTargets';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -11,8 +9,10 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
-import { MeetingPointBadge } from '../../../ui/link/MeetingPointBadge';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { MeetingPointBadge } from '../MeetingPointBadge';
+import type { LinkGroup } from '../model/group/LinkGroup';
+import { hasTargetAt, saveMeetingPoint } from '../model/meetingPointTargets';
 import { MeetingPointSheet } from './MeetingPointSheet';
 import type { Viewpoint } from './Viewpoint';
 

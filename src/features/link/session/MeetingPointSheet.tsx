@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
-import type { MeetingPlace } from '../../../runtime/link/group/LinkGroup';
 import type { PositionState } from '../../../runtime/position/PositionState';
-import { sortTargets } from '../../../runtime/targets/sortTargets';
 import type { Target } from '../../../store/targets';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListRow } from '../../../ui/components/ListRow';
 import { TargetBadge } from '../../../ui/components/TargetBadge';
-import { TargetSearchList } from '../../../ui/forms/TargetSearchList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { sortTargets } from '../../targets/model/sortTargets';
+import { TargetSearchList } from '../../targets/TargetSearchList';
+import type { MeetingPlace } from '../model/group/LinkGroup';
 
 interface MeetingPointSheetProps {
   readonly positionState: PositionState;

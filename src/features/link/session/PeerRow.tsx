@@ -9,9 +9,9 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
-import { describeOutdatedPeer } from '../../../ui/link/describeOutdatedPeer';
-import { PeerBadge } from '../../../ui/link/PeerBadge';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { describeOutdatedPeer } from '../describeOutdatedPeer';
+import { PeerBadge } from '../PeerBadge';
 import type { Viewpoint } from './Viewpoint';
 
 interface PeerRowProps {

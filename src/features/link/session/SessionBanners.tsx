@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ConnectionProblem } from '../../../runtime/link/group/GroupState';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
@@ -8,6 +7,7 @@ import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { ConnectionProblem } from '../model/group/GroupState';
 import { useWifiSettingsAction } from '../useWifiSettingsAction';
 
 const PROBLEM_APPEARANCES: Record<ConnectionProblem, Pick<BannerProps, 'icon' | 'tone'>> = {

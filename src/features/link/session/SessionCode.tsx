@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isolateLeftToRight } from '../../../i18n/bidi';
-import type { GroupState } from '../../../runtime/link/group/GroupState';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import type { GroupState } from '../model/group/GroupState';
 
 function Hint({ text }: { readonly text: string }): ReactElement {
   return (

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LinkGroup } from '../../../runtime/link/group/LinkGroup';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
@@ -15,11 +14,12 @@ import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import type { LinkGroup } from '../model/group/LinkGroup';
+import { useLinkSession } from '../useLinkSession';
 import { InvitationCard } from './InvitationCard';
 import { MeetingPointSection } from './MeetingPointSection';
 import { PeerList } from './PeerList';
@@ -31,7 +31,7 @@ interface SessionViewProps {
 }
 
 export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
-  const { link } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();

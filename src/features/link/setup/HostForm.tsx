@@ -8,12 +8,14 @@ import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { EmblemHeading } from '../EmblemHeading';
+import { useLinkSession } from '../useLinkSession';
 import { SetupLayout } from './SetupLayout';
 import { useHasRoomForEmblem } from './useHasRoomForEmblem';
 import { useNameField } from './useNameField';
 
 export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElement {
-  const { link, services } = useRuntime();
+  const { services } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const { fieldProps, validateName } = useNameField();
   const hasRoomForEmblem = useHasRoomForEmblem();

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CODE_DIGIT_COUNT } from '../../../core/link-protocol/JoinCode';
-import type { JoinMethod } from '../../../runtime/link/LinkRequest';
 import { Button } from '../../../ui/components/Button';
 import { Icon } from '../../../ui/components/Icon';
 import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { EmblemHeading } from '../EmblemHeading';
+import type { JoinMethod } from '../model/LinkRequest';
+import { useLinkSession } from '../useLinkSession';
 import { useNfc } from '../useNfc';
 import { CodeField } from './CodeField';
 import { SetupLayout } from './SetupLayout';
@@ -37,7 +37,7 @@ export function JoinForm({
   isCodeWrong,
   onChangeDigits,
 }: JoinFormProps): ReactElement {
-  const { link } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const { fieldProps, validateName } = useNameField();

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { type InvitationProblem, parseInvitation } from '../../../core/link-protocol/Invitation';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { QrScanner } from '../../../ui/qr/QrScanner';
+import { useLinkSession } from '../useLinkSession';
 import { describeInvitationProblem } from './describeInvitationProblem';
 
 export function ScanInvitationScreen({
   route,
   navigation,
 }: StackScreenProps<'ScanInvitation'>): ReactElement {
-  const { link } = useRuntime();
+  const link = useLinkSession();
   const { t } = useLocalization();
   const [problem, setProblem] = useState<InvitationProblem | null>(null);
 

@@ -10,7 +10,7 @@ import {
   removeLastPoint,
 } from '../../../core/measure/outline';
 import { createObservable } from '../../../core/state/Observable';
-import type { ArViewHandle } from '../../../services/AugmentedReality';
+import type { ArViewHandle } from '../../../services/media/AugmentedReality';
 import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';

@@ -1,8 +1,8 @@
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import type { ArCamera } from '../../../core/measure/ArFrame';
 import type { Runtime } from '../../../runtime/Runtime';
-import type { ArViewHandle } from '../../../services/AugmentedReality';
-import { TEMPORARY_DIRECTORY } from '../../../services/FileStorage';
+import type { ArViewHandle } from '../../../services/media/AugmentedReality';
+import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 
 interface SnapshotRequest {
   readonly measurementId: string;

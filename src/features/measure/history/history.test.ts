@@ -1,4 +1,4 @@
-import { RUG_CORNERS_M } from '../../../../dev/fakes/ar/room';
+import { RUG_CORNERS_M } from '../../../../dev/fakes/media/ar/room';
 import { flushPromises, launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addMeasurement, measurementSchema } from '../../../store/measurements';
 import { attachSnapshot } from '../ar/attachSnapshot';

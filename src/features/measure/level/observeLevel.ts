@@ -8,7 +8,7 @@ import {
 import { subtractOffset } from '../../../core/measure/levelOffsets';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
-import type { BaseRuntime } from '../../../runtime/BaseRuntime';
+import type { Runtime } from '../../../runtime/Runtime';
 
 const UP = { x: 0, y: 0, z: 1 };
 // The exit threshold is larger, so that noise does not repeat the haptic.
@@ -31,7 +31,7 @@ export function observeLevel({
   orientation,
   motionSamples,
   store,
-}: Pick<BaseRuntime, 'orientation' | 'motionSamples' | 'store'>): Observable<LevelState | null> {
+}: Pick<Runtime, 'orientation' | 'motionSamples' | 'store'>): Observable<LevelState | null> {
   const level = createObservable<LevelState | null>(null, startLevel);
 
   function startLevel(): () => void {

@@ -5,14 +5,14 @@ import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPos
 import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
 import type { SkyObject } from '../../../core/astronomy/SkyObject';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
-import type { Observer } from '../../../runtime/sky/Observer';
-import { formatSkyObjectType } from '../../../runtime/sky/skyNames';
 import { AppText } from '../../../ui/components/AppText';
 import { Reading } from '../../../ui/components/Reading';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import type { Observer } from '../../observer/model/Observer';
+import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
+import { formatSkyObjectType } from '../model/skyNames';
 import { MoonPicture } from '../moon/MoonPicture';
 import { NightSkyCard, StarBackdrop } from '../NightSkyCard';
 import { useSkyFormatter } from '../useSkyFormatter';

@@ -9,7 +9,7 @@ import { Icon } from '../../../ui/components/Icon';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { MoonPicture } from '../moon/MoonPicture';
 import { NightSkyCard, StarBackdrop } from '../NightSkyCard';
 import { formatEventVisibility } from './describeEvent';

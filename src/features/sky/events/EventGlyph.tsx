@@ -8,11 +8,11 @@ import {
   type SolarEclipse,
 } from '../../../core/astronomy/events/SkyEvent';
 import { getBody } from '../../../core/astronomy/SkyObject';
-import { Glow } from '../../../ui/sky/glyphs/Glow';
-import { GlyphFrame } from '../../../ui/sky/glyphs/GlyphFrame';
-import { BODY_COLORS, NIGHT_SKY_COLOR, STARLIGHT_COLOR } from '../../../ui/sky/glyphs/glyphPalette';
-import { SkyObjectShape } from '../../../ui/sky/SkyObjectGlyph';
-import { useSceneColor } from '../../../ui/sky/useSceneColor';
+import { Glow } from '../glyphs/Glow';
+import { GlyphFrame } from '../glyphs/GlyphFrame';
+import { BODY_COLORS, NIGHT_SKY_COLOR, STARLIGHT_COLOR } from '../glyphs/glyphPalette';
+import { SkyObjectShape } from '../glyphs/SkyObjectGlyph';
+import { useSceneColor } from '../glyphs/useSceneColor';
 
 const DISC_RADIUS = 14;
 /** For an eclipse that the observer does not see. */

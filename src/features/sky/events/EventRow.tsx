@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDisplayTimeMs, type SkyEvent } from '../../../core/astronomy/events/SkyEvent';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { AppText } from '../../../ui/components/AppText';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { Observer } from '../../observer/model/Observer';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { formatEventSummary, formatEventTitle } from './describeEvent';
 import { EventGlyph } from './EventGlyph';

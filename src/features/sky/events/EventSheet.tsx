@@ -11,15 +11,14 @@ import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPos
 import { type BodyId, getBody } from '../../../core/astronomy/SkyObject';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import type { Formatter } from '../../../i18n/Localization';
-import type { Observer } from '../../../runtime/sky/Observer';
-import { formatObserverName } from '../../../runtime/sky/skyNames';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { formatObserverName, type Observer } from '../../observer/model/Observer';
+import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { RowValue } from '../RowValue';
 import { ShowOnMapButton } from '../ShowOnMapButton';
 import { SunWarning } from '../SunWarning';

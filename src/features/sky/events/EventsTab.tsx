@@ -10,7 +10,7 @@ import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
+import { ObserverBanner } from '../../observer/ObserverBanner';
 import { FilterChips } from '../FilterChips';
 import { skyStyles } from '../skyStyles';
 import type { SkyViewProps } from '../SkyViewProps';

@@ -2,14 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatUtcOffset } from '../../../core/astronomy/civilTime';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { Chip } from '../../../ui/components/Chip';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { OBSERVER_ICONS } from '../../../ui/sky/ObserverBanner';
-import { PlaceChooser } from '../../../ui/sky/PlaceChooser';
-import { useObserverName } from '../../../ui/sky/useObserverName';
+import type { Observer } from '../../observer/model/Observer';
+import { OBSERVER_ICONS } from '../../observer/ObserverBanner';
+import { PlaceChooser } from '../../observer/PlaceChooser';
+import { useObserverName } from '../../observer/useObserverName';
 
 interface ObserverChipProps {
   readonly observer: Observer;

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { computeViewAngles } from '../../../core/projection/viewRotation';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
@@ -13,6 +12,7 @@ import { useSettings } from '../../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
+import type { Observer } from '../../observer/model/Observer';
 import { useSkyFormatter } from '../useSkyFormatter';
 import type { SkyView } from './SkyView';
 

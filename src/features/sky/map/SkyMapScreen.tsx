@@ -4,10 +4,10 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { NoObserverView } from '../../../ui/sky/NoObserverView';
-import { PlaceChooser } from '../../../ui/sky/PlaceChooser';
-import { useObserver } from '../../../ui/sky/useObserver';
 import { DarkThemeScope } from '../../../ui/theme/DarkThemeScope';
+import { NoObserverView } from '../../observer/NoObserverView';
+import { PlaceChooser } from '../../observer/PlaceChooser';
+import { useObserver } from '../../observer/useObserver';
 import { SkyMap } from './SkyMap';
 
 export function SkyMapScreen({ route }: StackScreenProps<'SkyMap'>): ReactElement {

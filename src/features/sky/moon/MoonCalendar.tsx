@@ -6,12 +6,12 @@ import {
   computeFirstEpochDay,
   listMoonDays,
 } from '../../../core/astronomy/moonCalendar';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import type { Observer } from '../../observer/model/Observer';
 import { formatEpochDay } from './formatEpochDay';
 import { COLUMN_WIDTH, MoonDayCell } from './MoonDayCell';
 

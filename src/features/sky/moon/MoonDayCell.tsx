@@ -6,10 +6,10 @@ import { MS_PER_DAY } from '../../../core/units/time';
 import { AppText } from '../../../ui/components/AppText';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { GlyphFrame } from '../../../ui/sky/glyphs/GlyphFrame';
-import { MoonShape } from '../../../ui/sky/glyphs/MoonShape';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
+import { GlyphFrame } from '../glyphs/GlyphFrame';
+import { MoonShape } from '../glyphs/MoonShape';
 import { formatEpochDay } from './formatEpochDay';
 
 export const COLUMN_WIDTH = '14.28%';

@@ -7,7 +7,7 @@ import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../ui/layout/Screen';
-import { ObserverBanner } from '../../../ui/sky/ObserverBanner';
+import { ObserverBanner } from '../../observer/ObserverBanner';
 import { skyStyles } from '../skyStyles';
 import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';

@@ -8,10 +8,10 @@ import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
-import { BodyShape } from '../../../ui/sky/glyphs/BodyShape';
-import { Glow } from '../../../ui/sky/glyphs/Glow';
-import { BODY_COLORS } from '../../../ui/sky/glyphs/glyphPalette';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { BodyShape } from '../glyphs/BodyShape';
+import { Glow } from '../glyphs/Glow';
+import { BODY_COLORS } from '../glyphs/glyphPalette';
 import { PlanetLabel, PlanetMarker, PlanetTrail } from './orreryParts';
 import { computeOrbitRadius, computeOrreryScene, SUN_RADIUS } from './orreryScene';
 

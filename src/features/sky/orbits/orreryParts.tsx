@@ -6,10 +6,10 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { ORRERY_PLANET_IDS, type OrreryPlanetId } from '../../../core/astronomy/orrery';
 import { AppText } from '../../../ui/components/AppText';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
-import { BodyShape } from '../../../ui/sky/glyphs/BodyShape';
-import { GlyphFrame } from '../../../ui/sky/glyphs/GlyphFrame';
-import { BODY_COLORS } from '../../../ui/sky/glyphs/glyphPalette';
-import { useSceneColor } from '../../../ui/sky/useSceneColor';
+import { BodyShape } from '../glyphs/BodyShape';
+import { GlyphFrame } from '../glyphs/GlyphFrame';
+import { BODY_COLORS } from '../glyphs/glyphPalette';
+import { useSceneColor } from '../glyphs/useSceneColor';
 import { type OrreryScene, PLANET_METRICS } from './orreryScene';
 
 const TRAIL_ANGLE_DEG = 50;

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import type { Observer } from '../../observer/model/Observer';
+import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { RowValue } from '../RowValue';
 import { useSkyFormatter } from '../useSkyFormatter';
 

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
-import type { Observer } from '../../../runtime/sky/Observer';
-import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import type { Observer } from '../../observer/model/Observer';
+import { formatSkyObjectName } from '../model/skyNames';
 import { ShowOnMapButton } from '../ShowOnMapButton';
 import { Timeline } from '../Timeline';
 import { useSkyFormatter } from '../useSkyFormatter';

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
-import { useSatellites } from '../../../ui/sky/useSatellites';
 import { ObserverGate } from '../ObserverGate';
 import { SatelliteOverview } from './SatelliteOverview';
+import { useSatellites } from './useSatellites';
 
 export function SatellitesScreen(): ReactElement {
   const { t } = useLocalization();

@@ -7,10 +7,11 @@ import {
 } from '../../../core/astronomy/satellites/formats/ElementFileError';
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { MS_PER_MINUTE } from '../../../core/units/time';
-import type { ImportResult, UpdateResult } from '../../../runtime/sky/SatelliteCatalog';
 import type { BannerProps } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { ImportResult, UpdateResult } from '../model/SatelliteCatalog';
+import { useSatelliteCatalog } from '../useSatelliteCatalog';
 
 interface ElementActions {
   /** The running action, or the failure of the last one. */
@@ -25,7 +26,8 @@ function createErrorBanner(title: string, message: string): BannerProps {
 }
 
 export function useElementActions(): ElementActions {
-  const { feedback, satelliteCatalog, services } = useRuntime();
+  const { feedback, services } = useRuntime();
+  const satelliteCatalog = useSatelliteCatalog();
   const { t, formatter } = useLocalization();
   const [banner, setBanner] = useState<BannerProps | null>(null);
 

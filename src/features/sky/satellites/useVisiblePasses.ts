@@ -5,8 +5,8 @@ import { findVisiblePasses } from '../../../core/astronomy/satellites/findVisibl
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
+import { useSlicedWork } from '../../../ui/hooks/useSlicedWork';
 import type { SkyViewProps } from '../SkyViewProps';
-import { useSlicedWork } from '../useSlicedWork';
 
 /** Keeps one search to a few seconds after the import of a whole catalogue. */
 export const MAXIMUM_SEARCHED_SATELLITE_COUNT = 500;

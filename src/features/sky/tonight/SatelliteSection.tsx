@@ -5,14 +5,14 @@ import {
   summarizeElements,
 } from '../../../core/astronomy/satellites/elementAge';
 import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
-import { formatSkyObjectName } from '../../../runtime/sky/skyNames';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { SkyObjectGlyph } from '../../../ui/sky/SkyObjectGlyph';
+import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
+import { formatSkyObjectName } from '../model/skyNames';
 import { describeElementAge } from '../satellites/describeElementAge';
 import { PassRow } from '../satellites/PassRow';
 import { useVisiblePasses } from '../satellites/useVisiblePasses';

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { Night, Twilight } from '../../../core/astronomy/night';
-import type { Observer } from '../../../runtime/sky/Observer';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import type { Observer } from '../../observer/model/Observer';
 import { RowValue } from '../RowValue';
 import { useSkyFormatter } from '../useSkyFormatter';
 

@@ -1,8 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitLabel } from '../../../runtime/targets/searchNote';
-import type { Geocoder } from '../../../services/Geocoder';
+import type { Geocoder } from '../../../services/network/Geocoder';
 import { Chip } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -10,6 +9,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { LocationPreview } from '../form/LocationPreview';
 import type { TargetForm } from '../form/useTargetForm';
+import { splitLabel } from '../model/searchNote';
 import { TargetPhoto } from '../TargetPhoto';
 import type { ChosenPlace } from './ChosenPlace';
 import type { SourceTab, SourceTabProps } from './useSourceInputs';

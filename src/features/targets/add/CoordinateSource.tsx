@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { LocationTextResult } from '../../../runtime/targets/resolveLocationText';
 import type { TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { CoordinateField } from '../form/CoordinateField';
 import { LocationPreview } from '../form/LocationPreview';
+import type { LocationTextResult } from '../model/resolveLocationText';
 import { routeAddress, type SourceTabProps } from './useSourceInputs';
 
 interface CoordinateSourceProps extends SourceTabProps {

@@ -1,13 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  type LocationTextError,
-  resolveLocationText,
-} from '../../../runtime/targets/resolveLocationText';
-import { describeLocationError } from '../../../ui/forms/describeLocationError';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { QrScanner } from '../../../ui/qr/QrScanner';
+import { describeLocationError } from '../describeLocationError';
+import { type LocationTextError, resolveLocationText } from '../model/resolveLocationText';
 import { suggestPlaceName } from './ChosenPlace';
 import { routeLocationText, type SourceTabProps } from './useSourceInputs';
 

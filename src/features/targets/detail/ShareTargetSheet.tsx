@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { formatGeoUri } from '../../../core/coordinates/formatCoordinates';
 import { encodeQrPng } from '../../../core/qr/encodeQrPng';
 import { shareFile } from '../../../runtime/shareFile';
-import { formatTargetMessage } from '../../../runtime/targets/formatTargetMessage';
 import type { Target } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -14,6 +13,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { QrCode } from '../../../ui/qr/QrCode';
+import { formatTargetMessage } from '../model/formatTargetMessage';
 
 interface ShareTargetSheetProps {
   readonly target: Target;

@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
 import type { Target } from '../../../store/targets';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
-import { MapCanvas } from '../../../ui/map/MapCanvas';
+import { MapCanvas } from '../../map/canvas/MapCanvas';
 
 interface TargetMapProps extends PropsWithChildren {
   readonly target: Target;

@@ -5,7 +5,6 @@ import {
   formatCoordinates,
   selectPreciseDecimalCount,
 } from '../../../core/coordinates/formatCoordinates';
-import { formatPreciseAccuracy } from '../../../runtime/gnss/formatPreciseAccuracy';
 import { type Target, updateTarget } from '../../../store/targets';
 import { Chip } from '../../../ui/components/Chip';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -15,6 +14,7 @@ import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
+import { formatPreciseAccuracy } from '../../gnss/model/formatPreciseAccuracy';
 import { useWatchToggle } from '../useWatchToggle';
 
 /** In a narrower window, a row of two chips leaves no room for the title. */

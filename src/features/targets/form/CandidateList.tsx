@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { ResolvedLocation } from '../../../runtime/targets/resolveLocationText';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { suggestPlaceName } from '../add/ChosenPlace';
+import type { ResolvedLocation } from '../model/resolveLocationText';
 import { PlaceRow } from '../PlaceRow';
 import { describeLocality } from './describeLocality';
 

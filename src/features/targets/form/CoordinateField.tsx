@@ -2,17 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import type {
-  LocationTextError,
-  LocationTextResult,
-} from '../../../runtime/targets/resolveLocationText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { describeLocationError } from '../../../ui/forms/describeLocationError';
 import { TextField } from '../../../ui/forms/TextField';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { describeLocationError } from '../describeLocationError';
+import type { LocationTextError, LocationTextResult } from '../model/resolveLocationText';
 import { CandidateList } from './CandidateList';
 
 /** Every valid input passes through these errors, so they are not shown while the user types. */

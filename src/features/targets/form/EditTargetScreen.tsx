@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import type { LocationTextResult } from '../../../runtime/targets/resolveLocationText';
 import { type Target, type TargetChanges, updateTarget } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
@@ -11,6 +10,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
+import type { LocationTextResult } from '../model/resolveLocationText';
 import { useRouteTarget } from '../useRouteTarget';
 import { CoordinateField } from './CoordinateField';
 import { LocationPreview } from './LocationPreview';

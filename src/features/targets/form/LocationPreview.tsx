@@ -4,7 +4,6 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
 import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
-import type { ResolvedLocation } from '../../../runtime/targets/resolveLocationText';
 import type { TargetColour } from '../../../store/targets';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
@@ -21,6 +20,7 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { ResolvedLocation } from '../model/resolveLocationText';
 import { describeLocality } from './describeLocality';
 import { DistanceAndBearingText } from './DistanceAndBearingText';
 

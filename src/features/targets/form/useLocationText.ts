@@ -1,11 +1,8 @@
 import { useMemo } from 'react';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import {
-  type LocationTextResult,
-  resolveLocationText,
-} from '../../../runtime/targets/resolveLocationText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { type LocationTextResult, resolveLocationText } from '../model/resolveLocationText';
 
 export function useLocationText(text: string, reference: LatLon | null): LocationTextResult {
   const { language } = useLocalization();

@@ -2,8 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { GeoFileFormat, SkippedEntry, Waypoint } from '../../../core/geo-files/GeoFile';
-import { commitImport, deriveCollectionName } from '../../../runtime/targets/commitImport';
-import type { ImportPlan } from '../../../runtime/targets/planImport';
 import { MAXIMUM_NOTE_LENGTH } from '../../../store/targets';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
@@ -20,6 +18,8 @@ import { Screen } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { CollectionField } from '../form/CollectionField';
+import { commitImport, deriveCollectionName } from '../model/commitImport';
+import type { ImportPlan } from '../model/planImport';
 import { PlaceRow } from '../PlaceRow';
 import { describeImport } from './describeImport';
 import { ImportSummary } from './ImportSummary';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import type { ImportPlan } from '../../../runtime/targets/planImport';
-import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../../runtime/track/planTrackImport';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../track/model/planTrackImport';
+import type { ImportPlan } from '../model/planImport';
 
 interface ImportSummaryProps {
   readonly fileName: string;

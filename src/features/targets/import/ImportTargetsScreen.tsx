@@ -1,7 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ImportSession, type ImportState } from '../../../runtime/targets/ImportSession';
 import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Button } from '../../../ui/components/Button';
 import { ProgressBar } from '../../../ui/components/ProgressBar';
@@ -12,6 +11,7 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { ImportSession, type ImportState } from '../model/ImportSession';
 import { describeRefusal } from './describeRefusal';
 import { ImportPreview } from './ImportPreview';
 

@@ -1,5 +1,5 @@
 import type { Localization } from '../../../i18n/Localization';
-import type { ImportPlan } from '../../../runtime/targets/planImport';
+import type { ImportPlan } from '../model/planImport';
 
 export function describeImport(
   { newWaypoints, newTracks }: ImportPlan,

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { runInSlices } from '../../../runtime/runInSlices';
-import { prepareTargetSearch, searchTargets } from '../../../runtime/targets/searchTargets';
-import { sortTargets } from '../../../runtime/targets/sortTargets';
 import type { Target } from '../../../store/targets';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { prepareTargetSearch, searchTargets } from '../model/searchTargets';
+import { sortTargets } from '../model/sortTargets';
 import { useCoarsePosition } from '../useCoarsePosition';
 import { groupTargets, type TargetGroup } from './groupTargets';
 

@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { TrackPhase } from '../../../runtime/track/TrackRecorder';
 import type { Action } from '../../../ui/components/Action';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { Screen } from '../../../ui/layout/Screen';
-import { MapButton } from '../../../ui/map/MapControls';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { MapButton } from '../../map/canvas/MapControls';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { ReturnButtons } from '../guidance/ReturnButtons';
 import { ReturnHeader } from '../guidance/ReturnHeader';
 import { RouteProgress } from '../guidance/RouteProgress';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import type { TrackPhase } from '../model/TrackRecorder';
 import { LiveSourceChip } from '../SourceChip';
 import { TrackReadings } from '../TrackReadings';
 import { CameraAid } from './CameraAid';

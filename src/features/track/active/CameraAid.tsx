@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ArFrame } from '../../../core/measure/ArFrame';
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { ArGate } from '../../../ui/ar/ArGate';
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import { AppText } from '../../../ui/components/AppText';
@@ -15,6 +14,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { ActiveTrack } from '../model/ActiveTrack';
 
 interface CameraAidProps {
   readonly track: ActiveTrack;

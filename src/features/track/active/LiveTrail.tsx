@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { splitRoute } from '../drawing/splitRoute';
 import type { TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
+import type { ActiveTrack } from '../model/ActiveTrack';
 import { useTrailMarkers } from './useTrailMarkers';
 
 /** Each change of the heading redraws the heading-up canvas, so noise below this is ignored. */

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
 import { type Checkpoint, MAXIMUM_CHECKPOINT_COUNT } from '../../../store/tracks';
 import { Button } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { CheckpointNameDialog } from '../CheckpointList';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import { getCheckpointName } from '../model/guidance/describeTrailGuidance';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 interface RecordingButtonsProps {
   readonly track: ActiveTrack;
@@ -15,7 +16,8 @@ interface RecordingButtonsProps {
 }
 
 export function RecordingButtons({ track, isRecording }: RecordingButtonsProps): ReactElement {
-  const { feedback, track: recorder } = useRuntime();
+  const { feedback } = useRuntime();
+  const recorder = useTrackRecorder();
   const localization = useLocalization();
   const [checkpointToName, setCheckpointToName] = useState<Checkpoint | null>(null);
   const { t } = localization;

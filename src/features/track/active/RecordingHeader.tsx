@@ -2,16 +2,16 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MS_PER_SECOND } from '../../../core/units/time';
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useTickListener } from '../../../ui/hooks/useTicks';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 const PHASE_ICONS = {
   recording: { name: 'record-circle-outline', color: 'primary' },
@@ -44,7 +44,7 @@ function ElapsedTime({ track }: Pick<RecordingHeaderProps, 'track'>): ReactEleme
 }
 
 export function RecordingHeader({ track, phase }: RecordingHeaderProps): ReactElement {
-  const { track: recorder } = useRuntime();
+  const recorder = useTrackRecorder();
   const { t } = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const title = t(`track.phases.${phase}`);

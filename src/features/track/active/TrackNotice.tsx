@@ -15,6 +15,7 @@ import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 /** Announces a warning once, also if its condition ends and recurs, as compass accuracy does indoors. */
 function useWarningAnnouncement(notice: BannerProps | null): void {
@@ -28,7 +29,8 @@ function useWarningAnnouncement(notice: BannerProps | null): void {
 
 /** Reports the one condition that limits the recording or the guidance most. */
 export function TrackNotice(): ReactElement | null {
-  const { background, heading, permissions, services, track } = useRuntime();
+  const { background, heading, permissions, services } = useRuntime();
+  const track = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();

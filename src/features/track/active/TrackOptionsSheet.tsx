@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
@@ -8,8 +7,9 @@ import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
-import { StepLengthRows } from '../../../ui/track/StepLengthRows';
 import { CheckpointList } from '../CheckpointList';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import { StepLengthRows } from '../StepLengthRows';
 import { BackdropControl, FloorHeightRow } from '../trackOptions';
 
 interface TrackOptionsSheetProps {

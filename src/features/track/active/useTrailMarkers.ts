@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+import { computePlaneDistanceM } from '../../../core/math/planeVector';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useCheckpoints } from '../CheckpointList';
 import { listGuidanceMarkers, listRecordingMarkers } from '../drawing/listMarkers';
 import type { TrailMarker } from '../drawing/TrailScene';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | null): boolean {
   if (previous === null || current === null) {
@@ -27,7 +27,7 @@ export function useTrailMarkers(track: ActiveTrack): {
   guidance: TrailGuidance | null;
   markers: TrailMarker[];
 } {
-  const { track: recorder } = useRuntime();
+  const recorder = useTrackRecorder();
   const localization = useLocalization();
   const checkpoints = useCheckpoints(track.getSession().id);
   const [guidance, setGuidance] = useState(recorder.guidance.getValue);

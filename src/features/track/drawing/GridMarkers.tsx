@@ -8,8 +8,8 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { type PlaneVector, computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
-import { HeadingMarker } from '../../../ui/map/PositionMarker';
+import { computePlaneDistanceM, type PlaneVector } from '../../../core/math/planeVector';
+import { HeadingMarker } from '../../map/canvas/PositionMarker';
 import { MarkerBadge } from './MarkerBadge';
 import { MarkerLabel } from './MarkerLabel';
 import { rotateScreenVector } from './TrailCamera';

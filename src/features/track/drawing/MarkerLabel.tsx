@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { toRadians } from '../../../core/math/angles';
 import {
-  type PlaneVector,
   computePlaneBearingDeg,
   computePlaneDistanceM,
+  type PlaneVector,
   subtractPlaneVectors,
-} from '../../../core/dead-reckoning/planeVector';
-import { toRadians } from '../../../core/math/angles';
+} from '../../../core/math/planeVector';
 import { AppText } from '../../../ui/components/AppText';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MARKER_NAME_COLORS, MARKER_SIZE } from './MarkerBadge';

@@ -1,10 +1,10 @@
-import {
-  type PlaneVector,
-  addPlaneVectors,
-  subtractPlaneVectors,
-} from '../../../core/dead-reckoning/planeVector';
 import { toRadians } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/clampToRange';
+import {
+  addPlaneVectors,
+  type PlaneVector,
+  subtractPlaneVectors,
+} from '../../../core/math/planeVector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { computePlaneDistanceM } from '../../../core/dead-reckoning/planeVector';
 import { computeScaleBar } from '../../../core/map/scaleBar';
+import { computePlaneDistanceM } from '../../../core/math/planeVector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useViewSize } from '../../../ui/hooks/useViewSize';
-import { MapButton } from '../../../ui/map/MapControls';
-import { ScaleBar } from '../../../ui/map/MapLegend';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { MapButton } from '../../map/canvas/MapControls';
+import { ScaleBar } from '../../map/canvas/MapLegend';
 import { FloorRail } from './FloorRail';
 import { GridMarkers } from './GridMarkers';
 import { NorthIndicator } from './NorthIndicator';

@@ -1,15 +1,15 @@
 import { type ReactElement, useMemo } from 'react';
 
-import type { PlaneVector } from '../../../core/dead-reckoning/planeVector';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { MapPolyline } from '../../../core/map/overlays';
+import type { PlaneVector } from '../../../core/math/planeVector';
 import { computeMedian } from '../../../core/math/statistics';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import { convertToLatLon } from '../../../core/track/trailFrame';
 import type { TrailPoint } from '../../../core/track/TrailPoint';
-import { MapCanvas } from '../../../ui/map/MapCanvas';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Palette } from '../../../ui/theme/colors';
+import { MapCanvas } from '../../map/canvas/MapCanvas';
 import { LATER_LEGS_WIDTH_DP, LINE_STYLES, MUTED_LINE_STYLE } from './lineStyles';
 import { MarkerBadge } from './MarkerBadge';
 import type { TrailScene } from './TrailScene';

@@ -1,4 +1,4 @@
-import type { PlaneVector } from '../../../core/dead-reckoning/planeVector';
+import type { PlaneVector } from '../../../core/math/planeVector';
 import type { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 import type { TrackState } from '../../../core/track/TrackState';
 import type { TrailPoint } from '../../../core/track/TrailPoint';

@@ -1,9 +1,9 @@
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Trail } from '../../../core/track/Trail';
 import type { Localization } from '../../../i18n/Localization';
-import { getCheckpointName } from '../../../runtime/track/guidance/describeTrailGuidance';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
 import type { Checkpoint } from '../../../store/tracks';
+import { getCheckpointName } from '../model/guidance/describeTrailGuidance';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import type { TrailMarker } from './TrailScene';
 
 type MarkerProgress = Pick<TrailMarker, 'state' | 'distanceM'>;

@@ -1,6 +1,6 @@
 import type { Route } from '../../../core/track/guidance/Route';
 import type { TrailPoint } from '../../../core/track/TrailPoint';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import type { RouteParts } from './TrailScene';
 
 /** Bounds the work per step. Beyond it, the recorded trail shows the way. */

@@ -1,11 +1,11 @@
 import {
-  type PlaneVector,
   addPlaneVectors,
   computeLengthM,
   computePlaneBearingDeg,
   createPlaneVector,
+  type PlaneVector,
   subtractPlaneVectors,
-} from '../../../core/dead-reckoning/planeVector';
+} from '../../../core/math/planeVector';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPoint } from '../../../core/track/TrailPoint';

@@ -3,14 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import {
-  describeLaterFloorChange,
-  describeManeuver,
-  describeTrailGuidance,
-  getLegName,
-} from '../../../runtime/track/guidance/describeTrailGuidance';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
@@ -19,9 +11,17 @@ import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { type Tone, TONE_COLORS } from '../../../ui/theme/colors';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import {
+  describeLaterFloorChange,
+  describeManeuver,
+  describeTrailGuidance,
+  getLegName,
+} from '../model/guidance/describeTrailGuidance';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
+import { useTrackRecorder } from '../useTrackRecorder';
 import { ManeuverDisc } from './ManeuverDisc';
 
 /** At the default text size. */
@@ -93,7 +93,7 @@ export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactE
   const localization = useLocalization();
   const isLargeText = useIsLargeText();
   const content = useLiveReading(
-    useRuntime().track.guidance,
+    useTrackRecorder().guidance,
     (guidance) => guidance && selectCardContent(guidance, localization),
   );
   if (content === null) {

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { Maneuver } from '../../../runtime/track/guidance/TrailGuidance';
 import { Icon, type IconName } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
-import { GuidanceDisc, getFilledDiscContentColor } from '../../../ui/guidance/GuidanceDisc';
+import { getFilledDiscContentColor, GuidanceDisc } from '../../../ui/guidance/GuidanceDisc';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import type { Maneuver } from '../model/guidance/TrailGuidance';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 const DISC_SIZE = 88;
 const COMPACT_DISC_SIZE = 64;
@@ -34,7 +34,7 @@ function TurnArrow({
   readonly size: number;
   readonly color: ColorToken;
 }): ReactElement {
-  const { guidance } = useRuntime().track;
+  const { guidance } = useTrackRecorder();
   const [turnDeg, setTurn] = useAnimatedAngle();
   const rotationStyle = useAnimatedStyle(() => ({
     transform: [{ rotate: `${turnDeg.get()}deg` }],
@@ -55,7 +55,7 @@ function TurnArrow({
 export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
   const theme = useAppTheme();
   const isNarrow = useIsNarrowLayout();
-  const { symbol, isOnCourse } = useLiveReading(useRuntime().track.guidance, (guidance) => ({
+  const { symbol, isOnCourse } = useLiveReading(useTrackRecorder().guidance, (guidance) => ({
     symbol: guidance && selectSymbol(guidance.maneuver),
     isOnCourse: guidance?.isOnCourse ?? false,
   }));

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TRAIL_DESTINATION_ID } from '../../../core/watch-protocol/destinationIds';
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import type { Action } from '../../../ui/components/Action';
 import { Button, DenseButtonContext } from '../../../ui/components/Button';
 import { ButtonRow } from '../../../ui/components/ButtonRow';
@@ -11,8 +10,9 @@ import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useOpenOnWatch } from '../../../ui/watch/useOpenOnWatch';
+import { useOpenOnWatch } from '../../watch/useOpenOnWatch';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 interface CompactButtonRowProps {
   readonly labelledAction: Action;
@@ -39,7 +39,7 @@ function CompactButtonRow({
 }
 
 export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
-  const { track: recorder } = useRuntime();
+  const recorder = useTrackRecorder();
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();

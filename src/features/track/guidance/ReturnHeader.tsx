@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
 import type { Action } from '../../../ui/components/Action';
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import type { ActiveTrack } from '../model/ActiveTrack';
 import { LiveSourceChip } from '../SourceChip';
 
 /** The title, the full source chip and the button need this width at the default text size. */

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ActiveTrack } from '../../../runtime/track/ActiveTrack';
-import type { TrailGuidance } from '../../../runtime/track/guidance/TrailGuidance';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
@@ -11,6 +9,8 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useTrailMarkers } from '../active/useTrailMarkers';
 import { MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
 import type { TrailMarker } from '../drawing/TrailScene';
+import type { ActiveTrack } from '../model/ActiveTrack';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 
 const MAXIMUM_MARKER_COUNT = 4;
 const LEG_LINE_STYLES = {

@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
-import { type LoadedTrack, loadTrack } from '../../../runtime/track/loadTrack';
 import { Banner } from '../../../ui/components/Banner';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -12,6 +11,7 @@ import { useCheckpoints } from '../CheckpointList';
 import { listFinishedMarkers } from '../drawing/listMarkers';
 import type { TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
+import { type LoadedTrack, loadTrack } from '../model/loadTrack';
 
 type LoadResult = { readonly track: LoadedTrack } | { readonly cause: string };
 

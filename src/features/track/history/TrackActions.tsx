@@ -1,11 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { exportTrack } from '../../../runtime/track/exportTrack';
 import {
-  MAXIMUM_TRACK_NAME_LENGTH,
-  type TrackSession,
   deleteTrack,
+  MAXIMUM_TRACK_NAME_LENGTH,
   trackNameSchema,
+  type TrackSession,
 } from '../../../store/tracks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
+import { exportTrack } from '../model/exportTrack';
 
 export function TrackActions({ session }: { readonly session: TrackSession }): ReactElement {
   const runtime = useRuntime();

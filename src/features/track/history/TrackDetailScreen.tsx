@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { TrackSession } from '../../../store/tracks';
@@ -21,13 +21,14 @@ import { CheckpointList } from '../CheckpointList';
 import { BackdropControl, FloorHeightRow } from '../trackOptions';
 import { TrackReadings } from '../TrackReadings';
 import { useTrackPhase } from '../useTrackPhase';
+import { useTrackRecorder } from '../useTrackRecorder';
 import { SavedTrail } from './SavedTrail';
 import { TrackActions } from './TrackActions';
 
 const DRAWING_HEIGHT_FRACTION = 0.46;
 
 function GuidanceButtons({ session }: { readonly session: TrackSession }): ReactElement {
-  const { track } = useRuntime();
+  const track = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const phase = useTrackPhase();

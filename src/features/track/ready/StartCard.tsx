@@ -2,18 +2,18 @@ import { type ReactElement, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
-import { ZERO_PLANE_VECTOR } from '../../../core/dead-reckoning/planeVector';
+import { ZERO_PLANE_VECTOR } from '../../../core/math/planeVector';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { PositionMarker } from '../../../ui/map/PositionMarker';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
+import { PositionMarker } from '../../map/canvas/PositionMarker';
 import { createSquareBounds } from '../drawing/TrailCamera';
 import { createGridPath } from '../drawing/trailPaths';
+import { useTrackRecorder } from '../useTrackRecorder';
 
 const PICTURE = { width: 640, height: 176 };
 const GRID_BOUNDS = createSquareBounds(ZERO_PLANE_VECTOR, PICTURE.width / 2);
@@ -48,7 +48,7 @@ function PositionPicture(): ReactElement {
 }
 
 export function StartCard(): ReactElement {
-  const { track } = useRuntime();
+  const track = useTrackRecorder();
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   return (

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { ISS_RECORD, ISS_TLE_LINES } from '../../../../../test/support/satelliteElements';
+import { ISS_RECORD, ISS_TLE_LINES } from '../../../../../test/support/data/satelliteElements';
 import { completeWork } from '../../../state/SlicedWork';
 import { ElementFileError } from './ElementFileError';
 import { decodeElementFile, formatElementFile, parseElementFile } from './parseElementFile';

@@ -2,8 +2,8 @@ import { type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 
 import type { ScreenPoint } from '../../../../core/projection/screenGeometry';
 import type { SkyFrame } from '../../../../core/projection/sky/SkyFrame';
-import type { SceneColorMapper } from '../../../../ui/sky/useSceneColor';
 import type { AppTheme } from '../../../../ui/theme/AppTheme';
+import type { SceneColorMapper } from '../../glyphs/useSceneColor';
 import type { PaintCache } from './PaintCache';
 import type { SkyPalette } from './skyPalette';
 

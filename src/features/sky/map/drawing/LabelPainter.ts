@@ -14,10 +14,10 @@ import {
   type SkyLabelContent,
 } from '../../../../core/projection/sky/layoutSkyLabels';
 import type { Localization } from '../../../../i18n/Localization';
-import { formatSkyObjectName } from '../../../../runtime/sky/skyNames';
 import { getFilledDiscContentColor } from '../../../../ui/guidance/GuidanceDisc';
 import type { AppTheme } from '../../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../../ui/theme/metrics';
+import { formatSkyObjectName } from '../../model/skyNames';
 import { type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
 import { selectSkyPalette } from './skyPalette';
 

@@ -1,8 +1,8 @@
 import type { SolarSystemBody } from '../../../../core/astronomy/SkyObject';
 import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
-import { BELT_COLOR, createBeltsPath, RING_COLOR } from '../../../../ui/sky/glyphs/BodyShape';
-import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../../../ui/sky/glyphs/glyphPalette';
-import { createSunlitPath } from '../../../../ui/sky/glyphs/MoonShape';
+import { BELT_COLOR, createBeltsPath, RING_COLOR } from '../../glyphs/BodyShape';
+import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../glyphs/glyphPalette';
+import { createSunlitPath } from '../../glyphs/MoonShape';
 import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
 
 type BodySymbol = ProjectedSymbol<SolarSystemBody>;

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { SkyObject } from '../../../../core/astronomy/SkyObject';
 import type { Aim, AimInstruction } from '../../../../core/projection/aim';
-import { formatSkyObjectName } from '../../../../runtime/sky/skyNames';
 import { Icon } from '../../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../../ui/guidance/GuidanceArrow';
 import { getFilledDiscContentColor, GuidanceDisc } from '../../../../ui/guidance/GuidanceDisc';
@@ -12,6 +11,7 @@ import { useRuntime } from '../../../../ui/hooks/useRuntime';
 import { useSpokenDirection } from '../../../../ui/orientation/useSpokenDirection';
 import { useAppTheme } from '../../../../ui/theme/AppTheme';
 import { RADII } from '../../../../ui/theme/metrics';
+import { formatSkyObjectName } from '../../model/skyNames';
 import { EMBLEM_SIZE, PanelHeading } from './PanelHeading';
 
 const ARROW_ROTATIONS = { higher: '0deg', right: '90deg', lower: '180deg', left: '270deg' };

@@ -5,12 +5,12 @@ import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { computeDayInterval, computeEpochDay } from '../../../../core/astronomy/civilTime';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../../core/units/time';
-import type { Observer } from '../../../../runtime/sky/Observer';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { computeScaleLabelOpacity } from '../../../../ui/orientation/computeScaleLabelOpacity';
 import { useAppTheme } from '../../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../../../ui/theme/metrics';
 import { getFontFamily, TYPE_SCALE } from '../../../../ui/theme/typography';
+import type { Observer } from '../../../observer/model/Observer';
 import { roundTime, useSkyFormatter } from '../../useSkyFormatter';
 
 const DP_PER_HOUR = 64;

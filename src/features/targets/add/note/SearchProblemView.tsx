@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/Geocoder';
+import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/network/Geocoder';
 import { Banner } from '../../../../ui/components/Banner';
 import type { IconName } from '../../../../ui/components/Icon';
 import { StateView } from '../../../../ui/components/StateView';

@@ -1,10 +1,13 @@
 import { useState } from 'react';
 
-import { extractNoteQuery, searchNote } from '../../../../runtime/targets/searchNote';
-import { type GeocodedPlace, MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/Geocoder';
+import {
+  type GeocodedPlace,
+  MAXIMUM_GEOCODER_QUERY_LENGTH,
+} from '../../../../services/network/Geocoder';
 import { useLiveValue } from '../../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../../ui/hooks/useRuntime';
+import { extractNoteQuery, searchNote } from '../../model/searchNote';
 
 /** `unconfigured`: the build has no geocoder address. `failed`: any `GeocoderFailure`. */
 export type SearchProblem = 'unconfigured' | 'offline' | 'tooLong' | 'failed' | 'noResult';

@@ -1,0 +1,21 @@
+import type { ShareSheet } from '../../../src/services/media/ShareSheet';
+import type { FileStorage } from '../../../src/services/storage/FileStorage';
+import type { Simulator } from '../../simulator/Simulator';
+
+export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStorage): ShareSheet {
+  return {
+    shareText: async (text) => simulator.recordEvent('sharedText', text),
+
+    async shareFile(path, mimeType, caption) {
+      const name = path.slice(path.lastIndexOf('/') + 1);
+      const file = { name, bytes: await fileStorage.readBytes(path) };
+      simulator.sharedFiles.push(file);
+      simulator.recordEvent('sharedFile', name);
+      if (caption !== undefined) {
+        simulator.recordEvent('sharedText', caption);
+      }
+      simulator.host.exportFile(file, mimeType);
+      return true;
+    },
+  };
+}

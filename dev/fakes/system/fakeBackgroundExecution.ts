@@ -1,0 +1,38 @@
+import type {
+  BackgroundExecution,
+  BackgroundPurpose,
+} from '../../../src/services/system/BackgroundExecution';
+import type { Unsubscribe } from '../../../src/services/Unsubscribe';
+import type { Simulator } from '../../simulator/Simulator';
+
+function isPermitted(simulator: Simulator, purposes: readonly BackgroundPurpose[]): boolean {
+  const hasLocation = ['granted', 'approximate'].includes(simulator.getPermission('location'));
+  const hasOtherServiceType =
+    purposes.includes('device_connection') || simulator.getPermission('activity') === 'granted';
+  return hasLocation || (hasOtherServiceType && !simulator.getState().usesIosPermissionRules);
+}
+
+export function createFakeBackgroundExecution(simulator: Simulator): BackgroundExecution {
+  let releaseResource: Unsubscribe | null = null;
+  let visibleTitle: string | null = null;
+
+  return {
+    async startExecution({ purposes, title }) {
+      const canStart = simulator.getState().isForeground && isPermitted(simulator, purposes);
+      if (releaseResource === null && !canStart) {
+        throw new Error('Background execution needs a visible app and a granted permission');
+      }
+      releaseResource ??= simulator.resources.trackResource('backgroundExecution');
+      if (title !== visibleTitle) {
+        visibleTitle = title;
+        simulator.recordEvent('notification', title);
+      }
+    },
+
+    stopExecution() {
+      releaseResource?.();
+      releaseResource = null;
+      visibleTitle = null;
+    },
+  };
+}

@@ -1,0 +1,39 @@
+import { GnssReceiver } from '../features/gnss/model/GnssReceiver';
+import { createLinkSession } from '../features/link/model/createLinkSession';
+import type { LinkSession } from '../features/link/model/LinkSession';
+import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
+import { TrackRecorder } from '../features/track/model/TrackRecorder';
+import { WatchSync } from '../features/watch/model/WatchSync';
+import { retryFailedWrites } from '../runtime/retryFailedWrites';
+import { createSharedRuntime, type Runtime } from '../runtime/Runtime';
+import { syncLayoutDirection } from '../runtime/syncLayoutDirection';
+import type { Services } from '../services/Services';
+import { TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
+
+/** The shared runtime and each feature's model. They work with no screen mounted. */
+export interface AppRuntime extends Runtime {
+  readonly gnss: GnssReceiver;
+  readonly link: LinkSession;
+  readonly track: TrackRecorder;
+  readonly satelliteCatalog: SatelliteCatalog;
+  readonly watch: WatchSync;
+}
+
+/** Starts loading the store; `store.status` reports the outcome. */
+export function createRuntime(services: Services): AppRuntime {
+  const runtime = createSharedRuntime(services);
+  syncLayoutDirection(runtime.store, services.layoutDirection);
+  retryFailedWrites(runtime.store, services.ticker);
+  void runtime.store.openDatabase();
+  services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
+  const link = createLinkSession(runtime);
+  const track = new TrackRecorder(runtime);
+  return {
+    ...runtime,
+    gnss: new GnssReceiver(runtime),
+    link,
+    satelliteCatalog: new SatelliteCatalog(runtime),
+    track,
+    watch: new WatchSync({ ...runtime, link, track }),
+  };
+}

@@ -1,0 +1,15 @@
+import type { LatLon } from '../geodesy/LatLon';
+
+export interface LocationFix extends LatLon {
+  /** Time of the measurement on the monotonic clock that sensor samples use. */
+  readonly timestampMs: number;
+  /** Horizontal radius of 68% confidence. */
+  readonly accuracyM: number;
+  /** Height above the WGS 84 ellipsoid. */
+  readonly ellipsoidHeightM: number | null;
+  readonly verticalAccuracyM: number | null;
+  readonly speedMps: number | null;
+  /** Direction of travel, clockwise from true north. */
+  readonly courseDeg: number | null;
+  readonly courseAccuracyDeg: number | null;
+}

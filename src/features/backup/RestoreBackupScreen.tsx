@@ -1,0 +1,100 @@
+import { type ReactElement, useEffect, useState } from 'react';
+
+import type { Action } from '../../ui/components/Action';
+import { StateView } from '../../ui/components/StateView';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
+import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
+import { BackupProgress } from './BackupProgress';
+import { describeRestoreFailure } from './describeFailure';
+import { RestoreSession, type RestoreState } from './model/RestoreSession';
+import { OutcomeView } from './OutcomeView';
+import { RestorePreview } from './RestorePreview';
+import { StatusScreen } from './StatusScreen';
+import { UnlockForm } from './UnlockForm';
+
+interface RestoreStatusProps {
+  readonly session: RestoreSession;
+  readonly state: Exclude<RestoreState, { status: 'locked' | 'opened' }>;
+}
+
+function RestoreStatus({ session, state }: RestoreStatusProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const navigation = useAppNavigation();
+  const chooseAction: Action = {
+    icon: 'file-outline',
+    label: t('backup.restore.choose'),
+    onPress: () => session.chooseFile(),
+  };
+  switch (state.status) {
+    case 'idle':
+      return (
+        <StateView
+          icon="tray-arrow-down"
+          tone="primary"
+          title={t('backup.restore.introTitle')}
+          message={t('backup.restore.introMessage')}
+          primaryAction={chooseAction}
+        />
+      );
+    case 'picking':
+    case 'reading':
+    case 'restoring':
+      return (
+        <BackupProgress
+          title={t(`backup.restore.${state.status}`)}
+          progress={session.progress}
+          onCancel={state.status === 'restoring' ? undefined : navigation.goBack}
+        />
+      );
+    case 'restored':
+      return (
+        <OutcomeView
+          icon="check"
+          tone="primary"
+          title={t('backup.restore.restoredTitle')}
+          message={t('backup.restore.restoredMessage')}
+          primaryAction={{ label: t('common.actions.done'), onPress: navigation.goBack }}
+        />
+      );
+    case 'failed':
+      return (
+        <OutcomeView
+          {...describeRestoreFailure(state.failure, localization)}
+          icon="file-alert-outline"
+          tone="error"
+          footnote={t('backup.restore.unchanged')}
+          primaryAction={chooseAction}
+        />
+      );
+  }
+}
+
+export function RestoreBackupScreen(): ReactElement {
+  const runtime = useRuntime();
+  const { t } = useLocalization();
+  const [session] = useState(() => new RestoreSession(runtime));
+  const state = useObservable(session.state);
+  useEffect(() => () => void session.closeSession(), [session]);
+  useNavigationLock(state.status === 'restoring');
+
+  if (state.status === 'locked') {
+    return <UnlockForm session={session} state={state} />;
+  }
+  if (state.status === 'opened') {
+    return (
+      <RestorePreview
+        manifest={state.content.manifest}
+        onRestore={(mode) => session.restoreBackup(mode)}
+      />
+    );
+  }
+  return (
+    <StatusScreen title={t('backup.restore.title')}>
+      <RestoreStatus session={session} state={state} />
+    </StatusScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { encodeTrailChunks } from '../../../core/track/trailCodec';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { FileStorage } from '../../../services/storage/FileStorage';
+import { readBackupTables, readBackupValues } from '../../../store/backupSchema';
+import { readChunks } from '../../../store/trackChunks';
+import { selectCheckpoints, type StoredTrack } from '../../../store/tracks';
+import { createFinishedTrack } from '../../track/model/storeFinishedTrack';
+import type { TrackRecorder } from '../../track/model/TrackRecorder';
+import { type BackupContent, listPhotoUris, replacePhotoUris } from './BackupContent';
+import { type BackupTask, runCancellableWork } from './BackupTask';
+import { decodeValidTrail, validateManifest, validateTrails } from './validateContent';
+
+export interface ExportDependencies extends Pick<Runtime, 'services' | 'store'> {
+  readonly track: TrackRecorder;
+}
+
+interface PhotoFile {
+  readonly path: string;
+  readonly byteCount: number;
+}
+
+export interface CollectedContent extends BackupContent {
+  /** In the order of `listPhotoUris`. */
+  readonly photos: readonly PhotoFile[];
+}
+
+/** The active track is copied from memory, because its stored chunks change during an await. */
+function captureActiveTrack({ track }: ExportDependencies): StoredTrack | null {
+  const activeTrack = track.getActiveTrack();
+  if (activeTrack === null) {
+    return null;
+  }
+  activeTrack.saveTrack();
+  return {
+    session: activeTrack.getSession(),
+    checkpoints: activeTrack.getCheckpoints(),
+    chunks: [...encodeTrailChunks(activeTrack.trail)],
+  };
+}
+
+async function readTracks(runtime: ExportDependencies): Promise<StoredTrack[]> {
+  const { services, store } = runtime;
+  const activeTrack = captureActiveTrack(runtime);
+  const { tracks: sessions, checkpoints } = readBackupTables(store);
+  // After a failed write, the database can lack the chunks of a session.
+  await store.requireFlush();
+  const tracks: StoredTrack[] = [];
+  for (const session of sessions) {
+    if (session.id === activeTrack?.session.id) {
+      tracks.push(activeTrack);
+    } else {
+      const chunks = await readChunks(services.database, session.id);
+      tracks.push({ session, checkpoints: selectCheckpoints(checkpoints, session.id), chunks });
+    }
+  }
+  return tracks;
+}
+
+/** An unfinished track becomes what Stop would have stored at `endedAt`. */
+async function finishTracks(
+  tracks: readonly StoredTrack[],
+  endedAt: string,
+  task: BackupTask,
+): Promise<StoredTrack[]> {
+  const results = tracks.map(async (track) => {
+    if (track.session.state === 'finished') {
+      return track;
+    }
+    const trail = await runCancellableWork(decodeValidTrail(track.session, track.chunks), task);
+    return createFinishedTrack(track, trail, endedAt);
+  });
+  return (await Promise.all(results)).filter((track) => track !== null);
+}
+
+/** Omits each path at which there is no file. */
+async function findPhotoFiles(fileStorage: FileStorage, paths: string[]): Promise<PhotoFile[]> {
+  const photos: PhotoFile[] = [];
+  for (const path of paths) {
+    const byteCount = await fileStorage.getByteCount(path);
+    if (byteCount !== null) {
+      photos.push({ path, byteCount });
+    }
+  }
+  return photos;
+}
+
+/** Applies the checks of a restore, so that a backup that was written can be restored. */
+export async function collectBackupContent(
+  runtime: ExportDependencies,
+  task: BackupTask,
+): Promise<CollectedContent> {
+  const { services, store } = runtime;
+  const createdAt = store.createTimestamp();
+  const tracks = await finishTracks(await readTracks(runtime), createdAt, task);
+  const storedTables = {
+    ...readBackupTables(store),
+    tracks: tracks.map(({ session }) => session),
+    checkpoints: tracks.flatMap(({ checkpoints }) => checkpoints),
+  };
+  const photos = await findPhotoFiles(services.fileStorage, listPhotoUris(storedTables));
+  const tables = replacePhotoUris(storedTables, new Map(photos.map(({ path }) => [path, path])));
+  const values = readBackupValues(store);
+  const manifest = await runCancellableWork(validateManifest({ createdAt, tables, values }), task);
+  const trails = tracks.map(({ chunks }) => chunks);
+  return { ...(await runCancellableWork(validateTrails({ manifest, trails }), task)), photos };
+}

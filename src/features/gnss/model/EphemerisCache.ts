@@ -1,0 +1,44 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { strFromU8 } from 'fflate';
+
+import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
+import type { GpsTime } from '../../../core/gnss/model/GpsTime';
+import type { PositioningEngine } from '../../../core/gnss/PositioningEngine';
+import { createOperationQueue } from '../../../core/state/createOperationQueue';
+import type { FileStorage } from '../../../services/storage/FileStorage';
+
+const CACHE_PATH = 'gnss/ephemerides.json';
+
+/** Keeps ephemerides between sessions. Its operations run in call order. */
+export class EphemerisCache {
+  private readonly enqueueOperation = createOperationQueue();
+
+  constructor(private readonly fileStorage: FileStorage) {}
+
+  /** The engine itself ignores expired records. */
+  loadEphemerides(engine: PositioningEngine): void {
+    this.enqueueCacheAccess(async () => {
+      const bytes = await this.fileStorage.readBytes(CACHE_PATH);
+      const ephemerides: Ephemeris[] = JSON.parse(strFromU8(bytes));
+      ephemerides.forEach((ephemeris) => engine.addEphemeris(ephemeris));
+    });
+  }
+
+  saveEphemerides(engine: PositioningEngine, time: GpsTime): void {
+    this.enqueueCacheAccess(() =>
+      this.fileStorage.writeBytes(
+        CACHE_PATH,
+        utf8ToBytes(JSON.stringify(engine.listEphemerides(time))),
+      ),
+    );
+  }
+
+  deleteCache(): Promise<void> {
+    return this.enqueueOperation(() => this.fileStorage.deletePath(CACHE_PATH));
+  }
+
+  private enqueueCacheAccess(operation: () => Promise<void>): void {
+    // A missing, truncated or unwritable file is a cache miss: the satellites repeat their data.
+    this.enqueueOperation(operation).catch(() => undefined);
+  }
+}

@@ -1,0 +1,57 @@
+import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
+import type { NoSolutionReason, Solution } from '../../../core/gnss/model/Solution';
+import { STREAM_OFF, type StreamState } from './streams/StreamState';
+
+export interface SkyDirection {
+  /** Clockwise from true north. */
+  readonly azimuthDeg: number;
+  readonly elevationDeg: number;
+}
+
+export interface TrackedSatellite {
+  readonly satelliteId: SatelliteId;
+  /** Null while neither the engine nor the chipset has its orbit. */
+  readonly direction: SkyDirection | null;
+  /** Of its strongest signal. */
+  readonly cn0DbHz: number;
+  readonly isUsed: boolean;
+}
+
+/** Null until the rover has shown the capability or has run long enough without it. */
+export type Capabilities = Readonly<
+  Record<'rawSignals' | 'dualFrequency' | 'carrierPhase' | 'navigationMessages', boolean | null>
+>;
+
+export interface GnssState {
+  /** False when the phone is the rover and has no raw measurements. */
+  readonly isSupported: boolean;
+  readonly capabilities: Capabilities;
+  readonly solution: Solution | null;
+  /** Applies while `solution` is null. */
+  readonly noSolutionReason: NoSolutionReason;
+  /** Sorted by `satelliteId`. */
+  readonly satellites: readonly TrackedSatellite[];
+  /** `off` while the phone is the rover. */
+  readonly receiverStream: StreamState;
+  readonly correctionStream: StreamState;
+  readonly ephemerisStream: StreamState;
+  /** The distance to the base station. */
+  readonly baselineM: number | null;
+}
+
+export const INITIAL_GNSS_STATE: GnssState = {
+  isSupported: true,
+  capabilities: {
+    rawSignals: null,
+    dualFrequency: null,
+    carrierPhase: null,
+    navigationMessages: null,
+  },
+  solution: null,
+  noSolutionReason: 'too-few-satellites',
+  satellites: [],
+  receiverStream: STREAM_OFF,
+  correctionStream: STREAM_OFF,
+  ephemerisStream: STREAM_OFF,
+  baselineM: null,
+};

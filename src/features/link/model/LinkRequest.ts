@@ -1,0 +1,14 @@
+import type { Invitation } from '../../../core/link-protocol/Invitation';
+
+export type JoinMethod =
+  | { readonly type: 'code'; readonly digits: string }
+  | { readonly type: 'invitation'; readonly invitation: Invitation };
+
+/** A host that has no Wi-Fi network creates one, whatever `createsNetwork` is. */
+export type StartMethod = { readonly type: 'host'; readonly createsNetwork: boolean } | JoinMethod;
+
+export interface LinkRequest {
+  /** Valid for `linkNameSchema`. */
+  readonly name: string;
+  readonly method: StartMethod;
+}

@@ -1,0 +1,175 @@
+import {
+  createWifiCredentials,
+  GROUP_OWNER_ADDRESS,
+  type WifiCredentials,
+} from '../../../core/link-protocol/HostedNetwork';
+import type { Invitation } from '../../../core/link-protocol/Invitation';
+import { type InterfaceAddress, isLocalAddress } from '../../../core/link-protocol/ipv4';
+import { createObservable } from '../../../core/state/Observable';
+import type { WifiState } from '../../../services/link/Wifi';
+import type { PermissionName } from '../../../services/system/Permissions';
+import type { Unsubscribe } from '../../../services/Unsubscribe';
+import type { LinkDependencies } from './LinkDependencies';
+import { LinkError, type LinkFailure } from './LinkFailure';
+import type { StartMethod } from './LinkRequest';
+
+/** Covers the scan, the association and DHCP. It is also the interval between reconnections. */
+const NETWORK_TIMEOUT_MS = 20_000;
+
+interface NetworkRequest {
+  readonly role: 'owner' | 'client';
+  readonly credentials: WifiCredentials;
+}
+
+/** Gets the phone onto the Wi-Fi network of one session and keeps it there. */
+export class SessionNetwork {
+  private readonly state = createObservable<WifiState>({ isEnabled: true, addresses: [] });
+  private stopPolling: Unsubscribe | null = null;
+  private request: NetworkRequest | null = null;
+  /** Infinite until the first request has succeeded. */
+  private reconnectionTimeMs = Infinity;
+  private isReleased = false;
+
+  constructor(private readonly dependencies: Pick<LinkDependencies, 'services' | 'permissions'>) {}
+
+  getState(): WifiState {
+    return this.state.getValue();
+  }
+
+  /** Returns the credentials of the network if it was created. Rejects with a `LinkError`. */
+  async prepareNetwork(method: StartMethod): Promise<WifiCredentials | null> {
+    const { peerDiscovery, ticker, wifi } = this.dependencies.services;
+    await this.requirePermission('localNetwork', 'local-network-denied');
+    this.state.setValue(await wifi.readState());
+    this.assertNotReleased();
+    this.stopPolling = ticker.subscribeToTicks(() => void this.pollState().catch(console.error));
+    const credentials = await this.selectNetwork(method);
+    // Last, because the check can run until its timeout on a phone that has no network.
+    if (!(await peerDiscovery.requestAccess())) {
+      throw new LinkError('local-network-denied');
+    }
+    return credentials;
+  }
+
+  leaveHostedNetwork(): void {
+    if (this.request !== null) {
+      this.request = null;
+      this.dependencies.services.wifi.leaveNetwork();
+    }
+  }
+
+  /** Also cancels `prepareNetwork`, whose result is then meaningless. */
+  releaseNetwork(): void {
+    this.isReleased = true;
+    this.stopPolling?.();
+    this.leaveHostedNetwork();
+  }
+
+  private assertNotReleased(): void {
+    if (this.isReleased) {
+      throw new Error('The network was released during its preparation');
+    }
+  }
+
+  private async requirePermission(name: PermissionName, failure: LinkFailure): Promise<void> {
+    const status = await this.dependencies.permissions.requestPermission(name);
+    this.assertNotReleased();
+    if (status !== 'granted') {
+      throw new LinkError(failure);
+    }
+  }
+
+  private async selectNetwork(method: StartMethod): Promise<WifiCredentials | null> {
+    const isConnected = this.listExistingAddresses().length > 0;
+    if (!this.getState().isEnabled && !isConnected) {
+      throw new LinkError('wifi-off');
+    }
+    if (method.type === 'host') {
+      return method.createsNetwork || !isConnected ? this.createNetwork() : null;
+    }
+    if (method.type === 'invitation') {
+      await this.reachInviter(method.invitation);
+    } else if (!isConnected) {
+      throw new LinkError('no-wifi-to-join');
+    }
+    return null;
+  }
+
+  private async createNetwork(): Promise<WifiCredentials> {
+    const { randomSource, wifi } = this.dependencies.services;
+    if (!wifi.supportsWifiDirect()) {
+      throw new LinkError('no-wifi-to-host');
+    }
+    const credentials = createWifiCredentials(randomSource.getRandomBytes);
+    await this.enterHostedNetwork({ role: 'owner', credentials }, 'create-network-failed');
+    return credentials;
+  }
+
+  private async reachInviter({ endpoint, credentials }: Invitation): Promise<void> {
+    if (credentials !== null && !this.isOnHostedNetwork()) {
+      await this.enterHostedNetwork({ role: 'client', credentials }, 'join-network-failed');
+    }
+    const addresses = this.listExistingAddresses();
+    if (!isLocalAddress(endpoint.address, addresses)) {
+      throw new LinkError(addresses.length === 0 ? 'no-wifi-to-join' : 'other-network');
+    }
+  }
+
+  private async enterHostedNetwork(request: NetworkRequest, failure: LinkFailure): Promise<void> {
+    await this.requirePermission('nearbyDevices', 'nearby-devices-denied');
+    this.request = request;
+    if (!(await this.sendRequest(request)) || !(await this.waitForHostedNetwork())) {
+      throw new LinkError(failure);
+    }
+    this.reconnectionTimeMs = 0;
+  }
+
+  /** Resolves to whether the system accepted the request. */
+  private sendRequest({ role, credentials }: NetworkRequest): Promise<boolean> {
+    const { wifi } = this.dependencies.services;
+    const result =
+      role === 'owner' ? wifi.createNetwork(credentials) : wifi.joinNetwork(credentials);
+    return result.then(
+      () => true,
+      () => false,
+    );
+  }
+
+  /** Omits a group that this phone owns, which can be left over from a process that was killed. */
+  private listExistingAddresses(): InterfaceAddress[] {
+    return this.getState().addresses.filter(({ address }) => address !== GROUP_OWNER_ADDRESS);
+  }
+
+  private isOnHostedNetwork(): boolean {
+    return this.request?.role === 'owner'
+      ? this.getState().addresses.some(({ address }) => address === GROUP_OWNER_ADDRESS)
+      : isLocalAddress(GROUP_OWNER_ADDRESS, this.listExistingAddresses());
+  }
+
+  /** Resolves to false after `NETWORK_TIMEOUT_MS`. */
+  private waitForHostedNetwork(): Promise<boolean> {
+    const { clock } = this.dependencies.services;
+    const deadlineMs = clock.getMonotonicTimeMs() + NETWORK_TIMEOUT_MS;
+    return new Promise((resolve) => {
+      const unsubscribe = this.state.subscribe(() => {
+        if (this.isOnHostedNetwork() || clock.getMonotonicTimeMs() >= deadlineMs) {
+          unsubscribe();
+          resolve(this.isOnHostedNetwork());
+        }
+      });
+    });
+  }
+
+  /** Android does not restore a Wi-Fi Direct group after the phone was out of range or offline. */
+  private async pollState(): Promise<void> {
+    const { clock, wifi } = this.dependencies.services;
+    this.state.setValue(await wifi.readState());
+    const nowMs = clock.getMonotonicTimeMs();
+    const needsReconnection =
+      wifi.supportsWifiDirect() && this.getState().isEnabled && !this.isOnHostedNetwork();
+    if (this.request !== null && needsReconnection && nowMs >= this.reconnectionTimeMs) {
+      this.reconnectionTimeMs = nowMs + NETWORK_TIMEOUT_MS;
+      await this.sendRequest(this.request);
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Text } from 'react-native-svg';
+
+import type { Graticule, GraticuleLine } from '../../../core/map/computeGraticule';
+import { type MapCamera, projectPosition } from '../../../core/map/viewport';
+import { normalizeSignedDegrees } from '../../../core/math/angles';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
+import type { Observable } from '../../../core/state/Observable';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { getFontFamily } from '../../../ui/theme/typography';
+
+const FONT_SIZE = 11;
+const EDGE_MARGIN = 12;
+/** Half the width of the longest longitude label. */
+const SIDE_CLEARANCE = 36;
+const TOP_CLEARANCE = 24;
+const NOTICE_CLEARANCE = 92;
+/** The height of the longitude labels and the scale bar. */
+const BOTTOM_CLEARANCE = 64;
+
+interface GraticuleLabelsProps {
+  readonly graticule: Graticule;
+  readonly liveCamera: Observable<MapCamera>;
+  readonly size: ScreenSize;
+  /** Whether a notice covers the top of the map. */
+  readonly hasNotice: boolean;
+}
+
+/** With a decimal point in every language, like all coordinates in the app. */
+function formatLabel({ angleDeg, fractionDigitCount }: GraticuleLine): string {
+  return `${normalizeSignedDegrees(angleDeg).toFixed(fractionDigitCount).replace('-', '−')}°`;
+}
+
+/** Latitudes along the left edge and longitudes along the bottom edge. */
+export function GraticuleLabels({
+  graticule,
+  liveCamera,
+  size,
+  hasNotice,
+}: GraticuleLabelsProps): ReactElement {
+  const { colors } = useAppTheme();
+  const camera = useObservable(liveCamera);
+  const topClearance = hasNotice ? NOTICE_CLEARANCE : TOP_CLEARANCE;
+  const parallels = graticule.parallels
+    .map((line) => ({ line, y: projectPosition({ lat: line.angleDeg, lon: 0 }, camera, size).y }))
+    .filter(
+      ({ line, y }) => line.isMajor && y > topClearance && y < size.height - BOTTOM_CLEARANCE,
+    );
+  const meridians = graticule.meridians
+    .map((line) => ({ line, x: projectPosition({ lat: 0, lon: line.angleDeg }, camera, size).x }))
+    .filter(({ line, x }) => line.isMajor && x > SIDE_CLEARANCE && x < size.width - SIDE_CLEARANCE);
+  return (
+    <View aria-hidden style={styles.labels}>
+      <Svg {...size}>
+        <G
+          fill={colors.onSurfaceVariant}
+          fontFamily={getFontFamily('latin', 400)}
+          fontSize={FONT_SIZE}
+        >
+          {parallels.map(({ line, y }) => (
+            <Text key={line.angleDeg} x={EDGE_MARGIN} y={y - 5}>
+              {formatLabel(line)}
+            </Text>
+          ))}
+          {meridians.map(({ line, x }) => (
+            <Text key={line.angleDeg} x={x} y={size.height - EDGE_MARGIN} textAnchor="middle">
+              {formatLabel(line)}
+            </Text>
+          ))}
+        </G>
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  labels: { position: 'absolute', inset: 0, direction: 'ltr', pointerEvents: 'none' },
+});

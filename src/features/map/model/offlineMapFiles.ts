@@ -1,0 +1,79 @@
+import { inspectPmtiles, type PmtilesError } from '../../../core/map/inspectPmtiles';
+import { truncateText } from '../../../core/text/truncateText';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { PickedFile } from '../../../services/media/FilePicker';
+import {
+  getOfflineMapPath,
+  MAXIMUM_MAP_NAME_LENGTH,
+  type OfflineMap,
+} from '../../../store/offlineMaps';
+
+/** More than an archive of the whole planet, which has about 120 GB. */
+export const MAXIMUM_MAP_BYTE_COUNT = 200e9;
+const DEFAULT_MAP_NAME = 'PMTiles';
+const IDENTITY_FIELDS = ['byteCount', 'maximumZoom', 'west', 'south', 'east', 'north'] as const;
+
+export type MapImportError = PmtilesError | 'duplicate' | 'too_large';
+
+type MapImportResult =
+  | { readonly status: 'added'; readonly map: OfflineMap }
+  | { readonly status: 'cancelled' | MapImportError };
+
+type Dependencies = Pick<Runtime, 'services' | 'store'>;
+
+function createMapName(fileName: string): string {
+  const baseName = fileName.replace(/\.pmtiles$/i, '');
+  return truncateText(baseName.trim(), MAXIMUM_MAP_NAME_LENGTH) || DEFAULT_MAP_NAME;
+}
+
+async function storeMapFile(
+  { services: { fileStorage }, store }: Dependencies,
+  file: PickedFile,
+): Promise<MapImportResult> {
+  const inspection = await inspectPmtiles(
+    (offset, length) => fileStorage.readBytes(file.path, { offset, length }),
+    file.byteCount,
+  );
+  if ('error' in inspection) {
+    return { status: inspection.error };
+  }
+  const map: OfflineMap = {
+    ...inspection.summary,
+    id: store.createId(),
+    name: createMapName(file.name),
+    byteCount: file.byteCount,
+    createdAt: store.createTimestamp(),
+  };
+  const isDuplicate = store.offlineMaps
+    .getValue()
+    .some((storedMap) => IDENTITY_FIELDS.every((field) => storedMap[field] === map[field]));
+  if (isDuplicate) {
+    return { status: 'duplicate' };
+  }
+  await fileStorage.moveFile(file.path, getOfflineMapPath(map.id));
+  store.offlineMaps.putEntity(map);
+  return { status: 'added', map };
+}
+
+/** Lets the user pick a PMTiles file and keeps a copy of it if it is valid. */
+export async function importOfflineMap(runtime: Dependencies): Promise<MapImportResult> {
+  const { filePicker, fileStorage } = runtime.services;
+  const pickResult = await filePicker.pickFile(MAXIMUM_MAP_BYTE_COUNT);
+  if (pickResult.status !== 'picked') {
+    return pickResult;
+  }
+  try {
+    return await storeMapFile(runtime, pickResult.file);
+  } finally {
+    await fileStorage.deletePath(pickResult.file.path);
+  }
+}
+
+/** When the file cannot be deleted, the map stays listed. */
+export async function deleteOfflineMap(
+  { services, store }: Dependencies,
+  mapId: string,
+): Promise<void> {
+  await services.fileStorage.deletePath(getOfflineMapPath(mapId));
+  store.offlineMaps.deleteEntity(mapId);
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+
+import type { Action } from '../../ui/components/Action';
+import { Banner, type BannerProps } from '../../ui/components/Banner';
+import { LocationBanner } from '../../ui/components/LocationBanner';
+import type { Guidance, GuidanceNotice } from '../../ui/guidance/Guidance';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useAppNavigation } from '../../ui/navigation/routes';
+
+const NOTICE_APPEARANCES: Record<GuidanceNotice, Pick<BannerProps, 'icon' | 'tone'>> = {
+  course: { icon: 'navigation-variant-outline' },
+  noCompass: { icon: 'compass-off-outline' },
+  poorCompass: { icon: 'alert-outline', tone: 'warning' },
+  poorFix: { icon: 'crosshairs-question', tone: 'warning' },
+};
+
+interface GuidanceBannerProps extends Pick<BannerProps, 'style'> {
+  readonly guidance: Guidance;
+  /** Shown while there is nothing to report. */
+  readonly fallback?: ReactElement | null;
+}
+
+/** Reports the one condition that limits `guidance` most. */
+export function GuidanceBanner({
+  guidance: { positionState, leg, notice },
+  fallback,
+  style,
+}: GuidanceBannerProps): ReactElement | null {
+  const { t, formatter } = useLocalization();
+  const navigation = useAppNavigation();
+  if (leg === null || leg.isFixStale) {
+    return <LocationBanner state={positionState} style={style} />;
+  }
+  if (notice === null) {
+    return fallback ?? null;
+  }
+  const distance = formatter.formatDistance(leg.fixAccuracyM).text;
+  const calibrateAction: Action = {
+    label: t('guidance.poorCompass.action'),
+    onPress: () => navigation.navigate('Calibration'),
+  };
+  return (
+    <Banner
+      {...NOTICE_APPEARANCES[notice]}
+      title={t(`guidance.${notice}.title`)}
+      message={t(`guidance.${notice}.message`, { distance })}
+      action={notice === 'poorCompass' ? calibrateAction : undefined}
+      style={style}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+
+import { formatUtcOffset } from '../../core/astronomy/civilTime';
+import { MS_PER_MINUTE } from '../../core/units/time';
+import { Banner, type BannerProps } from '../../ui/components/Banner';
+import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
+import type { Observer } from './model/Observer';
+import { PlaceChooser } from './PlaceChooser';
+import { useObserverName } from './useObserverName';
+
+export const OBSERVER_ICONS = {
+  chosen: 'map-marker-outline',
+  lastKnown: 'crosshairs-question',
+} as const;
+
+interface ObserverBannerProps extends Pick<BannerProps, 'style'> {
+  readonly observer: Observer;
+  /** False on a screen that shows no times. */
+  readonly showsTimeZone?: boolean;
+}
+
+/** Names a last known or chosen place and its time zone. A current fix needs no banner. */
+export function ObserverBanner({
+  observer,
+  showsTimeZone = true,
+  style,
+}: ObserverBannerProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const { source, timeZone } = observer;
+  const unixTimeMs = useUnixTimeMs(MS_PER_MINUTE);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const name = useObserverName(observer);
+  const utcOffset = formatUtcOffset(unixTimeMs, timeZone);
+  const zone = formatter.isolateText(
+    useIsNarrowLayout() ? utcOffset : `${timeZone.replace(/_/g, ' ')}, ${utcOffset}`,
+  );
+  return (
+    <>
+      {source !== 'current' && (
+        <Banner
+          icon={OBSERVER_ICONS[source]}
+          title={t(`skyObjects.observer.${source}`, { name })}
+          message={showsTimeZone ? t('skyObjects.observer.timeZone', { zone }) : undefined}
+          action={{ label: t('skyObjects.observer.change'), onPress: () => setIsChoosing(true) }}
+          style={style}
+        />
+      )}
+      {isChoosing && <PlaceChooser onDismiss={() => setIsChoosing(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { isLocationOff } from '../../runtime/position/PositionState';
+import type { SkyPlace } from '../../store/skyPlace';
+import { AppText } from '../../ui/components/AppText';
+import { ListRow } from '../../ui/components/ListRow';
+import { LocationBanner } from '../../ui/components/LocationBanner';
+import { SearchField } from '../../ui/forms/SearchField';
+import { useDebouncedText } from '../../ui/hooks/useDebouncedText';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { usePositionState } from '../../ui/hooks/usePositionState';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { BottomSheet } from '../../ui/overlays/BottomSheet';
+import { describeLocationError } from '../targets/describeLocationError';
+import { listSuggestedPlaces, searchPlaceOptions } from './model/searchPlaceOptions';
+
+/** A sheet that stores a library place or typed coordinates as the observer, or clears the choice. */
+export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }): ReactElement {
+  const { services, store } = useRuntime();
+  const localization = useLocalization();
+  const { t } = localization;
+  const { height } = useWindowDimensions();
+  const positionState = usePositionState();
+  const chosenPlace = useObservable(store.skyPlace);
+  const [text, setText] = useState('');
+  const query = useDebouncedText(text);
+  const timeZone = services.deviceLocale.getTimeZone();
+  const { options, coordinateError } = useMemo(
+    () =>
+      query.trim() === ''
+        ? listSuggestedPlaces(timeZone, localization)
+        : searchPlaceOptions(query, localization),
+    [query, timeZone, localization],
+  );
+
+  function storePlace(place: Omit<SkyPlace, 'unixTimeMs'> | null): void {
+    store.skyPlace.setValue(place && { ...place, unixTimeMs: services.clock.getUnixTimeMs() });
+    onDismiss();
+  }
+
+  return (
+    <BottomSheet title={t('skyObjects.observer.choose')} onDismiss={onDismiss}>
+      <SearchField
+        placeholder={t('skyObjects.observer.search')}
+        value={text}
+        onChangeText={setText}
+      />
+      {text === '' && isLocationOff(positionState.status) && (
+        <LocationBanner state={positionState} message={t('skyObjects.observer.locationBenefit')} />
+      )}
+      {/* At its full height, the sheet does not move the field when the results change. */}
+      <View style={{ minHeight: height }}>
+        {text === '' && chosenPlace !== null && (
+          <ListRow
+            icon="crosshairs-gps"
+            title={t('skyObjects.observer.useLocation')}
+            onPress={() => storePlace(null)}
+          />
+        )}
+        {options.map(({ id, title, subtitle, place }) => (
+          <ListRow
+            key={id}
+            icon="map-marker-outline"
+            title={title}
+            subtitle={subtitle}
+            onPress={() => storePlace(place)}
+          />
+        ))}
+        {options.length === 0 && (
+          <AppText
+            role="alert"
+            color={coordinateError ? 'error' : 'onSurfaceVariant'}
+            align="center"
+            style={styles.message}
+          >
+            {coordinateError
+              ? describeLocationError(coordinateError, localization)
+              : t('skyObjects.observer.noMatch')}
+          </AppText>
+        )}
+      </View>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: 24 },
+});

@@ -1,0 +1,79 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import { findNearestLibraryPlace } from '../../../core/library/findNearestLibraryPlace';
+import type { Localization } from '../../../i18n/Localization';
+import type { KnownPosition } from '../../../store/KnownPosition';
+import type { SkyPlace } from '../../../store/skyPlace';
+
+/** The place for which the sky is computed. A `current` observer is within 1 km of the fix. */
+export interface Observer extends LatLon {
+  readonly source: 'current' | 'lastKnown' | 'chosen';
+  /** The name of a chosen library place. `formatObserverName` names every observer. */
+  readonly name: string | null;
+  /** IANA name. It is the device's for a `current` observer, and that of the place otherwise. */
+  readonly timeZone: string;
+}
+
+/**
+ * - `chosenPlace`: a chosen place applies until the user clears it, as planning needs.
+ * - `currentFix`: a chosen place applies only while no fix is current or newer than the choice. This
+ *   suits a direction that the user will face, such as the Qibla.
+ */
+export type ObserverPriority = 'chosenPlace' | 'currentFix';
+
+interface ObserverInputs {
+  readonly priority: ObserverPriority;
+  readonly chosenPlace: SkyPlace | null;
+  readonly knownPosition: KnownPosition | null;
+  readonly hasCurrentFix: boolean;
+  readonly deviceTimeZone: string;
+}
+
+function findTimeZone({ lat, lon }: LatLon): string {
+  const timeZone = lookUpTimeZone(lat, lon);
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return timeZone;
+  } catch {
+    // The time zone database of an old system lacks recent names, such as Europe/Kyiv.
+    return 'UTC';
+  }
+}
+
+/** Null when the device has never had a fix and no place is chosen. */
+export function selectObserver(inputs: ObserverInputs): Observer | null {
+  const { priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone } = inputs;
+  if (chosenPlace !== null) {
+    const { lat, lon, name, unixTimeMs } = chosenPlace;
+    const hasNewerFix =
+      knownPosition !== null && (hasCurrentFix || knownPosition.unixTimeMs > unixTimeMs);
+    if (priority === 'chosenPlace' || !hasNewerFix) {
+      return { source: 'chosen', lat, lon, name, timeZone: findTimeZone(chosenPlace) };
+    }
+  }
+  if (knownPosition === null) {
+    return null;
+  }
+  const { lat, lon } = knownPosition;
+  return hasCurrentFix
+    ? { source: 'current', lat, lon, name: null, timeZone: deviceTimeZone }
+    : { source: 'lastKnown', lat, lon, name: null, timeZone: findTimeZone(knownPosition) };
+}
+
+const MAXIMUM_NEARBY_DISTANCE_M = 50_000;
+
+/** "Luxor", "Near Paris", or coordinates where no library place is near. */
+export function formatObserverName(
+  observer: Observer,
+  { t, language, formatter }: Localization,
+): string {
+  if (observer.name !== null) {
+    return observer.name;
+  }
+  const { place, distanceM } = findNearestLibraryPlace(observer, language);
+  return distanceM <= MAXIMUM_NEARBY_DISTANCE_M
+    ? t('skyObjects.observer.near', { name: place.name })
+    : formatter.isolateText(formatCoordinates(observer, 'decimal'));
+}

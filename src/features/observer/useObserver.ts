@@ -1,0 +1,22 @@
+import { useMemo } from 'react';
+
+import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { type Observer, type ObserverPriority, selectObserver } from './model/Observer';
+
+/**
+ * Runs the location receiver while the screen is active. The result keeps its identity from fix to
+ * fix, so it can be a dependency of a long calculation. Null when no place is known.
+ */
+export function useObserver(priority: ObserverPriority = 'chosenPlace'): Observer | null {
+  const { position, services, store } = useRuntime();
+  const hasCurrentFix = useLiveReading(position.state, ({ status }) => status === 'active');
+  const chosenPlace = useObservable(store.skyPlace);
+  const knownPosition = useObservable(store.lastKnownPosition);
+  const deviceTimeZone = services.deviceLocale.getTimeZone();
+  return useMemo(
+    () => selectObserver({ priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone }),
+    [priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone],
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { selectHeadingDeg } from '../../runtime/orientation/observeCompassState';
+import { Icon } from '../../ui/components/Icon';
+import { getFilledDiscContentColor, GuidanceDisc } from '../../ui/guidance/GuidanceDisc';
+import { TurnArrow } from '../../ui/guidance/turnIndicators';
+import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
+import { useLiveListener } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useSettings } from '../../ui/hooks/useSettings';
+import { Dial } from '../../ui/instruments/dial/Dial';
+import { computeFaceRadius, type DialPartProps } from '../../ui/instruments/dial/dialGeometry';
+import { DialIndex } from '../../ui/instruments/dial/DialIndex';
+import { DialScale } from '../../ui/instruments/dial/DialScale';
+import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
+import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
+import { UprightMarker } from '../../ui/instruments/dial/UprightMarker';
+import { useAppTheme } from '../../ui/theme/AppTheme';
+import { TurnSector } from './TurnSector';
+import { describeQibla } from './useQiblaFeedback';
+import type { QiblaGuidance } from './useQiblaGuidance';
+
+// Fractions of the dial's radius.
+const ARROW_SIZE_RATIO = 0.68;
+const KAABA_SIZE_RATIO = 0.23;
+const KAABA_ORBIT_RATIO = 0.52;
+
+interface QiblaDialProps extends DialPartProps {
+  readonly guidance: QiblaGuidance;
+}
+
+/** The north reference turns only the scale; the arrow and the Kaaba depend on true angles alone. */
+export function QiblaDial({ guidance, radius }: QiblaDialProps): ReactElement {
+  const theme = useAppTheme();
+  const localization = useLocalization();
+  const { northRef } = useSettings();
+  const { qibla, compass, declinationDeg, turn, alignment } = guidance;
+  const [trueHeadingDeg, setTrueHeading] = useAnimatedAngle();
+  useLiveListener(compass, (state) => {
+    if (state !== null) {
+      setTrueHeading(selectHeadingDeg(state, 'true'));
+    }
+  });
+
+  if (turn === null) {
+    return <InactiveDial radius={radius} />;
+  }
+  const partProps = { radius, trueHeadingDeg };
+  const color = alignment === 'confirmed' ? getFilledDiscContentColor(theme) : 'onSurface';
+  return (
+    <View accessible role="img" aria-label={describeQibla(guidance, localization)}>
+      <Dial radius={radius}>
+        <DialScale {...partProps} northBearingDeg={northRef === 'magnetic' ? declinationDeg : 0} />
+        <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
+        <DialIndex radius={radius} errorDeg={0} />
+        {alignment === 'confirmed' ? (
+          <View style={styles.disc}>
+            <GuidanceDisc size={2 * computeFaceRadius(radius)} isFilled />
+          </View>
+        ) : (
+          <TurnSector radius={radius} turnDeg={turn.animatedAngleDeg} />
+        )}
+        <UprightMarker
+          trueBearingDeg={qibla.trueBearingDeg}
+          trueHeadingDeg={trueHeadingDeg}
+          orbitRadius={KAABA_ORBIT_RATIO * radius}
+        >
+          <Icon name="kaaba" size={KAABA_SIZE_RATIO * radius} color={color} />
+        </UprightMarker>
+        <TurnArrow turnDeg={turn.animatedAngleDeg} size={ARROW_SIZE_RATIO * radius} color={color} />
+      </Dial>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: { position: 'absolute' },
+});

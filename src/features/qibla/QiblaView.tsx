@@ -1,0 +1,107 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { clampToRange } from '../../core/math/clampToRange';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
+import { QIBLA_DESTINATION_ID } from '../../core/watch-protocol/destinationIds';
+import { LocationBanner } from '../../ui/components/LocationBanner';
+import { StateView } from '../../ui/components/StateView';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { usePositionState } from '../../ui/hooks/usePositionState';
+import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
+import { useViewSize } from '../../ui/hooks/useViewSize';
+import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
+import { ScreenContent } from '../../ui/layout/Screen';
+import type { Observer } from '../observer/model/Observer';
+import { NoObserverView } from '../observer/NoObserverView';
+import { ObserverBanner } from '../observer/ObserverBanner';
+import { PlaceChooser } from '../observer/PlaceChooser';
+import { useObserver } from '../observer/useObserver';
+import { OpenOnWatchButton } from '../watch/OpenOnWatchButton';
+import { QiblaCard } from './QiblaCard';
+import { QiblaDial } from './QiblaDial';
+import { QiblaInstruction } from './QiblaInstruction';
+import { useQiblaFeedback } from './useQiblaFeedback';
+import { useQiblaGuidance } from './useQiblaGuidance';
+
+const MINIMUM_DIAL_RADIUS = 124;
+const MAXIMUM_DIAL_RADIUS = 220;
+/** The instruction, a banner and the card with their spacing, at the default text size. */
+const TEXT_HEIGHT = 244;
+const OBSERVER_BANNER_HEIGHT = 68;
+const SINGULARITY_ICONS = {
+  atKaaba: 'kaaba',
+  nearKaaba: 'crosshairs-question',
+  antipode: 'earth',
+} as const;
+
+interface QiblaFinderProps {
+  readonly observer: Observer;
+  readonly size: ScreenSize;
+}
+
+function useDialRadius({ observer, size }: QiblaFinderProps): number {
+  const { fontScale } = useWindowDimensions();
+  const bannerHeight = observer.source === 'current' ? 0 : OBSERVER_BANNER_HEIGHT;
+  const dialSize = Math.min(size.width, size.height - (TEXT_HEIGHT + bannerHeight) * fontScale);
+  return Math.floor(
+    clampToRange(dialSize / 2 - DIAL_MARGIN, MINIMUM_DIAL_RADIUS, MAXIMUM_DIAL_RADIUS),
+  );
+}
+
+function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
+  const { t } = useLocalization();
+  const positionState = usePositionState();
+  const dialRadius = useDialRadius({ observer, size });
+  const guidance = useQiblaGuidance(observer);
+  const { singularity } = guidance.qibla;
+  useQiblaFeedback(guidance);
+  useScreenWakeLock();
+  return (
+    <ScreenContent>
+      <ObserverBanner observer={observer} showsTimeZone={false} style={styles.banner} />
+      {singularity === null ? (
+        <>
+          <View>
+            <QiblaDial guidance={guidance} radius={dialRadius} />
+            <View style={styles.watchButton}>
+              <OpenOnWatchButton destinationId={QIBLA_DESTINATION_ID} />
+            </View>
+          </View>
+          <QiblaInstruction guidance={guidance} />
+          <QiblaCard guidance={guidance} position={observer} />
+        </>
+      ) : (
+        <StateView
+          icon={SINGULARITY_ICONS[singularity]}
+          tone={singularity === 'atKaaba' ? 'primary' : 'neutral'}
+          title={t(`qibla.${singularity}.title`)}
+          message={t(`qibla.${singularity}.message`)}
+        />
+      )}
+      {singularity === 'nearKaaba' && (
+        <LocationBanner state={positionState} message={t('qibla.nearKaaba.locationNeeded')} />
+      )}
+    </ScreenContent>
+  );
+}
+
+/** Fills the space below a header. It scrolls, and shows its own observer banner and states. */
+export function QiblaView(): ReactElement {
+  const observer = useObserver('currentFix');
+  const [size, handleLayout] = useViewSize();
+  const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  return (
+    <View style={styles.container} onLayout={handleLayout}>
+      {observer === null && <NoObserverView onChoosePlace={() => setIsChoosingPlace(true)} />}
+      {observer !== null && size !== null && <QiblaFinder observer={observer} size={size} />}
+      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+  watchButton: { position: 'absolute', top: 6, end: -4 },
+  banner: { marginTop: 8 },
+});

@@ -1,0 +1,56 @@
+import { useEffect } from 'react';
+
+import type { Localization } from '../../i18n/Localization';
+import { describeTurn } from '../../ui/guidance/describeTurn';
+import { useIsScreenActive } from '../../ui/hooks/useIsScreenActive';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useSpokenDirection } from '../../ui/orientation/useSpokenDirection';
+import type { QiblaGuidance } from './useQiblaGuidance';
+
+const PULSE_INTERVAL_MS = 2000;
+
+/** The screen-reader sentence, such as "Qibla: turn right 32 degrees". */
+export function describeQibla(guidance: QiblaGuidance, localization: Localization): string {
+  const { t, formatter } = localization;
+  const { qibla, turn, alignment, headingProblem, isUsingCourse } = guidance;
+  if (qibla.singularity !== null) {
+    return t(`qibla.${qibla.singularity}.title`);
+  }
+  if (turn === null) {
+    return t('qibla.spokenBearing', {
+      bearing: formatter.formatBearing(qibla.trueBearingDeg).spokenText,
+    });
+  }
+  const sentences = [
+    alignment === 'none'
+      ? t('qibla.spokenTurn', { instruction: describeTurn(turn.angleDeg, localization).spokenText })
+      : t(`qibla.${alignment}.title`),
+    headingProblem && t(`compass.banners.${headingProblem}.title`),
+    isUsingCourse && t('guidance.course.title'),
+  ];
+  return sentences.filter(Boolean).join('. ');
+}
+
+/** Pulses while the user faces the Qibla, and announces the turn to a screen reader. */
+export function useQiblaFeedback(guidance: QiblaGuidance): void {
+  const { feedback } = useRuntime();
+  const { qibla, turn, alignment, headingProblem } = guidance;
+  const isPulsing = useIsScreenActive() && alignment === 'confirmed';
+
+  useSpokenDirection({
+    text: describeQibla(guidance, useLocalization()),
+    instruction: [qibla.singularity, turn && alignment, headingProblem].join(),
+    angleDeg: turn?.angleDeg ?? 0,
+    isAligned: isPulsing,
+  });
+
+  useEffect(() => {
+    if (!isPulsing) {
+      return undefined;
+    }
+    feedback.playHaptic('pulse');
+    const timer = setInterval(() => feedback.playHaptic('pulse'), PULSE_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [feedback, isPulsing]);
+}

@@ -1,0 +1,207 @@
+import { computeFloorChange } from '../../../core/dead-reckoning/Altimeter';
+import type { CameraPose } from '../../../core/dead-reckoning/CameraOdometer';
+import { combineSubscriptions } from '../../../core/state/EventStream';
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../../../core/state/Observable';
+import type { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
+import { createGuideState } from '../../../core/track/guidance/GuideState';
+import { TrailGuide } from '../../../core/track/guidance/TrailGuide';
+import { START_POINT, TrackEstimator, type TrackStatus } from '../../../core/track/TrackEstimator';
+import type { Trail } from '../../../core/track/Trail';
+import { encodeTrailChunks } from '../../../core/track/trailCodec';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { Unsubscribe } from '../../../services/Unsubscribe';
+import {
+  type Checkpoint,
+  MAXIMUM_CHECKPOINT_COUNT,
+  putTrack,
+  selectCheckpoints,
+  type SessionState,
+  summarizeTrail,
+  type TrackSession,
+} from '../../../store/tracks';
+import type { LoadedTrack } from './loadTrack';
+import { observeTrailHeading } from './observeTrailHeading';
+import { subscribeToSensors } from './subscribeToSensors';
+
+/** Applies while no point is added. New points are saved at the next tick. */
+const STANDSTILL_SAVE_INTERVAL_MS = 4000;
+
+/** One uninterrupted period of sensor input. */
+interface Recording {
+  readonly estimator: TrackEstimator;
+  readonly unsubscribe: Unsubscribe;
+}
+
+/** The unfinished track in memory. `trackMachine` starts and stops its parts. */
+export class ActiveTrack {
+  readonly trail: Trail;
+  readonly simplifier: TrailSimplifier;
+  /** Changes with each batch of sensor samples. */
+  readonly status: Observable<TrackStatus>;
+  readonly headingDeg: Observable<number | null>;
+
+  private readonly mutableStatus: MutableObservable<TrackStatus>;
+  private session: TrackSession;
+  private saveTimestampMs = 0;
+  private guide: TrailGuide | null;
+  private recording: Recording | null = null;
+
+  constructor(
+    private readonly runtime: Runtime,
+    { session, trail, simplifier }: LoadedTrack,
+  ) {
+    this.session = session;
+    this.trail = trail;
+    this.simplifier = simplifier;
+    this.guide = session.guideState && new TrailGuide(trail, session.guideState);
+    this.mutableStatus = createObservable(this.computeStatus());
+    this.status = this.mutableStatus;
+    this.headingDeg = observeTrailHeading(runtime, this.status);
+  }
+
+  /** As of the last save. */
+  getSession(): TrackSession {
+    return this.session;
+  }
+
+  getDurationMs(): number {
+    const unsavedMs = this.runtime.services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
+    return Math.round(this.session.durationMs + (this.recording === null ? 0 : unsavedMs));
+  }
+
+  getCheckpoints(): Checkpoint[] {
+    return selectCheckpoints(this.runtime.store.checkpoints.getValue(), this.session.id);
+  }
+
+  getGuide(): TrailGuide | null {
+    return this.guide;
+  }
+
+  /** For a paused track, call this before `startRecording`. */
+  createGuide(): void {
+    const checkpointIndices = this.getCheckpoints().map(({ pointRef }) => pointRef);
+    this.guide = new TrailGuide(this.trail, createGuideState(this.trail, checkpointIndices));
+  }
+
+  removeGuide(): void {
+    this.guide = null;
+  }
+
+  startRecording(): void {
+    const { services, store } = this.runtime;
+    this.saveTimestampMs = services.clock.getMonotonicTimeMs();
+    const estimator = new TrackEstimator(this.trail, this.session.estimatorState, {
+      timestampMs: this.saveTimestampMs,
+      unixTimeMs: services.clock.getUnixTimeMs(),
+    });
+    const applyStepSettings = (): void => {
+      const { stepLengthM, learnsStepLength } = store.settings.getValue();
+      estimator.updateSettings({ stepLengthM, learnsStepLength });
+    };
+    applyStepSettings();
+    const unsubscribe = combineSubscriptions(
+      subscribeToSensors(this.runtime, estimator, () => this.publishStatus()),
+      services.ticker.subscribeToTicks(() => this.saveIfDue()),
+      store.settings.subscribe(applyStepSettings),
+    );
+    this.recording = { estimator, unsubscribe };
+    this.publishStatus();
+  }
+
+  stopRecording(): void {
+    this.captureSession();
+    this.recording?.unsubscribe();
+    this.recording = null;
+    this.publishStatus();
+  }
+
+  /** Writes the session and the changed points in one transaction. */
+  saveTrack(state: SessionState = this.session.state): void {
+    this.captureSession();
+    this.session = { ...this.session, state };
+    const changedIndex = this.trail.takeFirstChangedIndex();
+    const chunks = changedIndex === null ? [] : [...encodeTrailChunks(this.trail, changedIndex)];
+    putTrack(this.runtime.store, { session: this.session, checkpoints: [], chunks });
+  }
+
+  /** Marks the current position. Returns null if the track has `MAXIMUM_CHECKPOINT_COUNT`. */
+  addCheckpoint(): Checkpoint | null {
+    const { store } = this.runtime;
+    const index = this.getCheckpoints().length;
+    if (index >= MAXIMUM_CHECKPOINT_COUNT) {
+      return null;
+    }
+    const checkpoint: Checkpoint = {
+      id: store.createId(),
+      sessionId: this.session.id,
+      index,
+      pointRef: this.trail.getPointCount() - 1,
+      label: '',
+    };
+    store.runTransaction(() => {
+      this.saveTrack();
+      store.checkpoints.putEntity(checkpoint);
+    });
+    return checkpoint;
+  }
+
+  addCameraPose(pose: CameraPose): void {
+    this.recording?.estimator.addCameraPose(pose);
+  }
+
+  setFloorHeight(floorHeightM: number): void {
+    const estimatorState = { ...this.session.estimatorState, floorHeightM };
+    this.session = { ...this.session, estimatorState };
+    this.recording?.estimator.updateSettings({ floorHeightM });
+    this.saveTrack();
+    this.publishStatus();
+  }
+
+  private saveIfDue(): void {
+    const { services, store } = this.runtime;
+    const elapsedMs = services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
+    const hasNewPoints = this.trail.getPointCount() > this.session.pointCount;
+    if (store.writeError.getValue() !== null) {
+      // Further saves would grow the queue of failed writes without limit. The trail keeps them.
+      return;
+    }
+    if (hasNewPoints || elapsedMs >= STANDSTILL_SAVE_INTERVAL_MS) {
+      this.saveTrack();
+      const { stepLengthM } = this.session;
+      if (stepLengthM !== store.settings.getValue().stepLengthM) {
+        store.updateSettings({ stepLengthM });
+      }
+    }
+  }
+
+  private captureSession(): void {
+    this.session = {
+      ...this.session,
+      ...summarizeTrail(this.trail, this.computeStatus().state),
+      durationMs: this.getDurationMs(),
+      guideState: this.guide?.getState() ?? null,
+    };
+    this.saveTimestampMs = this.runtime.services.clock.getMonotonicTimeMs();
+  }
+
+  private publishStatus(): void {
+    this.mutableStatus.setValue(this.computeStatus());
+  }
+
+  private computeStatus(): TrackStatus {
+    if (this.recording !== null) {
+      return this.recording.estimator.getStatus();
+    }
+    const state = this.session.estimatorState;
+    return {
+      position: this.trail.getPointCount() > 0 ? this.trail.getLastPoint() : START_POINT,
+      floorChange:
+        state.altimeter && computeFloorChange(state.altimeter.heightM, state.floorHeightM),
+      state,
+    };
+  }
+}

@@ -1,0 +1,120 @@
+import type { SlicedWork } from '../../../core/state/SlicedWork';
+import { truncateText } from '../../../core/text/truncateText';
+import { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
+import { createGuideState } from '../../../core/track/guidance/GuideState';
+import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import { createTrackState } from '../../../core/track/TrackState';
+import { Trail } from '../../../core/track/Trail';
+import { decodeTrail, type TrailChunk, TrailChunkError } from '../../../core/track/trailCodec';
+import { runInSlices } from '../../../runtime/runInSlices';
+import type { Runtime } from '../../../runtime/Runtime';
+import { queueChunkCopy, readChunks } from '../../../store/trackChunks';
+import {
+  createTrackSession,
+  MAXIMUM_TRACK_NAME_LENGTH,
+  putTrack,
+  selectCheckpoints,
+  summarizeTrail,
+  type TrackSession,
+} from '../../../store/tracks';
+
+export interface LoadedTrack {
+  readonly session: TrackSession;
+  readonly trail: Trail;
+  readonly simplifier: TrailSimplifier;
+}
+
+function* decodeTrack(session: TrackSession, chunks: TrailChunk[]): SlicedWork<LoadedTrack> {
+  const trail = yield* decodeTrail(chunks);
+  if (trail.getPointCount() !== session.pointCount) {
+    throw new TrailChunkError(
+      `The trail has ${trail.getPointCount()} points, expected ${session.pointCount}`,
+    );
+  }
+  const simplifier = new TrailSimplifier(trail);
+  yield* simplifier.prepareOverview();
+  return { session, trail, simplifier };
+}
+
+/** Rejects if the points are unreadable or `signal` is aborted. */
+export async function loadTrack(
+  { services, store }: Pick<Runtime, 'services' | 'store'>,
+  sessionId: string,
+  signal?: AbortSignal,
+): Promise<LoadedTrack> {
+  const session = store.tracks.getEntity(sessionId);
+  if (session === undefined) {
+    throw new Error(`No track has the sessionId ${sessionId}`);
+  }
+  await store.flushChanges();
+  const chunks = await readChunks(services.database, sessionId);
+  const track = await runInSlices(decodeTrack(session, chunks), { signal });
+  if (track === null) {
+    throw new Error(`Loading of track ${sessionId} was aborted`);
+  }
+  return track;
+}
+
+/** Returns a track with no point. It is not stored. */
+export function createEmptyTrack(runtime: Runtime, name?: string): LoadedTrack {
+  const { localization, magneticField, services, store } = runtime;
+  const { t, formatter } = localization.getValue();
+  const weekday = formatter.formatDateTime(services.clock.getUnixTimeMs(), { weekday: 'long' });
+  const trail = new Trail();
+  const state = createTrackState({ magneticNorthDeg: magneticField.getValue()?.declinationDeg });
+  const session = createTrackSession({
+    id: store.createId(),
+    name: name ?? t('track.names.default', { weekday }),
+    startedAt: store.createTimestamp(),
+    ...summarizeTrail(trail, state),
+  });
+  return { session, trail, simplifier: new TrailSimplifier(trail) };
+}
+
+/**
+ * Stores and returns a copy of a finished track in the state `returning`. Guidance extends and
+ * corrects its trail, which would distort the original if the user is somewhere else.
+ */
+export async function copyTrackForGuidance(
+  runtime: Runtime,
+  { sessionId, direction }: { readonly sessionId: string; readonly direction: RouteDirection },
+  signal: AbortSignal,
+): Promise<LoadedTrack> {
+  const { localization, store } = runtime;
+  const { session: original, trail, simplifier } = await loadTrack(runtime, sessionId, signal);
+  const id = store.createId();
+  const checkpoints = selectCheckpoints(store.checkpoints.getValue(), sessionId).map(
+    (checkpoint) => ({ ...checkpoint, id: store.createId(), sessionId: id }),
+  );
+  const checkpointIndices = checkpoints.map(({ pointRef }) => pointRef);
+  const isRoundTrip = direction === 'to_start' && !original.isImported;
+  const name = localization
+    .getValue()
+    .t(isRoundTrip ? 'track.names.roundTrip' : 'track.names.followed', { name: original.name });
+  const session: TrackSession = {
+    ...original,
+    id,
+    name: truncateText(name, MAXIMUM_TRACK_NAME_LENGTH),
+    state: 'returning',
+    isImported: false,
+    startedAt: isRoundTrip ? original.startedAt : store.createTimestamp(),
+    endedAt: null,
+    durationMs: isRoundTrip ? original.durationMs : 0,
+    guideState: {
+      ...createGuideState(trail, checkpointIndices, direction),
+      isPositionUncertain: !isRoundTrip,
+    },
+    copiedPart: {
+      pointCount: original.pointCount,
+      distanceM: original.distanceM,
+      stepCount: original.steps,
+      isRetained: isRoundTrip,
+    },
+    thumbnail: [],
+  };
+  store.runTransaction(() => {
+    queueChunkCopy(store, sessionId, id);
+    putTrack(store, { session, checkpoints, chunks: [] });
+  });
+  return { session, trail, simplifier };
+}

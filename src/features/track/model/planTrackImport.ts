@@ -1,0 +1,118 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import type { GeoFile, GeoTrack } from '../../../core/geo-files/GeoFile';
+import type { SlicedWork } from '../../../core/state/SlicedWork';
+import { truncateText } from '../../../core/text/truncateText';
+import { createThumbnail } from '../../../core/track/drawing/createThumbnail';
+import { importGeoSegments } from '../../../core/track/geoSegments';
+import { encodeTrailChunks, type TrailChunk } from '../../../core/track/trailCodec';
+import { MS_PER_SECOND } from '../../../core/units/time';
+import {
+  createTrackSession,
+  MAXIMUM_TRACK_NAME_LENGTH,
+  type StoredTrack,
+  summarizeTrail,
+  type TrackSession,
+} from '../../../store/tracks';
+
+/** Per import. A file with more lines is a map layer, and each line would slow the app's start. */
+export const MAXIMUM_IMPORTED_TRACK_COUNT = 1000;
+const ID_BYTE_COUNT = 12;
+
+export interface TrackImportPlan {
+  readonly newTracks: readonly StoredTrack[];
+  /** Tracks that are in History already, or that the file repeats. */
+  readonly duplicateTrackCount: number;
+  /** Tracks after the first `MAXIMUM_IMPORTED_TRACK_COUNT` new ones. */
+  readonly excessTrackCount: number;
+}
+
+export interface TrackImportContext {
+  readonly savedSessions: readonly TrackSession[];
+  /** For a track that has no name. If it is empty too, the first point's coordinates are used. */
+  readonly defaultName: string;
+  /** For a track that has no times. */
+  readonly importUnixTimeMs: number;
+}
+
+/** The session's ID is a hash of the points, so equal tracks have equal IDs. */
+function* convertTrack(
+  { name, segments }: GeoTrack,
+  { defaultName, importUnixTimeMs }: TrackImportContext,
+): SlicedWork<StoredTrack | null> {
+  const imported = yield* importGeoSegments(segments);
+  if (imported === null) {
+    return null;
+  }
+  const { trail, state } = imported;
+  const originText = formatCoordinates(segments[0][0], 'decimal');
+  const hash = sha256.create().update(utf8ToBytes(originText));
+  const chunks: TrailChunk[] = [];
+  for (const chunk of encodeTrailChunks(trail)) {
+    hash.update(chunk.bytes);
+    chunks.push(chunk);
+    yield 1;
+  }
+  const startTimeMs = trail.getPoint(0).unixTimeMs;
+  const endTimeMs = trail.getLastPoint().unixTimeMs;
+  const session = createTrackSession({
+    id: bytesToHex(hash.digest().subarray(0, ID_BYTE_COUNT)),
+    name: truncateText(
+      name.replace(/\s+/g, ' ') || defaultName || originText,
+      MAXIMUM_TRACK_NAME_LENGTH,
+    ),
+    state: 'finished',
+    isImported: true,
+    startedAt: new Date(startTimeMs ?? importUnixTimeMs).toISOString(),
+    endedAt: new Date(endTimeMs ?? importUnixTimeMs).toISOString(),
+    durationMs: startTimeMs === null || endTimeMs === null ? 0 : Math.abs(endTimeMs - startTimeMs),
+    thumbnail: createThumbnail(trail),
+    ...summarizeTrail(trail, state),
+  });
+  return { session, checkpoints: [], chunks };
+}
+
+function isExportOf(imported: TrackSession, recorded: TrackSession): boolean {
+  return (
+    imported.pointCount === recorded.pointCount &&
+    Math.abs(Date.parse(imported.startedAt) - Date.parse(recorded.startedAt)) <= MS_PER_SECOND
+  );
+}
+
+/** Converts the tracks and routes of a file and compares them with `savedSessions`. */
+export function* planTrackImport(
+  { tracks, routes }: Pick<GeoFile, 'tracks' | 'routes'>,
+  context: TrackImportContext,
+): SlicedWork<TrackImportPlan> {
+  const { savedSessions } = context;
+  const geoTracks = [
+    ...tracks.filter(({ segments }) => segments.length > 0),
+    ...routes
+      .filter(({ points }) => points.length > 0)
+      .map(({ points, ...labels }) => ({ ...labels, segments: [points] })),
+  ];
+  const knownIds = new Set(savedSessions.map(({ id }) => id));
+  const recordedSessions = savedSessions.filter(({ isImported }) => !isImported);
+  const newTracks: StoredTrack[] = [];
+  let duplicateTrackCount = 0;
+  for (const geoTrack of geoTracks) {
+    if (newTracks.length === MAXIMUM_IMPORTED_TRACK_COUNT) {
+      break;
+    }
+    const track = yield* convertTrack(geoTrack, context);
+    if (
+      track === null ||
+      knownIds.has(track.session.id) ||
+      recordedSessions.some((recorded) => isExportOf(track.session, recorded))
+    ) {
+      duplicateTrackCount += 1;
+    } else {
+      knownIds.add(track.session.id);
+      newTracks.push(track);
+    }
+  }
+  const excessTrackCount = geoTracks.length - newTracks.length - duplicateTrackCount;
+  return { newTracks, duplicateTrackCount, excessTrackCount };
+}

@@ -1,0 +1,132 @@
+import { expectWithin } from '../../../../test/support/data/trailFixtures';
+import {
+  startTrack,
+  waitUntilOpened,
+  walkSteps,
+} from '../../../../test/support/scenarios/startTrack';
+import { startRuntime } from '../../../../test/support/startRuntime';
+import { trackSessionSchema } from '../../../store/tracks';
+import { commitImport } from '../../targets/model/commitImport';
+import { ImportSession } from '../../targets/model/ImportSession';
+import { exportTrack } from './exportTrack';
+import { loadTrack } from './loadTrack';
+import { MAXIMUM_IMPORTED_TRACK_COUNT } from './planTrackImport';
+
+/** From the simulator's default position, 111 m to the north by default. */
+function formatRoute(endLat = 48.854) {
+  return `<rte><rtept lat="48.853" lon="2.3055"/><rtept lat="${endLat}" lon="2.3055"/></rte>`;
+}
+
+function createGpxFile(content) {
+  return { name: 'Quay.gpx', bytes: new TextEncoder().encode(`<gpx>${content}</gpx>`) };
+}
+
+async function importFile({ simulator, runtime }, file) {
+  const session = new ImportSession(runtime);
+  simulator.filesToPick.push(file);
+  await session.chooseFile();
+  const { plan } = session.state.getValue();
+  commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
+  return plan;
+}
+
+async function followFirstTrack({ simulator, runtime }, direction) {
+  runtime.track.followTrack(runtime.store.tracks.getValue()[0].id, direction);
+  await waitUntilOpened(runtime);
+  simulator.advanceTime(4000);
+}
+
+async function saveWalk(state) {
+  const phone = await startTrack(state);
+  walkSteps(phone.simulator, 20);
+  phone.runtime.track.stopTrack();
+  return { ...phone, sessionId: phone.runtime.store.tracks.getValue()[0].id };
+}
+
+test('leads back along a saved track', async () => {
+  const phone = await saveWalk();
+  await followFirstTrack(phone, 'to_start');
+  walkSteps(phone.simulator, 20, 180);
+  expect(phone.runtime.track.guidance.getValue().status).toBe('arrived');
+});
+
+test('does not change a saved track that is followed in another city', async () => {
+  const phone = await saveWalk();
+  const { simulator, runtime, sessionId } = phone;
+  const expected = await loadTrack(runtime, sessionId);
+  simulator.setState({ hasSatelliteSignal: true, position: { lat: 45.76, lon: 4.84 } });
+  await followFirstTrack(phone, 'to_start');
+  walkSteps(simulator, 20);
+  runtime.track.stopTrack();
+  const actual = await loadTrack(runtime, sessionId);
+  expect([actual.session, actual.trail.getPoints()]).toEqual([
+    expected.session,
+    expected.trail.getPoints(),
+  ]);
+});
+
+test('adds nothing to History when the user did not move during guidance', async () => {
+  const phone = await saveWalk();
+  await followFirstTrack(phone, 'to_start');
+  phone.runtime.track.stopTrack();
+  expect(phone.runtime.store.tracks.getValue()).toMatchObject([{ id: phone.sessionId }]);
+});
+
+test('saves only the walked part of a followed route', async () => {
+  const phone = await startRuntime({ trueHeadingDeg: 0 });
+  await importFile(phone, createGpxFile(formatRoute()));
+  await followFirstTrack(phone, 'to_end');
+  walkSteps(phone.simulator, 40);
+  phone.runtime.track.stopTrack();
+  const { session, simplifier } = await loadTrack(
+    phone.runtime,
+    phone.runtime.store.tracks.getValue()[1].id,
+  );
+  expectWithin(session.distanceM, 30, 3);
+  expectWithin(simplifier.getBounds().northEast.northM, 30, 3);
+});
+
+test('locates a standing user at the start of a 5 km route within 4 s', async () => {
+  const phone = await startRuntime();
+  await importFile(phone, createGpxFile(formatRoute(48.898)));
+  await followFirstTrack(phone, 'to_end');
+  expect(phone.runtime.track.guidance.getValue()).toMatchObject({
+    status: 'on_trail',
+    isPositionUncertain: false,
+  });
+});
+
+test('imports an unnamed route as a valid track with the name of its file', async () => {
+  const phone = await startRuntime();
+  await importFile(phone, createGpxFile(formatRoute()));
+  const [session] = phone.runtime.store.tracks.getValue();
+  expect(trackSessionSchema.validateSync(session, { strict: true }).name).toBe('Quay');
+});
+
+test('does not import a route twice', async () => {
+  const phone = await startRuntime();
+  await importFile(phone, createGpxFile(formatRoute() + formatRoute()));
+  await importFile(phone, createGpxFile(formatRoute()));
+  expect(phone.runtime.store.tracks.getValue()).toHaveLength(1);
+});
+
+test('recognises the export of a recorded track as a duplicate', async () => {
+  const phone = await saveWalk({ hasSatelliteSignal: true });
+  await exportTrack(phone.runtime, phone.sessionId);
+  const plan = await importFile(phone, phone.simulator.sharedFiles[0]);
+  expect(plan).toMatchObject({ newTracks: [], duplicateTrackCount: 1 });
+});
+
+test('counts the tracks beyond the limit of one import', async () => {
+  const routes = Array.from({ length: MAXIMUM_IMPORTED_TRACK_COUNT + 2 }, (_, index) =>
+    formatRoute(49 + index / 1024),
+  );
+  const plan = await importFile(await startRuntime(), createGpxFile(routes.join('')));
+  expect(plan.excessTrackCount).toBe(2);
+});
+
+test('exports no file for a track without coordinates', async () => {
+  const { simulator, runtime, sessionId } = await saveWalk();
+  expect(await exportTrack(runtime, sessionId)).toBe(false);
+  expect(simulator.sharedFiles).toEqual([]);
+});

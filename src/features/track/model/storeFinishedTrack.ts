@@ -1,0 +1,72 @@
+import { createThumbnail } from '../../../core/track/drawing/createThumbnail';
+import { Trail } from '../../../core/track/Trail';
+import { encodeTrailChunks } from '../../../core/track/trailCodec';
+import type { AppStore } from '../../../store/AppStore';
+import {
+  type CopiedPart,
+  deleteTrack,
+  putTrack,
+  type StoredTrack,
+  summarizeTrail,
+  type TrackSession,
+} from '../../../store/tracks';
+
+function removeCopiedPart(session: TrackSession, trail: Trail, part: CopiedPart): StoredTrack {
+  // The two points after the copied part are the ends of the gap before the user's own walk.
+  const startIndex = part.pointCount + 1;
+  const ownTrail = new Trail();
+  trail.getPoints(startIndex).forEach((point) => ownTrail.appendPoint(point));
+  ownTrail.setPoint(0, { ...ownTrail.getPoint(0), isAfterGap: false });
+  const state = session.estimatorState;
+  const summary = summarizeTrail(ownTrail, {
+    ...state,
+    distanceM: state.distanceM - part.distanceM,
+    stepCount: state.stepCount - part.stepCount,
+    anchorIndex: Math.max(0, state.anchorIndex - startIndex),
+  });
+  return {
+    session: { ...session, ...summary, thumbnail: createThumbnail(ownTrail) },
+    checkpoints: [],
+    chunks: [...encodeTrailChunks(ownTrail)],
+  };
+}
+
+/** Returns null for a copy of a saved track to which the user added no distance. */
+export function createFinishedTrack(
+  track: StoredTrack,
+  trail: Trail,
+  endedAt: string,
+): StoredTrack | null {
+  const { copiedPart, distanceM } = track.session;
+  const finishedSession: TrackSession = {
+    ...track.session,
+    state: 'finished',
+    endedAt,
+    guideState: null,
+    copiedPart: null,
+  };
+  if (copiedPart !== null && distanceM <= copiedPart.distanceM) {
+    return null;
+  }
+  return copiedPart === null || copiedPart.isRetained
+    ? { ...track, session: { ...finishedSession, thumbnail: createThumbnail(trail) } }
+    : removeCopiedPart(finishedSession, trail, copiedPart);
+}
+
+/**
+ * Moves a track whose points are stored to History. Returns false for a copy of a saved track to
+ * which the user added no distance, which is deleted instead.
+ */
+export function storeFinishedTrack(store: AppStore, session: TrackSession, trail: Trail): boolean {
+  const track = { session, checkpoints: [], chunks: [] };
+  const finishedTrack = createFinishedTrack(track, trail, store.createTimestamp());
+  store.runTransaction(() => {
+    if (finishedTrack === null || session.copiedPart?.isRetained === false) {
+      deleteTrack(store, session.id);
+    }
+    if (finishedTrack !== null) {
+      putTrack(store, finishedTrack);
+    }
+  });
+  return finishedTrack !== null;
+}

@@ -1,0 +1,209 @@
+import { assertEvent, assign, fromCallback, fromPromise, setup } from 'xstate';
+
+import { getErrorMessage } from '../../../core/errors/getErrorMessage';
+import { combineSubscriptions } from '../../../core/state/EventStream';
+import type { MutableObservable } from '../../../core/state/Observable';
+import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { SessionState } from '../../../store/tracks';
+import { ActiveTrack } from './ActiveTrack';
+import { startGuidance } from './guidance/startGuidance';
+import type { TrailGuidance } from './guidance/TrailGuidance';
+import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack } from './loadTrack';
+import { preventSuspension } from './preventSuspension';
+import { storeFinishedTrack } from './storeFinishedTrack';
+
+interface TrackInput {
+  readonly runtime: Runtime;
+  readonly guidance: MutableObservable<TrailGuidance | null>;
+}
+
+interface TrackContext extends TrackInput {
+  /** Null outside the state `active`. */
+  readonly track: ActiveTrack | null;
+  /** The event that led to `opening`. */
+  readonly openEvent: OpenEvent | null;
+}
+
+type OpenEvent =
+  /** Guidance along a finished track. */
+  | { readonly type: 'FOLLOW'; readonly sessionId: string; readonly direction: RouteDirection }
+  /** The track that was unfinished when the previous process ended. */
+  | { readonly type: 'RESTORE'; readonly sessionId: string; readonly needsConfirmation: boolean };
+
+type TrackEvent =
+  | OpenEvent
+  | { readonly type: 'START'; readonly name?: string }
+  | { readonly type: 'PAUSE' }
+  | { readonly type: 'RESUME' }
+  | { readonly type: 'RETURN' }
+  | { readonly type: 'CANCEL_RETURN' }
+  | { readonly type: 'STOP' }
+  /** Ends the track without a further write. */
+  | { readonly type: 'DISCARD' };
+
+interface OpenInput {
+  readonly runtime: Runtime;
+  readonly event: OpenEvent;
+}
+
+function getTrack({ track }: TrackContext): ActiveTrack {
+  if (track === null) {
+    throw new Error('context.track must not be null in an active state');
+  }
+  return track;
+}
+
+function finishTrack(context: TrackContext): void {
+  const { feedback, localization, store } = context.runtime;
+  const track = getTrack(context);
+  track.saveTrack();
+  const session = track.getSession();
+  if (storeFinishedTrack(store, session, track.trail)) {
+    const { t } = localization.getValue();
+    feedback.showToast({ message: t('track.saved', { name: session.name }) });
+  }
+}
+
+function reportOpenFailure({ runtime, openEvent }: TrackContext, error: unknown): void {
+  const { feedback, localization, store } = runtime;
+  const message = localization.getValue().t('track.openFailed', { cause: getErrorMessage(error) });
+  feedback.showToast({ tone: 'error', message });
+  if (openEvent?.type === 'RESTORE') {
+    // The points stay stored. In History, the user can open the track again or delete it.
+    store.tracks.updateEntity(openEvent.sessionId, {
+      state: 'finished',
+      endedAt: store.createTimestamp(),
+      guideState: null,
+      copiedPart: null,
+    });
+  }
+}
+
+export const trackMachine = setup({
+  types: { context: {} as TrackContext, events: {} as TrackEvent, input: {} as TrackInput },
+  actors: {
+    openTrack: fromPromise<LoadedTrack, OpenInput>(({ input: { runtime, event }, signal }) =>
+      event.type === 'FOLLOW'
+        ? copyTrackForGuidance(runtime, event, signal)
+        : loadTrack(runtime, event.sessionId, signal),
+    ),
+    runRecording: fromCallback<TrackEvent, TrackContext>(({ input }) =>
+      preventSuspension(input.runtime, 'recording'),
+    ),
+    runGuidance: fromCallback<TrackEvent, TrackContext>(({ input }) =>
+      combineSubscriptions(
+        preventSuspension(input.runtime, 'returning'),
+        startGuidance(input.runtime, getTrack(input), input.guidance),
+      ),
+    ),
+  },
+  actions: {
+    createTrack: assign(({ context: { runtime }, event }) => {
+      assertEvent(event, 'START');
+      return { track: new ActiveTrack(runtime, createEmptyTrack(runtime, event.name)) };
+    }),
+    clearTrack: assign({ track: null, openEvent: null }),
+    createGuide: ({ context }) => getTrack(context).createGuide(),
+    removeGuide: ({ context }) => getTrack(context).removeGuide(),
+    saveTrack: ({ context }, state: SessionState) => getTrack(context).saveTrack(state),
+  },
+  guards: {
+    wasInState: ({ context }, state: SessionState) =>
+      getTrack(context).getSession().state === state,
+    isOwnTrail: ({ context }) => getTrack(context).getSession().copiedPart === null,
+    needsConfirmation: ({ context: { openEvent } }) =>
+      openEvent?.type === 'RESTORE' && openEvent.needsConfirmation,
+  },
+}).createMachine({
+  id: 'track',
+  context: ({ input }) => ({ ...input, track: null, openEvent: null }),
+  initial: 'inactive',
+  on: { DISCARD: '.inactive' },
+  states: {
+    inactive: {
+      entry: 'clearTrack',
+      initial: 'idle',
+      states: { idle: {}, finished: {} },
+      on: {
+        START: { target: 'active.sensing.recording', actions: 'createTrack' },
+        FOLLOW: 'opening',
+        RESTORE: 'opening',
+      },
+    },
+    opening: {
+      entry: assign(({ event }) => {
+        assertEvent(event, ['FOLLOW', 'RESTORE']);
+        return { openEvent: event };
+      }),
+      invoke: {
+        src: 'openTrack',
+        input: ({ context, event }) => {
+          assertEvent(event, ['FOLLOW', 'RESTORE']);
+          return { runtime: context.runtime, event };
+        },
+        onDone: {
+          target: 'active',
+          actions: assign(({ context, event }) => ({
+            track: new ActiveTrack(context.runtime, event.output),
+          })),
+        },
+        onError: {
+          target: 'inactive',
+          actions: ({ context, event }) => reportOpenFailure(context, event.error),
+        },
+      },
+    },
+    active: {
+      initial: 'opened',
+      on: { STOP: { target: 'inactive.finished', actions: ({ context }) => finishTrack(context) } },
+      states: {
+        opened: {
+          always: [
+            { guard: { type: 'wasInState', params: 'paused' }, target: 'paused' },
+            { guard: 'needsConfirmation', target: 'interrupted' },
+            { guard: { type: 'wasInState', params: 'returning' }, target: 'sensing.returning' },
+            { target: 'sensing.recording' },
+          ],
+        },
+        interrupted: {
+          on: {
+            RESUME: { target: 'opened', actions: assign({ openEvent: null }) },
+            RETURN: {
+              guard: { type: 'wasInState', params: 'recording' },
+              target: 'sensing.returning',
+              actions: 'createGuide',
+            },
+          },
+        },
+        paused: {
+          entry: { type: 'saveTrack', params: 'paused' },
+          on: {
+            RESUME: 'sensing.recording',
+            RETURN: { target: 'sensing.returning', actions: 'createGuide' },
+          },
+        },
+        sensing: {
+          entry: ({ context }) => getTrack(context).startRecording(),
+          exit: ({ context }) => getTrack(context).stopRecording(),
+          initial: 'recording',
+          states: {
+            recording: {
+              entry: ['removeGuide', { type: 'saveTrack', params: 'recording' }],
+              invoke: { src: 'runRecording', input: ({ context }) => context },
+              on: {
+                PAUSE: '#track.active.paused',
+                RETURN: { target: 'returning', actions: 'createGuide' },
+              },
+            },
+            returning: {
+              entry: { type: 'saveTrack', params: 'returning' },
+              invoke: { src: 'runGuidance', input: ({ context }) => context },
+              on: { CANCEL_RETURN: { guard: 'isOwnTrail', target: 'recording' } },
+            },
+          },
+        },
+      },
+    },
+  },
+});

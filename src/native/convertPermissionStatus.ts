@@ -1,8 +1,0 @@
-import type { PermissionStatus as LibraryStatus } from 'react-native-permissions';
-
-import type { PermissionStatus } from '../services/Permissions';
-
-/** Converts a status of react-native-permissions, whose `limited` is a partial grant. */
-export function convertPermissionStatus(status: LibraryStatus): PermissionStatus {
-  return status === 'limited' ? 'granted' : status;
-}

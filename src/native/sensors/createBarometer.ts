@@ -1,0 +1,27 @@
+import type { Barometer } from '../../services/sensors/Barometer';
+import type { PhonePlatform } from '../PhonePlatform';
+import type { Spec } from '../specs/NativeBarometer';
+
+const SAMPLING_INTERVAL_MS = 500;
+const HPA_PER_KPA = 10;
+
+export function createBarometer(nativeModule: Spec, platform: PhonePlatform): Barometer {
+  const pressureScale = platform === 'ios' ? HPA_PER_KPA : 1;
+
+  return {
+    requiresActivityPermission: platform === 'ios',
+
+    isAvailable: () => nativeModule.isAvailable(),
+
+    subscribeToSamples: (listener) => {
+      const subscription = nativeModule.onSample(({ timestampMs, pressure }) =>
+        listener({ timestampMs, pressureHpa: pressure * pressureScale }),
+      );
+      nativeModule.startUpdates(SAMPLING_INTERVAL_MS);
+      return () => {
+        subscription.remove();
+        nativeModule.stopUpdates();
+      };
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { AppState } from 'react-native';
+
+import type { AppLifecycle } from '../../services/system/AppLifecycle';
+import type { Spec } from '../specs/NativeAppVisibilityAndroid';
+
+/** `AppState` is unsuitable on Android: it reports `background` behind a permission prompt. */
+export function createAndroidAppLifecycle(nativeModule: Spec): AppLifecycle {
+  return {
+    isForeground: () => nativeModule.isVisible(),
+
+    subscribeToForeground: (listener) => {
+      const subscription = nativeModule.onVisibilityChange(({ isVisible }) => listener(isVisible));
+      return () => subscription.remove();
+    },
+  };
+}
+
+/** The state `inactive`, behind a system prompt or the app switcher, counts as foreground. */
+export function createIosAppLifecycle(
+  appState: Pick<typeof AppState, 'addEventListener' | 'currentState'>,
+): AppLifecycle {
+  return {
+    isForeground: () => appState.currentState !== 'background',
+
+    subscribeToForeground: (listener) => {
+      let wasForeground = appState.currentState !== 'background';
+      const subscription = appState.addEventListener('change', (state) => {
+        const isForeground = state !== 'background';
+        if (isForeground !== wasForeground) {
+          wasForeground = isForeground;
+          listener(isForeground);
+        }
+      });
+      return () => subscription.remove();
+    },
+  };
+}

@@ -1,0 +1,15 @@
+import type { BackgroundExecution } from '../../services/system/BackgroundExecution';
+import type { Spec } from '../specs/NativeBackgroundExecution';
+
+export function createBackgroundExecution(nativeModule: Spec): BackgroundExecution {
+  return {
+    startExecution: ({ title, text, purposes }) =>
+      nativeModule.startExecution(
+        title,
+        text,
+        purposes.includes('step_counting'),
+        purposes.includes('device_connection'),
+      ),
+    stopExecution: () => nativeModule.stopExecution(),
+  };
+}

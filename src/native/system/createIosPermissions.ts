@@ -1,0 +1,60 @@
+import type * as PermissionLibrary from 'react-native-permissions';
+
+import type {
+  PermissionName,
+  Permissions,
+  PermissionStatus,
+} from '../../services/system/Permissions';
+import { convertPermissionStatus } from './convertPermissionStatus';
+
+/** A key of NSLocationTemporaryUsageDescriptionDictionary in Info.plist. */
+const PRECISE_LOCATION_PURPOSE_KEY = 'PreciseNavigation';
+
+/** Each entry needs its handler in the Podfile's `setup_permissions`. Null needs no request. */
+const IOS_PERMISSIONS: Record<PermissionName, PermissionLibrary.Permission | null> = {
+  activity: 'ios.permission.MOTION',
+  camera: 'ios.permission.CAMERA',
+  // iOS prompts at the first local connection, and no API reports the answer.
+  localNetwork: null,
+  location: 'ios.permission.LOCATION_WHEN_IN_USE',
+  nearbyDevices: null,
+  // Only an Android foreground service posts a notification.
+  notifications: null,
+  photoLocation: null,
+};
+
+export function createIosPermissions(
+  library: Pick<
+    typeof PermissionLibrary,
+    'check' | 'checkLocationAccuracy' | 'openSettings' | 'request' | 'requestLocationAccuracy'
+  >,
+): Permissions {
+  async function queryStatus(
+    operation: 'check' | 'request',
+    name: PermissionName,
+  ): Promise<PermissionStatus> {
+    const permission = IOS_PERMISSIONS[name];
+    if (permission === null) {
+      return 'granted';
+    }
+    const status = convertPermissionStatus(await library[operation](permission));
+    if (name === 'location' && status === 'granted') {
+      return (await library.checkLocationAccuracy()) === 'full' ? 'granted' : 'approximate';
+    }
+    return status;
+  }
+
+  return {
+    checkPermission: (name) => queryStatus('check', name),
+
+    requestPermission: async (name) => {
+      // As on Android, a repeated request offers to change approximate location to precise.
+      if (name === 'location' && (await queryStatus('check', name)) === 'approximate') {
+        await library.requestLocationAccuracy({ purposeKey: PRECISE_LOCATION_PURPOSE_KEY });
+      }
+      return queryStatus('request', name);
+    },
+
+    openSettings: () => library.openSettings(),
+  };
+}

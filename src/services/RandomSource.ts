@@ -1,4 +1,0 @@
-export interface RandomSource {
-  /** Cryptographically secure random bytes. */
-  getRandomBytes(byteCount: number): Uint8Array;
-}

@@ -1,0 +1,25 @@
+import type { SkyPlace } from '../../../src/store/skyPlace';
+import type { Phone } from '../browser/Phone';
+import type { OpenAppOptions } from '../fixtures';
+
+export async function openSkyTab(openApp, options: OpenAppOptions = {}): Promise<Phone> {
+  const phone = await openApp(options);
+  await phone.page.getByRole('tab', { name: phone.t('common.tabs.sky') }).click();
+  return phone;
+}
+
+export function selectSkyTab({ page, t }: Phone, tab) {
+  return page.getByRole('tab', { name: t(`sky.tabs.${tab}`), exact: true }).click();
+}
+
+/** The first button of the top screen whose name contains `name`. */
+export function getButton({ page }: Phone, name: string | RegExp) {
+  return page.getByRole('button', { name }).first();
+}
+
+export function choosePlace(phone: Phone, place: Omit<SkyPlace, 'unixTimeMs'>) {
+  return phone.evaluate(({ runtime }, value) => runtime.store.skyPlace.setValue(value), {
+    ...place,
+    unixTimeMs: 0,
+  });
+}
