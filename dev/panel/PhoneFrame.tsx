@@ -1,6 +1,6 @@
 import { type ReactElement, type Ref, useState, useSyncExternalStore } from 'react';
 
-import { clampToRange } from '../../src/core/math/clampToRange';
+import { clampToRange } from '../../src/core/math/numbers';
 import { Segments } from './controls/Segments';
 
 const PHONE_SIZES = {

@@ -1,4 +1,4 @@
-import { clampToRange } from '../../src/core/math/clampToRange';
+import { clampToRange } from '../../src/core/math/numbers';
 
 const MINIMUM_POPULATION = 100;
 const MAXIMUM_POPULATION = 30_000_000;

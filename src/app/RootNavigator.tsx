@@ -35,7 +35,7 @@ import { SkyScreen } from '../features/sky/SkyScreen';
 import { AddTargetScreen } from '../features/targets/add/AddTargetScreen';
 import { CollectionsScreen } from '../features/targets/collections/CollectionsScreen';
 import { TargetDetailScreen } from '../features/targets/detail/TargetDetailScreen';
-import { TargetMapScreen } from '../features/targets/detail/TargetMapScreen';
+import { TargetMapScreen } from '../features/targets/detail/TargetMap';
 import { EditTargetScreen } from '../features/targets/form/EditTargetScreen';
 import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLinkHooks';
 import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';

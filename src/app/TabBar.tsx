@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useLinkSession } from '../features/link/useLinkSession';
-import { useTrackPhase } from '../features/track/useTrackPhase';
+import { useTrackPhase } from '../features/track/useTrackRecorder';
 import { AppText } from '../ui/components/AppText';
 import { Icon } from '../ui/components/Icon';
 import { useLocalization } from '../ui/hooks/useLocalization';
@@ -11,7 +11,24 @@ import { useObservable } from '../ui/hooks/useObservable';
 import type { TabRoutes } from '../ui/navigation/routes';
 import { useAppTheme } from '../ui/theme/AppTheme';
 import { TAB_BAR_HEIGHT } from '../ui/theme/metrics';
-import { ActivityDot, type TabActivity } from './ActivityDot';
+
+/** Work that continues while another tab is selected. */
+interface TabActivity {
+  readonly label: string;
+  readonly color: 'primary' | 'warning';
+}
+
+const DOT_SIZE = 12;
+
+/** Overlaps the corner of a tab's icon. The tab's label is its spoken equivalent. */
+function ActivityDot({ color }: Pick<TabActivity, 'color'>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      style={[styles.dot, { backgroundColor: colors[color], borderColor: colors.background }]}
+    />
+  );
+}
 
 const TABS = {
   Compass: { labelKey: 'compass', icon: 'compass-outline', selectedIcon: 'compass' },
@@ -100,6 +117,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
+  dot: {
+    position: 'absolute',
+    top: -1,
+    end: 9,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderRadius: DOT_SIZE / 2,
+    borderWidth: 2,
+  },
   bar: { flexDirection: 'row', paddingHorizontal: 4, borderTopWidth: 1 },
   tab: { flex: 1, minHeight: TAB_BAR_HEIGHT - 1, alignItems: 'center', paddingTop: 7, gap: 2 },
   pressed: { opacity: 0.6 },

@@ -4,9 +4,9 @@ import type { LinkSession } from '../features/link/model/LinkSession';
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
 import { TrackRecorder } from '../features/track/model/TrackRecorder';
 import { WatchSync } from '../features/watch/model/WatchSync';
+import { syncLayoutDirection } from '../runtime/localization';
 import { retryFailedWrites } from '../runtime/retryFailedWrites';
 import { createSharedRuntime, type Runtime } from '../runtime/Runtime';
-import { syncLayoutDirection } from '../runtime/syncLayoutDirection';
 import type { Services } from '../services/Services';
 import { TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
 

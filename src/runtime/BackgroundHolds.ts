@@ -6,7 +6,7 @@ import type {
   BackgroundNotification,
   BackgroundPurpose,
   BackgroundRequest,
-} from '../services/system/BackgroundExecution';
+} from '../services/system/lifecycle';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { PermissionTracker } from './PermissionTracker';
 

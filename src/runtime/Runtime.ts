@@ -7,15 +7,15 @@ import type { Services } from '../services/Services';
 import { type AppStore, createAppStore } from '../store/AppStore';
 import { BackgroundHolds } from './BackgroundHolds';
 import { Feedback } from './Feedback';
+import { observeLocalization } from './localization';
 import { observeForeground, observeNetwork } from './observeDeviceState';
-import { observeLocalization } from './observeLocalization';
 import {
   createMotionSampleStream,
   type MotionSampleStream,
   observeMotion,
-} from './orientation/motionSamples';
+  observeOrientation,
+} from './orientation/motion';
 import { type Heading, observeHeading } from './orientation/observeHeading';
-import { observeOrientation } from './orientation/observeOrientation';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';

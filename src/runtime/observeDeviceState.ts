@@ -4,7 +4,7 @@ import {
   type Observable,
 } from '../core/state/Observable';
 import type { Connectivity, NetworkState } from '../services/network/Connectivity';
-import type { AppLifecycle } from '../services/system/AppLifecycle';
+import type { AppLifecycle } from '../services/system/lifecycle';
 
 export function observeForeground(appLifecycle: AppLifecycle): Observable<boolean> {
   const isForeground = createObservable(appLifecycle.isForeground());

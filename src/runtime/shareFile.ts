@@ -1,7 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { replaceUnpairedSurrogates } from '../core/text/replaceUnpairedSurrogates';
-import { truncateText } from '../core/text/truncateText';
+import { replaceUnpairedSurrogates, truncateText } from '../core/text/unicode';
 import type { Services } from '../services/Services';
 import { TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
 

@@ -8,8 +8,8 @@ import { correctionSourceSchema, externalReceiverSchema } from './correctionSour
 import { measurementSchema } from './measurements';
 import type { StoreSchema } from './schema';
 import { settingsSchema } from './settings';
-import { skyPlaceSchema } from './skyPlace';
 import type { EntityOf, TableName, ValueName, ValueOf } from './StoreChanges';
+import { skyPlaceSchema } from './storedPositions';
 import { targetSchema } from './targets';
 import { checkpointSchema, trackSessionSchema } from './tracks';
 

@@ -1,21 +1,40 @@
-import type { Store } from 'tinybase';
+import type { Store, Value } from 'tinybase';
 
 import type { LevelOffsets } from '../core/measure/levelOffsets';
 import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
-import type { SkyLayer } from '../core/projection/sky/SkyLayer';
-import type { MutableObservable } from '../core/state/Observable';
+import type { SkyLayer } from '../core/projection/sky/SkyScene';
+import { createObservable, type MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
-import { createNullableValue, createStoredValue } from './createStoredValue';
-import type { KnownPosition } from './KnownPosition';
 import type { Measurement } from './measurements';
 import type { OfflineMap } from './offlineMaps';
 import type { Settings, ThemeName } from './settings';
-import type { SkyPlace } from './skyPlace';
+import type { KnownPosition, SkyPlace } from './storedPositions';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
 import type { Checkpoint, TrackSession } from './tracks';
+
+/** Typed access to one TinyBase value, which may be any JSON value. */
+function createStoredValue<StoredValue>(
+  store: Store,
+  key: string,
+  defaultValue: StoredValue,
+): MutableObservable<StoredValue> {
+  const observable = createObservable(defaultValue);
+  store.addValueListener(key, () => {
+    observable.setValue(store.hasValue(key) ? (store.getValue(key) as StoredValue) : defaultValue);
+  });
+  return { ...observable, setValue: (value) => void store.setValue(key, value as Value) };
+}
+
+/** A stored value that is null until it is first set. */
+function createNullableValue<StoredValue>(
+  store: Store,
+  key: string,
+): MutableObservable<StoredValue | null> {
+  return createStoredValue<StoredValue | null>(store, key, null);
+}
 
 /**
  * Everything in the store, each member under its own name. A new member needs an entry in

@@ -1,4 +1,4 @@
-import { encodeQrPng } from '../../src/core/qr/encodeQrPng';
+import { encodeQrPng } from '../../src/core/qr/encodeQrCode';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test as appTest } from '../support/fixtures';
 import {

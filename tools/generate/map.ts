@@ -5,7 +5,7 @@ import { feature } from 'topojson-client';
 
 import { FONT_STACK_NAME } from '../../src/core/map/createStreetLayers';
 import { unwrapLongitudeDeg } from '../../src/core/map/viewport';
-import { roundToDecimals } from '../../src/core/math/roundToDecimals';
+import { roundToDecimals } from '../../src/core/math/numbers';
 import { runCommand } from '../cli/runCommand';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/map');

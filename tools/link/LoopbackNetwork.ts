@@ -3,9 +3,12 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { createEventEmitter } from '../../src/core/state/EventStream';
 import type { LinkServices } from '../../src/features/link/model/LinkDependencies';
-import type { DiscoveredPeer, PeerDiscovery } from '../../src/services/link/PeerDiscovery';
-import type { TcpServer } from '../../src/services/link/TcpServer';
-import type { Wifi } from '../../src/services/link/Wifi';
+import type {
+  DiscoveredPeer,
+  PeerDiscovery,
+  TcpServer,
+  Wifi,
+} from '../../src/services/link/localNetwork';
 import { type Connection, createConnection } from '../../src/services/network/Connection';
 import type { TcpClient } from '../../src/services/network/TcpClient';
 

@@ -1,5 +1,5 @@
+import type { Wifi } from '../../../src/services/link/localNetwork';
 import type { Nfc } from '../../../src/services/link/Nfc';
-import type { Wifi } from '../../../src/services/link/Wifi';
 import type { Services } from '../../../src/services/Services';
 import type { Simulator } from '../../simulator/Simulator';
 import { createFakeTcpClient } from '../network/fakeTcpClient';

@@ -1,5 +1,5 @@
 import { isOnSubnet } from '../../../src/core/link-protocol/ipv4';
-import type { TcpServer } from '../../../src/services/link/TcpServer';
+import type { TcpServer } from '../../../src/services/link/localNetwork';
 import { type Connection, createConnection } from '../../../src/services/network/Connection';
 import type { TcpClient } from '../../../src/services/network/TcpClient';
 import type { Packet } from '../../simulator/wireless/Packet';

@@ -1,4 +1,4 @@
-import type { PeerDiscovery } from '../../../src/services/link/PeerDiscovery';
+import type { PeerDiscovery } from '../../../src/services/link/localNetwork';
 import type { Unsubscribe } from '../../../src/services/Unsubscribe';
 import type { SimulatedInterface, WifiRadio } from './WifiRadio';
 

@@ -1,4 +1,4 @@
-import type { FilePicker, PickResult } from '../../../src/services/media/FilePicker';
+import type { FilePicker, PickResult } from '../../../src/services/media/fileExchange';
 import { type FileStorage, TEMPORARY_DIRECTORY } from '../../../src/services/storage/FileStorage';
 import type { Simulator } from '../../simulator/Simulator';
 

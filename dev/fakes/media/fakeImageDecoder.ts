@@ -1,4 +1,4 @@
-import type { ImageDecoder } from '../../../src/services/media/ImageDecoder';
+import type { ImageDecoder } from '../../../src/services/media/Camera';
 import type { FileStorage } from '../../../src/services/storage/FileStorage';
 import { readLuminance } from './camera/readLuminance';
 

@@ -1,4 +1,4 @@
-import type { ShareSheet } from '../../../src/services/media/ShareSheet';
+import type { ShareSheet } from '../../../src/services/media/fileExchange';
 import type { FileStorage } from '../../../src/services/storage/FileStorage';
 import type { Simulator } from '../../simulator/Simulator';
 

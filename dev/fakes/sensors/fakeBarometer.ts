@@ -1,6 +1,6 @@
 import type { PressureSample } from '../../../src/core/dead-reckoning/Altimeter';
 import { MS_PER_HOUR } from '../../../src/core/units/time';
-import type { Barometer } from '../../../src/services/sensors/Barometer';
+import type { Barometer } from '../../../src/services/sensors/sensors';
 import { NoiseGenerator } from '../../simulator/NoiseGenerator';
 import type { Simulator } from '../../simulator/Simulator';
 

@@ -1,5 +1,5 @@
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
-import type { MotionSensors } from '../../../src/services/sensors/MotionSensors';
+import type { MotionSensors } from '../../../src/services/sensors/sensors';
 import { MotionSensorModel } from '../../simulator/MotionSensorModel';
 import type { SensorLogRow } from '../../simulator/replay/readLogRows';
 import type { Simulator } from '../../simulator/Simulator';

@@ -1,4 +1,4 @@
-import type { AppLifecycle } from '../../../src/services/system/AppLifecycle';
+import type { AppLifecycle } from '../../../src/services/system/lifecycle';
 import type { Simulator } from '../../simulator/Simulator';
 
 export function createFakeAppLifecycle(simulator: Simulator): AppLifecycle {

@@ -1,7 +1,7 @@
 import type {
   BackgroundExecution,
   BackgroundPurpose,
-} from '../../../src/services/system/BackgroundExecution';
+} from '../../../src/services/system/lifecycle';
 import type { Unsubscribe } from '../../../src/services/Unsubscribe';
 import type { Simulator } from '../../simulator/Simulator';
 

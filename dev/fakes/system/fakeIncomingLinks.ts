@@ -1,4 +1,4 @@
-import type { IncomingLinks } from '../../../src/services/system/IncomingLinks';
+import type { IncomingLinks } from '../../../src/services/system/lifecycle';
 import type { Simulator } from '../../simulator/Simulator';
 
 export function createFakeIncomingLinks(simulator: Simulator): IncomingLinks {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { Language } from '../../../src/core/locale/Language';
-import type { WatchRow } from '../../../src/core/watch-protocol/PhoneMessage';
+import type { WatchRow } from '../../../src/core/watch-protocol/messages';
 import { TARGET_ICON_NAMES } from '../../../src/ui/components/targetIconNames';
 import { TARGET_PALETTES } from '../../../src/ui/theme/colors';
 import { Icon, type IconName } from '../../browser/Icon';

@@ -1,5 +1,5 @@
 import { normalizeSignedDegrees } from '../../../src/core/math/angles';
-import { clampToRange } from '../../../src/core/math/clampToRange';
+import { clampToRange } from '../../../src/core/math/numbers';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
 
 const NATURAL_FREQUENCY_RAD_PER_S = 10;

@@ -1,4 +1,4 @@
-import { clampToRange } from '../../../src/core/math/clampToRange';
+import { clampToRange } from '../../../src/core/math/numbers';
 import { TICK_INTERVAL_MS } from '../SimulatedClock';
 import type { Recording } from './loadRecording';
 import type { SensorLogRow } from './readLogRows';

@@ -1,4 +1,4 @@
-import type { WatchList } from '../../../src/core/watch-protocol/PhoneMessage';
+import type { WatchList } from '../../../src/core/watch-protocol/messages';
 import type { WatchConnection, WatchPlatform } from '../../../src/services/watch/WatchTransport';
 
 export interface WatchHardwareState {

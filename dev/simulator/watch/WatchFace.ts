@@ -1,4 +1,4 @@
-import type { DistanceText, GuidanceState } from '../../../src/core/watch-protocol/PhoneMessage';
+import type { DistanceText, GuidanceState } from '../../../src/core/watch-protocol/messages';
 
 export type FaceKind =
   | Exclude<GuidanceState, 'guiding'>

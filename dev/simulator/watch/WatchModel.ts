@@ -9,8 +9,8 @@ import type {
   WatchGuidance,
   WatchList,
   WatchRow,
-} from '../../../src/core/watch-protocol/PhoneMessage';
-import type { WatchStatus } from '../../../src/core/watch-protocol/WatchStatus';
+  WatchStatus,
+} from '../../../src/core/watch-protocol/messages';
 import type { FaceKind, WatchFace } from './WatchFace';
 
 const HEARTBEAT_INTERVAL_MS = 5000;

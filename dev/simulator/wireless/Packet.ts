@@ -1,4 +1,4 @@
-import type { DiscoveredPeer } from '../../../src/services/link/PeerDiscovery';
+import type { DiscoveredPeer } from '../../../src/services/link/localNetwork';
 
 /** The ID of a Wi-Fi Direct group contains its name and passphrase. */
 interface NetworkPacket {

@@ -1,4 +1,4 @@
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 
 /** Both ends are Unix times, as is every `…TimeMs` in this directory. */
 export interface TimeInterval {

@@ -5,7 +5,13 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { BackupError } from './BackupError';
-import type { ScryptParameters } from './ScryptParameters';
+
+/** N, r and p of RFC 7914. A derivation needs 128 × `cost` × `blockSize` bytes of memory. */
+export interface ScryptParameters {
+  readonly cost: number;
+  readonly blockSize: number;
+  readonly parallelization: number;
+}
 
 const BACKUP_VERSION = 1;
 export const HEADER_BYTE_COUNT = 86;

@@ -3,7 +3,7 @@ import { METRES_PER_DEGREE } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
 import { type NearestItem, selectNearest } from '../geodesy/selectNearest';
 import { normalizeSignedDegrees } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import type { LocationFix } from '../position/LocationFix';
 
 export const MAXIMUM_PIN_COUNT = 8;

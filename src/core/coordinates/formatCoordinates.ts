@@ -1,6 +1,6 @@
 import type { LatLon } from '../geodesy/LatLon';
-import { roundToDecimals } from '../math/roundToDecimals';
-import { replaceUnpairedSurrogates } from '../text/replaceUnpairedSurrogates';
+import { roundToDecimals } from '../math/numbers';
+import { replaceUnpairedSurrogates } from '../text/unicode';
 import { formatMgrs } from './grids/mgrs';
 import { formatPlusCode } from './grids/plusCode';
 import { formatUtm } from './grids/utm';

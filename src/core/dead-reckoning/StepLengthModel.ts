@@ -1,5 +1,5 @@
 import { normalizeSignedDegrees, toRadians } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import type { GaitCycle } from './GaitCycle';
 
 // The amplitude of a full-length step depends on the walker and on the carry position. It is taken

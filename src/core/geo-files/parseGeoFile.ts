@@ -1,5 +1,5 @@
 import type { SlicedWork } from '../state/SlicedWork';
-import { decodeUtf8 } from '../text/decodeUtf8';
+import { decodeUtf8 } from '../text/unicode';
 import { extractKmlFiles } from './extractKmlFiles';
 import type { GeoFile, GeoFileFormat } from './GeoFile';
 import { GeoFileBuilder } from './GeoFileBuilder';

@@ -2,9 +2,8 @@ import type { SlicedWork } from '../state/SlicedWork';
 import type { GeoLabels, GeoPoint } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
-import { createLineCounter } from './xml/createLineCounter';
 import { getChildText, parseAttributes, type XmlElement } from './xml/XmlElement';
-import { XmlReader } from './xml/XmlReader';
+import { createLineCounter, XmlReader } from './xml/XmlReader';
 
 const RECORD_NAMES = new Set(['wpt', 'rtept', 'rte', 'trkpt', 'trkseg', 'trk']);
 

@@ -3,9 +3,8 @@ import type { GeoPoint } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 import { convertHtmlToText } from './xml/convertHtmlToText';
-import { createLineCounter } from './xml/createLineCounter';
 import { findChild, getChildText, type XmlElement } from './xml/XmlElement';
-import { XmlReader } from './xml/XmlReader';
+import { createLineCounter, XmlReader } from './xml/XmlReader';
 
 const RECORD_NAMES = new Set(['Placemark', 'PhotoOverlay', 'NetworkLink']);
 const GEOMETRY_NAMES = new Set(['Point', 'LineString', 'LinearRing', 'Track']);

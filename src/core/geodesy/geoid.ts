@@ -1,6 +1,6 @@
 import encodedRows from '../../../assets/geoid/egm96.json';
 import { normalizeDegrees } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import { decodeGeoidRow, GRID_COLUMN_COUNT, GRID_ROW_COUNT, GRID_SPACING_DEG } from './geoidGrid';
 import type { LatLon } from './LatLon';
 

@@ -1,4 +1,4 @@
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 
 /** A walker covers about 7 m between two fixes and could cross a smaller circle undetected. */
 const MINIMUM_ARRIVAL_RADIUS_M = 5;

@@ -1,6 +1,6 @@
 import { bytesToHex, createView } from '@noble/hashes/utils.js';
 
-import { decodeUtf8 } from '../text/decodeUtf8';
+import { decodeUtf8 } from '../text/unicode';
 import { ID_BYTE_COUNT } from './protocolConstants';
 
 /** Reads the big-endian fields of an untrusted frame. Each method throws on an invalid field. */

@@ -10,7 +10,7 @@ import {
   writeMeetingPoint,
   writeRecord,
 } from './messageFields';
-import type { PeerRecord } from './PeerRecord';
+import type { PeerRecord } from './Peer';
 import { SECRET_BYTE_COUNT } from './protocolConstants';
 
 const MESSAGE_TYPES = ['join', 'welcome', 'full', 'records', 'meeting-point'] as const;

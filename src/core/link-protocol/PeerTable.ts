@@ -1,6 +1,5 @@
 import { MS_PER_MINUTE } from '../units/time';
-import type { Peer, PeerStatus } from './Peer';
-import type { PeerRecord } from './PeerRecord';
+import type { Peer, PeerRecord, PeerStatus } from './Peer';
 import { MAXIMUM_PEER_COUNT } from './protocolConstants';
 
 const STALE_AGE_MS = 30_000;

@@ -1,5 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import { CM_PER_METRE } from '../units/length';
 import type { ByteReader } from './ByteReader';
 import type { ByteWriter } from './ByteWriter';
@@ -11,8 +11,7 @@ import {
 } from './HostedNetwork';
 import { type Endpoint, formatIpv4Address, parseIpv4Address } from './ipv4';
 import type { MeetingPoint } from './MeetingPoint';
-import type { PeerFix } from './Peer';
-import type { PeerRecord } from './PeerRecord';
+import type { PeerFix, PeerRecord } from './Peer';
 import { MAXIMUM_MEETING_POINT_NAME_LENGTH, MAXIMUM_PEER_NAME_LENGTH } from './protocolConstants';
 
 /** One unit is at most 1.2 cm. */

@@ -20,3 +20,9 @@ export function computePercentile(values: readonly number[], percent: number): n
 export function computeMedian(values: readonly number[]): number {
   return computePercentile(values, 50);
 }
+
+/** The weight is one half at a residual of `halfWeightResidual`. */
+export function computeCauchyWeight(residual: number, halfWeightResidual: number): number {
+  const ratio = residual / halfWeightResidual;
+  return 1 / (1 + ratio * ratio);
+}

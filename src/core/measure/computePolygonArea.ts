@@ -5,8 +5,7 @@ import {
   subtractVectors,
   type Vector3,
 } from '../math/vector3';
-import { fitPlaneNormal } from './fitPlaneNormal';
-import { computePlaneAxes, type PlanePoint } from './planeAxes';
+import { computePlaneAxes, fitPlaneNormal, type PlanePoint } from './planes';
 import { listSegments, type Segment } from './polyline';
 
 export const MINIMUM_POLYGON_POINT_COUNT = 3;

@@ -1,7 +1,7 @@
 import { addVectors, scaleVector, type Vector3 } from '../math/vector3';
 import type { ScreenPoint, ScreenSize } from '../projection/screenGeometry';
 import type { ArCamera, SurfaceHit } from './ArFrame';
-import { computePlaneAxes } from './planeAxes';
+import { computePlaneAxes } from './planes';
 import { computeSegmentLengthM, listSegments, type Segment } from './polyline';
 import { ViewProjector } from './ViewProjector';
 

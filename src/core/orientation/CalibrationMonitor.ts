@@ -1,8 +1,7 @@
-import { MovingStatistics } from '../math/MovingStatistics';
+import { MovingStatistics, VectorStatistics } from '../math/MovingStatistics';
 import { computeNorm, subtractVectors } from '../math/vector3';
 import { FieldMonitor } from './FieldMonitor';
 import type { FieldObservation } from './FieldObservation';
-import { VectorStatistics } from './VectorStatistics';
 
 const COMPARISON_INTERVAL_MS = 100;
 const MINIMUM_COMPARISON_COUNT = 20;

@@ -1,5 +1,5 @@
 import { toDegrees, toRadians } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import { computeNorm, type Vector3 } from '../math/vector3';
 
 /** The geomagnetic field at the user's position, from the World Magnetic Model. */

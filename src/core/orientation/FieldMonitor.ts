@@ -1,6 +1,6 @@
+import { VectorStatistics } from '../math/MovingStatistics';
 import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
 import type { FieldObservation } from './FieldObservation';
-import { VectorStatistics } from './VectorStatistics';
 
 const VARIATION_TIME_CONSTANT_MS = 400;
 const DISTURBANCE_TIME_CONSTANT_MS = 1000;

@@ -1,7 +1,7 @@
 import { toDegrees } from '../math/angles';
-import { computeCauchyWeight } from '../math/computeCauchyWeight';
 import { MovingStatistics } from '../math/MovingStatistics';
 import type { Quaternion } from '../math/quaternion';
+import { computeCauchyWeight } from '../math/statistics';
 import { computeNorm, type Vector3, ZERO_VECTOR } from '../math/vector3';
 import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
 import type { FieldObservation } from './FieldObservation';

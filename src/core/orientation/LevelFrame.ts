@@ -1,7 +1,7 @@
 import { normalizeSignedDegrees, toDegrees } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
-import { computeCauchyWeight } from '../math/computeCauchyWeight';
+import { clampToRange } from '../math/numbers';
 import { rotateVector } from '../math/quaternion';
+import { computeCauchyWeight } from '../math/statistics';
 import { computeNorm, scaleVector, subtractVectors } from '../math/vector3';
 import type { FieldObservation } from './FieldObservation';
 import type { HeadingHypothesis } from './HeadingHypothesis';

@@ -1,7 +1,6 @@
-import { MovingStatistics } from '../math/MovingStatistics';
+import { MovingStatistics, VectorStatistics } from '../math/MovingStatistics';
 import { computeNorm } from '../math/vector3';
 import type { MotionSample } from './MotionSample';
-import { VectorStatistics } from './VectorStatistics';
 
 const ACCELERATION_TIME_CONSTANT_MS = 500;
 /** Above the standard deviation of hand tremor, below that of a slow walk. */

@@ -1,5 +1,5 @@
-import { clampToRange } from '../math/clampToRange';
 import { KalmanFilter } from '../math/KalmanFilter';
+import { clampToRange } from '../math/numbers';
 import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
 import type { Vector3 } from '../math/vector3';
 

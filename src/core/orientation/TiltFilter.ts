@@ -1,3 +1,4 @@
+import { VectorStatistics } from '../math/MovingStatistics';
 import {
   convertRotationVector,
   IDENTITY_QUATERNION,
@@ -20,7 +21,6 @@ import {
 import { MS_PER_SECOND } from '../units/time';
 import type { MotionSample } from './MotionSample';
 import { TiltErrorModel } from './TiltErrorModel';
-import { VectorStatistics } from './VectorStatistics';
 
 /** A longer interval between two samples of one sensor is a gap and is not integrated. */
 const MAXIMUM_SAMPLE_INTERVAL_MS = 300;

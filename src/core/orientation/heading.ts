@@ -1,5 +1,5 @@
 import { normalizeDegrees, toDegrees } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import { type Quaternion, rotateVector } from '../math/quaternion';
 
 export type HeadingAccuracy = 'good' | 'fair' | 'poor';

@@ -1,5 +1,5 @@
 import { normalizeSignedDegrees } from '../math/angles';
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import type { Quaternion } from '../math/quaternion';
 import { type LabelRequest, layoutLabels, type PlacedLabel } from './layoutLabels';
 import { projectDirection, type Projection } from './Projection';

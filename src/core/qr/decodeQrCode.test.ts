@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { createQrMatrix } from './createQrMatrix';
 import { decodeQrCode } from './decodeQrCode';
+import { createQrMatrix } from './encodeQrCode';
 
 const IMAGE_SIZE_PX = 400;
 

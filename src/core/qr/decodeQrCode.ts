@@ -1,6 +1,6 @@
 import { type DecodeOpts, decodeQR } from 'qr/decode.js';
 
-import type { LuminanceImage } from './LuminanceImage';
+import type { LuminanceImage } from './luminance';
 
 /** A camera soon delivers another frame, so only a picture gets the decoder's slow retries. */
 const SEARCH_OPTIONS = {

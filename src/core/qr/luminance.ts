@@ -1,8 +1,13 @@
-import type { LuminanceImage } from './LuminanceImage';
+/** One byte per pixel, row by row with no padding. 0 is black and 255 is white. */
+export interface LuminanceImage {
+  readonly width: number;
+  readonly height: number;
+  readonly data: Uint8Array;
+}
 
 const MAXIMUM_CHANNEL_VALUE = 255;
 
-export interface ColorImage {
+interface ColorImage {
   readonly width: number;
   readonly height: number;
   /** Alpha is premultiplied. */
@@ -32,7 +37,7 @@ export function convertToLuminance(image: ColorImage): LuminanceImage {
 }
 
 /** The Y plane of a camera frame. A row can end in padding. */
-export interface LuminancePlane extends LuminanceImage {
+interface LuminancePlane extends LuminanceImage {
   readonly bytesPerRow: number;
 }
 

@@ -1,4 +1,4 @@
-import { clampToRange } from '../math/clampToRange';
+import { clampToRange } from '../math/numbers';
 import type { PlaneVector } from '../math/planeVector';
 
 export interface SegmentProjection {

@@ -3,7 +3,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import type { Language } from '../locale/Language';
 import { encodeMessage } from './messageCodec';
-import type { WatchEntry } from './PhoneMessage';
+import type { WatchEntry } from './messages';
 
 export const MAXIMUM_WATCH_TARGET_COUNT = 2000;
 

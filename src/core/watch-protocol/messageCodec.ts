@@ -1,5 +1,4 @@
-import type { PhoneMessage } from './PhoneMessage';
-import type { WatchStatus } from './WatchStatus';
+import type { PhoneMessage, WatchStatus } from './messages';
 
 export const WATCH_PROTOCOL_VERSION = 1;
 

@@ -7,12 +7,10 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
-import { BackupProgress } from './BackupProgress';
 import { describeRestoreFailure } from './describeFailure';
 import { RestoreSession, type RestoreState } from './model/RestoreSession';
-import { OutcomeView } from './OutcomeView';
 import { RestorePreview } from './RestorePreview';
-import { StatusScreen } from './StatusScreen';
+import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';
 import { UnlockForm } from './UnlockForm';
 
 interface RestoreStatusProps {

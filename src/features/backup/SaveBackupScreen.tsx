@@ -6,11 +6,9 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useTrackRecorder } from '../track/useTrackRecorder';
-import { BackupProgress } from './BackupProgress';
 import { ExportForm, type PassphraseDraft } from './ExportForm';
 import { ExportSession } from './model/ExportSession';
-import { OutcomeView } from './OutcomeView';
-import { StatusScreen } from './StatusScreen';
+import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';
 
 function ExportStatus({ session }: { readonly session: ExportSession }): ReactElement {
   const { t } = useLocalization();

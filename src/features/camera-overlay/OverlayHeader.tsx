@@ -5,7 +5,7 @@ import {
   type CompassObservable,
   selectHeadingDeg,
 } from '../../runtime/orientation/observeCompassState';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';

@@ -4,14 +4,44 @@ import { StyleSheet, View } from 'react-native';
 import type { MagneticField } from '../../core/geodesy/magneticField';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
+import { Card } from '../../ui/components/Card';
+import { IconTile } from '../../ui/components/IconTile';
+import { ListRow } from '../../ui/components/ListRow';
 import { useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
 import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { PositionReadings } from './position/PositionReadings';
 import { PositionSheet } from './position/PositionSheet';
-import { NoTargetCard } from './targets/NoTargetCard';
 import { TargetCard } from './targets/TargetCard';
 import type { CompassTarget } from './targets/useCompassTargets';
+
+/** Explains how to get a first pin: by saving a target, or by showing a hidden one. */
+function NoTargetCard(): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const hasHiddenTargets = useLiveValue(useRuntime().store.targets).length > 0;
+  return (
+    <Card>
+      {hasHiddenTargets ? (
+        <ListRow
+          leading={<IconTile icon="eye-off-outline" />}
+          title={t('compass.card.hidden.title')}
+          subtitle={t('compass.card.hidden.message')}
+          hasChevron
+          onPress={() => navigation.navigate('Tabs', { screen: 'Targets' })}
+        />
+      ) : (
+        <ListRow
+          leading={<IconTile icon="map-marker-plus-outline" tone="primary" />}
+          title={t('compass.card.empty.title')}
+          subtitle={t('compass.card.empty.message')}
+        />
+      )}
+    </Card>
+  );
+}
 
 interface CompassDetailsProps {
   readonly compass: CompassObservable;

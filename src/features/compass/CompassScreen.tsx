@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { observeCompassState } from '../../runtime/orientation/observeCompassState';
 import { isLocationOff } from '../../runtime/position/PositionState';
-import { Button } from '../../ui/components/Button';
-import { ButtonRow } from '../../ui/components/ButtonRow';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { Button, ButtonRow } from '../../ui/components/Button';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';

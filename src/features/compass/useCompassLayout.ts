@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clampToRange } from '../../core/math/clampToRange';
+import { clampToRange } from '../../core/math/numbers';
 import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 

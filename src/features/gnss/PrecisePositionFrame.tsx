@@ -8,7 +8,7 @@ import { Icon } from '../../ui/components/Icon';
 import { InlineButton } from '../../ui/components/InlineButton';
 import { UNKNOWN_VALUE } from '../../ui/components/Reading';
 import { Touchable } from '../../ui/components/Touchable';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useAppNavigation } from '../../ui/navigation/routes';

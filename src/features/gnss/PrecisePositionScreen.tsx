@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
+import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
-import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
@@ -18,8 +18,8 @@ import { SignalChart } from './satellites/SignalChart';
 import { SkyPlot } from './satellites/SkyPlot';
 import { AccuracyCard } from './status/AccuracyCard';
 import { StatusBanner } from './status/StatusBanner';
+import { useStreamLabel } from './status/streamTexts';
 import { UnsupportedView } from './status/UnsupportedView';
-import { useStreamLabel } from './status/useStreamLabel';
 import { useGnssReceiver } from './useGnssReceiver';
 
 /** Beyond this distance, the atmosphere above the base differs too much from that above the rover. */

@@ -1,8 +1,17 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../ui/components/AppText';
 import { StateEmblem } from '../../ui/components/StateView';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
+
+const MINIMUM_WINDOW_HEIGHT = 740;
+
+/** Whether a form's fields stay on screen below an emblem. */
+export function useHasRoomForEmblem(): boolean {
+  const isLargeText = useIsLargeText();
+  return useWindowDimensions().height >= MINIMUM_WINDOW_HEIGHT && !isLargeText;
+}
 
 interface EmblemHeadingProps extends PropsWithChildren {
   readonly title: string;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 
 import { MAXIMUM_PEER_COUNT } from '../../core/link-protocol/protocolConstants';
 import type { Action } from '../../ui/components/Action';
-import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import type { IconName } from '../../ui/components/Icon';
+import { AnnouncedStateView } from '../../ui/components/StateView';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';

@@ -1,14 +1,25 @@
 import { useSelector } from '@xstate/react';
 import { type ReactElement, useEffect, useState } from 'react';
 
+import type { SelectionProps } from '../../ui/components/Option';
+import { SegmentedControl } from '../../ui/components/SegmentedControl';
+import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { FailureView } from './FailureView';
 import { ProgressView } from './ProgressView';
 import { SessionView } from './session/SessionView';
 import { HostForm } from './setup/HostForm';
 import { JoinForm } from './setup/JoinForm';
-import { type SetupTab, SetupTabs } from './setup/SetupTabs';
 import { useLinkSession } from './useLinkSession';
+
+const SETUP_TABS = ['host', 'join'] as const;
+type SetupTab = (typeof SETUP_TABS)[number];
+
+function SetupTabs(props: Omit<SelectionProps<SetupTab>, 'options'>): ReactElement {
+  const { t } = useLocalization();
+  const options = SETUP_TABS.map((value) => ({ value, label: t(`link.tabs.${value}`) }));
+  return <SegmentedControl {...props} options={options} />;
+}
 
 const PROGRESS_STATES = ['preparing', 'joining', 'leaving'] as const;
 

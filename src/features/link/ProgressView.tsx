@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
-import { Spinner } from '../../ui/components/Spinner';
+import { Spinner } from '../../ui/components/progressIndicators';
+import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useHasLoadingDelayElapsed } from '../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { EmblemHeading } from './EmblemHeading';

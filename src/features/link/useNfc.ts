@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import type { NfcStatus } from '../../services/link/Nfc';
 import type { Action } from '../../ui/components/Action';
+import { useTickListener } from '../../ui/hooks/clockHooks';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { useTickListener } from '../../ui/hooks/useTicks';
 
 interface NfcControl {
   /** Null until the first reading. */

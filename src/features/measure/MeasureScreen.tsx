@@ -3,18 +3,28 @@ import { type ReactElement, useState } from 'react';
 import { EMPTY_OUTLINE } from '../../core/measure/outline';
 import { ArGate } from '../../ui/ar/ArGate';
 import { useArAvailability } from '../../ui/ar/useArAvailability';
+import { CameraFailureView } from '../../ui/camera/CameraFailureView';
 import { IconButton } from '../../ui/components/IconButton';
 import { TopTabs } from '../../ui/components/TopTabs';
 import { DiscardGuard } from '../../ui/forms/DiscardGuard';
+import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
-import { ArTab } from './ar/ArTab';
+import { ArSessionView, type ArSessionViewProps } from './ar/ArSessionView';
 import { LevelTab } from './level/LevelTab';
 import { RulerTab } from './ruler/RulerTab';
+
+/** Distance and area. After a failure, "Try again" starts a new AR session. */
+function ArTab(props: Omit<ArSessionViewProps, 'onError'>): ReactElement {
+  const [error, setError] = useState<Error | null>(null);
+  if (error === null) {
+    return <ArSessionView {...props} onError={setError} />;
+  }
+  return <CameraFailureView cause={error.message} onRetry={() => setError(null)} />;
+}
 
 type TabName = 'ar' | 'ruler' | 'level';
 

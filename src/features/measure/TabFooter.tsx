@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ButtonRow } from '../../ui/components/ButtonRow';
+import { ButtonRow } from '../../ui/components/Button';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 /** The two buttons at the bottom of the ruler and the level. */

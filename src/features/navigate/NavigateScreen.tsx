@@ -1,17 +1,41 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { formatTargetDestinationId } from '../../core/watch-protocol/destinationIds';
+import { Card } from '../../ui/components/Card';
+import { ListRow } from '../../ui/components/ListRow';
 import { TargetBadge } from '../../ui/components/TargetBadge';
 import { DESTINATION_BADGE_SIZE } from '../../ui/guidance/Guidance';
-import { useEntity } from '../../ui/hooks/useEntity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useEntity } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { type StackScreenProps, useAppNavigation } from '../../ui/navigation/routes';
 import { DeleteTargetDialog } from '../targets/DeleteTargetDialog';
 import { DestinationGuidance } from './DestinationGuidance';
+import { LEG_CARD_HEIGHT } from './LegCard';
 import { MeetingPointGuidance, PeerGuidance } from './LinkGuidance';
 import { NoDestinationView } from './NoDestinationView';
-import { NoteCard } from './NoteCard';
+
+interface NoteCardProps {
+  readonly note: string;
+}
+
+/** Renders nothing for a blank `note`. */
+function NoteCard({ note }: NoteCardProps): ReactElement | null {
+  const { t } = useLocalization();
+  if (note.trim() === '') {
+    return null;
+  }
+  return (
+    <Card style={styles.card}>
+      <ListRow icon="note-text-outline" title={note} subtitle={t('navigate.note')} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: LEG_CARD_HEIGHT, justifyContent: 'center' },
+});
 
 function TargetGuidance({ targetId }: { readonly targetId: string }): ReactElement {
   const { t } = useLocalization();

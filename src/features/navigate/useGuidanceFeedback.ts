@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { type GuidanceReading, isSignificantChange } from '../../core/guidance/isSignificantChange';
 import type { Guidance } from '../../ui/guidance/Guidance';
+import { useTickListener } from '../../ui/hooks/clockHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { useTickListener } from '../../ui/hooks/useTicks';
 import { describeGuidance } from './describeGuidance';
 
 function getReading({ leg, turn }: Guidance): GuidanceReading {

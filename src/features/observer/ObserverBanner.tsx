@@ -3,12 +3,12 @@ import { type ReactElement, useState } from 'react';
 import { formatUtcOffset } from '../../core/astronomy/civilTime';
 import { MS_PER_MINUTE } from '../../core/units/time';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
 import type { Observer } from './model/Observer';
 import { PlaceChooser } from './PlaceChooser';
-import { useObserverName } from './useObserverName';
+import { useObserverName } from './useObserver';
 
 export const OBSERVER_ICONS = {
   chosen: 'map-marker-outline',

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocationOff } from '../../runtime/position/PositionState';
-import type { SkyPlace } from '../../store/skyPlace';
+import type { SkyPlace } from '../../store/storedPositions';
 import { AppText } from '../../ui/components/AppText';
 import { ListRow } from '../../ui/components/ListRow';
 import { LocationBanner } from '../../ui/components/LocationBanner';
@@ -13,7 +13,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
-import { describeLocationError } from '../targets/describeLocationError';
+import { describeLocationError } from '../targets/locationTexts';
 import { listSuggestedPlaces, searchPlaceOptions } from './model/searchPlaceOptions';
 
 /** A sheet that stores a library place or typed coordinates as the observer, or clears the choice. */

@@ -1,9 +1,15 @@
 import { useMemo } from 'react';
 
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { type Observer, type ObserverPriority, selectObserver } from './model/Observer';
+import {
+  formatObserverName,
+  type Observer,
+  type ObserverPriority,
+  selectObserver,
+} from './model/Observer';
 
 /**
  * Runs the location receiver while the screen is active. The result keeps its identity from fix to
@@ -18,5 +24,14 @@ export function useObserver(priority: ObserverPriority = 'chosenPlace'): Observe
   return useMemo(
     () => selectObserver({ priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone }),
     [priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone],
+  );
+}
+
+/** The name of a chosen or last known place. It is empty for a current fix, which needs no search. */
+export function useObserverName(observer: Observer): string {
+  const localization = useLocalization();
+  return useMemo(
+    () => (observer.source === 'current' ? '' : formatObserverName(observer, localization)),
+    [observer, localization],
   );
 }

@@ -1,14 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 
 import { StateView } from '../../ui/components/StateView';
-import { useIsScreenActive } from '../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { CalibrationButton } from './calibration/CalibrationButton';
-import { CalibrationView } from './calibration/CalibrationView';
+import { CalibrationButton, CalibrationView } from './calibration/CalibrationView';
 import { useCalibration } from './calibration/useCalibration';
 
 function MeasuredCalibration(): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/components/AppText';
-import { useIsCompactLayout } from '../../ui/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../ui/hooks/layoutHooks';
 
 interface StepHeadingProps {
   readonly title: string;

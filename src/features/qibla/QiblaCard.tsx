@@ -9,9 +9,9 @@ import { AppText } from '../../ui/components/AppText';
 import { Icon } from '../../ui/components/Icon';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { Reading } from '../../ui/components/Reading';
+import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
-import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
 import { type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
 
 function describeReference(

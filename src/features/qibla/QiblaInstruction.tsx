@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/components/AppText';
 import { Banner } from '../../ui/components/Banner';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';

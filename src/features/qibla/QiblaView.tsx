@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { clampToRange } from '../../core/math/clampToRange';
+import { clampToRange } from '../../core/math/numbers';
 import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { QIBLA_DESTINATION_ID } from '../../core/watch-protocol/destinationIds';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { StateView } from '../../ui/components/StateView';
+import { useViewSize } from '../../ui/hooks/layoutHooks';
+import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
-import { useScreenWakeLock } from '../../ui/hooks/useScreenWakeLock';
-import { useViewSize } from '../../ui/hooks/useViewSize';
 import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
 import { ScreenContent } from '../../ui/layout/Screen';
 import type { Observer } from '../observer/model/Observer';

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import type { Localization } from '../../i18n/Localization';
 import { describeTurn } from '../../ui/guidance/describeTurn';
-import { useIsScreenActive } from '../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSpokenDirection } from '../../ui/orientation/useSpokenDirection';

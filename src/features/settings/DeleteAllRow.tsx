@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 import { ListRow } from '../../ui/components/ListRow';
-import { Spinner } from '../../ui/components/Spinner';
+import { Spinner } from '../../ui/components/progressIndicators';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { COORDINATE_FORMATS, formatCoordinates } from '../../core/coordinates/formatCoordinates';
 import { LANGUAGES } from '../../core/locale/Language';
 import { UNIT_SYSTEMS } from '../../core/units/length';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
@@ -11,8 +12,28 @@ import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
-import { CoordinateFormatRow } from './CoordinateFormatRow';
 import { OptionRow } from './OptionRow';
+
+const EXAMPLE_POSITION = { lat: 48.8584, lon: 2.2945 };
+
+function CoordinateFormatRow(): ReactElement {
+  const { store } = useRuntime();
+  const { t, formatter } = useLocalization();
+  const settings = useSettings();
+  return (
+    <OptionRow
+      icon="web"
+      title={t('settings.coordinates.title')}
+      options={COORDINATE_FORMATS.map((value) => ({
+        value,
+        label: t(`settings.coordinates.${value}`),
+        description: formatter.isolateText(formatCoordinates(EXAMPLE_POSITION, value)),
+      }))}
+      selectedValue={settings.coordinateFormat}
+      onSelect={(coordinateFormat) => store.updateSettings({ coordinateFormat })}
+    />
+  );
+}
 
 export function DisplaySection(): ReactElement {
   const { store } = useRuntime();

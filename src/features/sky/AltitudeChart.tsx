@@ -13,14 +13,13 @@ import {
 } from '../../core/astronomy/timeSearch';
 import { createTopocentricTrajectory } from '../../core/astronomy/trajectory';
 import type { LatLon } from '../../core/geodesy/LatLon';
-import { clampToRange } from '../../core/math/clampToRange';
+import { clampToRange } from '../../core/math/numbers';
 import { PALETTES } from '../../ui/theme/colors';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { AltitudeGrid } from './AltitudeGrid';
-import { BODY_COLORS, NIGHT_SKY_COLOR } from './glyphs/glyphPalette';
+import { BODY_COLORS, NIGHT_SKY_COLOR, useSceneColor } from './glyphs/glyphColors';
 import { SkyObjectShape } from './glyphs/SkyObjectGlyph';
-import { useSceneColor } from './glyphs/useSceneColor';
-import type { SkyViewProps } from './SkyViewProps';
+import type { SkyViewProps } from './ObserverGate';
 
 export const CHART_CARD_PADDING = 16;
 const SEGMENT_COUNT = 96;

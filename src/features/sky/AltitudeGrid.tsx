@@ -3,7 +3,7 @@ import { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { getFontFamily } from '../../ui/theme/typography';
-import { STARLIGHT_COLOR } from './glyphs/glyphPalette';
+import { STARLIGHT_COLOR } from './glyphs/glyphColors';
 
 const GRID_ALTITUDES_DEG = [20, 40, 60, 80];
 const EDGE_LABEL_X = 17;

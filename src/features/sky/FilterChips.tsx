@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../ui/components/Chip';
 import type { SelectionProps } from '../../ui/components/Option';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 export function FilterChips<Value>({

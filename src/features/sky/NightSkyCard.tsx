@@ -6,8 +6,7 @@ import { Card } from '../../ui/components/Card';
 import { createCenteredViewBox } from '../../ui/instruments/polarGeometry';
 import { DarkThemeScope } from '../../ui/theme/DarkThemeScope';
 import { StarField } from './glyphs/DeepSkyShape';
-import { NIGHT_SKY_COLOR } from './glyphs/glyphPalette';
-import { useSceneColor } from './glyphs/useSceneColor';
+import { NIGHT_SKY_COLOR, useSceneColor } from './glyphs/glyphColors';
 
 const HORIZON_COLOR = '#10243F';
 const PICTURE_SIZE = 132;

@@ -1,11 +1,17 @@
 import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { MS_PER_MINUTE } from '../../core/units/time';
-import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
+import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
+import type { Observer } from '../observer/model/Observer';
 import { NoObserverView } from '../observer/NoObserverView';
 import { PlaceChooser } from '../observer/PlaceChooser';
 import { useObserver } from '../observer/useObserver';
-import type { SkyViewProps } from './SkyViewProps';
+
+/** The place and the current time for which a view shows the sky. */
+export interface SkyViewProps {
+  readonly observer: Observer;
+  readonly nowMs: number;
+}
 
 interface ObserverGateProps {
   /** Called again once a minute. */

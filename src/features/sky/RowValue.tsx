@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/components/AppText';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 
 interface RowValueProps {
   readonly value: string;

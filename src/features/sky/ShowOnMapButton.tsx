@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/components/Button';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { dismissAndRun } from '../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../ui/overlays/overlayState';
 
 interface ShowOnMapButtonProps {
   readonly objectId: string;

@@ -8,17 +8,16 @@ import { MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
 import type { Localization } from '../../i18n/Localization';
 import { AppText } from '../../ui/components/AppText';
 import { ListRow } from '../../ui/components/ListRow';
+import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useUnixTimeMs } from '../../ui/hooks/useUnixTimeMs';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import type { Observer } from '../observer/model/Observer';
-import { describeRiseAndSet } from './describeRiseAndSet';
 import { SkyObjectGlyph } from './glyphs/SkyObjectGlyph';
 import { formatSkyObjectName, formatSkyObjectType } from './model/skyNames';
+import { describeRiseAndSet, useStackedPhrases } from './riseAndSetText';
 import { RowValue } from './RowValue';
 import { describeElementAge } from './satellites/describeElementAge';
 import { useSkyFormatter } from './useSkyFormatter';
-import { useStackedPhrases } from './useStackedPhrases';
 
 const SATELLITE_UPDATE_INTERVAL_MS = 2 * MS_PER_SECOND;
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/components/Chip';
 import { IconButton } from '../../ui/components/IconButton';
 import { TopTabs } from '../../ui/components/TopTabs';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';

@@ -1,5 +1,7 @@
 import { createContext } from 'react';
 
+import type { Satellite } from '../../core/astronomy/satellites/Satellite';
+import { useObservable } from '../../ui/hooks/useObservable';
 import { useRequiredContext } from '../../ui/hooks/useRuntime';
 import type { SatelliteCatalog } from './model/SatelliteCatalog';
 
@@ -7,4 +9,9 @@ export const SatelliteCatalogContext = createContext<SatelliteCatalog | null>(nu
 
 export function useSatelliteCatalog(): SatelliteCatalog {
   return useRequiredContext(SatelliteCatalogContext);
+}
+
+/** Includes satellites with expired elements. Null while the stored file loads. */
+export function useSatellites(): readonly Satellite[] | null {
+  return useObservable(useSatelliteCatalog().satellites);
 }

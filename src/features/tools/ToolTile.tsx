@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { AppText } from '../../ui/components/AppText';
 import { getSurfaceStyle } from '../../ui/components/Card';
 import { Touchable } from '../../ui/components/Touchable';
-import { useIsLargeText } from '../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { RADII } from '../../ui/theme/metrics';

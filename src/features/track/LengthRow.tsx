@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { number } from 'yup';
 
-import { clampToRange } from '../../core/math/clampToRange';
-import { roundToDecimals } from '../../core/math/roundToDecimals';
+import { clampToRange, roundToDecimals } from '../../core/math/numbers';
 import { normalizeDigits } from '../../core/text/normalizeDigits';
 import type { UnitSystem } from '../../core/units/length';
 import type { UnitName } from '../../i18n/formatters/NumberFormatter';

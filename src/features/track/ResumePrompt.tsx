@@ -5,8 +5,7 @@ import { Button } from '../../ui/components/Button';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { Dialog } from '../../ui/overlays/Dialog';
-import { useActiveTrack, useTrackPhase } from './useTrackPhase';
-import { useTrackRecorder } from './useTrackRecorder';
+import { useActiveTrack, useTrackPhase, useTrackRecorder } from './useTrackRecorder';
 
 /** Offers, above any tab, to continue the track that the previous process left unfinished. */
 export function ResumePrompt(): ReactElement | null {

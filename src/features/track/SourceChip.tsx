@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { PositionSource } from '../../core/track/TrailPoint';
 import { Chip } from '../../ui/components/Chip';
-import { useIsNarrowLayout } from '../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import type { ActiveTrack } from './model/ActiveTrack';

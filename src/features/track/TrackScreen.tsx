@@ -7,7 +7,7 @@ import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { ActiveTrackView } from './active/ActiveTrackView';
 import { ReadyView } from './ready/ReadyView';
 import { TitleBar } from './TitleBar';
-import { useActiveTrack, useTrackPhase } from './useTrackPhase';
+import { useActiveTrack, useTrackPhase } from './useTrackRecorder';
 
 function OpeningView(): ReactElement {
   const { t } = useLocalization();

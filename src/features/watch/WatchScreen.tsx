@@ -1,10 +1,10 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnouncedStateView } from '../../ui/components/AnnouncedStateView';
 import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
 import type { IconName } from '../../ui/components/Icon';
+import { AnnouncedStateView } from '../../ui/components/StateView';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';

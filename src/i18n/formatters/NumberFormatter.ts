@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { isRightToLeftLanguage, type Language } from '../../core/locale/Language';
-import { roundToDecimals } from '../../core/math/roundToDecimals';
+import { roundToDecimals } from '../../core/math/numbers';
 import { isolateLeftToRight } from '../bidi';
 import type { EnglishResources } from '../resources';
 

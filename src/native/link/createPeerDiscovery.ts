@@ -1,6 +1,6 @@
 import type Zeroconf from 'react-native-zeroconf';
 
-import type { PeerDiscovery } from '../../services/link/PeerDiscovery';
+import type { PeerDiscovery } from '../../services/link/localNetwork';
 
 /** `_ontlink._tcp`, which NSBonjourServices in Info.plist must list. */
 const SERVICE_TYPE = { type: 'ontlink', protocol: 'tcp' };

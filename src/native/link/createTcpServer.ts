@@ -1,4 +1,4 @@
-import type { TcpServer } from '../../services/link/TcpServer';
+import type { TcpServer } from '../../services/link/localNetwork';
 import { type Base64Codec, wrapNativeConnection } from '../network/wrapNativeConnection';
 import type { Spec } from '../specs/NativeTcpSockets';
 

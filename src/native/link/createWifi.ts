@@ -1,6 +1,6 @@
 import type { Linking } from 'react-native';
 
-import type { Wifi } from '../../services/link/Wifi';
+import type { Wifi } from '../../services/link/localNetwork';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeWifi';
 

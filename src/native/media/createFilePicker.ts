@@ -3,7 +3,7 @@ import { bytesToHex } from '@noble/hashes/utils.js';
 import type * as DocumentPicker from '@react-native-documents/picker';
 import type * as ImagePicker from 'react-native-image-picker';
 
-import type { FilePicker, PickResult } from '../../services/media/FilePicker';
+import type { FilePicker, PickResult } from '../../services/media/fileExchange';
 import type { RandomSource } from '../../services/storage/Cryptography';
 import { TEMPORARY_DIRECTORY } from '../../services/storage/FileStorage';
 import type { Permissions } from '../../services/system/Permissions';

@@ -1,7 +1,7 @@
 import type { Image } from 'react-native-nitro-image';
 
 import { convertToLuminance, limitImageSize } from '../../core/qr/luminance';
-import type { ImageDecoder } from '../../services/media/ImageDecoder';
+import type { ImageDecoder } from '../../services/media/Camera';
 import type { DataDirectory } from '../storage/createDataDirectory';
 
 export function createImageDecoder(

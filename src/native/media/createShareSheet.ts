@@ -1,6 +1,6 @@
 import type Share from 'react-native-share';
 
-import type { ShareSheet } from '../../services/media/ShareSheet';
+import type { ShareSheet } from '../../services/media/fileExchange';
 import { type FileStorage, TEMPORARY_DIRECTORY } from '../../services/storage/FileStorage';
 
 export function createShareSheet(

@@ -1,5 +1,5 @@
 import type { Language } from '../../core/locale/Language';
-import { replaceUnpairedSurrogates } from '../../core/text/replaceUnpairedSurrogates';
+import { replaceUnpairedSurrogates } from '../../core/text/unicode';
 import { type GeocodedPlace, type Geocoder, GeocoderError } from '../../services/network/Geocoder';
 import { fetchJsonText, type HttpResponse } from './fetchJsonText';
 

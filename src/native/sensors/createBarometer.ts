@@ -1,4 +1,4 @@
-import type { Barometer } from '../../services/sensors/Barometer';
+import type { Barometer } from '../../services/sensors/sensors';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeBarometer';
 

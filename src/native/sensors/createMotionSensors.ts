@@ -1,5 +1,5 @@
 import type { MotionSample, MotionSensorType } from '../../core/orientation/MotionSample';
-import type { MotionSensors } from '../../services/sensors/MotionSensors';
+import type { MotionSensors } from '../../services/sensors/sensors';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeMotionSensors';
 

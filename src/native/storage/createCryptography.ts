@@ -1,7 +1,16 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import { TAG_BYTE_COUNT } from '../../core/backup/payloadLayout';
-import type { Cryptography } from '../../services/storage/Cryptography';
+import type { Cryptography, RandomSource } from '../../services/storage/Cryptography';
+
+export function createRandomSource(
+  generateBytes: (byteCount: number) => ArrayLike<number>,
+): RandomSource {
+  return {
+    // The library returns a `Buffer`, whose `slice` and `toString` differ from a `Uint8Array`'s.
+    getRandomBytes: (byteCount) => new Uint8Array(generateBytes(byteCount)),
+  };
+}
 
 const ALGORITHM = 'aes-256-gcm';
 

@@ -1,6 +1,6 @@
 import type { AppState } from 'react-native';
 
-import type { AppLifecycle } from '../../services/system/AppLifecycle';
+import type { AppLifecycle } from '../../services/system/lifecycle';
 import type { Spec } from '../specs/NativeAppVisibilityAndroid';
 
 /** `AppState` is unsuitable on Android: it reports `background` behind a permission prompt. */

@@ -1,4 +1,4 @@
-import type { BackgroundExecution } from '../../services/system/BackgroundExecution';
+import type { BackgroundExecution } from '../../services/system/lifecycle';
 import type { Spec } from '../specs/NativeBackgroundExecution';
 
 export function createBackgroundExecution(nativeModule: Spec): BackgroundExecution {

@@ -1,8 +1,8 @@
 import type { Vibration } from 'react-native';
 import type * as HapticFeedback from 'react-native-haptic-feedback';
 
-import type { AppLifecycle } from '../../services/system/AppLifecycle';
 import type { HapticPattern, Haptics } from '../../services/system/Haptics';
+import type { AppLifecycle } from '../../services/system/lifecycle';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeVibratorAndroid';
 

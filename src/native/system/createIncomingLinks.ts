@@ -1,6 +1,6 @@
 import type { Linking } from 'react-native';
 
-import type { IncomingLinks } from '../../services/system/IncomingLinks';
+import type { IncomingLinks } from '../../services/system/lifecycle';
 
 export function createIncomingLinks(
   linking: Pick<typeof Linking, 'addEventListener' | 'getInitialURL'>,

@@ -1,5 +1,5 @@
 import { normalizeDegrees } from '../../core/math/angles';
-import { mapObservable } from '../../core/state/mapObservable';
+import { mapObservable } from '../../core/state/Observable';
 import type { Runtime } from '../Runtime';
 import { type CompassObservable, observeCompassState } from './observeCompassState';
 import { createCompassHeading, type Heading } from './observeHeading';

@@ -1,6 +1,6 @@
 import type { ComponentType } from 'react';
 
-import type { LuminanceImage } from '../../core/qr/LuminanceImage';
+import type { LuminanceImage } from '../../core/qr/luminance';
 
 /** The pause between the return of `onFrame` and the next frame. */
 export const FRAME_INTERVAL_MS = 200;
@@ -37,4 +37,12 @@ export interface Camera {
    * parent and scaled to cover it. Mount it only while the `camera` permission is granted.
    */
   readonly CameraView: ComponentType<CameraViewProps>;
+}
+
+export interface ImageDecoder {
+  /**
+   * Decodes the JPEG, PNG or HEIC file at the `FileStorage` path, reduced so that its longer side
+   * is at most `maximumSizePx`. Rejects when the file is not a readable image.
+   */
+  decodeLuminance(path: string, maximumSizePx: number): Promise<LuminanceImage>;
 }

@@ -1,4 +1,4 @@
-import type { ScryptParameters } from '../../core/backup/ScryptParameters';
+import type { ScryptParameters } from '../../core/backup/BackupHeader';
 
 export interface RandomSource {
   /** Cryptographically secure random bytes. */

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { CameraPermissionGate } from '../camera/CameraPermissionGate';
 import type { Action } from '../components/Action';
-import { Spinner } from '../components/Spinner';
+import { Spinner } from '../components/progressIndicators';
 import { StateView } from '../components/StateView';
 import { useFailureToast } from '../hooks/useFailureToast';
 import { useHasLoadingDelayElapsed } from '../hooks/useHasLoadingDelayElapsed';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Action } from '../components/Action';
-import { AnnouncedStateView } from '../components/AnnouncedStateView';
 import { AppText } from '../components/AppText';
+import { AnnouncedStateView } from '../components/StateView';
 import { useLocalization } from '../hooks/useLocalization';
 import { ScreenContent } from '../layout/Screen';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 import type { CameraViewProps } from '../../services/media/Camera';
 import type { Action } from '../components/Action';
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../hooks/screenActivity';
 import { useRuntime } from '../hooks/useRuntime';
 import { PALETTES } from '../theme/colors';
 import { CameraFailureView } from './CameraFailureView';

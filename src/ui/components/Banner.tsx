@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import type { Action } from './Action';
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { InlineButton } from './InlineButton';
-import { Spinner } from './Spinner';
+import { Spinner } from './progressIndicators';
 
 export interface BannerProps {
   /** `pending` shows a spinner. */

@@ -1,7 +1,19 @@
-import { createContext, type ReactElement, useContext } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import {
+  Children,
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+} from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH } from '../theme/metrics';
@@ -86,6 +98,26 @@ export function Button({
   );
 }
 
+/** Two French labels with their icons need a window of this width. */
+const MINIMUM_REGULAR_WINDOW_WIDTH = 385;
+
+/**
+ * Two buttons side by side. In a narrow window or at a large text size they omit their icons, and
+ * they stack when their labels still do not fit on one line.
+ */
+export function ButtonRow({ children }: PropsWithChildren): ReactElement {
+  const { width } = useWindowDimensions();
+  const isDense = useIsLargeText() || width < MINIMUM_REGULAR_WINDOW_WIDTH;
+  const cellStyle = [styles.cell, isDense && styles.denseCell];
+  return (
+    <DenseButtonContext value={isDense}>
+      <View style={styles.row}>
+        {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
+      </View>
+    </DenseButtonContext>
+  );
+}
+
 const styles = StyleSheet.create({
   button: {
     minHeight: BUTTON_HEIGHT,
@@ -100,4 +132,7 @@ const styles = StyleSheet.create({
   denseButton: { paddingHorizontal: 12 },
   textButton: { minHeight: MINIMUM_TOUCH_SIZE },
   label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 12 },
+  cell: { flexGrow: 1, minWidth: '42%', maxWidth: '100%' },
+  denseCell: { minWidth: '34%' },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../theme/metrics';

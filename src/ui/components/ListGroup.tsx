@@ -1,4 +1,10 @@
-import { Children, Fragment, isValidElement, type ReactElement } from 'react';
+import {
+  Children,
+  Fragment,
+  isValidElement,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, type ViewProps } from 'react-native';
 import { Divider } from 'react-native-paper';
 
@@ -23,6 +29,23 @@ export function ListGroup({ children, ...viewProps }: ViewProps): ReactElement {
   );
 }
 
+interface ListGroupItemProps extends PropsWithChildren {
+  readonly isFirst: boolean;
+  readonly isLast: boolean;
+}
+
+/** One row of a virtualized list, drawn so that consecutive rows look like one `ListGroup`. */
+export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
+  return (
+    <Card style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
+      {!isFirst && <RowDivider />}
+      {children}
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
   divider: { marginHorizontal: 16 },
+  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
+  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import type { Position, PositionState } from '../../runtime/position/PositionState';
+import { useAgeMs } from '../hooks/clockHooks';
 import { useEnableLocation } from '../hooks/useEnableLocation';
 import { useLocalization } from '../hooks/useLocalization';
-import { useAgeMs } from '../hooks/useTicks';
 import { Banner, type BannerProps } from './Banner';
 
 interface LocationBannerProps extends Pick<BannerProps, 'style'> {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';

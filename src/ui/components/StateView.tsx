@@ -2,7 +2,8 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { useIsCompactLayout } from '../hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../hooks/layoutHooks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import {
   createCenteredViewBox,
   createTickPath,
@@ -95,3 +96,9 @@ const styles = StyleSheet.create({
   message: { maxWidth: 300 },
   primaryButton: { minWidth: 248, maxWidth: '100%', marginTop: 16 },
 });
+
+/** For a state that replaces a screen's content, which a screen reader would not report. */
+export function AnnouncedStateView(props: StateViewProps): ReactElement {
+  useAnnouncement(props.title);
+  return <StateView {...props} />;
+}

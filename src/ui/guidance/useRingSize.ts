@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { clampToRange } from '../../core/math/clampToRange';
+import { clampToRange } from '../../core/math/numbers';
 import { SCREEN_MARGIN } from '../theme/metrics';
 
 const MINIMUM_RING_SIZE = 184;

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 
 import type { Observable } from '../../core/state/Observable';
-import { useIsScreenActive } from './useIsScreenActive';
+import { useIsScreenActive } from './screenActivity';
 
 // The hooks in this file subscribe only while the screen is active, so that sensors stop when the
 // user leaves it.

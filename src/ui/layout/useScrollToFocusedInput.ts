@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useRef } from 'react';
 import { Keyboard, type ScrollViewInstance, TextInput } from 'react-native';
 
-import { openOverlayCount } from '../overlays/openOverlayCount';
+import { openOverlayCount } from '../overlays/overlayState';
 
 /** Room for the frame of a field and one line of error text. */
 const INPUT_BOTTOM_MARGIN = 40;

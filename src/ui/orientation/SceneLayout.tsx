@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { ScreenRectangle, ScreenSize } from '../../core/projection/screenGeometry';
-import { useViewSize } from '../hooks/useViewSize';
+import { useViewSize } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 

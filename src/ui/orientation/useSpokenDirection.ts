@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { isSignificantChange } from '../../core/guidance/isSignificantChange';
+import { useTickListener } from '../hooks/clockHooks';
 import { useRuntime } from '../hooks/useRuntime';
-import { useTickListener } from '../hooks/useTicks';
 
 export interface SpokenDirection {
   readonly text: string;

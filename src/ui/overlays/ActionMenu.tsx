@@ -6,12 +6,12 @@ import type { Action } from '../components/Action';
 import { Card } from '../components/Card';
 import { IconButton } from '../components/IconButton';
 import { ListRow } from '../components/ListRow';
-import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
-import { dismissAndRun } from './dismissAndRun';
 import { Overlay } from './Overlay';
+import { dismissAndRun } from './overlayState';
 
 const APP_BAR_HEIGHT = 56;
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../components/AppText';
-import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
+import { Button, ButtonRow } from '../components/Button';
 import type { IconName } from '../components/Icon';
 import { useLocalization } from '../hooks/useLocalization';
 import { Dialog } from './Dialog';
-import { dismissAndRun } from './dismissAndRun';
+import { dismissAndRun } from './overlayState';
 
 interface ConfirmDialogProps {
   readonly icon: IconName;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { SelectionProps } from '../components/Option';
 import { RadioRow } from '../components/RadioRow';
 import { BottomSheet } from './BottomSheet';
-import { dismissAndRun } from './dismissAndRun';
+import { dismissAndRun } from './overlayState';
 
 interface OptionSheetProps<Value> extends SelectionProps<Value>, PropsWithChildren {
   readonly title: string;

@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
-import { openOverlayCount } from './openOverlayCount';
+import { openOverlayCount } from './overlayState';
 
 interface OverlayProps extends PropsWithChildren {
   readonly label: string;

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Schema } from 'yup';
 
-import { Button } from '../components/Button';
-import { ButtonRow } from '../components/ButtonRow';
+import { Button, ButtonRow } from '../components/Button';
 import { getValidationMessage } from '../forms/getValidationMessage';
 import { TextField, type TextFieldProps } from '../forms/TextField';
 import { useLocalization } from '../hooks/useLocalization';

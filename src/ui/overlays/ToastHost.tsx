@@ -9,7 +9,7 @@ import { InlineButton } from '../components/InlineButton';
 import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
 import { RADII, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
-import { openOverlayCount } from './openOverlayCount';
+import { openOverlayCount } from './overlayState';
 
 const MESSAGE_DURATION_MS = 4000;
 const ACTIONABLE_DURATION_MS = 10_000;

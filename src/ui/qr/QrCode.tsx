@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { createQrMatrix, type QrMatrix } from '../../core/qr/createQrMatrix';
+import { createQrMatrix, type QrMatrix } from '../../core/qr/encodeQrCode';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { PALETTES } from '../theme/colors';

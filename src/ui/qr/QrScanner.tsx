@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { decodeQrCode } from '../../core/qr/decodeQrCode';
-import type { LuminanceImage } from '../../core/qr/LuminanceImage';
+import type { LuminanceImage } from '../../core/qr/luminance';
 import { CameraPermissionGate } from '../camera/CameraPermissionGate';
 import { CameraPreview } from '../camera/CameraPreview';
 import type { Action } from '../components/Action';

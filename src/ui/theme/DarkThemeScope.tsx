@@ -2,7 +2,7 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeProvider } from 'react-native-paper';
 
-import { useIsScreenActive } from '../hooks/useIsScreenActive';
+import { useIsScreenActive } from '../hooks/screenActivity';
 import { createAppTheme, useAppTheme } from './AppTheme';
 
 interface DarkThemeScopeProps extends PropsWithChildren {

@@ -1,4 +1,4 @@
-import type { PeerRecord } from '../../../src/core/link-protocol/PeerRecord';
+import type { PeerRecord } from '../../../src/core/link-protocol/Peer';
 
 export { getSeededBytes as getRandomBytes } from '../../../dev/simulator/getSeededBytes';
 

@@ -1,4 +1,4 @@
-import type { SkyPlace } from '../../../src/store/skyPlace';
+import type { SkyPlace } from '../../../src/store/storedPositions';
 import type { Phone } from '../browser/Phone';
 import type { OpenAppOptions } from '../fixtures';
 

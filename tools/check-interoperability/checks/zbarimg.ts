@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { encodeQrPng } from '../../../src/core/qr/encodeQrPng';
+import { encodeQrPng } from '../../../src/core/qr/encodeQrCode';
 import { runProgram } from '../../check-native/runProgram';
 
 const TEXTS = [

@@ -12,7 +12,7 @@ import {
   type GpsTime,
   SECONDS_PER_DAY,
 } from '../../../src/core/gnss/model/GpsTime';
-import { clampToRange } from '../../../src/core/math/clampToRange';
+import { clampToRange } from '../../../src/core/math/numbers';
 import {
   computeDotProduct,
   interpolateVectors,

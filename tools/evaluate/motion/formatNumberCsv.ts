@@ -1,4 +1,4 @@
-import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
+import { roundToDecimals } from '../../../src/core/math/numbers';
 
 const DECIMAL_COUNT = 6;
 

@@ -8,7 +8,7 @@ import type {
   Star,
   TranslatedNames,
 } from '../../../src/core/astronomy/SkyObject';
-import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
+import { roundToDecimals } from '../../../src/core/math/numbers';
 import { runCommand } from '../../cli/runCommand';
 import { sampleMilkyWay } from './sampleMilkyWay';
 import {

@@ -1,14 +1,14 @@
 import {
   MILKY_WAY_SAMPLE_SPACING_DEG,
   type MilkyWaySample,
-} from '../../../src/core/astronomy/catalog/MilkyWaySample';
+} from '../../../src/core/astronomy/catalog/catalogs';
 import {
   normalizeDegrees,
   normalizeSignedDegrees,
   toDegrees,
   toRadians,
 } from '../../../src/core/math/angles';
-import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
+import { roundToDecimals } from '../../../src/core/math/numbers';
 import { computeMean } from '../../../src/core/math/statistics';
 import { convertCoordinates, readFeatures, type SourceCoordinates } from './sourceData';
 

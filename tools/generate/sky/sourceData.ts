@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { EquatorialPosition, TranslatedNames } from '../../../src/core/astronomy/SkyObject';
 import { normalizeDegrees } from '../../../src/core/math/angles';
-import { roundToDecimals } from '../../../src/core/math/roundToDecimals';
+import { roundToDecimals } from '../../../src/core/math/numbers';
 import { readCsv } from '../../evaluate/readCsv';
 
 export const SKY_ASSET_DIRECTORY = path.join(__dirname, '../../../assets/sky');

@@ -1,5 +1,8 @@
-import { convertToLuminance, limitImageSize } from '../../../../src/core/qr/luminance';
-import type { LuminanceImage } from '../../../../src/core/qr/LuminanceImage';
+import {
+  convertToLuminance,
+  limitImageSize,
+  type LuminanceImage,
+} from '../../../../src/core/qr/luminance';
 
 export function createCanvasContext(
   width: number,

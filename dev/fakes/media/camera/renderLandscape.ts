@@ -1,5 +1,5 @@
 import { toDegrees, toRadians } from '../../../../src/core/math/angles';
-import { clampToRange } from '../../../../src/core/math/clampToRange';
+import { clampToRange } from '../../../../src/core/math/numbers';
 import { type Quaternion, rotateVector } from '../../../../src/core/math/quaternion';
 import type { CameraOptics } from '../../../../src/services/media/Camera';
 

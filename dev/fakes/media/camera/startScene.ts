@@ -1,4 +1,4 @@
-import { createQrMatrix } from '../../../../src/core/qr/createQrMatrix';
+import { createQrMatrix } from '../../../../src/core/qr/encodeQrCode';
 import type { Unsubscribe } from '../../../../src/services/Unsubscribe';
 import type { Simulator } from '../../../simulator/Simulator';
 import { createCanvasContext } from './readLuminance';

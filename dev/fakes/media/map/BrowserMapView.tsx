@@ -12,7 +12,7 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { convertFromLngLat, convertToLngLat } from '../../../../src/core/map/lngLat';
+import { convertFromLngLat, convertToLngLat } from '../../../../src/core/map/viewport';
 import { type MapCamera, MAXIMUM_ZOOM, MINIMUM_ZOOM } from '../../../../src/core/map/viewport';
 import type { MapViewProps } from '../../../../src/services/media/MapRenderer';
 import type { SimulatorProps } from '../createBrowserView';

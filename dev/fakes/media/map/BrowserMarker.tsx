@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { Pressable, View } from 'react-native';
 
-import { convertToLngLat } from '../../../../src/core/map/lngLat';
+import { convertToLngLat } from '../../../../src/core/map/viewport';
 import type { MapMarker } from '../../../../src/services/media/MapRenderer';
 
 function createMarker(zIndex: number): Marker {

@@ -1,7 +1,7 @@
 import type { Map as MapLibreMap, MapMouseEvent, MapTouchEvent } from 'maplibre-gl';
 
 import type { LatLon } from '../../../../src/core/geodesy/LatLon';
-import { convertFromLngLat } from '../../../../src/core/map/lngLat';
+import { convertFromLngLat } from '../../../../src/core/map/viewport';
 
 const LONG_PRESS_DURATION_MS = 500;
 

@@ -3,8 +3,15 @@ import messierJson from '../../../../assets/sky/messier.json';
 import milkyWayJson from '../../../../assets/sky/milky-way.json';
 import namedStarsJson from '../../../../assets/sky/named-stars.json';
 import starsJson from '../../../../assets/sky/stars.json';
-import type { Constellation, DeepSkyObject, Star } from '../SkyObject';
-import type { MilkyWaySample } from './MilkyWaySample';
+import type { Constellation, DeepSkyObject, EquatorialPosition, Star } from '../SkyObject';
+
+/** Mean distance between neighbouring samples. Soft discs of twice this radius blend evenly. */
+export const MILKY_WAY_SAMPLE_SPACING_DEG = 2.5;
+
+export interface MilkyWaySample extends EquatorialPosition {
+  /** In (0, 1], where 1 is the brightest star cloud. */
+  readonly brightness: number;
+}
 
 // Only functions refer to the JSON modules, so that Metro evaluates each one on its first use.
 

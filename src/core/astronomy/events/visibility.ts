@@ -1,5 +1,5 @@
 import type { LatLon } from '../../geodesy/LatLon';
-import { clampToRange } from '../../math/clampToRange';
+import { clampToRange } from '../../math/numbers';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../units/time';
 import { computeAirlessAltitudeDeg } from '../frames';
 import { TWILIGHT_ALTITUDES_DEG } from '../night';

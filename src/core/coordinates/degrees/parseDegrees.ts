@@ -1,6 +1,5 @@
 import { combineInterpretations } from '../combineResults';
-import type { LocationParseResult } from '../LocationParseResult';
-import { validateLocation } from '../validateLocation';
+import { type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { findAnglePairs } from './findAnglePairs';
 import { type Angle, findAngles, hasAxisMarker, hasDegreeMark } from './findAngles';
 import { resolveAnglePair } from './resolveAnglePair';

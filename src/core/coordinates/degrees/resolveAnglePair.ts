@@ -1,5 +1,4 @@
-import type { Axis, LocationParseResult } from '../LocationParseResult';
-import { validateLocation } from '../validateLocation';
+import { type Axis, type LocationParseResult, validateLocation } from '../LocationParseResult';
 import type { AnglePair } from './findAnglePairs';
 import type { Angle } from './findAngles';
 import type { Hemisphere } from './vocabulary';

@@ -1,6 +1,5 @@
 import { attachName } from '../combineResults';
-import type { LocationParseResult } from '../LocationParseResult';
-import { validateLocation } from '../validateLocation';
+import { type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { createPatternReader, DEGREES, findParameter } from './linkReaders';
 import { isSearchText, parsePlaceQuery } from './parsePlaceQuery';
 import { decodeFormValue, type Link } from './splitLink';

@@ -1,7 +1,6 @@
 import { attachName } from '../combineResults';
-import type { Axis, LocationParseResult } from '../LocationParseResult';
+import { type Axis, type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { parseCoordinateText } from '../parseCoordinateText';
-import { validateLocation } from '../validateLocation';
 import { parsePlaceQuery } from './parsePlaceQuery';
 import type { Link } from './splitLink';
 

@@ -1,8 +1,7 @@
 import { attachName, combineInterpretations } from '../combineResults';
-import type { LocationParseResult } from '../LocationParseResult';
+import { type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { normalizeCoordinateText } from '../normalizeCoordinateText';
 import { parseCoordinateText } from '../parseCoordinateText';
-import { validateLocation } from '../validateLocation';
 import { isSearchText, parsePlaceQuery, splitLabel } from './parsePlaceQuery';
 import { decodePercentEncoding, parseParameters } from './splitLink';
 

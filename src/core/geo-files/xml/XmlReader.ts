@@ -1,8 +1,20 @@
 import { decodeXML } from 'entities/lib/decode.js';
 
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from '../GeoFileError';
-import { createLineCounter } from './createLineCounter';
 import type { XmlElement } from './XmlElement';
+
+/** Returns a function from an index of `text` to its line, from 1. Indices must not decrease. */
+export function createLineCounter(text: string): (offset: number) => number {
+  let lineNumber = 1;
+  let lineEnd = text.indexOf('\n');
+  return (offset) => {
+    while (lineEnd !== -1 && lineEnd < offset) {
+      lineNumber += 1;
+      lineEnd = text.indexOf('\n', lineEnd + 1);
+    }
+    return lineNumber;
+  };
+}
 
 const START_TAG = /<([^\s<>/]+)((?:\s[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*){0,500})?\/?)>/y;
 

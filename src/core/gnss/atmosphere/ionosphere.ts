@@ -1,6 +1,6 @@
 import { MEAN_EARTH_RADIUS_M } from '../../geodesy/earthModel';
 import type { LatLon } from '../../geodesy/LatLon';
-import { clampToRange } from '../../math/clampToRange';
+import { clampToRange } from '../../math/numbers';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { type GpsTime, SECONDS_PER_DAY } from '../model/GpsTime';

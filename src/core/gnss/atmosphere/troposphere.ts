@@ -1,6 +1,6 @@
 import type { GeodeticPosition } from '../../geodesy/ecef';
 import { toRadians } from '../../math/angles';
-import { clampToRange } from '../../math/clampToRange';
+import { clampToRange } from '../../math/numbers';
 
 // Air delays every signal equally: by 2.4 m from the zenith and 13 m from 10° of elevation.
 

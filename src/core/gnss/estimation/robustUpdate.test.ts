@@ -1,5 +1,5 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { applyFit, fitMeasurements } from './robustUpdate';
 
 /** State 2 is correlated with state 0 and is never measured. */

@@ -6,7 +6,7 @@ import {
   solveTriangularEquations,
   triangulateEquations,
 } from './normalEquations';
-import { selectMedian } from './selectMedian';
+import { selectMedian } from './quantiles';
 
 // A Kalman update that tolerates outliers: iteratively reweighted least squares (Holland and Welsch,
 // 1977) over the filter's prediction and a batch of measurements.

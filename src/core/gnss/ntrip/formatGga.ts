@@ -1,5 +1,5 @@
 import type { LatLon } from '../../geodesy/LatLon';
-import { roundToDecimals } from '../../math/roundToDecimals';
+import { roundToDecimals } from '../../math/numbers';
 
 const MINUTE_DECIMAL_COUNT = 5;
 /** Fix quality, satellite count and HDOP. Casters reject zeros, and use only the position. */

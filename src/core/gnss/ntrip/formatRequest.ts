@@ -1,7 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { fromByteArray } from 'base64-js';
 
-import { replaceUnpairedSurrogates } from '../../text/replaceUnpairedSurrogates';
+import { replaceUnpairedSurrogates } from '../../text/unicode';
 import { isValidHost } from './address';
 
 export interface NtripRequest {

@@ -1,5 +1,5 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct } from '../../math/vector3';
 import { fitMeasurements } from '../estimation/robustUpdate';
 import {

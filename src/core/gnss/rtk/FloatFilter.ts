@@ -1,23 +1,54 @@
 import { convertEcefToEnu, convertEnuToEcef } from '../../geodesy/ecef';
+import { KalmanFilter } from '../../math/KalmanFilter';
 import { addVectors, subtractVectors, type Vector3 } from '../../math/vector3';
-import { selectMedian } from '../estimation/selectMedian';
+import { selectMedian } from '../estimation/quantiles';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { applyDopplerUpdate } from '../single-point/dopplerUpdate';
-import { getStateVector, POSITION_STATES, VELOCITY_STATES } from '../single-point/filterStates';
+import {
+  CLOCK_STATE,
+  DISPLACEMENT_STATES,
+  getStateVector,
+  POSITION_STATES,
+  predictAxisMotion,
+  VELOCITY_STATES,
+} from '../single-point/filterStates';
 import {
   OBSTRUCTED_VARIANCE_FACTOR,
   ObstructionDetector,
 } from '../single-point/ObstructionDetector';
 import { AmbiguityTracker } from './AmbiguityTracker';
-import {
-  createFloatStates,
-  DISPLACEMENT_SINCE_FIX_STATES,
-  predictFloatStates,
-} from './floatStates';
 import type { PositionEstimate } from './PositionEstimate';
 import { applyPseudorangeUpdate } from './pseudorangeUpdate';
 import { hasCarrierPhase, type SingleDifference } from './singleDifferences';
 import { StateRegistry } from './StateRegistry';
+
+// The float filter has the motion and clock states of the single-point filter, then these, then the
+// states of a `StateRegistry`.
+
+/** The movement since the latest fixed solution, east, north and up, in m. */
+const DISPLACEMENT_SINCE_FIX_STATES = [CLOCK_STATE + 1, CLOCK_STATE + 2, CLOCK_STATE + 3];
+const PERMANENT_STATE_COUNT = CLOCK_STATE + 4;
+
+/** In m and m/s. */
+const INITIAL_DEVIATION = 100;
+/** In m/s per √s. */
+const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.3];
+
+function createFloatStates(): KalmanFilter {
+  const filter = new KalmanFilter(PERMANENT_STATE_COUNT);
+  for (const state of [...POSITION_STATES, ...VELOCITY_STATES]) {
+    filter.resetState(state, 0, INITIAL_DEVIATION);
+  }
+  return filter;
+}
+
+/** The position has no process noise of its own, which keeps it correlated with the ambiguities. */
+function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
+  ACCELERATION_NOISE_DENSITIES.forEach((noiseDensity, axis) => {
+    predictAxisMotion(filter, axis, noiseDensity, intervalS);
+    filter.addScaledState(DISPLACEMENT_SINCE_FIX_STATES[axis], DISPLACEMENT_STATES[axis], 1);
+  });
+}
 
 /** A fixed rover needs pseudoranges only after it loses the fix, so they are processed less often. */
 export const FIXED_PSEUDORANGE_INTERVAL_S = 4.5;

@@ -1,6 +1,6 @@
 import { convertEcefToGeodetic } from '../../geodesy/ecef';
 import { computeNorm, subtractVectors } from '../../math/vector3';
-import { selectMedian } from '../estimation/selectMedian';
+import { selectMedian } from '../estimation/quantiles';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { Solution, SolutionResult } from '../model/Solution';

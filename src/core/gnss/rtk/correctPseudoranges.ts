@@ -1,4 +1,4 @@
-import { selectMedian } from '../estimation/selectMedian';
+import { selectMedian } from '../estimation/quantiles';
 import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
 import type { SelectedSatellite } from '../single-point/selectSatellites';
 import {

@@ -1,8 +1,8 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct } from '../../math/vector3';
+import { selectMedian } from '../estimation/quantiles';
 import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
-import { selectMedian } from '../estimation/selectMedian';
 import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
 import { removeClockTerm } from '../single-point/removeClockTerm';
 import type { SingleDifference } from './singleDifferences';

@@ -1,6 +1,6 @@
-import { clampToRange } from '../../math/clampToRange';
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { selectMedian } from '../estimation/selectMedian';
+import { clampToRange } from '../../math/numbers';
+import { selectMedian } from '../estimation/quantiles';
 import type { Solution, SolutionSatellite } from '../model/Solution';
 import { getHorizontalDeviation, POSITION_STATES } from './filterStates';
 import { MINIMUM_SATELLITE_COUNT } from './solveCoarsePosition';

@@ -1,4 +1,4 @@
-import { selectQuantile } from '../estimation/selectQuantile';
+import { selectQuantile } from '../estimation/quantiles';
 import type { SignalResidual } from './signalResiduals';
 
 /** Scattered pseudoranges share their errors, so that averaging many of them gains little. */

@@ -1,11 +1,12 @@
 import { convertEnuToEcef } from '../../geodesy/ecef';
-import { toRadians } from '../../math/angles';
+import { normalizeDegrees, toDegrees, toRadians } from '../../math/angles';
 import { addVectors, type Vector3 } from '../../math/vector3';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
-import type { Solution } from '../model/Solution';
+import type { SatelliteId } from '../model/SatelliteId';
+import type { Solution, SolutionSatellite } from '../model/Solution';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { AccuracyEstimator } from './AccuracyEstimator';
 import { applyCarrierPhaseUpdate, type EpochStep } from './carrierPhaseUpdate';
@@ -19,13 +20,35 @@ import {
   predictStates,
   VELOCITY_STATES,
 } from './filterStates';
-import { listSolutionSatellites } from './listSolutionSatellites';
 import { OBSTRUCTED_VARIANCE_FACTOR, ObstructionDetector } from './ObstructionDetector';
 import { preparePseudorangeBatch } from './pseudorangeBatch';
 import type { SelectedSatellite } from './selectSatellites';
 import { SignalHistory } from './SignalHistory';
 import { computeSignalResiduals, type SignalResidual } from './signalResiduals';
 import { applyZeroDisplacement, StationarityDetector } from './StationarityDetector';
+
+/** Returns one element for each satellite of `signals`. */
+function listSolutionSatellites(
+  signals: readonly SignalResidual[],
+  usedSignals: readonly SignalResidual[],
+): SolutionSatellite[] {
+  const usedIds = new Set(usedSignals.map(({ observation }) => observation.satelliteId));
+  const satellites = new Map<SatelliteId, SolutionSatellite>();
+  for (const { observation, geometry } of signals) {
+    const { satelliteId, cn0DbHz } = observation;
+    const isStrongestSignal = (cn0DbHz ?? 0) >= (satellites.get(satelliteId)?.cn0DbHz ?? 0);
+    if (isStrongestSignal) {
+      satellites.set(satelliteId, {
+        satelliteId,
+        azimuthDeg: normalizeDegrees(toDegrees(geometry.azimuthRad)),
+        elevationDeg: toDegrees(geometry.elevationRad),
+        cn0DbHz,
+        isUsed: usedIds.has(satelliteId),
+      });
+    }
+  }
+  return Array.from(satellites.values());
+}
 
 const ELEVATION_MASK_RAD = toRadians(10);
 

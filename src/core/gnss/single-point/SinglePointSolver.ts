@@ -1,11 +1,30 @@
+import { computeNorm } from '../../math/vector3';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import type { EphemerisStore } from '../ephemeris/EphemerisStore';
+import { selectMedian } from '../estimation/quantiles';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { SolutionResult } from '../model/Solution';
-import { rejectImpossibleRanges } from './rejectImpossibleRanges';
-import { groupBySatellite, selectSatellites } from './selectSatellites';
+import { groupBySatellite, type SelectedSatellite, selectSatellites } from './selectSatellites';
 import { SinglePointFilter } from './SinglePointFilter';
 import { MINIMUM_SATELLITE_COUNT, solveCoarsePosition } from './solveCoarsePosition';
+
+/** The Earth's radius, plus the largest satellite clock errors. */
+const MAXIMUM_OFFSET_DIFFERENCE_M = 7e6;
+
+/**
+ * The range to a visible satellite is its orbit radius minus at most one Earth radius, wherever the
+ * receiver is. Removes the satellites whose pseudoranges contradict that, apart from a common clock
+ * bias. An error of that size would prevent the least-squares iteration from converging.
+ */
+function rejectImpossibleRanges(satellites: readonly SelectedSatellite[]): SelectedSatellite[] {
+  const offsetsM = satellites.map(
+    ({ signals, transmitState }) => signals[0].pseudorangeM - computeNorm(transmitState.positionM),
+  );
+  const medianOffsetM = selectMedian(offsetsM);
+  return satellites.filter(
+    (_satellite, index) => Math.abs(offsetsM[index] - medianOffsetM) <= MAXIMUM_OFFSET_DIFFERENCE_M,
+  );
+}
 
 /** After a longer gap, the prediction is worse than a new coarse position. */
 const MAXIMUM_GAP_S = 20;

@@ -1,8 +1,8 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
+import { selectMedian } from '../estimation/quantiles';
 import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
-import { selectMedian } from '../estimation/selectMedian';
 import { subtractTimes } from '../model/GpsTime';
 import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector } from './filterStates';
 import { computePhaseChangeDeviationM } from './measurementNoise';

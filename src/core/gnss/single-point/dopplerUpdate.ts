@@ -1,5 +1,5 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import { applyFit, fitMeasurements, type Measurement } from '../estimation/robustUpdate';
 import {

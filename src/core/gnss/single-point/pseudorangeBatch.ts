@@ -1,13 +1,13 @@
-import { computeCauchyWeight } from '../../math/computeCauchyWeight';
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import {
   computeIonosphereSlantFactor,
   getIonosphereFrequencyFactor,
   IONOSPHERE_HEIGHT_M,
 } from '../atmosphere/ionosphere';
+import { selectMedian } from '../estimation/quantiles';
 import type { Measurement, MeasurementBatch } from '../estimation/robustUpdate';
-import { selectMedian } from '../estimation/selectMedian';
 import {
   CLOCK_STATE,
   getStateVector,

@@ -1,6 +1,6 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
+import { selectMedian } from '../estimation/quantiles';
 import type { Measurement } from '../estimation/robustUpdate';
-import { selectMedian } from '../estimation/selectMedian';
 import { CLOCK_STATE } from './filterStates';
 
 /** In m or m/s: far more than the median can be wrong by, so the measurements alone decide. */

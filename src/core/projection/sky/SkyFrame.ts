@@ -11,8 +11,7 @@ import type { Vector3 } from '../../math/vector3';
 import type { Projection } from '../Projection';
 import type { ScreenPoint, ScreenSize } from '../screenGeometry';
 import type { ViewAxes } from '../viewRotation';
-import type { SkyLayer } from './SkyLayer';
-import type { SkyScene } from './SkyScene';
+import type { SkyLayer, SkyScene } from './SkyScene';
 import type { SkySymbol } from './SkySymbol';
 
 export interface SkySelection {

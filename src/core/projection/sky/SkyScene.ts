@@ -17,8 +17,18 @@ import type { EnuAxes } from '../../geodesy/ecef';
 import type { LatLon } from '../../geodesy/LatLon';
 import type { Vector3 } from '../../math/vector3';
 import { convertAnglesToDirection } from '../viewRotation';
-import type { SkyLayer } from './SkyLayer';
 import type { SkySymbol } from './SkySymbol';
+
+export const SKY_LAYERS = [
+  'constellations',
+  'names',
+  'milkyWay',
+  'deepSky',
+  'satellites',
+  'ground',
+] as const;
+
+export type SkyLayer = (typeof SKY_LAYERS)[number];
 
 const BODY_RADII: Record<BodyId, number> = {
   sun: 14,

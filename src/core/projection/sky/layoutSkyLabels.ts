@@ -13,7 +13,7 @@ import {
   type ScreenSize,
 } from '../screenGeometry';
 import type { HorizonTick, ProjectedSymbol, SkyFrame } from './SkyFrame';
-import type { SkyLayer } from './SkyLayer';
+import type { SkyLayer } from './SkyScene';
 
 export const RETICLE_RADIUS = 26;
 export const SELECTION_RADII = { identified: 18, guiding: 18, found: 36 };

@@ -1,7 +1,7 @@
 import type { DeepSkyObject, Star } from '../../astronomy/SkyObject';
 import { convertEnuToEcef } from '../../geodesy/ecef';
 import { toDegrees } from '../../math/angles';
-import { clampToRange } from '../../math/clampToRange';
+import { clampToRange } from '../../math/numbers';
 import {
   addVectors,
   computeCrossProduct,

@@ -1,8 +1,8 @@
-import { getMilkyWaySamples } from '../../astronomy/catalog/catalogs';
 import {
+  getMilkyWaySamples,
   MILKY_WAY_SAMPLE_SPACING_DEG,
   type MilkyWaySample,
-} from '../../astronomy/catalog/MilkyWaySample';
+} from '../../astronomy/catalog/catalogs';
 import { toRadians } from '../../math/angles';
 
 const PIXEL_SIZE_DEG = 1.5;

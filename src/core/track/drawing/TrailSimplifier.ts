@@ -1,4 +1,4 @@
-import { clampToRange } from '../../math/clampToRange';
+import { clampToRange } from '../../math/numbers';
 import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { CHUNK_POINT_COUNT, type Trail } from '../Trail';

@@ -1,4 +1,4 @@
-import { roundToDecimals } from '../../math/roundToDecimals';
+import { roundToDecimals } from '../../math/numbers';
 import type { Trail } from '../Trail';
 import type { TrailPoint } from '../TrailPoint';
 import { computeBounds } from './PlaneBounds';

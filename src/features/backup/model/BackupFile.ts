@@ -1,17 +1,38 @@
 import { equalBytes } from '@noble/ciphers/utils.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { BackupError } from '../../../core/backup/BackupError';
 import {
   type BackupHeader,
   decodeHeader,
   encodeHeader,
+  encodeParameters,
   type EncryptionParameters,
   HEADER_BYTE_COUNT,
+  VERIFIER_BYTE_COUNT,
 } from '../../../core/backup/BackupHeader';
+import { normalizePassphrase } from '../../../core/backup/passphrase';
 import { computeFileByteCount, validateByteCount } from '../../../core/backup/payloadLayout';
-import type { PickedFile } from '../../../services/media/FilePicker';
+import type { PickedFile } from '../../../services/media/fileExchange';
 import type { Services } from '../../../services/Services';
-import { deriveBackupKey } from './deriveBackupKey';
+import type { Cryptography } from '../../../services/storage/Cryptography';
+
+const KEY_BYTE_COUNT = 32;
+
+/** All of `parameters` are the scrypt salt, so a change to any of them gives another key. */
+async function deriveBackupKey(
+  cryptography: Cryptography,
+  passphrase: string,
+  parameters: EncryptionParameters,
+): Promise<{ readonly key: Uint8Array; readonly verifier: Uint8Array }> {
+  const bytes = await cryptography.deriveKey(
+    utf8ToBytes(normalizePassphrase(passphrase)),
+    encodeParameters(parameters),
+    KEY_BYTE_COUNT + VERIFIER_BYTE_COUNT,
+    parameters.scrypt,
+  );
+  return { key: bytes.slice(0, KEY_BYTE_COUNT), verifier: bytes.slice(KEY_BYTE_COUNT) };
+}
 
 export type BackupServices = Pick<Services, 'cryptography' | 'fileStorage'>;
 

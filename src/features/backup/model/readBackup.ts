@@ -1,7 +1,7 @@
 import { BackupError } from '../../../core/backup/BackupError';
 import { MAXIMUM_BYTE_COUNTS } from '../../../core/backup/payloadLayout';
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
-import { decodeUtf8 } from '../../../core/text/decodeUtf8';
+import { decodeUtf8 } from '../../../core/text/unicode';
 import { CHUNK_POINT_COUNT } from '../../../core/track/Trail';
 import type { TrailChunk } from '../../../core/track/trailCodec';
 import type { TrackSession } from '../../../store/tracks';

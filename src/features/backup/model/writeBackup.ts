@@ -1,8 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { SALT_BYTE_COUNT } from '../../../core/backup/BackupHeader';
+import { SALT_BYTE_COUNT, type ScryptParameters } from '../../../core/backup/BackupHeader';
 import { LENGTH_PREFIX_BYTE_COUNT, validateByteCount } from '../../../core/backup/payloadLayout';
-import type { ScryptParameters } from '../../../core/backup/ScryptParameters';
 import type { Services } from '../../../services/Services';
 import { createBackupFile } from './BackupFile';
 import type { BackupTask } from './BackupTask';

@@ -5,7 +5,7 @@ import { selectCompassItems } from '../../../core/compass/selectCompassItems';
 import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
-import { listLibraryPlacesNear } from '../../../core/library/listLibraryPlacesNear';
+import { listLibraryPlacesNear } from '../../../core/library/nearbyPlaces';
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
 import { type Peer, selectLocatedPeers } from '../../../core/link-protocol/Peer';
 import type { Language } from '../../../core/locale/Language';

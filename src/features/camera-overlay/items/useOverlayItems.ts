@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { MS_PER_SECOND } from '../../../core/units/time';
 import type { PositionState } from '../../../runtime/position/PositionState';
+import { useUnixTimeMs } from '../../../ui/hooks/clockHooks';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { useLinkSession } from '../../link/useLinkSession';
 import {
   findNearbyLandmarks,

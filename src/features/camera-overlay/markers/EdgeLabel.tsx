@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import type { Quaternion } from '../../../core/math/quaternion';
 import type { ScreenEdge } from '../../../core/projection/layoutMarkers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import { ANCHOR_RADII, type PlacedMarker } from '../../../core/projection/layoutMarkers';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';

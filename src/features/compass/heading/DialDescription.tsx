@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import type { NorthReference } from '../../../store/settings';
+import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useTickListener } from '../../../ui/hooks/useTicks';
 import { useRoundedHeadingDeg } from './useRoundedHeadingDeg';
 
 /** Smaller turns are not announced, so that the user can explore the screen without interruption. */

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { NorthCrossingDetector } from '../../../core/compass/NorthCrossingDetector';
 import { selectHeadingDeg } from '../../../runtime/orientation/observeCompassState';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';

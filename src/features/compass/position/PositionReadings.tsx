@@ -8,7 +8,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { Touchable } from '../../../ui/components/Touchable';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DIAL_MARGIN } from '../../../ui/instruments/dial/dialGeometry';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';

@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 
 import { formatCoordinates, formatGeoUri } from '../../../core/coordinates/formatCoordinates';
 import type { Position } from '../../../runtime/position/PositionState';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { useAgeMs } from '../../../ui/hooks/clockHooks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
-import { useAgeMs } from '../../../ui/hooks/useTicks';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 
 interface PositionSheetProps {

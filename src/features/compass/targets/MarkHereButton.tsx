@@ -2,9 +2,12 @@ import { type ReactElement, useState } from 'react';
 
 import { classifyFixQuality, type FixQuality } from '../../../core/position/fixQuality';
 import type { Position, PositionState } from '../../../runtime/position/PositionState';
+import type { AppStore } from '../../../store/AppStore';
 import {
+  addTarget,
   MAXIMUM_TARGET_NAME_LENGTH,
   type Target,
+  TARGET_COLOURS,
   targetNameSchema,
   updateTarget,
 } from '../../../store/targets';
@@ -14,7 +17,27 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 import { NoFixDialog } from './NoFixDialog';
-import { saveMarkedPosition } from './saveMarkedPosition';
+
+/** Saves `position` as `baseName`, or as "`baseName` 2" and so on, each in the next colour. */
+function saveMarkedPosition(store: AppStore, position: Position, baseName: string): Target {
+  const usedNames = new Set(store.targets.getValue().map((target) => target.name));
+  let name = baseName;
+  let duplicateCount = 0;
+  while (usedNames.has(name)) {
+    duplicateCount += 1;
+    name = `${baseName} ${duplicateCount + 1}`;
+  }
+  return addTarget(store, {
+    name,
+    lat: position.lat,
+    lon: position.lon,
+    alt: position.altitudeM,
+    accuracyM: position.accuracyM,
+    source: 'here',
+    icon: 'car',
+    colour: TARGET_COLOURS[duplicateCount % TARGET_COLOURS.length],
+  });
+}
 
 interface UnconfirmedMark {
   readonly position: Position;

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { Dialog } from '../../../ui/overlays/Dialog';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { useTrackRecorder } from '../../track/useTrackRecorder';
 
 interface NoFixDialogProps {

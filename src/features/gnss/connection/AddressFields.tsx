@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TextField } from '../../../ui/forms/TextField';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { ConnectionForm } from './useConnectionForm';
 

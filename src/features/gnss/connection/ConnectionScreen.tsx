@@ -1,5 +1,11 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
@@ -9,7 +15,18 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { ConnectionForm } from './useConnectionForm';
-import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+function useIsKeyboardVisible(): boolean {
+  const [isVisible, setIsVisible] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
+      Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
+}
 
 interface ConnectionScreenProps extends PropsWithChildren {
   readonly form: ConnectionForm;

@@ -7,9 +7,8 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
 import type { StreamFailure, StreamState } from '../model/streams/StreamState';
-import { useStreamLabel } from '../status/useStreamLabel';
+import { useFailureText, useStreamLabel } from '../status/streamTexts';
 import { useGnssReceiver } from '../useGnssReceiver';
-import { useFailureText } from './useFailureText';
 
 interface CasterBannerProps {
   readonly stream: StreamState;

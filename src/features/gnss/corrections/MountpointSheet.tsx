@@ -5,12 +5,12 @@ import { Banner } from '../../../ui/components/Banner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { ConnectionFailureBanner } from '../connection/ConnectionFailureBanner';
 import { type MountpointResult, requestMountpoints } from '../model/streams/requestMountpoints';
 import type { CasterRequest } from '../model/streams/sendNtripRequest';
+import { useFailureText } from '../status/streamTexts';
 import { MountpointList } from './MountpointList';
-import { useFailureText } from './useFailureText';
 
 export type Caster = Omit<CasterRequest, 'mountpoint'>;
 

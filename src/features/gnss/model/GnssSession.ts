@@ -2,18 +2,19 @@ import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
 import { convertUnixMsToGpsTime } from '../../../core/gnss/model/GpsTime';
 import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
-import type { SolutionResult } from '../../../core/gnss/model/Solution';
+import type { Solution, SolutionResult } from '../../../core/gnss/model/Solution';
 import type { NavigationData } from '../../../core/gnss/navigation-message/NavigationData';
 import { PositioningEngine } from '../../../core/gnss/PositioningEngine';
+import { normalizeDegrees, toDegrees } from '../../../core/math/angles';
 import { computeNorm, subtractVectors, type Vector3 } from '../../../core/math/vector3';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import type { MutableObservable } from '../../../core/state/Observable';
+import type { PreciseFix } from '../../../runtime/position/PositionState';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { RawSatelliteStatus } from '../../../services/location/RawGnss';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { ExternalReceiver } from '../../../store/correctionSource';
 import { CapabilityDetector } from './CapabilityDetector';
-import { convertSolutionToFix } from './convertSolutionToFix';
 import type { EphemerisCache } from './EphemerisCache';
 import { formatPreciseAccuracy } from './formatPreciseAccuracy';
 import type { GnssState } from './GnssState';
@@ -21,6 +22,26 @@ import { listTrackedSatellites } from './listTrackedSatellites';
 import { type RoverListener, startExternalRover, startPhoneRover } from './rovers';
 import { startCorrections } from './startCorrections';
 import { STREAM_OFF, type StreamState } from './streams/StreamState';
+
+/** Below this speed, the direction of the velocity is mostly noise. */
+const MINIMUM_COURSE_SPEED_MPS = 0.5;
+
+function convertSolutionToFix(solution: Solution, timestampMs: number): PreciseFix {
+  const { position, fixType, accuracyM, verticalAccuracyM } = solution;
+  const { x: eastMps, y: northMps } = solution.velocityEnuMps;
+  const speedMps = Math.hypot(eastMps, northMps);
+  const courseDeg = normalizeDegrees(toDegrees(Math.atan2(eastMps, northMps)));
+  return {
+    ...position,
+    timestampMs,
+    fixType,
+    accuracyM,
+    verticalAccuracyM,
+    speedMps,
+    courseDeg: speedMps >= MINIMUM_COURSE_SPEED_MPS ? courseDeg : null,
+    courseAccuracyDeg: null,
+  };
+}
 
 const EPOCH_TIMEOUT_MS = 3500;
 const CACHE_WRITE_DELAY_MS = 30_000;

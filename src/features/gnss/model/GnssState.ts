@@ -2,7 +2,7 @@ import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
 import type { NoSolutionReason, Solution } from '../../../core/gnss/model/Solution';
 import { STREAM_OFF, type StreamState } from './streams/StreamState';
 
-export interface SkyDirection {
+interface SkyDirection {
   /** Clockwise from true north. */
   readonly azimuthDeg: number;
   readonly elevationDeg: number;
@@ -55,3 +55,13 @@ export const INITIAL_GNSS_STATE: GnssState = {
   ephemerisStream: STREAM_OFF,
   baselineM: null,
 };
+
+export function countSatellites(satellites: readonly TrackedSatellite[]): {
+  used: string;
+  total: string;
+} {
+  return {
+    used: String(satellites.filter(({ isUsed }) => isUsed).length),
+    total: String(satellites.length),
+  };
+}

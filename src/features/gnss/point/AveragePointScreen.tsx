@@ -9,16 +9,15 @@ import {
   targetNameSchema,
 } from '../../../store/targets';
 import { Banner } from '../../../ui/components/Banner';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
 import { TextField } from '../../../ui/forms/TextField';
+import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { GnssState } from '../model/GnssState';
-import { useStreamLabel } from '../status/useStreamLabel';
+import { useStreamLabel } from '../status/streamTexts';
 
 const CAPABILITY_NAMES = [
   'rawSignals',

@@ -6,14 +6,13 @@ import {
   CONSTELLATIONS,
   getConstellation,
 } from '../../../core/gnss/model/SatelliteId';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import { computeMean } from '../../../core/math/statistics';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import type { TrackedSatellite } from '../model/GnssState';
-import { countSatellites } from './countSatellites';
+import { countSatellites, type TrackedSatellite } from '../model/GnssState';
 import { MarkerIcon } from './SatelliteMarker';
 
 const CONSTELLATION_NAMES: Readonly<Record<Constellation, string>> = {

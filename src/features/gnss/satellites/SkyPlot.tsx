@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text as SvgText } from 'react-native-svg';
 
 import { getConstellation, getSatelliteNumber } from '../../../core/gnss/model/SatelliteId';
+import type { ScreenPoint } from '../../../core/projection/screenGeometry';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -10,10 +11,38 @@ import { computePolarPoint, createCenteredViewBox } from '../../../ui/instrument
 import { BASELINE_OFFSET, GRID_MARGIN, SkyGrid } from '../../../ui/instruments/SkyGrid';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../../../ui/theme/typography';
-import type { TrackedSatellite } from '../model/GnssState';
-import { countSatellites } from './countSatellites';
-import { layoutSatelliteLabels } from './layoutSatelliteLabels';
+import { countSatellites, type TrackedSatellite } from '../model/GnssState';
 import { MarkerIcon, SatelliteMarker } from './SatelliteMarker';
+
+/** A marker and a two-digit label both fit a box of this size, in dp. */
+const BOX = { width: 14, height: 12 };
+
+/** Below, above, right and left. */
+const LABEL_OFFSETS: readonly ScreenPoint[] = [
+  { x: 0, y: 14 },
+  { x: 0, y: -14 },
+  { x: 15, y: 0 },
+  { x: -15, y: 0 },
+];
+
+function areBoxesOverlapping(first: ScreenPoint, second: ScreenPoint): boolean {
+  return Math.abs(first.x - second.x) < BOX.width && Math.abs(first.y - second.y) < BOX.height;
+}
+
+/** The offset of each marker's label; null where every side has a marker or an earlier label. */
+function layoutSatelliteLabels(markers: readonly ScreenPoint[]): (ScreenPoint | null)[] {
+  const occupiedBoxes = [...markers];
+  return markers.map((marker) => {
+    for (const offset of LABEL_OFFSETS) {
+      const label = { x: marker.x + offset.x, y: marker.y + offset.y };
+      if (!occupiedBoxes.some((box) => areBoxesOverlapping(box, label))) {
+        occupiedBoxes.push(label);
+        return offset;
+      }
+    }
+    return null;
+  });
+}
 
 const PLOT_SIZE = 288;
 const HORIZON_RADIUS = PLOT_SIZE / 2 - GRID_MARGIN;

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { selectPreciseDecimalCount } from '../../../core/coordinates/formatCoordinates';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { AppText } from '../../../ui/components/AppText';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 
 interface PreciseCoordinatesProps {

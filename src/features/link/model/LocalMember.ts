@@ -1,6 +1,5 @@
 import type { Endpoint } from '../../../core/link-protocol/ipv4';
-import type { PeerFix } from '../../../core/link-protocol/Peer';
-import type { PeerRecord } from '../../../core/link-protocol/PeerRecord';
+import type { PeerFix, PeerRecord } from '../../../core/link-protocol/Peer';
 import { createRandomId } from '../../../core/link-protocol/randomValues';
 import type { LinkDependencies, LinkServices } from './LinkDependencies';
 

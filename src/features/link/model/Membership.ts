@@ -1,5 +1,5 @@
 import type { HostedNetwork, WifiCredentials } from '../../../core/link-protocol/HostedNetwork';
-import type { PeerRecord } from '../../../core/link-protocol/PeerRecord';
+import type { PeerRecord } from '../../../core/link-protocol/Peer';
 import { SECRET_BYTE_COUNT } from '../../../core/link-protocol/protocolConstants';
 import { createRandomId, type RandomByteGenerator } from '../../../core/link-protocol/randomValues';
 

@@ -6,7 +6,7 @@ import {
 import type { Invitation } from '../../../core/link-protocol/Invitation';
 import { type InterfaceAddress, isLocalAddress } from '../../../core/link-protocol/ipv4';
 import { createObservable } from '../../../core/state/Observable';
-import type { WifiState } from '../../../services/link/Wifi';
+import type { WifiState } from '../../../services/link/localNetwork';
 import type { PermissionName } from '../../../services/system/Permissions';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { LinkDependencies } from './LinkDependencies';

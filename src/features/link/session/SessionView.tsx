@@ -2,15 +2,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
+import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';

@@ -7,10 +7,9 @@ import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { EmblemHeading } from '../EmblemHeading';
+import { EmblemHeading, useHasRoomForEmblem } from '../EmblemHeading';
 import { useLinkSession } from '../useLinkSession';
 import { SetupLayout } from './SetupLayout';
-import { useHasRoomForEmblem } from './useHasRoomForEmblem';
 import { useNameField } from './useNameField';
 
 export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElement {

@@ -8,7 +8,7 @@ import { Screen } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { QrScanner } from '../../../ui/qr/QrScanner';
 import { useLinkSession } from '../useLinkSession';
-import { describeInvitationProblem } from './describeInvitationProblem';
+import { describeInvitationProblem } from './useInvitationReader';
 
 export function ScanInvitationScreen({
   route,

@@ -1,11 +1,27 @@
+import type { TFunction } from 'i18next';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { type Invitation, parseInvitation } from '../../../core/link-protocol/Invitation';
+import {
+  type Invitation,
+  type InvitationProblem,
+  parseInvitation,
+} from '../../../core/link-protocol/Invitation';
 import type { Action } from '../../../ui/components/Action';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { describeInvitationProblem } from './describeInvitationProblem';
+
+export function describeInvitationProblem(
+  problem: InvitationProblem,
+  t: TFunction,
+): { readonly title: string; readonly message: string } {
+  return problem === 'other-version'
+    ? {
+        title: t('link.failures.other-version.title'),
+        message: t('link.failures.other-version.message'),
+      }
+    : { title: t('link.join.notAnInvitation'), message: t('link.join.scanHelp') };
+}
 
 /**
  * Reads NFC invitations while the screen is active. Where reading covers the app with a system

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 
-import { linkNameSchema } from '../../../store/linkName';
+import { MAXIMUM_PEER_NAME_LENGTH } from '../../../core/link-protocol/protocolConstants';
+import { createNameSchema } from '../../../store/fieldSchemas';
 import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
 import type { TextFieldProps } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+
+/** The user's name in link sessions. It is the only session data that is stored. */
+export const linkNameSchema = createNameSchema(MAXIMUM_PEER_NAME_LENGTH);
 
 interface NameField {
   readonly fieldProps: TextFieldProps;

@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Banner } from '../../../ui/components/Banner';
+import { AnnouncedStateView } from '../../../ui/components/StateView';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { ScreenContent } from '../../../ui/layout/Screen';

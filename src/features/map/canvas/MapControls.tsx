@@ -5,7 +5,7 @@ import { Banner } from '../../../ui/components/Banner';
 import { Chip } from '../../../ui/components/Chip';
 import { Icon } from '../../../ui/components/Icon';
 import { IconButton } from '../../../ui/components/IconButton';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   createMapStyle,
@@ -15,7 +15,33 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MAP_PALETTES } from './mapPalettes';
-import { type HostedStyle, useHostedStyle } from './useHostedStyle';
+
+const LOAD_TIMEOUT_MS = 4000;
+
+interface HostedStyle {
+  readonly url: string;
+  readonly markLoaded: () => void;
+  readonly markFailed: () => void;
+}
+
+/** Null without `url`, and once it has failed or timed out: a map draws nothing without a style. */
+function useHostedStyle(url: string | undefined): HostedStyle | null {
+  const [loadedUrl, setLoadedUrl] = useState<string>();
+  const [failedUrl, setFailedUrl] = useState<string>();
+
+  useEffect(() => {
+    if (url === undefined || url === loadedUrl) {
+      return undefined;
+    }
+    const timer = setTimeout(() => setFailedUrl(url), LOAD_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [loadedUrl, url]);
+
+  if (url === undefined || url === failedUrl) {
+    return null;
+  }
+  return { url, markLoaded: () => setLoadedUrl(url), markFailed: () => setFailedUrl(url) };
+}
 
 export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
 

@@ -8,7 +8,7 @@ import {
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
 } from '../../../core/map/viewport';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { createObservable, type MutableObservable } from '../../../core/state/Observable';
 

@@ -2,7 +2,7 @@ import { type RefObject, useEffect, useState } from 'react';
 
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { MapViewHandle, ViewRectangle } from '../../../services/media/MapRenderer';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import type { BaseMap } from './useBaseMap';
 
 const POLL_INTERVALS_MS = { loading: 250, drawn: 1500, missing: 500 };

@@ -1,7 +1,7 @@
 import { inspectPmtiles, type PmtilesError } from '../../../core/map/inspectPmtiles';
-import { truncateText } from '../../../core/text/truncateText';
+import { truncateText } from '../../../core/text/unicode';
 import type { Runtime } from '../../../runtime/Runtime';
-import type { PickedFile } from '../../../services/media/FilePicker';
+import type { PickedFile } from '../../../services/media/fileExchange';
 import {
   getOfflineMapPath,
   MAXIMUM_MAP_NAME_LENGTH,

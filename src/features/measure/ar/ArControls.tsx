@@ -9,7 +9,7 @@ import { Card } from '../../../ui/components/Card';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Reading } from '../../../ui/components/Reading';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';

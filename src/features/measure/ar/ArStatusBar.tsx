@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
+import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useTickListener } from '../../../ui/hooks/useTicks';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon } from '../../../ui/components/Icon';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { RADII } from '../../../ui/theme/metrics';
 import { useOverlayColors } from './useOverlayColors';
 

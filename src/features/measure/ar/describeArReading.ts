@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 
 import type { ArFrame } from '../../../core/measure/ArFrame';
-import { classifySurface } from '../../../core/measure/classifySurface';
 import { computePolygonArea } from '../../../core/measure/computePolygonArea';
 import {
   locateReticle,
@@ -9,6 +8,7 @@ import {
   type Outline,
   resolvePointsM,
 } from '../../../core/measure/outline';
+import { classifySurface } from '../../../core/measure/planes';
 import { computePolylineLengthM, computeSegmentLengthM } from '../../../core/measure/polyline';
 import { listLabelledSegments } from '../../../core/measure/projectOverlay';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';

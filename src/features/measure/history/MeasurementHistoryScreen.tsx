@@ -7,7 +7,7 @@ import type { Measurement, MeasurementKind } from '../../../store/measurements';
 import { Button } from '../../../ui/components/Button';
 import type { IconName } from '../../../ui/components/Icon';
 import { IconTile } from '../../../ui/components/IconTile';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Reading } from '../../../ui/components/Reading';
 import { StateView } from '../../../ui/components/StateView';

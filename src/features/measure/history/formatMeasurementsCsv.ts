@@ -1,5 +1,5 @@
 import { type CsvCell, formatCsv } from '../../../core/geo-files/csvText';
-import { roundToDecimals } from '../../../core/math/roundToDecimals';
+import { roundToDecimals } from '../../../core/math/numbers';
 import { computePolylineLengthM } from '../../../core/measure/polyline';
 import type { Measurement } from '../../../store/measurements';
 import { listSegmentLengthsM } from './describeMeasurement';

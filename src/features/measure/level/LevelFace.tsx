@@ -9,7 +9,7 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import type { LevelReading } from './observeLevel';
+import type { LevelReading } from '../model/observeLevel';
 
 const TICK_SERIES = [
   { anglesDeg: listTickAngles(2, 30), length: 5, width: 1, color: 'outline' },

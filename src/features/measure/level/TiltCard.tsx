@@ -5,7 +5,7 @@ import type { TiltAngles } from '../../../core/measure/inclination';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { Reading } from '../../../ui/components/Reading';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { formatTilt } from '../formatMeasurement';
 

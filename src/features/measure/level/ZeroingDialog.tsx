@@ -5,13 +5,12 @@ import { computeLevelOffset, type ZeroingError } from '../../../core/measure/lev
 import type { Observable } from '../../../core/state/Observable';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { Dialog } from '../../../ui/overlays/Dialog';
-import type { LevelState } from './observeLevel';
+import type { LevelState } from '../model/observeLevel';
 import { useRestingCapture } from './useRestingCapture';
 
 const ERROR_KEYS = { different_sides: 'differentSides', too_steep: 'tooSteep' } as const;

@@ -4,7 +4,7 @@ import type { Inclination } from '../../../core/measure/inclination';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import type { LevelState } from './observeLevel';
+import type { LevelState } from '../model/observeLevel';
 
 /** A press rocks the phone on its camera bump. After this delay, the average excludes the press. */
 const CAPTURE_DELAY_MS = 1000;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import {
   computeRulerScale,
   createRulerCalibration,
@@ -11,13 +11,12 @@ import {
   type ReferenceObject,
 } from '../../../core/measure/rulerScale';
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SelectField } from '../../../ui/forms/SelectField';
+import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';

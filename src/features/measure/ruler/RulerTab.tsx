@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import { MM_PER_METRE } from '../../../core/units/length';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
 import { Reading } from '../../../ui/components/Reading';
+import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { formatRulerLength } from '../formatMeasurement';
 import { TabFooter } from '../TabFooter';

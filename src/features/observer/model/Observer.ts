@@ -2,10 +2,9 @@ import lookUpTimeZone from '@photostructure/tz-lookup';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { findNearestLibraryPlace } from '../../../core/library/findNearestLibraryPlace';
+import { findNearestLibraryPlace } from '../../../core/library/nearbyPlaces';
 import type { Localization } from '../../../i18n/Localization';
-import type { KnownPosition } from '../../../store/KnownPosition';
-import type { SkyPlace } from '../../../store/skyPlace';
+import type { KnownPosition, SkyPlace } from '../../../store/storedPositions';
 
 /** The place for which the sky is computed. A `current` observer is within 1 km of the fix. */
 export interface Observer extends LatLon {

@@ -3,7 +3,7 @@ import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
 import { searchLibrary } from '../../../core/library/searchLibrary';
 import type { Localization } from '../../../i18n/Localization';
-import type { SkyPlace } from '../../../store/skyPlace';
+import type { SkyPlace } from '../../../store/storedPositions';
 import {
   type LocationTextError,
   resolveLocationText,

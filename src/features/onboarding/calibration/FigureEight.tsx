@@ -16,17 +16,43 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
-import {
-  computeLoopPoint,
-  LOOP_LENGTH,
-  LOOP_PATH,
-  VERTEX_ARC_LENGTHS,
-  VERTEX_PHASES,
-} from './figureEightGeometry';
+
+// A lemniscate of Gerono around (0, 0), with y down. `phase` in [0, 1] is one loop from the centre.
+
+const HALF_WIDTH = 112;
+const HALF_HEIGHT = 48;
+const SEGMENT_COUNT = 120;
+
+function computeLoopPoint(phase: number): { x: number; y: number } {
+  'worklet';
+  const angleRad = 2 * Math.PI * phase;
+  return { x: HALF_WIDTH * Math.sin(angleRad), y: -HALF_HEIGHT * Math.sin(2 * angleRad) };
+}
+
+const VERTEX_PHASES = Array.from(
+  { length: SEGMENT_COUNT + 1 },
+  (_, index) => index / SEGMENT_COUNT,
+);
+const VERTICES = VERTEX_PHASES.map((phase) => computeLoopPoint(phase));
+
+function computeArcLengths(): number[] {
+  const arcLengths = [0];
+  for (let index = 1; index < VERTICES.length; index++) {
+    const start = VERTICES[index - 1];
+    const end = VERTICES[index];
+    arcLengths.push(arcLengths[index - 1] + Math.hypot(end.x - start.x, end.y - start.y));
+  }
+  return arcLengths;
+}
+
+/** The length of `LOOP_PATH` up to each of `VERTEX_PHASES`. */
+const VERTEX_ARC_LENGTHS = computeArcLengths();
+const LOOP_LENGTH = VERTEX_ARC_LENGTHS[SEGMENT_COUNT];
+const LOOP_PATH = `M${VERTICES.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
 
 const VIEW_BOX_SIZE = 280;
 const PHONE_VIEW_BOX_SIZE = 90;

@@ -4,10 +4,9 @@ import {
   CalibrationSession,
   type CalibrationStatus,
 } from '../../../core/orientation/CalibrationSession';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive, useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { describeProgress } from './describeProgress';
 
 export interface Calibration {

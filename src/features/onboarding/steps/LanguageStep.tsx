@@ -7,7 +7,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { RadioRow } from '../../../ui/components/RadioRow';
-import { useIsCompactLayout } from '../../../ui/hooks/useIsCompactLayout';
+import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';

@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import notices from '../../../../assets/licenses/notices.json';
 import { AppText } from '../../../ui/components/AppText';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';

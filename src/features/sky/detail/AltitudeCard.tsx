@@ -8,10 +8,9 @@ import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AltitudeChart, CHART_CARD_PADDING } from '../AltitudeChart';
-import { describeRiseAndSet } from '../describeRiseAndSet';
-import type { SkyViewProps } from '../SkyViewProps';
+import type { SkyViewProps } from '../ObserverGate';
+import { describeRiseAndSet, useStackedPhrases } from '../riseAndSetText';
 import { useSkyFormatter } from '../useSkyFormatter';
-import { useStackedPhrases } from '../useStackedPhrases';
 
 const CHART_HEIGHT = 128;
 const PAST_HOUR_COUNT = 6;

@@ -12,12 +12,12 @@ import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import type { SkyViewProps } from '../ObserverGate';
 import { describeElementAge } from '../satellites/describeElementAge';
 import { PassRow } from '../satellites/PassRow';
 import { PassSheet } from '../satellites/PassSheet';
 import { useVisiblePasses } from '../satellites/useVisiblePasses';
 import { skyStyles } from '../skyStyles';
-import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 const SEARCH_DAY_COUNT = 7;

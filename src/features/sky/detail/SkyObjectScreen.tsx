@@ -5,16 +5,16 @@ import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propa
 import { MS_PER_MINUTE } from '../../../core/units/time';
 import { Button } from '../../../ui/components/Button';
 import { StateView } from '../../../ui/components/StateView';
+import { useUnixTimeMs } from '../../../ui/hooks/clockHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { ObserverBanner } from '../../observer/ObserverBanner';
 import { formatSkyObjectName } from '../model/skyNames';
 import { ObserverGate } from '../ObserverGate';
-import { useSatellites } from '../satellites/useSatellites';
 import { skyStyles } from '../skyStyles';
+import { useSatellites } from '../useSatelliteCatalog';
 import { NaturalObjectDetails } from './NaturalObjectDetails';
 import { ObjectSummary } from './ObjectSummary';
 import { SatelliteDetails } from './SatelliteDetails';

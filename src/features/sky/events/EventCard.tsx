@@ -7,7 +7,7 @@ import { getBody } from '../../../core/astronomy/SkyObject';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { Touchable } from '../../../ui/components/Touchable';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { MoonPicture } from '../moon/MoonPicture';

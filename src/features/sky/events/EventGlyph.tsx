@@ -9,10 +9,14 @@ import {
 } from '../../../core/astronomy/events/SkyEvent';
 import { getBody } from '../../../core/astronomy/SkyObject';
 import { Glow } from '../glyphs/Glow';
+import {
+  BODY_COLORS,
+  NIGHT_SKY_COLOR,
+  STARLIGHT_COLOR,
+  useSceneColor,
+} from '../glyphs/glyphColors';
 import { GlyphFrame } from '../glyphs/GlyphFrame';
-import { BODY_COLORS, NIGHT_SKY_COLOR, STARLIGHT_COLOR } from '../glyphs/glyphPalette';
 import { SkyObjectShape } from '../glyphs/SkyObjectGlyph';
-import { useSceneColor } from '../glyphs/useSceneColor';
 
 const DISC_RADIUS = 14;
 /** For an eclipse that the observer does not see. */

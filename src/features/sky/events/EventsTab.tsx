@@ -5,15 +5,15 @@ import { getDisplayTimeMs, type SkyEvent } from '../../../core/astronomy/events/
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ObserverBanner } from '../../observer/ObserverBanner';
 import { FilterChips } from '../FilterChips';
+import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
-import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { formatEventExtent, formatEventTitle } from './describeEvent';
 import { EventCard } from './EventCard';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { SkyEvent } from '../../../core/astronomy/events/SkyEvent';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import type { Localization } from '../../../i18n/Localization';
 
 /** Never rounds a partial eclipse to 0% or 100%: only totality is safe for unprotected eyes. */

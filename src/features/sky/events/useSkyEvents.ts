@@ -6,7 +6,7 @@ import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
 import { useSlicedWork } from '../../../ui/hooks/useSlicedWork';
-import type { SkyViewProps } from '../SkyViewProps';
+import type { SkyViewProps } from '../ObserverGate';
 
 const YEAR_MS = 366 * MS_PER_DAY;
 /** An eclipse is still in progress for up to this long after its maximum. */

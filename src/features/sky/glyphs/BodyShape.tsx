@@ -3,8 +3,7 @@ import { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from 'react-nati
 
 import type { PlanetId } from '../../../core/astronomy/SkyObject';
 import { Glow } from './Glow';
-import { BODY_COLORS, NIGHT_SKY_COLOR } from './glyphPalette';
-import { useSceneColor } from './useSceneColor';
+import { BODY_COLORS, NIGHT_SKY_COLOR, useSceneColor } from './glyphColors';
 
 export const BELT_COLOR = '#B9825A';
 export const RING_COLOR = '#BFA877';

@@ -5,8 +5,7 @@ import { computeEquatorialDirection } from '../../../core/astronomy/frames';
 import type { Constellation } from '../../../core/astronomy/SkyObject';
 import { computeEnuAxes, convertEcefToEnu } from '../../../core/geodesy/ecef';
 import { computeCentroid, type Vector3 } from '../../../core/math/vector3';
-import { STARLIGHT_COLOR } from './glyphPalette';
-import { useSceneColor } from './useSceneColor';
+import { STARLIGHT_COLOR, useSceneColor } from './glyphColors';
 
 const LINE_COLOR = '#7F9CCB';
 const FIGURE_RADIUS = 17;

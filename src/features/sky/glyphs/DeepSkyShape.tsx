@@ -4,8 +4,7 @@ import { Circle, G } from 'react-native-svg';
 import type { DeepSkyType } from '../../../core/astronomy/SkyObject';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 import { Glow } from './Glow';
-import { STARLIGHT_COLOR } from './glyphPalette';
-import { useSceneColor } from './useSceneColor';
+import { STARLIGHT_COLOR, useSceneColor } from './glyphColors';
 
 const COLORS = { hydrogen: '#E77FB0', dust: '#7FA2F0', oxygen: '#6FD6D0', oldStars: '#FFE9C4' };
 const GOLDEN_ANGLE_DEG = 137.5;

@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import { Defs, Ellipse, RadialGradient, Stop } from 'react-native-svg';
 
-import { useSceneColor } from './useSceneColor';
+import { useSceneColor } from './glyphColors';
 
 interface GlowProps {
   readonly color: string;

@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { NIGHT_SKY_COLOR } from './glyphPalette';
+import { NIGHT_SKY_COLOR } from './glyphColors';
 
 const GLYPH_SIZE = 40;
 

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 
 import type { MoonPhase } from '../../../core/astronomy/moonPhase';
-import { BODY_COLORS, MOON_SHADOW_COLOR } from './glyphPalette';
-import { useSceneColor } from './useSceneColor';
+import { BODY_COLORS, MOON_SHADOW_COLOR, useSceneColor } from './glyphColors';
 
 export interface MoonView {
   readonly phase: Pick<MoonPhase, 'longitudeDeg' | 'illuminatedFraction'>;

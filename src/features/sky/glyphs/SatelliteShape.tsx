@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
-import { useSceneColor } from './useSceneColor';
+import { useSceneColor } from './glyphColors';
 
 const COLORS = { hull: '#E4E9ED', solarCells: '#7FA6E0' };
 /** `panels` are centre lines, which a dashed stroke turns into rows of cells. */

@@ -7,11 +7,10 @@ import { BodyShape } from './BodyShape';
 import { ConstellationShape } from './ConstellationShape';
 import { DeepSkyShape } from './DeepSkyShape';
 import { Glow } from './Glow';
+import { selectStarColor, STARLIGHT_COLOR, useSceneColor } from './glyphColors';
 import { GlyphFrame } from './GlyphFrame';
-import { selectStarColor, STARLIGHT_COLOR } from './glyphPalette';
 import { MoonShape } from './MoonShape';
 import { SatelliteShape } from './SatelliteShape';
-import { useSceneColor } from './useSceneColor';
 
 const BODY_RADII: Record<BodyId, number> = {
   sun: 11,

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { SKY_LAYERS, type SkyLayer } from '../../../core/projection/sky/SkyLayer';
+import { SKY_LAYERS, type SkyLayer } from '../../../core/projection/sky/SkyScene';
 import type { IconName } from '../../../ui/components/Icon';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';

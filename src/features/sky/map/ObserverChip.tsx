@@ -3,13 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatUtcOffset } from '../../../core/astronomy/civilTime';
 import { Chip } from '../../../ui/components/Chip';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { Observer } from '../../observer/model/Observer';
 import { OBSERVER_ICONS } from '../../observer/ObserverBanner';
 import { PlaceChooser } from '../../observer/PlaceChooser';
-import { useObserverName } from '../../observer/useObserverName';
+import { useObserverName } from '../../observer/useObserver';
 
 interface ObserverChipProps {
   readonly observer: Observer;

@@ -10,12 +10,12 @@ import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { SearchField } from '../../../ui/forms/SearchField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import type { Observer } from '../../observer/model/Observer';
 import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { searchSkyObjects } from '../model/searchSkyObjects';
 import { formatSkyObjectName, formatSkyObjectType } from '../model/skyNames';
-import { useSatellites } from '../satellites/useSatellites';
+import { useSatellites } from '../useSatelliteCatalog';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { useSkySearchIndex } from '../useSkySearchIndex';
 

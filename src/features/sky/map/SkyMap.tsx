@@ -4,11 +4,14 @@ import { View } from 'react-native';
 import { MS_PER_MINUTE } from '../../../core/units/time';
 import { observePointingCompass } from '../../../runtime/orientation/observeCompassAtPlace';
 import type { HeadingProblem } from '../../../runtime/orientation/observeCompassState';
+import { Banner } from '../../../ui/components/Banner';
+import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import type { StackRoutes } from '../../../ui/navigation/routes';
+import { HeadingProblemBanner } from '../../../ui/orientation/HeadingProblemBanner';
 import { SceneLayout } from '../../../ui/orientation/SceneLayout';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Observer } from '../../observer/model/Observer';
@@ -17,16 +20,42 @@ import { ObserverChip } from './ObserverChip';
 import { ObjectPanel } from './panel/ObjectPanel';
 import { SearchSheet } from './SearchSheet';
 import { SkyCanvas } from './SkyCanvas';
-import { SkyMapBanners } from './SkyMapBanners';
 import { SkyMapHeader } from './SkyMapHeader';
 import type { SkyView } from './SkyView';
+import { useChosenTime, useMapTimeMs } from './time/mapTime';
 import { TimeBar } from './time/TimeBar';
-import { useChosenTime } from './time/useChosenTime';
-import { useMapTimeMs } from './time/useMapTimeMs';
 import { useObjectChoice } from './useObjectChoice';
 import { useSkyView } from './useSkyView';
 import { useTrackedObject } from './useTrackedObject';
 import { ViewControls } from './ViewControls';
+
+interface SkyMapBannersProps {
+  readonly headingProblem: HeadingProblem | null;
+}
+
+function SkyMapBanners({ headingProblem }: SkyMapBannersProps): ReactElement {
+  const { motionSensors } = useRuntime().services;
+  const { t } = useLocalization();
+  const [isCompassNoticeShown, setIsCompassNoticeShown] = useState(
+    !motionSensors.hasSensor('magnetometer'),
+  );
+  return (
+    <>
+      {headingProblem !== null && <HeadingProblemBanner problem={headingProblem} />}
+      {isCompassNoticeShown && (
+        <Banner
+          icon="compass-off-outline"
+          title={t('compass.dial.unsupported.title')}
+          message={t('skyMap.noCompass')}
+          action={{
+            label: t('common.actions.close'),
+            onPress: () => setIsCompassNoticeShown(false),
+          }}
+        />
+      )}
+    </>
+  );
+}
 
 /** Null in manual mode, which does not use the compass. */
 function useHeadingProblem(view: SkyView): HeadingProblem | null {

@@ -1,5 +1,5 @@
 import { toDegrees, toRadians } from '../../../core/math/angles';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import type { Quaternion } from '../../../core/math/quaternion';
 import {
   DEFAULT_FIELD_OF_VIEW_DEG,

@@ -5,7 +5,7 @@ import { computeViewAngles } from '../../../core/projection/viewRotation';
 import type { Action } from '../../../ui/components/Action';
 import { Chip } from '../../../ui/components/Chip';
 import { IconButton } from '../../../ui/components/IconButton';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';

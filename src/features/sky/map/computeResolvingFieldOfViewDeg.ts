@@ -1,5 +1,5 @@
 import { computeSeparationDeg } from '../../../core/astronomy/frames';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import {
   DEFAULT_FIELD_OF_VIEW_DEG,
   MINIMUM_FIELD_OF_VIEW_DEG,

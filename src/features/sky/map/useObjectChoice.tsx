@@ -11,7 +11,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { StackRoutes } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
-import { useSatellites } from '../satellites/useSatellites';
+import { useSatellites } from '../useSatelliteCatalog';
 import { computeResolvingFieldOfViewDeg } from './computeResolvingFieldOfViewDeg';
 import type { SkyView } from './SkyView';
 import type { ObjectChoice } from './useTrackedObject';

@@ -12,23 +12,23 @@ import {
 import { SymbolProjector } from '../../../core/projection/sky/SymbolProjector';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { MS_PER_SECOND } from '../../../core/units/time';
+import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
-import { useTickListener } from '../../../ui/hooks/useTicks';
 import { useDeclinationDeg } from '../../../ui/orientation/useDeclinationDeg';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Observer } from '../../observer/model/Observer';
-import { useSceneColor } from '../glyphs/useSceneColor';
-import { useSatellites } from '../satellites/useSatellites';
+import { useSceneColor } from '../glyphs/glyphColors';
+import { useSatellites } from '../useSatelliteCatalog';
 import { Backdrop } from './drawing/Backdrop';
 import { selectSkyPalette } from './drawing/skyPalette';
 import { type RenderedSky, SkyRenderer } from './drawing/SkyRenderer';
 import { useLabelFonts } from './drawing/useLabelFonts';
 import type { SkyView } from './SkyView';
-import { useMapTimeMs } from './time/useMapTimeMs';
+import { useMapTimeMs } from './time/mapTime';
 import { SCENE_INTERVAL_MS, type TrackedObject } from './useTrackedObject';
 
 export interface SkyContent {

@@ -1,5 +1,7 @@
+// Metro does not inline a default import, so the JSON loads with this module and not at app start.
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
+import bundledRecords from '../../../../assets/sky/satellites.json';
 import {
   ElementFileError,
   MAXIMUM_ELEMENT_FILE_MEGABYTES,
@@ -10,8 +12,11 @@ import {
   formatElementFile,
   parseElementFile,
 } from '../../../core/astronomy/satellites/formats/parseElementFile';
-import { mergeSatellites } from '../../../core/astronomy/satellites/mergeSatellites';
-import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
+import {
+  mergeSatellites,
+  sortSatellites,
+} from '../../../core/astronomy/satellites/mergeSatellites';
+import { createSatellite, type Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { createOperationQueue } from '../../../core/state/createOperationQueue';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
@@ -23,7 +28,10 @@ import type {
   DownloadResult,
 } from '../../../services/network/SatelliteDownloader';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
-import { listBundledSatellites } from './listBundledSatellites';
+
+function listBundledSatellites(): Satellite[] {
+  return sortSatellites(bundledRecords.map(createSatellite));
+}
 
 const ELEMENTS_PATH = 'satellites/elements.json';
 const PENDING_PATH = `${TEMPORARY_DIRECTORY}/satellite-elements.json`;

@@ -9,7 +9,7 @@ import {
 import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { InlineButton } from '../../../ui/components/InlineButton';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { Observer } from '../../observer/model/Observer';
 import { formatEpochDay } from './formatEpochDay';

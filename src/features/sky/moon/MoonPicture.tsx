@@ -12,8 +12,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { useSceneColor } from '../glyphs/glyphColors';
 import { createTerminatorArc, type MoonView } from '../glyphs/MoonShape';
-import { useSceneColor } from '../glyphs/useSceneColor';
 import { CRATERS_PATH, DISC_RADIUS, MARIA_PATH } from './lunarSurface';
 
 const COLORS = { highlands: '#D5D2C8', maria: '#7B7D81', craters: '#F7F5EE', shadow: '#05070A' };

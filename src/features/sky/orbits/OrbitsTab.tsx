@@ -7,9 +7,9 @@ import {
 } from '../../../core/astronomy/orrery';
 import type { Localization } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
+import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { PALETTES } from '../../../ui/theme/colors';
 import { DarkThemeScope } from '../../../ui/theme/DarkThemeScope';
 import { Orrery } from './Orrery';

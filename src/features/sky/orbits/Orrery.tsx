@@ -11,7 +11,7 @@ import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { BodyShape } from '../glyphs/BodyShape';
 import { Glow } from '../glyphs/Glow';
-import { BODY_COLORS } from '../glyphs/glyphPalette';
+import { BODY_COLORS } from '../glyphs/glyphColors';
 import { PlanetLabel, PlanetMarker, PlanetTrail } from './orreryParts';
 import { computeOrbitRadius, computeOrreryScene, SUN_RADIUS } from './orreryScene';
 

@@ -7,7 +7,7 @@ import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { Touchable } from '../../../ui/components/Touchable';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';

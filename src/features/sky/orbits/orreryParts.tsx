@@ -7,9 +7,8 @@ import { ORRERY_PLANET_IDS, type OrreryPlanetId } from '../../../core/astronomy/
 import { AppText } from '../../../ui/components/AppText';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { BodyShape } from '../glyphs/BodyShape';
+import { BODY_COLORS, useSceneColor } from '../glyphs/glyphColors';
 import { GlyphFrame } from '../glyphs/GlyphFrame';
-import { BODY_COLORS } from '../glyphs/glyphPalette';
-import { useSceneColor } from '../glyphs/useSceneColor';
 import { type OrreryScene, PLANET_METRICS } from './orreryScene';
 
 const TRAIL_ANGLE_DEG = 50;

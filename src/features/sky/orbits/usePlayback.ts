@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 
 import type { TimeInterval } from '../../../core/astronomy/timeSearch';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../../core/units/time';
-import { useIsScreenActive } from '../../../ui/hooks/useIsScreenActive';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 
 export const FIRST_YEAR = 2000;

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
+import { useUnixTimeMs } from '../../../ui/hooks/clockHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useUnixTimeMs } from '../../../ui/hooks/useUnixTimeMs';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import type { Observer } from '../../observer/model/Observer';
 import { formatSkyObjectName } from '../model/skyNames';

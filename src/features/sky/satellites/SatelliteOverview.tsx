@@ -5,16 +5,15 @@ import { summarizeElements } from '../../../core/astronomy/satellites/elementAge
 import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { Banner } from '../../../ui/components/Banner';
-import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ObserverBanner } from '../../observer/ObserverBanner';
 import { formatSkyObjectName } from '../model/skyNames';
+import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
-import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { ElementStatusCard } from './ElementStatusCard';
 import { PassRow } from './PassRow';

@@ -4,8 +4,8 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { ObserverGate } from '../ObserverGate';
+import { useSatellites } from '../useSatelliteCatalog';
 import { SatelliteOverview } from './SatelliteOverview';
-import { useSatellites } from './useSatellites';
 
 export function SatellitesScreen(): ReactElement {
   const { t } = useLocalization();

@@ -6,7 +6,7 @@ import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredi
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
 import { useSlicedWork } from '../../../ui/hooks/useSlicedWork';
-import type { SkyViewProps } from '../SkyViewProps';
+import type { SkyViewProps } from '../ObserverGate';
 
 /** Keeps one search to a few seconds after the import of a whole catalogue. */
 export const MAXIMUM_SEARCHED_SATELLITE_COUNT = 500;

@@ -6,11 +6,10 @@ import { selectChartBodies } from '../../../core/astronomy/selectTonightObjects'
 import { computeIntervalFraction } from '../../../core/astronomy/timeSearch';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useViewSize } from '../../../ui/hooks/useViewSize';
 import { AltitudeChart, CHART_CARD_PADDING, useChartWidth } from '../AltitudeChart';
-import type { SkyViewProps } from '../SkyViewProps';
+import type { SkyViewProps } from '../ObserverGate';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 const CHART_HEIGHT = 74;

@@ -13,10 +13,10 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { formatSkyObjectName } from '../model/skyNames';
+import type { SkyViewProps } from '../ObserverGate';
 import { describeElementAge } from '../satellites/describeElementAge';
 import { PassRow } from '../satellites/PassRow';
 import { useVisiblePasses } from '../satellites/useVisiblePasses';
-import type { SkyViewProps } from '../SkyViewProps';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 const SEARCH_DAY_COUNT = 3;

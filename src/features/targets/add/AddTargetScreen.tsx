@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { selectCompassItems } from '../../../core/compass/selectCompassItems';
+import type { Position } from '../../../runtime/position/PositionState';
 import { addTarget, type Target, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import type { IconName } from '../../../ui/components/Icon';
@@ -19,7 +21,6 @@ import { useTargetForm } from '../form/useTargetForm';
 import { type ChosenPlace, suggestFormValues } from './ChosenPlace';
 import { ChosenPlaceSummary } from './ChosenPlaceSummary';
 import { CoordinateSource } from './CoordinateSource';
-import { isTargetOnDial } from './isTargetOnDial';
 import { LibraryTab } from './LibraryTab';
 import { MapTab } from './MapTab';
 import { NoteTab } from './note/NoteTab';
@@ -32,6 +33,20 @@ import {
   type SourceTabProps,
   useSourceInputs,
 } from './useSourceInputs';
+
+/** The dial shows only the nearest of `targets`, and none while `position` is null. */
+function isTargetOnDial(
+  targetId: string,
+  targets: readonly Target[],
+  position: Position | null,
+): boolean {
+  if (position === null) {
+    return false;
+  }
+  const shownTargets = targets.filter(({ showOnCompass }) => showOnCompass);
+  const { hereItems, pinnedItems } = selectCompassItems(position, shownTargets);
+  return [...hereItems, ...pinnedItems].some(({ item }) => item.id === targetId);
+}
 
 const TAB_ICONS: Record<SourceTab, IconName> = {
   map: 'map-outline',

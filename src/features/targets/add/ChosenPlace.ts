@@ -1,7 +1,7 @@
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { findNearestLibraryPlace } from '../../../core/library/findNearestLibraryPlace';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
-import { truncateText } from '../../../core/text/truncateText';
+import { findNearestLibraryPlace } from '../../../core/library/nearbyPlaces';
+import { truncateText } from '../../../core/text/unicode';
 import type { Localization } from '../../../i18n/Localization';
 import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
 import type { TargetFormValues } from '../form/useTargetForm';

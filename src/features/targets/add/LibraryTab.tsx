@@ -4,7 +4,7 @@ import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { LIBRARY_CATEGORIES } from '../../../core/library/LibraryPlace';
 import { searchLibrary } from '../../../core/library/searchLibrary';
 import { Chip } from '../../../ui/components/Chip';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { StateView } from '../../../ui/components/StateView';
 import { SearchField } from '../../../ui/forms/SearchField';

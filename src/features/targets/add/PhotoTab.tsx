@@ -2,10 +2,9 @@ import { type ReactElement, useState } from 'react';
 
 import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
 import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
-import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Button } from '../../../ui/components/Button';
-import { Spinner } from '../../../ui/components/Spinner';
-import { StateView } from '../../../ui/components/StateView';
+import { Spinner } from '../../../ui/components/progressIndicators';
+import { AnnouncedStateView, StateView } from '../../../ui/components/StateView';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';

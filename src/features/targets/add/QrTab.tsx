@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { QrScanner } from '../../../ui/qr/QrScanner';
-import { describeLocationError } from '../describeLocationError';
+import { describeLocationError } from '../locationTexts';
 import { type LocationTextError, resolveLocationText } from '../model/resolveLocationText';
 import { suggestPlaceName } from './ChosenPlace';
 import { routeLocationText, type SourceTabProps } from './useSourceInputs';

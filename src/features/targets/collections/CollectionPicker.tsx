@@ -6,8 +6,8 @@ import type { Option } from '../../../ui/components/Option';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { CollectionNameDialog } from './CollectionNameDialog';
 
 export interface CollectionSelectionProps {

@@ -14,7 +14,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { MenuAction } from '../../../ui/overlays/ActionMenu';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { formatTargetCount } from '../formatTargetCount';
 import { useExportActions } from '../useExportActions';
 import { createVisibilityAction } from '../useTargetActions';

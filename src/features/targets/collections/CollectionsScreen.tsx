@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { findOrAddCollection } from '../../../store/collections';
 import type { Action } from '../../../ui/components/Action';
 import { Button } from '../../../ui/components/Button';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { StateView } from '../../../ui/components/StateView';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';

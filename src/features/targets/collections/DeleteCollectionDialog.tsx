@@ -8,7 +8,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { Dialog } from '../../../ui/overlays/Dialog';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { formatTargetCount } from '../formatTargetCount';
 
 interface DeleteCollectionDialogProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatGeoUri } from '../../../core/coordinates/formatCoordinates';
-import { encodeQrPng } from '../../../core/qr/encodeQrPng';
+import { formatCoordinates, formatGeoUri } from '../../../core/coordinates/formatCoordinates';
+import { encodeQrPng } from '../../../core/qr/encodeQrCode';
 import { shareFile } from '../../../runtime/shareFile';
 import type { Target } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
@@ -11,9 +11,27 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { QrCode } from '../../../ui/qr/QrCode';
-import { formatTargetMessage } from '../model/formatTargetMessage';
+
+const LINK_DECIMAL_COUNT = 7;
+
+/**
+ * The coordinates and the `geo:` link work offline. The web link is for messaging apps that do not
+ * open `geo:` links. The note is private and is left out.
+ */
+export function formatTargetMessage(target: Pick<Target, 'name' | 'lat' | 'lon' | 'alt'>): string {
+  const [lat, lon] = [target.lat, target.lon].map((angleDeg) =>
+    angleDeg.toFixed(LINK_DECIMAL_COUNT),
+  );
+  return [
+    target.name,
+    // Between the two, so that a number at the end of the name is not read as a latitude.
+    `https://www.openstreetmap.org/?mlat=${lat}&mlon=${lon}`,
+    formatCoordinates(target, 'decimal'),
+    formatGeoUri(target, target.name),
+  ].join('\n');
+}
 
 interface ShareTargetSheetProps {
   readonly target: Target;

@@ -2,13 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { TargetBadge } from '../../../ui/components/TargetBadge';
-import { useEntity } from '../../../ui/hooks/useEntity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useEntity } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';

@@ -2,7 +2,11 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
 import type { Target } from '../../../store/targets';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
+import { AppBar } from '../../../ui/layout/AppBar';
+import { Screen } from '../../../ui/layout/Screen';
+import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { MapCanvas } from '../../map/canvas/MapCanvas';
+import { useRouteTarget } from '../useRouteTarget';
 
 interface TargetMapProps extends PropsWithChildren {
   readonly target: Target;
@@ -20,5 +24,18 @@ export function TargetMap({ target, ...canvasProps }: TargetMapProps): ReactElem
       guideLineEnd={target}
       fitPoints={position ? [target, position] : targets}
     />
+  );
+}
+
+export function TargetMapScreen({ route }: StackScreenProps<'TargetMap'>): ReactElement | null {
+  const target = useRouteTarget(route.params.targetId);
+  if (target === undefined) {
+    return null;
+  }
+  return (
+    <Screen>
+      <AppBar title={target.name} />
+      <TargetMap target={target} />
+    </Screen>
   );
 }

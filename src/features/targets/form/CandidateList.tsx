@@ -4,9 +4,9 @@ import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { suggestPlaceName } from '../add/ChosenPlace';
+import { describeLocality } from '../locationTexts';
 import type { ResolvedLocation } from '../model/resolveLocationText';
 import { PlaceRow } from '../PlaceRow';
-import { describeLocality } from './describeLocality';
 
 /** A pasted table can have hundreds of positions; a file import is the way to add those. */
 const MAXIMUM_ROW_COUNT = 8;

@@ -8,7 +8,7 @@ import { TextField } from '../../../ui/forms/TextField';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { describeLocationError } from '../describeLocationError';
+import { describeLocationError } from '../locationTexts';
 import type { LocationTextError, LocationTextResult } from '../model/resolveLocationText';
 import { CandidateList } from './CandidateList';
 

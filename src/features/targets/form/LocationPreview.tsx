@@ -20,8 +20,8 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { describeLocality } from '../locationTexts';
 import type { ResolvedLocation } from '../model/resolveLocationText';
-import { describeLocality } from './describeLocality';
 import { DistanceAndBearingText } from './DistanceAndBearingText';
 
 const DIAL_SIZE = 88;

@@ -7,7 +7,7 @@ import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { IconTile } from '../../../ui/components/IconTile';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -21,8 +21,8 @@ import { CollectionField } from '../form/CollectionField';
 import { commitImport, deriveCollectionName } from '../model/commitImport';
 import type { ImportPlan } from '../model/planImport';
 import { PlaceRow } from '../PlaceRow';
-import { describeImport } from './describeImport';
 import { ImportSummary } from './ImportSummary';
+import { describeImport } from './importTexts';
 
 /** The option value for the file's own groups. No collection ID has a space. */
 const FILE_GROUPS = 'file groups';

@@ -1,10 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AnnouncedStateView } from '../../../ui/components/AnnouncedStateView';
 import { Button } from '../../../ui/components/Button';
-import { ProgressBar } from '../../../ui/components/ProgressBar';
-import { StateView } from '../../../ui/components/StateView';
+import { ProgressBar } from '../../../ui/components/progressIndicators';
+import { AnnouncedStateView, StateView } from '../../../ui/components/StateView';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
@@ -12,8 +11,8 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { ImportSession, type ImportState } from '../model/ImportSession';
-import { describeRefusal } from './describeRefusal';
 import { ImportPreview } from './ImportPreview';
+import { describeRefusal } from './importTexts';
 
 function ReadingProgress({ session }: { readonly session: ImportSession }): ReactElement {
   const { t } = useLocalization();

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { StateView } from '../../../ui/components/StateView';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';

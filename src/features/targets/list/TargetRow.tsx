@@ -13,7 +13,15 @@ import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
-import { WatchMark } from './WatchMark';
+
+function WatchMark({ isSynced }: { readonly isSynced: boolean }): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <View role="img" aria-label={t(isSynced ? 'watch.synced' : 'watch.pending')}>
+      <Icon name={isSynced ? 'watch' : 'sync'} size={16} color="onSurfaceVariant" />
+    </View>
+  );
+}
 
 /** Puts the menu below the finger. */
 const MENU_OFFSET = 24;

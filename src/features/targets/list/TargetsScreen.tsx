@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { TARGET_SORT_ORDERS } from '../../../store/targets';
 import type { Action } from '../../../ui/components/Action';
 import { Button } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -13,10 +14,38 @@ import { TabHeader } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { OptionSheet } from '../../../ui/overlays/OptionSheet';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useExportActions } from '../useExportActions';
-import { SortButton } from './SortButton';
 import { TargetList } from './TargetList';
+
+function SortButton(): ReactElement {
+  const { targetSortOrder } = useRuntime().store;
+  const { t } = useLocalization();
+  const sortOrder = useObservable(targetSortOrder);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="sort-variant"
+        label={t('targets.sort.title')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <OptionSheet
+          title={t('targets.sort.title')}
+          options={TARGET_SORT_ORDERS.map((value) => ({
+            value,
+            label: t(`targets.sort.${value}`),
+          }))}
+          selectedValue={sortOrder}
+          onSelect={targetSortOrder.setValue}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
 
 export function TargetsScreen(): ReactElement {
   const { t } = useLocalization();

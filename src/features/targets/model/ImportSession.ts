@@ -7,7 +7,7 @@ import {
 import { createObservable } from '../../../core/state/Observable';
 import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
-import type { PickedFile } from '../../../services/media/FilePicker';
+import type { PickedFile } from '../../../services/media/fileExchange';
 import { deriveCollectionName } from './commitImport';
 import { type ImportPlan, planImport } from './planImport';
 

@@ -1,5 +1,5 @@
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
-import { truncateText } from '../../../core/text/truncateText';
+import { truncateText } from '../../../core/text/unicode';
 import type { AppStore } from '../../../store/AppStore';
 import { findOrAddCollection, MAXIMUM_COLLECTION_NAME_LENGTH } from '../../../store/collections';
 import { addTarget, type Target, TARGET_COLOURS } from '../../../store/targets';

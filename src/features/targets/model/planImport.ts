@@ -3,7 +3,7 @@ import type { GeoFile, SkippedEntry, Waypoint } from '../../../core/geo-files/Ge
 import { parseGeoFile } from '../../../core/geo-files/parseGeoFile';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
-import { truncateText } from '../../../core/text/truncateText';
+import { truncateText } from '../../../core/text/unicode';
 import { MAXIMUM_COLLECTION_NAME_LENGTH } from '../../../store/collections';
 import {
   MAXIMUM_NOTE_LENGTH,

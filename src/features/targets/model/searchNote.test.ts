@@ -1,5 +1,4 @@
-import { findLibraryPlacesInText } from './findLibraryPlacesInText';
-import { extractNoteQuery, searchNote } from './searchNote';
+import { extractNoteQuery, findLibraryPlacesInText, searchNote } from './searchNote';
 
 test.each([
   ['  12 rue Cler\nParis ', '12 rue Cler Paris'],

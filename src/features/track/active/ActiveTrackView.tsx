@@ -2,9 +2,9 @@ import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { Action } from '../../../ui/components/Action';
+import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useScreenWakeLock } from '../../../ui/hooks/useScreenWakeLock';
 import { Screen } from '../../../ui/layout/Screen';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { type Checkpoint, MAXIMUM_CHECKPOINT_COUNT } from '../../../store/tracks';
-import { Button } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { CheckpointNameDialog } from '../CheckpointList';

@@ -6,7 +6,7 @@ import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/dismissAndRun';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { CheckpointList } from '../CheckpointList';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import { StepLengthRows } from '../StepLengthRows';

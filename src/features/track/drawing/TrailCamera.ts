@@ -1,5 +1,5 @@
 import { toRadians } from '../../../core/math/angles';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import {
   addPlaneVectors,
   type PlaneVector,

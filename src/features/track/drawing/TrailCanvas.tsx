@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { toRadians } from '../../../core/math/angles';
-import { clampToRange } from '../../../core/math/clampToRange';
+import { clampToRange } from '../../../core/math/numbers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
@@ -21,8 +21,8 @@ import type { Palette } from '../../../ui/theme/colors';
 import {
   CURRENT_LEG_WIDTH_DP,
   LATER_LEGS_WIDTH_DP,
-  LINE_STYLES,
   LINE_STYLE_NAMES,
+  LINE_STYLES,
   MUTED_LINE_STYLE,
 } from './lineStyles';
 import { computeDrawnBounds } from './TrailCamera';

@@ -3,14 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { TRAIL_DESTINATION_ID } from '../../../core/watch-protocol/destinationIds';
 import type { Action } from '../../../ui/components/Action';
-import { Button, DenseButtonContext } from '../../../ui/components/Button';
-import { ButtonRow } from '../../../ui/components/ButtonRow';
+import { Button, ButtonRow, DenseButtonContext } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
-import { useIsNarrowLayout } from '../../../ui/hooks/useIsNarrowLayout';
+import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useOpenOnWatch } from '../../watch/useOpenOnWatch';
+import { useOpenOnWatch } from '../../watch/OpenOnWatchButton';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import { useTrackRecorder } from '../useTrackRecorder';
 

@@ -1,5 +1,5 @@
 import type { SlicedWork } from '../../../core/state/SlicedWork';
-import { truncateText } from '../../../core/text/truncateText';
+import { truncateText } from '../../../core/text/unicode';
 import { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 import { createGuideState } from '../../../core/track/guidance/GuideState';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';

@@ -4,7 +4,7 @@ import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type { GeoFile, GeoTrack } from '../../../core/geo-files/GeoFile';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
-import { truncateText } from '../../../core/text/truncateText';
+import { truncateText } from '../../../core/text/unicode';
 import { createThumbnail } from '../../../core/track/drawing/createThumbnail';
 import { importGeoSegments } from '../../../core/track/geoSegments';
 import { encodeTrailChunks, type TrailChunk } from '../../../core/track/trailCodec';

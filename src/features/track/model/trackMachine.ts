@@ -5,13 +5,35 @@ import { combineSubscriptions } from '../../../core/state/EventStream';
 import type { MutableObservable } from '../../../core/state/Observable';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Runtime } from '../../../runtime/Runtime';
+import { subscribeWhile } from '../../../runtime/subscribeWhile';
+import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { SessionState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';
 import { startGuidance } from './guidance/startGuidance';
 import type { TrailGuidance } from './guidance/TrailGuidance';
 import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack } from './loadTrack';
-import { preventSuspension } from './preventSuspension';
 import { storeFinishedTrack } from './storeFinishedTrack';
+
+/** Acquires a background hold, and keeps the display on while the system refuses that. */
+function preventSuspension(
+  { background, services }: Runtime,
+  state: 'recording' | 'returning',
+): Unsubscribe {
+  return combineSubscriptions(
+    background.acquireHold({
+      purpose: 'step_counting',
+      createNotification: ({ t }) => ({
+        title: t(`track.notification.${state}.title`),
+        text: t(`track.notification.${state}.text`),
+      }),
+    }),
+    subscribeWhile(
+      background.status,
+      (status) => status === 'refused',
+      () => services.screenWakeLock.acquireLock(),
+    ),
+  );
+}
 
 interface TrackInput {
   readonly runtime: Runtime;

@@ -5,7 +5,7 @@ import { ANCHOR_ACCURACY_LIMIT_M } from '../../../core/track/positionError';
 import { selectHistory } from '../../../store/tracks';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
-import { ListGroupItem } from '../../../ui/components/ListGroupItem';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';

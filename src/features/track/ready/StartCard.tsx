@@ -6,7 +6,7 @@ import { ZERO_PLANE_VECTOR } from '../../../core/math/planeVector';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
-import { useIsLargeText } from '../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';

@@ -1,6 +1,6 @@
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { MS_PER_MINUTE } from '../../../core/units/time';
-import type { WatchStatus } from '../../../core/watch-protocol/WatchStatus';
+import type { WatchStatus } from '../../../core/watch-protocol/messages';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import { findDestination } from './destinations';
 import { createGuidance, createOverview } from './liveMessages';

@@ -1,8 +1,7 @@
 import { createEventEmitter, type EventStream } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { decodeWatchStatus, encodeMessage } from '../../../core/watch-protocol/messageCodec';
-import type { PhoneMessage } from '../../../core/watch-protocol/PhoneMessage';
-import type { WatchStatus } from '../../../core/watch-protocol/WatchStatus';
+import type { PhoneMessage, WatchStatus } from '../../../core/watch-protocol/messages';
 import type { WatchConnection, WatchTransport } from '../../../services/watch/WatchTransport';
 
 /** `otherVersion`: the watch is connected, but its app uses another protocol version. */

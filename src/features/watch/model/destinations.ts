@@ -1,5 +1,5 @@
 import type { LocatedPeer } from '../../../core/link-protocol/Peer';
-import { replaceUnpairedSurrogates } from '../../../core/text/replaceUnpairedSurrogates';
+import { replaceUnpairedSurrogates } from '../../../core/text/unicode';
 import {
   formatPeerDestinationId,
   formatTargetDestinationId,
@@ -8,7 +8,7 @@ import {
   QIBLA_DESTINATION_ID,
   TRAIL_DESTINATION_ID,
 } from '../../../core/watch-protocol/destinationIds';
-import type { WatchEntry } from '../../../core/watch-protocol/PhoneMessage';
+import type { WatchEntry } from '../../../core/watch-protocol/messages';
 import type { LegEnd } from '../../../runtime/position/computeLeg';
 import type { Target } from '../../../store/targets';
 import type { TrailGuidance } from '../../track/model/guidance/TrailGuidance';

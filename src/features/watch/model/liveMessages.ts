@@ -7,7 +7,7 @@ import type {
   Overview,
   WatchGuidance,
   WatchRow,
-} from '../../../core/watch-protocol/PhoneMessage';
+} from '../../../core/watch-protocol/messages';
 import {
   createCourseHeading,
   WALKING_SPEED_MPS,

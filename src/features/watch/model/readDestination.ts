@@ -9,7 +9,7 @@ import type {
   DestinationReading,
   DistanceText,
   GuidanceState,
-} from '../../../core/watch-protocol/PhoneMessage';
+} from '../../../core/watch-protocol/messages';
 import type { Localization } from '../../../i18n/Localization';
 import { computeLeg } from '../../../runtime/position/computeLeg';
 import type { PositionState } from '../../../runtime/position/PositionState';

@@ -7,8 +7,7 @@ import {
 } from 'react-native-vision-camera';
 import { createSynchronizable, scheduleOnRN } from 'react-native-worklets';
 
-import { extractCenterSquare } from '../../../core/qr/luminance';
-import type { LuminanceImage } from '../../../core/qr/LuminanceImage';
+import { extractCenterSquare, type LuminanceImage } from '../../../core/qr/luminance';
 import { FRAME_INTERVAL_MS, MAXIMUM_FRAME_SIZE_PX } from '../../../services/media/Camera';
 
 /** Without a handler, the library logs a warning for each dropped frame. */

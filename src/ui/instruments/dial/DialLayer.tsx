@@ -1,9 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import { BearingRotation } from '../BearingRotation';
-import { createCenteredViewBox } from '../polarGeometry';
+import { computePolarPoint, createCenteredViewBox } from '../polarGeometry';
 import { computeDialSize, type DialPartProps, type RotatingPartProps } from './dialGeometry';
 
 /** A static SVG drawing that covers the dial, in dp from its centre. */
@@ -27,6 +28,31 @@ export function DialLayer({ trueBearingDeg = 0, ...props }: DialLayerProps): Rea
   return <BearingRotation {...props} trueBearingDeg={trueBearingDeg} style={styles.layer} />;
 }
 
+interface UprightMarkerProps extends PropsWithChildren {
+  readonly trueBearingDeg: number;
+  readonly trueHeadingDeg: SharedValue<number>;
+  /** From the centre of the dial to the centre of `children`, in dp. */
+  readonly orbitRadius: number;
+}
+
+/** Keeps decorative `children` at a bearing on the dial without rotating them. */
+export function UprightMarker({
+  trueBearingDeg,
+  trueHeadingDeg,
+  orbitRadius,
+  children,
+}: UprightMarkerProps): ReactElement {
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = computePolarPoint(trueBearingDeg - trueHeadingDeg.get(), orbitRadius);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  return (
+    <Animated.View aria-hidden style={[styles.marker, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
+
 const styles = StyleSheet.create({
   layer: {
     position: 'absolute',
@@ -36,4 +62,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     pointerEvents: 'none',
   },
+  marker: { position: 'absolute', pointerEvents: 'none' },
 });

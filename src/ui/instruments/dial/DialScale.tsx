@@ -5,9 +5,8 @@ import { useLocalization } from '../../hooks/useLocalization';
 import { useAppTheme } from '../../theme/AppTheme';
 import { listTickAngles } from '../polarGeometry';
 import type { RotatingPartProps } from './dialGeometry';
-import { DialLayer } from './DialLayer';
+import { DialLayer, UprightMarker } from './DialLayer';
 import { DialTicks } from './DialTicks';
-import { UprightMarker } from './UprightMarker';
 
 const LABEL_ANGLES_DEG = listTickAngles(30);
 const CARDINALS = ['north', 'east', 'south', 'west'] as const;

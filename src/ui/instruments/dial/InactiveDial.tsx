@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
-import { Spinner } from '../../components/Spinner';
+import { Spinner } from '../../components/progressIndicators';
 import { useHasLoadingDelayElapsed } from '../../hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useRuntime } from '../../hooks/useRuntime';

@@ -5,8 +5,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { useAppTheme } from '../../theme/AppTheme';
 import type { RotatingPartProps } from './dialGeometry';
-import { DialDrawing, DialLayer } from './DialLayer';
-import { UprightMarker } from './UprightMarker';
+import { DialDrawing, DialLayer, UprightMarker } from './DialLayer';
 
 const MAGNETIC_MARKER_OFFSET = 14;
 

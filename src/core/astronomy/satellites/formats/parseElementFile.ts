@@ -1,5 +1,5 @@
 import type { SlicedWork } from '../../../state/SlicedWork';
-import { decodeUtf8 } from '../../../text/decodeUtf8';
+import { decodeUtf8 } from '../../../text/unicode';
 import { createSatellite, type Satellite } from '../Satellite';
 import { ElementFileError, MAXIMUM_SATELLITE_COUNT } from './ElementFileError';
 import { findCsvHeaderIndex, readCsvRecords } from './readCsvRecords';

@@ -1,4 +1,4 @@
-import { truncateText } from '../../../text/truncateText';
+import { truncateText } from '../../../text/unicode';
 import { MS_PER_SECOND } from '../../../units/time';
 import type { OmmRecord } from '../Satellite';
 import { ElementFileError } from './ElementFileError';

@@ -1,6 +1,5 @@
 import { PREFERRED_PORT } from '../../../../core/link-protocol/protocolConstants';
-import type { Advertisement } from '../../../../services/link/PeerDiscovery';
-import type { TcpServerListener } from '../../../../services/link/TcpServer';
+import type { Advertisement, TcpServerListener } from '../../../../services/link/localNetwork';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { LinkServices } from '../LinkDependencies';
 

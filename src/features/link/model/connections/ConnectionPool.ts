@@ -3,7 +3,7 @@ import type { HandshakeResult } from '../../../../core/link-protocol/handshake/H
 import { ServerHandshake } from '../../../../core/link-protocol/handshake/ServerHandshake';
 import type { JoinCode } from '../../../../core/link-protocol/JoinCode';
 import { encodeMessage, type LinkMessage } from '../../../../core/link-protocol/LinkMessage';
-import type { PeerRecord } from '../../../../core/link-protocol/PeerRecord';
+import type { PeerRecord } from '../../../../core/link-protocol/Peer';
 import type { Connection } from '../../../../services/network/Connection';
 import type { LinkServices } from '../LinkDependencies';
 import { SecureConnection } from './SecureConnection';

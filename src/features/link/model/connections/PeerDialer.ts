@@ -3,9 +3,9 @@ import {
   type InterfaceAddress,
   isLocalAddress,
 } from '../../../../core/link-protocol/ipv4';
-import type { PeerRecord } from '../../../../core/link-protocol/PeerRecord';
+import type { PeerRecord } from '../../../../core/link-protocol/Peer';
 import { classifyPeerAge } from '../../../../core/link-protocol/PeerTable';
-import type { DiscoveredPeer } from '../../../../services/link/PeerDiscovery';
+import type { DiscoveredPeer } from '../../../../services/link/localNetwork';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { LinkServices } from '../LinkDependencies';
 import type { ConnectionPool, PoolIdentity } from './ConnectionPool';

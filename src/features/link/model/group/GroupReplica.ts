@@ -4,8 +4,7 @@ import {
   isNewerMeetingPoint,
   type MeetingPoint,
 } from '../../../../core/link-protocol/MeetingPoint';
-import type { Peer } from '../../../../core/link-protocol/Peer';
-import type { PeerRecord } from '../../../../core/link-protocol/PeerRecord';
+import type { Peer, PeerRecord } from '../../../../core/link-protocol/Peer';
 import { type MergeOutcome, PeerTable } from '../../../../core/link-protocol/PeerTable';
 import type { Clock } from '../../../../services/system/time';
 import type { PoolDelegate } from '../connections/ConnectionPool';

@@ -3,7 +3,7 @@ import { type SkCanvas, Skia, type SkPaint } from '@shopify/react-native-skia';
 import type { ScreenPoint } from '../../../../core/projection/screenGeometry';
 import type { SkyFrame } from '../../../../core/projection/sky/SkyFrame';
 import type { AppTheme } from '../../../../ui/theme/AppTheme';
-import type { SceneColorMapper } from '../../glyphs/useSceneColor';
+import type { SceneColorMapper } from '../../glyphs/glyphColors';
 import type { PaintCache } from './PaintCache';
 import type { SkyPalette } from './skyPalette';
 

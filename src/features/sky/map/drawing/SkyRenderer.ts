@@ -4,7 +4,7 @@ import type { ScreenRectangle } from '../../../../core/projection/screenGeometry
 import { layoutSkyLabels, type SkyLabel } from '../../../../core/projection/sky/layoutSkyLabels';
 import { projectSky } from '../../../../core/projection/sky/projectSky';
 import type { SkyFrame, SkyFrameInputs } from '../../../../core/projection/sky/SkyFrame';
-import type { SceneColorMapper } from '../../glyphs/useSceneColor';
+import type { SceneColorMapper } from '../../glyphs/glyphColors';
 import type { Backdrop } from './Backdrop';
 import { drawBodies } from './drawBodies';
 import type { DrawingContext } from './DrawingContext';

@@ -1,7 +1,7 @@
 import type { SolarSystemBody } from '../../../../core/astronomy/SkyObject';
 import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
 import { BELT_COLOR, createBeltsPath, RING_COLOR } from '../../glyphs/BodyShape';
-import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../glyphs/glyphPalette';
+import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../glyphs/glyphColors';
 import { createSunlitPath } from '../../glyphs/MoonShape';
 import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
 

@@ -2,7 +2,7 @@ import { PointMode, type SkPaint } from '@shopify/react-native-skia';
 
 import type { Star } from '../../../../core/astronomy/SkyObject';
 import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
-import { selectStarColor, STARLIGHT_COLOR } from '../../glyphs/glyphPalette';
+import { selectStarColor, STARLIGHT_COLOR } from '../../glyphs/glyphColors';
 import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
 
 const FIGURE_OPACITY = 0.27;

@@ -10,7 +10,7 @@ import { useLiveReading } from '../../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { SkyObjectGlyph } from '../../glyphs/SkyObjectGlyph';
 import { formatSkyObjectName, formatSkyObjectType } from '../../model/skyNames';
-import type { SkyViewProps } from '../../SkyViewProps';
+import type { SkyViewProps } from '../../ObserverGate';
 import type { TrackedObject } from '../useTrackedObject';
 import { GuidanceHeading } from './GuidanceHeading';
 import { ObjectReadings } from './ObjectReadings';

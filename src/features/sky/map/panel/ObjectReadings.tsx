@@ -6,11 +6,11 @@ import type { HorizontalPosition } from '../../../../core/astronomy/frames';
 import { findRiseAndSet } from '../../../../core/astronomy/riseAndSet';
 import type { SkyObject } from '../../../../core/astronomy/SkyObject';
 import { AppText } from '../../../../ui/components/AppText';
-import { useIsLargeText } from '../../../../ui/hooks/useIsLargeText';
+import { useIsLargeText } from '../../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
-import { describeRiseAndSet } from '../../describeRiseAndSet';
+import type { SkyViewProps } from '../../ObserverGate';
+import { describeRiseAndSet } from '../../riseAndSetText';
 import { describeElementAge } from '../../satellites/describeElementAge';
-import type { SkyViewProps } from '../../SkyViewProps';
 import { useSkyFormatter } from '../../useSkyFormatter';
 
 interface LabelledValueProps {

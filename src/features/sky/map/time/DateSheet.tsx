@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { computeEpochDay } from '../../../../core/astronomy/civilTime';
 import { MS_PER_MINUTE } from '../../../../core/units/time';
+import { useUnixTimeMs } from '../../../../ui/hooks/clockHooks';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
-import { useUnixTimeMs } from '../../../../ui/hooks/useUnixTimeMs';
 import { BottomSheet } from '../../../../ui/overlays/BottomSheet';
 import { MoonCalendar } from '../../moon/MoonCalendar';
-import { moveToEpochDay } from './moveToEpochDay';
+import { moveToEpochDay } from './mapTime';
 import type { TimeControlProps } from './TimeScale';
 
 interface DateSheetProps extends TimeControlProps {

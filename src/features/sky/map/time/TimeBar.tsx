@@ -7,7 +7,7 @@ import { Icon } from '../../../../ui/components/Icon';
 import { IconButton } from '../../../../ui/components/IconButton';
 import { InlineButton } from '../../../../ui/components/InlineButton';
 import { Touchable } from '../../../../ui/components/Touchable';
-import { useIsNarrowLayout } from '../../../../ui/hooks/useIsNarrowLayout';
+import { useIsNarrowLayout } from '../../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../../../ui/theme/metrics';
 import { useSkyFormatter } from '../../useSkyFormatter';

@@ -5,8 +5,8 @@ import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/network/Geoc
 import { Banner } from '../../../../ui/components/Banner';
 import type { IconName } from '../../../../ui/components/Icon';
 import { StateView } from '../../../../ui/components/StateView';
+import { useIsCompactLayout } from '../../../../ui/hooks/layoutHooks';
 import { useAnnouncement } from '../../../../ui/hooks/useAnnouncement';
-import { useIsCompactLayout } from '../../../../ui/hooks/useIsCompactLayout';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import type { SourceTab } from '../useSourceInputs';
 import type { SearchProblem } from './useOnlineSearch';

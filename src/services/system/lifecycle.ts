@@ -1,0 +1,36 @@
+import type { Unsubscribe } from '../Unsubscribe';
+
+export interface AppLifecycle {
+  /** True while the app is visible, also behind a system prompt. */
+  isForeground(): boolean;
+  subscribeToForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+/** Selects the Android foreground service type that is added to `location`. */
+export type BackgroundPurpose = 'step_counting' | 'device_connection';
+
+/** Android shows it while the app runs in the background. iOS shows its location indicator. */
+export interface BackgroundNotification {
+  readonly title: string;
+  readonly text: string;
+}
+
+export interface BackgroundRequest extends BackgroundNotification {
+  readonly purposes: readonly BackgroundPurpose[];
+}
+
+/** Keeps sensors, fixes, sockets and `Ticker` running while the app is not visible. */
+export interface BackgroundExecution {
+  /**
+   * Starts the execution or replaces its request. Rejects if the system refuses, as it does while
+   * the app is not visible or lacks the permissions.
+   */
+  startExecution(request: BackgroundRequest): Promise<void>;
+  stopExecution(): void;
+}
+
+/** The `geo:` links that other apps open with this one. */
+export interface IncomingLinks {
+  /** Calls `listener` with the link that launched the app, if any, and with each later link. */
+  subscribeToLinks(listener: (url: string) => void): Unsubscribe;
+}

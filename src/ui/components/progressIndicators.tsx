@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useLocalization } from '../hooks/useLocalization';
+import { useAppTheme } from '../theme/AppTheme';
+import { RADII } from '../theme/metrics';
+import { Icon } from './Icon';
+
+/** iOS has only a small and a large indicator. */
+const MINIMUM_LARGE_SIZE = 32;
+
+export function Spinner({ size = 24 }: { readonly size?: number }): ReactElement {
+  const { t } = useLocalization();
+  const { colors } = useAppTheme();
+  return useReducedMotion() ? (
+    <Icon name="progress-clock" size={size} color="primary" />
+  ) : (
+    <ActivityIndicator
+      size={size < MINIMUM_LARGE_SIZE ? 'small' : 'large'}
+      color={colors.primary}
+      style={{ width: size, height: size }}
+      aria-label={t('common.loading')}
+    />
+  );
+}
+
+interface ProgressBarProps {
+  /** The accessibility label. */
+  readonly label: string;
+  /** In [0, 1]. */
+  readonly fraction: number;
+}
+
+export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+  const { colors } = useAppTheme();
+  const percentage = Math.round(100 * fraction);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percentage}
+      style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { width: 248, height: 6, borderRadius: RADII.full },
+});
