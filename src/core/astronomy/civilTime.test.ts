@@ -1,5 +1,5 @@
 import { MS_PER_DAY } from '../units/time';
-import { computeDayInterval, computeEpochDay, formatUtcOffset } from './civilTime';
+import { computeDayInterval, computeEpochDay, formatUtcOffset, moveToEpochDay } from './civilTime';
 
 test.each([
   ['a day of 23 hours', 'Europe/Paris', '2027-03-28', '2027-03-27T23:00Z', '2027-03-28T22:00Z'],
@@ -49,4 +49,23 @@ test.each([
 ])('reads the offset from "%s", which is in another hour cycle', (text, timestamp) => {
   jest.spyOn(Intl.DateTimeFormat.prototype, 'format', 'get').mockReturnValueOnce(() => text);
   expect(formatUtcOffset(Date.parse(timestamp), 'Europe/Paris')).toBe('UTC+1');
+});
+
+function moveToDate(time: string, date: string): number {
+  return moveToEpochDay(Date.parse(time), Date.parse(date) / MS_PER_DAY, 'Europe/Paris');
+}
+
+test.each([
+  { date: '2027-01-02', expected: '2027-01-02T21:41+01:00' },
+  { date: '2027-03-28', expected: '2027-03-28T21:41+02:00' },
+  { date: '2027-08-02', expected: '2027-08-02T21:41+02:00' },
+  { date: '2027-10-31', expected: '2027-10-31T21:41+01:00' },
+])('keeps an evening clock time on $date', ({ date, expected }) => {
+  expect(moveToDate('2027-01-15T21:41+01:00', date)).toBe(Date.parse(expected));
+});
+
+test('stays within a day of 23 hours', () => {
+  expect(moveToDate('2027-01-15T00:30+01:00', '2027-03-28')).toBe(
+    Date.parse('2027-03-28T00:00+01:00'),
+  );
 });

@@ -12,7 +12,7 @@ export function createClock(nativeModule: ClockSpec): Clock {
 const TICK_INTERVAL_MS = 1000;
 
 export function createTicker(nativeModule: TickerSpec): Ticker {
-  const subscriptions = new Set<ReturnType<Spec['onTick']>>();
+  const subscriptions = new Set<ReturnType<TickerSpec['onTick']>>();
 
   return {
     subscribeToTicks: (listener) => {

@@ -12,7 +12,7 @@ export default async function servePreviewBuild(): Promise<() => Promise<void>> 
   process.on('exit', () => rmSync(outputDirectory, { recursive: true, force: true }));
 
   const config = {
-    configFile: join(__dirname, '../../vite.config.mts'),
+    configFile: join(__dirname, '../../../vite.config.mts'),
     logLevel: 'error' as const,
     build: { outDir: outputDirectory },
     preview: {

@@ -6,7 +6,7 @@ import { runImport } from '../../../server/testing/processes';
 
 export const OSM_FIXTURE_PATH = path.join(
   __dirname,
-  '../../server/testing/fixtures/sample.osm.pbf',
+  '../../../server/testing/fixtures/sample.osm.pbf',
 );
 
 /** Without `DATABASE_URL`, skips the tests with the reason, or fails when `CI` is `true`. */

@@ -1,9 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
-import { MAXIMUM_PHOTO_BYTE_COUNT, pickPhoto } from '../../../runtime/pickPhoto';
-import type { Runtime } from '../../../runtime/Runtime';
 import type { Measurement } from '../../../store/measurements';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
@@ -18,28 +15,11 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { formatMeasurement } from '../formatMeasurement';
+import { attachPickedPhoto } from '../model/attachPickedPhoto';
 import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
 import { shareMeasurement } from './shareMeasurement';
-
-/** Lets the user pick a photo, which replaces that of the measurement. */
-export async function attachPickedPhoto(
-  { services, store, photos, feedback, localization }: Runtime,
-  measurementId: string,
-): Promise<void> {
-  const { t } = localization.getValue();
-  const result = await pickPhoto(services);
-  if (result.status === 'picked') {
-    const photoUri = await photos.storePhoto(result.photo.path, result.photo.fileType);
-    store.measurements.updateEntity(measurementId, { photoUri, photoCamera: null });
-  } else if (result.status === 'too_large') {
-    const maximum = MAXIMUM_PHOTO_BYTE_COUNT / BYTES_PER_MEGABYTE;
-    feedback.showToast({ tone: 'error', message: t('measure.photo.tooLarge', { maximum }) });
-  } else if (result.status === 'not_image') {
-    feedback.showToast({ tone: 'error', message: t('measure.photo.notImage') });
-  }
-}
 
 function MeasurementDetail({ measurement }: { readonly measurement: Measurement }): ReactElement {
   const runtime = useRuntime();

@@ -2,10 +2,10 @@ import { RUG_CORNERS_M } from '../../../../dev/fakes/media/ar/room';
 import { flushPromises, launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addMeasurement, measurementSchema } from '../../../store/measurements';
 import { formatMeasurement } from '../formatMeasurement';
+import { attachPickedPhoto } from '../model/attachPickedPhoto';
 import { attachSnapshot } from '../model/outlineMeasurement';
 import { createShareText } from './describeMeasurement';
 import { formatMeasurementsCsv } from './formatMeasurementsCsv';
-import { attachPickedPhoto } from './MeasurementDetailScreen';
 
 const RUG = { name: 'Rug', kind: 'area', value: 2.8, points: RUG_CORNERS_M };
 const SHELF = { name: 'Shelf', kind: 'level', value: 0.5, pitchDeg: 0.3, rollDeg: -0.4 };

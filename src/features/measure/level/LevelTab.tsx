@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { roundToDecimals } from '../../../core/math/numbers';
 import { isFlatSide } from '../../../core/measure/inclination';
 import { createObservable, type Observable } from '../../../core/state/Observable';
-import type { EnglishResources } from '../../../i18n/resources';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Reading } from '../../../ui/components/Reading';
@@ -16,39 +15,13 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ScreenContent } from '../../../ui/layout/Screen';
 import { formatTilt } from '../formatMeasurement';
-import { type LevelReading, observeLevel } from '../model/observeLevel';
+import { type LevelReading, observeLevel, selectLevelHint } from '../model/observeLevel';
 import { TabFooter } from '../TabFooter';
 import { useSaveMeasurement } from '../useSaveMeasurement';
 import { BubbleLevel } from './BubbleLevel';
 import { PlumbLine } from './PlumbLine';
 import { TiltCard } from './TiltCard';
 import { ZeroingDialog } from './ZeroingDialog';
-
-type LevelHint = keyof EnglishResources['measure']['level']['hints'];
-
-/** The highest part of a flat phone, clockwise from its top edge. */
-const FLAT_HINTS: readonly LevelHint[] = [
-  'top',
-  'topRight',
-  'right',
-  'bottomRight',
-  'bottom',
-  'bottomLeft',
-  'left',
-  'topLeft',
-];
-
-/** Returns the part of the phone to lower, or `level`. */
-export function selectLevelHint({ side, pitchDeg, rollDeg, isLevel }: LevelReading): LevelHint {
-  if (isLevel) {
-    return 'level';
-  }
-  if (!isFlatSide(side)) {
-    return rollDeg > 0 ? 'left' : 'right';
-  }
-  const sectorIndex = Math.round(Math.atan2(-rollDeg, pitchDeg) / (Math.PI / 4));
-  return FLAT_HINTS[(sectorIndex + FLAT_HINTS.length) % FLAT_HINTS.length];
-}
 
 /** The reading, the hint and the card, with their spacing, for each size of the reading. */
 const HEIGHTS_WITHOUT_INSTRUMENT = { hero: 232, large: 188 };

@@ -1,8 +1,7 @@
 import { startRuntime } from '../../../../test/support/startRuntime';
 import { addVectors } from '../../../core/math/vector3';
 import { observeOrientation } from '../../../runtime/orientation/motion';
-import { selectLevelHint } from '../level/LevelTab';
-import { observeLevel } from './observeLevel';
+import { observeLevel, selectLevelHint } from './observeLevel';
 
 /** 0.3°/s, which the simulator's gyroscope lacks. */
 const GYROSCOPE_BIAS_RAD_PER_S = { x: 0.005, y: 0, z: 0 };

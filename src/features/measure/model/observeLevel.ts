@@ -4,10 +4,12 @@ import {
   computeInclination,
   computeSlopeDeg,
   type Inclination,
+  isFlatSide,
 } from '../../../core/measure/inclination';
 import { subtractOffset } from '../../../core/measure/levelOffsets';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
+import type { EnglishResources } from '../../../i18n/resources';
 import type { Runtime } from '../../../runtime/Runtime';
 
 const UP = { x: 0, y: 0, z: 1 };
@@ -62,4 +64,30 @@ export function observeLevel({
   }
 
   return level;
+}
+
+type LevelHint = keyof EnglishResources['measure']['level']['hints'];
+
+/** The highest part of a flat phone, clockwise from its top edge. */
+const FLAT_HINTS: readonly LevelHint[] = [
+  'top',
+  'topRight',
+  'right',
+  'bottomRight',
+  'bottom',
+  'bottomLeft',
+  'left',
+  'topLeft',
+];
+
+/** Returns the part of the phone to lower, or `level`. */
+export function selectLevelHint({ side, pitchDeg, rollDeg, isLevel }: LevelReading): LevelHint {
+  if (isLevel) {
+    return 'level';
+  }
+  if (!isFlatSide(side)) {
+    return rollDeg > 0 ? 'left' : 'right';
+  }
+  const sectorIndex = Math.round(Math.atan2(-rollDeg, pitchDeg) / (Math.PI / 4));
+  return FLAT_HINTS[(sectorIndex + FLAT_HINTS.length) % FLAT_HINTS.length];
 }

@@ -22,7 +22,7 @@ import { SearchSheet } from './SearchSheet';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyMapHeader } from './SkyMapHeader';
 import type { SkyView } from './SkyView';
-import { useChosenTime, useMapTimeMs } from './time/mapTime';
+import { useChosenTime, useMapTimeMs } from './time/mapTimeHooks';
 import { TimeBar } from './time/TimeBar';
 import { useObjectChoice } from './useObjectChoice';
 import { useSkyView } from './useSkyView';

@@ -28,7 +28,7 @@ import { selectSkyPalette } from './drawing/skyPalette';
 import { type RenderedSky, SkyRenderer } from './drawing/SkyRenderer';
 import { useLabelFonts } from './drawing/useLabelFonts';
 import type { SkyView } from './SkyView';
-import { useMapTimeMs } from './time/mapTime';
+import { useMapTimeMs } from './time/mapTimeHooks';
 import { SCENE_INTERVAL_MS, type TrackedObject } from './useTrackedObject';
 
 export interface SkyContent {

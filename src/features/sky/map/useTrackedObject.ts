@@ -15,7 +15,7 @@ import {
 import { MS_PER_SECOND } from '../../../core/units/time';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import type { SkyView } from './SkyView';
-import { useMapTimeMs } from './time/mapTime';
+import { useMapTimeMs } from './time/mapTimeHooks';
 
 /** The sky turns by 0.04° in this time, a third of a dp at the default zoom. */
 export const SCENE_INTERVAL_MS = 10 * MS_PER_SECOND;

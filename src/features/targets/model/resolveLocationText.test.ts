@@ -1,4 +1,4 @@
-import { formatTargetMessage } from '../detail/ShareTargetSheet';
+import { formatTargetMessage } from './exportTargets';
 import { resolveLocationText } from './resolveLocationText';
 
 const SYDNEY = { lat: -33.87, lon: 151.21 };

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { computeEpochDay } from '../../../../core/astronomy/civilTime';
+import { computeEpochDay, moveToEpochDay } from '../../../../core/astronomy/civilTime';
 import { MS_PER_MINUTE } from '../../../../core/units/time';
 import { useUnixTimeMs } from '../../../../ui/hooks/clockHooks';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../../ui/overlays/BottomSheet';
 import { MoonCalendar } from '../../moon/MoonCalendar';
-import { moveToEpochDay } from './mapTime';
 import type { TimeControlProps } from './TimeScale';
 
 interface DateSheetProps extends TimeControlProps {
