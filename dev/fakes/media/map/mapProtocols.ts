@@ -6,7 +6,7 @@ import { fetchThroughCache } from './tileCache';
 
 const ASSET_PREFIX = 'asset://';
 const NETWORK_PREFIX = 'network://';
-const ASSET_URLS = import.meta.glob<string>('../../../assets/map/**/*.{json,pbf}', {
+const ASSET_URLS = import.meta.glob<string>('../../../../assets/map/**/*.{json,pbf}', {
   query: '?url',
   import: 'default',
   eager: true,
@@ -23,7 +23,7 @@ async function readBody(
 export function registerProtocols(simulator: Simulator): void {
   addProtocol('pmtiles', new Protocol().tile);
   addProtocol('asset', async (request) => {
-    const assetUrl = ASSET_URLS[`../../../assets/${request.url.slice(ASSET_PREFIX.length)}`];
+    const assetUrl = ASSET_URLS[`../../../../assets/${request.url.slice(ASSET_PREFIX.length)}`];
     return readBody(await fetch(assetUrl), request);
   });
   addProtocol('network', async (request, { signal }) => {
