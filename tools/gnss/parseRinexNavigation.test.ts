@@ -92,7 +92,7 @@ test('reads a GLONASS record with the fifth line of RINEX 3.05', () => {
   );
 });
 
-test('reads a RINEX 3 file whose type is a constellation letter', () => {
+test('reads a RINEX 3 file whose type is a satellite system letter', () => {
   expect(
     parseRinexNavigation(formatRinexFile('3.02', 'G', [], GPS_RECORD)).ephemerides,
   ).toHaveLength(1);

@@ -13,7 +13,7 @@ import {
   resolveTimeOfWeek,
 } from '../../src/core/gnss/model/GpsTime';
 import {
-  getConstellation,
+  getSatelliteSystem,
   parseSatelliteId,
   type SatelliteId,
 } from '../../src/core/gnss/model/SatelliteId';
@@ -30,7 +30,7 @@ export interface NavigationFile {
 
 interface NavigationRecord {
   readonly satelliteId: SatelliteId;
-  /** The record's date and time, in its constellation's time scale. */
+  /** The record's date and time, in its satellite system's time scale. */
   readonly epoch: GpsTime;
   /** Four values a line. The first value of the first line is unused: the epoch occupies it. */
   readonly rows: readonly (readonly number[])[];
@@ -120,13 +120,13 @@ function convertKeplerianRecord({
 }
 
 function convertRecord(record: NavigationRecord): Ephemeris {
-  const constellation = getConstellation(record.satelliteId);
-  if (constellation === 'glonass') {
+  const system = getSatelliteSystem(record.satelliteId);
+  if (system === 'glonass') {
     return convertGlonassRecord(record);
   }
   const { rows } = record;
   const ephemeris = convertKeplerianRecord(record);
-  if (constellation === 'galileo') {
+  if (system === 'galileo') {
     return {
       ...ephemeris,
       clockIssueOfData: ephemeris.issueOfData,
@@ -134,7 +134,7 @@ function convertRecord(record: NavigationRecord): Ephemeris {
       galileoMessage: (rows[5][1] & GALILEO_FNAV_SOURCE_FLAG) === 0 ? 'inav' : 'fnav',
     };
   }
-  if (constellation === 'beidou') {
+  if (system === 'beidou') {
     return {
       ...ephemeris,
       referenceTime: addSeconds(ephemeris.referenceTime, BEIDOU_TIME_OFFSET_S),
@@ -164,7 +164,7 @@ function parseRecord(lines: readonly string[], isVersion2: boolean): NavigationR
   const rows = lines.map((line) => readFourValues(line, indentWidth, VALUE_WIDTH));
   rows[0][0] = 0;
   const lineCount =
-    getConstellation(satelliteId) === 'glonass' ? GLONASS_LINE_COUNT : KEPLERIAN_LINE_COUNT;
+    getSatelliteSystem(satelliteId) === 'glonass' ? GLONASS_LINE_COUNT : KEPLERIAN_LINE_COUNT;
   const isNumeric =
     Number.isFinite(epoch.timeOfWeekS) &&
     rows.slice(0, lineCount).every((row) => row.every(Number.isFinite));
@@ -201,7 +201,7 @@ function readIonosphereCoefficients(
     : null;
 }
 
-/** Some RINEX 3 writers replace the type N with the constellation letter. */
+/** Some RINEX 3 writers replace the type N with the satellite system letter. */
 function isNavigationFile({ version, fileType }: RinexFile): boolean {
   const majorVersion = Math.floor(version);
   return majorVersion === 2 ? fileType === 'N' : majorVersion === 3 && /[NGRECJ]/.test(fileType);

@@ -8,7 +8,7 @@ import {
 } from '../../src/core/gnss/model/GpsTime';
 import type { Observation, ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
 import {
-  getConstellation,
+  getSatelliteSystem,
   parseSatelliteId,
   type SatelliteId,
 } from '../../src/core/gnss/model/SatelliteId';
@@ -84,7 +84,7 @@ function readStrengthDigitDbHz(line: string, column: number | null): number | nu
   return digit > 0 ? (digit + 0.5) * DB_HZ_PER_STRENGTH_DIGIT : null;
 }
 
-/** Returns the observation types, such as `C1C`, by constellation letter. */
+/** Returns the observation types, such as `C1C`, by satellite system letter. */
 function parseObservationTypes({ headerLines }: RinexFile): Map<string, string[]> {
   const typesByLetter = new Map<string, string[]>();
   let types: string[] = [];
@@ -116,7 +116,7 @@ function createSignalLayouts(file: RinexFile, satelliteText: string): SignalLayo
   if (satelliteId === null) {
     return [];
   }
-  const constellation = getConstellation(satelliteId);
+  const system = getSatelliteSystem(satelliteId);
   const types = parseObservationTypes(file).get(satelliteId.charAt(0)) ?? [];
   function findColumn(type: string): number | null {
     return types.includes(type) ? SATELLITE_ID_WIDTH + types.indexOf(type) * FIELD_WIDTH : null;
@@ -125,15 +125,11 @@ function createSignalLayouts(file: RinexFile, satelliteText: string): SignalLayo
     types.filter((type) => /^[CL]\d[A-Z]$/.test(type)).map((type) => type.slice(1)),
   );
   return Array.from(codes, (code) => {
-    const signalCode = constellation === 'beidou' ? convertBeidouCode(code, file.version) : code;
+    const signalCode = system === 'beidou' ? convertBeidouCode(code, file.version) : code;
     return {
       satelliteId,
       signalCode,
-      frequencyHz: getCarrierFrequencyHz(
-        constellation,
-        signalCode,
-        findGlonassChannel(file, satelliteId),
-      ),
+      frequencyHz: getCarrierFrequencyHz(system, signalCode, findGlonassChannel(file, satelliteId)),
       pseudorangeColumn: findColumn(`C${code}`),
       phaseColumn: findColumn(`L${code}`),
       dopplerColumn: findColumn(`D${code}`),

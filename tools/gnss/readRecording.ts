@@ -54,7 +54,7 @@ function parseRoverText(text: string): RoverRecord[] {
 function parseNavigationText(text: string): NavigationFile {
   const navigation = parseRinexNavigation(text);
   if (navigation.ephemerides.length === 0) {
-    throw new Error('the navigation data has no complete record of a supported constellation');
+    throw new Error('the navigation data has no complete record of a supported satellite system');
   }
   return navigation;
 }

@@ -8,8 +8,8 @@ import type { Ephemeris } from '../../../src/core/gnss/ephemeris/Ephemeris';
 import { SPEED_OF_LIGHT_MPS } from '../../../src/core/gnss/model/constants';
 import { addSeconds, type GpsTime } from '../../../src/core/gnss/model/GpsTime';
 import {
-  getConstellation,
   getSatelliteNumber,
+  getSatelliteSystem,
   type SatelliteId,
 } from '../../../src/core/gnss/model/SatelliteId';
 import { getCarrierFrequencyHz, type SignalCode } from '../../../src/core/gnss/model/signals';
@@ -95,7 +95,7 @@ function traceSignal(
   return geometry;
 }
 
-/** Measures the synthetic constellations, with atmospheric delays, noise and integer ambiguities. */
+/** Measures the synthetic systems, with atmospheric delays, noise and integer ambiguities. */
 export class SyntheticReceiver {
   private readonly noise: NoiseGenerator;
   private lockTimesS = new Map<SatelliteId, number>();
@@ -147,7 +147,7 @@ export class SyntheticReceiver {
     geometry: SatelliteGeometry,
   ): MeasuredSignal[] {
     const { codeNoiseM, phaseNoiseM, horizonCn0DbHz, zenithCn0DbHz } = this.antenna;
-    const constellation = getConstellation(ephemeris.satelliteId);
+    const system = getSatelliteSystem(ephemeris.satelliteId);
     const satelliteNumber = getSatelliteNumber(ephemeris.satelliteId);
     const channel = ephemeris.kind === 'glonass' ? ephemeris.frequencyChannel : null;
     const gain = Math.sqrt(Math.sin(geometry.elevationRad));
@@ -165,8 +165,8 @@ export class SyntheticReceiver {
       time,
     );
 
-    return SIGNAL_CODES[constellation].map((signalCode, index) => {
-      const frequencyHz = getCarrierFrequencyHz(constellation, signalCode, channel) ?? NaN;
+    return SIGNAL_CODES[system].map((signalCode, index) => {
+      const frequencyHz = getCarrierFrequencyHz(system, signalCode, channel) ?? NaN;
       const delayM = l1DelayM * getIonosphereFrequencyFactor(frequencyHz);
       const ambiguityCycles = ((satelliteNumber + 7 * index) * (this.seed + 37)) % 101;
       const ambiguityM = (ambiguityCycles * SPEED_OF_LIGHT_MPS) / frequencyHz;

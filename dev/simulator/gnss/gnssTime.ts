@@ -7,17 +7,17 @@ import {
   type GpsTime,
   SECONDS_PER_DAY,
 } from '../../../src/core/gnss/model/GpsTime';
-import type { Constellation } from '../../../src/core/gnss/model/SatelliteId';
+import type { SatelliteSystem } from '../../../src/core/gnss/model/SatelliteId';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Unsubscribe } from '../../../src/services/Unsubscribe';
 import type { Simulator } from '../Simulator';
 
-/** The time of week in the time scale of `constellation`; for GLONASS, the time of day. */
-export function getSystemTimeS(time: GpsTime, constellation: Constellation): number {
-  if (constellation === 'glonass') {
+/** The time of week in the time scale of `system`; for GLONASS, the time of day. */
+export function getSystemTimeS(time: GpsTime, system: SatelliteSystem): number {
+  if (system === 'glonass') {
     return (time.timeOfWeekS + GLONASS_UTC_OFFSET_S - getLeapSecondCount(time)) % SECONDS_PER_DAY;
   }
-  return addSeconds(time, constellation === 'beidou' ? -BEIDOU_TIME_OFFSET_S : 0).timeOfWeekS;
+  return addSeconds(time, system === 'beidou' ? -BEIDOU_TIME_OFFSET_S : 0).timeOfWeekS;
 }
 
 /** Calls `listener` at each whole second, at which every receiver measures. */

@@ -21,7 +21,7 @@ const GLONASS_EPHEMERIS_INTERVAL_S = 1800;
 /** Circular orbits with the real radii and inclinations. BeiDou numbers below 6 are geostationary. */
 const DESIGNS = [
   {
-    constellation: 'gps',
+    system: 'gps',
     firstNumber: 1,
     satelliteCount: 24,
     planeCount: 6,
@@ -29,7 +29,7 @@ const DESIGNS = [
     inclinationDeg: 55,
   },
   {
-    constellation: 'galileo',
+    system: 'galileo',
     firstNumber: 11,
     satelliteCount: 18,
     planeCount: 3,
@@ -37,7 +37,7 @@ const DESIGNS = [
     inclinationDeg: 56,
   },
   {
-    constellation: 'beidou',
+    system: 'beidou',
     firstNumber: 27,
     satelliteCount: 15,
     planeCount: 3,
@@ -45,7 +45,7 @@ const DESIGNS = [
     inclinationDeg: 55,
   },
   {
-    constellation: 'glonass',
+    system: 'glonass',
     firstNumber: 1,
     satelliteCount: 12,
     planeCount: 3,
@@ -84,15 +84,14 @@ function createOrbit(
   satelliteId: SatelliteId,
   referenceTime: GpsTime,
 ): KeplerianEphemeris {
-  const { constellation, firstNumber, satelliteCount, planeCount, sqrtSemiMajorAxis } = design;
+  const { system, firstNumber, satelliteCount, planeCount, sqrtSemiMajorAxis } = design;
   const index = getSatelliteNumber(satelliteId) - firstNumber;
   const gpsS = toGpsSeconds(referenceTime);
   const gravitationalParameter =
-    constellation === 'gps' || constellation === 'glonass' ? 3.986005e14 : 3.986004418e14;
+    system === 'gps' || system === 'glonass' ? 3.986005e14 : 3.986004418e14;
   const meanMotionRadPerS = Math.sqrt(gravitationalParameter) / sqrtSemiMajorAxis ** 3;
   // The node is given at the start of the week, so it follows the Earth's rotation from week to week.
-  const weekStartS =
-    gpsS - getSystemTimeS(referenceTime, constellation === 'beidou' ? 'beidou' : 'gps');
+  const weekStartS = gpsS - getSystemTimeS(referenceTime, system === 'beidou' ? 'beidou' : 'gps');
   const planeRad = (2 * Math.PI * index) / planeCount + satelliteCount;
   const issueOfData = Math.floor(gpsS / EPHEMERIS_INTERVAL_S) % 32;
   return {
@@ -102,7 +101,7 @@ function createOrbit(
     clockReferenceTime: referenceTime,
     issueOfData,
     clockIssueOfData: issueOfData,
-    galileoMessage: constellation === 'galileo' ? 'inav' : undefined,
+    galileoMessage: system === 'galileo' ? 'inav' : undefined,
     clockBiasS: (index - 8) * 2 ** -16,
     sqrtSemiMajorAxis,
     inclinationRad: toRadians(design.inclinationDeg),
@@ -124,22 +123,21 @@ function convertToStateVector(orbit: KeplerianEphemeris): GlonassEphemeris {
   };
 }
 
-/** The ephemerides nearest to `time` of four synthetic constellations. */
+/** The ephemerides nearest to `time` of four synthetic satellite systems. */
 export function listSyntheticEphemerides(time: GpsTime): Ephemeris[] {
   return DESIGNS.flatMap((design) => {
-    const { constellation, firstNumber, satelliteCount } = design;
-    const intervalS =
-      constellation === 'glonass' ? GLONASS_EPHEMERIS_INTERVAL_S : EPHEMERIS_INTERVAL_S;
-    const systemTimeS = getSystemTimeS(time, constellation);
+    const { system, firstNumber, satelliteCount } = design;
+    const intervalS = system === 'glonass' ? GLONASS_EPHEMERIS_INTERVAL_S : EPHEMERIS_INTERVAL_S;
+    const systemTimeS = getSystemTimeS(time, system);
     const referenceTime = addSeconds(
       time,
       Math.round(systemTimeS / intervalS) * intervalS - systemTimeS,
     );
     return Array.from({ length: satelliteCount }, (_, index) =>
-      createSatelliteId(constellation, firstNumber + index),
+      createSatelliteId(system, firstNumber + index),
     )
       .filter((satelliteId) => satelliteId !== null)
       .map((satelliteId) => createOrbit(design, satelliteId, referenceTime))
-      .map((orbit) => (constellation === 'glonass' ? convertToStateVector(orbit) : orbit));
+      .map((orbit) => (system === 'glonass' ? convertToStateVector(orbit) : orbit));
   });
 }

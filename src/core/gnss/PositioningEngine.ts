@@ -40,7 +40,7 @@ export class PositioningEngine {
     this.baseStation.setPosition(positionEcefM);
   }
 
-  /** `epoch` holds all constellations. It may arrive before or after the rover epoch of its time. */
+  /** `epoch` holds all systems. It may arrive before or after the rover epoch of its time. */
   addBaseEpoch(epoch: ObservationEpoch): void {
     this.baseStation.addEpoch(epoch);
   }

@@ -1,5 +1,5 @@
 import type { Observation } from '../../../src/core/gnss/model/ObservationEpoch';
-import { type Constellation, getConstellation } from '../../../src/core/gnss/model/SatelliteId';
+import { getSatelliteSystem, type SatelliteSystem } from '../../../src/core/gnss/model/SatelliteId';
 import { getCarrierFrequencyHz } from '../../../src/core/gnss/model/signals';
 import type { SolutionResult } from '../../../src/core/gnss/model/Solution';
 import type { Recording } from '../../gnss/readRecording';
@@ -48,17 +48,17 @@ function solveWithSignals(
   return solveWithRoverObservations(recording, (observations) => observations.filter(isKept));
 }
 
-function solveWithConstellations(
+function solveWithSystems(
   recording: Recording,
-  constellations: readonly Constellation[],
+  systems: readonly SatelliteSystem[],
 ): SolutionResult[] {
   return solveWithSignals(recording, ({ satelliteId }) =>
-    constellations.includes(getConstellation(satelliteId)),
+    systems.includes(getSatelliteSystem(satelliteId)),
   );
 }
 
 function isInL1Band({ satelliteId, signalCode }: Observation): boolean {
-  const frequencyHz = getCarrierFrequencyHz(getConstellation(satelliteId), signalCode, 0);
+  const frequencyHz = getCarrierFrequencyHz(getSatelliteSystem(satelliteId), signalCode, 0);
   return frequencyHz !== null && frequencyHz >= MINIMUM_L1_FREQUENCY_HZ;
 }
 
@@ -88,10 +88,9 @@ export const DEGRADED_RTK_SOLVERS: Readonly<Record<string, RecordingSolver>> = {
   'corrections 2 s late': (recording) => solveRecording(recording, 2),
   'corrections 5 s late': (recording) => solveRecording(recording, 5),
   'corrections every 15 s': (recording) => solveWithBaseInterval(recording, 15),
-  'no GPS': (recording) =>
-    solveWithConstellations(recording, ['galileo', 'beidou', 'glonass', 'qzss']),
-  'GPS and Galileo only': (recording) => solveWithConstellations(recording, ['gps', 'galileo']),
-  'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
+  'no GPS': (recording) => solveWithSystems(recording, ['galileo', 'beidou', 'glonass', 'qzss']),
+  'GPS and Galileo only': (recording) => solveWithSystems(recording, ['gps', 'galileo']),
+  'GPS only': (recording) => solveWithSystems(recording, ['gps']),
   'no Doppler or slip flags': (recording) =>
     solveWithOverrides(recording, { dopplerHz: null, hasCycleSlip: false }),
   'L1 band only': (recording) => solveWithSignals(recording, isInL1Band),
@@ -102,7 +101,7 @@ export const DEGRADED_SINGLE_POINT_SOLVERS: Readonly<Record<string, RecordingSol
   'without the first quarter': (recording) => solveWithLateStart(recording, 0.25),
   'without the first half': (recording) => solveWithLateStart(recording, 0.5),
   'without the first 70%': (recording) => solveWithLateStart(recording, 0.7),
-  'GPS only': (recording) => solveWithConstellations(recording, ['gps']),
+  'GPS only': (recording) => solveWithSystems(recording, ['gps']),
   'no carrier phase': (recording) => solveWithOverrides(recording, { carrierPhaseCycles: null }),
   'no Doppler': (recording) => solveWithOverrides(recording, { dopplerHz: null }),
 };

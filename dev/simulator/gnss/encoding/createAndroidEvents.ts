@@ -5,7 +5,10 @@ import type {
 } from '../../../../src/core/gnss/android/RawMeasurement';
 import { SPEED_OF_LIGHT_MPS } from '../../../../src/core/gnss/model/constants';
 import { type GpsTime, toGpsSeconds } from '../../../../src/core/gnss/model/GpsTime';
-import { getConstellation, getSatelliteNumber } from '../../../../src/core/gnss/model/SatelliteId';
+import {
+  getSatelliteNumber,
+  getSatelliteSystem,
+} from '../../../../src/core/gnss/model/SatelliteId';
 import type { RawSatelliteStatus } from '../../../../src/services/location/RawGnss';
 import type { GnssSimulatorState } from '../../state/gnssState';
 import { getSystemTimeS } from '../gnssTime';
@@ -23,7 +26,7 @@ const CLOCK_START_GPS_S = 1_000_000_000;
 export function createSatelliteStatus(satellite: MeasuredSatellite): RawSatelliteStatus {
   const { ephemeris, azimuthDeg, elevationDeg, signals } = satellite;
   return {
-    constellationType: CONSTELLATION_TYPES[getConstellation(ephemeris.satelliteId)],
+    constellationType: CONSTELLATION_TYPES[getSatelliteSystem(ephemeris.satelliteId)],
     svid: getSatelliteNumber(ephemeris.satelliteId),
     azimuthDeg,
     elevationDeg,
@@ -37,7 +40,7 @@ function createMeasurements(
   state: GnssSimulatorState,
 ): RawMeasurement[] {
   const { constellationType, svid } = createSatelliteStatus(satellite);
-  const systemTimeS = getSystemTimeS(time, getConstellation(satellite.ephemeris.satelliteId));
+  const systemTimeS = getSystemTimeS(time, getSatelliteSystem(satellite.ephemeris.satelliteId));
   const phaseState =
     PHASE_STATES.valid |
     (satellite.lockTimeS === 0 ? PHASE_STATES.reset : 0) |
@@ -85,7 +88,7 @@ export function createNavigationMessages(
   time: GpsTime,
 ): RawNavigationMessage[] {
   return satellites.flatMap(({ ephemeris }) =>
-    ephemeris.kind === 'keplerian' && getConstellation(ephemeris.satelliteId) === 'gps'
+    ephemeris.kind === 'keplerian' && getSatelliteSystem(ephemeris.satelliteId) === 'gps'
       ? {
           type: GPS_L1_MESSAGE_TYPE,
           svid: getSatelliteNumber(ephemeris.satelliteId),

@@ -1,8 +1,8 @@
 import type { GpsTime } from '../../../../src/core/gnss/model/GpsTime';
 import {
-  CONSTELLATIONS,
-  getConstellation,
   getSatelliteNumber,
+  getSatelliteSystem,
+  SATELLITE_SYSTEMS,
 } from '../../../../src/core/gnss/model/SatelliteId';
 import {
   findMsmFormat,
@@ -44,7 +44,7 @@ function writeTable(
   format: MsmFormat,
   satellites: readonly MeasuredSatellite[],
 ): void {
-  const { constellation, pseudorange, phaseRange, lockTime, cn0, hasRangeRates } = format;
+  const { system, pseudorange, phaseRange, lockTime, cn0, hasRangeRates } = format;
   const rows = satellites.map((satellite) => ({
     ...satellite,
     roughRange: Math.round(satellite.signals[0].pseudorangeM / ROUGH_RANGE_SCALE_M),
@@ -69,7 +69,7 @@ function writeTable(
   }
 
   const satelliteIndices = rows.map((row) => getSatelliteNumber(row.ephemeris.satelliteId) - 1);
-  const signalCodes = MSM_SIGNAL_CODES[constellation];
+  const signalCodes = MSM_SIGNAL_CODES[system];
   const signalIndices = rows[0].signals.map(({ signalCode }) => signalCodes.indexOf(signalCode));
   writeMask(writer, 64, satelliteIndices);
   writeMask(writer, 32, signalIndices);
@@ -94,23 +94,23 @@ function writeTable(
   writeColumn(rateCells, 15, (cell) => (cell.rangeRateMps - Math.round(cell.rangeRateMps)) * 1e4);
 }
 
-/** The payloads of one epoch: one multiple signal message for each constellation. */
+/** The payloads of one epoch: one multiple signal message for each satellite system. */
 export function encodeMsmEpoch(
   satellites: readonly MeasuredSatellite[],
   { level, stationId, time }: MsmOptions,
 ): Uint8Array[] {
-  const groups = CONSTELLATIONS.flatMap((constellation) => {
-    const messageType = MSM_BASE_TYPES[constellation] + level;
+  const groups = SATELLITE_SYSTEMS.flatMap((system) => {
+    const messageType = MSM_BASE_TYPES[system] + level;
     const format = findMsmFormat(messageType);
     const members = satellites.filter(
-      ({ ephemeris }) => getConstellation(ephemeris.satelliteId) === constellation,
+      ({ ephemeris }) => getSatelliteSystem(ephemeris.satelliteId) === system,
     );
     return format === null || members.length === 0 ? [] : [{ messageType, format, members }];
   });
   return groups.map(({ messageType, format, members }, index) => {
     const writer = new BitWriter().writeInteger(messageType, 12).writeInteger(stationId, 12);
-    const timeMs = getSystemTimeS(time, format.constellation) * MS_PER_SECOND;
-    if (format.constellation === 'glonass') {
+    const timeMs = getSystemTimeS(time, format.system) * MS_PER_SECOND;
+    if (format.system === 'glonass') {
       // Day 7 means "unknown".
       writer.writeInteger(7, 3).writeInteger(timeMs, 27);
     } else {

@@ -9,7 +9,10 @@ import {
   GLONASS_UTC_OFFSET_S,
   SECONDS_PER_DAY,
 } from '../../../../src/core/gnss/model/GpsTime';
-import { getConstellation, getSatelliteNumber } from '../../../../src/core/gnss/model/SatelliteId';
+import {
+  getSatelliteNumber,
+  getSatelliteSystem,
+} from '../../../../src/core/gnss/model/SatelliteId';
 import { computeCrc24q } from '../../../../src/core/gnss/rtcm/crc24q';
 import { GLONASS_SCALES } from '../../../../src/core/gnss/rtcm/decodeEphemeris';
 import { COORDINATE_SCALE_M } from '../../../../src/core/gnss/rtcm/decodeStation';
@@ -47,7 +50,7 @@ export function encodeStation(stationId: number, { x, y, z }: Vector3): Uint8Arr
 /** The unscaled value of each field of `layout`. */
 export function getKeplerianFields(
   ephemeris: KeplerianEphemeris,
-  { constellation, timeScale }: KeplerianLayout,
+  { system, timeScale }: KeplerianLayout,
 ): Record<FieldName, number> {
   const orbitTime = addSeconds(ephemeris.referenceTime, -timeScale.offsetS);
   return {
@@ -56,7 +59,7 @@ export function getKeplerianFields(
     week: (orbitTime.week - timeScale.weekOffset) % timeScale.weekModulus,
     orbitTimeOfWeekS: orbitTime.timeOfWeekS,
     clockTimeOfWeekS: addSeconds(ephemeris.clockReferenceTime, -timeScale.offsetS).timeOfWeekS,
-    accuracyIndex: constellation === 'galileo' ? GALILEO_ACCURACY_INDEX : 0,
+    accuracyIndex: system === 'galileo' ? GALILEO_ACCURACY_INDEX : 0,
     e5Health: 0,
     unused: 0,
   };
@@ -77,9 +80,9 @@ function writeGlonassEphemeris(writer: BitWriter, ephemeris: GlonassEphemeris): 
   writer.writeZeros(107);
 }
 
-/** The payload of the ephemeris message of the satellite's constellation. */
+/** The payload of the ephemeris message of the satellite's system. */
 export function encodeEphemeris(ephemeris: Ephemeris): Uint8Array {
-  const messageType = EPHEMERIS_TYPES[getConstellation(ephemeris.satelliteId)];
+  const messageType = EPHEMERIS_TYPES[getSatelliteSystem(ephemeris.satelliteId)];
   const writer = new BitWriter().writeInteger(messageType, 12);
   if (ephemeris.kind === 'glonass') {
     writeGlonassEphemeris(writer, ephemeris);

@@ -4,7 +4,7 @@ import {
   SECONDS_PER_DAY,
   SECONDS_PER_WEEK,
 } from '../model/GpsTime';
-import type { Constellation } from '../model/SatelliteId';
+import type { SatelliteSystem } from '../model/SatelliteId';
 import type { RawMeasurement } from './RawMeasurement';
 
 export interface ReceiveTime {
@@ -52,7 +52,7 @@ const WEEK_PERIOD: TransmitTimePeriod = {
 const SUBFRAME_PERIOD: TransmitTimePeriod = { stateFlags: STATE_SUBFRAME_SYNC, periodS: 6 };
 
 /** The first match applies. From the documentation of GnssMeasurement.getReceivedSvTimeNanos(). */
-const TRANSMIT_TIME_PERIODS: Readonly<Record<Constellation, readonly TransmitTimePeriod[]>> = {
+const TRANSMIT_TIME_PERIODS: Readonly<Record<SatelliteSystem, readonly TransmitTimePeriod[]>> = {
   gps: [WEEK_PERIOD, SUBFRAME_PERIOD],
   qzss: [WEEK_PERIOD, SUBFRAME_PERIOD],
   beidou: [
@@ -87,28 +87,28 @@ function isCodeTracked({ state, receivedSvTimeUncertaintyNanos }: RawMeasurement
   );
 }
 
-/** The time scale of `constellation` minus GPS time. */
-function getTimeScaleOffsetS(constellation: Constellation, leapSecondCount: number): number {
-  if (constellation === 'glonass') {
+/** The time scale of `system` minus GPS time. */
+function getTimeScaleOffsetS(system: SatelliteSystem, leapSecondCount: number): number {
+  if (system === 'glonass') {
     return GLONASS_UTC_OFFSET_S - leapSecondCount;
   }
-  return constellation === 'beidou' ? -BEIDOU_TIME_OFFSET_S : 0;
+  return system === 'beidou' ? -BEIDOU_TIME_OFFSET_S : 0;
 }
 
 /** The receive time minus the transmit time. Returns null while that is ambiguous. */
 export function computeTravelTimeS(
   measurement: RawMeasurement,
-  constellation: Constellation,
+  system: SatelliteSystem,
   { timeOfWeekNanos, leapSecondCount }: ReceiveTime,
 ): number | null {
-  const period = TRANSMIT_TIME_PERIODS[constellation].find(
+  const period = TRANSMIT_TIME_PERIODS[system].find(
     ({ stateFlags }) => (measurement.state & stateFlags) !== 0,
   );
   if (period === undefined || !isCodeTracked(measurement)) {
     return null;
   }
   const periodNanos = period.periodS * NANOS_PER_SECOND;
-  const offsetNanos = getTimeScaleOffsetS(constellation, leapSecondCount) * NANOS_PER_SECOND;
+  const offsetNanos = getTimeScaleOffsetS(system, leapSecondCount) * NANOS_PER_SECOND;
   const differenceNanos = timeOfWeekNanos - measurement.receivedSvTimeNanos + offsetNanos;
   const periodCount = Math.round((differenceNanos - TYPICAL_TRAVEL_TIME_NANOS) / periodNanos);
   const travelTimeNanos = differenceNanos - periodCount * periodNanos + measurement.timeOffsetNanos;

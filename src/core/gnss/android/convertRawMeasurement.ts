@@ -1,6 +1,6 @@
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import type { Observation } from '../model/ObservationEpoch';
-import { getConstellation } from '../model/SatelliteId';
+import { getSatelliteSystem } from '../model/SatelliteId';
 import { computeTravelTimeS, NANOS_PER_SECOND, type ReceiveTime } from './computeTravelTime';
 import type { RawMeasurement } from './RawMeasurement';
 import { identifySignal } from './signalIdentity';
@@ -23,8 +23,8 @@ export function convertRawMeasurement(
     return null;
   }
   const { satelliteId, signalCode, frequencyHz } = identity;
-  const constellation = getConstellation(satelliteId);
-  const travelTimeS = computeTravelTimeS(measurement, constellation, receiveTime);
+  const system = getSatelliteSystem(satelliteId);
+  const travelTimeS = computeTravelTimeS(measurement, system, receiveTime);
   if (travelTimeS === null || !Number.isFinite(travelTimeS)) {
     return null;
   }

@@ -1,9 +1,9 @@
 import type { Observation } from '../model/ObservationEpoch';
 import {
-  type Constellation,
   createSatelliteId,
-  getConstellation,
+  getSatelliteSystem,
   type SatelliteId,
+  type SatelliteSystem,
 } from '../model/SatelliteId';
 import { BAND_FREQUENCIES_HZ, GLONASS_CHANNEL_SPACINGS_HZ } from '../model/signals';
 import type { RawMeasurement } from './RawMeasurement';
@@ -12,7 +12,7 @@ export interface SignalIdentity extends Pick<Observation, 'satelliteId' | 'signa
   readonly frequencyHz: number;
 }
 
-const CONSTELLATIONS_BY_TYPE = new Map<number, Constellation>([
+const SYSTEMS_BY_CONSTELLATION_TYPE = new Map<number, SatelliteSystem>([
   [1, 'gps'],
   [3, 'glonass'],
   [4, 'qzss'],
@@ -26,39 +26,33 @@ const CODE_TYPE_PATTERN = /^[A-Z]$/;
 /** Wider than the GLONASS channel range, and narrower than half the distance between two bands. */
 const BAND_TOLERANCE_HZ = 5e6;
 
-function getAndroidConstellation(constellationType: number): Constellation | null {
-  return CONSTELLATIONS_BY_TYPE.get(constellationType) ?? null;
+function getAndroidSystem(constellationType: number): SatelliteSystem | null {
+  return SYSTEMS_BY_CONSTELLATION_TYPE.get(constellationType) ?? null;
 }
 
 /** Returns null for SBAS and NavIC, and for a GLONASS `svid` that is a channel instead of a slot. */
 export function identifySatellite(constellationType: number, svid: number): SatelliteId | null {
-  const constellation = getAndroidConstellation(constellationType);
-  if (constellation === null) {
+  const system = getAndroidSystem(constellationType);
+  if (system === null) {
     return null;
   }
-  return createSatelliteId(
-    constellation,
-    constellation === 'qzss' ? svid - QZSS_SVID_OFFSET : svid,
-  );
+  return createSatelliteId(system, system === 'qzss' ? svid - QZSS_SVID_OFFSET : svid);
 }
 
-/** A measurement without `carrierFrequencyHz` is of the constellation's primary band. */
-function findBand(
-  constellation: Constellation,
-  carrierFrequencyHz: number | null,
-): string | undefined {
+/** A measurement without `carrierFrequencyHz` is of the satellite system's primary band. */
+function findBand(system: SatelliteSystem, carrierFrequencyHz: number | null): string | undefined {
   if (carrierFrequencyHz === null) {
-    return constellation === 'beidou' ? '2' : '1';
+    return system === 'beidou' ? '2' : '1';
   }
-  const frequenciesHz = BAND_FREQUENCIES_HZ[constellation];
+  const frequenciesHz = BAND_FREQUENCIES_HZ[system];
   return Object.keys(frequenciesHz).find(
     (band) => Math.abs(frequenciesHz[band] - carrierFrequencyHz) < BAND_TOLERANCE_HZ,
   );
 }
 
 /** What phones track in this band. Android reports the code type only from version 10. */
-function getDefaultCodeType(constellation: Constellation, band: string): string {
-  if (constellation === 'beidou') {
+function getDefaultCodeType(system: SatelliteSystem, band: string): string {
+  if (system === 'beidou') {
     return band === '1' || band === '5' ? 'P' : 'I';
   }
   return band === '1' ? 'C' : 'Q';
@@ -73,8 +67,8 @@ export function identifySignal(measurement: RawMeasurement): SignalIdentity | nu
   if (satelliteId === null) {
     return null;
   }
-  const constellation = getConstellation(satelliteId);
-  const band = findBand(constellation, carrierFrequencyHz);
+  const system = getSatelliteSystem(satelliteId);
+  const band = findBand(system, carrierFrequencyHz);
   if (band === undefined) {
     return null;
   }
@@ -82,9 +76,9 @@ export function identifySignal(measurement: RawMeasurement): SignalIdentity | nu
     band +
     (codeType !== null && CODE_TYPE_PATTERN.test(codeType)
       ? codeType
-      : getDefaultCodeType(constellation, band));
-  const bandFrequencyHz = BAND_FREQUENCIES_HZ[constellation][band];
-  if (constellation !== 'glonass' || !(band in GLONASS_CHANNEL_SPACINGS_HZ)) {
+      : getDefaultCodeType(system, band));
+  const bandFrequencyHz = BAND_FREQUENCIES_HZ[system][band];
+  if (system !== 'glonass' || !(band in GLONASS_CHANNEL_SPACINGS_HZ)) {
     return { satelliteId, signalCode, frequencyHz: bandFrequencyHz };
   }
   if (carrierFrequencyHz === null) {

@@ -3,14 +3,14 @@ import type { GpsTime } from '../model/GpsTime';
 import type { SatelliteId } from '../model/SatelliteId';
 
 // An ephemeris is the orbit and clock model that a satellite broadcasts about itself. All types here
-// are plain JSON. Times are in GPS time for every constellation, and angles are in radians. Comments
+// are plain JSON. Times are in GPS time for every system, and angles are in radians. Comments
 // give the symbols of the interface specifications.
 
 interface EphemerisBase {
   readonly satelliteId: SatelliteId;
   /** toe; GLONASS: tb. */
   readonly referenceTime: GpsTime;
-  /** The health field as RINEX 3 stores it for this constellation. 0 is healthy. */
+  /** The health field as RINEX 3 stores it for this satellite system. 0 is healthy. */
   readonly health: number;
   /** af0; GLONASS: -τn. */
   readonly clockBiasS: number;

@@ -1,10 +1,10 @@
 import { computeNorm } from '../../math/vector3';
 import { type GpsTime, subtractTimes, toGpsSeconds } from '../model/GpsTime';
-import { type Constellation, getConstellation, parseSatelliteId } from '../model/SatelliteId';
+import { getSatelliteSystem, parseSatelliteId, type SatelliteSystem } from '../model/SatelliteId';
 import type { Ephemeris } from './Ephemeris';
 
 /** The largest distance from `referenceTime` at which the orbit error stays within a few metres. */
-const MAXIMUM_AGES_S: Readonly<Record<Constellation, number>> = {
+const MAXIMUM_AGES_S: Readonly<Record<SatelliteSystem, number>> = {
   gps: 7260,
   galileo: 10_800,
   beidou: 7260,
@@ -26,7 +26,7 @@ export function getEphemerisAgeS(ephemeris: Ephemeris, time: GpsTime): number {
 
 export function isEphemerisCurrent(ephemeris: Ephemeris, time: GpsTime): boolean {
   return (
-    getEphemerisAgeS(ephemeris, time) <= MAXIMUM_AGES_S[getConstellation(ephemeris.satelliteId)]
+    getEphemerisAgeS(ephemeris, time) <= MAXIMUM_AGES_S[getSatelliteSystem(ephemeris.satelliteId)]
   );
 }
 
@@ -34,7 +34,7 @@ export function isEphemerisHealthy(ephemeris: Ephemeris): boolean {
   if (ephemeris.kind === 'keplerian' && ephemeris.rangeAccuracyM < 0) {
     return false;
   }
-  const isQzss = getConstellation(ephemeris.satelliteId) === 'qzss';
+  const isQzss = getSatelliteSystem(ephemeris.satelliteId) === 'qzss';
   return (isQzss ? ephemeris.health & QZSS_HEALTH_MASK : ephemeris.health) === 0;
 }
 

@@ -1,6 +1,6 @@
 import { KalmanFilter } from '../../math/KalmanFilter';
 import { computeCauchyWeight } from '../../math/statistics';
-import { applyFit, fitMeasurements } from './robustUpdate';
+import { applyFit, fitEquations } from './robustUpdate';
 
 /** State 2 is correlated with state 0 and is never measured. */
 function createFilter() {
@@ -31,8 +31,8 @@ test.each([
       [1, 1],
     ],
   ],
-])('with unit weights, measurements that %s act like sequential Kalman updates', (_name, rows) => {
-  const measurements = rows.map((coefficients, index) => ({
+])('with unit weights, equations that %s act like sequential Kalman updates', (_name, rows) => {
+  const equations = rows.map((coefficients, index) => ({
     coefficients,
     innovation: 3 - index,
     standardDeviation: 1 + index,
@@ -42,14 +42,14 @@ test.each([
     coefficients: [first, second],
     innovation,
     standardDeviation,
-  } of measurements) {
+  } of equations) {
     const predicted = first * sequential.getState(0) + second * sequential.getState(1);
     sequential.applyMeasurement([first, second, 0], innovation - predicted, standardDeviation ** 2);
   }
   const filter = createFilter();
   applyFit(
     filter,
-    fitMeasurements(filter, { stateIndices: [0, 1], measurements, computeWeight: () => 1 }),
+    fitEquations(filter, { stateIndices: [0, 1], equations, computeWeight: () => 1 }),
     1,
   );
   expect(listEstimates(filter)).toEqual(
@@ -59,9 +59,9 @@ test.each([
 
 test('Cauchy weights remove the effect of a gross outlier', () => {
   const filter = createFilter();
-  const fit = fitMeasurements(filter, {
+  const fit = fitEquations(filter, {
     stateIndices: [0],
-    measurements: [4.9, 5, 5.1, 5, 1e6].map((innovation) => ({
+    equations: [4.9, 5, 5.1, 5, 1e6].map((innovation) => ({
       coefficients: [1],
       innovation,
       standardDeviation: 0.1,

@@ -11,17 +11,17 @@ import { selectMedian } from './quantiles';
 // A Kalman update that tolerates outliers: iteratively reweighted least squares (Holland and Welsch,
 // 1977) over the filter's prediction and a batch of measurements.
 
-export interface Measurement {
-  /** The derivative by each state of `MeasurementBatch.stateIndices`. Trailing zeros are optional. */
+export interface ObservationEquation {
+  /** The derivative by each state of `EquationBatch.stateIndices`. Trailing zeros are optional. */
   readonly coefficients: readonly number[];
   /** The measured minus the predicted value. */
   readonly innovation: number;
   readonly standardDeviation: number;
 }
 
-export interface MeasurementBatch {
+export interface EquationBatch {
   readonly stateIndices: readonly number[];
-  readonly measurements: readonly Measurement[];
+  readonly equations: readonly ObservationEquation[];
   /** Maps a residual, in standard deviations, to a weight in [0, 1]. */
   readonly computeWeight: (normalizedResidual: number) => number;
 }
@@ -33,7 +33,7 @@ export interface RobustFit {
   /** The spread of the residuals divided by the stated standard deviations. At least 1. */
   readonly scale: number;
   /** The weighted measurements, without the prediction. */
-  readonly equations: NormalEquations;
+  readonly normalEquations: NormalEquations;
 }
 
 const REWEIGHTING_ITERATION_COUNT = 4;
@@ -49,7 +49,7 @@ function estimateScale(normalizedResiduals: readonly number[]): number {
 }
 
 function computeNormalizedResidual(
-  { coefficients, innovation, standardDeviation }: Measurement,
+  { coefficients, innovation, standardDeviation }: ObservationEquation,
   corrections: readonly number[],
 ): number {
   let residual = innovation;
@@ -59,32 +59,32 @@ function computeNormalizedResidual(
   return residual / standardDeviation;
 }
 
-function accumulateMeasurement(
-  equations: NormalEquations,
-  measurement: Measurement,
+function accumulateEquation(
+  normalEquations: NormalEquations,
+  equation: ObservationEquation,
   weight: number,
 ): void {
-  const { coefficients, innovation, standardDeviation } = measurement;
+  const { coefficients, innovation, standardDeviation } = equation;
   const information = weight / (standardDeviation * standardDeviation);
   const count = coefficients.length;
-  const rightColumnIndex = equations.length;
+  const rightColumnIndex = normalEquations.length;
   // The outer loop is over columns, so that the zeros near the end skip the longest inner loops.
   for (let columnIndex = 0; columnIndex < count; columnIndex++) {
     const factor = information * coefficients[columnIndex];
     if (factor !== 0) {
       for (let rowIndex = 0; rowIndex <= columnIndex; rowIndex++) {
-        equations[rowIndex][columnIndex] += factor * coefficients[rowIndex];
+        normalEquations[rowIndex][columnIndex] += factor * coefficients[rowIndex];
       }
-      equations[columnIndex][rightColumnIndex] += factor * innovation;
+      normalEquations[columnIndex][rightColumnIndex] += factor * innovation;
     }
   }
 }
 
 function solveWithPrior(
-  equations: NormalEquations,
+  normalEquations: NormalEquations,
   priorInformation: readonly number[][],
 ): number[] {
-  const rows = equations.map((row, rowIndex) => {
+  const rows = normalEquations.map((row, rowIndex) => {
     const sumRow = row.slice();
     const priorRow = priorInformation[rowIndex];
     for (let columnIndex = rowIndex; columnIndex < priorRow.length; columnIndex++) {
@@ -100,9 +100,9 @@ function solveWithPrior(
  * Weights the measurements by their agreement with each other and with `filter`, which is not changed.
  * The prediction of `unconstrainedStates` is ignored.
  */
-export function fitMeasurements(
+export function fitEquations(
   filter: KalmanFilter,
-  { stateIndices, measurements, computeWeight }: MeasurementBatch,
+  { stateIndices, equations, computeWeight }: EquationBatch,
   unconstrainedStates: readonly number[] = [],
 ): RobustFit {
   const priorInformation = invertSymmetricMatrix(
@@ -112,24 +112,24 @@ export function fitMeasurements(
       return row;
     }),
   );
-  let normalizedResiduals = measurements.map(
+  let normalizedResiduals = equations.map(
     ({ innovation, standardDeviation }) => innovation / standardDeviation,
   );
-  let equations: NormalEquations = [];
+  let normalEquations: NormalEquations = [];
   let scale = 1;
   for (let iteration = 0; iteration < REWEIGHTING_ITERATION_COUNT; iteration++) {
     scale = estimateScale(normalizedResiduals);
-    equations = createNormalEquations(stateIndices.length);
-    for (let index = 0; index < measurements.length; index++) {
+    normalEquations = createNormalEquations(stateIndices.length);
+    for (let index = 0; index < equations.length; index++) {
       const weight = computeWeight(normalizedResiduals[index] / scale);
-      accumulateMeasurement(equations, measurements[index], weight);
+      accumulateEquation(normalEquations, equations[index], weight);
     }
-    const corrections = solveWithPrior(equations, priorInformation);
-    normalizedResiduals = measurements.map((measurement) =>
-      computeNormalizedResidual(measurement, corrections),
+    const corrections = solveWithPrior(normalEquations, priorInformation);
+    normalizedResiduals = equations.map((equation) =>
+      computeNormalizedResidual(equation, corrections),
     );
   }
-  return { stateIndices, normalizedResiduals, scale, equations };
+  return { stateIndices, normalizedResiduals, scale, normalEquations };
 }
 
 /**
@@ -138,7 +138,7 @@ export function fitMeasurements(
  */
 export function applyFit(filter: KalmanFilter, fit: RobustFit, varianceFactor: number): void {
   const { stateIndices } = fit;
-  const rows = fit.equations.map((row) => row.slice());
+  const rows = fit.normalEquations.map((row) => row.slice());
   triangulateEquations(rows);
   const priorStates = stateIndices.map((stateIndex) => filter.getState(stateIndex));
   rows.forEach((row, rowIndex) => {

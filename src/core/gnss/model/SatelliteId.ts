@@ -1,11 +1,11 @@
-export const CONSTELLATIONS = ['gps', 'galileo', 'beidou', 'glonass', 'qzss'] as const;
+export const SATELLITE_SYSTEMS = ['gps', 'galileo', 'beidou', 'glonass', 'qzss'] as const;
 
-export type Constellation = (typeof CONSTELLATIONS)[number];
+export type SatelliteSystem = (typeof SATELLITE_SYSTEMS)[number];
 
-/** The RINEX form: a constellation letter and two digits, such as `G05`. `J01` is QZSS PRN 193. */
+/** The RINEX form: a system letter and two digits, such as `G05`. `J01` is QZSS PRN 193. */
 export type SatelliteId = string;
 
-const LETTERS: Readonly<Record<Constellation, string>> = {
+const LETTERS: Readonly<Record<SatelliteSystem, string>> = {
   gps: 'G',
   galileo: 'E',
   beidou: 'C',
@@ -13,7 +13,7 @@ const LETTERS: Readonly<Record<Constellation, string>> = {
   qzss: 'J',
 };
 
-const MAXIMUM_SATELLITE_NUMBERS: Readonly<Record<Constellation, number>> = {
+const MAXIMUM_SATELLITE_NUMBERS: Readonly<Record<SatelliteSystem, number>> = {
   gps: 32,
   galileo: 36,
   beidou: 63,
@@ -21,36 +21,32 @@ const MAXIMUM_SATELLITE_NUMBERS: Readonly<Record<Constellation, number>> = {
   qzss: 10,
 };
 
-const CONSTELLATIONS_BY_LETTER = new Map(
-  CONSTELLATIONS.map((constellation) => [LETTERS[constellation], constellation]),
-);
+const SYSTEMS_BY_LETTER = new Map(SATELLITE_SYSTEMS.map((system) => [LETTERS[system], system]));
 
-/** Returns null when `constellation` has no such `satelliteNumber`. Numbers start at 1. */
+/** Returns null when `system` has no such `satelliteNumber`. Numbers start at 1. */
 export function createSatelliteId(
-  constellation: Constellation,
+  system: SatelliteSystem,
   satelliteNumber: number,
 ): SatelliteId | null {
   const isInRange =
     Number.isInteger(satelliteNumber) &&
     satelliteNumber >= 1 &&
-    satelliteNumber <= MAXIMUM_SATELLITE_NUMBERS[constellation];
-  return isInRange ? LETTERS[constellation] + String(satelliteNumber).padStart(2, '0') : null;
+    satelliteNumber <= MAXIMUM_SATELLITE_NUMBERS[system];
+  return isInRange ? LETTERS[system] + String(satelliteNumber).padStart(2, '0') : null;
 }
 
 /** Accepts `G05` and `G 5`. Returns null for other systems, such as SBAS and NavIC. */
 export function parseSatelliteId(text: string): SatelliteId | null {
-  const constellation = CONSTELLATIONS_BY_LETTER.get(text.charAt(0));
-  return constellation === undefined
-    ? null
-    : createSatelliteId(constellation, Number(text.slice(1)));
+  const system = SYSTEMS_BY_LETTER.get(text.charAt(0));
+  return system === undefined ? null : createSatelliteId(system, Number(text.slice(1)));
 }
 
-export function getConstellation(satelliteId: SatelliteId): Constellation {
-  const constellation = CONSTELLATIONS_BY_LETTER.get(satelliteId.charAt(0));
-  if (constellation === undefined) {
+export function getSatelliteSystem(satelliteId: SatelliteId): SatelliteSystem {
+  const system = SYSTEMS_BY_LETTER.get(satelliteId.charAt(0));
+  if (system === undefined) {
     throw new RangeError(`satelliteId must start with G, E, C, R or J, received "${satelliteId}"`);
   }
-  return constellation;
+  return system;
 }
 
 export function getSatelliteNumber(satelliteId: SatelliteId): number {
@@ -59,7 +55,7 @@ export function getSatelliteNumber(satelliteId: SatelliteId): number {
 
 /** These satellites have their own orbit algorithm and navigation message format. */
 export function isBeidouGeostationary(satelliteId: SatelliteId): boolean {
-  if (getConstellation(satelliteId) !== 'beidou') {
+  if (getSatelliteSystem(satelliteId) !== 'beidou') {
     return false;
   }
   const satelliteNumber = getSatelliteNumber(satelliteId);

@@ -1,4 +1,4 @@
-import type { Constellation } from './SatelliteId';
+import type { SatelliteSystem } from './SatelliteId';
 
 /** A RINEX 3 band digit and tracking mode letter, such as `1C` (L1 C/A) or `5Q` (L5 pilot). */
 export type SignalCode = string;
@@ -9,7 +9,7 @@ const L5_FREQUENCY_HZ = 1176.45e6;
 
 /** Carrier frequency by band digit; for GLONASS, of channel 0. RINEX 3.04, section 5.1. */
 export const BAND_FREQUENCIES_HZ: Readonly<
-  Record<Constellation, Readonly<Record<string, number>>>
+  Record<SatelliteSystem, Readonly<Record<string, number>>>
 > = {
   gps: { 1: L1_FREQUENCY_HZ, 2: L2_FREQUENCY_HZ, 5: L5_FREQUENCY_HZ },
   galileo: { 1: L1_FREQUENCY_HZ, 5: L5_FREQUENCY_HZ, 6: 1278.75e6, 7: 1207.14e6, 8: 1191.795e6 },
@@ -37,16 +37,16 @@ export function getBand(signalCode: SignalCode): string {
 
 /** Returns null for an unknown band, and for GLONASS bands 1 and 2 without `glonassChannel`. */
 export function getCarrierFrequencyHz(
-  constellation: Constellation,
+  system: SatelliteSystem,
   signalCode: SignalCode,
   glonassChannel: number | null = null,
 ): number | null {
   const band = getBand(signalCode);
-  const frequencyHz: number | undefined = BAND_FREQUENCIES_HZ[constellation][band];
+  const frequencyHz: number | undefined = BAND_FREQUENCIES_HZ[system][band];
   if (frequencyHz === undefined) {
     return null;
   }
-  if (constellation !== 'glonass' || !(band in GLONASS_CHANNEL_SPACINGS_HZ)) {
+  if (system !== 'glonass' || !(band in GLONASS_CHANNEL_SPACINGS_HZ)) {
     return frequencyHz;
   }
   return glonassChannel === null

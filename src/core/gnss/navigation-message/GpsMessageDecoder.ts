@@ -3,7 +3,7 @@ import { convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
 import { BitReader } from '../model/BitReader';
 import { type GpsTime, resolveTimeOfWeek } from '../model/GpsTime';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
-import { getConstellation, type SatelliteId } from '../model/SatelliteId';
+import { getSatelliteSystem, type SatelliteId } from '../model/SatelliteId';
 import { verifyGpsSubframe } from './gpsParity';
 import type { NavigationData } from './NavigationData';
 import { readAngleRad } from './subframeWords';
@@ -96,7 +96,7 @@ export class GpsMessageDecoder {
     const subframeId = new BitReader(subframe, SUBFRAME_ID_BIT_OFFSET).readUnsigned(3);
     if (subframeId > 3) {
       // The coefficients of QZSS describe only Asia and Oceania.
-      return getConstellation(this.satelliteId) === 'gps'
+      return getSatelliteSystem(this.satelliteId) === 'gps'
         ? { ionosphere: decodeIonosphere(subframe) }
         : {};
     }

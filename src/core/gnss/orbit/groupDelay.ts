@@ -1,5 +1,5 @@
 import type { Ephemeris, KeplerianEphemeris } from '../ephemeris/Ephemeris';
-import { getConstellation } from '../model/SatelliteId';
+import { getSatelliteSystem } from '../model/SatelliteId';
 import { BAND_FREQUENCIES_HZ, getBand, L1_FREQUENCY_HZ, type SignalCode } from '../model/signals';
 
 /** Galileo OS SIS ICD, section 5.1.5. `frequencyFactor` is (f(E1) / f)². */
@@ -26,14 +26,14 @@ export function getGroupDelayS(ephemeris: Ephemeris, signalCode: SignalCode): nu
   if (ephemeris.kind === 'glonass') {
     return 0;
   }
-  const constellation = getConstellation(ephemeris.satelliteId);
+  const system = getSatelliteSystem(ephemeris.satelliteId);
   const band = getBand(signalCode);
-  if (constellation === 'beidou') {
+  if (system === 'beidou') {
     return getBeidouGroupDelayS(ephemeris, band);
   }
-  const frequencyFactor = (L1_FREQUENCY_HZ / BAND_FREQUENCIES_HZ[constellation][band]) ** 2;
+  const frequencyFactor = (L1_FREQUENCY_HZ / BAND_FREQUENCIES_HZ[system][band]) ** 2;
   // GPS and QZSS: IS-GPS-200, section 20.3.3.3.3.2.
-  return constellation === 'galileo'
+  return system === 'galileo'
     ? getGalileoGroupDelayS(ephemeris, band, frequencyFactor)
     : frequencyFactor * ephemeris.groupDelayS;
 }

@@ -3,7 +3,7 @@ import { addVectors, type Vector3 } from '../../math/vector3';
 import type { KeplerianEphemeris } from '../ephemeris/Ephemeris';
 import { EARTH_ROTATION_RATE_RAD_PER_S, SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, BEIDOU_TIME_OFFSET_S, type GpsTime, subtractTimes } from '../model/GpsTime';
-import { getConstellation, isBeidouGeostationary, type SatelliteId } from '../model/SatelliteId';
+import { getSatelliteSystem, isBeidouGeostationary, type SatelliteId } from '../model/SatelliteId';
 import type { OrbitState, SatelliteState } from './SatelliteState';
 
 // The user algorithm of IS-GPS-200, table 20-IV. Galileo, BeiDou and QZSS use the same one.
@@ -37,7 +37,7 @@ const GEOSTATIONARY_PLANE_TILT_RAD = toRadians(5);
 const KEPLER_ITERATION_COUNT = 4;
 
 function getSystemConstants(satelliteId: SatelliteId): SystemConstants {
-  switch (getConstellation(satelliteId)) {
+  switch (getSatelliteSystem(satelliteId)) {
     case 'galileo':
       return GALILEO_CONSTANTS;
     case 'beidou':

@@ -16,10 +16,10 @@ import {
 import { addSeconds, SECONDS_PER_WEEK } from '../model/GpsTime';
 import { RtcmDecoder } from './RtcmDecoder';
 
-const ONE_PER_CONSTELLATION = ['G', 'E', 'C', 'R'].map((letter) =>
+const ONE_PER_SYSTEM = ['G', 'E', 'C', 'R'].map((letter) =>
   SAMPLE_SATELLITES.find(({ ephemeris }) => ephemeris.satelliteId.startsWith(letter)),
 );
-const [GPS, , , GLONASS] = ONE_PER_CONSTELLATION;
+const [GPS, , , GLONASS] = ONE_PER_SYSTEM;
 const STATION = encodeStation(1, SAMPLE_POSITION_ECEF_M);
 /** Message 1230 of station 1, aligned, with 1 m on L1 C/A and -0.02 m on L2 P. */
 const GLONASS_BIASES = Uint8Array.of(0x4c, 0xe0, 0x01, 0b1000_1001, 0, 50, 0xff, 0xff);
@@ -82,7 +82,7 @@ describe('epochs', () => {
     expect(decodePayloads([first, next]).map(({ epoch }) => epoch.time)).toEqual([SAMPLE_TIME]);
   });
 
-  test('ends an epoch at a last message of an unsupported constellation', () => {
+  test('ends an epoch at a last message of an unsupported satellite system', () => {
     const sbasMessage = new BitWriter().writeInteger(1107, 12).writeZeros(157).getBytes();
     expect(decodePayloads([encodeEpoch(SAMPLE_SATELLITES)[0], sbasMessage])).toHaveLength(1);
   });
@@ -163,9 +163,9 @@ describe('ephemerides', () => {
 
 test('decodes only finite ranges from 100,000 mutated messages with valid checksums', () => {
   const samples = [
-    ...encodeEpoch(ONE_PER_CONSTELLATION),
+    ...encodeEpoch(ONE_PER_SYSTEM),
     ...encodeEpoch([GLONASS], { level: 4 }),
-    ...ONE_PER_CONSTELLATION.map(({ ephemeris }) => encodeEphemeris(ephemeris)),
+    ...ONE_PER_SYSTEM.map(({ ephemeris }) => encodeEphemeris(ephemeris)),
     encodeLegacyMessage(),
     STATION,
     GLONASS_BIASES,

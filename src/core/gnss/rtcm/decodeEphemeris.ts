@@ -64,16 +64,15 @@ export function decodeKeplerianEphemeris(
     unused,
     ...parameters
   } = readFields(reader, layout);
-  const { constellation, galileoMessage } = layout;
-  const satelliteId = createSatelliteId(constellation, satelliteNumber);
+  const { system, galileoMessage } = layout;
+  const satelliteId = createSatelliteId(system, satelliteNumber);
   if (satelliteId === null) {
     return null;
   }
   const { weekOffset, weekModulus, offsetS } = layout.timeScale;
   const gpsWeek = resolveWeek(week + weekOffset, weekModulus, referenceTime.week);
   const orbitTime = resolveOrbitTime(gpsWeek, orbitTimeOfWeekS + offsetS, referenceTime);
-  const convertAccuracy =
-    constellation === 'galileo' ? convertSisaIndexToMetres : convertUraIndexToMetres;
+  const convertAccuracy = system === 'galileo' ? convertSisaIndexToMetres : convertUraIndexToMetres;
   return {
     kind: 'ephemeris',
     ephemeris: {

@@ -34,13 +34,13 @@ const FORMATS = {
   },
 };
 
-type LegacyConstellation = keyof typeof FORMATS;
+type LegacySystem = keyof typeof FORMATS;
 
-function readSatellite(reader: BitReader, constellation: LegacyConstellation): SignalRecord[] {
-  const format = FORMATS[constellation];
-  const satelliteId = createSatelliteId(constellation, reader.readUnsigned(6));
+function readSatellite(reader: BitReader, system: LegacySystem): SignalRecord[] {
+  const format = FORMATS[system];
+  const satelliteId = createSatelliteId(system, reader.readUnsigned(6));
   const l1SignalCode = reader.readBoolean() ? '1P' : '1C';
-  const channel = constellation === 'glonass' ? decodeGlonassChannel(reader.readUnsigned(5)) : null;
+  const channel = system === 'glonass' ? decodeGlonassChannel(reader.readUnsigned(5)) : null;
   const remainderM = reader.readUnsigned(format.remainderBitCount) * CODE_SCALE_M;
   const l1PhaseOffsetM = readOptional(reader, 20, PHASE_SCALE_M);
   const l1LockIndicator = reader.readUnsigned(7);
@@ -65,7 +65,7 @@ function readSatellite(reader: BitReader, constellation: LegacyConstellation): S
   return [l1Signal, l2Signal]
     .filter(({ codeOffsetM, phaseOffsetM }) => codeOffsetM !== null || phaseOffsetM !== null)
     .map(({ signalCode, codeOffsetM, phaseOffsetM, lockIndicator, cn0DbHz }) => {
-      const frequencyHz = getCarrierFrequencyHz(constellation, signalCode, channel);
+      const frequencyHz = getCarrierFrequencyHz(system, signalCode, channel);
       return {
         satelliteId,
         signalCode,
@@ -85,16 +85,16 @@ function readSatellite(reader: BitReader, constellation: LegacyConstellation): S
 /** Messages 1004 (GPS) and 1012 (GLONASS). */
 export function decodeLegacyObservations(
   reader: BitReader,
-  constellation: LegacyConstellation,
+  system: LegacySystem,
   referenceTime: GpsTime,
 ): ObservationMessage {
   const stationId = reader.readUnsigned(12);
-  const time = readEpochTime(reader, constellation, referenceTime);
+  const time = readEpochTime(reader, system, referenceTime);
   const isLastOfEpoch = !reader.readBoolean();
   const satelliteCount = reader.readUnsigned(5);
   reader.skipBits(4); // Smoothing indicator and interval.
   const records = Array.from({ length: satelliteCount }, () =>
-    readSatellite(reader, constellation),
+    readSatellite(reader, system),
   ).flat();
   return { kind: 'observations', stationId, time, isLastOfEpoch, records };
 }

@@ -98,10 +98,10 @@ export function decodeMsm(
   format: MsmFormat,
   context: DecodingContext,
 ): ObservationMessage | null {
-  const { constellation } = format;
+  const { system } = format;
   const stationId = reader.readUnsigned(12);
-  reader.skipBits(constellation === 'glonass' ? 3 : 0); // Day of week, which can be "unknown".
-  const time = readEpochTime(reader, constellation, context.referenceTime);
+  reader.skipBits(system === 'glonass' ? 3 : 0); // Day of week, which can be "unknown".
+  const time = readEpochTime(reader, system, context.referenceTime);
   const isLastOfEpoch = !reader.readBoolean();
   reader.skipBits(18); // Issue of data, reserved bits, clock and smoothing indicators.
   const satelliteIndices = readMask(reader, 64);
@@ -117,14 +117,14 @@ export function decodeMsm(
   const records = fineValues.flatMap((fine, index): SignalRecord[] => {
     const rowIndex = Math.floor(cellIndices[index] / signalIndices.length);
     const columnIndex = cellIndices[index] % signalIndices.length;
-    const satelliteId = createSatelliteId(constellation, satelliteIndices[rowIndex] + 1);
-    const signalCode = MSM_SIGNAL_CODES[constellation][signalIndices[columnIndex]];
+    const satelliteId = createSatelliteId(system, satelliteIndices[rowIndex] + 1);
+    const signalCode = MSM_SIGNAL_CODES[system][signalIndices[columnIndex]];
     if (satelliteId === null || signalCode === null) {
       return [];
     }
     const rough = roughValues[rowIndex];
     const channel = rough.glonassChannel ?? context.glonassChannels.get(satelliteId);
-    const frequencyHz = getCarrierFrequencyHz(constellation, signalCode, channel);
+    const frequencyHz = getCarrierFrequencyHz(system, signalCode, channel);
     const rateHz = convertToCycles(addOptional(rough.rangeRateMps, fine.rangeRateMps), frequencyHz);
     return [
       {

@@ -10,7 +10,7 @@ const BIAS_SIGNAL_CODES = ['1C', '1P', '2C', '2P'];
 /** Message 1005, or 1006 with `hasAntennaHeight`. */
 export function decodeStation(reader: BitReader, hasAntennaHeight: boolean): StationMessage {
   const stationId = reader.readUnsigned(12);
-  reader.skipBits(10); // ITRF year, constellation and reference station indicators.
+  reader.skipBits(10); // ITRF year, system and reference station indicators.
   const x = reader.readSigned(38) * COORDINATE_SCALE_M;
   reader.skipBits(2); // Oscillator indicator and a reserved bit.
   const y = reader.readSigned(38) * COORDINATE_SCALE_M;

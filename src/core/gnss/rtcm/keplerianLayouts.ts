@@ -1,6 +1,6 @@
 import type { KeplerianEphemeris } from '../ephemeris/Ephemeris';
 import { BEIDOU_TIME_OFFSET_S, BEIDOU_WEEK_OFFSET, GALILEO_WEEK_OFFSET } from '../model/GpsTime';
-import type { Constellation } from '../model/SatelliteId';
+import type { SatelliteSystem } from '../model/SatelliteId';
 
 type NumericProperty = {
   [Key in keyof KeplerianEphemeris]-?: KeplerianEphemeris[Key] extends number ? Key : never;
@@ -19,7 +19,7 @@ export type FieldName =
 type Field = readonly [name: FieldName, type: 'int' | 'uint', bitCount: number, scale?: number];
 
 export interface KeplerianLayout {
-  readonly constellation: Constellation;
+  readonly system: SatelliteSystem;
   readonly galileoMessage?: KeplerianEphemeris['galileoMessage'];
   /** The GPS week of week 0, the rollover period of `week`, and GPS time minus this time scale. */
   readonly timeScale: { weekOffset: number; weekModulus: number; offsetS: number };
@@ -84,7 +84,7 @@ const GALILEO_FIELDS: readonly Field[] = [
 /** By message type. The scale of `e5Health` shifts it to its bits in the RINEX health value. */
 export const KEPLERIAN_LAYOUTS: Readonly<Record<number, KeplerianLayout>> = {
   1019: {
-    constellation: 'gps',
+    system: 'gps',
     timeScale: GPS_TIME_SCALE,
     fields: [
       ['satelliteNumber', 'uint', 6],
@@ -102,7 +102,7 @@ export const KEPLERIAN_LAYOUTS: Readonly<Record<number, KeplerianLayout>> = {
     ],
   },
   1042: {
-    constellation: 'beidou',
+    system: 'beidou',
     timeScale: { weekOffset: BEIDOU_WEEK_OFFSET, weekModulus: 8192, offsetS: BEIDOU_TIME_OFFSET_S },
     fields: [
       ['satelliteNumber', 'uint', 6],
@@ -126,7 +126,7 @@ export const KEPLERIAN_LAYOUTS: Readonly<Record<number, KeplerianLayout>> = {
     ],
   },
   1044: {
-    constellation: 'qzss',
+    system: 'qzss',
     timeScale: GPS_TIME_SCALE,
     fields: [
       ['satelliteNumber', 'uint', 4],
@@ -144,13 +144,13 @@ export const KEPLERIAN_LAYOUTS: Readonly<Record<number, KeplerianLayout>> = {
     ],
   },
   1045: {
-    constellation: 'galileo',
+    system: 'galileo',
     galileoMessage: 'fnav',
     timeScale: GALILEO_TIME_SCALE,
     fields: [...GALILEO_FIELDS, ['e5Health', 'uint', 3, 2 ** 3], ['unused', 'uint', 7]],
   },
   1046: {
-    constellation: 'galileo',
+    system: 'galileo',
     galileoMessage: 'inav',
     timeScale: GALILEO_TIME_SCALE,
     fields: [

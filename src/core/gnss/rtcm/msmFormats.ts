@@ -1,10 +1,10 @@
-import { type Constellation, CONSTELLATIONS } from '../model/SatelliteId';
+import { SATELLITE_SYSTEMS, type SatelliteSystem } from '../model/SatelliteId';
 import type { SignalCode } from '../model/signals';
 import { decodeExtendedLockTime, decodeMsmLockTime } from './lockTime';
 import { LIGHT_MILLISECOND_M } from './observationFields';
 
 /** The type of a multiple signal message (MSM) is this number plus its level, 1 to 7. */
-export const MSM_BASE_TYPES: Readonly<Record<Constellation, number>> = {
+export const MSM_BASE_TYPES: Readonly<Record<SatelliteSystem, number>> = {
   gps: 1070,
   glonass: 1080,
   galileo: 1090,
@@ -17,7 +17,7 @@ function parseSignalList(text: string): (SignalCode | null)[] {
 }
 
 /** The signal of each of the 32 bits of the signal mask (DF395). Null is a reserved bit. */
-export const MSM_SIGNAL_CODES: Readonly<Record<Constellation, readonly (SignalCode | null)[]>> = {
+export const MSM_SIGNAL_CODES: Readonly<Record<SatelliteSystem, readonly (SignalCode | null)[]>> = {
   gps: parseSignalList(
     '-- 1C 1P 1W -- -- -- 2C 2P 2W -- -- -- -- 2S 2L 2X -- -- -- -- 5I 5Q 5X -- -- -- -- -- 1S 1L 1X',
   ),
@@ -52,24 +52,24 @@ const EXTENDED_RESOLUTION = {
 };
 
 export interface MsmFormat extends Readonly<typeof STANDARD_RESOLUTION> {
-  readonly constellation: Constellation;
+  readonly system: SatelliteSystem;
   /** MSM5 and MSM7 add range rates and the GLONASS channel. */
   readonly hasRangeRates: boolean;
 }
 
-/** True for MSM1 to MSM7 of any constellation, SBAS and NavIC included. */
+/** True for MSM1 to MSM7 of any satellite system, SBAS and NavIC included. */
 export function isMsmType(messageType: number): boolean {
   const level = messageType % 10;
   return messageType >= 1071 && messageType <= 1137 && level >= 1 && level <= 7;
 }
 
-/** Returns null unless `messageType` is MSM4 to MSM7 of a supported constellation. */
+/** Returns null unless `messageType` is MSM4 to MSM7 of a supported satellite system. */
 export function findMsmFormat(messageType: number): MsmFormat | null {
   const level = messageType % 10;
-  const constellation = CONSTELLATIONS.find((name) => MSM_BASE_TYPES[name] === messageType - level);
-  if (constellation === undefined || level < 4 || level > 7) {
+  const system = SATELLITE_SYSTEMS.find((name) => MSM_BASE_TYPES[name] === messageType - level);
+  if (system === undefined || level < 4 || level > 7) {
     return null;
   }
   const resolution = level >= 6 ? EXTENDED_RESOLUTION : STANDARD_RESOLUTION;
-  return { ...resolution, constellation, hasRangeRates: level === 5 || level === 7 };
+  return { ...resolution, system, hasRangeRates: level === 5 || level === 7 };
 }

@@ -7,7 +7,7 @@ import {
   resolveGlonassTimeOfDay,
   resolveTimeOfWeek,
 } from '../model/GpsTime';
-import type { Constellation } from '../model/SatelliteId';
+import type { SatelliteSystem } from '../model/SatelliteId';
 
 export const LIGHT_MILLISECOND_M = SPEED_OF_LIGHT_MPS / MS_PER_SECOND;
 
@@ -39,15 +39,15 @@ export function decodeGlonassChannel(value: number): number | null {
   return value <= 13 ? value - 7 : null;
 }
 
-/** Reads a 27-bit GLONASS time of day, or a 30-bit time of week in the constellation's time scale. */
+/** Reads a 27-bit GLONASS time of day, or a 30-bit time of week in the system's time scale. */
 export function readEpochTime(
   reader: BitReader,
-  constellation: Constellation,
+  system: SatelliteSystem,
   referenceTime: GpsTime,
 ): GpsTime {
-  if (constellation === 'glonass') {
+  if (system === 'glonass') {
     return resolveGlonassTimeOfDay(reader.readUnsigned(27) / MS_PER_SECOND, referenceTime);
   }
-  const offsetS = constellation === 'beidou' ? BEIDOU_TIME_OFFSET_S : 0;
+  const offsetS = system === 'beidou' ? BEIDOU_TIME_OFFSET_S : 0;
   return resolveTimeOfWeek(reader.readUnsigned(30) / MS_PER_SECOND + offsetS, referenceTime);
 }

@@ -1,7 +1,7 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct } from '../../math/vector3';
-import { fitMeasurements } from '../estimation/robustUpdate';
+import { fitEquations } from '../estimation/robustUpdate';
 import {
   CLOCK_STATE,
   DISPLACEMENT_STATES,
@@ -82,15 +82,15 @@ export class AmbiguityTracker {
       filter.resetState(CLOCK_STATE, 0, 0);
       return [];
     }
-    const measurements = phases.map((phase) => ({
+    const equations = phases.map((phase) => ({
       coefficients: [phase.gradientEnu.x, phase.gradientEnu.y, phase.gradientEnu.z, 1],
       innovation:
         this.removePositionTerm(phase) - filter.getState(registry.getIndex(phase.signalId)),
       standardDeviation: computePhaseDeviationM(phase),
     }));
-    const { normalizedResiduals } = fitMeasurements(filter, {
+    const { normalizedResiduals } = fitEquations(filter, {
       stateIndices: [...DISPLACEMENT_STATES, CLOCK_STATE],
-      measurements: removeClockTerm(filter, measurements),
+      equations: removeClockTerm(filter, equations),
       computeWeight: (residual) => computeCauchyWeight(residual, HALF_WEIGHT_RESIDUAL),
     });
     const inliers = phases.filter(

@@ -1,6 +1,6 @@
 import { computeDotProduct, scaleVector, subtractVectors, type Vector3 } from '../../math/vector3';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
-import { getConstellation } from '../model/SatelliteId';
+import { getSatelliteSystem } from '../model/SatelliteId';
 import { getBand } from '../model/signals';
 import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
@@ -32,9 +32,9 @@ const MAXIMUM_DIFFERENCE_COUNT = 24;
  */
 function getGroupKey({ rover, base }: PhaseDifference): string {
   const { satelliteId, signalCode } = rover.observation;
-  const system =
-    getBand(signalCode) === '2' ? getConstellation(satelliteId) : rover.signalBand.biasIndex;
-  return system + signalCode + base.observation.signalCode;
+  const delayGroup =
+    getBand(signalCode) === '2' ? getSatelliteSystem(satelliteId) : rover.signalBand.biasIndex;
+  return delayGroup + signalCode + base.observation.signalCode;
 }
 
 /** `phases` are sorted, the least noisy first. The first of each group becomes its reference. */

@@ -1,7 +1,7 @@
 import type { Ephemeris } from '../ephemeris/Ephemeris';
 import type { EphemerisStore } from '../ephemeris/EphemerisStore';
 import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
-import { getConstellation } from '../model/SatelliteId';
+import { getSatelliteSystem } from '../model/SatelliteId';
 import { getBand, getCarrierFrequencyHz } from '../model/signals';
 import { computeTransmitState } from '../orbit/computeSatelliteState';
 import {
@@ -47,16 +47,16 @@ function pairSignals(
   observations: ReceiverPair<readonly Observation[]>,
   ephemeris: Ephemeris,
 ): ReceiverPair<SelectedSignal[]> {
-  const constellation = getConstellation(ephemeris.satelliteId);
+  const system = getSatelliteSystem(ephemeris.satelliteId);
   const channel = ephemeris.kind === 'glonass' ? ephemeris.frequencyChannel : null;
   const signals: ReceiverPair<SelectedSignal[]> = { rover: [], base: [] };
-  for (const signalBand of SIGNAL_BANDS[constellation]) {
+  for (const signalBand of SIGNAL_BANDS[system]) {
     const pair = findBestPair(observations, signalBand.band);
     if (pair === null) {
       continue;
     }
     const { rover, base } = pair;
-    const frequencyHz = getCarrierFrequencyHz(constellation, rover.signalCode, channel);
+    const frequencyHz = getCarrierFrequencyHz(system, rover.signalCode, channel);
     if (frequencyHz !== null && rover.pseudorangeM !== null && base.pseudorangeM !== null) {
       signals.rover.push({
         observation: rover,

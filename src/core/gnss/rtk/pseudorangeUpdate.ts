@@ -2,7 +2,7 @@ import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct } from '../../math/vector3';
 import { selectMedian } from '../estimation/quantiles';
-import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
+import { applyFit, fitEquations } from '../estimation/robustUpdate';
 import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
 import { removeClockTerm } from '../single-point/removeClockTerm';
 import type { SingleDifference } from './singleDifferences';
@@ -38,7 +38,7 @@ export function applyPseudorangeUpdate(
   const biasStates = biasIndices.map((biasIndex) => getBiasState(registry, biasIndex));
   biasStates.forEach((state) => filter.addProcessNoise(state, BIAS_NOISE_DENSITY, intervalS));
   const positionM = getStateVector(filter, POSITION_STATES);
-  const measurements = differences.map(({ rover, pseudorangeM, gradientEnu, noise }) => {
+  const equations = differences.map(({ rover, pseudorangeM, gradientEnu, noise }) => {
     const biasState = biasStates[biasIndices.indexOf(rover.signalBand.biasIndex)];
     const coefficients = biasStates.map((state): number => (state === biasState ? 1 : 0));
     coefficients.push(gradientEnu.x, gradientEnu.y, gradientEnu.z, 1);
@@ -49,9 +49,9 @@ export function applyPseudorangeUpdate(
       standardDeviation: noise.pseudorangeM,
     };
   });
-  const fit = fitMeasurements(filter, {
+  const fit = fitEquations(filter, {
     stateIndices: [...biasStates, ...POSITION_STATES, CLOCK_STATE],
-    measurements: removeClockTerm(filter, measurements),
+    equations: removeClockTerm(filter, equations),
     computeWeight: (residual) =>
       computeCauchyWeight(
         residual,
@@ -60,7 +60,7 @@ export function applyPseudorangeUpdate(
   });
   applyFit(filter, fit, varianceFactor * fit.scale ** 2);
   return selectMedian(
-    measurements.map(({ standardDeviation }, index) =>
+    equations.map(({ standardDeviation }, index) =>
       Math.abs(fit.normalizedResiduals[index] * standardDeviation),
     ),
   );

@@ -1,5 +1,5 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
-import { fitMeasurements, type MeasurementBatch, type RobustFit } from '../estimation/robustUpdate';
+import { type EquationBatch, fitEquations, type RobustFit } from '../estimation/robustUpdate';
 import { POSITION_STATES } from './filterStates';
 
 /** No reception is bad enough to spread the residuals this far. */
@@ -14,11 +14,11 @@ export class DivergenceDetector {
   private consecutiveContradictionCount = 0;
 
   /** Call once an epoch, with the pseudoranges and their `fit`, before they update `filter`. */
-  detectDivergence(filter: KalmanFilter, batch: MeasurementBatch, fit: RobustFit): boolean {
+  detectDivergence(filter: KalmanFilter, batch: EquationBatch, fit: RobustFit): boolean {
     // A scale is at least 1, so the first comparison usually saves the second fit.
     const isContradicted =
       fit.scale > CONTRADICTION_SCALE_RATIO &&
-      fit.scale > CONTRADICTION_SCALE_RATIO * fitMeasurements(filter, batch, POSITION_STATES).scale;
+      fit.scale > CONTRADICTION_SCALE_RATIO * fitEquations(filter, batch, POSITION_STATES).scale;
     this.consecutiveContradictionCount = isContradicted
       ? this.consecutiveContradictionCount + 1
       : 0;

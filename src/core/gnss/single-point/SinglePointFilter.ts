@@ -2,7 +2,7 @@ import { convertEnuToEcef } from '../../geodesy/ecef';
 import { normalizeDegrees, toDegrees, toRadians } from '../../math/angles';
 import { addVectors, type Vector3 } from '../../math/vector3';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
-import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
+import { applyFit, fitEquations } from '../estimation/robustUpdate';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { SatelliteId } from '../model/SatelliteId';
@@ -120,7 +120,7 @@ export class SinglePointFilter {
     }
 
     const batch = preparePseudorangeBatch(filter, signals);
-    const fit = fitMeasurements(filter, batch);
+    const fit = fitEquations(filter, batch);
     if (this.divergenceDetector.detectDivergence(filter, batch, fit)) {
       return null;
     }
@@ -128,7 +128,7 @@ export class SinglePointFilter {
       countCorrelatedEpochs(intervalS, isStationary) *
       (isObstructed ? OBSTRUCTED_VARIANCE_FACTOR : 1);
     applyFit(filter, fit, varianceFactor * fit.scale ** 2);
-    const residualsM = batch.measurements.map(
+    const residualsM = batch.equations.map(
       ({ standardDeviation }, index) => fit.normalizedResiduals[index] * standardDeviation,
     );
     history.recordEpoch(signals, residualsM, this.moveSiteToEstimate());

@@ -2,7 +2,7 @@ import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import { selectMedian } from '../estimation/quantiles';
-import { applyFit, fitMeasurements } from '../estimation/robustUpdate';
+import { applyFit, fitEquations } from '../estimation/robustUpdate';
 import { subtractTimes } from '../model/GpsTime';
 import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector } from './filterStates';
 import { computePhaseChangeDeviationM } from './measurementNoise';
@@ -89,7 +89,7 @@ export function applyCarrierPhaseUpdate(
     return false;
   }
   const displacementM = getStateVector(filter, DISPLACEMENT_STATES);
-  const measurements = changes.map(({ signal, changeM }) => {
+  const equations = changes.map(({ signal, changeM }) => {
     const direction = signal.geometry.directionEnu;
     return {
       coefficients: [-direction.x, -direction.y, -direction.z, 1],
@@ -97,9 +97,9 @@ export function applyCarrierPhaseUpdate(
       standardDeviation: computePhaseChangeDeviationM(signal),
     };
   });
-  const fit = fitMeasurements(filter, {
+  const fit = fitEquations(filter, {
     stateIndices: [...DISPLACEMENT_STATES, CLOCK_STATE],
-    measurements: removeClockTerm(filter, measurements),
+    equations: removeClockTerm(filter, equations),
     computeWeight: (residual) => computeCauchyWeight(residual, PHASE_HALF_WEIGHT_RESIDUAL),
   });
   const inliers = fit.normalizedResiduals.filter(

@@ -1,7 +1,7 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct, type Vector3 } from '../../math/vector3';
-import { applyFit, fitMeasurements, type Measurement } from '../estimation/robustUpdate';
+import { applyFit, fitEquations, type ObservationEquation } from '../estimation/robustUpdate';
 import {
   CLOCK_STATE,
   DISPLACEMENT_STATES,
@@ -30,24 +30,24 @@ export function applyDopplerUpdate(
   history?: SignalHistory,
 ): void {
   const velocityMps = getStateVector(filter, VELOCITY_STATES);
-  const measurements: Measurement[] = [];
+  const equations: ObservationEquation[] = [];
   for (const signal of signals) {
     if (signal.rangeRateMps !== null) {
       const direction = signal.geometry.directionEnu;
       const pseudorangeResidualM = history?.findPreviousSignal(signal)?.pseudorangeResidualM ?? 0;
-      measurements.push({
+      equations.push({
         coefficients: [-direction.x, -direction.y, -direction.z, 1],
         innovation: signal.rangeRateMps + computeDotProduct(direction, velocityMps),
         standardDeviation: computeRangeRateDeviationMps(signal, pseudorangeResidualM),
       });
     }
   }
-  if (measurements.length === 0) {
+  if (equations.length === 0) {
     return;
   }
-  const fit = fitMeasurements(filter, {
+  const fit = fitEquations(filter, {
     stateIndices: [...VELOCITY_STATES, CLOCK_STATE],
-    measurements: removeClockTerm(filter, measurements),
+    equations: removeClockTerm(filter, equations),
     computeWeight: (residual) => computeCauchyWeight(residual, DOPPLER_HALF_WEIGHT_RESIDUAL),
   });
   applyFit(filter, fit, DOPPLER_VARIANCE_FACTOR * fit.scale ** 2);

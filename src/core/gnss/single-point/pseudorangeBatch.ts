@@ -7,7 +7,7 @@ import {
   IONOSPHERE_HEIGHT_M,
 } from '../atmosphere/ionosphere';
 import { selectMedian } from '../estimation/quantiles';
-import type { Measurement, MeasurementBatch } from '../estimation/robustUpdate';
+import type { EquationBatch, ObservationEquation } from '../estimation/robustUpdate';
 import {
   CLOCK_STATE,
   getStateVector,
@@ -33,9 +33,7 @@ const MAXIMUM_BAND_OFFSET_M = 100;
 /** Large, because the offset includes any error of the position. */
 const REALIGNED_BIAS_DEVIATION_M = 1000;
 
-function createWeightFunction(
-  signals: readonly SignalResidual[],
-): MeasurementBatch['computeWeight'] {
+function createWeightFunction(signals: readonly SignalResidual[]): EquationBatch['computeWeight'] {
   const satelliteCount = new Set(signals.map(({ observation }) => observation.satelliteId)).size;
   const longHalfWeightResidual =
     satelliteCount >= STRICT_TEST_SATELLITE_COUNT
@@ -63,14 +61,14 @@ function computeIonosphereCoefficients({ geometry, frequencyHz }: SignalResidual
   return { x: gradientFactor * direction.x, y: gradientFactor * direction.y, z: delayFactor };
 }
 
-function createMeasurements(
+function createEquations(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
   biasStates: readonly number[],
-): Measurement[] {
+): ObservationEquation[] {
   const positionErrorM = getStateVector(filter, POSITION_STATES);
   const ionosphereErrorM = getStateVector(filter, IONOSPHERE_STATES);
-  const measurements = signals.map((signal) => {
+  const equations = signals.map((signal) => {
     const direction = signal.geometry.directionEnu;
     const ionosphere = computeIonosphereCoefficients(signal);
     const biasState = getBiasState(signal);
@@ -90,24 +88,24 @@ function createMeasurements(
       standardDeviation: computePseudorangeDeviationM(signal),
     };
   });
-  return removeClockTerm(filter, measurements);
+  return removeClockTerm(filter, equations);
 }
 
 /** Restarts the bias of each band whose signals share a large offset. Returns true if it did. */
 function realignSignalBiases(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
-  measurements: readonly Measurement[],
+  equations: readonly ObservationEquation[],
 ): boolean {
   const outlierSignals = signals.filter(
-    (_signal, index) => Math.abs(measurements[index].innovation) > MAXIMUM_BAND_OFFSET_M,
+    (_signal, index) => Math.abs(equations[index].innovation) > MAXIMUM_BAND_OFFSET_M,
   );
   let isRealigned = false;
   for (const state of new Set(outlierSignals.map(getBiasState))) {
-    const bandMeasurements = measurements.filter(
-      (_measurement, index) => getBiasState(signals[index]) === state,
+    const bandEquations = equations.filter(
+      (_equation, index) => getBiasState(signals[index]) === state,
     );
-    const offsetM = selectMedian(bandMeasurements.map(({ innovation }) => innovation));
+    const offsetM = selectMedian(bandEquations.map(({ innovation }) => innovation));
     if (Math.abs(offsetM) > MAXIMUM_BAND_OFFSET_M) {
       filter.resetState(state, filter.getState(state) + offsetM, REALIGNED_BIAS_DEVIATION_M);
       isRealigned = true;
@@ -123,15 +121,15 @@ function realignSignalBiases(
 export function preparePseudorangeBatch(
   filter: KalmanFilter,
   signals: readonly SignalResidual[],
-): MeasurementBatch {
+): EquationBatch {
   const biasStates = Array.from(new Set(signals.map(getBiasState)));
-  let measurements = createMeasurements(filter, signals, biasStates);
-  if (realignSignalBiases(filter, signals, measurements)) {
-    measurements = createMeasurements(filter, signals, biasStates);
+  let equations = createEquations(filter, signals, biasStates);
+  if (realignSignalBiases(filter, signals, equations)) {
+    equations = createEquations(filter, signals, biasStates);
   }
   return {
     stateIndices: [...POSITION_STATES, CLOCK_STATE, ...IONOSPHERE_STATES, ...biasStates],
-    measurements,
+    equations,
     computeWeight: createWeightFunction(signals),
   };
 }

@@ -1,6 +1,6 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import { selectMedian } from '../estimation/quantiles';
-import type { Measurement } from '../estimation/robustUpdate';
+import type { ObservationEquation } from '../estimation/robustUpdate';
 import { CLOCK_STATE } from './filterStates';
 
 /** In m or m/s: far more than the median can be wrong by, so the measurements alone decide. */
@@ -12,11 +12,11 @@ const CLOCK_DEVIATION = 100;
  */
 export function removeClockTerm(
   filter: KalmanFilter,
-  measurements: readonly Measurement[],
-): Measurement[] {
-  const clockTerm = selectMedian(measurements.map(({ innovation }) => innovation));
+  equations: readonly ObservationEquation[],
+): ObservationEquation[] {
+  const clockTerm = selectMedian(equations.map(({ innovation }) => innovation));
   filter.resetState(CLOCK_STATE, clockTerm, CLOCK_DEVIATION);
-  return measurements.map(({ coefficients, innovation, standardDeviation }) => ({
+  return equations.map(({ coefficients, innovation, standardDeviation }) => ({
     coefficients,
     innovation: innovation - clockTerm,
     standardDeviation,

@@ -1,7 +1,7 @@
 import type { Ephemeris } from '../ephemeris/Ephemeris';
 import type { EphemerisStore } from '../ephemeris/EphemerisStore';
 import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
-import { getConstellation, type SatelliteId } from '../model/SatelliteId';
+import { getSatelliteSystem, type SatelliteId } from '../model/SatelliteId';
 import { getBand, getCarrierFrequencyHz } from '../model/signals';
 import { computeTransmitState } from '../orbit/computeSatelliteState';
 import type { SatelliteState } from '../orbit/SatelliteState';
@@ -45,18 +45,18 @@ function selectSignals(
   observations: readonly Observation[],
   ephemeris: Ephemeris,
 ): SelectedSignal[] {
-  const constellation = getConstellation(ephemeris.satelliteId);
+  const system = getSatelliteSystem(ephemeris.satelliteId);
   // The GLONASS channel of an observation can come from an outdated table.
   const channel = ephemeris.kind === 'glonass' ? ephemeris.frequencyChannel : null;
   const signals: SelectedSignal[] = [];
-  for (const signalBand of SIGNAL_BANDS[constellation]) {
+  for (const signalBand of SIGNAL_BANDS[system]) {
     const observation = observations.find(
       ({ signalCode }) => getBand(signalCode) === signalBand.band,
     );
     if (observation === undefined || observation.pseudorangeM === null) {
       continue;
     }
-    const frequencyHz = getCarrierFrequencyHz(constellation, observation.signalCode, channel);
+    const frequencyHz = getCarrierFrequencyHz(system, observation.signalCode, channel);
     if (frequencyHz !== null && signals.length < MAXIMUM_SIGNALS_PER_SATELLITE) {
       signals.push({
         observation,

@@ -1,6 +1,6 @@
-import type { Constellation } from '../model/SatelliteId';
+import type { SatelliteSystem } from '../model/SatelliteId';
 
-/** How the single-point filter treats the signals of one band of one constellation. */
+/** How the single-point filter treats the signals of one band of one satellite system. */
 export interface SignalBand {
   /** The RINEX band digit. */
   readonly band: string;
@@ -31,7 +31,7 @@ const GPS_BANDS: readonly SignalBand[] = [
 ];
 
 /** The supported bands, in order of preference. */
-export const SIGNAL_BANDS: Readonly<Record<Constellation, readonly SignalBand[]>> = {
+export const SIGNAL_BANDS: Readonly<Record<SatelliteSystem, readonly SignalBand[]>> = {
   gps: GPS_BANDS,
   qzss: GPS_BANDS,
   galileo: [

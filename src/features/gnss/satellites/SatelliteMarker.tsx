@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
-import type { Constellation } from '../../../core/gnss/model/SatelliteId';
+import type { SatelliteSystem } from '../../../core/gnss/model/SatelliteId';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 
 /** Circle, triangle, square, diamond and inverted triangle, centred on (0, 0). */
-const MARKER_PATHS: Readonly<Record<Constellation, string>> = {
+const MARKER_PATHS: Readonly<Record<SatelliteSystem, string>> = {
   gps: 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0Z',
   galileo: 'M0 -5L5 4L-5 4Z',
   beidou: 'M-4 -4H4V4H-4Z',
@@ -15,17 +15,17 @@ const MARKER_PATHS: Readonly<Record<Constellation, string>> = {
 };
 
 interface SatelliteMarkerProps {
-  readonly constellation: Constellation;
+  readonly system: SatelliteSystem;
   readonly variant: 'used' | 'unused' | 'key';
 }
 
 /** An element of an `Svg`. */
-export function SatelliteMarker({ constellation, variant }: SatelliteMarkerProps): ReactElement {
+export function SatelliteMarker({ system, variant }: SatelliteMarkerProps): ReactElement {
   const { colors } = useAppTheme();
   const color = variant === 'used' ? colors.primary : colors.onSurfaceVariant;
   return (
     <Path
-      d={MARKER_PATHS[constellation]}
+      d={MARKER_PATHS[system]}
       fill={variant === 'unused' ? colors.background : color}
       stroke={color}
       strokeWidth={1.25}

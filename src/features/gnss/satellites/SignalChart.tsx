@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
-  type Constellation,
-  CONSTELLATIONS,
-  getConstellation,
+  getSatelliteSystem,
+  SATELLITE_SYSTEMS,
+  type SatelliteSystem,
 } from '../../../core/gnss/model/SatelliteId';
 import { clampToRange } from '../../../core/math/numbers';
 import { computeMean } from '../../../core/math/statistics';
@@ -15,7 +15,7 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { countSatellites, type TrackedSatellite } from '../model/GnssState';
 import { MarkerIcon } from './SatelliteMarker';
 
-const CONSTELLATION_NAMES: Readonly<Record<Constellation, string>> = {
+const SYSTEM_NAMES: Readonly<Record<SatelliteSystem, string>> = {
   gps: 'GPS',
   galileo: 'Galileo',
   beidou: 'BeiDou',
@@ -40,13 +40,13 @@ interface SignalChartProps {
 }
 
 interface BarGroupProps extends SignalChartProps {
-  readonly constellation: Constellation;
+  readonly system: SatelliteSystem;
 }
 
-function BarGroup({ constellation, satellites }: BarGroupProps): ReactElement {
+function BarGroup({ system, satellites }: BarGroupProps): ReactElement {
   const { t, formatter } = useLocalization();
   const { colors } = useAppTheme();
-  const name = CONSTELLATION_NAMES[constellation];
+  const name = SYSTEM_NAMES[system];
   const counts = countSatellites(satellites);
   const strength = formatter.formatNumber(computeMean(satellites.map(({ cn0DbHz }) => cn0DbHz)));
   return (
@@ -74,7 +74,7 @@ function BarGroup({ constellation, satellites }: BarGroupProps): ReactElement {
         {name}
       </AppText>
       <View style={styles.count}>
-        <MarkerIcon constellation={constellation} variant="key" />
+        <MarkerIcon system={system} variant="key" />
         <AppText variant="labelMedium" weight={400} color="onSurfaceVariant">
           {t('gnss.sky.count', counts)}
         </AppText>
@@ -102,14 +102,12 @@ function GridLine({ cn0DbHz }: { readonly cn0DbHz: number }): ReactElement {
   );
 }
 
-/** One bar a satellite, grouped by constellation. It scrolls sideways when the groups do not fit. */
+/** One bar a satellite, grouped by system. It scrolls sideways when the groups do not fit. */
 export function SignalChart({ satellites }: SignalChartProps): ReactElement {
   const { t } = useLocalization();
-  const groups = CONSTELLATIONS.map((constellation) => ({
-    constellation,
-    satellites: satellites.filter(
-      ({ satelliteId }) => getConstellation(satelliteId) === constellation,
-    ),
+  const groups = SATELLITE_SYSTEMS.map((system) => ({
+    system,
+    satellites: satellites.filter(({ satelliteId }) => getSatelliteSystem(satelliteId) === system),
   })).filter((group) => group.satellites.length > 0);
   return (
     <Card style={styles.card}>
@@ -128,7 +126,7 @@ export function SignalChart({ satellites }: SignalChartProps): ReactElement {
         <View style={styles.axis} />
         <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.groups}>
           {groups.map((group) => (
-            <BarGroup key={group.constellation} {...group} />
+            <BarGroup key={group.system} {...group} />
           ))}
         </ScrollView>
       </View>

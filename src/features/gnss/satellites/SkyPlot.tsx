@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text as SvgText } from 'react-native-svg';
 
-import { getConstellation, getSatelliteNumber } from '../../../core/gnss/model/SatelliteId';
+import { getSatelliteNumber, getSatelliteSystem } from '../../../core/gnss/model/SatelliteId';
 import type { ScreenPoint } from '../../../core/projection/screenGeometry';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
@@ -68,7 +68,7 @@ function SatelliteLayer({ satellites }: SkyPlotProps): ReactElement[] {
     return (
       <G key={satelliteId} transform={`translate(${x.toFixed(1)} ${y.toFixed(1)})`}>
         <SatelliteMarker
-          constellation={getConstellation(satelliteId)}
+          system={getSatelliteSystem(satelliteId)}
           variant={isUsed ? 'used' : 'unused'}
         />
         {labelOffset && (
@@ -108,7 +108,7 @@ export function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
         <View style={styles.keys}>
           {(['used', 'unused'] as const).map((variant) => (
             <View key={variant} style={styles.key}>
-              <MarkerIcon constellation="gps" variant={variant} />
+              <MarkerIcon system="gps" variant={variant} />
               <AppText variant="labelMedium" weight={400} color="onSurfaceVariant">
                 {t(`gnss.sky.${variant}`)}
               </AppText>
