@@ -1,4 +1,4 @@
-import type { OnlineMapSource } from '../core/map/OnlineMapSource';
+import type { OnlineMapSource } from '../core/map/createMapStyle';
 
 interface BuildConfiguration {
   /** HTTPS base URL of the geocoder in `server/`. With null, the app offers no online search. */

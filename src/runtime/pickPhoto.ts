@@ -1,4 +1,4 @@
-import { type PhotoMetadata, readPhotoMetadata } from '../core/photos/readPhotoMetadata';
+import { type PhotoMetadata, readPhotoMetadata } from '../core/photos/photoMetadata';
 import type { Services } from '../services/Services';
 
 export const MAXIMUM_PHOTO_BYTE_COUNT = 100_000_000;

@@ -1,7 +1,7 @@
 import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import { isValidHost } from '../core/gnss/ntrip/address';
-import { normalizeDigits } from '../core/text/normalizeDigits';
+import { normalizeDigits } from '../core/text/unicode';
 
 const MAXIMUM_MOUNTPOINT_LENGTH = 100;
 const MAXIMUM_CREDENTIAL_LENGTH = 256;

@@ -1,6 +1,6 @@
 import type { Store, Value } from 'tinybase';
 
-import type { LevelOffsets } from '../core/measure/levelOffsets';
+import type { LevelOffsets } from '../core/measure/inclination';
 import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
 import type { SkyLayer } from '../core/projection/sky/SkyScene';

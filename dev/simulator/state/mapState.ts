@@ -1,4 +1,4 @@
-import type { OnlineMapSource } from '../../../src/core/map/OnlineMapSource';
+import type { OnlineMapSource } from '../../../src/core/map/createMapStyle';
 import { BUILD_CONFIGURATION } from '../../../src/native/buildConfiguration';
 
 export interface MapState {

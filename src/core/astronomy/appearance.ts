@@ -5,7 +5,7 @@ import {
   Illumination,
 } from 'astronomy-engine';
 
-import { getConstellations } from './catalog/catalogs';
+import { getConstellations } from './catalogs';
 import { DEGREES_PER_HOUR, ENGINE_BODIES, type NaturalObject } from './ephemeris';
 import type { Constellation, EquatorialPosition, SkyObject } from './SkyObject';
 

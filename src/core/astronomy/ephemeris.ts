@@ -1,15 +1,17 @@
 import {
   Body,
   GeoVector,
+  HelioVector,
   KM_PER_AU,
   MakeTime,
   RotateVector,
+  Rotation_EQJ_ECL,
   Rotation_EQJ_EQD,
   SiderealTime,
   Vector,
 } from 'astronomy-engine';
 
-import { toDegrees, toRadians } from '../math/angles';
+import { normalizeDegrees, toDegrees, toRadians } from '../math/angles';
 import { computeNorm, scaleVector, type Vector3 } from '../math/vector3';
 import { computeEquatorialDirection } from './frames';
 import type { BodyId, FixedObject, SolarSystemBody } from './SkyObject';
@@ -37,6 +39,20 @@ export const ENGINE_BODIES: Readonly<Record<BodyId | 'earth', Body>> = {
   neptune: Body.Neptune,
 };
 
+/** From the Sun outward. */
+export const ORRERY_PLANET_IDS = [
+  'mercury',
+  'venus',
+  'earth',
+  'mars',
+  'jupiter',
+  'saturn',
+  'uranus',
+  'neptune',
+] as const;
+
+export type OrreryPlanetId = (typeof ORRERY_PLANET_IDS)[number];
+
 /**
  * In the frame of the true equator and equinox of date. A body's position includes light time and
  * aberration. A fixed object's omits aberration (at most 21″) and proper motion.
@@ -59,4 +75,14 @@ export function computeSiderealAngleRad(unixTimeMs: number): number {
 
 export function computeAngularRadiusDeg(radiusKm: number, lineOfSightKm: Vector3): number {
   return toDegrees(Math.asin(radiusKm / computeNorm(lineOfSightKm)));
+}
+
+/** J2000 ecliptic longitudes in [0, 360), in the order of `ORRERY_PLANET_IDS`. */
+export function computeHeliocentricLongitudesDeg(unixTimeMs: number): number[] {
+  const time = MakeTime(new Date(unixTimeMs));
+  const rotation = Rotation_EQJ_ECL();
+  return ORRERY_PLANET_IDS.map((id) => {
+    const { x, y } = RotateVector(rotation, HelioVector(ENGINE_BODIES[id], time));
+    return normalizeDegrees(toDegrees(Math.atan2(y, x)));
+  });
 }

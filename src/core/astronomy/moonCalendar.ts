@@ -26,6 +26,12 @@ export interface MoonDay {
   readonly quarter: MoonQuarter | null;
 }
 
+export interface MoonDetails extends RiseAndSet {
+  readonly phase: MoonPhase;
+  /** Time since the last new moon; 0 throughout the day of one. */
+  readonly ageDays: number;
+}
+
 /** Months since January 1970. */
 export function computeEpochMonth(epochDay: number): number {
   const date = new Date(epochDay * MS_PER_DAY);
@@ -63,12 +69,6 @@ export function listMoonDays(epochMonth: number, timeZone: string): MoonDay[] {
   return Array.from({ length: dayCount }, (_, index) =>
     createMoonDay(firstEpochDay + index, longitudesDeg[index], longitudesDeg[index + 1]),
   );
-}
-
-export interface MoonDetails extends RiseAndSet {
-  readonly phase: MoonPhase;
-  /** Time since the last new moon; 0 throughout the day of one. */
-  readonly ageDays: number;
 }
 
 /** For the day of `nowMs`, the values at that time; for another day, those of its middle. */

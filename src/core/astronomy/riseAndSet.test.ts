@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { PARIS, SYDNEY } from '../../../test/support/data/skySites';
 import { MS_PER_DAY, MS_PER_HOUR } from '../units/time';
-import { findSkyObject } from './catalog/findSkyObject';
+import { findSkyObject } from './catalogs';
 import { ENGINE_BODIES } from './ephemeris';
 import { findCulmination, findRiseAndSet, findRiseAndSetWithin } from './riseAndSet';
 import { BODY_IDS, getBody } from './SkyObject';

@@ -1,7 +1,7 @@
 import type { LatLon } from '../geodesy/LatLon';
 import { toRadians } from '../math/angles';
 import { computeDotProduct } from '../math/vector3';
-import { getMessierObjects, getNamedStars } from './catalog/catalogs';
+import { getMessierObjects, getNamedStars } from './catalogs';
 import type { NaturalObject } from './ephemeris';
 import { computeEquatorialDirection, computeEquatorialEnuAxes } from './frames';
 import type { Night } from './night';

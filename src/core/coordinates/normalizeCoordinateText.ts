@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../text/normalizeDigits';
+import { normalizeDigits } from '../text/unicode';
 
 /** Soft hyphen, bidirectional controls, zero-width space, word joiner and byte order mark. */
 const FORMAT_CONTROL = /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;

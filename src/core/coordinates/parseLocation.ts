@@ -10,6 +10,13 @@ import { parseCoordinateText } from './parseCoordinateText';
 const GEO_PROPERTY = /^(?:\w+\.)?GEO(?:;[^:\r\n]*)?:(?:geo:)?(.*)$/gim;
 const NAME_PROPERTY = /^(?:FN|SUMMARY)(?:;[^:\r\n]*)?:(.*)$/im;
 
+/** In UTF-16 code units. The largest QR code holds 7,089 characters. */
+export const MAXIMUM_LOCATION_TEXT_LENGTH = 10_000;
+
+const CONTACT_CARD = /^BEGIN:V(?:CARD|CALENDAR|EVENT)\b/i;
+/** QR code payloads of other kinds, whose fields can contain any numbers. */
+const OTHER_PAYLOAD = /^(?:wifi|tel|sms|smsto|mms|mailto|matmsg|mecard|otpauth|bitcoin):\S/i;
+
 /** Reads the GEO property of a vCard or iCalendar object or, without one, a map link in it. */
 function parseContactCard(text: string): LocationParseResult {
   const unfoldedText = text.replace(/\r?\n[ \t]/g, '').replace(/\\([,;:\\])/g, '$1');
@@ -20,13 +27,6 @@ function parseContactCard(text: string): LocationParseResult {
     geoResults.length > 0 ? combineOccurrences(geoResults) : extractLinks(unfoldedText).result;
   return attachName(result, NAME_PROPERTY.exec(unfoldedText)?.[1]);
 }
-
-/** In UTF-16 code units. The largest QR code holds 7,089 characters. */
-export const MAXIMUM_LOCATION_TEXT_LENGTH = 10_000;
-
-const CONTACT_CARD = /^BEGIN:V(?:CARD|CALENDAR|EVENT)\b/i;
-/** QR code payloads of other kinds, whose fields can contain any numbers. */
-const OTHER_PAYLOAD = /^(?:wifi|tel|sms|smsto|mms|mailto|matmsg|mecard|otpauth|bitcoin):\S/i;
 
 /**
  * Reads one position from typed, pasted or scanned `text`, and never throws. `reference` is the

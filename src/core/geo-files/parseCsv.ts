@@ -8,8 +8,12 @@ import {
   findCsvLayout,
   findNextLayout,
 } from './csv/findCsvLayout';
-import { type AltitudeConventions, parseAltitudeCell } from './csv/parseAltitudeCell';
-import { parseAxisCells, parseLocationCell } from './csv/parsePositionCells';
+import {
+  type AltitudeConventions,
+  parseAltitudeCell,
+  parseAxisCells,
+  parseLocationCell,
+} from './csv/parseCells';
 import { unescapeFormula } from './csvText';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';

@@ -8,7 +8,7 @@ import { parseCsv } from './parseCsv';
 import { parseGeoJson } from './parseGeoJson';
 import { parseGpx } from './parseGpx';
 import { parseKml } from './parseKml';
-import { XmlReader } from './xml/XmlReader';
+import { XmlReader } from './XmlReader';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
 /** A CSV file can also start with a bracket, as in the header "[Site]". */

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '../errors/getErrorMessage';
 import type { SlicedWork } from '../state/SlicedWork';
-import { parseLocationCell } from './csv/parsePositionCells';
+import { parseLocationCell } from './csv/parseCells';
 import type { GeoPoint } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';

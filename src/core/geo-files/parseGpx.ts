@@ -2,8 +2,13 @@ import type { SlicedWork } from '../state/SlicedWork';
 import type { GeoLabels, GeoPoint } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
-import { getChildText, parseAttributes, type XmlElement } from './xml/XmlElement';
-import { createLineCounter, XmlReader } from './xml/XmlReader';
+import {
+  createLineCounter,
+  getChildText,
+  parseAttributes,
+  type XmlElement,
+  XmlReader,
+} from './XmlReader';
 
 const RECORD_NAMES = new Set(['wpt', 'rtept', 'rte', 'trkpt', 'trkseg', 'trk']);
 

@@ -3,7 +3,7 @@ import { KAABA_POSITION } from '../geodesy/qibla';
 import { LANGUAGES } from '../locale/Language';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 import { getLibraryEntries, translateEntry } from './libraryEntries';
-import { createExactPattern } from './searchKey';
+import { createExactPattern } from './LibraryTable';
 
 const MAXIMUM_TARGET_NAME_LENGTH = 60;
 

@@ -5,7 +5,7 @@ import type { Language } from '../locale/Language';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 import { getLibraryEntries, type LibraryEntry, translateEntry } from './libraryEntries';
 import type { LibraryCategory, LibraryPlace } from './LibraryPlace';
-import { createExactPattern, createPrefixPattern, createSearchKey } from './searchKey';
+import { createExactPattern, createPrefixPattern, createSearchKey } from './LibraryTable';
 
 export interface LibrarySearch {
   readonly query: string;

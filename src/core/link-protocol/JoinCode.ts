@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { normalizeDigits } from '../text/normalizeDigits';
+import { normalizeDigits } from '../text/unicode';
 import { createRandomText, type RandomByteGenerator } from './randomValues';
 
 export const CODE_DIGIT_COUNT = 6;

@@ -1,5 +1,4 @@
-import { ByteReader } from './ByteReader';
-import { ByteWriter } from './ByteWriter';
+import { ByteReader, ByteWriter } from './byteCodec';
 import type { HostedNetwork } from './HostedNetwork';
 import type { MeetingPoint } from './MeetingPoint';
 import {

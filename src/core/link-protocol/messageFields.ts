@@ -1,8 +1,7 @@
 import type { LatLon } from '../geodesy/LatLon';
 import { clampToRange } from '../math/numbers';
 import { CM_PER_METRE } from '../units/length';
-import type { ByteReader } from './ByteReader';
-import type { ByteWriter } from './ByteWriter';
+import type { ByteReader, ByteWriter } from './byteCodec';
 import {
   areCredentialsValid,
   type HostedNetwork,

@@ -6,9 +6,17 @@ import type {
 } from '@maplibre/maplibre-gl-style-spec';
 
 import type { Language } from '../locale/Language';
-import { createStreetLayers, TILE_SOURCE_ID } from './createStreetLayers';
-import type { MapPalette } from './MapPalette';
+import { createStreetLayers, type MapPalette, TILE_SOURCE_ID } from './createStreetLayers';
 import { type TileSchemaName, VECTOR_SCHEMAS } from './tileSchemas';
+
+export interface OnlineMapSource {
+  /** TileJSON of vector tiles in the OpenMapTiles schema, which the app's own styles draw. */
+  readonly tileJsonUrl: string;
+  /** Hosted MapLibre styles. Each replaces the app's own style of its theme while it loads. */
+  readonly styleUrls: Readonly<Partial<Record<'dark' | 'light' | 'night', string>>>;
+  /** Plain text, shown on the map. */
+  readonly attribution: string;
+}
 
 /** Both phone projects bundle `assets/map`, and MapLibre Native reads it through this scheme. */
 const ASSET_URL = 'asset://map';

@@ -6,16 +6,6 @@ import type { ScreenSize } from '../projection/screenGeometry';
 
 type LngLat = [longitudeDeg: number, latitudeDeg: number];
 
-/** A polar position moves to the edge of the map, because Web Mercator cannot project it. */
-export function convertToLngLat({ lat, lon }: LatLon): LngLat {
-  return [lon, clampToRange(lat, -MAXIMUM_LATITUDE_DEG, MAXIMUM_LATITUDE_DEG)];
-}
-
-/** MapLibre reports longitudes beyond ±180° on the repeated copies of the world. */
-export function convertFromLngLat([longitudeDeg, latitudeDeg]: LngLat): LatLon {
-  return { lat: latitudeDeg, lon: normalizeSignedDegrees(longitudeDeg) };
-}
-
 export const MINIMUM_ZOOM = 0;
 export const MAXIMUM_ZOOM = 20;
 /** The side of the Web Mercator square at zoom 0. Each zoom level doubles it. */
@@ -34,6 +24,16 @@ export interface MapBounds {
   readonly south: number;
   readonly east: number;
   readonly north: number;
+}
+
+/** A polar position moves to the edge of the map, because Web Mercator cannot project it. */
+export function convertToLngLat({ lat, lon }: LatLon): LngLat {
+  return [lon, clampToRange(lat, -MAXIMUM_LATITUDE_DEG, MAXIMUM_LATITUDE_DEG)];
+}
+
+/** MapLibre reports longitudes beyond ±180° on the repeated copies of the world. */
+export function convertFromLngLat([longitudeDeg, latitudeDeg]: LngLat): LatLon {
+  return { lat: latitudeDeg, lon: normalizeSignedDegrees(longitudeDeg) };
 }
 
 /** The Mercator ordinate, scaled like longitude. */

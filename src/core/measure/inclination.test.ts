@@ -1,6 +1,10 @@
 import { toRadians } from '../math/angles';
-import { computeInclination, computeSlopeDeg } from './inclination';
-import { computeLevelOffset, subtractOffset } from './levelOffsets';
+import {
+  computeInclination,
+  computeLevelOffset,
+  computeSlopeDeg,
+  subtractOffset,
+} from './inclination';
 
 const computeSine = (angleDeg: number) => Math.sin(toRadians(angleDeg));
 const computeCosine = (angleDeg: number) => Math.cos(toRadians(angleDeg));

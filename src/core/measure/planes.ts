@@ -13,6 +13,17 @@ const ITERATION_COUNT = 32;
 /** Points are collinear when their variance across the line is below this share of the total. */
 const MINIMUM_VARIANCE_RATIO = 1e-8;
 
+export interface PlanePoint {
+  readonly x: number;
+  readonly y: number;
+}
+
+type SurfaceType = 'floor' | 'wall' | 'other';
+
+const ALIGNMENT_TOLERANCE_RAD = toRadians(10);
+/** A horizontal surface that is closer below the camera is more likely a table. */
+const MINIMUM_FLOOR_DEPTH_M = 1;
+
 /**
  * Returns the unit normal, with either sign, of the total-least-squares plane of `centeredPoints`,
  * whose centroid is the origin. Returns null for collinear points.
@@ -44,23 +55,12 @@ export function fitPlaneNormal(centeredPoints: readonly Vector3[]): Vector3 | nu
   return normal;
 }
 
-export interface PlanePoint {
-  readonly x: number;
-  readonly y: number;
-}
-
 /** Returns two orthonormal vectors that are perpendicular to the unit vector `normal`. */
 export function computePlaneAxes(normal: Vector3): [Vector3, Vector3] {
   const nonParallelAxis = Math.abs(normal.y) < 0.5 ? { x: 0, y: 1, z: 0 } : { x: 1, y: 0, z: 0 };
   const firstAxis = normalizeVector(computeCrossProduct(nonParallelAxis, normal));
   return [firstAxis, computeCrossProduct(normal, firstAxis)];
 }
-
-type SurfaceType = 'floor' | 'wall' | 'other';
-
-const ALIGNMENT_TOLERANCE_RAD = toRadians(10);
-/** A horizontal surface that is closer below the camera is more likely a table. */
-const MINIMUM_FLOOR_DEPTH_M = 1;
 
 export function classifySurface(normal: Vector3, depthBelowCameraM: number): SurfaceType {
   if (Math.abs(normal.y) <= Math.sin(ALIGNMENT_TOLERANCE_RAD)) {

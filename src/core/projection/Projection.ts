@@ -17,6 +17,12 @@ export interface Projection {
   readonly focalLength: number;
 }
 
+interface FrameOptics {
+  readonly verticalFieldOfViewDeg: number;
+  /** Width divided by height. */
+  readonly frameAspectRatio: number;
+}
+
 /** Null beyond 87° (perspective) or 154° (stereographic) from the line of sight. */
 export function projectDirection(projection: Projection, { x, y, z }: Vector3): ScreenPoint | null {
   const { kind, axes, center, focalLength } = projection;
@@ -36,12 +42,6 @@ export function projectDirection(projection: Projection, { x, y, z }: Vector3): 
 /** The focal length at which `width` spans `fieldOfViewDeg`. */
 export function computeStereographicFocalLength(fieldOfViewDeg: number, width: number): number {
   return width / (4 * Math.tan(toRadians(fieldOfViewDeg) / 4));
-}
-
-interface FrameOptics {
-  readonly verticalFieldOfViewDeg: number;
-  /** Width divided by height. */
-  readonly frameAspectRatio: number;
 }
 
 /** The perspective focal length of a camera frame that is scaled and cropped to cover `viewSize`. */

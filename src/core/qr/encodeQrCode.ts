@@ -11,16 +11,6 @@ const NON_ASCII_CHARACTER = /[\u0080-\uFFFF]/;
 /** Rows of modules, quiet zone included. `true` is dark. */
 export type QrMatrix = readonly (readonly boolean[])[];
 
-/** Throws when `text` exceeds the capacity of a QR code, about 2,300 bytes of UTF-8. */
-export function createQrMatrix(text: string): QrMatrix {
-  const payload = NON_ASCII_CHARACTER.test(text) ? BYTE_ORDER_MARK + text : text;
-  return encodeQR(payload, 'raw', {
-    ecc: 'medium',
-    encoding: 'byte',
-    border: QUIET_ZONE_MODULE_COUNT,
-  });
-}
-
 // Format: W3C PNG Specification, third edition, sections 5 and 11.2.
 const PNG_SIGNATURE = [0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a];
 /** Bit depth 1, greyscale, deflate, adaptive filtering, no interlacing. */
@@ -31,6 +21,16 @@ const CRC32_POLYNOMIAL = 0xedb88320;
 const MODULE_SIZE_PX = 16;
 const DARK_MODULE_BYTES = [0x00, 0x00];
 const LIGHT_MODULE_BYTES = [0xff, 0xff];
+
+/** Throws when `text` exceeds the capacity of a QR code, about 2,300 bytes of UTF-8. */
+export function createQrMatrix(text: string): QrMatrix {
+  const payload = NON_ASCII_CHARACTER.test(text) ? BYTE_ORDER_MARK + text : text;
+  return encodeQR(payload, 'raw', {
+    ecc: 'medium',
+    encoding: 'byte',
+    border: QUIET_ZONE_MODULE_COUNT,
+  });
+}
 
 function encodeUint32(value: number): Uint8Array {
   return Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);

@@ -16,6 +16,13 @@ interface ColorImage {
   readonly channelOrder: string;
 }
 
+/** The Y plane of a camera frame. A row can end in padding. */
+interface LuminancePlane extends LuminanceImage {
+  readonly bytesPerRow: number;
+}
+
+type ImageSize = Pick<LuminanceImage, 'width' | 'height'>;
+
 /** Composites `image` over white, so that a code with a transparent background keeps its contrast. */
 export function convertToLuminance(image: ColorImage): LuminanceImage {
   const { width, height, data, channelOrder } = image;
@@ -36,11 +43,6 @@ export function convertToLuminance(image: ColorImage): LuminanceImage {
   return { width, height, data: luminances };
 }
 
-/** The Y plane of a camera frame. A row can end in padding. */
-interface LuminancePlane extends LuminanceImage {
-  readonly bytesPerRow: number;
-}
-
 /** Copies the largest centred square of `plane`, subsampled to at most `maximumSizePx` a side. */
 export function extractCenterSquare(plane: LuminancePlane, maximumSizePx: number): LuminanceImage {
   'worklet';
@@ -58,8 +60,6 @@ export function extractCenterSquare(plane: LuminancePlane, maximumSizePx: number
   }
   return { width: sizePx, height: sizePx, data };
 }
-
-type ImageSize = Pick<LuminanceImage, 'width' | 'height'>;
 
 /** Keeps the aspect ratio and never enlarges. */
 export function limitImageSize({ width, height }: ImageSize, maximumSizePx: number): ImageSize {

@@ -1,4 +1,4 @@
-import { normalizeDigits } from './normalizeDigits';
+import { normalizeDigits } from './unicode';
 
 /** Accents, Hebrew points, Arabic diacritics (with a decomposed hamza) and variation selectors. */
 const COMBINING_MARK =

@@ -4,13 +4,16 @@ declare const TextDecoder: new (
   options: { fatal: boolean },
 ) => { decode(bytes: Uint8Array): string };
 
+const UNPAIRED_SURROGATE =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+/** Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16. */
+const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+
 /** Drops a byte order mark. Throws when `bytes` is not valid UTF-8. */
 export function decodeUtf8(bytes: Uint8Array): string {
   return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 }
-
-const UNPAIRED_SURROGATE =
-  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
 /** Substitutes U+FFFD. `encodeURIComponent` throws on an unpaired surrogate, and UTF-8 has none. */
 export function replaceUnpairedSurrogates(text: string): string {
@@ -24,4 +27,9 @@ export function truncateText(text: string, maximumLength: number): string {
   }
   const prefix = text.slice(0, maximumLength - 1).replace(/[\ud800-\udbff]$/, '');
   return `${prefix.trimEnd()}…`;
+}
+
+/** Replaces Arabic-Indic, Persian and full-width digits with 0-9. */
+export function normalizeDigits(text: string): string {
+  return text.replace(NON_ASCII_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
 }

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { normalizeDigits } from '../../core/text/normalizeDigits';
+import { normalizeDigits } from '../../core/text/unicode';
 import {
   fixedIntervalSchema,
   MAXIMUM_FIXED_INTERVAL_S,

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { number } from 'yup';
 
 import { clampToRange, roundToDecimals } from '../../core/math/numbers';
-import { normalizeDigits } from '../../core/text/normalizeDigits';
+import { normalizeDigits } from '../../core/text/unicode';
 import type { UnitSystem } from '../../core/units/length';
 import type { UnitName } from '../../i18n/formatters/NumberFormatter';
 import type { IconName } from '../../ui/components/Icon';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Language } from '../../core/locale/Language';
-import { normalizeDigits } from '../../core/text/normalizeDigits';
+import { normalizeDigits } from '../../core/text/unicode';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
 import type { Services } from '../../services/Services';
 import type { NumberFormatter, Quantity } from './NumberFormatter';

@@ -2,7 +2,7 @@ import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
-import type { OnlineMapSource } from '../../core/map/OnlineMapSource';
+import type { OnlineMapSource } from '../../core/map/createMapStyle';
 import type { MapOverlay } from '../../core/map/overlays';
 import type { MapCamera } from '../../core/map/viewport';
 

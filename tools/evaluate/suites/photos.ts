@@ -1,4 +1,4 @@
-import { readPhotoMetadata } from '../../../src/core/photos/readPhotoMetadata';
+import { readPhotoMetadata } from '../../../src/core/photos/photoMetadata';
 import type { Figure } from '../../report/figures';
 import { evaluateFileCases } from '../evaluateFileCases';
 import type { SuiteContext } from '../SuiteContext';

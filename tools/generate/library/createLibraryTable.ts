@@ -1,6 +1,9 @@
 import { LIBRARY_CATEGORIES } from '../../../src/core/library/LibraryPlace';
-import type { LibraryTable, TranslatedName } from '../../../src/core/library/LibraryTable';
-import { createSearchKey } from '../../../src/core/library/searchKey';
+import {
+  createSearchKey,
+  type LibraryTable,
+  type TranslatedName,
+} from '../../../src/core/library/LibraryTable';
 import type { Language } from '../../../src/core/locale/Language';
 import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 import { createTranslatedName } from './createTranslatedName';

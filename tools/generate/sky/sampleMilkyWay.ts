@@ -1,7 +1,7 @@
 import {
   MILKY_WAY_SAMPLE_SPACING_DEG,
   type MilkyWaySample,
-} from '../../../src/core/astronomy/catalog/catalogs';
+} from '../../../src/core/astronomy/catalogs';
 import {
   normalizeDegrees,
   normalizeSignedDegrees,

@@ -10,8 +10,9 @@ import {
   subtractVectors,
   type Vector3,
 } from '../../math/vector3';
+import type { SlicedWork } from '../../state/SlicedWork';
 import { METRES_PER_KILOMETRE } from '../../units/length';
-import { MS_PER_DAY, MS_PER_MINUTE } from '../../units/time';
+import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../../units/time';
 import {
   computeAirlessAltitudeDeg,
   computeLineOfSightKm,
@@ -39,7 +40,7 @@ const CULMINATION_TOLERANCE_MS = 500;
 const EARTH_RADIUS_KM = WGS84_SEMI_MAJOR_AXIS_M / METRES_PER_KILOMETRE;
 const NADIR: Vector3 = { x: 0, y: 0, z: -1 };
 
-export interface PassPoint extends HorizontalPosition {
+interface PassPoint extends HorizontalPosition {
   readonly timeMs: number;
 }
 
@@ -50,6 +51,11 @@ export interface SatellitePass {
   readonly peak: PassPoint;
   readonly end: PassPoint;
 }
+
+/** A shorter pass is over before anyone has found the satellite. */
+const MINIMUM_DURATION_MS = 30 * MS_PER_SECOND;
+/** Revolutions per day at a height of 2,000 km. */
+const MINIMUM_LOW_ORBIT_MEAN_MOTION = 11.25;
 
 /** Predicts passes over one place, within weeks of `referenceTimeMs`. */
 export class PassPredictor {
@@ -136,4 +142,30 @@ export class PassPredictor {
     }));
     return { satellite, start, peak, end };
   }
+}
+
+/** Higher satellites are too faint for the unaided eye. */
+export function isInLowOrbit({ elements }: Satellite): boolean {
+  return elements.MEAN_MOTION >= MINIMUM_LOW_ORBIT_MEAN_MOTION;
+}
+
+/** The arcs in which a low satellite is sunlit and above 10° in a dark sky, in time order. */
+export function* findVisiblePasses(
+  satellites: readonly Satellite[],
+  location: LatLon,
+  interval: TimeInterval,
+): SlicedWork<SatellitePass[]> {
+  const predictor = new PassPredictor(location, interval.startTimeMs);
+  const darkIntervals = predictor.findDarkIntervals(interval);
+  const lowSatellites = satellites.filter(isInLowOrbit);
+  const passes: SatellitePass[] = [];
+  for (let index = 0; index < lowSatellites.length; index++) {
+    for (const darkInterval of darkIntervals) {
+      passes.push(...predictor.findSunlitPasses(lowSatellites[index], darkInterval));
+      yield index / lowSatellites.length;
+    }
+  }
+  return passes
+    .filter(({ start, end }) => end.timeMs - start.timeMs >= MINIMUM_DURATION_MS)
+    .sort((first, second) => first.start.timeMs - second.start.timeMs);
 }

@@ -8,10 +8,8 @@ import { completeWork } from '../../state/SlicedWork';
 import { MS_PER_DAY } from '../../units/time';
 import { computeHorizontalPosition } from '../horizontalPosition';
 import { getBody } from '../SkyObject';
-import { classifyEpoch, summarizeElements } from './elementAge';
-import { findVisiblePasses } from './findVisiblePasses';
-import { mergeSatellites } from './mergeSatellites';
-import { PassPredictor } from './PassPredictor';
+import { classifyEpoch, mergeSatellites, summarizeElements } from './elementAge';
+import { findVisiblePasses, PassPredictor } from './PassPredictor';
 import { createSatellite } from './Satellite';
 
 const ISS = createSatellite(ISS_RECORD);

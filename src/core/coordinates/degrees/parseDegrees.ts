@@ -1,8 +1,7 @@
 import { combineInterpretations } from '../combineResults';
 import { type LocationParseResult, validateLocation } from '../LocationParseResult';
-import { findAnglePairs } from './findAnglePairs';
+import { findAnglePairs, resolveAnglePair } from './anglePairs';
 import { type Angle, findAngles, hasAxisMarker, hasDegreeMark } from './findAngles';
-import { resolveAnglePair } from './resolveAnglePair';
 import { resolveEmbeddedPairs } from './resolveEmbeddedPairs';
 import { rewriteNotations } from './rewriteNotations';
 import { tokenizeText } from './tokenizeText';

@@ -1,8 +1,7 @@
 import { combineInterpretations, combineOccurrences } from '../combineResults';
 import type { LocationParseResult } from '../LocationParseResult';
-import type { AnglePair } from './findAnglePairs';
+import { type AnglePair, resolveAnglePair } from './anglePairs';
 import { type Angle, countFractionDigits, hasDegreeMark } from './findAngles';
-import { resolveAnglePair } from './resolveAnglePair';
 
 const DEGREES_WITH_AT_MOST_THREE_DIGITS = /^[+-]?\d{1,3}(?!\d)/;
 

@@ -20,11 +20,6 @@ const GEOMETRY = new RegExp(
 );
 const TUPLE = new RegExp(String.raw`(?<![\d.])(${NUMBER})(,\s?| )(${NUMBER})(?:\2${NUMBER})*`, 'g');
 
-/** Labels the values of each geometry in normalised `text`: "POINT(2 48)" has "lon 2 lat 48". */
-function labelGeometryAxes(text: string): string {
-  return text.replace(GEOMETRY, (geometry) => geometry.replace(TUPLE, ' lon $1 lat $3;'));
-}
-
 /** Applied in order. */
 const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   // Cartesian labels: "x=2.29 y=48.85". The header "X,Y:" reduces to its first label.
@@ -68,6 +63,11 @@ const NOTATION_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/(?:\b(?:minus|moins|menos|negative)|سالب|ناقص|\(-\)) ?(?=\d)/gi, ' -'],
   [/([,;=(] ?[+-]) (?=\d)/g, '$1'],
 ];
+
+/** Labels the values of each geometry in normalised `text`: "POINT(2 48)" has "lon 2 lat 48". */
+function labelGeometryAxes(text: string): string {
+  return text.replace(GEOMETRY, (geometry) => geometry.replace(TUPLE, ' lon $1 lat $3;'));
+}
 
 /** Rewrites the less common notations of normalised `text` into those that `tokenizeText` reads. */
 export function rewriteNotations(text: string): string {

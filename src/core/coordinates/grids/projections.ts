@@ -12,24 +12,6 @@ import { normalizeSignedDegrees, toDegrees, toRadians } from '../../math/angles'
 /** Each iteration divides the error by about 150; seven leave less than 1e-13 rad. */
 const ITERATION_COUNT = 7;
 
-function computeEllipsoidCorrection(latitudeRad: number): number {
-  return WGS84_ECCENTRICITY * Math.atanh(WGS84_ECCENTRICITY * Math.sin(latitudeRad));
-}
-
-/** Isometric latitude ψ on WGS 84: the common first step of both conformal projections. */
-function convertToIsometricLatitude(latitudeDeg: number): number {
-  const latitudeRad = toRadians(latitudeDeg);
-  return Math.asinh(Math.tan(latitudeRad)) - computeEllipsoidCorrection(latitudeRad);
-}
-
-function convertToGeodeticLatitudeDeg(isometricLatitude: number): number {
-  let latitudeRad = 0;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    latitudeRad = Math.atan(Math.sinh(isometricLatitude + computeEllipsoidCorrection(latitudeRad)));
-  }
-  return toDegrees(latitudeRad);
-}
-
 /** Offset from the projection's origin along grid east and grid north. */
 interface ProjectedPoint {
   readonly xM: number;
@@ -37,11 +19,6 @@ interface ProjectedPoint {
 }
 
 const THIRD_FLATTENING = WGS84_FLATTENING / (2 - WGS84_FLATTENING);
-
-/** Sum of `coefficients[i]` × n^(i + 1), where n is the third flattening. */
-function sumFlatteningSeries(coefficients: readonly number[]): number {
-  return coefficients.reduceRight((sum, coefficient) => (sum + coefficient) * THIRD_FLATTENING, 0);
-}
 
 /** Krüger's series to order n³ (α and -β), accurate to 1 mm within a UTM zone. */
 const FORWARD_COEFFICIENTS = [
@@ -66,6 +43,29 @@ const UPS_SCALE_FACTOR = 0.994;
 const UPS_EQUATOR_RADIUS_M =
   ((2 * UPS_SCALE_FACTOR * WGS84_SEMI_MAJOR_AXIS_M) / (1 - WGS84_FLATTENING)) *
   Math.exp(-WGS84_ECCENTRICITY * Math.atanh(WGS84_ECCENTRICITY));
+
+function computeEllipsoidCorrection(latitudeRad: number): number {
+  return WGS84_ECCENTRICITY * Math.atanh(WGS84_ECCENTRICITY * Math.sin(latitudeRad));
+}
+
+/** Isometric latitude ψ on WGS 84: the common first step of both conformal projections. */
+function convertToIsometricLatitude(latitudeDeg: number): number {
+  const latitudeRad = toRadians(latitudeDeg);
+  return Math.asinh(Math.tan(latitudeRad)) - computeEllipsoidCorrection(latitudeRad);
+}
+
+function convertToGeodeticLatitudeDeg(isometricLatitude: number): number {
+  let latitudeRad = 0;
+  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+    latitudeRad = Math.atan(Math.sinh(isometricLatitude + computeEllipsoidCorrection(latitudeRad)));
+  }
+  return toDegrees(latitudeRad);
+}
+
+/** Sum of `coefficients[i]` × n^(i + 1), where n is the third flattening. */
+function sumFlatteningSeries(coefficients: readonly number[]): number {
+  return coefficients.reduceRight((sum, coefficient) => (sum + coefficient) * THIRD_FLATTENING, 0);
+}
 
 /** Maps normalised coordinates (η, ξ) between the spherical and the ellipsoidal projection. */
 function applyKruegerSeries(

@@ -6,6 +6,20 @@ import { parseGeoUri } from './parseGeoUri';
 import { isSearchText } from './parsePlaceQuery';
 import { type Link, splitLink } from './splitLink';
 
+const LINK_START = [
+  String.raw`geo:(?=\S)`,
+  String.raw`(?:google\.navigation:|maps:(?=\?))`,
+  String.raw`[a-z]{2,20}://`,
+  // A host and a path without a scheme. "Lat.Long/" is a header, not a host.
+  String.raw`(?!lat\.|long?\.)(?:[a-z][\w-]{0,30}\.){1,4}[a-z]{2,6}[/?](?=\S)`,
+].join('|');
+
+/** A link ends at white space, except in a label in parentheses and after a comma in a pair. */
+const LINK_BODY = String.raw`(?:\([^()\n]{0,200}\)|(?<=[:=@/][+-]?[\d.]{1,25}), (?=[+-]?\d)|[^\s<>])*`;
+const LINK_PATTERN = new RegExp(String.raw`\b(?:${LINK_START})${LINK_BODY}`, 'gi');
+
+const SENTENCE_PUNCTUATION = `.,;:!?'"’”»]*،؛؟`;
+
 function applyReaders(link: Link, readers: readonly LinkReader[] = []): LocationParseResult[] {
   return readers.flatMap((read) => read(link) ?? []);
 }
@@ -32,20 +46,6 @@ function parseMapLink(url: string): LocationParseResult {
   const results = applyReaders(link, site.readers);
   return results.find(isFromCoordinates) ?? results[0] ?? { error: 'no_location' };
 }
-
-const LINK_START = [
-  String.raw`geo:(?=\S)`,
-  String.raw`(?:google\.navigation:|maps:(?=\?))`,
-  String.raw`[a-z]{2,20}://`,
-  // A host and a path without a scheme. "Lat.Long/" is a header, not a host.
-  String.raw`(?!lat\.|long?\.)(?:[a-z][\w-]{0,30}\.){1,4}[a-z]{2,6}[/?](?=\S)`,
-].join('|');
-
-/** A link ends at white space, except in a label in parentheses and after a comma in a pair. */
-const LINK_BODY = String.raw`(?:\([^()\n]{0,200}\)|(?<=[:=@/][+-]?[\d.]{1,25}), (?=[+-]?\d)|[^\s<>])*`;
-const LINK_PATTERN = new RegExp(String.raw`\b(?:${LINK_START})${LINK_BODY}`, 'gi');
-
-const SENTENCE_PUNCTUATION = `.,;:!?'"’”»]*،؛؟`;
 
 /** Removes the punctuation of the surrounding sentence, including an unmatched parenthesis. */
 function trimLink(url: string): string {

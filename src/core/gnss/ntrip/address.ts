@@ -1,4 +1,4 @@
-import { normalizeDigits } from '../../text/normalizeDigits';
+import { normalizeDigits } from '../../text/unicode';
 
 const MAXIMUM_HOST_LENGTH = 253;
 const DNS_NAME = /^[\w-]{1,63}(\.[\w-]{1,63})*\.?$/;

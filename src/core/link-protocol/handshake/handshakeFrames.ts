@@ -1,5 +1,4 @@
-import { ByteReader } from '../ByteReader';
-import { ByteWriter } from '../ByteWriter';
+import { ByteReader, ByteWriter } from '../byteCodec';
 import { PROTOCOL_VERSION } from '../protocolConstants';
 import { SHARE_BYTE_COUNT } from './cpace';
 import {

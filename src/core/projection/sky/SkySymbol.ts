@@ -1,4 +1,4 @@
-import { getConstellations, getMessierObjects, getStars } from '../../astronomy/catalog/catalogs';
+import { getConstellations, getMessierObjects, getStars } from '../../astronomy/catalogs';
 import { computeEquatorialDirection } from '../../astronomy/frames';
 import type { Constellation, DeepSkyObject, SkyObject, Star } from '../../astronomy/SkyObject';
 import {

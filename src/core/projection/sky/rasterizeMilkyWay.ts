@@ -2,7 +2,7 @@ import {
   getMilkyWaySamples,
   MILKY_WAY_SAMPLE_SPACING_DEG,
   type MilkyWaySample,
-} from '../../astronomy/catalog/catalogs';
+} from '../../astronomy/catalogs';
 import { toRadians } from '../../math/angles';
 
 const PIXEL_SIZE_DEG = 1.5;

@@ -1,4 +1,4 @@
-import { getNamedStars } from '../../../core/astronomy/catalog/catalogs';
+import { getNamedStars } from '../../../core/astronomy/catalogs';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import { getBody, NAKED_EYE_PLANET_IDS } from '../../../core/astronomy/SkyObject';
 import { selectCompassItems } from '../../../core/compass/selectCompassItems';

@@ -1,4 +1,4 @@
-import type { MapPalette } from '../../../core/map/MapPalette';
+import type { MapPalette } from '../../../core/map/createStreetLayers';
 import type { ThemeName } from '../../../store/settings';
 import { type Palette, PALETTES } from '../../../ui/theme/colors';
 

@@ -8,7 +8,7 @@ import {
 } from '@shopify/react-native-skia';
 
 import { type OverlayShapes, projectOverlay } from '../../../core/measure/projectOverlay';
-import { erasePhotoMetadata } from '../../../core/photos/erasePhotoMetadata';
+import { erasePhotoMetadata } from '../../../core/photos/photoMetadata';
 import type { Runtime } from '../../../runtime/Runtime';
 import { shareFile } from '../../../runtime/shareFile';
 import type { Measurement } from '../../../store/measurements';

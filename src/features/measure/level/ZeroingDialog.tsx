@@ -1,7 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Inclination } from '../../../core/measure/inclination';
-import { computeLevelOffset, type ZeroingError } from '../../../core/measure/levelOffsets';
+import {
+  computeLevelOffset,
+  type Inclination,
+  type ZeroingError,
+} from '../../../core/measure/inclination';
 import type { Observable } from '../../../core/state/Observable';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';

@@ -5,8 +5,8 @@ import {
   computeSlopeDeg,
   type Inclination,
   isFlatSide,
+  subtractOffset,
 } from '../../../core/measure/inclination';
-import { subtractOffset } from '../../../core/measure/levelOffsets';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import type { EnglishResources } from '../../../i18n/resources';

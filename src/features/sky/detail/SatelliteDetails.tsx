@@ -1,8 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
-import { isInLowOrbit } from '../../../core/astronomy/satellites/findVisiblePasses';
-import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
+import { isInLowOrbit, type SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propagation';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { Banner } from '../../../ui/components/Banner';

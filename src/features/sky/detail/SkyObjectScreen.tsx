@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { findSkyObject } from '../../../core/astronomy/catalog/findSkyObject';
+import { findSkyObject } from '../../../core/astronomy/catalogs';
 import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propagation';
 import { MS_PER_MINUTE } from '../../../core/units/time';
 import { Button } from '../../../ui/components/Button';

@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import { findSkyObject } from '../../../core/astronomy/catalog/findSkyObject';
+import { findSkyObject } from '../../../core/astronomy/catalogs';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import { getBody, type SkyObject } from '../../../core/astronomy/SkyObject';
 import type { LatLon } from '../../../core/geodesy/LatLon';

@@ -2,6 +2,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import bundledRecords from '../../../../assets/sky/satellites.json';
+import { mergeSatellites, sortSatellites } from '../../../core/astronomy/satellites/elementAge';
 import {
   ElementFileError,
   MAXIMUM_ELEMENT_FILE_MEGABYTES,
@@ -12,10 +13,6 @@ import {
   formatElementFile,
   parseElementFile,
 } from '../../../core/astronomy/satellites/formats/parseElementFile';
-import {
-  mergeSatellites,
-  sortSatellites,
-} from '../../../core/astronomy/satellites/mergeSatellites';
 import { createSatellite, type Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { createOperationQueue } from '../../../core/state/createOperationQueue';
 import { createObservable, type Observable } from '../../../core/state/Observable';

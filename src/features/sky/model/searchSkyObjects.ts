@@ -2,7 +2,7 @@ import {
   getConstellations,
   getMessierObjects,
   getNamedStars,
-} from '../../../core/astronomy/catalog/catalogs';
+} from '../../../core/astronomy/catalogs';
 import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { type SkyObject, SOLAR_SYSTEM_BODIES } from '../../../core/astronomy/SkyObject';
 import { completeWork, type SlicedWork } from '../../../core/state/SlicedWork';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   computeHeliocentricLongitudesDeg,
   ORRERY_PLANET_IDS,
-} from '../../../core/astronomy/orrery';
+} from '../../../core/astronomy/ephemeris';
 import type { Localization } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
-import { ORRERY_PLANET_IDS } from '../../../core/astronomy/orrery';
+import { ORRERY_PLANET_IDS } from '../../../core/astronomy/ephemeris';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';

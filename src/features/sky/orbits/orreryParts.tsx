@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
-import { ORRERY_PLANET_IDS, type OrreryPlanetId } from '../../../core/astronomy/orrery';
+import { ORRERY_PLANET_IDS, type OrreryPlanetId } from '../../../core/astronomy/ephemeris';
 import { AppText } from '../../../ui/components/AppText';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { BodyShape } from '../glyphs/BodyShape';

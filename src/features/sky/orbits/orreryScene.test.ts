@@ -1,4 +1,4 @@
-import { ORRERY_PLANET_IDS } from '../../../core/astronomy/orrery';
+import { ORRERY_PLANET_IDS } from '../../../core/astronomy/ephemeris';
 import { computeOrreryScene } from './orreryScene';
 
 function computeScene(date) {

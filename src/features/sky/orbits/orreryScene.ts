@@ -2,7 +2,7 @@ import {
   computeHeliocentricLongitudesDeg,
   ORRERY_PLANET_IDS,
   type OrreryPlanetId,
-} from '../../../core/astronomy/orrery';
+} from '../../../core/astronomy/ephemeris';
 import {
   layoutLabels,
   listCandidatesAround,

@@ -1,8 +1,10 @@
 import { useCallback } from 'react';
 
 import { selectUsableSatellites } from '../../../core/astronomy/satellites/elementAge';
-import { findVisiblePasses } from '../../../core/astronomy/satellites/findVisiblePasses';
-import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
+import {
+  findVisiblePasses,
+  type SatellitePass,
+} from '../../../core/astronomy/satellites/PassPredictor';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
 import { useSlicedWork } from '../../../ui/hooks/useSlicedWork';

@@ -14,7 +14,7 @@ import {
   translateEntry,
 } from '../../../core/library/libraryEntries';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
-import { createExactPattern } from '../../../core/library/searchKey';
+import { createExactPattern } from '../../../core/library/LibraryTable';
 import { type Language, LANGUAGES } from '../../../core/locale/Language';
 import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
 

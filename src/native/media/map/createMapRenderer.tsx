@@ -12,7 +12,7 @@ import {
 import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OnlineMapSource } from '../../../core/map/OnlineMapSource';
+import type { OnlineMapSource } from '../../../core/map/createMapStyle';
 import type { MapOverlay } from '../../../core/map/overlays';
 import {
   convertFromLngLat,

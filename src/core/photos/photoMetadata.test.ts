@@ -1,5 +1,5 @@
 import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/data/createPhoto';
-import { readPhotoMetadata } from './readPhotoMetadata';
+import { erasePhotoMetadata, readPhotoMetadata } from './photoMetadata';
 
 function readLocation(tagChanges) {
   return readPhotoMetadata(createPhoto({ ...MONTMARTRE_TAGS, ...tagChanges }).bytes).location;
@@ -72,4 +72,16 @@ test('reports the file type of a photo without EXIF data', () => {
 
 test.each(['', 'name,lat,lon'])('returns null for the content %j', (text) => {
   expect(readPhotoMetadata(new TextEncoder().encode(text))).toBeNull();
+});
+
+test('removes the position', () => {
+  const erasedBytes = erasePhotoMetadata(createPhoto(MONTMARTRE_TAGS).bytes);
+
+  expect(readPhotoMetadata(erasedBytes).location).toBeNull();
+});
+
+test('keeps every byte of a photo without metadata', () => {
+  const { bytes } = createPhoto();
+
+  expect(erasePhotoMetadata(bytes)).toEqual(new Uint8Array(bytes));
 });

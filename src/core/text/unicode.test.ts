@@ -1,4 +1,4 @@
-import { normalizeDigits } from './normalizeDigits';
+import { normalizeDigits } from './unicode';
 
 test.each([
   ['Arabic-Indic', '٠١٢٣٤٥٦٧٨٩'],

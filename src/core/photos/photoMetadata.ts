@@ -2,7 +2,7 @@ import { errors, type ExpandedTags, load } from 'exifreader';
 
 import type { LatLon } from '../geodesy/LatLon';
 
-export interface PhotoLocation extends LatLon {
+interface PhotoLocation extends LatLon {
   /** Metres above mean sea level. */
   readonly alt: number | null;
 }
@@ -26,6 +26,9 @@ const GPS_TAG_NAMES = [
 ];
 /** Exif 3.0 adds the reference 3. */
 const NEGATIVE_ALTITUDE_REFERENCES: readonly unknown[] = [1, 3];
+
+/** The block types that can hold a position. */
+const ERASED_BLOCK_TYPES = ['exif', 'xmp'];
 
 /** NaN unless `rational` is a numerator and a denominator, and also for 0/0. */
 function convertRational(rational: unknown): number {
@@ -82,4 +85,20 @@ export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata | null {
     }
     throw error;
   }
+}
+
+/** Returns a copy of the image file `bytes` with zeroed metadata, so that no offset in it changes. */
+export function erasePhotoMetadata(bytes: Uint8Array): Uint8Array {
+  const { metadataRange } = load(bytes, {
+    expanded: true,
+    includeOffsets: true,
+    includeTags: { file: ['FileType'] },
+  });
+  const erasedBytes = new Uint8Array(bytes);
+  for (const { type, start, end } of metadataRange?.blocks ?? []) {
+    if (ERASED_BLOCK_TYPES.includes(type)) {
+      erasedBytes.fill(0, start, end);
+    }
+  }
+  return erasedBytes;
 }

@@ -1,9 +1,17 @@
-import constellationsJson from '../../../../assets/sky/constellations.json';
-import messierJson from '../../../../assets/sky/messier.json';
-import milkyWayJson from '../../../../assets/sky/milky-way.json';
-import namedStarsJson from '../../../../assets/sky/named-stars.json';
-import starsJson from '../../../../assets/sky/stars.json';
-import type { Constellation, DeepSkyObject, EquatorialPosition, Star } from '../SkyObject';
+import constellationsJson from '../../../assets/sky/constellations.json';
+import messierJson from '../../../assets/sky/messier.json';
+import milkyWayJson from '../../../assets/sky/milky-way.json';
+import namedStarsJson from '../../../assets/sky/named-stars.json';
+import starsJson from '../../../assets/sky/stars.json';
+import type { Satellite } from './satellites/Satellite';
+import {
+  type Constellation,
+  type DeepSkyObject,
+  type EquatorialPosition,
+  type SkyObject,
+  SOLAR_SYSTEM_BODIES,
+  type Star,
+} from './SkyObject';
 
 /** Mean distance between neighbouring samples. Soft discs of twice this radius blend evenly. */
 export const MILKY_WAY_SAMPLE_SPACING_DEG = 2.5;
@@ -62,4 +70,27 @@ export function getMilkyWaySamples(): readonly MilkyWaySample[] {
     brightness,
   }));
   return cachedMilkyWaySamples;
+}
+
+function selectCatalog(objectId: string, satellites: readonly Satellite[]): readonly SkyObject[] {
+  switch (objectId.split(':')[0]) {
+    case 'star':
+      return getStars();
+    case 'messier':
+      return getMessierObjects();
+    case 'constellation':
+      return getConstellations();
+    case 'satellite':
+      return satellites;
+    default:
+      return SOLAR_SYSTEM_BODIES;
+  }
+}
+
+/** Loads only the catalogue that the prefix of `objectId` names. */
+export function findSkyObject(
+  objectId: string,
+  satellites: readonly Satellite[],
+): SkyObject | null {
+  return selectCatalog(objectId, satellites).find(({ id }) => id === objectId) ?? null;
 }

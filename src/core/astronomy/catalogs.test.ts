@@ -1,21 +1,21 @@
 import { Body, DefineStar, Equator, Horizon, Observer } from 'astronomy-engine';
 
-import { SYDNEY } from '../../../../test/support/data/skySites';
-import { convertEcefToEnu } from '../../geodesy/ecef';
-import { findConstellation } from '../appearance';
+import { SYDNEY } from '../../../test/support/data/skySites';
+import { convertEcefToEnu } from '../geodesy/ecef';
+import { findConstellation } from './appearance';
 import {
-  computeEquatorialDirection,
-  computeEquatorialEnuAxes,
-  computeSeparationDeg,
-} from '../frames';
-import { computeHorizontalPosition, computeTopocentricVectorKm } from '../horizontalPosition';
-import {
+  findSkyObject,
   getConstellations,
   getMessierObjects,
   getMilkyWaySamples,
   getNamedStars,
 } from './catalogs';
-import { findSkyObject } from './findSkyObject';
+import {
+  computeEquatorialDirection,
+  computeEquatorialEnuAxes,
+  computeSeparationDeg,
+} from './frames';
+import { computeHorizontalPosition, computeTopocentricVectorKm } from './horizontalPosition';
 
 const NOW_MS = Date.UTC(2027, 0, 15, 12);
 const SIRIUS = findSkyObject('star:32349', []);

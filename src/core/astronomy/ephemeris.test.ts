@@ -1,4 +1,4 @@
-import { computeHeliocentricLongitudesDeg, ORRERY_PLANET_IDS } from './orrery';
+import { computeHeliocentricLongitudesDeg, ORRERY_PLANET_IDS } from './ephemeris';
 
 function computeLongitudeDeg(planetId, time) {
   return computeHeliocentricLongitudesDeg(Date.parse(time))[ORRERY_PLANET_IDS.indexOf(planetId)];
