@@ -10,7 +10,7 @@ import type { PositionSource } from '../../src/core/track/TrailPoint';
 import { MS_PER_HOUR } from '../../src/core/units/time';
 import {
   type Checkpoint,
-  createTrackSession,
+  createTrackMetadata,
   putTrack,
   type StoredTrack,
   summarizeTrail,
@@ -106,7 +106,7 @@ function createSampleTrack({ id, name, ageHours, legs }: SampleTrack, nowMs: num
   const stepCount = trail.getPointCount() - 1;
   const durationMs = stepCount * STEP_DURATION_MS;
   const anchorIndex = trail.getPoints().filter(({ source }) => source !== 'dr').length;
-  const session = createTrackSession({
+  const metadata = createTrackMetadata({
     id,
     name,
     state: 'finished',
@@ -123,7 +123,7 @@ function createSampleTrack({ id, name, ageHours, legs }: SampleTrack, nowMs: num
       unixTimeMs: startTimeMs + durationMs,
     }),
   });
-  return { session, checkpoints, chunks: [...encodeTrailChunks(trail)] };
+  return { metadata, checkpoints, chunks: [...encodeTrailChunks(trail)] };
 }
 
 export function loadSampleTracks({ store, services }: AppRuntime): void {

@@ -11,7 +11,7 @@ import { settingsSchema } from './settings';
 import type { EntityOf, TableName, ValueName, ValueOf } from './StoreChanges';
 import { skyPlaceSchema } from './storedPositions';
 import { targetSchema } from './targets';
-import { checkpointSchema, trackSessionSchema } from './tracks';
+import { checkpointSchema, trackMetadataSchema } from './tracks';
 
 /** A backup omits these, and a restore leaves them unchanged. */
 type DeviceOnlyName =
@@ -42,7 +42,7 @@ export const BACKUP_TABLE_SCHEMAS: { [Name in BackupTableName]: Schema<EntityOf<
   targets: targetSchema,
   collections: collectionSchema,
   measurements: measurementSchema,
-  tracks: trackSessionSchema,
+  tracks: trackMetadataSchema,
   checkpoints: checkpointSchema,
 };
 

@@ -13,7 +13,7 @@ import type { Settings, ThemeName } from './settings';
 import type { KnownPosition, SkyPlace } from './storedPositions';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
-import type { Checkpoint, TrackSession } from './tracks';
+import type { Checkpoint, TrackMetadata } from './tracks';
 
 /** Typed access to one TinyBase value, which may be any JSON value. */
 function createStoredValue<StoredValue>(
@@ -45,7 +45,7 @@ export interface StoreSchema {
   readonly collections: Table<Collection>;
   readonly measurements: Table<Measurement>;
   /** Their points are in the SQL table `trail_chunks`; see trackChunks.ts. */
-  readonly tracks: Table<TrackSession>;
+  readonly tracks: Table<TrackMetadata>;
   readonly checkpoints: Table<Checkpoint>;
 
   readonly settings: MutableObservable<Settings>;

@@ -6,26 +6,23 @@ import type { SqlitePersister } from './SqlitePersister';
 
 type StatementQueue = Pick<SqlitePersister, 'queueStatements'>;
 
-export function createChunkWrites(
-  sessionId: string,
-  chunks: readonly TrailChunk[],
-): SqlStatement[] {
+export function createChunkWrites(trackId: string, chunks: readonly TrailChunk[]): SqlStatement[] {
   return chunks.map(({ chunkIndex, bytes }) => ({
     sql: 'INSERT OR REPLACE INTO trail_chunks (session_id, chunk_index, bytes) VALUES (?, ?, ?)',
-    parameters: [sessionId, chunkIndex, bytes],
+    parameters: [trackId, chunkIndex, bytes],
   }));
 }
 
-export function createChunkDeletion(sessionId: string): SqlStatement {
-  return { sql: 'DELETE FROM trail_chunks WHERE session_id = ?', parameters: [sessionId] };
+export function createChunkDeletion(trackId: string): SqlStatement {
+  return { sql: 'DELETE FROM trail_chunks WHERE session_id = ?', parameters: [trackId] };
 }
 
 export function queueChunkWrites(
   store: StatementQueue,
-  sessionId: string,
+  trackId: string,
   chunks: readonly TrailChunk[],
 ): void {
-  store.queueStatements(createChunkWrites(sessionId, chunks));
+  store.queueStatements(createChunkWrites(trackId, chunks));
 }
 
 export function queueChunkCopy(store: StatementQueue, sourceId: string, copyId: string): void {
@@ -38,15 +35,15 @@ export function queueChunkCopy(store: StatementQueue, sourceId: string, copyId: 
   ]);
 }
 
-export function queueChunkDeletion(store: StatementQueue, sessionId: string): void {
-  store.queueStatements([createChunkDeletion(sessionId)]);
+export function queueChunkDeletion(store: StatementQueue, trackId: string): void {
+  store.queueStatements([createChunkDeletion(trackId)]);
 }
 
 /** The result omits queued writes, so call `flushChanges` first. */
-export function readChunks(database: Database, sessionId: string): Promise<TrailChunk[]> {
+export function readChunks(database: Database, trackId: string): Promise<TrailChunk[]> {
   return database.executeQuery<TrailChunk>(
     `SELECT chunk_index AS chunkIndex, bytes FROM trail_chunks
       WHERE session_id = ? ORDER BY chunk_index`,
-    [sessionId],
+    [trackId],
   );
 }

@@ -15,8 +15,8 @@ export const MAXIMUM_CHECKPOINT_LABEL_LENGTH = 40;
 /** Per track. Each one is a view that moves with the drawing. */
 export const MAXIMUM_CHECKPOINT_COUNT = 99;
 
-const SESSION_STATES = ['recording', 'paused', 'returning', 'finished'] as const;
-export type SessionState = (typeof SESSION_STATES)[number];
+const RECORDING_STATES = ['recording', 'paused', 'returning', 'finished'] as const;
+export type RecordingState = (typeof RECORDING_STATES)[number];
 
 /** The start of a trail that was copied from a saved track in order to follow it. */
 export interface CopiedPart {
@@ -28,9 +28,9 @@ export interface CopiedPart {
 }
 
 /** A track without its points, which are in the SQL table `trail_chunks`. */
-export interface TrackSession extends Entity {
+export interface TrackMetadata extends Entity {
   readonly name: string;
-  readonly state: SessionState;
+  readonly state: RecordingState;
   readonly isImported: boolean;
   readonly startedAt: string;
   readonly endedAt: string | null;
@@ -51,6 +51,7 @@ export interface TrackSession extends Entity {
 }
 
 export interface Checkpoint extends Entity {
+  /** The `id` of the track, under its stored field name. */
   readonly sessionId: string;
   /** From 0, in the order of creation. */
   readonly index: number;
@@ -62,7 +63,7 @@ export interface Checkpoint extends Entity {
 
 /** Everything that is stored for one track. */
 export interface StoredTrack {
-  readonly session: TrackSession;
+  readonly metadata: TrackMetadata;
   readonly checkpoints: readonly Checkpoint[];
   readonly chunks: readonly TrailChunk[];
 }
@@ -73,10 +74,10 @@ export const checkpointLabelSchema = string().trim().defined().max(MAXIMUM_CHECK
 const amountSchema = number().required().min(0);
 const countSchema = amountSchema.integer();
 
-export const trackSessionSchema: ObjectSchema<TrackSession> = object({
+export const trackMetadataSchema: ObjectSchema<TrackMetadata> = object({
   id: idSchema,
   name: trackNameSchema,
-  state: string().required().oneOf(SESSION_STATES),
+  state: string().required().oneOf(RECORDING_STATES),
   isImported: boolean().required(),
   startedAt: timestampSchema,
   endedAt: timestampSchema.nullable(),
@@ -108,7 +109,7 @@ export const checkpointSchema: ObjectSchema<Checkpoint> = object({
 });
 
 type TrailSummary = Pick<
-  TrackSession,
+  TrackMetadata,
   'distanceM' | 'steps' | 'stepLengthM' | 'startAltM' | 'pointCount' | 'estimatorState'
 >;
 
@@ -123,9 +124,9 @@ export function summarizeTrail(trail: Trail, estimatorState: TrackState): TrailS
   };
 }
 
-export function createTrackSession(
-  fields: Pick<TrackSession, 'id' | 'name' | 'startedAt'> & TrailSummary & Partial<TrackSession>,
-): TrackSession {
+export function createTrackMetadata(
+  fields: Pick<TrackMetadata, 'id' | 'name' | 'startedAt'> & TrailSummary & Partial<TrackMetadata>,
+): TrackMetadata {
   return {
     state: 'recording',
     isImported: false,
@@ -139,37 +140,37 @@ export function createTrackSession(
 }
 
 /** Stored chunks and checkpoints that the argument omits are kept. */
-export function putTrack(store: AppStore, { session, checkpoints, chunks }: StoredTrack): void {
+export function putTrack(store: AppStore, { metadata, checkpoints, chunks }: StoredTrack): void {
   store.runTransaction(() => {
-    queueChunkWrites(store, session.id, chunks);
-    store.tracks.putEntity(session);
+    queueChunkWrites(store, metadata.id, chunks);
+    store.tracks.putEntity(metadata);
     checkpoints.forEach((checkpoint) => store.checkpoints.putEntity(checkpoint));
   });
 }
 
 export function selectCheckpoints(
   checkpoints: readonly Checkpoint[],
-  sessionId: string,
+  trackId: string,
 ): Checkpoint[] {
   return checkpoints
-    .filter((checkpoint) => checkpoint.sessionId === sessionId)
+    .filter((checkpoint) => checkpoint.sessionId === trackId)
     .sort((first, second) => first.index - second.index);
 }
 
 /** Returns the finished tracks, the most recent first. */
-export function selectHistory(sessions: readonly TrackSession[]): TrackSession[] {
-  const getEndTimeMs = (session: TrackSession): number =>
-    Date.parse(session.endedAt ?? session.startedAt);
-  return sessions
-    .filter((session) => session.state === 'finished')
+export function selectHistory(tracks: readonly TrackMetadata[]): TrackMetadata[] {
+  const getEndTimeMs = (metadata: TrackMetadata): number =>
+    Date.parse(metadata.endedAt ?? metadata.startedAt);
+  return tracks
+    .filter((metadata) => metadata.state === 'finished')
     .sort((first, second) => getEndTimeMs(second) - getEndTimeMs(first));
 }
 
-export function deleteTrack(store: AppStore, sessionId: string): void {
+export function deleteTrack(store: AppStore, trackId: string): void {
   store.runTransaction(() => {
-    queueChunkDeletion(store, sessionId);
-    store.tracks.deleteEntity(sessionId);
-    for (const { id } of selectCheckpoints(store.checkpoints.getValue(), sessionId)) {
+    queueChunkDeletion(store, trackId);
+    store.tracks.deleteEntity(trackId);
+    for (const { id } of selectCheckpoints(store.checkpoints.getValue(), trackId)) {
       store.checkpoints.deleteEntity(id);
     }
   });

@@ -1,6 +1,6 @@
 import { normalizeDegrees, normalizeSignedDegrees } from '../math/angles';
 import { computeHeadingDeg } from '../orientation/heading';
-import { CarryPosition } from './CarryPosition';
+import { CarryMode } from './CarryMode';
 import type { GaitCycle } from './GaitCycle';
 
 // A phone whose screen is being read, as components of the vertical in device axes: at most 70° of
@@ -9,7 +9,7 @@ const MINIMUM_VIEWED_UP_Z = 0.35;
 const MAXIMUM_VIEWED_UP_X = 0.5;
 const MINIMUM_VIEWED_UP_Y = -0.35;
 
-/** The phone still moves during this many steps on either side of a change of position. */
+/** The phone still moves during this many steps on either side of a change of carry mode. */
 const TRANSITION_STEP_COUNT = 2;
 
 // The gait is less precise than the other two sources, so it only overrides a gross error.
@@ -29,11 +29,11 @@ function isScreenViewed({ deviceUp }: GaitCycle): boolean {
  * walk inherits the earlier course. Otherwise the gait gives the direction.
  */
 export class CourseEstimator {
-  private position: CarryPosition | null = null;
+  private carryMode: CarryMode | null = null;
   /** The courses of the last steps, oldest first. Empty after a stop. */
   private recentCoursesDeg: number[] = [];
   private inheritedCourseDeg: number | null = null;
-  /** The inherited course minus the yaw of `position`. */
+  /** The inherited course minus the yaw of `carryMode`. */
   private inheritedOffsetDeg: number | null = null;
 
   /** Returns the course of the step, in [0, 360) clockwise from the orientation's north. */
@@ -42,44 +42,44 @@ export class CourseEstimator {
       this.recentCoursesDeg = [];
       this.inheritedCourseDeg = null;
     }
-    const courseDeg = normalizeDegrees(this.selectCourseDeg(cycle, this.updatePosition(cycle)));
+    const courseDeg = normalizeDegrees(this.selectCourseDeg(cycle, this.updateCarryMode(cycle)));
     this.recentCoursesDeg = [...this.recentCoursesDeg, courseDeg].slice(-TRANSITION_STEP_COUNT);
     return courseDeg;
   }
 
-  private updatePosition(cycle: GaitCycle): CarryPosition {
-    if (this.position === null || !this.position.matchesCycle(cycle)) {
-      this.position = new CarryPosition(cycle);
+  private updateCarryMode(cycle: GaitCycle): CarryMode {
+    if (this.carryMode === null || !this.carryMode.matchesCycle(cycle)) {
+      this.carryMode = new CarryMode(cycle);
       this.inheritedCourseDeg = this.recentCoursesDeg.at(0) ?? null;
       this.inheritedOffsetDeg = null;
       this.recentCoursesDeg = [];
     }
-    this.position.addCycle(cycle);
+    this.carryMode.addCycle(cycle);
     if (
       this.inheritedCourseDeg !== null &&
-      this.position.getStepCount() <= TRANSITION_STEP_COUNT + 1
+      this.carryMode.getStepCount() <= TRANSITION_STEP_COUNT + 1
     ) {
-      this.inheritedOffsetDeg = this.inheritedCourseDeg - this.position.computeYawDeg(cycle);
+      this.inheritedOffsetDeg = this.inheritedCourseDeg - this.carryMode.computeYawDeg(cycle);
     }
-    return this.position;
+    return this.carryMode;
   }
 
-  private selectCourseDeg(cycle: GaitCycle, position: CarryPosition): number {
-    const gaitCourseDeg = position.computeGaitCourseDeg(cycle);
+  private selectCourseDeg(cycle: GaitCycle, carryMode: CarryMode): number {
+    const gaitCourseDeg = carryMode.computeGaitCourseDeg(cycle);
     const isContradicted = (courseDeg: number, limitDeg: number): boolean =>
-      position.isGaitCourseReliable() &&
+      carryMode.isGaitCourseReliable() &&
       Math.abs(normalizeSignedDegrees(courseDeg - gaitCourseDeg)) > limitDeg;
 
     if (isScreenViewed(cycle)) {
       const headingDeg = computeHeadingDeg(cycle.deviceToEnu);
       const isFlatInBag =
-        position.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
+        carryMode.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
       return isFlatInBag
         ? gaitCourseDeg
-        : headingDeg + position.computeMisalignmentDeg(cycle, headingDeg);
+        : headingDeg + carryMode.computeMisalignmentDeg(cycle, headingDeg);
     }
     if (this.inheritedOffsetDeg !== null) {
-      const courseDeg = position.computeYawDeg(cycle) + this.inheritedOffsetDeg;
+      const courseDeg = carryMode.computeYawDeg(cycle) + this.inheritedOffsetDeg;
       return isContradicted(courseDeg, MAXIMUM_CARRIED_DISAGREEMENT_DEG)
         ? gaitCourseDeg
         : courseDeg;

@@ -33,7 +33,7 @@ export function computeErrorFraction({ headingErrorDeg }: OrientationEstimate): 
   return Math.hypot(LENGTH_ERROR_FRACTION, HEADING_DEVIATION_FACTOR * toRadians(errorDeg));
 }
 
-/** Detects steps in any carry position. docs/accuracy/track.md has the method. */
+/** Detects steps in any carry mode. docs/accuracy/track.md has the method. */
 export class Pedometer {
   private readonly peakDetector = new PeakDetector();
   private readonly validator = new StepValidator();

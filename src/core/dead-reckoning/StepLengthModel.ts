@@ -2,7 +2,7 @@ import { normalizeSignedDegrees, toRadians } from '../math/angles';
 import { clampToRange } from '../math/numbers';
 import type { GaitCycle } from './GaitCycle';
 
-// The amplitude of a full-length step depends on the walker and on the carry position. It is taken
+// The amplitude of a full-length step depends on the walker and on the carry mode. It is taken
 // as the recent maximum, within this range.
 const MINIMUM_FULL_AMPLITUDE_MPS2 = 4;
 const MAXIMUM_FULL_AMPLITUDE_MPS2 = 8;

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { createPoint, createTrail, createWalk } from '../../../test/support/data/trailFixtures';
+import {
+  createPathPoints,
+  createPoint,
+  createTrail,
+} from '../../../test/support/data/trailFixtures';
 import { computeCrc24q } from '../gnss/rtcm/crc24q';
 import { completeWork } from '../state/SlicedWork';
 import { decodeTrail, decodeTrailChunk, encodeTrailChunks, TrailChunkError } from './trailCodec';
@@ -17,7 +21,7 @@ const pointArbitrary = fc.record({
   isAfterGap: fc.boolean(),
 });
 const longTrail = createTrail(
-  createWalk([
+  createPathPoints([
     [0, 0],
     [300, 400],
   ]),

@@ -18,9 +18,9 @@ import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
 import { MarkerBadge } from './drawing/MarkerBadge';
 import { getCheckpointName } from './model/guidance/describeTrailGuidance';
 
-export function useCheckpoints(sessionId: string): Checkpoint[] {
+export function useCheckpoints(trackId: string): Checkpoint[] {
   const checkpoints = useObservable(useRuntime().store.checkpoints);
-  return useMemo(() => selectCheckpoints(checkpoints, sessionId), [checkpoints, sessionId]);
+  return useMemo(() => selectCheckpoints(checkpoints, trackId), [checkpoints, trackId]);
 }
 
 interface CheckpointNameDialogProps {
@@ -48,9 +48,9 @@ export function CheckpointNameDialog({
 }
 
 /** A tap on a checkpoint renames it. */
-export function CheckpointList({ sessionId }: { readonly sessionId: string }): ReactElement | null {
+export function CheckpointList({ trackId }: { readonly trackId: string }): ReactElement | null {
   const localization = useLocalization();
-  const checkpoints = useCheckpoints(sessionId);
+  const checkpoints = useCheckpoints(trackId);
   const [checkpointToName, setCheckpointToName] = useState<Checkpoint | null>(null);
   if (checkpoints.length === 0) {
     return null;

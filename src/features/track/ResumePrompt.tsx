@@ -13,9 +13,9 @@ export function ResumePrompt(): ReactElement | null {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const phase = useTrackPhase();
-  const session = useActiveTrack()?.getSession();
+  const metadata = useActiveTrack()?.getMetadata();
   const [isDismissed, setIsDismissed] = useState(false);
-  if (phase !== 'interrupted' || session === undefined || isDismissed) {
+  if (phase !== 'interrupted' || metadata === undefined || isDismissed) {
     return null;
   }
 
@@ -27,11 +27,11 @@ export function ResumePrompt(): ReactElement | null {
   return (
     <Dialog
       icon="map-marker-path"
-      title={t(`track.interrupted.${session.state === 'returning' ? 'returning' : 'recording'}`)}
+      title={t(`track.interrupted.${metadata.state === 'returning' ? 'returning' : 'recording'}`)}
       onDismiss={() => setIsDismissed(true)}
     >
       <AppText color="onSurfaceVariant" align="center">
-        {t('track.interrupted.message', { name: session.name })}
+        {t('track.interrupted.message', { name: metadata.name })}
       </AppText>
       <Button icon="play" label={t('track.actions.resume')} onPress={resumeTrack} />
       <Button

@@ -31,5 +31,5 @@ export function TrackScreen(): ReactElement {
   if (phase === 'opening' || track === null) {
     return <OpeningView />;
   }
-  return <ActiveTrackView key={track.getSession().id} track={track} phase={phase} />;
+  return <ActiveTrackView key={track.getMetadata().id} track={track} phase={phase} />;
 }

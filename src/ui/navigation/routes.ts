@@ -27,7 +27,7 @@ export type StackRoutes = {
   TargetDetail: { targetId: string };
   TargetMap: { targetId: string };
 
-  TrackDetail: { sessionId: string };
+  TrackDetail: { trackId: string };
 
   Satellites: undefined;
   SkySearch: { kind?: 'star' | 'deepSky' | 'satellite' } | undefined;

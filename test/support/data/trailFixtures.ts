@@ -20,7 +20,7 @@ export function createPoint(values = {}): TrailPoint {
 }
 
 /** Returns one point per step along `corners`, each of which is [eastM, northM, heightM?]. */
-export function createWalk(corners, values = {}): TrailPoint[] {
+export function createPathPoints(corners, values = {}): TrailPoint[] {
   const points = corners.map(([eastM, northM, heightM = 0]) =>
     createPoint({ eastM, northM, heightM, ...values }),
   );

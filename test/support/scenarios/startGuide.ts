@@ -1,14 +1,14 @@
 import { createGuideState } from '../../../src/core/track/guidance/GuideState';
 import { TrailGuide } from '../../../src/core/track/guidance/TrailGuide';
 import { createTrackState } from '../../../src/core/track/TrackState';
-import { createPoint, createTrail, createWalk, getGuidance } from '../data/trailFixtures';
+import { createPathPoints, createPoint, createTrail, getGuidance } from '../data/trailFixtures';
 
 /** Guides a user who stands at the end of a walk along `corners`. */
 export function startGuide(
   corners,
   { checkpointIndices = [], direction = 'to_start', hasBarometer = true, values = {} } = {},
 ) {
-  const trail = createTrail(createWalk(corners, values));
+  const trail = createTrail(createPathPoints(corners, values));
   const guide = new TrailGuide(trail, createGuideState(trail, checkpointIndices, direction));
   const state = {
     ...createTrackState(),
@@ -21,7 +21,7 @@ export function startGuide(
       return readGuidance();
     });
   }
-  const walkAlong = (path) => followPoints(createWalk(path, values)).at(-1);
+  const walkAlong = (path) => followPoints(createPathPoints(path, values)).at(-1);
   const resumeAt = (position) =>
     followPoints([
       createPoint({ ...values, ...position, unixTimeMs: 3_600_000, isAfterGap: true }),

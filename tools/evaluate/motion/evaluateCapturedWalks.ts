@@ -153,13 +153,13 @@ export function evaluateCapturedWalks(dataDirectory: string): Figure[] {
   const recordings = listRecordings<CaptureTruth>(path.join(dataDirectory, 'orientation')).filter(
     ({ truth }) => /^(viewed|carried)_/.test(truth.group),
   );
-  const carryPositions = [...new Set(recordings.map(({ truth }) => truth.carry_position))].sort();
-  return carryPositions.flatMap((carryPosition) => {
+  const carryModes = [...new Set(recordings.map(({ truth }) => truth.carry_position))].sort();
+  return carryModes.flatMap((carryMode) => {
     const walks = recordings
-      .filter(({ truth }) => truth.carry_position === carryPosition)
+      .filter(({ truth }) => truth.carry_position === carryMode)
       .map((recording) => readCapturedWalk(recording, dataDirectory));
     const viewedWalks = walks.filter(({ truth }) => truth.group.startsWith('viewed_'));
-    const label = `motion capture, ${carryPosition} (${walks.length}):`;
+    const label = `motion capture, ${carryMode} (${walks.length}):`;
     return [
       ...createPercentileFigures(
         `${label} course error`,

@@ -1,6 +1,10 @@
 import fc from 'fast-check';
 
-import { createPoint, createTrail, createWalk } from '../../../../test/support/data/trailFixtures';
+import {
+  createPathPoints,
+  createPoint,
+  createTrail,
+} from '../../../../test/support/data/trailFixtures';
 import { completeWork } from '../../state/SlicedWork';
 import { projectOntoSegment } from '../projectOntoSegment';
 import { TrailSimplifier } from './TrailSimplifier';
@@ -21,7 +25,7 @@ test('stays within the tolerance of every point while zooming out', () => {
   });
   fc.assert(
     fc.property(corners, fc.integer({ min: 1, max: 20 }), (path, toleranceM) => {
-      const points = createWalk(path);
+      const points = createPathPoints(path);
       const simplifier = new TrailSimplifier(createTrail(points));
       completeWork(simplifier.prepareOverview());
       simplifier.getPolylines(toleranceM / 2);
@@ -36,7 +40,7 @@ test('stays within the tolerance of every point while zooming out', () => {
 test('reduces straight legs to their corners', () => {
   const [{ points }] = new TrailSimplifier(
     createTrail(
-      createWalk([
+      createPathPoints([
         [0, 0],
         [0, 30],
         [30, 30],
@@ -52,7 +56,7 @@ test('reduces straight legs to their corners', () => {
 
 test('separates sources and gaps', () => {
   const trail = createTrail([
-    ...createWalk(
+    ...createPathPoints(
       [
         [0, 0],
         [0, 9],
@@ -72,7 +76,7 @@ test('separates sources and gaps', () => {
 test('omits chunks outside the viewport', () => {
   const simplifier = new TrailSimplifier(
     createTrail(
-      createWalk([
+      createPathPoints([
         [0, 0],
         [0, 3000],
       ]),
@@ -84,7 +88,7 @@ test('omits chunks outside the viewport', () => {
 
 test('follows a change to a cached point', () => {
   const trail = createTrail(
-    createWalk([
+    createPathPoints([
       [0, 0],
       [0, 600],
     ]),

@@ -1,9 +1,13 @@
-import { createPoint, createTrail, createWalk } from '../../../../test/support/data/trailFixtures';
+import {
+  createPathPoints,
+  createPoint,
+  createTrail,
+} from '../../../../test/support/data/trailFixtures';
 import { createThumbnail } from './createThumbnail';
 
 test('centres the trail in the unit square with north up', () => {
   const trail = createTrail(
-    createWalk([
+    createPathPoints([
       [0, 0],
       [0, 60],
       [30, 60],

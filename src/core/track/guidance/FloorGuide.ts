@@ -3,8 +3,8 @@ import { computePlaneDistanceM } from '../../math/planeVector';
 import { MINIMUM_FLOOR_CHANGE_M, SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import type { TrailPoint } from '../TrailPoint';
 import type { FloorChange } from './findFloorChanges';
-import type { UpcomingFloorChange } from './Guidance';
 import type { Route } from './Route';
+import type { UpcomingFloorChange } from './RouteGuidance';
 import type { RouteMatcher } from './RouteMatcher';
 
 /** A floor change counts as missed once the user is this far beyond it. */

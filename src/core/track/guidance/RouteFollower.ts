@@ -9,8 +9,8 @@ import type { TrackStatus } from '../TrackEstimator';
 import type { TrailPoint } from '../TrailPoint';
 import type { FloorChange } from './findFloorChanges';
 import { FloorGuide } from './FloorGuide';
-import type { Guidance } from './Guidance';
 import type { Route } from './Route';
+import type { RouteGuidance } from './RouteGuidance';
 import { RouteMatcher } from './RouteMatcher';
 import { TurnFinder } from './TurnFinder';
 
@@ -63,7 +63,7 @@ export class RouteFollower {
     }));
   }
 
-  updateGuidance({ position, state }: TrackStatus): Guidance {
+  updateGuidance({ position, state }: TrackStatus): RouteGuidance {
     const { matcher, route, floorGuide } = this;
     const hasFix = position.source !== 'dr';
     matcher.updateEstimate(

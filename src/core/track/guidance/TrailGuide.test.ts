@@ -1,4 +1,4 @@
-import { createWalk, expectWithin } from '../../../../test/support/data/trailFixtures';
+import { createPathPoints, expectWithin } from '../../../../test/support/data/trailFixtures';
 import { startGuide } from '../../../../test/support/scenarios/startGuide';
 import { rotatePlaneVector } from '../../math/planeVector';
 
@@ -58,7 +58,7 @@ describe('along the trail', () => {
   });
 
   test('stays on the trail for 200 m with a heading error of 10°', () => {
-    const points = createWalk([
+    const points = createPathPoints([
       [0, 0],
       [0, 200],
     ]).map((point) => ({ ...point, ...rotatePlaneVector(point, 10) }));

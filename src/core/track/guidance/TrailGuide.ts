@@ -8,11 +8,11 @@ import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import type { Trail } from '../Trail';
 import { findFloorChanges } from './findFloorChanges';
-import type { Guidance } from './Guidance';
 import type { GuideState } from './GuideState';
 import { findEntryIndex, planRouteToEnd, planRouteToStart } from './planRoute';
 import { isLongGap, type Route } from './Route';
 import { RouteFollower } from './RouteFollower';
+import type { RouteGuidance } from './RouteGuidance';
 
 /** A correction that moves the route's first point farther than this invalidates the route. */
 const MAXIMUM_ROUTE_SHIFT_M = 1;
@@ -60,7 +60,7 @@ export class TrailGuide {
    * Returns null while a route has to be planned: at first, after `skipCheckpoint`, and after a fix
    * has moved the trail or has located the user on it.
    */
-  updateGuidance(status: TrackStatus): Guidance | null {
+  updateGuidance(status: TrackStatus): RouteGuidance | null {
     const hasNewGap = this.detectLongGap();
     const canSelectEntryPoint = this.needsEntryPoint && status.position.source !== 'dr';
     if (

@@ -1,7 +1,7 @@
 import { normalizeSignedDegrees } from '../../math/angles';
 import { computePlaneBearingDeg, subtractPlaneVectors } from '../../math/planeVector';
-import type { Turn } from './Guidance';
 import type { Route } from './Route';
+import type { UpcomingTurn } from './RouteGuidance';
 
 /** The direction before and after a point is that of a chord this long, which ignores sidesteps. */
 const STEP_CHORD_LENGTH_M = 5;
@@ -29,7 +29,7 @@ export class TurnFinder {
 
   constructor(private readonly route: Route) {}
 
-  findNextTurn(progressM: number): Turn | null {
+  findNextTurn(progressM: number): UpcomingTurn | null {
     const hasLeftScannedRange =
       progressM < this.scanStartM - STEP_CHORD_LENGTH_M || progressM > this.scanEndM;
     if (hasLeftScannedRange) {

@@ -127,8 +127,8 @@ test('a track that is recording restores as a finished track with its points', a
 
   await restoreBackup(destination, await exportBackup(source));
 
-  const { session, trail } = await loadTrack(destination.runtime, activeTrack.getSession().id);
-  expect(session).toMatchObject({ state: 'finished', steps: 10 });
+  const { metadata, trail } = await loadTrack(destination.runtime, activeTrack.getMetadata().id);
+  expect(metadata).toMatchObject({ state: 'finished', steps: 10 });
   expect(trail.getPointCount()).toBe(activeTrack.trail.getPointCount());
 });
 

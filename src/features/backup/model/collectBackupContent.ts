@@ -32,7 +32,7 @@ function captureActiveTrack({ track }: ExportDependencies): StoredTrack | null {
   }
   activeTrack.saveTrack();
   return {
-    session: activeTrack.getSession(),
+    metadata: activeTrack.getMetadata(),
     checkpoints: activeTrack.getCheckpoints(),
     chunks: [...encodeTrailChunks(activeTrack.trail)],
   };
@@ -41,16 +41,16 @@ function captureActiveTrack({ track }: ExportDependencies): StoredTrack | null {
 async function readTracks(runtime: ExportDependencies): Promise<StoredTrack[]> {
   const { services, store } = runtime;
   const activeTrack = captureActiveTrack(runtime);
-  const { tracks: sessions, checkpoints } = readBackupTables(store);
-  // After a failed write, the database can lack the chunks of a session.
+  const { tracks: trackRows, checkpoints } = readBackupTables(store);
+  // After a failed write, the database can lack the chunks of a track.
   await store.requireFlush();
   const tracks: StoredTrack[] = [];
-  for (const session of sessions) {
-    if (session.id === activeTrack?.session.id) {
+  for (const metadata of trackRows) {
+    if (metadata.id === activeTrack?.metadata.id) {
       tracks.push(activeTrack);
     } else {
-      const chunks = await readChunks(services.database, session.id);
-      tracks.push({ session, checkpoints: selectCheckpoints(checkpoints, session.id), chunks });
+      const chunks = await readChunks(services.database, metadata.id);
+      tracks.push({ metadata, checkpoints: selectCheckpoints(checkpoints, metadata.id), chunks });
     }
   }
   return tracks;
@@ -63,10 +63,10 @@ async function finishTracks(
   task: BackupTask,
 ): Promise<StoredTrack[]> {
   const results = tracks.map(async (track) => {
-    if (track.session.state === 'finished') {
+    if (track.metadata.state === 'finished') {
       return track;
     }
-    const trail = await runCancellableWork(decodeValidTrail(track.session, track.chunks), task);
+    const trail = await runCancellableWork(decodeValidTrail(track.metadata, track.chunks), task);
     return createFinishedTrack(track, trail, endedAt);
   });
   return (await Promise.all(results)).filter((track) => track !== null);
@@ -94,7 +94,7 @@ export async function collectBackupContent(
   const tracks = await finishTracks(await readTracks(runtime), createdAt, task);
   const storedTables = {
     ...readBackupTables(store),
-    tracks: tracks.map(({ session }) => session),
+    tracks: tracks.map(({ metadata }) => metadata),
     checkpoints: tracks.flatMap(({ checkpoints }) => checkpoints),
   };
   const photos = await findPhotoFiles(services.fileStorage, listPhotoUris(storedTables));

@@ -134,11 +134,11 @@ describe('replace', () => {
     const phone = await startRecordingPhone();
     const file = await exportBackup(phone);
     walkSteps(phone.simulator, 10);
-    const { id } = phone.runtime.track.getActiveTrack().getSession();
+    const { id } = phone.runtime.track.getActiveTrack().getMetadata();
 
     await restoreBackup(phone, file);
     phone.runtime.track.stopTrack();
 
-    expect((await loadTrack(phone.runtime, id)).session.steps).toBe(20);
+    expect((await loadTrack(phone.runtime, id)).metadata.steps).toBe(20);
   });
 });

@@ -1,7 +1,7 @@
 import type { BackupTables, BackupValues } from '../../../store/backupSchema';
 import { type Collection, sortCollections } from '../../../store/collections';
 import type { Entity } from '../../../store/Table';
-import type { TrackSession } from '../../../store/tracks';
+import type { TrackMetadata } from '../../../store/tracks';
 
 export const RESTORE_MODES = ['merge', 'replace'] as const;
 export type RestoreMode = (typeof RESTORE_MODES)[number];
@@ -21,7 +21,7 @@ type TrackTables = Pick<BackupTables, 'tracks' | 'checkpoints'>;
 
 function selectTracks(
   { tracks, checkpoints }: TrackTables,
-  isSelected: (track: TrackSession) => boolean,
+  isSelected: (track: TrackMetadata) => boolean,
 ): TrackTables {
   const selectedTracks = tracks.filter(isSelected);
   const ids = collectIds(selectedTracks);
@@ -63,7 +63,7 @@ function resetDeviceState({ tables, values }: StoredData): StoredData {
 /** An unfinished local track is kept, because the user can depend on it for the way back. */
 function planReplacement(local: StoredData, backup: StoredData): RestorePlan {
   const unfinishedIds = collectIds(local.tables.tracks.filter(({ state }) => state !== 'finished'));
-  const isReplaceable = ({ id }: TrackSession): boolean => !unfinishedIds.has(id);
+  const isReplaceable = ({ id }: TrackMetadata): boolean => !unfinishedIds.has(id);
   return {
     deletedTables: { ...local.tables, ...selectTracks(local.tables, isReplaceable) },
     writtenTables: { ...backup.tables, ...selectTracks(backup.tables, isReplaceable) },

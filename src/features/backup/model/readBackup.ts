@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { decodeUtf8 } from '../../../core/text/unicode';
 import { CHUNK_POINT_COUNT } from '../../../core/track/Trail';
 import type { TrailChunk } from '../../../core/track/trailCodec';
-import type { TrackSession } from '../../../store/tracks';
+import type { TrackMetadata } from '../../../store/tracks';
 import { type BackupContent, listPhotoUris, replacePhotoUris } from './BackupContent';
 import type { BackupFile, BackupServices } from './BackupFile';
 import { type BackupTask, runCancellableWork } from './BackupTask';
@@ -29,7 +29,7 @@ function parseManifest(bytes: Uint8Array): unknown {
 
 async function readTrails(
   reader: PayloadReader,
-  tracks: readonly TrackSession[],
+  tracks: readonly TrackMetadata[],
 ): Promise<TrailChunk[][]> {
   const trails: TrailChunk[][] = [];
   let allowedByteCount: number = MAXIMUM_BYTE_COUNTS.trails;

@@ -72,7 +72,7 @@ async function fillStore(runtime, { theme, targets, measurements, routes }) {
     addTarget(store, { ...draft, collectionId, photoUri });
   }
   measurements.forEach((draft) => addMeasurement(store, { ...draft, kind: 'distance' }));
-  const context = { savedSessions: [], defaultName: '', importUnixTimeMs: 0 };
+  const context = { savedTracks: [], defaultName: '', importUnixTimeMs: 0 };
   const { newTracks } = completeWork(planTrackImport({ routes, tracks: [] }, context));
   newTracks.forEach((track) => putTrack(store, track));
   await store.flushChanges();

@@ -13,7 +13,7 @@ import {
 } from '../../../store/backupSchema';
 import { timestampSchema } from '../../../store/fieldSchemas';
 import type { Entity } from '../../../store/Table';
-import type { TrackSession } from '../../../store/tracks';
+import type { TrackMetadata } from '../../../store/tracks';
 import type { BackupContent, BackupManifest } from './BackupContent';
 
 /** The records of the tables are validated one by one, so that the work can pause. */
@@ -87,7 +87,7 @@ export function* validateManifest(input: unknown): SlicedWork<BackupManifest> {
 
 /** Throws `BackupError` unless `chunks` are the `track.pointCount` points of a trail. */
 export function* decodeValidTrail(
-  track: TrackSession,
+  track: TrackMetadata,
   chunks: readonly TrailChunk[],
 ): SlicedWork<Trail> {
   try {

@@ -66,7 +66,7 @@ export class ImportSession {
     const bytes = await services.fileStorage.readBytes(path);
     await services.fileStorage.deletePath(path);
     const work = planImport(bytes, store.targets.getValue(), {
-      savedSessions: store.tracks.getValue(),
+      savedTracks: store.tracks.getValue(),
       defaultName: deriveCollectionName(fileName),
       importUnixTimeMs: services.clock.getUnixTimeMs(),
     });

@@ -46,7 +46,7 @@ export function RecordingButtons({ track, isRecording }: RecordingButtonsProps):
   return (
     <>
       <ButtonRow>
-        {track.getSession().state !== 'returning' && (
+        {track.getMetadata().state !== 'returning' && (
           <Button
             variant="tonal"
             icon="arrow-u-left-top"

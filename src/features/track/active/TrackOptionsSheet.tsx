@@ -52,7 +52,7 @@ export function TrackOptionsSheet({
           />
         )}
       </ListGroup>
-      <CheckpointList sessionId={track.getSession().id} />
+      <CheckpointList trackId={track.getMetadata().id} />
     </BottomSheet>
   );
 }

@@ -29,7 +29,7 @@ export function useTrailMarkers(track: ActiveTrack): {
 } {
   const recorder = useTrackRecorder();
   const localization = useLocalization();
-  const checkpoints = useCheckpoints(track.getSession().id);
+  const checkpoints = useCheckpoints(track.getMetadata().id);
   const [guidance, setGuidance] = useState(recorder.guidance.getValue);
   useLiveListener(
     recorder.guidance,

@@ -55,7 +55,7 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
         onPress: () => recorder.skipCheckpoint(),
       };
     }
-    if (track.getSession().copiedPart !== null) {
+    if (track.getMetadata().copiedPart !== null) {
       return null;
     }
     return {

@@ -23,7 +23,7 @@ export function ReturnHeader({ track, optionsAction }: ReturnHeaderProps): React
   return (
     <View style={styles.bar}>
       <AppText role="heading" variant="titleLarge" style={styles.title}>
-        {t(`track.guidance.${track.getSession().guideState?.direction ?? 'to_start'}`)}
+        {t(`track.guidance.${track.getMetadata().guideState?.direction ?? 'to_start'}`)}
       </AppText>
       <LiveSourceChip
         track={track}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import type { TrackSession } from '../../../store/tracks';
+import type { TrackMetadata } from '../../../store/tracks';
 import { AppText } from '../../../ui/components/AppText';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -18,7 +18,7 @@ function scaleCoordinate(fraction: number): number {
   return THUMBNAIL_PADDING + fraction * (THUMBNAIL_SIZE - 2 * THUMBNAIL_PADDING);
 }
 
-function TrackThumbnail({ thumbnail }: Pick<TrackSession, 'thumbnail'>): ReactElement {
+function TrackThumbnail({ thumbnail }: Pick<TrackMetadata, 'thumbnail'>): ReactElement {
   const { colors } = useAppTheme();
   const polylines = thumbnail.map((points) => points.map((point) => point.map(scaleCoordinate)));
   const start = polylines.at(0)?.at(0);
@@ -40,23 +40,23 @@ function TrackThumbnail({ thumbnail }: Pick<TrackSession, 'thumbnail'>): ReactEl
   );
 }
 
-export function HistoryRow({ session }: { readonly session: TrackSession }): ReactElement {
+export function HistoryRow({ metadata }: { readonly metadata: TrackMetadata }): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  const time = formatter.formatDayAndTime(Date.parse(session.startedAt));
-  const distance = formatter.formatDistance(session.distanceM);
-  const duration = formatter.formatDuration(session.durationMs);
+  const time = formatter.formatDayAndTime(Date.parse(metadata.startedAt));
+  const distance = formatter.formatDistance(metadata.distanceM);
+  const duration = formatter.formatDuration(metadata.durationMs);
   return (
     <ListRow
       hasChevron
       stacksTrailing
       maximumLineCount={2}
-      leading={<TrackThumbnail thumbnail={session.thumbnail} />}
-      title={session.name}
-      subtitle={`${formatter.formatDay(Date.parse(session.startedAt))} · ${session.isImported ? t('track.history.imported') : duration.text}`}
+      leading={<TrackThumbnail thumbnail={metadata.thumbnail} />}
+      title={metadata.name}
+      subtitle={`${formatter.formatDay(Date.parse(metadata.startedAt))} · ${metadata.isImported ? t('track.history.imported') : duration.text}`}
       trailing={<AppText variant="titleMedium">{distance.text}</AppText>}
-      aria-label={`${session.name}, ${distance.spokenText}, ${time}`}
-      onPress={() => navigation.navigate('TrackDetail', { sessionId: session.id })}
+      aria-label={`${metadata.name}, ${distance.spokenText}, ${time}`}
+      onPress={() => navigation.navigate('TrackDetail', { trackId: metadata.id })}
     />
   );
 }

@@ -16,15 +16,15 @@ import { type LoadedTrack, loadTrack } from '../model/loadTrack';
 type LoadResult = { readonly track: LoadedTrack } | { readonly cause: string };
 
 function LoadedTrail({
-  track: { session, trail, simplifier },
+  track: { metadata, trail, simplifier },
 }: {
   readonly track: LoadedTrack;
 }): ReactElement {
   const localization = useLocalization();
-  const checkpoints = useCheckpoints(session.id);
+  const checkpoints = useCheckpoints(metadata.id);
   const scene: TrailScene = {
     simplifier,
-    state: session.estimatorState,
+    state: metadata.estimatorState,
     markers: listFinishedMarkers({ trail, checkpoints, localization }),
     userPosition: null,
     route: null,
@@ -33,7 +33,7 @@ function LoadedTrail({
 }
 
 /** Loads and draws the points of a finished track. */
-export function SavedTrail({ sessionId }: { readonly sessionId: string }): ReactElement {
+export function SavedTrail({ trackId }: { readonly trackId: string }): ReactElement {
   const runtime = useRuntime();
   const { t } = useLocalization();
   const isSlow = useHasLoadingDelayElapsed();
@@ -45,12 +45,12 @@ export function SavedTrail({ sessionId }: { readonly sessionId: string }): React
       return undefined;
     }
     const controller = new AbortController();
-    loadTrack(runtime, sessionId, controller.signal).then(
+    loadTrack(runtime, trackId, controller.signal).then(
       (track) => setResult({ track }),
       (error) => controller.signal.aborted || setResult({ cause: getErrorMessage(error) }),
     );
     return () => controller.abort();
-  }, [isLoading, runtime, sessionId]);
+  }, [isLoading, runtime, trackId]);
 
   if (result !== null && 'track' in result) {
     return <LoadedTrail track={result.track} />;

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import {
   deleteTrack,
   MAXIMUM_TRACK_NAME_LENGTH,
+  type TrackMetadata,
   trackNameSchema,
-  type TrackSession,
 } from '../../../store/tracks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -15,7 +15,7 @@ import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 import { exportTrack } from '../model/exportTrack';
 
-export function TrackActions({ session }: { readonly session: TrackSession }): ReactElement {
+export function TrackActions({ metadata }: { readonly metadata: TrackMetadata }): ReactElement {
   const runtime = useRuntime();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -24,14 +24,14 @@ export function TrackActions({ session }: { readonly session: TrackSession }): R
   const { feedback, store } = runtime;
 
   async function shareTrack(): Promise<void> {
-    if (!(await exportTrack(runtime, session.id))) {
+    if (!(await exportTrack(runtime, metadata.id))) {
       feedback.showToast({ tone: 'warning', message: t('track.history.noCoordinates') });
     }
   }
 
   function deleteAndLeave(): void {
     navigation.goBack();
-    deleteTrack(store, session.id);
+    deleteTrack(store, metadata.id);
   }
 
   return (
@@ -60,10 +60,10 @@ export function TrackActions({ session }: { readonly session: TrackSession }): R
         <TextPromptDialog
           title={t('track.history.renameTitle')}
           label={t('common.name')}
-          initialText={session.name}
+          initialText={metadata.name}
           schema={trackNameSchema}
           characterLimit={MAXIMUM_TRACK_NAME_LENGTH}
-          onSubmit={(name) => store.tracks.updateEntity(session.id, { name })}
+          onSubmit={(name) => store.tracks.updateEntity(metadata.id, { name })}
           onDismiss={() => setDialog(null)}
         />
       )}
@@ -71,7 +71,7 @@ export function TrackActions({ session }: { readonly session: TrackSession }): R
         <ConfirmDialog
           isDestructive
           icon="trash-can-outline"
-          title={t('track.history.deleteTitle', { name: session.name })}
+          title={t('track.history.deleteTitle', { name: metadata.name })}
           message={t('track.history.deleteMessage')}
           confirmLabel={t('common.actions.delete')}
           onConfirm={deleteAndLeave}

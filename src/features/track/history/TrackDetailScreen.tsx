@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
-import type { TrackSession } from '../../../store/tracks';
+import type { TrackMetadata } from '../../../store/tracks';
 import type { Action } from '../../../ui/components/Action';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
@@ -25,7 +25,7 @@ import { TrackActions } from './TrackActions';
 
 const DRAWING_HEIGHT_FRACTION = 0.46;
 
-function GuidanceButtons({ session }: { readonly session: TrackSession }): ReactElement {
+function GuidanceButtons({ metadata }: { readonly metadata: TrackMetadata }): ReactElement {
   const track = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -35,7 +35,7 @@ function GuidanceButtons({ session }: { readonly session: TrackSession }): React
   }
 
   function followTrack(direction: RouteDirection): void {
-    track.followTrack(session.id, direction);
+    track.followTrack(metadata.id, direction);
     navigation.popTo('Tabs', { screen: 'Track' });
   }
 
@@ -46,13 +46,13 @@ function GuidanceButtons({ session }: { readonly session: TrackSession }): React
   };
   const backward: Action = {
     icon: 'arrow-u-left-top',
-    label: t(session.isImported ? 'track.actions.reverse' : 'track.actions.return'),
+    label: t(metadata.isImported ? 'track.actions.reverse' : 'track.actions.return'),
     onPress: () => followTrack('to_start'),
   };
   return (
     <ButtonRow>
-      <Button variant="tonal" {...(session.isImported ? backward : forward)} />
-      <Button {...(session.isImported ? forward : backward)} />
+      <Button variant="tonal" {...(metadata.isImported ? backward : forward)} />
+      <Button {...(metadata.isImported ? forward : backward)} />
     </ButtonRow>
   );
 }
@@ -61,37 +61,37 @@ export function TrackDetailScreen({ route }: StackScreenProps<'TrackDetail'>): R
   const { tracks } = useRuntime().store;
   const { formatter } = useLocalization();
   const { height } = useWindowDimensions();
-  const session = useEntity(tracks, route.params.sessionId);
-  if (session === undefined) {
+  const metadata = useEntity(tracks, route.params.trackId);
+  if (metadata === undefined) {
     return (
       <Screen>
         <AppBar />
       </Screen>
     );
   }
-  const { id, estimatorState, durationMs } = session;
+  const { id, estimatorState, durationMs } = metadata;
   return (
-    <Screen footer={<GuidanceButtons session={session} />}>
-      <AppBar title={session.name}>
-        <TrackActions session={session} />
+    <Screen footer={<GuidanceButtons metadata={metadata} />}>
+      <AppBar title={metadata.name}>
+        <TrackActions metadata={metadata} />
       </AppBar>
       <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled">
         <View style={{ minHeight: height * DRAWING_HEIGHT_FRACTION }}>
-          <SavedTrail sessionId={id} />
+          <SavedTrail trackId={id} />
         </View>
         <View style={styles.details}>
           <Card style={styles.summary}>
             <AppText variant="titleMedium" style={styles.date}>
-              {formatter.formatDayAndTime(Date.parse(session.startedAt))}
+              {formatter.formatDayAndTime(Date.parse(metadata.startedAt))}
             </AppText>
             <TrackReadings
-              distanceM={session.distanceM}
-              stepCount={session.isImported ? null : session.steps}
+              distanceM={metadata.distanceM}
+              stepCount={metadata.isImported ? null : metadata.steps}
               durationMs={durationMs > 0 ? durationMs : null}
             />
           </Card>
           <BackdropControl hasCoordinates={estimatorState.origin !== null} />
-          <CheckpointList sessionId={id} />
+          <CheckpointList trackId={id} />
           {estimatorState.altimeter !== null && (
             <ListGroup>
               <FloorHeightRow

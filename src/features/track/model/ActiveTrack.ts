@@ -18,10 +18,10 @@ import {
   type Checkpoint,
   MAXIMUM_CHECKPOINT_COUNT,
   putTrack,
+  type RecordingState,
   selectCheckpoints,
-  type SessionState,
   summarizeTrail,
-  type TrackSession,
+  type TrackMetadata,
 } from '../../../store/tracks';
 import type { LoadedTrack } from './loadTrack';
 import { observeTrailHeading } from './observeTrailHeading';
@@ -45,36 +45,36 @@ export class ActiveTrack {
   readonly headingDeg: Observable<number | null>;
 
   private readonly mutableStatus: MutableObservable<TrackStatus>;
-  private session: TrackSession;
+  private metadata: TrackMetadata;
   private saveTimestampMs = 0;
   private guide: TrailGuide | null;
   private recording: Recording | null = null;
 
   constructor(
     private readonly runtime: Runtime,
-    { session, trail, simplifier }: LoadedTrack,
+    { metadata, trail, simplifier }: LoadedTrack,
   ) {
-    this.session = session;
+    this.metadata = metadata;
     this.trail = trail;
     this.simplifier = simplifier;
-    this.guide = session.guideState && new TrailGuide(trail, session.guideState);
+    this.guide = metadata.guideState && new TrailGuide(trail, metadata.guideState);
     this.mutableStatus = createObservable(this.computeStatus());
     this.status = this.mutableStatus;
     this.headingDeg = observeTrailHeading(runtime, this.status);
   }
 
   /** As of the last save. */
-  getSession(): TrackSession {
-    return this.session;
+  getMetadata(): TrackMetadata {
+    return this.metadata;
   }
 
   getDurationMs(): number {
     const unsavedMs = this.runtime.services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
-    return Math.round(this.session.durationMs + (this.recording === null ? 0 : unsavedMs));
+    return Math.round(this.metadata.durationMs + (this.recording === null ? 0 : unsavedMs));
   }
 
   getCheckpoints(): Checkpoint[] {
-    return selectCheckpoints(this.runtime.store.checkpoints.getValue(), this.session.id);
+    return selectCheckpoints(this.runtime.store.checkpoints.getValue(), this.metadata.id);
   }
 
   getGuide(): TrailGuide | null {
@@ -94,7 +94,7 @@ export class ActiveTrack {
   startRecording(): void {
     const { services, store } = this.runtime;
     this.saveTimestampMs = services.clock.getMonotonicTimeMs();
-    const estimator = new TrackEstimator(this.trail, this.session.estimatorState, {
+    const estimator = new TrackEstimator(this.trail, this.metadata.estimatorState, {
       timestampMs: this.saveTimestampMs,
       unixTimeMs: services.clock.getUnixTimeMs(),
     });
@@ -113,19 +113,19 @@ export class ActiveTrack {
   }
 
   stopRecording(): void {
-    this.captureSession();
+    this.captureMetadata();
     this.recording?.unsubscribe();
     this.recording = null;
     this.publishStatus();
   }
 
-  /** Writes the session and the changed points in one transaction. */
-  saveTrack(state: SessionState = this.session.state): void {
-    this.captureSession();
-    this.session = { ...this.session, state };
+  /** Writes the metadata and the changed points in one transaction. */
+  saveTrack(state: RecordingState = this.metadata.state): void {
+    this.captureMetadata();
+    this.metadata = { ...this.metadata, state };
     const changedIndex = this.trail.takeFirstChangedIndex();
     const chunks = changedIndex === null ? [] : [...encodeTrailChunks(this.trail, changedIndex)];
-    putTrack(this.runtime.store, { session: this.session, checkpoints: [], chunks });
+    putTrack(this.runtime.store, { metadata: this.metadata, checkpoints: [], chunks });
   }
 
   /** Marks the current position. Returns null if the track has `MAXIMUM_CHECKPOINT_COUNT`. */
@@ -137,7 +137,7 @@ export class ActiveTrack {
     }
     const checkpoint: Checkpoint = {
       id: store.createId(),
-      sessionId: this.session.id,
+      sessionId: this.metadata.id,
       index,
       pointRef: this.trail.getPointCount() - 1,
       label: '',
@@ -154,8 +154,8 @@ export class ActiveTrack {
   }
 
   setFloorHeight(floorHeightM: number): void {
-    const estimatorState = { ...this.session.estimatorState, floorHeightM };
-    this.session = { ...this.session, estimatorState };
+    const estimatorState = { ...this.metadata.estimatorState, floorHeightM };
+    this.metadata = { ...this.metadata, estimatorState };
     this.recording?.estimator.updateSettings({ floorHeightM });
     this.saveTrack();
     this.publishStatus();
@@ -164,23 +164,23 @@ export class ActiveTrack {
   private saveIfDue(): void {
     const { services, store } = this.runtime;
     const elapsedMs = services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
-    const hasNewPoints = this.trail.getPointCount() > this.session.pointCount;
+    const hasNewPoints = this.trail.getPointCount() > this.metadata.pointCount;
     if (store.writeError.getValue() !== null) {
       // Further saves would grow the queue of failed writes without limit. The trail keeps them.
       return;
     }
     if (hasNewPoints || elapsedMs >= STANDSTILL_SAVE_INTERVAL_MS) {
       this.saveTrack();
-      const { stepLengthM } = this.session;
+      const { stepLengthM } = this.metadata;
       if (stepLengthM !== store.settings.getValue().stepLengthM) {
         store.updateSettings({ stepLengthM });
       }
     }
   }
 
-  private captureSession(): void {
-    this.session = {
-      ...this.session,
+  private captureMetadata(): void {
+    this.metadata = {
+      ...this.metadata,
       ...summarizeTrail(this.trail, this.computeStatus().state),
       durationMs: this.getDurationMs(),
       guideState: this.guide?.getState() ?? null,
@@ -196,7 +196,7 @@ export class ActiveTrack {
     if (this.recording !== null) {
       return this.recording.estimator.getStatus();
     }
-    const state = this.session.estimatorState;
+    const state = this.metadata.estimatorState;
     return {
       position: this.trail.getPointCount() > 0 ? this.trail.getLastPoint() : START_POINT,
       floorChange:

@@ -4,7 +4,7 @@ import { flushPromises } from '../../../../test/support/startRuntime';
 import {
   checkpointSchema,
   MAXIMUM_CHECKPOINT_COUNT,
-  trackSessionSchema,
+  trackMetadataSchema,
 } from '../../../store/tracks';
 
 const ENTER_PHASE = {
@@ -30,8 +30,8 @@ describe.each(Object.keys(ENTER_PHASE))('in the phase %s', (phase) => {
     const { simulator, runtime } = await walkAndEnterPhase(phase);
     runtime.track.stopTrack();
     await flushPromises();
-    const [session] = (await relaunchApp(simulator)).store.tracks.getValue();
-    expect(trackSessionSchema.validateSync(session, { strict: true })).toMatchObject({
+    const [metadata] = (await relaunchApp(simulator)).store.tracks.getValue();
+    expect(trackMetadataSchema.validateSync(metadata, { strict: true })).toMatchObject({
       state: 'finished',
       steps: 20,
     });

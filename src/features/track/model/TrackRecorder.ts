@@ -60,8 +60,8 @@ export class TrackRecorder {
   }
 
   /** Guides along a copy of a finished track. */
-  followTrack(sessionId: string, direction: RouteDirection): void {
-    this.getActor().send({ type: 'FOLLOW', sessionId, direction });
+  followTrack(trackId: string, direction: RouteDirection): void {
+    this.getActor().send({ type: 'FOLLOW', trackId, direction });
     void this.requestPermissionsOnce();
   }
 
@@ -105,11 +105,11 @@ export class TrackRecorder {
 
   private restoreTrack(): void {
     const { store } = this.runtime;
-    const session = store.tracks.getValue().find(({ state }) => state !== 'finished');
-    if (session !== undefined) {
+    const metadata = store.tracks.getValue().find(({ state }) => state !== 'finished');
+    if (metadata !== undefined) {
       // A pending direction means that the app restarted itself for a change of language.
       const needsConfirmation = store.pendingLayoutDirection.getValue() === null;
-      this.getActor().send({ type: 'RESTORE', sessionId: session.id, needsConfirmation });
+      this.getActor().send({ type: 'RESTORE', trackId: metadata.id, needsConfirmation });
     }
   }
 

@@ -78,7 +78,7 @@ test('reads no point when it starts with 100 saved tracks', async () => {
   expect(executeQuery.mock.calls.filter(([sql]) => sql.includes('trail_chunks'))).toEqual([]);
 });
 
-test('writes points and their session together while other writes are pending', async () => {
+test('writes points and their metadata together while other writes are pending', async () => {
   const { services, store, track } = (await startTrack()).runtime;
   track.stopTrack();
   await store.flushChanges();

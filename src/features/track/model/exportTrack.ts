@@ -9,16 +9,16 @@ import { getCheckpointName } from './guidance/describeTrailGuidance';
 import { loadTrack } from './loadTrack';
 
 /** Opens the share sheet with a GPX file. Resolves to false if the track has no coordinates. */
-export async function exportTrack(runtime: Runtime, sessionId: string): Promise<boolean> {
+export async function exportTrack(runtime: Runtime, trackId: string): Promise<boolean> {
   const { localization, services, store } = runtime;
-  const { session, trail } = await loadTrack(runtime, sessionId);
-  const segments = await runInSlices(exportGeoSegments(trail, session.estimatorState));
+  const { metadata, trail } = await loadTrack(runtime, trackId);
+  const segments = await runInSlices(exportGeoSegments(trail, metadata.estimatorState));
   if (segments === null) {
     return false;
   }
-  const { name } = session;
+  const { name } = metadata;
   const points = segments.flat();
-  const waypoints = selectCheckpoints(store.checkpoints.getValue(), sessionId).map(
+  const waypoints = selectCheckpoints(store.checkpoints.getValue(), trackId).map(
     (checkpoint): Waypoint => ({
       ...points[checkpoint.pointRef],
       name: getCheckpointName(checkpoint, localization.getValue()),

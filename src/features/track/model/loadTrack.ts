@@ -10,47 +10,47 @@ import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
 import { queueChunkCopy, readChunks } from '../../../store/trackChunks';
 import {
-  createTrackSession,
+  createTrackMetadata,
   MAXIMUM_TRACK_NAME_LENGTH,
   putTrack,
   selectCheckpoints,
   summarizeTrail,
-  type TrackSession,
+  type TrackMetadata,
 } from '../../../store/tracks';
 
 export interface LoadedTrack {
-  readonly session: TrackSession;
+  readonly metadata: TrackMetadata;
   readonly trail: Trail;
   readonly simplifier: TrailSimplifier;
 }
 
-function* decodeTrack(session: TrackSession, chunks: TrailChunk[]): SlicedWork<LoadedTrack> {
+function* decodeTrack(metadata: TrackMetadata, chunks: TrailChunk[]): SlicedWork<LoadedTrack> {
   const trail = yield* decodeTrail(chunks);
-  if (trail.getPointCount() !== session.pointCount) {
+  if (trail.getPointCount() !== metadata.pointCount) {
     throw new TrailChunkError(
-      `The trail has ${trail.getPointCount()} points, expected ${session.pointCount}`,
+      `The trail has ${trail.getPointCount()} points, expected ${metadata.pointCount}`,
     );
   }
   const simplifier = new TrailSimplifier(trail);
   yield* simplifier.prepareOverview();
-  return { session, trail, simplifier };
+  return { metadata, trail, simplifier };
 }
 
 /** Rejects if the points are unreadable or `signal` is aborted. */
 export async function loadTrack(
   { services, store }: Pick<Runtime, 'services' | 'store'>,
-  sessionId: string,
+  trackId: string,
   signal?: AbortSignal,
 ): Promise<LoadedTrack> {
-  const session = store.tracks.getEntity(sessionId);
-  if (session === undefined) {
-    throw new Error(`No track has the sessionId ${sessionId}`);
+  const metadata = store.tracks.getEntity(trackId);
+  if (metadata === undefined) {
+    throw new Error(`No track has the trackId ${trackId}`);
   }
   await store.flushChanges();
-  const chunks = await readChunks(services.database, sessionId);
-  const track = await runInSlices(decodeTrack(session, chunks), { signal });
+  const chunks = await readChunks(services.database, trackId);
+  const track = await runInSlices(decodeTrack(metadata, chunks), { signal });
   if (track === null) {
-    throw new Error(`Loading of track ${sessionId} was aborted`);
+    throw new Error(`Loading of track ${trackId} was aborted`);
   }
   return track;
 }
@@ -62,13 +62,13 @@ export function createEmptyTrack(runtime: Runtime, name?: string): LoadedTrack {
   const weekday = formatter.formatDateTime(services.clock.getUnixTimeMs(), { weekday: 'long' });
   const trail = new Trail();
   const state = createTrackState({ magneticNorthDeg: magneticField.getValue()?.declinationDeg });
-  const session = createTrackSession({
+  const metadata = createTrackMetadata({
     id: store.createId(),
     name: name ?? t('track.names.default', { weekday }),
     startedAt: store.createTimestamp(),
     ...summarizeTrail(trail, state),
   });
-  return { session, trail, simplifier: new TrailSimplifier(trail) };
+  return { metadata, trail, simplifier: new TrailSimplifier(trail) };
 }
 
 /**
@@ -77,13 +77,13 @@ export function createEmptyTrack(runtime: Runtime, name?: string): LoadedTrack {
  */
 export async function copyTrackForGuidance(
   runtime: Runtime,
-  { sessionId, direction }: { readonly sessionId: string; readonly direction: RouteDirection },
+  { trackId, direction }: { readonly trackId: string; readonly direction: RouteDirection },
   signal: AbortSignal,
 ): Promise<LoadedTrack> {
   const { localization, store } = runtime;
-  const { session: original, trail, simplifier } = await loadTrack(runtime, sessionId, signal);
+  const { metadata: original, trail, simplifier } = await loadTrack(runtime, trackId, signal);
   const id = store.createId();
-  const checkpoints = selectCheckpoints(store.checkpoints.getValue(), sessionId).map(
+  const checkpoints = selectCheckpoints(store.checkpoints.getValue(), trackId).map(
     (checkpoint) => ({ ...checkpoint, id: store.createId(), sessionId: id }),
   );
   const checkpointIndices = checkpoints.map(({ pointRef }) => pointRef);
@@ -91,7 +91,7 @@ export async function copyTrackForGuidance(
   const name = localization
     .getValue()
     .t(isRoundTrip ? 'track.names.roundTrip' : 'track.names.followed', { name: original.name });
-  const session: TrackSession = {
+  const metadata: TrackMetadata = {
     ...original,
     id,
     name: truncateText(name, MAXIMUM_TRACK_NAME_LENGTH),
@@ -113,8 +113,8 @@ export async function copyTrackForGuidance(
     thumbnail: [],
   };
   store.runTransaction(() => {
-    queueChunkCopy(store, sessionId, id);
-    putTrack(store, { session, checkpoints, chunks: [] });
+    queueChunkCopy(store, trackId, id);
+    putTrack(store, { metadata, checkpoints, chunks: [] });
   });
-  return { session, trail, simplifier };
+  return { metadata, trail, simplifier };
 }

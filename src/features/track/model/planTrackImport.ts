@@ -10,11 +10,11 @@ import { importGeoSegments } from '../../../core/track/geoSegments';
 import { encodeTrailChunks, type TrailChunk } from '../../../core/track/trailCodec';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import {
-  createTrackSession,
+  createTrackMetadata,
   MAXIMUM_TRACK_NAME_LENGTH,
   type StoredTrack,
   summarizeTrail,
-  type TrackSession,
+  type TrackMetadata,
 } from '../../../store/tracks';
 
 /** Per import. A file with more lines is a map layer, and each line would slow the app's start. */
@@ -30,14 +30,14 @@ export interface TrackImportPlan {
 }
 
 export interface TrackImportContext {
-  readonly savedSessions: readonly TrackSession[];
+  readonly savedTracks: readonly TrackMetadata[];
   /** For a track that has no name. If it is empty too, the first point's coordinates are used. */
   readonly defaultName: string;
   /** For a track that has no times. */
   readonly importUnixTimeMs: number;
 }
 
-/** The session's ID is a hash of the points, so equal tracks have equal IDs. */
+/** The track's ID is a hash of the points, so equal tracks have equal IDs. */
 function* convertTrack(
   { name, segments }: GeoTrack,
   { defaultName, importUnixTimeMs }: TrackImportContext,
@@ -57,7 +57,7 @@ function* convertTrack(
   }
   const startTimeMs = trail.getPoint(0).unixTimeMs;
   const endTimeMs = trail.getLastPoint().unixTimeMs;
-  const session = createTrackSession({
+  const metadata = createTrackMetadata({
     id: bytesToHex(hash.digest().subarray(0, ID_BYTE_COUNT)),
     name: truncateText(
       name.replace(/\s+/g, ' ') || defaultName || originText,
@@ -71,30 +71,30 @@ function* convertTrack(
     thumbnail: createThumbnail(trail),
     ...summarizeTrail(trail, state),
   });
-  return { session, checkpoints: [], chunks };
+  return { metadata, checkpoints: [], chunks };
 }
 
-function isExportOf(imported: TrackSession, recorded: TrackSession): boolean {
+function isExportOf(imported: TrackMetadata, recorded: TrackMetadata): boolean {
   return (
     imported.pointCount === recorded.pointCount &&
     Math.abs(Date.parse(imported.startedAt) - Date.parse(recorded.startedAt)) <= MS_PER_SECOND
   );
 }
 
-/** Converts the tracks and routes of a file and compares them with `savedSessions`. */
+/** Converts the tracks and routes of a file and compares them with `savedTracks`. */
 export function* planTrackImport(
   { tracks, routes }: Pick<GeoFile, 'tracks' | 'routes'>,
   context: TrackImportContext,
 ): SlicedWork<TrackImportPlan> {
-  const { savedSessions } = context;
+  const { savedTracks } = context;
   const geoTracks = [
     ...tracks.filter(({ segments }) => segments.length > 0),
     ...routes
       .filter(({ points }) => points.length > 0)
       .map(({ points, ...labels }) => ({ ...labels, segments: [points] })),
   ];
-  const knownIds = new Set(savedSessions.map(({ id }) => id));
-  const recordedSessions = savedSessions.filter(({ isImported }) => !isImported);
+  const knownIds = new Set(savedTracks.map(({ id }) => id));
+  const recordedTracks = savedTracks.filter(({ isImported }) => !isImported);
   const newTracks: StoredTrack[] = [];
   let duplicateTrackCount = 0;
   for (const geoTrack of geoTracks) {
@@ -104,12 +104,12 @@ export function* planTrackImport(
     const track = yield* convertTrack(geoTrack, context);
     if (
       track === null ||
-      knownIds.has(track.session.id) ||
-      recordedSessions.some((recorded) => isExportOf(track.session, recorded))
+      knownIds.has(track.metadata.id) ||
+      recordedTracks.some((recorded) => isExportOf(track.metadata, recorded))
     ) {
       duplicateTrackCount += 1;
     } else {
-      knownIds.add(track.session.id);
+      knownIds.add(track.metadata.id);
       newTracks.push(track);
     }
   }

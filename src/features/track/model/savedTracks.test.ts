@@ -5,7 +5,7 @@ import {
   walkSteps,
 } from '../../../../test/support/scenarios/startTrack';
 import { startRuntime } from '../../../../test/support/startRuntime';
-import { trackSessionSchema } from '../../../store/tracks';
+import { trackMetadataSchema } from '../../../store/tracks';
 import { commitImport } from '../../targets/model/commitImport';
 import { ImportSession } from '../../targets/model/ImportSession';
 import { exportTrack } from './exportTrack';
@@ -22,10 +22,10 @@ function createGpxFile(content) {
 }
 
 async function importFile({ simulator, runtime }, file) {
-  const session = new ImportSession(runtime);
+  const importSession = new ImportSession(runtime);
   simulator.filesToPick.push(file);
-  await session.chooseFile();
-  const { plan } = session.state.getValue();
+  await importSession.chooseFile();
+  const { plan } = importSession.state.getValue();
   commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
   return plan;
 }
@@ -36,40 +36,40 @@ async function followFirstTrack({ simulator, runtime }, direction) {
   simulator.advanceTime(4000);
 }
 
-async function saveWalk(state) {
+async function recordTrack(state) {
   const phone = await startTrack(state);
   walkSteps(phone.simulator, 20);
   phone.runtime.track.stopTrack();
-  return { ...phone, sessionId: phone.runtime.store.tracks.getValue()[0].id };
+  return { ...phone, trackId: phone.runtime.store.tracks.getValue()[0].id };
 }
 
 test('leads back along a saved track', async () => {
-  const phone = await saveWalk();
+  const phone = await recordTrack();
   await followFirstTrack(phone, 'to_start');
   walkSteps(phone.simulator, 20, 180);
   expect(phone.runtime.track.guidance.getValue().status).toBe('arrived');
 });
 
 test('does not change a saved track that is followed in another city', async () => {
-  const phone = await saveWalk();
-  const { simulator, runtime, sessionId } = phone;
-  const expected = await loadTrack(runtime, sessionId);
+  const phone = await recordTrack();
+  const { simulator, runtime, trackId } = phone;
+  const expected = await loadTrack(runtime, trackId);
   simulator.setState({ hasSatelliteSignal: true, position: { lat: 45.76, lon: 4.84 } });
   await followFirstTrack(phone, 'to_start');
   walkSteps(simulator, 20);
   runtime.track.stopTrack();
-  const actual = await loadTrack(runtime, sessionId);
-  expect([actual.session, actual.trail.getPoints()]).toEqual([
-    expected.session,
+  const actual = await loadTrack(runtime, trackId);
+  expect([actual.metadata, actual.trail.getPoints()]).toEqual([
+    expected.metadata,
     expected.trail.getPoints(),
   ]);
 });
 
 test('adds nothing to History when the user did not move during guidance', async () => {
-  const phone = await saveWalk();
+  const phone = await recordTrack();
   await followFirstTrack(phone, 'to_start');
   phone.runtime.track.stopTrack();
-  expect(phone.runtime.store.tracks.getValue()).toMatchObject([{ id: phone.sessionId }]);
+  expect(phone.runtime.store.tracks.getValue()).toMatchObject([{ id: phone.trackId }]);
 });
 
 test('saves only the walked part of a followed route', async () => {
@@ -78,11 +78,11 @@ test('saves only the walked part of a followed route', async () => {
   await followFirstTrack(phone, 'to_end');
   walkSteps(phone.simulator, 40);
   phone.runtime.track.stopTrack();
-  const { session, simplifier } = await loadTrack(
+  const { metadata, simplifier } = await loadTrack(
     phone.runtime,
     phone.runtime.store.tracks.getValue()[1].id,
   );
-  expectWithin(session.distanceM, 30, 3);
+  expectWithin(metadata.distanceM, 30, 3);
   expectWithin(simplifier.getBounds().northEast.northM, 30, 3);
 });
 
@@ -99,8 +99,8 @@ test('locates a standing user at the start of a 5 km route within 4 s', async ()
 test('imports an unnamed route as a valid track with the name of its file', async () => {
   const phone = await startRuntime();
   await importFile(phone, createGpxFile(formatRoute()));
-  const [session] = phone.runtime.store.tracks.getValue();
-  expect(trackSessionSchema.validateSync(session, { strict: true }).name).toBe('Quay');
+  const [metadata] = phone.runtime.store.tracks.getValue();
+  expect(trackMetadataSchema.validateSync(metadata, { strict: true }).name).toBe('Quay');
 });
 
 test('does not import a route twice', async () => {
@@ -111,8 +111,8 @@ test('does not import a route twice', async () => {
 });
 
 test('recognises the export of a recorded track as a duplicate', async () => {
-  const phone = await saveWalk({ hasSatelliteSignal: true });
-  await exportTrack(phone.runtime, phone.sessionId);
+  const phone = await recordTrack({ hasSatelliteSignal: true });
+  await exportTrack(phone.runtime, phone.trackId);
   const plan = await importFile(phone, phone.simulator.sharedFiles[0]);
   expect(plan).toMatchObject({ newTracks: [], duplicateTrackCount: 1 });
 });
@@ -126,7 +126,7 @@ test('counts the tracks beyond the limit of one import', async () => {
 });
 
 test('exports no file for a track without coordinates', async () => {
-  const { simulator, runtime, sessionId } = await saveWalk();
-  expect(await exportTrack(runtime, sessionId)).toBe(false);
+  const { simulator, runtime, trackId } = await recordTrack();
+  expect(await exportTrack(runtime, trackId)).toBe(false);
   expect(simulator.sharedFiles).toEqual([]);
 });

@@ -8,16 +8,16 @@ import {
   putTrack,
   type StoredTrack,
   summarizeTrail,
-  type TrackSession,
+  type TrackMetadata,
 } from '../../../store/tracks';
 
-function removeCopiedPart(session: TrackSession, trail: Trail, part: CopiedPart): StoredTrack {
-  // The two points after the copied part are the ends of the gap before the user's own walk.
+function removeCopiedPart(metadata: TrackMetadata, trail: Trail, part: CopiedPart): StoredTrack {
+  // The two points after the copied part are the ends of the gap before the user's own trail.
   const startIndex = part.pointCount + 1;
   const ownTrail = new Trail();
   trail.getPoints(startIndex).forEach((point) => ownTrail.appendPoint(point));
   ownTrail.setPoint(0, { ...ownTrail.getPoint(0), isAfterGap: false });
-  const state = session.estimatorState;
+  const state = metadata.estimatorState;
   const summary = summarizeTrail(ownTrail, {
     ...state,
     distanceM: state.distanceM - part.distanceM,
@@ -25,7 +25,7 @@ function removeCopiedPart(session: TrackSession, trail: Trail, part: CopiedPart)
     anchorIndex: Math.max(0, state.anchorIndex - startIndex),
   });
   return {
-    session: { ...session, ...summary, thumbnail: createThumbnail(ownTrail) },
+    metadata: { ...metadata, ...summary, thumbnail: createThumbnail(ownTrail) },
     checkpoints: [],
     chunks: [...encodeTrailChunks(ownTrail)],
   };
@@ -37,9 +37,9 @@ export function createFinishedTrack(
   trail: Trail,
   endedAt: string,
 ): StoredTrack | null {
-  const { copiedPart, distanceM } = track.session;
-  const finishedSession: TrackSession = {
-    ...track.session,
+  const { copiedPart, distanceM } = track.metadata;
+  const finishedMetadata: TrackMetadata = {
+    ...track.metadata,
     state: 'finished',
     endedAt,
     guideState: null,
@@ -49,20 +49,24 @@ export function createFinishedTrack(
     return null;
   }
   return copiedPart === null || copiedPart.isRetained
-    ? { ...track, session: { ...finishedSession, thumbnail: createThumbnail(trail) } }
-    : removeCopiedPart(finishedSession, trail, copiedPart);
+    ? { ...track, metadata: { ...finishedMetadata, thumbnail: createThumbnail(trail) } }
+    : removeCopiedPart(finishedMetadata, trail, copiedPart);
 }
 
 /**
  * Moves a track whose points are stored to History. Returns false for a copy of a saved track to
  * which the user added no distance, which is deleted instead.
  */
-export function storeFinishedTrack(store: AppStore, session: TrackSession, trail: Trail): boolean {
-  const track = { session, checkpoints: [], chunks: [] };
+export function storeFinishedTrack(
+  store: AppStore,
+  metadata: TrackMetadata,
+  trail: Trail,
+): boolean {
+  const track = { metadata, checkpoints: [], chunks: [] };
   const finishedTrack = createFinishedTrack(track, trail, store.createTimestamp());
   store.runTransaction(() => {
-    if (finishedTrack === null || session.copiedPart?.isRetained === false) {
-      deleteTrack(store, session.id);
+    if (finishedTrack === null || metadata.copiedPart?.isRetained === false) {
+      deleteTrack(store, metadata.id);
     }
     if (finishedTrack !== null) {
       putTrack(store, finishedTrack);

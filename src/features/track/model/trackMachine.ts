@@ -7,7 +7,7 @@ import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Runtime } from '../../../runtime/Runtime';
 import { subscribeWhile } from '../../../runtime/subscribeWhile';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import type { SessionState } from '../../../store/tracks';
+import type { RecordingState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';
 import { startGuidance } from './guidance/startGuidance';
 import type { TrailGuidance } from './guidance/TrailGuidance';
@@ -49,9 +49,9 @@ interface TrackContext extends TrackInput {
 
 type OpenEvent =
   /** Guidance along a finished track. */
-  | { readonly type: 'FOLLOW'; readonly sessionId: string; readonly direction: RouteDirection }
+  | { readonly type: 'FOLLOW'; readonly trackId: string; readonly direction: RouteDirection }
   /** The track that was unfinished when the previous process ended. */
-  | { readonly type: 'RESTORE'; readonly sessionId: string; readonly needsConfirmation: boolean };
+  | { readonly type: 'RESTORE'; readonly trackId: string; readonly needsConfirmation: boolean };
 
 type TrackEvent =
   | OpenEvent
@@ -80,10 +80,10 @@ function finishTrack(context: TrackContext): void {
   const { feedback, localization, store } = context.runtime;
   const track = getTrack(context);
   track.saveTrack();
-  const session = track.getSession();
-  if (storeFinishedTrack(store, session, track.trail)) {
+  const metadata = track.getMetadata();
+  if (storeFinishedTrack(store, metadata, track.trail)) {
     const { t } = localization.getValue();
-    feedback.showToast({ message: t('track.saved', { name: session.name }) });
+    feedback.showToast({ message: t('track.saved', { name: metadata.name }) });
   }
 }
 
@@ -93,7 +93,7 @@ function reportOpenFailure({ runtime, openEvent }: TrackContext, error: unknown)
   feedback.showToast({ tone: 'error', message });
   if (openEvent?.type === 'RESTORE') {
     // The points stay stored. In History, the user can open the track again or delete it.
-    store.tracks.updateEntity(openEvent.sessionId, {
+    store.tracks.updateEntity(openEvent.trackId, {
       state: 'finished',
       endedAt: store.createTimestamp(),
       guideState: null,
@@ -108,7 +108,7 @@ export const trackMachine = setup({
     openTrack: fromPromise<LoadedTrack, OpenInput>(({ input: { runtime, event }, signal }) =>
       event.type === 'FOLLOW'
         ? copyTrackForGuidance(runtime, event, signal)
-        : loadTrack(runtime, event.sessionId, signal),
+        : loadTrack(runtime, event.trackId, signal),
     ),
     runRecording: fromCallback<TrackEvent, TrackContext>(({ input }) =>
       preventSuspension(input.runtime, 'recording'),
@@ -128,12 +128,12 @@ export const trackMachine = setup({
     clearTrack: assign({ track: null, openEvent: null }),
     createGuide: ({ context }) => getTrack(context).createGuide(),
     removeGuide: ({ context }) => getTrack(context).removeGuide(),
-    saveTrack: ({ context }, state: SessionState) => getTrack(context).saveTrack(state),
+    saveTrack: ({ context }, state: RecordingState) => getTrack(context).saveTrack(state),
   },
   guards: {
-    wasInState: ({ context }, state: SessionState) =>
-      getTrack(context).getSession().state === state,
-    isOwnTrail: ({ context }) => getTrack(context).getSession().copiedPart === null,
+    wasInState: ({ context }, state: RecordingState) =>
+      getTrack(context).getMetadata().state === state,
+    isOwnTrail: ({ context }) => getTrack(context).getMetadata().copiedPart === null,
     needsConfirmation: ({ context: { openEvent } }) =>
       openEvent?.type === 'RESTORE' && openEvent.needsConfirmation,
   },

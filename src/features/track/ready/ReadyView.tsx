@@ -33,8 +33,8 @@ function ExpectedSourceChip(): ReactElement {
 export function ReadyView(): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  const sessions = useObservable(useRuntime().store.tracks);
-  const history = useMemo(() => selectHistory(sessions), [sessions]);
+  const tracks = useObservable(useRuntime().store.tracks);
+  const history = useMemo(() => selectHistory(tracks), [tracks]);
   const count = history.length;
   return (
     <Screen>
@@ -83,7 +83,7 @@ export function ReadyView(): ReactElement {
         }
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === count - 1}>
-            <HistoryRow session={item} />
+            <HistoryRow metadata={item} />
           </ListGroupItem>
         )}
       />

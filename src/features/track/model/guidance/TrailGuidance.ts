@@ -1,6 +1,6 @@
-import type { Guidance } from '../../../../core/track/guidance/Guidance';
 import type { RouteDirection } from '../../../../core/track/guidance/planRoute';
 import type { Route } from '../../../../core/track/guidance/Route';
+import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
 import type { Checkpoint } from '../../../../store/tracks';
 
 /** The user's next action. A `distanceM` of 0 means now. */
@@ -15,7 +15,7 @@ export type Maneuver =
 
 export type TurnSide = 'left' | 'right' | 'around';
 
-export interface TrailGuidance extends Guidance {
+export interface TrailGuidance extends RouteGuidance {
   readonly direction: RouteDirection;
   readonly route: Route;
   /** The user's distance along `route`. */

@@ -1,4 +1,4 @@
-import type { Guidance } from '../../../../core/track/guidance/Guidance';
+import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
 import type { Maneuver, TurnSide } from './TrailGuidance';
 
 /** Four steps. */
@@ -19,7 +19,7 @@ function snapDistance(distanceM: number): number {
 }
 
 /** `offCourseDeg` is the turn toward the route, or null if the user faces it or has no heading. */
-export function selectManeuver(guidance: Guidance, offCourseDeg: number | null): Maneuver {
+export function selectManeuver(guidance: RouteGuidance, offCourseDeg: number | null): Maneuver {
   const { status, nextTurn, nextFloorChange } = guidance;
   if (status === 'arrived') {
     return { kind: 'arrive' };

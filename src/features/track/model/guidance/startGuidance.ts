@@ -4,7 +4,7 @@ import { FAST_INTERVAL_MS } from '../../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../../core/state/EventStream';
 import type { MutableObservable } from '../../../../core/state/Observable';
 import type { SlicedWork } from '../../../../core/state/SlicedWork';
-import type { Guidance } from '../../../../core/track/guidance/Guidance';
+import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
 import type { TrailGuide } from '../../../../core/track/guidance/TrailGuide';
 import { SLICE_DURATION_MS } from '../../../../runtime/runInSlices';
 import type { Runtime } from '../../../../runtime/Runtime';
@@ -43,7 +43,7 @@ export function startGuidance(
 
   function createTrailGuidance(
     guide: TrailGuide,
-    guidance: Guidance & Pick<TrailGuidance, 'route' | 'progressM'>,
+    guidance: RouteGuidance & Pick<TrailGuidance, 'route' | 'progressM'>,
   ): TrailGuidance {
     const { bearingDeg, checkpoints, remainingDistanceM, status, trailDistanceM } = guidance;
     // A phone that is not visible is probably in a pocket, where its heading is not the user's.

@@ -6,7 +6,7 @@ export interface UpcomingCheckpoint {
   readonly distanceM: number;
 }
 
-export interface Turn {
+export interface UpcomingTurn {
   readonly distanceM: number;
   /** In [-180, 180), positive to the right. Its magnitude is at least 35°. */
   readonly angleDeg: number;
@@ -20,7 +20,7 @@ export interface UpcomingFloorChange {
   readonly heightChangeM: number;
 }
 
-export interface Guidance {
+export interface RouteGuidance {
   readonly status: 'on_trail' | 'off_trail' | 'arrived';
   /** Where to draw the user: the estimate without the drift that matching has revealed. */
   readonly position: PlaneVector;
@@ -35,7 +35,7 @@ export interface Guidance {
   /** Those that are neither passed nor skipped, nearest first. */
   readonly checkpoints: readonly UpcomingCheckpoint[];
   /** Null if there is none within 100 m. */
-  readonly nextTurn: Turn | null;
+  readonly nextTurn: UpcomingTurn | null;
   readonly nextFloorChange: UpcomingFloorChange | null;
   /**
    * The user may have moved while nothing was recorded, so the directions hold only from where the

@@ -32,8 +32,8 @@ function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
 }
 
 /** A period in which the phone keeps its attitude on the body, and what the gait reveals in it. */
-export class CarryPosition {
-  /** A device axis that is horizontal in this position. */
+export class CarryMode {
+  /** A device axis that is horizontal in this carry mode. */
   private readonly referenceAxis: Vector3;
   // The means are relative to the bearing of `referenceAxis`.
   private readonly surgeOffset = new CircularMean(DECAY_PER_STEP);
