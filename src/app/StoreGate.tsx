@@ -33,7 +33,7 @@ export function StoreGate({ children }: PropsWithChildren): ReactElement | null 
           <QuarantineButton />
         </FailureScreen>
       );
-    case 'newer_version':
+    case 'unsupported_version':
       return (
         <FailureScreen
           icon="update"

@@ -12,7 +12,7 @@ export interface PickedPhoto extends PhotoMetadata {
 
 export type PhotoPickResult =
   | { readonly status: 'picked'; readonly photo: PickedPhoto }
-  | { readonly status: 'cancelled' | 'too_large' | 'not_image' };
+  | { readonly status: 'cancelled' | 'too_large' | 'unsupported_format' };
 
 export async function pickPhoto({
   filePicker,
@@ -27,7 +27,7 @@ export async function pickPhoto({
   const metadata = readPhotoMetadata(await fileStorage.readBytes(path));
   if (metadata === null) {
     await fileStorage.deletePath(path);
-    return { status: 'not_image' };
+    return { status: 'unsupported_format' };
   }
   const isLocationRedacted =
     metadata.location === null &&

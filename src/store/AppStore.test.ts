@@ -139,5 +139,5 @@ test('refuses a database with a newer schema version', async () => {
 
   await services.database.executeQuery(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
 
-  expect((await restartStore()).status.getValue().state).toBe('newer_version');
+  expect((await restartStore()).status.getValue().state).toBe('unsupported_version');
 });

@@ -14,7 +14,7 @@ const ID_BYTE_COUNT = 12;
 
 export type StoreStatus =
   | { readonly state: 'loading' | 'ready' }
-  | { readonly state: 'unreadable' | 'newer_version'; readonly cause: string };
+  | { readonly state: 'unreadable' | 'unsupported_version'; readonly cause: string };
 
 export interface AppStore extends StoreSchema, Omit<SqlitePersister, 'startPersisting'> {
   readonly status: Observable<StoreStatus>;
@@ -55,7 +55,7 @@ export function createAppStore(
     } catch (error) {
       loadPromise = null;
       status.setValue({
-        state: error instanceof NewerSchemaError ? 'newer_version' : 'unreadable',
+        state: error instanceof NewerSchemaError ? 'unsupported_version' : 'unreadable',
         cause: getErrorMessage(error),
       });
     }

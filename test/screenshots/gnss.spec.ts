@@ -89,7 +89,7 @@ test('correction form', async ({ openApp, captureScreen }) => {
   await advanceSeconds(phone, 2);
   await page.getByText(t('gnss.form.ephemerisHelp')).scrollIntoViewIfNeeded();
   await captureScreen('no-tls');
-  await pressButton(phone, 'gnss.failures.tls-handshake.action');
+  await pressButton(phone, 'gnss.failures.tls_handshake.action');
   await captureScreen('plain-text-consent');
 });
 

@@ -121,19 +121,19 @@ test('locked code', async ({ openApp, captureScreen }) => {
 });
 
 const JOIN_FAILURE_STATES = {
-  'wifi-off': { isWifiEnabled: false },
-  'no-wifi-to-join': { hasWifiNetwork: false },
-  'local-network-denied': { permissions: { localNetwork: 'blocked' } },
-  'not-found': { isMulticastBlocked: true },
+  wifi_off: { isWifiEnabled: false },
+  no_wifi_to_join: { hasWifiNetwork: false },
+  local_network_denied: { permissions: { localNetwork: 'blocked' } },
+  not_found: { isMulticastBlocked: true },
   unreachable: { isClientIsolated: true },
-  'other-version': { sendsOtherLinkVersion: true },
+  other_version: { sendsOtherLinkVersion: true },
   full: {},
 };
 
 const HOST_FAILURE_STATES = {
-  'nearby-devices-denied': { permissions: { localNetwork: 'granted', nearbyDevices: 'blocked' } },
-  'create-network-failed': { hasWifiDirectFault: true },
-  'no-wifi-to-host': { linkPlatform: 'ios' },
+  nearby_devices_denied: { permissions: { localNetwork: 'granted', nearbyDevices: 'blocked' } },
+  create_network_failed: { hasWifiDirectFault: true },
+  no_wifi_to_host: { linkPlatform: 'ios' },
 };
 
 /** Longer than every timeout of a session's start. */
@@ -178,15 +178,15 @@ test('invitation failures', async ({ openApp, captureScreen }) => {
     companions.listCompanions()[0].link.group.getValue().setCodeOnScreen(false),
   );
   await joinByCode(phone, digits);
-  await captureFailure(phone, captureScreen, 'not-inviting');
+  await captureFailure(phone, captureScreen, 'not_inviting');
 
   await restartHostSession(false);
   await scanInvitation(phone, invitationText);
-  await captureFailure(phone, captureScreen, 'expired-invitation');
+  await captureFailure(phone, captureScreen, 'expired_invitation');
 
   await simulator.setState({ accessPoint: 'cafe' });
   await scanInvitation(phone, invitationText);
-  await captureFailure(phone, captureScreen, 'other-network');
+  await captureFailure(phone, captureScreen, 'other_network');
 
   await restartHostSession(true);
   const getInvitationText = () =>
@@ -195,7 +195,7 @@ test('invitation failures', async ({ openApp, captureScreen }) => {
   const networkInvitationText = await getInvitationText();
   await setCompanionState(phone, 0, { isOutOfRange: true });
   await scanInvitation(phone, networkInvitationText);
-  await captureFailure(phone, captureScreen, 'join-network-failed');
+  await captureFailure(phone, captureScreen, 'join_network_failed');
 
   await phone.evaluate(({ services }) => {
     services.wifi.readState = () => Promise.reject(new Error('The Wi-Fi service is unavailable'));

@@ -80,7 +80,7 @@ test('skips an SBAS record', () => {
 
 test.each([
   ['truncated', GPS_RECORD.slice(0, 5)],
-  ['corrupt', GPS_RECORD.map((line) => line.replace('9.000', '*****'))],
+  ['corrupted', GPS_RECORD.map((line) => line.replace('9.000', '*****'))],
 ])('skips a %s record and reads the next one', (_name, recordLines) => {
   expect(parseRecords([...recordLines, ...GPS_RECORD])).toEqual(parseRecords(GPS_RECORD));
 });

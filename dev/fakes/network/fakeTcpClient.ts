@@ -33,7 +33,7 @@ function findCasterFailure(
     return 'unreachable';
   }
   if (usesTls !== isTlsPort) {
-    return usesTls ? 'tls-handshake' : 'closed';
+    return usesTls ? 'tls_handshake' : 'closed';
   }
   return usesTls && casterMode === 'invalidCertificate' ? 'certificate' : null;
 }

@@ -62,7 +62,7 @@ export class SimulatedWatch {
   private receiveText(text: string): void {
     const message = JSON.parse(text);
     this.model.handleMessage(
-      message.version === this.getVersion() ? message : { type: 'otherVersion' },
+      message.version === this.getVersion() ? message : { type: 'other_version' },
     );
   }
 

@@ -77,11 +77,11 @@ export class WatchModel {
     }
   }
 
-  handleMessage(message: PhoneMessage | { readonly type: 'otherVersion' }): void {
-    this.hasOtherVersion = message.type === 'otherVersion';
+  handleMessage(message: PhoneMessage | { readonly type: 'other_version' }): void {
+    this.hasOtherVersion = message.type === 'other_version';
     switch (message.type) {
       case 'probe':
-      case 'otherVersion':
+      case 'other_version':
         return this.sendStatus();
       case 'show':
         return this.selectDestination(message.destinationId);

@@ -1,20 +1,22 @@
+import { CodedError } from '../errors/CodedError';
+
 export type BackupErrorCode =
   /** The bytes differ from those that were written. */
   | 'corrupted'
   /** The bytes are authentic, but a parameter or record breaks a rule of the format. */
   | 'invalid_content'
-  | 'newer_version'
-  | 'not_a_backup'
+  | 'unsupported_version'
+  | 'unsupported_format'
   | 'too_large'
   | 'truncated';
 
-export class BackupError extends Error {
+export class BackupError extends CodedError<BackupErrorCode> {
   /** `recordName` is the user's name for the record that caused `invalid_content`, if it has one. */
   constructor(
-    readonly code: BackupErrorCode,
+    code: BackupErrorCode,
     message: string,
     readonly recordName: string | null = null,
   ) {
-    super(message);
+    super(code, message);
   }
 }

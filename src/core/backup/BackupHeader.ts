@@ -93,7 +93,7 @@ function readParameter(bytes: Uint8Array, name: keyof typeof PARAMETER_RANGES): 
 /** `bytes` is the start of a file. Throws `BackupError` unless it is a supported header. */
 export function decodeHeader(bytes: Uint8Array): BackupHeader {
   if (!equalBytes(bytes.subarray(0, MAGIC_BYTES.length), MAGIC_BYTES)) {
-    throw new BackupError('not_a_backup', 'The file does not start with the magic bytes');
+    throw new BackupError('unsupported_format', 'The file does not start with the magic bytes');
   }
   if (bytes.length < HEADER_BYTE_COUNT) {
     const message = `The header has ${bytes.length} bytes, expected ${HEADER_BYTE_COUNT}`;
@@ -105,7 +105,7 @@ export function decodeHeader(bytes: Uint8Array): BackupHeader {
   const view = new DataView(bytes.buffer, bytes.byteOffset, HEADER_BYTE_COUNT);
   const version = view.getUint16(OFFSETS.version);
   if (version !== BACKUP_VERSION) {
-    const code = version > BACKUP_VERSION ? 'newer_version' : 'invalid_content';
+    const code = version > BACKUP_VERSION ? 'unsupported_version' : 'invalid_content';
     throw new BackupError(code, `version must be ${BACKUP_VERSION}, received ${version}`);
   }
   return {

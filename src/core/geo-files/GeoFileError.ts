@@ -1,3 +1,5 @@
+import { CodedError } from '../errors/CodedError';
+
 /** Applies to the file, and to the unzipped KML of a KMZ. */
 export const MAXIMUM_GEO_FILE_BYTE_COUNT = 50_000_000;
 export const MAXIMUM_WAYPOINT_COUNT = 50_000;
@@ -21,13 +23,13 @@ export type GeoFileErrorCode =
   | 'malformed';
 
 /** The whole file is refused. */
-export class GeoFileError extends Error {
+export class GeoFileError extends CodedError<GeoFileErrorCode> {
   constructor(
-    readonly code: GeoFileErrorCode,
+    code: GeoFileErrorCode,
     message: string,
     /** From 1: the line or CSV row that has the fault. */
     readonly lineNumber: number | null = null,
   ) {
-    super(message);
+    super(code, message);
   }
 }

@@ -22,7 +22,7 @@ test('ignores surrounding white space', () => {
 });
 
 test('recognizes another version, whatever its fields are', () => {
-  expect(parseInvitation('ontlink:2;{}')).toBe('other-version');
+  expect(parseInvitation('ontlink:2;{}')).toBe('other_version');
 });
 
 test.each([
@@ -37,5 +37,5 @@ test.each([
   ['a short passphrase', `${TEXT};DIRECT-ab;1234567`],
   ['a network name without a passphrase', `${TEXT};DIRECT-ab`],
 ])('rejects %s', (_description, text) => {
-  expect(parseInvitation(text)).toBe('not-an-invitation');
+  expect(parseInvitation(text)).toBe('not_an_invitation');
 });

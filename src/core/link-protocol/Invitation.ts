@@ -18,7 +18,7 @@ export interface Invitation {
   readonly credentials: WifiCredentials | null;
 }
 
-export type InvitationProblem = 'not-an-invitation' | 'other-version';
+export type InvitationProblem = 'not_an_invitation' | 'other_version';
 
 export function formatInvitation({ endpoint, secret, credentials }: Invitation): string {
   return [
@@ -35,21 +35,21 @@ export function parseInvitation(text: string): Invitation | InvitationProblem {
   const trimmedText = text.trim();
   const prefixMatch = PREFIX_PATTERN.exec(trimmedText);
   if (prefixMatch === null) {
-    return 'not-an-invitation';
+    return 'not_an_invitation';
   }
   const [prefix, version] = prefixMatch;
   if (Number(version) !== PROTOCOL_VERSION) {
-    return 'other-version';
+    return 'other_version';
   }
   const fieldsMatch = FIELDS_PATTERN.exec(trimmedText.slice(prefix.length));
   if (fieldsMatch === null) {
-    return 'not-an-invitation';
+    return 'not_an_invitation';
   }
   const [, address, port, secret, networkName, passphrase] = fieldsMatch;
   const endpoint = { address, port: Number(port) };
   const credentials = networkName === undefined ? null : { networkName, passphrase };
   if (!isValidEndpoint(endpoint) || (credentials !== null && !areCredentialsValid(credentials))) {
-    return 'not-an-invitation';
+    return 'not_an_invitation';
   }
   return { endpoint, secret: toByteArray(secret), credentials };
 }

@@ -57,17 +57,17 @@ test('decodes the numeric and named entities of an attribution', async () => {
 });
 
 test.each([
-  ['an empty file', 'not_pmtiles', new Uint8Array(0)],
-  ['an MBTiles file', 'not_pmtiles', Buffer.from('SQLite format 3\0')],
+  ['an empty file', 'unsupported_format', new Uint8Array(0)],
+  ['an MBTiles file', 'unsupported_format', Buffer.from('SQLite format 3\0')],
   ['version 2', 'unsupported_version', Buffer.from('PM\x02\x00')],
   ['version 4', 'unsupported_version', replaceByte(createPmtiles(), 7, 4)],
   ['a partial header', 'truncated', createPmtiles().subarray(0, 50)],
   ['a partial download', 'truncated', createPmtiles().subarray(0, -1)],
   ['Brotli tiles', 'unsupported_compression', createPmtiles({ tileCompression: 3 })],
-  ['empty bounds', 'corrupt', createPmtiles({ bounds: [0, 0, 0, 0] })],
+  ['empty bounds', 'corrupted', createPmtiles({ bounds: [0, 0, 0, 0] })],
   [
     'metadata above the size limit',
-    'corrupt',
+    'corrupted',
     createPmtiles({ metadata: { name: 'x'.repeat(5e6) } }),
   ],
   [

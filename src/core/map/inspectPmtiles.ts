@@ -29,10 +29,10 @@ const metadataSchema = object({
 type Metadata = InferType<typeof metadataSchema>;
 
 export type PmtilesError =
-  | 'not_pmtiles'
+  | 'unsupported_format'
   | 'unsupported_version'
   | 'truncated'
-  | 'corrupt'
+  | 'corrupted'
   | 'unsupported_compression'
   | 'unsupported_content';
 
@@ -51,7 +51,7 @@ function findSignatureError(headerBytes: Uint8Array): PmtilesError | null {
     return 'unsupported_version';
   }
   if (!text.startsWith(MAGIC_NUMBER)) {
-    return 'not_pmtiles';
+    return 'unsupported_format';
   }
   if (headerBytes.length < HEADER_BYTE_COUNT) {
     return 'truncated';
@@ -83,7 +83,7 @@ function findHeaderError(header: Header, byteCount: number): PmtilesError | null
     maxLat <= 90;
   return hasValidBounds && header.jsonMetadataLength <= MAXIMUM_METADATA_BYTE_COUNT
     ? null
-    : 'corrupt';
+    : 'corrupted';
 }
 
 /** Returns null for invalid gzip or JSON. */
@@ -133,7 +133,7 @@ export async function inspectPmtiles(
   const metadataBytes = await readRange(header.jsonMetadataOffset, header.jsonMetadataLength);
   const metadata = parseMetadata(metadataBytes, header.internalCompression);
   if (metadata === null) {
-    return { error: 'corrupt' };
+    return { error: 'corrupted' };
   }
   const schema = detectSchema(header.tileType, metadata);
   if (schema === null) {

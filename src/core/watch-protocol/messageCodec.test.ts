@@ -7,7 +7,7 @@ test('reads absent fields as null', () => {
 });
 
 test('recognizes another version whatever its fields are', () => {
-  expect(decodeWatchStatus('{"version":2}')).toBe('otherVersion');
+  expect(decodeWatchStatus('{"version":2}')).toBe('other_version');
 });
 
 test.each([

@@ -21,7 +21,7 @@ function isNullableString(value: unknown): value is string | null {
 }
 
 /** An absent `revision` or `destinationId` is null, because both watches' encoders omit nulls. */
-export function decodeWatchStatus(text: string): WatchStatus | 'malformed' | 'otherVersion' {
+export function decodeWatchStatus(text: string): WatchStatus | 'malformed' | 'other_version' {
   if (text.length > MAXIMUM_STATUS_LENGTH) {
     return 'malformed';
   }
@@ -30,7 +30,7 @@ export function decodeWatchStatus(text: string): WatchStatus | 'malformed' | 'ot
     return 'malformed';
   }
   if (version !== WATCH_PROTOCOL_VERSION) {
-    return 'otherVersion';
+    return 'other_version';
   }
   return isNullableString(revision) &&
     isNullableString(destinationId) &&

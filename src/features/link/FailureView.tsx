@@ -17,7 +17,7 @@ import { useLinkSession } from './useLinkSession';
 import { useWifiSettingsAction } from './useWifiSettingsAction';
 
 /** A wrong code is reported beside its field instead. */
-type FullScreenFailure = Exclude<LinkFailure, 'wrong-code'>;
+type FullScreenFailure = Exclude<LinkFailure, 'wrong_code'>;
 
 interface FailureAppearance {
   readonly icon: IconName;
@@ -27,19 +27,19 @@ interface FailureAppearance {
 }
 
 const FAILURE_APPEARANCES: Record<FullScreenFailure, FailureAppearance> = {
-  'local-network-denied': { icon: 'lan-disconnect', tone: 'warning', recovery: 'appSettings' },
-  'nearby-devices-denied': { icon: 'access-point-off', tone: 'warning', recovery: 'appSettings' },
-  'wifi-off': { icon: 'wifi-off', tone: 'warning', recovery: 'wifiSettings' },
-  'no-wifi-to-host': { icon: 'wifi-off', tone: 'neutral', recovery: 'wifiSettings' },
-  'no-wifi-to-join': { icon: 'wifi-plus', tone: 'neutral', recovery: 'wifiSettings' },
-  'create-network-failed': { icon: 'access-point-remove', tone: 'error' },
-  'join-network-failed': { icon: 'wifi-alert', tone: 'error' },
-  'other-network': { icon: 'wifi-sync', tone: 'neutral', recovery: 'wifiSettings' },
-  'not-found': { icon: 'account-search-outline', tone: 'neutral' },
-  'not-inviting': { icon: 'eye-off-outline', tone: 'neutral' },
-  'expired-invitation': { icon: 'link-variant-off', tone: 'neutral', recovery: 'back' },
+  local_network_denied: { icon: 'lan-disconnect', tone: 'warning', recovery: 'appSettings' },
+  nearby_devices_denied: { icon: 'access-point-off', tone: 'warning', recovery: 'appSettings' },
+  wifi_off: { icon: 'wifi-off', tone: 'warning', recovery: 'wifiSettings' },
+  no_wifi_to_host: { icon: 'wifi-off', tone: 'neutral', recovery: 'wifiSettings' },
+  no_wifi_to_join: { icon: 'wifi-plus', tone: 'neutral', recovery: 'wifiSettings' },
+  create_network_failed: { icon: 'access-point-remove', tone: 'error' },
+  join_network_failed: { icon: 'wifi-alert', tone: 'error' },
+  other_network: { icon: 'wifi-sync', tone: 'neutral', recovery: 'wifiSettings' },
+  not_found: { icon: 'account-search-outline', tone: 'neutral' },
+  not_inviting: { icon: 'eye-off-outline', tone: 'neutral' },
+  expired_invitation: { icon: 'link-variant-off', tone: 'neutral', recovery: 'back' },
   unreachable: { icon: 'wifi-cancel', tone: 'error' },
-  'other-version': { icon: 'update', tone: 'neutral', recovery: 'back' },
+  other_version: { icon: 'update', tone: 'neutral', recovery: 'back' },
   full: { icon: 'account-group-outline', tone: 'neutral' },
   unexpected: { icon: 'alert-circle-outline', tone: 'error' },
 };
@@ -67,7 +67,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
   const recoveryActions = {
     back,
     wifiSettings: useWifiSettingsAction(
-      t(failure === 'wifi-off' ? 'link.turnOnWifi' : 'link.chooseWifi'),
+      t(failure === 'wifi_off' ? 'link.turnOnWifi' : 'link.chooseWifi'),
     ),
     appSettings: {
       label: t('common.actions.openSettings'),

@@ -39,7 +39,7 @@ export function LinkScreen(): ReactElement {
   if (context?.group) {
     return <SessionView group={context.group} isHost={context.request.method.type === 'host'} />;
   }
-  if (context?.failure && context.failure !== 'wrong-code') {
+  if (context?.failure && context.failure !== 'wrong_code') {
     const { failure, errorMessage, request } = context;
     return <FailureView failure={failure} errorMessage={errorMessage} request={request} />;
   }
@@ -51,7 +51,7 @@ export function LinkScreen(): ReactElement {
     <JoinForm
       tabs={tabs}
       digits={digits}
-      isCodeWrong={context?.failure === 'wrong-code' && digits !== ''}
+      isCodeWrong={context?.failure === 'wrong_code' && digits !== ''}
       onChangeDigits={(changedDigits) => {
         link.dismissFailure();
         setDigits(changedDigits);

@@ -23,7 +23,7 @@ const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
   noWatch: NEUTRAL_APPEARANCE,
   notInstalled: { icon: 'watch-import', tone: 'primary' },
   outOfRange: { icon: 'bluetooth-off', tone: 'warning' },
-  otherVersion: { icon: 'update', tone: 'warning' },
+  other_version: { icon: 'update', tone: 'warning' },
   connected: { icon: 'watch', tone: 'primary' },
 };
 

@@ -71,10 +71,10 @@ test.each([
   [200, '[null]', 'invalid_response'],
   [200, JSON.stringify([{ ...PLACE, lat: '51.5' }]), 'invalid_response'],
   [200, JSON.stringify([{ ...PLACE, lon: 181 }]), 'invalid_response'],
-])('reports HTTP %i with body %s as %s', async (status, body, failure) => {
+])('reports HTTP %i with body %s as %s', async (status, body, code) => {
   const geocoder = await createGeocoder(status, body);
 
-  await expect(geocoder.search('london', 5)).rejects.toMatchObject({ failure });
+  await expect(geocoder.search('london', 5)).rejects.toMatchObject({ code });
 });
 
 test('times out when the body stalls after the headers', async () => {
@@ -82,7 +82,7 @@ test('times out when the body stalls after the headers', async () => {
 
   const search = createHttpGeocoder(baseUrl, 100).search('london', 5);
 
-  await expect(search).rejects.toMatchObject({ failure: 'timeout' });
+  await expect(search).rejects.toMatchObject({ code: 'timeout' });
 });
 
 test('reports a dropped connection as unreachable', async () => {
@@ -90,5 +90,5 @@ test('reports a dropped connection as unreachable', async () => {
 
   const search = createHttpGeocoder(baseUrl).search('london', 5);
 
-  await expect(search).rejects.toMatchObject({ failure: 'unreachable' });
+  await expect(search).rejects.toMatchObject({ code: 'unreachable' });
 });

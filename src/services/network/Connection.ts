@@ -5,14 +5,14 @@ import type { Unsubscribe } from '../Unsubscribe';
  * - `closed`: the peer or the network ended an established connection.
  * - `unreachable`: the name did not resolve, or the connection was refused or had no route.
  * - `timeout`: the peer did not answer.
- * - `tls-handshake`: the peer does not speak a TLS version that the system accepts.
+ * - `tls_handshake`: the peer does not speak a TLS version that the system accepts.
  * - `certificate`: the peer's certificate is untrusted, expired or issued for another host.
  */
 export const CLOSE_REASONS = [
   'closed',
   'unreachable',
   'timeout',
-  'tls-handshake',
+  'tls_handshake',
   'certificate',
 ] as const;
 

@@ -1,3 +1,4 @@
+import { CodedError } from '../../core/errors/CodedError';
 import type { LatLon } from '../../core/geodesy/LatLon';
 import type { Language } from '../../core/locale/Language';
 
@@ -19,14 +20,7 @@ export interface GeocodedPlace extends LatLon {
 export type GeocoderFailure =
   'timeout' | 'rate_limited' | 'unreachable' | 'http_error' | 'invalid_response';
 
-export class GeocoderError extends Error {
-  constructor(
-    readonly failure: GeocoderFailure,
-    message: string,
-  ) {
-    super(message);
-  }
-}
+export class GeocoderError extends CodedError<GeocoderFailure> {}
 
 /** Both methods reject only with a `GeocoderError`. `language` is that of the labels. */
 export interface Geocoder {

@@ -96,7 +96,7 @@ function assertSignalsEqual(
 async function checkRequests(request: CasterRequest): Promise<void> {
   await rejects(receiveEpochs({ ...request, password: 'wrong' }), { message: 'unauthorized' });
   await rejects(receiveEpochs({ ...request, mountpoint: 'OTHER' }), {
-    message: 'unknown-mountpoint',
+    message: 'unknown_mountpoint',
   });
   const result = await new Promise<MountpointResult>((resolve) =>
     requestMountpoints(NODE_SERVICES, request, resolve),

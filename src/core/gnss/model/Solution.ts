@@ -36,10 +36,10 @@ export interface Solution {
 }
 
 /**
- * `too-few-satellites`: not enough usable signals. `no-ephemeris`: enough signals, but too few of
- * their satellites have a valid orbit. `inconsistent-measurements`: the ranges agree on no position.
+ * `too_few_satellites`: not enough usable signals. `no_ephemeris`: enough signals, but too few of
+ * their satellites have a valid orbit. `inconsistent_measurements`: the ranges agree on no position.
  */
-export type NoSolutionReason = 'too-few-satellites' | 'no-ephemeris' | 'inconsistent-measurements';
+export type NoSolutionReason = 'too_few_satellites' | 'no_ephemeris' | 'inconsistent_measurements';
 
 export type SolutionResult =
   { readonly solution: Solution } | { readonly solution: null; readonly reason: NoSolutionReason };

@@ -22,10 +22,10 @@ test.each([
   ['HTTP/1.0 401 Unauthorized\r\n', 'unauthorized'],
   ['ERROR - Bad Password\r\n', 'unauthorized'],
   ['HTTP/1.1 403 Forbidden\r\n', 'forbidden'],
-  ['HTTP/1.1 404 Not Found\r\n', 'unknown-mountpoint'],
-  ['HTTP/1.1 503 Service Unavailable\r\n', 'caster-error'],
-  ['HTTP/1.1 200 OK\r\nContent-Type: text/html\r\n\r\n', 'not-ntrip'],
-  ['$GPGGA,\r\n', 'not-ntrip'],
+  ['HTTP/1.1 404 Not Found\r\n', 'unknown_mountpoint'],
+  ['HTTP/1.1 503 Service Unavailable\r\n', 'caster_error'],
+  ['HTTP/1.1 200 OK\r\nContent-Type: text/html\r\n\r\n', 'not_ntrip'],
+  ['$GPGGA,\r\n', 'not_ntrip'],
 ])('classifies %j as %s', (response, expected) => {
   expect(parseByteByByte(response).kind).toBe(expected);
 });
@@ -51,7 +51,7 @@ test.each([
 test('rejects a header above 16 kB', () => {
   const parser = new ResponseParser();
   parser.parseBytes(strToU8(`HTTP/1.1 200 OK\r\n${'a'.repeat(16_384)}`));
-  expect(parser.kind).toBe('not-ntrip');
+  expect(parser.kind).toBe('not_ntrip');
 });
 
 test('returns no more bytes than it receives over 100,000 mutations', () => {

@@ -4,27 +4,27 @@ const MAXIMUM_HEADER_LENGTH = 16_384;
 const STATUS_LINE = /^(ICY|SOURCETABLE|HTTP\/1\.[01]) +(\d{3})/;
 const EMPTY_BYTES = new Uint8Array(0);
 
-/** `caster-error` is any other error status. `not-ntrip` is a reply in another protocol. */
+/** `caster_error` is any other error status. `not_ntrip` is a reply in another protocol. */
 export type NtripRejection =
-  'unauthorized' | 'forbidden' | 'unknown-mountpoint' | 'caster-error' | 'not-ntrip';
+  'unauthorized' | 'forbidden' | 'unknown_mountpoint' | 'caster_error' | 'not_ntrip';
 
 export type ResponseKind = 'stream' | 'source-table' | NtripRejection;
 
 const REJECTIONS_BY_STATUS: Readonly<Partial<Record<string, NtripRejection>>> = {
   401: 'unauthorized',
   403: 'forbidden',
-  404: 'unknown-mountpoint',
+  404: 'unknown_mountpoint',
 };
 
 /** `header` ends in a line feed. Returns null while more lines are needed. */
 function classifyHeader(header: string): ResponseKind | null {
   const match = STATUS_LINE.exec(header);
   if (match === null) {
-    return /^ERROR - Bad Password/i.test(header) ? 'unauthorized' : 'not-ntrip';
+    return /^ERROR - Bad Password/i.test(header) ? 'unauthorized' : 'not_ntrip';
   }
   const [, protocol, status] = match;
   if (status !== '200') {
-    return REJECTIONS_BY_STATUS[status] ?? 'caster-error';
+    return REJECTIONS_BY_STATUS[status] ?? 'caster_error';
   }
   // In version 1, data can follow the status line without a blank line.
   if (protocol === 'ICY') {
@@ -37,7 +37,7 @@ function classifyHeader(header: string): ResponseKind | null {
     return null;
   }
   if (/^content-type: *text\/html/im.test(header)) {
-    return 'not-ntrip';
+    return 'not_ntrip';
   }
   return /^content-type: *gnss\/sourcetable/im.test(header) ? 'source-table' : 'stream';
 }
@@ -72,7 +72,7 @@ export class ResponseParser {
   private addHeaderCharacter(character: string): void {
     this.header += character;
     if (this.header.length > MAXIMUM_HEADER_LENGTH) {
-      this.kind = 'not-ntrip';
+      this.kind = 'not_ntrip';
     } else if (character === '\n') {
       this.kind = classifyHeader(this.header);
       if (this.kind !== null && /^transfer-encoding: *chunked/im.test(this.header)) {

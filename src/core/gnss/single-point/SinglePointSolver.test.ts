@@ -256,24 +256,24 @@ describe('solution', () => {
 describe('reason for no solution', () => {
   const [epoch] = STATIC_EPOCHS;
 
-  test('is too-few-satellites with three satellites', () => {
+  test('is too_few_satellites with three satellites', () => {
     const observations = epoch.observations.filter(
       ({ satelliteId }) => SATELLITE_IDS.indexOf(satelliteId) < 3,
     );
-    expect(solveEpochs([{ ...epoch, observations }])[0].reason).toBe('too-few-satellites');
+    expect(solveEpochs([{ ...epoch, observations }])[0].reason).toBe('too_few_satellites');
   });
 
-  test('is no-ephemeris with ephemerides from the previous day', () => {
+  test('is no_ephemeris with ephemerides from the previous day', () => {
     expect(
       solveEpochs([epoch], listSyntheticEphemerides(addSeconds(START, -86_400)))[0].reason,
-    ).toBe('no-ephemeris');
+    ).toBe('no_ephemeris');
   });
 
-  test('is inconsistent-measurements when every range is wrong by kilometres', () => {
+  test('is inconsistent_measurements when every range is wrong by kilometres', () => {
     const epochs = addPseudorangeErrors(
       [epoch],
       ({ satelliteId }) => 50_000 * Math.sin(SATELLITE_IDS.indexOf(satelliteId) ** 2),
     );
-    expect(solveEpochs(epochs)[0].reason).toBe('inconsistent-measurements');
+    expect(solveEpochs(epochs)[0].reason).toBe('inconsistent_measurements');
   });
 });

@@ -42,11 +42,11 @@ export class SinglePointSolver {
     const selectedSatellites = selectSatellites(epoch, ephemerides);
     if (selectedSatellites.length < MINIMUM_SATELLITE_COUNT) {
       const hasEnoughSignals = groupBySatellite(epoch).size >= MINIMUM_SATELLITE_COUNT;
-      return { solution: null, reason: hasEnoughSignals ? 'no-ephemeris' : 'too-few-satellites' };
+      return { solution: null, reason: hasEnoughSignals ? 'no_ephemeris' : 'too_few_satellites' };
     }
     const satellites = rejectImpossibleRanges(selectedSatellites);
     if (satellites.length < MINIMUM_SATELLITE_COUNT) {
-      return { solution: null, reason: 'inconsistent-measurements' };
+      return { solution: null, reason: 'inconsistent_measurements' };
     }
     const intervalS = this.filter?.getIntervalS(time) ?? 0;
     if (intervalS <= 0 || intervalS > MAXIMUM_GAP_S) {
@@ -61,7 +61,7 @@ export class SinglePointSolver {
     }
     if (solution === null) {
       this.filter = null;
-      return { solution: null, reason: 'inconsistent-measurements' };
+      return { solution: null, reason: 'inconsistent_measurements' };
     }
     return { solution };
   }

@@ -41,7 +41,7 @@ export class ClientHandshake implements Handshake {
   receiveFrame(bytes: Uint8Array): HandshakeStep {
     const frame = decodeHandshakeFrame(bytes);
     if (frame === null) {
-      return { refusal: 'other-version' };
+      return { refusal: 'other_version' };
     }
     if (frame.type === 'refusal') {
       return { refusal: frame.reason };
@@ -58,7 +58,7 @@ export class ClientHandshake implements Handshake {
   private answerChallenge(challenge: Challenge): HandshakeStep {
     const password = this.options.takePassword();
     if (password === null) {
-      return { refusal: 'wrong-password' };
+      return { refusal: 'wrong_password' };
     }
     const scalar = sampleScalar(this.options.getRandomBytes);
     const sharedPoint = computeSharedPoint(scalar, challenge.share);
@@ -73,7 +73,7 @@ export class ClientHandshake implements Handshake {
     { challenge, keys }: AnsweredChallenge,
   ): HandshakeStep {
     if (!equalBytes(tag, keys.serverTag)) {
-      return { refusal: 'wrong-password' };
+      return { refusal: 'wrong_password' };
     }
     return {
       result: {

@@ -87,7 +87,7 @@ test('derives other keys for each connection', () => {
 
 test('refuses a wrong code', () => {
   const code = showCode();
-  expect(enterCode(code, getWrongDigits(code))).toEqual({ refusal: 'wrong-password' });
+  expect(enterCode(code, getWrongDigits(code))).toEqual({ refusal: 'wrong_password' });
 });
 
 test('refuses the code as the password of a member', () => {
@@ -96,12 +96,12 @@ test('refuses the code as the password of a member', () => {
     createClient('member', encodeCodePassword(code.digits)),
     createServer(code),
   );
-  expect(client).toEqual({ refusal: 'wrong-password' });
+  expect(client).toEqual({ refusal: 'wrong_password' });
 });
 
 test('refuses a code that is not on screen', () => {
   const code = new JoinCode(getRandomBytes);
-  expect(enterCode(code, code.digits)).toEqual({ refusal: 'not-inviting' });
+  expect(enterCode(code, code.digits)).toEqual({ refusal: 'not_inviting' });
 });
 
 test('refuses a replay of the frames of a successful client', () => {
@@ -113,7 +113,7 @@ test('refuses a replay of the frames of a successful client', () => {
   );
   const server = createServer();
   server.receiveFrame(frames[0]);
-  expect(server.receiveFrame(frames[2]).refusal).toBe('wrong-password');
+  expect(server.receiveFrame(frames[2]).refusal).toBe('wrong_password');
 });
 
 test('never succeeds for the client after one bit of any frame is flipped', () => {
@@ -138,7 +138,7 @@ test('never succeeds for the client after one bit of any frame is flipped', () =
 test('reports another protocol version to the client', () => {
   const client = createClient('member', SECRET);
   client.firstFrame[VERSION_BYTE_INDEX] += 1;
-  expect(runHandshake(client, createServer()).client).toEqual({ refusal: 'other-version' });
+  expect(runHandshake(client, createServer()).client).toEqual({ refusal: 'other_version' });
 });
 
 test('reports the rate limit as busy', () => {
@@ -173,8 +173,8 @@ describe('attempt limit', () => {
     const guesses = [...Array(10).fill(getWrongDigits(code)), code.digits];
     const responses = guesses.map((digits) => startCodeHandshake(code, digits));
     expect(responses.map((deliverResponse) => deliverResponse().refusal)).toEqual([
-      ...Array(10).fill('wrong-password'),
-      'not-inviting',
+      ...Array(10).fill('wrong_password'),
+      'not_inviting',
     ]);
   });
 

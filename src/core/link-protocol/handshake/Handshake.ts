@@ -9,7 +9,7 @@ export const CONNECTION_PURPOSES = ['code', 'invitation', 'member'] as const;
 export type ConnectionPurpose = (typeof CONNECTION_PURPOSES)[number];
 
 /** A refusal is not authenticated, so it only ever selects a message or a retry. */
-export const REFUSAL_REASONS = ['other-version', 'not-inviting', 'wrong-password', 'busy'] as const;
+export const REFUSAL_REASONS = ['other_version', 'not_inviting', 'wrong_password', 'busy'] as const;
 export type RefusalReason = (typeof REFUSAL_REASONS)[number];
 
 export interface HandshakeResult {

@@ -48,7 +48,7 @@ export class ServerHandshake implements Handshake {
   receiveFrame(bytes: Uint8Array): HandshakeStep {
     const frame = decodeHandshakeFrame(bytes);
     if (frame === null) {
-      return refuseClient('other-version');
+      return refuseClient('other_version');
     }
     if (frame.type === 'hello' && this.pendingChallenge === null) {
       return this.sendChallenge(frame);
@@ -74,7 +74,7 @@ export class ServerHandshake implements Handshake {
   private sendChallenge(hello: Hello): HandshakeStep {
     const { sessionId, peerId, secret, code, takeRateLimitToken, getRandomBytes } = this.options;
     if (this.isCodeRefused(hello)) {
-      return refuseClient('not-inviting');
+      return refuseClient('not_inviting');
     }
     if (!takeRateLimitToken()) {
       return refuseClient('busy');
@@ -94,12 +94,12 @@ export class ServerHandshake implements Handshake {
   ): HandshakeStep {
     // Concurrent handshakes can have used up the attempts since the challenge was sent.
     if (this.isCodeRefused(hello)) {
-      return refuseClient('not-inviting');
+      return refuseClient('not_inviting');
     }
     const keys = deriveConnectionKeys(computeSharedPoint(scalar, share), hello, challenge, share);
     if (!equalBytes(tag, keys.clientTag)) {
       this.abortHandshake();
-      return refuseClient('wrong-password');
+      return refuseClient('wrong_password');
     }
     this.pendingChallenge = null;
     return {

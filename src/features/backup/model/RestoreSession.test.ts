@@ -99,7 +99,7 @@ test('1,000 seeded corruptions are refused and leave the disk and the store unch
     codes.add(await getFailureCode({ bytes }));
   }
 
-  expect(codes).toEqual(new Set(['corrupted', 'not_a_backup', 'truncated']));
+  expect(codes).toEqual(new Set(['corrupted', 'unsupported_format', 'truncated']));
   expect(await readState()).toEqual(expected);
 });
 
@@ -113,8 +113,8 @@ test('a wrong passphrase can be corrected without choosing the file again', asyn
 });
 
 test.each([
-  ['an empty file', () => new Uint8Array(0), 'not_a_backup'],
-  ['a GPX file', () => Buffer.from('<gpx version="1.1"></gpx>'), 'not_a_backup'],
+  ['an empty file', () => new Uint8Array(0), 'unsupported_format'],
+  ['a GPX file', () => Buffer.from('<gpx version="1.1"></gpx>'), 'unsupported_format'],
   ['a file without its last byte', (bytes) => bytes.subarray(0, -1), 'truncated'],
   ['a file that ends in the header', (bytes) => bytes.subarray(0, 40), 'truncated'],
   ['an altered salt', (bytes) => bytes.with(30, 0), 'corrupted'],
@@ -125,7 +125,7 @@ test.each([
 });
 
 test('reports a newer version', async () => {
-  expect(await getFailureCode(encodeBackupFile([], { version: 2 }))).toBe('newer_version');
+  expect(await getFailureCode(encodeBackupFile([], { version: 2 }))).toBe('unsupported_version');
 });
 
 test.each([

@@ -30,10 +30,10 @@ export function CasterBanner({
   const describeFailure = useFailureText();
 
   function selectAction(failure: StreamFailure): Action {
-    if (failure === 'tls-handshake') {
-      return { label: t('gnss.failures.tls-handshake.action'), onPress: onDisableTls };
+    if (failure === 'tls_handshake') {
+      return { label: t('gnss.failures.tls_handshake.action'), onPress: onDisableTls };
     }
-    if (failure === 'no-data' && !source?.sendsPosition) {
+    if (failure === 'no_data' && !source?.sendsPosition) {
       return { label: t('gnss.consent.position.confirm'), onPress: onSendPosition };
     }
     return { label: t('gnss.retry'), onPress: () => gnss.reconnectToCaster() };

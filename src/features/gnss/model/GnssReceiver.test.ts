@@ -131,7 +131,7 @@ describe('ephemerides', () => {
   ])('has no ephemeris when the cache is %s', async (_name, modifyPhone) => {
     expect(await restartWithoutMessages(modifyPhone)).toMatchObject({
       solution: null,
-      noSolutionReason: 'no-ephemeris',
+      noSolutionReason: 'no_ephemeris',
     });
   });
 

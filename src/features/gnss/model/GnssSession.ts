@@ -173,7 +173,7 @@ export class GnssSession {
     }
     if (nowMs - this.epochArrivalTimestampMs >= EPOCH_TIMEOUT_MS) {
       this.latestEpoch = null;
-      this.publishResult({ solution: null, reason: 'too-few-satellites' }, nowMs);
+      this.publishResult({ solution: null, reason: 'too_few_satellites' }, nowMs);
     }
   };
 

@@ -48,7 +48,7 @@ export const INITIAL_GNSS_STATE: GnssState = {
     navigationMessages: null,
   },
   solution: null,
-  noSolutionReason: 'too-few-satellites',
+  noSolutionReason: 'too_few_satellites',
   satellites: [],
   receiverStream: STREAM_OFF,
   correctionStream: STREAM_OFF,

@@ -40,18 +40,18 @@ test.each([
 
 test.each([
   { failure: 'unauthorized', changes: { user: 'other' } },
-  { failure: 'unknown-mountpoint', changes: { mountpoint: 'OTHER' } },
-  { failure: 'unknown-mountpoint', changes: { mountpoint: 'OTHER', port: 2101, usesTls: false } },
-  { failure: 'tls-handshake', changes: { port: 2101 } },
+  { failure: 'unknown_mountpoint', changes: { mountpoint: 'OTHER' } },
+  { failure: 'unknown_mountpoint', changes: { mountpoint: 'OTHER', port: 2101, usesTls: false } },
+  { failure: 'tls_handshake', changes: { port: 2101 } },
   { failure: 'certificate', state: { casterMode: 'invalidCertificate' } },
   { failure: 'unreachable', state: { isAirplaneMode: true } },
   { failure: 'timeout', state: { casterMode: 'unresponsive' }, durationS: 15 },
   {
-    failure: 'no-data',
+    failure: 'no_data',
     changes: { mountpoint: 'NEAREST', port: 2101, usesTls: false },
     durationS: 15,
   },
-  { failure: 'unusable-data', changes: { mountpoint: 'ORBITS' }, durationS: 75 },
+  { failure: 'unusable_data', changes: { mountpoint: 'ORBITS' }, durationS: 75 },
 ])('reports $failure', async ({ failure, state, changes, durationS = 1 }) => {
   const { advanceSeconds, getState, saveCaster } = await startIndoors(state);
   await saveCaster(changes);

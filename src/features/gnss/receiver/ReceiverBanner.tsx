@@ -20,7 +20,7 @@ export function ReceiverBanner({ stream }: { readonly stream: StreamState }): Re
   if (stream.status !== 'failed' || receiver === null) {
     return null;
   }
-  const cause = stream.failure === 'unusable-data' ? 'unusable' : 'unreachable';
+  const cause = stream.failure === 'unusable_data' ? 'unusable' : 'unreachable';
   return (
     <ConnectionFailureBanner
       host={receiver.host}

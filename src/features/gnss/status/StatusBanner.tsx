@@ -30,7 +30,7 @@ export function StatusBanner({ state, positionState }: StatusBannerProps): React
   if (receiverStream.status === 'connecting' || receiverStream.status === 'failed') {
     return <ReceiverBanner stream={receiverStream} />;
   }
-  if (noSolutionReason === 'no-ephemeris' && capabilities.navigationMessages !== true) {
+  if (noSolutionReason === 'no_ephemeris' && capabilities.navigationMessages !== true) {
     return (
       <Banner
         icon="orbit"

@@ -33,9 +33,9 @@ test('joins by invitation where discovery is blocked', async () => {
 });
 
 test.each([
-  ['not-found', { isMulticastBlocked: true }],
+  ['not_found', { isMulticastBlocked: true }],
   ['unreachable', { isClientIsolated: true }],
-  ['other-version', { sendsOtherLinkVersion: true }],
+  ['other_version', { sendsOtherLinkVersion: true }],
 ])('reports %s for %j', async (expected, state) => {
   const scenario = await startWithHost(state);
   await scenario.joinByCode(scenario.digits, FAILURE_DURATION_MS);
@@ -45,14 +45,14 @@ test.each([
 test('reports a wrong code within 5 s', async () => {
   const scenario = await startWithHost();
   await scenario.joinByCode(scenario.wrongDigits, 5000);
-  expect(scenario.getFailure()).toBe('wrong-code');
+  expect(scenario.getFailure()).toBe('wrong_code');
 });
 
 test('reports a code that is no longer on screen', async () => {
   const scenario = await startWithHost();
   scenario.host.link.group.getValue().setCodeOnScreen(false);
   await scenario.joinByCode(scenario.digits, 5000);
-  expect(scenario.getFailure()).toBe('not-inviting');
+  expect(scenario.getFailure()).toBe('not_inviting');
 });
 
 test('reports the invitation of an earlier session as expired', async () => {
@@ -62,7 +62,7 @@ test('reports the invitation of an earlier session as expired', async () => {
   scenario.host.startSession({ type: 'host', createsNetwork: false });
   await scenario.advanceTime(1000);
   await scenario.joinByInvitation(scenario.invitationText);
-  expect(scenario.getFailure()).toBe('expired-invitation');
+  expect(scenario.getFailure()).toBe('expired_invitation');
 });
 
 test('tries a code on at most five advertisers', async () => {
@@ -70,7 +70,7 @@ test('tries a code on at most five advertisers', async () => {
   const hosts = Array.from({ length: 7 }, () => scenario.companions.addHost());
   await scenario.advanceTime(1000);
   await scenario.joinByCode(hosts[5].getGroupState().code.digits, 5000);
-  expect(scenario.getFailure()).toBe('wrong-code');
+  expect(scenario.getFailure()).toBe('wrong_code');
 });
 
 test('admits eight phones that join concurrently, despite the rate limit', async () => {
@@ -94,7 +94,7 @@ describe('after ten wrong codes', () => {
   test('the correct code is refused', async () => {
     const scenario = await lockCode();
     await scenario.joinByCode(scenario.digits, 5000);
-    expect(scenario.getFailure()).toBe('not-inviting');
+    expect(scenario.getFailure()).toBe('not_inviting');
   });
 
   test('the invitation is accepted', async () => {

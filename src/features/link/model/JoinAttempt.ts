@@ -146,15 +146,15 @@ export class JoinAttempt {
   /** Reports the answer that came closest to admission. */
   private selectFailure(): LinkFailure {
     const causes = Array.from(this.candidates.values(), ({ closeCause }) => closeCause);
-    if (causes.includes('wrong-password')) {
-      return this.method.type === 'code' ? 'wrong-code' : 'expired-invitation';
+    if (causes.includes('wrong_password')) {
+      return this.method.type === 'code' ? 'wrong_code' : 'expired_invitation';
     }
-    if (causes.includes('other-version')) {
-      return 'other-version';
+    if (causes.includes('other_version')) {
+      return 'other_version';
     }
-    if (causes.includes('not-inviting')) {
-      return 'not-inviting';
+    if (causes.includes('not_inviting')) {
+      return 'not_inviting';
     }
-    return causes.length === 0 ? 'not-found' : 'unreachable';
+    return causes.length === 0 ? 'not_found' : 'unreachable';
   }
 }

@@ -110,8 +110,8 @@ test('closes a connection that comes from outside the Wi-Fi subnet', async () =>
 });
 
 test.each([
-  ['wifi-off', { isWifiEnabled: false }],
-  ['no-wifi', { isOutOfRange: true }],
+  ['wifi_off', { isWifiEnabled: false }],
+  ['no_wifi', { isOutOfRange: true }],
   ['reconnecting', { isClientIsolated: true }],
 ])('reports the problem %s for %j', async (expected, state) => {
   const scenario = await hostWithMember();

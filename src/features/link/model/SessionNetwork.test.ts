@@ -10,11 +10,11 @@ async function joinHostedNetwork(linkPlatform = 'android') {
 }
 
 test.each([
-  ['wifi-off', { isWifiEnabled: false }],
-  ['local-network-denied', { promptAnswers: { localNetwork: 'denied' } }],
-  ['nearby-devices-denied', { ...NO_ACCESS_POINT, promptAnswers: { nearbyDevices: 'blocked' } }],
-  ['no-wifi-to-host', { ...NO_ACCESS_POINT, linkPlatform: 'ios' }],
-  ['create-network-failed', { ...NO_ACCESS_POINT, hasWifiDirectFault: true }],
+  ['wifi_off', { isWifiEnabled: false }],
+  ['local_network_denied', { promptAnswers: { localNetwork: 'denied' } }],
+  ['nearby_devices_denied', { ...NO_ACCESS_POINT, promptAnswers: { nearbyDevices: 'blocked' } }],
+  ['no_wifi_to_host', { ...NO_ACCESS_POINT, linkPlatform: 'ios' }],
+  ['create_network_failed', { ...NO_ACCESS_POINT, hasWifiDirectFault: true }],
 ])('hosting fails with %s for %j', async (expected, state) => {
   const scenario = await startLinkScenario(state);
   await scenario.hostSession();
@@ -30,7 +30,7 @@ test('does not ask for nearby devices on an existing network', async () => {
 test('tells a peer that has a code and no Wi-Fi to connect first', async () => {
   const scenario = await startLinkScenario(NO_ACCESS_POINT);
   await scenario.joinByCode('123456');
-  expect(scenario.getFailure()).toBe('no-wifi-to-join');
+  expect(scenario.getFailure()).toBe('no_wifi_to_join');
 });
 
 test('opens no connection for an invitation whose address is outside the subnet', async () => {
@@ -38,7 +38,7 @@ test('opens no connection for an invitation whose address is outside the subnet'
   const host = await scenario.addHost({ accessPoint: 'cafe' });
   const openConnection = jest.spyOn(scenario.runtime.services.tcpClient, 'openConnection');
   await scenario.joinByInvitation(host.getGroupState().invitationText);
-  expect([scenario.getFailure(), openConnection.mock.calls]).toEqual(['other-network', []]);
+  expect([scenario.getFailure(), openConnection.mock.calls]).toEqual(['other_network', []]);
 });
 
 test('bypasses client isolation on a network that the host creates', async () => {
@@ -75,7 +75,7 @@ test('reports a hosted network that does not appear', async () => {
   const { invitationText } = owner.getGroupState();
   owner.switchOff();
   await scenario.joinByInvitation(invitationText, 22_000);
-  expect(scenario.getFailure()).toBe('join-network-failed');
+  expect(scenario.getFailure()).toBe('join_network_failed');
 });
 
 test('receives the other clients of a hosted network over its one connection', async () => {
@@ -104,7 +104,7 @@ test('reports that the hosted network has ended when its owner leaves', async ()
   const scenario = await joinHostedNetwork();
   scenario.owner.link.endSession();
   await scenario.advanceTime(10_000);
-  expect(scenario.getGroupState().problem).toBe('network-ended');
+  expect(scenario.getGroupState().problem).toBe('network_ended');
 });
 
 test('continues on an access point after the owner of the hosted network has left', async () => {

@@ -39,14 +39,14 @@ export class SessionNetwork {
   /** Returns the credentials of the network if it was created. Rejects with a `LinkError`. */
   async prepareNetwork(method: StartMethod): Promise<WifiCredentials | null> {
     const { peerDiscovery, ticker, wifi } = this.dependencies.services;
-    await this.requirePermission('localNetwork', 'local-network-denied');
+    await this.requirePermission('localNetwork', 'local_network_denied');
     this.state.setValue(await wifi.readState());
     this.assertNotReleased();
     this.stopPolling = ticker.subscribeToTicks(() => void this.pollState().catch(console.error));
     const credentials = await this.selectNetwork(method);
     // Last, because the check can run until its timeout on a phone that has no network.
     if (!(await peerDiscovery.requestAccess())) {
-      throw new LinkError('local-network-denied');
+      throw new LinkError('local_network_denied');
     }
     return credentials;
   }
@@ -82,7 +82,7 @@ export class SessionNetwork {
   private async selectNetwork(method: StartMethod): Promise<WifiCredentials | null> {
     const isConnected = this.listExistingAddresses().length > 0;
     if (!this.getState().isEnabled && !isConnected) {
-      throw new LinkError('wifi-off');
+      throw new LinkError('wifi_off');
     }
     if (method.type === 'host') {
       return method.createsNetwork || !isConnected ? this.createNetwork() : null;
@@ -90,7 +90,7 @@ export class SessionNetwork {
     if (method.type === 'invitation') {
       await this.reachInviter(method.invitation);
     } else if (!isConnected) {
-      throw new LinkError('no-wifi-to-join');
+      throw new LinkError('no_wifi_to_join');
     }
     return null;
   }
@@ -98,25 +98,25 @@ export class SessionNetwork {
   private async createNetwork(): Promise<WifiCredentials> {
     const { randomSource, wifi } = this.dependencies.services;
     if (!wifi.supportsWifiDirect()) {
-      throw new LinkError('no-wifi-to-host');
+      throw new LinkError('no_wifi_to_host');
     }
     const credentials = createWifiCredentials(randomSource.getRandomBytes);
-    await this.enterHostedNetwork({ role: 'owner', credentials }, 'create-network-failed');
+    await this.enterHostedNetwork({ role: 'owner', credentials }, 'create_network_failed');
     return credentials;
   }
 
   private async reachInviter({ endpoint, credentials }: Invitation): Promise<void> {
     if (credentials !== null && !this.isOnHostedNetwork()) {
-      await this.enterHostedNetwork({ role: 'client', credentials }, 'join-network-failed');
+      await this.enterHostedNetwork({ role: 'client', credentials }, 'join_network_failed');
     }
     const addresses = this.listExistingAddresses();
     if (!isLocalAddress(endpoint.address, addresses)) {
-      throw new LinkError(addresses.length === 0 ? 'no-wifi-to-join' : 'other-network');
+      throw new LinkError(addresses.length === 0 ? 'no_wifi_to_join' : 'other_network');
     }
   }
 
   private async enterHostedNetwork(request: NetworkRequest, failure: LinkFailure): Promise<void> {
-    await this.requirePermission('nearbyDevices', 'nearby-devices-denied');
+    await this.requirePermission('nearbyDevices', 'nearby_devices_denied');
     this.request = request;
     if (!(await this.sendRequest(request)) || !(await this.waitForHostedNetwork())) {
       throw new LinkError(failure);

@@ -104,7 +104,7 @@ export const linkMachine = setup({
         onError: {
           target: 'ended',
           actions: assign(({ event: { error } }) => ({
-            failure: error instanceof LinkError ? error.failure : 'unexpected',
+            failure: error instanceof LinkError ? error.code : 'unexpected',
             errorMessage: getErrorMessage(error),
           })),
         },

@@ -11,9 +11,9 @@ import type { ConnectionProblem } from '../model/group/GroupState';
 import { useWifiSettingsAction } from '../useWifiSettingsAction';
 
 const PROBLEM_APPEARANCES: Record<ConnectionProblem, Pick<BannerProps, 'icon' | 'tone'>> = {
-  'network-ended': { icon: 'access-point-off', tone: 'warning' },
-  'wifi-off': { icon: 'wifi-off', tone: 'warning' },
-  'no-wifi': { icon: 'wifi-alert', tone: 'warning' },
+  network_ended: { icon: 'access-point-off', tone: 'warning' },
+  wifi_off: { icon: 'wifi-off', tone: 'warning' },
+  no_wifi: { icon: 'wifi-alert', tone: 'warning' },
   reconnecting: { icon: 'pending' },
 };
 

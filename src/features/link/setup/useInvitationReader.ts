@@ -15,10 +15,10 @@ export function describeInvitationProblem(
   problem: InvitationProblem,
   t: TFunction,
 ): { readonly title: string; readonly message: string } {
-  return problem === 'other-version'
+  return problem === 'other_version'
     ? {
-        title: t('link.failures.other-version.title'),
-        message: t('link.failures.other-version.message'),
+        title: t('link.failures.other_version.title'),
+        message: t('link.failures.other_version.message'),
       }
     : { title: t('link.join.notAnInvitation'), message: t('link.join.scanHelp') };
 }

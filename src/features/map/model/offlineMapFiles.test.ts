@@ -41,7 +41,7 @@ test('deletes the copy of a rejected file', async () => {
     name: 'notes.txt',
     bytes: Uint8Array.of(1),
   });
-  expect(result).toEqual({ status: 'not_pmtiles' });
+  expect(result).toEqual({ status: 'unsupported_format' });
   expect(await fileStorage.listFiles('temporary')).toEqual([]);
 });
 

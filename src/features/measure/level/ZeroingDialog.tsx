@@ -16,8 +16,6 @@ import { Dialog } from '../../../ui/overlays/Dialog';
 import type { LevelState } from '../model/observeLevel';
 import { useRestingCapture } from './useRestingCapture';
 
-const ERROR_KEYS = { different_sides: 'differentSides', too_steep: 'tooSteep' } as const;
-
 interface ZeroingDialogProps {
   readonly level: Observable<LevelState | null>;
   readonly onDismiss: () => void;
@@ -36,7 +34,7 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
     if ('error' in result) {
       setError(result.error);
       setFirstInclination(null);
-      feedback.announceEvent(t(`measure.zeroing.${ERROR_KEYS[result.error]}`));
+      feedback.announceEvent(t(`measure.zeroing.${result.error}`));
       return;
     }
     store.levelOffsets.setValue({ ...offsets, [first.side]: result.offset });
@@ -71,13 +69,7 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
       title={t('measure.zeroing.title')}
       onDismiss={onDismiss}
     >
-      {error && (
-        <Banner
-          tone="error"
-          icon="alert-circle"
-          title={t(`measure.zeroing.${ERROR_KEYS[error]}`)}
-        />
-      )}
+      {error && <Banner tone="error" icon="alert-circle" title={t(`measure.zeroing.${error}`)} />}
       <AppText color="onSurfaceVariant" align="center">
         {t(firstInclination ? 'measure.zeroing.secondStep' : 'measure.zeroing.firstStep')}
       </AppText>

@@ -15,7 +15,7 @@ export async function attachPickedPhoto(
   } else if (result.status === 'too_large') {
     const maximum = MAXIMUM_PHOTO_BYTE_COUNT / BYTES_PER_MEGABYTE;
     feedback.showToast({ tone: 'error', message: t('measure.photo.tooLarge', { maximum }) });
-  } else if (result.status === 'not_image') {
+  } else if (result.status === 'unsupported_format') {
     feedback.showToast({ tone: 'error', message: t('measure.photo.notImage') });
   }
 }

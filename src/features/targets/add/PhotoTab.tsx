@@ -12,7 +12,7 @@ import { ScreenContent } from '../../../ui/layout/Screen';
 import { suggestPlaceName } from './ChosenPlace';
 import type { SourceTabProps } from './useSourceInputs';
 
-type PickStatus = 'idle' | 'reading' | 'too_large' | 'not_image';
+type PickStatus = 'idle' | 'reading' | 'too_large' | 'unsupported_format';
 
 function PhotoState({
   inputs,
@@ -50,7 +50,7 @@ function PhotoState({
   const onPress = (): void => void choosePhoto().catch(showFailure);
   const chooseAnotherAction = { label: t('targets.photo.chooseAnother'), onPress };
 
-  if (status === 'too_large' || status === 'not_image') {
+  if (status === 'too_large' || status === 'unsupported_format') {
     return (
       <AnnouncedStateView
         icon="image-broken-variant"

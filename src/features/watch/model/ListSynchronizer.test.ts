@@ -123,7 +123,7 @@ test('sends a change of language', async () => {
 test('reports a watch app of another version', async () => {
   const { runtime } = await startWatch({ hasOtherWatchVersion: true });
 
-  expect(runtime.watch.pairing.getValue()).toBe('otherVersion');
+  expect(runtime.watch.pairing.getValue()).toBe('other_version');
 });
 
 test('deleteData clears a connected watch', async () => {

@@ -4,8 +4,8 @@ import { decodeWatchStatus, encodeMessage } from '../../../core/watch-protocol/m
 import type { PhoneMessage, WatchStatus } from '../../../core/watch-protocol/messages';
 import type { WatchConnection, WatchTransport } from '../../../services/watch/WatchTransport';
 
-/** `otherVersion`: the watch is connected, but its app uses another protocol version. */
-export type PairingState = WatchConnection | 'checking' | 'otherVersion';
+/** `other_version`: the watch is connected, but its app uses another protocol version. */
+export type PairingState = WatchConnection | 'checking' | 'other_version';
 
 /** Protocol messages and the pairing state, on top of a `WatchTransport`. */
 export class WatchChannel {
@@ -27,7 +27,7 @@ export class WatchChannel {
   refreshPairing(): void {
     this.transport.getConnection().then((connection) => {
       const isIncompatible = connection === 'connected' && this.hasOtherVersion;
-      this.mutablePairing.setValue(isIncompatible ? 'otherVersion' : connection);
+      this.mutablePairing.setValue(isIncompatible ? 'other_version' : connection);
     }, console.error);
   }
 
@@ -45,15 +45,15 @@ export class WatchChannel {
     if (status === 'malformed') {
       return;
     }
-    if (status === 'otherVersion' && !this.hasOtherVersion) {
+    if (status === 'other_version' && !this.hasOtherVersion) {
       // Shows the mismatch to the watch. Only once, because the watch answers with a status.
       this.sendMessage({ type: 'probe' });
     }
-    this.hasOtherVersion = status === 'otherVersion';
+    this.hasOtherVersion = status === 'other_version';
     if (this.hasOtherVersion || this.pairing.getValue() !== 'connected') {
       this.refreshPairing();
     }
-    if (status !== 'otherVersion') {
+    if (status !== 'other_version') {
       this.statusEmitter.emitEvent(status);
     }
   }

@@ -78,11 +78,11 @@ export const ar: Translation<typeof en> = {
       title: 'لا يمكن استخدام هذه النسخة',
       message: 'تحتوي على بيانات لا يحفظها هذا التطبيق. جرّب نسخة أخرى.',
     },
-    newer_version: {
+    unsupported_version: {
       title: 'حدّث التطبيق أولًا',
       message: 'أُنشئت هذه النسخة بإصدار أحدث من التطبيق.',
     },
-    not_a_backup: {
+    unsupported_format: {
       title: 'هذا الملف ليس نسخة احتياطية',
       message: 'ينتهي اسم النسخة بالامتداد {{extension}}. استورد ملفات GPX وKML وCSV من الوجهات.',
     },

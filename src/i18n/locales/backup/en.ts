@@ -75,11 +75,11 @@ export const en = {
       title: 'This backup can’t be used',
       message: 'It holds something this app wouldn’t have saved. Try another backup.',
     },
-    newer_version: {
+    unsupported_version: {
       title: 'Update the app first',
       message: 'A newer version of the app made this backup.',
     },
-    not_a_backup: {
+    unsupported_format: {
       title: 'This file isn’t a backup',
       message: 'A backup’s name ends in {{extension}}. Import GPX, KML and CSV files from Targets.',
     },

@@ -82,11 +82,11 @@ export const es: Translation<typeof en> = {
       title: 'Esta copia no se puede usar',
       message: 'Contiene datos que esta app no habría guardado. Prueba con otra copia.',
     },
-    newer_version: {
+    unsupported_version: {
       title: 'Actualiza primero la app',
       message: 'Esta copia se hizo con una versión más reciente de la app.',
     },
-    not_a_backup: {
+    unsupported_format: {
       title: 'Este archivo no es una copia',
       message:
         'El nombre de una copia termina en {{extension}}. Importa los archivos GPX, KML y CSV desde Destinos.',

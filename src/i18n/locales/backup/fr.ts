@@ -84,11 +84,11 @@ export const fr: Translation<typeof en> = {
       message:
         'Elle contient des données que l’application n’aurait pas enregistrées. Essayez-en une autre.',
     },
-    newer_version: {
+    unsupported_version: {
       title: 'Mettez d’abord l’application à jour',
       message: 'Cette sauvegarde vient d’une version plus récente de l’application.',
     },
-    not_a_backup: {
+    unsupported_format: {
       title: 'Ce fichier n’est pas une sauvegarde',
       message:
         'Le nom d’une sauvegarde finit par {{extension}}. Importez les fichiers GPX, KML et CSV depuis Repères.',

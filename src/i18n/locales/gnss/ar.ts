@@ -23,15 +23,15 @@ export const ar: Translation<typeof en> = {
     fixed: 'ثابت',
   },
   noSolution: {
-    'too-few-satellites': {
+    too_few_satellites: {
       title: 'جارٍ البحث عن الأقمار',
       message: 'أسرع في الخارج تحت سماء مكشوفة',
     },
-    'no-ephemeris': {
+    no_ephemeris: {
       title: 'جارٍ قراءة مدارات الأقمار',
       message: 'نحو دقيقة تحت سماء مكشوفة',
     },
-    'inconsistent-measurements': {
+    inconsistent_measurements: {
       title: 'الإشارات متضاربة',
       message: 'ابتعد عن الجدران والأشجار',
     },
@@ -156,7 +156,7 @@ export const ar: Translation<typeof en> = {
       title: 'رُفض الوصول',
       message: 'اسأل المزوّد إن كان حسابك يشمل نقطة البث هذه.',
     },
-    'unknown-mountpoint': {
+    unknown_mountpoint: {
       title: 'نقطة البث غير موجودة',
       message: 'تحقق من اسمها أو اختر واحدة من القائمة.',
     },
@@ -172,7 +172,7 @@ export const ar: Translation<typeof en> = {
       title: 'أُغلق الاتصال',
       message: 'إذا تكرر ذلك فتحقق من المنفذ والتشفير.',
     },
-    'tls-handshake': {
+    tls_handshake: {
       title: 'هذا المنفذ لا يدعم التشفير',
       message: 'استخدم منفذ TLS لدى المزوّد أو أوقف التشفير.',
       action: 'إيقاف',
@@ -181,19 +181,19 @@ export const ar: Translation<typeof en> = {
       title: 'تعذّر التحقق من هوية الخادم',
       message: 'لم تُرسل كلمة مرورك. تحقق من العنوان وتاريخ الهاتف.',
     },
-    'caster-error': {
+    caster_error: {
       title: 'أبلغ خادم البث عن خطأ',
       message: 'قد يكون مشغولًا. حاول لاحقًا.',
     },
-    'not-ntrip': {
+    not_ntrip: {
       title: 'هذا ليس خادم بث',
       message: 'تحقق من العنوان والمنفذ، أو سجّل الدخول إلى شبكة الواي فاي.',
     },
-    'no-data': {
+    no_data: {
       title: 'تم الاتصال لكن لا تصل بيانات',
       message: 'قد تكون المحطة متوقفة أو تنتظر موقعك.',
     },
-    'unusable-data': {
+    unusable_data: {
       title: 'لا يمكن استخدام هذا البث',
       message: 'اختر نقطة بث RTCM 3 تتضمن الأرصاد وموقع المحطة.',
     },
@@ -201,7 +201,7 @@ export const ar: Translation<typeof en> = {
       title: 'تعذّرت قراءة كلمة المرور',
       message: 'أدخلها مجددًا ثم احفظ.',
     },
-    'table-too-large': {
+    too_large: {
       title: 'القائمة طويلة جدًا',
       message: 'اكتب نقطة البث في النموذج.',
     },

@@ -21,15 +21,15 @@ export const en = {
     fixed: 'Fixed',
   },
   noSolution: {
-    'too-few-satellites': {
+    too_few_satellites: {
       title: 'Looking for satellites',
       message: 'Quickest outdoors, under open sky',
     },
-    'no-ephemeris': {
+    no_ephemeris: {
       title: 'Reading the satellites’ orbits',
       message: 'About a minute under open sky',
     },
-    'inconsistent-measurements': {
+    inconsistent_measurements: {
       title: 'The signals disagree',
       message: 'Move away from walls and trees',
     },
@@ -156,7 +156,7 @@ export const en = {
       title: 'Access refused',
       message: 'Ask your provider whether your account covers this mountpoint.',
     },
-    'unknown-mountpoint': {
+    unknown_mountpoint: {
       title: 'Mountpoint not found',
       message: 'Check its spelling or choose one from the list.',
     },
@@ -172,7 +172,7 @@ export const en = {
       title: 'The connection was closed',
       message: 'If this repeats, check the port and encryption.',
     },
-    'tls-handshake': {
+    tls_handshake: {
       title: 'This port has no encryption',
       message: 'Use your provider’s TLS port, or turn encryption off.',
       action: 'Turn off',
@@ -181,19 +181,19 @@ export const en = {
       title: 'The caster can’t prove its identity',
       message: 'Your password wasn’t sent. Check the address and your phone’s date.',
     },
-    'caster-error': {
+    caster_error: {
       title: 'The caster reported an error',
       message: 'It may be busy. Try again later.',
     },
-    'not-ntrip': {
+    not_ntrip: {
       title: 'That isn’t a caster',
       message: 'Check the address and port, or sign in to your Wi-Fi.',
     },
-    'no-data': {
+    no_data: {
       title: 'Connected, but nothing arrives',
       message: 'The station may be down or waiting for your position.',
     },
-    'unusable-data': {
+    unusable_data: {
       title: 'This stream can’t be used',
       message: 'Choose an RTCM 3 mountpoint with observations and a station position.',
     },
@@ -201,7 +201,7 @@ export const en = {
       title: 'Your password can’t be read',
       message: 'Enter it again and save.',
     },
-    'table-too-large': {
+    too_large: {
       title: 'The list is too long',
       message: 'Type the mountpoint in the form instead.',
     },

@@ -24,15 +24,15 @@ export const es: Translation<typeof en> = {
     fixed: 'Fija',
   },
   noSolution: {
-    'too-few-satellites': {
+    too_few_satellites: {
       title: 'Buscando satélites',
       message: 'Es más rápido al aire libre, a cielo abierto',
     },
-    'no-ephemeris': {
+    no_ephemeris: {
       title: 'Leyendo las órbitas de los satélites',
       message: 'Cerca de un minuto a cielo abierto',
     },
-    'inconsistent-measurements': {
+    inconsistent_measurements: {
       title: 'Las señales no coinciden',
       message: 'Aléjate de muros y árboles',
     },
@@ -159,7 +159,7 @@ export const es: Translation<typeof en> = {
       title: 'Acceso denegado',
       message: 'Pregunta a tu proveedor si tu cuenta incluye este punto de montaje.',
     },
-    'unknown-mountpoint': {
+    unknown_mountpoint: {
       title: 'Punto de montaje no encontrado',
       message: 'Revisa el nombre o elige uno de la lista.',
     },
@@ -175,7 +175,7 @@ export const es: Translation<typeof en> = {
       title: 'Se cerró la conexión',
       message: 'Si se repite, revisa el puerto y el cifrado.',
     },
-    'tls-handshake': {
+    tls_handshake: {
       title: 'Este puerto no tiene cifrado',
       message: 'Usa el puerto TLS de tu proveedor o desactiva el cifrado.',
       action: 'Desactivar',
@@ -184,19 +184,19 @@ export const es: Translation<typeof en> = {
       title: 'El caster no acredita su identidad',
       message: 'No se envió tu contraseña. Revisa la dirección y la fecha del teléfono.',
     },
-    'caster-error': {
+    caster_error: {
       title: 'El caster indica un error',
       message: 'Puede estar saturado. Inténtalo más tarde.',
     },
-    'not-ntrip': {
+    not_ntrip: {
       title: 'Eso no es un caster',
       message: 'Revisa la dirección y el puerto, o inicia sesión en el wifi.',
     },
-    'no-data': {
+    no_data: {
       title: 'Conectado, pero no llega nada',
       message: 'La estación puede estar caída o esperando tu posición.',
     },
-    'unusable-data': {
+    unusable_data: {
       title: 'Este flujo no se puede usar',
       message: 'Elige un punto de montaje RTCM 3 con observaciones y posición de la estación.',
     },
@@ -204,7 +204,7 @@ export const es: Translation<typeof en> = {
       title: 'No se puede leer tu contraseña',
       message: 'Escríbela de nuevo y guarda.',
     },
-    'table-too-large': {
+    too_large: {
       title: 'La lista es demasiado larga',
       message: 'Escribe el punto de montaje en el formulario.',
     },

@@ -24,15 +24,15 @@ export const fr: Translation<typeof en> = {
     fixed: 'Fixe',
   },
   noSolution: {
-    'too-few-satellites': {
+    too_few_satellites: {
       title: 'Recherche de satellites',
       message: 'Plus rapide dehors, à ciel ouvert',
     },
-    'no-ephemeris': {
+    no_ephemeris: {
       title: 'Lecture des orbites des satellites',
       message: 'Environ une minute à ciel ouvert',
     },
-    'inconsistent-measurements': {
+    inconsistent_measurements: {
       title: 'Les signaux se contredisent',
       message: 'Éloignez-vous des murs et des arbres',
     },
@@ -159,7 +159,7 @@ export const fr: Translation<typeof en> = {
       title: 'Accès refusé',
       message: 'Demandez à votre fournisseur si votre compte couvre ce point de montage.',
     },
-    'unknown-mountpoint': {
+    unknown_mountpoint: {
       title: 'Point de montage introuvable',
       message: 'Vérifiez son nom ou choisissez-en un dans la liste.',
     },
@@ -175,7 +175,7 @@ export const fr: Translation<typeof en> = {
       title: 'La connexion a été fermée',
       message: 'Si cela se répète, vérifiez le port et le chiffrement.',
     },
-    'tls-handshake': {
+    tls_handshake: {
       title: 'Ce port n’est pas chiffré',
       message: 'Utilisez le port TLS du fournisseur ou désactivez le chiffrement.',
       action: 'Désactiver',
@@ -184,19 +184,19 @@ export const fr: Translation<typeof en> = {
       title: 'Identité du caster non vérifiée',
       message: 'Votre mot de passe n’a pas été envoyé. Vérifiez l’adresse et la date du téléphone.',
     },
-    'caster-error': {
+    caster_error: {
       title: 'Le caster signale une erreur',
       message: 'Il est peut-être saturé. Réessayez plus tard.',
     },
-    'not-ntrip': {
+    not_ntrip: {
       title: 'Ce n’est pas un caster',
       message: 'Vérifiez l’adresse et le port, ou identifiez-vous sur le Wi-Fi.',
     },
-    'no-data': {
+    no_data: {
       title: 'Connecté, mais rien n’arrive',
       message: 'La station est peut-être en panne ou attend votre position.',
     },
-    'unusable-data': {
+    unusable_data: {
       title: 'Ce flux est inutilisable',
       message: 'Choisissez un point de montage RTCM 3 avec observations et position de la station.',
     },
@@ -204,7 +204,7 @@ export const fr: Translation<typeof en> = {
       title: 'Mot de passe illisible',
       message: 'Saisissez-le à nouveau et enregistrez.',
     },
-    'table-too-large': {
+    too_large: {
       title: 'La liste est trop longue',
       message: 'Saisissez le point de montage dans le formulaire.',
     },

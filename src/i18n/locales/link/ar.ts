@@ -35,49 +35,49 @@ export const ar: Translation<typeof en> = {
   turnOnWifi: 'تشغيل الواي فاي',
   chooseWifi: 'اختيار شبكة',
   failures: {
-    'local-network-denied': {
+    local_network_denied: {
       title: 'اسمح بالوصول إلى الشبكة المحلية',
       message: 'يتيح ذلك الوصول إلى هواتف أصدقائك عبر الواي فاي. لا يُرسل شيء إلى الإنترنت.',
     },
-    'nearby-devices-denied': {
+    nearby_devices_denied: {
       title: 'اسمح بالأجهزة المجاورة',
       message:
         'يتيح ذلك اتصال الهواتف مباشرة حيث لا توجد شبكة. الهواتف الأقدم تطلب الموقع الدقيق بدلًا منه.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'الواي فاي متوقف',
       message: 'تجد الهواتف بعضها عبر الواي فاي، دون إنترنت ودون بيانات جوال.',
     },
-    'no-wifi-to-host': {
+    no_wifi_to_host: {
       title: 'لا توجد شبكة مشتركة',
       message:
         'لا يستطيع هذا الهاتف إنشاء شبكة. شغّل الواي فاي واتصل بشبكة، أو دع صديقًا يستضيف من هاتف أندرويد.',
     },
-    'no-wifi-to-join': {
+    no_wifi_to_join: {
       title: 'اتصل بشبكة المضيف أولًا',
       message: 'إن أنشأ شبكة فاسمها وكلمة مرورها على شاشته. مسح رمزه يوصلك بها.',
     },
-    'create-network-failed': {
+    create_network_failed: {
       title: 'تعذّر إنشاء الشبكة',
       message: 'أوقف نقطة الاتصال وبث الشاشة، وتأكد من تشغيل الموقع.',
     },
-    'join-network-failed': {
+    join_network_failed: {
       title: 'تعذّر الاتصال بشبكة المضيف',
       message: 'اقترب وتأكد من تشغيل الواي فاي. ربما بلغ هاتفه حدّه، وهو غالبًا 8 هواتف.',
     },
-    'other-network': {
+    other_network: {
       title: 'المضيف على شبكة أخرى',
       message: 'اتصل بالشبكة التي يتصل بها هاتفه.',
     },
-    'not-found': {
+    not_found: {
       title: 'لم يُعثر على جلسة',
       message: 'تأكد من أنك على شبكة المضيف. بعض الشبكات تخفي الجلسات، فجرّب مسح رمزه.',
     },
-    'not-inviting': {
+    not_inviting: {
       title: 'الرمز غير مفعّل',
       message: 'يعمل الرمز ما دام ظاهرًا على شاشة صديقك. اطلب منه عرضه من جديد.',
     },
-    'expired-invitation': {
+    expired_invitation: {
       title: 'انتهت تلك الجلسة',
       message: 'اطلب من صديقك عرض رمزه الحالي.',
     },
@@ -86,7 +86,7 @@ export const ar: Translation<typeof en> = {
       message:
         'قد تعزل هذه الشبكة الهواتف. اطلب من صديق لديه أندرويد الاستضافة مع تفعيل «إنشاء شبكة واي فاي».',
     },
-    'other-version': {
+    other_version: {
       title: 'التطبيقان غير متوافقين',
       message: 'في الهاتف الآخر إصدار مختلف. حدّث التطبيق في الهاتفين.',
     },
@@ -142,12 +142,12 @@ export const ar: Translation<typeof en> = {
   privacy: 'لا يراك إلا من في هذه الجلسة.',
   locationNeeded: 'لا يرى أصدقاؤك مكانك.',
   problems: {
-    'network-ended': {
+    network_ended: {
       title: 'أُغلقت شبكة المضيف',
       message: 'اتصلوا بشبكة واحدة لتعود المشاركة، أو ابدأ جلسة جديدة.',
     },
-    'wifi-off': { title: 'الواي فاي متوقف', message: 'تعود المشاركة عند تشغيله.' },
-    'no-wifi': { title: 'لا يوجد اتصال واي فاي', message: 'تعود المشاركة عند رجوعك إلى النطاق.' },
+    wifi_off: { title: 'الواي فاي متوقف', message: 'تعود المشاركة عند تشغيله.' },
+    no_wifi: { title: 'لا يوجد اتصال واي فاي', message: 'تعود المشاركة عند رجوعك إلى النطاق.' },
     reconnecting: { title: 'جارٍ إعادة الاتصال', message: 'لا أحد في النطاق الآن.' },
     wifiAction: 'واي فاي',
     background: { title: 'أبقِ التطبيق مفتوحًا', message: 'تتوقف المشاركة عند إطفاء الشاشة.' },
@@ -163,7 +163,7 @@ export const ar: Translation<typeof en> = {
   events: {
     joined: 'انضمام {{name}} إلى الجلسة',
     left: 'مغادرة {{name}} الجلسة',
-    'network-ended': 'أُغلقت الشبكة بعد مغادرة {{name}}',
+    network_ended: 'أُغلقت الشبكة بعد مغادرة {{name}}',
     'meeting-point': 'وصلت نقطة لقاء من {{name}}',
   },
   notification: 'يرى أصدقاؤك في الجلسة مكانك.',

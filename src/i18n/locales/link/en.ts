@@ -36,53 +36,53 @@ export const en = {
   turnOnWifi: 'Turn on Wi-Fi',
   chooseWifi: 'Choose Wi-Fi',
   failures: {
-    'local-network-denied': {
+    local_network_denied: {
       title: 'Allow local network access',
       message:
         'It lets this phone reach your friends’ phones over Wi-Fi. Nothing goes to the internet.',
     },
-    'nearby-devices-denied': {
+    nearby_devices_denied: {
       title: 'Allow nearby devices',
       message:
         'It lets phones connect directly where there is no Wi-Fi. Older phones ask for precise location instead.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'Wi-Fi is off',
       message: 'Phones find each other over Wi-Fi. It needs no internet and no mobile data.',
     },
-    'no-wifi-to-host': {
+    no_wifi_to_host: {
       title: 'No Wi-Fi to share',
       message:
         'This phone can’t create a network. Turn on Wi-Fi and connect to one, or let a friend with an Android phone host.',
     },
-    'no-wifi-to-join': {
+    no_wifi_to_join: {
       title: 'Connect to the host’s Wi-Fi first',
       message:
         'If they created a network, its name and password are on their screen. Scanning their code connects you to it.',
     },
-    'create-network-failed': {
+    create_network_failed: {
       title: 'Couldn’t create a network',
       message: 'Turn off your hotspot and screen casting, and check that location is on.',
     },
-    'join-network-failed': {
+    join_network_failed: {
       title: 'Couldn’t join the host’s network',
       message:
         'Move closer and check that Wi-Fi is on. Their phone may also have reached its limit, often 8 phones.',
     },
-    'other-network': {
+    other_network: {
       title: 'The host is on another Wi-Fi',
       message: 'Connect to the same network as their phone.',
     },
-    'not-found': {
+    not_found: {
       title: 'No session found',
       message:
         'Check that you’re on the host’s Wi-Fi. Some networks hide sessions, so try scanning their code.',
     },
-    'not-inviting': {
+    not_inviting: {
       title: 'The code isn’t active',
       message: 'A code works only while it’s on your friend’s screen. Ask them to show it again.',
     },
-    'expired-invitation': {
+    expired_invitation: {
       title: 'That session has ended',
       message: 'Ask your friend to show their current code.',
     },
@@ -91,7 +91,7 @@ export const en = {
       message:
         'This Wi-Fi may keep phones apart. Ask a friend with an Android phone to host with “Create a Wi-Fi network” on.',
     },
-    'other-version': {
+    other_version: {
       title: 'Your apps don’t match',
       message: 'The other phone has a different version. Update the app on both phones.',
     },
@@ -148,12 +148,12 @@ export const en = {
   privacy: 'Only people in this session can see you.',
   locationNeeded: 'Friends can’t see where you are.',
   problems: {
-    'network-ended': {
+    network_ended: {
       title: 'The host’s network has ended',
       message: 'Join the same Wi-Fi to reconnect, or start a new session.',
     },
-    'wifi-off': { title: 'Wi-Fi is off', message: 'Sharing resumes when it’s back on.' },
-    'no-wifi': {
+    wifi_off: { title: 'Wi-Fi is off', message: 'Sharing resumes when it’s back on.' },
+    no_wifi: {
       title: 'No Wi-Fi connection',
       message: 'Sharing resumes when you’re back in range.',
     },
@@ -174,7 +174,7 @@ export const en = {
   events: {
     joined: '{{name}} joined',
     left: '{{name}} left the session',
-    'network-ended': '{{name}} left, and their Wi-Fi network has ended',
+    network_ended: '{{name}} left, and their Wi-Fi network has ended',
     'meeting-point': '{{name}} sent a meeting point',
   },
   notification: 'Friends in the session can see where you are.',

@@ -38,54 +38,54 @@ export const es: Translation<typeof en> = {
   turnOnWifi: 'Activar wifi',
   chooseWifi: 'Elegir wifi',
   failures: {
-    'local-network-denied': {
+    local_network_denied: {
       title: 'Permite el acceso a la red local',
       message: 'Sirve para llegar por wifi a los teléfonos de tus amigos. Nada sale a internet.',
     },
-    'nearby-devices-denied': {
+    nearby_devices_denied: {
       title: 'Permite los dispositivos cercanos',
       message:
         'Así los teléfonos se conectan directamente donde no hay wifi. Los más antiguos piden la ubicación exacta.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'El wifi está desactivado',
       message: 'Los teléfonos se encuentran por wifi, sin internet ni datos móviles.',
     },
-    'no-wifi-to-host': {
+    no_wifi_to_host: {
       title: 'No hay wifi que compartir',
       message:
         'Este teléfono no puede crear una red. Activa el wifi y conéctate a una, o deja que cree la sesión alguien con Android.',
     },
-    'no-wifi-to-join': {
+    no_wifi_to_join: {
       title: 'Conéctate primero al wifi del anfitrión',
       message:
         'Si creó una red, el nombre y la contraseña están en su pantalla. Al escanear su código te conectas a ella.',
     },
-    'create-network-failed': {
+    create_network_failed: {
       title: 'No se pudo crear la red',
       message:
         'Desactiva el punto de acceso y el envío de pantalla, y comprueba que la ubicación está activada.',
     },
-    'join-network-failed': {
+    join_network_failed: {
       title: 'No se pudo entrar en la red del anfitrión',
       message:
         'Acércate y comprueba que el wifi está activado. Puede que su teléfono haya llegado al límite, a menudo 8 teléfonos.',
     },
-    'other-network': {
+    other_network: {
       title: 'El anfitrión está en otro wifi',
       message: 'Conéctate a la misma red que su teléfono.',
     },
-    'not-found': {
+    not_found: {
       title: 'No se encontró ninguna sesión',
       message:
         'Comprueba que estás en el wifi del anfitrión. Algunas redes ocultan las sesiones: prueba a escanear su código.',
     },
-    'not-inviting': {
+    not_inviting: {
       title: 'El código no está activo',
       message:
         'Un código solo funciona mientras está en pantalla. Pide a tu amigo que lo muestre de nuevo.',
     },
-    'expired-invitation': {
+    expired_invitation: {
       title: 'Esa sesión ha terminado',
       message: 'Pide a tu amigo que muestre su código actual.',
     },
@@ -94,7 +94,7 @@ export const es: Translation<typeof en> = {
       message:
         'Puede que este wifi aísle los teléfonos. Pide a alguien con Android que empiece con «Crear una red wifi».',
     },
-    'other-version': {
+    other_version: {
       title: 'Las apps no coinciden',
       message: 'El otro teléfono tiene otra versión. Actualiza la app en los dos.',
     },
@@ -150,15 +150,15 @@ export const es: Translation<typeof en> = {
   privacy: 'Solo te ven las personas de esta sesión.',
   locationNeeded: 'Tus amigos no ven dónde estás.',
   problems: {
-    'network-ended': {
+    network_ended: {
       title: 'La red del anfitrión se ha cerrado',
       message: 'Entra en el mismo wifi que los demás o crea otra sesión.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'El wifi está desactivado',
       message: 'Volverás a compartir al activarlo.',
     },
-    'no-wifi': {
+    no_wifi: {
       title: 'Sin conexión wifi',
       message: 'Volverás a compartir cuando haya cobertura.',
     },
@@ -181,7 +181,7 @@ export const es: Translation<typeof en> = {
   events: {
     joined: '{{name}} se ha unido',
     left: '{{name}} ha salido de la sesión',
-    'network-ended': '{{name}} ha salido y su red wifi se ha cerrado',
+    network_ended: '{{name}} ha salido y su red wifi se ha cerrado',
     'meeting-point': '{{name}} ha enviado un punto de encuentro',
   },
   notification: 'Las personas de la sesión ven dónde estás.',

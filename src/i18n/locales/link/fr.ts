@@ -42,55 +42,55 @@ export const fr: Translation<typeof en> = {
   turnOnWifi: 'Activer le Wi-Fi',
   chooseWifi: 'Choisir un Wi-Fi',
   failures: {
-    'local-network-denied': {
+    local_network_denied: {
       title: 'Autorisez le réseau local',
       message:
         'Il permet de joindre les téléphones de vos amis par Wi-Fi. Rien ne passe par Internet.',
     },
-    'nearby-devices-denied': {
+    nearby_devices_denied: {
       title: 'Autorisez les appareils à proximité',
       message:
         'Les téléphones peuvent alors se connecter directement, sans Wi-Fi existant. Les plus anciens demandent la position exacte.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'Le Wi-Fi est désactivé',
       message: 'Les téléphones se trouvent par Wi-Fi, sans Internet ni données mobiles.',
     },
-    'no-wifi-to-host': {
+    no_wifi_to_host: {
       title: 'Aucun Wi-Fi à partager',
       message:
         'Ce téléphone ne peut pas créer de réseau. Activez le Wi-Fi et connectez-vous, ou laissez un ami sous Android créer la session.',
     },
-    'no-wifi-to-join': {
+    no_wifi_to_join: {
       title: 'Rejoignez d’abord le Wi-Fi de l’hôte',
       message:
         'S’il a créé un réseau, son nom et son mot de passe sont sur son écran. Scanner son code vous y connecte.',
     },
-    'create-network-failed': {
+    create_network_failed: {
       title: 'Impossible de créer un réseau',
       message:
         'Désactivez le partage de connexion et la diffusion d’écran, et vérifiez que la localisation est activée.',
     },
-    'join-network-failed': {
+    join_network_failed: {
       title: 'Réseau de l’hôte inaccessible',
       message:
         'Rapprochez-vous et vérifiez que le Wi-Fi est activé. Son téléphone a peut-être atteint sa limite, souvent 8 appareils.',
     },
-    'other-network': {
+    other_network: {
       title: 'L’hôte est sur un autre Wi-Fi',
       message: 'Connectez-vous au même réseau que son téléphone.',
     },
-    'not-found': {
+    not_found: {
       title: 'Aucune session trouvée',
       message:
         'Vérifiez que vous êtes sur le Wi-Fi de l’hôte. Certains réseaux masquent les sessions : scannez alors son code.',
     },
-    'not-inviting': {
+    not_inviting: {
       title: 'Le code n’est pas actif',
       message:
         'Un code ne fonctionne que tant qu’il est à l’écran. Demandez à votre ami de l’afficher à nouveau.',
     },
-    'expired-invitation': {
+    expired_invitation: {
       title: 'Cette session est terminée',
       message: 'Demandez à votre ami d’afficher son code actuel.',
     },
@@ -99,7 +99,7 @@ export const fr: Translation<typeof en> = {
       message:
         'Ce Wi-Fi isole peut-être les téléphones. Demandez à un ami sous Android de démarrer avec « Créer un réseau Wi-Fi ».',
     },
-    'other-version': {
+    other_version: {
       title: 'Vos applis diffèrent',
       message: 'L’autre téléphone a une version différente. Mettez l’appli à jour sur les deux.',
     },
@@ -156,15 +156,15 @@ export const fr: Translation<typeof en> = {
   privacy: 'Seuls les membres de cette session vous voient.',
   locationNeeded: 'Vos amis ne voient pas où vous êtes.',
   problems: {
-    'network-ended': {
+    network_ended: {
       title: 'Le réseau de l’hôte est fermé',
       message: 'Rejoignez un même Wi-Fi pour vous reconnecter, ou créez une autre session.',
     },
-    'wifi-off': {
+    wifi_off: {
       title: 'Le Wi-Fi est désactivé',
       message: 'Le partage reprendra dès qu’il sera activé.',
     },
-    'no-wifi': {
+    no_wifi: {
       title: 'Pas de connexion Wi-Fi',
       message: 'Le partage reprendra à portée du réseau.',
     },
@@ -188,7 +188,7 @@ export const fr: Translation<typeof en> = {
   events: {
     joined: '{{name}} a rejoint la session',
     left: '{{name}} a quitté la session',
-    'network-ended': '{{name}} a quitté la session et son réseau Wi-Fi est fermé',
+    network_ended: '{{name}} a quitté la session et son réseau Wi-Fi est fermé',
     'meeting-point': '{{name}} a envoyé un point de rendez-vous',
   },
   notification: 'Les membres de la session voient où vous êtes.',

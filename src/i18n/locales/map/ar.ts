@@ -37,10 +37,10 @@ export const ar: Translation<typeof en> = {
     deleteMessage: 'سيوفّر ذلك {{size}}. تبقى وجهاتك ومساراتك محفوظة.',
     errorTitle: 'لم تُضَف الخريطة',
     errors: {
-      not_pmtiles: 'هذا ليس ملف خريطة. اختر ملفًا بصيغة PMTiles.',
+      unsupported_format: 'هذا ليس ملف خريطة. اختر ملفًا بصيغة PMTiles.',
       unsupported_version: 'هذا الملف بإصدار آخر من الصيغة. اختر ملف PMTiles بالإصدار 3.',
       truncated: 'هذا الملف غير مكتمل. نزّله مرة أخرى.',
-      corrupt: 'هذا الملف تالف. نزّله مرة أخرى.',
+      corrupted: 'هذا الملف تالف. نزّله مرة أخرى.',
       unsupported_compression: 'طريقة ضغط هذا الملف غير مدعومة. اختر ملفًا مضغوطًا بصيغة gzip.',
       unsupported_content:
         'لا يحتوي هذا الملف على خريطة يمكن عرضها. اختر خريطة Protomaps أو OpenMapTiles أو خريطة مصوّرة.',

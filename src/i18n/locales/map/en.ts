@@ -34,10 +34,10 @@ export const en = {
     deleteMessage: 'This frees {{size}}. Your targets and walks are kept.',
     errorTitle: 'That map wasn’t added',
     errors: {
-      not_pmtiles: 'This isn’t a map file. Choose a file with the .pmtiles extension.',
+      unsupported_format: 'This isn’t a map file. Choose a file with the .pmtiles extension.',
       unsupported_version: 'This file has another format version. Choose a PMTiles version 3 file.',
       truncated: 'This file is incomplete. Download it again.',
-      corrupt: 'This file is damaged. Download it again.',
+      corrupted: 'This file is damaged. Download it again.',
       unsupported_compression:
         'This file’s compression isn’t supported. Choose one made with gzip.',
       unsupported_content:

@@ -42,11 +42,11 @@ export const es: Translation<typeof en> = {
     deleteMessage: 'Se liberarán {{size}}. Tus destinos y rutas se conservan.',
     errorTitle: 'No se ha añadido el mapa',
     errors: {
-      not_pmtiles: 'No es un archivo de mapa. Elige uno que termine en .pmtiles.',
+      unsupported_format: 'No es un archivo de mapa. Elige uno que termine en .pmtiles.',
       unsupported_version:
         'Este archivo usa otra versión del formato. Elige un archivo PMTiles de la versión 3.',
       truncated: 'Este archivo está incompleto. Vuelve a descargarlo.',
-      corrupt: 'Este archivo está dañado. Vuelve a descargarlo.',
+      corrupted: 'Este archivo está dañado. Vuelve a descargarlo.',
       unsupported_compression:
         'La compresión de este archivo no es compatible. Elige uno creado con gzip.',
       unsupported_content:

@@ -42,11 +42,11 @@ export const fr: Translation<typeof en> = {
     deleteMessage: 'Cela libère {{size}}. Vos repères et vos trajets sont conservés.',
     errorTitle: 'La carte n’a pas été ajoutée',
     errors: {
-      not_pmtiles: 'Ce n’est pas un fichier de carte. Choisissez un fichier .pmtiles.',
+      unsupported_format: 'Ce n’est pas un fichier de carte. Choisissez un fichier .pmtiles.',
       unsupported_version:
         'Ce fichier utilise une autre version du format. Choisissez un fichier PMTiles version 3.',
       truncated: 'Ce fichier est incomplet. Téléchargez-le à nouveau.',
-      corrupt: 'Ce fichier est endommagé. Téléchargez-le à nouveau.',
+      corrupted: 'Ce fichier est endommagé. Téléchargez-le à nouveau.',
       unsupported_compression:
         'La compression de ce fichier n’est pas prise en charge. Choisissez un fichier créé avec gzip.',
       unsupported_content:

@@ -106,8 +106,8 @@ export const es: Translation<typeof en> = {
     secondStep:
       'Ahora gira el teléfono media vuelta en el mismo sitio, con el mismo lado hacia abajo.',
     keepStill: 'No lo muevas…',
-    differentSides: 'Deja el mismo lado hacia abajo en los dos pasos.',
-    tooSteep: 'Demasiada inclinación. Prueba en una superficie más horizontal.',
+    different_sides: 'Deja el mismo lado hacia abajo en los dos pasos.',
+    too_steep: 'Demasiada inclinación. Prueba en una superficie más horizontal.',
     saved: 'Nivel puesto a cero',
     cleared: 'Cero restablecido',
   },

@@ -106,8 +106,8 @@ export const fr: Translation<typeof en> = {
     secondStep:
       'Faites maintenant pivoter le téléphone d’un demi-tour sur place, sans le retourner.',
     keepStill: 'Patientez…',
-    differentSides: 'Gardez le même côté en dessous aux deux étapes.',
-    tooSteep: 'Inclinaison trop forte. Essayez une surface plus horizontale.',
+    different_sides: 'Gardez le même côté en dessous aux deux étapes.',
+    too_steep: 'Inclinaison trop forte. Essayez une surface plus horizontale.',
     saved: 'Zéro réglé',
     cleared: 'Zéro réinitialisé',
   },

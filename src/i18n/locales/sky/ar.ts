@@ -312,8 +312,8 @@ export const ar: Translation<typeof en> = {
       not_utf8: 'الملف ليس نصًا بترميز UTF-8. احفظه بهذا الترميز.',
       empty: 'الملف فارغ.',
       unsupported_format: 'لا يحتوي الملف على مدارات بصيغة OMM JSON أو OMM CSV أو TLE.',
-      malformed_json: 'ملف JSON تالف أو ناقص. نزّله مجددًا.',
-      missing_column: 'العمود {{field}} غير موجود.',
+      malformed: 'ملف JSON تالف أو ناقص. نزّله مجددًا.',
+      missing_columns: 'العمود {{field}} غير موجود.',
       invalid_row: 'عدد خلايا الصف {{entryNumber}} يختلف عن صف العناوين.',
       invalid_field: 'الحقل {{field}} مفقود أو غير صالح في السجل {{entryNumber}}.',
       invalid_epoch:

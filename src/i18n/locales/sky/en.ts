@@ -292,8 +292,8 @@ export const en = {
       not_utf8: 'The file isn’t UTF-8 text. Save it as UTF-8 and try again.',
       empty: 'The file is empty.',
       unsupported_format: 'The file has no orbits in OMM JSON, OMM CSV or TLE form.',
-      malformed_json: 'The JSON is damaged or incomplete. Download it again.',
-      missing_column: 'The file has no {{field}} column.',
+      malformed: 'The JSON is damaged or incomplete. Download it again.',
+      missing_columns: 'The file has no {{field}} column.',
       invalid_row: 'Row {{entryNumber}} has more or fewer cells than the header.',
       invalid_field: '{{field}} is missing or not valid in entry {{entryNumber}}.',
       invalid_epoch:

@@ -301,8 +301,8 @@ export const es: Translation<typeof en> = {
       not_utf8: 'El archivo no es texto UTF-8. Guárdalo como UTF-8.',
       empty: 'El archivo está vacío.',
       unsupported_format: 'El archivo no tiene órbitas en formato OMM JSON, OMM CSV ni TLE.',
-      malformed_json: 'El JSON está dañado o incompleto. Descárgalo de nuevo.',
-      missing_column: 'Falta la columna {{field}}.',
+      malformed: 'El JSON está dañado o incompleto. Descárgalo de nuevo.',
+      missing_columns: 'Falta la columna {{field}}.',
       invalid_row: 'La fila {{entryNumber}} no tiene tantas celdas como el encabezado.',
       invalid_field: '{{field}} falta o no es válido en la entrada {{entryNumber}}.',
       invalid_epoch:

@@ -303,8 +303,8 @@ export const fr: Translation<typeof en> = {
       empty: 'Le fichier est vide.',
       unsupported_format:
         'Le fichier ne contient aucune orbite au format OMM JSON, OMM CSV ou TLE.',
-      malformed_json: 'Le JSON est endommagé ou incomplet. Téléchargez-le à nouveau.',
-      missing_column: 'Il manque la colonne {{field}}.',
+      malformed: 'Le JSON est endommagé ou incomplet. Téléchargez-le à nouveau.',
+      missing_columns: 'Il manque la colonne {{field}}.',
       invalid_row: 'La ligne {{entryNumber}} n’a pas autant de cellules que l’en-tête.',
       invalid_field: '{{field}} est absent ou incorrect à l’entrée {{entryNumber}}.',
       invalid_epoch:

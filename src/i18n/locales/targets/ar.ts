@@ -135,7 +135,7 @@ export const ar: Translation<typeof en> = {
     dropPin: 'وضع دبوس على الخريطة',
     unreadable: 'لا يمكن استخدام هذه الصورة',
     too_large: 'حجمها أكبر من {{maximum}} ميغابايت.',
-    not_image: 'الملف ليس صورة أو أنه تالف.',
+    unsupported_format: 'الملف ليس صورة أو أنه تالف.',
     remove: 'إزالة الصورة',
     expand: 'عرض الصورة',
     noPreview: 'لا يستطيع هذا الهاتف عرض الصورة',
@@ -164,11 +164,11 @@ export const ar: Translation<typeof en> = {
       title: 'البحث غير متاح، أدخل الإحداثيات',
       message: 'خدمة البحث مشغولة أو يتعذّر الوصول إليها. حاول بعد قليل.',
     },
-    noResult: {
+    no_result: {
       title: 'لا نتائج عبر الإنترنت',
       message: 'تحقق من الإملاء أو جرّب الاسم والمدينة فقط.',
     },
-    tooLong: {
+    too_long: {
       title: 'النص أطول من أن نبحث عنه',
       message: 'أبقِ العنوان فقط، بحد أقصى {{maximum}} حرف.',
     },

@@ -133,7 +133,7 @@ export const en = {
     dropPin: 'Drop a pin on the map',
     unreadable: 'This photo can’t be used',
     too_large: 'It’s larger than {{maximum}} MB.',
-    not_image: 'The file isn’t a picture, or it’s damaged.',
+    unsupported_format: 'The file isn’t a picture, or it’s damaged.',
     remove: 'Remove photo',
     expand: 'View the photo',
     noPreview: 'This phone can’t show the photo',
@@ -162,11 +162,11 @@ export const en = {
       title: 'Search unavailable, enter coordinates',
       message: 'The search service is busy or out of reach. You can try again shortly.',
     },
-    noResult: {
+    no_result: {
       title: 'Nothing found online',
       message: 'Check the spelling, or try just the name and the town.',
     },
-    tooLong: {
+    too_long: {
       title: 'Too long to search for',
       message: 'Keep just the address, up to {{maximum}} characters.',
     },

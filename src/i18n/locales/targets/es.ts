@@ -137,7 +137,7 @@ export const es: Translation<typeof en> = {
     dropPin: 'Marcar en el mapa',
     unreadable: 'No se puede usar esta foto',
     too_large: 'Ocupa más de {{maximum}} MB.',
-    not_image: 'El archivo no es una imagen o está dañado.',
+    unsupported_format: 'El archivo no es una imagen o está dañado.',
     remove: 'Quitar la foto',
     expand: 'Ver la foto',
     noPreview: 'Este teléfono no puede mostrar la foto',
@@ -166,11 +166,11 @@ export const es: Translation<typeof en> = {
       title: 'Búsqueda no disponible, escribe las coordenadas',
       message: 'El servicio está ocupado o no responde. Reinténtalo en un momento.',
     },
-    noResult: {
+    no_result: {
       title: 'Sin resultados en internet',
       message: 'Revisa la ortografía o prueba solo con el nombre y la localidad.',
     },
-    tooLong: {
+    too_long: {
       title: 'Demasiado largo para buscar',
       message: 'Deja solo la dirección, con {{maximum}} caracteres como máximo.',
     },

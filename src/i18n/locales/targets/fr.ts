@@ -139,7 +139,7 @@ export const fr: Translation<typeof en> = {
     dropPin: 'Placer une épingle',
     unreadable: 'Photo inutilisable',
     too_large: 'Elle dépasse {{maximum}} Mo.',
-    not_image: 'Ce fichier n’est pas une image, ou il est endommagé.',
+    unsupported_format: 'Ce fichier n’est pas une image, ou il est endommagé.',
     remove: 'Retirer la photo',
     expand: 'Voir la photo',
     noPreview: 'Ce téléphone ne peut pas afficher la photo',
@@ -168,11 +168,11 @@ export const fr: Translation<typeof en> = {
       title: 'Recherche indisponible, saisissez des coordonnées',
       message: 'Le service est occupé ou injoignable. Réessayez dans un instant.',
     },
-    noResult: {
+    no_result: {
       title: 'Aucun résultat en ligne',
       message: 'Vérifiez l’orthographe, ou essayez seulement le nom et la ville.',
     },
-    tooLong: {
+    too_long: {
       title: 'Trop long pour une recherche',
       message: 'Gardez seulement l’adresse, en {{maximum}} caractères au plus.',
     },

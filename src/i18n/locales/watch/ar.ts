@@ -34,7 +34,7 @@ export const ar: Translation<typeof en> = {
       title: 'ساعتك متصلة',
       message: 'اختر وجهة على ساعتك وهذا التطبيق مفتوح، ثم ضع هاتفك في جيبك.',
     },
-    otherVersion: {
+    other_version: {
       label: 'يلزم التحديث',
       title: 'حدّث التطبيقين',
       message: 'الإصداران على هاتفك وساعتك غير متوافقين.',

@@ -32,7 +32,7 @@ export const en = {
       title: 'Your watch is connected',
       message: 'Choose a target on your watch while this app is open, then put your phone away.',
     },
-    otherVersion: {
+    other_version: {
       label: 'Update needed',
       title: 'Update both apps',
       message: 'The versions on your phone and your watch don’t work together.',

@@ -35,7 +35,7 @@ export const es: Translation<typeof en> = {
       title: 'Tu reloj está conectado',
       message: 'Elige un destino en el reloj con esta app abierta y luego guarda el teléfono.',
     },
-    otherVersion: {
+    other_version: {
       label: 'Falta actualizar',
       title: 'Actualiza las dos apps',
       message: 'Las versiones del teléfono y del reloj no son compatibles.',

@@ -37,7 +37,7 @@ export const fr: Translation<typeof en> = {
       message:
         'Choisissez un repère sur la montre pendant que cette appli est ouverte, puis rangez votre téléphone.',
     },
-    otherVersion: {
+    other_version: {
       label: 'Mise à jour requise',
       title: 'Mettez à jour les deux applis',
       message: 'Les versions du téléphone et de la montre ne sont pas compatibles.',

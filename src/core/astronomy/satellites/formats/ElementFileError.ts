@@ -1,3 +1,5 @@
+import { CodedError } from '../../../errors/CodedError';
+
 /** CelesTrak's largest group has about 15,000 objects, in 7 MB of JSON. */
 export const MAXIMUM_ELEMENT_FILE_MEGABYTES = 50;
 export const MAXIMUM_SATELLITE_COUNT = 50_000;
@@ -8,8 +10,8 @@ export type ElementFileErrorCode =
   | 'not_utf8'
   | 'empty'
   | 'unsupported_format'
-  | 'malformed_json'
-  | 'missing_column'
+  | 'malformed'
+  | 'missing_columns'
   | 'invalid_row'
   | 'invalid_field'
   | 'invalid_epoch'
@@ -22,11 +24,11 @@ interface ErrorLocation {
   readonly field?: string;
 }
 
-export class ElementFileError extends Error {
+export class ElementFileError extends CodedError<ElementFileErrorCode> {
   constructor(
-    readonly code: ElementFileErrorCode,
+    code: ElementFileErrorCode,
     readonly location: ErrorLocation = {},
   ) {
-    super(`Invalid element file: ${code} ${JSON.stringify(location)}`);
+    super(code, `Invalid element file: ${code} ${JSON.stringify(location)}`);
   }
 }

@@ -66,7 +66,7 @@ test.each([
   ['white space', ' \n', 'empty', {}],
   ['an HTML page', '<html>MEAN_MOTION</html>', 'unsupported_format', {}],
   ['other JSON', '{"type":"FeatureCollection"}', 'unsupported_format', {}],
-  ['truncated JSON', formatJson().slice(0, 50), 'malformed_json', {}],
+  ['truncated JSON', formatJson().slice(0, 50), 'malformed', {}],
   [
     'a hyperbolic orbit',
     formatJson({ ECCENTRICITY: 1.2 }),
@@ -86,7 +86,7 @@ test.each([
     'invalid_epoch',
     { entryNumber: 2 },
   ],
-  ['a missing column', CSV.replace('BSTAR', 'DRAG'), 'missing_column', { field: 'BSTAR' }],
+  ['a missing column', CSV.replace('BSTAR', 'DRAG'), 'missing_columns', { field: 'BSTAR' }],
   ['an extra cell', CSV.replace('51.6424', '51,6'), 'invalid_row', { entryNumber: 2 }],
   [
     'a changed TLE digit',

@@ -11,7 +11,7 @@ function readJsonRecords(text: string): RawRecord[] {
   try {
     content = JSON.parse(text);
   } catch {
-    throw new ElementFileError('malformed_json');
+    throw new ElementFileError('malformed');
   }
   const records = (Array.isArray(content) ? content : [content]).map(
     (fields, index): RawRecord => ({ fields: fields ?? {}, entryNumber: index + 1 }),

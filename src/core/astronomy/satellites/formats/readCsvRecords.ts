@@ -38,7 +38,7 @@ export function* readCsvRecords(
   );
   const missingColumn = REQUIRED_COLUMNS.find((keyword) => !keywords.includes(keyword));
   if (missingColumn !== undefined) {
-    throw new ElementFileError('missing_column', { field: missingColumn });
+    throw new ElementFileError('missing_columns', { field: missingColumn });
   }
 
   const epochIndex = keywords.indexOf('EPOCH');

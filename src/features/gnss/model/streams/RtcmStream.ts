@@ -17,8 +17,8 @@ const TRANSIENT_FAILURES: readonly StreamFailure[] = [
   'closed',
   'unreachable',
   'timeout',
-  'caster-error',
-  'no-data',
+  'caster_error',
+  'no_data',
 ];
 
 export interface RtcmStreamOptions {
@@ -121,14 +121,14 @@ export class RtcmStream {
     } else if (nowMs - attempt.byteTimestampMs >= idleTimeoutMs) {
       this.failAttempt(attempt, 'timeout');
     } else if (nowMs - attempt.usableTimestampMs >= USABLE_DATA_TIMEOUT_MS) {
-      this.failAttempt(attempt, 'unusable-data');
+      this.failAttempt(attempt, 'unusable_data');
     }
   };
 
   private failAttempt(attempt: Attempt, cause: StreamFailure): void {
     attempt.closeTransport();
     this.attempt = null;
-    const failure = attempt.isAwaitingBody ? 'no-data' : cause;
+    const failure = attempt.isAwaitingBody ? 'no_data' : cause;
     // Settings that have worked are correct: a caster also rejects while its station is down.
     const willRetry = this.hasReceivedData || TRANSIENT_FAILURES.includes(failure);
     if (attempt.usableTimestampMs - attempt.startTimestampMs >= STABLE_CONNECTION_MS) {

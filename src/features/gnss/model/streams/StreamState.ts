@@ -2,11 +2,11 @@ import type { NtripRejection } from '../../../../core/gnss/ntrip/ResponseParser'
 import type { CloseReason } from '../../../../services/network/Connection';
 
 /**
- * - `no-data`: the caster accepted the request and sent nothing.
- * - `unusable-data`: bytes arrive, but not the RTCM 3 messages that the stream is for.
+ * - `no_data`: the caster accepted the request and sent nothing.
+ * - `unusable_data`: bytes arrive, but not the RTCM 3 messages that the stream is for.
  * - `keychain`: the stored password could not be read.
  */
-export type StreamFailure = CloseReason | NtripRejection | 'no-data' | 'unusable-data' | 'keychain';
+export type StreamFailure = CloseReason | NtripRejection | 'no_data' | 'unusable_data' | 'keychain';
 
 /** The state stays `failed` during an automatic retry. `timestampMs` is that of the latest data. */
 export type StreamState =

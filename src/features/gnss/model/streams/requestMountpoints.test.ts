@@ -38,7 +38,7 @@ test('does not present a truncated table as complete', () => {
 test('refuses a table above 4 MB', () => {
   const { emitData, results } = startRequest();
   emitData(new Uint8Array(4_000_000));
-  expect(results).toEqual([{ failure: 'table-too-large' }]);
+  expect(results).toEqual([{ failure: 'too_large' }]);
 });
 
 test('times out once after 15 s without data', () => {

@@ -12,7 +12,7 @@ import { RESPONSE_TIMEOUT_MS } from './transports';
 const MAXIMUM_TABLE_BYTE_COUNT = 4_000_000;
 const TABLE_END_MARKER = 'ENDSOURCETABLE';
 
-export type MountpointFailure = StreamFailure | 'table-too-large';
+export type MountpointFailure = StreamFailure | 'too_large';
 
 export type MountpointResult =
   { readonly mountpoints: readonly Mountpoint[] } | { readonly failure: MountpointFailure };
@@ -41,7 +41,7 @@ export function requestMountpoints(
     tableBytes = concatBytes(tableBytes, body);
     const recentText = strFromU8(tableBytes.subarray(-body.length - TABLE_END_MARKER.length), true);
     if (tableBytes.length > MAXIMUM_TABLE_BYTE_COUNT) {
-      finishRequest({ failure: 'table-too-large' });
+      finishRequest({ failure: 'too_large' });
     } else if (hasEnded || recentText.includes(TABLE_END_MARKER)) {
       finishRequest({ mountpoints: parseSourceTable(strFromU8(tableBytes)) });
     }
@@ -57,7 +57,7 @@ export function requestMountpoints(
         if (kind === 'source-table' || kind === 'stream') {
           appendBody(body, hasEnded);
         } else {
-          finishRequest({ failure: kind === 'unknown-mountpoint' ? 'not-ntrip' : kind });
+          finishRequest({ failure: kind === 'unknown_mountpoint' ? 'not_ntrip' : kind });
         }
       },
     },

@@ -58,7 +58,7 @@ export function createNtripTransport(
       onResponse(kind, body, hasEnded) {
         if (kind !== 'stream') {
           // A version 1 caster answers an unknown mountpoint with its source table.
-          listener.onFailure(kind === 'source-table' ? 'unknown-mountpoint' : kind);
+          listener.onFailure(kind === 'source-table' ? 'unknown_mountpoint' : kind);
           return;
         }
         if (!isAccepted) {

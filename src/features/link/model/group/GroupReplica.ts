@@ -126,6 +126,6 @@ export class GroupReplica implements PoolDelegate {
     if (hasNetworkEnded) {
       this.hostedNetwork = null;
     }
-    this.delegate.reportEvent({ type: hasNetworkEnded ? 'network-ended' : 'left', name });
+    this.delegate.reportEvent({ type: hasNetworkEnded ? 'network_ended' : 'left', name });
   }
 }

@@ -3,10 +3,10 @@ import type { MeetingPoint } from '../../../../core/link-protocol/MeetingPoint';
 import type { Peer } from '../../../../core/link-protocol/Peer';
 
 /**
- * - `network-ended`: the owner of the hosted network has left, and no peer was reached since.
+ * - `network_ended`: the owner of the hosted network has left, and no peer was reached since.
  * - `reconnecting`: the session has peers, and none of them has sent a recent update.
  */
-export type ConnectionProblem = 'network-ended' | 'wifi-off' | 'no-wifi' | 'reconnecting';
+export type ConnectionProblem = 'network_ended' | 'wifi_off' | 'no_wifi' | 'reconnecting';
 
 export interface GroupState {
   readonly peers: readonly Peer[];
@@ -22,6 +22,6 @@ export interface GroupState {
 
 /** A change that the user is told about. `name` is that of the peer that caused it. */
 export interface GroupEvent {
-  readonly type: 'joined' | 'left' | 'network-ended' | 'meeting-point';
+  readonly type: 'joined' | 'left' | 'network_ended' | 'meeting-point';
   readonly name: string;
 }

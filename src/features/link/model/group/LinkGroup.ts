@@ -123,7 +123,7 @@ export class LinkGroup {
   }
 
   private handleEvent(event: GroupEvent): void {
-    if (event.type === 'network-ended') {
+    if (event.type === 'network_ended') {
       this.hasNetworkEnded = true;
       this.options.network.leaveHostedNetwork();
     }
@@ -164,10 +164,10 @@ export class LinkGroup {
 
   private findProblem(peers: readonly Peer[]): ConnectionProblem | null {
     if (this.hasNetworkEnded) {
-      return 'network-ended';
+      return 'network_ended';
     }
     if (this.getLocalAddress() === undefined) {
-      return this.options.network.getState().isEnabled ? 'no-wifi' : 'wifi-off';
+      return this.options.network.getState().isEnabled ? 'no_wifi' : 'wifi_off';
     }
     const isInterrupted =
       peers.some(({ status }) => status !== 'lost') &&

@@ -14,9 +14,9 @@ import type { SearchProblem } from './useOnlineSearch';
 const PROBLEM_ICONS: Record<SearchProblem, IconName> = {
   unconfigured: 'cloud-off-outline',
   offline: 'cloud-off-outline',
-  tooLong: 'text-long',
+  too_long: 'text-long',
   failed: 'cloud-alert-outline',
-  noResult: 'map-search-outline',
+  no_result: 'map-search-outline',
 };
 
 interface SearchProblemViewProps {

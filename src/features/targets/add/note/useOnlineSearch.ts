@@ -10,7 +10,7 @@ import { useRuntime } from '../../../../ui/hooks/useRuntime';
 import { extractNoteQuery, searchNote } from '../../model/searchNote';
 
 /** `unconfigured`: the build has no geocoder address. `failed`: any `GeocoderFailure`. */
-export type SearchProblem = 'unconfigured' | 'offline' | 'tooLong' | 'failed' | 'noResult';
+export type SearchProblem = 'unconfigured' | 'offline' | 'too_long' | 'failed' | 'no_result';
 
 export type OnlineSearchState =
   | { readonly status: 'idle' | 'searching' }
@@ -44,7 +44,7 @@ export function useOnlineSearch(noteText: string): OnlineSearch {
 
   const startSearch = async (): Promise<void> => {
     if (extractNoteQuery(noteText).length > MAXIMUM_GEOCODER_QUERY_LENGTH) {
-      setState({ status: 'problem', problem: 'tooLong' });
+      setState({ status: 'problem', problem: 'too_long' });
       return;
     }
     setState({ status: 'searching' });
@@ -53,7 +53,7 @@ export function useOnlineSearch(noteText: string): OnlineSearch {
       setState(
         places.length > 0
           ? { status: 'found', places }
-          : { status: 'problem', problem: 'noResult' },
+          : { status: 'problem', problem: 'no_result' },
       );
     } catch {
       setState({ status: 'problem', problem: 'failed' });
