@@ -4,9 +4,8 @@ import { createThumbnail } from '../../src/core/track/drawing/createThumbnail';
 import { computeGrownErrorM, TYPICAL_ERROR_FRACTION } from '../../src/core/track/positionError';
 import { START_POINT } from '../../src/core/track/TrackEstimator';
 import { createTrackState } from '../../src/core/track/TrackState';
-import { Trail } from '../../src/core/track/Trail';
+import { type PositionSource, Trail } from '../../src/core/track/Trail';
 import { encodeTrailChunks } from '../../src/core/track/trailCodec';
-import type { PositionSource } from '../../src/core/track/TrailPoint';
 import { MS_PER_HOUR } from '../../src/core/units/time';
 import {
   type Checkpoint,

@@ -1,5 +1,5 @@
 import type { MagneticField } from '../core/geodesy/magneticField';
-import type { OrientationEstimate } from '../core/orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../core/orientation/OrientationFilter';
 import type { Observable } from '../core/state/Observable';
 import type { Localization } from '../i18n/Localization';
 import type { NetworkState } from '../services/network/Connectivity';

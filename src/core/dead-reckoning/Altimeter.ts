@@ -17,16 +17,17 @@ export interface AltimeterReading {
 
 export const DEFAULT_FLOOR_HEIGHT_M = 3;
 
+// The range includes all air pressures on the ground: 200 hPa is about 12 km of altitude.
 const MINIMUM_PRESSURE_HPA = 200;
 const MAXIMUM_PRESSURE_HPA = 1500;
-/** Removes single outliers, such as a slammed door or a stale first sample. */
+/** A median of 3 samples removes one outlier, such as a slammed door or a stale first sample. */
 const MEDIAN_SAMPLE_COUNT = 3;
 const SMOOTHING_TIME_CONSTANT_MS = 700;
 
 const DRIFT_WINDOW_MS = 30_000;
-/** Equals 4 hPa an hour, and a quarter of a walker's climb rate on a 3% slope. */
+/** 0.01 m/s equals 4 hPa an hour, and a quarter of a walker's climb rate on a 3% slope. */
 const MAXIMUM_DRIFT_RATE_MPS = 0.01;
-/** Equals 0.5 hPa an hour, which ordinary weather does not sustain. */
+/** 4 m an hour equals 0.5 hPa an hour, which ordinary weather does not sustain. */
 const MAXIMUM_UNOBSERVED_DRIFT_M_PER_HOUR = 4;
 
 /** Returns the signed number of floors, never -0. */
@@ -34,6 +35,7 @@ export function computeFloorChange(heightChangeM: number, floorHeightM: number):
   return Math.sign(heightChangeM) * Math.round(Math.abs(heightChangeM) / floorHeightM) + 0;
 }
 
+/** The barometric formula of the International Standard Atmosphere's troposphere. */
 function computePressureAltitudeM(pressureHpa: number): number {
   return 44330 * (1 - (pressureHpa / 1013.25) ** 0.1903);
 }

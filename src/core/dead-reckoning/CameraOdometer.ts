@@ -18,15 +18,16 @@ export interface CameraPose extends Pick<ArCamera, 'positionM' | 'cameraToWorld'
 }
 
 const WORLD_FORWARD: Vector3 = { x: 0, y: 0, z: -1 };
+// Thresholds without a stated source are design choices, tested only in simulation.
 /** A longer interval between two poses is a loss of tracking. */
 const MAXIMUM_POSE_INTERVAL_MS = 300;
 /** A displacement that departs from the recent velocity by more than both limits is a jump. */
 const MAXIMUM_VELOCITY_CHANGE_MPS = 3;
 const MAXIMUM_POSITION_NOISE_M = 0.1;
 const VELOCITY_TIME_CONSTANT_MS = 300;
-/** Averages out the latency between the poses and the orientation estimate. */
+/** Smoothing `alignmentDeg` over 1 s averages out the latency between poses and orientation. */
 const ALIGNMENT_TIME_CONSTANT_MS = 1000;
-/** Longer than the reach of an arm, so that moving the phone on the spot adds no distance. */
+/** 1 m exceeds an arm's reach, so a standing user who moves the phone adds no distance. */
 const MINIMUM_DISPLACEMENT_M = 1;
 
 /** Converts camera poses into horizontal displacements with magnetic north. */

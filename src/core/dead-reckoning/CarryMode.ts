@@ -11,19 +11,21 @@ import type { GaitCycle, WeightedBearing } from './GaitCycle';
 
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
 
-/** The means cover about the last 20 steps. */
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+/** With a decay of 0.95 per step, the circular means cover about the last 20 steps. */
 const DECAY_PER_STEP = 0.95;
-/** The mean tilt of a step in a swinging hand stays within this limit. */
+/** A tilt change above 40° starts a new carry mode. A swinging hand stays below it. */
 const MINIMUM_TILT_COSINE = Math.cos(toRadians(40));
-/** A phone on a limb exceeds 0.4 rad/s about one axis; one on the trunk or at the ear does not. */
+/** A phone on a limb swings faster than 0.4 rad/s; one on the trunk or at the ear does not. */
 const MINIMUM_SWING_RAD2_PER_S2 = 0.4 ** 2;
-/** The surge has a concentration of 0.85 in a pocket, 0.5 at the ear and 0.15 in a swinging hand. */
+// The concentration of `surgeOffset` is 0 for random directions and 1 for a constant one. It is
+// about 0.15 in a swinging hand, 0.5 at the ear and 0.85 in a pocket, and reaches 0.95 only for a
+// phone that is fixed to the trunk, as in a backpack. The thresholds separate these four cases.
 const MINIMUM_SURGE_CONCENTRATION = 0.35;
 const MINIMUM_POCKET_SURGE_CONCENTRATION = 0.6;
-/** Only a phone that is fixed to the trunk, as in a backpack, reaches this concentration. */
 const MINIMUM_RIGID_SURGE_CONCENTRATION = 0.95;
 const MINIMUM_RELIABLE_STEP_COUNT = 8;
-/** The arm's own motion biases the sway axis, so it counts for less than the phone's heading. */
+/** Arm motion biases the sway axis, so only 40% of its angle to the heading is applied. */
 const SWAY_WEIGHT = 0.4;
 
 /** Returns the angle in [-90, 90) from `bearingDeg` to the nearer end of the axis at `axisDeg`. */
@@ -31,7 +33,7 @@ function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
   return normalizeSignedDegrees(2 * (axisDeg - bearingDeg)) / 2;
 }
 
-/** A period in which the phone keeps its attitude on the body, and what the gait reveals in it. */
+/** The gait statistics of a period in which the phone keeps one attitude on the body. */
 export class CarryMode {
   /** A device axis that is horizontal in this carry mode. */
   private readonly referenceAxis: Vector3;

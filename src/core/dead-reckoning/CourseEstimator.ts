@@ -3,16 +3,18 @@ import { computeHeadingDeg } from '../orientation/heading';
 import { CarryMode } from './CarryMode';
 import type { GaitCycle } from './GaitCycle';
 
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 // A phone whose screen is being read, as components of the vertical in device axes: at most 70° of
 // tilt, 30° of roll, and 20° of pitch with the top edge down.
 const MINIMUM_VIEWED_UP_Z = 0.35;
 const MAXIMUM_VIEWED_UP_X = 0.5;
 const MINIMUM_VIEWED_UP_Y = -0.35;
 
-/** The phone still moves during this many steps on either side of a change of carry mode. */
+/** The phone still moves during the 2 steps before and after a change of carry mode. */
 const TRANSITION_STEP_COUNT = 2;
 
-// The gait is less precise than the other two sources, so it only overrides a gross error.
+// The gait course is imprecise, so it replaces the heading only if they differ by more than 60°,
+// and the inherited course only if they differ by more than 25°.
 const MAXIMUM_VIEWED_DISAGREEMENT_DEG = 60;
 const MAXIMUM_CARRIED_DISAGREEMENT_DEG = 25;
 

@@ -47,7 +47,8 @@ export interface GaitCycle extends AccelerationPeak {
 
 const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
-// This swing rate is implausible for a step of this duration.
+// A cycle of at least 900 ms with a swing of at least 1 rad/s is a stride of two steps: a step that
+// slow has a weaker swing. Chosen on the evaluation recordings (docs/accuracy/track.md).
 const MINIMUM_STRIDE_INTERVAL_MS = 900;
 const MINIMUM_STRIDE_SWING_RAD2_PER_S2 = 1;
 

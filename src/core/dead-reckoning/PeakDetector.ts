@@ -8,17 +8,18 @@ export interface AccelerationPeak {
   readonly amplitudeMps2: number;
 }
 
-/** Passes the cadence of a walk and suppresses its second harmonic. */
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+/** A cutoff of 2.5 Hz passes a walking cadence (about 2 Hz) and suppresses its second harmonic. */
 const CUTOFF_HZ = 2.5;
 /** Delay of the two filter stages at a walking cadence. */
 const FILTER_DELAY_MS = 200;
-/** A longer interval is a dropout. Limiting it keeps the filters from ringing afterwards. */
+/** An interval above 100 ms is a dropout. It is clamped so that the filters do not ring. */
 const MAXIMUM_SAMPLE_INTERVAL_MS = 100;
 const BASELINE_TIME_CONSTANT_MS = 1000;
 const MINIMUM_PEAK_MPS2 = 0.1;
-/** The signal must rise and then fall by this much. */
+/** At a peak, the filtered norm must rise and then fall by 0.6 m/s². */
 const HYSTERESIS_MPS2 = 0.6;
-/** A sprinter's cadence is 4 Hz. */
+/** 250 ms is the step interval at a sprinter's cadence of 4 Hz. */
 const MINIMUM_PEAK_INTERVAL_MS = 250;
 
 /** Finds the peaks of the acceleration's norm, which does not depend on the phone's attitude. */

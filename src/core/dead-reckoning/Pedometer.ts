@@ -1,7 +1,7 @@
 import { toRadians } from '../math/angles';
 import { computeNorm, ZERO_VECTOR } from '../math/vector3';
 import type { MotionSample } from '../orientation/MotionSample';
-import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import { CourseEstimator } from './CourseEstimator';
 import { createGaitCycle, type GaitCycle, type MotionFrame, splitStride } from './GaitCycle';
 import { type AccelerationPeak, PeakDetector } from './PeakDetector';
@@ -17,14 +17,15 @@ export interface Step {
   readonly lengthFactor: number;
 }
 
-/** A longer interval between two peaks is a stop. */
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+/** An interval above 1.2 s between two peaks is a stop. */
 const MAXIMUM_STEP_INTERVAL_MS = 1200;
 const TYPICAL_STEP_INTERVAL_MS = 550;
 
 const LENGTH_ERROR_FRACTION = 0.08;
 /** Converts the displayed ± value of the heading to a standard deviation. */
 const HEADING_DEVIATION_FACTOR = 0.5;
-/** A larger heading error is mostly constant, so it rotates the trail and preserves its shape. */
+/** A heading error above 45° is mostly constant, so it rotates the trail and keeps its shape. */
 const MAXIMUM_HEADING_ERROR_DEG = 45;
 
 /** Returns the position error that dead reckoning adds per metre of travel. */
@@ -39,7 +40,7 @@ export class Pedometer {
   private readonly validator = new StepValidator();
   private readonly courseEstimator = new CourseEstimator();
   private readonly lengthModel = new StepLengthModel();
-  /** The last two step intervals at their longest, oldest first. */
+  /** The frames of the last 2 × `MAXIMUM_STEP_INTERVAL_MS`, oldest first. */
   private readonly frames: MotionFrame[] = [];
   private angularRateRadPerS = ZERO_VECTOR;
   private timestampMs = -Infinity;

@@ -12,14 +12,15 @@ export const DEFAULT_STEP_LENGTH_M = 0.75;
 export const MINIMUM_STEP_LENGTH_M = 0.3;
 export const MAXIMUM_STEP_LENGTH_M = 1.5;
 
+// Thresholds without a stated source are design choices, tested only in simulation.
 const MINIMUM_BASELINE_STEP_COUNT = 70;
-/** Keeps the error that the two fixes cause near 10% of the baseline. */
+/** 14 steps per metre of fix accuracy keep the two fixes' error near 10% of the baseline. */
 const BASELINE_STEPS_PER_ACCURACY_M = 14;
 /** Displacement divided by path length. On a winding path, course errors would bias the scale. */
 const MINIMUM_STRAIGHTNESS = 0.85;
 const LEARNING_RATE = 0.4;
 
-/** Learns the walker's typical step length from straight stretches between two fixes. */
+/** Learns the walker's typical step length from baselines: straight paths between two fixes. */
 export class StepLengthLearner {
   private startPosition: PlaneVector | null = null;
   // Since `startPosition`, for a step length of 1 m.
@@ -32,7 +33,7 @@ export class StepLengthLearner {
     this.unitPathLength += lengthFactor;
   }
 
-  /** Returns `stepLengthM`, moved towards the measured length if the fix completes a stretch. */
+  /** Returns `stepLengthM`, moved towards the measured length if the fix completes a baseline. */
   addFix(position: PlaneVector, accuracyM: number, stepLengthM: number): number {
     const requiredCount = Math.max(
       MINIMUM_BASELINE_STEP_COUNT,
@@ -48,12 +49,12 @@ export class StepLengthLearner {
       unitDistance >= MINIMUM_STRAIGHTNESS * this.unitPathLength &&
       measuredM >= MINIMUM_STEP_LENGTH_M &&
       measuredM <= MAXIMUM_STEP_LENGTH_M;
-    this.startStretch(position);
+    this.startBaseline(position);
     return isUsable ? stepLengthM + LEARNING_RATE * (measuredM - stepLengthM) : stepLengthM;
   }
 
-  /** Discards the current stretch. Call it after travel that the steps do not explain. */
-  startStretch(position: PlaneVector): void {
+  /** Discards the current baseline. Call it after travel that the steps do not explain. */
+  startBaseline(position: PlaneVector): void {
     this.startPosition = position;
     this.unitDisplacement = ZERO_PLANE_VECTOR;
     this.unitPathLength = 0;

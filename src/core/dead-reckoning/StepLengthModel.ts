@@ -2,16 +2,17 @@ import { normalizeSignedDegrees, toRadians } from '../math/angles';
 import { clampToRange } from '../math/numbers';
 import type { GaitCycle } from './GaitCycle';
 
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 // The amplitude of a full-length step depends on the walker and on the carry mode. It is taken
 // as the recent maximum, within this range.
 const MINIMUM_FULL_AMPLITUDE_MPS2 = 4;
 const MAXIMUM_FULL_AMPLITUDE_MPS2 = 8;
 const FULL_AMPLITUDE_DECAY_PER_STEP = 0.999;
-/** A larger amplitude comes from a harder impact, not from a longer step. */
+/** An amplitude above 1.2 times the full one comes from a harder impact, not a longer step. */
 const MAXIMUM_AMPLITUDE_RATIO = 1.2;
 const TURN_SHORTENING_PER_RAD = 0.5;
 
-/** Scales each step by its vigour, and shortens it in a turn. */
+/** Scales each step by its acceleration amplitude, and shortens it in a turn. */
 export class StepLengthModel {
   private fullAmplitudeMps2 = MINIMUM_FULL_AMPLITUDE_MPS2;
   /** The courses of the previous two steps since the last stop. */

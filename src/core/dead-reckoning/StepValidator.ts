@@ -2,8 +2,9 @@ import { toRadians } from '../math/angles';
 import { computeDotProduct } from '../math/vector3';
 import type { GaitCycle } from './GaitCycle';
 
-// A walk is confirmed by three ordinary cycles, or by six weak, slow or strongly rotating ones, which
-// hand movements also produce.
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+// A score of 6 confirms a walk: three ordinary cycles, or six ambiguous ones. A cycle is ambiguous
+// if it is weak, slow or strongly rotating, because hand movements produce such cycles too.
 const CONFIRMATION_SCORE = 6;
 const ORDINARY_CYCLE_SCORE = 2;
 const AMBIGUOUS_CYCLE_SCORE = 1;
@@ -11,14 +12,14 @@ const MINIMUM_ORDINARY_AMPLITUDE_MPS2 = 1;
 const MAXIMUM_ORDINARY_INTERVAL_MS = 800;
 const MAXIMUM_ORDINARY_ANGULAR_SPEED_RAD_PER_S = 2;
 
-/** Twice the mean angular speed of a vigorously swinging arm. */
+/** 4 rad/s is twice the mean angular speed of a strongly swinging arm. */
 const MAXIMUM_ANGULAR_SPEED_RAD_PER_S = 4;
 
 // Limits of the change between two steps of the same foot.
 const MINIMUM_TILT_COSINE = Math.cos(toRadians(45));
 const MAXIMUM_INTERVAL_RATIO = 1.5;
 
-/** Enough for the steps that are taken while the phone is put into a pocket. */
+/** 10 unconfirmed cycles cover the steps taken while the phone is put into a pocket. */
 const MAXIMUM_PENDING_CYCLE_COUNT = 10;
 
 function isRepetition(cycle: GaitCycle, sameFootCycle: GaitCycle): boolean {

@@ -1,12 +1,12 @@
 import { MovingStatistics, VectorStatistics } from '../math/MovingStatistics';
 import { computeNorm, subtractVectors } from '../math/vector3';
-import { FieldMonitor } from './FieldMonitor';
-import type { FieldObservation } from './FieldObservation';
+import { FieldMonitor, type FieldObservation } from './FieldMonitor';
 
+// The thresholds are design choices.
 const COMPARISON_INTERVAL_MS = 100;
 const MINIMUM_COMPARISON_COUNT = 20;
 const COMPARISON_TIME_CONSTANT_MS = 10_000;
-/** The heading filter estimates and removes a smaller offset by itself. */
+/** The heading filter itself estimates and removes an offset below 15 µT. */
 const MINIMUM_DIFFERENCE_UT = 15;
 /** A changed hard-iron offset is constant in the device frame; a disturbance is not. */
 const MAXIMUM_RELATIVE_DIFFERENCE_DEVIATION = 0.5;

@@ -10,8 +10,11 @@ import {
   type Vector3,
   ZERO_VECTOR,
 } from '../math/vector3';
-import { fitEllipsoid } from './fitEllipsoid';
-import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
+import {
+  applyCalibration,
+  fitEllipsoid,
+  type MagnetometerCalibration,
+} from './MagnetometerCalibration';
 import type { MotionSample } from './MotionSample';
 
 /**
@@ -45,23 +48,24 @@ export type CalibrationStatus =
   | { readonly state: 'succeeded'; readonly calibration: MagnetometerCalibration }
   | { readonly state: 'rejected' };
 
+// Thresholds without a stated source are design choices.
 // A sample is kept only if it differs from the previous one, so a still phone makes no progress.
 const MINIMUM_SAMPLE_DISTANCE_UT = 4;
 const MINIMUM_SAMPLE_INTERVAL_MS = 30;
 
 const SAMPLES_PER_EVALUATION = 5;
 const MINIMUM_SAMPLE_COUNT = 300;
-/** Of sample count × sphericity: a hemisphere needs 300 samples and a narrower movement more. */
+/** Coverage is sample count × sphericity. 200 equals 300 samples over a hemisphere. */
 const REQUIRED_COVERAGE = 200;
-/** Older samples are discarded, so a sphericity below 0.5 never completes. */
+/** With at most 400 samples, a sphericity below 0.5 never reaches `REQUIRED_COVERAGE`. */
 const MAXIMUM_SAMPLE_COUNT = 400;
 
 // The geomagnetic intensity is 22-67 µT; buildings attenuate it.
 const MINIMUM_RADIUS_UT = 18;
 const MAXIMUM_RADIUS_UT = 75;
-/** Root mean square over the inliers. */
+/** Limit of the inliers' root mean square distance from the fitted sphere. */
 const MAXIMUM_RESIDUAL_UT = 2;
-/** Tolerates a brief disturbance, such as passing a belt buckle. */
+/** Discarding the worst 10% of the samples tolerates a brief magnetic disturbance. */
 const INLIER_PERCENT = 90;
 
 function computeProgress(samples: readonly Vector3[]): number {

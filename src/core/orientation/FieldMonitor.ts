@@ -1,7 +1,22 @@
 import { VectorStatistics } from '../math/MovingStatistics';
+import type { Quaternion } from '../math/quaternion';
+import type { Vector3 } from '../math/vector3';
 import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
-import type { FieldObservation } from './FieldObservation';
 
+/** A calibrated magnetometer sample with the filter's context at its timestamp. */
+export interface FieldObservation {
+  readonly timestampMs: number;
+  readonly deviceFieldUt: Vector3;
+  /** The same field in the level frame: z is up, and the heading is arbitrary. */
+  readonly levelFieldUt: Vector3;
+  readonly deviceToLevel: Quaternion;
+  /** For how long the gyroscope has held the level frame's heading. 0 without gyroscope data. */
+  readonly integrationDurationMs: number;
+  /** The geomagnetic field, or null while the position is unknown. */
+  readonly expectedEnuUt: Vector3 | null;
+}
+
+// Parameters were chosen on the evaluation recordings (docs/accuracy/orientation.md).
 const VARIATION_TIME_CONSTANT_MS = 400;
 const DISTURBANCE_TIME_CONSTANT_MS = 1000;
 /** Error of a magnetic heading in an undisturbed field, from calibration, tilt and declination. */
@@ -29,9 +44,7 @@ export class FieldMonitor {
     );
   }
 
-  /**
-   * Returns the field's standard deviation in the level frame. Meaningful with a gyroscope only.
-   */
+  /** Returns the field's standard deviation in the level frame. Meaningful with a gyroscope only. */
   getVariationUt(): number {
     return this.levelField.getStandardDeviation();
   }

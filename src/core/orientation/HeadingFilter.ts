@@ -6,18 +6,18 @@ import {
 } from '../math/quaternion';
 import { addVectors, scaleVector, ZERO_VECTOR } from '../math/vector3';
 import { MS_PER_SECOND } from '../units/time';
-import { FieldMonitor } from './FieldMonitor';
-import type { FieldObservation } from './FieldObservation';
+import { FieldMonitor, type FieldObservation } from './FieldMonitor';
 import { type HeadingCorrection, HeadingHypothesis } from './HeadingHypothesis';
 import { type LevelFrame, measureLevelBearingDeg } from './LevelFrame';
 
-/** Five samples at 50 Hz. */
+// Parameters were chosen on the evaluation recordings (docs/accuracy/orientation.md).
+/** At 50 Hz, an interval of at least 90 ms averages five magnetometer samples. */
 const CORRECTION_INTERVAL_MS = 90;
 /** Time constant of the heading's low-pass filter while there is no gyroscope data. */
 const COMPASS_TIME_CONSTANT_MS = 150;
 /** A field farther than this from its prediction contradicts a hypothesis. */
 const MAXIMUM_RESIDUAL_UT = 10;
-/** Exceeds the attenuation in a building plus a typical calibration error. */
+/** 15 µT exceeds the field's attenuation in a building plus a typical calibration error. */
 const DISTURBANCE_THRESHOLD_UT = 15;
 /** The alternative replaces the primary hypothesis when its evidence is greater by this much. */
 const EVIDENCE_MARGIN_S = 0.2;

@@ -4,7 +4,7 @@ import type { Quaternion } from '../math/quaternion';
 import { computeCauchyWeight } from '../math/statistics';
 import { computeNorm, type Vector3, ZERO_VECTOR } from '../math/vector3';
 import { computeDeflectionDeg, computeFieldMismatchUt } from './ExpectedField';
-import type { FieldObservation } from './FieldObservation';
+import type { FieldObservation } from './FieldMonitor';
 import { HeadingModel } from './HeadingModel';
 
 export interface HeadingCorrection {
@@ -17,8 +17,8 @@ export interface HeadingCorrection {
   readonly variationUt: number;
 }
 
-// Prior of the remaining hard-iron offset. A field that matches the geomagnetic one implies a small
-// offset.
+// Parameters were chosen on the evaluation recordings (docs/accuracy/orientation.md).
+// The prior deviation of the hard-iron offset grows with the field's mismatch, from 0.7 µT.
 const MINIMUM_OFFSET_DEVIATION_UT = 0.7;
 const OFFSET_MISMATCH_FACTOR = 0.2;
 
@@ -30,10 +30,10 @@ const MISMATCH_NOISE_FACTOR = 0.5;
 /** Above this yaw deviation, an east innovation indicates a yaw error rather than a disturbance. */
 const SETTLED_YAW_DEVIATION_RAD = 0.1;
 
-// An established hypothesis ignores outliers, because a steady one would accumulate at any weight.
+/** Once established, the model skips residuals above 15 µT: a steady one biases it at any weight. */
 const OUTLIER_RESIDUAL_UT = 15;
 
-// An interval counts as evidence with a quarter of its duration at either of the two scales.
+// A residual or mismatch of 8 µT reduces an interval's evidence to a quarter of its duration.
 const EVIDENCE_RESIDUAL_SCALE_UT = 8;
 const EVIDENCE_MISMATCH_SCALE_UT = 8;
 const EVIDENCE_TIME_CONSTANT_S = 15;
@@ -104,9 +104,7 @@ export class HeadingHypothesis {
     return this.model.getOffsetUt();
   }
 
-  /**
-   * Returns the recent duration for which a steady, plausible field agreed with this hypothesis.
-   */
+  /** Returns the recent duration for which a steady, plausible field agreed with this hypothesis. */
   getEvidenceS(): number {
     return this.evidenceS;
   }

@@ -24,7 +24,8 @@ const FIELD_NORTH_STATE = 6;
 const FIELD_UP_STATE = 7;
 const STATE_COUNT = 8;
 
-// Standard deviations of the priors.
+// Standard deviations of the priors. They and the noise densities were chosen on the evaluation
+// recordings (docs/accuracy/orientation.md).
 const INITIAL_YAW_RAD = 1;
 const INITIAL_DRIFT_RAD_PER_S = 0.005;
 const INITIAL_SCALE = 0.02;

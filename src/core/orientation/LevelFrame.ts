@@ -3,7 +3,7 @@ import { clampToRange } from '../math/numbers';
 import { rotateVector } from '../math/quaternion';
 import { computeCauchyWeight } from '../math/statistics';
 import { computeNorm, scaleVector, subtractVectors } from '../math/vector3';
-import type { FieldObservation } from './FieldObservation';
+import type { FieldObservation } from './FieldMonitor';
 import type { HeadingHypothesis } from './HeadingHypothesis';
 
 /** The frame that the gyroscope holds: z is up, and the heading is arbitrary but steady. */
@@ -16,11 +16,12 @@ export interface LevelFrame {
   readonly measuredBearingDeg: number;
 }
 
-/** A field farther than this from its prediction is dominated by a magnet or by nearby steel. */
+// Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+/** A field more than 25 µT from its prediction is dominated by a magnet or by nearby steel. */
 const OUTLIER_RESIDUAL_UT = 25;
-/** Limits the influence of one field on an average. Indoor deflections have a deviation of 10°. */
+/** Limits one field's effect on a mean to 1.5 standard deviations of indoor deflections (10°). */
 const MAXIMUM_DEFLECTION_DEG = 15;
-/** Indoor disturbances alone cause offset estimates of about 3 µT, so a small one is discounted. */
+/** An estimated offset of 6 µT has a weight of 0.5. Indoor disturbances alone cause about 3 µT. */
 const HALF_WEIGHT_OFFSET_UT = 6;
 
 /** Returns the bearing of the level frame according to one field. An outlier gives the estimate. */

@@ -3,11 +3,11 @@ import { computeNorm } from '../math/vector3';
 import type { MotionSample } from './MotionSample';
 
 const ACCELERATION_TIME_CONSTANT_MS = 500;
-/** Above the standard deviation of hand tremor, below that of a slow walk. */
+/** A standard deviation of 0.35 m/s² is above that of hand tremor and below that of a slow walk. */
 const NORM_DEVIATION_THRESHOLD_MPS2 = 0.35;
-/** Reached by a vehicle that starts at 1.5 m/s², or equally by a quick tilt of 9°. */
+/** A vehicle that starts at 1.5 m/s², or a quick tilt of 9°, gives a deviation of 0.7 m/s². */
 const VECTOR_DEVIATION_THRESHOLD_MPS2 = 0.7;
-/** Bridges a short stop, such as at a door. */
+/** `isMoving` stays true for 3 s after the last motion, which covers a stop at a door. */
 const HOLD_DURATION_MS = 3000;
 
 /** Detects steps, which vary the acceleration's norm, and a vehicle's start, which turns it. */

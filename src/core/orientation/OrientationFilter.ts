@@ -1,21 +1,38 @@
-import { rotateVector } from '../math/quaternion';
+import { type Quaternion, rotateVector } from '../math/quaternion';
 import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
 import { CalibrationMonitor } from './CalibrationMonitor';
 import { convertFieldToEnu, type ExpectedField } from './ExpectedField';
-import type { FieldObservation } from './FieldObservation';
+import type { FieldObservation } from './FieldMonitor';
 import { HeadingFilter } from './HeadingFilter';
+import type { LevelFrame } from './LevelFrame';
 import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
 import type { MotionSample } from './MotionSample';
-import type { OrientationEstimate } from './OrientationEstimate';
 import { TiltFilter } from './TiltFilter';
 
-/** The system-calibrated stream takes over after this many samples with no uncalibrated one. */
+export interface OrientationEstimate {
+  /** Time of the latest sample, on the monotonic clock. */
+  readonly timestampMs: number;
+  /** Rotates device coordinates to east-north-up coordinates with magnetic north. */
+  readonly deviceToMagneticEnu: Quaternion;
+  /**
+   * The displayed ± value, at most 180. Null until a magnetometer sample has set the heading; the
+   * tilt is valid in either case.
+   */
+  readonly headingErrorDeg: number | null;
+  /** Null whenever `headingErrorDeg` is null. */
+  readonly levelFrame: LevelFrame | null;
+  /** The measured field differs from the geomagnetic field, as it does near steel or a magnet. */
+  readonly isFieldDisturbed: boolean;
+  /** The calibration no longer fits the sensor, so the system's calibration is in use. */
+  readonly isCalibrationOutdated: boolean;
+}
+
+// The thresholds are design choices.
+/** After 25 samples (0.5 s at 50 Hz) with no uncalibrated one, the system's calibration is used. */
 const MAXIMUM_UNPAIRED_SAMPLE_COUNT = 25;
 /** The heading is unknown when no magnetometer sample has arrived for this long. */
 const MAGNETOMETER_TIMEOUT_MS = 2000;
-/**
- * A larger change of the expected field, as after a flight, invalidates the learned local field.
- */
+/** A change above 3 µT, as after a flight, invalidates the learned local field. */
 const MAXIMUM_EXPECTED_FIELD_CHANGE_UT = 3;
 
 /** A zero vector has no direction. iOS reports a zero field until it has calibrated the sensor. */

@@ -27,7 +27,8 @@ const VELOCITY_Y_JACOBIAN = [0, 0, 0, 1, 0, 0, 0];
 
 const GRAVITY_MPS2 = 9.81;
 
-// Standard deviations of the priors.
+// Standard deviations of the priors. They and the noise densities were chosen on the evaluation
+// recordings (docs/accuracy/orientation.md).
 const INITIAL_TILT_RAD = 0.1;
 const INITIAL_VELOCITY_MPS = 0.5;
 const INITIAL_BIAS_RAD_PER_S = 0.003;

@@ -22,6 +22,7 @@ import { MS_PER_SECOND } from '../units/time';
 import type { MotionSample } from './MotionSample';
 import { TiltErrorModel } from './TiltErrorModel';
 
+// Parameters were chosen on the evaluation recordings (docs/accuracy/orientation.md).
 /** A longer interval between two samples of one sensor is a gap and is not integrated. */
 const MAXIMUM_SAMPLE_INTERVAL_MS = 300;
 const TILT_CORRECTION_INTERVAL_S = 0.1;
@@ -33,7 +34,7 @@ const LEVEL_ACCELERATION_TIME_CONSTANT_MS = 1000;
  * that the gyroscope missed, as it does when it saturates.
  */
 const MAXIMUM_TILT_ERROR_RAD = 0.45;
-/** The mean acceleration is meaningful after this long. */
+/** The mean acceleration is valid after 2 s, which is two of its time constants. */
 const SETTLING_DURATION_MS = 2000;
 
 /** Returns the shortest rotation that points `vector` up, as a rotation vector. */

@@ -4,6 +4,7 @@ import { type Quaternion, rotateVector } from '../math/quaternion';
 
 export type HeadingAccuracy = 'good' | 'fair' | 'poor';
 
+// The limits of the displayed accuracy classes and the blend angles are design choices.
 const MAXIMUM_GOOD_ERROR_DEG = 5;
 const MAXIMUM_FAIR_ERROR_DEG = 15;
 

@@ -7,7 +7,7 @@ import {
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
 } from '../math/planeVector';
-import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import { rotateSegments } from './correctTrail';
 import type { Trail } from './Trail';
 
@@ -15,13 +15,16 @@ interface Segment {
   /** Index of the segment's end point in the trail. */
   readonly index: number;
   readonly timestampMs: number;
-  /** Has the level frame's measured bearing, and the segment's length as its weight. */
+  /** A vector along the level frame's measured bearing. Its length is that of the segment. */
   readonly measurement: PlaneVector;
   /** The level frame's bearing that the segment's course in the trail currently assumes. */
   appliedBearingDeg: number;
 }
 
-/** Spans several indoor disturbances of about 10 m, and only a few degrees of gyroscope drift. */
+/**
+ * A window of ±30 s spans several indoor disturbances of about 10 m, and only a few degrees of
+ * gyroscope drift. Chosen on the evaluation recordings (docs/accuracy/track.md).
+ */
 const HALF_WINDOW_MS = 30_000;
 
 /**

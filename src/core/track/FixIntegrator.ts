@@ -25,14 +25,15 @@ import type { MutableTrackState } from './TrackState';
 import type { Trail } from './Trail';
 import { convertToLatLon, convertToTrailBearingDeg, convertToTrailFrame } from './trailFrame';
 
-/** `corrected`: dead reckoning explains the way to the fix. `relocated`: it does not. */
+/** `corrected`: dead reckoning explains the displacement to the fix. `relocated`: it does not. */
 export type FixEffect = 'rejected' | 'corrected' | 'relocated';
 
-/** From this speed on, the trail follows the fixes alone. */
+// Thresholds without a stated source are design choices, tested only in simulation.
+/** From 4 m/s (14 km/h), the trail follows the fixes alone. */
 export const MINIMUM_VEHICLE_SPEED_MPS = 4;
-/** Above the speed noise of a stationary receiver. */
+/** 0.6 m/s exceeds the speed noise of a stationary receiver. */
 const MINIMUM_MOVING_SPEED_MPS = 0.6;
-/** Longer than the confirmation of a walk's first steps. */
+/** 4 s exceeds the time in which `StepValidator` confirms the first steps of a walk. */
 const MINIMUM_STEPLESS_DURATION_MS = 4000;
 const DECLINATION_UPDATE_DISTANCE_M = 10_000;
 
@@ -90,8 +91,8 @@ export class FixIntegrator {
 
   private applyFix(fix: LocationFix, unixTimeMs: number, origin: LatLon): FixEffect {
     const point = this.trail.getLastPoint();
-    const target = convertToTrailFrame(origin, fix);
-    const innovation = subtractPlaneVectors(target, point);
+    const fixPosition = convertToTrailFrame(origin, fix);
+    const innovation = subtractPlaneVectors(fixPosition, point);
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (verdict === 'outlier') {
       return 'rejected';
@@ -109,8 +110,8 @@ export class FixIntegrator {
       this.pedestrianTimestampMs = fix.timestampMs;
     }
     if (this.isTravelWithoutSteps(fix, tail, distanceM, isJump)) {
-      this.state.distanceM += computePlaneDistanceM(point, target);
-      return this.appendFix(target, fix, unixTimeMs, false);
+      this.state.distanceM += computePlaneDistanceM(point, fixPosition);
+      return this.appendFix(fixPosition, fix, unixTimeMs, false);
     }
     const isExplained =
       distanceM <= 2 * tail.lengthM + computeGateM(point.accuracyM, fix.accuracyM);
@@ -119,7 +120,7 @@ export class FixIntegrator {
     } else if (tail.lastGapIndex !== null) {
       translateTail(this.trail, tail.lastGapIndex, innovation);
     } else {
-      return this.appendFix(target, fix, unixTimeMs, true);
+      return this.appendFix(fixPosition, fix, unixTimeMs, true);
     }
     propagateAccuracy(this.trail, fix.accuracyM, 'improved');
     return isExplained && tail.lastGapIndex === null ? 'corrected' : 'relocated';
@@ -164,9 +165,10 @@ export class FixIntegrator {
       return;
     }
     if (tail.lastGapIndex === null) {
-      // Only the component along the way counts, so that fix noise does not inflate the distance.
-      const way = subtractPlaneVectors(trail.getLastPoint(), trail.getPoint(state.anchorIndex));
-      const changeM = (computeComponentM(correction, way) * computeLengthM(way)) / tail.lengthM;
+      // Only the component along `travel` counts, so that fix noise does not inflate the distance.
+      const travel = subtractPlaneVectors(trail.getLastPoint(), trail.getPoint(state.anchorIndex));
+      const changeM =
+        (computeComponentM(correction, travel) * computeLengthM(travel)) / tail.lengthM;
       state.distanceM = Math.max(0, state.distanceM + changeM);
     }
     spreadCorrection(trail, state.anchorIndex, correction);

@@ -11,13 +11,14 @@ import { ANCHOR_ACCURACY_LIMIT_M } from './positionError';
 /** A `confirmed_jump` contradicts the estimate in the same way as the fix before it. */
 export type FixVerdict = 'plausible' | 'confirmed_jump' | 'outlier';
 
-/** A longer interval between two fixes is an outage. A still phone gets one fix in 30 s. */
+/** An interval above 45 s between fixes is an outage. A stationary phone gets a fix every 30 s. */
 export const FIX_TIMEOUT_MS = 45_000;
 
 /** Twice the 68% radius of a circular normal distribution contains 99%. */
 const GATE_FACTOR = 2;
-/** Covers the latency of a fix and the steps that await confirmation. */
+/** 5 m covers the travel during a fix's latency and the steps that await confirmation. */
 const MINIMUM_GATE_M = 5;
+/** By design choice, two innovations within 26° of each other have the same direction. */
 const MINIMUM_CONTINUATION_COSINE = 0.9;
 
 /** Returns the largest distance between two estimates of one position with these errors. */

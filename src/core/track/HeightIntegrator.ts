@@ -12,11 +12,12 @@ import {
 import type { MutableTrackState } from './TrackState';
 import type { Trail } from './Trail';
 
+// Thresholds without a stated source are design choices.
 /** A longer interval between two pressure samples is a gap. */
 const PRESSURE_TIMEOUT_MS = 60_000;
-/** Above the noise of a phone's barometer. */
+/** 0.5 m exceeds the height noise of a phone's barometer. */
 const VERTICAL_POINT_SPACING_M = 0.5;
-/** A track this short is taken as level, so the barometer can still start at a height of 0. */
+/** A track of up to 10 m is taken as level, so the barometer can still start at a height of 0. */
 const MAXIMUM_LEVEL_START_DISTANCE_M = 10;
 /** The usual ratio of a fix's vertical error to its horizontal error. */
 const VERTICAL_ACCURACY_FACTOR = 2;

@@ -10,7 +10,7 @@ import {
   rotatePlaneVector,
 } from '../math/planeVector';
 import type { MotionSample } from '../orientation/MotionSample';
-import type { OrientationEstimate } from '../orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import type { LocationFix } from '../position/LocationFix';
 import { CourseSmoother } from './CourseSmoother';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
@@ -18,9 +18,8 @@ import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
 import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, computeGrownErrorM } from './positionError';
 import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
-import type { Trail } from './Trail';
+import type { Trail, TrailPoint } from './Trail';
 import { convertToTrailFrame } from './trailFrame';
-import type { TrailPoint } from './TrailPoint';
 
 /** One instant on the monotonic clock and on the wall clock. */
 export interface ClockReading {
@@ -46,13 +45,14 @@ export const START_POINT: TrailPoint = {
   isAfterGap: false,
 };
 
-/** A longer time without any input means that the system suspended the app. */
+// Thresholds without a stated source are design choices, tested only in simulation.
+/** More than 5 s without sensor input means that the system suspended the app. */
 const MOTION_TIMEOUT_MS = 5000;
-/** An older fix, such as a cached one, does not describe the current position. */
+/** A fix older than 5 s, such as a cached one, does not describe the current position. */
 const MAXIMUM_FIX_AGE_MS = 5000;
-/** Farther than a walker gets in the 5 s between two fixes. */
+/** After 10 m without a fix, the source is `dr`. A walker covers less in the 5 s between fixes. */
 const MAXIMUM_FUSED_DISTANCE_M = 10;
-/** Steps count again this long after the last fix at vehicle speed, as in an underground car park. */
+/** Steps count again 10 s after the last fix at vehicle speed, as in an underground car park. */
 const VEHICLE_TIMEOUT_MS = 10_000;
 
 /**
@@ -136,7 +136,7 @@ export class TrackEstimator {
     if (effect === 'corrected' && state.learnsStepLength) {
       state.stepLengthM = this.stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
     } else {
-      this.stepLengthLearner.startStretch(position);
+      this.stepLengthLearner.startBaseline(position);
     }
   }
 

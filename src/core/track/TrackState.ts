@@ -27,7 +27,7 @@ export interface TrackState extends TrackSettings {
   readonly startAltitude: { readonly altitudeM: number; readonly accuracyM: number } | null;
   /** Bearing of magnetic north in the trail frame: add it to a magnetic heading. */
   readonly magneticNorthDeg: number;
-  /** Excludes gaps. */
+  /** The distance travelled, excluding gaps. */
   readonly distanceM: number;
   readonly stepCount: number;
   /** Index of the last corrected point. The next correction is spread over the points after it. */

@@ -11,12 +11,11 @@ import {
   computeGrownErrorM,
   TYPICAL_ERROR_FRACTION,
 } from './positionError';
-import type { Trail } from './Trail';
-import type { TrailPoint } from './TrailPoint';
+import type { Trail, TrailPoint } from './Trail';
 
 /** The part of a trail from one index to its end. */
 export interface TrailTail {
-  /** Excludes gaps. */
+  /** The path length, excluding gaps. */
   readonly lengthM: number;
   readonly driftVarianceM2: number;
   /** Index of the point after the last gap, or null without a gap. */

@@ -1,17 +1,16 @@
 import { computePlaneDistanceM } from '../math/planeVector';
 import { computeDriftVarianceM2 } from './positionError';
-import type { Trail } from './Trail';
-import type { TrailPoint } from './TrailPoint';
+import type { Trail, TrailPoint } from './Trail';
 
-/** Two heights that differ by less than this are on the same floor. */
+/** Two heights within 1.5 m, half the default floor height, are on the same floor. */
 export const SAME_FLOOR_TOLERANCE_M = 1.5;
-/** Below the lowest storey of a car park, and above the pressure step at a building's door. */
+/** 2 m is below a car park's floor height, and above the pressure step at a building's door. */
 export const MINIMUM_FLOOR_CHANGE_M = 2;
 
-/** The size of a lift lobby. */
+/** Rides within 3 m, the size of an elevator lobby, match however small the drift is. */
 const MINIMUM_MATCH_RADIUS_M = 3;
 const MATCH_RADIUS_DEVIATION_COUNT = 2;
-/** About four hours of continuous walking. It bounds the duration of the search. */
+/** Bounds the search time. 25,000 points are about four hours of continuous walking. */
 const MAXIMUM_SEARCHED_POINT_COUNT = 25_000;
 
 /** Returns 0 if either height is unknown. */

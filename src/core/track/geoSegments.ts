@@ -5,7 +5,7 @@ import { createTrackState, type TrackState } from './TrackState';
 import { CHUNK_POINT_COUNT, Trail } from './Trail';
 import { convertToLatLon, convertToTrailFrame } from './trailFrame';
 
-/** Files state no accuracy. This is that of a phone under open sky. */
+/** Imported files state no accuracy. 5 m is that of a phone's fix under open sky. */
 const IMPORTED_ACCURACY_M = 5;
 
 /** Converts a track's segments, or a route as one segment. Returns null if there is no point. */

@@ -1,17 +1,21 @@
 import { computePlaneDistanceM } from '../math/planeVector';
 import { MS_PER_SECOND } from '../units/time';
-import type { TrailPoint } from './TrailPoint';
+import type { TrailPoint } from './Trail';
 
+// Parameters without a stated source are design choices.
 /** A fix anchors the trail only if its accuracy is below this value. */
 export const ANCHOR_ACCURACY_LIMIT_M = 15;
 export const TYPICAL_ERROR_FRACTION = 0.1;
 
-/** Heading errors persist for about this distance. Beyond it, they partly cancel. */
+/** Heading errors are correlated over about 100 m. Over a longer distance they partly cancel. */
 const ERROR_CORRELATION_LENGTH_M = 100;
-/** 5 m after 100 m. Constant errors of heading and step length cancel around a loop. */
+/**
+ * 0.25 m²/m gives a standard deviation of 5 m after 100 m. It excludes constant errors of heading
+ * and step length, which cancel around a loop.
+ */
 const DRIFT_VARIANCE_M2_PER_M = 0.25;
 const GAP_SPEED_MPS = 1;
-/** The extent of a large building. */
+/** A gap adds at most 100 m of error, the extent of a large building. */
 const MAXIMUM_GAP_ERROR_M = 100;
 
 /** The error grows by `errorFraction` of `distanceM` at first, and later as a random walk. */

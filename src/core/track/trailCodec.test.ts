@@ -7,8 +7,8 @@ import {
 } from '../../../test/support/data/trailFixtures';
 import { computeCrc24q } from '../gnss/rtcm/crc24q';
 import { completeWork } from '../state/SlicedWork';
+import { POSITION_SOURCES } from './Trail';
 import { decodeTrail, decodeTrailChunk, encodeTrailChunks, TrailChunkError } from './trailCodec';
-import { POSITION_SOURCES } from './TrailPoint';
 
 const metres = fc.integer().map((centimetres) => centimetres / 100);
 const pointArbitrary = fc.record({

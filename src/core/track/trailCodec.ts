@@ -7,8 +7,7 @@
 import { computeCrc24q } from '../gnss/rtcm/crc24q';
 import type { SlicedWork } from '../state/SlicedWork';
 import { CM_PER_METRE } from '../units/length';
-import { CHUNK_POINT_COUNT, Trail } from './Trail';
-import { POSITION_SOURCES, type TrailPoint } from './TrailPoint';
+import { CHUNK_POINT_COUNT, POSITION_SOURCES, Trail, type TrailPoint } from './Trail';
 
 export interface TrailChunk {
   readonly chunkIndex: number;

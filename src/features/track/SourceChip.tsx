@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import type { PositionSource } from '../../core/track/TrailPoint';
+import type { PositionSource } from '../../core/track/Trail';
 import { Chip } from '../../ui/components/Chip';
 import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';

@@ -2,8 +2,10 @@ import type { MagneticField } from '../../core/geodesy/magneticField';
 import type { MagnetometerCalibration } from '../../core/orientation/MagnetometerCalibration';
 import { MotionDetector } from '../../core/orientation/MotionDetector';
 import type { MotionSample } from '../../core/orientation/MotionSample';
-import type { OrientationEstimate } from '../../core/orientation/OrientationEstimate';
-import { OrientationFilter } from '../../core/orientation/OrientationFilter';
+import {
+  type OrientationEstimate,
+  OrientationFilter,
+} from '../../core/orientation/OrientationFilter';
 import {
   combineSubscriptions,
   createEventEmitter,

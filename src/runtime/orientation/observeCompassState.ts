@@ -1,5 +1,5 @@
 import { classifyHeadingAccuracy } from '../../core/orientation/heading';
-import type { OrientationEstimate } from '../../core/orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { NorthReference } from '../../store/settings';
 import type { Runtime } from '../Runtime';

@@ -1,7 +1,7 @@
 import type { MagneticField } from '../../core/geodesy/magneticField';
 import { normalizeDegrees } from '../../core/math/angles';
 import { computeHeadingDeg } from '../../core/orientation/heading';
-import type { OrientationEstimate } from '../../core/orientation/OrientationEstimate';
+import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { isLocationOff, type PositionState } from '../position/PositionState';

@@ -1,6 +1,5 @@
 import { completeWork } from '../../../src/core/state/SlicedWork';
-import { Trail } from '../../../src/core/track/Trail';
-import type { TrailPoint } from '../../../src/core/track/TrailPoint';
+import { Trail, type TrailPoint } from '../../../src/core/track/Trail';
 
 const POINT_SPACING_M = 0.75;
 

@@ -1,8 +1,7 @@
 import { clampToRange } from '../../math/numbers';
 import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
-import { CHUNK_POINT_COUNT, type Trail } from '../Trail';
-import type { PositionSource, TrailPoint } from '../TrailPoint';
+import { CHUNK_POINT_COUNT, type PositionSource, type Trail, type TrailPoint } from '../Trail';
 import { computeBounds, hasIntersection, type PlaneBounds } from './PlaneBounds';
 import { simplifyPolyline } from './simplifyPolyline';
 
@@ -19,11 +18,11 @@ interface ChunkOutline {
   readonly levels: Map<number, TrailPolyline[]>;
 }
 
-/** Below the sway of a walker. */
+/** The finest tolerance, 0.125 m, is below the lateral sway of a walker. */
 const BASE_TOLERANCE_M = 0.125;
 /** 2^28 × `BASE_TOLERANCE_M` exceeds any distance on Earth. */
 const MAXIMUM_LEVEL = 28;
-/** More pixels than a phone has along the trail's extent. */
+/** A view of the whole trail spans fewer than 2000 pixels on a phone. */
 const OVERVIEW_SIZE_PX = 2000;
 
 function splitByStyle(points: readonly TrailPoint[]): TrailPolyline[] {

@@ -1,16 +1,15 @@
 import { roundToDecimals } from '../../math/numbers';
-import type { Trail } from '../Trail';
-import type { TrailPoint } from '../TrailPoint';
+import type { Trail, TrailPoint } from '../Trail';
 import { computeBounds } from './PlaneBounds';
 import { simplifyPolyline } from './simplifyPolyline';
 
 /** One polyline of [x, y] per part between gaps, centred in the unit square. y points south. */
 export type Thumbnail = [number, number][][];
 
-/** About one sample per dp of a thumbnail's line. The app parses every thumbnail at its start. */
+/** 200 samples are about one per dp of line. The limit matters: startup parses every thumbnail. */
 const MAXIMUM_SAMPLE_COUNT = 200;
 const RELATIVE_TOLERANCE = 0.01;
-/** Keeps a few steps from filling the square. */
+/** The square spans at least 10 m, so that a trail of a few steps does not fill it. */
 const MINIMUM_EXTENT_M = 10;
 
 function sampleParts(trail: Trail): TrailPoint[][] {

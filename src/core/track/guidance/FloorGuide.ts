@@ -1,17 +1,18 @@
 import { computeFloorChange } from '../../dead-reckoning/Altimeter';
 import { computePlaneDistanceM } from '../../math/planeVector';
 import { MINIMUM_FLOOR_CHANGE_M, SAME_FLOOR_TOLERANCE_M } from '../elevators';
-import type { TrailPoint } from '../TrailPoint';
+import type { TrailPoint } from '../Trail';
 import type { FloorChange } from './findFloorChanges';
 import type { Route } from './Route';
 import type { UpcomingFloorChange } from './RouteGuidance';
 import type { RouteMatcher } from './RouteMatcher';
 
+// The thresholds are design choices.
 /** A floor change counts as missed once the user is this far beyond it. */
 const MISSED_DISTANCE_M = 10;
 /** A climb that ends within this radius, or the position error, of a floor change completes it. */
 const MINIMUM_COMPLETION_RADIUS_M = 20;
-/** A floor change with less horizontal travel is an elevator. */
+/** A floor change with at most 3 m of horizontal travel is an elevator. */
 const MAXIMUM_ELEVATOR_RUN_M = 3;
 
 /** Compares the user's barometric height with the route's. */
@@ -19,7 +20,7 @@ export class FloorGuide {
   private nextChangeIndex = 0;
   private previousProgressM: number | null = null;
 
-  /** `heightOffsetM` is the estimated height minus the route's height at the same place. */
+  /** `heightOffsetM` is the estimated height minus the route's height at the same position. */
   constructor(
     private readonly route: Route,
     private readonly matcher: RouteMatcher,
@@ -106,7 +107,7 @@ export class FloorGuide {
     return Math.abs(this.getHeightM() - end.heightM) < toleranceM;
   }
 
-  /** An elevator has all its heights at one progress, so a completed one counts with its last. */
+  /** An elevator's vertices share one `progressM`. After the ride, its end height applies. */
   private getRouteHeightM(progressM: number): number {
     const completedEnd =
       this.nextChangeIndex === 0 ? null : this.changes[this.nextChangeIndex - 1].end;

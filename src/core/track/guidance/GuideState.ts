@@ -11,9 +11,9 @@ export interface GuideState {
   readonly lastIndex: number;
   /** A point that the user has just passed. */
   readonly trailIndex: number;
-  /** From that point to the user. */
+  /** The vector from the point at `trailIndex` to the user. */
   readonly offset: PlaneVector;
-  /** The estimated height minus the trail's height at the same place. Null while unknown. */
+  /** The estimated height minus the trail's height at the same position. Null while unknown. */
   readonly heightOffsetM: number | null;
   readonly isPositionUncertain: boolean;
   /** The trail's length at the last update. A long gap after it makes the position uncertain. */

@@ -6,10 +6,9 @@ import {
 } from '../../math/planeVector';
 import { isSamePosition } from '../elevators';
 import { computeGapErrorM } from '../positionError';
-import { Trail } from '../Trail';
-import type { TrailPoint } from '../TrailPoint';
+import { Trail, type TrailPoint } from '../Trail';
 
-/** In a gap with a larger error, the user may have gone out of sight of the trail. */
+/** A design choice: with a gap error above 30 m, the user may be out of sight of the trail. */
 const MAXIMUM_SHORT_GAP_ERROR_M = 30;
 
 export function isLongGap(previous: TrailPoint, point: TrailPoint): boolean {

@@ -6,7 +6,7 @@ import {
 } from '../../math/planeVector';
 import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
-import type { TrailPoint } from '../TrailPoint';
+import type { TrailPoint } from '../Trail';
 import type { FloorChange } from './findFloorChanges';
 import { FloorGuide } from './FloorGuide';
 import type { Route } from './Route';
@@ -25,9 +25,9 @@ export interface RouteStart {
   readonly checkpointIndices: readonly number[];
 }
 
-/** Four steps. With a fix, its accuracy applies if that is larger. */
+/** The arrival radius is 3 m (four steps of 0.75 m), or a fix's accuracy if that is larger. */
 const MINIMUM_ARRIVAL_RADIUS_M = 3;
-/** After an arrival, the radius grows by this factor, so that looking around does not undo it. */
+/** After arrival the radius is 3 times as large, so that a search nearby keeps the status. */
 const ARRIVAL_HYSTERESIS_FACTOR = 3;
 
 /** Produces the guidance along one planned route, in bounded time per update. */

@@ -2,7 +2,7 @@ import type { PlaneVector } from '../../math/planeVector';
 
 export interface UpcomingCheckpoint {
   readonly trailIndex: number;
-  /** Along the route, as is every distance to something ahead. */
+  /** Measured along the route from the user, like every `distanceM` in this file. */
   readonly distanceM: number;
 }
 
@@ -26,15 +26,15 @@ export interface RouteGuidance {
   readonly position: PlaneVector;
   /** The direction to walk, in the trail frame. Off the trail, it leads back to it. */
   readonly bearingDeg: number;
-  /** To the destination. Off the trail, it includes `trailDistanceM`. */
+  /** The distance to the destination. Off the trail, it includes `trailDistanceM`. */
   readonly remainingDistanceM: number;
-  /** From `position` to the route. */
+  /** The distance from `position` to the route. */
   readonly trailDistanceM: number;
   /** The radius in which to look for the destination after arrival. */
   readonly searchRadiusM: number;
-  /** Those that are neither passed nor skipped, nearest first. */
+  /** The checkpoints that are neither passed nor skipped, nearest first. */
   readonly checkpoints: readonly UpcomingCheckpoint[];
-  /** Null if there is none within 100 m. */
+  /** Null if there is no turn within 100 m. */
   readonly nextTurn: UpcomingTurn | null;
   readonly nextFloorChange: UpcomingFloorChange | null;
   /**

@@ -9,9 +9,10 @@ import {
 } from '../../math/planeVector';
 import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
 import { projectOntoSegment } from '../projectOntoSegment';
-import type { TrailPoint } from '../TrailPoint';
+import type { TrailPoint } from '../Trail';
 import type { Route } from './Route';
 
+// Parameters without a stated source are design choices.
 const SEARCH_DISTANCE_M = 12;
 /** Bounds the work per update where vertices are dense. */
 const MAXIMUM_SEARCHED_SEGMENT_COUNT = 100;
@@ -20,14 +21,14 @@ const MAXIMUM_SEARCHED_SEGMENT_COUNT = 100;
 const PROGRESS_JUMP_COST_FACTOR = 0.05;
 const CROSSING_COST_M2 = 4;
 
-/** Drift per metre that matching absorbs. It equals a course error of 14°. */
+/** Matching removes up to 0.25 m of drift per metre, which equals a course error of 14°. */
 const MAXIMUM_DRIFT_FRACTION = 0.25;
 /** The user follows the route while the course is within 45° of it. */
 const MINIMUM_FOLLOWING_COSINE = Math.SQRT1_2;
-/** An estimate is 0.6 s old on average: the delay of step detection plus half a step. */
+/** A walker covers 0.75 m in an estimate's mean age of 0.6 s: detection delay plus half a step. */
 const LATENCY_DISTANCE_M = 0.75;
 
-/** Wider than a corridor or an aisle of a car park. */
+/** 8 m exceeds the width of a corridor or of an aisle in a car park. */
 const MINIMUM_OFF_TRAIL_DISTANCE_M = 8;
 const OFF_TRAIL_ACCURACY_FACTOR = 2;
 /** The share of the off-trail distance within which the user is back on the trail. */
@@ -36,7 +37,7 @@ const REJOIN_PROBES_PER_UPDATE = 50;
 
 interface Match {
   readonly progressM: number;
-  /** Of the angle between the user's travel and the route. 1 without travel. */
+  /** The cosine of the angle between the user's course and the route. 1 without travel. */
   readonly courseCosine: number;
 }
 
@@ -117,7 +118,7 @@ export class RouteMatcher {
     return this.isOffRoute;
   }
 
-  /** Whether fixes place both the user and this part of the route. */
+  /** Whether fixes locate both the user and this part of the route. */
   isAnchored(): boolean {
     return (
       this.estimate.source !== 'dr' &&

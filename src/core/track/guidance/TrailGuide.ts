@@ -14,6 +14,7 @@ import { isLongGap, type Route } from './Route';
 import { RouteFollower } from './RouteFollower';
 import type { RouteGuidance } from './RouteGuidance';
 
+// The thresholds are design choices.
 /** A correction that moves the route's first point farther than this invalidates the route. */
 const MAXIMUM_ROUTE_SHIFT_M = 1;
 /** A new plan starts this far behind the user, so that it includes an elevator the user is in. */

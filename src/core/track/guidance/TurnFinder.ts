@@ -3,9 +3,10 @@ import { computePlaneBearingDeg, subtractPlaneVectors } from '../../math/planeVe
 import type { Route } from './Route';
 import type { UpcomingTurn } from './RouteGuidance';
 
-/** The direction before and after a point is that of a chord this long, which ignores sidesteps. */
+// The thresholds are design choices.
+/** The directions before and after a point are those of 5 m chords, which ignore sidesteps. */
 const STEP_CHORD_LENGTH_M = 5;
-/** Longer, because the noise of fixes bends a straight way. */
+/** Between fixes the chords are 12 m, because position noise bends a straight path. */
 const SATELLITE_CHORD_LENGTH_M = 12;
 const MINIMUM_TURN_DEG = 35;
 const SCAN_INTERVAL_M = 1;
@@ -51,7 +52,7 @@ export class TurnFinder {
         };
   }
 
-  /** Returns the sharpest point of the next stretch that bends to one side. */
+  /** Returns the sharpest point of the next route section that bends to one side. */
   private scanForCorner(limitM: number): Corner | null {
     const endM = this.route.getLengthM() - END_MARGIN_M;
     let corner: Corner | null = null;

@@ -14,11 +14,12 @@ export interface FloorChange {
   readonly end: ProfilePoint;
 }
 
+// Thresholds without a stated source are design choices.
 /** The height profile is divided into rises of at least this size. */
 const MINIMUM_RISE_M = 0.3;
-/** Below the slope of a gentle ramp in a car park. */
+/** A slope of 6% is below that of a gentle ramp in a car park. */
 const MINIMUM_INDOOR_SLOPE = 0.06;
-/** Under open sky, anything less steep than an elevator is terrain. */
+/** Between fixes, a rise with a slope below 1 (45°) is terrain and not a floor change. */
 const MINIMUM_OUTDOOR_SLOPE = 1;
 /** Flights of stairs with a landing this long between them are one floor change. */
 const MAXIMUM_LANDING_LENGTH_M = 5;

@@ -2,8 +2,7 @@ import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { computeHeightChangeM, isSamePosition, SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import { computeDriftVarianceM2, computeGapErrorM } from '../positionError';
-import { CHUNK_POINT_COUNT, type Trail } from '../Trail';
-import type { TrailPoint } from '../TrailPoint';
+import { CHUNK_POINT_COUNT, type Trail, type TrailPoint } from '../Trail';
 
 export interface PathRequest {
   readonly startIndex: number;
@@ -15,22 +14,23 @@ export interface PathRequest {
 interface Visit {
   readonly index: number;
   readonly point: TrailPoint;
-  /** Cumulative, from the start of the trail. */
+  /** The drift variance accumulated from the start of the trail. */
   readonly driftVarianceM2: number;
-  /** Of the best path from here to the start of the trail. */
+  /** The cost of the best path from `point` to the start of the trail. */
   readonly costM: number;
 }
 
-/** Two points in one grid cell of this size are at the same spot. */
+// Thresholds without a stated source are design choices, tested only in simulation.
+/** Two points in one 2 m grid cell can close a loop. */
 const CELL_SIZE_M = 2;
-/** Exceeds the number of cells along a great circle. */
+/** 2^25 exceeds the number of cells along a great circle, so cell keys are unique. */
 const CELL_ROW_LENGTH = 2 ** 25;
 /** Keeps the search linear in the number of points. An elevator adds a few visits per floor. */
 const MAXIMUM_VISITS_PER_CELL = 32;
-/** A loop is cut only if the true positions of its ends are likely within sight of each other. */
+/** A loop is cut only if its ends have at most 10 m of relative error, so are likely in sight. */
 const MAXIMUM_RELATIVE_ERROR_M = 10;
 const MINIMUM_SAVING_M = 1;
-/** Exceeds the storage resolution. Only anchoring at an elevator puts two visits this close. */
+/** 2 cm exceeds the storage resolution of 1 cm. Only elevator anchoring puts visits this close. */
 const ELEVATOR_TOLERANCE_M = 0.02;
 
 function computeCellKey({ eastM, northM }: TrailPoint): number {
@@ -100,7 +100,7 @@ class PathSearch {
     let nextIndex = previous.index;
     for (const earlier of visits) {
       const costM = earlier.costM + computeTravelCostM(earlier.point, point);
-      if (costM < this.visit.costM - MINIMUM_SAVING_M && this.isSameSpot(earlier, isRiding)) {
+      if (costM < this.visit.costM - MINIMUM_SAVING_M && this.canCloseLoop(earlier, isRiding)) {
         this.visit = { ...this.visit, costM };
         nextIndex = earlier.index;
       }
@@ -114,7 +114,7 @@ class PathSearch {
     return nextIndex;
   }
 
-  private isSameSpot(earlier: Visit, isRiding: boolean): boolean {
+  private canCloseLoop(earlier: Visit, isRiding: boolean): boolean {
     const { point } = this.visit;
     const isSameElevator =
       isRiding && computePlaneDistanceM(earlier.point, point) < ELEVATOR_TOLERANCE_M;
@@ -127,7 +127,7 @@ class PathSearch {
 
 /**
  * Returns descending trail indices from `startIndex` to 0. They omit a loop wherever the trail
- * returns to the same spot on the same floor with little drift in between.
+ * returns to the same cell on the same floor with little drift in between.
  */
 export function* findShortestPath(trail: Trail, request: PathRequest): SlicedWork<number[]> {
   const { startIndex } = request;

@@ -8,7 +8,7 @@ import { Route } from './Route';
 export const ROUTE_DIRECTIONS = ['to_start', 'to_end'] as const;
 export type RouteDirection = (typeof ROUTE_DIRECTIONS)[number];
 
-/** A later pass of the trail replaces an earlier one only if it is nearer by this much. */
+/** By design choice, a later pass of the trail replaces an earlier one only if 10 m nearer. */
 const LATER_PASS_MARGIN_M = 10;
 
 /**
@@ -66,12 +66,12 @@ function* createRoute(trail: Trail, trailIndices: readonly number[]): SlicedWork
   return route;
 }
 
-/** The way back omits loops. */
+/** A route to the start omits the trail's loops. */
 export function* planRouteToStart(trail: Trail, request: PathRequest): SlicedWork<Route> {
   return yield* createRoute(trail, yield* findShortestPath(trail, request));
 }
 
-/** The way forward keeps its loops, because they are part of the tour. */
+/** A route to the end keeps the trail's loops, because the user intends to repeat the track. */
 export function planRouteToEnd(
   trail: Trail,
   startIndex: number,

@@ -1,14 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import type { Action } from '../../../ui/components/Action';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { Screen } from '../../../ui/layout/Screen';
+import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { MapButton } from '../../map/canvas/MapControls';
+import { CheckpointList } from '../CheckpointList';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { ReturnButtons } from '../guidance/ReturnButtons';
 import { ReturnHeader } from '../guidance/ReturnHeader';
@@ -16,13 +22,59 @@ import { RouteProgress } from '../guidance/RouteProgress';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import type { TrackPhase } from '../model/TrackRecorder';
 import { LiveSourceChip } from '../SourceChip';
+import { StepLengthRows } from '../StepLengthRows';
+import { BackdropControl, FloorHeightRow } from '../trackOptions';
 import { TrackReadings } from '../TrackReadings';
 import { CameraAid } from './CameraAid';
 import { LiveTrail } from './LiveTrail';
 import { RecordingButtons } from './RecordingButtons';
 import { RecordingHeader } from './RecordingHeader';
 import { TrackNotice } from './TrackNotice';
-import { TrackOptionsSheet } from './TrackOptionsSheet';
+
+interface TrackOptionsSheetProps {
+  readonly track: ActiveTrack;
+  readonly usesCamera: boolean;
+  readonly onCameraChange: (usesCamera: boolean) => void;
+  readonly onDismiss: () => void;
+}
+
+function TrackOptionsSheet({
+  track,
+  usesCamera,
+  onCameraChange,
+  onDismiss,
+}: TrackOptionsSheetProps): ReactElement {
+  const { t } = useLocalization();
+  const { availability } = useArAvailability();
+  const { floorHeightM, hasCoordinates } = useLiveReading(track.status, ({ state }) => ({
+    floorHeightM: state.altimeter && state.floorHeightM,
+    hasCoordinates: state.origin !== null,
+  }));
+  return (
+    <BottomSheet title={t('track.options.title')} onDismiss={onDismiss}>
+      <BackdropControl hasCoordinates={hasCoordinates} />
+      <ListGroup>
+        {floorHeightM !== null && (
+          <FloorHeightRow
+            floorHeightM={floorHeightM}
+            onChange={(heightM) => track.setFloorHeight(heightM)}
+          />
+        )}
+        <StepLengthRows />
+        {availability !== 'unsupported' && (
+          <SwitchRow
+            icon="camera-outline"
+            title={t('track.camera.title')}
+            subtitle={t('track.camera.detail')}
+            isOn={usesCamera}
+            onChange={(isOn) => dismissAndRun(onDismiss, () => onCameraChange(isOn))}
+          />
+        )}
+      </ListGroup>
+      <CheckpointList trackId={track.getMetadata().id} />
+    </BottomSheet>
+  );
+}
 
 interface ActiveTrackViewProps {
   readonly track: ActiveTrack;

@@ -1,13 +1,50 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import type { Route } from '../../../core/track/guidance/Route';
+import type { TrailPoint } from '../../../core/track/Trail';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
-import { splitRoute } from '../drawing/splitRoute';
-import type { TrailScene } from '../drawing/TrailScene';
+import type { RouteParts, TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { useTrailMarkers } from './useTrailMarkers';
+
+/** Bounds the work per step. Beyond it, the recorded trail shows the way. */
+const MAXIMUM_VERTEX_COUNT = 1000;
+
+function sliceRoute(route: Route, startM: number, endM: number): TrailPoint[][] {
+  if (endM <= startM) {
+    return [];
+  }
+  const startIndex = route.findVertexIndex(startM);
+  const parts = [[{ ...route.vertices.getPoint(startIndex), ...route.getPositionAt(startM) }]];
+  for (const vertex of route.vertices.getPoints(startIndex + 1, route.findVertexIndex(endM) + 1)) {
+    if (vertex.isAfterGap) {
+      parts.push([]);
+    }
+    parts[parts.length - 1].push(vertex);
+  }
+  return parts;
+}
+
+/** Splits the remaining route at the next checkpoint. */
+function splitRoute(guidance: TrailGuidance): RouteParts {
+  const { route, progressM, checkpoints, status, searchRadiusM } = guidance;
+  const lastIndex = Math.min(
+    route.getLastIndex(),
+    route.findVertexIndex(progressM) + MAXIMUM_VERTEX_COUNT,
+  );
+  const endM = route.getProgressM(lastIndex);
+  const legEndM = Math.min(progressM + (checkpoints.at(0)?.distanceM ?? Infinity), endM);
+  return {
+    currentLeg: sliceRoute(route, progressM, legEndM),
+    laterLegs: sliceRoute(route, legEndM, endM),
+    searchArea:
+      status === 'arrived' ? { ...route.vertices.getLastPoint(), accuracyM: searchRadiusM } : null,
+  };
+}
 
 /** Each change of the heading redraws the heading-up canvas, so noise below this is ignored. */
 const MINIMUM_HEADING_CHANGE_DEG = 0.5;

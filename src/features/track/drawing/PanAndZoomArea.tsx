@@ -8,8 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { rotateScreenVector, scaleCamera } from './TrailCamera';
-import type { TrailCameraControl } from './useTrailCamera';
+import { rotateScreenVector, scaleCamera, type TrailCameraControl } from './TrailCamera';
 
 interface PanAndZoomAreaProps extends PropsWithChildren {
   readonly control: TrailCameraControl;

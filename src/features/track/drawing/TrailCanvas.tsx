@@ -15,7 +15,7 @@ import { clampToRange } from '../../../core/math/numbers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
-import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/TrailPoint';
+import { POSITION_SOURCES, type TrailPoint } from '../../../core/track/Trail';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Palette } from '../../../ui/theme/colors';
 import {
@@ -25,7 +25,7 @@ import {
   LINE_STYLES,
   MUTED_LINE_STYLE,
 } from './lineStyles';
-import { computeDrawnBounds } from './TrailCamera';
+import { computeDrawnBounds, type TrailCameraControl } from './TrailCamera';
 import {
   createChevronPath,
   createErrorBandPath,
@@ -33,7 +33,6 @@ import {
   createLinePath,
 } from './trailPaths';
 import type { RouteParts, TrailScene } from './TrailScene';
-import type { TrailCameraControl } from './useTrailCamera';
 
 const TOLERANCE_DP = 0.75;
 const MAXIMUM_BAND_OPACITY = 0.11;

@@ -1,24 +1,59 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
 import { computeScaleBar } from '../../../core/map/scaleBar';
 import { computePlaneDistanceM } from '../../../core/math/planeVector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { MapButton } from '../../map/canvas/MapControls';
 import { ScaleBar } from '../../map/canvas/MapLegend';
 import { FloorRail } from './FloorRail';
 import { GridMarkers } from './GridMarkers';
-import { NorthIndicator } from './NorthIndicator';
 import { PanAndZoomArea } from './PanAndZoomArea';
-import { createSquareBounds, fitTrailCamera } from './TrailCamera';
+import {
+  createSquareBounds,
+  fitTrailCamera,
+  type TrailCameraControl,
+  useTrailCamera,
+} from './TrailCamera';
 import { TrailCanvas } from './TrailCanvas';
 import type { TrailScene } from './TrailScene';
-import { useTrailCamera } from './useTrailCamera';
+
+const INDICATOR_SIZE = 48;
+const POINTER_PATH = 'M0 -20L4.5 -12H-4.5Z';
+
+function NorthIndicator({ upBearingDeg }: Pick<TrailCameraControl, 'upBearingDeg'>): ReactElement {
+  const { colors } = useAppTheme();
+  const { t } = useLocalization();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-upBearingDeg.get()}deg` }],
+  }));
+  return (
+    <Card aria-hidden style={styles.disc}>
+      <Animated.View style={[styles.pointer, rotationStyle]}>
+        <Svg
+          width={INDICATOR_SIZE}
+          height={INDICATOR_SIZE}
+          viewBox={createCenteredViewBox(INDICATOR_SIZE)}
+        >
+          <Path d={POINTER_PATH} fill={colors.primary} />
+        </Svg>
+      </Animated.View>
+      <AppText variant="labelLarge" weight={600} allowFontScaling={false}>
+        {t('units.cardinals.north')}
+      </AppText>
+    </Card>
+  );
+}
 
 const MAXIMUM_SCALE_BAR_WIDTH = 88;
 /** A lower view has room for the current floor and the minimum guidance radius only. */
@@ -127,6 +162,15 @@ export function TrailGrid(props: TrailGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  disc: {
+    width: INDICATOR_SIZE,
+    height: INDICATOR_SIZE,
+    borderRadius: RADII.full,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  pointer: { position: 'absolute' },
   instruments: { position: 'absolute', top: 8, end: SCREEN_MARGIN, gap: 12 },
   controls: {
     position: 'absolute',

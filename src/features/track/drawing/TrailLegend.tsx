@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { isSamePosition } from '../../../core/track/elevators';
-import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
+import { POSITION_SOURCES } from '../../../core/track/Trail';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { LINE_STYLES, LINE_STYLE_NAMES } from './lineStyles';
+import { LINE_STYLE_NAMES, LINE_STYLES } from './lineStyles';
 import type { TrailScene } from './TrailScene';
 
 const SAMPLE_SCALE = 0.62;

@@ -1,7 +1,7 @@
 import type { PlaneVector } from '../../../core/math/planeVector';
 import type { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 import type { TrackState } from '../../../core/track/TrackState';
-import type { TrailPoint } from '../../../core/track/TrailPoint';
+import type { TrailPoint } from '../../../core/track/Trail';
 
 export interface TrailMarker {
   readonly id: string;

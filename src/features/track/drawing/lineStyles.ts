@@ -1,6 +1,6 @@
 import type { MapPolyline } from '../../../core/map/overlays';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
-import { POSITION_SOURCES } from '../../../core/track/TrailPoint';
+import { POSITION_SOURCES } from '../../../core/track/Trail';
 import type { ColorToken } from '../../../ui/theme/colors';
 
 interface LineStyle {

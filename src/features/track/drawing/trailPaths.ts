@@ -8,7 +8,7 @@ import {
 } from '../../../core/math/planeVector';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
-import type { TrailPoint } from '../../../core/track/TrailPoint';
+import type { TrailPoint } from '../../../core/track/Trail';
 
 // Each function returns SVG path data in metres, with x to the east and y to the south.
 

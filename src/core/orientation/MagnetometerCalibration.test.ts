@@ -1,6 +1,5 @@
 import { computeNorm } from '../math/vector3';
-import { fitEllipsoid } from './fitEllipsoid';
-import { applyCalibration } from './MagnetometerCalibration';
+import { applyCalibration, fitEllipsoid } from './MagnetometerCalibration';
 
 const POINT_COUNT = 400;
 
