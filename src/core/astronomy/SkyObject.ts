@@ -1,4 +1,4 @@
-import type { Language } from '../locale/Language';
+import type { TranslatedName } from '../locale/Language';
 import type { Satellite } from './satellites/Satellite';
 
 export const NAKED_EYE_PLANET_IDS = ['mercury', 'venus', 'mars', 'jupiter', 'saturn'] as const;
@@ -7,8 +7,6 @@ export const BODY_IDS = ['sun', 'moon', ...PLANET_IDS] as const;
 
 export type PlanetId = (typeof PLANET_IDS)[number];
 export type BodyId = (typeof BODY_IDS)[number];
-
-export type TranslatedNames = Readonly<Record<Language, string>>;
 
 /** Equator and equinox of J2000. `rightAscensionDeg` is in [0, 360). */
 export interface EquatorialPosition {
@@ -28,7 +26,7 @@ export interface Star extends EquatorialPosition {
   readonly id: string;
   /** Bayer, Flamsteed or Hipparcos designation, such as "α CMa". */
   readonly designation: string;
-  readonly names: TranslatedNames | null;
+  readonly names: TranslatedName | null;
   readonly magnitude: number;
   /** B−V: about -0.3 for blue and 2 for red. It is 0 for the two stars that have no measurement. */
   readonly colorIndex: number;
@@ -53,19 +51,19 @@ export interface DeepSkyObject extends EquatorialPosition {
   readonly designation: string;
   /** Such as "NGC 1976". */
   readonly alternateDesignation: string | null;
-  readonly names: TranslatedNames | null;
+  readonly names: TranslatedName | null;
   readonly type: DeepSkyType;
   readonly magnitude: number;
 }
 
-/** Its position is that of its label. */
+/** `rightAscensionDeg` and `declinationDeg` give the position of its label. */
 export interface Constellation extends EquatorialPosition {
   readonly kind: 'constellation';
   /** `constellation:` and `designation`. */
   readonly id: string;
   /** IAU abbreviation, such as "Ori". */
   readonly designation: string;
-  readonly names: TranslatedNames;
+  readonly names: TranslatedName;
   /** From 1 (prominent) to 3 (faint). */
   readonly rank: number;
   /** The polylines of its figure. */

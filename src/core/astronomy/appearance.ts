@@ -9,6 +9,7 @@ import { getConstellations } from './catalogs';
 import { DEGREES_PER_HOUR, ENGINE_BODIES, type NaturalObject } from './ephemeris';
 import type { Constellation, EquatorialPosition, SkyObject } from './SkyObject';
 
+/** Both limits are design decisions for a suburban sky, which is brighter than a dark site's. */
 const NAKED_EYE_MAGNITUDE_LIMIT = 4.5;
 const BINOCULAR_MAGNITUDE_LIMIT = 7.5;
 

@@ -13,7 +13,7 @@ import {
   type Star,
 } from './SkyObject';
 
-/** Mean distance between neighbouring samples. Soft discs of twice this radius blend evenly. */
+/** Mean angle between adjacent samples. Kernels with twice this radius sum to a smooth image. */
 export const MILKY_WAY_SAMPLE_SPACING_DEG = 2.5;
 
 export interface MilkyWaySample extends EquatorialPosition {

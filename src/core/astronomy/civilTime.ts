@@ -65,7 +65,7 @@ export function computeDayInterval(epochDay: number, timeZone: string): TimeInte
   };
 }
 
-/** "UTC+2", "UTC−3:30" or "UTC". */
+/** Returns text such as "UTC+2", "UTC−3:30" or "UTC". */
 export function formatUtcOffset(unixTimeMs: number, timeZone: string): string {
   const offsetMinutes = computeUtcOffsetMs(unixTimeMs, timeZone) / MS_PER_MINUTE;
   if (offsetMinutes === 0) {

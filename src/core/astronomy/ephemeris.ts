@@ -20,7 +20,7 @@ export const SUN_RADIUS_KM = 696_000;
 export const MOON_RADIUS_KM = 1737.4;
 export const DEGREES_PER_HOUR = 15;
 
-/** Stands for infinity: the diurnal parallax at this distance is 0.001″. */
+/** Approximates an infinite distance: the diurnal parallax at 1e12 km is 0.001″. */
 const FIXED_OBJECT_DISTANCE_KM = 1e12;
 
 /** Every sky object but a satellite. */
@@ -39,7 +39,7 @@ export const ENGINE_BODIES: Readonly<Record<BodyId | 'earth', Body>> = {
   neptune: Body.Neptune,
 };
 
-/** From the Sun outward. */
+/** Ordered by distance from the Sun. */
 export const ORRERY_PLANET_IDS = [
   'mercury',
   'venus',

@@ -18,7 +18,7 @@ const INTERMEDIATE_PHASES = [
 export type MoonQuarter = (typeof MOON_QUARTERS)[number];
 export type MoonPhaseName = MoonQuarter | (typeof INTERMEDIATE_PHASES)[number];
 
-/** The mean change of the phase in 12 hours. */
+/** The mean change of `longitudeDeg` in 12 hours, at 360° per synodic month of 29.53 days. */
 const QUARTER_TOLERANCE_DEG = 6.1;
 const MAXIMUM_LUNATION_DAYS = 31;
 
@@ -43,7 +43,7 @@ function selectPhaseName(longitudeDeg: number): MoonPhaseName {
     : selectIntermediatePhase(longitudeDeg);
 }
 
-/** As seen from the centre of the Earth. */
+/** The geocentric phase, which is the same for every observer. */
 export function computeMoonPhase(unixTimeMs: number): MoonPhase {
   const date = new Date(unixTimeMs);
   const longitudeDeg = computePhaseLongitudeDeg(date);

@@ -11,7 +11,7 @@ import {
 } from './riseAndSet';
 import { getBody } from './SkyObject';
 import { createIntervalAround, findPositiveIntervals, type TimeInterval } from './timeSearch';
-import { createTopocentricTrajectory } from './trajectory';
+import { createTopocentricTrajectory, type Trajectory } from './trajectory';
 
 const TWILIGHT_KINDS = ['civil', 'nautical', 'astronomical'] as const;
 type TwilightKind = (typeof TWILIGHT_KINDS)[number];
@@ -25,7 +25,7 @@ export const TWILIGHT_ALTITUDES_DEG: Record<TwilightKind, number> = {
 
 export interface Twilight {
   readonly kind: TwilightKind;
-  /** False when the Sun stays above the limit. With two null times, true means that it stays below. */
+  /** Whether the Sun gets below this twilight's altitude. If both times are null, it stays below. */
   readonly isLimitReached: boolean;
   readonly duskTimeMs: number | null;
   readonly dawnTimeMs: number | null;
@@ -51,19 +51,21 @@ function findSolarDay(location: LatLon, unixTimeMs: number): TimeInterval {
   return hasSunRisen ? createIntervalAround(midnightTimeMs + MS_PER_DAY, MS_PER_DAY / 2) : solarDay;
 }
 
+/** The parts of `interval` in which the Sun is below the altitude that ends twilight `kind`. */
+export function findDarkIntervals(
+  computeSunKm: Trajectory,
+  kind: TwilightKind,
+  interval: TimeInterval,
+): TimeInterval[] {
+  const computeDepthDeg = (timeMs: number): number =>
+    TWILIGHT_ALTITUDES_DEG[kind] - computeAirlessAltitudeDeg(computeSunKm(timeMs));
+  return findPositiveIntervals(computeDepthDeg, interval, ALTITUDE_SCAN_OPTIONS);
+}
+
 function listTwilights(location: LatLon, solarDay: TimeInterval): Twilight[] {
-  const computeSunVector = createTopocentricTrajectory(
-    getBody('sun'),
-    location,
-    solarDay.startTimeMs,
-  );
+  const computeSunKm = createTopocentricTrajectory(getBody('sun'), location, solarDay.startTimeMs);
   return TWILIGHT_KINDS.map((kind) => {
-    const intervals = findPositiveIntervals(
-      (timeMs) =>
-        TWILIGHT_ALTITUDES_DEG[kind] - computeAirlessAltitudeDeg(computeSunVector(timeMs)),
-      solarDay,
-      ALTITUDE_SCAN_OPTIONS,
-    );
+    const intervals = findDarkIntervals(computeSunKm, kind, solarDay);
     const { riseTimeMs: duskTimeMs, setTimeMs: dawnTimeMs } = selectCrossings(intervals, solarDay);
     return { kind, isLimitReached: intervals.length > 0, duskTimeMs, dawnTimeMs };
   });

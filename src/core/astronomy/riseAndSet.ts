@@ -15,7 +15,7 @@ import { createTopocentricTrajectory } from './trajectory';
 /** The conventional refraction at the horizon, 34′. */
 const HORIZON_REFRACTION_DEG = 34 / 60;
 const RADII_KM: Partial<Record<string, number>> = { sun: SUN_RADIUS_KM, moon: MOON_RADIUS_KM };
-/** Longer than the time between two transits of the Moon. */
+/** Exceeds the time between two meridian transits of the Moon, about 24 h 50 min. */
 const SEARCH_RADIUS_MS = 26 * MS_PER_HOUR;
 
 /** Near the horizon, an altitude changes by at most 2° within an hour of its extremum. */
@@ -59,7 +59,7 @@ export function findIntervalsAboveHorizon(
   );
 }
 
-/** The first rise and the first set of `upIntervals` that are not merely ends of `searchInterval`. */
+/** The first rise and the first set of `upIntervals`. An end of `searchInterval` is neither. */
 export function selectCrossings(
   upIntervals: readonly TimeInterval[],
   searchInterval: TimeInterval,

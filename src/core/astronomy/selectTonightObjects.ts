@@ -14,7 +14,7 @@ import {
   SOLAR_SYSTEM_BODIES,
 } from './SkyObject';
 
-/** In the usual order of brightness, which keeps the rows from changing places. */
+/** Ordered by typical brightness. The order is fixed, so that list rows do not swap over time. */
 const NAKED_EYE_BODY_IDS: readonly BodyId[] = [
   'sun',
   'moon',
@@ -25,7 +25,7 @@ const NAKED_EYE_BODY_IDS: readonly BodyId[] = [
   'mercury',
 ];
 const TELESCOPIC_BODY_IDS: readonly BodyId[] = ['uranus', 'neptune'];
-/** Haze and buildings hide most of what is lower. */
+/** Design decision: haze and buildings hide most objects below an altitude of 15°. */
 const MINIMUM_SUGGESTED_ALTITUDE_DEG = 15;
 const SUGGESTION_COUNT = 4;
 

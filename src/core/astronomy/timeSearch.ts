@@ -14,9 +14,9 @@ interface Sample {
 }
 
 interface ScanOptions {
-  /** Two steps must contain at most one extremum. */
+  /** The sampling interval. The function must have at most one extremum in 2 × `stepMs`. */
   readonly stepMs: number;
-  /** The most by which an extremum near zero can exceed its nearest sample. */
+  /** Upper bound on the difference between an extremum near zero and its nearest sample. */
   readonly grazingMargin: number;
 }
 

@@ -13,6 +13,7 @@ import type { SolarSystemBody } from './SkyObject';
 // nodes only, and interpolate between them.
 
 const SIDEREAL_DAY_MS = 86_164_090.5;
+/** Shorter than a planet's node spacing, because the Moon moves 13° a day. */
 const MOON_NODE_SPACING_MS = 6 * MS_PER_HOUR;
 const PLANET_NODE_SPACING_MS = 2 * MS_PER_DAY;
 

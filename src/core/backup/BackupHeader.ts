@@ -32,7 +32,7 @@ const OFFSETS = {
   checksum: 70,
 } as const;
 
-/** The upper limits bound the memory and time that a file can demand. */
+/** Inclusive ranges. The maxima bound the memory and time needed to decrypt an untrusted file. */
 const PARAMETER_RANGES = {
   costLog2: [17, 18],
   blockSize: [8, 8],

@@ -1,6 +1,6 @@
 export const MINIMUM_PASSPHRASE_LENGTH = 8;
 
-/** Keyboards differ in how they compose accents, and some append a space to a word. */
+/** Keyboards differ in how they compose accents (NFKC), and some append a space (trim). */
 export function normalizePassphrase(passphrase: string): string {
   return passphrase.normalize('NFKC').trim();
 }

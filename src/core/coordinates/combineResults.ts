@@ -1,12 +1,12 @@
 import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LocationErrorCode, LocationParseResult, ParsedLocation } from './LocationParseResult';
 
-/** Positions within this distance are one position that was written twice. */
+/** Design decision: two positions within 2 m are one position with different rounding. */
 const DUPLICATE_TOLERANCE_M = 2;
 /** Different notations round differently: whole seconds are up to 22 m from the exact position. */
 export const CROSS_NOTATION_TOLERANCE_M = 25;
 
-/** The text certainly holds a position, and that position is invalid. */
+/** The errors which mean that the text does contain a position, but an invalid one. */
 const INVALID_POSITION_ERRORS: readonly LocationErrorCode[] = [
   'unsupported_crs',
   'conflicting_hemisphere',

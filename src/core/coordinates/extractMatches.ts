@@ -10,7 +10,7 @@ export interface Extraction {
 /** U+FFFC OBJECT REPLACEMENT CHARACTER. */
 export const MATCH_PLACEHOLDER = '\ufffc';
 
-/** Merging duplicates takes quadratic time. A longer list is a file to import. */
+/** Bounds the quadratic time of merging duplicates. Longer lists are imported as files. */
 const MAXIMUM_MATCH_COUNT = 100;
 
 /** `pattern` has the `g` flag. `parseMatch` returns null for a match that is ordinary text. */

@@ -9,7 +9,7 @@ export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plus
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
-/** Six decimals resolve 11 cm, and eight resolve 1 mm. */
+/** The length of 1e-6° of latitude. Eight decimals resolve 1 mm. */
 const SIX_DECIMAL_RESOLUTION_M = 0.11;
 
 function formatDecimal({ lat, lon }: LatLon, decimalCount: number): string {
@@ -42,7 +42,7 @@ function formatWithHemispheres(
   return `${latitudeText} ${longitudeText}`;
 }
 
-/** The decimals of a degree that preserve a position of the positioning engine. */
+/** The count of decimals in degrees that preserves an accuracy of `accuracyM`. */
 export function selectPreciseDecimalCount(accuracyM: number): number {
   return accuracyM < SIX_DECIMAL_RESOLUTION_M ? 8 : 6;
 }
@@ -72,7 +72,7 @@ export function formatCoordinates(
   }
 }
 
-/** Parentheses delimit the label. */
+/** Also encodes parentheses, because they delimit the label in a geo URI. */
 function encodeLabel(name: string): string {
   return encodeURIComponent(replaceUnpairedSurrogates(name))
     .replace(/\(/g, '%28')

@@ -10,7 +10,7 @@ import { parseCoordinateText } from './parseCoordinateText';
 const GEO_PROPERTY = /^(?:\w+\.)?GEO(?:;[^:\r\n]*)?:(?:geo:)?(.*)$/gim;
 const NAME_PROPERTY = /^(?:FN|SUMMARY)(?:;[^:\r\n]*)?:(.*)$/im;
 
-/** In UTF-16 code units. The largest QR code holds 7,089 characters. */
+/** In UTF-16 code units. It exceeds the 7,089 characters that the largest QR code holds. */
 export const MAXIMUM_LOCATION_TEXT_LENGTH = 10_000;
 
 const CONTACT_CARD = /^BEGIN:V(?:CARD|CALENDAR|EVENT)\b/i;

@@ -41,11 +41,8 @@ export class GeoFileBuilder {
       throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
     }
     if (typeof result === 'string') {
-      this.skippedEntries.push({
-        entryNumber: entry.entryNumber,
-        name: entry.name,
-        reason: result,
-      });
+      const { entryNumber, name } = entry;
+      this.skippedEntries.push({ entryNumber, name, reason: result });
       return false;
     }
     return true;

@@ -5,7 +5,7 @@ export type CsvCell = string | number | null;
 
 export const CSV_MIME_TYPE = 'text/csv';
 
-/** Without it, Excel reads the file in the system's legacy encoding. */
+/** Without a byte order mark, Excel reads the file in the system's legacy encoding. */
 const BYTE_ORDER_MARK = '\ufeff';
 
 /** Text that already has apostrophes before a formula gets one more, so escaping is reversible. */

@@ -4,7 +4,7 @@ import type { GeoLabels, GeoPoint, GeoTrack, Waypoint } from './GeoFile';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 
-/** About 0.1 mm. */
+/** 1e-9° of latitude is about 0.1 mm. */
 const COORDINATE_DECIMAL_COUNT = 9;
 const ALTITUDE_DECIMAL_COUNT = 3;
 /** XML 1.0 cannot represent the other control characters, not even as references. */
@@ -41,11 +41,8 @@ function formatPoint(elementName: string, point: GeoPoint, labelElements = ''): 
 }
 
 function formatWaypoint(waypoint: Waypoint): string {
-  return formatPoint(
-    'wpt',
-    waypoint,
-    formatLabels(waypoint) + formatElement('type', waypoint.group),
-  );
+  const labelElements = formatLabels(waypoint) + formatElement('type', waypoint.group);
+  return formatPoint('wpt', waypoint, labelElements);
 }
 
 function formatTrack(track: GeoTrack): string {

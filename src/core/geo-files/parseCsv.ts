@@ -19,11 +19,11 @@ import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 
-/** Leaves room for empty and skipped rows, and bounds the one step that cannot pause. */
+/** Bounds the time of `Papa.parse`, which cannot yield. The factor 4 allows for skipped rows. */
 const MAXIMUM_ROW_COUNT = 4 * MAXIMUM_WAYPOINT_COUNT;
 const TOTAL_LABEL =
   /^(?:(?:grand )?totals?|total g[ée]n[ée]ral|sum|somme|suma|المجموع|الإجمالي):?$/i;
-/** Spreadsheets round a sum for display. */
+/** Accepts a sum of latitudes that a spreadsheet has rounded to two decimals. */
 const TOTAL_TOLERANCE_DEG = 0.01;
 const INTEGER = /^-?\d+$/;
 const MISSING_VALUE = /^(?:[-–—?]+|#?n\/?a|nan|null|none|unknown)$/i;

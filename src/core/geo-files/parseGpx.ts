@@ -75,11 +75,8 @@ export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
     }
   }
 
-  for (
-    let record = reader.readRecord(RECORD_NAMES);
-    record;
-    record = reader.readRecord(RECORD_NAMES)
-  ) {
+  let record: XmlElement | null;
+  while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
     addRecord(record);
     yield reader.getProgress();
   }

@@ -138,11 +138,8 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
     builder.tracks.push({ name: entry.name, note: entry.note, segments });
   }
 
-  for (
-    let record = reader.readRecord(RECORD_NAMES);
-    record;
-    record = reader.readRecord(RECORD_NAMES)
-  ) {
+  let record: XmlElement | null;
+  while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
     const entry: FileEntry = {
       entryNumber: getLineNumber(record.offset),
       name: getChildText(record, 'name'),

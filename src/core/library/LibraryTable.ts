@@ -1,6 +1,4 @@
-import type { Language } from '../locale/Language';
-
-export type TranslatedName = Readonly<Record<Language, string>>;
+import type { Language, TranslatedName } from '../locale/Language';
 
 /**
  * The format of `assets/library/places.json`. Each array has one element per place, most important

@@ -26,7 +26,7 @@ export interface LibrarySearchResult {
 
 const LEADING_ARTICLE = /^(the|l|le|la|les|el|los|las) /;
 
-/** A place within this distance of a city's centre counts as being in that city. */
+/** Design decision: the library has no city boundaries, so a city extends 30 km from its centre. */
 const CITY_RADIUS_M = 30_000;
 const MAXIMUM_CITY_WORD_COUNT = 3;
 

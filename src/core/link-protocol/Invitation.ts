@@ -10,7 +10,7 @@ const PREFIX_PATTERN = /^ontlink:(\d{1,3});/;
 const FIELDS_PATTERN =
   /^([\d.]{7,15});(\d{1,5});([a-zA-Z\d+/]{43}=)(?:;([^;]{1,32});([^;]{1,63}))?$/;
 
-/** The content of a QR code or an NFC tag. It admits its reader without the code. */
+/** The content of a QR code or an NFC tag. Its `secret` lets a phone join without the join code. */
 export interface Invitation {
   readonly endpoint: Endpoint;
   readonly secret: Uint8Array;

@@ -4,6 +4,7 @@ import { normalizeDigits } from '../text/unicode';
 import { createRandomText, type RandomByteGenerator } from './randomValues';
 
 export const CODE_DIGIT_COUNT = 6;
+/** 10 guesses at 6 digits succeed with a probability of 1 in 100,000. */
 const MAXIMUM_FAILURE_COUNT = 10;
 
 /** The digits of typed or pasted text as 0-9, without spaces, dashes or direction marks. */

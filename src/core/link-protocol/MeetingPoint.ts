@@ -1,6 +1,6 @@
 import type { LatLon } from '../geodesy/LatLon';
 
-/** A session has at most one. */
+/** A position that a member shares with all the others. A session has at most one. */
 export interface MeetingPoint extends LatLon {
   readonly name: string;
   /** Height above mean sea level. */

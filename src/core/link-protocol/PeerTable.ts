@@ -2,11 +2,12 @@ import { MS_PER_MINUTE } from '../units/time';
 import type { Peer, PeerRecord, PeerStatus } from './Peer';
 import { MAXIMUM_PEER_COUNT } from './protocolConstants';
 
+/** Design decision: a peer sends a record every 2 s, so it is stale after 15 missed records. */
 const STALE_AGE_MS = 30_000;
 const LOST_AGE_MS = 5 * MS_PER_MINUTE;
-/** A phone at rest takes one fix per 30 s. */
+/** A phone at rest takes one fix every 30 s; the other 15 s allow for delays. */
 const MAXIMUM_CURRENT_FIX_AGE_MS = 45_000;
-/** Includes the peers that are lost or have left. All records together fit one frame. */
+/** Counts lost and departed peers too. 100 records fit in `MAXIMUM_FRAME_BYTE_COUNT`. */
 export const MAXIMUM_ENTRY_COUNT = 100;
 
 export type MergeOutcome = 'ignored' | 'full' | 'joined' | 'updated' | 'left';

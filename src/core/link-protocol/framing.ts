@@ -1,5 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
+/** Set by docs/formats/link-protocol.md. It holds `MAXIMUM_ENTRY_COUNT` peer records. */
 export const MAXIMUM_FRAME_BYTE_COUNT = 16_384;
 const LENGTH_BYTE_COUNT = 2;
 

@@ -1,5 +1,5 @@
 const OCTET_PATTERN = /^(0|[1-9]\d{0,2})$/;
-/** No local network is larger than 10.0.0.0/8. */
+/** The largest private network of RFC 1918 is 10.0.0.0/8. */
 const MINIMUM_PREFIX_LENGTH = 8;
 const MAXIMUM_PORT = 65_535;
 

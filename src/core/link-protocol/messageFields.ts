@@ -13,7 +13,7 @@ import type { MeetingPoint } from './MeetingPoint';
 import type { PeerFix, PeerRecord } from './Peer';
 import { MAXIMUM_MEETING_POINT_NAME_LENGTH, MAXIMUM_PEER_NAME_LENGTH } from './protocolConstants';
 
-/** One unit is at most 1.2 cm. */
+/** The fixed-point scale of latitude and longitude. One unit, 1e-7°, is at most 1.2 cm. */
 const UNITS_PER_DEGREE = 1e7;
 const MAXIMUM_LENGTH_M = 10_000_000;
 const MAXIMUM_AGE_MS = 2 ** 32 - 1;

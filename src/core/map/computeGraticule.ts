@@ -9,7 +9,7 @@ import {
 } from './viewport';
 
 const MAXIMUM_MAJOR_SPACING_DP = 190;
-/** Larger preferred numbers do not divide 360°, so their lines differ between world copies. */
+/** Steps of 50° and 100° do not divide 360°, so their lines would differ between world copies. */
 const MAXIMUM_PREFERRED_STEP_DEG = 20;
 const WORLD_STEP_DEG = 60;
 /** The lines cover this many view widths and heights, so that a pan does not reach their end. */

@@ -21,7 +21,7 @@ export interface OnlineMapSource {
 /** Both phone projects bundle `assets/map`, and MapLibre Native reads it through this scheme. */
 const ASSET_URL = 'asset://map';
 const WORLD_SOURCE_ID = 'world';
-/** The outline is accurate to a few kilometres, so it would mislead in a closer view. */
+/** The world outline is accurate to a few kilometres, so it would mislead above zoom 10. */
 const WORLD_MAXIMUM_ZOOM = 10;
 const WORLD_OPACITY: ExpressionSpecification = [
   'interpolate',

@@ -74,16 +74,10 @@ function findHeaderError(header: Header, byteCount: number): PmtilesError | null
     return 'unsupported_compression';
   }
   const { minLon, maxLon, minLat, maxLat } = header;
-  const hasValidBounds =
-    minLon >= -180 &&
-    minLon < maxLon &&
-    maxLon <= 180 &&
-    minLat >= -90 &&
-    minLat < maxLat &&
-    maxLat <= 90;
-  return hasValidBounds && header.jsonMetadataLength <= MAXIMUM_METADATA_BYTE_COUNT
-    ? null
-    : 'corrupted';
+  const hasValidLongitudes = minLon >= -180 && minLon < maxLon && maxLon <= 180;
+  const hasValidLatitudes = minLat >= -90 && minLat < maxLat && maxLat <= 90;
+  const hasValidMetadataSize = header.jsonMetadataLength <= MAXIMUM_METADATA_BYTE_COUNT;
+  return hasValidLongitudes && hasValidLatitudes && hasValidMetadataSize ? null : 'corrupted';
 }
 
 /** Returns null for invalid gzip or JSON. */

@@ -1,6 +1,6 @@
 import type { MapBounds } from './viewport';
 
-/** While online tiles are available, a file must cover this much of the view to replace them. */
+/** Design decision: a file that covers at most 25% of the view does not replace online tiles. */
 const MINIMUM_ONLINE_COVERAGE = 0.25;
 
 /** The fraction of `view` that lies within `bounds`. */

@@ -10,6 +10,7 @@ export const MINIMUM_ZOOM = 0;
 export const MAXIMUM_ZOOM = 20;
 /** The side of the Web Mercator square at zoom 0. Each zoom level doubles it. */
 const WORLD_SIZE_DP = 512;
+/** The latitude at which the Web Mercator square ends: atan(sinh π). */
 export const MAXIMUM_LATITUDE_DEG = 85.051;
 
 /** A north-up view. */
@@ -102,7 +103,7 @@ function computeBounds(points: readonly LatLon[]): MapBounds {
   return bounds;
 }
 
-/** The closest view that has all `points`, at least one, within a centred area of `size`. */
+/** The highest-zoom camera that shows all `points` (at least one) in a centred area of `size`. */
 export function fitCamera(
   points: readonly LatLon[],
   size: ScreenSize,

@@ -1,6 +1,7 @@
 import { computeCentroid, computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
 import type { MotionSample } from '../orientation/MotionSample';
 
+/** Both durations are design decisions: a longer mean has less noise but responds later. */
 const MINIMUM_REST_DURATION_MS = 300;
 const WINDOW_DURATION_MS = 800;
 /** About five times the noise of a phone's accelerometer, and equal to 0.9° of tilt. */

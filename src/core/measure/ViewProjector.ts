@@ -5,7 +5,7 @@ import type { ArCamera } from './ArFrame';
 import { listSegments, type Segment } from './polyline';
 
 const NEAR_PLANE_DEPTH_M = 0.02;
-/** The view spans ±1. The margin keeps the end of a clipped stroke out of sight. */
+/** The view spans ±1 in normalized coordinates. The 5% margin hides the ends of clipped lines. */
 const CLIP_EXTENT = 1.05;
 
 // A clip point holds the homogeneous coordinates x, y and w; `z` is w, the depth in metres.

@@ -10,7 +10,7 @@ import { listSegments, type Segment } from './polyline';
 
 export const MINIMUM_POLYGON_POINT_COUNT = 3;
 
-// A point may be off the plane by the hit test's noise, or by a share of the polygon's radius.
+// A point may be off the plane by 3 cm (hit test noise) or, if more, 10% of the polygon's radius.
 const PLANE_TOLERANCE_M = 0.03;
 const PLANE_TOLERANCE_RATIO = 0.1;
 

@@ -28,7 +28,7 @@ export interface Inclination extends TiltAngles {
   readonly side: RestingSide;
 }
 
-/** A camera bump or a case tilts a phone by less than this. */
+/** Design decision: a camera bump or a case tilts a phone by less than 6°. */
 const MAXIMUM_OFFSET_DEG = 6;
 
 /** What the phone reads on a level surface, for each side that the user has zeroed. */

@@ -4,7 +4,7 @@ import { MINIMUM_POLYGON_POINT_COUNT } from './computePolygonArea';
 import { computeSegmentLengthM } from './polyline';
 
 export const MAXIMUM_POINT_COUNT = 50;
-/** A second press on the same spot adds no point. */
+/** Design decision: a point within 5 mm of an existing one is a repeated press, and is ignored. */
 const MINIMUM_SEGMENT_LENGTH_M = 0.005;
 /** The reticle snaps to the first point within this angle, as seen from the camera. */
 const SNAP_ANGLE_RAD = 0.03;

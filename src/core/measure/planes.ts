@@ -9,7 +9,7 @@ import {
   type Vector3,
 } from '../math/vector3';
 
-const ITERATION_COUNT = 32;
+const POWER_ITERATION_COUNT = 32;
 /** Points are collinear when their variance across the line is below this share of the total. */
 const MINIMUM_VARIANCE_RATIO = 1e-8;
 
@@ -20,8 +20,9 @@ export interface PlanePoint {
 
 type SurfaceType = 'floor' | 'wall' | 'other';
 
+/** Design decision: a wall or a floor may be tilted by 10°, because AR normals are noisy. */
 const ALIGNMENT_TOLERANCE_RAD = toRadians(10);
-/** A horizontal surface that is closer below the camera is more likely a table. */
+/** Design decision: a horizontal surface less than 1 m below the camera is probably a table. */
 const MINIMUM_FLOOR_DEPTH_M = 1;
 
 /**
@@ -48,7 +49,7 @@ export function fitPlaneNormal(centeredPoints: readonly Vector3[]): Vector3 | nu
   }
 
   let normal = normalizeVector(largestRow);
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
+  for (let iteration = 0; iteration < POWER_ITERATION_COUNT; iteration += 1) {
     const [x, y, z] = adjugateRows.map((row) => computeDotProduct(row, normal));
     normal = normalizeVector({ x, y, z });
   }

@@ -1,8 +1,9 @@
 import { MM_PER_INCH } from '../units/length';
 
+/** Android defines 1 dp as 1/160 inch. */
 const NOMINAL_DP_PER_MM = 160 / MM_PER_INCH;
 
-/** Covers every display size setting. A reported density outside it is wrong. */
+/** 0.6 to 1.5 times nominal covers every display size setting; other densities are misreported. */
 export const MINIMUM_DP_PER_MM = 0.6 * NOMINAL_DP_PER_MM;
 export const MAXIMUM_DP_PER_MM = 1.5 * NOMINAL_DP_PER_MM;
 
@@ -24,7 +25,7 @@ export interface DisplayMetrics {
   readonly widthPx: number;
   readonly heightPx: number;
   readonly pxPerDp: number;
-  /** As the system reports or implies it. Some phones are wrong by a multiple. */
+  /** The pixel density according to the system. On some phones it is wrong by a large factor. */
   readonly reportedPxPerInch: number;
 }
 

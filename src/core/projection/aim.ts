@@ -3,6 +3,7 @@ import { type CourseTolerance, isWithinCourseTolerance } from '../guidance/onCou
 import { normalizeSignedDegrees, toRadians } from '../math/angles';
 import { convertAnglesToDirection, type ViewAngles } from './viewRotation';
 
+/** Hysteresis: an object is found within 3° and stays found up to 5°, despite hand tremor. */
 const FOUND_TOLERANCE: CourseTolerance = { enterDeg: 3, exitDeg: 5 };
 
 export type AimInstruction = 'left' | 'right' | 'higher' | 'lower' | 'found';

@@ -3,7 +3,7 @@ import { toDegrees } from '../math/angles';
 
 /** The curvature of a light ray near the ground as a fraction of the Earth's (Gauss's value). */
 const REFRACTION_COEFFICIENT = 0.13;
-/** Hardly any line of sight is longer. */
+/** The Earth's curvature blocks almost every line of sight longer than 400 km. */
 const MAXIMUM_SIGHT_DISTANCE_M = 400_000;
 
 export interface Sightline {
@@ -12,7 +12,7 @@ export interface Sightline {
   /** Both altitudes are above mean sea level. */
   readonly observerAltitudeM: number | null;
   readonly targetAltitudeM: number | null;
-  /** A smaller height difference counts as none. */
+  /** An altitude difference up to this value is treated as 0. */
   readonly verticalAccuracyM: number | null;
 }
 

@@ -7,7 +7,7 @@ import {
   type ScreenSize,
 } from './screenGeometry';
 
-const MINIMUM_LABEL_GAP = 5;
+const MINIMUM_LABEL_GAP_DP = 5;
 
 /** Right, left, below and above, then the diagonals. */
 const NEIGHBOR_DIRECTIONS: readonly ScreenPoint[] = [
@@ -70,7 +70,7 @@ export function layoutLabels<Request extends LabelRequest>(
     const rectangle = createCenteredRectangle(center, size);
     return (
       containsRectangle(bounds, rectangle) &&
-      isClearOf(rectangle, occupiedRectangles, MINIMUM_LABEL_GAP)
+      isClearOf(rectangle, occupiedRectangles, MINIMUM_LABEL_GAP_DP)
     );
   }
 

@@ -20,10 +20,10 @@ import {
 const MAXIMUM_EDGE_MARKER_COUNT = 3;
 export const ANCHOR_RADII = { place: 4, sky: 20 };
 
-const STEM_LENGTHS = { place: 24, sky: 26 };
-const ROW_GAP = 6;
+const STEM_LENGTHS_DP = { place: 24, sky: 26 };
+const ROW_GAP_DP = 6;
 /** Keeps a clamped label inside the bounds despite rounding errors. */
-const CLAMP_INSET = 1;
+const CLAMP_INSET_DP = 1;
 /** Negative rows are above the anchor. */
 const ANCHORED_ROWS = { place: [-1, -2, -3, -4, 1, 2], sky: [1, -1, 2, -2, 3, -3] };
 /** Edge markers start below the horizon, because labels of places are above it. */
@@ -57,8 +57,8 @@ export interface MarkerView extends Pick<Projection, 'center' | 'focalLength'> {
 }
 
 function clampCenter(center: ScreenPoint, size: ScreenSize, bounds: ScreenRectangle): ScreenPoint {
-  const insetX = size.width / 2 + CLAMP_INSET;
-  const insetY = size.height / 2 + CLAMP_INSET;
+  const insetX = size.width / 2 + CLAMP_INSET_DP;
+  const insetY = size.height / 2 + CLAMP_INSET_DP;
   return {
     x: clampToRange(center.x, bounds.left + insetX, bounds.right - insetX),
     y: clampToRange(center.y, bounds.top + insetY, bounds.bottom - insetY),
@@ -72,13 +72,13 @@ function createAnchoredRequest(
 ): MarkerRequest {
   const { x } = clampCenter(anchor, size, bounds);
   const candidates = ANCHORED_ROWS[kind].map((row) => {
-    const stemLength = STEM_LENGTHS[kind] + (Math.abs(row) - 1) * (size.height + ROW_GAP);
+    const stemLength = STEM_LENGTHS_DP[kind] + (Math.abs(row) - 1) * (size.height + ROW_GAP_DP);
     return { x, y: anchor.y + Math.sign(row) * (stemLength + size.height / 2) };
   });
   return { id, kind, size, candidates, anchor, edge: null };
 }
 
-/** A turn of the body comes first; `top` or `bottom` applies once the azimuth is nearly right. */
+/** `top` or `bottom` when the azimuth error exceeds neither 20° nor the altitude error. */
 function selectEdge(marker: Marker, view: MarkerView): ScreenEdge {
   const viewAngles = computeViewAngles(view.rotation);
   const turnDeg = normalizeSignedDegrees(marker.azimuthDeg - viewAngles.azimuthDeg);
@@ -96,7 +96,7 @@ function createEdgeRequest(marker: Marker, size: ScreenSize, view: MarkerView): 
   const edgePoint = isSide ? { x: bounds[edge], y: center.y } : { x: center.x, y: bounds[edge] };
   const { x, y } = clampCenter(edgePoint, size, bounds);
   const rows = isSide ? SIDE_ROWS : TOP_AND_BOTTOM_ROWS;
-  const candidates = rows.map((row) => ({ x, y: y + row * (size.height + ROW_GAP) }));
+  const candidates = rows.map((row) => ({ x, y: y + row * (size.height + ROW_GAP_DP) }));
   return { id: marker.id, kind: marker.kind, size, candidates, anchor: null, edge };
 }
 

@@ -16,7 +16,7 @@ const X_AXIS: Vector3 = { x: 1, y: 0, z: 0 };
 const Y_AXIS: Vector3 = { x: 0, y: 1, z: 0 };
 const NEGATIVE_Z_AXIS: Vector3 = { x: 0, y: 0, z: -1 };
 
-/** Nearer to the zenith or nadir, a slight roll changes the azimuth of the view by a large angle. */
+/** Within 10° of the zenith or nadir, a slight roll changes the view's azimuth by a large angle. */
 const MAXIMUM_STABLE_ALTITUDE_DEG = 80;
 
 /** Unit vectors: the screen's right and top, and the line of sight. */

@@ -2,7 +2,7 @@ import { type DecodeOpts, decodeQR } from 'qr/decode.js';
 
 import type { LuminanceImage } from './luminance';
 
-/** A camera soon delivers another frame, so only a picture gets the decoder's slow retries. */
+/** Only a picture gets the slow retries, for up to 1,500 ms: a camera soon sends another frame. */
 const SEARCH_OPTIONS = {
   frame: {},
   picture: { effort: Infinity, timeLimit: 1500 },

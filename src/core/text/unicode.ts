@@ -7,7 +7,7 @@ declare const TextDecoder: new (
 const UNPAIRED_SURROGATE =
   /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
-/** Arabic-Indic, Persian and full-width digits. Each block starts at a multiple of 16. */
+/** Each of these digit ranges starts at a code point that is a multiple of 16. */
 const NON_ASCII_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
 
 /** Drops a byte order mark. Throws when `bytes` is not valid UTF-8. */

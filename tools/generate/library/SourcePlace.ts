@@ -1,6 +1,6 @@
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import type { LibraryCategory } from '../../../src/core/library/LibraryPlace';
-import type { TranslatedName } from '../../../src/core/library/LibraryTable';
+import type { TranslatedName } from '../../../src/core/locale/Language';
 
 /** A place as read from GeoNames or from a source table. */
 export interface SourcePlace extends LatLon {

@@ -1,10 +1,6 @@
 import { LIBRARY_CATEGORIES } from '../../../src/core/library/LibraryPlace';
-import {
-  createSearchKey,
-  type LibraryTable,
-  type TranslatedName,
-} from '../../../src/core/library/LibraryTable';
-import type { Language } from '../../../src/core/locale/Language';
+import { createSearchKey, type LibraryTable } from '../../../src/core/library/LibraryTable';
+import type { Language, TranslatedName } from '../../../src/core/locale/Language';
 import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 import { createTranslatedName } from './createTranslatedName';
 import { listSearchNames } from './listSearchNames';

@@ -1,7 +1,7 @@
 import { type InferType, object, string } from 'yup';
 
 import { findRegionName } from '../../../server/import/geonames/regions';
-import type { TranslatedName } from '../../../src/core/library/LibraryTable';
+import type { TranslatedName } from '../../../src/core/locale/Language';
 import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 import { createTranslatedName } from './createTranslatedName';
 import { type GeoNamesCity, readGeoNamesCities } from './readGeoNamesCities';

@@ -1,8 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { TranslatedName } from '../../../src/core/library/LibraryTable';
-import { LANGUAGES } from '../../../src/core/locale/Language';
+import { LANGUAGES, type TranslatedName } from '../../../src/core/locale/Language';
 
 /** Keyed by GeoNames ID ("2643743") or region code ("US.IL"). */
 export type Translations = ReadonlyMap<string, Partial<TranslatedName>>;

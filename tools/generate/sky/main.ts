@@ -6,8 +6,8 @@ import type {
   DeepSkyObject,
   DeepSkyType,
   Star,
-  TranslatedNames,
 } from '../../../src/core/astronomy/SkyObject';
+import type { TranslatedName } from '../../../src/core/locale/Language';
 import { roundToDecimals } from '../../../src/core/math/numbers';
 import { runCommand } from '../../cli/runCommand';
 import { sampleMilkyWay } from './sampleMilkyWay';
@@ -76,7 +76,7 @@ function listMessierObjects(): DeepSkyObject[] {
 
 function listConstellations(): Constellation[] {
   const figures = readFeatures<unknown, SourceCoordinates[][]>('constellations.lines');
-  const features = readFeatures<TranslatedNames & { name: string; rank: string }>('constellations');
+  const features = readFeatures<TranslatedName & { name: string; rank: string }>('constellations');
   // Serpens has one feature for each of its two parts.
   const uniqueFeatures = features.filter(({ id }, index) => id !== features[index - 1]?.id);
   return uniqueFeatures.map(({ id, properties, geometry }) => ({

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { EquatorialPosition, TranslatedNames } from '../../../src/core/astronomy/SkyObject';
+import type { EquatorialPosition } from '../../../src/core/astronomy/SkyObject';
+import type { TranslatedName } from '../../../src/core/locale/Language';
 import { normalizeDegrees } from '../../../src/core/math/angles';
 import { roundToDecimals } from '../../../src/core/math/numbers';
 import { readCsv } from '../../evaluate/readCsv';
@@ -37,16 +38,16 @@ export function convertCoordinates(coordinates: SourceCoordinates): EquatorialPo
 }
 
 /** Replaces each of `defaultNames` for which `names.csv` has a non-empty cell. */
-export function overrideNames(id: string, defaultNames: TranslatedNames): TranslatedNames {
+export function overrideNames(id: string, defaultNames: TranslatedName): TranslatedName {
   const row = NAME_ROWS.find((candidate) => candidate.id === id);
   // d3-celestial separates some words with U+2005, which the app's fonts lack.
-  const selectName = (language: keyof TranslatedNames): string =>
+  const selectName = (language: keyof TranslatedName): string =>
     (row?.[language] || defaultNames[language]).replace(/\s/g, ' ');
   return { en: selectName('en'), ar: selectName('ar'), fr: selectName('fr'), es: selectName('es') };
 }
 
 /** The names in `names.csv`, where an empty cell stands for the English name. */
-export function findNames(id: string): TranslatedNames | null {
+export function findNames(id: string): TranslatedName | null {
   const name = NAME_ROWS.find((row) => row.id === id)?.en;
   return name ? overrideNames(id, { en: name, ar: name, fr: name, es: name }) : null;
 }

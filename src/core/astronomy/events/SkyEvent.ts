@@ -14,7 +14,7 @@ export type ContactName =
 export interface EclipseContact {
   readonly name: ContactName;
   readonly timeMs: number;
-  /** Of the eclipsed body. */
+  /** The position of the eclipsed body at `timeMs`. */
   readonly position: HorizontalPosition;
 }
 
@@ -33,7 +33,7 @@ export interface LocalSolarEclipse {
 
 export interface SolarEclipse {
   readonly kind: 'solarEclipse';
-  /** Greatest eclipse, anywhere on Earth. */
+  /** The time of greatest eclipse for the whole Earth, not for the observer. */
   readonly timeMs: number;
   readonly type: SolarEclipseType;
   /** Null when the observer sees no phase. */

@@ -10,16 +10,16 @@ import { createTopocentricTrajectory } from '../trajectory';
 import type { ContactName, EclipseContact, LocalSolarEclipse } from './SkyEvent';
 import { findVisiblePeakTimeMs } from './visibility';
 
-/** 0.272281 Earth radii: the mean of the valleys on the limb, through which the last light passes. */
+/** 0.272281 Earth radii: the Moon's radius at its limb valleys, which pass the last sunlight. */
 const MOON_LIMB_RADIUS_KM = 1736.65;
 /** Every local contact is within this time of the greatest eclipse. */
 const PARTIAL_SEARCH_RADIUS_MS = 4 * MS_PER_HOUR;
 const CENTRAL_SEARCH_RADIUS_MS = 10 * MS_PER_MINUTE;
-/** The Moon moves less than 0.3 solar radii in half a step. */
+/** `grazingMargin` is in solar radii: the Moon moves less than 0.3 of them in half of `stepMs`. */
 const SCAN_OPTIONS = { stepMs: 10 * MS_PER_MINUTE, grazingMargin: 0.3 };
 const PEAK_TOLERANCE_MS = 100;
 
-/** In apparent solar radii. */
+/** The distance between the centres of Sun and Moon, and the Moon's radius, in solar radii. */
 interface Discs {
   readonly separation: number;
   readonly moonRadius: number;

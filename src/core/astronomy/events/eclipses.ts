@@ -26,9 +26,9 @@ const FIRST_NEW_MOON_TIME_MS = Date.UTC(2000, 0, 6, 14, 20);
 const LUNATION_MS = 29.530588861 * MS_PER_DAY;
 const FIRST_LATITUDE_ARGUMENT_DEG = 160.7108;
 const LATITUDE_ARGUMENT_PER_LUNATION_DEG = 390.67050284;
-/** No eclipse occurs more than 21° from a node; this is the sine of 22°. */
+/** sin 22°. No eclipse occurs with the Moon more than 21° from a node of its orbit. */
 const MAXIMUM_NODE_SINE = 0.375;
-/** A true syzygy is within a day of the mean one. */
+/** A search starts 2 days before a mean new or full moon; the true one differs by under a day. */
 const SYZYGY_MARGIN_MS = 2 * MS_PER_DAY;
 
 /**

@@ -20,10 +20,11 @@ import { listViewingTimesMs, selectBestTimeMs } from './visibility';
 
 type BodyPair = Conjunction['bodyIds'];
 
+/** Design decision: two bodies within 3° fit in the field of common binoculars. */
 const MAXIMUM_SEPARATION_DEG = 3;
 const SCAN_STEP_MS = 2 * MS_PER_DAY;
 const COARSE_TOLERANCE_MS = 30 * MS_PER_MINUTE;
-/** Exceeds the interpolation error of the scan's widely spaced nodes. */
+/** Exceeds the error in separation that interpolating at `NODE_SPACINGS_DAYS` causes. */
 const COARSE_MARGIN_DEG = 0.5;
 const SCANNED_BODY_IDS = ['moon', ...NAKED_EYE_PLANET_IDS] as const;
 const NODE_SPACINGS_DAYS = { moon: 4, mercury: 6, venus: 16, mars: 24, jupiter: 32, saturn: 32 };
@@ -74,7 +75,7 @@ function findViewing(bodyIds: BodyPair, location: LatLon, eventTimeMs: number): 
   return timeMs === null ? null : { timeMs, separationDeg: computePairSeparationDeg(timeMs) };
 }
 
-/** Null when the minimum in `bracket` is too wide to be a conjunction. */
+/** Null when the least separation in `bracket` is `MAXIMUM_SEPARATION_DEG` or more. */
 function refineConjunction(
   bodyIds: BodyPair,
   coarseTrajectories: Trajectory[],
@@ -85,7 +86,7 @@ function refineConjunction(
   if (estimate.separationDeg > MAXIMUM_SEPARATION_DEG + COARSE_MARGIN_DEG) {
     return null;
   }
-  // The Moon is fast, so its estimate is within two hours. That of two planets can be a day off.
+  // The error of `estimate.timeMs` is up to 2 hours with the Moon, and a day for two planets.
   const radiusMs = bodyIds[0] === 'moon' ? MS_PER_DAY / 8 : SCAN_STEP_MS;
   const approach = findApproach(
     bodyIds.map((id) => createGeocentricTrajectory(getBody(id))),

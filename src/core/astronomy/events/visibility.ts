@@ -10,6 +10,7 @@ import { createTopocentricTrajectory, type Trajectory } from '../trajectory';
 
 const VIEWING_RADIUS_MS = 12 * MS_PER_HOUR;
 const VIEWING_STEP_MS = 15 * MS_PER_MINUTE;
+/** Design decision: terrain and haze usually hide a body below an altitude of 5°. */
 const MINIMUM_VIEWING_ALTITUDE_DEG = 5;
 
 /** The element of `timesMs` with the lowest `computeCost`. Null when `timesMs` is empty. */

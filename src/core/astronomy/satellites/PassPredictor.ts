@@ -21,19 +21,19 @@ import {
   type HorizontalPosition,
   type Site,
 } from '../frames';
-import { TWILIGHT_ALTITUDES_DEG } from '../night';
-import { ALTITUDE_SCAN_OPTIONS } from '../riseAndSet';
+import { findDarkIntervals } from '../night';
 import { getBody } from '../SkyObject';
 import { findMinimumTimeMs, findPositiveIntervals, type TimeInterval } from '../timeSearch';
 import { createTopocentricTrajectory, type Trajectory } from '../trajectory';
 import { computeSatelliteEcefKm } from './propagation';
 import type { Satellite } from './Satellite';
 
+/** Design decision: haze and buildings usually hide a satellite below an altitude of 10°. */
 const MINIMUM_PASS_ALTITUDE_DEG = 10;
 const STEPS_PER_REVOLUTION = 12;
-/** Resolves the perigee of an eccentric orbit. */
+/** Limits `stepMs` so that the scan does not skip the fast perigee pass of an eccentric orbit. */
 const MAXIMUM_STEP_MS = 20 * MS_PER_MINUTE;
-/** Half a step from a culmination of 10°, even an orbit of 200 km is above -5°. */
+/** Half a step from a peak altitude of 10°, even a satellite 200 km high is above -5°. */
 const GRAZING_MARGIN_DEG = 15;
 const SHADOW_SCAN_OPTIONS = { stepMs: 4 * MS_PER_MINUTE, grazingMargin: 100 };
 const CULMINATION_TOLERANCE_MS = 500;
@@ -52,9 +52,9 @@ export interface SatellitePass {
   readonly end: PassPoint;
 }
 
-/** A shorter pass is over before anyone has found the satellite. */
-const MINIMUM_DURATION_MS = 30 * MS_PER_SECOND;
-/** Revolutions per day at a height of 2,000 km. */
+/** Design decision: a pass shorter than 30 s ends before an observer has found the satellite. */
+const MINIMUM_PASS_DURATION_MS = 30 * MS_PER_SECOND;
+/** Revolutions per day at a height of 2,000 km, the conventional limit of low Earth orbit. */
 const MINIMUM_LOW_ORBIT_MEAN_MOTION = 11.25;
 
 /** Predicts passes over one place, within weeks of `referenceTimeMs`. */
@@ -70,7 +70,7 @@ export class PassPredictor {
     this.computeSunKm = createTopocentricTrajectory(getBody('sun'), location, referenceTimeMs);
   }
 
-  /** Every pass, by day and in the Earth's shadow too. */
+  /** Every pass in `interval`, including those in daylight or in the Earth's shadow. */
   findPasses(satellite: Satellite, interval: TimeInterval): SatellitePass[] {
     return this.findArcs(satellite, interval).map((arc) => this.createPass(satellite, arc));
   }
@@ -86,12 +86,7 @@ export class PassPredictor {
 
   /** The parts of `interval` between civil dusk and civil dawn. */
   findDarkIntervals(interval: TimeInterval): TimeInterval[] {
-    return findPositiveIntervals(
-      (timeMs) =>
-        TWILIGHT_ALTITUDES_DEG.civil - computeAirlessAltitudeDeg(this.computeSunKm(timeMs)),
-      interval,
-      ALTITUDE_SCAN_OPTIONS,
-    );
+    return findDarkIntervals(this.computeSunKm, 'civil', interval);
   }
 
   /** The least height of the ray from the satellite to the Sun's centre. Negative in shadow. */
@@ -144,7 +139,7 @@ export class PassPredictor {
   }
 }
 
-/** Higher satellites are too faint for the unaided eye. */
+/** Satellites above low Earth orbit are too faint for the unaided eye. */
 export function isInLowOrbit({ elements }: Satellite): boolean {
   return elements.MEAN_MOTION >= MINIMUM_LOW_ORBIT_MEAN_MOTION;
 }
@@ -166,6 +161,6 @@ export function* findVisiblePasses(
     }
   }
   return passes
-    .filter(({ start, end }) => end.timeMs - start.timeMs >= MINIMUM_DURATION_MS)
+    .filter(({ start, end }) => end.timeMs - start.timeMs >= MINIMUM_PASS_DURATION_MS)
     .sort((first, second) => first.start.timeMs - second.start.timeMs);
 }

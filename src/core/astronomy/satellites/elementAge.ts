@@ -2,6 +2,7 @@ import { computeMedian } from '../../math/statistics';
 import { MS_PER_DAY } from '../../units/time';
 import { FEATURED_SATELLITES, type Satellite } from './Satellite';
 
+/** Both age limits are design decisions: drag and manoeuvres make old elements inaccurate. */
 const MAXIMUM_FRESH_AGE_MS = 14 * MS_PER_DAY;
 export const MAXIMUM_ELEMENT_AGE_MS = 30 * MS_PER_DAY;
 
@@ -16,7 +17,7 @@ export interface ElementSummary {
   readonly expiredCount: number;
 }
 
-/** The error of SGP4 grows in both directions from the epoch. */
+/** Uses the absolute age, because the error of SGP4 grows both before and after the epoch. */
 export function classifyEpoch(epochTimeMs: number, unixTimeMs: number): ElementFreshness {
   const ageMs = Math.abs(unixTimeMs - epochTimeMs);
   if (ageMs > MAXIMUM_ELEMENT_AGE_MS) {

@@ -7,7 +7,7 @@ import { classifyEpoch, MAXIMUM_ELEMENT_AGE_MS } from './elementAge';
 import { type OmmRecord, type Satellite, TLE_LINE_LENGTH } from './Satellite';
 
 const UNIX_EPOCH_JULIAN_DATE = 2_440_587.5;
-/** After decay, SGP4 fails for at least as long as the satellite lasted, so no step skips that. */
+/** After a decay at age T, SGP4 fails until at least 2 T, so a ratio below 2 always detects it. */
 const LIFETIME_STEP_RATIO = 1.5;
 
 const cachedModels = new WeakMap<Satellite, SatRec>();
@@ -47,7 +47,7 @@ export function computeSatelliteTemeKm(
   return positionKm && Number.isFinite(positionKm.x) ? positionKm : null;
 }
 
-/** An element age at which the model fails. Later, it can return meaningless positions again. */
+/** The first sampled age at which SGP4 fails. At greater ages it can return invalid positions. */
 function getLifetimeMs(satellite: Satellite): number {
   let ageMs = cachedLifetimesMs.get(satellite);
   if (ageMs === undefined) {

@@ -7,7 +7,7 @@ import type { Hemisphere } from './vocabulary';
 export type AnglePair = readonly [Angle, Angle];
 
 const GAP_KINDS: readonly TokenKind[] = ['separator', 'digitComma', 'conjunction'];
-const MAXIMUM_GAP_LENGTH = 3;
+const MAXIMUM_GAP_TOKEN_COUNT = 3;
 
 const HEMISPHERE_AXES: Record<Hemisphere, Axis> = { N: 'lat', S: 'lat', E: 'lon', W: 'lon' };
 
@@ -44,7 +44,7 @@ function hasConsistentNotation(pair: AnglePair, gap: readonly Token[]): boolean 
 }
 
 function readGap(tokens: readonly Token[], startIndex: number): Token[] {
-  const followingTokens = tokens.slice(startIndex, startIndex + MAXIMUM_GAP_LENGTH);
+  const followingTokens = tokens.slice(startIndex, startIndex + MAXIMUM_GAP_TOKEN_COUNT);
   const gapLength = followingTokens.findIndex(({ kind }) => !GAP_KINDS.includes(kind));
   return gapLength < 0 ? followingTokens : followingTokens.slice(0, gapLength);
 }

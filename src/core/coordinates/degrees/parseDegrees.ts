@@ -6,7 +6,7 @@ import { resolveEmbeddedPairs } from './resolveEmbeddedPairs';
 import { rewriteNotations } from './rewriteNotations';
 import { tokenizeText } from './tokenizeText';
 
-/** Comparing overlapping pairs takes quadratic time. A longer list is a file to import. */
+/** Bounds the quadratic time of comparing overlapping pairs. Longer lists are imported as files. */
 const MAXIMUM_NUMBER_COUNT = 200;
 
 const PAIR_WITH_ALTITUDE = /^(-?\d+\.\d+), ?(-?\d+\.\d+), ?(-?\d{1,5}(?:\.\d{1,3})?)(?: ?m)?$/;

@@ -13,7 +13,7 @@ function isMarkedAsCoordinate(angle: Angle): boolean {
   return angle.label !== undefined || (hasMinutes && hasDegreeMark(angle));
 }
 
-/** Prices and times have two fraction digits; a comma before three is a thousands separator. */
+/** Rejects two fraction digits (a price or a time) and three after a comma (a thousands group). */
 function hasCoordinatePrecision(pair: AnglePair): boolean {
   const digitCounts = pair.map(countFractionDigits);
   const hasDecimalPoints = pair.every(({ components }) => components.join('').includes('.'));
@@ -23,7 +23,7 @@ function hasCoordinatePrecision(pair: AnglePair): boolean {
   );
 }
 
-/** Whether `pair` differs from the other numbers of a message, and has the same markers twice. */
+/** Whether both angles have the same kinds of marker, and a coordinate's markers or precision. */
 function isRecognizable(pair: AnglePair): boolean {
   const [first, second] = pair;
   return (

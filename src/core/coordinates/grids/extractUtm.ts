@@ -18,7 +18,7 @@ import {
 
 type GridPoint = Omit<UtmCoordinates, 'isNorth'>;
 
-const INVALID: LocationParseResult = { error: 'invalid_grid_reference' };
+const INVALID_GRID_RESULT: LocationParseResult = { error: 'invalid_grid_reference' };
 
 /** UTM and UPS overlap by 30′. The same margin admits a rounded value at the edge of a band. */
 const BAND_MARGIN_DEG = 0.5;
@@ -50,7 +50,7 @@ function resolveInBand(
   marginDeg: number,
 ): LocationParseResult {
   const location = convertFromUtm({ ...point, isNorth: isNorthernBand(bandLetter) });
-  return isInBand(location.lat, bandLetter, marginDeg) ? { location } : INVALID;
+  return isInBand(location.lat, bandLetter, marginDeg) ? { location } : INVALID_GRID_RESULT;
 }
 
 function resolveInHemisphere(point: GridPoint, isNorth: boolean): LocationParseResult {
@@ -58,7 +58,7 @@ function resolveInHemisphere(point: GridPoint, isNorth: boolean): LocationParseR
   const isInGrid =
     location.lat >= SOUTH_LIMIT_DEG - BAND_MARGIN_DEG &&
     location.lat <= NORTH_LIMIT_DEG + BAND_MARGIN_DEG;
-  return isInGrid ? { location } : INVALID;
+  return isInGrid ? { location } : INVALID_GRID_RESULT;
 }
 
 function isInZoneRange({ zone, eastingM, northingM }: GridPoint): boolean {
@@ -75,7 +75,7 @@ function parseUtmMatch(match: RegExpExecArray): LocationParseResult {
   };
   const letter = designator.toUpperCase();
   if (!isInZoneRange(point) || isPolarBand(letter)) {
-    return INVALID;
+    return INVALID_GRID_RESULT;
   }
   // Band N is in the northern hemisphere, so both meanings of N agree. Band S is also northern.
   if (letter === 'N' || designator.length > 1) {

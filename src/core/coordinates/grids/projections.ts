@@ -9,8 +9,8 @@ import {
 import type { LatLon } from '../../geodesy/LatLon';
 import { normalizeSignedDegrees, toDegrees, toRadians } from '../../math/angles';
 
-/** Each iteration divides the error by about 150; seven leave less than 1e-13 rad. */
-const ITERATION_COUNT = 7;
+/** Each iteration divides the latitude error by about 150, so 7 leave less than 1e-13 rad. */
+const LATITUDE_ITERATION_COUNT = 7;
 
 /** Offset from the projection's origin along grid east and grid north. */
 interface ProjectedPoint {
@@ -56,7 +56,7 @@ function convertToIsometricLatitude(latitudeDeg: number): number {
 
 function convertToGeodeticLatitudeDeg(isometricLatitude: number): number {
   let latitudeRad = 0;
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
+  for (let iteration = 0; iteration < LATITUDE_ITERATION_COUNT; iteration++) {
     latitudeRad = Math.atan(Math.sinh(isometricLatitude + computeEllipsoidCorrection(latitudeRad)));
   }
   return toDegrees(latitudeRad);

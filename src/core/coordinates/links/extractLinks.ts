@@ -34,7 +34,7 @@ function unwrapRedirect(link: Link): Link {
   return /^https?:\/\//i.test(targetUrl) ? splitLink(targetUrl) : link;
 }
 
-/** Returns the destination, else the pin, else the viewport centre, else what is needed for one. */
+/** Returns the destination, else the pin, else the viewport centre, else a reader's error. */
 function parseMapLink(url: string): LocationParseResult {
   // The query of Android's navigation intent has no question mark.
   const link = unwrapRedirect(splitLink(url.replace(/^google\.navigation:/i, '$&?')));

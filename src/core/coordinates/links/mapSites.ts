@@ -23,7 +23,7 @@ import { decodePercentEncoding, type Link } from './splitLink';
 export interface MapSite {
   /** Matched against the host followed by the path. */
   readonly pattern: RegExp;
-  /** A route's destination. It decides even as an address: the viewport is somewhere else. */
+  /** Read a route's destination. Even an address overrides `readers`, which give another point. */
   readonly destinationReaders?: readonly LinkReader[];
   /** In order of precedence: pins, then the viewport centre, then links without coordinates. */
   readonly readers: readonly LinkReader[];

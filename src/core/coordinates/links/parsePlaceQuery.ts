@@ -8,7 +8,7 @@ const TRAILING_LABEL = /^([^(]+)\(([^]*?)\)?$/;
 /** "Name@48.85,2.29". */
 const LEADING_LABEL = /^([^@]*)@([-+\d., ]+)$/;
 
-/** A street number or a postcode causes these errors. */
+/** The errors that parsing an address gives, because of its street number or postcode. */
 const ADDRESS_ERRORS: readonly LocationErrorCode[] = [
   'no_location',
   'incomplete',

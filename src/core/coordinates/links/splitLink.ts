@@ -1,4 +1,4 @@
-/** React Native's `URL` is incomplete and treats app schemes differently from a browser's. */
+/** A parsed link. React Native's `URL` is incomplete, and parses app schemes unlike a browser. */
 export interface Link {
   /** Lower-case host of a web link, or the scheme with its colon, such as `waze:`. */
   readonly host: string;

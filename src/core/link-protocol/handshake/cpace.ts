@@ -1,5 +1,5 @@
 // CPace with ristretto255 and SHA-512, in the initiator-responder setting of draft-irtf-cfrg-cpace.
-// Comments give the draft's symbols.
+// A name in parentheses is the draft's symbol.
 
 import { ristretto255, ristretto255_hasher } from '@noble/curves/ed25519.js';
 import { bytesToNumberLE } from '@noble/curves/utils.js';
@@ -10,7 +10,7 @@ import type { RandomByteGenerator } from '../randomValues';
 
 export const SHARE_BYTE_COUNT = 32;
 const SCALAR_BYTE_COUNT = 32;
-/** DSI. */
+/** The domain separation identifier (DSI) of the group. */
 const DOMAIN_SEPARATOR = 'CPaceRistretto255';
 /** The largest length whose LEB128 encoding is the one byte that `prependLengths` writes. */
 const MAXIMUM_FIELD_BYTE_COUNT = 127;
@@ -18,18 +18,18 @@ const MAXIMUM_FIELD_BYTE_COUNT = 127;
 type Point = typeof ristretto255.Point.BASE;
 
 export interface CpaceInput {
-  /** PRS. */
+  /** The password-related string (PRS). */
   readonly password: Uint8Array;
-  /** CI. */
+  /** The channel identifier (CI). */
   readonly channelId: Uint8Array;
-  /** sid, which is unique to one run. */
+  /** The session identifier (sid), which is unique to one handshake. */
   readonly runId: Uint8Array;
 }
 
 export interface CpaceMessage {
-  /** Ya or Yb. */
+  /** The sender's public share (Ya or Yb). */
   readonly share: Uint8Array;
-  /** ADa or ADb. */
+  /** The sender's associated data (ADa or ADb). */
   readonly associatedData: Uint8Array;
 }
 
@@ -39,7 +39,7 @@ export interface CpaceTranscript {
   readonly responder: CpaceMessage;
 }
 
-/** lv_cat. */
+/** Concatenates `fields`, each prefixed with its length (lv_cat). */
 function prependLengths(...fields: Uint8Array[]): Uint8Array {
   if (fields.some((field) => field.length > MAXIMUM_FIELD_BYTE_COUNT)) {
     throw new RangeError(`Each of fields must have at most ${MAXIMUM_FIELD_BYTE_COUNT} bytes`);
@@ -47,7 +47,7 @@ function prependLengths(...fields: Uint8Array[]): Uint8Array {
   return concatBytes(...fields.flatMap((field) => [Uint8Array.of(field.length), field]));
 }
 
-/** g. The padding makes the domain separator and the password fill the first hash block. */
+/** The generator (g). Padding makes the domain separator and password fill the first hash block. */
 export function computeGenerator({ password, channelId, runId }: CpaceInput): Point {
   const domainSeparator = utf8ToBytes(DOMAIN_SEPARATOR);
   const paddingByteCount = sha512.blockLen - prependLengths(domainSeparator, password).length - 1;
@@ -60,7 +60,7 @@ export function computeGenerator({ password, channelId, runId }: CpaceInput): Po
   );
 }
 
-/** ya or yb: 252 random bits. */
+/** A secret scalar (ya or yb) of 252 random bits. */
 export function sampleScalar(getRandomBytes: RandomByteGenerator): bigint {
   const bytes = getRandomBytes(SCALAR_BYTE_COUNT);
   bytes[SCALAR_BYTE_COUNT - 1] &= 0x0f;
@@ -71,7 +71,7 @@ export function computeShare(input: CpaceInput, scalar: bigint): Uint8Array {
   return computeGenerator(input).multiply(scalar).toBytes();
 }
 
-/** K. Throws if `remoteShare` is not a point, or is the identity, which noble accepts. */
+/** The shared point (K). Throws if `remoteShare` is invalid or the identity, which noble accepts. */
 export function computeSharedPoint(scalar: bigint, remoteShare: Uint8Array): Uint8Array {
   const point = ristretto255.Point.fromBytes(remoteShare);
   if (point.is0()) {
@@ -80,7 +80,7 @@ export function computeSharedPoint(scalar: bigint, remoteShare: Uint8Array): Uin
   return point.multiply(scalar).toBytes();
 }
 
-/** ISK. */
+/** The intermediate session key (ISK). */
 export function computeIntermediateKey(
   sharedPoint: Uint8Array,
   { runId, initiator, responder }: CpaceTranscript,

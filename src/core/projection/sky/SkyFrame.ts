@@ -29,7 +29,7 @@ export interface SkyFrameInputs {
   /** The true bearing of 0° on the horizon's scale: the declination for a magnetic scale. */
   readonly northBearingDeg: number;
   readonly rotation: Quaternion;
-  /** Across the width of `size`. */
+  /** The horizontal field of view, across `size.width`. */
   readonly fieldOfViewDeg: number;
   readonly size: ScreenSize;
 }
@@ -41,7 +41,7 @@ export interface ProjectedSymbol<Subject extends SkyObject = SkyObject> extends 
 
 export interface HorizonTick {
   readonly azimuthDeg: number;
-  /** On the horizon. */
+  /** The screen position of `azimuthDeg` at altitude 0°. */
   readonly point: ScreenPoint;
   /** The unit screen vector from `point` toward the nadir. */
   readonly normal: ScreenPoint;
@@ -56,7 +56,7 @@ export interface ProjectedSelection extends SkySelection {
 
 /** Everything in view, in screen coordinates. */
 export interface SkyFrame {
-  /** For ENU directions. */
+  /** Projects ENU directions to the screen. */
   readonly projection: Projection;
   /** `projection.axes` as J2000 vectors. */
   readonly equatorialAxes: ViewAxes;
@@ -67,11 +67,11 @@ export interface SkyFrame {
   readonly deepSkyObjects: readonly ProjectedSymbol<DeepSkyObject>[];
   readonly bodies: readonly ProjectedSymbol<SolarSystemBody>[];
   readonly satellites: readonly ProjectedSymbol<Satellite>[];
-  /** The anchors of the names. */
+  /** The anchor points of the constellations' name labels. */
   readonly constellations: readonly ProjectedSymbol<Constellation>[];
   /** Each two consecutive points are one line segment. */
   readonly figurePoints: ScreenPoint[];
-  /** Those of the selected constellation, or else of a prominent one near the centre. */
+  /** The line segments of the selected constellation, or else of a prominent central one. */
   readonly featuredFigurePoints: ScreenPoint[];
   readonly horizonTicks: readonly HorizonTick[];
   /** The direction of the Moon's lit limb, clockwise from the top of the screen. */

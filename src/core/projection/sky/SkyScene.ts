@@ -30,7 +30,7 @@ export const SKY_LAYERS = [
 
 export type SkyLayer = (typeof SKY_LAYERS)[number];
 
-const BODY_RADII: Record<BodyId, number> = {
+const BODY_RADII_DP: Record<BodyId, number> = {
   sun: 14,
   moon: 14,
   mercury: 3.5,
@@ -41,15 +41,15 @@ const BODY_RADII: Record<BodyId, number> = {
   uranus: 3,
   neptune: 3,
 };
-const SATELLITE_RADIUS = 4;
+const SATELLITE_RADIUS_DP = 4;
 /** Bounds the propagation work of each second when the user has imported a large element set. */
 const MAXIMUM_SATELLITE_COUNT = 200;
-/** Twice the field of common binoculars. */
+/** Design decision: 15° is about twice the field of view of common binoculars. */
 const SUN_HAZARD_RADIUS_DEG = 15;
 /** The upper limb of the Sun is hidden below this altitude, also for an observer on a hill. */
 const HIDDEN_SUN_ALTITUDE_DEG = -2;
 
-/** What depends on the place and the time, but not on the view. */
+/** The sky map's data that depends on the location and the time, but not on the view. */
 export interface SkyScene {
   /** East, north and up as J2000 vectors. */
   readonly enuAxes: EnuAxes;
@@ -74,7 +74,7 @@ export function createSkyScene(location: LatLon, unixTimeMs: number): SkyScene {
     bodies: SOLAR_SYSTEM_BODIES.map((object) => ({
       object,
       direction: computeDirection(object),
-      radius: BODY_RADII[object.id],
+      radius: BODY_RADII_DP[object.id],
     })),
     sunDirection: computeDirection(getBody('sun')),
     moonIlluminatedFraction: computeMoonPhase(unixTimeMs).illuminatedFraction,
@@ -105,7 +105,7 @@ export function createSatelliteSymbols(
   return satellites.flatMap((object) => {
     const position = computeHorizontalPosition(object, location, unixTimeMs);
     return position !== null && (position.altitudeDeg > 0 || object.id === selectedId)
-      ? [{ object, direction: computeAirlessDirection(position), radius: SATELLITE_RADIUS }]
+      ? [{ object, direction: computeAirlessDirection(position), radius: SATELLITE_RADIUS_DP }]
       : [];
   });
 }

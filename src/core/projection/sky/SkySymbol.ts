@@ -8,7 +8,7 @@ import {
   type Vector3,
 } from '../../math/vector3';
 
-const DEEP_SKY_RADIUS = 7;
+const DEEP_SKY_RADIUS_DP = 7;
 
 /** An object of the sky map before projection. */
 export interface SkySymbol<Subject extends SkyObject = SkyObject> {
@@ -19,7 +19,7 @@ export interface SkySymbol<Subject extends SkyObject = SkyObject> {
   readonly radius: number;
 }
 
-/** `direction` is that of the name. */
+/** The lines of a constellation. `direction` points to its name label. */
 export interface ConstellationFigure extends SkySymbol<Constellation> {
   readonly lines: readonly (readonly Vector3[])[];
   /** The axis and half-angle of a cone that contains `lines`. */
@@ -47,7 +47,7 @@ function createStarSymbol(star: Star): SkySymbol<Star> {
 }
 
 function createDeepSkySymbol(object: DeepSkyObject): SkySymbol<DeepSkyObject> {
-  return { object, direction: computeEquatorialDirection(object), radius: DEEP_SKY_RADIUS };
+  return { object, direction: computeEquatorialDirection(object), radius: DEEP_SKY_RADIUS_DP };
 }
 
 function createFigure(object: Constellation): ConstellationFigure {
@@ -57,14 +57,8 @@ function createFigure(object: Constellation): ConstellationFigure {
   const extentRad = Math.acos(
     Math.min(...vertices.map((vertex) => computeDotProduct(vertex, axis))),
   );
-  return {
-    object,
-    direction: computeEquatorialDirection(object),
-    radius: 0,
-    lines,
-    axis,
-    extentRad,
-  };
+  const direction = computeEquatorialDirection(object);
+  return { object, direction, radius: 0, lines, axis, extentRad };
 }
 
 export function getSymbolCatalog(): SymbolCatalog {

@@ -10,10 +10,10 @@ import {
 import type { ProjectedSymbol } from './SkyFrame';
 import type { ConstellationFigure, SkySymbol } from './SkySymbol';
 
-/** A symbol whose centre is this far off the screen can still reach it with its glow. */
-const SCREEN_OVERSCAN = 24;
+/** The glow of a symbol whose centre is up to 24 dp off the screen can still be visible. */
+const SCREEN_OVERSCAN_DP = 24;
 /** The space between a star and the end of a constellation line. */
-const LINE_END_GAP = 4;
+const LINE_END_GAP_DP = 4;
 
 /** Culls and projects the symbols of one coordinate frame for a stereographic view. */
 export class SymbolProjector {
@@ -29,14 +29,14 @@ export class SymbolProjector {
   ) {
     const { center, focalLength } = projection;
     this.viewport = {
-      left: -SCREEN_OVERSCAN,
-      top: -SCREEN_OVERSCAN,
-      right: width + SCREEN_OVERSCAN,
-      bottom: height + SCREEN_OVERSCAN,
+      left: -SCREEN_OVERSCAN_DP,
+      top: -SCREEN_OVERSCAN_DP,
+      right: width + SCREEN_OVERSCAN_DP,
+      bottom: height + SCREEN_OVERSCAN_DP,
     };
     const cornerDistance = Math.hypot(
-      Math.max(center.x, width - center.x) + SCREEN_OVERSCAN,
-      Math.max(center.y, height - center.y) + SCREEN_OVERSCAN,
+      Math.max(center.x, width - center.x) + SCREEN_OVERSCAN_DP,
+      Math.max(center.y, height - center.y) + SCREEN_OVERSCAN_DP,
     );
     this.extentRad = 2 * Math.atan(cornerDistance / (2 * focalLength));
   }
@@ -112,7 +112,7 @@ function isSegmentBeside(
 function appendSegment(endpoints: ScreenPoint[], start: ScreenPoint, end: ScreenPoint): void {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
-  const gapFraction = LINE_END_GAP / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  const gapFraction = LINE_END_GAP_DP / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
   if (gapFraction < 0.5) {
     const gapX = deltaX * gapFraction;
     const gapY = deltaY * gapFraction;

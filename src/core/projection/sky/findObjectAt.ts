@@ -3,11 +3,11 @@ import { containsPoint, type ScreenPoint } from '../screenGeometry';
 import type { SkyLabel } from './layoutSkyLabels';
 import type { SkyFrame } from './SkyFrame';
 
-/** Half of a touch target. */
-const TOUCH_RADIUS = 24;
-/** Each dp of a symbol's radius offsets this distance, so a bright star wins over faint neighbours. */
+/** Half of the minimum touch target of 48 dp. */
+const TOUCH_RADIUS_DP = 24;
+/** Each dp of a symbol's radius subtracts 5 dp from its distance, which favours bright stars. */
 const RADIUS_WEIGHT = 5;
-const MAXIMUM_WEIGHTED_RADIUS = 4;
+const MAXIMUM_WEIGHTED_RADIUS_DP = 4;
 
 /** The object whose name or symbol a tap at `point` most likely means. */
 export function findObjectAt(
@@ -24,8 +24,8 @@ export function findObjectAt(
   const symbols = [...frame.bodies, ...frame.satellites, ...frame.deepSkyObjects, ...frame.stars];
   for (const { object, x, y, radius } of symbols) {
     const distance = Math.hypot(x - point.x, y - point.y);
-    const cost = distance - RADIUS_WEIGHT * Math.min(radius, MAXIMUM_WEIGHTED_RADIUS);
-    if (distance <= TOUCH_RADIUS && cost < bestCost) {
+    const cost = distance - RADIUS_WEIGHT * Math.min(radius, MAXIMUM_WEIGHTED_RADIUS_DP);
+    if (distance <= TOUCH_RADIUS_DP && cost < bestCost) {
       bestObject = object;
       bestCost = cost;
     }

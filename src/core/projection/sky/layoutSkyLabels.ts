@@ -18,13 +18,13 @@ import type { SkyLayer } from './SkyScene';
 export const RETICLE_RADIUS = 26;
 export const SELECTION_RADII = { identified: 18, guiding: 18, found: 36 };
 
-const SYMBOL_LABEL_GAP = 6;
-const HORIZON_LABEL_DISTANCE = 22;
+const SYMBOL_LABEL_GAP_DP = 6;
+const HORIZON_LABEL_DISTANCE_DP = 22;
 // Stars and deep-sky objects are named when they are this much brighter than the magnitude limit.
 const STAR_NAME_MAGNITUDE_MARGIN = 4;
 const DEEP_SKY_NAME_MAGNITUDE_MARGIN = 1.5;
-/** A label may cover a smaller star. */
-const MINIMUM_OBSTACLE_RADIUS = 1.6;
+/** A label may cover a star whose radius is below 1.6 dp, that is, fainter than magnitude 2.8. */
+const MINIMUM_OBSTACLE_RADIUS_DP = 1.6;
 
 export type SkyLabelContent =
   | {
@@ -57,7 +57,7 @@ function createSymbolRequest(
   { measureLabel }: SkyLabelOptions,
 ): SkyLabelRequest {
   const size = measureLabel(content);
-  const candidates = listCandidatesAround(symbol, symbol.radius + SYMBOL_LABEL_GAP, size);
+  const candidates = listCandidatesAround(symbol, symbol.radius + SYMBOL_LABEL_GAP_DP, size);
   if (content.style === 'constellation') {
     candidates.unshift(symbol);
   }
@@ -73,13 +73,13 @@ function createHorizonRequest(
     azimuthDeg,
   };
   const center = {
-    x: point.x + normal.x * HORIZON_LABEL_DISTANCE,
-    y: point.y + normal.y * HORIZON_LABEL_DISTANCE,
+    x: point.x + normal.x * HORIZON_LABEL_DISTANCE_DP,
+    y: point.y + normal.y * HORIZON_LABEL_DISTANCE_DP,
   };
   return { id: getSkyLabelId(content), content, size: measureLabel(content), candidates: [center] };
 }
 
-/** In order of priority. */
+/** The symbols that get a name label, highest priority first. */
 function listNamedSymbols(frame: SkyFrame): ProjectedSymbol[] {
   const starLimit = frame.magnitudeLimit - STAR_NAME_MAGNITUDE_MARGIN;
   const deepSkyLimit = frame.magnitudeLimit - DEEP_SKY_NAME_MAGNITUDE_MARGIN;
@@ -99,13 +99,9 @@ function getSelectionSymbol({ selection }: SkyFrame): ProjectedSymbol | null {
 }
 
 function listObstacles(frame: SkyFrame): ScreenRectangle[] {
-  const brightStars = frame.stars.filter(({ radius }) => radius >= MINIMUM_OBSTACLE_RADIUS);
-  const obstacles = [
-    ...frame.bodies,
-    ...frame.deepSkyObjects,
-    ...brightStars,
-    getSelectionSymbol(frame),
-  ]
+  const brightStars = frame.stars.filter(({ radius }) => radius >= MINIMUM_OBSTACLE_RADIUS_DP);
+  const symbols = [...frame.bodies, ...frame.deepSkyObjects, ...brightStars];
+  const obstacles = [...symbols, getSelectionSymbol(frame)]
     .filter((symbol) => symbol !== null)
     .map((symbol) => createBoundingSquare(symbol, symbol.radius));
   if (frame.selection?.state === 'guiding') {

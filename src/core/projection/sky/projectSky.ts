@@ -31,12 +31,12 @@ export const MAXIMUM_FIELD_OF_VIEW_DEG = 110;
 /** The line of sight is above the middle of the screen, because a panel covers the bottom. */
 const CENTER_HEIGHT_FRACTION = 0.44;
 const DEFAULT_MAGNITUDE_LIMIT = 6.2;
-/** The star count triples per magnitude, so this keeps the count on the screen about constant. */
+/** Doubling the zoom shows 1/4 of the area, and the star count triples per magnitude: log₃ 4. */
 const MAGNITUDES_PER_ZOOM_DOUBLING = 1.3;
-/** The ground turns translucent between a level view and this altitude, to show what is below it. */
+/** The ground fades as the view altitude falls from 0° to -15°, to show objects below it. */
 const GROUND_FADE_END_DEG = -15;
 const MINIMUM_GROUND_OPACITY = 0.45;
-/** 1 - cos 16°: a figure 16° from the centre ties with a centred one of the next rank. */
+/** 1 - cos 16°: a figure 16° off centre scores the same as a centred one whose `rank` is 1 more. */
 const FEATURED_RANK_PENALTY = 0.04;
 const TANGENT_STEP_RAD = 0.001;
 const NADIR: Vector3 = { x: 0, y: 0, z: -1 };
@@ -131,10 +131,8 @@ function countVisibleSymbols(
   return lowIndex;
 }
 
-function listShownFigures({
-  hiddenLayers,
-  selection,
-}: SkyFrameInputs): readonly ConstellationFigure[] {
+function listShownFigures(inputs: SkyFrameInputs): readonly ConstellationFigure[] {
+  const { hiddenLayers, selection } = inputs;
   const { figures } = getSymbolCatalog();
   return hiddenLayers.includes('constellations')
     ? figures.filter(({ object }) => object.id === selection?.object.id)
@@ -163,7 +161,7 @@ export function projectSky(inputs: SkyFrameInputs): SkyFrame {
     center: { x: size.width / 2, y: size.height * CENTER_HEIGHT_FRACTION },
     focalLength: computeStereographicFocalLength(fieldOfViewDeg, size.width),
   };
-  // Rotating the three view axes to J2000 spares rotating every star to ENU.
+  // Rotating the three view axes to J2000 avoids rotating every star to ENU.
   const equatorialAxes = {
     right: convertEnuToEcef(axes.right, scene.enuAxes),
     up: convertEnuToEcef(axes.up, scene.enuAxes),

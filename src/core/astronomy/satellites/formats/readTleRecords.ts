@@ -6,6 +6,7 @@ import type { RawRecord } from './validateOmmRecord';
 
 /** The first character of an Alpha-5 catalogue number, by its value. I and O are not used. */
 const ALPHA_5_DIGITS = '0123456789ABCDEFGHJKLMNPQRSTUVWXYZ';
+/** In the TLE format, the years 57 to 99 are 1957 to 1999, and 00 to 56 are 2000 to 2056. */
 const FIRST_TWO_DIGIT_YEAR = 57;
 
 // The patterns match fields rather than columns, because web pages and mail collapse spaces.

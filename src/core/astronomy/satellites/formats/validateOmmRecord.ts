@@ -7,7 +7,7 @@ const MAXIMUM_NAME_LENGTH = 60;
 const DECIMAL_NUMBER = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
 /** Up to nine digits, as a spreadsheet may write them: grouped, or with a zero fraction. */
 const CATALOG_NUMBER = /^(\d{1,3}(?:[\s,.']\d{3}){1,2}|\d{1,9})(?:[.,]0{1,2})?$/;
-/** Year first and with seconds: the other date orders are ambiguous, and a minute is 450 km. */
+/** Requires the year first, which is unambiguous, and seconds: a satellite moves 450 km a minute. */
 const EPOCH =
   /^(\d{4})[-/](\d\d)[-/](\d\d)[T ](\d\d:\d\d:\d\d)(?:[.,](\d+))? ?(?:Z|UTC|([+-]\d\d:\d\d))?$/;
 /** Two lines of 69 characters, with every decimal point in its column. */
@@ -24,7 +24,7 @@ function readText({ fields }: RawRecord, field: keyof OmmRecord): string {
   return typeof value === 'string' || typeof value === 'number' ? String(value).trim() : '';
 }
 
-/** No element reaches 1,000, so a comma is always a decimal separator. */
+/** No orbital element is 1,000 or more, so a comma is always a decimal separator. */
 function parseDecimal(text: string): number {
   const normalizedText = text.replace(',', '.').replace(/−/g, '-');
   return DECIMAL_NUMBER.test(normalizedText) ? Number(normalizedText) : NaN;
@@ -64,9 +64,8 @@ function readEpoch(record: RawRecord): string {
   if (Number.isNaN(wholeSecondsMs) || Number(day) > monthDayCount) {
     throw new ElementFileError('invalid_epoch', { entryNumber: record.entryNumber });
   }
-  return new Date(
-    wholeSecondsMs + Math.round(Number(`0.${fraction}`) * MS_PER_SECOND),
-  ).toISOString();
+  const fractionMs = Math.round(Number(`0.${fraction}`) * MS_PER_SECOND);
+  return new Date(wholeSecondsMs + fractionMs).toISOString();
 }
 
 /** Throws an `ElementFileError` for the first field that is missing or out of range. */
