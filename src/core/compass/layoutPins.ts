@@ -1,5 +1,11 @@
 import { toRadians } from '../math/angles';
 import {
+  createCenteredRectangle,
+  isClearOf,
+  type ScreenPoint,
+  type ScreenRectangle,
+} from '../projection/screenGeometry';
+import {
   LABEL_CLEARANCE,
   LABEL_HEIGHT,
   LABEL_OFFSET,
@@ -19,6 +25,7 @@ const SHIFTS_DEG = [0, 5, -5, 10, -10];
 
 /** The horizontal space between a label and a neighbouring label or pin. */
 const LABEL_GAP = 4;
+const PIN_BOX_SIZE = { width: PIN_SIZE + LABEL_GAP, height: PIN_SIZE };
 
 export interface LabelledPin extends Omit<SpreadPin<unknown>, 'items'> {
   readonly labelWidth: number;
@@ -32,17 +39,13 @@ export interface PinPlacement {
   readonly labelOffsetY: number | null;
 }
 
-interface Box {
-  readonly centerX: number;
-  readonly centerY: number;
-  readonly width: number;
-  readonly height: number;
-}
-
+/** Each box includes half of `LABEL_GAP` on its left and right. */
 interface Candidate {
   readonly placement: PinPlacement;
-  readonly pinBox: Box;
-  readonly labelBox: Box | null;
+  readonly center: ScreenPoint;
+  readonly labelBox: ScreenRectangle | null;
+  /** The box of the pin, and `labelBox` if there is one. */
+  readonly boxes: readonly ScreenRectangle[];
 }
 
 interface DialView {
@@ -53,25 +56,23 @@ interface DialView {
 function createCandidate(placement: PinPlacement, labelWidth: number, view: DialView): Candidate {
   const { bearingDeg, radius, labelOffsetY } = placement;
   const angleRad = toRadians(bearingDeg - view.trueHeadingDeg);
-  const centerX = radius * Math.sin(angleRad);
-  const centerY = -radius * Math.cos(angleRad);
-  return {
-    placement,
-    pinBox: { centerX, centerY, width: PIN_SIZE, height: PIN_SIZE },
-    labelBox:
-      labelOffsetY === null
-        ? null
-        : { centerX, centerY: centerY + labelOffsetY, width: labelWidth, height: LABEL_HEIGHT },
-  };
+  const center = { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
+  const pinBox = createCenteredRectangle(center, PIN_BOX_SIZE);
+  if (labelOffsetY === null) {
+    return { placement, center, labelBox: null, boxes: [pinBox] };
+  }
+  const labelSize = { width: labelWidth + LABEL_GAP, height: LABEL_HEIGHT };
+  const labelBox = createCenteredRectangle({ x: center.x, y: center.y + labelOffsetY }, labelSize);
+  return { placement, center, labelBox, boxes: [pinBox, labelBox] };
 }
 
 /** How far the outermost corner of `labelBox` is beyond its clearance from the face edge. */
-function computeOverhang(labelBox: Box | null, faceRadius: number): number {
+function computeOverhang(labelBox: ScreenRectangle | null, faceRadius: number): number {
   if (labelBox === null) {
     return 0;
   }
-  const cornerX = Math.abs(labelBox.centerX) + labelBox.width / 2;
-  const cornerY = Math.abs(labelBox.centerY) + labelBox.height / 2;
+  const cornerX = Math.max(-labelBox.left, labelBox.right) - LABEL_GAP / 2;
+  const cornerY = Math.max(-labelBox.top, labelBox.bottom);
   return Math.hypot(cornerX, cornerY) - (faceRadius - LABEL_CLEARANCE);
 }
 
@@ -85,25 +86,15 @@ function fitInsideFace(placement: PinPlacement, labelWidth: number, view: DialVi
     : candidate;
 }
 
-function areIntersecting(first: Box | null, second: Box | null): boolean {
-  return (
-    first !== null &&
-    second !== null &&
-    Math.abs(first.centerX - second.centerX) < (first.width + second.width) / 2 + LABEL_GAP &&
-    Math.abs(first.centerY - second.centerY) < (first.height + second.height) / 2
-  );
-}
-
 function areColliding(first: Candidate, second: Candidate): boolean {
   const pinDistance = Math.hypot(
-    first.pinBox.centerX - second.pinBox.centerX,
-    first.pinBox.centerY - second.pinBox.centerY,
+    first.center.x - second.center.x,
+    first.center.y - second.center.y,
   );
   return (
     pinDistance < MINIMUM_PIN_DISTANCE ||
-    areIntersecting(first.labelBox, second.labelBox) ||
-    areIntersecting(first.labelBox, second.pinBox) ||
-    areIntersecting(first.pinBox, second.labelBox)
+    (first.labelBox !== null && !isClearOf(first.labelBox, second.boxes)) ||
+    (second.labelBox !== null && !isClearOf(second.labelBox, first.boxes))
   );
 }
 

@@ -1,5 +1,11 @@
 import { addVectors, scaleVector, type Vector3 } from '../math/vector3';
-import type { ScreenPoint, ScreenSize } from '../projection/screenGeometry';
+import {
+  createBoundingSquare,
+  createCenteredRectangle,
+  isClearOf,
+  type ScreenPoint,
+  type ScreenSize,
+} from '../projection/screenGeometry';
 import type { ArCamera, SurfaceHit } from './ArFrame';
 import { computePlaneAxes } from './planes';
 import { computeSegmentLengthM, listSegments, type Segment } from './polyline';
@@ -83,32 +89,23 @@ function listReticleVerticesM({ positionM, normal }: SurfaceHit, camera: ArCamer
   });
 }
 
-/** Whether a box of `labelCount` label sizes around `center` contains `point`. */
-function isWithinLabelBox(center: ScreenPoint, point: ScreenPoint, labelCount: number): boolean {
-  return (
-    Math.abs(point.x - center.x) < (labelCount * LABEL_SIZE_DP.width) / 2 &&
-    Math.abs(point.y - center.y) < (labelCount * LABEL_SIZE_DP.height) / 2
-  );
-}
-
 /** Hides a label that would cover the reticle, the ends of its segment or an earlier label. */
 function layoutSegmentLabels(
   segments: readonly (Segment<ScreenPoint> | null)[],
   reticleCenter: ScreenPoint | null,
 ): (ScreenPoint | null)[] {
-  const placedCenters: ScreenPoint[] = [];
+  const obstacles = reticleCenter === null ? [] : [createBoundingSquare(reticleCenter, 0)];
   return segments.map((segment) => {
     if (segment === null) {
       return null;
     }
     const { start, end } = segment;
     const center = { x: (start.x + end.x) / 2, y: (start.y + end.y) / 2 };
-    const isOverlapping = placedCenters.some((other) => isWithinLabelBox(center, other, 2));
-    const coversReticle = reticleCenter !== null && isWithinLabelBox(center, reticleCenter, 1);
-    if (isOverlapping || coversReticle || isWithinLabelBox(center, start, 1)) {
+    const label = createCenteredRectangle(center, LABEL_SIZE_DP);
+    if (!isClearOf(label, [...obstacles, createBoundingSquare(start, 0)])) {
       return null;
     }
-    placedCenters.push(center);
+    obstacles.push(label);
     return center;
   });
 }

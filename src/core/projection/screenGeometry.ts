@@ -45,7 +45,7 @@ export function containsRectangle(outer: ScreenRectangle, inner: ScreenRectangle
 export function isClearOf(
   rectangle: ScreenRectangle,
   others: readonly ScreenRectangle[],
-  gap: number,
+  gap = 0,
 ): boolean {
   const left = rectangle.left - gap;
   const top = rectangle.top - gap;

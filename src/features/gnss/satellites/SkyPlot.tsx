@@ -3,7 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text as SvgText } from 'react-native-svg';
 
 import { getSatelliteNumber, getSatelliteSystem } from '../../../core/gnss/model/SatelliteId';
-import type { ScreenPoint } from '../../../core/projection/screenGeometry';
+import {
+  createCenteredRectangle,
+  isClearOf,
+  type ScreenPoint,
+} from '../../../core/projection/screenGeometry';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -25,17 +29,16 @@ const LABEL_OFFSETS: readonly ScreenPoint[] = [
   { x: -15, y: 0 },
 ];
 
-function areBoxesOverlapping(first: ScreenPoint, second: ScreenPoint): boolean {
-  return Math.abs(first.x - second.x) < BOX.width && Math.abs(first.y - second.y) < BOX.height;
-}
-
 /** The offset of each marker's label; null where every side has a marker or an earlier label. */
 function layoutSatelliteLabels(markers: readonly ScreenPoint[]): (ScreenPoint | null)[] {
-  const occupiedBoxes = [...markers];
+  const occupiedBoxes = markers.map((marker) => createCenteredRectangle(marker, BOX));
   return markers.map((marker) => {
     for (const offset of LABEL_OFFSETS) {
-      const label = { x: marker.x + offset.x, y: marker.y + offset.y };
-      if (!occupiedBoxes.some((box) => areBoxesOverlapping(box, label))) {
+      const label = createCenteredRectangle(
+        { x: marker.x + offset.x, y: marker.y + offset.y },
+        BOX,
+      );
+      if (isClearOf(label, occupiedBoxes)) {
         occupiedBoxes.push(label);
         return offset;
       }
