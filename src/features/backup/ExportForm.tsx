@@ -17,8 +17,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { ContentList } from './ContentList';
-import { describeExportFailure } from './describeFailure';
-import type { BackupFailure } from './model/BackupFailure';
+import { type BackupFailure, describeExportFailure } from './model/BackupFailure';
 import { PassphraseField } from './PassphraseField';
 
 export interface PassphraseDraft {

@@ -7,7 +7,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
-import { describeRestoreFailure } from './describeFailure';
+import { describeRestoreFailure } from './model/BackupFailure';
 import { RestoreSession, type RestoreState } from './model/RestoreSession';
 import { RestorePreview } from './RestorePreview';
 import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';

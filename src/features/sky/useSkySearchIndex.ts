@@ -2,7 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import type { Satellite } from '../../core/astronomy/satellites/Satellite';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useSlicedWork } from '../../ui/hooks/useSlicedWork';
+import { useTask } from '../../ui/hooks/useTask';
 import {
   addSatellitesToIndex,
   createSkySearchIndex,
@@ -18,7 +18,7 @@ export function useSkySearchIndex(satellites: readonly Satellite[] | null): SkyS
     () => createSkySearchIndex(satellites?.slice(0, INITIAL_SATELLITE_COUNT) ?? [], localization),
     [satellites, localization],
   );
-  const createWork = useCallback(
+  const task = useCallback(
     () =>
       addSatellitesToIndex(
         initialIndex,
@@ -27,5 +27,5 @@ export function useSkySearchIndex(satellites: readonly Satellite[] | null): SkyS
       ),
     [initialIndex, satellites, localization],
   );
-  return useSlicedWork(createWork).result ?? initialIndex;
+  return useTask(task).result ?? initialIndex;
 }

@@ -1,8 +1,12 @@
 import { BackupError, type BackupErrorCode } from '../../../core/backup/BackupError';
+import { MAXIMUM_BYTE_COUNTS } from '../../../core/backup/payloadLayout';
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
+import type { Localization } from '../../../i18n/Localization';
+import { BACKUP_EXTENSION } from './BackupFile';
 
 /** The libraries give no error code: these are the texts of errno, SQLite and Foundation. */
 const DISK_FULL_PATTERN = /ENOSPC|no space left|disk is full|out of space|enough space/i;
+const MAXIMUM_FILE_SIZE_GB = MAXIMUM_BYTE_COUNTS.file / 1e9;
 
 export interface BackupFailure {
   readonly code: BackupErrorCode | 'disk_full' | 'unexpected';
@@ -18,4 +22,34 @@ export function classifyFailure(error: unknown): BackupFailure {
   }
   const code = DISK_FULL_PATTERN.test(cause) ? 'disk_full' : 'unexpected';
   return { code, cause, recordName: null };
+}
+
+export function describeRestoreFailure(
+  { code, cause }: BackupFailure,
+  { t, formatter }: Localization,
+): { readonly title: string; readonly message: string } {
+  const extension = formatter.isolateText(BACKUP_EXTENSION);
+  return {
+    title: t(`backup.failures.${code}.title`),
+    message: t(`backup.failures.${code}.message`, {
+      cause,
+      extension,
+      gigabytes: MAXIMUM_FILE_SIZE_GB,
+    }),
+  };
+}
+
+export function describeExportFailure(
+  { code, cause, recordName }: BackupFailure,
+  { t }: Localization,
+): string {
+  if (code === 'disk_full') {
+    return t('backup.failures.disk_full.message');
+  }
+  if (code === 'too_large') {
+    return t('backup.save.tooLarge', { gigabytes: MAXIMUM_FILE_SIZE_GB });
+  }
+  return recordName === null
+    ? t('backup.failures.unexpected.message', { cause })
+    : t('backup.save.damagedRecord', { name: recordName });
 }

@@ -17,6 +17,8 @@ import type { PickedFile } from '../../../services/media/fileExchange';
 import type { Services } from '../../../services/Services';
 import type { Cryptography } from '../../../services/storage/Cryptography';
 
+export const BACKUP_EXTENSION = '.navbackup';
+
 const KEY_BYTE_COUNT = 32;
 
 /** All of `parameters` are the scrypt salt, so a change to any of them gives another key. */

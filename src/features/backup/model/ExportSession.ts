@@ -1,12 +1,12 @@
 import { createObservable } from '../../../core/state/Observable';
+import { type TaskContext, TaskRunner, throwIfAborted } from '../../../runtime/Task';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import { type BackupFailure, classifyFailure } from './BackupFailure';
-import { type BackupTask, throwIfCancelled } from './BackupTask';
+import { BACKUP_EXTENSION } from './BackupFile';
 import { collectBackupContent, type ExportDependencies } from './collectBackupContent';
 import { writeBackup } from './writeBackup';
 
 const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/backup`;
-export const BACKUP_EXTENSION = '.navbackup';
 const MIME_TYPE = 'application/octet-stream';
 
 interface ExportedFile {
@@ -24,9 +24,9 @@ export type ExportState =
 /** Takes the store to a file in the share sheet. No method rejects; `state` has the outcome. */
 export class ExportSession {
   readonly state = createObservable<ExportState>({ status: 'idle' });
+  private readonly runner = new TaskRunner();
   /** In [0, 1]. Null during validation and key derivation. */
-  readonly progress = createObservable<number | null>(null);
-  private controller = new AbortController();
+  readonly progress = this.runner.progress;
 
   constructor(private readonly runtime: ExportDependencies) {}
 
@@ -38,26 +38,16 @@ export class ExportSession {
     if (this.state.getValue().status === 'writing') {
       return;
     }
-    const { services, store } = this.runtime;
-    // A cancelled export can still be deriving its key, so each export has its own directory.
-    const directory = `${EXPORT_DIRECTORY}/${store.createId()}`;
-    this.controller = new AbortController();
-    const task = { signal: this.controller.signal, onProgress: this.progress.setValue };
-    this.progress.setValue(null);
     this.state.setValue({ status: 'writing' });
     try {
-      await services.fileStorage.deletePath(EXPORT_DIRECTORY);
-      const file = await this.writeFile(directory, passphrase, task);
-      throwIfCancelled(task);
-      this.state.setValue({ status: 'written', file });
-    } catch (error) {
-      await services.fileStorage.deletePath(directory).catch(console.error);
-      if (!task.signal.aborted) {
-        this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
+      const file = await this.runner.runTask((context) => this.writeFile(passphrase, context));
+      if (file !== null) {
+        this.state.setValue({ status: 'written', file });
+        await this.shareBackup();
       }
-      return;
+    } catch (error) {
+      this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
     }
-    await this.shareBackup();
   }
 
   /** Opens the share sheet. It has no effect unless the status is `written`. */
@@ -78,22 +68,29 @@ export class ExportSession {
   }
 
   cancelExport(): void {
-    this.controller.abort();
+    this.runner.cancelTask();
     this.state.setValue({ status: 'idle' });
   }
 
-  private async writeFile(
-    directory: string,
-    passphrase: string,
-    task: BackupTask,
-  ): Promise<ExportedFile> {
-    const content = await collectBackupContent(this.runtime, task);
-    const { createdAt } = content.manifest;
-    // Such as 2027-01-15T2041Z. File names cannot contain a colon.
-    const timeText = `${createdAt.slice(0, 16).replace(':', '')}Z`;
-    const name = `offline-navigation-${timeText}${BACKUP_EXTENSION}`;
-    const path = `${directory}/${name}`;
-    await writeBackup(this.runtime.services, { content, path, passphrase }, task);
-    return { name, path, unixTimeMs: Date.parse(createdAt) };
+  /** Leaves no file after a failure or a cancellation. */
+  private async writeFile(passphrase: string, context: TaskContext): Promise<ExportedFile> {
+    const { services, store } = this.runtime;
+    // A cancelled export can still be deriving its key, so each export has its own directory.
+    const directory = `${EXPORT_DIRECTORY}/${store.createId()}`;
+    try {
+      await services.fileStorage.deletePath(EXPORT_DIRECTORY);
+      const content = await collectBackupContent(this.runtime, context.signal);
+      const { createdAt } = content.manifest;
+      // Such as 2027-01-15T2041Z. File names cannot contain a colon.
+      const timeText = `${createdAt.slice(0, 16).replace(':', '')}Z`;
+      const name = `offline-navigation-${timeText}${BACKUP_EXTENSION}`;
+      const path = `${directory}/${name}`;
+      await writeBackup(services, { content, path, passphrase }, context);
+      throwIfAborted(context.signal);
+      return { name, path, unixTimeMs: Date.parse(createdAt) };
+    } catch (error) {
+      await services.fileStorage.deletePath(directory).catch(console.error);
+      throw error;
+    }
   }
 }

@@ -1,6 +1,7 @@
 import { BackupError } from '../../../core/backup/BackupError';
 import { MAXIMUM_BYTE_COUNTS } from '../../../core/backup/payloadLayout';
 import { createObservable } from '../../../core/state/Observable';
+import { type TaskContext, TaskRunner } from '../../../runtime/Task';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import type { BackupContent } from './BackupContent';
 import { type BackupFailure, classifyFailure } from './BackupFailure';
@@ -30,11 +31,11 @@ export type RestoreState =
  */
 export class RestoreSession {
   readonly state = createObservable<RestoreState>({ status: 'idle' });
+  private readonly runner = new TaskRunner();
   /** In [0, 1]. Null during a step whose duration is unknown. */
-  readonly progress = createObservable<number | null>(null);
-  private readonly controller = new AbortController();
+  readonly progress = this.runner.progress;
   private readonly temporaryPaths: string[] = [];
-  private currentStep: Promise<void> = Promise.resolve();
+  private currentStep: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly runtime: RestoreDependencies) {}
 
@@ -48,7 +49,7 @@ export class RestoreSession {
   async unlockFile(passphrase: string): Promise<void> {
     const state = this.state.getValue();
     if (state.status === 'locked') {
-      await this.runStep('reading', () => this.readFile(state, passphrase));
+      await this.runStep('reading', (context) => this.readFile(state, passphrase, context));
     }
   }
 
@@ -65,21 +66,22 @@ export class RestoreSession {
 
   /** Cancels reading, lets a commit finish and deletes the temporary files. It ends the session. */
   async closeSession(): Promise<void> {
-    this.controller.abort();
+    this.runner.cancelTask();
     await this.currentStep;
     await this.deleteTemporaryFiles();
   }
 
   private runStep(
     status: 'picking' | 'reading' | 'restoring',
-    computeNextState: () => Promise<RestoreState>,
-  ): Promise<void> {
-    this.progress.setValue(null);
+    computeNextState: (context: TaskContext) => Promise<RestoreState>,
+  ): Promise<unknown> {
     this.state.setValue({ status });
-    this.currentStep = computeNextState().then(this.state.setValue, async (error) => {
-      await this.deleteTemporaryFiles();
-      this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
-    });
+    this.currentStep = this.runner
+      .runTask((context) => computeNextState(context).then(this.state.setValue))
+      .catch(async (error) => {
+        await this.deleteTemporaryFiles();
+        this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
+      });
     return this.currentStep;
   }
 
@@ -99,7 +101,11 @@ export class RestoreSession {
     return { status: 'locked', file, fileName: result.file.name, wrongPassphrase: null };
   }
 
-  private async readFile(state: LockedState, passphrase: string): Promise<RestoreState> {
+  private async readFile(
+    state: LockedState,
+    passphrase: string,
+    context: TaskContext,
+  ): Promise<RestoreState> {
     const { services, store } = this.runtime;
     const file = await unlockBackupFile(services, state.file, passphrase);
     if (file === null) {
@@ -107,8 +113,7 @@ export class RestoreSession {
     }
     const stagingDirectory = `${TEMPORARY_DIRECTORY}/restore-${store.createId()}`;
     this.temporaryPaths.push(stagingDirectory);
-    const task = { signal: this.controller.signal, onProgress: this.progress.setValue };
-    const content = await readBackup(services, { file, stagingDirectory }, task);
+    const content = await readBackup(services, { file, stagingDirectory }, context);
     // This frees space for the SQL transaction.
     await services.fileStorage.deletePath(file.path);
     return { status: 'opened', content };

@@ -1,5 +1,6 @@
 import { encodeTrailChunks } from '../../../core/track/trailCodec';
 import type { Runtime } from '../../../runtime/Runtime';
+import { runInSlices } from '../../../runtime/Task';
 import type { FileStorage } from '../../../services/storage/FileStorage';
 import { readBackupTables, readBackupValues } from '../../../store/backupSchema';
 import { readChunks } from '../../../store/trackChunks';
@@ -7,7 +8,6 @@ import { selectCheckpoints, type StoredTrack } from '../../../store/tracks';
 import { createFinishedTrack } from '../../track/model/storeFinishedTrack';
 import type { TrackRecorder } from '../../track/model/TrackRecorder';
 import { type BackupContent, listPhotoUris, replacePhotoUris } from './BackupContent';
-import { type BackupTask, runCancellableWork } from './BackupTask';
 import { decodeValidTrail, validateManifest, validateTrails } from './validateContent';
 
 export interface ExportDependencies extends Pick<Runtime, 'services' | 'store'> {
@@ -60,13 +60,13 @@ async function readTracks(runtime: ExportDependencies): Promise<StoredTrack[]> {
 async function finishTracks(
   tracks: readonly StoredTrack[],
   endedAt: string,
-  task: BackupTask,
+  signal: AbortSignal,
 ): Promise<StoredTrack[]> {
   const results = tracks.map(async (track) => {
     if (track.metadata.state === 'finished') {
       return track;
     }
-    const trail = await runCancellableWork(decodeValidTrail(track.metadata, track.chunks), task);
+    const trail = await runInSlices(decodeValidTrail(track.metadata, track.chunks), { signal });
     return createFinishedTrack(track, trail, endedAt);
   });
   return (await Promise.all(results)).filter((track) => track !== null);
@@ -87,11 +87,11 @@ async function findPhotoFiles(fileStorage: FileStorage, paths: string[]): Promis
 /** Applies the checks of a restore, so that a backup that was written can be restored. */
 export async function collectBackupContent(
   runtime: ExportDependencies,
-  task: BackupTask,
+  signal: AbortSignal,
 ): Promise<CollectedContent> {
   const { services, store } = runtime;
   const createdAt = store.createTimestamp();
-  const tracks = await finishTracks(await readTracks(runtime), createdAt, task);
+  const tracks = await finishTracks(await readTracks(runtime), createdAt, signal);
   const storedTables = {
     ...readBackupTables(store),
     tracks: tracks.map(({ metadata }) => metadata),
@@ -100,7 +100,7 @@ export async function collectBackupContent(
   const photos = await findPhotoFiles(services.fileStorage, listPhotoUris(storedTables));
   const tables = replacePhotoUris(storedTables, new Map(photos.map(({ path }) => [path, path])));
   const values = readBackupValues(store);
-  const manifest = await runCancellableWork(validateManifest({ createdAt, tables, values }), task);
+  const manifest = await runInSlices(validateManifest({ createdAt, tables, values }), { signal });
   const trails = tracks.map(({ chunks }) => chunks);
-  return { ...(await runCancellableWork(validateTrails({ manifest, trails }), task)), photos };
+  return { ...(await runInSlices(validateTrails({ manifest, trails }), { signal })), photos };
 }

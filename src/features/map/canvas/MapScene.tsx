@@ -3,22 +3,60 @@ import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { computeGraticule } from '../../../core/map/computeGraticule';
+import { computeGraticule, type Graticule } from '../../../core/map/computeGraticule';
+import {
+  createGraticuleOverlay,
+  createLandOverlay,
+  createPolylineOverlay,
+  type MapOverlay,
+  sampleGreatCircle,
+} from '../../../core/map/overlays';
 import { computeCenterDistanceDp, computeVisibleBounds } from '../../../core/map/viewport';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { MapViewHandle } from '../../../services/media/MapRenderer';
 import { NightFilter } from '../../../ui/camera/NightFilter';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { GraticuleLabels } from './GraticuleLabels';
 import type { MapContent } from './MapContent';
 import { MapControls } from './MapControls';
 import { MapLegend } from './MapLegend';
+import { MAP_PALETTES } from './mapPalettes';
 import { useBaseMap } from './useBaseMap';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
-import { useMapOverlays } from './useMapOverlays';
 import { useTileStatus } from './useTileStatus';
+
+const GUIDE_LINE_WIDTH_DP = 2.5;
+
+function useMapOverlays(
+  { polylines, pin, guideLineEnd = pin, userPosition }: MapContent,
+  graticule: Graticule | null,
+  needsLandUnderlay: boolean,
+): MapOverlay[] {
+  const { colors, name } = useAppTheme();
+  const underlay = useMemo(() => {
+    if (graticule) {
+      return createGraticuleOverlay(graticule, MAP_PALETTES[name].grid);
+    }
+    return needsLandUnderlay ? createLandOverlay(MAP_PALETTES[name].land) : null;
+  }, [graticule, name, needsLandUnderlay]);
+  const polylineOverlay = useMemo(
+    () => (polylines ? createPolylineOverlay('polylines', polylines) : null),
+    [polylines],
+  );
+  const guideOverlay = useMemo(() => {
+    if (!userPosition || !guideLineEnd) {
+      return null;
+    }
+    const points = sampleGreatCircle(userPosition, guideLineEnd);
+    return createPolylineOverlay('guide', [
+      { points, pattern: 'dotted', color: colors.onSurface, widthDp: GUIDE_LINE_WIDTH_DP },
+    ]);
+  }, [colors, guideLineEnd, userPosition]);
+  return [underlay, polylineOverlay, guideOverlay].filter((overlay) => overlay !== null);
+}
 
 const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
 const MARKER_RADIUS_DP = 18;

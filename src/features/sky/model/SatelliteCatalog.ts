@@ -18,8 +18,8 @@ import { createOperationQueue } from '../../../core/state/createOperationQueue';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../core/units/time';
-import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
+import { runInSlices } from '../../../runtime/Task';
 import type {
   DownloadFailure,
   DownloadResult,
@@ -119,7 +119,7 @@ export class SatelliteCatalog {
 
   private async addElements(readText: () => string): Promise<ImportResult> {
     try {
-      const satellites = await parseInSlices(readText());
+      const satellites = await runInSlices(parseElementFile(readText()));
       await this.enqueueOperation(() => this.storeSatellites(satellites));
       return { status: 'stored', satellites };
     } catch (error) {
@@ -154,14 +154,10 @@ export class SatelliteCatalog {
   private async readStoredSatellites(): Promise<Satellite[]> {
     try {
       const bytes = await this.runtime.services.fileStorage.readBytes(ELEMENTS_PATH);
-      return await parseInSlices(decodeElementFile(bytes));
+      return await runInSlices(parseElementFile(decodeElementFile(bytes)));
     } catch {
       // The file is missing or damaged. The screens show the age of what replaces it.
       return listBundledSatellites();
     }
   }
-}
-
-async function parseInSlices(text: string): Promise<Satellite[]> {
-  return (await runInSlices(parseElementFile(text))) ?? [];
 }

@@ -7,7 +7,7 @@ import {
 } from '../../../core/astronomy/satellites/PassPredictor';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
-import { useSlicedWork } from '../../../ui/hooks/useSlicedWork';
+import { useTask } from '../../../ui/hooks/useTask';
 import type { SkyViewProps } from '../ObserverGate';
 
 /** Keeps one search to a few seconds after the import of a whole catalogue. */
@@ -29,7 +29,7 @@ export function useVisiblePasses(
   // An earlier start keeps the beginning of a pass that is in progress.
   const startTimeMs = (Math.floor(nowMs / MS_PER_HOUR) - 1) * MS_PER_HOUR;
   const durationMs = dayCount * MS_PER_DAY;
-  const createWork = useCallback(
+  const task = useCallback(
     () =>
       findVisiblePasses(
         selectUsableSatellites(satellites, startTimeMs).slice(0, MAXIMUM_SEARCHED_SATELLITE_COUNT),
@@ -38,7 +38,7 @@ export function useVisiblePasses(
       ),
     [satellites, lat, lon, startTimeMs, durationMs],
   );
-  const { result, progress } = useSlicedWork(createWork);
+  const { result, progress } = useTask(task);
   const passes = result?.filter(
     ({ start, end }) => end.timeMs > nowMs && start.timeMs < nowMs + durationMs,
   );

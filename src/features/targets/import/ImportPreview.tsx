@@ -7,7 +7,7 @@ import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { IconTile } from '../../../ui/components/IconTile';
-import { ListGroupItem } from '../../../ui/components/ListGroup';
+import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -17,12 +17,62 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../track/model/planTrackImport';
 import { CollectionField } from '../form/CollectionField';
 import { commitImport, deriveCollectionName } from '../model/commitImport';
 import type { ImportPlan } from '../model/planImport';
 import { PlaceRow } from '../PlaceRow';
-import { ImportSummary } from './ImportSummary';
 import { describeImport } from './importTexts';
+
+interface ImportSummaryProps {
+  readonly fileName: string;
+  readonly plan: ImportPlan;
+}
+
+function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const placeCount = plan.newWaypoints.length + plan.duplicateCount;
+  const duplicateCount = plan.duplicateCount + plan.duplicateTrackCount;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="file-marker-outline" tone="primary" />}
+        title={fileName || plan.format.toUpperCase()}
+        subtitle={t('targets.library.count', {
+          count: placeCount,
+          value: formatter.formatNumber(placeCount),
+        })}
+        maximumLineCount={2}
+      />
+      {duplicateCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="check-all" />}
+          title={t('targets.import.duplicates')}
+          subtitle={t('targets.import.duplicatesDetail')}
+          value={formatter.formatNumber(duplicateCount)}
+        />
+      )}
+      {plan.newTracks.length > 0 && (
+        <ListRow
+          leading={<IconTile icon="map-marker-path" />}
+          title={t('targets.import.tracks')}
+          subtitle={t('track.import.detail')}
+          value={formatter.formatNumber(plan.newTracks.length)}
+        />
+      )}
+      {plan.excessTrackCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="alert-outline" tone="warning" />}
+          title={t('track.import.excess')}
+          subtitle={t('track.import.excessDetail', {
+            maximum: formatter.formatNumber(MAXIMUM_IMPORTED_TRACK_COUNT),
+          })}
+          value={formatter.formatNumber(plan.excessTrackCount)}
+        />
+      )}
+    </ListGroup>
+  );
+}
 
 /** The option value for the file's own groups. No collection ID has a space. */
 const FILE_GROUPS = 'file groups';

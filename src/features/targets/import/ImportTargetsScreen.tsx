@@ -16,7 +16,7 @@ import { describeRefusal } from './importTexts';
 
 function ReadingProgress({ session }: { readonly session: ImportSession }): ReactElement {
   const { t } = useLocalization();
-  const progress = useLiveReading(session.progress, (fraction) => fraction);
+  const progress = useLiveReading(session.progress, (fraction) => fraction ?? 0);
   return (
     <>
       <View style={styles.progress}>

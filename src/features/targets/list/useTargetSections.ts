@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { runInSlices } from '../../../runtime/runInSlices';
+import { TaskRunner } from '../../../runtime/Task';
 import type { Target } from '../../../store/targets';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -31,9 +31,9 @@ export function useTargetSections(query: string): TargetSections {
   const collapsedKeys = collapsedKeysByQuery.get(query) ?? [];
 
   useEffect(() => {
-    const controller = new AbortController();
-    void runInSlices(prepareTargetSearch(targets), { signal: controller.signal });
-    return () => controller.abort();
+    const runner = new TaskRunner();
+    void runner.runTask(() => prepareTargetSearch(targets));
+    return () => runner.cancelTask();
   }, [targets]);
 
   const sortedTargets = useMemo(

@@ -5,8 +5,8 @@ import {
   MAXIMUM_GEO_FILE_BYTE_COUNT,
 } from '../../../core/geo-files/GeoFileError';
 import { createObservable } from '../../../core/state/Observable';
-import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
+import { runInSlices, type TaskContext, TaskRunner } from '../../../runtime/Task';
 import type { PickedFile } from '../../../services/media/fileExchange';
 import { deriveCollectionName } from './commitImport';
 import { type ImportPlan, planImport } from './planImport';
@@ -26,9 +26,8 @@ export type ImportState =
 /** Takes a file from the picker to its preview. It never changes the store. */
 export class ImportSession {
   readonly state = createObservable<ImportState>({ status: 'idle' });
-  /** The fraction of the file that has been read, in [0, 1]. */
-  readonly progress = createObservable(0);
-  private controller = new AbortController();
+  private readonly runner = new TaskRunner();
+  readonly progress = this.runner.progress;
 
   constructor(private readonly runtime: Pick<Runtime, 'services' | 'store'>) {}
 
@@ -39,7 +38,7 @@ export class ImportSession {
       if (result.status === 'too_large') {
         this.state.setValue({ status: 'refused', code: 'too_large', lineNumber: null });
       } else if (result.status === 'picked') {
-        await this.readFile(result.file);
+        await this.runner.runTask((context) => this.readFile(result.file, context));
       }
     } catch (error) {
       this.state.setValue(
@@ -51,17 +50,15 @@ export class ImportSession {
   }
 
   cancelReading(): void {
-    this.controller.abort();
+    this.runner.cancelTask();
     this.state.setValue({ status: 'idle' });
   }
 
-  private async readFile({ name: fileName, path }: PickedFile): Promise<void> {
+  private async readFile(
+    { name: fileName, path }: PickedFile,
+    context: TaskContext,
+  ): Promise<void> {
     const { services, store } = this.runtime;
-    this.controller = new AbortController();
-    const { signal } = this.controller;
-    const onProgress = this.progress.setValue;
-
-    onProgress(0);
     this.state.setValue({ status: 'reading', fileName });
     const bytes = await services.fileStorage.readBytes(path);
     await services.fileStorage.deletePath(path);
@@ -70,9 +67,7 @@ export class ImportSession {
       defaultName: deriveCollectionName(fileName),
       importUnixTimeMs: services.clock.getUnixTimeMs(),
     });
-    const plan = await runInSlices(work, { signal, onProgress });
-    if (plan !== null) {
-      this.state.setValue({ status: 'planned', fileName, plan });
-    }
+    const plan = await runInSlices(work, context);
+    this.state.setValue({ status: 'planned', fileName, plan });
   }
 }

@@ -1,19 +1,19 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
+import type { TaskContext } from '../../../runtime/Task';
 import { Banner } from '../../../ui/components/Banner';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useTask } from '../../../ui/hooks/useTask';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { useCheckpoints } from '../CheckpointList';
 import { listFinishedMarkers } from '../drawing/listMarkers';
 import type { TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
 import { type LoadedTrack, loadTrack } from '../model/loadTrack';
-
-type LoadResult = { readonly track: LoadedTrack } | { readonly cause: string };
 
 function LoadedTrail({
   track: { metadata, trail, simplifier },
@@ -37,34 +37,27 @@ export function SavedTrail({ trackId }: { readonly trackId: string }): ReactElem
   const runtime = useRuntime();
   const { t } = useLocalization();
   const isSlow = useHasLoadingDelayElapsed();
-  const [result, setResult] = useState<LoadResult | null>(null);
-  const isLoading = result === null;
+  const [cause, setCause] = useState<string | null>(null);
+  const hasFailed = cause !== null;
+  const task = useCallback(
+    ({ signal }: TaskContext) => loadTrack(runtime, trackId, signal),
+    [runtime, trackId],
+  );
+  const { result } = useTask(hasFailed ? null : task, (error) => setCause(getErrorMessage(error)));
 
-  useEffect(() => {
-    if (!isLoading) {
-      return undefined;
-    }
-    const controller = new AbortController();
-    loadTrack(runtime, trackId, controller.signal).then(
-      (track) => setResult({ track }),
-      (error) => controller.signal.aborted || setResult({ cause: getErrorMessage(error) }),
-    );
-    return () => controller.abort();
-  }, [isLoading, runtime, trackId]);
-
-  if (result !== null && 'track' in result) {
-    return <LoadedTrail track={result.track} />;
+  if (result !== null) {
+    return <LoadedTrail track={result} />;
   }
   return (
     <View style={styles.placeholder}>
-      {isLoading && isSlow && <Banner icon="pending" title={t('track.opening')} />}
-      {!isLoading && (
+      {!hasFailed && isSlow && <Banner icon="pending" title={t('track.opening')} />}
+      {hasFailed && (
         <Banner
           icon="alert-circle-outline"
           tone="error"
           title={t('track.history.unreadable')}
-          message={result.cause}
-          action={{ label: t('common.actions.retry'), onPress: () => setResult(null) }}
+          message={cause}
+          action={{ label: t('common.actions.retry'), onPress: () => setCause(null) }}
         />
       )}
     </View>

@@ -1,9 +1,9 @@
 import { formatGpx, GPX_MIME_TYPE } from '../../../core/geo-files/formatGpx';
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
 import { exportGeoSegments } from '../../../core/track/geoSegments';
-import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
 import { shareFile } from '../../../runtime/shareFile';
+import { runInSlices } from '../../../runtime/Task';
 import { selectCheckpoints } from '../../../store/tracks';
 import { getCheckpointName } from './guidance/describeTrailGuidance';
 import { loadTrack } from './loadTrack';

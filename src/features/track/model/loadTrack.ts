@@ -6,8 +6,8 @@ import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import { createTrackState } from '../../../core/track/TrackState';
 import { Trail } from '../../../core/track/Trail';
 import { decodeTrail, type TrailChunk, TrailChunkError } from '../../../core/track/trailCodec';
-import { runInSlices } from '../../../runtime/runInSlices';
 import type { Runtime } from '../../../runtime/Runtime';
+import { runInSlices } from '../../../runtime/Task';
 import { queueChunkCopy, readChunks } from '../../../store/trackChunks';
 import {
   createTrackMetadata,
@@ -48,11 +48,7 @@ export async function loadTrack(
   }
   await store.flushChanges();
   const chunks = await readChunks(services.database, trackId);
-  const track = await runInSlices(decodeTrack(metadata, chunks), { signal });
-  if (track === null) {
-    throw new Error(`Loading of track ${trackId} was aborted`);
-  }
-  return track;
+  return runInSlices(decodeTrack(metadata, chunks), { signal });
 }
 
 /** Returns a track with no point. It is not stored. */

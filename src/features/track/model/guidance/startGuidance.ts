@@ -6,10 +6,9 @@ import type { MutableObservable } from '../../../../core/state/Observable';
 import type { SlicedWork } from '../../../../core/state/SlicedWork';
 import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
 import type { TrailGuide } from '../../../../core/track/guidance/TrailGuide';
-import { SLICE_DURATION_MS } from '../../../../runtime/runInSlices';
 import type { Runtime } from '../../../../runtime/Runtime';
 import { subscribeWhile } from '../../../../runtime/subscribeWhile';
-import type { Clock } from '../../../../services/system/time';
+import { runSlice } from '../../../../runtime/Task';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { ActiveTrack } from '../ActiveTrack';
 import { GuidanceFeedback } from './GuidanceFeedback';
@@ -19,17 +18,6 @@ import type { TrailGuidance } from './TrailGuidance';
 const UPDATE_INTERVAL_MS = 200;
 /** Wider than for a distant target, because the aim point is only a few steps ahead. */
 const TRAIL_TOLERANCE: CourseTolerance = { enterDeg: 20, exitDeg: 35 };
-
-/** Returns whether `work` has ended. */
-function runSlice(work: SlicedWork, clock: Clock): boolean {
-  const endTimeMs = clock.getMonotonicTimeMs() + SLICE_DURATION_MS;
-  while (!work.next().done) {
-    if (clock.getMonotonicTimeMs() >= endTimeMs) {
-      return false;
-    }
-  }
-  return true;
-}
 
 /** Publishes the guidance of `track`. Sensor batches drive it, since timers stop in the background. */
 export function startGuidance(
@@ -76,7 +64,7 @@ export function startGuidance(
     if (guide === null || timestampMs - updateTimestampMs < UPDATE_INTERVAL_MS) {
       return;
     }
-    if (planningWork !== null && !runSlice(planningWork, clock)) {
+    if (planningWork !== null && !runSlice(planningWork, () => clock.getMonotonicTimeMs()).done) {
       return;
     }
     const status = track.status.getValue();
