@@ -1,6 +1,6 @@
 import { RawEpochConverter } from '../../src/core/gnss/android/RawEpochConverter';
+import type { NavigationData } from '../../src/core/gnss/ephemeris/Ephemeris';
 import type { ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
-import type { NavigationData } from '../../src/core/gnss/navigation-message/NavigationData';
 import { NavigationMessageDecoder } from '../../src/core/gnss/navigation-message/NavigationMessageDecoder';
 import type { Vector3 } from '../../src/core/math/vector3';
 import { type GnssLogEvent, parseGnssLog } from './parseGnssLog';

@@ -5,7 +5,7 @@ import { toRadians } from '../math/angles';
 import { MEAN_EARTH_RADIUS_M } from './earthModel';
 import type { LatLon } from './LatLon';
 
-/** Spherical distance from which `computeDistanceM` uses the ellipsoid. */
+/** `computeDistanceM` uses the ellipsoid from 1 km. Below that, the sphere is within 6 m of it. */
 export const ELLIPSOID_THRESHOLD_M = 1000;
 
 /** The value of geolib's `accuracy` parameter that disables rounding. */

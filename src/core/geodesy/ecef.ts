@@ -66,7 +66,7 @@ export function computeEnuAxes({ lat, lon }: LatLon): EnuAxes {
   };
 }
 
-/** Rotates a displacement, direction or velocity. */
+/** Rotates a displacement, direction or velocity into `axes`. It applies no translation. */
 export function convertEcefToEnu(vectorEcef: Vector3, axes: EnuAxes): Vector3 {
   return {
     x: computeDotProduct(vectorEcef, axes.east),
@@ -75,7 +75,7 @@ export function convertEcefToEnu(vectorEcef: Vector3, axes: EnuAxes): Vector3 {
   };
 }
 
-/** Rotates a displacement, direction or velocity. */
+/** The inverse rotation of `convertEcefToEnu`. */
 export function convertEnuToEcef({ x, y, z }: Vector3, { east, north, up }: EnuAxes): Vector3 {
   return {
     x: x * east.x + y * north.x + z * up.x,

@@ -1,4 +1,4 @@
-import { type LinearEquation, solveLeastSquares } from '../math/solveLeastSquares';
+import { type LinearEquation, solveLeastSquares } from '../math/leastSquares';
 import { computeCentroid, subtractVectors, type Vector3 } from '../math/vector3';
 
 /** Plain JSON. The corrected field is `softIronMatrix` × (uncalibrated field − `offsetUt`). */

@@ -15,7 +15,7 @@ import {
 } from '../../../../src/core/gnss/model/SatelliteId';
 import { computeCrc24q } from '../../../../src/core/gnss/rtcm/crc24q';
 import { GLONASS_SCALES } from '../../../../src/core/gnss/rtcm/decodeEphemeris';
-import { COORDINATE_SCALE_M } from '../../../../src/core/gnss/rtcm/decodeStation';
+import { COORDINATE_SCALE_M } from '../../../../src/core/gnss/rtcm/decodeMessage';
 import { FRAME_PREAMBLE } from '../../../../src/core/gnss/rtcm/FrameSplitter';
 import {
   type FieldName,

@@ -1,8 +1,60 @@
+import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { createGpsTime, getLeapSecondCount, SECONDS_PER_WEEK } from '../model/GpsTime';
-import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
-import { NANOS_PER_SECOND } from './computeTravelTime';
-import { convertRawMeasurement } from './convertRawMeasurement';
-import type { RawEpoch } from './RawMeasurement';
+import { getSignalId, type Observation, type ObservationEpoch } from '../model/ObservationEpoch';
+import { getSatelliteSystem } from '../model/SatelliteId';
+import { computeTravelTimeS, NANOS_PER_SECOND, type ReceiveTime } from './computeTravelTime';
+import type { RawEpoch, RawMeasurement } from './RawMeasurement';
+import { identifySignal } from './signalIdentity';
+
+// Flags of GnssMeasurement.getAccumulatedDeltaRangeState().
+const PHASE_VALID = 0x1;
+const PHASE_RESET_OR_SLIP = 0x2 | 0x4;
+const PHASE_HALF_CYCLE_RESOLVED = 0x8;
+const PHASE_HALF_CYCLE_REPORTED = 0x10;
+
+/** A plausibility limit: 10 m/s is over 100 times the modelled Doppler noise at 40 dB-Hz. */
+const MAXIMUM_RATE_UNCERTAINTY_MPS = 10;
+
+/** Returns null for an unsupported signal and for one whose range is still ambiguous. */
+function convertRawMeasurement(
+  measurement: RawMeasurement,
+  receiveTime: ReceiveTime,
+): Observation | null {
+  const identity = identifySignal(measurement);
+  if (identity === null) {
+    return null;
+  }
+  const { satelliteId, signalCode, frequencyHz } = identity;
+  const system = getSatelliteSystem(satelliteId);
+  const travelTimeS = computeTravelTimeS(measurement, system, receiveTime);
+  if (travelTimeS === null || !Number.isFinite(travelTimeS)) {
+    return null;
+  }
+  const {
+    accumulatedDeltaRangeState: phaseState,
+    accumulatedDeltaRangeMeters: phaseM,
+    pseudorangeRateMetersPerSecond: rateMps,
+    pseudorangeRateUncertaintyMetersPerSecond: rateUncertaintyMps,
+  } = measurement;
+  const hasRate = Number.isFinite(rateMps) && rateUncertaintyMps <= MAXIMUM_RATE_UNCERTAINTY_MPS;
+  const hasPhase = Number.isFinite(phaseM) && (phaseState & PHASE_VALID) !== 0;
+  const wavelengthM = SPEED_OF_LIGHT_MPS / frequencyHz;
+  // The signal was sampled `timeOffsetNanos` after the epoch.
+  const rangeChangeM = hasRate ? (rateMps * measurement.timeOffsetNanos) / NANOS_PER_SECOND : 0;
+  return {
+    satelliteId,
+    signalCode,
+    frequencyHz,
+    pseudorangeM: travelTimeS * SPEED_OF_LIGHT_MPS - rangeChangeM,
+    carrierPhaseCycles: hasPhase ? (phaseM - rangeChangeM) / wavelengthM : null,
+    dopplerHz: hasRate ? -rateMps / wavelengthM : null,
+    cn0DbHz: Number.isFinite(measurement.cn0DbHz) ? measurement.cn0DbHz : null,
+    hasCycleSlip: (phaseState & PHASE_RESET_OR_SLIP) !== 0,
+    hasHalfCycleAmbiguity:
+      (phaseState & PHASE_HALF_CYCLE_REPORTED) !== 0 &&
+      (phaseState & PHASE_HALF_CYCLE_RESOLVED) === 0,
+  };
+}
 
 /** The hardware clock minus GPS time. */
 interface ClockBias {
@@ -14,10 +66,10 @@ interface ClockBias {
 const NANOS_PER_WEEK = BigInt(SECONDS_PER_WEEK) * BigInt(NANOS_PER_SECOND);
 const INTEGER_PATTERN = /^-?\d{1,19}$/;
 
-/** The solver estimates the bias, but it must be close enough to identify a 6 s subframe. */
+/** A clock bias that is known within 1 s is accurate enough to identify a 6 s subframe. */
 const MAXIMUM_BIAS_UNCERTAINTY_NANOS = 1e9;
 
-/** A phone's clock drifts this far in hours. Before its first fix, the bias can be wrong by more. */
+/** A phone's clock takes hours to drift 5 ms. Before its first fix, the bias error can be larger. */
 const MAXIMUM_HELD_BIAS_ERROR_NANOS = 5e6;
 
 /** Early Android 7 chipsets negate the bias, which would make GPS time negative. */
@@ -66,7 +118,7 @@ export class RawEpochConverter {
     for (const measurement of measurements) {
       const observation = convertRawMeasurement(measurement, { timeOfWeekNanos, leapSecondCount });
       if (observation !== null) {
-        observationsBySignal.set(observation.satelliteId + observation.signalCode, observation);
+        observationsBySignal.set(getSignalId(observation), observation);
       }
     }
     return { time, observations: Array.from(observationsBySignal.values()) };

@@ -37,7 +37,7 @@ const STATE_TIME_OF_WEEK_KNOWN = 0x4000;
 const STATE_GLONASS_TIME_OF_DAY_KNOWN = 0x8000;
 const STATE_SECONDARY_CODE_LOCK = 0x10000;
 
-/** Each of these is possible only while the receiver tracks the code. */
+/** A receiver sets each of these flags only while it tracks the ranging code. */
 const TRACKING_FLAGS =
   STATE_CODE_LOCK |
   STATE_BIT_SYNC |
@@ -75,8 +75,9 @@ const TRANSMIT_TIME_PERIODS: Readonly<Record<SatelliteSystem, readonly TransmitT
   ],
 };
 
-/** Galileo, which has the shortest period, has travel times of 77 to 97 ms. */
+/** The midpoint of the travel times (77 to 97 ms) of Galileo, which has the shortest `periodS`. */
 const TYPICAL_TRAVEL_TIME_NANOS = 87e6;
+/** A plausibility limit: 500 ns of transmit time uncertainty is 150 m of pseudorange. */
 const MAXIMUM_TIME_UNCERTAINTY_NANOS = 500;
 
 function isCodeTracked({ state, receivedSvTimeUncertaintyNanos }: RawMeasurement): boolean {

@@ -23,17 +23,13 @@ const SYSTEMS_BY_CONSTELLATION_TYPE = new Map<number, SatelliteSystem>([
 const QZSS_SVID_OFFSET = 192;
 const CODE_TYPE_PATTERN = /^[A-Z]$/;
 
-/** Wider than the GLONASS channel range, and narrower than half the distance between two bands. */
+/** 5 MHz exceeds the largest GLONASS channel offset, and is below half the spacing of two bands. */
 const BAND_TOLERANCE_HZ = 5e6;
-
-function getAndroidSystem(constellationType: number): SatelliteSystem | null {
-  return SYSTEMS_BY_CONSTELLATION_TYPE.get(constellationType) ?? null;
-}
 
 /** Returns null for SBAS and NavIC, and for a GLONASS `svid` that is a channel instead of a slot. */
 export function identifySatellite(constellationType: number, svid: number): SatelliteId | null {
-  const system = getAndroidSystem(constellationType);
-  if (system === null) {
+  const system = SYSTEMS_BY_CONSTELLATION_TYPE.get(constellationType);
+  if (system === undefined) {
     return null;
   }
   return createSatelliteId(system, system === 'qzss' ? svid - QZSS_SVID_OFFSET : svid);
@@ -50,7 +46,7 @@ function findBand(system: SatelliteSystem, carrierFrequencyHz: number | null): s
   );
 }
 
-/** What phones track in this band. Android reports the code type only from version 10. */
+/** The tracking mode that phones use in `band`. Android reports `codeType` only from version 10. */
 function getDefaultCodeType(system: SatelliteSystem, band: string): string {
   if (system === 'beidou') {
     return band === '1' || band === '5' ? 'P' : 'I';

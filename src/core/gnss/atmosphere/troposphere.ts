@@ -4,7 +4,9 @@ import { clampToRange } from '../../math/numbers';
 
 // Air delays every signal equally: by 2.4 m from the zenith and 13 m from 10° of elevation.
 
+/** An assumed humidity of 60%, because the receiver has no weather data. */
 const RELATIVE_HUMIDITY = 0.6;
+/** The height is clamped to [-500 m, 25 km], within which the formulas below stay finite. */
 const MINIMUM_HEIGHT_M = -500;
 const MAXIMUM_HEIGHT_M = 25_000;
 

@@ -15,7 +15,7 @@ import {
 import type { FixType, Solution } from '../model/Solution';
 
 const FIX_RANKS: Readonly<Record<FixType, number>> = { single: 0, float: 1, fixed: 2 };
-/** Keeps a weight finite. */
+/** A lower bound of 1 mm keeps the weight 1 / `accuracyM`² finite. */
 const MINIMUM_ACCURACY_M = 0.001;
 
 type Sample = Pick<Solution, 'fixType' | 'position' | 'positionEcefM' | 'accuracyM'>;
@@ -34,7 +34,7 @@ export interface AveragedPoint {
 }
 
 /** Weighted sums of east, north and up offsets from `origin`. */
-interface Sums {
+interface WeightedSums {
   readonly origin: Sample;
   sampleCount: number;
   weight: number;
@@ -44,7 +44,7 @@ interface Sums {
 
 /** The inverse-variance mean of the solutions that have the best fix type seen so far. */
 export class PointAverager {
-  private sums: Sums | null = null;
+  private sums: WeightedSums | null = null;
 
   /** A better fix type restarts the mean. A worse one is ignored. */
   addSample(sample: Sample): void {

@@ -58,7 +58,7 @@ export class EphemerisStore {
       : null;
   }
 
-  /** One usable ephemeris for each satellite that has one at `time`: the content of a cache. */
+  /** Returns the ephemerides to cache: one for each satellite that has a usable one at `time`. */
   listEphemerides(time: GpsTime): Ephemeris[] {
     return Array.from(this.ephemeridesBySatellite.keys()).flatMap(
       (satelliteId) => this.findEphemeris(satelliteId, time) ?? [],

@@ -3,7 +3,7 @@ import { type GpsTime, subtractTimes, toGpsSeconds } from '../model/GpsTime';
 import { getSatelliteSystem, parseSatelliteId, type SatelliteSystem } from '../model/SatelliteId';
 import type { Ephemeris } from './Ephemeris';
 
-/** The largest distance from `referenceTime` at which the orbit error stays within a few metres. */
+/** The longest time from `referenceTime` for which the orbit error stays within a few metres. */
 const MAXIMUM_AGES_S: Readonly<Record<SatelliteSystem, number>> = {
   gps: 7260,
   galileo: 10_800,
@@ -12,7 +12,7 @@ const MAXIMUM_AGES_S: Readonly<Record<SatelliteSystem, number>> = {
   qzss: 7260,
 };
 
-/** GLONASS orbits at 25,500 km, and the QZSS apogee is at 45,500 km. */
+/** The limits enclose all orbits, from GLONASS at 25,500 km to the QZSS apogee at 45,500 km. */
 const MINIMUM_ORBIT_RADIUS_M = 2e7;
 const MAXIMUM_ORBIT_RADIUS_M = 5e7;
 const MAXIMUM_ECCENTRICITY = 0.5;

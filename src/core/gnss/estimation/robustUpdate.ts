@@ -1,11 +1,12 @@
 import type { KalmanFilter } from '../../math/KalmanFilter';
 import {
+  accumulateEquation,
   createNormalEquations,
   invertSymmetricMatrix,
   type NormalEquations,
   solveTriangularEquations,
   triangulateEquations,
-} from './normalEquations';
+} from '../../math/leastSquares';
 import { selectMedian } from './quantiles';
 
 // A Kalman update that tolerates outliers: iteratively reweighted least squares (Holland and Welsch,
@@ -36,11 +37,13 @@ export interface RobustFit {
   readonly normalEquations: NormalEquations;
 }
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 const REWEIGHTING_ITERATION_COUNT = 4;
 
 /** The standard deviation of a normal distribution divided by its median absolute value. */
 const MEDIAN_TO_STANDARD_DEVIATION = 1.4826;
 
+/** Added to a state's variance: a standard deviation of 1,000 makes its prediction negligible. */
 const UNCONSTRAINED_VARIANCE = 1e6;
 
 function estimateScale(normalizedResiduals: readonly number[]): number {
@@ -57,27 +60,6 @@ function computeNormalizedResidual(
     residual -= coefficients[index] * corrections[index];
   }
   return residual / standardDeviation;
-}
-
-function accumulateEquation(
-  normalEquations: NormalEquations,
-  equation: ObservationEquation,
-  weight: number,
-): void {
-  const { coefficients, innovation, standardDeviation } = equation;
-  const information = weight / (standardDeviation * standardDeviation);
-  const count = coefficients.length;
-  const rightColumnIndex = normalEquations.length;
-  // The outer loop is over columns, so that the zeros near the end skip the longest inner loops.
-  for (let columnIndex = 0; columnIndex < count; columnIndex++) {
-    const factor = information * coefficients[columnIndex];
-    if (factor !== 0) {
-      for (let rowIndex = 0; rowIndex <= columnIndex; rowIndex++) {
-        normalEquations[rowIndex][columnIndex] += factor * coefficients[rowIndex];
-      }
-      normalEquations[columnIndex][rightColumnIndex] += factor * innovation;
-    }
-  }
 }
 
 function solveWithPrior(
@@ -122,7 +104,9 @@ export function fitEquations(
     normalEquations = createNormalEquations(stateIndices.length);
     for (let index = 0; index < equations.length; index++) {
       const weight = computeWeight(normalizedResiduals[index] / scale);
-      accumulateEquation(normalEquations, equations[index], weight);
+      const { coefficients, innovation, standardDeviation } = equations[index];
+      const information = weight / (standardDeviation * standardDeviation);
+      accumulateEquation(normalEquations, coefficients, innovation, information);
     }
     const corrections = solveWithPrior(normalEquations, priorInformation);
     normalizedResiduals = equations.map((equation) =>

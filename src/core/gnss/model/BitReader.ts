@@ -1,12 +1,9 @@
 /** Reads big-endian bit fields of up to 53 bits in sequence. Reading past the end throws. */
 export class BitReader {
-  private readonly bytes: Uint8Array;
-  private bitOffset: number;
-
-  constructor(bytes: Uint8Array, bitOffset = 0) {
-    this.bytes = bytes;
-    this.bitOffset = bitOffset;
-  }
+  constructor(
+    private readonly bytes: Uint8Array,
+    private bitOffset = 0,
+  ) {}
 
   get remainingBitCount(): number {
     return this.bytes.length * 8 - this.bitOffset;
@@ -41,7 +38,7 @@ export class BitReader {
     return this.readUnsigned(1) === 1;
   }
 
-  /** Two's complement. */
+  /** Reads a two's complement integer of `bitCount` bits. */
   readSigned(bitCount: number): number {
     const value = this.readUnsigned(bitCount);
     const modulus = 2 ** bitCount;

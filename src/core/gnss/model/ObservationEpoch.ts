@@ -22,6 +22,11 @@ export interface Observation {
   readonly hasHalfCycleAmbiguity: boolean;
 }
 
+/** Returns the satellite ID followed by the signal code, such as `G051C`. */
+export function getSignalId(signal: Pick<Observation, 'satelliteId' | 'signalCode'>): string {
+  return signal.satelliteId + signal.signalCode;
+}
+
 /** Everything that one receiver measured at one instant. */
 export interface ObservationEpoch {
   /** Reception time on the receiver's clock, whose error the pseudoranges share. */

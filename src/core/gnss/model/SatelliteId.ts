@@ -5,7 +5,7 @@ export type SatelliteSystem = (typeof SATELLITE_SYSTEMS)[number];
 /** The RINEX form: a system letter and two digits, such as `G05`. `J01` is QZSS PRN 193. */
 export type SatelliteId = string;
 
-const LETTERS: Readonly<Record<SatelliteSystem, string>> = {
+const SYSTEM_LETTERS: Readonly<Record<SatelliteSystem, string>> = {
   gps: 'G',
   galileo: 'E',
   beidou: 'C',
@@ -21,7 +21,9 @@ const MAXIMUM_SATELLITE_NUMBERS: Readonly<Record<SatelliteSystem, number>> = {
   qzss: 10,
 };
 
-const SYSTEMS_BY_LETTER = new Map(SATELLITE_SYSTEMS.map((system) => [LETTERS[system], system]));
+const SYSTEMS_BY_LETTER = new Map(
+  SATELLITE_SYSTEMS.map((system) => [SYSTEM_LETTERS[system], system]),
+);
 
 /** Returns null when `system` has no such `satelliteNumber`. Numbers start at 1. */
 export function createSatelliteId(
@@ -32,7 +34,7 @@ export function createSatelliteId(
     Number.isInteger(satelliteNumber) &&
     satelliteNumber >= 1 &&
     satelliteNumber <= MAXIMUM_SATELLITE_NUMBERS[system];
-  return isInRange ? LETTERS[system] + String(satelliteNumber).padStart(2, '0') : null;
+  return isInRange ? SYSTEM_LETTERS[system] + String(satelliteNumber).padStart(2, '0') : null;
 }
 
 /** Accepts `G05` and `G 5`. Returns null for other systems, such as SBAS and NavIC. */

@@ -4,8 +4,8 @@ import type { GpsTime } from './GpsTime';
 import type { SatelliteId } from './SatelliteId';
 
 /**
- * `single`: one receiver, metres. `float`: relative to a base station, decimetres. `fixed`: with the
- * integer carrier ambiguities resolved, centimetres.
+ * `single` uses one receiver and is accurate to metres. `float` is relative to a base station and
+ * accurate to decimetres. `fixed` also has integer ambiguities and is accurate to centimetres.
  */
 export type FixType = 'single' | 'float' | 'fixed';
 
@@ -15,7 +15,7 @@ export interface SolutionSatellite {
   /** Clockwise from true north, in [0, 360). */
   readonly azimuthDeg: number;
   readonly elevationDeg: number;
-  /** Of its strongest signal. */
+  /** The carrier-to-noise density ratio of the satellite's strongest signal. */
   readonly cn0DbHz: number | null;
   readonly isUsed: boolean;
 }

@@ -1,5 +1,8 @@
-import type { KeplerianEphemeris } from '../ephemeris/Ephemeris';
-import { convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
+import {
+  convertUraIndexToMetres,
+  type KeplerianEphemeris,
+  type NavigationData,
+} from '../ephemeris/Ephemeris';
 import { BitReader } from '../model/BitReader';
 import {
   BEIDOU_TIME_OFFSET_S,
@@ -10,7 +13,6 @@ import {
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { SatelliteId } from '../model/SatelliteId';
 import { verifyBeidouSubframe } from './beidouParity';
-import type { NavigationData } from './NavigationData';
 import { readAngleRad } from './subframeWords';
 
 // The D1 message of the BeiDou satellites that are not geostationary. Fields are read in the order of
@@ -79,13 +81,10 @@ function decodeEphemeris(
  * number, so only subframes of the same 30 s frame are combined.
  */
 export class BeidouMessageDecoder {
-  private readonly satelliteId: SatelliteId;
   private readonly subframesById = new Map<number, Uint8Array>();
   private frameStartS: number | null = null;
 
-  constructor(satelliteId: SatelliteId) {
-    this.satelliteId = satelliteId;
-  }
+  constructor(private readonly satelliteId: SatelliteId) {}
 
   decodeMessage(bytes: Uint8Array, latestEpoch: ObservationEpoch): NavigationData {
     const subframe = verifyBeidouSubframe(bytes);

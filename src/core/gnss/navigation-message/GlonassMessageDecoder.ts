@@ -1,17 +1,16 @@
 import { METRES_PER_KILOMETRE } from '../../units/length';
-import type { GlonassEphemeris } from '../ephemeris/Ephemeris';
+import type { GlonassEphemeris, NavigationData } from '../ephemeris/Ephemeris';
 import { BitReader } from '../model/BitReader';
 import { addSeconds, type GpsTime, resolveGlonassTimeOfDay, subtractTimes } from '../model/GpsTime';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import { getSatelliteNumber, type SatelliteId } from '../model/SatelliteId';
 import { BAND_FREQUENCIES_HZ, getBand, GLONASS_CHANNEL_SPACINGS_HZ } from '../model/signals';
 import { isGlonassStringValid } from './glonassParity';
-import type { NavigationData } from './NavigationData';
 
 // The GLONASS L1 C/A message. GLONASS ICD 5.1, tables 4.5 and 4.6. Offsets count from the first bit.
 
 const STRING_NUMBER_BIT_OFFSET = 1;
-/** Strings 1, 2 and 3 hold the x, y and z components here. */
+/** Strings 1, 2 and 3 hold the x, y and z components of the state vector from bit 21 on. */
 const COMPONENT_BIT_OFFSET = 21;
 const STRING_2_HEALTH_BIT_OFFSET = 5;
 const STRING_2_TIME_BIT_OFFSET = 9;
@@ -77,13 +76,10 @@ function decodeEphemeris(
 
 /** Collects the strings of one satellite. Strings 1 to 4 of one frame hold the ephemeris. */
 export class GlonassMessageDecoder {
-  private readonly satelliteId: SatelliteId;
   private readonly stringsByNumber = new Map<number, Uint8Array>();
   private frameStart: GpsTime | null = null;
 
-  constructor(satelliteId: SatelliteId) {
-    this.satelliteId = satelliteId;
-  }
+  constructor(private readonly satelliteId: SatelliteId) {}
 
   decodeMessage(bytes: Uint8Array, latestEpoch: ObservationEpoch): NavigationData {
     if (!isGlonassStringValid(bytes)) {

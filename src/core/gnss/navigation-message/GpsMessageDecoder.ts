@@ -1,11 +1,14 @@
-import type { IonosphereParameters, KeplerianEphemeris } from '../ephemeris/Ephemeris';
-import { convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
+import {
+  convertUraIndexToMetres,
+  type IonosphereParameters,
+  type KeplerianEphemeris,
+  type NavigationData,
+} from '../ephemeris/Ephemeris';
 import { BitReader } from '../model/BitReader';
 import { type GpsTime, resolveTimeOfWeek } from '../model/GpsTime';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import { getSatelliteSystem, type SatelliteId } from '../model/SatelliteId';
 import { verifyGpsSubframe } from './gpsParity';
-import type { NavigationData } from './NavigationData';
 import { readAngleRad } from './subframeWords';
 
 // The legacy (LNAV) message of GPS and QZSS. Fields are read in the order of IS-GPS-200, figure 20-1.
@@ -81,12 +84,9 @@ function decodeEphemeris(
 
 /** Collects the subframes of one satellite. Subframes 1 to 3 hold the ephemeris. */
 export class GpsMessageDecoder {
-  private readonly satelliteId: SatelliteId;
   private readonly subframesById = new Map<number, Uint8Array>();
 
-  constructor(satelliteId: SatelliteId) {
-    this.satelliteId = satelliteId;
-  }
+  constructor(private readonly satelliteId: SatelliteId) {}
 
   decodeMessage(bytes: Uint8Array, latestEpoch: ObservationEpoch): NavigationData {
     const subframe = verifyGpsSubframe(bytes);

@@ -1,12 +1,12 @@
 import type { RawNavigationMessage } from '../android/RawMeasurement';
 import { identifySatellite } from '../android/signalIdentity';
+import type { NavigationData } from '../ephemeris/Ephemeris';
 import { isEphemerisCurrent, isEphemerisPlausible } from '../ephemeris/ephemerisValidity';
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { SatelliteId } from '../model/SatelliteId';
 import { BeidouMessageDecoder } from './BeidouMessageDecoder';
 import { GlonassMessageDecoder } from './GlonassMessageDecoder';
 import { GpsMessageDecoder } from './GpsMessageDecoder';
-import type { NavigationData } from './NavigationData';
 
 type SatelliteDecoder = GpsMessageDecoder | BeidouMessageDecoder | GlonassMessageDecoder;
 

@@ -2,7 +2,7 @@ import { BitReader } from '../model/BitReader';
 
 export interface BitField {
   readonly value: number;
-  /** At most 30. */
+  /** The number of low bits of `value` to use, at most the word length of 30. */
   readonly bitCount: number;
 }
 

@@ -1,4 +1,5 @@
 const LINE_FEED = 0x0a;
+/** A memory limit. A chunk size line needs at most 8 digits and any extensions. */
 const MAXIMUM_LINE_LENGTH = 256;
 const SIZE_LINE = /^([\da-f]{1,8})\s*(;|$)/i;
 

@@ -1,5 +1,6 @@
 import { ChunkedDecoder } from './ChunkedDecoder';
 
+/** A memory limit of 16 KiB, for a server whose header never ends. */
 const MAXIMUM_HEADER_LENGTH = 16_384;
 const STATUS_LINE = /^(ICY|SOURCETABLE|HTTP\/1\.[01]) +(\d{3})/;
 const EMPTY_BYTES = new Uint8Array(0);

@@ -10,7 +10,7 @@ const EQUATORIAL_RADIUS_M = 6_378_136;
 const SECOND_ZONAL_HARMONIC = 1.08262575e-3;
 const ROTATION_RATE_RAD_PER_S = 7.292115e-5;
 
-/** The integration error stays within a few centimetres over the validity of an ephemeris. */
+/** Steps of 120 s keep the integration error within centimetres while an ephemeris is valid. */
 const MAXIMUM_STEP_S = 120;
 
 /** Gravity of the oblate Earth, the centrifugal and Coriolis terms, and the Moon and Sun. */

@@ -30,7 +30,7 @@ export interface LookAngles {
 
 export interface SatelliteGeometry extends LookAngles {
   readonly rangeM: number;
-  /** For a receiver at rest. */
+  /** The time derivative of `rangeM` for a stationary receiver. */
   readonly rangeRateMps: number;
   /** The unit vector from the receiver to the satellite. */
   readonly directionEcef: Vector3;

@@ -1,10 +1,11 @@
 import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
+import { MS_PER_SECOND } from '../../units/time';
 import { type GpsTime, subtractTimes } from '../model/GpsTime';
-import type { ObservationEpoch } from '../model/ObservationEpoch';
+import { getSignalId, type Observation, type ObservationEpoch } from '../model/ObservationEpoch';
 import type { SatelliteId } from '../model/SatelliteId';
 import { decodeMessage } from './decodeMessage';
 import { FrameSplitter } from './FrameSplitter';
-import { PhaseTracker } from './PhaseTracker';
+import type { LockTime } from './lockTime';
 import type {
   EphemerisMessage,
   GlonassBiasMessage,
@@ -14,12 +15,66 @@ import type {
   StationMessage,
 } from './RtcmMessage';
 
-/** Half the resolution of an epoch time. */
+/** DF012: a station shifts the phase by this amount before the field overflows. */
+const ROLLOVER_CYCLES = 1500;
+
+interface PhaseHistory {
+  readonly time: GpsTime;
+  readonly lockTime: LockTime;
+  readonly isLegacy: boolean;
+  readonly phaseMinusCodeCycles: number | undefined;
+}
+
+function isLockContinuous(previous: PhaseHistory, lockTime: LockTime, time: GpsTime): boolean {
+  const elapsedMs = Math.round(subtractTimes(time, previous.time) * MS_PER_SECOND);
+  return lockTime.maximumMs > Math.max(previous.lockTime.minimumMs, elapsedMs);
+}
+
+function computeRolloverCycles(previous: PhaseHistory, record: SignalRecord): number {
+  if (previous.phaseMinusCodeCycles === undefined || record.phaseMinusCodeCycles === undefined) {
+    return 0;
+  }
+  const jumpCycles = previous.phaseMinusCodeCycles - record.phaseMinusCodeCycles;
+  return Math.round(jumpCycles / ROLLOVER_CYCLES) * ROLLOVER_CYCLES;
+}
+
+/** Derives cycle slips from lock times and removes rollovers. It holds one entry per signal. */
+class PhaseTracker {
+  private readonly histories = new Map<string, PhaseHistory>();
+
+  /** The first phase of a signal counts as a slip, because its earlier lock is unknown. */
+  createObservation(record: SignalRecord, time: GpsTime): Observation {
+    const { lockTime, isLegacy, phaseMinusCodeCycles, ...fields } = record;
+    if (fields.carrierPhaseCycles === null) {
+      return { ...fields, hasCycleSlip: false };
+    }
+    const key = getSignalId(record);
+    const previous = this.histories.get(key);
+    // The two message formats can differ by whole cycles.
+    const isContinuous =
+      previous?.isLegacy === isLegacy && isLockContinuous(previous, lockTime, time);
+    const rolloverCycles = isContinuous ? computeRolloverCycles(previous, record) : 0;
+    this.histories.set(key, {
+      time,
+      lockTime,
+      isLegacy,
+      phaseMinusCodeCycles:
+        phaseMinusCodeCycles === undefined ? undefined : phaseMinusCodeCycles + rolloverCycles,
+    });
+    return {
+      ...fields,
+      carrierPhaseCycles: fields.carrierPhaseCycles + rolloverCycles,
+      hasCycleSlip: !isContinuous,
+    };
+  }
+}
+
+/** Half of the 1 ms resolution of an RTCM epoch time. */
 const EPOCH_TOLERANCE_S = 0.0005;
-/** A station that has not been surveyed yet sends the centre of the Earth. */
+/** Below the polar radius of 6,357 km. An unsurveyed station sends the centre of the Earth. */
 const MINIMUM_STATION_RADIUS_M = 6.3e6;
 
-export interface EpochEvent {
+interface EpochEvent {
   readonly kind: 'epoch';
   readonly epoch: ObservationEpoch;
   /** Null until the station that measured `epoch` has sent its position. */
@@ -101,7 +156,7 @@ export class RtcmDecoder {
       }
       // Many stations send each satellite in both formats, of which the MSM is the more precise.
       if (!record.isLegacy || !this.msmSatelliteIds.has(record.satelliteId)) {
-        this.pendingEpoch.records.set(record.satelliteId + record.signalCode, record);
+        this.pendingEpoch.records.set(getSignalId(record), record);
       }
     }
     return isLastOfEpoch ? [...events, ...this.finishEpoch()] : events;

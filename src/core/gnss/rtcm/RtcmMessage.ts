@@ -20,7 +20,7 @@ export interface SignalRecord extends Omit<Observation, 'hasCycleSlip'> {
   readonly lockTime: LockTime;
   /** True for messages 1004 and 1012, false for an MSM. */
   readonly isLegacy: boolean;
-  /** With `isLegacy`: the transmitted difference, which rolls over. */
+  /** The transmitted phase minus pseudorange, which rolls over. Present only with `isLegacy`. */
   readonly phaseMinusCodeCycles?: number;
 }
 
@@ -43,7 +43,7 @@ export interface StationMessage {
   readonly stationId: number;
   /** The antenna reference point. It already includes `antennaHeightM`. */
   readonly positionEcefM: Vector3;
-  /** Above the survey marker. Message 1005 omits it. */
+  /** The height of the antenna above the survey marker. Message 1005 omits it. */
   readonly antennaHeightM: number | null;
 }
 

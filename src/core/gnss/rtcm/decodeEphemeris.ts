@@ -1,5 +1,5 @@
 import { METRES_PER_KILOMETRE } from '../../units/length';
-import { convertSisaIndexToMetres, convertUraIndexToMetres } from '../ephemeris/rangeAccuracy';
+import { convertSisaIndexToMetres, convertUraIndexToMetres } from '../ephemeris/Ephemeris';
 import type { BitReader } from '../model/BitReader';
 import {
   createGpsTime,
@@ -15,6 +15,7 @@ import type { FieldName, KeplerianLayout } from './keplerianLayouts';
 import { decodeGlonassChannel } from './observationFields';
 import type { EphemerisMessage } from './RtcmMessage';
 
+/** 4 h exceeds the longest time for which an ephemeris counts as current, Galileo's 3 h. */
 const WEEK_BOUNDARY_MARGIN_S = 4 * 3600;
 
 /** DF110 to DF113, converted from kilometres. */

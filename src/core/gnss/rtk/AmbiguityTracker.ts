@@ -7,20 +7,22 @@ import {
   DISPLACEMENT_STATES,
   getStateVector,
   POSITION_STATES,
+  removeClockTerm,
 } from '../single-point/filterStates';
-import { removeClockTerm } from '../single-point/removeClockTerm';
 import { countSatellites, type PhaseDifference } from './singleDifferences';
 import type { StateRegistry } from './StateRegistry';
 
-/** One for each satellite gives the geometry. A second band only bridges slips of the first. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** One ambiguity per satellite determines the position. A second band only covers cycle slips. */
 const MAXIMUM_AMBIGUITY_COUNT = 16;
-/** An ambiguity absorbs the atmosphere and multipath, which drift by one deviation in this time. */
+/** The atmosphere and multipath errors in an ambiguity drift by 1 standard deviation in 25 s. */
 const AMBIGUITY_DRIFT_TIME_S = 25;
 
-// In standard deviations.
+// A phase residual has half weight at 2 standard deviations, and is a cycle slip above 4.
 const HALF_WEIGHT_RESIDUAL = 2;
 const MAXIMUM_PHASE_RESIDUAL = 4;
-/** One more than the unknowns, so that the slipped signals can be told from the others. */
+/** The 4 unknowns (displacement and clock) plus 1 redundant satellite to detect a cycle slip. */
 const MINIMUM_CONSISTENT_SATELLITE_COUNT = 5;
 
 function isPhaseContinuous(current: PhaseDifference, previous: PhaseDifference): boolean {
@@ -123,7 +125,7 @@ export class AmbiguityTracker {
     filter.applyMeasurement(jacobian, innovationM, computePhaseDeviationM(phase) ** 2);
   }
 
-  /** Fills the free states: new satellites first, and the least noisy signals first. */
+  /** Adds states up to `MAXIMUM_AMBIGUITY_COUNT`: new satellites first, then by rising noise. */
   private addAmbiguities(untrackedPhases: PhaseDifference[]): void {
     const satelliteIds = new Set(
       this.trackedPhases.map(({ rover }) => rover.observation.satelliteId),

@@ -1,16 +1,12 @@
 import { type GpsTime, subtractTimes } from '../model/GpsTime';
-import type { Observation, ObservationEpoch } from '../model/ObservationEpoch';
+import { getSignalId, type ObservationEpoch } from '../model/ObservationEpoch';
 
-/** Older corrections are not used. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 const MAXIMUM_CORRECTION_AGE_S = 30;
 
-/** Receivers stamp the same instant with clocks that differ by some milliseconds. */
+/** Epochs within 50 ms are simultaneous, because receiver clocks differ by some milliseconds. */
 export const EPOCH_TIME_TOLERANCE_S = 0.05;
 const MAXIMUM_PENDING_EPOCH_COUNT = 100;
-
-function getSignalId({ satelliteId, signalCode }: Observation): string {
-  return satelliteId + signalCode;
-}
 
 /** Pairs base epochs with rover epochs, whichever of the two streams is late or has the higher rate. */
 export class BaseEpochQueue {

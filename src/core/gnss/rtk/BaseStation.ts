@@ -20,9 +20,10 @@ export interface PairedEpoch {
   readonly correctionsM: readonly number[];
 }
 
+/** Base positions within 1 mm, 10 times the resolution of RTCM coordinates, count as equal. */
 const POSITION_TOLERANCE_M = 0.001;
 
-/** The usual range of differential GNSS. Beyond it, base and rover have different range errors. */
+/** 300 km is the usual range of differential GNSS. Beyond it, the receivers' range errors differ. */
 const MAXIMUM_BASELINE_M = 300_000;
 
 /** The position and recent epochs of the reference receiver. */

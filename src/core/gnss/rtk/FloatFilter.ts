@@ -22,16 +22,18 @@ import { applyPseudorangeUpdate } from './pseudorangeUpdate';
 import { hasCarrierPhase, type SingleDifference } from './singleDifferences';
 import { StateRegistry } from './StateRegistry';
 
-// The float filter has the motion and clock states of the single-point filter, then these, then the
-// states of a `StateRegistry`.
+// The float filter has the motion and clock states of the single-point filter, followed by
+// `DISPLACEMENT_SINCE_FIX_STATES` and the states of a `StateRegistry`.
 
 /** The movement since the latest fixed solution, east, north and up, in m. */
 const DISPLACEMENT_SINCE_FIX_STATES = [CLOCK_STATE + 1, CLOCK_STATE + 2, CLOCK_STATE + 3];
 const PERMANENT_STATE_COUNT = CLOCK_STATE + 4;
 
-/** In m and m/s. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** The initial standard deviation of the position (100 m) and of the velocity (100 m/s). */
 const INITIAL_DEVIATION = 100;
-/** In m/s per √s. */
+/** The process noise of the east, north and up velocity, in m/s per √s. */
 const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.3];
 
 function createFloatStates(): KalmanFilter {
@@ -53,8 +55,8 @@ function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
 /** A fixed rover needs pseudoranges only after it loses the fix, so they are processed less often. */
 export const FIXED_PSEUDORANGE_INTERVAL_S = 4.5;
 
-// Pseudoranges within this time count as one measurement. It grows from the first value to the
-// second, because tracking noise averages out in seconds and multipath remains.
+// Pseudoranges within the correlation time count as one measurement. That time grows from 4 s to
+// 30 s, because tracking noise averages out in seconds and multipath remains.
 const INITIAL_CORRELATION_TIME_S = 4;
 const FINAL_CORRELATION_TIME_S = 30;
 
@@ -65,11 +67,11 @@ const MULTIPATH_ERROR_FACTOR = 1.5;
 /** Position error per metre of ionosphere error, which grows with the baseline. */
 const IONOSPHERE_ERROR_FACTOR = 2;
 const RESIDUAL_AVERAGING_TIME_S = 30;
-/** East, north and up. */
+/** Multipliers of the persistent position error along east, north and up. */
 const AXIS_ERROR_FACTORS = [1, 1, 2];
 
 const MAXIMUM_FIX_AGE_S = 15;
-/** Consecutive fixes share their multipath, so an earlier one must not count as independent. */
+/** Doubles the standard deviation of the previous fix, because consecutive fixes share multipath. */
 const FIX_DEVIATION_FACTOR = 2;
 
 /**

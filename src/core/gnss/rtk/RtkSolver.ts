@@ -15,16 +15,18 @@ import {
   type SingleDifference,
 } from './singleDifferences';
 
-/** After a longer gap, a cycle slip cannot be told from the drift of the atmosphere. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** After a gap of over 30 s, a cycle slip is indistinguishable from atmospheric drift. */
 const MAXIMUM_GAP_S = 30;
 
-/** The float filter restarts when it is this many accuracy radii from the code solution. */
-const MAXIMUM_DISAGREEMENT = 4;
+/** The float filter restarts when it is over 4 accuracy radii from the code solution. */
+const MAXIMUM_NORMALIZED_DISTANCE = 4;
 
-/** Antenna phase centres, which are not calibrated. */
+/** An allowance of 5 mm for the uncalibrated offsets of the antenna phase centres. */
 const ANTENNA_ERROR_M = 0.005;
 
-function describeEstimate(
+function convertEstimate(
   filter: FloatFilter,
   { offsetEnuM, covarianceM2 }: PositionEstimate,
 ): Omit<Solution, 'time' | 'fixType' | 'satellites'> {
@@ -39,7 +41,7 @@ function describeEstimate(
 }
 
 function createFloatSolution(filter: FloatFilter, codeSolution: Solution): Solution {
-  const estimate = describeEstimate(filter, filter.getFloatEstimate());
+  const estimate = convertEstimate(filter, filter.getFloatEstimate());
   const redundancyFactor = computeRedundancyFactor(codeSolution.satellites);
   return {
     ...codeSolution,
@@ -54,7 +56,7 @@ function isDivergent(floatSolution: Solution, codeSolution: Solution): boolean {
     subtractVectors(floatSolution.positionEcefM, codeSolution.positionEcefM),
   );
   const accuracyM = Math.hypot(codeSolution.accuracyM, codeSolution.verticalAccuracyM);
-  return !(distanceM <= MAXIMUM_DISAGREEMENT * accuracyM);
+  return !(distanceM <= MAXIMUM_NORMALIZED_DISTANCE * accuracyM);
 }
 
 /** Updates `filter`. Returns the fixed position, or null when no integers are valid. */
@@ -140,7 +142,7 @@ export class RtkSolver {
       this.latestCodeSolution = solveCode().solution;
     }
     const satellites = this.latestCodeSolution?.satellites ?? [];
-    return { solution: { time, fixType: 'fixed', satellites, ...describeEstimate(filter, fix) } };
+    return { solution: { time, fixType: 'fixed', satellites, ...convertEstimate(filter, fix) } };
   }
 
   /** With the noisy pseudoranges of a phone, the code solution is the more accurate one. */

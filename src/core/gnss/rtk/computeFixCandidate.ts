@@ -1,3 +1,4 @@
+import { solveTriangularEquations, triangulateEquations } from '../../math/leastSquares';
 import {
   addVectors,
   scaleVector,
@@ -5,7 +6,6 @@ import {
   type Vector3,
   ZERO_VECTOR,
 } from '../../math/vector3';
-import { solveTriangularEquations, triangulateEquations } from '../estimation/normalEquations';
 import {
   computeFloatAmbiguities,
   type DoubleDifference,
@@ -22,19 +22,21 @@ export interface FixCandidate {
   readonly ambiguityCount: number;
   readonly satelliteCount: number;
   readonly cost: number;
-  /** Integers that give another position cost at least this much more. */
+  /** A lower bound of the additional cost of any integers that give a different position. */
   readonly costMargin: number;
-  /** Of the covariance of the float ambiguities, in cycles². */
+  /** The logarithm of the determinant of the float ambiguities' covariance, which is in cycles². */
   readonly logDeterminant: number;
   /** The noise and multipath of each signal at `position`, in standard deviations. */
   readonly normalizedResiduals: ReadonlyMap<PhaseDifference, number>;
 }
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 const MINIMUM_AMBIGUITY_COUNT = 5;
-/** A reflection can fit in every band of its satellite, so bands do not replace satellites. */
+/** A fix needs 6 satellites at any band count, because multipath can affect all bands of one. */
 const MINIMUM_SATELLITE_COUNT = 6;
 
 const CANDIDATE_COUNT = 6;
+/** Two candidates count as the same position when they are within 8 cm. */
 const DISTINCT_POSITION_M = 0.08;
 const MAXIMUM_COST_MARGIN = 70;
 

@@ -7,7 +7,9 @@ import {
   type SignalResidual,
 } from '../single-point/signalResiduals';
 
-/** Orbit, clock and atmosphere errors stay below this. A wrong base position does not. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** Orbit, clock and atmosphere errors stay below 15 m. More indicates a wrong base position. */
 const MAXIMUM_MEDIAN_CORRECTION_M = 15;
 
 /** The median residual of a band is the base's clock and hardware delay. */

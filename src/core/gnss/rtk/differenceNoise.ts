@@ -6,7 +6,7 @@ import type { SignalResidual } from '../single-point/signalResiduals';
 
 /** The standard deviations of the errors of a single difference. */
 export interface DifferenceNoise {
-  /** Of a survey receiver. The filter scales it up for a noisier one. */
+  /** The pseudorange noise of a survey receiver. The filter scales it up for a noisier receiver. */
   readonly pseudorangeM: number;
   /** Tracking noise and multipath, independent between signals. */
   readonly carrierPhaseM: number;
@@ -22,6 +22,8 @@ export interface ReceiverSeparation {
   readonly correctionAgeS: number;
 }
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
 // Tracking noise doubles for each 6 dB that C/N0 falls (Hartinger and Brunner, 1999).
 const REFERENCE_CN0_DB_HZ = 45;
 const UNKNOWN_CN0_DB_HZ = 40;
@@ -29,7 +31,7 @@ const UNKNOWN_CN0_DB_HZ = 40;
 const SEMICODELESS_SIGNAL_CODE = '2W';
 const SEMICODELESS_GAIN_DB = 4;
 
-// The noise at the reference C/N0. A strong signal has multipath of the same size.
+// Tracking noise at `REFERENCE_CN0_DB_HZ`. The model adds constant multipath of the same size.
 const PSEUDORANGE_NOISE_M = 0.3;
 const PHASE_NOISE_M = 0.003;
 /** The delay of each GLONASS channel differs between receiver models. */
@@ -37,7 +39,7 @@ const GLONASS_PSEUDORANGE_FACTOR = 2;
 /** A signal without phase lock is often a reflection. */
 const UNLOCKED_PSEUDORANGE_FACTOR = 2;
 
-// Errors toward the zenith, in m per m of baseline.
+// The growth of the zenith errors with distance from the base, in m per m of baseline.
 const IONOSPHERE_GRADIENT = 0.8e-6;
 const RANGE_GRADIENT = 0.3e-6;
 
@@ -45,7 +47,7 @@ const RANGE_GRADIENT = 0.3e-6;
 const IONOSPHERE_DRIFT_MPS = 0.0005;
 const RANGE_DRIFT_MPS = 0.001;
 
-/** Several times faster than `Math.hypot`, which guards against overflow. */
+/** Returns √(a² + b²), several times faster than `Math.hypot`, which guards against overflow. */
 function addInQuadrature(a: number, b: number): number {
   return Math.sqrt(a * a + b * b);
 }

@@ -23,7 +23,9 @@ export interface FloatAmbiguities {
   readonly positionCovariances: readonly Vector3[];
 }
 
-/** More differences add weak signals, and search time that grows with the cube of their count. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** Differences beyond the best 24 are of weak signals, and search time is cubic in their count. */
 const MAXIMUM_DIFFERENCE_COUNT = 24;
 
 /**

@@ -3,18 +3,23 @@ import { computeCauchyWeight } from '../../math/statistics';
 import { computeDotProduct } from '../../math/vector3';
 import { selectMedian } from '../estimation/quantiles';
 import { applyFit, fitEquations } from '../estimation/robustUpdate';
-import { CLOCK_STATE, getStateVector, POSITION_STATES } from '../single-point/filterStates';
-import { removeClockTerm } from '../single-point/removeClockTerm';
+import {
+  CLOCK_STATE,
+  getStateVector,
+  POSITION_STATES,
+  removeClockTerm,
+} from '../single-point/filterStates';
 import type { SingleDifference } from './singleDifferences';
 import type { StateRegistry } from './StateRegistry';
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 const INITIAL_BIAS_DEVIATION_M = 30;
-/** In m per √s. */
+/** The process noise of each band's bias, in m per √s. */
 const BIAS_NOISE_DENSITY = 0.003;
 
-// A reflected signal is always late, so a range that is too long loses weight sooner.
-const LONG_HALF_WEIGHT_RESIDUAL = 1.5;
-const SHORT_HALF_WEIGHT_RESIDUAL = 3;
+// Residuals of +1.5 and -3 standard deviations have half weight: reflections only lengthen a range.
+const POSITIVE_HALF_WEIGHT_RESIDUAL = 1.5;
+const NEGATIVE_HALF_WEIGHT_RESIDUAL = 3;
 
 /** Returns the state of the difference between the receivers' delays in one band. */
 function getBiasState(registry: StateRegistry, biasIndex: number): number {
@@ -55,7 +60,7 @@ export function applyPseudorangeUpdate(
     computeWeight: (residual) =>
       computeCauchyWeight(
         residual,
-        residual > 0 ? LONG_HALF_WEIGHT_RESIDUAL : SHORT_HALF_WEIGHT_RESIDUAL,
+        residual > 0 ? POSITIVE_HALF_WEIGHT_RESIDUAL : NEGATIVE_HALF_WEIGHT_RESIDUAL,
       ),
   });
   applyFit(filter, fit, varianceFactor * fit.scale ** 2);

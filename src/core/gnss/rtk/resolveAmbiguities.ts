@@ -8,13 +8,15 @@ import {
   isCandidateValid,
 } from './validateFix';
 
-/** About a tenth of a cycle. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
+
+/** A phase noise of 18 mm is about a tenth of the L1 wavelength of 190 mm. */
 const MAXIMUM_PHASE_NOISE_M = 0.018;
 
 const MAXIMUM_SUBSET_COUNT = 4;
 const EXCLUDED_FRACTION = 0.1;
 
-/** A wrong position does not fit this many double differences, so it needs no second search. */
+/** A wrong position does not fit 20 double differences, so such a fix needs no second search. */
 const CONCLUSIVE_AMBIGUITY_COUNT = 20;
 
 /** GLONASS satellites differ in frequency, so unequal receivers leave a fraction of a cycle. */

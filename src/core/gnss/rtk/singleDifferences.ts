@@ -28,6 +28,7 @@ export interface PhaseDifference extends SingleDifference {
   readonly carrierPhaseM: number;
 }
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 const ELEVATION_MASK_DEG = 10;
 /** The zenith troposphere delay decreases by 0.3 mm for each metre of height. */
 const ZENITH_DELAY_HEIGHT_GRADIENT = -3e-4;

@@ -2,8 +2,9 @@ import { computeNorm, subtractVectors } from '../../math/vector3';
 import type { FixCandidate } from './computeFixCandidate';
 import { computeDeviationM, type PositionEstimate } from './PositionEstimate';
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 const POSITION_UNKNOWN_COUNT = 3;
-/** The noise model counts as this many residuals, so that a few small ones prove nothing. */
+/** The noise model has the weight of 5 residuals, so a few small ones cannot set the variance. */
 const MODEL_RESIDUAL_COUNT = 5;
 /** Wrong integers fit well once their worst signals are excluded, so each exclusion has a cost. */
 const EXCLUSION_COST = 5;
@@ -17,14 +18,14 @@ const MAXIMUM_FIX_DEVIATION_M = 0.1;
 const EXCESS_VARIANCE_EXPONENT = 1.5;
 
 const SIGNIFICANCE_LEVEL = 1e-3;
-/** A rover with such noisy pseudoranges stays `float` for hours, and tries again in every epoch. */
+/** A rover with a float deviation above 3 m repeats the test for hours, so its level is stricter. */
 const NOISY_FLOAT_DEVIATION_M = 3;
 const NOISY_SIGNIFICANCE_LEVEL = 1e-7;
 
 const CONTRADICTION_SIGNIFICANCE_LEVEL = 0.05;
 const MAXIMUM_COST_EXCESS = 3;
-/** In standard deviations. */
-const MAXIMUM_POSITION_DIFFERENCE = 3;
+/** Two positions are consistent within 3 standard deviations of their difference. */
+const MAXIMUM_NORMALIZED_DISTANCE = 3;
 
 /** The measured variance of the residuals divided by the modelled one. */
 function estimateVarianceFactor(
@@ -60,7 +61,11 @@ export function isCandidateValid(candidate: FixCandidate, excludedCount: number)
  * The probability that phases without integer ambiguities, as many phones deliver, fit as well as
  * `candidate`: the volume of the ellipsoid of its cost (Teunissen, de Jonge and Tiberius, 1996).
  */
-function computeChanceProbability({ ambiguityCount, cost, logDeterminant }: FixCandidate): number {
+function computeRandomFitProbability({
+  ambiguityCount,
+  cost,
+  logDeterminant,
+}: FixCandidate): number {
   let ballVolume = ambiguityCount % 2 === 0 ? 1 : 2 * Math.sqrt(cost);
   for (let dimension = ambiguityCount; dimension >= 2; dimension -= 2) {
     ballVolume *= (2 * Math.PI * cost) / dimension;
@@ -84,18 +89,18 @@ export function isCandidateSignificant(
   floatEstimate: PositionEstimate,
 ): boolean {
   const probability =
-    computeChanceProbability(candidate) * countSubsets(candidate.ambiguityCount, excludedCount);
+    computeRandomFitProbability(candidate) * countSubsets(candidate.ambiguityCount, excludedCount);
   const isNoisy = computeDeviationM(floatEstimate) > NOISY_FLOAT_DEVIATION_M;
   return probability <= (isNoisy ? NOISY_SIGNIFICANCE_LEVEL : SIGNIFICANCE_LEVEL);
 }
 
-/** True when `alternative` explains the same phases with other integers, clearly better and not by chance. */
+/** True when `alternative` fits the same phases significantly better with other integers. */
 export function isCandidateContradicted(
   candidate: FixCandidate,
   alternative: FixCandidate,
 ): boolean {
   return (
-    computeChanceProbability(alternative) <= CONTRADICTION_SIGNIFICANCE_LEVEL &&
+    computeRandomFitProbability(alternative) <= CONTRADICTION_SIGNIFICANCE_LEVEL &&
     candidate.integers.some((integer, index) => integer !== alternative.integers[index]) &&
     candidate.cost - alternative.cost > MAXIMUM_COST_EXCESS * estimateVarianceFactor(alternative, 0)
   );
@@ -104,6 +109,6 @@ export function isCandidateContradicted(
 export function arePositionsConsistent(a: PositionEstimate, b: PositionEstimate): boolean {
   return (
     computeNorm(subtractVectors(a.offsetEnuM, b.offsetEnuM)) <=
-    MAXIMUM_POSITION_DIFFERENCE * Math.hypot(computeDeviationM(a), computeDeviationM(b))
+    MAXIMUM_NORMALIZED_DISTANCE * Math.hypot(computeDeviationM(a), computeDeviationM(b))
   );
 }

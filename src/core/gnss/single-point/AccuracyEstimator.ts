@@ -13,19 +13,21 @@ interface EpochQuality {
 
 // The filter's covariance covers only the errors that average out. Two terms add those that persist.
 
-/** Orbit, satellite clock and atmosphere errors that look like a position shift. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+/** The position error, 1.5 m, from orbit, clock and atmosphere errors that leave no residual. */
 const PERSISTENT_ERROR_M = 1.5;
 /** Position error per metre of median pseudorange residual, which measures the reflections. */
 const MULTIPATH_ERROR_FACTOR = 1.2;
 const RESIDUAL_AVERAGING_TIME_S = 30;
 
-/** All satellites are above the horizon, so the height is less certain. */
+/** The vertical error is 1.5 times the horizontal, because all satellites are above the horizon. */
 const VERTICAL_ERROR_FACTOR = 1.5;
 
-/** With fewer satellites, a reflection moves the position instead of showing in the residuals. */
+/** With fewer than 12 satellites, multipath shifts the position instead of raising the residuals. */
 const REDUNDANT_SATELLITE_COUNT = 12;
 
-/** The factor by which few satellites enlarge an accuracy. At least 1. */
+/** Returns the multiplier of an accuracy radius: 1 from 12 used satellites, and more with fewer. */
 export function computeRedundancyFactor(satellites: readonly SolutionSatellite[]): number {
   const satelliteCount = clampToRange(
     satellites.filter(({ isUsed }) => isUsed).length,

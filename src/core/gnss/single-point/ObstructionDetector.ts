@@ -1,10 +1,12 @@
 import { selectQuantile } from '../estimation/quantiles';
 import type { SignalResidual } from './signalResiduals';
 
-/** Scattered pseudoranges share their errors, so that averaging many of them gains little. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+/** Multiplies the pseudorange variance by 5 under an obstruction, where errors are correlated. */
 export const OBSTRUCTED_VARIANCE_FACTOR = 5;
 
-/** The stronger signals are the direct ones, and weak new signals hardly change their C/N0. */
+/** The upper quartile of C/N0 represents direct signals, and weak new signals hardly change it. */
 const CN0_QUANTILE = 0.75;
 const CN0_AVERAGING_TIME_S = 60;
 const MAXIMUM_CN0_LOSS_DB = 10;

@@ -5,7 +5,7 @@ import type { SignalResidual } from './signalResiduals';
 export interface PreviousSignal {
   readonly signal: SignalResidual;
   readonly carrierPhaseM: number | null;
-  /** What the solution left unexplained. It is large for a signal that arrives by reflection. */
+  /** The pseudorange minus its fitted value. It is large for a reflected signal. */
   readonly pseudorangeResidualM: number;
 }
 

@@ -1,8 +1,14 @@
 import { convertEnuToEcef } from '../../geodesy/ecef';
 import { normalizeDegrees, toDegrees, toRadians } from '../../math/angles';
+import type { KalmanFilter } from '../../math/KalmanFilter';
 import { addVectors, type Vector3 } from '../../math/vector3';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
-import { applyFit, fitEquations } from '../estimation/robustUpdate';
+import {
+  applyFit,
+  type EquationBatch,
+  fitEquations,
+  type RobustFit,
+} from '../estimation/robustUpdate';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import { addSeconds, type GpsTime, subtractTimes } from '../model/GpsTime';
 import type { SatelliteId } from '../model/SatelliteId';
@@ -10,7 +16,6 @@ import type { Solution, SolutionSatellite } from '../model/Solution';
 import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometry';
 import { AccuracyEstimator } from './AccuracyEstimator';
 import { applyCarrierPhaseUpdate, type EpochStep } from './carrierPhaseUpdate';
-import { DivergenceDetector } from './DivergenceDetector';
 import { applyDopplerUpdate, correctDopplerDisplacement } from './dopplerUpdate';
 import {
   CLOCK_STATE,
@@ -26,6 +31,35 @@ import type { SelectedSatellite } from './selectSatellites';
 import { SignalHistory } from './SignalHistory';
 import { computeSignalResiduals, type SignalResidual } from './signalResiduals';
 import { applyZeroDisplacement, StationarityDetector } from './StationarityDetector';
+
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+/** A `RobustFit.scale` above 20 indicates divergence, because poor reception alone gives less. */
+const MAXIMUM_RESIDUAL_SCALE = 20;
+
+/** An epoch contradicts the filter when an unconstrained position has 2.5 times smaller residuals. */
+const CONTRADICTION_SCALE_RATIO = 2.5;
+const MAXIMUM_CONTRADICTION_COUNT = 3;
+
+/** Distinguishes a diverged filter from one whose measurements are noisy. */
+class DivergenceDetector {
+  private consecutiveContradictionCount = 0;
+
+  /** Call once an epoch, with the pseudoranges and their `fit`, before they update `filter`. */
+  detectDivergence(filter: KalmanFilter, batch: EquationBatch, fit: RobustFit): boolean {
+    // A scale is at least 1, so the first comparison usually saves the second fit.
+    const isContradicted =
+      fit.scale > CONTRADICTION_SCALE_RATIO &&
+      fit.scale > CONTRADICTION_SCALE_RATIO * fitEquations(filter, batch, POSITION_STATES).scale;
+    this.consecutiveContradictionCount = isContradicted
+      ? this.consecutiveContradictionCount + 1
+      : 0;
+    return (
+      !(fit.scale <= MAXIMUM_RESIDUAL_SCALE) ||
+      this.consecutiveContradictionCount > MAXIMUM_CONTRADICTION_COUNT
+    );
+  }
+}
 
 /** Returns one element for each satellite of `signals`. */
 function listSolutionSatellites(
@@ -52,7 +86,7 @@ function listSolutionSatellites(
 
 const ELEVATION_MASK_RAD = toRadians(10);
 
-/** In standard deviations. A pseudorange with a larger residual has almost no weight. */
+/** A pseudorange counts as unused above a residual of 5 standard deviations. */
 const MAXIMUM_USED_RESIDUAL = 5;
 
 // Pseudoranges within these times share their multipath error and count as one measurement. The
@@ -169,7 +203,7 @@ export class SinglePointFilter {
     }
   }
 
-  /** Returns the movement. The position states become 0. */
+  /** Moves `site` by the position states, sets those to 0, and returns the ENU displacement in m. */
   private moveSiteToEstimate(): Vector3 {
     const [x, y, z] = POSITION_STATES.map((state) => this.filter.consumeState(state));
     const { positionEcefM, axes } = this.site;

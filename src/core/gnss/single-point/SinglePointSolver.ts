@@ -8,7 +8,9 @@ import { groupBySatellite, type SelectedSatellite, selectSatellites } from './se
 import { SinglePointFilter } from './SinglePointFilter';
 import { MINIMUM_SATELLITE_COUNT, solveCoarsePosition } from './solveCoarsePosition';
 
-/** The Earth's radius, plus the largest satellite clock errors. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+/** 7,000 km is the Earth's radius plus the range equivalent of the largest satellite clock errors. */
 const MAXIMUM_OFFSET_DIFFERENCE_M = 7e6;
 
 /**
@@ -26,7 +28,7 @@ function rejectImpossibleRanges(satellites: readonly SelectedSatellite[]): Selec
   );
 }
 
-/** After a longer gap, the prediction is worse than a new coarse position. */
+/** After a gap of over 20 s, the predicted position is less accurate than a new coarse position. */
 const MAXIMUM_GAP_S = 20;
 
 /** Positions one receiver. It starts the filter, and restarts it after a gap or a divergence. */

@@ -7,18 +7,20 @@ import {
   VELOCITY_STATES,
 } from './filterStates';
 
-// Below the slowest walk, and above the Doppler noise of a phone at rest.
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+// Both speed limits are below a slow walking speed and above a stationary phone's Doppler noise.
 const MAXIMUM_SPEED_MPS = 0.5;
 const MAXIMUM_MEAN_SPEED_MPS = 0.2;
 const SPEED_AVERAGING_TIME_S = 3;
 
-/** With a less certain speed, rest cannot be told from walking. */
+/** Above a speed standard deviation of 1 m/s, standing is indistinguishable from walking. */
 const MAXIMUM_SPEED_DEVIATION_MPS = 1;
 
-/** In standard deviations. With carrier phase, this detects a few centimetres of movement. */
+/** A displacement above 3 standard deviations, a few centimetres with carrier phase, is movement. */
 const MAXIMUM_NORMALIZED_DISPLACEMENT = 3;
 
-/** In m per √s: the drift of a hand that holds still. */
+/** The random walk of a phone that is held still in the hand: 0.02 m per √s. */
 const STATIONARY_NOISE_DENSITY = 0.02;
 
 /** Detects rest, in which integrating the Doppler noise would only add position drift. */

@@ -4,9 +4,8 @@ import { computeDotProduct, type Vector3 } from '../../math/vector3';
 import { selectMedian } from '../estimation/quantiles';
 import { applyFit, fitEquations } from '../estimation/robustUpdate';
 import { subtractTimes } from '../model/GpsTime';
-import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector } from './filterStates';
+import { CLOCK_STATE, DISPLACEMENT_STATES, getStateVector, removeClockTerm } from './filterStates';
 import { computePhaseChangeDeviationM } from './measurementNoise';
-import { removeClockTerm } from './removeClockTerm';
 import type { SignalHistory } from './SignalHistory';
 import type { SignalResidual } from './signalResiduals';
 
@@ -28,12 +27,14 @@ interface PhaseChange {
   readonly dopplerMismatchM: number | null;
 }
 
-/** Doppler samples the velocity only at the epochs, and a hand-held phone sways between them. */
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+
+/** Phase and Doppler may differ by 1 m/s, because a hand-held phone sways between Doppler samples. */
 const MAXIMUM_DOPPLER_MISMATCH_MPS = 1;
 const PHASE_HALF_WEIGHT_RESIDUAL = 2;
-/** In standard deviations. */
+/** A phase change is an inlier up to a residual of 3 standard deviations. */
 const MAXIMUM_INLIER_RESIDUAL = 3;
-/** Two more than the unknowns, so that a slip shows in the residuals. */
+/** The 4 unknowns (displacement and clock) plus 2, so that a cycle slip shows in the residuals. */
 const MINIMUM_INLIER_COUNT = 6;
 
 /** Returns null unless the phase was tracked, with the same orbit model, through both epochs. */

@@ -9,13 +9,14 @@ import {
   DOPPLER_SCALE_STATE,
   getStateVector,
   POSITION_STATES,
+  removeClockTerm,
   VELOCITY_STATES,
 } from './filterStates';
 import { computeRangeRateDeviationMps } from './measurementNoise';
-import { removeClockTerm } from './removeClockTerm';
 import type { SignalHistory } from './SignalHistory';
 import type { SignalResidual } from './signalResiduals';
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 const DOPPLER_HALF_WEIGHT_RESIDUAL = 2;
 /** Reflections repeat in consecutive epochs, so each epoch counts as half an independent one. */
 const DOPPLER_VARIANCE_FACTOR = 2;

@@ -1,5 +1,7 @@
 import { KalmanFilter } from '../../math/KalmanFilter';
 import type { Vector3 } from '../../math/vector3';
+import { selectMedian } from '../estimation/quantiles';
+import type { ObservationEquation } from '../estimation/robustUpdate';
 import { SIGNAL_BIAS_COUNT } from './signalBands';
 
 // The state indices of the single-point filter. Vectors are east, north, up. Clock terms are
@@ -7,7 +9,7 @@ import { SIGNAL_BIAS_COUNT } from './signalBands';
 
 /** The true minus the assumed position, in m. */
 export const POSITION_STATES = [0, 1, 2];
-/** In m/s. */
+/** The receiver's velocity, in m/s. */
 export const VELOCITY_STATES = [3, 4, 5];
 /** The movement since the previous epoch, in m. */
 export const DISPLACEMENT_STATES = [6, 7, 8];
@@ -26,7 +28,7 @@ export const IONOSPHERE_STATES = [10, 11, 12];
  * average they reduce it, by up to 2% in a city.
  */
 export const DOPPLER_SCALE_STATE = 13;
-/** In s. A receiver that averages Doppler over time reports an earlier velocity. */
+/** The age of the Doppler velocity, in s. It is positive for a receiver that averages Doppler. */
 export const DOPPLER_LATENCY_STATE = 14;
 /** The receiver's delay of each signal band, in m, by `SignalBand.biasIndex`. */
 export const SIGNAL_BIAS_STATES = Array.from(
@@ -35,6 +37,7 @@ export const SIGNAL_BIAS_STATES = Array.from(
 );
 const STATE_COUNT = 15 + SIGNAL_BIAS_COUNT;
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 const INITIAL_POSITION_DEVIATION_M = 1000;
 const INITIAL_VELOCITY_DEVIATION_MPS = 100;
 const INITIAL_DOPPLER_SCALE_DEVIATION = 0.01;
@@ -45,13 +48,13 @@ export const IONOSPHERE_GRADIENT_DISTANCE_M = 1_000_000;
 const IONOSPHERE_DEVIATIONS_M = [0.5, 0.5, 1.5];
 const IONOSPHERE_CORRELATION_TIME_S = 3600;
 
-/** In m/s per √s. Walkers and cars change their vertical speed far less than their horizontal. */
+/** Velocity process noise, in m/s per √s. Pedestrians and cars accelerate little vertically. */
 const ACCELERATION_NOISE_DENSITIES = [1.5, 1.5, 0.2];
-/** In m per √s. It limits the averaging time, because range errors drift over minutes. */
+/** Position process noise, in m per √s. It limits the averaging time, because range errors drift. */
 const POSITION_NOISE_DENSITY = 0.03;
-/** In m per √s. */
+/** The process noise of `SIGNAL_BIAS_STATES`, in m per √s. */
 const SIGNAL_BIAS_NOISE_DENSITY = 0.01;
-/** Per √s. */
+/** The process noise of the dimensionless `DOPPLER_SCALE_STATE`, per √s. */
 const DOPPLER_SCALE_NOISE_DENSITY = 0.0002;
 
 export function createFilter(): KalmanFilter {
@@ -119,4 +122,24 @@ export function getStateVector(filter: KalmanFilter, states: readonly number[]):
 /** The root sum of squares of the east and north standard deviations. */
 export function getHorizontalDeviation(filter: KalmanFilter, states: readonly number[]): number {
   return Math.hypot(filter.getStandardDeviation(states[0]), filter.getStandardDeviation(states[1]));
+}
+
+/** The clock prior, 100 m or m/s, far exceeds the error of the median and so has no weight. */
+const CLOCK_DEVIATION = 100;
+
+/**
+ * The receiver clock adds the same unknown amount to every measurement of a batch. Restarts the clock
+ * state at the median innovation, and returns the measurements relative to it.
+ */
+export function removeClockTerm(
+  filter: KalmanFilter,
+  equations: readonly ObservationEquation[],
+): ObservationEquation[] {
+  const clockTerm = selectMedian(equations.map(({ innovation }) => innovation));
+  filter.resetState(CLOCK_STATE, clockTerm, CLOCK_DEVIATION);
+  return equations.map(({ coefficients, innovation, standardDeviation }) => ({
+    coefficients,
+    innovation: innovation - clockTerm,
+    standardDeviation,
+  }));
 }

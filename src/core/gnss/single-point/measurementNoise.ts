@@ -3,6 +3,7 @@ import type { SignalResidual } from './signalResiduals';
 // Errors are modelled from C/N0 (Hartinger and Brunner, 1999), which on a phone reveals obstruction
 // far better than elevation does.
 
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 const REFERENCE_CN0_DB_HZ = 40;
 
 // The loss of C/N0 that multiplies an error by 10. Reflections make it grow faster than noise alone.
@@ -14,12 +15,12 @@ const PSEUDORANGE_NOISE_M = 2;
 const RANGE_RATE_NOISE_MPS = 0.05;
 const PHASE_CHANGE_NOISE_M = 0.005;
 
-// Errors that a strong signal has too.
+// Standard deviations of the errors that do not depend on C/N0.
 const ZENITH_ATMOSPHERE_ERROR_M = 0.5;
 const RANGE_RATE_FLOOR_MPS = 0.02;
 const PHASE_CHANGE_FLOOR_M = 0.005;
 
-/** A pseudorange residual of this size suggests a reflection, and doubles the Doppler variance. */
+/** A pseudorange residual of 10 m suggests a reflection, and doubles the Doppler variance. */
 const REFLECTION_RESIDUAL_M = 10;
 
 function computeNoiseScale({ observation }: SignalResidual, decadeDb: number): number {

@@ -14,35 +14,37 @@ import {
   IONOSPHERE_GRADIENT_DISTANCE_M,
   IONOSPHERE_STATES,
   POSITION_STATES,
+  removeClockTerm,
   SIGNAL_BIAS_STATES,
 } from './filterStates';
 import { computePseudorangeDeviationM } from './measurementNoise';
-import { removeClockTerm } from './removeClockTerm';
 import type { SignalResidual } from './signalResiduals';
 
-// A reflected signal is always late, so a range that is too long loses weight sooner.
-const LONG_HALF_WEIGHT_RESIDUAL = 1.5;
-const SHORT_HALF_WEIGHT_RESIDUAL = 2.5;
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 
-// With this many satellites, enough remain after a stricter test of the long ranges.
+// Residuals of +1.5 and -2.5 standard deviations have half weight: reflections only lengthen ranges.
+const POSITIVE_HALF_WEIGHT_RESIDUAL = 1.5;
+const NEGATIVE_HALF_WEIGHT_RESIDUAL = 2.5;
+
+// From 16 satellites, there is enough redundancy to halve the weight at +1 standard deviation.
 const STRICT_TEST_SATELLITE_COUNT = 16;
-const STRICT_LONG_HALF_WEIGHT_RESIDUAL = 1;
+const STRICT_POSITIVE_HALF_WEIGHT_RESIDUAL = 1;
 
-/** Reflections do not shift a whole band this far. Some chipsets delay one by kilometres. */
+/** A whole band's offset above 100 m is not multipath but a chipset delay of up to kilometres. */
 const MAXIMUM_BAND_OFFSET_M = 100;
-/** Large, because the offset includes any error of the position. */
+/** A reset bias has a standard deviation of 1 km, because its offset includes any position error. */
 const REALIGNED_BIAS_DEVIATION_M = 1000;
 
 function createWeightFunction(signals: readonly SignalResidual[]): EquationBatch['computeWeight'] {
   const satelliteCount = new Set(signals.map(({ observation }) => observation.satelliteId)).size;
-  const longHalfWeightResidual =
+  const positiveHalfWeightResidual =
     satelliteCount >= STRICT_TEST_SATELLITE_COUNT
-      ? STRICT_LONG_HALF_WEIGHT_RESIDUAL
-      : LONG_HALF_WEIGHT_RESIDUAL;
+      ? STRICT_POSITIVE_HALF_WEIGHT_RESIDUAL
+      : POSITIVE_HALF_WEIGHT_RESIDUAL;
   return (residual) =>
     computeCauchyWeight(
       residual,
-      residual > 0 ? longHalfWeightResidual : SHORT_HALF_WEIGHT_RESIDUAL,
+      residual > 0 ? positiveHalfWeightResidual : NEGATIVE_HALF_WEIGHT_RESIDUAL,
     );
 }
 

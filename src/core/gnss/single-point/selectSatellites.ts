@@ -17,14 +17,14 @@ export interface SelectedSignal {
 export interface SelectedSatellite {
   readonly ephemeris: Ephemeris;
   readonly transmitState: SatelliteState;
-  /** One or two, in different bands. */
+  /** One or two signals, each in a different band. */
   readonly signals: readonly SelectedSignal[];
 }
 
 /** Two bands measure the ionosphere. A third adds computation and almost no accuracy. */
 const MAXIMUM_SIGNALS_PER_SATELLITE = 2;
 
-/** One light-second: the longest range plus a generous receiver clock bias. */
+/** One light-second, which covers the longest range plus a receiver clock bias of 0.8 s. */
 const MAXIMUM_PSEUDORANGE_M = 3e8;
 
 /** Groups the observations that have a pseudorange. */

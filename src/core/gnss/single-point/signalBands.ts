@@ -12,22 +12,18 @@ export interface SignalBand {
   readonly broadcastErrorM: number;
 }
 
-const WIDEBAND_NOISE_FACTOR = 0.5;
-const BROADCAST_ERROR_M = 1;
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
+const NARROWBAND_ERRORS = { noiseFactor: 1, broadcastErrorM: 1 };
+const WIDEBAND_ERRORS = { noiseFactor: 0.5, broadcastErrorM: 1 };
 /** The legacy navigation messages omit the group delay of the newer signals. */
 const UNKNOWN_GROUP_DELAY_ERROR_M = 3;
-/** Includes the receiver's delay, which differs between GLONASS channels. */
+/** The 5 m error of GLONASS includes the receiver's delay, which differs between channels. */
 const GLONASS_ERROR_M = 5;
 
 const GPS_BANDS: readonly SignalBand[] = [
-  { band: '1', biasIndex: 0, noiseFactor: 1, broadcastErrorM: BROADCAST_ERROR_M },
-  { band: '2', biasIndex: 1, noiseFactor: 1, broadcastErrorM: BROADCAST_ERROR_M },
-  {
-    band: '5',
-    biasIndex: 2,
-    noiseFactor: WIDEBAND_NOISE_FACTOR,
-    broadcastErrorM: BROADCAST_ERROR_M,
-  },
+  { band: '1', biasIndex: 0, ...NARROWBAND_ERRORS },
+  { band: '2', biasIndex: 1, ...NARROWBAND_ERRORS },
+  { band: '5', biasIndex: 2, ...WIDEBAND_ERRORS },
 ];
 
 /** The supported bands, in order of preference. */
@@ -35,36 +31,16 @@ export const SIGNAL_BANDS: Readonly<Record<SatelliteSystem, readonly SignalBand[
   gps: GPS_BANDS,
   qzss: GPS_BANDS,
   galileo: [
-    { band: '1', biasIndex: 3, noiseFactor: 1, broadcastErrorM: BROADCAST_ERROR_M },
-    {
-      band: '5',
-      biasIndex: 4,
-      noiseFactor: WIDEBAND_NOISE_FACTOR,
-      broadcastErrorM: BROADCAST_ERROR_M,
-    },
-    {
-      band: '7',
-      biasIndex: 5,
-      noiseFactor: WIDEBAND_NOISE_FACTOR,
-      broadcastErrorM: BROADCAST_ERROR_M,
-    },
+    { band: '1', biasIndex: 3, ...NARROWBAND_ERRORS },
+    { band: '5', biasIndex: 4, ...WIDEBAND_ERRORS },
+    { band: '7', biasIndex: 5, ...WIDEBAND_ERRORS },
   ],
   beidou: [
-    { band: '2', biasIndex: 6, noiseFactor: 1, broadcastErrorM: BROADCAST_ERROR_M },
-    {
-      band: '6',
-      biasIndex: 7,
-      noiseFactor: WIDEBAND_NOISE_FACTOR,
-      broadcastErrorM: BROADCAST_ERROR_M,
-    },
-    { band: '7', biasIndex: 8, noiseFactor: 1, broadcastErrorM: UNKNOWN_GROUP_DELAY_ERROR_M },
-    {
-      band: '5',
-      biasIndex: 9,
-      noiseFactor: WIDEBAND_NOISE_FACTOR,
-      broadcastErrorM: UNKNOWN_GROUP_DELAY_ERROR_M,
-    },
-    { band: '1', biasIndex: 10, noiseFactor: 1, broadcastErrorM: BROADCAST_ERROR_M },
+    { band: '2', biasIndex: 6, ...NARROWBAND_ERRORS },
+    { band: '6', biasIndex: 7, ...WIDEBAND_ERRORS },
+    { band: '7', biasIndex: 8, ...NARROWBAND_ERRORS, broadcastErrorM: UNKNOWN_GROUP_DELAY_ERROR_M },
+    { band: '5', biasIndex: 9, ...WIDEBAND_ERRORS, broadcastErrorM: UNKNOWN_GROUP_DELAY_ERROR_M },
+    { band: '1', biasIndex: 10, ...NARROWBAND_ERRORS },
   ],
   glonass: [{ band: '1', biasIndex: 11, noiseFactor: 1.5, broadcastErrorM: GLONASS_ERROR_M }],
 };

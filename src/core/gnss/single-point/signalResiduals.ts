@@ -6,7 +6,7 @@ import {
 import type { Ephemeris, IonosphereParameters } from '../ephemeris/Ephemeris';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
 import type { GpsTime } from '../model/GpsTime';
-import type { Observation } from '../model/ObservationEpoch';
+import { getSignalId, type Observation } from '../model/ObservationEpoch';
 import { getGroupDelayS } from '../orbit/groupDelay';
 import {
   computeSatelliteGeometry,
@@ -59,7 +59,7 @@ export function computeSignalResiduals(
       const ionosphereM = l1IonosphereM * getIonosphereFrequencyFactor(frequencyHz);
       const groupDelayM = SPEED_OF_LIGHT_MPS * getGroupDelayS(ephemeris, observation.signalCode);
       residuals.push({
-        signalId: observation.satelliteId + observation.signalCode,
+        signalId: getSignalId(observation),
         observation,
         ephemeris,
         signalBand,

@@ -1,4 +1,4 @@
-import { type LinearEquation, solveLeastSquares } from '../../math/solveLeastSquares';
+import { type LinearEquation, solveLeastSquares } from '../../math/leastSquares';
 import { computeRootMeanSquare } from '../../math/statistics';
 import { addVectors, computeNorm, type Vector3, ZERO_VECTOR } from '../../math/vector3';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
@@ -10,6 +10,8 @@ interface CoarseFit {
   readonly positionEcefM: Vector3;
   readonly residualsM: readonly number[];
 }
+
+// Values with no stated source were chosen on the recordings of docs/accuracy/single-point.md.
 
 /** The unknowns are three coordinates and the receiver clock bias. */
 export const MINIMUM_SATELLITE_COUNT = 4;

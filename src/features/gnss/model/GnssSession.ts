@@ -1,9 +1,8 @@
-import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
+import type { Ephemeris, NavigationData } from '../../../core/gnss/ephemeris/Ephemeris';
 import { convertUnixMsToGpsTime } from '../../../core/gnss/model/GpsTime';
 import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
 import type { Solution, SolutionResult } from '../../../core/gnss/model/Solution';
-import type { NavigationData } from '../../../core/gnss/navigation-message/NavigationData';
 import { PositioningEngine } from '../../../core/gnss/PositioningEngine';
 import { normalizeDegrees, toDegrees } from '../../../core/math/angles';
 import { computeNorm, subtractVectors, type Vector3 } from '../../../core/math/vector3';

@@ -1,7 +1,7 @@
 import { RawEpochConverter } from '../../../core/gnss/android/RawEpochConverter';
+import type { NavigationData } from '../../../core/gnss/ephemeris/Ephemeris';
 import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
-import type { NavigationData } from '../../../core/gnss/navigation-message/NavigationData';
 import { NavigationMessageDecoder } from '../../../core/gnss/navigation-message/NavigationMessageDecoder';
 import type { RawGnss, RawSatelliteStatus } from '../../../services/location/RawGnss';
 import type { Services } from '../../../services/Services';

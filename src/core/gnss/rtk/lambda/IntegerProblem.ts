@@ -8,7 +8,7 @@ type Transformation =
       readonly multiplier: number;
     };
 
-/** A swap must shrink a conditional variance to this fraction, which bounds the swap count. */
+/** The Lovász parameter: a swap must reduce a conditional variance to 90%, which bounds the swaps. */
 const SWAP_VARIANCE_FRACTION = 0.9;
 
 function swapElements<T>(elements: T[], index: number, otherIndex: number): void {

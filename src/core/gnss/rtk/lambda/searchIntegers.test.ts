@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { invertSymmetricMatrix } from '../../estimation/normalEquations';
+import { invertSymmetricMatrix } from '../../../math/leastSquares';
 import { searchIntegers } from './searchIntegers';
 
 const CANDIDATE_COUNT = 3;

@@ -12,7 +12,7 @@ export interface SearchLimits {
   getCostLimit(bestCost: number): number;
 }
 
-/** Bounds the search time. Only estimates that are far from every integer vector need more. */
+/** Limits the search time. Only estimates far from every integer vector need over 10,000 steps. */
 const MAXIMUM_STEP_COUNT = 10_000;
 
 /** The estimate at `level`, given the residuals of the integers at the earlier levels. */

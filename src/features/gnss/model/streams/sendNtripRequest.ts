@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { formatRequest, type NtripRequest } from '../../../../core/gnss/ntrip/formatRequest';
+import { formatRequest, type NtripRequest } from '../../../../core/gnss/ntrip/clientMessages';
 import { type ResponseKind, ResponseParser } from '../../../../core/gnss/ntrip/ResponseParser';
 import type { CloseReason, Connection } from '../../../../services/network/Connection';
 import type { TcpClient, TcpEndpoint } from '../../../../services/network/TcpClient';

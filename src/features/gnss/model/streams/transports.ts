@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
-import { formatGga, type GgaPosition } from '../../../../core/gnss/ntrip/formatGga';
+import { formatGga, type GgaPosition } from '../../../../core/gnss/ntrip/clientMessages';
 import { combineSubscriptions } from '../../../../core/state/EventStream';
 import type { TcpClient, TcpEndpoint } from '../../../../services/network/TcpClient';
 import type { Services } from '../../../../services/Services';

@@ -1,4 +1,4 @@
-import { solveLeastSquares } from './solveLeastSquares';
+import { solveLeastSquares } from './leastSquares';
 
 test('fits a line to three points that are not collinear', () => {
   const solution = solveLeastSquares([
