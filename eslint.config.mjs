@@ -56,6 +56,20 @@ export default defineConfig(
     },
   },
   { files: ['src/**'], rules: { 'no-console': ['error', { allow: ['error'] }] } },
+  {
+    files: ['src/**/*.tsx'],
+    ignores: ['src/ui/components/{AppText,Banner}.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXAttribute[name.name='role'] Literal[value='alert'], JSXAttribute[name.name='aria-live']",
+          message: 'iOS does not announce this. Use AnnouncedText or AnnouncedBanner.',
+        },
+      ],
+    },
+  },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   importBoundaryConfigs.map((config) => ({
     ...config,

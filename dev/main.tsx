@@ -8,6 +8,7 @@ import { emulateRightToLeft } from './browser/emulateRightToLeft';
 import { getRootElement } from './browser/getRootElement';
 import { consumeLaunchParameters } from './browser/launchParameters';
 import { loadFonts } from './browser/loadFonts';
+import { makeScrollViewsFocusable } from './browser/makeScrollViewsFocusable';
 import { supportDirectionStyle } from './browser/supportDirectionStyle';
 
 async function startPreview(): Promise<void> {
@@ -20,6 +21,7 @@ async function startPreview(): Promise<void> {
 
   const { isRightToLeft, fontScale } = simulator.getState();
   supportDirectionStyle();
+  makeScrollViewsFocusable();
   if (isRightToLeft) {
     emulateRightToLeft();
   }

@@ -23,3 +23,10 @@ export function interceptStyles(changeStyles: (styles: readonly Style[]) => Styl
     return [className, { ...inlineStyle, ...css }];
   };
 }
+
+/** Returns the CSS class that react-native-web gives to every element with `style`. */
+export function getClassName(style: object): string {
+  const webStyleSheet = StyleSheet as unknown as WebStyleSheet;
+  const [className] = webStyleSheet.resolve([StyleSheet.create({ style }).style], {});
+  return className;
+}

@@ -22,6 +22,13 @@
   scrollbar-width: none;
 }
 
+/* A phone's text input has no intrinsic width and no focus ring; its frame shows the focus. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}
+
 html,
 body,
 #root {

@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { QuarantineButton } from '../features/settings/QuarantineButton';
-import { Banner } from '../ui/components/Banner';
-import { useAnnouncement } from '../ui/hooks/useAnnouncement';
+import { AnnouncedBanner } from '../ui/components/Banner';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
@@ -51,12 +50,11 @@ function WriteErrorFrame({ children }: PropsWithChildren): ReactElement {
   const { t } = useLocalization();
   const insets = useSafeAreaInsets();
   const hasWriteError = useObservable(store.writeError) !== null;
-  useAnnouncement(hasWriteError ? t('common.storage.writeFailedTitle') : null);
   return (
     <>
       {hasWriteError && (
-        <View role="alert" style={{ paddingTop: insets.top, paddingHorizontal: SCREEN_MARGIN }}>
-          <Banner
+        <View style={{ paddingTop: insets.top, paddingHorizontal: SCREEN_MARGIN }}>
+          <AnnouncedBanner
             tone="error"
             icon="content-save-alert-outline"
             title={t('common.storage.writeFailedTitle')}

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { object, string } from 'yup';
 
 import {
   arePassphrasesEqual,
@@ -8,10 +9,10 @@ import {
 } from '../../core/backup/passphrase';
 import { readBackupTables } from '../../store/backupSchema';
 import { AppText } from '../../ui/components/AppText';
-import { Banner } from '../../ui/components/Banner';
+import { AnnouncedBanner, Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
 import { SectionHeader } from '../../ui/components/SectionHeader';
-import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
+import { type Form, useForm } from '../../ui/forms/useForm';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
@@ -20,37 +21,48 @@ import { ContentList } from './ContentList';
 import { type BackupFailure, describeExportFailure } from './model/BackupFailure';
 import { PassphraseField } from './PassphraseField';
 
-export interface PassphraseDraft {
+const formSchema = object({
+  passphrase: string()
+    .defined()
+    .test('length', (text) => !isPassphraseTooShort(text)),
+  confirmation: string()
+    .defined()
+    .test('equality', (text, { parent }) => arePassphrasesEqual(text, parent.passphrase)),
+});
+
+interface PassphraseDraft {
   readonly passphrase: string;
   readonly confirmation: string;
 }
 
 interface ExportFormProps {
-  readonly draft: PassphraseDraft;
+  readonly form: Form<PassphraseDraft>;
   /** That of the previous attempt. */
   readonly failure: BackupFailure | null;
-  readonly onChange: (draft: PassphraseDraft) => void;
-  /** Called only with a valid `draft`. */
-  readonly onSubmit: () => void;
+  readonly onSubmit: (passphrase: string) => void;
 }
 
-export function ExportForm({ draft, failure, onChange, onSubmit }: ExportFormProps): ReactElement {
+export function usePassphraseForm(): Form<PassphraseDraft> {
+  const { t } = useLocalization();
+  return useForm({
+    schema: formSchema,
+    initialValues: { passphrase: '', confirmation: '' },
+    fieldsValidatedOnBlur: ['passphrase', 'confirmation'],
+    describeError: ({ path }) =>
+      path === 'passphrase'
+        ? t('backup.passphrase.tooShort', { minimum: MINIMUM_PASSPHRASE_LENGTH })
+        : t('backup.passphrase.mismatch'),
+  });
+}
+
+export function ExportForm({ form, failure, onSubmit }: ExportFormProps): ReactElement {
   const { store } = useRuntime();
   const localization = useLocalization();
   const { t } = localization;
-  const [showsErrors, setShowsErrors] = useState(false);
-  const passphraseError = isPassphraseTooShort(draft.passphrase)
-    ? t('backup.passphrase.tooShort', { minimum: MINIMUM_PASSPHRASE_LENGTH })
-    : undefined;
-  const confirmationError = arePassphrasesEqual(draft.passphrase, draft.confirmation)
-    ? undefined
-    : t('backup.passphrase.mismatch');
-  useAnnouncement(failure && t('backup.save.failed'));
 
   function submitForm(): void {
-    setShowsErrors(true);
-    if (passphraseError === undefined && confirmationError === undefined) {
-      onSubmit();
+    if (form.validateFields()) {
+      onSubmit(form.values.passphrase);
     }
   }
 
@@ -64,27 +76,21 @@ export function ExportForm({ draft, failure, onChange, onSubmit }: ExportFormPro
           {failure === null ? (
             <AppText color="onSurfaceVariant">{t('backup.save.intro')}</AppText>
           ) : (
-            <View role="alert">
-              <Banner
-                tone="error"
-                icon="alert-circle-outline"
-                title={t('backup.save.failed')}
-                message={describeExportFailure(failure, localization)}
-              />
-            </View>
+            <AnnouncedBanner
+              tone="error"
+              icon="alert-circle-outline"
+              title={t('backup.save.failed')}
+              message={describeExportFailure(failure, localization)}
+            />
           )}
           <PassphraseField
+            {...form.getFieldProps('passphrase')}
             label={t('backup.passphrase.label')}
-            value={draft.passphrase}
             helperText={t('backup.passphrase.help')}
-            errorText={showsErrors ? passphraseError : undefined}
-            onChangeText={(passphrase) => onChange({ ...draft, passphrase })}
           />
           <PassphraseField
+            {...form.getFieldProps('confirmation')}
             label={t('backup.passphrase.repeatLabel')}
-            value={draft.confirmation}
-            errorText={showsErrors ? confirmationError : undefined}
-            onChangeText={(confirmation) => onChange({ ...draft, confirmation })}
             onSubmitEditing={submitForm}
           />
           <Banner

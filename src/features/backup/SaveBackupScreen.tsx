@@ -6,7 +6,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useTrackRecorder } from '../track/useTrackRecorder';
-import { ExportForm, type PassphraseDraft } from './ExportForm';
+import { ExportForm, usePassphraseForm } from './ExportForm';
 import { ExportSession } from './model/ExportSession';
 import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';
 
@@ -52,24 +52,23 @@ export function SaveBackupScreen(): ReactElement {
   const { t } = useLocalization();
   const track = useTrackRecorder();
   const [session] = useState(() => new ExportSession({ ...runtime, track }));
-  const [draft, setDraft] = useState<PassphraseDraft>({ passphrase: '', confirmation: '' });
+  const form = usePassphraseForm();
   const state = useObservable(session.state);
   useEffect(() => () => session.cancelExport(), [session]);
   return (
     <>
       {state.status === 'idle' || state.status === 'failed' ? (
         <ExportForm
-          draft={draft}
+          form={form}
           failure={state.status === 'failed' ? state.failure : null}
-          onChange={setDraft}
-          onSubmit={() => session.exportBackup(draft.passphrase)}
+          onSubmit={(passphrase) => session.exportBackup(passphrase)}
         />
       ) : (
         <StatusScreen title={t('backup.save.title')}>
           <ExportStatus session={session} />
         </StatusScreen>
       )}
-      <DiscardGuard hasUnsavedInput={draft.passphrase !== '' && state.status !== 'shared'} />
+      <DiscardGuard hasUnsavedInput={form.values.passphrase !== '' && state.status !== 'shared'} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocationOff } from '../../runtime/position/PositionState';
 import type { SkyPlace } from '../../store/storedPositions';
-import { AppText } from '../../ui/components/AppText';
+import { AnnouncedText } from '../../ui/components/AppText';
 import { ListRow } from '../../ui/components/ListRow';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { SearchField } from '../../ui/forms/SearchField';
@@ -69,8 +69,7 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
           />
         ))}
         {options.length === 0 && (
-          <AppText
-            role="alert"
+          <AnnouncedText
             color={coordinateError ? 'error' : 'onSurfaceVariant'}
             align="center"
             style={styles.message}
@@ -78,7 +77,7 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
             {coordinateError
               ? describeLocationError(coordinateError, localization)
               : t('skyObjects.observer.noMatch')}
-          </AppText>
+          </AnnouncedText>
         )}
       </View>
     </BottomSheet>

@@ -1,9 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
-import { AppText } from '../../ui/components/AppText';
+import { AnnouncedText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
-import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
@@ -15,9 +14,6 @@ export function QuarantineButton(): ReactElement {
   const { t } = useLocalization();
   const [isConfirming, setIsConfirming] = useState(false);
   const [failureCause, setFailureCause] = useState<string | null>(null);
-  const failureText =
-    failureCause === null ? null : t('common.actionFailed', { cause: failureCause });
-  useAnnouncement(failureText);
 
   function startQuarantine(): void {
     quarantineDatabase(runtime).catch((error) => setFailureCause(getErrorMessage(error)));
@@ -30,10 +26,10 @@ export function QuarantineButton(): ReactElement {
         label={t('settings.quarantine.action')}
         onPress={() => setIsConfirming(true)}
       />
-      {failureText !== null && (
-        <AppText role="alert" variant="bodyMedium" color="error" align="center">
-          {failureText}
-        </AppText>
+      {failureCause !== null && (
+        <AnnouncedText variant="bodyMedium" color="error" align="center">
+          {t('common.actionFailed', { cause: failureCause })}
+        </AnnouncedText>
       )}
       {isConfirming && (
         <ConfirmDialog

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { TextProps } from 'react-native';
 import { Text } from 'react-native-paper';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import {
@@ -61,4 +62,10 @@ export function AppText({
       ]}
     />
   );
+}
+
+/** Text that a screen reader speaks when it appears or changes. */
+export function AnnouncedText(props: AppTextProps & { readonly children: string }): ReactElement {
+  useAnnouncement(props.children);
+  return <AppText role="alert" {...props} />;
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useIsLargeText } from '../hooks/layoutHooks';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import type { Action } from './Action';
@@ -56,6 +57,16 @@ export function Banner({
       </View>
       {!isLargeText && button}
     </Card>
+  );
+}
+
+/** A banner whose title a screen reader speaks when it appears or changes. */
+export function AnnouncedBanner(props: BannerProps): ReactElement {
+  useAnnouncement(props.title);
+  return (
+    <View role="alert">
+      <Banner {...props} />
+    </View>
   );
 }
 

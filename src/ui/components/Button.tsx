@@ -46,6 +46,9 @@ const NIGHT_BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
 
 const BUTTON_HEIGHT = 52;
 
+/** Two French labels with their icons need a window of this width. */
+const MINIMUM_REGULAR_WINDOW_WIDTH = 385;
+
 /** While it is true, a button has no icon and less padding. */
 export const DenseButtonContext = createContext(false);
 
@@ -97,9 +100,6 @@ export function Button({
     </Touchable>
   );
 }
-
-/** Two French labels with their icons need a window of this width. */
-const MINIMUM_REGULAR_WINDOW_WIDTH = 385;
 
 /**
  * Two buttons side by side. In a narrow window or at a large text size they omit their icons, and

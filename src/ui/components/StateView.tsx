@@ -86,6 +86,12 @@ export function StateView({
   );
 }
 
+/** For a state that replaces a screen's content, which a screen reader would not report. */
+export function AnnouncedStateView(props: StateViewProps): ReactElement {
+  useAnnouncement(props.title);
+  return <StateView {...props} />;
+}
+
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   regularPadding: { paddingHorizontal: 16, paddingTop: 24, paddingBottom: 56 },
@@ -96,9 +102,3 @@ const styles = StyleSheet.create({
   message: { maxWidth: 300 },
   primaryButton: { minWidth: 248, maxWidth: '100%', marginTop: 16 },
 });
-
-/** For a state that replaces a screen's content, which a screen reader would not report. */
-export function AnnouncedStateView(props: StateViewProps): ReactElement {
-  useAnnouncement(props.title);
-  return <StateView {...props} />;
-}

@@ -1,9 +1,8 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
+import { AnnouncedText, AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { RADII } from '../theme/metrics';
@@ -36,8 +35,6 @@ export function FieldFrame({
   const labelOverlap = (TYPE_SCALE.labelMedium.lineHeight * fontScale) / 2;
   const focusColor = isFocused ? 'primary' : undefined;
   const accentColor = errorText === undefined ? focusColor : 'error';
-  const message = errorText ?? helperText;
-  useAnnouncement(errorText);
   return (
     <View>
       <AppText
@@ -60,25 +57,23 @@ export function FieldFrame({
       >
         {children}
       </View>
-      {message !== undefined && (
-        <View style={styles.messageRow}>
+      {errorText !== undefined && (
+        <View style={[styles.message, styles.errorRow]}>
           {/* The night theme has one colour for errors and helper text. */}
-          {errorText !== undefined && (
-            <View
-              style={[styles.errorIcon, { height: TYPE_SCALE.bodyMedium.lineHeight * fontScale }]}
-            >
-              <Icon name="alert-circle" size={16} color="error" />
-            </View>
-          )}
-          <AppText
-            role={errorText === undefined ? undefined : 'alert'}
-            variant="bodyMedium"
-            color={errorText === undefined ? 'onSurfaceVariant' : 'error'}
-            style={styles.message}
+          <View
+            style={[styles.errorIcon, { height: TYPE_SCALE.bodyMedium.lineHeight * fontScale }]}
           >
-            {message}
-          </AppText>
+            <Icon name="alert-circle" size={16} color="error" />
+          </View>
+          <AnnouncedText variant="bodyMedium" color="error" style={styles.errorText}>
+            {errorText}
+          </AnnouncedText>
         </View>
+      )}
+      {errorText === undefined && helperText !== undefined && (
+        <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.message}>
+          {helperText}
+        </AppText>
       )}
     </View>
   );
@@ -95,7 +90,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   accentOutline: { borderWidth: 2, padding: 0 },
-  messageRow: { marginTop: 6, marginHorizontal: 16, flexDirection: 'row', gap: 6 },
+  message: { marginTop: 6, marginHorizontal: 16 },
+  errorRow: { flexDirection: 'row', gap: 6 },
   errorIcon: { justifyContent: 'center' },
-  message: { flex: 1 },
+  errorText: { flex: 1 },
 });

@@ -43,14 +43,6 @@ export function PlainTextInput({
 }
 
 const styles = StyleSheet.create({
-  input: {
-    flex: 1,
-    minWidth: 0,
-    alignSelf: 'stretch',
-    fontSize: TYPE_SCALE.bodyLarge.fontSize,
-    // The enclosing frame shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
-  },
+  input: { flex: 1, alignSelf: 'stretch', fontSize: TYPE_SCALE.bodyLarge.fontSize },
   leftToRight: { writingDirection: 'ltr' },
 });

@@ -66,6 +66,6 @@ export function TextField({
 
 const styles = StyleSheet.create({
   input: { paddingHorizontal: 15, paddingVertical: 14 },
-  multilineInput: { minHeight: 80, maxHeight: 200, textAlignVertical: 'top' },
+  multilineInput: { maxHeight: 200, textAlignVertical: 'top' },
   counter: { marginEnd: 14 },
 });

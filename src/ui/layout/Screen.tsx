@@ -1,22 +1,61 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type PropsWithChildren, type ReactElement, type ReactNode, useContext } from 'react';
 import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useRef,
+} from 'react';
+import {
+  Keyboard,
   KeyboardAvoidingView,
   ScrollView,
+  type ScrollViewInstance,
   type StyleProp,
   StyleSheet,
+  TextInput,
   View,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { openOverlayCount } from '../overlays/overlayState';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+
+/** Room for the frame of a field and one line of error text. */
+const INPUT_BOTTOM_MARGIN = 40;
 
 /** Completes a bottom panel's margin on a phone with no home bar. */
 const MINIMUM_PANEL_INSET = 8;
+
+/**
+ * Returns the ref for a `ScrollView` that the keyboard shortens. iOS does not itself scroll a
+ * focused multiline input into the remaining space.
+ */
+export function useScrollToFocusedInput(): RefObject<ScrollViewInstance | null> {
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      const scrollView = scrollViewRef.current;
+      const input = TextInput.State.currentlyFocusedInput();
+      // The input of a dialog can be a descendant of the scroll view, but does not move with it.
+      if (!input || !scrollView?.contains(input) || openOverlayCount.getValue() > 0) {
+        return;
+      }
+      const requiredBottom = input.getBoundingClientRect().bottom + INPUT_BOTTOM_MARGIN;
+      const hiddenHeight = requiredBottom - scrollView.getBoundingClientRect().bottom;
+      if (hiddenHeight > 0) {
+        scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight });
+      }
+    });
+    return () => subscription.remove();
+  }, []);
+  return scrollViewRef;
+}
 
 interface ScreenProps extends PropsWithChildren {
   /** Buttons that stay at the bottom, above the keyboard. */
@@ -65,8 +104,6 @@ export function ScreenContent({ children, style }: ScreenContentProps): ReactEle
   return (
     <ScrollView
       ref={scrollViewRef}
-      // A hardware keyboard can then scroll content that has no control.
-      tabIndex={0}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, style]}

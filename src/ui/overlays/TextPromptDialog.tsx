@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
-import type { Schema } from 'yup';
+import type { ReactElement } from 'react';
+import { object, type Schema } from 'yup';
 
 import { Button, ButtonRow } from '../components/Button';
-import { getValidationMessage } from '../forms/getValidationMessage';
 import { TextField, type TextFieldProps } from '../forms/TextField';
+import { useForm } from '../forms/useForm';
 import { useLocalization } from '../hooks/useLocalization';
 import { Dialog } from './Dialog';
 
@@ -36,15 +36,19 @@ export function TextPromptDialog<Value>({
   ...fieldProps
 }: TextPromptDialogProps<Value>): ReactElement {
   const { t } = useLocalization();
-  const [text, setText] = useState(initialText);
-  const validationMessage =
-    getValidationMessage(schema, text, t) ?? findConflict?.(schema.validateSync(text));
-  const isValid = validationMessage === undefined;
+  const form = useForm({
+    schema: object({ text: schema }),
+    initialValues: { text: initialText },
+    describeError: () => invalidMessage,
+  });
+  const textProps = form.getFieldProps('text');
+  const conflictText = form.isValid ? findConflict?.(schema.cast(form.values.text)) : undefined;
+  const isValid = form.isValid && conflictText === undefined;
 
   function submitText(): void {
-    if (isValid) {
+    if (form.validateFields() && isValid) {
       onDismiss();
-      onSubmit(schema.validateSync(text));
+      onSubmit(schema.cast(form.values.text));
     }
   }
 
@@ -52,14 +56,11 @@ export function TextPromptDialog<Value>({
     <Dialog title={title} onDismiss={onDismiss}>
       <TextField
         {...fieldProps}
+        {...textProps}
         autoFocus
         selectTextOnFocus
         surroundingColor="surface"
-        value={text}
-        errorText={
-          isValid || text === initialText ? undefined : (invalidMessage ?? validationMessage)
-        }
-        onChangeText={setText}
+        errorText={textProps.errorText ?? conflictText}
         onSubmitEditing={submitText}
       />
       <ButtonRow>

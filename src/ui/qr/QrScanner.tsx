@@ -6,11 +6,10 @@ import type { LuminanceImage } from '../../core/qr/luminance';
 import { CameraPermissionGate } from '../camera/CameraPermissionGate';
 import { CameraPreview } from '../camera/CameraPreview';
 import type { Action } from '../components/Action';
-import { Banner } from '../components/Banner';
+import { AnnouncedBanner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Chip } from '../components/Chip';
 import { IconButton } from '../components/IconButton';
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useFailureToast } from '../hooks/useFailureToast';
 import { useLocalization } from '../hooks/useLocalization';
 import { useRuntime } from '../hooks/useRuntime';
@@ -39,7 +38,6 @@ export function QrScanner({ onScan, hint, error }: QrScannerProps): ReactElement
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isReadingPicture, setIsReadingPicture] = useState(false);
   const lastDetectionRef = useRef({ text: '', timestampMs: -Infinity });
-  useAnnouncement(error?.title);
 
   function reportScan(text: string): void {
     feedback.playHaptic('pulse');
@@ -88,9 +86,7 @@ export function QrScanner({ onScan, hint, error }: QrScannerProps): ReactElement
       >
         <View style={styles.overlay}>
           {error ? (
-            <View role="alert">
-              <Banner {...error} tone="error" icon="alert-circle" />
-            </View>
+            <AnnouncedBanner {...error} tone="error" icon="alert-circle" />
           ) : (
             <View style={styles.hint}>
               <Chip

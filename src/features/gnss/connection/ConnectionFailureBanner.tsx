@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isLocalHost } from '../../../core/gnss/ntrip/address';
-import { Banner, type BannerProps } from '../../../ui/components/Banner';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
+import { AnnouncedBanner, type BannerProps } from '../../../ui/components/Banner';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -32,6 +31,5 @@ export function ConnectionFailureBanner({
         },
       }
     : failure;
-  useAnnouncement(content.title);
-  return <Banner tone="warning" icon="alert-outline" {...content} />;
+  return <AnnouncedBanner tone="warning" icon="alert-outline" {...content} />;
 }

@@ -5,16 +5,63 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
+import { TextField } from '../../../ui/forms/TextField';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { ConnectionForm } from './useConnectionForm';
+
+/** For text that a keyboard must not capitalize or correct. */
+export const VERBATIM_INPUT_PROPS = {
+  script: 'latin',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
+
+interface AddressFieldsProps {
+  readonly form: ConnectionForm;
+  readonly hostLabel: string;
+  readonly hostExample?: string;
+}
+
+export function AddressFields({ form, hostLabel, hostExample }: AddressFieldsProps): ReactElement {
+  const { t } = useLocalization();
+  const isNarrow = useIsNarrowLayout();
+  const hostProps = form.getFieldProps('host');
+  return (
+    <View style={isNarrow ? styles.column : styles.row}>
+      <View style={!isNarrow && styles.host}>
+        <TextField
+          {...VERBATIM_INPUT_PROPS}
+          {...hostProps}
+          label={hostLabel}
+          placeholder={hostExample}
+          inputMode="url"
+          onBlur={(event) => {
+            form.expandAddress();
+            hostProps.onBlur?.(event);
+          }}
+        />
+      </View>
+      <View style={!isNarrow && styles.port}>
+        <TextField
+          {...form.getFieldProps('port')}
+          script="latin"
+          label={t('gnss.form.port')}
+          inputMode="numeric"
+        />
+      </View>
+    </View>
+  );
+}
 
 function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
@@ -49,12 +96,12 @@ export function ConnectionScreen({
   children,
 }: ConnectionScreenProps): ReactElement {
   const { t } = useLocalization();
-  const { enabled } = form.draft;
+  const { enabled } = form.values;
   // Between the banner and the keyboard, a small screen has no room for a field.
   const isKeyboardVisible = useIsKeyboardVisible();
   const footer = (
     <>
-      {!form.hasUnsavedInput && !isKeyboardVisible && banner}
+      {!form.isEdited && !isKeyboardVisible && banner}
       <Button label={t(enabled ? 'gnss.form.connect' : 'common.actions.save')} onPress={onSubmit} />
     </>
   );
@@ -67,16 +114,20 @@ export function ConnectionScreen({
             title={switchTitle}
             subtitle={switchDescription}
             isOn={enabled}
-            onChange={(isOn) => form.updateDraft({ enabled: isOn })}
+            onChange={(isOn) => form.changeValues({ enabled: isOn })}
           />
         </Card>
         {children}
       </ScreenContent>
-      <DiscardGuard hasUnsavedInput={form.hasUnsavedInput} />
+      <DiscardGuard hasUnsavedInput={form.isEdited} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 12 },
+  column: { gap: 16 },
+  host: { flex: 1 },
+  port: { width: 132 },
   content: { paddingTop: 8, gap: 16 },
 });

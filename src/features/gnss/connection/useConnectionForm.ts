@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
-import { type Schema, ValidationError } from 'yup';
+import type { Schema } from 'yup';
 
 import { isLocalHost, splitAddress } from '../../../core/gnss/ntrip/address';
+import { type Form, useForm } from '../../../ui/forms/useForm';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -34,29 +35,16 @@ interface FormOptions<Draft, Value> {
   readonly saveValue: (value: Value) => Promise<void>;
 }
 
-export interface ConnectionForm<Draft = AddressDraft> {
-  readonly draft: Draft;
-  readonly hasUnsavedInput: boolean;
-  updateDraft(changes: Partial<Draft>): void;
+export interface ConnectionForm<Draft = AddressDraft> extends Pick<
+  Form<Draft>,
+  'values' | 'isEdited' | 'changeValues' | 'getFieldProps'
+> {
   /** Moves the parts of a URL in `host` to their own fields, and returns the new draft. */
   expandAddress(): Draft;
   /** Shows the errors of `fieldNames`, by default of all fields. Returns whether there are none. */
-  validateFields(fieldNames?: readonly string[]): boolean;
+  validateFields(fieldNames?: readonly (keyof Draft)[]): boolean;
   /** Applies `changes` and saves the draft, if it is valid. */
   submitDraft(changes?: Partial<Draft>): void;
-  getErrorText(fieldName: TextFieldName): string | undefined;
-}
-
-function listErrors(schema: Schema, draft: object): ValidationError[] {
-  try {
-    schema.validateSync(draft, { abortEarly: false });
-    return [];
-  } catch (error) {
-    if (!ValidationError.isError(error)) {
-      throw error;
-    }
-    return error.inner;
-  }
 }
 
 /** The state of a form that saves a server's address and then waits for its first data. */
@@ -70,13 +58,19 @@ export function useConnectionForm<Draft extends AddressDraft, Value>({
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();
-  const [draft, setDraft] = useState(initialDraft);
   const [savedDraft, setSavedDraft] = useState(initialDraft);
-  const [errors, setErrors] = useState<readonly ValidationError[]>([]);
   const [hasSaved, setHasSaved] = useState(false);
-  const hasUnsavedInput = JSON.stringify(draft) !== JSON.stringify(savedDraft);
+  const form = useForm({
+    schema,
+    initialValues: savedDraft,
+    fieldsValidatedOnBlur: ['host'],
+    describeError({ path, type }) {
+      const isLengthError = type === 'required' || (type === 'max' && path !== 'port');
+      return isLengthError ? undefined : t(INVALID_TEXT_KEYS[path as TextFieldName]);
+    },
+  });
   const isComplete =
-    hasSaved && !hasUnsavedInput && (stream.status === 'receiving' || stream.status === 'off');
+    hasSaved && !form.isEdited && (stream.status === 'receiving' || stream.status === 'off');
 
   useEffect(() => {
     if (isComplete) {
@@ -85,22 +79,18 @@ export function useConnectionForm<Draft extends AddressDraft, Value>({
   }, [isComplete, navigation]);
 
   function expandAddress(): Draft {
-    const expandedDraft = { ...draft, ...splitAddress(draft.host) };
-    setDraft(expandedDraft);
+    const expandedDraft = { ...form.values, ...splitAddress(form.values.host) };
+    form.changeValues(expandedDraft);
     return expandedDraft;
   }
 
-  function validateFields(fieldNames: readonly string[] = Object.keys(draft)): boolean {
-    const fieldErrors = listErrors(schema, expandAddress()).filter(({ path = '' }) =>
-      fieldNames.includes(path),
-    );
-    setErrors(fieldErrors);
-    return fieldErrors.length === 0;
+  function validateFields(fieldNames?: readonly (keyof Draft)[]): boolean {
+    return form.validateFields(fieldNames, expandAddress());
   }
 
   async function saveDraft(validDraft: Draft): Promise<void> {
     Keyboard.dismiss();
-    setDraft(validDraft);
+    form.changeValues(validDraft);
     if (validDraft.enabled && isLocalHost(validDraft.host)) {
       await permissions.requestPermission('localNetwork');
     }
@@ -110,28 +100,13 @@ export function useConnectionForm<Draft extends AddressDraft, Value>({
   }
 
   return {
-    draft,
-    hasUnsavedInput,
+    ...form,
     expandAddress,
     validateFields,
-    updateDraft(changes) {
-      setDraft((previousDraft) => ({ ...previousDraft, ...changes }));
-      setErrors(errors.filter(({ path = '' }) => !(path in changes)));
-    },
     submitDraft(changes) {
       if (validateFields()) {
         saveDraft({ ...expandAddress(), ...changes }).catch(showFailure);
       }
-    },
-    getErrorText(fieldName) {
-      const error = errors.find(({ path }) => path === fieldName);
-      if (error?.type === 'max' && fieldName !== 'port') {
-        return t('common.validation.tooLong', { maximum: String(error.params?.max) });
-      }
-      return (
-        error &&
-        t(error.type === 'required' ? 'common.validation.required' : INVALID_TEXT_KEYS[fieldName])
-      );
     },
   };
 }

@@ -7,20 +7,92 @@ import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
+import { TextField, type TextFieldProps } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { AddressFields } from '../connection/AddressFields';
-import { ConnectionScreen } from '../connection/ConnectionScreen';
-import { useConnectionForm } from '../connection/useConnectionForm';
+import {
+  AddressFields,
+  ConnectionScreen,
+  VERBATIM_INPUT_PROPS,
+} from '../connection/ConnectionScreen';
+import {
+  type ConnectionForm,
+  type TextFieldName,
+  useConnectionForm,
+} from '../connection/useConnectionForm';
 import type { GnssState } from '../model/GnssState';
+import type { StreamState } from '../model/streams/StreamState';
 import { useGnssReceiver } from '../useGnssReceiver';
 import { CasterBanner } from './CasterBanner';
-import { CasterField, EphemerisMountpointField, PasswordField } from './CasterField';
-import { correctionDraftSchema, createCorrectionDraft, DEFAULT_PORTS } from './CorrectionDraft';
+import {
+  type CorrectionDraft,
+  correctionDraftSchema,
+  createCorrectionDraft,
+  DEFAULT_PORTS,
+} from './CorrectionDraft';
 import { DeleteCasterRow } from './DeleteCasterRow';
 import { type Caster, MountpointSheet } from './MountpointSheet';
 import { useConsent } from './useConsent';
 
 const CASTER_FIELD_NAMES = ['host', 'port', 'user', 'password', 'usesTls'] as const;
+
+interface FormProps {
+  readonly form: ConnectionForm<CorrectionDraft>;
+}
+
+interface CasterFieldProps extends FormProps, Partial<TextFieldProps> {
+  readonly name: TextFieldName;
+}
+
+function CasterField({ form, name, errorText, ...fieldProps }: CasterFieldProps): ReactElement {
+  const { t } = useLocalization();
+  const formProps = form.getFieldProps(name);
+  return (
+    <TextField
+      {...VERBATIM_INPUT_PROPS}
+      {...fieldProps}
+      {...formProps}
+      label={t(`gnss.form.${name}`)}
+      errorText={formProps.errorText ?? errorText}
+    />
+  );
+}
+
+function PasswordField({ form }: FormProps): ReactElement {
+  const { t } = useLocalization();
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <CasterField
+      form={form}
+      name="password"
+      secureTextEntry={!isVisible}
+      helperText={t('gnss.form.passwordHelp')}
+      trailing={
+        <IconButton
+          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+          color="onSurfaceVariant"
+          label={t(isVisible ? 'gnss.form.hidePassword' : 'gnss.form.showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+    />
+  );
+}
+
+function EphemerisMountpointField({
+  form,
+  stream,
+}: FormProps & { readonly stream: StreamState }): ReactElement {
+  const { t } = useLocalization();
+  const hasFailed = stream.status === 'failed' && !form.isEdited;
+  return (
+    <CasterField
+      form={form}
+      name="ephemerisMountpoint"
+      helperText={t('gnss.form.ephemerisHelp')}
+      errorText={hasFailed ? t(`gnss.failures.${stream.failure}.title`) : undefined}
+    />
+  );
+}
 
 interface CorrectionFormProps {
   readonly source: CorrectionSource | null;
@@ -46,7 +118,7 @@ export function CorrectionForm({
         password,
       ),
   });
-  const { draft } = form;
+  const draft = form.values;
   const consent = useConsent(draft.host, source);
 
   function confirmTransport(action: () => void): void {
@@ -71,22 +143,22 @@ export function CorrectionForm({
   }
 
   function selectMountpoint({ name, requiresPosition }: Mountpoint): void {
-    form.updateDraft({ mountpoint: name });
+    form.changeValues({ mountpoint: name });
     if (requiresPosition && draft.positionRecipient !== draft.host) {
-      consent.confirmPositionUpload(form.updateDraft);
+      consent.confirmPositionUpload(form.changeValues);
     }
   }
 
   function setTls(usesTls: boolean): void {
     const followsDefault = !usesTls && draft.port === DEFAULT_PORTS.tls;
-    form.updateDraft({ usesTls, port: followsDefault ? DEFAULT_PORTS.plain : draft.port });
+    form.changeValues({ usesTls, port: followsDefault ? DEFAULT_PORTS.plain : draft.port });
   }
 
   function setPositionUpload(isOn: boolean): void {
     if (!isOn) {
-      form.updateDraft({ positionRecipient: null });
+      form.changeValues({ positionRecipient: null });
     } else if (form.validateFields(['host'])) {
-      consent.confirmPositionUpload(form.updateDraft);
+      consent.confirmPositionUpload(form.changeValues);
     }
   }
 

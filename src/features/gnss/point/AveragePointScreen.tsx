@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { object } from 'yup';
 
 import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
 import {
@@ -11,8 +12,8 @@ import {
 import { Banner } from '../../../ui/components/Banner';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
-import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
 import { TextField } from '../../../ui/forms/TextField';
+import { useForm } from '../../../ui/forms/useForm';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -27,6 +28,8 @@ import { PointSummary } from './PointSummary';
 
 /** Leaving asks for confirmation once this many seconds of averaging would be lost. */
 const GUARDED_SAMPLE_COUNT = 30;
+
+const formSchema = object({ name: targetNameSchema });
 
 function findUnusedName(targets: readonly Target[], formatName: (index: number) => string): string {
   const usedNames = new Set(targets.map(({ name }) => name));
@@ -47,21 +50,21 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
       t('gnss.point.defaultName', { index: String(index) }),
     ),
   );
-  const [name, setName] = useState(defaultName);
+  const form = useForm({ schema: formSchema, initialValues: { name: defaultName } });
   const point = useLiveValue(averagedPoint);
   const { solution } = useLiveValue(gnss.state);
-  const nameError = getValidationMessage(targetNameSchema, name, t);
   const isAveraging = solution !== null && (point === null || solution.fixType === point.fixType);
   useAnnouncement(t(`gnss.point.${isAveraging ? 'averaging' : 'paused'}.message`));
   useScreenWakeLock();
 
   function savePoint(): void {
-    if (point === null) {
+    const values = form.submitValues();
+    if (point === null || values === null) {
       return;
     }
     const { position, accuracyM, fixType } = point;
     const target = addTarget(store, {
-      name: targetNameSchema.cast(name),
+      name: values.name,
       lat: position.lat,
       lon: position.lon,
       alt: convertToSeaLevelAltitudeM(position, position.ellipsoidHeightM),
@@ -94,7 +97,7 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
       <Button
         icon="check"
         label={t('gnss.point.save')}
-        isDisabled={point === null || nameError !== undefined}
+        isDisabled={point === null}
         onPress={savePoint}
       />
     </ButtonRow>
@@ -120,16 +123,14 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
         )}
         <PointSummary point={point} />
         <TextField
+          {...form.getFieldProps('name')}
           label={t('common.name')}
-          value={name}
           characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
-          errorText={nameError}
           selectTextOnFocus
-          onChangeText={setName}
         />
       </ScreenContent>
       <DiscardGuard
-        hasUnsavedInput={name !== defaultName || (point?.sampleCount ?? 0) >= GUARDED_SAMPLE_COUNT}
+        hasUnsavedInput={form.isEdited || (point?.sampleCount ?? 0) >= GUARDED_SAMPLE_COUNT}
       />
     </Screen>
   );

@@ -8,7 +8,7 @@ export type JoinMethod =
 export type StartMethod = { readonly type: 'host'; readonly createsNetwork: boolean } | JoinMethod;
 
 export interface LinkRequest {
-  /** Valid for `linkNameSchema`. */
+  /** Trimmed, with 1 to `MAXIMUM_PEER_NAME_LENGTH` characters. */
   readonly name: string;
   readonly method: StartMethod;
 }

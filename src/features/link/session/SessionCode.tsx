@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { isolateLeftToRight } from '../../../i18n/bidi';
-import { AppText } from '../../../ui/components/AppText';
+import { AnnouncedText, AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { GroupState } from '../model/group/GroupState';
 
@@ -23,7 +22,6 @@ interface SessionCodeProps extends Pick<GroupState, 'code'> {
 
 export function SessionCode({ code, isCompact, onRenew }: SessionCodeProps): ReactElement {
   const { t } = useLocalization();
-  useAnnouncement(code?.isLocked ? t('link.invitation.lockedTitle') : null);
   if (code === null) {
     return (
       <>
@@ -35,9 +33,9 @@ export function SessionCode({ code, isCompact, onRenew }: SessionCodeProps): Rea
   if (code.isLocked) {
     return (
       <>
-        <AppText role="alert" variant="titleMedium" color="warning">
+        <AnnouncedText variant="titleMedium" color="warning">
           {t('link.invitation.lockedTitle')}
-        </AppText>
+        </AnnouncedText>
         <Hint text={t('link.invitation.lockedHint')} />
         <Button
           variant="tonal"

@@ -2,8 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { CODE_DIGIT_COUNT, extractCodeDigits } from '../../../core/link-protocol/JoinCode';
-import { AppText } from '../../../ui/components/AppText';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
+import { AnnouncedText, AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
@@ -22,7 +21,6 @@ export function CodeField({ digits, errorText, onChangeDigits }: CodeFieldProps)
   const { colors, dark } = useAppTheme();
   const [isFocused, setIsFocused] = useState(false);
   const activeIndex = isFocused ? Math.min(digits.length, CODE_DIGIT_COUNT - 1) : null;
-  useAnnouncement(errorText);
 
   function renderCell(index: number): ReactElement {
     const isActive = index === activeIndex;
@@ -70,15 +68,9 @@ export function CodeField({ digits, errorText, onChangeDigits }: CodeFieldProps)
         />
       </View>
       {errorText !== undefined && (
-        <AppText
-          role="alert"
-          variant="bodyMedium"
-          color="error"
-          align="center"
-          style={styles.error}
-        >
+        <AnnouncedText variant="bodyMedium" color="error" align="center" style={styles.error}>
           {errorText}
-        </AppText>
+        </AnnouncedText>
       )}
     </View>
   );

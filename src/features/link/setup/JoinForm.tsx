@@ -21,6 +21,12 @@ import { useNameField } from './useNameField';
 const PHONE_OUTLINE = { x: -17, y: -30, width: 34, height: 60, rx: 7 };
 const WAVE_PATH = 'M-5 -4Q-3 0 -5 4M0 -7Q3.5 0 0 7M5 -10Q10 0 5 10';
 
+const HEADING_KEYS = {
+  enabled: { title: 'link.join.tapTitle', message: 'link.join.tapMessage' },
+  disabled: { title: 'link.join.codeTitle', message: 'link.join.nfcOffMessage' },
+  unsupported: { title: 'link.join.codeTitle', message: 'link.join.codeMessage' },
+} as const;
+
 /** Two phones, back to back. */
 function TapIllustration(): ReactElement {
   const { colors } = useAppTheme();
@@ -40,12 +46,6 @@ function TapIllustration(): ReactElement {
     </Svg>
   );
 }
-
-const HEADING_KEYS = {
-  enabled: { title: 'link.join.tapTitle', message: 'link.join.tapMessage' },
-  disabled: { title: 'link.join.codeTitle', message: 'link.join.nfcOffMessage' },
-  unsupported: { title: 'link.join.codeTitle', message: 'link.join.codeMessage' },
-} as const;
 
 interface JoinFormProps {
   readonly tabs: ReactElement;

@@ -1,15 +1,14 @@
-import { useState } from 'react';
+import { object } from 'yup';
 
 import { MAXIMUM_PEER_NAME_LENGTH } from '../../../core/link-protocol/protocolConstants';
 import { createNameSchema } from '../../../store/fieldSchemas';
-import { getValidationMessage } from '../../../ui/forms/getValidationMessage';
 import type { TextFieldProps } from '../../../ui/forms/TextField';
+import { useForm } from '../../../ui/forms/useForm';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 
-/** The user's name in link sessions. It is the only session data that is stored. */
-export const linkNameSchema = createNameSchema(MAXIMUM_PEER_NAME_LENGTH);
+const formSchema = object({ name: createNameSchema(MAXIMUM_PEER_NAME_LENGTH) });
 
 interface NameField {
   readonly fieldProps: TextFieldProps;
@@ -17,38 +16,25 @@ interface NameField {
   readonly validateName: () => string | null;
 }
 
-/** The text is stored as it is typed, so leaving the form loses nothing. */
+/** The name is stored as it is typed, so leaving loses nothing. No other session data is stored. */
 export function useNameField(): NameField {
-  const { feedback, store } = useRuntime();
+  const { store } = useRuntime();
   const { t } = useLocalization();
-  const text = useObservable(store.linkName);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const isEmpty = text.trim() === '';
-  const errorText = isEmpty
-    ? t('link.name.required')
-    : getValidationMessage(linkNameSchema, text, t);
-  const showsError = wasSubmitted || !isEmpty;
+  const form = useForm({
+    schema: formSchema,
+    initialValues: { name: useObservable(store.linkName) },
+    describeError: ({ type }) => (type === 'required' ? t('link.name.required') : undefined),
+  });
   return {
     fieldProps: {
+      ...form.getFieldProps('name'),
       label: t('link.name.label'),
-      value: text,
       onChangeText: store.linkName.setValue,
-      errorText: showsError ? errorText : undefined,
       autoCapitalize: 'words',
       autoComplete: 'given-name',
       autoCorrect: false,
       enterKeyHint: 'done',
     },
-    validateName() {
-      setWasSubmitted(true);
-      if (errorText === undefined) {
-        return linkNameSchema.cast(text);
-      }
-      // The field announces an error when it appears, but not on a later submission.
-      if (showsError) {
-        feedback.announceEvent(errorText);
-      }
-      return null;
-    },
+    validateName: () => form.submitValues()?.name ?? null,
   };
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
-import { Banner } from '../../../ui/components/Banner';
+import { AnnouncedBanner, Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { StateView } from '../../../ui/components/StateView';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -38,7 +38,6 @@ export function OfflineMapsScreen(): ReactElement {
       });
     } else if (result.status !== 'cancelled') {
       setImportError(result.status);
-      runtime.feedback.announceEvent(t('map.offlineMaps.errorTitle'));
     }
   }
 
@@ -63,16 +62,14 @@ export function OfflineMapsScreen(): ReactElement {
           />
         )}
         {importError && (
-          <View role="alert">
-            <Banner
-              tone="error"
-              icon="alert-circle"
-              title={t('map.offlineMaps.errorTitle')}
-              message={t(`map.offlineMaps.errors.${importError}`, {
-                maximum: formatFileSize(MAXIMUM_MAP_BYTE_COUNT, localization),
-              })}
-            />
-          </View>
+          <AnnouncedBanner
+            tone="error"
+            icon="alert-circle"
+            title={t('map.offlineMaps.errorTitle')}
+            message={t(`map.offlineMaps.errors.${importError}`, {
+              maximum: formatFileSize(MAXIMUM_MAP_BYTE_COUNT, localization),
+            })}
+          />
         )}
         {maps.length === 0 ? (
           <StateView

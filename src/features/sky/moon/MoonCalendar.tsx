@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { Observer } from '../../observer/model/Observer';
 import { formatEpochDay } from './formatEpochDay';
 import { COLUMN_WIDTH, MoonDayCell } from './MoonDayCell';
@@ -43,6 +44,7 @@ export function MoonCalendar({
   selectedEpochDay,
   onSelect,
 }: MoonCalendarProps): ReactElement {
+  const { feedback } = useRuntime();
   const { t, formatter } = useLocalization();
   const [monthOffset, setMonthOffset] = useState(
     () => computeEpochMonth(selectedEpochDay) - computeEpochMonth(todayEpochDay),
@@ -53,17 +55,27 @@ export function MoonCalendar({
     [epochMonth, observer.timeZone],
   );
   const firstEpochDay = computeFirstEpochDay(epochMonth);
-  const monthName = formatEpochDay(firstEpochDay, formatter, { month: 'long', year: 'numeric' });
+  const monthName = formatMonth(monthOffset);
+
+  function formatMonth(offset: number): string {
+    const epochDay = computeFirstEpochDay(computeEpochMonth(todayEpochDay) + offset);
+    return formatEpochDay(epochDay, formatter, { month: 'long', year: 'numeric' });
+  }
+
+  function showMonth(offset: number): void {
+    setMonthOffset(offset);
+    feedback.announceEvent(formatMonth(offset));
+  }
 
   function showToday(): void {
-    setMonthOffset(0);
+    showMonth(0);
     onSelect(null);
   }
 
   return (
     <View>
       <View style={styles.header}>
-        <AppText role="heading" aria-live="polite" variant="titleMedium" style={styles.monthName}>
+        <AppText role="heading" variant="titleMedium" style={styles.monthName}>
           {monthName}
         </AppText>
         {(monthOffset !== 0 || selectedEpochDay !== todayEpochDay) && (
@@ -72,12 +84,12 @@ export function MoonCalendar({
         <IconButton
           icon="chevron-left"
           label={t('sky.moon.previousMonth')}
-          onPress={() => setMonthOffset(monthOffset - 1)}
+          onPress={() => showMonth(monthOffset - 1)}
         />
         <IconButton
           icon="chevron-right"
           label={t('sky.moon.nextMonth')}
-          onPress={() => setMonthOffset(monthOffset + 1)}
+          onPress={() => showMonth(monthOffset + 1)}
         />
       </View>
       <View aria-hidden style={styles.grid}>

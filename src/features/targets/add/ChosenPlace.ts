@@ -4,7 +4,7 @@ import { findNearestLibraryPlace } from '../../../core/library/nearbyPlaces';
 import { truncateText } from '../../../core/text/unicode';
 import type { Localization } from '../../../i18n/Localization';
 import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
-import type { TargetFormValues } from '../form/useTargetForm';
+import type { TargetFormValues } from '../form/TargetFields';
 
 /** Beyond this distance a suggested name states the distance instead of "Near". */
 const NEAR_DISTANCE_M = 25_000;

@@ -8,7 +8,7 @@ import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { LocationPreview } from '../form/LocationPreview';
-import type { TargetForm } from '../form/useTargetForm';
+import type { TargetForm } from '../form/TargetFields';
 import { splitLabel } from '../model/searchNote';
 import { TargetPhoto } from '../TargetPhoto';
 import type { ChosenPlace } from './ChosenPlace';

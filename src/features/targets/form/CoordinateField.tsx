@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import type { LatLon } from '../../../core/geodesy/LatLon';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { TextField } from '../../../ui/forms/TextField';
@@ -9,7 +10,11 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { describeLocationError } from '../locationTexts';
-import type { LocationTextError, LocationTextResult } from '../model/resolveLocationText';
+import {
+  type LocationTextError,
+  type LocationTextResult,
+  resolveLocationText,
+} from '../model/resolveLocationText';
 import { CandidateList } from './CandidateList';
 
 /** Every valid input passes through these errors, so they are not shown while the user types. */
@@ -17,6 +22,11 @@ const UNFINISHED_INPUT_ERRORS: readonly LocationTextError['error'][] = [
   'incomplete',
   'no_location',
 ];
+
+export function useLocationText(text: string, reference: LatLon | null): LocationTextResult {
+  const { language } = useLocalization();
+  return useMemo(() => resolveLocationText(text, reference, language), [text, reference, language]);
+}
 
 interface CoordinateFieldProps {
   readonly text: string;

@@ -12,11 +12,9 @@ import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
 import type { LocationTextResult } from '../model/resolveLocationText';
 import { useRouteTarget } from '../useRouteTarget';
-import { CoordinateField } from './CoordinateField';
+import { CoordinateField, useLocationText } from './CoordinateField';
 import { LocationPreview } from './LocationPreview';
-import { TargetFields } from './TargetFields';
-import { useLocationText } from './useLocationText';
-import { useTargetForm } from './useTargetForm';
+import { TargetFields, useTargetForm } from './TargetFields';
 
 function haveSameLocation(first: LocationTextResult, second: LocationTextResult): boolean {
   return (

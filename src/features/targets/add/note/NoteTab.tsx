@@ -11,7 +11,7 @@ import { useDebouncedText } from '../../../../ui/hooks/useDebouncedText';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../../ui/layout/Screen';
 import { CandidateList } from '../../form/CandidateList';
-import { useLocationText } from '../../form/useLocationText';
+import { useLocationText } from '../../form/CoordinateField';
 import { describeLocationError } from '../../locationTexts';
 import type { LocationTextError } from '../../model/resolveLocationText';
 import { extractNoteQuery, findLibraryPlacesInText, splitLabel } from '../../model/searchNote';

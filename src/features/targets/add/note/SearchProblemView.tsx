@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/network/Geocoder';
-import { Banner } from '../../../../ui/components/Banner';
+import { AnnouncedBanner } from '../../../../ui/components/Banner';
 import type { IconName } from '../../../../ui/components/Icon';
-import { StateView } from '../../../../ui/components/StateView';
+import { AnnouncedStateView } from '../../../../ui/components/StateView';
 import { useIsCompactLayout } from '../../../../ui/hooks/layoutHooks';
-import { useAnnouncement } from '../../../../ui/hooks/useAnnouncement';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import type { SourceTab } from '../useSourceInputs';
 import type { SearchProblem } from './useOnlineSearch';
@@ -39,16 +38,14 @@ export function SearchProblemView({
     title: t(`targets.note.${problem}.title`),
     message: t(`targets.note.${problem}.message`, { maximum: MAXIMUM_GEOCODER_QUERY_LENGTH }),
   } as const;
-  useAnnouncement(content.title);
   return (
     <View
-      role="alert"
       style={hasOtherResults ? styles.banner : [styles.state, !isCompact && styles.regularState]}
     >
       {hasOtherResults ? (
-        <Banner {...content} />
+        <AnnouncedBanner {...content} />
       ) : (
-        <StateView
+        <AnnouncedStateView
           {...content}
           primaryAction={{
             label: t('targets.note.enterCoordinates'),

@@ -1,7 +1,7 @@
 import { renderHook } from '@testing-library/react-native';
 import { DeviceEventEmitter, TextInput } from 'react-native';
 
-import { useScrollToFocusedInput } from './useScrollToFocusedInput';
+import { useScrollToFocusedInput } from './Screen';
 
 /** The scroll view is scrolled by 100 and ends at y = 400. Returns its `scrollTo`. */
 async function showKeyboard({ inputBottom, containsInput = true }) {
