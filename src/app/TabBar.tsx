@@ -20,16 +20,6 @@ interface TabActivity {
 
 const DOT_SIZE = 12;
 
-/** Overlaps the corner of a tab's icon. The tab's label is its spoken equivalent. */
-function ActivityDot({ color }: Pick<TabActivity, 'color'>): ReactElement {
-  const { colors } = useAppTheme();
-  return (
-    <View
-      style={[styles.dot, { backgroundColor: colors[color], borderColor: colors.background }]}
-    />
-  );
-}
-
 const TABS = {
   Compass: { labelKey: 'compass', icon: 'compass-outline', selectedIcon: 'compass' },
   Targets: {
@@ -41,6 +31,16 @@ const TABS = {
   Sky: { labelKey: 'sky', icon: 'star-four-points-outline', selectedIcon: 'star-four-points' },
   Tools: { labelKey: 'tools', icon: 'view-grid-outline', selectedIcon: 'view-grid' },
 } as const;
+
+/** Overlaps the corner of a tab's icon. The tab's label is its spoken equivalent. */
+function ActivityDot({ color }: Pick<TabActivity, 'color'>): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      style={[styles.dot, { backgroundColor: colors[color], borderColor: colors.background }]}
+    />
+  );
+}
 
 function useTrackActivity(): TabActivity | undefined {
   const { t } = useLocalization();

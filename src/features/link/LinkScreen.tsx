@@ -13,6 +13,9 @@ import { JoinForm } from './setup/JoinForm';
 import { useLinkSession } from './useLinkSession';
 
 const SETUP_TABS = ['host', 'join'] as const;
+
+const PROGRESS_STATES = ['preparing', 'joining', 'leaving'] as const;
+
 type SetupTab = (typeof SETUP_TABS)[number];
 
 function SetupTabs(props: Omit<SelectionProps<SetupTab>, 'options'>): ReactElement {
@@ -20,8 +23,6 @@ function SetupTabs(props: Omit<SelectionProps<SetupTab>, 'options'>): ReactEleme
   const options = SETUP_TABS.map((value) => ({ value, label: t(`link.tabs.${value}`) }));
   return <SegmentedControl {...props} options={options} />;
 }
-
-const PROGRESS_STATES = ['preparing', 'joining', 'leaving'] as const;
 
 /** The form's input is kept here, so that it survives a failed attempt. */
 export function LinkScreen(): ReactElement {

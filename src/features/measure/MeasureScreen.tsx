@@ -17,6 +17,8 @@ import { ArSessionView, type ArSessionViewProps } from './ar/ArSessionView';
 import { LevelTab } from './level/LevelTab';
 import { RulerTab } from './ruler/RulerTab';
 
+type TabName = 'ar' | 'ruler' | 'level';
+
 /** Distance and area. After a failure, "Try again" starts a new AR session. */
 function ArTab(props: Omit<ArSessionViewProps, 'onError'>): ReactElement {
   const [error, setError] = useState<Error | null>(null);
@@ -25,8 +27,6 @@ function ArTab(props: Omit<ArSessionViewProps, 'onError'>): ReactElement {
   }
   return <CameraFailureView cause={error.message} onRetry={() => setError(null)} />;
 }
-
-type TabName = 'ar' | 'ruler' | 'level';
 
 export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): ReactElement {
   const { t } = useLocalization();

@@ -33,10 +33,6 @@ function NoteCard({ note }: NoteCardProps): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { minHeight: LEG_CARD_HEIGHT, justifyContent: 'center' },
-});
-
 function TargetGuidance({ targetId }: { readonly targetId: string }): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -97,3 +93,7 @@ export function NavigateScreen({ route: { params } }: StackScreenProps<'Navigate
   }
   return <MeetingPointGuidance />;
 }
+
+const styles = StyleSheet.create({
+  card: { minHeight: LEG_CARD_HEIGHT, justifyContent: 'center' },
+});

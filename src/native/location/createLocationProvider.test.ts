@@ -3,6 +3,15 @@ import { convertNativeFix, createLocationProvider } from './createLocationProvid
 
 const CACHED_FIX = { timestampMs: -60_000, latitudeDeg: 1, longitudeDeg: 2, accuracyM: 5 };
 
+const MINIMAL_FIX = { timestampMs: 5000, latitudeDeg: 48.8584, longitudeDeg: 2.2945, accuracyM: 4 };
+const MISSING_VALUES = {
+  ellipsoidHeightM: null,
+  verticalAccuracyM: null,
+  speedMps: null,
+  courseDeg: null,
+  courseAccuracyDeg: null,
+};
+
 function createFixture() {
   const nativeModule = {
     startEnabledUpdates: jest.fn(),
@@ -48,15 +57,6 @@ test('reports a repeated state of the location switch once', () => {
   }
   expect(listener.mock.calls).toEqual([[false], [true]]);
 });
-
-const MINIMAL_FIX = { timestampMs: 5000, latitudeDeg: 48.8584, longitudeDeg: 2.2945, accuracyM: 4 };
-const MISSING_VALUES = {
-  ellipsoidHeightM: null,
-  verticalAccuracyM: null,
-  speedMps: null,
-  courseDeg: null,
-  courseAccuracyDeg: null,
-};
 
 test.each(['android', 'ios'])('keeps every value of a complete fix on %s', (platform) => {
   const values = {

@@ -3,15 +3,6 @@ import { concatBytes } from '@noble/hashes/utils.js';
 import { TAG_BYTE_COUNT } from '../../core/backup/payloadLayout';
 import type { Cryptography, RandomSource } from '../../services/storage/Cryptography';
 
-export function createRandomSource(
-  generateBytes: (byteCount: number) => ArrayLike<number>,
-): RandomSource {
-  return {
-    // The library returns a `Buffer`, whose `slice` and `toString` differ from a `Uint8Array`'s.
-    getRandomBytes: (byteCount) => new Uint8Array(generateBytes(byteCount)),
-  };
-}
-
 const ALGORITHM = 'aes-256-gcm';
 
 interface CipherStream {
@@ -38,6 +29,15 @@ interface CryptoLibrary {
     key: Uint8Array,
     nonce: Uint8Array,
   ): CipherStream & { setAuthTag(tag: Uint8Array): unknown };
+}
+
+export function createRandomSource(
+  generateBytes: (byteCount: number) => ArrayLike<number>,
+): RandomSource {
+  return {
+    // The library returns a `Buffer`, whose `slice` and `toString` differ from a `Uint8Array`'s.
+    getRandomBytes: (byteCount) => new Uint8Array(generateBytes(byteCount)),
+  };
 }
 
 /**

@@ -3,6 +3,9 @@ import type * as Localize from 'react-native-localize';
 
 import type { DeviceLocale, LayoutDirection } from '../../services/system/locale';
 
+/** Android writes the direction to disk asynchronously, and the restart kills the process. */
+const RESTART_DELAY_MS = 300;
+
 export function createDeviceLocale(
   library: Pick<
     typeof Localize,
@@ -16,9 +19,6 @@ export function createDeviceLocale(
     getTimeZone: () => library.getTimeZone(),
   };
 }
-
-/** Android writes the direction to disk asynchronously, and the restart kills the process. */
-const RESTART_DELAY_MS = 300;
 
 export function createLayoutDirection(
   i18nManager: Pick<typeof I18nManager, 'allowRTL' | 'forceRTL' | 'isRTL'>,

@@ -2,14 +2,14 @@ import type { Clock, Ticker } from '../../services/system/time';
 import type { Spec as ClockSpec } from '../specs/NativeMonotonicClock';
 import type { Spec as TickerSpec } from '../specs/NativeTicker';
 
+const TICK_INTERVAL_MS = 1000;
+
 export function createClock(nativeModule: ClockSpec): Clock {
   return {
     getUnixTimeMs: () => Date.now(),
     getMonotonicTimeMs: () => nativeModule.getTimeMs(),
   };
 }
-
-const TICK_INTERVAL_MS = 1000;
 
 export function createTicker(nativeModule: TickerSpec): Ticker {
   const subscriptions = new Set<ReturnType<TickerSpec['onTick']>>();

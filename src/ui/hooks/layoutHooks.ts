@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import type { ScreenSize } from '../../core/projection/screenGeometry';
-
 const MINIMUM_REGULAR_HEIGHT = 700;
+const MINIMUM_LARGE_FONT_SCALE = 1.4;
+const MINIMUM_REGULAR_WINDOW_WIDTH = 360;
 
 /** Whether a short window or large text leaves no room for an illustration and a large heading. */
 export function useIsCompactLayout(): boolean {
@@ -11,14 +12,10 @@ export function useIsCompactLayout(): boolean {
   return useIsLargeText() || height < MINIMUM_REGULAR_HEIGHT;
 }
 
-const MINIMUM_LARGE_FONT_SCALE = 1.4;
-
 /** Whether the system text size is so large that side-by-side content must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= MINIMUM_LARGE_FONT_SCALE;
 }
-
-const MINIMUM_REGULAR_WINDOW_WIDTH = 360;
 
 /** Whether a narrow phone or large text leaves little room for side-by-side content. */
 export function useIsNarrowLayout(): boolean {

@@ -21,6 +21,18 @@ export const BACKUP_EXTENSION = '.navbackup';
 
 const KEY_BYTE_COUNT = 32;
 
+export type BackupServices = Pick<Services, 'cryptography' | 'fileStorage'>;
+
+export interface LockedFile {
+  /** A `FileStorage` path. */
+  readonly path: string;
+  readonly header: BackupHeader;
+}
+
+export interface BackupFile extends LockedFile {
+  readonly key: Uint8Array;
+}
+
 /** All of `parameters` are the scrypt salt, so a change to any of them gives another key. */
 async function deriveBackupKey(
   cryptography: Cryptography,
@@ -34,18 +46,6 @@ async function deriveBackupKey(
     parameters.scrypt,
   );
   return { key: bytes.slice(0, KEY_BYTE_COUNT), verifier: bytes.slice(KEY_BYTE_COUNT) };
-}
-
-export type BackupServices = Pick<Services, 'cryptography' | 'fileStorage'>;
-
-export interface LockedFile {
-  /** A `FileStorage` path. */
-  readonly path: string;
-  readonly header: BackupHeader;
-}
-
-export interface BackupFile extends LockedFile {
-  readonly key: Uint8Array;
 }
 
 /** Writes the header. A `PayloadWriter` appends the rest. */

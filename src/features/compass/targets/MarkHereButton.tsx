@@ -18,6 +18,12 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 import { NoFixDialog } from './NoFixDialog';
 
+interface UnconfirmedMark {
+  readonly position: Position;
+  readonly quality: Exclude<FixQuality, 'good'>;
+  readonly ageMs: number;
+}
+
 /** Saves `position` as `baseName`, or as "`baseName` 2" and so on, each in the next colour. */
 function saveMarkedPosition(store: AppStore, position: Position, baseName: string): Target {
   const usedNames = new Set(store.targets.getValue().map((target) => target.name));
@@ -37,12 +43,6 @@ function saveMarkedPosition(store: AppStore, position: Position, baseName: strin
     icon: 'car',
     colour: TARGET_COLOURS[duplicateCount % TARGET_COLOURS.length],
   });
-}
-
-interface UnconfirmedMark {
-  readonly position: Position;
-  readonly quality: Exclude<FixQuality, 'good'>;
-  readonly ageMs: number;
 }
 
 /** Saves the current position in one tap. Without a usable fix, it offers a track instead. */

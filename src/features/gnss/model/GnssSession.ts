@@ -25,6 +25,11 @@ import { STREAM_OFF, type StreamState } from './streams/StreamState';
 /** Below this speed, the direction of the velocity is mostly noise. */
 const MINIMUM_COURSE_SPEED_MPS = 0.5;
 
+const EPOCH_TIMEOUT_MS = 3500;
+const CACHE_WRITE_DELAY_MS = 30_000;
+
+export type Rover = 'phone' | ExternalReceiver;
+
 function convertSolutionToFix(solution: Solution, timestampMs: number): PreciseFix {
   const { position, fixType, accuracyM, verticalAccuracyM } = solution;
   const { x: eastMps, y: northMps } = solution.velocityEnuMps;
@@ -41,11 +46,6 @@ function convertSolutionToFix(solution: Solution, timestampMs: number): PreciseF
     courseAccuracyDeg: null,
   };
 }
-
-const EPOCH_TIMEOUT_MS = 3500;
-const CACHE_WRITE_DELAY_MS = 30_000;
-
-export type Rover = 'phone' | ExternalReceiver;
 
 /** One run of the positioning engine on one rover. It writes its results to `state`. */
 export class GnssSession {

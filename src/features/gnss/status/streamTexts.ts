@@ -7,6 +7,11 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { MountpointFailure } from '../model/streams/requestMountpoints';
 import type { StreamState } from '../model/streams/StreamState';
 
+type FailureDescriber = (
+  failure: MountpointFailure,
+  host: string,
+) => { title: string; message: string };
+
 /** "Receiving · 1 s ago", or the reason why not. */
 export function useStreamLabel(stream: StreamState): string {
   const { t, formatter } = useLocalization();
@@ -22,11 +27,6 @@ export function useStreamLabel(stream: StreamState): string {
       return t(`gnss.stream.${stream.status}`);
   }
 }
-
-type FailureDescriber = (
-  failure: MountpointFailure,
-  host: string,
-) => { title: string; message: string };
 
 /** Returns a function that gives the cause of a caster's failure and its remedy. */
 export function useFailureText(): FailureDescriber {

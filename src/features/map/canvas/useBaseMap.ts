@@ -24,6 +24,20 @@ interface HostedStyle {
   readonly markFailed: () => void;
 }
 
+export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
+
+export interface BaseMap {
+  readonly mapStyle: MapViewProps['mapStyle'];
+  readonly hostedStyle: HostedStyle | null;
+  /** Null without a tile source, and for a hosted style. */
+  readonly schema: TileSchemaName | null;
+  /** Null when the renderer cannot be asked whether tiles are drawn: raster or a hosted style. */
+  readonly streetLayerIds: string[] | null;
+  readonly attribution: string;
+  /** Applies while no tile is drawn. */
+  readonly missingTileCause: MissingTileCause;
+}
+
 /** Null without `url`, and once it has failed or timed out: a map draws nothing without a style. */
 function useHostedStyle(url: string | undefined): HostedStyle | null {
   const [loadedUrl, setLoadedUrl] = useState<string>();
@@ -41,20 +55,6 @@ function useHostedStyle(url: string | undefined): HostedStyle | null {
     return null;
   }
   return { url, markLoaded: () => setLoadedUrl(url), markFailed: () => setFailedUrl(url) };
-}
-
-export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
-
-export interface BaseMap {
-  readonly mapStyle: MapViewProps['mapStyle'];
-  readonly hostedStyle: HostedStyle | null;
-  /** Null without a tile source, and for a hosted style. */
-  readonly schema: TileSchemaName | null;
-  /** Null when the renderer cannot be asked whether tiles are drawn: raster or a hosted style. */
-  readonly streetLayerIds: string[] | null;
-  readonly attribution: string;
-  /** Applies while no tile is drawn. */
-  readonly missingTileCause: MissingTileCause;
 }
 
 /** Chooses the tiles for `visibleBounds`: an offline map, else the server or its cache. */

@@ -18,6 +18,11 @@ const MARKER_SIZE = 92;
 /** The tip is at the origin. */
 const PIN_PATH = 'M0 0C-5 -7 -15 -18 -15 -28A15 15 0 0 1 15 -28C15 -18 5 -7 0 0Z';
 
+/** Each marker is a native view that moves on every frame. */
+const MAXIMUM_TARGET_COUNT = 40;
+const TARGET_Z_INDEX = 1;
+const PIN_Z_INDEX = 2;
+
 function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement {
   const { colors, isNight, targetColors } = useAppTheme();
   const pinColor = targetColors[colour];
@@ -34,11 +39,6 @@ function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement
     </Svg>
   );
 }
-
-/** Each marker is a native view that moves on every frame. */
-const MAXIMUM_TARGET_COUNT = 40;
-const TARGET_Z_INDEX = 1;
-const PIN_Z_INDEX = 2;
 
 export function useMapMarkers(
   { targets, onPressTarget, markers = [], pin, pinColour = 'pink', userPosition }: MapContent,

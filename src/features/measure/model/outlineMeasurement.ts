@@ -8,6 +8,13 @@ import type { ArViewHandle } from '../../../services/media/AugmentedReality';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import type { MeasurementDraft } from '../../../store/measurements';
 
+interface SnapshotRequest {
+  readonly measurementId: string;
+  readonly view: ArViewHandle;
+  /** The camera of the visible frame. */
+  readonly camera: ArCamera;
+}
+
 /** Returns null when the placed points have no length, or no area if `outline` is closed. */
 export function createOutlineDraft(
   outline: Outline,
@@ -21,13 +28,6 @@ export function createOutlineDraft(
   return points.length < 2
     ? null
     : { kind: 'distance', value: computePolylineLengthM(points, false), points };
-}
-
-interface SnapshotRequest {
-  readonly measurementId: string;
-  readonly view: ArViewHandle;
-  /** The camera of the visible frame. */
-  readonly camera: ArCamera;
 }
 
 /** Never rejects: after a failure the measurement has no photo, and a toast names the cause. */

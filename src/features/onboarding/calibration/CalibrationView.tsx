@@ -34,10 +34,6 @@ export function CalibrationView({ status }: CalibrationViewProps): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
-});
-
 interface CalibrationButtonProps {
   readonly calibration: Calibration;
   readonly finishAction: Action;
@@ -54,3 +50,7 @@ export function CalibrationButton({
   }
   return <Button {...finishAction} isDisabled={status.state === 'collecting'} />;
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+});

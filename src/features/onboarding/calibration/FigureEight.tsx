@@ -21,12 +21,18 @@ import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
 
-// A lemniscate of Gerono around (0, 0), with y down. `phase` in [0, 1] is one loop from the centre.
+const VIEW_BOX_SIZE = 280;
+const PHONE_VIEW_BOX_SIZE = 90;
+const LOOP_TIMING = { duration: 3000, easing: Easing.linear };
+/** Also the static pose under reduced motion. */
+const INITIAL_PHASE = 0.085;
+const TILT_DEG_PER_UNIT = 0.45;
 
 const HALF_WIDTH = 112;
 const HALF_HEIGHT = 48;
 const SEGMENT_COUNT = 120;
 
+/** A lemniscate of Gerono around (0, 0), with y down. `phase` in [0, 1] is one loop from the centre. */
 function computeLoopPoint(phase: number): { x: number; y: number } {
   'worklet';
   const angleRad = 2 * Math.PI * phase;
@@ -53,13 +59,6 @@ function computeArcLengths(): number[] {
 const VERTEX_ARC_LENGTHS = computeArcLengths();
 const LOOP_LENGTH = VERTEX_ARC_LENGTHS[SEGMENT_COUNT];
 const LOOP_PATH = `M${VERTICES.map(({ x, y }) => `${x.toFixed(2)} ${y.toFixed(2)}`).join('L')}Z`;
-
-const VIEW_BOX_SIZE = 280;
-const PHONE_VIEW_BOX_SIZE = 90;
-const LOOP_TIMING = { duration: 3000, easing: Easing.linear };
-/** Also the static pose under reduced motion. */
-const INITIAL_PHASE = 0.085;
-const TILT_DEG_PER_UNIT = 0.45;
 
 /** Translucent dashes that all end at the phone. Their overlap makes the trail fade and taper. */
 const TRAIL_LAYER_COUNT = 12;

@@ -27,14 +27,14 @@ const STAR_COLORS = [
 ];
 const RED_STAR_COLOR = '#FFB57A';
 
+/** Maps a `#RRGGBB` colour of a drawing to the colour that the current theme shows. */
+export type SceneColorMapper = (color: string) => string;
+
 export function selectStarColor(colorIndex: number): string {
   return (
     STAR_COLORS.find(({ maximumIndex }) => colorIndex <= maximumIndex)?.color ?? RED_STAR_COLOR
   );
 }
-
-/** Maps a `#RRGGBB` colour of a drawing to the colour that the current theme shows. */
-export type SceneColorMapper = (color: string) => string;
 
 function convertToNightRed(color: string): string {
   const [red, green, blue] = [1, 3, 5].map((index) => parseInt(color.slice(index, index + 2), 16));

@@ -26,10 +26,6 @@ import type {
 } from '../../../services/network/SatelliteDownloader';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 
-function listBundledSatellites(): Satellite[] {
-  return sortSatellites(bundledRecords.map(createSatellite));
-}
-
 const ELEMENTS_PATH = 'satellites/elements.json';
 const PENDING_PATH = `${TEMPORARY_DIRECTORY}/satellite-elements.json`;
 
@@ -58,6 +54,10 @@ export type ImportResult =
   | Success
   | { readonly status: 'cancelled' }
   | { readonly status: 'refused'; readonly error: ElementFileError };
+
+function listBundledSatellites(): Satellite[] {
+  return sortSatellites(bundledRecords.map(createSatellite));
+}
 
 /**
  * The stored orbital elements, or the bundled ones until others are stored. A failed update or

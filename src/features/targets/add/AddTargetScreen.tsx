@@ -33,6 +33,15 @@ import {
   useSourceInputs,
 } from './useSourceInputs';
 
+const TAB_ICONS: Record<SourceTab, IconName> = {
+  map: 'map-outline',
+  coords: 'crosshairs-gps',
+  photo: 'image-outline',
+  qr: 'qrcode',
+  note: 'note-text-outline',
+  library: 'book-open-outline',
+};
+
 /** The dial shows only the nearest of `targets`, and none while `position` is null. */
 function isTargetOnDial(
   targetId: string,
@@ -46,15 +55,6 @@ function isTargetOnDial(
   const { hereItems, pinnedItems } = selectCompassItems(position, shownTargets);
   return [...hereItems, ...pinnedItems].some(({ item }) => item.id === targetId);
 }
-
-const TAB_ICONS: Record<SourceTab, IconName> = {
-  map: 'map-outline',
-  coords: 'crosshairs-gps',
-  photo: 'image-outline',
-  qr: 'qrcode',
-  note: 'note-text-outline',
-  library: 'book-open-outline',
-};
 
 function hasUnsavedInput({ coordinateText, noteText, pin, places }: SourceInputs): boolean {
   return coordinateText !== '' || noteText !== '' || pin !== null || places.qr !== undefined;

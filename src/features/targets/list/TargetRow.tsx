@@ -14,6 +14,14 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
 
+/** Puts the menu below the finger. */
+const MENU_OFFSET = 24;
+
+export interface TargetMenuRequest {
+  readonly target: Target;
+  readonly anchorY?: number;
+}
+
 function WatchMark({ isSynced }: { readonly isSynced: boolean }): ReactElement {
   const { t } = useLocalization();
   return (
@@ -21,14 +29,6 @@ function WatchMark({ isSynced }: { readonly isSynced: boolean }): ReactElement {
       <Icon name={isSynced ? 'watch' : 'sync'} size={16} color="onSurfaceVariant" />
     </View>
   );
-}
-
-/** Puts the menu below the finger. */
-const MENU_OFFSET = 24;
-
-export interface TargetMenuRequest {
-  readonly target: Target;
-  readonly anchorY?: number;
 }
 
 interface TargetRowProps {

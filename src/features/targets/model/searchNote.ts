@@ -13,6 +13,8 @@ import type { GeocodedPlace, Geocoder } from '../../../services/network/Geocoder
 /** Shorter names, such as "Van", are mostly ordinary words. */
 const MINIMUM_MENTION_LENGTH = 4;
 
+const RESULT_LIMIT = 5;
+
 /** Length of the longest name of `entry` that `paddedText` has as whole words, or 0. */
 function measureMention(entry: LibraryEntry, paddedText: string): number {
   const names = entry.searchKey.split('|').map((name) => name.trim());
@@ -37,8 +39,6 @@ export function findLibraryPlacesInText(search: LibrarySearch): readonly Library
     .slice(0, search.limit)
     .map(({ entry }) => translateEntry(entry, search.language));
 }
-
-const RESULT_LIMIT = 5;
 
 /** What is sent to the geocoder: the address in a link or beside a Plus Code, or the whole note. */
 export function extractNoteQuery(noteText: string): string {

@@ -14,27 +14,6 @@ import type { TrailGuidance } from './guidance/TrailGuidance';
 import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack } from './loadTrack';
 import { storeFinishedTrack } from './storeFinishedTrack';
 
-/** Acquires a background hold, and keeps the display on while the system refuses that. */
-function preventSuspension(
-  { background, services }: Runtime,
-  state: 'recording' | 'returning',
-): Unsubscribe {
-  return combineSubscriptions(
-    background.acquireHold({
-      purpose: 'step_counting',
-      createNotification: ({ t }) => ({
-        title: t(`track.notification.${state}.title`),
-        text: t(`track.notification.${state}.text`),
-      }),
-    }),
-    subscribeWhile(
-      background.status,
-      (status) => status === 'refused',
-      () => services.screenWakeLock.acquireLock(),
-    ),
-  );
-}
-
 interface TrackInput {
   readonly runtime: Runtime;
   readonly guidance: MutableObservable<TrailGuidance | null>;
@@ -67,6 +46,27 @@ type TrackEvent =
 interface OpenInput {
   readonly runtime: Runtime;
   readonly event: OpenEvent;
+}
+
+/** Acquires a background hold, and keeps the display on while the system refuses that. */
+function preventSuspension(
+  { background, services }: Runtime,
+  state: 'recording' | 'returning',
+): Unsubscribe {
+  return combineSubscriptions(
+    background.acquireHold({
+      purpose: 'step_counting',
+      createNotification: ({ t }) => ({
+        title: t(`track.notification.${state}.title`),
+        text: t(`track.notification.${state}.text`),
+      }),
+    }),
+    subscribeWhile(
+      background.status,
+      (status) => status === 'refused',
+      () => services.screenWakeLock.acquireLock(),
+    ),
+  );
 }
 
 function getTrack({ track }: TrackContext): ActiveTrack {

@@ -160,11 +160,6 @@ function NativeMapView({
   );
 }
 
-const styles = StyleSheet.create({
-  // On Android a marker absorbs every press within its frame, so the content overflows a small one.
-  passiveMarker: { width: 8, height: 8, alignItems: 'center', justifyContent: 'center' },
-});
-
 export function createMapRenderer(onlineSource: OnlineMapSource | null): MapRenderer {
   return {
     // With Metro's inline requires, this wrapper defers loading the library until a map is shown.
@@ -174,3 +169,8 @@ export function createMapRenderer(onlineSource: OnlineMapSource | null): MapRend
     clearTileCache: () => OfflineManager.resetDatabase(),
   };
 }
+
+const styles = StyleSheet.create({
+  // On Android a marker absorbs every press within its frame, so the content overflows a small one.
+  passiveMarker: { width: 8, height: 8, alignItems: 'center', justifyContent: 'center' },
+});
