@@ -12,6 +12,7 @@ import { AppText } from '../../ui/components/AppText';
 import { AnnouncedBanner, Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
 import { SectionHeader } from '../../ui/components/SectionHeader';
+import { TextField } from '../../ui/forms/TextField';
 import { type Form, useForm } from '../../ui/forms/useForm';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -19,7 +20,6 @@ import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { ContentList } from './ContentList';
 import { type BackupFailure, describeExportFailure } from './model/BackupFailure';
-import { PassphraseField } from './PassphraseField';
 
 const formSchema = object({
   passphrase: string()
@@ -83,12 +83,14 @@ export function ExportForm({ form, failure, onSubmit }: ExportFormProps): ReactE
               message={describeExportFailure(failure, localization)}
             />
           )}
-          <PassphraseField
+          <TextField
+            secureTextEntry
             {...form.getFieldProps('passphrase')}
             label={t('backup.passphrase.label')}
             helperText={t('backup.passphrase.help')}
           />
-          <PassphraseField
+          <TextField
+            secureTextEntry
             {...form.getFieldProps('confirmation')}
             label={t('backup.passphrase.repeatLabel')}
             onSubmitEditing={submitForm}

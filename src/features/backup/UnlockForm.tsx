@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Banner } from '../../ui/components/Banner';
 import { Button } from '../../ui/components/Button';
+import { TextField } from '../../ui/forms/TextField';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { LockedState, RestoreSession } from './model/RestoreSession';
-import { PassphraseField } from './PassphraseField';
 
 interface UnlockFormProps {
   readonly session: RestoreSession;
@@ -36,7 +36,8 @@ export function UnlockForm({ session, state }: UnlockFormProps): ReactElement {
           title={state.fileName}
           action={{ label: t('backup.restore.change'), onPress: () => session.chooseFile() }}
         />
-        <PassphraseField
+        <TextField
+          secureTextEntry
           autoFocus
           label={t('backup.passphrase.label')}
           value={passphrase}

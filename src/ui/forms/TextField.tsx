@@ -2,11 +2,20 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { AppText } from '../components/AppText';
+import { IconButton } from '../components/IconButton';
+import { useLocalization } from '../hooks/useLocalization';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { PlainTextInput, type PlainTextInputProps } from './PlainTextInput';
 
 /** At the default text size. */
 const MINIMUM_MULTILINE_HEIGHT = 80;
+
+/** For text that a keyboard must not capitalize or correct. */
+export const VERBATIM_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  spellCheck: false,
+} as const;
 
 export interface TextFieldProps extends FieldProps, Omit<PlainTextInputProps, 'style'> {
   readonly value: string;
@@ -15,6 +24,7 @@ export interface TextFieldProps extends FieldProps, Omit<PlainTextInputProps, 's
   readonly trailing?: ReactNode;
 }
 
+/** With `secureTextEntry`, the field has a button that reveals its text. */
 export function TextField({
   label,
   helperText,
@@ -22,10 +32,13 @@ export function TextField({
   surroundingColor,
   characterLimit,
   trailing,
+  secureTextEntry,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  const { t } = useLocalization();
+  const [isRevealed, setIsRevealed] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   const { fontScale } = useWindowDimensions();
   const multilineStyle = [
@@ -43,7 +56,9 @@ export function TextField({
       <PlainTextInput
         aria-label={label}
         accessibilityHint={errorText ?? helperText}
+        {...(secureTextEntry && VERBATIM_INPUT_PROPS)}
         {...inputProps}
+        secureTextEntry={secureTextEntry && !isRevealed}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -58,6 +73,14 @@ export function TextField({
         <AppText aria-hidden variant="labelMedium" color="onSurfaceVariant" style={styles.counter}>
           {`${inputProps.value.length}/${characterLimit}`}
         </AppText>
+      )}
+      {secureTextEntry && (
+        <IconButton
+          icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+          color="onSurfaceVariant"
+          label={t(isRevealed ? 'common.actions.hideText' : 'common.actions.showText')}
+          onPress={() => setIsRevealed(!isRevealed)}
+        />
       )}
       {trailing}
     </FieldFrame>

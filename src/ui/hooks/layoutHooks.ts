@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import type { ScreenSize } from '../../core/projection/screenGeometry';
+
 const MINIMUM_REGULAR_HEIGHT = 700;
 const MINIMUM_LARGE_FONT_SCALE = 1.4;
 const MINIMUM_REGULAR_WINDOW_WIDTH = 360;

@@ -11,20 +11,12 @@ import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
-import { TextField } from '../../../ui/forms/TextField';
+import { TextField, VERBATIM_INPUT_PROPS } from '../../../ui/forms/TextField';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { ConnectionForm } from './useConnectionForm';
-
-/** For text that a keyboard must not capitalize or correct. */
-export const VERBATIM_INPUT_PROPS = {
-  script: 'latin',
-  autoCapitalize: 'none',
-  autoCorrect: false,
-  spellCheck: false,
-} as const;
 
 interface AddressFieldsProps {
   readonly form: ConnectionForm;
@@ -42,6 +34,7 @@ export function AddressFields({ form, hostLabel, hostExample }: AddressFieldsPro
         <TextField
           {...VERBATIM_INPUT_PROPS}
           {...hostProps}
+          script="latin"
           label={hostLabel}
           placeholder={hostExample}
           inputMode="url"

@@ -7,20 +7,15 @@ import { AppText } from '../../../ui/components/AppText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
-import { TextField, type TextFieldProps } from '../../../ui/forms/TextField';
+import { TextField, type TextFieldProps, VERBATIM_INPUT_PROPS } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import {
-  AddressFields,
-  ConnectionScreen,
-  VERBATIM_INPUT_PROPS,
-} from '../connection/ConnectionScreen';
+import { AddressFields, ConnectionScreen } from '../connection/ConnectionScreen';
 import {
   type ConnectionForm,
   type TextFieldName,
   useConnectionForm,
 } from '../connection/useConnectionForm';
 import type { GnssState } from '../model/GnssState';
-import type { StreamState } from '../model/streams/StreamState';
 import { useGnssReceiver } from '../useGnssReceiver';
 import { CasterBanner } from './CasterBanner';
 import {
@@ -35,11 +30,8 @@ import { useConsent } from './useConsent';
 
 const CASTER_FIELD_NAMES = ['host', 'port', 'user', 'password', 'usesTls'] as const;
 
-interface FormProps {
+interface CasterFieldProps extends Partial<TextFieldProps> {
   readonly form: ConnectionForm<CorrectionDraft>;
-}
-
-interface CasterFieldProps extends FormProps, Partial<TextFieldProps> {
   readonly name: TextFieldName;
 }
 
@@ -51,45 +43,9 @@ function CasterField({ form, name, errorText, ...fieldProps }: CasterFieldProps)
       {...VERBATIM_INPUT_PROPS}
       {...fieldProps}
       {...formProps}
+      script="latin"
       label={t(`gnss.form.${name}`)}
       errorText={formProps.errorText ?? errorText}
-    />
-  );
-}
-
-function PasswordField({ form }: FormProps): ReactElement {
-  const { t } = useLocalization();
-  const [isVisible, setIsVisible] = useState(false);
-  return (
-    <CasterField
-      form={form}
-      name="password"
-      secureTextEntry={!isVisible}
-      helperText={t('gnss.form.passwordHelp')}
-      trailing={
-        <IconButton
-          icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
-          color="onSurfaceVariant"
-          label={t(isVisible ? 'gnss.form.hidePassword' : 'gnss.form.showPassword')}
-          onPress={() => setIsVisible(!isVisible)}
-        />
-      }
-    />
-  );
-}
-
-function EphemerisMountpointField({
-  form,
-  stream,
-}: FormProps & { readonly stream: StreamState }): ReactElement {
-  const { t } = useLocalization();
-  const hasFailed = stream.status === 'failed' && !form.isEdited;
-  return (
-    <CasterField
-      form={form}
-      name="ephemerisMountpoint"
-      helperText={t('gnss.form.ephemerisHelp')}
-      errorText={hasFailed ? t(`gnss.failures.${stream.failure}.title`) : undefined}
     />
   );
 }
@@ -194,7 +150,12 @@ export function CorrectionForm({
         }
       />
       <CasterField form={form} name="user" />
-      <PasswordField form={form} />
+      <CasterField
+        form={form}
+        name="password"
+        secureTextEntry
+        helperText={t('gnss.form.passwordHelp')}
+      />
       <ListGroup>
         <SwitchRow
           title={t('gnss.form.tls')}
@@ -209,7 +170,16 @@ export function CorrectionForm({
           onChange={setPositionUpload}
         />
       </ListGroup>
-      <EphemerisMountpointField form={form} stream={state.ephemerisStream} />
+      <CasterField
+        form={form}
+        name="ephemerisMountpoint"
+        helperText={t('gnss.form.ephemerisHelp')}
+        errorText={
+          state.ephemerisStream.status === 'failed' && !form.isEdited
+            ? t(`gnss.failures.${state.ephemerisStream.failure}.title`)
+            : undefined
+        }
+      />
       {source !== null && <DeleteCasterRow />}
       {listedCaster && (
         <MountpointSheet

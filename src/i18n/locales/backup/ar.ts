@@ -16,8 +16,6 @@ export const ar: Translation<typeof en> = {
     tooShort: 'استخدم {{minimum}} أحرف على الأقل.',
     mismatch: 'العبارتان غير متطابقتين.',
     wrong: 'هذه ليست عبارة مرور هذه النسخة.',
-    show: 'إظهار ما كتبته',
-    hide: 'إخفاء ما كتبته',
   },
   keepOpen: 'أبقِ التطبيق مفتوحًا. قد يستغرق هذا بعض الوقت.',
   save: {

@@ -13,8 +13,6 @@ export const en = {
     tooShort: 'Use at least {{minimum}} characters.',
     mismatch: 'The two passphrases don’t match.',
     wrong: 'That isn’t the passphrase of this backup.',
-    show: 'Show what you typed',
-    hide: 'Hide what you typed',
   },
   keepOpen: 'Keep the app open for a moment.',
   save: {

@@ -16,8 +16,6 @@ export const es: Translation<typeof en> = {
     tooShort: 'Usa al menos {{minimum}} caracteres.',
     mismatch: 'Las dos frases no coinciden.',
     wrong: 'Esa no es la frase secreta de esta copia.',
-    show: 'Mostrar lo escrito',
-    hide: 'Ocultar lo escrito',
   },
   keepOpen: 'Mantén la app abierta. Puede tardar un momento.',
   save: {

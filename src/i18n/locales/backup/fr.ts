@@ -16,8 +16,6 @@ export const fr: Translation<typeof en> = {
     tooShort: 'Utilisez au moins {{minimum}} caractères.',
     mismatch: 'Les deux phrases sont différentes.',
     wrong: 'Ce n’est pas la phrase secrète de cette sauvegarde.',
-    show: 'Afficher la saisie',
-    hide: 'Masquer la saisie',
   },
   keepOpen: 'Gardez l’application ouverte. Cela peut prendre un moment.',
   save: {

@@ -7,6 +7,8 @@ export const ar: Translation<typeof en> = {
     back: 'رجوع',
     cancel: 'إلغاء',
     clear: 'مسح',
+    showText: 'إظهار ما كتبته',
+    hideText: 'إخفاء ما كتبته',
     close: 'إغلاق',
     continue: 'متابعة',
     copy: 'نسخ',

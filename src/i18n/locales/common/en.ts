@@ -4,6 +4,8 @@ export const en = {
     back: 'Back',
     cancel: 'Cancel',
     clear: 'Clear',
+    showText: 'Show what you typed',
+    hideText: 'Hide what you typed',
     close: 'Close',
     continue: 'Continue',
     copy: 'Copy',

@@ -7,6 +7,8 @@ export const es: Translation<typeof en> = {
     back: 'Atrás',
     cancel: 'Cancelar',
     clear: 'Borrar',
+    showText: 'Mostrar lo escrito',
+    hideText: 'Ocultar lo escrito',
     close: 'Cerrar',
     continue: 'Continuar',
     copy: 'Copiar',

@@ -7,6 +7,8 @@ export const fr: Translation<typeof en> = {
     back: 'Retour',
     cancel: 'Annuler',
     clear: 'Effacer',
+    showText: 'Afficher la saisie',
+    hideText: 'Masquer la saisie',
     close: 'Fermer',
     continue: 'Continuer',
     copy: 'Copier',

@@ -100,8 +100,6 @@ export const ar: Translation<typeof en> = {
     user: 'اسم المستخدم',
     password: 'كلمة المرور',
     passwordHelp: 'تُحفظ بأمان على هذا الهاتف',
-    showPassword: 'إظهار كلمة المرور',
-    hidePassword: 'إخفاء كلمة المرور',
     tls: 'تشفير الاتصال',
     tlsDescription: 'يحمي TLS كلمة مرورك.',
     sendPosition: 'إرسال موقعي',

@@ -99,8 +99,6 @@ export const en = {
     user: 'User name',
     password: 'Password',
     passwordHelp: 'Stored securely on this phone',
-    showPassword: 'Show password',
-    hidePassword: 'Hide password',
     tls: 'Encrypt the connection',
     tlsDescription: 'TLS keeps your password private.',
     sendPosition: 'Send my position',

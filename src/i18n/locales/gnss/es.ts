@@ -102,8 +102,6 @@ export const es: Translation<typeof en> = {
     user: 'Nombre de usuario',
     password: 'Contraseña',
     passwordHelp: 'Se guarda de forma segura en este teléfono',
-    showPassword: 'Mostrar contraseña',
-    hidePassword: 'Ocultar contraseña',
     tls: 'Cifrar la conexión',
     tlsDescription: 'TLS protege tu contraseña.',
     sendPosition: 'Enviar mi posición',

@@ -102,8 +102,6 @@ export const fr: Translation<typeof en> = {
     user: 'Nom d’utilisateur',
     password: 'Mot de passe',
     passwordHelp: 'Conservé en sécurité sur ce téléphone',
-    showPassword: 'Afficher le mot de passe',
-    hidePassword: 'Masquer le mot de passe',
     tls: 'Chiffrer la connexion',
     tlsDescription: 'TLS protège votre mot de passe.',
     sendPosition: 'Envoyer ma position',
