@@ -5,18 +5,25 @@ import { parseArgs } from 'node:util';
 import { listModuleNames } from '../cli/listModuleNames';
 import { runCommand } from '../cli/runCommand';
 import { reportFigures } from '../report/figures';
+import { applyBaseline, createBaseline, readBaseline, writeBaseline } from './baseline';
 import type { SuiteModule } from './SuiteContext';
 
 async function main(): Promise<void> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
-    options: { output: { type: 'string' } },
+    options: {
+      output: { type: 'string' },
+      'check-baseline': { type: 'boolean' },
+      'record-baseline': { type: 'boolean' },
+    },
   });
   const [suiteName, dataDirectory] = positionals;
   const suiteNames = listModuleNames(path.join(__dirname, 'suites'));
-  if (positionals.length !== 2 || !suiteNames.includes(suiteName)) {
+  const { 'check-baseline': checksBaseline, 'record-baseline': recordsBaseline } = values;
+  if (positionals.length !== 2 || !suiteNames.includes(suiteName) || (checksBaseline && recordsBaseline)) {
     throw new Error(
-      'Usage: npm run evaluate -- SUITE DATA_DIRECTORY [--output OUTPUT_DIRECTORY]\n' +
+      'Usage: npm run evaluate -- SUITE DATA_DIRECTORY [--output OUTPUT_DIRECTORY] ' +
+        '[--check-baseline | --record-baseline]\n' +
         `SUITE is one of: ${suiteNames.join(', ')}`,
     );
   }
@@ -33,7 +40,12 @@ async function main(): Promise<void> {
   }
 
   const suite: SuiteModule = await import(`./suites/${suiteName}.ts`);
-  reportFigures(await suite.evaluateSuite({ dataDirectory, writeOutput }));
+  const figures = await suite.evaluateSuite({ dataDirectory, writeOutput });
+  if (recordsBaseline) {
+    writeBaseline(suiteName, createBaseline(figures));
+  }
+  const usesBaseline = checksBaseline || recordsBaseline;
+  reportFigures(usesBaseline ? applyBaseline(figures, readBaseline(suiteName)) : figures);
 }
 
 runCommand(main);

@@ -5,6 +5,10 @@ export interface Figure {
   readonly unit?: string;
   readonly maximum?: number;
   readonly minimum?: number;
+  /** The direction of a baseline comparison. The default is true only with a `minimum`. */
+  readonly isHigherBetter?: boolean;
+  /** Another implementation's result, which no baseline records. */
+  readonly isPeer?: boolean;
 }
 
 function hasLimit(figure: Figure): boolean {
@@ -12,14 +16,18 @@ function hasLimit(figure: Figure): boolean {
 }
 
 /** A NaN `value` misses every limit. */
-function isLimitMissed(figure: Figure): boolean {
+export function isLimitMissed(figure: Figure): boolean {
   const { value, minimum = -Infinity, maximum = Infinity } = figure;
   return hasLimit(figure) && !(value >= minimum && value <= maximum);
 }
 
+/** Rounds to the printed precision: an integer is exact, any other value has 4 significant digits. */
+export function roundValue(value: number): number {
+  return Number.isInteger(value) ? value : Number(value.toPrecision(4));
+}
+
 function formatQuantity(value: number, unit = ''): string {
-  const roundedValue = Number.isInteger(value) ? value : Number(value.toPrecision(4));
-  return `${roundedValue} ${unit}`.trim();
+  return `${roundValue(value)} ${unit}`.trim();
 }
 
 function formatVerdict(figure: Figure): string {

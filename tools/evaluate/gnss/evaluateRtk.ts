@@ -58,6 +58,7 @@ function createFigures(score: RtkScore, targets: RtkTargets): Figure[] {
       label: 'error within displayed accuracy',
       value: computeCoveragePercent(score.errors),
       unit: '%',
+      isHigherBetter: true,
     },
   ];
 }

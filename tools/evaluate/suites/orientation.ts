@@ -122,7 +122,7 @@ function createPeerFigures(
     const scores = getPeerScores(results, peerName);
     return scores.length === 0
       ? []
-      : { label: `  ${peerName}`, value: averageMetric(scores, metric), unit: 'deg' };
+      : { label: `  ${peerName}`, value: averageMetric(scores, metric), unit: 'deg', isPeer: true };
   });
 }
 

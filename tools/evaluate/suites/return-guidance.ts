@@ -126,6 +126,7 @@ export function evaluateSuite(context: SuiteContext): Figure[] {
       label: `${prefix} within 5 m`,
       value: 100 * computeMean(errorsM.map((errorM) => Number(errorM <= 5))),
       unit: '%',
+      isHigherBetter: true,
     },
     { label: 'every second pair: error p50', value: computeMedian(heldOutErrorsM), unit: 'm' },
     {
