@@ -11,6 +11,7 @@ const UNTRANSFORMED_PACKAGES = [
 ];
 
 const SOURCE_TRANSFORM = { '\\.[jt]sx?$': '<rootDir>/test/support/jestTransformer.js' };
+const LISTENER_ERROR_SETUP = '<rootDir>/test/support/failOnListenerError.ts';
 
 const sharedOptions = {
   roots: [
@@ -39,6 +40,7 @@ module.exports = {
       ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      setupFilesAfterEnv: [LISTENER_ERROR_SETUP],
       transform: SOURCE_TRANSFORM,
       testMatch: ['**/*.test.ts'],
     },
@@ -49,7 +51,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver.js',
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
-      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js'],
+      setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', LISTENER_ERROR_SETUP],
       transform: {
         ...SOURCE_TRANSFORM,
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',

@@ -5,10 +5,10 @@ import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
 import { TrackRecorder } from '../features/track/model/TrackRecorder';
 import { WatchSync } from '../features/watch/model/WatchSync';
 import { syncLayoutDirection } from '../runtime/localization';
-import { retryFailedWrites } from '../runtime/retryFailedWrites';
 import { createSharedRuntime, type Runtime } from '../runtime/Runtime';
 import type { Services } from '../services/Services';
 import { TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
+import { retryFailedWrites } from '../store/AppStore';
 
 /** The shared runtime and each feature's model. They work with no screen mounted. */
 export interface AppRuntime extends Runtime {

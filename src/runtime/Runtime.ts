@@ -1,29 +1,48 @@
 import type { MagneticField } from '../core/geodesy/magneticField';
-import type { OrientationEstimate } from '../core/orientation/OrientationFilter';
-import type { Observable } from '../core/state/Observable';
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../core/state/Observable';
 import type { Localization } from '../i18n/Localization';
-import type { NetworkState } from '../services/network/Connectivity';
+import type { Connectivity, NetworkState } from '../services/network/Connectivity';
 import type { Services } from '../services/Services';
+import type { AppLifecycle } from '../services/system/lifecycle';
 import { type AppStore, createAppStore } from '../store/AppStore';
 import { BackgroundHolds } from './BackgroundHolds';
 import { Feedback } from './Feedback';
 import { observeLocalization } from './localization';
-import { observeForeground, observeNetwork } from './observeDeviceState';
 import {
   createMotionSampleStream,
+  createSensorFusion,
   type MotionSampleStream,
   observeMotion,
-  observeOrientation,
+  type SensorFusion,
 } from './orientation/motion';
 import { type Heading, observeHeading } from './orientation/observeHeading';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';
-import { observeLocationAccess } from './position/observeLocationAccess';
+import { observeLocationAccess } from './position/PositionState';
 import { PositionTracker } from './position/PositionTracker';
 
+function observeForeground(appLifecycle: AppLifecycle): Observable<boolean> {
+  const isForeground = createObservable(appLifecycle.isForeground());
+  appLifecycle.subscribeToForeground(isForeground.setValue);
+  return isForeground;
+}
+
+/** Null until the system has reported a state. */
+function observeNetwork(connectivity: Connectivity): Observable<NetworkState | null> {
+  const network: MutableObservable<NetworkState | null> = createObservable<NetworkState | null>(
+    null,
+    () => connectivity.subscribeToState(network.setValue),
+  );
+  return network;
+}
+
 /** What every feature builds on. A sensor runs only while one of these has a listener. */
-export interface Runtime {
+export interface Runtime extends SensorFusion {
   readonly services: Services;
   readonly store: AppStore;
   readonly localization: Observable<Localization>;
@@ -36,7 +55,6 @@ export interface Runtime {
   readonly motionSamples: MotionSampleStream;
   readonly position: PositionTracker;
   readonly magneticField: Observable<MagneticField | null>;
-  readonly orientation: Observable<OrientationEstimate | null>;
   readonly heading: Observable<Heading | null>;
 }
 
@@ -55,7 +73,7 @@ export function createSharedRuntime(services: Services): Runtime {
     isMoving: observeMotion(motionSamples),
     magneticField: magneticFieldTracker,
   });
-  const orientation = observeOrientation({
+  const { orientation, motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,
     motionSamples,
     magneticField,
@@ -80,6 +98,7 @@ export function createSharedRuntime(services: Services): Runtime {
     position,
     magneticField,
     orientation,
+    motionBatches,
     heading: observeHeading({ orientation, positionState: position.state, magneticField }),
   };
 }

@@ -1,6 +1,6 @@
 import { DATABASE_KEY } from '../../dev/fakes/storage/fakeDatabase';
 import { Simulator } from '../../dev/simulator/Simulator';
-import { launchRuntime, startRuntime } from '../../test/support/startRuntime';
+import { flushPromises, launchRuntime, startRuntime } from '../../test/support/startRuntime';
 import { SCHEMA_VERSION } from './migrations';
 import { addTarget, targetSchema, updateTarget } from './targets';
 
@@ -68,6 +68,17 @@ test('a changed setting survives a restart', async () => {
   store.updateSettings({ theme: 'night' });
 
   expect((await restartStore()).settings.getValue().theme).toBe('night');
+});
+
+test('stored settings get the default of each key that they lack', async () => {
+  const { store, services, restartStore } = await openStore();
+  const expected = { ...store.settings.getValue(), theme: 'night' };
+
+  await services.database.executeQuery(
+    `INSERT INTO store_values VALUES ('settings', '{"theme":"night"}')`,
+  );
+
+  expect((await restartStore()).settings.getValue()).toEqual(expected);
 });
 
 test('reports the cause of a failed write', async () => {
@@ -140,4 +151,51 @@ test('refuses a database with a newer schema version', async () => {
   await services.database.executeQuery(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`);
 
   expect((await restartStore()).status.getValue().state).toBe('unsupported_version');
+});
+
+test('a change is saved although a listener of its table throws', async () => {
+  const { store, restartStore } = await openStore();
+  const logError = jest.spyOn(console, 'error').mockImplementation();
+  store.targets.subscribe(() => {
+    throw new Error('The listener failed');
+  });
+
+  const target = addTarget(store, DRAFT);
+  logError.mockRestore();
+
+  expect((await restartStore()).targets.getValue()).toEqual([target]);
+});
+
+test('a value that a listener of the store sets survives a restart', async () => {
+  const { store, restartStore } = await openStore();
+  store.targets.subscribe(() => store.linkName.setValue('Lina'));
+
+  addTarget(store, DRAFT);
+
+  expect((await restartStore()).linkName.getValue()).toBe('Lina');
+});
+
+async function recoverFromFullDisk() {
+  const { simulator, runtime } = await startRuntime();
+  const idleResources = simulator.getActiveResources();
+  simulator.setState({ isDiskFull: true });
+  const target = addTarget(runtime.store, { name: 'Car', lat: 48, lon: 2, source: 'coords' });
+  await flushPromises();
+
+  simulator.setState({ isDiskFull: false });
+  simulator.advanceTime(5000);
+  await flushPromises();
+  return { simulator, target, idleResources };
+}
+
+test('writes a queued change within 5 s of disk space becoming free', async () => {
+  const { simulator, target } = await recoverFromFullDisk();
+
+  expect((await launchRuntime(simulator)).store.targets.getValue()).toEqual([target]);
+});
+
+test('releases the ticker after the write succeeds', async () => {
+  const { simulator, idleResources } = await recoverFromFullDisk();
+
+  expect(simulator.getActiveResources()).toEqual(idleResources);
 });

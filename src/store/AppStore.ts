@@ -1,30 +1,30 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { createStore } from 'tinybase';
 
 import { getErrorMessage } from '../core/errors/getErrorMessage';
-import { createObservable, type Observable } from '../core/state/Observable';
+import { createObservable, type Observable, subscribeWhile } from '../core/state/Observable';
 import type { Services } from '../services/Services';
+import type { Ticker } from '../services/system/time';
+import { MemoryStore } from './MemoryStore';
 import { NewerSchemaError } from './migrations';
 import { bindSchema, type StoreSchema } from './schema';
 import { createDefaultSettings, type Settings } from './settings';
 import { createSqlitePersister, type SqlitePersister } from './SqlitePersister';
 import { applyChanges, convertChangesToStatements, type StoreChanges } from './StoreChanges';
+import type { StoreOperations } from './Table';
 
 const ID_BYTE_COUNT = 12;
 
-export type StoreStatus =
+type StoreStatus =
   | { readonly state: 'loading' | 'ready' }
   | { readonly state: 'unreadable' | 'unsupported_version'; readonly cause: string };
 
-export interface AppStore extends StoreSchema, Omit<SqlitePersister, 'startPersisting'> {
+export interface AppStore extends StoreSchema, StoreOperations, Omit<SqlitePersister, 'startPersisting'> {
   readonly status: Observable<StoreStatus>;
   /**
    * Loads the database once and never rejects; `status` has the outcome. After a failure the file
    * is unchanged, and another call tries again.
    */
   openDatabase(): Promise<void>;
-  /** Listeners see the writes of `action` together, and they reach the disk together. */
-  runTransaction<Result>(action: () => Result): Result;
   /** Like `flushChanges`, but rejects with the cause unless every change is on disk. */
   requireFlush(): Promise<void>;
   /**
@@ -33,16 +33,12 @@ export interface AppStore extends StoreSchema, Omit<SqlitePersister, 'startPersi
    */
   commitChanges(changes: StoreChanges): Promise<void>;
   updateSettings(changes: Partial<Settings>): void;
-  /** A random entity ID, unique across devices. */
-  createId(): string;
-  /** The current time in ISO 8601 format. */
-  createTimestamp(): string;
 }
 
 export function createAppStore(
   services: Pick<Services, 'clock' | 'database' | 'deviceLocale' | 'randomSource'>,
 ): AppStore {
-  const store = createStore();
+  const store = new MemoryStore();
   const schema = bindSchema(store, createDefaultSettings(services.deviceLocale));
   const { startPersisting, ...persister } = createSqlitePersister(store, services.database);
   const status = createObservable<StoreStatus>({ state: 'loading' });
@@ -72,7 +68,7 @@ export function createAppStore(
     await requireFlush();
     await services.database.executeTransaction(convertChangesToStatements(changes));
     // The persister writes these rows again, which supersedes any change made during the await.
-    store.transaction(() => applyChanges(schema, changes));
+    store.runTransaction(() => applyChanges(schema, changes));
   }
 
   return {
@@ -83,7 +79,7 @@ export function createAppStore(
       loadPromise ??= loadDatabase();
       return loadPromise;
     },
-    runTransaction: (action) => store.transaction(action),
+    runTransaction: (action) => store.runTransaction(action),
     requireFlush,
     commitChanges,
     updateSettings: (changes) =>
@@ -91,4 +87,24 @@ export function createAppStore(
     createId: () => bytesToHex(services.randomSource.getRandomBytes(ID_BYTE_COUNT)),
     createTimestamp: () => new Date(services.clock.getUnixTimeMs()).toISOString(),
   };
+}
+
+const TICKS_PER_RETRY = 5;
+
+/** Repeats a failed write until it succeeds, so that freeing disk space saves the queued changes. */
+export function retryFailedWrites(store: AppStore, ticker: Ticker): void {
+  let tickCount = 0;
+
+  function handleTick(): void {
+    tickCount++;
+    if (tickCount % TICKS_PER_RETRY === 0) {
+      void store.flushChanges();
+    }
+  }
+
+  subscribeWhile(
+    store.writeError,
+    (cause) => cause !== null,
+    () => ticker.subscribeToTicks(handleTick),
+  );
 }

@@ -1,25 +1,22 @@
-import type { Store, Values } from 'tinybase';
+import type { Values } from 'tinybase';
 import { createCustomPersister } from 'tinybase/persisters';
 
 import { getErrorMessage } from '../core/errors/getErrorMessage';
 import { createObservable, type Observable } from '../core/state/Observable';
 import type { Database, SqlStatement } from '../services/storage/Database';
+import type { MemoryStore } from './MemoryStore';
 import { migrateDatabase } from './migrations';
 import type { StoreChanges } from './StoreChanges';
 import { createChangeStatements, createValueStatement, readStoreContent } from './storeStatements';
+import type { StoreOperations } from './Table';
 
-export interface SqlitePersister {
+export interface SqlitePersister extends Pick<StoreOperations, 'queueStatements'> {
   /** The cause of the last failed write; null while every change is on disk or being written. */
   readonly writeError: Observable<string | null>;
   /** Migrates and loads the database, then saves each change. After a rejection it saves nothing. */
   startPersisting(): Promise<void>;
   /** Waits for queued writes and repeats failed ones. Resolves to whether all are on disk. */
   flushChanges(): Promise<boolean>;
-  /**
-   * Adds statements for SQL tables outside TinyBase to the next write. Inside a store transaction
-   * they commit together with that transaction; otherwise call `flushChanges`.
-   */
-  queueStatements(statements: readonly SqlStatement[]): void;
   /**
    * Leaves only `retainedValues` in the store and drops the unwritten changes. The next write
    * replaces the database file, because SQLite keeps deleted rows in free pages.
@@ -28,7 +25,8 @@ export interface SqlitePersister {
 }
 
 /** Saves one SQL row per store row. An SQL transaction holds only whole store transactions. */
-export function createSqlitePersister(store: Store, database: Database): SqlitePersister {
+export function createSqlitePersister(store: MemoryStore, database: Database): SqlitePersister {
+  const { tinybase } = store;
   const writeError = createObservable<string | null>(null);
   let unwrittenStatements: SqlStatement[] = [];
   let isErasurePending = false;
@@ -61,7 +59,7 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
   }
 
   const persister = createCustomPersister(
-    store,
+    tinybase,
     () => readStoreContent(database),
     writeStatements,
     // No other process writes the database, so there is no change listener to add or remove.
@@ -75,11 +73,14 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
     async startPersisting() {
       await migrateDatabase(database);
       // `persister.load` is not used, because it resolves after a read error.
-      store.setContent(await readStoreContent(database));
-      // Queued at once, so that an earlier write cannot commit only a part of a transaction.
-      store.addDidFinishTransactionListener(() =>
-        queueStatements(createChangeStatements(store, store.getTransactionChanges())),
-      );
+      const content = await readStoreContent(database);
+      store.runWrite(() => {
+        tinybase.setContent(content);
+        // Queued at once, so that an earlier write cannot commit only a part of a transaction.
+        tinybase.addDidFinishTransactionListener(() =>
+          queueStatements(createChangeStatements(tinybase, tinybase.getTransactionChanges())),
+        );
+      });
       await persister.startAutoSave();
     },
     async flushChanges() {
@@ -92,8 +93,8 @@ export function createSqlitePersister(store: Store, database: Database): SqliteP
       unwrittenStatements = Object.entries(retainedValues).map(([key, value]) =>
         createValueStatement(key, value),
       );
-      store.transaction(() =>
-        store
+      store.runTransaction(() =>
+        tinybase
           .delTables()
           .delValues()
           .setValues(retainedValues as Values),

@@ -1,6 +1,7 @@
-import type { Store } from 'tinybase';
-
+import { createEventEmitter } from '../core/state/EventStream';
 import type { Observable } from '../core/state/Observable';
+import type { SqlStatement } from '../services/storage/Database';
+import type { MemoryStore } from './MemoryStore';
 
 export interface Entity {
   readonly id: string;
@@ -19,6 +20,21 @@ export interface Table<TableEntity extends Entity> extends Observable<readonly T
   deleteEntity(id: string): void;
 }
 
+/** What the functions of an entity need from `AppStore` besides their tables. */
+export interface StoreOperations {
+  /** Listeners see the writes of `action` together, and they reach the disk together. */
+  runTransaction<Result>(action: () => Result): Result;
+  /**
+   * Adds statements for SQL tables outside TinyBase to the next write. Inside a store transaction
+   * they commit together with that transaction; otherwise call `flushChanges`.
+   */
+  queueStatements(statements: readonly SqlStatement[]): void;
+  /** A random entity ID, unique across devices. */
+  createId(): string;
+  /** The current time in ISO 8601 format. */
+  createTimestamp(): string;
+}
+
 /**
  * The only cell of a row: the JSON of an entity without its `id`. TinyBase takes about 20 µs per
  * cell on Hermes, so a cell per field would make loading and importing several times slower.
@@ -30,9 +46,10 @@ export function serializeEntity(entity: Entity): string {
 }
 
 export function createTable<TableEntity extends Entity>(
-  store: Store,
+  store: MemoryStore,
   tableName: string,
 ): Table<TableEntity> {
+  const { tinybase } = store;
   const cachedEntities = new Map<string, TableEntity>();
   let cachedList: readonly TableEntity[] | null = null;
 
@@ -44,41 +61,43 @@ export function createTable<TableEntity extends Entity>(
   function readEntity(id: string): TableEntity {
     const entity: TableEntity =
       cachedEntities.get(id) ??
-      Object.assign(JSON.parse(String(store.getCell(tableName, id, JSON_CELL_ID))), { id });
+      Object.assign(JSON.parse(String(tinybase.getCell(tableName, id, JSON_CELL_ID))), { id });
     cachedEntities.set(id, entity);
     return entity;
   }
 
   function putEntity(entity: TableEntity): void {
     invalidateCache(entity.id);
-    store.setCell(tableName, entity.id, JSON_CELL_ID, serializeEntity(entity));
+    store.runWrite(() => tinybase.setCell(tableName, entity.id, JSON_CELL_ID, serializeEntity(entity)));
   }
 
   function listEntities(): readonly TableEntity[] {
-    cachedList ??= store.getRowIds(tableName).map(readEntity);
+    cachedList ??= tinybase.getRowIds(tableName).map(readEntity);
     return cachedList;
   }
 
+  const { emitEvent, ...stream } = createEventEmitter<readonly TableEntity[]>(() => {
+    const listenerId: string = tinybase.addTableListener(tableName, () => store.queueNotification(() => emitEvent(listEntities())));
+    return () => void tinybase.delListener(listenerId);
+  });
+
   // Listeners run when a transaction ends, so each write also invalidates its row at once.
-  store.addRowListener(tableName, null, (_store, _tableName, id) => invalidateCache(id));
+  tinybase.addRowListener(tableName, null, (_store, _tableName, id) => invalidateCache(id));
 
   return {
+    ...stream,
     getValue: listEntities,
-    subscribe(listener) {
-      const listenerId = store.addTableListener(tableName, () => listener(listEntities()));
-      return () => void store.delListener(listenerId);
-    },
-    getEntity: (id) => (store.hasRow(tableName, id) ? readEntity(id) : undefined),
+    getEntity: (id) => (tinybase.hasRow(tableName, id) ? readEntity(id) : undefined),
     putEntity,
     updateEntity(id, changes) {
-      if (store.hasRow(tableName, id)) {
+      if (tinybase.hasRow(tableName, id)) {
         const definedChanges = Object.entries(changes).filter(([, value]) => value !== undefined);
         putEntity({ ...readEntity(id), ...Object.fromEntries(definedChanges) });
       }
     },
     deleteEntity(id) {
       invalidateCache(id);
-      store.delRow(tableName, id);
+      store.runWrite(() => tinybase.delRow(tableName, id));
     },
   };
 }

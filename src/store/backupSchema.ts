@@ -6,8 +6,9 @@ import { type Schema, string } from 'yup';
 import { collectionSchema } from './collections';
 import { correctionSourceSchema, externalReceiverSchema } from './correctionSource';
 import { measurementSchema } from './measurements';
-import type { StoreSchema } from './schema';
-import { settingsSchema } from './settings';
+import { MemoryStore } from './MemoryStore';
+import { bindSchema, type StoreSchema } from './schema';
+import { type Settings, settingsSchema } from './settings';
 import type { EntityOf, TableName, ValueName, ValueOf } from './StoreChanges';
 import { skyPlaceSchema } from './storedPositions';
 import { targetSchema } from './targets';
@@ -66,6 +67,52 @@ export function readBackupTables(store: StoreSchema): BackupTables {
 export function readBackupValues(store: StoreSchema): BackupValues {
   const entries = BACKUP_VALUE_NAMES.map((name) => [name, store[name].getValue()]);
   return Object.fromEntries(entries);
+}
+
+/** Every backup has these keys. Never extend the lists: an older backup lacks each newer key. */
+const REQUIRED_KEYS = {
+  tables: ['targets', 'collections', 'measurements', 'tracks', 'checkpoints'],
+  values: ['settings', 'correctionSource', 'externalReceiver', 'linkName', 'skyPlace'],
+};
+
+export interface BackupData {
+  readonly tables: BackupTables;
+  readonly values: BackupValues;
+}
+
+/** Returns the data of a new installation. */
+export function createBackupDefaults(defaultSettings: Settings): BackupData {
+  const emptyStore = bindSchema(new MemoryStore(), defaultSettings);
+  return { tables: readBackupTables(emptyStore), values: readBackupValues(emptyStore) };
+}
+
+function isRecord(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+function addOptionalKeys(record: object, defaults: object, requiredKeys: string[]): object {
+  const entries = Object.entries(defaults).filter(([key]) => !requiredKeys.includes(key));
+  return { ...Object.fromEntries(entries), ...record };
+}
+
+/**
+ * Adds the tables, values and settings that are newer than the unvalidated `manifest`. A malformed
+ * one is returned unchanged, and its validation fails.
+ */
+export function addBackupDefaults(manifest: unknown, defaults: BackupData): unknown {
+  if (!isRecord(manifest)) {
+    return manifest;
+  }
+  const { tables, values } = manifest;
+  if (!isRecord(tables) || !isRecord(values) || !isRecord(values.settings)) {
+    return manifest;
+  }
+  const settings = { ...defaults.values.settings, ...values.settings };
+  return {
+    ...manifest,
+    tables: addOptionalKeys(tables, defaults.tables, REQUIRED_KEYS.tables),
+    values: addOptionalKeys({ ...values, settings }, defaults.values, REQUIRED_KEYS.values),
+  };
 }
 
 /** Whether replacing the backed-up data would remove more than preferences. */

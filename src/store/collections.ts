@@ -1,9 +1,8 @@
 import { number, object, type ObjectSchema } from 'yup';
 
-import type { AppStore } from './AppStore';
 import { createNameSchema, idSchema } from './fieldSchemas';
-import type { Entity } from './Table';
-import { type Target, updateTarget } from './targets';
+import type { Entity, Table } from './Table';
+import { type Target, type TargetStore, updateTarget } from './targets';
 
 export const MAXIMUM_COLLECTION_NAME_LENGTH = 40;
 
@@ -11,6 +10,8 @@ export interface Collection extends Entity {
   readonly name: string;
   readonly sortOrder: number;
 }
+
+type CollectionStore = TargetStore & { readonly collections: Table<Collection> };
 
 export const collectionNameSchema = createNameSchema(MAXIMUM_COLLECTION_NAME_LENGTH);
 
@@ -21,7 +22,7 @@ export const collectionSchema: ObjectSchema<Collection> = object({
 });
 
 /** Adds a collection after the existing ones. The caller has validated `name`. */
-export function addCollection(store: AppStore, name: string): Collection {
+export function addCollection(store: CollectionStore, name: string): Collection {
   const lastSortOrder = store.collections
     .getValue()
     .reduce((maximum, { sortOrder }) => Math.max(maximum, sortOrder), -1);
@@ -31,7 +32,7 @@ export function addCollection(store: AppStore, name: string): Collection {
 }
 
 /** Returns the collection that has `name` in any letter case, and adds it if there is none. */
-export function findOrAddCollection(store: AppStore, name: string): Collection {
+export function findOrAddCollection(store: CollectionStore, name: string): Collection {
   const lowerCaseName = name.toLowerCase();
   const collections = store.collections.getValue();
   const match = collections.find((collection) => collection.name.toLowerCase() === lowerCaseName);
@@ -42,12 +43,12 @@ export function sortCollections(collections: readonly Collection[]): Collection[
   return [...collections].sort((first, second) => first.sortOrder - second.sortOrder);
 }
 
-function listCollectionTargets(store: AppStore, collectionId: string): Target[] {
+function listCollectionTargets(store: CollectionStore, collectionId: string): Target[] {
   return store.targets.getValue().filter((target) => target.collectionId === collectionId);
 }
 
 /** Swaps a collection with the one before it (-1) or after it (1), if there is one. */
-export function moveCollection(store: AppStore, collectionId: string, offset: -1 | 1): void {
+export function moveCollection(store: CollectionStore, collectionId: string, offset: -1 | 1): void {
   const ids = sortCollections(store.collections.getValue()).map(({ id }) => id);
   const index = ids.indexOf(collectionId);
   if (index === -1 || ids[index + offset] === undefined) {
@@ -61,7 +62,7 @@ export function moveCollection(store: AppStore, collectionId: string, offset: -1
 }
 
 export function setCollectionVisibility(
-  store: AppStore,
+  store: CollectionStore,
   collectionId: string,
   showOnCompass: boolean,
 ): void {
@@ -74,7 +75,7 @@ export function setCollectionVisibility(
 
 /** With `keep`, the targets of the collection remain, in no collection. */
 export function deleteCollection(
-  store: AppStore,
+  store: CollectionStore,
   collectionId: string,
   targetPolicy: 'keep' | 'delete',
 ): void {

@@ -3,9 +3,8 @@ import { array, number, object, type ObjectSchema, string } from 'yup';
 import type { Vector3 } from '../core/math/vector3';
 import type { ArCamera } from '../core/measure/ArFrame';
 import { MAXIMUM_POINT_COUNT } from '../core/measure/outline';
-import type { AppStore } from './AppStore';
 import { createNameSchema, idSchema, photoUriSchema, timestampSchema } from './fieldSchemas';
-import type { Entity } from './Table';
+import type { Entity, StoreOperations, Table } from './Table';
 
 export const MAXIMUM_MEASUREMENT_NAME_LENGTH = 60;
 
@@ -31,6 +30,8 @@ export interface Measurement extends Entity {
   readonly photoCamera: ArCamera | null;
   readonly createdAt: string;
 }
+
+type MeasurementStore = StoreOperations & { readonly measurements: Table<Measurement> };
 
 export const measurementNameSchema = createNameSchema(MAXIMUM_MEASUREMENT_NAME_LENGTH);
 
@@ -60,7 +61,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
 export type MeasurementDraft = Pick<Measurement, 'name' | 'kind' | 'value'> &
   Partial<Pick<Measurement, 'points' | 'pitchDeg' | 'rollDeg'>>;
 
-export function addMeasurement(store: AppStore, draft: MeasurementDraft): Measurement {
+export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft): Measurement {
   const measurement: Measurement = {
     id: store.createId(),
     name: draft.name,

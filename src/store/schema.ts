@@ -1,13 +1,12 @@
-import type { Store, Value } from 'tinybase';
-
 import type { LevelOffsets } from '../core/measure/inclination';
 import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
 import type { SkyLayer } from '../core/projection/sky/SkyScene';
-import { createObservable, type MutableObservable } from '../core/state/Observable';
+import type { MutableObservable } from '../core/state/Observable';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
 import type { Measurement } from './measurements';
+import { createStoredValue, type MemoryStore } from './MemoryStore';
 import type { OfflineMap } from './offlineMaps';
 import type { Settings, ThemeName } from './settings';
 import type { KnownPosition, SkyPlace } from './storedPositions';
@@ -15,31 +14,15 @@ import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
 import type { Checkpoint, TrackMetadata } from './tracks';
 
-/** Typed access to one TinyBase value, which may be any JSON value. */
-function createStoredValue<StoredValue>(
-  store: Store,
-  key: string,
-  defaultValue: StoredValue,
-): MutableObservable<StoredValue> {
-  const observable = createObservable(defaultValue);
-  store.addValueListener(key, () => {
-    observable.setValue(store.hasValue(key) ? (store.getValue(key) as StoredValue) : defaultValue);
-  });
-  return { ...observable, setValue: (value) => void store.setValue(key, value as Value) };
-}
-
 /** A stored value that is null until it is first set. */
 function createNullableValue<StoredValue>(
-  store: Store,
+  store: MemoryStore,
   key: string,
 ): MutableObservable<StoredValue | null> {
   return createStoredValue<StoredValue | null>(store, key, null);
 }
 
-/**
- * Everything in the store, each member under its own name. A new member needs an entry in
- * `backupSchema.ts`, and a change to a released shape one in `migrations.ts`.
- */
+/** Everything in the store, each member under its own name. docs/architecture.md says how to add one. */
 export interface StoreSchema {
   readonly targets: Table<Target>;
   readonly collections: Table<Collection>;
@@ -79,7 +62,7 @@ export interface StoreSchema {
   readonly pendingGeoLink: MutableObservable<string | null>;
 }
 
-export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema {
+export function bindSchema(store: MemoryStore, defaultSettings: Settings): StoreSchema {
   return {
     targets: createTable(store, 'targets'),
     collections: createTable(store, 'collections'),
@@ -87,7 +70,10 @@ export function bindSchema(store: Store, defaultSettings: Settings): StoreSchema
     tracks: createTable(store, 'tracks'),
     checkpoints: createTable(store, 'checkpoints'),
 
-    settings: createStoredValue(store, 'settings', defaultSettings),
+    settings: createStoredValue(store, 'settings', defaultSettings, (storedSettings) => ({
+      ...defaultSettings,
+      ...storedSettings,
+    })),
 
     offlineMaps: createTable(store, 'offlineMaps'),
     correctionSource: createNullableValue(store, 'correctionSource'),

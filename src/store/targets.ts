@@ -1,7 +1,6 @@
 import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import type { LatLon } from '../core/geodesy/LatLon';
-import type { AppStore } from './AppStore';
 import {
   createNameSchema,
   idSchema,
@@ -10,7 +9,7 @@ import {
   photoUriSchema,
   timestampSchema,
 } from './fieldSchemas';
-import type { Entity } from './Table';
+import type { Entity, StoreOperations, Table } from './Table';
 
 export const MAXIMUM_TARGET_NAME_LENGTH = 60;
 export const MAXIMUM_NOTE_LENGTH = 10_000;
@@ -79,6 +78,8 @@ export interface Target extends Entity, LatLon {
   readonly updatedAt: string;
 }
 
+export type TargetStore = StoreOperations & { readonly targets: Table<Target> };
+
 export const targetNameSchema = createNameSchema(MAXIMUM_TARGET_NAME_LENGTH);
 export const targetNoteSchema = string().defined().max(MAXIMUM_NOTE_LENGTH);
 
@@ -109,7 +110,7 @@ export type TargetChanges = Partial<
 export type TargetDraft = TargetChanges & Pick<Target, 'name' | 'lat' | 'lon' | 'source'>;
 
 /** The caller has validated `draft`. */
-export function addTarget(store: AppStore, draft: TargetDraft): Target {
+export function addTarget(store: TargetStore, draft: TargetDraft): Target {
   const timestamp = store.createTimestamp();
   const target: Target = {
     id: store.createId(),
@@ -135,7 +136,7 @@ export function addTarget(store: AppStore, draft: TargetDraft): Target {
   return target;
 }
 
-export function updateTarget(store: AppStore, targetId: string, changes: TargetChanges): void {
+export function updateTarget(store: TargetStore, targetId: string, changes: TargetChanges): void {
   store.targets.updateEntity(targetId, {
     ...changes,
     syncedToWatch: false,

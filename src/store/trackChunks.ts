@@ -2,9 +2,9 @@
 
 import type { TrailChunk } from '../core/track/trailCodec';
 import type { Database, SqlStatement } from '../services/storage/Database';
-import type { SqlitePersister } from './SqlitePersister';
+import type { StoreOperations } from './Table';
 
-type StatementQueue = Pick<SqlitePersister, 'queueStatements'>;
+type StatementQueue = Pick<StoreOperations, 'queueStatements'>;
 
 export function createChunkWrites(trackId: string, chunks: readonly TrailChunk[]): SqlStatement[] {
   return chunks.map(({ chunkIndex, bytes }) => ({

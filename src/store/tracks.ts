@@ -5,9 +5,8 @@ import { type GuideState, guideStateSchema } from '../core/track/guidance/GuideS
 import { type TrackState, trackStateSchema } from '../core/track/TrackState';
 import type { Trail } from '../core/track/Trail';
 import type { TrailChunk } from '../core/track/trailCodec';
-import type { AppStore } from './AppStore';
 import { createNameSchema, idSchema, timestampSchema } from './fieldSchemas';
-import type { Entity } from './Table';
+import type { Entity, StoreOperations, Table } from './Table';
 import { queueChunkDeletion, queueChunkWrites } from './trackChunks';
 
 export const MAXIMUM_TRACK_NAME_LENGTH = 60;
@@ -67,6 +66,8 @@ export interface StoredTrack {
   readonly checkpoints: readonly Checkpoint[];
   readonly chunks: readonly TrailChunk[];
 }
+
+type TrackStore = StoreOperations & { readonly tracks: Table<TrackMetadata>; readonly checkpoints: Table<Checkpoint> };
 
 export const trackNameSchema = createNameSchema(MAXIMUM_TRACK_NAME_LENGTH);
 export const checkpointLabelSchema = string().trim().defined().max(MAXIMUM_CHECKPOINT_LABEL_LENGTH);
@@ -140,7 +141,7 @@ export function createTrackMetadata(
 }
 
 /** Stored chunks and checkpoints that the argument omits are kept. */
-export function putTrack(store: AppStore, { metadata, checkpoints, chunks }: StoredTrack): void {
+export function putTrack(store: TrackStore, { metadata, checkpoints, chunks }: StoredTrack): void {
   store.runTransaction(() => {
     queueChunkWrites(store, metadata.id, chunks);
     store.tracks.putEntity(metadata);
@@ -166,7 +167,7 @@ export function selectHistory(tracks: readonly TrackMetadata[]): TrackMetadata[]
     .sort((first, second) => getEndTimeMs(second) - getEndTimeMs(first));
 }
 
-export function deleteTrack(store: AppStore, trackId: string): void {
+export function deleteTrack(store: TrackStore, trackId: string): void {
   store.runTransaction(() => {
     queueChunkDeletion(store, trackId);
     store.tracks.deleteEntity(trackId);

@@ -7,6 +7,7 @@ import type { Clock } from '../../src/services/system/time';
 export function observeFixedPosition(position: LatLon, clock: Clock): Observable<PositionState> {
   return {
     subscribe: () => () => undefined,
+    retainSource: () => () => undefined,
     getValue: () => ({
       status: 'active',
       position: {

@@ -3,10 +3,22 @@ import { createEventEmitter } from '../../../src/core/state/EventStream';
 import { MS_PER_MINUTE } from '../../../src/core/units/time';
 import { WATCH_PROTOCOL_VERSION } from '../../../src/core/watch-protocol/messageCodec';
 import type { WatchConnection } from '../../../src/services/watch/WatchTransport';
-import type { Simulator } from '../Simulator';
+import type { SimulatorEventType } from '../SimulatorEvent';
+import type { SimulatorState } from '../SimulatorState';
 import { type CompassReading, WatchModel } from './WatchModel';
 
 const TICK_INTERVALS_MS = { active: 100, ambient: MS_PER_MINUTE, closed: Infinity };
+
+/** The members of `Simulator` that the watch uses. */
+interface WatchSimulator {
+  getState(): SimulatorState;
+  setState(changes: Partial<SimulatorState>): void;
+  subscribeToState(selectValue: (state: SimulatorState) => unknown, listener: () => void): void;
+  subscribeToTicks(listener: () => void): void;
+  getMonotonicTimeMs(): number;
+  getUnixTimeMs(): number;
+  recordEvent(type: SimulatorEventType, detail: string): void;
+}
 
 /** The hardware and the radio link of a watch that points where the simulated user faces. */
 export class SimulatedWatch {
@@ -19,7 +31,7 @@ export class SimulatedWatch {
   private tickTimeMs = 0;
   private declination = { positionKey: '', angleDeg: 0 };
 
-  constructor(private readonly simulator: Simulator) {
+  constructor(private readonly simulator: WatchSimulator) {
     this.model = new WatchModel({
       getTimeMs: () => simulator.getMonotonicTimeMs(),
       isPhoneNearby: () => this.isPhoneNearby(),

@@ -27,6 +27,12 @@ export interface OrientationEstimate {
   readonly isCalibrationOutdated: boolean;
 }
 
+/** The samples of one sensor event, with the orientation after the last of them. */
+export interface MotionBatch {
+  readonly samples: readonly MotionSample[];
+  readonly orientation: OrientationEstimate;
+}
+
 // The thresholds are design choices.
 /** After 25 samples (0.5 s at 50 Hz) with no uncalibrated one, the system's calibration is used. */
 const MAXIMUM_UNPAIRED_SAMPLE_COUNT = 25;
@@ -105,6 +111,13 @@ export class OrientationFilter {
       this.calibrationMonitor = new CalibrationMonitor();
       this.appCalibratedObservation = null;
     }
+  }
+
+  /** Adds each of `samples`. Returns null until the first accelerometer sample. */
+  fuseSamples(samples: readonly MotionSample[]): MotionBatch | null {
+    samples.forEach((sample) => this.addSample(sample));
+    const orientation = this.getEstimate();
+    return orientation && { samples, orientation };
   }
 
   /** Returns null until the first accelerometer sample. */

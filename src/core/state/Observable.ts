@@ -15,15 +15,15 @@ export function createObservable<Value>(
   initialValue: Value,
   startSource?: SourceStarter,
 ): MutableObservable<Value> {
-  const changes = createEventEmitter<Value>(startSource);
+  const { emitEvent, ...changes } = createEventEmitter<Value>(startSource);
   let currentValue = initialValue;
   return {
-    subscribe: changes.subscribe,
+    ...changes,
     getValue: () => currentValue,
     setValue(value) {
       if (!Object.is(value, currentValue)) {
         currentValue = value;
-        changes.emitEvent(value);
+        emitEvent(value);
       }
     },
   };
@@ -43,4 +43,29 @@ export function mapObservable<Source, Value>(
   }
 
   return result;
+}
+
+/** Keeps a source running whenever the value of `observable` satisfies `predicate`. */
+export function subscribeWhile<Value>(
+  observable: Observable<Value>,
+  predicate: (value: Value) => boolean,
+  startSource: SourceStarter,
+): () => void {
+  let stopSource: (() => void) | null = null;
+
+  function setRunning(isRunning: boolean): void {
+    if (isRunning) {
+      stopSource ??= startSource();
+    } else {
+      stopSource?.();
+      stopSource = null;
+    }
+  }
+
+  const unsubscribe = observable.subscribe((value) => setRunning(predicate(value)));
+  setRunning(predicate(observable.getValue()));
+  return () => {
+    unsubscribe();
+    setRunning(false);
+  };
 }

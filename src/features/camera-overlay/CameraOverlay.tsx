@@ -1,7 +1,7 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
 import { rotateAzimuth } from '../../core/projection/viewRotation';
-import { observePointingCompass } from '../../runtime/orientation/observeCompassAtPlace';
+import { observePointingCompass } from '../../runtime/orientation/observeCompassState';
 import type { CameraCapabilities, CameraOptics } from '../../services/media/Camera';
 import { AppText } from '../../ui/components/AppText';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';

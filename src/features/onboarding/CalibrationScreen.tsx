@@ -32,7 +32,7 @@ function UnsupportedCalibration(): ReactElement {
   // The operating system's own calibration needs the magnetometer to be running.
   const isSampling = useIsScreenActive() && reason === 'systemOnly';
   useEffect(
-    () => (isSampling ? motionSamples.subscribe(() => undefined) : undefined),
+    () => (isSampling ? motionSamples.retainSource() : undefined),
     [isSampling, motionSamples],
   );
 

@@ -6,10 +6,10 @@ import {
   type Qibla,
   QIBLA_TOLERANCE,
 } from '../../core/guidance/qiblaGuidance';
-import { observeCompassAtPlace } from '../../runtime/orientation/observeCompassAtPlace';
-import type {
-  CompassObservable,
-  HeadingProblem,
+import {
+  type CompassObservable,
+  type HeadingProblem,
+  observeCompassAtPlace,
 } from '../../runtime/orientation/observeCompassState';
 import type { NorthReference } from '../../store/settings';
 import type { Turn } from '../../ui/guidance/Guidance';

@@ -2,6 +2,7 @@ import type { MagneticField } from '../../core/geodesy/magneticField';
 import type { MagnetometerCalibration } from '../../core/orientation/MagnetometerCalibration';
 import { MotionDetector } from '../../core/orientation/MotionDetector';
 import type { MotionSample } from '../../core/orientation/MotionSample';
+import type { MotionBatch } from '../../core/orientation/OrientationEstimate';
 import {
   type OrientationEstimate,
   OrientationFilter,
@@ -22,14 +23,21 @@ interface Dependencies {
   readonly calibration: Observable<MagnetometerCalibration | null>;
 }
 
-/** Runs the orientation filter while there are listeners, with one value per sensor batch. */
-export function observeOrientation({
+export interface SensorFusion {
+  readonly orientation: Observable<OrientationEstimate | null>;
+  /** Emits each batch after the listeners of `orientation` have received its estimate. */
+  readonly motionBatches: EventStream<MotionBatch>;
+}
+
+/** Runs one orientation filter while either member of the result is in use. */
+export function createSensorFusion({
   motionSensors,
   motionSamples,
   magneticField,
   calibration,
-}: Dependencies): Observable<OrientationEstimate | null> {
-  const estimate = createObservable<OrientationEstimate | null>(null, startFilter);
+}: Dependencies): SensorFusion {
+  const orientation = createObservable<OrientationEstimate | null>(null, startFilter);
+  const motionBatches = createEventEmitter<MotionBatch>(orientation.retainSource);
 
   function startFilter(): () => void {
     const filter = new OrientationFilter({ hasGyroscope: motionSensors.hasSensor('gyroscope') });
@@ -39,14 +47,17 @@ export function observeOrientation({
       magneticField.subscribe((field) => filter.setExpectedField(field)),
       calibration.subscribe((newCalibration) => filter.setCalibration(newCalibration)),
       motionSamples.subscribe((samples) => {
-        samples.forEach((sample) => filter.addSample(sample));
-        estimate.setValue(filter.getEstimate());
+        const batch = filter.fuseSamples(samples);
+        if (batch !== null) {
+          orientation.setValue(batch.orientation);
+          motionBatches.emitEvent(batch);
+        }
       }),
-      () => estimate.setValue(null),
+      () => orientation.setValue(null),
     );
   }
 
-  return estimate;
+  return { orientation, motionBatches };
 }
 
 export type MotionSampleStream = EventStream<readonly MotionSample[]>;

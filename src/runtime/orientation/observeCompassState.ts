@@ -1,9 +1,10 @@
+import { normalizeDegrees } from '../../core/math/angles';
 import { classifyHeadingAccuracy } from '../../core/orientation/heading';
 import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
-import { createObservable, type Observable } from '../../core/state/Observable';
+import { createObservable, mapObservable, type Observable } from '../../core/state/Observable';
 import type { NorthReference } from '../../store/settings';
 import type { Runtime } from '../Runtime';
-import type { Heading } from './observeHeading';
+import { createCompassHeading, type Heading } from './observeHeading';
 
 /** Sensors restart when the user returns to the screen. The dial keeps its value for this long. */
 const HEADING_TIMEOUT_MS = 500;
@@ -12,7 +13,7 @@ const PROBLEM_DEBOUNCE_MS = 1000;
 
 export type HeadingProblem = 'disturbed' | 'outdated' | 'poor';
 
-export interface CompassState extends Heading {
+interface CompassState extends Heading {
   readonly problem: HeadingProblem | null;
 }
 
@@ -83,4 +84,39 @@ export function observeCompassState({
   }
 
   return state;
+}
+
+type CompassRuntime = Pick<Runtime, 'heading' | 'orientation' | 'services'>;
+
+// `runtime.heading` has no true north without a recent fix. These functions take the declination of
+// a last known or chosen place instead.
+
+function applyDeclination(heading: Heading | null, declinationDeg: number): Heading | null {
+  if (heading === null || heading.source === 'course') {
+    return heading;
+  }
+  const trueHeadingDeg = normalizeDegrees(heading.magneticHeadingDeg + declinationDeg);
+  return { ...heading, declinationDeg, trueHeadingDeg };
+}
+
+/** In a vehicle or without a magnetometer, it follows the direction of travel. */
+export function observeCompassAtPlace(
+  runtime: CompassRuntime,
+  declinationDeg: number,
+): CompassObservable {
+  const heading = mapObservable(runtime.heading, (value) =>
+    applyDeclination(value, declinationDeg),
+  );
+  return observeCompassState({ ...runtime, heading });
+}
+
+/** Always describes where the phone points, as a sky or camera view needs. */
+export function observePointingCompass(
+  runtime: CompassRuntime,
+  declinationDeg: number | null,
+): CompassObservable {
+  const heading = mapObservable(runtime.orientation, (estimate) =>
+    createCompassHeading(estimate, declinationDeg),
+  );
+  return observeCompassState({ ...runtime, heading });
 }

@@ -5,10 +5,10 @@ const TOLERANCE_DEG = 1;
 
 async function startHeading(state) {
   const { simulator, runtime } = await startRuntime({ trueHeadingDeg: 120, ...state });
-  const unsubscribe = runtime.heading.subscribe(() => {});
+  const releaseSource = runtime.heading.retainSource();
   await flushPromises();
   simulator.advanceTime(12_000);
-  return { simulator, runtime, unsubscribe, getHeading: runtime.heading.getValue };
+  return { simulator, runtime, releaseSource, getHeading: runtime.heading.getValue };
 }
 
 test.each([
@@ -48,13 +48,13 @@ test('uses the GNSS course from walking speed without a magnetometer', async () 
 });
 
 test('does not apply the declination of a position that is 12 h old', async () => {
-  const { simulator, runtime, unsubscribe, getHeading } = await startHeading();
-  unsubscribe();
+  const { simulator, runtime, releaseSource, getHeading } = await startHeading();
+  releaseSource();
   await flushPromises();
   simulator.setState({ hasSatelliteSignal: false });
   simulator.skipTime(12 * MS_PER_HOUR);
 
-  runtime.heading.subscribe(() => {});
+  runtime.heading.retainSource();
   simulator.advanceTime(2000);
 
   expect(getHeading().declinationDeg).toBeNull();

@@ -3,7 +3,7 @@ import { flushPromises, startRuntime } from '../../../test/support/startRuntime'
 async function startTracking(state) {
   const { simulator, runtime } = await startRuntime(state);
   const subscribeToFixes = jest.spyOn(runtime.services.locationProvider, 'subscribeToFixes');
-  runtime.position.state.subscribe(() => {});
+  runtime.position.state.retainSource();
   await flushPromises();
   simulator.advanceTime(10_000);
   return {
@@ -91,11 +91,11 @@ test('uses the fixed interval of the settings', async () => {
 test('stops the receiver, the sensors and the ticker after the last listener leaves', async () => {
   const { simulator, runtime } = await startRuntime();
   const idleResources = simulator.getActiveResources();
-  const unsubscribe = runtime.position.state.subscribe(() => {});
+  const releaseSource = runtime.position.state.retainSource();
   await flushPromises();
   expect(simulator.getActiveResources()).not.toEqual(idleResources);
 
-  unsubscribe();
+  releaseSource();
   await flushPromises();
 
   expect(simulator.getActiveResources()).toEqual(idleResources);

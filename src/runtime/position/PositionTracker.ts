@@ -8,8 +8,7 @@ import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Settings } from '../../store/settings';
 import type { MagneticFieldTracker } from './MagneticFieldTracker';
-import type { LocationAccess } from './observeLocationAccess';
-import type { Position, PositionState, PreciseFix } from './PositionState';
+import type { LocationAccess, Position, PositionState, PreciseFix } from './PositionState';
 
 /** A fix stays current for one refresh interval plus this time. */
 const FIX_TIMEOUT_MS = 15_000;

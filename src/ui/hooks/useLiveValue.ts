@@ -61,13 +61,12 @@ export function useLiveReading<Value, Reading>(
     if (!isScreenActive) {
       return undefined;
     }
-    // The subscription keeps the source running; the timer reads it.
-    const unsubscribe = observable.subscribe(() => undefined);
+    const releaseSource = observable.retainSource();
     const timer = setInterval(() => sampleValue(), TEXT_UPDATE_INTERVAL_MS);
     sampleValue();
     return () => {
       clearInterval(timer);
-      unsubscribe();
+      releaseSource();
     };
   }, [isScreenActive, observable]);
 

@@ -42,8 +42,8 @@ export class SimulatedTrack {
     const filter = new OrientationFilter({ hasGyroscope: true });
     filter.setExpectedField(field);
     createFakeMotionSensors(simulator).subscribeToSamples((samples) => {
-      samples.forEach((sample) => filter.addSample(sample));
-      this.getActiveEstimator()?.addMotionSamples(samples, filter.getEstimate());
+      const { orientation } = filter.fuseSamples(samples);
+      this.getActiveEstimator()?.addMotionSamples(samples, orientation);
     });
     createFakeLocationProvider(simulator).subscribeToFixes(1000, (fix) =>
       this.getActiveEstimator()?.addFix(fix),

@@ -1,8 +1,9 @@
 import type { CameraPose } from '../../../src/core/dead-reckoning/CameraOdometer';
 import { Pedometer, type Step } from '../../../src/core/dead-reckoning/Pedometer';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
 import { Trail } from '../../../src/core/track/Trail';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
-import { createLogEstimator, type MotionBatch, type Site } from './replayMotion';
+import { createLogEstimator, type Site } from './replayMotion';
 import type { PositionEstimate } from './scoreWalk';
 
 export function detectSteps(batches: readonly MotionBatch[]): Step[] {

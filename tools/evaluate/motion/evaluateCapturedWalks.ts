@@ -16,13 +16,14 @@ import {
 } from '../../../src/core/math/quaternion';
 import { computeMedian, computePercentile } from '../../../src/core/math/statistics';
 import { addVectors, scaleVector, ZERO_VECTOR } from '../../../src/core/math/vector3';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
 import { getNumber, readCsv } from '../readCsv';
 import { detectSteps, estimateWalk } from './estimateWalk';
 import { parseOrientationRow } from './parseSensorLog';
 import { listRecordings, readSensorLog, type Recording } from './recordings';
-import { createMotionBatches, type MotionBatch, type Site } from './replayMotion';
+import { createMotionBatches, type Site } from './replayMotion';
 import { runCalibrationSession } from './runCalibrationSession';
 import { interpolatePosition, scoreWalk, type TimedPosition } from './scoreWalk';
 

@@ -1,9 +1,7 @@
 import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
-import {
-  type OrientationEstimate,
-  OrientationFilter,
-} from '../../../src/core/orientation/OrientationFilter';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
+import { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
 import { TrackEstimator } from '../../../src/core/track/TrackEstimator';
 import { createTrackState } from '../../../src/core/track/TrackState';
 import type { Trail } from '../../../src/core/track/Trail';
@@ -15,14 +13,23 @@ export interface Site {
   readonly field_intensity_ut?: number;
 }
 
-export interface MotionBatch {
-  readonly samples: readonly MotionSample[];
-  readonly orientation: OrientationEstimate;
-}
-
 const BATCH_INTERVAL_MS = 40;
 
-/** Does what the app does: it feeds one orientation filter and reads it after each 40 ms batch. */
+/** Groups `samples` as the phone's sensor events do: one group for each `BATCH_INTERVAL_MS`. */
+function groupSamples(samples: readonly MotionSample[]): MotionSample[][] {
+  const groups: MotionSample[][] = [];
+  let startIndex = 0;
+  samples.forEach((sample, index) => {
+    const endMs = (Math.floor(sample.timestampMs / BATCH_INTERVAL_MS) + 1) * BATCH_INTERVAL_MS;
+    if ((samples.at(index + 1)?.timestampMs ?? Infinity) >= endMs) {
+      groups.push(samples.slice(startIndex, index + 1));
+      startIndex = index + 1;
+    }
+  });
+  return groups;
+}
+
+/** Returns the events that `Runtime.motionBatches` emits for `samples`. */
 export function createMotionBatches(
   samples: readonly MotionSample[],
   site: Site,
@@ -36,19 +43,7 @@ export function createMotionBatches(
   if (intensityUt !== undefined && inclinationDeg !== undefined) {
     filter.setExpectedField({ intensityUt, inclinationDeg });
   }
-  const batches: MotionBatch[] = [];
-  let startIndex = 0;
-  samples.forEach((sample, index) => {
-    filter.addSample(sample);
-    const endMs = (Math.floor(sample.timestampMs / BATCH_INTERVAL_MS) + 1) * BATCH_INTERVAL_MS;
-    const isBatchEnd = (samples.at(index + 1)?.timestampMs ?? Infinity) >= endMs;
-    const orientation = isBatchEnd ? filter.getEstimate() : null;
-    if (orientation !== null) {
-      batches.push({ samples: samples.slice(startIndex, index + 1), orientation });
-      startIndex = index + 1;
-    }
-  });
-  return batches;
+  return groupSamples(samples).flatMap((group) => filter.fuseSamples(group) ?? []);
 }
 
 /** Both of its clocks are the log's, so the `unixTimeMs` of a point is a log timestamp. */

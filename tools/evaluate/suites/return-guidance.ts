@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import { computePlaneDistanceM } from '../../../src/core/math/planeVector';
 import { computeMean, computeMedian, computePercentile } from '../../../src/core/math/statistics';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 import { createGuideState } from '../../../src/core/track/guidance/GuideState';
 import type { Route } from '../../../src/core/track/guidance/Route';
@@ -11,7 +12,7 @@ import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
 import { formatNumberCsv } from '../motion/formatNumberCsv';
 import { listRecordings, readSensorLog, type Recording } from '../motion/recordings';
-import { createLogEstimator, createMotionBatches, type MotionBatch } from '../motion/replayMotion';
+import { createLogEstimator, createMotionBatches } from '../motion/replayMotion';
 import { getWaypoints, interpolatePosition, type WalkTruth } from '../motion/scoreWalk';
 import { type CsvRow, getNumber, readCsv } from '../readCsv';
 import type { SuiteContext } from '../SuiteContext';

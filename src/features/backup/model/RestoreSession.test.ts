@@ -186,6 +186,16 @@ test('a file cannot set a value that belongs to the device', async () => {
   expect(emptyPhone.runtime.store.hasAcceptedArNotice.getValue()).toBe(false);
 });
 
+test('a setting that the file lacks gets its default', async () => {
+  const emptyPhone = await startEmptyPhone();
+  emptyPhone.runtime.store.updateSettings({ theme: 'night' });
+  const file = createEditedFile(({ values }) => delete values.settings.theme);
+
+  await restoreBackup(emptyPhone, file);
+
+  expect(emptyPhone.runtime.store.settings.getValue()).toMatchObject({ theme: 'dark', units: 'imperial' });
+});
+
 test('a restore leaves no temporary file', async () => {
   const emptyPhone = await startEmptyPhone();
 

@@ -1,15 +1,10 @@
-import type { BackupTables, BackupValues } from '../../../store/backupSchema';
+import type { BackupData, BackupTables, BackupValues } from '../../../store/backupSchema';
 import { type Collection, sortCollections } from '../../../store/collections';
 import type { Entity } from '../../../store/Table';
 import type { TrackMetadata } from '../../../store/tracks';
 
 export const RESTORE_MODES = ['merge', 'replace'] as const;
 export type RestoreMode = (typeof RESTORE_MODES)[number];
-
-export interface StoredData {
-  readonly tables: BackupTables;
-  readonly values: BackupValues;
-}
 
 export interface RestorePlan {
   readonly deletedTables: Partial<BackupTables>;
@@ -40,7 +35,7 @@ function indexById<Item extends Entity>(entities: readonly Item[]): Map<string, 
 }
 
 /** Clears what was true only on the device that made the backup, the user's consents included. */
-function resetDeviceState({ tables, values }: StoredData): StoredData {
+function resetDeviceState({ tables, values }: BackupData): BackupData {
   const { correctionSource, externalReceiver } = values;
   return {
     tables: {
@@ -61,7 +56,7 @@ function resetDeviceState({ tables, values }: StoredData): StoredData {
 }
 
 /** An unfinished local track is kept, because the user can depend on it for the way back. */
-function planReplacement(local: StoredData, backup: StoredData): RestorePlan {
+function planReplacement(local: BackupData, backup: BackupData): RestorePlan {
   const unfinishedIds = collectIds(local.tables.tracks.filter(({ state }) => state !== 'finished'));
   const isReplaceable = ({ id }: TrackMetadata): boolean => !unfinishedIds.has(id);
   return {
@@ -103,7 +98,7 @@ function selectMissingValues(local: BackupValues, backup: BackupValues): Partial
 }
 
 /** Of an entity in both, the later edit of a target and the longer recording of a track remain. */
-function planMerge(local: StoredData, backup: StoredData): RestorePlan {
+function planMerge(local: BackupData, backup: BackupData): RestorePlan {
   const { newCollections, localIds } = mergeCollections(
     local.tables.collections,
     backup.tables.collections,
@@ -133,7 +128,7 @@ function planMerge(local: StoredData, backup: StoredData): RestorePlan {
   };
 }
 
-export function planRestore(mode: RestoreMode, local: StoredData, backup: StoredData): RestorePlan {
+export function planRestore(mode: RestoreMode, local: BackupData, backup: BackupData): RestorePlan {
   const portableData = resetDeviceState(backup);
   return mode === 'merge' ? planMerge(local, portableData) : planReplacement(local, portableData);
 }

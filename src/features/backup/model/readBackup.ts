@@ -11,6 +11,9 @@ import { decodeUtf8 } from '../../../core/text/unicode';
 import { CHUNK_POINT_COUNT } from '../../../core/track/Trail';
 import type { TrailChunk } from '../../../core/track/trailCodec';
 import { runInSlices, type TaskContext, throwIfAborted } from '../../../runtime/Task';
+import type { Services } from '../../../services/Services';
+import { addBackupDefaults, createBackupDefaults } from '../../../store/backupSchema';
+import { createDefaultSettings } from '../../../store/settings';
 import type { TrackMetadata } from '../../../store/tracks';
 import { type BackupContent, listPhotoUris, replacePhotoUris } from './BackupContent';
 import type { BackupFile, BackupServices } from './BackupFile';
@@ -139,12 +142,14 @@ async function readTrails(
  * `photoUri` of the result is the path of such a copy. No name in the file is used as a path.
  */
 export async function readBackup(
-  services: BackupServices,
+  services: BackupServices & Pick<Services, 'deviceLocale'>,
   { file, stagingDirectory }: { readonly file: BackupFile; readonly stagingDirectory: string },
   { signal, onProgress }: TaskContext,
 ): Promise<BackupContent> {
   const reader = new PayloadReader(services, file, { signal, onProgress });
-  const manifestJson = parseManifest(await reader.readEntry(MAXIMUM_BYTE_COUNTS.manifest));
+  const manifestBytes = await reader.readEntry(MAXIMUM_BYTE_COUNTS.manifest);
+  const defaults = createBackupDefaults(createDefaultSettings(services.deviceLocale));
+  const manifestJson = addBackupDefaults(parseManifest(manifestBytes), defaults);
   const manifest = await runInSlices(validateManifest(manifestJson), { signal });
   const trails = await readTrails(reader, manifest.tables.tracks);
   await runInSlices(validateTrails({ manifest, trails }), { signal });

@@ -110,7 +110,7 @@ describe('ephemerides', () => {
     await modifyPhone({ runtime, simulator });
     simulator.setState({ hasNavigationMessages: false });
     const { gnss } = await launchRuntime(simulator);
-    gnss.state.subscribe(() => undefined);
+    gnss.state.retainSource();
     await flushPromises();
     simulator.advanceTime(5000);
     return gnss.state.getValue();
@@ -159,7 +159,7 @@ describe('the position of the rest of the app', () => {
 
   test('returns to the system fix without waiting for the refresh interval', async () => {
     const { advanceSeconds, runtime } = await startFixedGnss();
-    runtime.position.state.subscribe(() => undefined);
+    runtime.position.state.retainSource();
     runtime.gnss.stopReceiver();
     await advanceSeconds(0.1);
     expect(runtime.position.state.getValue().position.accuracyM).toBe(4);

@@ -1,7 +1,6 @@
 import { combineSubscriptions } from '../../../core/state/EventStream';
-import { createObservable, type Observable } from '../../../core/state/Observable';
+import { createObservable, type Observable, subscribeWhile } from '../../../core/state/Observable';
 import type { Runtime } from '../../../runtime/Runtime';
-import { subscribeWhile } from '../../../runtime/subscribeWhile';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { CorrectionSource, ExternalReceiver } from '../../../store/correctionSource';
 import { writeCasterPassword } from './casterPassword';

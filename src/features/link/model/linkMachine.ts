@@ -35,7 +35,7 @@ type LinkEvent =
   | { readonly type: 'end' };
 
 const trackPosition = fromCallback<LinkEvent, LinkContext>(({ input }) =>
-  input.positionState.subscribe(() => undefined),
+  input.positionState.retainSource(),
 );
 
 const prepareNetwork = fromPromise(({ input }: { input: LinkContext }) =>

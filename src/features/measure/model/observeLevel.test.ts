@@ -1,6 +1,6 @@
 import { startRuntime } from '../../../../test/support/startRuntime';
 import { addVectors } from '../../../core/math/vector3';
-import { observeOrientation } from '../../../runtime/orientation/motion';
+import { createSensorFusion } from '../../../runtime/orientation/motion';
 import { observeLevel, selectLevelHint } from './observeLevel';
 
 /** 0.3°/s, which the simulator's gyroscope lacks. */
@@ -19,13 +19,13 @@ async function startLevel(state = {}) {
     subscribe: (listener) =>
       runtime.motionSamples.subscribe((samples) => listener(samples.map(addGyroscopeBias))),
   };
-  const orientation = observeOrientation({
+  const { motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,
     motionSamples,
     magneticField,
     calibration: store.magnetometerCalibration,
   });
-  const level = observeLevel({ orientation, motionSamples, store });
+  const level = observeLevel({ motionBatches, store });
   const slopesDeg = [];
   level.subscribe(({ slopeDeg }) => slopesDeg.push(slopeDeg));
   return { simulator, level, slopesDeg };

@@ -2,8 +2,10 @@ import { type ReactElement, useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MS_PER_MINUTE } from '../../../core/units/time';
-import { observePointingCompass } from '../../../runtime/orientation/observeCompassAtPlace';
-import type { HeadingProblem } from '../../../runtime/orientation/observeCompassState';
+import {
+  type HeadingProblem,
+  observePointingCompass,
+} from '../../../runtime/orientation/observeCompassState';
 import { Banner } from '../../../ui/components/Banner';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';

@@ -2,10 +2,9 @@ import { assertEvent, assign, fromCallback, fromPromise, setup } from 'xstate';
 
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { combineSubscriptions } from '../../../core/state/EventStream';
-import type { MutableObservable } from '../../../core/state/Observable';
+import { type MutableObservable, subscribeWhile } from '../../../core/state/Observable';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Runtime } from '../../../runtime/Runtime';
-import { subscribeWhile } from '../../../runtime/subscribeWhile';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { RecordingState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';

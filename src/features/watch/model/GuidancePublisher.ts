@@ -120,9 +120,9 @@ export class GuidancePublisher {
           text: t('watch.notification.text'),
         }),
       }),
-      // These two subscriptions keep the values current, and each tick reads them.
-      magneticField.subscribe(() => {}),
-      position.state.subscribe(() => {}),
+      // Each tick reads these two values.
+      magneticField.retainSource(),
+      position.state.retainSource(),
       position.requireAdaptiveRefresh(),
       services.ticker.subscribeToTicks(() => this.handleTick()),
     );

@@ -66,7 +66,7 @@ export class ListSynchronizer {
 
   private readonly invalidateList = (): void => {
     this.cachedList = null;
-    // TinyBase ignores a write that is made inside a listener.
+    // Deferred, because `synchronizeList` writes the targets and must not be re-entered.
     void Promise.resolve().then(this.synchronizeList);
   };
 

@@ -2,12 +2,11 @@ import { type CourseTolerance, isWithinCourseTolerance } from '../../../../core/
 import { normalizeDegrees, normalizeSignedDegrees } from '../../../../core/math/angles';
 import { FAST_INTERVAL_MS } from '../../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../../core/state/EventStream';
-import type { MutableObservable } from '../../../../core/state/Observable';
+import { type MutableObservable, subscribeWhile } from '../../../../core/state/Observable';
 import type { SlicedWork } from '../../../../core/state/SlicedWork';
 import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
 import type { TrailGuide } from '../../../../core/track/guidance/TrailGuide';
 import type { Runtime } from '../../../../runtime/Runtime';
-import { subscribeWhile } from '../../../../runtime/subscribeWhile';
 import { runSlice } from '../../../../runtime/Task';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { ActiveTrack } from '../ActiveTrack';
@@ -80,7 +79,7 @@ export function startGuidance(
   }
 
   return combineSubscriptions(
-    track.headingDeg.subscribe(() => undefined),
+    track.headingDeg.retainSource(),
     track.status.subscribe(updateGuidance),
     // A distant fix locates the user only when the next one agrees with it.
     subscribeWhile(
