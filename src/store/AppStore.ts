@@ -18,7 +18,8 @@ type StoreStatus =
   | { readonly state: 'loading' | 'ready' }
   | { readonly state: 'unreadable' | 'unsupported_version'; readonly cause: string };
 
-export interface AppStore extends StoreSchema, StoreOperations, Omit<SqlitePersister, 'startPersisting'> {
+export interface AppStore
+  extends StoreSchema, StoreOperations, Omit<SqlitePersister, 'startPersisting'> {
   readonly status: Observable<StoreStatus>;
   /**
    * Loads the database once and never rejects; `status` has the outcome. After a failure the file

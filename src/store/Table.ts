@@ -68,7 +68,9 @@ export function createTable<TableEntity extends Entity>(
 
   function putEntity(entity: TableEntity): void {
     invalidateCache(entity.id);
-    store.runWrite(() => tinybase.setCell(tableName, entity.id, JSON_CELL_ID, serializeEntity(entity)));
+    store.runWrite(() =>
+      tinybase.setCell(tableName, entity.id, JSON_CELL_ID, serializeEntity(entity)),
+    );
   }
 
   function listEntities(): readonly TableEntity[] {
@@ -77,7 +79,9 @@ export function createTable<TableEntity extends Entity>(
   }
 
   const { emitEvent, ...stream } = createEventEmitter<readonly TableEntity[]>(() => {
-    const listenerId: string = tinybase.addTableListener(tableName, () => store.queueNotification(() => emitEvent(listEntities())));
+    const listenerId: string = tinybase.addTableListener(tableName, () =>
+      store.queueNotification(() => emitEvent(listEntities())),
+    );
     return () => void tinybase.delListener(listenerId);
   });
 

@@ -67,7 +67,10 @@ export interface StoredTrack {
   readonly chunks: readonly TrailChunk[];
 }
 
-type TrackStore = StoreOperations & { readonly tracks: Table<TrackMetadata>; readonly checkpoints: Table<Checkpoint> };
+type TrackStore = StoreOperations & {
+  readonly tracks: Table<TrackMetadata>;
+  readonly checkpoints: Table<Checkpoint>;
+};
 
 export const trackNameSchema = createNameSchema(MAXIMUM_TRACK_NAME_LENGTH);
 export const checkpointLabelSchema = string().trim().defined().max(MAXIMUM_CHECKPOINT_LABEL_LENGTH);

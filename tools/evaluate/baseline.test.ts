@@ -34,6 +34,12 @@ test('the comparison fails for a figure that is not recorded', () => {
   expect(listMissedLabels([{ label: 'score', value: 5 }], {})).toEqual(['score']);
 });
 
+test('a baseline distinguishes one label in two units', () => {
+  const figures = ['m', '%'].map((unit, value) => ({ label: 'error', value, unit }));
+
+  expect(createBaseline(figures)).toEqual({ 'error [m]': 0, 'error [%]': 1 });
+});
+
 test("a baseline omits the peers' figures", () => {
   const figures = [
     { label: 'app', value: 2 },

@@ -3,25 +3,28 @@ import path from 'node:path';
 
 import { type Figure, roundValue } from '../report/figures';
 
-/** The printed value of each of the app's figures, by label. */
+/** The printed value of each of the app's figures, by the key of `indexGuardedFigures`. */
 export type Baseline = Readonly<Record<string, number>>;
 
-function selectGuardedFigures(figures: readonly Figure[]): Figure[] {
-  const guardedFigures = figures.filter((figure) => !figure.isPeer);
-  const labels = guardedFigures.map(({ label }) => label);
-  const repeatedLabel = labels.find((label, index) => labels.indexOf(label) !== index);
-  if (repeatedLabel !== undefined) {
-    throw new Error(`Two figures have the label "${repeatedLabel}"`);
+/** The key includes the unit, because a suite can give one label in two units. */
+function indexGuardedFigures(figures: readonly Figure[]): Map<string, Figure> {
+  const figuresByKey = new Map<string, Figure>();
+  for (const figure of figures.filter(({ isPeer }) => !isPeer)) {
+    const key = figure.unit === undefined ? figure.label : `${figure.label} [${figure.unit}]`;
+    if (figuresByKey.has(key)) {
+      throw new Error(`Two figures have the key "${key}"`);
+    }
+    figuresByKey.set(key, figure);
   }
-  return guardedFigures;
+  return figuresByKey;
 }
 
 export function createBaseline(figures: readonly Figure[]): Baseline {
-  const entries = selectGuardedFigures(figures).map(({ label, value }) => {
+  const entries = [...indexGuardedFigures(figures)].map(([key, { value }]) => {
     if (!Number.isFinite(value)) {
-      throw new Error(`The value of "${label}" must be finite, received ${value}`);
+      throw new Error(`The value of "${key}" must be finite, received ${value}`);
     }
-    return [label, roundValue(value)];
+    return [key, roundValue(value)];
   });
   if (entries.length === 0) {
     throw new Error('The suite returned no figure to record');
@@ -31,18 +34,19 @@ export function createBaseline(figures: readonly Figure[]): Baseline {
 
 /**
  * Returns the app's figures with their values in `baseline` as limits, in place of their targets.
- * A label that only one side has gets NaN for the other side, and so misses its limit.
+ * A key that only one side has gets NaN for the other side, and so misses its limit.
  */
 export function applyBaseline(figures: readonly Figure[], baseline: Baseline): Figure[] {
-  const measuredFigures = selectGuardedFigures(figures).map((figure): Figure => {
+  const figuresByKey = indexGuardedFigures(figures);
+  const measuredFigures = [...figuresByKey].map(([key, figure]): Figure => {
     const { label, value, unit, isHigherBetter = figure.minimum !== undefined } = figure;
-    const limit = baseline[label] ?? NaN;
+    const limit = baseline[key] ?? NaN;
     const limits = isHigherBetter ? { minimum: limit } : { maximum: limit };
     return { label, value: roundValue(value), unit, ...limits };
   });
   const missingFigures = Object.entries(baseline)
-    .filter(([label]) => !measuredFigures.some((figure) => figure.label === label))
-    .map(([label, maximum]) => ({ label: `${label} (missing)`, value: NaN, maximum }));
+    .filter(([key]) => !figuresByKey.has(key))
+    .map(([key, maximum]) => ({ label: `${key} (missing)`, value: NaN, maximum }));
   return [...measuredFigures, ...missingFigures];
 }
 

@@ -20,7 +20,11 @@ async function main(): Promise<void> {
   const [suiteName, dataDirectory] = positionals;
   const suiteNames = listModuleNames(path.join(__dirname, 'suites'));
   const { 'check-baseline': checksBaseline, 'record-baseline': recordsBaseline } = values;
-  if (positionals.length !== 2 || !suiteNames.includes(suiteName) || (checksBaseline && recordsBaseline)) {
+  if (
+    positionals.length !== 2 ||
+    !suiteNames.includes(suiteName) ||
+    (checksBaseline && recordsBaseline)
+  ) {
     throw new Error(
       'Usage: npm run evaluate -- SUITE DATA_DIRECTORY [--output OUTPUT_DIRECTORY] ' +
         '[--check-baseline | --record-baseline]\n' +

@@ -2,8 +2,8 @@ import type { MagneticField } from '../../core/geodesy/magneticField';
 import type { MagnetometerCalibration } from '../../core/orientation/MagnetometerCalibration';
 import { MotionDetector } from '../../core/orientation/MotionDetector';
 import type { MotionSample } from '../../core/orientation/MotionSample';
-import type { MotionBatch } from '../../core/orientation/OrientationEstimate';
 import {
+  type MotionBatch,
   type OrientationEstimate,
   OrientationFilter,
 } from '../../core/orientation/OrientationFilter';

@@ -53,7 +53,12 @@ function createSetFigures(setName: string, { errors, solvedPercent }: SinglePoin
       value: computeMedian(errors.map(({ accuracyM }) => accuracyM)),
       unit: 'm',
     },
-    { label: 'error within displayed accuracy', value: computeCoveragePercent(errors), unit: '%', isHigherBetter: true },
+    {
+      label: 'error within displayed accuracy',
+      value: computeCoveragePercent(errors),
+      unit: '%',
+      isHigherBetter: true,
+    },
   ];
   return figures.map((figure) => ({ ...figure, label: `${setName}: ${figure.label}` }));
 }

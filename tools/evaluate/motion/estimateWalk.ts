@@ -1,6 +1,6 @@
 import type { CameraPose } from '../../../src/core/dead-reckoning/CameraOdometer';
 import { Pedometer, type Step } from '../../../src/core/dead-reckoning/Pedometer';
-import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationFilter';
 import { Trail } from '../../../src/core/track/Trail';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import { createLogEstimator, type Site } from './replayMotion';

@@ -16,7 +16,7 @@ import {
 } from '../../../src/core/math/quaternion';
 import { computeMedian, computePercentile } from '../../../src/core/math/statistics';
 import { addVectors, scaleVector, ZERO_VECTOR } from '../../../src/core/math/vector3';
-import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationFilter';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
 import { getNumber, readCsv } from '../readCsv';

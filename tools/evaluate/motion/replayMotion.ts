@@ -1,7 +1,9 @@
 import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
-import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
-import { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
+import {
+  type MotionBatch,
+  OrientationFilter,
+} from '../../../src/core/orientation/OrientationFilter';
 import { TrackEstimator } from '../../../src/core/track/TrackEstimator';
 import { createTrackState } from '../../../src/core/track/TrackState';
 import type { Trail } from '../../../src/core/track/Trail';

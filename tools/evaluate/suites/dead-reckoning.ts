@@ -64,7 +64,12 @@ export function evaluateSuite(context: SuiteContext): Figure[] {
     100 * computeMean(walks.flat().map((error) => Number(error.isWithinAccuracy)));
   return [
     ...createFigures('all', walks, true),
-    { label: 'all: ± value covers the error', value: coveragePercent, unit: '%', isHigherBetter: true },
+    {
+      label: 'all: ± value covers the error',
+      value: coveragePercent,
+      unit: '%',
+      isHigherBetter: true,
+    },
     ...createFigures(
       'every second walk',
       walks.filter((_, index) => index % 2 === 1),

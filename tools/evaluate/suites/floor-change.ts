@@ -51,8 +51,19 @@ function createFigures(title: string, floorErrors: readonly number[], minimum?: 
     100 * computeMean(floorErrors.map((error) => Number(Math.abs(error) <= maximumError)));
   const prefix = `${title} (${floorErrors.length}):`;
   return [
-    { label: `${prefix} exact`, value: computeSharePercent(0), unit: '%', isHigherBetter: true, minimum },
-    { label: `${prefix} within one floor`, value: computeSharePercent(1), unit: '%', isHigherBetter: true },
+    {
+      label: `${prefix} exact`,
+      value: computeSharePercent(0),
+      unit: '%',
+      isHigherBetter: true,
+      minimum,
+    },
+    {
+      label: `${prefix} within one floor`,
+      value: computeSharePercent(1),
+      unit: '%',
+      isHigherBetter: true,
+    },
   ];
 }
 

@@ -2,7 +2,7 @@ import path from 'node:path';
 
 import { computePlaneDistanceM } from '../../../src/core/math/planeVector';
 import { computeMean, computeMedian, computePercentile } from '../../../src/core/math/statistics';
-import type { MotionBatch } from '../../../src/core/orientation/OrientationEstimate';
+import type { MotionBatch } from '../../../src/core/orientation/OrientationFilter';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 import { createGuideState } from '../../../src/core/track/guidance/GuideState';
 import type { Route } from '../../../src/core/track/guidance/Route';

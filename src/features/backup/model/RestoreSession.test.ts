@@ -193,7 +193,10 @@ test('a setting that the file lacks gets its default', async () => {
 
   await restoreBackup(emptyPhone, file);
 
-  expect(emptyPhone.runtime.store.settings.getValue()).toMatchObject({ theme: 'dark', units: 'imperial' });
+  expect(emptyPhone.runtime.store.settings.getValue()).toMatchObject({
+    theme: 'dark',
+    units: 'imperial',
+  });
 });
 
 test('a restore leaves no temporary file', async () => {
