@@ -1,7 +1,11 @@
 import { GnssReceiver } from '../features/gnss/model/GnssReceiver';
 import { createLinkSession } from '../features/link/model/createLinkSession';
+import { registerLinkDestinations } from '../features/link/model/linkDestinations';
 import type { LinkSession } from '../features/link/model/LinkSession';
+import { registerQiblaDestination } from '../features/qibla/model/qiblaDestination';
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
+import { registerTargetDestinations } from '../features/targets/model/targetDestinations';
+import { registerTrailDestination } from '../features/track/model/guidance/trailDestination';
 import { TrackRecorder } from '../features/track/model/TrackRecorder';
 import { WatchSync } from '../features/watch/model/WatchSync';
 import { syncLayoutDirection } from '../runtime/localization';
@@ -28,12 +32,16 @@ export function createRuntime(services: Services): AppRuntime {
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
   const link = createLinkSession(runtime);
   const track = new TrackRecorder(runtime);
+  registerTrailDestination(runtime, track.guidance);
+  registerLinkDestinations(runtime, link);
+  registerTargetDestinations(runtime);
+  registerQiblaDestination(runtime);
   return {
     ...runtime,
     gnss: new GnssReceiver(runtime),
     link,
     satelliteCatalog: new SatelliteCatalog(runtime),
     track,
-    watch: new WatchSync({ ...runtime, link, track }),
+    watch: new WatchSync(runtime),
   };
 }

@@ -10,6 +10,10 @@ import type { Services } from '../services/Services';
 import type { AppLifecycle } from '../services/system/lifecycle';
 import { type AppStore, createAppStore } from '../store/AppStore';
 import { BackgroundHolds } from './BackgroundHolds';
+import {
+  createDestinationRegistry,
+  type DestinationRegistry,
+} from './destinations/DestinationRegistry';
 import { Feedback } from './Feedback';
 import { observeLocalization } from './localization';
 import {
@@ -46,6 +50,7 @@ export interface Runtime extends SensorFusion {
   readonly services: Services;
   readonly store: AppStore;
   readonly localization: Observable<Localization>;
+  readonly destinations: DestinationRegistry;
   readonly feedback: Feedback;
   readonly permissions: PermissionTracker;
   readonly photos: PhotoStorage;
@@ -83,6 +88,7 @@ export function createSharedRuntime(services: Services): Runtime {
     services,
     store,
     localization,
+    destinations: createDestinationRegistry(localization),
     feedback: new Feedback(services, store),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),

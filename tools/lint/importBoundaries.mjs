@@ -16,6 +16,7 @@ const ALLOWED_LAYERS = {
 /** The features that each feature may import. Each names only those above it, so no cycle forms. */
 const FEATURE_DEPENDENCIES = {
   gnss: [],
+  link: [],
   map: [],
   measure: [],
   onboarding: [],
@@ -23,13 +24,12 @@ const FEATURE_DEPENDENCIES = {
   track: ['map', 'watch'],
   backup: ['track'],
   targets: ['gnss', 'map', 'track', 'watch'],
-  link: ['targets'],
   observer: ['targets'],
-  navigate: ['link', 'targets', 'watch'],
+  navigate: ['targets', 'watch'],
   qibla: ['observer', 'watch'],
   sky: ['observer', 'qibla'],
-  'camera-overlay': ['link', 'sky'],
-  compass: ['link', 'track'],
+  'camera-overlay': ['sky'],
+  compass: ['track'],
   tools: ['link'],
   settings: ['backup', 'gnss', 'link', 'sky', 'track', 'watch'],
 };

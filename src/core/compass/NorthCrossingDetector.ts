@@ -1,6 +1,6 @@
 import { normalizeSignedDegrees } from '../math/angles';
 
-/** After a crossing, the heading must be this far from north before another one counts. */
+/** Design value: after a crossing, `headingDeg` must be 3° from north before another one counts. */
 const HYSTERESIS_DEG = 3;
 
 export class NorthCrossingDetector {

@@ -17,7 +17,7 @@ const sceneArbitrary = fc.record({
 /** The placements with their screen coordinates. */
 function layoutScene(scene: Partial<typeof DEFAULT_SCENE>) {
   const { bearingsDeg, labelWidth, ...view } = { ...DEFAULT_SCENE, ...scene };
-  const items = bearingsDeg.map((bearingDeg, index) => ({ bearingDeg, distanceM: index }));
+  const items = bearingsDeg.map((trueBearingDeg, index) => ({ trueBearingDeg, distanceM: index }));
   const pins = spreadPins(items, view.faceRadius).map((pin) => ({ ...pin, labelWidth }));
   return layoutPins(pins, view).map((placement) => {
     const angleRad = toRadians(placement.bearingDeg - view.trueHeadingDeg);

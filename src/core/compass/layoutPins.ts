@@ -17,13 +17,13 @@ import type { SpreadPin } from './spreadPins';
 
 // Screen coordinates are in dp from the centre of the dial, with y down.
 
-// Both lists are in order of preference.
-/** Added to the spread of every displaced pin. */
+// Design values that make room for a label. Both lists are in order of preference.
+/** The angles by which all spread pins move further in the direction of their `spreadSign`. */
 const WIDENINGS_DEG = [5, 10];
-/** Moves one pin along the face edge. */
+/** The angles that are added to the `spreadBearingDeg` of a single pin. */
 const SHIFTS_DEG = [0, 5, -5, 10, -10];
 
-/** The horizontal space between a label and a neighbouring label or pin. */
+/** The minimum horizontal gap, in dp, between a label and a neighbouring label or pin. */
 const LABEL_GAP = 4;
 const PIN_BOX_SIZE = { width: PIN_SIZE + LABEL_GAP, height: PIN_SIZE };
 

@@ -10,7 +10,7 @@ const bearingsArbitrary = fc.array(
 );
 
 function spreadBearings(bearingsDeg: number[]) {
-  const items = bearingsDeg.map((bearingDeg, index) => ({ bearingDeg, distanceM: index }));
+  const items = bearingsDeg.map((trueBearingDeg, index) => ({ trueBearingDeg, distanceM: index }));
   return spreadPins(items, 120);
 }
 

@@ -2,11 +2,13 @@ import { normalizeDegrees, toDegrees } from '../math/angles';
 import { computeMean } from '../math/statistics';
 import { MINIMUM_PIN_DISTANCE, PIN_INSET } from './pinMetrics';
 
+/** Design value: pins whose bearings differ by less than 32° collide. */
 const MINIMUM_SEPARATION_DEG = 32;
+/** Design value: 4 or more colliding pins merge into one count pin. */
 const MINIMUM_MERGED_COUNT = 4;
 
 interface PinItem {
-  readonly bearingDeg: number;
+  readonly trueBearingDeg: number;
   readonly distanceM: number;
 }
 
@@ -22,7 +24,7 @@ export interface SpreadPin<Item> {
 /** Colliding items in clockwise order. */
 type Cluster<Item> = readonly Item[];
 
-/** A small face needs more than 32° to keep two pins `MINIMUM_PIN_DISTANCE` apart. */
+/** A small `faceRadius` needs more than 32° to keep two pins `MINIMUM_PIN_DISTANCE` apart. */
 function computePinSeparationDeg(faceRadius: number): number {
   const chordAngleRad = 2 * Math.asin(MINIMUM_PIN_DISTANCE / 2 / (faceRadius - PIN_INSET));
   return Math.max(MINIMUM_SEPARATION_DEG, Math.ceil(toDegrees(chordAngleRad)));
@@ -31,7 +33,9 @@ function computePinSeparationDeg(faceRadius: number): number {
 /** The clockwise angle from the first item of `cluster` to its mean bearing. */
 function computeMeanOffsetDeg(cluster: Cluster<PinItem>): number {
   return computeMean(
-    cluster.map(({ bearingDeg }) => normalizeDegrees(bearingDeg - cluster[0].bearingDeg)),
+    cluster.map(({ trueBearingDeg }) =>
+      normalizeDegrees(trueBearingDeg - cluster[0].trueBearingDeg),
+    ),
   );
 }
 
@@ -47,7 +51,7 @@ function computeOverlapDeg(
 ): number {
   const requiredDeg = ((countPins(cluster) + countPins(nextCluster)) / 2) * separationDeg;
   const actualDeg =
-    normalizeDegrees(nextCluster[0].bearingDeg - cluster[0].bearingDeg) +
+    normalizeDegrees(nextCluster[0].trueBearingDeg - cluster[0].trueBearingDeg) +
     computeMeanOffsetDeg(nextCluster) -
     computeMeanOffsetDeg(cluster);
   return requiredDeg - actualDeg;
@@ -59,7 +63,7 @@ function clusterItems<Item extends PinItem>(
   separationDeg: number,
 ): Cluster<Item>[] {
   const clusters: Cluster<Item>[] = [...items]
-    .sort((first, second) => first.bearingDeg - second.bearingDeg)
+    .sort((first, second) => first.trueBearingDeg - second.trueBearingDeg)
     .map((item) => [item]);
   while (clusters.length > 1) {
     const overlapsDeg = clusters.map((cluster, index) =>
@@ -81,7 +85,9 @@ function spreadCluster<Item extends PinItem>(
   cluster: Cluster<Item>,
   separationDeg: number,
 ): SpreadPin<Item>[] {
-  const meanBearingDeg = normalizeDegrees(cluster[0].bearingDeg + computeMeanOffsetDeg(cluster));
+  const meanBearingDeg = normalizeDegrees(
+    cluster[0].trueBearingDeg + computeMeanOffsetDeg(cluster),
+  );
   if (countPins(cluster) === 1) {
     const items = [...cluster].sort((first, second) => first.distanceM - second.distanceM);
     return [{ items, spreadBearingDeg: meanBearingDeg, spreadSign: 0 }];

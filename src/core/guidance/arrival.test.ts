@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { computeSearchRadiusM, detectArrival } from './arrival';
 
-const PROXIMITY = { distanceM: 0, fixAccuracyM: 6, destinationAccuracyM: 8, isFixStale: false };
+const PROXIMITY = { distanceM: 0, fixAccuracyM: 6, destinationAccuracyM: 8, quality: 'good' };
 
 test.each([
   { fixAccuracyM: 6, destinationAccuracyM: 8, expectedRadiusM: 10 },
@@ -25,7 +25,7 @@ test('keeps an arrival up to twice the radius', () => {
 });
 
 test.each([false, true])('rejects a stale fix when hadArrived is %s', (hadArrived) => {
-  expect(detectArrival({ ...PROXIMITY, isFixStale: true }, hadArrived)).toBe(false);
+  expect(detectArrival({ ...PROXIMITY, quality: 'stale' }, hadArrived)).toBe(false);
 });
 
 test('rejects a fix with an error above 30 m', () => {
@@ -38,7 +38,7 @@ test('does not toggle while the proximity is constant', () => {
     distanceM: lengthArbitrary,
     fixAccuracyM: lengthArbitrary,
     destinationAccuracyM: fc.option(lengthArbitrary),
-    isFixStale: fc.boolean(),
+    quality: fc.constantFrom('good', 'inaccurate', 'stale'),
   });
   fc.assert(
     fc.property(proximityArbitrary, fc.boolean(), (proximity, hadArrived) => {

@@ -4,6 +4,7 @@ export interface CourseTolerance {
   readonly exitDeg: number;
 }
 
+/** Design values: on course from a turn of at most 5°, until the turn exceeds 8°. */
 export const DEFAULT_COURSE_TOLERANCE: CourseTolerance = { enterDeg: 5, exitDeg: 8 };
 
 /** `turnDeg` is the bearing minus the heading, in [-180, 180). */

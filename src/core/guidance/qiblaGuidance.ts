@@ -9,14 +9,16 @@ import { normalizeSignedDegrees, toDegrees } from '../math/angles';
 import { classifyHeadingAccuracy } from '../orientation/heading';
 import type { CourseTolerance } from './onCourse';
 
+/** An `enterDeg` of 3° is a product requirement; `exitDeg` adds 1° of hysteresis. */
 export const QIBLA_TOLERANCE: CourseTolerance = { enterDeg: 3, exitDeg: 4 };
 
-/** The building and the Hijr beside it lie within this distance of `KAABA_POSITION`. */
+/** The building and the Hijr beside it lie within 20 m of `KAABA_POSITION`. */
 const KAABA_RADIUS_M = 20;
-/** With a larger position error, the user need not be in the courtyard. */
+/** Design value: with `positionErrorM` above 50, the user may be outside the courtyard. */
 const MAXIMUM_AT_KAABA_ERROR_M = 50;
-/** A person cannot tell the azimuth of a body that is nearer to the zenith. */
+/** Design value: above an altitude of 75°, a person cannot judge the azimuth of a body. */
 const MAXIMUM_REFERENCE_ALTITUDE_DEG = 75;
+/** Design value: a Moon that is less than 10% illuminated is hard to find. */
 const MINIMUM_MOON_ILLUMINATED_FRACTION = 0.1;
 
 export interface Qibla {
@@ -30,7 +32,7 @@ export interface Qibla {
 
 export function computeQibla(position: LatLon, positionErrorM: number): Qibla {
   const arcRad = computeSphericalDistanceM(position, KAABA_POSITION) / MEAN_EARTH_RADIUS_M;
-  // From the Earth's diameter through the Kaaba, at both ends of which all bearings converge.
+  // The axis is the Earth's diameter through the Kaaba. All bearings converge at both of its ends.
   const axisDistanceM = MEAN_EARTH_RADIUS_M * Math.sin(arcRad);
   const nearSingularity = positionErrorM <= MAXIMUM_AT_KAABA_ERROR_M ? 'atKaaba' : 'nearKaaba';
   const singularity = arcRad < Math.PI / 2 ? nearSingularity : 'antipode';

@@ -3,16 +3,16 @@ import type { LocationFix } from './LocationFix';
 
 const GNSS_PROVIDER = 'gps';
 
-/** How long a GNSS fix may be overdue before a less accurate provider replaces it. */
+/** Design value: another provider replaces GNSS once its fix is 10 s later than `intervalMs`. */
 const GNSS_TIMEOUT_MS = 10_000;
 
 /** Half the period of a 1 Hz receiver, so that jitter does not postpone a fix by a period. */
 const INTERVAL_TOLERANCE_MS = 500;
 
-/** A fix that reduces `accuracyM` to less than this fraction is accepted before the interval ends. */
+/** Design value: a fix that more than halves `accuracyM` is accepted before `intervalMs` ends. */
 const EARLY_ACCURACY_RATIO = 0.5;
 
-/** How fast the error of an accepted fix is assumed to grow: the speed of a runner. */
+/** The error of an accepted fix is assumed to grow at running speed, 5 m/s. */
 const ERROR_GROWTH_MPS = 5;
 
 interface ProviderFix {

@@ -1,12 +1,13 @@
+// The intervals of the automatic refresh mode are product requirements.
 export const FAST_INTERVAL_MS = 1000;
 const WALKING_INTERVAL_MS = 5000;
 const STILL_INTERVAL_MS = 30_000;
 
-/** Above a brisk walk. */
+/** Design value: a `speedMps` of 2.5 (9 km/h) is above brisk walking speed. */
 const MINIMUM_FAST_SPEED_MPS = 2.5;
-/** Above the speed noise of a stationary receiver. */
+/** Design value: a `speedMps` below 0.6 counts as the noise of a stationary receiver. */
 const MINIMUM_WALKING_SPEED_MPS = 0.6;
-/** A receiver that reports a larger error is still converging, so it is not slowed to 30 s. */
+/** Design value: with `accuracyM` above 30 the receiver is converging, so it is not slowed to 30 s. */
 const MAXIMUM_STILL_ACCURACY_M = 30;
 
 export interface Activity {

@@ -7,13 +7,14 @@ import type { WatchEntry } from './messages';
 
 export const MAXIMUM_WATCH_TARGET_COUNT = 2000;
 
-/** Keeps a page of the longest entries below WatchConnectivity's limit of 65,536 bytes. */
+/** 50 entries of the maximum length stay below WatchConnectivity's limit of 65,536 bytes. */
 const ENTRIES_PER_PAGE = 50;
+/** `revision` is the first 8 bytes of the SHA-256 digest (docs/formats/watch-protocol.md). */
 const REVISION_BYTE_COUNT = 8;
 
 export interface EncodedList {
   readonly revision: string;
-  /** At least one, so that an empty list clears the watch. */
+  /** Has at least one page, so that an empty list clears the watch. */
   readonly pageTexts: readonly string[];
 }
 

@@ -2,6 +2,7 @@ import type { PhoneMessage, WatchStatus } from './messages';
 
 export const WATCH_PROTOCOL_VERSION = 1;
 
+/** Design value: a `text` above 4,096 characters is not parsed. A valid status has under 200. */
 const MAXIMUM_STATUS_LENGTH = 4096;
 
 export function encodeMessage(message: PhoneMessage | WatchStatus): string {

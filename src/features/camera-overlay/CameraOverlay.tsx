@@ -12,7 +12,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { RotationAnimator } from '../../ui/orientation/RotationAnimator';
 import { SceneLayout } from '../../ui/orientation/SceneLayout';
 import { ItemCard } from './ItemCard';
-import { createItemId, type OverlayLayer } from './items/OverlayItem';
+import type { OverlayLayer } from './items/overlayItems';
 import { useOverlayItems } from './items/useOverlayItems';
 import { LayerChips } from './LayerChips';
 import { MarkerLayer } from './markers/MarkerLayer';
@@ -23,13 +23,13 @@ import { OverlayHeader } from './OverlayHeader';
 const TYPICAL_OPTICS: CameraOptics = { verticalFieldOfViewDeg: 67, frameAspectRatio: 3 / 4 };
 
 interface CameraOverlayProps {
-  readonly targetId: string | undefined;
+  readonly destinationId: string | undefined;
   /** Null until the camera has started. */
   readonly capabilities: CameraCapabilities | null;
 }
 
 /** Everything in front of the camera image. It fills a `CameraPreview`. */
-export function CameraOverlay({ targetId, capabilities }: CameraOverlayProps): ReactElement {
+export function CameraOverlay({ destinationId, capabilities }: CameraOverlayProps): ReactElement {
   const runtime = useRuntime();
   const { t } = useLocalization();
   const positionState = usePositionState();
@@ -47,16 +47,14 @@ export function CameraOverlay({ targetId, capabilities }: CameraOverlayProps): R
   useScreenWakeLock();
 
   const [hiddenLayers, setHiddenLayers] = useState<readonly OverlayLayer[]>([]);
-  const [selectedItemId, setSelectedItemId] = useState(
-    targetId === undefined ? null : createItemId('target', targetId),
-  );
+  const [selectedItemId, setSelectedItemId] = useState(destinationId ?? null);
   const toggleSelection = useCallback(
     (itemId: string) => setSelectedItemId((currentId) => (currentId === itemId ? null : itemId)),
     [],
   );
   const items = useOverlayItems(positionState, hiddenLayers, selectedItemId);
   const markedItems = useMemo(
-    () => items.filter((item) => item.kind === 'sky' || !item.isHere),
+    () => items.filter((item) => item.kind === 'sky' || !item.leg.isHere),
     [items],
   );
   const selectedItem = items.find(({ id }) => id === selectedItemId);

@@ -22,13 +22,13 @@ export function CameraOverlayScreen({
   const { t } = useLocalization();
   const permissionStatus = useObservable(permissions.observeStatus('camera'));
   const [capabilities, setCapabilities] = useState<CameraCapabilities | null>(null);
-  const targetId = route.params?.targetId;
+  const destinationId = route.params?.destinationId;
   const compassAction: Action = {
     label: t('cameraOverlay.useCompass'),
     onPress: () =>
-      targetId === undefined
+      destinationId === undefined
         ? navigation.popTo('Tabs', { screen: 'Compass' })
-        : navigation.popTo('Navigate', { targetId }),
+        : navigation.popTo('Navigate', { destinationId }),
   };
 
   function renderStateScreen(content: ReactNode): ReactElement {
@@ -67,7 +67,7 @@ export function CameraOverlayScreen({
         secondaryAction={compassAction}
         wrapFailure={renderStateScreen}
       >
-        <CameraOverlay targetId={targetId} capabilities={capabilities} />
+        <CameraOverlay destinationId={destinationId} capabilities={capabilities} />
       </CameraPreview>
     </DarkThemeScope>
   );

@@ -1,25 +1,27 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LibraryPlace } from '../../core/library/LibraryPlace';
-import { normalizeSignedDegrees } from '../../core/math/angles';
 import type { Quaternion } from '../../core/math/quaternion';
 import { computeAim } from '../../core/projection/aim';
 import { computeViewAngles, type ViewAngles } from '../../core/projection/viewRotation';
 import type { Observable } from '../../core/state/Observable';
+import {
+  formatTargetDestinationId,
+  type LocatedDestination,
+} from '../../runtime/destinations/Destination';
 import { addTarget } from '../../store/targets';
 import type { Action } from '../../ui/components/Action';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
+import { useSpokenGuidance } from '../../ui/guidance/useSpokenGuidance';
 import { useIsLargeText, useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { type StackRoutes, useAppNavigation } from '../../ui/navigation/routes';
-import { useSpokenDirection } from '../../ui/orientation/useSpokenDirection';
+import { useAppNavigation } from '../../ui/navigation/routes';
 import { describeItem } from './items/describeItem';
 import { ItemBadge } from './items/ItemBadge';
-import { createItemId, type OverlayItem } from './items/OverlayItem';
+import type { OverlayItem } from './items/overlayItems';
 
 function findNearestToView(
   items: readonly OverlayItem[],
@@ -39,16 +41,9 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
 
-  function saveLandmark({ name, lat, lon, altitudeM, category }: LibraryPlace): void {
-    const target = addTarget(store, {
-      name,
-      lat,
-      lon,
-      alt: altitudeM,
-      icon: category,
-      source: 'library',
-    });
-    onSelect(createItemId('target', target.id));
+  function saveLandmark({ name, lat, lon, altitudeM, icon }: LocatedDestination): void {
+    const target = addTarget(store, { name, lat, lon, alt: altitudeM, icon, source: 'library' });
+    onSelect(formatTargetDestinationId(target.id));
     feedback.showToast({
       message: t('cameraOverlay.saved', { name }),
       tone: 'success',
@@ -58,23 +53,19 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
     });
   }
 
-  function createNavigateAction(destination: StackRoutes['Navigate']): Action {
-    return {
-      label: t('targets.detail.navigate'),
-      onPress: () => navigation.navigate('Navigate', destination, { pop: true }),
-    };
-  }
-
   function selectAction(): Action {
     switch (item.kind) {
       case 'target':
-        return createNavigateAction({ targetId: item.target.id });
-      case 'landmark':
-        return { label: t('common.actions.save'), onPress: () => saveLandmark(item.place) };
       case 'link':
-        return createNavigateAction(
-          item.peer ? { peerId: item.peer.id } : { isMeetingPoint: true },
-        );
+        return {
+          label: t('targets.detail.navigate'),
+          onPress: () => navigation.navigate('Navigate', { destinationId: item.id }, { pop: true }),
+        };
+      case 'landmark':
+        return {
+          label: t('common.actions.save'),
+          onPress: () => saveLandmark(item.leg.destination),
+        };
       case 'sky':
         return {
           label: t('compass.banners.details'),
@@ -97,11 +88,10 @@ interface ItemDescriptionProps {
 function ItemDescription({ item, viewAzimuthDeg }: ItemDescriptionProps): ReactElement {
   const { text, spokenText } = describeItem(item, viewAzimuthDeg, useLocalization());
   const label = `${item.name}, ${spokenText}`;
-  useSpokenDirection({
-    text: label,
-    instruction: item.id,
-    angleDeg: normalizeSignedDegrees(item.azimuthDeg - viewAzimuthDeg),
-    isAligned: false,
+  useSpokenGuidance({
+    stateKey: item.id,
+    turnDeg: item.azimuthDeg - viewAzimuthDeg,
+    formatText: () => label,
   });
   return (
     <View accessible role="group" aria-label={label} style={styles.texts}>

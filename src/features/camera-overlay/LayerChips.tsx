@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Chip } from '../../ui/components/Chip';
+import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
-import { useLinkSession } from '../link/useLinkSession';
-import type { OverlayLayer } from './items/OverlayItem';
+import type { OverlayLayer } from './items/overlayItems';
 
 const LAYERS: readonly OverlayLayer[] = ['target', 'link', 'landmark', 'sky'];
 
@@ -17,8 +17,9 @@ interface LayerChipsProps {
 
 export function LayerChips({ hiddenLayers, onChange }: LayerChipsProps): ReactElement {
   const { t } = useLocalization();
-  const isLinked = useObservable(useLinkSession().group) !== null;
-  const layers = LAYERS.filter((layer) => isLinked || layer !== 'link');
+  const destinations = useLiveValue(useRuntime().destinations);
+  const hasLinkLayer = destinations.some(({ kind }) => kind === 'peer' || kind === 'meeting-point');
+  const layers = LAYERS.filter((layer) => hasLinkLayer || layer !== 'link');
   return (
     <ScrollView
       horizontal

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MagneticField } from '../../core/geodesy/magneticField';
+import type { Leg } from '../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Card } from '../../ui/components/Card';
@@ -15,7 +16,6 @@ import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { PositionReadings } from './position/PositionReadings';
 import { PositionSheet } from './position/PositionSheet';
 import { TargetCard } from './targets/TargetCard';
-import type { CompassTarget } from './targets/useCompassTargets';
 
 /** Explains how to get a first pin: by saving a target, or by showing a hidden one. */
 function NoTargetCard(): ReactElement {
@@ -47,7 +47,7 @@ interface CompassDetailsProps {
   readonly compass: CompassObservable;
   readonly positionState: PositionState;
   readonly magneticField: MagneticField | null;
-  readonly targets: readonly CompassTarget[];
+  readonly legs: readonly Leg[];
 }
 
 /**
@@ -58,7 +58,7 @@ export function CompassDetails({
   compass,
   positionState,
   magneticField,
-  targets,
+  legs,
 }: CompassDetailsProps): ReactElement {
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
   const hasToast = useLiveValue(useRuntime().feedback.toast) !== null;
@@ -86,11 +86,7 @@ export function CompassDetails({
           />
         )}
         {hasCard &&
-          (targets.length > 0 ? (
-            <TargetCard compass={compass} targets={targets} />
-          ) : (
-            <NoTargetCard />
-          ))}
+          (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
       </View>
       {isPositionSheetOpen && position && (
         <PositionSheet

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
+import type { Leg } from '../../runtime/destinations/Leg';
 import {
   type CompassObservable,
   selectHeadingDeg,
@@ -17,9 +18,7 @@ import { DialRose } from './dial/DialRose';
 import { HereMarker } from './dial/HereMarker';
 import { DialDescription } from './heading/DialDescription';
 import { TargetGroupSheet } from './targets/TargetGroupSheet';
-import type { CompassTarget } from './targets/useCompassTargets';
-import { useDialItems } from './targets/useDialItems';
-import { useOpenPlace } from './targets/useOpenPlace';
+import { useOpenDestination } from './targets/useOpenDestination';
 
 interface LiveIndexProps {
   readonly compass: CompassObservable;
@@ -34,19 +33,18 @@ function LiveIndex({ compass, radius }: LiveIndexProps): ReactElement {
 
 interface CompassDialProps extends LiveIndexProps {
   readonly declinationDeg: number | null;
-  readonly targets: readonly CompassTarget[];
+  readonly legs: readonly Leg[];
 }
 
 export function CompassDial({
   compass,
   radius,
   declinationDeg,
-  targets,
+  legs,
 }: CompassDialProps): ReactElement {
-  const openPlace = useOpenPlace();
+  const openDestination = useOpenDestination();
   const { northRef } = useSettings();
-  const { hereItems, pinnedItems } = useDialItems(targets);
-  const [listedTargetIds, setListedTargetIds] = useState<readonly string[]>([]);
+  const [listedIds, setListedIds] = useState<readonly string[]>([]);
   const hasHeading = useLiveReading(compass, (state) => state !== null);
   const [trueHeadingDeg, setTrueHeading] = useAnimatedAngle();
   useLiveListener(compass, (state) => {
@@ -55,22 +53,18 @@ export function CompassDial({
     }
   });
 
-  function selectTargets(targetIds: readonly string[]): CompassTarget[] {
-    return targets.filter(({ place }) => targetIds.includes(place.id));
-  }
-
-  function openTargets(targetIds: readonly string[]): void {
-    const pressedTargets = selectTargets(targetIds);
-    if (pressedTargets.length === 1) {
-      openPlace(pressedTargets[0].place);
+  function openLegs(pressedLegs: readonly Leg[]): void {
+    if (pressedLegs.length === 1) {
+      openDestination(pressedLegs[0].destination);
     } else {
-      setListedTargetIds(targetIds);
+      setListedIds(pressedLegs.map(({ destination }) => destination.id));
     }
   }
 
   const partProps = { radius, trueHeadingDeg };
   const northBearingDeg = northRef === 'magnetic' ? (declinationDeg ?? 0) : 0;
-  const listedTargets = selectTargets(listedTargetIds);
+  const hereLegs = legs.filter(({ isHere }) => isHere);
+  const listedLegs = legs.filter(({ destination }) => listedIds.includes(destination.id));
   return (
     <>
       {hasHeading ? (
@@ -82,18 +76,18 @@ export function CompassDial({
           <DialScale {...partProps} northBearingDeg={northBearingDeg} />
           <LiveIndex compass={compass} radius={radius} />
           <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
-          {hereItems.length > 0 ? (
-            <HereMarker radius={radius} items={hereItems} onPress={openTargets} />
+          {hereLegs.length > 0 ? (
+            <HereMarker radius={radius} legs={hereLegs} onPress={openLegs} />
           ) : (
             <DialRose {...partProps} northBearingDeg={northBearingDeg} />
           )}
-          <DialPins {...partProps} items={pinnedItems} onPress={openTargets} />
+          <DialPins {...partProps} legs={legs} onPress={openLegs} />
         </Dial>
       ) : (
         <InactiveDial radius={radius} />
       )}
-      {listedTargets.length > 0 && (
-        <TargetGroupSheet targets={listedTargets} onDismiss={() => setListedTargetIds([])} />
+      {listedLegs.length > 0 && (
+        <TargetGroupSheet legs={listedLegs} onDismiss={() => setListedIds([])} />
       )}
     </>
   );

@@ -109,6 +109,20 @@ describe('states', () => {
 
     expect(screen.getByText('~240 m')).toBeOnTheScreen();
   });
+
+  test('a 120 m fix gives the same distance on the dial, the list, the detail and Navigate', async () => {
+    await renderCompass({ simulatorState: { fixAccuracyM: 120 } });
+    expect(screen.getByText('~240 m')).toBeOnTheScreen();
+
+    await pressButton('Targets');
+    expect(screen.getByText('~240 m')).toBeOnTheScreen();
+
+    await pressButton('Parked car');
+    expect(screen.getByLabelText(/^Distance.* about 240 metres$/)).toBeOnTheScreen();
+
+    await pressButton('Navigate');
+    expect(screen.getByLabelText('about 240 metres')).toBeOnTheScreen();
+  });
 });
 
 describe('feedback', () => {

@@ -1,14 +1,20 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { observeCompassState } from '../../runtime/orientation/observeCompassState';
+import { NorthCrossingDetector } from '../../core/compass/NorthCrossingDetector';
+import {
+  observeCompassState,
+  selectHeadingDeg,
+} from '../../runtime/orientation/observeCompassState';
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { Button, ButtonRow } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
-import { useLiveValue } from '../../ui/hooks/useLiveValue';
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
+import { useLiveListener, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useSettings } from '../../ui/hooks/useSettings';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
@@ -17,10 +23,29 @@ import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
 import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
-import { useNorthHaptic } from './heading/useNorthHaptic';
+import { selectCompassLegs, selectPinCandidates } from './model/compassLegs';
 import { MarkHereButton } from './targets/MarkHereButton';
-import { useCompassTargets } from './targets/useCompassTargets';
 import { useCompassLayout } from './useCompassLayout';
+
+/** Plays a tick when the user turns the phone through north. */
+function useNorthHaptic(): void {
+  const { feedback, heading } = useRuntime();
+  const { northRef } = useSettings();
+  const isScreenActive = useIsScreenActive();
+  // A new detector for each visit, because a turn on another screen is not a crossing.
+  const detector = useMemo(
+    () => (isScreenActive ? new NorthCrossingDetector() : null),
+    [isScreenActive],
+  );
+  useLiveListener(heading, (value) => {
+    if (
+      value?.source === 'compass' &&
+      detector?.detectCrossing(selectHeadingDeg(value, northRef))
+    ) {
+      feedback.playHaptic('tick');
+    }
+  });
+}
 
 /** Renders once per fix. The parts that show the heading subscribe to `compass` themselves. */
 export function CompassScreen(): ReactElement {
@@ -33,7 +58,12 @@ export function CompassScreen(): ReactElement {
   const positionState = usePositionState();
   const lastMagneticField = useLiveValue(runtime.magneticField);
   const magneticField = isLocationOff(positionState.status) ? null : lastMagneticField;
-  const targets = useCompassTargets(positionState);
+  const destinations = useLiveValue(runtime.destinations);
+  const candidates = useMemo(() => selectPinCandidates(destinations), [destinations]);
+  const legs = useMemo(
+    () => selectCompassLegs(positionState, candidates),
+    [positionState, candidates],
+  );
   useNorthHaptic();
 
   const buttons = (
@@ -62,13 +92,13 @@ export function CompassScreen(): ReactElement {
           compass={compass}
           radius={dialRadius}
           declinationDeg={magneticField?.declinationDeg ?? null}
-          targets={targets}
+          legs={legs}
         />
         <CompassDetails
           compass={compass}
           positionState={positionState}
           magneticField={magneticField}
-          targets={targets}
+          legs={legs}
         />
         {!areButtonsFixed && <View style={styles.scrollingButtons}>{buttons}</View>}
       </ScreenContent>

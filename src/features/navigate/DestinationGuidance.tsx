@@ -1,20 +1,23 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Action } from '../../ui/components/Action';
+import { type LocatedDestination, parseTargetId } from '../../runtime/destinations/Destination';
 import { AppText } from '../../ui/components/AppText';
 import { Button, ButtonRow } from '../../ui/components/Button';
+import { Card } from '../../ui/components/Card';
 import { IconButton } from '../../ui/components/IconButton';
-import type { Destination } from '../../ui/guidance/Guidance';
+import { ListRow } from '../../ui/components/ListRow';
 import { useRingSize } from '../../ui/guidance/useRingSize';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useEntity } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { DeleteTargetDialog } from '../targets/DeleteTargetDialog';
 import { useOpenOnWatch } from '../watch/OpenOnWatchButton';
 import { GuidanceBanner } from './GuidanceBanner';
 import { GuidanceView } from './GuidanceView';
@@ -39,44 +42,41 @@ function HapticsToggle(): ReactElement {
   );
 }
 
-interface DestinationGuidanceProps {
-  readonly destination: Destination;
-  readonly watchDestinationId: string;
-  readonly appBarAction?: Required<Action>;
-  /** One line below the card. */
-  readonly caption?: string;
-  /** Replaces the card while `destination` is stale. */
-  readonly staleBanner?: ReactElement;
-  readonly arrivalCard?: ReactElement;
-  /** Offered beside "Done". */
-  readonly arrivalAction?: Action;
+/** Renders nothing for a blank `note`. */
+function NoteCard({ note }: { readonly note: string }): ReactElement | null {
+  const { t } = useLocalization();
+  if (note.trim() === '') {
+    return null;
+  }
+  return (
+    <Card style={styles.noteCard}>
+      <ListRow icon="note-text-outline" title={note} subtitle={t('navigate.note')} />
+    </Card>
+  );
 }
 
-export function DestinationGuidance({
-  destination,
-  watchDestinationId,
-  appBarAction,
-  caption,
-  staleBanner,
-  arrivalCard,
-  arrivalAction,
-}: DestinationGuidanceProps): ReactElement {
+interface DestinationGuidanceProps {
+  readonly destination: LocatedDestination;
+}
+
+/** A saved target also has the camera button, and on arrival its note and "Delete target". */
+export function DestinationGuidance({ destination }: DestinationGuidanceProps): ReactElement {
+  const { id: destinationId, caption } = destination;
+  const target = useEntity(useRuntime().store.targets, parseTargetId(destinationId));
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
   // Stacked buttons that stay fixed would hide the banner's action.
   const areButtonsFixed = !useIsLargeText();
   const guidance = useGuidance(destination);
-  const watchAction = useOpenOnWatch(watchDestinationId);
+  const watchAction = useOpenOnWatch(destinationId);
   useGuidanceFeedback(guidance);
   useScreenWakeLock();
 
   function renderCard(): ReactElement | undefined {
     if (guidance.hasArrived) {
-      return arrivalCard;
-    }
-    if (destination.isStale && guidance.positionState.status === 'active') {
-      return staleBanner;
+      return target && <NoteCard note={target.note} />;
     }
     return (
       <GuidanceBanner
@@ -89,7 +89,13 @@ export function DestinationGuidance({
 
   const footer = guidance.hasArrived ? (
     <ButtonRow>
-      {arrivalAction && <Button {...arrivalAction} variant="tonal" />}
+      {target && (
+        <Button
+          variant="tonal"
+          label={t('navigate.remove.action')}
+          onPress={() => setIsConfirmingRemoval(true)}
+        />
+      )}
       <Button icon="check" label={t('common.actions.done')} onPress={navigation.popToTop} />
     </ButtonRow>
   ) : (
@@ -103,7 +109,13 @@ export function DestinationGuidance({
     <Screen footer={areButtonsFixed && footer}>
       <AppBar title={destination.name} navigationIcon="close">
         <HapticsToggle />
-        {appBarAction && <IconButton {...appBarAction} />}
+        {target && (
+          <IconButton
+            icon="camera-outline"
+            label={t('cameraOverlay.title')}
+            onPress={() => navigation.navigate('CameraOverlay', { destinationId })}
+          />
+        )}
       </AppBar>
       <ScreenContent style={styles.content}>
         <GuidanceView guidance={guidance} ringSize={ringSize} />
@@ -120,6 +132,13 @@ export function DestinationGuidance({
         )}
         {!areButtonsFixed && <View style={styles.scrollingButtons}>{footer}</View>}
       </ScreenContent>
+      {target && isConfirmingRemoval && (
+        <DeleteTargetDialog
+          target={target}
+          onConfirm={navigation.popToTop}
+          onDismiss={() => setIsConfirmingRemoval(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -127,6 +146,7 @@ export function DestinationGuidance({
 const styles = StyleSheet.create({
   content: { paddingBottom: 4 },
   card: { minHeight: LEG_CARD_HEIGHT },
+  noteCard: { minHeight: LEG_CARD_HEIGHT, justifyContent: 'center' },
   caption: { marginTop: 8 },
   scrollingButtons: { paddingVertical: 12 },
 });

@@ -28,8 +28,19 @@ export function GuidanceBanner({
 }: GuidanceBannerProps): ReactElement | null {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  if (leg === null || leg.isFixStale) {
+  if (leg === null || positionState.status !== 'active') {
     return <LocationBanner state={positionState} style={style} />;
+  }
+  if (leg.destination.isCurrent === false) {
+    return (
+      <Banner
+        icon="clock-alert-outline"
+        tone="warning"
+        title={leg.destination.warnings?.[0] ?? leg.destination.name}
+        message={t('link.follow.outdated')}
+        style={style}
+      />
+    );
   }
   if (notice === null) {
     return fallback ?? null;

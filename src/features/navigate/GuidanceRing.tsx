@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { DestinationBadge } from '../../ui/components/DestinationBadge';
 import { Icon } from '../../ui/components/Icon';
 import type { Guidance } from '../../ui/guidance/Guidance';
 import {
@@ -17,12 +18,13 @@ import {
   listTickAngles,
 } from '../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../ui/theme/AppTheme';
-import { describeGuidance } from './describeGuidance';
+import { describeGuidance } from './useGuidanceFeedback';
 
 // Lengths are in view box units, which `size` scales.
 const VIEW_BOX_SIZE = 358;
 const RING_RADIUS = 165;
 const BADGE_ORBIT_RADIUS = 161;
+const BADGE_SIZE = 36;
 const DISC_SIZE = 270;
 const ARROW_SIZE = 188;
 const PLACEHOLDER_ICON_SIZE = 88;
@@ -52,7 +54,7 @@ function DiscContent({ guidance, scale }: DiscContentProps): ReactElement {
     const icon = notice === 'noCompass' ? 'walk' : 'compass-outline';
     return <Icon name={icon} size={iconSize} color="outline" />;
   }
-  const offCourseColor = leg.isFixStale ? 'outline' : 'onSurface';
+  const offCourseColor = leg.quality === 'stale' ? 'outline' : 'onSurface';
   return (
     <TurnArrow
       turnDeg={turn.animatedAngleDeg}
@@ -91,7 +93,7 @@ export function GuidanceRing({ guidance, size }: GuidanceRingProps): ReactElemen
               turnDeg={turn.animatedAngleDeg}
               radius={RING_RADIUS}
               length={MAJOR_TICK_LENGTH}
-              color={leg?.isFixStale ? 'outline' : 'primary'}
+              color={leg?.quality === 'stale' ? 'outline' : 'primary'}
             />
             <Path d={INDEX_PATH} stroke={colors.onSurface} strokeWidth={3} strokeLinecap="round" />
           </>
@@ -106,7 +108,7 @@ export function GuidanceRing({ guidance, size }: GuidanceRingProps): ReactElemen
           radius={BADGE_ORBIT_RADIUS * scale}
           scale={Math.max(scale, MINIMUM_BADGE_SCALE)}
         >
-          {destination.badge}
+          <DestinationBadge destination={destination} size={BADGE_SIZE} />
         </TurnBadge>
       )}
     </View>

@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { computeSearchRadiusM } from '../../core/guidance/arrival';
+import { formatLegDistance } from '../../runtime/destinations/Leg';
 import { AppText } from '../../ui/components/AppText';
 import { Reading } from '../../ui/components/Reading';
-import type { Guidance } from '../../ui/guidance/Guidance';
+import { getLegColor, type Guidance } from '../../ui/guidance/Guidance';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -20,7 +21,7 @@ function GuidanceInstruction({ guidance: { leg, turn } }: GuidanceProps): ReactE
   if (leg === null) {
     return <InstructionLine text={t('guidance.noPosition')} variant="muted" />;
   }
-  const variant = leg.isFixStale ? 'muted' : 'default';
+  const variant = leg.quality === 'stale' ? 'muted' : 'default';
   if (turn === null) {
     const bearing = formatBearing(leg.trueBearingDeg).text;
     return <InstructionLine text={t('guidance.head', { bearing })} variant={variant} />;
@@ -34,7 +35,8 @@ function GuidanceInstruction({ guidance: { leg, turn } }: GuidanceProps): ReactE
 }
 
 function GuidanceReadout({ guidance }: GuidanceProps): ReactElement {
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const { destination, leg, hasArrived } = guidance;
   if (leg !== null && hasArrived) {
     const distance = formatter.formatDistance(computeSearchRadiusM(leg)).text;
@@ -54,8 +56,8 @@ function GuidanceReadout({ guidance }: GuidanceProps): ReactElement {
       <Reading
         size="hero"
         align="center"
-        quantity={leg && formatter.formatDistance(leg.distanceM)}
-        color={leg?.isFixStale ? 'onSurfaceVariant' : 'onSurface'}
+        quantity={leg && formatLegDistance(leg, localization)}
+        color={getLegColor(leg)}
       />
       <GuidanceInstruction guidance={guidance} />
     </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { estimateWalkingTimeMs } from '../../core/guidance/walkingTime';
-import type { Leg } from '../../runtime/position/computeLeg';
+import type { Leg } from '../../runtime/destinations/Leg';
 import { Card } from '../../ui/components/Card';
 import { Reading } from '../../ui/components/Reading';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';

@@ -1,5 +1,4 @@
 import { act, renderHook } from '@testing-library/react-native';
-import { View } from 'react-native';
 
 import type { SimulatorState } from '../../../dev/simulator/SimulatorState';
 import { flushPromises, startRuntime } from '../../../test/support/startRuntime';
@@ -10,13 +9,8 @@ import { useGuidanceFeedback } from './useGuidanceFeedback';
 
 const START = { lat: 48.853, lon: 2.3055 };
 const TRUE_BEARING_DEG = 62;
-const DESTINATION = {
-  name: 'Car',
-  position: computeDestination(START, TRUE_BEARING_DEG, 240),
-  altitudeM: null,
-  accuracyM: null,
-  badge: <View />,
-};
+const END = computeDestination(START, TRUE_BEARING_DEG, 240);
+const DESTINATION = { name: 'Car', ...END };
 
 beforeAll(() => {
   jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
@@ -65,10 +59,10 @@ test('pulses again after leaving the course and returning', async () => {
 });
 
 test('plays one long pulse on arrival', async () => {
-  const { simulator, simulateState } = await startGuidance({ position: DESTINATION.position });
+  const { simulator, simulateState } = await startGuidance({ position: END });
 
-  await simulateState({ position: computeDestination(DESTINATION.position, 0, 8) }, 31_000);
-  await simulateState({ position: DESTINATION.position }, 31_000);
+  await simulateState({ position: computeDestination(END, 0, 8) }, 31_000);
+  await simulateState({ position: END }, 31_000);
 
   expect(simulator.getEventDetails('haptic')).toEqual(['longPulse']);
 });

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
-import { detectArrival, MAXIMUM_ARRIVAL_FIX_ACCURACY_M } from '../../core/guidance/arrival';
+import { detectArrival } from '../../core/guidance/arrival';
 import { classifyHeadingAccuracy } from '../../core/orientation/heading';
+import type { LocatedDestination } from '../../runtime/destinations/Destination';
+import { computeLeg, type Leg } from '../../runtime/destinations/Leg';
 import type { Heading } from '../../runtime/orientation/observeHeading';
-import { computeLeg, type Leg } from '../../runtime/position/computeLeg';
-import type { Destination, Guidance, GuidanceNotice } from '../../ui/guidance/Guidance';
+import type { Guidance, GuidanceNotice } from '../../ui/guidance/Guidance';
 import { useTurn } from '../../ui/guidance/useTurn';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { usePositionState } from '../../ui/hooks/usePositionState';
@@ -33,7 +34,7 @@ function useArrival(leg: Leg | null): boolean {
 }
 
 /** Live guidance to `destination`, which may move. `useGuidanceFeedback` adds haptics and speech. */
-export function useGuidance(destination: Destination): Guidance {
+export function useGuidance(destination: LocatedDestination): Guidance {
   const { heading, services } = useRuntime();
   const positionState = usePositionState();
   const leg = computeLeg(positionState, destination);
@@ -45,10 +46,10 @@ export function useGuidance(destination: Destination): Guidance {
   );
 
   const guidance = { destination, positionState, leg, hasArrived };
-  if (leg === null || leg.isFixStale) {
+  if (leg === null || leg.quality === 'stale') {
     // A bearing from an old position is shown as a hint, but never confirmed as the course.
     return { ...guidance, turn: turn && { ...turn, isOnCourse: false }, notice: null };
   }
-  const fixNotice = leg.fixAccuracyM > MAXIMUM_ARRIVAL_FIX_ACCURACY_M ? 'poorFix' : null;
+  const fixNotice = leg.quality === 'inaccurate' ? 'poorFix' : null;
   return { ...guidance, turn, notice: headingNotice ?? fixNotice };
 }

@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../core/math/numbers';
 import type { ScreenSize } from '../../core/projection/screenGeometry';
-import { QIBLA_DESTINATION_ID } from '../../core/watch-protocol/destinationIds';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { StateView } from '../../ui/components/StateView';
 import { useViewSize } from '../../ui/hooks/layoutHooks';
@@ -18,6 +17,7 @@ import { ObserverBanner } from '../observer/ObserverBanner';
 import { PlaceChooser } from '../observer/PlaceChooser';
 import { useObserver } from '../observer/useObserver';
 import { OpenOnWatchButton } from '../watch/OpenOnWatchButton';
+import { QIBLA_DESTINATION_ID } from './model/qiblaDestination';
 import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
 import { QiblaInstruction } from './QiblaInstruction';

@@ -2,10 +2,10 @@ import { useEffect } from 'react';
 
 import type { Localization } from '../../i18n/Localization';
 import { describeTurn } from '../../ui/guidance/describeTurn';
+import { useSpokenGuidance } from '../../ui/guidance/useSpokenGuidance';
 import { useIsScreenActive } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { useSpokenDirection } from '../../ui/orientation/useSpokenDirection';
 import type { QiblaGuidance } from './useQiblaGuidance';
 
 const PULSE_INTERVAL_MS = 2000;
@@ -35,15 +35,18 @@ export function describeQibla(guidance: QiblaGuidance, localization: Localizatio
 /** Pulses while the user faces the Qibla, and announces the turn to a screen reader. */
 export function useQiblaFeedback(guidance: QiblaGuidance): void {
   const { feedback } = useRuntime();
+  const localization = useLocalization();
   const { qibla, turn, alignment, headingProblem } = guidance;
   const isPulsing = useIsScreenActive() && alignment === 'confirmed';
 
-  useSpokenDirection({
-    text: describeQibla(guidance, useLocalization()),
-    instruction: [qibla.singularity, turn && alignment, headingProblem].join(),
-    angleDeg: turn?.angleDeg ?? 0,
-    isAligned: isPulsing,
-  });
+  useSpokenGuidance(
+    {
+      stateKey: [qibla.singularity, turn && alignment, headingProblem].join(),
+      turnDeg: turn === null || turn.isOnCourse ? 0 : turn.angleDeg,
+      formatText: () => describeQibla(guidance, localization),
+    },
+    isPulsing ? 'onCourse' : null,
+  );
 
   useEffect(() => {
     if (!isPulsing) {

@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DEFAULT_LOCATION_STATE } from '../../../dev/simulator/state/locationState';
 import { createPhoto, MONTMARTRE_TAGS } from '../../../test/support/data/createPhoto';
 import { renderApp } from '../../../test/support/renderApp';
-import { MAXIMUM_PIN_COUNT } from '../../core/compass/selectCompassItems';
+import { MAXIMUM_PIN_COUNT } from '../../core/compass/pinMetrics';
 import { addCollection } from '../../store/collections';
 import { addTarget } from '../../store/targets';
 

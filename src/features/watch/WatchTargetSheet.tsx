@@ -1,21 +1,21 @@
 import { type ReactElement, useState } from 'react';
 
+import { sortTargets } from '../../store/targetQueries';
 import { type Target, updateTarget } from '../../store/targets';
+import { DestinationBadge } from '../../ui/components/DestinationBadge';
 import { SwitchRow } from '../../ui/components/SwitchRow';
-import { TargetBadge } from '../../ui/components/TargetBadge';
+import { TargetSearchList } from '../../ui/forms/TargetSearchList';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useEntity } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { BottomSheet } from '../../ui/overlays/BottomSheet';
-import { sortTargets } from '../targets/model/sortTargets';
-import { TargetSearchList } from '../targets/TargetSearchList';
 
 function TargetSwitchRow({ target }: { readonly target: Target }): ReactElement {
   const { store } = useRuntime();
   const isOn = useEntity(store.targets, target.id)?.showOnWatch ?? false;
   return (
     <SwitchRow
-      leading={<TargetBadge target={target} />}
+      leading={<DestinationBadge destination={target} />}
       title={target.name}
       isOn={isOn}
       onChange={(showOnWatch) => updateTarget(store, target.id, { showOnWatch })}

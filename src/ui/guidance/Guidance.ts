@@ -1,16 +1,9 @@
-import type { ReactElement } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
-import type { Leg, LegEnd } from '../../runtime/position/computeLeg';
+import type { LocatedDestination, Place } from '../../runtime/destinations/Destination';
+import type { Leg } from '../../runtime/destinations/Leg';
 import type { PositionState } from '../../runtime/position/PositionState';
-
-export const DESTINATION_BADGE_SIZE = 36;
-
-export interface Destination extends LegEnd {
-  readonly name: string;
-  /** Drawn on the ring, `DESTINATION_BADGE_SIZE` wide. */
-  readonly badge: ReactElement;
-}
+import type { ColorToken } from '../theme/colors';
 
 export interface Turn {
   /** Whole degrees, positive to the right. Changes at most five times a second. */
@@ -24,7 +17,7 @@ export interface Turn {
 export type GuidanceNotice = 'noCompass' | 'poorCompass' | 'poorFix' | 'course';
 
 export interface Guidance {
-  readonly destination: Destination;
+  readonly destination: LocatedDestination;
   readonly positionState: PositionState;
   /** Null without a position. */
   readonly leg: Leg | null;
@@ -32,4 +25,9 @@ export interface Guidance {
   readonly turn: Turn | null;
   readonly hasArrived: boolean;
   readonly notice: GuidanceNotice | null;
+}
+
+/** The colour of a leg's distance and bearing, which are muted unless its `quality` is `good`. */
+export function getLegColor(leg: Leg<Place> | null): ColorToken {
+  return leg?.quality === 'good' ? 'onSurface' : 'onSurfaceVariant';
 }

@@ -2,52 +2,46 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
-import { isWithinPositionError } from '../../core/compass/selectCompassItems';
-import { computeInitialBearingDeg } from '../../core/geodesy/bearing';
-import { computeDistanceM } from '../../core/geodesy/distance';
-import type { LatLon } from '../../core/geodesy/LatLon';
+import type { Place } from '../../runtime/destinations/Destination';
+import { computeLeg, formatLegDistance } from '../../runtime/destinations/Leg';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { getLegColor } from '../guidance/Guidance';
 import { useLocalization } from '../hooks/useLocalization';
 import { BearingRotation } from './BearingRotation';
 
-interface DistanceAndArrowProps {
-  readonly destination: LatLon;
+/** Where the user is and faces. All rows of a list share one subscription to it. */
+export interface Viewpoint {
   readonly positionState: PositionState;
-  /** Null leaves the arrow out. */
+  /** Null omits the arrow. */
   readonly trueHeadingDeg: SharedValue<number> | null;
-  readonly isDestinationStale?: boolean;
+}
+
+interface DistanceAndArrowProps extends Viewpoint {
+  readonly destination: Place;
 }
 
 /** The end of a list row that shows a place. Renders nothing while the position is unknown. */
 export function DistanceAndArrow({
   destination,
-  positionState: { status, position },
+  positionState,
   trueHeadingDeg,
-  isDestinationStale = false,
 }: DistanceAndArrowProps): ReactElement | null {
-  const { formatter } = useLocalization();
-  if (position === null) {
+  const localization = useLocalization();
+  const leg = computeLeg(positionState, destination);
+  if (leg === null) {
     return null;
   }
-  const isStale = isDestinationStale || status !== 'active';
-  const color = isStale ? 'onSurfaceVariant' : 'onSurface';
-  const distance = formatter.formatDistance(computeDistanceM(position, destination), {
-    positivePrefix: isStale ? '~' : undefined,
-  });
-  const isHere = isWithinPositionError(position, destination);
+  const color = getLegColor(leg);
   return (
     <View style={styles.row}>
       <AppText variant="titleMedium" color={color}>
-        {distance.text}
+        {formatLegDistance(leg, localization).text}
       </AppText>
-      {isHere && <Icon name="circle-slice-8" size={20} color={color} />}
-      {!isHere && trueHeadingDeg && (
-        <BearingRotation
-          trueBearingDeg={computeInitialBearingDeg(position, destination)}
-          trueHeadingDeg={trueHeadingDeg}
-        >
+      {leg.isHere && <Icon name="circle-slice-8" size={20} color={color} />}
+      {!leg.isHere && trueHeadingDeg && (
+        <BearingRotation trueBearingDeg={leg.trueBearingDeg} trueHeadingDeg={trueHeadingDeg}>
           <Icon name="navigation" size={20} color={color} />
         </BearingRotation>
       )}

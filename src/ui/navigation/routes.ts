@@ -17,7 +17,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
   Calibration: undefined;
-  Navigate: { targetId: string } | { peerId: string } | { isMeetingPoint: true };
+  Navigate: { destinationId: string };
 
   /** `text` is any location text, such as a `geo:` link. */
   AddTarget: { tab?: 'library'; text?: string } | undefined;
@@ -34,7 +34,7 @@ export type StackRoutes = {
   SkyObject: { objectId: string };
   SkyMap: { objectId?: string; unixTimeMs?: number } | undefined;
   Qibla: undefined;
-  CameraOverlay: { targetId?: string } | undefined;
+  CameraOverlay: { destinationId?: string } | undefined;
 
   Link: undefined;
   /** `name` is the user's validated name in the session. */

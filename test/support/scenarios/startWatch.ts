@@ -1,6 +1,6 @@
 import type { SimulatorState } from '../../../dev/simulator/SimulatorState';
 import { computeDestination } from '../../../src/core/geodesy/bearing';
-import { formatTargetDestinationId } from '../../../src/core/watch-protocol/destinationIds';
+import { formatTargetDestinationId } from '../../../src/runtime/destinations/Destination';
 import { addTarget } from '../../../src/store/targets';
 import { flushPromises, startRuntime } from '../startRuntime';
 

@@ -1,22 +1,21 @@
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import { describeOutdatedPeer } from '../../link/describeOutdatedPeer';
-import type { OverlayItem } from './OverlayItem';
+import { formatLegDistance } from '../../../runtime/destinations/Leg';
+import type { OverlayItem } from './overlayItems';
 
 type Phrase = Pick<Quantity, 'text' | 'spokenText'>;
 
 /** Null for a sky object. */
-export function describeDistance(item: OverlayItem, { t, formatter }: Localization): Phrase | null {
+export function describeDistance(item: OverlayItem, localization: Localization): Phrase | null {
   if (item.kind === 'sky') {
     return null;
   }
-  if (item.isHere) {
-    return { text: t('compass.pins.here'), spokenText: t('compass.pins.here') };
+  if (item.leg.isHere) {
+    const text = localization.t('compass.pins.here');
+    return { text, spokenText: text };
   }
-  return formatter.formatDistance(item.distanceM, {
-    positivePrefix: item.isStale ? '~' : undefined,
-  });
+  return formatLegDistance(item.leg, localization);
 }
 
 function describeOffset(
@@ -51,10 +50,9 @@ export function describeItem(
   viewAzimuthDeg: number,
   localization: Localization,
 ): Phrase {
-  const hasDirection = item.kind === 'sky' || !item.isHere;
+  const hasDirection = item.kind === 'sky' || !item.leg.isHere;
   const hasElevation = item.kind === 'sky' || (hasDirection && item.hasElevation);
-  const warnings =
-    item.kind === 'link' && item.peer ? describeOutdatedPeer(item.peer, localization) : [];
+  const warnings = item.kind === 'sky' ? [] : (item.leg.destination.warnings ?? []);
   const phrases = [
     describeDistance(item, localization),
     hasDirection ? describeHorizontalOffset(item.azimuthDeg - viewAzimuthDeg, localization) : null,

@@ -6,7 +6,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { describeDistance } from '../items/describeItem';
 import { ItemBadge } from '../items/ItemBadge';
-import type { OverlayItem } from '../items/OverlayItem';
+import type { OverlayItem } from '../items/overlayItems';
 import { MarkerPill, type MarkerPillProps, MAXIMUM_MARKER_FONT_SCALE } from './MarkerPill';
 
 export const MARKER_BADGE_SIZE = 32;

@@ -16,7 +16,7 @@ import {
   describeVerticalOffset,
 } from '../items/describeItem';
 import { ItemBadge } from '../items/ItemBadge';
-import type { OverlayItem } from '../items/OverlayItem';
+import type { OverlayItem } from '../items/overlayItems';
 import { LabelTexts, MARKER_BADGE_SIZE } from './AnchoredLabel';
 import { MarkerPill, type MarkerPillProps, MAXIMUM_MARKER_FONT_SCALE } from './MarkerPill';
 

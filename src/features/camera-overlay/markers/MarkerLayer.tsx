@@ -20,7 +20,7 @@ import type { ScreenRectangle, ScreenSize } from '../../../core/projection/scree
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import type { CameraOptics } from '../../../services/media/Camera';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
-import { isDockedByDefault, type OverlayItem } from '../items/OverlayItem';
+import { isDockedByDefault, type OverlayItem } from '../items/overlayItems';
 import { AnchoredLabel } from './AnchoredLabel';
 import { EdgeLabel, useEdgeLabelSize } from './EdgeLabel';
 import { MarkerAnchors } from './MarkerAnchors';

@@ -5,22 +5,28 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { PIN_INSET } from '../../../core/compass/pinMetrics';
 import type { SpreadPin } from '../../../core/compass/spreadPins';
 import { toDegrees } from '../../../core/math/angles';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
+import type { Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
+import { getLegColor } from '../../../ui/guidance/Guidance';
+import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DialLayer } from '../../../ui/instruments/dial/DialLayer';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 import { MINIMUM_TOUCH_SIZE } from '../../../ui/theme/metrics';
-import type { DialItem } from './DialItem';
+import { PinBadge } from './PinBadge';
 import { PinLeader } from './PinLeader';
 import type { PlacementsById } from './usePinPlacements';
 import { usePinPose } from './usePinPose';
 
-export type PinContent = Pick<
-  DialItem,
-  'id' | 'badge' | 'label' | 'accessibilityLabel' | 'isStale'
->;
+/** `id` and `distance` are those of the nearest destination of `items`. */
+interface Pin extends SpreadPin<Leg> {
+  readonly id: string;
+  readonly distance: Quantity;
+}
 
 interface DialPinProps {
-  readonly pin: PinContent & SpreadPin<DialItem>;
+  readonly pin: Pin;
   readonly placements: SharedValue<PlacementsById>;
   readonly faceRadius: number;
   readonly trueHeadingDeg: SharedValue<number>;
@@ -35,6 +41,17 @@ export function DialPin({
   trueHeadingDeg,
   onPress,
 }: DialPinProps): ReactElement {
+  const { t } = useLocalization();
+  const formatBearing = useBearingFormat();
+  const [nearestLeg] = pin.items;
+  const spokenText =
+    pin.items.length > 1
+      ? t('compass.pins.group', { count: pin.items.length })
+      : t('compass.pins.spoken', {
+          name: nearestLeg.destination.name,
+          distance: pin.distance.spokenText,
+          direction: formatBearing(nearestLeg.trueBearingDeg).spokenText,
+        });
   const pose = usePinPose(pin.id, placements, {
     bearingDeg: pin.spreadBearingDeg,
     radius: faceRadius - PIN_INSET,
@@ -53,26 +70,26 @@ export function DialPin({
   return (
     <>
       <DialLayer trueHeadingDeg={trueHeadingDeg}>
-        {pin.items.map((item) => (
-          <PinLeader key={item.id} item={item} faceRadius={faceRadius} pose={pose} />
+        {pin.items.map((leg) => (
+          <PinLeader key={leg.destination.id} leg={leg} faceRadius={faceRadius} pose={pose} />
         ))}
       </DialLayer>
       <Animated.View style={[styles.pin, positionStyle]}>
         <Pressable
           role="button"
-          aria-label={pin.accessibilityLabel}
+          aria-label={spokenText}
           onPress={onPress}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
-          {pin.badge}
+          <PinBadge legs={pin.items} />
           <Animated.View style={[styles.label, labelStyle]}>
             <AppText
               variant="labelMedium"
               align="center"
-              color={pin.isStale ? 'onSurfaceVariant' : 'onSurface'}
+              color={getLegColor(nearestLeg)}
               allowFontScaling={false}
             >
-              {pin.label}
+              {pin.distance.text}
             </AppText>
           </Animated.View>
         </Pressable>

@@ -2,28 +2,35 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
+import type { Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
+import { getDestinationColor } from '../../../ui/components/DestinationBadge';
 import { Touchable } from '../../../ui/components/Touchable';
+import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { DialPartProps } from '../../../ui/instruments/dial/dialGeometry';
 import { DialDrawing } from '../../../ui/instruments/dial/DialLayer';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
-import { CountBadge } from './CountBadge';
-import type { DialItem } from './DialItem';
+import { PinBadge } from './PinBadge';
 
 const DISC_RADIUS_RATIO = 0.255;
 
 interface HereMarkerProps extends DialPartProps {
   /** At least one, nearest first. */
-  readonly items: readonly DialItem[];
-  readonly onPress: (itemIds: readonly string[]) => void;
+  readonly legs: readonly Leg[];
+  readonly onPress: (legs: readonly Leg[]) => void;
 }
 
-/** Replaces the rose while `items` are within the position error. */
-export function HereMarker({ radius, items, onPress }: HereMarkerProps): ReactElement {
+/** Replaces the rose while the destinations of `legs` are within the position error. */
+export function HereMarker({ radius, legs, onPress }: HereMarkerProps): ReactElement {
   const { t } = useLocalization();
-  const [{ accessibilityLabel, badge, color, isStale, label }] = items;
-  const count = items.length;
+  const [nearestLeg] = legs;
+  const color = getDestinationColor(nearestLeg.destination, useAppTheme());
+  const spokenText =
+    legs.length === 1
+      ? t('compass.pins.spokenHere', { name: nearestLeg.destination.name })
+      : t('compass.pins.hereGroup', { count: legs.length });
   const discRadius = DISC_RADIUS_RATIO * radius;
   return (
     <>
@@ -31,17 +38,15 @@ export function HereMarker({ radius, items, onPress }: HereMarkerProps): ReactEl
         <Circle r={discRadius} fill={color} fillOpacity={0.12} stroke={color} strokeOpacity={0.6} />
       </DialDrawing>
       <Touchable
-        aria-label={count === 1 ? accessibilityLabel : t('compass.pins.hereGroup', { count })}
-        onPress={() => onPress(items.map(({ id }) => id))}
+        aria-label={spokenText}
+        onPress={() => onPress(legs)}
         style={[styles.button, { width: 2 * discRadius, height: 2 * discRadius }]}
       >
-        <View style={styles.badge}>{count === 1 ? badge : <CountBadge count={count} />}</View>
-        <AppText
-          variant="labelMedium"
-          color={isStale ? 'onSurfaceVariant' : 'onSurface'}
-          allowFontScaling={false}
-        >
-          {label}
+        <View style={styles.badge}>
+          <PinBadge legs={legs} />
+        </View>
+        <AppText variant="labelMedium" color={getLegColor(nearestLeg)} allowFontScaling={false}>
+          {t('compass.pins.here')}
         </AppText>
       </Touchable>
     </>

@@ -2,25 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import type { Leg } from '../../../runtime/destinations/Leg';
+import { getDestinationColor } from '../../../ui/components/DestinationBadge';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
-import type { DialItem } from './DialItem';
 import type { PinPose } from './usePinPose';
 
 /** The line is scaled from this length, so that moving it needs no layout pass. */
 const UNSCALED_LINE_LENGTH = 32;
 
 interface PinLeaderProps {
-  readonly item: Pick<DialItem, 'bearingDeg' | 'color'>;
+  readonly leg: Leg;
   readonly faceRadius: number;
   readonly pose: DerivedValue<PinPose>;
 }
 
-/** The dot at an item's exact bearing and the line to its pin. A child of a north-up `DialLayer`. */
-export function PinLeader({ item, faceRadius, pose }: PinLeaderProps): ReactElement {
-  const { colors } = useAppTheme();
-  const { x: dotX, y: dotY } = computePolarPoint(item.bearingDeg, faceRadius);
+/** The dot at a leg's exact bearing and the line to its pin. A child of a north-up `DialLayer`. */
+export function PinLeader({ leg, faceRadius, pose }: PinLeaderProps): ReactElement {
+  const theme = useAppTheme();
+  const color = getDestinationColor(leg.destination, theme);
+  const { x: dotX, y: dotY } = computePolarPoint(leg.trueBearingDeg, faceRadius);
   const lineStyle = useAnimatedStyle(() => {
     const { x, y } = pose.get();
     return {
@@ -33,13 +35,13 @@ export function PinLeader({ item, faceRadius, pose }: PinLeaderProps): ReactElem
     };
   });
   const dotStyle = {
-    backgroundColor: item.color,
-    borderColor: colors.background,
+    backgroundColor: color,
+    borderColor: theme.colors.background,
     transform: [{ translateX: dotX }, { translateY: dotY }],
   };
   return (
     <>
-      <Animated.View style={[styles.line, { backgroundColor: item.color }, lineStyle]} />
+      <Animated.View style={[styles.line, { backgroundColor: color }, lineStyle]} />
       <View style={[styles.dot, dotStyle]} />
     </>
   );

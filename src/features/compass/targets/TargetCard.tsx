@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { findClosestToHeading } from '../../../core/compass/selectCompassItems';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Localization } from '../../../i18n/Localization';
+import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { Icon } from '../../../ui/components/Icon';
 import { Reading } from '../../../ui/components/Reading';
 import { Touchable } from '../../../ui/components/Touchable';
 import { describeTurn, type Instruction } from '../../../ui/guidance/describeTurn';
+import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { PlaceBadge } from './PlaceBadge';
-import type { CompassTarget } from './useCompassTargets';
-import { useOpenPlace } from './useOpenPlace';
+import { findClosestToHeading } from '../model/compassLegs';
+import { useOpenDestination } from './useOpenDestination';
 
 const MAXIMUM_AHEAD_TURN_DEG = 15;
 
@@ -35,38 +36,38 @@ function describeDirection(turnDeg: number, localization: Localization): Instruc
 interface TargetCardProps {
   readonly compass: CompassObservable;
   /** At least one, nearest first. */
-  readonly targets: readonly CompassTarget[];
+  readonly legs: readonly Leg[];
 }
 
-/** The target closest to the heading, or the nearest one while there is no heading. */
-export function TargetCard({ compass, targets }: TargetCardProps): ReactElement {
+/** The destination closest to the heading, or the nearest one while there is no heading. */
+export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
-  const openPlace = useOpenPlace();
+  const openDestination = useOpenDestination();
   const formatBearing = useBearingFormat();
   const isLargeText = useIsLargeText();
   const trueHeadingDeg = useLiveReading(compass, (state) =>
     typeof state?.trueHeadingDeg === 'number' ? Math.round(state.trueHeadingDeg) : null,
   );
 
-  const pinnedTargets = targets.filter(({ isHere }) => !isHere);
-  const pinnedTarget =
-    trueHeadingDeg === null
-      ? pinnedTargets[0]
-      : findClosestToHeading(pinnedTargets, trueHeadingDeg);
-  const { place, bearingDeg, distance, isHere, isStale } = pinnedTarget ?? targets[0];
+  const pinnedLegs = legs.filter(({ isHere }) => !isHere);
+  const pinnedLeg =
+    trueHeadingDeg === null ? pinnedLegs[0] : findClosestToHeading(pinnedLegs, trueHeadingDeg);
+  const leg = pinnedLeg ?? legs[0];
+  const { destination, trueBearingDeg, isHere } = leg;
+  const distance = formatLegDistance(leg, localization);
   const direction =
     trueHeadingDeg === null
-      ? formatBearing(bearingDeg)
-      : describeDirection(bearingDeg - trueHeadingDeg, localization);
+      ? formatBearing(trueBearingDeg)
+      : describeDirection(trueBearingDeg - trueHeadingDeg, localization);
   const spokenText = t(isHere ? 'compass.pins.spokenHere' : 'compass.pins.spoken', {
-    name: place.name,
+    name: destination.name,
     distance: distance.spokenText,
     direction: direction.spokenText,
   });
   const distanceReading = !isHere && (
     <View aria-hidden>
-      <Reading quantity={distance} size="medium" color={isStale ? 'onSurfaceVariant' : undefined} />
+      <Reading quantity={distance} size="medium" color={getLegColor(leg)} />
     </View>
   );
 
@@ -75,13 +76,13 @@ export function TargetCard({ compass, targets }: TargetCardProps): ReactElement 
       <Touchable
         testID="target-card"
         aria-label={spokenText}
-        onPress={() => openPlace(place)}
+        onPress={() => openDestination(destination)}
         style={styles.row}
       >
-        <PlaceBadge place={place} size={44} />
+        <DestinationBadge destination={destination} size={44} />
         <View style={styles.texts}>
           <AppText variant="titleMedium" numberOfLines={isLargeText ? 2 : 1}>
-            {place.name}
+            {destination.name}
           </AppText>
           <AppText
             variant="bodyMedium"

@@ -1,43 +1,44 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { PlaceBadge } from './PlaceBadge';
-import type { CompassTarget } from './useCompassTargets';
-import { useOpenPlace } from './useOpenPlace';
+import { useOpenDestination } from './useOpenDestination';
 
 interface TargetGroupSheetProps {
-  readonly targets: readonly CompassTarget[];
+  readonly legs: readonly Leg[];
   readonly onDismiss: () => void;
 }
 
-/** Lists the targets of a count pin. */
-export function TargetGroupSheet({ targets, onDismiss }: TargetGroupSheetProps): ReactElement {
-  const { t } = useLocalization();
-  const openPlace = useOpenPlace();
+/** Lists the destinations of a count pin. */
+export function TargetGroupSheet({ legs, onDismiss }: TargetGroupSheetProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const openDestination = useOpenDestination();
   const formatBearing = useBearingFormat();
-  const titleKey = targets.every(({ isHere }) => isHere) ? 'hereGroup' : 'group';
+  const titleKey = legs.every(({ isHere }) => isHere) ? 'hereGroup' : 'group';
   return (
     <BottomSheet
-      title={t(`compass.pins.${titleKey}`, { count: targets.length })}
+      title={t(`compass.pins.${titleKey}`, { count: legs.length })}
       onDismiss={onDismiss}
     >
       <View>
-        {targets.map(({ place, bearingDeg, distance, isHere }) => (
+        {legs.map((leg) => (
           <ListRow
-            key={place.id}
-            leading={<PlaceBadge place={place} />}
-            title={place.name}
-            subtitle={isHere ? t('compass.pins.here') : formatBearing(bearingDeg).text}
-            value={isHere ? undefined : distance.text}
+            key={leg.destination.id}
+            leading={<DestinationBadge destination={leg.destination} />}
+            title={leg.destination.name}
+            subtitle={leg.isHere ? t('compass.pins.here') : formatBearing(leg.trueBearingDeg).text}
+            value={leg.isHere ? undefined : formatLegDistance(leg, localization).text}
             maximumLineCount={2}
             hasChevron
             onPress={() => {
               onDismiss();
-              openPlace(place);
+              openDestination(leg.destination);
             }}
           />
         ))}

@@ -1,6 +1,8 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
+import { includesPlace } from '../../../runtime/destinations/Leg';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -8,18 +10,37 @@ import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
+import { DistanceAndArrow, type Viewpoint } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { MeetingPointBadge } from '../MeetingPointBadge';
 import type { LinkGroup } from '../model/group/LinkGroup';
-import { hasTargetAt, saveMeetingPoint } from '../model/meetingPointTargets';
+import { createMeetingPointDestination, saveMeetingPoint } from '../model/linkDestinations';
 import { MeetingPointSheet } from './MeetingPointSheet';
-import type { Viewpoint } from './Viewpoint';
 
 interface MeetingPointSectionProps {
   readonly group: LinkGroup;
   readonly point: MeetingPoint | null;
   readonly viewpoint: Viewpoint;
+}
+
+interface MeetingPointRowProps {
+  readonly point: MeetingPoint;
+  readonly viewpoint: Viewpoint;
+}
+
+function MeetingPointRow({ point, viewpoint }: MeetingPointRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const destination = createMeetingPointDestination(point, useLocalization());
+  return (
+    <ListRow
+      leading={<DestinationBadge destination={destination} />}
+      title={destination.name}
+      subtitle={destination.caption}
+      trailing={<DistanceAndArrow {...viewpoint} destination={destination} />}
+      stacksTrailing
+      maximumLineCount={2}
+      onPress={() => navigation.navigate('Navigate', { destinationId: destination.id })}
+    />
+  );
 }
 
 export function MeetingPointSection({
@@ -29,9 +50,8 @@ export function MeetingPointSection({
 }: MeetingPointSectionProps): ReactElement {
   const { feedback, store } = useRuntime();
   const { t } = useLocalization();
-  const navigation = useAppNavigation();
   const targets = useObservable(store.targets);
-  const isSaved = useMemo(() => point !== null && hasTargetAt(point, targets), [point, targets]);
+  const isSaved = useMemo(() => point !== null && includesPlace(targets, point), [point, targets]);
   const [isChoosing, setIsChoosing] = useState(false);
 
   function savePoint(unsavedPoint: MeetingPoint): void {
@@ -57,15 +77,7 @@ export function MeetingPointSection({
         </ListGroup>
       ) : (
         <ListGroup>
-          <ListRow
-            leading={<MeetingPointBadge />}
-            title={point.name}
-            subtitle={t('link.meetingPoint.sender', { name: point.senderName })}
-            trailing={<DistanceAndArrow {...viewpoint} destination={point} />}
-            stacksTrailing
-            maximumLineCount={2}
-            onPress={() => navigation.navigate('Navigate', { isMeetingPoint: true })}
-          />
+          <MeetingPointRow point={point} viewpoint={viewpoint} />
           {!isSaved && (
             <ListRow
               icon="map-marker-plus-outline"

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
 import type { PositionState } from '../../../runtime/position/PositionState';
+import { sortTargets } from '../../../store/targetQueries';
 import type { Target } from '../../../store/targets';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListRow } from '../../../ui/components/ListRow';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { TargetSearchList } from '../../../ui/forms/TargetSearchList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { sortTargets } from '../../targets/model/sortTargets';
-import { TargetSearchList } from '../../targets/TargetSearchList';
 import type { MeetingPlace } from '../model/group/LinkGroup';
 
 interface MeetingPointSheetProps {
@@ -37,7 +37,7 @@ export function MeetingPointSheet({
   function renderTargetRow(target: Target): ReactElement {
     return (
       <ListRow
-        leading={<TargetBadge target={target} />}
+        leading={<DestinationBadge destination={target} />}
         title={target.name}
         trailing={
           <DistanceAndArrow

@@ -7,8 +7,8 @@ import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import type { Viewpoint } from '../../../ui/instruments/DistanceAndArrow';
 import { PeerRow } from './PeerRow';
-import type { Viewpoint } from './Viewpoint';
 
 interface PeerListProps {
   readonly peers: readonly Peer[];

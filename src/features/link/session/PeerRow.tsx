@@ -1,35 +1,34 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
 import type { Peer } from '../../../core/link-protocol/Peer';
+import { computeLeg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { Icon } from '../../../ui/components/Icon';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
+import { DistanceAndArrow, type Viewpoint } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { describeOutdatedPeer } from '../describeOutdatedPeer';
-import { PeerBadge } from '../PeerBadge';
-import type { Viewpoint } from './Viewpoint';
+import { createPeerDestination } from '../model/linkDestinations';
 
 interface PeerRowProps {
   readonly peer: Peer;
   readonly viewpoint: Viewpoint;
 }
 
-function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
-  const localization = useLocalization();
-  const { t, formatter } = localization;
+interface PeerStatusTextProps extends PeerRowProps {
+  readonly warnings?: readonly string[];
+}
+
+function PeerStatusText({ peer, viewpoint, warnings = [] }: PeerStatusTextProps): ReactElement {
+  const { t, formatter } = useLocalization();
   const formatBearing = useBearingFormat();
   const { fontScale } = useWindowDimensions();
-  const warnings = describeOutdatedPeer(peer, localization);
-  const { position } = viewpoint.positionState;
+  const leg = peer.fix && computeLeg(viewpoint.positionState, peer.fix);
   const direction =
-    peer.fix === null
-      ? t('link.peers.noFix')
-      : position && formatBearing(computeInitialBearingDeg(position, peer.fix)).text;
+    peer.fix === null ? t('link.peers.noFix') : leg && formatBearing(leg.trueBearingDeg).text;
   const age = formatter.formatAge(peer.lastSeenAgeMs);
   const isLive = peer.status === 'live';
   return (
@@ -50,23 +49,18 @@ function PeerStatusText({ peer, viewpoint }: PeerRowProps): ReactElement {
 
 export function PeerRow({ peer, viewpoint }: PeerRowProps): ReactElement {
   const navigation = useAppNavigation();
+  const destination = createPeerDestination(peer, useLocalization());
   return (
     <ListRow
-      leading={<PeerBadge peer={peer} />}
+      leading={<DestinationBadge destination={destination} />}
       title={peer.name}
-      subtitle={<PeerStatusText peer={peer} viewpoint={viewpoint} />}
-      trailing={
-        peer.fix && (
-          <DistanceAndArrow
-            {...viewpoint}
-            destination={peer.fix}
-            isDestinationStale={!peer.fix.isCurrent}
-          />
-        )
+      subtitle={
+        <PeerStatusText peer={peer} viewpoint={viewpoint} warnings={destination.warnings} />
       }
+      trailing={peer.fix && <DistanceAndArrow {...viewpoint} destination={peer.fix} />}
       stacksTrailing
       maximumLineCount={4}
-      onPress={() => navigation.navigate('Navigate', { peerId: peer.id })}
+      onPress={() => navigation.navigate('Navigate', { destinationId: destination.id })}
     />
   );
 }

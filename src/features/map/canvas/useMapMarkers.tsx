@@ -6,7 +6,7 @@ import type { LatLon } from '../../../core/geodesy/LatLon';
 import { selectNearest } from '../../../core/geodesy/selectNearest';
 import type { MapMarker } from '../../../services/media/MapRenderer';
 import type { TargetColour } from '../../../store/targets';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
@@ -61,7 +61,7 @@ export function useMapMarkers(
       content: (
         <View style={styles.touchTarget}>
           <View style={[styles.halo, { backgroundColor: colors.background }]}>
-            <TargetBadge target={target} size={32} />
+            <DestinationBadge destination={target} size={32} />
           </View>
         </View>
       ),

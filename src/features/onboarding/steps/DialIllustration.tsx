@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 
 import { AppText } from '../../../ui/components/AppText';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import {
   computePolarPoint,
@@ -96,7 +96,7 @@ export function DialIllustration(): ReactElement {
         ))}
         {PINS.map(({ angleDeg, size, target }) => (
           <View key={angleDeg} style={createPolarStyle(angleDeg, PIN_RADIUS)}>
-            <TargetBadge target={target} size={size} />
+            <DestinationBadge destination={target} size={size} />
           </View>
         ))}
       </View>

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { selectCompassItems } from '../../../core/compass/selectCompassItems';
-import type { Position } from '../../../runtime/position/PositionState';
+import { MAXIMUM_PIN_COUNT } from '../../../core/compass/pinMetrics';
+import { selectNearestLegs } from '../../../runtime/destinations/Leg';
+import type { PositionState } from '../../../runtime/position/PositionState';
 import { addTarget, type Target, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import type { IconName } from '../../../ui/components/Icon';
@@ -42,18 +43,15 @@ const TAB_ICONS: Record<SourceTab, IconName> = {
   library: 'book-open-outline',
 };
 
-/** The dial shows only the nearest of `targets`, and none while `position` is null. */
+/** The dial shows only the nearest of `targets`, and none without a position. */
 function isTargetOnDial(
   targetId: string,
   targets: readonly Target[],
-  position: Position | null,
+  positionState: PositionState,
 ): boolean {
-  if (position === null) {
-    return false;
-  }
   const shownTargets = targets.filter(({ showOnCompass }) => showOnCompass);
-  const { hereItems, pinnedItems } = selectCompassItems(position, shownTargets);
-  return [...hereItems, ...pinnedItems].some(({ item }) => item.id === targetId);
+  const legs = selectNearestLegs(positionState, shownTargets, MAXIMUM_PIN_COUNT);
+  return legs.some(({ destination }) => destination.id === targetId);
 }
 
 function hasUnsavedInput({ coordinateText, noteText, pin, places }: SourceInputs): boolean {
@@ -93,7 +91,8 @@ export function AddTargetScreen({
   const sources = useSourceInputs(route.params);
   const { inputs, changeInputs } = sources;
   const { tab } = inputs;
-  const { position } = usePositionState();
+  const positionState = usePositionState();
+  const { position } = positionState;
   const textResult = useLocationText(inputs.coordinateText, position);
   const typedPlace = 'location' in textResult ? textResult.location : null;
   const place: ChosenPlace | null = tab === 'coords' ? typedPlace : (inputs.places[tab] ?? null);
@@ -124,7 +123,7 @@ export function AddTargetScreen({
       const photoUri = photo ? await photos.storePhoto(photo.path, photo.fileType) : null;
       const target = addTarget(store, { ...place, ...values, photoUri, source: tab });
       navigation.popTo('Tabs', { screen: 'Compass' });
-      if (!isTargetOnDial(target.id, store.targets.getValue(), position)) {
+      if (!isTargetOnDial(target.id, store.targets.getValue(), positionState)) {
         showSavedToast(target);
       }
     } catch (error) {

@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { computeLeg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
 import { Button, ButtonRow } from '../../../ui/components/Button';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { IconButton } from '../../../ui/components/IconButton';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useEntity } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
@@ -14,6 +15,7 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { createTargetDestination } from '../model/targetDestinations';
 import { TargetPhoto } from '../TargetPhoto';
 import { useRouteTarget } from '../useRouteTarget';
 import { useTargetActions } from '../useTargetActions';
@@ -37,13 +39,14 @@ export function TargetDetailScreen({
   if (target === undefined) {
     return null;
   }
+  const destination = createTargetDestination(target);
   return (
     <Screen
       footer={
         <Button
           icon="navigation"
           label={t('targets.detail.navigate')}
-          onPress={() => navigation.navigate('Navigate', { targetId })}
+          onPress={() => navigation.navigate('Navigate', { destinationId: destination.id })}
         />
       }
     >
@@ -57,7 +60,7 @@ export function TargetDetailScreen({
       </AppBar>
       <ScreenContent style={styles.content}>
         <View style={styles.header}>
-          <TargetBadge target={target} size={52} />
+          <DestinationBadge destination={target} size={52} />
           <View style={styles.titles}>
             <AppText role="heading" variant="headlineMedium">
               {target.name}
@@ -80,11 +83,7 @@ export function TargetDetailScreen({
           </View>
         </TargetMap>
         <LocationBanner state={positionState} />
-        <TargetReadings
-          target={target}
-          position={positionState.position}
-          isStale={positionState.status !== 'active'}
-        />
+        <TargetReadings leg={computeLeg(positionState, destination)} />
         {target.photoUri !== null && <TargetPhoto path={target.photoUri} height={200} />}
         <TargetProperties target={target} />
         <ButtonRow>
@@ -92,7 +91,7 @@ export function TargetDetailScreen({
             variant="tonal"
             icon="camera-outline"
             label={t('cameraOverlay.title')}
-            onPress={() => navigation.navigate('CameraOverlay', { targetId })}
+            onPress={() => navigation.navigate('CameraOverlay', { destinationId: destination.id })}
           />
           <Button
             variant="tonal"

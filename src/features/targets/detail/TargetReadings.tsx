@@ -1,22 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
-import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
-import { computeDistanceM } from '../../../core/geodesy/distance';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import type { Position } from '../../../runtime/position/PositionState';
-import type { Target } from '../../../store/targets';
+import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import { Reading } from '../../../ui/components/Reading';
+import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-
-interface TargetReadingsProps {
-  readonly target: Target;
-  readonly position: Position | null;
-  readonly isStale: boolean;
-}
 
 function formatHeightDifference(differenceM: number, { t, formatter }: Localization): Quantity {
   const length = formatter.formatLength(Math.abs(differenceM));
@@ -31,37 +22,21 @@ function formatHeightDifference(differenceM: number, { t, formatter }: Localizat
   };
 }
 
-export function TargetReadings({ target, position, isStale }: TargetReadingsProps): ReactElement {
+export function TargetReadings({ leg }: { readonly leg: Leg | null }): ReactElement {
   const localization = useLocalization();
-  const { t, formatter } = localization;
+  const { t } = localization;
   const formatBearing = useBearingFormat();
-  const color = isStale ? 'onSurfaceVariant' : 'onSurface';
-  const altitudeM = position?.altitudeM ?? null;
-  const hasBearing = position !== null && !isWithinPositionError(position, target);
+  const heightDifferenceM = leg?.heightDifferenceM ?? null;
+  const distance = leg && formatLegDistance(leg, localization);
+  const bearing = leg === null || leg.isHere ? null : formatBearing(leg.trueBearingDeg);
+  const height =
+    heightDifferenceM === null ? null : formatHeightDifference(heightDifferenceM, localization);
+  const readingProps = { size: 'medium', color: getLegColor(leg) } as const;
   return (
     <View style={styles.row}>
-      <Reading
-        size="medium"
-        color={color}
-        label={t('targets.detail.distance')}
-        quantity={position && formatter.formatDistance(computeDistanceM(position, target))}
-      />
-      <Reading
-        size="medium"
-        color={color}
-        label={t('targets.detail.direction')}
-        quantity={hasBearing ? formatBearing(computeInitialBearingDeg(position, target)) : null}
-      />
-      <Reading
-        size="medium"
-        color={color}
-        label={t('targets.detail.height')}
-        quantity={
-          target.alt === null || altitudeM === null
-            ? null
-            : formatHeightDifference(target.alt - altitudeM, localization)
-        }
-      />
+      <Reading {...readingProps} label={t('targets.detail.distance')} quantity={distance} />
+      <Reading {...readingProps} label={t('targets.detail.direction')} quantity={bearing} />
+      <Reading {...readingProps} label={t('targets.detail.height')} quantity={height} />
     </View>
   );
 }

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
-import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
-import { computeDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
+import { computeLeg, formatLegDistance } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -15,17 +13,17 @@ export function DistanceAndBearingText({
 }: {
   readonly destination: LatLon;
 }): ReactElement | null {
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
   const formatBearing = useBearingFormat();
-  const { position } = usePositionState();
-  if (position === null) {
+  const leg = computeLeg(usePositionState(), destination);
+  if (leg === null) {
     return null;
   }
-  const text = isWithinPositionError(position, destination)
-    ? t('compass.pins.here')
-    : t('targets.coordinates.distanceAndBearing', {
-        distance: formatter.formatDistance(computeDistanceM(position, destination)).text,
-        bearing: formatBearing(computeInitialBearingDeg(position, destination)).text,
+  const text = leg.isHere
+    ? localization.t('compass.pins.here')
+    : localization.t('targets.coordinates.distanceAndBearing', {
+        distance: formatLegDistance(leg, localization).text,
+        bearing: formatBearing(leg.trueBearingDeg).text,
       });
   return (
     <AppText variant="bodyMedium" color="onSurfaceVariant">

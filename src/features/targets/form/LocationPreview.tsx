@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { isWithinPositionError } from '../../../core/compass/selectCompassItems';
-import { computeInitialBearingDeg } from '../../../core/geodesy/bearing';
+import { computeLeg } from '../../../runtime/destinations/Leg';
 import type { TargetColour } from '../../../store/targets';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
@@ -80,7 +79,8 @@ export function LocationPreview({ location, colour, caption }: LocationPreviewPr
 
 function PreviewDial({ location, colour }: LocationPreviewProps): ReactElement {
   const { colors, targetColors } = useAppTheme();
-  const { position } = usePositionState();
+  const positionState = usePositionState();
+  const leg = location && computeLeg(positionState, location);
   const trueHeadingDeg = useAnimatedTrueHeading();
   return (
     <View aria-hidden style={styles.dial}>
@@ -88,9 +88,9 @@ function PreviewDial({ location, colour }: LocationPreviewProps): ReactElement {
         <Circle r={DIAL_SIZE / 2} fill={colors.background} />
         <Path d={TICK_PATH} stroke={colors.outline} />
       </Svg>
-      {location && position && trueHeadingDeg && !isWithinPositionError(position, location) ? (
+      {leg && !leg.isHere && trueHeadingDeg ? (
         <BearingRotation
-          trueBearingDeg={computeInitialBearingDeg(position, location)}
+          trueBearingDeg={leg.trueBearingDeg}
           trueHeadingDeg={trueHeadingDeg}
           style={styles.dial}
         >

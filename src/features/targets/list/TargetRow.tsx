@@ -5,9 +5,9 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { Localization } from '../../../i18n/Localization';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import type { Target } from '../../../store/targets';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { Icon } from '../../../ui/components/Icon';
 import { ListRow } from '../../../ui/components/ListRow';
-import { TargetBadge } from '../../../ui/components/TargetBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { useAppNavigation } from '../../../ui/navigation/routes';
@@ -78,7 +78,7 @@ export const TargetRow = memo(function TargetRow({
       <ListRow
         leading={
           <View>
-            <TargetBadge target={target} />
+            <DestinationBadge destination={target} />
             {!target.showOnCompass && <HiddenMark />}
           </View>
         }

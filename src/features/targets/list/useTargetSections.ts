@@ -1,11 +1,10 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { TaskRunner } from '../../../runtime/Task';
+import { prepareTargetSearch, searchTargets, sortTargets } from '../../../store/targetQueries';
 import type { Target } from '../../../store/targets';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { prepareTargetSearch, searchTargets } from '../model/searchTargets';
-import { sortTargets } from '../model/sortTargets';
 import { useCoarsePosition } from '../useCoarsePosition';
 import { groupTargets, type TargetGroup } from './groupTargets';
 

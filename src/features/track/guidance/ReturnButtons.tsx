@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { TRAIL_DESTINATION_ID } from '../../../core/watch-protocol/destinationIds';
 import type { Action } from '../../../ui/components/Action';
 import { Button, ButtonRow, DenseButtonContext } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -10,6 +9,7 @@ import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useOpenOnWatch } from '../../watch/OpenOnWatchButton';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import { TRAIL_DESTINATION_ID } from '../model/guidance/trailDestination';
 import { useTrackRecorder } from '../useTrackRecorder';
 
 interface CompactButtonRowProps {

@@ -1,5 +1,5 @@
 import { startWatch } from '../../../../test/support/scenarios/startWatch';
-import { QIBLA_DESTINATION_ID } from '../../../core/watch-protocol/destinationIds';
+import { QIBLA_DESTINATION_ID } from '../../qibla/model/qiblaDestination';
 
 const SENSOR_RESOURCES = ['backgroundExecution', 'locationFixes', 'motionSensors', 'ticker'];
 

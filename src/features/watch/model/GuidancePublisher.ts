@@ -1,11 +1,10 @@
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { MS_PER_MINUTE } from '../../../core/units/time';
 import type { WatchStatus } from '../../../core/watch-protocol/messages';
+import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import { findDestination } from './destinations';
-import { createGuidance, createOverview } from './liveMessages';
+import { createGuidance, createOverview, findReadableDestination } from './liveMessages';
 import type { WatchChannel } from './WatchChannel';
-import type { WatchDependencies } from './WatchDependencies';
 
 const ACTIVE_STATUS_TIMEOUT_MS = MS_PER_MINUTE;
 /** A watch app is suspended while the wrist is down, and a pocketed phone cannot restart location. */
@@ -36,7 +35,7 @@ export class GuidancePublisher {
   private stopSensors: Unsubscribe | null = null;
 
   constructor(
-    private readonly runtime: WatchDependencies,
+    private readonly runtime: Runtime,
     private readonly channel: WatchChannel,
   ) {
     channel.statuses.subscribe((status) => this.handleStatus(status));
@@ -98,7 +97,7 @@ export class GuidancePublisher {
     const destinationId = (this.showRequest ?? this.status)?.destinationId ?? null;
     return destinationId === null
       ? isListVisible(this.status) && this.getTimeMs() < this.listDeadlineMs
-      : findDestination(this.runtime, destinationId) !== undefined;
+      : findReadableDestination(this.runtime, destinationId) !== undefined;
   }
 
   private updateSensors(): void {

@@ -5,10 +5,11 @@ import {
   MAXIMUM_WATCH_TARGET_COUNT,
 } from '../../../core/watch-protocol/encodeList';
 import { encodeMessage } from '../../../core/watch-protocol/messageCodec';
+import { formatTargetDestinationId } from '../../../runtime/destinations/Destination';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { Target } from '../../../store/targets';
-import { createTargetEntry } from './destinations';
+import { createEntry } from './liveMessages';
 import type { WatchChannel } from './WatchChannel';
 
 const INITIAL_TIMEOUT_MS = 10_000;
@@ -99,8 +100,11 @@ export class ListSynchronizer {
       .filter(({ showOnWatch }) => showOnWatch)
       .sort(compareTargets)
       .slice(0, MAXIMUM_WATCH_TARGET_COUNT);
+    const entries = targets.map(({ id, name, colour, icon }) =>
+      createEntry({ id: formatTargetDestinationId(id), kind: 'target', name, colour, icon }),
+    );
     this.cachedList = {
-      ...encodeList(targets.map(createTargetEntry), localization.getValue().language),
+      ...encodeList(entries, localization.getValue().language),
       targetIds: new Set(targets.map(({ id }) => id)),
     };
     services.watchTransport.setDeferredMessages?.(this.cachedList.pageTexts);

@@ -1,8 +1,8 @@
 import type { Observable } from '../../../core/state/Observable';
+import type { Runtime } from '../../../runtime/Runtime';
 import { GuidancePublisher } from './GuidancePublisher';
 import { ListSynchronizer } from './ListSynchronizer';
 import { type PairingState, WatchChannel } from './WatchChannel';
-import type { WatchDependencies } from './WatchDependencies';
 
 /** Mirrors the targets that have `showOnWatch` to the watch, and guides the watch on request. */
 export class WatchSync {
@@ -11,7 +11,7 @@ export class WatchSync {
   private readonly channel: WatchChannel;
   private readonly publisher: GuidancePublisher;
 
-  constructor(private readonly runtime: WatchDependencies) {
+  constructor(private readonly runtime: Runtime) {
     this.channel = new WatchChannel(runtime.services.watchTransport);
     this.publisher = new GuidancePublisher(runtime, this.channel);
     this.pairing = this.channel.pairing;
@@ -24,7 +24,7 @@ export class WatchSync {
   }
 
   /**
-   * Makes the watch follow `destinationId` (see destinationIds.ts) if its app runs within a minute.
+   * Makes the watch follow `destinationId` if its app runs within a minute.
    * Rejects if Wear OS cannot start that app.
    */
   async openDestination(destinationId: string): Promise<void> {

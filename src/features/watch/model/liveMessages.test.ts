@@ -1,11 +1,9 @@
 import { startWatch } from '../../../../test/support/scenarios/startWatch';
 import { computeDestination } from '../../../core/geodesy/bearing';
 import { createObservable } from '../../../core/state/Observable';
-import {
-  formatPeerDestinationId,
-  QIBLA_DESTINATION_ID,
-  TRAIL_DESTINATION_ID,
-} from '../../../core/watch-protocol/destinationIds';
+import { registerLinkDestinations } from '../../link/model/linkDestinations';
+import { QIBLA_DESTINATION_ID } from '../../qibla/model/qiblaDestination';
+import { TRAIL_DESTINATION_ID } from '../../track/model/guidance/trailDestination';
 import { createGuidance } from './liveMessages';
 
 /** The declination there is about 26° west. */
@@ -26,6 +24,14 @@ test('formats the distance in the units of the phone', async () => {
   await followTarget(8047);
 
   expect(getFace().distance).toMatchObject({ value: '5.0', unit: 'mi' });
+});
+
+test('sends the distance from a 120 m fix as approximate', async () => {
+  const { followTarget, getFace } = await startWatch({ fixAccuracyM: 120 });
+
+  await followTarget(240);
+
+  expect(getFace().distance).toEqual({ value: '~240', unit: 'm', spokenText: 'about 240 metres' });
 });
 
 test('a watch without a compass uses the direction of travel', async () => {
@@ -112,11 +118,12 @@ test.each([
   const position = computeDestination(simulator.getState().position, 200, 2000);
   const fix = { ...position, accuracyM: 5, altitudeM: null, ageMs: 48_000, isCurrent };
   const link = {
-    peers: createObservable([{ id: 'a', name: 'Lina', fix }]),
+    peers: createObservable([{ id: 'a', name: 'Lina', status: 'live', lastSeenAgeMs: 0, fix }]),
     meetingPoint: createObservable(null),
   };
+  registerLinkDestinations(runtime, link);
 
-  const guidance = createGuidance({ ...runtime, link }, formatPeerDestinationId('a'), false);
+  const guidance = createGuidance(runtime, 'peer:a', false);
 
   expect(guidance).toMatchObject({
     name: 'Lina',

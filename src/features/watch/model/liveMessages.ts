@@ -1,30 +1,57 @@
-import { selectNearest } from '../../../core/geodesy/selectNearest';
 import { DEFAULT_COURSE_TOLERANCE } from '../../../core/guidance/onCourse';
-import { QIBLA_TOLERANCE } from '../../../core/guidance/qiblaGuidance';
+import { replaceUnpairedSurrogates } from '../../../core/text/unicode';
 import type {
   DestinationReading,
   HeadingReference,
   Overview,
+  WatchEntry,
   WatchGuidance,
   WatchRow,
 } from '../../../core/watch-protocol/messages';
 import {
+  type Destination,
+  isLocated,
+  partitionDestinations,
+} from '../../../runtime/destinations/Destination';
+import { selectNearestLegs } from '../../../runtime/destinations/Leg';
+import { createNotice, readDestination } from '../../../runtime/destinations/readDestination';
+import {
   createCourseHeading,
   WALKING_SPEED_MPS,
 } from '../../../runtime/orientation/observeHeading';
-import {
-  createQiblaDestination,
-  createTargetDestination,
-  findDestination,
-  listSessionDestinations,
-  type WatchDestination,
-} from './destinations';
-import { createNotice, readDestination } from './readDestination';
-import type { WatchDependencies } from './WatchDependencies';
+import type { Runtime } from '../../../runtime/Runtime';
 
 const NEAREST_TARGET_COUNT = 20;
 
-function createReference({ magneticField, position }: WatchDependencies): HeadingReference {
+/** These kinds have a grey icon of the watch's own instead of their badge. */
+const WATCH_ICONS: Partial<Record<Destination['kind'], string>> = {
+  peer: 'peer',
+  'meeting-point': 'flag',
+  trail: 'trail',
+  qibla: 'qibla',
+};
+
+export function createEntry(
+  destination: Pick<Destination, 'id' | 'kind' | 'name' | 'colour' | 'icon'>,
+): WatchEntry {
+  const { id, kind, colour, icon } = destination;
+  // Swift's JSON decoder rejects a whole page for one unpaired surrogate.
+  const name = replaceUnpairedSurrogates(destination.name);
+  const watchIcon = WATCH_ICONS[kind];
+  return watchIcon === undefined
+    ? { id, name, colour: colour ?? 'gray', icon }
+    : { id, name, colour: 'gray', icon: watchIcon };
+}
+
+/** Undefined for a destination that no longer exists, and for a peer that has no fix. */
+export function findReadableDestination(runtime: Runtime, id: string): Destination | undefined {
+  const destination = runtime.destinations.findDestination(id);
+  return destination && (isLocated(destination) || destination.readGuidance)
+    ? destination
+    : undefined;
+}
+
+function createReference({ magneticField, position }: Runtime): HeadingReference {
   const declinationDeg = magneticField.getValue()?.declinationDeg ?? null;
   const course = createCourseHeading(position.state.getValue(), declinationDeg, WALKING_SPEED_MPS);
   // Only a trail has a bearing without a declination. That bearing is magnetic, so 0 is exact.
@@ -32,70 +59,71 @@ function createReference({ magneticField, position }: WatchDependencies): Headin
 }
 
 function createReading(
-  runtime: WatchDependencies,
-  destination: WatchDestination,
+  runtime: Runtime,
+  destination: Destination,
   hadArrived: boolean,
 ): DestinationReading {
-  const { background, isForeground, localization, magneticField, position, services } = runtime;
+  const { background, isForeground, localization, magneticField, position } = runtime;
   if (!isForeground.getValue() && background.status.getValue() !== 'active') {
     return createNotice('openPhone', null);
   }
-  const field = magneticField.getValue();
   const positionState = position.state.getValue();
-  return readDestination(destination, {
+  const { distance, ...reading } = readDestination(destination, {
     localization: localization.getValue(),
-    // `field` is null when the last position is hours old.
-    positionState: field === null ? { ...positionState, position: null } : positionState,
-    declinationDeg: field?.declinationDeg ?? 0,
-    hasMagnetometer: services.motionSensors.hasSensor('magnetometer'),
+    // `magneticField` is null when the last position is hours old.
+    positionState: magneticField.getValue() ? positionState : { ...positionState, position: null },
     hadArrived,
   });
+  // A formatted distance has more fields than the protocol.
+  return {
+    ...reading,
+    distance: distance && {
+      value: distance.value,
+      unit: distance.unit,
+      spokenText: distance.spokenText,
+    },
+  };
 }
 
 export function createGuidance(
-  runtime: WatchDependencies,
+  runtime: Runtime,
   destinationId: string,
   hadArrived: boolean,
 ): WatchGuidance {
   const { t } = runtime.localization.getValue();
-  const destination = findDestination(runtime, destinationId);
+  const destination = findReadableDestination(runtime, destinationId);
   const reading = destination
     ? createReading(runtime, destination, hadArrived)
     : createNotice('unavailable', t('watch.captions.unavailable'));
   return {
     type: 'guidance',
     destinationId,
-    name: destination?.entry.name ?? '',
+    name: destination ? createEntry(destination).name : '',
     ...reading,
     reference: createReference(runtime),
-    tolerance: destination?.kind === 'qibla' ? QIBLA_TOLERANCE : DEFAULT_COURSE_TOLERANCE,
+    tolerance: destination?.tolerance ?? DEFAULT_COURSE_TOLERANCE,
     playsHaptics: runtime.store.settings.getValue().haptics,
   };
 }
 
 /** Without `areSensorsRunning` the position is outdated, so it orders the rows but gives no reading. */
-export function createOverview(runtime: WatchDependencies, areSensorsRunning: boolean): Overview {
-  const { position } = runtime.position.state.getValue();
-  const targets = runtime.store.targets.getValue().filter(({ showOnWatch }) => showOnWatch);
-  const nearestTargets =
-    position === null ? [] : selectNearest(position, targets, NEAREST_TARGET_COUNT);
-  const destinations = [
-    ...listSessionDestinations(runtime),
-    ...nearestTargets.map(({ item }) => createTargetDestination(item)),
-    createQiblaDestination(runtime),
-  ];
+export function createOverview(runtime: Runtime, areSensorsRunning: boolean): Overview {
+  const destinations = runtime.destinations.getValue().filter(({ showOnWatch }) => showOnWatch);
+  const { targets } = partitionDestinations(destinations);
+  const legs = selectNearestLegs(runtime.position.state.getValue(), targets, NEAREST_TARGET_COUNT);
 
-  function createRow(destination: WatchDestination): WatchRow {
-    const { entry } = destination;
+  function createRow(destination: Destination): WatchRow {
+    const entry = createEntry(destination);
     const { state, distance, trueBearingDeg } = createReading(runtime, destination, false);
     return areSensorsRunning && state === 'guiding'
       ? { entry, distance, trueBearingDeg }
       : { entry, distance: null, trueBearingDeg: null };
   }
 
-  return {
-    type: 'overview',
-    rows: destinations.map(createRow),
-    reference: createReference(runtime),
-  };
+  const rows = [
+    ...destinations.filter(({ kind }) => kind !== 'target' && kind !== 'qibla'),
+    ...legs.slice(0, NEAREST_TARGET_COUNT).map(({ destination }) => destination),
+    ...destinations.filter(({ kind }) => kind === 'qibla'),
+  ].map(createRow);
+  return { type: 'overview', rows, reference: createReference(runtime) };
 }

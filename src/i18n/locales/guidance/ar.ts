@@ -16,6 +16,7 @@ export const ar: Translation<typeof en> = {
   spokenOnCourse: 'في الاتجاه الصحيح',
   head: 'اتجه نحو {{bearing}}',
   spokenNoHeading: 'الاتجاه غير معروف بعد',
+  spokenApproximate: '{{distance}} تقريبًا',
   summary: '{{name}}، {{distance}}، {{instruction}}',
   staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
   noPosition: 'موقعك غير معروف بعد',

@@ -13,6 +13,7 @@ export const en = {
   spokenOnCourse: 'on course',
   head: 'Head {{bearing}}',
   spokenNoHeading: 'no direction yet',
+  spokenApproximate: 'about {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'No position yet',

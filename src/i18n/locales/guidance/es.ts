@@ -16,6 +16,7 @@ export const es: Translation<typeof en> = {
   spokenOnCourse: 'vas bien',
   head: 'Rumbo {{bearing}}',
   spokenNoHeading: 'aún sin dirección',
+  spokenApproximate: 'aproximadamente {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Desde tu última posición: {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'Aún sin posición',

@@ -16,6 +16,7 @@ export const fr: Translation<typeof en> = {
   spokenOnCourse: 'bonne direction',
   head: 'Cap {{bearing}}',
   spokenNoHeading: 'direction encore inconnue',
+  spokenApproximate: 'environ {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'Position inconnue',

@@ -6,9 +6,9 @@ import type { Aim, AimInstruction } from '../../../../core/projection/aim';
 import { Icon } from '../../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../../ui/guidance/GuidanceArrow';
 import { getFilledDiscContentColor, GuidanceDisc } from '../../../../ui/guidance/GuidanceDisc';
+import { useSpokenGuidance } from '../../../../ui/guidance/useSpokenGuidance';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../../ui/hooks/useRuntime';
-import { useSpokenDirection } from '../../../../ui/orientation/useSpokenDirection';
 import { useAppTheme } from '../../../../ui/theme/AppTheme';
 import { RADII } from '../../../../ui/theme/metrics';
 import { formatSkyObjectName } from '../../model/skyNames';
@@ -69,12 +69,14 @@ export function GuidanceHeading({
     return t(isBelowHorizon ? 'skyMap.awayBelowHorizon' : 'skyMap.away', { name, angle });
   }
 
-  useSpokenDirection({
-    text: `${title}. ${formatSubtitle(separation.spokenText)}`,
-    instruction,
-    angleDeg: separationDeg,
-    isAligned: isFound,
-  });
+  useSpokenGuidance(
+    {
+      stateKey: instruction,
+      turnDeg: isFound ? 0 : separationDeg,
+      formatText: () => `${title}. ${formatSubtitle(separation.spokenText)}`,
+    },
+    isFound ? 'onCourse' : null,
+  );
   useEffect(() => {
     if (isFound) {
       feedback.playHaptic('pulse');

@@ -1,7 +1,5 @@
-import {
-  type GuidanceReading,
-  isSignificantChange,
-} from '../../../../core/guidance/isSignificantChange';
+import type { Localization } from '../../../../i18n/Localization';
+import { GuidanceAnnouncer, type SpokenGuidance } from '../../../../runtime/GuidanceAnnouncer';
 import type { Runtime } from '../../../../runtime/Runtime';
 import { describeTrailGuidance, getCheckpointName } from './describeTrailGuidance';
 import type { Maneuver, TrailGuidance } from './TrailGuidance';
@@ -22,78 +20,53 @@ function isImmediate(maneuver: Maneuver): boolean {
   return 'distanceM' in maneuver && maneuver.distanceM === 0;
 }
 
-function getReading({
-  maneuver,
-  legDistanceM,
-  isOnCourse,
-  turnDeg,
-}: TrailGuidance): GuidanceReading {
+function createSpokenGuidance(guidance: TrailGuidance, localization: Localization): SpokenGuidance {
+  const { maneuver, legDistanceM, isOnCourse, isPositionUncertain, turnDeg } = guidance;
   return {
-    distanceM: 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM,
+    stateKey: `${createManeuverKey(maneuver)} ${isPositionUncertain}`,
     turnDeg: isOnCourse ? 0 : (turnDeg ?? 0),
+    distanceM: 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM,
+    formatText: () => describeTrailGuidance(guidance, localization),
   };
 }
 
 /** Converts changes of the guidance to haptics and screen-reader announcements. */
 export class GuidanceFeedback {
   private previous: TrailGuidance | null = null;
-  private announced: TrailGuidance | null = null;
+  private readonly announcer: GuidanceAnnouncer;
 
-  constructor(private readonly runtime: Pick<Runtime, 'feedback' | 'localization'>) {}
+  constructor(private readonly runtime: Pick<Runtime, 'feedback' | 'localization'>) {
+    this.announcer = new GuidanceAnnouncer(runtime.feedback);
+  }
 
   handleGuidance(guidance: TrailGuidance): void {
-    const { previous } = this;
-    const { feedback, localization } = this.runtime;
+    const { announcer, previous } = this;
+    const { feedback } = this.runtime;
+    const { maneuver, nextCheckpoint, status } = guidance;
+    const localization = this.runtime.localization.getValue();
+    const spokenGuidance = createSpokenGuidance(guidance, localization);
     this.previous = guidance;
     const passedCheckpoint =
-      previous?.nextCheckpoint?.id === guidance.nextCheckpoint?.id
-        ? null
-        : previous?.nextCheckpoint;
+      previous?.nextCheckpoint?.id === nextCheckpoint?.id ? null : previous?.nextCheckpoint;
     const hasNewManeuver =
-      previous === null ||
-      createManeuverKey(previous.maneuver) !== createManeuverKey(guidance.maneuver);
+      previous === null || createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver);
 
-    if (hasNewManeuver && guidance.status === 'arrived') {
+    if (hasNewManeuver && status === 'arrived') {
       feedback.playHaptic('longPulse');
-      this.announceEvent(guidance);
+      announcer.announceEvent(spokenGuidance);
     } else if (passedCheckpoint) {
-      const name = getCheckpointName(passedCheckpoint, localization.getValue());
+      const name = getCheckpointName(passedCheckpoint, localization);
+      const text = `${localization.t('track.checkpoint.passed', { name })}. ${spokenGuidance.formatText()}`;
       feedback.playHaptic('pulse');
-      this.announceEvent(guidance, localization.getValue().t('track.checkpoint.passed', { name }));
-    } else if (
-      hasNewManeuver &&
-      (guidance.status === 'off_trail' || isImmediate(guidance.maneuver))
-    ) {
+      announcer.announceEvent({ ...spokenGuidance, formatText: () => text });
+    } else if (hasNewManeuver && (status === 'off_trail' || isImmediate(maneuver))) {
       feedback.playHaptic('pulse');
-      this.announceEvent(guidance);
-    } else if (guidance.status !== 'arrived') {
+      announcer.announceEvent(spokenGuidance);
+    } else if (status !== 'arrived') {
       if (guidance.isOnCourse && !previous?.isOnCourse) {
         feedback.playHaptic('doublePulse');
       }
-      this.announceChange(guidance);
-    }
-  }
-
-  private announceEvent(guidance: TrailGuidance, prefix?: string): void {
-    const text = describeTrailGuidance(guidance, this.runtime.localization.getValue());
-    this.runtime.feedback.announceEvent(prefix === undefined ? text : `${prefix}. ${text}`);
-    this.announced = guidance;
-  }
-
-  /** A change that the rate limit drops is announced by a later call. */
-  private announceChange(guidance: TrailGuidance): void {
-    const { announced } = this;
-    const { feedback, localization } = this.runtime;
-    const isDue =
-      announced === null ||
-      announced.isPositionUncertain !== guidance.isPositionUncertain ||
-      createManeuverKey(announced.maneuver) !== createManeuverKey(guidance.maneuver) ||
-      isSignificantChange(getReading(announced), getReading(guidance));
-    if (
-      isDue &&
-      feedback.announceGuidance(describeTrailGuidance(guidance, localization.getValue()))
-    ) {
-      this.announced = guidance;
+      announcer.announceChange(spokenGuidance);
     }
   }
 }

@@ -1,4 +1,4 @@
-import { getInitial } from './TargetBadge';
+import { getInitial } from './DestinationBadge';
 
 test.each([
   [' hotel', 'H'],

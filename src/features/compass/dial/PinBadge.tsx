@@ -2,12 +2,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { PIN_SIZE } from '../../../core/compass/pinMetrics';
+import type { Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
+import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 
-/** Stands for several items that share one pin. */
-export function CountBadge({ count }: { readonly count: number }): ReactElement {
+/** The badge of one destination, or the count of several that share a pin. */
+export function PinBadge({ legs }: { readonly legs: readonly Leg[] }): ReactElement {
   const { colors } = useAppTheme();
+  if (legs.length === 1) {
+    return <DestinationBadge destination={legs[0].destination} size={PIN_SIZE} />;
+  }
   return (
     <View
       aria-hidden
@@ -17,7 +22,7 @@ export function CountBadge({ count }: { readonly count: number }): ReactElement 
       ]}
     >
       <AppText variant="labelLarge" script="latin" weight={600} allowFontScaling={false}>
-        {count}
+        {legs.length}
       </AppText>
     </View>
   );

@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
+import { searchTargets } from '../../store/targetQueries';
 import type { Target } from '../../store/targets';
-import { AppText } from '../../ui/components/AppText';
-import { SearchField } from '../../ui/forms/SearchField';
-import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useRuntime } from '../../ui/hooks/useRuntime';
-import { searchTargets } from './model/searchTargets';
+import { AppText } from '../components/AppText';
+import { useLocalization } from '../hooks/useLocalization';
+import { useRuntime } from '../hooks/useRuntime';
+import { SearchField } from './SearchField';
 
 /** The search reaches the remaining targets. */
 const MAXIMUM_ROW_COUNT = 20;

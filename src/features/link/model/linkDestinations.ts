@@ -1,0 +1,91 @@
+import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
+import type { Peer } from '../../../core/link-protocol/Peer';
+import type { Localization } from '../../../i18n/Localization';
+import type { Destination, LocatedDestination } from '../../../runtime/destinations/Destination';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { AppStore } from '../../../store/AppStore';
+import { addTarget } from '../../../store/targets';
+import type { LinkSession } from './LinkSession';
+
+const MEETING_POINT_APPEARANCE = { colour: 'yellow', icon: 'people' } as const;
+/** A fix that precedes the last contact by at most 45 s gets no warning of its own. */
+const MAXIMUM_IMPLIED_FIX_DELAY_MS = 45_000;
+
+/** Why the position of `peer` may be wrong: the last contact, the age of its fix, both or neither. */
+function describeOutdatedPeer(
+  { status, lastSeenAgeMs, fix }: Peer,
+  { t, formatter }: Localization,
+): string[] {
+  const isLive = status === 'live';
+  const lines = isLive
+    ? []
+    : [t('link.peers.lastSeen', { age: formatter.formatAge(lastSeenAgeMs) })];
+  if (fix === null) {
+    return lines;
+  }
+  const isFixOutdated = isLive
+    ? !fix.isCurrent
+    : fix.ageMs - lastSeenAgeMs > MAXIMUM_IMPLIED_FIX_DELAY_MS;
+  return isFixOutdated
+    ? [...lines, t('link.peers.fixAge', { age: formatter.formatAge(fix.ageMs) })]
+    : lines;
+}
+
+export function createPeerDestination(peer: Peer, localization: Localization): Destination {
+  const { t, formatter } = localization;
+  const destination: Destination = {
+    id: `peer:${peer.id}`,
+    kind: 'peer',
+    name: peer.name,
+    colour: null,
+    icon: null,
+    outline: peer.status === 'live' ? 'solid' : 'dashed',
+    showOnCompass: peer.status !== 'lost',
+    // A lost peer is included: its last position is where a search starts.
+    showOnWatch: peer.fix !== null,
+    warnings: describeOutdatedPeer(peer, localization),
+  };
+  if (peer.fix === null) {
+    return destination;
+  }
+  const caption = t('link.peers.freshness', {
+    seenAge: formatter.formatAge(peer.lastSeenAgeMs),
+    fixAge: formatter.formatAge(peer.fix.ageMs),
+  });
+  return { ...destination, ...peer.fix, caption };
+}
+
+export function createMeetingPointDestination(
+  point: MeetingPoint,
+  { t }: Localization,
+): LocatedDestination {
+  return {
+    ...point,
+    ...MEETING_POINT_APPEARANCE,
+    id: 'meeting-point',
+    kind: 'meeting-point',
+    showOnCompass: true,
+    showOnWatch: true,
+    caption: t('link.meetingPoint.sender', { name: point.senderName }),
+  };
+}
+
+export function registerLinkDestinations(
+  { destinations }: Runtime,
+  link: Pick<LinkSession, 'meetingPoint' | 'peers'>,
+): void {
+  destinations.registerSource(link.meetingPoint, (point, localization) =>
+    point === null ? [] : [createMeetingPointDestination(point, localization)],
+  );
+  destinations.registerSource(link.peers, (peers, localization) =>
+    peers.map((peer) => createPeerDestination(peer, localization)),
+  );
+}
+
+/** The target does not record who sent the meeting point. */
+export function saveMeetingPoint(
+  store: AppStore,
+  { name, lat, lon, altitudeM }: MeetingPoint,
+): void {
+  addTarget(store, { ...MEETING_POINT_APPEARANCE, name, lat, lon, alt: altitudeM, source: 'link' });
+}

@@ -1,0 +1,67 @@
+import { computeSearchRadiusM, detectArrival } from '../../core/guidance/arrival';
+import type { DestinationReading, GuidanceState } from '../../core/watch-protocol/messages';
+import type { Localization } from '../../i18n/Localization';
+import type { PositionState } from '../position/PositionState';
+import { type Destination, isLocated, type LocatedDestination } from './Destination';
+import { computeLeg, formatLegDistance } from './Leg';
+
+interface ReadingContext {
+  readonly localization: Localization;
+  readonly positionState: PositionState;
+  /** Whether the previous reading was an arrival; see `detectArrival`. */
+  readonly hadArrived: boolean;
+}
+
+export function createNotice(state: GuidanceState, caption: string | null): DestinationReading {
+  return { state, caption, distance: null, trueBearingDeg: null };
+}
+
+export function createArrivalNotice(
+  searchRadiusM: number,
+  { t, formatter }: Localization,
+): DestinationReading {
+  const distance = formatter.formatDistance(searchRadiusM).text;
+  return createNotice('arrived', t('watch.captions.within', { distance }));
+}
+
+function readLeg(
+  destination: LocatedDestination,
+  { localization, positionState, hadArrived }: ReadingContext,
+): DestinationReading | null {
+  const { t } = localization;
+  const leg = computeLeg(positionState, destination);
+  if (leg === null) {
+    return null;
+  }
+  if (detectArrival(leg, hadArrived)) {
+    return createArrivalNotice(computeSearchRadiusM(leg), localization);
+  }
+  const reading = {
+    distance: formatLegDistance(leg, localization),
+    trueBearingDeg: leg.trueBearingDeg,
+  };
+  if (leg.quality === 'stale') {
+    const warning = positionState.status === 'active' ? destination.warnings?.at(-1) : undefined;
+    return {
+      ...reading,
+      state: 'approximate',
+      caption: warning ?? t('watch.captions.lastPosition'),
+    };
+  }
+  const caption = leg.quality === 'inaccurate' ? t('watch.captions.weakSignal') : null;
+  return { ...reading, state: 'guiding', caption };
+}
+
+/** The state, distance, bearing and caption of the guidance to any destination. Needs no screen. */
+export function readDestination(
+  destination: Destination,
+  context: ReadingContext,
+): DestinationReading {
+  const { localization, positionState } = context;
+  const reading = isLocated(destination)
+    ? readLeg(destination, context)
+    : destination.readGuidance?.(positionState);
+  const isSearching = positionState.status === 'searching' || positionState.status === 'checking';
+  const captionKey = isSearching ? 'guidance.noPosition' : 'watch.captions.locationOff';
+  return reading ?? createNotice('noPosition', localization.t(captionKey));
+}
