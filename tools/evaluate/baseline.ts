@@ -6,6 +6,12 @@ import { type Figure, roundValue } from '../report/figures';
 /** The printed value of each of the app's figures, by the key of `indexGuardedFigures`. */
 export type Baseline = Readonly<Record<string, number>>;
 
+/**
+ * Twice the largest error of `roundValue`. The rest absorbs floating-point differences between
+ * processors and between equivalent orders of operations.
+ */
+const RELATIVE_TOLERANCE = 0.001;
+
 /** The key includes the unit, because a suite can give one label in two units. */
 function indexGuardedFigures(figures: readonly Figure[]): Map<string, Figure> {
   const figuresByKey = new Map<string, Figure>();
@@ -40,9 +46,11 @@ export function applyBaseline(figures: readonly Figure[], baseline: Baseline): F
   const figuresByKey = indexGuardedFigures(figures);
   const measuredFigures = [...figuresByKey].map(([key, figure]): Figure => {
     const { label, value, unit, isHigherBetter = figure.minimum !== undefined } = figure;
-    const limit = baseline[key] ?? NaN;
-    const limits = isHigherBetter ? { minimum: limit } : { maximum: limit };
-    return { label, value: roundValue(value), unit, ...limits };
+    const recordedValue = baseline[key] ?? NaN;
+    const tolerance = RELATIVE_TOLERANCE * Math.abs(recordedValue);
+    return isHigherBetter
+      ? { label, value, unit, minimum: recordedValue - tolerance }
+      : { label, value, unit, maximum: recordedValue + tolerance };
   });
   const missingFigures = Object.entries(baseline)
     .filter(([key]) => !figuresByKey.has(key))
