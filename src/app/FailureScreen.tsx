@@ -1,6 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { AppText } from '../ui/components/AppText';
 import type { IconName } from '../ui/components/Icon';
 import { StateView } from '../ui/components/StateView';
 import { useLocalization } from '../ui/hooks/useLocalization';
@@ -28,12 +27,10 @@ export function FailureScreen({
         <StateView
           {...stateProps}
           tone="error"
+          details={cause}
           primaryAction={onRetry && { label: t('common.actions.retry'), onPress: onRetry }}
         >
           {children}
-          <AppText selectable variant="labelMedium" color="onSurfaceVariant" align="center">
-            {cause}
-          </AppText>
         </StateView>
       </ScreenContent>
     </Screen>

@@ -1,7 +1,7 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { isLocated, parseTargetId } from '../../runtime/destinations/Destination';
-import { StateView } from '../../ui/components/StateView';
+import { StateView, type StateViewProps } from '../../ui/components/StateView';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -10,7 +10,7 @@ import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { DestinationGuidance } from './DestinationGuidance';
 
-function NoDestinationView(props: Omit<ComponentProps<typeof StateView>, 'tone'>): ReactElement {
+function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
   return (
     <Screen>
       <AppBar navigationIcon="close" />

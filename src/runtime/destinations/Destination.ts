@@ -6,13 +6,18 @@ import type { PositionState } from '../position/PositionState';
 
 const TARGET_ID_PREFIX = 'target:';
 
+/** In the order in which a group assigns them. */
+export const FRIEND_COLOURS = ['pink', 'blue', 'orange', 'violet', 'cyan', 'lime'] as const;
+export type FriendColour = (typeof FRIEND_COLOURS)[number];
+export type DestinationColour = TargetColour | FriendColour;
+
 export interface DestinationAppearance {
   readonly name: string;
   /** Null selects the text colour of the theme. */
-  readonly colour: TargetColour | null;
+  readonly colour: DestinationColour | null;
   /** With null, the badge shows the initial of `name`. */
   readonly icon: TargetIcon | null;
-  /** Set for a person, whose badge is an outlined square instead of a filled circle. */
+  /** Set for a person, whose badge is a rounded square. `dashed` marks an outdated position. */
   readonly outline?: 'solid' | 'dashed';
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { Action } from '../components/Action';
-import { AppText } from '../components/AppText';
 import { AnnouncedStateView } from '../components/StateView';
 import { useLocalization } from '../hooks/useLocalization';
 import { ScreenContent } from '../layout/Screen';
@@ -27,11 +26,8 @@ export function CameraFailureView({
         message={t('camera.failed.message')}
         primaryAction={{ label: t('common.actions.retry'), onPress: onRetry }}
         secondaryAction={secondaryAction}
-      >
-        <AppText variant="labelMedium" color="onSurfaceVariant" align="center">
-          {cause}
-        </AppText>
-      </AnnouncedStateView>
+        details={cause}
+      />
     </ScreenContent>
   );
 }

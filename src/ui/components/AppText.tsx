@@ -6,9 +6,9 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import {
-  ARABIC_EXTRA_LINE_HEIGHT,
   type FontWeight,
   getFontFamily,
+  getTextMetrics,
   type Script,
   type TextVariant,
   TYPE_SCALE,
@@ -42,7 +42,7 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const theme = useAppTheme();
-  const { fontSize, lineHeight, weight: variantWeight } = TYPE_SCALE[variant];
+  const variantWeight = TYPE_SCALE[variant].weight;
   // Weight 300 has too little contrast outside the dark theme.
   const defaultWeight = variantWeight === 300 && theme.name !== 'dark' ? 400 : variantWeight;
   const textScript = script ?? theme.script;
@@ -54,8 +54,7 @@ export function AppText({
         {
           color: theme.colors[color],
           fontFamily: getFontFamily(textScript, weight ?? defaultWeight),
-          fontSize,
-          lineHeight: lineHeight + (textScript === 'arabic' ? ARABIC_EXTRA_LINE_HEIGHT : 0),
+          ...getTextMetrics(variant, textScript),
           textAlign: align,
         },
         style,

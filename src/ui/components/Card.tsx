@@ -5,12 +5,15 @@ import { type AppTheme, useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 
-/** A container's fill. Night fills are nearly black, so they also get a border. */
-export function getSurfaceStyle({ colors, isNight }: AppTheme, fill: ColorToken): ViewStyle {
+/** Translucent, so that it takes the hue of the fill below it. */
+const LIGHT_BORDER_COLOR = '#0A0F0E38';
+
+/** A container's fill. Light and night fills are close to the background, so they get a border. */
+export function getSurfaceStyle({ colors, name }: AppTheme, fill: ColorToken): ViewStyle {
   return {
     backgroundColor: colors[fill],
-    borderColor: colors.outlineVariant,
-    borderWidth: isNight ? 1 : 0,
+    borderColor: name === 'light' ? LIGHT_BORDER_COLOR : colors.outlineVariant,
+    borderWidth: name === 'dark' ? 0 : 1,
   };
 }
 

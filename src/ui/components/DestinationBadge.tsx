@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { DestinationAppearance } from '../../runtime/destinations/Destination';
-import { type AppTheme, useAppTheme } from '../theme/AppTheme';
+import { type AppTheme, getPinColors, type PinColors, useAppTheme } from '../theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -28,6 +28,18 @@ export function getDestinationColor({ colour }: DestinationAppearance, theme: Ap
   return colour === null ? theme.colors.onSurface : theme.targetColors[colour];
 }
 
+function getBadgeColors(destination: DestinationAppearance, theme: AppTheme): PinColors {
+  if (destination.outline !== 'dashed') {
+    return getPinColors(destination.colour, theme);
+  }
+  const color = getDestinationColor(destination, theme);
+  return {
+    fill: theme.colors.background,
+    outline: color,
+    glyph: theme.dark ? color : theme.colors.onSurfaceVariant,
+  };
+}
+
 interface DestinationBadgeProps {
   readonly destination: DestinationAppearance;
   readonly size?: number;
@@ -35,21 +47,18 @@ interface DestinationBadgeProps {
 
 /** The circle of a place or the rounded square of a person, with its icon or initial. */
 export function DestinationBadge({ destination, size = 40 }: DestinationBadgeProps): ReactElement {
-  const theme = useAppTheme();
-  const { colors, isNight } = theme;
   const { name, icon, outline } = destination;
-  const color =
-    outline === 'dashed' ? colors.onSurfaceVariant : getDestinationColor(destination, theme);
-  const isFilled = outline === undefined && !isNight;
-  const glyphColor = isFilled ? colors.background : color;
-  const backgroundColor = isFilled ? color : colors.background;
+  const colors = getBadgeColors(destination, useAppTheme());
   return (
     <View
       aria-hidden
       style={[
         styles.badge,
         { width: size, height: size },
-        outline === undefined && [styles.circle, { backgroundColor, borderColor: color }],
+        outline === undefined && [
+          styles.circle,
+          { backgroundColor: colors.fill, borderColor: colors.outline },
+        ],
       ]}
     >
       {outline !== undefined && (
@@ -60,8 +69,8 @@ export function DestinationBadge({ destination, size = 40 }: DestinationBadgePro
             width={size - SQUARE_OUTLINE_WIDTH}
             height={size - SQUARE_OUTLINE_WIDTH}
             rx={size * 0.3}
-            fill={backgroundColor}
-            stroke={color}
+            fill={colors.fill}
+            stroke={colors.outline}
             strokeWidth={SQUARE_OUTLINE_WIDTH}
             strokeDasharray={outline === 'dashed' ? '3.5 3' : undefined}
           />
@@ -71,12 +80,12 @@ export function DestinationBadge({ destination, size = 40 }: DestinationBadgePro
         <AppText
           weight={600}
           allowFontScaling={false}
-          style={{ color: glyphColor, fontSize: size * 0.44, lineHeight: size * 0.7 }}
+          style={{ color: colors.glyph, fontSize: size * 0.44, lineHeight: size * 0.7 }}
         >
           {getInitial(name)}
         </AppText>
       ) : (
-        <Icon name={TARGET_ICON_NAMES[icon]} size={Math.round(size * 0.6)} tint={glyphColor} />
+        <Icon name={TARGET_ICON_NAMES[icon]} size={Math.round(size * 0.6)} tint={colors.glyph} />
       )}
     </View>
   );

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -15,6 +15,7 @@ import type { Action } from './Action';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
+import { TechnicalDetails } from './TechnicalDetails';
 
 const RING_SIZE = 168;
 /** Keeps the actions in view on a short screen and at a large text size. */
@@ -43,45 +44,65 @@ export function StateEmblem({ tone, size = RING_SIZE, children }: StateEmblemPro
   );
 }
 
-export interface StateViewProps extends PropsWithChildren {
-  readonly icon: IconName;
-  readonly tone: Tone;
+interface StateContentProps extends PropsWithChildren {
   readonly title: string;
   readonly message: string;
+  /** A technical cause, such as an exception's message. It is shown behind "Details". */
+  readonly details?: string;
   readonly primaryAction?: Action;
   readonly secondaryAction?: Action;
 }
 
-/** The full-screen pattern for empty, error, denied, unsupported and offline states. */
-export function StateView({
-  icon,
-  tone,
-  title,
-  message,
-  primaryAction,
-  secondaryAction,
-  children,
-}: StateViewProps): ReactElement {
+export interface StateViewProps extends StateContentProps {
+  readonly icon: IconName;
+  readonly tone: Tone;
+}
+
+interface IllustratedStateViewProps extends StateContentProps {
+  /** An `Illustration`, for the first use of a feature. */
+  readonly illustration: ReactNode;
+}
+
+function IconEmblem({ icon, tone }: Pick<StateViewProps, 'icon' | 'tone'>): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
-    <View style={[styles.container, isCompact ? styles.compactPadding : styles.regularPadding]}>
-      <StateEmblem tone={tone} size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}>
-        <Icon name={icon} size={isCompact ? 32 : 44} color={TONE_COLORS[tone].content} />
-      </StateEmblem>
-      <AppText
-        role="heading"
-        variant="titleLarge"
-        align="center"
-        style={isCompact ? styles.compactTitle : styles.title}
-      >
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant" align="center" style={!isCompact && styles.message}>
-        {message}
-      </AppText>
-      {primaryAction && <Button {...primaryAction} style={styles.primaryButton} />}
+    <StateEmblem tone={tone} size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}>
+      <Icon name={icon} size={isCompact ? 32 : 44} color={TONE_COLORS[tone].content} />
+    </StateEmblem>
+  );
+}
+
+/**
+ * The full-screen pattern for empty, error, denied, unsupported and offline states. `children`
+ * follow the message. The primary action is always at the bottom, where a screen's footer is.
+ */
+export function StateView(props: StateViewProps | IllustratedStateViewProps): ReactElement {
+  const { title, message, details, primaryAction, secondaryAction, children } = props;
+  const isCompact = useIsCompactLayout();
+  return (
+    <View style={styles.container}>
+      <View style={[styles.body, isCompact ? styles.compactPadding : styles.regularPadding]}>
+        {'illustration' in props ? (
+          props.illustration
+        ) : (
+          <IconEmblem icon={props.icon} tone={props.tone} />
+        )}
+        <AppText
+          role="heading"
+          variant="titleLarge"
+          align="center"
+          style={isCompact ? styles.compactTitle : styles.title}
+        >
+          {title}
+        </AppText>
+        <AppText color="onSurfaceVariant" align="center" style={!isCompact && styles.message}>
+          {message}
+        </AppText>
+        {children}
+        {details !== undefined && <TechnicalDetails text={details} />}
+      </View>
       {secondaryAction && <Button {...secondaryAction} variant="text" />}
-      {children}
+      {primaryAction && <Button {...primaryAction} />}
     </View>
   );
 }
@@ -93,12 +114,12 @@ export function AnnouncedStateView(props: StateViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  regularPadding: { paddingHorizontal: 16, paddingTop: 24, paddingBottom: 56 },
+  container: { flexGrow: 1, gap: 8 },
+  body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
+  regularPadding: { paddingHorizontal: 16, paddingVertical: 24 },
   compactPadding: { paddingVertical: 12 },
   emblem: { alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: 20 },
   compactTitle: { marginTop: 4 },
   message: { maxWidth: 300 },
-  primaryButton: { minWidth: 248, maxWidth: '100%', marginTop: 16 },
 });

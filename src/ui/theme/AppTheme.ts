@@ -6,8 +6,8 @@ import {
   useTheme,
 } from 'react-native-paper';
 
+import type { DestinationColour } from '../../runtime/destinations/Destination';
 import type { ThemeName } from '../../store/settings';
-import type { TargetColour } from '../../store/targets';
 import { type Palette, PALETTES, TARGET_PALETTES } from './colors';
 import { getFontFamily, type Script } from './typography';
 
@@ -17,7 +17,7 @@ export type AppTheme = MD3Theme & {
   readonly isNight: boolean;
   readonly script: Script;
   readonly colors: Palette;
-  readonly targetColors: Readonly<Record<TargetColour, string>>;
+  readonly targetColors: Readonly<Record<DestinationColour, string>>;
 };
 
 export function createAppTheme(name: ThemeName, script: Script): AppTheme {
@@ -55,6 +55,28 @@ export function createAppTheme(name: ThemeName, script: Script): AppTheme {
       },
     },
   };
+}
+
+export interface PinColors {
+  readonly fill: string;
+  readonly outline: string;
+  readonly glyph: string;
+}
+
+/**
+ * A pin has the same bright fill in the dark and light themes, because a darker orange or yellow
+ * reads as brown. In the light theme its outline provides the contrast. Null gives a neutral pin.
+ */
+export function getPinColors(colour: DestinationColour | null, theme: AppTheme): PinColors {
+  const { background, onSurface } = theme.colors;
+  if (theme.isNight) {
+    return { fill: background, outline: onSurface, glyph: onSurface };
+  }
+  if (colour === null) {
+    return { fill: onSurface, outline: onSurface, glyph: background };
+  }
+  const fill = TARGET_PALETTES.dark[colour];
+  return { fill, outline: theme.dark ? fill : onSurface, glyph: PALETTES.dark.background };
 }
 
 export function useAppTheme(): AppTheme {

@@ -1,5 +1,5 @@
+import type { DestinationColour } from '../../runtime/destinations/Destination';
 import type { ThemeName } from '../../store/settings';
-import type { TargetColour } from '../../store/targets';
 
 const DARK_COLORS = {
   background: '#000000',
@@ -25,9 +25,9 @@ export const PALETTES: Record<ThemeName, Palette> = {
   dark: DARK_COLORS,
   light: {
     background: '#FFFFFF',
-    surface: '#F1F4F3',
-    surfaceVariant: '#E2E8E6',
-    outlineVariant: '#CDD5D3',
+    surface: '#ECF1EF',
+    surfaceVariant: '#DAE2DF',
+    outlineVariant: '#BFC9C6',
     outline: '#667176',
     onSurface: '#0A0F0E',
     onSurfaceVariant: '#414B4F',
@@ -59,7 +59,8 @@ export const PALETTES: Record<ThemeName, Palette> = {
 
 const NIGHT_RED = PALETTES.night.primary;
 
-export const TARGET_PALETTES: Record<ThemeName, Readonly<Record<TargetColour, string>>> = {
+/** For lines, dots and arrows on the background. `getPinColors` gives the colours of a pin. */
+export const TARGET_PALETTES: Record<ThemeName, Readonly<Record<DestinationColour, string>>> = {
   dark: {
     blue: '#82B8FF',
     violet: '#BFA6FF',
@@ -67,14 +68,18 @@ export const TARGET_PALETTES: Record<ThemeName, Readonly<Record<TargetColour, st
     orange: '#FFA871',
     yellow: '#EBD975',
     gray: '#C5CED2',
+    cyan: '#6FD8F0',
+    lime: '#BFE36B',
   },
   light: {
     blue: '#1757B8',
     violet: '#6438BF',
     pink: '#AB1F63',
-    orange: '#A84400',
-    yellow: '#6E5E00',
+    orange: '#DB5A00',
+    yellow: '#A38500',
     gray: '#465055',
+    cyan: '#00798F',
+    lime: '#4F7D00',
   },
   night: {
     blue: NIGHT_RED,
@@ -83,6 +88,8 @@ export const TARGET_PALETTES: Record<ThemeName, Readonly<Record<TargetColour, st
     orange: NIGHT_RED,
     yellow: NIGHT_RED,
     gray: NIGHT_RED,
+    cyan: NIGHT_RED,
+    lime: NIGHT_RED,
   },
 };
 

@@ -16,7 +16,7 @@ import { TextField } from '../../../ui/forms/TextField';
 import { type Form, useForm } from '../../../ui/forms/useForm';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { CollectionField } from './CollectionField';
 import { SwatchPicker } from './SwatchPicker';
 
@@ -35,7 +35,7 @@ interface ColourFieldProps {
 /** The night theme draws only red, so it lists the colours by name instead of as swatches. */
 function ColourField({ colour, onChange }: ColourFieldProps): ReactElement {
   const { t } = useLocalization();
-  const { isNight, targetColors } = useAppTheme();
+  const theme = useAppTheme();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('targets.form.colour');
   const selectionProps = {
@@ -44,14 +44,14 @@ function ColourField({ colour, onChange }: ColourFieldProps): ReactElement {
     onSelect: onChange,
   };
 
-  if (!isNight) {
+  if (!theme.isNight) {
     return (
       <SwatchPicker
         {...selectionProps}
         label={label}
-        getFillColor={(value) => targetColors[value]}
-        renderGlyph={(_value, isSelected) =>
-          isSelected && <Icon name="check" size={20} color="background" />
+        getFillColor={(value) => getPinColors(value, theme).fill}
+        renderGlyph={(value, isSelected) =>
+          isSelected && <Icon name="check" size={20} tint={getPinColors(value, theme).glyph} />
         }
       />
     );

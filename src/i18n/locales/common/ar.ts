@@ -13,6 +13,7 @@ export const ar: Translation<typeof en> = {
     continue: 'متابعة',
     copy: 'نسخ',
     delete: 'حذف',
+    details: 'التفاصيل',
     done: 'تم',
     edit: 'تعديل',
     more: 'خيارات أخرى',

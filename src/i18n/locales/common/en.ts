@@ -10,6 +10,7 @@ export const en = {
     continue: 'Continue',
     copy: 'Copy',
     delete: 'Delete',
+    details: 'Details',
     done: 'Done',
     edit: 'Edit',
     more: 'More options',

@@ -13,6 +13,7 @@ export const es: Translation<typeof en> = {
     continue: 'Continuar',
     copy: 'Copiar',
     delete: 'Eliminar',
+    details: 'Detalles',
     done: 'Listo',
     edit: 'Editar',
     more: 'Más opciones',

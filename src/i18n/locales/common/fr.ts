@@ -13,6 +13,7 @@ export const fr: Translation<typeof en> = {
     continue: 'Continuer',
     copy: 'Copier',
     delete: 'Supprimer',
+    details: 'Détails',
     done: 'Terminé',
     edit: 'Modifier',
     more: 'Plus d’options',
