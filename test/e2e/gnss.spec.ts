@@ -98,6 +98,18 @@ test('splits a pasted caster URL into the fields', async ({ openApp }) => {
   await expect(phone.page.getByLabel('Port', { exact: true })).toHaveValue('2101');
 });
 
+test('connects to a pasted ntrip:// URL without TLS once the user agrees', async ({ openApp }) => {
+  const phone = await openPrecisePosition(openApp);
+  await pressButton(phone, 'gnss.corrections.title');
+  await phone.page
+    .getByLabel('Caster address')
+    .fill('ntrip://field%2Dteam:centimetre@caster.example.org/PARIS01');
+  await pressButton(phone, 'gnss.form.connect');
+  await pressButton(phone, 'gnss.consent.plainText.confirm');
+  await advanceSeconds(phone, 3);
+  await expect(phone.page.getByLabel('Caster address')).toBeHidden();
+});
+
 test('sends nothing without TLS until the user agrees', async ({ openApp }) => {
   const phone = await openPrecisePosition(openApp);
   await enterCaster(phone);

@@ -13,7 +13,12 @@ import {
   type SatelliteId,
 } from '../../src/core/gnss/model/SatelliteId';
 import { getCarrierFrequencyHz, type SignalCode } from '../../src/core/gnss/model/signals';
-import { findHeaderLines, type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
+import {
+  findHeaderLines,
+  parseRinexHeader,
+  type RinexHeader,
+  splitFields,
+} from '../../src/core/gnss/rinex/rinexHeader';
 
 // RINEX 3.04, tables A2 and A3.
 
@@ -85,10 +90,10 @@ function readStrengthDigitDbHz(line: string, column: number | null): number | nu
 }
 
 /** Returns the observation types, such as `C1C`, by satellite system letter. */
-function parseObservationTypes({ headerLines }: RinexFile): Map<string, string[]> {
+function parseObservationTypes(header: RinexHeader): Map<string, string[]> {
   const typesByLetter = new Map<string, string[]>();
   let types: string[] = [];
-  for (const line of findHeaderLines(headerLines, 'SYS / # / OBS TYPES')) {
+  for (const line of findHeaderLines(header, 'SYS / # / OBS TYPES')) {
     if (!line.startsWith(' ')) {
       types = [];
       typesByLetter.set(line.charAt(0), types);
@@ -98,8 +103,8 @@ function parseObservationTypes({ headerLines }: RinexFile): Map<string, string[]
   return typesByLetter;
 }
 
-function findGlonassChannel({ headerLines }: RinexFile, satelliteId: SatelliteId): number | null {
-  const fields = findHeaderLines(headerLines, 'GLONASS SLOT / FRQ #').flatMap(splitFields);
+function findGlonassChannel(header: RinexHeader, satelliteId: SatelliteId): number | null {
+  const fields = findHeaderLines(header, 'GLONASS SLOT / FRQ #').flatMap(splitFields);
   const index = fields.indexOf(satelliteId);
   return index < 0 ? null : Number(fields[index + 1]);
 }
@@ -111,13 +116,13 @@ function convertBeidouCode(code: SignalCode, version: number): SignalCode {
 }
 
 /** Returns no layouts for a satellite of an unsupported system. */
-function createSignalLayouts(file: RinexFile, satelliteText: string): SignalLayout[] {
+function createSignalLayouts(header: RinexHeader, satelliteText: string): SignalLayout[] {
   const satelliteId = parseSatelliteId(satelliteText);
   if (satelliteId === null) {
     return [];
   }
   const system = getSatelliteSystem(satelliteId);
-  const types = parseObservationTypes(file).get(satelliteId.charAt(0)) ?? [];
+  const types = parseObservationTypes(header).get(satelliteId.charAt(0)) ?? [];
   function findColumn(type: string): number | null {
     return types.includes(type) ? SATELLITE_ID_WIDTH + types.indexOf(type) * FIELD_WIDTH : null;
   }
@@ -125,11 +130,15 @@ function createSignalLayouts(file: RinexFile, satelliteText: string): SignalLayo
     types.filter((type) => /^[CL]\d[A-Z]$/.test(type)).map((type) => type.slice(1)),
   );
   return Array.from(codes, (code) => {
-    const signalCode = system === 'beidou' ? convertBeidouCode(code, file.version) : code;
+    const signalCode = system === 'beidou' ? convertBeidouCode(code, header.version) : code;
     return {
       satelliteId,
       signalCode,
-      frequencyHz: getCarrierFrequencyHz(system, signalCode, findGlonassChannel(file, satelliteId)),
+      frequencyHz: getCarrierFrequencyHz(
+        system,
+        signalCode,
+        findGlonassChannel(header, satelliteId),
+      ),
       pseudorangeColumn: findColumn(`C${code}`),
       phaseColumn: findColumn(`L${code}`),
       dopplerColumn: findColumn(`D${code}`),
@@ -160,8 +169,8 @@ function parseObservation(line: string, layout: SignalLayout): Observation | nul
   };
 }
 
-function findTimeSystemOffset({ headerLines }: RinexFile): (time: GpsTime) => number {
-  const firstTimeLine = findHeaderLines(headerLines, 'TIME OF FIRST OBS').at(0);
+function findTimeSystemOffset(header: RinexHeader): (time: GpsTime) => number {
+  const firstTimeLine = findHeaderLines(header, 'TIME OF FIRST OBS').at(0);
   const timeSystem = firstTimeLine?.match(/[A-Z]{3}/)?.[0] ?? 'GPS';
   const getOffsetS = TIME_SYSTEM_OFFSETS_S.get(timeSystem);
   if (getOffsetS === undefined) {
@@ -190,18 +199,18 @@ function isRepeatedTime(time: GpsTime, previousTime: GpsTime | null): boolean {
 }
 
 export function parseRinexObservations(text: string): ObservationEpoch[] {
-  const file = splitRinexFile(text);
-  if (file.fileType !== 'O' || !(file.version >= 3)) {
+  const header = parseRinexHeader(text);
+  if (header.fileType !== 'O' || !(header.version >= 3)) {
     throw new Error(
-      `expected RINEX 3 observations (type O), received version ${file.version}, type ${file.fileType}`,
+      `expected RINEX 3 observations (type O), received version ${header.version}, type ${header.fileType}`,
     );
   }
-  const getTimeOffsetS = findTimeSystemOffset(file);
+  const getTimeOffsetS = findTimeSystemOffset(header);
   const layoutsBySatellite = new Map<string, SignalLayout[]>();
   const epochs: ObservationEpoch[] = [];
   let observations: Observation[] = [];
   let previousTime: GpsTime | null = null;
-  for (const line of file.bodyLines) {
+  for (const line of text.slice(header.bodyOffset).split('\n')) {
     if (line.startsWith('>')) {
       observations = [];
       const time = parseEpochTime(line);
@@ -214,7 +223,7 @@ export function parseRinexObservations(text: string): ObservationEpoch[] {
     const satelliteText = line.slice(0, SATELLITE_ID_WIDTH);
     let layouts = layoutsBySatellite.get(satelliteText);
     if (layouts === undefined) {
-      layouts = createSignalLayouts(file, satelliteText);
+      layouts = createSignalLayouts(header, satelliteText);
       layoutsBySatellite.set(satelliteText, layouts);
     }
     for (const layout of layouts) {

@@ -1,13 +1,17 @@
 import { RawEpochConverter } from '../../src/core/gnss/android/RawEpochConverter';
-import type { NavigationData } from '../../src/core/gnss/ephemeris/Ephemeris';
+import type { Ephemeris, NavigationData } from '../../src/core/gnss/ephemeris/Ephemeris';
 import type { ObservationEpoch } from '../../src/core/gnss/model/ObservationEpoch';
 import { NavigationMessageDecoder } from '../../src/core/gnss/navigation-message/NavigationMessageDecoder';
+import {
+  type NavigationFile,
+  parseRinexNavigation,
+} from '../../src/core/gnss/rinex/parseRinexNavigation';
+import { isRinexText } from '../../src/core/gnss/rinex/rinexHeader';
 import type { Vector3 } from '../../src/core/math/vector3';
+import { completeWork } from '../../src/core/state/SlicedWork';
 import { type GnssLogEvent, parseGnssLog } from './parseGnssLog';
-import { type NavigationFile, parseRinexNavigation } from './parseRinexNavigation';
 import { parseRinexObservations } from './parseRinexObservations';
 import { readGnssText } from './readGnssText';
-import { isRinexText } from './splitRinexFile';
 
 export interface RoverRecord {
   readonly epoch: ObservationEpoch;
@@ -52,11 +56,16 @@ function parseRoverText(text: string): RoverRecord[] {
 }
 
 function parseNavigationText(text: string): NavigationFile {
-  const navigation = parseRinexNavigation(text);
+  const navigation = completeWork(parseRinexNavigation(text));
   if (navigation.ephemerides.length === 0) {
     throw new Error('the navigation data has no complete record of a supported satellite system');
   }
   return navigation;
+}
+
+/** `navigationPath` is RINEX 2 or 3. */
+export function readEphemerides(navigationPath: string): readonly Ephemeris[] {
+  return readGnssText(navigationPath, parseNavigationText).ephemerides;
 }
 
 /** `roverPath` is a GnssLogger log or RINEX 3 observations; `navigationPath` is RINEX 2 or 3. */

@@ -1,7 +1,5 @@
-import type { Ephemeris } from '../../src/core/gnss/ephemeris/Ephemeris';
-import { getEphemerisAgeS } from '../../src/core/gnss/ephemeris/ephemerisValidity';
+import { selectNearestEphemerides } from '../../src/core/gnss/ephemeris/ephemerisValidity';
 import { type GpsTime, subtractTimes } from '../../src/core/gnss/model/GpsTime';
-import type { SatelliteId } from '../../src/core/gnss/model/SatelliteId';
 import type { SolutionResult } from '../../src/core/gnss/model/Solution';
 import { PositioningEngine } from '../../src/core/gnss/PositioningEngine';
 import { EPOCH_TIME_TOLERANCE_S } from '../../src/core/gnss/rtk/BaseEpochQueue';
@@ -9,24 +7,6 @@ import type { Recording } from './readRecording';
 
 /** A file can span days and the engine's store is bounded, so records are supplied as time passes. */
 const EPHEMERIS_REFRESH_INTERVAL_S = 300;
-
-/** Returns the records of each satellite whose reference time is nearest to `time`. */
-export function selectNearestEphemerides(
-  ephemerides: readonly Ephemeris[],
-  time: GpsTime,
-): Ephemeris[] {
-  const minimumAgesS = new Map<SatelliteId, number>();
-  for (const ephemeris of ephemerides) {
-    const minimumAgeS = minimumAgesS.get(ephemeris.satelliteId) ?? Infinity;
-    minimumAgesS.set(
-      ephemeris.satelliteId,
-      Math.min(minimumAgeS, getEphemerisAgeS(ephemeris, time)),
-    );
-  }
-  return ephemerides.filter(
-    (ephemeris) => getEphemerisAgeS(ephemeris, time) === minimumAgesS.get(ephemeris.satelliteId),
-  );
-}
 
 /**
  * Runs the app's engine forward over a recording. Returns one result for each rover epoch. Each base

@@ -11,6 +11,10 @@ export interface Figure {
   readonly isPeer?: boolean;
 }
 
+export function createExactFigure(label: string, value: number, expected: number): Figure {
+  return { label, value, minimum: expected, maximum: expected };
+}
+
 function hasLimit(figure: Figure): boolean {
   return figure.maximum !== undefined || figure.minimum !== undefined;
 }

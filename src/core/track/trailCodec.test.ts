@@ -5,7 +5,7 @@ import {
   createPoint,
   createTrail,
 } from '../../../test/support/data/trailFixtures';
-import { computeCrc24q } from '../gnss/rtcm/crc24q';
+import { computeCrc24q } from '../gnss/model/crc24q';
 import { completeWork } from '../state/SlicedWork';
 import { POSITION_SOURCES } from './Trail';
 import { decodeTrail, decodeTrailChunk, encodeTrailChunks, TrailChunkError } from './trailCodec';

@@ -4,7 +4,7 @@
 //              point: east, north and accuracy in cm, then height in cm and time in ms if present
 //   checksum   CRC-24Q of the preceding bytes, big-endian
 
-import { computeCrc24q } from '../gnss/rtcm/crc24q';
+import { computeCrc24q } from '../gnss/model/crc24q';
 import type { SlicedWork } from '../state/SlicedWork';
 import { CM_PER_METRE } from '../units/length';
 import { CHUNK_POINT_COUNT, POSITION_SOURCES, Trail, type TrailPoint } from './Trail';

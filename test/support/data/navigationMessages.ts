@@ -1,5 +1,6 @@
 import { BitWriter } from '../../../dev/simulator/gnss/encoding/BitWriter';
 import { BitReader } from '../../../src/core/gnss/model/BitReader';
+import { computeCrc24q } from '../../../src/core/gnss/model/crc24q';
 import { computeBchParity } from '../../../src/core/gnss/navigation-message/beidouParity';
 import { computeGlonassCheckBits } from '../../../src/core/gnss/navigation-message/glonassParity';
 import { computeGpsParity } from '../../../src/core/gnss/navigation-message/gpsParity';
@@ -54,4 +55,13 @@ export function addBeidouParity(data: Uint8Array) {
 export function addGlonassParity(data: Uint8Array) {
   const checkBits = computeGlonassCheckBits(data);
   return [...data.subarray(0, 9), (data[9] & 0xf8) | (checkBits >> 5), (checkBits << 3) & 0xff];
+}
+
+/** Returns Android's 29 bytes of the I/NAV page that carries a 128-bit `word`. */
+export function createGalileoPage(word: Uint8Array, pageType = 0) {
+  const wordFields = Array.from(word, (byte) => `${byte}:8`);
+  const evenPart = `0:1 ${pageType}:1 ${wordFields.slice(0, 14).join(' ')}`;
+  const oddPart = `1:1 ${pageType}:1 ${wordFields.slice(14).join(' ')} 0:40 0:24`;
+  const crc = computeCrc24q(packFields(`0:4 ${evenPart} ${oddPart}`));
+  return Array.from(packFields(`${evenPart} ${oddPart} ${crc}:24 0:8`));
 }

@@ -10,8 +10,7 @@ import { convertCalendarToGpsTime } from '../../../src/core/gnss/model/GpsTime';
 import { type FieldName, KEPLERIAN_LAYOUTS } from '../../../src/core/gnss/rtcm/keplerianLayouts';
 import { RtcmDecoder } from '../../../src/core/gnss/rtcm/RtcmDecoder';
 import { compareEphemerides } from '../../evaluate/rtcm/compareDecodedData';
-import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
-import { readGnssText } from '../../gnss/readGnssText';
+import { readEphemerides } from '../../gnss/readRecording';
 
 const TIME = convertCalendarToGpsTime([2027, 1, 15, 12, 0, 0]);
 const TIME_ARGUMENTS = ['-tr', '2027/01/15', '12:00:00'];
@@ -52,7 +51,7 @@ export function runCheck(): void {
     execFileSync('convbin', [...TIME_ARGUMENTS, '-v', '3.04', '-n', outputPath, inputPath], {
       stdio: 'pipe',
     });
-    const { ephemerides } = readGnssText(outputPath, parseRinexNavigation);
+    const ephemerides = readEphemerides(outputPath);
     deepStrictEqual(compareEphemerides(decoded, ephemerides), {
       expectedCount: frames.length,
       mismatches: [],

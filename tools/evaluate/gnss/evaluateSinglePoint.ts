@@ -1,13 +1,11 @@
 import { computeMedian } from '../../../src/core/math/statistics';
 import { formatSolutionsCsv } from '../../gnss/formatSolutionsCsv';
-import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
-import { readGnssText } from '../../gnss/readGnssText';
-import { readRecording, type Recording } from '../../gnss/readRecording';
+import { readEphemerides, readRecording, type Recording } from '../../gnss/readRecording';
 import { solveRecording } from '../../gnss/solveRecording';
 import type { Figure } from '../../report/figures';
 import { compareEphemerides } from '../rtcm/compareDecodedData';
 import type { SuiteContext } from '../SuiteContext';
-import { findDataFile } from './findDataFile';
+import { findDataFile } from './dataFiles';
 import {
   computeCoveragePercent,
   computeErrorPercentileM,
@@ -73,7 +71,7 @@ function evaluateDecodedEphemerides(set: PhoneSet, { roverRecords }: Recording):
     roverRecords
       .flatMap(({ navigationData }) => navigationData)
       .flatMap(({ ephemeris }) => ephemeris ?? []),
-    readGnssText(expectedPath, parseRinexNavigation).ephemerides,
+    readEphemerides(expectedPath),
   );
   const label = `${set.name}: ephemerides decoded as expected`;
   return [{ label, value: expectedCount - mismatches.length, minimum: expectedCount }];

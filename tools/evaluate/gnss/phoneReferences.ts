@@ -12,6 +12,9 @@ import {
   type GpsTime,
   SECONDS_PER_DAY,
 } from '../../../src/core/gnss/model/GpsTime';
+import { parseSentence } from '../../../src/core/gnss/nmea/parseSentence';
+import { SentenceSplitter } from '../../../src/core/gnss/nmea/SentenceSplitter';
+import { splitFields } from '../../../src/core/gnss/rinex/rinexHeader';
 import { clampToRange } from '../../../src/core/math/numbers';
 import {
   computeDotProduct,
@@ -20,8 +23,7 @@ import {
 } from '../../../src/core/math/vector3';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import { readGnssText } from '../../gnss/readGnssText';
-import { splitFields } from '../../gnss/splitRinexFile';
-import { findDataFile } from './findDataFile';
+import { findDataFile } from './dataFiles';
 
 /** The truth of one phone recording. */
 export interface PhoneReference {
@@ -41,27 +43,19 @@ const STATIC_POSITIONS = new Map<string, LatLon>([
 
 /** A route recording starts without ephemerides. The peers are scored from this epoch too. */
 const FIRST_SCORED_ROUTE_EPOCH_INDEX = 45;
-const GGA_QUALITY_RTK_FIXED = '4';
 const TIME_TOLERANCE_S = 0.01;
-
-/** NMEA writes an angle as degrees times 100, plus minutes. */
-function parseNmeaAngleDeg(value: string, hemisphere: string): number {
-  const angleDeg = Math.floor(Number(value) / 100) + (Number(value) % 100) / 60;
-  return hemisphere === 'S' || hemisphere === 'W' ? -angleDeg : angleDeg;
-}
 
 /** Returns the RTK-fixed positions by UTC second of the day. */
 function parseFixedGgaPositions(text: string): Map<number, LatLon> {
   const positions = new Map<number, LatLon>();
-  for (const line of text.split('\n')) {
-    const [type, time, latitude, northOrSouth, longitude, eastOrWest, quality] = line.split(',');
-    if (type.endsWith('GGA') && quality === GGA_QUALITY_RTK_FIXED) {
-      const timeOfDayS =
-        Number(time.slice(0, 2)) * 3600 + Number(time.slice(2, 4)) * 60 + Number(time.slice(4));
-      positions.set(timeOfDayS, {
-        lat: parseNmeaAngleDeg(latitude, northOrSouth),
-        lon: parseNmeaAngleDeg(longitude, eastOrWest),
-      });
+  for (const body of new SentenceSplitter().extractBodies(Buffer.from(text, 'latin1'))) {
+    const sentence = parseSentence(body);
+    if (
+      sentence?.type === 'GGA' &&
+      sentence.timeOfDayS !== null &&
+      sentence.fix?.fixType === 'fixed'
+    ) {
+      positions.set(sentence.timeOfDayS, sentence.fix);
     }
   }
   return positions;

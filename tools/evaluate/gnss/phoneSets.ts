@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { findDataFile } from './findDataFile';
+import { findDataFile } from './dataFiles';
 import { type PhoneReference, readPhoneReference } from './phoneReferences';
 
 /** A phone recording that has a truth. */

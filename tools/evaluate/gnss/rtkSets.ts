@@ -3,7 +3,7 @@ import path from 'node:path';
 import { convertGeodeticToEcef } from '../../../src/core/geodesy/ecef';
 import type { Vector3 } from '../../../src/core/math/vector3';
 import { readBaseRecording, readRecording, type Recording } from '../../gnss/readRecording';
-import { findDataFile } from './findDataFile';
+import { findDataFile } from './dataFiles';
 
 interface SurveyedPositions {
   readonly basePositionEcefM: Vector3;

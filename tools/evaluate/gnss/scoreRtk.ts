@@ -6,7 +6,7 @@ import type { FixType, SolutionResult } from '../../../src/core/gnss/model/Solut
 import { computeNorm, subtractVectors, type Vector3 } from '../../../src/core/math/vector3';
 import type { Recording } from '../../gnss/readRecording';
 import { getNumber, readCsv } from '../readCsv';
-import { findDataFile } from './findDataFile';
+import { findDataFile } from './dataFiles';
 import type { HorizontalError } from './horizontalErrors';
 import type { RtkSet } from './rtkSets';
 

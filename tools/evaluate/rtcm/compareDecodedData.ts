@@ -1,10 +1,12 @@
 import type { Ephemeris } from '../../../src/core/gnss/ephemeris/Ephemeris';
 import { SECONDS_PER_DAY, toGpsSeconds } from '../../../src/core/gnss/model/GpsTime';
 import type { Observation, ObservationEpoch } from '../../../src/core/gnss/model/ObservationEpoch';
+import type { Figure } from '../../report/figures';
 
 /** One unit of the last digit: RINEX has 3 decimals for an observation, 12 digits for an orbit. */
 const OBSERVATION_TOLERANCE = 0.001;
 const EPHEMERIS_RELATIVE_TOLERANCE = 1e-11;
+const PRINTED_MISMATCH_COUNT = 5;
 
 export interface Comparison {
   readonly expectedCount: number;
@@ -128,4 +130,15 @@ export function compareEphemerides(
     indexEphemerides(expected),
     (value) => Math.abs(value) * EPHEMERIS_RELATIVE_TOLERANCE,
   );
+}
+
+export function reportComparison(
+  label: string,
+  { expectedCount, mismatches, additionalCount }: Comparison,
+): Figure[] {
+  mismatches.slice(0, PRINTED_MISMATCH_COUNT).forEach((mismatch) => console.log(mismatch));
+  return [
+    { label: `${label} equal`, value: expectedCount - mismatches.length, minimum: expectedCount },
+    { label: `${label} not in the expected file`, value: additionalCount },
+  ];
 }

@@ -1,26 +1,24 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { ChunkedDecoder } from '../../../src/core/gnss/ntrip/ChunkedDecoder';
 import { parseSourceTable } from '../../../src/core/gnss/ntrip/sourceTable';
 import { FrameSplitter } from '../../../src/core/gnss/rtcm/FrameSplitter';
 import { RtcmDecoder } from '../../../src/core/gnss/rtcm/RtcmDecoder';
-import { parseRinexNavigation } from '../../gnss/parseRinexNavigation';
 import { parseRinexObservations } from '../../gnss/parseRinexObservations';
 import { readGnssText } from '../../gnss/readGnssText';
-import type { Figure } from '../../report/figures';
+import { readEphemerides } from '../../gnss/readRecording';
+import { createExactFigure, type Figure } from '../../report/figures';
+import { listFiles, readPackets } from '../gnss/dataFiles';
 import {
   addSlipsAfterGaps,
   compareEphemerides,
   compareEpochs,
-  type Comparison,
+  reportComparison,
 } from '../rtcm/compareDecodedData';
 import type { SuiteContext } from '../SuiteContext';
 
-/** Smaller than most frames, so that they arrive in pieces as on a socket. */
-const PACKET_BYTE_COUNT = 97;
 const FRAME_OVERHEAD_BYTE_COUNT = 6;
-const PRINTED_MISMATCH_COUNT = 5;
 
 interface FrameCounts {
   readonly frame_count: number;
@@ -28,20 +26,8 @@ interface FrameCounts {
   readonly frame_count_by_type: Readonly<Record<string, number>>;
 }
 
-function listFiles(directoryPath: string): string[] {
-  const names = existsSync(directoryPath) ? readdirSync(directoryPath) : [];
-  return names.map((name) => path.join(directoryPath, name));
-}
-
 function findFile(filePath: string): string | undefined {
   return [filePath, `${filePath}.gz`].find((candidate) => existsSync(candidate));
-}
-
-function readPackets(filePath: string): Uint8Array[] {
-  const bytes = readGnssText(filePath, (text) => Buffer.from(text, 'latin1'));
-  return Array.from({ length: Math.ceil(bytes.length / PACKET_BYTE_COUNT) }, (_, index) =>
-    bytes.subarray(index * PACKET_BYTE_COUNT, (index + 1) * PACKET_BYTE_COUNT),
-  );
 }
 
 function countFrames(packets: readonly Uint8Array[]): FrameCounts {
@@ -61,10 +47,6 @@ function countFrames(packets: readonly Uint8Array[]): FrameCounts {
   };
 }
 
-function createExactFigure(label: string, value: number, expected: number): Figure {
-  return { label, value, minimum: expected, maximum: expected };
-}
-
 function evaluateFrames(name: string, actual: FrameCounts, expected: FrameCounts): Figure[] {
   const expectedTypes = Object.entries(expected.frame_count_by_type);
   const equalTypes = expectedTypes.filter(
@@ -81,26 +63,13 @@ function evaluateFrames(name: string, actual: FrameCounts, expected: FrameCounts
   ];
 }
 
-function reportComparison(
-  label: string,
-  { expectedCount, mismatches, additionalCount }: Comparison,
-): Figure[] {
-  mismatches.slice(0, PRINTED_MISMATCH_COUNT).forEach((mismatch) => console.log(mismatch));
-  return [
-    { label: `${label} equal`, value: expectedCount - mismatches.length, minimum: expectedCount },
-    { label: `${label} not in the expected file`, value: additionalCount },
-  ];
-}
-
 function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Figure[] {
   const observationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.obs'));
   const navigationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.nav'));
   const expectedEpochs = observationPath
     ? readGnssText(observationPath, parseRinexObservations)
     : [];
-  const expectedEphemerides = navigationPath
-    ? readGnssText(navigationPath, parseRinexNavigation).ephemerides
-    : [];
+  const expectedEphemerides = navigationPath ? readEphemerides(navigationPath) : [];
   const referenceTime = expectedEpochs.at(0)?.time ?? expectedEphemerides.at(0)?.referenceTime;
   if (referenceTime === undefined) {
     return [];

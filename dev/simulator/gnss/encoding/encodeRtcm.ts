@@ -3,6 +3,7 @@ import type {
   GlonassEphemeris,
   KeplerianEphemeris,
 } from '../../../../src/core/gnss/ephemeris/Ephemeris';
+import { computeCrc24q } from '../../../../src/core/gnss/model/crc24q';
 import {
   addSeconds,
   getLeapSecondCount,
@@ -13,7 +14,6 @@ import {
   getSatelliteNumber,
   getSatelliteSystem,
 } from '../../../../src/core/gnss/model/SatelliteId';
-import { computeCrc24q } from '../../../../src/core/gnss/rtcm/crc24q';
 import { GLONASS_SCALES } from '../../../../src/core/gnss/rtcm/decodeEphemeris';
 import { COORDINATE_SCALE_M } from '../../../../src/core/gnss/rtcm/decodeMessage';
 import { FRAME_PREAMBLE } from '../../../../src/core/gnss/rtcm/FrameSplitter';

@@ -1,6 +1,11 @@
 import { computeNorm } from '../../math/vector3';
 import { type GpsTime, subtractTimes, toGpsSeconds } from '../model/GpsTime';
-import { getSatelliteSystem, parseSatelliteId, type SatelliteSystem } from '../model/SatelliteId';
+import {
+  getSatelliteSystem,
+  parseSatelliteId,
+  type SatelliteId,
+  type SatelliteSystem,
+} from '../model/SatelliteId';
 import type { Ephemeris } from './Ephemeris';
 
 /** The longest time from `referenceTime` for which the orbit error stays within a few metres. */
@@ -48,5 +53,23 @@ export function isEphemerisPlausible(ephemeris: Ephemeris): boolean {
     radiusM >= MINIMUM_ORBIT_RADIUS_M &&
     radiusM <= MAXIMUM_ORBIT_RADIUS_M &&
     (isGlonass || (ephemeris.eccentricity >= 0 && ephemeris.eccentricity <= MAXIMUM_ECCENTRICITY))
+  );
+}
+
+/** Returns the records of each satellite whose reference time is nearest to `time`. */
+export function selectNearestEphemerides(
+  ephemerides: readonly Ephemeris[],
+  time: GpsTime,
+): Ephemeris[] {
+  const minimumAgesS = new Map<SatelliteId, number>();
+  for (const ephemeris of ephemerides) {
+    const minimumAgeS = minimumAgesS.get(ephemeris.satelliteId) ?? Infinity;
+    minimumAgesS.set(
+      ephemeris.satelliteId,
+      Math.min(minimumAgeS, getEphemerisAgeS(ephemeris, time)),
+    );
+  }
+  return ephemerides.filter(
+    (ephemeris) => getEphemerisAgeS(ephemeris, time) === minimumAgesS.get(ephemeris.satelliteId),
   );
 }

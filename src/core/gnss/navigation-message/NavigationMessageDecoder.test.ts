@@ -4,6 +4,7 @@ import {
   addBeidouParity,
   addGlonassParity,
   addGpsParity,
+  createGalileoPage,
   packFields,
 } from '../../../../test/support/data/navigationMessages';
 import { computeSatelliteState } from '../orbit/computeSatelliteState';
@@ -66,7 +67,20 @@ const GLONASS = {
     packFields('4:5 0:1 1024:21 0:43 19:5 0:2'),
   ],
 };
-const SYSTEMS = [GPS, BEIDOU, GLONASS];
+const GALILEO = {
+  name: 'Galileo',
+  type: 0x0601,
+  svid: 11,
+  addParity: createGalileoPage,
+  frame: [
+    packFields('1:6 66:10 120:14 1073741824:32 67108864:32 2852388864:32 0:2'),
+    packFields('2:6 66:10 -1073741824:32 536870912:32 0:32 -1:14 0:2'),
+    packFields('3:6 66:10 0:24 0:16 0:16 0:16 6400:16 -320:16 107:8'),
+    packFields('4:6 66:10 11:6 0:16 0:16 120:14 8192:31 -128:21 0:6 0:2'),
+    packFields('5:6 0:41 -16:10 8:10 0:6 0:32 0:23'),
+  ],
+};
+const SYSTEMS = [GPS, BEIDOU, GLONASS, GALILEO];
 
 /** Returns the result of the last message. */
 function decodeMessages({ type, svid }, messages, epoch = EPOCH) {
@@ -196,6 +210,53 @@ describe('GLONASS', () => {
   });
 });
 
+describe('Galileo', () => {
+  function decodeFrameAndWord(fields, pageType) {
+    const page = createGalileoPage(packFields(fields), pageType);
+    return decodeMessages(GALILEO, [...encodeFrame(GALILEO), page]).ephemeris;
+  }
+
+  test('decodes an ephemeris from words 1 to 5', () => {
+    expect(decodeMessages(GALILEO, encodeFrame(GALILEO)).ephemeris).toMatchObject({
+      satelliteId: 'E11',
+      galileoMessage: 'inav',
+      referenceTime: { week: 2300, timeOfWeekS: 7200 },
+      issueOfData: 66,
+      rangeAccuracyM: 3.12,
+      health: 0,
+      groupDelayS: -(2 ** -28),
+      secondGroupDelayS: 2 ** -29,
+      clockBiasS: 2 ** -21,
+      clockDriftSPerS: -(2 ** -39),
+      sqrtSemiMajorAxis: 5440.5,
+      eccentricity: 2 ** -7,
+      meanAnomalyRad: Math.PI / 2,
+      ascendingNodeRad: -Math.PI / 2,
+      inclinationRad: Math.PI / 4,
+      radiusSineM: -10,
+      radiusCosineM: 200,
+    });
+  });
+
+  test('does not combine words of different issues', () => {
+    expect(decodeFrameAndWord('2:6 67:10 0:48 0:48 0:16')).toBeUndefined();
+  });
+
+  test('reports a signal that word 5 takes out of service', () => {
+    expect(decodeFrameAndWord('5:6 0:41 0:20 0:2 1:2 0:2 0:32 0:23').health).toBe(0b010);
+  });
+
+  test('ignores an alert page', () => {
+    expect(decodeFrameAndWord('5:6 0:41 0:26 0:32 0:23', 1)).toBeUndefined();
+  });
+
+  test('ignores the words of another satellite', () => {
+    expect(
+      decodeMessages({ ...GALILEO, svid: 12 }, encodeFrame(GALILEO)).ephemeris,
+    ).toBeUndefined();
+  });
+});
+
 const BIT_INDICES = Array.from({ length: 320 }, (_, index) => index);
 const WORD_BIT_INDICES = BIT_INDICES.filter((index) => index % 32 >= 2);
 
@@ -204,6 +265,7 @@ test.each([
   // Bits 13 to 16 are reserved and have no parity.
   { ...BEIDOU, bitIndices: WORD_BIT_INDICES.filter((index) => index < 13 || index > 16) },
   { ...GLONASS, bitIndices: BIT_INDICES.slice(0, 85) },
+  { ...GALILEO, bitIndices: BIT_INDICES.slice(0, 220) },
 ])('$name parity rejects every single-bit error', (system) => {
   const acceptedIndices = system.bitIndices.filter((bitIndex) => {
     const messages = encodeFrame(system);
@@ -214,7 +276,7 @@ test.each([
 });
 
 test('ignores a message of an unsupported type', () => {
-  expect(decodeMessages({ type: 0x0601, svid: 7 }, encodeFrame(GPS))).toEqual({});
+  expect(decodeMessages({ type: 0x0602, svid: 7 }, encodeFrame(GPS))).toEqual({});
 });
 
 test('yields only computable orbits from 100,000 mutated messages', () => {

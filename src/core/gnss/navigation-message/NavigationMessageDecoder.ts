@@ -5,16 +5,20 @@ import { isEphemerisCurrent, isEphemerisPlausible } from '../ephemeris/ephemeris
 import type { ObservationEpoch } from '../model/ObservationEpoch';
 import type { SatelliteId } from '../model/SatelliteId';
 import { BeidouMessageDecoder } from './BeidouMessageDecoder';
+import { GalileoMessageDecoder } from './GalileoMessageDecoder';
 import { GlonassMessageDecoder } from './GlonassMessageDecoder';
 import { GpsMessageDecoder } from './GpsMessageDecoder';
 
-type SatelliteDecoder = GpsMessageDecoder | BeidouMessageDecoder | GlonassMessageDecoder;
+interface SatelliteDecoder {
+  decodeMessage(bytes: Uint8Array, latestEpoch: ObservationEpoch): NavigationData;
+}
 
 // Values of GnssNavigationMessage.getType().
 const TYPE_GPS_L1CA = 0x0101;
 const TYPE_GLONASS_L1CA = 0x0301;
 const TYPE_QZSS_L1CA = 0x0401;
 const TYPE_BEIDOU_D1 = 0x0501;
+export const TYPE_GALILEO_INAV = 0x0601;
 
 function createSatelliteDecoder(type: number, satelliteId: SatelliteId): SatelliteDecoder | null {
   switch (type) {
@@ -25,6 +29,8 @@ function createSatelliteDecoder(type: number, satelliteId: SatelliteId): Satelli
       return new GlonassMessageDecoder(satelliteId);
     case TYPE_BEIDOU_D1:
       return new BeidouMessageDecoder(satelliteId);
+    case TYPE_GALILEO_INAV:
+      return new GalileoMessageDecoder(satelliteId);
     default:
       return null;
   }

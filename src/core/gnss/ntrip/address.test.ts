@@ -1,4 +1,4 @@
-import { isLocalHost, splitAddress } from './address';
+import { isLocalHost, splitAddress, splitCasterAddress } from './address';
 
 test.each([
   [' Caster.Example.org ', { host: 'caster.example.org' }],
@@ -17,6 +17,11 @@ test.each([
       password: 'secret',
     },
   ],
+  [
+    'ntrip://me%40mail.example:p%2Fw%3A@example.org/My%20Base/',
+    { host: 'example.org', mountpoint: 'My Base', user: 'me@mail.example', password: 'p/w:' },
+  ],
+  ['me:100%+@example.org', { host: 'example.org', user: 'me', password: '100%+' }],
 ])('splits %j', (text, expected) => {
   expect(splitAddress(text)).toStrictEqual(expected);
 });
@@ -29,4 +34,18 @@ test.each([
   ['10.example.org', false],
 ])('isLocalHost(%j) is %s', (host, expected) => {
   expect(isLocalHost(host)).toBe(expected);
+});
+
+test.each([
+  ['ntrip://example.org/MOUNT', '2101', false],
+  ['http://example.org:8080', '8080', false],
+  ['ntrip://example.org:443/MOUNT', '443', true],
+  ['NTRIPS://example.org/MOUNT', '443', true],
+  ['https://example.org:2102', '2102', true],
+])('the caster address %j has port %s and usesTls %s', (text, port, usesTls) => {
+  expect(splitCasterAddress(text)).toMatchObject({ port, usesTls });
+});
+
+test('a caster address without a scheme determines neither the port nor usesTls', () => {
+  expect(splitCasterAddress('example.org')).toStrictEqual({ host: 'example.org' });
 });

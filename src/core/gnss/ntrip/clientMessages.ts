@@ -4,6 +4,7 @@ import { fromByteArray } from 'base64-js';
 import type { LatLon } from '../../geodesy/LatLon';
 import { roundToDecimals } from '../../math/numbers';
 import { replaceUnpairedSurrogates } from '../../text/unicode';
+import { formatSentence } from '../nmea/SentenceSplitter';
 import { isValidHost } from './address';
 
 export interface NtripRequest {
@@ -69,6 +70,5 @@ export function formatGga(position: GgaPosition, unixTimeMs: number): string {
     NOMINAL_QUALITY_FIELDS,
     `${altitudeM.toFixed(1)},M,${geoidHeightM.toFixed(1)},M,,`,
   ].join(',');
-  const checksum = Array.from(body).reduce((sum, character) => sum ^ character.charCodeAt(0), 0);
-  return `$${body}*${checksum.toString(16).toUpperCase().padStart(2, '0')}\r\n`;
+  return formatSentence(body);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { encodeFrames, generateMutations } from '../../../../test/support/data/rtcmSamples';
-import { computeCrc24q } from './crc24q';
+import { computeCrc24q } from '../model/crc24q';
 import { FrameSplitter } from './FrameSplitter';
 
 const PAYLOADS = [Uint8Array.of(1, 2, 3), Uint8Array.of(0xd3, 0, 1, 4), new Uint8Array(260)];

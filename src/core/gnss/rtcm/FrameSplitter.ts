@@ -1,6 +1,6 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import { computeCrc24q } from './crc24q';
+import { computeCrc24q } from '../model/crc24q';
 
 // A frame is the preamble, 6 zero bits, a 10-bit payload length, the payload and a CRC-24Q.
 export const FRAME_PREAMBLE = 0xd3;

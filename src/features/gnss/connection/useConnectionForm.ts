@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Schema } from 'yup';
 
-import { isLocalHost, splitAddress } from '../../../core/gnss/ntrip/address';
+import { type AddressParts, isLocalHost, splitAddress } from '../../../core/gnss/ntrip/address';
 import { type Form, useForm } from '../../../ui/forms/useForm';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -32,6 +32,8 @@ interface FormOptions<Draft, Value> {
   readonly schema: Schema<Value>;
   /** The screen closes when this stream has accepted the saved value. */
   readonly stream: StreamState;
+  /** Splits the text of the `host` field. The default is `splitAddress`. */
+  readonly parseAddress?: (text: string) => AddressParts;
   readonly saveValue: (value: Value) => Promise<void>;
 }
 
@@ -52,6 +54,7 @@ export function useConnectionForm<Draft extends AddressDraft, Value>({
   initialDraft,
   schema,
   stream,
+  parseAddress = splitAddress,
   saveValue,
 }: FormOptions<Draft, Value>): ConnectionForm<Draft> {
   const { permissions } = useRuntime();
@@ -79,7 +82,7 @@ export function useConnectionForm<Draft extends AddressDraft, Value>({
   }, [isComplete, navigation]);
 
   function expandAddress(): Draft {
-    const expandedDraft = { ...form.values, ...splitAddress(form.values.host) };
+    const expandedDraft = { ...form.values, ...parseAddress(form.values.host) };
     form.changeValues(expandedDraft);
     return expandedDraft;
   }

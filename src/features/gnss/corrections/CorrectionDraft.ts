@@ -1,12 +1,11 @@
 import { string } from 'yup';
 
+import { DEFAULT_CASTER_PORTS } from '../../../core/gnss/ntrip/address';
 import {
   type CorrectionSource,
   correctionSourceSchema,
   passwordSchema,
 } from '../../../store/correctionSource';
-
-export const DEFAULT_PORTS = { tls: '443', plain: '2101' };
 
 export interface CorrectionDraft extends Omit<CorrectionSource, 'port' | 'sendsPosition'> {
   readonly port: string;
@@ -26,7 +25,7 @@ export function createCorrectionDraft(
   return {
     enabled: source?.enabled ?? true,
     host: source?.host ?? '',
-    port: String(source?.port ?? DEFAULT_PORTS.tls),
+    port: String(source?.port ?? DEFAULT_CASTER_PORTS.tls),
     mountpoint: source?.mountpoint ?? '',
     user: source?.user ?? '',
     password,

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { DEFAULT_CASTER_PORTS, splitCasterAddress } from '../../../core/gnss/ntrip/address';
 import type { Mountpoint } from '../../../core/gnss/ntrip/sourceTable';
 import type { CorrectionSource } from '../../../store/correctionSource';
 import { AppText } from '../../../ui/components/AppText';
@@ -22,7 +23,6 @@ import {
   type CorrectionDraft,
   correctionDraftSchema,
   createCorrectionDraft,
-  DEFAULT_PORTS,
 } from './CorrectionDraft';
 import { DeleteCasterRow } from './DeleteCasterRow';
 import { type Caster, MountpointSheet } from './MountpointSheet';
@@ -68,6 +68,7 @@ export function CorrectionForm({
     initialDraft: createCorrectionDraft(source, savedPassword),
     schema: correctionDraftSchema,
     stream: state.correctionStream,
+    parseAddress: splitCasterAddress,
     saveValue: ({ password, positionRecipient, ...fields }) =>
       gnss.saveCorrectionSource(
         { ...fields, sendsPosition: positionRecipient === fields.host },
@@ -78,7 +79,8 @@ export function CorrectionForm({
   const consent = useConsent(draft.host, source);
 
   function confirmTransport(action: () => void): void {
-    if (draft.usesTls) {
+    // `draft` is stale when a pasted URL, which can turn TLS off, has not been expanded yet.
+    if (form.expandAddress().usesTls) {
       action();
     } else {
       consent.confirmPlainText(action);
@@ -106,8 +108,8 @@ export function CorrectionForm({
   }
 
   function setTls(usesTls: boolean): void {
-    const followsDefault = !usesTls && draft.port === DEFAULT_PORTS.tls;
-    form.changeValues({ usesTls, port: followsDefault ? DEFAULT_PORTS.plain : draft.port });
+    const followsDefault = !usesTls && draft.port === DEFAULT_CASTER_PORTS.tls;
+    form.changeValues({ usesTls, port: followsDefault ? DEFAULT_CASTER_PORTS.plain : draft.port });
   }
 
   function setPositionUpload(isOn: boolean): void {

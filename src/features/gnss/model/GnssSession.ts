@@ -4,6 +4,7 @@ import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
 import type { Solution, SolutionResult } from '../../../core/gnss/model/Solution';
 import { PositioningEngine } from '../../../core/gnss/PositioningEngine';
+import { PositionSourceSelector } from '../../../core/gnss/PositionSourceSelector';
 import { normalizeDegrees, toDegrees } from '../../../core/math/angles';
 import { computeNorm, subtractVectors, type Vector3 } from '../../../core/math/vector3';
 import { combineSubscriptions } from '../../../core/state/EventStream';
@@ -16,6 +17,7 @@ import type { ExternalReceiver } from '../../../store/correctionSource';
 import { CapabilityDetector } from './CapabilityDetector';
 import type { EphemerisCache } from './EphemerisCache';
 import { formatPreciseAccuracy } from './formatPreciseAccuracy';
+import { getSystemPosition } from './getSystemPosition';
 import type { GnssState } from './GnssState';
 import { listTrackedSatellites } from './listTrackedSatellites';
 import { type RoverListener, startExternalRover, startPhoneRover } from './rovers';
@@ -51,6 +53,7 @@ function convertSolutionToFix(solution: Solution, timestampMs: number): PreciseF
 export class GnssSession {
   private readonly engine = new PositioningEngine();
   private readonly capabilityDetector = new CapabilityDetector();
+  private readonly sourceSelector = new PositionSourceSelector();
   private readonly glonassChannels = new Map<SatelliteId, number>();
   private stopSources: Unsubscribe | null = null;
   private stopCorrections: Unsubscribe | null = null;
@@ -203,14 +206,21 @@ export class GnssSession {
       ),
       baselineM: solution && baseM && computeNorm(subtractVectors(solution.positionEcefM, baseM)),
     });
-    if (solution === null) {
-      this.runtime.position.withdrawPreciseFix();
-    } else {
-      this.runtime.position.offerPreciseFix(convertSolutionToFix(solution, timestampMs));
-    }
+    this.offerSolution(solution, timestampMs);
     if (this.isLossToastPending) {
       this.isLossToastPending = false;
       this.showLossToast(solution?.accuracyM ?? null);
+    }
+  }
+
+  private offerSolution(solution: Solution | null, timestampMs: number): void {
+    const { position } = this.runtime;
+    const systemFix = getSystemPosition(position.state.getValue());
+    const source = this.sourceSelector.selectSource(solution, systemFix, timestampMs);
+    if (solution !== null && source === 'engine') {
+      position.offerPreciseFix(convertSolutionToFix(solution, timestampMs));
+    } else {
+      position.withdrawPreciseFix();
     }
   }
 

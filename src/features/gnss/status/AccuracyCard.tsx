@@ -10,8 +10,8 @@ import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
+import { getSystemPosition } from '../model/getSystemPosition';
 import { FixProgress } from './FixProgress';
-import { getSystemPosition } from './getSystemPosition';
 import { PreciseCoordinates } from './PreciseCoordinates';
 
 interface AccuracyCardProps {

@@ -14,7 +14,7 @@ import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { getSystemPosition } from './getSystemPosition';
+import { getSystemPosition } from '../model/getSystemPosition';
 
 function SystemPositionCard({ position }: { readonly position: Position }): ReactElement {
   const { feedback, services } = useRuntime();

@@ -1,9 +1,12 @@
+import type { Vector3 } from '../../math/vector3';
+import type { SlicedWork } from '../../state/SlicedWork';
+import { METRES_PER_KILOMETRE } from '../../units/length';
 import type {
   Ephemeris,
   GlonassEphemeris,
   IonosphereParameters,
   KeplerianEphemeris,
-} from '../../src/core/gnss/ephemeris/Ephemeris';
+} from '../ephemeris/Ephemeris';
 import {
   addSeconds,
   BEIDOU_TIME_OFFSET_S,
@@ -11,15 +14,15 @@ import {
   getLeapSecondCount,
   type GpsTime,
   resolveTimeOfWeek,
-} from '../../src/core/gnss/model/GpsTime';
+} from '../model/GpsTime';
+import { getSatelliteSystem, parseSatelliteId, type SatelliteId } from '../model/SatelliteId';
 import {
-  getSatelliteSystem,
-  parseSatelliteId,
-  type SatelliteId,
-} from '../../src/core/gnss/model/SatelliteId';
-import type { Vector3 } from '../../src/core/math/vector3';
-import { METRES_PER_KILOMETRE } from '../../src/core/units/length';
-import { findHeaderLines, type RinexFile, splitFields, splitRinexFile } from './splitRinexFile';
+  findHeaderLines,
+  parseRinexHeader,
+  RinexError,
+  type RinexHeader,
+  splitFields,
+} from './rinexHeader';
 
 // RINEX 3.04, tables A5 to A14, and the GPS navigation file of RINEX 2.11.
 
@@ -35,6 +38,11 @@ interface NavigationRecord {
   /** Four values a line. The first value of the first line is unused: the epoch occupies it. */
   readonly rows: readonly (readonly number[])[];
 }
+
+/** A day of all systems, merged from a worldwide network, has about 12 million characters. */
+export const MAXIMUM_NAVIGATION_FILE_LENGTH = 64_000_000;
+/** Bounds one slice of work. A record has at most 8 lines of 80 characters. */
+const MAXIMUM_RECORD_LENGTH = 2000;
 
 const VALUE_WIDTH = 19;
 const IONOSPHERE_VALUE_WIDTH = 12;
@@ -148,7 +156,7 @@ function convertRecord(record: NavigationRecord): Ephemeris {
 
 /** Returns null for a satellite of an unsupported system, and for a truncated or corrupt record. */
 function parseRecord(lines: readonly string[], isVersion2: boolean): NavigationRecord | null {
-  const [firstLine] = lines;
+  const [firstLine = ''] = lines;
   const indentWidth = isVersion2 ? 3 : 4;
   const satelliteId = parseSatelliteId(
     (isVersion2 ? 'G' : '') + firstLine.slice(0, indentWidth - 1),
@@ -156,42 +164,56 @@ function parseRecord(lines: readonly string[], isVersion2: boolean): NavigationR
   if (satelliteId === null) {
     return null;
   }
+  const isGlonass = getSatelliteSystem(satelliteId) === 'glonass';
+  const lineCount = isGlonass ? GLONASS_LINE_COUNT : KEPLERIAN_LINE_COUNT;
+  // The last line of a GLONASS record starts with three orbit values; that of the others has none.
+  const minimumLastLineLength = isGlonass ? indentWidth + 3 * VALUE_WIDTH : 0;
+  if (lines.length < lineCount || lines[lineCount - 1].trimEnd().length < minimumLastLineLength) {
+    return null;
+  }
   const [year, ...monthToSecond] = splitFields(
     firstLine.slice(indentWidth, indentWidth + VALUE_WIDTH),
   ).map(Number);
   const century = year < 80 ? 2000 : 1900;
   const epoch = convertCalendarToGpsTime([isVersion2 ? century + year : year, ...monthToSecond]);
-  const rows = lines.map((line) => readFourValues(line, indentWidth, VALUE_WIDTH));
+  const rows = lines
+    .slice(0, lineCount)
+    .map((line) => readFourValues(line, indentWidth, VALUE_WIDTH));
   rows[0][0] = 0;
-  const lineCount =
-    getSatelliteSystem(satelliteId) === 'glonass' ? GLONASS_LINE_COUNT : KEPLERIAN_LINE_COUNT;
   const isNumeric =
-    Number.isFinite(epoch.timeOfWeekS) &&
-    rows.slice(0, lineCount).every((row) => row.every(Number.isFinite));
-  return rows.length >= lineCount && isNumeric ? { satelliteId, epoch, rows } : null;
+    Number.isFinite(epoch.timeOfWeekS) && rows.every((row) => row.every(Number.isFinite));
+  return isNumeric ? { satelliteId, epoch, rows } : null;
 }
 
-/** A record starts with a satellite number; its other lines are indented. */
-function groupRecordLines(bodyLines: readonly string[]): string[][] {
-  const records: string[][] = [];
-  for (const line of bodyLines.filter((bodyLine) => bodyLine.trim() !== '')) {
-    if (line.startsWith('   ')) {
-      records.at(-1)?.push(line);
-    } else {
-      records.push([line]);
+/** Reads the record at `startOffset`: one line, and the indented or blank lines that follow it. */
+function readRecordLines(
+  text: string,
+  startOffset: number,
+): { lines: string[]; endOffset: number } {
+  const lines: string[] = [];
+  let offset = startOffset;
+  while (offset < text.length && offset - startOffset < MAXIMUM_RECORD_LENGTH) {
+    const newlineOffset = text.indexOf('\n', offset);
+    const line = text.slice(offset, newlineOffset < 0 ? text.length : newlineOffset + 1);
+    if (line.trim() !== '') {
+      if (lines.length > 0 && !line.startsWith('   ')) {
+        break;
+      }
+      lines.push(line);
     }
+    offset += line.length;
   }
-  return records;
+  return { lines, endOffset: offset };
 }
 
 function readIonosphereCoefficients(
-  { headerLines }: RinexFile,
+  header: RinexHeader,
   version2Label: string,
   version3Type: string,
 ): number[] | null {
   const values =
-    findHeaderLines(headerLines, version2Label).at(0)?.slice(2) ??
-    findHeaderLines(headerLines, 'IONOSPHERIC CORR')
+    findHeaderLines(header, version2Label).at(0)?.slice(2) ??
+    findHeaderLines(header, 'IONOSPHERIC CORR')
       .find((line) => line.startsWith(version3Type))
       ?.slice(5);
   const coefficients = readFourValues(values ?? '', 0, IONOSPHERE_VALUE_WIDTH);
@@ -202,25 +224,42 @@ function readIonosphereCoefficients(
 }
 
 /** Some RINEX 3 writers replace the type N with the satellite system letter. */
-function isNavigationFile({ version, fileType }: RinexFile): boolean {
+function isNavigationFile({ version, fileType }: RinexHeader): boolean {
   const majorVersion = Math.floor(version);
   return majorVersion === 2 ? fileType === 'N' : majorVersion === 3 && /[NGRECJ]/.test(fileType);
 }
 
-export function parseRinexNavigation(text: string): NavigationFile {
-  const file = splitRinexFile(text);
-  const { version, fileType } = file;
-  if (!isNavigationFile(file)) {
-    throw new Error(
+/** Skips truncated and corrupt records. Throws a `RinexError` for a file that it cannot read. */
+export function* parseRinexNavigation(text: string): SlicedWork<NavigationFile> {
+  if (text.length > MAXIMUM_NAVIGATION_FILE_LENGTH) {
+    throw new RinexError(
+      'too_large',
+      `text must have at most ${MAXIMUM_NAVIGATION_FILE_LENGTH} characters, received ${text.length}`,
+    );
+  }
+  const header = parseRinexHeader(text);
+  const { version, fileType } = header;
+  if (!isNavigationFile(header)) {
+    throw new RinexError(
+      fileType === 'N' ? 'unsupported_version' : 'unsupported_format',
       `expected RINEX 2 or 3 navigation data (type N), received version ${version}, type ${fileType}`,
     );
   }
-  const amplitudeCoefficients = readIonosphereCoefficients(file, 'ION ALPHA', 'GPSA');
-  const periodCoefficients = readIonosphereCoefficients(file, 'ION BETA', 'GPSB');
+  const ephemerides: Ephemeris[] = [];
+  let offset = header.bodyOffset;
+  while (offset < text.length) {
+    const { lines, endOffset } = readRecordLines(text, offset);
+    const record = parseRecord(lines, version < 3);
+    if (record !== null) {
+      ephemerides.push(convertRecord(record));
+    }
+    offset = endOffset;
+    yield offset / text.length;
+  }
+  const amplitudeCoefficients = readIonosphereCoefficients(header, 'ION ALPHA', 'GPSA');
+  const periodCoefficients = readIonosphereCoefficients(header, 'ION BETA', 'GPSB');
   return {
-    ephemerides: groupRecordLines(file.bodyLines)
-      .flatMap((lines) => parseRecord(lines, version < 3) ?? [])
-      .map(convertRecord),
+    ephemerides,
     ionosphere: amplitudeCoefficients &&
       periodCoefficients && { amplitudeCoefficients, periodCoefficients },
   };

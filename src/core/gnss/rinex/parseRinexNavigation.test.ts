@@ -1,5 +1,6 @@
-import { formatRinexFile } from '../../test/support/data/formatRinexFile';
-import { parseRinexNavigation } from './parseRinexNavigation';
+import { formatRinexFile } from '../../../../test/support/data/formatRinexFile';
+import { completeWork } from '../../state/SlicedWork';
+import { MAXIMUM_NAVIGATION_FILE_LENGTH, parseRinexNavigation } from './parseRinexNavigation';
 
 /** A record whose values are 1, 2, 3 and so on, in Fortran notation. */
 function formatRecord(start, lineCount = 8) {
@@ -13,8 +14,12 @@ function formatRecord(start, lineCount = 8) {
   );
 }
 
+function parseText(text) {
+  return completeWork(parseRinexNavigation(text));
+}
+
 function parseRecords(bodyLines, version = '3.04') {
-  return parseRinexNavigation(formatRinexFile(version, 'N', [], bodyLines)).ephemerides;
+  return parseText(formatRinexFile(version, 'N', [], bodyLines)).ephemerides;
 }
 
 const GPS_RECORD = formatRecord('G05 2019 04 07 00 00 00');
@@ -93,9 +98,7 @@ test('reads a GLONASS record with the fifth line of RINEX 3.05', () => {
 });
 
 test('reads a RINEX 3 file whose type is a satellite system letter', () => {
-  expect(
-    parseRinexNavigation(formatRinexFile('3.02', 'G', [], GPS_RECORD)).ephemerides,
-  ).toHaveLength(1);
+  expect(parseText(formatRinexFile('3.02', 'G', [], GPS_RECORD)).ephemerides).toHaveLength(1);
 });
 
 test.each([
@@ -106,12 +109,40 @@ test.each([
     `${prefix}  0.1000D+01  0.2000D+01 -0.3000D+01   .4000E+01`,
     label,
   ]);
-  expect(parseRinexNavigation(formatRinexFile(version, 'N', header, [])).ionosphere).toEqual({
+  expect(parseText(formatRinexFile(version, 'N', header, [])).ionosphere).toEqual({
     amplitudeCoefficients: [1, 2, -3, 4],
     periodCoefficients: [1, 2, -3, 4],
   });
 });
 
 test('rejects an observation file', () => {
-  expect(() => parseRinexNavigation(formatRinexFile('3.04', 'O', [], []))).toThrow('type O');
+  expect(() => parseText(formatRinexFile('3.04', 'O', [], []))).toThrow('type O');
+});
+
+test('skips a GLONASS record that ends within its last line', () => {
+  const lines = formatRecord('R01 2019 04 07 00 15 00', 4);
+  expect(parseRecords([...lines.slice(0, 3), lines[3].slice(0, 30)])).toEqual([]);
+});
+
+test.each([
+  ['CRLF line endings', (text) => text.replaceAll('\n', '\r\n')],
+  ['blank lines', (text) => text.replaceAll('\n', '\n\n')],
+  ['no final line ending', (text) => text.trimEnd()],
+])('reads a file with %s', (_name, modifyText) => {
+  const text = formatRinexFile('3.04', 'N', [], [...GPS_RECORD, ...GPS_RECORD]);
+  expect(parseText(modifyText(text))).toEqual(parseText(text));
+});
+
+test('yields its progress after each record', () => {
+  const text = formatRinexFile('3.04', 'N', [], [...GPS_RECORD, ...GPS_RECORD]);
+  expect(Array.from(parseRinexNavigation(text))).toEqual([expect.closeTo(0.55, 1), 1]);
+});
+
+test.each([
+  ['a web page', '<html>Not found</html>', 'unsupported_format'],
+  ['RINEX 4', formatRinexFile('4.01', 'N', [], []), 'unsupported_version'],
+  ['a truncated header', formatRinexFile('3.04', 'N', [], []).slice(0, 100), 'corrupted'],
+  ['an oversized file', ' '.repeat(MAXIMUM_NAVIGATION_FILE_LENGTH + 1), 'too_large'],
+])('rejects %s with its failure code', (_name, text, code) => {
+  expect(() => parseText(text)).toThrow(expect.objectContaining({ code }));
 });
