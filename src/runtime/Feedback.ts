@@ -1,4 +1,5 @@
-import { createObservable } from '../core/state/Observable';
+import { createObservable, type Observable } from '../core/state/Observable';
+import type { Localization } from '../i18n/Localization';
 import type { Services } from '../services/Services';
 import type { HapticPattern } from '../services/system/Haptics';
 import type { AppStore } from '../store/AppStore';
@@ -19,6 +20,7 @@ export class Feedback {
   constructor(
     private readonly services: Pick<Services, 'clock' | 'haptics' | 'screenReader'>,
     private readonly store: AppStore,
+    private readonly localization: Observable<Localization>,
   ) {}
 
   /** Has no effect while the `haptics` setting is off. */
@@ -51,6 +53,28 @@ export class Feedback {
   showToast(toast: Toast): void {
     this.toast.setValue(toast);
     this.announceEvent(toast.message);
+  }
+
+  /**
+   * For a `toast` that reports a change of the store. It shows, with `haptic`, once that change is
+   * on disk. After a failed write, an error toast shows instead.
+   */
+  confirmSave(toast: Toast, haptic?: HapticPattern): void {
+    // The flush starts one microtask later, when the caller's store transaction has ended.
+    Promise.resolve()
+      .then(() => this.store.flushChanges())
+      .then((isOnDisk) => {
+        if (!isOnDisk) {
+          const message = this.localization.getValue().t('common.storage.notSaved');
+          this.showToast({ tone: 'error', message });
+          return;
+        }
+        if (haptic !== undefined) {
+          this.playHaptic(haptic);
+        }
+        this.showToast(toast);
+      })
+      .catch(console.error);
   }
 
   dismissToast(): void {

@@ -26,6 +26,7 @@ import {
 import { type Heading, observeHeading } from './orientation/observeHeading';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
+import { createStepStream } from './position/createStepStream';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';
 import { observeLocationAccess } from './position/PositionState';
 import { PositionTracker } from './position/PositionTracker';
@@ -71,25 +72,28 @@ export function createSharedRuntime(services: Services): Runtime {
   const motionSamples = createMotionSampleStream(services.motionSensors);
   const magneticFieldTracker = new MagneticFieldTracker(store, services.clock);
   const magneticField = magneticFieldTracker.field;
-  const position = new PositionTracker({
-    services,
-    settings: store.settings,
-    access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
-    isMoving: observeMotion(motionSamples),
-    magneticField: magneticFieldTracker,
-  });
   const { orientation, motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,
     motionSamples,
     magneticField,
     calibration: store.magnetometerCalibration,
   });
+  const position = new PositionTracker({
+    services,
+    settings: store.settings,
+    access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
+    isForeground,
+    motionSamples,
+    isMoving: observeMotion(motionSamples),
+    steps: createStepStream({ motionBatches, magneticField, settings: store.settings }),
+    magneticField: magneticFieldTracker,
+  });
   return {
     services,
     store,
     localization,
     destinations: createDestinationRegistry(localization),
-    feedback: new Feedback(services, store),
+    feedback: new Feedback(services, store, localization),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),
     isForeground,

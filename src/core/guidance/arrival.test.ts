@@ -1,14 +1,20 @@
 import * as fc from 'fast-check';
 
-import { computeSearchRadiusM, detectArrival } from './arrival';
+import { classifyBearing, computeSearchRadiusM, detectArrival } from './arrival';
 
-const PROXIMITY = { distanceM: 0, fixAccuracyM: 6, destinationAccuracyM: 8, quality: 'good' };
+const PROXIMITY = {
+  distanceM: 0,
+  positionAccuracyM: 6,
+  fixAccuracyM: 6,
+  destinationAccuracyM: 8,
+  isCurrent: true,
+};
 
 test.each([
   { fixAccuracyM: 6, destinationAccuracyM: 8, expectedRadiusM: 10 },
   { fixAccuracyM: 6, destinationAccuracyM: null, expectedRadiusM: 6 },
   { fixAccuracyM: 1, destinationAccuracyM: 1, expectedRadiusM: 5 },
-  { fixAccuracyM: 6, destinationAccuracyM: 500, expectedRadiusM: 25 },
+  { fixAccuracyM: 6, destinationAccuracyM: 28, expectedRadiusM: 25 },
 ])(
   'arrives at $expectedRadiusM m with accuracies of $fixAccuracyM m and $destinationAccuracyM m',
   ({ expectedRadiusM, ...accuracies }) => {
@@ -25,20 +31,40 @@ test('keeps an arrival up to twice the radius', () => {
 });
 
 test.each([false, true])('rejects a stale fix when hadArrived is %s', (hadArrived) => {
-  expect(detectArrival({ ...PROXIMITY, quality: 'stale' }, hadArrived)).toBe(false);
+  expect(detectArrival({ ...PROXIMITY, isCurrent: false }, hadArrived)).toBe(false);
 });
 
-test('rejects a fix with an error above 30 m', () => {
-  expect(detectArrival({ ...PROXIMITY, fixAccuracyM: 31 }, false)).toBe(false);
+test('rejects a position with an error above 30 m', () => {
+  expect(detectArrival({ ...PROXIMITY, positionAccuracyM: 31 }, false)).toBe(false);
 });
+
+test('rejects a destination with an error above 30 m', () => {
+  expect(detectArrival({ ...PROXIMITY, destinationAccuracyM: 31 }, false)).toBe(false);
+});
+
+test('a radius that grows past the destination causes no arrival', () => {
+  expect(detectArrival({ ...PROXIMITY, distanceM: 15, positionAccuracyM: 20 }, false)).toBe(false);
+});
+
+test.each([
+  { distanceM: 16, positionAccuracyM: 6, expected: 'exact' },
+  { distanceM: 900, positionAccuracyM: 500, expected: 'approximate' },
+  { distanceM: 16, positionAccuracyM: 500, expected: 'unknown' },
+])(
+  'the bearing over $distanceM m at ±$positionAccuracyM m is $expected',
+  ({ expected, ...values }) => {
+    expect(classifyBearing({ ...PROXIMITY, ...values })).toBe(expected);
+  },
+);
 
 test('does not toggle while the proximity is constant', () => {
   const lengthArbitrary = fc.integer({ min: 0, max: 70 });
   const proximityArbitrary = fc.record({
     distanceM: lengthArbitrary,
+    positionAccuracyM: lengthArbitrary,
     fixAccuracyM: lengthArbitrary,
     destinationAccuracyM: fc.option(lengthArbitrary),
-    quality: fc.constantFrom('good', 'inaccurate', 'stale'),
+    isCurrent: fc.boolean(),
   });
   fc.assert(
     fc.property(proximityArbitrary, fc.boolean(), (proximity, hadArrived) => {
@@ -53,6 +79,6 @@ test('the search radius covers a poorly measured destination', () => {
   expect(computeSearchRadiusM({ ...PROXIMITY, destinationAccuracyM: 500 })).toBeCloseTo(500, 0);
 });
 
-test('the search radius covers the remaining distance', () => {
-  expect(computeSearchRadiusM({ ...PROXIMITY, distanceM: 18 })).toBe(18);
+test('the search radius covers the remaining distance and the error', () => {
+  expect(computeSearchRadiusM({ ...PROXIMITY, distanceM: 18 })).toBe(28);
 });

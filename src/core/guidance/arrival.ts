@@ -1,55 +1,63 @@
 import { clampToRange } from '../math/numbers';
-import { type FixQuality, MAXIMUM_GOOD_ACCURACY_M } from '../position/fixQuality';
+import { type Certainty, classifyPosition } from './certainty';
 
-/** At 1.4 m/s, fixes 5 s apart are 7 m apart, so a walker could cross a smaller circle unseen. */
-const MINIMUM_ARRIVAL_RADIUS_M = 5;
-/** Design value: a poorly measured destination causes no arrival beyond 25 m. */
+/** Design value: within 5 m, the scatter of consecutive fixes dominates the bearing. */
+const MINIMUM_RADIUS_M = 5;
+/** Design value: poor measurements cause no arrival beyond 25 m. */
 const MAXIMUM_ARRIVAL_RADIUS_M = 25;
 /** Design value: after an arrival, the radius and the accuracy limit double to absorb fix noise. */
 const HYSTERESIS_FACTOR = 2;
-/** Design value: within 5 m, the scatter of consecutive fixes dominates the bearing. */
-const MINIMUM_HERE_RADIUS_M = 5;
-/** Design value: a coarse fix reports no destination beyond 50 m as "Here". */
+/** Design value: a coarse position removes the pin of no destination beyond 50 m. */
 const MAXIMUM_HERE_RADIUS_M = 50;
 
 export interface Proximity {
   readonly distanceM: number;
+  /** The radius of the position estimate. */
+  readonly positionAccuracyM: number;
+  /** The radius of the last fix, without the growth since then. */
   readonly fixAccuracyM: number;
   /** Null when the destination was not measured, as with typed coordinates. */
   readonly destinationAccuracyM: number | null;
-  /** `stale` if the fix or the destination's position is outdated. */
-  readonly quality: FixQuality;
+  /** False if the fix or the destination's position is outdated. */
+  readonly isCurrent: boolean;
 }
 
-/** The radius around a fix within which no bearing is shown. */
-export function computeHereRadiusM(fixAccuracyM: number): number {
-  return clampToRange(fixAccuracyM, MINIMUM_HERE_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
+/** The radius around the position within which a destination has no pin. */
+export function computeHereRadiusM(positionAccuracyM: number): number {
+  return clampToRange(positionAccuracyM, MINIMUM_RADIUS_M, MAXIMUM_HERE_RADIUS_M);
 }
 
-function computeCombinedAccuracyM({ fixAccuracyM, destinationAccuracyM }: Proximity): number {
-  return Math.hypot(fixAccuracyM, destinationAccuracyM ?? 0);
+function computeCombinedAccuracyM({ positionAccuracyM, destinationAccuracyM }: Proximity): number {
+  return Math.hypot(positionAccuracyM, destinationAccuracyM ?? 0);
 }
 
-/** Whether `distanceM` is within the combined error. `hadArrived` is the previous result. */
+/** Uses `fixAccuracyM`, so that a growing `positionAccuracyM` never causes an arrival. */
+function computeArrivalRadiusM({ fixAccuracyM, destinationAccuracyM }: Proximity): number {
+  const accuracyM = Math.hypot(fixAccuracyM, destinationAccuracyM ?? 0);
+  return clampToRange(accuracyM, MINIMUM_RADIUS_M, MAXIMUM_ARRIVAL_RADIUS_M);
+}
+
+export function classifyDistance(proximity: Proximity): Exclude<Certainty, 'unknown'> {
+  return classifyPosition(computeCombinedAccuracyM(proximity), proximity.isCurrent);
+}
+
+/** `unknown` when the destination may be on any side of the user. */
+export function classifyBearing(proximity: Proximity): Certainty {
+  const radiusM = Math.max(proximity.positionAccuracyM, computeArrivalRadiusM(proximity));
+  return proximity.distanceM <= radiusM ? 'unknown' : classifyDistance(proximity);
+}
+
+/** Whether an exact `distanceM` is within the error. `hadArrived` is the previous result. */
 export function detectArrival(proximity: Proximity, hadArrived: boolean): boolean {
   const limitFactor = hadArrived ? HYSTERESIS_FACTOR : 1;
-  const radiusM = clampToRange(
-    computeCombinedAccuracyM(proximity),
-    MINIMUM_ARRIVAL_RADIUS_M,
-    MAXIMUM_ARRIVAL_RADIUS_M,
-  );
+  const accuracyM = computeCombinedAccuracyM(proximity);
   return (
-    proximity.quality !== 'stale' &&
-    proximity.fixAccuracyM <= MAXIMUM_GOOD_ACCURACY_M * limitFactor &&
-    proximity.distanceM <= radiusM * limitFactor
+    classifyPosition(accuracyM / limitFactor, proximity.isCurrent) === 'exact' &&
+    proximity.distanceM <= computeArrivalRadiusM(proximity) * limitFactor
   );
 }
 
-/** The radius in which to look for the destination after arrival. It has no upper limit. */
+/** The radius around the user in which to look for the destination. It has no upper limit. */
 export function computeSearchRadiusM(proximity: Proximity): number {
-  return Math.max(
-    MINIMUM_ARRIVAL_RADIUS_M,
-    computeCombinedAccuracyM(proximity),
-    proximity.distanceM,
-  );
+  return Math.max(MINIMUM_RADIUS_M, proximity.distanceM + computeCombinedAccuracyM(proximity));
 }

@@ -4,7 +4,7 @@ const WALKING_INTERVAL_MS = 5000;
 const STILL_INTERVAL_MS = 30_000;
 
 /** Design value: a `speedMps` of 2.5 (9 km/h) is above brisk walking speed. */
-const MINIMUM_FAST_SPEED_MPS = 2.5;
+export const MINIMUM_FAST_SPEED_MPS = 2.5;
 /** Design value: a `speedMps` below 0.6 counts as the noise of a stationary receiver. */
 const MINIMUM_WALKING_SPEED_MPS = 0.6;
 /** Design value: with `accuracyM` above 30 the receiver is converging, so it is not slowed to 30 s. */

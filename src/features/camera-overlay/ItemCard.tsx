@@ -44,7 +44,7 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
   function saveLandmark({ name, lat, lon, altitudeM, icon }: LocatedDestination): void {
     const target = addTarget(store, { name, lat, lon, alt: altitudeM, icon, source: 'library' });
     onSelect(formatTargetDestinationId(target.id));
-    feedback.showToast({
+    feedback.confirmSave({
       message: t('cameraOverlay.saved', { name }),
       tone: 'success',
       actions: [

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { isFixInaccurate } from '../../core/position/fixQuality';
+import { isRadiusExact } from '../../core/guidance/certainty';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Banner } from '../../ui/components/Banner';
@@ -31,7 +31,7 @@ export function OverlayBanner({
   if (headingProblem !== null) {
     return <HeadingProblemBanner problem={headingProblem} />;
   }
-  if (isFixInaccurate(position)) {
+  if (!isRadiusExact(position.accuracyM)) {
     const distance = formatter.formatDistance(position.accuracyM).text;
     return (
       <Banner

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { isFixInaccurate } from '../../core/position/fixQuality';
+import { isRadiusExact } from '../../core/guidance/certainty';
 import type { HeadingProblem } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { Banner } from '../../ui/components/Banner';
@@ -13,7 +13,7 @@ import { RADII } from '../../ui/theme/metrics';
 
 export function hasPositionProblem({ status, position }: PositionState): boolean {
   return status === 'active'
-    ? position !== null && isFixInaccurate(position)
+    ? position !== null && !isRadiusExact(position.accuracyM)
     : status !== 'checking';
 }
 
@@ -40,7 +40,7 @@ export function CompassBanners({
         lostSignalAction={detailsAction}
         style={styles.banner}
       />
-      {status === 'active' && position && isFixInaccurate(position) && (
+      {status === 'active' && position && !isRadiusExact(position.accuracyM) && (
         <Banner
           icon="crosshairs-question"
           title={t('guidance.poorFix.title')}

@@ -14,8 +14,12 @@ async function renderCompass(setup = {}) {
     await app.advanceTime(durationMs);
     await refreshText();
   }
+  async function markHere() {
+    await pressButton('Mark here');
+    await app.advanceTime(1000);
+  }
   await runSensors(4000);
-  return { ...app, refreshText, runSensors };
+  return { ...app, markHere, refreshText, runSensors };
 }
 
 const pressButton = (label: string) => fireEvent.press(screen.getByText(label));
@@ -150,9 +154,9 @@ describe('feedback', () => {
 
 describe('Mark here', () => {
   test('saves the altitude and accuracy of the fix', async () => {
-    const { runtime } = await renderCompass({ sampleData: [] });
+    const { markHere, runtime } = await renderCompass({ sampleData: [] });
 
-    await pressButton('Mark here');
+    await markHere();
 
     expect(runtime.store.targets.getValue()).toMatchObject([
       { lat: expect.closeTo(48.853, 6), alt: expect.closeTo(35), accuracyM: 4, source: 'here' },
@@ -160,36 +164,36 @@ describe('Mark here', () => {
   });
 
   test('plays a medium haptic', async () => {
-    const { simulator } = await renderCompass();
+    const { markHere, simulator } = await renderCompass();
 
-    await pressButton('Mark here');
+    await markHere();
 
     expect(simulator.getEventDetails('haptic')).toEqual(['pulse']);
   });
 
   test('gives each target its own name', async () => {
-    await renderCompass();
+    const { markHere } = await renderCompass();
 
-    await pressButton('Mark here');
+    await markHere();
     await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
-    await pressButton('Mark here');
+    await markHere();
 
     expect(screen.getByText('Parked car 3 saved here')).toBeOnTheScreen();
   });
 
   test('saves one target on a double tap', async () => {
-    const { runtime } = await renderCompass({ sampleData: [] });
+    const { markHere, runtime } = await renderCompass({ sampleData: [] });
 
-    await pressButton('Mark here');
-    await pressButton('Mark here');
+    await markHere();
+    await markHere();
 
     expect(runtime.store.targets.getValue()).toHaveLength(1);
   });
 
   test('renames the target from the toast', async () => {
-    const { runtime } = await renderCompass({ sampleData: [] });
+    const { markHere, runtime } = await renderCompass({ sampleData: [] });
 
-    await pressButton('Mark here');
+    await markHere();
     await pressButton('Rename');
     await fireEvent.changeText(screen.getByDisplayValue('Parked car'), ' Tent ');
     await pressButton('Save');

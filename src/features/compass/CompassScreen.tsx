@@ -68,7 +68,7 @@ export function CompassScreen(): ReactElement {
 
   const buttons = (
     <ButtonRow>
-      <MarkHereButton positionState={positionState} />
+      <MarkHereButton />
       <Button
         icon="plus"
         label={t('compass.addTarget')}

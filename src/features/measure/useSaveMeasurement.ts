@@ -13,7 +13,7 @@ export function useSaveMeasurement(): (draft: Omit<MeasurementDraft, 'name'>) =>
 
   return (draft) => {
     const measurement = addMeasurement(store, { ...draft, name: t(`measure.kinds.${draft.kind}`) });
-    feedback.showToast({
+    feedback.confirmSave({
       message: t('measure.saved', { value: formatMeasurement(measurement, localization).text }),
       actions: [
         {

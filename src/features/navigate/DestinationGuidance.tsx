@@ -23,7 +23,6 @@ import { GuidanceBanner } from './GuidanceBanner';
 import { GuidanceView } from './GuidanceView';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
 import { useGuidance } from './useGuidance';
-import { useGuidanceFeedback } from './useGuidanceFeedback';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
 const HEIGHT_WITHOUT_RING = 380;
@@ -69,25 +68,27 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
   // Stacked buttons that stay fixed would hide the banner's action.
   const areButtonsFixed = !useIsLargeText();
-  const guidance = useGuidance(destination);
+  const guidance = useGuidance(destinationId);
   const watchAction = useOpenOnWatch(destinationId);
-  useGuidanceFeedback(guidance);
+  const hasArrived = guidance?.phase === 'arrived';
   useScreenWakeLock();
 
-  function renderCard(): ReactElement | undefined {
-    if (guidance.hasArrived) {
+  function renderCard(): ReactElement | null | undefined {
+    if (hasArrived) {
       return target && <NoteCard note={target.note} />;
     }
     return (
-      <GuidanceBanner
-        guidance={guidance}
-        fallback={guidance.leg && <LegCard leg={guidance.leg} />}
-        style={styles.card}
-      />
+      guidance && (
+        <GuidanceBanner
+          guidance={guidance}
+          fallback={guidance.leg && <LegCard leg={guidance.leg} />}
+          style={styles.card}
+        />
+      )
     );
   }
 
-  const footer = guidance.hasArrived ? (
+  const footer = hasArrived ? (
     <ButtonRow>
       {target && (
         <Button
@@ -118,7 +119,7 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
         )}
       </AppBar>
       <ScreenContent style={styles.content}>
-        <GuidanceView guidance={guidance} ringSize={ringSize} />
+        {guidance && <GuidanceView guidance={guidance} ringSize={ringSize} />}
         <View style={styles.card}>{renderCard()}</View>
         {caption !== undefined && (
           <AppText

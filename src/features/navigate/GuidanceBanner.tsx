@@ -3,14 +3,15 @@ import type { ReactElement } from 'react';
 import type { Action } from '../../ui/components/Action';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
 import { LocationBanner } from '../../ui/components/LocationBanner';
-import type { Guidance, GuidanceNotice } from '../../ui/guidance/Guidance';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import type { Guidance, GuidanceNotice } from './model/Guidance';
 
 const NOTICE_APPEARANCES: Record<GuidanceNotice, Pick<BannerProps, 'icon' | 'tone'>> = {
   course: { icon: 'navigation-variant-outline' },
   noCompass: { icon: 'compass-off-outline' },
   poorCompass: { icon: 'alert-outline', tone: 'warning' },
+  poorDestination: { icon: 'map-marker-outline', tone: 'warning' },
   poorFix: { icon: 'crosshairs-question', tone: 'warning' },
 };
 
@@ -45,7 +46,8 @@ export function GuidanceBanner({
   if (notice === null) {
     return fallback ?? null;
   }
-  const distance = formatter.formatDistance(leg.fixAccuracyM).text;
+  const largestErrorM = Math.max(leg.positionAccuracyM, leg.destinationAccuracyM ?? 0);
+  const distance = formatter.formatDistance(largestErrorM).text;
   const calibrateAction: Action = {
     label: t('guidance.poorCompass.action'),
     onPress: () => navigation.navigate('Calibration'),

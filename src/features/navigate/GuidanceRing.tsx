@@ -4,7 +4,6 @@ import Svg, { Path } from 'react-native-svg';
 
 import { DestinationBadge } from '../../ui/components/DestinationBadge';
 import { Icon } from '../../ui/components/Icon';
-import type { Guidance } from '../../ui/guidance/Guidance';
 import {
   DiscCheckMark,
   getFilledDiscContentColor,
@@ -18,7 +17,8 @@ import {
   listTickAngles,
 } from '../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../ui/theme/AppTheme';
-import { describeGuidance } from './useGuidanceFeedback';
+import { describeGuidance } from './model/describeGuidance';
+import type { DisplayedGuidance } from './useGuidance';
 
 // Lengths are in view box units, which `size` scales.
 const VIEW_BOX_SIZE = 358;
@@ -36,36 +36,39 @@ const INDEX_PATH = createTickPath([0], RING_RADIUS + 10, 26);
 const MINIMUM_BADGE_SCALE = 0.7;
 
 interface DiscContentProps {
-  readonly guidance: Guidance;
+  readonly guidance: DisplayedGuidance;
   readonly scale: number;
 }
 
 function DiscContent({ guidance, scale }: DiscContentProps): ReactElement {
   const theme = useAppTheme();
-  const { leg, turn, hasArrived, notice } = guidance;
-  if (hasArrived) {
+  const { phase, turnCertainty, animatedTurnDeg, notice } = guidance;
+  if (phase === 'arrived') {
     return <DiscCheckMark size={DISC_SIZE * scale} />;
   }
   const iconSize = PLACEHOLDER_ICON_SIZE * scale;
-  if (leg === null) {
+  if (phase === 'nearby') {
+    return <Icon name="map-marker-radius-outline" size={iconSize} color="onSurfaceVariant" />;
+  }
+  if (phase === 'noPosition' || phase === 'noSignal') {
     return <Icon name="crosshairs-question" size={iconSize} color="outline" />;
   }
-  if (turn === null) {
+  if (phase === 'bearing') {
     const icon = notice === 'noCompass' ? 'walk' : 'compass-outline';
     return <Icon name={icon} size={iconSize} color="outline" />;
   }
-  const offCourseColor = leg.quality === 'stale' ? 'outline' : 'onSurface';
+  const offCourseColor = turnCertainty === 'exact' ? 'onSurface' : 'outline';
   return (
     <TurnArrow
-      turnDeg={turn.animatedAngleDeg}
+      turnDeg={animatedTurnDeg}
       size={ARROW_SIZE * scale}
-      color={turn.isOnCourse ? getFilledDiscContentColor(theme) : offCourseColor}
+      color={phase === 'onCourse' ? getFilledDiscContentColor(theme) : offCourseColor}
     />
   );
 }
 
 interface GuidanceRingProps {
-  readonly guidance: Guidance;
+  readonly guidance: DisplayedGuidance;
   readonly size: number;
 }
 
@@ -73,9 +76,9 @@ interface GuidanceRingProps {
 export function GuidanceRing({ guidance, size }: GuidanceRingProps): ReactElement {
   const { colors } = useAppTheme();
   const localization = useLocalization();
-  const { destination, leg, turn, hasArrived } = guidance;
+  const { phase, destination, turnDeg, turnCertainty, animatedTurnDeg } = guidance;
   const scale = size / VIEW_BOX_SIZE;
-  const isFilled = hasArrived || (turn?.isOnCourse ?? false);
+  const isFilled = phase === 'arrived' || phase === 'onCourse';
   const tickColor = isFilled ? colors.primary : colors.outline;
   return (
     <View
@@ -87,13 +90,13 @@ export function GuidanceRing({ guidance, size }: GuidanceRingProps): ReactElemen
       <Svg viewBox={createCenteredViewBox(VIEW_BOX_SIZE)} style={StyleSheet.absoluteFill}>
         <Path d={MINOR_TICK_PATH} stroke={tickColor} />
         <Path d={MAJOR_TICK_PATH} stroke={tickColor} strokeWidth={2} />
-        {turn !== null && !turn.isOnCourse && (
+        {phase === 'turn' && (
           <>
             <TurnTicks
-              turnDeg={turn.animatedAngleDeg}
+              turnDeg={animatedTurnDeg}
               radius={RING_RADIUS}
               length={MAJOR_TICK_LENGTH}
-              color={leg?.quality === 'stale' ? 'outline' : 'primary'}
+              color={turnCertainty === 'exact' ? 'primary' : 'outline'}
             />
             <Path d={INDEX_PATH} stroke={colors.onSurface} strokeWidth={3} strokeLinecap="round" />
           </>
@@ -102,9 +105,9 @@ export function GuidanceRing({ guidance, size }: GuidanceRingProps): ReactElemen
       <GuidanceDisc size={DISC_SIZE * scale} isFilled={isFilled}>
         <DiscContent guidance={guidance} scale={scale} />
       </GuidanceDisc>
-      {turn !== null && (
+      {turnDeg !== null && (
         <TurnBadge
-          turnDeg={turn.animatedAngleDeg}
+          turnDeg={animatedTurnDeg}
           radius={BADGE_ORBIT_RADIUS * scale}
           scale={Math.max(scale, MINIMUM_BADGE_SCALE)}
         >

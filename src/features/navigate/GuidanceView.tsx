@@ -5,48 +5,55 @@ import { computeSearchRadiusM } from '../../core/guidance/arrival';
 import { formatLegDistance } from '../../runtime/destinations/Leg';
 import { AppText } from '../../ui/components/AppText';
 import { Reading } from '../../ui/components/Reading';
-import { getLegColor, type Guidance } from '../../ui/guidance/Guidance';
+import { getLegColor } from '../../ui/guidance/Guidance';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { GuidanceRing } from './GuidanceRing';
+import type { DisplayedGuidance } from './useGuidance';
 
 interface GuidanceProps {
-  readonly guidance: Guidance;
+  readonly guidance: DisplayedGuidance;
 }
 
-function GuidanceInstruction({ guidance: { leg, turn } }: GuidanceProps): ReactElement {
+function GuidanceInstruction({ guidance }: GuidanceProps): ReactElement {
+  const { phase, leg, turnDeg, turnCertainty } = guidance;
   const { t } = useLocalization();
   const formatBearing = useBearingFormat();
   if (leg === null) {
     return <InstructionLine text={t('guidance.noPosition')} variant="muted" />;
   }
-  const variant = leg.quality === 'stale' ? 'muted' : 'default';
-  if (turn === null) {
+  if (turnDeg === null) {
+    const variant = leg.bearingCertainty === 'exact' ? 'default' : 'muted';
     const bearing = formatBearing(leg.trueBearingDeg).text;
     return <InstructionLine text={t('guidance.head', { bearing })} variant={variant} />;
   }
-  if (turn.isOnCourse) {
+  if (phase === 'onCourse') {
     return (
       <InstructionLine icon="check-circle" text={t('guidance.onCourse')} variant="confirmed" />
     );
   }
-  return <TurnInstruction turnDeg={turn.angleDeg} variant={variant} />;
+  if (phase === 'roughlyOnCourse') {
+    return <InstructionLine text={t('guidance.roughlyOnCourse')} variant="muted" />;
+  }
+  return (
+    <TurnInstruction turnDeg={turnDeg} variant={turnCertainty === 'exact' ? 'default' : 'muted'} />
+  );
 }
 
 function GuidanceReadout({ guidance }: GuidanceProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { destination, leg, hasArrived } = guidance;
-  if (leg !== null && hasArrived) {
+  const { phase, destination, leg } = guidance;
+  if (leg !== null && (phase === 'arrived' || phase === 'nearby' || phase === 'noSignal')) {
     const distance = formatter.formatDistance(computeSearchRadiusM(leg)).text;
     return (
       <>
         <AppText role="heading" variant="displayMedium" align="center">
-          {t('guidance.arrival.title')}
+          {t(`guidance.${phase}.title`)}
         </AppText>
         <AppText color="onSurfaceVariant" align="center">
-          {t('guidance.arrival.message', { name: destination.name, distance })}
+          {t(`guidance.${phase}.message`, { name: destination.name, distance })}
         </AppText>
       </>
     );

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { Localization } from '../../i18n/Localization';
-import { describeTurn } from '../../ui/guidance/describeTurn';
+import { describeTurn } from '../../runtime/destinations/describeTurn';
 import { useSpokenGuidance } from '../../ui/guidance/useSpokenGuidance';
 import { useIsScreenActive } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';

@@ -23,7 +23,7 @@ export function DeleteTargetDialog({
   function deleteTarget(): void {
     onConfirm?.();
     store.targets.deleteEntity(target.id);
-    feedback.showToast({ message: t('targets.remove.done', { name: target.name }) });
+    feedback.confirmSave({ message: t('targets.remove.done', { name: target.name }) });
   }
 
   return (

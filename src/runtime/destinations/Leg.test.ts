@@ -6,16 +6,16 @@ const ORIGIN = { lat: 48.853, lon: 2.3055, altitudeM: 35, accuracyM: 5 };
 const PLACE = computeDestination(ORIGIN, 62, 240);
 
 test.each([
-  { status: 'active', accuracyM: 30, isCurrent: undefined, expected: 'good' },
-  { status: 'active', accuracyM: 31, isCurrent: undefined, expected: 'inaccurate' },
-  { status: 'searching', accuracyM: 120, isCurrent: undefined, expected: 'stale' },
-  { status: 'active', accuracyM: 5, isCurrent: false, expected: 'stale' },
+  { status: 'active', accuracyM: 30, isCurrent: undefined, expected: 'exact' },
+  { status: 'active', accuracyM: 31, isCurrent: undefined, expected: 'approximate' },
+  { status: 'searching', accuracyM: 120, isCurrent: undefined, expected: 'approximate' },
+  { status: 'active', accuracyM: 5, isCurrent: false, expected: 'approximate' },
 ])(
-  'status $status, accuracyM $accuracyM and isCurrent $isCurrent give the quality $expected',
+  'status $status, accuracyM $accuracyM and isCurrent $isCurrent give the distanceCertainty $expected',
   ({ status, accuracyM, isCurrent, expected }) => {
     const leg = computeLeg({ status, position: { ...ORIGIN, accuracyM } }, { ...PLACE, isCurrent });
 
-    expect(leg.quality).toBe(expected);
+    expect(leg.distanceCertainty).toBe(expected);
   },
 );
 
@@ -29,13 +29,16 @@ test.each([
 });
 
 test.each([
-  ['good', '240\u00a0m', '240 metres'],
-  ['inaccurate', '~240\u00a0m', 'about 240 metres'],
+  ['exact', '240\u00a0m', '240 metres'],
+  ['approximate', '~240\u00a0m', 'about 240 metres'],
   ['stale', '~240\u00a0m', 'about 240 metres'],
-])('a leg of quality %s reads "%s"', async (quality, text, spokenText) => {
+])('a leg of distanceCertainty %s reads "%s"', async (distanceCertainty, text, spokenText) => {
   const { runtime } = await startRuntime();
 
-  const distance = formatLegDistance({ distanceM: 240, quality }, runtime.localization.getValue());
+  const distance = formatLegDistance(
+    { distanceM: 240, distanceCertainty },
+    runtime.localization.getValue(),
+  );
 
   expect(distance).toMatchObject({ text, spokenText });
 });

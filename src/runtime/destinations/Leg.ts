@@ -3,8 +3,13 @@ import { computeDistanceM, computeSphericalDistanceM } from '../../core/geodesy/
 import { METRES_PER_DEGREE } from '../../core/geodesy/earthModel';
 import type { LatLon } from '../../core/geodesy/LatLon';
 import { selectNearest } from '../../core/geodesy/selectNearest';
-import { computeHereRadiusM, type Proximity } from '../../core/guidance/arrival';
-import { isFixInaccurate } from '../../core/position/fixQuality';
+import {
+  classifyBearing,
+  classifyDistance,
+  computeHereRadiusM,
+  type Proximity,
+} from '../../core/guidance/arrival';
+import type { Certainty } from '../../core/guidance/certainty';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../i18n/Localization';
 import type { PositionState } from '../position/PositionState';
@@ -13,13 +18,15 @@ import type { LocatedDestination, Place } from './Destination';
 /** Covers the rounding of coordinates in a link message. */
 const SAME_PLACE_RADIUS_M = 0.1;
 
-/** The straight line from the latest fix to `destination`. */
+/** The straight line from the position estimate to `destination`. */
 export interface Leg<End extends Place = LocatedDestination> extends Proximity {
   readonly destination: End;
   readonly trueBearingDeg: number;
+  readonly distanceCertainty: Exclude<Certainty, 'unknown'>;
+  readonly bearingCertainty: Certainty;
   /** Positive when `destination` is higher. Null when either altitude is unknown. */
   readonly heightDifferenceM: number | null;
-  /** `destination` is within the position error, so `trueBearingDeg` is meaningless. */
+  /** `destination` is too close for a pin or a marker. `formatHereLabel` gives its text. */
   readonly isHere: boolean;
 }
 
@@ -33,33 +40,51 @@ export function computeLeg<End extends Place>(
   }
   const { altitudeM = null, accuracyM = null, isCurrent = true } = destination;
   const distanceM = computeDistanceM(position, destination);
-  const currentQuality = isFixInaccurate(position) ? 'inaccurate' : 'good';
-  return {
-    destination,
+  const proximity = {
     distanceM,
+    positionAccuracyM: position.accuracyM,
+    fixAccuracyM: position.fixAccuracyM ?? position.accuracyM,
+    destinationAccuracyM: accuracyM,
+    isCurrent: status === 'active' && isCurrent,
+  };
+  return {
+    ...proximity,
+    destination,
     trueBearingDeg: computeInitialBearingDeg(position, destination),
+    distanceCertainty: classifyDistance(proximity),
+    bearingCertainty: classifyBearing(proximity),
     heightDifferenceM:
       altitudeM === null || position.altitudeM === null ? null : altitudeM - position.altitudeM,
-    fixAccuracyM: position.accuracyM,
-    destinationAccuracyM: accuracyM,
-    quality: status === 'active' && isCurrent ? currentQuality : 'stale',
     isHere: distanceM <= computeHereRadiusM(position.accuracyM),
   };
 }
 
-/** "240 m" for a `good` leg, and otherwise "~240 m", which is spoken as "about 240 metres". */
+/** Whether `leg` has no bearing although fixes or steps still locate the user. */
+export function isNearby(leg: Leg<Place>, { status, position }: PositionState): boolean {
+  const isLocated = status === 'active' || position?.isFollowingSteps === true;
+  return leg.bearingCertainty === 'unknown' && isLocated;
+}
+
+/** "240 m" for an exact distance, and otherwise "~240 m", which is spoken as "about 240 metres". */
 export function formatLegDistance(
-  { distanceM, quality }: Leg<Place>,
+  { distanceM, distanceCertainty }: Leg<Place>,
   { t, formatter }: Localization,
 ): Quantity {
   const distance = formatter.formatDistance(distanceM);
-  if (quality === 'good') {
+  if (distanceCertainty === 'exact') {
     return distance;
   }
   return {
     ...formatter.formatDistance(distanceM, { positivePrefix: '~' }),
     spokenText: t('guidance.spokenApproximate', { distance: distance.spokenText }),
   };
+}
+
+/** For a leg that has `isHere`: "Here" if its distance is exact, and otherwise "~16 m". */
+export function formatHereLabel(leg: Leg<Place>, localization: Localization): string {
+  return leg.distanceCertainty === 'exact'
+    ? localization.t('compass.pins.here')
+    : formatLegDistance(leg, localization).text;
 }
 
 function countPlacesWithin(places: readonly LatLon[], center: LatLon, radiusM: number): number {

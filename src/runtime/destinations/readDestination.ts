@@ -3,7 +3,7 @@ import type { DestinationReading, GuidanceState } from '../../core/watch-protoco
 import type { Localization } from '../../i18n/Localization';
 import type { PositionState } from '../position/PositionState';
 import { type Destination, isLocated, type LocatedDestination } from './Destination';
-import { computeLeg, formatLegDistance } from './Leg';
+import { computeLeg, formatLegDistance, isNearby } from './Leg';
 
 interface ReadingContext {
   readonly localization: Localization;
@@ -36,20 +36,23 @@ function readLeg(
   if (detectArrival(leg, hadArrived)) {
     return createArrivalNotice(computeSearchRadiusM(leg), localization);
   }
+  if (leg.bearingCertainty === 'unknown') {
+    const distance = localization.formatter.formatDistance(computeSearchRadiusM(leg)).text;
+    const caption = isNearby(leg, positionState)
+      ? t('watch.captions.within', { distance })
+      : t('guidance.noSignal.title');
+    return createNotice('noPosition', caption);
+  }
   const reading = {
     distance: formatLegDistance(leg, localization),
     trueBearingDeg: leg.trueBearingDeg,
   };
-  if (leg.quality === 'stale') {
-    const warning = positionState.status === 'active' ? destination.warnings?.at(-1) : undefined;
-    return {
-      ...reading,
-      state: 'approximate',
-      caption: warning ?? t('watch.captions.lastPosition'),
-    };
+  if (leg.bearingCertainty === 'exact') {
+    return { ...reading, state: 'guiding', caption: null };
   }
-  const caption = leg.quality === 'inaccurate' ? t('watch.captions.weakSignal') : null;
-  return { ...reading, state: 'guiding', caption };
+  const warning = positionState.status === 'active' ? destination.warnings?.at(-1) : undefined;
+  const captionKey = leg.isCurrent ? 'watch.captions.weakSignal' : 'watch.captions.lastPosition';
+  return { ...reading, state: 'approximate', caption: warning ?? t(captionKey) };
 }
 
 /** The state, distance, bearing and caption of the guidance to any destination. Needs no screen. */

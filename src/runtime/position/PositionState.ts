@@ -1,5 +1,6 @@
 import type { FixType } from '../../core/gnss/model/Solution';
 import type { LocationFix } from '../../core/position/LocationFix';
+import type { PositionEstimate } from '../../core/position/PositionEstimator';
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { LocationProvider } from '../../services/location/LocationProvider';
@@ -10,7 +11,7 @@ import type { PermissionStatus } from '../../services/system/Permissions';
  * - `denied`, `blocked`, `approximate`: see `PermissionStatus`.
  * - `disabled`: the device-wide location switch is off.
  * - `searching`: location is on and no current fix exists.
- * - `active`: `position` is current.
+ * - `active`: `position` rests on a current fix.
  */
 export type LocationStatus =
   'checking' | 'denied' | 'blocked' | 'approximate' | 'disabled' | 'searching' | 'active';
@@ -20,7 +21,7 @@ export interface PreciseFix extends LocationFix {
   readonly fixType: FixType;
 }
 
-export interface Position extends LocationFix {
+export interface Position extends PositionEstimate {
   /** Absent for a fix of the system. */
   readonly fixType?: FixType;
   /** Height above mean sea level. */
@@ -29,7 +30,10 @@ export interface Position extends LocationFix {
 
 export interface PositionState {
   readonly status: LocationStatus;
-  /** The current fix while `active`, the last one (if any) while `searching`, otherwise null. */
+  /**
+   * The last fix, advanced by the steps since then, with the radius that applies now. Null before
+   * the first fix, and unless `status` is `active` or `searching`.
+   */
   readonly position: Position | null;
 }
 

@@ -1,23 +1,30 @@
 import { convertToSeaLevelAltitudeM } from '../../core/geodesy/geoid';
 import type { LocationFix } from '../../core/position/LocationFix';
+import { PositionEstimator, type StepDisplacement } from '../../core/position/PositionEstimator';
 import { selectRefreshIntervalMs } from '../../core/position/refreshInterval';
-import { combineSubscriptions } from '../../core/state/EventStream';
-import { createObservable, type Observable } from '../../core/state/Observable';
+import { combineSubscriptions, type EventStream } from '../../core/state/EventStream';
+import { createObservable, type Observable, subscribeWhile } from '../../core/state/Observable';
 import { MS_PER_SECOND } from '../../core/units/time';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Settings } from '../../store/settings';
+import type { MotionSampleStream } from '../orientation/motion';
 import type { MagneticFieldTracker } from './MagneticFieldTracker';
 import type { LocationAccess, Position, PositionState, PreciseFix } from './PositionState';
 
 /** A fix stays current for one refresh interval plus this time. */
 const FIX_TIMEOUT_MS = 15_000;
+/** Design value: a fix is outdated once the sensors have been off for 5 s since it was taken. */
+const MAXIMUM_UNOBSERVED_MS = 5000;
 
 interface Dependencies {
   readonly services: Pick<Services, 'clock' | 'locationProvider' | 'ticker'>;
   readonly settings: Observable<Settings>;
   readonly access: Observable<LocationAccess>;
+  readonly isForeground: Observable<boolean>;
+  readonly motionSamples: MotionSampleStream;
   readonly isMoving: Observable<boolean>;
+  readonly steps: EventStream<StepDisplacement>;
   readonly magneticField: MagneticFieldTracker;
 }
 
@@ -27,7 +34,17 @@ function createPosition(fix: LocationFix): Position {
   return { ...fix, altitudeM };
 }
 
-/** Holds the app's one location subscription, which runs while `state` has listeners. */
+function isSameEstimate(first: Position, second: Position): boolean {
+  return (
+    first.timestampMs === second.timestampMs &&
+    first.lat === second.lat &&
+    first.lon === second.lon &&
+    first.accuracyM === second.accuracyM &&
+    first.courseDeg === second.courseDeg
+  );
+}
+
+/** Holds the app's one location subscription and position estimate, while `state` has listeners. */
 export class PositionTracker {
   private readonly mutableState = createObservable<PositionState>(
     { status: 'checking', position: null },
@@ -35,13 +52,22 @@ export class PositionTracker {
   );
   readonly state: Observable<PositionState> = this.mutableState;
 
-  private lastPosition: Position | null = null;
+  private readonly mutableCurrentFix = createObservable<Position | null>(null);
+  /**
+   * The unmodified fix while the status is `active`, for an estimator that counts steps itself.
+   * Subscribing does not start the receiver.
+   */
+  readonly currentFix: Observable<Position | null> = this.mutableCurrentFix;
+
+  private lastFix: Position | null = null;
+  private estimator: PositionEstimator | null = null;
+  private dueTimestampMs = Infinity;
   private expiryTimestampMs = -Infinity;
   private systemFix: LocationFix | null = null;
   private preciseFix: PreciseFix | null = null;
   private isUsingPreciseFix = false;
   private fixSubscription: { intervalMs: number; unsubscribe: Unsubscribe } | null = null;
-  private unsubscribeFromMotion: Unsubscribe | null = null;
+  private readonly needsSteps = createObservable(false);
   private readonly refreshRequests = new Set<{ readonly maximumIntervalMs: number }>();
 
   constructor(private readonly dependencies: Dependencies) {}
@@ -54,7 +80,7 @@ export class PositionTracker {
     this.preciseFix = fix;
     if (this.isPreciseFixBetter()) {
       // The system's fix of the same instant can have a slightly later timestamp.
-      const timestampMs = Math.max(fix.timestampMs, this.lastPosition?.timestampMs ?? -Infinity);
+      const timestampMs = Math.max(fix.timestampMs, this.lastFix?.timestampMs ?? -Infinity);
       this.acceptFix({ ...fix, timestampMs });
     } else {
       this.refreshSystemFix();
@@ -80,20 +106,48 @@ export class PositionTracker {
     return () => void this.refreshRequests.delete(request);
   }
 
+  /** The time by which the running receiver is late with its next fix. Negative before it is due. */
+  getFixDelayMs(): number {
+    return this.getTimeMs() - this.dueTimestampMs;
+  }
+
+  private getTimeMs(): number {
+    return this.dependencies.services.clock.getMonotonicTimeMs();
+  }
+
   private startTracking(): Unsubscribe {
-    const { access, services, settings } = this.dependencies;
+    const { access, isForeground, services, settings, steps } = this.dependencies;
+    this.dueTimestampMs = this.getTimeMs();
     const unsubscribe = combineSubscriptions(
+      subscribeWhile(access, (value) => value === 'granted', this.startMotionReports),
+      subscribeWhile(this.needsSteps, Boolean, () =>
+        steps.subscribe((step) => this.estimator?.addStep(step)),
+      ),
       access.subscribe(this.updateTracking),
+      isForeground.subscribe(this.updateTracking),
       settings.subscribe(this.updateTracking),
       services.ticker.subscribeToTicks(this.updateTracking),
     );
     this.updateTracking();
     return () => {
       unsubscribe();
-      this.setMotionDetection(false);
       this.setFixInterval(null);
     };
   }
+
+  private readonly startMotionReports = (): Unsubscribe => {
+    const { isMoving, motionSamples } = this.dependencies;
+    return combineSubscriptions(
+      isMoving.subscribe(this.updateTracking),
+      motionSamples.subscribe(() =>
+        this.estimator?.addMotionReport({
+          timestampMs: this.getTimeMs(),
+          isMoving: isMoving.getValue(),
+          isFixOverdue: this.getFixDelayMs() > 0,
+        }),
+      ),
+    );
+  };
 
   private isPreciseFixBetter(): boolean {
     const { preciseFix, systemFix } = this;
@@ -119,18 +173,22 @@ export class PositionTracker {
   }
 
   private readonly handleFix = (fix: LocationFix): void => {
+    // A new subscription can repeat the last fix, which would discard the steps since then.
+    const isRepeated = fix.timestampMs === this.systemFix?.timestampMs;
     this.systemFix = fix;
-    if (!this.isPreciseFixBetter()) {
+    if (!isRepeated && !this.isPreciseFixBetter()) {
       this.acceptFix(fix);
     }
   };
 
   private acceptFix(fix: LocationFix): void {
-    if (this.lastPosition !== null && fix.timestampMs < this.lastPosition.timestampMs) {
+    if (this.lastFix !== null && fix.timestampMs < this.lastFix.timestampMs) {
       return;
     }
-    this.lastPosition = createPosition(fix);
-    this.isUsingPreciseFix = this.lastPosition.fixType !== undefined;
+    this.lastFix = createPosition(fix);
+    this.estimator = new PositionEstimator(fix);
+    this.dueTimestampMs = this.getTimeMs() + this.selectIntervalMs(fix);
+    this.isUsingPreciseFix = this.lastFix.fixType !== undefined;
     this.expiryTimestampMs = this.computeExpiryMs(fix);
     this.dependencies.magneticField.recordFix(fix);
     this.updateTracking();
@@ -139,16 +197,18 @@ export class PositionTracker {
   private readonly updateTracking = (): void => {
     const access = this.dependencies.access.getValue();
     const canReceiveFixes = access === 'granted' || access === 'approximate';
-    const isAutomatic = this.dependencies.settings.getValue().refreshMode === 'auto';
-    const isAdaptive = isAutomatic || this.refreshRequests.size > 0;
-    this.setMotionDetection(access === 'granted' && isAdaptive);
-    this.setFixInterval(canReceiveFixes ? this.selectIntervalMs(this.getCurrentPosition()) : null);
+    // Steps need the orientation filter, which is too costly for a position that is only shared.
+    const isGuiding = this.dependencies.isForeground.getValue() || this.refreshRequests.size > 0;
+    this.needsSteps.setValue(access === 'granted' && isGuiding);
+    this.setFixInterval(canReceiveFixes ? this.selectIntervalMs(this.findCurrentFix()) : null);
     this.publishState(access);
   };
 
-  private getCurrentPosition(): Position | null {
-    const nowMs = this.dependencies.services.clock.getMonotonicTimeMs();
-    return nowMs <= this.expiryTimestampMs ? this.lastPosition : null;
+  private findCurrentFix(): Position | null {
+    const nowMs = this.getTimeMs();
+    const unobservedMs = this.estimator?.getUnobservedMs(nowMs) ?? 0;
+    const isCurrent = nowMs <= this.expiryTimestampMs && unobservedMs <= MAXIMUM_UNOBSERVED_MS;
+    return isCurrent ? this.lastFix : null;
   }
 
   private selectIntervalMs(fix: LocationFix | null): number {
@@ -163,39 +223,43 @@ export class PositionTracker {
     );
   }
 
-  private setMotionDetection(isEnabled: boolean): void {
-    if (isEnabled) {
-      this.unsubscribeFromMotion ??= this.dependencies.isMoving.subscribe(this.updateTracking);
-    } else {
-      this.unsubscribeFromMotion?.();
-      this.unsubscribeFromMotion = null;
-    }
-  }
-
   /** A null `intervalMs` stops the receiver. */
   private setFixInterval(intervalMs: number | null): void {
     if (intervalMs === this.fixSubscription?.intervalMs) {
       return;
     }
-    const { clock, locationProvider } = this.dependencies.services;
+    const { locationProvider } = this.dependencies.services;
     this.fixSubscription?.unsubscribe();
     this.fixSubscription = null;
     if (intervalMs !== null) {
       const unsubscribe = locationProvider.subscribeToFixes(intervalMs, this.handleFix);
       this.fixSubscription = { intervalMs, unsubscribe };
       // A fix taken at rest must not stay current for its long interval once the user moves.
-      const latestExpiryMs = clock.getMonotonicTimeMs() + intervalMs + FIX_TIMEOUT_MS;
-      this.expiryTimestampMs = Math.min(this.expiryTimestampMs, latestExpiryMs);
+      const latestDueMs = this.getTimeMs() + intervalMs;
+      this.dueTimestampMs = Math.min(this.dueTimestampMs, latestDueMs);
+      this.expiryTimestampMs = Math.min(this.expiryTimestampMs, latestDueMs + FIX_TIMEOUT_MS);
     }
   }
 
+  /** Returns the published object while the estimate is unchanged. */
+  private estimatePosition(): Position | null {
+    if (this.lastFix === null || this.estimator === null) {
+      return null;
+    }
+    const position = { ...this.lastFix, ...this.estimator.getEstimate(this.getTimeMs()) };
+    const published = this.state.getValue().position;
+    return published !== null && isSameEstimate(published, position) ? published : position;
+  }
+
   private publishState(access: LocationAccess): void {
-    const fixStatus = this.getCurrentPosition() === null ? 'searching' : 'active';
+    const currentFix = access === 'granted' ? this.findCurrentFix() : null;
+    const fixStatus = currentFix === null ? 'searching' : 'active';
     const status = access === 'granted' ? fixStatus : access;
-    const position = access === 'granted' ? this.lastPosition : null;
+    const position = access === 'granted' ? this.estimatePosition() : null;
     const previousState = this.state.getValue();
     if (status !== previousState.status || position !== previousState.position) {
       this.mutableState.setValue({ status, position });
     }
+    this.mutableCurrentFix.setValue(currentFix);
   }
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { describeTurn } from '../../runtime/destinations/describeTurn';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { useLocalization } from '../hooks/useLocalization';
-import { describeTurn } from './describeTurn';
 
 const INSTRUCTION_COLORS = {
   default: { icon: 'primary', text: 'onSurface' },

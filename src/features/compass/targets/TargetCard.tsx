@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Localization } from '../../../i18n/Localization';
+import { describeTurn, type Instruction } from '../../../runtime/destinations/describeTurn';
 import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import { AppText } from '../../../ui/components/AppText';
@@ -11,7 +12,6 @@ import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { Icon } from '../../../ui/components/Icon';
 import { Reading } from '../../../ui/components/Reading';
 import { Touchable } from '../../../ui/components/Touchable';
-import { describeTurn, type Instruction } from '../../../ui/guidance/describeTurn';
 import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';

@@ -73,16 +73,18 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
       source: 'gnss',
       icon: 'flag',
     });
-    feedback.playHaptic('pulse');
-    feedback.showToast({
-      message: t('gnss.point.saved', { name: target.name }),
-      actions: [
-        {
-          label: t('gnss.point.view'),
-          onPress: () => navigation.navigate('TargetDetail', { targetId: target.id }),
-        },
-      ],
-    });
+    feedback.confirmSave(
+      {
+        message: t('gnss.point.saved', { name: target.name }),
+        actions: [
+          {
+            label: t('gnss.point.view'),
+            onPress: () => navigation.navigate('TargetDetail', { targetId: target.id }),
+          },
+        ],
+      },
+      'pulse',
+    );
     navigation.popTo('PrecisePosition');
   }
 

@@ -56,7 +56,7 @@ export function MeetingPointSection({
 
   function savePoint(unsavedPoint: MeetingPoint): void {
     saveMeetingPoint(store, unsavedPoint);
-    feedback.showToast({
+    feedback.confirmSave({
       tone: 'success',
       message: t('link.meetingPoint.saved', { name: unsavedPoint.name }),
     });

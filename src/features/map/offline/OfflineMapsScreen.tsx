@@ -33,7 +33,7 @@ export function OfflineMapsScreen(): ReactElement {
     setIsImporting(true);
     const result = await importOfflineMap(runtime).finally(() => setIsImporting(false));
     if (result.status === 'added') {
-      runtime.feedback.showToast({
+      runtime.feedback.confirmSave({
         message: t('map.offlineMaps.added', { name: result.map.name }),
       });
     } else if (result.status !== 'cancelled') {

@@ -26,7 +26,7 @@ export function MeasurementActions({
   function deleteMeasurement(): void {
     navigation.goBack();
     store.measurements.deleteEntity(id);
-    feedback.showToast({ message: t('measure.detail.deleted') });
+    feedback.confirmSave({ message: t('measure.detail.deleted') });
   }
 
   return (

@@ -38,7 +38,7 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
       return;
     }
     store.levelOffsets.setValue({ ...offsets, [first.side]: result.offset });
-    feedback.showToast({ message: t('measure.zeroing.saved') });
+    feedback.confirmSave({ message: t('measure.zeroing.saved') });
     onDismiss();
   }
 
@@ -54,7 +54,7 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
 
   function resetOffsets(): void {
     store.levelOffsets.setValue({});
-    feedback.showToast({
+    feedback.confirmSave({
       message: t('measure.zeroing.cleared'),
       actions: [
         { label: t('common.actions.undo'), onPress: () => store.levelOffsets.setValue(offsets) },

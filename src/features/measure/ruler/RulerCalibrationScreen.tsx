@@ -56,7 +56,7 @@ export function RulerCalibrationScreen({
     store.rulerCalibration.setValue(
       createRulerCalibration(dpPerMm, display, store.createTimestamp()),
     );
-    feedback.showToast({ message: t('measure.calibration.saved') });
+    feedback.confirmSave({ message: t('measure.calibration.saved') });
     navigation.goBack();
   }
 

@@ -106,7 +106,7 @@ export function AddTargetScreen({
 
   function showSavedToast({ id: targetId, name }: Target): void {
     const openTarget = (): void => navigation.navigate('TargetDetail', { targetId });
-    feedback.showToast({
+    feedback.confirmSave({
       message: t('targets.form.saved', { name }),
       actions: [{ label: t('targets.form.view'), onPress: openTarget }],
     });

@@ -28,13 +28,15 @@ export function RecordingButtons({ track, isRecording }: RecordingButtonsProps):
       feedback.showToast({ tone: 'warning', message });
       return;
     }
-    feedback.playHaptic('pulse');
-    feedback.showToast({
-      message: t('track.checkpoint.added', { name: getCheckpointName(checkpoint, localization) }),
-      actions: [
-        { label: t('track.checkpoint.name'), onPress: () => setCheckpointToName(checkpoint) },
-      ],
-    });
+    feedback.confirmSave(
+      {
+        message: t('track.checkpoint.added', { name: getCheckpointName(checkpoint, localization) }),
+        actions: [
+          { label: t('track.checkpoint.name'), onPress: () => setCheckpointToName(checkpoint) },
+        ],
+      },
+      'pulse',
+    );
   }
 
   function startReturn(): void {

@@ -52,7 +52,7 @@ function LegHeadline({ status, distance, legName }: CardContent): ReactElement {
   const { fontScale } = useWindowDimensions();
   const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
   if (status === 'arrived') {
-    return <AppText variant="headlineMedium">{t('guidance.arrival.title')}</AppText>;
+    return <AppText variant="headlineMedium">{t('guidance.arrived.title')}</AppText>;
   }
   return (
     <View style={[styles.distance, { columnGap: WORD_SPACING * fontScale }]}>

@@ -82,7 +82,7 @@ function finishTrack(context: TrackContext): void {
   const metadata = track.getMetadata();
   if (storeFinishedTrack(store, metadata, track.trail)) {
     const { t } = localization.getValue();
-    feedback.showToast({ message: t('track.saved', { name: metadata.name }) });
+    feedback.confirmSave({ message: t('track.saved', { name: metadata.name }) });
   }
 }
 

@@ -79,6 +79,7 @@ export const ar: Translation<typeof en> = {
   storage: {
     writeFailedTitle: 'لم تُحفظ التغييرات بعد',
     writeFailedMessage: 'أفرغ بعض المساحة وأبقِ التطبيق مفتوحًا.',
+    notSaved: 'لم يُحفظ بعد. أفرغ بعض المساحة.',
     unreadableTitle: 'تعذّر فتح بياناتك',
     unreadableMessage: 'لم يُحذف شيء. أفرغ بعض المساحة أو أعد تشغيل الهاتف ثم حاول مجددًا.',
     newerVersionTitle: 'حدّث التطبيق',

@@ -76,6 +76,7 @@ export const en = {
   storage: {
     writeFailedTitle: 'Changes aren’t saved yet',
     writeFailedMessage: 'Free some space and keep the app open.',
+    notSaved: 'Not saved yet. Free some space.',
     unreadableTitle: 'Your data can’t be opened',
     unreadableMessage:
       'Nothing has been deleted. Free some space or restart your phone, then try again.',

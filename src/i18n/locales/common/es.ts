@@ -79,6 +79,7 @@ export const es: Translation<typeof en> = {
   storage: {
     writeFailedTitle: 'Los cambios no se han guardado',
     writeFailedMessage: 'Libera espacio sin cerrar la app.',
+    notSaved: 'Aún no se ha guardado. Libera espacio.',
     unreadableTitle: 'No se pueden abrir tus datos',
     unreadableMessage:
       'No se ha borrado nada. Libera espacio o reinicia el teléfono y vuelve a intentarlo.',

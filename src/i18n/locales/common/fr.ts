@@ -79,6 +79,7 @@ export const fr: Translation<typeof en> = {
   storage: {
     writeFailedTitle: 'Modifications non enregistrées',
     writeFailedMessage: 'Libérez de l’espace sans fermer l’application.',
+    notSaved: 'Pas encore enregistré. Libérez de l’espace.',
     unreadableTitle: 'Impossible d’ouvrir vos données',
     unreadableMessage:
       'Rien n’a été supprimé. Libérez de l’espace ou redémarrez le téléphone, puis réessayez.',

@@ -64,6 +64,7 @@ export const ar: Translation<typeof en> = {
   },
   mark: {
     action: 'احفظ موقعي',
+    locating: 'جارٍ التحديد…',
     defaultName: 'موقف السيارة',
     saved: 'تم حفظ {{name}}',
     renameTitle: 'إعادة تسمية الوجهة',

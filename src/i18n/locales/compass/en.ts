@@ -53,6 +53,7 @@ export const en = {
   },
   mark: {
     action: 'Mark here',
+    locating: 'Locating…',
     defaultName: 'Parked car',
     saved: '{{name}} saved here',
     renameTitle: 'Rename target',

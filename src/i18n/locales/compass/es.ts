@@ -64,6 +64,7 @@ export const es: Translation<typeof en> = {
   },
   mark: {
     action: 'Marcar aquí',
+    locating: 'Ubicando…',
     defaultName: 'Coche',
     saved: 'Guardado: {{name}}',
     renameTitle: 'Renombrar destino',

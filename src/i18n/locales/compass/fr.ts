@@ -61,6 +61,7 @@ export const fr: Translation<typeof en> = {
   },
   mark: {
     action: 'Marquer ici',
+    locating: 'Localisation…',
     defaultName: 'Voiture',
     saved: 'Enregistré : {{name}}',
     renameTitle: 'Renommer le repère',

@@ -14,15 +14,34 @@ export const ar: Translation<typeof en> = {
   },
   onCourse: 'في الاتجاه الصحيح',
   spokenOnCourse: 'في الاتجاه الصحيح',
+  roughlyOnCourse: 'في هذا الاتجاه تقريبًا',
+  spokenRoughlyOnCourse: 'في هذا الاتجاه تقريبًا',
   head: 'اتجه نحو {{bearing}}',
   spokenNoHeading: 'الاتجاه غير معروف بعد',
   spokenApproximate: '{{distance}} تقريبًا',
   summary: '{{name}}، {{distance}}، {{instruction}}',
   staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
+  stepSummary: 'بحسب خطواتك: {{name}}، {{distance}}، {{instruction}}',
   noPosition: 'موقعك غير معروف بعد',
-  arrival: {
+  arrived: {
     title: 'لقد وصلت',
     message: 'تجد {{name}} في نطاق {{distance}} تقريبًا.',
+  },
+  nearby: {
+    title: 'في هذه المنطقة',
+    message: 'يُتوقع أن يكون {{name}} ضمن {{distance}}.',
+  },
+  noSignal: {
+    title: 'لا توجد إشارة',
+    message: 'انتقل إلى مكان مكشوف للعثور على {{name}}.',
+  },
+  steps: {
+    title: 'لا توجد إشارة: نتتبع خطواتك',
+    message: 'قد ينحرف موقعك بمقدار {{distance}}.',
+  },
+  poorDestination: {
+    title: 'هذه العلامة تقريبية',
+    message: 'قد يبعد المكان عنها {{distance}}.',
   },
   course: {
     title: 'حسب اتجاه سيرك',

@@ -11,15 +11,34 @@ export const en = {
   },
   onCourse: 'On course',
   spokenOnCourse: 'on course',
+  roughlyOnCourse: 'Roughly this way',
+  spokenRoughlyOnCourse: 'roughly this way',
   head: 'Head {{bearing}}',
   spokenNoHeading: 'no direction yet',
   spokenApproximate: 'about {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
+  stepSummary: 'Going by your steps: {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'No position yet',
-  arrival: {
+  arrived: {
     title: 'You’re here',
     message: '{{name}} is within about {{distance}}.',
+  },
+  nearby: {
+    title: 'In this area',
+    message: '{{name}} should be within {{distance}}.',
+  },
+  noSignal: {
+    title: 'No signal',
+    message: 'Move under open sky to find {{name}}.',
+  },
+  steps: {
+    title: 'No signal: using your steps',
+    message: 'Your position may be {{distance}} off.',
+  },
+  poorDestination: {
+    title: 'This pin is approximate',
+    message: 'The place may be {{distance}} from it.',
   },
   course: {
     title: 'Using your direction of travel',

@@ -14,15 +14,34 @@ export const es: Translation<typeof en> = {
   },
   onCourse: 'Vas bien',
   spokenOnCourse: 'vas bien',
+  roughlyOnCourse: 'Más o menos por aquí',
+  spokenRoughlyOnCourse: 'más o menos por aquí',
   head: 'Rumbo {{bearing}}',
   spokenNoHeading: 'aún sin dirección',
   spokenApproximate: 'aproximadamente {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Desde tu última posición: {{name}}, {{distance}}, {{instruction}}',
+  stepSummary: 'Según tus pasos: {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'Aún sin posición',
-  arrival: {
+  arrived: {
     title: 'Has llegado',
     message: '{{name}} está en un radio de unos {{distance}}.',
+  },
+  nearby: {
+    title: 'En esta zona',
+    message: '{{name}} debería estar a menos de {{distance}}.',
+  },
+  noSignal: {
+    title: 'Sin señal',
+    message: 'Sal a cielo abierto para encontrar {{name}}.',
+  },
+  steps: {
+    title: 'Sin señal: siguiendo tus pasos',
+    message: 'Tu posición puede desviarse {{distance}}.',
+  },
+  poorDestination: {
+    title: 'Esta marca es aproximada',
+    message: 'El lugar puede estar a {{distance}} de ella.',
   },
   course: {
     title: 'Según tu sentido de marcha',

@@ -14,15 +14,34 @@ export const fr: Translation<typeof en> = {
   },
   onCourse: 'Bonne direction',
   spokenOnCourse: 'bonne direction',
+  roughlyOnCourse: 'À peu près par là',
+  spokenRoughlyOnCourse: 'à peu près par là',
   head: 'Cap {{bearing}}',
   spokenNoHeading: 'direction encore inconnue',
   spokenApproximate: 'environ {{distance}}',
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
+  stepSummary: 'D’après vos pas : {{name}}, {{distance}}, {{instruction}}',
   noPosition: 'Position inconnue',
-  arrival: {
+  arrived: {
     title: 'Vous y êtes',
     message: '{{name}} est dans un rayon d’environ {{distance}}.',
+  },
+  nearby: {
+    title: 'Dans la zone',
+    message: '{{name}} devrait être à moins de {{distance}}.',
+  },
+  noSignal: {
+    title: 'Aucun signal',
+    message: 'Placez-vous à ciel ouvert pour trouver {{name}}.',
+  },
+  steps: {
+    title: 'Aucun signal : suivi de vos pas',
+    message: 'Votre position peut être décalée de {{distance}}.',
+  },
+  poorDestination: {
+    title: 'Ce repère est approximatif',
+    message: 'Le lieu peut en être à {{distance}}.',
   },
   course: {
     title: 'Selon votre sens de déplacement',

@@ -86,7 +86,7 @@ export function describeTrailGuidance(guidance: TrailGuidance, localization: Loc
   const { status, turnDeg, isOnCourse, isPositionUncertain } = guidance;
   const sentences = [describeManeuver(guidance, localization, 'spokenText')];
   if (status === 'arrived') {
-    sentences.unshift(t('guidance.arrival.title'));
+    sentences.unshift(t('guidance.arrived.title'));
   } else if (status === 'off_trail' && turnDeg !== null) {
     sentences.push(
       isOnCourse ? t('guidance.turn.ahead') : describeRotation(turnDeg, localization, 'spokenText'),

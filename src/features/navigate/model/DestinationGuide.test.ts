@@ -1,43 +1,28 @@
-import { act, renderHook } from '@testing-library/react-native';
-
-import type { SimulatorState } from '../../../dev/simulator/SimulatorState';
-import { flushPromises, startRuntime } from '../../../test/support/startRuntime';
-import { computeDestination } from '../../core/geodesy/bearing';
-import { RuntimeContext } from '../../ui/hooks/useRuntime';
-import { useGuidance } from './useGuidance';
-import { useGuidanceFeedback } from './useGuidanceFeedback';
+import type { SimulatorState } from '../../../../dev/simulator/SimulatorState';
+import { flushPromises, startRuntime } from '../../../../test/support/startRuntime';
+import { computeDestination } from '../../../core/geodesy/bearing';
+import { formatTargetDestinationId } from '../../../runtime/destinations/Destination';
+import { addTarget } from '../../../store/targets';
+import { DestinationGuide } from './DestinationGuide';
 
 const START = { lat: 48.853, lon: 2.3055 };
 const TRUE_BEARING_DEG = 62;
 const END = computeDestination(START, TRUE_BEARING_DEG, 240);
-const DESTINATION = { name: 'Car', ...END };
 
-beforeAll(() => {
-  jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
-});
-
-async function startGuidance(state: Partial<SimulatorState>) {
+async function startGuidance(state: Partial<SimulatorState>, place = END) {
   const { simulator, runtime } = await startRuntime({ position: START, ...state });
-  const { result } = await renderHook(
-    () => {
-      const guidance = useGuidance(DESTINATION);
-      useGuidanceFeedback(guidance);
-      return guidance;
-    },
-    { wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext> },
-  );
+  const target = addTarget(runtime.store, { name: 'Car', source: 'coords', ...place });
+  const { guidance } = new DestinationGuide(runtime, formatTargetDestinationId(target.id));
+  const stopGuidance = guidance.retainSource();
 
-  function simulateState(changes: Partial<SimulatorState>, durationMs = 3000) {
-    return act(async () => {
-      simulator.setState(changes);
-      simulator.advanceTime(durationMs);
-      jest.runOnlyPendingTimers();
-    });
+  async function simulateState(changes: Partial<SimulatorState>, durationMs = 3000) {
+    simulator.setState(changes);
+    await flushPromises();
+    simulator.advanceTime(durationMs);
   }
 
-  await act(flushPromises);
   await simulateState({});
-  return { result, runtime, simulator, simulateState };
+  return { guidance, runtime, simulator, simulateState, stopGuidance };
 }
 
 test('pulses once while the heading varies within the exit angle', async () => {
@@ -68,24 +53,25 @@ test('plays one long pulse on arrival', async () => {
 });
 
 test('does not confirm the course from a stale fix', async () => {
-  const { result, simulateState } = await startGuidance({ trueHeadingDeg: TRUE_BEARING_DEG });
+  const { guidance, simulateState } = await startGuidance({ trueHeadingDeg: TRUE_BEARING_DEG });
 
   await simulateState({ hasSatelliteSignal: false }, 50_000);
 
-  expect(result.current.turn?.isOnCourse).toBe(false);
+  expect(guidance.getValue().phase).toBe('roughlyOnCourse');
 });
 
 test('gives the same turn with either north reference', async () => {
-  const { result, runtime } = await startGuidance({ trueHeadingDeg: 14 });
-  expect(result.current.turn?.angleDeg).toBe(48);
+  const { guidance, runtime, simulateState } = await startGuidance({ trueHeadingDeg: 14 });
+  expect(guidance.getValue().turnDeg).toBeCloseTo(48, 0);
 
-  await act(async () => runtime.store.updateSettings({ northRef: 'magnetic' }));
+  runtime.store.updateSettings({ northRef: 'magnetic' });
+  await simulateState({});
 
-  expect(result.current.turn?.angleDeg).toBe(48);
+  expect(guidance.getValue().turnDeg).toBeCloseTo(48, 0);
 });
 
 test('follows the direction of travel in a vehicle', async () => {
-  const { result, simulateState } = await startGuidance({
+  const { guidance, simulateState } = await startGuidance({
     trueHeadingDeg: 0,
     travelMode: 'driving',
     drivingSpeedMps: 6,
@@ -94,24 +80,24 @@ test('follows the direction of travel in a vehicle', async () => {
 
   await simulateState({}, 31_000);
 
-  expect(result.current).toMatchObject({ notice: 'course', turn: { isOnCourse: true } });
+  expect(guidance.getValue()).toMatchObject({ notice: 'course', phase: 'onCourse' });
 });
 
 test('has no turn while a phone without a magnetometer is still', async () => {
-  const { result } = await startGuidance({ hasMagnetometer: false });
+  const { guidance } = await startGuidance({ hasMagnetometer: false });
 
-  expect(result.current).toMatchObject({ notice: 'noCompass', turn: null });
+  expect(guidance.getValue()).toMatchObject({ notice: 'noCompass', turnDeg: null });
 });
 
 test('guides a walking phone without a magnetometer', async () => {
-  const { result, simulateState } = await startGuidance({
+  const { guidance, simulateState } = await startGuidance({
     hasMagnetometer: false,
     trueHeadingDeg: TRUE_BEARING_DEG,
   });
 
   await simulateState({ travelMode: 'walking' }, 12_000);
 
-  expect(result.current.turn?.isOnCourse).toBe(true);
+  expect(guidance.getValue().phase).toBe('onCourse');
 });
 
 test('announces "on course" within 3 s of another announcement', async () => {
