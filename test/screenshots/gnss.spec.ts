@@ -56,6 +56,15 @@ test('paused average', async ({ openApp, captureScreen }) => {
   await captureScreen('saved-point');
 });
 
+test('wrong base position', async ({ openApp, captureScreen }) => {
+  const phone = await openPrecisePosition(openApp, { casterMode: 'wrongBasePosition' });
+  await enterCaster(phone);
+  await pressButton(phone, 'gnss.form.connect');
+  await advanceSeconds(phone, 8);
+  await phone.page.getByText(phone.t('gnss.wrongBase.message')).scrollIntoViewIfNeeded();
+  await captureScreen('wrong-base-position');
+});
+
 test('caster failures', async ({ openApp, captureScreen }) => {
   const phone = await openPrecisePosition(openApp);
   await enterCaster(phone, { password: 'wrong' });

@@ -13,6 +13,7 @@ import type { AntennaState } from './SyntheticReceiver';
 
 const STATION_BEARING_DEG = 70;
 const FIRST_STATION_ID = 100;
+const WRONG_POSITION_OFFSET_M = 15;
 const PHYSICAL_STATION = {
   format: 'RTCM 3.3',
   msmLevel: 7,
@@ -110,14 +111,18 @@ export class CasterSession {
   }
 
   private startStream(station: Station): void {
-    const positionEcefM = convertSiteToEcef(
-      this.locateStation(station),
-      this.simulator.getState().altitudeM,
-    );
+    const { altitudeM, casterMode } = this.simulator.getState();
+    const site = this.locateStation(station);
+    const statedSite =
+      casterMode === 'wrongBasePosition'
+        ? computeDestination(site, 0, WRONG_POSITION_OFFSET_M)
+        : site;
+    const positionEcefM = convertSiteToEcef(site, altitudeM);
     this.stream = {
       source: new RtcmSource({
         ...station,
         stationId: FIRST_STATION_ID + STATIONS.indexOf(station),
+        statedPositionEcefM: convertSiteToEcef(statedSite, altitudeM),
       }),
       antenna: { positionEcefM, velocityEnuMps: ZERO_VECTOR },
       isPaused: station.requiresPosition,

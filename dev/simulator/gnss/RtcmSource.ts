@@ -1,6 +1,7 @@
 import { concatBytes } from '@noble/hashes/utils.js';
 
 import type { GpsTime } from '../../../src/core/gnss/model/GpsTime';
+import type { Vector3 } from '../../../src/core/math/vector3';
 import { encodeMsmEpoch } from './encoding/encodeMsm';
 import { encodeEphemeris, encodeFrame, encodeStation } from './encoding/encodeRtcm';
 import { ANTENNAS, type AntennaState, SyntheticReceiver } from './SyntheticReceiver';
@@ -12,6 +13,8 @@ export interface RtcmContent {
   /** Null omits the observations and the station's position. */
   readonly msmLevel: 4 | 5 | 7 | null;
   readonly hasEphemerides: boolean;
+  /** The position in the station message. The default is the antenna's true position. */
+  readonly statedPositionEcefM?: Vector3;
 }
 
 /** The output of a survey receiver. */
@@ -25,7 +28,7 @@ export class RtcmSource {
 
   /** Call it once a second. */
   encodeEpoch(time: GpsTime, antenna: AntennaState | null): Uint8Array {
-    const { stationId, msmLevel, hasEphemerides } = this.content;
+    const { stationId, msmLevel, hasEphemerides, statedPositionEcefM } = this.content;
     const satellites = this.receiver.measureSatellites(time, antenna);
     const isRepetitionDue = this.epochCount % REPETITION_INTERVAL_S === 0;
     this.epochCount += 1;
@@ -34,7 +37,7 @@ export class RtcmSource {
       payloads.push(...satellites.map(({ ephemeris }) => encodeEphemeris(ephemeris)));
     }
     if (isRepetitionDue && msmLevel !== null && antenna !== null) {
-      payloads.push(encodeStation(stationId, antenna.positionEcefM));
+      payloads.push(encodeStation(stationId, statedPositionEcefM ?? antenna.positionEcefM));
     }
     if (msmLevel !== null) {
       payloads.push(...encodeMsmEpoch(satellites, { level: msmLevel, stationId, time }));

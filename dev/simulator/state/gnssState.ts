@@ -1,4 +1,10 @@
-export const CASTER_MODES = ['online', 'unresponsive', 'down', 'invalidCertificate'] as const;
+export const CASTER_MODES = [
+  'online',
+  'unresponsive',
+  'down',
+  'invalidCertificate',
+  'wrongBasePosition',
+] as const;
 
 export interface GnssSimulatorState {
   /** `undeclared` is an Android 11 phone that reports its lack of support only when asked to measure. */

@@ -56,6 +56,10 @@ export class PositioningEngine {
       return result;
     }
     this.roverPositionEcefM = result.solution.positionEcefM;
+    const basePositionErrorM = this.baseStation.getPositionErrorM();
+    if (basePositionErrorM !== null) {
+      return { solution: { ...result.solution, basePositionErrorM } };
+    }
     // The first solution uses any base, because the baseline is unknown until then.
     return this.baseStation.isOutOfRange(this.roverPositionEcefM)
       ? { solution: { ...result.solution, fixType: 'single' } }

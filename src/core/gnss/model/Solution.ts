@@ -33,6 +33,8 @@ export interface Solution {
   /** x is east, y is north and z is up. */
   readonly velocityEnuMps: Vector3;
   readonly satellites: readonly SolutionSatellite[];
+  /** Present when the corrections are unused because the base's stated position is this far off. */
+  readonly basePositionErrorM?: number;
 }
 
 /**

@@ -7,6 +7,7 @@ import { createReceiverSite, type ReceiverSite } from '../orbit/satelliteGeometr
 import type { SelectedSatellite } from '../single-point/selectSatellites';
 import { MINIMUM_SATELLITE_COUNT } from '../single-point/solveCoarsePosition';
 import { BaseEpochQueue } from './BaseEpochQueue';
+import { BasePositionMonitor } from './BasePositionMonitor';
 import { computeCorrectionsM } from './correctPseudoranges';
 import { pairSatellites, type ReceiverPair } from './pairSatellites';
 
@@ -29,6 +30,7 @@ const MAXIMUM_BASELINE_M = 300_000;
 /** The position and recent epochs of the reference receiver. */
 export class BaseStation {
   private site: ReceiverSite | null = null;
+  private positionMonitor: BasePositionMonitor | null = null;
   private epochs = new BaseEpochQueue();
 
   setPosition(positionEcefM: Vector3): void {
@@ -40,6 +42,12 @@ export class BaseStation {
       this.epochs = new BaseEpochQueue();
     }
     this.site = createReceiverSite(positionEcefM);
+    this.positionMonitor = new BasePositionMonitor(this.site);
+  }
+
+  /** The error of the stated position, or null unless the base's pseudoranges reveal one. */
+  getPositionErrorM(): number | null {
+    return this.positionMonitor?.getErrorM() ?? null;
   }
 
   /** False while either position is unknown. */
@@ -64,6 +72,10 @@ export class BaseStation {
     const { site } = this;
     const base = this.epochs.takeEpoch(rover.time);
     if (site === null || base === null) {
+      return null;
+    }
+    this.positionMonitor?.checkEpoch(base, ephemerides, ionosphere);
+    if (this.getPositionErrorM() !== null) {
       return null;
     }
     const satellites = pairSatellites({ rover, base }, ephemerides);

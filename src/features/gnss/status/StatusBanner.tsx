@@ -13,14 +13,30 @@ interface StatusBannerProps {
   readonly positionState: PositionState;
 }
 
-/** Shows why the engine has no solution. Renders nothing when it has one. */
+/** Shows why the engine has no solution or rejects the corrections. Otherwise renders nothing. */
 export function StatusBanner({ state, positionState }: StatusBannerProps): ReactElement | null {
-  const { t } = useLocalization();
+  const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const { solution, noSolutionReason, receiverStream, capabilities } = state;
   const hasLocationAccess =
     positionState.status === 'searching' || positionState.status === 'active';
 
+  if (solution?.basePositionErrorM !== undefined) {
+    return (
+      <Banner
+        icon="radio-tower"
+        tone="warning"
+        title={t('gnss.wrongBase.title', {
+          distance: formatter.formatDistance(solution.basePositionErrorM).text,
+        })}
+        message={t('gnss.wrongBase.message')}
+        action={{
+          label: t('gnss.wrongBase.action'),
+          onPress: () => navigation.navigate('Corrections'),
+        }}
+      />
+    );
+  }
   if (solution !== null) {
     return null;
   }

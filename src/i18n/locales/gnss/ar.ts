@@ -42,6 +42,11 @@ export const ar: Translation<typeof en> = {
     withCorrections: 'لم ترسل نقطة البث أي مدارات. أضف نقطة بث للمدارات.',
     action: 'إعداد',
   },
+  wrongBase: {
+    title: 'موقع المحطة المرجعية منحرف بنحو {{distance}}',
+    message: 'الموقع الذي تعلنه خاطئ، لذا لا تُستخدم تصحيحاتها.',
+    action: 'تغيير',
+  },
   sky: {
     description: 'مخطط السماء. الأقمار المستخدمة: {{used}} من {{total}}.',
     count: '{{used}} من {{total}}',

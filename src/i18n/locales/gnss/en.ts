@@ -40,6 +40,11 @@ export const en = {
     withCorrections: 'Your mountpoint hasn’t sent any. Add an orbit mountpoint.',
     action: 'Set up',
   },
+  wrongBase: {
+    title: 'Base station is about {{distance}} off',
+    message: 'It reports a wrong position for itself, so its corrections aren’t used.',
+    action: 'Change',
+  },
   sky: {
     description: 'Sky plot. Satellites in use: {{used}} of {{total}}.',
     count: '{{used}} of {{total}}',

@@ -43,6 +43,11 @@ export const es: Translation<typeof en> = {
     withCorrections: 'Tu punto de montaje no ha enviado ninguna. Añade uno de órbitas.',
     action: 'Configurar',
   },
+  wrongBase: {
+    title: 'Estación base desviada unos {{distance}}',
+    message: 'La posición que anuncia es errónea, así que no se usan sus correcciones.',
+    action: 'Cambiar',
+  },
   sky: {
     description: 'Vista del cielo. Satélites en uso: {{used}} de {{total}}.',
     count: '{{used}} de {{total}}',

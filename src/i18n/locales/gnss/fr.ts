@@ -43,6 +43,11 @@ export const fr: Translation<typeof en> = {
     withCorrections: 'Votre point de montage n’en a pas envoyé. Ajoutez-en un pour les orbites.',
     action: 'Configurer',
   },
+  wrongBase: {
+    title: 'Station de base décalée d’environ {{distance}}',
+    message: 'La position qu’elle annonce est fausse : ses corrections ne sont pas utilisées.',
+    action: 'Changer',
+  },
   sky: {
     description: 'Vue du ciel. Satellites utilisés : {{used}} sur {{total}}.',
     count: '{{used}} sur {{total}}',
