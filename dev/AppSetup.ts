@@ -1,6 +1,6 @@
 import type { AppRuntime } from '../src/app/createRuntime';
 import { isRightToLeftLanguage, type Language } from '../src/core/locale/Language';
-import type { Settings, ThemeName } from '../src/store/settings';
+import type { Settings, ThemeSetting } from '../src/store/settings';
 import { loadSampleData, type SampleDataName } from './sample-data/loadSampleData';
 import type { SimulatorState } from './simulator/SimulatorState';
 
@@ -10,7 +10,7 @@ export interface AppSetup {
   readonly isFreshInstall?: boolean;
   /** The phone's language, which the app adopts. */
   readonly language?: Language;
-  readonly theme?: ThemeName;
+  readonly theme?: ThemeSetting;
   readonly settings?: Partial<Omit<Settings, 'language' | 'theme'>>;
   readonly sampleData?: readonly SampleDataName[];
   readonly simulatorState?: Partial<SimulatorState>;

@@ -1,11 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
-import { StatusBar } from 'react-native';
+import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { DoubleTapGuard } from '../ui/components/DoubleTapGuard';
 import { useObservable } from '../ui/hooks/useObservable';
-import { ToastHost } from '../ui/overlays/ToastHost';
 import { createAppTheme } from '../ui/theme/AppTheme';
 import type { AppRuntime } from './createRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -15,9 +15,11 @@ import { StoreGate } from './StoreGate';
 
 export function App({ runtime }: { readonly runtime: AppRuntime }): ReactElement {
   const settings = useObservable(runtime.store.settings);
+  const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
+  const themeName = settings.theme === 'system' ? systemThemeName : settings.theme;
   const theme = useMemo(
-    () => createAppTheme(settings.theme, settings.language === 'ar' ? 'arabic' : 'latin'),
-    [settings.theme, settings.language],
+    () => createAppTheme(themeName, settings.language === 'ar' ? 'arabic' : 'latin'),
+    [themeName, settings.language],
   );
   return (
     <RuntimeProvider runtime={runtime}>
@@ -25,12 +27,13 @@ export function App({ runtime }: { readonly runtime: AppRuntime }): ReactElement
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <PaperProvider theme={theme}>
             <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
-            <ErrorBoundary>
-              <StoreGate>
-                <RootNavigator />
-                <ToastHost />
-              </StoreGate>
-            </ErrorBoundary>
+            <DoubleTapGuard>
+              <ErrorBoundary>
+                <StoreGate>
+                  <RootNavigator />
+                </StoreGate>
+              </ErrorBoundary>
+            </DoubleTapGuard>
           </PaperProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -6,6 +6,8 @@ import { useLinkSession } from '../features/link/useLinkSession';
 import { useTrackPhase } from '../features/track/useTrackRecorder';
 import { AppText } from '../ui/components/AppText';
 import { Icon } from '../ui/components/Icon';
+import { TabIndicator } from '../ui/components/motion';
+import { getPlatformRole, TAB_LIST_PROPS } from '../ui/components/Touchable';
 import { useLocalization } from '../ui/hooks/useLocalization';
 import { useObservable } from '../ui/hooks/useObservable';
 import type { TabRoutes } from '../ui/navigation/routes';
@@ -73,7 +75,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   };
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       style={[styles.bar, { paddingBottom: insets.bottom, borderColor: colors.outlineVariant }]}
     >
       {state.routes.map((route, index) => {
@@ -84,16 +86,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Pressable
             key={route.key}
-            role="tab"
+            role={getPlatformRole('tab')}
             aria-label={activity && `${label}, ${activity.label}`}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
             style={({ pressed }) => [styles.tab, pressed && styles.pressed]}
           >
-            <View
-              collapsable={false}
-              style={[styles.indicator, isSelected && { backgroundColor: colors.primaryContainer }]}
-            >
+            <View style={styles.iconFrame}>
+              {isSelected && (
+                <TabIndicator
+                  style={[styles.indicator, { backgroundColor: colors.primaryContainer }]}
+                />
+              )}
               <Icon
                 name={isSelected ? selectedIcon : icon}
                 color={isSelected ? 'primary' : 'onSurfaceVariant'}
@@ -129,11 +133,6 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', paddingHorizontal: 4, borderTopWidth: 1 },
   tab: { flex: 1, minHeight: TAB_BAR_HEIGHT - 1, alignItems: 'center', paddingTop: 7, gap: 2 },
   pressed: { opacity: 0.6 },
-  indicator: {
-    width: 60,
-    height: 32,
-    borderRadius: 16,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  indicator: { position: 'absolute', inset: 0, borderRadius: 16 },
+  iconFrame: { width: 60, height: 32, alignItems: 'center', justifyContent: 'center' },
 });

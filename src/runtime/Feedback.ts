@@ -9,6 +9,8 @@ const MINIMUM_GUIDANCE_INTERVAL_MS = 3000;
 export interface Toast {
   readonly message: string;
   readonly tone?: 'success' | 'warning' | 'error';
+  /** A technical cause, such as an exception's message. It is shown behind "Details". */
+  readonly details?: string;
   readonly actions?: readonly { readonly label: string; readonly onPress: () => void }[];
 }
 

@@ -8,7 +8,7 @@ import type { CorrectionSource, ExternalReceiver } from './correctionSource';
 import type { Measurement } from './measurements';
 import { createStoredValue, type MemoryStore } from './MemoryStore';
 import type { OfflineMap } from './offlineMaps';
-import type { Settings, ThemeName } from './settings';
+import type { Settings, ThemeSetting } from './settings';
 import type { KnownPosition, SkyPlace } from './storedPositions';
 import { createTable, type Table } from './Table';
 import type { Target, TargetSortOrder } from './targets';
@@ -50,7 +50,7 @@ export interface StoreSchema {
   readonly trailBackdrop: MutableObservable<'grid' | 'map'>;
   readonly hiddenSkyLayers: MutableObservable<readonly SkyLayer[]>;
   /** The theme that the sky map's night switch returns to. */
-  readonly themeBeforeNight: MutableObservable<ThemeName>;
+  readonly themeBeforeNight: MutableObservable<ThemeSetting>;
   /** The Unix time of the last backup that another app received. */
   readonly lastBackupTimeMs: MutableObservable<number | null>;
   readonly lastKnownPosition: MutableObservable<KnownPosition | null>;
@@ -87,7 +87,7 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     hasRequestedTrackPermissions: createStoredValue(store, 'hasRequestedTrackPermissions', false),
     trailBackdrop: createStoredValue<'grid' | 'map'>(store, 'trailBackdrop', 'grid'),
     hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
-    themeBeforeNight: createStoredValue<ThemeName>(store, 'themeBeforeNight', 'dark'),
+    themeBeforeNight: createStoredValue<ThemeSetting>(store, 'themeBeforeNight', 'dark'),
     lastBackupTimeMs: createNullableValue(store, 'lastBackupTimeMs'),
     lastKnownPosition: createNullableValue(store, 'lastKnownPosition'),
     linkName: createStoredValue(store, 'linkName', ''),

@@ -10,8 +10,10 @@ import { isLanguage, type Language, LANGUAGES } from '../core/locale/Language';
 import { UNIT_SYSTEMS, type UnitSystem } from '../core/units/length';
 import type { DeviceLocale } from '../services/system/locale';
 
-export const THEME_NAMES = ['dark', 'light', 'night'] as const;
-export type ThemeName = (typeof THEME_NAMES)[number];
+/** `system` selects the light or the dark theme, whichever the phone uses. */
+export const THEME_SETTINGS = ['system', 'dark', 'light', 'night'] as const;
+export type ThemeSetting = (typeof THEME_SETTINGS)[number];
+export type ThemeName = Exclude<ThemeSetting, 'system'>;
 
 export const NORTH_REFERENCES = ['true', 'magnetic'] as const;
 export type NorthReference = (typeof NORTH_REFERENCES)[number];
@@ -25,7 +27,7 @@ export const MAXIMUM_FIXED_INTERVAL_S = 300;
 export interface Settings {
   readonly language: Language;
   readonly units: UnitSystem;
-  readonly theme: ThemeName;
+  readonly theme: ThemeSetting;
   readonly northRef: NorthReference;
   readonly coordinateFormat: CoordinateFormat;
   readonly haptics: boolean;
@@ -45,7 +47,7 @@ export const fixedIntervalSchema = number()
 export const settingsSchema: ObjectSchema<Settings> = object({
   language: string().required().oneOf(LANGUAGES),
   units: string().required().oneOf(UNIT_SYSTEMS),
-  theme: string().required().oneOf(THEME_NAMES),
+  theme: string().required().oneOf(THEME_SETTINGS),
   northRef: string().required().oneOf(NORTH_REFERENCES),
   coordinateFormat: string().required().oneOf(COORDINATE_FORMATS),
   haptics: boolean().required(),

@@ -161,3 +161,14 @@ test('Settings has no serious accessibility finding', async ({ openApp }) => {
 
   await expectAccessible(page);
 });
+
+test('the automatic theme follows the system', async ({ openApp, page }) => {
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await openApp({ theme: 'system' });
+  const label = page.getByRole('tab', { name: 'Compass' }).getByText('Compass');
+  await expect(label).toHaveCSS('color', 'rgb(242, 245, 244)');
+
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  await expect(label).toHaveCSS('color', 'rgb(10, 15, 14)');
+});

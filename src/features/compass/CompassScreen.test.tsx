@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
 import { createOutdatedCalibration } from '../../../test/support/screens/compassSetup';
-import { DOUBLE_TAP_INTERVAL_MS } from '../../ui/hooks/useDoubleTapGuard';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;
 
@@ -175,17 +174,16 @@ describe('Mark here', () => {
     const { markHere } = await renderCompass();
 
     await markHere();
-    await act(async () => jest.advanceTimersByTime(DOUBLE_TAP_INTERVAL_MS));
     await markHere();
 
     expect(screen.getByText('Parked car 3 saved here')).toBeOnTheScreen();
   });
 
   test('saves one target on a double tap', async () => {
-    const { markHere, runtime } = await renderCompass({ sampleData: [] });
+    const { advanceTime, runtime } = await renderCompass({ sampleData: [] });
 
-    await markHere();
-    await markHere();
+    await doubleTapElement(screen.getByText('Mark here'));
+    await advanceTime(1000);
 
     expect(runtime.store.targets.getValue()).toHaveLength(1);
   });

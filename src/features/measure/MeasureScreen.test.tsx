@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { computeAimingAttitude, RUG_CORNERS_M } from '../../../dev/fakes/media/ar/room';
+import { doubleTapElement } from '../../../test/support/doubleTapElement';
 import { renderApp } from '../../../test/support/renderApp';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;
@@ -139,8 +140,7 @@ test.each(['Ruler', 'Level'])('%s saves one measurement on a double tap', async 
   await advanceTime(2000);
   await refreshText();
 
-  await pressText('Save');
-  await pressText('Save');
+  await doubleTapElement(screen.getByText('Save'));
 
   expect(runtime.store.measurements.getValue()).toHaveLength(1);
 });

@@ -1,15 +1,16 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ButtonRow } from '../../ui/components/Button';
+import { ToastAnchor } from '../../ui/overlays/ToastHost';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 /** The two buttons at the bottom of the ruler and the level. */
 export function TabFooter({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={styles.footer}>
+    <ToastAnchor style={styles.footer}>
       <ButtonRow>{children}</ButtonRow>
-    </View>
+    </ToastAnchor>
   );
 }
 

@@ -4,6 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { DestinationBadge } from '../../ui/components/DestinationBadge';
 import { Icon } from '../../ui/components/Icon';
+import { ArrivalPulse } from '../../ui/components/motion';
 import {
   DiscCheckMark,
   getFilledDiscContentColor,
@@ -44,7 +45,12 @@ function DiscContent({ guidance, scale }: DiscContentProps): ReactElement {
   const theme = useAppTheme();
   const { phase, turnCertainty, animatedTurnDeg, notice } = guidance;
   if (phase === 'arrived') {
-    return <DiscCheckMark size={DISC_SIZE * scale} />;
+    return (
+      <>
+        <ArrivalPulse />
+        <DiscCheckMark size={DISC_SIZE * scale} />
+      </>
+    );
   }
   const iconSize = PLACEHOLDER_ICON_SIZE * scale;
   if (phase === 'nearby') {

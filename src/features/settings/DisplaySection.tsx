@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { COORDINATE_FORMATS, formatCoordinates } from '../../core/coordinates/formatCoordinates';
 import { LANGUAGES } from '../../core/locale/Language';
 import { UNIT_SYSTEMS } from '../../core/units/length';
 import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
-import { THEME_NAMES } from '../../store/settings';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { SectionHeader } from '../../ui/components/SectionHeader';
-import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { OptionRow } from './OptionRow';
+import { ThemePicker } from './ThemePicker';
 
 const EXAMPLE_POSITION = { lat: 48.8584, lon: 2.2945 };
 
@@ -44,16 +43,7 @@ export function DisplaySection(): ReactElement {
       <SectionHeader title={t('settings.sections.display')} />
       <ListGroup>
         <View>
-          <View style={styles.themeControl}>
-            <SegmentedControl
-              options={THEME_NAMES.map((value) => ({
-                value,
-                label: t(`settings.themes.${value}`),
-              }))}
-              selectedValue={settings.theme}
-              onSelect={(theme) => store.updateSettings({ theme })}
-            />
-          </View>
+          <ThemePicker />
           <OptionRow
             icon="translate"
             title={t('settings.language')}
@@ -78,7 +68,3 @@ export function DisplaySection(): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  themeControl: { padding: 12, paddingBottom: 4 },
-});

@@ -56,7 +56,7 @@ test('finds library places in a note when the build has no geocoder', async () =
   const { runtime } = await launchWithLink('geo:40,-3');
   runtime.services.geocoder = null;
 
-  await fireEvent.press(screen.getByRole('tab', { name: /Note/ }));
+  await fireEvent.press(screen.getByRole('button', { name: /Note/ }));
   await fireEvent.changeText(screen.getByLabelText('Address, place or message'), 'Off to Kyoto');
 
   expect(await screen.findByText('City · Japan')).toBeOnTheScreen();

@@ -3,13 +3,15 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useIsLargeText } from '../hooks/layoutHooks';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useAppTheme } from '../theme/AppTheme';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import type { Action } from './Action';
 import { AppText } from './AppText';
-import { Card } from './Card';
+import { getSurfaceStyle } from './Card';
 import { Icon, type IconName } from './Icon';
 import { InlineButton } from './InlineButton';
+import { FadeInView } from './motion';
 import { Spinner } from './progressIndicators';
 
 export interface BannerProps {
@@ -31,12 +33,13 @@ export function Banner({
   action,
   style,
 }: BannerProps): ReactElement {
+  const theme = useAppTheme();
   const isLargeText = useIsLargeText();
   const { content, container } = TONE_COLORS[tone];
   const isNeutral = tone === 'neutral';
   const button = action && <InlineButton {...action} color={isNeutral ? 'primary' : content} />;
   return (
-    <Card fill={container} style={[styles.banner, style]}>
+    <FadeInView style={[styles.banner, getSurfaceStyle(theme, container), style]}>
       <View style={isLargeText && styles.firstLineIcon}>
         {icon === 'pending' ? (
           <Spinner />
@@ -56,7 +59,7 @@ export function Banner({
         {isLargeText && <View style={styles.stackedAction}>{button}</View>}
       </View>
       {!isLargeText && button}
-    </Card>
+    </FadeInView>
   );
 }
 

@@ -7,6 +7,7 @@ import { type Tone, TONE_COLORS } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../theme/metrics';
 import { AppText } from './AppText';
 import { getSurfaceStyle } from './Card';
+import { useGuardedPress } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 
 interface ChipProps {
@@ -31,6 +32,7 @@ export function Chip(props: ChipProps): ReactElement {
   const tone = isSelected ? 'primary' : props.tone;
   const icon = isSelected ? 'check' : props.icon;
   const { content, container } = TONE_COLORS[tone ?? 'neutral'];
+  const handleGuardedPress = useGuardedPress(() => onPress?.());
 
   const chip = (
     <View style={[styles.chip, getSurfaceStyle(theme, tone ? container : 'surface')]}>
@@ -55,7 +57,7 @@ export function Chip(props: ChipProps): ReactElement {
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={accessibilityLabel}
-      onPress={() => onPress()}
+      onPress={isSelected === undefined ? handleGuardedPress : () => onPress()}
       style={({ pressed }) => [styles.container, styles.touchTarget, pressed && styles.pressed]}
     >
       {chip}

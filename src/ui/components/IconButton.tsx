@@ -5,10 +5,13 @@ import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../theme/metrics';
 import type { Action } from './Action';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
 
-interface IconButtonProps extends Required<Action> {
+/** The icons of steppers, zoom and paging, for which `isRepeatable` defaults to true. */
+const STEP_ICONS: readonly IconName[] = ['plus', 'minus', 'chevron-left', 'chevron-right', 'undo'];
+
+interface IconButtonProps extends Required<Action>, Pick<TouchableProps, 'isRepeatable'> {
   readonly variant?: 'plain' | 'tonal';
   readonly color?: ColorToken;
   readonly isDisabled?: boolean;
@@ -22,12 +25,14 @@ export function IconButton({
   variant = 'plain',
   color,
   isDisabled = false,
+  isRepeatable = STEP_ICONS.includes(icon),
 }: IconButtonProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[styles.button, variant === 'tonal' && { backgroundColor: colors.surfaceVariant }]}
     >

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState, type ComponentRef } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../hooks/useLocalization';
@@ -6,8 +6,9 @@ import { useAppTheme } from '../theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TabIndicator } from './motion';
 import type { SelectionProps } from './Option';
-import { Touchable } from './Touchable';
+import { TAB_LIST_PROPS, Touchable } from './Touchable';
 
 /** Tabs below a screen's title. They share the width, and scroll when they do not fit. */
 export function TopTabs<Value>({
@@ -36,7 +37,7 @@ export function TopTabs<Value>({
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        role="tablist"
+        {...TAB_LIST_PROPS}
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.tabs}
@@ -59,7 +60,7 @@ export function TopTabs<Value>({
                 {label}
               </AppText>
               {isSelected && (
-                <View style={[styles.indicator, { backgroundColor: colors.primary }]} />
+                <TabIndicator style={[styles.indicator, { backgroundColor: colors.primary }]} />
               )}
             </Touchable>
           );

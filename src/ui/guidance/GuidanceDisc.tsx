@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { FADE_TIMING } from '../components/motion';
 import { createCenteredViewBox } from '../instruments/polarGeometry';
 import { type AppTheme, useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
 
-const FADE_TIMING = { duration: 150 };
 const CHECK_MARK_VIEW_BOX = createCenteredViewBox(270);
 const CHECK_MARK_PATH = 'M-52 4L-16 40L54 -36';
 

@@ -22,6 +22,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openOverlayCount } from '../overlays/overlayState';
+import { ToastAnchor, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
@@ -64,7 +65,7 @@ interface ScreenProps extends PropsWithChildren {
   readonly bottomInsetColor?: ColorToken;
 }
 
-/** The root of a screen. It keeps its children clear of the system bars and the keyboard. */
+/** The root of a screen. It shows toasts, and avoids the system bars and the keyboard. */
 export function Screen({ children, footer, bottomInsetColor }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -75,12 +76,16 @@ export function Screen({ children, footer, bottomInsetColor }: ScreenProps): Rea
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
-        {children}
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: paddingBottom > 0 ? 8 : SCREEN_MARGIN }]}>
-            {footer}
-          </View>
-        ) : null}
+        <ToastHost>
+          {children}
+          {footer ? (
+            <ToastAnchor
+              style={[styles.footer, { paddingBottom: paddingBottom > 0 ? 8 : SCREEN_MARGIN }]}
+            >
+              {footer}
+            </ToastAnchor>
+          ) : null}
+        </ToastHost>
       </KeyboardAvoidingView>
       {bottomInsetColor && (
         <View

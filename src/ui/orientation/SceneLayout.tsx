@@ -5,6 +5,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { ScreenRectangle, ScreenSize } from '../../core/projection/screenGeometry';
 import { useViewSize } from '../hooks/layoutHooks';
+import { ToastAnchor, ToastAvoidingView, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 
@@ -73,7 +74,7 @@ export function SceneLayout({
   );
   const panelColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
-    <View style={styles.container} onLayout={handleLayout}>
+    <ToastHost style={styles.container} onLayout={handleLayout}>
       {size && labelBounds && renderScene(size, labelBounds)}
       {headerSize && <HeaderScrim {...headerSize} />}
       <View style={styles.top} onLayout={handleTopLayout}>
@@ -83,33 +84,37 @@ export function SceneLayout({
         <View style={styles.banner}>{banner}</View>
       </View>
       <View
-        style={[styles.bottom, !panel && { paddingBottom: insets.bottom }]}
+        style={styles.bottom}
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
       >
-        {controls}
-        {panel && (
-          <ScrollView
-            alwaysBounceVertical={false}
-            style={[styles.panel, panelColors]}
-            contentContainerStyle={[
-              styles.panelContent,
-              { paddingBottom: Math.max(insets.bottom, 12) },
-            ]}
-          >
-            {panel}
-          </ScrollView>
-        )}
+        <ToastAvoidingView>{controls}</ToastAvoidingView>
+        <ToastAnchor style={[styles.anchor, !panel && { paddingBottom: insets.bottom }]}>
+          {' '}
+          {panel && (
+            <ScrollView
+              alwaysBounceVertical={false}
+              style={[styles.panel, panelColors]}
+              contentContainerStyle={[
+                styles.panelContent,
+                { paddingBottom: Math.max(insets.bottom, 12) },
+              ]}
+            >
+              {panel}
+            </ScrollView>
+          )}
+        </ToastAnchor>
       </View>
-    </View>
+    </ToastHost>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'space-between', overflow: 'hidden' },
+  container: { justifyContent: 'space-between', overflow: 'hidden' },
   scrim: { position: 'absolute', top: 0, pointerEvents: 'none' },
   top: { pointerEvents: 'box-none' },
   banner: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN, gap: 8, pointerEvents: 'box-none' },
   bottom: { maxHeight: '50%', pointerEvents: 'box-none' },
+  anchor: { flexShrink: 1 },
   panel: {
     flexGrow: 0,
     // Moves the side borders off the screen.

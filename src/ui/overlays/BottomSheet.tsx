@@ -1,20 +1,17 @@
-import { type PropsWithChildren, type ReactElement, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useMemo } from 'react';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { AppText } from '../components/AppText';
 import { getSurfaceStyle } from '../components/Card';
+import { SLIDE_TIMING } from '../components/motion';
+import { useViewSize } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { Overlay } from './Overlay';
 
-const SLIDE_TIMING = { duration: 250, easing: Easing.bezier(0.2, 0, 0, 1) };
 const SLIDE_DISTANCE = 160;
 const DISMISS_DRAG_DISTANCE = 80;
 
@@ -24,7 +21,7 @@ interface BottomSheetProps extends PropsWithChildren {
   readonly onDismiss: () => void;
 }
 
-/** Visible while mounted. Dragging its header down dismisses it. */
+/** Visible while mounted. The backdrop, the back action and a downward drag slide it out. */
 export function BottomSheet({
   title,
   subtitle,
@@ -33,9 +30,23 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
+  const [size, handleLayout] = useViewSize();
+  const height = size?.height ?? SLIDE_DISTANCE;
+  const backdropOpacity = useSharedValue(1);
   const offsetY = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
+
+  const closeSheet = useCallback(() => {
+    offsetY.set(withTiming(height, SLIDE_TIMING));
+    backdropOpacity.set(
+      withTiming(0, SLIDE_TIMING, (isFinished) => {
+        if (isFinished) {
+          scheduleOnRN(onDismiss);
+        }
+      }),
+    );
+  }, [backdropOpacity, height, offsetY, onDismiss]);
 
   const dragResponder = useMemo(
     () =>
@@ -43,14 +54,22 @@ export function BottomSheet({
         onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => offsetY.set(Math.max(0, dy)),
         onPanResponderRelease: (_event, { dy }) =>
-          dy > DISMISS_DRAG_DISTANCE ? onDismiss() : offsetY.set(withTiming(0, SLIDE_TIMING)),
+          dy > DISMISS_DRAG_DISTANCE ? closeSheet() : offsetY.set(withTiming(0, SLIDE_TIMING)),
       }),
-    [offsetY, onDismiss],
+    [closeSheet, offsetY],
   );
 
   return (
-    <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
-      <Animated.View style={[styles.sheet, getSurfaceStyle(theme, 'surface'), slideStyle]}>
+    <Overlay
+      label={title}
+      backdropOpacity={backdropOpacity}
+      onDismiss={closeSheet}
+      style={styles.overlay}
+    >
+      <Animated.View
+        onLayout={handleLayout}
+        style={[styles.sheet, getSurfaceStyle(theme, 'surface'), slideStyle]}
+      >
         <View {...dragResponder.panHandlers} style={styles.header}>
           <View style={[styles.handle, { backgroundColor: theme.colors.outline }]} />
           <AppText role="heading" variant="titleLarge" align="center">

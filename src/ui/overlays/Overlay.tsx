@@ -8,8 +8,10 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TapBlocker, useGuardedPress } from '../components/DoubleTapGuard';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
@@ -20,6 +22,7 @@ interface OverlayProps extends PropsWithChildren {
   /** Called for a tap on the backdrop and for the system's back action. */
   readonly onDismiss: () => void;
   readonly backdropColor?: ColorToken | 'backdrop';
+  readonly backdropOpacity?: SharedValue<number>;
   /** Positions `children` in the space between the status bar and the keyboard. */
   readonly style?: StyleProp<ViewStyle>;
 }
@@ -32,12 +35,15 @@ export function Overlay({
   label,
   onDismiss,
   backdropColor = 'backdrop',
+  backdropOpacity,
   style,
   children,
 }: OverlayProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const handleBackdropPress = useGuardedPress(() => onDismiss());
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: backdropOpacity?.get() ?? 1 }));
   useEffect(() => {
     openOverlayCount.setValue(openOverlayCount.getValue() + 1);
     return () => openOverlayCount.setValue(openOverlayCount.getValue() - 1);
@@ -51,17 +57,20 @@ export function Overlay({
       aria-label={label}
       onRequestClose={onDismiss}
     >
-      <Pressable
-        role="button"
-        aria-label={t('common.actions.close')}
-        onPress={onDismiss}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors[backdropColor] }]}
-      />
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={t('common.actions.close')}
+          onPress={handleBackdropPress}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors[backdropColor] }]}
+        />
+      </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.layer, { paddingTop: insets.top }]}>
         <View onAccessibilityEscape={onDismiss} style={[styles.layer, style]}>
           {children}
         </View>
       </KeyboardAvoidingView>
+      <TapBlocker />
     </Modal>
   );
 }

@@ -1,96 +1,180 @@
-import { type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactElement,
+  useContext,
+  useEffect,
+  useState,
+} from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
+import { createObservable, type MutableObservable } from '../../core/state/Observable';
+import type { Toast } from '../../runtime/Feedback';
 import { AppText } from '../components/AppText';
-import { Card } from '../components/Card';
-import { Icon } from '../components/Icon';
-import { InlineButton } from '../components/InlineButton';
+import { Button } from '../components/Button';
+import { SLIDE_TIMING } from '../components/motion';
+import { useLocalization } from '../hooks/useLocalization';
 import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
-import { RADII, SCREEN_MARGIN, TAB_BAR_HEIGHT } from '../theme/metrics';
-import { openOverlayCount } from './overlayState';
+import { SCREEN_MARGIN } from '../theme/metrics';
+import { Dialog } from './Dialog';
+import { ToastCard } from './ToastCard';
+import { useScreenToast } from './useScreenToast';
 
-const MESSAGE_DURATION_MS = 4000;
-const ACTIONABLE_DURATION_MS = 10_000;
-/** Clears the tab bar and one row of buttons. */
-const BOTTOM_OFFSET = TAB_BAR_HEIGHT + 80;
+const FOOTER_GAP = 8;
+const SLIDE_DISTANCE = 24;
 
-const TONE_ICONS = {
-  success: { name: 'check-circle', color: 'primary' },
-  warning: { name: 'alert-outline', color: 'warning' },
-  error: { name: 'alert-circle', color: 'error' },
-} as const;
+interface ToastLayout {
+  /** The total height of the screen's `ToastAnchor` views. */
+  readonly anchorHeight: MutableObservable<number>;
+  /** Includes `FOOTER_GAP`. It is 0 while there is no toast. */
+  readonly toastHeight: MutableObservable<number>;
+}
 
-/** Shows the toast of `Feedback` above every screen. It does not expire below an overlay. */
-export function ToastHost(): ReactElement | null {
-  const { feedback } = useRuntime();
-  const toast = useObservable(feedback.toast);
-  const isCovered = useObservable(openOverlayCount) > 0;
-  const insets = useSafeAreaInsets();
+function createToastLayout(): ToastLayout {
+  return { anchorHeight: createObservable(0), toastHeight: createObservable(0) };
+}
 
+const ToastLayoutContext = createContext(createToastLayout());
+
+/** Returns an `onLayout` handler that adds its view's height to `total` while `isCounted`. */
+function useHeightReport(
+  total: MutableObservable<number>,
+  isCounted = true,
+): ViewProps['onLayout'] {
+  const [height, setHeight] = useState(0);
+  const countedHeight = isCounted ? height : 0;
   useEffect(() => {
-    if (toast === null || isCovered) {
+    total.setValue(total.getValue() + countedHeight);
+    return () => total.setValue(total.getValue() - countedHeight);
+  }, [countedHeight, total]);
+  return ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height));
+}
+
+/** A footer or panel at the bottom of a screen. The toast appears above it. */
+export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {
+  const handleLayout = useHeightReport(useContext(ToastLayoutContext).anchorHeight);
+  return <View {...viewProps} onLayout={handleLayout} />;
+}
+
+/** Floating controls just above the footer. They move up while there is a toast. */
+export function ToastAvoidingView({ style, ...viewProps }: ViewProps): ReactElement {
+  const toastHeight = useObservable(useContext(ToastLayoutContext).toastHeight);
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: withTiming(-toastHeight, SLIDE_TIMING) }],
+  }));
+  return <Animated.View {...viewProps} style={[styles.passThrough, style, slideStyle]} />;
+}
+
+interface SlideTransitionProps extends PropsWithChildren {
+  readonly isVisible: boolean;
+}
+
+function SlideTransition({ isVisible, children }: SlideTransitionProps): ReactElement {
+  const layout = useContext(ToastLayoutContext);
+  const bottom = useObservable(layout.anchorHeight);
+  const handleLayout = useHeightReport(layout.toastHeight, isVisible);
+  const progress = useSharedValue(0);
+  useEffect(() => progress.set(withTiming(isVisible ? 1 : 0, SLIDE_TIMING)), [isVisible, progress]);
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+  return (
+    <View
+      aria-hidden={!isVisible}
+      onLayout={handleLayout}
+      style={[styles.toast, !isVisible && styles.inert, { bottom }]}
+    >
+      <Animated.View style={slideStyle}>{children}</Animated.View>
+    </View>
+  );
+}
+
+/** Returns `toast`, or the dismissed toast while it slides out. */
+function useRenderedToast(toast: Toast | null): Toast | null {
+  const [renderedToast, setRenderedToast] = useState(toast);
+  if (toast !== null && toast !== renderedToast) {
+    setRenderedToast(toast);
+  }
+  const isExiting = toast === null && renderedToast !== null;
+  useEffect(() => {
+    if (!isExiting) {
       return undefined;
     }
-    const needsAttention = toast.actions !== undefined || toast.tone === 'error';
-    const durationMs = needsAttention ? ACTIONABLE_DURATION_MS : MESSAGE_DURATION_MS;
-    const timer = setTimeout(() => feedback.dismissToast(), durationMs);
+    const timer = setTimeout(() => setRenderedToast(null), SLIDE_TIMING.duration);
     return () => clearTimeout(timer);
-  }, [feedback, isCovered, toast]);
+  }, [isExiting]);
+  return renderedToast;
+}
 
+function ScreenToast({
+  onShowDetails,
+}: {
+  readonly onShowDetails: (details: string) => void;
+}): ReactElement | null {
+  const { feedback } = useRuntime();
+  const { t } = useLocalization();
+  const toast = useScreenToast();
+  const renderedToast = useRenderedToast(toast);
+  if (renderedToast === null) {
+    return null;
+  }
+
+  const { message, tone, details, actions = [] } = renderedToast;
+  const detailsActions = details
+    ? [{ label: t('common.actions.details'), onPress: () => onShowDetails(details) }]
+    : [];
+  const dismissingActions = [...actions, ...detailsActions].map(({ label, onPress }) => ({
+    label,
+    onPress: () => {
+      feedback.dismissToast();
+      onPress();
+    },
+  }));
   return (
-    toast && (
-      <Card
-        role="status"
-        fill="surfaceVariant"
-        style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}
-      >
-        <View style={styles.message}>
-          <Icon {...TONE_ICONS[toast.tone ?? 'success']} size={20} />
-          <AppText variant="bodyMedium" style={styles.text}>
-            {toast.message}
+    <SlideTransition isVisible={toast !== null}>
+      <ToastCard message={message} tone={tone} actions={dismissingActions} />
+    </SlideTransition>
+  );
+}
+
+/** A view that fills a screen and shows the toast of `Feedback` above its `ToastAnchor` views. */
+export function ToastHost({ style, children, ...viewProps }: ViewProps): ReactElement {
+  const { t } = useLocalization();
+  const [layout] = useState(createToastLayout);
+  const [details, setDetails] = useState<string | null>(null);
+  return (
+    <ToastLayoutContext value={layout}>
+      <View {...viewProps} style={[styles.host, style]}>
+        {children}
+        <ScreenToast onShowDetails={setDetails} />
+      </View>
+      {details !== null && (
+        <Dialog title={t('common.actions.details')} onDismiss={() => setDetails(null)}>
+          <AppText selectable variant="bodyMedium" color="onSurfaceVariant">
+            {details}
           </AppText>
-        </View>
-        <View style={styles.actions}>
-          {toast.actions?.map(({ label, onPress }) => (
-            <InlineButton
-              key={label}
-              label={label}
-              onPress={() => {
-                feedback.dismissToast();
-                onPress();
-              }}
-            />
-          ))}
-        </View>
-      </Card>
-    )
+          <Button
+            variant="tonal"
+            label={t('common.actions.done')}
+            onPress={() => setDetails(null)}
+          />
+        </Dialog>
+      )}
+    </ToastLayoutContext>
   );
 }
 
 const styles = StyleSheet.create({
+  host: { flex: 1 },
   toast: {
     position: 'absolute',
     start: SCREEN_MARGIN,
     end: SCREEN_MARGIN,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-    paddingStart: 16,
-    paddingEnd: 6,
-    paddingVertical: 4,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
+    paddingBottom: FOOTER_GAP,
   },
-  message: {
-    flexGrow: 1,
-    maxWidth: '100%',
-    minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-  },
-  text: { flexShrink: 1, paddingVertical: 4 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
+  inert: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'box-none' },
 });

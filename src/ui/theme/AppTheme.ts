@@ -40,7 +40,6 @@ export function createAppTheme(name: ThemeName, script: Script): AppTheme {
       onPrimaryContainer: palette.primary,
       secondaryContainer: palette.primaryContainer,
       onSecondaryContainer: palette.primary,
-      inversePrimary: palette.primary,
       onError: palette.background,
       surfaceDisabled: palette.surfaceVariant,
       onSurfaceDisabled: palette.outline,

@@ -16,6 +16,11 @@ const DARK_COLORS = {
   warningContainer: '#2B2008',
   error: '#FF8F85',
   errorContainer: '#331210',
+  inverseSurface: '#F2F5F4',
+  inverseOnSurface: '#000000',
+  inversePrimary: '#00664D',
+  inverseWarning: '#A35F00',
+  inverseError: '#AE2018',
 };
 
 export type ColorToken = keyof typeof DARK_COLORS;
@@ -38,6 +43,11 @@ export const PALETTES: Record<ThemeName, Palette> = {
     warningContainer: '#FFEBC2',
     error: '#AE2018',
     errorContainer: '#FDE6E3',
+    inverseSurface: '#0A0F0E',
+    inverseOnSurface: '#FFFFFF',
+    inversePrimary: '#5CEBBB',
+    inverseWarning: '#FFC257',
+    inverseError: '#FF8F85',
   },
   night: {
     background: '#000000',
@@ -54,6 +64,11 @@ export const PALETTES: Record<ThemeName, Palette> = {
     warningContainer: '#240000',
     error: '#FF3624',
     errorContainer: '#240000',
+    inverseSurface: '#240000',
+    inverseOnSurface: '#FF3624',
+    inversePrimary: '#FF3624',
+    inverseWarning: '#FF3624',
+    inverseError: '#FF3624',
   },
 };
 

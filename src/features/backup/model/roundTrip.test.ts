@@ -15,7 +15,7 @@ import { launchRuntime } from '../../../../test/support/startRuntime';
 import { completeWork } from '../../../core/state/SlicedWork';
 import { addCollection } from '../../../store/collections';
 import { addMeasurement } from '../../../store/measurements';
-import { THEME_NAMES } from '../../../store/settings';
+import { THEME_SETTINGS } from '../../../store/settings';
 import { addTarget, TARGET_COLOURS, TARGET_SOURCES } from '../../../store/targets';
 import { putTrack } from '../../../store/tracks';
 import { readCasterPassword } from '../../gnss/model/casterPassword';
@@ -31,7 +31,7 @@ const nameArbitrary = fc
   .filter(Boolean);
 
 const storeArbitrary = fc.record({
-  theme: fc.constantFrom(...THEME_NAMES),
+  theme: fc.constantFrom(...THEME_SETTINGS),
   targets: fc.array(
     fc.record({
       name: nameArbitrary,

@@ -5,6 +5,7 @@ import { Circle } from 'react-native-svg';
 import type { Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
 import { getDestinationColor } from '../../../ui/components/DestinationBadge';
+import { PinDrop } from '../../../ui/components/motion';
 import { Touchable } from '../../../ui/components/Touchable';
 import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -43,7 +44,9 @@ export function HereMarker({ radius, legs, onPress }: HereMarkerProps): ReactEle
         style={[styles.button, { width: 2 * discRadius, height: 2 * discRadius }]}
       >
         <View style={styles.badge}>
-          <PinBadge legs={legs} />
+          <PinDrop key={legs.length}>
+            <PinBadge legs={legs} />
+          </PinDrop>
         </View>
         <AppText variant="labelMedium" color={getLegColor(nearestLeg)} allowFontScaling={false}>
           {t('compass.pins.here')}

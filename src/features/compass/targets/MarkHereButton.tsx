@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { MAXIMUM_TARGET_NAME_LENGTH, targetNameSchema, updateTarget } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
-import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -16,7 +15,6 @@ export function MarkHereButton(): ReactElement {
   const { t, formatter } = useLocalization();
   const [marker] = useState(() => new PositionMarker(runtime));
   const state = useObservable(marker.state);
-  const markOnce = useDoubleTapGuard(() => marker.markPosition());
   const isLocating = state.phase === 'locating';
   const resetState = (): void => marker.resetState();
 
@@ -26,7 +24,7 @@ export function MarkHereButton(): ReactElement {
         variant="tonal"
         icon={isLocating ? 'crosshairs-gps' : 'car'}
         label={t(isLocating ? 'compass.mark.locating' : 'compass.mark.action')}
-        onPress={markOnce}
+        onPress={() => marker.markPosition()}
       />
       {state.phase === 'noPosition' && (
         <NoFixDialog

@@ -11,6 +11,7 @@ import { Reading } from '../../../ui/components/Reading';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { ToastAnchor } from '../../../ui/overlays/ToastHost';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';
 
@@ -43,56 +44,58 @@ export function ArControls({
   // The panel extends behind the home indicator.
   const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom + 8 };
   return (
-    <Card style={[styles.panel, insetStyle]}>
-      <AppText
-        variant="labelMedium"
-        color="onSurfaceVariant"
-        numberOfLines={1}
-        style={styles.caption}
-      >
-        {reading.caption}
-      </AppText>
-      <View style={styles.row}>
-        <View style={styles.reading}>
-          <Reading size={isValueLong ? 'medium' : 'large'} quantity={reading.quantity} />
+    <ToastAnchor>
+      <Card style={[styles.panel, insetStyle]}>
+        <AppText
+          variant="labelMedium"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.caption}
+        >
+          {reading.caption}
+        </AppText>
+        <View style={styles.row}>
+          <View style={styles.reading}>
+            <Reading size={isValueLong ? 'medium' : 'large'} quantity={reading.quantity} />
+          </View>
+          <View style={styles.modes}>
+            <SegmentedControl
+              options={[
+                { value: false, label: t('measure.kinds.distance') },
+                { value: true, label: t('measure.kinds.area') },
+              ]}
+              fitsLabels
+              disabledValues={canCloseOutline(outline) ? [] : [true]}
+              selectedValue={outline.isClosed}
+              onSelect={onChangeClosed}
+            />
+          </View>
         </View>
-        <View style={styles.modes}>
-          <SegmentedControl
-            options={[
-              { value: false, label: t('measure.kinds.distance') },
-              { value: true, label: t('measure.kinds.area') },
-            ]}
-            fitsLabels
-            disabledValues={canCloseOutline(outline) ? [] : [true]}
-            selectedValue={outline.isClosed}
-            onSelect={onChangeClosed}
+        <View style={[styles.row, styles.buttons]}>
+          <IconButton
+            variant="tonal"
+            icon="undo"
+            label={t('common.actions.undo')}
+            isDisabled={outline.anchors.length === 0}
+            onPress={onUndo}
+          />
+          <Button
+            icon={isClosing ? 'vector-square' : 'plus'}
+            label={t(isClosing ? 'measure.ar.closeShape' : 'measure.ar.addPoint')}
+            isDisabled={reading.pointAction === null}
+            onPress={onAddPoint}
+            style={[styles.addButton, isLargeText && styles.wideAddButton]}
+          />
+          <Button
+            variant="tonal"
+            label={t('common.actions.save')}
+            isDisabled={!reading.canSave}
+            onPress={onSave}
+            style={styles.saveButton}
           />
         </View>
-      </View>
-      <View style={[styles.row, styles.buttons]}>
-        <IconButton
-          variant="tonal"
-          icon="undo"
-          label={t('common.actions.undo')}
-          isDisabled={outline.anchors.length === 0}
-          onPress={onUndo}
-        />
-        <Button
-          icon={isClosing ? 'vector-square' : 'plus'}
-          label={t(isClosing ? 'measure.ar.closeShape' : 'measure.ar.addPoint')}
-          isDisabled={reading.pointAction === null}
-          onPress={onAddPoint}
-          style={[styles.addButton, isLargeText && styles.wideAddButton]}
-        />
-        <Button
-          variant="tonal"
-          label={t('common.actions.save')}
-          isDisabled={!reading.canSave}
-          onPress={onSave}
-          style={styles.saveButton}
-        />
-      </View>
-    </Card>
+      </Card>
+    </ToastAnchor>
   );
 }
 

@@ -9,7 +9,6 @@ import { Button } from '../../../ui/components/Button';
 import { Reading } from '../../../ui/components/Reading';
 import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
-import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -87,8 +86,6 @@ export function LevelTab(): ReactElement {
     }
   }
 
-  const saveOnce = useDoubleTapGuard(saveReading);
-
   const { width = 0, height = 0 } = viewSize ?? {};
   const readingSize = height < MINIMUM_HERO_PAGE_HEIGHT ? 'large' : 'hero';
   const availableSize = Math.min(
@@ -137,7 +134,7 @@ export function LevelTab(): ReactElement {
           icon="check"
           label={t('common.actions.save')}
           isDisabled={reading === null}
-          onPress={saveOnce}
+          onPress={saveReading}
         />
       </TabFooter>
       {isZeroing && <ZeroingDialog level={level} onDismiss={() => setIsZeroing(false)} />}

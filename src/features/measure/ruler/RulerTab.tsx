@@ -8,7 +8,6 @@ import { Button } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
 import { Reading } from '../../../ui/components/Reading';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
-import { useDoubleTapGuard } from '../../../ui/hooks/useDoubleTapGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { formatRulerLength } from '../formatMeasurement';
@@ -44,9 +43,6 @@ export function RulerTab(): ReactElement {
   const length = formatRulerLength(lengthMm, units, formatter);
   const otherUnits = units === 'metric' ? 'imperial' : 'metric';
   const readoutOffsetDp = computeReadoutOffsetDp(spanDp, readoutSize?.height ?? 0);
-  const saveOnce = useDoubleTapGuard(() =>
-    saveMeasurement({ kind: 'distance', value: lengthMm / MM_PER_METRE }),
-  );
 
   function moveMarker(changeMm: number): void {
     setRequestedLengthMm((previousMm) => limitLength(limitLength(previousMm) + changeMm));
@@ -96,7 +92,7 @@ export function RulerTab(): ReactElement {
           icon="check"
           label={t('common.actions.save')}
           isDisabled={lengthMm === 0}
-          onPress={saveOnce}
+          onPress={() => saveMeasurement({ kind: 'distance', value: lengthMm / MM_PER_METRE })}
         />
       </TabFooter>
     </>

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import type { Action } from '../../../ui/components/Action';
@@ -11,6 +11,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { Screen } from '../../../ui/layout/Screen';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { dismissAndRun } from '../../../ui/overlays/overlayState';
+import { ToastAnchor } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { MapButton } from '../../map/canvas/MapControls';
@@ -130,17 +131,17 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
         {isReturning && <GuidanceCard track={track} />}
         {isSensing && <TrackNotice />}
         <LiveTrail track={track} toolbar={isReturning ? undefined : recordingToolbar} />
-        <View style={[styles.panel, panelColors]}>
+        <ToastAnchor style={[styles.panel, panelColors]}>
           {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
-        </View>
+        </ToastAnchor>
       </ScrollView>
-      <View style={[styles.buttons, panelColors]}>
+      <ToastAnchor style={[styles.buttons, panelColors]}>
         {isReturning ? (
           <ReturnButtons track={track} />
         ) : (
           <RecordingButtons track={track} isRecording={phase === 'recording'} />
         )}
-      </View>
+      </ToastAnchor>
       {areOptionsOpen && (
         <TrackOptionsSheet
           track={track}

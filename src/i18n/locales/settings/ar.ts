@@ -8,6 +8,7 @@ export const ar: Translation<typeof en> = {
     navigation: 'التوجيه',
   },
   themes: {
+    system: 'تلقائي',
     dark: 'داكن',
     light: 'فاتح',
     night: 'أحمر ليلي',

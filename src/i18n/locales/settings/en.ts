@@ -5,6 +5,7 @@ export const en = {
     navigation: 'Finding your way',
   },
   themes: {
+    system: 'Auto',
     dark: 'Dark',
     light: 'Light',
     night: 'Night red',

@@ -8,6 +8,7 @@ export const es: Translation<typeof en> = {
     navigation: 'Orientación',
   },
   themes: {
+    system: 'Auto',
     dark: 'Oscuro',
     light: 'Claro',
     night: 'Rojo noche',

@@ -8,6 +8,7 @@ export const fr: Translation<typeof en> = {
     navigation: 'Orientation',
   },
   themes: {
+    system: 'Auto',
     dark: 'Sombre',
     light: 'Clair',
     night: 'Rouge nuit',

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Toast } from '../../runtime/Feedback';
+import type { Action } from '../components/Action';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { InlineButton } from '../components/InlineButton';
+import { useAppTheme } from '../theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
+
+const TONE_ICONS = {
+  success: { name: 'check-circle', color: 'inversePrimary' },
+  warning: { name: 'alert', color: 'inverseWarning' },
+  error: { name: 'alert-circle', color: 'inverseError' },
+} as const;
+
+interface ToastCardProps extends Pick<Toast, 'message' | 'tone'> {
+  readonly actions: readonly Action[];
+}
+
+/** Its colours are inverted, so that it cannot be mistaken for a part of the screen. */
+export function ToastCard({ message, tone = 'success', actions }: ToastCardProps): ReactElement {
+  const { colors, isNight } = useAppTheme();
+  const cardColors = {
+    backgroundColor: colors.inverseSurface,
+    borderColor: isNight ? colors.primary : colors.inverseSurface,
+  };
+  return (
+    <View role="status" style={[styles.card, cardColors]}>
+      <View style={styles.message}>
+        <Icon {...TONE_ICONS[tone]} size={20} />
+        <AppText variant="labelLarge" color="inverseOnSurface" style={styles.text}>
+          {message}
+        </AppText>
+      </View>
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <InlineButton key={action.label} {...action} color="inversePrimary" />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: RADII.banner,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+    paddingStart: 14,
+    paddingEnd: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
+  message: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
+  text: { flexShrink: 1, paddingVertical: 8, paddingEnd: 6 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
+});
