@@ -18,6 +18,12 @@ export interface AppSetup {
   readonly unixTimeMs?: number;
 }
 
+/** The phone that `npm run dev` starts with. Tests pass their own setup, with ideal sensors. */
+export const PREVIEW_SETUP: AppSetup = {
+  isFreshInstall: true,
+  simulatorState: { hasRealisticSensors: true },
+};
+
 export function createInitialState(setup: AppSetup): Partial<SimulatorState> {
   const { isFreshInstall, language = 'en', simulatorState } = setup;
   return {

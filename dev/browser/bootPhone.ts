@@ -1,7 +1,7 @@
 import { rngChacha20 } from '@noble/ciphers/chacha.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm-browser.wasm?url';
 
-import { type AppSetup, createInitialState } from '../AppSetup';
+import { type AppSetup, createInitialState, PREVIEW_SETUP } from '../AppSetup';
 import { Simulator, type SimulatorOptions } from '../simulator/Simulator';
 import type { SimulatorState } from '../simulator/SimulatorState';
 import { chooseFile, downloadFile } from './browserFiles';
@@ -72,7 +72,7 @@ export async function bootPhone(phoneName: string, setup: AppSetup | null): Prom
 
   const randomGenerator = rngChacha20();
   const simulator = new Simulator({
-    ...(loadSnapshot(storageName) ?? createInitialOptions(setup ?? { isFreshInstall: true })),
+    ...(loadSnapshot(storageName) ?? createInitialOptions(setup ?? PREVIEW_SETUP)),
     host: {
       disk: await IndexedDbDisk.openDisk(storageName),
       medium: createCrossTabMedium(),

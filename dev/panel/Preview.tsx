@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 
+import { PREVIEW_SETUP } from '../AppSetup';
 import { createPhoneUrl, type LaunchParameters } from '../browser/launchParameters';
 import type { PreviewHandle } from '../browser/PreviewHandle';
 import { PhoneFrame } from './PhoneFrame';
@@ -24,7 +25,7 @@ export function Preview({ phoneName, setup }: LaunchParameters): ReactElement {
 
   function resetPhone(): void {
     if (confirm('Erase the app’s data and the simulator’s settings on this phone?')) {
-      const url = createPhoneUrl({ phoneName, setup: { isFreshInstall: true } });
+      const url = createPhoneUrl({ phoneName, setup: PREVIEW_SETUP });
       frameRef.current?.contentWindow?.location.replace(url);
     }
   }

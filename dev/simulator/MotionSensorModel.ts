@@ -4,11 +4,13 @@ import type { LatLon } from '../../src/core/geodesy/LatLon';
 import { computeMagneticField } from '../../src/core/geodesy/magneticField';
 import { toRadians } from '../../src/core/math/angles';
 import { createAxisRotation, invertQuaternion, rotateVector } from '../../src/core/math/quaternion';
-import { addVectors, type Vector3 } from '../../src/core/math/vector3';
+import { addVectors, scaleVector, type Vector3, ZERO_VECTOR } from '../../src/core/math/vector3';
 import { convertFieldToEnu } from '../../src/core/orientation/ExpectedField';
 import type { MotionSample, MotionSensorType } from '../../src/core/orientation/MotionSample';
 import { MS_PER_DAY, MS_PER_SECOND } from '../../src/core/units/time';
-import { NoiseGenerator } from './NoiseGenerator';
+import { CorrelatedNoise, type Correlation } from './CorrelatedNoise';
+import { createNoiseStream, NoiseGenerator } from './NoiseGenerator';
+import { TICK_INTERVAL_S } from './SimulatedClock';
 import type { Simulator } from './Simulator';
 
 const GRAVITY_REACTION_MPS2: Vector3 = { x: 0, y: 0, z: 9.80665 };
@@ -16,7 +18,17 @@ const GRAVITY_REACTION_MPS2: Vector3 = { x: 0, y: 0, z: 9.80665 };
 const ACCELEROMETER_NOISE_MPS2 = 0.015;
 const ROAD_VIBRATION_MPS2 = 0.2;
 const GYROSCOPE_NOISE_RAD_PER_S = 0.001;
-const MAGNETOMETER_NOISE_UT = 0.1;
+const IDEAL_MAGNETOMETER_NOISE_UT = 0.1;
+
+// The errors of realistic sensors, as standard deviations per axis.
+const GYROSCOPE_BIAS_RAD_PER_S = 0.003;
+const MAGNETOMETER_NOISE_UT = 0.37;
+const INDOOR_ANOMALY_UT = 2.7;
+const OUTDOOR_ANOMALY_UT = 0.3;
+/** The anomaly belongs to the place, so this time passes only while the phone travels. */
+const ANOMALY_CORRELATION: Correlation = { correlationTimeS: 3, smoothingTimeS: 0.3 };
+/** The time of travel in which the anomaly changes between its indoor and outdoor sizes. */
+const ANOMALY_TRANSITION_TIME_S = 3;
 
 const FIELD_UPDATE_DISTANCE_M = 1000;
 
@@ -39,11 +51,17 @@ function computeDisturbanceUt(timestampMs: number): Vector3 {
 export class MotionSensorModel {
   private readonly simulator: Simulator;
   private readonly noise: NoiseGenerator;
+  private readonly gyroscopeBiasRadPerS: Vector3;
+  private readonly anomaly: CorrelatedNoise;
+  private anomalySizeUt = OUTDOOR_ANOMALY_UT;
   private cachedField: CachedField | null = null;
 
   constructor(simulator: Simulator) {
     this.simulator = simulator;
     this.noise = new NoiseGenerator(simulator.seed);
+    const errorNoise = createNoiseStream(simulator.seed, 'motionSensors');
+    this.gyroscopeBiasRadPerS = errorNoise.generateVector(GYROSCOPE_BIAS_RAD_PER_S);
+    this.anomaly = new CorrelatedNoise(errorNoise);
   }
 
   /** Returns one sample of each sensor for the current tick. */
@@ -59,10 +77,15 @@ export class MotionSensorModel {
       rotateVector(enuToDevice, specificForceMps2),
       accelerometerNoiseMps2,
     );
-    const rateRadPerS = this.addNoise(kinematics.angularVelocityRadPerS, GYROSCOPE_NOISE_RAD_PER_S);
+    const biasRadPerS = state.hasRealisticSensors ? this.gyroscopeBiasRadPerS : ZERO_VECTOR;
+    const rateRadPerS = this.addNoise(
+      addVectors(kinematics.angularVelocityRadPerS, biasRadPerS),
+      GYROSCOPE_NOISE_RAD_PER_S,
+    );
+    const anomalyUt = state.hasRealisticSensors ? this.advanceAnomalyUt() : ZERO_VECTOR;
     const fieldUt = this.addNoise(
-      rotateVector(enuToDevice, this.getAmbientFieldUt()),
-      MAGNETOMETER_NOISE_UT,
+      rotateVector(enuToDevice, addVectors(this.getAmbientFieldUt(), anomalyUt)),
+      state.hasRealisticSensors ? MAGNETOMETER_NOISE_UT : IDEAL_MAGNETOMETER_NOISE_UT,
     );
     return [
       this.createSample('gyroscope', rateRadPerS),
@@ -78,6 +101,19 @@ export class MotionSensorModel {
 
   private addNoise(vector: Vector3, standardDeviation: number): Vector3 {
     return addVectors(vector, this.noise.generateVector(standardDeviation));
+  }
+
+  /** A place without a satellite signal counts as indoors. */
+  private advanceAnomalyUt(): Vector3 {
+    const travelTimeS = this.simulator.motion.getKinematics().speedMps > 0 ? TICK_INTERVAL_S : 0;
+    const sizeUt = this.simulator.getState().hasSatelliteSignal
+      ? OUTDOOR_ANOMALY_UT
+      : INDOOR_ANOMALY_UT;
+    this.anomalySizeUt += ((sizeUt - this.anomalySizeUt) * travelTimeS) / ANOMALY_TRANSITION_TIME_S;
+    return scaleVector(
+      this.anomaly.advanceTime(travelTimeS, ANOMALY_CORRELATION),
+      this.anomalySizeUt,
+    );
   }
 
   private getAmbientFieldUt(): Vector3 {

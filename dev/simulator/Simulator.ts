@@ -4,7 +4,9 @@ import type { NetworkState } from '../../src/services/network/Connectivity';
 import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { AppResources } from './AppResources';
+import { Atmosphere } from './Atmosphere';
 import { GnssReplay } from './gnss/GnssReplay';
+import { LocationReceiver } from './location/LocationReceiver';
 import { PhoneMotion } from './motion/PhoneMotion';
 import { loadRecording } from './replay/loadRecording';
 import { LogReplay } from './replay/LogReplay';
@@ -37,7 +39,9 @@ export interface SimulatorOptions {
  * the panel control it. Time passes only through its methods.
  */
 export class Simulator {
+  readonly atmosphere: Atmosphere;
   readonly host: SimulatorHost;
+  readonly locationReceiver: LocationReceiver;
   readonly motion: PhoneMotion;
   readonly replay = new LogReplay();
   readonly gnssReplay = new GnssReplay();
@@ -56,7 +60,9 @@ export class Simulator {
     this.host = options.host ?? createHeadlessHost();
     this.seed = options.seed ?? 1;
     this.state = { ...DEFAULT_SIMULATOR_STATE, ...options.state };
-    this.motion = new PhoneMotion(this.state);
+    this.atmosphere = new Atmosphere(this.seed);
+    this.locationReceiver = new LocationReceiver(this.seed);
+    this.motion = new PhoneMotion(this.state, this.seed);
     this.clock = new SimulatedClock(
       options.unixTimeMs ?? DEFAULT_UNIX_TIME_MS,
       options.monotonicTimeMs ?? DEFAULT_MONOTONIC_TIME_MS,
@@ -136,6 +142,7 @@ export class Simulator {
   /** Advances both clocks with no motion, sample or fix, as while the device sleeps. */
   skipTime(durationMs: number): void {
     this.clock.skipTime(durationMs);
+    this.atmosphere.advanceTime(this.state, durationMs);
   }
 
   /** Calls `listener` every `TICK_INTERVAL_MS` of simulated time. */
@@ -143,23 +150,28 @@ export class Simulator {
     return this.clock.subscribeToTicks(listener);
   }
 
-  /** Omits the ticks at which the app is suspended: in the background, with no hold. */
+  /** True in the background, unless the app holds background execution. */
+  isAppSuspended(): boolean {
+    return !this.state.isForeground && !this.resources.hasResource('backgroundExecution');
+  }
+
+  /** Omits the ticks at which the app is suspended. */
   subscribeToAppTicks(listener: () => void): Unsubscribe {
     return this.subscribeToTicks(() => {
-      if (this.state.isForeground || this.getActiveResources().includes('backgroundExecution')) {
+      if (!this.isAppSuspended()) {
         listener();
       }
     });
   }
 
-  // Each of the next four methods advances the time until its motion has ended.
+  // Each of the next six methods advances the time until its motion has ended.
 
   rotatePhone(attitude: Partial<Attitude>): void {
     this.setState(attitude);
     this.finishManeuver();
   }
 
-  /** Walks along the heading, 0.75 m and 560 ms per step. */
+  /** Walks along the heading, by default 0.75 m and 560 ms per step. */
   walkSteps(stepCount: number): void {
     this.motion.gait.queueSteps(stepCount);
     this.finishManeuver();
@@ -168,6 +180,18 @@ export class Simulator {
   /** A negative `heightChangeM` descends. */
   rideElevator(heightChangeM: number): void {
     this.motion.elevator.startRide(heightChangeM);
+    this.finishManeuver();
+  }
+
+  /** Moves along the heading at an inclination of 30°. A negative `heightChangeM` descends. */
+  rideEscalator(heightChangeM: number): void {
+    this.motion.escalator.startRide(heightChangeM);
+    this.finishManeuver();
+  }
+
+  /** One straight flight along the heading. A negative `heightChangeM` descends. */
+  climbStairs(heightChangeM: number): void {
+    this.motion.gait.queueStairs(heightChangeM);
     this.finishManeuver();
   }
 
@@ -221,6 +245,7 @@ export class Simulator {
 
   private advanceTick(): void {
     this.replay.advanceTick(this.getMonotonicTimeMs());
+    this.atmosphere.advanceTime(this.state, TICK_INTERVAL_MS);
     const { courseDeg, speedMps, velocityMps } = this.motion.advanceTick(this.state);
     if (courseDeg !== null) {
       const distanceM = speedMps * TICK_INTERVAL_S;

@@ -7,6 +7,7 @@ import { DEFAULT_MAP_STATE } from './state/mapState';
 import { DEFAULT_MEASURE_STATE } from './state/measureState';
 import { DEFAULT_MOTION_STATE } from './state/motionState';
 import { DEFAULT_PERMISSION_STATE } from './state/permissionState';
+import { DEFAULT_REALISM_STATE } from './state/realismState';
 import { DEFAULT_SKY_STATE } from './state/skyState';
 import { DEFAULT_TARGET_SOURCE_STATE } from './state/targetSourceState';
 import { DEFAULT_TRACK_STATE } from './state/trackState';
@@ -23,6 +24,7 @@ export const DEFAULT_SIMULATOR_STATE = {
   ...DEFAULT_MEASURE_STATE,
   ...DEFAULT_MOTION_STATE,
   ...DEFAULT_PERMISSION_STATE,
+  ...DEFAULT_REALISM_STATE,
   ...DEFAULT_SKY_STATE,
   ...DEFAULT_TARGET_SOURCE_STATE,
   ...DEFAULT_TRACK_STATE,

@@ -62,8 +62,15 @@ test.describe('frame and panel', () => {
     await expect(page.getByRole('button', { name: 'Wave a figure-eight' })).toBeInViewport();
   });
 
+  test('starts with realistic sensors', async ({ page }) => {
+    await openPreview(page);
+
+    await expect(page.getByRole('switch', { name: 'Realistic sensors' })).toBeChecked();
+  });
+
   test('turns the app’s heading with the slider', async ({ page }) => {
     const frame = await openPreview(page);
+    await page.getByRole('switch', { name: 'Realistic sensors' }).click();
     await frame.evaluate(subscribeToHeading);
 
     await page.getByRole('slider', { name: 'Heading' }).fill('40');

@@ -1,59 +1,87 @@
-import { computeDestination } from '../../../src/core/geodesy/bearing';
 import { computeSphericalDistanceM } from '../../../src/core/geodesy/distance';
-import { convertToEllipsoidHeightM } from '../../../src/core/geodesy/geoid';
 import type { LocationFix } from '../../../src/core/position/LocationFix';
 import type { LocationProvider } from '../../../src/services/location/LocationProvider';
-import { NoiseGenerator } from '../../simulator/NoiseGenerator';
+import { createCoarseFix } from '../../simulator/location/LocationReceiver';
 import type { Simulator } from '../../simulator/Simulator';
+import type { SimulatorState } from '../../simulator/SimulatorState';
 
-const VERTICAL_ACCURACY_FACTOR = 1.5;
-const COURSE_ACCURACY_DEG = 3;
 const APPROXIMATE_GRID_DEG = 0.02;
 const APPROXIMATE_ACCURACY_M = 2000;
 /** More than any vehicle travels in one tick. */
 const POSITION_JUMP_M = 2;
 
-function createPreciseFix(simulator: Simulator, noise: NoiseGenerator): LocationFix {
-  const { position, altitudeM, fixAccuracyM, fixNoiseM } = simulator.getState();
-  const { speedMps, courseDeg } = simulator.motion.getKinematics();
-  const errorM = noise.generateVector(fixNoiseM);
-  const noisyPosition = computeDestination(computeDestination(position, 0, errorM.y), 90, errorM.x);
-  return {
-    ...(fixNoiseM > 0 ? noisyPosition : position),
-    timestampMs: simulator.getMonotonicTimeMs(),
-    accuracyM: fixAccuracyM,
-    ellipsoidHeightM: convertToEllipsoidHeightM(position, altitudeM) + errorM.z,
-    verticalAccuracyM: fixAccuracyM * VERTICAL_ACCURACY_FACTOR,
-    speedMps,
-    courseDeg,
-    courseAccuracyDeg: courseDeg === null ? null : COURSE_ACCURACY_DEG,
-  };
-}
-
-function createApproximateFix(simulator: Simulator): LocationFix {
-  const { lat, lon } = simulator.getState().position;
-  return {
+function convertToApproximateFix({ lat, lon, timestampMs }: LocationFix): LocationFix {
+  const gridPosition = {
     lat: Math.round(lat / APPROXIMATE_GRID_DEG) * APPROXIMATE_GRID_DEG,
     lon: Math.round(lon / APPROXIMATE_GRID_DEG) * APPROXIMATE_GRID_DEG,
-    timestampMs: simulator.getMonotonicTimeMs(),
-    accuracyM: APPROXIMATE_ACCURACY_M,
-    ellipsoidHeightM: null,
-    verticalAccuracyM: null,
-    speedMps: null,
-    courseDeg: null,
-    courseAccuracyDeg: null,
   };
+  return createCoarseFix(gridPosition, APPROXIMATE_ACCURACY_M, timestampMs);
 }
 
-function isFixAvailable(simulator: Simulator): boolean {
-  const { isLocationEnabled, hasSatelliteSignal } = simulator.getState();
+function isLocationAllowed(simulator: Simulator): boolean {
   const permission = simulator.getPermission('location');
   const isPermitted = permission === 'granted' || permission === 'approximate';
-  return isPermitted && isLocationEnabled && hasSatelliteSignal;
+  return isPermitted && simulator.getState().isLocationEnabled;
+}
+
+/** Whether a test or the panel set the position or the accuracy between two ticks. */
+function wasSetDirectly(previousState: SimulatorState, state: SimulatorState): boolean {
+  return (
+    state !== previousState &&
+    (state.fixAccuracyM !== previousState.fixAccuracyM ||
+      computeSphericalDistanceM(previousState.position, state.position) > POSITION_JUMP_M)
+  );
+}
+
+function measureFix(simulator: Simulator): LocationFix | null {
+  const truth = {
+    state: simulator.getState(),
+    kinematics: simulator.motion.getKinematics(),
+    timestampMs: simulator.getMonotonicTimeMs(),
+  };
+  return simulator.locationReceiver.measureFix(truth, simulator.getNetworkState().isOnline);
+}
+
+/** Returns the tick listener of one subscription. As on a phone, the cached fix comes first. */
+function createFixScheduler(
+  simulator: Simulator,
+  intervalMs: number,
+  listener: (fix: LocationFix) => void,
+): () => void {
+  const { locationReceiver } = simulator;
+  let previousState = simulator.getState();
+  let cachedFix = previousState.hasRealisticSensors ? locationReceiver.getCachedFix() : null;
+  let nextFixTimeMs = -Infinity;
+
+  return () => {
+    const state = simulator.getState();
+    const isAllowed = isLocationAllowed(simulator);
+    const hasSignal = isAllowed && state.hasSatelliteSignal;
+    if (hasSignal) {
+      locationReceiver.trackSignal(simulator.getMonotonicTimeMs());
+    }
+    if (!hasSignal || wasSetDirectly(previousState, state)) {
+      nextFixTimeMs = -Infinity;
+    }
+    previousState = state;
+    if (!isAllowed || simulator.getMonotonicTimeMs() < nextFixTimeMs) {
+      return;
+    }
+    if (cachedFix !== null) {
+      listener(cachedFix);
+      cachedFix = null;
+      return;
+    }
+    const fix = measureFix(simulator);
+    if (fix !== null) {
+      // A network fix, which has no speed, does not delay the next satellite fix.
+      nextFixTimeMs = fix.speedMps === null ? -Infinity : fix.timestampMs + intervalMs;
+      listener(fix);
+    }
+  };
 }
 
 export function createFakeLocationProvider(simulator: Simulator): LocationProvider {
-  const noise = new NoiseGenerator(simulator.seed);
   return {
     isEnabled: async () => simulator.getState().isLocationEnabled,
 
@@ -65,26 +93,12 @@ export function createFakeLocationProvider(simulator: Simulator): LocationProvid
 
     subscribeToFixes(intervalMs, listener) {
       simulator.resources.assertInactive('locationFixes');
-      let nextFixTimeMs = -Infinity;
-      let previousState = simulator.getState();
-      const unsubscribe = simulator.subscribeToAppTicks(() => {
-        // A position or accuracy that a test or the panel sets is reported at the next tick.
-        const state = simulator.getState();
-        const wasSetDirectly =
-          state.fixAccuracyM !== previousState.fixAccuracyM ||
-          computeSphericalDistanceM(previousState.position, state.position) > POSITION_JUMP_M;
-        previousState = state;
-
-        if (!isFixAvailable(simulator)) {
-          nextFixTimeMs = -Infinity;
-        } else if (wasSetDirectly || simulator.getMonotonicTimeMs() >= nextFixTimeMs) {
-          nextFixTimeMs = simulator.getMonotonicTimeMs() + intervalMs;
+      const unsubscribe = simulator.subscribeToAppTicks(
+        createFixScheduler(simulator, intervalMs, (fix) => {
           const isPrecise = simulator.getPermission('location') === 'granted';
-          listener(
-            isPrecise ? createPreciseFix(simulator, noise) : createApproximateFix(simulator),
-          );
-        }
-      });
+          listener(isPrecise ? fix : convertToApproximateFix(fix));
+        }),
+      );
       return simulator.resources.trackResource('locationFixes', unsubscribe);
     },
 

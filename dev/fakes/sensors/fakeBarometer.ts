@@ -1,35 +1,25 @@
 import type { PressureSample } from '../../../src/core/dead-reckoning/Altimeter';
-import { MS_PER_HOUR } from '../../../src/core/units/time';
 import type { Barometer } from '../../../src/services/sensors/sensors';
 import { NoiseGenerator } from '../../simulator/NoiseGenerator';
 import type { Simulator } from '../../simulator/Simulator';
 
 const SAMPLING_INTERVAL_MS = 1000;
-/** Equals 0.1 m of height. */
-const PRESSURE_NOISE_HPA = 0.012;
-
-/** The International Standard Atmosphere. */
-export function convertToPressureHpa(altitudeM: number): number {
-  return 1013.25 * (1 - 2.25577e-5 * altitudeM) ** 5.25588;
-}
 
 export function createFakeBarometer(simulator: Simulator): Barometer {
   const noise = new NoiseGenerator(simulator.seed);
   const requiresActivityPermission = simulator.getState().usesIosPermissionRules;
   let sampleTimestampMs = simulator.getMonotonicTimeMs();
-  let weatherOffsetHpa = 0;
 
   function createDueSamples(): PressureSample[] {
     const timestampMs = simulator.getMonotonicTimeMs();
-    const elapsedMs = timestampMs - sampleTimestampMs;
-    if (elapsedMs < SAMPLING_INTERVAL_MS) {
+    if (timestampMs - sampleTimestampMs < SAMPLING_INTERVAL_MS) {
       return [];
     }
-    const { altitudeM, pressureDriftHpaPerHour } = simulator.getState();
     sampleTimestampMs = timestampMs;
-    weatherOffsetHpa += (pressureDriftHpaPerHour * elapsedMs) / MS_PER_HOUR;
-    const errorHpa = weatherOffsetHpa + noise.generateScalar(PRESSURE_NOISE_HPA);
-    return [{ timestampMs, pressureHpa: convertToPressureHpa(altitudeM) + errorHpa }];
+    const state = simulator.getState();
+    const truePressureHpa = simulator.atmosphere.readPressureHpa(state, timestampMs);
+    const pressureHpa = truePressureHpa + noise.generateScalar(state.pressureNoiseHpa);
+    return [{ timestampMs, pressureHpa }];
   }
 
   function readTickSamples(): readonly PressureSample[] {

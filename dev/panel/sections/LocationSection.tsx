@@ -80,6 +80,30 @@ function ReceptionCard({ simulator }: PreviewHandle): ReactElement {
   );
 }
 
+function FixErrorCard({ simulator }: PreviewHandle): ReactElement {
+  const { hasRealisticSensors, networkFixAccuracyM } = simulator.getState();
+  return (
+    <Card title="Fix errors">
+      <StateSwitch simulator={simulator} stateKey="hasRealisticSensors" label="Realistic sensors" />
+      {hasRealisticSensors && (
+        <>
+          <StateSwitch simulator={simulator} stateKey="hasMultipath" label="Multipath jumps" />
+          <Segments
+            label="Network fixes"
+            value={networkFixAccuracyM}
+            options={[
+              { value: null, label: 'None' },
+              { value: 30, label: 'Wi-Fi' },
+              { value: 500, label: 'Cell' },
+            ]}
+            onChange={(accuracyM) => simulator.setState({ networkFixAccuracyM: accuracyM })}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
 function TimeCard({ simulator }: PreviewHandle): ReactElement {
   const state = simulator.getState();
   const utcText = new Date(simulator.getUnixTimeMs())
@@ -126,6 +150,7 @@ export function LocationSection(preview: PreviewHandle): ReactElement {
     <>
       <PositionCard {...preview} />
       <ReceptionCard {...preview} />
+      <FixErrorCard {...preview} />
       <TimeCard {...preview} />
     </>
   );

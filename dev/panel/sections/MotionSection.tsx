@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
+import { CARRY_MODES } from '../../simulator/state/motionState';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { FileButton } from '../controls/FileButton';
 import { Segments } from '../controls/Segments';
+import { Select } from '../controls/Select';
 import { Slider } from '../controls/Slider';
 import { StateSwitch } from '../controls/StateSwitch';
 import { HeadingDial } from './HeadingDial';
 
 const STEP_COUNT = 20;
 const FLOOR_HEIGHT_M = 3;
+const CENTIMETERS_PER_METER = 100;
+
+const CARRY_MODE_OPTIONS = CARRY_MODES.map((value) => ({ value, label: value.replace('_', ' ') }));
 
 function AttitudeCard({ simulator }: PreviewHandle): ReactElement {
   const state = simulator.getState();
@@ -105,6 +110,48 @@ function MagnetometerCard({ simulator }: PreviewHandle): ReactElement {
   );
 }
 
+function RealismCard({ simulator }: PreviewHandle): ReactElement {
+  const state = simulator.getState();
+  return (
+    <Card title="Sensors and gait">
+      <StateSwitch simulator={simulator} stateKey="hasRealisticSensors" label="Realistic sensors" />
+      <Select
+        label="Phone"
+        value={state.carryMode}
+        options={CARRY_MODE_OPTIONS}
+        onChange={(carryMode) => simulator.setState({ carryMode })}
+      />
+      <Segments<0 | 1>
+        label="Recorded gait"
+        value={state.gaitProfileIndex}
+        options={[
+          { value: 0, label: 'First' },
+          { value: 1, label: 'Second' },
+        ]}
+        onChange={(gaitProfileIndex) => simulator.setState({ gaitProfileIndex })}
+      />
+      <Slider
+        label="Step length"
+        unit=" cm"
+        minimum={50}
+        maximum={95}
+        value={state.stepLengthM * CENTIMETERS_PER_METER}
+        onChange={(lengthCm) =>
+          simulator.setState({ stepLengthM: lengthCm / CENTIMETERS_PER_METER })
+        }
+      />
+      <Slider
+        label="Step time"
+        unit=" ms"
+        minimum={440}
+        maximum={760}
+        value={state.stepDurationMs}
+        onChange={(stepDurationMs) => simulator.setState({ stepDurationMs })}
+      />
+    </Card>
+  );
+}
+
 function formatSeconds(durationMs: number): string {
   return `${Math.round(durationMs / MS_PER_SECOND)} s`;
 }
@@ -146,6 +193,7 @@ export function MotionSection(preview: PreviewHandle): ReactElement {
       <AttitudeCard {...preview} />
       <TravelCard {...preview} />
       <MagnetometerCard {...preview} />
+      <RealismCard {...preview} />
       <ReplayCard {...preview} />
     </>
   );

@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
+import { Segments } from '../controls/Segments';
 import { Slider } from '../controls/Slider';
 import { StateSwitch } from '../controls/StateSwitch';
 
 const LEG_STEP_COUNT = 20;
-const TWO_FLOORS_M = 6;
+const FLOOR_HEIGHT_M = 3;
+const TWO_FLOORS_M = 2 * FLOOR_HEIGHT_M;
 const ELEVATOR_DOOR_DURATION_MS = 3000;
 
 const LEGS = [
@@ -30,7 +32,7 @@ export function TrackSection({ simulator }: PreviewHandle): ReactElement {
 
   return (
     <>
-      <Card title={`Walk ${LEG_STEP_COUNT} steps or ride an elevator at once`}>
+      <Card title={`Walk ${LEG_STEP_COUNT} steps or change floors at once`}>
         <div className="buttons">
           {LEGS.map(({ label, icon, trueHeadingDeg }) => (
             <Button key={label} label={label} icon={icon} onClick={() => walkLeg(trueHeadingDeg)} />
@@ -40,6 +42,22 @@ export function TrackSection({ simulator }: PreviewHandle): ReactElement {
           <Button label="2 floors up" onClick={() => rideElevator(TWO_FLOORS_M)} />
           <Button label="2 floors down" onClick={() => rideElevator(-TWO_FLOORS_M)} />
         </div>
+        <div className="buttons">
+          <Button label="Stairs up" onClick={() => simulator.climbStairs(FLOOR_HEIGHT_M)} />
+          <Button label="Stairs down" onClick={() => simulator.climbStairs(-FLOOR_HEIGHT_M)} />
+        </div>
+        <div className="buttons">
+          <Button label="Escalator up" onClick={() => simulator.rideEscalator(FLOOR_HEIGHT_M)} />
+          <Button label="Escalator down" onClick={() => simulator.rideEscalator(-FLOOR_HEIGHT_M)} />
+        </div>
+        <Slider
+          label="Ramp"
+          value={100 * simulator.getState().groundSlope}
+          minimum={-20}
+          maximum={20}
+          unit="%"
+          onChange={(slopePercent) => simulator.setState({ groundSlope: slopePercent / 100 })}
+        />
         <StateSwitch simulator={simulator} stateKey="hasSatelliteSignal" label="Satellite signal" />
       </Card>
       <Card title="Barometer and background">
@@ -51,6 +69,23 @@ export function TrackSection({ simulator }: PreviewHandle): ReactElement {
           unit=" hPa/h"
           onChange={(pressureDriftHpaPerHour) => simulator.setState({ pressureDriftHpaPerHour })}
         />
+        <Segments
+          label="Fan"
+          value={simulator.getState().pressureOffsetHpa}
+          options={[
+            { value: 0, label: 'Off' },
+            { value: 0.3, label: '0.3 hPa' },
+            { value: 0.5, label: '0.5 hPa' },
+          ]}
+          onChange={(pressureOffsetHpa) => simulator.setState({ pressureOffsetHpa })}
+        />
+        {simulator.getState().hasRealisticSensors && (
+          <StateSwitch
+            simulator={simulator}
+            stateKey="hasVentilationSteps"
+            label="Random ventilation steps"
+          />
+        )}
         <StateSwitch
           simulator={simulator}
           stateKey="hasBarometer"

@@ -12,14 +12,18 @@ import {
   ZERO_VECTOR,
 } from '../../../src/core/math/vector3';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
-import type { Attitude, MotionState } from '../state/motionState';
+import type { SimulatorState } from '../SimulatorState';
 import { AngleSpring } from './AngleSpring';
+import { CarryPosition } from './CarryPosition';
 import { convertAttitudeToQuaternion } from './convertAttitudeToQuaternion';
 import { Elevator } from './Elevator';
+import { Escalator } from './Escalator';
 import { FigureEight } from './FigureEight';
 import { Gait } from './Gait';
+import { Sway } from './Sway';
 import { NO_TRANSLATION, type Translation } from './Translation';
 import { Vehicle } from './Vehicle';
+import { Vibration } from './Vibration';
 
 /** The ground truth that fake sensors measure. */
 export interface Kinematics extends Translation {
@@ -44,24 +48,42 @@ function computeAngularVelocity(previous: Quaternion, current: Quaternion): Vect
   return scaleVector(change, angleRad / halfAngleSine / TICK_INTERVAL_S);
 }
 
-/** Superimposes the motions of the hand, the pedestrian, the car and the elevator. */
+function addTranslations(a: Translation, b: Translation): Translation {
+  return b === NO_TRANSLATION
+    ? a
+    : {
+        velocityMps: addVectors(a.velocityMps, b.velocityMps),
+        accelerationMps2: addVectors(a.accelerationMps2, b.accelerationMps2),
+      };
+}
+
+/** Superimposes the motions of the hand, the pedestrian, the car, the elevator and the escalator. */
 export class PhoneMotion {
   readonly elevator = new Elevator();
+  readonly escalator = new Escalator();
   readonly figureEight = new FigureEight();
-  readonly gait = new Gait();
+  readonly gait: Gait;
   private readonly vehicle = new Vehicle();
+  private readonly carryPosition: CarryPosition;
+  private readonly sway: Sway;
+  private readonly vibration: Vibration;
   private readonly heading: AngleSpring;
   private readonly pitch: AngleSpring;
   private readonly roll: AngleSpring;
   private kinematics: Kinematics;
 
-  constructor(attitude: Attitude) {
-    this.heading = new AngleSpring(attitude.trueHeadingDeg);
-    this.pitch = new AngleSpring(attitude.pitchDeg);
-    this.roll = new AngleSpring(attitude.rollDeg);
+  constructor(state: SimulatorState, seed: number) {
+    const isInView = state.carryMode === 'in_view';
+    this.gait = new Gait(seed);
+    this.carryPosition = new CarryPosition(state);
+    this.sway = new Sway(seed);
+    this.vibration = new Vibration(seed);
+    this.heading = new AngleSpring(state.trueHeadingDeg);
+    this.pitch = new AngleSpring(isInView ? state.pitchDeg : 0);
+    this.roll = new AngleSpring(isInView ? state.rollDeg : 0);
     this.kinematics = {
       ...NO_TRANSLATION,
-      deviceToEnu: convertAttitudeToQuaternion(attitude),
+      deviceToEnu: this.advanceMeanRotation(state),
       angularVelocityRadPerS: ZERO_VECTOR,
       speedMps: 0,
       courseDeg: null,
@@ -74,14 +96,25 @@ export class PhoneMotion {
 
   /** True during a motion that ends by itself. Continuous walking and driving do not count. */
   isManeuvering(): boolean {
-    const motions = [this.heading, this.pitch, this.roll, this.figureEight, this.elevator];
+    const motions = [
+      this.heading,
+      this.pitch,
+      this.roll,
+      this.carryPosition,
+      this.figureEight,
+      this.elevator,
+      this.escalator,
+    ];
     return this.gait.hasQueuedSteps() || motions.some((motion) => motion.isMoving());
   }
 
-  advanceTick(state: MotionState): Kinematics {
-    const deviceToEnu = this.advanceRotation(state);
-    const { velocityMps, accelerationMps2 } = this.advanceTranslation(state);
-    const speedMps = Math.hypot(velocityMps.x, velocityMps.y);
+  advanceTick(state: SimulatorState): Kinematics {
+    const meanRotation = this.advanceMeanRotation(state);
+    const forwardDeg = this.heading.angleDeg + state.courseOffsetDeg;
+    const { velocityMps, accelerationMps2 } = this.advanceTranslation(state, forwardDeg);
+    const swayRotation = this.sway.advanceTick(state, this.gait.getPhaseRad(), forwardDeg);
+    const deviceToEnu = multiplyQuaternions(swayRotation, meanRotation);
+    const speedMps = Math.sqrt(velocityMps.x * velocityMps.x + velocityMps.y * velocityMps.y);
     const courseDeg = normalizeDegrees(toDegrees(Math.atan2(velocityMps.x, velocityMps.y)));
     this.kinematics = {
       deviceToEnu,
@@ -94,29 +127,38 @@ export class PhoneMotion {
     return this.kinematics;
   }
 
-  private advanceRotation(setPoint: Attitude): Quaternion {
-    this.heading.advanceTick(setPoint.trueHeadingDeg);
-    this.pitch.advanceTick(setPoint.pitchDeg);
-    this.roll.advanceTick(setPoint.rollDeg);
-    const restingRotation = convertAttitudeToQuaternion({
+  private advanceMeanRotation(state: SimulatorState): Quaternion {
+    const isInView = state.carryMode === 'in_view';
+    this.heading.advanceTick(state.trueHeadingDeg);
+    this.pitch.advanceTick(isInView ? state.pitchDeg : 0);
+    this.roll.advanceTick(isInView ? state.rollDeg : 0);
+    const heldRotation = convertAttitudeToQuaternion({
       trueHeadingDeg: this.heading.angleDeg,
       pitchDeg: this.pitch.angleDeg,
       rollDeg: this.roll.angleDeg,
     });
+    const restingRotation = multiplyQuaternions(
+      heldRotation,
+      this.carryPosition.advanceTick(state),
+    );
     return multiplyQuaternions(restingRotation, this.figureEight.advanceTick());
   }
 
-  private advanceTranslation(state: MotionState): Translation {
-    const courseDeg = this.heading.angleDeg + state.courseOffsetDeg;
-    const vehicleSpeedMps = state.travelMode === 'driving' ? state.drivingSpeedMps : 0;
-    const translations = [
-      this.gait.advanceTick(state.travelMode === 'walking', courseDeg),
-      this.vehicle.advanceTick(vehicleSpeedMps, courseDeg),
+  private advanceTranslation(state: SimulatorState, forwardDeg: number): Translation {
+    return [
+      this.gait.advanceTick(state, forwardDeg),
+      this.vehicle.advanceTick(state, forwardDeg),
       this.elevator.advanceTick(),
-    ];
-    return translations.reduce((sum, translation) => ({
-      velocityMps: addVectors(sum.velocityMps, translation.velocityMps),
-      accelerationMps2: addVectors(sum.accelerationMps2, translation.accelerationMps2),
-    }));
+      this.escalator.advanceTick(forwardDeg),
+      state.hasRealisticSensors ? this.advanceVibration() : NO_TRANSLATION,
+    ].reduce(addTranslations);
+  }
+
+  private advanceVibration(): Translation {
+    const isOnMachinery = this.elevator.isMoving() || this.escalator.isMoving();
+    return {
+      velocityMps: ZERO_VECTOR,
+      accelerationMps2: this.vibration.advanceTick(this.vehicle.getSpeedMps(), isOnMachinery),
+    };
   }
 }

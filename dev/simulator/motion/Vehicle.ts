@@ -1,4 +1,3 @@
-import { toRadians } from '../../../src/core/math/angles';
 import {
   addVectors,
   computeNorm,
@@ -7,7 +6,8 @@ import {
   ZERO_VECTOR,
 } from '../../../src/core/math/vector3';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
-import type { Translation } from './Translation';
+import type { MotionState } from '../state/motionState';
+import { convertBodyToEnu, NO_TRANSLATION, type Translation } from './Translation';
 
 const MAXIMUM_ACCELERATION_MPS2 = 3;
 
@@ -15,13 +15,19 @@ const MAXIMUM_ACCELERATION_MPS2 = 3;
 export class Vehicle {
   private velocityMps = ZERO_VECTOR;
 
-  advanceTick(speedMps: number, courseDeg: number): Translation {
-    const courseRad = toRadians(courseDeg);
-    const setPointMps = {
-      x: speedMps * Math.sin(courseRad),
-      y: speedMps * Math.cos(courseRad),
-      z: 0,
-    };
+  getSpeedMps(): number {
+    return computeNorm(this.velocityMps);
+  }
+
+  advanceTick(state: MotionState, courseDeg: number): Translation {
+    const speedMps = state.travelMode === 'driving' ? state.drivingSpeedMps : 0;
+    if (speedMps === 0 && this.getSpeedMps() === 0) {
+      return NO_TRANSLATION;
+    }
+    const setPointMps = convertBodyToEnu(
+      { x: 0, y: speedMps, z: speedMps * state.groundSlope },
+      courseDeg,
+    );
     const errorMps = subtractVectors(setPointMps, this.velocityMps);
     const fraction = Math.min(
       1,

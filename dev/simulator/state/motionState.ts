@@ -12,9 +12,29 @@ export interface Attitude {
 
 export type TravelMode = 'still' | 'walking' | 'driving';
 
+export const CARRY_MODES = [
+  'in_view',
+  'front_pocket',
+  'back_pocket',
+  'bag',
+  'at_ear',
+  'swinging',
+] as const;
+export type CarryMode = (typeof CARRY_MODES)[number];
+
 /** The attitude is a set point: the phone rotates to it smoothly, within about 2 s. */
 export interface MotionState extends Attitude {
   readonly travelMode: TravelMode;
+  /** Except `in_view`, a mode has its own attitude, and `trueHeadingDeg` is where the user faces. */
+  readonly carryMode: CarryMode;
+  /** Selects one of the two recordings of each carry mode. */
+  readonly gaitProfileIndex: 0 | 1;
+  /** Scales the acceleration of a step, which is also proportional to the walking speed. */
+  readonly gaitIntensity: number;
+  readonly stepLengthM: number;
+  readonly stepDurationMs: number;
+  /** Rise over run along the direction of travel, for walking and driving: a ramp or a hill. */
+  readonly groundSlope: number;
   readonly drivingSpeedMps: number;
   /** Direction of travel minus the phone's heading. */
   readonly courseOffsetDeg: number;
@@ -33,6 +53,12 @@ export const DEFAULT_MOTION_STATE: MotionState = {
   pitchDeg: 0,
   rollDeg: 0,
   travelMode: 'still',
+  carryMode: 'in_view',
+  gaitProfileIndex: 0,
+  gaitIntensity: 1,
+  stepLengthM: 0.75,
+  stepDurationMs: 560,
+  groundSlope: 0,
   drivingSpeedMps: 14,
   courseOffsetDeg: 0,
   hasGyroscope: true,

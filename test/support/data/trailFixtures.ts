@@ -3,7 +3,7 @@ import { Trail, type TrailPoint } from '../../../src/core/track/Trail';
 
 const POINT_SPACING_M = 0.75;
 
-export { convertToPressureHpa } from '../../../dev/fakes/sensors/fakeBarometer';
+export { convertToPressureHpa } from '../../../dev/simulator/Atmosphere';
 
 export function createPoint(values = {}): TrailPoint {
   return {
