@@ -64,3 +64,27 @@ test('removeState moves the later states down with their variances', () => {
   filter.removeState(POSITION);
   expect([filter.getState(0), filter.getStandardDeviation(0)]).toEqual(expected);
 });
+
+describe('after 24 hours of measurements at 1 Hz', () => {
+  const filter = createPredictedFilter();
+
+  beforeAll(() => {
+    for (let timeS = 0; timeS < 86_400; timeS++) {
+      filter.addScaledState(POSITION, VELOCITY, 1);
+      filter.addProcessNoise(VELOCITY, 0.3, 1);
+      filter.applyMeasurement(
+        [1, 0.1],
+        timeS - filter.getState(POSITION) - 0.1 * filter.getState(VELOCITY),
+        0.7,
+      );
+    }
+  });
+
+  test('the covariance is exactly symmetric', () => {
+    expect(filter.getCovariance(POSITION, VELOCITY)).toBe(filter.getCovariance(VELOCITY, POSITION));
+  });
+
+  test('the state follows the measurements', () => {
+    expect(filter.getState(VELOCITY)).toBeCloseTo(1, 6);
+  });
+});

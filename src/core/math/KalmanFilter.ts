@@ -96,8 +96,12 @@ export class KalmanFilter {
       const gain = crossCovariance[rowIndex] / innovationVariance;
       const row = covariance[rowIndex];
       state[rowIndex] += gain * innovation;
-      for (let columnIndex = 0; columnIndex < stateCount; columnIndex++) {
-        row[columnIndex] -= gain * crossCovariance[columnIndex];
+      // Both triangles get the same value. If they were rounded separately, their difference would
+      // grow in unobservable states until variances became negative, after some hours.
+      for (let columnIndex = 0; columnIndex <= rowIndex; columnIndex++) {
+        const value = row[columnIndex] - gain * crossCovariance[columnIndex];
+        row[columnIndex] = value;
+        covariance[columnIndex][rowIndex] = value;
       }
     }
   }

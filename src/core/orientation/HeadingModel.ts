@@ -1,3 +1,4 @@
+import { toRadians } from '../math/angles';
 import { KalmanFilter } from '../math/KalmanFilter';
 import {
   createAxisRotation,
@@ -6,7 +7,7 @@ import {
   type Quaternion,
   rotateVector,
 } from '../math/quaternion';
-import { subtractVectors, type Vector3 } from '../math/vector3';
+import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
 
 // State indices.
 /** Anticlockwise rotation from the level frame to magnetic east-north-up, in rad. */
@@ -36,6 +37,11 @@ const YAW_NOISE_RAD = 0.005;
 const DRIFT_NOISE_RAD_PER_S = 0.0003;
 const OFFSET_NOISE_UT = 0.03;
 const FIELD_NOISE_UT = 0.1;
+/** At rest the offset is unobservable. Its random walk stops at a standard deviation of 1 µT. */
+const MAXIMUM_OFFSET_WALK_UT = 1;
+
+/** A rotation below 2° may be noise of the orientation estimate. */
+const MINIMUM_ROTATION_RAD = toRadians(2);
 
 const EAST: Vector3 = { x: 1, y: 0, z: 0 };
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
@@ -44,6 +50,8 @@ const UP: Vector3 = { x: 0, y: 0, z: 1 };
 /** An extended Kalman filter for the rotation from the level frame to magnetic north. */
 export class HeadingModel {
   private readonly kalmanFilter = new KalmanFilter(STATE_COUNT);
+  /** The orientation at which the measurement is linearised. */
+  private jacobianEnuToDevice: Quaternion | null = null;
 
   /** The arguments are the prior mean of the local field and the prior deviation of the offset. */
   constructor(levelFieldUt: Vector3, offsetDeviationUt: number) {
@@ -103,7 +111,9 @@ export class HeadingModel {
     filter.addProcessNoise(YAW_STATE, YAW_NOISE_RAD, intervalS);
     filter.addProcessNoise(DRIFT_STATE, DRIFT_NOISE_RAD_PER_S, intervalS);
     for (let index = OFFSET_X_STATE; index <= OFFSET_Z_STATE; index++) {
-      filter.addProcessNoise(index, OFFSET_NOISE_UT, intervalS);
+      if (filter.getStandardDeviation(index) < MAXIMUM_OFFSET_WALK_UT) {
+        filter.addProcessNoise(index, OFFSET_NOISE_UT, intervalS);
+      }
     }
     filter.addProcessNoise(FIELD_NORTH_STATE, FIELD_NOISE_UT, intervalS);
     filter.addProcessNoise(FIELD_UP_STATE, FIELD_NOISE_UT, intervalS);
@@ -127,7 +137,7 @@ export class HeadingModel {
   measureField(deviceFieldUt: Vector3, deviceToLevel: Quaternion, noiseUt: number): void {
     const filter = this.kalmanFilter;
     const variance = noiseUt * noiseUt;
-    const enuToDevice = invertQuaternion(this.getDeviceToEnu(deviceToLevel));
+    const enuToDevice = this.updateJacobianOrientation(this.getDeviceToEnu(deviceToLevel));
     const east = rotateVector(enuToDevice, EAST);
     const north = rotateVector(enuToDevice, NORTH);
     const up = rotateVector(enuToDevice, UP);
@@ -147,6 +157,23 @@ export class HeadingModel {
       this.computeInnovationUt(deviceFieldUt, deviceToLevel).z,
       variance,
     );
+  }
+
+  /**
+   * Only a rotation separates the offset from the local field. If the Jacobian followed the noise
+   * of a resting device, the whole field would be attributed to the offset within hours.
+   */
+  private updateJacobianOrientation(deviceToEnu: Quaternion): Quaternion {
+    const previous = this.jacobianEnuToDevice;
+    // For a small angle, the rotation vector is twice the quaternion's vector part.
+    if (
+      previous !== null &&
+      2 * computeNorm(multiplyQuaternions(deviceToEnu, previous)) < MINIMUM_ROTATION_RAD
+    ) {
+      return previous;
+    }
+    this.jacobianEnuToDevice = invertQuaternion(deviceToEnu);
+    return this.jacobianEnuToDevice;
   }
 
   private convertToEnu(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {

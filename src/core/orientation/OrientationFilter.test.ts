@@ -5,9 +5,8 @@ import {
   getFigureEightOrientation,
   getWalkingAccelerationMps2,
   HARD_IRON_OFFSET_UT,
+  measureOrientationErrors,
 } from '../../../test/support/data/syntheticMotion';
-import { normalizeSignedDegrees, toDegrees } from '../math/angles';
-import { invertQuaternion, multiplyQuaternions } from '../math/quaternion';
 import { classifyHeadingAccuracy } from './heading';
 import { OrientationFilter } from './OrientationFilter';
 
@@ -35,14 +34,7 @@ function createCalibration(yOffsetErrorUt = 0) {
 }
 
 function measureErrors(filter, expectedOrientation = HELD_ORIENTATION) {
-  const { x, y, z, w } = multiplyQuaternions(
-    filter.getEstimate().deviceToMagneticEnu,
-    invertQuaternion(expectedOrientation),
-  );
-  return {
-    headingDeg: Math.abs(normalizeSignedDegrees(toDegrees(2 * Math.atan2(z, w)))),
-    tiltDeg: toDegrees(2 * Math.asin(Math.hypot(x, y))),
-  };
+  return measureOrientationErrors(filter, expectedOrientation);
 }
 
 function getAccuracy(filter) {

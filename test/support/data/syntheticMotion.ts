@@ -1,5 +1,6 @@
 import { convertAttitudeToQuaternion } from '../../../dev/simulator/motion/convertAttitudeToQuaternion';
 import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
+import { normalizeSignedDegrees, toDegrees } from '../../../src/core/math/angles';
 import {
   invertQuaternion,
   multiplyQuaternions,
@@ -8,6 +9,7 @@ import {
 } from '../../../src/core/math/quaternion';
 import { addVectors, scaleVector, type Vector3, ZERO_VECTOR } from '../../../src/core/math/vector3';
 import type { MotionSample, MotionSensorType } from '../../../src/core/orientation/MotionSample';
+import type { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
 
 export const EXPECTED_FIELD = { intensityUt: 48, inclinationDeg: 60 };
 export const HARD_IRON_OFFSET_UT: Vector3 = { x: 60, y: -70, z: 410 };
@@ -20,6 +22,7 @@ const DERIVATIVE_STEP_S = 0.001;
 export interface SyntheticMotion {
   readonly startS?: number;
   readonly endS: number;
+  readonly sampleIntervalMs?: number;
   /** Device to east-north-up, with magnetic north. */
   readonly getOrientation: (timeS: number) => Quaternion;
   /** East-north-up, without gravity. */
@@ -59,11 +62,12 @@ function computeAngularRateRadPerS({ getOrientation }: SyntheticMotion, timeS: n
   return scaleVector(rotation, 2 / DERIVATIVE_STEP_S);
 }
 
-/** Returns seeded, noisy samples of four sensors at 50 Hz. */
+/** Returns seeded, noisy samples of four sensors, by default at 50 Hz. */
 export function createMotionSamples(motion: SyntheticMotion): MotionSample[] {
   const {
     startS = 0,
     endS,
+    sampleIntervalMs = SAMPLE_INTERVAL_MS,
     gyroscopeBiasRadPerS = ZERO_VECTOR,
     systemCalibrationErrorUt = ZERO_VECTOR,
     omittedSensors = [],
@@ -73,7 +77,7 @@ export function createMotionSamples(motion: SyntheticMotion): MotionSample[] {
   for (
     let timestampMs = startS * 1000;
     timestampMs < endS * 1000;
-    timestampMs += SAMPLE_INTERVAL_MS
+    timestampMs += sampleIntervalMs
   ) {
     const timeS = timestampMs / 1000;
     const enuToDevice = invertQuaternion(motion.getOrientation(timeS));
@@ -109,4 +113,23 @@ export function addMotionSamples(
   for (const sample of createMotionSamples(motion)) {
     consumer.addSample(sample);
   }
+}
+
+/** Returns the absolute errors of the estimate of `filter`. */
+export function measureOrientationErrors(
+  filter: OrientationFilter,
+  expectedOrientation: Quaternion,
+): { headingDeg: number; tiltDeg: number } {
+  const estimate = filter.getEstimate();
+  if (estimate === null) {
+    throw new Error('filter has no estimate');
+  }
+  const { x, y, z, w } = multiplyQuaternions(
+    estimate.deviceToMagneticEnu,
+    invertQuaternion(expectedOrientation),
+  );
+  return {
+    headingDeg: Math.abs(normalizeSignedDegrees(toDegrees(2 * Math.atan2(z, w)))),
+    tiltDeg: toDegrees(2 * Math.asin(Math.hypot(x, y))),
+  };
 }
