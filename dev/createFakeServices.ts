@@ -23,6 +23,7 @@ import { createFakeClipboard } from './fakes/system/fakeClipboard';
 import { createFakeHaptics } from './fakes/system/fakeHaptics';
 import { createFakeIncomingLinks } from './fakes/system/fakeIncomingLinks';
 import { createFakeDeviceLocale, createFakeLayoutDirection } from './fakes/system/fakeLocale';
+import { createFakeNotifications } from './fakes/system/fakeNotifications';
 import { createFakePermissions } from './fakes/system/fakePermissions';
 import {
   createFakeDisplay,
@@ -61,6 +62,7 @@ export function createFakeServices(simulator: Simulator): Services {
     locationProvider: createFakeLocationProvider(simulator),
     mapRenderer: createFakeMapRenderer(simulator),
     motionSensors: createFakeMotionSensors(simulator),
+    notifications: createFakeNotifications(simulator),
     permissions: createFakePermissions(simulator),
     randomSource: createFakeRandomSource(simulator),
     rawGnss: createFakeRawGnss(simulator),

@@ -6,6 +6,8 @@ export type SimulatorEventType =
   | 'geocoderRequest' // The search text or the coordinates.
   | 'haptic' // The pattern.
   | 'notification' // The title.
+  | 'notificationRemoved' // The tag.
+  | 'notificationShown' // The title and the text, on two lines.
   | 'permissionPrompt' // The permission name.
   | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.

@@ -58,6 +58,7 @@ import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
+import { nativeNotifications } from './specs/NativeNotifications';
 import { nativeRawGnss } from './specs/NativeRawGnssAndroid';
 import { nativeTagEmulation } from './specs/NativeTagEmulationAndroid';
 import { nativeTcpSockets } from './specs/NativeTcpSockets';
@@ -77,6 +78,7 @@ import { createClipboard } from './system/createClipboard';
 import { createHaptics } from './system/createHaptics';
 import { createIncomingLinks } from './system/createIncomingLinks';
 import { createIosPermissions } from './system/createIosPermissions';
+import { createNotifications } from './system/createNotifications';
 import { createDeviceLocale, createLayoutDirection } from './system/locale';
 import { createDisplay, createScreenReader, createScreenWakeLock } from './system/screen';
 import { createClock, createTicker } from './system/time';
@@ -141,6 +143,7 @@ export function createNativeServices(): Services {
     mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
     nfc: createNfc(nfcLibrary, nativeTagEmulation, platform),
+    notifications: createNotifications(nativeNotifications),
     peerDiscovery: createPeerDiscovery(() => new Zeroconf()),
     permissions,
     randomSource,

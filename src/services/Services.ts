@@ -19,6 +19,7 @@ import type { Clipboard } from './system/Clipboard';
 import type { Haptics } from './system/Haptics';
 import type { AppLifecycle, BackgroundExecution, IncomingLinks } from './system/lifecycle';
 import type { DeviceLocale, LayoutDirection } from './system/locale';
+import type { Notifications } from './system/Notifications';
 import type { Permissions } from './system/Permissions';
 import type { Display, ScreenReader, ScreenWakeLock } from './system/screen';
 import type { Clock, Ticker } from './system/time';
@@ -50,6 +51,7 @@ export interface Services {
   readonly mapRenderer: MapRenderer;
   readonly motionSensors: MotionSensors;
   readonly nfc: Nfc;
+  readonly notifications: Notifications;
   readonly peerDiscovery: PeerDiscovery;
   readonly permissions: Permissions;
   readonly randomSource: RandomSource;

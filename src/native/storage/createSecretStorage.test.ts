@@ -2,7 +2,10 @@ import { createSecretStorage } from './createSecretStorage';
 
 function createKeychain(writeResult = {}) {
   return {
-    ACCESSIBLE: { WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'AccessibleWhenUnlockedThisDeviceOnly' },
+    ACCESSIBLE: {
+      AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'AccessibleAfterFirstUnlockThisDeviceOnly',
+      WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'AccessibleWhenUnlockedThisDeviceOnly',
+    },
     STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
     getGenericPassword: async () => false,
     setGenericPassword: jest.fn(async () => writeResult),
@@ -13,6 +16,14 @@ test('restricts a secret to this device', async () => {
   const keychain = createKeychain();
   await createSecretStorage(keychain).writeSecret('casterCredentials', 'secret');
   expect(keychain.setGenericPassword.mock.calls[0][2].accessible).toMatch(/ThisDeviceOnly$/);
+});
+
+test('keeps the link session writable on a locked phone, and on this device only', async () => {
+  const keychain = createKeychain();
+  await createSecretStorage(keychain).writeSecret('linkSession', 'secret');
+  expect(keychain.setGenericPassword.mock.calls[0][2].accessible).toBe(
+    'AccessibleAfterFirstUnlockThisDeviceOnly',
+  );
 });
 
 test('reads a missing secret as null', async () => {

@@ -24,7 +24,11 @@ export function createSecretStorage(
     writeSecret: async (name, value) => {
       const result = await keychain.setGenericPassword(name, value, {
         service: getServiceName(name),
-        accessible: keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+        // A link session is saved while the phone is locked.
+        accessible:
+          name === 'linkSession'
+            ? keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY
+            : keychain.ACCESSIBLE.WHEN_UNLOCKED_THIS_DEVICE_ONLY,
         storage: keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
       });
       if (result === false) {

@@ -19,7 +19,7 @@ test.each([
   expect(await permissions.checkPermission('location')).toBe(expected);
 });
 
-test.each(['localNetwork', 'nearbyDevices', 'notifications', 'photoLocation'])(
+test.each(['localNetwork', 'nearbyDevices', 'photoLocation'])(
   'grants %s without a prompt',
   async (name) => {
     expect(await createIosPermissions({}).requestPermission(name)).toBe('granted');
@@ -36,4 +36,10 @@ test('shows no second prompt when the user chooses approximate location', async 
   const library = createLibrary('denied', 'reduced');
   await createIosPermissions(library).requestPermission('location');
   expect(library.requestLocationAccuracy).not.toHaveBeenCalled();
+});
+
+test('asks for notifications with an alert and a sound', async () => {
+  const library = { requestNotifications: jest.fn(async () => ({ status: 'granted' })) };
+  await createIosPermissions(library).requestPermission('notifications');
+  expect(library.requestNotifications).toHaveBeenCalledWith(['alert', 'sound']);
 });

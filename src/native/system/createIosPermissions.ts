@@ -11,28 +11,41 @@ import { convertPermissionStatus } from './convertPermissionStatus';
 const PRECISE_LOCATION_PURPOSE_KEY = 'PreciseNavigation';
 
 /** Each entry needs its handler in the Podfile's `setup_permissions`. Null needs no request. */
-const IOS_PERMISSIONS: Record<PermissionName, PermissionLibrary.Permission | null> = {
+const IOS_PERMISSIONS: Record<
+  Exclude<PermissionName, 'notifications'>,
+  PermissionLibrary.Permission | null
+> = {
   activity: 'ios.permission.MOTION',
   camera: 'ios.permission.CAMERA',
   // iOS prompts at the first local connection, and no API reports the answer.
   localNetwork: null,
   location: 'ios.permission.LOCATION_WHEN_IN_USE',
   nearbyDevices: null,
-  // Only an Android foreground service posts a notification.
-  notifications: null,
   photoLocation: null,
 };
 
 export function createIosPermissions(
   library: Pick<
     typeof PermissionLibrary,
-    'check' | 'checkLocationAccuracy' | 'openSettings' | 'request' | 'requestLocationAccuracy'
+    | 'check'
+    | 'checkLocationAccuracy'
+    | 'checkNotifications'
+    | 'openSettings'
+    | 'request'
+    | 'requestLocationAccuracy'
+    | 'requestNotifications'
   >,
 ): Permissions {
   async function queryStatus(
     operation: 'check' | 'request',
     name: PermissionName,
   ): Promise<PermissionStatus> {
+    if (name === 'notifications') {
+      const response = await (operation === 'check'
+        ? library.checkNotifications()
+        : library.requestNotifications(['alert', 'sound']));
+      return convertPermissionStatus(response.status);
+    }
     const permission = IOS_PERMISSIONS[name];
     if (permission === null) {
       return 'granted';

@@ -1,4 +1,4 @@
-export type SecretName = 'casterCredentials';
+export type SecretName = 'casterCredentials' | 'linkSession';
 
 /**
  * The system keychain. Its entries stay on this device and are in no backup. On iOS they outlive
