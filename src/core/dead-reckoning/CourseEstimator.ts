@@ -1,7 +1,22 @@
 import { normalizeDegrees, normalizeSignedDegrees } from '../math/angles';
 import { computeHeadingDeg } from '../orientation/heading';
-import { CarryMode } from './CarryMode';
 import type { GaitCycle } from './GaitCycle';
+import { type CarryMode, GaitStatistics } from './GaitStatistics';
+
+export interface CourseEstimate {
+  /** In [0, 360), clockwise from the orientation's north. */
+  readonly courseDeg: number;
+  /** The ± value of `courseDeg` for an exact orientation. Null if the gait gives no direction. */
+  readonly errorDeg: number | null;
+  readonly carryMode: CarryMode;
+}
+
+const COURSE_ERROR_DEG: Record<CarryMode, number> = {
+  viewed: 5,
+  pocket: 15,
+  trunk: 20,
+  swinging: 25,
+};
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 // A phone whose screen is being read, as components of the vertical in device axes: at most 70° of
@@ -31,57 +46,57 @@ function isScreenViewed({ deviceUp }: GaitCycle): boolean {
  * walk inherits the earlier course. Otherwise the gait gives the direction.
  */
 export class CourseEstimator {
-  private carryMode: CarryMode | null = null;
+  private gait: GaitStatistics | null = null;
   /** The courses of the last steps, oldest first. Empty after a stop. */
   private recentCoursesDeg: number[] = [];
   private inheritedCourseDeg: number | null = null;
-  /** The inherited course minus the yaw of `carryMode`. */
+  /** The inherited course minus the yaw of `gait`. */
   private inheritedOffsetDeg: number | null = null;
 
-  /** Returns the course of the step, in [0, 360) clockwise from the orientation's north. */
-  addStep(cycle: GaitCycle): number {
+  addStep(cycle: GaitCycle): CourseEstimate {
     if (cycle.intervalMs === null) {
       this.recentCoursesDeg = [];
       this.inheritedCourseDeg = null;
     }
-    const courseDeg = normalizeDegrees(this.selectCourseDeg(cycle, this.updateCarryMode(cycle)));
+    const gait = this.updateGait(cycle);
+    const courseDeg = normalizeDegrees(this.selectCourseDeg(cycle, gait));
     this.recentCoursesDeg = [...this.recentCoursesDeg, courseDeg].slice(-TRANSITION_STEP_COUNT);
-    return courseDeg;
+    const carryMode = isScreenViewed(cycle) ? 'viewed' : gait.classifyCarryMode();
+    const isKnown =
+      carryMode === 'viewed' || this.inheritedOffsetDeg !== null || gait.isGaitCourseReliable();
+    return { courseDeg, errorDeg: isKnown ? COURSE_ERROR_DEG[carryMode] : null, carryMode };
   }
 
-  private updateCarryMode(cycle: GaitCycle): CarryMode {
-    if (this.carryMode === null || !this.carryMode.matchesCycle(cycle)) {
-      this.carryMode = new CarryMode(cycle);
+  private updateGait(cycle: GaitCycle): GaitStatistics {
+    if (this.gait === null || !this.gait.matchesCycle(cycle)) {
+      this.gait = new GaitStatistics(cycle);
       this.inheritedCourseDeg = this.recentCoursesDeg.at(0) ?? null;
       this.inheritedOffsetDeg = null;
       this.recentCoursesDeg = [];
     }
-    this.carryMode.addCycle(cycle);
-    if (
-      this.inheritedCourseDeg !== null &&
-      this.carryMode.getStepCount() <= TRANSITION_STEP_COUNT + 1
-    ) {
-      this.inheritedOffsetDeg = this.inheritedCourseDeg - this.carryMode.computeYawDeg(cycle);
+    this.gait.addCycle(cycle);
+    if (this.inheritedCourseDeg !== null && this.gait.getStepCount() <= TRANSITION_STEP_COUNT + 1) {
+      this.inheritedOffsetDeg = this.inheritedCourseDeg - this.gait.computeYawDeg(cycle);
     }
-    return this.carryMode;
+    return this.gait;
   }
 
-  private selectCourseDeg(cycle: GaitCycle, carryMode: CarryMode): number {
-    const gaitCourseDeg = carryMode.computeGaitCourseDeg(cycle);
+  private selectCourseDeg(cycle: GaitCycle, gait: GaitStatistics): number {
+    const gaitCourseDeg = gait.computeGaitCourseDeg(cycle);
     const isContradicted = (courseDeg: number, limitDeg: number): boolean =>
-      carryMode.isGaitCourseReliable() &&
+      gait.isGaitCourseReliable() &&
       Math.abs(normalizeSignedDegrees(courseDeg - gaitCourseDeg)) > limitDeg;
 
     if (isScreenViewed(cycle)) {
       const headingDeg = computeHeadingDeg(cycle.deviceToEnu);
       const isFlatInBag =
-        carryMode.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
+        gait.isRigidlyCarried() && isContradicted(headingDeg, MAXIMUM_VIEWED_DISAGREEMENT_DEG);
       return isFlatInBag
         ? gaitCourseDeg
-        : headingDeg + carryMode.computeMisalignmentDeg(cycle, headingDeg);
+        : headingDeg + gait.computeMisalignmentDeg(cycle, headingDeg);
     }
     if (this.inheritedOffsetDeg !== null) {
-      const courseDeg = carryMode.computeYawDeg(cycle) + this.inheritedOffsetDeg;
+      const courseDeg = gait.computeYawDeg(cycle) + this.inheritedOffsetDeg;
       return isContradicted(courseDeg, MAXIMUM_CARRIED_DISAGREEMENT_DEG)
         ? gaitCourseDeg
         : courseDeg;

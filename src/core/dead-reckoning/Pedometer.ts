@@ -4,6 +4,7 @@ import type { MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import { CourseEstimator } from './CourseEstimator';
 import { createGaitCycle, type GaitCycle, type MotionFrame, splitStride } from './GaitCycle';
+import type { CarryMode } from './GaitStatistics';
 import { type AccelerationPeak, PeakDetector } from './PeakDetector';
 import { StepLengthModel } from './StepLengthModel';
 import { StepValidator } from './StepValidator';
@@ -15,6 +16,14 @@ export interface Step {
   readonly magneticCourseDeg: number;
   /** The step's length divided by the walker's typical step length. */
   readonly lengthFactor: number;
+  readonly carryMode: CarryMode;
+  /**
+   * The ± value of `magneticCourseDeg`, from the heading and the carry mode. Null if the course is
+   * unknown: there is no heading, or the gait has not yet shown which way is forward.
+   */
+  readonly courseErrorDeg: number | null;
+  /** The ± value of `lengthFactor`, relative to it. */
+  readonly lengthErrorFraction: number;
 }
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
@@ -22,6 +31,12 @@ export interface Step {
 const MAXIMUM_STEP_INTERVAL_MS = 1200;
 const TYPICAL_STEP_INTERVAL_MS = 550;
 
+const LENGTH_ERROR_FRACTIONS: Record<CarryMode, number> = {
+  viewed: 0.05,
+  pocket: 0.12,
+  trunk: 0.12,
+  swinging: 0.2,
+};
 const LENGTH_ERROR_FRACTION = 0.08;
 /** Converts the displayed ± value of the heading to a standard deviation. */
 const HEADING_DEVIATION_FACTOR = 0.5;
@@ -65,7 +80,7 @@ export class Pedometer {
           const cycles = this.completeCycles(peak).flatMap((cycle) =>
             this.validator.addCycle(cycle),
           );
-          steps.push(...cycles.map((cycle) => this.createStep(cycle)));
+          steps.push(...cycles.map((cycle) => this.createStep(cycle, orientation)));
         }
       }
     }
@@ -99,9 +114,18 @@ export class Pedometer {
     return this.frames.filter((frame) => frame.timestampMs > this.timestampMs - durationMs);
   }
 
-  private createStep(cycle: GaitCycle): Step {
-    const magneticCourseDeg = this.courseEstimator.addStep(cycle);
-    const lengthFactor = this.lengthModel.addStep(cycle, magneticCourseDeg);
-    return { timestampMs: cycle.timestampMs, magneticCourseDeg, lengthFactor };
+  private createStep(cycle: GaitCycle, { headingErrorDeg }: OrientationEstimate): Step {
+    const { courseDeg, errorDeg, carryMode } = this.courseEstimator.addStep(cycle);
+    return {
+      timestampMs: cycle.timestampMs,
+      magneticCourseDeg: courseDeg,
+      lengthFactor: this.lengthModel.addStep(cycle, courseDeg),
+      carryMode,
+      courseErrorDeg:
+        errorDeg === null || headingErrorDeg === null
+          ? null
+          : Math.hypot(errorDeg, HEADING_DEVIATION_FACTOR * headingErrorDeg),
+      lengthErrorFraction: LENGTH_ERROR_FRACTIONS[carryMode],
+    };
   }
 }

@@ -9,6 +9,14 @@ import {
 } from '../math/vector3';
 import type { GaitCycle, WeightedBearing } from './GaitCycle';
 
+/**
+ * - `viewed`: held in front of the walker, with the screen in view.
+ * - `trunk`: moves with the trunk or head, as in a bag, in a jacket or at the ear.
+ * - `pocket`: swings with a thigh.
+ * - `swinging`: swings with an arm.
+ */
+export type CarryMode = 'viewed' | 'trunk' | 'pocket' | 'swinging';
+
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
@@ -34,7 +42,7 @@ function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
 }
 
 /** The gait statistics of a period in which the phone keeps one attitude on the body. */
-export class CarryMode {
+export class GaitStatistics {
   /** A device axis that is horizontal in this carry mode. */
   private readonly referenceAxis: Vector3;
   // The means are relative to the bearing of `referenceAxis`.
@@ -81,6 +89,16 @@ export class CarryMode {
       this.stepCount >= MINIMUM_RELIABLE_STEP_COUNT &&
       (this.isSwinging() || this.surgeOffset.getConcentration() >= MINIMUM_SURGE_CONCENTRATION)
     );
+  }
+
+  /** Classifies a phone that is not being viewed. */
+  classifyCarryMode(): CarryMode {
+    if (!this.isSwinging()) {
+      return 'trunk';
+    }
+    return this.surgeOffset.getConcentration() >= MINIMUM_POCKET_SURGE_CONCENTRATION
+      ? 'pocket'
+      : 'swinging';
   }
 
   isRigidlyCarried(): boolean {
