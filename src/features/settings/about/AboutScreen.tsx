@@ -5,15 +5,14 @@ import { displayName } from '../../../../app.json';
 import { version } from '../../../../package.json';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
-import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { StateEmblem } from '../../../ui/components/StateView';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { AppMark } from './AppMark';
 import { DATA_CREDITS, type DataSource, PUBLIC_DOMAIN } from './dataCredits';
 
 export function AboutScreen(): ReactElement {
@@ -31,9 +30,7 @@ export function AboutScreen(): ReactElement {
       <AppBar title={t('settings.about.title')} />
       <ScreenContent>
         <View style={styles.identity}>
-          <StateEmblem tone="primary">
-            <Icon name="compass-rose" size={64} color="primary" />
-          </StateEmblem>
+          <AppMark />
           <AppText variant="titleLarge" align="center" style={styles.name}>
             {displayName}
           </AppText>

@@ -1,10 +1,12 @@
-import { toRadians } from '../../../src/core/math/angles';
+import { toRadians } from '../math/angles';
 
 /** The side of an Android adaptive icon layer, in dp. */
 export const CANVAS_SIZE = 108;
 
 /** The side of the central square that a launcher shows. The iOS icon is this square. */
 export const VISIBLE_SIZE = 72;
+export const VISIBLE_OFFSET = (CANVAS_SIZE - VISIBLE_SIZE) / 2;
+export const VISIBLE_VIEW_BOX = `${VISIBLE_OFFSET} ${VISIBLE_OFFSET} ${VISIBLE_SIZE} ${VISIBLE_SIZE}`;
 
 export const BACKGROUND_COLOR = '#000000';
 
@@ -74,6 +76,7 @@ function createTick(bearingDeg: number): IconShape {
   };
 }
 
+/** The app's mark, for the launcher icons, the iOS launch screen and About. */
 export function createCompassRose(): IconShape[] {
   const tickBearingsDeg = Array.from(
     { length: TICK_COUNT },
