@@ -19,7 +19,11 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { ContentList } from './ContentList';
-import { type BackupFailure, describeExportFailure } from './model/BackupFailure';
+import {
+  type BackupFailure,
+  describeExportFailure,
+  getFailureDetails,
+} from './model/BackupFailure';
 
 const formSchema = object({
   passphrase: string()
@@ -81,6 +85,7 @@ export function ExportForm({ form, failure, onSubmit }: ExportFormProps): ReactE
               icon="alert-circle-outline"
               title={t('backup.save.failed')}
               message={describeExportFailure(failure, localization)}
+              details={getFailureDetails(failure)}
             />
           )}
           <TextField

@@ -7,7 +7,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
-import { describeRestoreFailure } from './model/BackupFailure';
+import { describeRestoreFailure, getFailureDetails } from './model/BackupFailure';
 import { RestoreSession, type RestoreState } from './model/RestoreSession';
 import { RestorePreview } from './RestorePreview';
 import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';
@@ -62,6 +62,7 @@ function RestoreStatus({ session, state }: RestoreStatusProps): ReactElement {
       return (
         <OutcomeView
           {...describeRestoreFailure(state.failure, localization)}
+          details={getFailureDetails(state.failure)}
           icon="file-alert-outline"
           tone="error"
           footnote={t('backup.restore.unchanged')}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
+import { ReadingRow } from '../../ui/components/ReadingRow';
 import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
@@ -48,11 +49,10 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
             onPress={() => navigation.navigate('Corrections')}
           />
           {baselineM !== null && (
-            <ListRow
-              icon="radio-tower"
-              title={t('gnss.corrections.baseline')}
-              subtitle={baselineM > DISTANT_BASE_M ? t('gnss.corrections.distantBase') : undefined}
-              value={formatter.formatDistance(baselineM).text}
+            <ReadingRow
+              label={t('gnss.corrections.baseline')}
+              caption={baselineM > DISTANT_BASE_M ? t('gnss.corrections.distantBase') : undefined}
+              value={formatter.formatDistance(baselineM)}
             />
           )}
         </ListGroup>

@@ -87,8 +87,8 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
           title={t(`link.failures.${failure}.title`)}
           message={t(`link.failures.${failure}.message`, {
             maximum: MAXIMUM_PEER_COUNT,
-            cause: errorMessage,
           })}
+          details={errorMessage || undefined}
           primaryAction={primaryAction}
           secondaryAction={recovery === 'back' ? undefined : secondaryAction}
         />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { MAXIMUM_WATCH_TARGET_COUNT } from '../../core/watch-protocol/encodeList';
 import { Banner } from '../../ui/components/Banner';
 import { ListGroup } from '../../ui/components/ListGroup';
-import { ListRow } from '../../ui/components/ListRow';
+import { ReadingRow } from '../../ui/components/ReadingRow';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -28,25 +28,13 @@ export function SyncSummary(): ReactElement {
         />
       )}
       <ListGroup>
-        <ListRow
-          accessible
-          icon="watch"
-          title={t(`watch.platforms.${services.watchTransport.platform}`)}
+        <ReadingRow
+          label={t(`watch.platforms.${services.watchTransport.platform}`)}
           value={label}
         />
-        <ListRow
-          accessible
-          icon="map-marker-multiple-outline"
-          title={t('watch.syncedTargets')}
-          value={formatter.formatNumber(syncedCount)}
-        />
+        <ReadingRow label={t('watch.syncedTargets')} value={formatter.formatNumber(syncedCount)} />
         {pendingCount > 0 && (
-          <ListRow
-            accessible
-            icon="sync"
-            title={t('watch.pending')}
-            value={formatter.formatNumber(pendingCount)}
-          />
+          <ReadingRow label={t('watch.pending')} value={formatter.formatNumber(pendingCount)} />
         )}
       </ListGroup>
     </>

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
-import type { IconName } from '../../ui/components/Icon';
 import { AnnouncedStateView } from '../../ui/components/StateView';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { WatchIllustration } from '../../ui/illustrations/toolIllustrations';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
-import type { Tone } from '../../ui/theme/colors';
 import type { PairingState } from './model/WatchChannel';
 import { SyncSummary } from './SyncSummary';
 import { usePairing } from './usePairing';
@@ -18,14 +17,15 @@ import { useWatchSync } from './useWatchSync';
 import { WatchTargetSheet } from './WatchTargetSheet';
 
 const NEUTRAL_APPEARANCE = { icon: 'watch', tone: 'neutral' } as const;
-const APPEARANCES: Record<PairingState, { icon: IconName; tone: Tone }> = {
+const ILLUSTRATED_APPEARANCE = { illustration: <WatchIllustration /> };
+const APPEARANCES = {
   checking: NEUTRAL_APPEARANCE,
-  noWatch: NEUTRAL_APPEARANCE,
-  notInstalled: { icon: 'watch-import', tone: 'primary' },
+  noWatch: ILLUSTRATED_APPEARANCE,
+  notInstalled: ILLUSTRATED_APPEARANCE,
   outOfRange: { icon: 'bluetooth-off', tone: 'warning' },
   other_version: { icon: 'update', tone: 'warning' },
-  connected: { icon: 'watch', tone: 'primary' },
-};
+  connected: ILLUSTRATED_APPEARANCE,
+} as const;
 
 function useFooter(state: PairingState, onChooseTargets: () => void): ReactElement | undefined {
   const { openOnWatch } = useRuntime().services.watchTransport;

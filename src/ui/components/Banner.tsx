@@ -13,12 +13,15 @@ import { Icon, type IconName } from './Icon';
 import { InlineButton } from './InlineButton';
 import { FadeInView } from './motion';
 import { Spinner } from './progressIndicators';
+import { TechnicalDetails } from './TechnicalDetails';
 
 export interface BannerProps {
   /** `pending` shows a spinner. */
   readonly icon: IconName | 'pending';
   readonly title: string;
   readonly message?: string;
+  /** A technical cause, such as an exception's message. It is shown behind "Details". */
+  readonly details?: string;
   readonly tone?: Tone;
   readonly action?: Action;
   readonly style?: StyleProp<ViewStyle>;
@@ -29,6 +32,7 @@ export function Banner({
   icon,
   title,
   message,
+  details,
   tone = 'neutral',
   action,
   style,
@@ -56,6 +60,7 @@ export function Banner({
             {message}
           </AppText>
         )}
+        {details !== undefined && <TechnicalDetails text={details} align="start" />}
         {isLargeText && <View style={styles.stackedAction}>{button}</View>}
       </View>
       {!isLargeText && button}

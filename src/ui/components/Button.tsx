@@ -22,7 +22,7 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'filled' | 'tonal' | 'text' | 'destructive';
+type ButtonVariant = 'filled' | 'tonal' | 'text' | 'caution' | 'destructive';
 
 interface ButtonColors {
   readonly content: ColorToken;
@@ -34,6 +34,7 @@ const BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
   filled: { content: 'onPrimary', fill: 'primary' },
   tonal: { content: 'onSurface', fill: 'surfaceVariant' },
   text: { content: 'primary' },
+  caution: { content: 'background', fill: 'warning' },
   destructive: { content: 'background', fill: 'error' },
 };
 
@@ -41,6 +42,7 @@ const NIGHT_BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
   filled: { content: 'primary', fill: 'primaryContainer', border: 'primary' },
   tonal: { content: 'onSurface', fill: 'surfaceVariant', border: 'outlineVariant' },
   text: { content: 'primary' },
+  caution: { content: 'warning', fill: 'warningContainer', border: 'warning' },
   destructive: { content: 'error', fill: 'errorContainer', border: 'error' },
 };
 
@@ -73,7 +75,7 @@ export function Button({
   const { content, fill, border }: ButtonColors = isDisabled
     ? { content: 'outline', fill: enabledColors.fill && 'surfaceVariant' }
     : enabledColors;
-  const isEmphasized = variant === 'filled' || variant === 'destructive';
+  const isEmphasized = variant !== 'tonal' && variant !== 'text';
   return (
     <Touchable
       disabled={isDisabled}

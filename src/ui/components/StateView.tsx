@@ -108,7 +108,9 @@ export function StateView(props: StateViewProps | IllustratedStateViewProps): Re
 }
 
 /** For a state that replaces a screen's content, which a screen reader would not report. */
-export function AnnouncedStateView(props: StateViewProps): ReactElement {
+export function AnnouncedStateView(
+  props: StateViewProps | IllustratedStateViewProps,
+): ReactElement {
   useAnnouncement(props.title);
   return <StateView {...props} />;
 }

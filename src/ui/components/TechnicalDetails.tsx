@@ -8,8 +8,13 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
+interface TechnicalDetailsProps {
+  readonly text: string;
+  readonly align?: 'start' | 'center';
+}
+
 /** A "Details" disclosure for `text` that only a bug report needs, such as an exception's message. */
-export function TechnicalDetails({ text }: { readonly text: string }): ReactElement {
+export function TechnicalDetails({ text, align = 'center' }: TechnicalDetailsProps): ReactElement {
   const { t } = useLocalization();
   const [isExpanded, setIsExpanded] = useState(false);
   return (
@@ -17,7 +22,7 @@ export function TechnicalDetails({ text }: { readonly text: string }): ReactElem
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.toggle}
+        style={[styles.toggle, align === 'start' && styles.startToggle]}
       >
         <AppText variant="labelLarge" color="onSurfaceVariant">
           {t('common.actions.details')}
@@ -50,5 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 4,
   },
+  startToggle: { alignSelf: 'flex-start', paddingStart: 0 },
   card: { padding: 12, borderRadius: RADII.field },
 });

@@ -12,7 +12,8 @@ export function useFailureToast(): (error: unknown) => void {
     (error) =>
       feedback.showToast({
         tone: 'error',
-        message: t('common.actionFailed', { cause: getErrorMessage(error) }),
+        message: t('common.actionFailed'),
+        details: getErrorMessage(error),
       }),
     [feedback, t],
   );

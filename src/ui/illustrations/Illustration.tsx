@@ -1,8 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
 import { useIsCompactLayout } from '../hooks/layoutHooks';
+import { useAppTheme } from '../theme/AppTheme';
 
 const CANVAS_WIDTH = 300;
 const CANVAS_HEIGHT = 200;
@@ -24,6 +25,17 @@ export function Illustration({ children }: PropsWithChildren): ReactElement {
         </G>
       </Svg>
     </View>
+  );
+}
+
+/** The guidance arrow, 32 high. The SVG `transform` positions its centre. */
+export function ArrowShape({ transform }: { readonly transform: string }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <G transform={transform}>
+      <Path d="M0-19L13 13L0 7L-13 13Z" fill={colors.primary} stroke={colors.primary} />
+      <Path d="M0-19L13 13L0 7Z" fill={colors.background} fillOpacity={0.25} />
+    </G>
   );
 }
 

@@ -24,15 +24,19 @@ export function classifyFailure(error: unknown): BackupFailure {
   return { code, cause, recordName: null };
 }
 
+/** The cause of a failure that has no message of its own. */
+export function getFailureDetails({ code, cause }: BackupFailure): string | undefined {
+  return code === 'unexpected' ? cause : undefined;
+}
+
 export function describeRestoreFailure(
-  { code, cause }: BackupFailure,
+  { code }: BackupFailure,
   { t, formatter }: Localization,
 ): { readonly title: string; readonly message: string } {
   const extension = formatter.isolateText(BACKUP_EXTENSION);
   return {
     title: t(`backup.failures.${code}.title`),
     message: t(`backup.failures.${code}.message`, {
-      cause,
       extension,
       gigabytes: MAXIMUM_FILE_SIZE_GB,
     }),
@@ -40,7 +44,7 @@ export function describeRestoreFailure(
 }
 
 export function describeExportFailure(
-  { code, cause, recordName }: BackupFailure,
+  { code, recordName }: BackupFailure,
   { t }: Localization,
 ): string {
   if (code === 'disk_full') {
@@ -50,6 +54,6 @@ export function describeExportFailure(
     return t('backup.save.tooLarge', { gigabytes: MAXIMUM_FILE_SIZE_GB });
   }
   return recordName === null
-    ? t('backup.failures.unexpected.message', { cause })
+    ? t('backup.failures.unexpected.message')
     : t('backup.save.damagedRecord', { name: recordName });
 }

@@ -5,8 +5,7 @@ import type { Position } from '../../../runtime/position/PositionState';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
-import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useAgeMs } from '../../../ui/hooks/clockHooks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -61,21 +60,15 @@ export function PositionSheet({
         selectable
       />
       <ListGroup>
-        <ListRow
-          icon="crosshairs-gps"
-          title={t('compass.position.accuracy')}
-          value={formatter.formatAccuracy(accuracyM).text}
+        <ReadingRow
+          label={t('compass.position.accuracy')}
+          value={formatter.formatAccuracy(accuracyM)}
         />
-        <ListRow
-          icon="image-filter-hdr"
-          title={t('compass.readings.altitude')}
-          value={altitudeM === null ? UNKNOWN_VALUE : formatter.formatLength(altitudeM).text}
+        <ReadingRow
+          label={t('compass.readings.altitude')}
+          value={altitudeM === null ? null : formatter.formatLength(altitudeM)}
         />
-        <ListRow
-          icon="clock-outline"
-          title={t('compass.position.updated')}
-          value={formatter.formatAge(ageMs)}
-        />
+        <ReadingRow label={t('compass.position.updated')} value={formatter.formatAge(ageMs)} />
       </ListGroup>
       <ButtonRow>
         <Button

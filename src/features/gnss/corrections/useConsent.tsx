@@ -51,6 +51,7 @@ export function useConsent(address: string, source: CorrectionSource | null): Co
     },
     dialog: request && (
       <ConfirmDialog
+        isCaution
         icon={ICONS[request.subject]}
         title={t(`gnss.consent.${request.subject}.title`)}
         message={t(`gnss.consent.${request.subject}.message`, {

@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
 import type { AveragedPoint } from '../../../core/gnss/averaging/PointAverager';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
-import { Reading, UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { Reading } from '../../../ui/components/Reading';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
-import { PreciseCoordinates } from '../status/PreciseCoordinates';
+import { formatPreciseCoordinates } from '../status/PreciseCoordinates';
 
 export function PointSummary({ point }: { readonly point: AveragedPoint | null }): ReactElement {
   const { t, formatter } = useLocalization();
@@ -16,10 +17,8 @@ export function PointSummary({ point }: { readonly point: AveragedPoint | null }
     point && convertToSeaLevelAltitudeM(point.position, point.position.ellipsoidHeightM);
   const digitCount = point?.fixType === 'fixed' ? 2 : 1;
 
-  function formatLength(lengthM: number | null, fractionDigitCount: number): string {
-    return lengthM === null
-      ? UNKNOWN_VALUE
-      : formatter.formatLength(lengthM, { fractionDigitCount }).text;
+  function formatLength(lengthM: number | null, fractionDigitCount: number): Quantity | null {
+    return lengthM === null ? null : formatter.formatLength(lengthM, { fractionDigitCount });
   }
 
   return (
@@ -33,38 +32,22 @@ export function PointSummary({ point }: { readonly point: AveragedPoint | null }
         />
       </View>
       <ListGroup>
-        <ListRow
-          accessible
-          icon="crosshairs-gps"
-          title={t('gnss.point.position')}
-          value={point ? undefined : UNKNOWN_VALUE}
-          stacksTrailing
-          trailing={
-            point && <PreciseCoordinates position={point.position} accuracyM={point.accuracyM} />
-          }
+        <ReadingRow
+          label={t('gnss.point.position')}
+          value={point && formatPreciseCoordinates(point, formatter)}
+          script="latin"
         />
-        <ListRow
-          accessible
-          icon="image-filter-hdr"
-          title={t('gnss.point.altitude')}
-          value={formatLength(altitudeM, digitCount)}
-        />
-        <ListRow
-          accessible
-          icon="satellite-variant"
-          title={t('gnss.point.fixType')}
+        <ReadingRow label={t('gnss.point.altitude')} value={formatLength(altitudeM, digitCount)} />
+        <ReadingRow
+          label={t('gnss.point.fixType')}
           value={t(`gnss.fix.${point?.fixType ?? 'none'}`)}
         />
-        <ListRow
-          accessible
-          icon="counter"
-          title={t('gnss.point.samples')}
+        <ReadingRow
+          label={t('gnss.point.samples')}
           value={formatter.formatNumber(point?.sampleCount ?? 0)}
         />
-        <ListRow
-          accessible
-          icon="scatter-plot-outline"
-          title={t('gnss.point.scatter')}
+        <ReadingRow
+          label={t('gnss.point.scatter')}
           value={formatLength(point?.scatterM ?? null, digitCount + 1)}
         />
       </ListGroup>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { selectPreciseDecimalCount } from '../../../core/coordinates/formatCoordinates';
 import type { LatLon } from '../../../core/geodesy/LatLon';
+import type { NumberFormatter } from '../../../i18n/formatters/NumberFormatter';
 import { AppText } from '../../../ui/components/AppText';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -12,16 +13,20 @@ interface PreciseCoordinatesProps {
 }
 
 /** Two lines of decimal degrees. The formats of the settings resolve only about a metre. */
-export function PreciseCoordinates({
-  position: { lat, lon },
-  accuracyM,
-}: PreciseCoordinatesProps): ReactElement {
-  const { formatter } = useLocalization();
+export function formatPreciseCoordinates(
+  { position: { lat, lon }, accuracyM }: PreciseCoordinatesProps,
+  formatter: NumberFormatter,
+): string {
   const decimalCount = selectPreciseDecimalCount(accuracyM);
   const lines = [
     `${Math.abs(lat).toFixed(decimalCount)}° ${lat < 0 ? 'S' : 'N'}`,
     `${Math.abs(lon).toFixed(decimalCount)}° ${lon < 0 ? 'W' : 'E'}`,
   ];
+  return lines.map(formatter.isolateText).join('\n');
+}
+
+export function PreciseCoordinates(props: PreciseCoordinatesProps): ReactElement {
+  const { formatter } = useLocalization();
   return (
     <AppText
       variant="bodyMedium"
@@ -29,7 +34,7 @@ export function PreciseCoordinates({
       script="latin"
       align={useIsLargeText() ? 'start' : 'end'}
     >
-      {lines.map(formatter.isolateText).join('\n')}
+      {formatPreciseCoordinates(props, formatter)}
     </AppText>
   );
 }

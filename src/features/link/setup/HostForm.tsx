@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '../../../ui/components/Button';
-import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
 import { TextField } from '../../../ui/forms/TextField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { GroupIllustration } from '../../../ui/illustrations/toolIllustrations';
 import { EmblemHeading, useHasRoomForEmblem } from '../EmblemHeading';
 import { useLinkSession } from '../useLinkSession';
 import { SetupLayout } from './SetupLayout';
@@ -32,9 +32,8 @@ export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElemen
       tabs={tabs}
       submitButton={<Button label={t('link.host.action')} onPress={hostSession} />}
     >
-      <EmblemHeading title={t('link.host.title')} message={t('link.host.message')}>
-        {hasRoomForEmblem && <Icon name="access-point" size={56} color="primary" />}
-      </EmblemHeading>
+      {hasRoomForEmblem && <GroupIllustration />}
+      <EmblemHeading title={t('link.host.title')} message={t('link.host.message')} />
       <TextField {...fieldProps} />
       {services.wifi.supportsWifiDirect() && (
         <ListGroup>

@@ -9,6 +9,7 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { OfflineMapIllustration } from '../../../ui/illustrations/placeIllustrations';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import {
@@ -73,8 +74,7 @@ export function OfflineMapsScreen(): ReactElement {
         )}
         {maps.length === 0 ? (
           <StateView
-            icon="map-plus"
-            tone="primary"
+            illustration={<OfflineMapIllustration />}
             title={t('map.offlineMaps.emptyTitle')}
             message={t('map.offlineMaps.emptyMessage')}
           />

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import type { Measurement } from '../../../store/measurements';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
 import { Reading } from '../../../ui/components/Reading';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { StateView } from '../../../ui/components/StateView';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -65,7 +65,7 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
         {properties.length > 0 && (
           <ListGroup>
             {properties.map(({ label, value }) => (
-              <ListRow key={label} accessible title={label} value={value} />
+              <ReadingRow key={label} label={label} value={value} />
             ))}
           </ListGroup>
         )}

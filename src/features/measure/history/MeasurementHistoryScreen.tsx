@@ -15,6 +15,7 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { MeasurementIllustration } from '../../../ui/illustrations/toolIllustrations';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
@@ -83,8 +84,7 @@ export function MeasurementHistoryScreen(): ReactElement {
       {isEmpty ? (
         <ScreenContent>
           <StateView
-            icon="ruler"
-            tone="primary"
+            illustration={<MeasurementIllustration />}
             title={t('measure.history.empty.title')}
             message={t('measure.history.empty.message')}
             primaryAction={{ label: t('measure.history.empty.action'), onPress: navigation.goBack }}

@@ -3,13 +3,14 @@ import {
   computeSegmentLengthM,
   listSegments,
 } from '../../../core/measure/polyline';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
 import type { Measurement } from '../../../store/measurements';
 import { formatArLength, formatMeasurement, formatTilt } from '../formatMeasurement';
 
 interface MeasurementProperty {
   readonly label: string;
-  readonly value: string;
+  readonly value: Quantity;
 }
 
 export function listSegmentLengthsM({ points, kind }: Measurement): number[] {
@@ -24,24 +25,27 @@ export function listProperties(
   const { kind, points, pitchDeg, rollDeg } = measurement;
   if (pitchDeg !== null && rollDeg !== null) {
     return [
-      { label: t('measure.level.pitch'), value: formatTilt(pitchDeg, formatter).text },
-      { label: t('measure.level.roll'), value: formatTilt(rollDeg, formatter).text },
+      { label: t('measure.level.pitch'), value: formatTilt(pitchDeg, formatter) },
+      { label: t('measure.level.roll'), value: formatTilt(rollDeg, formatter) },
     ];
   }
   const sides = listSegmentLengthsM(measurement).map((lengthM, index) => ({
     label: t('measure.detail.side', { number: index + 1 }),
-    value: formatArLength(lengthM, formatter).text,
+    value: formatArLength(lengthM, formatter),
   }));
   if (kind === 'area') {
     const perimeter = formatArLength(computePolylineLengthM(points, true), formatter);
-    return [{ label: t('measure.detail.perimeter'), value: perimeter.text }, ...sides];
+    return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...sides];
   }
   return sides.length > 1 ? sides : [];
 }
 
 export function createShareText(measurement: Measurement, localization: Localization): string {
-  const { text } = formatMeasurement(measurement, localization);
-  return [{ label: measurement.name, value: text }, ...listProperties(measurement, localization)]
-    .map(({ label, value }) => label + localization.t('measure.detail.separator') + value)
+  const quantity = formatMeasurement(measurement, localization);
+  return [
+    { label: measurement.name, value: quantity },
+    ...listProperties(measurement, localization),
+  ]
+    .map(({ label, value }) => label + localization.t('measure.detail.separator') + value.text)
     .join('\n');
 }

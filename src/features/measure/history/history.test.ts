@@ -110,6 +110,9 @@ describe('photos', () => {
 
     await attachSnapshot(runtime, { measurementId: measurement.id, view, camera: CAMERA });
 
-    expect(runtime.feedback.toast.getValue().message).toBe('Saved without a photo: ENOSPC');
+    expect(runtime.feedback.toast.getValue()).toMatchObject({
+      message: 'Saved without a photo',
+      details: 'ENOSPC',
+    });
   });
 });

@@ -42,7 +42,7 @@ export async function attachSnapshot(
     store.measurements.updateEntity(measurementId, { photoUri, photoCamera: camera });
   } catch (error) {
     const { t } = localization.getValue();
-    const message = t('measure.ar.photoFailed', { cause: getErrorMessage(error) });
-    feedback.showToast({ tone: 'warning', message });
+    const message = t('measure.ar.photoFailed');
+    feedback.showToast({ tone: 'warning', message, details: getErrorMessage(error) });
   }
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { NaturalObject } from '../../../core/astronomy/ephemeris';
 import { findNight } from '../../../core/astronomy/night';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
@@ -25,10 +25,9 @@ export function NaturalObjectDetails({
       <AltitudeCard object={object} observer={observer} nowMs={nowMs} />
       <ListGroup style={skyStyles.block}>
         {listObjectProperties(object, nowMs, localization).map(({ key, value }) => (
-          <ListRow
+          <ReadingRow
             key={key}
-            accessible
-            title={localization.t(`sky.detail.properties.${key}`)}
+            label={localization.t(`sky.detail.properties.${key}`)}
             value={value}
           />
         ))}

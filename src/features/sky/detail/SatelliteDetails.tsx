@@ -6,7 +6,7 @@ import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propa
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { Banner } from '../../../ui/components/Banner';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -95,15 +95,13 @@ export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
       {hasPosition && <SectionHeader title={t('sky.passes.week')} />}
       {hasPosition && <WeekPasses {...props} />}
       <ListGroup style={skyStyles.block}>
-        <ListRow
-          accessible
-          title={t('sky.detail.orbit')}
-          subtitle={describeElementAge(satellite.epochTimeMs, nowMs, localization)}
+        <ReadingRow
+          label={t('sky.detail.orbit')}
+          value={describeElementAge(satellite.epochTimeMs, nowMs, localization)}
         />
-        <ListRow
-          accessible
-          title={t('sky.detail.properties.designation')}
-          subtitle={`NORAD ${satellite.elements.NORAD_CAT_ID}`}
+        <ReadingRow
+          label={t('sky.detail.properties.designation')}
+          value={`NORAD ${satellite.elements.NORAD_CAT_ID}`}
         />
       </ListGroup>
     </>

@@ -8,22 +8,23 @@ import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
 import type { SolarSystemBody } from '../../../core/astronomy/SkyObject';
 import { computeNorm } from '../../../core/math/vector3';
 import { METRES_PER_KILOMETRE } from '../../../core/units/length';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
 
 interface ObjectProperty {
   readonly key:
     'illumination' | 'magnitude' | 'opticalAid' | 'constellation' | 'distance' | 'designation';
-  readonly value: string;
+  readonly value: Quantity | string;
 }
 
 function formatBodyDistance(
   body: SolarSystemBody,
   nowMs: number,
   { t, formatter }: Localization,
-): string {
+): Quantity | string {
   const distanceM = computeNorm(computeGeocentricPositionKm(body, nowMs)) * METRES_PER_KILOMETRE;
   if (body.id === 'moon') {
-    return formatter.formatDistance(distanceM).text;
+    return formatter.formatDistance(distanceM);
   }
   const { value, unit } = formatter.formatDistance(distanceM / 1e6);
   return t('sky.detail.millions', { value, unit });

@@ -94,6 +94,7 @@ export function useObjectChoice(
     requestGuidance,
     sunWarningDialog: hazardousObject && (
       <ConfirmDialog
+        isCaution
         icon="weather-sunny-alert"
         title={t('skyMap.sunWarning.title')}
         message={t(`skyMap.sunWarning.${isNearSun ? 'nearSun' : 'sun'}`)}

@@ -2,9 +2,8 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { computeEpochDay } from '../../../core/astronomy/civilTime';
 import { findMoonQuarterTimeMs } from '../../../core/astronomy/moonPhase';
-import { AppText } from '../../../ui/components/AppText';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../ui/layout/Screen';
 import { ObserverBanner } from '../../observer/ObserverBanner';
@@ -42,16 +41,10 @@ export function MoonTab({ observer, nowMs }: SkyViewProps): ReactElement {
           onSelect={setChosenEpochDay}
         />
         {nextQuarters.map(({ quarter, timeMs }) => (
-          <ListRow
+          <ReadingRow
             key={quarter}
-            accessible
-            title={
-              <AppText variant="bodyMedium" color="onSurfaceVariant">
-                {t(`sky.moon.next.${quarter}`)}
-              </AppText>
-            }
-            trailing={<AppText variant="labelLarge">{formatDayAndTime(timeMs)}</AppText>}
-            stacksTrailing
+            label={t(`sky.moon.next.${quarter}`)}
+            value={formatDayAndTime(timeMs)}
           />
         ))}
       </ListGroup>

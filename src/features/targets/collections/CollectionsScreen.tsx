@@ -9,6 +9,7 @@ import { StateView } from '../../../ui/components/StateView';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { CollectionIllustration } from '../../../ui/illustrations/placeIllustrations';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
@@ -44,8 +45,7 @@ export function CollectionsScreen(): ReactElement {
         contentContainerStyle={styles.list}
         ListEmptyComponent={
           <StateView
-            icon="folder-plus-outline"
-            tone="primary"
+            illustration={<CollectionIllustration />}
             title={t('targets.collections.emptyTitle')}
             message={t('targets.collections.emptyMessage')}
             primaryAction={createAction}

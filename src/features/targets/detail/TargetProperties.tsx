@@ -11,6 +11,7 @@ import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { IconButton } from '../../../ui/components/IconButton';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
@@ -63,22 +64,16 @@ export function TargetProperties({ target }: { readonly target: Target }): React
         }
       />
       {accuracyM !== null && (
-        <ListRow
-          accessible
-          icon="bullseye"
-          title={t('gnss.accuracy')}
-          subtitle={fixType ? t('gnss.fix.label', { name: t(`gnss.fix.${fixType}`) }) : undefined}
-          value={formatPreciseAccuracy(accuracyM, formatter).text}
+        <ReadingRow
+          label={t('gnss.accuracy')}
+          caption={fixType ? t('gnss.fix.label', { name: t(`gnss.fix.${fixType}`) }) : undefined}
+          value={formatPreciseAccuracy(accuracyM, formatter)}
         />
       )}
       {alt !== null && (
-        <ListRow
-          accessible
-          icon="image-filter-hdr"
-          title={t('compass.readings.altitude')}
-          value={
-            formatter.formatLength(alt, { fractionDigitCount: fixType === 'fixed' ? 2 : 0 }).text
-          }
+        <ReadingRow
+          label={t('compass.readings.altitude')}
+          value={formatter.formatLength(alt, { fractionDigitCount: fixType === 'fixed' ? 2 : 0 })}
         />
       )}
       {target.note !== '' && (

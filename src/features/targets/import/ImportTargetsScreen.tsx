@@ -72,8 +72,9 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
           message={
             state.status === 'refused'
               ? describeRefusal(state, localization)
-              : t('common.actionFailed', { cause: state.cause })
+              : t('common.actionFailed')
           }
+          details={state.status === 'failed' ? state.cause : undefined}
           primaryAction={{ label: t('targets.import.chooseAnother'), onPress }}
         />
       );

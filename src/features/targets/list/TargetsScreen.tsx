@@ -10,6 +10,7 @@ import { SearchField } from '../../../ui/forms/SearchField';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { TargetsIllustration } from '../../../ui/illustrations/placeIllustrations';
 import { TabHeader } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
@@ -78,8 +79,7 @@ export function TargetsScreen(): ReactElement {
       {targets.length === 0 ? (
         <ScreenContent>
           <StateView
-            icon="map-marker-plus-outline"
-            tone="primary"
+            illustration={<TargetsIllustration />}
             title={t('targets.empty.title')}
             message={t('targets.empty.message')}
             primaryAction={addAction}

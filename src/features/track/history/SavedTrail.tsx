@@ -56,7 +56,7 @@ export function SavedTrail({ trackId }: { readonly trackId: string }): ReactElem
           icon="alert-circle-outline"
           tone="error"
           title={t('track.history.unreadable')}
-          message={cause}
+          details={cause}
           action={{ label: t('common.actions.retry'), onPress: () => setCause(null) }}
         />
       )}

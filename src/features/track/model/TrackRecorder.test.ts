@@ -76,7 +76,7 @@ test('moves an unreadable interrupted track to History', async () => {
   const { simulator, runtime } = await walkAndEnterPhase('recording');
   await runtime.services.database.executeQuery("UPDATE trail_chunks SET bytes = x'0102030405'");
   const { feedback, store } = await relaunchApp(simulator);
-  expect(feedback.toast.getValue().message).toContain('invalid checksum');
+  expect(feedback.toast.getValue().details).toContain('invalid checksum');
   expect(store.tracks.getValue()).toMatchObject([{ state: 'finished' }]);
 });
 

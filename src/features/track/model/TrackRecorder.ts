@@ -125,8 +125,8 @@ export class TrackRecorder {
       await permissions.requestPermission('notifications');
     } catch (error) {
       const { t } = localization.getValue();
-      const message = t('common.actionFailed', { cause: getErrorMessage(error) });
-      feedback.showToast({ tone: 'error', message });
+      const message = t('common.actionFailed');
+      feedback.showToast({ tone: 'error', message, details: getErrorMessage(error) });
     }
   }
 }

@@ -88,8 +88,8 @@ function finishTrack(context: TrackContext): void {
 
 function reportOpenFailure({ runtime, openEvent }: TrackContext, error: unknown): void {
   const { feedback, localization, store } = runtime;
-  const message = localization.getValue().t('track.openFailed', { cause: getErrorMessage(error) });
-  feedback.showToast({ tone: 'error', message });
+  const message = localization.getValue().t('track.openFailed');
+  feedback.showToast({ tone: 'error', message, details: getErrorMessage(error) });
   if (openEvent?.type === 'RESTORE') {
     // The points stay stored. In History, the user can open the track again or delete it.
     store.tracks.updateEntity(openEvent.trackId, {

@@ -94,7 +94,7 @@ export const ar: Translation<typeof en> = {
     },
     unexpected: {
       title: 'لم تُستعد النسخة',
-      message: 'تأكد من وجود مساحة فارغة على الهاتف ثم أعد المحاولة. ({{cause}})',
+      message: 'تأكد من وجود مساحة فارغة على الهاتف ثم أعد المحاولة.',
     },
   },
 };

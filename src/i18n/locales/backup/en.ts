@@ -91,7 +91,7 @@ export const en = {
     },
     unexpected: {
       title: 'The backup wasn’t restored',
-      message: 'Check that your phone has free space, then try again. ({{cause}})',
+      message: 'Check that your phone has free space, then try again.',
     },
   },
 } as const;

@@ -99,7 +99,7 @@ export const es: Translation<typeof en> = {
     },
     unexpected: {
       title: 'No se restauró la copia',
-      message: 'Comprueba que el teléfono tiene espacio libre y vuelve a intentarlo. ({{cause}})',
+      message: 'Comprueba que el teléfono tiene espacio libre y vuelve a intentarlo.',
     },
   },
 };

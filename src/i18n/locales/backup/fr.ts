@@ -101,7 +101,7 @@ export const fr: Translation<typeof en> = {
     },
     unexpected: {
       title: 'La sauvegarde n’a pas été restaurée',
-      message: 'Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez. ({{cause}})',
+      message: 'Vérifiez qu’il reste de l’espace sur le téléphone, puis réessayez.',
     },
   },
 };

@@ -35,7 +35,7 @@ export const ar: Translation<typeof en> = {
   loading: 'جارٍ التحميل',
   name: 'الاسم',
   unknownValue: 'غير معروف',
-  actionFailed: 'تعذّر إتمام العملية: {{cause}}',
+  actionFailed: 'تعذّر إتمام العملية. أعد المحاولة.',
   validation: {
     required: 'لا يمكن ترك هذا الحقل فارغًا.',
     tooLong: 'النص طويل جدًا. الحد الأقصى للأحرف {{maximum}}.',

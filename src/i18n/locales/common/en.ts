@@ -32,7 +32,7 @@ export const en = {
   loading: 'Loading',
   name: 'Name',
   unknownValue: 'Unknown',
-  actionFailed: 'That didn’t work: {{cause}}',
+  actionFailed: 'That didn’t work. Try again.',
   validation: {
     required: 'This can’t be empty.',
     tooLong: 'Too long. The limit is {{maximum}} characters.',

@@ -35,7 +35,7 @@ export const es: Translation<typeof en> = {
   loading: 'Cargando',
   name: 'Nombre',
   unknownValue: 'Desconocido',
-  actionFailed: 'No ha funcionado: {{cause}}',
+  actionFailed: 'No ha funcionado. Vuelve a intentarlo.',
   validation: {
     required: 'Este campo no puede estar vacío.',
     tooLong: 'Demasiado largo. El límite es de {{maximum}} caracteres.',

@@ -35,7 +35,7 @@ export const fr: Translation<typeof en> = {
   loading: 'Chargement',
   name: 'Nom',
   unknownValue: 'Inconnu',
-  actionFailed: 'Cela n’a pas fonctionné : {{cause}}',
+  actionFailed: 'Cela n’a pas fonctionné. Réessayez.',
   validation: {
     required: 'Ce champ ne peut pas être vide.',
     tooLong: 'Trop long. La limite est de {{maximum}} caractères.',

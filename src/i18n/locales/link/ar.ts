@@ -94,7 +94,7 @@ export const ar: Translation<typeof en> = {
       title: 'الجلسة ممتلئة',
       message: 'مع المضيف {{maximum}} شخصًا بالفعل. يمكنك الانضمام عندما يغادر أحدهم.',
     },
-    unexpected: { title: 'لم تبدأ الجلسة', message: 'السبب: {{cause}}' },
+    unexpected: { title: 'لم تبدأ الجلسة', message: 'تأكد من تشغيل Wi-Fi ثم أعد المحاولة.' },
   },
   status: { sharing: 'تتم المشاركة', interrupted: 'متوقفة' },
   invitation: {

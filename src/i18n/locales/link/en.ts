@@ -100,7 +100,10 @@ export const en = {
       message:
         'The host already has {{maximum}} people with them. You can join when someone leaves.',
     },
-    unexpected: { title: 'The session didn’t start', message: 'Cause: {{cause}}' },
+    unexpected: {
+      title: 'The session didn’t start',
+      message: 'Check that Wi-Fi is on, then try again.',
+    },
   },
   status: { sharing: 'Sharing', interrupted: 'Paused' },
   invitation: {

@@ -102,7 +102,10 @@ export const es: Translation<typeof en> = {
       title: 'La sesión está llena',
       message: 'Ya hay {{maximum}} personas con el anfitrión. Podrás unirte cuando alguien salga.',
     },
-    unexpected: { title: 'La sesión no ha empezado', message: 'Causa: {{cause}}' },
+    unexpected: {
+      title: 'La sesión no ha empezado',
+      message: 'Comprueba que el wifi está activado y vuelve a intentarlo.',
+    },
   },
   status: { sharing: 'En directo', interrupted: 'En pausa' },
   invitation: {

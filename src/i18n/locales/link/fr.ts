@@ -108,7 +108,10 @@ export const fr: Translation<typeof en> = {
       message:
         '{{maximum}} personnes accompagnent déjà l’hôte. Vous pourrez la rejoindre après un départ.',
     },
-    unexpected: { title: 'La session n’a pas démarré', message: 'Cause : {{cause}}' },
+    unexpected: {
+      title: 'La session n’a pas démarré',
+      message: 'Vérifiez que le Wi-Fi est activé, puis réessayez.',
+    },
   },
   status: { sharing: 'En direct', interrupted: 'En pause' },
   invitation: {

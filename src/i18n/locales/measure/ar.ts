@@ -35,7 +35,7 @@ export const ar: Translation<typeof en> = {
     closeShape: 'إغلاق الشكل',
     areaCaption: 'المساحة · المحيط {{perimeter}}',
     discardTitle: 'هل تريد تجاهل هذا القياس؟',
-    photoFailed: 'تم الحفظ من دون صورة: {{cause}}',
+    photoFailed: 'تم الحفظ من دون صورة',
     found: { floor: 'تم رصد الأرضية', wall: 'تم رصد الجدار', other: 'تم رصد سطح' },
     pointCount_zero: '{{surface}} · {{count}} نقطة',
     pointCount_one: '{{surface}} · نقطة واحدة',

@@ -33,7 +33,7 @@ export const en = {
     closeShape: 'Close shape',
     areaCaption: 'Area · {{perimeter}} around',
     discardTitle: 'Discard this measurement?',
-    photoFailed: 'Saved without a photo: {{cause}}',
+    photoFailed: 'Saved without a photo',
     found: { floor: 'Floor found', wall: 'Wall found', other: 'Surface found' },
     pointCount_one: '{{surface}} · {{count}} point',
     pointCount_other: '{{surface}} · {{count}} points',

@@ -36,7 +36,7 @@ export const es: Translation<typeof en> = {
     closeShape: 'Cerrar',
     areaCaption: 'Área · contorno de {{perimeter}}',
     discardTitle: '¿Descartar esta medida?',
-    photoFailed: 'Medida guardada sin foto: {{cause}}',
+    photoFailed: 'Medida guardada sin foto',
     found: { floor: 'Suelo detectado', wall: 'Pared detectada', other: 'Superficie detectada' },
     pointCount_one: '{{surface}} · {{count}} punto',
     pointCount_many: '{{surface}} · {{count}} de puntos',

@@ -36,7 +36,7 @@ export const fr: Translation<typeof en> = {
     closeShape: 'Fermer',
     areaCaption: 'Surface · tour de {{perimeter}}',
     discardTitle: 'Abandonner cette mesure ?',
-    photoFailed: 'Mesure enregistrée sans photo : {{cause}}',
+    photoFailed: 'Mesure enregistrée sans photo',
     found: { floor: 'Sol détecté', wall: 'Mur détecté', other: 'Surface détectée' },
     pointCount_one: '{{surface}} · {{count}} point',
     pointCount_many: '{{surface}} · {{count}} de points',

@@ -28,7 +28,7 @@ export const ar: Translation<typeof en> = {
   },
   saved: 'تم حفظ «{{name}}» في السجل',
   opening: 'جارٍ فتح المسار',
-  openFailed: 'تعذّر فتح هذا المسار: {{cause}}',
+  openFailed: 'تعذّر فتح هذا المسار',
   sources: { gnss: 'الأقمار', fused: 'أقمار + خطوات', dr: 'عدّ الخطوات' },
   legend: { gnss: 'الأقمار', fused: 'أقمار + خطوات', dr: 'خطوات فقط', gap: 'غير مسجّل' },
   readings: { distance: 'المسافة', steps: 'الخطوات', floors: 'الطوابق', duration: 'المدة' },

@@ -26,7 +26,7 @@ export const en = {
   },
   saved: '{{name}} saved to History',
   opening: 'Opening your walk',
-  openFailed: 'This walk can’t be opened: {{cause}}',
+  openFailed: 'This walk can’t be opened',
   sources: { gnss: 'Satellites', fused: 'Satellites + steps', dr: 'Counting steps' },
   legend: {
     gnss: 'Satellites',

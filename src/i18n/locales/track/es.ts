@@ -28,7 +28,7 @@ export const es: Translation<typeof en> = {
   },
   saved: '«{{name}}» está en el historial',
   opening: 'Abriendo tu ruta',
-  openFailed: 'No se puede abrir esta ruta: {{cause}}',
+  openFailed: 'No se puede abrir esta ruta',
   sources: { gnss: 'Satélites', fused: 'Satélites + pasos', dr: 'Contando pasos' },
   legend: { gnss: 'Satélites', fused: 'Satélites + pasos', dr: 'Solo pasos', gap: 'Sin grabar' },
   readings: { distance: 'Distancia', steps: 'Pasos', floors: 'Plantas', duration: 'Tiempo' },

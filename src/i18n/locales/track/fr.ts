@@ -29,7 +29,7 @@ export const fr: Translation<typeof en> = {
   },
   saved: '«\u00A0{{name}}\u00A0» est dans l’historique',
   opening: 'Ouverture du trajet',
-  openFailed: 'Impossible d’ouvrir ce trajet\u00A0: {{cause}}',
+  openFailed: 'Impossible d’ouvrir ce trajet',
   sources: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Podomètre' },
   legend: { gnss: 'Satellites', fused: 'Satellites + pas', dr: 'Podomètre', gap: 'Non enregistré' },
   readings: { distance: 'Distance', steps: 'Pas', floors: 'Étages', duration: 'Durée' },
