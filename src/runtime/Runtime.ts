@@ -70,7 +70,7 @@ export function createSharedRuntime(services: Services): Runtime {
   const localization = observeLocalization(store.settings, services);
   const isForeground = observeForeground(services.appLifecycle);
   const motionSamples = createMotionSampleStream(services.motionSensors);
-  const magneticFieldTracker = new MagneticFieldTracker(store, services.clock);
+  const magneticFieldTracker = new MagneticFieldTracker(store, services);
   const magneticField = magneticFieldTracker.field;
   const { orientation, motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,

@@ -3,8 +3,16 @@ import { number, object, type ObjectSchema, string } from 'yup';
 import type { LatLon } from '../core/geodesy/LatLon';
 import { latitudeSchema, longitudeSchema } from './fieldSchemas';
 
+/** What indicates that the user is still at a stored place. It is not part of a backup. */
+export interface PlaceEvidence {
+  /** The device's IANA time zone when the place was stored or confirmed. */
+  readonly deviceTimeZone?: string;
+  readonly confirmedUnixTimeMs?: number;
+  readonly usedUnixTimeMs?: number;
+}
+
 /** A position that is good enough for the declination and the sky, but not for distances. */
-export interface KnownPosition extends LatLon {
+export interface KnownPosition extends LatLon, PlaceEvidence {
   readonly ellipsoidHeightM: number | null;
   readonly unixTimeMs: number;
 }
@@ -12,14 +20,14 @@ export interface KnownPosition extends LatLon {
 const MAXIMUM_NAME_LENGTH = 200;
 
 /** The place that the user has chosen for the sky and the Qibla. */
-export interface SkyPlace extends LatLon {
+export interface SkyPlace extends LatLon, PlaceEvidence {
   /** Null for typed coordinates. */
   readonly name: string | null;
   /** The time of the choice. */
   readonly unixTimeMs: number;
 }
 
-export const skyPlaceSchema: ObjectSchema<SkyPlace> = object({
+export const skyPlaceSchema: ObjectSchema<Omit<SkyPlace, keyof PlaceEvidence>> = object({
   lat: latitudeSchema,
   lon: longitudeSchema,
   name: string().max(MAXIMUM_NAME_LENGTH).nullable().defined(),

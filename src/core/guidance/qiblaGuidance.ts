@@ -6,7 +6,9 @@ import { MEAN_EARTH_RADIUS_M } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
 import { computeQiblaBearingDeg, KAABA_POSITION } from '../geodesy/qibla';
 import { normalizeSignedDegrees, toDegrees } from '../math/angles';
-import { classifyHeadingAccuracy } from '../orientation/heading';
+import { clampToRange } from '../math/numbers';
+import { computeReachM } from '../position/PositionEstimator';
+import { classifyAngle } from './certainty';
 import type { CourseTolerance } from './onCourse';
 
 /** An `enterDeg` of 3° is a product requirement; `exitDeg` adds 1° of hysteresis. */
@@ -16,6 +18,10 @@ export const QIBLA_TOLERANCE: CourseTolerance = { enterDeg: 3, exitDeg: 4 };
 const KAABA_RADIUS_M = 20;
 /** Design value: with `positionErrorM` above 50, the user may be outside the courtyard. */
 const MAXIMUM_AT_KAABA_ERROR_M = 50;
+/** Applies to a chosen city, a stored position and an approximate location. */
+export const STORED_PLACE_ERROR_M = 3000;
+/** Design value: without a sign of a journey, the user is within 100 km of a stored place. */
+const MAXIMUM_LOCAL_TRAVEL_M = 100_000;
 /** Design value: above an altitude of 75°, a person cannot judge the azimuth of a body. */
 const MAXIMUM_REFERENCE_ALTITUDE_DEG = 75;
 /** Design value: a Moon that is less than 10% illuminated is hard to find. */
@@ -45,9 +51,20 @@ export function computeQibla(position: LatLon, positionErrorM: number): Qibla {
   };
 }
 
+/** The Qibla of a stored `place`. Its error covers local travel during `unconfirmedMs`. */
+export function computeStoredQibla(place: LatLon, unconfirmedMs: number): Qibla {
+  const travelM = clampToRange(
+    computeReachM(unconfirmedMs, 0),
+    STORED_PLACE_ERROR_M,
+    MAXIMUM_LOCAL_TRAVEL_M,
+  );
+  const { bearingErrorDeg } = computeQibla(place, travelM);
+  return { ...computeQibla(place, STORED_PLACE_ERROR_M), bearingErrorDeg };
+}
+
 /** Whether the compass and the position together are accurate enough to confirm the direction. */
 export function canConfirmQibla({ bearingErrorDeg }: Qibla, headingErrorDeg: number): boolean {
-  return classifyHeadingAccuracy(Math.hypot(headingErrorDeg, bearingErrorDeg)) !== 'poor';
+  return classifyAngle(Math.hypot(headingErrorDeg, bearingErrorDeg)) === 'exact';
 }
 
 export interface CelestialReference {

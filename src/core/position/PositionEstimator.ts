@@ -40,7 +40,7 @@ export interface StepDisplacement {
 }
 
 /** The distance that motion of unknown kind covers in `durationMs`. */
-function computeReachM(durationMs: number, lastSpeedMps: number): number {
+export function computeReachM(durationMs: number, lastSpeedMps: number): number {
   const durationS = durationMs / MS_PER_SECOND;
   const initialSpeedMps = Math.max(lastSpeedMps, INITIAL_SPEED_MPS);
   const meanSpeedMps = initialSpeedMps + (ACCELERATION_MPS2 * durationS) / 2;

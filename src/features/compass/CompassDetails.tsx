@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MagneticField } from '../../core/geodesy/magneticField';
@@ -8,13 +8,11 @@ import type { PositionState } from '../../runtime/position/PositionState';
 import { Card } from '../../ui/components/Card';
 import { IconTile } from '../../ui/components/IconTile';
 import { ListRow } from '../../ui/components/ListRow';
-import { useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
+import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { PositionReadings } from './position/PositionReadings';
-import { PositionSheet } from './position/PositionSheet';
 import { TargetCard } from './targets/TargetCard';
 
 /** Explains how to get a first pin: by saving a target, or by showing a hidden one. */
@@ -48,6 +46,10 @@ interface CompassDetailsProps {
   readonly positionState: PositionState;
   readonly magneticField: MagneticField | null;
   readonly legs: readonly Leg[];
+  readonly bannerCount: number;
+  /** Replaces the card while `bannerCount` is positive. */
+  readonly bannerSlot: ReactElement;
+  readonly onShowPosition: () => void;
 }
 
 /**
@@ -59,42 +61,28 @@ export function CompassDetails({
   positionState,
   magneticField,
   legs,
+  bannerCount,
+  bannerSlot,
+  onShowPosition,
 }: CompassDetailsProps): ReactElement {
-  const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
   const hasToast = useLiveValue(useRuntime().feedback.toast) !== null;
-  const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
-  const bannerCount = Number(headingProblem !== null) + Number(hasPositionProblem(positionState));
-  const { status, position } = positionState;
+  const { position } = positionState;
   const hasReadings = bannerCount < 2 && (position !== null || magneticField !== null);
   const hasCard = bannerCount === 0 && position !== null && !hasToast;
-  const showPosition = (): void => setIsPositionSheetOpen(true);
   return (
     <>
       {hasReadings && (
         <PositionReadings
           positionState={positionState}
           magneticField={magneticField}
-          onShowPosition={showPosition}
+          onShowPosition={onShowPosition}
         />
       )}
       <View style={[styles.bottom, !hasReadings && styles.inDialMargin]}>
-        {bannerCount > 0 && (
-          <CompassBanners
-            headingProblem={headingProblem}
-            positionState={positionState}
-            onShowPosition={showPosition}
-          />
-        )}
+        {bannerCount > 0 && bannerSlot}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
       </View>
-      {isPositionSheetOpen && position && (
-        <PositionSheet
-          position={position}
-          isCurrent={status === 'active'}
-          onDismiss={() => setIsPositionSheetOpen(false)}
-        />
-      )}
     </>
   );
 }

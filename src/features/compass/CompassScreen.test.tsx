@@ -1,7 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { doubleTapElement } from '../../../test/support/doubleTapElement';
 import { renderApp } from '../../../test/support/renderApp';
 import { createOutdatedCalibration } from '../../../test/support/screens/compassSetup';
+import { computeDestination } from '../../core/geodesy/bearing';
+import { MS_PER_HOUR } from '../../core/units/time';
+import { addTarget } from '../../store/targets';
 
 const TEXT_UPDATE_INTERVAL_MS = 200;
 
@@ -113,6 +117,19 @@ describe('states', () => {
     expect(screen.getByText('~240 m')).toBeOnTheScreen();
   });
 
+  test('does not call a target "Here" with a 500 m fix', async () => {
+    const { runtime, simulator } = await renderCompass({
+      sampleData: [],
+      simulatorState: { fixAccuracyM: 500 },
+    });
+    const place = computeDestination(simulator.getState().position, 0, 16);
+
+    await act(async () => addTarget(runtime.store, { name: 'Tent', source: 'coords', ...place }));
+
+    expect(screen.getByLabelText('Tent, about 16 metres')).toBeOnTheScreen();
+    expect(screen.queryByText('Here')).toBeNull();
+  });
+
   test('a 120 m fix gives the same distance on the dial, the list, the detail and Navigate', async () => {
     await renderCompass({ simulatorState: { fixAccuracyM: 120 } });
     expect(screen.getByText('~240 m')).toBeOnTheScreen();
@@ -203,11 +220,11 @@ describe('Mark here', () => {
     ['Save a rough position?', { fixAccuracyM: 120 }],
     ['Save your last position?', { hasSatelliteSignal: false }],
   ])('saves only after asking "%s"', async (question, stateChanges) => {
-    const { runtime, simulator, runSensors } = await renderCompass({ sampleData: [] });
+    const { markHere, runtime, simulator, runSensors } = await renderCompass({ sampleData: [] });
     simulator.setState(stateChanges);
     await runSensors(50_000);
 
-    await pressButton('Mark here');
+    await markHere();
     expect(screen.getByText(question)).toBeOnTheScreen();
     expect(runtime.store.targets.getValue()).toHaveLength(0);
 
@@ -234,7 +251,24 @@ describe('My position', () => {
     await pressButton('Share');
 
     expect(simulator.getEventDetails('sharedText')).toEqual([
-      '48.85300, 2.30550\ngeo:48.853,2.3055',
+      expect.stringMatching(/^48.85300, 2.30550\n.*\ngeo:48.853,2.3055$/s),
+    ]);
+  });
+
+  test('shares a 2-hour-old position with its time, accuracy and altitude', async () => {
+    const unixTimeMs = Date.UTC(2026, 5, 15, 10, 30);
+    const { simulator, runSensors } = await renderCompass({ unixTimeMs });
+    simulator.setState({ hasSatelliteSignal: false });
+    simulator.skipTime(2 * MS_PER_HOUR);
+    await runSensors(2000);
+
+    await pressButton('Details');
+    await pressButton('Share');
+
+    expect(simulator.getEventDetails('sharedText')[0].split('\n').slice(1, -1)).toEqual([
+      'My last known position, on 15 Jun 2026, 12:30 CEST',
+      expect.stringMatching(/^Accuracy: ±4\sm then, ±180\skm now$/),
+      expect.stringMatching(/^Altitude: 35\sm$/),
     ]);
   });
 });

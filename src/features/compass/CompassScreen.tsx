@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NorthCrossingDetector } from '../../core/compass/NorthCrossingDetector';
@@ -6,11 +6,12 @@ import {
   observeCompassState,
   selectHeadingDeg,
 } from '../../runtime/orientation/observeCompassState';
+import { isHeadingExact } from '../../runtime/orientation/observeHeading';
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { Button, ButtonRow } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useIsScreenActive } from '../../ui/hooks/screenActivity';
-import { useLiveListener, useLiveValue } from '../../ui/hooks/useLiveValue';
+import { useLiveListener, useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -19,11 +20,13 @@ import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
 import { MINIMUM_TOUCH_SIZE } from '../../ui/theme/metrics';
+import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
 import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
 import { selectCompassLegs, selectPinCandidates } from './model/compassLegs';
+import { PositionSheet } from './position/PositionSheet';
 import { MarkHereButton } from './targets/MarkHereButton';
 import { useCompassLayout } from './useCompassLayout';
 
@@ -40,7 +43,8 @@ function useNorthHaptic(): void {
   useLiveListener(heading, (value) => {
     if (
       value?.source === 'compass' &&
-      detector?.detectCrossing(selectHeadingDeg(value, northRef))
+      detector?.detectCrossing(selectHeadingDeg(value, northRef)) &&
+      isHeadingExact(value)
     ) {
       feedback.playHaptic('tick');
     }
@@ -64,8 +68,25 @@ export function CompassScreen(): ReactElement {
     () => selectCompassLegs(positionState, candidates),
     [positionState, candidates],
   );
+  const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
+  const showPosition = (): void => setIsPositionSheetOpen(true);
+  const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
+  const bannerCount = Number(headingProblem !== null) + Number(hasPositionProblem(positionState));
   useNorthHaptic();
 
+  const banners = (
+    <CompassBanners
+      headingProblem={headingProblem}
+      positionState={positionState}
+      onShowPosition={showPosition}
+    />
+  );
+  const chips = (
+    <View style={[styles.chips, isLargeText && styles.stackedChips]}>
+      <NorthReferenceChip magneticField={magneticField} />
+      <AccuracyChip compass={compass} />
+    </View>
+  );
   const buttons = (
     <ButtonRow>
       <MarkHereButton />
@@ -76,17 +97,15 @@ export function CompassScreen(): ReactElement {
       />
     </ButtonRow>
   );
-  // On a screen that scrolls, fixed buttons would hide the banner that turns the location on. At a
-  // large text size they would hide everything below the dial.
-  const areButtonsFixed = !(isCompact && (isLargeText || isLocationOff(positionState.status)));
+  // At a large text size, fixed buttons would hide everything below the dial.
+  const areButtonsFixed = !(isCompact && isLargeText);
+  // A short screen has no room below the dial, so the banners and the chips exchange positions.
+  const areBannersOnTop = isCompact && bannerCount > 0;
 
   return (
     <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
-        <View style={[styles.chips, isLargeText && styles.stackedChips]}>
-          <NorthReferenceChip magneticField={magneticField} />
-          <AccuracyChip compass={compass} />
-        </View>
+        {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
         <HeadingReading compass={compass} isCompact={isCompact} />
         <CompassDial
           compass={compass}
@@ -99,9 +118,19 @@ export function CompassScreen(): ReactElement {
           positionState={positionState}
           magneticField={magneticField}
           legs={legs}
+          bannerCount={bannerCount}
+          bannerSlot={areBannersOnTop ? chips : banners}
+          onShowPosition={showPosition}
         />
         {!areButtonsFixed && <View style={styles.scrollingButtons}>{buttons}</View>}
       </ScreenContent>
+      {isPositionSheetOpen && positionState.position && (
+        <PositionSheet
+          position={positionState.position}
+          isCurrent={positionState.status === 'active'}
+          onDismiss={() => setIsPositionSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }
@@ -114,6 +143,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
+  topBanners: { marginVertical: 4 },
   stackedChips: { flexDirection: 'column', alignItems: 'center' },
   scrollingButtons: { paddingVertical: 12 },
 });

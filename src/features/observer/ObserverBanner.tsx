@@ -9,6 +9,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import type { Observer } from './model/Observer';
 import { PlaceChooser } from './PlaceChooser';
 import { useObserverName } from './useObserver';
+import { useStoredPlace } from './useStoredPlace';
 
 export const OBSERVER_ICONS = {
   chosen: 'map-marker-outline',
@@ -21,7 +22,7 @@ interface ObserverBannerProps extends Pick<BannerProps, 'style'> {
   readonly showsTimeZone?: boolean;
 }
 
-/** Names a last known or chosen place and its time zone. A current fix needs no banner. */
+/** Names a last known or chosen place, with its age and time zone. A current fix needs no banner. */
 export function ObserverBanner({
   observer,
   showsTimeZone = true,
@@ -36,13 +37,20 @@ export function ObserverBanner({
   const zone = formatter.isolateText(
     useIsNarrowLayout() ? utcOffset : `${timeZone.replace(/_/g, ' ')}, ${utcOffset}`,
   );
+  const storedPlace = useStoredPlace(observer);
+  const lastFix = source === 'lastKnown' ? storedPlace : null;
+  const details = [
+    lastFix && formatter.formatAge(lastFix.ageMs),
+    showsTimeZone && t('skyObjects.observer.timeZone', { zone }),
+  ].filter(Boolean);
   return (
     <>
       {source !== 'current' && (
         <Banner
           icon={OBSERVER_ICONS[source]}
           title={t(`skyObjects.observer.${source}`, { name })}
-          message={showsTimeZone ? t('skyObjects.observer.timeZone', { zone }) : undefined}
+          message={details.length > 0 ? details.join(' · ') : undefined}
+          tone={lastFix?.doubt ? 'warning' : undefined}
           action={{ label: t('skyObjects.observer.change'), onPress: () => setIsChoosing(true) }}
           style={style}
         />

@@ -36,7 +36,8 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
   );
 
   function storePlace(place: Omit<SkyPlace, 'unixTimeMs'> | null): void {
-    store.skyPlace.setValue(place && { ...place, unixTimeMs: services.clock.getUnixTimeMs() });
+    const unixTimeMs = services.clock.getUnixTimeMs();
+    store.skyPlace.setValue(place && { ...place, unixTimeMs, deviceTimeZone: timeZone });
     onDismiss();
   }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { useLiveReading } from '../../ui/hooks/useLiveValue';
+import { mapObservable } from '../../core/state/Observable';
+import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -17,7 +18,9 @@ import {
  */
 export function useObserver(priority: ObserverPriority = 'chosenPlace'): Observer | null {
   const { position, services, store } = useRuntime();
-  const hasCurrentFix = useLiveReading(position.state, ({ status }) => status === 'active');
+  const hasCurrentFix = useLiveValue(
+    useMemo(() => mapObservable(position.state, ({ status }) => status === 'active'), [position]),
+  );
   const chosenPlace = useObservable(store.skyPlace);
   const knownPosition = useObservable(store.lastKnownPosition);
   const deviceTimeZone = services.deviceLocale.getTimeZone();

@@ -17,7 +17,7 @@ interface QiblaInstructionProps {
 function Instruction({ guidance }: QiblaInstructionProps): ReactElement {
   const { t, formatter } = useLocalization();
   const { northRef } = useSettings();
-  const { turn, alignment } = guidance;
+  const { turn, alignment, isReliable } = guidance;
   if (turn === null) {
     const bearing = formatter.formatBearing(selectQiblaBearingDeg(guidance, northRef)).text;
     return <InstructionLine text={t('qibla.face', { bearing })} />;
@@ -40,7 +40,7 @@ function Instruction({ guidance }: QiblaInstructionProps): ReactElement {
         />
       );
     case 'none':
-      return <TurnInstruction turnDeg={turn.angleDeg} />;
+      return <TurnInstruction turnDeg={turn.angleDeg} variant={isReliable ? 'default' : 'muted'} />;
   }
 }
 
@@ -49,11 +49,11 @@ function Hint({ guidance }: QiblaInstructionProps): ReactElement | null {
   const { haptics } = useSettings();
   const isNarrow = useIsNarrowLayout();
   const { turn, alignment, headingProblem, isUsingCourse } = guidance;
-  if (turn === null) {
-    return null;
-  }
   if (headingProblem !== null) {
     return <HeadingProblemBanner problem={headingProblem} />;
+  }
+  if (turn === null) {
+    return null;
   }
   if (isUsingCourse) {
     return (

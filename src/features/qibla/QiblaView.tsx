@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../core/math/numbers';
@@ -6,7 +6,7 @@ import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { StateView } from '../../ui/components/StateView';
 import { useViewSize } from '../../ui/hooks/layoutHooks';
-import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
+import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
@@ -16,8 +16,10 @@ import { NoObserverView } from '../observer/NoObserverView';
 import { ObserverBanner } from '../observer/ObserverBanner';
 import { PlaceChooser } from '../observer/PlaceChooser';
 import { useObserver } from '../observer/useObserver';
+import { useStoredPlace } from '../observer/useStoredPlace';
 import { OpenOnWatchButton } from '../watch/OpenOnWatchButton';
 import { QIBLA_DESTINATION_ID } from './model/qiblaDestination';
+import { PlaceQuestion } from './PlaceQuestion';
 import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
 import { QiblaInstruction } from './QiblaInstruction';
@@ -49,6 +51,18 @@ function useDialRadius({ observer, size }: QiblaFinderProps): number {
   );
 }
 
+/** Records each visit that relies on a trusted stored place, so that daily use raises no doubt. */
+function usePlaceUseRecording(observer: Observer): void {
+  const storedPlace = useStoredPlace(observer);
+  const isInUse = useIsScreenActive() && storedPlace?.doubt === null;
+  const recordUse = useEffectEvent(() => storedPlace?.recordUse());
+  useEffect(() => {
+    if (isInUse) {
+      recordUse();
+    }
+  }, [isInUse]);
+}
+
 function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
   const { t } = useLocalization();
   const positionState = usePositionState();
@@ -56,6 +70,7 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
   const guidance = useQiblaGuidance(observer);
   const { singularity } = guidance.qibla;
   useQiblaFeedback(guidance);
+  usePlaceUseRecording(observer);
   useScreenWakeLock();
   return (
     <ScreenContent>
@@ -91,10 +106,30 @@ export function QiblaView(): ReactElement {
   const observer = useObserver('currentFix');
   const [size, handleLayout] = useViewSize();
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
+  const storedPlace = useStoredPlace(observer);
+  const choosePlace = (): void => setIsChoosingPlace(true);
+
+  function renderContent(): ReactElement | null {
+    if (observer === null) {
+      return <NoObserverView onChoosePlace={choosePlace} />;
+    }
+    if (storedPlace?.doubt) {
+      return (
+        <PlaceQuestion
+          observer={observer}
+          doubt={storedPlace.doubt}
+          ageMs={storedPlace.ageMs}
+          onConfirm={storedPlace.confirmPlace}
+          onChoosePlace={choosePlace}
+        />
+      );
+    }
+    return size && <QiblaFinder observer={observer} size={size} />;
+  }
+
   return (
-    <View style={styles.container} onLayout={handleLayout}>
-      {observer === null && <NoObserverView onChoosePlace={() => setIsChoosingPlace(true)} />}
-      {observer !== null && size !== null && <QiblaFinder observer={observer} size={size} />}
+    <View testID="qibla-view" style={styles.container} onLayout={handleLayout}>
+      {renderContent()}
       {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
     </View>
   );

@@ -10,24 +10,32 @@ import type { QiblaGuidance } from './useQiblaGuidance';
 
 const PULSE_INTERVAL_MS = 2000;
 
+function describeInstruction(
+  { qibla, turn, alignment }: QiblaGuidance,
+  localization: Localization,
+): string {
+  const { t, formatter } = localization;
+  if (turn === null) {
+    const bearing = formatter.formatBearing(qibla.trueBearingDeg).spokenText;
+    return t('qibla.spokenBearing', { bearing });
+  }
+  return alignment === 'none'
+    ? t('qibla.spokenTurn', { instruction: describeTurn(turn.angleDeg, localization).spokenText })
+    : t(`qibla.${alignment}.title`);
+}
+
 /** The screen-reader sentence, such as "Qibla: turn right 32 degrees". */
 export function describeQibla(guidance: QiblaGuidance, localization: Localization): string {
   const { t, formatter } = localization;
-  const { qibla, turn, alignment, headingProblem, isUsingCourse } = guidance;
+  const { qibla, headingProblem, isUsingCourse, place } = guidance;
   if (qibla.singularity !== null) {
     return t(`qibla.${qibla.singularity}.title`);
   }
-  if (turn === null) {
-    return t('qibla.spokenBearing', {
-      bearing: formatter.formatBearing(qibla.trueBearingDeg).spokenText,
-    });
-  }
   const sentences = [
-    alignment === 'none'
-      ? t('qibla.spokenTurn', { instruction: describeTurn(turn.angleDeg, localization).spokenText })
-      : t(`qibla.${alignment}.title`),
+    describeInstruction(guidance, localization),
     headingProblem && t(`compass.banners.${headingProblem}.title`),
     isUsingCourse && t('guidance.course.title'),
+    place && t('qibla.place.last', { name: place.name, age: formatter.formatAge(place.ageMs) }),
   ];
   return sentences.filter(Boolean).join('. ');
 }

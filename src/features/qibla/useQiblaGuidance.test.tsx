@@ -69,7 +69,9 @@ test('pulses every 2 s while facing the Qibla', async () => {
 });
 
 test('does not confirm the direction while the accuracy is poor', async () => {
-  const { result, simulator, advanceSeconds } = await startQibla({ hasMagneticDisturbance: true });
+  const { result, simulator, advanceSeconds } = await startQibla({
+    systemCalibrationErrorUt: { x: 0, y: 0, z: -8 },
+  });
 
   for (
     let attemptIndex = 0;

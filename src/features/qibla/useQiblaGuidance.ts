@@ -1,10 +1,13 @@
 import { useMemo } from 'react';
 
+import { classifyAngle } from '../../core/guidance/certainty';
 import {
   canConfirmQibla,
   computeQibla,
+  computeStoredQibla,
   type Qibla,
   QIBLA_TOLERANCE,
+  STORED_PLACE_ERROR_M,
 } from '../../core/guidance/qiblaGuidance';
 import {
   type CompassObservable,
@@ -12,27 +15,27 @@ import {
   observeCompassAtPlace,
 } from '../../runtime/orientation/observeCompassState';
 import type { NorthReference } from '../../store/settings';
-import type { Turn } from '../../ui/guidance/Guidance';
-import { useTurn } from '../../ui/guidance/useTurn';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useDeclinationDeg } from '../../ui/orientation/useDeclinationDeg';
 import type { Observer } from '../observer/model/Observer';
-
-/** Applies to a chosen city, a stored position and an approximate location. */
-const COARSE_POSITION_ERROR_M = 3000;
-/** The user may have walked this far since the satellite signal was lost. */
-const LOST_FIX_ERROR_M = 100;
+import { useObserverName } from '../observer/useObserver';
+import { useStoredPlace } from '../observer/useStoredPlace';
+import { type Turn, useTurn } from './useTurn';
 
 export interface QiblaGuidance {
   readonly qibla: Qibla;
   readonly compass: CompassObservable;
   readonly declinationDeg: number;
-  /** Null without a heading, and where `qibla` has no bearing. */
+  /** Null without a usable heading, and where `qibla` has no bearing. */
   readonly turn: Turn | null;
   /** `unconfirmed`: within the tolerance, but the heading or the position is too uncertain. */
   readonly alignment: 'none' | 'unconfirmed' | 'confirmed';
+  /** Whether the heading and the position are exact. */
+  readonly isReliable: boolean;
+  /** The stored place that replaces a current fix. */
+  readonly place: { readonly name: string; readonly ageMs: number } | null;
   readonly headingProblem: HeadingProblem | null;
   /** The heading is the direction of travel, not where the phone points. */
   readonly isUsingCourse: boolean;
@@ -54,30 +57,34 @@ export function useQiblaGuidance(observer: Observer): QiblaGuidance {
     [runtime, declinationDeg],
   );
 
-  // `observer` can be 1 km from the fix, which matters in Mecca.
-  const fix = observer.source === 'chosen' ? null : position;
-  const qibla = useMemo(
-    () =>
-      fix === null
-        ? computeQibla(observer, COARSE_POSITION_ERROR_M)
-        : computeQibla(fix, fix.accuracyM + (status === 'active' ? 0 : LOST_FIX_ERROR_M)),
-    [fix, observer, status],
-  );
+  const name = useObserverName(observer);
+  const storedPlace = useStoredPlace(observer);
 
-  const turn = useTurn(
-    qibla.singularity === null ? qibla.trueBearingDeg : null,
-    QIBLA_TOLERANCE,
-    compass,
-  );
-  const { isReliable, ...compassReading } = useLiveReading(compass, (state) => ({
+  // `observer` can be 1 km from the estimate, which matters in Mecca.
+  const isEstimateUsable =
+    observer.source !== 'chosen' &&
+    position !== null &&
+    (status === 'active' || position.accuracyM < STORED_PLACE_ERROR_M);
+  const qibla = isEstimateUsable
+    ? computeQibla(position, position.accuracyM)
+    : computeStoredQibla(observer, storedPlace?.isConfirmed === false ? storedPlace.ageMs : 0);
+
+  const { isHeadingUsable, ...compassReading } = useLiveReading(compass, (state) => ({
     headingProblem: state?.problem ?? null,
     isUsingCourse: state?.source === 'course',
+    isHeadingUsable: state !== null && classifyAngle(state.errorDeg) !== 'unknown',
     isReliable:
       state?.source === 'compass' &&
       state.problem === null &&
       canConfirmQibla(qibla, state.errorDeg),
   }));
-  const alignedState = isReliable ? 'confirmed' : 'unconfirmed';
+  const turn = useTurn(
+    qibla.singularity === null && isHeadingUsable ? qibla.trueBearingDeg : null,
+    QIBLA_TOLERANCE,
+    compass,
+  );
+  const alignedState = compassReading.isReliable ? 'confirmed' : 'unconfirmed';
   const alignment = turn?.isOnCourse ? alignedState : 'none';
-  return { qibla, compass, declinationDeg, turn, alignment, ...compassReading };
+  const place = storedPlace && { name, ageMs: storedPlace.ageMs };
+  return { qibla, compass, declinationDeg, turn, alignment, place, ...compassReading };
 }

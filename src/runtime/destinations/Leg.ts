@@ -81,10 +81,15 @@ export function formatLegDistance(
 }
 
 /** For a leg that has `isHere`: "Here" if its distance is exact, and otherwise "~16 m". */
-export function formatHereLabel(leg: Leg<Place>, localization: Localization): string {
-  return leg.distanceCertainty === 'exact'
-    ? localization.t('compass.pins.here')
-    : formatLegDistance(leg, localization).text;
+export function formatHereLabel(
+  leg: Leg<Place>,
+  localization: Localization,
+): Pick<Quantity, 'text' | 'spokenText'> {
+  if (leg.distanceCertainty !== 'exact') {
+    return formatLegDistance(leg, localization);
+  }
+  const text = localization.t('compass.pins.here');
+  return { text, spokenText: text.toLowerCase() };
 }
 
 function countPlacesWithin(places: readonly LatLon[], center: LatLon, radiusM: number): number {

@@ -1,4 +1,5 @@
 import type { MagneticField } from '../../core/geodesy/magneticField';
+import { classifyAngle } from '../../core/guidance/certainty';
 import { normalizeDegrees } from '../../core/math/angles';
 import { computeHeadingDeg } from '../../core/orientation/heading';
 import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
@@ -10,7 +11,7 @@ import { isLocationOff, type PositionState } from '../position/PositionState';
 // The two limits differ so that the source does not alternate in slow traffic.
 const VEHICLE_ENTRY_SPEED_MPS = 5.5;
 const VEHICLE_EXIT_SPEED_MPS = 3;
-/** Without a magnetometer the course is the only direction, so it is used from walking speed. */
+/** Without a usable compass the course is the only direction, so it is used from walking speed. */
 export const WALKING_SPEED_MPS = 0.8;
 /** Applies when the receiver reports no course accuracy. */
 const DEFAULT_COURSE_ERROR_DEG = 10;
@@ -30,6 +31,17 @@ interface Dependencies {
   readonly orientation: Observable<OrientationEstimate | null>;
   readonly positionState: Observable<PositionState>;
   readonly magneticField: Observable<MagneticField | null>;
+}
+
+export function isHeadingExact(heading: Heading | null): boolean {
+  return heading !== null && classifyAngle(heading.errorDeg) === 'exact';
+}
+
+/** The true heading for a turn or an arrow. Null while it is unknown or its error is too large. */
+export function selectUsableTrueHeadingDeg(heading: Heading | null): number | null {
+  return heading === null || classifyAngle(heading.errorDeg) === 'unknown'
+    ? null
+    : heading.trueHeadingDeg;
 }
 
 export function createCompassHeading(
@@ -94,7 +106,8 @@ export function observeHeading({
     const compassHeading = createCompassHeading(orientation.getValue(), declinationDeg);
     const vehicleSpeedMps =
       heading.getValue()?.source === 'course' ? VEHICLE_EXIT_SPEED_MPS : VEHICLE_ENTRY_SPEED_MPS;
-    const minimumSpeedMps = compassHeading === null ? WALKING_SPEED_MPS : vehicleSpeedMps;
+    const isCompassUsable = selectUsableTrueHeadingDeg(compassHeading) !== null;
+    const minimumSpeedMps = isCompassUsable ? vehicleSpeedMps : WALKING_SPEED_MPS;
     heading.setValue(createCourseHeading(state, declinationDeg, minimumSpeedMps) ?? compassHeading);
   }
 

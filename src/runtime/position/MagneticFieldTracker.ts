@@ -3,7 +3,7 @@ import { computeMagneticField, type MagneticField } from '../../core/geodesy/mag
 import type { LocationFix } from '../../core/position/LocationFix';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../core/units/time';
-import type { Clock } from '../../services/system/time';
+import type { Services } from '../../services/Services';
 import type { AppStore } from '../../store/AppStore';
 
 // `lastKnownPosition` is written again after this distance or this time.
@@ -24,24 +24,31 @@ export class MagneticFieldTracker {
 
   constructor(
     private readonly store: AppStore,
-    private readonly clock: Clock,
+    private readonly services: Pick<Services, 'clock' | 'deviceLocale'>,
   ) {}
 
   recordFix({ lat, lon, ellipsoidHeightM, timestampMs }: LocationFix): void {
-    const unixTimeMs = this.clock.getUnixTimeMs() - (this.clock.getMonotonicTimeMs() - timestampMs);
+    const { clock, deviceLocale } = this.services;
+    const unixTimeMs = clock.getUnixTimeMs() - (clock.getMonotonicTimeMs() - timestampMs);
     const knownPosition = this.store.lastKnownPosition.getValue();
     if (
       knownPosition === null ||
       Math.abs(unixTimeMs - knownPosition.unixTimeMs) > UPDATE_INTERVAL_MS ||
       computeSphericalDistanceM(knownPosition, { lat, lon }) > UPDATE_DISTANCE_M
     ) {
-      this.store.lastKnownPosition.setValue({ lat, lon, ellipsoidHeightM, unixTimeMs });
+      this.store.lastKnownPosition.setValue({
+        lat,
+        lon,
+        ellipsoidHeightM,
+        unixTimeMs,
+        deviceTimeZone: deviceLocale.getTimeZone(),
+      });
     }
   }
 
   private updateField(): void {
     const position = this.store.lastKnownPosition.getValue();
-    const nowMs = this.clock.getUnixTimeMs();
+    const nowMs = this.services.clock.getUnixTimeMs();
     const isRecent = position !== null && nowMs - position.unixTimeMs <= MAXIMUM_POSITION_AGE_MS;
     this.mutableField.setValue(
       isRecent ? computeMagneticField(position, position.ellipsoidHeightM ?? 0, nowMs) : null,

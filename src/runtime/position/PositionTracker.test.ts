@@ -1,4 +1,5 @@
 import { flushPromises, startRuntime } from '../../../test/support/startRuntime';
+import { computeDistanceM } from '../../core/geodesy/distance';
 
 async function startTracking(state) {
   const { simulator, runtime } = await startRuntime(state);
@@ -44,12 +45,61 @@ test('starts once the permission is granted in the system settings', async () =>
 
 test('keeps the last position after the signal is lost', async () => {
   const { simulator, getState } = await startTracking();
-  const { position } = getState();
+  const { lat, lon } = getState().position;
 
   simulator.setState({ hasSatelliteSignal: false });
   simulator.advanceTime(50_000);
 
-  expect(getState()).toEqual({ status: 'searching', position });
+  expect(getState()).toMatchObject({ status: 'searching', position: { lat, lon } });
+});
+
+test('keeps the accuracy of the fix while the user rests between two fixes', async () => {
+  const { simulator, getState } = await startTracking();
+
+  simulator.advanceTime(15_000);
+
+  expect(getState().position.accuracyM).toBe(4);
+});
+
+test('steps keep the estimate within its radius during a minute without signal', async () => {
+  const { simulator, getState } = await startTracking({ travelMode: 'walking' });
+
+  simulator.setState({ hasSatelliteSignal: false });
+  simulator.advanceTime(60_000);
+
+  const { position } = getState();
+  expect(computeDistanceM(position, simulator.getState().position)).toBeLessThan(
+    position.accuracyM,
+  );
+  expect(position.accuracyM).toBeLessThan(35);
+});
+
+test('the radius covers a drive without signal while the app is suspended', async () => {
+  const { simulator, getState } = await startTracking();
+
+  simulator.setState({
+    isForeground: false,
+    hasSatelliteSignal: false,
+    travelMode: 'driving',
+    drivingSpeedMps: 4,
+  });
+  simulator.advanceTime(60_000);
+  simulator.setState({ isForeground: true });
+
+  const { position } = getState();
+  expect(computeDistanceM(position, simulator.getState().position)).toBeLessThan(
+    position.accuracyM,
+  );
+});
+
+test('currentFix emits each fix once, and no estimate between two fixes', async () => {
+  const { simulator, runtime } = await startTracking({ travelMode: 'walking' });
+  const listener = jest.fn();
+  runtime.position.currentFix.subscribe(listener);
+
+  simulator.advanceTime(10_000);
+
+  expect(listener).toHaveBeenCalledTimes(2);
 });
 
 test('a fix expires sooner when the user walks away without signal', async () => {

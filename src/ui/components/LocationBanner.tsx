@@ -53,6 +53,18 @@ interface LostSignalBannerProps extends Pick<BannerProps, 'action' | 'style'> {
 function LostSignalBanner({ position, action, style }: LostSignalBannerProps): ReactElement {
   const { t, formatter } = useLocalization();
   const ageMs = useAgeMs(position.timestampMs);
+  if (position.isFollowingSteps) {
+    const distance = formatter.formatDistance(position.accuracyM).text;
+    return (
+      <Banner
+        icon="shoe-print"
+        title={t('guidance.steps.title')}
+        message={t('guidance.steps.message', { distance })}
+        action={action}
+        style={style}
+      />
+    );
+  }
   return (
     <Banner
       icon="crosshairs-question"

@@ -7,6 +7,7 @@ import {
 } from 'react-native-reanimated';
 
 import { normalizeSignedDegrees } from '../../core/math/angles';
+import { selectUsableTrueHeadingDeg } from '../../runtime/orientation/observeHeading';
 import { useLiveListener, useLiveReading } from './useLiveValue';
 import { useRuntime } from './useRuntime';
 
@@ -57,6 +58,6 @@ export function useAnimatedTrueHeading(): SharedValue<number> | null {
       setTrueHeading(value.trueHeadingDeg);
     }
   });
-  const isKnown = useLiveReading(heading, (value) => typeof value?.trueHeadingDeg === 'number');
+  const isKnown = useLiveReading(heading, (value) => selectUsableTrueHeadingDeg(value) !== null);
   return isKnown ? trueHeadingDeg : null;
 }

@@ -33,14 +33,17 @@ export function DistanceAndArrow({
   if (leg === null) {
     return null;
   }
+  const hasBearing = leg.bearingCertainty !== 'unknown';
+  const placeholderIcon =
+    leg.distanceCertainty === 'exact' ? 'circle-slice-8' : 'crosshairs-question';
   const color = getLegColor(leg);
   return (
     <View style={styles.row}>
       <AppText variant="titleMedium" color={color}>
         {formatLegDistance(leg, localization).text}
       </AppText>
-      {leg.isHere && <Icon name="circle-slice-8" size={20} color={color} />}
-      {!leg.isHere && trueHeadingDeg && (
+      {!hasBearing && <Icon name={placeholderIcon} size={20} color={color} />}
+      {hasBearing && trueHeadingDeg && (
         <BearingRotation trueBearingDeg={leg.trueBearingDeg} trueHeadingDeg={trueHeadingDeg}>
           <Icon name="navigation" size={20} color={color} />
         </BearingRotation>

@@ -18,8 +18,13 @@ export function getButton({ page }: Phone, name: string | RegExp) {
 }
 
 export function choosePlace(phone: Phone, place: Omit<SkyPlace, 'unixTimeMs'>) {
-  return phone.evaluate(({ runtime }, value) => runtime.store.skyPlace.setValue(value), {
-    ...place,
-    unixTimeMs: 0,
-  });
+  return phone.evaluate(
+    ({ runtime: { services, store } }, value) =>
+      store.skyPlace.setValue({
+        ...value,
+        unixTimeMs: services.clock.getUnixTimeMs(),
+        deviceTimeZone: services.deviceLocale.getTimeZone(),
+      }),
+    place,
+  );
 }

@@ -1,7 +1,7 @@
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import { formatLegDistance } from '../../../runtime/destinations/Leg';
+import { formatHereLabel, formatLegDistance } from '../../../runtime/destinations/Leg';
 import type { OverlayItem } from './overlayItems';
 
 type Phrase = Pick<Quantity, 'text' | 'spokenText'>;
@@ -12,8 +12,7 @@ export function describeDistance(item: OverlayItem, localization: Localization):
     return null;
   }
   if (item.leg.isHere) {
-    const text = localization.t('compass.pins.here');
-    return { text, spokenText: text };
+    return formatHereLabel(item.leg, localization);
   }
   return formatLegDistance(item.leg, localization);
 }

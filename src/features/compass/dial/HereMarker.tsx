@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle } from 'react-native-svg';
 
-import type { Leg } from '../../../runtime/destinations/Leg';
+import { formatHereLabel, type Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
 import { getDestinationColor } from '../../../ui/components/DestinationBadge';
 import { PinDrop } from '../../../ui/components/motion';
@@ -25,13 +25,18 @@ interface HereMarkerProps extends DialPartProps {
 
 /** Replaces the rose while the destinations of `legs` are within the position error. */
 export function HereMarker({ radius, legs, onPress }: HereMarkerProps): ReactElement {
-  const { t } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const [nearestLeg] = legs;
   const color = getDestinationColor(nearestLeg.destination, useAppTheme());
+  const label = formatHereLabel(nearestLeg, localization);
   const spokenText =
     legs.length === 1
-      ? t('compass.pins.spokenHere', { name: nearestLeg.destination.name })
-      : t('compass.pins.hereGroup', { count: legs.length });
+      ? t('compass.pins.spokenHere', {
+          name: nearestLeg.destination.name,
+          distance: label.spokenText,
+        })
+      : t('compass.pins.nearbyGroup', { count: legs.length });
   const discRadius = DISC_RADIUS_RATIO * radius;
   return (
     <>
@@ -49,7 +54,7 @@ export function HereMarker({ radius, legs, onPress }: HereMarkerProps): ReactEle
           </PinDrop>
         </View>
         <AppText variant="labelMedium" color={getLegColor(nearestLeg)} allowFontScaling={false}>
-          {t('compass.pins.here')}
+          {label.text}
         </AppText>
       </Touchable>
     </>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
+import { isHeadingExact } from '../../../runtime/orientation/observeHeading';
 import type { NorthReference } from '../../../store/settings';
 import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
@@ -24,11 +25,11 @@ export function DialDescription({ compass, northRef }: DialDescriptionProps): Re
   const { t, formatter } = useLocalization();
   const headingDeg = useRoundedHeadingDeg(compass);
   const source = useLiveReading(compass, (state) => state?.source ?? 'compass');
+  const isExact = useLiveReading(compass, isHeadingExact);
+  const heading =
+    headingDeg === null ? t('common.unknownValue') : formatter.formatBearing(headingDeg).spokenText;
   const sentence = t(`compass.dial.${source}`, {
-    heading:
-      headingDeg === null
-        ? t('common.unknownValue')
-        : formatter.formatBearing(headingDeg).spokenText,
+    heading: isExact ? heading : t('compass.dial.approximate', { heading }),
     north: t(`compass.north.${northRef}`),
   });
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
+import { isHeadingExact } from '../../../runtime/orientation/observeHeading';
 import { AppText } from '../../../ui/components/AppText';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
@@ -18,10 +18,7 @@ interface HeadingReadingProps {
 export function HeadingReading({ compass, isCompact }: HeadingReadingProps): ReactElement {
   const { t, formatter, isRightToLeft } = useLocalization();
   const headingDeg = useRoundedHeadingDeg(compass);
-  const isReliable = useLiveReading(
-    compass,
-    (state) => state !== null && classifyHeadingAccuracy(state.errorDeg) !== 'poor',
-  );
+  const isReliable = useLiveReading(compass, isHeadingExact);
   const digitProps = {
     variant: isCompact ? 'displayMedium' : 'displayLarge',
     color: isReliable ? 'onSurface' : 'onSurfaceVariant',

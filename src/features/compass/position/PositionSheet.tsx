@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatCoordinates, formatGeoUri } from '../../../core/coordinates/formatCoordinates';
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
+import { classifyPosition } from '../../../core/guidance/certainty';
 import type { Position } from '../../../runtime/position/PositionState';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -12,6 +13,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
+import { describePosition } from '../model/describePosition';
 
 interface PositionSheetProps {
   readonly position: Position;
@@ -26,24 +28,32 @@ export function PositionSheet({
   onDismiss,
 }: PositionSheetProps): ReactElement {
   const { feedback, services } = useRuntime();
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const showFailure = useFailureToast();
   const ageMs = useAgeMs(position.timestampMs);
   const coordinates = formatCoordinates(position, useSettings().coordinateFormat);
   const { accuracyM, altitudeM } = position;
 
+  function formatReport(): string {
+    const { clock } = services;
+    const fixUnixTimeMs = clock.getUnixTimeMs() - clock.getMonotonicTimeMs() + position.timestampMs;
+    return describePosition(
+      { position, coordinateText: coordinates, isCurrent, fixUnixTimeMs },
+      localization,
+    );
+  }
+
   function copyCoordinates(): void {
-    services.clipboard.writeText(coordinates);
+    const isExact = classifyPosition(accuracyM, isCurrent) === 'exact';
+    services.clipboard.writeText(isExact ? coordinates : formatReport());
     onDismiss();
     feedback.showToast({ message: t('common.copied') });
   }
 
   function shareCoordinates(): void {
     // iOS presents the share sheet from this modal, so the modal stays open until that closes.
-    services.shareSheet
-      .shareText(`${coordinates}\n${formatGeoUri(position)}`)
-      .finally(onDismiss)
-      .catch(showFailure);
+    services.shareSheet.shareText(formatReport()).finally(onDismiss).catch(showFailure);
   }
 
   return (

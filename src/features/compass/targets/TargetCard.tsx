@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Localization } from '../../../i18n/Localization';
 import { describeTurn, type Instruction } from '../../../runtime/destinations/describeTurn';
-import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
+import { formatHereLabel, formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
+import { selectUsableTrueHeadingDeg } from '../../../runtime/orientation/observeHeading';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
@@ -46,15 +47,18 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
   const openDestination = useOpenDestination();
   const formatBearing = useBearingFormat();
   const isLargeText = useIsLargeText();
-  const trueHeadingDeg = useLiveReading(compass, (state) =>
-    typeof state?.trueHeadingDeg === 'number' ? Math.round(state.trueHeadingDeg) : null,
-  );
+  const trueHeadingDeg = useLiveReading(compass, (state) => {
+    const headingDeg = selectUsableTrueHeadingDeg(state);
+    return headingDeg === null ? null : Math.round(headingDeg);
+  });
 
-  const pinnedLegs = legs.filter(({ isHere }) => !isHere);
+  const pinnedLegs = legs.filter(({ bearingCertainty }) => bearingCertainty !== 'unknown');
   const pinnedLeg =
     trueHeadingDeg === null ? pinnedLegs[0] : findClosestToHeading(pinnedLegs, trueHeadingDeg);
   const leg = pinnedLeg ?? legs[0];
-  const { destination, trueBearingDeg, isHere } = leg;
+  const { destination, trueBearingDeg } = leg;
+  const isHere = pinnedLeg === undefined;
+  const hereLabel = formatHereLabel(leg, localization);
   const distance = formatLegDistance(leg, localization);
   const direction =
     trueHeadingDeg === null
@@ -62,7 +66,7 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
       : describeDirection(trueBearingDeg - trueHeadingDeg, localization);
   const spokenText = t(isHere ? 'compass.pins.spokenHere' : 'compass.pins.spoken', {
     name: destination.name,
-    distance: distance.spokenText,
+    distance: (isHere ? hereLabel : distance).spokenText,
     direction: direction.spokenText,
   });
   const distanceReading = !isHere && (
@@ -89,7 +93,7 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
             color="onSurfaceVariant"
             numberOfLines={isLargeText ? 2 : 1}
           >
-            {isHere ? t('compass.pins.here') : direction.text}
+            {isHere ? hereLabel.text : direction.text}
           </AppText>
           {isLargeText && distanceReading}
         </View>

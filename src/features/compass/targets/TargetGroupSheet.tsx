@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
+import { formatHereLabel, formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
@@ -20,7 +20,7 @@ export function TargetGroupSheet({ legs, onDismiss }: TargetGroupSheetProps): Re
   const { t } = localization;
   const openDestination = useOpenDestination();
   const formatBearing = useBearingFormat();
-  const titleKey = legs.every(({ isHere }) => isHere) ? 'hereGroup' : 'group';
+  const titleKey = legs.every(({ isHere }) => isHere) ? 'nearbyGroup' : 'group';
   return (
     <BottomSheet
       title={t(`compass.pins.${titleKey}`, { count: legs.length })}
@@ -32,7 +32,11 @@ export function TargetGroupSheet({ legs, onDismiss }: TargetGroupSheetProps): Re
             key={leg.destination.id}
             leading={<DestinationBadge destination={leg.destination} />}
             title={leg.destination.name}
-            subtitle={leg.isHere ? t('compass.pins.here') : formatBearing(leg.trueBearingDeg).text}
+            subtitle={
+              leg.isHere
+                ? formatHereLabel(leg, localization).text
+                : formatBearing(leg.trueBearingDeg).text
+            }
             value={leg.isHere ? undefined : formatLegDistance(leg, localization).text}
             maximumLineCount={2}
             hasChevron

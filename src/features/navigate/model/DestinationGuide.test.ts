@@ -116,3 +116,74 @@ test('announces why there is no position', async () => {
     'No position yet. Phone location is off',
   );
 });
+
+describe('with an uncertain position', () => {
+  const NEAR_END = computeDestination(START, TRUE_BEARING_DEG, 16);
+  const FACING_END = { trueHeadingDeg: TRUE_BEARING_DEG };
+
+  test('reports no signal after a 45 m walk away from the target in the background', async () => {
+    const { guidance, simulator, simulateState, stopGuidance } = await startGuidance({}, START);
+    stopGuidance();
+    await simulateState({ isForeground: false, travelMode: 'walking' }, 33_000);
+    simulator.clearEvents();
+    simulator.setState({ hasSatelliteSignal: false, travelMode: 'still', isForeground: true });
+
+    guidance.retainSource();
+    await simulateState({});
+
+    expect(guidance.getValue().phase).toBe('noSignal');
+    expect(simulator.getEventDetails('haptic')).toEqual([]);
+  });
+
+  test('the distance falls when the signal is lost in the last 16 m', async () => {
+    const { guidance, simulateState } = await startGuidance(FACING_END, NEAR_END);
+
+    await simulateState({ hasSatelliteSignal: false, travelMode: 'walking' }, 7000);
+
+    expect(guidance.getValue().leg.distanceM).toBeLessThan(10);
+  });
+
+  test('points back at a target that the user has passed without signal', async () => {
+    const { guidance, simulateState } = await startGuidance(FACING_END, NEAR_END);
+
+    await simulateState({ hasSatelliteSignal: false, travelMode: 'walking' }, 30_000);
+
+    expect(Math.abs(guidance.getValue().turnDeg)).toBeGreaterThan(150);
+  });
+
+  test.each([
+    { distanceM: 16, expected: 'nearby' },
+    { distanceM: 2000, expected: 'roughlyOnCourse' },
+  ])('a target $distanceM m ahead of a 500 m fix is $expected', async ({ distanceM, expected }) => {
+    const place = computeDestination(START, TRUE_BEARING_DEG, distanceM);
+    const { guidance, simulator } = await startGuidance(
+      { ...FACING_END, fixAccuracyM: 500 },
+      place,
+    );
+
+    expect(guidance.getValue().phase).toBe(expected);
+    expect(simulator.getEventDetails('haptic')).toEqual([]);
+  });
+
+  test('warns of a 500 m fix on a phone without a magnetometer', async () => {
+    const { guidance } = await startGuidance({ fixAccuracyM: 500, hasMagnetometer: false });
+
+    expect(guidance.getValue().notice).toBe('poorFix');
+  });
+
+  test('confirms no arrival at a target that was saved with an error of 200 m', async () => {
+    const { guidance } = await startGuidance({}, { ...START, accuracyM: 200 });
+
+    expect(guidance.getValue()).toMatchObject({ phase: 'nearby', notice: 'poorDestination' });
+  });
+
+  test('confirms the arrival of a walk through the target at a fixed interval of 60 s', async () => {
+    const place = computeDestination(START, TRUE_BEARING_DEG, 110);
+    const { runtime, simulator, simulateState } = await startGuidance(FACING_END, place);
+    runtime.store.updateSettings({ refreshMode: 'fixed', fixedIntervalS: 60 });
+
+    await simulateState({ travelMode: 'walking' }, 100_000);
+
+    expect(simulator.getEventDetails('haptic')).toContain('longPulse');
+  });
+});

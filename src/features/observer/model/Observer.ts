@@ -30,7 +30,7 @@ interface ObserverInputs {
   readonly deviceTimeZone: string;
 }
 
-function findTimeZone({ lat, lon }: LatLon): string {
+export function findTimeZone({ lat, lon }: LatLon): string {
   const timeZone = lookUpTimeZone(lat, lon);
   try {
     new Intl.DateTimeFormat('en', { timeZone });

@@ -2,6 +2,7 @@ import {
   canConfirmQibla,
   computeQibla,
   QIBLA_TOLERANCE,
+  STORED_PLACE_ERROR_M,
 } from '../../../core/guidance/qiblaGuidance';
 import type { DestinationReading } from '../../../core/watch-protocol/messages';
 import type { Localization } from '../../../i18n/Localization';
@@ -18,7 +19,9 @@ function readQibla(
   if (position === null) {
     return null;
   }
-  const qibla = computeQibla(position, position.accuracyM);
+  // The reading of an outdated position describes that place, and is never confirmed.
+  const maximumErrorM = status === 'active' ? Infinity : STORED_PLACE_ERROR_M;
+  const qibla = computeQibla(position, Math.min(position.accuracyM, maximumErrorM));
   if (qibla.singularity !== null) {
     const state = qibla.singularity === 'atKaaba' ? 'arrived' : 'noPosition';
     return createNotice(state, t(`qibla.${qibla.singularity}.title`));

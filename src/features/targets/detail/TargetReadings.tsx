@@ -28,7 +28,8 @@ export function TargetReadings({ leg }: { readonly leg: Leg | null }): ReactElem
   const formatBearing = useBearingFormat();
   const heightDifferenceM = leg?.heightDifferenceM ?? null;
   const distance = leg && formatLegDistance(leg, localization);
-  const bearing = leg === null || leg.isHere ? null : formatBearing(leg.trueBearingDeg);
+  const bearing =
+    leg === null || leg.bearingCertainty === 'unknown' ? null : formatBearing(leg.trueBearingDeg);
   const height =
     heightDifferenceM === null ? null : formatHeightDifference(heightDifferenceM, localization);
   const readingProps = { size: 'medium', color: getLegColor(leg) } as const;

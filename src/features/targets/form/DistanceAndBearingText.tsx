@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { computeLeg, formatLegDistance } from '../../../runtime/destinations/Leg';
+import { computeLeg, formatHereLabel, formatLegDistance } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -20,7 +20,7 @@ export function DistanceAndBearingText({
     return null;
   }
   const text = leg.isHere
-    ? localization.t('compass.pins.here')
+    ? formatHereLabel(leg, localization).text
     : localization.t('targets.coordinates.distanceAndBearing', {
         distance: formatLegDistance(leg, localization).text,
         bearing: formatBearing(leg.trueBearingDeg).text,

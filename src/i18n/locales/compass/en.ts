@@ -20,17 +20,18 @@ export const en = {
   dial: {
     compass: 'Facing {{heading}}. {{north}}.',
     course: 'Travelling {{heading}}. {{north}}.',
+    approximate: 'roughly {{heading}}',
     starting: { title: 'Starting the compass', message: 'Hold your phone still.' },
     unsupported: { title: 'No compass sensor', message: 'Walk outdoors to see your direction.' },
   },
   pins: {
     here: 'Here',
     spoken: '{{name}}, {{distance}}, {{direction}}',
-    spokenHere: '{{name}}, here',
+    spokenHere: '{{name}}, {{distance}}',
     group_one: '{{count}} place this way',
     group_other: '{{count}} places this way',
-    hereGroup_one: '{{count}} place here',
-    hereGroup_other: '{{count}} places here',
+    nearbyGroup_one: '{{count}} place nearby',
+    nearbyGroup_other: '{{count}} places nearby',
   },
   readings: {
     east: '{{angle}} east',
@@ -67,6 +68,13 @@ export const en = {
       title: 'Save a rough position?',
       message: 'The pin may be {{distance}} off. Waiting a moment under open sky usually helps.',
     },
+  },
+  share: {
+    time: 'My position on {{time}}',
+    lastTime: 'My last known position, on {{time}}',
+    accuracy: 'Accuracy: {{accuracy}}',
+    lastAccuracy: 'Accuracy: {{fixAccuracy}} then, {{accuracy}} now',
+    altitude: 'Altitude: {{altitude}}',
   },
   position: {
     title: 'My position',

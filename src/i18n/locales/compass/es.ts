@@ -23,6 +23,7 @@ export const es: Translation<typeof en> = {
   dial: {
     compass: 'Rumbo {{heading}}. {{north}}.',
     course: 'Avanzas con rumbo {{heading}}. {{north}}.',
+    approximate: 'aproximadamente {{heading}}',
     starting: { title: 'Iniciando la brújula', message: 'Mantén quieto el teléfono.' },
     unsupported: {
       title: 'Sin sensor de brújula',
@@ -32,13 +33,13 @@ export const es: Translation<typeof en> = {
   pins: {
     here: 'Aquí',
     spoken: '{{name}}, {{distance}}, {{direction}}',
-    spokenHere: '{{name}}, aquí',
+    spokenHere: '{{name}}, {{distance}}',
     group_one: '{{count}} lugar en esta dirección',
     group_many: '{{count}} de lugares en esta dirección',
     group_other: '{{count}} lugares en esta dirección',
-    hereGroup_one: '{{count}} lugar aquí',
-    hereGroup_many: '{{count}} de lugares aquí',
-    hereGroup_other: '{{count}} lugares aquí',
+    nearbyGroup_one: '{{count}} lugar cerca',
+    nearbyGroup_many: '{{count}} de lugares cerca',
+    nearbyGroup_other: '{{count}} lugares cerca',
   },
   readings: {
     east: '{{angle}} este',
@@ -78,6 +79,13 @@ export const es: Translation<typeof en> = {
       message:
         'El destino puede desviarse {{distance}}. Esperar un momento a cielo abierto suele ayudar.',
     },
+  },
+  share: {
+    time: 'Mi posición el {{time}}',
+    lastTime: 'Mi última posición conocida, el {{time}}',
+    accuracy: 'Precisión: {{accuracy}}',
+    lastAccuracy: 'Precisión: {{fixAccuracy}} entonces, {{accuracy}} ahora',
+    altitude: 'Altitud: {{altitude}}',
   },
   position: {
     title: 'Mi posición',

@@ -23,19 +23,20 @@ export const fr: Translation<typeof en> = {
   dial: {
     compass: 'Cap {{heading}}. {{north}}.',
     course: 'Déplacement au cap {{heading}}. {{north}}.',
+    approximate: 'environ {{heading}}',
     starting: { title: 'La boussole démarre', message: 'Tenez le téléphone immobile.' },
     unsupported: { title: 'Pas de boussole', message: 'Marchez dehors pour voir votre direction.' },
   },
   pins: {
     here: 'Ici',
     spoken: '{{name}}, {{distance}}, {{direction}}',
-    spokenHere: '{{name}}, ici',
+    spokenHere: '{{name}}, {{distance}}',
     group_one: '{{count}} lieu dans cette direction',
     group_many: '{{count}} de lieux dans cette direction',
     group_other: '{{count}} lieux dans cette direction',
-    hereGroup_one: '{{count}} lieu ici',
-    hereGroup_many: '{{count}} de lieux ici',
-    hereGroup_other: '{{count}} lieux ici',
+    nearbyGroup_one: '{{count}} lieu à proximité',
+    nearbyGroup_many: '{{count}} de lieux à proximité',
+    nearbyGroup_other: '{{count}} lieux à proximité',
   },
   readings: {
     east: '{{angle}} est',
@@ -75,6 +76,13 @@ export const fr: Translation<typeof en> = {
       message:
         'Le repère peut être décalé de {{distance}}. Patienter à ciel ouvert améliore souvent la précision.',
     },
+  },
+  share: {
+    time: 'Ma position le {{time}}',
+    lastTime: 'Ma dernière position connue, le {{time}}',
+    accuracy: 'Précision : {{accuracy}}',
+    lastAccuracy: 'Précision : {{fixAccuracy}} alors, {{accuracy}} maintenant',
+    altitude: 'Altitude : {{altitude}}',
   },
   position: {
     title: 'Ma position',

@@ -7,6 +7,13 @@ export const ar: Translation<typeof en> = {
   spokenTurn: 'القبلة: {{instruction}}',
   spokenBearing: 'القبلة: {{bearing}}، من الشمال الحقيقي',
   pulseHint: 'ستشعر باهتزاز عندما تستقبلها.',
+  place: {
+    title: 'أين أنت الآن؟',
+    last: 'آخر مكان: {{name}}، {{age}}.',
+    timeZone: 'تغيّرت منطقتك الزمنية منذ ذلك الحين.',
+    absence: 'إن كنت قد سافرت بعدها فاتجاه القبلة مختلف.',
+    confirm: 'ما زلت هناك',
+  },
   confirmed: {
     title: 'أنت باتجاه القبلة',
     message: 'أبقِ الهاتف مستويًا وبعيدًا عن المعادن.',

@@ -4,6 +4,13 @@ export const en = {
   spokenTurn: 'Qibla: {{instruction}}',
   spokenBearing: 'Qibla: {{bearing}}, from true north',
   pulseHint: 'You’ll feel a pulse when you face it.',
+  place: {
+    title: 'Where are you now?',
+    last: 'Last place: {{name}}, {{age}}.',
+    timeZone: 'Your time zone has changed since then.',
+    absence: 'If you’ve travelled since, the Qibla is different.',
+    confirm: 'I’m still there',
+  },
   confirmed: {
     title: 'Facing the Qibla',
     message: 'Keep the phone flat and away from metal.',

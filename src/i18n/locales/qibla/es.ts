@@ -7,6 +7,13 @@ export const es: Translation<typeof en> = {
   spokenTurn: 'Alquibla: {{instruction}}',
   spokenBearing: 'Alquibla: {{bearing}}, desde el norte verdadero',
   pulseHint: 'Notarás una vibración al mirar hacia ella.',
+  place: {
+    title: '¿Dónde estás ahora?',
+    last: 'Último lugar: {{name}}, {{age}}.',
+    timeZone: 'Tu zona horaria ha cambiado desde entonces.',
+    absence: 'Si has viajado desde entonces, la dirección es otra.',
+    confirm: 'Sigo allí',
+  },
   confirmed: {
     title: 'Frente a la alquibla',
     message: 'Mantén el teléfono plano y lejos del metal.',

@@ -7,6 +7,13 @@ export const fr: Translation<typeof en> = {
   spokenTurn: 'Qibla\u00A0: {{instruction}}',
   spokenBearing: 'Qibla\u00A0: {{bearing}}, depuis le nord vrai',
   pulseHint: 'Le téléphone vibre quand vous y êtes.',
+  place: {
+    title: 'Où êtes-vous maintenant ?',
+    last: 'Dernier lieu : {{name}}, {{age}}.',
+    timeZone: 'Votre fuseau horaire a changé depuis.',
+    absence: 'Si vous avez voyagé depuis, la Qibla est différente.',
+    confirm: 'J’y suis toujours',
+  },
   confirmed: {
     title: 'Face à la Qibla',
     message: 'Gardez le téléphone à plat, loin du métal.',

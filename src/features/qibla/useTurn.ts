@@ -1,14 +1,22 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { type CourseTolerance, isWithinCourseTolerance } from '../../core/guidance/onCourse';
 import { normalizeSignedDegrees } from '../../core/math/angles';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { Heading } from '../../runtime/orientation/observeHeading';
-import { useAnimatedAngle } from '../hooks/useAnimatedAngle';
-import { useLiveListener, useLiveReading } from '../hooks/useLiveValue';
-import { useObservable } from '../hooks/useObservable';
-import { useRuntime } from '../hooks/useRuntime';
-import type { Turn } from './Guidance';
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
+import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
+import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useObservable } from '../../ui/hooks/useObservable';
+
+export interface Turn {
+  /** Whole degrees, positive to the right. Changes at most five times a second. */
+  readonly angleDeg: number;
+  /** Follows every sensor batch, and is not wrapped. */
+  readonly animatedAngleDeg: SharedValue<number>;
+  readonly isOnCourse: boolean;
+}
 
 // Both angles refer to true north, so the `northRef` setting has no effect on the turn.
 function computeTurnDeg(heading: Heading | null, trueBearingDeg: number | null): number | null {
@@ -21,11 +29,9 @@ function computeTurnDeg(heading: Heading | null, trueBearingDeg: number | null):
 /** The turn from the current heading to `trueBearingDeg`. Null while either is unknown. */
 export function useTurn(
   trueBearingDeg: number | null,
-  tolerance?: CourseTolerance,
-  headingOverride?: Observable<Heading | null>,
+  tolerance: CourseTolerance,
+  heading: Observable<Heading | null>,
 ): Turn | null {
-  const runtime = useRuntime();
-  const heading = headingOverride ?? runtime.heading;
   const [animatedAngleDeg, setAnimatedAngle] = useAnimatedAngle();
   // An observable, so that the hysteresis sees every sample and only a transition renders.
   const [onCourseState] = useState(() => createObservable(false));
@@ -43,6 +49,9 @@ export function useTurn(
   useLiveListener(heading, updateTurn);
   const handleBearingChange = useEffectEvent(updateTurn);
   useEffect(() => handleBearingChange(), [trueBearingDeg]);
+  // An alignment from before the user left the screen is not confirmed on their return.
+  const isScreenActive = useIsScreenActive();
+  useEffect(() => () => onCourseState.setValue(false), [isScreenActive, onCourseState]);
 
   const isOnCourse = useObservable(onCourseState);
   const angleDeg = useLiveReading(heading, (value) => {

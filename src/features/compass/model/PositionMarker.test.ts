@@ -1,0 +1,100 @@
+import { flushPromises, startRuntime } from '../../../../test/support/startRuntime';
+import { computeDistanceM } from '../../../core/geodesy/distance';
+import { PositionMarker } from './PositionMarker';
+
+const DRIVING_UNDERGROUND = {
+  hasSatelliteSignal: false,
+  travelMode: 'driving',
+  drivingSpeedMps: 4,
+};
+
+/** A phone that has shown the compass for 2 s. */
+async function startMarker(settings = {}) {
+  const { simulator, runtime } = await startRuntime();
+  const marker = new PositionMarker(runtime);
+  runtime.store.updateSettings(settings);
+  runtime.position.state.retainSource();
+
+  async function simulateState(changes, durationMs: number) {
+    simulator.setState(changes);
+    await flushPromises();
+    simulator.advanceTime(durationMs);
+    await flushPromises();
+  }
+
+  await simulateState({}, 2000);
+  return { marker, runtime, simulator, simulateState, getTargets: runtime.store.targets.getValue };
+}
+
+test('saves a fresh fix without waiting', async () => {
+  const { marker, getTargets } = await startMarker();
+
+  marker.markPosition();
+
+  expect(getTargets()).toHaveLength(1);
+});
+
+test.each([
+  { isForeground: true, durationMs: 15_000 },
+  { isForeground: false, durationMs: 60_000 },
+])(
+  'asks about the last position after a $durationMs ms drive without signal, isForeground $isForeground',
+  async ({ isForeground, durationMs }) => {
+    const { marker, simulateState, getTargets } = await startMarker();
+    await simulateState({ ...DRIVING_UNDERGROUND, isForeground }, durationMs);
+    await simulateState({ travelMode: 'still', isForeground: true }, 0);
+
+    marker.markPosition();
+    await simulateState({}, 7000);
+
+    expect(marker.state.getValue().phase).toBe('stale');
+    expect(getTargets()).toEqual([]);
+  },
+);
+
+test('takes a fresh fix after a walk at a fixed interval of 60 s', async () => {
+  const { marker, simulator, simulateState, getTargets } = await startMarker({
+    refreshMode: 'fixed',
+    fixedIntervalS: 60,
+  });
+  await simulateState({ travelMode: 'walking' }, 38_000);
+  await simulateState({ travelMode: 'still' }, 1000);
+
+  marker.markPosition();
+  await simulateState({}, 1000);
+
+  expect(computeDistanceM(getTargets()[0], simulator.getState().position)).toBeLessThan(1);
+});
+
+test('does not save a fix that arrives after the app was suspended', async () => {
+  const { marker, simulateState, getTargets } = await startMarker();
+  await simulateState({}, 10_000);
+
+  marker.markPosition();
+  await simulateState({ isForeground: false, travelMode: 'walking' }, 60_000);
+  await simulateState({ isForeground: true }, 2000);
+
+  expect(getTargets()).toEqual([]);
+});
+
+test('saves one target for two taps during the wait for a fix', async () => {
+  const { marker, simulateState, getTargets } = await startMarker();
+  await simulateState({}, 10_000);
+
+  marker.markPosition();
+  marker.markPosition();
+  await simulateState({}, 3000);
+
+  expect(getTargets()).toHaveLength(1);
+});
+
+test('neither says "saved" nor vibrates on a full disk', async () => {
+  const { marker, runtime, simulator } = await startMarker();
+  simulator.setState({ isDiskFull: true });
+
+  marker.markPosition();
+  await flushPromises();
+
+  expect(runtime.feedback.toast.getValue().message).toBe('Not saved yet. Free some space.');
+  expect(simulator.getEventDetails('haptic')).toEqual([]);
+});
