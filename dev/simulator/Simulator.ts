@@ -53,6 +53,7 @@ export class Simulator {
   readonly sharedFiles: NamedFile[] = [];
   private readonly clock: SimulatedClock;
   private readonly events: SimulatorEvent[] = [];
+  private readonly newEvents = createEventEmitter<SimulatorEvent>();
   private readonly stateChanges = createEventEmitter<void>();
   private state: SimulatorState;
 
@@ -211,7 +212,13 @@ export class Simulator {
   }
 
   recordEvent(type: SimulatorEventType, detail: string): void {
-    this.events.push({ type, detail, unixTimeMs: this.getUnixTimeMs() });
+    const event = { type, detail, unixTimeMs: this.getUnixTimeMs() };
+    this.events.push(event);
+    this.newEvents.emitEvent(event);
+  }
+
+  subscribeToEvents(listener: (event: SimulatorEvent) => void): Unsubscribe {
+    return this.newEvents.subscribe(listener);
   }
 
   /** Oldest first. */

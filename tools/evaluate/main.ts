@@ -4,32 +4,67 @@ import { parseArgs } from 'node:util';
 
 import { listModuleNames } from '../cli/listModuleNames';
 import { runCommand } from '../cli/runCommand';
-import { reportFigures } from '../report/figures';
+import { type Figure, reportFigures } from '../report/figures';
 import { applyBaseline, createBaseline, readBaseline, writeBaseline } from './baseline';
+import {
+  evaluateJourneys,
+  JOURNEY_OPTIONS,
+  JOURNEY_USAGE,
+  traceJourney,
+} from './journeys/evaluateJourneys';
 import type { SuiteModule } from './SuiteContext';
 
-async function main(): Promise<void> {
+const BASELINE_OPTIONS = {
+  'check-baseline': { type: 'boolean' },
+  'record-baseline': { type: 'boolean' },
+} as const;
+
+type BaselineArguments = Partial<Record<keyof typeof BASELINE_OPTIONS, boolean>>;
+
+const DATA_SUITE_NAMES = listModuleNames(path.join(__dirname, 'suites'));
+
+const USAGE = [
+  'Usage: npm run evaluate -- SUITE DATA_DIRECTORY [--output OUTPUT_DIRECTORY]',
+  `       npm run evaluate -- ${JOURNEY_USAGE}`,
+  'Both accept one of --check-baseline and --record-baseline.',
+  `SUITE is one of: ${DATA_SUITE_NAMES.join(', ')}`,
+].join('\n');
+
+async function reportSuite(
+  suiteName: string,
+  values: BaselineArguments,
+  computeFigures: () => Figure[] | Promise<Figure[]>,
+): Promise<void> {
+  const { 'check-baseline': checksBaseline, 'record-baseline': recordsBaseline } = values;
+  if (checksBaseline && recordsBaseline) {
+    throw new Error(USAGE);
+  }
+  const figures = await computeFigures();
+  if (recordsBaseline) {
+    writeBaseline(suiteName, createBaseline(figures));
+  }
+  const usesBaseline = checksBaseline || recordsBaseline;
+  reportFigures(usesBaseline ? applyBaseline(figures, readBaseline(suiteName)) : figures);
+}
+
+async function runJourneys(args: string[]): Promise<void> {
+  const { values } = parseArgs({ args, options: { ...BASELINE_OPTIONS, ...JOURNEY_OPTIONS } });
+  if (values.scenario === undefined) {
+    await reportSuite('journeys', values, () => evaluateJourneys(values));
+  } else if (!(await traceJourney(values))) {
+    process.exitCode = 1;
+  }
+}
+
+async function runDataSuite(args: string[]): Promise<void> {
   const { positionals, values } = parseArgs({
+    args,
     allowPositionals: true,
-    options: {
-      output: { type: 'string' },
-      'check-baseline': { type: 'boolean' },
-      'record-baseline': { type: 'boolean' },
-    },
+    options: { ...BASELINE_OPTIONS, output: { type: 'string' } },
   });
   const [suiteName, dataDirectory] = positionals;
-  const suiteNames = listModuleNames(path.join(__dirname, 'suites'));
-  const { 'check-baseline': checksBaseline, 'record-baseline': recordsBaseline } = values;
-  if (
-    positionals.length !== 2 ||
-    !suiteNames.includes(suiteName) ||
-    (checksBaseline && recordsBaseline)
-  ) {
-    throw new Error(
-      'Usage: npm run evaluate -- SUITE DATA_DIRECTORY [--output OUTPUT_DIRECTORY] ' +
-        '[--check-baseline | --record-baseline]\n' +
-        `SUITE is one of: ${suiteNames.join(', ')}`,
-    );
+  if (positionals.length !== 2 || !DATA_SUITE_NAMES.includes(suiteName)) {
+    throw new Error(USAGE);
   }
   if (!existsSync(dataDirectory)) {
     throw new Error(`DATA_DIRECTORY does not exist: ${dataDirectory}`);
@@ -44,12 +79,12 @@ async function main(): Promise<void> {
   }
 
   const suite: SuiteModule = await import(`./suites/${suiteName}.ts`);
-  const figures = await suite.evaluateSuite({ dataDirectory, writeOutput });
-  if (recordsBaseline) {
-    writeBaseline(suiteName, createBaseline(figures));
-  }
-  const usesBaseline = checksBaseline || recordsBaseline;
-  reportFigures(usesBaseline ? applyBaseline(figures, readBaseline(suiteName)) : figures);
+  await reportSuite(suiteName, values, () => suite.evaluateSuite({ dataDirectory, writeOutput }));
+}
+
+function main(): Promise<void> {
+  const args = process.argv.slice(2);
+  return args[0] === 'journeys' ? runJourneys(args.slice(1)) : runDataSuite(args);
 }
 
 runCommand(main);

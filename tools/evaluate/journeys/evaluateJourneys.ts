@@ -1,0 +1,75 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Figure } from '../../report/figures';
+import type { Family } from './Family';
+import { runScenario, type ScenarioResult } from './runScenario';
+import { createFigures, describeFailures, describeResult, isFailure } from './summarizeResults';
+
+const DEFAULT_SEED = 1;
+const DEFAULT_SCENARIO_COUNT = 200;
+
+export const JOURNEY_USAGE = 'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX]';
+
+export const JOURNEY_OPTIONS = {
+  seed: { type: 'string' },
+  family: { type: 'string' },
+  count: { type: 'string' },
+  scenario: { type: 'string' },
+} as const;
+
+export type JourneyArguments = Partial<Record<keyof typeof JOURNEY_OPTIONS, string>>;
+
+function parseInteger(
+  optionName: string,
+  text: string | undefined,
+  minimum: number,
+): number | undefined {
+  if (text !== undefined && !(/^\d{1,15}$/.test(text) && Number(text) >= minimum)) {
+    throw new Error(`--${optionName} must be an integer of at least ${minimum}, received ${text}`);
+  }
+  return text === undefined ? undefined : Number(text);
+}
+
+function selectFamilyNames(selectedName: string | undefined): string[] {
+  const familyNames = readdirSync(path.join(__dirname, 'families'));
+  if (selectedName !== undefined && !familyNames.includes(selectedName)) {
+    throw new Error(`--family must be one of ${familyNames.join(', ')}, received ${selectedName}`);
+  }
+  return selectedName === undefined ? familyNames : [selectedName];
+}
+
+async function loadFamily(familyName: string): Promise<Family> {
+  return (await import(`./families/${familyName}/family.ts`)).family;
+}
+
+/** Prints the conditions and events of the scenario `--scenario`. Resolves to whether it passed. */
+export async function traceJourney(values: JourneyArguments): Promise<boolean> {
+  const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
+  const scenarioIndex = parseInteger('scenario', values.scenario, 0);
+  if (values.family === undefined || scenarioIndex === undefined) {
+    throw new Error('A trace needs both --family and --scenario');
+  }
+  const [familyName] = selectFamilyNames(values.family);
+  const family = await loadFamily(familyName);
+  const result = await runScenario(family, { seed, familyName, scenarioIndex }, console.log);
+  console.log(describeResult(result));
+  return !isFailure(result);
+}
+
+/** Prints each failure with the arguments that reproduce it. */
+export async function evaluateJourneys(values: JourneyArguments): Promise<Figure[]> {
+  const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
+  const scenarioCount = parseInteger('count', values.count, 1) ?? DEFAULT_SCENARIO_COUNT;
+  const figures: Figure[] = [];
+  for (const familyName of selectFamilyNames(values.family)) {
+    const family = await loadFamily(familyName);
+    const results: ScenarioResult[] = [];
+    for (let scenarioIndex = 0; scenarioIndex < scenarioCount; scenarioIndex += 1) {
+      results.push(await runScenario(family, { seed, familyName, scenarioIndex }));
+    }
+    describeFailures(results).forEach((line) => console.log(line));
+    figures.push(...createFigures(familyName, family, results));
+  }
+  return figures;
+}
