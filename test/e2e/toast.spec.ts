@@ -39,3 +39,15 @@ test('the toast of an action that closes its screen is on the next', async ({ op
 
   await expect(page.getByRole('status')).toContainText(phone.t('measure.calibration.saved'));
 });
+
+test('a technical cause is behind Details', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await phone.evaluate(({ runtime }) =>
+    runtime.feedback.showToast({ tone: 'error', message: 'Not saved', details: 'ENOSPC' }),
+  );
+  await expect(page.getByRole('status')).not.toContainText('ENOSPC');
+
+  await pressButton(phone, 'Details');
+
+  await expect(page.getByRole('dialog')).toContainText('ENOSPC');
+});

@@ -9,7 +9,14 @@ import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** The icons of steppers, zoom and paging, for which `isRepeatable` defaults to true. */
-const STEP_ICONS: readonly IconName[] = ['plus', 'minus', 'chevron-left', 'chevron-right', 'undo'];
+const STEP_ICONS: readonly IconName[] = [
+  'plus',
+  'minus',
+  'magnify-plus-outline',
+  'chevron-left',
+  'chevron-right',
+  'undo',
+];
 
 interface IconButtonProps extends Required<Action>, Pick<TouchableProps, 'isRepeatable'> {
   readonly variant?: 'plain' | 'tonal';

@@ -9,6 +9,7 @@ import {
   createTickPath,
   listTickAngles,
 } from '../instruments/polarGeometry';
+import { ToastAnchor } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import type { Action } from './Action';
@@ -101,8 +102,10 @@ export function StateView(props: StateViewProps | IllustratedStateViewProps): Re
         {children}
         {details !== undefined && <TechnicalDetails text={details} />}
       </View>
-      {secondaryAction && <Button {...secondaryAction} variant="text" />}
-      {primaryAction && <Button {...primaryAction} />}
+      <ToastAnchor style={styles.actions}>
+        {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        {primaryAction && <Button {...primaryAction} />}
+      </ToastAnchor>
     </View>
   );
 }
@@ -116,10 +119,11 @@ export function AnnouncedStateView(
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, gap: 8 },
+  container: { flexGrow: 1 },
+  actions: { paddingTop: 16, gap: 8 },
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
-  regularPadding: { paddingHorizontal: 16, paddingVertical: 24 },
-  compactPadding: { paddingVertical: 12 },
+  regularPadding: { paddingHorizontal: 16, paddingTop: 24, paddingBottom: 8 },
+  compactPadding: { paddingTop: 12 },
   emblem: { alignItems: 'center', justifyContent: 'center' },
   title: { marginTop: 20 },
   compactTitle: { marginTop: 4 },

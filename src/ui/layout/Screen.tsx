@@ -58,6 +58,18 @@ export function useScrollToFocusedInput(): RefObject<ScrollViewInstance | null> 
   return scrollViewRef;
 }
 
+/** The height of the home bar below the screen. It is 0 above the tab bar, which includes it. */
+function useBottomInset(minimumInset = 0): number {
+  const insets = useSafeAreaInsets();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  return isAboveTabBar ? 0 : Math.max(insets.bottom, minimumInset);
+}
+
+/** For the footer and the content alike, so that a last button has one position in both. */
+function getBottomMargin(bottomInset: number): number {
+  return bottomInset > 0 ? 8 : SCREEN_MARGIN;
+}
+
 interface ScreenProps extends PropsWithChildren {
   /** Buttons that stay at the bottom, above the keyboard. */
   readonly footer?: ReactNode;
@@ -69,9 +81,7 @@ interface ScreenProps extends PropsWithChildren {
 export function Screen({ children, footer, bottomInsetColor }: ScreenProps): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const minimumBottomInset = bottomInsetColor ? MINIMUM_PANEL_INSET : 0;
-  const paddingBottom = isAboveTabBar ? 0 : Math.max(insets.bottom, minimumBottomInset);
+  const paddingBottom = useBottomInset(bottomInsetColor ? MINIMUM_PANEL_INSET : 0);
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
@@ -79,9 +89,7 @@ export function Screen({ children, footer, bottomInsetColor }: ScreenProps): Rea
         <ToastHost>
           {children}
           {footer ? (
-            <ToastAnchor
-              style={[styles.footer, { paddingBottom: paddingBottom > 0 ? 8 : SCREEN_MARGIN }]}
-            >
+            <ToastAnchor style={[styles.footer, { paddingBottom: getBottomMargin(paddingBottom) }]}>
               {footer}
             </ToastAnchor>
           ) : null}
@@ -106,12 +114,13 @@ interface ScreenContentProps extends PropsWithChildren {
 /** The scrolling part of a `Screen`, with the screen margins. It is at least as tall as its space. */
 export function ScreenContent({ children, style }: ScreenContentProps): ReactElement {
   const scrollViewRef = useScrollToFocusedInput();
+  const paddingBottom = getBottomMargin(useBottomInset());
   return (
     <ScrollView
       ref={scrollViewRef}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, style]}
+      contentContainerStyle={[styles.content, { paddingBottom }, style]}
     >
       {children}
     </ScrollView>
@@ -121,6 +130,6 @@ export function ScreenContent({ children, style }: ScreenContentProps): ReactEle
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   bottomInset: { position: 'absolute', bottom: 0, width: '100%' },
-  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 12 },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import type { Toast } from '../../runtime/Feedback';
 import type { Action } from '../components/Action';
 import { AppText } from '../components/AppText';
+import { useGuardedPress } from '../components/DoubleTapGuard';
 import { Icon } from '../components/Icon';
 import { InlineButton } from '../components/InlineButton';
 import { useAppTheme } from '../theme/AppTheme';
@@ -17,23 +18,31 @@ const TONE_ICONS = {
 
 interface ToastCardProps extends Pick<Toast, 'message' | 'tone'> {
   readonly actions: readonly Action[];
+  /** Called for a tap on the message. */
+  readonly onDismiss: () => void;
 }
 
 /** Its colours are inverted, so that it cannot be mistaken for a part of the screen. */
-export function ToastCard({ message, tone = 'success', actions }: ToastCardProps): ReactElement {
+export function ToastCard({
+  message,
+  tone = 'success',
+  actions,
+  onDismiss,
+}: ToastCardProps): ReactElement {
   const { colors, isNight } = useAppTheme();
+  const handlePress = useGuardedPress(onDismiss);
   const cardColors = {
     backgroundColor: colors.inverseSurface,
     borderColor: isNight ? colors.primary : colors.inverseSurface,
   };
   return (
     <View role="status" style={[styles.card, cardColors]}>
-      <View style={styles.message}>
+      <Pressable onPress={handlePress} style={styles.message}>
         <Icon {...TONE_ICONS[tone]} size={20} />
         <AppText variant="labelLarge" color="inverseOnSurface" style={styles.text}>
           {message}
         </AppText>
-      </View>
+      </Pressable>
       <View style={styles.actions}>
         {actions.map((action) => (
           <InlineButton key={action.label} {...action} color="inversePrimary" />

@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ThemeProvider } from 'react-native-paper';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
@@ -40,5 +40,12 @@ test('dismisses the toast 4 s after the overlay closes', async () => {
   await showToastBelowOverlay();
   await screen.rerender(<></>);
   await advanceTime(4000);
+  expect(screen.queryByText('Saved')).toBeNull();
+});
+
+test('dismisses the toast when its message is pressed', async () => {
+  await showToastBelowOverlay();
+  await screen.rerender(<></>);
+  await fireEvent.press(screen.getByText('Saved'));
   expect(screen.queryByText('Saved')).toBeNull();
 });

@@ -135,7 +135,12 @@ function ScreenToast({
   }));
   return (
     <SlideTransition isVisible={toast !== null}>
-      <ToastCard message={message} tone={tone} actions={dismissingActions} />
+      <ToastCard
+        message={message}
+        tone={tone}
+        actions={dismissingActions}
+        onDismiss={() => feedback.dismissToast()}
+      />
     </SlideTransition>
   );
 }

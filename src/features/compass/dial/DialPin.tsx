@@ -8,6 +8,7 @@ import { toDegrees } from '../../../core/math/angles';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Leg } from '../../../runtime/destinations/Leg';
 import { AppText } from '../../../ui/components/AppText';
+import { useGuardedPress } from '../../../ui/components/DoubleTapGuard';
 import { getLegColor } from '../../../ui/guidance/Guidance';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -41,6 +42,7 @@ export function DialPin({
   trueHeadingDeg,
   onPress,
 }: DialPinProps): ReactElement {
+  const handlePress = useGuardedPress(onPress);
   const { t } = useLocalization();
   const formatBearing = useBearingFormat();
   const [nearestLeg] = pin.items;
@@ -78,7 +80,7 @@ export function DialPin({
         <Pressable
           role="button"
           aria-label={spokenText}
-          onPress={onPress}
+          onPress={handlePress}
           style={({ pressed }) => [styles.button, pressed && styles.pressed]}
         >
           <PinBadge legs={pin.items} />

@@ -8,6 +8,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { ToastAvoidingView } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { MissingTileCause } from './useBaseMap';
@@ -90,7 +91,7 @@ export function MapControls({
         </View>
       )}
       <View style={styles.notice}>{renderNotice()}</View>
-      <View style={[styles.buttons, isLow && styles.buttonRow]}>
+      <ToastAvoidingView style={[styles.buttons, isLow && styles.buttonRow]}>
         <MapButton
           icon="plus"
           label={t('map.controls.zoomIn')}
@@ -114,7 +115,7 @@ export function MapControls({
             onPress={onDropPinAtCenter}
           />
         )}
-      </View>
+      </ToastAvoidingView>
     </View>
   );
 }

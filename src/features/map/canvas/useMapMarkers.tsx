@@ -9,7 +9,7 @@ import type { TargetColour } from '../../../store/targets';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
 import type { MapContent } from './MapContent';
 import { PositionMarker } from './PositionMarker';
@@ -24,18 +24,13 @@ const TARGET_Z_INDEX = 1;
 const PIN_Z_INDEX = 2;
 
 function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement {
-  const { colors, isNight, targetColors } = useAppTheme();
-  const pinColor = targetColors[colour];
+  const theme = useAppTheme();
+  const { fill, outline, glyph } = getPinColors(colour, theme);
   return (
     <Svg width={MARKER_SIZE} height={MARKER_SIZE} viewBox={createCenteredViewBox(MARKER_SIZE)}>
-      <Circle r={26} fill={pinColor} fillOpacity={0.16} />
-      <Path
-        d={PIN_PATH}
-        fill={isNight ? colors.background : pinColor}
-        stroke={isNight ? pinColor : colors.background}
-        strokeWidth={NIGHT_OUTLINE_WIDTH}
-      />
-      <Circle cy={-28} r={5.5} fill={isNight ? pinColor : colors.background} />
+      <Circle r={26} fill={theme.targetColors[colour]} fillOpacity={0.16} />
+      <Path d={PIN_PATH} fill={fill} stroke={outline} strokeWidth={NIGHT_OUTLINE_WIDTH} />
+      <Circle cy={-28} r={5.5} fill={glyph} />
     </Svg>
   );
 }

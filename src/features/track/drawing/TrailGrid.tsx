@@ -12,6 +12,7 @@ import { Card } from '../../../ui/components/Card';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { ToastAvoidingView } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { MapButton } from '../../map/canvas/MapControls';
@@ -123,7 +124,7 @@ function SizedGrid({
         {!(isLow && floorChange !== null) && <NorthIndicator upBearingDeg={control.upBearingDeg} />}
         {floorChange !== null && <FloorRail floorChange={floorChange} isCompact={isLow} />}
       </View>
-      <View style={styles.controls}>
+      <ToastAvoidingView style={styles.controls}>
         <View style={styles.scale}>
           <ScaleBar layout={scaleBar} />
         </View>
@@ -146,7 +147,7 @@ function SizedGrid({
           label={t('map.controls.zoomIn')}
           onPress={() => control.changeScale(2)}
         />
-      </View>
+      </ToastAvoidingView>
     </>
   );
 }
