@@ -56,11 +56,14 @@ export class Simulator {
   private readonly newEvents = createEventEmitter<SimulatorEvent>();
   private readonly stateChanges = createEventEmitter<void>();
   private state: SimulatorState;
+  /** `state` after the last `setState`. Since then, travel has changed the position and altitude. */
+  private assignedState: SimulatorState;
 
   constructor(options: SimulatorOptions = {}) {
     this.host = options.host ?? createHeadlessHost();
     this.seed = options.seed ?? 1;
     this.state = { ...DEFAULT_SIMULATOR_STATE, ...options.state };
+    this.assignedState = this.state;
     this.atmosphere = new Atmosphere(this.seed);
     this.locationReceiver = new LocationReceiver(this.seed);
     this.motion = new PhoneMotion(this.state, this.seed);
@@ -79,6 +82,7 @@ export class Simulator {
 
   setState(changes: Partial<SimulatorState>): void {
     this.state = { ...this.state, ...changes };
+    this.assignedState = this.state;
     this.stateChanges.emitEvent();
   }
 
@@ -254,12 +258,18 @@ export class Simulator {
     this.replay.advanceTick(this.getMonotonicTimeMs());
     this.atmosphere.advanceTime(this.state, TICK_INTERVAL_MS);
     const { courseDeg, speedMps, velocityMps } = this.motion.advanceTick(this.state);
-    if (courseDeg !== null) {
-      const distanceM = speedMps * TICK_INTERVAL_S;
-      this.setState({ position: computeDestination(this.state.position, courseDeg, distanceM) });
+    if (courseDeg === null && velocityMps.z === 0) {
+      return;
     }
-    if (velocityMps.z !== 0) {
-      this.setState({ altitudeM: this.state.altitudeM + velocityMps.z * TICK_INTERVAL_S });
-    }
+    const { position, altitudeM } = this.state;
+    // V8 copies one unchanging object many times faster than a chain of copies of copies.
+    const movedState = { ...this.assignedState };
+    movedState.position =
+      courseDeg === null
+        ? position
+        : computeDestination(position, courseDeg, speedMps * TICK_INTERVAL_S);
+    movedState.altitudeM = altitudeM + velocityMps.z * TICK_INTERVAL_S;
+    this.state = movedState;
+    this.stateChanges.emitEvent();
   }
 }

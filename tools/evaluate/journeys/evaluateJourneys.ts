@@ -1,9 +1,6 @@
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
-
 import type { Figure } from '../../report/figures';
-import type { Family } from './Family';
-import { runScenario, type ScenarioResult } from './runScenario';
+import { listFamilyNames, loadFamily } from './loadFamily';
+import type { ScenarioResult } from './runScenario';
 import { createFigures, describeFailures, describeResult, isFailure } from './summarizeResults';
 
 const DEFAULT_SEED = 1;
@@ -31,18 +28,6 @@ function parseInteger(
   return text === undefined ? undefined : Number(text);
 }
 
-function selectFamilyNames(selectedName: string | undefined): string[] {
-  const familyNames = readdirSync(path.join(__dirname, 'families'));
-  if (selectedName !== undefined && !familyNames.includes(selectedName)) {
-    throw new Error(`--family must be one of ${familyNames.join(', ')}, received ${selectedName}`);
-  }
-  return selectedName === undefined ? familyNames : [selectedName];
-}
-
-async function loadFamily(familyName: string): Promise<Family> {
-  return (await import(`./families/${familyName}/family.ts`)).family;
-}
-
 /** Prints the conditions and events of the scenario `--scenario`. Resolves to whether it passed. */
 export async function traceJourney(values: JourneyArguments): Promise<boolean> {
   const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
@@ -50,8 +35,8 @@ export async function traceJourney(values: JourneyArguments): Promise<boolean> {
   if (values.family === undefined || scenarioIndex === undefined) {
     throw new Error('A trace needs both --family and --scenario');
   }
-  const [familyName] = selectFamilyNames(values.family);
-  const family = await loadFamily(familyName);
+  const familyName = values.family;
+  const { family, runScenario } = await loadFamily(familyName);
   const result = await runScenario(family, { seed, familyName, scenarioIndex }, console.log);
   console.log(describeResult(result));
   return !isFailure(result);
@@ -61,9 +46,10 @@ export async function traceJourney(values: JourneyArguments): Promise<boolean> {
 export async function evaluateJourneys(values: JourneyArguments): Promise<Figure[]> {
   const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
   const scenarioCount = parseInteger('count', values.count, 1) ?? DEFAULT_SCENARIO_COUNT;
+  const familyNames = values.family === undefined ? listFamilyNames() : [values.family];
   const figures: Figure[] = [];
-  for (const familyName of selectFamilyNames(values.family)) {
-    const family = await loadFamily(familyName);
+  for (const familyName of familyNames) {
+    const { family, runScenario } = await loadFamily(familyName);
     const results: ScenarioResult[] = [];
     for (let scenarioIndex = 0; scenarioIndex < scenarioCount; scenarioIndex += 1) {
       results.push(await runScenario(family, { seed, familyName, scenarioIndex }));

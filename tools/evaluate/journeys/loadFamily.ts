@@ -1,0 +1,41 @@
+import { build } from 'esbuild';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+import { compileFunction } from 'node:vm';
+
+import type { Family } from './Family';
+import type { runScenario } from './runScenario';
+
+interface FamilyBundle {
+  readonly family: Family;
+  readonly runScenario: typeof runScenario;
+}
+
+export function listFamilyNames(): string[] {
+  return readdirSync(path.join(__dirname, 'families'));
+}
+
+/**
+ * Compiles a family, the simulator and the app into one script. Under tsx alone, each call to
+ * another module goes through a getter, which about doubles the time of a scenario.
+ */
+export async function loadFamily(familyName: string): Promise<FamilyBundle> {
+  const familyNames = listFamilyNames();
+  if (!familyNames.includes(familyName)) {
+    throw new Error(`--family must be one of ${familyNames.join(', ')}, received ${familyName}`);
+  }
+  const entrySource = `
+    export { family } from './families/${familyName}/family';
+    export { runScenario } from './runScenario';`;
+  const { outputFiles } = await build({
+    stdin: { contents: entrySource, resolveDir: __dirname },
+    bundle: true,
+    write: false,
+    platform: 'node',
+    packages: 'external',
+    logLevel: 'silent',
+  });
+  const bundleModule = { exports: {} };
+  compileFunction(outputFiles[0].text, ['module', 'require'])(bundleModule, require);
+  return bundleModule.exports as FamilyBundle;
+}
