@@ -47,7 +47,7 @@ export function applyBaseline(figures: readonly Figure[], baseline: Baseline): F
   const measuredFigures = [...figuresByKey].map(([key, figure]): Figure => {
     const { label, value, unit, isHigherBetter = figure.minimum !== undefined } = figure;
     const recordedValue = baseline[key] ?? NaN;
-    const tolerance = RELATIVE_TOLERANCE * Math.abs(recordedValue);
+    const tolerance = (figure.baselineTolerance ?? RELATIVE_TOLERANCE) * Math.abs(recordedValue);
     return isHigherBetter
       ? { label, value, unit, minimum: recordedValue - tolerance }
       : { label, value, unit, maximum: recordedValue + tolerance };

@@ -7,6 +7,7 @@ import { runCommand } from '../cli/runCommand';
 import { type Figure, reportFigures } from '../report/figures';
 import { applyBaseline, createBaseline, readBaseline, writeBaseline } from './baseline';
 import {
+  BASELINE_RUN,
   evaluateJourneys,
   JOURNEY_OPTIONS,
   JOURNEY_USAGE,
@@ -49,8 +50,13 @@ async function reportSuite(
 
 async function runJourneys(args: string[]): Promise<void> {
   const { values } = parseArgs({ args, options: { ...BASELINE_OPTIONS, ...JOURNEY_OPTIONS } });
-  if (values.scenario === undefined) {
-    await reportSuite('journeys', values, () => evaluateJourneys(values));
+  if (values['check-baseline'] || values['record-baseline']) {
+    if (Object.keys(values).length > 1) {
+      throw new Error('The baseline of journeys is one fixed run, which accepts no other option');
+    }
+    await reportSuite('journeys', values, () => evaluateJourneys(BASELINE_RUN));
+  } else if (values.scenario === undefined) {
+    reportFigures(await evaluateJourneys(values));
   } else if (!(await traceJourney(values))) {
     process.exitCode = 1;
   }

@@ -7,6 +7,8 @@ export interface Figure {
   readonly minimum?: number;
   /** The direction of a baseline comparison. The default is true only with a `minimum`. */
   readonly isHigherBetter?: boolean;
+  /** The fraction by which the value may be worse than its baseline. The default is 0.001. */
+  readonly baselineTolerance?: number;
   /** Another implementation's result, which no baseline records. */
   readonly isPeer?: boolean;
 }

@@ -17,6 +17,9 @@ export const JOURNEY_OPTIONS = {
 
 export type JourneyArguments = Partial<Record<keyof typeof JOURNEY_OPTIONS, string>>;
 
+/** The run that `baselines/journeys.json` records. */
+export const BASELINE_RUN: JourneyArguments = { seed: '1', count: '40' };
+
 function parseInteger(
   optionName: string,
   text: string | undefined,

@@ -17,7 +17,7 @@ export function listFamilyNames(): string[] {
 
 /**
  * Compiles a family, the simulator and the app into one script. Under tsx alone, each call to
- * another module goes through a getter, which about doubles the time of a scenario.
+ * another module goes through a getter, which adds about 30% to the time of a run.
  */
 export async function loadFamily(familyName: string): Promise<FamilyBundle> {
   const familyNames = listFamilyNames();

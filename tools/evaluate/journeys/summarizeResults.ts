@@ -6,6 +6,8 @@ import { type Confirmation, hasTrueArrival, isFalseConfirmation, isSeverelyFalse
 
 const MAXIMUM_FALSE_CONFIRMATION_PERCENT = 0.5;
 const MAXIMUM_MEDIAN_RADIUS_M = 15;
+/** Any change of an estimate changes the user's path, and so the percentiles of a small run. */
+const PERCENTILE_BASELINE_TOLERANCE = 0.15;
 
 type FamilyTargets = Pick<Family, 'minimumSuccessPercent' | 'maximumDistanceRatio'>;
 
@@ -24,38 +26,33 @@ function computePercent(
   return (100 * results.filter(predicate).length) / results.length;
 }
 
-/** NaN, which misses every limit, when there is no value. */
-function computePercentileOrNaN(values: readonly number[], percent: number): number {
-  return values.length === 0 ? NaN : computePercentile(values, percent);
+/** Without `values` the figure is NaN, which misses every limit. */
+function createPercentileFigure(label: string, values: readonly number[], percent: number): Figure {
+  return {
+    label: `${label}, p${percent}`,
+    value: values.length === 0 ? NaN : computePercentile(values, percent),
+    baselineTolerance: PERCENTILE_BASELINE_TOLERANCE,
+  };
 }
 
-export function createFigures(
-  familyName: string,
+function createRadiusFigure(label: string, confirmations: readonly Confirmation[]): Figure {
+  const radiiM = confirmations.map(({ statedRadiusM }) => statedRadiusM);
+  return {
+    ...createPercentileFigure(label, radiiM, 50),
+    unit: 'm',
+    maximum: MAXIMUM_MEDIAN_RADIUS_M,
+  };
+}
+
+function createOutcomeFigures(
   targets: FamilyTargets,
   results: readonly ScenarioResult[],
 ): Figure[] {
-  const confirmations = results.flatMap((result) => result.confirmations);
-  const arrivals = confirmations.filter(({ kind }) => kind === 'arrival');
-  const saves = confirmations.filter(({ kind }) => kind === 'save');
-  const distanceRatios = results
-    .filter(hasTrueArrival)
-    .flatMap(({ distanceRatio }) => distanceRatio ?? []);
-  const createRadiusFigure = (label: string, group: readonly Confirmation[]): Figure => ({
-    label,
-    value: computePercentileOrNaN(
-      group.map(({ statedRadiusM }) => statedRadiusM),
-      50,
-    ),
-    unit: 'm',
-    maximum: MAXIMUM_MEDIAN_RADIUS_M,
-  });
-  const figures: Figure[] = [
+  const reachableResults = results.filter(({ isArrivalExpected }) => isArrivalExpected);
+  return [
     {
       label: 'arrives and is told so',
-      value: computePercent(
-        results.filter(({ isArrivalExpected }) => isArrivalExpected),
-        hasTrueArrival,
-      ),
+      value: computePercent(reachableResults, hasTrueArrival),
       unit: '%',
       minimum: targets.minimumSuccessPercent,
     },
@@ -67,29 +64,48 @@ export function createFigures(
     },
     {
       label: 'on a wrong floor or beyond 5 radii',
-      value: confirmations.filter(isSeverelyFalse).length,
+      value: results.flatMap(({ confirmations }) => confirmations).filter(isSeverelyFalse).length,
       maximum: 0,
-    },
-    createRadiusFigure('stated radius of an arrival, p50', arrivals),
-    ...(saves.length > 0 ? [createRadiusFigure('stated radius of a save, p50', saves)] : []),
-    ...[50, 95].map((percent) => ({
-      label: `true distance at the arrival, p${percent}`,
-      value: computePercentileOrNaN(
-        arrivals.map(({ errorM }) => errorM),
-        percent,
-      ),
-      unit: 'm',
-    })),
-    {
-      label: 'walked over needed distance, p50',
-      value: computePercentileOrNaN(distanceRatios, 50),
-      maximum: targets.maximumDistanceRatio,
     },
     {
       label: 'scenarios with a question',
       value: computePercent(results, ({ questionCount }) => questionCount > 0),
       unit: '%',
     },
+  ];
+}
+
+function createDistanceFigures(
+  targets: FamilyTargets,
+  results: readonly ScenarioResult[],
+): Figure[] {
+  const confirmations = results.flatMap((result) => result.confirmations);
+  const arrivals = confirmations.filter(({ kind }) => kind === 'arrival');
+  const saves = confirmations.filter(({ kind }) => kind === 'save');
+  const arrivalErrorsM = arrivals.map(({ errorM }) => errorM);
+  const distanceRatios = results
+    .filter(hasTrueArrival)
+    .flatMap(({ distanceRatio }) => distanceRatio ?? []);
+  return [
+    createRadiusFigure('stated radius of an arrival', arrivals),
+    ...(saves.length > 0 ? [createRadiusFigure('stated radius of a save', saves)] : []),
+    { ...createPercentileFigure('true distance at the arrival', arrivalErrorsM, 50), unit: 'm' },
+    { ...createPercentileFigure('true distance at the arrival', arrivalErrorsM, 95), unit: 'm' },
+    {
+      ...createPercentileFigure('walked over needed distance', distanceRatios, 50),
+      maximum: targets.maximumDistanceRatio,
+    },
+  ];
+}
+
+export function createFigures(
+  familyName: string,
+  targets: FamilyTargets,
+  results: readonly ScenarioResult[],
+): Figure[] {
+  const figures = [
+    ...createOutcomeFigures(targets, results),
+    ...createDistanceFigures(targets, results),
   ];
   return figures.map((figure) => ({ ...figure, label: `${familyName}: ${figure.label}` }));
 }
