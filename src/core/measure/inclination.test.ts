@@ -1,4 +1,5 @@
 import { toRadians } from '../math/angles';
+import { createAxisRotation, rotateVector } from '../math/quaternion';
 import {
   computeInclination,
   computeLevelOffset,
@@ -24,8 +25,8 @@ describe('computeInclination', () => {
     });
   });
 
-  test.each(['back', 'bottom'])('stays on the %s side at 47° of pitch', (side) => {
-    const up = { x: 0, y: computeSine(47), z: computeCosine(47) };
+  test.each(['back', 'bottom'])('stays on the %s side at 77° of pitch', (side) => {
+    const up = { x: 0, y: computeSine(77), z: computeCosine(77) };
 
     expect(computeInclination(up, side).side).toBe(side);
   });
@@ -38,6 +39,12 @@ describe('computeSlopeDeg', () => {
     expect(computeSlopeDeg(computeInclination(up, 'back'))).toBeCloseTo(30, 9);
   });
 
+  test.each(['back', 'bottom'])('is 52° on a 52° slope, after resting on the %s side', (side) => {
+    const up = { x: 0, y: computeSine(52), z: computeCosine(52) };
+
+    expect(computeSlopeDeg(computeInclination(up, side))).toBeCloseTo(52, 9);
+  });
+
   test('ignores how far an upright phone leans back', () => {
     expect(computeSlopeDeg({ side: 'bottom', pitchDeg: 20, rollDeg: -2 })).toBe(2);
   });
@@ -45,23 +52,46 @@ describe('computeSlopeDeg', () => {
 
 describe('zeroing', () => {
   const reading = { side: 'back', pitchDeg: 3.5, rollDeg: -1 };
+  const reversedReading = { side: 'back', pitchDeg: -0.5, rollDeg: 2 };
 
-  test('separates the offset from the slope of the surface', () => {
-    expect(computeLevelOffset(reading, { side: 'back', pitchDeg: -0.5, rollDeg: 2 })).toEqual({
+  function zeroLevel(secondReading, turnDeg = 180) {
+    const createTurn = (angleDeg) => createAxisRotation({ x: 0, y: 0, z: 1 }, toRadians(angleDeg));
+    return computeLevelOffset(
+      { ...reading, deviceToMagneticEnu: createTurn(250) },
+      { ...secondReading, deviceToMagneticEnu: createTurn(250 + turnDeg) },
+    );
+  }
+
+  test.each([180, -175])('separates the offset from the slope after a turn of %d°', (turnDeg) => {
+    expect(zeroLevel(reversedReading, turnDeg)).toEqual({
       offset: { pitchDeg: 1.5, rollDeg: 0.5 },
     });
   });
 
+  test.each([0, 90, 360])('rejects a turn of %d°', (turnDeg) => {
+    expect(zeroLevel(reading, turnDeg)).toEqual({ error: 'not_turned' });
+  });
+
+  test('rejects an inexact turn that leaves a part of the slope in the offset', () => {
+    expect(zeroLevel(reversedReading, 165)).toEqual({ error: 'too_steep' });
+  });
+
   test('rejects readings on different sides', () => {
-    expect(computeLevelOffset(reading, { ...reading, side: 'screen' })).toEqual({
-      error: 'different_sides',
-    });
+    expect(zeroLevel({ ...reading, side: 'screen' })).toEqual({ error: 'different_sides' });
   });
 
   test('rejects an offset that no camera bump causes', () => {
-    expect(computeLevelOffset(reading, { ...reading, pitchDeg: 15 })).toEqual({
-      error: 'too_steep',
-    });
+    expect(zeroLevel({ ...reading, pitchDeg: 15 })).toEqual({ error: 'too_steep' });
+  });
+
+  test('removes an offset of 4° on a diagonal slope of 70°', () => {
+    const up = { x: 0.6 * computeSine(70), y: 0.8 * computeSine(70), z: computeCosine(70) };
+    const bump = createAxisRotation({ x: -1, y: 0, z: 0 }, toRadians(4));
+    const inclination = computeInclination(rotateVector(bump, up), 'back');
+
+    const corrected = subtractOffset(inclination, { back: { pitchDeg: 4, rollDeg: 0 } });
+
+    expect(computeSlopeDeg(corrected)).toBeCloseTo(70, 2);
   });
 
   test('does not apply the offset of another side', () => {

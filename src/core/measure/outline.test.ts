@@ -1,11 +1,12 @@
 import { IDENTITY_QUATERNION } from '../math/quaternion';
+import { computePolygonArea } from './computePolygonArea';
 import {
   addReticlePoint,
   clearOutline,
   EMPTY_OUTLINE,
   MAXIMUM_POINT_COUNT,
-  removeLastPoint,
   resolvePointsM,
+  undoLastChange,
 } from './outline';
 
 function createFrame([x, z]: number[]) {
@@ -47,8 +48,22 @@ test('does not close two points', () => {
   expect(createOutline([0, 0], [1, 0], [0.02, 0.02]).isClosed).toBe(false);
 });
 
-test('reopens a closed triangle when a point is removed', () => {
-  expect(removeLastPoint(createOutline([0, 0], [1, 0], [1, 1], [0, 0])).isClosed).toBe(false);
+test('keeps the fourth corner of a 2 × 0.1 m strip that is 4 m away', () => {
+  const outline = createOutline([0, -4], [2, -4], [2, -4.1], [0, -4.1]);
+
+  expect(computePolygonArea(resolvePointsM(outline, null)).areaM2).toBeCloseTo(0.2, 6);
+});
+
+test('an undo after closing opens the outline and keeps its corners', () => {
+  const outline = undoLastChange(createOutline([0, 0], [1, 0], [1, 1], [0, 1], [0, 0]));
+
+  expect([outline.isClosed, outline.anchors.length]).toEqual([false, 4]);
+});
+
+test('an undo removes a corner that was added after closing', () => {
+  const outline = undoLastChange(createOutline([0, 0], [1, 0], [1, 1], [0, 0], [0, 1]));
+
+  expect([outline.isClosed, outline.anchors.length]).toEqual([true, 3]);
 });
 
 test('stops at the maximum point count', () => {

@@ -1,6 +1,6 @@
-import type { Vector3 } from '../math/vector3';
+import { computeCrossProduct, computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
 import type { ArAnchor, ArFrame, SurfaceHit } from './ArFrame';
-import { MINIMUM_POLYGON_POINT_COUNT } from './computePolygonArea';
+import { computePolygonArea, MINIMUM_POLYGON_POINT_COUNT } from './computePolygonArea';
 import { computeSegmentLengthM } from './polyline';
 
 export const MAXIMUM_POINT_COUNT = 50;
@@ -8,16 +8,25 @@ export const MAXIMUM_POINT_COUNT = 50;
 const MINIMUM_SEGMENT_LENGTH_M = 0.005;
 /** The reticle snaps to the first point within this angle, as seen from the camera. */
 const SNAP_ANGLE_RAD = 0.03;
+/** Design decision: a point that would change the area by more than 3% is a corner of its own. */
+const MAXIMUM_SNAP_AREA_RATIO = 0.03;
 
 /** The points that the user has placed. A closed outline measures an area. */
 export interface Outline {
   readonly anchors: readonly ArAnchor[];
   readonly isClosed: boolean;
+  /** The point count when the outline was last closed, which tells what an undo reverts. */
+  readonly closingPointCount: number;
   /** IDs are never reused, because a frame in transit can still report a removed anchor. */
   readonly nextAnchorId: number;
 }
 
-export const EMPTY_OUTLINE: Outline = { anchors: [], isClosed: false, nextAnchorId: 0 };
+export const EMPTY_OUTLINE: Outline = {
+  anchors: [],
+  isClosed: false,
+  closingPointCount: 0,
+  nextAnchorId: 0,
+};
 
 export interface Reticle extends SurfaceHit {
   readonly isOnFirstPoint: boolean;
@@ -34,6 +43,15 @@ export function resolvePointsM({ anchors }: Outline, frame: ArFrame | null): Vec
   );
 }
 
+/** Whether closing `pointsM` gives nearly the area that a further corner at `cornerM` would. */
+function isCornerNegligible(pointsM: readonly Vector3[], cornerM: Vector3): boolean {
+  const area = computePolygonArea(pointsM);
+  const closingEdgeM = subtractVectors(pointsM[pointsM.length - 1], pointsM[0]);
+  const cornerAreaM2 =
+    computeNorm(computeCrossProduct(closingEdgeM, subtractVectors(cornerM, pointsM[0]))) / 2;
+  return 'areaM2' in area && cornerAreaM2 <= MAXIMUM_SNAP_AREA_RATIO * area.areaM2;
+}
+
 /** Returns null while no surface is at the centre of the view. */
 export function locateReticle(outline: Outline, frame: ArFrame | null): Reticle | null {
   if (!frame?.camera || !frame.hit) {
@@ -41,14 +59,19 @@ export function locateReticle(outline: Outline, frame: ArFrame | null): Reticle 
   }
   const { camera, hit } = frame;
   if (!outline.isClosed && canCloseOutline(outline)) {
-    const [firstPointM] = resolvePointsM(outline, frame);
+    const pointsM = resolvePointsM(outline, frame);
+    const [firstPointM] = pointsM;
     const rangeM = computeSegmentLengthM({ start: camera.positionM, end: hit.positionM });
     const offsetM = computeSegmentLengthM({ start: firstPointM, end: hit.positionM });
-    if (offsetM <= rangeM * SNAP_ANGLE_RAD) {
+    if (offsetM <= rangeM * SNAP_ANGLE_RAD && isCornerNegligible(pointsM, hit.positionM)) {
       return { positionM: firstPointM, normal: hit.normal, isOnFirstPoint: true };
     }
   }
   return { ...hit, isOnFirstPoint: false };
+}
+
+export function setOutlineClosed(outline: Outline, isClosed: boolean): Outline {
+  return { ...outline, isClosed, closingPointCount: outline.anchors.length };
 }
 
 /** Adds the reticle's point or closes the outline. Returns `outline` itself when it does neither. */
@@ -58,7 +81,7 @@ export function addReticlePoint(outline: Outline, frame: ArFrame | null): Outlin
     return outline;
   }
   if (reticle.isOnFirstPoint) {
-    return { ...outline, isClosed: true };
+    return setOutlineClosed(outline, true);
   }
   const { positionM } = reticle;
   const isDuplicate = resolvePointsM(outline, frame).some(
@@ -74,9 +97,12 @@ export function addReticlePoint(outline: Outline, frame: ArFrame | null): Outlin
   };
 }
 
-export function removeLastPoint(outline: Outline): Outline {
-  const shorterOutline = { ...outline, anchors: outline.anchors.slice(0, -1) };
-  return { ...shorterOutline, isClosed: outline.isClosed && canCloseOutline(shorterOutline) };
+/** Reverts the closing of the outline or the last point, whichever came later. */
+export function undoLastChange(outline: Outline): Outline {
+  const { anchors, isClosed, closingPointCount } = outline;
+  return isClosed && anchors.length === closingPointCount
+    ? setOutlineClosed(outline, false)
+    : { ...outline, anchors: anchors.slice(0, -1) };
 }
 
 export function clearOutline({ nextAnchorId }: Outline): Outline {

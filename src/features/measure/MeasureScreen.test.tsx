@@ -121,12 +121,15 @@ describe('level', () => {
   });
 
   test('zeroing on a 2° slope removes a camera bump of 1.5°', async () => {
-    const { changeState, advanceTime } = await renderLevel({ pitchDeg: 1.5 + 2 });
+    const { changeState, advanceTime } = await renderLevel({
+      pitchDeg: 1.5 + 2,
+      trueHeadingDeg: 0,
+    });
 
     await pressText('Zero');
     await pressText('Continue');
     await advanceTime(1200);
-    await changeState({ pitchDeg: 1.5 - 2 });
+    await changeState({ pitchDeg: 1.5 - 2, trueHeadingDeg: 180 });
     await pressText('Continue');
     await changeState({});
 
@@ -143,4 +146,17 @@ test.each(['Ruler', 'Level'])('%s saves one measurement on a double tap', async 
   await doubleTapElement(screen.getByText('Save'));
 
   expect(runtime.store.measurements.getValue()).toHaveLength(1);
+});
+
+test('Reset keeps the saved ruler calibration until Save', async () => {
+  const { runtime } = await renderMeasure();
+  await pressText('Ruler');
+  await pressText('Calibrate');
+  await fireEvent.press(screen.getAllByText('Save').at(-1));
+  await pressText('Calibrate');
+
+  await pressText('Reset');
+  expect(runtime.store.rulerCalibration.getValue()).not.toBeNull();
+  await fireEvent.press(screen.getAllByText('Save').at(-1));
+  expect(runtime.store.rulerCalibration.getValue()).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '../../core/math/numbers';
 import {
   METRES_PER_FOOT,
   MM_PER_INCH,
@@ -9,9 +10,26 @@ import type { Formatter, Localization } from '../../i18n/Localization';
 import type { Measurement } from '../../store/measurements';
 
 const MM_PER_CM = 10;
+const INCHES_PER_FOOT = 12;
 
-export function formatArLength(lengthM: number, formatter: Formatter): Quantity {
-  return formatter.formatLength(lengthM, { fractionDigitCount: 2 });
+/** "5.9 in" below one foot, and otherwise "6 ft 6.7 in", as on a tape measure. */
+function formatFeetAndInches(lengthM: number, formatter: Formatter): Quantity {
+  const lengthIn = roundToDecimals((lengthM * MM_PER_METRE) / MM_PER_INCH, 1);
+  const inches = formatter.formatQuantity(lengthIn % INCHES_PER_FOOT, 'inch', {
+    fractionDigitCount: 1,
+  });
+  if (lengthIn < INCHES_PER_FOOT) {
+    return inches;
+  }
+  const feet = formatter.formatQuantity(Math.floor(lengthIn / INCHES_PER_FOOT), 'foot');
+  const text = `${feet.text}\u00A0${inches.text}`;
+  return { value: text, unit: '', text, spokenText: `${feet.spokenText} ${inches.spokenText}` };
+}
+
+export function formatArLength(lengthM: number, { formatter, units }: Localization): Quantity {
+  return units === 'metric'
+    ? formatter.formatLength(lengthM, { fractionDigitCount: 2 })
+    : formatFeetAndInches(lengthM, formatter);
 }
 
 export function formatArea(areaM2: number, { formatter, units }: Localization): Quantity {
@@ -32,9 +50,9 @@ export function formatRulerLength(
     : formatter.formatQuantity(lengthMm / MM_PER_INCH, 'inch', { fractionDigitCount: 2 });
 }
 
-/** Unsigned: the instrument and its hint show the direction. */
+/** Keeps the sign of a pitch or roll; see `TiltAngles`. */
 export function formatTilt(angleDeg: number, formatter: Formatter): Quantity {
-  return formatter.formatAngle(Math.abs(angleDeg), 1);
+  return formatter.formatAngle(angleDeg, 1);
 }
 
 /** Formats `value` as the tool that measured it does. */
@@ -51,6 +69,6 @@ export function formatMeasurement(
     case 'distance':
       return points.length === 0
         ? formatRulerLength(value * MM_PER_METRE, units, formatter)
-        : formatArLength(value, formatter);
+        : formatArLength(value, localization);
   }
 }

@@ -7,7 +7,8 @@ import {
   clearOutline,
   EMPTY_OUTLINE,
   type Outline,
-  removeLastPoint,
+  setOutlineClosed,
+  undoLastChange,
 } from '../../../core/measure/outline';
 import { createObservable } from '../../../core/state/Observable';
 import type { ArViewHandle } from '../../../services/media/AugmentedReality';
@@ -103,8 +104,8 @@ export function ArSessionView({
         outline={outline}
         reading={reading}
         onAddPoint={addPoint}
-        onUndo={() => onChangeOutline(removeLastPoint(outline))}
-        onChangeClosed={(isClosed) => onChangeOutline({ ...outline, isClosed })}
+        onUndo={() => onChangeOutline(undoLastChange(outline))}
+        onChangeClosed={(isClosed) => onChangeOutline(setOutlineClosed(outline, isClosed))}
         onSave={saveOutline}
       />
     </>

@@ -74,14 +74,14 @@ export function describeArReading(
   frame: ArFrame | null,
   localization: Localization,
 ): ArReading {
-  const { t, formatter } = localization;
+  const { t } = localization;
   const { isClosed } = outline;
   const pointsM = resolvePointsM(outline, frame);
   const reticle = locateReticle(outline, frame);
   const segmentLengths = listLabelledSegments({ pointsM, isClosed, reticle }).map((segment) =>
-    formatArLength(computeSegmentLengthM(segment), formatter),
+    formatArLength(computeSegmentLengthM(segment), localization),
   );
-  const totalLength = formatArLength(computePolylineLengthM(pointsM, isClosed), formatter);
+  const totalLength = formatArLength(computePolylineLengthM(pointsM, isClosed), localization);
   const canAddPoint = reticle !== null && pointsM.length < MAXIMUM_POINT_COUNT;
   const addAction = canAddPoint ? 'add' : null;
   const trackingStatus = describeTracking(frame, pointsM.length, t);

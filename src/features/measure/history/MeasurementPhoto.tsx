@@ -25,14 +25,14 @@ interface SavedOverlayProps {
 }
 
 function SavedOverlay({ measurement, camera, viewSize }: SavedOverlayProps): ReactElement {
-  const { formatter } = useLocalization();
+  const localization = useLocalization();
   const projectedShapes = projectOverlay(
     { camera, pointsM: measurement.points, isClosed: measurement.kind === 'area', reticle: null },
     viewSize,
   );
   const shapes = useDerivedValue(() => projectedShapes);
   const labels = listSegmentLengthsM(measurement).map(
-    (lengthM) => formatArLength(lengthM, formatter).text,
+    (lengthM) => formatArLength(lengthM, localization).text,
   );
   return <OutlineOverlay shapes={shapes} labels={labels} viewSize={viewSize} />;
 }

@@ -20,8 +20,9 @@ export function listSegmentLengthsM({ points, kind }: Measurement): number[] {
 /** Everything but the name, the main value and the date. */
 export function listProperties(
   measurement: Measurement,
-  { t, formatter }: Localization,
+  localization: Localization,
 ): MeasurementProperty[] {
+  const { t, formatter } = localization;
   const { kind, points, pitchDeg, rollDeg } = measurement;
   if (pitchDeg !== null && rollDeg !== null) {
     return [
@@ -31,10 +32,10 @@ export function listProperties(
   }
   const sides = listSegmentLengthsM(measurement).map((lengthM, index) => ({
     label: t('measure.detail.side', { number: index + 1 }),
-    value: formatArLength(lengthM, formatter),
+    value: formatArLength(lengthM, localization),
   }));
   if (kind === 'area') {
-    const perimeter = formatArLength(computePolylineLengthM(points, true), formatter);
+    const perimeter = formatArLength(computePolylineLengthM(points, true), localization);
     return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...sides];
   }
   return sides.length > 1 ? sides : [];

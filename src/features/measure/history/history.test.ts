@@ -37,7 +37,9 @@ async function saveWithSnapshot() {
 describe('text', () => {
   test.each([
     [RUG, '30.1\u00a0ft²'],
-    [{ ...RUG, kind: 'distance', value: 2 }, '6.56\u00a0ft'],
+    [{ ...RUG, kind: 'distance', value: 2 }, '6\u00a0ft\u00a06.7\u00a0in'],
+    [{ ...RUG, kind: 'distance', value: 0.15 }, '5.9\u00a0in'],
+    [{ ...RUG, kind: 'distance', value: 0.609 }, '2\u00a0ft\u00a00.0\u00a0in'],
     [{ name: 'Screw', kind: 'distance', value: 0.064 }, '2.52\u00a0in'],
   ])('formats measurement %# in imperial units', async (draft, expected) => {
     const { runtime, measurement } = await saveMeasurement(draft);
@@ -115,4 +117,19 @@ describe('photos', () => {
       details: 'ENOSPC',
     });
   });
+});
+
+test.each([
+  [-3, 4, /back: −3\.0°\n.*side: 4\.0°/],
+  [3, -4, /back: 3\.0°\n.*side: −4\.0°/],
+])('the text of pitch %d° and roll %d° keeps their signs', async (pitchDeg, rollDeg, expected) => {
+  const { runtime, measurement } = await saveMeasurement({
+    name: 'Shelf',
+    kind: 'level',
+    value: 5,
+    pitchDeg,
+    rollDeg,
+  });
+
+  expect(createShareText(measurement, runtime.localization.getValue())).toMatch(expected);
 });

@@ -1,21 +1,30 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { TiltAngles } from '../../../core/measure/inclination';
+import type { Inclination } from '../../../core/measure/inclination';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { Reading } from '../../../ui/components/Reading';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { formatTilt } from '../formatMeasurement';
 
 interface TiltCardProps {
-  readonly reading: TiltAngles | null;
+  readonly reading: Inclination | null;
   readonly onRequestZero: () => void;
 }
 
 export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const offsets = useObservable(useRuntime().store.levelOffsets);
+  const offset = reading && offsets[reading.side];
+  const zeroLabel = offset
+    ? t('measure.zeroing.active', {
+        angle: formatTilt(Math.hypot(offset.pitchDeg, offset.rollDeg), formatter).text,
+      })
+    : t('measure.zeroing.action');
   const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
@@ -29,7 +38,7 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
           />
         </View>
       ))}
-      <InlineButton label={t('measure.zeroing.action')} onPress={onRequestZero} />
+      <InlineButton label={zeroLabel} onPress={onRequestZero} />
     </Card>
   );
 }

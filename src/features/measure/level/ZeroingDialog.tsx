@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import {
   computeLevelOffset,
-  type Inclination,
+  type RestingPose,
   type ZeroingError,
 } from '../../../core/measure/inclination';
 import type { Observable } from '../../../core/state/Observable';
@@ -26,14 +26,14 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
   const { store, feedback } = useRuntime();
   const { t } = useLocalization();
   const offsets = useObservable(store.levelOffsets);
-  const [firstInclination, setFirstInclination] = useState<Inclination | null>(null);
+  const [firstPose, setFirstPose] = useState<RestingPose | null>(null);
   const [error, setError] = useState<ZeroingError | null>(null);
 
-  function finishZeroing(first: Inclination, second: Inclination): void {
+  function finishZeroing(first: RestingPose, second: RestingPose): void {
     const result = computeLevelOffset(first, second);
     if ('error' in result) {
       setError(result.error);
-      setFirstInclination(null);
+      setFirstPose(result.error === 'not_turned' ? first : null);
       feedback.announceEvent(t(`measure.zeroing.${result.error}`));
       return;
     }
@@ -42,13 +42,13 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
     onDismiss();
   }
 
-  const { isCapturing, startCapture } = useRestingCapture(level, (inclination) => {
-    if (firstInclination === null) {
+  const { isCapturing, startCapture } = useRestingCapture(level, (pose) => {
+    if (firstPose === null) {
       setError(null);
-      setFirstInclination(inclination);
+      setFirstPose(pose);
       feedback.announceEvent(t('measure.zeroing.secondStep'));
     } else {
-      finishZeroing(firstInclination, inclination);
+      finishZeroing(firstPose, pose);
     }
   });
 
@@ -65,13 +65,13 @@ export function ZeroingDialog({ level, onDismiss }: ZeroingDialogProps): ReactEl
 
   return (
     <Dialog
-      icon={firstInclination ? 'rotate-right' : 'spirit-level'}
+      icon={firstPose ? 'rotate-right' : 'spirit-level'}
       title={t('measure.zeroing.title')}
       onDismiss={onDismiss}
     >
       {error && <Banner tone="error" icon="alert-circle" title={t(`measure.zeroing.${error}`)} />}
       <AppText color="onSurfaceVariant" align="center">
-        {t(firstInclination ? 'measure.zeroing.secondStep' : 'measure.zeroing.firstStep')}
+        {t(firstPose ? 'measure.zeroing.secondStep' : 'measure.zeroing.firstStep')}
       </AppText>
       <ButtonRow>
         <Button variant="tonal" label={t('common.actions.cancel')} onPress={onDismiss} />

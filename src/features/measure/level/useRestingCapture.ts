@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import type { Inclination } from '../../../core/measure/inclination';
+import type { RestingPose } from '../../../core/measure/inclination';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -17,17 +17,17 @@ interface RestingCapture {
 /** After each `startCapture`, calls `onCapture` once, as soon as the phone is at rest. */
 export function useRestingCapture(
   level: Observable<LevelState | null>,
-  onCapture: (inclination: Inclination) => void,
+  onCapture: (pose: RestingPose) => void,
 ): RestingCapture {
   const { clock } = useRuntime().services;
   const [isCapturing, setIsCapturing] = useState(false);
   const earliestTimestampMsRef = useRef(Infinity);
 
   useLiveListener(level, (state) => {
-    if (state?.restingInclination && state.timestampMs >= earliestTimestampMsRef.current) {
+    if (state?.restingPose && state.timestampMs >= earliestTimestampMsRef.current) {
       earliestTimestampMsRef.current = Infinity;
       setIsCapturing(false);
-      onCapture(state.restingInclination);
+      onCapture(state.restingPose);
     }
   });
 

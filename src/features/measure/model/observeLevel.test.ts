@@ -52,7 +52,7 @@ test('follows the orientation filter while the user walks', async () => {
 
   simulator.advanceTime(8000);
 
-  expect(level.getValue().restingInclination).toBeNull();
+  expect(level.getValue().restingPose).toBeNull();
   expect(Math.abs(level.getValue().slopeDeg - 20)).toBeLessThan(2);
 });
 
@@ -76,6 +76,8 @@ test.each([
   [{ pitchDeg: 0, rollDeg: -3 }, 'right'],
   [{ pitchDeg: 85, rollDeg: 90 }, 'left'],
   [{ pitchDeg: 90, rollDeg: 0 }, 'level'],
+  [{ pitchDeg: 82, rollDeg: 0 }, 'levelEdge'],
+  [{ pitchDeg: 52, rollDeg: 0 }, 'top'],
 ])('the hint for %j is %s', async (attitude, expected) => {
   const { simulator, level } = await startLevel(attitude);
 

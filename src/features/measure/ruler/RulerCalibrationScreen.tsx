@@ -36,6 +36,7 @@ export function RulerCalibrationScreen({
   const { t, formatter } = useLocalization();
   const savedScale = useRulerScale();
   const [dpPerMm, setDpPerMm] = useState(savedScale.dpPerMm);
+  const [isReset, setIsReset] = useState(false);
   const [reference, setReference] = useState<ReferenceObject>('card');
   const [isChoosingReference, setIsChoosingReference] = useState(false);
   useScreenWakeLock();
@@ -48,20 +49,21 @@ export function RulerCalibrationScreen({
   });
 
   function moveMarker(changeDp: number): void {
+    setIsReset(false);
     const change = changeDp / REFERENCE_SIZES_MM[reference];
     setDpPerMm((previous) => clampToRange(previous + change, MINIMUM_DP_PER_MM, MAXIMUM_DP_PER_MM));
   }
 
   function saveCalibration(): void {
     store.rulerCalibration.setValue(
-      createRulerCalibration(dpPerMm, display, store.createTimestamp()),
+      isReset ? null : createRulerCalibration(dpPerMm, display, store.createTimestamp()),
     );
-    feedback.confirmSave({ message: t('measure.calibration.saved') });
+    feedback.confirmSave({ message: t(`measure.calibration.${isReset ? 'cleared' : 'saved'}`) });
     navigation.goBack();
   }
 
   function resetCalibration(): void {
-    store.rulerCalibration.setValue(null);
+    setIsReset(true);
     setDpPerMm(defaultDpPerMm);
   }
 
@@ -70,7 +72,7 @@ export function RulerCalibrationScreen({
       <Button
         variant="tonal"
         label={t('measure.reset')}
-        isDisabled={!savedScale.isCalibrated && dpPerMm === defaultDpPerMm}
+        isDisabled={isReset || (!savedScale.isCalibrated && dpPerMm === defaultDpPerMm)}
         onPress={resetCalibration}
       />
       <Button icon="check" label={t('common.actions.save')} onPress={saveCalibration} />

@@ -73,6 +73,7 @@ export const en = {
     smaller: 'Slightly smaller',
     larger: 'Slightly larger',
     saved: 'Ruler calibrated',
+    cleared: 'Calibration reset',
   },
   level: {
     pitch: 'Pitch · front to back',
@@ -82,6 +83,7 @@ export const en = {
     locked: 'Locked · {{hint}}',
     hints: {
       level: 'It’s level',
+      levelEdge: 'Level side to side, but leaning',
       top: 'Lower the top edge',
       topRight: 'Lower the top right corner',
       right: 'Lower the right side',
@@ -99,6 +101,8 @@ export const en = {
       'This cancels the tilt from a camera bump or case. Put the phone on a firm surface; it needn’t be level.',
     secondStep: 'Now give the phone half a turn on the same spot, keeping the same side down.',
     keepStill: 'Keep still…',
+    active: 'Zero ({{angle}})',
+    not_turned: 'Give the phone half a turn first.',
     different_sides: 'Keep the same side down for both steps.',
     too_steep: 'Too much tilt. Try a flatter surface.',
     saved: 'Level zeroed',

@@ -79,6 +79,7 @@ export const es: Translation<typeof en> = {
     smaller: 'Un poco más pequeño',
     larger: 'Un poco más grande',
     saved: 'Regla calibrada',
+    cleared: 'Calibración restablecida',
   },
   level: {
     pitch: 'De delante a atrás',
@@ -88,6 +89,7 @@ export const es: Translation<typeof en> = {
     locked: 'Fijado · {{hint}}',
     hints: {
       level: 'Está nivelado',
+      levelEdge: 'Nivelado de lado a lado, pero inclinado',
       top: 'Baja el borde superior',
       topRight: 'Baja la esquina superior derecha',
       right: 'Baja el lado derecho',
@@ -106,6 +108,8 @@ export const es: Translation<typeof en> = {
     secondStep:
       'Ahora gira el teléfono media vuelta en el mismo sitio, con el mismo lado hacia abajo.',
     keepStill: 'No lo muevas…',
+    active: 'Cero ({{angle}})',
+    not_turned: 'Gira primero el teléfono media vuelta.',
     different_sides: 'Deja el mismo lado hacia abajo en los dos pasos.',
     too_steep: 'Demasiada inclinación. Prueba en una superficie más horizontal.',
     saved: 'Nivel puesto a cero',

@@ -79,6 +79,7 @@ export const fr: Translation<typeof en> = {
     smaller: 'Un peu plus petit',
     larger: 'Un peu plus grand',
     saved: 'Règle étalonnée',
+    cleared: 'Étalonnage réinitialisé',
   },
   level: {
     pitch: 'Avant-arrière',
@@ -88,6 +89,7 @@ export const fr: Translation<typeof en> = {
     locked: 'Figé · {{hint}}',
     hints: {
       level: 'C’est de niveau',
+      levelEdge: 'De niveau latéralement, mais penché',
       top: 'Abaissez le bord du haut',
       topRight: 'Abaissez le coin en haut à droite',
       right: 'Abaissez le côté droit',
@@ -106,6 +108,8 @@ export const fr: Translation<typeof en> = {
     secondStep:
       'Faites maintenant pivoter le téléphone d’un demi-tour sur place, sans le retourner.',
     keepStill: 'Patientez…',
+    active: 'Zéro ({{angle}})',
+    not_turned: 'Faites d’abord pivoter le téléphone d’un demi-tour.',
     different_sides: 'Gardez le même côté en dessous aux deux étapes.',
     too_steep: 'Inclinaison trop forte. Essayez une surface plus horizontale.',
     saved: 'Zéro réglé',
