@@ -7,6 +7,7 @@ import { AppText } from '../components/AppText';
 import { useGuardedPress } from '../components/DoubleTapGuard';
 import { Icon } from '../components/Icon';
 import { InlineButton } from '../components/InlineButton';
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH, RADII } from '../theme/metrics';
 
@@ -30,6 +31,7 @@ export function ToastCard({
   onDismiss,
 }: ToastCardProps): ReactElement {
   const { colors, isNight } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const handlePress = useGuardedPress(onDismiss);
   const cardColors = {
     backgroundColor: colors.inverseSurface,
@@ -37,7 +39,7 @@ export function ToastCard({
   };
   return (
     <View role="status" style={[styles.card, cardColors]}>
-      <Pressable onPress={handlePress} style={styles.message}>
+      <Pressable onPress={handlePress} style={[styles.message, isLargeText && styles.fullWidth]}>
         <Icon {...TONE_ICONS[tone]} size={20} />
         <AppText variant="labelLarge" color="inverseOnSurface" style={styles.text}>
           {message}
@@ -65,12 +67,14 @@ const styles = StyleSheet.create({
   },
   message: {
     flexGrow: 1,
-    maxWidth: '100%',
+    // The text wraps beside the actions while it has this share of the width.
+    flexBasis: '45%',
     minHeight: 50,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
   },
+  fullWidth: { flexBasis: '100%' },
   text: { flexShrink: 1, paddingVertical: 8, paddingEnd: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
 });

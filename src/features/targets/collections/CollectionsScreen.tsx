@@ -36,7 +36,7 @@ export function CollectionsScreen(): ReactElement {
     onPress: () => setIsCreating(true),
   };
   return (
-    <Screen footer={rows.length > 0 && <Button {...createAction} />}>
+    <Screen footer={<Button {...createAction} />}>
       <AppBar title={t('targets.collections.title')} />
       <FlatList
         data={rows}
@@ -48,7 +48,6 @@ export function CollectionsScreen(): ReactElement {
             illustration={<CollectionIllustration />}
             title={t('targets.collections.emptyTitle')}
             message={t('targets.collections.emptyMessage')}
-            primaryAction={createAction}
           />
         }
         renderItem={({ item, index }) => {
