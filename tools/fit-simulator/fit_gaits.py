@@ -82,7 +82,9 @@ def compute_trunk_phase_rad(acceleration_mps2, cadence_hz):
 
 def fit_series(phase_rad, values):
     orders = range(1, HARMONIC_COUNT + 1)
-    basis = np.column_stack([wave(order * phase_rad) for order in orders for wave in (np.cos, np.sin)])
+    basis = np.column_stack(
+        [wave(order * phase_rad) for order in orders for wave in (np.cos, np.sin)]
+    )
     samples = values - values.mean(axis=0)
     coefficients = np.linalg.lstsq(basis, samples, rcond=None)[0]
     return Series(coefficients.T, samples, samples - basis @ coefficients)
@@ -92,7 +94,9 @@ def fit_captured_gait(log_path, carry_mode):
     capture = read_capture_rows(log_path)
     accelerometer = read_sensor_rows(log_path, "accelerometer")
     start_s = max(capture[0, 0], accelerometer[0, 0])
-    times_s = np.arange(start_s, min(capture[-1, 0], accelerometer[-1, 0]), 1 / SAMPLE_RATE_HZ)[1:-1]
+    times_s = np.arange(start_s, min(capture[-1, 0], accelerometer[-1, 0]), 1 / SAMPLE_RATE_HZ)[
+        1:-1
+    ]
     positions_m = interpolate_rows(capture, times_s)[:, 4:6]
     velocities_mps = SAMPLE_RATE_HZ * ndimage.gaussian_filter1d(
         positions_m, COURSE_SMOOTHING_S * SAMPLE_RATE_HZ, axis=0, order=1
@@ -102,7 +106,9 @@ def fit_captured_gait(log_path, carry_mode):
     is_walking = (speeds_mps > MINIMUM_SPEED_MPS) & (gaps_s < MAXIMUM_CAPTURE_GAP_S)
 
     enu_to_body = Rotation.from_rotvec(np.outer(np.arctan2(*velocities_mps.T), [0, 0, 1]))
-    device_to_body = enu_to_body * Slerp(capture[:, 0], Rotation.from_quat(capture[:, 1:5]))(times_s)
+    device_to_body = enu_to_body * Slerp(capture[:, 0], Rotation.from_quat(capture[:, 1:5]))(
+        times_s
+    )
     acceleration_mps2 = device_to_body.apply(interpolate_rows(accelerometer, times_s))
     mean_rotation = device_to_body[is_walking].mean()
     rotation_deg = (device_to_body * mean_rotation.inv()).as_rotvec(degrees=True)
@@ -169,7 +175,9 @@ def measure_intensities_mps2(step_log_path):
 
 def compute_acceleration_scales(gait, step_log_paths):
     """Returns the factors of the series and of its residual that match walks at ordinary speed."""
-    periodic_mps2, total_mps2 = np.median([measure_intensities_mps2(path) for path in step_log_paths], axis=0)
+    periodic_mps2, total_mps2 = np.median(
+        [measure_intensities_mps2(path) for path in step_log_paths], axis=0
+    )
     residuals_mps2 = gait.acceleration_mps2.residuals
     series_mps2 = gait.acceleration_mps2.samples - residuals_mps2
 
@@ -177,8 +185,12 @@ def compute_acceleration_scales(gait, step_log_paths):
         force_mps2 = GRAVITY_MPS2 + series_scale * series_mps2 + residual_scale * residuals_mps2
         return np.linalg.norm(force_mps2, axis=1).std()
 
-    series_scale = optimize.brentq(lambda scale: compute_intensity_mps2(scale, 0) - periodic_mps2, 0, 10)
-    residual_scale = optimize.brentq(lambda scale: compute_intensity_mps2(series_scale, scale) - total_mps2, 0, 10)
+    series_scale = optimize.brentq(
+        lambda scale: compute_intensity_mps2(scale, 0) - periodic_mps2, 0, 10
+    )
+    residual_scale = optimize.brentq(
+        lambda scale: compute_intensity_mps2(series_scale, scale) - total_mps2, 0, 10
+    )
     return series_scale, residual_scale
 
 
@@ -194,11 +206,22 @@ def format_profile(gait, series_scale=1, residual_scale=1, rotation_scale=1):
         rotation_deg, sway_deg = np.zeros((3, 0)), ASSUMED_BAG_SWAY_DEG
     else:
         # The yaw residual is left out: it is mostly the error of the course in tight loops.
-        rotation_deg, sway_deg = gait.rotation_deg.coefficients, gait.rotation_deg.residuals[:, :2].std()
+        rotation_deg, sway_deg = (
+            gait.rotation_deg.coefficients,
+            gait.rotation_deg.residuals[:, :2].std(),
+        )
     return {
         "source": gait.source,
-        "scales": {"series": round(series_scale, 2), "residual": round(residual_scale, 2), "rotation": round(rotation_scale, 2)},
-        "attitude": {"trueHeadingDeg": round(-yaw_deg), "pitchDeg": round(pitch_deg), "rollDeg": round(roll_deg)},
+        "scales": {
+            "series": round(series_scale, 2),
+            "residual": round(residual_scale, 2),
+            "rotation": round(rotation_scale, 2),
+        },
+        "attitude": {
+            "trueHeadingDeg": round(-yaw_deg),
+            "pitchDeg": round(pitch_deg),
+            "rollDeg": round(roll_deg),
+        },
         "accelerationMps2": format_vector(series_scale * gait.acceleration_mps2.coefficients),
         "rotationDeg": format_vector(rotation_scale * rotation_deg),
         "residualMps2": format_vector(residual_scale * residuals_mps2.std(axis=0)),
@@ -223,11 +246,15 @@ def fit_captured_profile(data_directory, carry_mode, person):
 def main():
     data_directory = Path(sys.argv[1])
     profiles = {
-        carry_mode: [fit_captured_profile(data_directory, carry_mode, person) for person in ("p1", "p2")]
+        carry_mode: [
+            fit_captured_profile(data_directory, carry_mode, person) for person in ("p1", "p2")
+        ]
         for carry_mode in CAPTURE_NAMES
     }
     bag_gaits = [fit_bag_gait(path) for path in list_step_logs(data_directory, "bag")]
-    profiles["bag"] = [format_profile(gait) for gait in sorted(bag_gaits, key=compute_residual_fraction)[:2]]
+    profiles["bag"] = [
+        format_profile(gait) for gait in sorted(bag_gaits, key=compute_residual_fraction)[:2]
+    ]
     print(json.dumps(profiles))
 
 

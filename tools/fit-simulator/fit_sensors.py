@@ -43,7 +43,9 @@ def estimate_white_noise(values):
 def read_fixes(set_directory):
     """Returns the numeric fields of GnssLogger's Fix rows, from the latitude on."""
     with gzip.open(set_directory / "gnss_log.txt.gz", "rt") as log_file:
-        return np.array([line.split(",")[2:] for line in log_file if line.startswith("Fix,")], float)
+        return np.array(
+            [line.split(",")[2:] for line in log_file if line.startswith("Fix,")], float
+        )
 
 
 def read_gga_rows(nmea_path, qualities):
@@ -63,14 +65,21 @@ def print_fix_errors(name, times_s, positions, true_positions):
 
     def compute_change_m(lag_s):
         start_times_s = [time_s for time_s in errors_by_time if time_s + lag_s in errors_by_time]
-        changes_m = [errors_by_time[time_s + lag_s] - errors_by_time[time_s] for time_s in start_times_s]
+        changes_m = [
+            errors_by_time[time_s + lag_s] - errors_by_time[time_s] for time_s in start_times_s
+        ]
         return np.sqrt(np.mean(np.square(changes_m)))
 
     variance_m2 = np.mean(errors_m**2)
     correlation_time_s = -30 / np.log(1 - compute_change_m(30) ** 2 / (2 * variance_m2))
     print_values(
         f"{name}: error per axis, change in 1 s, maximum [m], correlation time [s]",
-        [np.sqrt(variance_m2), compute_change_m(1), np.hypot(*errors_m.T).max(), correlation_time_s],
+        [
+            np.sqrt(variance_m2),
+            compute_change_m(1),
+            np.hypot(*errors_m.T).max(),
+            correlation_time_s,
+        ],
     )
 
 
@@ -139,7 +148,9 @@ def print_motion_statistics(data_directory):
         read_sensor_rows(path, "gyroscope")[:RESTING_SAMPLE_COUNT, 1:].mean(axis=0)
         for path in list_logs(data_directory, "motion/orientation/broad_*")
     ]
-    print_values("broad: gyroscope bias [rad/s]", np.median(np.sqrt(np.mean(np.square(biases), axis=1))))
+    print_values(
+        "broad: gyroscope bias [rad/s]", np.median(np.sqrt(np.mean(np.square(biases), axis=1)))
+    )
     log_paths = list_logs(data_directory, "motion/orientation/tyrex_*_nexus5_undisturbed_*")
     errors_ut = np.median([fit_magnetometer_errors(path) for path in log_paths], axis=0)
     print_values("tyrex: magnetometer offset, anomaly, noise [uT]", errors_ut)
@@ -148,7 +159,9 @@ def print_motion_statistics(data_directory):
         times_s, pressures_hpa = read_sensor_rows(log_path, "pressure").T[:2]
         indices = np.searchsorted(times_s, np.arange(times_s[0], times_s[-1]))
         noises_hpa.append(estimate_white_noise(pressures_hpa[indices]))
-    print_values("floors: pressure noise p50, p95, maximum [hPa]", np.percentile(noises_hpa, [50, 95, 100]))
+    print_values(
+        "floors: pressure noise p50, p95, maximum [hPa]", np.percentile(noises_hpa, [50, 95, 100])
+    )
 
 
 def main():
