@@ -13,3 +13,8 @@ export interface LocationFix extends LatLon {
   readonly courseDeg: number | null;
   readonly courseAccuracyDeg: number | null;
 }
+
+/** A fix from Wi-Fi or cell towers has no speed. */
+export function isSatelliteFix(fix: LocationFix): boolean {
+  return fix.speedMps !== null;
+}

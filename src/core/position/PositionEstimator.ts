@@ -24,7 +24,7 @@ const UNCONFIRMED_REST_SPEED_MPS = 0.3;
 
 /** `lat`, `lon` and `accuracyM` describe the present. `timestampMs` is that of the last fix. */
 export interface PositionEstimate extends LocationFix {
-  /** The `accuracyM` of the last fix. Absent while the estimate is that fix. */
+  /** The `accuracyM` that the last fix reported. It defaults to `accuracyM`. */
   readonly fixAccuracyM?: number;
   /** Whether steps have moved the estimate and explain most of the motion since the last fix. */
   readonly isFollowingSteps?: boolean;
@@ -59,7 +59,8 @@ export class PositionEstimator {
   private unexplainedErrorM = 0;
   private unobservedMs = 0;
 
-  constructor(private readonly fix: LocationFix) {
+  /** `jumpM` is the result of `JumpDetector` for `fix`. */
+  constructor(private readonly fix: LocationFix, private readonly jumpM = 0) {
     this.position = fix;
     this.reportTimestampMs = fix.timestampMs;
   }
@@ -103,10 +104,10 @@ export class PositionEstimator {
   }
 
   getEstimate(nowMs: number): PositionEstimate {
-    const { fix, position, stepErrorM } = this;
+    const { fix, jumpM, position, stepErrorM } = this;
     const ageMs = nowMs - fix.timestampMs;
     if (ageMs <= FRESH_FIX_AGE_MS) {
-      return fix;
+      return { ...fix, accuracyM: Math.hypot(fix.accuracyM, jumpM), fixAccuracyM: fix.accuracyM };
     }
     const unexplainedErrorM =
       this.unexplainedErrorM +
@@ -115,7 +116,7 @@ export class PositionEstimator {
       ...fix,
       lat: position.lat,
       lon: position.lon,
-      accuracyM: Math.hypot(fix.accuracyM, stepErrorM, unexplainedErrorM),
+      accuracyM: Math.hypot(fix.accuracyM, jumpM, stepErrorM, unexplainedErrorM),
       fixAccuracyM: fix.accuracyM,
       isFollowingSteps: stepErrorM > unexplainedErrorM,
       courseDeg: ageMs <= MAXIMUM_COURSE_AGE_MS ? fix.courseDeg : null,

@@ -1,5 +1,6 @@
 import { convertToSeaLevelAltitudeM } from '../../core/geodesy/geoid';
-import type { LocationFix } from '../../core/position/LocationFix';
+import { JumpDetector } from '../../core/position/JumpDetector';
+import { isSatelliteFix, type LocationFix } from '../../core/position/LocationFix';
 import { PositionEstimator, type StepDisplacement } from '../../core/position/PositionEstimator';
 import { selectRefreshIntervalMs } from '../../core/position/refreshInterval';
 import { combineSubscriptions, type EventStream } from '../../core/state/EventStream';
@@ -16,6 +17,8 @@ import type { LocationAccess, Position, PositionState, PreciseFix } from './Posi
 const FIX_TIMEOUT_MS = 15_000;
 /** Design value: a fix is outdated once the sensors have been off for 5 s since it was taken. */
 const MAXIMUM_UNOBSERVED_MS = 5000;
+/** Design value: a network fix with more than 1.5 times the estimate's radius adds nothing to it. */
+const MAXIMUM_NETWORK_RADIUS_RATIO = 1.5;
 
 interface Dependencies {
   readonly services: Pick<Services, 'clock' | 'locationProvider' | 'ticker'>;
@@ -61,6 +64,7 @@ export class PositionTracker {
 
   private lastFix: Position | null = null;
   private estimator: PositionEstimator | null = null;
+  private readonly jumpDetector = new JumpDetector();
   private dueTimestampMs = Infinity;
   private expiryTimestampMs = -Infinity;
   private systemFix: LocationFix | null = null;
@@ -172,11 +176,21 @@ export class PositionTracker {
     return fix.timestampMs + this.selectIntervalMs(fix) + FIX_TIMEOUT_MS;
   }
 
+  /** False for a repeated fix and for a coarse network fix, which would discard the counted steps. */
+  private isFixInformative(fix: LocationFix): boolean {
+    const radiusM = this.estimator?.getEstimate(this.getTimeMs()).accuracyM ?? Infinity;
+    return (
+      fix.timestampMs !== this.systemFix?.timestampMs &&
+      (isSatelliteFix(fix) || fix.accuracyM <= radiusM * MAXIMUM_NETWORK_RADIUS_RATIO)
+    );
+  }
+
   private readonly handleFix = (fix: LocationFix): void => {
-    // A new subscription can repeat the last fix, which would discard the steps since then.
-    const isRepeated = fix.timestampMs === this.systemFix?.timestampMs;
+    if (!this.isFixInformative(fix)) {
+      return;
+    }
     this.systemFix = fix;
-    if (!isRepeated && !this.isPreciseFixBetter()) {
+    if (!this.isPreciseFixBetter()) {
       this.acceptFix(fix);
     }
   };
@@ -186,7 +200,7 @@ export class PositionTracker {
       return;
     }
     this.lastFix = createPosition(fix);
-    this.estimator = new PositionEstimator(fix);
+    this.estimator = new PositionEstimator(fix, this.jumpDetector.addFix(fix));
     this.dueTimestampMs = this.getTimeMs() + this.selectIntervalMs(fix);
     this.isUsingPreciseFix = this.lastFix.fixType !== undefined;
     this.expiryTimestampMs = this.computeExpiryMs(fix);

@@ -4,6 +4,8 @@ import { createObservable, type Observable, subscribeWhile } from '../../../core
 import { isLocated } from '../../../runtime/destinations/Destination';
 import { computeLeg } from '../../../runtime/destinations/Leg';
 import { GuidanceAnnouncer, type SpokenGuidance } from '../../../runtime/GuidanceAnnouncer';
+import type { Heading } from '../../../runtime/orientation/observeHeading';
+import { observeWalkerHeading } from '../../../runtime/orientation/observeWalkerHeading';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import { describeGuidance } from './describeGuidance';
@@ -27,23 +29,25 @@ export class DestinationGuide {
 
   private readonly needsFastFixes = createObservable(false);
   private readonly announcer: GuidanceAnnouncer;
+  private readonly heading: Observable<Heading | null>;
 
   constructor(
     private readonly runtime: Runtime,
     private readonly destinationId: string,
   ) {
     this.announcer = new GuidanceAnnouncer(runtime.feedback);
+    this.heading = observeWalkerHeading(runtime);
   }
 
   private startGuidance(): Unsubscribe {
-    const { destinations, heading, position, services } = this.runtime;
+    const { destinations, position, services } = this.runtime;
     const unsubscribe = combineSubscriptions(
       position.state.subscribe(this.updateGuidance),
       position.requireAdaptiveRefresh(),
       subscribeWhile(this.needsFastFixes, Boolean, () =>
         position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
       ),
-      heading.subscribe(this.updateGuidance),
+      this.heading.subscribe(this.updateGuidance),
       destinations.subscribe(this.updateGuidance),
       services.ticker.subscribeToTicks(this.announceChange),
     );
@@ -52,7 +56,7 @@ export class DestinationGuide {
   }
 
   private readGuidance(previous: Guidance | null): Guidance | null {
-    const { destinations, heading, position, services } = this.runtime;
+    const { destinations, position, services } = this.runtime;
     const destination = destinations.findDestination(this.destinationId);
     if (destination === undefined || !isLocated(destination)) {
       return null;
@@ -64,7 +68,7 @@ export class DestinationGuide {
       destination,
       positionState,
       leg: isLegUnchanged ? previous.leg : computeLeg(positionState, destination),
-      heading: heading.getValue(),
+      heading: this.heading.getValue(),
       hasMagnetometer: services.motionSensors.hasSensor('magnetometer'),
     };
     const isSamePlace = previous?.destination.revision === destination.revision;
@@ -79,7 +83,7 @@ export class DestinationGuide {
       this.confirmPhase(guidance);
     }
     // Without a compass, only a fix shows that the user has turned.
-    const isSteeredByFixes = this.runtime.heading.getValue()?.source === 'course';
+    const isSteeredByFixes = this.heading.getValue()?.source === 'course';
     const isApproaching = (guidance?.leg?.distanceM ?? Infinity) <= APPROACH_DISTANCE_M;
     this.needsFastFixes.setValue(
       guidance?.phase !== 'arrived' && (isApproaching || isSteeredByFixes),

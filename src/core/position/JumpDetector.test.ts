@@ -1,0 +1,32 @@
+import { computeDestination } from '../geodesy/bearing';
+import { JumpDetector } from './JumpDetector';
+
+const ORIGIN = { lat: 48.853, lon: 2.3055 };
+
+/** Adds one fix a second at each of `eastOffsetsM`, and returns the result for the last one. */
+function detectJumpM(eastOffsetsM: number[], speedMps = 0) {
+  const detector = new JumpDetector();
+  const fixes = eastOffsetsM.map((eastM, index) => ({
+    ...computeDestination(ORIGIN, 90, eastM),
+    timestampMs: index * 1000,
+    speedMps,
+    courseDeg: 90,
+  }));
+  return fixes.map((fix) => detector.addFix(fix)).at(-1);
+}
+
+test('reports a jump for as long as the fixes stay displaced', () => {
+  expect(detectJumpM([0, 25, 25, 25])).toBeCloseTo(25);
+});
+
+test('a jump back ends the report', () => {
+  expect(detectJumpM([0, 25, 25, 2])).toBe(0);
+});
+
+test('accepts the new track after 20 s', () => {
+  expect(detectJumpM([0, ...new Array(22).fill(25)])).toBe(0);
+});
+
+test('a displacement that the velocity explains is no jump', () => {
+  expect(detectJumpM([0, 25, 50], 25)).toBe(0);
+});

@@ -1,0 +1,69 @@
+import { computeInitialBearingDeg } from '../geodesy/bearing';
+import { computeSphericalDistanceM } from '../geodesy/distance';
+import {
+  addPlaneVectors,
+  computeLengthM,
+  computePlaneDistanceM,
+  createPlaneVector,
+  type PlaneVector,
+  ZERO_PLANE_VECTOR,
+} from '../math/planeVector';
+import { MS_PER_SECOND } from '../units/time';
+import { isSatelliteFix, type LocationFix } from './LocationFix';
+
+// Design values. Reflected signals displace fixes by 10 to 40 m for up to 20 s.
+const MINIMUM_JUMP_M = 10;
+const MAXIMUM_JUMP_M = 40;
+const MAXIMUM_JUMP_DURATION_MS = 20_000;
+/** The 30 s refresh interval at rest, plus a margin. Velocities predict nothing over a longer gap. */
+const MAXIMUM_FIX_INTERVAL_S = 35;
+
+/** The displacement in one second. */
+function computeVelocity({ speedMps, courseDeg }: LocationFix): PlaneVector {
+  return courseDeg === null ? ZERO_PLANE_VECTOR : createPlaneVector(courseDeg, speedMps ?? 0);
+}
+
+/** The displacement between two fixes that their velocities do not explain. Null if it is no jump. */
+function findJump(previous: LocationFix, fix: LocationFix): PlaneVector | null {
+  const intervalS = (fix.timestampMs - previous.timestampMs) / MS_PER_SECOND;
+  if (intervalS > MAXIMUM_FIX_INTERVAL_S || !isSatelliteFix(previous) || !isSatelliteFix(fix)) {
+    return null;
+  }
+  const displacement = createPlaneVector(
+    computeInitialBearingDeg(previous, fix),
+    computeSphericalDistanceM(previous, fix),
+  );
+  const startVelocity = computeVelocity(previous);
+  const endVelocity = computeVelocity(fix);
+  const velocitySum = addPlaneVectors(startVelocity, endVelocity);
+  const jump = addPlaneVectors(displacement, velocitySum, -intervalS / 2);
+  // The velocity can have changed at any time within the interval.
+  const predictionErrorM = (computePlaneDistanceM(startVelocity, endVelocity) * intervalS) / 2;
+  const lengthM = computeLengthM(jump);
+  return lengthM > Math.max(MINIMUM_JUMP_M, predictionErrorM) && lengthM <= MAXIMUM_JUMP_M
+    ? jump
+    : null;
+}
+
+/** Detects multipath, which moves a fix without changing its velocity or its reported accuracy. */
+export class JumpDetector {
+  private previousFix: LocationFix | null = null;
+  /** The sum of the recent jumps. */
+  private offset = ZERO_PLANE_VECTOR;
+  private jumpTimestampMs = -Infinity;
+
+  /** Returns the distance of `fix` from the track before the recent jumps, or 0 without any. */
+  addFix(fix: LocationFix): number {
+    const jump = this.previousFix && findJump(this.previousFix, fix);
+    this.previousFix = fix;
+    if (jump !== null) {
+      this.offset = addPlaneVectors(this.offset, jump);
+      this.jumpTimestampMs = fix.timestampMs;
+    }
+    const hasReturned = computeLengthM(this.offset) <= MINIMUM_JUMP_M;
+    if (hasReturned || fix.timestampMs - this.jumpTimestampMs > MAXIMUM_JUMP_DURATION_MS) {
+      this.offset = ZERO_PLANE_VECTOR;
+    }
+    return computeLengthM(this.offset);
+  }
+}
