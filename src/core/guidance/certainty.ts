@@ -17,7 +17,7 @@ export function isRadiusExact(radiusM: number): boolean {
   return radiusM <= MAXIMUM_EXACT_RADIUS_M;
 }
 
-/** For a position, or for a distance with the combined `radiusM` of its two ends. */
+/** For a position, or for a distance with the larger `radiusM` of its two ends. */
 export function classifyPosition(
   radiusM: number,
   isCurrent: boolean,

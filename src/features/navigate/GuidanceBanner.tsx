@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { selectLargestErrorM } from '../../core/guidance/arrival';
 import type { Action } from '../../ui/components/Action';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
 import { LocationBanner } from '../../ui/components/LocationBanner';
@@ -46,8 +47,7 @@ export function GuidanceBanner({
   if (notice === null) {
     return fallback ?? null;
   }
-  const largestErrorM = Math.max(leg.positionAccuracyM, leg.destinationAccuracyM ?? 0);
-  const distance = formatter.formatDistance(largestErrorM).text;
+  const distance = formatter.formatDistance(selectLargestErrorM(leg)).text;
   const calibrateAction: Action = {
     label: t('guidance.poorCompass.action'),
     onPress: () => navigation.navigate('Calibration'),

@@ -1,4 +1,5 @@
-import { classifyPosition } from '../../../core/guidance/certainty';
+import { isRadiusExact } from '../../../core/guidance/certainty';
+import { isSatelliteFix } from '../../../core/position/LocationFix';
 import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
@@ -11,8 +12,14 @@ import { addTarget, type Target, TARGET_COLOURS } from '../../../store/targets';
 
 /** Design value: in 3 s, a vehicle whose start went undetected covers only a few metres. */
 const MAXIMUM_FIX_AGE_MS = 3000;
-/** Design value: under open sky, a receiver that was recently in use answers within 5 s. */
-const FIX_TIMEOUT_MS = 5000;
+// Design values: the time in which a receiver under open sky answers, when it has a current fix
+// and when it is starting.
+const TRACKING_TIMEOUT_MS = 4000;
+const STARTUP_TIMEOUT_MS = 10_000;
+/** Design value: a radius of 10 m is not worth the wait for a better fix. */
+const SUFFICIENT_RADIUS_M = 10;
+/** Converts a system fix's `accuracyM` to a 90% radius; see docs/accuracy/position.md. */
+const SAVED_RADIUS_FACTOR = 1.75;
 
 /**
  * - `locating`: waiting for a fresh fix.
@@ -26,8 +33,18 @@ export type MarkState =
 
 interface MarkRequest {
   readonly timestampMs: number;
+  readonly timeoutMs: number;
   /** The estimate at `timestampMs`. */
-  readonly position: Position | null;
+  readonly lastPosition: Position | null;
+  /** The fresh position with the smallest radius so far. */
+  candidate: Position | null;
+}
+
+/** `position` with a radius that also covers the user's travel during `waitMs`. */
+function createCandidate(position: Position, waitMs: number): Position {
+  const radiusFactor = position.fixType === undefined ? SAVED_RADIUS_FACTOR : 1;
+  const travelledM = ((position.speedMps ?? 0) * waitMs) / MS_PER_SECOND;
+  return { ...position, accuracyM: Math.hypot(radiusFactor * position.accuracyM, travelledM) };
 }
 
 /** Saves `position` as `baseName`, or as "`baseName` 2" and so on, each in the next colour. */
@@ -65,19 +82,23 @@ export class PositionMarker {
     if (this.stopLocating !== null) {
       return;
     }
-    const { position, services } = this.runtime;
+    const { isForeground, position, services } = this.runtime;
     this.setState({ phase: 'locating' });
     const releaseReceiver = combineSubscriptions(
       position.state.retainSource(),
       position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
     );
+    const { status, position: lastPosition } = position.state.getValue();
     const request = {
       timestampMs: services.clock.getMonotonicTimeMs(),
-      position: position.state.getValue().position,
+      timeoutMs: status === 'active' ? TRACKING_TIMEOUT_MS : STARTUP_TIMEOUT_MS,
+      lastPosition,
+      candidate: null,
     };
     this.stopLocating = combineSubscriptions(
       releaseReceiver,
       position.state.subscribe(() => this.resolveRequest(request)),
+      isForeground.subscribe(() => this.resolveRequest(request)),
       services.ticker.subscribeToTicks(() => this.resolveRequest(request)),
     );
     this.resolveRequest(request);
@@ -111,34 +132,49 @@ export class PositionMarker {
     this.mutableState.setValue(state);
   }
 
-  private resolveRequest(request: MarkRequest): void {
-    const { position: tracker, services } = this.runtime;
-    const { status, position } = tracker.state.getValue();
-    const nowMs = services.clock.getMonotonicTimeMs();
-    const waitMs = nowMs - request.timestampMs;
-    const isFresh =
-      status === 'active' &&
-      position !== null &&
-      nowMs - position.timestampMs <= MAXIMUM_FIX_AGE_MS;
-    const canReceiveFix = status === 'active' || status === 'searching' || status === 'checking';
-    // The timeout comes first: after a suspension of the app, a fresh fix is of another place.
-    if (waitMs > FIX_TIMEOUT_MS) {
-      this.askAboutPosition('stale', request.position);
-    } else if (isFresh) {
-      this.acceptPosition(position, waitMs);
-    } else if (!canReceiveFix || tracker.getFixDelayMs() > FIX_TIMEOUT_MS) {
-      this.askAboutPosition('stale', request.position);
-    }
+  private canWaitForFix({ timestampMs, timeoutMs }: MarkRequest): boolean {
+    const { isForeground, position, services } = this.runtime;
+    const { status } = position.state.getValue();
+    const waitMs = services.clock.getMonotonicTimeMs() - timestampMs;
+    return (
+      isForeground.getValue() &&
+      (status === 'active' || status === 'searching' || status === 'checking') &&
+      Math.max(waitMs, position.getFixDelayMs()) <= timeoutMs
+    );
   }
 
-  private acceptPosition(freshPosition: Position, waitMs: number): void {
-    const travelledM = ((freshPosition.speedMps ?? 0) * waitMs) / MS_PER_SECOND;
-    const accuracyM = Math.hypot(freshPosition.accuracyM, travelledM);
-    const position = { ...freshPosition, accuracyM };
-    if (classifyPosition(accuracyM, true) === 'exact') {
-      this.savePosition(position);
+  /** Keeps a fresh position that is better than `request.candidate`. Returns whether to stop waiting. */
+  private improveCandidate(request: MarkRequest): boolean {
+    const { status, position } = this.runtime.position.state.getValue();
+    const nowMs = this.runtime.services.clock.getMonotonicTimeMs();
+    if (
+      status !== 'active' ||
+      position === null ||
+      position.timestampMs === request.candidate?.timestampMs ||
+      nowMs - position.timestampMs > MAXIMUM_FIX_AGE_MS
+    ) {
+      return false;
+    }
+    const candidate = createCandidate(position, nowMs - request.timestampMs);
+    if (request.candidate !== null && candidate.accuracyM >= request.candidate.accuracyM) {
+      // The receiver has converged, unless either fix is from the network.
+      return isSatelliteFix(candidate) && isSatelliteFix(request.candidate);
+    }
+    request.candidate = candidate;
+    return candidate.accuracyM <= SUFFICIENT_RADIUS_M;
+  }
+
+  private resolveRequest(request: MarkRequest): void {
+    if (this.canWaitForFix(request) && !this.improveCandidate(request)) {
+      return;
+    }
+    const { candidate, lastPosition } = request;
+    if (candidate === null) {
+      this.askAboutPosition('stale', lastPosition);
+    } else if (isRadiusExact(candidate.accuracyM)) {
+      this.savePosition(candidate);
     } else {
-      this.askAboutPosition('inaccurate', position);
+      this.askAboutPosition('inaccurate', candidate);
     }
   }
 

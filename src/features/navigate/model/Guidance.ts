@@ -59,10 +59,7 @@ function selectNotice({ leg, heading, hasMagnetometer }: GuidanceInputs): Guidan
     return null;
   }
   if (leg.distanceCertainty !== 'exact') {
-    const isDestinationTheCause =
-      isRadiusExact(leg.positionAccuracyM) &&
-      (leg.destinationAccuracyM ?? 0) > leg.positionAccuracyM;
-    return isDestinationTheCause ? 'poorDestination' : 'poorFix';
+    return isRadiusExact(leg.positionAccuracyM) ? 'poorDestination' : 'poorFix';
   }
   if (heading === null) {
     return hasMagnetometer ? null : 'noCompass';
