@@ -3,6 +3,8 @@ import { type Certainty, classifyPosition } from './certainty';
 
 /** Design value: within 5 m, the scatter of consecutive fixes dominates the bearing. */
 const MINIMUM_RADIUS_M = 5;
+/** Design value: walking closer than half of the position error hardly improves the result. */
+const ARRIVAL_ACCURACY_FRACTION = 0.5;
 /** Design value: after an arrival, the radius and the accuracy limit double to absorb fix noise. */
 const HYSTERESIS_FACTOR = 2;
 /** Design value: a coarse position removes the pin of no destination beyond 50 m. */
@@ -34,22 +36,33 @@ export function classifyDistance(proximity: Proximity): Exclude<Certainty, 'unkn
   return classifyPosition(selectLargestErrorM(proximity), proximity.isCurrent);
 }
 
-/** `unknown` when the destination may be on any side of the user. */
+function computeArrivalRadiusM(accuracyM: number): number {
+  return Math.max(MINIMUM_RADIUS_M, accuracyM * ARRIVAL_ACCURACY_FRACTION);
+}
+
+/** Within the error of an exact position, a bearing still leads to the likeliest spot. */
 export function classifyBearing(proximity: Proximity): Certainty {
-  const radiusM = Math.max(MINIMUM_RADIUS_M, proximity.positionAccuracyM);
-  return proximity.distanceM <= radiusM ? 'unknown' : classifyDistance(proximity);
+  const { distanceM, positionAccuracyM } = proximity;
+  const distanceCertainty = classifyDistance(proximity);
+  if (distanceM <= computeArrivalRadiusM(positionAccuracyM)) {
+    return 'unknown';
+  }
+  if (distanceM <= positionAccuracyM) {
+    return distanceCertainty === 'exact' ? 'approximate' : 'unknown';
+  }
+  return distanceCertainty;
 }
 
 /**
- * Whether an exact `distanceM` is within `fixAccuracyM`, so a growing `positionAccuracyM` never
- * causes an arrival. `hadArrived` is the previous result.
+ * Needs an exact `distanceM`. The radius follows `fixAccuracyM`, so a growing `positionAccuracyM`
+ * never causes an arrival. `hadArrived` is the previous result.
  */
 export function detectArrival(proximity: Proximity, hadArrived: boolean): boolean {
   const { distanceM, fixAccuracyM, isCurrent } = proximity;
   const limitFactor = hadArrived ? HYSTERESIS_FACTOR : 1;
   return (
     classifyPosition(selectLargestErrorM(proximity) / limitFactor, isCurrent) === 'exact' &&
-    distanceM <= Math.max(MINIMUM_RADIUS_M, fixAccuracyM) * limitFactor
+    distanceM <= computeArrivalRadiusM(fixAccuracyM) * limitFactor
   );
 }
 

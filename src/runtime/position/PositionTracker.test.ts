@@ -150,3 +150,17 @@ test('stops the receiver, the sensors and the ticker after the last listener lea
 
   expect(simulator.getActiveResources()).toEqual(idleResources);
 });
+
+test('a 500 m network fix does not replace the estimate of a short walk', async () => {
+  const { simulator, getState } = await startTracking({
+    hasRealisticSensors: true,
+    hasInternet: true,
+    networkFixAccuracyM: 500,
+    travelMode: 'walking',
+  });
+
+  simulator.setState({ hasSatelliteSignal: false });
+  simulator.advanceTime(30_000);
+
+  expect(getState().position.accuracyM).toBeLessThan(50);
+});

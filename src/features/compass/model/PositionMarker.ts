@@ -1,3 +1,4 @@
+import { computeDestination } from '../../../core/geodesy/bearing';
 import { isRadiusExact } from '../../../core/guidance/certainty';
 import { isSatelliteFix } from '../../../core/position/LocationFix';
 import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
@@ -20,6 +21,8 @@ const STARTUP_TIMEOUT_MS = 10_000;
 const SUFFICIENT_RADIUS_M = 10;
 /** Converts a system fix's `accuracyM` to a 90% radius; see docs/accuracy/position.md. */
 const SAVED_RADIUS_FACTOR = 1.75;
+/** Design value: the user may have started, stopped or turned since the tap. */
+const TRAVEL_ERROR_FRACTION = 0.5;
 
 /**
  * - `locating`: waiting for a fresh fix.
@@ -40,11 +43,19 @@ interface MarkRequest {
   candidate: Position | null;
 }
 
-/** `position` with a radius that also covers the user's travel during `waitMs`. */
+/** Where the user was `waitMs` before `position`, with the radius that is saved. */
 function createCandidate(position: Position, waitMs: number): Position {
-  const radiusFactor = position.fixType === undefined ? SAVED_RADIUS_FACTOR : 1;
-  const travelledM = ((position.speedMps ?? 0) * waitMs) / MS_PER_SECOND;
-  return { ...position, accuracyM: Math.hypot(radiusFactor * position.accuracyM, travelledM) };
+  const { accuracyM, courseDeg, fixType, speedMps } = position;
+  const radiusM = fixType === undefined ? SAVED_RADIUS_FACTOR * accuracyM : accuracyM;
+  const travelledM = ((speedMps ?? 0) * waitMs) / MS_PER_SECOND;
+  if (courseDeg === null) {
+    return { ...position, accuracyM: Math.hypot(radiusM, travelledM) };
+  }
+  return {
+    ...position,
+    ...computeDestination(position, courseDeg + 180, travelledM),
+    accuracyM: Math.hypot(radiusM, TRAVEL_ERROR_FRACTION * travelledM),
+  };
 }
 
 /** Saves `position` as `baseName`, or as "`baseName` 2" and so on, each in the next colour. */

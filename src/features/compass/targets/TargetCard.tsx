@@ -52,7 +52,7 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
     return headingDeg === null ? null : Math.round(headingDeg);
   });
 
-  const pinnedLegs = legs.filter(({ bearingCertainty }) => bearingCertainty !== 'unknown');
+  const pinnedLegs = legs.filter((leg) => !leg.isHere && leg.bearingCertainty !== 'unknown');
   const pinnedLeg =
     trueHeadingDeg === null ? pinnedLegs[0] : findClosestToHeading(pinnedLegs, trueHeadingDeg);
   const leg = pinnedLeg ?? legs[0];

@@ -100,6 +100,21 @@ test('guides a walking phone without a magnetometer', async () => {
   expect(guidance.getValue().phase).toBe('onCourse');
 });
 
+test.each([
+  ['flat', { rollDeg: 0 }],
+  ['on its edge', { rollDeg: 80 }],
+])('a walk toward the target with the phone sideways and %s is on course', async (_, attitude) => {
+  const { guidance, simulateState } = await startGuidance({
+    ...attitude,
+    trueHeadingDeg: TRUE_BEARING_DEG + 90,
+    courseOffsetDeg: -90,
+  });
+
+  await simulateState({ travelMode: 'walking' }, 15_000);
+
+  expect(guidance.getValue()).toMatchObject({ phase: 'onCourse', notice: 'course' });
+});
+
 test('announces "on course" within 3 s of another announcement', async () => {
   const { runtime, simulator, simulateState } = await startGuidance({ trueHeadingDeg: 30 });
   runtime.feedback.announceEvent('Copied');
