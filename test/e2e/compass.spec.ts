@@ -163,3 +163,18 @@ test('sensors stop in the background and resume in the foreground', async ({ ope
   await simulator.setState({ isForeground: true });
   await expect(page.getByTestId('heading')).toHaveText('90°E');
 });
+
+for (const [title, simulatorState] of [
+  ['Finding where you are', { hasSatelliteSignal: false }],
+  ['Weak satellite signal', { fixAccuracyM: 120 }],
+  ['Phone location is off', { isLocationEnabled: false }],
+  ['Magnetic interference', { hasMagneticDisturbance: true }],
+] as const) {
+  test(`the banner "${title}" is in view at 320 × 568`, async ({ openApp, page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await openApp({ simulatorState });
+
+    await expect(page.getByText(title)).toBeInViewport({ ratio: 1 });
+  });
+}

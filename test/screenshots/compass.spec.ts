@@ -70,6 +70,7 @@ test('signal lost', async ({ openApp, captureScreen }) => {
   await page.getByText(t('common.location.lost.title')).scrollIntoViewIfNeeded();
   await captureScreen('signal-lost');
   await page.getByRole('button', { name: t('compass.mark.action') }).click();
+  await page.getByText(t('compass.mark.stale.title')).waitFor();
   await captureScreen('mark-stale-position');
 });
 

@@ -8,6 +8,8 @@ const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
   driving: { travelMode: 'driving' },
   'poor-compass': { hasMagneticDisturbance: true },
   'poor-fix': { fixAccuracyM: 80 },
+  'roughly-on-course': { fixAccuracyM: 80, trueHeadingDeg: PARKED_CAR.trueBearingDeg },
+  nearby: { fixAccuracyM: 500 },
   'no-compass': { hasMagnetometer: false },
   searching: { hasSatelliteSignal: false },
   'location-denied': { permissions: { location: 'denied' } },
@@ -32,6 +34,18 @@ test('signal lost', async ({ openApp, captureScreen }) => {
   await phone.simulator.setState({ hasSatelliteSignal: false });
   await phone.simulator.advanceTime(60_000);
   await captureScreen('signal-lost');
+  await phone.simulator.skipTime(600_000);
+  await phone.simulator.advanceTime(2000);
+  await captureScreen('no-signal');
+});
+
+test('walking without signal', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await openNavigateScreen(phone);
+  await phone.simulator.advanceTime(3000);
+  await phone.simulator.setState({ hasSatelliteSignal: false, travelMode: 'walking' });
+  await phone.simulator.advanceTime(40_000);
+  await captureScreen('following-steps');
 });
 
 test('arrival', async ({ openApp, captureScreen }) => {

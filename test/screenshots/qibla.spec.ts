@@ -1,4 +1,5 @@
 import { KAABA_POSITION } from '../../src/core/geodesy/qibla';
+import { MS_PER_DAY } from '../../src/core/units/time';
 import { openQibla } from '../support/screens/pointingScreens';
 import { choosePlace } from '../support/screens/skyScreens';
 import { test } from './fixtures';
@@ -48,4 +49,25 @@ test('before the first fix', async ({ openApp, captureScreen }) => {
 test('without a magnetometer', async ({ openApp, captureScreen }) => {
   await openQibla(await openApp({ simulatorState: { hasMagnetometer: false } }));
   await captureScreen('8-no-compass');
+});
+
+test('after a journey without signal', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  await phone.simulator.advanceTime(3000);
+  await phone.simulator.setState({ hasSatelliteSignal: false, timeZone: 'America/New_York' });
+  await phone.simulator.skipTime(3 * MS_PER_DAY);
+  await phone.simulator.advanceTime(2000);
+  await openQibla(phone);
+  await captureScreen('11-place-question');
+
+  await phone.page.getByRole('button', { name: phone.t('qibla.place.confirm') }).click();
+  await captureScreen('12-last-position');
+});
+
+test('under strong interference', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { hasMagneticDisturbance: true } });
+  await phone.page.getByRole('tab', { name: phone.t('common.tabs.sky') }).click();
+  await phone.page.getByRole('tab', { name: phone.t('sky.tabs.qibla') }).click();
+  await phone.simulator.advanceTime(5000);
+  await captureScreen('13-interference');
 });

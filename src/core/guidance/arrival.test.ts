@@ -33,6 +33,10 @@ test.each([false, true])('rejects a stale fix when hadArrived is %s', (hadArrive
   expect(detectArrival({ ...PROXIMITY, isCurrent: false }, hadArrived)).toBe(false);
 });
 
+test('waits for a settling position', () => {
+  expect(detectArrival({ ...PROXIMITY, isSettling: true }, false)).toBe(false);
+});
+
 test('rejects a position with an error above 30 m', () => {
   expect(detectArrival({ ...PROXIMITY, positionAccuracyM: 31 }, false)).toBe(false);
 });

@@ -20,6 +20,8 @@ export interface Proximity {
   readonly destinationAccuracyM: number | null;
   /** False if the fix or the destination's position is outdated. */
   readonly isCurrent: boolean;
+  /** A better position is expected within seconds, so an arrival waits for it. */
+  readonly isSettling: boolean;
 }
 
 /** The radius around the position within which a destination has no pin. */
@@ -58,9 +60,10 @@ export function classifyBearing(proximity: Proximity): Certainty {
  * never causes an arrival. `hadArrived` is the previous result.
  */
 export function detectArrival(proximity: Proximity, hadArrived: boolean): boolean {
-  const { distanceM, fixAccuracyM, isCurrent } = proximity;
+  const { distanceM, fixAccuracyM, isCurrent, isSettling } = proximity;
   const limitFactor = hadArrived ? HYSTERESIS_FACTOR : 1;
   return (
+    (hadArrived || !isSettling) &&
     classifyPosition(selectLargestErrorM(proximity) / limitFactor, isCurrent) === 'exact' &&
     distanceM <= computeArrivalRadiusM(fixAccuracyM) * limitFactor
   );

@@ -59,3 +59,15 @@ test('rest that no fix confirms exceeds 30 m within two minutes', () => {
 test('drops the course of a fix that is 8 s old', () => {
   expect(estimateAfter(new PositionEstimator(FIX), 8000).courseDeg).toBeNull();
 });
+
+test.each([
+  { previousAccuracyM: 12, accuracyM: 10, expected: true },
+  { previousAccuracyM: 10, accuracyM: 10, expected: false },
+  { previousAccuracyM: 12, accuracyM: 4, expected: false },
+])('isSettling is $expected when ±$accuracyM m follows ±$previousAccuracyM m', ({ previousAccuracyM, accuracyM, expected }) => {
+  const previousFix = { ...FIX, accuracyM: previousAccuracyM };
+
+  const estimator = new PositionEstimator({ ...FIX, accuracyM }, { previousFix });
+
+  expect(estimator.getEstimate(0).isSettling).toBe(expected);
+});

@@ -15,6 +15,10 @@ const MAXIMUM_REPORT_INTERVAL_MS = 2500;
 /** `MotionDetector` reports motion for up to 4 s after the last step. */
 const STEP_MOTION_DURATION_MS = 4000;
 
+// A receiver is settling while its `accuracyM` exceeds 6 m and changes by more than 5% per fix.
+const SETTLED_ACCURACY_M = 6;
+const SETTLED_CHANGE_FRACTION = 0.05;
+
 // Motion of unknown kind starts at walking speed and approaches the speed of a vehicle.
 const INITIAL_SPEED_MPS = 1.5;
 const ACCELERATION_MPS2 = 0.3;
@@ -28,6 +32,14 @@ export interface PositionEstimate extends LocationFix {
   readonly fixAccuracyM?: number;
   /** Whether steps have moved the estimate and explain most of the motion since the last fix. */
   readonly isFollowingSteps?: boolean;
+  /** Whether the next fixes will probably be better, as after a start of the receiver or a jump. */
+  readonly isSettling?: boolean;
+}
+
+interface FixHistory {
+  readonly previousFix?: LocationFix | null;
+  /** The result of `JumpDetector`. */
+  readonly jumpM?: number;
 }
 
 export interface StepDisplacement {
@@ -47,6 +59,11 @@ export function computeReachM(durationMs: number, lastSpeedMps: number): number 
   return durationS * Math.min(meanSpeedMps, Math.max(initialSpeedMps, MAXIMUM_SPEED_MPS));
 }
 
+function isAccuracyChanging(previousFix: LocationFix | null, { accuracyM }: LocationFix): boolean {
+  const changeM = Math.abs(accuracyM - (previousFix?.accuracyM ?? Infinity));
+  return accuracyM > SETTLED_ACCURACY_M && changeM > SETTLED_CHANGE_FRACTION * accuracyM;
+}
+
 /** Advances one fix by the steps that follow it, and grows its radius with all other motion. */
 export class PositionEstimator {
   private position: LatLon;
@@ -59,8 +76,12 @@ export class PositionEstimator {
   private unexplainedErrorM = 0;
   private unobservedMs = 0;
 
-  /** `jumpM` is the result of `JumpDetector` for `fix`. */
-  constructor(private readonly fix: LocationFix, private readonly jumpM = 0) {
+  private readonly jumpM: number;
+  private readonly isSettling: boolean;
+
+  constructor(private readonly fix: LocationFix, { previousFix = null, jumpM = 0 }: FixHistory = {}) {
+    this.jumpM = jumpM;
+    this.isSettling = jumpM > 0 || isAccuracyChanging(previousFix, fix);
     this.position = fix;
     this.reportTimestampMs = fix.timestampMs;
   }
@@ -106,18 +127,18 @@ export class PositionEstimator {
   getEstimate(nowMs: number): PositionEstimate {
     const { fix, jumpM, position, stepErrorM } = this;
     const ageMs = nowMs - fix.timestampMs;
+    const estimate = { ...fix, fixAccuracyM: fix.accuracyM, isSettling: this.isSettling };
     if (ageMs <= FRESH_FIX_AGE_MS) {
-      return { ...fix, accuracyM: Math.hypot(fix.accuracyM, jumpM), fixAccuracyM: fix.accuracyM };
+      return { ...estimate, accuracyM: Math.hypot(fix.accuracyM, jumpM) };
     }
     const unexplainedErrorM =
       this.unexplainedErrorM +
       computeReachM(this.unexplainedMs + this.getReportGapMs(nowMs), fix.speedMps ?? 0);
     return {
-      ...fix,
+      ...estimate,
       lat: position.lat,
       lon: position.lon,
       accuracyM: Math.hypot(fix.accuracyM, jumpM, stepErrorM, unexplainedErrorM),
-      fixAccuracyM: fix.accuracyM,
       isFollowingSteps: stepErrorM > unexplainedErrorM,
       courseDeg: ageMs <= MAXIMUM_COURSE_AGE_MS ? fix.courseDeg : null,
     };

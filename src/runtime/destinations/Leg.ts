@@ -46,6 +46,7 @@ export function computeLeg<End extends Place>(
     fixAccuracyM: position.fixAccuracyM ?? position.accuracyM,
     destinationAccuracyM: accuracyM,
     isCurrent: status === 'active' && isCurrent,
+    isSettling: position.isSettling ?? false,
   };
   return {
     ...proximity,

@@ -199,8 +199,8 @@ export class PositionTracker {
     if (this.lastFix !== null && fix.timestampMs < this.lastFix.timestampMs) {
       return;
     }
+    this.estimator = new PositionEstimator(fix, { previousFix: this.lastFix, jumpM: this.jumpDetector.addFix(fix) });
     this.lastFix = createPosition(fix);
-    this.estimator = new PositionEstimator(fix, this.jumpDetector.addFix(fix));
     this.dueTimestampMs = this.getTimeMs() + this.selectIntervalMs(fix);
     this.isUsingPreciseFix = this.lastFix.fixType !== undefined;
     this.expiryTimestampMs = this.computeExpiryMs(fix);

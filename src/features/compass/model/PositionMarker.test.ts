@@ -98,3 +98,36 @@ test('neither says "saved" nor vibrates on a full disk', async () => {
   expect(runtime.feedback.toast.getValue().message).toBe('Not saved yet. Free some space.');
   expect(simulator.getEventDetails('haptic')).toEqual([]);
 });
+
+test('waits for a receiver that is settling', async () => {
+  const { marker, simulateState, getTargets } = await startMarker();
+  await simulateState({ fixAccuracyM: 16 }, 500);
+
+  marker.markPosition();
+  await simulateState({ fixAccuracyM: 4 }, 2000);
+
+  expect(getTargets()).toMatchObject([{ accuracyM: 7 }]);
+});
+
+test('saves the best fix so far when the phone is locked during the wait', async () => {
+  const { marker, simulateState, getTargets } = await startMarker();
+  await simulateState({ fixAccuracyM: 16 }, 500);
+
+  marker.markPosition();
+  await simulateState({ isForeground: false }, 0);
+
+  expect(getTargets()).toMatchObject([{ accuracyM: 28 }]);
+});
+
+test('saves the spot of the tap although the user walks on during the wait', async () => {
+  const { marker, simulator, simulateState, getTargets } = await startMarker();
+  await simulateState({ travelMode: 'walking' }, 10_000);
+  await simulateState({ hasSatelliteSignal: false }, 3500);
+  const expected = simulator.getState().position;
+
+  marker.markPosition();
+  await simulateState({}, 1500);
+  await simulateState({ hasSatelliteSignal: true }, 1000);
+
+  expect(computeDistanceM(getTargets()[0], expected)).toBeLessThan(0.5);
+});

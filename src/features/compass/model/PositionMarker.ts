@@ -17,8 +17,8 @@ const MAXIMUM_FIX_AGE_MS = 3000;
 // and when it is starting.
 const TRACKING_TIMEOUT_MS = 4000;
 const STARTUP_TIMEOUT_MS = 10_000;
-/** Design value: a radius of 10 m is not worth the wait for a better fix. */
-const SUFFICIENT_RADIUS_M = 10;
+/** Design value: a receiver that has answered gets until 15 s after the tap to settle. */
+const SETTLING_TIMEOUT_MS = 15_000;
 /** Converts a system fix's `accuracyM` to a 90% radius; see docs/accuracy/position.md. */
 const SAVED_RADIUS_FACTOR = 1.75;
 /** Design value: the user may have started, stopped or turned since the tap. */
@@ -36,7 +36,7 @@ export type MarkState =
 
 interface MarkRequest {
   readonly timestampMs: number;
-  readonly timeoutMs: number;
+  timeoutMs: number;
   /** The estimate at `timestampMs`. */
   readonly lastPosition: Position | null;
   /** The fresh position with the smallest radius so far. */
@@ -100,9 +100,10 @@ export class PositionMarker {
       position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
     );
     const { status, position: lastPosition } = position.state.getValue();
+    const isTracking = status === 'active' && lastPosition !== null && isSatelliteFix(lastPosition);
     const request = {
       timestampMs: services.clock.getMonotonicTimeMs(),
-      timeoutMs: status === 'active' ? TRACKING_TIMEOUT_MS : STARTUP_TIMEOUT_MS,
+      timeoutMs: isTracking ? TRACKING_TIMEOUT_MS : STARTUP_TIMEOUT_MS,
       lastPosition,
       candidate: null,
     };
@@ -161,18 +162,19 @@ export class PositionMarker {
     if (
       status !== 'active' ||
       position === null ||
-      position.timestampMs === request.candidate?.timestampMs ||
       nowMs - position.timestampMs > MAXIMUM_FIX_AGE_MS
     ) {
       return false;
     }
     const candidate = createCandidate(position, nowMs - request.timestampMs);
-    if (request.candidate !== null && candidate.accuracyM >= request.candidate.accuracyM) {
-      // The receiver has converged, unless either fix is from the network.
-      return isSatelliteFix(candidate) && isSatelliteFix(request.candidate);
+    if (candidate.accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
+      request.candidate = candidate;
     }
-    request.candidate = candidate;
-    return candidate.accuracyM <= SUFFICIENT_RADIUS_M;
+    if (!isSatelliteFix(position)) {
+      return false;
+    }
+    request.timeoutMs = SETTLING_TIMEOUT_MS;
+    return !position.isSettling;
   }
 
   private resolveRequest(request: MarkRequest): void {
