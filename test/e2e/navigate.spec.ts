@@ -40,7 +40,9 @@ test('announces the turn, the course and the arrival', async ({ openApp }) => {
   await simulator.advanceTime(5000);
   await expect
     .poll(getAnnouncements)
-    .toContainEqual(expect.stringMatching(/^You’re here. Parked car is within about (9|10) metres.$/));
+    .toContainEqual(
+      expect.stringMatching(/^You’re here. Parked car is within about (9|10) metres.$/),
+    );
 });
 
 test('plays no haptic after vibration is turned off', async ({ openApp, page }) => {

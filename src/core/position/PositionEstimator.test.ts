@@ -64,10 +64,13 @@ test.each([
   { previousAccuracyM: 12, accuracyM: 10, expected: true },
   { previousAccuracyM: 10, accuracyM: 10, expected: false },
   { previousAccuracyM: 12, accuracyM: 4, expected: false },
-])('isSettling is $expected when ±$accuracyM m follows ±$previousAccuracyM m', ({ previousAccuracyM, accuracyM, expected }) => {
-  const previousFix = { ...FIX, accuracyM: previousAccuracyM };
+])(
+  'isSettling is $expected when ±$accuracyM m follows ±$previousAccuracyM m',
+  ({ previousAccuracyM, accuracyM, expected }) => {
+    const previousFix = { ...FIX, accuracyM: previousAccuracyM };
 
-  const estimator = new PositionEstimator({ ...FIX, accuracyM }, { previousFix });
+    const estimator = new PositionEstimator({ ...FIX, accuracyM }, { previousFix });
 
-  expect(estimator.getEstimate(0).isSettling).toBe(expected);
-});
+    expect(estimator.getEstimate(0).isSettling).toBe(expected);
+  },
+);

@@ -15,8 +15,8 @@ const MAXIMUM_REPORT_INTERVAL_MS = 2500;
 /** `MotionDetector` reports motion for up to 4 s after the last step. */
 const STEP_MOTION_DURATION_MS = 4000;
 
-// A receiver is settling while its `accuracyM` exceeds 6 m and changes by more than 5% per fix.
-const SETTLED_ACCURACY_M = 6;
+// A receiver is settling while its `accuracyM` exceeds 4 m and changes by more than 5% per fix.
+const SETTLED_ACCURACY_M = 4;
 const SETTLED_CHANGE_FRACTION = 0.05;
 
 // Motion of unknown kind starts at walking speed and approaches the speed of a vehicle.
@@ -79,7 +79,10 @@ export class PositionEstimator {
   private readonly jumpM: number;
   private readonly isSettling: boolean;
 
-  constructor(private readonly fix: LocationFix, { previousFix = null, jumpM = 0 }: FixHistory = {}) {
+  constructor(
+    private readonly fix: LocationFix,
+    { previousFix = null, jumpM = 0 }: FixHistory = {},
+  ) {
     this.jumpM = jumpM;
     this.isSettling = jumpM > 0 || isAccuracyChanging(previousFix, fix);
     this.position = fix;

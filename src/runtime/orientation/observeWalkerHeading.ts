@@ -45,8 +45,11 @@ export function observeWalkerHeading({
     if (course === null) {
       disagreeingFixCount = 0;
     } else if (fixTimestampMs !== comparedFixTimestampMs) {
-      const angleDeg = normalizeSignedDegrees(compass.magneticHeadingDeg - course.magneticHeadingDeg);
-      disagreeingFixCount = Math.abs(angleDeg) > MAXIMUM_DISAGREEMENT_DEG ? disagreeingFixCount + 1 : 0;
+      const angleDeg = normalizeSignedDegrees(
+        compass.magneticHeadingDeg - course.magneticHeadingDeg,
+      );
+      disagreeingFixCount =
+        Math.abs(angleDeg) > MAXIMUM_DISAGREEMENT_DEG ? disagreeingFixCount + 1 : 0;
     }
     comparedFixTimestampMs = fixTimestampMs;
   }
@@ -56,7 +59,11 @@ export function observeWalkerHeading({
     if (value === null || value.source === 'course' || estimate === null) {
       return value;
     }
-    const course = createCourseHeading(position.state.getValue(), value.declinationDeg, WALKING_SPEED_MPS);
+    const course = createCourseHeading(
+      position.state.getValue(),
+      value.declinationDeg,
+      WALKING_SPEED_MPS,
+    );
     countDisagreement(value, course);
     if (isHeldInFront(estimate)) {
       isCarried = disagreeingFixCount >= MINIMUM_DISAGREEING_FIX_COUNT;

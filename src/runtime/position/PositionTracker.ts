@@ -199,7 +199,10 @@ export class PositionTracker {
     if (this.lastFix !== null && fix.timestampMs < this.lastFix.timestampMs) {
       return;
     }
-    this.estimator = new PositionEstimator(fix, { previousFix: this.lastFix, jumpM: this.jumpDetector.addFix(fix) });
+    this.estimator = new PositionEstimator(fix, {
+      previousFix: this.lastFix,
+      jumpM: this.jumpDetector.addFix(fix),
+    });
     this.lastFix = createPosition(fix);
     this.dueTimestampMs = this.getTimeMs() + this.selectIntervalMs(fix);
     this.isUsingPreciseFix = this.lastFix.fixType !== undefined;

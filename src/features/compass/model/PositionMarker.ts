@@ -151,7 +151,8 @@ export class PositionMarker {
     return (
       isForeground.getValue() &&
       (status === 'active' || status === 'searching' || status === 'checking') &&
-      Math.max(waitMs, position.getFixDelayMs()) <= timeoutMs
+      waitMs <= timeoutMs &&
+      position.getFixDelayMs() <= STARTUP_TIMEOUT_MS
     );
   }
 
