@@ -18,6 +18,11 @@ export interface SqlitePersister extends Pick<StoreOperations, 'queueStatements'
   /** Waits for queued writes and repeats failed ones. Resolves to whether all are on disk. */
   flushChanges(): Promise<boolean>;
   /**
+   * Writes nothing until `action` settles, so that its store transactions share one SQL transaction.
+   * `action` must not wait for `flushChanges`.
+   */
+  deferWrites(action: () => Promise<void>): Promise<void>;
+  /**
    * Leaves only `retainedValues` in the store and drops the unwritten changes. The next write
    * replaces the database file, because SQLite keeps deleted rows in free pages.
    */
@@ -30,12 +35,17 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
   const writeError = createObservable<string | null>(null);
   let unwrittenStatements: SqlStatement[] = [];
   let isErasurePending = false;
+  const deferrals = new Set<Promise<void>>();
 
   function queueStatements(statements: readonly SqlStatement[]): void {
     statements.forEach((statement) => unwrittenStatements.push(statement));
   }
 
   async function writeStatements(): Promise<void> {
+    while (deferrals.size > 0) {
+      // The caller of `deferWrites` receives the error of its action.
+      await Promise.all([...deferrals]).catch(() => undefined);
+    }
     if (isErasurePending) {
       await database.deleteFile();
       await migrateDatabase(database);
@@ -86,6 +96,14 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
     async flushChanges() {
       await persister.save();
       return writeError.getValue() === null;
+    },
+    deferWrites(action) {
+      // `action` starts after its deferral is registered.
+      const deferral: Promise<void> = Promise.resolve()
+        .then(action)
+        .finally(() => deferrals.delete(deferral));
+      deferrals.add(deferral);
+      return deferral;
     },
     queueStatements,
     eraseContent(retainedValues) {

@@ -4,18 +4,46 @@ import {
   openAddTarget,
   openTargetList,
   pressButton,
+  previewImport,
   selectSourceTab,
 } from '../support/screens/targetScreens';
 import { test } from './fixtures';
 
 const PERMISSIONS = { location: 'granted', camera: 'granted', photoLocation: 'granted' } as const;
-const CSV_TEXT = `Nom;Latitude;Longitude
-Eiffel Tower;48,8584;2,2945
-Refuge du Goûter;45,851;6,8306
+const CSV_TEXT = `Nom;Latitude;Longitude;Altitude;Commentaires;Places
+Refuge du Goûter;45,851;6,8306;3835;Réserver;120
 Lac Blanc;95,981;6,889
-Aiguille du Midi;45,8786;6,8874
-Col de Balme;;
+Aiguille du Midi;45,8786;6,8874;3842
+Camp; 2;45,92;6,87
 Mer de Glace;45,9139;6,9372`;
+const TRUNCATED_GPX_TEXT =
+  '<gpx><trk><trkpt lat="45.9" lon="6.8"/><trkpt lat="45.91" lon="6.8"/><trk';
+
+test('search', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  const { page, t } = phone;
+  await openTargetList(phone);
+  await pressButton(phone, 'targets.add');
+  await captureScreen('add');
+  const field = page.getByRole('searchbox');
+  await field.fill('mont');
+  await page.getByText(t('targets.sources.library')).waitFor();
+  await captureScreen('add-search');
+  await field.fill('https://www.google.com/maps/search/Mont+Saint-Michel/@48.8566,2.3522,12z');
+  await page.getByText(t('targets.coordinates.mapCenter')).waitFor();
+  await captureScreen('add-search-link');
+  await field.fill('W9P5+6W Saint-Denis');
+  await page.getByText(t('targets.coordinates.completedByPosition')).waitFor();
+  await captureScreen('add-search-namesake');
+  await field.fill('https://www.openstreetmap.org/#map=12/45.9237/6.8694');
+  await captureScreen('add-search-map-center');
+  await field.fill('48.8584, 2.2945 120 m 245°');
+  await page.getByLabel(t('common.name'), { exact: true }).fill('Cache');
+  await captureScreen('add-search-offset');
+  await page.getByText(t('targets.form.pin')).click();
+  await page.getByLabel(t('targets.form.altitude.metric')).scrollIntoViewIfNeeded();
+  await captureScreen('add-pin');
+});
 
 test('empty states and coordinates', async ({ openApp, captureScreen }) => {
   const phone = await openApp();
@@ -25,7 +53,7 @@ test('empty states and coordinates', async ({ openApp, captureScreen }) => {
   await pressButton(phone, 'targets.collections.title');
   await captureScreen('collections-empty');
   await pressButton(phone, 'common.actions.back');
-  await pressButton(phone, 'targets.add');
+  await openAddTarget(phone, 'coords');
   const field = page.getByLabel(t('targets.coordinates.label'));
   await field.fill('48°52′26″N 2°17′42″E');
   await page.getByLabel(t('common.name'), { exact: true }).fill('Arc de Triomphe');
@@ -157,10 +185,10 @@ test('import', async ({ openApp, captureScreen }) => {
   await phone.page.getByRole('menuitem', { name: phone.t('targets.import.title') }).click();
   await captureScreen('import');
   await phone.evaluate(({ simulator }) => {
-    const truncatedText = `<gpx><trk>${'<trkpt lat="1" lon="2"/>'.repeat(900_000)}`;
+    const malformedText = `<gpx><trk>${'<trkpt lat="1" lon="2"/>'.repeat(900_000)}</gpx>`;
     simulator.filesToPick.push({
       name: 'Alps.gpx',
-      bytes: new TextEncoder().encode(truncatedText),
+      bytes: new TextEncoder().encode(malformedText),
     });
   });
   await pressButton(phone, 'targets.import.choose');
@@ -170,7 +198,10 @@ test('import', async ({ openApp, captureScreen }) => {
   await phone.queueFileToPick({ name: 'Chamonix 2027.csv', bytes: Buffer.from(CSV_TEXT) });
   await pressButton(phone, 'targets.import.chooseAnother');
   await captureScreen('import-preview');
-  const confirmLabel = phone.t('targets.import.confirm', { count: 3, value: '3' });
+  const confirmLabel = phone.t('targets.import.confirm', { count: 4, value: '4' });
   await phone.page.getByRole('button', { name: confirmLabel }).click();
   await captureScreen('import-done');
+  await previewImport(phone, 'Morning walk.gpx', TRUNCATED_GPX_TEXT);
+  await phone.page.getByText(phone.t('targets.import.truncated')).waitFor();
+  await captureScreen('import-truncated');
 });

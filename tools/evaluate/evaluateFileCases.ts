@@ -14,7 +14,7 @@ interface FileCase {
 }
 
 /** Compares the fields that `expected` has. */
-function isMatch(actual: unknown, expected: unknown, tolerance = 0): boolean {
+export function isMatch(actual: unknown, expected: unknown, tolerance = 0): boolean {
   if (typeof expected === 'number' && typeof actual === 'number') {
     return Math.abs(actual - expected) <= tolerance;
   }

@@ -2,10 +2,20 @@ import type { LatLon } from '../geodesy/LatLon';
 
 export type Axis = 'lat' | 'lon';
 
+export interface LocationOffset {
+  readonly origin: LatLon;
+  readonly distanceM: number;
+  readonly trueBearingDeg: number;
+}
+
 export type ParsedLocation = LatLon & {
   /** Metres above mean sea level. */
   readonly alt?: number;
   readonly name?: string;
+  /** The position is the centre of a link's viewport, not a marked place. */
+  readonly isMapCenter?: boolean;
+  /** The position is projected from the coordinates in the text. */
+  readonly offset?: LocationOffset;
 };
 
 /** docs/formats/location-text.md states the condition of each code. */
@@ -16,6 +26,8 @@ export type LocationErrorCode =
   | 'conflicting_hemisphere'
   | 'incomplete'
   | 'ambiguous'
+  | 'unconfirmed'
+  | 'invalid_offset'
   | 'invalid_grid_reference'
   | 'unsupported_crs'
   | 'needs_reference'
@@ -26,12 +38,14 @@ export type LocationErrorCode =
 export interface LocationParseError {
   readonly error: LocationErrorCode;
   /** For `ambiguous`: the possible positions. */
-  readonly candidates?: LatLon[];
+  readonly candidates?: ParsedLocation[];
   /** For `out_of_range`: the first axis that is outside its range. */
   readonly axis?: Axis;
   /** For `needs_geocoding`: the address, search text or locality to geocode. */
   readonly query?: string;
-  /** A short Plus Code. Parse it again with a reference position, such as the geocoded `query`. */
+  /** A position in the text that may not be the intended one, so only the user can select it. */
+  readonly suggestion?: ParsedLocation;
+  /** A short Plus Code with any offset. Parse it again with a reference, such as the geocoded `query`. */
   readonly shortPlusCode?: string;
 }
 

@@ -21,6 +21,7 @@ const ERROR_PRECEDENCE: readonly LocationErrorCode[] = [
   'needs_geocoding',
   'needs_reference',
   'needs_network',
+  'unconfirmed',
   'invalid_grid_reference',
   'incomplete',
 ];
@@ -51,7 +52,9 @@ function mergeDuplicates(
     if (index < 0) {
       distinctLocations.push(location);
     } else {
-      distinctLocations[index] = { ...location, ...distinctLocations[index] };
+      const { isMapCenter, ...fields } = { ...location, ...distinctLocations[index] };
+      const areBothMapCenters = location.isMapCenter && distinctLocations[index].isMapCenter;
+      distinctLocations[index] = areBothMapCenters ? { ...fields, isMapCenter } : fields;
     }
   }
   return distinctLocations;
@@ -89,4 +92,25 @@ export function attachName(
   return 'location' in result && trimmedName
     ? { location: { ...result.location, name: trimmedName } }
     : result;
+}
+
+/**
+ * Combines what a link names (`subject`, undefined for nothing) with the centre of its `viewport`.
+ * The viewport of a search or an object can be anywhere, so it is never that subject's position.
+ */
+export function combineWithViewport(
+  subject: LocationParseResult | undefined,
+  viewport: LocationParseResult = { error: 'no_location' },
+): LocationParseResult {
+  if ('error' in viewport) {
+    return subject ?? viewport;
+  }
+  const center = { ...viewport.location, isMapCenter: true };
+  if (subject === undefined) {
+    return { location: center };
+  }
+  const needsLookup =
+    'error' in subject &&
+    (subject.error === 'needs_geocoding' || subject.error === 'needs_network');
+  return needsLookup ? { ...subject, suggestion: center } : subject;
 }

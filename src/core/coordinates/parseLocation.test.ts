@@ -1,13 +1,16 @@
 import fc from 'fast-check';
 import path from 'node:path';
 
+import { createMutationArbitrary } from '../../../test/support/data/createMutationArbitrary';
 import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
 import { isExpectedResult, readLocationCases } from '../../../tools/evaluate/locationCases';
 import { computeSphericalDistanceM } from '../geodesy/distance';
 import { COORDINATE_FORMATS, formatCoordinates, formatGeoUri } from './formatCoordinates';
 import { MAXIMUM_LOCATION_TEXT_LENGTH, parseLocation } from './parseLocation';
 
-const CASES = readLocationCases(path.join(__dirname, '../../../test/fixtures/locations.jsonl'));
+const CASES = ['locations.jsonl', 'reported-inputs/locations.jsonl'].flatMap((fileName) =>
+  readLocationCases(path.join(__dirname, '../../../test/fixtures', fileName)),
+);
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 150 };
 const ROUND_TRIP_TOLERANCE_M = 2.5;
 
@@ -59,13 +62,17 @@ test('round-trips the altitude and any name of a geo URI', () => {
   );
 });
 
-test('returns an error or positions in range for spliced fragments of valid inputs', () => {
+test('returns an error or positions in range for spliced and mutated inputs', () => {
   const fragments = fc
     .tuple(fc.constantFrom(...CASES), fc.nat(12), fc.nat(90))
     .map(([{ input }, start, length]) => input.slice(start, start + length));
-  const texts = fc.array(fc.oneof(fragments, fc.string({ unit: 'binary', maxLength: 3 })), {
-    maxLength: 4,
-  });
+  const mutatedInputs = createMutationArbitrary(CASES.map(({ input }) => input)).map(String);
+  const texts = fc.array(
+    fc.oneof(fragments, mutatedInputs, fc.string({ unit: 'binary', maxLength: 3 })),
+    {
+      maxLength: 4,
+    },
+  );
   fc.assert(
     fc.property(texts, positionArbitrary, (parts, reference) => {
       const result = parseLocation(parts.join(''), reference);

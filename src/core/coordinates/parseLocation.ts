@@ -3,7 +3,8 @@ import { attachName, combineOccurrences, CROSS_NOTATION_TOLERANCE_M } from './co
 import { extractLinks } from './links/extractLinks';
 import { parseGeoUri } from './links/parseGeoUri';
 import type { LocationParseResult } from './LocationParseResult';
-import { removeFormatControls } from './normalizeCoordinateText';
+import { normalizeCoordinateText, removeFormatControls } from './normalizeCoordinateText';
+import { parseWithOffset } from './offsets';
 import { parseCoordinateText } from './parseCoordinateText';
 
 /** `GEO:lat;lon` in vCard 3 and iCalendar; `GEO:geo:lat,lon` in vCard 4. */
@@ -30,7 +31,7 @@ function parseContactCard(text: string): LocationParseResult {
 
 /**
  * Reads one position from typed, pasted or scanned `text`, and never throws. `reference` is the
- * current position, used only for a short Plus Code. See docs/formats/location-text.md.
+ * current position, for a short Plus Code and the letter O. See docs/formats/location-text.md.
  */
 export function parseLocation(text: string, reference?: LatLon): LocationParseResult {
   if (text.length > MAXIMUM_LOCATION_TEXT_LENGTH) {
@@ -44,8 +45,10 @@ export function parseLocation(text: string, reference?: LatLon): LocationParseRe
     return parseContactCard(visibleText);
   }
   const links = extractLinks(visibleText);
-  return combineOccurrences(
-    [links.result, parseCoordinateText(links.remainingText, reference)],
-    CROSS_NOTATION_TOLERANCE_M,
+  return parseWithOffset(normalizeCoordinateText(links.remainingText), (originText) =>
+    combineOccurrences(
+      [links.result, parseCoordinateText(originText, reference)],
+      CROSS_NOTATION_TOLERANCE_M,
+    ),
   );
 }

@@ -13,7 +13,7 @@ export interface GeoLabels {
 }
 
 export interface Waypoint extends GeoPoint, GeoLabels {
-  /** The GPX `type`, the KML `Folder` or the CSV `collection`. */
+  /** The GPX `type`, the KML `Folder` or the CSV `collection`; otherwise the name of the list. */
   readonly group: string;
 }
 
@@ -31,6 +31,7 @@ export type SkipReason =
   | 'missing_coordinates'
   | 'invalid_coordinates'
   | 'ambiguous_coordinates'
+  | 'missing_hemisphere'
   | 'latitude_out_of_range'
   | 'longitude_out_of_range'
   | 'invalid_altitude'
@@ -47,7 +48,21 @@ export interface SkippedEntry {
 
 export interface ParsedWaypoint extends Waypoint, Pick<SkippedEntry, 'entryNumber'> {}
 
-export type GeoFileFormat = 'gpx' | 'kml' | 'kmz' | 'geojson' | 'csv';
+export type GeoFileFormat = 'gpx' | 'kml' | 'kmz' | 'geojson' | 'csv' | 'tcx' | 'fit';
+
+export interface CsvColumn {
+  readonly header: string;
+  readonly use:
+    | 'name'
+    | 'latitude'
+    | 'longitude'
+    | 'position'
+    | 'altitude'
+    | 'time'
+    | 'group'
+    | 'note'
+    | 'unused';
+}
 
 export interface GeoFile {
   readonly format: GeoFileFormat;
@@ -55,4 +70,10 @@ export interface GeoFile {
   readonly tracks: readonly GeoTrack[];
   readonly routes: readonly GeoRoute[];
   readonly skippedEntries: readonly SkippedEntry[];
+  /** The titled columns of a CSV file's first table. Empty for other formats. */
+  readonly columns: readonly CsvColumn[];
+  /** The file ends early. Its complete points were read. */
+  readonly isTruncated: boolean;
+  /** The file states every waypoint's collection, as this app's exports do: an empty group is none. */
+  readonly hasExplicitGroups: boolean;
 }

@@ -1,4 +1,8 @@
 import type {
+  CsvColumn,
+  GeoFile,
+  GeoFileFormat,
+  GeoLabels,
   GeoPoint,
   GeoRoute,
   GeoTrack,
@@ -6,7 +10,13 @@ import type {
   SkippedEntry,
   SkipReason,
 } from './GeoFile';
-import { GeoFileError, MAXIMUM_POINT_COUNT, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
+import {
+  GeoFileError,
+  MAXIMUM_GEO_FILE_BYTE_COUNT,
+  MAXIMUM_POINT_COUNT,
+  MAXIMUM_POLYLINE_COUNT,
+  MAXIMUM_WAYPOINT_COUNT,
+} from './GeoFileError';
 
 /** A GPX point, KML placemark, GeoJSON feature or CSV row, without its geometry. */
 export type FileEntry = Omit<ParsedWaypoint, keyof GeoPoint>;
@@ -14,13 +24,23 @@ export type FileEntry = Omit<ParsedWaypoint, keyof GeoPoint>;
 /** A point, or the reason why its source has none. */
 export type PointResult = GeoPoint | SkipReason;
 
+/** Of all waypoints, at two bytes per character. A shared label can multiply a file's text. */
+const MAXIMUM_LABEL_CHARACTER_COUNT = MAXIMUM_GEO_FILE_BYTE_COUNT / 2;
+
 /** Collects what a parser finds, and enforces the limits on counts. */
 export class GeoFileBuilder {
-  readonly waypoints: ParsedWaypoint[] = [];
-  readonly tracks: GeoTrack[] = [];
-  readonly routes: GeoRoute[] = [];
-  readonly skippedEntries: SkippedEntry[] = [];
+  columns: readonly CsvColumn[] = [];
+  isTruncated = false;
+  hasExplicitGroups = false;
+  private readonly waypoints: ParsedWaypoint[] = [];
+  private readonly tracks: GeoTrack[] = [];
+  private readonly routes: GeoRoute[] = [];
+  private readonly skippedEntries: SkippedEntry[] = [];
+  private readonly openPoints: GeoPoint[] = [];
+  private readonly openSegments: GeoPoint[][] = [];
   private pointCount = 0;
+  private polylineCount = 0;
+  private labelCharacterCount = 0;
 
   addWaypoint(entry: FileEntry, result: PointResult): void {
     if (!this.acceptPoint(entry, result)) {
@@ -30,12 +50,65 @@ export class GeoFileBuilder {
       throw new GeoFileError('too_many_points', `More than ${MAXIMUM_WAYPOINT_COUNT} waypoints`);
     }
     const { entryNumber, name, note, group } = entry;
+    this.labelCharacterCount += name.length + note.length + group.length;
+    if (this.labelCharacterCount > MAXIMUM_LABEL_CHARACTER_COUNT) {
+      throw new GeoFileError(
+        'too_large',
+        `Labels exceed ${MAXIMUM_LABEL_CHARACTER_COUNT} characters`,
+      );
+    }
     const { lat, lon, alt, unixTimeMs } = result;
     this.waypoints.push({ entryNumber, name, note, group, lat, lon, alt, unixTimeMs });
   }
 
+  /** Appends to the polyline that the next `endSegment`, `endTrack` or `endRoute` completes. */
+  addPolylinePoint(entry: Omit<SkippedEntry, 'reason'>, result: PointResult): void {
+    if (this.acceptPoint(entry, result)) {
+      this.openPoints.push(result);
+    }
+  }
+
+  endSegment(): void {
+    if (this.openPoints.length > 0) {
+      this.countPolyline();
+      this.openSegments.push(this.openPoints.splice(0));
+    }
+  }
+
+  endTrack({ name, note }: GeoLabels): void {
+    this.endSegment();
+    this.countPolyline();
+    this.tracks.push({ name, note, segments: this.openSegments.splice(0) });
+  }
+
+  endRoute({ name, note }: GeoLabels): void {
+    this.countPolyline();
+    this.routes.push({ name, note, points: this.openPoints.splice(0) });
+  }
+
+  buildFile(format: GeoFileFormat): GeoFile {
+    const { waypoints, tracks, routes, skippedEntries, columns, isTruncated, hasExplicitGroups } =
+      this;
+    if (isTruncated && this.pointCount === skippedEntries.length) {
+      throw new GeoFileError('malformed', 'The file ends before its first complete point');
+    }
+    return {
+      format,
+      waypoints,
+      tracks,
+      routes,
+      skippedEntries,
+      columns,
+      isTruncated,
+      hasExplicitGroups,
+    };
+  }
+
   /** Returns whether `result` is a point. A skip reason is recorded for `entry`. */
-  acceptPoint(entry: Omit<SkippedEntry, 'reason'>, result: PointResult): result is GeoPoint {
+  private acceptPoint(
+    entry: Omit<SkippedEntry, 'reason'>,
+    result: PointResult,
+  ): result is GeoPoint {
     this.pointCount += 1;
     if (this.pointCount > MAXIMUM_POINT_COUNT) {
       throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
@@ -46,5 +119,12 @@ export class GeoFileBuilder {
       return false;
     }
     return true;
+  }
+
+  private countPolyline(): void {
+    this.polylineCount += 1;
+    if (this.polylineCount > MAXIMUM_POLYLINE_COUNT) {
+      throw new GeoFileError('too_complex', `More than ${MAXIMUM_POLYLINE_COUNT} polylines`);
+    }
   }
 }

@@ -12,15 +12,22 @@ export interface XmlElement {
   readonly offset: number;
   readonly parent: XmlElement | null;
   readonly children: XmlElement[];
+  /** The reader's count of retained nodes before the start tag. */
+  readonly precedingNodeCount: number;
   /** The decoded character data before the first child element. */
   text: string;
 }
+
+/** Elements, text sections and entity references in memory at one time, of about 200 bytes each. */
+const MAXIMUM_NODE_COUNT = 250_000;
+/** Longer text is a list of coordinates, whose line endings are not worth a copy. */
+const MAXIMUM_NORMALIZED_TEXT_LENGTH = 1_000_000;
 
 const ATTRIBUTE = /\s+([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/y;
 
 const START_TAG = /<([^\s<>/]+)((?:\s[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*){0,500})?\/?)>/y;
 
-/** The values are not decoded, because the formats need only numeric attributes. */
+/** The values are not decoded, because no attribute that the formats need has an entity. */
 export function parseAttributes({ attributeText }: XmlElement): Map<string, string> {
   const attributes = new Map<string, string>();
   ATTRIBUTE.lastIndex = 0;
@@ -41,15 +48,22 @@ export function getChildText(element: XmlElement, name: string): string {
 
 /** Returns a function from an index of `text` to its line, from 1. Indices must not decrease. */
 export function createLineCounter(text: string): (offset: number) => number {
+  const lineEnding = text.includes('\n') ? '\n' : '\r';
   let lineNumber = 1;
-  let lineEnd = text.indexOf('\n');
+  let lineEnd = text.indexOf(lineEnding);
   return (offset) => {
     while (lineEnd !== -1 && lineEnd < offset) {
       lineNumber += 1;
-      lineEnd = text.indexOf('\n', lineEnd + 1);
+      lineEnd = text.indexOf(lineEnding, lineEnd + 1);
     }
     return lineNumber;
   };
+}
+
+function normalizeLineEndings(characters: string): string {
+  return characters.length <= MAXIMUM_NORMALIZED_TEXT_LENGTH && characters.includes('\r')
+    ? characters.replace(/\r\n?/g, '\n')
+    : characters;
 }
 
 /**
@@ -57,14 +71,18 @@ export function createLineCounter(text: string): (offset: number) => number {
  * has returned. It expands no entity that a document declares, and loads no external resource.
  */
 export class XmlReader {
-  private rootName: string | null = null;
+  private root: XmlElement | null = null;
   private offset = 0;
   private depth = 0;
+  private nodeCount = 0;
   private openElement: XmlElement | null = null;
   private isBeforeFirstChild = false;
+  /** A tag that starts after this index is truncated. */
+  private readonly lastTagEnd: number;
 
-  /** `text` has line feeds as its only line endings. */
-  constructor(private readonly text: string) {}
+  constructor(private readonly text: string) {
+    this.lastTagEnd = text.lastIndexOf('>');
+  }
 
   /** The fraction of the document that has been read. */
   getProgress(): number {
@@ -72,11 +90,14 @@ export class XmlReader {
   }
 
   /** Reads up to the root's start tag. */
-  readRootName(): string | null {
-    while (this.rootName === null && this.skipToMarkup()) {
+  readRoot(): XmlElement {
+    while (this.root === null) {
+      if (!this.skipToMarkup()) {
+        throw this.createError('The document has no root element');
+      }
       this.readMarkup();
     }
-    return this.rootName;
+    return this.root;
   }
 
   /**
@@ -88,26 +109,34 @@ export class XmlReader {
       const element = this.readMarkup();
       if (element !== null) {
         if (recordNames.has(element.name)) {
+          this.nodeCount = element.precedingNodeCount;
           return element;
         }
         element.parent?.children.push(element);
+        this.countNodes(1);
       }
     }
-    if (this.openElement !== null) {
-      throw this.createError(`The document ends inside <${this.openElement.qualifiedName}>`);
-    }
     return null;
+  }
+
+  /** Innermost first. After the last record, the list is empty unless the document is truncated. */
+  listOpenElements(): XmlElement[] {
+    const elements: XmlElement[] = [];
+    for (let element = this.openElement; element !== null; element = element.parent) {
+      elements.push(element);
+    }
+    return elements;
   }
 
   /** Reads the character data before the next `<`. Returns false when there is no more markup. */
   private skipToMarkup(): boolean {
     const markupStart = this.text.indexOf('<', this.offset);
-    if (markupStart === -1) {
+    if (markupStart === -1 || markupStart > this.lastTagEnd) {
       return false;
     }
     if (this.isBeforeFirstChild) {
-      const characters = this.text.slice(this.offset, markupStart);
-      this.appendText(characters.includes('&') ? decodeXML(characters) : characters);
+      const characters = normalizeLineEndings(this.text.slice(this.offset, markupStart));
+      this.appendText(characters.includes('&') ? this.decodeEntities(characters) : characters);
     }
     this.offset = markupStart;
     return true;
@@ -131,7 +160,7 @@ export class XmlReader {
 
   private readDeclaration(): void {
     if (this.text.startsWith('<![CDATA[', this.offset)) {
-      this.appendText(this.readSection('<![CDATA[', ']]>'));
+      this.appendText(normalizeLineEndings(this.readSection('<![CDATA[', ']]>')));
     } else if (this.text.startsWith('<!--', this.offset)) {
       this.readSection('<!--', '-->');
     } else if (this.readSection('<!', '>').includes('ENTITY')) {
@@ -153,9 +182,10 @@ export class XmlReader {
       offset: this.offset,
       parent: this.openElement,
       children: [],
+      precedingNodeCount: this.nodeCount,
       text: '',
     };
-    this.rootName ??= element.name;
+    this.root ??= element;
     this.offset = START_TAG.lastIndex;
     const isEmpty = element.attributeText.endsWith('/');
     this.isBeforeFirstChild = !isEmpty;
@@ -182,12 +212,13 @@ export class XmlReader {
     return element;
   }
 
-  /** Returns the text between `opening`, which is at the current offset, and `closing`. */
+  /** The text between `opening`, at the current offset, and `closing`. Empty if it is truncated. */
   private readSection(opening: string, closing: string): string {
     const contentStart = this.offset + opening.length;
     const contentEnd = this.text.indexOf(closing, contentStart);
     if (contentEnd === -1) {
-      throw this.createError(`"${opening}" has no "${closing}"`);
+      this.offset = this.text.length;
+      return '';
     }
     this.offset = contentEnd + closing.length;
     return this.text.slice(contentStart, contentEnd);
@@ -196,6 +227,19 @@ export class XmlReader {
   private appendText(characters: string): void {
     if (this.openElement !== null && this.isBeforeFirstChild) {
       this.openElement.text += characters;
+      this.countNodes(1);
+    }
+  }
+
+  private decodeEntities(characters: string): string {
+    this.countNodes(characters.split('&', MAXIMUM_NODE_COUNT + 1).length);
+    return decodeXML(characters);
+  }
+
+  private countNodes(addedCount: number): void {
+    this.nodeCount += addedCount;
+    if (this.nodeCount > MAXIMUM_NODE_COUNT) {
+      throw new GeoFileError('too_complex', `More than ${MAXIMUM_NODE_COUNT} retained XML nodes`);
     }
   }
 

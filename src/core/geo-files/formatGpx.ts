@@ -3,6 +3,7 @@ import { escapeUTF8 } from 'entities/lib/escape.js';
 import type { GeoLabels, GeoPoint, GeoTrack, Waypoint } from './GeoFile';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
+export const GPX_CREATOR = 'Offline Navigation Toolkit';
 
 /** 1e-9° of latitude is about 0.1 mm. */
 const COORDINATE_DECIMAL_COUNT = 9;
@@ -57,7 +58,7 @@ function formatTrack(track: GeoTrack): string {
 export function formatGpx({ name, waypoints = [], tracks = [] }: GpxContent): string {
   return [
     '<?xml version="1.0" encoding="UTF-8"?>',
-    '<gpx version="1.1" creator="Offline Navigation Toolkit" xmlns="http://www.topografix.com/GPX/1/1">',
+    `<gpx version="1.1" creator="${GPX_CREATOR}" xmlns="http://www.topografix.com/GPX/1/1">`,
     `<metadata>${formatElement('name', name)}</metadata>`,
     ...waypoints.map(formatWaypoint),
     ...tracks.map(formatTrack),

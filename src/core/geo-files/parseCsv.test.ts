@@ -54,6 +54,12 @@ test.each([
   ['formatted negatives', 'name,lat,lon\nHut,(13.5),72.25-'],
   ['one column of coordinates', 'Coordinates\nName,Coordinates\nHut,"-13.5, -72.25"'],
   ['well-known text', 'WKT,name\nPOINT (-72.25 -13.5),Hut'],
+  ['KoboToolbox columns', 'name,_well_latitude,_well_longitude\nHut,-13.5,-72.25'],
+  [
+    'hemisphere columns named after their axis',
+    'name,Latitude,Latitude N/S,Longitude,Longitude E/W\nHut,13.5,S,72.25,W',
+  ],
+  ['a million empty rows', `name,lat,lon\r\nHut,-13.5,-72.25\r\n${',,\r\n'.repeat(1_048_574)}`],
   ['a repeated header', 'name,lat,lon\nname,lat,lon\nHut,-13.5,-72.25'],
 ])('reads a file with %s', (_description, text) => {
   expect(parseContent(text)).toMatchObject({
@@ -138,9 +144,69 @@ test('keeps a place that is named Total', () => {
 
 test.each([
   ['2.29,48.85,Tower', 'missing_columns'],
+  ['start_lat,start_lon,end_lat,end_lon\n1,2,3,4', 'duplicate_columns'],
+  ['name,easting,northing\nHut,412345,4512345', 'missing_zone'],
+  ['name,x,y\nHut,412345,4512345', 'missing_zone'],
+  ['zone,easting,northing,datum\n30T,412345,4512345,ED50', 'unsupported_crs'],
   ['lat,lon,lat,lon\n1,2,3,4', 'duplicate_columns'],
   ['lat_deg,lat_min,lon_deg,lon_min\n1,2,3,4', 'duplicate_columns'],
   ['name,lat,lon\n"Hut,1,2\nCamp,3,4', 'unclosed_quote'],
 ])('refuses %j as %s', (text, code) => {
   expect(captureParseError(text).code).toBe(code);
+});
+
+// The expected position is from GeoConvert.
+test.each([
+  'Zone,Easting,Northing\n30T,412345,4512345',
+  'Huso;Hemisferio;X;Y\n30;N;412345,0;4512345,0',
+  'UTM Zone,Easting (m),Northing (m)\n30 N,"412,345.00","4,512,345.00"',
+])('reads the UTM columns of %j', (text) => {
+  expect(parseContent(text).waypoints).toMatchObject([
+    { lat: expect.closeTo(40.75739683, 6), lon: expect.closeTo(-4.03844531, 6), note: '' },
+  ]);
+});
+
+test('does not guess the hemisphere of a UTM zone', () => {
+  expect(parseContent('zone,easting,northing\n30,412345,4512345').skippedEntries).toMatchObject([
+    { reason: 'missing_hemisphere' },
+  ]);
+});
+
+test('reads O as east under a German header', () => {
+  expect(parseContent('Breite;Länge\n49,41 N;8,71 O').waypoints[0].lon).toBe(8.71);
+});
+
+describe('columns without a field', () => {
+  const TEXT = 'Name,Depth,Lat,Lon,Notes,Comment\nWell,12 m,1,2,Dry,Locked';
+
+  test('go into the note with their headers', () => {
+    expect(parseContent(TEXT).waypoints[0].note).toBe('Dry\nLocked\nDepth: 12 m');
+  });
+
+  test('are reported as part of the note', () => {
+    const uses = parseContent(TEXT).columns.map(({ use }) => use);
+
+    expect(uses).toEqual(['name', 'note', 'latitude', 'longitude', 'note', 'note']);
+  });
+});
+
+test('keeps named rows with increasing times as waypoints', () => {
+  expect(parseContent('name,time,lat,lon\nA,08:00,1,2\nB,08:01,1,3').waypoints).toHaveLength(2);
+});
+
+test('joins the date and time columns of a track', () => {
+  const file = parseContent('date,time,lat,lon\n2026/05/09,08:00:00,1,2\n2026/05/09,08:00:05,1,3');
+
+  expect(file.tracks[0].segments[0][1].unixTimeMs).toBe(Date.UTC(2026, 4, 9, 8, 0, 5));
+});
+
+test('reads quoted line breaks and counts rows across chunk boundaries', () => {
+  const rows = Array.from({ length: 20_000 }, (_, index) => `${index + 2},1,2,"a\r\n""b"""\r\n`);
+
+  const { waypoints } = parseContent(`name,lat,lon,note\r\n${rows.join('')}`);
+
+  const intactWaypoints = waypoints.filter(
+    ({ name, note, entryNumber }) => name === String(entryNumber) && note === 'a\n"b"',
+  );
+  expect(intactWaypoints).toHaveLength(rows.length);
 });

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
 import { zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 
+import { createMutationArbitrary } from '../../../test/support/data/createMutationArbitrary';
 import { captureParseError } from '../../../test/support/data/geoFiles';
+import { isMatch } from '../../../tools/evaluate/evaluateFileCases';
+import { readResult } from '../../../tools/evaluate/suites/waypoint-files';
 import { GeoFileError, MAXIMUM_GEO_FILE_BYTE_COUNT, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
 
 const KML_TEXT =
@@ -13,6 +18,20 @@ const VALID_FILES = [
   '{"features":[{"properties":{"name":"A"},"geometry":{"type":"Point","coordinates":[2,1]}}]}',
   'name,lat,lon\n"A",1.5,2\n',
 ];
+
+function readFixture(fileName) {
+  return readFileSync(
+    path.join(__dirname, '../../../test/fixtures/reported-inputs/waypoint-files', fileName),
+  );
+}
+
+const REPORTED_CASES = JSON.parse(readFixture('expected.json').toString());
+
+test.each(REPORTED_CASES)('gives the expected result for $file', ({ file, expected }) => {
+  expect([readResult(readFixture(file))].filter((result) => !isMatch(result, expected))).toEqual(
+    [],
+  );
+});
 
 test.each([
   ['whitespace', '\ufeff \n', 'empty'],
@@ -26,19 +45,20 @@ test.each([
     `lat,lon\n${'1,2\n'.repeat(MAXIMUM_WAYPOINT_COUNT + 1)}`,
     'too_many_points',
   ],
+  ['too many empty tracks', `<gpx>${'<trk/>'.repeat(200_001)}</gpx>`, 'too_complex'],
+  ['too many children', `<gpx><wpt>${'<a/>'.repeat(250_001)}</wpt></gpx>`, 'too_complex'],
+  ['too many JSON objects', `[${'{},'.repeat(1_100_000)}{}]`, 'too_complex'],
+  ['deeply nested JSON', '['.repeat(100_000), 'too_deep'],
+  ['a FIT file with a wrong checksum', readFixture('fit.fit').fill(7, 300, 301), 'malformed'],
   ['deep nesting', `<kml>${'<Folder>'.repeat(100_000)}`, 'too_deep'],
 ])('refuses %s', (_description, content, code) => {
   expect(captureParseError(content).code).toBe(code);
 });
 
 test('throws only GeoFileError for a damaged file', () => {
-  const editsArbitrary = fc.array(fc.tuple(fc.nat(), fc.nat(127)), { minLength: 1, maxLength: 3 });
+  const samples = [...VALID_FILES, ...REPORTED_CASES.map(({ file }) => readFixture(file))];
   fc.assert(
-    fc.property(fc.constantFrom(...VALID_FILES), editsArbitrary, (content, edits) => {
-      const bytes = Buffer.from(content);
-      for (const [index, byte] of edits) {
-        bytes[index % bytes.length] = byte;
-      }
+    fc.property(createMutationArbitrary(samples), (bytes) => {
       const error = captureParseError(bytes);
       return error === undefined || error instanceof GeoFileError;
     }),

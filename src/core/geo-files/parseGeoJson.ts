@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../errors/getErrorMessage';
 import type { SlicedWork } from '../state/SlicedWork';
+import { findExceededJsonLimit, type JsonLimits } from '../text/findExceededJsonLimit';
 import { parseLocationCell } from './csv/parseCells';
-import type { GeoPoint } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
@@ -20,6 +20,10 @@ const NAME_KEYS = ['name', 'title', 'label', 'nom', 'nombre', 'الاسم'];
 const NOTE_KEYS = ['description', 'desc', 'note', 'notes', 'comment', 'cmt', 'address'];
 const GROUP_KEYS = ['collection', 'group', 'folder'];
 const TIME_KEYS = ['time', 'timestamp'];
+
+/** About 750,000 positions, or 50,000 features with 15 properties each. */
+const JSON_LIMITS: JsonLimits = { depth: MAXIMUM_NESTING_DEPTH, memoryByteCount: 80_000_000 };
+const DOCUMENT_BOUNDARY = /\}(?:\r\n?|\n)\{/g;
 
 const WGS84_NAME = /CRS:?84h?$|\b(?:4326|4979)$/i;
 
@@ -75,17 +79,13 @@ function addWaypoint(position: unknown, { builder, entry, properties }: FeatureC
   builder.addWaypoint(entry, isPlaceholder ? readLinkPosition(properties.google_maps_url) : point);
 }
 
-function* readLine(line: unknown, times: unknown, context: FeatureContext): SlicedWork<GeoPoint[]> {
+function* addPositions(line: unknown, times: unknown, context: FeatureContext): SlicedWork {
   const positions = toArray(line);
-  const points: GeoPoint[] = [];
   for (let index = 0; index < positions.length; index++) {
     const point = readPosition(positions[index], toArray(times)[index]);
-    if (context.builder.acceptPoint(context.entry, point)) {
-      points.push(point);
-    }
+    context.builder.addPolylinePoint(context.entry, point);
     yield context.progress;
   }
-  return points;
 }
 
 function* addRoutes(
@@ -93,9 +93,9 @@ function* addRoutes(
   times: unknown,
   context: FeatureContext,
 ): SlicedWork {
-  const { name, note } = context.entry;
   for (const line of lines) {
-    context.builder.routes.push({ name, note, points: yield* readLine(line, times, context) });
+    yield* addPositions(line, times, context);
+    context.builder.endRoute(context.entry);
   }
 }
 
@@ -104,17 +104,13 @@ function* addTracks(
   times: unknown,
   context: FeatureContext,
 ): SlicedWork {
-  const { name, note } = context.entry;
   for (let index = 0; index < lines.length; index++) {
-    const points = yield* readLine(lines[index], toArray(times)[index], context);
-    context.builder.tracks.push({ name, note, segments: points.length > 0 ? [points] : [] });
+    yield* addPositions(lines[index], toArray(times)[index], context);
+    context.builder.endTrack(context.entry);
   }
 }
 
-function* addGeometry(geometry: JsonObject, context: FeatureContext, depth: number): SlicedWork {
-  if (depth > MAXIMUM_NESTING_DEPTH) {
-    throw new GeoFileError('too_deep', `Geometries nest more than ${MAXIMUM_NESTING_DEPTH} deep`);
-  }
+function* addGeometry(geometry: JsonObject, context: FeatureContext): SlicedWork {
   const coordinates = toArray(geometry.coordinates);
   const { coordtimes, coordinateproperties } = context.properties;
   const times = coordtimes ?? toObject(coordinateproperties).times;
@@ -133,7 +129,7 @@ function* addGeometry(geometry: JsonObject, context: FeatureContext, depth: numb
       return yield* addRoutes(coordinates.flat(), null, context);
     case 'GeometryCollection':
       for (const member of toArray(geometry.geometries)) {
-        yield* addGeometry(toObject(member), context, depth + 1);
+        yield* addGeometry(toObject(member), context);
       }
       return;
     default:
@@ -142,9 +138,16 @@ function* addGeometry(geometry: JsonObject, context: FeatureContext, depth: numb
 }
 
 /** One document, or one per line in newline-delimited GeoJSON. */
-function parseDocuments(text: string): unknown[] {
+function* parseDocuments(text: string): SlicedWork<unknown[]> {
+  const exceededLimit = yield* findExceededJsonLimit(text, JSON_LIMITS);
+  if (exceededLimit !== null) {
+    const message = `The JSON exceeds the ${exceededLimit} limit of ${JSON_LIMITS[exceededLimit]}`;
+    throw new GeoFileError(exceededLimit === 'depth' ? 'too_deep' : 'too_complex', message);
+  }
   try {
-    return JSON.parse(`[${text.replaceAll('}\n{', '},{')}]`);
+    return text.search(DOCUMENT_BOUNDARY) === -1
+      ? [JSON.parse(text)]
+      : JSON.parse(`[${text.replace(DOCUMENT_BOUNDARY, '},{')}]`);
   } catch (error) {
     throw new GeoFileError('malformed', `Invalid JSON: ${getErrorMessage(error)}`);
   }
@@ -176,7 +179,11 @@ function listFeatures(documents: readonly unknown[]): unknown[] {
  * line of a `MultiLineString` is a track.
  */
 export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork {
-  const features = listFeatures(parseDocuments(text));
+  const documents = yield* parseDocuments(text);
+  const features = listFeatures(documents);
+  // GDAL and QGIS write the layer's name in the feature collection.
+  const { type, name } = toObject(documents[0]);
+  const listName = type === 'FeatureCollection' && documents.length === 1 ? toText(name) : '';
   for (let index = 0; index < features.length; index++) {
     const feature = toObject(features[index]);
     const properties = readProperties(feature);
@@ -184,10 +191,10 @@ export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork
       entryNumber: index + 1,
       name: findText(properties, NAME_KEYS),
       note: findText(properties, NOTE_KEYS),
-      group: findText(properties, GROUP_KEYS),
+      group: findText(properties, GROUP_KEYS) || listName,
     };
     const progress = index / features.length;
-    yield* addGeometry(toObject(feature.geometry), { builder, entry, properties, progress }, 1);
+    yield* addGeometry(toObject(feature.geometry), { builder, entry, properties, progress });
     yield progress;
   }
 }

@@ -83,15 +83,49 @@ test.each([
   expect(file.skippedEntries).toEqual([{ entryNumber: 3, name: 'Typo', reason }]);
 });
 
-test('refuses a file that is cut off at any position', () => {
-  const text = '<gpx><wpt lat="1" lon="2"><name><![CDATA[A]]></name></wpt><!-- x --></gpx>';
+describe('a truncated file', () => {
+  const FIRST_PART = '<gpx><trk><trkseg><trkpt lat="1" lon="2"><ele>3</ele></trkpt>';
+  const SECOND_PART = '<!-- > --><trkpt lat="4" lon="5"><name><![CDATA[A>]]></name></trkpt';
 
-  const codes = Array.from(
-    text.slice(1),
-    (_, index) => captureParseError(text.slice(0, index + 1))?.code,
+  function listPrefixes(text) {
+    return Array.from(text, (_, index) => text.slice(0, index + 1));
+  }
+
+  test('is refused when it has no complete point', () => {
+    const codes = listPrefixes(FIRST_PART.slice(0, -1)).map(
+      (text) => captureParseError(text)?.code,
+    );
+
+    expect(new Set(codes)).toEqual(new Set(['malformed']));
+  });
+
+  test('gives its complete points', () => {
+    for (const suffix of listPrefixes(SECOND_PART)) {
+      expect(parseContent(FIRST_PART + suffix)).toMatchObject({
+        isTruncated: true,
+        tracks: [{ segments: [[{ lat: 1, lon: 2, alt: 3 }]] }],
+      });
+    }
+  });
+});
+
+test('puts each Garmin route point before its shape points', () => {
+  const shape =
+    '<extensions><x:RoutePointExtension><x:rpt lat="2" lon="9"/><x:rpt lat="3" lon="9"/></x:RoutePointExtension></extensions>';
+
+  const file = parseContent(
+    `<gpx><rte><rtept lat="1" lon="9">${shape}</rtept><rtept lat="4" lon="9"/></rte></gpx>`,
   );
 
-  expect(new Set(codes)).toEqual(new Set(['malformed']));
+  expect(file.routes[0].points.map(({ lat }) => lat)).toEqual([1, 2, 3, 4]);
+});
+
+test('takes the group of a waypoint without a type from the name of the list', () => {
+  const file = parseContent(
+    '<gpx><metadata><name>Huts</name></metadata><wpt lat="1" lon="2"/></gpx>',
+  );
+
+  expect(file.waypoints[0].group).toBe('Huts');
 });
 
 test('reports the line of a mismatched end tag', () => {

@@ -1,16 +1,18 @@
 import type { SlicedWork } from '../state/SlicedWork';
-import type { GeoLabels, GeoPoint } from './GeoFile';
+import { GPX_CREATOR } from './formatGpx';
+import type { GeoLabels } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
-import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
+import { parsePoint } from './pointFields';
 import {
   createLineCounter,
+  findChild,
   getChildText,
   parseAttributes,
   type XmlElement,
   XmlReader,
 } from './XmlReader';
 
-const RECORD_NAMES = new Set(['wpt', 'rtept', 'rte', 'trkpt', 'trkseg', 'trk']);
+const RECORD_NAMES = new Set(['wpt', 'rtept', 'rpt', 'rte', 'trkpt', 'trkseg', 'trk']);
 
 /** GPSBabel and Garmin devices copy the name into an empty `desc` and `cmt`. */
 function readLabels(element: XmlElement): GeoLabels {
@@ -23,61 +25,90 @@ function readLabels(element: XmlElement): GeoLabels {
 
 function readPoint(element: XmlElement): PointResult {
   const attributes = parseAttributes(element);
-  const latitudeText = attributes.get('lat');
-  const longitudeText = attributes.get('lon');
-  if (!latitudeText || !longitudeText) {
-    return 'missing_coordinates';
-  }
-  return createPoint(
-    parseDecimal(latitudeText),
-    parseDecimal(longitudeText),
-    parseDecimal(getChildText(element, 'ele')),
-    parseUnixTimeMs(getChildText(element, 'time')),
+  return parsePoint(
+    attributes.get('lat') ?? '',
+    attributes.get('lon') ?? '',
+    getChildText(element, 'ele'),
+    getChildText(element, 'time'),
   );
+}
+
+/** An extension can reuse a GPX name, as a geocache log does with `wpt`. */
+function isInExtension({ parent }: XmlElement): boolean {
+  return (
+    parent !== null &&
+    (parent.name === 'extensions' || parent.name === 'wpt' || isInExtension(parent))
+  );
+}
+
+/** `metadata/name` in GPX 1.1, `name` in GPX 1.0. */
+function readListName(root: XmlElement): string {
+  return getChildText(findChild(root, 'metadata') ?? root, 'name');
 }
 
 /** Reads GPX 1.0 and 1.1. */
 export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
   const reader = new XmlReader(text);
+  const root = reader.readRoot();
   const getLineNumber = createLineCounter(text);
-  // A child ends before its parent, so these hold the content of the open route or track.
-  const points: GeoPoint[] = [];
-  const segments: GeoPoint[][] = [];
+  const isOwnExport = parseAttributes(root).get('creator') === GPX_CREATOR;
+  builder.hasExplicitGroups ||= isOwnExport;
+  let listName = isOwnExport ? '' : null;
+  let lastRoutePoint: XmlElement | null = null;
 
-  function endSegment(): void {
-    if (points.length > 0) {
-      segments.push(points.splice(0));
+  function addWaypoint(element: XmlElement): void {
+    listName ??= readListName(root);
+    const { name, note } = readLabels(element);
+    const group = getChildText(element, 'type') || listName;
+    const entryNumber = getLineNumber(element.offset);
+    builder.addWaypoint({ entryNumber, name, note, group }, readPoint(element));
+  }
+
+  function addPolylinePoint(element: XmlElement): void {
+    const entry = {
+      entryNumber: getLineNumber(element.offset),
+      name: getChildText(element, 'name'),
+    };
+    builder.addPolylinePoint(entry, readPoint(element));
+  }
+
+  function addRoutePointOnce(element: XmlElement): void {
+    if (element !== lastRoutePoint) {
+      lastRoutePoint = element;
+      addPolylinePoint(element);
     }
   }
 
-  function addRecord(record: XmlElement): void {
-    if (record.name === 'wpt') {
-      const { name, note } = readLabels(record);
-      const group = getChildText(record, 'type');
-      const entryNumber = getLineNumber(record.offset);
-      builder.addWaypoint({ entryNumber, name, note, group }, readPoint(record));
-    } else if (record.name === 'rte') {
-      builder.routes.push({ ...readLabels(record), points: points.splice(0) });
-    } else if (record.name === 'trkseg') {
-      endSegment();
-    } else if (record.name === 'trk') {
-      endSegment();
-      builder.tracks.push({ ...readLabels(record), segments: segments.splice(0) });
-    } else {
-      const entry = {
-        entryNumber: getLineNumber(record.offset),
-        name: getChildText(record, 'name'),
-      };
-      const point = readPoint(record);
-      if (builder.acceptPoint(entry, point)) {
-        points.push(point);
-      }
+  /** Garmin's `rtept/extensions/RoutePointExtension/rpt` is the road after that route point. */
+  function addShapePoint(element: XmlElement): void {
+    const routePoint = element.parent?.parent?.parent;
+    if (routePoint?.name === 'rtept') {
+      addRoutePointOnce(routePoint);
+      addPolylinePoint(element);
     }
   }
+
+  const recordHandlers: Record<string, (element: XmlElement) => void> = {
+    wpt: addWaypoint,
+    rtept: addRoutePointOnce,
+    rpt: addShapePoint,
+    rte: (element) => builder.endRoute(readLabels(element)),
+    trkpt: addPolylinePoint,
+    trkseg: () => builder.endSegment(),
+    trk: (element) => builder.endTrack(readLabels(element)),
+  };
 
   let record: XmlElement | null;
   while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
-    addRecord(record);
+    if (record.name === 'rpt' || !isInExtension(record)) {
+      recordHandlers[record.name](record);
+    }
     yield reader.getProgress();
+  }
+  for (const element of reader.listOpenElements()) {
+    builder.isTruncated = true;
+    if (element.name === 'rte' || element.name === 'trk') {
+      recordHandlers[element.name](element);
+    }
   }
 }

@@ -129,3 +129,10 @@ test('refuses a KMZ that unzips to more than it declares', () => {
 test('refuses a truncated KMZ', () => {
   expect(captureParseError(createKmz(100_000).subarray(0, 100)).code).toBe('malformed');
 });
+
+test('converts a description whose link tag has 20,000 addresses and no end tag', () => {
+  const description = `<a ${'href="http://a" '.repeat(20_000)}>Menu`;
+  const text = createKml(`<description><![CDATA[${description}]]></description>${POINT}`);
+
+  expect(parseContent(text).waypoints[0].note).toBe('Menu');
+});

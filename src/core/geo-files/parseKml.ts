@@ -1,8 +1,7 @@
-import { decodeHTML } from 'entities/lib/decode.js';
-
 import type { SlicedWork } from '../state/SlicedWork';
-import type { GeoPoint } from './GeoFile';
+import { convertHtmlToText } from './convertHtmlToText';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
+import { GeoFileError, MAXIMUM_POINT_COUNT } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 import {
   createLineCounter,
@@ -12,34 +11,45 @@ import {
   XmlReader,
 } from './XmlReader';
 
-/** Text such as "depth <3 m" or "<name@example.org>" has none of these tags, and stays as it is. */
-const COMMON_TAG = /<\/?(?:a|b|br|div|em|font|h\d|html|i|img|li|p|span|strong|table|u)[\s/>]/i;
-const HIDDEN_CONTENT = /<!--[^]*?(?:-->|$)|<(script|style)\b[^]*?(?:<\/\1>|$)/gi;
-const BLOCK_TAG = /<\/?(?:br|div|h\d|hr|li|p|tr)\b[^<>]*>/gi;
-const CELL_END_TAG = /<\/t[dh]>/gi;
-const WEB_LINK = /<a\s[^<>]*?href="(https?:[^"<>]*)"[^<>]*>([^<]*)<\/a>/gi;
-const ANY_TAG = /<\/?[a-z][^<>]*>/gi;
-
-const RECORD_NAMES = new Set(['Placemark', 'PhotoOverlay', 'NetworkLink']);
+const FEATURE_NAMES = ['Placemark', 'PhotoOverlay', 'NetworkLink'];
+/** A `gx:Track` has one of each per point, so only their texts are retained. */
+const SERIES_NAMES = ['coord', 'when'];
+/** Numerous and unused. As records, they are not retained. */
+const DISCARDED_NAMES = [
+  'Style',
+  'StyleMap',
+  'CascadingStyle',
+  'GroundOverlay',
+  'Folder',
+  'angles',
+  'value',
+];
+const RECORD_NAMES = new Set([...FEATURE_NAMES, ...SERIES_NAMES, ...DISCARDED_NAMES]);
 const GEOMETRY_NAMES = new Set(['Point', 'LineString', 'LinearRing', 'Track']);
 
-/** Converts a KML description, which is HTML or plain text. A web link keeps its address. */
-function convertHtmlToText(description: string): string {
-  if (!COMMON_TAG.test(description)) {
-    return description;
+/** The standard allows no space inside a tuple, but Google Earth does. */
+const TUPLE = /[^\s,]+(?:\s*,\s*[^\s,]*){0,999}/g;
+/** Some apps append a zoom level. The decimal points rule out the decimal commas of "2,29,48,85". */
+const TUPLE_WITH_ZOOM = /^(?:[^,.]*\.[^,]*,){2}[^,]*,\s*\d+$/;
+
+/** The texts of the `coord` and `when` children of the elements of one feature. */
+class SeriesTexts {
+  private readonly textsByParent = new Map<XmlElement | null, Record<string, string[]>>();
+  private textCount = 0;
+
+  addElement({ parent, name, text }: XmlElement): void {
+    this.textCount += 1;
+    if (this.textCount > SERIES_NAMES.length * MAXIMUM_POINT_COUNT) {
+      throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
+    }
+    const texts = this.textsByParent.get(parent) ?? { coord: [], when: [] };
+    texts[name].push(text.trim());
+    this.textsByParent.set(parent, texts);
   }
-  const text = description
-    .replace(HIDDEN_CONTENT, '')
-    .replace(/\s+/g, ' ')
-    .replace(WEB_LINK, (_link, url, label) => (label === url ? url : `${label} (${url})`))
-    .replace(BLOCK_TAG, '\n')
-    .replace(CELL_END_TAG, ' ')
-    .replace(ANY_TAG, '');
-  return decodeHTML(text)
-    .split('\n')
-    .map((line) => line.replace(/\s+/g, ' ').trim())
-    .filter((line) => line !== '')
-    .join('\n');
+
+  listTexts(parent: XmlElement, name: 'coord' | 'when'): readonly string[] {
+    return this.textsByParent.get(parent)?.[name] ?? [];
+  }
 }
 
 /** Descends through `MultiGeometry`, `gx:MultiTrack` and the boundaries of a `Polygon`. */
@@ -54,11 +64,17 @@ function collectGeometries(element: XmlElement, geometries: XmlElement[] = []): 
   return geometries;
 }
 
-function findGroupName({ parent }: XmlElement): string {
+/** The name of the innermost named `Folder` or `Document`. `cache` avoids a scan per placemark. */
+function findGroupName({ parent }: XmlElement, cache: WeakMap<XmlElement, string>): string {
   if (parent === null) {
     return '';
   }
-  return parent.name === 'Folder' ? getChildText(parent, 'name') : findGroupName(parent);
+  // Google Earth names a document after its file.
+  const groupName =
+    cache.get(parent) ??
+    (getChildText(parent, 'name').replace(/\.km[lz]$/i, '') || findGroupName(parent, cache));
+  cache.set(parent, groupName);
+  return groupName;
 }
 
 /** A relative link refers to another entry of a KMZ, which is read as a file of its own. */
@@ -66,26 +82,22 @@ function hasRemoteLink(networkLink: XmlElement): boolean {
   return networkLink.children.some((child) => getChildText(child, 'href').includes('://'));
 }
 
-function listChildTexts(element: XmlElement, name: string): string[] {
-  return element.children.filter((child) => child.name === name).map(({ text }) => text.trim());
-}
-
-/** Each tuple is "longitude,latitude[,altitude]". */
-function listTuples(geometry: XmlElement): string[] {
-  if (geometry.name === 'Track') {
-    return listChildTexts(geometry, 'coord').map((tuple) => tuple.replace(/[\s,]+/g, ','));
+/** Each tuple is "longitude,latitude[,altitude]". They are not listed, as there can be millions. */
+function* iterateTuples(geometry: XmlElement, series: SeriesTexts): Generator<string> {
+  for (const coordinateText of series.listTexts(geometry, 'coord')) {
+    yield coordinateText.split(/[\s,]+/, 4).join(',');
   }
-  // The standard allows no space inside a tuple, but Google Earth does.
-  const text = getChildText(geometry, 'coordinates').replace(/\s+/g, ' ').replace(/ ?, ?/g, ',');
-  return text.split(' ');
+  for (const match of getChildText(geometry, 'coordinates').matchAll(TUPLE)) {
+    yield match[0];
+  }
 }
 
 function parseTuple(tuple: string, altitudeMode: string, timeText = ''): PointResult {
   if (tuple === '') {
     return 'missing_coordinates';
   }
-  const values = tuple.split(',').map(parseDecimal);
-  if (values.length < 2 || values.length > 3) {
+  const values = tuple.split(',', 4).map(parseDecimal);
+  if (values.length < 2 || (values.length > 3 && !TUPLE_WITH_ZOOM.test(tuple))) {
     return 'invalid_coordinates';
   }
   const altitudeM = values[2] ?? NaN;
@@ -100,12 +112,16 @@ function parseTuple(tuple: string, altitudeMode: string, timeText = ''): PointRe
   );
 }
 
-function readWaypoint(placemark: XmlElement, geometry: XmlElement): PointResult {
-  const tuples = listTuples(geometry);
+function readWaypoint(
+  placemark: XmlElement,
+  geometry: XmlElement,
+  series: SeriesTexts,
+): PointResult {
+  const [tuple = '', secondTuple] = iterateTuples(geometry, series);
   const timestamp = findChild(placemark, 'TimeStamp');
-  const timeText = timestamp && getChildText(timestamp, 'when');
-  return tuples.length === 1
-    ? parseTuple(tuples[0], getChildText(geometry, 'altitudeMode'), timeText)
+  const timeText = timestamp && series.listTexts(timestamp, 'when')[0];
+  return secondTuple === undefined
+    ? parseTuple(tuple, getChildText(geometry, 'altitudeMode'), timeText)
     : 'invalid_coordinates';
 }
 
@@ -113,50 +129,61 @@ function readWaypoint(placemark: XmlElement, geometry: XmlElement): PointResult 
 export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
   const reader = new XmlReader(text);
   const getLineNumber = createLineCounter(text);
+  const groupNames = new WeakMap<XmlElement, string>();
+  let series = new SeriesTexts();
 
-  function addSkippedRecord(entry: FileEntry, record: XmlElement): void {
-    if (record.name !== 'NetworkLink') {
+  function addSkippedFeature(entry: FileEntry, feature: XmlElement): void {
+    if (feature.name !== 'NetworkLink') {
       builder.addWaypoint(entry, 'missing_coordinates');
-    } else if (hasRemoteLink(record)) {
+    } else if (hasRemoteLink(feature)) {
       builder.addWaypoint(entry, 'network_link');
     }
   }
 
   function* addTrack(entry: FileEntry, geometry: XmlElement): SlicedWork {
-    const tuples = listTuples(geometry);
-    const timeTexts = listChildTexts(geometry, 'when');
+    const timeTexts = series.listTexts(geometry, 'when');
     const altitudeMode = getChildText(geometry, 'altitudeMode');
-    const points: GeoPoint[] = [];
-    for (let index = 0; index < tuples.length; index++) {
-      const point = parseTuple(tuples[index], altitudeMode, timeTexts[index]);
-      if (builder.acceptPoint(entry, point)) {
-        points.push(point);
-      }
+    let tupleCount = 0;
+    for (const tuple of iterateTuples(geometry, series)) {
+      builder.addPolylinePoint(entry, parseTuple(tuple, altitudeMode, timeTexts[tupleCount]));
+      tupleCount += 1;
       yield reader.getProgress();
     }
-    const segments = points.length > 0 ? [points] : [];
-    builder.tracks.push({ name: entry.name, note: entry.note, segments });
+    if (tupleCount === 0) {
+      builder.addPolylinePoint(entry, 'missing_coordinates');
+    }
+    builder.endTrack(entry);
   }
 
-  let record: XmlElement | null;
-  while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
+  function* addFeature(feature: XmlElement): SlicedWork {
     const entry: FileEntry = {
-      entryNumber: getLineNumber(record.offset),
-      name: getChildText(record, 'name'),
-      note: convertHtmlToText(getChildText(record, 'description')),
-      group: findGroupName(record),
+      entryNumber: getLineNumber(feature.offset),
+      name: getChildText(feature, 'name'),
+      note: convertHtmlToText(getChildText(feature, 'description')),
+      group: findGroupName(feature, groupNames),
     };
-    const geometries = collectGeometries(record);
+    const geometries = collectGeometries(feature);
     if (geometries.length === 0) {
-      addSkippedRecord(entry, record);
+      addSkippedFeature(entry, feature);
     }
     for (const geometry of geometries) {
       if (geometry.name === 'Point') {
-        builder.addWaypoint(entry, readWaypoint(record, geometry));
+        builder.addWaypoint(entry, readWaypoint(feature, geometry, series));
       } else {
         yield* addTrack(entry, geometry);
       }
     }
+  }
+
+  let record: XmlElement | null;
+  while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
+    if (SERIES_NAMES.includes(record.name)) {
+      series.addElement(record);
+    } else if (FEATURE_NAMES.includes(record.name)) {
+      yield* addFeature(record);
+      series = new SeriesTexts();
+    }
     yield reader.getProgress();
   }
+  builder.isTruncated ||= reader.listOpenElements().length > 0;
 }

@@ -29,6 +29,10 @@ export function createPoint(
   if (Number.isNaN(lat) || Number.isNaN(lon)) {
     return 'invalid_coordinates';
   }
+  // Receivers without a fix, and apps without a position, write 0, 0.
+  if (lat === 0 && lon === 0) {
+    return 'missing_coordinates';
+  }
   if (Math.abs(lat) > 90) {
     return 'latitude_out_of_range';
   }
@@ -42,4 +46,22 @@ export function createPoint(
     alt: Number.isFinite(alt) ? alt : null,
     unixTimeMs: Number.isFinite(unixTimeMs) ? unixTimeMs : null,
   };
+}
+
+/** Reads the texts of a GPX or TCX point. A text that the point lacks is empty. */
+export function parsePoint(
+  latitudeText: string,
+  longitudeText: string,
+  altitudeText: string,
+  timeText: string,
+): PointResult {
+  if (latitudeText === '' || longitudeText === '') {
+    return 'missing_coordinates';
+  }
+  return createPoint(
+    parseDecimal(latitudeText),
+    parseDecimal(longitudeText),
+    parseDecimal(altitudeText),
+    parseUnixTimeMs(timeText),
+  );
 }

@@ -85,3 +85,17 @@ test('keeps every byte of a photo without metadata', () => {
 
   expect(erasePhotoMetadata(bytes)).toEqual(new Uint8Array(bytes));
 });
+
+test.each([
+  [{ status: 'V' }, 'void_fix'],
+  [{ datum: 'TOKYO' }, 'unsupported_crs'],
+  [{ datum: 'GCJ-02' }, 'unsupported_crs'],
+])('rejects the position of a photo with %j', (tagChanges, locationProblem) => {
+  const { bytes } = createPhoto({ ...MONTMARTRE_TAGS, ...tagChanges });
+
+  expect(readPhotoMetadata(bytes)).toMatchObject({ location: null, locationProblem });
+});
+
+test.each(['WGS-84', 'WGS 84   ', ''])('accepts an active fix with the datum %j', (datum) => {
+  expect(readLocation({ status: 'A', datum })).not.toBeNull();
+});

@@ -1,5 +1,6 @@
 import { errors, type ExpandedTags, load } from 'exifreader';
 
+import { isWgs84Compatible } from '../geodesy/datum';
 import type { LatLon } from '../geodesy/LatLon';
 
 interface PhotoLocation extends LatLon {
@@ -12,6 +13,8 @@ export interface PhotoMetadata {
   readonly fileType: string;
   /** Null when the GPS tags are missing, zeroed or invalid. */
   readonly location: PhotoLocation | null;
+  /** Why the photo's coordinates are not used: the receiver had no fix, or another datum. */
+  readonly locationProblem?: 'void_fix' | 'unsupported_crs';
 }
 
 type ExifTags = NonNullable<ExpandedTags['exif']>;
@@ -23,6 +26,8 @@ const GPS_TAG_NAMES = [
   'GPSLongitudeRef',
   'GPSAltitude',
   'GPSAltitudeRef',
+  'GPSStatus',
+  'GPSMapDatum',
 ];
 /** Exif 3.0 adds the reference 3. */
 const NEGATIVE_ALTITUDE_REFERENCES: readonly unknown[] = [1, 3];
@@ -67,6 +72,20 @@ function readLocation(tags: ExifTags): PhotoLocation | null {
   return { lat, lon, alt: Number.isFinite(altitudeM) ? altitudeM : null };
 }
 
+function readValidLocation(tags: ExifTags): Omit<PhotoMetadata, 'fileType'> {
+  const location = readLocation(tags);
+  if (location === null) {
+    return { location };
+  }
+  // With the status V (void), cameras repeat the last fix, which can be days old.
+  if (String(tags.GPSStatus?.value).toUpperCase() === 'V') {
+    return { location: null, locationProblem: 'void_fix' };
+  }
+  return isWgs84Compatible(String(tags.GPSMapDatum?.value ?? ''))
+    ? { location }
+    : { location: null, locationProblem: 'unsupported_crs' };
+}
+
 /**
  * Reads the EXIF position. `bytes` is the whole file, because HEIC can store its tags at the end.
  * Returns null when `bytes` is not an image.
@@ -78,7 +97,7 @@ export function readPhotoMetadata(bytes: Uint8Array): PhotoMetadata | null {
     const fileType = file?.FileType?.value;
     return fileType === undefined || fileType === 'xml'
       ? null
-      : { fileType, location: readLocation(exif) };
+      : { fileType, ...readValidLocation(exif) };
   } catch (error) {
     if (error instanceof errors.UnsupportedFormatError) {
       return null;

@@ -7,9 +7,11 @@ import { IconTile } from '../../ui/components/IconTile';
 import { ListRow, type ListRowProps } from '../../ui/components/ListRow';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { DistanceAndArrow } from '../../ui/instruments/DistanceAndArrow';
+import type { Tone } from '../../ui/theme/colors';
 
 export interface PlaceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'onPress'> {
   readonly icon: IconName;
+  readonly tone?: Tone;
   readonly position: LatLon;
   /** Without it the row shows the distance but no arrow. */
   readonly trueHeadingDeg?: SharedValue<number> | null;
@@ -18,6 +20,7 @@ export interface PlaceRowProps extends Pick<ListRowProps, 'title' | 'subtitle' |
 /** A place that the user can choose, with its distance. */
 export function PlaceRow({
   icon,
+  tone,
   position,
   trueHeadingDeg = null,
   ...rowProps
@@ -26,7 +29,7 @@ export function PlaceRow({
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon={icon} />}
+      leading={<IconTile icon={icon} tone={tone} />}
       stacksTrailing
       trailing={
         <DistanceAndArrow

@@ -96,7 +96,8 @@ test('announces that a photo has no location', async () => {
 
 test('the night theme offers the colours by name', async () => {
   await renderApp({ theme: 'night', simulatorState: { incomingLink: 'geo:40,-3' } });
-  await fireEvent.press(await screen.findByLabelText(/^Colour, /));
+  await fireEvent.press(await screen.findByText('Colour and icon'));
+  await fireEvent.press(screen.getByLabelText(/^Colour, /));
 
   await fireEvent.press(screen.getByText('Pink'));
 
@@ -120,6 +121,21 @@ describe('target detail', () => {
 
     expect(await screen.findByLabelText('Distance, 0 metres')).toBeOnTheScreen();
     expect(screen.getByLabelText('Direction, Unknown')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Latitude, longitude', '48.9, 2.3', 33.214],
+    ['Altitude (m)', '-12,5', -12.5],
+    ['Altitude (m)', '', null],
+  ])('setting the field %j to %j gives the altitude %p', async (label, text, expectedAltitudeM) => {
+    const { runtime } = await openDetail({ lat: 48.8, lon: 2.2, alt: 33.214 });
+    await fireEvent.press(screen.getByLabelText('Edit target'));
+
+    await fireEvent.changeText(screen.getByLabelText(label), text);
+    await fireEvent.press(screen.getByText('Save target'));
+
+    expect(screen.queryByText('Save target')).toBeNull();
+    expect(runtime.store.targets.getValue()[0].alt).toBe(expectedAltitudeM);
   });
 
   test('an edit that adds a space to the coordinates keeps the measured position', async () => {
@@ -185,5 +201,74 @@ describe('renaming a collection', () => {
     await typeNewName('Alps');
 
     expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
+  });
+});
+
+test('a new target clears the search of the list', async () => {
+  const { runtime } = await renderApp({ sampleData: ['targets'] });
+  await fireEvent.press(screen.getByText('Targets'));
+  await fireEvent.changeText(screen.getByLabelText('Search targets'), 'hotel');
+
+  await act(async () => addTarget(runtime.store, { name: 'Hut', lat: 1, lon: 2, source: 'file' }));
+
+  expect(screen.getByLabelText('Search targets')).toHaveDisplayValue('');
+});
+
+describe('the search field of Add target', () => {
+  function enterSearchText(text) {
+    return fireEvent.changeText(screen.getByLabelText('Search or paste'), text);
+  }
+
+  async function openWithSearchText(text) {
+    const app = await renderApp();
+    await fireEvent.press(screen.getByText('Add target'));
+    await enterSearchText(text);
+    await app.advanceTime(1000);
+    return app;
+  }
+
+  test('saves the place that a search link names, not its viewport', async () => {
+    const { runtime, advanceTime } = await openWithSearchText(
+      'https://www.google.com/maps/search/Mont+Saint-Michel/@48.8566,2.3522,12z',
+    );
+
+    await fireEvent.press(await screen.findByRole('button', { name: /Mont.Saint.Michel/ }));
+    await advanceTime(1000);
+    await fireEvent.press(screen.getByText('Save target'));
+
+    expect(runtime.store.targets.getValue()).toMatchObject([
+      { lon: expect.closeTo(-1.51, 1), source: 'library' },
+    ]);
+  });
+
+  test.each([
+    ['48.8584, 2.2945', /^Near Eiffel Tower/],
+    ['https://www.openstreetmap.org/#map=15/48.8584/2.2945', 'The middle of this map'],
+    ['48.8584, 2.2945 120 m 245°', /^120\sm at .?245°.? from true north, starting at .?48.85840/],
+  ])('explains how it read %j', async (text, expectedText) => {
+    await openWithSearchText(text);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('keeps its text when the clipboard is empty', async () => {
+    await openWithSearchText('48.8584, 2.2945');
+
+    await fireEvent.press(screen.getByLabelText('Paste'));
+
+    await screen.findByText('There’s no text to paste.');
+    expect(screen.getByLabelText('Search or paste')).toHaveDisplayValue('48.8584, 2.2945');
+  });
+
+  test.each([
+    ['replaces an edited name for another place', 'geo:41,-4(Mill)', 'Mill'],
+    ['keeps an edited name when a digit is corrected', '41, -3', 'Farm'],
+  ])('%s', async (_description, nextText, expectedName) => {
+    await openWithSearchText('40, -3');
+    await fireEvent.changeText(screen.getByLabelText('Name'), 'Farm');
+
+    await enterSearchText(nextText);
+
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue(expectedName);
   });
 });

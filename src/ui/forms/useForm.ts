@@ -22,6 +22,8 @@ export interface Form<Values, Output = Values> {
   readonly isEdited: boolean;
   readonly isValid: boolean;
   changeValues(changes: Partial<Values>): void;
+  /** Discards the edits of `fieldNames`, which follow their initial values again. */
+  resetFields(fieldNames: readonly (keyof Values)[]): void;
   getFieldProps(fieldName: keyof Values): Omit<TextFieldProps, 'label'>;
   /**
    * Applies `changes`, shows the errors of `fieldNames` (default: all) and focuses the first
@@ -72,6 +74,14 @@ export function useForm<Values extends object, Output>({
     setEdits((previousEdits) => ({ ...previousEdits, ...changes }));
   }
 
+  function resetFields(fieldNames: readonly FieldName[]): void {
+    setEdits((previousEdits) => {
+      const remainingEdits = { ...previousEdits };
+      fieldNames.forEach((fieldName) => delete remainingEdits[fieldName]);
+      return remainingEdits;
+    });
+  }
+
   function getErrorText(fieldName: FieldName): string | undefined {
     const error = errors.find(({ path }) => path === fieldName);
     const isVisible =
@@ -109,6 +119,7 @@ export function useForm<Values extends object, Output>({
     isEdited: JSON.stringify(values) !== JSON.stringify(initialValues),
     isValid: errors.length === 0,
     changeValues,
+    resetFields,
     validateFields,
     submitValues: () => (validateFields() ? schema.cast(values) : null),
     getFieldProps: (fieldName) => ({

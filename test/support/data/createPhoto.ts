@@ -12,6 +12,8 @@ const GPS_TAG_IDS = {
   longitude: 4,
   altitudeRef: 5,
   altitude: 6,
+  status: 9,
+  datum: 18,
 };
 const GPS_DIRECTORY_TAG_ID = 0x8825;
 const GPS_DIRECTORY_OFFSET = 26;
@@ -53,25 +55,32 @@ function encodeDirectory(entries: Buffer[]) {
 
 /** A big-endian TIFF structure whose first directory only points to the GPS directory. */
 function encodeExif(tags: GpsTags) {
-  const rationals: Rational[] = [];
-  const rationalsOffset = GPS_DIRECTORY_OFFSET + 6 + 12 * Object.keys(tags).length;
+  // A value of more than four bytes follows the directory, and its entry holds the offset.
+  const longValues: Buffer[] = [];
+  const longValuesOffset = GPS_DIRECTORY_OFFSET + 6 + 12 * Object.keys(tags).length;
   const entries = Object.entries(tags).map(([name, value]) => {
-    if (typeof value === 'string') {
-      return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.ascii, 2, Buffer.from(value));
-    }
     if (typeof value === 'number') {
       return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.byte, 1, Buffer.of(value));
     }
-    const offset = encodeInteger(rationalsOffset + 8 * rationals.length, 4);
-    rationals.push(...value);
-    return encodeEntry(GPS_TAG_IDS[name], FIELD_TYPES.rational, value.length, offset);
+    const isText = typeof value === 'string';
+    const bytes = isText
+      ? Buffer.from(`${value}\0`)
+      : Buffer.concat(value.flat().map((integer) => encodeInteger(integer, 4)));
+    const fieldType = isText ? FIELD_TYPES.ascii : FIELD_TYPES.rational;
+    const count = isText ? bytes.length : value.length;
+    if (bytes.length <= 4) {
+      return encodeEntry(GPS_TAG_IDS[name], fieldType, count, bytes);
+    }
+    const offset = encodeInteger(longValuesOffset + Buffer.concat(longValues).length, 4);
+    longValues.push(bytes);
+    return encodeEntry(GPS_TAG_IDS[name], fieldType, count, offset);
   });
   const pointer = encodeInteger(GPS_DIRECTORY_OFFSET, 4);
   return Buffer.concat([
     Buffer.from('4d4d002a00000008', 'hex'),
     encodeDirectory([encodeEntry(GPS_DIRECTORY_TAG_ID, FIELD_TYPES.long, 1, pointer)]),
     encodeDirectory(entries),
-    ...rationals.flat().map((value) => encodeInteger(value, 4)),
+    ...longValues,
   ]);
 }
 

@@ -21,12 +21,14 @@ const labelArbitrary = fc
   .string({ unit: fc.constantFrom(...`aé ع⛺😀&<>"',;=+-@\n`, ']]>', '&amp;'), maxLength: 12 })
   .map((text) => text.trim());
 
-export const pointArbitrary = fc.record({
-  lat: fc.integer({ min: -90e7, max: 90e7 }).map((value) => value / 1e7),
-  lon: fc.integer({ min: -180e7, max: 180e7 - 1 }).map((value) => value / 1e7),
-  alt: fc.option(fc.integer({ min: -500_000, max: 9_000_000 }).map((value) => value / 1000)),
-  unixTimeMs: fc.option(fc.integer({ min: 0, max: 4e12 })),
-});
+export const pointArbitrary = fc
+  .record({
+    lat: fc.integer({ min: -90e7, max: 90e7 }).map((value) => value / 1e7),
+    lon: fc.integer({ min: -180e7, max: 180e7 - 1 }).map((value) => value / 1e7),
+    alt: fc.option(fc.integer({ min: -500_000, max: 9_000_000 }).map((value) => value / 1000)),
+    unixTimeMs: fc.option(fc.integer({ min: 0, max: 4e12 })),
+  })
+  .filter(({ lat, lon }) => lat !== 0 || lon !== 0);
 
 export const waypointsArbitrary = fc.array(
   fc

@@ -16,7 +16,7 @@ export async function selectSourceTab({ page, t }: Phone, tab: string) {
 export async function openAddTarget(phone: Phone, tab: string) {
   await openTargetList(phone);
   await pressButton(phone, 'targets.add');
-  await selectSourceTab(phone, tab);
+  await pressButton(phone, `targets.tabs.${tab}`);
 }
 
 /** Goes from the target list to the preview of a file that contains `text`. */

@@ -1,4 +1,4 @@
-import type { GeoFile, GeoPoint } from '../../../src/core/geo-files/GeoFile';
+import type { GeoFile, Waypoint } from '../../../src/core/geo-files/GeoFile';
 import { GeoFileError } from '../../../src/core/geo-files/GeoFileError';
 import { parseGeoFile } from '../../../src/core/geo-files/parseGeoFile';
 import { completeWork } from '../../../src/core/state/SlicedWork';
@@ -6,8 +6,17 @@ import type { Figure } from '../../report/figures';
 import { evaluateFileCases } from '../evaluateFileCases';
 import type { SuiteContext } from '../SuiteContext';
 
-function summarizePoint(point: (GeoPoint & { name?: string }) | undefined): object | undefined {
-  return point && { lat: point.lat, lon: point.lon, name: point.name || undefined };
+function summarizePoint(point: Partial<Waypoint> | undefined): object | undefined {
+  return (
+    point && {
+      lat: point.lat,
+      lon: point.lon,
+      alt: point.alt ?? undefined,
+      name: point.name || undefined,
+      note: point.note || undefined,
+      group: point.group || undefined,
+    }
+  );
 }
 
 function summarizeFile({ waypoints, routes, tracks }: GeoFile): object {
@@ -25,7 +34,7 @@ function summarizeFile({ waypoints, routes, tracks }: GeoFile): object {
   };
 }
 
-function readResult(bytes: Uint8Array): object {
+export function readResult(bytes: Uint8Array): object {
   try {
     return summarizeFile(completeWork(parseGeoFile(bytes)));
   } catch (error) {

@@ -199,3 +199,36 @@ test('does not read three digits as seconds', () => {
 test('does not truncate a fraction that has the letter O in place of a zero', () => {
   expect(parseLocation('51.5007, -0.12O63')).toEqual({ error: 'no_location' });
 });
+
+test.each(['N41.8827 E-87.6233', 'N-33.8575 E151.2152', 'North 41.8827, East-87.6233'])(
+  'does not drop the sign after the hemisphere in %j',
+  (text) => {
+    expect(parseLocation(text)).toEqual({ error: 'conflicting_hemisphere' });
+  },
+);
+
+test('reads a dash between two hemisphere suffixes as a separator', () => {
+  expect(parseLocation('48.8584N-2.2945E')).toEqual({ location: matchPosition(48.8584, 2.2945) });
+});
+
+test.each(['Price 1.250, 2.500 euros', 'Rates $1.2500, 2.5000', 'Loads 1.250, 2.500 kg'])(
+  'finds no position in the quantities %j',
+  (text) => {
+    expect(parseLocation(text)).toEqual({ error: 'no_location' });
+  },
+);
+
+test('only suggests a pair in prose that may be two thousands', () => {
+  expect(parseLocation('Visitors 1.250, 2.500 expected')).toEqual({
+    error: 'unconfirmed',
+    suggestion: { lat: 1.25, lon: 2.5 },
+  });
+});
+
+test('reads O as west when that interpretation is nearer to the reference', () => {
+  expect(parseLocation('40.4169 N 3.7035 O', { lat: 40, lon: -3 }).location.lon).toBe(-3.7035);
+});
+
+test('reads the German word Ost as east', () => {
+  expect(parseLocation('49,4106° Nord, 8,7153° Ost').location.lon).toBe(8.7153);
+});

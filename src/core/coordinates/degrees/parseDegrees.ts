@@ -1,4 +1,4 @@
-import { combineInterpretations } from '../combineResults';
+import { combineInterpretations, combineOccurrences } from '../combineResults';
 import { type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { findAnglePairs, resolveAnglePair } from './anglePairs';
 import { type Angle, findAngles, hasAxisMarker, hasDegreeMark } from './findAngles';
@@ -27,6 +27,9 @@ const AMBIGUOUS_DASH = new RegExp(
   ].join('|'),
   'gim',
 );
+/** "E-87.6". In "48.8N-2.2E", the hemispheres are suffixes and the dash separates the values. */
+const DASH_AFTER_HEMISPHERE_PREFIX =
+  /(?<![a-z])(?:[ne]|north|nord|norte|east|este?|oo?st):?- ?\d(?![\d.,°'" ]*[nsewo]\b(?! ?-?\d))/i;
 /** ISO 6709 signs both values and has no separator. */
 const ISO_6709_PAIR = /^[+-][\d.]+[+-][\d.]+\/?$/;
 
@@ -83,5 +86,9 @@ export function parseDegrees(text: string): LocationParseResult {
   const variants = new Set(
     dashReplacements.map((replacement) => rewrittenText.replace(AMBIGUOUS_DASH, replacement)),
   );
-  return combineInterpretations(Array.from(variants, parseAnglePairs));
+  const results = Array.from(variants, parseAnglePairs);
+  // The signed interpretation conflicts with the hemisphere. Discarding it would drop the sign.
+  return DASH_AFTER_HEMISPHERE_PREFIX.test(rewrittenText)
+    ? combineOccurrences(results)
+    : combineInterpretations(results);
 }

@@ -4,6 +4,7 @@ import { type AnglePair, resolveAnglePair } from './anglePairs';
 import { type Angle, countFractionDigits, hasDegreeMark } from './findAngles';
 
 const DEGREES_WITH_AT_MOST_THREE_DIGITS = /^[+-]?\d{1,3}(?!\d)/;
+const GROUPED_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/;
 
 function isMarkedAsCoordinate(angle: Angle): boolean {
   const hasMinutes = angle.components.length > 1;
@@ -31,6 +32,16 @@ function isRecognizable(pair: AnglePair): boolean {
     (first.label === undefined) === (second.label === undefined) &&
     pair.every(({ components }) => DEGREES_WITH_AT_MOST_THREE_DIGITS.test(components[0])) &&
     (pair.every(isMarkedAsCoordinate) || hasCoordinatePrecision(pair))
+  );
+}
+
+/** "1.250, 2.500" is also two quantities with a thousands separator. */
+function resemblesThousands(pair: AnglePair): boolean {
+  return pair.every(
+    (angle) =>
+      !isMarkedAsCoordinate(angle) &&
+      !hasDegreeMark(angle) &&
+      GROUPED_THOUSANDS.test(angle.components.join(' ')),
   );
 }
 
@@ -85,7 +96,7 @@ export function resolveEmbeddedPairs(pairs: readonly AnglePair[]): LocationParse
   const recognizedPairs = removeBridgingPairs(removeMismatchedPairs(outermostPairs));
   // Pairs that start at the same number differ in their markers and are one occurrence.
   const numberIndices = new Set(recognizedPairs.map(([first]) => first.numberIndex));
-  return combineOccurrences(
+  const result = combineOccurrences(
     Array.from(numberIndices, (numberIndex) => {
       const interpretations = recognizedPairs
         .filter(([first]) => first.numberIndex === numberIndex)
@@ -93,4 +104,11 @@ export function resolveEmbeddedPairs(pairs: readonly AnglePair[]): LocationParse
       return combineInterpretations(interpretations.map(resolveAnglePair));
     }),
   );
+  if (!recognizedPairs.every(resemblesThousands)) {
+    return result;
+  }
+  if ('location' in result) {
+    return { error: 'unconfirmed', suggestion: result.location };
+  }
+  return result.error === 'ambiguous' ? result : { error: 'no_location' };
 }

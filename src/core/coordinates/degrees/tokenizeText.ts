@@ -28,6 +28,8 @@ const LETTER = String.raw`[a-z\u00c0-\u024f\u0621-\u064a]`;
 /** A placeholder, a formula, or a letter that starts no hemisphere and no label. */
 const UNKNOWN_DIGIT = String.raw`\?\?|\([a-z][-+*/]|(?![nsewo]|lat|lon|lng)[a-z]`;
 
+const CURRENCY = String.raw`[$€£¥]|(?:euros?|eur|usd|gbp|chf|d[oó]ll?are?s?|pesos?|dirhams?)\b`;
+
 type LexemeKind = TokenKind | 'word' | 'ignored';
 
 /** The first pattern that matches wins. No pattern has a capturing group. */
@@ -35,7 +37,11 @@ const LEXEME_PATTERNS: readonly (readonly [LexemeKind, string])[] = [
   // Digits that are no angle: a version, a date, an exponent, a trailing sign, a quantity.
   ['prose', String.raw`\d+(?:\.\d+){2,}`],
   ['prose', String.raw`(?<![.,:°'"])\d+(?:[-/]\d+)+(?![.,:]?\d| ?°)`],
-  ['prose', String.raw`[+-]?\d+(?:\.\d+)?(?:e[+-]\d+|-(?! ?\w)| ?(?:k?m|ft)\b| ?[%€])`],
+  [
+    'prose',
+    String.raw`[+-]?\d+(?:\.\d+)?(?:e[+-]\d+|-(?! ?\w)| ?(?:k?m|ft|kg)\b| ?%| ?(?:${CURRENCY}))`,
+  ],
+  ['prose', String.raw`[$€£¥] ?\d+(?:\.\d+)?`],
   // A number with an unknown digit within its first three decimals: "122° 20.8B7".
   ['prose', String.raw`[+-]?(?:\d+° ?)?\d+(?:\.\d{0,2})?(?:${UNKNOWN_DIGIT})`],
   ['number', String.raw`[+-]?(?:\d+(?:\.\d+)?|(?<![\w.])\.\d+)`],

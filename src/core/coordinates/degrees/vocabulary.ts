@@ -13,6 +13,10 @@ export const HEMISPHERE_WORDS: ReadonlyMap<string, Hemisphere> = new Map([
   ...mapWordsTo<Hemisphere>('S', ['s', 'south', 'sud', 'sur', 'ج', 'جنوب', 'جنوبا', 'الجنوب']),
   ...mapWordsTo<Hemisphere>('E', ['e', 'east', 'est', 'este', 'ق', 'شرق', 'شرقا', 'الشرق']),
   ...mapWordsTo<Hemisphere>('W', ['w', 'o', 'west', 'ouest', 'oeste', 'غ', 'غرب', 'غربا', 'الغرب']),
+  // German and Dutch. `parseCoordinateText` handles their O, which is east.
+  ...mapWordsTo<Hemisphere>('N', ['noord']),
+  ...mapWordsTo<Hemisphere>('S', ['süd', 'zuid']),
+  ...mapWordsTo<Hemisphere>('E', ['ost', 'oost']),
 ]);
 
 export const AXIS_LABELS: ReadonlyMap<string, Axis> = new Map([

@@ -5,7 +5,6 @@ import { parseLocation } from '../parseLocation';
 const EXPECTED = { location: { lat: expect.closeTo(48.8575, 4), lon: expect.closeTo(-2.2925, 4) } };
 
 test.each([
-  'geo:48.8575,-2.2925?q=bakery',
   'geo:48,8575,-2,2925',
   'geo:٤٨٫٨٥٧٥,-٢٫٢٩٢٥',
   'geo:48.8575%2C-2.2925',
@@ -18,7 +17,6 @@ test.each([
   'https://www.google.com/maps/search/48.8575,+-2.2925?entry=tts',
   'https://www.google.com/maps/search/?api=1&query=8CWVVP55%2B222',
   'https://maps.google.com/?q=8CWVVP55+222',
-  'https://www.openstreetmap.org/way/5013364#map=19/48.8575/-2.2925',
   'https://www.bing.com/maps?cp=48.8575%7E-2.2925&lvl=16',
   'https://waze.com/ul?ll=48.8575%2C-2.2925&navigate=yes',
   'https://share.here.com/l/48.8575,-2.2925,Harbour',
@@ -95,7 +93,7 @@ test.each([
   'maps.app.goo.gl/Example',
   'https://maps.google.com/?cid=1234567890',
   'https://maps.apple/p/Example',
-  'https://osm.org/go/0EEQjE--',
+  'https://caltopo.com/m/ABC12',
   'https://coord.info/GC12345',
   'https://w3w.co/one.two.three',
   'https://uri.amap.com/marker?position=116.4735,39.9932',
@@ -119,3 +117,47 @@ test('does not fall back to the viewport when the pin is out of range', () => {
     'out_of_range',
   );
 });
+
+test.each([
+  ['geo:48.8575,-2.2925?q=bakery', 'needs_geocoding'],
+  ['https://www.google.com/maps/place/Old+port/@48.8575,-2.2925,9z', 'needs_geocoding'],
+  ['https://maps.google.com/?q=Old+port&ll=48.8575,-2.2925', 'needs_geocoding'],
+  ['https://www.bing.com/maps?q=Old+port&cp=48.8575~-2.2925', 'needs_geocoding'],
+  ['https://wego.here.com/search/port?map=48.8575,-2.2925,9', 'needs_geocoding'],
+  ['https://yandex.com/maps/?text=port&ll=-2.2925,48.8575', 'needs_geocoding'],
+  ['https://maps.google.com/?cid=123&ll=48.8575,-2.2925', 'needs_network'],
+  ['https://www.openstreetmap.org/way/5013364#map=19/48.8575/-2.2925', 'needs_network'],
+  ['https://mapy.com/en/zakladni?source=osm&id=123&x=-2.2925&y=48.8575', 'needs_network'],
+  ['https://www.gaiagps.com/map/?loc=9/-2.2925/48.8575&waypointId=a1', 'needs_network'],
+])('only suggests the viewport of the search or object %s', (text, error) => {
+  expect(parseLocation(text)).toMatchObject({
+    error,
+    suggestion: { ...EXPECTED.location, isMapCenter: true },
+  });
+});
+
+test.each([
+  'https://www.google.com/maps/@48.8575,-2.2925,14z/data=!3m1!1e3',
+  'https://www.openstreetmap.org/#map=15/48.8575/-2.2925',
+  'https://osm.org/go/0EEQjE--',
+  'https://caltopo.com/map.html#ll=48.8575,-2.2925&z=14',
+])('marks the position of %s as a map centre', (text) => {
+  expect(parseLocation(text).location.isMapCenter).toBe(true);
+});
+
+test('does not mark a map centre that the text also gives as coordinates', () => {
+  expect(parseLocation('48.8575, -2.2925 https://osm.org/#map=15/48.8575/-2.2925')).toEqual(
+    EXPECTED,
+  );
+});
+
+test.each(['https://comaps.at/', 'http://ge0.me/', 'om://', 'ge0://'])(
+  'reads the code and the name after %s',
+  (prefix) => {
+    expect(parseLocation(`${prefix}wn_Xfw9rD3/Mountain_hut`).location).toEqual({
+      lat: expect.closeTo(42.69761, 4),
+      lon: expect.closeTo(-0.03412, 4),
+      name: 'Mountain hut',
+    });
+  },
+);

@@ -1,3 +1,4 @@
+import { combineWithViewport } from '../combineResults';
 import { type Extraction, extractMatches } from '../extractMatches';
 import type { LocationParseResult } from '../LocationParseResult';
 import { findParameter, type LinkReader } from './linkReaders';
@@ -9,7 +10,7 @@ import { type Link, splitLink } from './splitLink';
 const LINK_START = [
   String.raw`geo:(?=\S)`,
   String.raw`(?:google\.navigation:|maps:(?=\?))`,
-  String.raw`[a-z]{2,20}://`,
+  String.raw`[a-z][a-z\d]{1,19}://`,
   // A host and a path without a scheme. "Lat.Long/" is a header, not a host.
   String.raw`(?!lat\.|long?\.)(?:[a-z][\w-]{0,30}\.){1,4}[a-z]{2,6}[/?](?=\S)`,
 ].join('|');
@@ -34,7 +35,7 @@ function unwrapRedirect(link: Link): Link {
   return /^https?:\/\//i.test(targetUrl) ? splitLink(targetUrl) : link;
 }
 
-/** Returns the destination, else the pin, else the viewport centre, else a reader's error. */
+/** Returns the destination, else the pin, else the error for a search or an object, else the viewport. */
 function parseMapLink(url: string): LocationParseResult {
   // The query of Android's navigation intent has no question mark.
   const link = unwrapRedirect(splitLink(url.replace(/^google\.navigation:/i, '$&?')));
@@ -44,7 +45,8 @@ function parseMapLink(url: string): LocationParseResult {
     return destinations[0];
   }
   const results = applyReaders(link, site.readers);
-  return results.find(isFromCoordinates) ?? results[0] ?? { error: 'no_location' };
+  const [viewport] = applyReaders(link, site.viewportReaders);
+  return combineWithViewport(results.find(isFromCoordinates) ?? results[0], viewport);
 }
 
 /** Removes the punctuation of the surrounding sentence, including an unmatched parenthesis. */

@@ -55,8 +55,7 @@ export function readPlacePath(link: Link): LocationParseResult | null {
   if (pin !== undefined) {
     return attachName(validateLocation({ lat: Number(pin[1]), lon: Number(pin[2]) }), name);
   }
-  const viewport = name === undefined ? null : readPathViewport(link);
-  return viewport === null ? place : attachName(viewport, name);
+  return place;
 }
 
 /** `/maps/search/TEXT_OR_COORDINATES`. */

@@ -2,6 +2,13 @@ import { attachName, combineInterpretations } from '../combineResults';
 import type { LocationParseResult } from '../LocationParseResult';
 import { parseCoordinateText } from '../parseCoordinateText';
 import {
+  readGe0Path,
+  readHerePlacePath,
+  readOsmShortCode,
+  readOsmShortCodeMarker,
+  readWazeGeohash,
+} from './encodedLinkReaders';
+import {
   readDestinationParameter,
   readDirectionsPath,
   readPathViewport,
@@ -25,8 +32,10 @@ export interface MapSite {
   readonly pattern: RegExp;
   /** Read a route's destination. Even an address overrides `readers`, which give another point. */
   readonly destinationReaders?: readonly LinkReader[];
-  /** In order of precedence: pins, then the viewport centre, then links without coordinates. */
-  readonly readers: readonly LinkReader[];
+  /** In order of precedence: pins, then searches and object IDs. */
+  readonly readers?: readonly LinkReader[];
+  /** Read the centre of the map. The first result applies. */
+  readonly viewportReaders?: readonly LinkReader[];
 }
 
 const PAIR = `${DEGREES},[ +]?${DEGREES}`;
@@ -82,15 +91,14 @@ export const UNKNOWN_SITE: Omit<MapSite, 'pattern'> = {
     readLabelledParameters,
     createPatternReader(`[?&#]lat(?:lng|lon)=${PAIR}`),
     readUnorderedPair,
-    readFragmentViewport,
-    readPathViewport,
   ],
+  viewportReaders: [readFragmentViewport, readPathViewport],
 };
 
 export const MAP_SITES: readonly MapSite[] = [
   {
     pattern: createSitePattern(
-      String.raw`goo\.gl|g\.co|g\.page|share\.google|maps\.apple|binged\.it|her\.is|ge0\.me`,
+      String.raw`goo\.gl|g\.co|g\.page|share\.google|maps\.apple|binged\.it|her\.is`,
       String.raw`w3w\.co|what3words\.com|coord\.info|bit\.ly|tinyurl\.com|t\.co`,
       // These use the GCJ-02 and BD-09 datums, which are hundreds of metres from WGS 84.
       String.raw`amap\.com|map\.baidu\.com|map\.qq\.com`,
@@ -108,9 +116,13 @@ export const MAP_SITES: readonly MapSite[] = [
       readSearchPath,
       createNetworkOnlyReader(/[?&]q=place_id:/),
       createQueryReader('q', 'query'),
+      createQueryReader('viewpoint', 'cbll'),
+      createNetworkOnlyReader(/[?&](?:cid|ftid|query_place_id)=|!1s0x/),
+    ],
+    viewportReaders: [
       readPathViewport,
-      createQueryReader('viewpoint', 'cbll', 'll', 'center'),
-      createNetworkOnlyReader(/[?&](?:cid|ftid|mid|pb|query_place_id)=|\/data=/),
+      createQueryReader('ll', 'center'),
+      createNetworkOnlyReader(/[?&](?:mid|pb)=|\/data=/),
     ],
   },
   {
@@ -119,9 +131,9 @@ export const MAP_SITES: readonly MapSite[] = [
     readers: [
       readApplePin,
       createQueryReader('address', 'q', 'query'),
-      createQueryReader('center'),
       createNetworkOnlyReader(/[?&](?:auid|place-id)=|^\/p\//),
     ],
+    viewportReaders: [createQueryReader('center')],
   },
   {
     pattern: createSitePattern(String.raw`(?:openstreetmap|osm)\.org`),
@@ -129,19 +141,25 @@ export const MAP_SITES: readonly MapSite[] = [
     readers: [
       createAxisReader(['mlat'], ['mlon']),
       createQueryReader('marker', 'query'),
-      readLabelledParameters,
-      readFragmentViewport,
-      createNetworkOnlyReader(/^\/(?:node|way|relation|note|changeset|go)\//),
+      readOsmShortCodeMarker,
+      createNetworkOnlyReader(/[/?&](?:node|way|relation|note|changeset)[/=]\d/),
     ],
+    viewportReaders: [readLabelledParameters, readFragmentViewport, readOsmShortCode],
   },
   {
     pattern: createSitePattern(String.raw`osmand\.net`),
     destinationReaders: [createQueryReader('finish', 'end')],
-    readers: [createQueryReader('pin'), readLabelledParameters, readFragmentViewport],
+    readers: [createQueryReader('pin'), readLabelledParameters],
+    viewportReaders: [readFragmentViewport],
   },
   {
-    pattern: createSitePattern(String.raw`omaps\.app|comaps\.at`, 'om:'),
-    readers: [createQueryReader('ll'), createPatternReader(`^/${PAIR}`), readShortLink],
+    pattern: createSitePattern(String.raw`omaps\.app|comaps\.at|ge0\.me`, 'om:|cm:|comaps:|ge0:'),
+    readers: [
+      createQueryReader('ll', 'query'),
+      createPatternReader(`^/${PAIR}`),
+      readGe0Path,
+      readShortLink,
+    ],
   },
   {
     pattern: createSitePattern(String.raw`bing\.com/maps|maps\.bing\.com`),
@@ -152,14 +170,17 @@ export const MAP_SITES: readonly MapSite[] = [
     readers: [
       createPatternReader(String.raw`[?&]sp=point\.${DEGREES}_${DEGREES}(?:_([^_&~]+))?`),
       createQueryReader('q', 'where1'),
-      createPatternReader(`[?&]cp=${DEGREES}~${DEGREES}`),
+      createNetworkOnlyReader(/[?&](?:ss|ypid)=/),
     ],
+    viewportReaders: [createPatternReader(`[?&]cp=${DEGREES}~${DEGREES}`)],
   },
   {
     pattern: createSitePattern(String.raw`waze\.com`, 'waze:'),
     destinationReaders: [createPatternReader(String.raw`[?&]to=ll\.${PAIR}`)],
     readers: [
-      createQueryReader('ll', 'latlng', 'q'),
+      // Beside a search, `ll` is only the area to search in.
+      createQueryReader('q', 'll', 'latlng'),
+      readWazeGeohash,
       createNetworkOnlyReader(/^\/ul\/h|[?&](?:place|to)=/),
     ],
   },
@@ -169,7 +190,13 @@ export const MAP_SITES: readonly MapSite[] = [
       createPatternReader(`^/(?:r|directions)/[^?]*[/:]${PAIR}[^/?]*(?:[?]|$)`),
       createNetworkOnlyReader(/^\/(?:r|directions)\//),
     ],
-    readers: [createPatternReader(`(?:^/l/|[?&]map=)${PAIR}`), createNetworkOnlyReader(/^\/p\//)],
+    readers: [
+      createPatternReader(`^/l/${PAIR}`),
+      readHerePlacePath,
+      readSearchPath,
+      createNetworkOnlyReader(/^\/p\//),
+    ],
+    viewportReaders: [createPatternReader(`[?&]map=${PAIR}`)],
   },
   {
     pattern: createSitePattern(
@@ -182,9 +209,10 @@ export const MAP_SITES: readonly MapSite[] = [
     readers: [
       createPatternReader(String.raw`[?&](?:pt|(?:whatshere|poi)\[point\])=${PAIR}`, 'lon'),
       createQueryReader('text'),
-      createPatternReader(`[?&]ll=${PAIR}`, 'lon'),
-      createNetworkOnlyReader(/\/(?:-|org)\//),
+      readSearchPath,
+      createNetworkOnlyReader(/\/(?:-|org|geo|house)\/|[?&]oid=/),
     ],
+    viewportReaders: [createPatternReader(`[?&]ll=${PAIR}`, 'lon')],
   },
   {
     pattern: createSitePattern(String.raw`mapy\.(?:cz|com)`),
@@ -192,13 +220,27 @@ export const MAP_SITES: readonly MapSite[] = [
     readers: [
       createPatternReader(`[?&](?:id|end|center)=${PAIR}`, 'lon'),
       createQueryReader('q'),
-      createAxisReader(['y'], ['x']),
       createNetworkOnlyReader(/^\/s\/|[?&]id=/),
     ],
+    viewportReaders: [createAxisReader(['y'], ['x'])],
   },
   {
     pattern: createSitePattern(String.raw`geocaching\.com`),
-    readers: [createQueryReader('ll'), readLabelledParameters, readShortLink],
+    readers: [readLabelledParameters],
+    viewportReaders: [createQueryReader('ll'), readShortLink],
+  },
+  {
+    pattern: createSitePattern(String.raw`gaiagps\.com`),
+    readers: [createNetworkOnlyReader(/[?&](?:\w+Id|pubLink)=|^\/(?:public|datasummary|hike)\//)],
+    viewportReaders: [createPatternReader(String.raw`[?&]loc=[\d.]+/${DEGREES}/${DEGREES}`, 'lon')],
+  },
+  {
+    pattern: createSitePattern(String.raw`(?:caltopo|sartopo)\.com`),
+    viewportReaders: [createQueryReader('ll'), createNetworkOnlyReader(/^\/[mp]\//)],
+  },
+  {
+    pattern: createSitePattern(String.raw`strava\.com/heatmap`),
+    viewportReaders: [createPatternReader(String.raw`#[\d.]+/${DEGREES}/${DEGREES}`, 'lon')],
   },
   { pattern: createSitePattern(String.raw`plus\.codes`), readers: [readPlusCodePath] },
   {

@@ -1,4 +1,4 @@
-import { attachName, combineInterpretations } from '../combineResults';
+import { attachName, combineInterpretations, combineWithViewport } from '../combineResults';
 import { type LocationParseResult, validateLocation } from '../LocationParseResult';
 import { normalizeCoordinateText } from '../normalizeCoordinateText';
 import { parseCoordinateText } from '../parseCoordinateText';
@@ -24,7 +24,11 @@ function parsePath(path: string): LocationParseResult {
 
 /** Parses an RFC 5870 URI, with Android's `?q=` extension. */
 export function parseGeoUri(uri: string): LocationParseResult {
-  const path = decodePercentEncoding(uri.replace(/^geo:\/{0,2}/i, '').split(/[?#&]/)[0]);
+  const [encodedPath] = uri.replace(/^geo:\/{0,2}/i, '').split(/[?#&]/);
+  // A plus sign is a space only in the label.
+  const path = decodePercentEncoding(
+    encodedPath.replace(/\(.*/, (label) => label.replaceAll('+', ' ')),
+  );
   const crs = CRS_PARAMETER.exec(path)?.[1] ?? 'wgs84';
   if (crs.toLowerCase() !== 'wgs84') {
     return { error: 'unsupported_crs' };
@@ -37,7 +41,7 @@ export function parseGeoUri(uri: string): LocationParseResult {
   const queryResult = parsePlaceQuery(query);
   if (isSearchText(queryResult)) {
     // With a query, an empty path or "0,0" means that the position is unknown.
-    return /^[0.,]*$/.test(path) ? queryResult : pathResult;
+    return /^[0.,]*$/.test(path) ? queryResult : combineWithViewport(queryResult, pathResult);
   }
   // The query is the pin and the path is the viewport. When they agree, the path adds its altitude.
   const mergedResult = combineInterpretations([queryResult, pathResult]);

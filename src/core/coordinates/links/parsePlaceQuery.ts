@@ -12,6 +12,7 @@ const LEADING_LABEL = /^([^@]*)@([-+\d., ]+)$/;
 const ADDRESS_ERRORS: readonly LocationErrorCode[] = [
   'no_location',
   'incomplete',
+  'unconfirmed',
   'invalid_grid_reference',
 ];
 

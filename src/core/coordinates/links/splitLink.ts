@@ -12,7 +12,7 @@ export interface Link {
 
 /** Groups: an app scheme, or else the host without user information and port. */
 const LINK_ORIGIN =
-  /^(?:(?!https?:)([a-z.-]+:)(?!\d)|(?:https?:\/\/)?(?:[^/?#@]*@)?([^/?#:]*)(?::\d+)?)/i;
+  /^(?:(?!https?:)([a-z][a-z\d.-]*:)(?!\d)|(?:https?:\/\/)?(?:[^/?#@]*@)?([^/?#:]*)(?::\d+)?)/i;
 
 /** A sequence that is not UTF-8, as in a truncated link, stays encoded. */
 export function decodePercentEncoding(text: string): string {

@@ -11,10 +11,14 @@ const FORMATTED_NEGATIVE = /^\(([\d.,]+)\)$|^([\d.,]+)-$/;
 /** A JSON array, an R vector or a KML tuple. GIS programs write these with the longitude first. */
 const UNLABELLED_TUPLE = /^(?:\[|c\()[-\d., ]+[\])]$|^-?\d+\.\d+,-?\d+\.\d+,0$/;
 
-export interface AltitudeConventions {
+export type PositionResult = ParsedLocation | SkipReason;
+
+/** The decimal mark of a file's coordinates; null when neither they nor the delimiter show it. */
+export type DecimalMark = '.' | ',' | null;
+
+interface AltitudeConventions {
   readonly isInFeet: boolean;
-  /** The decimal mark of the file's coordinates; null when neither they nor the delimiter show it. */
-  readonly decimalMark: '.' | ',' | null;
+  readonly decimalMark: DecimalMark;
 }
 
 const METRE_SUFFIX = /(?:m|met(?:er|re|ro)s?|mètres?|م|متر)$/i;
@@ -29,7 +33,7 @@ function normalizeSign(cell: string): string {
 }
 
 /** Reads a cell that holds a whole location, in any notation of `parseLocation`. */
-export function parseLocationCell(cell: string): ParsedLocation | SkipReason {
+export function parseLocationCell(cell: string): PositionResult {
   if (cell === '') {
     return 'missing_coordinates';
   }
@@ -44,6 +48,7 @@ export function parseLocationCell(cell: string): ParsedLocation | SkipReason {
     case 'out_of_range':
       return result.axis === 'lon' ? 'longitude_out_of_range' : 'latitude_out_of_range';
     case 'ambiguous':
+    case 'unconfirmed':
       return 'ambiguous_coordinates';
     case 'needs_geocoding':
     case 'needs_network':
@@ -54,10 +59,7 @@ export function parseLocationCell(cell: string): ParsedLocation | SkipReason {
 }
 
 /** Reads one cell per axis, in decimal or sexagesimal degrees. Decimals are not range-checked. */
-export function parseAxisCells(
-  latitudeCell: string,
-  longitudeCell: string,
-): ParsedLocation | SkipReason {
+export function parseAxisCells(latitudeCell: string, longitudeCell: string): PositionResult {
   if (latitudeCell === '' || longitudeCell === '') {
     return 'missing_coordinates';
   }
@@ -70,10 +72,33 @@ export function parseAxisCells(
     : { lat, lon };
 }
 
-function parseGroupedDecimal(
-  text: string,
-  decimalMark: AltitudeConventions['decimalMark'],
-): number {
+/** A grid value has six or seven digits, so a mark after the first one or three only groups them. */
+function removeDigitGrouping(gridCell: string): string {
+  return gridCell
+    .replace(/[\s'’]/g, '')
+    .replace(/^(\d)([.,])(\d{3})\2(?=\d{3})/, '$1$3')
+    .replace(/^(\d{3})[.,](?=\d{3}(?!\d))/, '$1');
+}
+
+/** `zoneText` is a zone number with its latitude band or hemisphere. */
+export function parseUtmCells(
+  zoneText: string,
+  eastingCell: string,
+  northingCell: string,
+): PositionResult {
+  if (zoneText === '' || eastingCell === '' || northingCell === '') {
+    return 'missing_coordinates';
+  }
+  if (/^\d+$/.test(zoneText)) {
+    return 'missing_hemisphere';
+  }
+  const [eastingM, northingM] = [eastingCell, northingCell].map((cell) =>
+    parseDecimal(removeDigitGrouping(normalizeDigits(cell))),
+  );
+  return parseLocationCell(`${zoneText} ${eastingM} ${northingM}`);
+}
+
+function parseGroupedDecimal(text: string, decimalMark: DecimalMark): number {
   const ambiguousMark = AMBIGUOUS_NUMBER.exec(text)?.[1];
   if (ambiguousMark !== undefined && ambiguousMark !== decimalMark) {
     return decimalMark === null ? NaN : Number(text.replace(ambiguousMark, ''));

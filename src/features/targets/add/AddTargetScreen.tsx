@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 import { MAXIMUM_PIN_COUNT } from '../../../core/compass/pinMetrics';
 import { selectNearestLegs } from '../../../runtime/destinations/Leg';
 import type { PositionState } from '../../../runtime/position/PositionState';
-import { addTarget, type Target, TARGET_COLOURS, type TargetColour } from '../../../store/targets';
+import { addTarget, type Target, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
-import type { IconName } from '../../../ui/components/Icon';
+import { IconButton } from '../../../ui/components/IconButton';
 import { TopTabs } from '../../../ui/components/TopTabs';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -17,8 +17,8 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { useLocationText } from '../form/CoordinateField';
-import { TargetFields, useTargetForm } from '../form/TargetFields';
-import { type ChosenPlace, suggestFormValues } from './ChosenPlace';
+import { TargetFields } from '../form/TargetFields';
+import type { ChosenPlace } from './ChosenPlace';
 import { ChosenPlaceSummary } from './ChosenPlaceSummary';
 import { CoordinateSource } from './CoordinateSource';
 import { LibraryTab } from './LibraryTab';
@@ -26,22 +26,15 @@ import { MapTab } from './MapTab';
 import { NoteTab } from './note/NoteTab';
 import { PhotoTab } from './PhotoTab';
 import { QrTab } from './QrTab';
+import { SearchSource } from './SearchSource';
+import { useSourceOptions } from './SourceGrid';
+import { usePlaceForm } from './usePlaceForm';
 import {
-  SOURCE_TABS,
+  getPlaceSource,
   type SourceInputs,
-  type SourceTab,
   type SourceTabProps,
   useSourceInputs,
 } from './useSourceInputs';
-
-const TAB_ICONS: Record<SourceTab, IconName> = {
-  map: 'map-outline',
-  coords: 'crosshairs-gps',
-  photo: 'image-outline',
-  qr: 'qrcode',
-  note: 'note-text-outline',
-  library: 'book-open-outline',
-};
 
 /** The dial shows only the nearest of `targets`, and none without a position. */
 function isTargetOnDial(
@@ -58,7 +51,7 @@ function hasUnsavedInput({ coordinateText, noteText, pin, places }: SourceInputs
   return coordinateText !== '' || noteText !== '' || pin !== null || places.qr !== undefined;
 }
 
-/** The view of a tab that has no place yet. The Coordinates tab always shows the form. */
+/** The view of a tab that has no place yet. The search and Coordinates share the form's view. */
 function SourceView({
   pinColour,
   ...sources
@@ -74,6 +67,7 @@ function SourceView({
       return <NoteTab {...sources} />;
     case 'library':
       return <LibraryTab {...sources} />;
+    case 'search':
     case 'coords':
       return null;
   }
@@ -89,20 +83,22 @@ export function AddTargetScreen({
   const [isSaving, setIsSaving] = useState(false);
 
   const sources = useSourceInputs(route.params);
+  const sourceOptions = useSourceOptions();
   const { inputs, changeInputs } = sources;
   const { tab } = inputs;
   const positionState = usePositionState();
   const { position } = positionState;
-  const textResult = useLocationText(inputs.coordinateText, position);
+  const textResult = useLocationText(
+    tab === 'search' ? inputs.searchText : inputs.coordinateText,
+    position,
+  );
   const typedPlace = 'location' in textResult ? textResult.location : null;
-  const place: ChosenPlace | null = tab === 'coords' ? typedPlace : (inputs.places[tab] ?? null);
+  const chosenPlace = inputs.places[tab];
+  const place: ChosenPlace | null =
+    chosenPlace ?? (tab === 'coords' || tab === 'search' ? typedPlace : null);
   const isFormVisible = tab === 'coords' || place !== null;
 
-  // Consecutive targets get different colours.
-  const [colour] = useState(
-    TARGET_COLOURS[store.targets.getValue().length % TARGET_COLOURS.length],
-  );
-  const form = useTargetForm({ ...suggestFormValues(place), collectionId: null, colour });
+  const form = usePlaceForm(place);
 
   function showSavedToast({ id: targetId, name }: Target): void {
     const openTarget = (): void => navigation.navigate('TargetDetail', { targetId });
@@ -121,7 +117,12 @@ export function AddTargetScreen({
     try {
       const photo = inputs.photos[tab];
       const photoUri = photo ? await photos.storePhoto(photo.path, photo.fileType) : null;
-      const target = addTarget(store, { ...place, ...values, photoUri, source: tab });
+      const target = addTarget(store, {
+        ...place,
+        ...values,
+        photoUri,
+        source: getPlaceSource(tab, place),
+      });
       navigation.popTo('Tabs', { screen: 'Compass' });
       if (!isTargetOnDial(target.id, store.targets.getValue(), positionState)) {
         showSavedToast(target);
@@ -145,33 +146,44 @@ export function AddTargetScreen({
         )
       }
     >
-      <AppBar title={t('targets.add')} navigationIcon="close" />
-      <TopTabs
-        options={SOURCE_TABS.map((value) => ({
-          value,
-          label: t(`targets.tabs.${value}`),
-          icon: TAB_ICONS[value],
-        }))}
-        selectedValue={tab}
-        onSelect={(newTab) => changeInputs({ tab: newTab })}
-      />
-      {isFormVisible ? (
-        <ScreenContent key={tab} style={styles.content}>
-          {tab === 'coords' ? (
+      <AppBar title={t('targets.add')} navigationIcon="close">
+        {tab !== 'search' && (
+          <IconButton
+            icon="magnify"
+            label={t('targets.search.back')}
+            onPress={() => changeInputs({ tab: 'search' })}
+          />
+        )}
+      </AppBar>
+      {tab !== 'search' && (
+        <TopTabs
+          options={sourceOptions}
+          selectedValue={tab}
+          onSelect={(newTab) => changeInputs({ tab: newTab })}
+        />
+      )}
+      {isFormVisible || tab === 'search' ? (
+        <ScreenContent key={tab} style={[styles.content, tab === 'search' && styles.searchContent]}>
+          {tab === 'coords' && (
             <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
-          ) : (
-            place && <ChosenPlaceSummary {...sources} place={place} form={form} />
           )}
-          <TargetFields form={form} />
+          {tab === 'search' && !chosenPlace && (
+            <SearchSource {...sources} result={textResult} colour={form.values.colour} />
+          )}
+          {chosenPlace && <ChosenPlaceSummary {...sources} place={chosenPlace} form={form} />}
+          {isFormVisible && <TargetFields form={form} />}
         </ScreenContent>
       ) : (
         <SourceView {...sources} pinColour={form.values.colour} />
       )}
-      <DiscardGuard hasUnsavedInput={hasUnsavedInput(inputs) || form.isEdited} />
+      <DiscardGuard
+        hasUnsavedInput={hasUnsavedInput(inputs) || typedPlace !== null || form.isEdited}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 16, paddingTop: 20 },
+  searchContent: { paddingTop: 8 },
 });

@@ -1,13 +1,10 @@
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
-import { findNearestLibraryPlace } from '../../../core/library/nearbyPlaces';
 import { truncateText } from '../../../core/text/unicode';
 import type { Localization } from '../../../i18n/Localization';
 import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
 import type { TargetFormValues } from '../form/TargetFields';
-
-/** Beyond this distance a suggested name states the distance instead of "Near". */
-const NEAR_DISTANCE_M = 25_000;
+import { describeNearestPlace } from '../locationTexts';
 
 /** A position that a source has found, with its suggestions for the form. */
 export interface ChosenPlace extends LatLon {
@@ -15,6 +12,8 @@ export interface ChosenPlace extends LatLon {
   readonly name?: string;
   readonly note?: string;
   readonly icon?: TargetIcon;
+  /** Where the search field found the place. */
+  readonly source?: 'coords' | 'note' | 'library';
 }
 
 export function convertLibraryPlace({
@@ -28,17 +27,8 @@ export function convertLibraryPlace({
 }
 
 /** Names `position` after the nearest library place, with no network. */
-export function suggestPlaceName(
-  position: LatLon,
-  { t, formatter, language }: Localization,
-): string {
-  const { place, distanceM } = findNearestLibraryPlace(position, language);
-  return distanceM <= NEAR_DISTANCE_M
-    ? t('targets.place.near', { name: place.name })
-    : t('targets.place.far', {
-        name: place.name,
-        distance: formatter.formatDistance(distanceM).text,
-      });
+export function suggestPlaceName(position: LatLon, localization: Localization): string {
+  return describeNearestPlace(position, localization, ({ name }) => name);
 }
 
 /** A name that is too long is shortened, and its whole text goes into the note. */

@@ -12,7 +12,7 @@ import type { TargetForm } from '../form/TargetFields';
 import { splitLabel } from '../model/searchNote';
 import { TargetPhoto } from '../TargetPhoto';
 import type { ChosenPlace } from './ChosenPlace';
-import type { SourceTab, SourceTabProps } from './useSourceInputs';
+import { getPlaceSource, type SourceTab, type SourceTabProps } from './useSourceInputs';
 
 /** The sources whose places are named after a library place nearby. */
 const UNNAMED_SOURCES: readonly SourceTab[] = ['map', 'photo', 'qr'];
@@ -102,7 +102,7 @@ export function ChosenPlaceSummary({
       <LocationPreview
         location={place}
         colour={form.values.colour}
-        caption={t(`targets.sources.${tab}`)}
+        caption={t(`targets.sources.${getPlaceSource(tab, place)}`)}
       />
       <View style={styles.chips}>
         <Chip

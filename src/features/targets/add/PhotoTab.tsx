@@ -64,12 +64,13 @@ function PhotoState({
     );
   }
   if (status === 'idle' && photo?.location === null) {
+    const cause = photo.locationProblem ?? (photo.isLocationRedacted ? 'redacted' : 'untagged');
     return (
       <AnnouncedStateView
         icon="image-off-outline"
         tone="error"
         title={t('targets.photo.noLocation')}
-        message={t(photo.isLocationRedacted ? 'targets.photo.redacted' : 'targets.photo.untagged')}
+        message={t(`targets.photo.${cause}`)}
         primaryAction={{ icon: 'map-marker', label: t('targets.photo.dropPin'), onPress: showMap }}
         secondaryAction={chooseAnotherAction}
       >

@@ -16,11 +16,13 @@ export const SOURCE_TABS = [
   'note',
   'library',
 ] as const satisfies TargetSource[];
-export type SourceTab = (typeof SOURCE_TABS)[number];
+/** `search` is the opening view, which leads to the others. */
+export type SourceTab = (typeof SOURCE_TABS)[number] | 'search';
 
 /** What the user has entered on every tab. It is kept here, so that changing tabs loses nothing. */
 export interface SourceInputs {
   readonly tab: SourceTab;
+  readonly searchText: string;
   readonly coordinateText: string;
   readonly noteText: string;
   readonly libraryQuery: string;
@@ -41,6 +43,10 @@ export interface SourceTabProps {
   readonly attachPhoto: (tab: SourceTab, photo?: PickedPhoto) => void;
 }
 
+export function getPlaceSource(tab: SourceTab, place: ChosenPlace): Exclude<SourceTab, 'search'> {
+  return tab === 'search' ? (place.source ?? 'coords') : tab;
+}
+
 /** Opens the Note tab with `address` above the text that the note already has. */
 export function routeAddress(address: string, noteText: string): Partial<SourceInputs> {
   const combinedText = noteText.includes(address) ? noteText : `${address}\n${noteText}`.trim();
@@ -51,13 +57,14 @@ export function routeAddress(address: string, noteText: string): Partial<SourceI
 export function routeLocationText(text: string, noteText = ''): Partial<SourceInputs> {
   const result = parseLocation(text);
   return 'error' in result && result.query !== undefined && !result.shortPlusCode
-    ? routeAddress(result.query, noteText)
+    ? routeAddress(result.suggestion ? text : result.query, noteText)
     : { tab: 'coords', coordinateText: text };
 }
 
 export function useSourceInputs(routeParams: StackRoutes['AddTarget']): SourceTabProps {
   const [inputs, setInputs] = useState<SourceInputs>(() => ({
-    tab: routeParams?.tab ?? 'coords',
+    tab: routeParams?.tab ?? 'search',
+    searchText: '',
     coordinateText: '',
     noteText: '',
     libraryQuery: '',

@@ -1,10 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { suggestPlaceName } from '../add/ChosenPlace';
-import { describeLocality } from '../locationTexts';
+import { describeNearestPlace, listDerivationTexts } from '../locationTexts';
 import type { ResolvedLocation } from '../model/resolveLocationText';
 import { PlaceRow } from '../PlaceRow';
 
@@ -16,24 +15,40 @@ interface CandidateListProps {
   readonly onSelect: (candidate: ResolvedLocation) => void;
 }
 
+interface CandidateRowProps {
+  readonly candidate: ResolvedLocation;
+  readonly onPress: () => void;
+}
+
+function CandidateRow({ candidate, onPress }: CandidateRowProps): ReactElement {
+  const localization = useLocalization();
+  const { lat, lon, isMapCenter } = candidate;
+  const nearestPlaceText = useMemo(
+    () => describeNearestPlace({ lat, lon }, localization),
+    [lat, lon, localization],
+  );
+  const subtitleLines = [
+    ...(isMapCenter ? [localization.t('targets.coordinates.mapCenter')] : []),
+    nearestPlaceText,
+    ...listDerivationTexts(candidate, localization),
+  ];
+  return (
+    <PlaceRow
+      icon={isMapCenter ? 'image-filter-center-focus' : 'crosshairs-gps'}
+      position={candidate}
+      title={<CoordinateText position={candidate} format="decimal" variant="titleMedium" />}
+      subtitle={subtitleLines.join('\n')}
+      onPress={onPress}
+    />
+  );
+}
+
 /** The positions that a text can mean, each with a known place nearby to tell them apart. */
 export function CandidateList({ candidates, onSelect }: CandidateListProps): ReactElement {
-  const localization = useLocalization();
   return (
     <ListGroup>
       {candidates.slice(0, MAXIMUM_ROW_COUNT).map((candidate, index) => (
-        <PlaceRow
-          key={index}
-          icon="crosshairs-gps"
-          position={candidate}
-          title={<CoordinateText position={candidate} format="decimal" variant="titleMedium" />}
-          subtitle={
-            candidate.locality
-              ? describeLocality(candidate.locality, localization.t)
-              : suggestPlaceName(candidate, localization)
-          }
-          onPress={() => onSelect(candidate)}
-        />
+        <CandidateRow key={index} candidate={candidate} onPress={() => onSelect(candidate)} />
       ))}
     </ListGroup>
   );

@@ -3,12 +3,9 @@ import { View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { IconButton } from '../../../ui/components/IconButton';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { TextField } from '../../../ui/forms/TextField';
-import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { describeLocationError } from '../locationTexts';
 import {
   type LocationTextError,
@@ -16,6 +13,7 @@ import {
   resolveLocationText,
 } from '../model/resolveLocationText';
 import { CandidateList } from './CandidateList';
+import { PasteButton } from './PasteButton';
 
 /** Every valid input passes through these errors, so they are not shown while the user types. */
 const UNFINISHED_INPUT_ERRORS: readonly LocationTextError['error'][] = [
@@ -39,10 +37,8 @@ export function CoordinateField({
   result,
   onChangeText,
 }: CoordinateFieldProps): ReactElement {
-  const { clipboard } = useRuntime().services;
   const localization = useLocalization();
   const { t } = localization;
-  const showFailure = useFailureToast();
   const [isTyping, setIsTyping] = useState(false);
   const isErrorVisible =
     'error' in result &&
@@ -67,14 +63,7 @@ export function CoordinateField({
         value={text}
         onChangeText={changeText}
         onBlur={() => setIsTyping(false)}
-        trailing={
-          <IconButton
-            icon="clipboard-outline"
-            color="onSurfaceVariant"
-            label={t('targets.coordinates.paste')}
-            onPress={() => clipboard.readText().then(changeText, showFailure)}
-          />
-        }
+        trailing={<PasteButton color="onSurfaceVariant" onPaste={changeText} />}
       />
       {candidates.length > 0 && (
         <>

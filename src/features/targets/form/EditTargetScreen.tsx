@@ -6,6 +6,7 @@ import { type Target, type TargetChanges, updateTarget } from '../../../store/ta
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
@@ -36,22 +37,24 @@ function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const { name, collectionId, colour, icon, note } = target;
-  const form = useTargetForm({ name, collectionId, colour, icon, note });
+  const { position } = usePositionState();
   const initialText = formatCoordinates(target, 'decimal');
   const [text, setText] = useState(initialText);
-  const result = useLocationText(text, target);
+  const result = useLocationText(text, position);
   const location = 'location' in result ? result.location : null;
   // `initialText` is rounded and has no altitude, so equivalent text keeps the stored position.
-  const isMoved = !haveSameLocation(result, useLocationText(initialText, target));
+  const isMoved = !haveSameLocation(result, useLocationText(initialText, null));
+  const alt = location?.alt ?? target.alt;
+  const form = useTargetForm({ name, collectionId, colour, icon, alt, note });
 
   function saveTarget(): void {
     const values = form.submitValues();
     if (location === null || values === null) {
       return;
     }
-    const { lat, lon, alt = null } = location;
+    const { lat, lon } = location;
     const positionChanges: TargetChanges = isMoved
-      ? { lat, lon, alt, accuracyM: null, fixType: null }
+      ? { lat, lon, accuracyM: null, fixType: null }
       : {};
     updateTarget(store, target.id, { ...values, ...positionChanges });
     navigation.popTo('TargetDetail', { targetId: target.id });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -19,7 +19,7 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { describeLocality } from '../locationTexts';
+import { describeNearestPlace, listDerivationTexts } from '../locationTexts';
 import type { ResolvedLocation } from '../model/resolveLocationText';
 import { DistanceAndBearingText } from './DistanceAndBearingText';
 
@@ -30,49 +30,92 @@ const MINIMUM_REGULAR_WIDTH = 375;
 const EXAMPLE_COORDINATES = '48.8584,\u00A02.2945';
 
 interface LocationPreviewProps {
-  readonly location: Pick<ResolvedLocation, 'lat' | 'lon' | 'locality'> | null;
+  readonly location: Omit<ResolvedLocation, 'alt'> | null;
   readonly colour: TargetColour;
   /** Defaults to the caption for typed text. */
   readonly caption?: string;
 }
 
+function EmptyTexts(): ReactElement {
+  const { t, formatter } = useLocalization();
+  return (
+    <>
+      <AppText variant="titleMedium">{t('targets.coordinates.emptyTitle')}</AppText>
+      <AppText variant="bodyMedium" color="onSurfaceVariant">
+        {t('targets.coordinates.emptyMessage', {
+          example: formatter.isolateText(EXAMPLE_COORDINATES),
+        })}
+      </AppText>
+    </>
+  );
+}
+
+interface LocationTextsProps extends Pick<LocationPreviewProps, 'caption'> {
+  readonly location: NonNullable<LocationPreviewProps['location']>;
+}
+
+function LocationTexts({ location, caption }: LocationTextsProps): ReactElement {
+  const localization = useLocalization();
+  const { t } = localization;
+  const isNarrow = useWindowDimensions().width < MINIMUM_REGULAR_WIDTH;
+  const { lat, lon, isMapCenter } = location;
+  const nearestPlaceText = useMemo(
+    () => describeNearestPlace({ lat, lon }, localization),
+    [lat, lon, localization],
+  );
+  const captionColor = isMapCenter ? 'warning' : 'primary';
+  return (
+    <>
+      <View style={styles.caption}>
+        <Icon
+          name={isMapCenter ? 'image-filter-center-focus' : 'check-circle'}
+          size={16}
+          color={captionColor}
+        />
+        <AppText variant="labelMedium" color={captionColor} style={styles.captionText}>
+          {isMapCenter
+            ? t('targets.coordinates.mapCenter')
+            : (caption ?? t('targets.coordinates.readAs'))}
+        </AppText>
+      </View>
+      <CoordinateText
+        position={location}
+        variant={isNarrow ? 'titleMedium' : 'titleLarge'}
+        weight={400}
+      />
+      <AppText variant="bodyMedium">{nearestPlaceText}</AppText>
+      <DistanceAndBearingText destination={location} />
+    </>
+  );
+}
+
 /** Shows how the input was read and where that place lies, so that a mistake is visible. */
 export function LocationPreview({ location, colour, caption }: LocationPreviewProps): ReactElement {
-  const { t, formatter } = useLocalization();
-  const isNarrow = useWindowDimensions().width < MINIMUM_REGULAR_WIDTH;
+  const localization = useLocalization();
+  const remarks = location === null ? [] : listDerivationTexts(location, localization);
+  if (location?.isMapCenter) {
+    remarks.unshift(localization.t('targets.coordinates.mapCenterRemark'));
+  }
   return (
     <Card style={styles.card}>
-      <PreviewDial location={location} colour={colour} />
-      {location === null ? (
+      <View style={styles.summary}>
+        <PreviewDial location={location} colour={colour} />
         <View style={styles.texts}>
-          <AppText variant="titleMedium">{t('targets.coordinates.emptyTitle')}</AppText>
-          <AppText variant="bodyMedium" color="onSurfaceVariant">
-            {t('targets.coordinates.emptyMessage', {
-              example: formatter.isolateText(EXAMPLE_COORDINATES),
-            })}
-          </AppText>
-        </View>
-      ) : (
-        <View style={styles.texts}>
-          <View style={styles.caption}>
-            <Icon name="check-circle" size={16} color="primary" />
-            <AppText variant="labelMedium" color="primary" style={styles.captionText}>
-              {caption ?? t('targets.coordinates.readAs')}
-            </AppText>
-          </View>
-          <CoordinateText
-            position={location}
-            variant={isNarrow ? 'titleMedium' : 'titleLarge'}
-            weight={400}
-          />
-          <DistanceAndBearingText destination={location} />
-          {location.locality && (
-            <AppText variant="bodyMedium" color="onSurfaceVariant">
-              {describeLocality(location.locality, t)}
-            </AppText>
+          {location === null ? (
+            <EmptyTexts />
+          ) : (
+            <LocationTexts location={location} caption={caption} />
           )}
         </View>
-      )}
+      </View>
+      {remarks.map((remark) => (
+        <View key={remark} style={styles.remark}>
+          <Icon name="information-outline" size={20} color="onSurfaceVariant" />
+          <AppText variant="bodyMedium" style={styles.captionText}>
+            {remark}
+          </AppText>
+        </View>
+      ))}
     </Card>
   );
 }
@@ -109,7 +152,9 @@ function PreviewDial({ location, colour }: LocationPreviewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 16, padding: 16 },
+  card: { gap: 12, padding: 16 },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+  remark: { flexDirection: 'row', gap: 8 },
   texts: { flex: 1, gap: 3 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   captionText: { flexShrink: 1 },

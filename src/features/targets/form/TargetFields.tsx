@@ -1,83 +1,85 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { string } from 'yup';
 
+import { parseAltitudeCell } from '../../../core/geo-files/csv/parseCells';
+import { roundToDecimals } from '../../../core/math/numbers';
+import { METRES_PER_FOOT, type UnitSystem } from '../../../core/units/length';
 import {
   MAXIMUM_TARGET_NAME_LENGTH,
   type Target,
-  TARGET_COLOURS,
-  TARGET_ICONS,
-  type TargetColour,
   targetNoteSchema,
   targetSchema,
 } from '../../../store/targets';
-import { Icon } from '../../../ui/components/Icon';
-import { TARGET_ICON_NAMES } from '../../../ui/components/targetIconNames';
-import { SelectField } from '../../../ui/forms/SelectField';
 import { TextField } from '../../../ui/forms/TextField';
 import { type Form, useForm } from '../../../ui/forms/useForm';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { OptionSheet } from '../../../ui/overlays/OptionSheet';
-import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { CollectionField } from './CollectionField';
-import { SwatchPicker } from './SwatchPicker';
+import { PinFields } from './PinFields';
 
-const formSchema = targetSchema
-  .pick(['name', 'collectionId', 'colour', 'icon'])
-  .shape({ note: targetNoteSchema.trim() });
+const ALTITUDE_DECIMAL_COUNT = 2;
 
-export type TargetFormValues = Pick<Target, 'name' | 'collectionId' | 'colour' | 'icon' | 'note'>;
-export type TargetForm = Form<TargetFormValues>;
+export type TargetFormValues = Pick<
+  Target,
+  'name' | 'collectionId' | 'colour' | 'icon' | 'alt' | 'note'
+>;
+export type TargetForm = Form<
+  Omit<TargetFormValues, 'alt'> & { altitudeText: string },
+  TargetFormValues
+>;
 
-interface ColourFieldProps {
-  readonly colour: TargetColour;
-  readonly onChange: (colour: TargetColour) => void;
+/** Null for blank `text`; NaN unless it is one unambiguous number, with or without a unit. */
+function parseAltitudeM(text: string, units: UnitSystem): number | null {
+  return text.trim() === ''
+    ? null
+    : parseAltitudeCell(text, { isInFeet: units === 'imperial', decimalMark: null });
 }
 
-/** The night theme draws only red, so it lists the colours by name instead of as swatches. */
-function ColourField({ colour, onChange }: ColourFieldProps): ReactElement {
-  const { t } = useLocalization();
-  const theme = useAppTheme();
-  const [isOpen, setIsOpen] = useState(false);
-  const label = t('targets.form.colour');
-  const selectionProps = {
-    options: TARGET_COLOURS.map((value) => ({ value, label: t(`targets.colours.${value}`) })),
-    selectedValue: colour,
-    onSelect: onChange,
-  };
-
-  if (!theme.isNight) {
-    return (
-      <SwatchPicker
-        {...selectionProps}
-        label={label}
-        getFillColor={(value) => getPinColors(value, theme).fill}
-        renderGlyph={(value, isSelected) =>
-          isSelected && <Icon name="check" size={20} tint={getPinColors(value, theme).glyph} />
-        }
-      />
-    );
+function formatAltitudeText(altitudeM: number | null, units: UnitSystem): string {
+  if (altitudeM === null) {
+    return '';
   }
-  return (
-    <>
-      <SelectField
-        label={label}
-        value={t(`targets.colours.${colour}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet {...selectionProps} title={label} onDismiss={() => setIsOpen(false)} />
-      )}
-    </>
-  );
+  const altitude = units === 'imperial' ? altitudeM / METRES_PER_FOOT : altitudeM;
+  return String(roundToDecimals(altitude, ALTITUDE_DECIMAL_COUNT));
 }
 
-export function useTargetForm(initialValues: TargetFormValues): TargetForm {
-  return useForm({ schema: formSchema, initialValues });
+const formSchema = targetSchema.pick(['name', 'collectionId', 'colour', 'icon']).shape({
+  altitudeText: string()
+    .defined()
+    .test((text) => Number.isFinite(parseAltitudeM(text, 'metric') ?? 0)),
+  note: targetNoteSchema.trim(),
+});
+
+export function useTargetForm({ alt, ...initialValues }: TargetFormValues): TargetForm {
+  const { t, units } = useLocalization();
+  const initialAltitudeText = formatAltitudeText(alt, units);
+  const form = useForm({
+    schema: formSchema,
+    initialValues: { ...initialValues, altitudeText: initialAltitudeText },
+    fieldsValidatedOnBlur: ['altitudeText'],
+    describeError: ({ path }) =>
+      path === 'altitudeText' ? t('targets.errors.altitude') : undefined,
+  });
+
+  function submitValues(): TargetFormValues | null {
+    const values = form.submitValues();
+    if (values === null) {
+      return null;
+    }
+    const { altitudeText, ...fields } = values;
+    // The text is rounded, so unchanged text keeps the exact altitude.
+    return {
+      ...fields,
+      alt: altitudeText === initialAltitudeText ? alt : parseAltitudeM(altitudeText, units),
+    };
+  }
+
+  return { ...form, submitValues };
 }
 
 /** The fields that every source of a target shares. */
 export function TargetFields({ form }: { readonly form: TargetForm }): ReactElement {
-  const { t } = useLocalization();
-  const { colors } = useAppTheme();
+  const { t, units } = useLocalization();
   const { values, changeValues, getFieldProps } = form;
   return (
     <>
@@ -87,23 +89,17 @@ export function TargetFields({ form }: { readonly form: TargetForm }): ReactElem
         selectTextOnFocus
         characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
       />
+      <PinFields pin={values} onChange={changeValues} />
       <CollectionField
         collectionId={values.collectionId}
         onChange={(collectionId) => changeValues({ collectionId })}
       />
-      <ColourField colour={values.colour} onChange={(colour) => changeValues({ colour })} />
-      <SwatchPicker
-        label={t('targets.form.icon')}
-        options={[null, ...TARGET_ICONS].map((value) => ({
-          value,
-          label: t(`targets.icons.${value ?? 'initial'}`),
-        }))}
-        selectedValue={values.icon}
-        onSelect={(icon) => changeValues({ icon })}
-        getFillColor={() => colors.surfaceVariant}
-        renderGlyph={(icon) => (
-          <Icon name={icon === null ? 'format-letter-case' : TARGET_ICON_NAMES[icon]} size={20} />
-        )}
+      <TextField
+        {...getFieldProps('altitudeText')}
+        label={t(`targets.form.altitude.${units}`)}
+        script="latin"
+        // The decimal keypad of iOS has no minus sign.
+        keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
       />
       <TextField {...getFieldProps('note')} label={t('targets.form.note')} multiline />
     </>

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import type { GeoFileFormat, SkippedEntry, Waypoint } from '../../../core/geo-files/GeoFile';
+import type { GeoFileFormat, ParsedWaypoint, SkippedEntry } from '../../../core/geo-files/GeoFile';
 import { MAXIMUM_NOTE_LENGTH } from '../../../store/targets';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { IconTile } from '../../../ui/components/IconTile';
-import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
+import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -17,94 +17,52 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../track/model/planTrackImport';
 import { CollectionField } from '../form/CollectionField';
-import { commitImport, deriveCollectionName } from '../model/commitImport';
+import { commitImport, getDefaultCollectionName } from '../model/commitImport';
 import type { ImportPlan } from '../model/planImport';
 import { PlaceRow } from '../PlaceRow';
+import { ColumnUses, ImportSummary } from './ImportSummary';
 import { describeImport } from './importTexts';
-
-interface ImportSummaryProps {
-  readonly fileName: string;
-  readonly plan: ImportPlan;
-}
-
-function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElement {
-  const { t, formatter } = useLocalization();
-  const placeCount = plan.newWaypoints.length + plan.duplicateCount;
-  const duplicateCount = plan.duplicateCount + plan.duplicateTrackCount;
-  return (
-    <ListGroup>
-      <ListRow
-        leading={<IconTile icon="file-marker-outline" tone="primary" />}
-        title={fileName || plan.format.toUpperCase()}
-        subtitle={t('targets.library.count', {
-          count: placeCount,
-          value: formatter.formatNumber(placeCount),
-        })}
-        maximumLineCount={2}
-      />
-      {duplicateCount > 0 && (
-        <ListRow
-          leading={<IconTile icon="check-all" />}
-          title={t('targets.import.duplicates')}
-          subtitle={t('targets.import.duplicatesDetail')}
-          value={formatter.formatNumber(duplicateCount)}
-        />
-      )}
-      {plan.newTracks.length > 0 && (
-        <ListRow
-          leading={<IconTile icon="map-marker-path" />}
-          title={t('targets.import.tracks')}
-          subtitle={t('track.import.detail')}
-          value={formatter.formatNumber(plan.newTracks.length)}
-        />
-      )}
-      {plan.excessTrackCount > 0 && (
-        <ListRow
-          leading={<IconTile icon="alert-outline" tone="warning" />}
-          title={t('track.import.excess')}
-          subtitle={t('track.import.excessDetail', {
-            maximum: formatter.formatNumber(MAXIMUM_IMPORTED_TRACK_COUNT),
-          })}
-          value={formatter.formatNumber(plan.excessTrackCount)}
-        />
-      )}
-    </ListGroup>
-  );
-}
 
 /** The option value for the file's own groups. No collection ID has a space. */
 const FILE_GROUPS = 'file groups';
-const ENTRY_KINDS = { gpx: 'line', kml: 'line', kmz: 'line', csv: 'row', geojson: 'item' } as const;
-/** Lets the button show its busy state before the transaction blocks the thread. */
-const COMMIT_DELAY_MS = 50;
+const ENTRY_KINDS = {
+  gpx: 'line',
+  kml: 'line',
+  kmz: 'line',
+  csv: 'row',
+  geojson: 'item',
+  tcx: 'line',
+  fit: 'item',
+} as const;
 
-function EntryRow({
-  entry,
-  format,
-}: {
-  readonly entry: Waypoint | SkippedEntry;
+interface EntryRowProps {
+  readonly entry: ParsedWaypoint | SkippedEntry;
   readonly format: GeoFileFormat;
-}): ReactElement {
+  readonly isIsolated: boolean;
+}
+
+function EntryRow({ entry, format, isIsolated }: EntryRowProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const reference = t(`targets.import.entries.${ENTRY_KINDS[format]}`, {
+    number: entry.entryNumber,
+  });
+  const referenceAndName = entry.name === '' ? reference : `${reference} · ${entry.name}`;
   if (!('reason' in entry)) {
     return (
       <PlaceRow
-        icon="map-marker-outline"
+        icon={isIsolated ? 'map-marker-question-outline' : 'map-marker-outline'}
+        tone={isIsolated ? 'warning' : undefined}
         position={entry}
-        title={entry.name}
+        title={isIsolated ? referenceAndName : entry.name}
         subtitle={<CoordinateText position={entry} variant="bodyMedium" color="onSurfaceVariant" />}
       />
     );
   }
-  const reference = t(`targets.import.entries.${ENTRY_KINDS[format]}`, {
-    number: entry.entryNumber,
-  });
   return (
     <ListRow
       leading={<IconTile icon="alert-outline" tone="warning" />}
-      title={entry.name === '' ? reference : `${reference} · ${entry.name}`}
+      title={referenceAndName}
       subtitle={t(`targets.import.reasons.${entry.reason}`, {
         maximum: formatter.formatNumber(MAXIMUM_NOTE_LENGTH),
       })}
@@ -135,26 +93,33 @@ export function ImportPreview({
   const { newWaypoints, skippedEntries } = plan;
   const isEmpty = newWaypoints.length === 0 && plan.newTracks.length === 0;
   const { confirmLabel, doneMessage } = describeImport(plan, localization);
-  const defaultName = deriveCollectionName(fileName);
+  const defaultName = getDefaultCollectionName(plan, fileName);
   const hasGroups = newWaypoints.some(({ group }) => group !== '');
   const fileGroupsLabel =
     hasGroups || defaultName === '' ? t('targets.import.fileGroups') : defaultName;
-  const sections: { key: string; title: string; data: readonly (Waypoint | SkippedEntry)[] }[] = [
+  const sections: {
+    key: string;
+    title: string;
+    data: readonly (ParsedWaypoint | SkippedEntry)[];
+  }[] = [
+    { key: 'isolated', title: t('targets.import.isolated'), data: plan.isolatedWaypoints },
     { key: 'skipped', title: t('targets.import.skipped'), data: skippedEntries },
     { key: 'new', title: t('targets.import.new'), data: newWaypoints },
   ];
 
   async function saveImport(): Promise<void> {
     setIsSaving(true);
-    await new Promise<void>((resolve) => setTimeout(resolve, COMMIT_DELAY_MS));
-    commitImport(
+    await commitImport(
       store,
       plan,
       collectionId === FILE_GROUPS
         ? { kind: 'fileGroups', defaultName }
         : { kind: 'collection', collectionId },
     );
-    navigation.popTo('Tabs', { screen: newWaypoints.length > 0 ? 'Targets' : 'Track' });
+    // The user can close the screen during a long import.
+    if (navigation.isFocused()) {
+      navigation.popTo('Tabs', { screen: newWaypoints.length > 0 ? 'Targets' : 'Track' });
+    }
     // The app's storage banner reports a failed write.
     if (await store.flushChanges()) {
       feedback.showToast({ tone: 'success', message: doneMessage });
@@ -183,19 +148,30 @@ export function ImportPreview({
         windowSize={5}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <View style={styles.header}>
-            <ImportSummary fileName={fileName} plan={plan} />
-            {isEmpty && (
-              <Banner icon="information-outline" title={t('targets.import.nothingNew')} />
-            )}
-            {newWaypoints.length > 0 && (
-              <CollectionField
-                collectionId={collectionId}
-                extraOption={{ value: FILE_GROUPS, label: fileGroupsLabel }}
-                onChange={setCollectionId}
-              />
-            )}
-          </View>
+          <>
+            <View style={styles.header}>
+              <ImportSummary fileName={fileName} plan={plan} />
+              {plan.isTruncated && (
+                <Banner
+                  icon="file-alert-outline"
+                  tone="warning"
+                  title={t('targets.import.truncated')}
+                  message={t('targets.import.truncatedDetail')}
+                />
+              )}
+              {isEmpty && (
+                <Banner icon="information-outline" title={t('targets.import.nothingNew')} />
+              )}
+              {newWaypoints.length > 0 && (
+                <CollectionField
+                  collectionId={collectionId}
+                  extraOption={{ value: FILE_GROUPS, label: fileGroupsLabel }}
+                  onChange={setCollectionId}
+                />
+              )}
+            </View>
+            {plan.columns.length > 0 && <ColumnUses columns={plan.columns} />}
+          </>
         }
         renderSectionHeader={({ section }) => (
           <SectionHeader
@@ -205,7 +181,7 @@ export function ImportPreview({
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <EntryRow entry={item} format={plan.format} />
+            <EntryRow entry={item} format={plan.format} isIsolated={section.key === 'isolated'} />
           </ListGroupItem>
         )}
       />

@@ -1,5 +1,6 @@
 import {
   type GeoFileError,
+  MAXIMUM_FIT_BYTE_COUNT,
   MAXIMUM_GEO_FILE_BYTE_COUNT,
   MAXIMUM_NESTING_DEPTH,
   MAXIMUM_POINT_COUNT,
@@ -39,6 +40,7 @@ export function describeRefusal(
   return t(`targets.import.errors.${key}`, {
     line: lineNumber ?? '',
     megabytes: MAXIMUM_GEO_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
+    fitMegabytes: MAXIMUM_FIT_BYTE_COUNT / BYTES_PER_MEGABYTE,
     depth: MAXIMUM_NESTING_DEPTH,
     places: formatter.formatNumber(MAXIMUM_WAYPOINT_COUNT),
     points: formatter.formatNumber(MAXIMUM_POINT_COUNT),

@@ -48,11 +48,24 @@ function SortButton(): ReactElement {
   );
 }
 
+/** The search text. It is cleared when `targetCount` increases, so that it hides no new target. */
+function useSearchQuery(targetCount: number): [string, (query: string) => void] {
+  const [query, setQuery] = useState('');
+  const [previousCount, setPreviousCount] = useState(targetCount);
+  if (targetCount !== previousCount) {
+    setPreviousCount(targetCount);
+    if (targetCount > previousCount) {
+      setQuery('');
+    }
+  }
+  return [query, setQuery];
+}
+
 export function TargetsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const targets = useObservable(useRuntime().store.targets);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useSearchQuery(targets.length);
   const deferredQuery = useDeferredValue(query);
   const exportActions = useExportActions(t('targets.title'), targets);
   const importAction: Action = {

@@ -1,7 +1,7 @@
 import { launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addCollection, collectionSchema } from '../../../store/collections';
 import { addTarget, targetSchema } from '../../../store/targets';
-import { commitImport } from './commitImport';
+import { commitImport, getDefaultCollectionName } from './commitImport';
 import { EXPORT_FORMATS, exportTargets } from './exportTargets';
 import { ImportSession } from './ImportSession';
 
@@ -24,7 +24,7 @@ async function chooseFile(content) {
 
 async function importRows(rows) {
   const { plan } = await chooseFile(HEADER + rows);
-  commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName: 'Trip' });
+  await commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName: 'Trip' });
   await runtime.store.flushChanges();
   return runtime.store.targets.getValue();
 }
@@ -88,10 +88,12 @@ test('reuses a collection of the same name and puts ungrouped rows in the defaul
 test('writes the collections and targets of an import in one SQL transaction', async () => {
   const executeTransaction = jest.spyOn(runtime.services.database, 'executeTransaction');
 
-  await importRows('Hut,1,2,,Alps\nCamp,3,4');
+  const rows = Array.from({ length: 3000 }, (_, index) => `Hut ${index},1,2,,Alps`);
+
+  await importRows(rows.join('\n'));
 
   expect(executeTransaction).toHaveBeenCalledTimes(1);
-  expect((await launchRuntime(simulator)).store.targets.getValue()).toHaveLength(2);
+  expect((await launchRuntime(simulator)).store.targets.getValue()).toHaveLength(rows.length);
 });
 
 test('returns to idle when reading is cancelled', async () => {
@@ -118,4 +120,27 @@ test.each(EXPORT_FORMATS)('recognizes every target of its own %s export', async 
   const { plan } = await chooseFile(simulator.sharedFiles[0].bytes);
 
   expect(plan).toMatchObject({ format, newWaypoints: [], duplicateCount: 3 });
+});
+
+test.each(EXPORT_FORMATS)(
+  'gives no collection to a target that had none in a %s export',
+  async (format) => {
+    const target = addTarget(runtime.store, { name: 'Hut', lat: 1, lon: 2, source: 'map' });
+    await exportTargets(runtime, { name: 'Targets', targets: [target], format });
+    runtime.store.targets.deleteEntity(target.id);
+    const { plan, fileName } = await chooseFile(simulator.sharedFiles[0].bytes);
+
+    const defaultName = getDefaultCollectionName(plan, fileName);
+    await commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName });
+
+    expect(runtime.store.targets.getValue()).toMatchObject([{ name: 'Hut', collectionId: null }]);
+  },
+);
+
+test('reports a shifted row that is far from all others', async () => {
+  const { plan } = await chooseFile(
+    'name,lat,lon,alt\nA,48.86,2.33,35\nCamp, 2,48.85,2.29\nB,48.88,2.34,130',
+  );
+
+  expect(plan.isolatedWaypoints).toMatchObject([{ entryNumber: 3, name: 'Camp' }]);
 });

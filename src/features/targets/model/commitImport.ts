@@ -1,10 +1,16 @@
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
+import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
+import { runInSlices } from '../../../runtime/Task';
 import type { AppStore } from '../../../store/AppStore';
 import { findOrAddCollection, MAXIMUM_COLLECTION_NAME_LENGTH } from '../../../store/collections';
 import { addTarget, type Target, TARGET_COLOURS } from '../../../store/targets';
 import { putTrack } from '../../../store/tracks';
 import type { ImportPlan } from './planImport';
+
+/** After each batch, the store's listeners process every target, so the count of batches is limited. */
+const MAXIMUM_BATCH_COUNT = 20;
+const MINIMUM_BATCH_SIZE = 250;
 
 export type ImportDestination =
   /** One collection per group of the file. Waypoints without a group go to `defaultName`. */
@@ -33,33 +39,49 @@ function resolveCollectionId(
 }
 
 /** The targets of one group share a colour. */
-function addWaypoints(
+function* addWaypoints(
   store: AppStore,
   waypoints: readonly Waypoint[],
   destination: ImportDestination,
-): void {
+): SlicedWork {
   const fieldsByGroup = new Map<string, Pick<Target, 'collectionId' | 'colour'>>();
-  for (const { name, lat, lon, alt, note, group } of waypoints) {
+
+  function addWaypoint({ name, lat, lon, alt, note, group }: Waypoint): void {
     const groupFields = fieldsByGroup.get(group) ?? {
       collectionId: resolveCollectionId(store, group, destination),
       colour: TARGET_COLOURS[fieldsByGroup.size % TARGET_COLOURS.length],
     };
     fieldsByGroup.set(group, groupFields);
-    addTarget(store, { name, lat, lon, alt, note, source: 'file', ...groupFields });
+    const { collectionId, colour } = groupFields;
+    addTarget(store, { name, lat, lon, alt, note, source: 'file', collectionId, colour });
+  }
+
+  const batchSize = Math.max(MINIMUM_BATCH_SIZE, Math.ceil(waypoints.length / MAXIMUM_BATCH_COUNT));
+  for (let startIndex = 0; startIndex < waypoints.length; startIndex += batchSize) {
+    yield startIndex / waypoints.length;
+    store.runTransaction(() =>
+      waypoints.slice(startIndex, startIndex + batchSize).forEach(addWaypoint),
+    );
   }
 }
 
+/** The collection for the waypoints of `plan` that have no group. Empty for no collection. */
+export function getDefaultCollectionName(plan: ImportPlan, fileName: string): string {
+  return plan.hasExplicitGroups ? '' : deriveCollectionName(fileName);
+}
+
 /**
- * The only place where an import changes the store. Everything is added in one transaction, so
- * all of it reaches the disk or none does.
+ * The only place where an import changes the store. It adds the targets in batches, between which
+ * the screen responds. Everything is written in one SQL transaction, so all of it reaches the disk
+ * or none does.
  */
 export function commitImport(
   store: AppStore,
   plan: ImportPlan,
   destination: ImportDestination,
-): void {
-  store.runTransaction(() => {
-    addWaypoints(store, plan.newWaypoints, destination);
-    plan.newTracks.forEach((track) => putTrack(store, track));
+): Promise<void> {
+  return store.deferWrites(async () => {
+    await runInSlices(addWaypoints(store, plan.newWaypoints, destination));
+    store.runTransaction(() => plan.newTracks.forEach((track) => putTrack(store, track)));
   });
 }

@@ -1,6 +1,7 @@
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import type { GeoFile, SkippedEntry, Waypoint } from '../../../core/geo-files/GeoFile';
+import type { GeoFile, ParsedWaypoint } from '../../../core/geo-files/GeoFile';
 import { parseGeoFile } from '../../../core/geo-files/parseGeoFile';
+import { findIsolatedPoints } from '../../../core/geodesy/findIsolatedPoints';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
@@ -23,20 +24,23 @@ const CONTROL_CHARACTERS = /[^ -\uffff][^!-\uffff]*/g;
 const FULL_TURN_UNITS = 360e7;
 
 /** What an import would add. Nothing is stored until `commitImport`. */
-export interface ImportPlan extends Pick<GeoFile, 'format'>, TrackImportPlan {
+export interface ImportPlan
+  extends Omit<GeoFile, 'waypoints' | 'tracks' | 'routes'>, TrackImportPlan {
   /** Their names, notes and groups are valid for targets and collections. */
-  readonly newWaypoints: readonly Waypoint[];
+  readonly newWaypoints: readonly ParsedWaypoint[];
   /** Waypoints that are targets already, or that the file repeats. */
   readonly duplicateCount: number;
-  readonly skippedEntries: readonly SkippedEntry[];
+  /** The new waypoints that are far from all others, as after a shifted cell or a lost sign. */
+  readonly isolatedWaypoints: readonly ParsedWaypoint[];
 }
 
 function joinLines(text: string): string {
-  return text.replace(CONTROL_CHARACTERS, ' ').trim();
+  // Longer text makes its waypoint a skipped entry, and could have millions of line breaks.
+  return text.length > MAXIMUM_NOTE_LENGTH ? text : text.replace(CONTROL_CHARACTERS, ' ').trim();
 }
 
 /** A name or group that does not fit is shortened, and its whole text goes into the note. */
-function fitWaypoint(waypoint: Waypoint, hasUsableGroups: boolean): Waypoint {
+function fitWaypoint(waypoint: ParsedWaypoint, hasUsableGroups: boolean): ParsedWaypoint {
   // The same in every language, so that a second import finds the first.
   const fullName = joinLines(waypoint.name) || formatCoordinates(waypoint, 'decimal');
   const fullGroup = joinLines(waypoint.group);
@@ -66,7 +70,7 @@ export function* planImport(
   savedTargets: readonly Target[],
   trackContext: TrackImportContext,
 ): SlicedWork<ImportPlan> {
-  const { format, waypoints, ...file } = yield* parseGeoFile(bytes);
+  const { waypoints, tracks, routes, ...file } = yield* parseGeoFile(bytes);
   const savedPlaceKeys = new Set<string>();
   for (const target of savedTargets) {
     savedPlaceKeys.add(createPlaceKey(target));
@@ -74,7 +78,7 @@ export function* planImport(
   }
 
   const hasUsableGroups = new Set(waypoints.map(({ group }) => group)).size <= MAXIMUM_GROUP_COUNT;
-  const newWaypointsByKey = new Map<string, Waypoint>();
+  const newWaypointsByKey = new Map<string, ParsedWaypoint>();
   const skippedEntries = [...file.skippedEntries];
   let duplicateCount = 0;
   for (const parsedWaypoint of waypoints) {
@@ -93,6 +97,10 @@ export function* planImport(
     yield 1;
   }
   const newWaypoints = [...newWaypointsByKey.values()];
-  const trackPlan = yield* planTrackImport(file, trackContext);
-  return { ...trackPlan, format, newWaypoints, duplicateCount, skippedEntries };
+  const isolatedPoints = yield* findIsolatedPoints(waypoints);
+  const isolatedWaypoints = isolatedPoints
+    .map((waypoint) => fitWaypoint(waypoint, hasUsableGroups))
+    .filter((waypoint) => !savedPlaceKeys.has(createPlaceKey(waypoint)));
+  const trackPlan = yield* planTrackImport({ tracks, routes }, trackContext);
+  return { ...file, ...trackPlan, newWaypoints, isolatedWaypoints, duplicateCount, skippedEntries };
 }

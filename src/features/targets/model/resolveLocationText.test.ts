@@ -2,9 +2,10 @@ import { formatTargetMessage } from './exportTargets';
 import { resolveLocationText } from './resolveLocationText';
 
 const SYDNEY = { lat: -33.87, lon: 151.21 };
+const PARIS = { lat: 48.85, lon: 2.3 };
 const EIFFEL_TOWER = { lat: expect.closeTo(48.8583, 3), lon: expect.closeTo(2.2944, 3) };
 
-test.each(['Paris', '75007 Paris, France', 'París, Francia', 'باريس، فرنسا'])(
+test.each(['75007 Paris, France', 'París, Francia', 'باريس، فرنسا'])(
   'resolves a short Plus Code in %s far from the user',
   (locality) => {
     expect(resolveLocationText(`V75V+8Q ${locality}`, SYDNEY, 'en')).toMatchObject({
@@ -13,7 +14,7 @@ test.each(['Paris', '75007 Paris, France', 'París, Francia', 'باريس، فر
   },
 );
 
-test.each(['Paris, Texas', 'Portland, ME, United States', 'Giverny, Paris', 'London'])(
+test.each(['Paris', 'Paris, Texas', 'Portland, ME, United States', 'Giverny, Paris', 'London'])(
   'offers candidates instead of guessing the locality %s',
   (locality) => {
     const result = resolveLocationText(`V75V+8Q ${locality}`, SYDNEY, 'en');
@@ -39,3 +40,22 @@ test.each(['A&B (north)', 'مخيم 2', 'Gate 12, 14', 'Km 12.5'])(
     });
   },
 );
+
+test('resolves a short Plus Code whose town agrees with the position of the user', () => {
+  expect(resolveLocationText('V75V+8Q Paris', PARIS, 'en')).toMatchObject({
+    location: EIFFEL_TOWER,
+  });
+});
+
+test('offers the position near the user first for a town with a distant namesake', () => {
+  const { candidates } = resolveLocationText('W9P5+6W Saint-Denis', PARIS, 'en');
+
+  expect(candidates[0]).toMatchObject({
+    lat: expect.closeTo(48.9356, 3),
+    lon: expect.closeTo(2.3598, 3),
+  });
+});
+
+test('reports that the position of the user completed a short Plus Code', () => {
+  expect(resolveLocationText('V75V+8Q', PARIS, 'en').location.isCompletedByReference).toBe(true);
+});

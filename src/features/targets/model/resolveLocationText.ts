@@ -8,6 +8,7 @@ import {
   parseLocation,
 } from '../../../core/coordinates/parseLocation';
 import type { LatLon } from '../../../core/geodesy/LatLon';
+import { selectNearest } from '../../../core/geodesy/selectNearest';
 import {
   getLibraryEntries,
   type LibraryEntry,
@@ -24,15 +25,31 @@ const ADDRESS_SEPARATOR = /[,،\n]| - /;
 export interface ResolvedLocation extends ParsedLocation {
   /** The library city that completed a short Plus Code. */
   readonly locality?: LibraryPlace;
+  /** The reference position completed a short Plus Code. */
+  readonly isCompletedByReference?: boolean;
 }
 
-export interface LocationTextError extends Omit<LocationParseError, 'error' | 'candidates'> {
+export interface LocationTextError extends Omit<
+  LocationParseError,
+  'error' | 'candidates' | 'suggestion'
+> {
   readonly error: LocationErrorCode | 'too_long';
   /** Positions that the user can choose from. */
   readonly candidates?: readonly ResolvedLocation[];
 }
 
 export type LocationTextResult = { readonly location: ResolvedLocation } | LocationTextError;
+
+/** The results for ordinary text, which has no coordinates. */
+const PLAIN_TEXT_ERRORS: readonly LocationTextError['error'][] = [
+  'no_location',
+  'incomplete',
+  'needs_geocoding',
+];
+
+export function isPlainText({ error }: LocationTextError): boolean {
+  return PLAIN_TEXT_ERRORS.includes(error);
+}
 
 function findCities(normalizedName: string): LibraryEntry[] {
   const pattern = createExactPattern(normalizedName);
@@ -47,33 +64,64 @@ function isInArea(city: LibraryEntry, normalizedAreaName: string): boolean {
     .some((name) => name !== null && normalizeSearchText(name) === normalizedAreaName);
 }
 
+function isPositionInAreas(position: LatLon, normalizedAreaNames: readonly string[]): boolean {
+  const [{ item }] = selectNearest(position, getLibraryEntries(), 1);
+  return normalizedAreaNames.every((areaName) => isInArea(item, areaName));
+}
+
+function decodeShortPlusCode(shortPlusCode: string, reference: LatLon): ParsedLocation[] {
+  const result = parseLocation(shortPlusCode, reference);
+  return 'location' in result ? [result.location] : (result.candidates ?? []);
+}
+
 /**
- * A short code repeats every degree, so a namesake of the locality gives a wrong position. The
- * result is therefore a location only when one city agrees with every part of the address.
+ * A short code repeats every degree, so a namesake of the locality gives a wrong position, and the
+ * library lacks most namesakes. One matching city is therefore certain only if the user's position
+ * gives the same result, or if the address names a region or country that the user is not in.
  */
-function resolveShortPlusCode(error: LocationParseError, language: Language): LocationTextResult {
+function resolveShortPlusCode(
+  error: LocationParseError,
+  reference: LatLon | null,
+  language: Language,
+): LocationTextResult {
   const { query = '', shortPlusCode = '' } = error;
-  const decodeNear = (city: LibraryEntry): ResolvedLocation[] => {
-    const result = parseLocation(shortPlusCode, city);
-    return 'location' in result
-      ? [{ ...result.location, locality: translateEntry(city, language) }]
-      : [];
-  };
+  const decodeNearCity = (city: LibraryEntry): ResolvedLocation[] =>
+    decodeShortPlusCode(shortPlusCode, city).map((location) => ({
+      ...location,
+      locality: translateEntry(city, language),
+    }));
   const [cityName = '', ...areaNames] = query
     .split(ADDRESS_SEPARATOR)
     .map((part) => normalizeSearchText(part.replace(/\d+/g, '')))
     .filter((name) => name !== '');
   const matches = findCities(cityName)
     .filter((city) => areaNames.every((areaName) => isInArea(city, areaName)))
-    .flatMap(decodeNear);
-  if (matches.length === 1) {
+    .flatMap(decodeNearCity);
+  const nearbyLocations =
+    reference !== null && (matches.length === 0 || isPositionInAreas(reference, areaNames))
+      ? decodeShortPlusCode(shortPlusCode, reference)
+      : [];
+  const isNearby = (location: LatLon): boolean =>
+    nearbyLocations.some(({ lat, lon }) => lat === location.lat && lon === location.lon);
+  const isInOtherArea = areaNames.length > 0 && nearbyLocations.length === 0;
+  if (matches.length === 1 && (isInOtherArea || isNearby(matches[0]))) {
     return { location: matches[0] };
   }
+
   const cities = new Set([cityName, ...areaNames].flatMap(findCities));
+  const cityCandidates = [...cities].slice(0, MAXIMUM_CANDIDATE_COUNT).flatMap(decodeNearCity);
   return {
     ...error,
-    candidates: [...cities].slice(0, MAXIMUM_CANDIDATE_COUNT).flatMap(decodeNear),
+    candidates: [
+      ...nearbyLocations.map((location) => ({ ...location, isCompletedByReference: true })),
+      ...cityCandidates.filter((candidate) => !isNearby(candidate)),
+    ],
   };
+}
+
+function needsReference(text: string): boolean {
+  const result = parseLocation(text);
+  return 'error' in result && result.error === 'needs_reference';
 }
 
 /** `parseLocation`, with the library as the source of localities. `reference` is the user's position. */
@@ -86,7 +134,14 @@ export function resolveLocationText(
     return { error: 'too_long' };
   }
   const result = parseLocation(text, reference ?? undefined);
-  const hasLocality =
-    'error' in result && result.error === 'needs_geocoding' && result.shortPlusCode !== undefined;
-  return hasLocality ? resolveShortPlusCode(result, language) : result;
+  if ('location' in result) {
+    return needsReference(text)
+      ? { location: { ...result.location, isCompletedByReference: true } }
+      : result;
+  }
+  const { suggestion, ...error } = result;
+  if (error.error === 'needs_geocoding' && error.shortPlusCode !== undefined) {
+    return resolveShortPlusCode(error, reference, language);
+  }
+  return suggestion === undefined ? error : { ...error, candidates: [suggestion] };
 }

@@ -60,7 +60,7 @@ function* convertTrack(
   const metadata = createTrackMetadata({
     id: bytesToHex(hash.digest().subarray(0, ID_BYTE_COUNT)),
     name: truncateText(
-      name.replace(/\s+/g, ' ') || defaultName || originText,
+      name.split(/\s+/, MAXIMUM_TRACK_NAME_LENGTH).join(' ') || defaultName || originText,
       MAXIMUM_TRACK_NAME_LENGTH,
     ),
     state: 'finished',

@@ -26,7 +26,7 @@ async function importFile({ simulator, runtime }, file) {
   simulator.filesToPick.push(file);
   await importSession.chooseFile();
   const { plan } = importSession.state.getValue();
-  commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
+  await commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
   return plan;
 }
 

@@ -14,6 +14,20 @@ export const es: Translation<typeof en> = {
     noTargets: 'Aquí aparecen los lugares que guardes como destinos.',
     noMatch: 'Ningún destino coincide.',
   },
+  search: {
+    placeholder: 'Busca o pega',
+    back: 'Volver a la búsqueda',
+    hint: 'Un lugar, una dirección, coordenadas o un enlace de mapa',
+    sourcesTitle: 'Otras formas de añadir',
+    sources: {
+      map: 'Marca un punto',
+      coords: 'Grados o cuadrícula',
+      photo: 'Dónde se tomó',
+      qr: 'Escanea un lugar',
+      note: 'Desde un mensaje',
+      library: 'Sin conexión',
+    },
+  },
   noCollection: 'Sin colección',
   sources: {
     map: 'Del mapa',
@@ -29,6 +43,8 @@ export const es: Translation<typeof en> = {
   form: {
     collection: 'Colección',
     newCollection: 'Nueva colección',
+    pin: 'Color e icono',
+    altitude: { metric: 'Altitud (m)', imperial: 'Altitud (pies)' },
     colour: 'Color',
     icon: 'Icono',
     note: 'Nota',
@@ -64,6 +80,12 @@ export const es: Translation<typeof en> = {
     label: 'Latitud, longitud',
     hint: 'En decimal, o en grados, minutos y segundos',
     paste: 'Pegar',
+    emptyClipboard: 'No hay texto que pegar.',
+    mapCenter: 'El centro de este mapa',
+    mapCenterRemark: 'El enlace no marca ningún lugar. Comprueba que es el punto que buscas.',
+    completedByPosition: 'Código completado con tu ubicación',
+    completedByLocality: 'Código completado con {{name}}',
+    offset: '{{distance}} a {{bearing}} del norte verdadero, desde {{origin}}',
     readAs: 'Lo leemos así',
     distanceAndBearing: 'A {{distance}} · {{bearing}}',
     emptyTitle: 'Aún no hay lugar que mostrar',
@@ -79,6 +101,11 @@ export const es: Translation<typeof en> = {
     conflicting_hemisphere: 'Usa N o S y E u O, sin signo menos.',
     incomplete: 'Escribe la latitud y la longitud.',
     ambiguous: 'Esto puede indicar más de un lugar.',
+    unconfirmed: 'Puede que estos números no sean coordenadas.',
+    uncertainLocality: 'No sabemos con certeza de qué localidad es este código.',
+    invalid_offset:
+      'Indica una sola distancia, sin separador de miles, y un rumbo desde el norte verdadero, como 1200 m 245°.',
+    altitude: 'Escribe un número sin separador de miles, como 1250.',
     invalid_grid_reference: 'Esta referencia UTM o MGRS no es válida.',
     unsupported_crs: 'Estas coordenadas no están en WGS 84, el sistema del GPS.',
     needs_reference: 'Un Plus Code corto necesita una localidad o tu ubicación.',
@@ -134,6 +161,10 @@ export const es: Translation<typeof en> = {
     untagged: 'Se guardó sin lugar. Puedes señalar el punto en el mapa.',
     redacted:
       'El teléfono oculta la ubicación de las fotos. Permite el acceso a las fotos o señala el punto en el mapa.',
+    void_fix:
+      'La cámara no tenía señal GPS, así que el lugar guardado puede ser antiguo. Puedes señalar el punto tú.',
+    unsupported_crs:
+      'Sus coordenadas no están en WGS 84, el sistema del GPS, y podrían desviarse mucho. Puedes señalar el punto tú.',
     dropPin: 'Marcar en el mapa',
     unreadable: 'No se puede usar esta foto',
     too_large: 'Ocupa más de {{maximum}} MB.',
@@ -238,13 +269,29 @@ export const es: Translation<typeof en> = {
   import: {
     title: 'Importar un archivo',
     introTitle: 'Trae tus lugares',
-    introMessage: 'GPX, KML, KMZ, GeoJSON o CSV. Verás su contenido antes de guardar nada.',
+    introMessage:
+      'GPX, KML, KMZ, GeoJSON, TCX, FIT o CSV. Verás su contenido antes de guardar nada.',
     choose: 'Elegir un archivo',
     chooseAnother: 'Elegir otro archivo',
     reading: 'Leyendo el archivo',
     saving: 'Guardando…',
     new: 'Destinos nuevos',
     skipped: 'No se pueden importar',
+    isolated: 'Revisa: lejos de todos los demás',
+    truncated: 'Este archivo está incompleto',
+    truncatedDetail: 'Le falta el final. Puedes importar lo anterior.',
+    columns: 'Uso de las columnas',
+    uses: {
+      name: 'Nombre',
+      latitude: 'Latitud',
+      longitude: 'Longitud',
+      position: 'Posición',
+      altitude: 'Altitud',
+      time: 'Hora',
+      group: 'Colección',
+      note: 'Nota',
+      unused: 'No se importa',
+    },
     nothingNew: 'No hay nada nuevo que importar',
     duplicates: 'Ya guardados o repetidos',
     duplicatesDetail: 'No se añaden otra vez',
@@ -265,6 +312,7 @@ export const es: Translation<typeof en> = {
       missing_coordinates: 'Falta la latitud o la longitud.',
       invalid_coordinates: 'No se pueden leer las coordenadas.',
       ambiguous_coordinates: 'Las coordenadas pueden indicar más de un lugar.',
+      missing_hemisphere: 'A la zona UTM le falta la letra o el hemisferio, como 30T.',
       latitude_out_of_range: 'La latitud no está entre −90 y 90.',
       longitude_out_of_range: 'La longitud no está entre −180 y 180.',
       invalid_altitude: 'La altitud no es un número claro.',
@@ -277,12 +325,16 @@ export const es: Translation<typeof en> = {
       too_large: 'Contiene más de {{megabytes}} MB. Exporta una parte más pequeña.',
       too_many_points:
         'Tiene más de {{places}} lugares o {{points}} de puntos. Exporta una parte más pequeña.',
+      fit_too_large: 'Un archivo FIT admite hasta {{fitMegabytes}} MB. Expórtalo como GPX.',
+      too_complex: 'Tiene demasiados elementos para un teléfono. Exporta una parte más pequeña.',
+      missing_zone:
+        'Sus coordenadas de cuadrícula no tienen zona. Para UTM, añade una columna «zona» con valores como 30T. Exporta otras cuadrículas como latitud y longitud.',
       too_deep: 'Su contenido tiene más de {{depth}} niveles anidados.',
       empty: 'El archivo está vacío.',
       not_utf8:
         'No es texto UTF-8. Expórtalo como GPX o KML, o guarda la hoja de cálculo como «CSV UTF-8».',
       unsupported_format:
-        'No es GPX, KML, KMZ, GeoJSON ni CSV. Guarda antes la hoja de cálculo como «CSV UTF-8».',
+        'No es GPX, KML, KMZ, GeoJSON, TCX, FIT ni CSV. Guarda antes la hoja de cálculo como «CSV UTF-8».',
       unsupported_crs:
         'Sus coordenadas no están en WGS 84, el sistema del GPS. Expórtalo como EPSG:4326.',
       missing_columns: 'No es GPX, KML ni GeoJSON, y no tiene columnas «latitud» y «longitud».',

@@ -14,6 +14,20 @@ export const fr: Translation<typeof en> = {
     noTargets: 'Les lieux enregistrés comme repères apparaissent ici.',
     noMatch: 'Aucun repère ne correspond.',
   },
+  search: {
+    placeholder: 'Rechercher ou coller',
+    back: 'Revenir à la recherche',
+    hint: 'Un lieu, une adresse, des coordonnées ou un lien de carte',
+    sourcesTitle: 'Autres façons d’ajouter',
+    sources: {
+      map: 'Placer une épingle',
+      coords: 'Degrés ou grille',
+      photo: 'Là où elle a été prise',
+      qr: 'Scanner un lieu',
+      note: 'Depuis un message',
+      library: 'Même hors ligne',
+    },
+  },
   noCollection: 'Sans collection',
   sources: {
     map: 'Depuis la carte',
@@ -29,6 +43,8 @@ export const fr: Translation<typeof en> = {
   form: {
     collection: 'Collection',
     newCollection: 'Nouvelle collection',
+    pin: 'Couleur et icône',
+    altitude: { metric: 'Altitude (m)', imperial: 'Altitude (pi)' },
     colour: 'Couleur',
     icon: 'Icône',
     note: 'Note',
@@ -64,6 +80,12 @@ export const fr: Translation<typeof en> = {
     label: 'Latitude, longitude',
     hint: 'En décimal, ou en degrés, minutes et secondes',
     paste: 'Coller',
+    emptyClipboard: 'Il n’y a aucun texte à coller.',
+    mapCenter: 'Le centre de cette carte',
+    mapCenterRemark: 'Le lien ne marque aucun lieu. Vérifiez que c’est le bon endroit.',
+    completedByPosition: 'Code complété avec votre position',
+    completedByLocality: 'Code complété avec {{name}}',
+    offset: '{{distance}} à {{bearing}} du nord géographique, depuis {{origin}}',
     readAs: 'Nous avons lu',
     distanceAndBearing: 'À {{distance}} · {{bearing}}',
     emptyTitle: 'Aucun lieu à afficher',
@@ -79,6 +101,11 @@ export const fr: Translation<typeof en> = {
     conflicting_hemisphere: 'Indiquez N ou S, puis E ou O, sans signe moins.',
     incomplete: 'Saisissez la latitude et la longitude.',
     ambiguous: 'Cela peut désigner plusieurs lieux.',
+    unconfirmed: 'Ces nombres ne sont peut-être pas des coordonnées.',
+    uncertainLocality: 'Impossible de savoir dans quelle ville se trouve ce code.',
+    invalid_offset:
+      'Indiquez une seule distance, sans séparateur de milliers, et un cap depuis le nord géographique, comme 1200 m 245°.',
+    altitude: 'Saisissez un nombre sans séparateur de milliers, comme 1250.',
     invalid_grid_reference: 'Cette référence UTM ou MGRS n’est pas valide.',
     unsupported_crs: 'Ces coordonnées ne sont pas en WGS 84, le système du GPS.',
     needs_reference: 'Un Plus Code court demande un nom de ville ou votre position.',
@@ -136,6 +163,10 @@ export const fr: Translation<typeof en> = {
     untagged: 'Elle a été enregistrée sans lieu. Vous pouvez indiquer l’endroit vous-même.',
     redacted:
       'Le téléphone masque le lieu des photos. Autorisez l’accès aux photos ou indiquez l’endroit vous-même.',
+    void_fix:
+      'L’appareil n’avait pas de signal GPS : le lieu enregistré peut être ancien. Vous pouvez indiquer l’endroit vous-même.',
+    unsupported_crs:
+      'Ses coordonnées ne sont pas en WGS 84, le système du GPS, et peuvent être très décalées. Vous pouvez indiquer l’endroit vous-même.',
     dropPin: 'Placer une épingle',
     unreadable: 'Photo inutilisable',
     too_large: 'Elle dépasse {{maximum}} Mo.',
@@ -242,13 +273,28 @@ export const fr: Translation<typeof en> = {
     title: 'Importer un fichier',
     introTitle: 'Retrouvez tous vos lieux',
     introMessage:
-      'GPX, KML, KMZ, GeoJSON ou CSV. Vous verrez son contenu avant tout enregistrement.',
+      'GPX, KML, KMZ, GeoJSON, TCX, FIT ou CSV. Vous verrez son contenu avant tout enregistrement.',
     choose: 'Choisir un fichier',
     chooseAnother: 'Choisir un autre fichier',
     reading: 'Lecture du fichier',
     saving: 'Enregistrement…',
     new: 'Nouveaux repères',
     skipped: 'Import impossible',
+    isolated: 'À vérifier : loin de tous les autres',
+    truncated: 'Ce fichier est incomplet',
+    truncatedDetail: 'Il en manque la fin. Vous pouvez importer ce qui précède.',
+    columns: 'Utilisation des colonnes',
+    uses: {
+      name: 'Nom',
+      latitude: 'Latitude',
+      longitude: 'Longitude',
+      position: 'Position',
+      altitude: 'Altitude',
+      time: 'Heure',
+      group: 'Collection',
+      note: 'Note',
+      unused: 'Non importé',
+    },
     nothingNew: 'Rien de nouveau à importer',
     duplicates: 'Déjà enregistrés ou en double',
     duplicatesDetail: 'Ils ne sont pas ajoutés à nouveau',
@@ -269,6 +315,7 @@ export const fr: Translation<typeof en> = {
       missing_coordinates: 'Il manque la latitude ou la longitude.',
       invalid_coordinates: 'Les coordonnées sont illisibles.',
       ambiguous_coordinates: 'Les coordonnées peuvent désigner plusieurs lieux.',
+      missing_hemisphere: 'Il manque la lettre ou l’hémisphère de la zone UTM, comme 30T.',
       latitude_out_of_range: 'La latitude n’est pas entre −90 et 90.',
       longitude_out_of_range: 'La longitude n’est pas entre −180 et 180.',
       invalid_altitude: 'L’altitude n’est pas un nombre clair.',
@@ -282,12 +329,17 @@ export const fr: Translation<typeof en> = {
       too_large: 'Il contient plus de {{megabytes}} Mo. Exportez-en une partie.',
       too_many_points:
         'Il contient plus de {{places}} lieux ou {{points}} de points. Exportez-en une partie.',
+      fit_too_large: 'Un fichier FIT est limité à {{fitMegabytes}} Mo. Exportez-le plutôt en GPX.',
+      too_complex:
+        'Il contient trop d’éléments pour un téléphone. Exportez-en une plus petite partie.',
+      missing_zone:
+        'Ses coordonnées de grille n’ont pas de zone. Pour l’UTM, ajoutez une colonne « zone », par exemple 30T. Exportez les autres grilles en latitude et longitude.',
       too_deep: 'Son contenu est imbriqué sur plus de {{depth}} niveaux.',
       empty: 'Le fichier est vide.',
       not_utf8:
         'Ce n’est pas du texte UTF-8. Exportez-le en GPX ou KML, ou enregistrez le tableau en « CSV UTF-8 ».',
       unsupported_format:
-        'Ce n’est pas du GPX, KML, KMZ, GeoJSON ou CSV. Enregistrez d’abord un classeur en « CSV UTF-8 ».',
+        'Ce n’est pas du GPX, KML, KMZ, GeoJSON, TCX, FIT ou CSV. Enregistrez d’abord un classeur en « CSV UTF-8 ».',
       unsupported_crs:
         'Ses coordonnées ne sont pas en WGS 84, le système du GPS. Exportez-le en EPSG:4326.',
       missing_columns:

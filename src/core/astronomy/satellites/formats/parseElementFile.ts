@@ -1,4 +1,5 @@
 import type { SlicedWork } from '../../../state/SlicedWork';
+import { findExceededJsonLimit, type JsonLimits } from '../../../text/findExceededJsonLimit';
 import { decodeUtf8 } from '../../../text/unicode';
 import { createSatellite, type Satellite } from '../Satellite';
 import { ElementFileError, MAXIMUM_SATELLITE_COUNT } from './ElementFileError';
@@ -6,28 +7,43 @@ import { findCsvHeaderIndex, readCsvRecords } from './readCsvRecords';
 import { readTleRecords } from './readTleRecords';
 import { type RawRecord, validateOmmRecord } from './validateOmmRecord';
 
-function readJsonRecords(text: string): RawRecord[] {
+/** Space-Track's records have 40 members each. */
+const JSON_LIMITS: JsonLimits = { depth: 10, memoryByteCount: 2400 * MAXIMUM_SATELLITE_COUNT };
+/** A three-line set with an empty line after each of its lines. */
+const MAXIMUM_LINE_COUNT = 6 * MAXIMUM_SATELLITE_COUNT;
+
+function* readJsonRecords(text: string): SlicedWork<RawRecord[]> {
+  const exceededLimit = yield* findExceededJsonLimit(text, JSON_LIMITS);
+  if (exceededLimit !== null) {
+    throw new ElementFileError(
+      exceededLimit === 'depth' ? 'unsupported_format' : 'too_many_satellites',
+    );
+  }
   let content: unknown;
   try {
     content = JSON.parse(text);
   } catch {
     throw new ElementFileError('malformed');
   }
-  const records = (Array.isArray(content) ? content : [content]).map(
-    (fields, index): RawRecord => ({ fields: fields ?? {}, entryNumber: index + 1 }),
-  );
+  // One record above the limit is enough for the caller to refuse the file.
+  const records = (Array.isArray(content) ? content : [content])
+    .slice(0, MAXIMUM_SATELLITE_COUNT + 1)
+    .map((fields, index): RawRecord => ({ fields: fields ?? {}, entryNumber: index + 1 }));
   return records.some(({ fields }) => fields.MEAN_MOTION !== undefined) ? records : [];
 }
 
 function* readRecords(text: string): SlicedWork<RawRecord[]> {
   if (/^\s*[[{]|"MEAN_MOTION"\s*:/.test(text)) {
-    return readJsonRecords(text);
+    return yield* readJsonRecords(text);
   }
   // The XML and key-value encodings of OMM have the keywords of a CSV header.
   if (/^\s*(?:<|CCSDS_OMM_VERS\s*=)/.test(text)) {
     return [];
   }
-  const lines = text.split(/\r\n?|\n/);
+  const lines = text.split(/\r\n?|\n/, MAXIMUM_LINE_COUNT + 1);
+  if (lines.length > MAXIMUM_LINE_COUNT) {
+    throw new ElementFileError('too_many_satellites');
+  }
   const headerIndex = findCsvHeaderIndex(lines);
   return yield* headerIndex === -1 ? readTleRecords(lines) : readCsvRecords(lines, headerIndex);
 }

@@ -1,11 +1,12 @@
 import Papa from 'papaparse';
 
 import type { SlicedWork } from '../../../state/SlicedWork';
-import { ElementFileError } from './ElementFileError';
+import { ElementFileError, MAXIMUM_SATELLITE_COUNT } from './ElementFileError';
 import type { RawRecord } from './validateOmmRecord';
 
 /** Title rows above the header are skipped up to this count. */
 const MAXIMUM_HEADER_INDEX = 20;
+const MAXIMUM_LINE_LENGTH = 20_000;
 const HEADER = /mean[ _-]?motion|norad[ _-]?cat[ _-]?id/i;
 const REQUIRED_COLUMNS = [
   'NORAD_CAT_ID',
@@ -29,8 +30,17 @@ export function* readCsvRecords(
   headerIndex: number,
 ): SlicedWork<RawRecord[]> {
   const delimiter = /[,;\t|]/.exec(lines[headerIndex])?.[0] ?? ',';
-  const rows = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), { delimiter }).data;
-  const keywords = rows[0].map((title) =>
+
+  /** One line at a time, because all cells at once take ten times the memory of the text. */
+  function splitLine(lineIndex: number): string[] {
+    if (lines[lineIndex].length > MAXIMUM_LINE_LENGTH) {
+      throw new ElementFileError('invalid_row', { entryNumber: lineIndex + 1 });
+    }
+    return Papa.parse<string[]>(lines[lineIndex], { delimiter, newline: '\n' }).data[0] ?? [];
+  }
+
+  const headerCells = splitLine(headerIndex);
+  const keywords = headerCells.map((title) =>
     title
       .trim()
       .toUpperCase()
@@ -43,11 +53,15 @@ export function* readCsvRecords(
 
   const epochIndex = keywords.indexOf('EPOCH');
   const records: RawRecord[] = [];
-  for (let rowIndex = 1; rowIndex < rows.length; rowIndex++) {
-    const cells = rows[rowIndex];
-    const entryNumber = headerIndex + rowIndex + 1;
+  for (
+    let lineIndex = headerIndex + 1;
+    lineIndex < lines.length && records.length <= MAXIMUM_SATELLITE_COUNT;
+    lineIndex++
+  ) {
+    const cells = splitLine(lineIndex);
+    const entryNumber = lineIndex + 1;
     // Concatenated files repeat the header.
-    if (cells[epochIndex] === rows[0][epochIndex] || cells.every(isBlank)) {
+    if (cells[epochIndex] === headerCells[epochIndex] || cells.every(isBlank)) {
       continue;
     }
     // With a cell too many or too few, valid numbers would land in the wrong columns.
@@ -59,7 +73,7 @@ export function* readCsvRecords(
     }
     const fields = Object.fromEntries(keywords.map((keyword, index) => [keyword, cells[index]]));
     records.push({ entryNumber, fields });
-    yield rowIndex / rows.length;
+    yield lineIndex / lines.length;
   }
   return records;
 }

@@ -8,43 +8,49 @@ import { GeoFileError, MAXIMUM_GEO_FILE_BYTE_COUNT } from './GeoFileError';
 /** DEFLATE expands at most 1,032-fold, so one chunk yields at most 8.5 MB. */
 const CHUNK_BYTE_COUNT = 8192;
 
-function isKmlPath(path: string): boolean {
-  return /\.kml$/i.test(path) && !path.startsWith('__MACOSX/');
-}
+/** In order of precedence. An archive with several formats holds attachments, or the same data twice. */
+const ENTRY_PATTERNS = [/\.kml$/i, /\.gpx$/i, /\.geojson$/i, /\.tcx$/i, /\.fit$/i, /\.csv$/i];
+const MAXIMUM_ENTRY_COUNT = 50_000;
 
 function checkUnzippedSize(byteCount: number): void {
   if (byteCount > MAXIMUM_GEO_FILE_BYTE_COUNT) {
     throw new GeoFileError(
       'too_large',
-      `Unzipped KML exceeds ${MAXIMUM_GEO_FILE_BYTE_COUNT} bytes`,
+      `Unzipped content exceeds ${MAXIMUM_GEO_FILE_BYTE_COUNT} bytes`,
     );
   }
 }
 
 /** Reads only the central directory. */
-function listKmlEntries(archive: Uint8Array): UnzipFileInfo[] {
+function listReadableEntries(archive: Uint8Array): UnzipFileInfo[] {
   const entries: UnzipFileInfo[] = [];
   unzipSync(archive, {
     filter(entry) {
-      entries.push(entry);
+      if (entries.push(entry) > MAXIMUM_ENTRY_COUNT) {
+        throw new GeoFileError('too_complex', `More than ${MAXIMUM_ENTRY_COUNT} ZIP entries`);
+      }
       return false;
     },
   });
-  return entries.filter(({ name }) => isKmlPath(name));
+  const entriesByFormat = ENTRY_PATTERNS.map((pattern) =>
+    entries.filter(({ name }) => pattern.test(name) && !name.startsWith('__MACOSX/')),
+  );
+  return entriesByFormat.find(({ length }) => length > 0) ?? [];
 }
 
-function* inflateKmlEntries(archive: Uint8Array): SlicedWork<Uint8Array[]> {
-  const entries = listKmlEntries(archive);
+function* inflateEntries(archive: Uint8Array): SlicedWork<Uint8Array[]> {
+  const entries = listReadableEntries(archive);
   if (entries.length === 0) {
-    throw new GeoFileError('unsupported_format', 'The ZIP archive contains no KML file');
+    throw new GeoFileError('unsupported_format', 'The ZIP archive contains no waypoint file');
   }
   const declaredByteCount = entries.reduce((sum, { originalSize }) => sum + originalSize, 0);
   checkUnzippedSize(declaredByteCount);
 
+  const paths = new Set(entries.map(({ name }) => name));
   const chunksByFile: Uint8Array[][] = [];
   let byteCount = 0;
   const unzip = new Unzip((file) => {
-    if (isKmlPath(file.name)) {
+    if (paths.has(file.name)) {
       const chunks: Uint8Array[] = [];
       chunksByFile.push(chunks);
       file.ondata = (error, chunk) => {
@@ -77,10 +83,10 @@ function* inflateKmlEntries(archive: Uint8Array): SlicedWork<Uint8Array[]> {
   return chunksByFile.map((chunks) => concatBytes(...chunks));
 }
 
-/** Unzips every KML file of a KMZ. Attachments stay zipped, and nothing is written to disk. */
-export function* extractKmlFiles(archive: Uint8Array): SlicedWork<Uint8Array[]> {
+/** Unzips the waypoint files of a ZIP or KMZ. Attachments stay zipped, and nothing is written to disk. */
+export function* extractArchiveFiles(archive: Uint8Array): SlicedWork<Uint8Array[]> {
   try {
-    return yield* inflateKmlEntries(archive);
+    return yield* inflateEntries(archive);
   } catch (error) {
     throw error instanceof GeoFileError
       ? error

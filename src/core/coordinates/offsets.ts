@@ -1,0 +1,145 @@
+import { Geodesic } from 'geographiclib-geodesic';
+
+import { METRES_PER_FOOT, METRES_PER_KILOMETRE, METRES_PER_MILE } from '../units/length';
+import { HEMISPHERE_WORDS } from './degrees/vocabulary';
+import type { LocationParseResult, ParsedLocation } from './LocationParseResult';
+
+/** A distance and a direction beside coordinates, such as "120 m 245°". */
+interface TextOffset {
+  readonly text: string;
+  /** NaN when the decimal mark is ambiguous. */
+  readonly distanceM: number;
+  /** NaN above 360°, and for a magnetic or grid bearing. */
+  readonly trueBearingDeg: number;
+  /** A word may be prose: "200 m north of the lake". */
+  readonly hasDirectionWord: boolean;
+}
+
+const METRES_PER_NAUTICAL_MILE = 1852;
+const UNITS = [
+  { source: 'km|kil[oó]m[eè]t(?:er|re|ro)s?|كم', lengthM: METRES_PER_KILOMETRE },
+  { source: 'miles?|mi', lengthM: METRES_PER_MILE },
+  { source: 'nmi?', lengthM: METRES_PER_NAUTICAL_MILE },
+  { source: 'm[eè]t(?:er|re|ro)s?|m|مترا?|م', lengthM: 1 },
+  { source: 'ft|feet|pieds|pies|قدم', lengthM: METRES_PER_FOOT },
+  { source: 'yards?|yds?', lengthM: 3 * METRES_PER_FOOT },
+];
+const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+
+const WORD_END = String.raw`(?![a-z\u00c0-\u024f\u0621-\u064a])`;
+const NUMBER_START = String.raw`(?<![\w.°'±-]|\d,)`;
+/** The labels of lengths that are no offset. */
+const OTHER_LENGTH_LABEL = String.raw`(?:±|\+/-|(?:\balt|[eé]l[eé]v|\bacc|pr[eé]cis|height)[a-zó]{0,8})[.:= ]{0,3}`;
+const UNIT = UNITS.map(({ source }) => source).join('|');
+const DISTANCE = String.raw`(?=\d)${NUMBER_START}(?<!${OTHER_LENGTH_LABEL})(\d{1,5}(?:[.,]\d+)?) ?(${UNIT})${WORD_END}`;
+
+const BEARING_LABEL = '(?:bearing|brg|azimuth?|az|cap|rumbo|باتجاه)';
+const DEGREE_UNIT = ' ?(?:°|deg(?:rees|r[eé]s)?|grad(?:os)?|درجة)';
+/** Minutes or a hemisphere after the degrees make them a coordinate. */
+const BEARING_END = String.raw`(?![.,]?\d| ?[\d.,]+ ?')`;
+const NORTH_REFERENCE = String.raw` ?\(?(?:true|t|(mag[a-zé]*|m|grid|g))${WORD_END}\)?`;
+const BEARING = String.raw`${NUMBER_START}(\d{1,3}(?:[.,]\d+)?)(?:${DEGREE_UNIT}|(?<=(?:${BEARING_LABEL}|@)[:= ]{0,3}[\d.,]+))${BEARING_END}(?:${NORTH_REFERENCE})?`;
+
+const HEMISPHERE = `(?:${[...HEMISPHERE_WORDS.keys()]
+  .filter((word) => word.length > 1)
+  .sort((first, second) => second.length - first.length)
+  .join('|')})`;
+const DIRECTION_WORD = `(${HEMISPHERE}(?:[ -]?${HEMISPHERE})?|${COMPASS_POINTS.join('|')})${WORD_END}`;
+const CONNECTOR = String.raw`(?:[\s,;:=/@]|${BEARING_LABEL}|dist(?:ance|ancia)?|to the|at|on|for|due|au|al|[aà]){0,8}`;
+
+const DISTANCE_PATTERN = new RegExp(DISTANCE, 'i');
+const BEARING_PATTERN = new RegExp(BEARING, 'i');
+const DIRECTION_WORD_PATTERN = new RegExp(` ${DIRECTION_WORD}$`, 'i');
+const HEMISPHERE_PATTERN = new RegExp(HEMISPHERE, 'g');
+/** In order of precedence: in "2.29° 120 m 245°", the first angle is a longitude. */
+const OFFSET_PATTERNS = [
+  DISTANCE + CONNECTOR + BEARING,
+  `(?:${BEARING_LABEL}[:= ]{0,3})?${BEARING}${CONNECTOR}${DISTANCE}`,
+  String.raw`${DISTANCE}${CONNECTOR} ${DIRECTION_WORD}(?! ?\d)`,
+].map((source) => new RegExp(source, 'gi'));
+
+/** Either 1200 or 1.2, depending on the locale. */
+const AMBIGUOUS_DISTANCE = /^[1-9]\d?[.,]\d{3}$/;
+
+function parseDistanceM(offsetText: string): number {
+  const [, numberText = '', unitText = ''] = DISTANCE_PATTERN.exec(offsetText) ?? [];
+  const unit = UNITS.find(({ source }) => new RegExp(`^(?:${source})$`, 'i').test(unitText));
+  return unit === undefined || AMBIGUOUS_DISTANCE.test(numberText)
+    ? NaN
+    : Number(numberText.replace(',', '.')) * unit.lengthM;
+}
+
+function parseDirectionWordDeg(offsetText: string): number {
+  const compassPoint = (DIRECTION_WORD_PATTERN.exec(offsetText)?.[1] ?? '')
+    .toLowerCase()
+    .replace(HEMISPHERE_PATTERN, (word) => HEMISPHERE_WORDS.get(word) ?? '')
+    .replace(/[ -]/, '');
+  const index = COMPASS_POINTS.indexOf(compassPoint.toUpperCase());
+  return index === -1 ? NaN : (index * 360) / COMPASS_POINTS.length;
+}
+
+function parseOffset(text: string): TextOffset {
+  const distanceM = parseDistanceM(text);
+  const bearingMatch = BEARING_PATTERN.exec(text);
+  if (bearingMatch === null) {
+    return { text, distanceM, trueBearingDeg: parseDirectionWordDeg(text), hasDirectionWord: true };
+  }
+  const [, bearingText, otherNorthReference] = bearingMatch;
+  const bearingDeg = Number(bearingText.replace(',', '.'));
+  const isValid = otherNorthReference === undefined && bearingDeg <= 360;
+  return { text, distanceM, trueBearingDeg: isValid ? bearingDeg : NaN, hasDirectionWord: false };
+}
+
+/** Solves the direct geodesic problem on WGS 84. The origin's name and altitude do not carry over. */
+function projectLocation(
+  { lat, lon, isMapCenter }: ParsedLocation,
+  { distanceM, trueBearingDeg }: TextOffset,
+): ParsedLocation {
+  const { lat2 = NaN, lon2 = NaN } = Geodesic.WGS84.Direct(lat, lon, trueBearingDeg, distanceM);
+  const offset = { origin: { lat, lon }, distanceM, trueBearingDeg };
+  return { lat: lat2, lon: lon2, isMapCenter, offset };
+}
+
+/** Returns null when `origin` has no position to project from. */
+function applyOffsets(
+  origin: LocationParseResult,
+  offsets: readonly TextOffset[],
+): LocationParseResult | null {
+  if ('error' in origin && !origin.candidates && !origin.suggestion && !origin.shortPlusCode) {
+    return null;
+  }
+  const [offset] = offsets;
+  if (offsets.length > 1 || Number.isNaN(offset.distanceM + offset.trueBearingDeg)) {
+    return { error: 'invalid_offset' };
+  }
+  if ('error' in origin) {
+    return {
+      ...origin,
+      candidates: origin.candidates?.map((candidate) => projectLocation(candidate, offset)),
+      suggestion: origin.suggestion && projectLocation(origin.suggestion, offset),
+      shortPlusCode: origin.shortPlusCode && `${origin.shortPlusCode} ${offset.text}`,
+    };
+  }
+  const location = projectLocation(origin.location, offset);
+  return offset.hasDirectionWord
+    ? { error: 'ambiguous', candidates: [location, origin.location] }
+    : { location };
+}
+
+/**
+ * Reads normalised `text` with `parseOrigin`, and applies the offset in it, if any. A match without
+ * which the text has no position, such as "2° 120 m" in "48° 2° 120 m", is not an offset.
+ */
+export function parseWithOffset(
+  text: string,
+  parseOrigin: (text: string) => LocationParseResult,
+): LocationParseResult {
+  for (const pattern of OFFSET_PATTERNS) {
+    const offsets = text.match(pattern)?.map(parseOffset);
+    const result = offsets && applyOffsets(parseOrigin(text.replace(pattern, ' ')), offsets);
+    if (result) {
+      return result;
+    }
+  }
+  return parseOrigin(text);
+}

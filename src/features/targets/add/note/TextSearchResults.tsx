@@ -1,0 +1,151 @@
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Button } from '../../../../ui/components/Button';
+import { ListGroup } from '../../../../ui/components/ListGroup';
+import { SectionHeader } from '../../../../ui/components/SectionHeader';
+import { SkeletonList } from '../../../../ui/components/SkeletonList';
+import { useDebouncedText } from '../../../../ui/hooks/useDebouncedText';
+import { useLocalization } from '../../../../ui/hooks/useLocalization';
+import { CandidateList } from '../../form/CandidateList';
+import { useLocationText } from '../../form/CoordinateField';
+import { isPlainText } from '../../model/resolveLocationText';
+import { extractNoteQuery, findLibraryPlacesInText, splitLabel } from '../../model/searchNote';
+import { PlaceRow } from '../../PlaceRow';
+import { useCoarsePosition } from '../../useCoarsePosition';
+import { type ChosenPlace, convertLibraryPlace, suggestPlaceName } from '../ChosenPlace';
+import { LibraryPlaceRow } from '../LibraryPlaceRow';
+import type { SourceTab } from '../useSourceInputs';
+import { SearchProblemView } from './SearchProblemView';
+import { useOnlineSearch } from './useOnlineSearch';
+
+const LIBRARY_RESULT_LIMIT = 5;
+
+function ResultSection({
+  title,
+  children,
+}: PropsWithChildren<{ readonly title: string }>): ReactElement {
+  return (
+    <>
+      <SectionHeader title={title} />
+      {children}
+    </>
+  );
+}
+
+interface TextSearchResultsProps {
+  readonly text: string;
+  readonly onSelect: (place: ChosenPlace) => void;
+  readonly onOpenTab: (tab: SourceTab) => void;
+}
+
+/** The positions and library places in `text`, and the online search for it. */
+export function TextSearchResults({
+  text,
+  onSelect,
+  onOpenTab,
+}: TextSearchResultsProps): ReactElement {
+  const localization = useLocalization();
+  const { t, language } = localization;
+  const origin = useCoarsePosition();
+  const { state, startSearch } = useOnlineSearch(text);
+
+  const settledText = useDebouncedText(text);
+  const textResult = useLocationText(settledText, origin);
+  const locations =
+    'location' in textResult ? [textResult.location] : (textResult.candidates ?? []);
+  // The town beside a Plus Code is not the place that the note means.
+  const libraryText =
+    'error' in textResult && isPlainText(textResult) && !textResult.shortPlusCode
+      ? settledText
+      : '';
+  const libraryPlaces = useMemo(
+    () =>
+      findLibraryPlacesInText({
+        query: extractNoteQuery(libraryText),
+        language,
+        origin,
+        limit: LIBRARY_RESULT_LIMIT,
+      }),
+    [libraryText, language, origin],
+  );
+
+  const hasOfflineResults = locations.length + libraryPlaces.length > 0;
+
+  return (
+    <>
+      {libraryPlaces.length > 0 && (
+        <ResultSection title={t('targets.sources.library')}>
+          <ListGroup>
+            {libraryPlaces.map((place) => (
+              <LibraryPlaceRow
+                key={place.id}
+                place={place}
+                query={libraryText}
+                onPress={() => onSelect({ ...convertLibraryPlace(place), source: 'library' })}
+              />
+            ))}
+          </ListGroup>
+        </ResultSection>
+      )}
+      {locations.length > 0 && (
+        <ResultSection title={t('targets.note.coordinatesFound')}>
+          <CandidateList
+            candidates={locations}
+            onSelect={(location) =>
+              onSelect({ name: suggestPlaceName(location, localization), ...location })
+            }
+          />
+        </ResultSection>
+      )}
+      {startSearch && (
+        <Button
+          variant={state.status === 'idle' && !hasOfflineResults ? 'filled' : 'tonal'}
+          icon="magnify"
+          label={t('targets.note.search')}
+          isDisabled={text.trim() === '' || state.status === 'searching'}
+          onPress={() => {
+            Keyboard.dismiss();
+            void startSearch();
+          }}
+          style={styles.searchButton}
+        />
+      )}
+      {state.status === 'searching' && (
+        <ResultSection title={t('targets.note.searching')}>
+          <SkeletonList rowCount={3} />
+        </ResultSection>
+      )}
+      {state.status === 'found' && (
+        <ResultSection title={t('targets.note.results')}>
+          <ListGroup>
+            {state.places.map(({ label, ...position }, index) => {
+              const { name, area } = splitLabel(label);
+              return (
+                <PlaceRow
+                  key={index}
+                  icon="map-marker-outline"
+                  position={position}
+                  title={name}
+                  subtitle={area || undefined}
+                  onPress={() => onSelect({ ...position, name, source: 'note' })}
+                />
+              );
+            })}
+          </ListGroup>
+        </ResultSection>
+      )}
+      {state.status === 'problem' && (
+        <SearchProblemView
+          problem={state.problem}
+          hasOtherResults={hasOfflineResults}
+          onOpenTab={onOpenTab}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchButton: { marginTop: 12 },
+});

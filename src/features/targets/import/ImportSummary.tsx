@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { CsvColumn } from '../../../core/geo-files/GeoFile';
+import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
+import { IconTile } from '../../../ui/components/IconTile';
+import { ListGroup } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
+import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../track/model/planTrackImport';
+import type { ImportPlan } from '../model/planImport';
+
+interface ImportSummaryProps {
+  readonly fileName: string;
+  readonly plan: ImportPlan;
+}
+
+export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElement {
+  const { t, formatter } = useLocalization();
+  const placeCount = plan.newWaypoints.length + plan.duplicateCount;
+  const duplicateCount = plan.duplicateCount + plan.duplicateTrackCount;
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon="file-marker-outline" tone="primary" />}
+        title={fileName || plan.format.toUpperCase()}
+        subtitle={t('targets.library.count', {
+          count: placeCount,
+          value: formatter.formatNumber(placeCount),
+        })}
+        maximumLineCount={2}
+      />
+      {duplicateCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="check-all" />}
+          title={t('targets.import.duplicates')}
+          subtitle={t('targets.import.duplicatesDetail')}
+          value={formatter.formatNumber(duplicateCount)}
+        />
+      )}
+      {plan.newTracks.length > 0 && (
+        <ListRow
+          leading={<IconTile icon="map-marker-path" />}
+          title={t('targets.import.tracks')}
+          subtitle={t('track.import.detail')}
+          value={formatter.formatNumber(plan.newTracks.length)}
+        />
+      )}
+      {plan.excessTrackCount > 0 && (
+        <ListRow
+          leading={<IconTile icon="alert-outline" tone="warning" />}
+          title={t('track.import.excess')}
+          subtitle={t('track.import.excessDetail', {
+            maximum: formatter.formatNumber(MAXIMUM_IMPORTED_TRACK_COUNT),
+          })}
+          value={formatter.formatNumber(plan.excessTrackCount)}
+        />
+      )}
+    </ListGroup>
+  );
+}
+
+/** One line for each use, with the headers of its columns. */
+export function ColumnUses({ columns }: { readonly columns: readonly CsvColumn[] }): ReactElement {
+  const { t } = useLocalization();
+  const uses = new Set(columns.map(({ use }) => use));
+  return (
+    <View>
+      <SectionHeader title={t('targets.import.columns')} />
+      <Card style={styles.columnCard}>
+        {Array.from(uses, (use) => (
+          <View key={use} accessible style={styles.columnRow}>
+            <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.use}>
+              {t(`targets.import.uses.${use}`)}
+            </AppText>
+            <AppText variant="bodyMedium" style={styles.headers}>
+              {columns
+                .filter((column) => column.use === use)
+                .map(({ header }) => header)
+                .join(' · ')}
+            </AppText>
+          </View>
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columnCard: { gap: 8, padding: 16 },
+  columnRow: { flexDirection: 'row', gap: 12 },
+  use: { flex: 2 },
+  headers: { flex: 3 },
+});
