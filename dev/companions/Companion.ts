@@ -11,6 +11,7 @@ import type { PositionState } from '../../src/runtime/position/PositionState';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { createFakeLinkServices } from '../fakes/link/fakeLinkServices';
 import { createFakeRandomSource } from '../fakes/storage/fakeCryptography';
+import { createFakeSecretStorage } from '../fakes/storage/fakeSecretStorage';
 import { createFakePermissions } from '../fakes/system/fakePermissions';
 import { createFakeClock, createFakeTicker } from '../fakes/system/fakeTime';
 import { Simulator } from '../simulator/Simulator';
@@ -53,10 +54,25 @@ function observePosition(simulator: Simulator): Observable<PositionState> {
   return state;
 }
 
-/** Another phone, without screens or storage, that runs the app's own `LinkSession`. */
+function createSession(simulator: Simulator): LinkSession {
+  return new LinkSession({
+    services: {
+      ...createFakeLinkServices(simulator),
+      clock: createFakeClock(simulator),
+      randomSource: createFakeRandomSource(simulator),
+      secretStorage: createFakeSecretStorage(simulator),
+      ticker: createFakeTicker(simulator),
+    },
+    permissions: createFakePermissions(simulator),
+    positionState: observePosition(simulator),
+  });
+}
+
+/** Another phone, without screens or a database, that runs the app's own `LinkSession`. */
 export class Companion {
   readonly simulator: Simulator;
-  readonly link: LinkSession;
+  /** `restartApp` replaces it. */
+  link: LinkSession;
   private readonly stopClock: Unsubscribe;
 
   /** It shares the wireless medium of `mainSimulator`, and its time passes with that phone's. */
@@ -69,16 +85,7 @@ export class Companion {
     const host = { ...createHeadlessHost(), medium, getRandomBytes };
     const simulator = new Simulator({ host, state });
     this.simulator = simulator;
-    this.link = new LinkSession({
-      services: {
-        ...createFakeLinkServices(simulator),
-        clock: createFakeClock(simulator),
-        randomSource: createFakeRandomSource(simulator),
-        ticker: createFakeTicker(simulator),
-      },
-      permissions: createFakePermissions(simulator),
-      positionState: observePosition(simulator),
-    });
+    this.link = createSession(simulator);
     const offsetMs = mainSimulator.getMonotonicTimeMs() - simulator.getMonotonicTimeMs();
     this.stopClock = mainSimulator.subscribeToTicks(() => {
       const timeMs = mainSimulator.getMonotonicTimeMs() - offsetMs;
@@ -97,6 +104,13 @@ export class Companion {
 
   getGroupState(): GroupState | undefined {
     return this.link.group.getValue()?.state.getValue();
+  }
+
+  /** Ends the process without telling a peer, and resumes from the keychain. */
+  restartApp(): void {
+    this.simulator.terminateApp();
+    this.link = createSession(this.simulator);
+    this.link.resumeSession().catch(console.error);
   }
 
   /** As with an empty battery, no peer is told. */

@@ -8,8 +8,8 @@ import { Companion } from './Companion';
 const FIRST_PLACEMENTS = [
   { name: 'Lina', bearingDeg: 202, distanceM: 85 },
   { name: 'Omar', bearingDeg: 338, distanceM: 140 },
-  { name: 'Chloé', bearingDeg: 45, distanceM: 310 },
-  { name: 'Diego', bearingDeg: 85, distanceM: 420 },
+  { name: 'Chloé', bearingDeg: 45, distanceM: 105 },
+  { name: 'Diego', bearingDeg: 110, distanceM: 100 },
 ];
 
 /** The golden angle, which spreads any number of bearings evenly. */
@@ -64,7 +64,7 @@ export class CompanionGroup {
     const { name, bearingDeg, distanceM } = FIRST_PLACEMENTS[index] ?? {
       name: `Guest ${index + 1}`,
       bearingDeg: (index * BEARING_STEP_DEG) % 360,
-      distanceM: 20 * index,
+      distanceM: 7 * index,
     };
     const { position, accessPoint } = this.simulator.getState();
     const companion = new Companion(name, this.simulator, {

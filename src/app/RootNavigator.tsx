@@ -15,6 +15,7 @@ import { PrecisePositionScreen } from '../features/gnss/PrecisePositionScreen';
 import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiverScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { ScanInvitationScreen } from '../features/link/setup/ScanInvitationScreen';
+import { IncomingSignalHost } from '../features/link/signals/IncomingSignalHost';
 import { OfflineMapsScreen } from '../features/map/offline/OfflineMapsScreen';
 import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';
 import { MeasurementHistoryScreen } from '../features/measure/history/MeasurementHistoryScreen';
@@ -137,6 +138,7 @@ export function RootNavigator(): ReactElement {
         )}
         <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
       </Stack.Navigator>
+      <IncomingSignalHost />
     </NavigationContainer>
   );
 }

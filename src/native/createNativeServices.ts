@@ -66,6 +66,7 @@ import { nativeTicker } from './specs/NativeTicker';
 import { nativeVibrator } from './specs/NativeVibratorAndroid';
 import { nativeWearDataLayer } from './specs/NativeWearDataLayerAndroid';
 import { nativeWifi } from './specs/NativeWifi';
+import { nativeWifiDirectDiscovery } from './specs/NativeWifiDirectDiscoveryAndroid';
 import { createCryptography, createRandomSource } from './storage/createCryptography';
 import { createDatabase } from './storage/createDatabase';
 import { createDataDirectory } from './storage/createDataDirectory';
@@ -159,6 +160,6 @@ export function createNativeServices(): Services {
     watchTransport: nativeWearDataLayer
       ? createWearTransport(nativeWearDataLayer)
       : createAppleWatchTransport(watchConnectivity),
-    wifi: createWifi(nativeWifi, Linking, platform),
+    wifi: createWifi(nativeWifi, nativeWifiDirectDiscovery, Linking, platform),
   };
 }

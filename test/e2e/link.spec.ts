@@ -3,12 +3,14 @@ import { expect, test } from '../support/fixtures';
 import {
   addHostingCompanion,
   addJoiningCompanions,
+  advanceNetworkTime,
   getButton,
   hostSession,
   joinByCode,
   LINK_STATE,
   openLinkScreen,
   sendCompanionMeetingPoint,
+  sendCompanionSignal,
   setCompanionState,
 } from '../support/screens/linkScreens';
 
@@ -110,6 +112,87 @@ test('prompts to turn Wi-Fi on, and keeps the typed code', async ({ openApp }) =
   await expect(phone.page.getByLabel('Six-digit session code')).toHaveValue('482916');
 });
 
+test.describe('a phone that has typed a code without Wi-Fi', () => {
+  async function failToJoin(openApp) {
+    const phone = await openApp({ simulatorState: { hasWifiNetwork: false } });
+    const { digits, invitationText } = await addHostingCompanion(phone, { hasWifiNetwork: false });
+    await openLinkScreen(phone, 'join');
+    await joinByCode(phone, digits);
+    await expect(phone.page.getByText('Connect to the host’s Wi-Fi first')).toBeVisible();
+    return { phone, invitationText };
+  }
+
+  test('joins by scanning', async ({ openApp }) => {
+    const { phone, invitationText } = await failToJoin(openApp);
+    await getButton(phone, 'Scan their code').click();
+    await phone.simulator.setState({ cameraQrText: invitationText });
+    await expect(getButton(phone, /Lina/)).toBeVisible();
+  });
+
+  test('joins by a tap', async ({ openApp }) => {
+    const { phone, invitationText } = await failToJoin(openApp);
+    await expect.poll(() => phone.simulator.getActiveResources()).toContain('nfcReader');
+    await phone.evaluate(
+      ({ simulator }, text) => simulator.host.medium.sendPacket({ type: 'nfc-text', text }),
+      invitationText,
+    );
+    await expect(getButton(phone, /Lina/)).toBeVisible();
+  });
+});
+
+test('resumes after a restart and says so', async ({ openApp }) => {
+  const { host, guest, digits } = await openTwoPhones(openApp);
+  await joinByCode(guest, digits);
+  await expect(getButton(host, /Lina/)).toBeVisible();
+  await expect(getButton(guest, /Sam/)).toBeVisible();
+  await guest.page.reload();
+  await expect(guest.page.getByText(/^Link session resumed/)).toBeVisible();
+});
+
+test('sends a signal to one friend and shows its receipt', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {}, {});
+  await getButton(phone, 'Send a signal').click();
+  await page.getByRole('checkbox', { name: 'Omar' }).click();
+  await getButton(phone, 'Wait for me').click();
+  await expect(page.getByTestId('signal-receipt')).toHaveText([/Omar.*Received/]);
+  await expectAccessible(page);
+});
+
+test('answers a signal on the compass and is guided to its sender', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await getButton(phone, 'See on compass').click();
+  await sendCompanionSignal(phone, 'come_to_me');
+  const sheet = page.getByTestId('incoming-signal');
+  await sheet.getByRole('button', { name: 'On my way' }).click();
+  await expect(sheet.getByText('On my way · Received')).toBeVisible();
+  await sheet.getByRole('button', { name: 'Navigate' }).click();
+  await expect(page.getByRole('heading', { name: 'Lina' })).toBeVisible();
+  await expect(sheet).toBeHidden();
+});
+
+test('follows a peer from its pin on the radar', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await getButton(phone, 'Hide the invitation').click();
+  await expectAccessible(page);
+  await page.getByTestId('radar-pin').click();
+  await expect(page.getByRole('heading', { name: 'Lina' })).toBeVisible();
+});
+
+test('marks a meeting point as not sent while nobody is in reach', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {});
+  await phone.simulator.setState({ isOutOfRange: true });
+  await getButton(phone, 'Send a meeting point').click();
+  await getButton(phone, 'Where I am now').click();
+  await expect(page.getByText('Not sent yet')).toBeVisible();
+  await phone.simulator.setState({ isOutOfRange: false });
+  await advanceNetworkTime(phone, 20);
+  await expect(page.getByText('From Sam')).toBeVisible();
+});
+
 test('stops emulating the NFC tag when the invitation leaves the screen', async ({ openApp }) => {
   const { phone } = await openHost(openApp);
   await expect.poll(() => phone.simulator.getActiveResources()).toContain('nfcTag');
@@ -178,8 +261,8 @@ test('keeps only a saved meeting point on the compass after the session ends', a
   await addJoiningCompanions(phone, {});
   await sendCompanionMeetingPoint(phone);
   await getButton(phone, 'Save as a target').click();
-  await getButton(phone, 'End session').click();
-  await getButton(phone, /^End$/).click();
+  await getButton(phone, 'Leave').click();
+  await getButton(phone, 'Leave').last().click();
   await expect(getButton(phone, 'Start session')).toBeVisible();
   await getButton(phone, 'Back').click();
   await page.getByRole('tab', { name: 'Compass' }).click();

@@ -1,12 +1,14 @@
 import {
   addHostingCompanion,
   addJoiningCompanions,
+  advanceNetworkTime,
   getButton,
   hostSession,
   joinByCode,
   LINK_STATE,
   openLinkScreen,
   sendCompanionMeetingPoint,
+  sendCompanionSignal,
   setCompanionState,
 } from '../support/screens/linkScreens';
 import { expect, test } from './fixtures';
@@ -33,7 +35,7 @@ test('host', async ({ openApp, captureScreen }) => {
   for (const [name, label] of [
     ['host-qr-code', t('link.invitation.enlarge')],
     ['host-meeting-point-sheet', t('link.meetingPoint.send')],
-    ['host-end-confirmation', new RegExp(`^${t('link.end.confirm')}`)],
+    ['host-end-confirmation', t('link.end.action')],
   ]) {
     await getButton(phone, label).click();
     await captureScreen(name);
@@ -47,8 +49,62 @@ test('host', async ({ openApp, captureScreen }) => {
     await captureScreen(name);
     await getButton(phone, t('common.actions.close')).click();
   }
-  await getButton(phone, t('common.tabs.compass')).click();
+  await getButton(phone, t('link.showCompass')).click();
   await captureScreen('compass');
+});
+
+test('group', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: LINK_STATE });
+  const { page, simulator, t } = phone;
+  const dismissToast = () => phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
+  await openLinkScreen(phone, 'host');
+  await hostSession(phone);
+  await addJoiningCompanions(phone, {}, {}, {}, {});
+  await getButton(phone, t('link.invitation.hide')).click();
+  await sendCompanionMeetingPoint(phone);
+  await setCompanionState(phone, 3, { isOutOfRange: true });
+  await simulator.advanceTime(40_000);
+  await dismissToast();
+  await captureScreen('group-radar');
+
+  await getButton(phone, t('link.signals.sendShort')).click();
+  await captureScreen('group-signal-choice');
+  await getButton(phone, t('link.signals.kinds.come_to_me')).click();
+  await simulator.advanceTime(3000);
+  await phone.evaluate(({ companions, runtime }) => {
+    const { localPeerId } = runtime.link.group.getValue();
+    companions.listCompanions()[0].link.group.getValue().sendSignal('on_my_way', localPeerId);
+  });
+  await simulator.advanceTime(2000);
+  await captureScreen('group-signal-sent');
+  await page.keyboard.press('Escape');
+  await sendCompanionSignal(phone, 'come_to_me');
+  await simulator.advanceTime(1000);
+  await captureScreen('group-signal-received');
+  await getButton(phone, t('link.signals.kinds.on_my_way')).click();
+  await simulator.advanceTime(2000);
+  await captureScreen('group-signal-answered');
+  await phone.evaluate(({ runtime }) => {
+    const group = runtime.link.group.getValue();
+    group.state.getValue().signals.forEach((signal) => group.dismissSignal(signal));
+  });
+
+  await simulator.advanceTime(14_000);
+  await captureScreen('group-contact-lost');
+  await simulator.setState({ isClientIsolated: true });
+  await phone.evaluate(({ runtime }) => {
+    const group = runtime.link.group.getValue();
+    group.sendMeetingPoint({ ...group.state.getValue().meetingPoint, name: 'North gate' });
+  });
+  await simulator.advanceTime(125_000);
+  await dismissToast();
+  await captureScreen('group-reconnecting');
+
+  await simulator.setState({ isClientIsolated: false });
+  await simulator.setPermission('notifications', 'blocked');
+  await advanceNetworkTime(phone, 12);
+  await addJoiningCompanions(phone, ...Array(6).fill({}));
+  await captureScreen('group-crowded');
 });
 
 test('member', async ({ openApp, captureScreen }) => {

@@ -42,6 +42,7 @@ export class LoopbackNetwork implements Pick<
     createNetwork: rejectWifiRequest,
     joinNetwork: rejectWifiRequest,
     leaveNetwork: () => undefined,
+    startOwnerDiscovery: () => () => undefined,
     openSettings: null,
   };
 

@@ -2,6 +2,7 @@ import { getSeededBytes } from '../../dev/simulator/getSeededBytes';
 import type { LatLon } from '../../src/core/geodesy/LatLon';
 import type { LinkServices } from '../../src/features/link/model/LinkDependencies';
 import { LinkSession } from '../../src/features/link/model/LinkSession';
+import { createMemorySecretStorage } from './createMemorySecretStorage';
 import type { LoopbackNetwork } from './LoopbackNetwork';
 import { observeFixedPosition } from './observeFixedPosition';
 
@@ -16,6 +17,7 @@ export function createLoopbackSession(
       clock,
       peerDiscovery,
       randomSource: { getRandomBytes: getSeededBytes },
+      secretStorage: createMemorySecretStorage(),
       tcpClient,
       tcpServer,
       ticker,

@@ -11,7 +11,8 @@ export function observeFixedPosition(position: LatLon, clock: Clock): Observable
     getValue: () => ({
       status: 'active',
       position: {
-        ...position,
+        lat: position.lat,
+        lon: position.lon,
         timestampMs: clock.getMonotonicTimeMs(),
         accuracyM: 4,
         altitudeM: 35,

@@ -18,7 +18,8 @@ export interface SimulatedInterface extends InterfaceAddress {
 }
 
 interface GroupMembership {
-  readonly networkId: string;
+  /** Of a client, that of the owner whose beacon it received last. */
+  networkId: string;
   readonly isOwner: boolean;
   /** Null until a client has received a beacon from the owner. */
   lastBeaconTimeMs: number | null;
@@ -79,9 +80,14 @@ export class WifiRadio {
     if (this.simulator.getState().hasWifiDirectFault) {
       throw new Error('WifiP2pManager failed with reason 0');
     }
-    const networkId = `${networkName}:${passphrase}`;
+    const prefix = `${networkName}:${passphrase}:`;
+    const networkId = prefix + this.hostOctets.join('.');
     const handlePacket = (packet: Packet): void => {
-      if (packet.type === 'beacon' && packet.networkId === networkId && this.isOperating()) {
+      if (isOwner || packet.type !== 'beacon' || !packet.networkId.startsWith(prefix)) {
+        return;
+      }
+      if (this.isOperating() && (packet.networkId === group.networkId || this.isScanning(group))) {
+        group.networkId = packet.networkId;
         group.lastBeaconTimeMs = this.simulator.getMonotonicTimeMs();
       }
     };
@@ -98,7 +104,7 @@ export class WifiRadio {
     this.group = null;
   }
 
-  private isOperating(): boolean {
+  isOperating(): boolean {
     return (
       this.simulator.getNetworkState().isWifiEnabled && !this.simulator.getState().isOutOfRange
     );
@@ -107,6 +113,13 @@ export class WifiRadio {
   private isOwnerReachable({ lastBeaconTimeMs }: GroupMembership): boolean {
     const nowMs = this.simulator.getMonotonicTimeMs();
     return lastBeaconTimeMs !== null && nowMs - lastBeaconTimeMs < BEACON_TIMEOUT_MS;
+  }
+
+  /** A client that is scanning joins the first owner that has the credentials. */
+  private isScanning(group: GroupMembership): boolean {
+    return this.simulator.getState().linkPlatform === 'ios'
+      ? !this.isOwnerReachable(group)
+      : group.lastBeaconTimeMs === null;
   }
 
   private maintainGroup(group: GroupMembership): void {

@@ -1,11 +1,16 @@
+import { combineSubscriptions } from '../../../src/core/state/EventStream';
 import type { Wifi } from '../../../src/services/link/localNetwork';
 import type { Nfc } from '../../../src/services/link/Nfc';
 import type { Services } from '../../../src/services/Services';
 import type { Simulator } from '../../simulator/Simulator';
 import { createFakeTcpClient } from '../network/fakeTcpClient';
+import { createFakeTicker } from '../system/fakeTime';
 import { createFakeLocalTcpClient, createFakeTcpServer } from './fakeLocalSockets';
 import { createFakePeerDiscovery } from './fakePeerDiscovery';
 import { WifiRadio } from './WifiRadio';
+
+/** Wi-Fi Direct service discovery has to scan the channels before it gets an answer. */
+const OWNER_DISCOVERY_DELAY_MS = 3000;
 
 function isAndroid(simulator: Simulator): boolean {
   return simulator.getState().linkPlatform === 'android';
@@ -22,6 +27,24 @@ function createFakeWifi(radio: WifiRadio): Wifi {
     createNetwork: async (credentials) => radio.enterGroup(credentials, true),
     joinNetwork: async (credentials) => radio.enterGroup(credentials, false),
     leaveNetwork: () => radio.leaveGroup(),
+    startOwnerDiscovery(owner, listener) {
+      simulator.resources.assertInactive('ownerDiscovery');
+      const readyTimeMs = simulator.getMonotonicTimeMs() + OWNER_DISCOVERY_DELAY_MS;
+      const isReady = (): boolean =>
+        radio.isOperating() && simulator.getMonotonicTimeMs() >= readyTimeMs;
+      return combineSubscriptions(
+        createFakeTicker(simulator).subscribeToTicks(() => {
+          if (isReady()) {
+            radio.sendPacket({ type: 'owner-advertisement', owner });
+          }
+        }),
+        radio.receivePackets('ownerDiscovery', (packet) => {
+          if (packet.type === 'owner-advertisement' && isReady()) {
+            listener(packet.owner);
+          }
+        }),
+      );
+    },
     get openSettings() {
       return isAndroid(simulator)
         ? async () => simulator.recordEvent('settingsOpened', 'wifi')

@@ -61,6 +61,12 @@ function CompanionCard({ simulator, companions, companion }: CompanionCardProps)
           onClick={() => group?.sendMeetingPoint({ ...position, altitudeM, name: 'Main stage' })}
         />
         <Button
+          label="Signal: Come to me"
+          isDisabled={group === null}
+          onClick={() => group?.sendSignal('come_to_me', null)}
+        />
+        <Button label="Restart app" onClick={() => companion.restartApp()} />
+        <Button
           label="Leave"
           isDisabled={group === null}
           onClick={() => companion.link.endSession()}

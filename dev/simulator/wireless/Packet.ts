@@ -1,6 +1,6 @@
-import type { DiscoveredPeer } from '../../../src/services/link/localNetwork';
+import type { DiscoveredPeer, OwnerAdvertisement } from '../../../src/services/link/localNetwork';
 
-/** The ID of a Wi-Fi Direct group contains its name and passphrase. */
+/** The ID of a Wi-Fi Direct group consists of its name, its passphrase and the radio of its owner. */
 interface NetworkPacket {
   readonly networkId: string;
 }
@@ -22,5 +22,6 @@ export type Packet =
   | (NetworkPacket & { readonly type: 'beacon' })
   | (NetworkPacket & { readonly type: 'query' })
   | (NetworkPacket & { readonly type: 'announcement'; readonly peer: DiscoveredPeer })
+  | { readonly type: 'owner-advertisement'; readonly owner: OwnerAdvertisement }
   | { readonly type: 'nfc-tap' }
   | { readonly type: 'nfc-text'; readonly text: string };

@@ -15,11 +15,6 @@ export interface WifiCredentials {
   readonly passphrase: string;
 }
 
-/** A Wi-Fi Direct group that a member has created. Its owner relays all messages. */
-export interface HostedNetwork extends WifiCredentials {
-  readonly ownerId: string;
-}
-
 /** Wi-Fi Direct requires the name to start with "DIRECT-" and two alphanumeric characters. */
 export function createWifiCredentials(getRandomBytes: RandomByteGenerator): WifiCredentials {
   return {

@@ -22,7 +22,7 @@ test('ignores surrounding white space', () => {
 });
 
 test('recognizes another version, whatever its fields are', () => {
-  expect(parseInvitation('ontlink:2;{}')).toBe('other_version');
+  expect(parseInvitation('ontlink:1;{}')).toBe('other_version');
 });
 
 test.each([

@@ -1,10 +1,14 @@
-import { createPeerId, createRecord, SAMPLE_FIX } from '../../../test/support/data/linkFixtures';
+import {
+  createPeerId,
+  createRecord,
+  createSignal,
+  SAMPLE_FIX,
+} from '../../../test/support/data/linkFixtures';
 import { MAXIMUM_FRAME_BYTE_COUNT } from './framing';
-import { decodeMessage, encodeMessage } from './LinkMessage';
+import { decodeMessage, encodeMessage, MAXIMUM_SIGNALS_PER_MESSAGE } from './LinkMessage';
 import { MAXIMUM_ENTRY_COUNT } from './PeerTable';
 
 const HOSTED_NETWORK = {
-  ownerId: createPeerId(2),
   networkName: 'DIRECT-ab12-Link',
   passphrase: 'abcd2345efgh',
 };
@@ -12,6 +16,7 @@ const WELCOME = {
   type: 'welcome',
   secret: new Uint8Array(32).fill(9),
   hostedNetwork: HOSTED_NETWORK,
+  sessionAgeMs: 90_000,
   records: [createRecord()],
 };
 const POINT = {
@@ -32,6 +37,11 @@ test.each([
   ['welcome', WELCOME],
   ['full', { type: 'full' }],
   ['meeting-point', { type: 'meeting-point', point: POINT }],
+  ['a signal to all', { type: 'signals', signals: [createSignal()] }],
+  [
+    'a signal to one',
+    { type: 'signals', signals: [createSignal({ addresseeId: createPeerId(2) })] },
+  ],
   ['a record without a fix', createRecordsMessage({ fix: null, hasLeft: true })],
   ['a name of 24 three-byte characters', createRecordsMessage({ name: '語'.repeat(24) })],
   ['a name with an emoji', createRecordsMessage({ name: 'Omar 🏕️' })],
@@ -76,7 +86,7 @@ test('rejects trailing bytes', () => {
 });
 
 test('rejects an unknown message type', () => {
-  expect(() => decodeMessage(Uint8Array.of(5))).toThrow(RangeError);
+  expect(() => decodeMessage(Uint8Array.of(6))).toThrow(RangeError);
 });
 
 test('sends the negative age of a fix from a skewed clock as 0', () => {
@@ -88,4 +98,15 @@ test('sends the negative age of a fix from a skewed clock as 0', () => {
 test('fits the largest welcome and its 16-byte tag into one frame', () => {
   const records = Array(MAXIMUM_ENTRY_COUNT + 1).fill(createRecord({ name: '語'.repeat(24) }));
   expect(encodeMessage({ ...WELCOME, records }).length + 16).toBeLessThan(MAXIMUM_FRAME_BYTE_COUNT);
+});
+
+test('fits the largest message of signals and its 16-byte tag into one frame', () => {
+  const recipients = Array(MAXIMUM_ENTRY_COUNT).fill({
+    peerId: createPeerId(2),
+    hasReceived: true,
+  });
+  const signals = Array(MAXIMUM_SIGNALS_PER_MESSAGE).fill(createSignal({ recipients }));
+  expect(encodeMessage({ type: 'signals', signals }).length + 16).toBeLessThan(
+    MAXIMUM_FRAME_BYTE_COUNT,
+  );
 });

@@ -1,18 +1,25 @@
 import { ByteReader, ByteWriter } from './byteCodec';
-import type { HostedNetwork } from './HostedNetwork';
+import type { WifiCredentials } from './HostedNetwork';
 import type { MeetingPoint } from './MeetingPoint';
 import {
   readHostedNetwork,
   readMeetingPoint,
   readRecord,
+  readSignal,
+  writeAge,
   writeHostedNetwork,
   writeMeetingPoint,
   writeRecord,
+  writeSignal,
 } from './messageFields';
 import type { PeerRecord } from './Peer';
 import { SECRET_BYTE_COUNT } from './protocolConstants';
+import type { Signal } from './Signal';
 
-const MESSAGE_TYPES = ['join', 'welcome', 'full', 'records', 'meeting-point'] as const;
+/** That many signals fit in one frame, even with `MAXIMUM_ENTRY_COUNT` recipients each. */
+export const MAXIMUM_SIGNALS_PER_MESSAGE = 16;
+
+const MESSAGE_TYPES = ['join', 'welcome', 'full', 'records', 'meeting-point', 'signals'] as const;
 
 /** The plaintext of a frame after the handshake. `welcome` or `full` answers `join`. */
 export type LinkMessage =
@@ -20,21 +27,15 @@ export type LinkMessage =
   | {
       readonly type: 'welcome';
       readonly secret: Uint8Array;
-      readonly hostedNetwork: HostedNetwork | null;
+      readonly hostedNetwork: WifiCredentials | null;
+      readonly sessionAgeMs: number;
+      /** Includes the record of the joiner, with its join index and sequence number. */
       readonly records: readonly PeerRecord[];
     }
   | { readonly type: 'full' }
   | { readonly type: 'records'; readonly records: readonly PeerRecord[] }
-  | { readonly type: 'meeting-point'; readonly point: MeetingPoint };
-
-function writeRecords(writer: ByteWriter, records: readonly PeerRecord[]): void {
-  writer.writeUint8(records.length);
-  records.forEach((record) => writeRecord(writer, record));
-}
-
-function readRecords(reader: ByteReader): PeerRecord[] {
-  return Array.from({ length: reader.readUint8() }, () => readRecord(reader));
-}
+  | { readonly type: 'meeting-point'; readonly point: MeetingPoint }
+  | { readonly type: 'signals'; readonly signals: readonly Signal[] };
 
 export function encodeMessage(message: LinkMessage): Uint8Array {
   const writer = new ByteWriter();
@@ -46,15 +47,19 @@ export function encodeMessage(message: LinkMessage): Uint8Array {
     case 'welcome':
       writer.writeBytes(message.secret);
       writeHostedNetwork(writer, message.hostedNetwork);
-      writeRecords(writer, message.records);
+      writeAge(writer, message.sessionAgeMs);
+      writer.writeList(message.records, writeRecord);
       break;
     case 'full':
       break;
     case 'records':
-      writeRecords(writer, message.records);
+      writer.writeList(message.records, writeRecord);
       break;
     case 'meeting-point':
       writeMeetingPoint(writer, message.point);
+      break;
+    case 'signals':
+      writer.writeList(message.signals, writeSignal);
   }
   return writer.getBytes();
 }
@@ -69,14 +74,17 @@ function readMessage(reader: ByteReader): LinkMessage {
         type,
         secret: reader.readBytes(SECRET_BYTE_COUNT),
         hostedNetwork: readHostedNetwork(reader),
-        records: readRecords(reader),
+        sessionAgeMs: reader.readUint32(),
+        records: reader.readList(readRecord),
       };
     case 'full':
       return { type };
     case 'records':
-      return { type, records: readRecords(reader) };
+      return { type, records: reader.readList(readRecord) };
     case 'meeting-point':
       return { type, point: readMeetingPoint(reader) };
+    case 'signals':
+      return { type, signals: reader.readList(readSignal) };
   }
 }
 

@@ -7,7 +7,10 @@ export interface MeetingPoint extends LatLon {
   readonly altitudeM: number | null;
   readonly senderId: string;
   readonly senderName: string;
-  /** One more than the revision of the meeting point that the sender replaced. */
+  /**
+   * The age of the session in seconds when it was sent, and at least one more than the revision
+   * that it replaced. The later of two thus wins even if their senders were out of contact.
+   */
   readonly revision: number;
 }
 

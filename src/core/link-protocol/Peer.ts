@@ -9,6 +9,10 @@ export interface PeerRecord {
   /** Time since the member created the record. `fix.ageMs` refers to that instant. */
   readonly ageMs: number;
   readonly name: string;
+  /** 0 for the host. The admitting member assigns it, so concurrent joiners can share one. */
+  readonly joinIndex: number;
+  /** Whether the phone can own a Wi-Fi Direct group. */
+  readonly canOwnNetwork: boolean;
   /** Where the member accepts connections. */
   readonly endpoint: Endpoint | null;
   readonly fix: PeerFix | null;
@@ -36,6 +40,7 @@ export type PeerStatus = 'live' | 'stale' | 'lost';
 export interface Peer {
   readonly id: string;
   readonly name: string;
+  readonly joinIndex: number;
   readonly status: PeerStatus;
   readonly lastSeenAgeMs: number;
   readonly fix: PeerFix | null;

@@ -1,12 +1,14 @@
 import { MS_PER_MINUTE } from '../units/time';
-import type { Peer, PeerRecord, PeerStatus } from './Peer';
+import type { Peer, PeerFix, PeerRecord, PeerStatus } from './Peer';
 import { MAXIMUM_PEER_COUNT } from './protocolConstants';
 
 /** Design decision: a peer sends a record every 2 s, so it is stale after 15 missed records. */
 const STALE_AGE_MS = 30_000;
-const LOST_AGE_MS = 5 * MS_PER_MINUTE;
+export const LOST_AGE_MS = 5 * MS_PER_MINUTE;
 /** A phone at rest takes one fix every 30 s; the other 15 s allow for delays. */
 const MAXIMUM_CURRENT_FIX_AGE_MS = 45_000;
+/** Three missed records. A shorter interruption needs no repair and is not reported. */
+export const MINIMUM_INTERRUPTION_MS = 6000;
 /** Counts lost and departed peers too. 100 records fit in `MAXIMUM_FRAME_BYTE_COUNT`. */
 export const MAXIMUM_ENTRY_COUNT = 100;
 
@@ -29,15 +31,23 @@ function isInSession({ record, timestampMs }: Entry, nowMs: number): boolean {
   return !record.hasLeft && classifyPeerAge(nowMs - timestampMs) !== 'lost';
 }
 
-function createPeer({ peerId, name, ageMs, fix }: PeerRecord): Peer {
-  const status = classifyPeerAge(ageMs);
-  const peer = { id: peerId, name, status, lastSeenAgeMs: ageMs };
-  if (fix === null) {
-    return { ...peer, fix };
-  }
-  const fixAgeMs = fix.ageMs + ageMs;
-  const isCurrent = fix.isCurrent && status === 'live' && fixAgeMs <= MAXIMUM_CURRENT_FIX_AGE_MS;
-  return { ...peer, fix: { ...fix, ageMs: fixAgeMs, isCurrent } };
+function advanceFix(fix: PeerFix, recordAgeMs: number): PeerFix {
+  const ageMs = fix.ageMs + recordAgeMs;
+  const isCurrent =
+    fix.isCurrent && recordAgeMs < STALE_AGE_MS && ageMs <= MAXIMUM_CURRENT_FIX_AGE_MS;
+  const { lat, lon, altitudeM, accuracyM } = fix;
+  return { lat, lon, altitudeM, accuracyM, ageMs, isCurrent };
+}
+
+function createPeer({ peerId, name, joinIndex, fix }: PeerRecord, ageMs: number): Peer {
+  return {
+    id: peerId,
+    name,
+    joinIndex,
+    status: classifyPeerAge(ageMs),
+    lastSeenAgeMs: ageMs,
+    fix: fix && advanceFix(fix, ageMs),
+  };
 }
 
 /** The newest record of each peer, in order of arrival. `nowMs` is the local monotonic time. */
@@ -65,6 +75,11 @@ export class PeerTable {
     return isJoining ? 'joined' : 'updated';
   }
 
+  /** Its `ageMs` is that of its arrival. */
+  findRecord(peerId: string): PeerRecord | undefined {
+    return this.entries.get(peerId)?.record;
+  }
+
   hasCapacityFor(peerId: string, nowMs: number): boolean {
     const members = Array.from(this.entries.values()).filter((entry) => isInSession(entry, nowMs));
     return members.length < MAXIMUM_PEER_COUNT || this.hasMember(peerId, nowMs);
@@ -79,9 +94,9 @@ export class PeerTable {
   }
 
   listPeers(nowMs: number): Peer[] {
-    return this.listRecords(nowMs)
-      .filter(({ hasLeft }) => !hasLeft)
-      .map(createPeer);
+    return Array.from(this.entries.values())
+      .filter(({ record }) => !record.hasLeft)
+      .map(({ record, timestampMs }) => createPeer(record, nowMs - timestampMs));
   }
 
   private hasMember(peerId: string, nowMs: number): boolean {

@@ -64,6 +64,15 @@ export class ByteReader {
     return text;
   }
 
+  /** Reads a 16-bit count and that many items. */
+  readList<Item>(readItem: (reader: ByteReader) => Item): Item[] {
+    const items: Item[] = [];
+    for (let remainingCount = this.readUint16(); remainingCount > 0; remainingCount--) {
+      items.push(readItem(this));
+    }
+    return items;
+  }
+
   assertEnd(): void {
     if (this.offset !== this.bytes.length) {
       throw new RangeError(`The frame has ${this.bytes.length - this.offset} trailing bytes`);
@@ -124,6 +133,14 @@ export class ByteWriter {
     const bytes = utf8ToBytes(text);
     this.writeUint8(bytes.length);
     this.writeBytes(bytes);
+  }
+
+  writeList<Item>(
+    items: readonly Item[],
+    writeItem: (writer: ByteWriter, item: Item) => void,
+  ): void {
+    this.writeUint16(items.length);
+    items.forEach((item) => writeItem(this, item));
   }
 
   getBytes(): Uint8Array {

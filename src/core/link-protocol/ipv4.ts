@@ -1,4 +1,4 @@
-const OCTET_PATTERN = /^(0|[1-9]\d{0,2})$/;
+const ADDRESS_PATTERN = /^(0|[1-9]\d{0,2})\.(0|[1-9]\d{0,2})\.(0|[1-9]\d{0,2})\.(0|[1-9]\d{0,2})$/;
 /** The largest private network of RFC 1918 is 10.0.0.0/8. */
 const MINIMUM_PREFIX_LENGTH = 8;
 const MAXIMUM_PORT = 65_535;
@@ -17,11 +17,10 @@ export interface InterfaceAddress {
 
 /** Returns null unless `text` is dotted decimal. Resolvers read an octet such as 010 as octal. */
 export function parseIpv4Address(text: string): number | null {
-  const octets = text.split('.');
-  const isValid =
-    octets.length === 4 &&
-    octets.every((octet) => OCTET_PATTERN.test(octet) && Number(octet) <= 255);
-  return isValid ? octets.reduce((value, octet) => value * 256 + Number(octet), 0) : null;
+  const octets = ADDRESS_PATTERN.exec(text)?.slice(1).map(Number);
+  return octets?.every((octet) => octet <= 255)
+    ? octets.reduce((value, octet) => value * 256 + octet)
+    : null;
 }
 
 export function formatIpv4Address(value: number): string {

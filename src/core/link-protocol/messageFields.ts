@@ -4,14 +4,15 @@ import { CM_PER_METRE } from '../units/length';
 import type { ByteReader, ByteWriter } from './byteCodec';
 import {
   areCredentialsValid,
-  type HostedNetwork,
   MAXIMUM_NETWORK_NAME_LENGTH,
   MAXIMUM_PASSPHRASE_LENGTH,
+  type WifiCredentials,
 } from './HostedNetwork';
 import { type Endpoint, formatIpv4Address, parseIpv4Address } from './ipv4';
 import type { MeetingPoint } from './MeetingPoint';
 import type { PeerFix, PeerRecord } from './Peer';
 import { MAXIMUM_MEETING_POINT_NAME_LENGTH, MAXIMUM_PEER_NAME_LENGTH } from './protocolConstants';
+import { type Signal, SIGNAL_KINDS, type SignalRecipient } from './Signal';
 
 /** The fixed-point scale of latitude and longitude. One unit, 1e-7°, is at most 1.2 cm. */
 const UNITS_PER_DEGREE = 1e7;
@@ -22,7 +23,7 @@ interface Place extends LatLon {
   readonly altitudeM: number | null;
 }
 
-function writeAge(writer: ByteWriter, ageMs: number): void {
+export function writeAge(writer: ByteWriter, ageMs: number): void {
   writer.writeUint32(clampToRange(Math.round(ageMs), 0, MAXIMUM_AGE_MS));
 }
 
@@ -63,8 +64,11 @@ function readFix(reader: ByteReader): PeerFix | null {
   if (!reader.readBoolean()) {
     return null;
   }
+  const { lat, lon, altitudeM } = readPlace(reader);
   return {
-    ...readPlace(reader),
+    lat,
+    lon,
+    altitudeM,
     accuracyM: reader.readFixedPoint(CM_PER_METRE, 0, MAXIMUM_LENGTH_M),
     ageMs: reader.readUint32(),
     isCurrent: reader.readBoolean(),
@@ -88,6 +92,8 @@ export function writeRecord(writer: ByteWriter, record: PeerRecord): void {
   writer.writeUint32(record.sequenceNumber);
   writeAge(writer, record.ageMs);
   writer.writeText(record.name);
+  writer.writeUint16(record.joinIndex);
+  writer.writeBoolean(record.canOwnNetwork);
   writeEndpoint(writer, record.endpoint);
   writeFix(writer, record.fix);
   writer.writeBoolean(record.hasLeft);
@@ -99,6 +105,8 @@ export function readRecord(reader: ByteReader): PeerRecord {
     sequenceNumber: reader.readUint32(),
     ageMs: reader.readUint32(),
     name: reader.readText(MAXIMUM_PEER_NAME_LENGTH),
+    joinIndex: reader.readUint16(),
+    canOwnNetwork: reader.readBoolean(),
     endpoint: readEndpoint(reader),
     fix: readFix(reader),
     hasLeft: reader.readBoolean(),
@@ -123,21 +131,19 @@ export function readMeetingPoint(reader: ByteReader): MeetingPoint {
   };
 }
 
-export function writeHostedNetwork(writer: ByteWriter, network: HostedNetwork | null): void {
+export function writeHostedNetwork(writer: ByteWriter, network: WifiCredentials | null): void {
   writer.writeBoolean(network !== null);
   if (network !== null) {
-    writer.writeId(network.ownerId);
     writer.writeText(network.networkName);
     writer.writeText(network.passphrase);
   }
 }
 
-export function readHostedNetwork(reader: ByteReader): HostedNetwork | null {
+export function readHostedNetwork(reader: ByteReader): WifiCredentials | null {
   if (!reader.readBoolean()) {
     return null;
   }
   const network = {
-    ownerId: reader.readId(),
     networkName: reader.readText(MAXIMUM_NETWORK_NAME_LENGTH),
     passphrase: reader.readText(MAXIMUM_PASSPHRASE_LENGTH),
   };
@@ -145,4 +151,36 @@ export function readHostedNetwork(reader: ByteReader): HostedNetwork | null {
     throw new RangeError('networkName and passphrase must be those of a Wi-Fi Direct group');
   }
   return network;
+}
+
+function writeRecipient(writer: ByteWriter, { peerId, hasReceived }: SignalRecipient): void {
+  writer.writeId(peerId);
+  writer.writeBoolean(hasReceived);
+}
+
+function readRecipient(reader: ByteReader): SignalRecipient {
+  return { peerId: reader.readId(), hasReceived: reader.readBoolean() };
+}
+
+export function writeSignal(writer: ByteWriter, signal: Signal): void {
+  writer.writeId(signal.senderId);
+  writer.writeUint32(signal.sequenceNumber);
+  writer.writeEnum(SIGNAL_KINDS, signal.kind);
+  writer.writeBoolean(signal.addresseeId !== null);
+  if (signal.addresseeId !== null) {
+    writer.writeId(signal.addresseeId);
+  }
+  writeAge(writer, signal.ageMs);
+  writer.writeList(signal.recipients, writeRecipient);
+}
+
+export function readSignal(reader: ByteReader): Signal {
+  return {
+    senderId: reader.readId(),
+    sequenceNumber: reader.readUint32(),
+    kind: reader.readEnum(SIGNAL_KINDS),
+    addresseeId: reader.readBoolean() ? reader.readId() : null,
+    ageMs: reader.readUint32(),
+    recipients: reader.readList(readRecipient),
+  };
 }

@@ -39,6 +39,6 @@ export function EmblemHeading({ title, message, children }: EmblemHeadingProps):
 
 const styles = StyleSheet.create({
   heading: { alignItems: 'center', gap: 4 },
-  emblem: { marginTop: 16, marginBottom: 20 },
+  emblem: { marginBottom: 8 },
   message: { maxWidth: 320 },
 });

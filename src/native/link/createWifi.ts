@@ -3,6 +3,11 @@ import type { Linking } from 'react-native';
 import type { Wifi } from '../../services/link/localNetwork';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeWifi';
+import type { Spec as DiscoverySpec } from '../specs/NativeWifiDirectDiscoveryAndroid';
+
+const OWNER_SERVICE_TYPE = '_ontowner._tcp';
+/** The instance name of an owner: its peer ID and its member count. */
+const OWNER_NAME_PATTERN = /^([\da-f]{16})-(\d{1,2})$/;
 
 /** The names of the Wi-Fi, Wi-Fi Direct and hotspot interfaces. */
 const WIFI_INTERFACE_PATTERNS: Record<PhonePlatform, RegExp> = {
@@ -12,6 +17,7 @@ const WIFI_INTERFACE_PATTERNS: Record<PhonePlatform, RegExp> = {
 
 export function createWifi(
   nativeModule: Spec,
+  discoveryModule: DiscoverySpec | null | undefined,
   linking: Pick<typeof Linking, 'sendIntent'>,
   platform: PhonePlatform,
 ): Wifi {
@@ -29,6 +35,19 @@ export function createWifi(
       nativeModule.createNetwork(networkName, passphrase),
     joinNetwork: ({ networkName, passphrase }) => nativeModule.joinNetwork(networkName, passphrase),
     leaveNetwork: () => nativeModule.leaveNetwork(),
+    startOwnerDiscovery({ peerId, memberCount }, listener) {
+      const subscription = discoveryModule?.onServiceFound(({ instanceName }) => {
+        const match = OWNER_NAME_PATTERN.exec(instanceName);
+        if (match !== null) {
+          listener({ peerId: match[1], memberCount: Number(match[2]) });
+        }
+      });
+      discoveryModule?.startDiscovery(`${peerId}-${memberCount}`, OWNER_SERVICE_TYPE);
+      return () => {
+        subscription?.remove();
+        discoveryModule?.stopDiscovery();
+      };
+    },
     openSettings:
       platform === 'android'
         ? () => linking.sendIntent('android.settings.panel.action.WIFI')

@@ -46,6 +46,13 @@ export interface WifiState {
   readonly addresses: readonly InterfaceAddress[];
 }
 
+/** What the owner of a Wi-Fi Direct group, or a candidate for that role, tells the others. */
+export interface OwnerAdvertisement {
+  readonly peerId: string;
+  /** The phones in the group, including its owner. 0 for a candidate. */
+  readonly memberCount: number;
+}
+
 export interface Wifi {
   /**
    * True on Android, which creates and joins Wi-Fi Direct groups. Other phones join a group as an
@@ -59,6 +66,14 @@ export interface Wifi {
   joinNetwork(credentials: WifiCredentials): Promise<void>;
   /** Ends or leaves the network of the last request. The system keeps nothing about it. */
   leaveNetwork(): void;
+  /**
+   * Advertises `local` through Wi-Fi Direct service discovery, which needs no common network, and
+   * reports the untrusted advertisements in range. At most one runs at a time. Android only.
+   */
+  startOwnerDiscovery(
+    local: OwnerAdvertisement,
+    listener: (other: OwnerAdvertisement) => void,
+  ): Unsubscribe;
   /** Null where no link leads to the system's Wi-Fi settings. */
   readonly openSettings: (() => Promise<void>) | null;
 }

@@ -1,4 +1,4 @@
-export type SecretName = 'casterCredentials' | 'linkSession';
+export type SecretName = 'casterCredentials' | 'linkDeviceKey' | 'linkSession';
 
 /**
  * The system keychain. Its entries stay on this device and are in no backup. On iOS they outlive

@@ -1,7 +1,7 @@
 import { CompanionGroup } from '../../../dev/companions/CompanionGroup';
 import type { SimulatorState } from '../../../dev/simulator/SimulatorState';
 import { parseInvitation } from '../../../src/core/link-protocol/Invitation';
-import { flushPromises, startRuntime } from '../startRuntime';
+import { flushPromises, launchRuntime, startRuntime } from '../startRuntime';
 
 const STEP_MS = 250;
 
@@ -35,6 +35,12 @@ export async function startLinkScenario(state: Partial<SimulatorState> = {}) {
     link,
     companions,
     advanceTime,
+    /** Returns the runtime of the new process. */
+    async restartApp(downtimeMs = 0) {
+      simulator.terminateApp();
+      simulator.skipTime(downtimeMs);
+      return launchRuntime(simulator);
+    },
     hostSession: (createsNetwork = false) => startSession({ type: 'host', createsNetwork }),
     joinByCode: (digits: string, durationMs?: number) =>
       startSession({ type: 'code', digits }, durationMs),
@@ -53,4 +59,26 @@ export async function startLinkScenario(state: Partial<SimulatorState> = {}) {
 /** For example `['Lina: live']`. */
 export function describePeers({ link }) {
   return link.peers.getValue().map(({ name, status }) => `${name}: ${status}`);
+}
+
+/** Sam hosts, and Lina has joined as `member`. */
+export async function hostWithMember(
+  state?: Partial<SimulatorState>,
+  memberState?: Partial<SimulatorState>,
+) {
+  const scenario = await startLinkScenario(state);
+  await scenario.hostSession();
+  return { ...scenario, member: await scenario.addMember(memberState) };
+}
+
+export function getGroup({ link }) {
+  return link.group.getValue();
+}
+
+export function getGroupState(phone) {
+  return getGroup(phone).state.getValue();
+}
+
+export function setPhoneStates(phones, state: Partial<SimulatorState>) {
+  phones.forEach(({ simulator }) => simulator.setState(state));
 }

@@ -39,10 +39,10 @@ export async function joinByCode({ page, t }: Phone, digits: string) {
 }
 
 /** Starts the session of a companion and returns its code and invitation. */
-export async function addHostingCompanion(phone: Phone) {
-  await phone.evaluate(({ companions }) => void companions.addHost());
-  return phone.evaluate(({ companions, simulator }) => {
-    simulator.advanceTime(100);
+export async function addHostingCompanion(phone: Phone, state: Partial<SimulatorState> = {}) {
+  await phone.evaluate(({ companions }, hostState) => void companions.addHost(hostState), state);
+  await advanceNetworkTime(phone, 2);
+  return phone.evaluate(({ companions }) => {
     const { code, invitationText } = companions.listCompanions()[0].getGroupState();
     return {
       digits: code.digits,
@@ -79,6 +79,22 @@ export async function setCompanionState(
 export async function sendCompanionMeetingPoint(phone: Phone) {
   await phone.evaluate(({ companions }) => {
     const group = companions.listCompanions()[0].link.group.getValue();
-    group.sendMeetingPoint({ name: 'Main stage', lat: 48.8525, lon: 2.3, altitudeM: null });
+    group.sendMeetingPoint({ name: 'Main stage', lat: 48.853, lon: 2.3039, altitudeM: null });
   });
+}
+
+/** Lina sends it to all. */
+export async function sendCompanionSignal(phone: Phone, kind: string) {
+  await phone.evaluate(
+    ({ companions }, signalKind) =>
+      companions.listCompanions()[0].link.group.getValue().sendSignal(signalKind, null),
+    kind,
+  );
+}
+
+/** Advances in steps of 1 s, because the Wi-Fi state is polled through a promise. */
+export async function advanceNetworkTime({ simulator }: Phone, durationS: number) {
+  for (let elapsedS = 0; elapsedS < durationS; elapsedS++) {
+    await simulator.advanceTime(1000);
+  }
 }

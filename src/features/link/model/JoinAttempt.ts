@@ -3,14 +3,20 @@ import { GROUP_OWNER_ADDRESS } from '../../../core/link-protocol/HostedNetwork';
 import type { Endpoint } from '../../../core/link-protocol/ipv4';
 import { encodeCodePassword } from '../../../core/link-protocol/JoinCode';
 import { encodeMessage, type LinkMessage } from '../../../core/link-protocol/LinkMessage';
+import {
+  derivePeerId,
+  EMPTY_SESSION_CONTENT,
+  type Membership,
+} from '../../../core/link-protocol/Membership';
 import { PREFERRED_PORT } from '../../../core/link-protocol/protocolConstants';
+import { createRandomId } from '../../../core/link-protocol/randomValues';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import { openLocalConnection } from './connections/openLocalConnection';
 import { type CloseCause, SecureConnection } from './connections/SecureConnection';
 import type { GroupOptions } from './group/LinkGroup';
 import type { LinkFailure } from './LinkFailure';
 import type { JoinMethod } from './LinkRequest';
-import type { Membership } from './Membership';
+import { createFirstRecord, type MemberProfile } from './LocalMember';
 
 const JOIN_TIMEOUT_MS = 10_000;
 /** By then the advertisers on the network have normally been resolved. */
@@ -42,6 +48,7 @@ export class JoinAttempt {
 
   constructor(
     private readonly options: GroupOptions,
+    private readonly profile: MemberProfile,
     private readonly method: JoinMethod,
     private readonly onOutcome: (outcome: JoinOutcome) => void,
   ) {
@@ -80,7 +87,7 @@ export class JoinAttempt {
   }
 
   private connectCandidate(candidate: Candidate): void {
-    const { services, member, network } = this.options;
+    const { services, network } = this.options;
     const { addresses } = network.getState();
     const socket = openLocalConnection(services.tcpClient, candidate.endpoint, addresses);
     if (socket === null) {
@@ -88,13 +95,14 @@ export class JoinAttempt {
     }
     const handshake = new ClientHandshake({
       purpose: this.method.type,
-      peerId: member.peerId,
+      // The ID of the member depends on the session ID, which only the handshake reveals.
+      peerId: createRandomId(services.randomSource.getRandomBytes),
       takePassword: () => this.takePassword(),
       getRandomBytes: services.randomSource.getRandomBytes,
     });
     candidate.connection = new SecureConnection(services, socket, handshake, {
-      onEstablished: () => {
-        const record = member.createRecord(null);
+      onEstablished: ({ sessionId }) => {
+        const record = createFirstRecord(this.profile, sessionId, this.options);
         candidate.connection?.sendPlaintext(encodeMessage({ type: 'join', record }));
       },
       onMessage: (message, { sessionId }) => this.handleJoinResponse(message, sessionId),
@@ -117,8 +125,12 @@ export class JoinAttempt {
 
   private handleJoinResponse(message: LinkMessage, sessionId: string): void {
     if (message.type === 'welcome') {
-      const { secret, hostedNetwork, records } = message;
-      const membership = { sessionId, secret, hostedNetwork, records };
+      const localPeerId = derivePeerId(this.profile.deviceKey, sessionId);
+      const localRecord = message.records.find(({ peerId }) => peerId === localPeerId);
+      if (localRecord === undefined) {
+        throw new Error(`The welcome message has no record of peer ${localPeerId}`);
+      }
+      const membership = { ...EMPTY_SESSION_CONTENT, ...message, sessionId, localRecord };
       this.finishAttempt({ type: 'admitted', membership });
     } else if (message.type === 'full') {
       this.finishAttempt({ type: 'failed', failure: 'full' });

@@ -5,7 +5,14 @@ import type { Permissions } from '../../../services/system/Permissions';
 
 export type LinkServices = Pick<
   Services,
-  'clock' | 'peerDiscovery' | 'randomSource' | 'tcpClient' | 'tcpServer' | 'ticker' | 'wifi'
+  | 'clock'
+  | 'peerDiscovery'
+  | 'randomSource'
+  | 'secretStorage'
+  | 'tcpClient'
+  | 'tcpServer'
+  | 'ticker'
+  | 'wifi'
 >;
 
 export interface LinkDependencies {

@@ -1,6 +1,7 @@
 import { createActor } from 'xstate';
 
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
+import { isSessionExpired } from '../../../core/link-protocol/Membership';
 import type { Peer } from '../../../core/link-protocol/Peer';
 import {
   combineSubscriptions,
@@ -12,12 +13,22 @@ import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { GroupEvent, GroupState } from './group/GroupState';
 import type { LinkGroup } from './group/LinkGroup';
 import type { LinkDependencies } from './LinkDependencies';
+import type { LinkFailure } from './LinkFailure';
 import { type LinkActor, linkMachine } from './linkMachine';
 import type { LinkRequest } from './LinkRequest';
+import { MembershipStorage } from './MembershipStorage';
+import { watchWifiChange } from './watchWifiChange';
 
 const NO_PEERS: readonly Peer[] = [];
+/** After these failures, a change of the Wi-Fi state repeats the request. */
+const WIFI_FAILURES: readonly LinkFailure[] = [
+  'wifi_off',
+  'no_wifi_to_host',
+  'no_wifi_to_join',
+  'other_network',
+];
 
-/** Runs one link session at a time, in memory only. Observing it starts nothing. */
+/** Runs one link session at a time, and keeps it in the keychain. Observing it starts nothing. */
 export class LinkSession {
   private readonly mutablePeers = createObservable(NO_PEERS);
   private readonly mutableMeetingPoint = createObservable<MeetingPoint | null>(null);
@@ -35,19 +46,50 @@ export class LinkSession {
   readonly events: EventStream<GroupEvent> = this.eventEmitter;
 
   private unsubscribeFromGroup: Unsubscribe | null = null;
+  private stopWatchingWifi: Unsubscribe | null = null;
+  /** False once the user has started a session or deleted the data in this launch. */
+  private canResume = true;
+  private readonly storage: MembershipStorage;
 
-  constructor(private readonly dependencies: LinkDependencies) {}
+  constructor(private readonly dependencies: LinkDependencies) {
+    this.storage = new MembershipStorage(dependencies.services);
+  }
+
+  /** Continues the session of the previous launch, if it is stored and has not expired. */
+  async resumeSession(): Promise<void> {
+    // An unreadable entry is equivalent to none, and the next session overwrites it.
+    const membership = await this.storage.loadMembership().catch(() => null);
+    if (membership === null || !this.canResume) {
+      return;
+    }
+    if (isSessionExpired(membership.sessionAgeMs, membership.records)) {
+      this.deleteMembership();
+      this.eventEmitter.emitEvent({ type: 'expired' });
+    } else {
+      const { name } = membership.localRecord;
+      this.startSession({ name, method: { type: 'resume', membership } });
+      this.eventEmitter.emitEvent({ type: 'resumed' });
+    }
+  }
 
   /** Has no effect while another session is starting, running or ending. */
   startSession(request: LinkRequest): void {
     if (this.actor.getValue()?.getSnapshot().status === 'active') {
       return;
     }
-    const actor = createActor(linkMachine, { input: { dependencies: this.dependencies, request } });
+    const { dependencies, storage } = this;
+    this.canResume = false;
+    this.stopWatchingWifi?.();
+    const actor = createActor(linkMachine, { input: { dependencies, storage, request } });
     actor.subscribe((snapshot) => {
       this.setGroup(snapshot.matches('active') ? snapshot.context.group : null);
-      if (snapshot.matches('ended') && snapshot.context.failure === null) {
+      const { failure, network } = snapshot.context;
+      if (snapshot.matches('ended') && failure === null) {
         this.mutableActor.setValue(undefined);
+      } else if (failure !== null && WIFI_FAILURES.includes(failure)) {
+        this.stopWatchingWifi = watchWifiChange(dependencies.services, network.getState(), () =>
+          this.startSession(request),
+        );
       }
     });
     this.mutableActor.setValue(actor.start());
@@ -55,15 +97,40 @@ export class LinkSession {
 
   /** Leaves the session, cancels its start or dismisses its failure. `peers` is emptied at once. */
   endSession(): void {
+    const wasMember = this.group.getValue() !== null;
     this.dismissFailure();
     this.actor.getValue()?.send({ type: 'end' });
+    if (wasMember) {
+      this.deleteMembership();
+    }
+  }
+
+  /** Ends the session and empties its keychain entries. Rejects if one cannot be deleted. */
+  async deleteData(): Promise<void> {
+    this.canResume = false;
+    this.endSession();
+    await Promise.all([this.storage.deleteMembership(), this.storage.deleteDeviceKey()]);
   }
 
   /** Has no effect unless the last session failed to start. */
   dismissFailure(): void {
     if (this.actor.getValue()?.getSnapshot().status !== 'active') {
+      this.stopWatchingWifi?.();
       this.mutableActor.setValue(undefined);
     }
+  }
+
+  private deleteMembership(): void {
+    this.storage
+      .deleteMembership()
+      .catch(() => this.eventEmitter.emitEvent({ type: 'delete_failed' }));
+  }
+
+  private handleGroupEvent(event: GroupEvent): void {
+    if (event.type === 'expired') {
+      this.endSession();
+    }
+    this.eventEmitter.emitEvent(event);
   }
 
   private setGroup(group: LinkGroup | null): void {
@@ -75,7 +142,7 @@ export class LinkSession {
       group &&
       combineSubscriptions(
         group.state.subscribe((state) => this.publishState(state)),
-        group.events.subscribe(this.eventEmitter.emitEvent),
+        group.events.subscribe((event) => this.handleGroupEvent(event)),
       );
     this.publishState(group?.state.getValue());
     this.mutableGroup.setValue(group);

@@ -95,21 +95,21 @@ test.each(['android', 'ios'])(
     scenario.simulator.setState({ isOutOfRange: true });
     await scenario.advanceTime(60_000);
     scenario.simulator.setState({ isOutOfRange: false });
-    await scenario.advanceTime(8000);
+    await scenario.advanceTime(12_000);
     expect(describePeers(scenario)).toEqual(['Lina: live']);
   },
 );
 
-test('reports that the hosted network has ended when its owner leaves', async () => {
-  const scenario = await joinHostedNetwork();
+test('tells an iPhone that the hosted network has ended when the last Android phone leaves', async () => {
+  const scenario = await joinHostedNetwork('ios');
   scenario.owner.link.endSession();
   await scenario.advanceTime(10_000);
   expect(scenario.getGroupState().problem).toBe('network_ended');
 });
 
 test('continues on an access point after the owner of the hosted network has left', async () => {
-  const scenario = await joinHostedNetwork();
-  const member = await scenario.addMember(NO_ACCESS_POINT);
+  const scenario = await joinHostedNetwork('ios');
+  const member = await scenario.addMember({ ...NO_ACCESS_POINT, linkPlatform: 'ios' });
   scenario.owner.link.endSession();
   await scenario.advanceTime(35_000);
   [scenario, member].forEach(({ simulator }) => simulator.setState({ hasWifiNetwork: true }));
@@ -123,4 +123,36 @@ test('creates no network after the user has cancelled during the permission prom
   link.endSession();
   await advanceTime(2000);
   expect(simulator.getActiveResources()).not.toContain('wifiDirectGroup');
+});
+
+describe('after the failure wifi_off', () => {
+  let scenario;
+
+  beforeEach(async () => {
+    scenario = await startLinkScenario({ isWifiEnabled: false });
+  });
+
+  async function enableWifi(state) {
+    scenario.simulator.setState({ isWifiEnabled: true, ...state });
+    await scenario.advanceTime(8000);
+  }
+
+  test('joining continues when Wi-Fi is turned on', async () => {
+    await scenario.joinByCode((await scenario.addHost()).getGroupState().code.digits);
+    await enableWifi();
+    expect(describePeers(scenario)).toEqual(['Lina: live']);
+  });
+
+  test('hosting continues where there is no access point', async () => {
+    await scenario.hostSession();
+    await enableWifi(NO_ACCESS_POINT);
+    expect(scenario.getGroupState().ownsNetwork).toBe(true);
+  });
+
+  test('nothing starts once the user has dismissed it', async () => {
+    await scenario.hostSession();
+    scenario.link.dismissFailure();
+    await enableWifi();
+    expect(scenario.getSnapshot()).toBeUndefined();
+  });
 });

@@ -13,21 +13,32 @@ import type { LinkDependencies } from './LinkDependencies';
 import { LinkError, type LinkFailure } from './LinkFailure';
 import type { StartMethod } from './LinkRequest';
 
-/** Covers the scan, the association and DHCP. It is also the interval between reconnections. */
+/** Covers the scan, the association and DHCP. */
 const NETWORK_TIMEOUT_MS = 20_000;
 
+export type HostedRole = 'owner' | 'client';
+
 interface NetworkRequest {
-  readonly role: 'owner' | 'client';
+  readonly role: HostedRole;
   readonly credentials: WifiCredentials;
 }
 
-/** Gets the phone onto the Wi-Fi network of one session and keeps it there. */
+/** What a running group uses of its `SessionNetwork`. */
+export type GroupNetwork = Pick<
+  SessionNetwork,
+  | 'adoptHostedNetwork'
+  | 'getHostedRole'
+  | 'getState'
+  | 'leaveHostedNetwork'
+  | 'requestNetwork'
+  | 'subscribeToState'
+>;
+
+/** Gets the phone onto the Wi-Fi network of one session and polls its state. */
 export class SessionNetwork {
   private readonly state = createObservable<WifiState>({ isEnabled: true, addresses: [] });
   private stopPolling: Unsubscribe | null = null;
   private request: NetworkRequest | null = null;
-  /** Infinite until the first request has succeeded. */
-  private reconnectionTimeMs = Infinity;
   private isReleased = false;
 
   constructor(private readonly dependencies: Pick<LinkDependencies, 'services' | 'permissions'>) {}
@@ -36,19 +47,56 @@ export class SessionNetwork {
     return this.state.getValue();
   }
 
+  /** Calls `listener` after each poll. */
+  subscribeToState(listener: () => void): Unsubscribe {
+    return this.state.subscribe(listener);
+  }
+
   /** Returns the credentials of the network if it was created. Rejects with a `LinkError`. */
   async prepareNetwork(method: StartMethod): Promise<WifiCredentials | null> {
     const { peerDiscovery, ticker, wifi } = this.dependencies.services;
-    await this.requirePermission('localNetwork', 'local_network_denied');
+    if (method.type === 'resume') {
+      this.offerPermission('localNetwork');
+    } else {
+      await this.requirePermission('localNetwork', 'local_network_denied');
+    }
     this.state.setValue(await wifi.readState());
     this.assertNotReleased();
-    this.stopPolling = ticker.subscribeToTicks(() => void this.pollState().catch(console.error));
+    this.stopPolling = ticker.subscribeToTicks(
+      () => void wifi.readState().then(this.state.setValue, console.error),
+    );
+    if (method.type === 'resume') {
+      // The group shows its last positions and waits for a network, so nothing can fail here.
+      return null;
+    }
     const credentials = await this.selectNetwork(method);
     // Last, because the check can run until its timeout on a phone that has no network.
     if (!(await peerDiscovery.requestAccess())) {
       throw new LinkError('local_network_denied');
     }
     return credentials;
+  }
+
+  /** Null while the phone has no address on a Wi-Fi Direct subnet in the role that it requested. */
+  getHostedRole(): HostedRole | null {
+    return this.isOnHostedNetwork() ? (this.request?.role ?? 'client') : null;
+  }
+
+  /** Prepares a phone that has resumed, or that its user has connected in the system settings. */
+  adoptHostedNetwork(credentials: WifiCredentials): void {
+    if (this.request === null) {
+      this.offerPermission('nearbyDevices');
+      // On Android, `NetworkElection` joins. iOS needs one request, and then reconnects by itself.
+      if (!this.dependencies.services.wifi.supportsWifiDirect()) {
+        this.requestNetwork({ role: 'client', credentials });
+      }
+    }
+  }
+
+  /** Replaces the previous request. `getHostedRole` shows whether it has succeeded. */
+  requestNetwork(request: NetworkRequest): void {
+    this.request = request;
+    void this.sendRequest(request);
   }
 
   leaveHostedNetwork(): void {
@@ -71,6 +119,11 @@ export class SessionNetwork {
     }
   }
 
+  /** Prompts if necessary, without waiting for the answer. */
+  private offerPermission(name: PermissionName): void {
+    this.dependencies.permissions.requestPermission(name).catch(console.error);
+  }
+
   private async requirePermission(name: PermissionName, failure: LinkFailure): Promise<void> {
     const status = await this.dependencies.permissions.requestPermission(name);
     this.assertNotReleased();
@@ -79,7 +132,9 @@ export class SessionNetwork {
     }
   }
 
-  private async selectNetwork(method: StartMethod): Promise<WifiCredentials | null> {
+  private async selectNetwork(
+    method: Exclude<StartMethod, { type: 'resume' }>,
+  ): Promise<WifiCredentials | null> {
     const isConnected = this.listExistingAddresses().length > 0;
     if (!this.getState().isEnabled && !isConnected) {
       throw new LinkError('wifi_off');
@@ -121,7 +176,6 @@ export class SessionNetwork {
     if (!(await this.sendRequest(request)) || !(await this.waitForHostedNetwork())) {
       throw new LinkError(failure);
     }
-    this.reconnectionTimeMs = 0;
   }
 
   /** Resolves to whether the system accepted the request. */
@@ -158,18 +212,5 @@ export class SessionNetwork {
         }
       });
     });
-  }
-
-  /** Android does not restore a Wi-Fi Direct group after the phone was out of range or offline. */
-  private async pollState(): Promise<void> {
-    const { clock, wifi } = this.dependencies.services;
-    this.state.setValue(await wifi.readState());
-    const nowMs = clock.getMonotonicTimeMs();
-    const needsReconnection =
-      wifi.supportsWifiDirect() && this.getState().isEnabled && !this.isOnHostedNetwork();
-    if (this.request !== null && needsReconnection && nowMs >= this.reconnectionTimeMs) {
-      this.reconnectionTimeMs = nowMs + NETWORK_TIMEOUT_MS;
-      await this.sendRequest(this.request);
-    }
   }
 }

@@ -1,22 +1,10 @@
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import type { GroupEvent } from './group/GroupState';
+import { LinkAlerts } from './LinkAlerts';
 import { LinkSession } from './LinkSession';
 
-function notifyUser({ feedback, localization }: Runtime, { type, name }: GroupEvent): void {
-  const message = localization.getValue().t(`link.events.${type}`, { name });
-  if (type === 'joined') {
-    // The new row or pin is the visible sign. A toast for each of 20 peers would cover the list.
-    feedback.announceEvent(message);
-    feedback.playHaptic('tick');
-  } else {
-    feedback.showToast({ message, tone: type === 'meeting-point' ? 'success' : 'warning' });
-    feedback.playHaptic('pulse');
-  }
-}
-
 function keepRunningInBackground({ background, permissions }: Runtime): Unsubscribe {
-  // Sharing works without this permission, but Android then hides the notification about it.
+  // Sharing works without this permission, but no signal then reaches a locked phone.
   permissions.requestPermission('notifications').catch(console.error);
   return background.acquireHold({
     purpose: 'device_connection',
@@ -24,15 +12,30 @@ function keepRunningInBackground({ background, permissions }: Runtime): Unsubscr
   });
 }
 
-/** A `LinkSession` that reports its events to the user and keeps sharing with the screen off. */
+/** The store supplies the language of the notice, and without it no screen could end the session. */
+function resumeWhenStoreIsReady({ store }: Runtime, session: LinkSession): void {
+  const unsubscribe = store.status.subscribe(({ state }) => {
+    if (state === 'ready') {
+      unsubscribe();
+      session.resumeSession().catch(console.error);
+    }
+  });
+}
+
+/** A `LinkSession` that resumes at launch, alerts the user and keeps sharing with the screen off. */
 export function createLinkSession(runtime: Runtime): LinkSession {
   const { services, permissions, position } = runtime;
   const session = new LinkSession({ services, permissions, positionState: position.state });
   let releaseHold: Unsubscribe | null = null;
-  session.events.subscribe((event) => notifyUser(runtime, event));
+  const alerts = new LinkAlerts(runtime);
+  session.events.subscribe((event) => alerts.reportEvent(event));
+  session.peers.subscribe((peers) => alerts.removeResolvedNotifications(peers));
+  runtime.isForeground.subscribe((isVisible) => isVisible && alerts.removeAllNotifications());
   session.group.subscribe((group) => {
+    alerts.removeAllNotifications();
     releaseHold?.();
     releaseHold = group && keepRunningInBackground(runtime);
   });
+  resumeWhenStoreIsReady(runtime, session);
   return session;
 }

@@ -1,13 +1,19 @@
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
 import type { Peer } from '../../../core/link-protocol/Peer';
 import type { Localization } from '../../../i18n/Localization';
-import type { Destination, LocatedDestination } from '../../../runtime/destinations/Destination';
+import {
+  type Destination,
+  type DestinationAppearance,
+  FRIEND_COLOURS,
+  type LocatedDestination,
+} from '../../../runtime/destinations/Destination';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { AppStore } from '../../../store/AppStore';
 import { addTarget } from '../../../store/targets';
 import type { LinkSession } from './LinkSession';
 
-const MEETING_POINT_APPEARANCE = { colour: 'yellow', icon: 'people' } as const;
+export const MEETING_POINT_DESTINATION_ID = 'meeting-point';
+const MEETING_POINT_APPEARANCE = { colour: 'yellow', icon: 'flag' } as const;
 /** A fix that precedes the last contact by at most 45 s gets no warning of its own. */
 const MAXIMUM_IMPLIED_FIX_DELAY_MS = 45_000;
 
@@ -31,15 +37,25 @@ function describeOutdatedPeer(
     : lines;
 }
 
+export function formatPeerDestinationId(peerId: string): string {
+  return `peer:${peerId}`;
+}
+
+export function getPeerAppearance({ name, joinIndex, status }: Peer): DestinationAppearance {
+  return {
+    name,
+    colour: FRIEND_COLOURS[joinIndex % FRIEND_COLOURS.length],
+    icon: null,
+    outline: status === 'live' ? 'solid' : 'dashed',
+  };
+}
+
 export function createPeerDestination(peer: Peer, localization: Localization): Destination {
   const { t, formatter } = localization;
   const destination: Destination = {
-    id: `peer:${peer.id}`,
+    ...getPeerAppearance(peer),
+    id: formatPeerDestinationId(peer.id),
     kind: 'peer',
-    name: peer.name,
-    colour: null,
-    icon: null,
-    outline: peer.status === 'live' ? 'solid' : 'dashed',
     showOnCompass: peer.status !== 'lost',
     // A lost peer is included: its last position is where a search starts.
     showOnWatch: peer.fix !== null,
@@ -62,7 +78,7 @@ export function createMeetingPointDestination(
   return {
     ...point,
     ...MEETING_POINT_APPEARANCE,
-    id: 'meeting-point',
+    id: MEETING_POINT_DESTINATION_ID,
     kind: 'meeting-point',
     showOnCompass: true,
     showOnWatch: true,

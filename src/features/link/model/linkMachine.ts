@@ -1,21 +1,23 @@
 import { type ActorRefFrom, assign, fromCallback, fromPromise, setup } from 'xstate';
 
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
-import type { Observable } from '../../../core/state/Observable';
-import type { PositionState } from '../../../runtime/position/PositionState';
+import type { WifiCredentials } from '../../../core/link-protocol/HostedNetwork';
+import { createHostMembership, type Membership } from '../../../core/link-protocol/Membership';
 import { type GroupOptions, LinkGroup } from './group/LinkGroup';
 import { JoinAttempt, type JoinOutcome } from './JoinAttempt';
 import type { LinkDependencies } from './LinkDependencies';
 import { LinkError, type LinkFailure } from './LinkFailure';
 import type { LinkRequest } from './LinkRequest';
-import { LocalMember } from './LocalMember';
-import { createHostMembership } from './Membership';
+import { createFirstRecord, type MemberProfile } from './LocalMember';
+import type { MembershipStorage } from './MembershipStorage';
 import { SessionNetwork } from './SessionNetwork';
 
 interface LinkContext extends GroupOptions {
   readonly request: LinkRequest;
-  readonly positionState: Observable<PositionState>;
   readonly network: SessionNetwork;
+  readonly storage: MembershipStorage;
+  /** Set after the state `preparing`. */
+  readonly profile: MemberProfile | null;
   /** Set in the states `active` and `leaving`. */
   readonly group: LinkGroup | null;
   /** Set in the state `ended` if the session did not start. */
@@ -26,6 +28,7 @@ interface LinkContext extends GroupOptions {
 
 interface LinkInput {
   readonly dependencies: LinkDependencies;
+  readonly storage: MembershipStorage;
   readonly request: LinkRequest;
 }
 
@@ -38,16 +41,47 @@ const trackPosition = fromCallback<LinkEvent, LinkContext>(({ input }) =>
   input.positionState.retainSource(),
 );
 
-const prepareNetwork = fromPromise(({ input }: { input: LinkContext }) =>
-  input.network.prepareNetwork(input.request.method),
-);
+interface Preparation {
+  readonly profile: MemberProfile;
+  /** Null for a phone that has yet to be admitted. */
+  readonly membership: Membership | null;
+}
+
+function selectMembership(
+  context: LinkContext,
+  profile: MemberProfile,
+  createdNetwork: WifiCredentials | null,
+): Membership | null {
+  const { method } = context.request;
+  if (method.type === 'host') {
+    return createHostMembership(
+      (sessionId) => createFirstRecord(profile, sessionId, context),
+      createdNetwork,
+      context.services.randomSource.getRandomBytes,
+    );
+  }
+  return method.type === 'resume' ? method.membership : null;
+}
+
+const prepareSession = fromPromise<Preparation, LinkContext>(async ({ input }) => {
+  const { name, method } = input.request;
+  const [createdNetwork, deviceKey] = await Promise.all([
+    input.network.prepareNetwork(method),
+    input.storage.loadDeviceKey(),
+  ]);
+  const profile = { name, deviceKey };
+  return { profile, membership: selectMembership(input, profile, createdNetwork) };
+});
 
 const requestAdmission = fromCallback<LinkEvent, LinkContext>(({ input, sendBack }) => {
-  const { method } = input.request;
-  if (method.type === 'host') {
-    throw new Error('method.type must be code or invitation, received host');
+  const {
+    profile,
+    request: { method },
+  } = input;
+  if (profile === null || method.type === 'host' || method.type === 'resume') {
+    throw new Error(`Admission needs a profile and a join method, received ${method.type}`);
   }
-  const attempt = new JoinAttempt(input, method, sendBack);
+  const attempt = new JoinAttempt(input, profile, method, sendBack);
   return () => attempt.cancelAttempt();
 });
 
@@ -68,14 +102,15 @@ function selectContext({ context }: { context: LinkContext }): LinkContext {
 /** One link session. It has no delayed transition, because those need JavaScript timers. */
 export const linkMachine = setup({
   types: { context: {} as LinkContext, events: {} as LinkEvent, input: {} as LinkInput },
-  actors: { trackPosition, prepareNetwork, requestAdmission, watchPeers, leaveGroup },
+  actors: { trackPosition, prepareSession, requestAdmission, watchPeers, leaveGroup },
 }).createMachine({
   id: 'link',
-  context: ({ input: { dependencies, request } }) => ({
+  context: ({ input: { dependencies, storage, request } }) => ({
     request,
     services: dependencies.services,
     positionState: dependencies.positionState,
-    member: new LocalMember(request.name, dependencies),
+    storage,
+    profile: null,
     network: new SessionNetwork(dependencies),
     group: null,
     failure: null,
@@ -86,20 +121,18 @@ export const linkMachine = setup({
   states: {
     preparing: {
       invoke: {
-        src: 'prepareNetwork',
+        src: 'prepareSession',
         input: selectContext,
         onDone: [
           {
-            guard: ({ context }) => context.request.method.type === 'host',
+            guard: ({ event }) => event.output.membership !== null,
             target: 'active',
-            actions: assign(({ context, event }) => {
-              const { getRandomBytes } = context.services.randomSource;
-              const { peerId } = context.member;
-              const membership = createHostMembership(peerId, event.output, getRandomBytes);
-              return { group: new LinkGroup(context, membership) };
+            actions: assign({
+              group: ({ context, event: { output } }) =>
+                output.membership && new LinkGroup(context, output.membership),
             }),
           },
-          { target: 'joining' },
+          { target: 'joining', actions: assign({ profile: ({ event }) => event.output.profile }) },
         ],
         onError: {
           target: 'ended',

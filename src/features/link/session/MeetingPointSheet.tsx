@@ -11,7 +11,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { DistanceAndArrow } from '../../../ui/instruments/DistanceAndArrow';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import type { MeetingPlace } from '../model/group/LinkGroup';
+import type { MeetingPlace } from '../model/group/GroupReplica';
 
 interface MeetingPointSheetProps {
   readonly positionState: PositionState;

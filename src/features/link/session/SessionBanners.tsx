@@ -4,6 +4,8 @@ import type { PositionState } from '../../../runtime/position/PositionState';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -14,7 +16,7 @@ const PROBLEM_APPEARANCES: Record<ConnectionProblem, Pick<BannerProps, 'icon' | 
   network_ended: { icon: 'access-point-off', tone: 'warning' },
   wifi_off: { icon: 'wifi-off', tone: 'warning' },
   no_wifi: { icon: 'wifi-alert', tone: 'warning' },
-  reconnecting: { icon: 'pending' },
+  reconnecting: { icon: 'pending', tone: 'warning' },
 };
 
 interface SessionBannersProps {
@@ -24,7 +26,10 @@ interface SessionBannersProps {
 
 export function SessionBanners({ problem, positionState }: SessionBannersProps): ReactElement {
   const { t } = useLocalization();
-  const backgroundStatus = useObservable(useRuntime().background.status);
+  const { background, permissions } = useRuntime();
+  const showFailure = useFailureToast();
+  const backgroundStatus = useObservable(background.status);
+  const notificationStatus = useLiveValue(permissions.observeStatus('notifications'));
   const wifiAction = useWifiSettingsAction(t('link.problems.wifiAction'));
   useAnnouncement(problem && t(`link.problems.${problem}.title`));
   return (
@@ -44,6 +49,18 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
           tone="warning"
           title={t('link.problems.background.title')}
           message={t('link.problems.background.message')}
+        />
+      )}
+      {(notificationStatus === 'denied' || notificationStatus === 'blocked') && (
+        <Banner
+          icon="bell-off-outline"
+          title={t('link.problems.notifications.title')}
+          message={t('link.problems.notifications.message')}
+          action={{
+            label: t('link.problems.notifications.action'),
+            onPress: () =>
+              void permissions.requestOrOpenSettings('notifications').catch(showFailure),
+          }}
         />
       )}
     </>

@@ -4,9 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../ui/components/AppText';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
-import { IconTile } from '../../../ui/components/IconTile';
-import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
 import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
@@ -16,12 +13,60 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import type { GroupState } from '../model/group/GroupState';
 import type { LinkGroup } from '../model/group/LinkGroup';
+import {
+  createMeetingPointDestination,
+  createPeerDestination,
+  formatPeerDestinationId,
+  MEETING_POINT_DESTINATION_ID,
+} from '../model/linkDestinations';
+import { GroupRadar } from '../radar/GroupRadar';
+import { SignalSheet } from '../signals/SignalSheet';
 import { useLinkSession } from '../useLinkSession';
 import { InvitationCard } from './InvitationCard';
-import { MeetingPointSection } from './MeetingPointSection';
 import { PeerList } from './PeerList';
+import { SessionActions } from './SessionActions';
 import { SessionBanners } from './SessionBanners';
+
+interface SessionButtonsProps {
+  readonly state: GroupState;
+  readonly onLeave: () => void;
+  readonly onSignal: () => void;
+}
+
+/** Short labels keep the buttons from stacking over the peer list. */
+function SessionButtons({ state, onLeave, onSignal }: SessionButtonsProps): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const mainButton = isMeetingPointNeeded(state) ? (
+    <Button
+      icon="flag"
+      label={t('link.meetingPoint.title')}
+      onPress={() =>
+        navigation.navigate('Navigate', { destinationId: MEETING_POINT_DESTINATION_ID })
+      }
+    />
+  ) : (
+    <Button
+      icon="bullhorn-outline"
+      label={t(isNarrow ? 'link.signals.sendShort' : 'link.signals.send')}
+      onPress={onSignal}
+    />
+  );
+  return (
+    <ButtonRow>
+      <Button variant="tonal" label={t('link.end.action')} onPress={onLeave} />
+      {state.peers.length > 0 && mainButton}
+    </ButtonRow>
+  );
+}
+
+/** With nobody in reach, the way to the meeting point matters more than a signal. */
+function isMeetingPointNeeded({ problem, meetingPoint }: GroupState): boolean {
+  return problem !== null && meetingPoint !== null;
+}
 
 interface SessionViewProps {
   readonly group: LinkGroup;
@@ -30,39 +75,34 @@ interface SessionViewProps {
 
 export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   const link = useLinkSession();
-  const { t } = useLocalization();
-  const navigation = useAppNavigation();
+  const localization = useLocalization();
+  const { t } = localization;
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrowLayout();
   const state = useLiveValue(group.state);
+  const { peers, meetingPoint, invitationText, problem, unreadSignal } = state;
   const viewpoint = { positionState: usePositionState(), trueHeadingDeg: useAnimatedTrueHeading() };
   // A host that returns to see its group does not show the session's secret to bystanders.
-  const [isInviting, setIsInviting] = useState(isHost && state.peers.length === 0);
-  const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+  const [isInviting, setIsInviting] = useState(isHost && peers.length === 0);
+  const [overlay, setOverlay] = useState<'signal' | 'leave' | null>(null);
 
+  const destinations = [
+    ...(meetingPoint ? [createMeetingPointDestination(meetingPoint, localization)] : []),
+    ...peers.map((peer) => createPeerDestination(peer, localization)),
+  ];
+  const livePeerCount = peers.filter(({ status }) => status === 'live').length;
+  const endsNetwork = state.ownsNetwork && !state.hasSuccessor;
   const statusChip =
-    state.problem === null ? (
+    problem === null ? (
       <Chip icon="access-point" tone="primary" label={t('link.status.sharing')} />
     ) : (
       <Chip icon="access-point-off" tone="warning" label={t('link.status.interrupted')} />
     );
-  const meetingPointSection = (
-    <MeetingPointSection group={group} point={state.meetingPoint} viewpoint={viewpoint} />
-  );
-  // Short labels keep the buttons from stacking over the peer list.
   const buttons = (
-    <ButtonRow>
-      <Button
-        variant="tonal"
-        label={t(isLargeText ? 'link.end.confirm' : 'link.end.action')}
-        onPress={() => (state.peers.length > 0 ? setIsConfirmingEnd(true) : link.endSession())}
-      />
-      <Button
-        icon="compass-outline"
-        label={t(isNarrow ? 'common.tabs.compass' : 'link.showCompass')}
-        onPress={() => navigation.popTo('Tabs', { screen: 'Compass' })}
-      />
-    </ButtonRow>
+    <SessionButtons
+      state={state}
+      onLeave={() => (peers.length > 0 ? setOverlay('leave') : link.endSession())}
+      onSignal={() => setOverlay('signal')}
+    />
   );
 
   return (
@@ -73,29 +113,48 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
       <ScreenContent>
         <View style={styles.cards}>
           {isLargeText && <View style={styles.status}>{statusChip}</View>}
-          <SessionBanners problem={state.problem} positionState={viewpoint.positionState} />
-          {state.invitationText !== null &&
-            (isInviting ? (
-              <InvitationCard
-                group={group}
-                state={state}
-                invitationText={state.invitationText}
-                onHide={() => setIsInviting(false)}
-              />
-            ) : (
-              <ListGroup>
-                <ListRow
-                  leading={<IconTile icon="account-plus-outline" tone="primary" />}
-                  title={t('link.invitation.show')}
-                  subtitle={t('link.invitation.showHint')}
-                  hasChevron
-                  onPress={() => setIsInviting(true)}
-                />
-              </ListGroup>
-            ))}
+          {isInviting && invitationText !== null ? (
+            <InvitationCard
+              group={group}
+              state={state}
+              invitationText={invitationText}
+              onHide={() => setIsInviting(false)}
+            />
+          ) : (
+            <GroupRadar
+              destinations={destinations}
+              viewpoint={viewpoint}
+              isSharing={problem === null}
+              highlightedId={unreadSignal && formatPeerDestinationId(unreadSignal.senderId)}
+            />
+          )}
+          <SessionBanners problem={problem} positionState={viewpoint.positionState} />
         </View>
-        {state.meetingPoint !== null && meetingPointSection}
-        <PeerList peers={state.peers} viewpoint={viewpoint} />
+        <View style={styles.listHeader}>
+          <AppText role="heading" variant="labelLarge" color="onSurfaceVariant">
+            {peers.length === 0
+              ? t('link.peers.title')
+              : t('link.peers.total', {
+                  current: problem === null ? livePeerCount : 0,
+                  total: peers.length,
+                })}
+          </AppText>
+          {!isInviting && invitationText !== null && (
+            <Chip
+              tone="neutral"
+              icon="qrcode"
+              label={t('link.invitation.show')}
+              onPress={() => setIsInviting(true)}
+            />
+          )}
+        </View>
+        <PeerList state={state} viewpoint={viewpoint} />
+        <SessionActions
+          group={group}
+          point={meetingPoint}
+          viewpoint={viewpoint}
+          onSignal={isMeetingPointNeeded(state) ? () => setOverlay('signal') : undefined}
+        />
         <AppText
           variant="bodyMedium"
           color="onSurfaceVariant"
@@ -104,17 +163,19 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
         >
           {t('link.privacy')}
         </AppText>
-        {state.meetingPoint === null && meetingPointSection}
       </ScreenContent>
-      {isConfirmingEnd && (
+      {overlay === 'signal' && (
+        <SignalSheet group={group} state={state} onDismiss={() => setOverlay(null)} />
+      )}
+      {overlay === 'leave' && (
         <ConfirmDialog
           icon="access-point-off"
           title={t('link.end.title')}
-          message={t(state.ownsNetwork ? 'link.end.ownerMessage' : 'link.end.message')}
-          confirmLabel={t('link.end.confirm')}
+          message={t(endsNetwork ? 'link.end.ownerMessage' : 'link.end.message')}
+          confirmLabel={t('link.end.action')}
           isDestructive
           onConfirm={() => link.endSession()}
-          onDismiss={() => setIsConfirmingEnd(false)}
+          onDismiss={() => setOverlay(null)}
         />
       )}
     </Screen>
@@ -123,6 +184,16 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   status: { flexDirection: 'row', marginEnd: 12 },
-  cards: { gap: 12, paddingTop: 8 },
+  cards: { gap: 12, paddingTop: 4 },
+  listHeader: {
+    minHeight: 52,
+    paddingStart: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
   privacy: { marginTop: 12 },
 });

@@ -9,6 +9,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { GroupIllustration } from '../../../ui/illustrations/toolIllustrations';
 import { EmblemHeading, useHasRoomForEmblem } from '../EmblemHeading';
 import { useLinkSession } from '../useLinkSession';
+import { RangeNotice } from './RangeNotice';
 import { SetupLayout } from './SetupLayout';
 import { useNameField } from './useNameField';
 
@@ -35,6 +36,7 @@ export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElemen
       {hasRoomForEmblem && <GroupIllustration />}
       <EmblemHeading title={t('link.host.title')} message={t('link.host.message')} />
       <TextField {...fieldProps} />
+      <RangeNotice />
       {services.wifi.supportsWifiDirect() && (
         <ListGroup>
           <SwitchRow

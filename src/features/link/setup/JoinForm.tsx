@@ -14,6 +14,7 @@ import type { JoinMethod } from '../model/LinkRequest';
 import { useLinkSession } from '../useLinkSession';
 import { useNfc } from '../useNfc';
 import { CodeField } from './CodeField';
+import { RangeNotice } from './RangeNotice';
 import { SetupLayout } from './SetupLayout';
 import { useInvitationReader } from './useInvitationReader';
 import { useNameField } from './useNameField';
@@ -125,6 +126,7 @@ export function JoinForm({
         />
         {nfcAction && <Button {...nfcAction} variant="text" style={styles.action} />}
       </View>
+      <RangeNotice />
     </SetupLayout>
   );
 }

@@ -24,5 +24,5 @@ export function SetupLayout({ tabs, submitButton, children }: SetupLayoutProps):
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 8, paddingBottom: 0, gap: 20 },
+  content: { paddingTop: 8, paddingBottom: 0, gap: 14 },
 });

@@ -16,7 +16,7 @@ interface NameField {
   readonly validateName: () => string | null;
 }
 
-/** The name is stored as it is typed, so leaving loses nothing. No other session data is stored. */
+/** The name is stored as it is typed, so leaving loses nothing. */
 export function useNameField(): NameField {
   const { store } = useRuntime();
   const { t } = useLocalization();

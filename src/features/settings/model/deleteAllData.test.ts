@@ -136,6 +136,17 @@ test('ends a link session, which stores no position afterwards', async () => {
   expect(await listStoredValueKeys(runtime)).toEqual(RETAINED_KEYS);
 });
 
+test('removes a link session from the keychain', async () => {
+  const { runtime, simulator, hostSession } = await startLinkScenario();
+  await hostSession();
+
+  await deleteAllData(runtime);
+
+  expect(await simulator.host.disk.listKeys()).not.toContainEqual(
+    expect.stringMatching(/^keychain/),
+  );
+});
+
 test('a write that had failed before is not repeated', async () => {
   const { runtime, simulator } = await startEmptyPhone();
   simulator.setState({ isDiskFull: true });

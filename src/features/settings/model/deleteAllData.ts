@@ -43,7 +43,7 @@ function eraseStore({ services, store }: Runtime): Promise<void> {
 export async function deleteAllData(dependencies: DeletionDependencies): Promise<void> {
   const { gnss, link, satelliteCatalog, services, track, watch } = dependencies;
   const steps = [
-    () => link.endSession(),
+    () => link.deleteData(),
     () => track.deleteAllTracks(),
     () => watch.deleteData(),
     () => gnss.deleteData(),

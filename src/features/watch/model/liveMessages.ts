@@ -23,7 +23,7 @@ import type { Runtime } from '../../../runtime/Runtime';
 
 const NEAREST_TARGET_COUNT = 20;
 
-/** These kinds have a grey icon of the watch's own instead of their badge. */
+/** These kinds have an icon of the watch's own instead of their badge. Only a peer's is not grey. */
 const WATCH_ICONS: Partial<Record<Destination['kind'], string>> = {
   peer: 'peer',
   'meeting-point': 'flag',
@@ -38,9 +38,8 @@ export function createEntry(
   // Swift's JSON decoder rejects a whole page for one unpaired surrogate.
   const name = replaceUnpairedSurrogates(destination.name);
   const watchIcon = WATCH_ICONS[kind];
-  return watchIcon === undefined
-    ? { id, name, colour: colour ?? 'gray', icon }
-    : { id, name, colour: 'gray', icon: watchIcon };
+  const keepsColour = watchIcon === undefined || kind === 'peer';
+  return { id, name, colour: (keepsColour && colour) || 'gray', icon: watchIcon ?? icon };
 }
 
 /** Undefined for a destination that no longer exists, and for a peer that has no fix. */

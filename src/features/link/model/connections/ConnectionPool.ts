@@ -91,6 +91,10 @@ export class ConnectionPool {
     this.memberConnections.get(peerId)?.connection.closeConnection();
   }
 
+  closeConnections(): void {
+    this.connections.forEach((connection) => connection.closeConnection());
+  }
+
   /** Resolves when each peer has read the last message and closed, or has timed out. */
   drainConnections(): Promise<void> {
     const drainingConnections = new Set(
@@ -148,15 +152,15 @@ export class ConnectionPool {
   private routeMessage(
     connection: SecureConnection,
     message: LinkMessage,
-    { purpose, remotePeerId }: HandshakeResult,
+    { purpose }: HandshakeResult,
   ): void {
     if (purpose === 'member') {
       this.delegate.receiveMessage(message);
-    } else if (message.type === 'join' && message.record.peerId === remotePeerId) {
+    } else if (message.type === 'join') {
       connection.sendPlaintext(encodeMessage(this.delegate.handleJoinRequest(message.record)));
       connection.drainConnection();
     } else {
-      throw new Error(`Expected a join message of peer ${remotePeerId}, received ${message.type}`);
+      throw new Error(`Expected message type join, received ${message.type}`);
     }
   }
 

@@ -4,12 +4,12 @@ import {
   isLocalAddress,
 } from '../../../../core/link-protocol/ipv4';
 import type { PeerRecord } from '../../../../core/link-protocol/Peer';
-import { classifyPeerAge } from '../../../../core/link-protocol/PeerTable';
+import { classifyPeerAge, MINIMUM_INTERRUPTION_MS } from '../../../../core/link-protocol/PeerTable';
 import type { DiscoveredPeer } from '../../../../services/link/localNetwork';
-import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { LinkServices } from '../LinkDependencies';
 import type { ConnectionPool, PoolIdentity } from './ConnectionPool';
 import { openLocalConnection } from './openLocalConnection';
+import { RepeatedSearch } from './RepeatedSearch';
 
 /** A handshake blocks the JavaScript thread, so those of a large group are spread over time. */
 const MAXIMUM_DIALS_PER_TICK = 3;
@@ -20,96 +20,92 @@ const HIGHER_ID_DELAY_MS = 3000;
 
 interface DialState {
   isDialing: boolean;
-  nextDialTimeMs: number;
+  /** The last tick at which the peer was connected or being dialled. */
+  lastActivityTimeMs: number;
   /** Untrusted, so it is tried once and never replaces the endpoint of the peer's record. */
   discoveredEndpoint: Endpoint | null;
 }
 
-/** Connects to the peers that have no connection. */
+/** Connects to the peers that have no connection, on the subnets of `getLocalAddresses`. */
 export class PeerDialer {
   private readonly states = new Map<string, DialState>();
-  private stopBrowsing: Unsubscribe | null = null;
+  private readonly search: RepeatedSearch;
 
   constructor(
     private readonly services: Pick<LinkServices, 'clock' | 'peerDiscovery' | 'tcpClient'>,
     private readonly identity: PoolIdentity,
     private readonly pool: ConnectionPool,
     private readonly getLocalAddresses: () => readonly InterfaceAddress[],
-  ) {}
+  ) {
+    this.search = new RepeatedSearch(services.clock, () =>
+      services.peerDiscovery.startBrowsing((peer) => this.handleDiscoveredPeer(peer)),
+    );
+  }
 
   /** Call it once per tick, with the records of the peers that need a direct connection. */
   dialPeers(records: readonly PeerRecord[]): void {
     const nowMs = this.services.clock.getMonotonicTimeMs();
-    const dueRecords: PeerRecord[] = [];
+    const dueDials: { state: DialState; endpoint: Endpoint }[] = [];
     for (const record of records) {
       const state = this.getState(record.peerId);
+      const endpoint = state.discoveredEndpoint ?? record.endpoint;
       if (state.isDialing || this.pool.isConnectedTo(record.peerId)) {
-        state.nextDialTimeMs = nowMs + this.selectRetryDelayMs(record);
-      } else if (nowMs >= state.nextDialTimeMs) {
-        dueRecords.push(record);
+        state.lastActivityTimeMs = nowMs;
+      } else if (
+        nowMs - state.lastActivityTimeMs >= this.selectRetryDelayMs(record, state) &&
+        endpoint !== null &&
+        isLocalAddress(endpoint.address, this.getLocalAddresses())
+      ) {
+        dueDials.push({ state, endpoint });
       }
     }
-    const getDialTimeMs = ({ peerId }: PeerRecord): number => this.getState(peerId).nextDialTimeMs;
-    dueRecords
-      .sort((first, second) => getDialTimeMs(first) - getDialTimeMs(second))
+    dueDials
+      .sort((first, second) => first.state.lastActivityTimeMs - second.state.lastActivityTimeMs)
       .slice(0, MAXIMUM_DIALS_PER_TICK)
-      .forEach((record) => this.dialPeer(record, nowMs));
-    // Any connected peer supplies the endpoints of the others, and browsing drains the battery.
-    const isIsolated = records.length > 0 && this.pool.countConnectedPeers() === 0;
-    this.setBrowsing(isIsolated && this.getLocalAddresses().length > 0);
+      .forEach(({ state, endpoint }) => this.dialEndpoint(endpoint, state, nowMs));
+    // Browsing drains the battery, and a peer that is in contact supplies its own endpoint.
+    const hasMissingPeer = records.some(({ ageMs }) => ageMs >= MINIMUM_INTERRUPTION_MS);
+    this.search.setActive(hasMissingPeer && this.getLocalAddresses().length > 0);
   }
 
   stopDialer(): void {
-    this.setBrowsing(false);
+    this.search.setActive(false);
   }
 
   private getState(peerId: string): DialState {
     const state = this.states.get(peerId) ?? {
       isDialing: false,
-      nextDialTimeMs: 0,
+      lastActivityTimeMs: Number.MIN_SAFE_INTEGER,
       discoveredEndpoint: null,
     };
     this.states.set(peerId, state);
     return state;
   }
 
-  private selectRetryDelayMs({ peerId, ageMs }: PeerRecord): number {
-    const delayMs = classifyPeerAge(ageMs) === 'lost' ? LOST_PEER_RETRY_DELAY_MS : RETRY_DELAY_MS;
+  private selectRetryDelayMs({ peerId, ageMs }: PeerRecord, state: DialState): number {
+    const isLost = classifyPeerAge(ageMs) === 'lost' && state.discoveredEndpoint === null;
+    const delayMs = isLost ? LOST_PEER_RETRY_DELAY_MS : RETRY_DELAY_MS;
     return this.identity.peerId > peerId ? delayMs + HIGHER_ID_DELAY_MS : delayMs;
   }
 
-  private dialPeer(record: PeerRecord, nowMs: number): void {
-    const state = this.getState(record.peerId);
-    const endpoint = state.discoveredEndpoint ?? record.endpoint;
-    const socket =
-      endpoint && openLocalConnection(this.services.tcpClient, endpoint, this.getLocalAddresses());
+  private dialEndpoint(endpoint: Endpoint, state: DialState, nowMs: number): void {
+    const socket = openLocalConnection(this.services.tcpClient, endpoint, this.getLocalAddresses());
     state.discoveredEndpoint = null;
-    if (socket === null) {
-      // No packet was sent, so the peer is due again as soon as the phone is back on its subnet.
-      state.nextDialTimeMs = nowMs;
-      return;
-    }
-    state.isDialing = true;
-    state.nextDialTimeMs = nowMs + this.selectRetryDelayMs(record);
-    this.pool.addOutgoingConnection(socket, () => {
-      state.isDialing = false;
-    });
-  }
-
-  private setBrowsing(isEnabled: boolean): void {
-    if (isEnabled) {
-      this.stopBrowsing ??= this.services.peerDiscovery.startBrowsing(this.handleDiscoveredPeer);
-    } else {
-      this.stopBrowsing?.();
-      this.stopBrowsing = null;
+    state.lastActivityTimeMs = nowMs;
+    if (socket !== null) {
+      state.isDialing = true;
+      this.pool.addOutgoingConnection(socket, () => {
+        state.isDialing = false;
+      });
     }
   }
 
-  private readonly handleDiscoveredPeer = (peer: DiscoveredPeer): void => {
+  private handleDiscoveredPeer(peer: DiscoveredPeer): void {
     const state = this.states.get(peer.peerId);
+    const isNeeded = state !== undefined && !this.pool.isConnectedTo(peer.peerId);
     const isLocal = isLocalAddress(peer.address, this.getLocalAddresses());
-    if (state !== undefined && isLocal && peer.sessionId === this.identity.sessionId) {
+    if (isNeeded && isLocal && peer.sessionId === this.identity.sessionId) {
       state.discoveredEndpoint = peer;
     }
-  };
+  }
 }

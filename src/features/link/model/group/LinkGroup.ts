@@ -1,69 +1,79 @@
-import { GROUP_OWNER_ADDRESS } from '../../../../core/link-protocol/HostedNetwork';
 import { formatInvitation } from '../../../../core/link-protocol/Invitation';
-import { type Endpoint, isLocalAddress, isOnSubnet } from '../../../../core/link-protocol/ipv4';
+import { type Endpoint, isLocalAddress } from '../../../../core/link-protocol/ipv4';
 import { JoinCode } from '../../../../core/link-protocol/JoinCode';
-import type { MeetingPoint } from '../../../../core/link-protocol/MeetingPoint';
-import type { Peer, PeerRecord } from '../../../../core/link-protocol/Peer';
-import { createEventEmitter } from '../../../../core/state/EventStream';
+import { isSessionExpired, type Membership } from '../../../../core/link-protocol/Membership';
+import type { PeerRecord } from '../../../../core/link-protocol/Peer';
+import { MINIMUM_INTERRUPTION_MS } from '../../../../core/link-protocol/PeerTable';
+import type { SignalKind } from '../../../../core/link-protocol/Signal';
+import type { SignalEntry } from '../../../../core/link-protocol/SignalTable';
+import { combineSubscriptions, createEventEmitter } from '../../../../core/state/EventStream';
 import { createObservable, type MutableObservable } from '../../../../core/state/Observable';
 import type { Connection } from '../../../../services/network/Connection';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import { AdvertisedListener } from '../connections/AdvertisedListener';
 import { ConnectionPool } from '../connections/ConnectionPool';
-import { PeerDialer } from '../connections/PeerDialer';
-import type { LinkServices } from '../LinkDependencies';
-import type { LocalMember } from '../LocalMember';
-import type { Membership } from '../Membership';
-import type { SessionNetwork } from '../SessionNetwork';
-import { GroupReplica } from './GroupReplica';
+import { GroupTopology } from '../connections/GroupTopology';
+import type { LinkDependencies, LinkServices } from '../LinkDependencies';
+import { LocalMember } from '../LocalMember';
+import type { MembershipStorage } from '../MembershipStorage';
+import type { GroupNetwork } from '../SessionNetwork';
+import { ContactMonitor } from './ContactMonitor';
+import { GroupReplica, type MeetingPlace } from './GroupReplica';
 import type { ConnectionProblem, GroupEvent, GroupState } from './GroupState';
 
 export const TICKS_PER_BROADCAST = 2;
 const TICKS_PER_LISTENER_CHECK = 5;
-/** A shorter interruption is not reported. */
-const MINIMUM_INTERRUPTION_MS = 6000;
+/** Saves the positions and receipts. Every other change is saved when it occurs. */
+const TICKS_PER_SAVE = 30;
 
-export interface GroupOptions {
-  readonly services: Omit<LinkServices, 'wifi'>;
-  readonly member: LocalMember;
-  readonly network: Pick<SessionNetwork, 'getState' | 'leaveHostedNetwork'>;
+export interface GroupOptions extends Pick<LinkDependencies, 'positionState'> {
+  readonly services: Omit<LinkServices, 'secretStorage'>;
+  readonly network: GroupNetwork;
+  readonly storage: Pick<MembershipStorage, 'saveMembership'>;
 }
 
-export type MeetingPlace = Pick<MeetingPoint, 'name' | 'lat' | 'lon' | 'altitudeM'>;
-
-/** This phone's part in a session, from its admission until it leaves. */
+/** This phone's part in a session, from its admission or resumption until it leaves. */
 export class LinkGroup {
   /** Changes once per tick, and with each event. */
   readonly state: MutableObservable<GroupState>;
   readonly events = createEventEmitter<GroupEvent>();
-  private readonly secret: Uint8Array;
+  readonly localPeerId: string;
+  private readonly member: LocalMember;
   private readonly replica: GroupReplica;
   private readonly pool: ConnectionPool;
-  private readonly dialer: PeerDialer;
+  private readonly topology: GroupTopology;
   private readonly listener: AdvertisedListener;
-  private readonly stopTicks: Unsubscribe;
+  private readonly contactMonitor = new ContactMonitor();
+  private readonly unsubscribe: Unsubscribe;
   private code: JoinCode;
   private tickCount = 0;
-  private hasNetworkEnded = false;
+  private hasLeft = false;
+  private isSaveScheduled = false;
+  private hasSaveFailed = false;
 
   constructor(
     private readonly options: GroupOptions,
-    membership: Membership,
+    private readonly membership: Membership,
   ) {
-    const { services, member, network } = options;
-    const { sessionId, secret } = membership;
-    const { peerId } = member;
+    const { services, network } = options;
+    const { sessionId, secret, hostedNetwork, localRecord } = membership;
+    const { peerId } = localRecord;
     const identity = { sessionId, peerId, secret };
-    this.secret = secret;
+    this.localPeerId = peerId;
+    this.member = new LocalMember(localRecord, options);
     this.code = new JoinCode(services.randomSource.getRandomBytes);
-    this.replica = new GroupReplica(services.clock, peerId, membership, {
-      createLocalRecord: () => member.createRecord(this.getLocalEndpoint()),
+    this.replica = new GroupReplica(services.clock, this.member, membership, {
+      getLocalEndpoint: () => this.getLocalEndpoint(),
       broadcastMessage: (message) => this.pool.broadcastMessage(message),
       disconnectPeer: (remotePeerId) => this.pool.disconnectPeer(remotePeerId),
-      reportEvent: (event) => this.handleEvent(event),
+      reportEvent: (event) => this.reportEvent(event),
     });
-    this.pool = new ConnectionPool(services, identity, this.replica);
-    this.dialer = new PeerDialer(services, identity, this.pool, () => network.getState().addresses);
+    const pool = new ConnectionPool(services, identity, this.replica);
+    this.pool = pool;
+    if (hostedNetwork !== null) {
+      network.adoptHostedNetwork(hostedNetwork);
+    }
+    this.topology = new GroupTopology({ services, network, identity, pool, hostedNetwork });
     this.listener = new AdvertisedListener(
       services,
       { sessionId, peerId },
@@ -72,10 +82,15 @@ export class LinkGroup {
         onConnection: (socket, remoteAddress) => this.acceptConnection(socket, remoteAddress),
       },
     );
-    this.state = createObservable(this.createState());
-    this.stopTicks = services.ticker.subscribeToTicks(() => this.handleTick());
+    const records = this.listMemberRecords();
+    this.state = createObservable(this.createState(records));
+    this.unsubscribe = combineSubscriptions(
+      services.ticker.subscribeToTicks(() => this.handleTick()),
+      network.subscribeToState(() => this.handleWifiState()),
+    );
     this.listener.ensureRunning();
-    this.dialer.dialPeers(this.listDirectPeers());
+    this.topology.maintainConnections(records, false);
+    this.scheduleSave();
   }
 
   /** The code is accepted only while `isOnScreen` is true. */
@@ -91,44 +106,97 @@ export class LinkGroup {
     this.publishState();
   }
 
-  sendMeetingPoint({ name, lat, lon, altitudeM }: MeetingPlace): void {
-    const { peerId: senderId, name: senderName } = this.options.member;
-    const revision = (this.replica.meetingPoint?.revision ?? 0) + 1;
-    this.replica.mergeMeetingPoint({ name, lat, lon, altitudeM, senderId, senderName, revision });
-    this.publishState();
+  sendMeetingPoint(place: MeetingPlace): void {
+    this.replica.sendMeetingPoint(place);
+    this.commitChange();
   }
 
-  /** Sharing stops at once. Resolves when the peers have been told, within about 3 s. */
+  /** A null `addresseeId` addresses every listed peer, including those out of range. */
+  sendSignal(kind: SignalKind, addresseeId: string | null): void {
+    this.replica.sendSignal(kind, addresseeId);
+    this.commitChange();
+  }
+
+  dismissSignal(signal: SignalEntry): void {
+    this.replica.dismissSignal(signal);
+    this.commitChange();
+  }
+
+  /** Sharing and saving stop at once. Resolves when the peers have been told, within about 3 s. */
   leaveGroup(): Promise<void> {
-    this.stopTicks();
+    this.hasLeft = true;
+    this.unsubscribe();
     this.listener.stopListener();
-    this.dialer.stopDialer();
-    const records = [this.options.member.createLeavingRecord()];
-    this.pool.broadcastMessage({ type: 'records', records });
+    this.topology.stopSearches();
+    this.pool.broadcastMessage({ type: 'records', records: [this.member.createLeavingRecord()] });
     return this.pool.drainConnections();
   }
 
   private handleTick(): void {
+    const allRecords = this.replica.listRecords();
+    if (isSessionExpired(this.replica.getSessionAgeMs(), allRecords)) {
+      this.events.emitEvent({ type: 'expired' });
+      return;
+    }
     this.tickCount += 1;
     this.pool.resetRateLimit();
     if (this.tickCount % TICKS_PER_LISTENER_CHECK === 0) {
       this.listener.ensureRunning();
     }
     if (this.tickCount % TICKS_PER_BROADCAST === 0) {
-      this.replica.broadcastRecords();
+      this.replica.broadcastRecords(this.topology.getRole() === 'owner');
     }
-    this.dialer.dialPeers(this.listDirectPeers());
-    this.hasNetworkEnded &&= this.pool.countConnectedPeers() === 0;
-    this.publishState();
+    if (this.tickCount % TICKS_PER_SAVE === 0) {
+      this.scheduleSave();
+    }
+    this.replica.broadcastChangedSignals();
+    const records = allRecords.filter(({ hasLeft }) => !hasLeft);
+    this.topology.maintainConnections(records, this.code.isOnScreen);
+    this.state.setValue(this.createState(records));
+    const lostPeers = this.contactMonitor.takeLostPeers(this.state.getValue().peers);
+    if (lostPeers.length > 0) {
+      this.reportEvent({ type: 'contact_lost', peers: lostPeers });
+    }
   }
 
-  private handleEvent(event: GroupEvent): void {
-    if (event.type === 'network_ended') {
-      this.hasNetworkEnded = true;
-      this.options.network.leaveHostedNetwork();
+  private handleWifiState(): void {
+    if (this.topology.hasRoleChanged()) {
+      this.topology.maintainConnections(this.listMemberRecords(), this.code.isOnScreen);
     }
-    this.publishState();
+  }
+
+  private reportEvent(event: GroupEvent): void {
+    this.commitChange();
     this.events.emitEvent(event);
+  }
+
+  private commitChange(): void {
+    this.publishState();
+    this.scheduleSave();
+  }
+
+  /** The save follows one microtask later, so that the changes of one message share it. */
+  private scheduleSave(): void {
+    if (!this.isSaveScheduled) {
+      this.isSaveScheduled = true;
+      void Promise.resolve().then(() => this.saveMembership());
+    }
+  }
+
+  /** Reports only the first failure of a session. The periodic save repeats the attempt. */
+  private async saveMembership(): Promise<void> {
+    this.isSaveScheduled = false;
+    if (this.hasLeft) {
+      return;
+    }
+    try {
+      await this.options.storage.saveMembership(this.replica.exportMembership());
+    } catch {
+      if (!this.hasSaveFailed) {
+        this.hasSaveFailed = true;
+        this.events.emitEvent({ type: 'save_failed' });
+      }
+    }
   }
 
   /** The socket also listens on the mobile network. */
@@ -140,61 +208,57 @@ export class LinkGroup {
     }
   }
 
-  /** The peers that this member dials: on a hosted network only its owner, otherwise all. */
-  private listDirectPeers(): PeerRecord[] {
-    const { hostedNetwork } = this.replica;
-    return this.replica
-      .listRecords()
-      .filter(({ hasLeft }) => !hasLeft)
-      .filter(({ peerId }) => hostedNetwork === null || peerId === hostedNetwork.ownerId);
-  }
-
-  private getLocalAddress(): string | undefined {
-    const isHosted = this.replica.hostedNetwork !== null;
-    const { addresses } = this.options.network.getState();
-    return addresses.find((subnet) => !isHosted || isOnSubnet(GROUP_OWNER_ADDRESS, subnet))
-      ?.address;
+  private listMemberRecords(): PeerRecord[] {
+    return this.replica.listRecords().filter(({ hasLeft }) => !hasLeft);
   }
 
   private getLocalEndpoint(): Endpoint | null {
-    const address = this.getLocalAddress();
+    const address = this.topology.getLocalAddress();
     const port = this.listener.getPort();
     return address === undefined || port === null ? null : { address, port };
   }
 
-  private findProblem(peers: readonly Peer[]): ConnectionProblem | null {
-    if (this.hasNetworkEnded) {
-      return 'network_ended';
+  private findProblem(records: readonly PeerRecord[]): ConnectionProblem | null {
+    const { services, network } = this.options;
+    if (this.topology.getLocalAddress() !== undefined) {
+      const hasContact = records.some(({ ageMs }) => ageMs < MINIMUM_INTERRUPTION_MS);
+      return records.length > 0 && !hasContact ? 'reconnecting' : null;
     }
-    if (this.getLocalAddress() === undefined) {
-      return this.options.network.getState().isEnabled ? 'no_wifi' : 'wifi_off';
+    if (!network.getState().isEnabled) {
+      return 'wifi_off';
     }
-    const isInterrupted =
-      peers.some(({ status }) => status !== 'lost') &&
-      peers.every(({ lastSeenAgeMs }) => lastSeenAgeMs >= MINIMUM_INTERRUPTION_MS);
-    return isInterrupted ? 'reconnecting' : null;
+    if (this.membership.hostedNetwork === null) {
+      return 'no_wifi';
+    }
+    const canRecover =
+      services.wifi.supportsWifiDirect() || records.some(({ canOwnNetwork }) => canOwnNetwork);
+    return canRecover ? 'reconnecting' : 'network_ended';
   }
 
-  private createState(): GroupState {
-    const { hostedNetwork, meetingPoint } = this.replica;
-    const peers = this.replica.listPeers();
-    const ownsNetwork = this.replica.ownsNetwork();
-    const isRelayed = hostedNetwork !== null && !ownsNetwork;
-    const endpoint = isRelayed ? this.listDirectPeers()[0]?.endpoint : this.getLocalEndpoint();
+  private createState(records: readonly PeerRecord[]): GroupState {
+    const { secret, hostedNetwork } = this.membership;
+    const role = this.topology.getRole();
+    const isRelayed = role === 'client';
+    const endpoint = isRelayed ? this.topology.findOwnerEndpoint(records) : this.getLocalEndpoint();
+    const credentials = role === null ? null : hostedNetwork;
     return {
-      peers,
-      meetingPoint,
+      peers: this.replica.listPeers(),
+      meetingPoint: this.replica.meetingPoint,
+      isMeetingPointPending: this.replica.isMeetingPointPending,
+      signals: this.replica.listLocalSignals(),
+      unreadSignal: this.replica.findUnreadSignal(),
       hostedNetwork,
-      ownsNetwork,
+      ownsNetwork: role === 'owner',
+      hasSuccessor: records.some(
+        ({ canOwnNetwork, ageMs }) => canOwnNetwork && ageMs < MINIMUM_INTERRUPTION_MS,
+      ),
       code: isRelayed ? null : { digits: this.code.digits, isLocked: this.code.isLocked() },
-      invitationText: endpoint
-        ? formatInvitation({ endpoint, secret: this.secret, credentials: hostedNetwork })
-        : null,
-      problem: this.findProblem(peers),
+      invitationText: endpoint && formatInvitation({ endpoint, secret, credentials }),
+      problem: this.findProblem(records),
     };
   }
 
   private publishState(): void {
-    this.state.setValue(this.createState());
+    this.state.setValue(this.createState(this.listMemberRecords()));
   }
 }

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Svg, { Circle } from 'react-native-svg';
+
+import type { Destination } from '../../../runtime/destinations/Destination';
+import { AppText } from '../../../ui/components/AppText';
+import { DestinationBadge, getDestinationColor } from '../../../ui/components/DestinationBadge';
+import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { MINIMUM_TOUCH_SIZE } from '../../../ui/theme/metrics';
+import type { RadarPoint } from './radarLayout';
+
+const HIGHLIGHTED_PIN_SIZE = 40;
+const HALO_RADII = [31, 42];
+const HALO_SIZE = 86;
+
+interface RadarPinProps {
+  readonly destination: Destination;
+  readonly point: RadarPoint;
+  readonly trueHeadingDeg: SharedValue<number>;
+  readonly size: number;
+  readonly hasLabel: boolean;
+  /** The ID of the destination that has sent an unread signal. Every other pin is dimmed. */
+  readonly highlightedId: string | null;
+}
+
+/** The list below the radar offers the same action to screen readers and keyboards. */
+export function RadarPin({
+  destination,
+  point,
+  trueHeadingDeg,
+  size,
+  hasLabel,
+  highlightedId,
+}: RadarPinProps): ReactElement {
+  const navigation = useAppNavigation();
+  const color = getDestinationColor(destination, useAppTheme());
+  const isHighlighted = highlightedId === destination.id;
+  const isDimmed = highlightedId !== null && !isHighlighted;
+  const { trueBearingDeg, radius } = point;
+  const positionStyle = useAnimatedStyle(() => {
+    const { x, y } = computePolarPoint(trueBearingDeg - trueHeadingDeg.get(), radius);
+    return { transform: [{ translateX: x }, { translateY: y }] };
+  });
+  return (
+    <Animated.View style={[styles.pin, positionStyle]}>
+      <Pressable
+        testID="radar-pin"
+        tabIndex={-1}
+        onPress={() => navigation.navigate('Navigate', { destinationId: destination.id })}
+        style={({ pressed }) => [styles.target, (pressed || isDimmed) && styles.dimmed]}
+      >
+        {isHighlighted && (
+          <View style={styles.halo}>
+            <Svg width={HALO_SIZE} height={HALO_SIZE} viewBox={createCenteredViewBox(HALO_SIZE)}>
+              {HALO_RADII.map((haloRadius) => (
+                <Circle key={haloRadius} r={haloRadius} fill={color} fillOpacity={0.18} />
+              ))}
+            </Svg>
+          </View>
+        )}
+        <DestinationBadge
+          destination={destination}
+          size={isHighlighted ? HIGHLIGHTED_PIN_SIZE : size}
+        />
+        {hasLabel && highlightedId === null && (
+          <View style={styles.label}>
+            <AppText
+              variant="labelMedium"
+              color={destination.outline === 'dashed' ? 'onSurfaceVariant' : 'onSurface'}
+              align="center"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.labelText}
+            >
+              {destination.name}
+            </AppText>
+          </View>
+        )}
+      </Pressable>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { position: 'absolute' },
+  target: {
+    width: MINIMUM_TOUCH_SIZE,
+    height: MINIMUM_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dimmed: { opacity: 0.5 },
+  halo: { position: 'absolute', pointerEvents: 'none' },
+  label: { position: 'absolute', top: 41, width: 64, pointerEvents: 'none' },
+  labelText: { fontSize: 11, lineHeight: 15 },
+});
