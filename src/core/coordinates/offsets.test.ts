@@ -8,6 +8,7 @@ test.each([
   '48.8584, 2.2945 120 m 245°',
   '48.8584°, 2.2945° 120 m 245°',
   '48.8584, 2.2945 + 120m @ 245',
+  '48.8584,2.2945,120m,245°',
   '48.8584, 2.2945, 245° 120 m',
   '48.8584, 2.2945 bearing 245 distance 120 metres',
   '48,8584 2,2945 0,12 km à 245 degrés',
@@ -23,27 +24,36 @@ test.each([
   });
 });
 
-test.each(['120 m 400°', '120 m 245° magnetic', '1,200 m 245°', '120 m 245°, 30 m 10°'])(
-  'refuses the offset %j',
-  (offsetText) => {
-    expect(parseLocation(`48.8584, 2.2945 ${offsetText}`)).toEqual({ error: 'invalid_offset' });
-  },
-);
+test.each([
+  '120 m 400°',
+  '120 m S 65° W',
+  '120 m 4355 mils',
+  '120 m 245° magnetic',
+  '1,200 m 245°',
+  '120 m 245°, 30 m 10°',
+])('refuses the offset %j', (offsetText) => {
+  expect(parseLocation(`48.8584, 2.2945 ${offsetText}`)).toEqual({ error: 'invalid_offset' });
+});
 
-test.each(['200 m SW', '200 m south-west of the lake', '200 m au sud-ouest'])(
-  'offers the projection and the origin for %j',
-  (offsetText) => {
-    expect(parseLocation(`48.8584, 2.2945 ${offsetText}`).candidates).toMatchObject([
-      { offset: { distanceM: 200, trueBearingDeg: 225 } },
-      { lat: 48.8584, lon: 2.2945 },
-    ]);
-  },
-);
+test.each([
+  '200 m 225',
+  'walk 200 m on a heading of 225 degrees',
+  '200 m SW',
+  '200 m south-west of the lake',
+  '200 m au sud-ouest',
+])('offers the projection and the origin for %j', (offsetText) => {
+  expect(parseLocation(`48.8584, 2.2945 ${offsetText}`).candidates).toMatchObject([
+    { offset: { distanceM: 200, trueBearingDeg: 225 } },
+    { lat: 48.8584, lon: 2.2945 },
+  ]);
+});
 
 test.each([
   '48.8584° 2.2945° 120 m',
   '35 m 48.8584°N 2.2945°E',
   '48.8584, 2.2945 altitude 120 m, 245°',
+  '48.8584, 2.2945 heading 245° 50 km/h',
+  '48.8584, 2.2945 35 m, 12°C',
   '48.8584, 2.2945 ±5 m 245°',
   '31U 448252 m E 5411955 m N',
 ])('finds no offset in %j', (text) => {

@@ -4,6 +4,9 @@ import { METRES_PER_FOOT, METRES_PER_KILOMETRE, METRES_PER_MILE } from '../units
 import { HEMISPHERE_WORDS } from './degrees/vocabulary';
 import type { LocationParseResult, ParsedLocation } from './LocationParseResult';
 
+/** An uncertain offset may be prose: "200 m north of the lake". */
+type Certainty = 'certain' | 'uncertain' | 'unsupported';
+
 /** A distance and a direction beside coordinates, such as "120 m 245°". */
 interface TextOffset {
   readonly text: string;
@@ -11,8 +14,7 @@ interface TextOffset {
   readonly distanceM: number;
   /** NaN above 360°, and for a magnetic or grid bearing. */
   readonly trueBearingDeg: number;
-  /** A word may be prose: "200 m north of the lake". */
-  readonly hasDirectionWord: boolean;
+  readonly certainty: Certainty;
 }
 
 const METRES_PER_NAUTICAL_MILE = 1852;
@@ -27,16 +29,16 @@ const UNITS = [
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const WORD_END = String.raw`(?![a-z\u00c0-\u024f\u0621-\u064a])`;
-const NUMBER_START = String.raw`(?<![\w.°'±-]|\d,)`;
+const NUMBER_START = String.raw`(?<![\w.°'±-]|[^\d.]\d{1,6},)`;
 /** The labels of lengths that are no offset. */
 const OTHER_LENGTH_LABEL = String.raw`(?:±|\+/-|(?:\balt|[eé]l[eé]v|\bacc|pr[eé]cis|height)[a-zó]{0,8})[.:= ]{0,3}`;
 const UNIT = UNITS.map(({ source }) => source).join('|');
-const DISTANCE = String.raw`(?=\d)${NUMBER_START}(?<!${OTHER_LENGTH_LABEL})(\d{1,5}(?:[.,]\d+)?) ?(${UNIT})${WORD_END}`;
+const DISTANCE = String.raw`(?=\d)${NUMBER_START}(?<!${OTHER_LENGTH_LABEL})(\d{1,5}(?:[.,]\d+)?) ?(${UNIT})${WORD_END}(?!/[hs])`;
 
 const BEARING_LABEL = '(?:bearing|brg|azimuth?|az|cap|rumbo|باتجاه)';
 const DEGREE_UNIT = ' ?(?:°|deg(?:rees|r[eé]s)?|grad(?:os)?|درجة)';
-/** Minutes or a hemisphere after the degrees make them a coordinate. */
-const BEARING_END = String.raw`(?![.,]?\d| ?[\d.,]+ ?')`;
+/** Minutes after the degrees make them a coordinate; C or F, a temperature. */
+const BEARING_END = String.raw`(?![.,]?\d| ?[\d.,]+ ?'| ?[cf]\b)`;
 const NORTH_REFERENCE = String.raw` ?\(?(?:true|t|(mag[a-zé]*|m|grid|g))${WORD_END}\)?`;
 const BEARING = String.raw`${NUMBER_START}(\d{1,3}(?:[.,]\d+)?)(?:${DEGREE_UNIT}|(?<=(?:${BEARING_LABEL}|@)[:= ]{0,3}[\d.,]+))${BEARING_END}(?:${NORTH_REFERENCE})?`;
 
@@ -51,12 +53,28 @@ const DISTANCE_PATTERN = new RegExp(DISTANCE, 'i');
 const BEARING_PATTERN = new RegExp(BEARING, 'i');
 const DIRECTION_WORD_PATTERN = new RegExp(` ${DIRECTION_WORD}$`, 'i');
 const HEMISPHERE_PATTERN = new RegExp(HEMISPHERE, 'g');
+function createNotation(
+  certainty: Certainty,
+  source: string,
+): { certainty: Certainty; pattern: RegExp } {
+  return { certainty, pattern: new RegExp(source, 'gi') };
+}
+
 /** In order of precedence: in "2.29° 120 m 245°", the first angle is a longitude. */
-const OFFSET_PATTERNS = [
-  DISTANCE + CONNECTOR + BEARING,
-  `(?:${BEARING_LABEL}[:= ]{0,3})?${BEARING}${CONNECTOR}${DISTANCE}`,
-  String.raw`${DISTANCE}${CONNECTOR} ${DIRECTION_WORD}(?! ?\d)`,
-].map((source) => new RegExp(source, 'gi'));
+const OFFSET_NOTATIONS = [
+  createNotation('certain', DISTANCE + CONNECTOR + BEARING),
+  createNotation('certain', `(?:${BEARING_LABEL}[:= ]{0,3})?${BEARING}${CONNECTOR}${DISTANCE}`),
+  // Mils, gons, or a quadrant bearing such as "S65°W".
+  createNotation(
+    'unsupported',
+    String.raw`${DISTANCE}${CONNECTOR}(?:[\d.]+ ?(?:mils?|gon)|[NS] ?\d[\d.°'" ]{0,15}[EW])\b`,
+  ),
+  createNotation('uncertain', String.raw`${DISTANCE}[^\d\n]{1,30}${BEARING}`),
+  createNotation(
+    'uncertain',
+    String.raw`${DISTANCE}${CONNECTOR}(?: ${DIRECTION_WORD}(?! ?\d)|\d{1,3}$)`,
+  ),
+];
 
 /** Either 1200 or 1.2, depending on the locale. */
 const AMBIGUOUS_DISTANCE = /^[1-9]\d?[.,]\d{3}$/;
@@ -69,7 +87,12 @@ function parseDistanceM(offsetText: string): number {
     : Number(numberText.replace(',', '.')) * unit.lengthM;
 }
 
-function parseDirectionWordDeg(offsetText: string): number {
+/** Reads the bare number or the direction word at the end of `offsetText`. NaN for anything else. */
+function parseUnmarkedDirectionDeg(offsetText: string): number {
+  const bearingDeg = Number(/\d+$/.exec(offsetText)?.[0]);
+  if (bearingDeg <= 360) {
+    return bearingDeg;
+  }
   const compassPoint = (DIRECTION_WORD_PATTERN.exec(offsetText)?.[1] ?? '')
     .toLowerCase()
     .replace(HEMISPHERE_PATTERN, (word) => HEMISPHERE_WORDS.get(word) ?? '')
@@ -78,16 +101,23 @@ function parseDirectionWordDeg(offsetText: string): number {
   return index === -1 ? NaN : (index * 360) / COMPASS_POINTS.length;
 }
 
-function parseOffset(text: string): TextOffset {
-  const distanceM = parseDistanceM(text);
-  const bearingMatch = BEARING_PATTERN.exec(text);
+function parseTrueBearingDeg(offsetText: string): number {
+  const bearingMatch = BEARING_PATTERN.exec(offsetText);
   if (bearingMatch === null) {
-    return { text, distanceM, trueBearingDeg: parseDirectionWordDeg(text), hasDirectionWord: true };
+    return parseUnmarkedDirectionDeg(offsetText);
   }
   const [, bearingText, otherNorthReference] = bearingMatch;
   const bearingDeg = Number(bearingText.replace(',', '.'));
-  const isValid = otherNorthReference === undefined && bearingDeg <= 360;
-  return { text, distanceM, trueBearingDeg: isValid ? bearingDeg : NaN, hasDirectionWord: false };
+  return otherNorthReference === undefined && bearingDeg <= 360 ? bearingDeg : NaN;
+}
+
+function parseOffset(text: string, certainty: Certainty): TextOffset {
+  return {
+    text,
+    certainty,
+    distanceM: parseDistanceM(text),
+    trueBearingDeg: parseTrueBearingDeg(text),
+  };
 }
 
 /** Solves the direct geodesic problem on WGS 84. The origin's name and altitude do not carry over. */
@@ -109,7 +139,11 @@ function applyOffsets(
     return null;
   }
   const [offset] = offsets;
-  if (offsets.length > 1 || Number.isNaN(offset.distanceM + offset.trueBearingDeg)) {
+  if (
+    offsets.length > 1 ||
+    offset.certainty === 'unsupported' ||
+    Number.isNaN(offset.distanceM + offset.trueBearingDeg)
+  ) {
     return { error: 'invalid_offset' };
   }
   if ('error' in origin) {
@@ -121,7 +155,7 @@ function applyOffsets(
     };
   }
   const location = projectLocation(origin.location, offset);
-  return offset.hasDirectionWord
+  return offset.certainty === 'uncertain'
     ? { error: 'ambiguous', candidates: [location, origin.location] }
     : { location };
 }
@@ -134,8 +168,12 @@ export function parseWithOffset(
   text: string,
   parseOrigin: (text: string) => LocationParseResult,
 ): LocationParseResult {
-  for (const pattern of OFFSET_PATTERNS) {
-    const offsets = text.match(pattern)?.map(parseOffset);
+  // Most texts have no length, and one search is cheaper than one per notation.
+  if (!DISTANCE_PATTERN.test(text)) {
+    return parseOrigin(text);
+  }
+  for (const { certainty, pattern } of OFFSET_NOTATIONS) {
+    const offsets = text.match(pattern)?.map((offsetText) => parseOffset(offsetText, certainty));
     const result = offsets && applyOffsets(parseOrigin(text.replace(pattern, ' ')), offsets);
     if (result) {
       return result;

@@ -11,9 +11,9 @@ import type {
   SkipReason,
 } from './GeoFile';
 import {
+  checkPointCount,
   GeoFileError,
   MAXIMUM_GEO_FILE_BYTE_COUNT,
-  MAXIMUM_POINT_COUNT,
   MAXIMUM_POLYLINE_COUNT,
   MAXIMUM_WAYPOINT_COUNT,
 } from './GeoFileError';
@@ -110,9 +110,7 @@ export class GeoFileBuilder {
     result: PointResult,
   ): result is GeoPoint {
     this.pointCount += 1;
-    if (this.pointCount > MAXIMUM_POINT_COUNT) {
-      throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
-    }
+    checkPointCount(this.pointCount);
     if (typeof result === 'string') {
       const { entryNumber, name } = entry;
       this.skippedEntries.push({ entryNumber, name, reason: result });

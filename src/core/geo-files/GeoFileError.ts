@@ -40,3 +40,9 @@ export class GeoFileError extends CodedError<GeoFileErrorCode> {
     super(code, message);
   }
 }
+
+export function checkPointCount(pointCount: number): void {
+  if (pointCount > MAXIMUM_POINT_COUNT) {
+    throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
+  }
+}

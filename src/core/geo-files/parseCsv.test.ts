@@ -210,3 +210,7 @@ test('reads quoted line breaks and counts rows across chunk boundaries', () => {
   );
   expect(intactWaypoints).toHaveLength(rows.length);
 });
+
+test('reads a short log with a row of totals as a track', () => {
+  expect(parseContent('time,lat,lon\n08:00,1,2\n08:01,1,3\nTotal,2,5').tracks).toHaveLength(1);
+});

@@ -52,6 +52,10 @@ function addRow(
   }
 }
 
+function hasTotalLabel(cells: CsvRow): boolean {
+  return cells.some((cell) => TOTAL_LABEL.test(cell.trim()));
+}
+
 /**
  * Returns a predicate to call on each row in order. A place can also be named "Total", so the
  * latitude of a row of totals must be the sum of the latitudes above it.
@@ -66,7 +70,7 @@ function createTotalRowDetector(): (cells: CsvRow, layout: CsvLayout) => boolean
       latitudeCount += 1;
       latitudeSumDeg += latitudeDeg;
     }
-    return isSum && cells.some((cell) => TOTAL_LABEL.test(cell.trim()));
+    return isSum && hasTotalLabel(cells);
   };
 }
 
@@ -77,7 +81,7 @@ function startTable(
 ): CsvTable {
   const table = describeTable(
     layout,
-    sampleRows.map(({ cells }) => cells),
+    sampleRows.map(({ cells }) => cells).filter((cells) => !hasTotalLabel(cells)),
   );
   if (builder.columns.length === 0) {
     builder.columns = table.columns.filter(({ header }) => header !== '');

@@ -50,6 +50,11 @@ test.each([
   ['too many JSON objects', `[${'{},'.repeat(1_100_000)}{}]`, 'too_complex'],
   ['deeply nested JSON', '['.repeat(100_000), 'too_deep'],
   ['a FIT file with a wrong checksum', readFixture('fit.fit').fill(7, 300, 301), 'malformed'],
+  [
+    'too many FIT messages',
+    Buffer.concat([readFixture('fit.fit').subarray(0, 14), Buffer.alloc(500_000)]),
+    'too_complex',
+  ],
   ['deep nesting', `<kml>${'<Folder>'.repeat(100_000)}`, 'too_deep'],
 ])('refuses %s', (_description, content, code) => {
   expect(captureParseError(content).code).toBe(code);

@@ -1,7 +1,7 @@
 import type { SlicedWork } from '../state/SlicedWork';
 import { convertHtmlToText } from './convertHtmlToText';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
-import { GeoFileError, MAXIMUM_POINT_COUNT } from './GeoFileError';
+import { checkPointCount, MAXIMUM_POINT_COUNT } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 import {
   createLineCounter,
@@ -35,15 +35,11 @@ const TUPLE_WITH_ZOOM = /^(?:[^,.]*\.[^,]*,){2}[^,]*,\s*\d+$/;
 /** The texts of the `coord` and `when` children of the elements of one feature. */
 class SeriesTexts {
   private readonly textsByParent = new Map<XmlElement | null, Record<string, string[]>>();
-  private textCount = 0;
 
   addElement({ parent, name, text }: XmlElement): void {
-    this.textCount += 1;
-    if (this.textCount > SERIES_NAMES.length * MAXIMUM_POINT_COUNT) {
-      throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
-    }
     const texts = this.textsByParent.get(parent) ?? { coord: [], when: [] };
     texts[name].push(text.trim());
+    checkPointCount(texts[name].length);
     this.textsByParent.set(parent, texts);
   }
 
@@ -112,6 +108,18 @@ function parseTuple(tuple: string, altitudeMode: string, timeText = ''): PointRe
   );
 }
 
+/** Refuses a line with too many tuples before its points take any memory. */
+function* checkTupleCount(geometry: XmlElement, progress: number): SlicedWork {
+  const text = getChildText(geometry, 'coordinates');
+  if (text.length > MAXIMUM_POINT_COUNT) {
+    const matches = text.matchAll(TUPLE);
+    for (let tupleCount = 1; !matches.next().done; tupleCount++) {
+      checkPointCount(tupleCount);
+      yield progress;
+    }
+  }
+}
+
 function readWaypoint(
   placemark: XmlElement,
   geometry: XmlElement,
@@ -141,6 +149,7 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
   }
 
   function* addTrack(entry: FileEntry, geometry: XmlElement): SlicedWork {
+    yield* checkTupleCount(geometry, reader.getProgress());
     const timeTexts = series.listTexts(geometry, 'when');
     const altitudeMode = getChildText(geometry, 'altitudeMode');
     let tupleCount = 0;

@@ -183,6 +183,7 @@ export const MAP_SITES: readonly MapSite[] = [
       readWazeGeohash,
       createNetworkOnlyReader(/^\/ul\/h|[?&](?:place|to)=/),
     ],
+    viewportReaders: [createQueryReader('ll')],
   },
   {
     pattern: createSitePattern(String.raw`here\.com`),
@@ -226,8 +227,7 @@ export const MAP_SITES: readonly MapSite[] = [
   },
   {
     pattern: createSitePattern(String.raw`geocaching\.com`),
-    readers: [readLabelledParameters],
-    viewportReaders: [createQueryReader('ll'), readShortLink],
+    viewportReaders: [createQueryReader('ll'), readLabelledParameters, readShortLink],
   },
   {
     pattern: createSitePattern(String.raw`gaiagps\.com`),

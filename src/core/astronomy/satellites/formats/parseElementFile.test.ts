@@ -129,3 +129,10 @@ test('throws only ElementFileError for a damaged file', () => {
 
   fc.assert(property, { seed: 1, numRuns: 500 });
 });
+
+test.each([
+  ['short lines', 'a\n'.repeat(300_001)],
+  ['small JSON objects', `[${'{},'.repeat(1_600_000)}{}]`],
+])('refuses a file with too many %s', (_description, text) => {
+  expect(catchError(text).code).toBe('too_many_satellites');
+});

@@ -19,6 +19,7 @@ const REQUIRED_COLUMNS = [
   'MEAN_ANOMALY',
   'BSTAR',
 ];
+const RETAINED_COLUMNS = ['OBJECT_NAME', ...REQUIRED_COLUMNS];
 
 /** Returns -1 when `lines` has no OMM header. */
 export function findCsvHeaderIndex(lines: readonly string[]): number {
@@ -71,7 +72,9 @@ export function* readCsvRecords(
     ) {
       throw new ElementFileError('invalid_row', { entryNumber });
     }
-    const fields = Object.fromEntries(keywords.map((keyword, index) => [keyword, cells[index]]));
+    const fields = Object.fromEntries(
+      RETAINED_COLUMNS.map((keyword) => [keyword, cells[keywords.indexOf(keyword)]]),
+    );
     records.push({ entryNumber, fields });
     yield lineIndex / lines.length;
   }

@@ -55,19 +55,19 @@ export function TextSearchResults({
   const locations =
     'location' in textResult ? [textResult.location] : (textResult.candidates ?? []);
   // The town beside a Plus Code is not the place that the note means.
-  const libraryText =
+  const libraryQuery =
     'error' in textResult && isPlainText(textResult) && !textResult.shortPlusCode
-      ? settledText
+      ? extractNoteQuery(settledText)
       : '';
   const libraryPlaces = useMemo(
     () =>
       findLibraryPlacesInText({
-        query: extractNoteQuery(libraryText),
+        query: libraryQuery,
         language,
         origin,
         limit: LIBRARY_RESULT_LIMIT,
       }),
-    [libraryText, language, origin],
+    [libraryQuery, language, origin],
   );
 
   const hasOfflineResults = locations.length + libraryPlaces.length > 0;
@@ -81,7 +81,7 @@ export function TextSearchResults({
               <LibraryPlaceRow
                 key={place.id}
                 place={place}
-                query={libraryText}
+                query={libraryQuery}
                 onPress={() => onSelect({ ...convertLibraryPlace(place), source: 'library' })}
               />
             ))}
