@@ -29,7 +29,8 @@ const UNITS = [
 const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 
 const WORD_END = String.raw`(?![a-z\u00c0-\u024f\u0621-\u064a])`;
-const NUMBER_START = String.raw`(?<![\w.°'±-]|[^\d.]\d{1,6},)`;
+/** Not inside a word, a number with a decimal comma, or a Plus Code such as "8FW4V75V+2M". */
+const NUMBER_START = String.raw`(?<![\w.°'±-]|[^\d.]\d{1,6},|[\dA-Z]{8}\+)`;
 /** The labels of lengths that are no offset. */
 const OTHER_LENGTH_LABEL = String.raw`(?:±|\+/-|(?:\balt|[eé]l[eé]v|\bacc|pr[eé]cis|height)[a-zó]{0,8})[.:= ]{0,3}`;
 const UNIT = UNITS.map(({ source }) => source).join('|');

@@ -158,7 +158,7 @@ test.each([
 // The expected position is from GeoConvert.
 test.each([
   'Zone,Easting,Northing\n30T,412345,4512345',
-  'Huso;Hemisferio;X;Y\n30;N;412345,0;4512345,0',
+  'Huso;Hemisferio;X;Y\n30,0;N;412345,0;4512345,0',
   'UTM Zone,Easting (m),Northing (m)\n30 N,"412,345.00","4,512,345.00"',
 ])('reads the UTM columns of %j', (text) => {
   expect(parseContent(text).waypoints).toMatchObject([

@@ -1,9 +1,10 @@
 import { isWgs84Compatible } from '../../geodesy/datum';
+import { normalizeDigits } from '../../text/unicode';
 import { MS_PER_SECOND } from '../../units/time';
 import { unescapeFormula } from '../csvText';
 import type { PointResult } from '../GeoFileBuilder';
 import { GeoFileError } from '../GeoFileError';
-import { createPoint, parseUnixTimeMs } from '../pointFields';
+import { createPoint, parseDecimal, parseUnixTimeMs } from '../pointFields';
 import { type CsvField, hasAxisColumns, hasGridColumns } from './csvHeaders';
 import type { CsvLayout } from './findCsvLayout';
 import {
@@ -71,8 +72,9 @@ function readUtmPosition(row: CsvRow, layout: CsvLayout): PositionResult {
   // The letter S alone could also be the latitude band.
   const designator = getCell(row, layout, 'band') || hemisphere.replace(/^s$/i, 'south');
   const zoneCell = getValueCell(row, layout, 'zone');
+  const zoneNumber = parseDecimal(normalizeDigits(zoneCell));
   return parseUtmCells(
-    INTEGER.test(zoneCell) ? zoneCell + designator : zoneCell,
+    Number.isNaN(zoneNumber) ? zoneCell : `${zoneNumber}${designator}`,
     getValueCell(row, layout, 'easting'),
     getValueCell(row, layout, 'northing'),
   );
