@@ -65,10 +65,13 @@ test('Use this spot does not save the target', async ({ openApp }) => {
 test('Close shape does not add a point', async ({ openApp, page }) => {
   const phone = await openMeasureScreen(openApp);
   await addPoints(phone, RUG_CORNERS_M);
-  await aimCamera(phone, RUG_CORNERS_M[0]);
+  const [firstCornerM] = RUG_CORNERS_M;
+  // With no offset, a further point would be rejected as a duplicate of the first.
+  await aimCamera(phone, { ...firstCornerM, x: firstCornerM.x + 0.025 });
 
   await doubleTapButton(phone, 'Close shape');
 
+  await expect(page.getByRole('radio', { name: 'Area' })).toBeChecked();
   await expect(page.getByText('Floor found · 4 points')).toBeVisible();
 });
 
