@@ -16,7 +16,8 @@ const getDial = (page: Page) => page.getByRole('img', { name: /^(Facing|Travelli
 
 async function submitTarget(page: Page, coordinates: string, name: string) {
   await getButton(page, 'Add target').click();
-  await page.getByRole('searchbox', { name: 'Search or paste' }).fill(coordinates);
+  await getButton(page, 'Coordinates').click();
+  await page.getByRole('textbox', { name: 'Latitude, longitude' }).fill(coordinates);
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   // `force` also covers a button that the form disables.
   await getButton(page, 'Save target').click({ force: true });

@@ -16,7 +16,7 @@ export const TILE_SERVER_FIXTURE = {
 export async function openSourceTab({ page, t }: Phone, source: 'map' | 'qr') {
   await page.getByRole('tab', { name: t('common.tabs.targets') }).click();
   await page.getByRole('button', { name: t('targets.add'), exact: true }).click();
-  await page.getByRole('tab', { name: t(`targets.tabs.${source}`) }).click();
+  await page.getByRole('button', { name: t(`targets.tabs.${source}`), exact: true }).click();
 }
 
 /** Presses the map at fractions of its width and height until the pin appears. */

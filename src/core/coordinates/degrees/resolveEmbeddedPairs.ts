@@ -36,7 +36,7 @@ function isRecognizable(pair: AnglePair): boolean {
 }
 
 /** "1.250, 2.500" is also two quantities with a thousands separator. */
-function resemblesThousands(pair: AnglePair): boolean {
+function hasThousandsSyntax(pair: AnglePair): boolean {
   return pair.every(
     (angle) =>
       !isMarkedAsCoordinate(angle) &&
@@ -104,7 +104,7 @@ export function resolveEmbeddedPairs(pairs: readonly AnglePair[]): LocationParse
       return combineInterpretations(interpretations.map(resolveAnglePair));
     }),
   );
-  if (!recognizedPairs.every(resemblesThousands)) {
+  if (!recognizedPairs.every(hasThousandsSyntax)) {
     return result;
   }
   if ('location' in result) {
