@@ -9,6 +9,7 @@ function detectJumpM(eastOffsetsM: number[], speedMps = 0) {
   const fixes = eastOffsetsM.map((eastM, index) => ({
     ...computeDestination(ORIGIN, 90, eastM),
     timestampMs: index * 1000,
+    accuracyM: 5,
     speedMps,
     courseDeg: 90,
   }));
@@ -29,4 +30,14 @@ test('accepts the new track after 20 s', () => {
 
 test('a displacement that the velocity explains is no jump', () => {
   expect(detectJumpM([0, 25, 50], 25)).toBe(0);
+});
+
+test('the large error of a first fix is no jump', () => {
+  const detector = new JumpDetector();
+  const fix = { ...ORIGIN, timestampMs: 0, accuracyM: 5, speedMps: 0, courseDeg: null };
+  detector.addFix(fix);
+
+  const firstFix = { ...fix, ...computeDestination(ORIGIN, 90, 20), timestampMs: 30_000, accuracyM: 15 };
+
+  expect(detector.addFix(firstFix)).toBe(0);
 });

@@ -23,6 +23,12 @@ function computeVelocity({ speedMps, courseDeg }: LocationFix): PlaneVector {
   return courseDeg === null ? ZERO_PLANE_VECTOR : createPlaneVector(courseDeg, speedMps ?? 0);
 }
 
+/** How far ordinary error moves a fix. It decorrelates in about 35 s, and scales with `accuracyM`. */
+function computeScatterM(previous: LocationFix, fix: LocationFix, intervalS: number): number {
+  const driftM = fix.accuracyM * Math.sqrt(intervalS / MAXIMUM_FIX_INTERVAL_S);
+  return 2 * Math.max(driftM, Math.abs(fix.accuracyM - previous.accuracyM));
+}
+
 /** The displacement between two fixes that their velocities do not explain. Null if it is no jump. */
 function findJump(previous: LocationFix, fix: LocationFix): PlaneVector | null {
   const intervalS = (fix.timestampMs - previous.timestampMs) / MS_PER_SECOND;
@@ -40,9 +46,9 @@ function findJump(previous: LocationFix, fix: LocationFix): PlaneVector | null {
   // The velocity can have changed at any time within the interval.
   const predictionErrorM = (computePlaneDistanceM(startVelocity, endVelocity) * intervalS) / 2;
   const lengthM = computeLengthM(jump);
-  return lengthM > Math.max(MINIMUM_JUMP_M, predictionErrorM) && lengthM <= MAXIMUM_JUMP_M
-    ? jump
-    : null;
+  const scatterM = computeScatterM(previous, fix, intervalS);
+  const minimumM = Math.max(MINIMUM_JUMP_M, predictionErrorM, scatterM);
+  return lengthM > minimumM && lengthM <= MAXIMUM_JUMP_M + scatterM ? jump : null;
 }
 
 /** Detects multipath, which moves a fix without changing its velocity or its reported accuracy. */

@@ -200,7 +200,7 @@ export class PositionTracker {
       return;
     }
     this.estimator = new PositionEstimator(fix, {
-      previousFix: this.lastFix,
+      previousFix: this.findCurrentFix(),
       jumpM: this.jumpDetector.addFix(fix),
     });
     this.lastFix = createPosition(fix);

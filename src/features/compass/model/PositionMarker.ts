@@ -184,7 +184,7 @@ export class PositionMarker {
     }
     const { candidate, lastPosition } = request;
     if (candidate === null) {
-      this.askAboutPosition('stale', lastPosition);
+      this.askAboutPosition('stale', lastPosition && createCandidate(lastPosition, 0));
     } else if (isRadiusExact(candidate.accuracyM)) {
       this.savePosition(candidate);
     } else {
