@@ -37,7 +37,12 @@ test('the large error of a first fix is no jump', () => {
   const fix = { ...ORIGIN, timestampMs: 0, accuracyM: 5, speedMps: 0, courseDeg: null };
   detector.addFix(fix);
 
-  const firstFix = { ...fix, ...computeDestination(ORIGIN, 90, 20), timestampMs: 30_000, accuracyM: 15 };
+  const firstFix = {
+    ...fix,
+    ...computeDestination(ORIGIN, 90, 20),
+    timestampMs: 30_000,
+    accuracyM: 15,
+  };
 
   expect(detector.addFix(firstFix)).toBe(0);
 });

@@ -1,7 +1,7 @@
 import { computeDestination } from '../geodesy/bearing';
 import type { LatLon } from '../geodesy/LatLon';
 import { MS_PER_SECOND } from '../units/time';
-import type { LocationFix } from './LocationFix';
+import { isSatelliteFix, type LocationFix } from './LocationFix';
 import { MINIMUM_FAST_SPEED_MPS } from './refreshInterval';
 
 // Design values. docs/accuracy/position.md gives the model and its measured coverage.
@@ -32,7 +32,7 @@ export interface PositionEstimate extends LocationFix {
   readonly fixAccuracyM?: number;
   /** Whether steps have moved the estimate and explain most of the motion since the last fix. */
   readonly isFollowingSteps?: boolean;
-  /** Whether the next fixes will probably be better, as after a start of the receiver or a jump. */
+  /** Whether the next fixes will probably be better, as after a first fix, a network fix or a jump. */
   readonly isSettling?: boolean;
 }
 
@@ -84,7 +84,7 @@ export class PositionEstimator {
     { previousFix = null, jumpM = 0 }: FixHistory = {},
   ) {
     this.jumpM = jumpM;
-    this.isSettling = jumpM > 0 || isAccuracyChanging(previousFix, fix);
+    this.isSettling = jumpM > 0 || !isSatelliteFix(fix) || isAccuracyChanging(previousFix, fix);
     this.position = fix;
     this.reportTimestampMs = fix.timestampMs;
   }

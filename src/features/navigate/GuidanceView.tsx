@@ -44,6 +44,7 @@ function GuidanceInstruction({ guidance }: GuidanceProps): ReactElement {
 function GuidanceReadout({ guidance }: GuidanceProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
+  const formatBearing = useBearingFormat();
   const { phase, destination, leg } = guidance;
   if (leg !== null && (phase === 'arrived' || phase === 'nearby' || phase === 'noSignal')) {
     const distance = formatter.formatDistance(computeSearchRadiusM(leg)).text;
@@ -55,6 +56,14 @@ function GuidanceReadout({ guidance }: GuidanceProps): ReactElement {
         <AppText color="onSurfaceVariant" align="center">
           {t(`guidance.${phase}.message`, { name: destination.name, distance })}
         </AppText>
+        {phase === 'noSignal' && !leg.isHere && (
+          <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
+            {t('guidance.lastLeg', {
+              distance: formatLegDistance(leg, localization).text,
+              bearing: formatBearing(leg.trueBearingDeg).text,
+            })}
+          </AppText>
+        )}
       </>
     );
   }

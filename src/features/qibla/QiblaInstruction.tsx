@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/components/AppText';
 import { Banner } from '../../ui/components/Banner';
+import { Icon } from '../../ui/components/Icon';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
 import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
-import { type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
+import { hasUnusableCompass, type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
 
 interface QiblaInstructionProps {
   readonly guidance: QiblaGuidance;
@@ -80,6 +81,11 @@ function Hint({ guidance }: QiblaInstructionProps): ReactElement | null {
 export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElement {
   return (
     <View style={styles.container}>
+      {hasUnusableCompass(guidance) && (
+        <View style={styles.illustration}>
+          <Icon name="compass-off-outline" size={88} color="outline" />
+        </View>
+      )}
       <Instruction guidance={guidance} />
       <Hint guidance={guidance} />
     </View>
@@ -87,5 +93,6 @@ export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElem
 }
 
 const styles = StyleSheet.create({
+  illustration: { alignSelf: 'center', marginTop: 12 },
   container: { flexGrow: 1, minHeight: 76, justifyContent: 'center', gap: 8, paddingBottom: 8 },
 });

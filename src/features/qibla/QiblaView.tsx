@@ -24,7 +24,7 @@ import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
 import { QiblaInstruction } from './QiblaInstruction';
 import { useQiblaFeedback } from './useQiblaFeedback';
-import { useQiblaGuidance } from './useQiblaGuidance';
+import { hasUnusableCompass, useQiblaGuidance } from './useQiblaGuidance';
 
 const MINIMUM_DIAL_RADIUS = 124;
 const MAXIMUM_DIAL_RADIUS = 220;
@@ -69,6 +69,7 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
   const dialRadius = useDialRadius({ observer, size });
   const guidance = useQiblaGuidance(observer);
   const { singularity } = guidance.qibla;
+  const isCompassUnusable = hasUnusableCompass(guidance);
   useQiblaFeedback(guidance);
   usePlaceUseRecording(observer);
   useScreenWakeLock();
@@ -77,12 +78,14 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
       <ObserverBanner observer={observer} showsTimeZone={false} style={styles.banner} />
       {singularity === null ? (
         <>
-          <View>
-            <QiblaDial guidance={guidance} radius={dialRadius} />
-            <View style={styles.watchButton}>
-              <OpenOnWatchButton destinationId={QIBLA_DESTINATION_ID} />
+          {!isCompassUnusable && (
+            <View>
+              <QiblaDial guidance={guidance} radius={dialRadius} />
+              <View style={styles.watchButton}>
+                <OpenOnWatchButton destinationId={QIBLA_DESTINATION_ID} />
+              </View>
             </View>
-          </View>
+          )}
           <QiblaInstruction guidance={guidance} />
           <QiblaCard guidance={guidance} position={observer} />
         </>

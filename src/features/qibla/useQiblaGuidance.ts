@@ -41,6 +41,10 @@ export interface QiblaGuidance {
   readonly isUsingCourse: boolean;
 }
 
+export function hasUnusableCompass({ turn, headingProblem }: QiblaGuidance): boolean {
+  return turn === null && headingProblem !== null;
+}
+
 export function selectQiblaBearingDeg(
   { qibla, declinationDeg }: QiblaGuidance,
   northRef: NorthReference,

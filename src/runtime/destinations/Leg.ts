@@ -17,6 +17,8 @@ import type { LocatedDestination, Place } from './Destination';
 
 /** Covers the rounding of coordinates in a link message. */
 const SAME_PLACE_RADIUS_M = 0.1;
+/** Design value: within 50 m, the 7 m between two fixes of a walk change the bearing by up to 8°. */
+const APPROACH_DISTANCE_M = 50;
 
 /** The straight line from the position estimate to `destination`. */
 export interface Leg<End extends Place = LocatedDestination> extends Proximity {
@@ -58,6 +60,11 @@ export function computeLeg<End extends Place>(
       altitudeM === null || position.altitudeM === null ? null : altitudeM - position.altitudeM,
     isHere: distanceM <= computeHereRadiusM(position.accuracyM),
   };
+}
+
+/** Whether guidance along `leg` needs a fix every second. */
+export function isFinalApproach(leg: Leg<Place> | null): boolean {
+  return leg !== null && leg.distanceM <= APPROACH_DISTANCE_M;
 }
 
 /** Whether `leg` has no bearing although fixes or steps still locate the user. */

@@ -1,9 +1,10 @@
 import { computeSearchRadiusM, detectArrival } from '../../core/guidance/arrival';
+import { isRadiusExact } from '../../core/guidance/certainty';
 import type { DestinationReading, GuidanceState } from '../../core/watch-protocol/messages';
 import type { Localization } from '../../i18n/Localization';
 import type { PositionState } from '../position/PositionState';
 import { type Destination, isLocated, type LocatedDestination } from './Destination';
-import { computeLeg, formatLegDistance, isNearby } from './Leg';
+import { computeLeg, formatLegDistance, isNearby, type Leg } from './Leg';
 
 interface ReadingContext {
   readonly localization: Localization;
@@ -22,6 +23,21 @@ export function createArrivalNotice(
 ): DestinationReading {
   const distance = formatter.formatDistance(searchRadiusM).text;
   return createNotice('arrived', t('watch.captions.within', { distance }));
+}
+
+/** Why `leg` is approximate. */
+function describeDoubt(leg: Leg, { status, position }: PositionState, { t }: Localization): string {
+  if (status !== 'active') {
+    return t(position?.isFollowingSteps ? 'guidance.steps.title' : 'watch.captions.lastPosition');
+  }
+  if (!leg.isCurrent) {
+    return leg.destination.warnings?.at(-1) ?? t('watch.captions.lastPosition');
+  }
+  return t(
+    isRadiusExact(leg.positionAccuracyM)
+      ? 'guidance.poorDestination.title'
+      : 'watch.captions.weakSignal',
+  );
 }
 
 function readLeg(
@@ -50,9 +66,11 @@ function readLeg(
   if (leg.bearingCertainty === 'exact') {
     return { ...reading, state: 'guiding', caption: null };
   }
-  const warning = positionState.status === 'active' ? destination.warnings?.at(-1) : undefined;
-  const captionKey = leg.isCurrent ? 'watch.captions.weakSignal' : 'watch.captions.lastPosition';
-  return { ...reading, state: 'approximate', caption: warning ?? t(captionKey) };
+  return {
+    ...reading,
+    state: 'approximate',
+    caption: describeDoubt(leg, positionState, localization),
+  };
 }
 
 /** The state, distance, bearing and caption of the guidance to any destination. Needs no screen. */

@@ -171,10 +171,9 @@ export class PositionMarker {
     if (candidate.accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
       request.candidate = candidate;
     }
-    if (!isSatelliteFix(position)) {
-      return false;
+    if (isSatelliteFix(position)) {
+      request.timeoutMs = SETTLING_TIMEOUT_MS;
     }
-    request.timeoutMs = SETTLING_TIMEOUT_MS;
     return !position.isSettling;
   }
 

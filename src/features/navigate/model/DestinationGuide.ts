@@ -2,7 +2,7 @@ import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable, subscribeWhile } from '../../../core/state/Observable';
 import { isLocated } from '../../../runtime/destinations/Destination';
-import { computeLeg } from '../../../runtime/destinations/Leg';
+import { computeLeg, isFinalApproach } from '../../../runtime/destinations/Leg';
 import { GuidanceAnnouncer, type SpokenGuidance } from '../../../runtime/GuidanceAnnouncer';
 import type { Heading } from '../../../runtime/orientation/observeHeading';
 import { observeWalkerHeading } from '../../../runtime/orientation/observeWalkerHeading';
@@ -10,9 +10,6 @@ import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import { describeGuidance } from './describeGuidance';
 import { computeGuidance, type Guidance } from './Guidance';
-
-/** Design value: within 50 m, the 7 m between two fixes of a walk change the bearing by up to 8°. */
-const APPROACH_DISTANCE_M = 50;
 
 const CONFIRMATION_HAPTICS = { onCourse: 'doublePulse', arrived: 'longPulse' } as const;
 
@@ -84,9 +81,8 @@ export class DestinationGuide {
     }
     // Without a compass, only a fix shows that the user has turned.
     const isSteeredByFixes = this.heading.getValue()?.source === 'course';
-    const isApproaching = (guidance?.leg?.distanceM ?? Infinity) <= APPROACH_DISTANCE_M;
     this.needsFastFixes.setValue(
-      guidance?.phase !== 'arrived' && (isApproaching || isSteeredByFixes),
+      guidance?.phase !== 'arrived' && (isFinalApproach(guidance?.leg ?? null) || isSteeredByFixes),
     );
   };
 

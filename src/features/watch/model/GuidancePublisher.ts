@@ -1,6 +1,10 @@
+import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../core/state/EventStream';
+import { createObservable, subscribeWhile } from '../../../core/state/Observable';
 import { MS_PER_MINUTE } from '../../../core/units/time';
 import type { WatchStatus } from '../../../core/watch-protocol/messages';
+import { isLocated } from '../../../runtime/destinations/Destination';
+import { computeLeg, isFinalApproach } from '../../../runtime/destinations/Leg';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import { createGuidance, createOverview, findReadableDestination } from './liveMessages';
@@ -32,6 +36,7 @@ export class GuidancePublisher {
   /** Repeated until a status confirms it. */
   private showRequest: ShowRequest | null = null;
   private arrivedDestinationId: string | null = null;
+  private readonly needsFastFixes = createObservable(false);
   private stopSensors: Unsubscribe | null = null;
 
   constructor(
@@ -100,7 +105,22 @@ export class GuidancePublisher {
       : findReadableDestination(this.runtime, destinationId) !== undefined;
   }
 
+  private isApproachingDestination(): boolean {
+    const { destinations, position } = this.runtime;
+    const destinationId = this.status?.destinationId ?? null;
+    if (destinationId === null || destinationId === this.arrivedDestinationId) {
+      return false;
+    }
+    const destination = destinations.findDestination(destinationId);
+    return (
+      destination !== undefined &&
+      isLocated(destination) &&
+      isFinalApproach(computeLeg(position.state.getValue(), destination))
+    );
+  }
+
   private updateSensors(): void {
+    this.needsFastFixes.setValue(this.isApproachingDestination());
     if (this.areSensorsNeeded()) {
       this.stopSensors ??= this.startSensors();
     } else {
@@ -123,6 +143,9 @@ export class GuidancePublisher {
       magneticField.retainSource(),
       position.state.retainSource(),
       position.requireAdaptiveRefresh(),
+      subscribeWhile(this.needsFastFixes, Boolean, () =>
+        position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
+      ),
       services.ticker.subscribeToTicks(() => this.handleTick()),
     );
   }

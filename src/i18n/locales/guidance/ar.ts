@@ -22,6 +22,7 @@ export const ar: Translation<typeof en> = {
   summary: '{{name}}، {{distance}}، {{instruction}}',
   staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
   stepSummary: 'بحسب خطواتك: {{name}}، {{distance}}، {{instruction}}',
+  lastLeg: '{{distance}} باتجاه {{bearing}} من آخر موقع لك',
   noPosition: 'موقعك غير معروف بعد',
   arrived: {
     title: 'لقد وصلت',

@@ -19,6 +19,7 @@ export const en = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'Going by your steps: {{name}}, {{distance}}, {{instruction}}',
+  lastLeg: '{{distance}} at {{bearing}} from your last position',
   noPosition: 'No position yet',
   arrived: {
     title: 'You’re here',

@@ -22,6 +22,7 @@ export const es: Translation<typeof en> = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Desde tu última posición: {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'Según tus pasos: {{name}}, {{distance}}, {{instruction}}',
+  lastLeg: 'A {{distance}}, {{bearing}}, de tu última posición',
   noPosition: 'Aún sin posición',
   arrived: {
     title: 'Has llegado',

@@ -22,6 +22,7 @@ export const fr: Translation<typeof en> = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'D’après vos pas : {{name}}, {{distance}}, {{instruction}}',
+  lastLeg: 'À {{distance}}, {{bearing}}, de votre dernière position',
   noPosition: 'Position inconnue',
   arrived: {
     title: 'Vous y êtes',
