@@ -34,6 +34,24 @@ test('sends the distance from a 120 m fix as approximate', async () => {
   expect(getFace().distance).toEqual({ value: '~240', unit: 'm', spokenText: 'about 240 metres' });
 });
 
+test('sends no distance for a target that is 16 m from a 500 m fix', async () => {
+  const { followTarget, getFace } = await startWatch({ fixAccuracyM: 500 });
+
+  await followTarget(16);
+
+  expect(getFace().distance).toBeNull();
+});
+
+test('the distance follows the steps after the signal is lost', async () => {
+  const { simulator, followTarget, advanceSeconds, getFace } = await startWatch();
+  await followTarget(240);
+
+  simulator.setState({ hasSatelliteSignal: false, travelMode: 'walking' });
+  await advanceSeconds(40);
+
+  expect(getFace().distance.value).toMatch(/^~(?!240)\d+$/);
+});
+
 test('a watch without a compass uses the direction of travel', async () => {
   const { simulator, followTarget, advanceSeconds, getFace } = await startWatch({
     watchCompass: 'none',
