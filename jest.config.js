@@ -1,10 +1,13 @@
 /** Packages that publish ES modules or untransformed React Native source. */
 const UNTRANSFORMED_PACKAGES = [
   '@formatjs',
+  '@mapbox',
+  '@maplibre/vt-pbf',
   '@noble',
   '@react-native',
   '@react-navigation',
   '@shopify',
+  'pbf',
   'qr',
   'react-native',
   'tinybase',

@@ -3,6 +3,8 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type Plugin } from 'vite';
 
+import { openArchiveDirectory, serveTile } from './tools/map/archiveTiles';
+
 /** Libraries ship their browser code as `.web.*` files. The project has none. */
 const EXTENSIONS = [
   '.web.tsx',
@@ -23,6 +25,8 @@ const LOOPBACK_ADDRESS = '127.0.0.1';
 
 /** With it, the preview searches through the real client, which the dev server forwards. */
 const { GEOCODER_URL } = process.env;
+/** With it, the dev server is the preview's tile server, from the PMTiles archives in this directory. */
+const { MAP_ARCHIVE_DIRECTORY } = process.env;
 
 function resolvePath(relativePath: string): string {
   return fileURLToPath(new URL(relativePath, import.meta.url));
@@ -54,16 +58,31 @@ function createWorkletsPlugin(): Plugin {
   };
 }
 
+function createTileServerPlugin(): Plugin {
+  return {
+    name: 'tile-server',
+    async configureServer({ middlewares }) {
+      if (MAP_ARCHIVE_DIRECTORY) {
+        const readers = await openArchiveDirectory(MAP_ARCHIVE_DIRECTORY);
+        middlewares.use(
+          '/tiles',
+          ({ url = '' }, response, next) => void serveTile(readers, url, response).catch(next),
+        );
+      }
+    },
+  };
+}
+
 export default defineConfig(({ mode }) => ({
   root: resolvePath('dev'),
   appType: 'mpa',
-  plugins: [createWorkletsPlugin(), react()],
+  plugins: [createWorkletsPlugin(), createTileServerPlugin(), react()],
   define: { global: 'globalThis', __DEV__: mode === 'development' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {
     rolldownOptions: { external: UNUSED_MODULES, resolve: { extensions: EXTENSIONS } },
   },
-  envPrefix: 'GEOCODER_URL',
+  envPrefix: ['GEOCODER_URL', 'MAP_ARCHIVE_DIRECTORY'],
   server: { host: LOOPBACK_ADDRESS, proxy: GEOCODER_URL ? { '/geocode/': GEOCODER_URL } : {} },
   preview: { host: LOOPBACK_ADDRESS },
   // Only the Chromium tests use a build, so it favours build time and readable stack traces.

@@ -11,6 +11,7 @@ import { createFakeShareSheet } from './fakes/media/fakeShareSheet';
 import { createFakeMapRenderer } from './fakes/media/map/fakeMapRenderer';
 import { createFakeConnectivity } from './fakes/network/fakeConnectivity';
 import { createFakeSatelliteDownloader } from './fakes/network/fakeSatelliteDownloader';
+import { createFakeTileDownloader } from './fakes/network/fakeTileDownloader';
 import { createFakeBarometer } from './fakes/sensors/fakeBarometer';
 import { createFakeMotionSensors } from './fakes/sensors/fakeMotionSensors';
 import { createFakeCryptography, createFakeRandomSource } from './fakes/storage/fakeCryptography';
@@ -72,6 +73,7 @@ export function createFakeServices(simulator: Simulator): Services {
     secretStorage: createFakeSecretStorage(simulator),
     shareSheet: createFakeShareSheet(simulator, fileStorage),
     ticker: createFakeTicker(simulator),
+    tileDownloader: createFakeTileDownloader(simulator),
     watchTransport: createFakeWatchTransport(simulator),
   };
 }

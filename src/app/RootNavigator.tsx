@@ -16,7 +16,9 @@ import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiv
 import { LinkScreen } from '../features/link/LinkScreen';
 import { ScanInvitationScreen } from '../features/link/setup/ScanInvitationScreen';
 import { IncomingSignalHost } from '../features/link/signals/IncomingSignalHost';
+import { DownloadMapScreen } from '../features/map/download/DownloadMapScreen';
 import { OfflineMapsScreen } from '../features/map/offline/OfflineMapsScreen';
+import { MapScreen } from '../features/map-screen/MapScreen';
 import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';
 import { MeasurementHistoryScreen } from '../features/measure/history/MeasurementHistoryScreen';
 import { MeasureScreen } from '../features/measure/MeasureScreen';
@@ -101,6 +103,8 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Collections" getComponent={() => CollectionsScreen} />
             <Stack.Screen name="EditTarget" getComponent={() => EditTargetScreen} />
             <Stack.Screen name="ImportTargets" getComponent={() => ImportTargetsScreen} />
+            <Stack.Screen name="Map" getComponent={() => MapScreen} />
+            <Stack.Screen name="DownloadMap" getComponent={() => DownloadMapScreen} />
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="TargetDetail" getComponent={() => TargetDetailScreen} />
             <Stack.Screen name="TargetMap" getComponent={() => TargetMapScreen} />

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { GnssReceiverContext } from '../features/gnss/useGnssReceiver';
 import { LinkSessionContext } from '../features/link/useLinkSession';
+import { MapModelContext } from '../features/map/useMapModel';
 import { SatelliteCatalogContext } from '../features/sky/useSatelliteCatalog';
 import { TrackRecorderContext } from '../features/track/useTrackRecorder';
 import { WatchSyncContext } from '../features/watch/useWatchSync';
@@ -19,7 +20,9 @@ export function RuntimeProvider({
         <LinkSessionContext value={runtime.link}>
           <SatelliteCatalogContext value={runtime.satelliteCatalog}>
             <TrackRecorderContext value={runtime.track}>
-              <WatchSyncContext value={runtime.watch}>{children}</WatchSyncContext>
+              <WatchSyncContext value={runtime.watch}>
+                <MapModelContext value={runtime.map}>{children}</MapModelContext>
+              </WatchSyncContext>
             </TrackRecorderContext>
           </SatelliteCatalogContext>
         </LinkSessionContext>

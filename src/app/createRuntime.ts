@@ -2,6 +2,7 @@ import { GnssReceiver } from '../features/gnss/model/GnssReceiver';
 import { createLinkSession } from '../features/link/model/createLinkSession';
 import { registerLinkDestinations } from '../features/link/model/linkDestinations';
 import type { LinkSession } from '../features/link/model/LinkSession';
+import { createMapModel, type MapModel } from '../features/map/model/MapModel';
 import { registerQiblaDestination } from '../features/qibla/model/qiblaDestination';
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
 import { registerTargetDestinations } from '../features/targets/model/targetDestinations';
@@ -18,6 +19,7 @@ import { retryFailedWrites } from '../store/AppStore';
 export interface AppRuntime extends Runtime {
   readonly gnss: GnssReceiver;
   readonly link: LinkSession;
+  readonly map: MapModel;
   readonly track: TrackRecorder;
   readonly satelliteCatalog: SatelliteCatalog;
   readonly watch: WatchSync;
@@ -40,6 +42,7 @@ export function createRuntime(services: Services): AppRuntime {
     ...runtime,
     gnss: new GnssReceiver(runtime),
     link,
+    map: createMapModel(runtime),
     satelliteCatalog: new SatelliteCatalog(runtime),
     track,
     watch: new WatchSync(runtime),

@@ -1,4 +1,4 @@
-import type { OnlineMapSource } from '../core/map/createMapStyle';
+import type { OnlineMapSource } from '../core/map/style/createMapStyle';
 
 interface BuildConfiguration {
   /** HTTPS base URL of the geocoder in `server/`. With null, the app offers no online search. */
@@ -11,8 +11,10 @@ interface BuildConfiguration {
 export const BUILD_CONFIGURATION: BuildConfiguration = {
   geocoderUrl: null,
   onlineMap: {
-    tileJsonUrl: 'https://tiles.openfreemap.org/planet',
+    // The TileJSON names a version that changes weekly, which would empty MapLibre's cache.
+    tileUrl: 'https://tiles.openfreemap.org/planet/latest/{z}/{x}/{y}.pbf',
+    terrainTileUrl: 'https://tiles.mapterhorn.com/{z}/{x}/{y}.webp',
     styleUrls: {},
-    attribution: 'OpenFreeMap © OpenMapTiles © OpenStreetMap',
+    attribution: '© OpenMapTiles © OpenStreetMap',
   },
 };

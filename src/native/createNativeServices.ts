@@ -42,11 +42,13 @@ import { createCamera } from './media/camera/createCamera';
 import { createFilePicker } from './media/createFilePicker';
 import { createImageDecoder } from './media/createImageDecoder';
 import { createShareSheet } from './media/createShareSheet';
+import { decodeWithSkia } from './media/decodeWithSkia';
 import { createMapRenderer } from './media/map/createMapRenderer';
 import { createConnectivity } from './network/createConnectivity';
 import { createHttpGeocoder } from './network/createHttpGeocoder';
 import { createSatelliteDownloader } from './network/createSatelliteDownloader';
 import { createTcpClient } from './network/createTcpClient';
+import { createTileDownloader } from './network/createTileDownloader';
 import { createBarometer } from './sensors/createBarometer';
 import { createMotionSensors } from './sensors/createMotionSensors';
 import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
@@ -55,6 +57,7 @@ import { nativeAugmentedReality } from './specs/NativeAugmentedReality';
 import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
 import { nativeBarometer } from './specs/NativeBarometer';
 import { nativeDisplay } from './specs/NativeDisplayAndroid';
+import { nativeFileRange } from './specs/NativeFileRangeAndroid';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
@@ -93,7 +96,7 @@ export function createNativeServices(): Services {
     ? createAndroidAppLifecycle(nativeAppVisibility)
     : createIosAppLifecycle(AppState);
   const dataDirectory = createDataDirectory(fileSystem, platform);
-  const fileStorage = createFileStorage(fileSystem, base64, dataDirectory);
+  const fileStorage = createFileStorage(fileSystem, base64, dataDirectory, nativeFileRange);
   const permissions =
     Platform.OS === 'android'
       ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
@@ -137,7 +140,11 @@ export function createNativeServices(): Services {
       appLifecycle,
       platform,
     }),
-    imageDecoder: createImageDecoder((path) => Images.loadFromFileAsync(path), dataDirectory),
+    imageDecoder: createImageDecoder(
+      (path) => Images.loadFromFileAsync(path),
+      dataDirectory,
+      decodeWithSkia,
+    ),
     incomingLinks: createIncomingLinks(Linking),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
@@ -157,6 +164,7 @@ export function createNativeServices(): Services {
     tcpClient: createTcpClient(nativeTcpSockets, base64),
     tcpServer: createTcpServer(nativeTcpSockets, base64),
     ticker: createTicker(nativeTicker),
+    tileDownloader: createTileDownloader(fetch),
     watchTransport: nativeWearDataLayer
       ? createWearTransport(nativeWearDataLayer)
       : createAppleWatchTransport(watchConnectivity),

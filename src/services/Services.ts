@@ -10,6 +10,7 @@ import type { Connectivity } from './network/Connectivity';
 import type { Geocoder } from './network/Geocoder';
 import type { SatelliteDownloader } from './network/SatelliteDownloader';
 import type { TcpClient } from './network/TcpClient';
+import type { TileDownloader } from './network/TileDownloader';
 import type { Barometer, MotionSensors } from './sensors/sensors';
 import type { Cryptography, RandomSource } from './storage/Cryptography';
 import type { Database } from './storage/Database';
@@ -64,6 +65,7 @@ export interface Services {
   readonly tcpClient: TcpClient;
   readonly tcpServer: TcpServer;
   readonly ticker: Ticker;
+  readonly tileDownloader: TileDownloader;
   readonly watchTransport: WatchTransport;
   readonly wifi: Wifi;
 }

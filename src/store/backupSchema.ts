@@ -24,6 +24,7 @@ type DeviceOnlyName =
   | 'lastKnownPosition'
   | 'levelOffsets'
   | 'magnetometerCalibration'
+  | 'mapDownload'
   | 'nextSatelliteRequestTimeMs'
   | 'offlineMaps'
   | 'pendingGeoLink'

@@ -7,7 +7,7 @@ import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
 import type { Measurement } from './measurements';
 import { createStoredValue, type MemoryStore } from './MemoryStore';
-import type { OfflineMap } from './offlineMaps';
+import type { MapDownload, OfflineMap } from './offlineMaps';
 import type { Settings, ThemeSetting } from './settings';
 import type { KnownPosition, SkyPlace } from './storedPositions';
 import { createTable, type Table } from './Table';
@@ -40,6 +40,7 @@ export interface StoreSchema {
 
   // State of this device.
   readonly offlineMaps: Table<OfflineMap>;
+  readonly mapDownload: MutableObservable<MapDownload | null>;
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
   readonly targetSortOrder: MutableObservable<TargetSortOrder>;
@@ -76,6 +77,7 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     })),
 
     offlineMaps: createTable(store, 'offlineMaps'),
+    mapDownload: createNullableValue(store, 'mapDownload'),
     correctionSource: createNullableValue(store, 'correctionSource'),
     externalReceiver: createNullableValue(store, 'externalReceiver'),
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),

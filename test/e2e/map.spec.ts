@@ -3,13 +3,101 @@ import { expectAccessible } from '../support/expectAccessible';
 import { expect, test as appTest } from '../support/fixtures';
 import {
   addMapFile,
+  downloadArea,
   dropPin,
+  MOUNTAIN_STATE,
+  openMap,
   openOfflineMaps,
   openSourceTab,
+  searchMap,
   TILE_SERVER_FIXTURE,
 } from '../support/screens/mapSetup';
+import { TEST_PEAK } from '../support/servers/tileServer';
 
 const test = appTest.extend(TILE_SERVER_FIXTURE);
+
+test('a hut of a downloaded area is found and navigated to in airplane mode after a restart', async ({
+  openApp,
+  tileServer,
+}) => {
+  test.slow();
+  const phone = await openApp({
+    simulatorState: { ...tileServer.createState(), ...MOUNTAIN_STATE },
+  });
+  const { page } = phone;
+  await openMap(phone);
+  await downloadArea(phone);
+  await phone.simulator.setState({ isAirplaneMode: true });
+  await phone.restartApp();
+  await openMap(phone);
+
+  await searchMap(phone, 'hottinger');
+  await page.getByRole('button', { name: 'Höttinger Alm' }).click();
+  await expect(page.getByRole('group', { name: /^Height, [\d,]+ metres/ })).toBeVisible();
+  await expect(page.getByText('© Test tiles')).toBeVisible();
+  await page.getByRole('button', { name: 'Navigate' }).click();
+
+  await expect(page.getByRole('button', { name: 'Search the map' })).toBeHidden();
+  await expect(page.getByText('Höttinger Alm').filter({ visible: true }).first()).toBeVisible();
+});
+
+test('a tapped peak is saved as a target with its height', async ({ openApp, tileServer }) => {
+  // At zoom 14, the peak is 60 dp north of this position.
+  const position = { lat: TEST_PEAK.lat - 0.00175, lon: TEST_PEAK.lon };
+  const phone = await openApp({ simulatorState: { ...tileServer.createState(), position } });
+  const { page } = phone;
+  await openMap(phone);
+  await page.getByText('© Test tiles').waitFor();
+
+  await expect(async () => {
+    const { x, y, width, height } = await page.locator('.maplibregl-canvas').boundingBox();
+    await page.mouse.click(x + width / 2, y + height / 2 - 60);
+    await expect(page.getByRole('heading', { name: TEST_PEAK.name })).toBeVisible({
+      timeout: 1500,
+    });
+  }).toPass();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await page.getByRole('button', { name: 'Open target' }).waitFor();
+  const targets = await phone.evaluate(({ runtime }) => runtime.store.targets.getValue());
+  expect(targets).toMatchObject([{ name: TEST_PEAK.name, alt: TEST_PEAK.ele, icon: 'mountain' }]);
+});
+
+test('a held spot shows its distance without any tiles', async ({ openApp }) => {
+  const phone = await openApp();
+  await openMap(phone);
+  await phone.page.getByRole('img', { name: 'Scale: 200 metres' }).waitFor();
+
+  await dropPin(phone, 0.25, 0.5);
+
+  // A quarter of 390 dp at zoom 14 in Paris is 306 m.
+  await expect(phone.page.getByRole('group', { name: /^Distance, 3[01]\d metres/ })).toBeVisible();
+  await expectAccessible(phone.page);
+});
+
+test('the locate button turns the map heading-up, and the north button back', async ({
+  openApp,
+}) => {
+  const phone = await openApp();
+  const northButton = phone.page.getByRole('button', { name: 'Turn north up' });
+  await openMap(phone);
+
+  await phone.page.getByRole('button', { name: 'Turn the map with me' }).click();
+  await northButton.click();
+
+  await expect(northButton).toBeHidden();
+});
+
+test('the map shows the start of the walk that is being recorded', async ({ openApp }) => {
+  const phone = await openApp();
+  await openMap(phone);
+  await phone.page.getByRole('img', { name: 'Your position' }).waitFor();
+
+  await phone.evaluate(({ runtime }) => runtime.track.startTrack());
+  await phone.simulator.walkSteps(40);
+
+  await expect(phone.page.getByRole('img', { name: 'Start' })).toBeVisible();
+});
 
 test('a long press on the offline grid drops a pin there', async ({ openApp }) => {
   const phone = await openApp({ simulatorState: { isAirplaneMode: true } });
@@ -34,10 +122,7 @@ test('a button drops the pin at the centre of the map', async ({ openApp }) => {
   await expect(phone.page.getByText(/48\.85(29|30)\d, 2\.305[45]\d/)).toBeVisible();
 });
 
-test('a target’s detail requests only the TileJSON and tiles around it', async ({
-  openApp,
-  tileServer,
-}) => {
+test('a target’s detail requests only the tiles around it', async ({ openApp, tileServer }) => {
   const { page } = await openApp({
     sampleData: ['targets'],
     simulatorState: tileServer.createState(),
@@ -47,7 +132,7 @@ test('a target’s detail requests only the TileJSON and tiles around it', async
   await page.getByRole('button', { name: 'Parked car' }).click();
 
   await page.getByText('© Test tiles').waitFor();
-  const expectedPath = /^\/(tiles\.json|14\/829[67]\/563[67]\.pbf)$/;
+  const expectedPath = /^\/streets\/14\/829[67]\/563[67]$/;
   expect(tileServer.requestedPaths.filter((path) => !expectedPath.test(path))).toEqual([]);
 });
 
@@ -64,7 +149,7 @@ test('viewed tiles are drawn offline after a restart', async ({ openApp, tileSer
 });
 
 test('an unresponsive tile server is reported', async ({ openApp, tileServer }) => {
-  const simulatorState = tileServer.createState({ tileJsonPath: '/unresponsive.json' });
+  const simulatorState = tileServer.createState({ tilePath: '/unresponsive' });
   const phone = await openApp({ simulatorState });
 
   await openSourceTab(phone, 'map');
@@ -83,7 +168,7 @@ test('the app’s own style replaces a hosted style that times out', async ({
 
   await expect
     .poll(() => tileServer.requestedPaths.slice(0, 2))
-    .toEqual(['/unresponsive.json', '/tiles.json']);
+    .toEqual(['/unresponsive.json', expect.stringMatching(/^\/streets\//)]);
 });
 
 test('a failed map loads on retry', async ({ openApp }) => {

@@ -1,12 +1,14 @@
 import type { FeatureCollection, MultiPolygon, Polygon, Position } from 'geojson';
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { feature } from 'topojson-client';
 
-import { FONT_STACK_NAME } from '../../src/core/map/createStreetLayers';
+import { LATIN_FONT_FILE_NAME } from '../../src/core/map/style/createMapStyle';
+import { FONT_STACK_NAME } from '../../src/core/map/style/labelLayers';
 import { unwrapLongitudeDeg } from '../../src/core/map/viewport';
 import { roundToDecimals } from '../../src/core/math/numbers';
 import { runCommand } from '../cli/runCommand';
+import { writeMapSprites } from './mapSprites';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/map');
 const GLYPH_DIRECTORY = path.join(__dirname, '../../node_modules/smp-noto-glyphs/fixtures/glyphs');
@@ -76,10 +78,16 @@ function writeGlyphs(): void {
   }
 }
 
-function main(): void {
+async function main(): Promise<void> {
+  await writeMapSprites(path.join(OUTPUT_DIRECTORY, 'sprites'));
+  // The app's fonts are at different asset paths on Android and iOS, so the map has its own copy.
+  copyFileSync(
+    path.join(OUTPUT_DIRECTORY, '../fonts', LATIN_FONT_FILE_NAME),
+    path.join(OUTPUT_DIRECTORY, LATIN_FONT_FILE_NAME),
+  );
   writeGlyphs();
   writeWorldOutline();
-  console.log(`Wrote the glyphs and the world outline to ${OUTPUT_DIRECTORY}`);
+  console.log(`Wrote the map assets to ${OUTPUT_DIRECTORY}`);
 }
 
 runCommand(main);

@@ -30,8 +30,9 @@ const FEATURE_DEPENDENCIES = {
   sky: ['observer', 'qibla'],
   'camera-overlay': ['sky'],
   compass: ['track'],
+  'map-screen': ['compass', 'map', 'targets', 'track'],
   tools: ['link'],
-  settings: ['backup', 'gnss', 'link', 'sky', 'track', 'watch'],
+  settings: ['backup', 'gnss', 'link', 'map', 'sky', 'track', 'watch'],
 };
 
 const DEVICE_LIBRARIES = {

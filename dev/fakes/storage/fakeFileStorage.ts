@@ -3,6 +3,7 @@ import type { Simulator } from '../../simulator/Simulator';
 import { createStorageQueue } from './createStorageQueue';
 
 const KEY_PREFIX = 'files/';
+const FREE_BYTE_COUNT = 41e9;
 
 function convertPathToKey(path: string): string {
   if (path.split('/').some((segment) => ['', '.', '..'].includes(segment))) {
@@ -58,6 +59,17 @@ export function createFakeFileStorage(simulator: Simulator): FileStorage {
         combinedBytes.set(bytes, existingBytes.length);
         await writeFile(path, combinedBytes);
       }),
+
+    writeBytesAt: (path, offset, bytes) =>
+      enqueueOperation(async () => {
+        const existingBytes = await readFile(path);
+        const newBytes = new Uint8Array(Math.max(existingBytes.length, offset + bytes.length));
+        newBytes.set(existingBytes);
+        newBytes.set(bytes, offset);
+        await writeFile(path, newBytes);
+      }),
+
+    getFreeByteCount: async () => (simulator.getState().isDiskFull ? 0 : FREE_BYTE_COUNT),
 
     moveFile: (sourcePath, destinationPath) =>
       enqueueOperation(async () => {

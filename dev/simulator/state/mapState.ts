@@ -1,4 +1,4 @@
-import type { OnlineMapSource } from '../../../src/core/map/createMapStyle';
+import type { OnlineMapSource } from '../../../src/core/map/style/createMapStyle';
 import { BUILD_CONFIGURATION } from '../../../src/native/buildConfiguration';
 
 export interface MapState {

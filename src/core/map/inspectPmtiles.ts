@@ -3,7 +3,7 @@ import { gunzipSync, strFromU8 } from 'fflate';
 import { bytesToHeader, Compression, type Header, TileType } from 'pmtiles';
 import { array, type InferType, object, string } from 'yup';
 
-import type { TileSchemaName } from './tileSchemas';
+import type { TileSchemaName } from './style/tileSchemas';
 import type { MapBounds } from './viewport';
 
 // Format: PMTiles specification, version 3.

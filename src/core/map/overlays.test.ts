@@ -3,7 +3,11 @@ import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import { createPolylineOverlay, sampleGreatCircle } from './overlays';
 
 function createOverlay(points, errorM = 0) {
-  return createPolylineOverlay('trail', [{ points, errorM, pattern: 'solid', color: '#FFFFFF' }]);
+  return createPolylineOverlay(
+    'trail',
+    [{ points, errorM, pattern: 'solid', color: '#FFFFFF' }],
+    '#000000',
+  );
 }
 
 test('the polyline layers are valid MapLibre layers', () => {

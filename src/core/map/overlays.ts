@@ -1,6 +1,7 @@
 import type {
   FillLayerSpecification,
   LineLayerSpecification,
+  SymbolLayerSpecification,
 } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection, GeoJsonProperties, Position } from 'geojson';
 
@@ -8,7 +9,8 @@ import { computeDestination, computeInitialBearingDeg } from '../geodesy/bearing
 import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
 import type { Graticule } from './computeGraticule';
-import { UNDERLAY_ANCHOR_ID } from './createMapStyle';
+import { createRectangleFeature } from './coverage';
+import { UNDERLAY_ANCHOR_ID } from './style/createMapStyle';
 import {
   computeMetresPerDp,
   MAXIMUM_LATITUDE_DEG,
@@ -17,6 +19,8 @@ import {
 } from './viewport';
 
 const DEFAULT_LINE_WIDTH_DP = 4;
+/** Added to the width of a line by the outline that separates it from the map. */
+const CASING_WIDTH_DP = 3;
 const ERROR_BAND_OPACITY = 0.11;
 const GREAT_CIRCLE_STEP_M = 50_000;
 /** Dash and gap lengths are in line widths. The round caps add one width to each dash. */
@@ -31,7 +35,9 @@ export interface MapOverlay {
   /** The `source` of each of `layers`. */
   readonly id: string;
   readonly data: FeatureCollection;
-  readonly layers: readonly (FillLayerSpecification | LineLayerSpecification)[];
+  readonly layers: readonly (
+    FillLayerSpecification | LineLayerSpecification | SymbolLayerSpecification
+  )[];
   /** The style layer below which `layers` are drawn. By default they are on top. */
   readonly beforeId?: string;
 }
@@ -45,22 +51,35 @@ export interface MapPolyline {
   readonly errorM?: number;
 }
 
-function createLineFeature(coordinates: Position[], properties: GeoJsonProperties): Feature {
+export function createLineFeature(coordinates: Position[], properties: GeoJsonProperties): Feature {
   return { type: 'Feature', properties, geometry: { type: 'LineString', coordinates } };
+}
+
+/** GeoJSON coordinates whose longitudes are continuous across the antimeridian. */
+export function unwrapCoordinates(points: readonly LatLon[]): Position[] {
+  let longitudeDeg = points[0].lon;
+  return points.map(({ lat, lon }) => {
+    longitudeDeg = unwrapLongitudeDeg(lon, longitudeDeg);
+    return [longitudeDeg, lat];
+  });
 }
 
 function createPolylineFeature(polyline: MapPolyline): Feature {
   const { points, pattern, color, widthDp = DEFAULT_LINE_WIDTH_DP, errorM = 0 } = polyline;
-  let longitudeDeg = points[0].lon;
-  const coordinates = points.map(({ lat, lon }) => {
-    longitudeDeg = unwrapLongitudeDeg(lon, longitudeDeg);
-    return [longitudeDeg, lat];
-  });
   const bandWidthAtZoom0Dp = (2 * errorM) / computeMetresPerDp({ center: points[0], zoom: 0 });
-  return createLineFeature(coordinates, { pattern, color, widthDp, bandWidthAtZoom0Dp });
+  return createLineFeature(unwrapCoordinates(points), {
+    pattern,
+    color,
+    widthDp,
+    bandWidthAtZoom0Dp,
+  });
 }
 
-export function createPolylineOverlay(id: string, polylines: readonly MapPolyline[]): MapOverlay {
+export function createPolylineOverlay(
+  id: string,
+  polylines: readonly MapPolyline[],
+  casingColor: string,
+): MapOverlay {
   const commonFields = {
     type: 'line',
     source: id,
@@ -84,6 +103,15 @@ export function createPolylineOverlay(id: string, polylines: readonly MapPolylin
       ],
     },
   };
+  const casingLayer: LineLayerSpecification = {
+    ...commonFields,
+    id: `${id}-casing`,
+    paint: {
+      'line-color': casingColor,
+      'line-width': ['+', ['get', 'widthDp'], CASING_WIDTH_DP],
+      'line-opacity': ['match', ['get', 'pattern'], 'solid', 1, 0.55],
+    },
+  };
   const lineLayers = Object.entries(PATTERN_PAINTS).map(
     ([pattern, paint]): LineLayerSpecification => ({
       ...commonFields,
@@ -93,7 +121,11 @@ export function createPolylineOverlay(id: string, polylines: readonly MapPolylin
     }),
   );
   const features = polylines.filter(({ points }) => points.length > 1).map(createPolylineFeature);
-  return { id, data: { type: 'FeatureCollection', features }, layers: [bandLayer, ...lineLayers] };
+  return {
+    id,
+    data: { type: 'FeatureCollection', features },
+    layers: [bandLayer, casingLayer, ...lineLayers],
+  };
 }
 
 /** Points on the shortest path, close enough for straight segments to follow its curve. */
@@ -142,26 +174,19 @@ export function createGraticuleOverlay(graticule: Graticule, color: string): Map
   };
 }
 
-/** Hides the world outline below tiles whose schema has no land polygons. */
+/** Hides the world outline below online tiles, which have no land polygons. */
 export function createLandOverlay(color: string): MapOverlay {
   const id = 'land-underlay';
-  const north = MAXIMUM_LATITUDE_DEG;
-  const ring = [
-    [-180, -north],
-    [180, -north],
-    [180, north],
-    [-180, north],
-    [-180, -north],
-  ];
+  const world = {
+    west: -180,
+    south: -MAXIMUM_LATITUDE_DEG,
+    east: 180,
+    north: MAXIMUM_LATITUDE_DEG,
+  };
   return {
     id,
     beforeId: UNDERLAY_ANCHOR_ID,
-    data: {
-      type: 'FeatureCollection',
-      features: [
-        { type: 'Feature', properties: {}, geometry: { type: 'Polygon', coordinates: [ring] } },
-      ],
-    },
+    data: { type: 'FeatureCollection', features: [createRectangleFeature(world, {})] },
     layers: [{ id, type: 'fill', source: id, paint: { 'fill-color': color } }],
   };
 }

@@ -13,10 +13,11 @@ const WORLD_SIZE_DP = 512;
 /** The latitude at which the Web Mercator square ends: atan(sinh π). */
 export const MAXIMUM_LATITUDE_DEG = 85.051;
 
-/** A north-up view. */
 export interface MapCamera {
   readonly center: LatLon;
   readonly zoom: number;
+  /** The true bearing of the top of the view. The default is 0. */
+  readonly bearingDeg?: number;
 }
 
 /** In degrees, with `west` ≤ `east`. A view across the antimeridian extends beyond ±180. */
@@ -38,12 +39,12 @@ export function convertFromLngLat([longitudeDeg, latitudeDeg]: LngLat): LatLon {
 }
 
 /** The Mercator ordinate, scaled like longitude. */
-function projectLatitudeDeg(latitudeDeg: number): number {
+export function projectLatitudeDeg(latitudeDeg: number): number {
   const limitedDeg = clampToRange(latitudeDeg, -MAXIMUM_LATITUDE_DEG, MAXIMUM_LATITUDE_DEG);
   return toDegrees(Math.asinh(Math.tan(toRadians(limitedDeg))));
 }
 
-function unprojectLatitudeDeg(ordinateDeg: number): number {
+export function unprojectLatitudeDeg(ordinateDeg: number): number {
   return toDegrees(Math.atan(Math.sinh(toRadians(ordinateDeg))));
 }
 
@@ -57,7 +58,7 @@ export function computeMetresPerDp({ center, zoom }: MapCamera): number {
   return (parallelRadiusM * toRadians(1)) / computeDpPerDegree(zoom);
 }
 
-/** The offset in dp from the top left corner. `position.lon` is not wrapped. */
+/** The offset in dp from the top left corner of a north-up view. `position.lon` is not wrapped. */
 export function projectPosition(
   position: LatLon,
   { center, zoom }: MapCamera,
@@ -75,9 +76,15 @@ export function computeCenterDistanceDp(position: LatLon, camera: MapCamera): nu
   return Math.hypot(x, y);
 }
 
-export function computeVisibleBounds({ center, zoom }: MapCamera, size: ScreenSize): MapBounds {
-  const halfWidthDeg = size.width / 2 / computeDpPerDegree(zoom);
-  const halfHeightDeg = size.height / 2 / computeDpPerDegree(zoom);
+/** The smallest bounds that contain the view, which may be rotated. */
+export function computeVisibleBounds(
+  { center, zoom, bearingDeg = 0 }: MapCamera,
+  { width, height }: ScreenSize,
+): MapBounds {
+  const cosine = Math.abs(Math.cos(toRadians(bearingDeg)));
+  const sine = Math.abs(Math.sin(toRadians(bearingDeg)));
+  const halfWidthDeg = (width * cosine + height * sine) / 2 / computeDpPerDegree(zoom);
+  const halfHeightDeg = (height * cosine + width * sine) / 2 / computeDpPerDegree(zoom);
   return {
     west: center.lon - halfWidthDeg,
     south: unprojectLatitudeDeg(projectLatitudeDeg(center.lat) - halfHeightDeg),
@@ -91,7 +98,8 @@ export function unwrapLongitudeDeg(longitudeDeg: number, referenceDeg: number): 
   return referenceDeg + normalizeSignedDegrees(longitudeDeg - referenceDeg);
 }
 
-function computeBounds(points: readonly LatLon[]): MapBounds {
+/** `points` is not empty. Longitudes are unwrapped around the first point. */
+export function computeBounds(points: readonly LatLon[]): MapBounds {
   const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
   for (const { lat, lon } of points) {
     const longitudeDeg = unwrapLongitudeDeg(lon, points[0].lon);
@@ -120,4 +128,22 @@ export function fitCamera(
     },
     zoom: clampToRange(Math.log2(dpPerDegree / computeDpPerDegree(0)), MINIMUM_ZOOM, maximumZoom),
   };
+}
+
+export function computeBoundsCenter({ west, south, east, north }: MapBounds): LatLon {
+  return { lat: (south + north) / 2, lon: normalizeSignedDegrees((west + east) / 2) };
+}
+
+/** For `fitCamera`. The centre is first, so that more than 180° are not fitted across the antimeridian. */
+export function listExtentPoints(bounds: MapBounds): LatLon[] {
+  const { west, south, east, north } = bounds;
+  return [computeBoundsCenter(bounds), { lat: south, lon: west }, { lat: north, lon: east }];
+}
+
+export function containsPosition(
+  { west, south, east, north }: MapBounds,
+  { lat, lon }: LatLon,
+): boolean {
+  const longitudeDeg = unwrapLongitudeDeg(lon, (west + east) / 2);
+  return lat >= south && lat <= north && longitudeDeg >= west && longitudeDeg <= east;
 }

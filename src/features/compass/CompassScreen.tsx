@@ -25,6 +25,7 @@ import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
 import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
+import { MapShortcut } from './MapShortcut';
 import { selectCompassLegs, selectPinCandidates } from './model/compassLegs';
 import { PositionSheet } from './position/PositionSheet';
 import { MarkHereButton } from './targets/MarkHereButton';
@@ -107,6 +108,7 @@ export function CompassScreen(): ReactElement {
       <ScreenContent style={styles.content}>
         {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
         <HeadingReading compass={compass} isCompact={isCompact} />
+        <MapShortcut />
         <CompassDial
           compass={compass}
           radius={dialRadius}

@@ -10,6 +10,7 @@ import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
 import { formatEntityCounts } from '../backup/formatEntityCounts';
 import { useGnssReceiver } from '../gnss/useGnssReceiver';
 import { useLinkSession } from '../link/useLinkSession';
+import { useMapModel } from '../map/useMapModel';
 import { useSatelliteCatalog } from '../sky/useSatelliteCatalog';
 import { useTrackRecorder } from '../track/useTrackRecorder';
 import { useWatchSync } from '../watch/useWatchSync';
@@ -20,6 +21,7 @@ export function DeleteAllRow(): ReactElement {
   const models = {
     gnss: useGnssReceiver(),
     link: useLinkSession(),
+    map: useMapModel(),
     satelliteCatalog: useSatelliteCatalog(),
     track: useTrackRecorder(),
     watch: useWatchSync(),

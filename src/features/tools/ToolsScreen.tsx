@@ -43,6 +43,13 @@ export function ToolsScreen(): ReactElement {
         </View>
         <ListGroup>
           <ListRow
+            leading={<IconTile icon="map-outline" />}
+            title={t('map.title')}
+            subtitle={t('map.description')}
+            hasChevron
+            onPress={() => navigation.navigate('Map')}
+          />
+          <ListRow
             leading={<IconTile icon="kaaba" />}
             title={t('tools.qibla.title')}
             subtitle={t('tools.qibla.description')}

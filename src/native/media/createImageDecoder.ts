@@ -7,8 +7,10 @@ import type { DataDirectory } from '../storage/createDataDirectory';
 export function createImageDecoder(
   loadImage: (absolutePath: string) => Promise<Image>,
   { resolvePath }: Pick<DataDirectory, 'resolvePath'>,
+  decodeRgba: ImageDecoder['decodeRgba'],
 ): ImageDecoder {
   return {
+    decodeRgba,
     async decodeLuminance(path, maximumSizePx) {
       const original = await loadImage(resolvePath(path));
       const size = limitImageSize(original, maximumSizePx);

@@ -80,3 +80,12 @@ test('lists the relative paths of files, without directories', async () => {
 test('lists no files in a missing directory', async () => {
   expect(await createFixture().storage.listFiles('photos')).toEqual([]);
 });
+
+test('reads beyond 2 GiB through the Android module, whose offset has 64 bits', async () => {
+  const fileSystem = { stat: async () => ({ size: 3e9 }) };
+  const androidFileRange = { readRange: jest.fn(async () => 'AQI=') };
+  const dataDirectory = { resolvePath: (path) => `/data/${path}` };
+  const storage = createFileStorage(fileSystem, base64, dataDirectory, androidFileRange);
+  await storage.readBytes('map', { offset: 3e9 - 2, length: 2 });
+  expect(androidFileRange.readRange).toHaveBeenCalledWith('/data/map', 3e9 - 2, 2);
+});

@@ -2,6 +2,7 @@ import type * as FileSystem from '@dr.pogodin/react-native-fs';
 import type * as Base64 from 'react-native-quick-base64';
 
 import type { ByteRange, FileStorage } from '../../services/storage/FileStorage';
+import type { Spec as FileRangeModule } from '../specs/NativeFileRangeAndroid';
 import type { DataDirectory } from './createDataDirectory';
 import { convertPathToUri, getParentPath } from './filePaths';
 
@@ -9,6 +10,7 @@ type FileOperations = Pick<
   typeof FileSystem,
   | 'appendFile'
   | 'exists'
+  | 'getFSInfo'
   | 'mkdir'
   | 'moveFile'
   | 'read'
@@ -16,6 +18,7 @@ type FileOperations = Pick<
   | 'readFile'
   | 'stat'
   | 'unlink'
+  | 'write'
   | 'writeFile'
 >;
 
@@ -23,6 +26,7 @@ export function createFileStorage(
   fileSystem: FileOperations,
   base64: Pick<typeof Base64, 'fromByteArray' | 'toByteArray'>,
   { ensureCreated, resolvePath }: DataDirectory,
+  androidFileRange: FileRangeModule | null | undefined,
 ): FileStorage {
   async function createParentDirectory(path: string): Promise<void> {
     await ensureCreated();
@@ -32,13 +36,15 @@ export function createFileStorage(
   async function readRange(path: string, { offset, length }: ByteRange): Promise<Uint8Array> {
     const { size } = await fileSystem.stat(resolvePath(path));
     const byteCount = Math.min(length, size - offset);
-    // `read` fails at the end of a file on Android, and treats length 0 as unlimited on iOS.
+    // `read` treats length 0 as unlimited on iOS.
     if (byteCount <= 0) {
       return new Uint8Array(0);
     }
-    return base64.toByteArray(
-      await fileSystem.read(resolvePath(path), byteCount, offset, 'base64'),
-    );
+    // On Android, `read` limits the offset to 2³¹ − 1.
+    const content = androidFileRange
+      ? await androidFileRange.readRange(resolvePath(path), offset, byteCount)
+      : await fileSystem.read(resolvePath(path), byteCount, offset, 'base64');
+    return base64.toByteArray(content);
   }
 
   async function getByteCount(path: string): Promise<number | null> {
@@ -76,6 +82,11 @@ export function createFileStorage(
       await createParentDirectory(path);
       await fileSystem.appendFile(resolvePath(path), content, 'base64');
     },
+
+    writeBytesAt: (path, offset, bytes) =>
+      fileSystem.write(resolvePath(path), base64.fromByteArray(bytes), offset, 'base64'),
+
+    getFreeByteCount: async () => (await fileSystem.getFSInfo()).freeSpace,
 
     moveFile: async (sourcePath, destinationPath) => {
       if ((await getByteCount(sourcePath)) === null) {

@@ -45,4 +45,6 @@ export interface ImageDecoder {
    * is at most `maximumSizePx`. Rejects when the file is not a readable image.
    */
   decodeLuminance(path: string, maximumSizePx: number): Promise<LuminanceImage>;
+  /** The exact, unpremultiplied RGBA pixels of a WebP or PNG image. Throws for other `bytes`. */
+  decodeRgba(bytes: Uint8Array): Uint8Array;
 }

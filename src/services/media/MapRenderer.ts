@@ -1,9 +1,10 @@
 import type { StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Feature } from 'geojson';
 import type { ComponentType, ReactElement, Ref } from 'react';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
-import type { OnlineMapSource } from '../../core/map/createMapStyle';
 import type { MapOverlay } from '../../core/map/overlays';
+import type { OnlineMapSource } from '../../core/map/style/createMapStyle';
 import type { MapCamera } from '../../core/map/viewport';
 
 export interface MapMarker {
@@ -18,11 +19,13 @@ export interface MapMarker {
   readonly onPress?: () => void;
 }
 
-/** The top left and bottom right corners, in dp from the top left corner of the view. */
-export type ViewRectangle = [[x: number, y: number], [x: number, y: number]];
+/** In dp from the top left corner of the view. */
+export type ViewPoint = [x: number, y: number];
+export type ViewRectangle = [topLeft: ViewPoint, bottomRight: ViewPoint];
 
 export interface MapViewHandle {
-  hasRenderedFeatures(layerIds: string[], rectangle: ViewRectangle): Promise<boolean>;
+  /** The features that `layerIds` draw within `rectangle`. */
+  queryFeatures(layerIds: string[], rectangle: ViewRectangle): Promise<Feature[]>;
 }
 
 export interface MapViewProps {
@@ -39,6 +42,8 @@ export interface MapViewProps {
   /** Called for each frame of a movement. */
   readonly onCameraMove: (camera: MapCamera) => void;
   readonly onCameraIdle: (camera: MapCamera) => void;
+  /** Not called for a press on a marker that has `onPress`. */
+  readonly onPress: (position: LatLon, point: ViewPoint) => void;
   readonly onLongPress: (position: LatLon) => void;
   readonly onStyleLoad: () => void;
   /** The renderer or the style failed. A tile that does not load is not an error. */
@@ -46,7 +51,7 @@ export interface MapViewProps {
 }
 
 export interface MapRenderer {
-  /** A north-up MapLibre map that fills its parent and has no controls of its own. */
+  /** A MapLibre map that fills its parent and has no controls of its own. */
   readonly MapView: ComponentType<MapViewProps>;
   /** Null in a build without a tile server. */
   readonly onlineSource: OnlineMapSource | null;

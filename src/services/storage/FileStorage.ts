@@ -20,6 +20,9 @@ export interface FileStorage {
   readBytes(path: string, range?: ByteRange): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Overwrites or extends an existing file. `offset` is at most its size. */
+  writeBytesAt(path: string, offset: number, bytes: Uint8Array): Promise<void>;
+  getFreeByteCount(): Promise<number>;
   /** Replaces a file at `destinationPath`. */
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Paths of the files directly in `directoryPath`; empty when the directory does not exist. */

@@ -4,6 +4,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { MapCamera } from '../../core/map/viewport';
+import type { MapDownload } from '../../store/offlineMaps';
+
 export type TabRoutes = {
   Compass: undefined;
   Targets: undefined;
@@ -40,6 +43,12 @@ export type StackRoutes = {
   /** `name` is the user's validated name in the session. */
   ScanInvitation: { name: string };
 
+  /** `offlineMapId` opens the map on that area instead of the user's position. */
+  Map: { offlineMapId?: string } | undefined;
+  /** The user frames an area, starting at `camera`, unless `preset` gives a route or a map to update. */
+  DownloadMap:
+    | { camera?: MapCamera; preset?: Pick<MapDownload, 'name' | 'area' | 'replacedMapId'> }
+    | undefined;
   OfflineMaps: undefined;
   Measure: undefined;
   MeasurementDetail: { measurementId: string };

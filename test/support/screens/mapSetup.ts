@@ -2,16 +2,50 @@ import type { Phone } from '../browser/Phone';
 import { createPmtiles } from '../data/createPmtiles';
 import { createStreetTile, startTileServer } from '../servers/tileServer';
 
-/** For `test.extend`. */
-export const TILE_SERVER_FIXTURE = {
-  tileServer: async ({ page }, use) => {
-    const server = await startTileServer();
-    await use(server);
-    // A request that is still open would otherwise end in a console error.
-    await page.goto('about:blank');
-    server.stopServer();
-  },
-};
+/** Above Innsbruck, near the places of the generated tiles. */
+export const MOUNTAIN_STATE = { position: { lat: 47.29771, lon: 11.38766 }, altitudeM: 1299 };
+
+/** For `test.extend`. Without `archiveDirectory`, the server generates its tiles. */
+export function createTileServerFixture(archiveDirectory?: string) {
+  return {
+    tileServer: async ({ page }, use) => {
+      const server = await startTileServer(archiveDirectory);
+      await use(server);
+      // A request that is still open would otherwise end in a console error.
+      await page.goto('about:blank');
+      server.stopServer();
+    },
+  };
+}
+
+export const TILE_SERVER_FIXTURE = createTileServerFixture();
+
+export async function openMap({ page, t }: Phone) {
+  await page.getByRole('button', { name: t('map.title'), exact: true }).click();
+}
+
+/** Needs the Map screen or the Offline maps screen. */
+export async function openDownload({ page, t }: Phone) {
+  await page.getByRole('button', { name: t('map.download.title') }).click();
+}
+
+export function getDownloadButton({ page, t }: Phone) {
+  return page.getByRole('button', { name: t('map.download.start'), exact: true, disabled: false });
+}
+
+/** Needs the Map screen, and returns to it. */
+export async function downloadArea(phone: Phone) {
+  await openDownload(phone);
+  await getDownloadButton(phone).click();
+  await phone.page
+    .getByRole('button', { name: phone.t('map.search.prompt') })
+    .waitFor({ timeout: 60_000 });
+}
+
+export async function searchMap({ page, t }: Phone, text: string) {
+  await page.getByRole('button', { name: t('map.search.prompt') }).click();
+  await page.getByRole('searchbox').fill(text);
+}
 
 export async function openSourceTab({ page, t }: Phone, source: 'map' | 'qr') {
   await page.getByRole('tab', { name: t('common.tabs.targets') }).click();

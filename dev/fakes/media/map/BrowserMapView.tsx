@@ -12,20 +12,29 @@ import {
   useSyncExternalStore,
 } from 'react';
 
-import { convertFromLngLat, convertToLngLat } from '../../../../src/core/map/viewport';
-import { type MapCamera, MAXIMUM_ZOOM, MINIMUM_ZOOM } from '../../../../src/core/map/viewport';
+import {
+  convertFromLngLat,
+  convertToLngLat,
+  type MapCamera,
+  MAXIMUM_ZOOM,
+  MINIMUM_ZOOM,
+} from '../../../../src/core/map/viewport';
 import type { MapViewProps } from '../../../../src/services/media/MapRenderer';
 import type { SimulatorProps } from '../createBrowserView';
 import { BrowserMarker } from './BrowserMarker';
 import { BrowserOverlay } from './BrowserOverlay';
 import { registerProtocols, routeRequest } from './mapProtocols';
-import { subscribeToLongPress } from './subscribeToLongPress';
+import { subscribeToPresses } from './subscribeToPresses';
 
 type BrowserMapViewProps = MapViewProps & SimulatorProps;
 type MapOptions = Omit<BrowserMapViewProps, 'ref'>;
 
 function readCamera(map: MapLibreMap): MapCamera {
-  return { center: convertFromLngLat(map.getCenter().toArray()), zoom: map.getZoom() };
+  return {
+    center: convertFromLngLat(map.getCenter().toArray()),
+    zoom: map.getZoom(),
+    bearingDeg: map.getBearing(),
+  };
 }
 
 /** Throws when the browser has no WebGL. `getOptions` returns the latest props. */
@@ -65,7 +74,7 @@ function createMap(container: HTMLElement, getOptions: () => MapOptions): MapLib
   container.dataset.isMapDrawing = 'true';
   map.on('dataloading', () => (container.dataset.isMapDrawing = 'true'));
   map.on('idle', () => (container.dataset.isMapDrawing = 'false'));
-  subscribeToLongPress(map, (position) => getOptions().onLongPress(position));
+  subscribeToPresses(map, getOptions);
   return map;
 }
 
@@ -111,13 +120,16 @@ export function BrowserMapView({ ref, ...options }: BrowserMapViewProps): ReactE
     map?.easeTo({
       center: convertToLngLat(camera.center),
       zoom: camera.zoom,
+      bearing: camera.bearingDeg ?? 0,
       duration: animationDurationMs,
     });
   }, [map, camera, animationDurationMs]);
 
   useImperativeHandle(ref, () => ({
-    hasRenderedFeatures: async (layers, rectangle) =>
-      map !== null && isStyleLoaded && map.queryRenderedFeatures(rectangle, { layers }).length > 0,
+    queryFeatures: async (layers, rectangle) =>
+      map !== null && isStyleLoaded
+        ? map.queryRenderedFeatures(rectangle, { layers: layers.filter((id) => map.getLayer(id)) })
+        : [],
   }));
 
   return (

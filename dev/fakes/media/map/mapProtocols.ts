@@ -6,7 +6,7 @@ import { fetchThroughCache } from './tileCache';
 
 const ASSET_PREFIX = 'asset://';
 const NETWORK_PREFIX = 'network://';
-const ASSET_URLS = import.meta.glob<string>('../../../../assets/map/**/*.{json,pbf}', {
+const ASSET_URLS = import.meta.glob<string>('../../../../assets/map/**/*.{json,pbf,png,ttf}', {
   query: '?url',
   import: 'default',
   eager: true,

@@ -13,7 +13,7 @@ export async function fetchThroughCache(
   if (cachedBytes !== null) {
     return cachedBytes;
   }
-  if (!simulator.getState().isMapOnline || !simulator.getNetworkState().isOnline) {
+  if (!simulator.getNetworkState().isOnline) {
     throw new Error(`The simulated phone is offline and has not cached ${url}`);
   }
   const response = await fetch(url, { signal, referrerPolicy: 'no-referrer' });

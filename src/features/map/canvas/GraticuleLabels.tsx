@@ -16,7 +16,7 @@ const EDGE_MARGIN = 12;
 /** Half the width of the longest longitude label. */
 const SIDE_CLEARANCE = 36;
 const TOP_CLEARANCE = 24;
-const NOTICE_CLEARANCE = 92;
+const NOTICE_CLEARANCE = 120;
 /** The height of the longitude labels and the scale bar. */
 const BOTTOM_CLEARANCE = 64;
 
@@ -24,6 +24,8 @@ interface GraticuleLabelsProps {
   readonly graticule: Graticule;
   readonly liveCamera: Observable<MapCamera>;
   readonly size: ScreenSize;
+  /** The part of `size.height` that no panel covers. */
+  readonly visibleHeight: number;
   /** Whether a notice covers the top of the map. */
   readonly hasNotice: boolean;
 }
@@ -38,6 +40,7 @@ export function GraticuleLabels({
   graticule,
   liveCamera,
   size,
+  visibleHeight,
   hasNotice,
 }: GraticuleLabelsProps): ReactElement {
   const { colors } = useAppTheme();
@@ -46,14 +49,14 @@ export function GraticuleLabels({
   const parallels = graticule.parallels
     .map((line) => ({ line, y: projectPosition({ lat: line.angleDeg, lon: 0 }, camera, size).y }))
     .filter(
-      ({ line, y }) => line.isMajor && y > topClearance && y < size.height - BOTTOM_CLEARANCE,
+      ({ line, y }) => line.isMajor && y > topClearance && y < visibleHeight - BOTTOM_CLEARANCE,
     );
   const meridians = graticule.meridians
     .map((line) => ({ line, x: projectPosition({ lat: 0, lon: line.angleDeg }, camera, size).x }))
     .filter(({ line, x }) => line.isMajor && x > SIDE_CLEARANCE && x < size.width - SIDE_CLEARANCE);
   return (
     <View aria-hidden style={styles.labels}>
-      <Svg {...size}>
+      <Svg width={size.width} height={visibleHeight}>
         <G
           fill={colors.onSurfaceVariant}
           fontFamily={getFontFamily('latin', 400)}
@@ -65,7 +68,7 @@ export function GraticuleLabels({
             </Text>
           ))}
           {meridians.map(({ line, x }) => (
-            <Text key={line.angleDeg} x={x} y={size.height - EDGE_MARGIN} textAnchor="middle">
+            <Text key={line.angleDeg} x={x} y={visibleHeight - EDGE_MARGIN} textAnchor="middle">
               {formatLabel(line)}
             </Text>
           ))}

@@ -45,7 +45,7 @@ function MapFailure(props: {
   );
 }
 
-/** A north-up map that works with or without tiles. `children` are drawn on top of it. */
+/** A map that works with or without tiles. `children` are drawn on top of it. */
 export function MapCanvas({ style, children, ...content }: MapCanvasProps): ReactElement {
   const { colors } = useAppTheme();
   const { position } = usePositionState();
@@ -63,7 +63,12 @@ export function MapCanvas({ style, children, ...content }: MapCanvasProps): Reac
   return (
     <View
       onLayout={handleLayout}
-      style={[isStatic ? styles.card : styles.fill, { borderColor: colors.outlineVariant }, style]}
+      style={[
+        isStatic ? styles.card : styles.fill,
+        content.hasPanel && styles.belowPanel,
+        { borderColor: colors.outlineVariant },
+        style,
+      ]}
     >
       {hasFailed && <MapFailure isStatic={isStatic} onRetry={() => setHasFailed(false)} />}
       {!hasFailed && size && (
@@ -80,6 +85,7 @@ export function MapCanvas({ style, children, ...content }: MapCanvasProps): Reac
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  belowPanel: { marginBottom: -RADII.sheet },
   card: {
     height: STATIC_MAP_HEIGHT,
     borderRadius: RADII.card,

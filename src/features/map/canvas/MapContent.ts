@@ -1,10 +1,27 @@
-import type { LatLon } from '../../../core/geodesy/LatLon';
-import type { MapPolyline } from '../../../core/map/overlays';
-import type { MapMarker } from '../../../services/media/MapRenderer';
-import type { OfflineMap } from '../../../store/offlineMaps';
-import type { Target, TargetColour } from '../../../store/targets';
+import type { ReactElement } from 'react';
 
-export type MapTarget = Pick<Target, 'id' | 'name' | 'lat' | 'lon' | 'colour' | 'icon'>;
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import type { NamedPoint } from '../../../core/map/annotationOverlays';
+import type { MapPolyline } from '../../../core/map/overlays';
+import type { MapPlace } from '../../../core/map/places/MapPlace';
+import type { MapCamera } from '../../../core/map/viewport';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
+import type { DestinationAppearance } from '../../../runtime/destinations/Destination';
+import type { MapMarker } from '../../../services/media/MapRenderer';
+import type { TargetColour } from '../../../store/targets';
+
+export interface MapTarget extends DestinationAppearance, LatLon {
+  readonly id: string;
+}
+
+export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
+
+export interface MapViewState {
+  /** Where the view last came to rest. */
+  readonly camera: MapCamera;
+  /** Null while tiles are drawn or still expected. */
+  readonly missingTileCause: MissingTileCause | null;
+}
 
 /** What a `MapCanvas` shows and how it responds. */
 export interface MapContent {
@@ -18,8 +35,10 @@ export interface MapContent {
   /** Without `fitPoints`, a map that opens with a pin starts there. */
   readonly pin?: LatLon | null;
   readonly pinColour?: TargetColour;
-  /** Enables the long press and the button that drops a pin at the centre. */
+  /** Enables the long press and, unless `isFullScreen`, the button that drops a pin at the centre. */
   readonly onDropPin?: (position: LatLon) => void;
+  /** Receives the named feature under a tap, or null when there is none. */
+  readonly onPressPlace?: (place: MapPlace | null) => void;
   /** Defaults to the current fix. Null hides the user. */
   readonly userPosition?: LatLon | null;
   /** Draws a dotted great circle from the user to this point. Defaults to `pin`. */
@@ -28,8 +47,19 @@ export interface MapContent {
   readonly fitPoints?: readonly LatLon[];
   /** Limits how closely points are fitted. The default, 15, shows a few streets. */
   readonly maximumFitZoom?: number;
-  /** Draws this file in place of the tiles that suit the view. */
-  readonly offlineMap?: OfflineMap;
+  /** The map opens here instead of on `fitPoints`. */
+  readonly initialCamera?: MapCamera;
+  /** The view moves to these points whenever the array's identity changes. */
+  readonly focusPoints?: readonly LatLon[];
+  /** Adds a button that centres the map on this point. */
+  readonly subject?: NamedPoint;
+  readonly onViewChange?: (state: MapViewState) => void;
+  /** Draws above the map and below its controls. */
+  readonly renderCover?: (mapSize: ScreenSize) => ReactElement;
+  /** Extends the map below the rounded corners of a `MapPanel` that follows it. */
+  readonly hasPanel?: boolean;
   /** A small picture of the map, without gestures, buttons or a banner. */
   readonly isStatic?: boolean;
+  /** The screen reports missing tiles itself, and the locate button also toggles heading-up. */
+  readonly isFullScreen?: boolean;
 }

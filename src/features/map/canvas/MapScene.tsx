@@ -1,66 +1,31 @@
-import { type ReactElement, useMemo, useRef } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { computeGraticule, type Graticule } from '../../../core/map/computeGraticule';
-import {
-  createGraticuleOverlay,
-  createLandOverlay,
-  createPolylineOverlay,
-  type MapOverlay,
-  sampleGreatCircle,
-} from '../../../core/map/overlays';
-import { computeCenterDistanceDp, computeVisibleBounds } from '../../../core/map/viewport';
+import { computeGraticule } from '../../../core/map/computeGraticule';
+import { selectPressedPlace } from '../../../core/map/places/MapPlace';
+import { computeVisibleBounds, containsPosition } from '../../../core/map/viewport';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import type { MapViewHandle } from '../../../services/media/MapRenderer';
+import type { MapViewHandle, ViewPoint } from '../../../services/media/MapRenderer';
 import { NightFilter } from '../../../ui/camera/NightFilter';
-import { useObservable } from '../../../ui/hooks/useObservable';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { RADII } from '../../../ui/theme/metrics';
 import { GraticuleLabels } from './GraticuleLabels';
-import type { MapContent } from './MapContent';
+import type { MapContent, MapViewState } from './MapContent';
 import { MapControls } from './MapControls';
 import { MapLegend } from './MapLegend';
-import { MAP_PALETTES } from './mapPalettes';
 import { useBaseMap } from './useBaseMap';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers } from './useMapMarkers';
+import { useBackdropOverlays, useContentOverlays } from './useMapOverlays';
 import { useTileStatus } from './useTileStatus';
 
-const GUIDE_LINE_WIDTH_DP = 2.5;
-
-function useMapOverlays(
-  { polylines, pin, guideLineEnd = pin, userPosition }: MapContent,
-  graticule: Graticule | null,
-  needsLandUnderlay: boolean,
-): MapOverlay[] {
-  const { colors, name } = useAppTheme();
-  const underlay = useMemo(() => {
-    if (graticule) {
-      return createGraticuleOverlay(graticule, MAP_PALETTES[name].grid);
-    }
-    return needsLandUnderlay ? createLandOverlay(MAP_PALETTES[name].land) : null;
-  }, [graticule, name, needsLandUnderlay]);
-  const polylineOverlay = useMemo(
-    () => (polylines ? createPolylineOverlay('polylines', polylines) : null),
-    [polylines],
-  );
-  const guideOverlay = useMemo(() => {
-    if (!userPosition || !guideLineEnd) {
-      return null;
-    }
-    const points = sampleGreatCircle(userPosition, guideLineEnd);
-    return createPolylineOverlay('guide', [
-      { points, pattern: 'dotted', color: colors.onSurface, widthDp: GUIDE_LINE_WIDTH_DP },
-    ]);
-  }, [colors, guideLineEnd, userPosition]);
-  return [underlay, polylineOverlay, guideOverlay].filter((overlay) => overlay !== null);
-}
-
-const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
-const MARKER_RADIUS_DP = 18;
 const CAMERA_ANIMATION_DURATION_MS = 250;
+/** How far from a tap a label or an icon may be. */
+const PRESS_RADIUS_DP = 14;
 
 interface MapSceneProps {
   readonly content: MapContent;
@@ -70,33 +35,50 @@ interface MapSceneProps {
 
 /** The renderer and everything on top of it, once the size of the map is known. */
 export function MapScene({ content, size, onError }: MapSceneProps): ReactElement {
-  const { fitPoints, pin = null, userPosition, onDropPin, isStatic = false } = content;
-  const { feedback, services, store } = useRuntime();
+  const { userPosition, onDropPin, onPressPlace, isStatic = false, isFullScreen = false } = content;
+  const { feedback, services } = useRuntime();
+  const { language } = useLocalization();
+  const showFailure = useFailureToast();
   const { MapView } = services.mapRenderer;
   const isMotionReduced = useReducedMotion();
   const mapViewRef = useRef<MapViewHandle>(null);
 
-  const lastKnownPosition = useObservable(store.lastKnownPosition);
-  const defaultCenter = userPosition ?? lastKnownPosition;
-  const cameraControl = useMapCamera(
-    fitPoints ?? (defaultCenter ? [defaultCenter] : []),
-    fitPoints ? null : pin,
-    size,
-    content.maximumFitZoom ?? DEFAULT_MAXIMUM_FIT_ZOOM,
-  );
-  const { idleCamera, liveCamera } = cameraControl;
-
-  const baseMap = useBaseMap(computeVisibleBounds(idleCamera, size), content.offlineMap);
+  const cameraControl = useMapCamera(content, size);
+  const { idleCamera: camera, liveCamera } = cameraControl;
+  const visibleBounds = computeVisibleBounds(camera, size);
+  const baseMap = useBaseMap(visibleBounds, camera.zoom, isFullScreen);
   const tileStatus = useTileStatus(mapViewRef, baseMap, size);
+  const hasTiles = tileStatus === 'drawn';
+  const missingTileCause = tileStatus === 'missing' ? baseMap.missingTileCause : null;
+
+  const reportView = useEffectEvent((state: MapViewState) => content.onViewChange?.(state));
+  useEffect(() => reportView({ camera, missingTileCause }), [camera, missingTileCause]);
+
+  const hasLand = hasTiles && baseMap.needsLandUnderlay;
+  const ringCenter =
+    missingTileCause && userPosition && containsPosition(visibleBounds, userPosition)
+      ? userPosition
+      : null;
+  const hasGrid = !hasLand && !(isFullScreen && ringCenter);
   const graticule = useMemo(
-    () => (tileStatus === 'drawn' ? null : computeGraticule(idleCamera, size)),
-    [idleCamera, size, tileStatus],
+    () => (hasGrid && !baseMap.hostedStyle ? computeGraticule(camera, size) : null),
+    [baseMap.hostedStyle, camera, hasGrid, size],
   );
-  const overlays = useMapOverlays(content, graticule, baseMap.schema === 'openmaptiles');
-  const markers = useMapMarkers(content, idleCamera.center);
-  const isMarkerAtCenter = markers.some(
-    ({ position }) => computeCenterDistanceDp(position, idleCamera) < MARKER_RADIUS_DP,
-  );
+  const hasGridLabels = graticule !== null && !hasTiles && !camera.bearingDeg;
+  const { markers, labels } = useMapMarkers(content, cameraControl);
+  const overlays = [
+    ...useBackdropOverlays({
+      camera,
+      graticule,
+      ringCenter,
+      hasLand,
+      hasLandmarks: missingTileCause !== null,
+    }),
+    // A hosted style lacks the font and the icon of the clearance.
+    ...useContentOverlays(content, baseMap.hostedStyle ? null : labels),
+  ];
+
+  const visibleHeight = size.height - (content.hasPanel ? RADII.sheet : 0);
 
   function dropPin(position: LatLon): void {
     if (onDropPin) {
@@ -106,12 +88,22 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
     }
   }
 
+  async function selectPlace(position: LatLon, [x, y]: ViewPoint): Promise<void> {
+    if (onPressPlace && mapViewRef.current) {
+      const features = await mapViewRef.current.queryFeatures(baseMap.labelLayerIds, [
+        [x - PRESS_RADIUS_DP, y - PRESS_RADIUS_DP],
+        [x + PRESS_RADIUS_DP, y + PRESS_RADIUS_DP],
+      ]);
+      onPressPlace(selectPressedPlace(features, position, language));
+    }
+  }
+
   return (
     <View style={[styles.scene, isStatic && styles.staticScene]}>
       <MapView
         ref={mapViewRef}
         mapStyle={baseMap.mapStyle}
-        overlays={overlays}
+        overlays={overlays.filter((overlay) => overlay !== null)}
         markers={markers}
         camera={cameraControl.requestedCamera}
         animationDurationMs={isStatic || isMotionReduced ? 0 : CAMERA_ANIMATION_DURATION_MS}
@@ -119,38 +111,48 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
         onGestureStart={cameraControl.stopFollowing}
         onCameraMove={liveCamera.setValue}
         onCameraIdle={cameraControl.handleCameraIdle}
+        onPress={(position, point) => void selectPlace(position, point).catch(showFailure)}
         onLongPress={dropPin}
         onStyleLoad={() => baseMap.hostedStyle?.markLoaded()}
         onError={baseMap.hostedStyle?.markFailed ?? onError}
       />
-      {baseMap.schema === 'raster' && <NightFilter />}
-      {graticule && (
-        <GraticuleLabels
-          graticule={graticule}
+      {baseMap.hasRasterTiles && <NightFilter />}
+      {content.renderCover?.(size)}
+      <View style={[styles.controls, { height: visibleHeight }]}>
+        {hasGridLabels && (
+          <GraticuleLabels
+            graticule={graticule}
+            liveCamera={liveCamera}
+            size={size}
+            visibleHeight={visibleHeight}
+            hasNotice={!isStatic}
+          />
+        )}
+        <MapLegend
           liveCamera={liveCamera}
-          size={size}
-          hasNotice={!isStatic}
+          attribution={hasTiles ? baseMap.attribution : ''}
+          hasGridLabels={hasGridLabels}
+          isStatic={isStatic}
         />
-      )}
-      <MapLegend
-        liveCamera={liveCamera}
-        attribution={baseMap.attribution}
-        hasGraticule={graticule !== null}
-      />
-      {!isStatic && (
-        <MapControls
-          cameraControl={cameraControl}
-          height={size.height}
-          missingTileCause={tileStatus === 'missing' ? baseMap.missingTileCause : null}
-          hasCrosshair={onDropPin !== undefined && !isMarkerAtCenter}
-          onDropPinAtCenter={onDropPin && (() => dropPin(liveCamera.getValue().center))}
-        />
-      )}
+        {!isStatic && (
+          <MapControls
+            content={content}
+            cameraControl={cameraControl}
+            markers={markers}
+            height={visibleHeight}
+            missingTileCause={isFullScreen ? null : missingTileCause}
+            onDropPinAtCenter={
+              onDropPin && !isFullScreen ? () => dropPin(liveCamera.getValue().center) : undefined
+            }
+          />
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   scene: { position: 'absolute', inset: 0, isolation: 'isolate' },
+  controls: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'box-none' },
   staticScene: { pointerEvents: 'none' },
 });

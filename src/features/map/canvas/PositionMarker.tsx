@@ -1,21 +1,46 @@
 import { type ReactElement, useId } from 'react';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
+import type { MapCamera } from '../../../core/map/viewport';
+import type { Observable } from '../../../core/state/Observable';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
+import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 
 const CONE_RADIUS = 64;
 const MARKER_SIZE = 2 * CONE_RADIUS;
-/** A sector of 50° that points up. */
-const CONE_PATH = 'M0 0L-27 -58A64 64 0 0 1 27 -58Z';
+/** A sector of 60° that points up. */
+const CONE_PATH = 'M0 0L-32 -55.4A64 64 0 0 1 32 -55.4Z';
 const ARROW_PATH = 'M0 -8.5L6.5 7L0 3.8L-6.5 7Z';
 
-/** The user on a north-up map. The arrow and cone appear only while the true heading is known. */
+/** The user. The arrow and cone appear only while the true heading is known. */
 export function PositionMarker(): ReactElement {
   return <HeadingMarker headingDeg={useAnimatedTrueHeading()} />;
+}
+
+/** A `PositionMarker` that turns with the map, because markers stay upright on the screen. */
+export function MapPositionMarker({
+  liveCamera,
+}: {
+  readonly liveCamera: Observable<MapCamera>;
+}): ReactElement {
+  const bearingDeg = useSharedValue(liveCamera.getValue().bearingDeg ?? 0);
+  useLiveListener(liveCamera, (camera) => bearingDeg.set(camera.bearingDeg ?? 0));
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-bearingDeg.get()}deg` }],
+  }));
+  return (
+    <Animated.View style={rotationStyle}>
+      <PositionMarker />
+    </Animated.View>
+  );
 }
 
 interface HeadingMarkerProps {

@@ -1,19 +1,22 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import { createFootprint, isViewCovered, selectVisibleMaps } from '../../../core/map/coverage';
 import {
   createMapStyle,
-  listStreetLayerIds,
+  listStreetLayers,
+  type TileLocation,
   type TileSource,
-} from '../../../core/map/createMapStyle';
-import { selectOfflineMap } from '../../../core/map/selectOfflineMap';
-import type { TileSchemaName } from '../../../core/map/tileSchemas';
+} from '../../../core/map/style/createMapStyle';
+import { STREET_ZOOM } from '../../../core/map/tiles/downloadArea';
 import type { MapBounds } from '../../../core/map/viewport';
 import type { MapViewProps } from '../../../services/media/MapRenderer';
+import type { FileStorage } from '../../../services/storage/FileStorage';
 import { getOfflineMapPath, type OfflineMap } from '../../../store/offlineMaps';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
+import type { MissingTileCause } from './MapContent';
 import { MAP_PALETTES } from './mapPalettes';
 
 const LOAD_TIMEOUT_MS = 4000;
@@ -24,15 +27,15 @@ interface HostedStyle {
   readonly markFailed: () => void;
 }
 
-export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
-
 export interface BaseMap {
   readonly mapStyle: MapViewProps['mapStyle'];
   readonly hostedStyle: HostedStyle | null;
-  /** Null without a tile source, and for a hosted style. */
-  readonly schema: TileSchemaName | null;
+  readonly hasRasterTiles: boolean;
+  /** Whether drawn tiles mean that online tiles fill the view, so that no grid is needed. */
+  readonly needsLandUnderlay: boolean;
   /** Null when the renderer cannot be asked whether tiles are drawn: raster or a hosted style. */
   readonly streetLayerIds: string[] | null;
+  readonly labelLayerIds: string[];
   readonly attribution: string;
   /** Applies while no tile is drawn. */
   readonly missingTileCause: MissingTileCause;
@@ -57,47 +60,116 @@ function useHostedStyle(url: string | undefined): HostedStyle | null {
   return { url, markLoaded: () => setLoadedUrl(url), markFailed: () => setFailedUrl(url) };
 }
 
-/** Chooses the tiles for `visibleBounds`: an offline map, else the server or its cache. */
-export function useBaseMap(visibleBounds: MapBounds, forcedMap?: OfflineMap): BaseMap {
+function locateArchive(fileStorage: FileStorage, path: string): TileLocation {
+  return { url: `pmtiles://${fileStorage.getUri(path)}` };
+}
+
+function createOfflineSource(fileStorage: FileStorage, map: OfflineMap): TileSource {
+  return {
+    id: `map-${map.id}`,
+    location: locateArchive(fileStorage, getOfflineMapPath(map.id)),
+    schema: map.schema,
+    maximumZoom: map.maximumZoom,
+    footprint: createFootprint(map),
+    contours: map.hasTerrain
+      ? locateArchive(fileStorage, getOfflineMapPath(map.id, 'contours'))
+      : null,
+  };
+}
+
+function createOnlineSource(tileUrl: string): TileSource {
+  return {
+    id: 'online',
+    location: { tiles: [tileUrl] },
+    schema: 'openmaptiles',
+    maximumZoom: STREET_ZOOM,
+    footprint: null,
+    contours: null,
+  };
+}
+
+/**
+ * Draws every offline map in `visibleBounds`, and the server or its cache where they leave a gap.
+ * Terrain tiles are large, so they are requested only with `allowsOnlineTerrain`.
+ */
+export function useBaseMap(
+  visibleBounds: MapBounds,
+  zoom: number,
+  allowsOnlineTerrain: boolean,
+): BaseMap {
   const { network, services, store } = useRuntime();
-  const {
-    fileStorage,
-    mapRenderer: { onlineSource },
-  } = services;
-  const { language } = useLocalization();
+  const { fileStorage, mapRenderer } = services;
+  const { language, units } = useLocalization();
   const themeName = useAppTheme().name;
   const isOffline = useObservable(network)?.isOnline === false;
-  const hasOnlineTiles = onlineSource !== null && !isOffline;
   const offlineMaps = useObservable(store.offlineMaps);
-  const offlineMap = forcedMap ?? selectOfflineMap(offlineMaps, visibleBounds, hasOnlineTiles);
-  const usesServer = hasOnlineTiles && offlineMap === null;
-  const hostedStyle = useHostedStyle(usesServer ? onlineSource.styleUrls[themeName] : undefined);
-  const styleUrl = hostedStyle?.url;
+  const visibleMaps = selectVisibleMaps(offlineMaps, visibleBounds);
+  const onlineSource = isViewCovered(visibleMaps, visibleBounds, zoom)
+    ? null
+    : mapRenderer.onlineSource;
+  const usesServer = onlineSource !== null && !isOffline;
+  const hostedStyle = useHostedStyle(
+    usesServer && visibleMaps.length === 0 ? onlineSource.styleUrls[themeName] : undefined,
+  );
 
+  // A new style reloads the map, so it depends on primitive values that most pans leave unchanged.
+  const styleUrl = hostedStyle?.url;
+  const tileUrl = onlineSource?.tileUrl;
+  const visibleMapIds = visibleMaps
+    .map(({ id }) => id)
+    .sort()
+    .join();
+  const terrainMapId = visibleMaps.find(({ hasTerrain }) => hasTerrain)?.id;
+  const terrainTileUrl = allowsOnlineTerrain ? onlineSource?.terrainTileUrl : null;
   const styleFields = useMemo(() => {
     if (styleUrl !== undefined) {
-      return { mapStyle: styleUrl, schema: null, streetLayerIds: null };
+      return { mapStyle: styleUrl, hasRasterTiles: false, streetLayerIds: null, labelLayerIds: [] };
     }
-    const tileSource: TileSource | null = offlineMap
-      ? {
-          url: `pmtiles://${fileStorage.getUri(getOfflineMapPath(offlineMap.id))}`,
-          schema: offlineMap.schema,
-        }
-      : onlineSource && { url: onlineSource.tileJsonUrl, schema: 'openmaptiles' };
-    const mapStyle = createMapStyle(tileSource, MAP_PALETTES[themeName], language);
-    const schema = tileSource?.schema ?? null;
+    const tiles = [
+      ...(tileUrl === undefined ? [] : [createOnlineSource(tileUrl)]),
+      ...offlineMaps
+        .filter(({ id }) => visibleMapIds.split(',').includes(id))
+        .map((map) => createOfflineSource(fileStorage, map)),
+    ];
+    const onlineTerrain = terrainTileUrl ? { tiles: [terrainTileUrl] } : null;
+    const terrain =
+      terrainMapId === undefined
+        ? onlineTerrain
+        : locateArchive(fileStorage, getOfflineMapPath(terrainMapId, 'terrain'));
+    const mapStyle = createMapStyle(
+      { tiles, terrain },
+      { palette: MAP_PALETTES[themeName], language, units },
+    );
+    const streetLayers = listStreetLayers(mapStyle, tiles);
+    const hasRasterTiles = tiles.some(({ schema }) => schema === 'raster');
     return {
       mapStyle,
-      schema,
-      streetLayerIds: schema === 'raster' ? null : listStreetLayerIds(mapStyle),
+      hasRasterTiles,
+      streetLayerIds: hasRasterTiles ? null : streetLayers.map(({ id }) => id),
+      labelLayerIds: streetLayers.filter(({ type }) => type === 'symbol').map(({ id }) => id),
     };
-  }, [fileStorage, language, offlineMap, onlineSource, styleUrl, themeName]);
+  }, [
+    fileStorage,
+    language,
+    offlineMaps,
+    styleUrl,
+    terrainMapId,
+    terrainTileUrl,
+    themeName,
+    tileUrl,
+    units,
+    visibleMapIds,
+  ]);
 
+  const attributions = [...visibleMaps, ...(onlineSource ? [onlineSource] : [])].map(
+    ({ attribution }) => attribution,
+  );
   const causeWhileOnline = usesServer ? 'slow' : 'uncovered';
   return {
     ...styleFields,
     hostedStyle,
-    attribution: (offlineMap ?? onlineSource)?.attribution ?? '',
+    needsLandUnderlay: hostedStyle === null && (usesServer || visibleMaps.length === 0),
+    attribution: [...new Set(attributions)].join(' '),
     missingTileCause: isOffline ? 'offline' : causeWhileOnline,
   };
 }

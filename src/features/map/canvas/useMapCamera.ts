@@ -8,18 +8,35 @@ import {
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
 } from '../../../core/map/viewport';
+import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/numbers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import { createObservable, type MutableObservable } from '../../../core/state/Observable';
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../../../core/state/Observable';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { MapContent } from './MapContent';
 
 const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
+const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
 /** The part of each side of the view that fitted points may occupy, clear of the controls. */
-const FIT_FRACTIONS = { width: 0.48, height: 0.56 };
-/** Smaller changes of the fit are position noise, and the view does not follow them. */
+const FIT_FRACTIONS = { width: 0.56, height: 0.56 };
+/** Smaller changes of the fit are sensor noise, and the view does not follow them. */
 const MINIMUM_SHIFT_DP = 16;
 const MINIMUM_ZOOM_CHANGE = 0.2;
+const MINIMUM_TURN_DEG = 2;
+/** Takes the place of the heading while the map is north-up, so that no sensor runs for it. */
+const NO_HEADING: Observable<{ readonly trueHeadingDeg: number | null } | null> =
+  createObservable(null);
+
+type CameraMode = 'free' | 'following' | 'headingUp';
 
 export interface MapCameraControl {
+  readonly mode: CameraMode;
   /** Where the view was last told to move. */
   readonly requestedCamera: MapCamera;
   /** Where the view last came to rest. */
@@ -29,60 +46,91 @@ export interface MapCameraControl {
   readonly handleCameraIdle: (camera: MapCamera) => void;
   readonly stopFollowing: () => void;
   readonly resumeFollowing: () => void;
+  readonly followHeading: () => void;
+  readonly turnNorthUp: () => void;
+  readonly showPoints: (points: readonly LatLon[]) => void;
   readonly changeZoom: (levelCount: number) => void;
 }
 
 function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
   return (
     computeCenterDistanceDp(to.center, from) > MINIMUM_SHIFT_DP ||
-    Math.abs(to.zoom - from.zoom) > MINIMUM_ZOOM_CHANGE
+    Math.abs(to.zoom - from.zoom) > MINIMUM_ZOOM_CHANGE ||
+    Math.abs(normalizeSignedDegrees((to.bearingDeg ?? 0) - (from.bearingDeg ?? 0))) >
+      MINIMUM_TURN_DEG
   );
 }
 
-/** Keeps `fitPoints` in view until the user moves the map, unless it starts at `initialCenter`. */
-export function useMapCamera(
-  fitPoints: readonly LatLon[],
-  initialCenter: LatLon | null,
-  size: ScreenSize,
-  maximumFitZoom: number,
-): MapCameraControl {
-  const fitSize = {
-    width: size.width * FIT_FRACTIONS.width,
-    height: size.height * FIT_FRACTIONS.height,
-  };
-  const fittedCamera =
-    fitPoints.length > 0 ? fitCamera(fitPoints, fitSize, maximumFitZoom) : WORLD_CAMERA;
-  const [isFollowing, setIsFollowing] = useState(initialCenter === null);
-  const [requestedCamera, setRequestedCamera] = useState(() =>
-    initialCenter ? fitCamera([initialCenter], fitSize, maximumFitZoom) : fittedCamera,
-  );
+/** Keeps `content.fitPoints`, or else the user, in view until the user moves the map. */
+export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraControl {
+  const { fitPoints, focusPoints, pin, maximumFitZoom = DEFAULT_MAXIMUM_FIT_ZOOM } = content;
+  const { heading, store } = useRuntime();
+  const lastKnownPosition = useObservable(store.lastKnownPosition);
+  const userCenter = content.userPosition ?? lastKnownPosition;
+  const followedPoints = fitPoints ?? (userCenter ? [userCenter] : []);
+
+  function fitPointsInView(points: readonly LatLon[]): MapCamera {
+    const fitSize = {
+      width: size.width * FIT_FRACTIONS.width,
+      height: size.height * FIT_FRACTIONS.height,
+    };
+    return points.length > 0 ? fitCamera(points, fitSize, maximumFitZoom) : WORLD_CAMERA;
+  }
+
+  const initialPoints = focusPoints ?? (pin && !fitPoints ? [pin] : undefined);
+  const initialCamera = content.initialCamera ?? (initialPoints && fitPointsInView(initialPoints));
+  const fittedCamera = fitPointsInView(followedPoints);
+  const [mode, setMode] = useState<CameraMode>(initialCamera ? 'free' : 'following');
+  const [requestedCamera, setRequestedCamera] = useState(initialCamera ?? fittedCamera);
   const [idleCamera, setIdleCamera] = useState(requestedCamera);
   const [liveCamera] = useState(() => createObservable(requestedCamera));
+  const [shownFocusPoints, setShownFocusPoints] = useState(focusPoints);
+  /** The zoom that the user chose while the view follows one point. */
+  const [chosenZoom, setChosenZoom] = useState<number | null>(null);
+  const bearingDeg = useLiveReading(mode === 'headingUp' ? heading : NO_HEADING, (value) =>
+    Math.round(value?.trueHeadingDeg ?? 0),
+  );
 
-  if (isFollowing && isSignificantChange(requestedCamera, fittedCamera)) {
-    setRequestedCamera(fittedCamera);
+  function showPoints(points: readonly LatLon[]): void {
+    setMode('free');
+    setRequestedCamera(fitPointsInView(points));
+  }
+
+  const followingCamera = { ...fittedCamera, zoom: chosenZoom ?? fittedCamera.zoom, bearingDeg };
+  if (focusPoints && focusPoints !== shownFocusPoints) {
+    setShownFocusPoints(focusPoints);
+    showPoints(focusPoints);
+  } else if (mode !== 'free' && isSignificantChange(requestedCamera, followingCamera)) {
+    setRequestedCamera(followingCamera);
   }
 
   return {
+    mode,
     requestedCamera,
     idleCamera,
     liveCamera,
+    showPoints,
     handleCameraIdle(camera) {
       liveCamera.setValue(camera);
       setIdleCamera(camera);
     },
-    stopFollowing: () => setIsFollowing(false),
+    stopFollowing: () => setMode('free'),
     resumeFollowing() {
-      setIsFollowing(true);
+      setMode('following');
+      setChosenZoom(null);
       setRequestedCamera({ ...fittedCamera });
     },
+    followHeading: () => setMode('headingUp'),
+    turnNorthUp() {
+      setMode(mode === 'headingUp' ? 'following' : mode);
+      setRequestedCamera({ ...liveCamera.getValue(), bearingDeg: 0 });
+    },
     changeZoom(levelCount) {
-      const { center, zoom } = liveCamera.getValue();
-      setIsFollowing(false);
-      setRequestedCamera({
-        center,
-        zoom: clampToRange(zoom + levelCount, MINIMUM_ZOOM, MAXIMUM_ZOOM),
-      });
+      const camera = liveCamera.getValue();
+      const zoom = clampToRange(camera.zoom + levelCount, MINIMUM_ZOOM, MAXIMUM_ZOOM);
+      setMode(followedPoints.length === 1 ? mode : 'free');
+      setChosenZoom(zoom);
+      setRequestedCamera({ ...camera, zoom });
     },
   };
 }

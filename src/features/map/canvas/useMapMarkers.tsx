@@ -4,15 +4,19 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { selectNearest } from '../../../core/geodesy/selectNearest';
+import type { NamedPoint } from '../../../core/map/annotationOverlays';
+import { MARKER_NAME_LAYOUT, selectNamedMarkers } from '../../../core/map/selectNamedMarkers';
 import type { MapMarker } from '../../../services/media/MapRenderer';
 import type { TargetColour } from '../../../store/targets';
+import { AppText } from '../../../ui/components/AppText';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
-import type { MapContent } from './MapContent';
-import { PositionMarker } from './PositionMarker';
+import type { MapContent, MapTarget } from './MapContent';
+import { MapPositionMarker } from './PositionMarker';
+import type { MapCameraControl } from './useMapCamera';
 
 const MARKER_SIZE = 92;
 /** The tip is at the origin. */
@@ -35,31 +39,71 @@ function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement
   );
 }
 
-export function useMapMarkers(
-  { targets, onPressTarget, markers = [], pin, pinColour = 'pink', userPosition }: MapContent,
-  center: LatLon,
-): MapMarker[] {
-  const { t } = useLocalization();
+function TargetPin({
+  target,
+  hasName,
+}: {
+  readonly target: MapTarget;
+  readonly hasName: boolean;
+}): ReactElement {
   const { colors } = useAppTheme();
+  return (
+    <View style={styles.touchTarget}>
+      <View style={[styles.halo, { backgroundColor: colors.background }]}>
+        <DestinationBadge destination={target} size={32} />
+      </View>
+      {hasName && (
+        <View aria-hidden style={styles.nameFrame}>
+          <AppText
+            variant="labelLarge"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={[
+              styles.name,
+              { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+            ]}
+          >
+            {target.name}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** The markers of `content`, and for each its position and the name that it shows, if any. */
+export function useMapMarkers(
+  {
+    targets,
+    onPressTarget,
+    markers = [],
+    pin,
+    pinColour = 'pink',
+    userPosition,
+    isStatic,
+  }: MapContent,
+  { idleCamera, liveCamera }: MapCameraControl,
+): { readonly markers: MapMarker[]; readonly labels: NamedPoint[] } {
+  const { t } = useLocalization();
+  const { center } = idleCamera;
   const nearestTargets = useMemo(
-    () => selectNearest(center, targets ?? [], MAXIMUM_TARGET_COUNT),
+    () => selectNearest(center, targets ?? [], MAXIMUM_TARGET_COUNT).map(({ item }) => item),
     [center, targets],
+  );
+  const namedTargets = new Set<LatLon>(
+    isStatic
+      ? []
+      : selectNamedMarkers(nearestTargets, userPosition ? [userPosition] : [], idleCamera),
   );
 
   const allMarkers = nearestTargets
-    .map(({ item: target }): MapMarker => ({
+    .map((target): MapMarker => ({
       id: `target-${target.id}`,
       position: target,
       label: target.name,
       zIndex: TARGET_Z_INDEX,
       onPress: onPressTarget && (() => onPressTarget(target.id)),
-      content: (
-        <View style={styles.touchTarget}>
-          <View style={[styles.halo, { backgroundColor: colors.background }]}>
-            <DestinationBadge destination={target} size={32} />
-          </View>
-        </View>
-      ),
+      content: <TargetPin target={target} hasName={namedTargets.has(target)} />,
     }))
     // A stable order keeps React from moving the native views after each pan.
     .sort((first, second) => (first.id < second.id ? -1 : 1))
@@ -69,7 +113,7 @@ export function useMapMarkers(
       id: 'user',
       position: userPosition,
       label: t('map.yourPosition'),
-      content: <PositionMarker />,
+      content: <MapPositionMarker liveCamera={liveCamera} />,
     });
   }
   if (pin) {
@@ -81,7 +125,12 @@ export function useMapMarkers(
       content: <DroppedPin colour={pinColour} />,
     });
   }
-  return allMarkers;
+  const labels = allMarkers.map(({ position, label }) => ({
+    lat: position.lat,
+    lon: position.lon,
+    name: namedTargets.has(position) ? label : '',
+  }));
+  return { markers: allMarkers, labels };
 }
 
 const styles = StyleSheet.create({
@@ -91,5 +140,20 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  halo: { padding: 2.5, borderRadius: RADII.full },
+  halo: { padding: 2, borderRadius: RADII.full },
+  nameFrame: {
+    position: 'absolute',
+    top: (MINIMUM_TOUCH_SIZE - MARKER_NAME_LAYOUT.height) / 2 - MARKER_NAME_LAYOUT.offset,
+    width: MARKER_NAME_LAYOUT.maximumWidth,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  name: {
+    fontSize: 13,
+    lineHeight: MARKER_NAME_LAYOUT.height - 2,
+    paddingHorizontal: 8,
+    borderRadius: MARKER_NAME_LAYOUT.height / 2,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
 });

@@ -26,7 +26,8 @@ async function hasTiles(
       [end * width, end * height],
     ];
     // A query rejects while the renderer replaces its style or surface.
-    if (await mapView.hasRenderedFeatures(layerIds, rectangle).catch(() => false)) {
+    const features = await mapView.queryFeatures(layerIds, rectangle).catch(() => []);
+    if (features.length > 0) {
       return true;
     }
   }

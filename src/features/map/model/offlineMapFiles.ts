@@ -2,9 +2,11 @@ import { inspectPmtiles, type PmtilesError } from '../../../core/map/inspectPmti
 import { truncateText } from '../../../core/text/unicode';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { PickedFile } from '../../../services/media/fileExchange';
+import type { FileStorage } from '../../../services/storage/FileStorage';
 import {
   getOfflineMapPath,
   MAXIMUM_MAP_NAME_LENGTH,
+  OFFLINE_MAP_DIRECTORY,
   type OfflineMap,
 } from '../../../store/offlineMaps';
 
@@ -69,11 +71,22 @@ export async function importOfflineMap(runtime: Dependencies): Promise<MapImport
   }
 }
 
-/** When the file cannot be deleted, the map stays listed. */
+export async function listMapFiles(fileStorage: FileStorage, mapId: string): Promise<string[]> {
+  const paths = await fileStorage.listFiles(OFFLINE_MAP_DIRECTORY);
+  return paths.filter((path) => path.startsWith(`${OFFLINE_MAP_DIRECTORY}/${mapId}.`));
+}
+
+export async function deleteMapFiles(fileStorage: FileStorage, mapId: string): Promise<void> {
+  for (const path of await listMapFiles(fileStorage, mapId)) {
+    await fileStorage.deletePath(path);
+  }
+}
+
+/** When a file cannot be deleted, the map stays listed. */
 export async function deleteOfflineMap(
   { services, store }: Dependencies,
   mapId: string,
 ): Promise<void> {
-  await services.fileStorage.deletePath(getOfflineMapPath(mapId));
+  await deleteMapFiles(services.fileStorage, mapId);
   store.offlineMaps.deleteEntity(mapId);
 }

@@ -1,20 +1,49 @@
+import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
+import type { DownloadArea } from '../../../core/map/tiles/downloadArea';
+import { computeBoundsCenter } from '../../../core/map/viewport';
 import { BYTES_PER_GIGABYTE, BYTES_PER_MEGABYTE } from '../../../core/units/dataSize';
+import { METRES_PER_KILOMETRE, METRES_PER_MILE } from '../../../core/units/length';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
 import type { OfflineMap } from '../../../store/offlineMaps';
 
 const MINIMUM_STREET_ZOOM = 13;
 const MINIMUM_ROAD_ZOOM = 8;
 
-export function formatFileSize(byteCount: number, { t, formatter }: Localization): string {
-  if (byteCount >= BYTES_PER_GIGABYTE) {
-    return t('map.offlineMaps.gigabytes', {
-      size: formatter.formatNumber(byteCount / BYTES_PER_GIGABYTE, 1),
-    });
+export function formatFileSize(byteCount: number, { t, formatter }: Localization): Quantity {
+  const isLarge = byteCount >= BYTES_PER_GIGABYTE;
+  const size = byteCount / (isLarge ? BYTES_PER_GIGABYTE : BYTES_PER_MEGABYTE);
+  const value =
+    size > 0 && size < 10
+      ? formatter.formatNumber(Math.max(0.1, size), 1)
+      : formatter.formatNumber(size, 0);
+  const unit = t(isLarge ? 'map.offlineMaps.gigabytes' : 'map.offlineMaps.megabytes');
+  const text = `${value}\u00a0${unit}`;
+  return { value, unit, text, spokenText: text };
+}
+
+/** "15 × 20 km", or "Along a route". */
+export function describeArea(
+  { bounds, route }: DownloadArea,
+  { t, formatter, units }: Localization,
+): string {
+  if (route !== null) {
+    return t('map.download.alongRoute');
   }
-  const sizeMb = Math.max(0.1, byteCount / BYTES_PER_MEGABYTE);
-  return t('map.offlineMaps.megabytes', {
-    size: formatter.formatNumber(sizeMb, sizeMb < 10 ? 1 : 0),
+  const center = computeBoundsCenter(bounds);
+  const [width, height] = [
+    { ...center, lon: bounds.east },
+    { ...center, lat: bounds.north },
+  ].map((edge) => {
+    const length =
+      (2 * computeSphericalDistanceM(center, edge)) /
+      (units === 'metric' ? METRES_PER_KILOMETRE : METRES_PER_MILE);
+    return formatter.formatQuantity(
+      Math.max(1, Math.round(length)),
+      units === 'metric' ? 'kilometre' : 'mile',
+    );
   });
+  return `${width.value} × ${height.text}`;
 }
 
 function getDetailLevel(maximumZoom: number): 'streets' | 'roads' | 'overview' {
@@ -24,8 +53,13 @@ function getDetailLevel(maximumZoom: number): 'streets' | 'roads' | 'overview' {
   return maximumZoom >= MINIMUM_ROAD_ZOOM ? 'roads' : 'overview';
 }
 
-/** "Every street · 0.7 MB". */
-export function describeOfflineMap(map: OfflineMap, localization: Localization): string {
-  const detail = localization.t(`map.offlineMaps.detail.${getDetailLevel(map.maximumZoom)}`);
-  return `${detail} · ${formatFileSize(map.byteCount, localization)}`;
+/** "15 × 20 km · terrain", or "File · Every street". */
+export function describeOfflineMap(
+  { area, hasTerrain, maximumZoom }: OfflineMap,
+  localization: Localization,
+): string {
+  const { t } = localization;
+  return area
+    ? `${describeArea(area, localization)} · ${t(hasTerrain ? 'map.offlineMaps.terrain' : 'map.offlineMaps.noTerrain')}`
+    : `${t('map.offlineMaps.file')} · ${t(`map.offlineMaps.detail.${getDetailLevel(maximumZoom)}`)}`;
 }

@@ -6,6 +6,7 @@ import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { createDefaultSettings } from '../../../store/settings';
 import type { GnssReceiver } from '../../gnss/model/GnssReceiver';
 import type { LinkSession } from '../../link/model/LinkSession';
+import type { MapModel } from '../../map/model/MapModel';
 import type { SatelliteCatalog } from '../../sky/model/SatelliteCatalog';
 import type { TrackRecorder } from '../../track/model/TrackRecorder';
 import type { WatchSync } from '../../watch/model/WatchSync';
@@ -14,6 +15,7 @@ import { QUARANTINE_DIRECTORY } from './quarantineDatabase';
 interface DeletionDependencies extends Runtime {
   readonly gnss: GnssReceiver;
   readonly link: LinkSession;
+  readonly map: MapModel;
   readonly satelliteCatalog: SatelliteCatalog;
   readonly track: TrackRecorder;
   readonly watch: WatchSync;
@@ -41,13 +43,14 @@ function eraseStore({ services, store }: Runtime): Promise<void> {
  * Every step runs even if an earlier one fails. A rejection names each cause.
  */
 export async function deleteAllData(dependencies: DeletionDependencies): Promise<void> {
-  const { gnss, link, satelliteCatalog, services, track, watch } = dependencies;
+  const { gnss, link, map, satelliteCatalog, services, track, watch } = dependencies;
   const steps = [
     () => link.deleteData(),
     () => track.deleteAllTracks(),
     () => watch.deleteData(),
     () => gnss.deleteData(),
     () => satelliteCatalog.deleteStoredElements(),
+    () => map.downloader.cancelDownload(),
     () => services.mapRenderer.clearTileCache(),
     ...DIRECTORIES.map((directory) => () => services.fileStorage.deletePath(directory)),
     // Last, because the earlier steps write to the store and free the space for a new database.

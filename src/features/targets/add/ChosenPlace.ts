@@ -1,8 +1,11 @@
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
+import type { MapPlace } from '../../../core/map/places/MapPlace';
 import { truncateText } from '../../../core/text/unicode';
 import type { Localization } from '../../../i18n/Localization';
 import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
+import { getPlaceName } from '../../map/places/describePlace';
+import { PLACE_TARGET_ICONS } from '../../map/places/placeIcons';
 import type { TargetFormValues } from '../form/TargetFields';
 import { describeNearestPlace } from '../locationTexts';
 
@@ -13,7 +16,7 @@ export interface ChosenPlace extends LatLon {
   readonly note?: string;
   readonly icon?: TargetIcon;
   /** Where the search field found the place. */
-  readonly source?: 'coords' | 'note' | 'library';
+  readonly source?: 'coords' | 'note' | 'library' | 'map';
 }
 
 export function convertLibraryPlace({
@@ -24,6 +27,12 @@ export function convertLibraryPlace({
   category,
 }: LibraryPlace): ChosenPlace {
   return { lat, lon, alt: altitudeM, name, icon: category };
+}
+
+export function convertMapPlace(place: MapPlace, localization: Localization): ChosenPlace {
+  const { lat, lon, altitudeM, kind } = place;
+  const name = getPlaceName(place, localization);
+  return { lat, lon, alt: altitudeM, name, icon: PLACE_TARGET_ICONS[kind], source: 'map' };
 }
 
 /** Names `position` after the nearest library place, with no network. */

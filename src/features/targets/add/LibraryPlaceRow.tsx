@@ -12,7 +12,7 @@ interface LibraryPlaceRowProps extends Pick<PlaceRowProps, 'trueHeadingDeg' | 'o
   readonly query: string;
 }
 
-function highlightMatch(name: string, query: string): ReactNode {
+export function highlightMatch(name: string, query: string): ReactNode {
   const range = findMatchedRange(name, query);
   return range === null ? (
     name

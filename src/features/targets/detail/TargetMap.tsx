@@ -21,6 +21,7 @@ export function TargetMap({ target, ...canvasProps }: TargetMapProps): ReactElem
     <MapCanvas
       {...canvasProps}
       targets={targets}
+      subject={target}
       guideLineEnd={target}
       fitPoints={position ? [target, position] : targets}
     />

@@ -82,6 +82,11 @@ export function TargetsScreen(): ReactElement {
     <Screen>
       <TabHeader title={t('targets.title')}>
         <IconButton
+          icon="map-outline"
+          label={t('map.title')}
+          onPress={() => navigation.navigate('Map')}
+        />
+        <IconButton
           icon="folder-plus-outline"
           label={t('targets.collections.title')}
           onPress={() => navigation.navigate('Collections')}

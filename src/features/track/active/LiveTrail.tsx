@@ -5,6 +5,7 @@ import type { Route } from '../../../core/track/guidance/Route';
 import type { TrailPoint } from '../../../core/track/Trail';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
+import type { TrailGridProps } from '../drawing/TrailGrid';
 import type { RouteParts, TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
 import type { ActiveTrack } from '../model/ActiveTrack';
@@ -61,9 +62,8 @@ interface LiveTrailProps {
 }
 
 /** Renders when a point or the guidance changes, not for each sensor sample. */
-export function LiveTrail({ track, toolbar }: LiveTrailProps): ReactElement {
+export function useLiveScene(track: ActiveTrack): Pick<TrailGridProps, 'scene' | 'floorChange'> {
   const { trail, simplifier } = track;
-  const headingDeg = useAnimatedTrailHeading(track);
   const { guidance, markers } = useTrailMarkers(track);
   const { floorChange, state } = useLiveReading(track.status, (status) => ({
     floorChange: status.floorChange,
@@ -78,6 +78,12 @@ export function LiveTrail({ track, toolbar }: LiveTrailProps): ReactElement {
     userPosition: guidance?.position ?? trail.getLastPoint(),
     route: guidance && splitRoute(guidance),
   };
+  return { scene, floorChange };
+}
+
+export function LiveTrail({ track, toolbar }: LiveTrailProps): ReactElement {
+  const headingDeg = useAnimatedTrailHeading(track);
+  const { scene, floorChange } = useLiveScene(track);
   return (
     <TrailView scene={scene} headingDeg={headingDeg} floorChange={floorChange} toolbar={toolbar} />
   );

@@ -10,6 +10,7 @@ import { convertToLatLon } from '../../../core/track/trailFrame';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Palette } from '../../../ui/theme/colors';
 import { MapCanvas } from '../../map/canvas/MapCanvas';
+import type { MapContent } from '../../map/canvas/MapContent';
 import { LATER_LEGS_WIDTH_DP, LINE_STYLES, MUTED_LINE_STYLE } from './lineStyles';
 import { MarkerBadge } from './MarkerBadge';
 import type { TrailScene } from './TrailScene';
@@ -20,6 +21,8 @@ const MAXIMUM_FIT_ZOOM = 18;
 const TOLERANCE_PER_DISTANCE = 1 / 20_000;
 const MINIMUM_TOLERANCE_M = 0.5;
 const CURRENT_LEG_MAP_WIDTH_DP = 8;
+
+export type TrailContent = Required<Pick<MapContent, 'polylines' | 'markers'>>;
 
 function createPolylines(
   { simplifier, state, route }: TrailScene,
@@ -72,18 +75,29 @@ interface TrailMapProps {
   readonly origin: LatLon;
 }
 
+/** What any map needs to draw a trail. */
+export function createTrailContent(
+  scene: TrailScene,
+  origin: LatLon,
+  colors: Palette,
+): TrailContent {
+  return {
+    polylines: createPolylines(scene, origin, colors),
+    markers: scene.markers.map(({ id, name, position, symbol, state }) => ({
+      id,
+      label: name,
+      position: convertToLatLon(origin, position),
+      content: <MarkerBadge symbol={symbol} state={state} />,
+    })),
+  };
+}
+
 export function TrailMap({ scene, origin }: TrailMapProps): ReactElement {
   const { colors } = useAppTheme();
-  const polylines = useMemo(() => createPolylines(scene, origin, colors), [colors, origin, scene]);
+  const content = useMemo(() => createTrailContent(scene, origin, colors), [colors, origin, scene]);
   return (
     <MapCanvas
-      polylines={polylines}
-      markers={scene.markers.map(({ id, name, position, symbol, state }) => ({
-        id,
-        label: name,
-        position: convertToLatLon(origin, position),
-        content: <MarkerBadge symbol={symbol} state={state} />,
-      }))}
+      {...content}
       userPosition={scene.userPosition && convertToLatLon(origin, scene.userPosition)}
       fitPoints={listFitPoints(scene).map((point) => convertToLatLon(origin, point))}
       maximumFitZoom={MAXIMUM_FIT_ZOOM}

@@ -20,6 +20,7 @@ import { CheckpointList } from '../CheckpointList';
 import { BackdropControl, FloorHeightRow } from '../trackOptions';
 import { TrackReadings } from '../TrackReadings';
 import { useTrackPhase, useTrackRecorder } from '../useTrackRecorder';
+import { DownloadRouteRow } from './DownloadRouteRow';
 import { SavedTrail } from './SavedTrail';
 import { TrackActions } from './TrackActions';
 
@@ -90,6 +91,7 @@ export function TrackDetailScreen({ route }: StackScreenProps<'TrackDetail'>): R
               durationMs={durationMs > 0 ? durationMs : null}
             />
           </Card>
+          <DownloadRouteRow metadata={metadata} />
           <BackdropControl hasCoordinates={estimatorState.origin !== null} />
           <CheckpointList trackId={id} />
           {estimatorState.altimeter !== null && (

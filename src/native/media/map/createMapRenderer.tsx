@@ -12,8 +12,8 @@ import {
 import { memo, type ReactElement, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { OnlineMapSource } from '../../../core/map/createMapStyle';
 import type { MapOverlay } from '../../../core/map/overlays';
+import type { OnlineMapSource } from '../../../core/map/style/createMapStyle';
 import {
   convertFromLngLat,
   convertToLngLat,
@@ -23,8 +23,8 @@ import {
 } from '../../../core/map/viewport';
 import type { MapMarker, MapRenderer, MapViewProps } from '../../../services/media/MapRenderer';
 
-function convertViewState({ center, zoom }: ViewState): MapCamera {
-  return { center: convertFromLngLat(center), zoom };
+function convertViewState({ center, zoom, bearing }: ViewState): MapCamera {
+  return { center: convertFromLngLat(center), zoom, bearingDeg: bearing };
 }
 
 /** A component of its own, because the map mounts its children only after its first layout. */
@@ -44,6 +44,7 @@ function MapCameraControl({
       cameraRef.current?.easeTo({
         center: convertToLngLat(camera.center),
         zoom: camera.zoom,
+        bearing: camera.bearingDeg ?? 0,
         duration: animationDurationMs,
       });
     }
@@ -76,7 +77,19 @@ const OverlaySource = memo(function OverlaySource({
 
 function MarkerView({ id, position, label, content, zIndex, onPress }: MapMarker): ReactElement {
   return (
-    <Marker id={id} lngLat={convertToLngLat(position)} style={{ zIndex }} onPress={onPress}>
+    <Marker
+      id={id}
+      lngLat={convertToLngLat(position)}
+      style={{ zIndex }}
+      onPress={
+        onPress &&
+        ((event) => {
+          // The event would otherwise bubble to the map's `onPress`.
+          event.stopPropagation();
+          onPress();
+        })
+      }
+    >
       <View
         accessible
         role={onPress ? 'button' : 'img'}
@@ -102,6 +115,7 @@ function NativeMapView({
   onGestureStart,
   onCameraMove,
   onCameraIdle,
+  onPress,
   onLongPress,
   onStyleLoad,
   onError,
@@ -111,14 +125,12 @@ function NativeMapView({
   useImperativeHandle(
     ref,
     () => ({
-      async hasRenderedFeatures(layerIds, rectangle) {
-        if (mapRef.current === null || !hasStyleRef.current) {
-          return false;
-        }
-        const features = await mapRef.current.queryRenderedFeatures(rectangle, {
-          layers: layerIds,
-        });
-        return features.length > 0;
+      async queryFeatures(layers, rectangle) {
+        // An empty list of layers would query all of them.
+        const canQuery = hasStyleRef.current && layers.length > 0;
+        return canQuery && mapRef.current
+          ? mapRef.current.queryRenderedFeatures(rectangle, { layers })
+          : [];
       },
     }),
     [],
@@ -142,6 +154,9 @@ function NativeMapView({
       onRegionWillChange={({ nativeEvent }) => nativeEvent.userInteraction && onGestureStart()}
       onRegionIsChanging={({ nativeEvent }) => onCameraMove(convertViewState(nativeEvent))}
       onRegionDidChange={({ nativeEvent }) => onCameraIdle(convertViewState(nativeEvent))}
+      onPress={({ nativeEvent }) =>
+        onPress(convertFromLngLat(nativeEvent.lngLat), nativeEvent.point)
+      }
       onLongPress={({ nativeEvent }) => onLongPress(convertFromLngLat(nativeEvent.lngLat))}
       onDidFinishLoadingStyle={() => {
         hasStyleRef.current = true;

@@ -7,19 +7,27 @@ import { SectionHeader } from '../../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../../ui/components/SkeletonList';
 import { useDebouncedText } from '../../../../ui/hooks/useDebouncedText';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
+import { usePlaceSearch } from '../../../map/places/usePlaceSearch';
 import { CandidateList } from '../../form/CandidateList';
 import { useLocationText } from '../../form/CoordinateField';
+import { MapPlaceRow } from '../../MapPlaceRow';
 import { isPlainText } from '../../model/resolveLocationText';
 import { extractNoteQuery, findLibraryPlacesInText, splitLabel } from '../../model/searchNote';
 import { PlaceRow } from '../../PlaceRow';
 import { useCoarsePosition } from '../../useCoarsePosition';
-import { type ChosenPlace, convertLibraryPlace, suggestPlaceName } from '../ChosenPlace';
+import {
+  type ChosenPlace,
+  convertLibraryPlace,
+  convertMapPlace,
+  suggestPlaceName,
+} from '../ChosenPlace';
 import { LibraryPlaceRow } from '../LibraryPlaceRow';
 import type { SourceTab } from '../useSourceInputs';
 import { SearchProblemView } from './SearchProblemView';
 import { useOnlineSearch } from './useOnlineSearch';
 
 const LIBRARY_RESULT_LIMIT = 5;
+const MAP_RESULT_LIMIT = 8;
 
 function ResultSection({
   title,
@@ -70,10 +78,25 @@ export function TextSearchResults({
     [libraryQuery, language, origin],
   );
 
-  const hasOfflineResults = locations.length + libraryPlaces.length > 0;
+  const mapPlaces = usePlaceSearch({ text: settledText, origin, limit: MAP_RESULT_LIMIT }) ?? [];
+  const hasOfflineResults = locations.length + mapPlaces.length + libraryPlaces.length > 0;
 
   return (
     <>
+      {mapPlaces.length > 0 && (
+        <ResultSection title={t('map.offlineMaps.title')}>
+          <ListGroup>
+            {mapPlaces.map((place, index) => (
+              <MapPlaceRow
+                key={index}
+                place={place}
+                query={settledText}
+                onPress={() => onSelect(convertMapPlace(place, localization))}
+              />
+            ))}
+          </ListGroup>
+        </ResultSection>
+      )}
       {libraryPlaces.length > 0 && (
         <ResultSection title={t('targets.sources.library')}>
           <ListGroup>

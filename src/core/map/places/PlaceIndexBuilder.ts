@@ -1,0 +1,90 @@
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { PbfReader } from 'pbf';
+
+import { computeSphericalDistanceM } from '../../geodesy/distance';
+import type { LatLon } from '../../geodesy/LatLon';
+import { LANGUAGES } from '../../locale/Language';
+import { type TileAddress, unprojectFromTile } from '../tiles/tileGrid';
+import { createMapPlace, type FeatureProperties, isPlaceFeature, type PlaceKind } from './MapPlace';
+import { createPlaceIndex, type IndexedPlace, type PlaceIndex } from './PlaceIndex';
+
+/** OpenMapTiles layers. */
+export const PEAK_LAYER_NAMES = ['mountain_peak'];
+export const NAMED_LAYER_NAMES = [
+  ...PEAK_LAYER_NAMES,
+  'place',
+  'poi',
+  'water_name',
+  'waterway',
+  'transportation_name',
+  'aerodrome_label',
+];
+
+/** Features of one name and kind within this distance are one place, such as a street's segments. */
+const MERGE_DISTANCES_M: Partial<Record<PlaceKind, number>> = {
+  street: 2000,
+  path: 2000,
+  lift: 2000,
+  lake: 2000,
+  stream: 4000,
+  stop: 300,
+  drinkingWater: 20,
+};
+const DEFAULT_MERGE_DISTANCE_M = 100;
+
+/** The middle vertex. Null for a copy in the tile's buffer, which a neighbouring tile contains. */
+function locateFeature(feature: VectorTileFeature, tile: TileAddress): LatLon | null {
+  const { extent } = feature;
+  const vertices = feature.loadGeometry().at(0) ?? [];
+  const innerVertices = vertices.filter(({ x, y }) => x >= 0 && y >= 0 && x < extent && y < extent);
+  if (innerVertices.length === 0) {
+    return null;
+  }
+  const { x, y } = innerVertices[Math.floor(innerVertices.length / 2)];
+  return unprojectFromTile({ zoom: tile.zoom, x: tile.x + x / extent, y: tile.y + y / extent });
+}
+
+const TRANSLATION_KEYS = [...LANGUAGES, 'latin'].map((language) => `name:${language}`);
+
+function readTranslations(properties: FeatureProperties): IndexedPlace['translations'] {
+  const keys = TRANSLATION_KEYS.filter(
+    (key) => properties[key] !== undefined && properties[key] !== properties.name,
+  );
+  return keys.length === 0
+    ? undefined
+    : Object.fromEntries(keys.map((key) => [key, String(properties[key])]));
+}
+
+/** Collects the places of vector tiles. Of duplicates it keeps the first, so add detailed tiles first. */
+export class PlaceIndexBuilder {
+  private readonly placesByKindAndName = new Map<string, IndexedPlace[]>();
+
+  addTile(tile: TileAddress, bytes: Uint8Array, layerNames: readonly string[]): void {
+    const { layers } = new VectorTile(new PbfReader(bytes));
+    for (const layer of layerNames.flatMap((name) => layers[name] ?? [])) {
+      for (let index = 0; index < layer.length; index++) {
+        this.addFeature(layer.feature(index), tile);
+      }
+    }
+  }
+
+  buildIndex(): PlaceIndex {
+    return createPlaceIndex(Array.from(this.placesByKindAndName.values()).flat());
+  }
+
+  private addFeature(feature: VectorTileFeature, tile: TileAddress): void {
+    const { properties } = feature;
+    const position = isPlaceFeature(properties) ? locateFeature(feature, tile) : null;
+    if (position === null) {
+      return;
+    }
+    const place = createMapPlace(properties, position);
+    const key = `${place.kind} ${place.name}`;
+    const homonyms = this.placesByKindAndName.get(key) ?? [];
+    const mergeDistanceM = MERGE_DISTANCES_M[place.kind] ?? DEFAULT_MERGE_DISTANCE_M;
+    if (homonyms.every((other) => computeSphericalDistanceM(place, other) > mergeDistanceM)) {
+      homonyms.push(Object.assign(place, { translations: readTranslations(properties) }));
+      this.placesByKindAndName.set(key, homonyms);
+    }
+  }
+}

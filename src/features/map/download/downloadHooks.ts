@@ -1,0 +1,90 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import { type DownloadArea, exceedsTileLimit } from '../../../core/map/tiles/downloadArea';
+import { TileError, type TileFailure } from '../../../services/network/TileDownloader';
+import type { DownloadSize } from '../../../store/offlineMaps';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
+import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { useObservable } from '../../../ui/hooks/useObservable';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useTask } from '../../../ui/hooks/useTask';
+import { estimateDownloadSize } from '../model/download/requestTiles';
+import { type DownloadProgress, MAXIMUM_STREET_BYTE_COUNT } from '../model/download/writeMapFiles';
+import { useMapModel } from '../useMapModel';
+
+/** The map must rest this long before the estimate requests its sample. */
+const ESTIMATE_DELAY_MS = 400;
+
+export interface Estimate {
+  readonly size: DownloadSize | null;
+  readonly problem: TileFailure | 'too_large' | null;
+}
+
+export function useDownloadProgress(): DownloadProgress {
+  return useLiveReading(useMapModel().downloader.progress, (progress) => progress);
+}
+
+/** Read whenever the screen becomes active, as after the user has freed space. Null until known. */
+export function useFreeByteCount(): number | null {
+  const { fileStorage } = useRuntime().services;
+  const task = useCallback(
+    async () => ({ byteCount: await fileStorage.getFreeByteCount() }),
+    [fileStorage],
+  );
+  return useTask(useIsScreenActive() ? task : null).result?.byteCount ?? null;
+}
+
+/** Both fields are null while the size of the memoized `area` is being estimated. */
+export function useEstimate(area: DownloadArea): Estimate & { readonly retryEstimate: () => void } {
+  const { network, services } = useRuntime();
+  const isOffline = useObservable(network)?.isOnline === false;
+  const [result, setResult] = useState<(Estimate & { readonly area: DownloadArea }) | null>(null);
+  const currentResult = result?.area === area ? result : null;
+  const needsEstimate = currentResult === null && !isOffline;
+
+  useEffect(() => {
+    const source = services.mapRenderer.onlineSource;
+    if (!needsEstimate || source === null) {
+      return undefined;
+    }
+    const controller = new AbortController();
+
+    async function estimateArea(onlineSource: NonNullable<typeof source>): Promise<Estimate> {
+      if (exceedsTileLimit(area)) {
+        return { size: null, problem: 'too_large' };
+      }
+      try {
+        const size = await estimateDownloadSize(
+          services.tileDownloader,
+          onlineSource,
+          area,
+          controller.signal,
+        );
+        return {
+          size,
+          problem: size.streetByteCount > MAXIMUM_STREET_BYTE_COUNT ? 'too_large' : null,
+        };
+      } catch (error) {
+        return { size: null, problem: error instanceof TileError ? error.code : 'http_error' };
+      }
+    }
+
+    const timer = setTimeout(() => {
+      void estimateArea(source).then((estimate) => {
+        if (!controller.signal.aborted) {
+          setResult({ ...estimate, area });
+        }
+      });
+    }, ESTIMATE_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      controller.abort();
+    };
+  }, [area, needsEstimate, services]);
+
+  return {
+    size: currentResult?.size ?? null,
+    problem: isOffline ? 'unreachable' : (currentResult?.problem ?? null),
+    retryEstimate: () => setResult(null),
+  };
+}

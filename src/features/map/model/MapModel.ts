@@ -1,0 +1,45 @@
+import { createObservable, type MutableObservable } from '../../../core/state/Observable';
+import type {
+  DestinationAppearance,
+  LocatedDestination,
+  Place,
+} from '../../../runtime/destinations/Destination';
+import type { Runtime } from '../../../runtime/Runtime';
+import { MapDownloader } from './download/MapDownloader';
+import { PlaceCatalog } from './PlaceCatalog';
+import { TerrainModel } from './TerrainModel';
+
+export const UNSAVED_DESTINATION_ID = 'map-place';
+
+type UnsavedDestination = Place & DestinationAppearance;
+
+export interface MapModel {
+  readonly downloader: MapDownloader;
+  readonly terrain: TerrainModel;
+  readonly places: PlaceCatalog;
+  /** A place that the user navigates to without saving it, as `UNSAVED_DESTINATION_ID`. */
+  readonly unsavedDestination: MutableObservable<UnsavedDestination | null>;
+}
+
+export function createMapModel(runtime: Runtime): MapModel {
+  const unsavedDestination = createObservable<UnsavedDestination | null>(null);
+  runtime.destinations.registerSource(unsavedDestination, (place): LocatedDestination[] =>
+    place === null
+      ? []
+      : [
+          {
+            ...place,
+            id: UNSAVED_DESTINATION_ID,
+            kind: 'landmark',
+            showOnCompass: false,
+            showOnWatch: false,
+          },
+        ],
+  );
+  return {
+    downloader: new MapDownloader(runtime),
+    terrain: new TerrainModel(runtime),
+    places: new PlaceCatalog(runtime),
+    unsavedDestination,
+  };
+}

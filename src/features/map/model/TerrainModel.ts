@@ -1,0 +1,100 @@
+import type { LatLon } from '../../../core/geodesy/LatLon';
+import { formatTileKey, type TileAddress } from '../../../core/map/tiles/tileGrid';
+import {
+  type HeightGrid,
+  type ProfilePoint,
+  readGridAround,
+  readHeightM,
+  readProfile,
+} from '../../../core/terrain/HeightGrid';
+import {
+  decodeTerrarium,
+  type HeightTileReader,
+  listHorizonMargins,
+  TERRAIN_ZOOM,
+  type TileMargin,
+} from '../../../core/terrain/terrainTiles';
+import type { Runtime } from '../../../runtime/Runtime';
+import type { Services } from '../../../services/Services';
+import { getOfflineMapPath, type OfflineMap } from '../../../store/offlineMaps';
+import { openArchive } from './archiveFiles';
+
+/** A decoded tile takes 1 MB. The contours of one tile read nine. */
+const CACHED_TILE_COUNT = 12;
+const NEAREST_MARGIN: TileMargin = { zoom: TERRAIN_ZOOM, marginM: 4000 };
+
+/** Reads each tile from the first of `mapIds` that has it, through a least-recently-used cache. */
+export function createHeightTileReader(
+  { fileStorage, imageDecoder }: Pick<Services, 'fileStorage' | 'imageDecoder'>,
+  mapIds: readonly string[],
+): HeightTileReader {
+  const archives = mapIds.map((id) => openArchive(fileStorage, getOfflineMapPath(id, 'terrain')));
+  const cache = new Map<string, Float32Array>();
+
+  async function decodeTile(tile: TileAddress): Promise<Float32Array | null> {
+    for (const readTile of archives) {
+      const bytes = await readTile(tile);
+      if (bytes !== null) {
+        return decodeTerrarium(imageDecoder.decodeRgba(bytes));
+      }
+    }
+    return null;
+  }
+
+  return async (tile) => {
+    const key = formatTileKey(tile);
+    const heightsM = cache.get(key) ?? (await decodeTile(tile));
+    if (heightsM !== null) {
+      cache.delete(key);
+      cache.set(key, heightsM);
+    }
+    if (cache.size > CACHED_TILE_COUNT) {
+      const [oldestKey] = cache.keys();
+      cache.delete(oldestKey);
+    }
+    return heightsM;
+  };
+}
+
+/** The heights of all downloaded areas, in metres above mean sea level. It makes no request. */
+export class TerrainModel {
+  private reader: { maps: readonly OfflineMap[]; readTile: HeightTileReader } | null = null;
+
+  constructor(private readonly runtime: Pick<Runtime, 'services' | 'store'>) {}
+
+  /** Null outside the downloaded areas. A sharp summit reads about 20 m too low. */
+  readHeightM(position: LatLon): Promise<number | null> {
+    return readHeightM(this.getTileReader(), position);
+  }
+
+  /** The height every `spacingM` along `points`. The data has a resolution of about 30 m. */
+  readProfile(points: readonly LatLon[], spacingM: number): Promise<ProfilePoint[]> {
+    return readProfile(this.getTileReader(), points, spacingM);
+  }
+
+  /** The square that extends `extent.marginM` from `center`, at a zoom from 8 to 12. */
+  readGrid(center: LatLon, extent: TileMargin): Promise<HeightGrid> {
+    return readGridAround(this.getTileReader(), center, extent);
+  }
+
+  /**
+   * Five squares centred on `position`, finest first, that extend about 4, 10, 30, 60 and 150 km
+   * and take 25 MB together. Where one has no height, the next may.
+   */
+  async readSurroundings(position: LatLon): Promise<HeightGrid[]> {
+    const grids: HeightGrid[] = [];
+    for (const margin of [NEAREST_MARGIN, ...listHorizonMargins(position.lat)]) {
+      grids.push(await this.readGrid(position, margin));
+    }
+    return grids;
+  }
+
+  private getTileReader(): HeightTileReader {
+    const maps = this.runtime.store.offlineMaps.getValue();
+    if (this.reader?.maps !== maps) {
+      const mapIds = maps.filter(({ hasTerrain }) => hasTerrain).map(({ id }) => id);
+      this.reader = { maps, readTile: createHeightTileReader(this.runtime.services, mapIds) };
+    }
+    return this.reader.readTile;
+  }
+}

@@ -1,0 +1,50 @@
+import type { PlaceKind } from '../../../core/map/places/MapPlace';
+import type { TargetIcon } from '../../../store/targets';
+
+export const PLACE_ICON_NAMES = {
+  peak: 'image-filter-hdr',
+  saddle: 'slope-uphill',
+  hut: 'home',
+  shelter: 'home-roof',
+  campsite: 'tent',
+  drinkingWater: 'water',
+  lake: 'waves',
+  stream: 'waves',
+  city: 'city-variant-outline',
+  town: 'home-group',
+  village: 'home-group',
+  district: 'home-city-outline',
+  street: 'road-variant',
+  path: 'hiking',
+  lift: 'gondola',
+  station: 'train',
+  stop: 'bus',
+  parking: 'parking',
+  food: 'silverware-fork-knife',
+  lodging: 'bed',
+  health: 'hospital',
+  shop: 'shopping',
+  worship: 'star-four-points-outline',
+  sight: 'star',
+  park: 'tree',
+  place: 'map-marker',
+} as const satisfies Record<PlaceKind, string>;
+
+/** The icon of a target that is saved from a place. */
+export const PLACE_TARGET_ICONS: Partial<Record<PlaceKind, TargetIcon>> = {
+  peak: 'mountain',
+  saddle: 'mountain',
+  hut: 'home',
+  shelter: 'home',
+  campsite: 'tent',
+  drinkingWater: 'water',
+  lake: 'water',
+  stream: 'water',
+  city: 'city',
+  town: 'city',
+  village: 'city',
+  food: 'food',
+  lodging: 'bed',
+  worship: 'holySite',
+  sight: 'landmark',
+};
