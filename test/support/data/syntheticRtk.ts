@@ -5,9 +5,14 @@ import {
   convertEnuToEcef,
   convertGeodeticToEcef,
 } from '../../../src/core/geodesy/ecef';
+import { DEFAULT_IONOSPHERE_PARAMETERS } from '../../../src/core/gnss/atmosphere/ionosphere';
+import { EphemerisStore } from '../../../src/core/gnss/ephemeris/EphemerisStore';
 import { SPEED_OF_LIGHT_MPS } from '../../../src/core/gnss/model/constants';
 import { addSeconds } from '../../../src/core/gnss/model/GpsTime';
+import { createReceiverSite } from '../../../src/core/gnss/orbit/satelliteGeometry';
 import { PositioningEngine } from '../../../src/core/gnss/PositioningEngine';
+import { BaseStation } from '../../../src/core/gnss/rtk/BaseStation';
+import { computeSingleDifferences } from '../../../src/core/gnss/rtk/singleDifferences';
 import {
   addVectors,
   computeNorm,
@@ -86,4 +91,19 @@ export function solveEpochs(roverEpochs, baseEpochs, engine = createEngine()) {
       }
     );
   });
+}
+
+/** One epoch's single differences at the rover's true position, without GLONASS, strongest first. */
+export function simulatePhases() {
+  const [base] = simulateEpochs({ seed: 1, epochCount: 1 });
+  const [rover] = simulateEpochs({ seed: 3, epochCount: 1, startEnuM: { x: 300, y: 0, z: 0 } });
+  const ephemerides = new EphemerisStore();
+  listSyntheticEphemerides(START_TIME).forEach((ephemeris) => ephemerides.addEphemeris(ephemeris));
+  const baseStation = new BaseStation();
+  baseStation.setPosition(base.positionEcefM);
+  baseStation.addEpoch(base);
+  const pairedEpoch = baseStation.pairEpoch(rover, ephemerides, DEFAULT_IONOSPHERE_PARAMETERS);
+  return computeSingleDifferences(pairedEpoch, createReceiverSite(rover.positionEcefM))
+    .filter(({ signalId }) => !signalId.startsWith('R'))
+    .sort((a, b) => a.noise.carrierPhaseM - b.noise.carrierPhaseM);
 }

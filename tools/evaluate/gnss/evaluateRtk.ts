@@ -11,7 +11,7 @@ import { findRtkSets, readRtkRecording, type RtkSet } from './rtkSets';
 import { type EpochError, readRtkReference, type RtkScore, scoreRtk } from './scoreRtk';
 
 interface RtkTargets {
-  readonly correctFixPercent: number;
+  readonly correctFixPercent?: number;
   readonly falseFixCount: number;
   readonly firstFixS?: number;
   readonly p95M?: number;
@@ -27,7 +27,10 @@ const TARGETS: Readonly<Record<string, RtkTargets>> = {
   'rtk-static-1m': STATIC_TARGETS,
   'rtk-static-5km': STATIC_TARGETS,
   'rtk-f9p-drive': { correctFixPercent: 97, falseFixCount: 0, firstFixS: 5 },
-  'rtk-mosaic-urban': { correctFixPercent: 72, falseFixCount: 4 },
+  'rtk-mosaic-urban': { correctFixPercent: 92, falseFixCount: 1 },
+  'rtk-netr9-odaiba': { correctFixPercent: 78, falseFixCount: 0 },
+  'rtk-f9p-whampoa': { correctFixPercent: 60, falseFixCount: 0 },
+  'rtk-f9p-tsim-sha-tsui': { falseFixCount: 0, p95M: 3.6 },
 };
 
 /** Fewer epochs give no meaningful percentile. */
@@ -44,6 +47,7 @@ function createFigures(score: RtkScore, targets: RtkTargets): Figure[] {
       value: score.correctFixPercent,
       unit: '%',
       minimum: targets.correctFixPercent,
+      isHigherBetter: true,
     },
     { label: 'false fixes', value: score.falseFixCount, maximum: targets.falseFixCount },
     { label: 'first fix', value: score.firstFixS, unit: 's', maximum: targets.firstFixS },

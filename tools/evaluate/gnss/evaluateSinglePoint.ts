@@ -6,18 +6,18 @@ import type { Figure } from '../../report/figures';
 import { compareEphemerides } from '../rtcm/compareDecodedData';
 import type { SuiteContext } from '../SuiteContext';
 import { findDataFile } from './dataFiles';
+import { evaluateSourceSelection } from './evaluateSourceSelection';
 import {
   computeCoveragePercent,
   computeErrorPercentileM,
-  type HorizontalError,
   MINIMUM_COVERAGE_PERCENT,
 } from './horizontalErrors';
 import { findPhoneSets, type PhoneSet } from './phoneSets';
 import { scoreSinglePoint, type SinglePointScore } from './scoreSinglePoint';
 
-const ERROR_TARGETS = new Map([
-  ['android-static-duty-cycled', { p50M: 1.4, p95M: 2.5 }],
-  ['android-static-carrier-phase', { p50M: 1, p95M: 2 }],
+const ERROR_TARGETS = new Map<string, { p50M: number; p95M: number; accuracyP50M?: number }>([
+  ['android-static-duty-cycled', { p50M: 1.4, p95M: 2.5, accuracyP50M: 3.5 }],
+  ['android-static-carrier-phase', { p50M: 1, p95M: 2, accuracyP50M: 3.5 }],
   ['android-static-portland', { p50M: 2.7, p95M: 6 }],
   ['android-pixel7-walk', { p50M: 2, p95M: 7 }],
   ['android-unisoc-street', { p50M: 5, p95M: 11 }],
@@ -27,7 +27,7 @@ const MINIMUM_SOLVED_PERCENT = 97;
 
 function createSetFigures(setName: string, { errors, solvedPercent }: SinglePointScore): Figure[] {
   const targets = ERROR_TARGETS.get(setName);
-  const figures: Figure[] = [
+  return [
     {
       label: 'error p50',
       value: computeErrorPercentileM(errors, 50),
@@ -50,15 +50,15 @@ function createSetFigures(setName: string, { errors, solvedPercent }: SinglePoin
       label: 'displayed accuracy p50',
       value: computeMedian(errors.map(({ accuracyM }) => accuracyM)),
       unit: 'm',
+      maximum: targets?.accuracyP50M,
     },
     {
       label: 'error within displayed accuracy',
       value: computeCoveragePercent(errors),
       unit: '%',
-      isHigherBetter: true,
+      minimum: MINIMUM_COVERAGE_PERCENT,
     },
   ];
-  return figures.map((figure) => ({ ...figure, label: `${setName}: ${figure.label}` }));
 }
 
 /** Compares the ephemerides in a recording's navigation messages with another decoder's. */
@@ -73,32 +73,20 @@ function evaluateDecodedEphemerides(set: PhoneSet, { roverRecords }: Recording):
       .flatMap(({ ephemeris }) => ephemeris ?? []),
     readEphemerides(expectedPath),
   );
-  const label = `${set.name}: ephemerides decoded as expected`;
+  const label = 'ephemerides decoded as expected';
   return [{ label, value: expectedCount - mismatches.length, minimum: expectedCount }];
 }
 
 /** Scores every phone recording in `dataDirectory` that has a truth. */
 export function evaluateSinglePoint({ dataDirectory, writeOutput }: SuiteContext): Figure[] {
-  const figures: Figure[] = [];
-  const positionErrors: HorizontalError[] = [];
-  for (const set of findPhoneSets(dataDirectory)) {
+  return findPhoneSets(dataDirectory).flatMap((set) => {
     const recording = readRecording(set.roverPath, set.navigationPath);
     const results = solveRecording(recording);
     writeOutput(`gnss/${set.name}.csv`, formatSolutionsCsv(results));
-    const score = scoreSinglePoint(recording, results, set.reference);
-    figures.push(...createSetFigures(set.name, score));
-    figures.push(...evaluateDecodedEphemerides(set, recording));
-    if (set.reference.hasPositions) {
-      positionErrors.push(...score.errors);
-    }
-  }
-  if (positionErrors.length > 0) {
-    figures.push({
-      label: 'phone sets: error within displayed accuracy',
-      value: computeCoveragePercent(positionErrors),
-      unit: '%',
-      minimum: MINIMUM_COVERAGE_PERCENT,
-    });
-  }
-  return figures;
+    return [
+      ...createSetFigures(set.name, scoreSinglePoint(recording, results, set.reference)),
+      ...evaluateSourceSelection(set, results),
+      ...evaluateDecodedEphemerides(set, recording),
+    ].map((figure) => ({ ...figure, label: `${set.name}: ${figure.label}` }));
+  });
 }

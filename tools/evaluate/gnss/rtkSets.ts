@@ -9,6 +9,8 @@ interface SurveyedPositions {
   readonly basePositionEcefM: Vector3;
   /** Absent for a moving rover. */
   readonly roverPositionEcefM?: Vector3;
+  /** Replaces the usual limit of a correct fix's 3D error where the truth is less accurate. */
+  readonly maximumFixErrorM?: number;
 }
 
 /** A recording of a rover and a base station. */
@@ -39,6 +41,15 @@ const SURVEYED_POSITIONS: Readonly<Record<string, SurveyedPositions>> = {
   },
   'rtk-f9p-drive': { basePositionEcefM: { x: -1283433.936, y: -4713073.293, z: 4090105.087 } },
   'rtk-mosaic-urban': { basePositionEcefM: { x: -3817680.7301, y: 3562839.5234, z: 3650159.2418 } },
+  'rtk-netr9-odaiba': { basePositionEcefM: { x: -3961904.9228, y: 3348993.7822, z: 3698211.7504 } },
+  'rtk-f9p-whampoa': {
+    basePositionEcefM: { x: -2421567.8916, y: 5384910.5631, z: 2404264.3943 },
+    maximumFixErrorM: 2,
+  },
+  'rtk-f9p-tsim-sha-tsui': {
+    basePositionEcefM: { x: -2414266.9197, y: 5386768.9868, z: 2407460.0314 },
+    maximumFixErrorM: 2,
+  },
 };
 
 /** Returns the known sets whose files are in `dataDirectory`. */

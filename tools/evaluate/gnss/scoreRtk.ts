@@ -40,7 +40,11 @@ const TIME_RESOLUTION_S = 0.1;
 const SNAKE_CASE_COLUMNS = ['gps_time_of_week_s', 'ecef_x_m', 'ecef_y_m', 'ecef_z_m'];
 const TITLE_COLUMNS = ['GPS TOW (s)', 'ECEF X (m)', 'ECEF Y (m)', 'ECEF Z (m)'];
 
-export function readRtkReference({ roverPath, roverPositionEcefM }: RtkSet): RtkReference {
+export function readRtkReference({
+  roverPath,
+  roverPositionEcefM,
+  maximumFixErrorM = MAXIMUM_KINEMATIC_FIX_ERROR_M,
+}: RtkSet): RtkReference {
   if (roverPositionEcefM !== undefined) {
     return {
       maximumFixErrorM: MAXIMUM_STATIC_FIX_ERROR_M,
@@ -58,7 +62,7 @@ export function readRtkReference({ roverPath, roverPositionEcefM }: RtkSet): Rtk
     positions.set(Math.round(timeOfWeekS / TIME_RESOLUTION_S), { x, y, z });
   }
   return {
-    maximumFixErrorM: MAXIMUM_KINEMATIC_FIX_ERROR_M,
+    maximumFixErrorM,
     findPositionEcefM: (time) => positions.get(Math.round(time.timeOfWeekS / TIME_RESOLUTION_S)),
   };
 }

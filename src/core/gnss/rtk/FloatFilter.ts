@@ -16,9 +16,14 @@ import {
   OBSTRUCTED_VARIANCE_FACTOR,
   ObstructionDetector,
 } from '../single-point/ObstructionDetector';
+import { AmbiguityResolver } from './AmbiguityResolver';
 import { AmbiguityTracker } from './AmbiguityTracker';
 import type { PositionEstimate } from './PositionEstimate';
-import { applyPseudorangeUpdate } from './pseudorangeUpdate';
+import {
+  applyPseudorangeUpdate,
+  type MedianResiduals,
+  selectDirectSignals,
+} from './pseudorangeUpdate';
 import { hasCarrierPhase, type SingleDifference } from './singleDifferences';
 import { StateRegistry } from './StateRegistry';
 
@@ -56,9 +61,9 @@ function predictFloatStates(filter: KalmanFilter, intervalS: number): void {
 export const FIXED_PSEUDORANGE_INTERVAL_S = 4.5;
 
 // Pseudoranges within the correlation time count as one measurement. That time grows from 4 s to
-// 30 s, because tracking noise averages out in seconds and multipath remains.
+// 15 s, because tracking noise averages out in seconds and multipath remains.
 const INITIAL_CORRELATION_TIME_S = 4;
-const FINAL_CORRELATION_TIME_S = 30;
+const FINAL_CORRELATION_TIME_S = 15;
 
 // Some pseudorange errors never average out. A covariance without them favours wrong integers.
 const PERSISTENT_ERROR_M = 0.15;
@@ -70,7 +75,7 @@ const RESIDUAL_AVERAGING_TIME_S = 30;
 /** Multipliers of the persistent position error along east, north and up. */
 const AXIS_ERROR_FACTORS = [1, 1, 2];
 
-const MAXIMUM_FIX_AGE_S = 15;
+const MAXIMUM_FIX_AGE_S = 60;
 /** Doubles the standard deviation of the previous fix, because consecutive fixes share multipath. */
 const FIX_DEVIATION_FACTOR = 2;
 
@@ -82,11 +87,12 @@ export class FloatFilter {
   private readonly filter = createFloatStates();
   private readonly registry = new StateRegistry(this.filter);
   private readonly ambiguityTracker = new AmbiguityTracker(this.filter, this.registry);
+  private readonly ambiguityResolver = new AmbiguityResolver();
   private readonly obstructionDetector = new ObstructionDetector();
   private elapsedS = 0;
   private pseudorangeElapsedS = 0;
   private ionosphereErrorM = 0;
-  private meanResidualM = 0;
+  private readonly meanResidualsM: MedianResiduals = { allSignals: 0, strongSignals: 0 };
   private site: ReceiverSite;
   private latestFix: { readonly positionEcefM: Vector3; readonly elapsedS: number } | null = null;
 
@@ -124,7 +130,7 @@ export class FloatFilter {
       FINAL_CORRELATION_TIME_S,
     );
     const correlatedEpochCount = intervalS === 0 ? 1 : Math.max(1, correlationTimeS / intervalS);
-    const residualM = applyPseudorangeUpdate(this.filter, this.registry, differences, {
+    const residualsM = applyPseudorangeUpdate(this.filter, this.registry, differences, {
       intervalS,
       varianceFactor: correlatedEpochCount * (isObstructed ? OBSTRUCTED_VARIANCE_FACTOR : 1),
     });
@@ -133,14 +139,18 @@ export class FloatFilter {
         ? 1
         : intervalS / (Math.min(this.elapsedS, RESIDUAL_AVERAGING_TIME_S) + intervalS);
     this.ionosphereErrorM = selectMedian(differences.map(({ noise }) => noise.ionosphereM));
-    this.meanResidualM += fraction * (residualM - this.meanResidualM);
+    for (const signals of ['allSignals', 'strongSignals'] as const) {
+      this.meanResidualsM[signals] +=
+        fraction * (residualsM[signals] - this.meanResidualsM[signals]);
+    }
   }
 
-  getFloatEstimate(): PositionEstimate {
+  /** The residuals of `strongSignals` give the likely error, and those of `allSignals` a cautious one. */
+  getFloatEstimate(signals: keyof MedianResiduals): PositionEstimate {
     const { offsetEnuM, covarianceM2 } = this.getEstimate(POSITION_STATES);
     const errorM = Math.hypot(
       PERSISTENT_ERROR_M,
-      MULTIPATH_ERROR_FACTOR * this.meanResidualM,
+      MULTIPATH_ERROR_FACTOR * this.meanResidualsM[signals],
       IONOSPHERE_ERROR_FACTOR * this.ionosphereErrorM,
     );
     return {
@@ -157,8 +167,22 @@ export class FloatFilter {
     return getStateVector(this.filter, VELOCITY_STATES);
   }
 
+  /** Call after `applyDifferences`. Returns the position with confirmed integers, or null. */
+  resolveFix(differences: readonly SingleDifference[]): PositionEstimate | null {
+    const resolution = this.ambiguityResolver.resolveAmbiguities(
+      selectDirectSignals(this.filter, this.registry, differences).filter(hasCarrierPhase),
+      this.getFloatEstimate('strongSignals'),
+      this.getPropagatedFix(),
+    );
+    if (resolution === null) {
+      return null;
+    }
+    this.recordFix(resolution.position);
+    return resolution.isConfirmed ? resolution.position : null;
+  }
+
   /** The latest fixed position plus the movement since. Null without a recent fix. */
-  getPropagatedFix(): PositionEstimate | null {
+  private getPropagatedFix(): PositionEstimate | null {
     if (this.latestFix === null || this.elapsedS - this.latestFix.elapsedS > MAXIMUM_FIX_AGE_S) {
       return null;
     }
@@ -172,7 +196,7 @@ export class FloatFilter {
   }
 
   /** Leaves the float estimate unchanged, so that a false fix cannot corrupt it. */
-  recordFix({ offsetEnuM, covarianceM2 }: PositionEstimate): void {
+  private recordFix({ offsetEnuM, covarianceM2 }: PositionEstimate): void {
     this.latestFix = {
       positionEcefM: this.convertOffsetToEcef(offsetEnuM),
       elapsedS: this.elapsedS,

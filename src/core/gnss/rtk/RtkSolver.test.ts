@@ -67,6 +67,24 @@ describe('ambiguity resolution', () => {
     expectCorrectFixes(solveEpochs(rover, BASE));
   });
 
+  test('stays fixed when a third of the satellites arrive only by reflection', () => {
+    const rover = modifyObservations(
+      ROVER,
+      ({ satelliteId, pseudorangeM, carrierPhaseCycles, cn0DbHz }, epochIndex) => {
+        const satelliteNumber = Number(satelliteId.slice(1));
+        return (
+          epochIndex >= 3 &&
+          satelliteNumber % 3 === 0 && {
+            pseudorangeM: pseudorangeM + 20 + satelliteNumber,
+            carrierPhaseCycles: carrierPhaseCycles + 100.13 * satelliteNumber,
+            cn0DbHz: cn0DbHz - 1,
+          }
+        );
+      },
+    );
+    expectCorrectFixes(solveEpochs(rover, BASE));
+  });
+
   test('fixes a rover without Doppler', () => {
     expectCorrectFixes(
       solveEpochs(

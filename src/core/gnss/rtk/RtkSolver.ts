@@ -8,12 +8,8 @@ import { computeRedundancyFactor } from '../single-point/AccuracyEstimator';
 import type { PairedEpoch } from './BaseStation';
 import { FIXED_PSEUDORANGE_INTERVAL_S, FloatFilter } from './FloatFilter';
 import type { PositionEstimate } from './PositionEstimate';
-import { resolveAmbiguities } from './resolveAmbiguities';
-import {
-  computeSingleDifferences,
-  hasCarrierPhase,
-  type SingleDifference,
-} from './singleDifferences';
+import type { MedianResiduals } from './pseudorangeUpdate';
+import { computeSingleDifferences, type SingleDifference } from './singleDifferences';
 
 // Values with no stated source were chosen on the recordings of docs/accuracy/rtk.md.
 
@@ -40,8 +36,12 @@ function convertEstimate(
   };
 }
 
-function createFloatSolution(filter: FloatFilter, codeSolution: Solution): Solution {
-  const estimate = convertEstimate(filter, filter.getFloatEstimate());
+function createFloatSolution(
+  filter: FloatFilter,
+  codeSolution: Solution,
+  signals: keyof MedianResiduals,
+): Solution {
+  const estimate = convertEstimate(filter, filter.getFloatEstimate(signals));
   const redundancyFactor = computeRedundancyFactor(codeSolution.satellites);
   return {
     ...codeSolution,
@@ -69,12 +69,7 @@ function processDifferences(
     return null;
   }
   filter.applyDifferences(differences, intervalS);
-  const phases = differences.filter(hasCarrierPhase);
-  const fix = resolveAmbiguities(phases, filter.getFloatEstimate(), filter.getPropagatedFix());
-  if (fix !== null) {
-    filter.recordFix(fix);
-  }
-  return fix;
+  return filter.resolveFix(differences);
 }
 
 /** The epoch's time minus the rover's clock bias. */
@@ -153,11 +148,14 @@ export class RtkSolver {
       this.resetFilter();
       return codeResult;
     }
-    const floatSolution = createFloatSolution(filter, codeSolution);
+    const floatSolution = createFloatSolution(filter, codeSolution, 'strongSignals');
     if (isDivergent(floatSolution, codeSolution)) {
       this.resetFilter();
     } else if (floatSolution.accuracyM < codeSolution.accuracyM) {
-      return { solution: { ...floatSolution, fixType: 'float' } };
+      const cautiousSolution = createFloatSolution(filter, codeSolution, 'allSignals');
+      const { accuracyM, verticalAccuracyM } =
+        cautiousSolution.accuracyM < codeSolution.accuracyM ? cautiousSolution : codeSolution;
+      return { solution: { ...floatSolution, accuracyM, verticalAccuracyM, fixType: 'float' } };
     }
     return { solution: { ...codeSolution, fixType: 'float' } };
   }

@@ -1,7 +1,5 @@
 import { computeDotProduct, scaleVector, subtractVectors, type Vector3 } from '../../math/vector3';
 import { SPEED_OF_LIGHT_MPS } from '../model/constants';
-import { getSatelliteSystem } from '../model/SatelliteId';
-import { getBand } from '../model/signals';
 import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
 
@@ -28,23 +26,12 @@ export interface FloatAmbiguities {
 /** Differences beyond the best 24 are of weak signals, and search time is cubic in their count. */
 const MAXIMUM_DIFFERENCE_COUNT = 24;
 
-/**
- * Signals of one group have the same phase delay in each receiver. GPS and QZSS share groups, except
- * on L2, where receivers disagree about a shift of a quarter cycle.
- */
-function getGroupKey({ rover, base }: PhaseDifference): string {
-  const { satelliteId, signalCode } = rover.observation;
-  const delayGroup =
-    getBand(signalCode) === '2' ? getSatelliteSystem(satelliteId) : rover.signalBand.biasIndex;
-  return delayGroup + signalCode + base.observation.signalCode;
-}
-
 /** `phases` are sorted, the least noisy first. The first of each group becomes its reference. */
 export function formDoubleDifferences(phases: readonly PhaseDifference[]): DoubleDifference[] {
   const references = new Map<string, PhaseDifference>();
   const differences: DoubleDifference[] = [];
   for (const phase of phases) {
-    const groupKey = getGroupKey(phase);
+    const { groupKey } = phase;
     const reference = references.get(groupKey);
     if (reference === undefined) {
       references.set(groupKey, phase);

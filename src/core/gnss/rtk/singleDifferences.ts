@@ -3,6 +3,8 @@ import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
 import { computeTroposphereSlantFactor } from '../atmosphere/troposphere';
 import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import { subtractTimes } from '../model/GpsTime';
+import { getSatelliteSystem } from '../model/SatelliteId';
+import { getBand } from '../model/signals';
 import type { ReceiverSite } from '../orbit/satelliteGeometry';
 import { computeSignalResiduals, type SignalResidual } from '../single-point/signalResiduals';
 import type { PairedEpoch } from './BaseStation';
@@ -17,6 +19,8 @@ import type { ReceiverPair } from './pairSatellites';
 export interface SingleDifference extends ReceiverPair<SignalResidual> {
   /** Identifies the satellite and both tracking modes. */
   readonly signalId: string;
+  /** Phases with equal keys differ by whole cycles. */
+  readonly groupKey: string;
   readonly pseudorangeM: number;
   readonly carrierPhaseM: number | null;
   /** The derivative of both measurements by the rover's position. */
@@ -48,6 +52,17 @@ export function hasCarrierPhase(difference: SingleDifference): difference is Pha
 
 export function countSatellites(phases: readonly PhaseDifference[]): number {
   return new Set(phases.map(({ rover }) => rover.observation.satelliteId)).size;
+}
+
+/**
+ * Signals of one group have the same phase delay in each receiver. GPS and QZSS share groups, except
+ * on L2, where receivers disagree about a shift of a quarter cycle.
+ */
+function getGroupKey(rover: SignalResidual, base: SignalResidual): string {
+  const { satelliteId, signalCode } = rover.observation;
+  const delayGroup =
+    getBand(signalCode) === '2' ? getSatelliteSystem(satelliteId) : rover.signalBand.biasIndex;
+  return delayGroup + signalCode + base.observation.signalCode;
 }
 
 function computeGradientEnu({ geometry }: SignalResidual): Vector3 {
@@ -86,6 +101,7 @@ export function computeSingleDifferences(
         rover,
         base,
         signalId: rover.signalId + base.observation.signalCode,
+        groupKey: getGroupKey(rover, base),
         pseudorangeM,
         carrierPhaseM:
           rover.carrierPhaseM === null || base.carrierPhaseM === null

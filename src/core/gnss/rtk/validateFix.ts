@@ -18,9 +18,9 @@ const MAXIMUM_FIX_DEVIATION_M = 0.1;
 const EXCESS_VARIANCE_EXPONENT = 1.5;
 
 const SIGNIFICANCE_LEVEL = 1e-3;
-/** A rover with a float deviation above 3 m repeats the test for hours, so its level is stricter. */
+const CONCLUSIVE_SIGNIFICANCE_LEVEL = 1e-7;
+/** Above a float deviation of 3 m, a rover repeats the test for hours, so it needs a conclusive fit. */
 const NOISY_FLOAT_DEVIATION_M = 3;
-const NOISY_SIGNIFICANCE_LEVEL = 1e-7;
 
 const CONTRADICTION_SIGNIFICANCE_LEVEL = 0.05;
 const MAXIMUM_COST_EXCESS = 3;
@@ -83,15 +83,18 @@ function countSubsets(keptCount: number, excludedCount: number): number {
 }
 
 /** The additional test of a fix that no earlier fix supports. */
-export function isCandidateSignificant(
+export function rateSignificance(
   candidate: FixCandidate,
   excludedCount: number,
   floatEstimate: PositionEstimate,
-): boolean {
+): 'insignificant' | 'significant' | 'conclusive' {
   const probability =
     computeRandomFitProbability(candidate) * countSubsets(candidate.ambiguityCount, excludedCount);
+  if (probability <= CONCLUSIVE_SIGNIFICANCE_LEVEL) {
+    return 'conclusive';
+  }
   const isNoisy = computeDeviationM(floatEstimate) > NOISY_FLOAT_DEVIATION_M;
-  return probability <= (isNoisy ? NOISY_SIGNIFICANCE_LEVEL : SIGNIFICANCE_LEVEL);
+  return probability <= SIGNIFICANCE_LEVEL && !isNoisy ? 'significant' : 'insignificant';
 }
 
 /** True when `alternative` fits the same phases significantly better with other integers. */
@@ -111,4 +114,17 @@ export function arePositionsConsistent(a: PositionEstimate, b: PositionEstimate)
     computeNorm(subtractVectors(a.offsetEnuM, b.offsetEnuM)) <=
     MAXIMUM_NORMALIZED_DISTANCE * Math.hypot(computeDeviationM(a), computeDeviationM(b))
   );
+}
+
+/** Weighs each axis by its own variance, because the float height is far less certain. */
+export function isNearFloatEstimate(
+  fix: PositionEstimate,
+  floatEstimate: PositionEstimate,
+): boolean {
+  const { x, y, z } = subtractVectors(fix.offsetEnuM, floatEstimate.offsetEnuM);
+  const normalizedOffsets = [x, y, z].map(
+    (offsetM, axis) =>
+      offsetM / Math.sqrt(fix.covarianceM2[axis][axis] + floatEstimate.covarianceM2[axis][axis]),
+  );
+  return Math.hypot(...normalizedOffsets) <= MAXIMUM_NORMALIZED_DISTANCE;
 }

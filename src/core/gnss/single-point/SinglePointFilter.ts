@@ -180,7 +180,9 @@ export class SinglePointFilter {
       velocityEnuMps: getStateVector(filter, VELOCITY_STATES),
       satellites: solutionSatellites,
       ...this.accuracyEstimator.estimateAccuracy(filter, {
+        signals,
         pseudorangeResidualsM: residualsM,
+        isStationary,
         satellites: solutionSatellites,
         intervalS,
       }),
