@@ -19,10 +19,17 @@ export interface KnownPosition extends LatLon, PlaceEvidence {
 
 const MAXIMUM_NAME_LENGTH = 200;
 
+const PLACE_PURPOSES = ['position', 'planning'] as const;
+
+/** A `position` substitutes for a missing fix. The user is not at a `planning` place. */
+export type PlacePurpose = (typeof PLACE_PURPOSES)[number];
+
 /** The place that the user has chosen for the sky and the Qibla. */
 export interface SkyPlace extends LatLon, PlaceEvidence {
   /** Null for typed coordinates. */
   readonly name: string | null;
+  /** A place without one serves both purposes. */
+  readonly purpose?: PlacePurpose;
   /** The time of the choice. */
   readonly unixTimeMs: number;
 }
@@ -31,5 +38,6 @@ export const skyPlaceSchema: ObjectSchema<Omit<SkyPlace, keyof PlaceEvidence>> =
   lat: latitudeSchema,
   lon: longitudeSchema,
   name: string().max(MAXIMUM_NAME_LENGTH).nullable().defined(),
+  purpose: string().oneOf(PLACE_PURPOSES).optional(),
   unixTimeMs: number().required(),
 });

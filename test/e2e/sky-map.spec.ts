@@ -1,10 +1,11 @@
 import type { Page } from '@playwright/test';
 
 import type { Phone } from '../support/browser/Phone';
+import { LUXOR } from '../support/data/skySites';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/screens/pointingScreens';
-import { getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
+import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
 
 /** The line of sight on a screen of 390 × 844 dp. */
 const CENTER = { x: 195, y: 371 };
@@ -62,6 +63,34 @@ test('warns before it guides to the Sun', async ({ openApp, page }) => {
 
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(guidance).toBeVisible();
+});
+
+test('warns of the real Sun while a distant place is chosen for planning', async ({
+  openApp,
+  page,
+}) => {
+  // Jupiter is 12° from the Sun, which is up in Paris and has set in Luxor.
+  const phone = await openSkyTab(openApp, { unixTimeMs: Date.parse('2027-08-15T19:30+02:00') });
+  await choosePlace(phone, { ...LUXOR, name: 'Luxor', purpose: 'planning' });
+
+  await getButton(phone, /^Jupiter,/).click();
+  await getButton(phone, 'Point to it').click();
+
+  await expect(page.getByText('Never look at the Sun')).toBeVisible();
+});
+
+test('guides from the fix while a distant place is chosen for planning', async ({
+  openApp,
+  page,
+}) => {
+  const phone = await openSkyTab(openApp, { unixTimeMs: Date.parse('2027-07-29T09:00+02:00') });
+  await choosePlace(phone, { ...LUXOR, name: 'Luxor', purpose: 'planning' });
+
+  await getButton(phone, /^Jupiter,/).click();
+  await getButton(phone, 'Point to it').click();
+
+  // In Luxor it is about 25° up, which is the altitude of the Sun in Paris.
+  await expect(page.getByRole('group', { name: /^Height, \d degrees above/ })).toBeVisible();
 });
 
 test('follows the phone again after a drag', async ({ openApp, page }) => {
@@ -125,6 +154,26 @@ test.describe('at another time', () => {
 
     await expect(page.getByText(/^Facing \d+° · \d+° up/)).toBeVisible();
     await expect(locateMap(page, 'Space Station')).toBeVisible();
+  });
+
+  test('guides the phone, not the centred view', async ({ openApp, page }) => {
+    const phone = await openSkyTab(openApp);
+    await openClosePair(phone);
+
+    await getButton(phone, 'Guide me to it').click();
+
+    await expect(page.getByText(/^Jupiter: \d+° away/)).toBeVisible();
+    expect(await phone.simulator.getEventDetails('haptic')).not.toContain('pulse');
+  });
+
+  test('leaves a planned place for guidance', async ({ openApp, page }) => {
+    const phone = await openSkyTab(openApp);
+    await choosePlace(phone, { ...LUXOR, name: 'Luxor', purpose: 'planning' });
+    await openClosePair(phone);
+
+    await getButton(phone, 'Guide me to it').click();
+
+    await expect(page.getByText('Jupiter: 55° away')).toBeVisible();
   });
 
   test('returns to the present', async ({ openApp, page }) => {

@@ -67,7 +67,7 @@ test('sheets', async ({ openApp, captureScreen }) => {
   await page.mouse.move(160, 300, { steps: 3 });
   await page.mouse.up();
   await searchSkyMap(phone, t('skyObjects.satellites.iss'));
-  await page.getByText(t('skyMap.aim.found', { name: t('skyObjects.satellites.iss') })).waitFor();
+  await getButton(phone, t('skyMap.guide')).waitFor();
   await captureScreen('11-satellite');
 });
 
@@ -87,7 +87,7 @@ test('a close pair at its time', async ({ openApp, captureScreen }) => {
 test('an eclipse at a chosen place', async ({ openApp, captureScreen }) => {
   const phone = await openSkyTab(openApp);
   const { page, t } = phone;
-  await choosePlace(phone, { ...LUXOR, name: 'Luxor' });
+  await choosePlace(phone, { ...LUXOR, name: 'Luxor', purpose: 'planning' });
   await selectSkyTab(phone, 'events');
   await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
   await getButton(phone, t('sky.events.solarEclipse.total')).click();

@@ -70,7 +70,10 @@ export interface Constellation extends EquatorialPosition {
   readonly lines: readonly (readonly EquatorialPosition[])[];
 }
 
-export type FixedObject = Star | DeepSkyObject | Constellation;
+/** The centre of the Milky Way, which is too extended to have a magnitude. */
+export type GalacticCenter = Omit<DeepSkyObject, 'magnitude'>;
+
+export type FixedObject = Star | DeepSkyObject | GalacticCenter | Constellation;
 
 /** `id` is unique across all kinds. */
 export type SkyObject = SolarSystemBody | FixedObject | Satellite;

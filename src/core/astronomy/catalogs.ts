@@ -8,6 +8,7 @@ import {
   type Constellation,
   type DeepSkyObject,
   type EquatorialPosition,
+  type GalacticCenter,
   type SkyObject,
   SOLAR_SYSTEM_BODIES,
   type Star,
@@ -20,6 +21,22 @@ export interface MilkyWaySample extends EquatorialPosition {
   /** In (0, 1], where 1 is the brightest star cloud. */
   readonly brightness: number;
 }
+
+export const GALACTIC_CENTER: GalacticCenter = {
+  kind: 'deepSky',
+  id: 'galacticCenter',
+  designation: 'Sgr A*',
+  alternateDesignation: null,
+  names: {
+    en: 'Milky Way centre',
+    ar: 'مركز درب التبانة',
+    fr: 'Centre de la Voie lactée',
+    es: 'Centro de la Vía Láctea',
+  },
+  type: 'galaxy',
+  rightAscensionDeg: 266.417,
+  declinationDeg: -29.008,
+};
 
 // Only functions refer to the JSON modules, so that Metro evaluates each one on its first use.
 
@@ -80,6 +97,8 @@ function selectCatalog(objectId: string, satellites: readonly Satellite[]): read
       return getMessierObjects();
     case 'constellation':
       return getConstellations();
+    case GALACTIC_CENTER.id:
+      return [GALACTIC_CENTER];
     case 'satellite':
       return satellites;
     default:

@@ -40,21 +40,44 @@ function computeUtcOffsetMs(unixTimeMs: number, timeZone: string): number {
   return Date.UTC(year, month - 1, day, normalizeHour(hour, text), minute) - minuteTimeMs;
 }
 
-export function computeEpochDay(unixTimeMs: number, timeZone: string): number {
-  return Math.floor((unixTimeMs + computeUtcOffsetMs(unixTimeMs, timeZone)) / MS_PER_DAY);
+/** The local date and time of day, as milliseconds since 1970-01-01 00:00 on the same clock. */
+function computeLocalTimeMs(unixTimeMs: number, timeZone: string): number {
+  return unixTimeMs + computeUtcOffsetMs(unixTimeMs, timeZone);
 }
 
-export function computeDayStartTimeMs(epochDay: number, timeZone: string): number {
-  const utcMidnightMs = epochDay * MS_PER_DAY;
-  // The offsets differ around a clock change, which in some zones skips or repeats midnight.
+/** A repeated `localTimeMs` gives its first occurrence; a skipped one moves forward by the gap. */
+function resolveLocalTimeMs(localTimeMs: number, timeZone: string): number {
   const candidateTimesMs = [-MS_PER_DAY, MS_PER_DAY].map(
-    (shiftMs) => utcMidnightMs - computeUtcOffsetMs(utcMidnightMs + shiftMs, timeZone),
+    (shiftMs) => localTimeMs - computeUtcOffsetMs(localTimeMs + shiftMs, timeZone),
   );
   const earlierTimeMs = Math.min(...candidateTimesMs);
   const laterTimeMs = Math.max(...candidateTimesMs);
-  return earlierTimeMs === laterTimeMs || computeEpochDay(earlierTimeMs, timeZone) === epochDay
+  return earlierTimeMs === laterTimeMs ||
+    computeLocalTimeMs(earlierTimeMs, timeZone) === localTimeMs
     ? earlierTimeMs
     : laterTimeMs;
+}
+
+export function computeEpochDay(unixTimeMs: number, timeZone: string): number {
+  return Math.floor(computeLocalTimeMs(unixTimeMs, timeZone) / MS_PER_DAY);
+}
+
+export function computeDayStartTimeMs(epochDay: number, timeZone: string): number {
+  return resolveLocalTimeMs(epochDay * MS_PER_DAY, timeZone);
+}
+
+/** The times in `interval` at which the local time of day is a multiple of `stepMs`. */
+export function listClockTimesMs(
+  interval: TimeInterval,
+  stepMs: number,
+  timeZone: string,
+): number[] {
+  const [firstIndex, endIndex] = [interval.startTimeMs, interval.endTimeMs].map((timeMs) =>
+    Math.ceil(computeLocalTimeMs(timeMs, timeZone) / stepMs),
+  );
+  return Array.from({ length: endIndex - firstIndex }, (_, index) =>
+    resolveLocalTimeMs((firstIndex + index) * stepMs, timeZone),
+  );
 }
 
 /** From local midnight to local midnight: 23 or 25 hours on the day of a clock change. */
@@ -76,12 +99,8 @@ export function formatUtcOffset(unixTimeMs: number, timeZone: string): string {
   return `UTC${offsetMinutes > 0 ? '+' : '−'}${hourCount}${minuteCount > 0 ? `:${minuteCount}` : ''}`;
 }
 
-/**
- * Returns the time of day of `unixTimeMs` on `epochDay`. It is measured back from the end of the
- * day, so that a daylight-saving change in the early morning does not shift an evening time.
- */
+/** The time on `epochDay` that has the local time of day of `unixTimeMs`. */
 export function moveToEpochDay(unixTimeMs: number, epochDay: number, timeZone: string): number {
-  const sourceDay = computeDayInterval(computeEpochDay(unixTimeMs, timeZone), timeZone);
-  const { startTimeMs, endTimeMs } = computeDayInterval(epochDay, timeZone);
-  return Math.max(startTimeMs, endTimeMs - (sourceDay.endTimeMs - unixTimeMs));
+  const shiftMs = (epochDay - computeEpochDay(unixTimeMs, timeZone)) * MS_PER_DAY;
+  return resolveLocalTimeMs(computeLocalTimeMs(unixTimeMs, timeZone) + shiftMs, timeZone);
 }

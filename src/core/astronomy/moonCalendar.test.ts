@@ -48,3 +48,12 @@ test('the winter full moon stays up at a polar site', () => {
     setTimeMs: null,
   });
 });
+
+test('after moonset, today keeps its own rise and set', () => {
+  const nowMs = Date.parse('2027-01-11T21:30+01:00');
+
+  const details = computeMoonDetails(FIRST_EPOCH_DAY + 10, PARIS, 'Europe/Paris', nowMs);
+
+  expect(Math.abs(details.riseTimeMs - Date.parse('2027-01-11T10:25+01:00'))).toBeLessThan(60_000);
+  expect(Math.abs(details.setTimeMs - Date.parse('2027-01-11T21:11+01:00'))).toBeLessThan(60_000);
+});

@@ -3,31 +3,37 @@ import { MoonPhase as computePhaseLongitudeDeg } from 'astronomy-engine';
 import type { LatLon } from '../geodesy/LatLon';
 import { normalizeDegrees, toRadians } from '../math/angles';
 import { MS_PER_DAY } from '../units/time';
-import { computeDayInterval, computeDayStartTimeMs } from './civilTime';
+import { computeDayInterval, computeDayStartTimeMs, computeEpochDay } from './civilTime';
 import {
   computeMoonPhase,
   findMoonQuarterTimeMs,
   MOON_QUARTERS,
   type MoonPhase,
+  type MoonPhaseName,
   type MoonQuarter,
   selectIntermediatePhase,
 } from './moonPhase';
-import { findRiseAndSet, findRiseAndSetWithin, type RiseAndSet } from './riseAndSet';
+import { findRiseAndSetWithin, type RiseAndSet } from './riseAndSet';
 import { getBody } from './SkyObject';
-import { containsTime } from './timeSearch';
+import { containsTime, type TimeInterval } from './timeSearch';
 
 const MONTHS_PER_YEAR = 12;
+
+interface NamedMoonPhase extends MoonPhase {
+  /** It is constant throughout a local day. */
+  readonly name: MoonPhaseName;
+}
 
 export interface MoonDay {
   readonly epochDay: number;
   /** The phase in the middle of the day. Its name is that of `quarter`, if there is one. */
-  readonly phase: MoonPhase;
+  readonly phase: NamedMoonPhase;
   /** The quarter that occurs during this local day. */
   readonly quarter: MoonQuarter | null;
 }
 
 export interface MoonDetails extends RiseAndSet {
-  readonly phase: MoonPhase;
+  readonly phase: NamedMoonPhase;
   /** Time since the last new moon; 0 throughout the day of one. */
   readonly ageDays: number;
 }
@@ -71,7 +77,21 @@ export function listMoonDays(epochMonth: number, timeZone: string): MoonDay[] {
   );
 }
 
-/** For the day of `nowMs`, the values at that time; for another day, those of its middle. */
+function computeMoonDay(epochDay: number, { startTimeMs, endTimeMs }: TimeInterval): MoonDay {
+  return createMoonDay(
+    epochDay,
+    computePhaseLongitudeDeg(new Date(startTimeMs)),
+    computePhaseLongitudeDeg(new Date(endTimeMs)),
+  );
+}
+
+/** The name that the calendar gives to the local day of `unixTimeMs`. */
+export function findMoonPhaseName(unixTimeMs: number, timeZone: string): MoonPhaseName {
+  const epochDay = computeEpochDay(unixTimeMs, timeZone);
+  return computeMoonDay(epochDay, computeDayInterval(epochDay, timeZone)).phase.name;
+}
+
+/** The rise and set within `epochDay`. Phase and age are those of `nowMs`, or of another day's middle. */
 export function computeMoonDetails(
   epochDay: number,
   location: LatLon,
@@ -83,15 +103,9 @@ export function computeMoonDetails(
   const { startTimeMs, endTimeMs } = interval;
   const isToday = containsTime(interval, nowMs);
   const timeMs = isToday ? nowMs : (startTimeMs + endTimeMs) / 2;
-  const day = createMoonDay(
-    epochDay,
-    computePhaseLongitudeDeg(new Date(startTimeMs)),
-    computePhaseLongitudeDeg(new Date(endTimeMs)),
-  );
+  const day = computeMoonDay(epochDay, interval);
   return {
-    ...(isToday
-      ? findRiseAndSet(moon, location, nowMs)
-      : findRiseAndSetWithin(moon, location, interval)),
+    ...findRiseAndSetWithin(moon, location, interval),
     phase: { ...computeMoonPhase(timeMs), name: day.phase.name },
     ageDays:
       day.quarter === 'new'

@@ -2,7 +2,7 @@ import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
 import { selectNearest } from '../geodesy/selectNearest';
 import type { Language } from '../locale/Language';
-import { normalizeSearchText } from '../text/normalizeSearchText';
+import { LEADING_ARTICLE, normalizeSearchText } from '../text/normalizeSearchText';
 import { getLibraryEntries, type LibraryEntry, translateEntry } from './libraryEntries';
 import type { LibraryCategory, LibraryPlace } from './LibraryPlace';
 import { createExactPattern, createPrefixPattern, createSearchKey } from './LibraryTable';
@@ -23,8 +23,6 @@ export interface LibrarySearchResult {
   /** Number of matches before `limit` is applied. */
   readonly totalCount: number;
 }
-
-const LEADING_ARTICLE = /^(the|l|le|la|les|el|los|las) /;
 
 /** Design decision: the library has no city boundaries, so a city extends 30 km from its centre. */
 const CITY_RADIUS_M = 30_000;

@@ -43,6 +43,9 @@ const LETTER_REPLACEMENTS: Readonly<Partial<Record<string, string>>> = {
 const UNFOLDED_CHARACTER = /[^a-z0-9 \u0627\u0628\u062a-\u063a\u0641-\u0648\u064a]/g;
 const REPEATED_SPACES = / {2,}/g;
 
+/** An English, French or Spanish article at the start of normalized text. */
+export const LEADING_ARTICLE = /^(the|l|le|la|les|el|los|las) /;
+
 /** Caches `foldCharacter`, because `String.prototype.normalize` is slow on Hermes. */
 const foldedCharacters = new Map<string, string>();
 

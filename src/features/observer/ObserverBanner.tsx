@@ -55,7 +55,12 @@ export function ObserverBanner({
           style={style}
         />
       )}
-      {isChoosing && <PlaceChooser onDismiss={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <PlaceChooser
+          purpose={observer.isPlanned ? 'planning' : 'position'}
+          onDismiss={() => setIsChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocationOff } from '../../runtime/position/PositionState';
-import type { SkyPlace } from '../../store/storedPositions';
+import type { PlacePurpose, SkyPlace } from '../../store/storedPositions';
 import { AnnouncedText } from '../../ui/components/AppText';
 import { ListRow } from '../../ui/components/ListRow';
 import { LocationBanner } from '../../ui/components/LocationBanner';
@@ -16,8 +16,13 @@ import { BottomSheet } from '../../ui/overlays/BottomSheet';
 import { describeLocationError } from '../targets/locationTexts';
 import { listSuggestedPlaces, searchPlaceOptions } from './model/searchPlaceOptions';
 
+interface PlaceChooserProps {
+  readonly purpose: PlacePurpose;
+  readonly onDismiss: () => void;
+}
+
 /** A sheet that stores a library place or typed coordinates as the observer, or clears the choice. */
-export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }): ReactElement {
+export function PlaceChooser({ purpose, onDismiss }: PlaceChooserProps): ReactElement {
   const { services, store } = useRuntime();
   const localization = useLocalization();
   const { t } = localization;
@@ -37,12 +42,16 @@ export function PlaceChooser({ onDismiss }: { readonly onDismiss: () => void }):
 
   function storePlace(place: Omit<SkyPlace, 'unixTimeMs'> | null): void {
     const unixTimeMs = services.clock.getUnixTimeMs();
-    store.skyPlace.setValue(place && { ...place, unixTimeMs, deviceTimeZone: timeZone });
+    store.skyPlace.setValue(place && { ...place, purpose, unixTimeMs, deviceTimeZone: timeZone });
     onDismiss();
   }
 
   return (
-    <BottomSheet title={t('skyObjects.observer.choose')} onDismiss={onDismiss}>
+    <BottomSheet
+      title={t('skyObjects.observer.choose')}
+      subtitle={t(`skyObjects.observer.purposes.${purpose}`)}
+      onDismiss={onDismiss}
+    >
       <SearchField
         placeholder={t('skyObjects.observer.search')}
         value={text}

@@ -11,8 +11,7 @@ import { ListGroup } from '../../ui/components/ListGroup';
 import { Reading } from '../../ui/components/Reading';
 import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useSettings } from '../../ui/hooks/useSettings';
-import { type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
+import type { QiblaGuidance } from './useQiblaGuidance';
 
 function describeReference(
   reference: CelestialReference | null,
@@ -38,7 +37,6 @@ interface QiblaCardProps {
 export function QiblaCard({ guidance, position }: QiblaCardProps): ReactElement {
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { northRef } = useSettings();
   const unixTimeMs = useUnixTimeMs(MS_PER_MINUTE);
   const { trueBearingDeg, distanceM } = guidance.qibla;
   const reference = useMemo(
@@ -51,8 +49,8 @@ export function QiblaCard({ guidance, position }: QiblaCardProps): ReactElement 
         <Reading
           size="small"
           align="center"
-          label={t(`qibla.bearing.${northRef}`)}
-          quantity={formatter.formatBearing(selectQiblaBearingDeg(guidance, northRef))}
+          label={t(`qibla.bearing.${guidance.northRef}`)}
+          quantity={formatter.formatBearing(guidance.bearingDeg)}
         />
         <Reading
           size="small"

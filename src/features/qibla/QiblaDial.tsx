@@ -8,7 +8,6 @@ import { TurnArrow } from '../../ui/guidance/turnIndicators';
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useSettings } from '../../ui/hooks/useSettings';
 import { Dial } from '../../ui/instruments/dial/Dial';
 import { computeFaceRadius, type DialPartProps } from '../../ui/instruments/dial/dialGeometry';
 import { DialIndex } from '../../ui/instruments/dial/DialIndex';
@@ -34,8 +33,7 @@ interface QiblaDialProps extends DialPartProps {
 export function QiblaDial({ guidance, radius }: QiblaDialProps): ReactElement {
   const theme = useAppTheme();
   const localization = useLocalization();
-  const { northRef } = useSettings();
-  const { qibla, compass, declinationDeg, turn, alignment } = guidance;
+  const { qibla, compass, declinationDeg, northRef, turn, alignment } = guidance;
   const [trueHeadingDeg, setTrueHeading] = useAnimatedAngle();
   useLiveListener(compass, (state) => {
     if (state !== null) {

@@ -9,7 +9,7 @@ import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
-import { hasUnusableCompass, type QiblaGuidance, selectQiblaBearingDeg } from './useQiblaGuidance';
+import { hasUnusableCompass, type QiblaGuidance } from './useQiblaGuidance';
 
 interface QiblaInstructionProps {
   readonly guidance: QiblaGuidance;
@@ -17,10 +17,9 @@ interface QiblaInstructionProps {
 
 function Instruction({ guidance }: QiblaInstructionProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const { northRef } = useSettings();
   const { turn, alignment, isReliable } = guidance;
   if (turn === null) {
-    const bearing = formatter.formatBearing(selectQiblaBearingDeg(guidance, northRef)).text;
+    const bearing = formatter.formatBearing(guidance.bearingDeg).text;
     return <InstructionLine text={t('qibla.face', { bearing })} />;
   }
   switch (alignment) {

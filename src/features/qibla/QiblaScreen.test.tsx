@@ -14,8 +14,8 @@ const QUESTION = 'Where are you now?';
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-async function renderQibla(simulatorState = FACING_QIBLA_IN_LONDON) {
-  const { simulator, advanceTime } = await renderApp({ simulatorState });
+async function renderQibla(simulatorState = FACING_QIBLA_IN_LONDON, settings = {}) {
+  const { simulator, advanceTime } = await renderApp({ simulatorState, settings });
 
   async function runSensors() {
     await fireEvent(screen.getByTestId('qibla-view'), 'layout', {
@@ -102,4 +102,14 @@ test('gives no turn under strong magnetic interference', async () => {
 
   expect(screen.getByText('Magnetic interference')).toBeOnTheScreen();
   expect(screen.queryByText(/^Turn/)).toBeNull();
+});
+
+test('shows and speaks the same bearing from magnetic north', async () => {
+  const { simulator } = await renderQibla(
+    { ...NEW_YORK, hasMagnetometer: false },
+    { northRef: 'magnetic' },
+  );
+
+  expect(screen.getByText(/^Face 71°/)).toBeOnTheScreen();
+  expect(simulator.getEventDetails('announcement').join()).toMatch(/71 degrees.*magnetic north/);
 });

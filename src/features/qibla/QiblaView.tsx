@@ -133,7 +133,9 @@ export function QiblaView(): ReactElement {
   return (
     <View testID="qibla-view" style={styles.container} onLayout={handleLayout}>
       {renderContent()}
-      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+      {isChoosingPlace && (
+        <PlaceChooser purpose="position" onDismiss={() => setIsChoosingPlace(false)} />
+      )}
     </View>
   );
 }

@@ -11,13 +11,13 @@ import type { QiblaGuidance } from './useQiblaGuidance';
 const PULSE_INTERVAL_MS = 2000;
 
 function describeInstruction(
-  { qibla, turn, alignment }: QiblaGuidance,
+  { bearingDeg, northRef, turn, alignment }: QiblaGuidance,
   localization: Localization,
 ): string {
   const { t, formatter } = localization;
   if (turn === null) {
-    const bearing = formatter.formatBearing(qibla.trueBearingDeg).spokenText;
-    return t('qibla.spokenBearing', { bearing });
+    const bearing = formatter.formatBearing(bearingDeg).spokenText;
+    return t(`qibla.spokenBearing.${northRef}`, { bearing });
   }
   return alignment === 'none'
     ? t('qibla.spokenTurn', { instruction: describeTurn(turn.angleDeg, localization).spokenText })

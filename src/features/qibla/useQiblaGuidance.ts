@@ -18,6 +18,7 @@ import type { NorthReference } from '../../store/settings';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useSettings } from '../../ui/hooks/useSettings';
 import { useDeclinationDeg } from '../../ui/orientation/useDeclinationDeg';
 import type { Observer } from '../observer/model/Observer';
 import { useObserverName } from '../observer/useObserver';
@@ -28,6 +29,9 @@ export interface QiblaGuidance {
   readonly qibla: Qibla;
   readonly compass: CompassObservable;
   readonly declinationDeg: number;
+  readonly northRef: NorthReference;
+  /** The bearing that is shown and spoken, from `northRef`. */
+  readonly bearingDeg: number;
   /** Null without a usable heading, and where `qibla` has no bearing. */
   readonly turn: Turn | null;
   /** `unconfirmed`: within the tolerance, but the heading or the position is too uncertain. */
@@ -45,15 +49,9 @@ export function hasUnusableCompass({ turn, headingProblem }: QiblaGuidance): boo
   return turn === null && headingProblem !== null;
 }
 
-export function selectQiblaBearingDeg(
-  { qibla, declinationDeg }: QiblaGuidance,
-  northRef: NorthReference,
-): number {
-  return qibla.trueBearingDeg - (northRef === 'magnetic' ? declinationDeg : 0);
-}
-
 export function useQiblaGuidance(observer: Observer): QiblaGuidance {
   const runtime = useRuntime();
+  const { northRef } = useSettings();
   const { status, position } = usePositionState();
   const declinationDeg = useDeclinationDeg(observer);
   const compass = useMemo(
@@ -90,5 +88,16 @@ export function useQiblaGuidance(observer: Observer): QiblaGuidance {
   const alignedState = compassReading.isReliable ? 'confirmed' : 'unconfirmed';
   const alignment = turn?.isOnCourse ? alignedState : 'none';
   const place = storedPlace && { name, ageMs: storedPlace.ageMs };
-  return { qibla, compass, declinationDeg, turn, alignment, place, ...compassReading };
+  const bearingDeg = qibla.trueBearingDeg - (northRef === 'magnetic' ? declinationDeg : 0);
+  return {
+    qibla,
+    compass,
+    declinationDeg,
+    northRef,
+    bearingDeg,
+    turn,
+    alignment,
+    place,
+    ...compassReading,
+  };
 }

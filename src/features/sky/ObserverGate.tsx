@@ -33,7 +33,9 @@ export function ObserverGate({ children }: ObserverGateProps): ReactElement {
           {children({ observer, nowMs })}
         </Fragment>
       )}
-      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+      {isChoosingPlace && (
+        <PlaceChooser purpose="position" onDismiss={() => setIsChoosingPlace(false)} />
+      )}
     </>
   );
 }

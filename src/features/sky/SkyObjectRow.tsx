@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 
 import { computeHorizontalPosition } from '../../core/astronomy/horizontalPosition';
-import { computeMoonPhase } from '../../core/astronomy/moonPhase';
+import { findMoonPhaseName } from '../../core/astronomy/moonCalendar';
 import { findRiseAndSet } from '../../core/astronomy/riseAndSet';
 import type { SkyObject } from '../../core/astronomy/SkyObject';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
@@ -14,6 +14,7 @@ import { useAppNavigation } from '../../ui/navigation/routes';
 import type { Observer } from '../observer/model/Observer';
 import { SkyObjectGlyph } from './glyphs/SkyObjectGlyph';
 import { formatSkyObjectName, formatSkyObjectType } from './model/skyNames';
+import type { SkyViewProps } from './ObserverGate';
 import { describeRiseAndSet, useStackedPhrases } from './riseAndSetText';
 import { RowValue } from './RowValue';
 import { describeElementAge } from './satellites/describeElementAge';
@@ -28,11 +29,12 @@ interface SkyObjectRowProps {
 
 function formatTitleSuffix(
   object: SkyObject,
-  nowMs: number,
+  { observer, nowMs }: SkyViewProps,
   localization: Localization,
 ): string | null {
   if (object.id === 'moon') {
-    return localization.t(`skyObjects.phases.${computeMoonPhase(nowMs).name}`).toLowerCase();
+    const phaseName = findMoonPhaseName(nowMs, observer.timeZone);
+    return localization.t(`skyObjects.phases.${phaseName}`).toLowerCase();
   }
   if (object.kind === 'deepSky') {
     return object.names
@@ -49,24 +51,25 @@ export const SkyObjectRow = memo(function SkyObjectRow({
 }: SkyObjectRowProps): ReactElement {
   const localization = useLocalization();
   const navigation = useAppNavigation();
-  const { formatAltitude, formatAzimuth, formatTime } = useSkyFormatter(observer);
+  const skyFormatter = useSkyFormatter(observer);
   const nowMs = useUnixTimeMs(
     object.kind === 'satellite' ? SATELLITE_UPDATE_INTERVAL_MS : MS_PER_MINUTE,
   );
 
   const name = formatSkyObjectName(object, localization);
-  const suffix = formatTitleSuffix(object, nowMs, localization);
+  const suffix = formatTitleSuffix(object, { observer, nowMs }, localization);
   const position = computeHorizontalPosition(object, observer, nowMs);
-  const altitude = position && formatAltitude(position.altitudeDeg);
-  const azimuth = position && formatAzimuth(position.azimuthDeg);
+  const altitude = position && skyFormatter.formatAltitude(position.altitudeDeg);
+  const azimuth = position && skyFormatter.formatAzimuth(position.azimuthDeg);
   const subtitle =
     object.kind === 'satellite'
       ? describeElementAge(object.epochTimeMs, nowMs, localization)
       : describeRiseAndSet(
           object,
           findRiseAndSet(object, observer, nowMs),
+          nowMs,
           localization.t,
-          formatTime,
+          skyFormatter,
         );
   const displayedSuffix = useStackedPhrases(suffix === null ? '' : ` · ${suffix}`);
   const displayedSubtitle = useStackedPhrases(subtitle);

@@ -83,7 +83,9 @@ export function SkyScreen(): ReactElement {
         onSelect={setTab}
       />
       <TabContent tab={tab} />
-      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+      {isChoosingPlace && (
+        <PlaceChooser purpose="planning" onDismiss={() => setIsChoosingPlace(false)} />
+      )}
     </Screen>
   );
 }

@@ -16,8 +16,8 @@ export interface SkyFormatter {
   /** "Fri 22 Jan". */
   formatDay(unixTimeMs: number): string;
   formatDayAndTime(unixTimeMs: number): string;
-  /** The time alone within 18 hours of `nowMs`, otherwise with its weekday. */
-  formatUpcomingTime(unixTimeMs: number, nowMs: number): string;
+  /** The time alone within 18 hours of `nowMs`; otherwise with "tomorrow", "yesterday" or a weekday. */
+  formatNearTime(unixTimeMs: number, nowMs: number): string;
   /** "today", "tomorrow" or "in 8 days". */
   formatRelativeDay(unixTimeMs: number, nowMs: number): string;
   /** "38° up" or "12° below". */
@@ -39,6 +39,9 @@ export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {
     formatter.formatDateTime(roundTime(unixTimeMs, MS_PER_MINUTE), { ...options, timeZone });
   const formatDay = (unixTimeMs: number): string =>
     formatDate(unixTimeMs, { weekday: 'short', day: 'numeric', month: 'short' });
+  const countDays = (unixTimeMs: number, nowMs: number): number =>
+    computeEpochDay(roundTime(unixTimeMs, MS_PER_MINUTE), timeZone) -
+    computeEpochDay(nowMs, timeZone);
 
   return {
     formatTime,
@@ -54,12 +57,19 @@ export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {
       }),
     formatDayAndTime: (unixTimeMs) =>
       t('units.dayAndTime', { day: formatDay(unixTimeMs), time: formatTime(unixTimeMs) }),
-    formatUpcomingTime: (unixTimeMs, nowMs) =>
-      unixTimeMs - nowMs <= MAXIMUM_UNDATED_DELAY_MS
-        ? formatTime(unixTimeMs)
-        : `${formatDate(unixTimeMs, { weekday: 'short' })} ${formatTime(unixTimeMs)}`,
+    formatNearTime(unixTimeMs, nowMs) {
+      const time = formatTime(unixTimeMs);
+      const isNear = Math.abs(unixTimeMs - nowMs) <= MAXIMUM_UNDATED_DELAY_MS;
+      const dayCount = isNear ? 0 : countDays(unixTimeMs, nowMs);
+      if (dayCount === 0) {
+        return time;
+      }
+      return Math.abs(dayCount) === 1
+        ? t(dayCount > 0 ? 'sky.days.tomorrowAt' : 'sky.days.yesterdayAt', { time })
+        : `${formatDate(unixTimeMs, { weekday: 'short' })} ${time}`;
+    },
     formatRelativeDay(unixTimeMs, nowMs) {
-      const count = computeEpochDay(unixTimeMs, timeZone) - computeEpochDay(nowMs, timeZone);
+      const count = countDays(unixTimeMs, nowMs);
       return count > 1
         ? t('sky.days.future', { count })
         : t(count === 1 ? 'sky.days.tomorrow' : 'sky.days.today');

@@ -1,6 +1,7 @@
 import { WGS84_SEMI_MAJOR_AXIS_M } from '../../geodesy/earthModel';
 import { convertEcefToEnu } from '../../geodesy/ecef';
 import type { LatLon } from '../../geodesy/LatLon';
+import { normalizeSignedDegrees } from '../../math/angles';
 import {
   addVectors,
   computeCrossProduct,
@@ -25,6 +26,7 @@ import { findDarkIntervals } from '../night';
 import { getBody } from '../SkyObject';
 import { findMinimumTimeMs, findPositiveIntervals, type TimeInterval } from '../timeSearch';
 import { createTopocentricTrajectory, type Trajectory } from '../trajectory';
+import { isFeatured } from './elementAge';
 import { computeSatelliteEcefKm } from './propagation';
 import type { Satellite } from './Satellite';
 
@@ -56,6 +58,10 @@ export interface SatellitePass {
 const MINIMUM_PASS_DURATION_MS = 30 * MS_PER_SECOND;
 /** Revolutions per day at a height of 2,000 km, the conventional limit of low Earth orbit. */
 const MINIMUM_LOW_ORBIT_MEAN_MOTION = 11.25;
+
+/** Design values: they allow for a docked craft whose elements are days older than its station's. */
+const DOCKED_TIME_TOLERANCE_MS = MS_PER_MINUTE;
+const DOCKED_ANGLE_TOLERANCE_DEG = 5;
 
 /** Predicts passes over one place, within weeks of `referenceTimeMs`. */
 export class PassPredictor {
@@ -144,7 +150,28 @@ export function isInLowOrbit({ elements }: Satellite): boolean {
   return elements.MEAN_MOTION >= MINIMUM_LOW_ORBIT_MEAN_MOTION;
 }
 
-/** The arcs in which a low satellite is sunlit and above 10° in a dark sky, in time order. */
+function isSamePass(first: SatellitePass, second: SatellitePass): boolean {
+  return (['start', 'end'] as const).every(
+    (stage) =>
+      Math.abs(first[stage].timeMs - second[stage].timeMs) <= DOCKED_TIME_TOLERANCE_MS &&
+      Math.abs(normalizeSignedDegrees(first[stage].azimuthDeg - second[stage].azimuthDeg)) <=
+        DOCKED_ANGLE_TOLERANCE_DEG,
+  );
+}
+
+/** Each module and docked craft of a station has its own catalogue number. */
+function omitDockedCraft(passes: readonly SatellitePass[]): SatellitePass[] {
+  const featuredPasses = passes.filter(({ satellite }) => isFeatured(satellite));
+  return passes.filter(
+    (pass) =>
+      isFeatured(pass.satellite) || !featuredPasses.some((other) => isSamePass(pass, other)),
+  );
+}
+
+/**
+ * The arcs in which a low satellite is sunlit and above 10° in a dark sky, in time order. A station
+ * and its docked craft give one pass.
+ */
 export function* findVisiblePasses(
   satellites: readonly Satellite[],
   location: LatLon,
@@ -160,7 +187,7 @@ export function* findVisiblePasses(
       yield index / lowSatellites.length;
     }
   }
-  return passes
+  return omitDockedCraft(passes)
     .filter(({ start, end }) => end.timeMs - start.timeMs >= MINIMUM_PASS_DURATION_MS)
     .sort((first, second) => first.start.timeMs - second.start.timeMs);
 }

@@ -6,8 +6,9 @@ import { FEATURED_SATELLITES, type Satellite } from './Satellite';
 const MAXIMUM_FRESH_AGE_MS = 14 * MS_PER_DAY;
 export const MAXIMUM_ELEMENT_AGE_MS = 30 * MS_PER_DAY;
 
-/** `stale` elements give a position with a warning; `expired` elements give none. */
-type ElementFreshness = 'fresh' | 'stale' | 'expired';
+/** Best first. `stale` elements give a position with a warning; `expired` elements give none. */
+const FRESHNESS_LEVELS = ['fresh', 'stale', 'expired'] as const;
+type ElementFreshness = (typeof FRESHNESS_LEVELS)[number];
 
 export interface ElementSummary {
   /** The median over the usable satellites, or over all of them when none is usable. */
@@ -15,6 +16,8 @@ export interface ElementSummary {
   readonly freshness: ElementFreshness;
   readonly usableCount: number;
   readonly expiredCount: number;
+  /** The first featured satellite whose elements are less fresh than `freshness`. */
+  readonly outdatedSatellite: Satellite | null;
 }
 
 /** Uses the absolute age, because the error of SGP4 grows both before and after the epoch. */
@@ -35,6 +38,10 @@ export function selectUsableSatellites(
   );
 }
 
+export function isFeatured({ id }: Satellite): boolean {
+  return id in FEATURED_SATELLITES;
+}
+
 /** `satellites` must not be empty. */
 export function summarizeElements(
   satellites: readonly Satellite[],
@@ -43,9 +50,15 @@ export function summarizeElements(
   const usableSatellites = selectUsableSatellites(satellites, unixTimeMs);
   const sample = usableSatellites.length > 0 ? usableSatellites : satellites;
   const epochTimeMs = computeMedian(sample.map((satellite) => satellite.epochTimeMs));
+  const freshness =
+    usableSatellites.length > 0 ? classifyEpoch(epochTimeMs, unixTimeMs) : 'expired';
+  const isLessFresh = (satellite: Satellite): boolean =>
+    FRESHNESS_LEVELS.indexOf(classifyEpoch(satellite.epochTimeMs, unixTimeMs)) >
+    FRESHNESS_LEVELS.indexOf(freshness);
   return {
     epochTimeMs,
-    freshness: usableSatellites.length > 0 ? classifyEpoch(epochTimeMs, unixTimeMs) : 'expired',
+    freshness,
+    outdatedSatellite: satellites.filter(isFeatured).find(isLessFresh) ?? null,
     usableCount: usableSatellites.length,
     expiredCount: satellites.length - usableSatellites.length,
   };
@@ -61,7 +74,8 @@ export function sortSatellites(satellites: readonly Satellite[]): Satellite[] {
 
 /**
  * Adds `newSatellites` to the unexpired `oldSatellites`. Of two element sets for one satellite, the
- * one whose epoch is nearer to `unixTimeMs` stays, so an old file never replaces newer data.
+ * one whose epoch is nearer to `unixTimeMs` stays, so an old file never replaces newer data. A
+ * featured satellite also stays once expired, so that its age is reported.
  */
 export function mergeSatellites(
   oldSatellites: readonly Satellite[],
@@ -70,7 +84,10 @@ export function mergeSatellites(
 ): Satellite[] {
   const computeAgeMs = ({ epochTimeMs }: Satellite): number => Math.abs(unixTimeMs - epochTimeMs);
   const satellitesById = new Map<string, Satellite>();
-  for (const satellite of selectUsableSatellites(oldSatellites, unixTimeMs).concat(newSatellites)) {
+  const keptSatellites = oldSatellites.filter(
+    (satellite) => isFeatured(satellite) || computeAgeMs(satellite) <= MAXIMUM_ELEMENT_AGE_MS,
+  );
+  for (const satellite of keptSatellites.concat(newSatellites)) {
     const previous = satellitesById.get(satellite.id);
     if (previous === undefined || computeAgeMs(satellite) <= computeAgeMs(previous)) {
       satellitesById.set(satellite.id, satellite);

@@ -123,5 +123,41 @@ test('the summary age ignores expired sets while another is usable', () => {
     freshness: 'fresh',
     usableCount: 1,
     expiredCount: 2,
+    outdatedSatellite: null,
   });
 });
+
+test.each([20, 40])(
+  'the summary reports a Space Station of %d days among fresh sets',
+  (ageDays) => {
+    const station = createAgedSatellite(25544, ageDays);
+    const satellites = mergeSatellites(
+      [station],
+      [createAgedSatellite(1, 0), createAgedSatellite(2, 0)],
+      EPOCH_MS,
+    );
+
+    expect(summarizeElements(satellites, EPOCH_MS).outdatedSatellite).toBe(station);
+  },
+);
+
+test.each([
+  { leadDeg: 0, expected: [25544] },
+  { leadDeg: 0.5, expected: [25544] },
+  { leadDeg: 20, expected: [25544, 36086] },
+])(
+  'a craft $leadDeg° ahead of the Space Station gives passes of $expected',
+  ({ leadDeg, expected }) => {
+    const craft = createSatellite({
+      ...ISS_RECORD,
+      NORAD_CAT_ID: 36086,
+      MEAN_ANOMALY: ISS_RECORD.MEAN_ANOMALY + leadDeg,
+    });
+
+    const passes = completeWork(findVisiblePasses([craft, ISS], PARIS, createInterval(12)));
+
+    expect(new Set(passes.map(({ satellite }) => satellite.elements.NORAD_CAT_ID))).toEqual(
+      new Set(expected),
+    );
+  },
+);

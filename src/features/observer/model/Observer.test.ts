@@ -39,3 +39,18 @@ test.each([
     );
   },
 );
+
+test.each([
+  { purpose: 'position', priority: 'chosenPlace', unixTimeMs: 0, expected: 'lastKnown' },
+  { purpose: 'position', priority: 'chosenPlace', unixTimeMs: 2000, expected: 'chosen' },
+  { purpose: 'position', priority: 'currentFix', unixTimeMs: 2000, expected: 'chosen' },
+  { purpose: 'planning', priority: 'chosenPlace', unixTimeMs: 0, expected: 'chosen' },
+  { purpose: 'planning', priority: 'currentFix', unixTimeMs: 2000, expected: 'lastKnown' },
+])(
+  'a $purpose place of $unixTimeMs ms, a fix of 1000 ms and priority $priority select $expected',
+  ({ purpose, priority, unixTimeMs, expected }) => {
+    const chosenPlace = { ...LUXOR, name: 'Luxor', purpose, unixTimeMs };
+
+    expect(selectObserver({ ...INPUTS, priority, chosenPlace }).source).toBe(expected);
+  },
+);

@@ -13,12 +13,15 @@ export interface Observer extends LatLon {
   readonly name: string | null;
   /** IANA name. It is the device's for a `current` observer, and that of the place otherwise. */
   readonly timeZone: string;
+  /** True for a chosen place at which the user is not. No guidance may use it. */
+  readonly isPlanned?: boolean;
 }
 
 /**
- * - `chosenPlace`: a chosen place applies until the user clears it, as planning needs.
- * - `currentFix`: a chosen place applies only while no fix is current or newer than the choice. This
- *   suits a direction that the user will face, such as the Qibla.
+ * - `chosenPlace`: a place chosen for planning applies until the user clears it.
+ * - `currentFix`: where the user is, for a direction that they will face. It ignores such a place.
+ *
+ * With both, a place chosen as the position applies only while no fix is current or newer.
  */
 export type ObserverPriority = 'chosenPlace' | 'currentFix';
 
@@ -45,11 +48,13 @@ export function findTimeZone({ lat, lon }: LatLon): string {
 export function selectObserver(inputs: ObserverInputs): Observer | null {
   const { priority, chosenPlace, knownPosition, hasCurrentFix, deviceTimeZone } = inputs;
   if (chosenPlace !== null) {
-    const { lat, lon, name, unixTimeMs } = chosenPlace;
+    const { lat, lon, name, purpose, unixTimeMs } = chosenPlace;
     const hasNewerFix =
       knownPosition !== null && (hasCurrentFix || knownPosition.unixTimeMs > unixTimeMs);
-    if (priority === 'chosenPlace' || !hasNewerFix) {
-      return { source: 'chosen', lat, lon, name, timeZone: findTimeZone(chosenPlace) };
+    const isPosition = purpose !== 'planning' && !hasNewerFix;
+    const isPlanned = !isPosition && purpose !== 'position' && priority === 'chosenPlace';
+    if (isPosition || isPlanned) {
+      return { source: 'chosen', lat, lon, name, timeZone: findTimeZone(chosenPlace), isPlanned };
     }
   }
   if (knownPosition === null) {

@@ -24,12 +24,13 @@ export function AltitudeCard({
   nowMs,
 }: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
   const { t, formatter } = useLocalization();
-  const { formatTime } = useSkyFormatter(observer);
+  const skyFormatter = useSkyFormatter(observer);
+  const { formatTime } = skyFormatter;
   const startTimeMs = (Math.floor(nowMs / MS_PER_HOUR) - PAST_HOUR_COUNT) * MS_PER_HOUR;
   const interval = { startTimeMs, endTimeMs: startTimeMs + MS_PER_DAY };
   const riseAndSet = findRiseAndSet(object, observer, nowMs);
   const culmination = findCulmination(object, observer, riseAndSet.riseTimeMs ?? startTimeMs);
-  const title = useStackedPhrases(describeRiseAndSet(object, riseAndSet, t, formatTime));
+  const title = useStackedPhrases(describeRiseAndSet(object, riseAndSet, nowMs, t, skyFormatter));
   return (
     <Card style={styles.card}>
       <AppText variant="titleMedium">{title}</AppText>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
+import { findMoonPhaseName } from '../../../core/astronomy/moonCalendar';
 import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
 import type { SkyObject } from '../../../core/astronomy/SkyObject';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../core/units/time';
@@ -38,7 +39,9 @@ export function ObjectSummary({ object, observer }: ObjectSummaryProps): ReactEl
     <NightSkyCard style={styles.card}>
       <View style={styles.readings}>
         <AppText variant="labelLarge" color="primary">
-          {phase ? t(`skyObjects.phases.${phase.name}`) : formatSkyObjectType(object, localization)}
+          {phase
+            ? t(`skyObjects.phases.${findMoonPhaseName(nowMs, observer.timeZone)}`)
+            : formatSkyObjectType(object, localization)}
         </AppText>
         <Reading
           size="medium"

@@ -40,7 +40,12 @@ export function ObserverChip({ observer, unixTimeMs }: ObserverChipProps): React
           />
         </View>
       )}
-      {isChoosing && <PlaceChooser onDismiss={() => setIsChoosing(false)} />}
+      {isChoosing && (
+        <PlaceChooser
+          purpose={observer.isPlanned ? 'planning' : 'position'}
+          onDismiss={() => setIsChoosing(false)}
+        />
+      )}
     </>
   );
 }

@@ -24,7 +24,7 @@ import { SearchSheet } from './SearchSheet';
 import { SkyCanvas } from './SkyCanvas';
 import { SkyMapHeader } from './SkyMapHeader';
 import type { SkyView } from './SkyView';
-import { useChosenTime, useMapTimeMs } from './time/mapTimeHooks';
+import { useMapTimeMs } from './time/mapTimeHooks';
 import { TimeBar } from './time/TimeBar';
 import { useObjectChoice } from './useObjectChoice';
 import { useSkyView } from './useSkyView';
@@ -70,22 +70,25 @@ function useHeadingProblem(view: SkyView): HeadingProblem | null {
 interface SkyMapProps {
   readonly observer: Observer;
   readonly routeParams: StackRoutes['SkyMap'];
+  /** Null for the present. */
+  readonly chosenTimeMs: number | null;
+  readonly onChooseTime: (unixTimeMs: number | null) => void;
 }
 
-export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
+export function SkyMap({
+  observer,
+  routeParams,
+  chosenTimeMs,
+  onChooseTime,
+}: SkyMapProps): ReactElement {
   const { colors } = useAppTheme();
-  const [chosenTimeMs, setChosenTimeMs] = useChosenTime(routeParams);
   const unixTimeMs = useMapTimeMs(chosenTimeMs, MS_PER_MINUTE);
   // While the time scale is dragged, the map renders ahead of the panel's rise and set search.
   const panelTimeMs = useDeferredValue(unixTimeMs);
   const view = useSkyView(observer);
   const headingProblem = useHeadingProblem(view);
-  const { choice, identifyObject, requestGuidance, sunWarningDialog } = useObjectChoice(
-    routeParams,
-    observer,
-    view,
-    chosenTimeMs,
-  );
+  const { choice, identifyObject, locateObject, requestGuidance, sunWarningDialog } =
+    useObjectChoice(routeParams, observer, view, chosenTimeMs);
   const trackedObject = useTrackedObject(choice, observer, view, chosenTimeMs);
   const [openSheet, setOpenSheet] = useState<'layers' | 'search' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -109,8 +112,8 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
               <TimeBar
                 unixTimeMs={chosenTimeMs}
                 observer={observer}
-                onChange={setChosenTimeMs}
-                onReset={() => setChosenTimeMs(null)}
+                onChange={onChooseTime}
+                onReset={() => onChooseTime(null)}
               />
             )}
             <SkyMapBanners headingProblem={headingProblem} />
@@ -120,7 +123,7 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
           <ViewControls
             view={view}
             hasSelection={choice !== null}
-            onChooseTime={chosenTimeMs === null ? () => setChosenTimeMs(unixTimeMs) : undefined}
+            onChooseTime={chosenTimeMs === null ? () => onChooseTime(unixTimeMs) : undefined}
           />
         }
         panel={
@@ -153,7 +156,7 @@ export function SkyMap({ observer, routeParams }: SkyMapProps): ReactElement {
         <SearchSheet
           observer={observer}
           unixTimeMs={unixTimeMs}
-          onChoose={requestGuidance}
+          onChoose={locateObject}
           onDismiss={closeSheet}
         />
       )}

@@ -9,10 +9,13 @@ import { NoObserverView } from '../../observer/NoObserverView';
 import { PlaceChooser } from '../../observer/PlaceChooser';
 import { useObserver } from '../../observer/useObserver';
 import { SkyMap } from './SkyMap';
+import { useChosenTime } from './time/mapTimeHooks';
 
 export function SkyMapScreen({ route }: StackScreenProps<'SkyMap'>): ReactElement {
   const { t } = useLocalization();
-  const observer = useObserver();
+  const [chosenTimeMs, setChosenTimeMs] = useChosenTime(route.params);
+  // The present sky is the one that the user points at, so a planned place needs a chosen time.
+  const observer = useObserver(chosenTimeMs === null ? 'currentFix' : 'chosenPlace');
   const [isChoosingPlace, setIsChoosingPlace] = useState(false);
   return (
     <DarkThemeScope>
@@ -22,9 +25,16 @@ export function SkyMapScreen({ route }: StackScreenProps<'SkyMap'>): ReactElemen
           <NoObserverView onChoosePlace={() => setIsChoosingPlace(true)} />
         </Screen>
       ) : (
-        <SkyMap observer={observer} routeParams={route.params} />
+        <SkyMap
+          observer={observer}
+          routeParams={route.params}
+          chosenTimeMs={chosenTimeMs}
+          onChooseTime={setChosenTimeMs}
+        />
       )}
-      {isChoosingPlace && <PlaceChooser onDismiss={() => setIsChoosingPlace(false)} />}
+      {isChoosingPlace && (
+        <PlaceChooser purpose="position" onDismiss={() => setIsChoosingPlace(false)} />
+      )}
     </DarkThemeScope>
   );
 }

@@ -34,14 +34,17 @@ export interface DragAngles {
 export class SkyView {
   private readonly animator = new RotationAnimator();
   readonly rotation: Observable<Quaternion | null> = this.animator.rotation;
+  /** Where the phone points, also while the view is elsewhere. Null without a heading. */
+  readonly phoneRotation = createObservable<Quaternion | null>(null);
   readonly fieldOfViewDeg = createObservable(DEFAULT_FIELD_OF_VIEW_DEG);
   readonly isFollowingPhone = createObservable(true);
   private manualAngles: ViewAngles = { azimuthDeg: 0, altitudeDeg: 0 };
 
   constructor(private readonly isMotionReduced: boolean) {}
 
-  setPhoneRotation(deviceToTrueEnu: Quaternion): void {
-    if (this.isFollowingPhone.getValue()) {
+  setPhoneRotation(deviceToTrueEnu: Quaternion | null): void {
+    this.phoneRotation.setValue(deviceToTrueEnu);
+    if (deviceToTrueEnu !== null && this.isFollowingPhone.getValue()) {
       this.animator.followSensor(deviceToTrueEnu);
     }
   }

@@ -3,14 +3,15 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { findSkyObject } from '../../../core/astronomy/catalogs';
 import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
 import { getBody, type SkyObject } from '../../../core/astronomy/SkyObject';
-import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { Aim } from '../../../core/projection/aim';
 import { createSkyScene, needsSunWarning } from '../../../core/projection/sky/SkyScene';
 import { createObservable } from '../../../core/state/Observable';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
-import type { StackRoutes } from '../../../ui/navigation/routes';
+import { type StackRoutes, useAppNavigation } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
+import type { Observer } from '../../observer/model/Observer';
+import { useStoredPlace } from '../../observer/useStoredPlace';
 import { useSatellites } from '../useSatelliteCatalog';
 import { computeResolvingFieldOfViewDeg } from './computeResolvingFieldOfViewDeg';
 import type { SkyView } from './SkyView';
@@ -20,7 +21,9 @@ interface ObjectChoiceControls {
   readonly choice: ObjectChoice | null;
   /** Null clears the choice. */
   readonly identifyObject: (object: SkyObject | null) => void;
-  /** Requires confirmation when the user would face the Sun. */
+  /** Guides to the object while the map follows the phone, and otherwise centres it. */
+  readonly locateObject: (object: SkyObject) => void;
+  /** Makes the map follow the phone. Requires confirmation when the user might face the Sun. */
   readonly requestGuidance: (object: SkyObject) => void;
   readonly sunWarningDialog: ReactElement | null;
 }
@@ -28,17 +31,21 @@ interface ObjectChoiceControls {
 /** Starts with the object of `routeParams`, again whenever they are set. */
 export function useObjectChoice(
   routeParams: StackRoutes['SkyMap'],
-  observer: LatLon,
+  observer: Observer,
   view: SkyView,
   chosenTimeMs: number | null,
 ): ObjectChoiceControls {
-  const { clock } = useRuntime().services;
+  const { clock, motionSensors } = useRuntime().services;
+  const navigation = useAppNavigation();
+  const isPlaceDoubtful = Boolean(useStoredPlace(observer)?.doubt);
   const { t } = useLocalization();
   const satellites = useSatellites();
   const [choice, setChoice] = useState<ObjectChoice | null>(null);
   const [hazardousObject, setHazardousObject] = useState<SkyObject | null>(null);
 
-  function centerOnObject(object: SkyObject, unixTimeMs: number): void {
+  function centerOnObject(object: SkyObject): void {
+    setChoice({ object });
+    const unixTimeMs = chosenTimeMs ?? clock.getUnixTimeMs();
     const position = computeHorizontalPosition(object, observer, unixTimeMs);
     if (position !== null) {
       view.centerOn(position);
@@ -46,8 +53,7 @@ export function useObjectChoice(
   }
 
   function showObjectAt(object: SkyObject, unixTimeMs: number): void {
-    setChoice({ object });
-    centerOnObject(object, unixTimeMs);
+    centerOnObject(object);
     view.fieldOfViewDeg.setValue(
       computeResolvingFieldOfViewDeg(createSkyScene(observer, unixTimeMs), object.id),
     );
@@ -55,20 +61,27 @@ export function useObjectChoice(
 
   function startGuidance(object: SkyObject): void {
     setChoice({ object, aim: createObservable<Aim | null>(null) });
-    if (!view.isFollowingPhone.getValue()) {
-      centerOnObject(object, chosenTimeMs ?? clock.getUnixTimeMs());
-    }
+    view.followPhone();
   }
 
   function isSunHazard(object: SkyObject): boolean {
     const nowMs = clock.getUnixTimeMs();
     const isSunUp = computeHorizontalPosition(getBody('sun'), observer, nowMs).altitudeDeg > 0;
-    // At a chosen time, any object can be in the direction that the Sun has now.
-    return (chosenTimeMs !== null && isSunUp) || needsSunWarning(object, observer, nowMs);
+    // At a chosen time or a wrong place, any object can be in the direction of the real Sun.
+    return (
+      isPlaceDoubtful ||
+      (chosenTimeMs !== null && isSunUp) ||
+      needsSunWarning(object, observer, nowMs)
+    );
   }
 
   function requestGuidance(object: SkyObject): void {
-    if (isSunHazard(object)) {
+    if (!motionSensors.hasSensor('magnetometer')) {
+      centerOnObject(object);
+    } else if (observer.isPlanned) {
+      // The new parameters repeat the request for the present and the user's own position.
+      navigation.navigate('SkyMap', { objectId: object.id }, { pop: true });
+    } else if (isSunHazard(object)) {
       setHazardousObject(object);
     } else {
       startGuidance(object);
@@ -87,10 +100,12 @@ export function useObjectChoice(
     }
   }, [routeObject, routeParams]);
 
-  const isNearSun = hazardousObject?.id !== 'sun' && chosenTimeMs === null;
+  const isNearSun = hazardousObject?.id !== 'sun' && chosenTimeMs === null && !isPlaceDoubtful;
   return {
     choice,
     identifyObject: (object) => setChoice(object && { object }),
+    locateObject: (object) =>
+      view.isFollowingPhone.getValue() ? requestGuidance(object) : centerOnObject(object),
     requestGuidance,
     sunWarningDialog: hazardousObject && (
       <ConfirmDialog

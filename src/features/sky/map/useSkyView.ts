@@ -28,9 +28,10 @@ export function useSkyView(observer: LatLon): SkyView {
     return newView;
   });
   useLiveListener(orientation, (estimate) => {
-    if (estimate !== null && estimate.headingErrorDeg !== null) {
-      view.setPhoneRotation(rotateAzimuth(estimate.deviceToMagneticEnu, declinationDeg));
-    }
+    const hasHeading = estimate !== null && estimate.headingErrorDeg !== null;
+    view.setPhoneRotation(
+      hasHeading ? rotateAzimuth(estimate.deviceToMagneticEnu, declinationDeg) : null,
+    );
   });
   return view;
 }

@@ -35,7 +35,7 @@ export interface TrackedObject extends Pick<SkySelection, 'object' | 'state'> {
   readonly aim: Observable<Aim | null>;
 }
 
-/** Keeps the position and the aim of `choice` current. A moving view renders only on arrival. */
+/** Keeps the position and the aim of `choice` current. A moving phone renders only on arrival. */
 export function useTrackedObject(
   choice: ObjectChoice | null,
   observer: LatLon,
@@ -57,13 +57,13 @@ export function useTrackedObject(
   );
 
   function updateAim(): void {
-    const rotation = view.rotation.getValue();
+    const rotation = view.phoneRotation.getValue();
     choice?.aim?.setValue(
       position && rotation && computeAim(computeViewAngles(rotation), position, isFound),
     );
   }
 
-  useLiveListener(view.rotation, updateAim);
+  useLiveListener(view.phoneRotation, updateAim);
   const handlePositionChange = useEffectEvent(updateAim);
   useEffect(() => handlePositionChange(), [position]);
 

@@ -120,6 +120,18 @@ test('a full disk rejects the update and keeps the last valid set', async () => 
   expect(await waitForSatellites(phone.runtime)).toBe(expected);
 });
 
+test('a retry after a full disk stores the download without another request', async () => {
+  const { simulator, runtime } = await startRuntime();
+  simulator.setState({ isDiskFull: true });
+  await expect(runtime.satelliteCatalog.downloadUpdate()).rejects.toThrow();
+  simulator.setState({ isDiskFull: false });
+
+  const { status } = await runtime.satelliteCatalog.downloadUpdate();
+
+  expect(status).toBe('stored');
+  expect(simulator.getEventDetails('satelliteRequest')).toHaveLength(1);
+});
+
 test('deleting the stored elements restores the bundled ones', async () => {
   const phone = await startRuntime();
   const expected = await waitForSatellites(phone.runtime);

@@ -2,7 +2,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import bundledRecords from '../../../../assets/sky/satellites.json';
-import { mergeSatellites, sortSatellites } from '../../../core/astronomy/satellites/elementAge';
+import {
+  isFeatured,
+  mergeSatellites,
+  sortSatellites,
+} from '../../../core/astronomy/satellites/elementAge';
 import {
   ElementFileError,
   MAXIMUM_ELEMENT_FILE_MEGABYTES,
@@ -72,6 +76,8 @@ export class SatelliteCatalog {
   readonly satellites: Observable<readonly Satellite[] | null> = this.mutableSatellites;
   /** Serializes access to the stored file. */
   private readonly enqueueOperation = createOperationQueue();
+  /** A download that could not be written. A retry stores it without another request. */
+  private unsavedText: string | null = null;
 
   constructor(private readonly runtime: Pick<Runtime, 'services' | 'store'>) {}
 
@@ -81,7 +87,10 @@ export class SatelliteCatalog {
     const remainingMs = store.nextSatelliteRequestTimeMs.getValue() - nowMs;
     // A longer remainder means that the clock has been set back.
     if (remainingMs > 0 && remainingMs <= REQUEST_INTERVAL_MS) {
-      return { status: 'too_soon', retryTimeMs: nowMs + remainingMs };
+      const retryTimeMs = nowMs + remainingMs;
+      return this.unsavedText === null
+        ? { status: 'too_soon', retryTimeMs }
+        : this.storeDownload(this.unsavedText, retryTimeMs);
     }
     // Stored first, so that neither a second tap nor a restart repeats the request.
     store.nextSatelliteRequestTimeMs.setValue(nowMs + REQUEST_INTERVAL_MS);
@@ -91,8 +100,7 @@ export class SatelliteCatalog {
     if (download.status !== 'downloaded') {
       return { status: download.status, retryTimeMs };
     }
-    const result = await this.addElements(() => download.text);
-    return result.status === 'stored' ? result : { status: 'invalid_response', retryTimeMs };
+    return this.storeDownload(download.text, retryTimeMs);
   }
 
   async importPickedFile(): Promise<ImportResult> {
@@ -115,6 +123,13 @@ export class SatelliteCatalog {
       await this.runtime.services.fileStorage.deletePath(ELEMENTS_PATH);
       this.mutableSatellites.setValue(listBundledSatellites());
     });
+  }
+
+  private async storeDownload(text: string, retryTimeMs: number): Promise<UpdateResult> {
+    this.unsavedText = text;
+    const result = await this.addElements(() => text);
+    this.unsavedText = null;
+    return result.status === 'stored' ? result : { status: 'invalid_response', retryTimeMs };
   }
 
   private async addElements(readText: () => string): Promise<ImportResult> {
@@ -152,9 +167,15 @@ export class SatelliteCatalog {
   }
 
   private async readStoredSatellites(): Promise<Satellite[]> {
+    const { clock, fileStorage } = this.runtime.services;
     try {
-      const bytes = await this.runtime.services.fileStorage.readBytes(ELEMENTS_PATH);
-      return await runInSlices(parseElementFile(decodeElementFile(bytes)));
+      const bytes = await fileStorage.readBytes(ELEMENTS_PATH);
+      const satellites = await runInSlices(parseElementFile(decodeElementFile(bytes)));
+      return mergeSatellites(
+        listBundledSatellites().filter(isFeatured),
+        satellites,
+        clock.getUnixTimeMs(),
+      );
     } catch {
       // The file is missing or damaged. The screens show the age of what replaces it.
       return listBundledSatellites();

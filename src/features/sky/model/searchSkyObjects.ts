@@ -1,4 +1,5 @@
 import {
+  GALACTIC_CENTER,
   getConstellations,
   getMessierObjects,
   getNamedStars,
@@ -6,8 +7,9 @@ import {
 import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { type SkyObject, SOLAR_SYSTEM_BODIES } from '../../../core/astronomy/SkyObject';
 import { completeWork, type SlicedWork } from '../../../core/state/SlicedWork';
-import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
+import { LEADING_ARTICLE, normalizeSearchText } from '../../../core/text/normalizeSearchText';
 import type { Localization } from '../../../i18n/Localization';
+import type { EnglishResources } from '../../../i18n/resources';
 import { formatSkyObjectName, formatSkyObjectType } from './skyNames';
 
 interface SearchEntry {
@@ -19,10 +21,24 @@ interface SearchEntry {
 
 export type SkySearchIndex = readonly SearchEntry[];
 
-const ALIAS_KEYS: Partial<Record<string, 'polaris' | 'pleiades' | 'ursaMajor' | 'crux'>> = {
+type AliasKey = keyof EnglishResources['skyObjects']['aliases'];
+
+const ALIAS_KEYS: Partial<Record<string, AliasKey>> = {
+  moon: 'moon',
+  venus: 'venus',
+  mars: 'mars',
+  galacticCenter: 'milkyWay',
+  'satellite:25544': 'iss',
+  'satellite:48274': 'tiangong',
+  'satellite:20580': 'hubble',
+  'star:32349': 'sirius',
+  'star:26311': 'alnilam',
   'star:11767': 'polaris',
   'messier:45': 'pleiades',
   'constellation:UMa': 'ursaMajor',
+  'constellation:UMi': 'ursaMinor',
+  'constellation:Cyg': 'cygnus',
+  'constellation:Sgr': 'sagittarius',
   'constellation:Cru': 'crux',
 };
 
@@ -94,10 +110,19 @@ export function createSkySearchIndex(
     ...SOLAR_SYSTEM_BODIES,
     ...getNamedStars(),
     ...getMessierObjects(),
+    GALACTIC_CENTER,
     ...getConstellations(),
   ];
   const naturalIndex = naturalObjects.map((object) => createEntry(object, localization));
   return completeWork(addSatellitesToIndex(naturalIndex, satellites, localization));
+}
+
+/** Whether `text` is part of the type, or is the type with a name, as in "planet Mars". */
+function matchesType({ nameKey, typeKey }: SearchEntry, text: string): boolean {
+  return (
+    typeKey.includes(text) ||
+    (text.includes(typeKey) && nameKey.includes(`|${text.replace(typeKey, '')}|`))
+  );
 }
 
 /** Exact names first, then prefixes, substrings and types. An empty `query` matches every object. */
@@ -106,9 +131,11 @@ export function searchSkyObjects(index: SkySearchIndex, query: string): SkyObjec
   if (text === '') {
     return index.map(({ object }) => object);
   }
-  const nameMatches = [`|${text}|`, `|${text}`, text].flatMap((pattern) =>
+  const bareText = normalizeName(normalizeSearchText(query).replace(LEADING_ARTICLE, ''));
+  const patterns = new Set([`|${text}|`, `|${bareText}|`, `|${text}`, `|${bareText}`, text]);
+  const nameMatches = Array.from(patterns).flatMap((pattern) =>
     index.filter(({ nameKey }) => nameKey.includes(pattern)),
   );
-  const typeMatches = index.filter(({ typeKey }) => typeKey.includes(text));
+  const typeMatches = index.filter((entry) => matchesType(entry, bareText));
   return Array.from(new Set(nameMatches.concat(typeMatches)), ({ object }) => object);
 }

@@ -37,7 +37,7 @@ export function MoonSummary({
     futureKey: 'rises' | 'sets',
   ): ReactElement {
     return (
-      <View accessible>
+      <View key={futureKey} accessible>
         <AppText variant="labelMedium" color="onSurfaceVariant">
           {t(`skyObjects.position.${timeMs !== null && timeMs < nowMs ? pastKey : futureKey}`)}
         </AppText>
@@ -48,6 +48,10 @@ export function MoonSummary({
     );
   }
 
+  const rise = renderTime(riseTimeMs, 'rose', 'rises');
+  const set = renderTime(setTimeMs, 'set', 'sets');
+  // A Moon that is up at the start of the day sets before it rises.
+  const crossings = isUp ? [set, rise] : [rise, set];
   return (
     <View testID="moon-summary" style={[styles.summary, !isLargeText && styles.sideBySide]}>
       <MoonPicture phase={phase} latitudeDeg={observer.lat} size={pictureSize} />
@@ -68,10 +72,7 @@ export function MoonSummary({
               {t(`sky.horizon.${isUp ? 'up' : 'down'}.allDay`)}
             </AppText>
           ) : (
-            <>
-              {renderTime(riseTimeMs, 'rose', 'rises')}
-              {renderTime(setTimeMs, 'set', 'sets')}
-            </>
+            crossings
           )}
         </View>
       </View>

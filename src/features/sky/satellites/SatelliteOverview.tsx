@@ -50,7 +50,7 @@ export function SatelliteOverview({
   const localization = useLocalization();
   const { t, formatter } = localization;
   const navigation = useAppNavigation();
-  const { formatUpcomingTime } = useSkyFormatter(observer);
+  const { formatNearTime } = useSkyFormatter(observer);
   const search = useVisiblePasses(satellites, 1, { observer, nowMs });
   const [selectedPass, setSelectedPass] = useState<SatellitePass | null>(null);
   const passes = search.passes ?? [];
@@ -97,7 +97,7 @@ export function SatelliteOverview({
               pass={item}
               observer={observer}
               title={formatSkyObjectName(item.satellite, localization)}
-              timeText={formatUpcomingTime(item.start.timeMs, nowMs)}
+              timeText={formatNearTime(item.start.timeMs, nowMs)}
               onPress={() => setSelectedPass(item)}
             />
           </ListGroupItem>

@@ -75,11 +75,11 @@ export function useElementActions(): ElementActions {
 
   async function runAction(
     pendingTitle: string,
-    action: Promise<UpdateResult | ImportResult>,
+    startAction: () => Promise<UpdateResult | ImportResult>,
   ): Promise<void> {
     setBanner({ icon: 'pending', title: pendingTitle });
     try {
-      const result = await action;
+      const result = await startAction();
       const outcome = describeResult(result);
       showOutcome(outcome);
       if (result.status === 'stored' && outcome === null) {
@@ -90,7 +90,14 @@ export function useElementActions(): ElementActions {
         });
       }
     } catch (error) {
-      showOutcome(createErrorBanner(t('sky.satellites.saveFailed'), getErrorMessage(error)));
+      showOutcome({
+        ...createErrorBanner(t('sky.satellites.saveFailed'), t('sky.satellites.saveHint')),
+        details: getErrorMessage(error),
+        action: {
+          label: t('common.actions.retry'),
+          onPress: () => void runAction(pendingTitle, startAction),
+        },
+      });
     }
   }
 
@@ -98,8 +105,8 @@ export function useElementActions(): ElementActions {
     banner,
     isBusy: banner?.icon === 'pending',
     downloadUpdate: () =>
-      void runAction(t('sky.satellites.updating'), satelliteCatalog.downloadUpdate()),
+      void runAction(t('sky.satellites.updating'), () => satelliteCatalog.downloadUpdate()),
     importFile: () =>
-      void runAction(t('sky.satellites.importing'), satelliteCatalog.importPickedFile()),
+      void runAction(t('sky.satellites.importing'), () => satelliteCatalog.importPickedFile()),
   };
 }

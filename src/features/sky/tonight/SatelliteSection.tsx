@@ -34,7 +34,7 @@ export function SatelliteSection({
   const localization = useLocalization();
   const { t } = localization;
   const navigation = useAppNavigation();
-  const { formatUpcomingTime } = useSkyFormatter(observer);
+  const { formatNearTime } = useSkyFormatter(observer);
   const featuredSatellites = useMemo(
     () => satellites.filter(({ id }) => id in FEATURED_SATELLITES),
     [satellites],
@@ -62,7 +62,7 @@ export function SatelliteSection({
         {...rowProps}
         pass={pass}
         observer={observer}
-        timeText={t('sky.passes.next', { time: formatUpcomingTime(pass.start.timeMs, nowMs) })}
+        timeText={t('sky.passes.next', { time: formatNearTime(pass.start.timeMs, nowMs) })}
       />
     ) : (
       <ListRow

@@ -5,7 +5,6 @@ export const ar: Translation<typeof en> = {
   title: 'القبلة',
   face: 'اتجه نحو {{bearing}}',
   spokenTurn: 'القبلة: {{instruction}}',
-  spokenBearing: 'القبلة: {{bearing}}، من الشمال الحقيقي',
   pulseHint: 'ستشعر باهتزاز عندما تستقبلها.',
   place: {
     title: 'أين أنت الآن؟',
@@ -53,5 +52,9 @@ export const ar: Translation<typeof en> = {
   antipode: {
     title: 'كل الاتجاهات تؤدي إلى الكعبة',
     message: 'أنت في النقطة المقابلة لها تمامًا من الأرض.',
+  },
+  spokenBearing: {
+    true: 'القبلة: {{bearing}}، من الشمال الحقيقي',
+    magnetic: 'القبلة: {{bearing}}، من الشمال المغناطيسي',
   },
 };

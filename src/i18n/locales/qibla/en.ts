@@ -2,7 +2,6 @@ export const en = {
   title: 'Qibla',
   face: 'Face {{bearing}}',
   spokenTurn: 'Qibla: {{instruction}}',
-  spokenBearing: 'Qibla: {{bearing}}, from true north',
   pulseHint: 'You’ll feel a pulse when you face it.',
   place: {
     title: 'Where are you now?',
@@ -50,5 +49,9 @@ export const en = {
   antipode: {
     title: 'Every direction leads to the Kaaba',
     message: 'You’re on the exact opposite side of the Earth.',
+  },
+  spokenBearing: {
+    true: 'Qibla: {{bearing}}, from true north',
+    magnetic: 'Qibla: {{bearing}}, from magnetic north',
   },
 } as const;

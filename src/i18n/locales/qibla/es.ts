@@ -5,7 +5,6 @@ export const es: Translation<typeof en> = {
   title: 'Alquibla',
   face: 'Mira hacia {{bearing}}',
   spokenTurn: 'Alquibla: {{instruction}}',
-  spokenBearing: 'Alquibla: {{bearing}}, desde el norte verdadero',
   pulseHint: 'Notarás una vibración al mirar hacia ella.',
   place: {
     title: '¿Dónde estás ahora?',
@@ -53,5 +52,9 @@ export const es: Translation<typeof en> = {
   antipode: {
     title: 'Todas las direcciones llevan a la Kaaba',
     message: 'Estás justo en el lado opuesto de la Tierra.',
+  },
+  spokenBearing: {
+    true: 'Alquibla: {{bearing}}, desde el norte verdadero',
+    magnetic: 'Alquibla: {{bearing}}, desde el norte magnético',
   },
 };

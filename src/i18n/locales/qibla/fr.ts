@@ -5,7 +5,6 @@ export const fr: Translation<typeof en> = {
   title: 'Qibla',
   face: 'Orientez-vous à {{bearing}}',
   spokenTurn: 'Qibla\u00A0: {{instruction}}',
-  spokenBearing: 'Qibla\u00A0: {{bearing}}, depuis le nord vrai',
   pulseHint: 'Le téléphone vibre quand vous y êtes.',
   place: {
     title: 'Où êtes-vous maintenant ?',
@@ -53,5 +52,9 @@ export const fr: Translation<typeof en> = {
   antipode: {
     title: 'Toutes les directions mènent à la Kaaba',
     message: 'Vous êtes exactement de l’autre côté de la Terre.',
+  },
+  spokenBearing: {
+    true: 'Qibla\u00A0: {{bearing}}, depuis le nord vrai',
+    magnetic: 'Qibla\u00A0: {{bearing}}, depuis le nord magnétique',
   },
 };

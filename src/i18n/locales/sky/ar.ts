@@ -21,6 +21,8 @@ export const ar: Translation<typeof en> = {
     future_few: 'بعد {{count}} أيام',
     future_many: 'بعد {{count}} يومًا',
     future_other: 'بعد {{count}} يوم',
+    tomorrowAt: 'غدًا\u00A0{{time}}',
+    yesterdayAt: 'أمس\u00A0{{time}}',
   },
   spokenAltitude: {
     above: '{{angle}} فوق الأفق',
@@ -87,7 +89,7 @@ export const ar: Translation<typeof en> = {
       all: 'الكل',
       body: 'المجموعة الشمسية',
       star: 'النجوم',
-      deepSky: 'مسييه',
+      deepSky: 'أعماق السماء',
       constellation: 'الكوكبات',
       satellite: 'الأقمار الصناعية',
     },
@@ -320,5 +322,6 @@ export const ar: Translation<typeof en> = {
         'يجب كتابة EPOCH في السجل {{entryNumber}} مع الثواني، مثل \u20662027-01-31T19:04:05\u2069.',
       invalid_tle_line: 'السطر {{entryNumber}} تالف أو ناقص. نزّل الملف مجددًا.',
     },
+    saveHint: 'قد تكون ذاكرة الهاتف ممتلئة. أفرغ بعض المساحة وحاول مجددًا.',
   },
 };

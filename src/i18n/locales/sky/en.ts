@@ -14,6 +14,8 @@ export const en = {
     tomorrow: 'tomorrow',
     future_one: 'in {{count}} day',
     future_other: 'in {{count}} days',
+    tomorrowAt: 'tomorrow\u00A0{{time}}',
+    yesterdayAt: 'yesterday\u00A0{{time}}',
   },
   spokenAltitude: {
     above: '{{angle}} above the horizon',
@@ -80,7 +82,7 @@ export const en = {
       all: 'All',
       body: 'Solar system',
       star: 'Stars',
-      deepSky: 'Messier',
+      deepSky: 'Deep sky',
       constellation: 'Constellations',
       satellite: 'Satellites',
     },
@@ -300,5 +302,6 @@ export const en = {
         'EPOCH in entry {{entryNumber}} must be written like 2027-01-31T19:04:05, with seconds.',
       invalid_tle_line: 'Line {{entryNumber}} is damaged or incomplete. Download the file again.',
     },
+    saveHint: 'Your phone may be full. Free some space and try again.',
   },
 } as const;

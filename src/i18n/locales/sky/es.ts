@@ -18,6 +18,8 @@ export const es: Translation<typeof en> = {
     future_one: 'en {{count}} día',
     future_many: 'en {{count}} días',
     future_other: 'en {{count}} días',
+    tomorrowAt: 'mañana\u00A0{{time}}',
+    yesterdayAt: 'ayer\u00A0{{time}}',
   },
   spokenAltitude: {
     above: '{{angle}} sobre el horizonte',
@@ -84,7 +86,7 @@ export const es: Translation<typeof en> = {
       all: 'Todo',
       body: 'Sistema solar',
       star: 'Estrellas',
-      deepSky: 'Messier',
+      deepSky: 'Cielo profundo',
       constellation: 'Constelaciones',
       satellite: 'Satélites',
     },
@@ -310,5 +312,6 @@ export const es: Translation<typeof en> = {
       invalid_tle_line:
         'La línea {{entryNumber}} está dañada o incompleta. Descarga el archivo de nuevo.',
     },
+    saveHint: 'Puede que el teléfono esté lleno. Libera espacio y reinténtalo.',
   },
 };

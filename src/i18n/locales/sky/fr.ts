@@ -18,6 +18,8 @@ export const fr: Translation<typeof en> = {
     future_one: 'dans {{count}} jour',
     future_many: 'dans {{count}} jours',
     future_other: 'dans {{count}} jours',
+    tomorrowAt: 'demain\u00A0{{time}}',
+    yesterdayAt: 'hier\u00A0{{time}}',
   },
   spokenAltitude: {
     above: '{{angle}} au-dessus de l’horizon',
@@ -84,7 +86,7 @@ export const fr: Translation<typeof en> = {
       all: 'Tout',
       body: 'Système solaire',
       star: 'Étoiles',
-      deepSky: 'Messier',
+      deepSky: 'Ciel profond',
       constellation: 'Constellations',
       satellite: 'Satellites',
     },
@@ -312,5 +314,6 @@ export const fr: Translation<typeof en> = {
       invalid_tle_line:
         'La ligne {{entryNumber}} est endommagée ou incomplète. Téléchargez à nouveau le fichier.',
     },
+    saveHint: 'Le téléphone est peut-être plein. Libérez de l’espace et réessayez.',
   },
 };

@@ -20,6 +20,18 @@ export const ar: Translation<typeof en> = {
     pleiades: 'الشقيقات السبع',
     ursaMajor: 'بنات نعش الكبرى',
     crux: 'الصليب الجنوبي',
+    ursaMinor: 'بنات نعش الصغرى',
+    cygnus: 'صليب الشمال',
+    sagittarius: 'إبريق الشاي',
+    sirius: 'الشعرى',
+    alnilam: 'حزام الجبار',
+    moon: 'البدر,الهلال',
+    venus: 'نجمة الصباح,نجمة المساء',
+    mars: 'الكوكب الأحمر',
+    milkyWay: 'درب التبانة,درب اللبانة',
+    iss: 'محطة الفضاء الدولية',
+    tiangong: 'محطة الفضاء الصينية',
+    hubble: 'تلسكوب هابل الفضائي',
   },
   types: {
     sun: 'نجمنا',
@@ -73,5 +85,9 @@ export const ar: Translation<typeof en> = {
     allow: 'السماح بالموقع',
     locationBenefit: 'به تتبعك السماء أينما كنت.',
     locationNeeded: 'تعتمد السماء والقبلة على مكانك. يبقى موقعك على هذا الهاتف.',
+    purposes: {
+      position: 'مكانك الآن، إلى أن يحدد الهاتف موقعك.',
+      planning: 'للتخطيط. يبقى التوجيه والقبلة حسب مكانك الفعلي.',
+    },
   },
 };

@@ -17,6 +17,18 @@ export const en = {
     pleiades: 'Seven Sisters',
     ursaMajor: 'Big Dipper,Plough,Great Bear',
     crux: 'Southern Cross',
+    ursaMinor: 'Little Dipper,Little Bear',
+    cygnus: 'Northern Cross,Swan',
+    sagittarius: 'Teapot',
+    sirius: 'Dog Star',
+    alnilam: 'Orion’s Belt',
+    moon: 'Full moon,New moon',
+    venus: 'Morning Star,Evening Star',
+    mars: 'Red Planet',
+    milkyWay: 'Milky Way,Galactic centre,Galactic center,Galactic core',
+    iss: 'International Space Station',
+    tiangong: 'Chinese Space Station',
+    hubble: 'Hubble Space Telescope',
   },
   types: {
     sun: 'Our star',
@@ -71,5 +83,9 @@ export const en = {
     locationBenefit: 'With it, the sky follows you.',
     locationNeeded:
       'The sky and the Qibla depend on where you are. Your location stays on this phone.',
+    purposes: {
+      position: 'Where you are now, until your phone finds you.',
+      planning: 'For planning. Pointing and the Qibla still use where you are.',
+    },
   },
 } as const;

@@ -24,6 +24,18 @@ export const es: Translation<typeof en> = {
     pleiades: 'Siete Hermanas,Siete Cabrillas',
     ursaMajor: 'El Carro',
     crux: 'Cruz del Sur',
+    ursaMinor: 'Carro Menor',
+    cygnus: 'Cruz del Norte',
+    sagittarius: 'Tetera',
+    sirius: 'Estrella del Perro',
+    alnilam: 'Cinturón de Orión,Tres Marías',
+    moon: 'Luna llena,Luna nueva',
+    venus: 'Lucero del alba',
+    mars: 'Planeta rojo',
+    milkyWay: 'Vía Láctea,Centro galáctico',
+    iss: 'Estación Espacial Internacional,EEI',
+    tiangong: 'Estación espacial china',
+    hubble: 'Telescopio espacial Hubble',
   },
   types: {
     sun: 'Nuestra estrella',
@@ -79,5 +91,9 @@ export const es: Translation<typeof en> = {
     locationBenefit: 'Con ella, el cielo te sigue.',
     locationNeeded:
       'El cielo y la alquibla dependen de dónde estás. Tu ubicación se queda en este teléfono.',
+    purposes: {
+      position: 'Dónde estás ahora, hasta que el teléfono te localice.',
+      planning: 'Para planificar. La guía y la alquibla siguen usando tu posición.',
+    },
   },
 };

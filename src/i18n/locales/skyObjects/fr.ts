@@ -20,6 +20,18 @@ export const fr: Translation<typeof en> = {
     pleiades: 'Sept Sœurs',
     ursaMajor: 'Grande Casserole,Grand Chariot',
     crux: 'Croix du Sud',
+    ursaMinor: 'Petite Casserole,Petit Chariot',
+    cygnus: 'Croix du Nord',
+    sagittarius: 'Théière',
+    sirius: 'Étoile du Chien',
+    alnilam: 'Ceinture d’Orion,Trois Rois',
+    moon: 'Pleine lune,Nouvelle lune',
+    venus: 'Étoile du Berger',
+    mars: 'Planète rouge',
+    milkyWay: 'Voie lactée,Centre galactique',
+    iss: 'Station spatiale internationale',
+    tiangong: 'Station spatiale chinoise',
+    hubble: 'Télescope spatial Hubble',
   },
   types: {
     sun: 'Notre étoile',
@@ -75,5 +87,9 @@ export const fr: Translation<typeof en> = {
     locationBenefit: 'Avec elle, le ciel vous suit.',
     locationNeeded:
       'Le ciel et la Qibla dépendent du lieu où vous êtes. Votre position reste sur ce téléphone.',
+    purposes: {
+      position: 'Où vous êtes, en attendant que le téléphone vous localise.',
+      planning: 'Pour planifier. Le guidage et la Qibla gardent votre position.',
+    },
   },
 };

@@ -50,22 +50,25 @@ function RiseAndSetTimes({
   nowMs,
 }: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
   const { t } = useLocalization();
-  const { formatTime } = useSkyFormatter(observer);
+  const skyFormatter = useSkyFormatter(observer);
   const riseAndSet = useMemo(
     () => findRiseAndSet(object, observer, nowMs),
     [object, observer, nowMs],
   );
   const { isUp, riseTimeMs, setTimeMs } = riseAndSet;
   if (riseTimeMs === null || setTimeMs === null) {
-    return <Note text={describeRiseAndSet(object, riseAndSet, t, formatTime)} />;
+    return <Note text={describeRiseAndSet(object, riseAndSet, nowMs, t, skyFormatter)} />;
   }
   return (
     <>
       <LabelledValue
         label={t(`skyObjects.position.${isUp ? 'rose' : 'rises'}`)}
-        text={formatTime(riseTimeMs)}
+        text={skyFormatter.formatNearTime(riseTimeMs, nowMs)}
       />
-      <LabelledValue label={t('skyObjects.position.sets')} text={formatTime(setTimeMs)} />
+      <LabelledValue
+        label={t('skyObjects.position.sets')}
+        text={skyFormatter.formatNearTime(setTimeMs, nowMs)}
+      />
     </>
   );
 }
