@@ -15,7 +15,7 @@ export interface Resolution {
 /** A phase noise of 18 mm is about a tenth of the L1 wavelength of 190 mm. */
 const MAXIMUM_PHASE_NOISE_M = 0.018;
 
-/** A search that barely passes validation has one vote, and about 1 in 200 of those is false. */
+/** A search that is not conclusive has one vote. Its false results seldom repeat in a second epoch. */
 const CONFIRMING_VOTE_COUNT = 2;
 /** Also the votes of a conclusive search, which therefore replaces any other fix at once. */
 const MAXIMUM_VOTE_COUNT = 3;

@@ -6,7 +6,7 @@ import { PhaseAligner } from './PhaseAligner';
 const L1_WAVELENGTH_M = 0.1902937;
 const L1_PHASES = simulatePhases().filter(({ signalId }) => /^[GE]..1/.test(signalId));
 
-function delayGalileo(delayCycles) {
+function addGalileoDelay(delayCycles) {
   return L1_PHASES.map((phase) =>
     phase.signalId.startsWith('E')
       ? { ...phase, carrierPhaseM: phase.carrierPhaseM + delayCycles * L1_WAVELENGTH_M }
@@ -15,9 +15,9 @@ function delayGalileo(delayCycles) {
 }
 
 /** Measures one epoch for each of `delaysCycles`, and returns the last one's double differences. */
-function formAlignedDifferences(delaysCycles) {
+function computeAlignedDifferences(delaysCycles) {
   const aligner = new PhaseAligner();
-  const epochs = delaysCycles.map(delayGalileo);
+  const epochs = delaysCycles.map(addGalileoDelay);
   epochs.forEach((phases) => aligner.measureOffsets(phases, { offsetEnuM: ZERO_VECTOR }));
   return formDoubleDifferences(aligner.alignPhases(epochs.at(-1)));
 }
@@ -27,11 +27,11 @@ test.each([
   ['5 equal offsets', Array(5).fill(0.3), 2],
   ['a drifting offset', Array.from({ length: 30 }, (_, index) => 0.1 * index), 2],
 ])('counts the reference satellites after %s', (_name, delaysCycles, expectedCount) => {
-  expect(L1_PHASES.length - formAlignedDifferences(delaysCycles).length).toBe(expectedCount);
+  expect(L1_PHASES.length - computeAlignedDifferences(delaysCycles).length).toBe(expectedCount);
 });
 
 test.each([0.25, 0.5, -0.4])('leaves whole cycles after an offset of %d cycles', (delayCycles) => {
-  const fractionsCycles = formAlignedDifferences(Array(10).fill(delayCycles))
+  const fractionsCycles = computeAlignedDifferences(Array(10).fill(delayCycles))
     .map(
       ({ phase, reference, wavelengthM }) =>
         (phase.carrierPhaseM - reference.carrierPhaseM) / wavelengthM,

@@ -3,9 +3,9 @@ import type { PositionEstimate } from './PositionEstimate';
 import type { PhaseDifference } from './singleDifferences';
 import {
   arePositionsConsistent,
+  classifySignificance,
   isCandidateContradicted,
   isCandidateValid,
-  rateSignificance,
 } from './validateFix';
 
 // The `phases` of these functions are sorted, the least noisy first.
@@ -91,7 +91,11 @@ export function acquireFix(
     return null;
   }
   const { subset, candidate } = result;
-  const significance = rateSignificance(candidate, phases.length - subset.length, floatEstimate);
+  const significance = classifySignificance(
+    candidate,
+    phases.length - subset.length,
+    floatEstimate,
+  );
   return significance === 'insignificant'
     ? null
     : {

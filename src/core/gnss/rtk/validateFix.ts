@@ -83,7 +83,7 @@ function countSubsets(keptCount: number, excludedCount: number): number {
 }
 
 /** The additional test of a fix that no earlier fix supports. */
-export function rateSignificance(
+export function classifySignificance(
   candidate: FixCandidate,
   excludedCount: number,
   floatEstimate: PositionEstimate,
