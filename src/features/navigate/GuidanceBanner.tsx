@@ -11,6 +11,7 @@ import type { Guidance, GuidanceNotice } from './model/Guidance';
 const NOTICE_APPEARANCES: Record<GuidanceNotice, Pick<BannerProps, 'icon' | 'tone'>> = {
   course: { icon: 'navigation-variant-outline' },
   noCompass: { icon: 'compass-off-outline' },
+  carried: { icon: 'walk' },
   poorCompass: { icon: 'alert-outline', tone: 'warning' },
   poorDestination: { icon: 'map-marker-outline', tone: 'warning' },
   poorFix: { icon: 'crosshairs-question', tone: 'warning' },

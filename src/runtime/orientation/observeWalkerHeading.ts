@@ -5,10 +5,10 @@ import { mapObservable, type Observable } from '../../core/state/Observable';
 import type { Runtime } from '../Runtime';
 import { createCourseHeading, type Heading, WALKING_SPEED_MPS } from './observeHeading';
 
-// Design values. A phone that points ahead has at most 35° of roll, and its top edge is between 20°
-// below and 70° above the horizon.
-const MAXIMUM_ROLL_SINE = Math.sin(toRadians(35));
-const MINIMUM_PITCH_SINE = Math.sin(toRadians(-20));
+// Design values. A phone that is in use has at most 45° of roll, and its top edge is at most 30°
+// below the horizon. Beyond 70° of tilt it can also be upright in a pocket.
+const MAXIMUM_ROLL_SINE = Math.sin(toRadians(45));
+const MINIMUM_PITCH_SINE = Math.sin(toRadians(-30));
 const MINIMUM_TILT_COSINE = Math.cos(toRadians(70));
 
 /** Design value: a walker does not keep a phone that is in use 60° off their direction of travel. */
@@ -16,20 +16,21 @@ const MAXIMUM_DISAGREEMENT_DEG = 60;
 /** One fix can disagree during a turn. */
 const MINIMUM_DISAGREEING_FIX_COUNT = 2;
 
-function isHeldInFront({ deviceToMagneticEnu }: OrientationEstimate): boolean {
+function classifyAttitude({
+  deviceToMagneticEnu,
+}: OrientationEstimate): 'held' | 'upright' | 'carried' {
   const rightEdge = rotateVector(deviceToMagneticEnu, { x: 1, y: 0, z: 0 });
   const topEdge = rotateVector(deviceToMagneticEnu, { x: 0, y: 1, z: 0 });
   const screenNormal = rotateVector(deviceToMagneticEnu, { x: 0, y: 0, z: 1 });
-  return (
-    Math.abs(rightEdge.z) <= MAXIMUM_ROLL_SINE &&
-    topEdge.z >= MINIMUM_PITCH_SINE &&
-    screenNormal.z >= MINIMUM_TILT_COSINE
-  );
+  if (Math.abs(rightEdge.z) > MAXIMUM_ROLL_SINE || topEdge.z < MINIMUM_PITCH_SINE) {
+    return 'carried';
+  }
+  return screenNormal.z >= MINIMUM_TILT_COSINE ? 'held' : 'upright';
 }
 
 /**
- * The direction that the user faces. It is `runtime.heading` until a walk shows that the phone
- * points elsewhere. It is then the direction of travel, or null while that is unknown.
+ * The direction that the user faces. It is `runtime.heading` until its attitude or a walk shows that
+ * the phone points elsewhere. It is then the direction of travel, or null while that is unknown.
  */
 export function observeWalkerHeading({
   heading,
@@ -65,9 +66,10 @@ export function observeWalkerHeading({
       WALKING_SPEED_MPS,
     );
     countDisagreement(value, course);
-    if (isHeldInFront(estimate)) {
+    const attitude = classifyAttitude(estimate);
+    if (attitude === 'held') {
       isCarried = disagreeingFixCount >= MINIMUM_DISAGREEING_FIX_COUNT;
-    } else if (course !== null) {
+    } else if (attitude === 'carried' || course !== null) {
       isCarried = true;
     }
     return isCarried ? course : value;

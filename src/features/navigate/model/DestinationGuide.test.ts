@@ -115,6 +115,12 @@ test.each([
   expect(guidance.getValue()).toMatchObject({ phase: 'onCourse', notice: 'course' });
 });
 
+test('gives no turn while the user stands with the phone sideways in a pocket', async () => {
+  const { guidance } = await startGuidance({ rollDeg: 80 });
+
+  expect(guidance.getValue()).toMatchObject({ turnDeg: null, notice: 'carried' });
+});
+
 test('announces "on course" within 3 s of another announcement', async () => {
   const { runtime, simulator, simulateState } = await startGuidance({ trueHeadingDeg: 30 });
   runtime.feedback.announceEvent('Copied');

@@ -67,6 +67,7 @@ export class DestinationGuide {
       leg: isLegUnchanged ? previous.leg : computeLeg(positionState, destination),
       heading: this.heading.getValue(),
       hasMagnetometer: services.motionSensors.hasSensor('magnetometer'),
+      hasPhoneHeading: this.runtime.heading.getValue() !== null,
     };
     const isSamePlace = previous?.destination.revision === destination.revision;
     return computeGuidance(inputs, isSamePlace ? previous?.phase : undefined);

@@ -31,7 +31,8 @@ export type GuidancePhase =
   | 'arrived';
 
 /** A condition that limits the arrow. `course`: it is relative to the direction of travel. */
-export type GuidanceNotice = 'poorFix' | 'poorDestination' | 'noCompass' | 'poorCompass' | 'course';
+export type GuidanceNotice =
+  'poorFix' | 'poorDestination' | 'noCompass' | 'carried' | 'poorCompass' | 'course';
 
 export interface Guidance {
   readonly phase: GuidancePhase;
@@ -48,18 +49,28 @@ export interface Guidance {
 interface GuidanceInputs extends Pick<Guidance, 'destination' | 'positionState' | 'leg'> {
   readonly heading: Heading | null;
   readonly hasMagnetometer: boolean;
+  /** Whether the phone has a heading, even if that is not the user's. */
+  readonly hasPhoneHeading: boolean;
 }
 
 type Instruction = Pick<Guidance, 'phase' | 'turnDeg' | 'turnCertainty'>;
 
 const NO_TURN = { turnDeg: null, turnCertainty: 'unknown' } as const;
 
-function selectNotice({ leg, heading, hasMagnetometer }: GuidanceInputs): GuidanceNotice | null {
+function selectNotice({
+  leg,
+  heading,
+  hasMagnetometer,
+  hasPhoneHeading,
+}: GuidanceInputs): GuidanceNotice | null {
   if (leg === null || !leg.isCurrent) {
     return null;
   }
   if (leg.distanceCertainty !== 'exact') {
     return isRadiusExact(leg.positionAccuracyM) ? 'poorDestination' : 'poorFix';
+  }
+  if (heading === null && hasPhoneHeading) {
+    return 'carried';
   }
   if (heading === null) {
     return hasMagnetometer ? null : 'noCompass';

@@ -57,6 +57,10 @@ export const ar: Translation<typeof en> = {
     title: 'ابدأ المشي ليظهر السهم',
     message: 'لا يحتوي هذا الهاتف على مستشعر بوصلة.',
   },
+  carried: {
+    title: 'ابدأ المشي لمعرفة الاتجاه',
+    message: 'أو أمسك الهاتف مستويًا أمامك.',
+  },
   poorFix: {
     title: 'إشارة الأقمار ضعيفة',
     message: 'قد يبلغ الخطأ في موقعك {{distance}}.',

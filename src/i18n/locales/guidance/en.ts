@@ -54,6 +54,10 @@ export const en = {
     title: 'Start walking to get an arrow',
     message: 'This phone has no compass sensor.',
   },
+  carried: {
+    title: 'Start walking to get a direction',
+    message: 'Or hold the phone flat in front of you.',
+  },
   poorFix: {
     title: 'Weak satellite signal',
     message: 'Your position may be {{distance}} off.',

@@ -57,6 +57,10 @@ export const es: Translation<typeof en> = {
     title: 'Camina para ver la flecha',
     message: 'Este teléfono no tiene brújula.',
   },
+  carried: {
+    title: 'Camina para obtener una dirección',
+    message: 'O sostén el teléfono plano frente a ti.',
+  },
   poorFix: {
     title: 'Señal de satélite débil',
     message: 'El error puede ser de {{distance}}.',

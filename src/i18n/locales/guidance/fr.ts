@@ -57,6 +57,10 @@ export const fr: Translation<typeof en> = {
     title: 'Marchez pour voir la flèche',
     message: 'Ce téléphone n’a pas de boussole.',
   },
+  carried: {
+    title: 'Marchez pour obtenir une direction',
+    message: 'Ou tenez le téléphone à plat devant vous.',
+  },
   poorFix: {
     title: 'Signal satellite faible',
     message: 'Votre position peut être décalée de {{distance}}.',
