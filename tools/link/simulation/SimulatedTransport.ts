@@ -10,7 +10,7 @@ import type { SimulatedRadio } from './SimulatedRadio';
 /** The sockets of one app process. */
 interface Process {
   readonly radio: SimulatedRadio;
-  server: TcpServerListener | null;
+  serverListener: TcpServerListener | null;
   advertisement: Advertisement | null;
   browser: ((peer: DiscoveredPeer) => void) | null;
 }
@@ -26,16 +26,16 @@ export class SimulatedTransport {
   startProcess(
     radio: SimulatedRadio,
   ): Pick<LinkServices, 'peerDiscovery' | 'tcpClient' | 'tcpServer'> {
-    const process: Process = { radio, server: null, advertisement: null, browser: null };
+    const process: Process = { radio, serverListener: null, advertisement: null, browser: null };
     this.processes.set(radio, process);
     return {
       tcpClient: { openConnection: ({ host }) => this.openConnection(process, host) },
       tcpServer: {
         startListening: (port, listener) => {
-          process.server = listener;
-          this.deliveries.push(() => process.server?.onListening(port));
+          process.serverListener = listener;
+          this.deliveries.push(() => process.serverListener?.onListening(port));
           return () => {
-            process.server = null;
+            process.serverListener = null;
           };
         },
       },
@@ -112,7 +112,9 @@ export class SimulatedTransport {
       }),
     );
     const [clientEnd, serverEnd] = ends;
-    sendPacket(() => server?.server?.onConnection(serverEnd.connection, client.radio.getAddress()));
+    sendPacket(() =>
+      server?.serverListener?.onConnection(serverEnd.connection, client.radio.getAddress()),
+    );
     return clientEnd.connection;
   }
 }

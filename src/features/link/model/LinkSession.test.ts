@@ -192,25 +192,25 @@ describe('meeting point', () => {
       await scenario.advanceTime(3000);
     });
 
-    async function returnIntoRange() {
+    async function restoreContact() {
       scenario.simulator.setState({ isOutOfRange: false });
       await scenario.advanceTime(10_000);
     }
 
     test('is pending until a peer has it', async () => {
       const wasPending = scenario.getGroupState().isMeetingPointPending;
-      await returnIntoRange();
+      await restoreContact();
       expect([wasPending, scenario.getGroupState().isMeetingPointPending]).toEqual([true, false]);
     });
 
     test('replaces the older ones that the group has sent meanwhile', async () => {
-      await returnIntoRange();
+      await restoreContact();
       expect([scenario, scenario.member].map(getMeetingPointName)).toEqual(['Gate', 'Gate']);
     });
 
     test('is replaced by a newer one', async () => {
       scenario.member.link.group.getValue().sendMeetingPoint({ ...GATE, name: 'Exit' });
-      await returnIntoRange();
+      await restoreContact();
       expect([scenario, scenario.member].map(getMeetingPointName)).toEqual(['Exit', 'Exit']);
     });
   });

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
 
 import type { Destination } from '../../../runtime/destinations/Destination';
 import { AppText } from '../../../ui/components/AppText';
 import { DestinationBadge, getDestinationColor } from '../../../ui/components/DestinationBadge';
+import { Touchable } from '../../../ui/components/Touchable';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
@@ -36,7 +37,8 @@ export function RadarPin({
   highlightedId,
 }: RadarPinProps): ReactElement {
   const navigation = useAppNavigation();
-  const color = getDestinationColor(destination, useAppTheme());
+  const theme = useAppTheme();
+  const color = getDestinationColor(destination, theme);
   const isHighlighted = highlightedId === destination.id;
   const isDimmed = highlightedId !== null && !isHighlighted;
   const { trueBearingDeg, radius } = point;
@@ -46,11 +48,12 @@ export function RadarPin({
   });
   return (
     <Animated.View style={[styles.pin, positionStyle]}>
-      <Pressable
+      <Touchable
+        borderless={false}
         testID="radar-pin"
         tabIndex={-1}
         onPress={() => navigation.navigate('Navigate', { destinationId: destination.id })}
-        style={({ pressed }) => [styles.target, (pressed || isDimmed) && styles.dimmed]}
+        style={[styles.target, isDimmed && styles.dimmed]}
       >
         {isHighlighted && (
           <View style={styles.halo}>
@@ -73,13 +76,13 @@ export function RadarPin({
               align="center"
               numberOfLines={1}
               allowFontScaling={false}
-              style={styles.labelText}
+              style={[styles.labelText, { backgroundColor: theme.colors.background }]}
             >
               {destination.name}
             </AppText>
           </View>
         )}
-      </Pressable>
+      </Touchable>
     </Animated.View>
   );
 }
@@ -94,6 +97,13 @@ const styles = StyleSheet.create({
   },
   dimmed: { opacity: 0.5 },
   halo: { position: 'absolute', pointerEvents: 'none' },
-  label: { position: 'absolute', top: 41, width: 64, pointerEvents: 'none' },
-  labelText: { fontSize: 11, lineHeight: 15 },
+  label: { position: 'absolute', top: 41, width: 68, alignItems: 'center', pointerEvents: 'none' },
+  labelText: {
+    fontSize: 11,
+    lineHeight: 15,
+    maxWidth: '100%',
+    paddingHorizontal: 3,
+    borderRadius: 6,
+    overflow: 'hidden',
+  },
 });
