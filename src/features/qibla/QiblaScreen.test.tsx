@@ -28,7 +28,7 @@ async function renderQibla(simulatorState = FACING_QIBLA_IN_LONDON, settings = {
   }
 
   /** Suspends the app for `durationMs`, and resumes it without a signal. */
-  async function returnIndoors(durationMs: number, changes = {}) {
+  async function resumeAppIndoors(durationMs: number, changes = {}) {
     await act(async () => simulator.setState({ isForeground: false }));
     simulator.skipTime(durationMs);
     simulator.clearEvents();
@@ -40,7 +40,7 @@ async function renderQibla(simulatorState = FACING_QIBLA_IN_LONDON, settings = {
   await fireEvent.press(screen.getByText('Tools'));
   await fireEvent.press(screen.getByText('Qibla'));
   await runSensors();
-  return { simulator, runSensors, returnIndoors };
+  return { simulator, runSensors, resumeAppIndoors };
 }
 
 test.each([
@@ -48,17 +48,17 @@ test.each([
   ['9 hours later in New York', 9 * MS_PER_HOUR, NEW_YORK],
   ['3 days later with an unchanged time zone', 3 * MS_PER_DAY, { position: NEW_YORK.position }],
 ])('asks about the place and confirms nothing %s', async (_, durationMs, changes) => {
-  const { simulator, returnIndoors } = await renderQibla();
+  const { simulator, resumeAppIndoors } = await renderQibla();
 
-  await returnIndoors(durationMs, changes);
+  await resumeAppIndoors(durationMs, changes);
 
   expect(screen.getByText(QUESTION)).toBeOnTheScreen();
   expect(simulator.getEventDetails('haptic')).toEqual([]);
 });
 
 test('guides again once the user confirms the place', async () => {
-  const { returnIndoors, runSensors } = await renderQibla();
-  await returnIndoors(3 * MS_PER_DAY);
+  const { resumeAppIndoors, runSensors } = await renderQibla();
+  await resumeAppIndoors(3 * MS_PER_DAY);
 
   await fireEvent.press(screen.getByText('I’m still there'));
   await runSensors();
@@ -67,32 +67,32 @@ test('guides again once the user confirms the place', async () => {
 });
 
 test('does not ask a user who opens it at home each day', async () => {
-  const { returnIndoors } = await renderQibla();
+  const { resumeAppIndoors } = await renderQibla();
 
   for (let dayIndex = 0; dayIndex < 4; dayIndex++) {
-    await returnIndoors(MS_PER_DAY);
+    await resumeAppIndoors(MS_PER_DAY);
   }
 
   expect(screen.getByText('Facing the Qibla')).toBeOnTheScreen();
 });
 
 test('shows and speaks the age of a stored place', async () => {
-  const { simulator, returnIndoors } = await renderQibla();
+  const { simulator, resumeAppIndoors } = await renderQibla();
 
-  await returnIndoors(5 * MS_PER_HOUR);
+  await resumeAppIndoors(5 * MS_PER_HOUR);
 
   expect(screen.getByText('5.0 h ago')).toBeOnTheScreen();
   expect(simulator.getEventDetails('announcement').join()).toMatch(/Last place: .*5.0\sh ago/);
 });
 
 test('does not confirm from a 2-hour-old position in Jeddah, an hour from Mecca', async () => {
-  const { returnIndoors } = await renderQibla({
+  const { resumeAppIndoors } = await renderQibla({
     position: { lat: 21.4225, lon: 39.2 },
     timeZone: 'Asia/Riyadh',
     trueHeadingDeg: 90,
   });
 
-  await returnIndoors(2 * MS_PER_HOUR);
+  await resumeAppIndoors(2 * MS_PER_HOUR);
 
   expect(screen.getByText('Roughly this way')).toBeOnTheScreen();
 });

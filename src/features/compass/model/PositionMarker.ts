@@ -109,11 +109,11 @@ export class PositionMarker {
     };
     this.stopLocating = combineSubscriptions(
       releaseReceiver,
-      position.state.subscribe(() => this.resolveRequest(request)),
-      isForeground.subscribe(() => this.resolveRequest(request)),
-      services.ticker.subscribeToTicks(() => this.resolveRequest(request)),
+      position.state.subscribe(() => this.evaluateRequest(request)),
+      isForeground.subscribe(() => this.evaluateRequest(request)),
+      services.ticker.subscribeToTicks(() => this.evaluateRequest(request)),
     );
-    this.resolveRequest(request);
+    this.evaluateRequest(request);
   }
 
   /** "Save anyway" passes the `position` of the phase `stale` or `inaccurate`. */
@@ -177,7 +177,7 @@ export class PositionMarker {
     return !position.isSettling;
   }
 
-  private resolveRequest(request: MarkRequest): void {
+  private evaluateRequest(request: MarkRequest): void {
     if (this.canWaitForFix(request) && !this.improveCandidate(request)) {
       return;
     }

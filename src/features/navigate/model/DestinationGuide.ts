@@ -44,7 +44,9 @@ export class DestinationGuide {
       subscribeWhile(this.needsFastFixes, Boolean, () =>
         position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
       ),
-      this.heading.subscribe(this.updateGuidance),
+      this.heading.retainSource(),
+      // `this.heading` emits nothing while it stays null, although `notice` can change.
+      this.runtime.heading.subscribe(this.updateGuidance),
       destinations.subscribe(this.updateGuidance),
       services.ticker.subscribeToTicks(this.announceChange),
     );
