@@ -2,6 +2,7 @@ import { array, boolean, number, object, type ObjectSchema, string, tuple } from
 
 import type { Thumbnail } from '../core/track/drawing/createThumbnail';
 import { type GuideState, guideStateSchema } from '../core/track/guidance/GuideState';
+import { type Parking, parkingSchema } from '../core/track/parking';
 import { type TrackState, trackStateSchema } from '../core/track/TrackState';
 import type { Trail } from '../core/track/Trail';
 import type { TrailChunk } from '../core/track/trailCodec';
@@ -19,6 +20,8 @@ export type RecordingState = (typeof RECORDING_STATES)[number];
 
 /** The start of a trail that was copied from a saved track in order to follow it. */
 export interface CopiedPart {
+  /** The name of the saved track. */
+  readonly name?: string;
   readonly pointCount: number;
   readonly distanceM: number;
   readonly stepCount: number;
@@ -45,6 +48,8 @@ export interface TrackMetadata extends Entity {
   /** Null unless `state` is `returning`. */
   readonly guideState: GuideState | null;
   readonly copiedPart: CopiedPart | null;
+  /** Set while a parked car is at the start of the track. */
+  readonly parking?: Parking | null;
   /** Empty until the track is finished. */
   readonly thumbnail: Thumbnail;
 }
@@ -93,7 +98,9 @@ export const trackMetadataSchema: ObjectSchema<TrackMetadata> = object({
   pointCount: countSchema.min(1),
   estimatorState: trackStateSchema.required(),
   guideState: guideStateSchema.nullable().defined(),
+  parking: parkingSchema.nullable().optional().default(undefined),
   copiedPart: object({
+    name: trackNameSchema.optional(),
     pointCount: countSchema,
     distanceM: amountSchema,
     stepCount: countSchema,
@@ -168,6 +175,23 @@ export function selectHistory(tracks: readonly TrackMetadata[]): TrackMetadata[]
   return tracks
     .filter((metadata) => metadata.state === 'finished')
     .sort((first, second) => getEndTimeMs(second) - getEndTimeMs(first));
+}
+
+/** Returns the track of the most recently parked car, finished or not. A copy that guides to it is not one. */
+export function selectParkingTrack(tracks: readonly TrackMetadata[]): TrackMetadata | undefined {
+  return tracks
+    .filter(({ parking, copiedPart }) => parking && copiedPart === null)
+    .sort((first, second) => Date.parse(first.startedAt) - Date.parse(second.startedAt))
+    .at(-1);
+}
+
+/** The tracks stay in History as ordinary walks. */
+export function forgetParkedCars(store: TrackStore): void {
+  store.runTransaction(() => {
+    for (const { id } of store.tracks.getValue().filter(({ parking }) => parking)) {
+      store.tracks.updateEntity(id, { parking: null });
+    }
+  });
 }
 
 export function deleteTrack(store: TrackStore, trackId: string): void {

@@ -1,16 +1,17 @@
 import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
 import { convertToPressureHpa, expectWithin } from '../../../test/support/data/trailFixtures';
+import { clampToRange } from '../math/numbers';
 import { Altimeter, computeFloorChange } from './Altimeter';
 
 const THREE_HOURS_S = 3 * 3600;
 const NOISE_HPA = 0.015;
 
-function readAltimeter(durationS, getPressureHpa, altimeter = new Altimeter()) {
+function readAltimeter(durationS, getPressureHpa, { altimeter = new Altimeter(), isTravelling = true, noiseHpa = NOISE_HPA } = {}) {
   const noise = new NoiseGenerator(1);
   let reading = null;
   for (let timeS = 0; timeS <= durationS; timeS++) {
-    const pressureHpa = getPressureHpa(timeS) + noise.generateScalar(NOISE_HPA);
-    reading = altimeter.addSample({ timestampMs: timeS * 1000, pressureHpa });
+    const pressureHpa = getPressureHpa(timeS) + noise.generateScalar(noiseHpa);
+    reading = altimeter.addSample({ timestampMs: timeS * 1000, pressureHpa }, isTravelling);
   }
   return reading;
 }
@@ -22,13 +23,35 @@ test('rejects a weather drift of 1 hPa in three hours', () => {
 test('measures a climb during a weather drift', () => {
   const reading = readAltimeter(
     THREE_HOURS_S,
-    (timeS) => convertToPressureHpa(timeS > 5000 ? 6 : 0) + timeS / THREE_HOURS_S,
+    (timeS) => convertToPressureHpa(clampToRange(timeS - 5000, 0, 6)) + timeS / THREE_HOURS_S,
   );
   expectWithin(reading.heightM, 6, 1);
 });
 
 test('measures a walk up a 3% slope', () => {
   expectWithin(readAltimeter(600, (timeS) => convertToPressureHpa(0.04 * timeS)).heightM, 24, 1);
+});
+
+test('keeps the height during 2 h of rest with 0.028 hPa of noise and 0.5 hPa/h', () => {
+  const options = { isTravelling: false, noiseHpa: 0.028 };
+  expect(readAltimeter(7200, (timeS) => 1000 + timeS / 7200, options).heightM).toBe(0);
+});
+
+describe.each([true, false])('with isTravelling %s', (isTravelling) => {
+  test.each([0.1, -0.3, 0.5])('ignores a lasting step of %d hPa', (stepHpa) => {
+    const reading = readAltimeter(25, (timeS) => 1000 + (timeS > 10 ? stepHpa : 0), { isTravelling });
+    expectWithin(reading.heightM, 0, 1);
+  });
+
+  test('ignores a step that spans two samples', () => {
+    const reading = readAltimeter(25, (timeS) => 1000 + 0.2 * clampToRange(timeS - 10, 0, 2), { isTravelling });
+    expectWithin(reading.heightM, 0, 0.5);
+  });
+
+  test.each([0.25, 0.6, 2.5])('measures a ride of 10 m at %d m/s', (speedMps) => {
+    const getPressureHpa = (timeS) => convertToPressureHpa(clampToRange(speedMps * (timeS - 10), 0, 10));
+    expectWithin(readAltimeter(60, getPressureHpa, { isTravelling }).heightM, 10, 0.5);
+  });
 });
 
 test('ignores a stale first sample', () => {
@@ -41,6 +64,8 @@ test.each([0, NaN, 101_325])('ignores a pressure of %d hPa', (pressureHpa) => {
 
 test.each([
   { gapS: 60, changeM: 6, expectedHeightM: 6 },
+  { gapS: 60, changeM: 2.5, expectedHeightM: 0 },
+  { gapS: THREE_HOURS_S, changeM: 25, expectedHeightM: 0 },
   { gapS: THREE_HOURS_S, changeM: 8, expectedHeightM: 0 },
   { gapS: THREE_HOURS_S, changeM: 60, expectedHeightM: 60 },
 ])(
@@ -48,7 +73,7 @@ test.each([
   ({ gapS, changeM, expectedHeightM }) => {
     const altimeter = new Altimeter({ heightM: 0, pressureAltitudeM: 0 }, gapS * 1000);
     expectWithin(
-      readAltimeter(5, () => convertToPressureHpa(changeM), altimeter).heightM,
+      readAltimeter(5, () => convertToPressureHpa(changeM), { altimeter }).heightM,
       expectedHeightM,
       0.5,
     );

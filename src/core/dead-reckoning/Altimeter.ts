@@ -27,8 +27,20 @@ const SMOOTHING_TIME_CONSTANT_MS = 700;
 const DRIFT_WINDOW_MS = 30_000;
 /** 0.01 m/s equals 4 hPa an hour, and a quarter of a walker's climb rate on a 3% slope. */
 const MAXIMUM_DRIFT_RATE_MPS = 0.01;
-/** 4 m an hour equals 0.5 hPa an hour, which ordinary weather does not sustain. */
-const MAXIMUM_UNOBSERVED_DRIFT_M_PER_HOUR = 4;
+/** 17 m an hour equals 2 hPa an hour, which only a storm sustains. */
+const MAXIMUM_UNOBSERVED_DRIFT_M_PER_HOUR = 17;
+/** The ventilation of a building changes its pressure by up to 0.3 hPa, which equals 2.5 m. */
+const MAXIMUM_UNOBSERVED_STEP_M = 2.5;
+
+/** The thresholds below assume about one sample a second, so faster samples are dropped. */
+const MINIMUM_SAMPLE_INTERVAL_MS = 750;
+// A pressure step lasts up to 2 samples. Each changes by 0.7 m, and 3 times as much as those around.
+const MAXIMUM_STEP_SAMPLE_COUNT = 2;
+const MINIMUM_STEP_M = 0.7;
+const MINIMUM_STEP_RATIO = 3;
+// An escalator, the slowest ride, climbs 2.5 m in 10 s.
+const RIDE_WINDOW_MS = 10_000;
+const MINIMUM_RIDE_M = 1.5;
 
 /** Returns the signed number of floors, never -0. */
 export function computeFloorChange(heightChangeM: number, floorHeightM: number): number {
@@ -40,13 +52,52 @@ function computePressureAltitudeM(pressureHpa: number): number {
   return 44330 * (1 - (pressureHpa / 1013.25) ** 0.1903);
 }
 
-/** Measures height changes with a barometer. A change too slow for a climb counts as weather. */
+function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function computePeak(values: readonly number[]): number {
+  return Math.max(0, ...values.map(Math.abs));
+}
+
+/** Removes the steps that a fan or a door causes. No elevator starts and stops as abruptly. */
+class PressureStepFilter {
+  private previousChangesM: number[] = [];
+  /** Abrupt changes that wait for the next sample to show whether the motion continues. */
+  private deferredChangesM: number[] = [];
+
+  /** `changeM` is the altitude change of one sample. Returns the change that is due to motion. */
+  filterChange(changeM: number): number {
+    const { deferredChangesM, previousChangesM } = this;
+    const thresholdM = Math.max(MINIMUM_STEP_M, MINIMUM_STEP_RATIO * computePeak(previousChangesM));
+    if (Math.abs(changeM) >= thresholdM && deferredChangesM.length < MAXIMUM_STEP_SAMPLE_COUNT) {
+      deferredChangesM.push(changeM);
+      return 0;
+    }
+    const isStep = computePeak(deferredChangesM) >= MINIMUM_STEP_RATIO * Math.abs(changeM);
+    const acceptedChangesM = isStep ? [changeM] : [...deferredChangesM, changeM];
+    this.previousChangesM = [...previousChangesM, ...acceptedChangesM].slice(-MAXIMUM_STEP_SAMPLE_COUNT);
+    this.deferredChangesM = [];
+    return computeSum(acceptedChangesM);
+  }
+}
+
+interface AltitudeChange {
+  readonly timestampMs: number;
+  readonly changeM: number;
+  isCounted: boolean;
+}
+
+/** Measures height with a barometer. A change counts only during travel or at the rate of a ride. */
 export class Altimeter {
-  private readonly altitudeM = new MovingStatistics(SMOOTHING_TIME_CONSTANT_MS);
+  private readonly stepFilter = new PressureStepFilter();
+  private readonly smoothedChangeM = new MovingStatistics(SMOOTHING_TIME_CONSTANT_MS);
   private recentPressuresHpa: number[] = [];
-  /** The pressure altitude at a height of 0. */
-  private referenceAltitudeM = 0;
-  private windowStart: { timestampMs: number; altitudeM: number } | null = null;
+  /** Those of the last `RIDE_WINDOW_MS`, oldest first. */
+  private recentChanges: AltitudeChange[] = [];
+  private timestampMs = -Infinity;
+  private reading: AltimeterReading | null = null;
+  private driftWindowStart = { timestampMs: -Infinity, heightM: Infinity };
 
   /** Continues from `previousReading`, which was taken `gapDurationMs` before the first sample. */
   constructor(
@@ -54,42 +105,63 @@ export class Altimeter {
     private readonly gapDurationMs = 0,
   ) {}
 
-  /** Returns null for an implausible pressure and for the first two samples. */
-  addSample({ timestampMs, pressureHpa }: PressureSample): AltimeterReading | null {
-    if (!(pressureHpa >= MINIMUM_PRESSURE_HPA && pressureHpa <= MAXIMUM_PRESSURE_HPA)) {
-      return null;
+  /** `isTravelling` is true while the user walks or drives. Returns null before the third plausible sample. */
+  addSample({ timestampMs, pressureHpa }: PressureSample, isTravelling: boolean): AltimeterReading | null {
+    const isPlausible = pressureHpa >= MINIMUM_PRESSURE_HPA && pressureHpa <= MAXIMUM_PRESSURE_HPA;
+    if (!isPlausible || timestampMs - this.timestampMs < MINIMUM_SAMPLE_INTERVAL_MS) {
+      return this.reading;
     }
+    this.timestampMs = timestampMs;
     this.recentPressuresHpa = [...this.recentPressuresHpa, pressureHpa].slice(-MEDIAN_SAMPLE_COUNT);
     if (this.recentPressuresHpa.length < MEDIAN_SAMPLE_COUNT) {
       return null;
     }
-    const medianHpa = computeMedian(this.recentPressuresHpa);
-    this.altitudeM.addValue(computePressureAltitudeM(medianHpa), timestampMs);
-    const pressureAltitudeM = this.altitudeM.getMean();
-    this.updateReference(pressureAltitudeM, timestampMs);
-    return { heightM: pressureAltitudeM - this.referenceAltitudeM, pressureAltitudeM };
+    const pressureAltitudeM = computePressureAltitudeM(computeMedian(this.recentPressuresHpa));
+    const previous = this.reading ?? { pressureAltitudeM, heightM: this.computeInitialHeightM(pressureAltitudeM) };
+    const climbM = this.countClimbM(pressureAltitudeM - previous.pressureAltitudeM, isTravelling);
+    this.reading = { heightM: this.removeDrift(previous.heightM + climbM), pressureAltitudeM };
+    return this.reading;
   }
 
-  private updateReference(altitudeM: number, timestampMs: number): void {
-    if (this.windowStart === null) {
-      this.referenceAltitudeM = altitudeM - this.computeInitialHeightM(altitudeM);
-      this.windowStart = { timestampMs, altitudeM };
-    } else if (timestampMs - this.windowStart.timestampMs >= DRIFT_WINDOW_MS) {
-      const changeM = altitudeM - this.windowStart.altitudeM;
-      if (Math.abs(changeM) < (MAXIMUM_DRIFT_RATE_MPS * DRIFT_WINDOW_MS) / MS_PER_SECOND) {
-        this.referenceAltitudeM += changeM;
+  /** The changes at the start of a ride are counted late, once they show it to be one. */
+  private countClimbM(altitudeChangeM: number, isTravelling: boolean): number {
+    const { timestampMs } = this;
+    this.smoothedChangeM.addValue(this.stepFilter.filterChange(altitudeChangeM), timestampMs);
+    this.recentChanges = [
+      ...this.recentChanges.filter((change) => timestampMs - change.timestampMs < RIDE_WINDOW_MS),
+      { timestampMs, changeM: this.smoothedChangeM.getMean(), isCounted: false },
+    ];
+    const isRiding = Math.abs(computeSum(this.recentChanges.map(({ changeM }) => changeM))) >= MINIMUM_RIDE_M;
+    let climbM = 0;
+    for (const change of this.recentChanges) {
+      if (!change.isCounted && (isRiding || (isTravelling && change.timestampMs === timestampMs))) {
+        change.isCounted = true;
+        climbM += change.changeM;
       }
-      this.windowStart = { timestampMs, altitudeM };
     }
+    return climbM;
   }
 
-  /** A change during the gap counts as a climb only if the weather cannot explain it. */
+  /** During travel, a change that is too slow for a slope is weather. */
+  private removeDrift(heightM: number): number {
+    const { driftWindowStart: start, timestampMs } = this;
+    if (timestampMs - start.timestampMs < DRIFT_WINDOW_MS) {
+      return heightM;
+    }
+    const maximumDriftM = (MAXIMUM_DRIFT_RATE_MPS * DRIFT_WINDOW_MS) / MS_PER_SECOND;
+    const isDrift = Math.abs(heightM - start.heightM) < maximumDriftM;
+    this.driftWindowStart = { timestampMs, heightM: isDrift ? start.heightM : heightM };
+    return this.driftWindowStart.heightM;
+  }
+
+  /** A change during the gap counts as a climb only if weather and ventilation cannot explain it. */
   private computeInitialHeightM(altitudeM: number): number {
     if (this.previousReading === null) {
       return 0;
     }
     const changeM = altitudeM - this.previousReading.pressureAltitudeM;
     const maximumDriftM = (MAXIMUM_UNOBSERVED_DRIFT_M_PER_HOUR * this.gapDurationMs) / MS_PER_HOUR;
-    return this.previousReading.heightM + (Math.abs(changeM) > maximumDriftM ? changeM : 0);
+    const isClimb = Math.abs(changeM) > maximumDriftM + MAXIMUM_UNOBSERVED_STEP_M;
+    return this.previousReading.heightM + (isClimb ? changeM : 0);
   }
 }

@@ -10,7 +10,8 @@ import {
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
 } from '../math/planeVector';
-import type { LocationFix } from '../position/LocationFix';
+import { JumpDetector } from '../position/JumpDetector';
+import { isSatelliteFix, type LocationFix } from '../position/LocationFix';
 import {
   measureTail,
   propagateAccuracy,
@@ -25,8 +26,12 @@ import type { MutableTrackState } from './TrackState';
 import type { Trail } from './Trail';
 import { convertToLatLon, convertToTrailBearingDeg, convertToTrailFrame } from './trailFrame';
 
-/** `corrected`: dead reckoning explains the displacement to the fix. `relocated`: it does not. */
-export type FixEffect = 'rejected' | 'corrected' | 'relocated';
+/**
+ * - `reflected`: the fix shows that the user is outdoors, but multipath has displaced it.
+ * - `corrected`: dead reckoning explains the displacement to the fix.
+ * - `relocated`: it does not.
+ */
+export type FixEffect = 'rejected' | 'reflected' | 'corrected' | 'relocated';
 
 // Thresholds without a stated source are design choices, tested only in simulation.
 /** From 4 m/s (14 km/h), the trail follows the fixes alone. */
@@ -35,15 +40,25 @@ export const MINIMUM_VEHICLE_SPEED_MPS = 4;
 const MINIMUM_MOVING_SPEED_MPS = 0.6;
 /** 4 s exceeds the time in which `StepValidator` confirms the first steps of a walk. */
 const MINIMUM_STEPLESS_DURATION_MS = 4000;
+/** The fixes of a receiver at rest wander by up to 60 m between buildings. */
+const MAXIMUM_WANDER_M = 60;
+// In the first 20 m, a fix that is 10% more accurate than the origin's replaces it.
+const CONVERGENCE_DISTANCE_M = 20;
+const CONVERGENCE_ACCURACY_RATIO = 0.9;
+/** A coarse fix contradicts the estimate at 1.5 times the gate, which is 3 times its radius. */
+const COARSE_GATE_FACTOR = 1.5;
 const DECLINATION_UPDATE_DISTANCE_M = 10_000;
 
 function computeDeclinationDeg(fix: LocationFix, unixTimeMs: number): number {
   return computeMagneticField(fix, fix.ellipsoidHeightM ?? 0, unixTimeMs).declinationDeg;
 }
 
-/** Applies accurate fixes to a trail that has at least one point. */
+/** Applies fixes to a trail that has at least one point. */
 export class FixIntegrator {
   private readonly validator = new FixValidator();
+  private readonly jumpDetector = new JumpDetector();
+  /** The accuracy of the fix that set the origin, and the track's distance at that time. */
+  private originQuality = { accuracyM: 0, distanceM: 0 };
   private lastFix: LocationFix | null = null;
   /** The fix that set the origin, until another one agrees with it. */
   private unconfirmedOriginFix: LocationFix | null = null;
@@ -63,14 +78,35 @@ export class FixIntegrator {
 
   addFix(fix: LocationFix, unixTimeMs: number): FixEffect {
     const { origin } = this.state;
+    const hasJumped = this.jumpDetector.addFix(fix) > 0;
     const effect =
-      origin === null ? this.setOrigin(fix, unixTimeMs) : this.applyFix(fix, unixTimeMs, origin);
+      origin === null ? this.setOrigin(fix, unixTimeMs) : this.applyFix(fix, unixTimeMs, origin, hasJumped);
     if (effect !== 'rejected') {
       this.lastFix = fix;
+    }
+    if (effect === 'corrected' || effect === 'relocated') {
       this.state.anchorIndex = this.trail.getPointCount() - 1;
       this.updateMagneticNorth(fix, unixTimeMs);
     }
     return effect;
+  }
+
+  /**
+   * A fix that is too coarse to correct the trail still ends an estimate that it contradicts, with a
+   * gap. A network fix can be grossly wrong, so it counts only if there is a gap already.
+   */
+  addCoarseFix(fix: LocationFix, unixTimeMs: number): FixEffect {
+    const { trail, state } = this;
+    if (state.origin === null) {
+      return 'rejected';
+    }
+    const point = trail.getLastPoint();
+    const position = convertToTrailFrame(state.origin, fix);
+    const gateM = COARSE_GATE_FACTOR * computeGateM(point.accuracyM, fix.accuracyM);
+    const isContradiction =
+      computePlaneDistanceM(position, point) > gateM &&
+      (isSatelliteFix(fix) || measureTail(trail, state.anchorIndex).lastGapIndex !== null);
+    return isContradiction ? this.appendFix(position, fix, unixTimeMs, true) : 'rejected';
   }
 
   /** Turns the trail to true north and chooses the origin that puts its last point at `fix`. */
@@ -80,6 +116,7 @@ export class FixIntegrator {
     rotateTrail(trail, declinationDeg - state.magneticNorthDeg);
     propagateAccuracy(trail, fix.accuracyM, 'all');
     this.unconfirmedOriginFix = state.origin === null ? fix : null;
+    this.originQuality = { accuracyM: fix.accuracyM, distanceM: state.distanceM };
     this.pedestrianTimestampMs = fix.timestampMs;
     state.magneticNorthDeg = declinationDeg;
     state.origin = convertToLatLon(
@@ -89,10 +126,15 @@ export class FixIntegrator {
     return 'relocated';
   }
 
-  private applyFix(fix: LocationFix, unixTimeMs: number, origin: LatLon): FixEffect {
+  private applyFix(fix: LocationFix, unixTimeMs: number, origin: LatLon, hasJumped: boolean): FixEffect {
     const point = this.trail.getLastPoint();
     const fixPosition = convertToTrailFrame(origin, fix);
     const innovation = subtractPlaneVectors(fixPosition, point);
+    const distanceM = computeLengthM(innovation);
+    const tail = measureTail(this.trail, this.state.anchorIndex);
+    if (this.isReflection(fix, tail, distanceM, hasJumped)) {
+      return 'reflected';
+    }
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (verdict === 'outlier') {
       return 'rejected';
@@ -104,14 +146,15 @@ export class FixIntegrator {
     }
     this.unconfirmedOriginFix = null;
 
-    const tail = measureTail(this.trail, this.state.anchorIndex);
-    const distanceM = computeLengthM(innovation);
     if (tail.lengthM > 0 || (fix.speedMps ?? Infinity) < MINIMUM_MOVING_SPEED_MPS) {
       this.pedestrianTimestampMs = fix.timestampMs;
     }
     if (this.isTravelWithoutSteps(fix, tail, distanceM, isJump)) {
       this.state.distanceM += computePlaneDistanceM(point, fixPosition);
       return this.appendFix(fixPosition, fix, unixTimeMs, false);
+    }
+    if (!isJump && this.improvesOrigin(fix, tail)) {
+      return this.setOrigin(fix, unixTimeMs);
     }
     const isExplained =
       distanceM <= 2 * tail.lengthM + computeGateM(point.accuracyM, fix.accuracyM);
@@ -124,6 +167,29 @@ export class FixIntegrator {
     }
     propagateAccuracy(this.trail, fix.accuracyM, 'improved');
     return isExplained && tail.lastGapIndex === null ? 'corrected' : 'relocated';
+  }
+
+  /** Steps or rest predict a pedestrian's position better than a fix that has jumped or wandered. */
+  private isReflection(fix: LocationFix, tail: TrailTail, distanceM: number, hasJumped: boolean): boolean {
+    const speedMps = Math.max(fix.speedMps ?? 0, this.lastFix?.speedMps ?? 0);
+    if (tail.lastGapIndex !== null || speedMps >= MINIMUM_VEHICLE_SPEED_MPS || distanceM > MAXIMUM_WANDER_M) {
+      return false;
+    }
+    if (tail.lengthM > 0) {
+      return hasJumped;
+    }
+    const isAtRest = speedMps < MINIMUM_MOVING_SPEED_MPS;
+    return isAtRest && distanceM > computeGateM(this.trail.getLastPoint().accuracyM, fix.accuracyM);
+  }
+
+  /** A receiver's first fix is its worst, and it alone would locate the walk before it. */
+  private improvesOrigin(fix: LocationFix, tail: TrailTail): boolean {
+    const { accuracyM, distanceM } = this.originQuality;
+    return (
+      tail.lastGapIndex === null &&
+      fix.accuracyM < CONVERGENCE_ACCURACY_RATIO * accuracyM &&
+      this.state.distanceM - distanceM <= CONVERGENCE_DISTANCE_M
+    );
   }
 
   /** Detects driving, and slower travel with no steps, as in a wheelchair or a traffic queue. */

@@ -15,6 +15,8 @@ import type { Trail } from './Trail';
 // Thresholds without a stated source are design choices.
 /** A longer interval between two pressure samples is a gap. */
 const PRESSURE_TIMEOUT_MS = 60_000;
+/** Travel lasts 5 s beyond its last step, which covers the lag of the barometer. */
+const TRAVEL_TIMEOUT_MS = 5000;
 /** 0.5 m exceeds the height noise of a phone's barometer. */
 const VERTICAL_POINT_SPACING_M = 0.5;
 /** A track of up to 10 m is taken as level, so the barometer can still start at a height of 0. */
@@ -28,12 +30,14 @@ export class HeightIntegrator {
   private sampleTimestampMs = -Infinity;
   /** The earlier heights came from fixes or a file, so a pressure cannot be related to them. */
   private readonly ignoresPressure: boolean;
+  private lastTravel: { readonly distanceM: number; readonly timestampMs: number };
   private matchedBoardingIndex: number | null = null;
 
   constructor(
     private readonly trail: Trail,
     private readonly state: MutableTrackState,
   ) {
+    this.lastTravel = { distanceM: state.distanceM, timestampMs: -Infinity };
     this.ignoresPressure =
       state.altimeter === null && state.distanceM > MAXIMUM_LEVEL_START_DISTANCE_M;
   }
@@ -48,7 +52,11 @@ export class HeightIntegrator {
       this.altimeter = new Altimeter(state.altimeter, gapDurationMs);
     }
     this.sampleTimestampMs = sample.timestampMs;
-    const reading = this.ignoresPressure ? null : this.altimeter.addSample(sample);
+    if (state.distanceM !== this.lastTravel.distanceM) {
+      this.lastTravel = { distanceM: state.distanceM, timestampMs: sample.timestampMs };
+    }
+    const isTravelling = sample.timestampMs - this.lastTravel.timestampMs < TRAVEL_TIMEOUT_MS;
+    const reading = this.ignoresPressure ? null : this.altimeter.addSample(sample, isTravelling);
     if (reading === null) {
       return;
     }

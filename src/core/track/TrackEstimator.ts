@@ -13,10 +13,12 @@ import type { MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import type { LocationFix } from '../position/LocationFix';
 import { CourseSmoother } from './CourseSmoother';
+import { MINIMUM_FLOOR_CHANGE_M } from './elevators';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
 import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, computeGrownErrorM } from './positionError';
+import { RideDetector } from './RideDetector';
 import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
 import type { Trail, TrailPoint } from './Trail';
 import { convertToTrailFrame } from './trailFrame';
@@ -32,6 +34,8 @@ export interface TrackStatus {
   readonly position: TrailPoint;
   /** Floors above the start. Null without a barometer. */
   readonly floorChange: number | null;
+  /** Null unless the user is walking. */
+  readonly lastStep: Step | null;
   readonly state: TrackState;
 }
 
@@ -54,6 +58,10 @@ const MAXIMUM_FIX_AGE_MS = 5000;
 const MAXIMUM_FUSED_DISTANCE_M = 10;
 /** Steps count again 10 s after the last fix at vehicle speed, as in an underground car park. */
 const VEHICLE_TIMEOUT_MS = 10_000;
+/** A ride becomes a gap after 31 s with no step and no fix, so that the gap is a long one. */
+const UNRECORDED_RIDE_TIMEOUT_MS = 31_000;
+/** 2 s after a step, which is reported up to 0.5 s late, the user has stopped. */
+const STEP_TIMEOUT_MS = 2000;
 
 /**
  * Maintains a trail from the sensors. docs/accuracy/track.md has the method. An instance covers one
@@ -63,6 +71,7 @@ export class TrackEstimator {
   private readonly state: MutableTrackState;
   private readonly pedometer = new Pedometer();
   private readonly cameraOdometer = new CameraOdometer();
+  private readonly rideDetector = new RideDetector();
   private readonly stepLengthLearner = new StepLengthLearner();
   private readonly courseSmoother: CourseSmoother;
   private readonly fixIntegrator: FixIntegrator;
@@ -70,6 +79,11 @@ export class TrackEstimator {
   private orientation: OrientationEstimate | null = null;
   private timestampMs: number;
   private distanceSinceFixM = 0;
+  /** The barometric height at the last fix. */
+  private fixHeightM = 0;
+  private lastStep: Step | null = null;
+  /** A vehicle has moved since the trail's last point. */
+  private hasUnrecordedRide = false;
 
   /** An empty `trail` gets its start point. Any other trail continues after a gap. */
   constructor(
@@ -100,6 +114,10 @@ export class TrackEstimator {
         this.addStep(step, orientation);
       }
     }
+    this.hasUnrecordedRide = this.rideDetector.addSamples(samples, orientation) || this.hasUnrecordedRide;
+    if (this.hasUnrecordedRide) {
+      this.appendRideGapIfDue();
+    }
   }
 
   addPressureSample(sample: PressureSample): void {
@@ -114,13 +132,21 @@ export class TrackEstimator {
     }
   }
 
-  /** Ignores a fix that is stale, repeated, an outlier, or has an accuracy of 15 m or worse. */
+  /** Ignores a fix that is stale, repeated or an outlier. Only one under 15 m corrects the trail. */
   addFix(fix: LocationFix): void {
     const { trail, state } = this;
     if (!this.isFixUsable(fix)) {
       return;
     }
     this.advanceTime(fix.timestampMs);
+    const isVehicleFix = (fix.speedMps ?? 0) >= MINIMUM_VEHICLE_SPEED_MPS;
+    if (fix.accuracyM >= ANCHOR_ACCURACY_LIMIT_M) {
+      this.hasUnrecordedRide ||= isVehicleFix;
+      if (this.fixIntegrator.addCoarseFix(fix, this.getUnixTimeMs()) === 'relocated') {
+        this.distanceSinceFixM = Infinity;
+      }
+      return;
+    }
     const effect = this.fixIntegrator.addFix(fix, this.getUnixTimeMs());
     if (effect === 'rejected' || state.origin === null) {
       return;
@@ -131,6 +157,11 @@ export class TrackEstimator {
       trail.setPoint(trail.getPointCount() - 1, { ...point, source });
     }
     this.distanceSinceFixM = 0;
+    this.fixHeightM = state.altimeter?.heightM ?? 0;
+    this.hasUnrecordedRide = isVehicleFix;
+    if (effect === 'reflected') {
+      return;
+    }
     this.heightIntegrator.addFix(fix);
     const position = convertToTrailFrame(state.origin, fix);
     if (effect === 'corrected' && state.learnsStepLength) {
@@ -160,6 +191,7 @@ export class TrackEstimator {
   getStatus(): TrackStatus {
     const { altimeter, floorHeightM } = this.state;
     const point = this.trail.getLastPoint();
+    const stepAgeMs = this.timestampMs - (this.lastStep?.timestampMs ?? -Infinity);
     return {
       position: {
         ...point,
@@ -167,6 +199,7 @@ export class TrackEstimator {
         source: this.isAnchored() ? point.source : 'dr',
       },
       floorChange: altimeter === null ? null : computeFloorChange(altimeter.heightM, floorHeightM),
+      lastStep: stepAgeMs <= STEP_TIMEOUT_MS ? this.lastStep : null,
       state: { ...this.state, unixTimeMs: this.getUnixTimeMs() },
     };
   }
@@ -192,16 +225,17 @@ export class TrackEstimator {
 
   private isFixUsable(fix: LocationFix): boolean {
     return (
-      Number.isFinite(fix.lat + fix.lon) &&
+      Number.isFinite(fix.lat + fix.lon + fix.accuracyM) &&
       fix.accuracyM >= 0 &&
-      fix.accuracyM < ANCHOR_ACCURACY_LIMIT_M &&
       this.timestampMs - fix.timestampMs < Math.min(MAXIMUM_FIX_AGE_MS, this.getFixAgeMs())
     );
   }
 
+  /** A fix says nothing about another floor. */
   private isAnchored(): boolean {
+    const climbM = Math.abs((this.state.altimeter?.heightM ?? 0) - this.fixHeightM);
     return (
-      this.getFixAgeMs() <= FIX_TIMEOUT_MS && this.distanceSinceFixM <= MAXIMUM_FUSED_DISTANCE_M
+      this.getFixAgeMs() <= FIX_TIMEOUT_MS && this.distanceSinceFixM <= MAXIMUM_FUSED_DISTANCE_M && climbM < MINIMUM_FLOOR_CHANGE_M
     );
   }
 
@@ -215,6 +249,8 @@ export class TrackEstimator {
 
   private addStep(step: Step, orientation: OrientationEstimate): void {
     this.state.stepCount++;
+    this.lastStep = step;
+    this.hasUnrecordedRide = false;
     this.stepLengthLearner.addStep(step);
     if (!this.cameraOdometer.wasTrackingAt(step.timestampMs)) {
       const lengthM = step.lengthFactor * this.state.stepLengthM;
@@ -253,6 +289,15 @@ export class TrackEstimator {
       isAfterGap: false,
     });
     this.courseSmoother.addLastSegment(orientation, this.state.anchorIndex);
+  }
+
+  private appendRideGapIfDue(): void {
+    const startUnixTimeMs = this.trail.getLastPoint().unixTimeMs;
+    if (this.getUnixTimeMs() - (startUnixTimeMs ?? 0) >= UNRECORDED_RIDE_TIMEOUT_MS) {
+      this.appendGap(startUnixTimeMs, this.getUnixTimeMs());
+      this.distanceSinceFixM = Infinity;
+      this.hasUnrecordedRide = false;
+    }
   }
 
   /** Appends a point for each end of the gap, so that their times give its duration. */

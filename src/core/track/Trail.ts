@@ -17,6 +17,11 @@ export interface TrailPoint extends PlaneVector {
   readonly isAfterGap: boolean;
 }
 
+/** A satellite fix also shows that `point` is outdoors. */
+export function hasFix(point: TrailPoint): boolean {
+  return point.source !== 'dr';
+}
+
 /** Chunk `k` holds the points from index `k * CHUNK_POINT_COUNT`. Part of the storage format. */
 export const CHUNK_POINT_COUNT = 128;
 
@@ -66,6 +71,13 @@ export class Trail {
       source: POSITION_SOURCES[chunk[offset + SOURCE_COLUMN]],
       isAfterGap: chunk[offset + GAP_COLUMN] === 1,
     };
+  }
+
+  /** Faster than `getPoint`. */
+  getPosition(index: number): PlaneVector {
+    const chunk = this.chunks[this.getChunkIndex(index)];
+    const offset = (index % CHUNK_POINT_COUNT) * COLUMN_COUNT;
+    return { eastM: chunk[offset + EAST_COLUMN], northM: chunk[offset + NORTH_COLUMN] };
   }
 
   /** Equals `getPoint(index).isAfterGap` and allocates nothing. */

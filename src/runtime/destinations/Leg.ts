@@ -75,7 +75,7 @@ export function isNearby(leg: Leg<Place>, { status, position }: PositionState): 
 
 /** "240 m" for an exact distance, and otherwise "~240 m", which is spoken as "about 240 metres". */
 export function formatLegDistance(
-  { distanceM, distanceCertainty }: Leg<Place>,
+  { distanceM, distanceCertainty }: Pick<Leg<Place>, 'distanceM' | 'distanceCertainty'>,
   { t, formatter }: Localization,
 ): Quantity {
   const distance = formatter.formatDistance(distanceM);

@@ -16,7 +16,7 @@ const MAXIMUM_DISAGREEMENT_DEG = 60;
 /** One fix can disagree during a turn. */
 const MINIMUM_DISAGREEING_FIX_COUNT = 2;
 
-function classifyAttitude({
+export function classifyAttitude({
   deviceToMagneticEnu,
 }: OrientationEstimate): 'held' | 'upright' | 'carried' {
   const rightEdge = rotateVector(deviceToMagneticEnu, { x: 1, y: 0, z: 0 });

@@ -1,18 +1,30 @@
-import {
-  addPlaneVectors,
-  computePlaneDistanceM,
-  type PlaneVector,
-  subtractPlaneVectors,
-} from '../../math/planeVector';
+import { computePlaneDistanceM, type PlaneVector } from '../../math/planeVector';
 import { isSamePosition } from '../elevators';
 import { computeGapErrorM } from '../positionError';
 import { Trail, type TrailPoint } from '../Trail';
+import { isRadiusExact } from '../../guidance/certainty';
 
-/** A design choice: with a gap error above 30 m, the user may be out of sight of the trail. */
-const MAXIMUM_SHORT_GAP_ERROR_M = 30;
-
+/** After a long gap, the user may be out of sight of `previous`. */
 export function isLongGap(previous: TrailPoint, point: TrailPoint): boolean {
-  return point.isAfterGap && computeGapErrorM(previous, point) > MAXIMUM_SHORT_GAP_ERROR_M;
+  return (
+    point.isAfterGap &&
+    !isRadiusExact(Math.max(computeGapErrorM(previous, point), computePlaneDistanceM(previous, point)))
+  );
+}
+
+/** Returns the last index of the ascending `values` that is at most `limit`, or else 0. */
+function findLastIndexUpTo(values: readonly number[], limit: number): number {
+  let lowIndex = 0;
+  let highIndex = values.length - 1;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex + 1) >> 1;
+    if (values[middleIndex] <= limit) {
+      lowIndex = middleIndex;
+    } else {
+      highIndex = middleIndex - 1;
+    }
+  }
+  return lowIndex;
 }
 
 /** The polyline to follow. A `progressM` is a horizontal distance along it from its first vertex. */
@@ -21,6 +33,8 @@ export class Route {
   /** The first vertex after each long gap, in ascending order. */
   readonly longGapVertexIndices: number[] = [];
   private readonly progressesM: number[] = [];
+  /** The number of trail points between the first vertex and each vertex. It ascends in both directions. */
+  private readonly trailOffsets: number[] = [];
   private readonly trailIndices: number[] = [];
   private lastVertex: TrailPoint | null = null;
   private endsInStandstill = false;
@@ -31,16 +45,17 @@ export class Route {
     const isStandstill = previous !== null && !point.isAfterGap && isSamePosition(previous, point);
     if (isStandstill && this.endsInStandstill) {
       this.vertices.setPoint(this.getLastIndex(), point);
-      this.trailIndices[this.getLastIndex()] = trailIndex;
     } else {
       this.progressesM.push(
         previous === null ? 0 : this.getLengthM() + computePlaneDistanceM(previous, point),
       );
-      this.trailIndices.push(trailIndex);
       this.vertices.appendPoint(point);
     }
+    const vertexIndex = this.getLastIndex();
+    this.trailIndices[vertexIndex] = trailIndex;
+    this.trailOffsets[vertexIndex] = Math.abs(trailIndex - this.trailIndices[0]);
     if (previous !== null && isLongGap(previous, point)) {
-      this.longGapVertexIndices.push(this.getLastIndex());
+      this.longGapVertexIndices.push(vertexIndex);
     }
     this.lastVertex = point;
     this.endsInStandstill = isStandstill;
@@ -64,16 +79,17 @@ export class Route {
 
   /** Returns the last vertex at or before `progressM`, and 0 for a negative value. */
   findVertexIndex(progressM: number): number {
-    return this.findLastIndex((index) => this.progressesM[index] <= progressM);
+    return findLastIndexUpTo(this.progressesM, progressM);
+  }
+
+  /** Returns the last vertex that the route passes before or at `trailIndex`. */
+  convertToVertexIndex(trailIndex: number): number {
+    return findLastIndexUpTo(this.trailOffsets, Math.abs(trailIndex - this.trailIndices[0]));
   }
 
   /** Returns the progress at which the route passes `trailIndex`. */
   findProgressM(trailIndex: number): number {
-    const [firstIndex] = this.trailIndices;
-    const offset = Math.abs(trailIndex - firstIndex);
-    return this.progressesM[
-      this.findLastIndex((index) => Math.abs(this.trailIndices[index] - firstIndex) <= offset)
-    ];
+    return this.progressesM[this.convertToVertexIndex(trailIndex)];
   }
 
   getVertexAt(progressM: number): TrailPoint {
@@ -82,28 +98,17 @@ export class Route {
 
   /** A `progressM` outside the route gives its nearer end. */
   getPositionAt(progressM: number): PlaneVector {
+    const { progressesM, vertices } = this;
     const index = this.findVertexIndex(progressM);
-    const start = this.vertices.getPoint(index);
+    const start = vertices.getPosition(index);
     if (index === this.getLastIndex() || progressM < 0) {
       return start;
     }
-    const segment = subtractPlaneVectors(this.vertices.getPoint(index + 1), start);
-    const lengthM = this.progressesM[index + 1] - this.progressesM[index];
-    return addPlaneVectors(start, segment, (progressM - this.progressesM[index]) / lengthM);
-  }
-
-  /** Binary search. `predicate` must hold for a prefix of the vertices. */
-  private findLastIndex(predicate: (index: number) => boolean): number {
-    let lowIndex = 0;
-    let highIndex = this.getLastIndex();
-    while (lowIndex < highIndex) {
-      const middleIndex = (lowIndex + highIndex + 1) >> 1;
-      if (predicate(middleIndex)) {
-        lowIndex = middleIndex;
-      } else {
-        highIndex = middleIndex - 1;
-      }
-    }
-    return lowIndex;
+    const end = vertices.getPosition(index + 1);
+    const fraction = (progressM - progressesM[index]) / (progressesM[index + 1] - progressesM[index]);
+    return {
+      eastM: start.eastM + fraction * (end.eastM - start.eastM),
+      northM: start.northM + fraction * (end.northM - start.northM),
+    };
   }
 }

@@ -1,145 +1,233 @@
-import {
-  computeLengthM,
-  computePlaneBearingDeg,
-  type PlaneVector,
-  subtractPlaneVectors,
-} from '../../math/planeVector';
-import { computeLoopErrorM } from '../positionError';
+import { computeFloorChange } from '../../dead-reckoning/Altimeter';
+import { classifyDistance, computeSearchRadiusM, detectArrival, type Proximity } from '../../guidance/arrival';
+import { type Certainty, isRadiusExact } from '../../guidance/certainty';
+import { computeLengthM, ZERO_PLANE_VECTOR } from '../../math/planeVector';
 import type { TrackStatus } from '../TrackEstimator';
 import type { TrailPoint } from '../Trail';
-import type { FloorChange } from './findFloorChanges';
-import { FloorGuide } from './FloorGuide';
-import type { Route } from './Route';
-import type { RouteGuidance } from './RouteGuidance';
-import { RouteMatcher } from './RouteMatcher';
+import { computeWalkingBearingDeg, findNextFloorChange, sumRemainingRiseM } from './instructions';
+import type { RouteGuidance, UpcomingEntrance } from './RouteGuidance';
+import { findLevel, findLevelVertexIndex, followsStop, type RouteLayout } from './RouteLayout';
+import type { Match, RouteMatcher } from './RouteMatcher';
+import { listPasses } from './successors';
 import { TurnFinder } from './TurnFinder';
 
-export interface RouteStart {
-  readonly estimate: TrailPoint;
-  /** From the first vertex to the user. Used only without a fix. */
-  readonly offset: PlaneVector;
-  readonly isPositionUncertain: boolean;
-  /** The estimated height minus the route's. Null puts the user at the first vertex's height. */
-  readonly heightOffsetM: number | null;
+interface FollowerOptions {
+  /** The vertex at which the user starts. */
+  readonly vertexIndex: number;
   /** In the order of travel. */
   readonly checkpointIndices: readonly number[];
+  /** Whether a user with a fix is led straight to the entrance. */
+  readonly takesShortcut: boolean;
 }
 
-/** The arrival radius is 3 m (four steps of 0.75 m), or a fix's accuracy if that is larger. */
-const MINIMUM_ARRIVAL_RADIUS_M = 3;
-/** After arrival the radius is 3 times as large, so that a search nearby keeps the status. */
-const ARRIVAL_HYSTERESIS_FACTOR = 3;
+// The parameters are design choices.
+/** A point is reached within 3 m (four steps of 0.75 m), or within a fix's accuracy. */
+const MINIMUM_REACH_M = 3;
+/** A point stays reached within 3 times that, so that a search nearby keeps the instruction. */
+const REACH_HYSTERESIS_FACTOR = 3;
+/** Without a barometer, the user may walk this far from the suspected floor change to find it. */
+const UNKNOWN_FLOOR_REACH_M = 60;
+/** The error of a position that rests on a stop which is only probably the elevator. */
+const SUSPECTED_ELEVATOR_ERROR_M = 5;
 
-/** Produces the guidance along one planned route, in bounded time per update. */
+/** Returns the length of the way from the user to `progressM`. */
+function measureWayM({ progressM: userProgressM, offset, status }: Match, progressM: number): number {
+  const routeDistanceM = Math.max(0, progressM - userProgressM);
+  const offsetM = computeLengthM(offset);
+  return status === 'on_trail' ? Math.hypot(routeDistanceM, offsetM) : routeDistanceM + offsetM;
+}
+
+function classifyMatch({ isLost, isAmbiguous }: Match, proximity: Proximity): Certainty {
+  if (isLost) {
+    return 'unknown';
+  }
+  return isAmbiguous ? 'approximate' : classifyDistance(proximity);
+}
+
+/** Produces the guidance along one planned route from the matcher's likeliest hypothesis. */
 export class RouteFollower {
-  readonly matcher: RouteMatcher;
   private readonly turnFinder: TurnFinder;
-  private readonly floorGuide: FloorGuide | null;
-  private checkpoints: { trailIndex: number; progressM: number }[];
-  /** The vertex at which the user is assumed to be after a long gap. Null when the position is known. */
-  private assumedVertexIndex: number | null;
-  private passedGapCount = 0;
-  private hasArrived = false;
+  private checkpoints: { trailIndex: number; vertexIndex: number }[];
+  /** The first vertex after each long gap ahead. */
+  private gapVertexIndices: number[];
+  /** The level whose end the user has reached. */
+  private exitLevelIndex: number | null = null;
+  private previousStatus: RouteGuidance['status'] = 'on_trail';
 
-  /** `floorChanges` is null without a barometer. */
   constructor(
-    readonly route: Route,
-    floorChanges: readonly FloorChange[] | null,
-    start: RouteStart,
+    readonly layout: RouteLayout,
+    readonly matcher: RouteMatcher,
+    private readonly options: FollowerOptions,
   ) {
-    this.matcher = new RouteMatcher(route, start.estimate, start.offset);
+    const { route } = layout;
     this.turnFinder = new TurnFinder(route);
-    this.floorGuide =
-      floorChanges === null
-        ? null
-        : new FloorGuide(route, this.matcher, floorChanges, start.heightOffsetM ?? 0);
-    if (start.heightOffsetM === null) {
-      this.floorGuide?.moveToVertex(0);
-    }
-    this.assumedVertexIndex = start.isPositionUncertain ? 0 : null;
-    this.checkpoints = start.checkpointIndices.map((trailIndex) => ({
+    this.gapVertexIndices = route.longGapVertexIndices.filter((index) => index > options.vertexIndex);
+    this.checkpoints = options.checkpointIndices.map((trailIndex) => ({
       trailIndex,
-      progressM: route.findProgressM(trailIndex),
+      vertexIndex: route.convertToVertexIndex(trailIndex),
     }));
   }
 
-  updateGuidance({ position, state }: TrackStatus): RouteGuidance {
-    const { matcher, route, floorGuide } = this;
-    const hasFix = position.source !== 'dr';
-    matcher.updateEstimate(
-      position,
-      (vertex) => hasFix || (floorGuide?.isOnUsersFloor(vertex) ?? true),
-    );
-    this.passGaps();
-    const hasLeftElevator = floorGuide?.updateProgress() ?? false;
-    if (hasLeftElevator || matcher.isAnchored()) {
-      this.passGaps();
-      this.assumedVertexIndex = null;
-    }
+  updateGuidance({ position: estimate, state: { floorHeightM } }: TrackStatus): RouteGuidance {
+    const { layout } = this;
+    const { route } = layout;
+    const match = this.updateMatch(estimate);
+    const reachM = Math.max(MINIMUM_REACH_M, match.isAnchored ? estimate.accuracyM : 0);
+    this.passCheckpoints(match, reachM);
+    const exitDistanceM = this.updateExitDistanceM(match, reachM);
+    const proximity = this.measureProximity(match, estimate);
+    const status = this.selectStatus(match, proximity, reachM);
+    this.previousStatus = status;
 
-    const progressM = matcher.getProgressM();
-    const isOffTrail = matcher.isOffTrail();
-    const isPositionUncertain = this.assumedVertexIndex !== null;
-    const radiusM = Math.max(MINIMUM_ARRIVAL_RADIUS_M, hasFix ? position.accuracyM : 0);
-    const trailDistanceM = computeLengthM(matcher.getOffset());
-    const routeDistanceM = route.getLengthM() - progressM;
-    const nextFloorChange =
-      floorGuide?.getNextFloorChange(state.floorHeightM, isPositionUncertain) ?? null;
-    // Nothing beyond a pending floor change has been reached, however near it is on the plan.
-    const reachM = Math.min(radiusM - trailDistanceM / 2, nextFloorChange?.distanceM ?? Infinity);
-    this.checkpoints = this.checkpoints.filter(
-      (checkpoint) => checkpoint.progressM - progressM >= reachM,
-    );
-    const arrivalRadiusM = this.hasArrived ? ARRIVAL_HYSTERESIS_FACTOR * radiusM : radiusM;
-    this.hasArrived = !isOffTrail && nextFloorChange === null && routeDistanceM <= arrivalRadiusM;
-
-    const aimPoint = route.getPositionAt(progressM + (isOffTrail ? 0 : radiusM + trailDistanceM));
-    const travelStatus = isOffTrail ? 'off_trail' : 'on_trail';
+    const turn = match.status === 'approaching' ? null : this.turnFinder.findNextTurn(match.progressM);
+    const isTurnOnLevel = turn !== null && turn.distanceM + MINIMUM_REACH_M < match.level.endM - match.progressM;
+    const nextTurn = isTurnOnLevel ? turn : null;
     return {
-      status: this.hasArrived ? 'arrived' : travelStatus,
-      position: matcher.getPosition(),
-      bearingDeg: computePlaneBearingDeg(subtractPlaneVectors(aimPoint, matcher.getPosition())),
-      remainingDistanceM: routeDistanceM + (isOffTrail ? trailDistanceM : 0),
-      trailDistanceM,
-      searchRadiusM: Math.max(radiusM, this.computeDestinationErrorM(position, state.distanceM)),
-      checkpoints: this.checkpoints.map((checkpoint) => ({
-        trailIndex: checkpoint.trailIndex,
-        distanceM: Math.max(0, checkpoint.progressM - progressM),
+      status,
+      certainty: status === 'arrived' ? 'exact' : classifyMatch(match, proximity),
+      isAmbiguous: match.isAmbiguous,
+      isPositionUncertain: match.isLost,
+      position: match.position,
+      bearingDeg: computeWalkingBearingDeg(route, match, nextTurn),
+      remainingDistanceM: proximity.distanceM,
+      trailDistanceM: computeLengthM(match.offset),
+      searchRadiusM: computeSearchRadiusM({
+        ...proximity,
+        distanceM: status === 'arrived' || status === 'nearby' ? proximity.distanceM : 0,
+      }),
+      checkpoints: this.checkpoints.map(({ trailIndex, vertexIndex }) => ({
+        trailIndex,
+        distanceM: measureWayM(match, route.getProgressM(vertexIndex)),
       })),
-      nextTurn: this.turnFinder.findNextTurn(progressM),
-      nextFloorChange,
-      isPositionUncertain,
+      nextTurn,
+      nextFloorChange: findNextFloorChange(layout, match, { floorHeightM, exitDistanceM }),
+      remainingFloorCount: layout.hasHeights
+        ? computeFloorChange(sumRemainingRiseM(layout, match.level.index), floorHeightM)
+        : null,
+      entrance: this.findUpcomingEntrance(match),
     };
   }
 
-  getHeightOffsetM(): number | null {
-    return this.floorGuide?.getHeightOffsetM() ?? null;
-  }
-
-  confirmPosition(): void {
-    if (this.assumedVertexIndex !== null) {
-      this.matcher.moveToProgress(this.route.getProgressM(this.assumedVertexIndex));
-      this.floorGuide?.moveToVertex(this.assumedVertexIndex);
-      this.assumedVertexIndex = null;
+  /** The user states that they have reached the next level. */
+  confirmFloor(): void {
+    const { layout, matcher } = this;
+    const match = matcher.getMatch();
+    const level = layout.levels.at(match.level.index + 1);
+    if (level === undefined || this.exitLevelIndex !== match.level.index) {
+      return;
     }
+    if (followsStop(layout.route, level.firstVertexIndex)) {
+      matcher.moveToPoint({ level, progressM: level.startM }, SUSPECTED_ELEVATOR_ERROR_M);
+      return;
+    }
+    // The flights of a stairwell overlap, and the user has passed all of them.
+    const request = { position: match.position, course: ZERO_PLANE_VECTOR, deviationM: match.errorM };
+    const passes = listPasses(layout, level, match, request);
+    const nearestM = Math.min(...passes.map(({ offset }) => computeLengthM(offset)));
+    const nearPasses = passes.filter(({ offset }) => computeLengthM(offset) <= nearestM + match.errorM);
+    matcher.moveToPoint(nearPasses[nearPasses.length - 1], match.errorM);
   }
 
-  private computeDestinationErrorM(position: TrailPoint, travelledDistanceM: number): number {
-    const combinedErrorM = Math.hypot(
-      position.accuracyM,
-      this.route.vertices.getLastPoint().accuracyM,
+  private updateMatch(estimate: TrailPoint): Match {
+    const { layout, matcher } = this;
+    matcher.addEstimate(estimate);
+    const match = matcher.getMatch();
+    const gapVertexIndex = this.passGaps(match);
+    if (gapVertexIndex !== undefined && !match.isAnchored) {
+      const progressM = layout.route.getProgressM(gapVertexIndex);
+      matcher.losePosition({ level: findLevel(layout, gapVertexIndex), progressM });
+    } else if (layout.entrance !== null && this.isShortcutDue(match)) {
+      matcher.approachPoint(layout.entrance);
+    } else {
+      return match;
+    }
+    return matcher.getMatch();
+  }
+
+  /** Returns the last gap that the user has just crossed. */
+  private passGaps({ level, progressM }: Match): number | undefined {
+    const vertexIndex = findLevelVertexIndex(this.layout.route, level, progressM);
+    const passedIndex = this.gapVertexIndices.filter((index) => index <= vertexIndex).at(-1);
+    this.gapVertexIndices = this.gapVertexIndices.filter((index) => index > vertexIndex);
+    return passedIndex;
+  }
+
+  private isShortcutDue(match: Match): boolean {
+    const entrance = this.findUpcomingEntrance(match);
+    return (
+      entrance !== null &&
+      match.isAnchored &&
+      match.status !== 'approaching' &&
+      (match.status === 'off_trail' || entrance.distanceM > REACH_HYSTERESIS_FACTOR * match.errorM)
     );
-    return this.assumedVertexIndex === null
-      ? Math.min(combinedErrorM, computeLoopErrorM(travelledDistanceM))
-      : combinedErrorM;
   }
 
-  private passGaps(): void {
-    const { route } = this;
-    const currentIndex = route.findVertexIndex(this.matcher.getProgressM());
-    while ((route.longGapVertexIndices.at(this.passedGapCount) ?? Infinity) <= currentIndex) {
-      this.assumedVertexIndex = route.longGapVertexIndices[this.passedGapCount];
-      this.passedGapCount++;
+  private findUpcomingEntrance(match: Match): UpcomingEntrance | null {
+    const { entrance, route } = this.layout;
+    if (entrance === null || !this.options.takesShortcut) {
+      return null;
     }
+    const { level, progressM } = entrance;
+    return match.level.index <= level.index && match.progressM <= progressM
+      ? { position: route.getPositionAt(progressM), distanceM: measureWayM(match, progressM) }
+      : null;
+  }
+
+  /** A checkpoint on a later level is not reached, however near it is on the plan. */
+  private passCheckpoints(match: Match, reachM: number): void {
+    if (match.isLost) {
+      return;
+    }
+    this.checkpoints = this.checkpoints.filter(({ vertexIndex }) => {
+      const progressM = this.layout.route.getProgressM(vertexIndex);
+      const isAhead = progressM >= match.progressM && measureWayM(match, progressM) >= reachM;
+      return isAhead || vertexIndex > match.level.lastVertexIndex;
+    });
+  }
+
+  /** Returns the distance to the end of the user's level, and 0 once it is reached. */
+  private updateExitDistanceM(match: Match, reachM: number): number {
+    const { level, errorM, isLost } = match;
+    const distanceM = measureWayM(match, level.endM);
+    const searchRadiusM = this.layout.hasHeights
+      ? REACH_HYSTERESIS_FACTOR * (match.isAnchored ? errorM : reachM)
+      : UNKNOWN_FLOOR_REACH_M;
+    const isReached = distanceM <= (this.exitLevelIndex === level.index ? searchRadiusM : reachM);
+    this.exitLevelIndex = isReached && !isLost ? level.index : null;
+    return isReached ? 0 : distanceM;
+  }
+
+  private measureProximity(match: Match, estimate: TrailPoint): Proximity {
+    const { route } = this.layout;
+    // Beyond a gap, only the absolute accuracies relate the user to the destination.
+    const hasGapAhead = this.gapVertexIndices.length > 0;
+    return {
+      distanceM: measureWayM(match, route.getLengthM()),
+      positionAccuracyM: hasGapAhead ? estimate.accuracyM : match.errorM,
+      fixAccuracyM: match.isAnchored ? estimate.accuracyM : 0,
+      destinationAccuracyM: hasGapAhead ? route.vertices.getLastPoint().accuracyM : null,
+      isCurrent: !match.isLost,
+      isSettling: match.isAmbiguous,
+    };
+  }
+
+  private selectStatus(match: Match, proximity: Proximity, reachM: number): RouteGuidance['status'] {
+    if (match.isLost) {
+      return 'on_trail';
+    }
+    const hadArrived = this.previousStatus === 'arrived';
+    const wasAtEnd = hadArrived || this.previousStatus === 'nearby';
+    const isAtEnd =
+      match.level.index === this.layout.levels.length - 1 &&
+      this.gapVertexIndices.length === 0 &&
+      !match.isOnWrongFloor &&
+      proximity.distanceM <= reachM * (wasAtEnd ? REACH_HYSTERESIS_FACTOR : 1);
+    if (!isAtEnd) {
+      return match.status;
+    }
+    if (detectArrival(proximity, hadArrived)) {
+      return 'arrived';
+    }
+    return isRadiusExact(match.errorM) ? match.status : 'nearby';
   }
 }

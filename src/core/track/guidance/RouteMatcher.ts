@@ -1,200 +1,265 @@
 import {
   addPlaneVectors,
-  computeComponentM,
   computeLengthM,
   computePlaneDistanceM,
   type PlaneVector,
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
 } from '../../math/planeVector';
-import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
-import { projectOntoSegment } from '../projectOntoSegment';
-import type { TrailPoint } from '../Trail';
-import type { Route } from './Route';
+import { hasFix, type TrailPoint } from '../Trail';
+import {
+  advanceOnLevel,
+  anchorHeight,
+  computeHeightErrorM,
+  computeMisfit,
+  CORRIDOR_DEVIATION_M,
+  getUserPosition,
+  type Hypothesis,
+  isAnchored,
+  isFollowing,
+  createHypothesis,
+  isOnWrongFloor,
+  type Observation,
+} from './Hypothesis';
+import type { RouteLayout, RoutePoint } from './RouteLayout';
+import {
+  listClimbs,
+  listEntries,
+  listJumps,
+  MAXIMUM_WALKED_SLOPE,
+  moveOntoTransition,
+  moveToEstimate,
+} from './successors';
+import { getTransition } from './Transition';
+
+/** The likeliest hypothesis, and what follows from it. */
+export interface Match extends Hypothesis {
+  readonly position: PlaneVector;
+  /** How far the user is above the level. */
+  readonly heightErrorM: number;
+  /** Whether fixes locate both the user and this part of the route. */
+  readonly isAnchored: boolean;
+  readonly isOnWrongFloor: boolean;
+  /** Another hypothesis is almost as likely. */
+  readonly isAmbiguous: boolean;
+  /** The user may be anywhere. The hypothesis is where they were last known to be. */
+  readonly isLost: boolean;
+}
 
 // Parameters without a stated source are design choices.
-const SEARCH_DISTANCE_M = 12;
-/** Bounds the work per update where vertices are dense. */
-const MAXIMUM_SEARCHED_SEGMENT_COUNT = 100;
+const MAXIMUM_HYPOTHESIS_COUNT = 4;
+/** A costlier hypothesis is dropped. A jump can create it again. */
+const MAXIMUM_COST_DIFFERENCE = 60;
+/** Two hypotheses that differ by less are both plausible. */
+const AMBIGUOUS_COST_DIFFERENCE = 2;
+/** Hypotheses of one level within 5 m of progress are the same. */
+const MERGE_DISTANCE_M = 5;
+/** A jump becomes a hypothesis only if it explains each metre better by this cost. */
+const MINIMUM_MISFIT_GAIN = 0.3;
 
-// Terms of a match's cost, in addition to its squared distance from the route.
-const PROGRESS_JUMP_COST_FACTOR = 0.05;
-const CROSSING_COST_M2 = 4;
-
-/** Matching removes up to 0.25 m of drift per metre, which equals a course error of 14°. */
-const MAXIMUM_DRIFT_FRACTION = 0.25;
-/** The user follows the route while the course is within 45° of it. */
-const MINIMUM_FOLLOWING_COSINE = Math.SQRT1_2;
+const MINIMUM_TRAVEL_M = 0.2;
+/** 0.3 m exceeds the height noise of a phone's barometer. */
+const MINIMUM_HEIGHT_CHANGE_M = 0.3;
+/** A metre of height is as much evidence as 3 m of travel. */
+const HEIGHT_EVIDENCE_FACTOR = 3;
+/** With fixes, the course averages about five travels, because some of them are corrections. */
+const COURSE_DECAY_WITH_FIX = 0.8;
 /** A walker covers 0.75 m in an estimate's mean age of 0.6 s: detection delay plus half a step. */
 const LATENCY_DISTANCE_M = 0.75;
 
-/** 8 m exceeds the width of a corridor or of an aisle in a car park. */
-const MINIMUM_OFF_TRAIL_DISTANCE_M = 8;
-const OFF_TRAIL_ACCURACY_FACTOR = 2;
-/** The share of the off-trail distance within which the user is back on the trail. */
-const REJOIN_FRACTION = 0.5;
-const REJOIN_PROBES_PER_UPDATE = 50;
-
-interface Match {
-  readonly progressM: number;
-  /** The cosine of the angle between the user's course and the route. 1 without travel. */
-  readonly courseCosine: number;
+/** Returns the likeliest distinct `candidates`, in ascending order of a cost that starts at 0. */
+function selectSurvivors(candidates: readonly Hypothesis[]): Hypothesis[] {
+  const sorted = [...candidates].sort((a, b) => a.cost - b.cost);
+  const survivors: Hypothesis[] = [];
+  for (const candidate of sorted) {
+    const cost = candidate.cost - sorted[0].cost;
+    const isDuplicate = survivors.some(
+      ({ level, progressM }) =>
+        level === candidate.level && Math.abs(progressM - candidate.progressM) < MERGE_DISTANCE_M,
+    );
+    if (!isDuplicate && cost <= MAXIMUM_COST_DIFFERENCE && survivors.length < MAXIMUM_HYPOTHESIS_COUNT) {
+      survivors.push({ ...candidate, cost });
+    }
+  }
+  return survivors;
 }
 
 /**
- * Tracks the user's progress along a route. Dead reckoning drifts on the way out and again on the
- * way back, so the slowly growing offset of a user who follows the route is removed as drift.
+ * Locates the user on a route with a hidden Markov model, which it decodes by beam search. Each
+ * observation advances every hypothesis and adds its misfit to its cost. See `Hypothesis`.
  */
 export class RouteMatcher {
-  private progressM = 0;
-  private drift = ZERO_PLANE_VECTOR;
-  private isOffRoute = false;
-  private isFollowing = false;
-  private rejoinProbeM = 0;
+  /** The likeliest first. */
+  private hypotheses: Hypothesis[];
+  private observation: Observation;
+  /** The height at the last change of at least `MINIMUM_HEIGHT_CHANGE_M`. */
+  private changedHeightM: number;
+  private isLost = false;
+  /** Set from `losePosition` until the user is on the route again. Each fix then selects an entry. */
+  private entrySearch: { parent: Hypothesis; minimumProgressM: number } | null = null;
 
-  /** Without a fix, `estimate` is taken to be at `offset` from the first vertex. */
+  /** No jump is considered after which the whole walk would be shorter than `minimumWalkM`. */
   constructor(
-    private readonly route: Route,
-    private estimate: TrailPoint,
-    offset: PlaneVector,
+    private readonly layout: RouteLayout,
+    start: Hypothesis,
+    estimate: TrailPoint,
+    private readonly minimumWalkM: number,
   ) {
-    this.moveToProgress(0);
-    this.drift =
-      estimate.source === 'dr' ? subtractPlaneVectors(this.drift, offset) : ZERO_PLANE_VECTOR;
+    this.hypotheses = [start];
+    this.changedHeightM = this.getHeightM(estimate);
+    this.observation = {
+      estimate,
+      travel: ZERO_PLANE_VECTOR,
+      course: ZERO_PLANE_VECTOR,
+      heightM: this.changedHeightM,
+    };
   }
 
-  /** `isOnUsersFloor` keeps a user who is off the trail from rejoining it on another floor. */
-  updateEstimate(estimate: TrailPoint, isOnUsersFloor: (vertex: TrailPoint) => boolean): void {
-    const travel = subtractPlaneVectors(estimate, this.estimate);
-    const hasGainedFix = this.estimate.source === 'dr' && estimate.source !== 'dr';
-    this.estimate = estimate;
-    if (hasGainedFix || this.isAnchored()) {
-      this.drift = ZERO_PLANE_VECTOR;
+  addEstimate(estimate: TrailPoint): void {
+    const heightM = this.getHeightM(estimate);
+    const travel = subtractPlaneVectors(estimate, this.observation.estimate);
+    const hasTravelled = computeLengthM(travel) >= MINIMUM_TRAVEL_M;
+    const heightChangeM = Math.abs(heightM - this.changedHeightM);
+    const climbM = heightChangeM >= MINIMUM_HEIGHT_CHANGE_M ? heightChangeM : 0;
+    const hasNewSource = hasFix(estimate) !== hasFix(this.observation.estimate);
+    if (!hasTravelled && climbM === 0 && !hasNewSource) {
+      this.observation = { ...this.observation, heightM };
+      return;
     }
-    const match = this.findMatch(travel);
-    this.progressM = match.progressM;
-    if (computeLengthM(travel) > 0) {
-      this.isFollowing = !this.isOffRoute && match.courseCosine >= MINIMUM_FOLLOWING_COSINE;
+    const decay = hasFix(estimate) ? COURSE_DECAY_WITH_FIX : 0;
+    const course = addPlaneVectors(travel, this.observation.course, decay);
+    this.observation = { estimate, travel, course, heightM };
+    this.changedHeightM = climbM > 0 ? heightM : this.changedHeightM;
+
+    if (hasFix(estimate) && this.enterRoute()) {
+      return;
     }
-    if (this.isFollowing && !this.isAnchored()) {
-      this.compensateDrift(MAXIMUM_DRIFT_FRACTION * computeLengthM(travel));
-    }
-    const limitM = this.computeOffTrailDistanceM();
-    this.isOffRoute =
-      computeLengthM(this.getOffset()) > (this.isOffRoute ? REJOIN_FRACTION * limitM : limitM);
-    if (this.isOffRoute) {
-      this.searchForRejoin(REJOIN_FRACTION * limitM, isOnUsersFloor);
+    if (!this.isLost) {
+      this.advanceHypotheses(climbM);
+    } else if (climbM > 0 && !hasTravelled) {
+      this.detectElevatorRide(climbM);
     }
   }
 
-  /** Declares that the user is exactly at `progressM`. */
-  moveToProgress(progressM: number): void {
-    this.progressM = progressM;
-    this.drift = subtractPlaneVectors(this.estimate, this.route.getPositionAt(progressM));
-    this.isOffRoute = false;
-    this.isFollowing = false;
+  getMatch(): Match {
+    const { layout, observation, isLost } = this;
+    const [best, ...rivals] = this.hypotheses;
+    const usesFix = isAnchored(layout, best, observation);
+    const leadM = isFollowing(best) ? LATENCY_DISTANCE_M : 0;
+    return {
+      ...best,
+      progressM: Math.min(best.progressM + leadM, Math.max(best.progressM, best.level.endM)),
+      position: getUserPosition(layout, best),
+      heightErrorM: computeHeightErrorM(layout, best, observation),
+      isAnchored: usesFix,
+      isOnWrongFloor: !isLost && !usesFix && isOnWrongFloor(layout, best, observation),
+      isAmbiguous: rivals.some(({ cost }) => cost < AMBIGUOUS_COST_DIFFERENCE),
+      isLost,
+    };
   }
 
-  /** Includes the distance by which a user who follows the route is ahead of the estimate. */
-  getProgressM(): number {
-    const leadM = this.isFollowing ? LATENCY_DISTANCE_M : 0;
-    return Math.min(this.progressM + leadM, this.route.getLengthM());
+  /** The user may be anywhere. After a gap in the route, they have to get to `gapEnd` or beyond. */
+  losePosition(gapEnd?: RoutePoint): void {
+    const parent = { ...this.hypotheses[0], ...gapEnd, offset: ZERO_PLANE_VECTOR, courseCosine: 0 };
+    this.hypotheses = [parent];
+    this.isLost = true;
+    this.entrySearch = { parent, minimumProgressM: gapEnd?.progressM ?? 0 };
   }
 
-  getEstimate(): TrailPoint {
-    return this.estimate;
+  /** After `losePosition`, locates the user by the estimate. Returns false if that is impossible. */
+  enterRoute(): boolean {
+    if (this.entrySearch === null) {
+      return false;
+    }
+    const { parent, minimumProgressM } = this.entrySearch;
+    const entry = selectSurvivors(
+      listEntries(this.layout, parent, this.observation).filter(
+        (candidate) => candidate.progressM >= minimumProgressM && this.isJumpAllowed(parent, candidate),
+      ),
+    ).at(0);
+    if (entry === undefined) {
+      return false;
+    }
+    this.hypotheses = [entry];
+    this.isLost = false;
+    this.entrySearch = entry.status === 'on_trail' ? null : this.entrySearch;
+    this.observation = { ...this.observation, course: ZERO_PLANE_VECTOR };
+    return true;
   }
 
-  getPosition(): PlaneVector {
-    return subtractPlaneVectors(this.estimate, this.drift);
+  /** Declares that the user is at the estimate, and is to walk straight to `point`. */
+  approachPoint(point: RoutePoint): void {
+    const hypothesis: Hypothesis = { ...this.hypotheses[0], ...point, status: 'approaching' };
+    this.replaceHypotheses(moveToEstimate(this.layout, hypothesis, this.observation));
   }
 
-  /** Returns the vector from the matched point of the route to the user. */
-  getOffset(): PlaneVector {
-    return subtractPlaneVectors(this.getPosition(), this.route.getPositionAt(this.progressM));
+  /** Declares that the user is at `point`, within `errorM`, and at its height. */
+  moveToPoint(point: RoutePoint & Partial<Hypothesis>, errorM = CORRIDOR_DEVIATION_M): void {
+    const hypothesis = createHypothesis({ ...point, errorM });
+    this.replaceHypotheses(anchorHeight(this.layout, hypothesis, this.observation));
   }
 
-  isOffTrail(): boolean {
-    return this.isOffRoute;
+  private getHeightM(estimate: TrailPoint): number {
+    return this.layout.hasHeights ? (estimate.heightM ?? 0) : 0;
   }
 
-  /** Whether fixes locate both the user and this part of the route. */
-  isAnchored(): boolean {
-    return (
-      this.estimate.source !== 'dr' &&
-      this.route.getVertexAt(this.progressM).accuracyM < ANCHOR_ACCURACY_LIMIT_M
+  private replaceHypotheses(hypothesis: Hypothesis): void {
+    this.hypotheses = [{ ...hypothesis, cost: 0 }];
+    this.isLost = false;
+    this.entrySearch = null;
+  }
+
+  private isJumpAllowed(parent: Hypothesis, jump: Hypothesis): boolean {
+    return parent.progressM + this.layout.route.getLengthM() - jump.progressM >= this.minimumWalkM;
+  }
+
+  private advanceHypotheses(climbM: number): void {
+    const { layout, observation } = this;
+    const evidenceM = Math.hypot(computeLengthM(observation.travel), HEIGHT_EVIDENCE_FACTOR * climbM);
+    const successors = this.hypotheses
+      .flatMap((hypothesis) => {
+        const walker = advanceOnLevel(layout, hypothesis, observation);
+        const climbs = climbM > 0 ? listClimbs(layout, walker, observation) : [];
+        return climbs.length > 0 ? climbs : [walker];
+      })
+      .map((successor) => ({
+        ...successor,
+        cost: successor.cost + evidenceM * computeMisfit(layout, successor, observation),
+      }));
+    const survivors = selectSurvivors(successors);
+    const jumps = this.listBetterJumps(survivors[0]);
+    this.hypotheses = jumps.length > 0 ? selectSurvivors([...survivors, ...jumps]) : survivors;
+    if (this.hypotheses[0].status === 'on_trail') {
+      this.entrySearch = null;
+    }
+  }
+
+  private listBetterJumps(parent: Hypothesis): Hypothesis[] {
+    const { layout, observation } = this;
+    const maximumMisfit = computeMisfit(layout, parent, observation) - MINIMUM_MISFIT_GAIN;
+    if (maximumMisfit <= 0) {
+      return [];
+    }
+    return listJumps(layout, parent, observation).filter(
+      (jump) => this.isJumpAllowed(parent, jump) && computeMisfit(layout, jump, observation) < maximumMisfit,
     );
   }
 
-  private computeOffTrailDistanceM(): number {
-    const errorM = this.isAnchored()
-      ? Math.hypot(this.estimate.accuracyM, this.route.getVertexAt(this.progressM).accuracyM)
-      : 0;
-    return Math.max(MINIMUM_OFF_TRAIL_DISTANCE_M, OFF_TRAIL_ACCURACY_FACTOR * errorM);
-  }
-
-  private findMatch(travel: PlaneVector): Match {
-    const { route, progressM } = this;
-    const position = this.getPosition();
-    const travelM = computeLengthM(travel);
-    const rangeM = SEARCH_DISTANCE_M + 2 * travelM;
-    const currentIndex = route.findVertexIndex(progressM);
-    const firstIndex = Math.max(
-      route.findVertexIndex(progressM - rangeM),
-      currentIndex - MAXIMUM_SEARCHED_SEGMENT_COUNT,
-    );
-    const lastIndex = Math.min(
-      route.findVertexIndex(progressM + rangeM),
-      currentIndex + MAXIMUM_SEARCHED_SEGMENT_COUNT,
-      route.getLastIndex() - 1,
-    );
-    let bestMatch: Match = { progressM, courseCosine: 1 };
-    let bestCostM2 = Infinity;
-    let start = route.vertices.getPoint(firstIndex);
-    for (let index = firstIndex; index <= lastIndex; index++) {
-      const end = route.vertices.getPoint(index + 1);
-      const segment = subtractPlaneVectors(end, start);
-      const { fraction, distanceM } = projectOntoSegment(position, start, end);
-      const candidateM = route.getProgressM(index) + fraction * computeLengthM(segment);
-      const courseCosine = travelM === 0 ? 1 : computeComponentM(travel, segment) / travelM;
-      const jumpM = candidateM - (progressM + courseCosine * travelM);
-      const costM2 =
-        distanceM * distanceM +
-        PROGRESS_JUMP_COST_FACTOR * jumpM * jumpM +
-        CROSSING_COST_M2 * (1 - courseCosine);
-      if (costM2 < bestCostM2) {
-        bestCostM2 = costM2;
-        bestMatch = { progressM: candidateM, courseCosine };
-      }
-      start = end;
+  /** A ride with the height of the route's next elevator locates a lost user. */
+  private detectElevatorRide(climbM: number): void {
+    const { layout, observation } = this;
+    const [hypothesis] = this.hypotheses;
+    const elevator = getTransition(layout, hypothesis.level.index);
+    if (elevator === null || elevator.slope <= MAXIMUM_WALKED_SLOPE) {
+      return;
     }
-    return bestMatch;
-  }
-
-  private compensateDrift(maximumM: number): void {
-    const offset = this.getOffset();
-    const offsetM = computeLengthM(offset);
-    this.drift = addPlaneVectors(this.drift, offset, offsetM <= maximumM ? 1 : maximumM / offsetM);
-  }
-
-  /** Continues a cyclic scan of the whole route, for a user who has taken a shortcut. */
-  private searchForRejoin(radiusM: number, isOnUsersFloor: (vertex: TrailPoint) => boolean): void {
-    const { route } = this;
-    const position = this.getPosition();
-    for (let probeCount = 0; probeCount < REJOIN_PROBES_PER_UPDATE; probeCount++) {
-      const probeM = Math.min(this.rejoinProbeM, route.getLengthM());
-      const distanceM = computePlaneDistanceM(position, route.getPositionAt(probeM));
-      if (distanceM <= radiusM && isOnUsersFloor(route.getVertexAt(probeM))) {
-        this.progressM = probeM;
-        this.isOffRoute = false;
-        return;
-      }
-      if (probeM === route.getLengthM()) {
-        this.rejoinProbeM = 0;
-        return;
-      }
-      // The route cannot come within `radiusM` in less than `distanceM - radiusM`.
-      this.rejoinProbeM += Math.max(distanceM - radiusM, radiusM / 2);
+    const rider = moveOntoTransition(hypothesis, elevator, observation);
+    const distanceM = computePlaneDistanceM(getUserPosition(layout, hypothesis), getUserPosition(layout, rider));
+    // The whole height at once is a change during the gap, which can have happened anywhere.
+    const wasObserved = climbM < Math.abs(elevator.riseM) / 2;
+    const hasReachedFloor = rider.level === elevator.to && !isOnWrongFloor(layout, rider, observation);
+    if (wasObserved && hasReachedFloor && distanceM <= observation.estimate.accuracyM) {
+      this.replaceHypotheses(rider);
     }
   }
 }

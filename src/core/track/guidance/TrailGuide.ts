@@ -1,30 +1,79 @@
 import {
+  addPlaneVectors,
   computePlaneDistanceM,
-  type PlaneVector,
   subtractPlaneVectors,
+  ZERO_PLANE_VECTOR,
 } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
-import { ANCHOR_ACCURACY_LIMIT_M } from '../positionError';
+import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
-import type { Trail } from '../Trail';
-import { findFloorChanges } from './findFloorChanges';
-import type { GuideState } from './GuideState';
-import { findEntryIndex, planRouteToEnd, planRouteToStart } from './planRoute';
+import { hasFix, type Trail } from '../Trail';
+import { getRouteKind, type GuideState } from './GuideState';
+import { CORRIDOR_DEVIATION_M, createHypothesis, type Hypothesis, isLocatable } from './Hypothesis';
+import { planFullRoute, planShortestRoute } from './planRoute';
 import { isLongGap, type Route } from './Route';
 import { RouteFollower } from './RouteFollower';
 import type { RouteGuidance } from './RouteGuidance';
+import {
+  createRouteLayout,
+  findLevel,
+  findLevelVertexIndex,
+  getLevelHeightM,
+  type RouteLayout,
+} from './RouteLayout';
+import { RouteMatcher } from './RouteMatcher';
+import { projectOntoRoute } from './searchRoute';
 
 // The thresholds are design choices.
 /** A correction that moves the route's first point farther than this invalidates the route. */
 const MAXIMUM_ROUTE_SHIFT_M = 1;
-/** A new plan starts this far behind the user, so that it includes an elevator the user is in. */
-const RESUME_MARGIN_M = 2;
+/** Nobody follows a circular route to walk less than a fifth of it and less than 300 m. */
+const MINIMUM_CIRCUIT_WALK_FRACTION = 0.2;
+const MINIMUM_CIRCUIT_WALK_M = 300;
+
+/** A user who starts on the last metres of a circular route is on the way to its start. */
+function computeMinimumWalkM(route: Route): number {
+  const walkM = Math.min(MINIMUM_CIRCUIT_WALK_M, MINIMUM_CIRCUIT_WALK_FRACTION * route.getLengthM());
+  const isCircular = computePlaneDistanceM(route.vertices.getPoint(0), route.vertices.getLastPoint()) < walkM;
+  return isCircular ? walkM : 0;
+}
+
+/** Without a stored error, the drift of the loops that the route omits remains. */
+function computeInitialErrorM(route: Route, { position, state }: TrackStatus): number {
+  const loopErrorM = computeLoopErrorM(Math.max(0, state.distanceM - route.getLengthM()));
+  return Math.max(CORRIDOR_DEVIATION_M, Math.min(loopErrorM, position.accuracyM));
+}
+
+function restoreHypothesis(layout: RouteLayout, state: GuideState, status: TrackStatus): Hypothesis {
+  const { route } = layout;
+  const vertexIndex = route.convertToVertexIndex(state.trailIndex);
+  const level = findLevel(layout, vertexIndex);
+  const startM = route.getProgressM(vertexIndex);
+  const endM = route.getProgressM(Math.min(vertexIndex + 1, level.lastVertexIndex));
+  const position = addPlaneVectors(route.vertices.getPosition(vertexIndex), state.offset);
+  const { progressM } = projectOntoRoute(route, { startM, endM }, {
+    position,
+    course: ZERO_PLANE_VECTOR,
+    deviationM: 0,
+  });
+  const heightM = layout.hasHeights ? (status.position.heightM ?? 0) : 0;
+  return createHypothesis({
+    level,
+    progressM,
+    offset: subtractPlaneVectors(position, route.getPositionAt(progressM)),
+    heightOffsetM: state.heightOffsetM ?? heightM - getLevelHeightM(layout, level, progressM),
+    errorM: state.errorM ?? computeInitialErrorM(route, status),
+  });
+}
 
 /** Leads the user along a trail, on which a `TrackEstimator` keeps recording. */
 export class TrailGuide {
   private follower: RouteFollower | null = null;
-  /** The user may be anywhere, so the next fix selects the nearest point of the trail. */
+  /** The user may be anywhere, so the next fix selects the part of the trail to plan from. */
   private needsEntryPoint: boolean;
+  /** The last gap ended at a fix, which may be too coarse to be the estimate's source. */
+  private isLocatedAfterGap = false;
+  private anchorIndex = 0;
 
   constructor(
     private readonly trail: Trail,
@@ -34,55 +83,61 @@ export class TrailGuide {
   }
 
   /** Takes time in proportion to the trail's length. Run it whenever `updateGuidance` returns null. */
-  *planRoute({ position, state: trackState }: TrackStatus): SlicedWork {
+  *planRoute(status: TrackStatus): SlicedWork {
     const { trail } = this;
     const { direction, lastIndex } = this.state;
+    const routeKind = getRouteKind(this.state);
     this.detectLongGap();
-    if (this.needsEntryPoint && position.source !== 'dr') {
-      yield* this.selectEntryPoint(position);
+    const isEntering = this.canSelectEntryPoint(status);
+    this.anchorIndex = status.state.anchorIndex;
+    let follower: RouteFollower | null = null;
+    if (routeKind === 'full' || isEntering) {
+      // The entry point is searched on the full route, because it can be on a loop.
+      const route = yield* direction === 'to_end' ? planFullRoute(trail, 0, lastIndex) : planFullRoute(trail, lastIndex, 0);
+      follower = yield* this.createFollower(route, status);
+      if (isEntering) {
+        this.selectEntryPoint(follower);
+      }
     }
-    const startIndex = this.state.trailIndex;
-    const checkpointIndices = this.state.checkpointIndices.filter((index) =>
-      direction === 'to_start' ? index <= startIndex : index >= startIndex,
-    );
-    const hasBarometricHeights = trackState.altimeter !== null;
-    const route = yield* direction === 'to_start'
-      ? planRouteToStart(trail, { startIndex, checkpointIndices, hasBarometricHeights })
-      : planRouteToEnd(trail, startIndex, lastIndex);
-    const floorChanges = hasBarometricHeights ? yield* findFloorChanges(route) : null;
-    this.follower = new RouteFollower(route, floorChanges, {
-      ...this.state,
-      estimate: position,
-      checkpointIndices,
-    });
+    if (routeKind !== 'full') {
+      const { trailIndex, checkpointIndices } = this.state;
+      const route = yield* planShortestRoute(trail, {
+        startIndex: lastIndex,
+        checkpointIndices: [trailIndex, ...checkpointIndices],
+        hasBarometricHeights: status.state.altimeter !== null,
+      });
+      const wasApproaching = follower?.matcher.getMatch().status === 'approaching';
+      follower = yield* this.createFollower(route, status);
+      if (wasApproaching && follower.layout.entrance !== null) {
+        follower.matcher.approachPoint(follower.layout.entrance);
+      }
+    }
+    this.follower = follower;
   }
 
   /**
-   * Returns null while a route has to be planned: at first, after `skipCheckpoint`, and after a fix
-   * has moved the trail or has located the user on it.
+   * Returns null while a route has to be planned: at first, after `skipCheckpoint`, and after a
+   * correction has moved the trail or a fix has located the user on it.
    */
   updateGuidance(status: TrackStatus): RouteGuidance | null {
     const hasNewGap = this.detectLongGap();
-    const canSelectEntryPoint = this.needsEntryPoint && status.position.source !== 'dr';
+    // Without a fix, only a known elevator corrects the estimate. That is no travel of the user.
+    const wasCorrected = status.state.anchorIndex !== this.anchorIndex && !hasFix(status.position);
+    this.anchorIndex = status.state.anchorIndex;
     if (
       this.follower === null ||
       hasNewGap ||
-      canSelectEntryPoint ||
-      this.hasMoved(this.follower.route)
+      wasCorrected ||
+      this.canSelectEntryPoint(status) ||
+      this.hasMoved(this.follower.layout.route)
     ) {
       this.follower = null;
       return null;
     }
-    const { route, matcher } = this.follower;
     const guidance = this.follower.updateGuidance(status);
-    const vertexIndex = route.findVertexIndex(matcher.getProgressM() - RESUME_MARGIN_M);
-    this.needsEntryPoint &&= guidance.isPositionUncertain;
+    this.storeMatch(this.follower);
     this.state = {
       ...this.state,
-      trailIndex: route.getTrailIndex(vertexIndex),
-      offset: subtractPlaneVectors(guidance.position, route.vertices.getPoint(vertexIndex)),
-      heightOffsetM: this.follower.getHeightOffsetM(),
-      isPositionUncertain: guidance.isPositionUncertain,
       checkpointIndices: guidance.checkpoints.map((checkpoint) => checkpoint.trailIndex),
     };
     return guidance;
@@ -94,9 +149,26 @@ export class TrailGuide {
     this.follower = null;
   }
 
-  /** The user states that they stand where the recording stopped. See `isPositionUncertain`. */
+  /** Leads along the recorded trail instead of straight to the entrance. */
+  cancelShortcut(): void {
+    if (this.follower?.matcher.getMatch().status === 'approaching') {
+      this.state = { ...this.state, routeKind: 'shortest', isPositionUncertain: true };
+      this.needsEntryPoint = true;
+      this.follower = null;
+    }
+  }
+
+  /** The user states that they stand where the recording stopped, or at the entrance. */
   confirmPosition(): void {
-    this.follower?.confirmPosition();
+    const match = this.follower?.matcher.getMatch();
+    if (match !== undefined && (match.isLost || match.status === 'approaching')) {
+      this.follower?.matcher.moveToPoint({ level: match.level, progressM: match.progressM });
+    }
+  }
+
+  /** The user states that they have completed a floor change whose `floorCount` is null. */
+  confirmFloor(): void {
+    this.follower?.confirmFloor();
   }
 
   /** Returns the planned route and the user's progress along it, or null while there is none. */
@@ -104,40 +176,85 @@ export class TrailGuide {
     const { follower } = this;
     return follower === null
       ? null
-      : { route: follower.route, progressM: follower.matcher.getProgressM() };
+      : { route: follower.layout.route, progressM: follower.matcher.getMatch().progressM };
   }
 
   getState(): GuideState {
     return this.state;
   }
 
+  private *createFollower(route: Route, status: TrackStatus): SlicedWork<RouteFollower> {
+    const { state } = this;
+    const routeKind = getRouteKind(state);
+    const takesShortcut = routeKind === 'via_entrance';
+    const hasHeights = status.state.altimeter !== null;
+    const layout = yield* createRouteLayout(route, { hasHeights, endsIndoors: takesShortcut });
+    const start = restoreHypothesis(layout, state, status);
+    const minimumWalkM = routeKind === 'full' ? computeMinimumWalkM(route) : 0;
+    const matcher = new RouteMatcher(layout, start, status.position, minimumWalkM);
+    if (state.isPositionUncertain) {
+      matcher.losePosition();
+    }
+    return new RouteFollower(layout, matcher, {
+      vertexIndex: route.convertToVertexIndex(state.trailIndex),
+      checkpointIndices: state.checkpointIndices.filter((index) =>
+        state.direction === 'to_start' ? index <= state.trailIndex : index >= state.trailIndex,
+      ),
+      takesShortcut,
+    });
+  }
+
+  private canSelectEntryPoint({ position }: TrackStatus): boolean {
+    return this.needsEntryPoint && (hasFix(position) || this.isLocatedAfterGap);
+  }
+
+  /** The user stays lost if the trail's coordinates are too inaccurate to be compared with a fix. */
+  private selectEntryPoint(follower: RouteFollower): void {
+    const { layout, matcher } = follower;
+    const entrance = getRouteKind(this.state) === 'via_entrance' ? layout.entrance : null;
+    if (entrance !== null && isLocatable(layout, entrance)) {
+      matcher.approachPoint(entrance);
+    } else {
+      matcher.enterRoute();
+    }
+    this.storeMatch(follower);
+    this.needsEntryPoint = false;
+  }
+
+  private storeMatch({ layout: { route }, matcher }: RouteFollower): void {
+    const { level, progressM, position, heightOffsetM, errorM, isLost } = matcher.getMatch();
+    const vertexIndex = findLevelVertexIndex(route, level, progressM);
+    this.needsEntryPoint &&= isLost;
+    this.state = {
+      ...this.state,
+      trailIndex: route.getTrailIndex(vertexIndex),
+      offset: subtractPlaneVectors(position, route.vertices.getPosition(vertexIndex)),
+      heightOffsetM,
+      errorM,
+      isPositionUncertain: isLost,
+    };
+  }
+
   private hasMoved(route: Route): boolean {
-    const currentPoint = this.trail.getPoint(route.getTrailIndex(0));
-    return computePlaneDistanceM(currentPoint, route.vertices.getPoint(0)) > MAXIMUM_ROUTE_SHIFT_M;
+    const position = this.trail.getPosition(route.getTrailIndex(0));
+    return computePlaneDistanceM(position, route.vertices.getPosition(0)) > MAXIMUM_ROUTE_SHIFT_M;
   }
 
   /** Examines the points that were added since the previous call. */
   private detectLongGap(): boolean {
-    const points = this.trail.getPoints(this.state.seenPointCount - 1);
-    const hasLongGap = points.some(
-      (point, index) => index > 0 && isLongGap(points[index - 1], point),
-    );
-    this.needsEntryPoint ||= hasLongGap;
-    this.state = {
-      ...this.state,
-      isPositionUncertain: this.state.isPositionUncertain || hasLongGap,
-      seenPointCount: this.trail.getPointCount(),
-    };
-    return hasLongGap;
-  }
-
-  /** Has no effect if the trail's own coordinates are too inaccurate to be compared with a fix. */
-  private *selectEntryPoint(position: PlaneVector): SlicedWork {
-    const { lastIndex, direction } = this.state;
-    const trailIndex = yield* findEntryIndex(this.trail, lastIndex, position, direction);
-    if (this.trail.getPoint(trailIndex).accuracyM < ANCHOR_ACCURACY_LIMIT_M) {
-      this.state = { ...this.state, trailIndex, heightOffsetM: null };
+    const pointCount = this.trail.getPointCount();
+    if (pointCount === this.state.seenPointCount) {
+      return false;
     }
-    this.needsEntryPoint = false;
+    const points = this.trail.getPoints(this.state.seenPointCount - 1);
+    const gapEnd = points.filter((point, index) => index > 0 && isLongGap(points[index - 1], point)).at(-1);
+    this.state = { ...this.state, seenPointCount: pointCount };
+    if (gapEnd === undefined) {
+      return false;
+    }
+    this.state = { ...this.state, isPositionUncertain: true };
+    this.needsEntryPoint = true;
+    this.isLocatedAfterGap = hasFix(gapEnd);
+    return true;
   }
 }

@@ -1,9 +1,10 @@
 import type { SlicedWork } from '../../state/SlicedWork';
 import { MINIMUM_FLOOR_CHANGE_M } from '../elevators';
-import { CHUNK_POINT_COUNT } from '../Trail';
+import { CHUNK_POINT_COUNT, hasFix } from '../Trail';
 import type { Route } from './Route';
 
-export interface ProfilePoint {
+interface ProfilePoint {
+  readonly vertexIndex: number;
   readonly progressM: number;
   readonly heightM: number;
 }
@@ -21,6 +22,8 @@ const MINIMUM_RISE_M = 0.3;
 const MINIMUM_INDOOR_SLOPE = 0.06;
 /** Between fixes, a rise with a slope below 1 (45°) is terrain and not a floor change. */
 const MINIMUM_OUTDOOR_SLOPE = 1;
+/** Terrain has fixes 10 m before and after it as well, unlike the first stairs below a street. */
+const TERRAIN_MARGIN_M = 10;
 /** Flights of stairs with a landing this long between them are one floor change. */
 const MAXIMUM_LANDING_LENGTH_M = 5;
 /** A floor change that has this share of its rise at one position is an elevator. */
@@ -59,11 +62,12 @@ function appendRise(changes: FloorChange[], rise: FloorChange): void {
   }
 }
 
-function isTerrain(route: Route, change: FloorChange): boolean {
-  const isOutdoors = [change.start, change.end].every(
-    ({ progressM }) => route.getVertexAt(progressM).source !== 'dr',
+function isTerrain(route: Route, rise: FloorChange): boolean {
+  return (
+    hasFix(route.getVertexAt(rise.start.progressM - TERRAIN_MARGIN_M)) &&
+    hasFix(route.getVertexAt(rise.end.progressM + TERRAIN_MARGIN_M)) &&
+    !isSteep(rise, MINIMUM_OUTDOOR_SLOPE)
   );
-  return isOutdoors && !isSteep(change, MINIMUM_OUTDOOR_SLOPE);
 }
 
 /** Removes the steps beside an elevator that barometer noise or lag has joined to its rise. */
@@ -78,7 +82,7 @@ function narrowToElevator(route: Route, change: FloorChange): FloorChange {
       progressM === route.getProgressM(index - 1) &&
       riseFraction >= MINIMUM_ELEVATOR_RISE_FRACTION
     ) {
-      return { start: { ...start, progressM }, end: { ...end, progressM } };
+      return { start: { ...start, progressM, vertexIndex: index - 1 }, end: { ...end, progressM, vertexIndex: index } };
     }
   }
   return change;
@@ -91,12 +95,15 @@ export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
   let recentPoints: ProfilePoint[] = [];
   for (let index = 0; index <= route.getLastIndex(); index++) {
     const point = {
+      vertexIndex: index,
       progressM: route.getProgressM(index),
       heightM: route.vertices.getPoint(index).heightM ?? 0,
     };
     const rise = findRise(recentPoints, point);
     if (rise !== null) {
-      appendRise(changes, rise);
+      if (!isTerrain(route, rise)) {
+        appendRise(changes, rise);
+      }
       recentPoints = [];
     }
     recentPoints.push(point);
@@ -111,6 +118,6 @@ export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
     .map((change) => narrowToElevator(route, change))
     .filter(
       (change) =>
-        Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M && !isTerrain(route, change),
+        Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M,
     );
 }

@@ -2,7 +2,7 @@ import { computePlaneDistanceM } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { computeHeightChangeM, isSamePosition, SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import { computeDriftVarianceM2, computeGapErrorM } from '../positionError';
-import { CHUNK_POINT_COUNT, type Trail, type TrailPoint } from '../Trail';
+import { CHUNK_POINT_COUNT, hasFix, type Trail, type TrailPoint } from '../Trail';
 
 export interface PathRequest {
   readonly startIndex: number;
@@ -44,7 +44,7 @@ function computeTravelCostM(a: TrailPoint, b: TrailPoint): number {
 function isSameFloor(a: TrailPoint, b: TrailPoint, hasBarometricHeights: boolean): boolean {
   return hasBarometricHeights
     ? Math.abs(computeHeightChangeM(a, b)) < SAME_FLOOR_TOLERANCE_M
-    : a.source !== 'dr' && b.source !== 'dr';
+    : hasFix(a) && hasFix(b);
 }
 
 function computeRelativeErrorM(earlier: Visit, later: Visit): number {

@@ -30,7 +30,7 @@ export function NoFixDialog({
 
   function startTrack(): void {
     track.stopTrack();
-    track.startTrack(t('compass.mark.defaultName'));
+    track.startParking(t('compass.mark.defaultName'));
     navigation.navigate('Tabs', { screen: 'Track' });
   }
 

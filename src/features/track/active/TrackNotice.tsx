@@ -41,6 +41,7 @@ export function TrackNotice(): ReactElement | null {
   const uncertainDirection = useLiveReading(track.guidance, (guidance) =>
     guidance?.isPositionUncertain ? guidance.direction : null,
   );
+  const isFloorUnknown = useLiveReading(track.guidance, (guidance) => guidance?.maneuver.kind === 'find_floor');
   const isCompassPoor = useLiveReading(
     heading,
     (value) => value?.source === 'compass' && classifyHeadingAccuracy(value.errorDeg) === 'poor',
@@ -62,6 +63,14 @@ export function TrackNotice(): ReactElement | null {
         title: t(`track.uncertain.${uncertainDirection}`),
         message: t('track.uncertain.message'),
         action: { label: t('track.uncertain.action'), onPress: () => track.confirmPosition() },
+      };
+    }
+    if (isFloorUnknown) {
+      return {
+        icon: 'stairs',
+        title: t('track.unknownFloor.title'),
+        message: t('track.unknownFloor.message'),
+        action: { label: t('track.uncertain.action'), onPress: () => track.confirmFloor() },
       };
     }
     if (backgroundStatus === 'refused') {

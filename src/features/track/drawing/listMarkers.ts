@@ -2,7 +2,7 @@ import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import type { Trail } from '../../../core/track/Trail';
 import type { Localization } from '../../../i18n/Localization';
 import type { Checkpoint } from '../../../store/tracks';
-import { getCheckpointName } from '../model/guidance/describeTrailGuidance';
+import { getCheckpointName, getDestinationName } from '../model/guidance/describeTrailGuidance';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import type { TrailMarker } from './TrailScene';
 
@@ -78,6 +78,7 @@ export function listGuidanceMarkers(source: MarkerSource, guidance: TrailGuidanc
   }));
   const destination: TrailMarker = {
     ...createEndpointMarker(source, direction, route.getTrailIndex(route.getLastIndex())),
+    name: getDestinationName(guidance, source.localization),
     state: nextCheckpoint === null ? 'next' : 'upcoming',
     distanceM: remainingDistanceM,
   };

@@ -16,7 +16,9 @@ import type { ActiveTrack } from '../model/ActiveTrack';
 import {
   describeLaterFloorChange,
   describeManeuver,
+  describeStatus,
   describeTrailGuidance,
+  formatTrailDistance,
   getLegName,
 } from '../model/guidance/describeTrailGuidance';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
@@ -26,7 +28,8 @@ import { ManeuverDisc } from './ManeuverDisc';
 /** At the default text size. */
 const WORD_SPACING = 5;
 
-interface CardContent extends Pick<TrailGuidance, 'status'> {
+interface CardContent {
+  readonly statusText: string | null;
   readonly tone: Tone;
   readonly distance: Quantity;
   readonly legName: string;
@@ -37,9 +40,9 @@ interface CardContent extends Pick<TrailGuidance, 'status'> {
 
 function selectCardContent(guidance: TrailGuidance, localization: Localization): CardContent {
   return {
-    status: guidance.status,
+    statusText: describeStatus(guidance, localization),
     tone: guidance.status === 'off_trail' ? 'warning' : 'primary',
-    distance: localization.formatter.formatDistance(guidance.legDistanceM),
+    distance: formatTrailDistance(guidance.legDistanceM, guidance, localization),
     legName: getLegName(guidance, localization),
     instruction: describeManeuver(guidance, localization),
     laterFloorChange: describeLaterFloorChange(guidance, localization),
@@ -47,12 +50,12 @@ function selectCardContent(guidance: TrailGuidance, localization: Localization):
   };
 }
 
-function LegHeadline({ status, distance, legName }: CardContent): ReactElement {
+function LegHeadline({ statusText, distance, legName }: CardContent): ReactElement {
   const { t } = useLocalization();
   const { fontScale } = useWindowDimensions();
   const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
-  if (status === 'arrived') {
-    return <AppText variant="headlineMedium">{t('guidance.arrived.title')}</AppText>;
+  if (statusText !== null) {
+    return <AppText variant="headlineMedium">{statusText}</AppText>;
   }
   return (
     <View style={[styles.distance, { columnGap: WORD_SPACING * fontScale }]}>

@@ -10,7 +10,7 @@ import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue'
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
 import type { ActiveTrack } from '../model/ActiveTrack';
-import type { Maneuver } from '../model/guidance/TrailGuidance';
+import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { useTrackRecorder } from '../useTrackRecorder';
 
 const DISC_SIZE = 88;
@@ -18,7 +18,16 @@ const COMPACT_DISC_SIZE = 64;
 const ARROW_FRACTION = 0.72;
 
 /** Returns the icon that replaces the arrow while there is no direction to walk in. */
-function selectSymbol(maneuver: Maneuver): IconName | null {
+function selectSymbol({ maneuver, status }: TrailGuidance): IconName | null {
+  if (maneuver.kind === 'locate' || status === 'nearby') {
+    return 'map-marker-question-outline';
+  }
+  if (maneuver.kind === 'find_floor') {
+    return 'stairs';
+  }
+  if (maneuver.kind === 'walk') {
+    return 'shoe-print';
+  }
   if (maneuver.kind === 'change_floor' && maneuver.distanceM === 0) {
     return maneuver.floorCount > 0 ? 'stairs-up' : 'stairs-down';
   }
@@ -55,12 +64,13 @@ function TurnArrow({
 export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
   const theme = useAppTheme();
   const isNarrow = useIsNarrowLayout();
-  const { symbol, isOnCourse } = useLiveReading(useTrackRecorder().guidance, (guidance) => ({
-    symbol: guidance && selectSymbol(guidance.maneuver),
-    isOnCourse: guidance?.isOnCourse ?? false,
+  const { symbol, isOnCourse, isExact } = useLiveReading(useTrackRecorder().guidance, (guidance) => ({
+    symbol: guidance && selectSymbol(guidance),
+    isOnCourse: guidance?.turnCertainty === 'exact' && guidance.isOnCourse,
+    isExact: guidance?.certainty === 'exact' && guidance.maneuver.kind !== 'walk',
   }));
   const size = isNarrow ? COMPACT_DISC_SIZE : DISC_SIZE;
-  const isFilled = isOnCourse || symbol !== null;
+  const isFilled = symbol === null ? isOnCourse : isExact;
   const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';
   return (
     <GuidanceDisc size={size} isFilled={isFilled}>

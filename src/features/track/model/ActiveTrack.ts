@@ -6,9 +6,11 @@ import {
   type MutableObservable,
   type Observable,
 } from '../../../core/state/Observable';
+import { completeWork } from '../../../core/state/SlicedWork';
 import type { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
 import { createGuideState } from '../../../core/track/guidance/GuideState';
 import { TrailGuide } from '../../../core/track/guidance/TrailGuide';
+import { locateEntrance, type Parking } from '../../../core/track/parking';
 import { START_POINT, TrackEstimator, type TrackStatus } from '../../../core/track/TrackEstimator';
 import type { Trail } from '../../../core/track/Trail';
 import { encodeTrailChunks } from '../../../core/track/trailCodec';
@@ -23,7 +25,7 @@ import {
   summarizeTrail,
   type TrackMetadata,
 } from '../../../store/tracks';
-import type { LoadedTrack } from './loadTrack';
+import { type LoadedTrack, selectReturnKind } from './loadTrack';
 import { observeTrailHeading } from './observeTrailHeading';
 import { subscribeToSensors } from './subscribeToSensors';
 
@@ -84,7 +86,7 @@ export class ActiveTrack {
   /** For a paused track, call this before `startRecording`. */
   createGuide(): void {
     const checkpointIndices = this.getCheckpoints().map(({ pointRef }) => pointRef);
-    this.guide = new TrailGuide(this.trail, createGuideState(this.trail, checkpointIndices));
+    this.guide = new TrailGuide(this.trail, { ...createGuideState(this.trail, checkpointIndices), routeKind: selectReturnKind(this.metadata) });
   }
 
   removeGuide(): void {
@@ -161,6 +163,22 @@ export class ActiveTrack {
     this.publishStatus();
   }
 
+  /** Has no effect on a track without a parked car. */
+  updateParking(changes: Partial<Parking>): void {
+    const { parking } = this.metadata;
+    if (parking) {
+      this.metadata = { ...this.metadata, parking: { ...parking, ...changes } };
+      this.saveTrack();
+    }
+  }
+
+  /** Stores the entrance of a parked car, unless it is known. The trail is short until then. */
+  storeEntrance(): void {
+    if (this.metadata.parking?.entrance === null) {
+      this.updateParking(completeWork(locateEntrance(this.trail, this.computeStatus().state)));
+    }
+  }
+
   private saveIfDue(): void {
     const { services, store } = this.runtime;
     const elapsedMs = services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
@@ -201,6 +219,7 @@ export class ActiveTrack {
       position: this.trail.getPointCount() > 0 ? this.trail.getLastPoint() : START_POINT,
       floorChange:
         state.altimeter && computeFloorChange(state.altimeter.heightM, state.floorHeightM),
+      lastStep: null,
       state,
     };
   }

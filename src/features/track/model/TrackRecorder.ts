@@ -3,8 +3,9 @@ import { type ActorRefFrom, createActor, type SnapshotFrom } from 'xstate';
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import { NEW_PARKING } from '../../../core/track/parking';
 import type { Runtime } from '../../../runtime/Runtime';
-import { deleteTrack } from '../../../store/tracks';
+import { deleteTrack, forgetParkedCars, selectParkingTrack } from '../../../store/tracks';
 import type { ActiveTrack } from './ActiveTrack';
 import type { TrailGuidance } from './guidance/TrailGuidance';
 import { trackMachine } from './trackMachine';
@@ -41,7 +42,7 @@ export class TrackRecorder {
   /** The first call starts the machine. */
   getActor(): ActorRefFrom<typeof trackMachine> {
     this.actor ??= createActor(trackMachine, {
-      input: { runtime: this.runtime, guidance: this.mutableGuidance },
+      input: { runtime: this.runtime, guidance: this.mutableGuidance, onReachStreet: () => this.finishParking() },
     }).start();
     return this.actor;
   }
@@ -57,6 +58,39 @@ export class TrackRecorder {
   startTrack(name?: string): void {
     this.getActor().send({ type: 'START', name });
     void this.requestPermissionsOnce();
+  }
+
+  /** Records the way from a car that has no signal. The recording stops by itself on the street. */
+  startParking(name: string): void {
+    this.getActor().send({ type: 'START', name, parking: NEW_PARKING });
+    void this.requestPermissionsOnce();
+  }
+
+  /** Keeps a parking recording from stopping by itself, or continues one that has. */
+  keepParkingRecording(): void {
+    const { store } = this.runtime;
+    const track = this.getActiveTrack();
+    const saved = selectParkingTrack(store.tracks.getValue());
+    if (track !== null) {
+      track.updateParking({ finishesOutdoors: false });
+    } else if (saved?.parking && this.getPhase() === 'inactive') {
+      const parking = { ...saved.parking, finishesOutdoors: false };
+      store.tracks.updateEntity(saved.id, { state: 'recording', endedAt: null, parking });
+      this.getActor().send({ type: 'RESTORE', trackId: saved.id, needsConfirmation: false });
+    }
+  }
+
+  /** Guides to the car of `selectParkingTrack`, in whatever state it is. Another walk is saved first. */
+  returnToCar(): void {
+    const car = selectParkingTrack(this.runtime.store.tracks.getValue());
+    if (this.getActiveTrack()?.getMetadata().parking) {
+      this.startReturn();
+      // An interrupted return accepts only this.
+      this.resumeTrack();
+    } else if (car?.state === 'finished') {
+      this.stopTrack();
+      this.followTrack(car.id, 'to_start');
+    }
   }
 
   /** Guides along a copy of a finished track. */
@@ -86,14 +120,29 @@ export class TrackRecorder {
     this.getActiveTrack()?.getGuide()?.skipCheckpoint();
   }
 
-  /** See `isPositionUncertain` of the guidance. */
+  /** Completes the maneuver `locate`, or the status `approaching`. */
   confirmPosition(): void {
     this.getActiveTrack()?.getGuide()?.confirmPosition();
   }
 
-  /** Saves the track to History. */
+  /** Completes the maneuver `find_floor`. */
+  confirmFloor(): void {
+    this.getActiveTrack()?.getGuide()?.confirmFloor();
+  }
+
+  /** Ends the status `approaching`, and leads along the recorded trail instead. */
+  cancelShortcut(): void {
+    this.getActiveTrack()?.getGuide()?.cancelShortcut();
+  }
+
+  /** Saves the track to History. A parked car that the user has reached is forgotten. */
   stopTrack(): void {
+    const hasReachedCar =
+      this.getActiveTrack()?.getMetadata().parking && this.guidance.getValue()?.maneuver.kind === 'arrive';
     this.getActor().send({ type: 'STOP' });
+    if (hasReachedCar) {
+      forgetParkedCars(this.runtime.store);
+    }
   }
 
   /** Ends the active track and deletes it with all others. It can run in a store transaction. */
@@ -101,6 +150,16 @@ export class TrackRecorder {
     const { store } = this.runtime;
     this.getActor().send({ type: 'DISCARD' });
     store.runTransaction(() => store.tracks.getValue().forEach(({ id }) => deleteTrack(store, id)));
+  }
+
+  private finishParking(): void {
+    const track = this.getActiveTrack();
+    track?.storeEntrance();
+    if (track?.getMetadata().parking?.finishesOutdoors) {
+      const label = this.runtime.localization.getValue().t('track.actions.keepRecording');
+      const toastActions = [{ label, onPress: () => this.keepParkingRecording() }];
+      this.getActor().send({ type: 'STOP', toastActions });
+    }
   }
 
   private restoreTrack(): void {

@@ -1,7 +1,7 @@
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
 import { TrailSimplifier } from '../../../core/track/drawing/TrailSimplifier';
-import { createGuideState } from '../../../core/track/guidance/GuideState';
+import { createGuideState, type RouteKind } from '../../../core/track/guidance/GuideState';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import { createTrackState } from '../../../core/track/TrackState';
 import { Trail } from '../../../core/track/Trail';
@@ -22,6 +22,16 @@ export interface LoadedTrack {
   readonly metadata: TrackMetadata;
   readonly trail: Trail;
   readonly simplifier: TrailSimplifier;
+}
+
+export type NewTrack = Partial<Pick<TrackMetadata, 'name' | 'parking'>>;
+
+/** The route from the end of a track to its start. An imported one keeps its loops. */
+export function selectReturnKind({ isImported, parking }: TrackMetadata): RouteKind {
+  if (isImported) {
+    return 'full';
+  }
+  return parking ? 'via_entrance' : 'shortest';
 }
 
 function* decodeTrack(metadata: TrackMetadata, chunks: TrailChunk[]): SlicedWork<LoadedTrack> {
@@ -52,7 +62,7 @@ export async function loadTrack(
 }
 
 /** Returns a track with no point. It is not stored. */
-export function createEmptyTrack(runtime: Runtime, name?: string): LoadedTrack {
+export function createEmptyTrack(runtime: Runtime, { name, parking }: NewTrack): LoadedTrack {
   const { localization, magneticField, services, store } = runtime;
   const { t, formatter } = localization.getValue();
   const weekday = formatter.formatDateTime(services.clock.getUnixTimeMs(), { weekday: 'long' });
@@ -63,6 +73,7 @@ export function createEmptyTrack(runtime: Runtime, name?: string): LoadedTrack {
     name: name ?? t('track.names.default', { weekday }),
     startedAt: store.createTimestamp(),
     ...summarizeTrail(trail, state),
+    ...(parking && { parking }),
   });
   return { metadata, trail, simplifier: new TrailSimplifier(trail) };
 }
@@ -98,9 +109,11 @@ export async function copyTrackForGuidance(
     durationMs: isRoundTrip ? original.durationMs : 0,
     guideState: {
       ...createGuideState(trail, checkpointIndices, direction),
+      routeKind: direction === 'to_end' ? 'full' : selectReturnKind(original),
       isPositionUncertain: !isRoundTrip,
     },
     copiedPart: {
+      name: original.name,
       pointCount: original.pointCount,
       distanceM: original.distanceM,
       stepCount: original.steps,

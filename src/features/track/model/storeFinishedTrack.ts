@@ -44,6 +44,8 @@ export function createFinishedTrack(
     endedAt,
     guideState: null,
     copiedPart: null,
+    // The saved track keeps the car.
+    ...(copiedPart && track.metadata.parking && { parking: null }),
   };
   if (copiedPart !== null && distanceM <= copiedPart.distanceM) {
     return null;

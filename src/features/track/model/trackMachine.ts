@@ -4,18 +4,22 @@ import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { type MutableObservable, subscribeWhile } from '../../../core/state/Observable';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
+import { StreetDetector } from '../../../core/track/parking';
+import type { Toast } from '../../../runtime/Feedback';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { RecordingState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';
 import { startGuidance } from './guidance/startGuidance';
 import type { TrailGuidance } from './guidance/TrailGuidance';
-import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack } from './loadTrack';
+import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack, type NewTrack } from './loadTrack';
 import { storeFinishedTrack } from './storeFinishedTrack';
 
 interface TrackInput {
   readonly runtime: Runtime;
   readonly guidance: MutableObservable<TrailGuidance | null>;
+  /** Called once per period of recording. See `StreetDetector`. */
+  readonly onReachStreet: () => void;
 }
 
 interface TrackContext extends TrackInput {
@@ -33,12 +37,13 @@ type OpenEvent =
 
 type TrackEvent =
   | OpenEvent
-  | { readonly type: 'START'; readonly name?: string }
+  | ({ readonly type: 'START' } & NewTrack)
   | { readonly type: 'PAUSE' }
   | { readonly type: 'RESUME' }
   | { readonly type: 'RETURN' }
   | { readonly type: 'CANCEL_RETURN' }
-  | { readonly type: 'STOP' }
+  /** `toastActions` are offered with the confirmation. */
+  | { readonly type: 'STOP'; readonly toastActions?: Toast['actions'] }
   /** Ends the track without a further write. */
   | { readonly type: 'DISCARD' };
 
@@ -75,14 +80,26 @@ function getTrack({ track }: TrackContext): ActiveTrack {
   return track;
 }
 
-function finishTrack(context: TrackContext): void {
+function watchForStreet(context: TrackContext): Unsubscribe {
+  const detector = new StreetDetector();
+  const unsubscribe = getTrack(context).status.subscribe((status) => {
+    if (detector.addStatus(status)) {
+      unsubscribe();
+      context.onReachStreet();
+    }
+  });
+  return unsubscribe;
+}
+
+function finishTrack(context: TrackContext, actions: Toast['actions']): void {
   const { feedback, localization, store } = context.runtime;
   const track = getTrack(context);
+  track.storeEntrance();
   track.saveTrack();
   const metadata = track.getMetadata();
   if (storeFinishedTrack(store, metadata, track.trail)) {
     const { t } = localization.getValue();
-    feedback.confirmSave({ message: t('track.saved', { name: metadata.name }) });
+    feedback.confirmSave({ message: t('track.saved', { name: metadata.name }), actions });
   }
 }
 
@@ -110,7 +127,7 @@ export const trackMachine = setup({
         : loadTrack(runtime, event.trackId, signal),
     ),
     runRecording: fromCallback<TrackEvent, TrackContext>(({ input }) =>
-      preventSuspension(input.runtime, 'recording'),
+      combineSubscriptions(preventSuspension(input.runtime, 'recording'), watchForStreet(input)),
     ),
     runGuidance: fromCallback<TrackEvent, TrackContext>(({ input }) =>
       combineSubscriptions(
@@ -122,7 +139,7 @@ export const trackMachine = setup({
   actions: {
     createTrack: assign(({ context: { runtime }, event }) => {
       assertEvent(event, 'START');
-      return { track: new ActiveTrack(runtime, createEmptyTrack(runtime, event.name)) };
+      return { track: new ActiveTrack(runtime, createEmptyTrack(runtime, event)) };
     }),
     clearTrack: assign({ track: null, openEvent: null }),
     createGuide: ({ context }) => getTrack(context).createGuide(),
@@ -177,7 +194,7 @@ export const trackMachine = setup({
     },
     active: {
       initial: 'opened',
-      on: { STOP: { target: 'inactive.finished', actions: ({ context }) => finishTrack(context) } },
+      on: { STOP: { target: 'inactive.finished', actions: ({ context, event }) => finishTrack(context, event.toastActions) } },
       states: {
         opened: {
           always: [

@@ -60,7 +60,7 @@ export const ar: Translation<typeof en> = {
     passed: 'تجاوزت {{name}}',
     limit: 'الحد الأقصى لنقاط المرور في المسار هو {{maximum}}.',
   },
-  destination: { to_start: 'البداية', to_end: 'النهاية' },
+  destination: { to_start: 'البداية', to_end: 'النهاية', entrance: 'المدخل' },
   guidance: {
     to_start: 'طريق العودة',
     to_end: 'اتّباع المسار',
@@ -97,6 +97,12 @@ export const ar: Translation<typeof en> = {
     thenDown_few: 'ثم انزل {{count}} طوابق',
     thenDown_many: 'ثم انزل {{count}} طابقًا',
     thenDown_other: 'ثم انزل {{count}} طابق',
+    walk: 'ابدأ المشي لمعرفة الاتجاه',
+    goTo: 'اذهب إلى {{name}}',
+    goToStop: 'اذهب إلى حيث ينتهي المسار',
+    goToBeginning: 'اذهب إلى حيث يبدأ المسار',
+    onFloor: '{{action}}، {{floor}}',
+    findFloor: 'ادخل وتوجّه إلى طابقك',
     inDistance: '{{action}} بعد {{distance}}',
     rejoin: 'أنت على بعد {{distance}} من المسار',
     search: 'ابحث في نطاق {{distance}} تقريبًا',
@@ -107,6 +113,11 @@ export const ar: Translation<typeof en> = {
     message: 'يبدأ الإرشاد من هناك. إن كنت قد تحركت فاذهب إليه أولًا.',
     action: 'أنا هناك',
     spoken: 'موقعك غير مؤكد. أكّده في شاشة المسار',
+  },
+  unknownFloor: {
+    title: 'الطوابق غير معروفة',
+    message: 'لا يستطيع هذا الهاتف عدّها. أخبره عند وصولك إلى الطابق الصحيح.',
+    spoken: 'الطوابق غير معروفة. أكّد طابقك في شاشة المسار',
   },
   interrupted: {
     recording: 'استئناف التسجيل؟',

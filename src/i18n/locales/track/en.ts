@@ -55,7 +55,7 @@ export const en = {
     passed: 'Passed {{name}}',
     limit: 'A walk can have up to {{maximum}} checkpoints.',
   },
-  destination: { to_start: 'Start', to_end: 'End' },
+  destination: { to_start: 'Start', to_end: 'End', entrance: 'Entrance' },
   guidance: {
     to_start: 'Way back',
     to_end: 'Following',
@@ -76,6 +76,12 @@ export const en = {
     thenUp_other: 'Then go up {{count}} floors',
     thenDown_one: 'Then go down {{count}} floor',
     thenDown_other: 'Then go down {{count}} floors',
+    walk: 'Start walking to get a direction',
+    goTo: 'Go to {{name}}',
+    goToStop: 'Go to where the trail stops',
+    goToBeginning: 'Go to where the trail begins',
+    onFloor: '{{action}}, {{floor}}',
+    findFloor: 'Go in and find your floor',
     inDistance: '{{action}} in {{distance}}',
     rejoin: 'You’re {{distance}} off the trail',
     search: 'Look within about {{distance}}',
@@ -86,6 +92,11 @@ export const en = {
     message: 'Directions start from that spot. If you’ve moved, go there first.',
     action: 'I’m there',
     spoken: 'Your position is uncertain. Confirm it on the Track screen',
+  },
+  unknownFloor: {
+    title: 'Floors are unknown',
+    message: 'This phone can’t count them. Tell it when you’re on the right floor.',
+    spoken: 'Floors are unknown. Confirm yours on the Track screen',
   },
   interrupted: {
     recording: 'Resume recording?',

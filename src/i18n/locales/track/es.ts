@@ -54,7 +54,7 @@ export const es: Translation<typeof en> = {
     passed: 'Has pasado {{name}}',
     limit: 'Una ruta admite hasta {{maximum}} puntos de paso.',
   },
-  destination: { to_start: 'Inicio', to_end: 'Final' },
+  destination: { to_start: 'Inicio', to_end: 'Final', entrance: 'Entrada' },
   guidance: {
     to_start: 'De vuelta',
     to_end: 'En ruta',
@@ -79,6 +79,12 @@ export const es: Translation<typeof en> = {
     thenDown_one: 'Luego baja {{count}} planta',
     thenDown_many: 'Luego baja {{count}} de plantas',
     thenDown_other: 'Luego baja {{count}} plantas',
+    walk: 'Empieza a caminar para obtener una dirección',
+    goTo: 'Ve a {{name}}',
+    goToStop: 'Ve a donde acaba la ruta',
+    goToBeginning: 'Ve a donde empieza la ruta',
+    onFloor: '{{action}}, {{floor}}',
+    findFloor: 'Entra y ve a tu planta',
     inDistance: '{{action}} en {{distance}}',
     rejoin: 'Estás a {{distance}} de la ruta',
     search: 'Busca en un radio de unos {{distance}}',
@@ -89,6 +95,11 @@ export const es: Translation<typeof en> = {
     message: 'Las indicaciones parten de ahí. Si te has movido, ve allí primero.',
     action: 'Ya estoy',
     spoken: 'Tu posición es incierta. Confírmala en la pantalla Ruta',
+  },
+  unknownFloor: {
+    title: 'Plantas desconocidas',
+    message: 'Este teléfono no puede contarlas. Avisa cuando estés en la planta correcta.',
+    spoken: 'Plantas desconocidas. Confirma la tuya en la pantalla Ruta',
   },
   interrupted: {
     recording: '¿Reanudar la grabación?',

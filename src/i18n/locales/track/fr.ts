@@ -55,7 +55,7 @@ export const fr: Translation<typeof en> = {
     passed: 'Étape franchie\u00A0: {{name}}',
     limit: 'Un trajet compte au plus {{maximum}} étapes.',
   },
-  destination: { to_start: 'Départ', to_end: 'Arrivée' },
+  destination: { to_start: 'Départ', to_end: 'Arrivée', entrance: 'Entrée' },
   guidance: {
     to_start: 'Retour',
     to_end: 'Guidage',
@@ -80,6 +80,12 @@ export const fr: Translation<typeof en> = {
     thenDown_one: 'Puis descendez de {{count}} étage',
     thenDown_many: 'Puis descendez de {{count}} d’étages',
     thenDown_other: 'Puis descendez de {{count}} étages',
+    walk: 'Marchez pour obtenir une direction',
+    goTo: 'Allez à {{name}}',
+    goToStop: 'Allez là où le tracé s’arrête',
+    goToBeginning: 'Allez au début du tracé',
+    onFloor: '{{action}}, {{floor}}',
+    findFloor: 'Entrez et rejoignez votre étage',
     inDistance: '{{action}} dans {{distance}}',
     rejoin: 'Vous êtes à {{distance}} du tracé',
     search: 'Cherchez dans un rayon d’environ {{distance}}',
@@ -90,6 +96,11 @@ export const fr: Translation<typeof en> = {
     message: 'Le guidage part de là. Si vous avez bougé, allez-y d’abord.',
     action: 'J’y suis',
     spoken: 'Votre position est incertaine. Confirmez-la sur l’écran Trajet',
+  },
+  unknownFloor: {
+    title: 'Étages inconnus',
+    message: 'Ce téléphone ne peut pas les compter. Indiquez quand vous êtes au bon étage.',
+    spoken: 'Étages inconnus. Confirmez le vôtre sur l’écran Trajet',
   },
   interrupted: {
     recording: 'Reprendre l’enregistrement\u00A0?',

@@ -17,13 +17,13 @@ function createManeuverKey(maneuver: Maneuver): string {
 }
 
 function isImmediate(maneuver: Maneuver): boolean {
-  return 'distanceM' in maneuver && maneuver.distanceM === 0;
+  return maneuver.kind === 'find_floor' || ('distanceM' in maneuver && maneuver.distanceM === 0);
 }
 
 function createSpokenGuidance(guidance: TrailGuidance, localization: Localization): SpokenGuidance {
-  const { maneuver, legDistanceM, isOnCourse, isPositionUncertain, turnDeg } = guidance;
+  const { maneuver, legDistanceM, isOnCourse, status, turnDeg } = guidance;
   return {
-    stateKey: `${createManeuverKey(maneuver)} ${isPositionUncertain}`,
+    stateKey: `${createManeuverKey(maneuver)} ${status} ${turnDeg === null}`,
     turnDeg: isOnCourse ? 0 : (turnDeg ?? 0),
     distanceM: 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM,
     formatText: () => describeTrailGuidance(guidance, localization),
@@ -43,6 +43,10 @@ export class GuidanceFeedback {
     const { announcer, previous } = this;
     const { feedback } = this.runtime;
     const { maneuver, nextCheckpoint, status } = guidance;
+    if (guidance.isAmbiguous && previous !== null) {
+      // The last instruction stands until the hypotheses agree on a new one.
+      return;
+    }
     const localization = this.runtime.localization.getValue();
     const spokenGuidance = createSpokenGuidance(guidance, localization);
     this.previous = guidance;
@@ -51,7 +55,7 @@ export class GuidanceFeedback {
     const hasNewManeuver =
       previous === null || createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver);
 
-    if (hasNewManeuver && status === 'arrived') {
+    if (status === 'arrived' && previous?.status !== 'arrived') {
       feedback.playHaptic('longPulse');
       announcer.announceEvent(spokenGuidance);
     } else if (passedCheckpoint) {
@@ -63,7 +67,7 @@ export class GuidanceFeedback {
       feedback.playHaptic('pulse');
       announcer.announceEvent(spokenGuidance);
     } else if (status !== 'arrived') {
-      if (guidance.isOnCourse && !previous?.isOnCourse) {
+      if (guidance.isOnCourse && guidance.turnCertainty === 'exact' && !previous?.isOnCourse) {
         feedback.playHaptic('doublePulse');
       }
       announcer.announceChange(spokenGuidance);

@@ -1,4 +1,5 @@
 import type { Localization } from '../../../../i18n/Localization';
+import { formatLegDistance } from '../../../../runtime/destinations/Leg';
 import type { Checkpoint } from '../../../../store/tracks';
 import { classifyTurn } from './selectManeuver';
 import type { TrailGuidance } from './TrailGuidance';
@@ -13,19 +14,62 @@ export function getCheckpointName({ label, index }: Checkpoint, { t }: Localizat
   return label === '' ? t('track.checkpoint.defaultName', { number: index + 1 }) : label;
 }
 
-/** Returns the name of the next checkpoint, or else of the destination. */
+export function getDestinationName({ destinationName, direction }: TrailGuidance, { t }: Localization): string {
+  return destinationName ?? t(`track.destination.${direction}`);
+}
+
+/** Returns the name of `legTarget`. */
 export function getLegName(guidance: TrailGuidance, localization: Localization): string {
+  if (guidance.legTarget === 'entrance') {
+    return localization.t('track.destination.entrance');
+  }
   return guidance.nextCheckpoint === null
-    ? localization.t(`track.destination.${guidance.direction}`)
+    ? getDestinationName(guidance, localization)
     : getCheckpointName(guidance.nextCheckpoint, localization);
+}
+
+/** Marks `distanceM` with "~" unless the position on the route is exact. */
+export function formatTrailDistance(distanceM: number, { certainty }: TrailGuidance, localization: Localization): Quantity {
+  const distanceCertainty = certainty === 'exact' ? 'exact' : 'approximate';
+  return formatLegDistance({ distanceM, distanceCertainty }, localization);
+}
+
+/** Replaces the distance where there is none to state. Null while the user is on the way. */
+export function describeStatus(guidance: TrailGuidance, { t }: Localization): string | null {
+  const { status, isPositionUncertain } = guidance;
+  if (isPositionUncertain) {
+    return t('guidance.noPosition');
+  }
+  return status === 'arrived' || status === 'nearby' ? t(`guidance.${status}.title`) : null;
+}
+
+function describeCourse({ turnCertainty }: TrailGuidance, { t }: Localization): string {
+  return t(turnCertainty === 'exact' ? 'guidance.turn.ahead' : 'guidance.roughlyOnCourse');
+}
+
+/** Such as "Go to Lift, 3 floors above the start". */
+function describeResumePoint(guidance: TrailGuidance, checkpoint: Checkpoint | null, localization: Localization): string {
+  const { t } = localization;
+  const { direction, progressM, remainingFloorCount } = guidance;
+  const isAtBeginning = direction === 'to_end' && progressM === 0;
+  const action = checkpoint
+    ? t('track.maneuver.goTo', { name: getCheckpointName(checkpoint, localization) })
+    : t(isAtBeginning ? 'track.maneuver.goToBeginning' : 'track.maneuver.goToStop');
+  if (direction === 'to_end' || !remainingFloorCount) {
+    return action;
+  }
+  const floor = t(`track.floors.${remainingFloorCount < 0 ? 'above' : 'below'}`, { count: Math.abs(remainingFloorCount) });
+  return t('track.maneuver.onFloor', { action, floor });
 }
 
 /** Such as "Turn left in 10 m". */
 export function describeManeuver(
-  { maneuver, searchRadiusM }: TrailGuidance,
-  { t, formatter }: Localization,
+  guidance: TrailGuidance,
+  localization: Localization,
   form: TextForm = 'text',
 ): string {
+  const { maneuver, searchRadiusM } = guidance;
+  const { t, formatter } = localization;
   const formatDistance = (distanceM: number): string => formatter.formatDistance(distanceM)[form];
   const addDistance = (action: string, distanceM: number): string =>
     distanceM === 0
@@ -36,7 +80,13 @@ export function describeManeuver(
     case 'arrive':
       return t('track.maneuver.search', { distance: formatDistance(searchRadiusM) });
     case 'continue':
-      return t('guidance.turn.ahead');
+      return describeCourse(guidance, localization);
+    case 'walk':
+      return t('track.maneuver.walk');
+    case 'locate':
+      return describeResumePoint(guidance, maneuver.checkpoint, localization);
+    case 'find_floor':
+      return t('track.maneuver.findFloor');
     case 'rejoin':
       return t('track.maneuver.rejoin', { distance: formatDistance(maneuver.distanceM) });
     case 'rotate':
@@ -71,10 +121,13 @@ export function describeLaterFloorChange(
   { maneuver, nextFloorChange }: TrailGuidance,
   { t }: Localization,
 ): string | null {
-  if (nextFloorChange === null || maneuver.kind === 'change_floor') {
+  if (nextFloorChange === null || ['change_floor', 'find_floor', 'locate'].includes(maneuver.kind)) {
     return null;
   }
   const { floorCount } = nextFloorChange;
+  if (floorCount === null) {
+    return t('track.unknownFloor.title');
+  }
   return t(`track.maneuver.${floorCount > 0 ? 'thenUp' : 'thenDown'}`, {
     count: Math.abs(floorCount),
   });
@@ -82,21 +135,22 @@ export function describeLaterFloorChange(
 
 /** The screen-reader equivalent of the arrow and its texts, with the instruction first. */
 export function describeTrailGuidance(guidance: TrailGuidance, localization: Localization): string {
-  const { t, formatter } = localization;
-  const { status, turnDeg, isOnCourse, isPositionUncertain } = guidance;
-  const sentences = [describeManeuver(guidance, localization, 'spokenText')];
-  if (status === 'arrived') {
-    sentences.unshift(t('guidance.arrived.title'));
-  } else if (status === 'off_trail' && turnDeg !== null) {
-    sentences.push(
-      isOnCourse ? t('guidance.turn.ahead') : describeRotation(turnDeg, localization, 'spokenText'),
-    );
-  } else {
-    const distance = formatter.formatDistance(guidance.legDistanceM).spokenText;
-    sentences.push(t('track.spokenLeg', { distance, name: getLegName(guidance, localization) }));
+  const { t } = localization;
+  const { maneuver, turnDeg, isOnCourse } = guidance;
+  const instruction = describeManeuver(guidance, localization, 'spokenText');
+  if (maneuver.kind === 'arrive') {
+    return `${describeStatus(guidance, localization)}. ${instruction}`;
   }
-  if (isPositionUncertain) {
-    sentences.push(t('track.uncertain.spoken'));
+  if (maneuver.kind === 'locate' || maneuver.kind === 'find_floor') {
+    return `${instruction}. ${t(`track.${maneuver.kind === 'locate' ? 'uncertain' : 'unknownFloor'}.spoken`)}`;
   }
-  return sentences.join('. ');
+  if (maneuver.kind === 'rejoin') {
+    if (turnDeg === null) {
+      return `${instruction}. ${t('track.maneuver.walk')}`;
+    }
+    const turn = isOnCourse ? describeCourse(guidance, localization) : describeRotation(turnDeg, localization, 'spokenText');
+    return `${instruction}. ${turn}`;
+  }
+  const distance = formatTrailDistance(guidance.legDistanceM, guidance, localization).spokenText;
+  return `${instruction}. ${t('track.spokenLeg', { distance, name: getLegName(guidance, localization) })}`;
 }

@@ -1,11 +1,16 @@
-import type { RouteGuidance } from '../../../../core/track/guidance/RouteGuidance';
-import type { Maneuver, TurnSide } from './TrailGuidance';
+import { normalizeSignedDegrees } from '../../../../core/math/angles';
+import type { RouteGuidance, UpcomingFloorChange } from '../../../../core/track/guidance/RouteGuidance';
+import type { Checkpoint } from '../../../../store/tracks';
+import type { Maneuver, TrailGuidance, TurnSide } from './TrailGuidance';
 
-/** Four steps. */
-const IMMEDIATE_DISTANCE_M = 3;
-/** A user who is this close to a corner and on course has already turned. */
-const CORNER_RADIUS_M = 1;
 const MINIMUM_REVERSAL_DEG = 150;
+/** A user whose turn to the route is within 45° of the corner's angle has not turned yet. */
+const UNTURNED_TOLERANCE_DEG = 45;
+
+interface UserState extends Pick<TrailGuidance, 'turnDeg' | 'isOnCourse'> {
+  /** The checkpoint at the user's assumed position. */
+  readonly localCheckpoint: Checkpoint | null;
+}
 
 export function classifyTurn(angleDeg: number): TurnSide {
   if (Math.abs(angleDeg) >= MINIMUM_REVERSAL_DEG) {
@@ -14,37 +19,45 @@ export function classifyTurn(angleDeg: number): TurnSide {
   return angleDeg > 0 ? 'right' : 'left';
 }
 
-function snapDistance(distanceM: number): number {
-  return distanceM <= IMMEDIATE_DISTANCE_M ? 0 : distanceM;
+/** A floor change of unknown height is no maneuver until the user is there. */
+function createFloorManeuver({ floorCount, distanceM }: UpcomingFloorChange): Maneuver {
+  if (floorCount === null) {
+    return { kind: distanceM === 0 ? 'find_floor' : 'continue' };
+  }
+  return { kind: 'change_floor', floorCount, distanceM };
 }
 
-/** `offCourseDeg` is the turn toward the route, or null if the user faces it or has no heading. */
-export function selectManeuver(guidance: RouteGuidance, offCourseDeg: number | null): Maneuver {
+function selectCorrection({ nextTurn }: RouteGuidance, turnDeg: number): Maneuver {
+  const isBeforeDueTurn =
+    nextTurn?.distanceM === 0 &&
+    Math.abs(normalizeSignedDegrees(turnDeg - nextTurn.angleDeg)) <= UNTURNED_TOLERANCE_DEG;
+  return isBeforeDueTurn
+    ? { kind: 'turn', side: classifyTurn(nextTurn.angleDeg), distanceM: 0 }
+    : { kind: 'rotate', angleDeg: turnDeg };
+}
+
+export function selectManeuver(guidance: RouteGuidance, { turnDeg, isOnCourse, localCheckpoint }: UserState): Maneuver {
   const { status, nextTurn, nextFloorChange } = guidance;
-  if (status === 'arrived') {
+  if (guidance.isPositionUncertain) {
+    return { kind: 'locate', checkpoint: localCheckpoint };
+  }
+  if (status === 'arrived' || status === 'nearby') {
     return { kind: 'arrive' };
   }
-  const floorManeuver = nextFloorChange && {
-    kind: 'change_floor' as const,
-    floorCount: nextFloorChange.floorCount,
-    distanceM: snapDistance(nextFloorChange.distanceM),
-  };
+  if (nextFloorChange?.distanceM === 0) {
+    return createFloorManeuver(nextFloorChange);
+  }
   if (status === 'off_trail') {
     return { kind: 'rejoin', distanceM: guidance.trailDistanceM };
   }
-  if (floorManeuver?.distanceM === 0) {
-    return floorManeuver;
+  if (turnDeg === null) {
+    return { kind: 'walk' };
   }
-  if (offCourseDeg !== null) {
-    return { kind: 'rotate', angleDeg: offCourseDeg };
+  if (!isOnCourse) {
+    return selectCorrection(guidance, turnDeg);
   }
-  if (
-    nextTurn !== null &&
-    nextTurn.distanceM > CORNER_RADIUS_M &&
-    nextTurn.distanceM + IMMEDIATE_DISTANCE_M < (floorManeuver?.distanceM ?? Infinity)
-  ) {
-    const side = classifyTurn(nextTurn.angleDeg);
-    return { kind: 'turn', side, distanceM: snapDistance(nextTurn.distanceM) };
+  if (nextTurn !== null && nextTurn.distanceM > 0) {
+    return { kind: 'turn', side: classifyTurn(nextTurn.angleDeg), distanceM: nextTurn.distanceM };
   }
-  return floorManeuver ?? { kind: 'continue' };
+  return nextFloorChange === null || status === 'approaching' ? { kind: 'continue' } : createFloorManeuver(nextFloorChange);
 }

@@ -1,3 +1,4 @@
+import { combineCertainties } from '../../../../core/guidance/certainty';
 import { type CourseTolerance, isWithinCourseTolerance } from '../../../../core/guidance/onCourse';
 import { normalizeDegrees, normalizeSignedDegrees } from '../../../../core/math/angles';
 import { FAST_INTERVAL_MS } from '../../../../core/position/refreshInterval';
@@ -11,12 +12,41 @@ import { runSlice } from '../../../../runtime/Task';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { ActiveTrack } from '../ActiveTrack';
 import { GuidanceFeedback } from './GuidanceFeedback';
+import { type Facing, readFacing } from './readFacing';
 import { selectManeuver } from './selectManeuver';
 import type { TrailGuidance } from './TrailGuidance';
 
 const UPDATE_INTERVAL_MS = 200;
 /** Wider than for a distant target, because the aim point is only a few steps ahead. */
 const TRAIL_TOLERANCE: CourseTolerance = { enterDeg: 20, exitDeg: 35 };
+/** A checkpoint within 10 m of the entrance, or of where the recording stopped, names that place. */
+const SAME_PLACE_DISTANCE_M = 10;
+
+function computeTurn(
+  { bearingDeg, certainty }: RouteGuidance,
+  facing: Facing | null,
+  previous: TrailGuidance | null,
+): Pick<TrailGuidance, 'turnDeg' | 'turnCertainty' | 'isOnCourse'> {
+  if (facing === null || certainty === 'unknown') {
+    return { turnDeg: null, turnCertainty: 'unknown', isOnCourse: false };
+  }
+  const turnDeg = normalizeSignedDegrees(bearingDeg - facing.bearingDeg);
+  return {
+    turnDeg,
+    turnCertainty: combineCertainties(certainty, facing.certainty),
+    isOnCourse: isWithinCourseTolerance(turnDeg, previous?.isOnCourse ?? false, TRAIL_TOLERANCE),
+  };
+}
+
+function selectLeg({ checkpoints, entrance, remainingDistanceM }: RouteGuidance): Pick<TrailGuidance, 'legTarget' | 'legDistanceM'> {
+  const checkpointDistanceM = checkpoints.at(0)?.distanceM ?? Infinity;
+  if (entrance !== null && entrance.distanceM + SAME_PLACE_DISTANCE_M < checkpointDistanceM) {
+    return { legTarget: 'entrance', legDistanceM: entrance.distanceM };
+  }
+  return checkpoints.length > 0
+    ? { legTarget: 'checkpoint', legDistanceM: checkpointDistanceM }
+    : { legTarget: 'destination', legDistanceM: remainingDistanceM };
+}
 
 /** Publishes the guidance of `track`. Sensor batches drive it, since timers stop in the background. */
 export function startGuidance(
@@ -32,27 +62,21 @@ export function startGuidance(
     guide: TrailGuide,
     guidance: RouteGuidance & Pick<TrailGuidance, 'route' | 'progressM'>,
   ): TrailGuidance {
-    const { bearingDeg, checkpoints, remainingDistanceM, status, trailDistanceM } = guidance;
-    // A phone that is not visible is probably in a pocket, where its heading is not the user's.
-    const headingDeg = runtime.isForeground.getValue() ? track.headingDeg.getValue() : null;
-    const turnDeg = headingDeg === null ? null : normalizeSignedDegrees(bearingDeg - headingDeg);
-    const wasOnCourse = output.getValue()?.isOnCourse ?? false;
-    const isOnCourse =
-      turnDeg !== null && isWithinCourseTolerance(turnDeg, wasOnCourse, TRAIL_TOLERANCE);
-    const upcoming = checkpoints.at(0);
-    const detourM = status === 'off_trail' ? trailDistanceM : 0;
+    const { copiedPart, name, parking } = track.getMetadata();
+    const { magneticNorthDeg } = track.status.getValue().state;
+    const turn = computeTurn(guidance, readFacing(runtime, track), output.getValue());
+    const upcoming = guidance.checkpoints.at(0);
+    const nextCheckpoint = track.getCheckpoints().find(({ pointRef }) => pointRef === upcoming?.trailIndex) ?? null;
+    const isAtCheckpoint = (upcoming?.distanceM ?? Infinity) <= SAME_PLACE_DISTANCE_M;
     return {
       ...guidance,
+      ...turn,
+      ...selectLeg(guidance),
       direction: guide.getState().direction,
-      magneticBearingDeg: normalizeDegrees(
-        bearingDeg - track.status.getValue().state.magneticNorthDeg,
-      ),
-      turnDeg,
-      isOnCourse,
-      maneuver: selectManeuver(guidance, isOnCourse ? null : turnDeg),
-      nextCheckpoint:
-        track.getCheckpoints().find(({ pointRef }) => pointRef === upcoming?.trailIndex) ?? null,
-      legDistanceM: upcoming === undefined ? remainingDistanceM : upcoming.distanceM + detourM,
+      destinationName: parking ? (copiedPart?.name ?? name) : null,
+      magneticBearingDeg: normalizeDegrees(guidance.bearingDeg - magneticNorthDeg),
+      maneuver: selectManeuver(guidance, { ...turn, localCheckpoint: isAtCheckpoint ? nextCheckpoint : null }),
+      nextCheckpoint,
     };
   }
 
@@ -81,10 +105,11 @@ export function startGuidance(
   return combineSubscriptions(
     track.headingDeg.retainSource(),
     track.status.subscribe(updateGuidance),
-    // A distant fix locates the user only when the next one agrees with it.
+    // A distant fix locates the user only when the next one agrees with it, and the course of a
+    // carried phone must follow a turn within seconds.
     subscribeWhile(
       output,
-      (guidance) => guidance?.isPositionUncertain ?? false,
+      (guidance) => guidance?.isPositionUncertain === true || track.status.getValue().lastStep !== null,
       () => runtime.position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
     ),
     () => output.setValue(null),

@@ -29,10 +29,10 @@ function readTrail(guidance: TrailGuidance, runtime: Runtime): DestinationReadin
   if (guidance.isPositionUncertain) {
     return { ...reading, state: 'approximate', caption: t('watch.captions.lastPosition') };
   }
-  // These two maneuvers depend on where the phone points, so the watch's own turn replaces them.
-  const isReplaced = hasMagnetometer && ['rotate', 'continue'].includes(guidance.maneuver.kind);
+  // These maneuvers depend on where the phone points, so the watch's own turn replaces them.
+  const isReplaced = hasMagnetometer && ['rotate', 'continue', 'walk'].includes(guidance.maneuver.kind);
   const caption = isReplaced ? null : describeManeuver(guidance, localization);
-  return { ...reading, state: 'guiding', caption };
+  return { ...reading, state: guidance.certainty === 'exact' ? 'guiding' : 'approximate', caption };
 }
 
 /** The trail is a destination while `guidance` has a value. */

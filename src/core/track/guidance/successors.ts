@@ -1,0 +1,195 @@
+// The ways in which a hypothesis leaves its section of the route: a climb, a jump and an entry.
+
+import { clampToRange } from '../../math/numbers';
+import {
+  computeLengthM,
+  computePlaneDistanceM,
+  subtractPlaneVectors,
+  ZERO_PLANE_VECTOR,
+} from '../../math/planeVector';
+import { SAME_FLOOR_TOLERANCE_M } from '../elevators';
+import { hasFix } from '../Trail';
+import {
+  anchorHeight,
+  classifyOffset,
+  computeDistanceCost,
+  computeHeightErrorM,
+  CORRIDOR_DEVIATION_M,
+  computeAbsoluteErrorM,
+  getUserPosition,
+  type Hypothesis,
+  isAnchored,
+  isLocatable,
+  isOnWrongFloor,
+  type Observation,
+  WRONG_FLOOR_COST,
+} from './Hypothesis';
+import type { Level, RouteLayout } from './RouteLayout';
+import { findPasses, type ProjectionRequest, projectOntoRoute } from './searchRoute';
+import { listNearbyTransitions, type Transition } from './Transition';
+
+// The parameters are design choices.
+/** A user has left a level at half of the lowest floor height, 2.5 m. */
+const MINIMUM_CLIMB_M = 1.25;
+/** A steeper transition is ridden. Stairs are flatter, because their steps count at full length. */
+export const MAXIMUM_WALKED_SLOPE = 0.5;
+/** The barometer lags by about 2 m of walking, both on the way out and on the way back. */
+const BAROMETER_LAG_DISTANCE_M = 4;
+/** The error of a height difference between two walks. */
+const HEIGHT_ERROR_M = 0.5;
+
+// A jump costs 6 + 8 ln(1 + length / 20 m): 12 for 20 m of the route, and 37 for 1 km.
+const JUMP_BASE_COST = 6;
+const JUMP_COST_FACTOR = 8;
+const JUMP_SCALE_M = 20;
+/** A user who is not on the trail is more likely to join it elsewhere. */
+const OFF_TRAIL_JUMP_COST_FRACTION = 0.4;
+/** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
+const OTHER_TERRAIN_DISTANCE_M = 100;
+/** One fix has the weight of 8 m of travel. */
+const ENTRY_EVIDENCE_M = 8;
+
+/** Puts the user at the point of `transition` that has their height. */
+export function moveOntoTransition(
+  hypothesis: Hypothesis,
+  { from, to, startHeightM, riseM, slope }: Transition,
+  observation: Observation,
+): Hypothesis {
+  const fraction = (observation.heightM - hypothesis.heightOffsetM - startHeightM) / riseM;
+  const leadM = slope <= MAXIMUM_WALKED_SLOPE ? BAROMETER_LAG_DISTANCE_M : 0;
+  const isComplete = fraction > 0.5 && (1 - fraction) * Math.abs(riseM) < SAME_FLOOR_TOLERANCE_M;
+  return {
+    level: isComplete ? to : from,
+    progressM: clampToRange(from.endM + fraction * (to.startM - from.endM) + leadM, from.endM, to.startM),
+    courseCosine: 0,
+    offset: ZERO_PLANE_VECTOR,
+    heightOffsetM: hypothesis.heightOffsetM,
+    errorM: Math.hypot(CORRIDOR_DEVIATION_M, HEIGHT_ERROR_M / slope),
+    status: 'on_trail',
+    cost: hypothesis.cost + (fraction < 0 || fraction > 1 ? WRONG_FLOOR_COST : 0),
+  };
+}
+
+/** For a changing height: a user who has left the level near a transition is on that transition. */
+export function listClimbs(
+  layout: RouteLayout,
+  hypothesis: Hypothesis,
+  observation: Observation,
+): Hypothesis[] {
+  if (Math.abs(computeHeightErrorM(layout, hypothesis, observation)) < MINIMUM_CLIMB_M) {
+    return [];
+  }
+  const position = getUserPosition(layout, hypothesis);
+  return listNearbyTransitions(layout, hypothesis, position)
+    .filter(({ riseM }) => riseM !== 0)
+    .map((transition) => {
+      const climb = moveOntoTransition(hypothesis, transition, observation);
+      const distanceM = computePlaneDistanceM(position, getUserPosition(layout, climb));
+      return { ...climb, cost: climb.cost + computeDistanceCost(distanceM, hypothesis.errorM) };
+    });
+}
+
+function computeJumpCost(parent: Hypothesis, progressM: number): number {
+  const lengthM = Math.abs(progressM - parent.progressM);
+  const cost = JUMP_BASE_COST + JUMP_COST_FACTOR * Math.log(1 + lengthM / JUMP_SCALE_M);
+  return parent.status === 'on_trail' ? cost : OFF_TRAIL_JUMP_COST_FRACTION * cost;
+}
+
+/** Returns a copy of `parent` for each time that `level` passes `position`. */
+export function listPasses(
+  { route }: RouteLayout,
+  level: Level,
+  parent: Hypothesis,
+  request: ProjectionRequest,
+): Hypothesis[] {
+  const { position, deviationM } = request;
+  const previousStatus = parent.status === 'on_trail' ? 'on_trail' : 'off_trail';
+  return findPasses(route, level, position).map((section) => {
+    const projection = projectOntoRoute(route, section, request);
+    const offset = subtractPlaneVectors(position, route.getPositionAt(projection.progressM));
+    return {
+      ...parent,
+      ...projection,
+      level,
+      offset,
+      status: classifyOffset(offset, deviationM, previousStatus),
+      cost: parent.cost + computeJumpCost(parent, projection.progressM),
+    };
+  });
+}
+
+/**
+ * The other parts of the route that the user of `parent` may have moved to, by a shortcut or by
+ * turning back. A fix excludes the indoor levels, and another level must have the user's height.
+ */
+export function listJumps(
+  layout: RouteLayout,
+  parent: Hypothesis,
+  observation: Observation,
+): Hypothesis[] {
+  const position = getUserPosition(layout, parent);
+  const usesFix = isAnchored(layout, parent, observation);
+  const isOnOtherTerrain =
+    usesFix && computeLengthM(parent.offset) > OTHER_TERRAIN_DISTANCE_M;
+  const deviationM = usesFix ? parent.errorM : CORRIDOR_DEVIATION_M;
+
+  function isReachable(jump: Hypothesis): boolean {
+    if (jump.level === parent.level) {
+      return parent.status !== 'approaching';
+    }
+    const hasSameHeight = layout.hasHeights && !isOnWrongFloor(layout, jump, observation);
+    return hasFix(observation.estimate)
+      ? isLocatable(layout, jump) && (hasSameHeight || isOnOtherTerrain)
+      : hasSameHeight;
+  }
+
+  return layout.levels
+    .flatMap((level) =>
+      listPasses(layout, level, parent, { position, course: observation.course, deviationM }),
+    )
+    .filter(isReachable);
+}
+
+/** Declares that the user is at the estimate, and with a fix also on the level of `hypothesis`. */
+export function moveToEstimate(
+  layout: RouteLayout,
+  hypothesis: Hypothesis,
+  observation: Observation,
+): Hypothesis {
+  const { estimate } = observation;
+  const moved = {
+    ...hypothesis,
+    offset: subtractPlaneVectors(estimate, layout.route.getPositionAt(hypothesis.progressM)),
+    errorM: computeAbsoluteErrorM(layout, hypothesis, estimate),
+  };
+  return hasFix(estimate) ? anchorHeight(layout, moved, observation) : moved;
+}
+
+/** The outdoor points at which a user who was last seen at `parent` may join the route. */
+export function listEntries(
+  layout: RouteLayout,
+  parent: Hypothesis,
+  observation: Observation,
+): Hypothesis[] {
+  const { estimate } = observation;
+  const request = { position: estimate, course: ZERO_PLANE_VECTOR, deviationM: estimate.accuracyM };
+  return layout.levels
+    .filter(({ outdoorSection }) => outdoorSection !== null)
+    .flatMap((level) => listPasses(layout, level, { ...parent, status: 'off_trail' }, request))
+    .filter((pass) => isLocatable(layout, pass))
+    .map((pass) => {
+      const entry = moveToEstimate(layout, pass, observation);
+      const distanceM = computeLengthM(entry.offset);
+      // A level with another height, such as a roof, counts as being that far away.
+      const isOtherFloor = pass.level !== parent.level && isOnWrongFloor(layout, pass, observation);
+      const misfit = computeDistanceCost(
+        distanceM + (isOtherFloor ? OTHER_TERRAIN_DISTANCE_M : 0),
+        entry.errorM,
+      );
+      return {
+        ...entry,
+        status: classifyOffset(entry.offset, entry.errorM, 'on_trail'),
+        cost: entry.cost + ENTRY_EVIDENCE_M * misfit,
+      };
+    });
+}
