@@ -132,10 +132,10 @@ export class FixIntegrator {
     const innovation = subtractPlaneVectors(fixPosition, point);
     const distanceM = computeLengthM(innovation);
     const tail = measureTail(this.trail, this.state.anchorIndex);
+    const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (this.isReflection(fix, tail, distanceM, hasJumped)) {
       return 'reflected';
     }
-    const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (verdict === 'outlier') {
       return 'rejected';
     }

@@ -10,7 +10,12 @@ import {
 import { SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import { computeGrownErrorM } from '../positionError';
 import { hasFix, type TrailPoint } from '../Trail';
-import { findLevelVertexIndex, getLevelHeightM, type RouteLayout, type RoutePoint } from './RouteLayout';
+import {
+  findLevelVertexIndex,
+  getLevelHeightM,
+  type RouteLayout,
+  type RoutePoint,
+} from './RouteLayout';
 import { projectOntoRoute } from './searchRoute';
 import { listNearbyTransitions } from './Transition';
 

@@ -1,8 +1,8 @@
+import { isRadiusExact } from '../../guidance/certainty';
 import { computePlaneDistanceM, type PlaneVector } from '../../math/planeVector';
 import { isSamePosition } from '../elevators';
 import { computeGapErrorM } from '../positionError';
 import { Trail, type TrailPoint } from '../Trail';
-import { isRadiusExact } from '../../guidance/certainty';
 
 /** After a long gap, the user may be out of sight of `previous`. */
 export function isLongGap(previous: TrailPoint, point: TrailPoint): boolean {

@@ -1,5 +1,10 @@
 import { computeFloorChange } from '../../dead-reckoning/Altimeter';
-import { classifyDistance, computeSearchRadiusM, detectArrival, type Proximity } from '../../guidance/arrival';
+import {
+  classifyDistance,
+  computeSearchRadiusM,
+  detectArrival,
+  type Proximity,
+} from '../../guidance/arrival';
 import { type Certainty, isRadiusExact } from '../../guidance/certainty';
 import { computeLengthM, ZERO_PLANE_VECTOR } from '../../math/planeVector';
 import type { TrackStatus } from '../TrackEstimator';

@@ -13,11 +13,11 @@ import {
   computeHeightErrorM,
   computeMisfit,
   CORRIDOR_DEVIATION_M,
+  createHypothesis,
   getUserPosition,
   type Hypothesis,
   isAnchored,
   isFollowing,
-  createHypothesis,
   isOnWrongFloor,
   type Observation,
 } from './Hypothesis';

@@ -9,7 +9,13 @@ import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import { hasFix, type Trail } from '../Trail';
 import { getRouteKind, type GuideState } from './GuideState';
-import { CORRIDOR_DEVIATION_M, createHypothesis, type Hypothesis, isLocatable } from './Hypothesis';
+import {
+  classifyOffset,
+  CORRIDOR_DEVIATION_M,
+  createHypothesis,
+  type Hypothesis,
+  isLocatable,
+} from './Hypothesis';
 import { planFullRoute, planShortestRoute } from './planRoute';
 import { isLongGap, type Route } from './Route';
 import { RouteFollower } from './RouteFollower';
@@ -57,12 +63,15 @@ function restoreHypothesis(layout: RouteLayout, state: GuideState, status: Track
     deviationM: 0,
   });
   const heightM = layout.hasHeights ? (status.position.heightM ?? 0) : 0;
+  const offset = subtractPlaneVectors(position, route.getPositionAt(progressM));
+  const errorM = state.errorM ?? computeInitialErrorM(route, status);
   return createHypothesis({
     level,
     progressM,
-    offset: subtractPlaneVectors(position, route.getPositionAt(progressM)),
+    offset,
+    status: classifyOffset(offset, hasFix(status.position) ? errorM : 0, 'on_trail'),
     heightOffsetM: state.heightOffsetM ?? heightM - getLevelHeightM(layout, level, progressM),
-    errorM: state.errorM ?? computeInitialErrorM(route, status),
+    errorM,
   });
 }
 

@@ -12,10 +12,10 @@ import { hasFix } from '../Trail';
 import {
   anchorHeight,
   classifyOffset,
+  computeAbsoluteErrorM,
   computeDistanceCost,
   computeHeightErrorM,
   CORRIDOR_DEVIATION_M,
-  computeAbsoluteErrorM,
   getUserPosition,
   type Hypothesis,
   isAnchored,

@@ -12,7 +12,13 @@ import type { RecordingState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';
 import { startGuidance } from './guidance/startGuidance';
 import type { TrailGuidance } from './guidance/TrailGuidance';
-import { copyTrackForGuidance, createEmptyTrack, type LoadedTrack, loadTrack, type NewTrack } from './loadTrack';
+import {
+  copyTrackForGuidance,
+  createEmptyTrack,
+  type LoadedTrack,
+  loadTrack,
+  type NewTrack,
+} from './loadTrack';
 import { storeFinishedTrack } from './storeFinishedTrack';
 
 interface TrackInput {

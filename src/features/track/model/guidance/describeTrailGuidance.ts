@@ -1,3 +1,4 @@
+import type { Quantity } from '../../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../../i18n/Localization';
 import { formatLegDistance } from '../../../../runtime/destinations/Leg';
 import type { Checkpoint } from '../../../../store/tracks';

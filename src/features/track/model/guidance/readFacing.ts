@@ -1,6 +1,9 @@
 import { type Certainty, classifyAngle } from '../../../../core/guidance/certainty';
 import { hasFix } from '../../../../core/track/Trail';
-import { createCourseHeading, WALKING_SPEED_MPS } from '../../../../runtime/orientation/observeHeading';
+import {
+  createCourseHeading,
+  WALKING_SPEED_MPS,
+} from '../../../../runtime/orientation/observeHeading';
 import { isHeldInFront } from '../../../../runtime/orientation/observeWalkerHeading';
 import type { Runtime } from '../../../../runtime/Runtime';
 import type { ActiveTrack } from '../ActiveTrack';

@@ -1,11 +1,14 @@
 import { normalizeSignedDegrees } from '../../../../core/math/angles';
-import type { RouteGuidance, UpcomingFloorChange } from '../../../../core/track/guidance/RouteGuidance';
+import type {
+  RouteGuidance,
+  UpcomingFloorChange,
+} from '../../../../core/track/guidance/RouteGuidance';
 import type { Checkpoint } from '../../../../store/tracks';
 import type { Maneuver, TrailGuidance, TurnSide } from './TrailGuidance';
 
 const MINIMUM_REVERSAL_DEG = 150;
-/** A user whose turn to the route is within 45° of the corner's angle has not turned yet. */
-const UNTURNED_TOLERANCE_DEG = 45;
+/** A user whose turn to the route is within 25° of the corner's angle has not turned yet. */
+const UNTURNED_TOLERANCE_DEG = 25;
 
 interface UserState extends Pick<TrailGuidance, 'turnDeg' | 'isOnCourse'> {
   /** The checkpoint at the user's assumed position. */
