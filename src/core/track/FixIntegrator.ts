@@ -64,6 +64,7 @@ export class FixIntegrator {
   private unconfirmedOriginFix: LocationFix | null = null;
   /** Time of the last fix at which the user stood still or had walked. */
   private pedestrianTimestampMs = -Infinity;
+  private wasTravelWithoutSteps = false;
   private declinationPosition: LatLon | null = null;
 
   constructor(
@@ -149,7 +150,8 @@ export class FixIntegrator {
     if (tail.lengthM > 0 || (fix.speedMps ?? Infinity) < MINIMUM_MOVING_SPEED_MPS) {
       this.pedestrianTimestampMs = fix.timestampMs;
     }
-    if (this.isTravelWithoutSteps(fix, tail, distanceM, isJump)) {
+    this.wasTravelWithoutSteps = this.isTravelWithoutSteps(fix, tail, distanceM, isJump);
+    if (this.wasTravelWithoutSteps) {
       this.state.distanceM += computePlaneDistanceM(point, fixPosition);
       return this.appendFix(fixPosition, fix, unixTimeMs, false);
     }
@@ -178,8 +180,13 @@ export class FixIntegrator {
     if (tail.lengthM > 0) {
       return hasJumped;
     }
-    const isAtRest = speedMps < MINIMUM_MOVING_SPEED_MPS;
+    const isAtRest = fix.speedMps === null ? !this.wasTravelWithoutSteps : !this.isSpeedSustained(fix);
     return isAtRest && distanceM > computeGateM(this.trail.getLastPoint().accuracyM, fix.accuracyM);
+  }
+
+  /** One fix at rest can report a walking speed. */
+  private isSpeedSustained(fix: LocationFix): boolean {
+    return Math.min(fix.speedMps ?? 0, this.lastFix?.speedMps ?? 0) >= MINIMUM_MOVING_SPEED_MPS;
   }
 
   /** A receiver's first fix is its worst, and it alone would locate the walk before it. */
@@ -206,7 +213,7 @@ export class FixIntegrator {
     const isMoving =
       fix.speedMps === null
         ? isJump && tail.lengthM === 0
-        : fix.timestampMs - this.pedestrianTimestampMs >= MINIMUM_STEPLESS_DURATION_MS;
+        : this.isSpeedSustained(fix) && fix.timestampMs - this.pedestrianTimestampMs >= MINIMUM_STEPLESS_DURATION_MS;
     return speedMps >= MINIMUM_VEHICLE_SPEED_MPS || (isMoving && distanceM >= fix.accuracyM);
   }
 

@@ -22,7 +22,7 @@ async function startReturnToCar() {
 function followAnnouncement(simulator, announcement) {
   const rotateBy = (angleDeg) =>
     simulator.rotatePhone({ trueHeadingDeg: simulator.getState().trueHeadingDeg + angleDeg });
-  const [, side, angle] = announcement.match(/Turn (left|right) (\d+) degrees/) ?? [];
+  const [, side, angle = 90] = announcement.match(/Turn (left|right)(?: (\d+) degrees)?\./) ?? [];
   const [, floorCount] = announcement.match(/Go down (\d) floors?\./) ?? [];
   if (side !== undefined) {
     rotateBy(side === 'left' ? -angle : Number(angle));
