@@ -6,7 +6,11 @@ import { Altimeter, computeFloorChange } from './Altimeter';
 const THREE_HOURS_S = 3 * 3600;
 const NOISE_HPA = 0.015;
 
-function readAltimeter(durationS, getPressureHpa, { altimeter = new Altimeter(), isTravelling = true, noiseHpa = NOISE_HPA } = {}) {
+function readAltimeter(
+  durationS,
+  getPressureHpa,
+  { altimeter = new Altimeter(), isTravelling = true, noiseHpa = NOISE_HPA } = {},
+) {
   const noise = new NoiseGenerator(1);
   let reading = null;
   for (let timeS = 0; timeS <= durationS; timeS++) {
@@ -39,17 +43,22 @@ test('keeps the height during 2 h of rest with 0.028 hPa of noise and 0.5 hPa/h'
 
 describe.each([true, false])('with isTravelling %s', (isTravelling) => {
   test.each([0.1, -0.3, 0.5])('ignores a lasting step of %d hPa', (stepHpa) => {
-    const reading = readAltimeter(25, (timeS) => 1000 + (timeS > 10 ? stepHpa : 0), { isTravelling });
+    const reading = readAltimeter(25, (timeS) => 1000 + (timeS > 10 ? stepHpa : 0), {
+      isTravelling,
+    });
     expectWithin(reading.heightM, 0, 1);
   });
 
   test('ignores a step that spans two samples', () => {
-    const reading = readAltimeter(25, (timeS) => 1000 + 0.2 * clampToRange(timeS - 10, 0, 2), { isTravelling });
+    const reading = readAltimeter(25, (timeS) => 1000 + 0.2 * clampToRange(timeS - 10, 0, 2), {
+      isTravelling,
+    });
     expectWithin(reading.heightM, 0, 0.5);
   });
 
   test.each([0.25, 0.6, 2.5])('measures a ride of 10 m at %d m/s', (speedMps) => {
-    const getPressureHpa = (timeS) => convertToPressureHpa(clampToRange(speedMps * (timeS - 10), 0, 10));
+    const getPressureHpa = (timeS) =>
+      convertToPressureHpa(clampToRange(speedMps * (timeS - 10), 0, 10));
     expectWithin(readAltimeter(60, getPressureHpa, { isTravelling }).heightM, 10, 0.5);
   });
 });

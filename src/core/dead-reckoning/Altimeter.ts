@@ -76,7 +76,9 @@ class PressureStepFilter {
     }
     const isStep = computePeak(deferredChangesM) >= MINIMUM_STEP_RATIO * Math.abs(changeM);
     const acceptedChangesM = isStep ? [changeM] : [...deferredChangesM, changeM];
-    this.previousChangesM = [...previousChangesM, ...acceptedChangesM].slice(-MAXIMUM_STEP_SAMPLE_COUNT);
+    this.previousChangesM = [...previousChangesM, ...acceptedChangesM].slice(
+      -MAXIMUM_STEP_SAMPLE_COUNT,
+    );
     this.deferredChangesM = [];
     return computeSum(acceptedChangesM);
   }
@@ -106,7 +108,10 @@ export class Altimeter {
   ) {}
 
   /** `isTravelling` is true while the user walks or drives. Returns null before the third plausible sample. */
-  addSample({ timestampMs, pressureHpa }: PressureSample, isTravelling: boolean): AltimeterReading | null {
+  addSample(
+    { timestampMs, pressureHpa }: PressureSample,
+    isTravelling: boolean,
+  ): AltimeterReading | null {
     const isPlausible = pressureHpa >= MINIMUM_PRESSURE_HPA && pressureHpa <= MAXIMUM_PRESSURE_HPA;
     if (!isPlausible || timestampMs - this.timestampMs < MINIMUM_SAMPLE_INTERVAL_MS) {
       return this.reading;
@@ -117,7 +122,10 @@ export class Altimeter {
       return null;
     }
     const pressureAltitudeM = computePressureAltitudeM(computeMedian(this.recentPressuresHpa));
-    const previous = this.reading ?? { pressureAltitudeM, heightM: this.computeInitialHeightM(pressureAltitudeM) };
+    const previous = this.reading ?? {
+      pressureAltitudeM,
+      heightM: this.computeInitialHeightM(pressureAltitudeM),
+    };
     const climbM = this.countClimbM(pressureAltitudeM - previous.pressureAltitudeM, isTravelling);
     this.reading = { heightM: this.removeDrift(previous.heightM + climbM), pressureAltitudeM };
     return this.reading;
@@ -131,7 +139,8 @@ export class Altimeter {
       ...this.recentChanges.filter((change) => timestampMs - change.timestampMs < RIDE_WINDOW_MS),
       { timestampMs, changeM: this.smoothedChangeM.getMean(), isCounted: false },
     ];
-    const isRiding = Math.abs(computeSum(this.recentChanges.map(({ changeM }) => changeM))) >= MINIMUM_RIDE_M;
+    const isRiding =
+      Math.abs(computeSum(this.recentChanges.map(({ changeM }) => changeM))) >= MINIMUM_RIDE_M;
     let climbM = 0;
     for (const change of this.recentChanges) {
       if (!change.isCounted && (isRiding || (isTravelling && change.timestampMs === timestampMs))) {

@@ -81,7 +81,9 @@ export class FixIntegrator {
     const { origin } = this.state;
     const hasJumped = this.jumpDetector.addFix(fix) > 0;
     const effect =
-      origin === null ? this.setOrigin(fix, unixTimeMs) : this.applyFix(fix, unixTimeMs, origin, hasJumped);
+      origin === null
+        ? this.setOrigin(fix, unixTimeMs)
+        : this.applyFix(fix, unixTimeMs, origin, hasJumped);
     if (effect !== 'rejected') {
       this.lastFix = fix;
     }
@@ -127,7 +129,12 @@ export class FixIntegrator {
     return 'relocated';
   }
 
-  private applyFix(fix: LocationFix, unixTimeMs: number, origin: LatLon, hasJumped: boolean): FixEffect {
+  private applyFix(
+    fix: LocationFix,
+    unixTimeMs: number,
+    origin: LatLon,
+    hasJumped: boolean,
+  ): FixEffect {
     const point = this.trail.getLastPoint();
     const fixPosition = convertToTrailFrame(origin, fix);
     const innovation = subtractPlaneVectors(fixPosition, point);
@@ -172,15 +179,25 @@ export class FixIntegrator {
   }
 
   /** Steps or rest predict a pedestrian's position better than a fix that has jumped or wandered. */
-  private isReflection(fix: LocationFix, tail: TrailTail, distanceM: number, hasJumped: boolean): boolean {
+  private isReflection(
+    fix: LocationFix,
+    tail: TrailTail,
+    distanceM: number,
+    hasJumped: boolean,
+  ): boolean {
     const speedMps = Math.max(fix.speedMps ?? 0, this.lastFix?.speedMps ?? 0);
-    if (tail.lastGapIndex !== null || speedMps >= MINIMUM_VEHICLE_SPEED_MPS || distanceM > MAXIMUM_WANDER_M) {
+    if (
+      tail.lastGapIndex !== null ||
+      speedMps >= MINIMUM_VEHICLE_SPEED_MPS ||
+      distanceM > MAXIMUM_WANDER_M
+    ) {
       return false;
     }
     if (tail.lengthM > 0) {
       return hasJumped;
     }
-    const isAtRest = fix.speedMps === null ? !this.wasTravelWithoutSteps : !this.isSpeedSustained(fix);
+    const isAtRest =
+      fix.speedMps === null ? !this.wasTravelWithoutSteps : !this.isSpeedSustained(fix);
     return isAtRest && distanceM > computeGateM(this.trail.getLastPoint().accuracyM, fix.accuracyM);
   }
 
@@ -213,7 +230,8 @@ export class FixIntegrator {
     const isMoving =
       fix.speedMps === null
         ? isJump && tail.lengthM === 0
-        : this.isSpeedSustained(fix) && fix.timestampMs - this.pedestrianTimestampMs >= MINIMUM_STEPLESS_DURATION_MS;
+        : this.isSpeedSustained(fix) &&
+          fix.timestampMs - this.pedestrianTimestampMs >= MINIMUM_STEPLESS_DURATION_MS;
     return speedMps >= MINIMUM_VEHICLE_SPEED_MPS || (isMoving && distanceM >= fix.accuracyM);
   }
 

@@ -23,10 +23,17 @@ export class RideDetector {
   /** Uses one acceleration per batch. Returns whether a vehicle is accelerating. */
   addSamples(samples: readonly MotionSample[], orientation: OrientationEstimate): boolean {
     const sample = samples.filter(({ sensor }) => sensor === 'accelerometer').pop();
-    if (!sample || !(sample.timestampMs > this.timestampMs) || !Number.isFinite(sample.x + sample.y + sample.z)) {
+    if (
+      !sample ||
+      !(sample.timestampMs > this.timestampMs) ||
+      !Number.isFinite(sample.x + sample.y + sample.z)
+    ) {
       return false;
     }
-    const intervalS = Math.min(MAXIMUM_INTERVAL_S, (sample.timestampMs - this.timestampMs) / MS_PER_SECOND);
+    const intervalS = Math.min(
+      MAXIMUM_INTERVAL_S,
+      (sample.timestampMs - this.timestampMs) / MS_PER_SECOND,
+    );
     this.timestampMs = sample.timestampMs;
     const { x, y } = rotateVector(orientation.deviceToMagneticEnu, sample);
     const eastMps2 = this.eastFilter.filterValue(x, intervalS);

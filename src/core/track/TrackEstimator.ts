@@ -36,6 +36,8 @@ export interface TrackStatus {
   readonly floorChange: number | null;
   /** Null unless the user is walking. */
   readonly lastStep: Step | null;
+  /** That of the last step, however old it is. */
+  readonly carryMode: Step['carryMode'];
   readonly state: TrackState;
 }
 
@@ -114,7 +116,8 @@ export class TrackEstimator {
         this.addStep(step, orientation);
       }
     }
-    this.hasUnrecordedRide = this.rideDetector.addSamples(samples, orientation) || this.hasUnrecordedRide;
+    this.hasUnrecordedRide =
+      this.rideDetector.addSamples(samples, orientation) || this.hasUnrecordedRide;
     if (this.hasUnrecordedRide) {
       this.appendRideGapIfDue();
     }
@@ -200,6 +203,7 @@ export class TrackEstimator {
       },
       floorChange: altimeter === null ? null : computeFloorChange(altimeter.heightM, floorHeightM),
       lastStep: stepAgeMs <= STEP_TIMEOUT_MS ? this.lastStep : null,
+      carryMode: this.lastStep?.carryMode ?? 'viewed',
       state: { ...this.state, unixTimeMs: this.getUnixTimeMs() },
     };
   }
@@ -235,7 +239,9 @@ export class TrackEstimator {
   private isAnchored(): boolean {
     const climbM = Math.abs((this.state.altimeter?.heightM ?? 0) - this.fixHeightM);
     return (
-      this.getFixAgeMs() <= FIX_TIMEOUT_MS && this.distanceSinceFixM <= MAXIMUM_FUSED_DISTANCE_M && climbM < MINIMUM_FLOOR_CHANGE_M
+      this.getFixAgeMs() <= FIX_TIMEOUT_MS &&
+      this.distanceSinceFixM <= MAXIMUM_FUSED_DISTANCE_M &&
+      climbM < MINIMUM_FLOOR_CHANGE_M
     );
   }
 

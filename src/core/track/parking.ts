@@ -44,11 +44,17 @@ export function* locateEntrance(
   { altimeter, origin }: TrackState,
 ): SlicedWork<Pick<Parking, 'entrance' | 'heightM'>> {
   const route = yield* planFullRoute(trail, trail.getPointCount() - 1, 0);
-  const layout = yield* createRouteLayout(route, { hasHeights: altimeter !== null, endsIndoors: true });
+  const layout = yield* createRouteLayout(route, {
+    hasHeights: altimeter !== null,
+    endsIndoors: true,
+  });
   const vertex = layout.entrance && getMatchedVertex(layout, layout.entrance);
   return {
-    entrance: vertex && origin && { ...convertToLatLon(origin, vertex), accuracyM: vertex.accuracyM },
-    heightM: layout.hasHeights ? sumRemainingRiseM(layout, layout.entrance?.level.index ?? 0) : null,
+    entrance: vertex &&
+      origin && { ...convertToLatLon(origin, vertex), accuracyM: vertex.accuracyM },
+    heightM: layout.hasHeights
+      ? sumRemainingRiseM(layout, layout.entrance?.level.index ?? 0)
+      : null,
   };
 }
 

@@ -98,16 +98,17 @@ export function getMatchedVertex(
 }
 
 /** The error of an offset that is the difference of two independently located positions. */
-export function computeAbsoluteErrorM(layout: RouteLayout, point: RoutePoint, estimate: TrailPoint): number {
+export function computeAbsoluteErrorM(
+  layout: RouteLayout,
+  point: RoutePoint,
+  estimate: TrailPoint,
+): number {
   const errorM = Math.hypot(estimate.accuracyM, getMatchedVertex(layout, point).accuracyM);
   return Math.max(CORRIDOR_DEVIATION_M, errorM);
 }
 
 /** Whether a fix can be compared with this part of the route: it is outdoors and well located. */
-export function isLocatable(
-  layout: RouteLayout,
-  point: RoutePoint,
-): boolean {
+export function isLocatable(layout: RouteLayout, point: RoutePoint): boolean {
   return (
     point.level.outdoorSection !== null && isRadiusExact(getMatchedVertex(layout, point).accuracyM)
   );
@@ -202,7 +203,11 @@ function computeToleratedSlope(
   if (!hasOutdoorFix && !hasFix(getMatchedVertex(layout, hypothesis))) {
     return isOnWrongFloor(layout, hypothesis, observation) ? 0 : INDOOR_TOLERATED_SLOPE;
   }
-  const transitions = listNearbyTransitions(layout, hypothesis, getUserPosition(layout, hypothesis));
+  const transitions = listNearbyTransitions(
+    layout,
+    hypothesis,
+    getUserPosition(layout, hypothesis),
+  );
   return Math.min(
     hasOutdoorFix ? FIX_TOLERATED_SLOPE : OUTDOOR_TOLERATED_SLOPE,
     ...transitions.map(({ slope }) => TRANSITION_SLOPE_FRACTION * slope),
@@ -229,7 +234,9 @@ export function advanceOnLevel(
   const { estimate, travel, course } = observation;
   const travelM = computeLengthM(travel);
   const usesFix = isAnchored(layout, hypothesis, observation);
-  const position = usesFix ? estimate : addPlaneVectors(getUserPosition(layout, hypothesis), travel);
+  const position = usesFix
+    ? estimate
+    : addPlaneVectors(getUserPosition(layout, hypothesis), travel);
   const errorM = usesFix
     ? computeAbsoluteErrorM(layout, hypothesis, estimate)
     : computeGrownErrorM(hypothesis.errorM, travelM, RELATIVE_ERROR_FRACTION);
@@ -242,7 +249,12 @@ export function advanceOnLevel(
   };
   const moved = {
     ...hypothesis,
-    ...projectOntoRoute(route, section, { position, course, deviationM, history: { progressM, travelM } }),
+    ...projectOntoRoute(route, section, {
+      position,
+      course,
+      deviationM,
+      history: { progressM, travelM },
+    }),
   };
   const offset = removeDrift(
     subtractPlaneVectors(position, route.getPositionAt(moved.progressM)),

@@ -8,7 +8,9 @@ import { Trail, type TrailPoint } from '../Trail';
 export function isLongGap(previous: TrailPoint, point: TrailPoint): boolean {
   return (
     point.isAfterGap &&
-    !isRadiusExact(Math.max(computeGapErrorM(previous, point), computePlaneDistanceM(previous, point)))
+    !isRadiusExact(
+      Math.max(computeGapErrorM(previous, point), computePlaneDistanceM(previous, point)),
+    )
   );
 }
 
@@ -105,7 +107,8 @@ export class Route {
       return start;
     }
     const end = vertices.getPosition(index + 1);
-    const fraction = (progressM - progressesM[index]) / (progressesM[index + 1] - progressesM[index]);
+    const fraction =
+      (progressM - progressesM[index]) / (progressesM[index + 1] - progressesM[index]);
     return {
       eastM: start.eastM + fraction * (end.eastM - start.eastM),
       northM: start.northM + fraction * (end.northM - start.northM),

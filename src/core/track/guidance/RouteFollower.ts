@@ -36,7 +36,10 @@ const UNKNOWN_FLOOR_REACH_M = 60;
 const SUSPECTED_ELEVATOR_ERROR_M = 5;
 
 /** Returns the length of the way from the user to `progressM`. */
-function measureWayM({ progressM: userProgressM, offset, status }: Match, progressM: number): number {
+function measureWayM(
+  { progressM: userProgressM, offset, status }: Match,
+  progressM: number,
+): number {
   const routeDistanceM = Math.max(0, progressM - userProgressM);
   const offsetM = computeLengthM(offset);
   return status === 'on_trail' ? Math.hypot(routeDistanceM, offsetM) : routeDistanceM + offsetM;
@@ -66,7 +69,9 @@ export class RouteFollower {
   ) {
     const { route } = layout;
     this.turnFinder = new TurnFinder(route);
-    this.gapVertexIndices = route.longGapVertexIndices.filter((index) => index > options.vertexIndex);
+    this.gapVertexIndices = route.longGapVertexIndices.filter(
+      (index) => index > options.vertexIndex,
+    );
     this.checkpoints = options.checkpointIndices.map((trailIndex) => ({
       trailIndex,
       vertexIndex: route.convertToVertexIndex(trailIndex),
@@ -84,8 +89,10 @@ export class RouteFollower {
     const status = this.selectStatus(match, proximity, reachM);
     this.previousStatus = status;
 
-    const turn = match.status === 'approaching' ? null : this.turnFinder.findNextTurn(match.progressM);
-    const isTurnOnLevel = turn !== null && turn.distanceM + MINIMUM_REACH_M < match.level.endM - match.progressM;
+    const turn =
+      match.status === 'approaching' ? null : this.turnFinder.findNextTurn(match.progressM);
+    const isTurnOnLevel =
+      turn !== null && turn.distanceM + MINIMUM_REACH_M < match.level.endM - match.progressM;
     const nextTurn = isTurnOnLevel ? turn : null;
     return {
       status,
@@ -126,10 +133,16 @@ export class RouteFollower {
       return;
     }
     // The flights of a stairwell overlap, and the user has passed all of them.
-    const request = { position: match.position, course: ZERO_PLANE_VECTOR, deviationM: match.errorM };
+    const request = {
+      position: match.position,
+      course: ZERO_PLANE_VECTOR,
+      deviationM: match.errorM,
+    };
     const passes = listPasses(layout, level, match, request);
     const nearestM = Math.min(...passes.map(({ offset }) => computeLengthM(offset)));
-    const nearPasses = passes.filter(({ offset }) => computeLengthM(offset) <= nearestM + match.errorM);
+    const nearPasses = passes.filter(
+      ({ offset }) => computeLengthM(offset) <= nearestM + match.errorM,
+    );
     matcher.moveToPoint(nearPasses[nearPasses.length - 1], match.errorM);
   }
 
@@ -216,7 +229,11 @@ export class RouteFollower {
     };
   }
 
-  private selectStatus(match: Match, proximity: Proximity, reachM: number): RouteGuidance['status'] {
+  private selectStatus(
+    match: Match,
+    proximity: Proximity,
+    reachM: number,
+  ): RouteGuidance['status'] {
     if (match.isLost) {
       return 'on_trail';
     }

@@ -124,7 +124,8 @@ function* createLevels(route: Route, boundaries: readonly LevelBoundary[]): Slic
 
 function isStreet({ outdoorSection }: Level): boolean {
   return (
-    outdoorSection !== null && outdoorSection.endM - outdoorSection.startM >= MINIMUM_STREET_LENGTH_M
+    outdoorSection !== null &&
+    outdoorSection.endM - outdoorSection.startM >= MINIMUM_STREET_LENGTH_M
   );
 }
 
@@ -165,7 +166,11 @@ export function findLevel({ levels }: RouteLayout, vertexIndex: number): Level {
 
 /** An elevator's vertices share one progress, so only the level distinguishes them. */
 export function findLevelVertexIndex(route: Route, level: Level, progressM: number): number {
-  return clampToRange(route.findVertexIndex(progressM), level.firstVertexIndex, level.lastVertexIndex);
+  return clampToRange(
+    route.findVertexIndex(progressM),
+    level.firstVertexIndex,
+    level.lastVertexIndex,
+  );
 }
 
 /** Returns the height of the settled vertex of `level` that is nearest to `progressM`. */

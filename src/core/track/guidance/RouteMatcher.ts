@@ -77,7 +77,11 @@ function selectSurvivors(candidates: readonly Hypothesis[]): Hypothesis[] {
       ({ level, progressM }) =>
         level === candidate.level && Math.abs(progressM - candidate.progressM) < MERGE_DISTANCE_M,
     );
-    if (!isDuplicate && cost <= MAXIMUM_COST_DIFFERENCE && survivors.length < MAXIMUM_HYPOTHESIS_COUNT) {
+    if (
+      !isDuplicate &&
+      cost <= MAXIMUM_COST_DIFFERENCE &&
+      survivors.length < MAXIMUM_HYPOTHESIS_COUNT
+    ) {
       survivors.push({ ...candidate, cost });
     }
   }
@@ -174,7 +178,8 @@ export class RouteMatcher {
     const { parent, minimumProgressM } = this.entrySearch;
     const entry = selectSurvivors(
       listEntries(this.layout, parent, this.observation).filter(
-        (candidate) => candidate.progressM >= minimumProgressM && this.isJumpAllowed(parent, candidate),
+        (candidate) =>
+          candidate.progressM >= minimumProgressM && this.isJumpAllowed(parent, candidate),
       ),
     ).at(0);
     if (entry === undefined) {
@@ -215,7 +220,10 @@ export class RouteMatcher {
 
   private advanceHypotheses(climbM: number): void {
     const { layout, observation } = this;
-    const evidenceM = Math.hypot(computeLengthM(observation.travel), HEIGHT_EVIDENCE_FACTOR * climbM);
+    const evidenceM = Math.hypot(
+      computeLengthM(observation.travel),
+      HEIGHT_EVIDENCE_FACTOR * climbM,
+    );
     const successors = this.hypotheses
       .flatMap((hypothesis) => {
         const walker = advanceOnLevel(layout, hypothesis, observation);
@@ -241,7 +249,9 @@ export class RouteMatcher {
       return [];
     }
     return listJumps(layout, parent, observation).filter(
-      (jump) => this.isJumpAllowed(parent, jump) && computeMisfit(layout, jump, observation) < maximumMisfit,
+      (jump) =>
+        this.isJumpAllowed(parent, jump) &&
+        computeMisfit(layout, jump, observation) < maximumMisfit,
     );
   }
 
@@ -254,10 +264,14 @@ export class RouteMatcher {
       return;
     }
     const rider = moveOntoTransition(hypothesis, elevator, observation);
-    const distanceM = computePlaneDistanceM(getUserPosition(layout, hypothesis), getUserPosition(layout, rider));
+    const distanceM = computePlaneDistanceM(
+      getUserPosition(layout, hypothesis),
+      getUserPosition(layout, rider),
+    );
     // The whole height at once is a change during the gap, which can have happened anywhere.
     const wasObserved = climbM < Math.abs(elevator.riseM) / 2;
-    const hasReachedFloor = rider.level === elevator.to && !isOnWrongFloor(layout, rider, observation);
+    const hasReachedFloor =
+      rider.level === elevator.to && !isOnWrongFloor(layout, rider, observation);
     if (wasObserved && hasReachedFloor && distanceM <= observation.estimate.accuracyM) {
       this.replaceHypotheses(rider);
     }

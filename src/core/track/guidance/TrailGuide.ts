@@ -39,8 +39,12 @@ const MINIMUM_CIRCUIT_WALK_M = 300;
 
 /** A user who starts on the last metres of a circular route is on the way to its start. */
 function computeMinimumWalkM(route: Route): number {
-  const walkM = Math.min(MINIMUM_CIRCUIT_WALK_M, MINIMUM_CIRCUIT_WALK_FRACTION * route.getLengthM());
-  const isCircular = computePlaneDistanceM(route.vertices.getPoint(0), route.vertices.getLastPoint()) < walkM;
+  const walkM = Math.min(
+    MINIMUM_CIRCUIT_WALK_M,
+    MINIMUM_CIRCUIT_WALK_FRACTION * route.getLengthM(),
+  );
+  const isCircular =
+    computePlaneDistanceM(route.vertices.getPoint(0), route.vertices.getLastPoint()) < walkM;
   return isCircular ? walkM : 0;
 }
 
@@ -50,18 +54,26 @@ function computeInitialErrorM(route: Route, { position, state }: TrackStatus): n
   return Math.max(CORRIDOR_DEVIATION_M, Math.min(loopErrorM, position.accuracyM));
 }
 
-function restoreHypothesis(layout: RouteLayout, state: GuideState, status: TrackStatus): Hypothesis {
+function restoreHypothesis(
+  layout: RouteLayout,
+  state: GuideState,
+  status: TrackStatus,
+): Hypothesis {
   const { route } = layout;
   const vertexIndex = route.convertToVertexIndex(state.trailIndex);
   const level = findLevel(layout, vertexIndex);
   const startM = route.getProgressM(vertexIndex);
   const endM = route.getProgressM(Math.min(vertexIndex + 1, level.lastVertexIndex));
   const position = addPlaneVectors(route.vertices.getPosition(vertexIndex), state.offset);
-  const { progressM } = projectOntoRoute(route, { startM, endM }, {
-    position,
-    course: ZERO_PLANE_VECTOR,
-    deviationM: 0,
-  });
+  const { progressM } = projectOntoRoute(
+    route,
+    { startM, endM },
+    {
+      position,
+      course: ZERO_PLANE_VECTOR,
+      deviationM: 0,
+    },
+  );
   const heightM = layout.hasHeights ? (status.position.heightM ?? 0) : 0;
   const offset = subtractPlaneVectors(position, route.getPositionAt(progressM));
   const errorM = state.errorM ?? computeInitialErrorM(route, status);
@@ -102,7 +114,9 @@ export class TrailGuide {
     let follower: RouteFollower | null = null;
     if (routeKind === 'full' || isEntering) {
       // The entry point is searched on the full route, because it can be on a loop.
-      const route = yield* direction === 'to_end' ? planFullRoute(trail, 0, lastIndex) : planFullRoute(trail, lastIndex, 0);
+      const route = yield* direction === 'to_end'
+        ? planFullRoute(trail, 0, lastIndex)
+        : planFullRoute(trail, lastIndex, 0);
       follower = yield* this.createFollower(route, status);
       if (isEntering) {
         this.selectEntryPoint(follower);
@@ -256,7 +270,9 @@ export class TrailGuide {
       return false;
     }
     const points = this.trail.getPoints(this.state.seenPointCount - 1);
-    const gapEnd = points.filter((point, index) => index > 0 && isLongGap(points[index - 1], point)).at(-1);
+    const gapEnd = points
+      .filter((point, index) => index > 0 && isLongGap(points[index - 1], point))
+      .at(-1);
     this.state = { ...this.state, seenPointCount: pointCount };
     if (gapEnd === undefined) {
       return false;

@@ -82,7 +82,10 @@ function narrowToElevator(route: Route, change: FloorChange): FloorChange {
       progressM === route.getProgressM(index - 1) &&
       riseFraction >= MINIMUM_ELEVATOR_RISE_FRACTION
     ) {
-      return { start: { ...start, progressM, vertexIndex: index - 1 }, end: { ...end, progressM, vertexIndex: index } };
+      return {
+        start: { ...start, progressM, vertexIndex: index - 1 },
+        end: { ...end, progressM, vertexIndex: index },
+      };
     }
   }
   return change;
@@ -116,8 +119,5 @@ export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
   }
   return changes
     .map((change) => narrowToElevator(route, change))
-    .filter(
-      (change) =>
-        Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M,
-    );
+    .filter((change) => Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M);
 }

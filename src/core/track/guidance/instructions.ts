@@ -25,7 +25,11 @@ const LOOKAHEAD_ERROR_FACTOR = 3;
  */
 const MINIMUM_CORRECTION_FLOOR_HEIGHT_M = 4;
 
-function computeRouteBearingDeg(route: Route, progressM: number, nextTurn: UpcomingTurn | null): number {
+function computeRouteBearingDeg(
+  route: Route,
+  progressM: number,
+  nextTurn: UpcomingTurn | null,
+): number {
   if (nextTurn?.distanceM === 0) {
     return nextTurn.exitBearingDeg;
   }
@@ -40,18 +44,30 @@ function findAimPoint(route: Route, match: Match, nextTurn: UpcomingTurn | null)
   if (status !== 'on_trail') {
     return route.getPositionAt(progressM);
   }
-  const lookaheadM = Math.max(MINIMUM_LOOKAHEAD_M, isAnchored ? LOOKAHEAD_ERROR_FACTOR * errorM : 0);
+  const lookaheadM = Math.max(
+    MINIMUM_LOOKAHEAD_M,
+    isAnchored ? LOOKAHEAD_ERROR_FACTOR * errorM : 0,
+  );
   const levelDistanceM = level.endM - progressM;
   if (levelDistanceM >= 0 && levelDistanceM <= lookaheadM && nextTurn === null) {
     return route.getPositionAt(level.endM);
   }
-  const lookahead = createPlaneVector(computeRouteBearingDeg(route, progressM, nextTurn), lookaheadM);
+  const lookahead = createPlaneVector(
+    computeRouteBearingDeg(route, progressM, nextTurn),
+    lookaheadM,
+  );
   return addPlaneVectors(route.getPositionAt(progressM), lookahead);
 }
 
 /** The result does not anticipate `nextTurn` before it is due. */
-export function computeWalkingBearingDeg(route: Route, match: Match, nextTurn: UpcomingTurn | null): number {
-  return computePlaneBearingDeg(subtractPlaneVectors(findAimPoint(route, match, nextTurn), match.position));
+export function computeWalkingBearingDeg(
+  route: Route,
+  match: Match,
+  nextTurn: UpcomingTurn | null,
+): number {
+  return computePlaneBearingDeg(
+    subtractPlaneVectors(findAimPoint(route, match, nextTurn), match.position),
+  );
 }
 
 function countFloors(heightChangeM: number, floorHeightM: number): number {
@@ -81,7 +97,11 @@ export function findNextFloorChange(
   }
   const userHeightM = getLevelHeightM(layout, level, progressM) + heightErrorM;
   const heightChangeM = exit.riseM - (isAtExit ? userHeightM - exit.startHeightM : 0);
-  return { distanceM: exitDistanceM, floorCount: countFloors(heightChangeM, floorHeightM), heightChangeM };
+  return {
+    distanceM: exitDistanceM,
+    floorCount: countFloors(heightChangeM, floorHeightM),
+    heightChangeM,
+  };
 }
 
 /** Returns the height of all floor changes after the level with `levelIndex`. Positive is up. */

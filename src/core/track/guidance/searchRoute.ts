@@ -49,7 +49,8 @@ export function projectOntoRoute(
   { position, course, deviationM, history }: ProjectionRequest,
 ): RouteProjection {
   const courseLengthM = computeLengthM(course);
-  const progressM = history?.progressM ?? Math.max(section.startM, (section.startM + section.endM) / 2);
+  const progressM =
+    history?.progressM ?? Math.max(section.startM, (section.startM + section.endM) / 2);
   const currentIndex = route.findVertexIndex(progressM);
   const lastIndex = Math.min(
     route.findVertexIndex(section.endM),
@@ -66,12 +67,15 @@ export function projectOntoRoute(
     if (endM <= startM) {
       continue;
     }
-    const end = index < lastIndex ? route.vertices.getPosition(index + 1) : route.getPositionAt(endM);
+    const end =
+      index < lastIndex ? route.vertices.getPosition(index + 1) : route.getPositionAt(endM);
     const { fraction, distanceM } = projectOntoSegment(position, start, end);
     if (distanceM * distanceM < bestCostM2) {
       const candidateM = startM + fraction * (endM - startM);
       const courseCosine =
-        courseLengthM === 0 ? 0 : computeComponentM(course, subtractPlaneVectors(end, start)) / courseLengthM;
+        courseLengthM === 0
+          ? 0
+          : computeComponentM(course, subtractPlaneVectors(end, start)) / courseLengthM;
       const jumpM = history ? candidateM - (progressM + courseCosine * history.travelM) : 0;
       const costM2 =
         distanceM * distanceM +

@@ -60,7 +60,11 @@ export function moveOntoTransition(
   const isComplete = fraction > 0.5 && (1 - fraction) * Math.abs(riseM) < SAME_FLOOR_TOLERANCE_M;
   return {
     level: isComplete ? to : from,
-    progressM: clampToRange(from.endM + fraction * (to.startM - from.endM) + leadM, from.endM, to.startM),
+    progressM: clampToRange(
+      from.endM + fraction * (to.startM - from.endM) + leadM,
+      from.endM,
+      to.startM,
+    ),
     courseCosine: 0,
     offset: ZERO_PLANE_VECTOR,
     heightOffsetM: hypothesis.heightOffsetM,
@@ -129,8 +133,7 @@ export function listJumps(
 ): Hypothesis[] {
   const position = getUserPosition(layout, parent);
   const usesFix = isAnchored(layout, parent, observation);
-  const isOnOtherTerrain =
-    usesFix && computeLengthM(parent.offset) > OTHER_TERRAIN_DISTANCE_M;
+  const isOnOtherTerrain = usesFix && computeLengthM(parent.offset) > OTHER_TERRAIN_DISTANCE_M;
   const deviationM = usesFix ? parent.errorM : CORRIDOR_DEVIATION_M;
 
   function isReachable(jump: Hypothesis): boolean {

@@ -41,7 +41,10 @@ export function TrackNotice(): ReactElement | null {
   const uncertainDirection = useLiveReading(track.guidance, (guidance) =>
     guidance?.isPositionUncertain ? guidance.direction : null,
   );
-  const isFloorUnknown = useLiveReading(track.guidance, (guidance) => guidance?.maneuver.kind === 'find_floor');
+  const isFloorUnknown = useLiveReading(
+    track.guidance,
+    (guidance) => guidance?.maneuver.kind === 'find_floor',
+  );
   const isCompassPoor = useLiveReading(
     heading,
     (value) => value?.source === 'compass' && classifyHeadingAccuracy(value.errorDeg) === 'poor',

@@ -64,11 +64,14 @@ function TurnArrow({
 export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
   const theme = useAppTheme();
   const isNarrow = useIsNarrowLayout();
-  const { symbol, isOnCourse, isExact } = useLiveReading(useTrackRecorder().guidance, (guidance) => ({
-    symbol: guidance && selectSymbol(guidance),
-    isOnCourse: guidance?.turnCertainty === 'exact' && guidance.isOnCourse,
-    isExact: guidance?.certainty === 'exact' && guidance.maneuver.kind !== 'walk',
-  }));
+  const { symbol, isOnCourse, isExact } = useLiveReading(
+    useTrackRecorder().guidance,
+    (guidance) => ({
+      symbol: guidance && selectSymbol(guidance),
+      isOnCourse: guidance?.turnCertainty === 'exact' && guidance.isOnCourse,
+      isExact: guidance?.certainty === 'exact' && guidance.maneuver.kind !== 'walk',
+    }),
+  );
   const size = isNarrow ? COMPACT_DISC_SIZE : DISC_SIZE;
   const isFilled = symbol === null ? isOnCourse : isExact;
   const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';

@@ -86,7 +86,10 @@ export class ActiveTrack {
   /** For a paused track, call this before `startRecording`. */
   createGuide(): void {
     const checkpointIndices = this.getCheckpoints().map(({ pointRef }) => pointRef);
-    this.guide = new TrailGuide(this.trail, { ...createGuideState(this.trail, checkpointIndices), routeKind: selectReturnKind(this.metadata) });
+    this.guide = new TrailGuide(this.trail, {
+      ...createGuideState(this.trail, checkpointIndices),
+      routeKind: selectReturnKind(this.metadata),
+    });
   }
 
   removeGuide(): void {
@@ -220,6 +223,7 @@ export class ActiveTrack {
       floorChange:
         state.altimeter && computeFloorChange(state.altimeter.heightM, state.floorHeightM),
       lastStep: null,
+      carryMode: 'viewed',
       state,
     };
   }

@@ -42,7 +42,11 @@ export class TrackRecorder {
   /** The first call starts the machine. */
   getActor(): ActorRefFrom<typeof trackMachine> {
     this.actor ??= createActor(trackMachine, {
-      input: { runtime: this.runtime, guidance: this.mutableGuidance, onReachStreet: () => this.finishParking() },
+      input: {
+        runtime: this.runtime,
+        guidance: this.mutableGuidance,
+        onReachStreet: () => this.finishParking(),
+      },
     }).start();
     return this.actor;
   }
@@ -138,7 +142,8 @@ export class TrackRecorder {
   /** Saves the track to History. A parked car that the user has reached is forgotten. */
   stopTrack(): void {
     const hasReachedCar =
-      this.getActiveTrack()?.getMetadata().parking && this.guidance.getValue()?.maneuver.kind === 'arrive';
+      this.getActiveTrack()?.getMetadata().parking &&
+      this.guidance.getValue()?.maneuver.kind === 'arrive';
     this.getActor().send({ type: 'STOP' });
     if (hasReachedCar) {
       forgetParkedCars(this.runtime.store);

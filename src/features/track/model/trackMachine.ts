@@ -200,7 +200,12 @@ export const trackMachine = setup({
     },
     active: {
       initial: 'opened',
-      on: { STOP: { target: 'inactive.finished', actions: ({ context, event }) => finishTrack(context, event.toastActions) } },
+      on: {
+        STOP: {
+          target: 'inactive.finished',
+          actions: ({ context, event }) => finishTrack(context, event.toastActions),
+        },
+      },
       states: {
         opened: {
           always: [

@@ -15,7 +15,10 @@ export function getCheckpointName({ label, index }: Checkpoint, { t }: Localizat
   return label === '' ? t('track.checkpoint.defaultName', { number: index + 1 }) : label;
 }
 
-export function getDestinationName({ destinationName, direction }: TrailGuidance, { t }: Localization): string {
+export function getDestinationName(
+  { destinationName, direction }: TrailGuidance,
+  { t }: Localization,
+): string {
   return destinationName ?? t(`track.destination.${direction}`);
 }
 
@@ -30,7 +33,11 @@ export function getLegName(guidance: TrailGuidance, localization: Localization):
 }
 
 /** Marks `distanceM` with "~" unless the position on the route is exact. */
-export function formatTrailDistance(distanceM: number, { certainty }: TrailGuidance, localization: Localization): Quantity {
+export function formatTrailDistance(
+  distanceM: number,
+  { certainty }: TrailGuidance,
+  localization: Localization,
+): Quantity {
   const distanceCertainty = certainty === 'exact' ? 'exact' : 'approximate';
   return formatLegDistance({ distanceM, distanceCertainty }, localization);
 }
@@ -49,7 +56,11 @@ function describeCourse({ turnCertainty }: TrailGuidance, { t }: Localization): 
 }
 
 /** Such as "Go to Lift, 3 floors above the start". */
-function describeResumePoint(guidance: TrailGuidance, checkpoint: Checkpoint | null, localization: Localization): string {
+function describeResumePoint(
+  guidance: TrailGuidance,
+  checkpoint: Checkpoint | null,
+  localization: Localization,
+): string {
   const { t } = localization;
   const { direction, progressM, remainingFloorCount } = guidance;
   const isAtBeginning = direction === 'to_end' && progressM === 0;
@@ -59,7 +70,9 @@ function describeResumePoint(guidance: TrailGuidance, checkpoint: Checkpoint | n
   if (direction === 'to_end' || !remainingFloorCount) {
     return action;
   }
-  const floor = t(`track.floors.${remainingFloorCount < 0 ? 'above' : 'below'}`, { count: Math.abs(remainingFloorCount) });
+  const floor = t(`track.floors.${remainingFloorCount < 0 ? 'above' : 'below'}`, {
+    count: Math.abs(remainingFloorCount),
+  });
   return t('track.maneuver.onFloor', { action, floor });
 }
 
@@ -122,7 +135,10 @@ export function describeLaterFloorChange(
   { maneuver, nextFloorChange }: TrailGuidance,
   { t }: Localization,
 ): string | null {
-  if (nextFloorChange === null || ['change_floor', 'find_floor', 'locate'].includes(maneuver.kind)) {
+  if (
+    nextFloorChange === null ||
+    ['change_floor', 'find_floor', 'locate'].includes(maneuver.kind)
+  ) {
     return null;
   }
   const { floorCount } = nextFloorChange;
@@ -149,7 +165,9 @@ export function describeTrailGuidance(guidance: TrailGuidance, localization: Loc
     if (turnDeg === null) {
       return `${instruction}. ${t('track.maneuver.walk')}`;
     }
-    const turn = isOnCourse ? describeCourse(guidance, localization) : describeRotation(turnDeg, localization, 'spokenText');
+    const turn = isOnCourse
+      ? describeCourse(guidance, localization)
+      : describeRotation(turnDeg, localization, 'spokenText');
     return `${instruction}. ${turn}`;
   }
   const distance = formatTrailDistance(guidance.legDistanceM, guidance, localization).spokenText;

@@ -4,7 +4,7 @@ import {
   createCourseHeading,
   WALKING_SPEED_MPS,
 } from '../../../../runtime/orientation/observeHeading';
-import { isHeldInFront } from '../../../../runtime/orientation/observeWalkerHeading';
+import { classifyAttitude } from '../../../../runtime/orientation/observeWalkerHeading';
 import type { Runtime } from '../../../../runtime/Runtime';
 import type { ActiveTrack } from '../ActiveTrack';
 
@@ -17,24 +17,36 @@ export interface Facing {
 function readPhoneHeading(runtime: Runtime, track: ActiveTrack): Facing | null {
   const estimate = runtime.orientation.getValue();
   const bearingDeg = track.headingDeg.getValue();
-  const { lastStep } = track.status.getValue();
+  const { lastStep, carryMode } = track.status.getValue();
   if (estimate === null || bearingDeg === null || !runtime.isForeground.getValue()) {
     return null;
   }
-  if (!isHeldInFront(estimate) || (lastStep !== null && lastStep.carryMode !== 'viewed')) {
+  const attitude = classifyAttitude(estimate);
+  const wasTakenOut = attitude === 'held' && lastStep === null;
+  if (attitude === 'carried' || (carryMode !== 'viewed' && !wasTakenOut)) {
     return null;
   }
   // Without a magnetometer, the gyroscope still relates the heading to the recorded steps.
   const errorDeg = runtime.heading.getValue()?.errorDeg;
-  return { bearingDeg, certainty: errorDeg === undefined ? 'approximate' : classifyAngle(errorDeg) };
+  return {
+    bearingDeg,
+    certainty: errorDeg === undefined ? 'approximate' : classifyAngle(errorDeg),
+  };
 }
 
 function readSatelliteCourse(runtime: Runtime, track: ActiveTrack): Facing | null {
   const declinationDeg = runtime.magneticField.getValue()?.declinationDeg ?? null;
-  const course = createCourseHeading(runtime.position.state.getValue(), declinationDeg, WALKING_SPEED_MPS);
+  const course = createCourseHeading(
+    runtime.position.state.getValue(),
+    declinationDeg,
+    WALKING_SPEED_MPS,
+  );
   const { position, state } = track.status.getValue();
   return course && hasFix(position)
-    ? { bearingDeg: course.magneticHeadingDeg + state.magneticNorthDeg, certainty: classifyAngle(course.errorDeg) }
+    ? {
+        bearingDeg: course.magneticHeadingDeg + state.magneticNorthDeg,
+        certainty: classifyAngle(course.errorDeg),
+      }
     : null;
 }
 
@@ -50,6 +62,10 @@ function readStepCourse(track: ActiveTrack): Facing | null {
 
 /** A carried phone points anywhere, so the direction of walking replaces it. Null while that is unknown. */
 export function readFacing(runtime: Runtime, track: ActiveTrack): Facing | null {
-  const facings = [readPhoneHeading(runtime, track), readSatelliteCourse(runtime, track), readStepCourse(track)];
+  const facings = [
+    readPhoneHeading(runtime, track),
+    readSatelliteCourse(runtime, track),
+    readStepCourse(track),
+  ];
   return facings.find((facing) => facing !== null && facing.certainty !== 'unknown') ?? null;
 }

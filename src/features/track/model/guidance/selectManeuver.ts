@@ -39,7 +39,10 @@ function selectCorrection({ nextTurn }: RouteGuidance, turnDeg: number): Maneuve
     : { kind: 'rotate', angleDeg: turnDeg };
 }
 
-export function selectManeuver(guidance: RouteGuidance, { turnDeg, isOnCourse, localCheckpoint }: UserState): Maneuver {
+export function selectManeuver(
+  guidance: RouteGuidance,
+  { turnDeg, isOnCourse, localCheckpoint }: UserState,
+): Maneuver {
   const { status, nextTurn, nextFloorChange } = guidance;
   if (guidance.isPositionUncertain) {
     return { kind: 'locate', checkpoint: localCheckpoint };
@@ -62,5 +65,7 @@ export function selectManeuver(guidance: RouteGuidance, { turnDeg, isOnCourse, l
   if (nextTurn !== null && nextTurn.distanceM > 0) {
     return { kind: 'turn', side: classifyTurn(nextTurn.angleDeg), distanceM: nextTurn.distanceM };
   }
-  return nextFloorChange === null || status === 'approaching' ? { kind: 'continue' } : createFloorManeuver(nextFloorChange);
+  return nextFloorChange === null || status === 'approaching'
+    ? { kind: 'continue' }
+    : createFloorManeuver(nextFloorChange);
 }

@@ -38,7 +38,11 @@ function computeTurn(
   };
 }
 
-function selectLeg({ checkpoints, entrance, remainingDistanceM }: RouteGuidance): Pick<TrailGuidance, 'legTarget' | 'legDistanceM'> {
+function selectLeg({
+  checkpoints,
+  entrance,
+  remainingDistanceM,
+}: RouteGuidance): Pick<TrailGuidance, 'legTarget' | 'legDistanceM'> {
   const checkpointDistanceM = checkpoints.at(0)?.distanceM ?? Infinity;
   if (entrance !== null && entrance.distanceM + SAME_PLACE_DISTANCE_M < checkpointDistanceM) {
     return { legTarget: 'entrance', legDistanceM: entrance.distanceM };
@@ -66,7 +70,8 @@ export function startGuidance(
     const { magneticNorthDeg } = track.status.getValue().state;
     const turn = computeTurn(guidance, readFacing(runtime, track), output.getValue());
     const upcoming = guidance.checkpoints.at(0);
-    const nextCheckpoint = track.getCheckpoints().find(({ pointRef }) => pointRef === upcoming?.trailIndex) ?? null;
+    const nextCheckpoint =
+      track.getCheckpoints().find(({ pointRef }) => pointRef === upcoming?.trailIndex) ?? null;
     const isAtCheckpoint = (upcoming?.distanceM ?? Infinity) <= SAME_PLACE_DISTANCE_M;
     return {
       ...guidance,
@@ -75,7 +80,10 @@ export function startGuidance(
       direction: guide.getState().direction,
       destinationName: parking ? (copiedPart?.name ?? name) : null,
       magneticBearingDeg: normalizeDegrees(guidance.bearingDeg - magneticNorthDeg),
-      maneuver: selectManeuver(guidance, { ...turn, localCheckpoint: isAtCheckpoint ? nextCheckpoint : null }),
+      maneuver: selectManeuver(guidance, {
+        ...turn,
+        localCheckpoint: isAtCheckpoint ? nextCheckpoint : null,
+      }),
       nextCheckpoint,
     };
   }
@@ -109,7 +117,8 @@ export function startGuidance(
     // carried phone must follow a turn within seconds.
     subscribeWhile(
       output,
-      (guidance) => guidance?.isPositionUncertain === true || track.status.getValue().lastStep !== null,
+      (guidance) =>
+        guidance?.isPositionUncertain === true || track.status.getValue().lastStep !== null,
       () => runtime.position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
     ),
     () => output.setValue(null),

@@ -30,7 +30,8 @@ function readTrail(guidance: TrailGuidance, runtime: Runtime): DestinationReadin
     return { ...reading, state: 'approximate', caption: t('watch.captions.lastPosition') };
   }
   // These maneuvers depend on where the phone points, so the watch's own turn replaces them.
-  const isReplaced = hasMagnetometer && ['rotate', 'continue', 'walk'].includes(guidance.maneuver.kind);
+  const isReplaced =
+    hasMagnetometer && ['rotate', 'continue', 'walk'].includes(guidance.maneuver.kind);
   const caption = isReplaced ? null : describeManeuver(guidance, localization);
   return { ...reading, state: guidance.certainty === 'exact' ? 'guiding' : 'approximate', caption };
 }
