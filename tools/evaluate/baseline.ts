@@ -58,6 +58,12 @@ export function applyBaseline(figures: readonly Figure[], baseline: Baseline): F
   return [...measuredFigures, ...missingFigures];
 }
 
+/** A suite has one baseline for each data directory, such as `orientation.motion-carried`. */
+export function getBaselineName(suiteName: string, dataDirectory: string): string {
+  const directoryName = path.basename(path.resolve(dataDirectory));
+  return directoryName === suiteName ? suiteName : `${suiteName}.${directoryName}`;
+}
+
 function getBaselinePath(suiteName: string): string {
   return path.join(__dirname, 'baselines', `${suiteName}.json`);
 }

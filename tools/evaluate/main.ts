@@ -5,7 +5,13 @@ import { parseArgs } from 'node:util';
 import { listModuleNames } from '../cli/listModuleNames';
 import { runCommand } from '../cli/runCommand';
 import { type Figure, reportFigures } from '../report/figures';
-import { applyBaseline, createBaseline, readBaseline, writeBaseline } from './baseline';
+import {
+  applyBaseline,
+  createBaseline,
+  getBaselineName,
+  readBaseline,
+  writeBaseline,
+} from './baseline';
 import {
   BASELINE_RUN,
   evaluateJourneys,
@@ -85,7 +91,9 @@ async function runDataSuite(args: string[]): Promise<void> {
   }
 
   const suite: SuiteModule = await import(`./suites/${suiteName}.ts`);
-  await reportSuite(suiteName, values, () => suite.evaluateSuite({ dataDirectory, writeOutput }));
+  await reportSuite(getBaselineName(suiteName, dataDirectory), values, () =>
+    suite.evaluateSuite({ dataDirectory, writeOutput }),
+  );
 }
 
 function main(): Promise<void> {

@@ -7,15 +7,8 @@ import {
 } from '../math/quaternion';
 import { computeMean } from '../math/statistics';
 import { computeDotProduct, computeNorm, type Vector3 } from '../math/vector3';
+import type { MotionFrame } from './MotionFrame';
 import type { AccelerationPeak } from './PeakDetector';
-
-/** One accelerometer sample with the latest values of the other sources. Vectors use device axes. */
-export interface MotionFrame {
-  readonly timestampMs: number;
-  readonly accelerationMps2: Vector3;
-  readonly angularRateRadPerS: Vector3;
-  readonly deviceToEnu: Quaternion;
-}
 
 /** A horizontal direction and the strength of the signal that indicates it. */
 export interface WeightedBearing {
@@ -23,34 +16,47 @@ export interface WeightedBearing {
   readonly weight: number;
 }
 
-/** The motion around one acceleration peak, which may be a step. */
-export interface GaitCycle extends AccelerationPeak {
-  /** Time since the previous peak. Null for the first peak after a stop. */
+export interface CycleTiming extends AccelerationPeak {
+  /** Time since the previous cycle. Null for the first cycle after a stop. */
   readonly intervalMs: number | null;
+  /** A stride is this cycle and the previous one. */
+  readonly strideDurationMs: number;
+}
+
+/** One period of the motion, which may be a step. The directions are those of its stride. */
+export interface GaitCycle extends CycleTiming {
   /** Mean over the cycle. */
   readonly deviceToEnu: Quaternion;
+  /** Mean over the stride. */
+  readonly strideDeviceToEnu: Quaternion;
   /** The mean vertical, as a unit vector in device axes. */
   readonly deviceUp: Vector3;
   readonly meanAngularSpeedRadPerS: number;
   /** The direction of travel according to the acceleration. */
   readonly surge: WeightedBearing;
   /**
-   * The direction of travel, modulo 180°, according to the lateral sway. The weight is in (m/s²)²,
-   * and 0 for the first peak after a stop, which ends no stride.
+   * The perpendicular, modulo 180°, of the acceleration at the stride frequency. That acceleration
+   * is lateral on the trunk, and along the course on a swinging arm. The weight is in (m/s²)².
    */
   readonly sway: WeightedBearing;
   /** The direction, modulo 180°, of a thigh's or arm's swing. The weight is in (rad/s)². */
   readonly swing: WeightedBearing;
+  /** The share of the swing's power at the stride frequency: 1 for a pendulum. */
+  readonly swingPurity: number;
   /** The end of the swing at which the phone is highest. */
   readonly swingApex: WeightedBearing;
 }
 
+const STEPS_PER_STRIDE = 2;
 const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
-// A cycle of at least 900 ms with a swing of at least 1 rad/s is a stride of two steps: a step that
-// slow has a weaker swing. Chosen on the evaluation recordings (docs/accuracy/track.md).
-const MINIMUM_STRIDE_INTERVAL_MS = 900;
-const MINIMUM_STRIDE_SWING_RAD2_PER_S2 = 1;
+// Chosen on the evaluation recordings (docs/accuracy/track.md).
+/** At the stride frequency, a limb swings with at least 0.1 (rad/s)², and the trunk with 0.03. */
+const MINIMUM_SWING_RAD2_PER_S2 = 0.07;
+// An arm is a long, free pendulum. Its swing purity is 0.75–0.85 and its sway 0.4–0.6 times the
+// cycle's amplitude, against 0.25–0.6 and 0.1–0.2 for a thigh. Ratios depend little on the speed.
+const MINIMUM_ARM_SWING_PURITY = 0.67;
+const MINIMUM_ARM_SWAY_RATIO = 0.3;
 
 function createWeightedBearing(east: number, north: number): WeightedBearing {
   return { bearingDeg: toDegrees(Math.atan2(east, north)), weight: Math.hypot(east, north) };
@@ -69,15 +75,17 @@ function computeMeanOrientation(frames: readonly MotionFrame[]): Quaternion {
   return normalizeQuaternion(sum);
 }
 
-/** Returns the Fourier coefficients of the east-north-up acceleration at the period of `frames`. */
-function computeFundamental(frames: readonly MotionFrame[]): [cosine: Vector3, sine: Vector3] {
+/** Returns half the Fourier coefficients of the component with `periodCount` periods in `vectors`. */
+function computeHarmonic(
+  vectors: readonly Vector3[],
+  periodCount: number,
+): [cosine: Vector3, sine: Vector3] {
   const cosineSum = { x: 0, y: 0, z: 0 };
   const sineSum = { x: 0, y: 0, z: 0 };
-  frames.forEach((frame, index) => {
-    const { x, y, z } = rotateVector(frame.deviceToEnu, frame.accelerationMps2);
-    const phaseRad = (2 * Math.PI * index) / frames.length;
-    const cosine = Math.cos(phaseRad) / frames.length;
-    const sine = Math.sin(phaseRad) / frames.length;
+  vectors.forEach(({ x, y, z }, index) => {
+    const phaseRad = (2 * Math.PI * periodCount * index) / vectors.length;
+    const cosine = Math.cos(phaseRad) / vectors.length;
+    const sine = Math.sin(phaseRad) / vectors.length;
     cosineSum.x += x * cosine;
     cosineSum.y += y * cosine;
     cosineSum.z += z * cosine;
@@ -104,25 +112,13 @@ function computePerpendicularAxis(vectorsEnu: readonly Vector3[]): WeightedBeari
 
 /**
  * A walker is an inverted pendulum: the forward acceleration leads the vertical one by a quarter of
- * a step. Returns the horizontal component of the fundamental frequency that has this phase.
+ * a step. Returns the horizontal component at the step frequency that has this phase.
  */
-function computeSurge(frames: readonly MotionFrame[]): WeightedBearing {
-  const [cosine, sine] = computeFundamental(frames);
+function computeSurge(accelerationsMps2: readonly Vector3[]): WeightedBearing {
+  const [cosine, sine] = computeHarmonic(accelerationsMps2, STEPS_PER_STRIDE);
   const east = cosine.x * sine.z - sine.x * cosine.z;
   const north = cosine.y * sine.z - sine.y * cosine.z;
   return createWeightedBearing(east, north);
-}
-
-/** The trunk sways from side to side once per stride. */
-function computeSway(strideFrames: readonly MotionFrame[]): WeightedBearing {
-  return computePerpendicularAxis(computeFundamental(strideFrames));
-}
-
-/** A limb rotates about the walker's lateral axis. */
-function computeSwing(frames: readonly MotionFrame[]): WeightedBearing {
-  return computePerpendicularAxis(
-    frames.map((frame) => rotateVector(frame.deviceToEnu, frame.angularRateRadPerS)),
-  );
 }
 
 /**
@@ -130,9 +126,7 @@ function computeSwing(frames: readonly MotionFrame[]): WeightedBearing {
  * acceleration is lowest, and `deviceUp` leans back towards the shoulder.
  */
 function computeSwingApex(frames: readonly MotionFrame[], deviceUp: Vector3): WeightedBearing {
-  const verticalsMps2 = frames.map(
-    (frame) => rotateVector(frame.deviceToEnu, frame.accelerationMps2).z,
-  );
+  const verticalsMps2 = frames.map((frame) => frame.accelerationEnuMps2.z);
   const meanMps2 = computeMean(verticalsMps2);
   let east = 0;
   let north = 0;
@@ -144,40 +138,50 @@ function computeSwingApex(frames: readonly MotionFrame[], deviceUp: Vector3): We
   return createWeightedBearing(east, north);
 }
 
-/** `frames` span one period of the peak, and `strideFrames` two. Neither may be empty. */
+function computeSwingPurity(angularRatesRadPerS: readonly Vector3[]): number {
+  const computePower = (vectors: readonly Vector3[]): number =>
+    computeMean(vectors.map(({ x, y }) => x * x + y * y));
+  const totalPower = computePower(angularRatesRadPerS);
+  // `computeHarmonic` halves the amplitudes, which quarters their power.
+  return totalPower === 0
+    ? 0
+    : (4 * computePower(computeHarmonic(angularRatesRadPerS, 1))) / totalPower;
+}
+
+/** `frames` span one step, and `strideFrames` two. Neither may be empty. */
 export function createGaitCycle(
-  peak: AccelerationPeak,
-  intervalMs: number | null,
+  timing: CycleTiming,
   frames: readonly MotionFrame[],
   strideFrames: readonly MotionFrame[],
 ): GaitCycle {
   const deviceToEnu = computeMeanOrientation(frames);
   const deviceUp = rotateVector(invertQuaternion(deviceToEnu), UP);
+  const accelerationsMps2 = strideFrames.map((frame) => frame.accelerationEnuMps2);
+  const angularRatesRadPerS = strideFrames.map((frame) => frame.angularRateEnuRadPerS);
   return {
-    ...peak,
-    intervalMs,
+    ...timing,
     deviceToEnu,
+    strideDeviceToEnu: computeMeanOrientation(strideFrames),
     deviceUp,
     meanAngularSpeedRadPerS: computeMean(
-      frames.map((frame) => computeNorm(frame.angularRateRadPerS)),
+      frames.map((frame) => computeNorm(frame.angularRateEnuRadPerS)),
     ),
-    surge: computeSurge(frames),
-    sway: intervalMs === null ? { bearingDeg: 0, weight: 0 } : computeSway(strideFrames),
-    swing: computeSwing(frames),
+    surge: computeSurge(accelerationsMps2),
+    sway: computePerpendicularAxis(computeHarmonic(accelerationsMps2, 1)),
+    swing: computePerpendicularAxis(angularRatesRadPerS),
+    swingPurity: computeSwingPurity(angularRatesRadPerS),
     swingApex: computeSwingApex(strideFrames, deviceUp),
   };
 }
 
-/** A strong arm swing merges the two peaks of a stride. Returns one cycle per step. */
-export function splitStride(cycle: GaitCycle): GaitCycle[] {
-  const { intervalMs, swing, timestampMs } = cycle;
-  if (
-    intervalMs === null ||
-    intervalMs < MINIMUM_STRIDE_INTERVAL_MS ||
-    swing.weight < MINIMUM_STRIDE_SWING_RAD2_PER_S2
-  ) {
-    return [cycle];
-  }
-  const secondStep = { ...cycle, intervalMs: intervalMs / 2 };
-  return [{ ...secondStep, timestampMs: timestampMs - secondStep.intervalMs }, secondStep];
+export function isLimbSwing({ swing, swingPurity }: GaitCycle): boolean {
+  return swing.weight * swingPurity >= MINIMUM_SWING_RAD2_PER_S2;
+}
+
+export function isArmSwing(cycle: GaitCycle): boolean {
+  return (
+    isLimbSwing(cycle) &&
+    cycle.swingPurity >= MINIMUM_ARM_SWING_PURITY &&
+    Math.sqrt(cycle.sway.weight) >= MINIMUM_ARM_SWAY_RATIO * cycle.amplitudeMps2
+  );
 }

@@ -1,13 +1,14 @@
 import { normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
 import { CircularMean } from '../math/CircularMean';
-import { invertQuaternion, rotateVector } from '../math/quaternion';
+import { MovingStatistics } from '../math/MovingStatistics';
+import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
 import {
   computeDotProduct,
   interpolateVectors,
   normalizeVector,
   type Vector3,
 } from '../math/vector3';
-import type { GaitCycle, WeightedBearing } from './GaitCycle';
+import { type GaitCycle, isArmSwing, isLimbSwing } from './GaitCycle';
 
 /**
  * - `viewed`: held in front of the walker, with the screen in view.
@@ -20,21 +21,22 @@ export type CarryMode = 'viewed' | 'trunk' | 'pocket' | 'swinging';
 const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
-/** With a decay of 0.95 per step, the circular means cover about the last 20 steps. */
-const DECAY_PER_STEP = 0.95;
+/** With a decay of 0.97 per step, the circular means cover about the last 30 steps. */
+const DECAY_PER_STEP = 0.97;
 /** A tilt change above 40° starts a new carry mode. A swinging hand stays below it. */
 const MINIMUM_TILT_COSINE = Math.cos(toRadians(40));
-/** A phone on a limb swings faster than 0.4 rad/s; one on the trunk or at the ear does not. */
-const MINIMUM_SWING_RAD2_PER_S2 = 0.4 ** 2;
-// The concentration of `surgeOffset` is 0 for random directions and 1 for a constant one. It is
-// about 0.15 in a swinging hand, 0.5 at the ear and 0.85 in a pocket, and reaches 0.95 only for a
-// phone that is fixed to the trunk, as in a backpack. The thresholds separate these four cases.
-const MINIMUM_SURGE_CONCENTRATION = 0.35;
-const MINIMUM_POCKET_SURGE_CONCENTRATION = 0.6;
-const MINIMUM_RIGID_SURGE_CONCENTRATION = 0.95;
-const MINIMUM_RELIABLE_STEP_COUNT = 8;
-/** Arm motion biases the sway axis, so only 40% of its angle to the heading is applied. */
-const SWAY_WEIGHT = 0.4;
+/** The first two strides include the start of the walk or the move of the phone. */
+const SETTLING_STEP_COUNT = 4;
+const SHARE_TIME_CONSTANT_MS = 10_000;
+const MINIMUM_LIMB_SHARE = 0.5;
+/** Taking an arm for a thigh can reverse the course, so fewer steps suffice for an arm. */
+const MINIMUM_ARM_SHARE = 0.3;
+// The weight of a second direction in the gait course of each carry mode.
+const TRUNK_SWAY_WEIGHT = 0.5;
+const POCKET_SWING_WEIGHT = 0.15;
+const ARM_SWAY_WEIGHT = 0.3;
+
+const MAXIMUM_SWAY_DISAGREEMENT_DEG = 30;
 
 /** Returns the angle in [-90, 90) from `bearingDeg` to the nearer end of the axis at `axisDeg`. */
 function computeAngleToAxisDeg(bearingDeg: number, axisDeg: number): number {
@@ -50,8 +52,12 @@ export class GaitStatistics {
   private readonly doubledSwayOffset = new CircularMean(DECAY_PER_STEP);
   private readonly doubledSwingOffset = new CircularMean(DECAY_PER_STEP);
   private readonly swingApexOffset = new CircularMean(DECAY_PER_STEP);
+  // The shares of recent steps that swing like a limb and like an arm. A gesture is one vote.
+  private readonly limbShare = new MovingStatistics(SHARE_TIME_CONSTANT_MS);
+  private readonly armShare = new MovingStatistics(SHARE_TIME_CONSTANT_MS);
   private deviceUp: Vector3;
-  private previousYawDeg: number | null = null;
+  private strideYawDeg = 0;
+  private turnDeg = 0;
   private stepCount = 0;
 
   constructor(firstCycle: GaitCycle) {
@@ -64,9 +70,17 @@ export class GaitStatistics {
   }
 
   addCycle(cycle: GaitCycle): void {
-    const yawDeg = this.computeYawDeg(cycle);
+    const yawDeg = this.computeYawDeg(cycle.strideDeviceToEnu);
+    const hasTurn = this.isSettled() && cycle.intervalMs !== null;
+    this.turnDeg = hasTurn ? normalizeSignedDegrees(yawDeg - this.strideYawDeg) : 0;
+    this.strideYawDeg = yawDeg;
+    this.limbShare.addValue(Number(isLimbSwing(cycle)), cycle.timestampMs);
+    this.armShare.addValue(Number(isArmSwing(cycle)), cycle.timestampMs);
     this.surgeOffset.addAngle(cycle.surge.bearingDeg - yawDeg, Math.sqrt(cycle.surge.weight));
-    this.addSway(cycle.sway, yawDeg);
+    this.doubledSwayOffset.addAngle(
+      2 * (cycle.sway.bearingDeg - yawDeg),
+      Math.sqrt(cycle.sway.weight),
+    );
     this.doubledSwingOffset.addAngle(2 * (cycle.swing.bearingDeg - yawDeg), cycle.swing.weight);
     this.swingApexOffset.addAngle(cycle.swingApex.bearingDeg - yawDeg, cycle.swingApex.weight);
     this.stepCount++;
@@ -79,69 +93,64 @@ export class GaitStatistics {
   }
 
   /** Returns a bearing that turns with the body and differs from the course by a constant. */
-  computeYawDeg(cycle: GaitCycle): number {
-    const { x, y } = rotateVector(cycle.deviceToEnu, this.referenceAxis);
+  computeYawDeg(deviceToEnu: Quaternion): number {
+    const { x, y } = rotateVector(deviceToEnu, this.referenceAxis);
     return toDegrees(Math.atan2(x, y));
   }
 
-  isGaitCourseReliable(): boolean {
-    return (
-      this.stepCount >= MINIMUM_RELIABLE_STEP_COUNT &&
-      (this.isSwinging() || this.surgeOffset.getConcentration() >= MINIMUM_SURGE_CONCENTRATION)
+  /** Returns the body's clockwise turn per step. */
+  getTurnDeg(): number {
+    return this.turnDeg;
+  }
+
+  /** A viewed phone moves like one on the trunk. */
+  classifyMotion(): Exclude<CarryMode, 'viewed'> {
+    if (this.armShare.getMean() >= MINIMUM_ARM_SHARE) {
+      return 'swinging';
+    }
+    return this.limbShare.getMean() >= MINIMUM_LIMB_SHARE ? 'pocket' : 'trunk';
+  }
+
+  /** Returns 1 if all recent steps agree on which way is forward, and 0 for random directions. */
+  getForwardConcentration(): number {
+    const forwardOffset =
+      this.classifyMotion() === 'swinging' ? this.swingApexOffset : this.surgeOffset;
+    return forwardOffset.getConcentration();
+  }
+
+  /** Returns the course minus the yaw, according to the gait alone. */
+  computeCourseOffsetDeg(): number {
+    const surgeDeg = this.surgeOffset.getMeanDeg();
+    const swingAxisDeg = this.doubledSwingOffset.getMeanDeg() / 2;
+    const swayAxisDeg = this.doubledSwayOffset.getMeanDeg() / 2;
+    switch (this.classifyMotion()) {
+      case 'trunk': {
+        const swayWeight = this.isSettled()
+          ? TRUNK_SWAY_WEIGHT * this.doubledSwayOffset.getConcentration()
+          : 0;
+        return surgeDeg + swayWeight * computeAngleToAxisDeg(surgeDeg, swayAxisDeg);
+      }
+      case 'pocket':
+        return surgeDeg + POCKET_SWING_WEIGHT * computeAngleToAxisDeg(surgeDeg, swingAxisDeg);
+      case 'swinging': {
+        // An arm's own acceleration masks the surge. It swings higher forward than backward.
+        const apexDeg = this.swingApexOffset.getMeanDeg();
+        const swingDeg = apexDeg + computeAngleToAxisDeg(apexDeg, swingAxisDeg);
+        return swingDeg + ARM_SWAY_WEIGHT * computeAngleToAxisDeg(swingDeg, swayAxisDeg + 90);
+      }
+    }
+  }
+
+  /** Whether the sway is perpendicular to the surge, as it is when both come from the trunk. */
+  isSwayLateral(): boolean {
+    const angleDeg = computeAngleToAxisDeg(
+      this.surgeOffset.getMeanDeg(),
+      this.doubledSwayOffset.getMeanDeg() / 2,
     );
+    return Math.abs(angleDeg) <= MAXIMUM_SWAY_DISAGREEMENT_DEG;
   }
 
-  /** Classifies a phone that is not being viewed. */
-  classifyCarryMode(): CarryMode {
-    if (!this.isSwinging()) {
-      return 'trunk';
-    }
-    return this.surgeOffset.getConcentration() >= MINIMUM_POCKET_SURGE_CONCENTRATION
-      ? 'pocket'
-      : 'swinging';
-  }
-
-  isRigidlyCarried(): boolean {
-    return this.surgeOffset.getConcentration() >= MINIMUM_RIGID_SURGE_CONCENTRATION;
-  }
-
-  /** Returns the course at `cycle` according to the gait alone. */
-  computeGaitCourseDeg(cycle: GaitCycle): number {
-    const yawDeg = this.computeYawDeg(cycle);
-    const surgeDeg = yawDeg + this.surgeOffset.getMeanDeg();
-    if (!this.isSwinging()) {
-      return surgeDeg;
-    }
-    const swingDeg = yawDeg + this.doubledSwingOffset.getMeanDeg() / 2;
-    if (this.surgeOffset.getConcentration() >= MINIMUM_POCKET_SURGE_CONCENTRATION) {
-      return surgeDeg + computeAngleToAxisDeg(surgeDeg, swingDeg) / 2;
-    }
-    // An arm's own acceleration masks the surge. It swings higher forward than backward.
-    const apexDeg = yawDeg + this.swingApexOffset.getMeanDeg();
-    return apexDeg + computeAngleToAxisDeg(apexDeg, swingDeg);
-  }
-
-  /**
-   * A hand seldom points the phone exactly along the course. Returns the clockwise correction of
-   * `headingDeg` that the sway indicates: at most 11.5°, and 0 if the sway has no consistent axis.
-   */
-  computeMisalignmentDeg(cycle: GaitCycle, headingDeg: number): number {
-    const swayCourseDeg = this.computeYawDeg(cycle) + this.doubledSwayOffset.getMeanDeg() / 2;
-    // sin(2x) / 2 is x for a small x, and 0 at 90°, where both ends of the axis are equally near.
-    const disagreementRad = Math.sin(2 * toRadians(swayCourseDeg - headingDeg)) / 2;
-    return SWAY_WEIGHT * this.doubledSwayOffset.getConcentration() * toDegrees(disagreementRad);
-  }
-
-  /** `sway` spans this step and the previous one, so it is compared with their mean yaw. */
-  private addSway(sway: WeightedBearing, yawDeg: number): void {
-    if (this.previousYawDeg !== null) {
-      const strideYawDeg = yawDeg + normalizeSignedDegrees(this.previousYawDeg - yawDeg) / 2;
-      this.doubledSwayOffset.addAngle(2 * (sway.bearingDeg - strideYawDeg), Math.sqrt(sway.weight));
-    }
-    this.previousYawDeg = yawDeg;
-  }
-
-  private isSwinging(): boolean {
-    return this.doubledSwingOffset.getMagnitude() >= MINIMUM_SWING_RAD2_PER_S2;
+  private isSettled(): boolean {
+    return this.stepCount >= SETTLING_STEP_COUNT;
   }
 }

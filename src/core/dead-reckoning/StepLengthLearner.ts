@@ -19,6 +19,8 @@ const BASELINE_STEPS_PER_ACCURACY_M = 14;
 /** Displacement divided by path length. On a winding path, course errors would bias the scale. */
 const MINIMUM_STRAIGHTNESS = 0.85;
 const LEARNING_RATE = 0.4;
+/** The default is less accurate than one baseline, and a learned length has a smaller ± value. */
+const FIRST_LEARNING_RATE = 0.75;
 
 /** Learns the walker's typical step length from baselines: straight paths between two fixes. */
 export class StepLengthLearner {
@@ -50,7 +52,8 @@ export class StepLengthLearner {
       measuredM >= MINIMUM_STEP_LENGTH_M &&
       measuredM <= MAXIMUM_STEP_LENGTH_M;
     this.startBaseline(position);
-    return isUsable ? stepLengthM + LEARNING_RATE * (measuredM - stepLengthM) : stepLengthM;
+    const rate = stepLengthM === DEFAULT_STEP_LENGTH_M ? FIRST_LEARNING_RATE : LEARNING_RATE;
+    return isUsable ? stepLengthM + rate * (measuredM - stepLengthM) : stepLengthM;
   }
 
   /** Discards the current baseline. Call it after travel that the steps do not explain. */

@@ -1,6 +1,6 @@
 import { toRadians } from '../math/angles';
 import { computeDotProduct } from '../math/vector3';
-import type { GaitCycle } from './GaitCycle';
+import { type GaitCycle, isArmSwing } from './GaitCycle';
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 // A score of 6 confirms a walk: three ordinary cycles, or six ambiguous ones. A cycle is ambiguous
@@ -12,7 +12,7 @@ const MINIMUM_ORDINARY_AMPLITUDE_MPS2 = 1;
 const MAXIMUM_ORDINARY_INTERVAL_MS = 800;
 const MAXIMUM_ORDINARY_ANGULAR_SPEED_RAD_PER_S = 2;
 
-/** 4 rad/s is twice the mean angular speed of a strongly swinging arm. */
+/** During a walk, only a briskly swinging arm exceeds a mean angular speed of 4 rad/s. */
 const MAXIMUM_ANGULAR_SPEED_RAD_PER_S = 4;
 
 // Limits of the change between two steps of the same foot.
@@ -33,11 +33,12 @@ function isRepetition(cycle: GaitCycle, sameFootCycle: GaitCycle): boolean {
   );
 }
 
-function scoreCycle({ amplitudeMps2, intervalMs, meanAngularSpeedRadPerS }: GaitCycle): number {
+function scoreCycle(cycle: GaitCycle): number {
+  const { amplitudeMps2, intervalMs, meanAngularSpeedRadPerS } = cycle;
   const isOrdinary =
     amplitudeMps2 >= MINIMUM_ORDINARY_AMPLITUDE_MPS2 &&
     (intervalMs ?? 0) < MAXIMUM_ORDINARY_INTERVAL_MS &&
-    meanAngularSpeedRadPerS < MAXIMUM_ORDINARY_ANGULAR_SPEED_RAD_PER_S;
+    (meanAngularSpeedRadPerS < MAXIMUM_ORDINARY_ANGULAR_SPEED_RAD_PER_S || isArmSwing(cycle));
   return isOrdinary ? ORDINARY_CYCLE_SCORE : AMBIGUOUS_CYCLE_SCORE;
 }
 
@@ -56,7 +57,7 @@ export class StepValidator {
       this.score = 0;
     }
     const isRegular =
-      cycle.meanAngularSpeedRadPerS <= MAXIMUM_ANGULAR_SPEED_RAD_PER_S &&
+      (cycle.meanAngularSpeedRadPerS <= MAXIMUM_ANGULAR_SPEED_RAD_PER_S || isArmSwing(cycle)) &&
       (this.strideCycles.length < 2 || isRepetition(cycle, this.strideCycles[0]));
     this.score = isRegular ? this.score + scoreCycle(cycle) : 0;
     this.strideCycles = [...this.strideCycles, cycle].slice(-2);

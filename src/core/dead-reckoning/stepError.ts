@@ -1,4 +1,5 @@
 import { toRadians } from '../math/angles';
+import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import type { Step } from './Pedometer';
 import { DEFAULT_STEP_LENGTH_M } from './StepLengthLearner';
 
@@ -9,6 +10,9 @@ const PERSONAL_LENGTH_ERROR_FRACTION = 0.05;
 
 /** A step with an unknown course may have the opposite direction. */
 const UNKNOWN_COURSE_ERROR_DEG = 180;
+/** Half of the heading's displayed ± value remains in the mean along a path. */
+export const HEADING_DEVIATION_FACTOR = 0.5;
+const CAMERA_SCALE_ERROR_FRACTION = 0.08;
 
 /**
  * Returns the ± value of the step's displacement divided by its length: about 2 if the course is
@@ -26,6 +30,15 @@ export function computeStepErrorFraction(
     lengthErrorFraction,
     computeChordFraction(courseErrorDeg ?? UNKNOWN_COURSE_ERROR_DEG),
   );
+}
+
+/** The counterpart of `computeStepErrorFraction` for a displacement that the camera measured. */
+export function computeCameraErrorFraction({ headingErrorDeg }: OrientationEstimate): number {
+  const courseErrorDeg =
+    headingErrorDeg === null
+      ? UNKNOWN_COURSE_ERROR_DEG
+      : HEADING_DEVIATION_FACTOR * headingErrorDeg;
+  return Math.hypot(CAMERA_SCALE_ERROR_FRACTION, computeChordFraction(courseErrorDeg));
 }
 
 /** Returns the distance between two unit vectors that are `angleDeg` apart. */

@@ -67,3 +67,9 @@ export function convertRotationVector(rotationRad: Vector3): Quaternion {
   const factor = Math.sin(angleRad / 2) / angleRad;
   return { x: x * factor, y: y * factor, z: z * factor, w: Math.cos(angleRad / 2) };
 }
+
+/** Returns the angle in [0, π] of the rotation between two unit quaternions. */
+export function computeRotationAngleRad(a: Quaternion, b: Quaternion): number {
+  const dotProduct = a.x * b.x + a.y * b.y + a.z * b.z + a.w * b.w;
+  return 2 * Math.acos(Math.min(1, Math.abs(dotProduct)));
+}

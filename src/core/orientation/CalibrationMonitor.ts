@@ -9,7 +9,7 @@ const COMPARISON_TIME_CONSTANT_MS = 10_000;
 /** The heading filter itself estimates and removes an offset below 15 µT. */
 const MINIMUM_DIFFERENCE_UT = 15;
 /** A changed hard-iron offset is constant in the device frame; a disturbance is not. */
-const MAXIMUM_RELATIVE_DIFFERENCE_DEVIATION = 0.5;
+const MAXIMUM_RELATIVE_DIFFERENCE_DEVIATION = 0.25;
 /** A comparison fails when the app's field error exceeds the system's by this factor. */
 const FAILURE_ERROR_RATIO = 1.5;
 const MAXIMUM_FAILURE_RATE = 0.6;

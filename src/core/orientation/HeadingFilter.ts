@@ -19,8 +19,8 @@ const COMPASS_TIME_CONSTANT_MS = 150;
 const MAXIMUM_RESIDUAL_UT = 10;
 /** 15 µT exceeds the field's attenuation in a building plus a typical calibration error. */
 const DISTURBANCE_THRESHOLD_UT = 15;
-/** The alternative replaces the primary hypothesis when its evidence is greater by this much. */
-const EVIDENCE_MARGIN_S = 0.2;
+/** Keeps the ratio of the two hypotheses' evidence finite. */
+const EVIDENCE_OFFSET_S = 0.2;
 const MAXIMUM_ERROR_DEG = 180;
 
 // The variation is unknown just after an alignment, so a decaying prior is added to it.
@@ -92,7 +92,7 @@ export class HeadingFilter {
     const evidenceRatio =
       alternative === null
         ? 0
-        : alternative.getEvidenceS() / (primary.getEvidenceS() + EVIDENCE_MARGIN_S);
+        : alternative.getEvidenceS() / (primary.getEvidenceS() + EVIDENCE_OFFSET_S);
     const filterErrorDeg = Math.hypot(
       primary.getErrorDeg(),
       evidenceRatio * primary.getResidualDeg(),
@@ -163,7 +163,7 @@ export class HeadingFilter {
     );
     if (
       alternative !== null &&
-      alternative.getEvidenceS() > primary.getEvidenceS() + EVIDENCE_MARGIN_S
+      alternative.getEvidenceS() > primary.computeReplacementEvidenceS(alternative)
     ) {
       this.primary = alternative;
       this.alternative = primary;

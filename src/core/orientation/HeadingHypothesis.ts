@@ -1,5 +1,6 @@
-import { toDegrees } from '../math/angles';
+import { normalizeSignedDegrees, toDegrees } from '../math/angles';
 import { MovingStatistics } from '../math/MovingStatistics';
+import { clampToRange } from '../math/numbers';
 import type { Quaternion } from '../math/quaternion';
 import { computeCauchyWeight } from '../math/statistics';
 import { computeNorm, type Vector3, ZERO_VECTOR } from '../math/vector3';
@@ -21,6 +22,7 @@ export interface HeadingCorrection {
 // The prior deviation of the hard-iron offset grows with the field's mismatch, from 0.7 µT.
 const MINIMUM_OFFSET_DEVIATION_UT = 0.7;
 const OFFSET_MISMATCH_FACTOR = 0.2;
+const MAXIMUM_MISMATCH_OFFSET_UT = 4;
 
 // The measurement noise grows with each sign of a disturbance, so that the gyroscope takes over.
 const MINIMUM_NOISE_UT = 2;
@@ -38,6 +40,16 @@ const EVIDENCE_RESIDUAL_SCALE_UT = 8;
 const EVIDENCE_MISMATCH_SCALE_UT = 8;
 const EVIDENCE_TIME_CONSTANT_S = 15;
 const ESTABLISHED_EVIDENCE_S = 0.5;
+/** After 3 s of evidence, outliers stay rejected however long a disturbance lasts. */
+const LASTING_EVIDENCE_S = 3;
+
+// A rival needs a margin of 0.2 s against an unsupported hypothesis, and otherwise 0.5 s.
+const MINIMUM_MARGIN_S = 0.2;
+const MAXIMUM_MARGIN_S = 0.5;
+// The evidence against a jump of north grows with its square, in standard deviations.
+const JUMP_EVIDENCE_S = 0.15;
+const MAXIMUM_JUMP_EVIDENCE_S = 4;
+const MINIMUM_JUMP_DEVIATION_DEG = 5;
 
 // Terms of the displayed error, which are added in quadrature.
 const MINIMUM_ERROR_DEG = 2.5;
@@ -54,13 +66,17 @@ export class HeadingHypothesis {
   private readonly recentResidualDeg = new MovingStatistics(RESIDUAL_TIME_CONSTANT_MS);
   private innovationUt = ZERO_VECTOR;
   private evidenceS = 0;
+  private peakEvidenceS = 0;
 
   constructor(observation: FieldObservation) {
     const { levelFieldUt, expectedEnuUt } = observation;
     const mismatchUt = computeFieldMismatchUt(levelFieldUt, expectedEnuUt);
     this.model = new HeadingModel(
       expectedEnuUt ?? levelFieldUt,
-      Math.hypot(MINIMUM_OFFSET_DEVIATION_UT, OFFSET_MISMATCH_FACTOR * mismatchUt),
+      Math.hypot(
+        MINIMUM_OFFSET_DEVIATION_UT,
+        Math.min(OFFSET_MISMATCH_FACTOR * mismatchUt, MAXIMUM_MISMATCH_OFFSET_UT),
+      ),
     );
     this.alignToField(observation, 1);
   }
@@ -70,6 +86,7 @@ export class HeadingHypothesis {
     this.model.alignYaw(deviceFieldUt, deviceToLevel, gain);
     this.innovationUt = ZERO_VECTOR;
     this.evidenceS = 0;
+    this.peakEvidenceS = 0;
   }
 
   applyCorrection(correction: HeadingCorrection): void {
@@ -78,7 +95,8 @@ export class HeadingHypothesis {
     const mismatchUt = computeFieldMismatchUt(levelFieldUt, expectedEnuUt);
     this.model.predictState(intervalS, turnRad);
     this.innovationUt = this.model.computeInnovationUt(deviceFieldUt, deviceToLevel);
-    const isOutlier = this.isEstablished() && this.getResidualUt() > OUTLIER_RESIDUAL_UT;
+    const rejectsOutliers = this.isEstablished() || this.peakEvidenceS > LASTING_EVIDENCE_S;
+    const isOutlier = rejectsOutliers && this.getResidualUt() > OUTLIER_RESIDUAL_UT;
     if (!isOutlier) {
       const noiseUt = this.computeNoiseUt(variationUt, mismatchUt);
       this.model.measureField(deviceFieldUt, deviceToLevel, noiseUt);
@@ -107,6 +125,25 @@ export class HeadingHypothesis {
   /** Returns the recent duration for which a steady, plausible field agreed with this hypothesis. */
   getEvidenceS(): number {
     return this.evidenceS;
+  }
+
+  /**
+   * Returns the evidence that `rival` needs to replace this hypothesis. Evidence decays in a long
+   * disturbance, but the gyroscope still rules out a large jump from a north that was supported.
+   */
+  computeReplacementEvidenceS(rival: HeadingHypothesis): number {
+    const jumpDeg = normalizeSignedDegrees(rival.getLevelBearingDeg() - this.getLevelBearingDeg());
+    const deviationDeg = Math.hypot(
+      MINIMUM_JUMP_DEVIATION_DEG,
+      toDegrees(this.model.getYawDeviationRad()),
+    );
+    const jumpEvidenceS = Math.min(
+      JUMP_EVIDENCE_S * (jumpDeg / deviationDeg) ** 2,
+      MAXIMUM_JUMP_EVIDENCE_S,
+      this.peakEvidenceS,
+    );
+    const marginS = clampToRange(this.peakEvidenceS, MINIMUM_MARGIN_S, MAXIMUM_MARGIN_S);
+    return Math.max(this.evidenceS, jumpEvidenceS) + marginS;
   }
 
   /** Returns the distance between the latest field and its prediction. */
@@ -157,5 +194,6 @@ export class HeadingHypothesis {
     const addedEvidenceS = weight * weight * intervalS;
     this.evidenceS =
       this.evidenceS * Math.exp(-intervalS / EVIDENCE_TIME_CONSTANT_S) + addedEvidenceS;
+    this.peakEvidenceS = Math.max(this.peakEvidenceS, this.evidenceS);
   }
 }

@@ -1,13 +1,14 @@
 import { toRadians } from '../math/angles';
 import { KalmanFilter } from '../math/KalmanFilter';
 import {
+  computeRotationAngleRad,
   createAxisRotation,
   invertQuaternion,
   multiplyQuaternions,
   type Quaternion,
   rotateVector,
 } from '../math/quaternion';
-import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
+import { subtractVectors, type Vector3 } from '../math/vector3';
 
 // State indices.
 /** Anticlockwise rotation from the level frame to magnetic east-north-up, in rad. */
@@ -51,7 +52,7 @@ const UP: Vector3 = { x: 0, y: 0, z: 1 };
 export class HeadingModel {
   private readonly kalmanFilter = new KalmanFilter(STATE_COUNT);
   /** The orientation at which the measurement is linearised. */
-  private jacobianEnuToDevice: Quaternion | null = null;
+  private jacobianDeviceToEnu: Quaternion | null = null;
 
   /** The arguments are the prior mean of the local field and the prior deviation of the offset. */
   constructor(levelFieldUt: Vector3, offsetDeviationUt: number) {
@@ -137,7 +138,9 @@ export class HeadingModel {
   measureField(deviceFieldUt: Vector3, deviceToLevel: Quaternion, noiseUt: number): void {
     const filter = this.kalmanFilter;
     const variance = noiseUt * noiseUt;
-    const enuToDevice = this.updateJacobianOrientation(this.getDeviceToEnu(deviceToLevel));
+    const enuToDevice = invertQuaternion(
+      this.updateJacobianOrientation(this.getDeviceToEnu(deviceToLevel)),
+    );
     const east = rotateVector(enuToDevice, EAST);
     const north = rotateVector(enuToDevice, NORTH);
     const up = rotateVector(enuToDevice, UP);
@@ -164,16 +167,11 @@ export class HeadingModel {
    * of a resting device, the whole field would be attributed to the offset within hours.
    */
   private updateJacobianOrientation(deviceToEnu: Quaternion): Quaternion {
-    const previous = this.jacobianEnuToDevice;
-    // For a small angle, the rotation vector is twice the quaternion's vector part.
-    if (
-      previous !== null &&
-      2 * computeNorm(multiplyQuaternions(deviceToEnu, previous)) < MINIMUM_ROTATION_RAD
-    ) {
-      return previous;
-    }
-    this.jacobianEnuToDevice = invertQuaternion(deviceToEnu);
-    return this.jacobianEnuToDevice;
+    const previous = this.jacobianDeviceToEnu;
+    const isStill =
+      previous !== null && computeRotationAngleRad(previous, deviceToEnu) < MINIMUM_ROTATION_RAD;
+    this.jacobianDeviceToEnu = isStill ? previous : deviceToEnu;
+    return this.jacobianDeviceToEnu;
   }
 
   private convertToEnu(deviceFieldUt: Vector3, deviceToLevel: Quaternion): Vector3 {

@@ -200,6 +200,17 @@ describe('disturbance rejection', () => {
     }
   });
 
+  test('ignores a plausible but rotated field of 3 s after a long disturbance', () => {
+    const filter = createFilter();
+    const addDisturbance = (disturbanceUt, startS, endS) =>
+      addMotionSamples(filter, { ...STILL, getDisturbanceUt: () => disturbanceUt, startS, endS });
+    addMotionSamples(filter, { ...STILL, endS: 30 });
+    addDisturbance({ x: 0, y: 0, z: 40 }, 30, 80);
+    // Rotates the horizontal field by 60°.
+    addDisturbance({ x: 20.8, y: -12, z: 0 }, 80, 83);
+    expect(measureErrors(filter).headingDeg).toBeLessThan(5);
+  });
+
   test('accepts a plausible field that contradicts the gyroscope for 15 s', () => {
     const filter = createFilter();
     addMotionSamples(filter, { getOrientation: () => createOrientation(310, 30, 10), endS: 60 });
@@ -232,10 +243,10 @@ describe('calibration', () => {
     expect(filter.getEstimate().isCalibrationOutdated).toBe(true);
   });
 
-  test('is found outdated through rotation when no field is expected', () => {
+  test('is replaced through rotation when it is outdated and no field is expected', () => {
     const filter = createFilter({ expectedField: null, calibration: createCalibration(21) });
     addMotionSamples(filter, FIGURE_EIGHT);
-    expect(filter.getEstimate().isCalibrationOutdated).toBe(true);
+    expect(measureErrors(filter, getFigureEightOrientation(9.98)).headingDeg).toBeLessThan(3);
   });
 
   test('is replaced by the system calibration when outdated', () => {
@@ -264,6 +275,42 @@ describe('calibration', () => {
     addMotionSamples(filter, { ...STILL, endS: 3 });
     filter.setCalibration(calibration);
     expect(filter.getEstimate().isCalibrationOutdated).toBe(expected);
+  });
+
+  describe('from ordinary motion', () => {
+    const TURN = { getOrientation: (timeS) => createOrientation(45 * timeS), endS: 6 };
+
+    test('replaces a wrong system calibration within one turn', () => {
+      const filter = createFilter();
+      addMotionSamples(filter, { ...TURN, systemCalibrationErrorUt: LARGE_OFFSET_UT });
+      expect(measureErrors(filter, createOrientation(270)).headingDeg).toBeLessThan(3);
+    });
+
+    test('is kept when the system calibration becomes wrong', () => {
+      const filter = createFilter();
+      addMotionSamples(filter, TURN);
+      addMotionSamples(filter, {
+        getOrientation: () => createOrientation(270),
+        systemCalibrationErrorUt: LARGE_OFFSET_UT,
+        startS: 6,
+        endS: 60,
+      });
+      expect(measureErrors(filter, createOrientation(270)).headingDeg).toBeLessThan(3);
+    });
+
+    test('replaces an outdated calibration', () => {
+      const filter = createFilter({ calibration: createCalibration(21) });
+      addMotionSamples(filter, { ...TURN, endS: 10 });
+      expect(filter.getEstimate().isCalibrationOutdated).toBe(false);
+    });
+
+    test('is not learned in a varying field', () => {
+      const filter = createFilter({ calibration: createCalibration(21) });
+      addMotionSamples(filter, { ...TURN, endS: 3 });
+      const getDisturbanceUt = (timeS) => ({ x: 15 * Math.sin(4 * timeS), y: 0, z: 0 });
+      addMotionSamples(filter, { ...TURN, getDisturbanceUt, startS: 3, endS: 12 });
+      expect(filter.getEstimate().isCalibrationOutdated).toBe(true);
+    });
   });
 
   test('has a remaining offset of 6 µT removed through rotation', () => {

@@ -1,11 +1,11 @@
 import { type Quaternion, rotateVector } from '../math/quaternion';
 import { computeNorm, subtractVectors, type Vector3 } from '../math/vector3';
-import { CalibrationMonitor } from './CalibrationMonitor';
+import { CalibrationSelector } from './CalibrationSelector';
 import { convertFieldToEnu, type ExpectedField } from './ExpectedField';
 import type { FieldObservation } from './FieldMonitor';
 import { HeadingFilter } from './HeadingFilter';
 import type { LevelFrame } from './LevelFrame';
-import { applyCalibration, type MagnetometerCalibration } from './MagnetometerCalibration';
+import type { MagnetometerCalibration } from './MagnetometerCalibration';
 import type { MotionSample } from './MotionSample';
 import { TiltFilter } from './TiltFilter';
 
@@ -34,8 +34,6 @@ export interface MotionBatch {
 }
 
 // The thresholds are design choices.
-/** After 25 samples (0.5 s at 50 Hz) with no uncalibrated one, the system's calibration is used. */
-const MAXIMUM_UNPAIRED_SAMPLE_COUNT = 25;
 /** The heading is unknown when no magnetometer sample has arrived for this long. */
 const MAGNETOMETER_TIMEOUT_MS = 2000;
 /** A change above 3 µT, as after a flight, invalidates the learned local field. */
@@ -52,12 +50,14 @@ export class OrientationFilter {
   private readonly hasGyroscope: boolean;
   private readonly tiltFilter = new TiltFilter();
   private headingFilter: HeadingFilter | null = null;
-  /** The calibration of the fields in `headingFilter`. Null denotes the system's calibration. */
-  private headingCalibration: MagnetometerCalibration | null = null;
-  private calibration: MagnetometerCalibration | null = null;
-  private calibrationMonitor = new CalibrationMonitor();
-  private appCalibratedObservation: FieldObservation | null = null;
-  private unpairedSampleCount = 0;
+  /** A change of calibration invalidates the offset and the field that `headingFilter` has learned. */
+  private hasCalibrationChanged = false;
+  private readonly calibrationSelector = new CalibrationSelector(
+    (deviceFieldUt) => this.createObservation(deviceFieldUt),
+    () => {
+      this.hasCalibrationChanged = true;
+    },
+  );
   private expectedEnuUt: Vector3 | null = null;
   private timestampMs = 0;
 
@@ -82,10 +82,10 @@ export class OrientationFilter {
         }
         break;
       case 'magnetometer':
-        this.addSystemCalibratedSample(sample);
+        this.updateHeading(this.calibrationSelector.addSystemCalibratedSample(sample));
         break;
       case 'magnetometer_uncalibrated':
-        this.addUncalibratedSample(sample);
+        this.updateHeading(this.calibrationSelector.addUncalibratedSample(sample));
         break;
     }
   }
@@ -104,13 +104,9 @@ export class OrientationFilter {
     }
   }
 
-  /** With a null `calibration`, the filter uses the system-calibrated `magnetometer` stream. */
+  /** With a null `calibration`, the filter uses the system's until it has learned its own. */
   setCalibration(calibration: MagnetometerCalibration | null): void {
-    if (JSON.stringify(calibration) !== JSON.stringify(this.calibration)) {
-      this.calibration = calibration;
-      this.calibrationMonitor = new CalibrationMonitor();
-      this.appCalibratedObservation = null;
-    }
+    this.calibrationSelector.setStoredCalibration(calibration);
   }
 
   /** Adds each of `samples`. Returns null until the first accelerometer sample. */
@@ -133,7 +129,7 @@ export class OrientationFilter {
       headingErrorDeg: activeHeadingFilter?.getErrorDeg() ?? null,
       levelFrame: activeHeadingFilter?.getLevelFrame() ?? null,
       isFieldDisturbed: this.headingFilter?.isFieldDisturbed() ?? false,
-      isCalibrationOutdated: this.calibrationMonitor.isOutdated(),
+      isCalibrationOutdated: this.calibrationSelector.isOutdated(),
     };
   }
 
@@ -146,36 +142,13 @@ export class OrientationFilter {
     return ageMs > MAGNETOMETER_TIMEOUT_MS ? null : this.headingFilter;
   }
 
-  private addUncalibratedSample(sample: MotionSample): void {
-    if (this.calibration !== null && !this.calibrationMonitor.isOutdated()) {
-      const fieldUt = applyCalibration(this.calibration, sample);
-      this.appCalibratedObservation = this.createObservation(fieldUt);
-      this.unpairedSampleCount = 0;
-      this.updateHeading(this.appCalibratedObservation, this.calibration);
+  private updateHeading(observation: FieldObservation | null): void {
+    if (observation === null) {
+      return;
     }
-  }
-
-  private addSystemCalibratedSample(sample: MotionSample): void {
-    const observation = this.createObservation(sample);
-    const appObservation = this.appCalibratedObservation;
-    this.unpairedSampleCount++;
-    if (appObservation !== null && this.unpairedSampleCount <= MAXIMUM_UNPAIRED_SAMPLE_COUNT) {
-      this.calibrationMonitor.compareObservations(appObservation, observation);
-    } else {
-      this.updateHeading(observation, null);
-    }
-  }
-
-  /**
-   * A change of `calibration` invalidates the learned offset and field, so it restarts the heading.
-   */
-  private updateHeading(
-    observation: FieldObservation,
-    calibration: MagnetometerCalibration | null,
-  ): void {
-    if (this.headingFilter === null || calibration !== this.headingCalibration) {
+    if (this.headingFilter === null || this.hasCalibrationChanged) {
       this.headingFilter = new HeadingFilter(observation);
-      this.headingCalibration = calibration;
+      this.hasCalibrationChanged = false;
     } else {
       this.headingFilter.addObservation(observation);
     }

@@ -242,7 +242,9 @@ export class FixIntegrator {
   private computeGain(fix: LocationFix): number {
     const anchorAccuracyM = this.trail.getPoint(this.state.anchorIndex).accuracyM;
     const excessM = this.trail.getLastPoint().accuracyM - Math.min(anchorAccuracyM, fix.accuracyM);
-    return excessM > 0 ? Math.min(1, Math.sqrt(excessM / fix.accuracyM)) : 0;
+    const excessRatio = excessM / fix.accuracyM;
+    // The ± value of a step is about twice its typical error.
+    return excessM > 0 ? Math.min(1, Math.max(excessRatio, Math.sqrt(excessRatio / 2))) : 0;
   }
 
   private correctTail(innovation: PlaneVector, tail: TrailTail, gain: number): void {

@@ -1,6 +1,7 @@
 import { computeFloorChange, type PressureSample } from '../dead-reckoning/Altimeter';
 import { CameraOdometer, type CameraPose } from '../dead-reckoning/CameraOdometer';
-import { computeErrorFraction, Pedometer, type Step } from '../dead-reckoning/Pedometer';
+import { Pedometer, type Step } from '../dead-reckoning/Pedometer';
+import { computeCameraErrorFraction, computeStepErrorFraction } from '../dead-reckoning/stepError';
 import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
 import {
   addPlaneVectors,
@@ -17,7 +18,7 @@ import { MINIMUM_FLOOR_CHANGE_M } from './elevators';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
-import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, computeGrownErrorM } from './positionError';
+import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, ErrorAccumulator } from './positionError';
 import { RideDetector } from './RideDetector';
 import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
 import type { Trail, TrailPoint } from './Trail';
@@ -75,6 +76,7 @@ export class TrackEstimator {
   private readonly cameraOdometer = new CameraOdometer();
   private readonly rideDetector = new RideDetector();
   private readonly stepLengthLearner = new StepLengthLearner();
+  private readonly errorAccumulator = new ErrorAccumulator();
   private readonly courseSmoother: CourseSmoother;
   private readonly fixIntegrator: FixIntegrator;
   private readonly heightIntegrator: HeightIntegrator;
@@ -183,7 +185,7 @@ export class TrackEstimator {
     this.advanceTime(pose.timestampMs);
     const displacement = this.cameraOdometer.addPose(pose, orientation.deviceToMagneticEnu);
     if (displacement !== null) {
-      this.advancePosition(displacement, orientation);
+      this.advancePosition(displacement, computeCameraErrorFraction(orientation), orientation);
     }
   }
 
@@ -264,13 +266,20 @@ export class TrackEstimator {
         this.cameraOdometer.takePendingDisplacement(),
         createPlaneVector(step.magneticCourseDeg, lengthM),
       );
-      this.advancePosition(displacement, orientation, this.timestampMs - step.timestampMs);
+      const errorFraction = computeStepErrorFraction(step, this.state.stepLengthM);
+      this.advancePosition(
+        displacement,
+        errorFraction,
+        orientation,
+        this.timestampMs - step.timestampMs,
+      );
     }
   }
 
   /** `magneticDisplacement` has magnetic north and ended `ageMs` ago. */
   private advancePosition(
     magneticDisplacement: PlaneVector,
+    errorFraction: number,
     orientation: OrientationEstimate,
     ageMs = 0,
   ): void {
@@ -290,7 +299,12 @@ export class TrackEstimator {
       ...addPlaneVectors(point, displacement),
       unixTimeMs,
       heightM: this.state.altimeter?.heightM ?? (this.isAnchored() ? point.heightM : null),
-      accuracyM: computeGrownErrorM(point.accuracyM, distanceM, computeErrorFraction(orientation)),
+      accuracyM: this.errorAccumulator.addDisplacement(
+        point.accuracyM,
+        displacement,
+        errorFraction,
+        this.state.anchorIndex,
+      ),
       source: this.isAnchored() ? 'fused' : 'dr',
       isAfterGap: false,
     });

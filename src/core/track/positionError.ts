@@ -1,4 +1,10 @@
-import { computePlaneDistanceM } from '../math/planeVector';
+import {
+  addPlaneVectors,
+  computeLengthM,
+  computePlaneDistanceM,
+  type PlaneVector,
+  ZERO_PLANE_VECTOR,
+} from '../math/planeVector';
 import { MS_PER_SECOND } from '../units/time';
 import type { TrailPoint } from './Trail';
 
@@ -26,6 +32,31 @@ export function computeGrownErrorM(
 ): number {
   const linearLimitM = errorFraction * ERROR_CORRELATION_LENGTH_M;
   return errorM + errorFraction * distanceM * Math.min(1, linearLimitM / errorM);
+}
+
+/**
+ * Adds a lower bound to `computeGrownErrorM`: a constant error of the step length or the course
+ * grows with the straight distance from the anchor, however long the walk.
+ */
+export class ErrorAccumulator {
+  private constantError = ZERO_PLANE_VECTOR;
+  private anchorIndex: number | null = null;
+
+  /** Returns `errorM` after `displacement`. */
+  addDisplacement(
+    errorM: number,
+    displacement: PlaneVector,
+    errorFraction: number,
+    anchorIndex: number,
+  ): number {
+    const earlierError = anchorIndex === this.anchorIndex ? this.constantError : ZERO_PLANE_VECTOR;
+    this.anchorIndex = anchorIndex;
+    this.constantError = addPlaneVectors(earlierError, displacement, errorFraction);
+    return Math.max(
+      computeGrownErrorM(errorM, computeLengthM(displacement), errorFraction),
+      computeLengthM(this.constantError),
+    );
+  }
 }
 
 /** Returns the expected distance between the estimated ends of a closed loop. */

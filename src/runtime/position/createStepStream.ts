@@ -1,4 +1,5 @@
-import { computeErrorFraction, Pedometer } from '../../core/dead-reckoning/Pedometer';
+import { Pedometer } from '../../core/dead-reckoning/Pedometer';
+import { computeStepErrorFraction } from '../../core/dead-reckoning/stepError';
 import type { MagneticField } from '../../core/geodesy/magneticField';
 import { classifyAngle } from '../../core/guidance/certainty';
 import type { MotionBatch } from '../../core/orientation/OrientationFilter';
@@ -33,12 +34,17 @@ export function createStepStream({
         const field = magneticField.getValue();
         const isNorthKnown =
           field !== null && classifyAngle(orientation.headingErrorDeg ?? Infinity) !== 'unknown';
-        const lengthM = step.lengthFactor * settings.getValue().stepLengthM;
+        const { stepLengthM } = settings.getValue();
+        const lengthM = step.lengthFactor * stepLengthM;
         stream.emitEvent({
           timestampMs: step.timestampMs,
           lengthM,
-          trueCourseDeg: isNorthKnown ? step.magneticCourseDeg + field.declinationDeg : null,
-          errorM: lengthM * Math.max(MINIMUM_ERROR_FRACTION, computeErrorFraction(orientation)),
+          trueCourseDeg:
+            isNorthKnown && step.courseErrorDeg !== null
+              ? step.magneticCourseDeg + field.declinationDeg
+              : null,
+          errorM:
+            lengthM * Math.max(MINIMUM_ERROR_FRACTION, computeStepErrorFraction(step, stepLengthM)),
         });
       }
     });

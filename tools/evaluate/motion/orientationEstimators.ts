@@ -2,7 +2,10 @@ import Ahrs from 'ahrs';
 
 import { createAxisRotation, multiplyQuaternions } from '../../../src/core/math/quaternion';
 import type { ExpectedField } from '../../../src/core/orientation/ExpectedField';
-import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
+import {
+  applyCalibration,
+  type MagnetometerCalibration,
+} from '../../../src/core/orientation/MagnetometerCalibration';
 import type { MotionSample, MotionSensorType } from '../../../src/core/orientation/MotionSample';
 import { OrientationFilter } from '../../../src/core/orientation/OrientationFilter';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
@@ -24,8 +27,9 @@ export function runOrientationFilter(
   const estimates: EstimatedOrientation[] = [];
   samples.forEach((sample, index) => {
     filter.addSample(sample);
-    const estimate = filter.getEstimate();
-    if (estimate !== null && samples.at(index + 1)?.timestampMs !== sample.timestampMs) {
+    const isLastOfTimestamp = samples.at(index + 1)?.timestampMs !== sample.timestampMs;
+    const estimate = isLastOfTimestamp ? filter.getEstimate() : null;
+    if (estimate !== null) {
       estimates.push({
         timestampMs: sample.timestampMs,
         deviceToEnu: estimate.deviceToMagneticEnu,
@@ -34,6 +38,20 @@ export function runOrientationFilter(
     }
   });
   return estimates;
+}
+
+/** Replaces the system-calibrated stream, so that a peer gets the same field as the app. */
+export function calibrateSamples(
+  samples: readonly MotionSample[],
+  calibration: MagnetometerCalibration,
+): MotionSample[] {
+  return samples
+    .filter(({ sensor }) => sensor !== 'magnetometer')
+    .map((sample) =>
+      sample.sensor === 'magnetometer_uncalibrated'
+        ? { ...sample, ...applyCalibration(calibration, sample), sensor: 'magnetometer' }
+        : sample,
+    );
 }
 
 /** Updates the `ahrs` package on each gyroscope sample, with the other sensors' latest values. */

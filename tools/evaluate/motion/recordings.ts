@@ -45,3 +45,17 @@ export function readTruthOrientations(logPath: string): TimedOrientation[] {
   const truthPath = logPath.replace(/\.csv\.gz$/, '.truth.csv.gz');
   return parseCsvRows(readGzipText(truthPath)).map(parseOrientationRow);
 }
+
+/** Returns `2` for `tyrex_p2_nexus5_disturbed_texting`, and null for a name without a person. */
+export function parsePersonId(recordingName: string): string | null {
+  return /_p(\d+)_/.exec(recordingName)?.[1] ?? null;
+}
+
+/** Returns the groups sorted by key, without the results whose key is null. */
+export function groupResults<Result>(
+  results: readonly Result[],
+  getKey: (result: Result) => string | null,
+): [key: string, results: Result[]][] {
+  const keys = new Set(results.flatMap((result) => getKey(result) ?? []));
+  return [...keys].sort().map((key) => [key, results.filter((result) => getKey(result) === key)]);
+}

@@ -11,7 +11,7 @@ import {
 } from '../../../src/core/math/statistics';
 import type { TimedOrientation } from './parseSensorLog';
 
-const SCORING_START_MS = 5000;
+const SCORING_DELAY_MS = 5000;
 
 export interface EstimatedOrientation extends TimedOrientation {
   /** The displayed ± value, for an estimator that has one. */
@@ -27,20 +27,20 @@ export interface OrientationScore {
   readonly medianDisplayedErrorDeg: number;
 }
 
-/** Returns the estimate nearest in time to each truth row. Both arrays are in time order. */
-function findNearestEstimates(
-  estimates: readonly EstimatedOrientation[],
-  truthRows: readonly TimedOrientation[],
-): EstimatedOrientation[] {
+/** Returns the candidate nearest in time to each of `targets`. Both arrays are in time order. */
+export function findNearestInTime<Candidate extends TimedOrientation>(
+  candidates: readonly Candidate[],
+  targets: readonly { timestampMs: number }[],
+): Candidate[] {
   let index = 0;
-  return truthRows.map(({ timestampMs }) => {
+  return targets.map(({ timestampMs }) => {
     while (
-      index + 1 < estimates.length &&
-      (estimates[index].timestampMs + estimates[index + 1].timestampMs) / 2 < timestampMs
+      index + 1 < candidates.length &&
+      (candidates[index].timestampMs + candidates[index + 1].timestampMs) / 2 < timestampMs
     ) {
       index++;
     }
-    return estimates[index];
+    return candidates[index];
   });
 }
 
@@ -52,10 +52,11 @@ export function scoreOrientations(
   estimates: readonly EstimatedOrientation[],
   truthRows: readonly TimedOrientation[],
   declinationDeg: number,
+  startMs = 0,
 ): OrientationScore {
   const magneticToTruth = createAxisRotation({ x: 0, y: 0, z: 1 }, -toRadians(declinationDeg));
-  const scoredRows = truthRows.filter((row) => row.timestampMs >= SCORING_START_MS);
-  const errors = findNearestEstimates(estimates, scoredRows).map((estimate, index) => {
+  const scoredRows = truthRows.filter((row) => row.timestampMs >= startMs + SCORING_DELAY_MS);
+  const errors = findNearestInTime(estimates, scoredRows).map((estimate, index) => {
     const { x, y, z, w } = multiplyQuaternions(
       multiplyQuaternions(magneticToTruth, estimate.deviceToEnu),
       invertQuaternion(scoredRows[index].deviceToEnu),

@@ -1,6 +1,7 @@
 import { toDegrees } from '../../../src/core/math/angles';
 import {
   addPlaneVectors,
+  computeLengthM,
   computePlaneDistanceM,
   type PlaneVector,
   rotatePlaneVector,
@@ -28,6 +29,9 @@ export interface WaypointError {
 }
 
 const MINIMUM_SCORED_DISTANCE_M = 20;
+/** Motion capture gives about one waypoint a second. */
+const SEGMENT_WAYPOINT_COUNT = 5;
+const MINIMUM_SEGMENT_LENGTH_M = 2;
 
 export function getWaypoints(truth: WalkTruth): TimedPosition[] {
   return truth.waypoints.map((row) => ({
@@ -64,6 +68,35 @@ function computeAlignmentDeg(
   return toDegrees(Math.atan2(sineSum, cosineSum));
 }
 
+function findLatestEstimate(
+  estimates: readonly PositionEstimate[],
+  timestampS: number,
+): PositionEstimate {
+  return estimates.findLast((estimate) => estimate.timestampS <= timestampS) ?? estimates[0];
+}
+
+/**
+ * Returns the error of the displacement over each segment, in percent of the true displacement.
+ * Unlike the position error, it does not cancel around a loop.
+ */
+export function computeSegmentErrorsPercent(
+  estimates: readonly PositionEstimate[],
+  waypoints: readonly TimedPosition[],
+): number[] {
+  return waypoints.slice(SEGMENT_WAYPOINT_COUNT).flatMap((end, startIndex) => {
+    const start = waypoints[startIndex];
+    const trueDisplacement = subtractPlaneVectors(end, start);
+    const displacement = subtractPlaneVectors(
+      findLatestEstimate(estimates, end.timestampS),
+      findLatestEstimate(estimates, start.timestampS),
+    );
+    const lengthM = computeLengthM(trueDisplacement);
+    return lengthM < MINIMUM_SEGMENT_LENGTH_M
+      ? []
+      : (100 * computePlaneDistanceM(displacement, trueDisplacement)) / lengthM;
+  });
+}
+
 /** Scores each waypoint from 20 m on. `estimates` begin with the start, (0, 0). */
 export function scoreWalk(
   estimates: readonly PositionEstimate[],
@@ -72,11 +105,8 @@ export function scoreWalk(
   let distanceM = 0;
   const pairs = waypoints.map((waypoint, index) => {
     distanceM += computePlaneDistanceM(waypoints[Math.max(0, index - 1)], waypoint);
-    const earlierEstimates = estimates.filter(
-      ({ timestampS }) => timestampS <= waypoint.timestampS,
-    );
     return {
-      estimate: earlierEstimates.at(-1) ?? estimates[0],
+      estimate: findLatestEstimate(estimates, waypoint.timestampS),
       truth: subtractPlaneVectors(waypoint, waypoints[0]),
       distanceM,
     };

@@ -1,18 +1,23 @@
 import path from 'node:path';
 
 import { computeMean } from '../../../src/core/math/statistics';
+import type { MagnetometerCalibration } from '../../../src/core/orientation/MagnetometerCalibration';
+import type { MotionSample } from '../../../src/core/orientation/MotionSample';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Figure } from '../../report/figures';
-import { runAhrs, runOrientationFilter } from '../motion/orientationEstimators';
+import { calibrateSamples, runAhrs, runOrientationFilter } from '../motion/orientationEstimators';
 import type { SensorLog, TimedOrientation } from '../motion/parseSensorLog';
 import {
+  groupResults,
   listRecordings,
+  parsePersonId,
   readSensorLog,
   readTruthOrientations,
   type Recording,
 } from '../motion/recordings';
 import { type CompletedCalibration, runCalibrationSession } from '../motion/runCalibrationSession';
 import { type OrientationScore, scoreOrientations } from '../motion/scoreOrientations';
+import { injectDisturbance } from '../motion/variations';
 import type { SuiteContext } from '../SuiteContext';
 
 interface OrientationTruth {
@@ -25,7 +30,16 @@ interface OrientationTruth {
   readonly calibration_log?: string;
 }
 
+interface VariedRun {
+  readonly title: string;
+  readonly samples: readonly MotionSample[];
+  readonly calibration: MagnetometerCalibration | null;
+  readonly startMs?: number;
+}
+
 interface RecordingResult {
+  readonly name: string;
+  readonly variedScores: readonly (OrientationScore & { readonly title: string })[];
   readonly group: string;
   readonly appScore: OrientationScore;
   readonly peerScores: ReadonlyMap<string, OrientationScore>;
@@ -40,6 +54,12 @@ const MAXIMUM_HEADING_RMSE_DEG: Partial<Record<string, number>> = {
   imu_undisturbed: 3,
   viewed_disturbed: 7,
   carried_disturbed: 5,
+};
+const LATE_STARTS_MS = [10_000, 20_000, 30_000, 40_000, 50_000, 60_000, 70_000];
+/** By group and title. The coverage target applies to the same variations. */
+const MAXIMUM_VARIED_RMSE_DEG: Partial<Record<string, Partial<Record<string, number>>>> = {
+  viewed_disturbed: { 'no figure eight': 12, 'late start': 9 },
+  carried_disturbed: { 'no figure eight': 12, 'late start': 9 },
 };
 const MINIMUM_COVERAGE_PERCENT = 85;
 const MAXIMUM_INCLINATION_RMSE_DEG = 2;
@@ -74,17 +94,39 @@ function formatOrientationCsv(orientations: readonly TimedOrientation[]): string
   return ['timestamp_s,x,y,z,w', ...rows, ''].join('\n');
 }
 
+function listVariedRuns(
+  group: string,
+  samples: readonly MotionSample[],
+  calibration: MagnetometerCalibration | null,
+  createDisturbedSamples: () => MotionSample[],
+): VariedRun[] {
+  if (!PHONE_GROUP_PATTERN.test(group)) {
+    return [];
+  }
+  const disturbanceRuns = group.endsWith('_disturbed')
+    ? LATE_STARTS_MS.map((startMs) => ({
+        title: 'late start',
+        samples: samples.filter((sample) => sample.timestampMs >= startMs),
+        calibration,
+        startMs,
+      }))
+    : [{ title: 'injected disturbance', samples: createDisturbedSamples(), calibration }];
+  return [{ title: 'no figure eight', samples, calibration: null }, ...disturbanceRuns];
+}
+
 function evaluateRecording(
   { name, logPath, truth }: Recording<OrientationTruth>,
   calibrations: Calibrations,
   context: SuiteContext,
 ): RecordingResult {
   const log = readSensorLog(logPath);
-  const estimates = runOrientationFilter(
-    log.motionSamples,
-    { intensityUt: truth.field_intensity_ut, inclinationDeg: truth.field_inclination_deg },
-    calibrations.get(truth.calibration_log ?? '')?.calibration ?? null,
-  );
+  const { motionSamples: samples } = log;
+  const field = {
+    intensityUt: truth.field_intensity_ut,
+    inclinationDeg: truth.field_inclination_deg,
+  };
+  const calibration = calibrations.get(truth.calibration_log ?? '')?.calibration ?? null;
+  const estimates = runOrientationFilter(samples, field, calibration);
   if (estimates.length === 0) {
     throw new Error(`${logPath} has no accelerometer sample`);
   }
@@ -92,15 +134,27 @@ function evaluateRecording(
 
   const truthRows = readTruthOrientations(logPath);
   const declinationDeg = truth.north === 'true' ? (truth.declination_deg ?? NaN) : 0;
+  const peerLog =
+    calibration === null ? log : { ...log, motionSamples: calibrateSamples(samples, calibration) };
   const peerScores = new Map<string, OrientationScore>();
   for (const [peerName, runPeer] of Object.entries(PEERS)) {
-    const peerEstimates = runPeer(log);
+    const peerEstimates = runPeer(peerLog);
     if (peerEstimates.length > 0) {
       peerScores.set(peerName, scoreOrientations(peerEstimates, truthRows, declinationDeg));
     }
   }
   const appScore = scoreOrientations(estimates, truthRows, declinationDeg);
-  return { group: truth.group, appScore, peerScores };
+  const variedRuns = listVariedRuns(truth.group, samples, calibration, () =>
+    injectDisturbance(samples, truthRows, field),
+  );
+  const variedScores = variedRuns.map((run) => {
+    const runEstimates = runOrientationFilter(run.samples, field, run.calibration);
+    return {
+      title: run.title,
+      ...scoreOrientations(runEstimates, truthRows, declinationDeg, run.startMs),
+    };
+  });
+  return { name, group: truth.group, appScore, peerScores, variedScores };
 }
 
 function averageMetric(
@@ -160,6 +214,36 @@ function createGroupFigures(group: string, results: readonly RecordingResult[]):
   ];
 }
 
+function createGeneralizationFigures(group: string, results: readonly RecordingResult[]): Figure[] {
+  const prefix = `${group} (${results.length}):`;
+  function createRmseFigure(title: string, scores: readonly OrientationScore[]): Figure {
+    const value = averageMetric(scores, 'headingRmseDeg');
+    return { label: `${prefix} ${title}, heading RMSE`, value, unit: 'deg' };
+  }
+  const variedScores = results.flatMap((result) => result.variedScores);
+  return [
+    ...groupResults(results, ({ name }) => parsePersonId(name)).map(([personId, personResults]) =>
+      createRmseFigure(
+        `person ${personId}`,
+        personResults.map((result) => result.appScore),
+      ),
+    ),
+    ...groupResults(variedScores, (score) => score.title).flatMap(([title, scores]) => {
+      const maximum = MAXIMUM_VARIED_RMSE_DEG[group]?.[title];
+      return [
+        { ...createRmseFigure(title, scores), maximum },
+        {
+          label: `${prefix} ${title}, ± value covers the error`,
+          value: averageMetric(scores, 'coveragePercent'),
+          unit: '%',
+          isHigherBetter: true,
+          minimum: maximum === undefined ? undefined : MINIMUM_COVERAGE_PERCENT,
+        },
+      ];
+    }),
+  ];
+}
+
 export function evaluateSuite(context: SuiteContext): Figure[] {
   const recordings = listRecordings<OrientationTruth>(
     path.join(context.dataDirectory, 'orientation'),
@@ -168,12 +252,11 @@ export function evaluateSuite(context: SuiteContext): Figure[] {
   const results = recordings.map((recording) =>
     evaluateRecording(recording, calibrations, context),
   );
-  const groups = [...new Set(results.map((result) => result.group))].sort();
-  const groupFigures = groups.flatMap((group) =>
-    createGroupFigures(
-      group,
-      results.filter((result) => result.group === group),
-    ),
+  const groupFigures = groupResults(results, (result) => result.group).flatMap(
+    ([group, members]) => [
+      ...createGroupFigures(group, members),
+      ...createGeneralizationFigures(group, members),
+    ],
   );
   const calibrationFigures = [...calibrations].map(([logPath, completedCalibration]) => ({
     label: `${logPath}: time to success`,
