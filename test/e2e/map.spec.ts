@@ -41,6 +41,39 @@ test('a hut of a downloaded area is found and navigated to in airplane mode afte
   await expect(page.getByText('Höttinger Alm').filter({ visible: true }).first()).toBeVisible();
 });
 
+test('Add target finds a peak of a downloaded area', async ({ openApp, tileServer }) => {
+  const phone = await openApp({
+    simulatorState: { ...tileServer.createState(), ...MOUNTAIN_STATE },
+  });
+  const { page } = phone;
+  await phone.evaluate(({ runtime }) =>
+    runtime.map.downloader.startDownload({
+      name: 'Nordkette',
+      area: { bounds: { west: 11.38, south: 47.29, east: 11.4, north: 47.31 }, route: null },
+      estimate: { streetByteCount: 0, terrainByteCount: 0 },
+      replacedMapId: null,
+    }),
+  );
+  await page.getByText('“Nordkette” is ready offline').waitFor();
+
+  await page.getByRole('button', { name: 'Add target' }).click();
+  await page.getByRole('searchbox').fill('gleirsch');
+  await page.getByRole('button', { name: TEST_PEAK.name }).click();
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(TEST_PEAK.name);
+});
+
+test('the map of a distant target can centre on it', async ({ openApp }) => {
+  const { page, t } = await openApp({ sampleData: ['targets'], simulatorState: MOUNTAIN_STATE });
+  await page.getByRole('tab', { name: 'Targets' }).click();
+  await page.getByRole('button', { name: 'Eiffel Tower' }).click();
+  await page.getByRole('button', { name: t('targets.detail.expandMap') }).click();
+
+  await page.getByRole('button', { name: 'Centre on Eiffel Tower' }).click();
+
+  await expect(page.getByRole('img', { name: 'Scale: 100 metres' })).toBeVisible();
+});
+
 test('a tapped peak is saved as a target with its height', async ({ openApp, tileServer }) => {
   // At zoom 14, the peak is 60 dp north of this position.
   const position = { lat: TEST_PEAK.lat - 0.00175, lon: TEST_PEAK.lon };

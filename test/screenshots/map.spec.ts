@@ -1,3 +1,4 @@
+import { createPmtiles } from '../support/data/createPmtiles';
 import {
   addMapFile,
   createTileServerFixture,
@@ -9,7 +10,9 @@ import {
   openOfflineMaps,
   openSourceTab,
   searchMap,
+  waitForMissingTiles,
 } from '../support/screens/mapSetup';
+import { createStreetTile } from '../support/servers/tileServer';
 import { test as screenshotTest } from './fixtures';
 
 // With `MAP_ARCHIVE_DIRECTORY`, the pictures show real tiles, which must cover Innsbruck.
@@ -99,15 +102,50 @@ test('no tiles and failed downloads', async ({ openApp, captureScreen, tileServe
 test('grid and street map', async ({ openApp, captureScreen, tileServer }) => {
   const simulatorState = { ...tileServer.createState(), ...MOUNTAIN_STATE, isAirplaneMode: true };
   const phone = await openApp({ sampleData: ['targets'], simulatorState });
-  const { page, simulator, t } = phone;
+  const { page, simulator } = phone;
   await moveTargets(phone);
   await openSourceTab(phone, 'map');
-  await page.getByText(t('map.noTiles.offline')).waitFor();
+  await waitForMissingTiles(phone, 'offline');
   await dropPin(phone, 0.3, 0.42);
   await captureScreen('offline-grid');
   await simulator.setState({ isAirplaneMode: false });
   await page.getByText('© Test tiles').waitFor();
   await captureScreen('online');
+});
+
+test('Add target in French at 150% text', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ language: 'fr', simulatorState: { fontScale: 1.5 } });
+  await openSourceTab(phone, 'map');
+  await waitForMissingTiles(phone, 'uncovered');
+  await dropPin(phone, 0.75, 0.6);
+  await captureScreen('add-target-large-text');
+});
+
+test('trail and route download', async ({ openApp, captureScreen, tileServer }) => {
+  const townState = {
+    permissions: { location: 'granted', activity: 'granted', notifications: 'granted' },
+    position: { lat: 47.26682, lon: 11.39371 },
+    altitudeM: 584,
+  };
+  const phone = await openApp({ simulatorState: { ...tileServer.createState(), ...townState } });
+  const { page, simulator, t } = phone;
+  await phone.evaluate(({ runtime }) => {
+    runtime.store.hasRequestedTrackPermissions.setValue(true);
+    runtime.track.startTrack('Altstadt');
+  });
+  await simulator.walkSteps(200);
+  await simulator.rotatePhone({ trueHeadingDeg: 30 });
+  await simulator.walkSteps(300);
+  await openMap(phone);
+  await page.getByText('© Test tiles').waitFor();
+  await captureScreen('trail');
+  await page.getByRole('button', { name: t('common.actions.back') }).click();
+  await phone.evaluate(({ runtime }) => runtime.track.stopTrack());
+  await page.getByRole('tab', { name: t('common.tabs.track') }).click();
+  await page.getByRole('button', { name: 'Altstadt' }).first().click();
+  await page.getByRole('button', { name: t('map.download.forRoute') }).click();
+  await getDownloadButton(phone).waitFor();
+  await captureScreen('download-route');
 });
 
 test('failed map and world outline', async ({ openApp, captureScreen }) => {
@@ -137,6 +175,27 @@ test('offline maps', async ({ openApp, captureScreen }) => {
   await page.getByRole('button', { name: t('map.offlineMaps.menu', { name: 'Paris' }) }).click();
   await page.getByRole('menuitem', { name: t('common.actions.delete') }).click();
   await captureScreen('files-delete');
+});
+
+test('edge of a detailed map above an overview', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  const overview = createPmtiles({
+    tile: createStreetTile(),
+    bounds: [0, 45, 5, 50],
+    maximumZoom: 9,
+  });
+  await openOfflineMaps(phone);
+  await addMapFile(phone, overview);
+  await phone.page.getByText(phone.t('map.offlineMaps.detail.roads')).waitFor();
+  await addMapFile(
+    phone,
+    createPmtiles({ tile: createStreetTile(), bounds: [2.2, 48.8, 2.304, 48.9] }),
+  );
+  await phone.page.getByText(phone.t('map.offlineMaps.detail.streets')).waitFor();
+  await phone.restartApp();
+  await openMap(phone);
+  await phone.page.getByText('© OpenStreetMap').waitFor();
+  await captureScreen('overlapping-files');
 });
 
 test('QR scanner', async ({ openApp, captureScreen }) => {

@@ -1,5 +1,5 @@
 import { createPhoto, MONTMARTRE_TAGS } from '../support/data/createPhoto';
-import { dropPin } from '../support/screens/mapSetup';
+import { dropPin, waitForMissingTiles } from '../support/screens/mapSetup';
 import {
   openAddTarget,
   openTargetList,
@@ -72,7 +72,7 @@ test('map and QR code', async ({ openApp, captureScreen }) => {
     simulatorState: { isAirplaneMode: true, permissions: PERMISSIONS },
   });
   await openAddTarget(phone, 'map');
-  await phone.page.getByText(phone.t('map.noTiles.offline')).waitFor();
+  await waitForMissingTiles(phone, 'offline');
   await captureScreen('add-map');
   await dropPin(phone, 0.25, 0.5);
   await captureScreen('add-map-pin');

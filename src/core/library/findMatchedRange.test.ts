@@ -23,3 +23,7 @@ test.each([
 test.each(['', 'cervin'])('returns null for the query %j', (query) => {
   expect(findMatchedRange('Matterhorn', query)).toBeNull();
 });
+
+test('marks a query inside a compound word', () => {
+  expect(findMatchedRange('Matterhorn', 'horn')).toEqual({ startIndex: 6, endIndex: 10 });
+});

@@ -36,7 +36,8 @@ function convertToNameRange(name: string, { startIndex, endIndex }: TextRange): 
 
 /**
  * The part of a displayed `name` to highlight: the whole `query` if it matches, otherwise its first
- * matching word. Null if no word matches, as when the place was found by a name in another language.
+ * matching word, otherwise `query` inside a word. Null without a match, as when the place was found
+ * by a name in another language.
  */
 export function findMatchedRange(name: string, query: string): TextRange | null {
   const normalizedQuery = normalizeSearchText(query);
@@ -50,5 +51,7 @@ export function findMatchedRange(name: string, query: string): TextRange | null 
       return convertToNameRange(name, { startIndex, endIndex: startIndex + prefix.length });
     }
   }
-  return null;
+  const infixIndex = normalizedName.indexOf(normalizedQuery);
+  const infixRange = { startIndex: infixIndex, endIndex: infixIndex + normalizedQuery.length };
+  return infixIndex < 0 ? null : convertToNameRange(name, infixRange);
 }

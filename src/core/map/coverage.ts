@@ -22,8 +22,7 @@ function computeCoverage(bounds: MapBounds, view: MapBounds): number {
   return (widthDeg * heightDeg) / ((view.east - view.west) * (view.north - view.south));
 }
 
-/** The ground that the tiles of `map` cover at the integer `zoom`. */
-function listTileRectangles(map: MapExtent, zoom: number): MapBounds[] {
+function computeTileRectangles(map: MapExtent, zoom: number): MapBounds[] {
   const ranges = map.area?.route
     ? listTilesAtZoom(map.area, zoom).map(({ x, y }) => ({
         zoom,
@@ -34,6 +33,17 @@ function listTileRectangles(map: MapExtent, zoom: number): MapBounds[] {
       }))
     : [computeTileRange(map.area?.bounds ?? map, zoom)];
   return ranges.map(computeRangeBounds);
+}
+
+/** Cached, because every render tests the coverage and a route has hundreds of tiles. */
+const rectanglesByMap = new WeakMap<MapExtent, MapBounds[][]>();
+
+/** The ground that the tiles of `map` cover at the integer `zoom`. */
+function listTileRectangles(map: MapExtent, zoom: number): MapBounds[] {
+  const rectanglesByZoom = rectanglesByMap.get(map) ?? [];
+  rectanglesByMap.set(map, rectanglesByZoom);
+  rectanglesByZoom[zoom] ??= computeTileRectangles(map, zoom);
+  return rectanglesByZoom[zoom];
 }
 
 export function createRectangleFeature(
@@ -59,10 +69,10 @@ export function createFootprint(map: MapExtent): FeatureCollection {
 }
 
 /** The maps that overlap `view`: the most detailed first, and among equals the one that covers most. */
-export function selectVisibleMaps<Map extends MapExtent>(
-  maps: readonly Map[],
+export function selectVisibleMaps<OfflineMap extends MapExtent>(
+  maps: readonly OfflineMap[],
   view: MapBounds,
-): Map[] {
+): OfflineMap[] {
   return maps
     .map((map) => ({ map, coverage: computeCoverage(map, view) }))
     .filter(({ coverage }) => coverage > 0)

@@ -1,10 +1,18 @@
-import { type Feature, fromGeojsonVt } from '@maplibre/vt-pbf';
+import { PbfWriter } from 'pbf';
 
 import type { TileAddress } from '../map/tiles/tileGrid';
+import {
+  COMMANDS,
+  FEATURE_FIELDS,
+  LAYER_FIELD,
+  LAYER_FIELDS,
+  LINE_STRING_TYPE,
+  VALUE_FIELDS,
+} from '../map/tiles/vectorTileFormat';
 import type { SlicedWork } from '../state/SlicedWork';
 import type { HeightGrid, PixelWindow } from './HeightGrid';
 import { TERRAIN_TILE_SIZE_PX, TERRAIN_ZOOM } from './terrainTiles';
-import { type SampleGrid, traceContours } from './traceContours';
+import { type Contour, type SampleGrid, traceContours } from './traceContours';
 
 /** Its features have `ele`, in metres, and `isIndex`. */
 export const CONTOUR_LAYER_NAME = 'contour';
@@ -43,42 +51,74 @@ function downsampleGrid({ width, heightsM: pixels }: HeightGrid): SampleGrid {
   return { size, heightsM };
 }
 
-/** Converts a line of the downsampled grid to tile units, with one pass of Chaikin's corner cutting. */
-function convertLine(line: readonly number[]): [number, number][] {
+/** Writes the midpoints of the segments of `lines`, which smooths them, in tile units. */
+function writeGeometry(lines: readonly number[][], writer: PbfWriter): void {
   const { round } = Math;
   const unitsPerPixel = TILE_EXTENT / TERRAIN_TILE_SIZE_PX;
-  const scale = 2 * unitsPerPixel;
-  const offset = (1 - PADDING_PX) * unitsPerPixel;
-  const points: [number, number][] = [];
-  for (let index = 0; index + 2 < line.length; index += 2) {
-    const x = line[index] * scale + offset;
-    const y = line[index + 1] * scale + offset;
-    const deltaX = (line[index + 2] - line[index]) * scale;
-    const deltaY = (line[index + 3] - line[index + 1]) * scale;
-    points.push(
-      [round(x + 0.25 * deltaX), round(y + 0.25 * deltaY)],
-      [round(x + 0.75 * deltaX), round(y + 0.75 * deltaY)],
+  let cursorX = 0;
+  let cursorY = 0;
+  for (const line of lines) {
+    const segmentCount = line.length / 2 - 1;
+    const isClosed = line[0] === line.at(-2) && line[1] === line.at(-1);
+    const vertexCount = isClosed ? segmentCount + 1 : segmentCount;
+    for (let vertexIndex = 0; vertexIndex < vertexCount; vertexIndex++) {
+      if (vertexIndex === 0) {
+        writer.writeVarint((1 << 3) | COMMANDS.moveTo);
+      } else if (vertexIndex === 1) {
+        writer.writeVarint(((vertexCount - 1) << 3) | COMMANDS.lineTo);
+      }
+      // A sample is two pixels wide, so the sum of two coordinates is their midpoint in pixels.
+      const index = 2 * (vertexIndex % segmentCount);
+      const x = round((line[index] + line[index + 2] + 1 - PADDING_PX) * unitsPerPixel);
+      const y = round((line[index + 1] + line[index + 3] + 1 - PADDING_PX) * unitsPerPixel);
+      writer.writeSVarint(x - cursorX);
+      writer.writeSVarint(y - cursorY);
+      cursorX = x;
+      cursorY = y;
+    }
+  }
+}
+
+/** A general encoder needs an object per vertex, which would take most of the time and memory. */
+function writeLayer(contours: readonly Contour[], indexIntervalM: number, writer: PbfWriter): void {
+  const writeMessage = (field: number, writeContent: () => void): void =>
+    writer.writeMessage(field, writeContent, null);
+  writer.writeVarintField(LAYER_FIELDS.version, 2);
+  writer.writeStringField(LAYER_FIELDS.name, CONTOUR_LAYER_NAME);
+  writer.writeVarintField(LAYER_FIELDS.extent, TILE_EXTENT);
+  writer.writeStringField(LAYER_FIELDS.keys, 'ele');
+  writer.writeStringField(LAYER_FIELDS.keys, 'isIndex');
+  contours.forEach(({ heightM, lines }, index) => {
+    const isIndex = heightM % indexIntervalM === 0;
+    writeMessage(LAYER_FIELDS.values, () =>
+      writer.writeSVarintField(VALUE_FIELDS.signedInteger, heightM),
     );
-  }
-  const isClosed = line[0] === line.at(-2) && line[1] === line.at(-1);
-  if (isClosed) {
-    points.push(points[0]);
-  }
-  return points;
+    writeMessage(LAYER_FIELDS.values, () =>
+      writer.writeBooleanField(VALUE_FIELDS.boolean, isIndex),
+    );
+    writeMessage(LAYER_FIELDS.features, () => {
+      writer.writePackedVarint(FEATURE_FIELDS.tags, [0, 2 * index, 1, 2 * index + 1]);
+      writer.writeVarintField(FEATURE_FIELDS.type, LINE_STRING_TYPE);
+      writer.writeMessage(FEATURE_FIELDS.geometry, writeGeometry, lines);
+    });
+  });
 }
 
 /** A vector tile from the heights in `computeContourWindow`. It has no bytes on level ground. */
 export function* encodeContourTile(grid: HeightGrid): SlicedWork<Uint8Array> {
   const intervalM = grid.zoom === TERRAIN_ZOOM ? DETAILED_INTERVAL_M : OVERVIEW_INTERVAL_M;
-  const contours = yield* traceContours(downsampleGrid(grid), intervalM);
-  const features: Feature[] = [];
-  // The contour of 0 m would trace the noise of the sea surface.
-  for (const { heightM, lines } of contours.filter((contour) => contour.heightM !== 0)) {
-    const tags = { ele: heightM, isIndex: heightM % (INDEX_PERIOD * intervalM) === 0 };
-    features.push({ type: 2, tags, geometry: lines.map(convertLine) });
-    yield 1;
+  const contours = (yield* traceContours(downsampleGrid(grid), intervalM))
+    // A line of one segment has only one midpoint.
+    .map(({ heightM, lines }) => ({ heightM, lines: lines.filter((line) => line.length > 4) }))
+    // The contour of 0 m would trace the noise of the sea surface.
+    .filter(({ heightM, lines }) => heightM !== 0 && lines.length > 0);
+  const writer = new PbfWriter();
+  if (contours.length > 0) {
+    writer.writeMessage(
+      LAYER_FIELD,
+      () => writeLayer(contours, INDEX_PERIOD * intervalM, writer),
+      null,
+    );
   }
-  return features.length === 0
-    ? new Uint8Array(0)
-    : fromGeojsonVt({ [CONTOUR_LAYER_NAME]: { features } }, { version: 2, extent: TILE_EXTENT });
+  return writer.finish();
 }

@@ -110,15 +110,17 @@ function followLine(
   return line;
 }
 
-/** Marching squares, for every multiple of `intervalM`. A line ends where heights are unknown. */
+/** Marching squares, for every multiple of the integer `intervalM`. A line ends where heights are unknown. */
 export function* traceContours(grid: SampleGrid, intervalM: number): SlicedWork<Contour[]> {
   const cellsByLevel = yield* groupCellsByLevel(grid, intervalM);
   const nextEdges = new Int32Array(2 * grid.heightsM.length).fill(NO_EDGE);
+  /** By edge, the height of the last contour that left a cell through it. */
+  const exitHeightsM = new Float32Array(nextEdges.length).fill(NaN);
   const contours: Contour[] = [];
   for (const [heightM, cells] of cellsByLevel) {
     const entryEdges = linkEdges(grid, cells, heightM, nextEdges);
-    const exitEdges = new Set(entryEdges.map((edge) => nextEdges[edge]));
-    const openLineStarts = entryEdges.filter((edge) => !exitEdges.has(edge));
+    entryEdges.forEach((edge) => (exitHeightsM[nextEdges[edge]] = heightM));
+    const openLineStarts = entryEdges.filter((edge) => exitHeightsM[edge] !== heightM);
     const lines: number[][] = [];
     // The links that remain after the open lines form closed lines.
     openLineStarts.concat(entryEdges).forEach((edge) => {

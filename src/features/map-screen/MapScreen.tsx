@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { computeSphericalDistanceM } from '../../core/geodesy/distance';
 import type { LatLon } from '../../core/geodesy/LatLon';
 import { listExtentPoints } from '../../core/map/viewport';
 import { isLocated } from '../../runtime/destinations/Destination';
@@ -16,19 +17,21 @@ import { UNSAVED_DESTINATION_ID } from '../map/model/MapModel';
 import { useMapModel } from '../map/useMapModel';
 import type { TrailContent } from '../track/drawing/TrailMap';
 import { useActiveTrack } from '../track/useTrackRecorder';
-import { listSelectionMarkers } from './listSelectionMarkers';
 import { MapSearch } from './MapSearch';
 import { type MapSelection, selectMapPlace, selectPosition } from './MapSelection';
-import { SearchBar } from './SearchBar';
+import { SEARCH_BAR_HEIGHT, SearchBar } from './SearchBar';
 import { SelectionPanel } from './SelectionPanel';
 import { MissingMapPanel, PositionPanel } from './statusPanels';
 import { TrailReporter } from './TrailReporter';
+import { useSelectionMarkers } from './useSelectionMarkers';
 
 /** The lowest zoom that has huts, water and street names. */
 const INITIAL_ZOOM = 14;
+/** The view of a nearer search result includes the user, and still has paths and contours. */
+const NEAR_RESULT_DISTANCE_M = 2500;
 
 export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): ReactElement {
-  const { destinations, services, store } = useRuntime();
+  const { destinations, position, services, store } = useRuntime();
   const { unsavedDestination } = useMapModel();
   const localization = useLocalization();
   const insets = useSafeAreaInsets();
@@ -52,7 +55,7 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
     typeof choice === 'string' ? (targets.find(({ id }) => id === choice) ?? null) : choice;
   const activeTrack = useActiveTrack();
   const [trail, setTrail] = useState<TrailContent | null>(null);
-  const selectionMarkers = listSelectionMarkers(selection, searchResults, setChoice);
+  const selectionMarkers = useSelectionMarkers(selection, searchResults, view?.camera, setChoice);
   const openDownload = services.mapRenderer.onlineSource
     ? () => navigation.navigate('DownloadMap', { camera: view?.camera })
     : undefined;
@@ -62,7 +65,10 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
     setIsSearching(false);
     setChoice(isSingleResult ? results[0] : null);
     setSearchResults(isSingleResult ? [] : results);
-    setFocusPoints(results);
+    const userPosition = position.state.getValue().position;
+    const isUserNear =
+      userPosition && computeSphericalDistanceM(userPosition, results[0]) < NEAR_RESULT_DISTANCE_M;
+    setFocusPoints(isUserNear ? [...results, userPosition] : results);
   }
 
   function renderPanel(): ReactElement {
@@ -79,32 +85,31 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
   }
 
   return (
-    <Screen bottomInsetColor={isSearching ? undefined : 'surface'}>
+    <Screen bottomInsetColor="surface">
       <View style={[styles.fill, { marginTop: -insets.top }]}>
-        <View aria-hidden={isSearching} style={[styles.fill, isSearching && styles.hidden]}>
-          <MapCanvas
-            isFullScreen
-            hasPanel
-            targets={targets}
-            polylines={trail?.polylines}
-            markers={[...(trail?.markers ?? []), ...selectionMarkers]}
-            guideLineEnd={selection}
-            focusPoints={focusPoints}
-            maximumFitZoom={INITIAL_ZOOM}
-            onPressTarget={setChoice}
-            onPressPlace={(place) => setChoice(place && selectMapPlace(place, localization))}
-            onDropPin={(position) => setChoice(selectPosition(position, localization))}
-            onViewChange={setView}
-          >
-            <SearchBar
-              resultCount={searchResults.length}
-              onSearch={() => setIsSearching(true)}
-              onClearResults={() => setSearchResults([])}
-              onDownload={openDownload ?? (() => navigation.navigate('OfflineMaps'))}
-            />
-          </MapCanvas>
-          {renderPanel()}
-        </View>
+        <MapCanvas
+          isFullScreen
+          hasPanel
+          topInset={insets.top + SEARCH_BAR_HEIGHT}
+          targets={targets}
+          polylines={trail?.polylines}
+          markers={[...(trail?.markers ?? []), ...selectionMarkers]}
+          guideLineEnd={selection}
+          focusPoints={focusPoints}
+          maximumFitZoom={INITIAL_ZOOM}
+          onPressTarget={setChoice}
+          onPressPlace={(place) => setChoice(place && selectMapPlace(place, localization))}
+          onDropPin={(position) => setChoice(selectPosition(position, localization))}
+          onViewChange={setView}
+        >
+          <SearchBar
+            resultCount={searchResults.length}
+            onSearch={() => setIsSearching(true)}
+            onClearResults={() => setSearchResults([])}
+            onDownload={openDownload ?? (() => navigation.navigate('OfflineMaps'))}
+          />
+        </MapCanvas>
+        {renderPanel()}
         {isSearching && (
           <MapSearch
             mapCenter={view?.camera.center ?? null}
@@ -120,5 +125,4 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  hidden: { display: 'none' },
 });

@@ -1,6 +1,6 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { LatLon } from '../../core/geodesy/LatLon';
 import type { LibraryCategory } from '../../core/library/LibraryPlace';
@@ -22,7 +22,8 @@ import { useDebouncedText } from '../../ui/hooks/useDebouncedText';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
-import { SCREEN_MARGIN } from '../../ui/theme/metrics';
+import { Overlay } from '../../ui/overlays/Overlay';
+import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { PLACE_ICON_NAMES } from '../map/places/placeIcons';
 import { usePlaceSearch } from '../map/places/usePlaceSearch';
 import { MapPlaceRow } from '../targets/MapPlaceRow';
@@ -78,7 +79,7 @@ function EmptySearch({ hasQuery }: { readonly hasQuery: boolean }): ReactElement
   );
 }
 
-/** Replaces the map while the user searches. */
+/** Covers the map while the user searches. */
 export function MapSearch({ mapCenter, onShow, onClose }: MapSearchProps): ReactElement {
   const localization = useLocalization();
   const { t } = localization;
@@ -92,86 +93,89 @@ export function MapSearch({ mapCenter, onShow, onClose }: MapSearchProps): React
     ({ name }) => !mapPlaces.some((place) => place.name === name),
   );
   const places = [...mapPlaces, ...libraryPlaces];
-  usePreventRemove(true, onClose);
+  const insets = useSafeAreaInsets();
 
   function showPlaces(chosenPlaces: readonly MapPlace[]): void {
     onShow(chosenPlaces.map((place) => selectMapPlace(place, localization)));
   }
 
   return (
-    <>
-      <SearchCapsule onBack={onClose}>
-        <PlainTextInput
-          autoFocus
-          role="searchbox"
-          aria-label={t('map.search.prompt')}
-          placeholder={t('map.search.prompt')}
-          value={typedText}
-          onChangeText={setTypedText}
-          autoCorrect={false}
-          enterKeyHint="search"
-          style={styles.input}
+    <Overlay label={t('map.search.prompt')} backdropColor="background" onDismiss={onClose}>
+      <View style={[styles.page, { paddingBottom: insets.bottom }]}>
+        <SearchCapsule onBack={onClose}>
+          <PlainTextInput
+            autoFocus
+            role="searchbox"
+            aria-label={t('map.search.prompt')}
+            placeholder={t('map.search.prompt')}
+            value={typedText}
+            onChangeText={setTypedText}
+            autoCorrect={false}
+            enterKeyHint="search"
+            style={styles.input}
+          />
+          {typedText !== '' && (
+            <IconButton
+              icon="close"
+              label={t('common.actions.clear')}
+              onPress={() => setTypedText('')}
+            />
+          )}
+        </SearchCapsule>
+        <View>
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.chips}
+          >
+            {CATEGORIES.map((value) => (
+              <Chip
+                key={value}
+                icon={PLACE_ICON_NAMES[PLACE_CATEGORIES[value][0]]}
+                label={t(`map.search.categories.${value}`)}
+                isSelected={value === category}
+                onPress={() => setCategory(value === category ? null : value)}
+              />
+            ))}
+          </ScrollView>
+        </View>
+        <FlatList
+          // New results start at the top.
+          key={`${category} ${text}`}
+          data={places}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={<EmptySearch hasQuery={text !== '' || category !== null} />}
+          renderItem={({ item, index }) => (
+            <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
+              <MapPlaceRow
+                place={item}
+                query={text}
+                trueHeadingDeg={trueHeadingDeg}
+                onPress={() => showPlaces([item])}
+              />
+            </ListGroupItem>
+          )}
         />
-        {typedText !== '' && (
-          <IconButton
-            icon="close"
-            label={t('common.actions.clear')}
-            onPress={() => setTypedText('')}
+        {mapPlaces.length > 1 && (
+          <Button
+            variant="tonal"
+            icon="map-outline"
+            label={t('map.search.showAll')}
+            onPress={() => showPlaces(mapPlaces)}
+            style={styles.showButton}
           />
         )}
-      </SearchCapsule>
-      <View>
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {CATEGORIES.map((value) => (
-            <Chip
-              key={value}
-              icon={PLACE_ICON_NAMES[PLACE_CATEGORIES[value][0]]}
-              label={t(`map.search.categories.${value}`)}
-              isSelected={value === category}
-              onPress={() => setCategory(value === category ? null : value)}
-            />
-          ))}
-        </ScrollView>
       </View>
-      <FlatList
-        // New results start at the top.
-        key={`${category} ${text}`}
-        data={places}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={<EmptySearch hasQuery={text !== '' || category !== null} />}
-        renderItem={({ item, index }) => (
-          <ListGroupItem isFirst={index === 0} isLast={index === places.length - 1}>
-            <MapPlaceRow
-              place={item}
-              query={text}
-              trueHeadingDeg={trueHeadingDeg}
-              onPress={() => showPlaces([item])}
-            />
-          </ListGroupItem>
-        )}
-      />
-      {mapPlaces.length > 1 && (
-        <Button
-          variant="tonal"
-          icon="map-outline"
-          label={t('map.search.showAll')}
-          onPress={() => showPlaces(mapPlaces)}
-          style={styles.showButton}
-        />
-      )}
-    </>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 48, paddingHorizontal: 4 },
+  page: { flex: 1 },
+  input: { minHeight: MINIMUM_TOUCH_SIZE, paddingHorizontal: 4 },
   chips: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8, gap: 8 },
   list: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
   showButton: { marginHorizontal: SCREEN_MARGIN, marginVertical: 8 },

@@ -12,6 +12,8 @@ import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { ControlSurface } from '../map/canvas/MapControls';
 
+export const SEARCH_BAR_HEIGHT = 56;
+
 /** Keeps the status bar legible above the map. */
 function StatusBarScrim(): ReactElement {
   const { colors } = useAppTheme();
@@ -39,7 +41,7 @@ export function SearchCapsule({
 }: PropsWithChildren<{ readonly onBack: () => void }>): ReactElement {
   const { t, isRightToLeft } = useLocalization();
   return (
-    <ControlSurface style={[styles.capsule, { marginTop: useSafeAreaInsets().top + 4 }]}>
+    <ControlSurface style={styles.capsule}>
       <IconButton
         icon={isRightToLeft ? 'arrow-right' : 'arrow-left'}
         label={t('common.actions.back')}
@@ -67,7 +69,7 @@ export function SearchBar({
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   return (
-    <>
+    <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
       <StatusBarScrim />
       <SearchCapsule onBack={navigation.goBack}>
         <Touchable role="button" onPress={onSearch} style={styles.prompt}>
@@ -81,14 +83,16 @@ export function SearchBar({
           <IconButton icon="download" label={t('map.download.title')} onPress={onDownload} />
         )}
       </SearchCapsule>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  bar: { pointerEvents: 'box-none' },
   scrim: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
   capsule: {
-    minHeight: 56,
+    minHeight: SEARCH_BAR_HEIGHT,
+    marginTop: 4,
     marginHorizontal: SCREEN_MARGIN,
     paddingHorizontal: 3,
     flexDirection: 'row',

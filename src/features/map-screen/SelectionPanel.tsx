@@ -20,6 +20,7 @@ import { useAppNavigation } from '../../ui/navigation/routes';
 import { MapPanel } from '../map/MapPanel';
 import { UNSAVED_DESTINATION_ID } from '../map/model/MapModel';
 import { useMapModel } from '../map/useMapModel';
+import { suggestPlaceName } from '../targets/add/ChosenPlace';
 import type { MapSelection } from './MapSelection';
 
 /** A smaller difference is within the errors of the terrain and of the phone's altitude. */
@@ -50,11 +51,14 @@ function SelectionButtons({
   const { feedback, store } = useRuntime();
   const { unsavedDestination } = useMapModel();
   const navigation = useAppNavigation();
-  const { t } = useLocalization();
+  const localization = useLocalization();
+  const { t } = localization;
   const targetId = parseTargetId(selection.id ?? '');
 
   function saveTarget(): void {
-    const { lat, lon, altitudeM, name, icon } = selection;
+    const { lat, lon, altitudeM, icon } = selection;
+    const isDroppedPin = selection.caption === undefined;
+    const name = isDroppedPin ? suggestPlaceName(selection, localization) : selection.name;
     const target = addTarget(store, {
       lat,
       lon,
@@ -64,7 +68,7 @@ function SelectionButtons({
       source: 'map',
       colour: TARGET_COLOURS[store.targets.getValue().length % TARGET_COLOURS.length],
     });
-    feedback.playHaptic('pulse');
+    feedback.confirmSave({ message: t('targets.form.saved', { name: target.name }) }, 'pulse');
     onSave(formatTargetDestinationId(target.id));
   }
 

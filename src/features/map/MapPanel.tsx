@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Card } from '../../ui/components/Card';
 import { ToastAnchor } from '../../ui/overlays/ToastHost';
+import { useAppTheme } from '../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 /** With large text on a small phone the content scrolls, so that the map keeps a usable height. */
@@ -15,10 +15,16 @@ interface MapPanelProps extends PropsWithChildren {
 
 /** The sheet below a map. */
 export function MapPanel({ footer, children }: MapPanelProps): ReactElement {
+  const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
   return (
     <ToastAnchor>
-      <Card style={styles.panel}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
+      >
         <ScrollView
           alwaysBounceVertical={false}
           style={{ maxHeight: height * MAXIMUM_CONTENT_HEIGHT_FRACTION }}
@@ -27,7 +33,7 @@ export function MapPanel({ footer, children }: MapPanelProps): ReactElement {
           {children}
         </ScrollView>
         {footer}
-      </Card>
+      </View>
     </ToastAnchor>
   );
 }
@@ -37,7 +43,9 @@ const styles = StyleSheet.create({
     gap: 12,
     padding: SCREEN_MARGIN,
     paddingBottom: 8,
-    borderRadius: 0,
+    // The side borders lie outside the screen, and only the top edge shows.
+    marginHorizontal: -1,
+    borderWidth: 1,
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
     borderBottomWidth: 0,

@@ -30,9 +30,10 @@ interface ProgressBarProps {
   readonly label: string;
   /** In [0, 1]. */
   readonly fraction: number;
+  readonly isFullWidth?: boolean;
 }
 
-export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
+export function ProgressBar({ label, fraction, isFullWidth }: ProgressBarProps): ReactElement {
   const { colors } = useAppTheme();
   const percentage = Math.round(100 * fraction);
   return (
@@ -43,7 +44,11 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.bar, { backgroundColor: colors.surfaceVariant }]}
+      style={[
+        styles.bar,
+        isFullWidth && styles.fullWidth,
+        { backgroundColor: colors.surfaceVariant },
+      ]}
     >
       <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: colors.primary }]} />
     </View>
@@ -52,4 +57,5 @@ export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement
 
 const styles = StyleSheet.create({
   bar: { width: 248, height: 6, borderRadius: RADII.full },
+  fullWidth: { width: '100%' },
 });

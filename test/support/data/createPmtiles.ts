@@ -1,7 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
 const HEADER_BYTE_COUNT = 127;
-const MAXIMUM_ZOOM = 14;
 
 function encodeVarint(value: number): number[] {
   return value < 128 ? [value] : [128 + (value % 128), ...encodeVarint(Math.floor(value / 128))];
@@ -11,12 +10,13 @@ function encodeVarint(value: number): number[] {
 export function createPmtiles({
   tile = Uint8Array.of(0) as Uint8Array,
   tileType = 1,
+  maximumZoom = 14,
   tileCompression = 2,
   bounds = [2.2, 48.8, 2.5, 48.9],
   metadata = { vector_layers: [{ id: 'transportation', fields: {} }] } as object,
 } = {}) {
   const tileBytes = gzipSync(tile);
-  const tileCount = (4 ** (MAXIMUM_ZOOM + 1) - 1) / 3;
+  const tileCount = (4 ** (maximumZoom + 1) - 1) / 3;
   // Entry count, first tile ID, run length, byte count, offset + 1.
   const directory = [1, 0, tileCount, tileBytes.length, 1].flatMap(encodeVarint);
   const sections = [
@@ -35,7 +35,7 @@ export function createPmtiles({
     offset += section.length;
   });
   // Clustered, internal compression, tile compression, tile type, minimum and maximum zoom.
-  header.set([1, 2, tileCompression, tileType, 0, MAXIMUM_ZOOM], 96);
+  header.set([1, 2, tileCompression, tileType, 0, maximumZoom], 96);
   bounds.forEach((angleDeg, index) =>
     header.writeInt32LE(Math.round(angleDeg * 1e7), 102 + 4 * index),
   );

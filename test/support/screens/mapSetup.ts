@@ -76,3 +76,9 @@ export async function addMapFile(
   await phone.queueFileToPick({ name: 'Paris.pmtiles', bytes });
   await phone.page.getByRole('button', { name: phone.t('map.offlineMaps.add') }).click();
 }
+
+/** A low map reports the cause with a button instead of a banner. */
+export async function waitForMissingTiles({ page, t }: Phone, cause: 'offline' | 'uncovered') {
+  const name = t(`map.noTiles.${cause}`);
+  await page.getByText(name).or(page.getByRole('button', { name })).first().waitFor();
+}

@@ -2,12 +2,11 @@ import { computeSphericalDistanceM } from '../../geodesy/distance';
 import type { LatLon } from '../../geodesy/LatLon';
 import type { Language } from '../../locale/Language';
 import { toRadians } from '../../math/angles';
-import { roundToDecimals } from '../../math/numbers';
 import { normalizeSearchText } from '../../text/normalizeSearchText';
 import type { MapPlace, PlaceKind } from './MapPlace';
 
-/** About 0.1 m. */
-const COORDINATE_DECIMAL_COUNT = 6;
+/** A step is about 0.1 m. */
+const STEPS_PER_DEGREE = 1e6;
 /** A shorter term matches only the start of a word. A longer one also finds "spitze" in a compound. */
 const MINIMUM_INFIX_LENGTH = 4;
 /** Chinese, Japanese and Korean, whose names have no spaces between words. */
@@ -50,8 +49,8 @@ export function createPlaceIndex(places: readonly IndexedPlace[]): PlaceIndex {
       return ` ${normalizeSearchText(allNames)}`;
     }),
     kinds: places.map(({ kind }) => kind),
-    latitudesDeg: places.map(({ lat }) => roundToDecimals(lat, COORDINATE_DECIMAL_COUNT)),
-    longitudesDeg: places.map(({ lon }) => roundToDecimals(lon, COORDINATE_DECIMAL_COUNT)),
+    latitudesDeg: places.map(({ lat }) => Math.round(lat * STEPS_PER_DEGREE) / STEPS_PER_DEGREE),
+    longitudesDeg: places.map(({ lon }) => Math.round(lon * STEPS_PER_DEGREE) / STEPS_PER_DEGREE),
     altitudesM: places.map(({ altitudeM }) => altitudeM),
     translations: places.map(({ translations }) => translations ?? null),
   };
@@ -71,7 +70,7 @@ function findNearestRows(index: PlaceIndex, { text, kinds, origin, limit }: Plac
   const { lat, lon } = origin;
   const [firstTerm, ...otherTerms] = listSearchTerms(text);
   const longitudeScale = Math.cos(toRadians(lat));
-  const matchesOtherTerms = (row: number): boolean =>
+  const hasOtherTerms = (row: number): boolean =>
     otherTerms.every((term) => searchTexts[row].includes(term));
   let candidates: { row: number; squaredDistance: number }[] = [];
   let cutoff = Infinity;
@@ -90,7 +89,7 @@ function findNearestRows(index: PlaceIndex, { text, kinds, origin, limit }: Plac
       squaredDistance < cutoff &&
       (kinds === null || kinds.includes(rowKinds[row])) &&
       searchTexts[row].includes(firstTerm) &&
-      matchesOtherTerms(row)
+      hasOtherTerms(row)
     ) {
       candidates.push({ row, squaredDistance });
       if (candidates.length >= 2 * limit) {

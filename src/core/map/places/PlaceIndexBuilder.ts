@@ -1,10 +1,11 @@
-import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { type VectorTileFeature, VectorTileLayer } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 
 import { computeSphericalDistanceM } from '../../geodesy/distance';
 import type { LatLon } from '../../geodesy/LatLon';
 import { LANGUAGES } from '../../locale/Language';
 import { type TileAddress, unprojectFromTile } from '../tiles/tileGrid';
+import { LAYER_FIELD, LAYER_FIELDS } from '../tiles/vectorTileFormat';
 import { createMapPlace, type FeatureProperties, isPlaceFeature, type PlaceKind } from './MapPlace';
 import { createPlaceIndex, type IndexedPlace, type PlaceIndex } from './PlaceIndex';
 
@@ -31,6 +32,28 @@ const MERGE_DISTANCES_M: Partial<Record<PlaceKind, number>> = {
   drinkingWater: 20,
 };
 const DEFAULT_MERGE_DISTANCE_M = 100;
+
+/** Parses only `layerNames`, because most of a tile is buildings, roads and house numbers. */
+function readLayers(tileBytes: Uint8Array, layerNames: readonly string[]): VectorTileLayer[] {
+  return new PbfReader(tileBytes).readFields<VectorTileLayer[]>((field, layers, reader) => {
+    const layerBytes = field === LAYER_FIELD ? reader.readBytes() : null;
+    if (layerBytes !== null && layerNames.includes(readLayerName(layerBytes))) {
+      layers.push(new VectorTileLayer(new PbfReader(layerBytes)));
+    }
+  }, []);
+}
+
+function readLayerName(layerBytes: Uint8Array): string {
+  const reader = new PbfReader(layerBytes);
+  while (reader.pos < reader.length) {
+    const tag = reader.readVarint();
+    if (tag >> 3 === LAYER_FIELDS.name) {
+      return reader.readString();
+    }
+    reader.skip(tag);
+  }
+  return '';
+}
 
 /** The middle vertex. Null for a copy in the tile's buffer, which a neighbouring tile contains. */
 function locateFeature(feature: VectorTileFeature, tile: TileAddress): LatLon | null {
@@ -60,8 +83,7 @@ export class PlaceIndexBuilder {
   private readonly placesByKindAndName = new Map<string, IndexedPlace[]>();
 
   addTile(tile: TileAddress, bytes: Uint8Array, layerNames: readonly string[]): void {
-    const { layers } = new VectorTile(new PbfReader(bytes));
-    for (const layer of layerNames.flatMap((name) => layers[name] ?? [])) {
+    for (const layer of readLayers(bytes, layerNames)) {
       for (let index = 0; index < layer.length; index++) {
         this.addFeature(layer.feature(index), tile);
       }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { G, Text } from 'react-native-svg';
+import Svg, { G, Rect, Text } from 'react-native-svg';
 
 import type { Graticule, GraticuleLine } from '../../../core/map/computeGraticule';
 import { type MapCamera, projectPosition } from '../../../core/map/viewport';
@@ -13,6 +13,8 @@ import { getFontFamily } from '../../../ui/theme/typography';
 
 const FONT_SIZE = 11;
 const EDGE_MARGIN = 12;
+/** Keeps the distance rings and their labels from crossing the longitudes. */
+const LABEL_BAND_HEIGHT = 28;
 /** Half the width of the longest longitude label. */
 const SIDE_CLEARANCE = 36;
 const TOP_CLEARANCE = 24;
@@ -57,6 +59,12 @@ export function GraticuleLabels({
   return (
     <View aria-hidden style={styles.labels}>
       <Svg width={size.width} height={visibleHeight}>
+        <Rect
+          y={visibleHeight - LABEL_BAND_HEIGHT}
+          width={size.width}
+          height={LABEL_BAND_HEIGHT}
+          fill={colors.background}
+        />
         <G
           fill={colors.onSurfaceVariant}
           fontFamily={getFontFamily('latin', 400)}

@@ -58,6 +58,8 @@ export interface MapContent {
   readonly renderCover?: (mapSize: ScreenSize) => ReactElement;
   /** Extends the map below the rounded corners of a `MapPanel` that follows it. */
   readonly hasPanel?: boolean;
+  /** The height in dp that the screen's own controls cover at the top. */
+  readonly topInset?: number;
   /** A small picture of the map, without gestures, buttons or a banner. */
   readonly isStatic?: boolean;
   /** The screen reports missing tiles itself, and the locate button also toggles heading-up. */

@@ -23,8 +23,9 @@ import type { MapCameraControl } from './useMapCamera';
 
 /** A lower map has no room for a banner above a column of buttons, so it has one row at its top. */
 const MINIMUM_REGULAR_HEIGHT = 380;
-/** A full-screen map has its search bar at the top. Below this height its buttons form a row. */
-const MINIMUM_COLUMN_HEIGHT = 340;
+/** With less free height, the buttons of a full-screen map form a row. */
+const MINIMUM_COLUMN_HEIGHT = 210;
+const NORTH_BUTTON_HEIGHT = 58;
 const MARKER_RADIUS_DP = 18;
 
 interface CameraProps {
@@ -193,7 +194,7 @@ function MissingTileNotice({ cause, size, message }: MissingTileNoticeProps): Re
 
 /** The notice and the one group of buttons of an interactive map. */
 export function MapControls({
-  content: { subject, fitPoints, userPosition, isFullScreen = false },
+  content: { subject, fitPoints, userPosition, topInset = 0, isFullScreen = false },
   cameraControl,
   markers,
   height,
@@ -203,7 +204,9 @@ export function MapControls({
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   const { idleCamera } = cameraControl;
-  const isLow = height < (isFullScreen ? MINIMUM_COLUMN_HEIGHT : MINIMUM_REGULAR_HEIGHT);
+  const isRotated = Boolean(idleCamera.bearingDeg);
+  const columnHeight = MINIMUM_COLUMN_HEIGHT + (isRotated ? NORTH_BUTTON_HEIGHT : 0);
+  const isLow = height < (isFullScreen ? topInset + columnHeight : MINIMUM_REGULAR_HEIGHT);
   const isAtTop = isLow && !isFullScreen;
   const ButtonGroup = isAtTop ? View : ToastAvoidingView;
   const isMarkerAtCenter = markers.some(
@@ -233,7 +236,7 @@ export function MapControls({
         ]}
       >
         {missingTileCause && isLow && <MissingTileNotice cause={missingTileCause} size="button" />}
-        {Boolean(idleCamera.bearingDeg) && <NorthButton cameraControl={cameraControl} />}
+        {isRotated && <NorthButton cameraControl={cameraControl} />}
         <ZoomButtons cameraControl={cameraControl} isRow={isLow} />
         {subject && (
           <MapButton

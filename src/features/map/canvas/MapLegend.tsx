@@ -96,10 +96,7 @@ export function MapLegend({
   const AttributionView = isStatic ? Attribution : CreditsButton;
   return (
     <View style={[styles.legend, hasGridLabels && styles.aboveLabels]}>
-      <ScaleBar
-        layout={computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units)}
-        hasBackdrop={attribution !== ''}
-      />
+      <ScaleBar layout={computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units)} hasBackdrop />
       {attribution !== '' && <AttributionView text={attribution} />}
     </View>
   );

@@ -14,6 +14,7 @@ import {
   MAXIMUM_ZOOM,
 } from '../../../core/map/viewport';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
+import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useEntity, useObservable } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
@@ -189,11 +190,12 @@ export function DownloadMapScreen({
     setLastDownload(currentDownload);
   }
   const hasFinished = useEntity(store.offlineMaps, lastDownload?.mapId ?? null) !== undefined;
+  const isScreenActive = useIsScreenActive();
   useEffect(() => {
-    if (hasFinished) {
+    if (hasFinished && isScreenActive) {
       navigation.goBack();
     }
-  }, [hasFinished, navigation]);
+  }, [hasFinished, isScreenActive, navigation]);
 
   const download = hasFinished ? lastDownload : currentDownload;
   const preset = route.params?.preset;

@@ -170,7 +170,7 @@ export function ProgressPanel({ download }: { readonly download: MapDownload }):
         <Reading size="large" quantity={{ value, unit: '%', spokenText: `${value}%` }} />
       </PanelHeading>
       <View style={styles.details}>
-        <ProgressBar label={t('map.download.running')} fraction={fraction} />
+        <ProgressBar isFullWidth label={t('map.download.running')} fraction={fraction} />
         {isPaused ? (
           <DownloadFailureBanner download={download} />
         ) : (

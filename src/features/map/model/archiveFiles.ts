@@ -20,11 +20,18 @@ const BATCH_BYTE_COUNT = 1e6;
 /** Resolves to null when the archive lacks the tile. */
 export type TileReader = (tile: TileAddress) => Promise<Uint8Array | null>;
 
+/** Copies `bytes` only when they are part of a larger buffer. */
+function extractBuffer(bytes: Uint8Array): ArrayBuffer {
+  const { buffer } = bytes;
+  const isWholeBuffer = buffer instanceof ArrayBuffer && buffer.byteLength === bytes.length;
+  return isWholeBuffer ? buffer : new Uint8Array(bytes).buffer;
+}
+
 export function openArchive(fileStorage: Pick<FileStorage, 'readBytes'>, path: string): TileReader {
   const archive = new PMTiles({
     getKey: () => path,
     getBytes: async (offset, length) => ({
-      data: new Uint8Array(await fileStorage.readBytes(path, { offset, length })).buffer,
+      data: extractBuffer(await fileStorage.readBytes(path, { offset, length })),
     }),
   });
   return async ({ zoom, x, y }) => {
@@ -36,11 +43,7 @@ export function openArchive(fileStorage: Pick<FileStorage, 'readBytes'>, path: s
 /** Ignores an incomplete last record. */
 function decodeJournal(bytes: Uint8Array): TileEntry[] {
   const recordCount = Math.floor(bytes.length / RECORD_BYTE_COUNT);
-  const fields = new Float64Array(
-    new Uint8Array(bytes).buffer,
-    0,
-    recordCount * RECORD_FIELD_COUNT,
-  );
+  const fields = new Float64Array(extractBuffer(bytes), 0, recordCount * RECORD_FIELD_COUNT);
   return Array.from({ length: recordCount }, (_, index) => {
     const start = index * RECORD_FIELD_COUNT;
     return { tileId: fields[start], offset: fields[start + 1], length: fields[start + 2] };

@@ -74,7 +74,7 @@ function UnfinishedDownload({ download }: { readonly download: MapDownload }): R
           onPress={() => navigation.navigate('DownloadMap')}
         />
         <View style={styles.progress}>
-          <ProgressBar label={status} fraction={progress.fraction} />
+          <ProgressBar isFullWidth label={status} fraction={progress.fraction} />
           <DownloadFailureBanner download={download} />
         </View>
       </Card>

@@ -78,7 +78,7 @@ export function TextSearchResults({
     [libraryQuery, language, origin],
   );
 
-  const mapPlaces = usePlaceSearch({ text: settledText, origin, limit: MAP_RESULT_LIMIT }) ?? [];
+  const mapPlaces = usePlaceSearch({ text: libraryQuery, origin, limit: MAP_RESULT_LIMIT }) ?? [];
   const hasOfflineResults = locations.length + mapPlaces.length + libraryPlaces.length > 0;
 
   return (
@@ -90,7 +90,7 @@ export function TextSearchResults({
               <MapPlaceRow
                 key={index}
                 place={place}
-                query={settledText}
+                query={libraryQuery}
                 onPress={() => onSelect(convertMapPlace(place, localization))}
               />
             ))}

@@ -1,9 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { computeDestination } from '../../core/geodesy/bearing';
+import { computeMetresPerDp, type MapCamera } from '../../core/map/viewport';
+import { computeLeg, formatLegDistance } from '../../runtime/destinations/Leg';
 import type { MapMarker } from '../../services/media/MapRenderer';
+import { AppText } from '../../ui/components/AppText';
 import { Icon } from '../../ui/components/Icon';
 import { TARGET_ICON_NAMES } from '../../ui/components/targetIconNames';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
 import type { MapSelection } from './MapSelection';
@@ -11,6 +17,7 @@ import type { MapSelection } from './MapSelection';
 const HALO_SIZE = 60;
 const SELECTED_PIN_SIZE = 40;
 const RESULT_PIN_SIZE = 28;
+const MINIMUM_LABELLED_LENGTH_DP = 130;
 const SELECTION_Z_INDEX = 3;
 
 function PlacePin({
@@ -39,12 +46,54 @@ function PlacePin({
   );
 }
 
-/** The pins of the search results, and of a selection that is no destination and so has no badge. */
-export function listSelectionMarkers(
+/** The distance to `selection`, halfway along its guide line. Null when that line is too short. */
+function useDistanceMarker(
+  selection: MapSelection | null,
+  camera: MapCamera | undefined,
+): MapMarker | null {
+  const localization = useLocalization();
+  const { colors, isNight } = useAppTheme();
+  const positionState = usePositionState();
+  const { position } = positionState;
+  const leg = selection && computeLeg(positionState, selection);
+  if (
+    !leg ||
+    !position ||
+    !camera ||
+    leg.distanceM < MINIMUM_LABELLED_LENGTH_DP * computeMetresPerDp(camera)
+  ) {
+    return null;
+  }
+  const distance = formatLegDistance(leg, localization);
+  const [backgroundColor, color] = isNight
+    ? [colors.background, colors.onSurface]
+    : [colors.onSurface, colors.background];
+  return {
+    id: 'distance',
+    position: computeDestination(position, leg.trueBearingDeg, leg.distanceM / 2),
+    label: distance.spokenText,
+    content: (
+      <View style={styles.distanceFrame}>
+        <AppText
+          variant="labelLarge"
+          allowFontScaling={false}
+          style={[styles.distance, { backgroundColor, color }]}
+        >
+          {distance.text}
+        </AppText>
+      </View>
+    ),
+  };
+}
+
+/** The search results, the selection's distance and, unless it is a destination with a badge, its pin. */
+export function useSelectionMarkers(
   selection: MapSelection | null,
   searchResults: readonly MapSelection[],
+  camera: MapCamera | undefined,
   onSelect: (result: MapSelection) => void,
 ): MapMarker[] {
+  const distanceMarker = useDistanceMarker(selection, camera);
   const markers = searchResults.map((result, index): MapMarker => ({
     id: `result-${index}`,
     position: result,
@@ -61,10 +110,17 @@ export function listSelectionMarkers(
       content: <PlacePin place={selection} isSelected />,
     });
   }
-  return markers;
+  return distanceMarker ? [...markers, distanceMarker] : markers;
 }
 
 const styles = StyleSheet.create({
+  distanceFrame: { width: 120, alignItems: 'center' },
+  distance: {
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADII.field,
+    overflow: 'hidden',
+  },
   touchTarget: {
     width: MINIMUM_TOUCH_SIZE,
     height: MINIMUM_TOUCH_SIZE,
