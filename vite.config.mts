@@ -1,9 +1,8 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
+import { require as requireTypeScript } from 'tsx/cjs/api';
 import { defineConfig, type Plugin } from 'vite';
-
-import { openArchiveDirectory, serveTile } from './tools/map/archiveTiles';
 
 /** Libraries ship their browser code as `.web.*` files. The project has none. */
 const EXTENSIONS = [
@@ -63,6 +62,11 @@ function createTileServerPlugin(): Plugin {
     name: 'tile-server',
     async configureServer({ middlewares }) {
       if (MAP_ARCHIVE_DIRECTORY) {
+        // A static import would make Vite bundle these modules with its configuration.
+        const { openArchiveDirectory, serveTile } = requireTypeScript(
+          './tools/map/archiveTiles.ts',
+          import.meta.url,
+        );
         const readers = await openArchiveDirectory(MAP_ARCHIVE_DIRECTORY);
         middlewares.use(
           '/tiles',

@@ -70,9 +70,11 @@ export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraCo
   const followedPoints = fitPoints ?? (userCenter ? [userCenter] : []);
 
   function fitPointsInView(points: readonly LatLon[]): MapCamera {
+    // The fit is centred, so `topInset` is kept free at the bottom too.
+    const freeHeight = Math.max(size.height / 2, size.height - 2 * (content.topInset ?? 0));
     const fitSize = {
       width: size.width * FIT_FRACTIONS.width,
-      height: size.height * FIT_FRACTIONS.height,
+      height: freeHeight * FIT_FRACTIONS.height,
     };
     return points.length > 0 ? fitCamera(points, fitSize, maximumFitZoom) : WORLD_CAMERA;
   }
