@@ -43,7 +43,7 @@ const MAXIMUM_CARRIED_DISAGREEMENT_DEG = 25;
 /** A cycle ends near the middle of the step that it reports, so its mean yaw is up to half a step old. */
 const YAW_DELAY_STEP_COUNTS: Record<CarryMode, number> = {
   viewed: 0.5,
-  trunk: 0.5,
+  trunk: 0.25,
   pocket: 0.5,
   swinging: 0.5,
 };

@@ -18,7 +18,9 @@ const MAXIMUM_FULL_AMPLITUDE_MPS2 = 8;
 const FULL_AMPLITUDE_DECAY_PER_STEP = 0.999;
 /** An amplitude above 1.2 times the full one comes from a harder impact, not a longer step. */
 const MAXIMUM_AMPLITUDE_RATIO = 1.2;
-const TURN_SHORTENING_PER_RAD = 0.25;
+// Part of a carried phone's turn is the motion of a limb or the head, which shortens no step.
+const VIEWED_SHORTENING_PER_RAD = 0.7;
+const CARRIED_SHORTENING_PER_RAD = 0.25;
 
 // An arm's own acceleration masks the amplitude, so its steps are scaled by the cadence.
 const TYPICAL_STRIDE_DURATION_MS = 1100;
@@ -30,7 +32,9 @@ export class StepLengthModel {
 
   /** Returns the step's length divided by the walker's typical step length. */
   addStep(cycle: CycleTiming, carryMode: CarryMode, turnDeg: number): number {
-    const turnFactor = Math.exp(-TURN_SHORTENING_PER_RAD * toRadians(Math.abs(turnDeg)));
+    const shorteningPerRad =
+      carryMode === 'viewed' ? VIEWED_SHORTENING_PER_RAD : CARRIED_SHORTENING_PER_RAD;
+    const turnFactor = Math.exp(-shorteningPerRad * toRadians(Math.abs(turnDeg)));
     const cadenceRatio = TYPICAL_STRIDE_DURATION_MS / cycle.strideDurationMs;
     if (carryMode === 'swinging') {
       return TYPICAL_SWINGING_LENGTH_FACTOR * Math.sqrt(cadenceRatio) * turnFactor;
