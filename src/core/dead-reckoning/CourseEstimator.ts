@@ -12,6 +12,7 @@ export interface CourseEstimate {
   readonly carryMode: CarryMode;
 }
 
+/** The part of the course error that persists over many steps. */
 const COURSE_ERROR_DEG: Record<CarryMode, number> = {
   viewed: 5,
   pocket: 15,
@@ -67,7 +68,7 @@ function isContradicted(courseOffsetDeg: number, gait: GaitStatistics, limitDeg:
 }
 
 /** A phone can also lie screen up in a bag, a pocket or a swinging hand. Its gait reveals that. */
-function allowsViewing(gait: GaitStatistics, headingOffsetDeg: number): boolean {
+function isViewingPlausible(gait: GaitStatistics, headingOffsetDeg: number): boolean {
   if (gait.getStepCount() < MINIMUM_OVERRIDE_STEP_COUNT) {
     return true;
   }
@@ -128,7 +129,7 @@ export class CourseEstimator {
     const headingDeg = computeHeadingDeg(cycle.deviceToEnu);
     // A thigh can tilt the screen up during one step of each stride.
     const isScreenUp = [cycle.deviceToEnu, cycle.strideDeviceToEnu].every(hasViewingTilt);
-    if (isScreenUp && allowsViewing(gait, headingDeg - yawDeg)) {
+    if (isScreenUp && isViewingPlausible(gait, headingDeg - yawDeg)) {
       return { courseDeg: headingDeg, errorDeg: COURSE_ERROR_DEG.viewed, carryMode: 'viewed' };
     }
     const { inheritedOffsetDeg } = this;

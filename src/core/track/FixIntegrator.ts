@@ -243,8 +243,8 @@ export class FixIntegrator {
     const anchorAccuracyM = this.trail.getPoint(this.state.anchorIndex).accuracyM;
     const excessM = this.trail.getLastPoint().accuracyM - Math.min(anchorAccuracyM, fix.accuracyM);
     const excessRatio = excessM / fix.accuracyM;
-    // The ± value of a step is about twice its typical error.
-    return excessM > 0 ? Math.min(1, Math.max(excessRatio, Math.sqrt(excessRatio / 2))) : 0;
+    // The ± value of a step includes constant errors. About a third of it varies between fixes.
+    return excessM > 0 ? Math.min(1, Math.max(excessRatio, Math.sqrt(excessRatio / 3))) : 0;
   }
 
   private correctTail(innovation: PlaneVector, tail: TrailTail, gain: number): void {
