@@ -23,6 +23,7 @@ import { createFakeBackgroundExecution } from './fakes/system/fakeBackgroundExec
 import { createFakeClipboard } from './fakes/system/fakeClipboard';
 import { createFakeHaptics } from './fakes/system/fakeHaptics';
 import { createFakeIncomingLinks } from './fakes/system/fakeIncomingLinks';
+import { createFakeIncomingRequests } from './fakes/system/fakeIncomingRequests';
 import { createFakeDeviceLocale, createFakeLayoutDirection } from './fakes/system/fakeLocale';
 import { createFakeNotifications } from './fakes/system/fakeNotifications';
 import { createFakePermissions } from './fakes/system/fakePermissions';
@@ -59,6 +60,7 @@ export function createFakeServices(simulator: Simulator): Services {
     haptics: createFakeHaptics(simulator),
     imageDecoder: createFakeImageDecoder(fileStorage),
     incomingLinks: createFakeIncomingLinks(simulator),
+    incomingRequests: createFakeIncomingRequests(simulator, fileStorage),
     layoutDirection: createFakeLayoutDirection(simulator),
     locationProvider: createFakeLocationProvider(simulator),
     mapRenderer: createFakeMapRenderer(simulator),

@@ -8,6 +8,7 @@ import { Atmosphere } from './Atmosphere';
 import { GnssReplay } from './gnss/GnssReplay';
 import { LocationReceiver } from './location/LocationReceiver';
 import { PhoneMotion } from './motion/PhoneMotion';
+import { OtherApps } from './OtherApps';
 import { loadRecording } from './replay/loadRecording';
 import { LogReplay } from './replay/LogReplay';
 import {
@@ -43,6 +44,7 @@ export class Simulator {
   readonly host: SimulatorHost;
   readonly locationReceiver: LocationReceiver;
   readonly motion: PhoneMotion;
+  readonly otherApps = new OtherApps(() => this.getMonotonicTimeMs());
   readonly replay = new LogReplay();
   readonly gnssReplay = new GnssReplay();
   readonly resources = new AppResources();
@@ -51,6 +53,7 @@ export class Simulator {
   /** The next file pickers return these, first to last, in place of asking the host. */
   readonly filesToPick: NamedFile[] = [];
   readonly sharedFiles: NamedFile[] = [];
+  readonly savedFiles: NamedFile[] = [];
   private readonly clock: SimulatedClock;
   private readonly events: SimulatorEvent[] = [];
   private readonly newEvents = createEventEmitter<SimulatorEvent>();

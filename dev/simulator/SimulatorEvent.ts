@@ -15,6 +15,7 @@ export type SimulatorEventType =
   | 'settingsOpened' // `app`, `location`, `nfc` or `wifi`.
   | 'watchHaptic' // The pattern.
   | 'watchOpened' // `app` or `storeListing`.
+  | 'savedFile' // The file name.
   | 'sharedFile' // The file name.
   | 'sharedText'; // The text.
 

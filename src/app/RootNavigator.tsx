@@ -13,6 +13,9 @@ import { AveragePointScreen } from '../features/gnss/point/AveragePointScreen';
 import { PrecisePositionFrame } from '../features/gnss/PrecisePositionFrame';
 import { PrecisePositionScreen } from '../features/gnss/PrecisePositionScreen';
 import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiverScreen';
+import { IncomingRequestHost } from '../features/incoming/IncomingRequestHost';
+import { MarkHereScreen } from '../features/incoming/MarkHereScreen';
+import { OpenFileScreen } from '../features/incoming/OpenFileScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { ScanInvitationScreen } from '../features/link/setup/ScanInvitationScreen';
 import { IncomingSignalHost } from '../features/link/signals/IncomingSignalHost';
@@ -40,7 +43,6 @@ import { CollectionsScreen } from '../features/targets/collections/CollectionsSc
 import { TargetDetailScreen } from '../features/targets/detail/TargetDetailScreen';
 import { TargetMapScreen } from '../features/targets/detail/TargetMap';
 import { EditTargetScreen } from '../features/targets/form/EditTargetScreen';
-import { useGeoLinkOpener, useGeoLinkReceiver } from '../features/targets/geoLinkHooks';
 import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScreen';
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
@@ -51,6 +53,7 @@ import { WatchScreen } from '../features/watch/WatchScreen';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
 import type { StackRoutes, TabRoutes } from '../ui/navigation/routes';
+import { ExportSheetHost } from '../ui/overlays/ExportSheetHost';
 import { useAppTheme } from '../ui/theme/AppTheme';
 import { TabBar } from './TabBar';
 
@@ -58,7 +61,6 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 function TabNavigator(): ReactElement {
-  useGeoLinkOpener();
   return (
     <>
       <Tabs.Navigator
@@ -82,7 +84,6 @@ export function RootNavigator(): ReactElement {
   const { colors, dark } = useAppTheme();
   const isMotionReduced = useReducedMotion();
   const hasCompletedOnboarding = useObservable(store.hasCompletedOnboarding);
-  useGeoLinkReceiver();
   return (
     <NavigationContainer
       direction={services.layoutDirection.isRightToLeft() ? 'rtl' : 'ltr'}
@@ -97,6 +98,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Tabs" component={TabNavigator} />
 
             <Stack.Screen name="Calibration" getComponent={() => CalibrationScreen} />
+            <Stack.Screen name="MarkHere" getComponent={() => MarkHereScreen} />
             <Stack.Screen name="Navigate" getComponent={() => NavigateScreen} />
 
             <Stack.Screen name="AddTarget" getComponent={() => AddTargetScreen} />
@@ -140,8 +142,15 @@ export function RootNavigator(): ReactElement {
         ) : (
           <Stack.Screen name="Onboarding" getComponent={() => OnboardingScreen} />
         )}
+        <Stack.Screen
+          name="OpenFile"
+          getComponent={() => OpenFileScreen}
+          options={{ animation: 'none' }}
+        />
         <Stack.Screen name="RestoreBackup" getComponent={() => RestoreBackupScreen} />
       </Stack.Navigator>
+      <ExportSheetHost />
+      <IncomingRequestHost />
       <IncomingSignalHost />
     </NavigationContainer>
   );

@@ -58,6 +58,7 @@ import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
 import { nativeBarometer } from './specs/NativeBarometer';
 import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeFileRange } from './specs/NativeFileRangeAndroid';
+import { nativeIncomingRequests } from './specs/NativeIncomingRequests';
 import { nativeLocation } from './specs/NativeLocation';
 import { nativeMonotonicClock } from './specs/NativeMonotonicClock';
 import { nativeMotionSensors } from './specs/NativeMotionSensors';
@@ -81,6 +82,7 @@ import { createBackgroundExecution } from './system/createBackgroundExecution';
 import { createClipboard } from './system/createClipboard';
 import { createHaptics } from './system/createHaptics';
 import { createIncomingLinks } from './system/createIncomingLinks';
+import { createIncomingRequests } from './system/createIncomingRequests';
 import { createIosPermissions } from './system/createIosPermissions';
 import { createNotifications } from './system/createNotifications';
 import { createDeviceLocale, createLayoutDirection } from './system/locale';
@@ -146,6 +148,13 @@ export function createNativeServices(): Services {
       decodeWithSkia,
     ),
     incomingLinks: createIncomingLinks(Linking),
+    incomingRequests: createIncomingRequests({
+      nativeModule: nativeIncomingRequests,
+      fileSystem,
+      dataDirectory,
+      permissions,
+      platform,
+    }),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
     mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
@@ -160,7 +169,7 @@ export function createNativeServices(): Services {
     screenReader: createScreenReader(AccessibilityInfo),
     screenWakeLock: createScreenWakeLock(keepAwake),
     secretStorage: createSecretStorage(keychain),
-    shareSheet: createShareSheet(Share, fileStorage),
+    shareSheet: createShareSheet(Share, fileStorage, platform),
     tcpClient: createTcpClient(nativeTcpSockets, base64),
     tcpServer: createTcpServer(nativeTcpSockets, base64),
     ticker: createTicker(nativeTicker),

@@ -14,6 +14,7 @@ import {
   createDestinationRegistry,
   type DestinationRegistry,
 } from './destinations/DestinationRegistry';
+import type { ExportedFile } from './exportFile';
 import { Feedback } from './Feedback';
 import { observeLocalization } from './localization';
 import {
@@ -53,6 +54,8 @@ export interface Runtime extends SensorFusion {
   readonly localization: Observable<Localization>;
   readonly destinations: DestinationRegistry;
   readonly feedback: Feedback;
+  /** The file that the user is offered to save or share; see `exportFile`. */
+  readonly pendingExport: MutableObservable<ExportedFile | null>;
   readonly permissions: PermissionTracker;
   readonly photos: PhotoStorage;
   readonly isForeground: Observable<boolean>;
@@ -94,6 +97,7 @@ export function createSharedRuntime(services: Services): Runtime {
     localization,
     destinations: createDestinationRegistry(localization),
     feedback: new Feedback(services, store, localization),
+    pendingExport: createObservable<ExportedFile | null>(null),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),
     isForeground,

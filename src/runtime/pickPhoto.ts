@@ -14,23 +14,32 @@ export type PhotoPickResult =
   | { readonly status: 'picked'; readonly photo: PickedPhoto }
   | { readonly status: 'cancelled' | 'too_large' | 'unsupported_format' };
 
-export async function pickPhoto({
-  filePicker,
-  fileStorage,
-  permissions,
-}: Pick<Services, 'filePicker' | 'fileStorage' | 'permissions'>): Promise<PhotoPickResult> {
-  const result = await filePicker.pickPhoto(MAXIMUM_PHOTO_BYTE_COUNT);
-  if (result.status !== 'picked') {
-    return result;
-  }
-  const { path } = result.file;
+/** Resolves to null when the file at `path` is not an image. */
+export async function readPhoto(
+  { fileStorage, permissions }: Pick<Services, 'fileStorage' | 'permissions'>,
+  path: string,
+): Promise<PickedPhoto | null> {
   const metadata = readPhotoMetadata(await fileStorage.readBytes(path));
   if (metadata === null) {
-    await fileStorage.deletePath(path);
-    return { status: 'unsupported_format' };
+    return null;
   }
   const isLocationRedacted =
     metadata.location === null &&
     (await permissions.checkPermission('photoLocation')) !== 'granted';
-  return { status: 'picked', photo: { ...metadata, path, isLocationRedacted } };
+  return { ...metadata, path, isLocationRedacted };
+}
+
+export async function pickPhoto(
+  services: Pick<Services, 'filePicker' | 'fileStorage' | 'permissions'>,
+): Promise<PhotoPickResult> {
+  const result = await services.filePicker.pickPhoto(MAXIMUM_PHOTO_BYTE_COUNT);
+  if (result.status !== 'picked') {
+    return result;
+  }
+  const photo = await readPhoto(services, result.file.path);
+  if (photo === null) {
+    await services.fileStorage.deletePath(result.file.path);
+    return { status: 'unsupported_format' };
+  }
+  return { status: 'picked', photo };
 }

@@ -18,6 +18,7 @@ import type { FileStorage } from './storage/FileStorage';
 import type { SecretStorage } from './storage/SecretStorage';
 import type { Clipboard } from './system/Clipboard';
 import type { Haptics } from './system/Haptics';
+import type { IncomingRequests } from './system/IncomingRequests';
 import type { AppLifecycle, BackgroundExecution, IncomingLinks } from './system/lifecycle';
 import type { DeviceLocale, LayoutDirection } from './system/locale';
 import type { Notifications } from './system/Notifications';
@@ -47,6 +48,7 @@ export interface Services {
   readonly haptics: Haptics;
   readonly imageDecoder: ImageDecoder;
   readonly incomingLinks: IncomingLinks;
+  readonly incomingRequests: IncomingRequests;
   readonly layoutDirection: LayoutDirection;
   readonly locationProvider: LocationProvider;
   readonly mapRenderer: MapRenderer;

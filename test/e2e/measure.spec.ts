@@ -70,7 +70,7 @@ test('shares a length with its photo', async ({ openApp }) => {
 
   await pressButton(phone, 'Share');
 
-  expect((await phone.takeSharedFile()).name).toMatch(/\.jpeg$/);
+  expect((await phone.shareExport()).name).toMatch(/\.jpeg$/);
   expect(await phone.simulator.getEventDetails('sharedText')).toEqual([
     expect.stringContaining('2.00'),
   ]);
@@ -135,6 +135,6 @@ test('the CSV export has the new name of a renamed measurement', async ({ openAp
 
   await pressButton(phone, 'Export all as CSV');
 
-  const csvText = new TextDecoder().decode((await phone.takeSharedFile()).bytes);
+  const csvText = new TextDecoder().decode((await phone.shareExport()).bytes);
   expect(csvText).toContain('"Hall, north",area,2.8,m2,6.8,2 1.4 2 1.4');
 });

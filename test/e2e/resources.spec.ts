@@ -10,6 +10,7 @@ const PASSIVE_RESOURCES = [
   'database',
   'fileStorage',
   'incomingLinks',
+  'incomingRequests',
   'watchConnection',
   'watchMessages',
 ];

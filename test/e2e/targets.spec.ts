@@ -249,7 +249,7 @@ test('reads back the QR picture that it shared', async ({ openApp, page }) => {
   await page.getByRole('button', { name: 'Eiffel Tower' }).click();
   await pressButton(phone, 'targets.share.action');
   await pressButton(phone, 'targets.share.picture');
-  await phone.queueFileToPick(await phone.takeSharedFile());
+  await phone.queueFileToPick(await phone.shareExport());
   await pressButton(phone, 'common.actions.back');
 
   await openAddTarget(phone, 'qr');

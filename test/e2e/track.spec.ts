@@ -172,9 +172,28 @@ test('deletes a saved track after a confirmation', async ({ openApp }) => {
 test('exports a saved track as GPX', async ({ openApp }) => {
   const phone = await openSampleTrack(openApp);
   await selectMenuItem(phone, 'Export as GPX');
-  const { name, bytes } = await phone.takeSharedFile();
+  const { name, bytes } = await phone.shareExport();
   expect(name).toBe('Market hall.gpx');
   expect(new TextDecoder().decode(bytes).match(/<trkpt /g)).toHaveLength(641);
+});
+
+test('saves an export to the phone', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  await selectMenuItem(phone, 'Export as GPX');
+  await pressButton(phone, 'common.export.save');
+  await expect(phone.page.getByText('File saved')).toBeVisible();
+  expect(await phone.simulator.getEventDetails('savedFile')).toEqual(['Market hall.gpx']);
+});
+
+test('opens a route that another app sends for the second time', async ({ openApp }) => {
+  const phone = await openApp();
+  const file = { name: 'quay.gpx', bytes: new TextEncoder().encode(ROUTE_GPX) };
+  await phone.sendFile(file);
+  await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
+  await pressButton(phone, 'common.actions.back');
+  await phone.sendFile(file);
+  await pressButton(phone, 'targets.import.openRoute');
+  await expect(phone.page.getByRole('heading', { name: 'Quay' })).toBeVisible();
 });
 
 test('follows an imported route', async ({ openApp }) => {
@@ -184,7 +203,6 @@ test('follows an imported route', async ({ openApp }) => {
   await pressButton(phone, 'track.history.import');
   await pressButton(phone, 'targets.import.choose');
   await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
-  await phone.page.getByRole('button', { name: 'Quay' }).click();
   const guidance = await startGuidance(phone, 'track.actions.follow');
   await expect(guidance).toHaveAccessibleName('Straight ahead. 111 metres to End');
 });

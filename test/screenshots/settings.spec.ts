@@ -88,7 +88,7 @@ test('backup and restore', async ({ openApp, captureScreen }) => {
   await captureScreen('export-disk-full');
   await simulator.setState({ isDiskFull: false });
   await pressButton(phone, 'backup.save.confirm');
-  const file = await phone.takeSharedFile();
+  const file = await phone.shareExport();
   await captureScreen('export-shared');
   await pressButton(phone, 'common.actions.done');
 
@@ -110,16 +110,18 @@ test('backup and restore', async ({ openApp, captureScreen }) => {
 });
 
 test('unfinished export', async ({ openApp, captureScreen }) => {
-  const phone = await openApp({ sampleData: ['targets'] });
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { shareOutcome: 'unknown' },
+  });
   await reduceKeyDerivationCost(phone);
-  // The export stops before its third chunk until `resumeExport`, and the share sheet is dismissed.
-  await phone.evaluate(async ({ runtime, services: { fileStorage, shareSheet } }) => {
+  // The export stops before its third chunk until `resumeExport`.
+  await phone.evaluate(async ({ runtime, services: { fileStorage } }) => {
     await fileStorage.writeBytes('photos/large.jpg', new Uint8Array(2e6));
     runtime.store.targets.updateEntity('hotel', { photoUri: 'photos/large.jpg' });
     const pause = new Promise((resolve) => (window.resumeExport = resolve));
     let chunkCount = 0;
     fileStorage.appendBytes = async () => (++chunkCount === 3 ? pause : undefined);
-    shareSheet.shareFile = async () => false;
   });
   await openSettings(phone);
   await openSettingsRow(phone, 'backup.save.title');
@@ -129,4 +131,9 @@ test('unfinished export', async ({ openApp, captureScreen }) => {
   await captureScreen('export-progress');
   await phone.evaluate(() => window.resumeExport());
   await captureScreen('export-not-shared');
+  await phone.shareExport();
+  await captureScreen('export-unconfirmed');
+  await pressButton(phone, 'backup.save.wasNotSent');
+  await pressButton(phone, 'common.export.save');
+  await captureScreen('export-saved');
 });

@@ -15,12 +15,19 @@ const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-/** Renders the whole app on a simulated phone. Query it with Testing Library's `screen`. */
-export async function renderApp(setup: AppSetup = {}) {
+/**
+ * Renders the whole app on a simulated phone. Query it with Testing Library's `screen`.
+ * `prepareSimulator` runs before the app starts.
+ */
+export async function renderApp(
+  setup: AppSetup = {},
+  prepareSimulator?: (simulator: Simulator) => void,
+) {
   const simulator = new Simulator({
     state: createInitialState(setup),
     unixTimeMs: setup.unixTimeMs,
   });
+  prepareSimulator?.(simulator);
   const runtime = createRuntime(createFakeServices(simulator));
   await applyAppSetup(runtime, setup);
   const onRender = jest.fn();

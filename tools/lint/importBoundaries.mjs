@@ -31,6 +31,7 @@ const FEATURE_DEPENDENCIES = {
   'camera-overlay': ['sky'],
   compass: ['track'],
   'map-screen': ['compass', 'map', 'targets', 'track'],
+  incoming: ['compass', 'map', 'track'],
   tools: ['link'],
   settings: ['backup', 'gnss', 'link', 'map', 'sky', 'track', 'watch'],
 };

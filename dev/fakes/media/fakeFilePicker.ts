@@ -25,5 +25,21 @@ export function createFakeFilePicker(simulator: Simulator, fileStorage: FileStor
   return {
     pickFile: (maximumByteCount) => pickFile(ANY_TYPE, maximumByteCount),
     pickPhoto: (maximumByteCount) => pickFile(PHOTO_TYPES, maximumByteCount),
+
+    async saveFile(path, mimeType) {
+      const { cancelsSaving, isDiskFull } = simulator.getState();
+      if (cancelsSaving) {
+        return false;
+      }
+      if (isDiskFull) {
+        throw new Error(`ENOSPC: no space left on device, copy '${path}'`);
+      }
+      const name = path.slice(path.lastIndexOf('/') + 1);
+      const file = { name, bytes: await fileStorage.readBytes(path) };
+      simulator.savedFiles.push(file);
+      simulator.recordEvent('savedFile', name);
+      simulator.host.exportFile(file, mimeType);
+      return true;
+    },
   };
 }

@@ -7,6 +7,10 @@ export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStor
     shareText: async (text) => simulator.recordEvent('sharedText', text),
 
     async shareFile(path, mimeType, caption) {
+      const { shareOutcome } = simulator.getState();
+      if (shareOutcome === 'cancelled') {
+        return shareOutcome;
+      }
       const name = path.slice(path.lastIndexOf('/') + 1);
       const file = { name, bytes: await fileStorage.readBytes(path) };
       simulator.sharedFiles.push(file);
@@ -15,7 +19,7 @@ export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStor
         simulator.recordEvent('sharedText', caption);
       }
       simulator.host.exportFile(file, mimeType);
-      return true;
+      return shareOutcome;
     },
   };
 }

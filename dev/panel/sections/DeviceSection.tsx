@@ -5,6 +5,7 @@ import { Card } from '../controls/Card';
 import { Field } from '../controls/Field';
 import { Segments } from '../controls/Segments';
 import { StateSwitch } from '../controls/StateSwitch';
+import { OtherAppsCards } from './OtherAppsCards';
 
 export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
   const state = simulator.getState();
@@ -61,12 +62,8 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
           value={state.clipboardText}
           onCommit={(clipboardText) => simulator.setState({ clipboardText })}
         />
-        <Field
-          label="Open a geo: link"
-          value={state.incomingLink ?? ''}
-          onCommit={(incomingLink) => simulator.setState({ incomingLink })}
-        />
       </Card>
+      <OtherAppsCards simulator={simulator} />
       <Card title="Storage faults">
         <StateSwitch simulator={simulator} stateKey="isDiskFull" label="Disk full" />
         <StateSwitch

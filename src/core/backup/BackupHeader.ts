@@ -90,9 +90,13 @@ function readParameter(bytes: Uint8Array, name: keyof typeof PARAMETER_RANGES): 
   return value;
 }
 
+export function hasBackupSignature(bytes: Uint8Array): boolean {
+  return equalBytes(bytes.subarray(0, MAGIC_BYTES.length), MAGIC_BYTES);
+}
+
 /** `bytes` is the start of a file. Throws `BackupError` unless it is a supported header. */
 export function decodeHeader(bytes: Uint8Array): BackupHeader {
-  if (!equalBytes(bytes.subarray(0, MAGIC_BYTES.length), MAGIC_BYTES)) {
+  if (!hasBackupSignature(bytes)) {
     throw new BackupError('unsupported_format', 'The file does not start with the magic bytes');
   }
   if (bytes.length < HEADER_BYTE_COUNT) {

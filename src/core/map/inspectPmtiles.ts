@@ -59,6 +59,11 @@ function findSignatureError(headerBytes: Uint8Array): PmtilesError | null {
   return headerBytes[MAGIC_NUMBER.length] === SUPPORTED_VERSION ? null : 'unsupported_version';
 }
 
+/** Also true for the versions that `inspectPmtiles` refuses. */
+export function hasPmtilesSignature(headerBytes: Uint8Array): boolean {
+  return findSignatureError(headerBytes) !== 'unsupported_format';
+}
+
 function findHeaderError(header: Header, byteCount: number): PmtilesError | null {
   const expectedByteCount = Math.max(
     header.rootDirectoryOffset + header.rootDirectoryLength,

@@ -35,6 +35,13 @@ const NEGATIVE_ALTITUDE_REFERENCES: readonly unknown[] = [1, 3];
 /** The block types that can hold a position. */
 const ERASED_BLOCK_TYPES = ['exif', 'xmp'];
 
+/** JPEG, PNG, WebP, and the ISO media container of HEIC. */
+const PHOTO_SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF[^]{4}WEBP|[^]{4}ftyp)/;
+
+export function hasPhotoSignature(headerBytes: Uint8Array): boolean {
+  return PHOTO_SIGNATURE.test(String.fromCharCode(...headerBytes));
+}
+
 /** NaN unless `rational` is a numerator and a denominator, and also for 0/0. */
 function convertRational(rational: unknown): number {
   return Array.isArray(rational) ? rational[0] / rational[1] : NaN;

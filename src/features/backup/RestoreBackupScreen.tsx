@@ -7,6 +7,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
+import { useRouteFile } from '../../ui/navigation/useRouteFile';
 import { describeRestoreFailure, getFailureDetails } from './model/BackupFailure';
 import { RestoreSession, type RestoreState } from './model/RestoreSession';
 import { RestorePreview } from './RestorePreview';
@@ -78,6 +79,7 @@ export function RestoreBackupScreen(): ReactElement {
   const [session] = useState(() => new RestoreSession(runtime));
   const state = useObservable(session.state);
   useEffect(() => () => void session.closeSession(), [session]);
+  useRouteFile((file) => session.openFile(file));
   useNavigationLock(state.status === 'restoring');
 
   if (state.status === 'locked') {

@@ -22,16 +22,45 @@ function ExportStatus({ session }: { readonly session: ExportSession }): ReactEl
           tone="warning"
           title={t('backup.save.writtenTitle')}
           message={t('backup.save.writtenMessage')}
-          primaryAction={{ label: t('backup.save.share'), onPress: () => session.shareBackup() }}
+          footnote={state.file.name}
+          secondaryAction={{
+            icon: 'tray-arrow-down',
+            label: t('common.export.save'),
+            onPress: () => session.deliverBackup('save'),
+          }}
+          primaryAction={{
+            icon: 'share-variant',
+            label: t('common.export.share'),
+            onPress: () => session.deliverBackup('share'),
+          }}
         />
       );
-    case 'shared':
+    case 'unconfirmed':
+      return (
+        <OutcomeView
+          icon="help"
+          tone="neutral"
+          title={t('backup.save.unconfirmedTitle')}
+          message={t('backup.save.unconfirmedMessage')}
+          footnote={state.file.name}
+          secondaryAction={{
+            label: t('backup.save.wasNotSent'),
+            onPress: () => session.resolveDelivery(false),
+          }}
+          primaryAction={{
+            label: t('backup.save.wasSent'),
+            onPress: () => session.resolveDelivery(true),
+          }}
+        />
+      );
+    case 'sent':
+    case 'saved':
       return (
         <OutcomeView
           icon="check"
           tone="primary"
-          title={t('backup.save.sharedTitle')}
-          message={t('backup.save.sharedMessage')}
+          title={t(`backup.save.${state.status}Title`)}
+          message={t(`backup.save.${state.status}Message`)}
           footnote={state.file.name}
           primaryAction={{ label: t('common.actions.done'), onPress: navigation.goBack }}
         />
@@ -54,6 +83,7 @@ export function SaveBackupScreen(): ReactElement {
   const [session] = useState(() => new ExportSession({ ...runtime, track }));
   const form = usePassphraseForm();
   const state = useObservable(session.state);
+  const isDelivered = state.status === 'sent' || state.status === 'saved';
   useEffect(() => () => session.cancelExport(), [session]);
   return (
     <>
@@ -68,7 +98,7 @@ export function SaveBackupScreen(): ReactElement {
           <ExportStatus session={session} />
         </StatusScreen>
       )}
-      <DiscardGuard hasUnsavedInput={form.values.passphrase !== '' && state.status !== 'shared'} />
+      <DiscardGuard hasUnsavedInput={form.values.passphrase !== '' && !isDelivered} />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { ar as common } from './common/ar';
 import { ar as compass } from './compass/ar';
 import { ar as gnss } from './gnss/ar';
 import { ar as guidance } from './guidance/ar';
+import { ar as incoming } from './incoming/ar';
 import { ar as link } from './link/ar';
 import { ar as map } from './map/ar';
 import { ar as measure } from './measure/ar';
@@ -29,6 +30,7 @@ export const ar = {
   compass,
   gnss,
   guidance,
+  incoming,
   link,
   map,
   measure,

@@ -5,6 +5,7 @@ import { en as common } from './common/en';
 import { en as compass } from './compass/en';
 import { en as gnss } from './gnss/en';
 import { en as guidance } from './guidance/en';
+import { en as incoming } from './incoming/en';
 import { en as link } from './link/en';
 import { en as map } from './map/en';
 import { en as measure } from './measure/en';
@@ -29,6 +30,7 @@ export const en = {
   compass,
   gnss,
   guidance,
+  incoming,
   link,
   map,
   measure,

@@ -5,6 +5,7 @@ import { es as common } from './common/es';
 import { es as compass } from './compass/es';
 import { es as gnss } from './gnss/es';
 import { es as guidance } from './guidance/es';
+import { es as incoming } from './incoming/es';
 import { es as link } from './link/es';
 import { es as map } from './map/es';
 import { es as measure } from './measure/es';
@@ -29,6 +30,7 @@ export const es = {
   compass,
   gnss,
   guidance,
+  incoming,
   link,
   map,
   measure,

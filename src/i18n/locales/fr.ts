@@ -5,6 +5,7 @@ import { fr as common } from './common/fr';
 import { fr as compass } from './compass/fr';
 import { fr as gnss } from './gnss/fr';
 import { fr as guidance } from './guidance/fr';
+import { fr as incoming } from './incoming/fr';
 import { fr as link } from './link/fr';
 import { fr as map } from './map/fr';
 import { fr as measure } from './measure/fr';
@@ -29,6 +30,7 @@ export const fr = {
   compass,
   gnss,
   guidance,
+  incoming,
   link,
   map,
   measure,

@@ -8,6 +8,7 @@ function createFixture(platform, document = { name: 'Favourites.gpx', size: FILE
       errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },
       isErrorWithCode: (error) => 'code' in error,
       pick: jest.fn(async () => [document]),
+      saveDocuments: jest.fn(async () => [{ uri: 'content://downloads/1', error: null }]),
       keepLocalCopy: jest.fn(async () => [
         { status: 'success', localUri: 'file:///cache/copy/document' },
       ]),
@@ -99,4 +100,29 @@ test('reports a dismissed iOS photo picker as cancelled', async () => {
   expect(await createFixture('ios').picker.pickPhoto(FILE_BYTE_COUNT)).toEqual({
     status: 'cancelled',
   });
+});
+
+test('saves a copy of a file under its own name', async () => {
+  const { documentPicker, picker } = createFixture('android');
+  await picker.saveFile('temporary/My trip.csv', 'text/csv');
+  expect(documentPicker.saveDocuments).toHaveBeenCalledWith({
+    sourceUris: ['file:///cache/temporary/My%20trip.csv'],
+    fileName: 'My trip.csv',
+    mimeType: 'text/csv',
+    copy: true,
+  });
+});
+
+test('resolves to false when the user cancels the save dialog', async () => {
+  const { documentPicker, picker } = createFixture('android');
+  documentPicker.saveDocuments.mockRejectedValue({ code: 'OPERATION_CANCELED' });
+  expect(await picker.saveFile('temporary/a.csv', 'text/csv')).toBe(false);
+});
+
+test('rejects a save whose response has an error', async () => {
+  const { documentPicker, picker } = createFixture('android');
+  documentPicker.saveDocuments.mockResolvedValue([{ error: 'No data was copied' }]);
+  await expect(picker.saveFile('temporary/a.csv', 'text/csv')).rejects.toThrow(
+    'No data was copied',
+  );
 });

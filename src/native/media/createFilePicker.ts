@@ -9,7 +9,7 @@ import { TEMPORARY_DIRECTORY } from '../../services/storage/FileStorage';
 import type { Permissions } from '../../services/system/Permissions';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { DataDirectory } from '../storage/createDataDirectory';
-import { convertUriToPath, getParentPath } from '../storage/filePaths';
+import { convertPathToUri, convertUriToPath, getParentPath } from '../storage/filePaths';
 
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif', 'image/png'];
 const FILE_ID_BYTE_COUNT = 8;
@@ -24,7 +24,7 @@ const ORIGINAL_PHOTO_OPTIONS: ImagePicker.ImageLibraryOptions = {
 interface FilePickerDependencies {
   readonly documentPicker: Pick<
     typeof DocumentPicker,
-    'errorCodes' | 'isErrorWithCode' | 'keepLocalCopy' | 'pick'
+    'errorCodes' | 'isErrorWithCode' | 'keepLocalCopy' | 'pick' | 'saveDocuments'
   >;
   readonly imagePicker: Pick<typeof ImagePicker, 'launchImageLibrary'>;
   readonly fileSystem: Pick<typeof FileSystem, 'mkdir' | 'moveFile' | 'stat' | 'unlink'>;
@@ -67,17 +67,10 @@ export function createFilePicker({
     return { status: 'picked', file: { name, path, byteCount } };
   }
 
-  /** Resolves to null when the user cancels. `mimeTypes` applies to Android only. */
-  async function selectDocument(
-    mimeTypes?: string[],
-  ): Promise<DocumentPicker.DocumentPickerResponse | null> {
+  /** Resolves to null when the user cancels the dialog. */
+  async function awaitDialog<Result>(dialogResult: Promise<Result>): Promise<Result | null> {
     try {
-      // On Android `open` is ACTION_OPEN_DOCUMENT; `import` is GET_CONTENT, which zeroes GPS tags.
-      // On iOS `keepLocalCopy` moves its source, which must therefore be the copy made by `import`.
-      const options: DocumentPicker.DocumentPickerOptions =
-        platform === 'android' ? { mode: 'open', type: mimeTypes } : { mode: 'import' };
-      const [document] = await documentPicker.pick(options);
-      return document;
+      return await dialogResult;
     } catch (error) {
       if (
         documentPicker.isErrorWithCode(error) &&
@@ -87,6 +80,18 @@ export function createFilePicker({
       }
       throw error;
     }
+  }
+
+  /** Resolves to null when the user cancels. `mimeTypes` applies to Android only. */
+  async function selectDocument(
+    mimeTypes?: string[],
+  ): Promise<DocumentPicker.DocumentPickerResponse | null> {
+    // On Android `open` is ACTION_OPEN_DOCUMENT; `import` is GET_CONTENT, which zeroes GPS tags.
+    // On iOS `keepLocalCopy` moves its source, which must therefore be the copy made by `import`.
+    const options: DocumentPicker.DocumentPickerOptions =
+      platform === 'android' ? { mode: 'open', type: mimeTypes } : { mode: 'import' };
+    const documents = await awaitDialog(documentPicker.pick(options));
+    return documents?.[0] ?? null;
   }
 
   async function pickDocument(maximumByteCount: number, mimeTypes?: string[]): Promise<PickResult> {
@@ -135,7 +140,24 @@ export function createFilePicker({
     return importCopy(convertUriToPath(photo.uri), photo.fileName ?? '', maximumByteCount);
   }
 
+  async function saveFile(path: string, mimeType: string): Promise<boolean> {
+    const documents = await awaitDialog(
+      documentPicker.saveDocuments({
+        sourceUris: [convertPathToUri(dataDirectory.resolvePath(path))],
+        fileName: path.slice(path.lastIndexOf('/') + 1),
+        mimeType,
+        // By default iOS moves the file, which could then not be saved or shared again.
+        copy: true,
+      }),
+    );
+    if (documents?.[0].error) {
+      throw new Error(`Saving "${path}" failed: ${documents[0].error}`);
+    }
+    return documents !== null;
+  }
+
   return {
+    saveFile,
     pickFile: (maximumByteCount) => pickDocument(maximumByteCount),
     pickPhoto: platform === 'android' ? pickAndroidPhoto : pickIosPhoto,
   };

@@ -18,10 +18,15 @@ test('passes the caption of a file as the message', async () => {
   expect(open).toHaveBeenCalledWith(expect.objectContaining({ message: '2 m' }));
 });
 
-test('resolves to false when the user dismisses the sheet', async () => {
-  const open = jest.fn().mockResolvedValue({ success: false, dismissedAction: true });
-  const shareSheet = createShareSheet({ open }, fileStorage);
-  expect(await shareSheet.shareFile('temporary/code.png', 'image/png')).toBe(false);
+test.each([
+  ['ios', true, 'sent'],
+  ['ios', false, 'cancelled'],
+  ['android', true, 'sent'],
+  ['android', false, 'unknown'],
+])('on %s, reports a success of %s as %s', async (platform, success, expected) => {
+  const open = jest.fn().mockResolvedValue({ success });
+  const shareSheet = createShareSheet({ open }, fileStorage, platform);
+  expect(await shareSheet.shareFile('temporary/code.png', 'image/png')).toBe(expected);
 });
 
 test('rejects a file outside the temporary directory', async () => {

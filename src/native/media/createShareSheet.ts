@@ -2,10 +2,12 @@ import type Share from 'react-native-share';
 
 import type { ShareSheet } from '../../services/media/fileExchange';
 import { type FileStorage, TEMPORARY_DIRECTORY } from '../../services/storage/FileStorage';
+import type { PhonePlatform } from '../PhonePlatform';
 
 export function createShareSheet(
   library: Pick<typeof Share, 'open'>,
   fileStorage: Pick<FileStorage, 'getUri'>,
+  platform: PhonePlatform,
 ): ShareSheet {
   return {
     shareText: async (text) => {
@@ -24,7 +26,11 @@ export function createShareSheet(
         ...(caption !== undefined && { message: caption }),
         failOnCancel: false,
       });
-      return success;
+      if (success) {
+        return 'sent';
+      }
+      // On Android, `success` is the recipient's activity result, which most apps never set.
+      return platform === 'android' ? 'unknown' : 'cancelled';
     },
   };
 }

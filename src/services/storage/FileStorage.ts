@@ -1,5 +1,7 @@
 /** Holds picked files and files to share. The runtime empties it at each launch. */
 export const TEMPORARY_DIRECTORY = 'temporary';
+/** Holds the files that other apps sent during onboarding, until it ends. */
+export const DEFERRED_DIRECTORY = 'deferred';
 
 export interface ByteRange {
   readonly offset: number;

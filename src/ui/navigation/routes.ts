@@ -5,7 +5,13 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { MapCamera } from '../../core/map/viewport';
+import type { PickedPhoto } from '../../runtime/pickPhoto';
+import type { PickedFile } from '../../services/media/fileExchange';
+import type { IncomingFile } from '../../services/system/IncomingRequests';
 import type { MapDownload } from '../../store/offlineMaps';
+
+/** `file` comes from another app. Without it, the user picks one. */
+type ImportParams = { file: PickedFile } | undefined;
 
 export type TabRoutes = {
   Compass: undefined;
@@ -19,14 +25,19 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 
+  /** Also available during onboarding, which defers most files. */
+  OpenFile: IncomingFile | { deferredPath: string };
+  /** `requestTimestampMs` is the monotonic time of the quick action. */
+  MarkHere: { requestTimestampMs: number };
+
   Calibration: undefined;
   Navigate: { destinationId: string };
 
   /** `text` is any location text, such as a `geo:` link. */
-  AddTarget: { tab?: 'library'; text?: string } | undefined;
+  AddTarget: { tab?: 'library'; text?: string; photo?: PickedPhoto } | undefined;
   Collections: undefined;
   EditTarget: { targetId: string };
-  ImportTargets: undefined;
+  ImportTargets: ImportParams;
   TargetDetail: { targetId: string };
   TargetMap: { targetId: string };
 
@@ -49,7 +60,7 @@ export type StackRoutes = {
   DownloadMap:
     | { camera?: MapCamera; preset?: Pick<MapDownload, 'name' | 'area' | 'replacedMapId'> }
     | undefined;
-  OfflineMaps: undefined;
+  OfflineMaps: ImportParams;
   Measure: undefined;
   MeasurementDetail: { measurementId: string };
   MeasurementHistory: undefined;
@@ -62,7 +73,7 @@ export type StackRoutes = {
   Settings: undefined;
   SaveBackup: undefined;
   /** Also available during onboarding. */
-  RestoreBackup: undefined;
+  RestoreBackup: ImportParams;
   About: undefined;
   Licenses: undefined;
   Watch: undefined;

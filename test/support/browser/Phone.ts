@@ -60,12 +60,26 @@ export class Phone {
     });
   }
 
+  /** Opens `file` in the app, as a mail or chat app does. */
+  async sendFile({ name, bytes }: NamedFile): Promise<void> {
+    await this.evaluate(({ simulator }, file) => simulator.otherApps.sendFile(file), {
+      name,
+      bytes: new Uint8Array(bytes),
+    });
+  }
+
   /** Waits until the app has shared a file that this method has not returned yet. */
   async takeSharedFile(): Promise<NamedFile> {
     const file = await this.page.waitForFunction(() =>
       window.preview?.simulator.sharedFiles.shift(),
     );
     return (await file.jsonValue()) as NamedFile;
+  }
+
+  /** Chooses to share the export that the app offers, and returns the shared file. */
+  async shareExport(): Promise<NamedFile> {
+    await this.page.getByRole('button', { name: this.t('common.export.share') }).click();
+    return this.takeSharedFile();
   }
 
   private callSimulator(methodName: string, args: unknown[]): Promise<unknown> {

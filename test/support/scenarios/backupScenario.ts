@@ -83,7 +83,8 @@ export async function startRecordingPhone() {
 export async function exportBackup({ runtime, simulator }, passphrase = PASSPHRASE) {
   const session = new ExportSession(runtime);
   await session.exportBackup(passphrase);
-  if (session.state.getValue().status !== 'shared') {
+  await session.deliverBackup('share');
+  if (session.state.getValue().status !== 'sent') {
     throw new Error(`The export ended as ${JSON.stringify(session.state.getValue())}`);
   }
   return simulator.sharedFiles.pop();

@@ -51,7 +51,7 @@ export async function saveBackup(phone: Phone) {
   await openSettings(phone);
   await openSettingsRow(phone, 'backup.save.title');
   await submitExportForm(phone);
-  const file = await phone.takeSharedFile();
+  const file = await phone.shareExport();
   await pressButton(phone, 'common.actions.done');
   return file;
 }

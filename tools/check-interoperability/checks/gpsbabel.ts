@@ -7,11 +7,13 @@ import { formatGpx } from '../../../src/core/geo-files/formatGpx';
 import type { GeoFile, GeoTrack } from '../../../src/core/geo-files/GeoFile';
 import { parseGeoFile } from '../../../src/core/geo-files/parseGeoFile';
 import { type Language, LANGUAGES } from '../../../src/core/locale/Language';
+import { createObservable } from '../../../src/core/state/Observable';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 import {
   exportTargets,
   type TargetExport,
 } from '../../../src/features/targets/model/exportTargets';
+import type { ExportedFile } from '../../../src/runtime/exportFile';
 import { createAppStore } from '../../../src/store/AppStore';
 import { addCollection } from '../../../src/store/collections';
 import { addTarget } from '../../../src/store/targets';
@@ -52,7 +54,7 @@ function convertFile(
   return completeWork(parseGeoFile(execFileSync('gpsbabel', programArguments, { input })));
 }
 
-/** The bytes that the share sheet receives from an app that is set to `language`. */
+/** The bytes that an app exports when it is set to `language`. */
 async function exportPlaces(
   places: typeof PLACES,
   language: Language,
@@ -65,8 +67,12 @@ async function exportPlaces(
   const targets = places.map((place) =>
     addTarget(store, { ...place, collectionId, source: 'coords' }),
   );
-  await exportTargets({ services, store }, { name: COLLECTION_NAME, targets, format });
-  return simulator.sharedFiles[0].bytes;
+  const pendingExport = createObservable<ExportedFile | null>(null);
+  await exportTargets(
+    { pendingExport, services, store },
+    { name: COLLECTION_NAME, targets, format },
+  );
+  return services.fileStorage.readBytes(pendingExport.getValue()?.path ?? '');
 }
 
 function listPlaces({ waypoints }: GeoFile): object[] {

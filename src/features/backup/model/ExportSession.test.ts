@@ -39,20 +39,40 @@ test('the file contains no name or photo in plaintext', async () => {
   expect(Buffer.from(bytes).toString('latin1')).not.toMatch(/Eiffel Tower|hotel photo/);
 });
 
-test('records the time of a backup that an app received', async () => {
-  const phone = await startEmptyPhone();
+async function deliverBackup(method, simulatorState = {}) {
+  const { runtime, simulator } = await startEmptyPhone();
+  simulator.setState(simulatorState);
+  const session = new ExportSession(runtime);
+  await session.exportBackup(PASSPHRASE);
+  await session.deliverBackup(method);
+  const getOutcome = () => ({
+    status: session.state.getValue().status,
+    isRecorded: runtime.store.lastBackupTimeMs.getValue() === simulator.getUnixTimeMs(),
+  });
+  return { session, getOutcome };
+}
 
-  await runExport(phone);
+test.each([
+  ['share', {}, { status: 'sent', isRecorded: true }],
+  ['share', { shareOutcome: 'cancelled' }, { status: 'written', isRecorded: false }],
+  ['share', { shareOutcome: 'unknown' }, { status: 'unconfirmed', isRecorded: false }],
+  ['save', {}, { status: 'saved', isRecorded: true }],
+  ['save', { cancelsSaving: true }, { status: 'written', isRecorded: false }],
+])('the method %s with %j ends as %j', async (method, simulatorState, expected) => {
+  const { getOutcome } = await deliverBackup(method, simulatorState);
 
-  expect(phone.runtime.store.lastBackupTimeMs.getValue()).toBe(phone.simulator.getUnixTimeMs());
+  expect(getOutcome()).toEqual(expected);
 });
 
-test('records no backup when the share sheet is dismissed', async () => {
-  const phone = await startEmptyPhone();
-  jest.spyOn(phone.runtime.services.shareSheet, 'shareFile').mockResolvedValue(false);
+test.each([
+  [true, { status: 'sent', isRecorded: true }],
+  [false, { status: 'written', isRecorded: false }],
+])('the answer %s resolves an unconfirmed delivery as %j', async (wasSent, expected) => {
+  const { session, getOutcome } = await deliverBackup('share', { shareOutcome: 'unknown' });
 
-  expect((await runExport(phone)).status).toBe('written');
-  expect(phone.runtime.store.lastBackupTimeMs.getValue()).toBeNull();
+  session.resolveDelivery(wasSent);
+
+  expect(getOutcome()).toEqual(expected);
 });
 
 test('reports a disk that fills up', async () => {
@@ -79,6 +99,7 @@ test('a cancelled export shares nothing', async () => {
   session.progress.subscribe(() => session.cancelExport());
 
   await session.exportBackup(PASSPHRASE);
+  await session.deliverBackup('share');
 
   expect(simulator.sharedFiles).toEqual([]);
 });

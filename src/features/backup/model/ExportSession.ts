@@ -1,4 +1,5 @@
 import { createObservable } from '../../../core/state/Observable';
+import { deliverFile, type DeliveryMethod, type ExportedFile } from '../../../runtime/exportFile';
 import { type TaskContext, TaskRunner, throwIfAborted } from '../../../runtime/Task';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import { type BackupFailure, classifyFailure } from './BackupFailure';
@@ -9,19 +10,17 @@ import { writeBackup } from './writeBackup';
 const EXPORT_DIRECTORY = `${TEMPORARY_DIRECTORY}/backup`;
 const MIME_TYPE = 'application/octet-stream';
 
-interface ExportedFile {
-  readonly name: string;
-  readonly path: string;
+interface ExportedBackup extends ExportedFile {
   readonly unixTimeMs: number;
 }
 
 export type ExportState =
   | { readonly status: 'idle' | 'writing' }
-  /** `written` means that no app has received the file yet. */
-  | { readonly status: 'written' | 'shared'; readonly file: ExportedFile }
+  /** `written`: the file has not left the app. `unconfirmed`: only the user knows whether it has. */
+  | { readonly status: 'written' | 'unconfirmed' | 'sent' | 'saved'; readonly file: ExportedBackup }
   | { readonly status: 'failed'; readonly failure: BackupFailure };
 
-/** Takes the store to a file in the share sheet. No method rejects; `state` has the outcome. */
+/** Takes the store to a saved or shared file. No method rejects; `state` has the outcome. */
 export class ExportSession {
   readonly state = createObservable<ExportState>({ status: 'idle' });
   private readonly runner = new TaskRunner();
@@ -43,27 +42,40 @@ export class ExportSession {
       const file = await this.runner.runTask((context) => this.writeFile(passphrase, context));
       if (file !== null) {
         this.state.setValue({ status: 'written', file });
-        await this.shareBackup();
       }
     } catch (error) {
       this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
     }
   }
 
-  /** Opens the share sheet. It has no effect unless the status is `written`. */
-  async shareBackup(): Promise<void> {
-    const { services, store } = this.runtime;
+  /** Opens the save dialog or the share sheet. It has no effect unless the status is `written`. */
+  async deliverBackup(method: DeliveryMethod): Promise<void> {
     const state = this.state.getValue();
     if (state.status !== 'written') {
       return;
     }
     try {
-      if (await services.shareSheet.shareFile(state.file.path, MIME_TYPE)) {
-        store.lastBackupTimeMs.setValue(state.file.unixTimeMs);
-        this.state.setValue({ status: 'shared', file: state.file });
+      const outcome = await deliverFile(this.runtime.services, state.file, method);
+      if (outcome === 'unknown') {
+        this.state.setValue({ status: 'unconfirmed', file: state.file });
+      } else if (outcome !== 'cancelled') {
+        this.recordDelivery(outcome, state.file);
       }
     } catch (error) {
       this.state.setValue({ status: 'failed', failure: classifyFailure(error) });
+    }
+  }
+
+  /** The user's answer in the status `unconfirmed`. */
+  resolveDelivery(wasSent: boolean): void {
+    const state = this.state.getValue();
+    if (state.status !== 'unconfirmed') {
+      return;
+    }
+    if (wasSent) {
+      this.recordDelivery('sent', state.file);
+    } else {
+      this.state.setValue({ status: 'written', file: state.file });
     }
   }
 
@@ -72,8 +84,13 @@ export class ExportSession {
     this.state.setValue({ status: 'idle' });
   }
 
+  private recordDelivery(status: 'sent' | 'saved', file: ExportedBackup): void {
+    this.runtime.store.lastBackupTimeMs.setValue(file.unixTimeMs);
+    this.state.setValue({ status, file });
+  }
+
   /** Leaves no file after a failure or a cancellation. */
-  private async writeFile(passphrase: string, context: TaskContext): Promise<ExportedFile> {
+  private async writeFile(passphrase: string, context: TaskContext): Promise<ExportedBackup> {
     const { services, store } = this.runtime;
     // A cancelled export can still be deriving its key, so each export has its own directory.
     const directory = `${EXPORT_DIRECTORY}/${store.createId()}`;
@@ -87,7 +104,7 @@ export class ExportSession {
       const path = `${directory}/${name}`;
       await writeBackup(services, { content, path, passphrase }, context);
       throwIfAborted(context.signal);
-      return { name, path, unixTimeMs: Date.parse(createdAt) };
+      return { name, path, mimeType: MIME_TYPE, unixTimeMs: Date.parse(createdAt) };
     } catch (error) {
       await services.fileStorage.deletePath(directory).catch(console.error);
       throw error;

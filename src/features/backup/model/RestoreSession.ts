@@ -2,6 +2,7 @@ import { BackupError } from '../../../core/backup/BackupError';
 import { MAXIMUM_BYTE_COUNTS } from '../../../core/backup/payloadLayout';
 import { createObservable } from '../../../core/state/Observable';
 import { type TaskContext, TaskRunner } from '../../../runtime/Task';
+import type { PickedFile } from '../../../services/media/fileExchange';
 import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import type { BackupContent } from './BackupContent';
 import { type BackupFailure, classifyFailure } from './BackupFailure';
@@ -43,6 +44,13 @@ export class RestoreSession {
     const state = this.state.getValue();
     if (state.status === 'idle' || state.status === 'locked' || state.status === 'failed') {
       await this.runStep('picking', async () => (await this.pickFile()) ?? state);
+    }
+  }
+
+  /** Takes over a file that another app has sent. */
+  async openFile(file: PickedFile): Promise<void> {
+    if (this.state.getValue().status === 'idle') {
+      await this.runStep('picking', () => this.inspectFile(file));
     }
   }
 
@@ -95,10 +103,14 @@ export class RestoreSession {
     if (result.status === 'too_large') {
       throw new BackupError('too_large', `The file exceeds ${MAXIMUM_BYTE_COUNTS.file} bytes`);
     }
+    return this.inspectFile(result.file);
+  }
+
+  private async inspectFile(pickedFile: PickedFile): Promise<LockedState> {
     await this.deleteTemporaryFiles();
-    this.temporaryPaths.push(result.file.path);
-    const file = await inspectBackupFile(services, result.file);
-    return { status: 'locked', file, fileName: result.file.name, wrongPassphrase: null };
+    this.temporaryPaths.push(pickedFile.path);
+    const file = await inspectBackupFile(this.runtime.services, pickedFile);
+    return { status: 'locked', file, fileName: pickedFile.name, wrongPassphrase: null };
   }
 
   private async readFile(

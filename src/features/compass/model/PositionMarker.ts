@@ -36,6 +36,8 @@ export type MarkState =
 
 interface MarkRequest {
   readonly timestampMs: number;
+  /** How far the user had already walked from the place to mark at `timestampMs`. */
+  readonly walkedDistanceM: number;
   timeoutMs: number;
   /** The estimate at `timestampMs`. */
   readonly lastPosition: Position | null;
@@ -88,8 +90,8 @@ export class PositionMarker {
 
   constructor(private readonly runtime: Runtime) {}
 
-  /** Has no effect in the phase `locating`. */
-  markPosition(): void {
+  /** Has no effect in the phase `locating`. `walkedDistanceM` widens the radius; see `MarkRequest`. */
+  markPosition(walkedDistanceM = 0): void {
     if (this.stopLocating !== null) {
       return;
     }
@@ -103,6 +105,7 @@ export class PositionMarker {
     const isTracking = status === 'active' && lastPosition !== null && isSatelliteFix(lastPosition);
     const request = {
       timestampMs: services.clock.getMonotonicTimeMs(),
+      walkedDistanceM,
       timeoutMs: isTracking ? TRACKING_TIMEOUT_MS : STARTUP_TIMEOUT_MS,
       lastPosition,
       candidate: null,
@@ -131,6 +134,11 @@ export class PositionMarker {
     ];
     const message = t('compass.mark.saved', { name: target.name });
     feedback.confirmSave({ message, actions }, 'pulse');
+  }
+
+  /** The outcome when no fresh fix has arrived. */
+  askAboutLastPosition(lastPosition: Position | null): void {
+    this.askAboutPosition('stale', lastPosition && createCandidate(lastPosition, 0));
   }
 
   /** Cancels the wait or the question, or ends the renaming. */
@@ -168,8 +176,9 @@ export class PositionMarker {
       return false;
     }
     const candidate = createCandidate(position, nowMs - request.timestampMs);
-    if (candidate.accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
-      request.candidate = candidate;
+    const accuracyM = candidate.accuracyM + request.walkedDistanceM;
+    if (accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
+      request.candidate = { ...candidate, accuracyM };
     }
     if (isSatelliteFix(position)) {
       request.timeoutMs = SETTLING_TIMEOUT_MS;
@@ -183,7 +192,7 @@ export class PositionMarker {
     }
     const { candidate, lastPosition } = request;
     if (candidate === null) {
-      this.askAboutPosition('stale', lastPosition && createCandidate(lastPosition, 0));
+      this.askAboutLastPosition(lastPosition);
     } else if (isRadiusExact(candidate.accuracyM)) {
       this.savePosition(candidate);
     } else {

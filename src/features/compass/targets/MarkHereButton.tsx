@@ -9,23 +9,15 @@ import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 import { PositionMarker } from '../model/PositionMarker';
 import { NoFixDialog } from './NoFixDialog';
 
-/** Saves the current position in one tap. Without a usable fix, it offers a track instead. */
-export function MarkHereButton(): ReactElement {
+/** The questions of `marker`, and its rename dialog. */
+export function MarkDialogs({ marker }: { readonly marker: PositionMarker }): ReactElement {
   const runtime = useRuntime();
   const { t, formatter } = useLocalization();
-  const [marker] = useState(() => new PositionMarker(runtime));
   const state = useObservable(marker.state);
-  const isLocating = state.phase === 'locating';
   const resetState = (): void => marker.resetState();
 
   return (
     <>
-      <Button
-        variant="tonal"
-        icon={isLocating ? 'crosshairs-gps' : 'car'}
-        label={t(isLocating ? 'compass.mark.locating' : 'compass.mark.action')}
-        onPress={() => marker.markPosition()}
-      />
       {state.phase === 'noPosition' && (
         <NoFixDialog
           title={t('track.offer.title')}
@@ -55,6 +47,25 @@ export function MarkHereButton(): ReactElement {
           onDismiss={resetState}
         />
       )}
+    </>
+  );
+}
+
+/** Saves the current position in one tap. Without a usable fix, it offers a track instead. */
+export function MarkHereButton(): ReactElement {
+  const runtime = useRuntime();
+  const { t } = useLocalization();
+  const [marker] = useState(() => new PositionMarker(runtime));
+  const isLocating = useObservable(marker.state).phase === 'locating';
+  return (
+    <>
+      <Button
+        variant="tonal"
+        icon={isLocating ? 'crosshairs-gps' : 'car'}
+        label={t(isLocating ? 'compass.mark.locating' : 'compass.mark.action')}
+        onPress={() => marker.markPosition()}
+      />
+      <MarkDialogs marker={marker} />
     </>
   );
 }

@@ -17,7 +17,7 @@ const IDENTITY_FIELDS = ['byteCount', 'maximumZoom', 'west', 'south', 'east', 'n
 
 export type MapImportError = PmtilesError | 'duplicate' | 'too_large';
 
-type MapImportResult =
+export type MapImportResult =
   | { readonly status: 'added'; readonly map: OfflineMap }
   | { readonly status: 'cancelled' | MapImportError };
 
@@ -57,18 +57,22 @@ async function storeMapFile(
   return { status: 'added', map };
 }
 
+/** Keeps the temporary `file` as a map if it is valid, and otherwise deletes it. */
+export async function importMapFile(
+  runtime: Dependencies,
+  file: PickedFile,
+): Promise<MapImportResult> {
+  try {
+    return await storeMapFile(runtime, file);
+  } finally {
+    await runtime.services.fileStorage.deletePath(file.path);
+  }
+}
+
 /** Lets the user pick a PMTiles file and keeps a copy of it if it is valid. */
 export async function importOfflineMap(runtime: Dependencies): Promise<MapImportResult> {
-  const { filePicker, fileStorage } = runtime.services;
-  const pickResult = await filePicker.pickFile(MAXIMUM_MAP_BYTE_COUNT);
-  if (pickResult.status !== 'picked') {
-    return pickResult;
-  }
-  try {
-    return await storeMapFile(runtime, pickResult.file);
-  } finally {
-    await fileStorage.deletePath(pickResult.file.path);
-  }
+  const pickResult = await runtime.services.filePicker.pickFile(MAXIMUM_MAP_BYTE_COUNT);
+  return pickResult.status === 'picked' ? importMapFile(runtime, pickResult.file) : pickResult;
 }
 
 export async function listMapFiles(fileStorage: FileStorage, mapId: string): Promise<string[]> {

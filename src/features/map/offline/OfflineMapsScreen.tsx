@@ -20,13 +20,16 @@ import { OfflineMapIllustration } from '../../../ui/illustrations/placeIllustrat
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { useRouteFile } from '../../../ui/navigation/useRouteFile';
 import { MapCreditsSheet } from '../canvas/MapCreditsSheet';
 import { DownloadFailureBanner } from '../download/DownloadFailureBanner';
 import { useDownloadProgress, useFreeByteCount } from '../download/downloadHooks';
 import { sumByteCounts } from '../model/download/MapDownloader';
 import {
+  importMapFile,
   importOfflineMap,
   type MapImportError,
+  type MapImportResult,
   MAXIMUM_MAP_BYTE_COUNT,
 } from '../model/offlineMapFiles';
 import { useMapModel } from '../useMapModel';
@@ -98,10 +101,10 @@ export function OfflineMapsScreen(): ReactElement {
     second.createdAt.localeCompare(first.createdAt),
   );
 
-  async function addMap(): Promise<void> {
+  async function reportImport(pendingResult: Promise<MapImportResult>): Promise<void> {
     setImportError(null);
     setIsImporting(true);
-    const result = await importOfflineMap(runtime).finally(() => setIsImporting(false));
+    const result = await pendingResult.finally(() => setIsImporting(false));
     if (result.status === 'added') {
       runtime.feedback.showToast({
         message: t('map.offlineMaps.added', { name: result.map.name }),
@@ -111,6 +114,8 @@ export function OfflineMapsScreen(): ReactElement {
     }
   }
 
+  useRouteFile((file) => reportImport(importMapFile(runtime, file)));
+
   const footer = (
     <>
       <Button
@@ -118,7 +123,7 @@ export function OfflineMapsScreen(): ReactElement {
         icon="file-import-outline"
         label={t('map.offlineMaps.add')}
         isDisabled={isImporting}
-        onPress={() => void addMap().catch(showFailure)}
+        onPress={() => void reportImport(importOfflineMap(runtime)).catch(showFailure)}
       />
       {canDownload && (
         <Button

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { CSV_MIME_TYPE } from '../../../core/geo-files/csvText';
-import { shareFile } from '../../../runtime/shareFile';
+import { exportFile } from '../../../runtime/exportFile';
 import type { Measurement, MeasurementKind } from '../../../store/measurements';
 import { Button } from '../../../ui/components/Button';
 import type { IconName } from '../../../ui/components/Icon';
@@ -52,16 +52,16 @@ function MeasurementRow({ measurement }: { readonly measurement: Measurement }):
 }
 
 export function MeasurementHistoryScreen(): ReactElement {
-  const { services, store } = useRuntime();
+  const runtime = useRuntime();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();
-  const storedMeasurements = useObservable(store.measurements);
+  const storedMeasurements = useObservable(runtime.store.measurements);
   const measurements = useMemo(() => sortNewestFirst(storedMeasurements), [storedMeasurements]);
   const isEmpty = measurements.length === 0;
 
   function exportMeasurements(): void {
-    shareFile(services, {
+    exportFile(runtime, {
       baseName: t('measure.history.title'),
       extension: 'csv',
       mimeType: CSV_MIME_TYPE,

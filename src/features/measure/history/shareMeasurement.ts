@@ -9,8 +9,8 @@ import {
 
 import { type OverlayShapes, projectOverlay } from '../../../core/measure/projectOverlay';
 import { erasePhotoMetadata } from '../../../core/photos/photoMetadata';
+import { exportFile } from '../../../runtime/exportFile';
 import type { Runtime } from '../../../runtime/Runtime';
-import { shareFile } from '../../../runtime/shareFile';
 import type { Measurement } from '../../../store/measurements';
 import { PALETTES } from '../../../ui/theme/colors';
 import { createShareText } from './describeMeasurement';
@@ -66,10 +66,8 @@ function renderJpeg(image: SkImage, { photoCamera, points, kind }: Measurement):
 }
 
 /** Shares the figures as text, with the photo if there is one. The photo's position is removed. */
-export async function shareMeasurement(
-  { services, localization }: Runtime,
-  measurement: Measurement,
-): Promise<void> {
+export async function shareMeasurement(runtime: Runtime, measurement: Measurement): Promise<void> {
+  const { services, localization } = runtime;
   const { name, photoUri } = measurement;
   const caption = createShareText(measurement, localization.getValue());
   if (photoUri === null) {
@@ -82,5 +80,5 @@ export async function shareMeasurement(
   const extension = image ? 'jpeg' : photoUri.slice(photoUri.lastIndexOf('.') + 1);
   image?.dispose();
   const mimeType = `image/${extension}`;
-  return shareFile(services, { baseName: name, extension, mimeType, content, caption });
+  return exportFile(runtime, { baseName: name, extension, mimeType, content, caption });
 }

@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import { PHOTO_DIRECTORY } from '../../../runtime/photos';
 import type { Runtime } from '../../../runtime/Runtime';
-import { TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
+import { DEFERRED_DIRECTORY, TEMPORARY_DIRECTORY } from '../../../services/storage/FileStorage';
 import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { createDefaultSettings } from '../../../store/settings';
 import type { GnssReceiver } from '../../gnss/model/GnssReceiver';
@@ -25,6 +25,7 @@ const DIRECTORIES = [
   PHOTO_DIRECTORY,
   OFFLINE_MAP_DIRECTORY,
   QUARANTINE_DIRECTORY,
+  DEFERRED_DIRECTORY,
   TEMPORARY_DIRECTORY,
 ];
 

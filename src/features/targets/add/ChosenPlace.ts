@@ -3,6 +3,7 @@ import type { LibraryPlace } from '../../../core/library/LibraryPlace';
 import type { MapPlace } from '../../../core/map/places/MapPlace';
 import { truncateText } from '../../../core/text/unicode';
 import type { Localization } from '../../../i18n/Localization';
+import type { PickedPhoto } from '../../../runtime/pickPhoto';
 import { MAXIMUM_TARGET_NAME_LENGTH, type TargetIcon } from '../../../store/targets';
 import { getPlaceName } from '../../map/places/describePlace';
 import { PLACE_TARGET_ICONS } from '../../map/places/placeIcons';
@@ -38,6 +39,13 @@ export function convertMapPlace(place: MapPlace, localization: Localization): Ch
 /** Names `position` after the nearest library place, with no network. */
 export function suggestPlaceName(position: LatLon, localization: Localization): string {
   return describeNearestPlace(position, localization, ({ name }) => name);
+}
+
+export function convertPhoto(
+  { location }: PickedPhoto,
+  localization: Localization,
+): ChosenPlace | undefined {
+  return location ? { ...location, name: suggestPlaceName(location, localization) } : undefined;
 }
 
 /** A name that is too long is shortened, and its whole text goes into the note. */

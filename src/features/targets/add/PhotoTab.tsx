@@ -9,7 +9,7 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ScreenContent } from '../../../ui/layout/Screen';
-import { suggestPlaceName } from './ChosenPlace';
+import { convertPhoto } from './ChosenPlace';
 import type { SourceTabProps } from './useSourceInputs';
 
 type PickStatus = 'idle' | 'reading' | 'too_large' | 'unsupported_format';
@@ -31,11 +31,8 @@ function PhotoState({
     setStatus('reading');
     const result = await pickPhoto(services).finally(() => setStatus('idle'));
     if (result.status === 'picked') {
-      const { location } = result.photo;
       attachPhoto('photo', result.photo);
-      if (location !== null) {
-        choosePlace('photo', { ...location, name: suggestPlaceName(location, localization) });
-      }
+      choosePlace('photo', convertPhoto(result.photo, localization));
     } else if (result.status !== 'cancelled') {
       setStatus(result.status);
     }

@@ -1,12 +1,17 @@
 import { useState } from 'react';
 
-import { parseLocation } from '../../../core/coordinates/parseLocation';
+import {
+  MAXIMUM_LOCATION_TEXT_LENGTH,
+  parseLocation,
+} from '../../../core/coordinates/parseLocation';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { LibraryCategory } from '../../../core/library/LibraryPlace';
+import type { Localization } from '../../../i18n/Localization';
 import type { PickedPhoto } from '../../../runtime/pickPhoto';
 import type { TargetSource } from '../../../store/targets';
+import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { StackRoutes } from '../../../ui/navigation/routes';
-import type { ChosenPlace } from './ChosenPlace';
+import { type ChosenPlace, convertPhoto } from './ChosenPlace';
 
 export const SOURCE_TABS = [
   'map',
@@ -61,7 +66,30 @@ export function routeLocationText(text: string, noteText = ''): Partial<SourceIn
     : { tab: 'coords', coordinateText: text };
 }
 
+function routeIncomingContent(
+  { photo, text }: StackRoutes['AddTarget'] = {},
+  localization: Localization,
+): Partial<SourceInputs> {
+  if (photo !== undefined) {
+    return {
+      tab: 'photo',
+      photos: { photo },
+      places: { photo: convertPhoto(photo, localization) },
+    };
+  }
+  if (text === undefined) {
+    return {};
+  }
+  // The Note tab finds the places that a shared message mentions.
+  const result = parseLocation(text);
+  const isProse = 'error' in result && result.error === 'no_location';
+  return isProse && text.length <= MAXIMUM_LOCATION_TEXT_LENGTH
+    ? routeAddress(text, '')
+    : routeLocationText(text);
+}
+
 export function useSourceInputs(routeParams: StackRoutes['AddTarget']): SourceTabProps {
+  const localization = useLocalization();
   const [inputs, setInputs] = useState<SourceInputs>(() => ({
     tab: routeParams?.tab ?? 'search',
     searchText: '',
@@ -72,7 +100,7 @@ export function useSourceInputs(routeParams: StackRoutes['AddTarget']): SourceTa
     pin: null,
     photos: {},
     places: {},
-    ...(routeParams?.text === undefined ? {} : routeLocationText(routeParams.text)),
+    ...routeIncomingContent(routeParams, localization),
   }));
   return {
     inputs,

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatGeoUri } from '../../../core/coordinates/formatCoordinates';
 import { encodeQrPng } from '../../../core/qr/encodeQrCode';
-import { shareFile } from '../../../runtime/shareFile';
+import { exportFile } from '../../../runtime/exportFile';
 import type { Target } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -21,7 +21,7 @@ interface ShareTargetSheetProps {
 }
 
 export function ShareTargetSheet({ target, onDismiss }: ShareTargetSheetProps): ReactElement {
-  const { services } = useRuntime();
+  const runtime = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const geoUri = formatGeoUri(target, target.name);
@@ -29,11 +29,11 @@ export function ShareTargetSheet({ target, onDismiss }: ShareTargetSheetProps): 
   function sharePicture(): void {
     const content = encodeQrPng(geoUri);
     const file = { baseName: target.name, extension: 'png', mimeType: 'image/png', content };
-    shareFile(services, file).catch(showFailure);
+    exportFile(runtime, file).catch(showFailure);
   }
 
   function shareText(): void {
-    services.shareSheet.shareText(formatTargetMessage(target)).catch(showFailure);
+    runtime.services.shareSheet.shareText(formatTargetMessage(target)).catch(showFailure);
   }
 
   return (

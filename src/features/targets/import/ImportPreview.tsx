@@ -90,7 +90,7 @@ export function ImportPreview({
   const [collectionId, setCollectionId] = useState<string | null>(FILE_GROUPS);
   const [isSaving, setIsSaving] = useState(false);
 
-  const { newWaypoints, skippedEntries } = plan;
+  const { newWaypoints, skippedEntries, soleTrackId } = plan;
   const isEmpty = newWaypoints.length === 0 && plan.newTracks.length === 0;
   const { confirmLabel, doneMessage } = describeImport(plan, localization);
   const defaultName = getDefaultCollectionName(plan, fileName);
@@ -107,6 +107,15 @@ export function ImportPreview({
     { key: 'new', title: t('targets.import.new'), data: newWaypoints },
   ];
 
+  /** A single route opens ready to follow. */
+  function showContent(): void {
+    if (soleTrackId === null) {
+      navigation.popTo('Tabs', { screen: newWaypoints.length > 0 ? 'Targets' : 'Track' });
+    } else {
+      navigation.replace('TrackDetail', { trackId: soleTrackId });
+    }
+  }
+
   async function saveImport(): Promise<void> {
     setIsSaving(true);
     await commitImport(
@@ -118,7 +127,7 @@ export function ImportPreview({
     );
     // The user can close the screen during a long import.
     if (navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: newWaypoints.length > 0 ? 'Targets' : 'Track' });
+      showContent();
     }
     // The app's storage banner reports a failed write.
     if (await store.flushChanges()) {
@@ -126,11 +135,15 @@ export function ImportPreview({
     }
   }
 
+  const emptyAction =
+    soleTrackId === null
+      ? { label: t('targets.import.chooseAnother'), onPress: onChooseAnother }
+      : { label: t('targets.import.openRoute'), onPress: showContent };
   return (
     <Screen
       footer={
         isEmpty ? (
-          <Button label={t('targets.import.chooseAnother')} onPress={onChooseAnother} />
+          <Button {...emptyAction} />
         ) : (
           <Button
             label={isSaving ? t('targets.import.saving') : confirmLabel}

@@ -10,6 +10,7 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
+import { useRouteFile } from '../../../ui/navigation/useRouteFile';
 import { ImportSession, type ImportState } from '../model/ImportSession';
 import { ImportPreview } from './ImportPreview';
 import { describeRefusal } from './importTexts';
@@ -87,6 +88,7 @@ export function ImportTargetsScreen(): ReactElement {
   const [session] = useState(() => new ImportSession(runtime));
   const state = useObservable(session.state);
   useEffect(() => () => session.cancelReading(), [session]);
+  useRouteFile((file) => session.openFile(file));
 
   if (state.status === 'planned') {
     return (

@@ -1,3 +1,4 @@
+import { readExportedFile } from '../../../../test/support/readExportedFile';
 import { launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addCollection, collectionSchema } from '../../../store/collections';
 import { addTarget, targetSchema } from '../../../store/targets';
@@ -117,7 +118,7 @@ test.each(EXPORT_FORMATS)('recognizes every target of its own %s export', async 
   );
   await exportTargets(runtime, { name: 'Trip', targets, format });
 
-  const { plan } = await chooseFile(simulator.sharedFiles[0].bytes);
+  const { plan } = await chooseFile((await readExportedFile(runtime)).bytes);
 
   expect(plan).toMatchObject({ format, newWaypoints: [], duplicateCount: 3 });
 });
@@ -128,7 +129,7 @@ test.each(EXPORT_FORMATS)(
     const target = addTarget(runtime.store, { name: 'Hut', lat: 1, lon: 2, source: 'map' });
     await exportTargets(runtime, { name: 'Targets', targets: [target], format });
     runtime.store.targets.deleteEntity(target.id);
-    const { plan, fileName } = await chooseFile(simulator.sharedFiles[0].bytes);
+    const { plan, fileName } = await chooseFile((await readExportedFile(runtime)).bytes);
 
     const defaultName = getDefaultCollectionName(plan, fileName);
     await commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName });

@@ -23,7 +23,7 @@ export type ImportState =
   /** The picker or the storage failed. */
   | { readonly status: 'failed'; readonly cause: string };
 
-/** Takes a file from the picker to its preview. It never changes the store. */
+/** Takes a file from the picker or another app to its preview. It never changes the store. */
 export class ImportSession {
   readonly state = createObservable<ImportState>({ status: 'idle' });
   private readonly runner = new TaskRunner();
@@ -38,20 +38,31 @@ export class ImportSession {
       if (result.status === 'too_large') {
         this.state.setValue({ status: 'refused', code: 'too_large', lineNumber: null });
       } else if (result.status === 'picked') {
-        await this.runner.runTask((context) => this.readFile(result.file, context));
+        await this.openFile(result.file);
       }
     } catch (error) {
-      this.state.setValue(
-        error instanceof GeoFileError
-          ? { status: 'refused', code: error.code, lineNumber: error.lineNumber }
-          : { status: 'failed', cause: getErrorMessage(error) },
-      );
+      this.reportError(error);
     }
+  }
+
+  /** Takes over the temporary `file`. Never rejects. */
+  async openFile(file: PickedFile): Promise<void> {
+    await this.runner
+      .runTask((context) => this.readFile(file, context))
+      .catch((error) => this.reportError(error));
   }
 
   cancelReading(): void {
     this.runner.cancelTask();
     this.state.setValue({ status: 'idle' });
+  }
+
+  private reportError(error: unknown): void {
+    this.state.setValue(
+      error instanceof GeoFileError
+        ? { status: 'refused', code: error.code, lineNumber: error.lineNumber }
+        : { status: 'failed', cause: getErrorMessage(error) },
+    );
   }
 
   private async readFile(

@@ -3,8 +3,8 @@ import { CSV_MIME_TYPE } from '../../../core/geo-files/csvText';
 import { formatGpx, GPX_MIME_TYPE } from '../../../core/geo-files/formatGpx';
 import { formatWaypointCsv } from '../../../core/geo-files/formatWaypointCsv';
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
+import { exportFile } from '../../../runtime/exportFile';
 import type { Runtime } from '../../../runtime/Runtime';
-import { shareFile } from '../../../runtime/shareFile';
 import type { Target } from '../../../store/targets';
 
 export const EXPORT_FORMATS = ['gpx', 'csv'] as const;
@@ -16,15 +16,15 @@ export interface TargetExport {
   readonly format: (typeof EXPORT_FORMATS)[number];
 }
 
-/** Writes the targets to a file and opens the share sheet. */
+/** Writes the targets to a file and offers to save or share it. */
 export async function exportTargets(
-  { services, store }: Pick<Runtime, 'services' | 'store'>,
+  runtime: Pick<Runtime, 'pendingExport' | 'services' | 'store'>,
   { name, targets, format }: TargetExport,
 ): Promise<void> {
   const waypoints = targets.map((target): Waypoint => ({
     name: target.name,
     note: target.note,
-    group: store.collections.getEntity(target.collectionId ?? '')?.name ?? '',
+    group: runtime.store.collections.getEntity(target.collectionId ?? '')?.name ?? '',
     lat: target.lat,
     lon: target.lon,
     alt: target.alt,
@@ -34,7 +34,7 @@ export async function exportTargets(
     format === 'gpx'
       ? { mimeType: GPX_MIME_TYPE, content: formatGpx({ name, waypoints }) }
       : { mimeType: CSV_MIME_TYPE, content: formatWaypointCsv(waypoints) };
-  await shareFile(services, { ...file, baseName: name, extension: format });
+  await exportFile(runtime, { ...file, baseName: name, extension: format });
 }
 
 const LINK_DECIMAL_COUNT = 7;

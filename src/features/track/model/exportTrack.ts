@@ -1,16 +1,16 @@
 import { formatGpx, GPX_MIME_TYPE } from '../../../core/geo-files/formatGpx';
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
 import { exportGeoSegments } from '../../../core/track/geoSegments';
+import { exportFile } from '../../../runtime/exportFile';
 import type { Runtime } from '../../../runtime/Runtime';
-import { shareFile } from '../../../runtime/shareFile';
 import { runInSlices } from '../../../runtime/Task';
 import { selectCheckpoints } from '../../../store/tracks';
 import { getCheckpointName } from './guidance/describeTrailGuidance';
 import { loadTrack } from './loadTrack';
 
-/** Opens the share sheet with a GPX file. Resolves to false if the track has no coordinates. */
+/** Offers to save or share a GPX file. Resolves to false if the track has no coordinates. */
 export async function exportTrack(runtime: Runtime, trackId: string): Promise<boolean> {
-  const { localization, services, store } = runtime;
+  const { localization, store } = runtime;
   const { metadata, trail } = await loadTrack(runtime, trackId);
   const segments = await runInSlices(exportGeoSegments(trail, metadata.estimatorState));
   if (segments === null) {
@@ -27,6 +27,6 @@ export async function exportTrack(runtime: Runtime, trackId: string): Promise<bo
     }),
   );
   const content = formatGpx({ name, waypoints, tracks: [{ name, note: '', segments }] });
-  await shareFile(services, { baseName: name, extension: 'gpx', mimeType: GPX_MIME_TYPE, content });
+  await exportFile(runtime, { baseName: name, extension: 'gpx', mimeType: GPX_MIME_TYPE, content });
   return true;
 }

@@ -25,6 +25,8 @@ export interface TrackImportPlan {
   readonly newTracks: readonly StoredTrack[];
   /** Tracks that are in History already, or that the file repeats. */
   readonly duplicateTrackCount: number;
+  /** The ID in History of the file's track, if it has exactly one, whether new or imported before. */
+  readonly soleTrackId: string | null;
   /** Tracks after the first `MAXIMUM_IMPORTED_TRACK_COUNT` new ones. */
   readonly excessTrackCount: number;
 }
@@ -96,6 +98,7 @@ export function* planTrackImport(
   const knownIds = new Set(savedTracks.map(({ id }) => id));
   const recordedTracks = savedTracks.filter(({ isImported }) => !isImported);
   const newTracks: StoredTrack[] = [];
+  const trackIds = new Set<string>();
   let duplicateTrackCount = 0;
   for (const geoTrack of geoTracks) {
     if (newTracks.length === MAXIMUM_IMPORTED_TRACK_COUNT) {
@@ -112,7 +115,11 @@ export function* planTrackImport(
       knownIds.add(track.metadata.id);
       newTracks.push(track);
     }
+    if (track !== null && knownIds.has(track.metadata.id)) {
+      trackIds.add(track.metadata.id);
+    }
   }
   const excessTrackCount = geoTracks.length - newTracks.length - duplicateTrackCount;
-  return { newTracks, duplicateTrackCount, excessTrackCount };
+  const soleTrackId = trackIds.size === 1 ? [...trackIds][0] : null;
+  return { newTracks, duplicateTrackCount, soleTrackId, excessTrackCount };
 }

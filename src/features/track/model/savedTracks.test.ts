@@ -1,4 +1,5 @@
 import { expectWithin } from '../../../../test/support/data/trailFixtures';
+import { readExportedFile } from '../../../../test/support/readExportedFile';
 import {
   startTrack,
   waitUntilOpened,
@@ -113,7 +114,7 @@ test('does not import a route twice', async () => {
 test('recognises the export of a recorded track as a duplicate', async () => {
   const phone = await recordTrack({ hasSatelliteSignal: true });
   await exportTrack(phone.runtime, phone.trackId);
-  const plan = await importFile(phone, phone.simulator.sharedFiles[0]);
+  const plan = await importFile(phone, await readExportedFile(phone.runtime));
   expect(plan).toMatchObject({ newTracks: [], duplicateTrackCount: 1 });
 });
 
@@ -126,7 +127,7 @@ test('counts the tracks beyond the limit of one import', async () => {
 });
 
 test('exports no file for a track without coordinates', async () => {
-  const { simulator, runtime, trackId } = await recordTrack();
+  const { runtime, trackId } = await recordTrack();
   expect(await exportTrack(runtime, trackId)).toBe(false);
-  expect(simulator.sharedFiles).toEqual([]);
+  expect(runtime.pendingExport.getValue()).toBeNull();
 });

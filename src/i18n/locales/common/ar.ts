@@ -41,6 +41,12 @@ export const ar: Translation<typeof en> = {
     tooLong: 'النص طويل جدًا. الحد الأقصى للأحرف {{maximum}}.',
     invalid: 'هذه القيمة غير صالحة.',
   },
+  export: {
+    title: 'ملفك جاهز',
+    save: 'حفظ في هذا الهاتف',
+    share: 'إرسال عبر تطبيق آخر',
+    saved: 'حُفظ الملف',
+  },
   discard: {
     title: 'هل تريد تجاهل ما أدخلته؟',
     message: 'لم يُحفظ بعد.',

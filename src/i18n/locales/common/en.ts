@@ -38,6 +38,12 @@ export const en = {
     tooLong: 'Too long. The limit is {{maximum}} characters.',
     invalid: 'This isn’t a valid value.',
   },
+  export: {
+    title: 'Your file is ready',
+    save: 'Save to this phone',
+    share: 'Send with another app',
+    saved: 'File saved',
+  },
   discard: {
     title: 'Discard what you entered?',
     message: 'It hasn’t been saved yet.',

@@ -41,6 +41,12 @@ export const es: Translation<typeof en> = {
     tooLong: 'Demasiado largo. El límite es de {{maximum}} caracteres.',
     invalid: 'Este valor no es válido.',
   },
+  export: {
+    title: 'Tu archivo está listo',
+    save: 'Guardar en este teléfono',
+    share: 'Enviar con otra app',
+    saved: 'Archivo guardado',
+  },
   discard: {
     title: '¿Descartar lo que has escrito?',
     message: 'Todavía no se ha guardado.',

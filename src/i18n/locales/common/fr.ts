@@ -41,6 +41,12 @@ export const fr: Translation<typeof en> = {
     tooLong: 'Trop long. La limite est de {{maximum}} caractères.',
     invalid: 'Cette valeur n’est pas valide.',
   },
+  export: {
+    title: 'Votre fichier est prêt',
+    save: 'Enregistrer sur ce téléphone',
+    share: 'Envoyer avec une autre appli',
+    saved: 'Fichier enregistré',
+  },
   discard: {
     title: 'Abandonner votre saisie ?',
     message: 'Elle n’a pas encore été enregistrée.',

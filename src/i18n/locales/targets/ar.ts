@@ -295,6 +295,7 @@ export const ar: Translation<typeof en> = {
       note: 'الملاحظة',
       unused: 'لا تُستورد',
     },
+    openRoute: 'فتح المسار',
     nothingNew: 'لا جديد للاستيراد',
     duplicates: 'محفوظة من قبل أو مكررة',
     duplicatesDetail: 'لن تُضاف مرة أخرى',

@@ -285,6 +285,7 @@ export const en = {
       note: 'Note',
       unused: 'Not imported',
     },
+    openRoute: 'Open the route',
     nothingNew: 'There’s nothing new to import',
     duplicates: 'Already saved or repeated',
     duplicatesDetail: 'These aren’t added again',

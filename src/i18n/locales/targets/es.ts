@@ -292,6 +292,7 @@ export const es: Translation<typeof en> = {
       note: 'Nota',
       unused: 'No se importa',
     },
+    openRoute: 'Abrir la ruta',
     nothingNew: 'No hay nada nuevo que importar',
     duplicates: 'Ya guardados o repetidos',
     duplicatesDetail: 'No se añaden otra vez',

@@ -295,6 +295,7 @@ export const fr: Translation<typeof en> = {
       note: 'Note',
       unused: 'Non importé',
     },
+    openRoute: 'Ouvrir l’itinéraire',
     nothingNew: 'Rien de nouveau à importer',
     duplicates: 'Déjà enregistrés ou en double',
     duplicatesDetail: 'Ils ne sont pas ajoutés à nouveau',

@@ -1,5 +1,6 @@
+import { readExportedFile } from '../../test/support/readExportedFile';
 import { startRuntime } from '../../test/support/startRuntime';
-import { createSafeFileName, shareFile } from './shareFile';
+import { createSafeFileName, exportFile } from './exportFile';
 
 test.each([
   ['Paris weekend', 'Paris weekend.gpx'],
@@ -12,15 +13,18 @@ test.each([
   expect(createSafeFileName(baseName, 'gpx')).toBe(expected);
 });
 
-test('shares text as a UTF-8 file', async () => {
-  const { runtime, simulator } = await startRuntime();
+test('offers text as a UTF-8 file', async () => {
+  const { runtime } = await startRuntime();
 
-  await shareFile(runtime.services, {
+  await exportFile(runtime, {
     baseName: 'Trip',
     extension: 'csv',
     mimeType: 'text/csv',
     content: 'é',
   });
 
-  expect(simulator.sharedFiles).toEqual([{ name: 'Trip.csv', bytes: Uint8Array.of(0xc3, 0xa9) }]);
+  expect(await readExportedFile(runtime)).toEqual({
+    name: 'Trip.csv',
+    bytes: Uint8Array.of(0xc3, 0xa9),
+  });
 });
