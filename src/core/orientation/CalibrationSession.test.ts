@@ -65,3 +65,8 @@ test('a field stronger than any on Earth is rejected', () => {
   const getDisturbanceUt = () => ({ x: 0, y: 30, z: -50 });
   expect(runSession({ ...FIGURE_EIGHT, getDisturbanceUt })).toEqual({ state: 'rejected' });
 });
+
+test('a calibration that succeeds inside a steady disturbance has the true offset', () => {
+  const getDisturbanceUt = () => ({ x: 20, y: 0, z: -10 });
+  expect(measureOffsetErrorUt(runSession({ ...FIGURE_EIGHT, getDisturbanceUt }))).toBeLessThan(1);
+});
