@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
     zIndex: 1,
     marginTop: -RISE,
     marginBottom: RISE - SIZE,
-    alignItems: 'flex-end',
+    // The heading's cardinal direction extends towards the other corner.
+    alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },
   button: {
