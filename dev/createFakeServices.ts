@@ -9,7 +9,9 @@ import { createFakeFilePicker } from './fakes/media/fakeFilePicker';
 import { createFakeImageDecoder } from './fakes/media/fakeImageDecoder';
 import { createFakeShareSheet } from './fakes/media/fakeShareSheet';
 import { createFakeMapRenderer } from './fakes/media/map/fakeMapRenderer';
+import { createFakeBluetooth } from './fakes/network/fakeBluetooth';
 import { createFakeConnectivity } from './fakes/network/fakeConnectivity';
+import { createFakeEphemerisDownloader } from './fakes/network/fakeEphemerisDownloader';
 import { createFakeSatelliteDownloader } from './fakes/network/fakeSatelliteDownloader';
 import { createFakeTileDownloader } from './fakes/network/fakeTileDownloader';
 import { createFakeBarometer } from './fakes/sensors/fakeBarometer';
@@ -46,6 +48,7 @@ export function createFakeServices(simulator: Simulator): Services {
     augmentedReality: createFakeAugmentedReality(simulator, fileStorage),
     backgroundExecution: createFakeBackgroundExecution(simulator),
     barometer: createFakeBarometer(simulator),
+    bluetooth: createFakeBluetooth(simulator),
     camera: createFakeCamera(simulator),
     clipboard: createFakeClipboard(simulator),
     clock: createFakeClock(simulator),
@@ -54,6 +57,7 @@ export function createFakeServices(simulator: Simulator): Services {
     database: createFakeDatabase(simulator),
     deviceLocale: createFakeDeviceLocale(simulator),
     display: createFakeDisplay(simulator),
+    ephemerisDownloader: createFakeEphemerisDownloader(simulator),
     filePicker: createFakeFilePicker(simulator, fileStorage),
     fileStorage,
     geocoder: createFakeGeocoder(simulator),

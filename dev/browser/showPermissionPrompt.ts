@@ -2,6 +2,7 @@ import type { PermissionName, PermissionStatus } from '../../src/services/system
 
 const REQUESTED_ACTIONS: Record<PermissionName, string> = {
   activity: 'access your physical activity',
+  bluetooth: 'use Bluetooth',
   camera: 'use the camera',
   localNetwork: 'find devices on your local network',
   location: 'access this device’s location',

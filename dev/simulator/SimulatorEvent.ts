@@ -11,6 +11,7 @@ export type SimulatorEventType =
   | 'permissionPrompt' // The permission name.
   | 'privacyPolicyOpened' // The publisher.
   | 'restart' // `rtl` or `ltr`.
+  | 'ephemerisRequest' // The UTC date of the file.
   | 'satelliteRequest' // The outcome.
   | 'settingsOpened' // `app`, `location`, `nfc` or `wifi`.
   | 'watchHaptic' // The pattern.

@@ -8,11 +8,14 @@ import { RestoreBackupScreen } from '../features/backup/RestoreBackupScreen';
 import { SaveBackupScreen } from '../features/backup/SaveBackupScreen';
 import { CameraOverlayScreen } from '../features/camera-overlay/CameraOverlayScreen';
 import { CompassScreen } from '../features/compass/CompassScreen';
+import { BoundaryScreen } from '../features/gnss/boundary/BoundaryScreen';
 import { CorrectionsScreen } from '../features/gnss/corrections/CorrectionsScreen';
 import { AveragePointScreen } from '../features/gnss/point/AveragePointScreen';
 import { PrecisePositionFrame } from '../features/gnss/PrecisePositionFrame';
 import { PrecisePositionScreen } from '../features/gnss/PrecisePositionScreen';
 import { ExternalReceiverScreen } from '../features/gnss/receiver/ExternalReceiverScreen';
+import { ReceiverScreen } from '../features/gnss/receiver/ReceiverScreen';
+import { StakeOutScreen } from '../features/gnss/stake-out/StakeOutScreen';
 import { IncomingRequestHost } from '../features/incoming/IncomingRequestHost';
 import { MarkHereScreen } from '../features/incoming/MarkHereScreen';
 import { OpenFileScreen } from '../features/incoming/OpenFileScreen';
@@ -129,9 +132,12 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="RulerCalibration" getComponent={() => RulerCalibrationScreen} />
 
             <Stack.Screen name="AveragePoint" getComponent={() => AveragePointScreen} />
+            <Stack.Screen name="Boundary" getComponent={() => BoundaryScreen} />
             <Stack.Screen name="Corrections" getComponent={() => CorrectionsScreen} />
             <Stack.Screen name="ExternalReceiver" getComponent={() => ExternalReceiverScreen} />
             <Stack.Screen name="PrecisePosition" getComponent={() => PrecisePositionScreen} />
+            <Stack.Screen name="Receiver" getComponent={() => ReceiverScreen} />
+            <Stack.Screen name="StakeOut" getComponent={() => StakeOutScreen} />
 
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />

@@ -14,6 +14,7 @@ import {
   Platform,
   Vibration,
 } from 'react-native';
+import BleManager from 'react-native-ble-manager';
 import hapticFeedback from 'react-native-haptic-feedback';
 import * as imagePicker from 'react-native-image-picker';
 import * as keychain from 'react-native-keychain';
@@ -44,7 +45,9 @@ import { createImageDecoder } from './media/createImageDecoder';
 import { createShareSheet } from './media/createShareSheet';
 import { decodeWithSkia } from './media/decodeWithSkia';
 import { createMapRenderer } from './media/map/createMapRenderer';
+import { createBluetooth } from './network/bluetooth/createBluetooth';
 import { createConnectivity } from './network/createConnectivity';
+import { createEphemerisDownloader } from './network/createEphemerisDownloader';
 import { createHttpGeocoder } from './network/createHttpGeocoder';
 import { createSatelliteDownloader } from './network/createSatelliteDownloader';
 import { createTcpClient } from './network/createTcpClient';
@@ -56,6 +59,7 @@ import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
 import { nativeAugmentedReality } from './specs/NativeAugmentedReality';
 import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
 import { nativeBarometer } from './specs/NativeBarometer';
+import { nativeBluetoothSerial } from './specs/NativeBluetoothSerialAndroid';
 import { nativeDisplay } from './specs/NativeDisplayAndroid';
 import { nativeFileRange } from './specs/NativeFileRangeAndroid';
 import { nativeIncomingRequests } from './specs/NativeIncomingRequests';
@@ -116,6 +120,12 @@ export function createNativeServices(): Services {
     }),
     backgroundExecution: createBackgroundExecution(nativeBackgroundExecution),
     barometer: createBarometer(nativeBarometer, platform),
+    bluetooth: createBluetooth({
+      manager: BleManager,
+      platform,
+      serialModule: nativeBluetoothSerial ?? null,
+      base64,
+    }),
     camera: createCamera(),
     clipboard: createClipboard(Clipboard),
     clock: createClock(nativeMonotonicClock),
@@ -124,6 +134,7 @@ export function createNativeServices(): Services {
     database: createDatabase(openConnection, dataDirectory, fileStorage),
     deviceLocale: createDeviceLocale(localize),
     display: createDisplay(Dimensions, nativeDisplay),
+    ephemerisDownloader: createEphemerisDownloader(BUILD_CONFIGURATION.ephemerisUrl),
     filePicker: createFilePicker({
       documentPicker,
       imagePicker,

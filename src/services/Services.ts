@@ -6,7 +6,9 @@ import type { AugmentedReality } from './media/AugmentedReality';
 import type { Camera, ImageDecoder } from './media/Camera';
 import type { FilePicker, ShareSheet } from './media/fileExchange';
 import type { MapRenderer } from './media/MapRenderer';
+import type { Bluetooth } from './network/Bluetooth';
 import type { Connectivity } from './network/Connectivity';
+import type { EphemerisDownloader } from './network/EphemerisDownloader';
 import type { Geocoder } from './network/Geocoder';
 import type { SatelliteDownloader } from './network/SatelliteDownloader';
 import type { TcpClient } from './network/TcpClient';
@@ -33,6 +35,7 @@ export interface Services {
   readonly augmentedReality: AugmentedReality;
   readonly backgroundExecution: BackgroundExecution;
   readonly barometer: Barometer;
+  readonly bluetooth: Bluetooth;
   readonly camera: Camera;
   readonly clipboard: Clipboard;
   readonly clock: Clock;
@@ -41,6 +44,7 @@ export interface Services {
   readonly database: Database;
   readonly deviceLocale: DeviceLocale;
   readonly display: Display;
+  readonly ephemerisDownloader: EphemerisDownloader;
   readonly filePicker: FilePicker;
   readonly fileStorage: FileStorage;
   /** Null in a build that has no geocoder address. */

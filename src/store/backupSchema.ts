@@ -16,6 +16,7 @@ import { checkpointSchema, trackMetadataSchema } from './tracks';
 
 /** A backup omits these, and a restore leaves them unchanged. */
 type DeviceOnlyName =
+  | 'bluetoothReceiver'
   | 'hasAcceptedArNotice'
   | 'hasCompletedOnboarding'
   | 'hasRequestedTrackPermissions'
@@ -29,7 +30,9 @@ type DeviceOnlyName =
   | 'offlineMaps'
   | 'pendingGeoLink'
   | 'pendingLayoutDirection'
+  | 'poleHeightM'
   | 'rulerCalibration'
+  | 'surveyCollectionId'
   | 'targetSortOrder'
   | 'themeBeforeNight'
   | 'trailBackdrop';

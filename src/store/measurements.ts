@@ -21,6 +21,8 @@ export interface Measurement extends Entity {
   readonly unit: (typeof UNITS)[MeasurementKind];
   /** In metres, in the AR world frame. Empty for the ruler and the level. */
   readonly points: Vector3[];
+  /** Set for a surveyed boundary, which has no `points` when it has too many corners. */
+  readonly perimeterM?: number;
   /** Null unless `kind` is `level`; see `TiltAngles` for the signs. */
   readonly pitchDeg: number | null;
   readonly rollDeg: number | null;
@@ -45,6 +47,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
   value: number().required().min(0),
   unit: string().required().oneOf(Object.values(UNITS)),
   points: array(object(vectorShape)).required().max(MAXIMUM_POINT_COUNT),
+  perimeterM: number().min(0).optional(),
   pitchDeg: tiltSchema,
   rollDeg: tiltSchema,
   photoUri: photoUriSchema,
@@ -59,7 +62,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
 });
 
 export type MeasurementDraft = Pick<Measurement, 'name' | 'kind' | 'value'> &
-  Partial<Pick<Measurement, 'points' | 'pitchDeg' | 'rollDeg'>>;
+  Partial<Pick<Measurement, 'points' | 'perimeterM' | 'pitchDeg' | 'rollDeg'>>;
 
 export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft): Measurement {
   const measurement: Measurement = {
@@ -69,6 +72,7 @@ export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft)
     value: draft.value,
     unit: UNITS[draft.kind],
     points: draft.points ?? [],
+    perimeterM: draft.perimeterM,
     pitchDeg: draft.pitchDeg ?? null,
     rollDeg: draft.rollDeg ?? null,
     photoUri: null,

@@ -3,6 +3,7 @@ import type { RulerCalibration } from '../core/measure/rulerScale';
 import type { MagnetometerCalibration } from '../core/orientation/MagnetometerCalibration';
 import type { SkyLayer } from '../core/projection/sky/SkyScene';
 import type { MutableObservable } from '../core/state/Observable';
+import type { BluetoothDevice } from '../services/network/Bluetooth';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
 import type { Measurement } from './measurements';
@@ -44,6 +45,12 @@ export interface StoreSchema {
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
   readonly targetSortOrder: MutableObservable<TargetSortOrder>;
+  /** The receiver in use. It takes precedence over `externalReceiver`. */
+  readonly bluetoothReceiver: MutableObservable<BluetoothDevice | null>;
+  /** From the ground to the antenna. */
+  readonly poleHeightM: MutableObservable<number>;
+  /** The collection of the last averaged point. It may have been deleted since. */
+  readonly surveyCollectionId: MutableObservable<string | null>;
   readonly rulerCalibration: MutableObservable<RulerCalibration | null>;
   readonly levelOffsets: MutableObservable<LevelOffsets>;
   readonly hasAcceptedArNotice: MutableObservable<boolean>;
@@ -83,6 +90,9 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),
+    bluetoothReceiver: createNullableValue(store, 'bluetoothReceiver'),
+    poleHeightM: createStoredValue(store, 'poleHeightM', 0),
+    surveyCollectionId: createNullableValue(store, 'surveyCollectionId'),
     rulerCalibration: createNullableValue(store, 'rulerCalibration'),
     levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
     hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),

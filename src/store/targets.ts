@@ -1,6 +1,8 @@
 import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
+import type { Survey } from '../core/geo-files/GeoFile';
 import type { LatLon } from '../core/geodesy/LatLon';
+import { FIX_TYPES, type FixType } from '../core/gnss/model/Solution';
 import {
   createNameSchema,
   idSchema,
@@ -51,9 +53,7 @@ export type TargetIcon = (typeof TARGET_ICONS)[number];
 export const TARGET_SORT_ORDERS = ['distance', 'name', 'newest'] as const;
 export type TargetSortOrder = (typeof TARGET_SORT_ORDERS)[number];
 
-const FIX_TYPES = ['single', 'float', 'fixed'] as const;
-
-export interface Target extends Entity, LatLon {
+export interface Target extends Entity, LatLon, Partial<Survey> {
   readonly name: string;
   /** Metres above mean sea level. */
   readonly alt: number | null;
@@ -65,10 +65,10 @@ export interface Target extends Entity, LatLon {
   readonly note: string;
   /** A `FileStorage` path below `photos/`. */
   readonly photoUri: string | null;
-  /** Horizontal accuracy, when the position was measured by this device. */
+  /** Horizontal accuracy, when the position was measured. */
   readonly accuracyM: number | null;
-  /** Set when the position came from the positioning engine. */
-  readonly fixType: (typeof FIX_TYPES)[number] | null;
+  /** Set when the position came from the positioning engine or an external receiver. */
+  readonly fixType: FixType | null;
   readonly showOnCompass: boolean;
   /** Whether the user sent the target to the watch. */
   readonly showOnWatch: boolean;
@@ -97,6 +97,9 @@ export const targetSchema: ObjectSchema<Target> = object({
   photoUri: photoUriSchema,
   accuracyM: number().min(0).nullable().defined(),
   fixType: string().oneOf(FIX_TYPES).nullable().defined(),
+  measuredAt: timestampSchema.notRequired(),
+  readingCount: number().integer().min(0).notRequired(),
+  poleHeightM: number().min(0).notRequired(),
   showOnCompass: boolean().required(),
   showOnWatch: boolean().required(),
   syncedToWatch: boolean().required(),
@@ -108,6 +111,28 @@ export type TargetChanges = Partial<
   Omit<Target, 'id' | 'createdAt' | 'updatedAt' | 'syncedToWatch'>
 >;
 export type TargetDraft = TargetChanges & Pick<Target, 'name' | 'lat' | 'lon' | 'source'>;
+
+/** The fields of a target whose position was entered instead of measured. */
+export const NO_SURVEY: Survey = {
+  accuracyM: null,
+  fixType: null,
+  measuredAt: null,
+  readingCount: null,
+  poleHeightM: null,
+};
+
+/** Undefined unless the position of `target` was measured. */
+export function getTargetSurvey(target: Target): Survey | undefined {
+  const {
+    accuracyM,
+    fixType,
+    measuredAt = target.createdAt,
+    readingCount = null,
+    poleHeightM = null,
+  } = target;
+  const isMeasured = accuracyM !== null || fixType !== null || readingCount !== null;
+  return isMeasured ? { accuracyM, fixType, measuredAt, readingCount, poleHeightM } : undefined;
+}
 
 /** The caller has validated `draft`. */
 export function addTarget(store: TargetStore, draft: TargetDraft): Target {
@@ -126,6 +151,9 @@ export function addTarget(store: TargetStore, draft: TargetDraft): Target {
     photoUri: draft.photoUri ?? null,
     accuracyM: draft.accuracyM ?? null,
     fixType: draft.fixType ?? null,
+    measuredAt: draft.measuredAt,
+    readingCount: draft.readingCount,
+    poleHeightM: draft.poleHeightM,
     showOnCompass: draft.showOnCompass ?? true,
     showOnWatch: draft.showOnWatch ?? false,
     syncedToWatch: false,

@@ -26,6 +26,15 @@ test('shows a single-point solution in airplane mode', async ({ openApp }) => {
   await expectAccessible(phone.page);
 });
 
+test('gets a solution with one tap on Download', async ({ openApp }) => {
+  const phone = await openPrecisePosition(openApp, { hasNavigationMessages: false });
+  await advanceSeconds(phone, 2);
+  await pressButton(phone, 'gnss.noOrbits.action');
+  await expect(phone.page.getByText('Downloading orbits…')).toBeHidden();
+  await advanceSeconds(phone, 3);
+  await expect(phone.page.getByRole('img', { name: 'Fix type: Single' })).toBeVisible();
+});
+
 test('falls back from fixed to single with a toast', async ({ openApp }) => {
   const phone = await reachFixed(openApp);
   await expect(phone.page.getByRole('img', { name: 'Fix type: Fixed' })).toBeVisible();
@@ -153,7 +162,7 @@ test('uses an external receiver on an unsupported phone', async ({ openApp }) =>
     rawGnssSupport: 'unsupported',
     promptAnswers: { localNetwork: 'granted' },
   });
-  await expect(phone.page.getByText('Not available on this phone')).toBeVisible();
+  await expect(phone.page.getByText('Metres with this phone alone')).toBeVisible();
   await connectReceiver(phone);
   await advanceSeconds(phone, 5);
   await expect(phone.page.getByRole('img', { name: 'Fix type: Single' })).toBeVisible();

@@ -28,7 +28,7 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   await simulator.advanceTime(24_000);
   await captureScreen('averaging');
   await pressButton(phone, 'gnss.point.save');
-  await page.getByRole('button', { name: t('gnss.receiver.title') }).scrollIntoViewIfNeeded();
+  await page.getByText(t('gnss.capabilities.navigationMessages')).scrollIntoViewIfNeeded();
   await captureScreen('capabilities');
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await pressButton(phone, 'gnss.corrections.title');
@@ -83,6 +83,9 @@ test('correction form', async ({ openApp, captureScreen }) => {
   const { page, t } = phone;
   await advanceSeconds(phone, 2);
   await captureScreen('no-orbits');
+  await phone.simulator.setState({ ephemerisDownloadOutcome: 'http_error' });
+  await pressButton(phone, 'gnss.noOrbits.action');
+  await captureScreen('orbits-failed');
   await enterCaster(phone, { port: '70000', mountpoint: '' });
   await pressButton(phone, 'gnss.form.connect');
   await captureScreen('invalid-fields');

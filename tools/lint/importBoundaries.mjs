@@ -15,7 +15,6 @@ const ALLOWED_LAYERS = {
 
 /** The features that each feature may import. Each names only those above it, so no cycle forms. */
 const FEATURE_DEPENDENCIES = {
-  gnss: [],
   link: [],
   map: [],
   measure: [],
@@ -23,7 +22,8 @@ const FEATURE_DEPENDENCIES = {
   watch: [],
   track: ['map', 'watch'],
   backup: ['track'],
-  targets: ['gnss', 'map', 'track', 'watch'],
+  targets: ['map', 'track', 'watch'],
+  gnss: ['measure', 'targets', 'track'],
   observer: ['targets'],
   navigate: ['targets', 'watch'],
   qibla: ['observer', 'watch'],
@@ -45,6 +45,7 @@ const DEVICE_LIBRARIES = {
     '@react-native-community/*',
     '@react-native-documents/*',
     '@sayem314/react-native-keep-awake',
+    'react-native-ble-manager',
     'react-native-haptic-feedback',
     'react-native-image-picker',
     'react-native-keychain',

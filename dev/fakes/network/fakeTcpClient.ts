@@ -9,11 +9,13 @@ import type { TcpClient, TcpEndpoint } from '../../../src/services/network/TcpCl
 import { CasterSession, type ServerSocket } from '../../simulator/gnss/CasterSession';
 import { getRoverAntennaState } from '../../simulator/gnss/getRoverAntennaState';
 import { subscribeToEpochTimes } from '../../simulator/gnss/gnssTime';
+import { NmeaReceiver } from '../../simulator/gnss/NmeaReceiver';
 import { RtcmSource } from '../../simulator/gnss/RtcmSource';
 import {
   SIMULATED_CASTER,
   SIMULATED_CASTER_PLAIN_PORT,
   SIMULATED_RECEIVER,
+  SIMULATED_RECEIVER_NMEA_PORT,
 } from '../../simulator/gnss/simulatedServers';
 import type { Simulator } from '../../simulator/Simulator';
 
@@ -44,7 +46,8 @@ function findFailure(simulator: Simulator, endpoint: TcpEndpoint): CloseReason |
     return findCasterFailure(simulator, endpoint);
   }
   const isReceiver =
-    endpoint.host === SIMULATED_RECEIVER.host && endpoint.port === SIMULATED_RECEIVER.port;
+    endpoint.host === SIMULATED_RECEIVER.host &&
+    [SIMULATED_RECEIVER.port, SIMULATED_RECEIVER_NMEA_PORT].includes(endpoint.port);
   if (
     !isReceiver ||
     !simulator.getState().isExternalReceiverOn ||
@@ -62,6 +65,9 @@ function createServerSession(
 ): ServerSession {
   if (endpoint.host === SIMULATED_CASTER.host) {
     return new CasterSession(simulator, socket, endpoint.usesTls ? 2 : 1);
+  }
+  if (endpoint.port === SIMULATED_RECEIVER_NMEA_PORT) {
+    return new NmeaReceiver(simulator, socket.sendBytes);
   }
   const source = new RtcmSource({ stationId: 0, msmLevel: 7, hasEphemerides: true });
   return {

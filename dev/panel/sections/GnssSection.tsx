@@ -1,13 +1,19 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { computeDestination } from '../../../src/core/geodesy/bearing';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
 import {
   SIMULATED_CASTER,
   SIMULATED_CASTER_PASSWORD,
   SIMULATED_CASTER_PLAIN_PORT,
   SIMULATED_RECEIVER,
+  SIMULATED_RECEIVER_NMEA_PORT,
 } from '../../simulator/gnss/simulatedServers';
-import { CASTER_MODES } from '../../simulator/state/gnssState';
+import {
+  CASTER_MODES,
+  EPHEMERIS_DOWNLOAD_OUTCOMES,
+  NMEA_OUTPUT_MODES,
+} from '../../simulator/state/gnssState';
 import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { FileButton } from '../controls/FileButton';
@@ -37,6 +43,15 @@ function ChipsetCard({ simulator }: PreviewHandle): ReactElement {
         simulator={simulator}
         stateKey="hasNavigationMessages"
         label="Navigation messages"
+      />
+      <Select
+        label="Orbit download"
+        value={simulator.getState().ephemerisDownloadOutcome}
+        options={EPHEMERIS_DOWNLOAD_OUTCOMES.map((value) => ({
+          value,
+          label: formatIdentifier(value),
+        }))}
+        onChange={(ephemerisDownloadOutcome) => simulator.setState({ ephemerisDownloadOutcome })}
       />
     </Card>
   );
@@ -91,17 +106,67 @@ function ReplayCard({ simulator }: PreviewHandle): ReactElement {
   );
 }
 
+function ReceiverCard({ simulator }: PreviewHandle): ReactElement {
+  return (
+    <Card title="External receiver">
+      <p>
+        NMEA over Bluetooth. On Wi-Fi, {SIMULATED_RECEIVER.host} sends RTCM 3 on port{' '}
+        {SIMULATED_RECEIVER.port} and NMEA on {SIMULATED_RECEIVER_NMEA_PORT}. It needs the caster
+        for a fixed position.
+      </p>
+      <StateSwitch simulator={simulator} stateKey="isExternalReceiverOn" label="Power" />
+      <StateSwitch simulator={simulator} stateKey="isBluetoothOn" label="Phone’s Bluetooth" />
+      <Select
+        label="NMEA output"
+        value={simulator.getState().nmeaOutputMode}
+        options={NMEA_OUTPUT_MODES.map((value) => ({ value, label: formatIdentifier(value) }))}
+        onChange={(nmeaOutputMode) => simulator.setState({ nmeaOutputMode })}
+      />
+    </Card>
+  );
+}
+
+/** Clockwise from the phone's heading. */
+const POLE_MOVE_ANGLES_DEG = { Forward: 0, Back: 180, Left: 270, Right: 90 };
+const POLE_MOVE_DISTANCES_M = [10, 1, 0.2, 0.03];
+
+function PoleCard({ simulator }: PreviewHandle): ReactElement {
+  const [distanceText, setDistanceText] = useState(String(POLE_MOVE_DISTANCES_M[0]));
+
+  function movePole(angleDeg: number): void {
+    const { position, trueHeadingDeg } = simulator.getState();
+    simulator.setState({
+      position: computeDestination(position, trueHeadingDeg + angleDeg, Number(distanceText)),
+    });
+  }
+
+  return (
+    <Card title="Survey pole">
+      <Select
+        label="Move by"
+        value={distanceText}
+        options={POLE_MOVE_DISTANCES_M.map((distanceM) => ({
+          value: String(distanceM),
+          label: `${distanceM} m`,
+        }))}
+        onChange={setDistanceText}
+      />
+      <div className="buttons">
+        {Object.entries(POLE_MOVE_ANGLES_DEG).map(([label, angleDeg]) => (
+          <Button key={label} label={label} onClick={() => movePole(angleDeg)} />
+        ))}
+      </div>
+    </Card>
+  );
+}
+
 export function GnssSection(preview: PreviewHandle): ReactElement {
   return (
     <>
       <ChipsetCard {...preview} />
       <CasterCard {...preview} />
-      <Card title="External receiver">
-        <p>
-          {SIMULATED_RECEIVER.host}, port {SIMULATED_RECEIVER.port}, on Wi-Fi.
-        </p>
-        <StateSwitch simulator={preview.simulator} stateKey="isExternalReceiverOn" label="Power" />
-      </Card>
+      <ReceiverCard {...preview} />
+      <PoleCard {...preview} />
       <ReplayCard {...preview} />
     </>
   );

@@ -1,3 +1,4 @@
+import type { BluetoothDevice } from '../../../src/services/network/Bluetooth';
 import type { CorrectionSource, ExternalReceiver } from '../../../src/store/correctionSource';
 
 // The only two hosts on the simulated network. Neither opens a real socket.
@@ -23,3 +24,12 @@ export const SIMULATED_RECEIVER: ExternalReceiver = {
   host: 'receiver.local',
   port: 9001,
 };
+
+/** On this port, the receiver solves its own position and sends NMEA instead of RTCM 3. */
+export const SIMULATED_RECEIVER_NMEA_PORT = 9002;
+
+/** Both send NMEA. */
+export const SIMULATED_BLUETOOTH_RECEIVERS: readonly BluetoothDevice[] = [
+  { id: '02:00:00:00:4F:2A', name: 'Rover 4F2A', transport: 'le' },
+  { id: '02:00:00:00:7C:10', name: 'RTK-7C10', transport: 'spp' },
+];

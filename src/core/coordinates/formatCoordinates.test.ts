@@ -1,4 +1,9 @@
-import { formatCoordinates, formatGeoUri } from './formatCoordinates';
+import fc from 'fast-check';
+
+import { positionArbitrary } from '../../../test/support/data/positionArbitrary';
+import { computeDistanceM } from '../geodesy/distance';
+import { COORDINATE_FORMATS, formatCoordinates, formatGeoUri } from './formatCoordinates';
+import { parseLocation } from './parseLocation';
 
 test.each([
   ['decimal', '48.85840, 2.29450'],
@@ -44,4 +49,32 @@ describe('formatGeoUri', () => {
   test('replaces an unpaired surrogate in a name', () => {
     expect(formatGeoUri({ lat: 40, lon: -3 }, '\ud83d')).toBe('geo:40,-3?q=40,-3(%EF%BF%BD)');
   });
+});
+
+describe('digits that follow the accuracy', () => {
+  const POSITION = { lat: 48.853002141, lon: 2.305497362 };
+
+  test.each([
+    [{ accuracyM: null }, '48.85300, 2.30550'],
+    [{ accuracyM: 4 }, '48.85300, 2.30550'],
+    [{ accuracyM: 2 }, '48.853002, 2.305497'],
+    [{ accuracyM: 0.3 }, '48.8530021, 2.3054974'],
+    [{ accuracyM: 0.014 }, '48.85300214, 2.30549736'],
+    [{ accuracyM: null, fixType: 'fixed' }, '48.85300214, 2.30549736'],
+  ])('formats %j as %s', (quality, expected) => {
+    expect(formatCoordinates({ ...POSITION, ...quality }, 'decimal')).toBe(expected);
+  });
+
+  test.each(COORDINATE_FORMATS)(
+    '%s text of a centimetre point reads back within 1 cm',
+    (format) => {
+      fc.assert(
+        fc.property(positionArbitrary, (position) => {
+          const text = formatCoordinates({ ...position, accuracyM: 0.01 }, format);
+          expect(computeDistanceM(parseLocation(text).location, position)).toBeLessThan(0.01);
+        }),
+        { seed: 22 },
+      );
+    },
+  );
 });

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
+import type { FixType } from '../gnss/model/Solution';
 import { roundToDecimals } from '../math/numbers';
 import { replaceUnpairedSurrogates } from '../text/unicode';
 import { formatMgrs } from './grids/mgrs';
@@ -9,8 +10,31 @@ export const COORDINATE_FORMATS = ['decimal', 'dms', 'ddm', 'utm', 'mgrs', 'plus
 
 export type CoordinateFormat = (typeof COORDINATE_FORMATS)[number];
 
-/** The length of 1e-6° of latitude. Eight decimals resolve 1 mm. */
-const SIX_DECIMAL_RESOLUTION_M = 0.11;
+/** A target and a fix have this shape. A null or absent field is unknown. */
+export interface MeasuredPosition extends LatLon {
+  readonly accuracyM?: number | null;
+  readonly fixType?: FixType | null;
+}
+
+/** An accuracy below each of these limits adds one digit. */
+const EXTRA_DIGIT_LIMITS_M = [3, 1, 0.11];
+/** 1e-5° of latitude is 1.1 m. */
+const DEGREE_DECIMAL_COUNT = 5;
+const MINIMUM_LINK_DECIMAL_COUNT = 7;
+
+/** In [0, 3]: 0 resolves about a metre, and 3 about a millimetre. */
+function selectExtraDigitCount({ accuracyM, fixType }: MeasuredPosition): number {
+  const errorM = accuracyM ?? (fixType === 'fixed' ? 0 : Infinity);
+  return EXTRA_DIGIT_LIMITS_M.filter((limitM) => errorM < limitM).length;
+}
+
+/** The count of decimals of the degrees in a link. It resolves at least 1 cm. */
+export function selectLinkDecimalCount(position: MeasuredPosition): number {
+  return Math.max(
+    MINIMUM_LINK_DECIMAL_COUNT,
+    DEGREE_DECIMAL_COUNT + selectExtraDigitCount(position),
+  );
+}
 
 function formatDecimal({ lat, lon }: LatLon, decimalCount: number): string {
   return [lat, lon]
@@ -20,17 +44,22 @@ function formatDecimal({ lat, lon }: LatLon, decimalCount: number): string {
 
 // Both sexagesimal formats round to their smallest unit first, so 59.99″ carries into the minutes.
 
-function formatDmsAngle(magnitudeDeg: number): string {
-  const secondTenths = Math.round(magnitudeDeg * 36_000);
-  const minutes = String(Math.floor(secondTenths / 600) % 60).padStart(2, '0');
-  const seconds = ((secondTenths % 600) / 10).toFixed(1).padStart(4, '0');
-  return `${Math.floor(secondTenths / 36_000)}°${minutes}′${seconds}″`;
+/** Two digits before the decimal point. */
+function formatSexagesimalPart(value: number, decimalCount: number): string {
+  return value.toFixed(decimalCount).padStart(decimalCount + 3, '0');
 }
 
-function formatDdmAngle(magnitudeDeg: number): string {
-  const minuteThousandths = Math.round(magnitudeDeg * 60_000);
-  const minutes = ((minuteThousandths % 60_000) / 1000).toFixed(3).padStart(6, '0');
-  return `${Math.floor(minuteThousandths / 60_000)}°${minutes}′`;
+function formatDmsAngle(magnitudeDeg: number, decimalCount: number): string {
+  const totalSeconds = roundToDecimals(magnitudeDeg * 3600, decimalCount);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60).padStart(2, '0');
+  const seconds = formatSexagesimalPart(totalSeconds % 60, decimalCount);
+  return `${Math.floor(totalSeconds / 3600)}°${minutes}′${seconds}″`;
+}
+
+function formatDdmAngle(magnitudeDeg: number, decimalCount: number): string {
+  const totalMinutes = roundToDecimals(magnitudeDeg * 60, decimalCount);
+  const minutes = formatSexagesimalPart(totalMinutes % 60, decimalCount);
+  return `${Math.floor(totalMinutes / 60)}°${minutes}′`;
 }
 
 function formatWithHemispheres(
@@ -42,33 +71,29 @@ function formatWithHemispheres(
   return `${latitudeText} ${longitudeText}`;
 }
 
-/** The count of decimals in degrees that preserves an accuracy of `accuracyM`. */
-export function selectPreciseDecimalCount(accuracyM: number): number {
-  return accuracyM < SIX_DECIMAL_RESOLUTION_M ? 8 : 6;
-}
-
 /**
- * Locale-independent text that `parseLocation` reads back to within 2.5 m. `decimalCount` applies
- * only to the `decimal` format.
+ * Locale-independent text with the digits that the accuracy of `position` supports. `parseLocation`
+ * reads it back to within 2.5 m, and to within 1 cm for an accuracy below 0.11 m.
  */
-export function formatCoordinates(
-  position: LatLon,
-  format: CoordinateFormat,
-  decimalCount = 5,
-): string {
+export function formatCoordinates(position: MeasuredPosition, format: CoordinateFormat): string {
+  const extraDigitCount = selectExtraDigitCount(position);
   switch (format) {
     case 'decimal':
-      return formatDecimal(position, decimalCount);
+      return formatDecimal(position, DEGREE_DECIMAL_COUNT + extraDigitCount);
     case 'dms':
-      return formatWithHemispheres(position, formatDmsAngle);
+      return formatWithHemispheres(position, (angleDeg) =>
+        formatDmsAngle(angleDeg, 1 + extraDigitCount),
+      );
     case 'ddm':
-      return formatWithHemispheres(position, formatDdmAngle);
+      return formatWithHemispheres(position, (angleDeg) =>
+        formatDdmAngle(angleDeg, 3 + extraDigitCount),
+      );
     case 'utm':
-      return formatUtm(position);
+      return formatUtm(position, extraDigitCount);
     case 'mgrs':
-      return formatMgrs(position);
+      return formatMgrs(position, extraDigitCount);
     case 'plusCode':
-      return formatPlusCode(position);
+      return formatPlusCode(position, extraDigitCount);
   }
 }
 
@@ -79,12 +104,15 @@ function encodeLabel(name: string): string {
     .replace(/\)/g, '%29');
 }
 
-/** An RFC 5870 URI with 1 cm resolution. `name` uses Android's `?q=lat,lon(label)` extension. */
+/** An RFC 5870 URI with a resolution of 1 cm or better. `name` uses Android's `?q=lat,lon(label)` extension. */
 export function formatGeoUri(
-  position: LatLon & { readonly alt?: number | null },
+  position: MeasuredPosition & { readonly alt?: number | null },
   name?: string,
 ): string {
-  const pair = `${formatUriNumber(position.lat, 7)},${formatUriNumber(position.lon, 7)}`;
+  const decimalCount = selectLinkDecimalCount(position);
+  const pair = [position.lat, position.lon]
+    .map((angleDeg) => formatUriNumber(angleDeg, decimalCount))
+    .join(',');
   const altitude = typeof position.alt === 'number' ? `,${formatUriNumber(position.alt, 2)}` : '';
   const label = name?.trim();
   return `geo:${pair}${altitude}${label ? `?q=${pair}(${encodeLabel(label)})` : ''}`;

@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
+import type { FixType } from '../gnss/model/Solution';
 
 export interface GeoPoint extends LatLon {
   /** Metres above mean sea level. */
@@ -12,9 +13,23 @@ export interface GeoLabels {
   readonly note: string;
 }
 
+/** How a point was measured. A null field is unknown. */
+export interface Survey {
+  /** Horizontal radius of 68% confidence. */
+  readonly accuracyM: number | null;
+  readonly fixType: FixType | null;
+  /** ISO 8601, in UTC. */
+  readonly measuredAt: string | null;
+  /** The count of positions in the average. */
+  readonly readingCount: number | null;
+  /** From the point to the antenna. It is already subtracted from the altitude. */
+  readonly poleHeightM: number | null;
+}
+
 export interface Waypoint extends GeoPoint, GeoLabels {
   /** The GPX `type`, the KML `Folder` or the CSV `collection`; otherwise the name of the list. */
   readonly group: string;
+  readonly survey?: Survey;
 }
 
 export interface GeoTrack extends GeoLabels {
@@ -61,6 +76,7 @@ export interface CsvColumn {
     | 'time'
     | 'group'
     | 'note'
+    | 'survey'
     | 'unused';
 }
 

@@ -49,7 +49,7 @@ export class GeoFileBuilder {
     if (this.waypoints.length === MAXIMUM_WAYPOINT_COUNT) {
       throw new GeoFileError('too_many_points', `More than ${MAXIMUM_WAYPOINT_COUNT} waypoints`);
     }
-    const { entryNumber, name, note, group } = entry;
+    const { entryNumber, name, note, group, survey } = entry;
     this.labelCharacterCount += name.length + note.length + group.length;
     if (this.labelCharacterCount > MAXIMUM_LABEL_CHARACTER_COUNT) {
       throw new GeoFileError(
@@ -58,7 +58,7 @@ export class GeoFileBuilder {
       );
     }
     const { lat, lon, alt, unixTimeMs } = result;
-    this.waypoints.push({ entryNumber, name, note, group, lat, lon, alt, unixTimeMs });
+    this.waypoints.push({ entryNumber, name, note, group, lat, lon, alt, unixTimeMs, survey });
   }
 
   /** Appends to the polyline that the next `endSegment`, `endTrack` or `endRoute` completes. */

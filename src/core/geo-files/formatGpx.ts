@@ -1,10 +1,12 @@
 import { escapeUTF8 } from 'entities/lib/escape.js';
 
-import type { GeoLabels, GeoPoint, GeoTrack, Waypoint } from './GeoFile';
+import type { GeoLabels, GeoPoint, GeoTrack, Survey, Waypoint } from './GeoFile';
+import { listSurveyEntries } from './surveyFields';
 
 export const GPX_MIME_TYPE = 'application/gpx+xml';
 export const GPX_CREATOR = 'Offline Navigation Toolkit';
 
+const SURVEY_NAMESPACE = 'urn:offline-navigation-toolkit:survey:1';
 /** 1e-9° of latitude is about 0.1 mm. */
 const COORDINATE_DECIMAL_COUNT = 9;
 const ALTITUDE_DECIMAL_COUNT = 3;
@@ -41,9 +43,17 @@ function formatPoint(elementName: string, point: GeoPoint, labelElements = ''): 
   return `<${elementName} lat="${latitudeText}" lon="${longitudeText}">${content}</${elementName}>`;
 }
 
+function formatSurvey(survey: Survey): string {
+  const elements = listSurveyEntries(survey).map(([name, value]) =>
+    formatElement(name, String(value ?? '')),
+  );
+  return `<extensions><survey xmlns="${SURVEY_NAMESPACE}">${elements.join('')}</survey></extensions>`;
+}
+
 function formatWaypoint(waypoint: Waypoint): string {
   const labelElements = formatLabels(waypoint) + formatElement('type', waypoint.group);
-  return formatPoint('wpt', waypoint, labelElements);
+  const extensions = waypoint.survey === undefined ? '' : formatSurvey(waypoint.survey);
+  return formatPoint('wpt', waypoint, labelElements + extensions);
 }
 
 function formatTrack(track: GeoTrack): string {

@@ -5,9 +5,11 @@ import { type CsvLayout, findCsvLayout, findNextLayout } from './csv/findCsvLayo
 import { type CsvRow, type NumberedRow, readCsvChunks } from './csv/readCsvChunks';
 import { getCell, readRowPoint } from './csv/readRowPoint';
 import { unescapeFormula } from './csvText';
+import type { Survey } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
 import { parseDecimal } from './pointFields';
+import { parseSurvey, SURVEY_FIELDS } from './surveyFields';
 
 const SAMPLE_ROW_COUNT = 200;
 /** Bounds the time: a row without a position is tried in every notation, and as a header. */
@@ -17,12 +19,32 @@ const TOTAL_LABEL =
 /** Accepts a sum of latitudes that a spreadsheet has rounded to two decimals. */
 const TOTAL_TOLERANCE_DEG = 0.01;
 
-/** The text of the note columns, then "Header: value" for each column that has no other use. */
-function readNote(cells: CsvRow, { columns, layout }: CsvTable): string {
+function readSurvey(cells: CsvRow, { columns, layout }: CsvTable): Survey | undefined {
+  return columns[layout.columnIndices.accuracyM]?.use === 'survey'
+    ? parseSurvey((field) => getCell(cells, layout, field))
+    : undefined;
+}
+
+function hasSurveyValue(
+  survey: Survey | undefined,
+  layout: CsvLayout,
+  columnIndex: number,
+): boolean {
+  return (
+    survey !== undefined &&
+    SURVEY_FIELDS.some(
+      (field) => layout.columnIndices[field] === columnIndex && survey[field] !== null,
+    )
+  );
+}
+
+/** The text of the note columns, then "Header: value" for each cell that has no other use. */
+function readNote(cells: CsvRow, { columns, layout }: CsvTable, survey?: Survey): string {
   const noteLines: string[] = [];
   const labelledLines: string[] = [];
   columns.forEach(({ header, use }, index) => {
-    const text = use === 'note' ? unescapeFormula(cells[index]?.trim() ?? '') : '';
+    const isNote = use === 'note' || (use === 'survey' && !hasSurveyValue(survey, layout, index));
+    const text = isNote ? unescapeFormula(cells[index]?.trim() ?? '') : '';
     if (text === '') {
       return;
     }
@@ -46,9 +68,10 @@ function addRow(
   if (table.isTrack && !hasLabel(cells, layout)) {
     builder.addPolylinePoint({ entryNumber: rowNumber, name }, point);
   } else {
-    const note = readNote(cells, table);
+    const survey = readSurvey(cells, table);
+    const note = readNote(cells, table, survey);
     const group = getCell(cells, layout, 'group');
-    builder.addWaypoint({ entryNumber: rowNumber, name, note, group }, point);
+    builder.addWaypoint({ entryNumber: rowNumber, name, note, group, survey }, point);
   }
 }
 

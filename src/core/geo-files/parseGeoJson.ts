@@ -2,9 +2,11 @@ import { getErrorMessage } from '../errors/getErrorMessage';
 import type { SlicedWork } from '../state/SlicedWork';
 import { findExceededJsonLimit, type JsonLimits } from '../text/findExceededJsonLimit';
 import { parseLocationCell } from './csv/parseCells';
+import type { Survey } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
+import { parseSurvey, SURVEY_FIELD_NAMES } from './surveyFields';
 
 type JsonObject = Readonly<Record<string, unknown>>;
 
@@ -53,6 +55,12 @@ function readProperties(feature: JsonObject): JsonObject {
 function findText(properties: JsonObject, keys: readonly string[]): string {
   const key = keys.find((candidate) => toText(properties[candidate]) !== '');
   return key === undefined ? '' : toText(properties[key]);
+}
+
+function readSurvey(properties: JsonObject): Survey | undefined {
+  return SURVEY_FIELD_NAMES.accuracyM in properties
+    ? parseSurvey((field) => toText(properties[SURVEY_FIELD_NAMES[field]]))
+    : undefined;
 }
 
 function readPosition(position: unknown, time: unknown): PointResult {
@@ -192,7 +200,9 @@ export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork
       name: findText(properties, NAME_KEYS),
       note: findText(properties, NOTE_KEYS),
       group: findText(properties, GROUP_KEYS) || listName,
+      survey: readSurvey(properties),
     };
+    builder.hasExplicitGroups ||= 'collection' in properties;
     const progress = index / features.length;
     yield* addGeometry(toObject(feature.geometry), { builder, entry, properties, progress });
     yield progress;

@@ -1,8 +1,9 @@
 import type { SlicedWork } from '../state/SlicedWork';
 import { GPX_CREATOR } from './formatGpx';
-import type { GeoLabels } from './GeoFile';
+import type { GeoLabels, Survey } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { parsePoint } from './pointFields';
+import { parseSurvey, SURVEY_FIELD_NAMES } from './surveyFields';
 import {
   createLineCounter,
   findChild,
@@ -33,6 +34,12 @@ function readPoint(element: XmlElement): PointResult {
   );
 }
 
+function readSurvey(element: XmlElement): Survey | undefined {
+  const extensions = findChild(element, 'extensions');
+  const survey = extensions && findChild(extensions, 'survey');
+  return survey && parseSurvey((field) => getChildText(survey, SURVEY_FIELD_NAMES[field]));
+}
+
 /** An extension can reuse a GPX name, as a geocache log does with `wpt`. */
 function isInExtension({ parent }: XmlElement): boolean {
   return (
@@ -61,7 +68,10 @@ export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
     const { name, note } = readLabels(element);
     const group = getChildText(element, 'type') || listName;
     const entryNumber = getLineNumber(element.offset);
-    builder.addWaypoint({ entryNumber, name, note, group }, readPoint(element));
+    builder.addWaypoint(
+      { entryNumber, name, note, group, survey: readSurvey(element) },
+      readPoint(element),
+    );
   }
 
   function addPolylinePoint(element: XmlElement): void {

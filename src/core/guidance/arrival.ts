@@ -9,6 +9,8 @@ const ARRIVAL_ACCURACY_FRACTION = 0.5;
 const HYSTERESIS_FACTOR = 2;
 /** Design value: a coarse position removes the pin of no destination beyond 50 m. */
 const MAXIMUM_HERE_RADIUS_M = 50;
+/** Design value: only a corrected position reaches it. It replaces `MINIMUM_RADIUS_M` for those. */
+export const SURVEY_ACCURACY_M = 0.5;
 
 export interface Proximity {
   readonly distanceM: number;
@@ -38,15 +40,21 @@ export function classifyDistance(proximity: Proximity): Exclude<Certainty, 'unkn
   return classifyPosition(selectLargestErrorM(proximity), proximity.isCurrent);
 }
 
-function computeArrivalRadiusM(accuracyM: number): number {
-  return Math.max(MINIMUM_RADIUS_M, accuracyM * ARRIVAL_ACCURACY_FRACTION);
+/** Whether the fix and the destination are both accurate enough to guide within 5 m. */
+export function isSurveyGrade({ fixAccuracyM, destinationAccuracyM }: Proximity): boolean {
+  return Math.max(fixAccuracyM, destinationAccuracyM ?? 0) <= SURVEY_ACCURACY_M;
+}
+
+function computeArrivalRadiusM(proximity: Proximity, accuracyM: number): number {
+  const minimumRadiusM = isSurveyGrade(proximity) ? SURVEY_ACCURACY_M : MINIMUM_RADIUS_M;
+  return Math.max(minimumRadiusM, accuracyM * ARRIVAL_ACCURACY_FRACTION);
 }
 
 /** Within the error of an exact position, a bearing still leads to the likeliest spot. */
 export function classifyBearing(proximity: Proximity): Certainty {
   const { distanceM, positionAccuracyM } = proximity;
   const distanceCertainty = classifyDistance(proximity);
-  if (distanceM <= computeArrivalRadiusM(positionAccuracyM)) {
+  if (distanceM <= computeArrivalRadiusM(proximity, positionAccuracyM)) {
     return 'unknown';
   }
   if (distanceM <= positionAccuracyM) {
@@ -65,7 +73,7 @@ export function detectArrival(proximity: Proximity, hadArrived: boolean): boolea
   return (
     (hadArrived || !isSettling) &&
     classifyPosition(selectLargestErrorM(proximity) / limitFactor, isCurrent) === 'exact' &&
-    distanceM <= computeArrivalRadiusM(fixAccuracyM) * limitFactor
+    distanceM <= computeArrivalRadiusM(proximity, fixAccuracyM) * limitFactor
   );
 }
 

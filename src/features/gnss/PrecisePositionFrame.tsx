@@ -13,7 +13,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
-import { formatPreciseAccuracy } from './model/formatPreciseAccuracy';
+import { formatFixAccuracy } from './status/fixDisplay';
 import { useGnssReceiver } from './useGnssReceiver';
 
 function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
@@ -21,8 +21,8 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const isNarrow = useIsNarrowLayout();
-  const solution = useObservable(gnss.retainedState)?.solution;
-  const accuracy = solution && formatPreciseAccuracy(solution.accuracyM, formatter);
+  const fix = useObservable(gnss.retainedState)?.fix;
+  const accuracy = fix && formatFixAccuracy(fix, formatter);
   return (
     <Card fill="primaryContainer" style={[styles.bar, { top }]}>
       <Touchable

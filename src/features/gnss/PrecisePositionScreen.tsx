@@ -13,15 +13,16 @@ import { usePositionState } from '../../ui/hooks/usePositionState';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { SurveyCollectionCard } from './boundary/SurveyCollectionCard';
 import type { GnssState } from './model/GnssState';
 import { ReceiverSection } from './receiver/ReceiverSection';
 import { SignalChart } from './satellites/SignalChart';
 import { SkyPlot } from './satellites/SkyPlot';
 import { AccuracyCard } from './status/AccuracyCard';
 import { StatusBanner } from './status/StatusBanner';
-import { useStreamLabel } from './status/streamTexts';
+import { getRoverName, useStreamLabel } from './status/streamTexts';
 import { UnsupportedView } from './status/UnsupportedView';
-import { useGnssReceiver } from './useGnssReceiver';
+import { useGnssReceiver, useSelectedRover } from './useGnssReceiver';
 
 /** Beyond this distance, the atmosphere above the base differs too much from that above the rover. */
 const DISTANT_BASE_M = 50_000;
@@ -30,17 +31,26 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const positionState = usePositionState();
+  const rover = useSelectedRover();
   const correctionLabel = useStreamLabel(state.correctionStream);
-  const { solution, satellites, baselineM } = state;
+  const { fix, satellites, baselineM } = state;
   useScreenWakeLock();
   return (
     <>
-      <AccuracyCard solution={solution} positionState={positionState} />
-      <StatusBanner state={state} positionState={positionState} />
+      <AccuracyCard roverFix={fix} positionState={positionState} />
+      <StatusBanner state={state} />
+      <SurveyCollectionCard />
       <SkyPlot satellites={satellites} />
       {satellites.length > 0 && <SignalChart satellites={satellites} />}
       <View>
         <ListGroup>
+          <ListRow
+            icon="antenna"
+            title={t('gnss.receiver.title')}
+            value={getRoverName(rover, t)}
+            hasChevron
+            onPress={() => navigation.navigate('Receiver')}
+          />
           <ListRow
             icon="access-point"
             title={t('gnss.corrections.title')}
@@ -62,20 +72,34 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
   );
 }
 
-/** Renders about once a second, with each epoch. */
+/** Confirms only what the rover has shown by its data. */
+function SupportBadge({ state }: { readonly state: GnssState }): ReactElement | null {
+  const { t } = useLocalization();
+  const { isSupported, capabilities, receiverStream } = state;
+  if (!isSupported) {
+    return <Chip tone="neutral" icon="cancel" label={t('gnss.unsupported.badge')} />;
+  }
+  if (receiverStream.status === 'receiving') {
+    return <Chip tone="primary" icon="check" label={t('gnss.receiver.connected')} />;
+  }
+  return receiverStream.status === 'off' && capabilities.rawSignals === true ? (
+    <Chip tone="primary" icon="check" label={t('gnss.supported')} />
+  ) : null;
+}
+
+/** Renders with each epoch: once a second, or up to five times with an NMEA receiver. */
 export function PrecisePositionScreen(): ReactElement {
   const { t } = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const state = useLiveValue(useGnssReceiver().state);
-  const badge = state.isSupported ? (
-    <Chip tone="primary" icon="check" label={t('gnss.supported')} />
-  ) : (
-    <Chip tone="neutral" icon="cancel" label={t('gnss.unsupported.badge')} />
-  );
   return (
     <Screen>
       <AppBar title={t('tools.gnss.title')}>
-        {!isNarrow && <View style={styles.badge}>{badge}</View>}
+        {!isNarrow && (
+          <View style={styles.badge}>
+            <SupportBadge state={state} />
+          </View>
+        )}
       </AppBar>
       <ScreenContent style={styles.content}>
         {state.isSupported ? <ReceiverStatus state={state} /> : <UnsupportedView />}

@@ -4,15 +4,18 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { formatMeasurement } from './formatMeasurement';
 
-/** Returns a function that saves under a default name and shows a toast that opens the result. */
-export function useSaveMeasurement(): (draft: Omit<MeasurementDraft, 'name'>) => Measurement {
+/** The default name is that of the kind. */
+type SaveRequest = Omit<MeasurementDraft, 'name'> & { readonly name?: string };
+
+/** Returns a function that saves a measurement and shows a toast that opens the result. */
+export function useSaveMeasurement(): (draft: SaveRequest) => Measurement {
   const { store, feedback } = useRuntime();
   const localization = useLocalization();
   const navigation = useAppNavigation();
   const { t } = localization;
 
   return (draft) => {
-    const measurement = addMeasurement(store, { ...draft, name: t(`measure.kinds.${draft.kind}`) });
+    const measurement = addMeasurement(store, { name: t(`measure.kinds.${draft.kind}`), ...draft });
     feedback.confirmSave({
       message: t('measure.saved', { value: formatMeasurement(measurement, localization).text }),
       actions: [

@@ -23,6 +23,7 @@ import { GuidanceBanner } from './GuidanceBanner';
 import { GuidanceView } from './GuidanceView';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
 import { useGuidance } from './useGuidance';
+import { useStakeOutHandover } from './useStakeOutHandover';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
 const HEIGHT_WITHOUT_RING = 380;
@@ -72,6 +73,7 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
   const watchAction = useOpenOnWatch(destinationId);
   const hasArrived = guidance?.phase === 'arrived';
   useScreenWakeLock();
+  useStakeOutHandover(target?.id, guidance?.leg ?? null);
 
   function renderCard(): ReactElement | null | undefined {
     if (hasArrived) {
@@ -90,7 +92,14 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
 
   const footer = hasArrived ? (
     <ButtonRow>
-      {target && (
+      {target?.fixType === 'fixed' && (
+        <Button
+          variant="tonal"
+          label={t('gnss.stakeOut.action')}
+          onPress={() => navigation.replace('StakeOut', { targetId: target.id })}
+        />
+      )}
+      {target && target.fixType !== 'fixed' && (
         <Button
           variant="tonal"
           label={t('navigate.remove.action')}

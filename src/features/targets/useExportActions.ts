@@ -5,6 +5,12 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import type { MenuAction } from '../../ui/overlays/ActionMenu';
 import { EXPORT_FORMATS, exportTargets } from './model/exportTargets';
 
+const FORMAT_APPEARANCES = {
+  gpx: { icon: 'tray-arrow-up', name: 'GPX' },
+  csv: { icon: 'file-table-outline', name: 'CSV' },
+  geojson: { icon: 'code-json', name: 'GeoJSON' },
+} as const;
+
 /** One action per file format, or none when `targets` is empty. `name` becomes the file name. */
 export function useExportActions(name: string, targets: readonly Target[]): MenuAction[] {
   const runtime = useRuntime();
@@ -14,8 +20,8 @@ export function useExportActions(name: string, targets: readonly Target[]): Menu
     return [];
   }
   return EXPORT_FORMATS.map((format) => ({
-    icon: format === 'gpx' ? 'tray-arrow-up' : 'file-table-outline',
-    label: t('targets.export', { format: format.toUpperCase() }),
+    icon: FORMAT_APPEARANCES[format].icon,
+    label: t('targets.export', { format: FORMAT_APPEARANCES[format].name }),
     onPress: () => void exportTargets(runtime, { name, targets, format }).catch(showFailure),
   }));
 }

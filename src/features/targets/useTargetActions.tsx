@@ -9,6 +9,7 @@ import {
 } from '../../store/targets';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../ui/navigation/routes';
 import type { MenuAction } from '../../ui/overlays/ActionMenu';
 import { TextPromptDialog } from '../../ui/overlays/TextPromptDialog';
 import { CollectionPicker } from './collections/CollectionPicker';
@@ -73,6 +74,7 @@ function TargetDialog({
 export function useTargetActions(): TargetActions {
   const { store } = useRuntime();
   const { t } = useLocalization();
+  const navigation = useAppNavigation();
   const toggleWatch = useWatchToggle();
   const [openDialog, setOpenDialog] = useState<OpenDialog | null>(null);
 
@@ -94,6 +96,11 @@ export function useTargetActions(): TargetActions {
         icon: target.showOnWatch ? 'watch-export' : 'watch',
         label: t(target.showOnWatch ? 'watch.actions.remove' : 'watch.actions.send'),
         onPress: () => toggleWatch(target),
+      },
+      {
+        icon: 'bullseye',
+        label: t('gnss.stakeOut.action'),
+        onPress: () => navigation.navigate('StakeOut', { targetId: target.id }),
       },
       createVisibilityAction(target.showOnCompass, toggleVisibility, t),
       {

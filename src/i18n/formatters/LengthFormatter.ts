@@ -1,4 +1,10 @@
-import { METRES_PER_FOOT, METRES_PER_MILE, type UnitSystem } from '../../core/units/length';
+import {
+  CM_PER_METRE,
+  METRES_PER_FOOT,
+  METRES_PER_INCH,
+  METRES_PER_MILE,
+  type UnitSystem,
+} from '../../core/units/length';
 import type { NumberFormatter, Quantity, QuantityOptions } from './NumberFormatter';
 
 export interface LengthFormatter {
@@ -8,6 +14,10 @@ export interface LengthFormatter {
   formatLength(lengthM: number, options?: QuantityOptions): Quantity;
   /** "±0.32 m", "±5 m", "±2.0 km". */
   formatAccuracy(accuracyM: number): Quantity;
+  /** Always in centimetres or inches. */
+  formatShortLength(lengthM: number, options?: QuantityOptions): Quantity;
+  /** For survey work: "±1.4 cm", "±32 cm", "±2.4 m", "±12 m". `~` marks an assumed value. */
+  formatPreciseAccuracy(accuracyM: number, positivePrefix?: '±' | '~'): Quantity;
 }
 
 const LENGTH_UNITS = {
@@ -44,7 +54,28 @@ export function createLengthFormatter(
     return formatQuantity(value, units.large, { ...options, fractionDigitCount });
   }
 
+  function formatShortLength(lengthM: number, options?: QuantityOptions): Quantity {
+    return unitSystem === 'metric'
+      ? formatQuantity(lengthM * CM_PER_METRE, 'centimetre', options)
+      : formatQuantity(lengthM / METRES_PER_INCH, 'inch', options);
+  }
+
+  function formatPreciseAccuracy(accuracyM: number, positivePrefix: '±' | '~' = '±'): Quantity {
+    if (accuracyM >= 1) {
+      return formatDistance(accuracyM, {
+        positivePrefix,
+        fractionDigitCount: accuracyM < 10 ? 1 : 0,
+      });
+    }
+    return formatShortLength(Math.max(accuracyM, MINIMUM_ACCURACY_M), {
+      positivePrefix,
+      fractionDigitCount: accuracyM < 0.1 ? 1 : 0,
+    });
+  }
+
   return {
+    formatShortLength,
+    formatPreciseAccuracy,
     formatDistance,
     formatLength,
     formatAccuracy: (accuracyM) =>

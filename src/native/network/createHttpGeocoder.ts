@@ -1,7 +1,7 @@
 import type { Language } from '../../core/locale/Language';
 import { replaceUnpairedSurrogates } from '../../core/text/unicode';
 import { type GeocodedPlace, type Geocoder, GeocoderError } from '../../services/network/Geocoder';
-import { fetchJsonText, type HttpResponse } from './fetchJsonText';
+import { fetchJsonText, type HttpResponse } from './httpRequests';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 /** About 10 cm. */

@@ -2,7 +2,7 @@ import {
   SATELLITE_ELEMENTS_URL,
   type SatelliteDownloader,
 } from '../../services/network/SatelliteDownloader';
-import { fetchJsonText } from './fetchJsonText';
+import { fetchJsonText } from './httpRequests';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const HTTP_OK = 200;

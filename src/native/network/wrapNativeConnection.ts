@@ -11,7 +11,7 @@ export type Base64Codec = Pick<typeof Base64, 'fromByteArray' | 'toByteArray'>;
 
 /** Subscribes to the events of `connectionId`. The caller then opens or accepts it. */
 export function wrapNativeConnection(
-  nativeModule: Spec,
+  nativeModule: Pick<Spec, 'writeBytes' | 'closeConnection' | 'onData' | 'onClose'>,
   base64: Base64Codec,
   connectionId: number,
 ): Connection {

@@ -8,9 +8,12 @@ import type {
 } from '../../services/system/Permissions';
 import { convertPermissionStatus } from './convertPermissionStatus';
 
+const ANDROID_12_API_LEVEL = 31;
 const ANDROID_13_API_LEVEL = 33;
 const ANDROID_17_API_LEVEL = 37;
 
+const BLUETOOTH_CONNECT = 'android.permission.BLUETOOTH_CONNECT';
+const BLUETOOTH_SCAN = 'android.permission.BLUETOOTH_SCAN';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const LOCAL_NETWORK = 'android.permission.ACCESS_LOCAL_NETWORK';
@@ -49,6 +52,18 @@ export function createAndroidPermissions(
   async function queryLocation(operation: Operation): Promise<PermissionStatus> {
     const { fine, coarse } = await queryLocationPair(operation);
     return fine !== 'granted' && coarse === 'granted' ? 'approximate' : fine;
+  }
+
+  async function queryBluetooth(operation: Operation): Promise<PermissionStatus> {
+    if (apiLevel < ANDROID_12_API_LEVEL) {
+      // Before Android 12, a scan requires fine location.
+      return (await queryLocationPair(operation)).fine;
+    }
+    const statuses = await library[`${operation}Multiple`]([BLUETOOTH_SCAN, BLUETOOTH_CONNECT]);
+    const scanStatus = convertPermissionStatus(statuses[BLUETOOTH_SCAN]);
+    return scanStatus === 'granted'
+      ? convertPermissionStatus(statuses[BLUETOOTH_CONNECT])
+      : scanStatus;
   }
 
   async function queryNearbyDevices(operation: Operation): Promise<PermissionStatus> {
@@ -91,6 +106,8 @@ export function createAndroidPermissions(
     switch (name) {
       case 'activity':
         return querySingle(operation, 'android.permission.ACTIVITY_RECOGNITION');
+      case 'bluetooth':
+        return queryBluetooth(operation);
       case 'camera':
         return querySingle(operation, 'android.permission.CAMERA');
       case 'localNetwork':

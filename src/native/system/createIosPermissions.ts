@@ -16,6 +16,7 @@ const IOS_PERMISSIONS: Record<
   PermissionLibrary.Permission | null
 > = {
   activity: 'ios.permission.MOTION',
+  bluetooth: 'ios.permission.BLUETOOTH',
   camera: 'ios.permission.CAMERA',
   // iOS prompts at the first local connection, and no API reports the answer.
   localNetwork: null,

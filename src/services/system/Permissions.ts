@@ -1,5 +1,6 @@
 export type PermissionName =
   | 'activity'
+  | 'bluetooth'
   | 'camera'
   | 'localNetwork'
   | 'location'

@@ -68,8 +68,12 @@ export type StackRoutes = {
 
   PrecisePosition: undefined;
   Corrections: undefined;
+  Receiver: undefined;
   ExternalReceiver: undefined;
-  AveragePoint: undefined;
+  /** With `collectionId`, the point joins that collection and the screen returns to its boundary. */
+  AveragePoint: { collectionId: string } | undefined;
+  Boundary: { collectionId: string } | { trackId: string };
+  StakeOut: { targetId: string };
   Settings: undefined;
   SaveBackup: undefined;
   /** Also available during onboarding. */

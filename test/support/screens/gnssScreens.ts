@@ -40,6 +40,7 @@ export async function enterCaster(phone: Phone, changes = {}) {
 /** Opens the receiver form from the unsupported state and submits the simulated receiver. */
 export async function connectReceiver(phone: Phone) {
   await pressButton(phone, 'gnss.receiver.enable');
+  await pressButton(phone, 'gnss.receiver.enterAddress');
   const address = `${SIMULATED_RECEIVER.host}:${SIMULATED_RECEIVER.port}`;
   await phone.page.getByLabel(phone.t('gnss.receiver.host')).fill(address);
   await pressButton(phone, 'gnss.form.connect');

@@ -4,12 +4,13 @@ import { execFileSync } from 'node:child_process';
 import { createFakeServices } from '../../../dev/createFakeServices';
 import { Simulator } from '../../../dev/simulator/Simulator';
 import { formatGpx } from '../../../src/core/geo-files/formatGpx';
-import type { GeoFile, GeoTrack } from '../../../src/core/geo-files/GeoFile';
+import type { GeoFile, GeoTrack, Survey } from '../../../src/core/geo-files/GeoFile';
 import { parseGeoFile } from '../../../src/core/geo-files/parseGeoFile';
 import { type Language, LANGUAGES } from '../../../src/core/locale/Language';
 import { createObservable } from '../../../src/core/state/Observable';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 import {
+  EXPORT_FORMATS,
   exportTargets,
   type TargetExport,
 } from '../../../src/features/targets/model/exportTargets';
@@ -32,6 +33,15 @@ const PLACES = [
   { name: 'Refuge du Goûter', note: 'L’été, 3 835 m', lat: 45.851, lon: 6.8306, alt: 3835 },
   { name: '¿Cañón? ⛺', note: '', lat: -15.6094, lon: -71.9089, alt: -430.25 },
 ];
+
+const CORNER = { name: 'Corner 1', note: '', lat: 48.853002141, lon: 2.305497362, alt: 33.021 };
+const CORNER_SURVEY: Survey = {
+  accuracyM: 0.014,
+  fixType: 'fixed',
+  measuredAt: '2027-01-08T10:41:00.000Z',
+  readingCount: 48,
+  poleHeightM: 2,
+};
 
 const TRACK: GeoTrack = {
   name: 'A&B',
@@ -90,6 +100,13 @@ export async function runCheck(): Promise<void> {
   const singleLinePlaces = PLACES.filter(({ note }) => !note.includes('\n'));
   const csvBytes = await exportPlaces(singleLinePlaces, 'fr', 'csv');
   deepStrictEqual(listPlaces(convertFile(csvBytes, 'unicsv', 'gpx')), singleLinePlaces);
+
+  // No survey field may be taken for a coordinate, the altitude or the name.
+  for (const format of EXPORT_FORMATS) {
+    const bytes = await exportPlaces([{ ...CORNER, ...CORNER_SURVEY }], 'fr', format);
+    const file = convertFile(bytes, format === 'csv' ? 'unicsv' : format, 'gpx');
+    deepStrictEqual(listPlaces(file), [CORNER]);
+  }
 
   deepStrictEqual(convertFile(formatGpx({ name: 'Track', tracks: [TRACK] }), 'gpx', 'gpx').tracks, [
     TRACK,

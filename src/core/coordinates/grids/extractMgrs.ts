@@ -5,7 +5,7 @@ import { POLAR_ZONE } from './utm';
 
 /** Groups: zone (absent in UPS), band, square, then two groups of digits or one joined group. */
 const MGRS_PATTERN =
-  /\b(?<!\d[.,:])(?:(\d{1,2}) ?)?([a-z]) ?([a-z]{2}) ?(\d{1,7},? \d{1,7}|\d{1,14})\b(?![.,:]\d| ?°)/gi;
+  /\b(?<!\d[.,:])(?:(\d{1,2}) ?)?([a-z]) ?([a-z]{2}) ?(\d{5}\.\d{1,3} \d{5}\.\d{1,3}|\d{1,7},? \d{1,7}|\d{1,14})\b(?![.,:]\d| ?°)/gi;
 
 /** "10 JAN 2027" and "1 LAT 48" also match the syntax of a reference. */
 const DATE_OR_LABEL =
@@ -20,7 +20,7 @@ function isOrdinaryText(match: RegExpExecArray): boolean {
   const isWholeText = matchedText === match.input.replace(/^(?:mgrs|usng)[ :]*/i, '');
   if (zoneText === undefined) {
     const polarDigits = isWholeText ? /^\d{5} ?\d{5}$/ : /^\d{5} \d{5}$/;
-    return !/^[ABYZ][A-Z]{2}$/.test(letters) || !polarDigits.test(digitText);
+    return !/^[ABYZ][A-Z]{2}$/.test(letters) || !polarDigits.test(digitText.replace(/\.\d+/g, ''));
   }
   const isCapitalizedWord = /[A-Z][a-z]{2}/.test(matchedText);
   const isShort = splitDigits(digitText).join('').length < MINIMUM_EMBEDDED_DIGIT_COUNT;

@@ -32,7 +32,7 @@ interface SquareLettering {
 
 const SQUARE_SIZE_M = 100_000;
 const MAXIMUM_DIGIT_COUNT = 5;
-const MAXIMUM_NORTHING_M = 9_999_999;
+const MAXIMUM_NORTHING_M = 9_999_999.9999;
 
 /** Column letters repeat every three zones, row letters every two zones and every 2,000 km. */
 const UTM_COLUMNS = ['ABCDEFGH', 'JKLMNPQR', 'STUVWXYZ'];
@@ -59,12 +59,26 @@ function getSquareLettering(zone: number, bandLetter: string): SquareLettering {
   };
 }
 
-function formatSquareOffset(coordinateM: number): string {
-  return String(Math.floor(coordinateM) % SQUARE_SIZE_M).padStart(MAXIMUM_DIGIT_COUNT, '0');
+function formatSquareOffset(coordinateM: number, decimalCount: number): string {
+  const unitsPerMetre = 10 ** decimalCount;
+  const offset = Math.floor(coordinateM * unitsPerMetre) % (SQUARE_SIZE_M * unitsPerMetre);
+  const digits = String(offset).padStart(MAXIMUM_DIGIT_COUNT + decimalCount, '0');
+  return decimalCount === 0
+    ? digits
+    : `${digits.slice(0, MAXIMUM_DIGIT_COUNT)}.${digits.slice(MAXIMUM_DIGIT_COUNT)}`;
 }
 
-/** For example `31U DQ 48252 11954`, or `Z BA 06113 98202` in UPS. Truncated to 1 m. */
-export function formatMgrs(position: LatLon): string {
+/** The offset of the centre of the cell that `digitText`, such as "482" or "48252.12", names. */
+function parseSquareOffsetM(digitText: string): number {
+  const digits = digitText.replace('.', '');
+  return (Number(digits) + 0.5) * (SQUARE_SIZE_M / 10 ** digits.length);
+}
+
+/**
+ * For example `31U DQ 48252 11954`, or `Z BA 06113 98202` in UPS. Truncated to `decimalCount`
+ * decimals of a metre. They follow a point, because seven digits would look like a UTM coordinate.
+ */
+export function formatMgrs(position: LatLon, decimalCount = 0): string {
   const coordinates = convertToUtm(position);
   const { zone, eastingM } = coordinates;
   // Just south of the equator the northing rounds up to 10,000 km, which is outside band M.
@@ -76,8 +90,8 @@ export function formatMgrs(position: LatLon): string {
   return [
     `${zone === POLAR_ZONE ? '' : String(zone).padStart(2, '0')}${bandLetter}`,
     `${columnLetter}${rowLetter}`,
-    formatSquareOffset(eastingM),
-    formatSquareOffset(northingM),
+    formatSquareOffset(eastingM, decimalCount),
+    formatSquareOffset(northingM, decimalCount),
   ].join(' ');
 }
 
@@ -86,7 +100,7 @@ function isWellFormed({ zone, bandLetter, eastingDigits, northingDigits }: MgrsR
     zone <= ZONE_COUNT &&
     (zone === POLAR_ZONE) === isPolarBand(bandLetter) &&
     eastingDigits.length === northingDigits.length &&
-    eastingDigits.length <= MAXIMUM_DIGIT_COUNT
+    eastingDigits.split('.')[0].length <= MAXIMUM_DIGIT_COUNT
   );
 }
 
@@ -102,16 +116,13 @@ export function convertFromMgrs(reference: MgrsReference): LatLon | null {
   if (columnIndex < 0 || rowIndex < 0) {
     return null;
   }
-  const cellSizeM = SQUARE_SIZE_M / 10 ** eastingDigits.length;
-  const eastingM =
-    (firstColumn + columnIndex) * SQUARE_SIZE_M + (Number(eastingDigits) + 0.5) * cellSizeM;
-  const firstNorthingM =
-    (firstRow + rowIndex) * SQUARE_SIZE_M + (Number(northingDigits) + 0.5) * cellSizeM;
+  const eastingM = (firstColumn + columnIndex) * SQUARE_SIZE_M + parseSquareOffsetM(eastingDigits);
+  const firstNorthingM = (firstRow + rowIndex) * SQUARE_SIZE_M + parseSquareOffsetM(northingDigits);
 
   // The band selects one repetition of the row letters. A square can straddle two bands.
   const isNorth = isNorthernBand(bandLetter);
   const periodM = rows.length * SQUARE_SIZE_M;
-  for (let northingM = firstNorthingM; northingM < MAXIMUM_NORTHING_M + 1; northingM += periodM) {
+  for (let northingM = firstNorthingM; northingM <= MAXIMUM_NORTHING_M; northingM += periodM) {
     const position = convertFromUtm({ zone, isNorth, eastingM, northingM });
     if (isInBand(position.lat, bandLetter, SQUARE_SIZE_M / METRES_PER_DEGREE)) {
       return position;

@@ -109,12 +109,12 @@ export function isInBand(latitudeDeg: number, bandLetter: string, marginDeg: num
 }
 
 /** For example `31U 448252 5411955`, or `Z 2106113 1398202` in UPS. Rounded to 1 m. */
-export function formatUtm(position: LatLon): string {
+export function formatUtm(position: LatLon, decimalCount = 0): string {
   const coordinates = convertToUtm(position);
   const bandLetter = getBandLetter(position.lat, coordinates);
   // Band S (32° to 40° N) also reads as "south", so it is written as its hemisphere, N.
   const letter = bandLetter === 'S' ? 'N' : bandLetter;
   const zoneText = coordinates.zone === POLAR_ZONE ? '' : coordinates.zone;
   const { eastingM, northingM } = coordinates;
-  return `${zoneText}${letter} ${Math.round(eastingM)} ${Math.round(northingM)}`;
+  return `${zoneText}${letter} ${eastingM.toFixed(decimalCount)} ${northingM.toFixed(decimalCount)}`;
 }

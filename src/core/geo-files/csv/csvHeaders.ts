@@ -28,6 +28,11 @@ const HEADER_NAMES = {
     'collection|group|folder|category|groupe|dossier|catégorie|colección|grupo|carpeta|categoría|المجموعة|الفئة',
   time: 'time|timestamp|date time|datetime|utc time|time utc|heure|hora|الوقت|date',
   date: 'date|utc date|fecha|التاريخ',
+  accuracyM: 'accuracy',
+  fixType: 'fix type',
+  measuredAt: 'measured at',
+  readingCount: 'readings',
+  poleHeightM: 'pole length',
 } as const;
 
 export type CsvField = keyof typeof HEADER_NAMES;

@@ -1,6 +1,7 @@
 import type { CsvColumn } from '../GeoFile';
 import { GeoFileError } from '../GeoFileError';
-import type { CsvField } from './csvHeaders';
+import { SURVEY_FIELDS } from '../surveyFields';
+import { type CsvField, parseHeader } from './csvHeaders';
 import type { CsvLayout } from './findCsvLayout';
 import type { DecimalMark } from './parseCells';
 import type { CsvRow } from './readCsvChunks';
@@ -57,6 +58,15 @@ function isTrackLog(rows: readonly CsvRow[], layout: CsvLayout): boolean {
   return increaseCount > 0 && increaseCount >= MINIMUM_INCREASING_FRACTION * (rows.length - 1);
 }
 
+/** Without a fix type, an "accuracy" can be a geocoder's score. Lengths must be in metres. */
+function hasSurveyColumns({ columnIndices, headerCells }: CsvLayout): boolean {
+  return (
+    columnIndices.accuracyM !== -1 &&
+    columnIndices.fixType !== -1 &&
+    !SURVEY_FIELDS.some((field) => parseHeader(headerCells[columnIndices[field]] ?? '').isInFeet)
+  );
+}
+
 /** A waypoint's note takes every column that has no other use. A track point has no note. */
 function listColumns(layout: CsvLayout, isGrid: boolean, isTrack: boolean): CsvColumn[] {
   const { columnIndices, columnsPerAxis, headerCells } = layout;
@@ -80,6 +90,9 @@ function listColumns(layout: CsvLayout, isGrid: boolean, isTrack: boolean): CsvC
   assignUse('group', 'group');
   assignUse('time', isTrack ? 'time' : 'note');
   assignUse('date', isTrack ? 'time' : 'note');
+  if (!isTrack && hasSurveyColumns(layout)) {
+    SURVEY_FIELDS.forEach((field) => assignUse(field, 'survey'));
+  }
   if (isGrid) {
     GRID_FIELDS.forEach((field) => assignUse(field, 'position'));
   }

@@ -1,93 +1,157 @@
-import {
-  computeEnuAxes,
-  convertEcefToEnu,
-  convertEcefToGeodetic,
-  convertEnuToEcef,
-  type GeodeticPosition,
-} from '../../geodesy/ecef';
-import {
-  addVectors,
-  scaleVector,
-  subtractVectors,
-  type Vector3,
-  ZERO_VECTOR,
-} from '../../math/vector3';
-import type { FixType, Solution } from '../model/Solution';
+import { computePlaneOffset } from '../../geodesy/computePlaneOffset';
+import type { LatLon } from '../../geodesy/LatLon';
+import { normalizeSignedDegrees } from '../../math/angles';
+import { interpolateNumbers } from '../../math/numbers';
+import { computeLengthM, type PlaneVector, subtractPlaneVectors } from '../../math/planeVector';
+import type { SurveyFix } from '../../survey/SurveyFix';
+import { getFixRank } from '../model/Solution';
 
-const FIX_RANKS: Readonly<Record<FixType, number>> = { single: 0, float: 1, fixed: 2 };
 /** A lower bound of 1 mm keeps the weight 1 / `accuracyM`² finite. */
 const MINIMUM_ACCURACY_M = 0.001;
+const RECENT_SAMPLE_COUNT = 120;
+/** Design value: above the Doppler noise of a phone at rest, and below a slow walk. */
+const MAXIMUM_REST_SPEED_MPS = 0.6;
+/** Three radii of 68% confidence contain 99.99% of normally distributed errors. */
+const DEPARTURE_ACCURACY_RATIO = 3;
+/** Design value: the sway of a hand-held pole. */
+const MINIMUM_DEPARTURE_M = 0.1;
+/** Design value: a shorter excursion is treated as outliers. */
+const DEPARTURE_DURATION_MS = 2000;
 
-type Sample = Pick<Solution, 'fixType' | 'position' | 'positionEcefM' | 'accuracyM'>;
-
-export interface AveragedPoint {
-  readonly position: GeodeticPosition;
-  readonly fixType: FixType;
+export interface AveragedPoint
+  extends LatLon, Pick<SurveyFix, 'ellipsoidHeightM' | 'fixType' | 'isAccuracyAssumed'> {
   readonly sampleCount: number;
-  /** Weighted root mean square of the samples' horizontal distances from `position`. */
-  readonly scatterM: number;
   /**
-   * The samples' typical accuracy, or `scatterM` if that is larger. It is not divided by the root
-   * of `sampleCount`, because multipath and atmospheric errors persist for many minutes.
+   * The samples' typical accuracy, or their root mean square distance from the mean if that is
+   * larger. It is not divided by the root of `sampleCount`, because multipath and atmospheric
+   * errors persist for many minutes.
    */
   readonly accuracyM: number;
+  /** The latest samples relative to the mean, oldest first. */
+  readonly recentOffsets: readonly PlaneVector[];
 }
 
-/** Weighted sums of east, north and up offsets from `origin`. */
-interface WeightedSums {
-  readonly origin: Sample;
-  sampleCount: number;
-  weight: number;
-  offsetM: Vector3;
-  squaredDistanceM2: number;
-}
+/**
+ * - `moving`: the sample is ignored, because the antenna moves or is away from the mean.
+ * - `degraded`: the sample is ignored, because its fix type is worse than that of the mean.
+ * - `departed`: the antenna has left the point. No further sample is used.
+ */
+export type SampleOutcome = 'averaging' | 'moving' | 'degraded' | 'departed';
 
-/** The inverse-variance mean of the solutions that have the best fix type seen so far. */
-export class PointAverager {
-  private sums: WeightedSums | null = null;
+/** An inverse-variance mean and scatter, updated as in West (1979). */
+class WeightedMean {
+  private position: LatLon;
+  private ellipsoidHeightM: number | null = null;
+  private sampleCount = 0;
+  private weightSum = 0;
+  private heightWeightSum = 0;
+  private assumedWeightSum = 0;
+  private squaredDistanceSum = 0;
+  /** Relative to `firstSample`. */
+  private recentOffsets: PlaneVector[] = [];
 
-  /** A better fix type restarts the mean. A worse one is ignored. */
-  addSample(sample: Sample): void {
-    if (this.sums === null || FIX_RANKS[sample.fixType] > FIX_RANKS[this.sums.origin.fixType]) {
-      this.sums = {
-        origin: sample,
-        sampleCount: 0,
-        weight: 0,
-        offsetM: ZERO_VECTOR,
-        squaredDistanceM2: 0,
-      };
-    }
-    const { sums } = this;
-    if (sample.fixType !== sums.origin.fixType) {
-      return;
-    }
-    const weight = Math.max(sample.accuracyM, MINIMUM_ACCURACY_M) ** -2;
-    const offsetM = convertEcefToEnu(
-      subtractVectors(sample.positionEcefM, sums.origin.positionEcefM),
-      computeEnuAxes(sums.origin.position),
-    );
-    sums.sampleCount += 1;
-    sums.weight += weight;
-    sums.offsetM = addVectors(sums.offsetM, scaleVector(offsetM, weight));
-    sums.squaredDistanceM2 += weight * (offsetM.x ** 2 + offsetM.y ** 2);
+  constructor(private readonly firstSample: SurveyFix) {
+    this.position = firstSample;
+    this.addSample(firstSample);
   }
 
-  /** Returns null before the first sample. */
-  computePoint(): AveragedPoint | null {
-    if (this.sums === null) {
-      return null;
-    }
-    const { origin, sampleCount, weight, offsetM, squaredDistanceM2 } = this.sums;
-    const meanM = scaleVector(offsetM, 1 / weight);
-    const meanEcefM = convertEnuToEcef(meanM, computeEnuAxes(origin.position));
-    const varianceM2 = squaredDistanceM2 / weight - meanM.x ** 2 - meanM.y ** 2;
-    const scatterM = Math.sqrt(Math.max(0, varianceM2));
-    return {
-      position: convertEcefToGeodetic(addVectors(origin.positionEcefM, meanEcefM)),
-      fixType: origin.fixType,
-      sampleCount,
-      scatterM,
-      accuracyM: Math.max(Math.sqrt(sampleCount / weight), scatterM),
+  addSample(sample: SurveyFix): void {
+    const weight = Math.max(sample.accuracyM, MINIMUM_ACCURACY_M) ** -2;
+    this.sampleCount += 1;
+    this.weightSum += weight;
+    this.assumedWeightSum += sample.isAccuracyAssumed ? weight : 0;
+
+    const fraction = weight / this.weightSum;
+    const { lat, lon } = this.position;
+    const distanceM = computeLengthM(computePlaneOffset(this.position, sample));
+    this.squaredDistanceSum += weight * (1 - fraction) * distanceM ** 2;
+    this.position = {
+      lat: interpolateNumbers(lat, sample.lat, fraction),
+      lon: normalizeSignedDegrees(lon + fraction * normalizeSignedDegrees(sample.lon - lon)),
     };
+
+    const heightM = sample.ellipsoidHeightM;
+    if (heightM !== null) {
+      this.heightWeightSum += weight;
+      this.ellipsoidHeightM = interpolateNumbers(
+        this.ellipsoidHeightM ?? heightM,
+        heightM,
+        weight / this.heightWeightSum,
+      );
+    }
+    const offset = computePlaneOffset(this.firstSample, sample);
+    this.recentOffsets = [...this.recentOffsets, offset].slice(-RECENT_SAMPLE_COUNT);
+  }
+
+  computePoint(): AveragedPoint {
+    const { position, ellipsoidHeightM, sampleCount, weightSum } = this;
+    const meanOffset = computePlaneOffset(this.firstSample, position);
+    const scatterM = Math.sqrt(this.squaredDistanceSum / weightSum);
+    return {
+      ...position,
+      ellipsoidHeightM,
+      fixType: this.firstSample.fixType,
+      sampleCount,
+      accuracyM: Math.max(Math.sqrt(sampleCount / weightSum), scatterM),
+      isAccuracyAssumed: this.assumedWeightSum > weightSum / 2,
+      recentOffsets: this.recentOffsets.map((offset) => subtractPlaneVectors(offset, meanOffset)),
+    };
+  }
+}
+
+function isAwayFromPoint(sample: SurveyFix, point: AveragedPoint): boolean {
+  const toleranceM = DEPARTURE_ACCURACY_RATIO * Math.max(sample.accuracyM, point.accuracyM);
+  return (
+    computeLengthM(computePlaneOffset(point, sample)) > Math.max(toleranceM, MINIMUM_DEPARTURE_M)
+  );
+}
+
+/** Averages the samples that have the best fix type seen so far, while the antenna is at rest. */
+export class PointAverager {
+  private mean: WeightedMean | null = null;
+  private point: AveragedPoint | null = null;
+  private movementStartTimestampMs: number | null = null;
+  private hasDeparted = false;
+
+  /** A better fix type restarts the mean. */
+  addSample(sample: SurveyFix): SampleOutcome {
+    const { mean, point } = this;
+    if (this.hasDeparted) {
+      return 'departed';
+    }
+    if ((sample.speedMps ?? 0) > MAXIMUM_REST_SPEED_MPS) {
+      return this.recordMovement(sample.timestampMs);
+    }
+    if (mean === null || point === null || getFixRank(sample.fixType) > getFixRank(point.fixType)) {
+      return this.acceptMean(new WeightedMean(sample));
+    }
+    if (isAwayFromPoint(sample, point)) {
+      return this.recordMovement(sample.timestampMs);
+    }
+    if (getFixRank(sample.fixType) < getFixRank(point.fixType)) {
+      this.movementStartTimestampMs = null;
+      return 'degraded';
+    }
+    mean.addSample(sample);
+    return this.acceptMean(mean);
+  }
+
+  /** Null before the first sample at rest. */
+  getPoint(): AveragedPoint | null {
+    return this.point;
+  }
+
+  private acceptMean(mean: WeightedMean): SampleOutcome {
+    this.mean = mean;
+    this.point = mean.computePoint();
+    this.movementStartTimestampMs = null;
+    return 'averaging';
+  }
+
+  private recordMovement(timestampMs: number): SampleOutcome {
+    this.movementStartTimestampMs ??= timestampMs;
+    const durationMs = timestampMs - this.movementStartTimestampMs;
+    this.hasDeparted = this.point !== null && durationMs >= DEPARTURE_DURATION_MS;
+    return this.hasDeparted ? 'departed' : 'moving';
   }
 }

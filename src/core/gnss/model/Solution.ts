@@ -7,7 +7,13 @@ import type { SatelliteId } from './SatelliteId';
  * `single` uses one receiver and is accurate to metres. `float` is relative to a base station and
  * accurate to decimetres. `fixed` also has integer ambiguities and is accurate to centimetres.
  */
-export type FixType = 'single' | 'float' | 'fixed';
+export const FIX_TYPES = ['single', 'float', 'fixed'] as const;
+export type FixType = (typeof FIX_TYPES)[number];
+
+/** A better fix type has a higher rank. The system's fix, which has no type, ranks as `single`. */
+export function getFixRank(fixType: FixType = 'single'): number {
+  return FIX_TYPES.indexOf(fixType);
+}
 
 /** An observed satellite that has an ephemeris. */
 export interface SolutionSatellite {

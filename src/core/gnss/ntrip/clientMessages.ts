@@ -49,24 +49,38 @@ export interface GgaPosition extends LatLon {
   readonly ellipsoidHeightM: number | null;
 }
 
-function formatDegreesAndMinutes(angleDeg: number, degreeDigitCount: number): string {
+function formatDegreesAndMinutes(
+  angleDeg: number,
+  degreeDigitCount: number,
+  decimalCount: number,
+): string {
   // Rounding before the split prevents a value of 60 minutes.
-  const totalMinutes = roundToDecimals(Math.abs(angleDeg) * 60, MINUTE_DECIMAL_COUNT);
+  const totalMinutes = roundToDecimals(Math.abs(angleDeg) * 60, decimalCount);
   const degrees = String(Math.floor(totalMinutes / 60)).padStart(degreeDigitCount, '0');
-  const minutes = (totalMinutes % 60).toFixed(MINUTE_DECIMAL_COUNT);
-  return degrees + minutes.padStart(MINUTE_DECIMAL_COUNT + 3, '0');
+  const minutes = (totalMinutes % 60).toFixed(decimalCount);
+  return degrees + minutes.padStart(decimalCount + 3, '0');
+}
+
+/** The four NMEA fields of a position, with `decimalCount` decimals of a minute. */
+export function formatPositionFields({ lat, lon }: LatLon, decimalCount: number): string {
+  return [
+    `${formatDegreesAndMinutes(lat, 2, decimalCount)},${lat < 0 ? 'S' : 'N'}`,
+    `${formatDegreesAndMinutes(lon, 3, decimalCount)},${lon < 0 ? 'W' : 'E'}`,
+  ].join(',');
+}
+
+/** `hhmmss.ss` in UTC. */
+export function formatTimeField(unixTimeMs: number): string {
+  return new Date(unixTimeMs).toISOString().slice(11, 22).replace(/:/g, '');
 }
 
 /** The NMEA 0183 sentence from which a caster selects or computes a nearby base station. */
 export function formatGga(position: GgaPosition, unixTimeMs: number): string {
-  const { lat, lon } = position;
   const altitudeM = position.altitudeM ?? 0;
   const geoidHeightM = (position.ellipsoidHeightM ?? altitudeM) - altitudeM;
-  const utcTime = new Date(unixTimeMs).toISOString().slice(11, 22).replace(/:/g, '');
   const body = [
-    `GPGGA,${utcTime}`,
-    `${formatDegreesAndMinutes(lat, 2)},${lat < 0 ? 'S' : 'N'}`,
-    `${formatDegreesAndMinutes(lon, 3)},${lon < 0 ? 'W' : 'E'}`,
+    `GPGGA,${formatTimeField(unixTimeMs)}`,
+    formatPositionFields(position, MINUTE_DECIMAL_COUNT),
     NOMINAL_QUALITY_FIELDS,
     `${altitudeM.toFixed(1)},M,${geoidHeightM.toFixed(1)},M,,`,
   ].join(',');

@@ -19,8 +19,15 @@ export class FrameSplitter {
 
   /** Returns the payloads of the valid frames that `chunk` completes. */
   extractPayloads(chunk: Uint8Array): Uint8Array[] {
+    return this.extractFrames(chunk).map((frame) =>
+      frame.subarray(HEADER_BYTE_COUNT, -CRC_BYTE_COUNT),
+    );
+  }
+
+  /** Returns the valid frames that `chunk` completes, with their headers and checksums. */
+  extractFrames(chunk: Uint8Array): Uint8Array[] {
     const bytes = concatBytes(this.pendingBytes, chunk);
-    const payloads: Uint8Array[] = [];
+    const frames: Uint8Array[] = [];
     let offset = 0;
     while (offset + HEADER_BYTE_COUNT <= bytes.length) {
       const payloadByteCount = (bytes[offset + 1] << 8) | bytes[offset + 2];
@@ -31,13 +38,13 @@ export class FrameSplitter {
         break;
       }
       if (isHeader && computeCrc24q(bytes.subarray(offset, endOffset)) === 0) {
-        payloads.push(bytes.subarray(offset + HEADER_BYTE_COUNT, endOffset - CRC_BYTE_COUNT));
+        frames.push(bytes.subarray(offset, endOffset));
         offset = endOffset;
       } else {
         offset += 1;
       }
     }
     this.pendingBytes = bytes.slice(offset);
-    return payloads;
+    return frames;
   }
 }

@@ -2,7 +2,6 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { strFromU8 } from 'fflate';
 
 import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
-import type { GpsTime } from '../../../core/gnss/model/GpsTime';
 import type { PositioningEngine } from '../../../core/gnss/PositioningEngine';
 import { createOperationQueue } from '../../../core/state/createOperationQueue';
 import type { FileStorage } from '../../../services/storage/FileStorage';
@@ -24,12 +23,10 @@ export class EphemerisCache {
     });
   }
 
-  saveEphemerides(engine: PositioningEngine, time: GpsTime): void {
+  /** `listEphemerides` is called after the earlier operations, so its result includes a pending load. */
+  saveEphemerides(listEphemerides: () => readonly Ephemeris[]): void {
     this.enqueueCacheAccess(() =>
-      this.fileStorage.writeBytes(
-        CACHE_PATH,
-        utf8ToBytes(JSON.stringify(engine.listEphemerides(time))),
-      ),
+      this.fileStorage.writeBytes(CACHE_PATH, utf8ToBytes(JSON.stringify(listEphemerides()))),
     );
   }
 

@@ -1,16 +1,23 @@
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable, subscribeWhile } from '../../../core/state/Observable';
 import type { Runtime } from '../../../runtime/Runtime';
+import type { BluetoothDevice } from '../../../services/network/Bluetooth';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { CorrectionSource, ExternalReceiver } from '../../../store/correctionSource';
 import { writeCasterPassword } from './casterPassword';
+import {
+  downloadCurrentEphemerides,
+  type EphemerisDownloadStatus,
+} from './downloadCurrentEphemerides';
 import { EphemerisCache } from './EphemerisCache';
-import { GnssSession, type Rover } from './GnssSession';
+import { GnssSession } from './GnssSession';
 import { type GnssState, INITIAL_GNSS_STATE } from './GnssState';
+import { type Rover, selectRover } from './rovers';
 
 /**
  * Runs the positioning engine while `state` has listeners. When the last one leaves, an engine that
- * is in use is retained until `stopReceiver`. It is suspended while the app is in the background.
+ * is in use is retained until `stopReceiver`. In the background, only an external receiver runs,
+ * and only while something else, such as a track, keeps the app running.
  */
 export class GnssReceiver {
   private readonly sessionState = createObservable(INITIAL_GNSS_STATE);
@@ -24,6 +31,9 @@ export class GnssReceiver {
   readonly state: Observable<GnssState> = this.mutableState;
   /** The state while the engine is retained, otherwise null. A subscription starts nothing. */
   readonly retainedState: Observable<GnssState | null> = this.mutableRetainedState;
+
+  private readonly mutableEphemerisDownload = createObservable<EphemerisDownloadStatus>('idle');
+  readonly ephemerisDownload: Observable<EphemerisDownloadStatus> = this.mutableEphemerisDownload;
 
   private readonly cache: EphemerisCache;
   private session: GnssSession | null = null;
@@ -64,9 +74,39 @@ export class GnssReceiver {
     this.session?.restartCorrections();
   }
 
+  /** A null `device` selects the phone. The address of a TCP receiver is kept. */
+  selectBluetoothReceiver(device: BluetoothDevice | null): void {
+    const { store } = this.runtime;
+    const tcpReceiver = store.externalReceiver.getValue();
+    store.runTransaction(() => {
+      store.bluetoothReceiver.setValue(device);
+      store.externalReceiver.setValue(tcpReceiver && { ...tcpReceiver, enabled: false });
+    });
+  }
+
+  /** Has no effect during another download. `ephemerisDownload` reports the outcome. */
+  async downloadEphemerides(): Promise<void> {
+    if (this.ephemerisDownload.getValue() === 'downloading') {
+      return;
+    }
+    this.mutableEphemerisDownload.setValue('downloading');
+    const result = await downloadCurrentEphemerides(this.runtime.services);
+    if ('failure' in result) {
+      this.mutableEphemerisDownload.setValue(result.failure);
+      return;
+    }
+    this.cache.saveEphemerides(() => result.ephemerides);
+    this.session?.addNavigationFile(result);
+    this.mutableEphemerisDownload.setValue('idle');
+  }
+
   saveExternalReceiver(receiver: ExternalReceiver): void {
+    const { store } = this.runtime;
     const previousSession = this.session;
-    this.runtime.store.externalReceiver.setValue(receiver);
+    store.externalReceiver.setValue(receiver);
+    if (receiver.enabled) {
+      store.bluetoothReceiver.setValue(null);
+    }
     if (this.session === previousSession && receiver.enabled) {
       this.restartSession();
     }
@@ -78,19 +118,22 @@ export class GnssReceiver {
     this.setRover(rover);
   }
 
-  /** Deletes both addresses, the caster's password and the ephemeris cache. */
+  /** Deletes the receivers, the caster, its password and the ephemeris cache. */
   async deleteData(): Promise<void> {
     this.stopReceiver();
+    this.runtime.store.bluetoothReceiver.setValue(null);
     this.runtime.store.externalReceiver.setValue(null);
     await this.deleteCorrectionSource();
     await this.cache.deleteCache();
   }
 
   private startReceiver(): void {
-    const { isForeground, position, services, store } = this.runtime;
+    const { background, isForeground, position, services, store } = this.runtime;
     this.isPhoneSupported = services.rawGnss.hasMeasurements() !== false;
     this.unsubscribeFromInputs ??= combineSubscriptions(
       isForeground.subscribe(this.updateSession),
+      background.status.subscribe(this.updateSession),
+      store.bluetoothReceiver.subscribe(this.updateSession),
       store.externalReceiver.subscribe(this.updateSession),
       subscribeWhile(isForeground, Boolean, () => position.state.subscribe(this.updateSession)),
     );
@@ -99,22 +142,31 @@ export class GnssReceiver {
 
   private retainOrStopReceiver(): void {
     const isPositionInUse = this.runtime.position.state.getValue().position?.fixType !== undefined;
-    const { solution, correctionStream } = this.state.getValue();
-    if (solution !== null && (isPositionInUse || correctionStream.status === 'receiving')) {
+    const { fix, correctionStream } = this.state.getValue();
+    const isEngineInUse =
+      fix !== null && (isPositionInUse || correctionStream.status === 'receiving');
+    // An external receiver is also retained during an outage, so that it reconnects.
+    if (isEngineInUse || this.getSelectedRover() !== 'phone') {
       this.mutableRetainedState.setValue(this.state.getValue());
     } else {
       this.stopReceiver();
     }
   }
 
+  private getSelectedRover(): Rover {
+    const { bluetoothReceiver, externalReceiver } = this.runtime.store;
+    return selectRover(bluetoothReceiver.getValue(), externalReceiver.getValue());
+  }
+
   private readonly updateSession = (): void => {
-    const { isForeground, position, store } = this.runtime;
-    const externalReceiver = store.externalReceiver.getValue();
-    const rover = externalReceiver?.enabled ? externalReceiver : 'phone';
+    const { background, isForeground, position } = this.runtime;
+    const rover = this.getSelectedRover();
+    const canRun =
+      isForeground.getValue() || (rover !== 'phone' && background.status.getValue() === 'active');
     const { status } = position.state.getValue();
     const isPermitted = rover !== 'phone' || status === 'searching' || status === 'active';
     const isSupported = rover !== 'phone' || this.isPhoneSupported;
-    this.setRover(isForeground.getValue() && isPermitted && isSupported ? rover : null);
+    this.setRover(canRun && isPermitted && isSupported ? rover : null);
     if (isSupported !== this.sessionState.getValue().isSupported) {
       this.sessionState.setValue({ ...this.sessionState.getValue(), isSupported });
     }

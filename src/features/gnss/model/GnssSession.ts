@@ -2,54 +2,45 @@ import type { Ephemeris, NavigationData } from '../../../core/gnss/ephemeris/Eph
 import { convertUnixMsToGpsTime } from '../../../core/gnss/model/GpsTime';
 import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
-import type { Solution, SolutionResult } from '../../../core/gnss/model/Solution';
+import type { SolutionResult } from '../../../core/gnss/model/Solution';
+import type { NmeaEpoch, NmeaSatellite } from '../../../core/gnss/nmea/NmeaDecoder';
 import { PositioningEngine } from '../../../core/gnss/PositioningEngine';
 import { PositionSourceSelector } from '../../../core/gnss/PositionSourceSelector';
-import { normalizeDegrees, toDegrees } from '../../../core/math/angles';
+import type { NavigationFile } from '../../../core/gnss/rinex/parseRinexNavigation';
 import { computeNorm, subtractVectors, type Vector3 } from '../../../core/math/vector3';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import type { MutableObservable } from '../../../core/state/Observable';
-import type { PreciseFix } from '../../../runtime/position/PositionState';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { RawSatelliteStatus } from '../../../services/location/RawGnss';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import type { ExternalReceiver } from '../../../store/correctionSource';
 import { CapabilityDetector } from './CapabilityDetector';
 import type { EphemerisCache } from './EphemerisCache';
-import { formatPreciseAccuracy } from './formatPreciseAccuracy';
 import { getSystemPosition } from './getSystemPosition';
-import type { GnssState } from './GnssState';
+import type { GnssState, RoverFix } from './GnssState';
 import { listTrackedSatellites } from './listTrackedSatellites';
-import { type RoverListener, startExternalRover, startPhoneRover } from './rovers';
+import { convertNmeaToFix, convertSolutionToFix, selectRoverFix } from './roverFixes';
+import {
+  type Rover,
+  type RoverConnection,
+  type RoverListener,
+  startExternalRover,
+  startPhoneRover,
+} from './rovers';
 import { startCorrections } from './startCorrections';
 import { STREAM_OFF, type StreamState } from './streams/StreamState';
 
-/** Below this speed, the direction of the velocity is mostly noise. */
-const MINIMUM_COURSE_SPEED_MPS = 0.5;
-
 const EPOCH_TIMEOUT_MS = 3500;
+/** With the 1 Hz ticker, the position of a silent receiver is withdrawn within 3 s. */
+const NMEA_TIMEOUT_MS = 2000;
+/** Limits a receiver's positions to 5 Hz for the screens, with a margin for jitter. */
+const MINIMUM_NMEA_INTERVAL_MS = 170;
+/** Limits them to 1 Hz for the app's position, whose estimators expect that rate. */
+const MINIMUM_OFFER_INTERVAL_MS = 850;
+/** Other screens show an accuracy as measured, so an assumed one must not claim centimetres. */
+const MINIMUM_ASSUMED_ACCURACY_M = 1;
 const CACHE_WRITE_DELAY_MS = 30_000;
 
-export type Rover = 'phone' | ExternalReceiver;
-
-function convertSolutionToFix(solution: Solution, timestampMs: number): PreciseFix {
-  const { position, fixType, accuracyM, verticalAccuracyM } = solution;
-  const { x: eastMps, y: northMps } = solution.velocityEnuMps;
-  const speedMps = Math.hypot(eastMps, northMps);
-  const courseDeg = normalizeDegrees(toDegrees(Math.atan2(eastMps, northMps)));
-  return {
-    ...position,
-    timestampMs,
-    fixType,
-    accuracyM,
-    verticalAccuracyM,
-    speedMps,
-    courseDeg: speedMps >= MINIMUM_COURSE_SPEED_MPS ? courseDeg : null,
-    courseAccuracyDeg: null,
-  };
-}
-
-/** One run of the positioning engine on one rover. It writes its results to `state`. */
+/** One connection to a rover and one run of the engine on it. It writes its results to `state`. */
 export class GnssSession {
   private readonly engine = new PositioningEngine();
   private readonly capabilityDetector = new CapabilityDetector();
@@ -57,6 +48,12 @@ export class GnssSession {
   private readonly glonassChannels = new Map<SatelliteId, number>();
   private stopSources: Unsubscribe | null = null;
   private stopCorrections: Unsubscribe | null = null;
+  private roverConnection: RoverConnection | null = null;
+  private engineFix: RoverFix | null = null;
+  private nmeaFix: RoverFix | null = null;
+  private offeredFix: RoverFix | null = null;
+  private nmeaArrivalTimestampMs = -Infinity;
+  private nmeaSatellites: readonly NmeaSatellite[] = [];
   private latestEpoch: ObservationEpoch | null = null;
   private epochArrivalTimestampMs = -Infinity;
   private satelliteStatuses: readonly RawSatelliteStatus[] = [];
@@ -72,9 +69,10 @@ export class GnssSession {
   ) {}
 
   startSession(onUnsupported: () => void): void {
-    const { services, store } = this.runtime;
+    const { position, services, store } = this.runtime;
     const listener: RoverListener = {
       onEpoch: this.handleRoverEpoch,
+      onNmeaEpoch: this.handleNmeaEpoch,
       onNavigationData: this.handleNavigationData,
       onSatelliteStatus: (statuses) => {
         this.satelliteStatuses = statuses;
@@ -83,10 +81,13 @@ export class GnssSession {
       onUnsupported,
     };
     this.cache.loadEphemerides(this.engine);
-    this.stopSources = combineSubscriptions(
+    this.roverConnection =
       this.rover === 'phone'
         ? startPhoneRover(services.rawGnss, listener)
-        : startExternalRover(services, this.rover, this.glonassChannels, listener),
+        : startExternalRover(services, this.rover, this.glonassChannels, listener);
+    this.stopSources = combineSubscriptions(
+      this.roverConnection.stopRover,
+      position.state.retainSource(),
       services.ticker.subscribeToTicks(this.handleTick),
       store.correctionSource.subscribe(this.restartCorrections),
     );
@@ -113,6 +114,7 @@ export class GnssSession {
     const source = this.runtime.store.correctionSource.getValue();
     if (source?.enabled) {
       this.stopCorrections = startCorrections(this.runtime, source, this.glonassChannels, {
+        onFrames: this.forwardCorrections,
         onBaseEpoch: this.handleBaseEpoch,
         onEphemeris: this.handleEphemeris,
         onCorrectionState: this.handleCorrectionState,
@@ -120,6 +122,14 @@ export class GnssSession {
       });
     }
   };
+
+  /** Adds downloaded data, which says nothing about the rover's capabilities. */
+  addNavigationFile({ ephemerides, ionosphere }: NavigationFile): void {
+    ephemerides.forEach(this.handleEphemeris);
+    if (ionosphere !== null) {
+      this.engine.setIonosphereParameters(ionosphere);
+    }
+  }
 
   private getTimestampMs(): number {
     return this.runtime.services.clock.getMonotonicTimeMs();
@@ -134,6 +144,24 @@ export class GnssSession {
     this.epochArrivalTimestampMs = this.getTimestampMs();
     this.capabilityDetector.addEpoch(epoch);
     this.publishResult(this.engine.processRoverEpoch(epoch), timestampMs);
+  };
+
+  private readonly handleNmeaEpoch = ({ fix, satellites }: NmeaEpoch): void => {
+    const nowMs = this.getTimestampMs();
+    if (nowMs - this.nmeaArrivalTimestampMs < MINIMUM_NMEA_INTERVAL_MS) {
+      return;
+    }
+    this.nmeaArrivalTimestampMs = nowMs;
+    this.nmeaFix = fix && convertNmeaToFix(fix, nowMs, this.nmeaFix);
+    this.nmeaSatellites = satellites;
+    this.publishFix({ hasNmea: true });
+  };
+
+  /** A receiver that sends no position of its own has no use for corrections. */
+  private readonly forwardCorrections = (frames: Uint8Array): void => {
+    if (this.state.getValue().hasNmea) {
+      this.roverConnection?.writeCorrections?.(frames);
+    }
   };
 
   private readonly handleNavigationData = ({ ephemeris, ionosphere }: NavigationData): void => {
@@ -173,11 +201,22 @@ export class GnssSession {
     if (nowMs >= this.cacheWriteTimestampMs) {
       this.writeCacheIfChanged();
     }
+    if (nowMs - this.nmeaArrivalTimestampMs >= NMEA_TIMEOUT_MS) {
+      this.discardNmeaEpoch();
+    }
     if (nowMs - this.epochArrivalTimestampMs >= EPOCH_TIMEOUT_MS) {
       this.latestEpoch = null;
       this.publishResult({ solution: null, reason: 'too_few_satellites' }, nowMs);
     }
   };
+
+  private discardNmeaEpoch(): void {
+    this.nmeaSatellites = [];
+    if (this.nmeaFix !== null) {
+      this.nmeaFix = null;
+      this.publishFix();
+    }
+  }
 
   private discardBase(): void {
     this.basePositionEcefM = null;
@@ -188,37 +227,54 @@ export class GnssSession {
     if (Number.isFinite(this.cacheWriteTimestampMs)) {
       this.cacheWriteTimestampMs = Infinity;
       const clockTime = convertUnixMsToGpsTime(this.runtime.services.clock.getUnixTimeMs());
-      this.cache.saveEphemerides(this.engine, this.latestEpoch?.time ?? clockTime);
+      const time = this.latestEpoch?.time ?? clockTime;
+      this.cache.saveEphemerides(() => this.engine.listEphemerides(time));
     }
   }
 
   private publishResult(result: SolutionResult, timestampMs: number): void {
     const { solution } = result;
     const baseM = this.basePositionEcefM;
-    this.updateState({
+    this.engineFix = solution && convertSolutionToFix(solution, timestampMs);
+    this.publishFix({
       ...(solution === null && { noSolutionReason: result.reason }),
       solution,
       capabilities: this.capabilityDetector.getCapabilities(),
       satellites: listTrackedSatellites(
         this.satelliteStatuses,
         this.latestEpoch?.observations ?? [],
-        solution?.satellites ?? [],
+        solution?.satellites ?? this.nmeaSatellites,
       ),
       baselineM: solution && baseM && computeNorm(subtractVectors(solution.positionEcefM, baseM)),
     });
-    this.offerSolution(solution, timestampMs);
     if (this.isLossToastPending) {
       this.isLossToastPending = false;
-      this.showLossToast(solution?.accuracyM ?? null);
+      // A receiver's own position degrades only later.
+      this.showLossToast(this.nmeaFix === null ? (solution?.accuracyM ?? null) : null);
     }
   }
 
-  private offerSolution(solution: Solution | null, timestampMs: number): void {
+  private publishFix(otherChanges: Partial<GnssState> = {}): void {
+    const fix = selectRoverFix(this.nmeaFix, this.engineFix);
+    this.updateState({ ...otherChanges, fix });
+    const { offeredFix } = this;
+    if (
+      fix === null ||
+      offeredFix === null ||
+      fix.timestampMs - offeredFix.timestampMs >= MINIMUM_OFFER_INTERVAL_MS
+    ) {
+      this.offerFix(fix);
+    }
+  }
+
+  private offerFix(fix: RoverFix | null): void {
     const { position } = this.runtime;
+    this.offeredFix = fix;
     const systemFix = getSystemPosition(position.state.getValue());
-    const source = this.sourceSelector.selectSource(solution, systemFix, timestampMs);
-    if (solution !== null && source === 'engine') {
-      position.offerPreciseFix(convertSolutionToFix(solution, timestampMs));
+    const source = this.sourceSelector.selectSource(fix, systemFix, this.getTimestampMs());
+    if (fix !== null && source === 'engine') {
+      const minimumAccuracyM = fix.isAccuracyAssumed ? MINIMUM_ASSUMED_ACCURACY_M : 0;
+      position.offerPreciseFix({ ...fix, accuracyM: Math.max(fix.accuracyM, minimumAccuracyM) });
     } else {
       position.withdrawPreciseFix();
     }
@@ -232,7 +288,7 @@ export class GnssSession {
         accuracyM === null
           ? t('gnss.corrections.lost')
           : t('gnss.corrections.lostWithAccuracy', {
-              accuracy: formatPreciseAccuracy(accuracyM, formatter).text,
+              accuracy: formatter.formatPreciseAccuracy(accuracyM).text,
             }),
       actions: [{ label: t('gnss.retry'), onPress: this.restartCorrections }],
     });

@@ -1,5 +1,6 @@
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
-import type { NoSolutionReason, Solution } from '../../../core/gnss/model/Solution';
+import type { FixType, NoSolutionReason, Solution } from '../../../core/gnss/model/Solution';
+import type { SurveyFix } from '../../../core/survey/SurveyFix';
 import { STREAM_OFF, type StreamState } from './streams/StreamState';
 
 interface SkyDirection {
@@ -22,10 +23,20 @@ export type Capabilities = Readonly<
   Record<'rawSignals' | 'dualFrequency' | 'carrierPhase' | 'navigationMessages', boolean | null>
 >;
 
+/** A position of the engine, or one that an external receiver computed. */
+export interface RoverFix extends SurveyFix {
+  readonly fixType: FixType;
+}
+
 export interface GnssState {
   /** False when the phone is the rover and has no raw measurements. */
   readonly isSupported: boolean;
   readonly capabilities: Capabilities;
+  /** The better of the engine's and the receiver's current position. */
+  readonly fix: RoverFix | null;
+  /** Whether the external receiver has sent NMEA positions. */
+  readonly hasNmea: boolean;
+  /** The engine's result. */
   readonly solution: Solution | null;
   /** Applies while `solution` is null. */
   readonly noSolutionReason: NoSolutionReason;
@@ -47,6 +58,8 @@ export const INITIAL_GNSS_STATE: GnssState = {
     carrierPhase: null,
     navigationMessages: null,
   },
+  fix: null,
+  hasNmea: false,
   solution: null,
   noSolutionReason: 'too_few_satellites',
   satellites: [],

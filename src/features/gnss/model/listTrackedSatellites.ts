@@ -2,14 +2,15 @@ import { identifySatellite } from '../../../core/gnss/android/signalIdentity';
 import type { Observation } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
 import type { SolutionSatellite } from '../../../core/gnss/model/Solution';
+import type { NmeaSatellite } from '../../../core/gnss/nmea/NmeaDecoder';
 import type { RawSatelliteStatus } from '../../../services/location/RawGnss';
 import type { TrackedSatellite } from './GnssState';
 
-/** Merges the chipset's view, the rover's signals and the engine's view into one entry a satellite. */
+/** Merges the chipset's view, the rover's signals and the solution's view into one entry a satellite. */
 export function listTrackedSatellites(
   statuses: readonly RawSatelliteStatus[],
   observations: readonly Observation[],
-  solutionSatellites: readonly SolutionSatellite[],
+  solutionSatellites: readonly (SolutionSatellite | NmeaSatellite)[],
 ): TrackedSatellite[] {
   const satellites = new Map<SatelliteId, TrackedSatellite>();
 
@@ -37,7 +38,9 @@ export function listTrackedSatellites(
   for (const { satelliteId, cn0DbHz } of observations) {
     mergeSatellite(satelliteId, cn0DbHz);
   }
-  for (const { satelliteId, cn0DbHz, isUsed, ...direction } of solutionSatellites) {
+  for (const { satelliteId, cn0DbHz, isUsed, azimuthDeg, elevationDeg } of solutionSatellites) {
+    const direction =
+      azimuthDeg === null || elevationDeg === null ? null : { azimuthDeg, elevationDeg };
     mergeSatellite(satelliteId, cn0DbHz, { direction, isUsed });
   }
   return Array.from(satellites.values()).sort((first, second) =>

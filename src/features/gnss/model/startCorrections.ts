@@ -1,17 +1,22 @@
+import { concatBytes } from '@noble/hashes/utils.js';
+
 import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
 import type { ObservationEpoch } from '../../../core/gnss/model/ObservationEpoch';
 import type { SatelliteId } from '../../../core/gnss/model/SatelliteId';
+import { FrameSplitter } from '../../../core/gnss/rtcm/FrameSplitter';
 import type { RtcmEvent } from '../../../core/gnss/rtcm/RtcmDecoder';
 import type { Vector3 } from '../../../core/math/vector3';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { CorrectionSource } from '../../../store/correctionSource';
 import { readCasterPassword } from './casterPassword';
-import { RtcmStream } from './streams/RtcmStream';
+import { RtcmStream, USABLE_DATA_TIMEOUT_MS } from './streams/RtcmStream';
 import type { StreamState } from './streams/StreamState';
 import { createNtripTransport, type Transport } from './streams/transports';
 
 interface CorrectionListener {
+  /** Whole RTCM 3 frames with valid checksums. No other byte of the caster is passed on. */
+  onFrames(bytes: Uint8Array): void;
   onBaseEpoch(epoch: ObservationEpoch, positionEcefM: Vector3): void;
   onEphemeris(ephemeris: Ephemeris): void;
   onCorrectionState(state: StreamState): void;
@@ -26,7 +31,17 @@ export function startCorrections(
   listener: CorrectionListener,
 ): Unsubscribe {
   const streams: RtcmStream[] = [];
+  const frameSplitter = new FrameSplitter();
   let isStopped = false;
+
+  /** Returns false, because only a decoded epoch shows that the stream is usable. */
+  function forwardFrames(bytes: Uint8Array): boolean {
+    const frames = frameSplitter.extractFrames(bytes);
+    if (frames.length > 0) {
+      listener.onFrames(concatBytes(...frames));
+    }
+    return false;
+  }
 
   function handleEphemerisEvent(event: RtcmEvent): boolean {
     if (event.kind === 'ephemeris') {
@@ -56,6 +71,7 @@ export function startCorrections(
         services,
         glonassChannels,
         openTransport: createTransport(source.mountpoint, password),
+        handleBytes: forwardFrames,
         handleEvent: handleCorrectionEvent,
         onStateChange: listener.onCorrectionState,
       }),
@@ -65,7 +81,8 @@ export function startCorrections(
         new RtcmStream({
           services,
           glonassChannels,
-          isIntermittent: true,
+          // The stream is silent between batches of ephemerides.
+          idleTimeoutMs: USABLE_DATA_TIMEOUT_MS,
           openTransport: createTransport(source.ephemerisMountpoint, password),
           handleEvent: handleEphemerisEvent,
           onStateChange: listener.onEphemerisState,

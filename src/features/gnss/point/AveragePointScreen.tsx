@@ -1,60 +1,82 @@
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 
-import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
-import {
-  addTarget,
-  MAXIMUM_TARGET_NAME_LENGTH,
-  type Target,
-  targetNameSchema,
-} from '../../../store/targets';
-import { Banner } from '../../../ui/components/Banner';
+import { targetNameSchema } from '../../../store/targets';
+import { AppText } from '../../../ui/components/AppText';
+import { AnnouncedBanner } from '../../../ui/components/Banner';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { TextField } from '../../../ui/forms/TextField';
 import { useForm } from '../../../ui/forms/useForm';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
-import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useEntity } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { observeAveragedPoint } from '../model/observeAveragedPoint';
-import { useGnssReceiver } from '../useGnssReceiver';
+import { CollectionField } from '../../targets/form/CollectionField';
+import { type Average, observeAverage } from '../model/observeAverage';
+import { saveAveragedPoint, suggestPointName } from '../model/surveyPoints';
+import { AssumedAccuracyBanner, FixChip, NoFixBanner } from '../status/fixDisplay';
+import { useSurveyFixSource } from '../useGnssReceiver';
 import { PointSummary } from './PointSummary';
+import { usePoleHeight } from './usePoleHeight';
 
-/** Leaving asks for confirmation once this many seconds of averaging would be lost. */
+/** Leaving asks for confirmation once this many samples would be lost. */
 const GUARDED_SAMPLE_COUNT = 30;
 
-const formSchema = object({ name: targetNameSchema });
-
-function findUnusedName(targets: readonly Target[], formatName: (index: number) => string): string {
-  const usedNames = new Set(targets.map(({ name }) => name));
-  let index = 1;
-  while (usedNames.has(formatName(index))) {
-    index += 1;
+function AverageBanner({
+  average: { status, fix },
+}: {
+  readonly average: Average;
+}): ReactElement | null {
+  const { t } = useLocalization();
+  if (status === 'degraded' || status === 'departed') {
+    return (
+      <AnnouncedBanner
+        tone="warning"
+        icon={status === 'departed' ? 'walk' : 'pause-circle-outline'}
+        title={t(`gnss.point.${status}.title`)}
+        message={t(`gnss.point.${status}.message`)}
+      />
+    );
   }
-  return formatName(index);
+  if (fix === null) {
+    return <NoFixBanner />;
+  }
+  return fix.isAccuracyAssumed ? <AssumedAccuracyBanner /> : null;
 }
 
-export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoint'>): ReactElement {
+export function AveragePointScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AveragePoint'>): ReactElement {
   const { feedback, store } = useRuntime();
-  const gnss = useGnssReceiver();
   const { t } = useLocalization();
-  const [averagedPoint, setAveragedPoint] = useState(() => observeAveragedPoint(gnss.state));
-  const [defaultName] = useState(() =>
-    findUnusedName(store.targets.getValue(), (index) =>
-      t('gnss.point.defaultName', { index: String(index) }),
-    ),
+  const isNarrow = useIsNarrowLayout();
+  const fixSource = useSurveyFixSource();
+  const [averageSource, setAverageSource] = useState(() => observeAverage(fixSource));
+  const average = useLiveValue(averageSource);
+  const [chosenId, setChosenId] = useState(
+    route.params?.collectionId ?? store.surveyCollectionId.getValue(),
   );
-  const form = useForm({ schema: formSchema, initialValues: { name: defaultName } });
-  const point = useLiveValue(averagedPoint);
-  const { solution } = useLiveValue(gnss.state);
-  const isAveraging = solution !== null && (point === null || solution.fixType === point.fixType);
-  useAnnouncement(t(`gnss.point.${isAveraging ? 'averaging' : 'paused'}.message`));
+  const collectionId = useEntity(store.collections, chosenId)?.id ?? null;
+  const suggestedName = useMemo(
+    () => suggestPointName(store.targets.getValue(), collectionId, t('gnss.point.firstName')),
+    [store, collectionId, t],
+  );
+  const pole = usePoleHeight();
+  const form = useForm({
+    schema: object({ name: targetNameSchema, poleHeightM: pole.schema }),
+    initialValues: { name: suggestedName, poleHeightM: pole.text },
+    describeError: ({ path }) => (path === 'poleHeightM' ? pole.invalidMessage : undefined),
+  });
+  const poleText = form.values.poleHeightM;
+  const { point } = average;
   useScreenWakeLock();
 
   function savePoint(): void {
@@ -62,30 +84,20 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
     if (point === null || values === null) {
       return;
     }
-    const { position, accuracyM, fixType } = point;
-    const target = addTarget(store, {
-      name: values.name,
-      lat: position.lat,
-      lon: position.lon,
-      alt: convertToSeaLevelAltitudeM(position, position.ellipsoidHeightM),
-      accuracyM,
-      fixType,
-      source: 'gnss',
-      icon: 'flag',
-    });
+    const target = saveAveragedPoint(store, point, { ...values, collectionId });
+    const viewTarget = (): void => navigation.navigate('TargetDetail', { targetId: target.id });
     feedback.confirmSave(
       {
         message: t('gnss.point.saved', { name: target.name }),
-        actions: [
-          {
-            label: t('gnss.point.view'),
-            onPress: () => navigation.navigate('TargetDetail', { targetId: target.id }),
-          },
-        ],
+        actions: [{ label: t('gnss.point.view'), onPress: viewTarget }],
       },
       'pulse',
     );
-    navigation.popTo('PrecisePosition');
+    if (route.params === undefined) {
+      navigation.popTo('PrecisePosition');
+    } else {
+      navigation.popTo('Boundary', route.params);
+    }
   }
 
   const footer = (
@@ -94,7 +106,7 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
         variant="tonal"
         icon="restart"
         label={t('gnss.point.restart')}
-        onPress={() => setAveragedPoint(observeAveragedPoint(gnss.state))}
+        onPress={() => setAverageSource(observeAverage(fixSource))}
       />
       <Button
         icon="check"
@@ -107,29 +119,35 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
 
   return (
     <Screen footer={footer}>
-      <AppBar title={t('gnss.point.title')} navigationIcon="close" />
+      <AppBar title={t('gnss.point.title')} navigationIcon="close">
+        <FixChip fix={average.fix} />
+      </AppBar>
       <ScreenContent style={styles.content}>
-        {isAveraging ? (
-          <Banner
-            icon="pending"
-            title={t('gnss.point.averaging.title')}
-            message={t('gnss.point.averaging.message')}
-          />
-        ) : (
-          <Banner
-            tone="warning"
-            icon="pause-circle-outline"
-            title={t('gnss.point.paused.title')}
-            message={t('gnss.point.paused.message')}
-          />
-        )}
-        <PointSummary point={point} />
-        <TextField
-          {...form.getFieldProps('name')}
-          label={t('common.name')}
-          characterLimit={MAXIMUM_TARGET_NAME_LENGTH}
-          selectTextOnFocus
+        <AverageBanner average={average} />
+        <PointSummary
+          average={average}
+          poleHeightM={pole.schema.isValidSync(poleText) ? pole.schema.cast(poleText) : null}
         />
+        <View style={isNarrow ? styles.content : styles.fieldRow}>
+          <View style={!isNarrow && styles.name}>
+            <TextField {...form.getFieldProps('name')} label={t('common.name')} selectTextOnFocus />
+          </View>
+          <View style={!isNarrow && styles.poleHeight}>
+            <TextField
+              {...form.getFieldProps('poleHeightM')}
+              label={t('gnss.point.poleHeight')}
+              script="latin"
+              inputMode="decimal"
+              selectTextOnFocus
+              trailing={
+                <AppText color="onSurfaceVariant" style={styles.unit}>
+                  {pole.unit}
+                </AppText>
+              }
+            />
+          </View>
+        </View>
+        <CollectionField collectionId={collectionId} onChange={setChosenId} />
       </ScreenContent>
       <DiscardGuard
         hasUnsavedInput={form.isEdited || (point?.sampleCount ?? 0) >= GUARDED_SAMPLE_COUNT}
@@ -139,5 +157,9 @@ export function AveragePointScreen({ navigation }: StackScreenProps<'AveragePoin
 }
 
 const styles = StyleSheet.create({
-  content: { paddingTop: 4, gap: 12 },
+  content: { gap: 12 },
+  fieldRow: { flexDirection: 'row', gap: 12 },
+  name: { flex: 1 },
+  poleHeight: { width: 140 },
+  unit: { marginEnd: 16 },
 });

@@ -1,35 +1,71 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { convertToSeaLevelAltitudeM } from '../../../core/geodesy/geoid';
-import type { AveragedPoint } from '../../../core/gnss/averaging/PointAverager';
-import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
+import { computeGroundAltitudeM } from '../../../core/survey/stakeOut';
+import { AnnouncedText, AppText } from '../../../ui/components/AppText';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { Reading } from '../../../ui/components/Reading';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
+import { useRingSize } from '../../../ui/guidance/useRingSize';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
+import type { Average } from '../model/observeAverage';
+import { formatFixAccuracy } from '../status/fixDisplay';
 import { formatPreciseCoordinates } from '../status/PreciseCoordinates';
+import { ScatterPlot } from './ScatterPlot';
 
-export function PointSummary({ point }: { readonly point: AveragedPoint | null }): ReactElement {
+/** The app bar, the accuracy, the card, the fields and the footer, with their spacing. */
+const HEIGHT_WITHOUT_PLOT = 530;
+
+interface PointSummaryProps {
+  readonly average: Average;
+  /** Null while the field is invalid. */
+  readonly poleHeightM: number | null;
+}
+
+export function PointSummary({
+  average: { point, status },
+  poleHeightM,
+}: PointSummaryProps): ReactElement {
   const { t, formatter } = useLocalization();
+  const plotSize = useRingSize(HEIGHT_WITHOUT_PLOT);
+  const isNarrow = useIsNarrowLayout();
   const altitudeM =
-    point && convertToSeaLevelAltitudeM(point.position, point.position.ellipsoidHeightM);
-  const digitCount = point?.fixType === 'fixed' ? 2 : 1;
-
-  function formatLength(lengthM: number | null, fractionDigitCount: number): Quantity | null {
-    return lengthM === null ? null : formatter.formatLength(lengthM, { fractionDigitCount });
-  }
-
+    point === null || poleHeightM === null ? null : computeGroundAltitudeM(point, poleHeightM);
+  const fractionDigitCount = point?.fixType === 'fixed' ? 2 : 1;
   return (
     <>
-      <View style={styles.accuracy}>
+      <View style={styles.instrument}>
         <Reading
-          size="hero"
+          size={isNarrow ? 'large' : 'hero'}
           align="center"
-          label={t('gnss.accuracy')}
-          quantity={point && formatPreciseAccuracy(point.accuracyM, formatter)}
+          quantity={point && formatFixAccuracy(point, formatter)}
         />
+        <ScatterPlot point={point} isLive={status === 'averaging'} size={plotSize} />
+        <View style={[styles.captions, !isNarrow && styles.cornerCaptions]}>
+          <View accessible>
+            <AppText variant="labelMedium" color="onSurfaceVariant">
+              {t('gnss.point.samples')}
+            </AppText>
+            <AppText variant="titleMedium">
+              {formatter.formatNumber(point?.sampleCount ?? 0)}
+            </AppText>
+          </View>
+          {(status === 'averaging' || status === 'moving') && (
+            <View accessible>
+              <AppText variant="labelMedium" color="onSurfaceVariant" align="end">
+                {t(`gnss.point.${status}`)}
+              </AppText>
+              <AnnouncedText
+                variant="titleMedium"
+                color={status === 'moving' ? 'warning' : 'onSurface'}
+                align="end"
+              >
+                {t('gnss.point.holdStill')}
+              </AnnouncedText>
+            </View>
+          )}
+        </View>
       </View>
       <ListGroup>
         <ReadingRow
@@ -37,18 +73,11 @@ export function PointSummary({ point }: { readonly point: AveragedPoint | null }
           value={point && formatPreciseCoordinates(point, formatter)}
           script="latin"
         />
-        <ReadingRow label={t('gnss.point.altitude')} value={formatLength(altitudeM, digitCount)} />
         <ReadingRow
-          label={t('gnss.point.fixType')}
-          value={t(`gnss.fix.${point?.fixType ?? 'none'}`)}
-        />
-        <ReadingRow
-          label={t('gnss.point.samples')}
-          value={formatter.formatNumber(point?.sampleCount ?? 0)}
-        />
-        <ReadingRow
-          label={t('gnss.point.scatter')}
-          value={formatLength(point?.scatterM ?? null, digitCount + 1)}
+          label={t(poleHeightM === 0 ? 'gnss.point.altitude' : 'gnss.point.groundAltitude')}
+          value={
+            altitudeM === null ? null : formatter.formatLength(altitudeM, { fractionDigitCount })
+          }
         />
       </ListGroup>
     </>
@@ -56,5 +85,13 @@ export function PointSummary({ point }: { readonly point: AveragedPoint | null }
 }
 
 const styles = StyleSheet.create({
-  accuracy: { flexGrow: 1, justifyContent: 'center', paddingVertical: 8 },
+  instrument: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  captions: {
+    alignSelf: 'stretch',
+    paddingHorizontal: 4,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  cornerCaptions: { marginTop: -24 },
 });

@@ -25,7 +25,7 @@ export function ExternalReceiverScreen(): ReactElement {
   return (
     <ConnectionScreen
       form={form}
-      title={t('gnss.receiver.title')}
+      title={t('gnss.receiver.wifiTitle')}
       switchTitle={t('gnss.receiver.enable')}
       switchDescription={t('gnss.receiver.description')}
       banner={<ReceiverBanner stream={receiverStream} />}

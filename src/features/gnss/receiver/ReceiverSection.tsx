@@ -1,66 +1,56 @@
 import type { ReactElement } from 'react';
 
-import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { GnssState } from '../model/GnssState';
-import { useStreamLabel } from '../status/streamTexts';
+import { useSelectedRover } from '../useGnssReceiver';
 
-const CAPABILITY_NAMES = [
+const RAW_CAPABILITY_NAMES = [
   'rawSignals',
   'dualFrequency',
   'carrierPhase',
   'navigationMessages',
 ] as const;
 
-const AVAILABILITY_ICONS = {
-  yes: { name: 'check-circle-outline', color: 'primary' },
-  no: { name: 'minus-circle-outline', color: 'onSurfaceVariant' },
-  unknown: { name: 'help-circle-outline', color: 'onSurfaceVariant' },
-} as const;
-
-function getAvailability(isAvailable: boolean | null): keyof typeof AVAILABILITY_ICONS {
-  if (isAvailable === null) {
-    return 'unknown';
-  }
-  return isAvailable ? 'yes' : 'no';
+interface CapabilityRowProps {
+  readonly name: (typeof RAW_CAPABILITY_NAMES)[number] | 'positions' | 'accuracyReports';
+  /** Null while unknown. */
+  readonly isAvailable: boolean | null;
 }
 
-/** Which receiver is in use, and what it can do. */
+function CapabilityRow({ name, isAvailable }: CapabilityRowProps): ReactElement {
+  const { t } = useLocalization();
+  const answer = isAvailable ? 'yes' : 'no';
+  return (
+    <ReadingRow
+      label={t(`gnss.capabilities.${name}`)}
+      value={t(`gnss.capabilities.${isAvailable === null ? 'unknown' : answer}`)}
+      color={isAvailable ? 'onSurface' : 'onSurfaceVariant'}
+    />
+  );
+}
+
+/** What the rover has delivered. */
 export function ReceiverSection({ state }: { readonly state: GnssState }): ReactElement {
   const { t } = useLocalization();
-  const navigation = useAppNavigation();
-  const streamLabel = useStreamLabel(state.receiverStream);
-  const isPhone = state.receiverStream.status === 'off';
+  const isPhone = useSelectedRover() === 'phone';
+  const { capabilities, fix, hasNmea } = state;
+  const rawNames = !hasNmea || capabilities.rawSignals ? RAW_CAPABILITY_NAMES : [];
   return (
     <>
       <SectionHeader
         title={t(isPhone ? 'gnss.capabilities.phone' : 'gnss.capabilities.external')}
       />
       <ListGroup>
-        {CAPABILITY_NAMES.map((name) => {
-          const availability = getAvailability(state.capabilities[name]);
-          return (
-            <ListRow
-              key={name}
-              accessible
-              leading={<Icon {...AVAILABILITY_ICONS[availability]} />}
-              title={t(`gnss.capabilities.${name}.title`)}
-              subtitle={t(`gnss.capabilities.${name}.description`)}
-              value={t(`gnss.capabilities.${availability}`)}
-            />
-          );
-        })}
-        <ListRow
-          icon="antenna"
-          title={t('gnss.receiver.title')}
-          value={streamLabel}
-          hasChevron
-          onPress={() => navigation.navigate('ExternalReceiver')}
-        />
+        {hasNmea && <CapabilityRow name="positions" isAvailable />}
+        {hasNmea && (
+          <CapabilityRow name="accuracyReports" isAvailable={fix && !fix.isAccuracyAssumed} />
+        )}
+        {rawNames.map((name) => (
+          <CapabilityRow key={name} name={name} isAvailable={capabilities[name]} />
+        ))}
       </ListGroup>
     </>
   );

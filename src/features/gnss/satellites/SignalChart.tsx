@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import {
@@ -103,7 +103,9 @@ function GridLine({ cn0DbHz }: { readonly cn0DbHz: number }): ReactElement {
 }
 
 /** One bar a satellite, grouped by system. It scrolls sideways when the groups do not fit. */
-export function SignalChart({ satellites }: SignalChartProps): ReactElement {
+export const SignalChart = memo(function SignalChart({
+  satellites,
+}: SignalChartProps): ReactElement {
   const { t } = useLocalization();
   const groups = SATELLITE_SYSTEMS.map((system) => ({
     system,
@@ -132,7 +134,7 @@ export function SignalChart({ satellites }: SignalChartProps): ReactElement {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 16, paddingVertical: 13, gap: 14 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Text as SvgText } from 'react-native-svg';
 
@@ -92,7 +92,7 @@ function SatelliteLayer({ satellites }: SkyPlotProps): ReactElement[] {
 }
 
 /** The sky seen from above: north is up and the zenith is at the centre. */
-export function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
+export const SkyPlot = memo(function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
   const { t } = useLocalization();
   const { width, fontScale } = useWindowDimensions();
   const counts = countSatellites(satellites);
@@ -129,7 +129,7 @@ export function SkyPlot({ satellites }: SkyPlotProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plot: { alignSelf: 'center', marginTop: -6 },

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Solution } from '../../../core/gnss/model/Solution';
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
@@ -9,40 +8,39 @@ import { Reading } from '../../../ui/components/Reading';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { formatPreciseAccuracy } from '../model/formatPreciseAccuracy';
 import { getSystemPosition } from '../model/getSystemPosition';
+import type { RoverFix } from '../model/GnssState';
+import { formatFixAccuracy } from './fixDisplay';
 import { FixProgress } from './FixProgress';
 import { PreciseCoordinates } from './PreciseCoordinates';
 
 interface AccuracyCardProps {
-  readonly solution: Solution | null;
+  readonly roverFix: RoverFix | null;
   readonly positionState: PositionState;
 }
 
-/** Shows the engine's solution or, without one, the chipset's position. */
-export function AccuracyCard({ solution, positionState }: AccuracyCardProps): ReactElement {
+/** Shows the rover's fix or, without one, the chipset's position. */
+export function AccuracyCard({ roverFix, positionState }: AccuracyCardProps): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
-  const fix = solution
-    ? { ...solution.position, accuracyM: solution.accuracyM }
-    : getSystemPosition(positionState);
+  const fix = roverFix ?? getSystemPosition(positionState);
   return (
     <Card style={styles.card}>
       <View style={!isLargeText && styles.readings}>
         <Reading
           size="large"
-          label={t(fix && !solution ? 'gnss.standardPosition' : 'gnss.accuracy')}
-          quantity={fix && formatPreciseAccuracy(fix.accuracyM, formatter)}
+          label={t(fix && !roverFix ? 'gnss.standardPosition' : 'gnss.accuracy')}
+          quantity={fix && formatFixAccuracy(fix, formatter)}
         />
         {fix && (
           <View style={styles.coordinates}>
-            <PreciseCoordinates position={fix} accuracyM={fix.accuracyM} />
+            <PreciseCoordinates position={fix} />
           </View>
         )}
       </View>
-      <FixProgress currentStep={solution?.fixType ?? 'none'} />
-      {solution && (
+      <FixProgress currentStep={roverFix?.fixType ?? 'none'} />
+      {fix && (
         <View style={isLargeText ? styles.stackedAction : styles.cornerAction}>
           <InlineButton
             label={t('gnss.point.action')}

@@ -1,31 +1,34 @@
 import type { ReactElement } from 'react';
 
-import { selectPreciseDecimalCount } from '../../../core/coordinates/formatCoordinates';
-import type { LatLon } from '../../../core/geodesy/LatLon';
+import {
+  formatCoordinates,
+  type MeasuredPosition,
+} from '../../../core/coordinates/formatCoordinates';
 import type { NumberFormatter } from '../../../i18n/formatters/NumberFormatter';
 import { AppText } from '../../../ui/components/AppText';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 
-interface PreciseCoordinatesProps {
-  readonly position: LatLon;
-  readonly accuracyM: number;
-}
-
-/** Two lines of decimal degrees. The formats of the settings resolve only about a metre. */
+/** Decimal degrees, with the latitude and the longitude on separate lines. */
 export function formatPreciseCoordinates(
-  { position: { lat, lon }, accuracyM }: PreciseCoordinatesProps,
+  position: MeasuredPosition,
   formatter: NumberFormatter,
 ): string {
-  const decimalCount = selectPreciseDecimalCount(accuracyM);
+  const [latitudeText, longitudeText] = formatCoordinates(position, 'decimal')
+    .replaceAll('-', '')
+    .split(', ');
   const lines = [
-    `${Math.abs(lat).toFixed(decimalCount)}° ${lat < 0 ? 'S' : 'N'}`,
-    `${Math.abs(lon).toFixed(decimalCount)}° ${lon < 0 ? 'W' : 'E'}`,
+    `${latitudeText}° ${position.lat < 0 ? 'S' : 'N'}`,
+    `${longitudeText}° ${position.lon < 0 ? 'W' : 'E'}`,
   ];
   return lines.map(formatter.isolateText).join('\n');
 }
 
-export function PreciseCoordinates(props: PreciseCoordinatesProps): ReactElement {
+export function PreciseCoordinates({
+  position,
+}: {
+  readonly position: MeasuredPosition;
+}): ReactElement {
   const { formatter } = useLocalization();
   return (
     <AppText
@@ -34,7 +37,7 @@ export function PreciseCoordinates(props: PreciseCoordinatesProps): ReactElement
       script="latin"
       align={useIsLargeText() ? 'start' : 'end'}
     >
-      {formatPreciseCoordinates(props, formatter)}
+      {formatPreciseCoordinates(position, formatter)}
     </AppText>
   );
 }

@@ -1,25 +1,46 @@
 import type { ReactElement } from 'react';
 
-import type { PositionState } from '../../../runtime/position/PositionState';
-import { Banner } from '../../../ui/components/Banner';
-import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { AnnouncedBanner, Banner } from '../../../ui/components/Banner';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { GnssState } from '../model/GnssState';
-import { ReceiverBanner } from '../receiver/ReceiverBanner';
+import { useGnssReceiver } from '../useGnssReceiver';
+import { AssumedAccuracyBanner, NoFixBanner } from './fixDisplay';
 
-interface StatusBannerProps {
-  readonly state: GnssState;
-  readonly positionState: PositionState;
+function EphemerisBanner(): ReactElement {
+  const gnss = useGnssReceiver();
+  const { t } = useLocalization();
+  const showFailure = useFailureToast();
+  const status = useObservable(gnss.ephemerisDownload);
+  const startDownload = (): void => void gnss.downloadEphemerides().catch(showFailure);
+  if (status === 'downloading') {
+    return <AnnouncedBanner icon="pending" title={t('gnss.noOrbits.downloading')} />;
+  }
+  return status === 'idle' ? (
+    <Banner
+      icon="orbit"
+      title={t('gnss.noOrbits.title')}
+      message={t('gnss.noOrbits.message')}
+      action={{ label: t('gnss.noOrbits.action'), onPress: startDownload }}
+    />
+  ) : (
+    <AnnouncedBanner
+      tone="warning"
+      icon="alert-outline"
+      title={t('gnss.noOrbits.failed')}
+      message={t(`gnss.noOrbits.failures.${status}`)}
+      action={{ label: t('gnss.retry'), onPress: startDownload }}
+    />
+  );
 }
 
-/** Shows why the engine has no solution or rejects the corrections. Otherwise renders nothing. */
-export function StatusBanner({ state, positionState }: StatusBannerProps): ReactElement | null {
+/** Shows why there is no fix, or what limits it. Otherwise renders nothing. */
+export function StatusBanner({ state }: { readonly state: GnssState }): ReactElement | null {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
-  const { solution, noSolutionReason, receiverStream, capabilities } = state;
-  const hasLocationAccess =
-    positionState.status === 'searching' || positionState.status === 'active';
+  const { fix, solution, noSolutionReason, receiverStream, capabilities } = state;
 
   if (solution?.basePositionErrorM !== undefined) {
     return (
@@ -37,31 +58,14 @@ export function StatusBanner({ state, positionState }: StatusBannerProps): React
       />
     );
   }
-  if (solution !== null) {
-    return null;
+  if (fix !== null) {
+    return fix.isAccuracyAssumed ? <AssumedAccuracyBanner /> : null;
   }
-  if (receiverStream.status === 'off' && !hasLocationAccess) {
-    return <LocationBanner state={positionState} message={t('gnss.needsLocation')} />;
-  }
-  if (receiverStream.status === 'connecting' || receiverStream.status === 'failed') {
-    return <ReceiverBanner stream={receiverStream} />;
+  if (noSolutionReason === 'too_few_satellites' || receiverStream.status === 'failed') {
+    return <NoFixBanner />;
   }
   if (noSolutionReason === 'no_ephemeris' && capabilities.navigationMessages !== true) {
-    return (
-      <Banner
-        icon="orbit"
-        title={t('gnss.noOrbits.title')}
-        message={t(
-          state.correctionStream.status === 'receiving'
-            ? 'gnss.noOrbits.withCorrections'
-            : 'gnss.noOrbits.message',
-        )}
-        action={{
-          label: t('gnss.noOrbits.action'),
-          onPress: () => navigation.navigate('Corrections'),
-        }}
-      />
-    );
+    return <EphemerisBanner />;
   }
   return (
     <Banner

@@ -14,6 +14,7 @@ import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { SurveyCollectionCard } from '../boundary/SurveyCollectionCard';
 import { getSystemPosition } from '../model/getSystemPosition';
 
 function SystemPositionCard({ position }: { readonly position: Position }): ReactElement {
@@ -59,10 +60,13 @@ export function UnsupportedView(): ReactElement {
         tone="neutral"
         title={t('gnss.unsupported.title')}
         message={t('gnss.unsupported.message')}
-        primaryAction={{ label: t('gnss.unsupported.back'), onPress: navigation.goBack }}
+        primaryAction={{
+          label: t('gnss.point.action'),
+          onPress: () => navigation.navigate('AveragePoint'),
+        }}
         secondaryAction={{
           label: t('gnss.receiver.enable'),
-          onPress: () => navigation.navigate('ExternalReceiver'),
+          onPress: () => navigation.navigate('Receiver'),
         }}
       />
       {position ? (
@@ -70,6 +74,7 @@ export function UnsupportedView(): ReactElement {
       ) : (
         <LocationBanner state={positionState} />
       )}
+      <SurveyCollectionCard />
     </>
   );
 }

@@ -1,9 +1,12 @@
+import type { TFunction } from 'i18next';
+
 import { isLocalHost } from '../../../core/gnss/ntrip/address';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import { useAgeMs } from '../../../ui/hooks/clockHooks';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { Rover } from '../model/rovers';
 import type { MountpointFailure } from '../model/streams/requestMountpoints';
 import type { StreamState } from '../model/streams/StreamState';
 
@@ -11,6 +14,13 @@ type FailureDescriber = (
   failure: MountpointFailure,
   host: string,
 ) => { title: string; message: string };
+
+export function getRoverName(rover: Rover, t: TFunction): string {
+  if (rover === 'phone') {
+    return t('gnss.receiver.phone');
+  }
+  return 'host' in rover ? rover.host : rover.name;
+}
 
 /** "Receiving · 1 s ago", or the reason why not. */
 export function useStreamLabel(stream: StreamState): string {

@@ -17,13 +17,17 @@ export function listSegmentLengthsM({ points, kind }: Measurement): number[] {
   return listSegments(points, kind === 'area').map(computeSegmentLengthM);
 }
 
+export function getPerimeterM({ perimeterM, points }: Measurement): number {
+  return perimeterM ?? computePolylineLengthM(points, true);
+}
+
 /** Everything but the name, the main value and the date. */
 export function listProperties(
   measurement: Measurement,
   localization: Localization,
 ): MeasurementProperty[] {
   const { t, formatter } = localization;
-  const { kind, points, pitchDeg, rollDeg } = measurement;
+  const { kind, pitchDeg, rollDeg } = measurement;
   if (pitchDeg !== null && rollDeg !== null) {
     return [
       { label: t('measure.level.pitch'), value: formatTilt(pitchDeg, formatter) },
@@ -35,7 +39,7 @@ export function listProperties(
     value: formatArLength(lengthM, localization),
   }));
   if (kind === 'area') {
-    const perimeter = formatArLength(computePolylineLengthM(points, true), localization);
+    const perimeter = formatArLength(getPerimeterM(measurement), localization);
     return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...sides];
   }
   return sides.length > 1 ? sides : [];

@@ -1,8 +1,7 @@
 import { type CsvCell, formatCsv } from '../../../core/geo-files/csvText';
 import { roundToDecimals } from '../../../core/math/numbers';
-import { computePolylineLengthM } from '../../../core/measure/polyline';
 import type { Measurement } from '../../../store/measurements';
-import { listSegmentLengthsM } from './describeMeasurement';
+import { getPerimeterM, listSegmentLengthsM } from './describeMeasurement';
 
 const HEADER = [
   'name',
@@ -22,8 +21,8 @@ function roundValue(value: number): number {
 }
 
 function createRow(measurement: Measurement): CsvCell[] {
-  const { name, kind, value, unit, points, pitchDeg, rollDeg, createdAt } = measurement;
-  const perimeterM = kind === 'area' ? roundValue(computePolylineLengthM(points, true)) : null;
+  const { name, kind, value, unit, pitchDeg, rollDeg, createdAt } = measurement;
+  const perimeterM = kind === 'area' ? roundValue(getPerimeterM(measurement)) : null;
   const segmentsM = listSegmentLengthsM(measurement).map(roundValue).join(' ');
   return [name, kind, roundValue(value), unit, perimeterM, segmentsM, pitchDeg, rollDeg, createdAt];
 }

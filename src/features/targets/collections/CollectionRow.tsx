@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import {
   type Collection,
@@ -12,9 +11,9 @@ import { IconTile } from '../../../ui/components/IconTile';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { MenuAction } from '../../../ui/overlays/ActionMenu';
-import { BottomSheet } from '../../../ui/overlays/BottomSheet';
-import { dismissAndRun } from '../../../ui/overlays/overlayState';
+import { ActionSheet } from '../../../ui/overlays/ActionSheet';
 import { formatTargetCount } from '../formatTargetCount';
 import { useExportActions } from '../useExportActions';
 import { createVisibilityAction } from '../useTargetActions';
@@ -38,6 +37,7 @@ export function CollectionRow({
   const { store } = useRuntime();
   const localization = useLocalization();
   const { t } = localization;
+  const navigation = useAppNavigation();
   const [overlay, setOverlay] = useState<'actions' | 'rename' | 'delete' | null>(null);
   const closeOverlay = (): void => setOverlay(null);
   const { id, name } = collection;
@@ -63,6 +63,11 @@ export function CollectionRow({
     },
     targets.length > 0 &&
       createVisibilityAction(!isHidden, () => setCollectionVisibility(store, id, isHidden), t),
+    {
+      icon: 'vector-polygon',
+      label: t('gnss.boundary.action'),
+      onPress: () => navigation.navigate('Boundary', { collectionId: id }),
+    },
     ...exportActions,
     {
       icon: 'trash-can-outline',
@@ -82,21 +87,12 @@ export function CollectionRow({
         onPress={() => setOverlay('actions')}
       />
       {overlay === 'actions' && (
-        <BottomSheet title={name} subtitle={countText} onDismiss={closeOverlay}>
-          <View role="menu">
-            {actions
-              .filter((action) => action !== false)
-              .map(({ label, onPress, ...rowProps }) => (
-                <ListRow
-                  key={label}
-                  {...rowProps}
-                  role="menuitem"
-                  title={label}
-                  onPress={() => dismissAndRun(closeOverlay, onPress)}
-                />
-              ))}
-          </View>
-        </BottomSheet>
+        <ActionSheet
+          title={name}
+          subtitle={countText}
+          actions={actions.filter((action) => action !== false)}
+          onDismiss={closeOverlay}
+        />
       )}
       {overlay === 'rename' && (
         <CollectionNameDialog

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import {
-  formatCoordinates,
-  selectPreciseDecimalCount,
-} from '../../../core/coordinates/formatCoordinates';
+import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import { type Target, updateTarget } from '../../../store/targets';
 import { Chip } from '../../../ui/components/Chip';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -15,7 +12,6 @@ import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
-import { formatPreciseAccuracy } from '../../gnss/model/formatPreciseAccuracy';
 import { useWatchToggle } from '../useWatchToggle';
 
 /** In a narrower window, a row of two chips leaves no room for the title. */
@@ -27,12 +23,10 @@ export function TargetProperties({ target }: { readonly target: Target }): React
   const { coordinateFormat } = useSettings();
   const toggleWatch = useWatchToggle();
   const isNarrow = useWindowDimensions().width < MINIMUM_CHIP_ROW_WINDOW_WIDTH;
-  const { accuracyM, alt, fixType } = target;
-  const decimalCount =
-    fixType === null || accuracyM === null ? undefined : selectPreciseDecimalCount(accuracyM);
+  const { accuracyM, alt, fixType, readingCount = null, poleHeightM = null } = target;
 
   function copyCoordinates(): void {
-    services.clipboard.writeText(formatCoordinates(target, coordinateFormat, decimalCount));
+    services.clipboard.writeText(formatCoordinates(target, coordinateFormat));
     feedback.showToast({ message: t('common.copied') });
   }
 
@@ -40,14 +34,11 @@ export function TargetProperties({ target }: { readonly target: Target }): React
     <ListGroup>
       <ListRow
         icon="crosshairs-gps"
-        title={
-          <CoordinateText position={target} decimalCount={decimalCount} variant="titleMedium" />
-        }
+        title={<CoordinateText position={target} variant="titleMedium" />}
         subtitle={
           <CoordinateText
             position={target}
             format={coordinateFormat === 'decimal' ? 'dms' : 'decimal'}
-            decimalCount={decimalCount}
             variant="bodyMedium"
             color="onSurfaceVariant"
           />
@@ -63,17 +54,34 @@ export function TargetProperties({ target }: { readonly target: Target }): React
           </View>
         }
       />
-      {accuracyM !== null && (
+      {(accuracyM !== null || fixType !== null) && (
         <ReadingRow
           label={t('gnss.accuracy')}
           caption={fixType ? t('gnss.fix.label', { name: t(`gnss.fix.${fixType}`) }) : undefined}
-          value={formatPreciseAccuracy(accuracyM, formatter)}
+          value={accuracyM === null ? null : formatter.formatPreciseAccuracy(accuracyM)}
         />
       )}
       {alt !== null && (
         <ReadingRow
           label={t('compass.readings.altitude')}
           value={formatter.formatLength(alt, { fractionDigitCount: fixType === 'fixed' ? 2 : 0 })}
+        />
+      )}
+      {readingCount !== null && (
+        <ReadingRow
+          label={t('gnss.point.samples')}
+          value={formatter.formatNumber(readingCount)}
+          caption={
+            target.measuredAt
+              ? formatter.formatDayAndTime(Date.parse(target.measuredAt))
+              : undefined
+          }
+        />
+      )}
+      {poleHeightM !== null && poleHeightM > 0 && (
+        <ReadingRow
+          label={t('gnss.point.poleHeight')}
+          value={formatter.formatLength(poleHeightM, { fractionDigitCount: 2 })}
         />
       )}
       {target.note !== '' && (

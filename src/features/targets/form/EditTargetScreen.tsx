@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import { type Target, type TargetChanges, updateTarget } from '../../../store/targets';
+import { NO_SURVEY, type Target, type TargetChanges, updateTarget } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -53,9 +53,7 @@ function EditTargetForm({ target }: { readonly target: Target }): ReactElement {
       return;
     }
     const { lat, lon } = location;
-    const positionChanges: TargetChanges = isMoved
-      ? { lat, lon, accuracyM: null, fixType: null }
-      : {};
+    const positionChanges: TargetChanges = isMoved ? { lat, lon, ...NO_SURVEY } : {};
     updateTarget(store, target.id, { ...values, ...positionChanges });
     navigation.popTo('TargetDetail', { targetId: target.id });
   }

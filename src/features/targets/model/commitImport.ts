@@ -46,14 +46,24 @@ function* addWaypoints(
 ): SlicedWork {
   const fieldsByGroup = new Map<string, Pick<Target, 'collectionId' | 'colour'>>();
 
-  function addWaypoint({ name, lat, lon, alt, note, group }: Waypoint): void {
+  function addWaypoint({ name, lat, lon, alt, note, group, survey }: Waypoint): void {
     const groupFields = fieldsByGroup.get(group) ?? {
       collectionId: resolveCollectionId(store, group, destination),
       colour: TARGET_COLOURS[fieldsByGroup.size % TARGET_COLOURS.length],
     };
     fieldsByGroup.set(group, groupFields);
     const { collectionId, colour } = groupFields;
-    addTarget(store, { name, lat, lon, alt, note, source: 'file', collectionId, colour });
+    addTarget(store, {
+      name,
+      lat,
+      lon,
+      alt,
+      note,
+      source: 'file',
+      collectionId,
+      colour,
+      ...survey,
+    });
   }
 
   const batchSize = Math.max(MINIMUM_BATCH_SIZE, Math.ceil(waypoints.length / MAXIMUM_BATCH_COUNT));

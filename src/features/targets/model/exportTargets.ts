@@ -1,19 +1,40 @@
-import { formatCoordinates, formatGeoUri } from '../../../core/coordinates/formatCoordinates';
+import {
+  formatCoordinates,
+  formatGeoUri,
+  type MeasuredPosition,
+  selectLinkDecimalCount,
+} from '../../../core/coordinates/formatCoordinates';
 import { CSV_MIME_TYPE } from '../../../core/geo-files/csvText';
+import { formatGeoJson, GEOJSON_MIME_TYPE } from '../../../core/geo-files/formatGeoJson';
 import { formatGpx, GPX_MIME_TYPE } from '../../../core/geo-files/formatGpx';
 import { formatWaypointCsv } from '../../../core/geo-files/formatWaypointCsv';
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
-import { exportFile } from '../../../runtime/exportFile';
+import { type ExportContent, exportFile } from '../../../runtime/exportFile';
 import type { Runtime } from '../../../runtime/Runtime';
-import type { Target } from '../../../store/targets';
+import { getTargetSurvey, type Target } from '../../../store/targets';
 
-export const EXPORT_FORMATS = ['gpx', 'csv'] as const;
+export const EXPORT_FORMATS = ['gpx', 'csv', 'geojson'] as const;
 
 export interface TargetExport {
   /** Becomes the file name. */
   readonly name: string;
   readonly targets: readonly Target[];
   readonly format: (typeof EXPORT_FORMATS)[number];
+}
+
+function formatFile(
+  format: TargetExport['format'],
+  name: string,
+  waypoints: readonly Waypoint[],
+): Pick<ExportContent, 'mimeType' | 'content'> {
+  switch (format) {
+    case 'gpx':
+      return { mimeType: GPX_MIME_TYPE, content: formatGpx({ name, waypoints }) };
+    case 'csv':
+      return { mimeType: CSV_MIME_TYPE, content: formatWaypointCsv(waypoints) };
+    case 'geojson':
+      return { mimeType: GEOJSON_MIME_TYPE, content: formatGeoJson(waypoints) };
+  }
 }
 
 /** Writes the targets to a file and offers to save or share it. */
@@ -28,24 +49,22 @@ export async function exportTargets(
     lat: target.lat,
     lon: target.lon,
     alt: target.alt,
-    unixTimeMs: Date.parse(target.createdAt),
+    unixTimeMs: Date.parse(target.measuredAt ?? target.createdAt),
+    survey: getTargetSurvey(target),
   }));
-  const file =
-    format === 'gpx'
-      ? { mimeType: GPX_MIME_TYPE, content: formatGpx({ name, waypoints }) }
-      : { mimeType: CSV_MIME_TYPE, content: formatWaypointCsv(waypoints) };
+  const file = formatFile(format, name, waypoints);
   await exportFile(runtime, { ...file, baseName: name, extension: format });
 }
-
-const LINK_DECIMAL_COUNT = 7;
 
 /**
  * The coordinates and the `geo:` link work offline. The web link is for messaging apps that do not
  * open `geo:` links. The note is private and is left out.
  */
-export function formatTargetMessage(target: Pick<Target, 'name' | 'lat' | 'lon' | 'alt'>): string {
+export function formatTargetMessage(
+  target: MeasuredPosition & Pick<Target, 'name' | 'alt'>,
+): string {
   const [lat, lon] = [target.lat, target.lon].map((angleDeg) =>
-    angleDeg.toFixed(LINK_DECIMAL_COUNT),
+    angleDeg.toFixed(selectLinkDecimalCount(target)),
   );
   return [
     target.name,

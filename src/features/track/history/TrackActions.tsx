@@ -44,6 +44,11 @@ export function TrackActions({ metadata }: { readonly metadata: TrackMetadata })
             onPress: () => setDialog('rename'),
           },
           {
+            icon: 'vector-polygon',
+            label: t('gnss.boundary.action'),
+            onPress: () => navigation.navigate('Boundary', { trackId: metadata.id }),
+          },
+          {
             icon: 'tray-arrow-up',
             label: t('track.actions.export'),
             onPress: () => void shareTrack().catch(showFailure),

@@ -293,6 +293,7 @@ export const ar: Translation<typeof en> = {
       time: 'الوقت',
       group: 'المجموعة',
       note: 'الملاحظة',
+      survey: 'تفاصيل الرفع',
       unused: 'لا تُستورد',
     },
     openRoute: 'فتح المسار',

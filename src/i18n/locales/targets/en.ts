@@ -283,6 +283,7 @@ export const en = {
       time: 'Time',
       group: 'Collection',
       note: 'Note',
+      survey: 'Survey details',
       unused: 'Not imported',
     },
     openRoute: 'Open the route',

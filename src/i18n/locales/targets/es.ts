@@ -290,6 +290,7 @@ export const es: Translation<typeof en> = {
       time: 'Hora',
       group: 'Colección',
       note: 'Nota',
+      survey: 'Datos de la medición',
       unused: 'No se importa',
     },
     openRoute: 'Abrir la ruta',

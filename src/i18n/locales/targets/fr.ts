@@ -293,6 +293,7 @@ export const fr: Translation<typeof en> = {
       time: 'Heure',
       group: 'Collection',
       note: 'Note',
+      survey: 'Détails du relevé',
       unused: 'Non importé',
     },
     openRoute: 'Ouvrir l’itinéraire',

@@ -7,9 +7,11 @@ import type { StreamFailure, StreamState } from './StreamState';
 import { RESPONSE_TIMEOUT_MS, type Transport } from './transports';
 
 /** Some stations send their position and the ephemerides only once a minute. */
-const USABLE_DATA_TIMEOUT_MS = 75_000;
+export const USABLE_DATA_TIMEOUT_MS = 75_000;
+/** Each `receiving` state renders the screens, and a receiver sends up to 20 epochs a second. */
+const MINIMUM_REPORT_INTERVAL_MS = 500;
 const INITIAL_RETRY_DELAY_MS = 1000;
-const MAXIMUM_RETRY_DELAY_MS = 60_000;
+const DEFAULT_MAXIMUM_RETRY_DELAY_MS = 60_000;
 /** A shorter connection does not reset the retry delay. */
 const STABLE_CONNECTION_MS = 30_000;
 /** Any other failure indicates wrong settings, and casters ban clients that repeat those. */
@@ -25,8 +27,11 @@ export interface RtcmStreamOptions {
   readonly services: Pick<Services, 'clock' | 'ticker'>;
   readonly openTransport: Transport;
   readonly glonassChannels: Map<SatelliteId, number>;
-  /** For a stream that is silent between batches of ephemerides. */
-  readonly isIntermittent?: boolean;
+  /** The longest silence. The first byte may always take the default, `RESPONSE_TIMEOUT_MS`. */
+  readonly idleTimeoutMs?: number;
+  readonly maximumRetryDelayMs?: number;
+  /** Receives the undecoded stream. Returns whether `bytes` completed data that it is for. */
+  readonly handleBytes?: (bytes: Uint8Array) => boolean;
   /** Returns whether `event` is what the stream is for. */
   readonly handleEvent: (event: RtcmEvent) => boolean;
   readonly onStateChange: (state: StreamState) => void;
@@ -37,6 +42,8 @@ interface Attempt {
   readonly startTimestampMs: number;
   byteTimestampMs: number;
   usableTimestampMs: number;
+  reportTimestampMs: number;
+  hasBytes: boolean;
   isAwaitingBody: boolean;
 }
 
@@ -80,6 +87,8 @@ export class RtcmStream {
       startTimestampMs: timestampMs,
       byteTimestampMs: timestampMs,
       usableTimestampMs: timestampMs,
+      reportTimestampMs: -Infinity,
+      hasBytes: false,
       isAwaitingBody: false,
       closeTransport: this.options.openTransport({
         onAccept: () => {
@@ -94,31 +103,38 @@ export class RtcmStream {
   }
 
   private handleData(attempt: Attempt, decoder: RtcmDecoder, bytes: Uint8Array): void {
-    const { services, handleEvent, onStateChange } = this.options;
+    const { services, handleBytes, handleEvent, onStateChange } = this.options;
     const timestampMs = this.getTimestampMs();
     const referenceTime = convertUnixMsToGpsTime(services.clock.getUnixTimeMs());
     attempt.byteTimestampMs = timestampMs;
     attempt.isAwaitingBody = false;
-    for (const event of decoder.decodeBytes(bytes, referenceTime)) {
-      if (handleEvent(event)) {
-        attempt.usableTimestampMs = timestampMs;
-        this.hasReceivedData = true;
-        onStateChange({ status: 'receiving', timestampMs });
-      }
+    attempt.hasBytes = true;
+    const hasUsableBytes = handleBytes?.(bytes) ?? false;
+    const usableEvents = decoder.decodeBytes(bytes, referenceTime).filter(handleEvent);
+    if (!hasUsableBytes && usableEvents.length === 0) {
+      return;
     }
+    attempt.usableTimestampMs = timestampMs;
+    this.hasReceivedData = true;
+    if (timestampMs - attempt.reportTimestampMs >= MINIMUM_REPORT_INTERVAL_MS) {
+      attempt.reportTimestampMs = timestampMs;
+      onStateChange({ status: 'receiving', timestampMs });
+    }
+  }
+
+  private getIdleTimeoutMs({ hasBytes }: Attempt): number {
+    const { idleTimeoutMs = RESPONSE_TIMEOUT_MS } = this.options;
+    return hasBytes ? idleTimeoutMs : Math.max(idleTimeoutMs, RESPONSE_TIMEOUT_MS);
   }
 
   private readonly handleTick = (): void => {
     const { attempt } = this;
     const nowMs = this.getTimestampMs();
-    const idleTimeoutMs = this.options.isIntermittent
-      ? USABLE_DATA_TIMEOUT_MS
-      : RESPONSE_TIMEOUT_MS;
     if (attempt === null) {
       if (nowMs >= this.retryTimestampMs) {
         this.startAttempt();
       }
-    } else if (nowMs - attempt.byteTimestampMs >= idleTimeoutMs) {
+    } else if (nowMs - attempt.byteTimestampMs >= this.getIdleTimeoutMs(attempt)) {
       this.failAttempt(attempt, 'timeout');
     } else if (nowMs - attempt.usableTimestampMs >= USABLE_DATA_TIMEOUT_MS) {
       this.failAttempt(attempt, 'unusable_data');
@@ -136,7 +152,8 @@ export class RtcmStream {
     }
     if (willRetry) {
       this.retryTimestampMs = this.getTimestampMs() + this.retryDelayMs;
-      this.retryDelayMs = Math.min(2 * this.retryDelayMs, MAXIMUM_RETRY_DELAY_MS);
+      const { maximumRetryDelayMs = DEFAULT_MAXIMUM_RETRY_DELAY_MS } = this.options;
+      this.retryDelayMs = Math.min(2 * this.retryDelayMs, maximumRetryDelayMs);
     }
     this.options.onStateChange({ status: 'failed', failure, willRetry });
   }

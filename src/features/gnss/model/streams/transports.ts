@@ -2,7 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { formatGga, type GgaPosition } from '../../../../core/gnss/ntrip/clientMessages';
 import { combineSubscriptions } from '../../../../core/state/EventStream';
-import type { TcpClient, TcpEndpoint } from '../../../../services/network/TcpClient';
+import type { Connection } from '../../../../services/network/Connection';
 import type { Services } from '../../../../services/Services';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import { type CasterRequest, sendNtripRequest } from './sendNtripRequest';
@@ -22,10 +22,10 @@ interface TransportListener {
 /** Opens one connection and returns the function that closes it, which a failure also requires. */
 export type Transport = (listener: TransportListener) => Unsubscribe;
 
-/** For a server that sends RTCM 3 to whoever connects. */
-export function createPlainTransport(tcpClient: TcpClient, endpoint: TcpEndpoint): Transport {
+/** For a receiver, which sends its data to whoever connects. */
+export function createPlainTransport(openConnection: () => Connection): Transport {
   return (listener) => {
-    const connection = tcpClient.openConnection(endpoint);
+    const connection = openConnection();
     connection.subscribeToData(listener.onData);
     connection.subscribeToClose(listener.onFailure);
     return connection.closeConnection;

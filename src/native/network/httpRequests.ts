@@ -1,8 +1,8 @@
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 
-export interface HttpResponse {
+export interface HttpResponse<Body = string> {
   readonly status: number;
-  readonly body: string;
+  readonly body: Body;
 }
 
 interface HttpFailure {
@@ -11,19 +11,21 @@ interface HttpFailure {
 }
 
 /** A GET request without cookies. `timeoutMs` covers the body as well as the headers. */
-export async function fetchJsonText(
+async function fetchBody<Body>(
   url: string,
   timeoutMs: number,
-): Promise<HttpResponse | HttpFailure> {
+  mimeType: string,
+  readBody: (response: Response) => Promise<Body>,
+): Promise<HttpResponse<Body> | HttpFailure> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, {
-      headers: { Accept: 'application/json' },
+      headers: { Accept: mimeType },
       credentials: 'omit',
       signal: controller.signal,
     });
-    return { status: response.status, body: await response.text() };
+    return { status: response.status, body: await readBody(response) };
   } catch (error) {
     return controller.signal.aborted
       ? { failure: 'timeout', message: `The server did not respond within ${timeoutMs} ms` }
@@ -31,4 +33,15 @@ export async function fetchJsonText(
   } finally {
     clearTimeout(timer);
   }
+}
+
+export function fetchJsonText(url: string, timeoutMs: number): Promise<HttpResponse | HttpFailure> {
+  return fetchBody(url, timeoutMs, 'application/json', (response) => response.text());
+}
+
+export function fetchBytes(
+  url: string,
+  timeoutMs: number,
+): Promise<HttpResponse<ArrayBuffer> | HttpFailure> {
+  return fetchBody(url, timeoutMs, '*/*', (response) => response.arrayBuffer());
 }
