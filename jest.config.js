@@ -57,7 +57,7 @@ module.exports = {
       setupFilesAfterEnv: ['@shopify/react-native-skia/jestSetup.js', LISTENER_ERROR_SETUP],
       transform: {
         ...SOURCE_TRANSFORM,
-        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+        '\\.(jpg|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
       testMatch: ['**/*.test.tsx'],
     },

@@ -110,10 +110,10 @@ test('an update replaces expired elements and lists visible passes', async ({ op
   // The bundled elements are expired at this date, whichever release refreshed them.
   const phone = await openSkyTab(openApp, { unixTimeMs: Date.UTC(2026, 0, 15, 16) });
 
-  await getButton(phone, 'Orbits are too old to use').click();
+  await getButton(phone, 'All passes and updates').click();
   await getButton(phone, /^Update$/).click();
 
-  await expect(phone.page.getByText('Orbits are up to date')).toBeVisible();
+  await expect(phone.page.getByTestId('pass-countdown')).toBeVisible();
   await expect(getButton(phone, /up to \d+ degrees high/)).toBeVisible();
   await expectAccessible(phone.page);
 });
@@ -125,7 +125,7 @@ test('an imported file that is 20 days old is flagged', async ({ openApp }) => {
   });
   await phone.queueFileToPick(createElementFile({ EPOCH: '2026-01-01T00:00:00' }));
 
-  await getButton(phone, 'Orbits are too old to use').click();
+  await getButton(phone, 'All passes and updates').click();
   await getButton(phone, 'Import file').click();
 
   await expect(phone.page.getByText('Data 20 days old · outdated').last()).toBeVisible();

@@ -1,8 +1,13 @@
 import { KAABA_POSITION } from '../../src/core/geodesy/qibla';
 import { MS_PER_DAY } from '../../src/core/units/time';
+import { createTileServerFixture } from '../support/screens/mapSetup';
 import { openQibla } from '../support/screens/pointingScreens';
 import { choosePlace } from '../support/screens/skyScreens';
-import { test } from './fixtures';
+import { test as screenshotTest } from './fixtures';
+
+// With `MAP_ARCHIVE_DIRECTORY`, the map shows real tiles, which must cover Innsbruck.
+const test = screenshotTest.extend(createTileServerFixture(process.env.MAP_ARCHIVE_DIRECTORY));
+const INNSBRUCK = { lat: 47.2665, lon: 11.3935 };
 
 test('guidance', async ({ openApp, captureScreen }) => {
   const { page, simulator, t } = await openApp({ simulatorState: { trueHeadingDeg: 87 } });
@@ -21,6 +26,15 @@ test('guidance', async ({ openApp, captureScreen }) => {
   await simulator.setState({ position: KAABA_POSITION, hasMagneticDisturbance: false });
   await simulator.advanceTime(31_000);
   await captureScreen('4-at-the-kaaba');
+});
+
+test('on the map', async ({ openApp, captureScreen, tileServer }) => {
+  const phone = await openApp({
+    simulatorState: { ...tileServer.createState(), position: INNSBRUCK },
+  });
+  await openQibla(phone);
+  await phone.page.getByRole('button', { name: phone.t('qibla.map.open') }).click();
+  await captureScreen('14-map');
 });
 
 test('without location', async ({ openApp, captureScreen }) => {

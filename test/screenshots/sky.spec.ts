@@ -35,6 +35,9 @@ test('search and detail', async ({ openApp, captureScreen }) => {
   await captureScreen('08-search');
   const queries = {
     '09-planet': 'saturn',
+    '30-jupiter': 'jupiter',
+    '31-venus': 'venus',
+    '32-galaxy': 'M31',
     '10-nebula': 'M42',
     '11-sun': 'sun',
     '27-moon': 'moon',
@@ -55,7 +58,7 @@ test('satellites', async ({ openApp, captureScreen }) => {
     simulatorState: { isAirplaneMode: true, satelliteElementAgeDays: 20 },
   });
   const { page, t, simulator } = phone;
-  await getButton(phone, t('sky.satellites.expired.title')).click();
+  await getButton(phone, t('sky.satellites.open')).click();
   await phone.queueFileToPick({ name: 'notes.txt', bytes: Buffer.from('notes') });
   await getButton(phone, t('sky.satellites.import')).click();
   await captureScreen('13-satellites-expired-offline-refused');
@@ -72,6 +75,27 @@ test('satellites', async ({ openApp, captureScreen }) => {
   await captureScreen('16-satellite');
 });
 
+test('next pass', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, {
+    ...WITH_SATELLITES,
+    unixTimeMs: Date.parse('2027-01-15T17:30+01:00'),
+  });
+  await getButton(phone, phone.t('sky.satellites.open')).click();
+  await phone.page.getByTestId('pass-countdown').waitFor();
+  await captureScreen('33-next-pass');
+});
+
+test('an August afternoon', async ({ openApp, captureScreen }) => {
+  const phone = await openSkyTab(openApp, { unixTimeMs: Date.parse('2027-08-03T15:00+02:00') });
+  const shower = getButton(phone, phone.t('sky.meteors.names.perseids'));
+  await captureScreen('34-tonight-by-day');
+  await selectSkyTab(phone, 'events');
+  await shower.waitFor();
+  await captureScreen('35-meteors');
+  await shower.click();
+  await captureScreen('36-meteor-shower');
+});
+
 test('eclipses', async ({ openApp, captureScreen }) => {
   const phone = await openSkyTab(openApp, {
     simulatorState: { position: LUXOR, timeZone: 'Africa/Cairo' },
@@ -83,6 +107,7 @@ test('eclipses', async ({ openApp, captureScreen }) => {
   await getButton(phone, t('common.actions.done')).click();
   await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
   await captureScreen('18-eclipses');
+  await getButton(phone, t('sky.events.notVisible')).click();
   await getButton(phone, t('sky.events.solarEclipse.annular')).click();
   await captureScreen('28-hidden-eclipse');
   await getButton(phone, t('common.actions.done')).click();

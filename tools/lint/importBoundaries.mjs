@@ -26,7 +26,7 @@ const FEATURE_DEPENDENCIES = {
   gnss: ['measure', 'targets', 'track'],
   observer: ['targets'],
   navigate: ['targets', 'watch'],
-  qibla: ['observer', 'watch'],
+  qibla: ['map', 'observer', 'watch'],
   sky: ['observer', 'qibla'],
   'camera-overlay': ['sky'],
   compass: ['track'],

@@ -3,11 +3,12 @@ import {
   EquatorFromVector,
   GeoVector,
   Illumination,
+  PairLongitude,
 } from 'astronomy-engine';
 
 import { getConstellations } from './catalogs';
 import { DEGREES_PER_HOUR, ENGINE_BODIES, type NaturalObject } from './ephemeris';
-import type { Constellation, EquatorialPosition, SkyObject } from './SkyObject';
+import type { Constellation, EquatorialPosition, PlanetId, SkyObject } from './SkyObject';
 
 /** Both limits are design decisions for a suburban sky, which is brighter than a dark site's. */
 const NAKED_EYE_MAGNITUDE_LIMIT = 4.5;
@@ -46,4 +47,23 @@ export function selectOpticalAid(magnitude: number): 'nakedEye' | 'binoculars' |
     return 'nakedEye';
   }
   return magnitude <= BINOCULAR_MAGNITUDE_LIMIT ? 'binoculars' : 'telescope';
+}
+
+export interface PlanetAspect {
+  /** Ecliptic longitude east of the Sun, in [0, 360). Below 180, the western side is lit. */
+  readonly longitudeDeg: number;
+  readonly illuminatedFraction: number;
+  /** Positive while the northern face of Saturn's rings is visible. 0 for other planets. */
+  readonly ringTiltDeg: number;
+}
+
+export function computePlanetAspect(planetId: PlanetId, unixTimeMs: number): PlanetAspect {
+  const date = new Date(unixTimeMs);
+  const illumination = Illumination(ENGINE_BODIES[planetId], date);
+  return {
+    longitudeDeg: PairLongitude(ENGINE_BODIES[planetId], ENGINE_BODIES.sun, date),
+    illuminatedFraction: illumination.phase_fraction,
+    // Astronomy Engine's `ring_tilt` is positive for the southern face.
+    ringTiltDeg: -(illumination.ring_tilt ?? 0),
+  };
 }

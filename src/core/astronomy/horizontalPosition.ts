@@ -15,7 +15,7 @@ import {
 import { computeSatelliteEcefKm } from './satellites/propagation';
 import type { SkyObject } from './SkyObject';
 
-function computeNaturalEcefKm(object: NaturalObject, unixTimeMs: number): Vector3 {
+export function computeNaturalEcefKm(object: NaturalObject, unixTimeMs: number): Vector3 {
   const positionKm = computeGeocentricPositionKm(object, unixTimeMs);
   return convertEquatorialToEcef(positionKm, computeSiderealAngleRad(unixTimeMs));
 }

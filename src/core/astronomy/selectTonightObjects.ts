@@ -4,18 +4,11 @@ import { computeDotProduct } from '../math/vector3';
 import { getMessierObjects, getNamedStars } from './catalogs';
 import type { NaturalObject } from './ephemeris';
 import { computeEquatorialDirection, computeEquatorialEnuAxes } from './frames';
-import type { Night } from './night';
-import { findIntervalsAboveHorizon, isAboveHorizon } from './riseAndSet';
-import {
-  type BodyId,
-  type FixedObject,
-  getBody,
-  NAKED_EYE_PLANET_IDS,
-  SOLAR_SYSTEM_BODIES,
-} from './SkyObject';
+import { isAboveHorizon } from './riseAndSet';
+import { type BodyId, type FixedObject, getBody, SOLAR_SYSTEM_BODIES } from './SkyObject';
 
 /** Ordered by typical brightness. The order is fixed, so that list rows do not swap over time. */
-const NAKED_EYE_BODY_IDS: readonly BodyId[] = [
+export const NAKED_EYE_BODY_IDS: readonly BodyId[] = [
   'sun',
   'moon',
   'venus',
@@ -63,19 +56,4 @@ export function selectTonightObjects(location: LatLon, unixTimeMs: number): Toni
     ],
     bodiesBelowHorizon,
   };
-}
-
-/** The Moon, and the planet that is up for the longest part of `night`. */
-export function selectChartBodies(location: LatLon, night: Night): NaturalObject[] {
-  if (night.kind === 'polarDay') {
-    return [getBody('moon'), getBody('sun')];
-  }
-  const planets = NAKED_EYE_PLANET_IDS.map(getBody);
-  const durationsMs = planets.map((planet) =>
-    findIntervalsAboveHorizon(planet, location, night).reduce(
-      (sumMs, { startTimeMs, endTimeMs }) => sumMs + endTimeMs - startTimeMs,
-      0,
-    ),
-  );
-  return [getBody('moon'), planets[durationsMs.indexOf(Math.max(...durationsMs))]];
 }

@@ -1,6 +1,11 @@
-import { computeDestination } from '../geodesy/bearing';
+import { computeDestination, computeInitialBearingDeg } from '../geodesy/bearing';
 import { computeQiblaBearingDeg, KAABA_POSITION } from '../geodesy/qibla';
-import { canConfirmQibla, computeQibla, findCelestialReference } from './qiblaGuidance';
+import {
+  canConfirmQibla,
+  computeQibla,
+  findCelestialReference,
+  listQiblaLinePoints,
+} from './qiblaGuidance';
 
 const PARIS = { lat: 48.853, lon: 2.3055 };
 
@@ -56,4 +61,13 @@ test('uses the Moon after sunset', () => {
 
 test('has no reference on a moonless night', () => {
   expect(findReferenceInParis('2027-01-08T00:00:00Z')).toBeNull();
+});
+
+test.each([
+  ['Paris', 119, PARIS],
+  ['Seattle', 17.6, { lat: 47.61, lon: -122.33 }],
+])('the line on the map leaves %s at %d°', (_name, expectedDeg, origin) => {
+  const [start, next] = listQiblaLinePoints(origin);
+
+  expect(computeInitialBearingDeg(start, next)).toBeCloseTo(expectedDeg, 0);
 });

@@ -1,6 +1,7 @@
 import { computeHorizontalPosition } from '../astronomy/horizontalPosition';
 import { computeMoonPhase } from '../astronomy/moonPhase';
 import { getBody } from '../astronomy/SkyObject';
+import { computeDestination } from '../geodesy/bearing';
 import { computeDistanceM, computeSphericalDistanceM } from '../geodesy/distance';
 import { MEAN_EARTH_RADIUS_M } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
@@ -26,6 +27,10 @@ const MAXIMUM_LOCAL_TRAVEL_M = 100_000;
 const MAXIMUM_REFERENCE_ALTITUDE_DEG = 75;
 /** Design value: a Moon that is less than 10% illuminated is hard to find. */
 const MINIMUM_MOON_ILLUMINATED_FRACTION = 0.1;
+
+/** A map draws each segment straight, so the first ones must be short to keep the bearing. */
+const FIRST_LINE_SEGMENT_M = 20;
+const MAXIMUM_LINE_SEGMENT_M = 100_000;
 
 export interface Qibla {
   readonly trueBearingDeg: number;
@@ -65,6 +70,19 @@ export function computeStoredQibla(place: LatLon, unconfirmedMs: number): Qibla 
 /** Whether the compass and the position together are accurate enough to confirm the direction. */
 export function canConfirmQibla({ bearingErrorDeg }: Qibla, headingErrorDeg: number): boolean {
   return classifyAngle(Math.hypot(headingErrorDeg, bearingErrorDeg)) === 'exact';
+}
+
+/** The great circle from `origin` to the Kaaba. It leaves `origin` at the bearing of the Qibla. */
+export function listQiblaLinePoints(origin: LatLon): LatLon[] {
+  const points = [origin];
+  let point = origin;
+  let segmentM = FIRST_LINE_SEGMENT_M;
+  while (computeSphericalDistanceM(point, KAABA_POSITION) > segmentM) {
+    point = computeDestination(point, computeQiblaBearingDeg(point), segmentM);
+    points.push(point);
+    segmentM = Math.min(2 * segmentM, MAXIMUM_LINE_SEGMENT_M);
+  }
+  return [...points, KAABA_POSITION];
 }
 
 export interface CelestialReference {

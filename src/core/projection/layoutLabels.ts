@@ -9,6 +9,9 @@ import {
 
 const MINIMUM_LABEL_GAP_DP = 5;
 
+/** For text of 12 dp. The width is an upper bound for the font's mean advance. */
+const CAPTION_CHARACTER_SIZE: ScreenSize = { width: 7.2, height: 14 };
+
 /** Right, left, below and above, then the diagonals. */
 const NEIGHBOR_DIRECTIONS: readonly ScreenPoint[] = [
   { x: 1, y: 0 },
@@ -39,6 +42,10 @@ export interface LabelConstraints {
   readonly obstacles: readonly ScreenRectangle[];
   /** The previous frame's result. A label keeps its candidate while that is free. */
   readonly previousLabels: readonly PlacedLabel[];
+}
+
+export function estimateCaptionSize(text: string): ScreenSize {
+  return { ...CAPTION_CHARACTER_SIZE, width: text.length * CAPTION_CHARACTER_SIZE.width };
 }
 
 /** Eight positions at which a label of `size` is `distance` from `anchor` on at least one axis. */

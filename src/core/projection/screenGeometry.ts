@@ -28,6 +28,11 @@ export function createBoundingSquare(center: ScreenPoint, radius: number): Scree
   return createCenteredRectangle(center, { width: 2 * radius, height: 2 * radius });
 }
 
+/** SVG path data. */
+export function createPolylinePath(points: readonly ScreenPoint[]): string {
+  return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
 export function containsPoint(rectangle: ScreenRectangle, { x, y }: ScreenPoint): boolean {
   return x >= rectangle.left && x <= rectangle.right && y >= rectangle.top && y <= rectangle.bottom;
 }

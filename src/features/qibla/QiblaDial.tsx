@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { selectHeadingDeg } from '../../runtime/orientation/observeCompassState';
-import { Icon } from '../../ui/components/Icon';
 import { getFilledDiscContentColor, GuidanceDisc } from '../../ui/guidance/GuidanceDisc';
 import { TurnArrow } from '../../ui/guidance/turnIndicators';
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
@@ -16,14 +15,15 @@ import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
 import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
 import { useAppTheme } from '../../ui/theme/AppTheme';
+import { KaabaPicture } from './KaabaPicture';
 import { TurnSector } from './TurnSector';
 import { describeQibla } from './useQiblaFeedback';
 import type { QiblaGuidance } from './useQiblaGuidance';
 
 // Fractions of the dial's radius.
-const ARROW_SIZE_RATIO = 0.68;
-const KAABA_SIZE_RATIO = 0.23;
-const KAABA_ORBIT_RATIO = 0.52;
+const ARROW_SIZE_RATIO = 0.58;
+const KAABA_SIZE_RATIO = 0.3;
+const KAABA_ORBIT_RATIO = 0.51;
 
 interface QiblaDialProps extends DialPartProps {
   readonly guidance: QiblaGuidance;
@@ -64,7 +64,7 @@ export function QiblaDial({ guidance, radius }: QiblaDialProps): ReactElement {
           trueHeadingDeg={trueHeadingDeg}
           orbitRadius={KAABA_ORBIT_RATIO * radius}
         >
-          <Icon name="kaaba" size={KAABA_SIZE_RATIO * radius} color={color} />
+          <KaabaPicture size={KAABA_SIZE_RATIO * radius} />
         </UprightMarker>
         <TurnArrow turnDeg={turn.animatedAngleDeg} size={ARROW_SIZE_RATIO * radius} color={color} />
       </Dial>

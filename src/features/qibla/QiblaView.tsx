@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../core/math/numbers';
 import type { ScreenSize } from '../../core/projection/screenGeometry';
+import { Button } from '../../ui/components/Button';
+import { IconButton } from '../../ui/components/IconButton';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { StateView } from '../../ui/components/StateView';
 import { useViewSize } from '../../ui/hooks/layoutHooks';
@@ -23,8 +25,9 @@ import { PlaceQuestion } from './PlaceQuestion';
 import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
 import { QiblaInstruction } from './QiblaInstruction';
+import { QiblaMap } from './QiblaMap';
 import { useQiblaFeedback } from './useQiblaFeedback';
-import { hasUnusableCompass, useQiblaGuidance } from './useQiblaGuidance';
+import { hasUnusableCompass, type QiblaGuidance, useQiblaGuidance } from './useQiblaGuidance';
 
 const MINIMUM_DIAL_RADIUS = 124;
 const MAXIMUM_DIAL_RADIUS = 220;
@@ -63,30 +66,41 @@ function usePlaceUseRecording(observer: Observer): void {
   }, [isInUse]);
 }
 
-function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
+interface QiblaCompassProps extends QiblaFinderProps {
+  readonly guidance: QiblaGuidance;
+  readonly onShowMap: () => void;
+}
+
+function QiblaCompass({ observer, size, guidance, onShowMap }: QiblaCompassProps): ReactElement {
   const { t } = useLocalization();
   const positionState = usePositionState();
   const dialRadius = useDialRadius({ observer, size });
-  const guidance = useQiblaGuidance(observer);
+  const mapAction = {
+    icon: 'map-outline',
+    label: t('qibla.map.open'),
+    onPress: onShowMap,
+  } as const;
   const { singularity } = guidance.qibla;
   const isCompassUnusable = hasUnusableCompass(guidance);
   useQiblaFeedback(guidance);
-  usePlaceUseRecording(observer);
-  useScreenWakeLock();
   return (
     <ScreenContent>
       <ObserverBanner observer={observer} showsTimeZone={false} style={styles.banner} />
       {singularity === null ? (
         <>
           {!isCompassUnusable && (
-            <View>
+            <View style={styles.dial}>
               <QiblaDial guidance={guidance} radius={dialRadius} />
+              <View style={styles.mapButton}>
+                <IconButton {...mapAction} variant="tonal" />
+              </View>
               <View style={styles.watchButton}>
                 <OpenOnWatchButton destinationId={QIBLA_DESTINATION_ID} />
               </View>
             </View>
           )}
           <QiblaInstruction guidance={guidance} />
+          {isCompassUnusable && <Button {...mapAction} style={styles.mapAction} />}
           <QiblaCard guidance={guidance} position={observer} />
         </>
       ) : (
@@ -101,6 +115,18 @@ function QiblaFinder({ observer, size }: QiblaFinderProps): ReactElement {
         <LocationBanner state={positionState} message={t('qibla.nearKaaba.locationNeeded')} />
       )}
     </ScreenContent>
+  );
+}
+
+function QiblaFinder(props: QiblaFinderProps): ReactElement {
+  const guidance = useQiblaGuidance(props.observer);
+  const [isMapShown, setIsMapShown] = useState(false);
+  usePlaceUseRecording(props.observer);
+  useScreenWakeLock();
+  return isMapShown && guidance.qibla.singularity === null ? (
+    <QiblaMap guidance={guidance} onShowCompass={() => setIsMapShown(false)} />
+  ) : (
+    <QiblaCompass {...props} guidance={guidance} onShowMap={() => setIsMapShown(true)} />
   );
 }
 
@@ -142,6 +168,9 @@ export function QiblaView(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  watchButton: { position: 'absolute', top: 6, end: -4 },
+  dial: { marginTop: 12 },
+  mapButton: { position: 'absolute', top: 0, start: -4 },
+  mapAction: { marginBottom: 12 },
+  watchButton: { position: 'absolute', top: 0, end: -4 },
   banner: { marginTop: 8 },
 });

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import type { LatLon } from '../../core/geodesy/LatLon';
 import { classifyAngle } from '../../core/guidance/certainty';
 import {
   canConfirmQibla,
@@ -27,6 +28,8 @@ import { type Turn, useTurn } from './useTurn';
 
 export interface QiblaGuidance {
   readonly qibla: Qibla;
+  /** The position for which `qibla` holds. */
+  readonly origin: LatLon;
   readonly compass: CompassObservable;
   readonly declinationDeg: number;
   readonly northRef: NorthReference;
@@ -88,9 +91,11 @@ export function useQiblaGuidance(observer: Observer): QiblaGuidance {
   const alignedState = compassReading.isReliable ? 'confirmed' : 'unconfirmed';
   const alignment = turn?.isOnCourse ? alignedState : 'none';
   const place = storedPlace && { name, ageMs: storedPlace.ageMs };
+  const origin = isEstimateUsable ? position : observer;
   const bearingDeg = qibla.trueBearingDeg - (northRef === 'magnetic' ? declinationDeg : 0);
   return {
     qibla,
+    origin,
     compass,
     declinationDeg,
     northRef,

@@ -5,7 +5,7 @@ import { useAppTheme } from '../../ui/theme/AppTheme';
 import { getFontFamily } from '../../ui/theme/typography';
 import { STARLIGHT_COLOR } from './glyphs/glyphColors';
 
-const GRID_ALTITUDES_DEG = [20, 40, 60, 80];
+const GRID_ALTITUDES_DEG = [30, 60];
 const EDGE_LABEL_X = 17;
 const LABEL_BASELINE_OFFSET = 13;
 

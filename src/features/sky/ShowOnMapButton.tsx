@@ -8,8 +8,8 @@ import { dismissAndRun } from '../../ui/overlays/overlayState';
 interface ShowOnMapButtonProps {
   readonly objectId: string;
   readonly unixTimeMs?: number;
-  /** Closes the sheet that contains the button. */
-  readonly onDismiss: () => void;
+  /** Closes the sheet that contains the button, if there is one. */
+  readonly onDismiss?: () => void;
 }
 
 /** Opens the sky map at `unixTimeMs`, or without it starts guidance to the object. */
@@ -17,13 +17,12 @@ export function ShowOnMapButton({ onDismiss, ...params }: ShowOnMapButtonProps):
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const isGuidance = params.unixTimeMs === undefined;
+  const openMap = (): void => navigation.navigate('SkyMap', params, { pop: true });
   return (
     <Button
-      icon={isGuidance ? 'target' : 'telescope'}
+      icon={isGuidance ? 'target' : undefined}
       label={t(isGuidance ? 'sky.detail.point' : 'sky.showOnMap')}
-      onPress={() =>
-        dismissAndRun(onDismiss, () => navigation.navigate('SkyMap', params, { pop: true }))
-      }
+      onPress={() => (onDismiss ? dismissAndRun(onDismiss, openMap) : openMap())}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { HorizontalPosition } from '../frames';
-import type { BodyId, PlanetId } from '../SkyObject';
+import type { BodyId, Constellation, PlanetId } from '../SkyObject';
+import type { TimeInterval } from '../timeSearch';
 
 /** The central phase is totality or annularity. */
 export type ContactName =
@@ -75,12 +76,60 @@ export interface PlanetEvent {
   readonly viewing: { readonly timeMs: number } | null;
 }
 
-export type SkyEvent = SolarEclipse | LunarEclipse | Conjunction | PlanetEvent;
+export type MeteorShowerId =
+  | 'quadrantids'
+  | 'lyrids'
+  | 'etaAquariids'
+  | 'deltaAquariids'
+  | 'perseids'
+  | 'orionids'
+  | 'leonids'
+  | 'geminids'
+  | 'ursids';
+
+export interface MeteorViewing {
+  /** The best time, which is within `bestHours`. */
+  readonly timeMs: number;
+  readonly bestHours: TimeInterval;
+  /** An upper bound: the peak rate under a fully dark sky, at the radiant's altitude at `timeMs`. */
+  readonly hourlyRate: number;
+  /** The Moon's illuminated fraction, or 0 when it is down throughout `bestHours`. */
+  readonly moonlightFraction: number;
+}
+
+export interface MeteorShower {
+  readonly kind: 'meteorShower';
+  /** The predicted peak. */
+  readonly timeMs: number;
+  readonly showerId: MeteorShowerId;
+  /** The constellation of the radiant, with the radiant's own coordinates. */
+  readonly radiant: Constellation;
+  /** For the night nearest to the peak. Null when the radiant is never high in a dark sky. */
+  readonly viewing: MeteorViewing | null;
+}
+
+export type SkyEvent = MeteorShower | SolarEclipse | LunarEclipse | Conjunction | PlanetEvent;
 
 /** The best time to look. An opposition, and an event that is not visible, keep their own time. */
 export function getDisplayTimeMs(event: SkyEvent): number {
   const isOpposition = event.kind === 'planet' && event.type === 'opposition';
   return isOpposition || event.viewing === null ? event.timeMs : event.viewing.timeMs;
+}
+
+/** The object on which the sky map centres. */
+export function getMainObjectId(event: SkyEvent): string {
+  switch (event.kind) {
+    case 'meteorShower':
+      return event.radiant.id;
+    case 'solarEclipse':
+      return 'sun';
+    case 'lunarEclipse':
+      return 'moon';
+    case 'conjunction':
+      return event.bodyIds[1];
+    case 'planet':
+      return event.planetId;
+  }
 }
 
 /** Empty unless `event` is an eclipse that has contacts for the observer. */

@@ -43,6 +43,11 @@ function computeCentralDepth({ separation, moonRadius }: Discs): number {
   return Math.abs(1 - moonRadius) - separation;
 }
 
+/** Whether the eclipse is total or annular for the lines of sight `sunKm` and `moonKm`. */
+export function isCentralPhase(sunKm: Vector3, moonKm: Vector3): boolean {
+  return computeCentralDepth(measureDiscs(sunKm, moonKm)) > 0;
+}
+
 /** The area of the intersection, as the sum of two circular segments, over the area of the Sun. */
 function computeObscuration(discs: Discs): number {
   const { separation, moonRadius } = discs;

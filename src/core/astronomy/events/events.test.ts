@@ -4,9 +4,11 @@ import { LONGYEARBYEN, LUXOR, PARIS, SYDNEY } from '../../../../test/support/dat
 import { completeWork } from '../../state/SlicedWork';
 import { findLunarEclipses, findSolarEclipses } from './eclipses';
 import { findConjunctions } from './findConjunctions';
+import { findMeteorShowers } from './findMeteorShowers';
 import { findPlanetEvents } from './findPlanetEvents';
 import { findSkyEvents } from './findSkyEvents';
 import { computeCentralDurationMs } from './SkyEvent';
+import { traceCentralPath } from './traceCentralPath';
 
 function runSearch(search, location, start, end) {
   return completeWork(
@@ -123,4 +125,65 @@ test('two consecutive searches find the events of one search over both', () => {
   expect(parts.map(formatUtcDate).sort()).toEqual(
     runSearch(findSkyEvents, SYDNEY, '2027-01-01', '2027-05-01').map(formatUtcDate).sort(),
   );
+});
+
+describe('the path of the eclipse of 2027-08-02', () => {
+  const cities = completeWork(traceCentralPath(Date.parse('2027-08-02T10:07Z'), 'en'));
+
+  test('crosses the countries of the NASA map', () => {
+    expect(cities.map(({ countryName }) => countryName)).toEqual(
+      expect.arrayContaining([
+        'Spain',
+        'Morocco',
+        'Algeria',
+        'Tunisia',
+        'Libya',
+        'Egypt',
+        'Saudi Arabia',
+      ]),
+    );
+  });
+
+  test('misses Cairo, where it is partial', () => {
+    expect(cities.map(({ name }) => name)).not.toContain('Cairo');
+  });
+});
+
+describe('meteor showers', () => {
+  const findShower = (showerId, year, location = PARIS) =>
+    runSearch(findMeteorShowers, location, `${year}-01-01`, `${year + 1}-01-01`).find(
+      (shower) => shower.showerId === showerId,
+    );
+
+  // From the International Meteor Organization's calendars, which give whole hours.
+  test.each([
+    ['geminids', 2023, '2023-12-14T19:00Z'],
+    ['quadrantids', 2024, '2024-01-04T09:00Z'],
+    ['lyrids', 2024, '2024-04-22T07:00Z'],
+  ])('the %s of %d peak within an hour of %s', (showerId, year, expected) => {
+    expect(Math.abs(findShower(showerId, year).timeMs - Date.parse(expected))).toBeLessThan(
+      3_600_000,
+    );
+  });
+
+  test('the Perseids of 2026, at new moon, have no moonlight', () => {
+    expect(findShower('perseids', 2026).viewing.moonlightFraction).toBe(0);
+  });
+
+  test('the Geminids of 2027 have a full moon', () => {
+    expect(findShower('geminids', 2027).viewing.moonlightFraction).toBeGreaterThan(0.95);
+  });
+
+  test('the best hours of the Perseids of 2027 begin after the gibbous Moon sets', () => {
+    expect(findShower('perseids', 2027).viewing.bestHours.startTimeMs).toBeGreaterThan(
+      Date.parse('2027-08-13T01:30+02:00'),
+    );
+  });
+
+  test.each([
+    ['ursids', 'Sydney', SYDNEY],
+    ['perseids', 'Longyearbyen', LONGYEARBYEN],
+  ])('the %s are not visible in %s', (showerId, _name, location) => {
+    expect(findShower(showerId, 2027, location).viewing).toBeNull();
+  });
 });

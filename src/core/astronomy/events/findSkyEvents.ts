@@ -3,6 +3,7 @@ import type { SlicedWork } from '../../state/SlicedWork';
 import type { TimeInterval } from '../timeSearch';
 import { findLunarEclipses, findSolarEclipses } from './eclipses';
 import { findConjunctions } from './findConjunctions';
+import { findMeteorShowers } from './findMeteorShowers';
 import { findPlanetEvents } from './findPlanetEvents';
 import { getDisplayTimeMs, type SkyEvent } from './SkyEvent';
 
@@ -13,6 +14,7 @@ export function* findSkyEvents(location: LatLon, interval: TimeInterval): Sliced
     ...(yield* findLunarEclipses(location, interval)),
     ...(yield* findPlanetEvents(location, interval)),
     ...(yield* findConjunctions(location, interval)),
+    ...(yield* findMeteorShowers(location, interval)),
   ];
   return events.sort((first, second) => getDisplayTimeMs(first) - getDisplayTimeMs(second));
 }

@@ -13,7 +13,7 @@ import {
 } from '../../math/vector3';
 import type { SlicedWork } from '../../state/SlicedWork';
 import { METRES_PER_KILOMETRE } from '../../units/length';
-import { MS_PER_DAY, MS_PER_MINUTE, MS_PER_SECOND } from '../../units/time';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../units/time';
 import {
   computeAirlessAltitudeDeg,
   computeLineOfSightKm,
@@ -62,6 +62,9 @@ const MINIMUM_LOW_ORBIT_MEAN_MOTION = 11.25;
 /** Design values: they allow for a docked craft whose elements are days older than its station's. */
 const DOCKED_TIME_TOLERANCE_MS = MS_PER_MINUTE;
 const DOCKED_ANGLE_TOLERANCE_DEG = 5;
+
+/** Design value: about the length of one evening's passes. */
+const FEATURED_PRECEDENCE_MS = 3 * MS_PER_HOUR;
 
 /** Predicts passes over one place, within weeks of `referenceTimeMs`. */
 export class PassPredictor {
@@ -190,4 +193,13 @@ export function* findVisiblePasses(
   return omitDockedCraft(passes)
     .filter(({ start, end }) => end.timeMs - start.timeMs >= MINIMUM_PASS_DURATION_MS)
     .sort((first, second) => first.start.timeMs - second.start.timeMs);
+}
+
+/** The first of `passes`, unless a featured satellite, which is known to be bright, follows soon. */
+export function selectLeadingPass(passes: readonly SatellitePass[]): SatellitePass | undefined {
+  const featuredPass = passes.find(
+    ({ satellite, start }) =>
+      isFeatured(satellite) && start.timeMs - passes[0].start.timeMs <= FEATURED_PRECEDENCE_MS,
+  );
+  return featuredPass ?? passes[0];
 }

@@ -9,7 +9,7 @@ import { MS_PER_DAY } from '../../units/time';
 import { computeHorizontalPosition } from '../horizontalPosition';
 import { getBody } from '../SkyObject';
 import { classifyEpoch, mergeSatellites, summarizeElements } from './elementAge';
-import { findVisiblePasses, PassPredictor } from './PassPredictor';
+import { findVisiblePasses, PassPredictor, selectLeadingPass } from './PassPredictor';
 import { createSatellite } from './Satellite';
 
 const ISS = createSatellite(ISS_RECORD);
@@ -159,5 +159,20 @@ test.each([
     expect(new Set(passes.map(({ satellite }) => satellite.elements.NORAD_CAT_ID))).toEqual(
       new Set(expected),
     );
+  },
+);
+
+test.each([
+  { delayDays: 0.1, expectedIndex: 1 },
+  { delayDays: 0.9, expectedIndex: 0 },
+])(
+  'with the Space Station $delayDays days after another pass, index $expectedIndex leads',
+  ({ delayDays, expectedIndex }) => {
+    const passes = [
+      { satellite: createAgedSatellite(1, 0), start: { timeMs: 0 } },
+      { satellite: ISS, start: { timeMs: delayDays * MS_PER_DAY } },
+    ];
+
+    expect(selectLeadingPass(passes)).toBe(passes[expectedIndex]);
   },
 );

@@ -32,6 +32,10 @@ export interface SkyFrameInputs {
   /** The horizontal field of view, across `size.width`. */
   readonly fieldOfViewDeg: number;
   readonly size: ScreenSize;
+  /** The image of the line of sight. By default it is slightly above the middle of `size`. */
+  readonly center?: ScreenPoint;
+  /** Restricts the figures and their names to these IAU abbreviations. */
+  readonly constellationDesignations?: readonly string[];
 }
 
 export interface ProjectedSymbol<Subject extends SkyObject = SkyObject> extends ScreenPoint {

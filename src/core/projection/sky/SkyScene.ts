@@ -6,6 +6,7 @@ import {
 import { computeHorizontalPosition } from '../../astronomy/horizontalPosition';
 import { computeMoonPhase } from '../../astronomy/moonPhase';
 import { FEATURED_SATELLITES, type Satellite } from '../../astronomy/satellites/Satellite';
+import { NAKED_EYE_BODY_IDS } from '../../astronomy/selectTonightObjects';
 import {
   type BodyId,
   getBody,
@@ -78,6 +79,15 @@ export function createSkyScene(location: LatLon, unixTimeMs: number): SkyScene {
     })),
     sunDirection: computeDirection(getBody('sun')),
     moonIlluminatedFraction: computeMoonPhase(unixTimeMs).illuminatedFraction,
+  };
+}
+
+/** The scene without the planets that need a telescope. */
+export function createNakedEyeScene(location: LatLon, unixTimeMs: number): SkyScene {
+  const scene = createSkyScene(location, unixTimeMs);
+  return {
+    ...scene,
+    bodies: scene.bodies.filter(({ object }) => NAKED_EYE_BODY_IDS.includes(object.id)),
   };
 }
 

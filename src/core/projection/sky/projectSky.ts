@@ -132,8 +132,11 @@ function countVisibleSymbols(
 }
 
 function listShownFigures(inputs: SkyFrameInputs): readonly ConstellationFigure[] {
-  const { hiddenLayers, selection } = inputs;
+  const { hiddenLayers, selection, constellationDesignations } = inputs;
   const { figures } = getSymbolCatalog();
+  if (constellationDesignations !== undefined) {
+    return figures.filter(({ object }) => constellationDesignations.includes(object.designation));
+  }
   return hiddenLayers.includes('constellations')
     ? figures.filter(({ object }) => object.id === selection?.object.id)
     : figures;
@@ -158,7 +161,7 @@ export function projectSky(inputs: SkyFrameInputs): SkyFrame {
   const projection: Projection = {
     kind: 'stereographic',
     axes,
-    center: { x: size.width / 2, y: size.height * CENTER_HEIGHT_FRACTION },
+    center: inputs.center ?? { x: size.width / 2, y: size.height * CENTER_HEIGHT_FRACTION },
     focalLength: computeStereographicFocalLength(fieldOfViewDeg, size.width),
   };
   // Rotating the three view axes to J2000 avoids rotating every star to ENU.

@@ -57,6 +57,22 @@ export const DATA_CREDITS: readonly DataCredit[] = [
       { name: 'Milky Way Outline Catalog, J. R. Vieira' },
     ],
   },
+  {
+    subject: 'skyPhotographs',
+    sources: [
+      {
+        name: 'M31: LEE ang HG731GZ; M33, M42, M45: HG731GZ',
+        license: 'CC BY 3.0 (creativecommons.org/licenses/by/3.0)',
+      },
+      {
+        name: 'M83: TRAPPIST/E. Jehin/ESO',
+        license: 'CC BY 4.0 (creativecommons.org/licenses/by/4.0)',
+      },
+      { name: 'M44: Giuseppe Donatiello', license: 'CC0' },
+      { name: 'M8, M17, M94, M104: Dylan O’Donnell', license: PUBLIC_DOMAIN },
+      { name: 'USGS Astrogeology, Clementine', license: PUBLIC_DOMAIN },
+    ],
+  },
   { subject: 'satellites', sources: [{ name: 'CelesTrak' }] },
   { subject: 'timeZones', sources: [{ name: 'Timezone Boundary Builder', license: 'ODbL 1.0' }] },
   {

@@ -11,11 +11,10 @@ import { AltitudeChart, CHART_CARD_PADDING } from '../AltitudeChart';
 import type { SkyViewProps } from '../ObserverGate';
 import { describeRiseAndSet, useStackedPhrases } from '../riseAndSetText';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { PositionReadings } from './PositionReadings';
 
-const CHART_HEIGHT = 128;
+const CHART_HEIGHT = 96;
 const PAST_HOUR_COUNT = 6;
-/** The centres of four equal parts of the chart. */
-const LABEL_OFFSETS_HOURS = [3, 9, 15, 21];
 
 /** The altitude of `object` over 24 hours, with its rise, set and culmination as text. */
 export function AltitudeCard({
@@ -25,7 +24,6 @@ export function AltitudeCard({
 }: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
   const { t, formatter } = useLocalization();
   const skyFormatter = useSkyFormatter(observer);
-  const { formatTime } = skyFormatter;
   const startTimeMs = (Math.floor(nowMs / MS_PER_HOUR) - PAST_HOUR_COUNT) * MS_PER_HOUR;
   const interval = { startTimeMs, endTimeMs: startTimeMs + MS_PER_DAY };
   const riseAndSet = findRiseAndSet(object, observer, nowMs);
@@ -33,47 +31,31 @@ export function AltitudeCard({
   const title = useStackedPhrases(describeRiseAndSet(object, riseAndSet, nowMs, t, skyFormatter));
   return (
     <Card style={styles.card}>
+      <PositionReadings object={object} observer={observer} />
+      <View style={styles.chart}>
+        <AltitudeChart
+          objects={[object]}
+          interval={interval}
+          height={CHART_HEIGHT}
+          variant="detail"
+          observer={observer}
+          nowMs={nowMs}
+        />
+      </View>
       <AppText variant="titleMedium">{title}</AppText>
       {culmination.altitudeDeg > 0 && (
         <AppText variant="bodyMedium" color="onSurfaceVariant">
           {t('sky.detail.culmination', {
             angle: formatter.formatAngle(culmination.altitudeDeg).text,
-            time: formatTime(culmination.timeMs),
+            time: skyFormatter.formatNearTime(culmination.timeMs, nowMs),
           })}
         </AppText>
       )}
-      <View aria-hidden style={styles.chart}>
-        <AltitudeChart
-          objects={[object]}
-          interval={interval}
-          height={CHART_HEIGHT}
-          hasGrid
-          observer={observer}
-          nowMs={nowMs}
-        />
-        <View style={styles.axis}>
-          {LABEL_OFFSETS_HOURS.map((hourCount) => (
-            <AppText
-              key={hourCount}
-              variant="labelMedium"
-              weight={400}
-              color="onSurfaceVariant"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-              style={styles.axisLabel}
-            >
-              {formatTime(startTimeMs + hourCount * MS_PER_HOUR)}
-            </AppText>
-          ))}
-        </View>
-      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { marginTop: 12, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 12 },
-  chart: { marginTop: 12, gap: 6 },
-  axis: { direction: 'ltr', flexDirection: 'row' },
-  axisLabel: { flex: 1 },
+  chart: { marginVertical: 10 },
 });

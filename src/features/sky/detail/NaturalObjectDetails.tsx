@@ -5,12 +5,14 @@ import { findNight } from '../../../core/astronomy/night';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { MOON_CREDIT, PHOTOGRAPHS } from '../glyphs/photographs';
 import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
 import { SunWarning } from '../SunWarning';
 import { TwilightSection } from '../tonight/TwilightSection';
 import { AltitudeCard } from './AltitudeCard';
 import { listObjectProperties } from './listObjectProperties';
+import { PhotographCredit } from './ObjectHeader';
 
 export function NaturalObjectDetails({
   object,
@@ -19,6 +21,7 @@ export function NaturalObjectDetails({
 }: SkyViewProps & { readonly object: NaturalObject }): ReactElement {
   const localization = useLocalization();
   const isSun = object.id === 'sun';
+  const credit = object.id === 'moon' ? MOON_CREDIT : PHOTOGRAPHS[object.id];
   return (
     <>
       {isSun && <SunWarning style={skyStyles.block} />}
@@ -32,6 +35,7 @@ export function NaturalObjectDetails({
           />
         ))}
       </ListGroup>
+      {credit && <PhotographCredit author={credit.author} license={credit.license} />}
       {isSun && <TwilightSection night={findNight(observer, nowMs)} observer={observer} />}
     </>
   );

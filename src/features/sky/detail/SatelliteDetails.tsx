@@ -1,23 +1,27 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { classifyEpoch } from '../../../core/astronomy/satellites/elementAge';
 import { isInLowOrbit, type SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
 import { computeSatelliteEcefKm } from '../../../core/astronomy/satellites/propagation';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { Banner } from '../../../ui/components/Banner';
+import { Card } from '../../../ui/components/Card';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { SkyViewProps } from '../ObserverGate';
 import { describeElementAge } from '../satellites/describeElementAge';
+import { ElementBanners } from '../satellites/ElementBanners';
 import { PassRow } from '../satellites/PassRow';
 import { PassSheet } from '../satellites/PassSheet';
+import { useElementActions } from '../satellites/useElementActions';
 import { useVisiblePasses } from '../satellites/useVisiblePasses';
 import { skyStyles } from '../skyStyles';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { PositionReadings } from './PositionReadings';
 
 const SEARCH_DAY_COUNT = 7;
 
@@ -70,27 +74,27 @@ function WeekPasses({ satellite, observer, nowMs }: SatelliteDetailsProps): Reac
 }
 
 export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
-  const { satellite, nowMs } = props;
+  const { satellite, observer, nowMs } = props;
   const localization = useLocalization();
   const { t } = localization;
-  const navigation = useAppNavigation();
+  const actions = useElementActions();
   const freshness = classifyEpoch(satellite.epochTimeMs, nowMs);
   const hasPosition = computeSatelliteEcefKm(satellite, nowMs) !== null;
   const state = hasPosition || freshness === 'expired' ? freshness : 'decayed';
+  const warning =
+    state === 'fresh'
+      ? null
+      : {
+          title: t(`sky.satellites.${state}.title`),
+          message: t(`sky.satellites.${state}.message`),
+        };
   return (
     <>
-      {state !== 'fresh' && (
-        <Banner
-          icon="alert-outline"
-          tone="warning"
-          title={t(`sky.satellites.${state}.title`)}
-          message={t(`sky.satellites.${state}.message`)}
-          action={{
-            label: t('sky.satellites.update'),
-            onPress: () => navigation.navigate('Satellites', undefined, { pop: true }),
-          }}
-          style={skyStyles.block}
-        />
+      <ElementBanners warning={warning} actions={actions} />
+      {hasPosition && (
+        <Card style={styles.position}>
+          <PositionReadings object={satellite} observer={observer} />
+        </Card>
       )}
       {hasPosition && <SectionHeader title={t('sky.passes.week')} />}
       {hasPosition && <WeekPasses {...props} />}
@@ -107,3 +111,7 @@ export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  position: { marginTop: 12, paddingHorizontal: 16, paddingVertical: 12 },
+});

@@ -11,20 +11,18 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { ObserverBanner } from '../../observer/ObserverBanner';
-import { formatSkyObjectName } from '../model/skyNames';
 import { ObserverGate } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
 import { useSatellites } from '../useSatelliteCatalog';
 import { NaturalObjectDetails } from './NaturalObjectDetails';
-import { ObjectSummary } from './ObjectSummary';
+import { ObjectHeader } from './ObjectHeader';
 import { SatelliteDetails } from './SatelliteDetails';
 
 export function SkyObjectScreen({
   route,
   navigation,
 }: StackScreenProps<'SkyObject'>): ReactElement {
-  const localization = useLocalization();
-  const { t } = localization;
+  const { t } = useLocalization();
   const satellites = useSatellites();
   const nowMs = useUnixTimeMs(MS_PER_MINUTE);
   const { objectId } = route.params;
@@ -62,11 +60,11 @@ export function SkyObjectScreen({
         )
       }
     >
-      <AppBar title={formatSkyObjectName(object, localization)} />
+      <AppBar />
       <ObserverGate>
         {(view) => (
           <ScreenContent>
-            <ObjectSummary object={object} observer={view.observer} />
+            <ObjectHeader object={object} {...view} />
             <ObserverBanner observer={view.observer} style={skyStyles.block} />
             {object.kind === 'satellite' ? (
               <SatelliteDetails satellite={object} {...view} />

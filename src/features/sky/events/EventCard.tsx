@@ -1,10 +1,11 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getDisplayTimeMs, type SkyEvent } from '../../../core/astronomy/events/SkyEvent';
 import { computeMoonPhase } from '../../../core/astronomy/moonPhase';
 import { getBody } from '../../../core/astronomy/SkyObject';
 import { AppText } from '../../../ui/components/AppText';
+import { Card } from '../../../ui/components/Card';
 import { Icon } from '../../../ui/components/Icon';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
@@ -12,6 +13,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { MoonPicture } from '../moon/MoonPicture';
 import { NightSkyCard, StarBackdrop } from '../NightSkyCard';
+import { Skyline, SKYLINE_HEIGHT } from '../SkyStill';
 import { formatEventVisibility } from './describeEvent';
 import { EventGlyph } from './EventGlyph';
 
@@ -22,22 +24,28 @@ interface EventPictureProps {
 
 function EventPicture({ event, latitudeDeg }: EventPictureProps): ReactElement {
   if (event.kind !== 'conjunction' || event.bodyIds[0] !== 'moon') {
-    return <EventGlyph event={event} latitudeDeg={latitudeDeg} size={120} />;
+    return <EventGlyph event={event} latitudeDeg={latitudeDeg} size={132} />;
   }
   const timeMs = getDisplayTimeMs(event);
   return (
     <View style={styles.pair}>
-      <MoonPicture phase={computeMoonPhase(timeMs)} latitudeDeg={latitudeDeg} size={76} />
+      <MoonPicture phase={computeMoonPhase(timeMs)} latitudeDeg={latitudeDeg} size={84} />
       <View style={styles.planet}>
         <SkyObjectGlyph
           object={getBody(event.bodyIds[1])}
           unixTimeMs={timeMs}
           latitudeDeg={latitudeDeg}
-          size={24}
+          size={32}
         />
       </View>
     </View>
   );
+}
+
+interface EventCardProps extends PropsWithChildren, EventPictureProps {
+  readonly onPress?: () => void;
+  /** A button on the ground below the sky. */
+  readonly action?: ReactNode;
 }
 
 /** A picture of `event` beside `children` and its visibility. */
@@ -45,12 +53,13 @@ export function EventCard({
   event,
   latitudeDeg,
   onPress,
+  action,
   children,
-}: PropsWithChildren<EventPictureProps & { readonly onPress?: () => void }>): ReactElement {
+}: EventCardProps): ReactElement {
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   const content = (
-    <View style={styles.content}>
+    <View style={[styles.content, Boolean(action) && styles.aboveSkyline]}>
       <View style={styles.texts}>
         {children}
         <View style={styles.visibility}>
@@ -69,7 +78,11 @@ export function EventCard({
   );
   return (
     <NightSkyCard>
-      {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
+      <View>
+        {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
+        {action && <Skyline />}
+      </View>
+      {action && <Card style={styles.ground}>{action}</Card>}
     </NightSkyCard>
   );
 }
@@ -79,6 +92,8 @@ const styles = StyleSheet.create({
   texts: { flex: 1, paddingVertical: 14, gap: 4 },
   visibility: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
   visibilityText: { flex: 1 },
-  pair: { width: 100 },
+  aboveSkyline: { paddingBottom: SKYLINE_HEIGHT - 12 },
+  ground: { borderRadius: 0, borderWidth: 0, padding: 12, paddingTop: 4 },
+  pair: { width: 112 },
   planet: { alignSelf: 'flex-end' },
 });

@@ -16,7 +16,10 @@ import {
   useSceneColor,
 } from '../glyphs/glyphColors';
 import { GlyphFrame } from '../glyphs/GlyphFrame';
+import { FULL_PHASE } from '../glyphs/MoonShape';
 import { SkyObjectShape } from '../glyphs/SkyObjectGlyph';
+import { MoonSphere } from '../moon/MoonPicture';
+import { MeteorShowerShape } from './MeteorShowerShape';
 
 const DISC_RADIUS = 14;
 /** For an eclipse that the observer does not see. */
@@ -24,11 +27,20 @@ const TYPICAL_MOON_DISCS = {
   partial: { right: 0.55, up: 0.45, radius: 1 },
   annular: { right: 0, up: 0, radius: 0.84 },
 };
-/** From the limb that is deepest in the shadow to the opposite one. */
-const LUNAR_ECLIPSE_COLORS = {
-  penumbral: ['#6F6E68', BODY_COLORS.moon],
-  partial: ['#3A130C', BODY_COLORS.moon],
-  total: ['#5A1A0E', '#DD7440'],
+/** The tint of the limb that is deepest in the shadow, and of the opposite one. */
+const LUNAR_ECLIPSE_TINTS = {
+  penumbral: [
+    { color: '#14100C', opacity: 0.6 },
+    { color: '#14100C', opacity: 0 },
+  ],
+  partial: [
+    { color: '#2E0C05', opacity: 0.86 },
+    { color: '#2E0C05', opacity: 0.08 },
+  ],
+  total: [
+    { color: '#3D0A02', opacity: 0.82 },
+    { color: '#C2440E', opacity: 0.58 },
+  ],
 };
 const PAIR_TRANSFORMS = ['translate(-5 -5) scale(0.74)', 'translate(10 10) scale(0.42)'];
 
@@ -70,10 +82,11 @@ function SolarEclipseShape({ eclipse }: { readonly eclipse: SolarEclipse }): Rea
   );
 }
 
-function LunarEclipseShape({ eclipse }: { readonly eclipse: LunarEclipse }): ReactElement {
+/** The Earth's shadow, to draw over the Moon. */
+function LunarEclipseShadow({ eclipse }: { readonly eclipse: LunarEclipse }): ReactElement {
   const mapColor = useSceneColor();
   const gradientId = useId();
-  const [darkColor, brightColor] = LUNAR_ECLIPSE_COLORS[eclipse.type];
+  const [darkTint, brightTint] = LUNAR_ECLIPSE_TINTS[eclipse.type];
   const [darkOffset, brightOffset] =
     eclipse.type === 'partial'
       ? [0.8 * eclipse.obscuration, 0.8 * eclipse.obscuration + 0.2]
@@ -82,8 +95,16 @@ function LunarEclipseShape({ eclipse }: { readonly eclipse: LunarEclipse }): Rea
     <>
       <Defs>
         <LinearGradient id={gradientId} x2="0" y2="1">
-          <Stop offset={darkOffset} stopColor={mapColor(darkColor)} />
-          <Stop offset={brightOffset} stopColor={mapColor(brightColor)} />
+          <Stop
+            offset={darkOffset}
+            stopColor={mapColor(darkTint.color)}
+            stopOpacity={darkTint.opacity}
+          />
+          <Stop
+            offset={brightOffset}
+            stopColor={mapColor(brightTint.color)}
+            stopOpacity={brightTint.opacity}
+          />
         </LinearGradient>
       </Defs>
       <Circle r={DISC_RADIUS} fill={`url(#${gradientId})`} />
@@ -102,7 +123,15 @@ export function EventGlyph({ event, latitudeDeg, size }: EventGlyphProps): React
   return (
     <GlyphFrame size={size}>
       {event.kind === 'solarEclipse' && <SolarEclipseShape eclipse={event} />}
-      {event.kind === 'lunarEclipse' && <LunarEclipseShape eclipse={event} />}
+      {event.kind === 'lunarEclipse' && (
+        <>
+          <MoonSphere phase={FULL_PHASE} latitudeDeg={latitudeDeg} radius={DISC_RADIUS} />
+          <LunarEclipseShadow eclipse={event} />
+        </>
+      )}
+      {event.kind === 'meteorShower' && (
+        <MeteorShowerShape shower={event} isLarge={size !== undefined} />
+      )}
       {event.kind === 'planet' && (
         <SkyObjectShape object={getBody(event.planetId)} {...viewProps} />
       )}

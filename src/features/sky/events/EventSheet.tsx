@@ -4,81 +4,29 @@ import { formatUtcOffset } from '../../../core/astronomy/civilTime';
 import {
   computeCentralDurationMs,
   getDisplayTimeMs,
+  getMainObjectId,
   listContacts,
   type SkyEvent,
 } from '../../../core/astronomy/events/SkyEvent';
-import { computeHorizontalPosition } from '../../../core/astronomy/horizontalPosition';
-import { type BodyId, getBody } from '../../../core/astronomy/SkyObject';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import type { Formatter } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
-import { Button } from '../../../ui/components/Button';
-import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
+import { Button, ButtonRow } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { formatObserverName, type Observer } from '../../observer/model/Observer';
-import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
-import { RowValue } from '../RowValue';
+import { AddToCalendarButton } from '../AddToCalendarButton';
 import { ShowOnMapButton } from '../ShowOnMapButton';
 import { SunWarning } from '../SunWarning';
 import { Timeline } from '../Timeline';
 import { useSkyFormatter } from '../useSkyFormatter';
-import { formatEventExtent, formatEventTitle } from './describeEvent';
+import { createEventEntry, formatEventExtent, formatEventTitle } from './describeEvent';
 import { EventCard } from './EventCard';
-
-interface BodyPositionsProps {
-  readonly bodyIds: readonly BodyId[];
-  readonly timeMs: number;
-  readonly observer: Observer;
-}
-
-function BodyPositions({ bodyIds, timeMs, observer }: BodyPositionsProps): ReactElement {
-  const { t } = useLocalization();
-  const { formatAltitude, formatAzimuth, formatTime } = useSkyFormatter(observer);
-  return (
-    <ListGroup>
-      {bodyIds.map(getBody).map((body) => {
-        const { altitudeDeg, azimuthDeg } = computeHorizontalPosition(body, observer, timeMs);
-        return (
-          <ListRow
-            key={body.id}
-            accessible
-            leading={
-              <SkyObjectGlyph object={body} unixTimeMs={timeMs} latitudeDeg={observer.lat} />
-            }
-            title={t(`skyObjects.bodies.${body.id}`)}
-            subtitle={formatTime(timeMs)}
-            trailing={
-              <RowValue
-                value={formatAltitude(altitudeDeg).text}
-                detail={formatAzimuth(azimuthDeg).text}
-              />
-            }
-            stacksTrailing
-          />
-        );
-      })}
-    </ListGroup>
-  );
-}
+import { BodyPositions, CentralPathBanner, MeteorConditions } from './eventDetails';
 
 function formatMinutesAndSeconds(durationMs: number, { formatQuantity }: Formatter): string {
   const secondCount = Math.round(durationMs / MS_PER_SECOND);
   return `${formatQuantity(Math.floor(secondCount / 60), 'minute').text} ${formatQuantity(secondCount % 60, 'second').text}`;
-}
-
-function getMainBodyId(event: SkyEvent): BodyId {
-  switch (event.kind) {
-    case 'solarEclipse':
-      return 'sun';
-    case 'lunarEclipse':
-      return 'moon';
-    case 'conjunction':
-      return event.bodyIds[1];
-    case 'planet':
-      return event.planetId;
-  }
 }
 
 interface EventSheetProps {
@@ -135,13 +83,22 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         </AppText>
       </EventCard>
       {event.viewing && event.kind === 'solarEclipse' && <SunWarning />}
-      {event.viewing && (
-        <ShowOnMapButton
-          objectId={getMainBodyId(event)}
-          unixTimeMs={event.viewing.timeMs}
-          onDismiss={onDismiss}
-        />
+      {event.kind === 'solarEclipse' && event.type !== 'partial' && (
+        <CentralPathBanner type={event.type} greatestTimeMs={event.timeMs} />
       )}
+      {event.viewing && event.kind === 'meteorShower' && (
+        <MeteorConditions radiant={event.radiant} viewing={event.viewing} observer={observer} />
+      )}
+      <ButtonRow>
+        <AddToCalendarButton entry={createEventEntry(event, localization)} observer={observer} />
+        {event.viewing && (
+          <ShowOnMapButton
+            objectId={getMainObjectId(event)}
+            unixTimeMs={event.viewing.timeMs}
+            onDismiss={onDismiss}
+          />
+        )}
+      </ButtonRow>
       {contacts.length > 0 && <Timeline entries={timelineEntries} observer={observer} />}
       {event.viewing && event.kind === 'conjunction' && (
         <BodyPositions bodyIds={event.bodyIds} timeMs={event.viewing.timeMs} observer={observer} />

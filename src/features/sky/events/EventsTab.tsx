@@ -9,18 +9,26 @@ import { MS_PER_DAY, MS_PER_HOUR } from '../../../core/units/time';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
-import { ListGroupItem } from '../../../ui/components/ListGroup';
+import { Icon } from '../../../ui/components/Icon';
+import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { SkeletonList } from '../../../ui/components/SkeletonList';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useTask } from '../../../ui/hooks/useTask';
 import { ObserverBanner } from '../../observer/ObserverBanner';
+import { AddToCalendarButton } from '../AddToCalendarButton';
 import { FilterChips } from '../FilterChips';
 import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
 import { useSkyFormatter } from '../useSkyFormatter';
-import { formatEventExtent, formatEventTitle } from './describeEvent';
+import {
+  createEventEntry,
+  formatEventExtent,
+  formatEventTitle,
+  formatMoonlight,
+} from './describeEvent';
 import { EventCard } from './EventCard';
 import { EventRow } from './EventRow';
 import { EventSheet } from './EventSheet';
@@ -75,10 +83,15 @@ function useSkyEvents(
   };
 }
 
-const FILTERS = ['all', 'eclipses', 'conjunctions', 'planets'] as const;
+function createEventKey({ kind, timeMs }: SkyEvent): string {
+  return `${kind} ${timeMs}`;
+}
+
+const FILTERS = ['all', 'meteors', 'eclipses', 'conjunctions', 'planets'] as const;
 type EventFilter = (typeof FILTERS)[number];
 
 const FILTERS_BY_KIND: Record<SkyEvent['kind'], EventFilter> = {
+  meteorShower: 'meteors',
   solarEclipse: 'eclipses',
   lunarEclipse: 'eclipses',
   conjunction: 'conjunctions',
@@ -94,9 +107,12 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
   const [yearCount, setYearCount] = useState(1);
   const [selectedEvent, setSelectedEvent] = useState<SkyEvent | null>(null);
   const { events, isSearching } = useSkyEvents(yearCount, { observer, nowMs });
-  const [nextEvent, ...laterEvents] = (events ?? []).filter(
+  const [areHiddenEventsListed, setAreHiddenEventsListed] = useState(false);
+  const filteredEvents = (events ?? []).filter(
     ({ kind }) => filter === 'all' || FILTERS_BY_KIND[kind] === filter,
   );
+  const [nextEvent, ...laterEvents] = filteredEvents.filter(({ viewing }) => viewing !== null);
+  const hiddenEvents = filteredEvents.filter(({ viewing }) => viewing === null);
   const formatYear = (timeMs: number): string => formatDate(timeMs, { year: 'numeric' });
   const years = laterEvents.map((event) => formatYear(getDisplayTimeMs(event)));
 
@@ -125,13 +141,26 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
           event={nextEvent}
           latitudeDeg={observer.lat}
           onPress={() => setSelectedEvent(nextEvent)}
+          action={
+            <AddToCalendarButton
+              variant="filled"
+              entry={createEventEntry(nextEvent, localization)}
+              observer={observer}
+            />
+          }
         >
           <AppText variant="labelMedium" color="primary">
-            {t('sky.events.next', { day: formatRelativeDay(getDisplayTimeMs(nextEvent), nowMs) })}
+            {t('sky.events.next', {
+              day: formatRelativeDay((nextEvent.viewing ?? nextEvent).timeMs, nowMs),
+            })}
           </AppText>
           <AppText variant="titleLarge">{formatEventTitle(nextEvent, t)}</AppText>
+          <AppText>{formatDayAndTime((nextEvent.viewing ?? nextEvent).timeMs)}</AppText>
           <AppText variant="bodyMedium" color="onSurfaceVariant">
-            {`${formatDayAndTime(getDisplayTimeMs(nextEvent))}\n${formatEventExtent(nextEvent, localization)}`}
+            {formatEventExtent(nextEvent, localization)}
+            {nextEvent.kind === 'meteorShower' &&
+              nextEvent.viewing &&
+              `\n${formatMoonlight(nextEvent.viewing, t)}`}
           </AppText>
         </EventCard>
       )}
@@ -139,6 +168,32 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
   );
   const footer = (
     <View style={styles.footer}>
+      {hiddenEvents.length > 0 && (
+        <ListGroup>
+          <ListRow
+            icon="eye-off-outline"
+            title={t('sky.events.notVisible')}
+            value={localization.formatter.formatNumber(hiddenEvents.length)}
+            trailing={
+              <Icon
+                name={areHiddenEventsListed ? 'chevron-up' : 'chevron-down'}
+                color="onSurfaceVariant"
+              />
+            }
+            aria-expanded={areHiddenEventsListed}
+            onPress={() => setAreHiddenEventsListed(!areHiddenEventsListed)}
+          />
+          {areHiddenEventsListed &&
+            hiddenEvents.map((event) => (
+              <EventRow
+                key={createEventKey(event)}
+                event={event}
+                observer={observer}
+                onPress={() => setSelectedEvent(event)}
+              />
+            ))}
+        </ListGroup>
+      )}
       {isSearching && hasLoadingDelayElapsed && (
         <Banner icon="pending" title={t('sky.events.searching')} />
       )}
@@ -162,7 +217,7 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
       <FlatList
         key={filter}
         data={laterEvents}
-        keyExtractor={({ kind, timeMs }) => `${kind} ${timeMs}`}
+        keyExtractor={createEventKey}
         windowSize={5}
         contentContainerStyle={skyStyles.list}
         ListHeaderComponent={header}

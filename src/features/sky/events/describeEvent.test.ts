@@ -19,5 +19,5 @@ test('never rounds a partial eclipse to 100%', () => {
 test('recommends the viewing time of an opposition, not its instant', () => {
   const opposition = { kind: 'planet', type: 'opposition', timeMs: 1, viewing: { timeMs: 2 } };
 
-  expect(formatEventSummary(opposition, localization, String)).toBe('Visible · best about 2');
+  expect(formatEventSummary(opposition, localization, String)).toBe('Best about 2');
 });

@@ -10,8 +10,10 @@ export interface MoonView {
   readonly latitudeDeg: number;
 }
 
+export const FULL_PHASE: MoonView['phase'] = { longitudeDeg: 180, illuminatedFraction: 1 };
+
 /** The SVG arc from the south pole to the north pole of a disc around (0, 0), with north up. */
-export function createTerminatorArc(
+function createTerminatorArc(
   { longitudeDeg, illuminatedFraction }: MoonView['phase'],
   radius: number,
 ): string {

@@ -41,7 +41,7 @@ export interface SkyContent {
   readonly labelBounds: ScreenRectangle;
 }
 
-function useRenderer(): SkyRenderer | null {
+export function useSkyRenderer(): SkyRenderer | null {
   const fonts = useLabelFonts();
   const { fontScale } = useWindowDimensions();
   const localization = useLocalization();
@@ -80,7 +80,7 @@ export function useRenderedSky({
   labelBounds,
 }: SkyContent): Observable<RenderedSky | null> {
   const { services, store } = useRuntime();
-  const renderer = useRenderer();
+  const renderer = useSkyRenderer();
   const hiddenLayers = useObservable(store.hiddenSkyLayers);
   const unixTimeMs = useMapTimeMs(chosenTimeMs, SCENE_INTERVAL_MS);
   const scene = useMemo(() => createSkyScene(observer, unixTimeMs), [observer, unixTimeMs]);

@@ -7,7 +7,7 @@ import {
 } from '../../../core/astronomy/ephemeris';
 import type { Localization } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
-import { useViewSize } from '../../../ui/hooks/layoutHooks';
+import { useIsCompactLayout, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { PALETTES } from '../../../ui/theme/colors';
@@ -29,6 +29,7 @@ export function OrbitsTab(): ReactElement {
   const playback = usePlayback();
   const displayedTimeMs = useLiveReading(playback.timeMs, Math.round);
   const [area, handleLayout] = useViewSize();
+  const isCompact = useIsCompactLayout();
   const size = area && Math.floor(Math.min(area.width, area.height));
   return (
     <View style={styles.tab}>
@@ -44,16 +45,18 @@ export function OrbitsTab(): ReactElement {
             <Orrery key={`${size} ${localization.language}`} timeMs={playback.timeMs} size={size} />
           )}
         </View>
-        <AppText
-          variant="labelMedium"
-          weight={400}
-          color="onSurfaceVariant"
-          align="center"
-          maxFontSizeMultiplier={1.4}
-          style={styles.caption}
-        >
-          {localization.t('sky.orbits.caption')}
-        </AppText>
+        {!isCompact && (
+          <AppText
+            variant="labelMedium"
+            weight={400}
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            style={styles.caption}
+          >
+            {localization.t('sky.orbits.caption')}
+          </AppText>
+        )}
       </DarkThemeScope>
       <PlaybackPanel playback={playback} displayedTimeMs={displayedTimeMs} />
     </View>

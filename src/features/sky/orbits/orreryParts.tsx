@@ -6,6 +6,7 @@ import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { ORRERY_PLANET_IDS, type OrreryPlanetId } from '../../../core/astronomy/ephemeris';
 import { AppText } from '../../../ui/components/AppText';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { BodyShape } from '../glyphs/BodyShape';
 import { BODY_COLORS, useSceneColor } from '../glyphs/glyphColors';
 import { GlyphFrame } from '../glyphs/GlyphFrame';
@@ -72,6 +73,7 @@ export function PlanetLabel({
   scene,
   name,
 }: PartProps & { readonly name: string }): ReactElement {
+  const { colors, isNight } = useAppTheme();
   const positionStyle = useAnimatedStyle(() => {
     const label = scene.get().labels.find(({ request }) => request.id === planetId);
     const { x, y } = label?.request.candidates[label.candidateIndex] ?? { x: 0, y: 0 };
@@ -81,7 +83,7 @@ export function PlanetLabel({
     <Animated.View style={[styles.part, positionStyle]}>
       <AppText
         variant="labelMedium"
-        color={planetId === 'earth' ? 'primary' : 'onSurface'}
+        style={{ color: isNight ? colors.onSurface : BODY_COLORS[planetId] }}
         allowFontScaling={false}
       >
         {name}

@@ -4,6 +4,7 @@ import {
   type OrreryPlanetId,
 } from '../../../core/astronomy/ephemeris';
 import {
+  estimateCaptionSize,
   layoutLabels,
   listCandidatesAround,
   type PlacedLabel,
@@ -13,21 +14,20 @@ import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 
 /** `orbitFraction` is relative to the outermost orbit; `radius` is in dp. Neither is to scale. */
 export const PLANET_METRICS: Record<OrreryPlanetId, { orbitFraction: number; radius: number }> = {
-  mercury: { orbitFraction: 0.17, radius: 3 },
-  venus: { orbitFraction: 0.27, radius: 4.5 },
-  earth: { orbitFraction: 0.36, radius: 5 },
-  mars: { orbitFraction: 0.45, radius: 4 },
-  jupiter: { orbitFraction: 0.65, radius: 10 },
-  saturn: { orbitFraction: 0.79, radius: 7.5 },
+  mercury: { orbitFraction: 0.19, radius: 3 },
+  venus: { orbitFraction: 0.3, radius: 4.5 },
+  earth: { orbitFraction: 0.41, radius: 5 },
+  mars: { orbitFraction: 0.52, radius: 4 },
+  jupiter: { orbitFraction: 0.67, radius: 10 },
+  saturn: { orbitFraction: 0.79, radius: 6.5 },
   uranus: { orbitFraction: 0.91, radius: 6 },
   neptune: { orbitFraction: 1, radius: 6 },
 };
 export const SUN_RADIUS = 9;
 const EDGE_MARGIN = 8;
-const LABEL_HEIGHT = 14;
 const LABEL_GAP = 3;
-/** An upper bound for the mean advance of the label font. */
-const LABEL_CHARACTER_WIDTH = 7.2;
+/** A label moves this much farther from its planet when every nearer position is taken. */
+const LABEL_DETOURS = [0, 7, 14, 22, 32, 44];
 
 /** Coordinates are in dp from the Sun. The arrays follow `ORRERY_PLANET_IDS`. */
 export interface OrreryScene {
@@ -42,7 +42,7 @@ export function computeOrbitRadius(planetId: OrreryPlanetId, size: number): numb
 
 /** Half the width of the drawing, with Saturn's rings. */
 function computeExtent(planetId: OrreryPlanetId): number {
-  return PLANET_METRICS[planetId].radius * (planetId === 'saturn' ? 1.8 : 1);
+  return PLANET_METRICS[planetId].radius * (planetId === 'saturn' ? 2.2 : 1);
 }
 
 /** The view from the north ecliptic pole, with the equinox to the right, in a square of `size`. */
@@ -57,11 +57,13 @@ export function computeOrreryScene(
     computePolarPoint(90 - longitudesDeg[index], computeOrbitRadius(id, size)),
   );
   const requests = ORRERY_PLANET_IDS.map((id, index) => {
-    const labelSize = { width: names[index].length * LABEL_CHARACTER_WIDTH, height: LABEL_HEIGHT };
+    const labelSize = estimateCaptionSize(names[index]);
     return {
       id,
       size: labelSize,
-      candidates: listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP, labelSize),
+      candidates: LABEL_DETOURS.flatMap((detour) =>
+        listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP + detour, labelSize),
+      ),
     };
   });
   // The layout adds its own gap around each obstacle, so these are smaller than the drawings.
@@ -72,7 +74,11 @@ export function computeOrreryScene(
   const labels = layoutLabels(requests, {
     bounds: createBoundingSquare(sunPosition, size / 2),
     obstacles: [createBoundingSquare(sunPosition, 1.5 * SUN_RADIUS), ...obstacles],
-    previousLabels,
+    // Only an adjacent label keeps its position, so that a distant one returns to its planet.
+    previousLabels: previousLabels.filter(
+      ({ request, candidateIndex }) =>
+        candidateIndex < request.candidates.length / LABEL_DETOURS.length,
+    ),
   });
   return { longitudesDeg, positions, labels };
 }

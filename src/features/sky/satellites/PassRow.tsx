@@ -5,9 +5,9 @@ import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredi
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { Observer } from '../../observer/model/Observer';
-import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { RowValue } from '../RowValue';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { PassThumbnail } from './PassPlot';
 
 interface PassRowProps {
   readonly pass: SatellitePass;
@@ -17,6 +17,17 @@ interface PassRowProps {
   readonly onPress: () => void;
 }
 
+/** The directions and the peak altitude of a pass, in words. */
+export function usePassPathText({ start, peak, end }: SatellitePass, observer: Observer): string {
+  const { t, formatter } = useLocalization();
+  const { formatAzimuth } = useSkyFormatter(observer);
+  return t('sky.passes.spokenPath', {
+    from: formatAzimuth(start.azimuthDeg).spokenText,
+    to: formatAzimuth(end.azimuthDeg).spokenText,
+    angle: formatter.formatAngle(peak.altitudeDeg).spokenText,
+  });
+}
+
 export function PassRow({ pass, observer, title, timeText, onPress }: PassRowProps): ReactElement {
   const { t, formatter } = useLocalization();
   const { formatAzimuth } = useSkyFormatter(observer);
@@ -24,11 +35,7 @@ export function PassRow({ pass, observer, title, timeText, onPress }: PassRowPro
   const duration = formatter.formatDuration(end.timeMs - start.timeMs);
   const peakAngle = formatter.formatAngle(peak.altitudeDeg);
   const [from, to] = [start, end].map(({ azimuthDeg }) => formatAzimuth(azimuthDeg));
-  const spokenPath = t('sky.passes.spokenPath', {
-    from: from.spokenText,
-    to: to.spokenText,
-    angle: peakAngle.spokenText,
-  });
+  const spokenPath = usePassPathText(pass, observer);
   const flags =
     classifyEpoch(satellite.epochTimeMs, start.timeMs) === 'fresh'
       ? []
@@ -36,9 +43,7 @@ export function PassRow({ pass, observer, title, timeText, onPress }: PassRowPro
   return (
     <ListRow
       aria-label={[title, timeText, duration.spokenText, spokenPath, ...flags].join(', ')}
-      leading={
-        <SkyObjectGlyph object={satellite} unixTimeMs={start.timeMs} latitudeDeg={observer.lat} />
-      }
+      leading={<PassThumbnail pass={pass} observer={observer} />}
       title={title}
       subtitle={[timeText, duration.text, ...flags].join(' · ')}
       trailing={

@@ -7,15 +7,13 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import type { Observer } from '../../observer/model/Observer';
 import { formatSkyObjectName } from '../model/skyNames';
-import { ShowOnMapButton } from '../ShowOnMapButton';
 import { Timeline } from '../Timeline';
 import { useSkyFormatter } from '../useSkyFormatter';
 import { describeElementAge } from './describeElementAge';
+import { PassActions } from './PassActions';
 import { PassPlot } from './PassPlot';
 
 const STAGES = ['start', 'peak', 'end'] as const;
-/** Before this, the satellite's current position says nothing about where the pass will be. */
-const GUIDANCE_LEAD_TIME_MS = 10 * MS_PER_MINUTE;
 
 interface PassSheetProps {
   readonly pass: SatellitePass;
@@ -33,14 +31,13 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
   const hasDistinctPeak =
     Math.min(peak.timeMs - start.timeMs, end.timeMs - peak.timeMs) > MS_PER_SECOND;
   const stages = STAGES.filter((stage) => stage !== 'peak' || hasDistinctPeak);
-  const isImminent = start.timeMs - nowMs <= GUIDANCE_LEAD_TIME_MS;
   return (
     <BottomSheet
       title={formatSkyObjectName(satellite, localization)}
       subtitle={`${formatDay(pass.start.timeMs)} · ${describeElementAge(satellite.epochTimeMs, nowMs, localization)}`}
       onDismiss={onDismiss}
     >
-      <PassPlot pass={pass} location={observer} />
+      <PassPlot pass={pass} observer={observer} size={248} />
       <Timeline
         observer={observer}
         entries={stages.map((stage) => ({
@@ -49,11 +46,7 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
           position: pass[stage],
         }))}
       />
-      <ShowOnMapButton
-        objectId={satellite.id}
-        unixTimeMs={isImminent ? undefined : peak.timeMs}
-        onDismiss={onDismiss}
-      />
+      <PassActions pass={pass} observer={observer} nowMs={nowMs} onDismiss={onDismiss} />
     </BottomSheet>
   );
 }

@@ -1,27 +1,43 @@
 import { type ReactElement, useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { summarizeElements } from '../../../core/astronomy/satellites/elementAge';
-import type { SatellitePass } from '../../../core/astronomy/satellites/PassPredictor';
+import {
+  type SatellitePass,
+  selectLeadingPass,
+} from '../../../core/astronomy/satellites/PassPredictor';
 import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
+import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { StateView } from '../../../ui/components/StateView';
+import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
+import { ToastAnchor } from '../../../ui/overlays/ToastHost';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { ObserverBanner } from '../../observer/ObserverBanner';
 import { formatSkyObjectName } from '../model/skyNames';
 import type { SkyViewProps } from '../ObserverGate';
 import { skyStyles } from '../skyStyles';
 import { useSkyFormatter } from '../useSkyFormatter';
-import { ElementStatusCard } from './ElementStatusCard';
+import { describeElementAge } from './describeElementAge';
+import { describeElementWarning, ElementBanners } from './ElementBanners';
+import { NextPass } from './NextPass';
+import { PassActions } from './PassActions';
 import { PassRow } from './PassRow';
 import { PassSheet } from './PassSheet';
+import type { ElementActions } from './useElementActions';
 import { MAXIMUM_SEARCHED_SATELLITE_COUNT, useVisiblePasses } from './useVisiblePasses';
 
 interface SatelliteOverviewProps extends SkyViewProps {
   readonly satellites: readonly Satellite[];
+  /** The screen shows their banner. */
+  readonly actions: ElementActions;
 }
 
 function EmptyPassList({ progress }: { readonly progress: number | null }): ReactElement {
@@ -41,9 +57,42 @@ function EmptyPassList({ progress }: { readonly progress: number | null }): Reac
   );
 }
 
-/** The state of the elements, and every visible pass of the next 24 hours. */
+function ExpiredElementsView({ actions }: Pick<SatelliteOverviewProps, 'actions'>): ReactElement {
+  const { t } = useLocalization();
+  const isOffline = useLiveValue(useRuntime().network)?.isOnline === false;
+  const importAction = { label: t('sky.satellites.import'), onPress: actions.importFile };
+  return (
+    <ScreenContent>
+      {isOffline ? (
+        <StateView
+          icon="cloud-off-outline"
+          tone="neutral"
+          title={t('sky.satellites.expired.title')}
+          message={`${t('sky.satellites.offline.title')}. ${t('sky.satellites.offline.message')}`}
+          primaryAction={importAction}
+        />
+      ) : (
+        <StateView
+          icon="satellite-variant"
+          tone="primary"
+          title={t('sky.satellites.expired.title')}
+          message={`${t('sky.satellites.expired.message')} ${t('sky.satellites.privacy')}`}
+          primaryAction={
+            actions.isBusy
+              ? undefined
+              : { label: t('sky.satellites.update'), onPress: actions.downloadUpdate }
+          }
+          secondaryAction={importAction}
+        />
+      )}
+    </ScreenContent>
+  );
+}
+
+/** The next pass, then every other visible pass of the next 24 hours. */
 export function SatelliteOverview({
   satellites,
+  actions,
   observer,
   nowMs,
 }: SatelliteOverviewProps): ReactElement {
@@ -53,32 +102,51 @@ export function SatelliteOverview({
   const { formatNearTime } = useSkyFormatter(observer);
   const search = useVisiblePasses(satellites, 1, { observer, nowMs });
   const [selectedPass, setSelectedPass] = useState<SatellitePass | null>(null);
-  const passes = search.passes ?? [];
+  const nextPass = selectLeadingPass(search.passes ?? []);
+  const passes = search.passes?.filter((pass) => pass !== nextPass) ?? [];
   const summary = summarizeElements(satellites, nowMs);
   const { usableCount } = summary;
   const maximum = MAXIMUM_SEARCHED_SATELLITE_COUNT;
 
+  if (usableCount === 0) {
+    return <ExpiredElementsView actions={actions} />;
+  }
   const header = (
     <>
-      <ElementStatusCard summary={summary} nowMs={nowMs} />
-      {usableCount > 0 && (
-        <>
-          <ListGroup style={skyStyles.block}>
-            <ListRow
-              title={t('sky.satellites.all')}
-              value={formatter.formatNumber(usableCount)}
-              hasChevron
-              onPress={() => navigation.navigate('SkySearch', { kind: 'satellite' })}
-            />
-          </ListGroup>
-          <ObserverBanner observer={observer} style={skyStyles.block} />
-          <SectionHeader
-            title={t('sky.passes.day')}
-            detail={usableCount > maximum ? t('sky.passes.limited', { maximum }) : undefined}
-          />
-        </>
+      <ElementBanners
+        warning={describeElementWarning(summary, nowMs, localization)}
+        actions={{ ...actions, banner: null }}
+      />
+      <ObserverBanner observer={observer} style={skyStyles.block} />
+      {nextPass ? (
+        <NextPass pass={nextPass} observer={observer} />
+      ) : (
+        <View style={skyStyles.block}>
+          <EmptyPassList progress={search.progress} />
+        </View>
+      )}
+      <ListGroup style={skyStyles.block}>
+        <ListRow
+          title={t('sky.satellites.all')}
+          value={formatter.formatNumber(usableCount)}
+          hasChevron
+          onPress={() => navigation.navigate('SkySearch', { kind: 'satellite' })}
+        />
+      </ListGroup>
+      {passes.length > 0 && (
+        <SectionHeader
+          title={t('sky.passes.day')}
+          detail={usableCount > maximum ? t('sky.passes.limited', { maximum }) : undefined}
+        />
       )}
     </>
+  );
+  const footer = (
+    <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.note}>
+      {`${describeElementAge(summary.epochTimeMs, nowMs, localization)}. ${t('sky.satellites.fresh.message')} ${t('sky.satellites.privacy')}`}
+      {summary.expiredCount > 0 &&
+        ` ${t('sky.satellites.omitted', { value: formatter.formatNumber(summary.expiredCount) })}`}
+    </AppText>
   );
   return (
     <>
@@ -88,9 +156,7 @@ export function SatelliteOverview({
         windowSize={3}
         contentContainerStyle={skyStyles.list}
         ListHeaderComponent={header}
-        ListEmptyComponent={
-          usableCount > 0 ? <EmptyPassList progress={search.progress} /> : undefined
-        }
+        ListFooterComponent={footer}
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === passes.length - 1}>
             <PassRow
@@ -103,6 +169,11 @@ export function SatelliteOverview({
           </ListGroupItem>
         )}
       />
+      {nextPass && (
+        <ToastAnchor style={styles.actions}>
+          <PassActions pass={nextPass} observer={observer} nowMs={nowMs} />
+        </ToastAnchor>
+      )}
       {selectedPass && (
         <PassSheet
           pass={selectedPass}
@@ -113,3 +184,8 @@ export function SatelliteOverview({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { paddingHorizontal: 4, paddingTop: 16 },
+  actions: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, paddingBottom: 8 },
+});

@@ -13,7 +13,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { ImportResult, UpdateResult } from '../model/SatelliteCatalog';
 import { useSatelliteCatalog } from '../useSatelliteCatalog';
 
-interface ElementActions {
+export interface ElementActions {
   /** The running action, or the failure of the last one. */
   readonly banner: BannerProps | null;
   readonly isBusy: boolean;

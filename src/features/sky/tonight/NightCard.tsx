@@ -1,92 +1,56 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { NaturalObject } from '../../../core/astronomy/ephemeris';
 import type { Night } from '../../../core/astronomy/night';
-import { selectChartBodies } from '../../../core/astronomy/selectTonightObjects';
-import { computeIntervalFraction } from '../../../core/astronomy/timeSearch';
+import { getBody } from '../../../core/astronomy/SkyObject';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
-import { useIsLargeText, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { AltitudeChart, CHART_CARD_PADDING, useChartWidth } from '../AltitudeChart';
+import { AltitudeChart, CHART_CARD_PADDING } from '../AltitudeChart';
 import type { SkyViewProps } from '../ObserverGate';
 import { useSkyFormatter } from '../useSkyFormatter';
+import { describeNightEnds } from './describeNight';
 
-const CHART_HEIGHT = 74;
-/** Half the width of "Now" and a gap. */
-const NOW_LABEL_CLEARANCE = 19;
+const CHART_HEIGHT = 88;
 
-export function NightCard({
-  night,
-  observer,
-  nowMs,
-}: SkyViewProps & { readonly night: Night }): ReactElement {
+interface NightCardProps extends SkyViewProps {
+  readonly night: Night;
+  /** Empty for a night without darkness, whose chart has the Sun and the Moon. */
+  readonly objects: readonly NaturalObject[];
+}
+
+export function NightCard({ night, objects, observer, nowMs }: NightCardProps): ReactElement {
   const { t } = useLocalization();
-  const { formatTime } = useSkyFormatter(observer);
-  const isLargeText = useIsLargeText();
-  const chartWidth = useChartWidth();
-  const [sunsetSize, handleSunsetLayout] = useViewSize();
-  const [sunriseSize, handleSunriseLayout] = useViewSize();
-  const { kind, sunsetTimeMs, sunriseTimeMs } = night;
-  const captions =
-    kind === 'regular'
-      ? [
-          sunsetTimeMs === null
-            ? t('sky.night.noSunset')
-            : t('sky.night.sunset', { time: formatTime(sunsetTimeMs) }),
-          sunriseTimeMs === null
-            ? t('sky.night.noSunrise')
-            : t('sky.night.sunrise', { time: formatTime(sunriseTimeMs) }),
-        ]
-      : [
-          t(`sky.night.${kind}`),
-          t(kind === 'polarDay' ? 'sky.night.noSunset' : 'sky.night.noSunrise'),
-        ];
-  const nowOffset = (computeIntervalFraction(night, nowMs) - 0.5) * chartWidth;
-  const captionWidth = (nowOffset < 0 ? sunsetSize : sunriseSize)?.width ?? Infinity;
-  const hasNowLabel =
-    !isLargeText && Math.abs(nowOffset) + NOW_LABEL_CLEARANCE < chartWidth / 2 - captionWidth;
-
+  const captions = describeNightEnds(night, t, useSkyFormatter(observer));
   return (
     <Card accessible role="group" aria-label={captions.join(', ')} style={styles.card}>
-      <AltitudeChart
-        objects={selectChartBodies(observer, night)}
-        interval={night}
-        height={CHART_HEIGHT}
-        observer={observer}
-        nowMs={nowMs}
-      />
       <View style={styles.captions}>
-        {captions.map((caption, index) => (
+        {captions.map((caption) => (
           <AppText
             key={caption}
-            onLayout={index === 0 ? handleSunsetLayout : handleSunriseLayout}
             variant="labelMedium"
-            weight={400}
             color="onSurfaceVariant"
             style={styles.caption}
           >
             {caption}
           </AppText>
         ))}
-        {hasNowLabel && (
-          <AppText
-            variant="labelMedium"
-            weight={600}
-            color="primary"
-            align="center"
-            style={[StyleSheet.absoluteFill, { transform: [{ translateX: nowOffset }] }]}
-          >
-            {t('sky.night.now')}
-          </AppText>
-        )}
       </View>
+      <AltitudeChart
+        objects={objects.length > 0 ? objects : [getBody('sun'), getBody('moon')]}
+        interval={night}
+        height={CHART_HEIGHT}
+        variant="overview"
+        observer={observer}
+        nowMs={nowMs}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginTop: 12, padding: CHART_CARD_PADDING, paddingBottom: 10, gap: 6 },
+  card: { marginTop: 12, paddingHorizontal: CHART_CARD_PADDING, paddingVertical: 10, gap: 6 },
   captions: {
     direction: 'ltr',
     flexDirection: 'row',

@@ -1,10 +1,11 @@
 import { type ReactElement, useMemo } from 'react';
 
 import {
-  selectUsableSatellites,
+  classifyEpoch,
+  isFeatured,
   summarizeElements,
 } from '../../../core/astronomy/satellites/elementAge';
-import { FEATURED_SATELLITES, type Satellite } from '../../../core/astronomy/satellites/Satellite';
+import type { Satellite } from '../../../core/astronomy/satellites/Satellite';
 import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -15,7 +16,9 @@ import { SkyObjectGlyph } from '../glyphs/SkyObjectGlyph';
 import { formatSkyObjectName } from '../model/skyNames';
 import type { SkyViewProps } from '../ObserverGate';
 import { describeElementAge } from '../satellites/describeElementAge';
+import { describeElementWarning, ElementBanners } from '../satellites/ElementBanners';
 import { PassRow } from '../satellites/PassRow';
+import { useElementActions } from '../satellites/useElementActions';
 import { useVisiblePasses } from '../satellites/useVisiblePasses';
 import { useSkyFormatter } from '../useSkyFormatter';
 
@@ -35,17 +38,11 @@ export function SatelliteSection({
   const { t } = localization;
   const navigation = useAppNavigation();
   const { formatNearTime } = useSkyFormatter(observer);
-  const featuredSatellites = useMemo(
-    () => satellites.filter(({ id }) => id in FEATURED_SATELLITES),
-    [satellites],
-  );
+  const featuredSatellites = useMemo(() => satellites.filter(isFeatured), [satellites]);
   const { passes } = useVisiblePasses(featuredSatellites, SEARCH_DAY_COUNT, { observer, nowMs });
-  const listedSatellites = selectUsableSatellites(featuredSatellites, nowMs);
-  const { epochTimeMs, freshness } = summarizeElements(
-    listedSatellites.length > 0 ? listedSatellites : satellites,
-    nowMs,
-  );
-  const isFresh = freshness === 'fresh';
+  const actions = useElementActions();
+  const warning = describeElementWarning(summarizeElements(satellites, nowMs), nowMs, localization);
+  const noPassText = t(passes === null ? 'sky.passes.searching' : 'sky.passes.noneSoon');
 
   function renderRow(satellite: Satellite, index: number): ReactElement | null {
     const pass = passes?.find((candidate) => candidate.satellite.id === satellite.id);
@@ -71,7 +68,11 @@ export function SatelliteSection({
         leading={
           <SkyObjectGlyph object={satellite} unixTimeMs={nowMs} latitudeDeg={observer.lat} />
         }
-        subtitle={t(passes === null ? 'sky.passes.searching' : 'sky.passes.noneSoon')}
+        subtitle={
+          classifyEpoch(satellite.epochTimeMs, nowMs) === 'expired'
+            ? describeElementAge(satellite.epochTimeMs, nowMs, localization)
+            : noPassText
+        }
       />
     );
   }
@@ -80,23 +81,18 @@ export function SatelliteSection({
     <>
       <SectionHeader
         title={t('sky.satellites.title')}
-        detail={describeElementAge(epochTimeMs, nowMs, localization)}
+        detail={describeElementAge(satellites[0].epochTimeMs, nowMs, localization)}
       />
       <ListGroup>
-        {listedSatellites.map(renderRow)}
+        {featuredSatellites.map(renderRow)}
         <ListRow
-          leading={
-            <IconTile
-              icon={isFresh ? 'orbit' : 'alert-outline'}
-              tone={isFresh ? 'neutral' : 'warning'}
-            />
-          }
-          title={t(isFresh ? 'sky.satellites.open' : `sky.satellites.${freshness}.title`)}
-          subtitle={isFresh ? undefined : t(`sky.satellites.${freshness}.message`)}
+          leading={<IconTile icon="orbit" tone="neutral" />}
+          title={t('sky.satellites.open')}
           hasChevron
           onPress={() => navigation.navigate('Satellites')}
         />
       </ListGroup>
+      <ElementBanners warning={warning} actions={actions} />
     </>
   );
 }

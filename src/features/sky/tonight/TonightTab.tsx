@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 
 import type { NaturalObject } from '../../../core/astronomy/ephemeris';
 import { findNight } from '../../../core/astronomy/night';
+import { listNightHighlights, type NightHighlight } from '../../../core/astronomy/nightOutlook';
 import { selectTonightObjects } from '../../../core/astronomy/selectTonightObjects';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -12,10 +13,13 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import type { Observer } from '../../observer/model/Observer';
 import { ObserverBanner } from '../../observer/ObserverBanner';
 import type { SkyViewProps } from '../ObserverGate';
+import { PositionRow } from '../PositionRow';
 import { SkyObjectRow } from '../SkyObjectRow';
 import { skyStyles } from '../skyStyles';
 import { useSatellites } from '../useSatelliteCatalog';
+import { useSkyFormatter } from '../useSkyFormatter';
 import { NightCard } from './NightCard';
+import { OutlookCard } from './OutlookCard';
 import { SatelliteSection } from './SatelliteSection';
 import { TwilightSection } from './TwilightSection';
 
@@ -59,6 +63,48 @@ function ObjectSection({
   );
 }
 
+interface HighlightSectionProps {
+  readonly title: string;
+  readonly highlights: readonly NightHighlight[];
+  readonly observer: Observer;
+}
+
+/** Each highlight that is still to come, at its best time. */
+function HighlightSection({
+  title,
+  highlights,
+  observer,
+}: HighlightSectionProps): ReactElement | null {
+  const { t } = useLocalization();
+  const { formatTime } = useSkyFormatter(observer);
+  const navigation = useAppNavigation();
+  const rows = highlights
+    .flatMap(({ object, bestTimeMs }) =>
+      bestTimeMs === null ? [] : [{ object, timeMs: bestTimeMs }],
+    )
+    .sort((first, second) => first.timeMs - second.timeMs);
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader title={title} />
+      <ListGroup>
+        {rows.map(({ object, timeMs }) => (
+          <PositionRow
+            key={object.id}
+            object={object}
+            timeMs={timeMs}
+            observer={observer}
+            subtitle={t('sky.events.bestTime', { time: formatTime(timeMs) })}
+            onPress={() => navigation.navigate('SkyObject', { objectId: object.id })}
+          />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
 export const TonightTab = memo(function TonightTab({
   observer,
   nowMs,
@@ -68,10 +114,25 @@ export const TonightTab = memo(function TonightTab({
   const night = findNight(observer, nowMs);
   const { nakedEyeBodies, brightStars, binocularObjects, bodiesBelowHorizon } =
     selectTonightObjects(observer, nowMs);
+  const highlights = listNightHighlights(observer, night, nowMs);
+  const isDaytime = nowMs < night.startTimeMs;
   return (
     <ScreenContent>
       <ObserverBanner observer={observer} style={skyStyles.block} />
-      <NightCard night={night} observer={observer} nowMs={nowMs} />
+      <OutlookCard night={night} observer={observer} nowMs={nowMs} />
+      <NightCard
+        night={night}
+        objects={highlights.map(({ object }) => object)}
+        observer={observer}
+        nowMs={nowMs}
+      />
+      {isDaytime && (
+        <HighlightSection
+          title={t('sky.tonight.highlights')}
+          highlights={highlights}
+          observer={observer}
+        />
+      )}
       {/* The Moon decides how dark the night is, so it stays at the top after it has set. */}
       <ObjectSection
         title={t('sky.tonight.moonDown')}
@@ -84,6 +145,13 @@ export const TonightTab = memo(function TonightTab({
         objects={nakedEyeBodies}
         observer={observer}
       />
+      {!isDaytime && (
+        <HighlightSection
+          title={t('sky.tonight.later')}
+          highlights={highlights.filter(({ object }) => bodiesBelowHorizon.includes(object))}
+          observer={observer}
+        />
+      )}
       {satellites && <SatelliteSection satellites={satellites} observer={observer} nowMs={nowMs} />}
       <ObjectSection
         title={t('sky.tonight.stars')}

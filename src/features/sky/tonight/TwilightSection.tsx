@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 
 import type { Night, Twilight } from '../../../core/astronomy/night';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { ListRow } from '../../../ui/components/ListRow';
 import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { Observer } from '../../observer/model/Observer';
-import { RowValue } from '../RowValue';
 import { useSkyFormatter } from '../useSkyFormatter';
 
 interface TwilightSectionProps {
@@ -20,15 +19,12 @@ export function TwilightSection({ night, observer }: TwilightSectionProps): Reac
   const { formatTime } = useSkyFormatter(observer);
 
   function renderRow({ kind, isLimitReached, duskTimeMs, dawnTimeMs }: Twilight): ReactElement {
-    const texts = {
-      title: t(`sky.twilight.${kind}.title`),
-      subtitle: t(`sky.twilight.${kind}.meaning`),
-    };
+    const label = t(`sky.twilight.${kind}.title`);
     if (duskTimeMs === null && dawnTimeMs === null) {
       return (
-        <ListRow
+        <ReadingRow
           key={kind}
-          {...texts}
+          label={label}
           value={t(isLimitReached ? 'sky.twilight.allDay' : 'sky.twilight.notReached')}
         />
       );
@@ -37,11 +33,11 @@ export function TwilightSection({ night, observer }: TwilightSectionProps): Reac
       timeMs === null ? UNKNOWN_VALUE : formatTime(timeMs),
     );
     return (
-      <ListRow
+      <ReadingRow
         key={kind}
-        {...texts}
-        trailing={<RowValue value={dusk} detail={t('sky.twilight.until', { time: dawn })} />}
-        stacksTrailing
+        label={label}
+        value={t('sky.timeRange', { start: dusk, end: dawn })}
+        caption={t(`sky.twilight.${kind}.meaning`)}
       />
     );
   }

@@ -57,4 +57,9 @@ export const ar: Translation<typeof en> = {
     true: 'القبلة: {{bearing}}، من الشمال الحقيقي',
     magnetic: 'القبلة: {{bearing}}، من الشمال المغناطيسي',
   },
+  map: {
+    open: 'اعرض على الخريطة',
+    close: 'اعرض البوصلة',
+    hint: 'استدل بشارع أو جدار.',
+  },
 };

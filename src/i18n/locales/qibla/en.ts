@@ -54,4 +54,9 @@ export const en = {
     true: 'Qibla: {{bearing}}, from true north',
     magnetic: 'Qibla: {{bearing}}, from magnetic north',
   },
+  map: {
+    open: 'Show on the map',
+    close: 'Show the compass',
+    hint: 'Line up with a street or a wall.',
+  },
 } as const;

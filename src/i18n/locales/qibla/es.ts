@@ -57,4 +57,9 @@ export const es: Translation<typeof en> = {
     true: 'Alquibla: {{bearing}}, desde el norte verdadero',
     magnetic: 'Alquibla: {{bearing}}, desde el norte magnético',
   },
+  map: {
+    open: 'Ver en el mapa',
+    close: 'Ver la brújula',
+    hint: 'Oriéntate con una calle o una pared.',
+  },
 };

@@ -57,4 +57,9 @@ export const fr: Translation<typeof en> = {
     true: 'Qibla\u00A0: {{bearing}}, depuis le nord vrai',
     magnetic: 'Qibla\u00A0: {{bearing}}, depuis le nord magnétique',
   },
+  map: {
+    open: 'Voir sur la carte',
+    close: 'Voir la boussole',
+    hint: 'Repérez-vous à une rue ou à un mur.',
+  },
 };

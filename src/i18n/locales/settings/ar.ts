@@ -95,6 +95,7 @@ export const ar: Translation<typeof en> = {
       satellites: 'مدارات الأقمار الصناعية',
       timeZones: 'المناطق الزمنية',
       fonts: 'الخطوط والأيقونات',
+      skyPhotographs: 'صور السماء (معدّلة)',
     },
   },
 };

@@ -88,6 +88,7 @@ export const en = {
       satellites: 'Satellite orbits',
       timeZones: 'Time zones',
       fonts: 'Fonts and icons',
+      skyPhotographs: 'Sky photos (edited)',
     },
   },
 } as const;

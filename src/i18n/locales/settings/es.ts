@@ -92,6 +92,7 @@ export const es: Translation<typeof en> = {
       satellites: 'Órbitas de satélites',
       timeZones: 'Zonas horarias',
       fonts: 'Fuentes e iconos',
+      skyPhotographs: 'Fotos del cielo (editadas)',
     },
   },
 };

@@ -92,6 +92,7 @@ export const fr: Translation<typeof en> = {
       satellites: 'Orbites des satellites',
       timeZones: 'Fuseaux horaires',
       fonts: 'Polices et icônes',
+      skyPhotographs: 'Photos du ciel (modifiées)',
     },
   },
 };

@@ -1,6 +1,5 @@
 import type { SolarSystemBody } from '../../../../core/astronomy/SkyObject';
 import type { ProjectedSymbol } from '../../../../core/projection/sky/SkyFrame';
-import { BELT_COLOR, createBeltsPath, RING_COLOR } from '../../glyphs/BodyShape';
 import { BODY_COLORS, MOON_SHADOW_COLOR } from '../../glyphs/glyphColors';
 import { createSunlitPath } from '../../glyphs/MoonShape';
 import { drawGlow, type DrawingContext, drawSvgPath, drawTransformed } from './DrawingContext';
@@ -13,6 +12,27 @@ const RING_TILT_DEG = -18;
 /** A waxing Moon is lit on the right, which is 90° from the top. */
 const WAXING_LIMB_ANGLE_DEG = 90;
 const WAXING_LONGITUDE_DEG = 90;
+
+const BELT_COLOR = '#B9825A';
+const RING_COLOR = '#BFA877';
+/** The top and bottom of each of Jupiter's belts, in radii from the centre. */
+const JUPITER_BELTS = [
+  [-0.72, -0.6],
+  [-0.38, -0.14],
+  [0.14, 0.38],
+  [0.6, 0.7],
+];
+
+function createBeltPath([top, bottom]: number[], radius: number): string {
+  const [topX, bottomX] = [top, bottom].map((height) => radius * Math.sqrt(1 - height * height));
+  const arc = `A${radius} ${radius} 0 0 1`;
+  return `M${-topX} ${top * radius}H${topX}${arc} ${bottomX} ${bottom * radius}H${-bottomX}${arc} ${-topX} ${top * radius}Z`;
+}
+
+/** The SVG path of Jupiter's belts on a disc around (0, 0). */
+function createBeltsPath(radius: number): string {
+  return JUPITER_BELTS.map((belt) => createBeltPath(belt, radius)).join('');
+}
 
 function drawMoon(context: DrawingContext, moon: BodySymbol, illuminatedFraction: number): void {
   const { canvas, frame, paints, mapColor } = context;

@@ -1,5 +1,0 @@
-declare module '*.ttf' {
-  /** Metro's ID of the asset. */
-  const assetId: number;
-  export default assetId;
-}
