@@ -52,7 +52,7 @@ test('Tonight and Moon give one phase name on the eve of a full moon', async () 
   await renderSky('2027-02-20T20:00+01:00');
   expect(screen.getByLabelText(/^Moon, waxing gibbous/)).toBeOnTheScreen();
 
-  await fireEvent.press(screen.getByRole('tab', { name: 'Moon' }));
+  await pressText('Moon');
 
   expect(screen.getByTestId('moon-summary')).toHaveTextContent(/Waxing gibbous/);
 });
@@ -91,13 +91,15 @@ test('an import without the Space Station reports its own age', async () => {
 });
 
 test('an update on a full disk gives a plain message and a retry', async () => {
-  const { simulator, t } = await renderSky(EXPIRED_TIME);
+  const { simulator, t, advanceTime } = await renderSky(EXPIRED_TIME);
   await act(async () => simulator.setState({ isDiskFull: true }));
   await pressText('Update');
   await screen.findByText(/^Your phone may be full/, {}, TASK_TIMEOUT);
   expect(screen.queryByText(/ENOSPC/)).toBeNull();
 
   await act(async () => simulator.setState({ isDiskFull: false }));
+  // The store repeats its own failed write, which removes its banner's retry button.
+  await advanceTime(6000);
   await pressText(t('common.actions.retry'));
 
   expect(await screen.findByText('Data under a day old', {}, TASK_TIMEOUT)).toBeOnTheScreen();

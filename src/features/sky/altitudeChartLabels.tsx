@@ -25,7 +25,7 @@ import { useSkyFormatter } from './useSkyFormatter';
 
 const LABEL_OFFSETS = [-11, 12];
 const CANDIDATE_SAMPLE_STEP = 4;
-const MINIMUM_TICK_SPACING = 54;
+const MINIMUM_TICK_SPACING = 50;
 /** The least distances from the centre of a time to the centre of "Now", and to an edge. */
 const NOW_CLEARANCE = 42;
 const EDGE_CLEARANCE = 12;

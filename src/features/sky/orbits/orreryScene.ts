@@ -3,6 +3,7 @@ import {
   ORRERY_PLANET_IDS,
   type OrreryPlanetId,
 } from '../../../core/astronomy/ephemeris';
+import { clampToRange } from '../../../core/math/numbers';
 import {
   estimateCaptionSize,
   layoutLabels,
@@ -27,7 +28,7 @@ export const SUN_RADIUS = 9;
 const EDGE_MARGIN = 8;
 const LABEL_GAP = 3;
 /** A label moves this much farther from its planet when every nearer position is taken. */
-const LABEL_DETOURS = [0, 7, 14, 22, 32, 44];
+const LABEL_DETOURS = [0, 7, 14, 22, 32, 44, 58];
 
 /** Coordinates are in dp from the Sun. The arrays follow `ORRERY_PLANET_IDS`. */
 export interface OrreryScene {
@@ -58,13 +59,11 @@ export function computeOrreryScene(
   );
   const requests = ORRERY_PLANET_IDS.map((id, index) => {
     const labelSize = estimateCaptionSize(names[index]);
-    return {
-      id,
-      size: labelSize,
-      candidates: LABEL_DETOURS.flatMap((detour) =>
-        listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP + detour, labelSize),
-      ),
-    };
+    const maximumX = Math.floor((size - labelSize.width) / 2);
+    const candidates = LABEL_DETOURS.flatMap((detour) =>
+      listCandidatesAround(positions[index], computeExtent(id) + LABEL_GAP + detour, labelSize),
+    ).map(({ x, y }) => ({ x: clampToRange(x, -maximumX, maximumX), y }));
+    return { id, size: labelSize, candidates };
   });
   // The layout adds its own gap around each obstacle, so these are smaller than the drawings.
   const obstacles = ORRERY_PLANET_IDS.map((id, index) =>

@@ -13,6 +13,7 @@ import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { StateView } from '../../../ui/components/StateView';
+import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -100,6 +101,7 @@ export function SatelliteOverview({
   const { t, formatter } = localization;
   const navigation = useAppNavigation();
   const { formatNearTime } = useSkyFormatter(observer);
+  const isCompact = useIsCompactLayout();
   const search = useVisiblePasses(satellites, 1, { observer, nowMs });
   const [selectedPass, setSelectedPass] = useState<SatellitePass | null>(null);
   const nextPass = selectLeadingPass(search.passes ?? []);
@@ -111,6 +113,7 @@ export function SatelliteOverview({
   if (usableCount === 0) {
     return <ExpiredElementsView actions={actions} />;
   }
+  const passActions = nextPass && <PassActions pass={nextPass} observer={observer} nowMs={nowMs} />;
   const header = (
     <>
       <ElementBanners
@@ -125,6 +128,7 @@ export function SatelliteOverview({
           <EmptyPassList progress={search.progress} />
         </View>
       )}
+      {isCompact && passActions && <View style={skyStyles.block}>{passActions}</View>}
       <ListGroup style={skyStyles.block}>
         <ListRow
           title={t('sky.satellites.all')}
@@ -169,11 +173,7 @@ export function SatelliteOverview({
           </ListGroupItem>
         )}
       />
-      {nextPass && (
-        <ToastAnchor style={styles.actions}>
-          <PassActions pass={nextPass} observer={observer} nowMs={nowMs} />
-        </ToastAnchor>
-      )}
+      {!isCompact && passActions && <ToastAnchor style={styles.actions}>{passActions}</ToastAnchor>}
       {selectedPass && (
         <PassSheet
           pass={selectedPass}
