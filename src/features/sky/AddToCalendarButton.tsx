@@ -5,33 +5,40 @@ import {
   type CalendarEntry,
   formatCalendarFile,
 } from '../../core/astronomy/formatCalendarFile';
-import { shareFile } from '../../runtime/shareFile';
+import { exportFile } from '../../runtime/exportFile';
 import { Button } from '../../ui/components/Button';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
+import { dismissAndRun } from '../../ui/overlays/overlayState';
 import { formatObserverName, type Observer } from '../observer/model/Observer';
 
 interface AddToCalendarButtonProps {
   readonly entry: Omit<CalendarEntry, 'placeName'>;
   readonly observer: Observer;
   readonly variant?: 'filled' | 'tonal';
+  /** Closes the sheet that contains the button, if there is one. */
+  readonly onDismiss?: () => void;
 }
 
-/** Passes `entry` to the share sheet as an iCalendar file. */
+/** Exports `entry` as an iCalendar file. */
 export function AddToCalendarButton({
   entry,
   observer,
   variant = 'tonal',
+  onDismiss,
 }: AddToCalendarButtonProps): ReactElement {
-  const { services } = useRuntime();
+  const runtime = useRuntime();
   const localization = useLocalization();
   const showFailure = useFailureToast();
 
-  function shareEntry(): void {
+  function exportEntry(): void {
     const placeName = formatObserverName(observer, localization);
-    const content = formatCalendarFile({ ...entry, placeName }, services.clock.getUnixTimeMs());
-    shareFile(services, {
+    const content = formatCalendarFile(
+      { ...entry, placeName },
+      runtime.services.clock.getUnixTimeMs(),
+    );
+    exportFile(runtime, {
       baseName: entry.title,
       extension: 'ics',
       mimeType: CALENDAR_MIME_TYPE,
@@ -44,7 +51,7 @@ export function AddToCalendarButton({
       variant={variant}
       icon="calendar-plus"
       label={localization.t('sky.addToCalendar')}
-      onPress={shareEntry}
+      onPress={() => (onDismiss ? dismissAndRun(onDismiss, exportEntry) : exportEntry())}
     />
   );
 }

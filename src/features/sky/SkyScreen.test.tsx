@@ -58,10 +58,11 @@ test('Tonight and Moon give one phase name on the eve of a full moon', async () 
 });
 
 test('Events leads with the next visible event, which goes to the calendar', async () => {
-  const { simulator } = await renderSky('2027-08-03T15:00+02:00');
+  const { simulator, t } = await renderSky('2027-08-03T15:00+02:00');
 
   await pressText('Events');
   await pressText('Add to calendar');
+  await pressText(t('common.export.share'));
 
   await waitFor(() => expect(simulator.sharedFiles).toHaveLength(1), TASK_TIMEOUT);
   expect(new TextDecoder().decode(simulator.sharedFiles[0].bytes)).toMatch(

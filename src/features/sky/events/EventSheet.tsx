@@ -90,7 +90,11 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         <MeteorConditions radiant={event.radiant} viewing={event.viewing} observer={observer} />
       )}
       <ButtonRow>
-        <AddToCalendarButton entry={createEventEntry(event, localization)} observer={observer} />
+        <AddToCalendarButton
+          onDismiss={onDismiss}
+          entry={createEventEntry(event, localization)}
+          observer={observer}
+        />
         {event.viewing && (
           <ShowOnMapButton
             objectId={getMainObjectId(event)}

@@ -36,7 +36,7 @@ export function PassActions({ pass, observer, nowMs, onDismiss }: PassActionsPro
   };
   return (
     <ButtonRow>
-      <AddToCalendarButton entry={entry} observer={observer} />
+      <AddToCalendarButton entry={entry} onDismiss={onDismiss} observer={observer} />
       <ShowOnMapButton
         objectId={satellite.id}
         unixTimeMs={canGuide ? undefined : peak.timeMs}
