@@ -7,6 +7,7 @@ import { registerQiblaDestination } from '../features/qibla/model/qiblaDestinati
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
 import { registerTargetDestinations } from '../features/targets/model/targetDestinations';
 import { registerTrailDestination } from '../features/track/model/guidance/trailDestination';
+import { registerCarDestination } from '../features/track/model/parkedCar';
 import { TrackRecorder } from '../features/track/model/TrackRecorder';
 import { WatchSync } from '../features/watch/model/WatchSync';
 import { syncLayoutDirection } from '../runtime/localization';
@@ -35,6 +36,7 @@ export function createRuntime(services: Services): AppRuntime {
   const link = createLinkSession(runtime);
   const track = new TrackRecorder(runtime);
   registerTrailDestination(runtime, track.guidance);
+  registerCarDestination(runtime);
   registerLinkDestinations(runtime, link);
   registerTargetDestinations(runtime);
   registerQiblaDestination(runtime);

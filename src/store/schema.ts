@@ -55,7 +55,7 @@ export interface StoreSchema {
   readonly levelOffsets: MutableObservable<LevelOffsets>;
   readonly hasAcceptedArNotice: MutableObservable<boolean>;
   readonly hasRequestedTrackPermissions: MutableObservable<boolean>;
-  readonly trailBackdrop: MutableObservable<'grid' | 'map'>;
+  readonly trailBackdrop: MutableObservable<'auto' | 'grid' | 'map'>;
   readonly hiddenSkyLayers: MutableObservable<readonly SkyLayer[]>;
   /** The theme that the sky map's night switch returns to. */
   readonly themeBeforeNight: MutableObservable<ThemeSetting>;
@@ -97,7 +97,7 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     levelOffsets: createStoredValue<LevelOffsets>(store, 'levelOffsets', {}),
     hasAcceptedArNotice: createStoredValue(store, 'hasAcceptedArNotice', false),
     hasRequestedTrackPermissions: createStoredValue(store, 'hasRequestedTrackPermissions', false),
-    trailBackdrop: createStoredValue<'grid' | 'map'>(store, 'trailBackdrop', 'grid'),
+    trailBackdrop: createStoredValue<'auto' | 'grid' | 'map'>(store, 'trailBackdrop', 'auto'),
     hiddenSkyLayers: createStoredValue<readonly SkyLayer[]>(store, 'hiddenSkyLayers', []),
     themeBeforeNight: createStoredValue<ThemeSetting>(store, 'themeBeforeNight', 'dark'),
     lastBackupTimeMs: createNullableValue(store, 'lastBackupTimeMs'),

@@ -2,10 +2,12 @@ import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import {
   addNamedCheckpoint,
+  leaveGarage,
   openTrackTab,
   pressButton,
   rideElevator,
   startGuidance,
+  startParking,
   startRecording,
   UNDERGROUND,
   walkSteps,
@@ -58,7 +60,7 @@ test('leads back to the car through turns, an elevator and a reload', async ({ o
   await walkSteps(phone, 20, 90);
   await addNamedCheckpoint(phone, 'Lift');
   await rideElevator(phone, 6);
-  await expect(page.getByRole('group', { name: 'Floors, 2 floors above the start' })).toBeVisible();
+  await expect(page.getByRole('group', { name: 'Floors, 2 floors up' })).toBeVisible();
 
   await phone.restartApp();
   await pressButton(phone, 'track.actions.resume');
@@ -73,7 +75,7 @@ test('leads back to the car through turns, an elevator and a reload', async ({ o
   await expect(guidance).toHaveAccessibleName(/^Go down 2 floors\./);
   await rideElevator(phone, -6);
   await walkSteps(phone, 8, 270);
-  await expect(guidance).toContainText(/Turn left in (8|9|10)\sm/);
+  await expect(guidance).toContainText(/Next turn: left in (8|9|10)\sm/);
   await walkSteps(phone, 12, 270);
   await walkSteps(phone, 20, 180);
   await expect(guidance).toContainText('You’re here');
@@ -101,7 +103,7 @@ test('counts floors with a floor height that has a decimal comma', async ({ open
   await page.getByRole('button', { name: 'Floor height' }).click();
   await page.getByRole('textbox').fill('4,5');
   await pressButton(phone, 'common.actions.save');
-  await expect(page.getByLabel('Floors, 2 floors below the start')).toBeAttached();
+  await expect(page.getByLabel('Floors, 2 floors down')).toBeAttached();
 });
 
 test('measures the distance with the camera instead of the step length', async ({ openApp }) => {
@@ -196,11 +198,42 @@ test('opens a route that another app sends for the second time', async ({ openAp
   await expect(phone.page.getByRole('heading', { name: 'Quay' })).toBeVisible();
 });
 
+test('renames a parked car in Targets, and starts its guidance on Compass', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  const { page, simulator } = phone;
+  await startParking(phone);
+  await walkSteps(phone, 20, 0);
+  await page.getByRole('tab', { name: 'Targets' }).click();
+  await selectMenuItem(phone, 'Rename');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Van');
+  await pressButton(phone, 'common.actions.save');
+
+  await page.getByRole('tab', { name: 'Compass' }).click();
+  await page.getByRole('button', { name: 'Van' }).click();
+  await simulator.advanceTime(2000);
+
+  await expect(page.getByTestId('trail-guidance')).toHaveAccessibleName(/15 metres to Van/);
+});
+
+test('the pin of a parked car leads along its trail', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  const { page, simulator } = phone;
+  await startParking(phone);
+  await leaveGarage(phone);
+  await walkSteps(phone, 100, 90);
+  await page.getByRole('tab', { name: 'Compass' }).click();
+  await simulator.advanceTime(2000);
+
+  await page.getByRole('button', { name: /^Parked car/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Way back' })).toBeVisible();
+});
+
 test('follows an imported route', async ({ openApp }) => {
   const phone = await openApp({ simulatorState: { ...UNDERGROUND, hasSatelliteSignal: true } });
   await phone.queueFileToPick({ name: 'quay.gpx', bytes: new TextEncoder().encode(ROUTE_GPX) });
   await openTrackTab(phone);
-  await pressButton(phone, 'track.history.import');
+  await pressButton(phone, 'track.ready.follow');
   await pressButton(phone, 'targets.import.choose');
   await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
   const guidance = await startGuidance(phone, 'track.actions.follow');

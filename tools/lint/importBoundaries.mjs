@@ -25,7 +25,7 @@ const FEATURE_DEPENDENCIES = {
   targets: ['map', 'track', 'watch'],
   gnss: ['measure', 'targets', 'track'],
   observer: ['targets'],
-  navigate: ['targets', 'watch'],
+  navigate: ['targets', 'track', 'watch'],
   qibla: ['map', 'observer', 'watch'],
   sky: ['observer', 'qibla'],
   'camera-overlay': ['sky'],

@@ -19,6 +19,8 @@ export interface Parking {
   readonly entrance: (LatLon & { readonly accuracyM: number }) | null;
   /** The car's height above the entrance, or without one above the trail's end. Null if unknown. */
   readonly heightM: number | null;
+  /** Guidance has confirmed the arrival at the car. */
+  readonly isReached?: boolean;
 }
 
 export const NEW_PARKING: Parking = { finishesOutdoors: true, entrance: null, heightM: null };
@@ -33,6 +35,7 @@ export const parkingSchema: ObjectSchema<Parking> = object({
     .nullable()
     .defined(),
   heightM: number().nullable().defined(),
+  isReached: boolean().optional(),
 });
 
 /** A design choice: 60 m with fixes is longer than a parking deck, and lets the receiver converge. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MagneticField } from '../../core/geodesy/magneticField';
+import type { Destination } from '../../runtime/destinations/Destination';
 import type { Leg } from '../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
@@ -12,6 +13,7 @@ import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { CarCard } from '../track/car/CarCard';
 import { PositionReadings } from './position/PositionReadings';
 import { TargetCard } from './targets/TargetCard';
 
@@ -46,6 +48,8 @@ interface CompassDetailsProps {
   readonly positionState: PositionState;
   readonly magneticField: MagneticField | null;
   readonly legs: readonly Leg[];
+  /** Its card replaces that of the targets. */
+  readonly car: Destination | undefined;
   readonly bannerCount: number;
   /** Replaces the card while `bannerCount` is positive. */
   readonly bannerSlot: ReactElement;
@@ -54,21 +58,24 @@ interface CompassDetailsProps {
 
 /**
  * Everything between the dial and the buttons. One banner or a toast replaces the card, and a
- * second banner replaces the readings, so the dial never moves.
+ * second banner replaces the readings, so the dial never moves. The card of a parked car needs no
+ * position, so it stays below a banner.
  */
 export function CompassDetails({
   compass,
   positionState,
   magneticField,
   legs,
+  car,
   bannerCount,
   bannerSlot,
   onShowPosition,
 }: CompassDetailsProps): ReactElement {
   const hasToast = useLiveValue(useRuntime().feedback.toast) !== null;
   const { position } = positionState;
-  const hasReadings = bannerCount < 2 && (position !== null || magneticField !== null);
-  const hasCard = bannerCount === 0 && position !== null && !hasToast;
+  const hasReadings =
+    bannerCount + (car ? 1 : 0) < 2 && (position !== null || magneticField !== null);
+  const hasCard = bannerCount === 0 && position !== null && !hasToast && car === undefined;
   return (
     <>
       {hasReadings && (
@@ -80,6 +87,7 @@ export function CompassDetails({
       )}
       <View style={[styles.bottom, !hasReadings && styles.inDialMargin]}>
         {bannerCount > 0 && bannerSlot}
+        {car && !hasToast && <CarCard car={car} isCompact={bannerCount > 0} />}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
       </View>
@@ -88,6 +96,6 @@ export function CompassDetails({
 }
 
 const styles = StyleSheet.create({
-  bottom: { flexGrow: 1, justifyContent: 'flex-end' },
+  bottom: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
   inDialMargin: { marginTop: -20 },
 });

@@ -20,6 +20,8 @@ import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
 import { MINIMUM_TOUCH_SIZE } from '../../ui/theme/metrics';
+import { CarCard } from '../track/car/CarCard';
+import { useParkedCar } from '../track/car/carHooks';
 import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
@@ -64,6 +66,7 @@ export function CompassScreen(): ReactElement {
   const lastMagneticField = useLiveValue(runtime.magneticField);
   const magneticField = isLocationOff(positionState.status) ? null : lastMagneticField;
   const destinations = useLiveValue(runtime.destinations);
+  const car = useParkedCar();
   const candidates = useMemo(() => selectPinCandidates(destinations), [destinations]);
   const legs = useMemo(
     () => selectCompassLegs(positionState, candidates),
@@ -106,6 +109,7 @@ export function CompassScreen(): ReactElement {
   return (
     <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
+        {car && isCompact && <CarCard car={car} isCompact />}
         {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
         <HeadingReading compass={compass} isCompact={isCompact} />
         <MapShortcut />
@@ -120,6 +124,7 @@ export function CompassScreen(): ReactElement {
           positionState={positionState}
           magneticField={magneticField}
           legs={legs}
+          car={isCompact ? undefined : car}
           bannerCount={bannerCount}
           bannerSlot={areBannersOnTop ? chips : banners}
           onShowPosition={showPosition}

@@ -17,7 +17,7 @@ export const TrailReporter = memo(function TrailReporter({
   onChange,
 }: TrailReporterProps): null {
   const { colors } = useAppTheme();
-  const { scene } = useLiveScene(track);
+  const scene = useLiveScene(track);
   useEffect(() => {
     const { origin } = scene.state;
     onChange(origin && createTrailContent(scene, origin, colors));

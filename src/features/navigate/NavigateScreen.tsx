@@ -8,6 +8,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
+import { CarRedirect } from '../track/car/CarRedirect';
 import { DestinationGuidance } from './DestinationGuidance';
 
 function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
@@ -46,6 +47,9 @@ export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate
         }}
       />
     );
+  }
+  if (destination.kind === 'car') {
+    return <CarRedirect />;
   }
   return isLocated(destination) ? (
     <DestinationGuidance

@@ -52,7 +52,7 @@ export function BackdropControl({
   }
   return (
     <SegmentedControl
-      options={(['grid', 'map'] as const).map((value) => ({
+      options={(['auto', 'grid', 'map'] as const).map((value) => ({
         value,
         label: t(`track.options.${value}`),
       }))}

@@ -20,7 +20,7 @@ export interface LengthFormatter {
   formatPreciseAccuracy(accuracyM: number, positivePrefix?: '±' | '~'): Quantity;
 }
 
-const LENGTH_UNITS = {
+export const LENGTH_UNITS = {
   metric: { small: 'metre', metresPerSmall: 1, large: 'kilometre', metresPerLarge: 1000 },
   imperial: {
     small: 'foot',

@@ -18,6 +18,7 @@ import {
 const MAXIMUM_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   displayLarge: 1.1,
   displayMedium: 1.2,
+  headlineLarge: 1.2,
   headlineMedium: 1.4,
   titleLarge: 1.5,
 };

@@ -6,6 +6,7 @@ export type Script = 'latin' | 'arabic';
 export const TYPE_SCALE = {
   displayLarge: { fontSize: 72, lineHeight: 80, weight: 300 },
   displayMedium: { fontSize: 44, lineHeight: 52, weight: 400 },
+  headlineLarge: { fontSize: 32, lineHeight: 40, weight: 500 },
   headlineMedium: { fontSize: 28, lineHeight: 36, weight: 500 },
   titleLarge: { fontSize: 22, lineHeight: 28, weight: 500 },
   reading: { fontSize: 18, lineHeight: 24, weight: 500 },

@@ -53,3 +53,31 @@ export async function startGuidance(phone, key = 'track.actions.return') {
   await phone.simulator.advanceTime(4000);
   return phone.page.getByTestId('trail-guidance');
 }
+
+/** Imports a file with waypoints and one route from the Track tab, which opens that route. */
+export async function importRoute(phone, file) {
+  await phone.queueFileToPick(file);
+  await openTrackTab(phone);
+  await pressButton(phone, 'track.ready.follow');
+  await pressButton(phone, 'targets.import.choose');
+  await pressButton(phone, 'track.import.confirmAll');
+  await phone.page.getByRole('button', { name: phone.t('track.actions.reverse') }).waitFor();
+}
+
+/** Presses "Mark here" without a signal, and accepts the offer to record. */
+export async function startParking(phone) {
+  await pressButton(phone, 'compass.mark.action');
+  await phone.simulator.advanceTime(11_000);
+  await pressButton(phone, 'track.offer.action');
+  await phone.simulator.advanceTime(4000);
+}
+
+/** From the car round two corners to the elevator, and three floors up into the open. */
+export async function leaveGarage(phone) {
+  await walkSteps(phone, 30, 0);
+  await walkSteps(phone, 30, 90);
+  await walkSteps(phone, 24, 0);
+  await rideElevator(phone, 9);
+  await phone.simulator.setState({ hasSatelliteSignal: true });
+  await phone.simulator.advanceTime(15_000);
+}

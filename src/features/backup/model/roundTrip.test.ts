@@ -73,7 +73,9 @@ async function fillStore(runtime, { theme, targets, measurements, routes }) {
   }
   measurements.forEach((draft) => addMeasurement(store, { ...draft, kind: 'distance' }));
   const context = { savedTracks: [], defaultName: '', importUnixTimeMs: 0 };
-  const { newTracks } = completeWork(planTrackImport({ routes, tracks: [] }, context));
+  const { newTracks } = completeWork(
+    planTrackImport({ routes, tracks: [], waypoints: [] }, context),
+  );
   newTracks.forEach((track) => putTrack(store, track));
   await store.flushChanges();
 }

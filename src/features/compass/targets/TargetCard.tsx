@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { Localization } from '../../../i18n/Localization';
@@ -7,14 +6,7 @@ import { describeTurn, type Instruction } from '../../../runtime/destinations/de
 import { formatHereLabel, formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import type { CompassObservable } from '../../../runtime/orientation/observeCompassState';
 import { selectUsableTrueHeadingDeg } from '../../../runtime/orientation/observeHeading';
-import { AppText } from '../../../ui/components/AppText';
-import { Card } from '../../../ui/components/Card';
-import { DestinationBadge } from '../../../ui/components/DestinationBadge';
-import { Icon } from '../../../ui/components/Icon';
-import { Reading } from '../../../ui/components/Reading';
-import { Touchable } from '../../../ui/components/Touchable';
-import { getLegColor } from '../../../ui/guidance/Guidance';
-import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
+import { DestinationCard } from '../../../ui/guidance/DestinationCard';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -46,7 +38,6 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
   const { t } = localization;
   const openDestination = useOpenDestination();
   const formatBearing = useBearingFormat();
-  const isLargeText = useIsLargeText();
   const trueHeadingDeg = useLiveReading(compass, (state) => {
     const headingDeg = selectUsableTrueHeadingDeg(state);
     return headingDeg === null ? null : Math.round(headingDeg);
@@ -69,42 +60,16 @@ export function TargetCard({ compass, legs }: TargetCardProps): ReactElement {
     distance: (isHere ? hereLabel : distance).spokenText,
     direction: direction.spokenText,
   });
-  const distanceReading = !isHere && (
-    <View aria-hidden>
-      <Reading quantity={distance} size="medium" color={getLegColor(leg)} />
-    </View>
-  );
 
   return (
-    <Card>
-      <Touchable
-        testID="target-card"
-        aria-label={spokenText}
-        onPress={() => openDestination(destination)}
-        style={styles.row}
-      >
-        <DestinationBadge destination={destination} size={44} />
-        <View style={styles.texts}>
-          <AppText variant="titleMedium" numberOfLines={isLargeText ? 2 : 1}>
-            {destination.name}
-          </AppText>
-          <AppText
-            variant="bodyMedium"
-            color="onSurfaceVariant"
-            numberOfLines={isLargeText ? 2 : 1}
-          >
-            {isHere ? hereLabel.text : direction.text}
-          </AppText>
-          {isLargeText && distanceReading}
-        </View>
-        {!isLargeText && distanceReading}
-        <Icon name="chevron-right" size={20} color="onSurfaceVariant" />
-      </Touchable>
-    </Card>
+    <DestinationCard
+      testID="target-card"
+      destination={destination}
+      title={destination.name}
+      subtitle={isHere ? hereLabel.text : direction.text}
+      leg={isHere ? null : leg}
+      spokenText={spokenText}
+      onPress={() => openDestination(destination)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { minHeight: 74, paddingHorizontal: 16, flexDirection: 'row', alignItems: 'center', gap: 4 },
-  texts: { flex: 1, paddingVertical: 8, paddingStart: 10 },
-});

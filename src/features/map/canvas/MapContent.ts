@@ -28,8 +28,8 @@ export interface MapContent {
   /** Any number; the 40 nearest to the centre of the view are drawn. */
   readonly targets?: readonly MapTarget[];
   readonly onPressTarget?: (targetId: string) => void;
-  /** Other views on the map, such as checkpoints. */
-  readonly markers?: readonly MapMarker[];
+  /** Other views on the map, such as checkpoints. `showsLabel` names one where there is room. */
+  readonly markers?: readonly (MapMarker & { readonly showsLabel?: boolean })[];
   /** Memoise it: a new array is sent to the renderer again. */
   readonly polylines?: readonly MapPolyline[];
   /** Without `fitPoints`, a map that opens with a pin starts there. */

@@ -39,6 +39,25 @@ function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement
   );
 }
 
+function MarkerName({ name }: { readonly name: string }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View aria-hidden style={styles.nameFrame}>
+      <AppText
+        variant="labelLarge"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={[
+          styles.name,
+          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+        ]}
+      >
+        {name}
+      </AppText>
+    </View>
+  );
+}
+
 function TargetPin({
   target,
   hasName,
@@ -52,21 +71,7 @@ function TargetPin({
       <View style={[styles.halo, { backgroundColor: colors.background }]}>
         <DestinationBadge destination={target} size={32} />
       </View>
-      {hasName && (
-        <View aria-hidden style={styles.nameFrame}>
-          <AppText
-            variant="labelLarge"
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[
-              styles.name,
-              { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-            ]}
-          >
-            {target.name}
-          </AppText>
-        </View>
-      )}
+      {hasName && <MarkerName name={target.name} />}
     </View>
   );
 }
@@ -90,11 +95,26 @@ export function useMapMarkers(
     () => selectNearest(center, targets ?? [], MAXIMUM_TARGET_COUNT).map(({ item }) => item),
     [center, targets],
   );
-  const namedTargets = new Set<LatLon>(
-    isStatic
-      ? []
-      : selectNamedMarkers(nearestTargets, userPosition ? [userPosition] : [], idleCamera),
-  );
+  const candidates = [
+    ...nearestTargets.map((target) => ({ name: target.name, position: target })),
+    ...markers
+      .filter(({ showsLabel }) => showsLabel)
+      .map(({ label, position }) => ({ name: label, position })),
+  ].map(({ name, position }) => ({ name, position, lat: position.lat, lon: position.lon }));
+  const namedCandidates = isStatic
+    ? []
+    : selectNamedMarkers(candidates, userPosition ? [userPosition] : [], idleCamera);
+  const namedPositions = new Set<LatLon>(namedCandidates.map(({ position }) => position));
+
+  function addName(marker: MapMarker): MapMarker {
+    const content = (
+      <View style={styles.touchTarget}>
+        {marker.content}
+        {namedPositions.has(marker.position) && <MarkerName name={marker.label} />}
+      </View>
+    );
+    return { ...marker, content };
+  }
 
   const allMarkers = nearestTargets
     .map((target): MapMarker => ({
@@ -103,11 +123,11 @@ export function useMapMarkers(
       label: target.name,
       zIndex: TARGET_Z_INDEX,
       onPress: onPressTarget && (() => onPressTarget(target.id)),
-      content: <TargetPin target={target} hasName={namedTargets.has(target)} />,
+      content: <TargetPin target={target} hasName={namedPositions.has(target)} />,
     }))
     // A stable order keeps React from moving the native views after each pan.
     .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .concat(markers);
+    .concat(markers.map((marker) => (marker.showsLabel ? addName(marker) : marker)));
   if (userPosition) {
     allMarkers.push({
       id: 'user',
@@ -128,7 +148,7 @@ export function useMapMarkers(
   const labels = allMarkers.map(({ position, label }) => ({
     lat: position.lat,
     lon: position.lon,
-    name: namedTargets.has(position) ? label : '',
+    name: namedPositions.has(position) ? label : '',
   }));
   return { markers: allMarkers, labels };
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 
+import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
 import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { StateView } from '../../../ui/components/StateView';
@@ -9,6 +10,8 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { ActionMenu } from '../../../ui/overlays/ActionMenu';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useParkedCar } from '../../track/car/carHooks';
+import { CarRow } from '../../track/car/CarRow';
 import { useTargetActions } from '../useTargetActions';
 import { CollectionHeader } from './CollectionHeader';
 import { type TargetMenuRequest, TargetRow } from './TargetRow';
@@ -26,6 +29,9 @@ export function TargetList({ query }: { readonly query: string }): ReactElement 
   const { sections, toggleSection } = useTargetSections(query);
   const { listActions, dialog } = useTargetActions();
   const [menu, setMenu] = useState<TargetMenuRequest | null>(null);
+  const car = useParkedCar();
+  const hasCarRow =
+    car !== undefined && normalizeSearchText(car.name).includes(normalizeSearchText(query));
   return (
     <>
       <SectionList
@@ -37,14 +43,23 @@ export function TargetList({ query }: { readonly query: string }): ReactElement 
         initialNumToRender={16}
         windowSize={WINDOW_SIZE}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<LocationBanner state={positionState} style={styles.banner} />}
+        ListHeaderComponent={
+          <>
+            <LocationBanner state={positionState} style={styles.banner} />
+            {hasCarRow && (
+              <CarRow car={car} positionState={positionState} trueHeadingDeg={trueHeadingDeg} />
+            )}
+          </>
+        }
         ListEmptyComponent={
-          <StateView
-            icon="magnify"
-            tone="neutral"
-            title={t('targets.list.noMatchTitle')}
-            message={t('targets.list.noMatchMessage')}
-          />
+          hasCarRow ? undefined : (
+            <StateView
+              icon="magnify"
+              tone="neutral"
+              title={t('targets.list.noMatchTitle')}
+              message={t('targets.list.noMatchMessage')}
+            />
+          )
         }
         renderSectionHeader={({ section }) => (
           <CollectionHeader

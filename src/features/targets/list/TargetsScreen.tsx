@@ -17,6 +17,7 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
 import { OptionSheet } from '../../../ui/overlays/OptionSheet';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { useParkedCar } from '../../track/car/carHooks';
 import { useExportActions } from '../useExportActions';
 import { TargetList } from './TargetList';
 
@@ -65,6 +66,7 @@ export function TargetsScreen(): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const targets = useObservable(useRuntime().store.targets);
+  const car = useParkedCar();
   const [query, setQuery] = useSearchQuery(targets.length);
   const deferredQuery = useDeferredValue(query);
   const exportActions = useExportActions(t('targets.title'), targets);
@@ -94,7 +96,7 @@ export function TargetsScreen(): ReactElement {
         {targets.length > 0 && <SortButton />}
         <OverflowMenu actions={[importAction, ...exportActions]} />
       </TabHeader>
-      {targets.length === 0 ? (
+      {targets.length === 0 && car === undefined ? (
         <ScreenContent>
           <StateView
             illustration={<TargetsIllustration />}

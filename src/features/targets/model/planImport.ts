@@ -101,6 +101,6 @@ export function* planImport(
   const isolatedWaypoints = isolatedPoints
     .map((waypoint) => fitWaypoint(waypoint, hasUsableGroups))
     .filter((waypoint) => !savedPlaceKeys.has(createPlaceKey(waypoint)));
-  const trackPlan = yield* planTrackImport({ tracks, routes }, trackContext);
+  const trackPlan = yield* planTrackImport({ tracks, routes, waypoints }, trackContext);
   return { ...file, ...trackPlan, newWaypoints, isolatedWaypoints, duplicateCount, skippedEntries };
 }

@@ -25,8 +25,8 @@ import type { TrackPhase } from '../model/TrackRecorder';
 import { LiveSourceChip } from '../SourceChip';
 import { StepLengthRows } from '../StepLengthRows';
 import { BackdropControl, FloorHeightRow } from '../trackOptions';
-import { TrackReadings } from '../TrackReadings';
 import { CameraAid } from './CameraAid';
+import { LiveReadings } from './LiveReadings';
 import { LiveTrail } from './LiveTrail';
 import { RecordingButtons } from './RecordingButtons';
 import { RecordingHeader } from './RecordingHeader';
@@ -82,21 +82,13 @@ interface ActiveTrackViewProps {
   readonly phase: Exclude<TrackPhase, 'inactive' | 'opening'>;
 }
 
-function LiveReadings({ track }: Pick<ActiveTrackViewProps, 'track'>): ReactElement {
-  const readings = useLiveReading(track.status, ({ state, floorChange }) => ({
-    distanceM: state.distanceM,
-    stepCount: state.stepCount,
-    floorChange,
-  }));
-  return <TrackReadings {...readings} />;
-}
-
 /** One layout for all phases, so that the drawing and the camera persist across them. */
 export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   const [usesCamera, setUsesCamera] = useState(false);
   const [areOptionsOpen, setAreOptionsOpen] = useState(false);
+  const [showsWholeRoute, setShowsWholeRoute] = useState(false);
   const isReturning = phase === 'returning';
   const isSensing = isReturning || phase === 'recording';
   const panelColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
@@ -130,14 +122,22 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
       >
         {isReturning && <GuidanceCard track={track} />}
         {isSensing && <TrackNotice />}
-        <LiveTrail track={track} toolbar={isReturning ? undefined : recordingToolbar} />
+        <LiveTrail
+          track={track}
+          showsWholeRoute={isReturning && showsWholeRoute}
+          toolbar={isReturning ? undefined : recordingToolbar}
+        />
         <ToastAnchor style={[styles.panel, panelColors]}>
           {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
         </ToastAnchor>
       </ScrollView>
       <ToastAnchor style={[styles.buttons, panelColors]}>
         {isReturning ? (
-          <ReturnButtons track={track} />
+          <ReturnButtons
+            track={track}
+            showsWholeRoute={showsWholeRoute}
+            onWholeRouteChange={setShowsWholeRoute}
+          />
         ) : (
           <RecordingButtons track={track} isRecording={phase === 'recording'} />
         )}

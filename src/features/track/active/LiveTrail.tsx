@@ -5,11 +5,13 @@ import type { Route } from '../../../core/track/guidance/Route';
 import type { TrailPoint } from '../../../core/track/Trail';
 import { useAnimatedAngle } from '../../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
-import type { TrailGridProps } from '../drawing/TrailGrid';
 import type { RouteParts, TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import { isGuidanceConfirmed } from '../model/guidance/describeTurnCard';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
+import { isHike } from '../model/hike';
+import { useIndoorFloorCount } from './liveHeights';
 import { useTrailMarkers } from './useTrailMarkers';
 
 /** Bounds the work per step. Beyond it, the recorded trail shows the way. */
@@ -31,17 +33,22 @@ function sliceRoute(route: Route, startM: number, endM: number): TrailPoint[][] 
 }
 
 /** Splits the remaining route at the next checkpoint. */
-function splitRoute(guidance: TrailGuidance): RouteParts {
-  const { route, progressM, checkpoints, status, searchRadiusM } = guidance;
+function splitRoute(guidance: TrailGuidance, track: ActiveTrack): RouteParts {
+  const { route, progressM, checkpoints, position, status, searchRadiusM } = guidance;
   const lastIndex = Math.min(
     route.getLastIndex(),
     route.findVertexIndex(progressM) + MAXIMUM_VERTEX_COUNT,
   );
   const endM = route.getProgressM(lastIndex);
-  const legEndM = Math.min(progressM + (checkpoints.at(0)?.distanceM ?? Infinity), endM);
+  const shortcut = status === 'approaching' ? [position, route.getPositionAt(progressM)] : null;
+  const legLengthM = shortcut === null ? (checkpoints.at(0)?.distanceM ?? Infinity) : 0;
+  const legEndM = Math.min(progressM + legLengthM, endM);
   return {
     currentLeg: sliceRoute(route, progressM, legEndM),
     laterLegs: sliceRoute(route, legEndM, endM),
+    shortcut,
+    followedTrackEnd: track.trail.getPoint(track.getGuide()?.getState().lastIndex ?? 0),
+    isConfirmed: isGuidanceConfirmed(guidance),
     searchArea:
       status === 'arrived' ? { ...route.vertices.getLastPoint(), accuracyM: searchRadiusM } : null,
   };
@@ -58,33 +65,47 @@ function useAnimatedTrailHeading(track: ActiveTrack): SharedValue<number> | null
 
 interface LiveTrailProps {
   readonly track: ActiveTrack;
+  readonly showsWholeRoute: boolean;
   readonly toolbar?: ReactNode;
 }
 
 /** Renders when a point or the guidance changes, not for each sensor sample. */
-export function useLiveScene(track: ActiveTrack): Pick<TrailGridProps, 'scene' | 'floorChange'> {
+export function useLiveScene(track: ActiveTrack, showsWholeRoute = false): TrailScene {
   const { trail, simplifier } = track;
   const { guidance, markers } = useTrailMarkers(track);
-  const { floorChange, state } = useLiveReading(track.status, (status) => ({
-    floorChange: status.floorChange,
+  const { state } = useLiveReading(track.status, (status) => ({
     state: { origin: status.state.origin, distanceM: status.state.distanceM },
     // A correction moves or improves the last point, so these values cover the whole trail.
     lastPoint: [status.position.eastM, status.position.northM, status.position.accuracyM],
   }));
-  const scene: TrailScene = {
+  return {
     simplifier,
     state,
     markers,
     userPosition: guidance?.position ?? trail.getLastPoint(),
-    route: guidance && splitRoute(guidance),
+    route: guidance && splitRoute(guidance, track),
+    isOutdoorRoute:
+      guidance?.status === 'approaching' ||
+      isHike(track.getMetadata(), guidance?.route.getLengthM() ?? state.distanceM),
+    isOverview: guidance === null || showsWholeRoute,
   };
-  return { scene, floorChange };
 }
 
-export function LiveTrail({ track, toolbar }: LiveTrailProps): ReactElement {
+export function LiveTrail({ track, showsWholeRoute, toolbar }: LiveTrailProps): ReactElement {
   const headingDeg = useAnimatedTrailHeading(track);
-  const { scene, floorChange } = useLiveScene(track);
+  const scene = useLiveScene(track, showsWholeRoute);
+  const floorCount = useIndoorFloorCount(track);
+  // On a hike, a lost signal on level ground is a forest or a gorge rather than a building.
+  const hasFloors = !(scene.isOutdoorRoute && floorCount === 0);
   return (
-    <TrailView scene={scene} headingDeg={headingDeg} floorChange={floorChange} toolbar={toolbar} />
+    <TrailView
+      // A new view also discards a camera that the user has moved.
+      key={String(showsWholeRoute)}
+      scene={scene}
+      headingDeg={headingDeg}
+      floorChange={hasFloors ? floorCount : null}
+      toolbar={toolbar}
+      hasLegend={scene.route === null}
+    />
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
 import { isLocationOff } from '../../../runtime/position/PositionState';
+import { selectParkingTrack } from '../../../store/tracks';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
@@ -29,7 +30,7 @@ function useWarningAnnouncement(notice: BannerProps | null): void {
 
 /** Reports the one condition that limits the recording or the guidance most. */
 export function TrackNotice(): ReactElement | null {
-  const { background, heading, permissions, services } = useRuntime();
+  const { background, heading, permissions, services, store } = useRuntime();
   const track = useTrackRecorder();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -49,6 +50,10 @@ export function TrackNotice(): ReactElement | null {
     heading,
     (value) => value?.source === 'compass' && classifyHeadingAccuracy(value.errorDeg) === 'poor',
   );
+  const finishesOutdoors = useLiveReading(store.tracks, (tracks) => {
+    const car = selectParkingTrack(tracks);
+    return car?.state === 'recording' && car.parking?.finishesOutdoors === true;
+  });
   const { barometer, motionSensors } = services;
   const allowLabel = t('common.actions.allow');
 
@@ -90,6 +95,18 @@ export function TrackNotice(): ReactElement | null {
     }
     if (!motionSensors.hasSensor('magnetometer')) {
       return { ...getTexts('noCompass'), icon: 'compass-off-outline' };
+    }
+    if (finishesOutdoors && !isLocationOff(positionState.status)) {
+      // It outranks the compass, which steel disturbs in most car parks.
+      return {
+        icon: 'car',
+        title: t('track.car.walkOut.title'),
+        message: t('track.car.walkOut.message'),
+        action: {
+          label: t('track.car.walkOut.action'),
+          onPress: () => track.keepParkingRecording(),
+        },
+      };
     }
     if (isCompassPoor) {
       return {

@@ -7,6 +7,7 @@ import { useCheckpoints } from '../CheckpointList';
 import { listGuidanceMarkers, listRecordingMarkers } from '../drawing/listMarkers';
 import type { TrailMarker } from '../drawing/TrailScene';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import { isGuidanceConfirmed } from '../model/guidance/describeTurnCard';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { useTrackRecorder } from '../useTrackRecorder';
 
@@ -17,12 +18,14 @@ function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | 
   return (
     previous.route !== current.route ||
     previous.status !== current.status ||
+    previous.certainty !== current.certainty ||
+    isGuidanceConfirmed(previous) !== isGuidanceConfirmed(current) ||
     previous.checkpoints.length !== current.checkpoints.length ||
     computePlaneDistanceM(previous.position, current.position) > 0
   );
 }
 
-/** The returned `guidance` changes when the user moves, but not with the heading. */
+/** The returned `guidance` changes when the user moves or gets on or off course. */
 export function useTrailMarkers(track: ActiveTrack): {
   guidance: TrailGuidance | null;
   markers: TrailMarker[];
@@ -35,7 +38,7 @@ export function useTrailMarkers(track: ActiveTrack): {
     recorder.guidance,
     (current) => hasProgressed(guidance, current) && setGuidance(current),
   );
-  const source = { trail: track.trail, checkpoints, localization };
+  const source = { trail: track.trail, metadata: track.getMetadata(), checkpoints, localization };
   return {
     guidance,
     markers:

@@ -18,7 +18,7 @@ import {
 import { AppText } from '../../../ui/components/AppText';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { HeadingMarker } from '../../map/canvas/PositionMarker';
-import { MARKER_NAME_COLORS, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
+import { getMarkerColor, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
 import { MOVE_TIMING, rotateScreenVector, type TrailCameraControl } from './TrailCamera';
 import type { RouteParts, TrailMarker, TrailScene } from './TrailScene';
 
@@ -32,11 +32,10 @@ const MINIMUM_UPWARD_COSINE = 0.5;
 
 /** Returns the direction in which the current leg reaches `position`, or null if it is too short. */
 function computeApproachBearingDeg(
-  { currentLeg }: RouteParts,
+  { currentLeg, shortcut }: RouteParts,
   position: PlaneVector,
 ): number | null {
-  const approachStart = currentLeg
-    .at(-1)
+  const approachStart = (shortcut ?? currentLeg.at(-1))
     ?.filter((point) => computePlaneDistanceM(point, position) >= APPROACH_LENGTH_M)
     .at(-1);
   return approachStart
@@ -63,7 +62,7 @@ function MarkerLabel({ marker, route, upBearingDeg }: MarkerLabelProps): ReactEl
     <Animated.View style={[styles.frame, offsetStyle]}>
       <AppText
         variant="labelLarge"
-        color={MARKER_NAME_COLORS[marker.state]}
+        color={getMarkerColor(marker)}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
         style={[styles.label, { backgroundColor: `${colors.background}D0` }]}
@@ -121,11 +120,16 @@ interface GridMarkersProps {
 export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): ReactElement {
   const { upBearingDeg, settledCamera } = control;
   const screenHeadingDeg = useDerivedValue(() => (headingDeg?.get() ?? 0) - upBearingDeg.get());
+  // The next marker is drawn last, above any that it overlaps.
+  const markers = [
+    ...scene.markers.filter(({ state }) => state !== 'next'),
+    ...scene.markers.filter(({ state }) => state === 'next'),
+  ];
   return (
     <>
-      {scene.markers.map((marker) => (
+      {markers.map((marker) => (
         <Anchor key={marker.id} position={marker.position} control={control}>
-          <MarkerBadge symbol={marker.symbol} state={marker.state} />
+          <MarkerBadge {...marker} />
           {hasLabel(marker, scene, settledCamera.dpPerM) && (
             <MarkerLabel marker={marker} route={scene.route} upBearingDeg={upBearingDeg} />
           )}
@@ -135,7 +139,7 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
         <Anchor position={scene.userPosition} control={control}>
           <HeadingMarker
             headingDeg={headingDeg && screenHeadingDeg}
-            // The current leg lies under the cone, in the primary colour.
+            // During guidance, only the current leg may have the accent colour.
             coneColor={scene.route === null ? 'primary' : 'onSurface'}
           />
         </Anchor>

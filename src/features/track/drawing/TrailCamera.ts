@@ -26,7 +26,7 @@ const MAXIMUM_DP_PER_M = 64;
 /** Shows about 50 m across a phone. */
 const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
-const FIT_PADDING = { horizontal: 80, vertical: 76 };
+const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 76 };
 const MINIMUM_FIT_FRACTION = 0.5;
 /** The scale changes in steps, so that the drawing does not shrink a little with each footstep. */
 const SCALE_STEPS_PER_DOUBLING = 4;
@@ -42,14 +42,15 @@ export function scaleCamera(camera: TrailCamera, factor: number): TrailCamera {
 export function fitTrailCamera(
   { southWest, northEast }: PlaneBounds,
   size: ScreenSize,
+  hasToolbar: boolean,
 ): TrailCamera {
+  const verticalPadding = hasToolbar ? FIT_PADDING.belowToolbar : FIT_PADDING.vertical;
   const extent = subtractPlaneVectors(northEast, southWest);
   const dpPerM = Math.min(
     DEFAULT_DP_PER_M,
     Math.max(MINIMUM_FIT_FRACTION * size.width, size.width - 2 * FIT_PADDING.horizontal) /
       extent.eastM,
-    Math.max(MINIMUM_FIT_FRACTION * size.height, size.height - 2 * FIT_PADDING.vertical) /
-      extent.northM,
+    Math.max(MINIMUM_FIT_FRACTION * size.height, size.height - 2 * verticalPadding) / extent.northM,
   );
   const scaleStep = Math.floor(Math.log2(dpPerM) * SCALE_STEPS_PER_DOUBLING);
   return {

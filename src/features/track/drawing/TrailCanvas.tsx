@@ -20,10 +20,12 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Palette } from '../../../ui/theme/colors';
 import {
   CURRENT_LEG_WIDTH_DP,
+  getCurrentLegColor,
   LATER_LEGS_WIDTH_DP,
   LINE_STYLE_NAMES,
   LINE_STYLES,
   MUTED_LINE_STYLE,
+  SHORTCUT_STROKE,
 } from './lineStyles';
 import { computeDrawnBounds, type TrailCameraControl } from './TrailCamera';
 import {
@@ -32,7 +34,7 @@ import {
   createGridPath,
   createLinePath,
 } from './trailPaths';
-import type { RouteParts, TrailScene } from './TrailScene';
+import { listTrailPolylines, type RouteParts, type TrailScene } from './TrailScene';
 
 const TOLERANCE_DP = 0.75;
 const MAXIMUM_BAND_OPACITY = 0.11;
@@ -81,12 +83,13 @@ function selectPoints(
   return polylines.filter(({ style }) => styles.includes(style)).map(({ points }) => points);
 }
 
-interface ErrorBandProps extends Omit<LayerProps, 'polylines'> {
+interface ErrorBandProps extends Pick<LayerProps, 'dpPerM'> {
+  readonly color: string;
   readonly lines: readonly (readonly TrailPoint[])[];
 }
 
 /** The position error, to scale. Its opacity decreases with its radius, so the trail stands out. */
-function ErrorBand({ lines, colors, dpPerM }: ErrorBandProps): ReactElement {
+function ErrorBand({ lines, color, dpPerM }: ErrorBandProps): ReactElement {
   const radiusDp = lines
     .flat()
     .reduce((maximumDp, { accuracyM }) => Math.max(maximumDp, accuracyM * dpPerM), 0);
@@ -95,9 +98,7 @@ function ErrorBand({ lines, colors, dpPerM }: ErrorBandProps): ReactElement {
     MINIMUM_BAND_OPACITY,
     MAXIMUM_BAND_OPACITY,
   );
-  return (
-    <Path path={createErrorBandPath(lines, dpPerM)} color={colors.primary} opacity={opacity} />
-  );
+  return <Path path={createErrorBandPath(lines, dpPerM)} color={color} opacity={opacity} />;
 }
 
 function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
@@ -105,7 +106,7 @@ function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
     <>
       <ErrorBand
         lines={selectPoints(polylines, POSITION_SOURCES)}
-        colors={colors}
+        color={colors.primary}
         dpPerM={dpPerM}
       />
       {LINE_STYLE_NAMES.map((name) => (
@@ -121,33 +122,45 @@ function TrailLayer({ polylines, colors, dpPerM }: LayerProps): ReactElement {
   );
 }
 
+interface RouteLayerProps extends LayerProps, Pick<TrailScene, 'isOverview'> {
+  readonly route: RouteParts;
+}
+
 function RouteLayer({
   polylines,
   colors,
   dpPerM,
   route,
-}: LayerProps & { readonly route: RouteParts }): ReactElement {
+  isOverview,
+}: RouteLayerProps): ReactElement {
   const [currentLeg, laterLegs] = [route.currentLeg, route.laterLegs].map((parts) =>
     parts.map((points) => simplifyPolyline(points, TOLERANCE_DP / dpPerM)),
   );
-  const chevronPath = currentLeg
+  const legWidthDp = isOverview ? LINE_STYLES.gnss.widthDp : CURRENT_LEG_WIDTH_DP;
+  const chevronPath = (isOverview ? [] : currentLeg)
     .map((points) =>
       createChevronPath(points, CHEVRON_SPACING_DP / dpPerM, CHEVRON_WING_DP / dpPerM),
     )
     .join('');
+  const legColor = getCurrentLegColor(route);
   const strokes = [
     { ...MUTED_LINE_STYLE, path: createLinePath(selectPoints(polylines, POSITION_SOURCES)) },
     { ...LINE_STYLES.gap, path: createLinePath(selectPoints(polylines, ['gap'])) },
     { color: 'background', widthDp: 2 * LATER_LEGS_WIDTH_DP, path: createLinePath(laterLegs) },
-    { color: 'onSurface', widthDp: LATER_LEGS_WIDTH_DP, path: createLinePath(laterLegs) },
-    { color: 'primary', widthDp: CURRENT_LEG_WIDTH_DP, path: createLinePath(currentLeg) },
-    { color: 'onPrimary', widthDp: 1.75, path: chevronPath },
+    { color: 'onSurfaceVariant', widthDp: LATER_LEGS_WIDTH_DP, path: createLinePath(laterLegs) },
+    { color: legColor, widthDp: legWidthDp, path: createLinePath(currentLeg) },
+    { color: 'background', widthDp: 1.75, path: chevronPath },
+    {
+      ...SHORTCUT_STROKE,
+      color: legColor,
+      path: createLinePath(route.shortcut ? [route.shortcut] : []),
+    },
   ] as const;
   return (
     <>
       <ErrorBand
         lines={route.searchArea ? [[route.searchArea]] : currentLeg}
-        colors={colors}
+        color={colors[legColor]}
         dpPerM={dpPerM}
       />
       {strokes.map((stroke, index) => (
@@ -179,7 +192,7 @@ export function TrailCanvas({
   const layer = {
     colors,
     dpPerM,
-    polylines: scene.simplifier.getPolylines(TOLERANCE_DP / dpPerM, bounds),
+    polylines: listTrailPolylines(scene, TOLERANCE_DP / dpPerM, bounds),
   };
   const gridStroke = { color: colors.outlineVariant, widthDp: 1, dpPerM };
   const transparentBackground = `${colors.background}00`;
@@ -200,7 +213,7 @@ export function TrailCanvas({
         {scene.route === null ? (
           <TrailLayer {...layer} />
         ) : (
-          <RouteLayer {...layer} route={scene.route} />
+          <RouteLayer {...layer} route={scene.route} isOverview={scene.isOverview} />
         )}
       </Group>
       <Rect x={0} y={0} width={width} height={height}>

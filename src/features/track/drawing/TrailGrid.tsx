@@ -63,6 +63,7 @@ const MINIMUM_REGULAR_HEIGHT = 290;
 const MINIMUM_GUIDANCE_RADIUS_M = 16;
 /** The heading-up view widens up to this radius to include the next marker. */
 const MAXIMUM_MARKER_RADIUS_M = 32;
+const MAXIMUM_OUTDOOR_RADIUS_M = 120;
 
 export interface TrailGridProps {
   readonly scene: TrailScene;
@@ -72,15 +73,15 @@ export interface TrailGridProps {
 }
 
 function computeFollowedBounds(
-  { markers, route, simplifier, userPosition }: TrailScene,
+  { markers, route, simplifier, userPosition, isOutdoorRoute, isOverview }: TrailScene,
   isLow: boolean,
 ): PlaneBounds {
-  if (route === null || userPosition === null) {
+  if (isOverview || route === null || userPosition === null) {
     return simplifier.getBounds();
   }
   const routeDistanceM = computePlaneDistanceM(
     userPosition,
-    route.currentLeg.at(0)?.at(0) ?? userPosition,
+    route.shortcut?.at(-1) ?? route.currentLeg.at(0)?.at(0) ?? userPosition,
   );
   const markerDistanceM = computePlaneDistanceM(
     userPosition,
@@ -90,6 +91,7 @@ function computeFollowedBounds(
     MINIMUM_GUIDANCE_RADIUS_M,
     routeDistanceM,
     isLow ? 0 : Math.min(markerDistanceM, MAXIMUM_MARKER_RADIUS_M),
+    isOutdoorRoute ? Math.min(markerDistanceM, MAXIMUM_OUTDOOR_RADIUS_M) : 0,
   );
   return createSquareBounds(userPosition, radiusM);
 }
@@ -102,9 +104,10 @@ function SizedGrid({
 }: TrailGridProps & { readonly size: ScreenSize }): ReactElement {
   const { t, formatter, units } = useLocalization();
   const isLow = size.height < MINIMUM_REGULAR_HEIGHT;
+  const isRecording = scene.route === null && scene.userPosition !== null;
   const control = useTrailCamera(
-    fitTrailCamera(computeFollowedBounds(scene, isLow), size),
-    scene.route && headingDeg,
+    fitTrailCamera(computeFollowedBounds(scene, isLow), size, isRecording),
+    scene.isOverview ? null : headingDeg,
   );
   const metresPerDp = 1 / control.settledCamera.dpPerM;
   const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);

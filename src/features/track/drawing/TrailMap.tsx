@@ -1,19 +1,28 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { MapPolyline } from '../../../core/map/overlays';
-import type { PlaneVector } from '../../../core/math/planeVector';
+import { computePlaneDistanceM, type PlaneVector } from '../../../core/math/planeVector';
 import { computeMedian } from '../../../core/math/statistics';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import type { TrailPoint } from '../../../core/track/Trail';
 import { convertToLatLon } from '../../../core/track/trailFrame';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { Palette } from '../../../ui/theme/colors';
+import { RADII } from '../../../ui/theme/metrics';
 import { MapCanvas } from '../../map/canvas/MapCanvas';
 import type { MapContent } from '../../map/canvas/MapContent';
-import { LATER_LEGS_WIDTH_DP, LINE_STYLES, MUTED_LINE_STYLE } from './lineStyles';
+import {
+  getCurrentLegColor,
+  LATER_LEGS_WIDTH_DP,
+  LINE_STYLES,
+  MUTED_LINE_STYLE,
+  SHORTCUT_STROKE,
+} from './lineStyles';
 import { MarkerBadge } from './MarkerBadge';
-import type { TrailScene } from './TrailScene';
+import { createSquareBounds } from './TrailCamera';
+import { listTrailPolylines, type TrailScene } from './TrailScene';
 
 /** Shows single buildings. */
 const MAXIMUM_FIT_ZOOM = 18;
@@ -21,16 +30,15 @@ const MAXIMUM_FIT_ZOOM = 18;
 const TOLERANCE_PER_DISTANCE = 1 / 20_000;
 const MINIMUM_TOLERANCE_M = 0.5;
 const CURRENT_LEG_MAP_WIDTH_DP = 8;
+/** Covers the next turn, which is announced from 100 m. */
+const LOOKAHEAD_RADIUS_M = 150;
 
 export type TrailContent = Required<Pick<MapContent, 'polylines' | 'markers'>>;
 
-function createPolylines(
-  { simplifier, state, route }: TrailScene,
-  origin: LatLon,
-  colors: Palette,
-): MapPolyline[] {
+function createPolylines(scene: TrailScene, origin: LatLon, colors: Palette): MapPolyline[] {
+  const { state, route } = scene;
   const toleranceM = Math.max(MINIMUM_TOLERANCE_M, state.distanceM * TOLERANCE_PER_DISTANCE);
-  const convertPoints = (points: readonly TrailPoint[]): LatLon[] =>
+  const convertPoints = (points: readonly PlaneVector[]): LatLon[] =>
     points.map((point) => convertToLatLon(origin, point));
   const convertLegs = (parts: TrailPoint[][], color: string, widthDp: number): MapPolyline[] =>
     parts
@@ -42,7 +50,7 @@ function createPolylines(
         widthDp,
       }));
 
-  const trailLines = simplifier.getPolylines(toleranceM).map(({ style, points }): MapPolyline => {
+  const trailLines = listTrailPolylines(scene, toleranceM).map(({ style, points }): MapPolyline => {
     const { color, widthDp, mapPattern } =
       route === null || style === 'gap' ? LINE_STYLES[style] : MUTED_LINE_STYLE;
     const hasErrorBand = route === null && style !== 'gap';
@@ -54,19 +62,38 @@ function createPolylines(
       errorM: hasErrorBand ? computeMedian(points.map(({ accuracyM }) => accuracyM)) : undefined,
     };
   });
+  if (route === null) {
+    return trailLines;
+  }
+  const legColor = colors[getCurrentLegColor(route)];
   return [
     ...trailLines,
-    ...convertLegs(route?.laterLegs ?? [], colors.onSurface, LATER_LEGS_WIDTH_DP),
-    ...convertLegs(route?.currentLeg ?? [], colors.primary, CURRENT_LEG_MAP_WIDTH_DP),
+    ...convertLegs(route.laterLegs, colors.onSurface, LATER_LEGS_WIDTH_DP),
+    ...convertLegs(route.currentLeg, legColor, CURRENT_LEG_MAP_WIDTH_DP),
+    {
+      points: convertPoints(route.shortcut ?? []),
+      pattern: 'dashed',
+      color: legColor,
+      widthDp: SHORTCUT_STROKE.widthDp,
+    },
   ];
 }
 
-function listFitPoints({ markers, route, simplifier, userPosition }: TrailScene): PlaneVector[] {
+/** During guidance, the view has the user and the next marker, or only the way just ahead. */
+function listFitPoints(scene: TrailScene): PlaneVector[] {
+  const { markers, route, simplifier, userPosition, isOverview } = scene;
   const nextMarker = markers.find(({ state }) => state === 'next');
-  if (route !== null && userPosition !== null && nextMarker !== undefined) {
+  if (isOverview || userPosition === null || nextMarker === undefined) {
+    const { southWest, northEast } = simplifier.getBounds();
+    return [southWest, northEast];
+  }
+  if (
+    route?.shortcut ||
+    computePlaneDistanceM(userPosition, nextMarker.position) < LOOKAHEAD_RADIUS_M
+  ) {
     return [userPosition, nextMarker.position];
   }
-  const { southWest, northEast } = simplifier.getBounds();
+  const { southWest, northEast } = createSquareBounds(userPosition, LOOKAHEAD_RADIUS_M);
   return [southWest, northEast];
 }
 
@@ -83,11 +110,12 @@ export function createTrailContent(
 ): TrailContent {
   return {
     polylines: createPolylines(scene, origin, colors),
-    markers: scene.markers.map(({ id, name, position, symbol, state }) => ({
-      id,
-      label: name,
-      position: convertToLatLon(origin, position),
-      content: <MarkerBadge symbol={symbol} state={state} />,
+    markers: scene.markers.map((marker) => ({
+      id: marker.id,
+      label: marker.name,
+      showsLabel: marker.state !== 'passed',
+      position: convertToLatLon(origin, marker.position),
+      content: <MarkerBadge {...marker} />,
     })),
   };
 }
@@ -101,6 +129,16 @@ export function TrailMap({ scene, origin }: TrailMapProps): ReactElement {
       userPosition={scene.userPosition && convertToLatLon(origin, scene.userPosition)}
       fitPoints={listFitPoints(scene).map((point) => convertToLatLon(origin, point))}
       maximumFitZoom={MAXIMUM_FIT_ZOOM}
+      hasPanel={scene.route !== null}
+      style={scene.route !== null && styles.belowTurnCard}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  belowTurnCard: {
+    marginTop: 8,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+});

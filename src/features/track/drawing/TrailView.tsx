@@ -1,12 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { LatLon } from '../../../core/geodesy/LatLon';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { hasOfflinePaths } from '../model/hike';
 import { TrailGrid, type TrailGridProps } from './TrailGrid';
 import { TrailLegend } from './TrailLegend';
 import { TrailMap } from './TrailMap';
+import type { TrailScene } from './TrailScene';
 
 const MINIMUM_GRID_HEIGHT = 152;
 /** Includes the toolbar. */
@@ -15,13 +18,27 @@ const MINIMUM_MAP_HEIGHT = 240;
 interface TrailViewProps extends TrailGridProps {
   /** Controls that form a column in the grid's top corner, or a row above the map. */
   readonly toolbar?: ReactNode;
+  /** Explains the line styles. */
+  readonly hasLegend: boolean;
 }
 
-/** The trail on the backdrop that the user chose. */
-export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactElement {
+/** Unless the user has chosen, an outdoor route is drawn on its downloaded map, which needs no request. */
+function useMapOrigin({ state: { origin }, isOutdoorRoute }: TrailScene): LatLon | null {
+  const { store } = useRuntime();
+  const backdrop = useObservable(store.trailBackdrop);
+  const offlineMaps = useObservable(store.offlineMaps);
+  const hasOfflineMap = useMemo(
+    () => origin !== null && hasOfflinePaths(offlineMaps, origin),
+    [offlineMaps, origin],
+  );
+  const showsMap = backdrop === 'auto' ? isOutdoorRoute && hasOfflineMap : backdrop === 'map';
+  return showsMap ? origin : null;
+}
+
+/** The trail on the grid or on the map. */
+export function TrailView({ toolbar, hasLegend, ...gridProps }: TrailViewProps): ReactElement {
   const { scene } = gridProps;
-  const backdrop = useObservable(useRuntime().store.trailBackdrop);
-  const mapOrigin = backdrop === 'map' ? scene.state.origin : null;
+  const mapOrigin = useMapOrigin(scene);
   return (
     <>
       <View style={mapOrigin === null ? styles.grid : styles.map}>
@@ -33,7 +50,7 @@ export function TrailView({ toolbar, ...gridProps }: TrailViewProps): ReactEleme
         )}
         {mapOrigin !== null && <TrailMap scene={scene} origin={mapOrigin} />}
       </View>
-      {scene.route === null && <TrailLegend simplifier={scene.simplifier} />}
+      {hasLegend && <TrailLegend simplifier={scene.simplifier} />}
     </>
   );
 }

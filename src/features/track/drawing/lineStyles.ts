@@ -2,6 +2,7 @@ import type { MapPolyline } from '../../../core/map/overlays';
 import type { TrailPolyline } from '../../../core/track/drawing/TrailSimplifier';
 import { POSITION_SOURCES } from '../../../core/track/Trail';
 import type { ColorToken } from '../../../ui/theme/colors';
+import type { RouteParts } from './TrailScene';
 
 interface LineStyle {
   readonly color: ColorToken;
@@ -29,3 +30,8 @@ export const MUTED_LINE_STYLE: LineStyle = {
 };
 export const LATER_LEGS_WIDTH_DP = 3;
 export const CURRENT_LEG_WIDTH_DP = 13;
+export const SHORTCUT_STROKE = { widthDp: 6, dashDp: [8, 13] } as const;
+
+export function getCurrentLegColor({ isConfirmed }: RouteParts): ColorToken {
+  return isConfirmed ? 'primary' : 'onSurface';
+}

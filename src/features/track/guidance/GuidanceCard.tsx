@@ -1,88 +1,64 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
-import type { Localization } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
 import { Card } from '../../../ui/components/Card';
-import { Icon } from '../../../ui/components/Icon';
+import { Icon, type IconName } from '../../../ui/components/Icon';
 import { Spinner } from '../../../ui/components/progressIndicators';
 import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { type Tone, TONE_COLORS } from '../../../ui/theme/colors';
+import { TONE_COLORS } from '../../../ui/theme/colors';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import {
   describeLaterFloorChange,
-  describeManeuver,
-  describeStatus,
   describeTrailGuidance,
-  formatTrailDistance,
-  getLegName,
 } from '../model/guidance/describeTrailGuidance';
-import type { TrailGuidance } from '../model/guidance/TrailGuidance';
+import {
+  describeTurnCard,
+  type TurnCardContent,
+  type TurnCardNote,
+} from '../model/guidance/describeTurnCard';
 import { useTrackRecorder } from '../useTrackRecorder';
 import { ManeuverDisc } from './ManeuverDisc';
 
-/** At the default text size. */
-const WORD_SPACING = 5;
+/** Largest first, with the number of characters that fit in one line beside the disc. */
+const HEADLINE_SIZES = [
+  { variant: 'headlineLarge', maximumLength: 14 },
+  { variant: 'headlineMedium', maximumLength: 16 },
+] as const;
+/** The window for which `HEADLINE_SIZES` hold, and the part of it that a headline can use. */
+const REFERENCE_WIDTHS = { window: 390, headline: 230 };
 
-interface CardContent {
-  readonly statusText: string | null;
-  readonly tone: Tone;
-  readonly distance: Quantity;
-  readonly legName: string;
-  readonly instruction: string;
-  readonly laterFloorChange: string | null;
-  readonly spokenText: string;
-}
+const NOTE_ICONS: Readonly<Record<TurnCardNote['subject'], IconName>> = {
+  left: 'arrow-left-top',
+  right: 'arrow-right-top',
+  around: 'arrow-u-down-left',
+  floors: 'stairs',
+  car: 'car',
+};
 
-function selectCardContent(guidance: TrailGuidance, localization: Localization): CardContent {
-  return {
-    statusText: describeStatus(guidance, localization),
-    tone: guidance.status === 'off_trail' ? 'warning' : 'primary',
-    distance: formatTrailDistance(guidance.legDistanceM, guidance, localization),
-    legName: getLegName(guidance, localization),
-    instruction: describeManeuver(guidance, localization),
-    laterFloorChange: describeLaterFloorChange(guidance, localization),
-    spokenText: describeTrailGuidance(guidance, localization),
-  };
-}
-
-function LegHeadline({ statusText, distance, legName }: CardContent): ReactElement {
-  const { t } = useLocalization();
-  const { fontScale } = useWindowDimensions();
-  const legVariant = useIsNarrowLayout() ? 'titleMedium' : 'titleLarge';
-  if (statusText !== null) {
-    return <AppText variant="headlineMedium">{statusText}</AppText>;
-  }
-  return (
-    <View style={[styles.distance, { columnGap: WORD_SPACING * fontScale }]}>
-      <AppText variant="displayMedium" script="latin">
-        {distance.value}
-      </AppText>
-      <AppText variant={legVariant} weight={400}>
-        {distance.unit}
-      </AppText>
-      <AppText variant={legVariant} weight={400} numberOfLines={2} style={styles.shrinking}>
-        {t('track.guidance.legTarget', { name: legName })}
-      </AppText>
-    </View>
+function Headline({ text }: { readonly text: string }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const widthRatio = 1 + (width - REFERENCE_WIDTHS.window) / REFERENCE_WIDTHS.headline;
+  const size = HEADLINE_SIZES.find(
+    ({ maximumLength }) => text.length * fontScale <= maximumLength * widthRatio,
   );
+  return <AppText variant={size?.variant ?? 'titleLarge'}>{text}</AppText>;
 }
 
-function Instructions({ tone, instruction, laterFloorChange }: CardContent): ReactElement {
+function Details({ detail, note, tone }: TurnCardContent): ReactElement {
   return (
     <View>
-      <AppText variant="titleMedium" color={TONE_COLORS[tone].content}>
-        {instruction}
+      <AppText color={tone === 'warning' ? 'warning' : 'onSurface'} numberOfLines={2}>
+        {detail}
       </AppText>
-      {laterFloorChange !== null && (
-        <View style={styles.floorChange}>
-          <Icon name="stairs" size={18} color="onSurfaceVariant" />
-          <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.shrinking}>
-            {laterFloorChange}
+      {note !== null && (
+        <View style={styles.note}>
+          <Icon name={NOTE_ICONS[note.subject]} size={16} color="onSurfaceVariant" />
+          <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.texts}>
+            {note.text}
           </AppText>
         </View>
       )}
@@ -90,17 +66,26 @@ function Instructions({ tone, instruction, laterFloorChange }: CardContent): Rea
   );
 }
 
-/** At a large text size, the instructions use the card's full width below the disc. */
+/** The turn card. At a large text size, the details use its full width below the disc. */
 export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactElement {
   const localization = useLocalization();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const content = useLiveReading(
     useTrackRecorder().guidance,
-    (guidance) => guidance && selectCardContent(guidance, localization),
+    (guidance) =>
+      guidance && {
+        ...describeTurnCard(guidance, localization),
+        spokenSentences: [
+          describeTrailGuidance(guidance, localization),
+          describeLaterFloorChange(guidance, localization),
+        ],
+      },
   );
+  const cardStyle = [styles.card, isNarrow && styles.narrowCard];
   if (content === null) {
     return (
-      <Card style={styles.card}>
+      <Card fill="surfaceVariant" style={cardStyle}>
         <View style={styles.row}>
           <Spinner />
           <AppText variant="titleMedium" style={styles.texts}>
@@ -110,42 +95,42 @@ export function GuidanceCard({ track }: { readonly track: ActiveTrack }): ReactE
       </Card>
     );
   }
-  const { tone, laterFloorChange, spokenText } = content;
+  const { tone, headline, spokenSentences } = content;
   return (
     <Card
       accessible
       role="group"
-      aria-label={laterFloorChange === null ? spokenText : `${spokenText}. ${laterFloorChange}`}
+      aria-label={spokenSentences.filter(Boolean).join('. ')}
       testID="trail-guidance"
       fill={TONE_COLORS[tone].container}
-      style={styles.card}
+      style={cardStyle}
     >
       <View style={styles.row}>
-        <ManeuverDisc track={track} />
+        <ManeuverDisc track={track} isFilled={tone === 'primary'} />
         <View style={styles.texts}>
-          <LegHeadline {...content} />
-          {!isLargeText && <Instructions {...content} />}
+          <Headline text={headline} />
+          {!isLargeText && <Details {...content} />}
         </View>
       </View>
-      {isLargeText && <Instructions {...content} />}
+      {isLargeText && <Details {...content} />}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 120,
+    minHeight: 128,
     marginHorizontal: SCREEN_MARGIN,
-    marginTop: 8,
-    paddingHorizontal: 16,
+    marginTop: 4,
+    paddingStart: 16,
+    paddingEnd: 12,
     paddingVertical: 12,
     borderRadius: RADII.sheet,
     justifyContent: 'center',
     gap: 4,
   },
+  narrowCard: { minHeight: 104 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 16 },
   texts: { flex: 1 },
-  distance: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
-  floorChange: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: 2 },
-  shrinking: { flexShrink: 1 },
+  note: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 4 },
 });

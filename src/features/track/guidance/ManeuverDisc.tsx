@@ -13,7 +13,7 @@ import type { ActiveTrack } from '../model/ActiveTrack';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { useTrackRecorder } from '../useTrackRecorder';
 
-const DISC_SIZE = 88;
+const DISC_SIZE = 84;
 const COMPACT_DISC_SIZE = 64;
 const ARROW_FRACTION = 0.72;
 
@@ -61,19 +61,18 @@ function TurnArrow({
   );
 }
 
-export function ManeuverDisc({ track }: { readonly track: ActiveTrack }): ReactElement {
+interface ManeuverDiscProps {
+  readonly track: ActiveTrack;
+  readonly isFilled: boolean;
+}
+
+export function ManeuverDisc({ track, isFilled }: ManeuverDiscProps): ReactElement {
   const theme = useAppTheme();
-  const isNarrow = useIsNarrowLayout();
-  const { symbol, isOnCourse, isExact } = useLiveReading(
+  const size = useIsNarrowLayout() ? COMPACT_DISC_SIZE : DISC_SIZE;
+  const symbol = useLiveReading(
     useTrackRecorder().guidance,
-    (guidance) => ({
-      symbol: guidance && selectSymbol(guidance),
-      isOnCourse: guidance?.turnCertainty === 'exact' && guidance.isOnCourse,
-      isExact: guidance?.certainty === 'exact' && guidance.maneuver.kind !== 'walk',
-    }),
+    (guidance) => guidance && selectSymbol(guidance),
   );
-  const size = isNarrow ? COMPACT_DISC_SIZE : DISC_SIZE;
-  const isFilled = symbol === null ? isOnCourse : isExact;
   const color = isFilled ? getFilledDiscContentColor(theme) : 'onSurface';
   return (
     <GuidanceDisc size={size} isFilled={isFilled}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getRouteKind } from '../../../core/track/guidance/GuideState';
 import type { Action } from '../../../ui/components/Action';
 import { Button, ButtonRow, DenseButtonContext } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -10,7 +11,9 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useOpenOnWatch } from '../../watch/OpenOnWatchButton';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import { TRAIL_DESTINATION_ID } from '../model/guidance/trailDestination';
+import { isHike } from '../model/hike';
 import { useTrackRecorder } from '../useTrackRecorder';
+import { useShortcutToast } from './useShortcutToast';
 
 interface CompactButtonRowProps {
   readonly labelledAction: Action;
@@ -36,26 +39,53 @@ function CompactButtonRow({
   );
 }
 
-export function ReturnButtons({ track }: { readonly track: ActiveTrack }): ReactElement {
+interface ReturnButtonsProps {
+  readonly track: ActiveTrack;
+  readonly showsWholeRoute: boolean;
+  readonly onWholeRouteChange: (showsWholeRoute: boolean) => void;
+}
+
+export function ReturnButtons({
+  track,
+  showsWholeRoute,
+  onWholeRouteChange,
+}: ReturnButtonsProps): ReactElement {
   const recorder = useTrackRecorder();
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
   const isNarrow = useIsNarrowLayout();
   const watchAction = useOpenOnWatch(TRAIL_DESTINATION_ID);
-  const { hasArrived, hasCheckpoint } = useLiveReading(recorder.guidance, (guidance) => ({
-    hasArrived: guidance?.status === 'arrived',
-    hasCheckpoint: Boolean(guidance?.nextCheckpoint),
-  }));
+  const metadata = track.getMetadata();
+  const { hasArrived, hasCheckpoint, isApproaching, isHiking } = useLiveReading(
+    recorder.guidance,
+    (guidance) => ({
+      hasArrived: guidance?.status === 'arrived',
+      hasCheckpoint: Boolean(guidance?.nextCheckpoint),
+      isApproaching: guidance?.status === 'approaching',
+      isHiking: guidance !== null && isHike(metadata, guidance.route.getLengthM()),
+    }),
+  );
+  useShortcutToast();
 
   function selectRouteAction(): Required<Action> | null {
-    if (hasCheckpoint) {
+    if (isApproaching) {
+      return {
+        icon: 'check',
+        label: t(isNarrow ? 'track.uncertain.action' : 'track.car.atEntrance'),
+        onPress: () => recorder.confirmPosition(),
+      };
+    }
+    // A full route keeps its loops, so skipping a checkpoint would not shorten it.
+    const isFullRoute =
+      metadata.guideState !== null && getRouteKind(metadata.guideState) === 'full';
+    if (hasCheckpoint && !(isHiking && isFullRoute)) {
       return {
         icon: 'skip-next',
         label: t(isLargeText ? 'track.actions.skipShort' : 'track.actions.skip'),
         onPress: () => recorder.skipCheckpoint(),
       };
     }
-    if (track.getMetadata().copiedPart !== null) {
+    if (metadata.copiedPart !== null) {
       return null;
     }
     return {
@@ -70,7 +100,13 @@ export function ReturnButtons({ track }: { readonly track: ActiveTrack }): React
     label: t(hasArrived ? 'common.actions.done' : 'track.actions.stop'),
     onPress: () => recorder.stopTrack(),
   };
-  const otherActions = [selectRouteAction(), hasArrived ? null : watchAction].filter(
+  const viewAction: Required<Action> = {
+    icon: showsWholeRoute ? 'navigation-variant-outline' : 'map-marker-path',
+    label: t(showsWholeRoute ? 'track.hike.followMe' : 'track.hike.wholeRoute'),
+    onPress: () => onWholeRouteChange(!showsWholeRoute),
+  };
+  const underwayActions = hasArrived ? [] : [isHiking ? viewAction : null, watchAction];
+  const otherActions = [selectRouteAction(), ...underwayActions].filter(
     (action) => action !== null,
   );
   const hasRoomForLabels = otherActions.length <= (isNarrow ? 0 : 1);

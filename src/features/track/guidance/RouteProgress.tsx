@@ -7,17 +7,14 @@ import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { useTrailMarkers } from '../active/useTrailMarkers';
-import { MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
+import { getMarkerColor, MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge';
 import type { TrailMarker } from '../drawing/TrailScene';
+import { HikeProgress } from '../hike/HikeProgress';
 import type { ActiveTrack } from '../model/ActiveTrack';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
+import { isHike } from '../model/hike';
 
 const MAXIMUM_MARKER_COUNT = 4;
-const LEG_LINE_STYLES = {
-  passed: { color: 'outline', height: 2 },
-  next: { color: 'primary', height: 4 },
-  upcoming: { color: 'onSurface', height: 2 },
-} as const;
 
 /** Returns the last passed marker, the next ones and the destination. */
 function selectVisibleMarkers(markers: readonly TrailMarker[]): TrailMarker[] {
@@ -40,12 +37,13 @@ function UserArrow(): ReactElement {
 
 /** The line to a marker in `state`. `flex` is its share of the row's free width. */
 function LegLine({
-  state,
   flex = 1,
-}: Pick<TrailMarker, 'state'> & { readonly flex?: number }): ReactElement {
+  ...marker
+}: Pick<TrailMarker, 'state' | 'isUnconfirmed'> & { readonly flex?: number }): ReactElement {
   const { colors } = useAppTheme();
-  const { color, height } = LEG_LINE_STYLES[state];
-  return <View style={{ flex, height, backgroundColor: colors[color] }} />;
+  const isCurrent = marker.state === 'next';
+  const backgroundColor = colors[isCurrent ? getMarkerColor(marker) : 'outline'];
+  return <View style={{ flex, height: isCurrent ? 4 : 2, backgroundColor }} />;
 }
 
 interface MarkerColumnProps {
@@ -56,7 +54,7 @@ interface MarkerColumnProps {
 
 function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const { name, state, symbol, distanceM } = marker;
+  const { name, state, distanceM } = marker;
   const distance = distanceM === null ? null : formatter.formatDistance(distanceM);
   const passedText = t('track.guidance.passed');
   return (
@@ -69,16 +67,14 @@ function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElem
       <View style={styles.track}>
         <View style={styles.segment}>
           {state === 'next' && !isFirst && <UserArrow />}
-          {state !== 'passed' && <LegLine state={state} />}
+          {state !== 'passed' && <LegLine {...marker} />}
         </View>
-        <MarkerBadge symbol={symbol} state={state} />
-        <View style={styles.segment}>
-          {!isLast && <LegLine state={state === 'passed' ? 'passed' : 'upcoming'} />}
-        </View>
+        <MarkerBadge {...marker} />
+        <View style={styles.segment}>{!isLast && <LegLine state="upcoming" />}</View>
       </View>
       <AppText
         variant="labelMedium"
-        color={state === 'next' ? 'primary' : 'onSurfaceVariant'}
+        color={state === 'next' ? getMarkerColor(marker) : 'onSurfaceVariant'}
         numberOfLines={1}
         style={styles.name}
       >
@@ -98,7 +94,7 @@ interface DestinationLineProps {
 }
 
 function DestinationLine({ marker, passedFraction }: DestinationLineProps): ReactElement {
-  const { name, state, symbol, distanceM } = marker;
+  const { name, distanceM, isUnconfirmed } = marker;
   const distance = useLocalization().formatter.formatDistance(distanceM ?? 0);
   return (
     <View
@@ -110,9 +106,9 @@ function DestinationLine({ marker, passedFraction }: DestinationLineProps): Reac
       <View style={styles.segment}>
         <LegLine state="passed" flex={passedFraction} />
         <UserArrow />
-        <LegLine state="next" flex={1 - passedFraction} />
+        <LegLine state="next" isUnconfirmed={isUnconfirmed} flex={1 - passedFraction} />
       </View>
-      <MarkerBadge symbol={symbol} state={state} />
+      <MarkerBadge {...marker} />
       <AppText color="onSurfaceVariant" style={styles.destinationName}>
         {name}
       </AppText>
@@ -127,12 +123,18 @@ function computePassedFraction({ status, progressM, route }: TrailGuidance): num
     : progressM / route.getLengthM();
 }
 
-/** The markers along the route, or only the destination after arrival and in a narrow layout. */
+/**
+ * The figures of a hike, or else the markers along the route. After arrival and in a narrow layout,
+ * the destination is the only marker.
+ */
 export function RouteProgress({ track }: { readonly track: ActiveTrack }): ReactElement | null {
   const { guidance, markers } = useTrailMarkers(track);
   const isNarrow = useIsNarrowLayout();
   if (guidance === null) {
     return null;
+  }
+  if (guidance.status !== 'arrived' && isHike(track.getMetadata(), guidance.route.getLengthM())) {
+    return <HikeProgress track={track} guidance={guidance} />;
   }
   const visibleMarkers = selectVisibleMarkers(markers);
   if (isNarrow || visibleMarkers.length === 1 || guidance.status === 'arrived') {

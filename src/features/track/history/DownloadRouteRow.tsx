@@ -1,55 +1,86 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
+import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
+import { samplePolyline } from '../../../core/geodesy/samplePolyline';
 import { createRouteArea } from '../../../core/map/tiles/downloadArea';
 import { convertToLatLon } from '../../../core/track/trailFrame';
-import type { TrackMetadata } from '../../../store/tracks';
+import type { OfflineMap } from '../../../store/offlineMaps';
 import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
-import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { loadTrack } from '../model/loadTrack';
+import { hasOfflinePaths } from '../model/hike';
+import type { LoadedTrack } from '../model/loadTrack';
 
 /** Small beside the margin of the downloaded corridor. */
 const TOLERANCE_M = 20;
+/** Bounds the time of the coverage test. Up to 100 km, the samples are closer than a tile is wide. */
+const COVERAGE_SAMPLE_COUNT = 100;
 
-/** Renders nothing for a track without coordinates, and in a build without a tile server. */
-export function DownloadRouteRow({
-  metadata,
-}: {
-  readonly metadata: TrackMetadata;
-}): ReactElement | null {
-  const runtime = useRuntime();
-  const navigation = useAppNavigation();
-  const { t } = useLocalization();
-  const showFailure = useFailureToast();
+function listRoutePositions({ metadata, simplifier }: LoadedTrack): LatLon[] | null {
   const { origin } = metadata.estimatorState;
-
-  async function openDownload(trailOrigin: LatLon): Promise<void> {
-    const { simplifier } = await loadTrack(runtime, metadata.id);
-    const route = simplifier
-      .getPolylines(TOLERANCE_M)
-      .flatMap(({ points }) => points.map((point) => convertToLatLon(trailOrigin, point)));
-    const area = createRouteArea(route.length > 0 ? route : [trailOrigin]);
-    navigation.navigate('DownloadMap', {
-      preset: { name: metadata.name, area, replacedMapId: null },
-    });
-  }
-
-  if (origin === null || runtime.services.mapRenderer.onlineSource === null) {
+  if (origin === null) {
     return null;
   }
+  const positions = simplifier
+    .getPolylines(TOLERANCE_M)
+    .flatMap(({ points }) => points.map((point) => convertToLatLon(origin, point)));
+  return positions.length > 0 ? positions : [origin];
+}
+
+function isRouteDownloaded(maps: readonly OfflineMap[], route: readonly LatLon[]): boolean {
+  const lengthM = route
+    .slice(1)
+    .reduce((sumM, position, index) => sumM + computeSphericalDistanceM(route[index], position), 0);
+  const mapsWithTerrain = maps.filter(({ hasTerrain }) => hasTerrain);
+  const spacingM = Math.max(TOLERANCE_M, lengthM / COVERAGE_SAMPLE_COUNT);
+  return samplePolyline(route, spacingM).every((sample) =>
+    hasOfflinePaths(mapsWithTerrain, sample),
+  );
+}
+
+interface DownloadRouteRowProps {
+  readonly name: string;
+  readonly track: LoadedTrack;
+}
+
+/** Renders nothing for a track without coordinates, and in a build without a tile server. */
+export function DownloadRouteRow({ name, track }: DownloadRouteRowProps): ReactElement | null {
+  const { services, store } = useRuntime();
+  const navigation = useAppNavigation();
+  const { t } = useLocalization();
+  const offlineMaps = useObservable(store.offlineMaps);
+  const route = useMemo(() => listRoutePositions(track), [track]);
+  const isDownloaded = useMemo(
+    () => route !== null && isRouteDownloaded(offlineMaps, route),
+    [offlineMaps, route],
+  );
+  if (route === null || services.mapRenderer.onlineSource === null) {
+    return null;
+  }
+  const openDownload = (): void =>
+    navigation.navigate('DownloadMap', {
+      preset: { name, area: createRouteArea(route), replacedMapId: null },
+    });
   return (
     <ListGroup>
-      <ListRow
-        leading={<Icon name="download" color="primary" />}
-        title={t('map.download.forRoute')}
-        hasChevron
-        onPress={() => void openDownload(origin).catch(showFailure)}
-      />
+      {isDownloaded ? (
+        <ListRow
+          leading={<Icon name="check-circle" color="primary" />}
+          title={t('track.hike.mapSaved')}
+        />
+      ) : (
+        <ListRow
+          leading={<Icon name="download" color="primary" />}
+          title={t('map.download.forRoute')}
+          hasChevron
+          onPress={openDownload}
+        />
+      )}
     </ListGroup>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../../core/errors/getErrorMessage';
 import type { TaskContext } from '../../../runtime/Task';
+import type { TrackMetadata } from '../../../store/tracks';
 import { Banner } from '../../../ui/components/Banner';
 import { useHasLoadingDelayElapsed } from '../../../ui/hooks/useHasLoadingDelayElapsed';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -13,51 +14,74 @@ import { useCheckpoints } from '../CheckpointList';
 import { listFinishedMarkers } from '../drawing/listMarkers';
 import type { TrailScene } from '../drawing/TrailScene';
 import { TrailView } from '../drawing/TrailView';
+import { isHike } from '../model/hike';
 import { type LoadedTrack, loadTrack } from '../model/loadTrack';
 
-function LoadedTrail({
-  track: { metadata, trail, simplifier },
-}: {
-  readonly track: LoadedTrack;
-}): ReactElement {
-  const localization = useLocalization();
-  const checkpoints = useCheckpoints(metadata.id);
-  const scene: TrailScene = {
-    simplifier,
-    state: metadata.estimatorState,
-    markers: listFinishedMarkers({ trail, checkpoints, localization }),
-    userPosition: null,
-    route: null,
-  };
-  return <TrailView scene={scene} headingDeg={null} floorChange={null} />;
+interface SavedTrackState {
+  /** Null while it loads, and after a failure. */
+  readonly track: LoadedTrack | null;
+  readonly failureCause: string | null;
+  readonly retryLoading: () => void;
 }
 
-/** Loads and draws the points of a finished track. */
-export function SavedTrail({ trackId }: { readonly trackId: string }): ReactElement {
+export function useSavedTrack(trackId: string): SavedTrackState {
   const runtime = useRuntime();
-  const { t } = useLocalization();
-  const isSlow = useHasLoadingDelayElapsed();
-  const [cause, setCause] = useState<string | null>(null);
-  const hasFailed = cause !== null;
+  const [failureCause, setFailureCause] = useState<string | null>(null);
   const task = useCallback(
     ({ signal }: TaskContext) => loadTrack(runtime, trackId, signal),
     [runtime, trackId],
   );
-  const { result } = useTask(hasFailed ? null : task, (error) => setCause(getErrorMessage(error)));
+  const { result } = useTask(failureCause === null ? task : null, (error) =>
+    setFailureCause(getErrorMessage(error)),
+  );
+  return { track: result, failureCause, retryLoading: () => setFailureCause(null) };
+}
 
-  if (result !== null) {
-    return <LoadedTrail track={result} />;
+interface SavedTrailProps extends SavedTrackState {
+  /** Unlike `track.metadata`, it follows changes such as a new name. */
+  readonly metadata: TrackMetadata;
+}
+
+/** Draws the points of a finished track. */
+export function SavedTrail({
+  metadata,
+  track,
+  failureCause,
+  retryLoading,
+}: SavedTrailProps): ReactElement {
+  const localization = useLocalization();
+  const checkpoints = useCheckpoints(metadata.id);
+  const isSlow = useHasLoadingDelayElapsed();
+  const { t } = localization;
+  if (track !== null) {
+    const scene: TrailScene = {
+      simplifier: track.simplifier,
+      state: metadata.estimatorState,
+      markers: listFinishedMarkers({ trail: track.trail, metadata, checkpoints, localization }),
+      userPosition: null,
+      route: null,
+      isOutdoorRoute: isHike(metadata, metadata.distanceM),
+      isOverview: true,
+    };
+    return (
+      <TrailView
+        scene={scene}
+        headingDeg={null}
+        floorChange={null}
+        hasLegend={!metadata.isImported}
+      />
+    );
   }
   return (
     <View style={styles.placeholder}>
-      {!hasFailed && isSlow && <Banner icon="pending" title={t('track.opening')} />}
-      {hasFailed && (
+      {failureCause === null && isSlow && <Banner icon="pending" title={t('track.opening')} />}
+      {failureCause !== null && (
         <Banner
           icon="alert-circle-outline"
           tone="error"
           title={t('track.history.unreadable')}
-          details={cause}
-          action={{ label: t('common.actions.retry'), onPress: () => setCause(null) }}
+          details={failureCause}
+          action={{ label: t('common.actions.retry'), onPress: retryLoading }}
         />
       )}
     </View>

@@ -175,6 +175,14 @@ export class ActiveTrack {
     }
   }
 
+  /** In a copy of a parking track, the car has the name of the original. */
+  renameCar(name: string): void {
+    const { copiedPart } = this.metadata;
+    const changes = copiedPart === null ? { name } : { copiedPart: { ...copiedPart, name } };
+    this.metadata = { ...this.metadata, ...changes };
+    this.saveTrack();
+  }
+
   /** Stores the entrance of a parked car, unless it is known. The trail is short until then. */
   storeEntrance(): void {
     if (this.metadata.parking?.entrance === null) {

@@ -127,7 +127,7 @@ test('excludes a pause from the steps and the duration', async () => {
   walkSteps(simulator, 20);
   runtime.track.resumeTrack();
   simulator.advanceTime(1000);
-  runtime.track.stopTrack();
+  runtime.track.pauseTrack();
   expect(runtime.store.tracks.getValue()).toMatchObject([{ steps: 0, durationMs: 5000 }]);
 });
 

@@ -37,6 +37,11 @@ export class TrackRecorder {
 
   constructor(private readonly runtime: Runtime) {
     runtime.store.status.subscribe(({ state }) => state === 'ready' && this.restoreTrack());
+    this.guidance.subscribe((guidance) => {
+      if (guidance?.status === 'arrived' && guidance.destinationName !== null) {
+        this.markCarReached();
+      }
+    });
   }
 
   /** The first call starts the machine. */
@@ -87,7 +92,7 @@ export class TrackRecorder {
   /** Guides to the car of `selectParkingTrack`, in whatever state it is. Another walk is saved first. */
   returnToCar(): void {
     const car = selectParkingTrack(this.runtime.store.tracks.getValue());
-    if (this.getActiveTrack()?.getMetadata().parking) {
+    if (this.getActiveParkingTrack() !== null) {
       this.startReturn();
       // An interrupted return accepts only this.
       this.resumeTrack();
@@ -95,6 +100,29 @@ export class TrackRecorder {
       this.stopTrack();
       this.followTrack(car.id, 'to_start');
     }
+  }
+
+  renameCar(name: string): void {
+    const { tracks } = this.runtime.store;
+    const car = selectParkingTrack(tracks.getValue());
+    if (car !== undefined) {
+      tracks.updateEntity(car.id, { name });
+      this.getActiveParkingTrack()?.renameCar(name);
+    }
+  }
+
+  /** Deletes the car with its track, and ends any recording from it or guidance to it. */
+  deleteCar(): void {
+    const { store } = this.runtime;
+    const car = selectParkingTrack(store.tracks.getValue());
+    const activeTrack = this.getActiveParkingTrack()?.getMetadata();
+    if (activeTrack !== undefined) {
+      this.getActor().send({ type: 'DISCARD' });
+    }
+    store.runTransaction(() => {
+      [car, activeTrack].forEach((track) => track && deleteTrack(store, track.id));
+      forgetParkedCars(store);
+    });
   }
 
   /** Guides along a copy of a finished track. */
@@ -118,6 +146,7 @@ export class TrackRecorder {
 
   cancelReturn(): void {
     this.getActor().send({ type: 'CANCEL_RETURN' });
+    this.getActiveTrack()?.updateParking({ isReached: false });
   }
 
   skipCheckpoint(): void {
@@ -142,8 +171,8 @@ export class TrackRecorder {
   /** Saves the track to History. A parked car that the user has reached is forgotten. */
   stopTrack(): void {
     const hasReachedCar =
-      this.getActiveTrack()?.getMetadata().parking &&
-      this.guidance.getValue()?.maneuver.kind === 'arrive';
+      selectParkingTrack(this.runtime.store.tracks.getValue())?.parking?.isReached ||
+      (this.getActiveParkingTrack() && this.guidance.getValue()?.maneuver.kind === 'arrive');
     this.getActor().send({ type: 'STOP' });
     if (hasReachedCar) {
       forgetParkedCars(this.runtime.store);
@@ -155,6 +184,21 @@ export class TrackRecorder {
     const { store } = this.runtime;
     this.getActor().send({ type: 'DISCARD' });
     store.runTransaction(() => store.tracks.getValue().forEach(({ id }) => deleteTrack(store, id)));
+  }
+
+  /** The active track if it leads from the car or to it. */
+  private getActiveParkingTrack(): ActiveTrack | null {
+    const track = this.getActiveTrack();
+    return track?.getMetadata().parking ? track : null;
+  }
+
+  private markCarReached(): void {
+    const { tracks } = this.runtime.store;
+    const car = selectParkingTrack(tracks.getValue());
+    if (car?.parking && !car.parking.isReached) {
+      tracks.updateEntity(car.id, { parking: { ...car.parking, isReached: true } });
+      this.getActiveTrack()?.updateParking({ isReached: true });
+    }
   }
 
   private finishParking(): void {

@@ -63,9 +63,10 @@ test('saves the points of a period with a full disk once space is free', async (
 test('reads no point when it starts with 100 saved tracks', async () => {
   const { simulator, runtime } = await startTrack();
   walkSteps(simulator, 10);
-  for (let trackCount = 0; trackCount < 100; trackCount++) {
-    runtime.track.startTrack();
-    runtime.track.stopTrack();
+  runtime.track.stopTrack();
+  const [metadata] = runtime.store.tracks.getValue();
+  for (let index = 1; index < 100; index++) {
+    runtime.store.tracks.putEntity({ ...metadata, id: `copy-${index}` });
   }
   await runtime.store.flushChanges();
   const services = createFakeServices(simulator);

@@ -2,15 +2,19 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import type { GeoFile, GeoTrack } from '../../../core/geo-files/GeoFile';
+import type { GeoFile, GeoTrack, Waypoint } from '../../../core/geo-files/GeoFile';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
 import { createThumbnail } from '../../../core/track/drawing/createThumbnail';
 import { importGeoSegments } from '../../../core/track/geoSegments';
+import { matchWaypoints, type WaypointMatch } from '../../../core/track/matchWaypoints';
 import { encodeTrailChunks, type TrailChunk } from '../../../core/track/trailCodec';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import {
+  type Checkpoint,
   createTrackMetadata,
+  MAXIMUM_CHECKPOINT_COUNT,
+  MAXIMUM_CHECKPOINT_LABEL_LENGTH,
   MAXIMUM_TRACK_NAME_LENGTH,
   type StoredTrack,
   summarizeTrail,
@@ -19,6 +23,8 @@ import {
 
 /** Per import. A file with more lines is a map layer, and each line would slow the app's start. */
 export const MAXIMUM_IMPORTED_TRACK_COUNT = 1000;
+/** Of waypoints times tracks. A file with more is a map layer, whose points belong to no one line. */
+const MAXIMUM_WAYPOINT_PAIR_COUNT = 100_000;
 const ID_BYTE_COUNT = 12;
 
 export interface TrackImportPlan {
@@ -39,9 +45,27 @@ export interface TrackImportContext {
   readonly importUnixTimeMs: number;
 }
 
+function fitName(name: string, maximumLength: number): string {
+  return truncateText(name.split(/\s+/, maximumLength).join(' '), maximumLength);
+}
+
+function createCheckpoints(
+  trackId: string,
+  matches: readonly WaypointMatch<Waypoint>[],
+): Checkpoint[] {
+  return matches.slice(0, MAXIMUM_CHECKPOINT_COUNT).map(({ waypoint, trailIndex }, index) => ({
+    id: `${trackId}-${index}`,
+    sessionId: trackId,
+    index,
+    pointRef: trailIndex,
+    label: fitName(waypoint.name, MAXIMUM_CHECKPOINT_LABEL_LENGTH),
+  }));
+}
+
 /** The track's ID is a hash of the points, so equal tracks have equal IDs. */
 function* convertTrack(
   { name, segments }: GeoTrack,
+  waypoints: readonly Waypoint[],
   { defaultName, importUnixTimeMs }: TrackImportContext,
 ): SlicedWork<StoredTrack | null> {
   const imported = yield* importGeoSegments(segments);
@@ -61,10 +85,7 @@ function* convertTrack(
   const endTimeMs = trail.getLastPoint().unixTimeMs;
   const metadata = createTrackMetadata({
     id: bytesToHex(hash.digest().subarray(0, ID_BYTE_COUNT)),
-    name: truncateText(
-      name.split(/\s+/, MAXIMUM_TRACK_NAME_LENGTH).join(' ') || defaultName || originText,
-      MAXIMUM_TRACK_NAME_LENGTH,
-    ),
+    name: fitName(name || defaultName || originText, MAXIMUM_TRACK_NAME_LENGTH),
     state: 'finished',
     isImported: true,
     startedAt: new Date(startTimeMs ?? importUnixTimeMs).toISOString(),
@@ -73,7 +94,8 @@ function* convertTrack(
     thumbnail: createThumbnail(trail),
     ...summarizeTrail(trail, state),
   });
-  return { metadata, checkpoints: [], chunks };
+  const matches = yield* matchWaypoints(trail, segments[0][0], waypoints);
+  return { metadata, checkpoints: createCheckpoints(metadata.id, matches), chunks };
 }
 
 function isExportOf(imported: TrackMetadata, recorded: TrackMetadata): boolean {
@@ -83,9 +105,12 @@ function isExportOf(imported: TrackMetadata, recorded: TrackMetadata): boolean {
   );
 }
 
-/** Converts the tracks and routes of a file and compares them with `savedTracks`. */
+/**
+ * Converts the tracks and routes of a file and compares them with `savedTracks`. The named waypoints
+ * along each become its checkpoints.
+ */
 export function* planTrackImport(
-  { tracks, routes }: Pick<GeoFile, 'tracks' | 'routes'>,
+  { tracks, routes, waypoints }: Pick<GeoFile, 'tracks' | 'routes' | 'waypoints'>,
   context: TrackImportContext,
 ): SlicedWork<TrackImportPlan> {
   const { savedTracks } = context;
@@ -95,6 +120,8 @@ export function* planTrackImport(
       .filter(({ points }) => points.length > 0)
       .map(({ points, ...labels }) => ({ ...labels, segments: [points] })),
   ];
+  const isMapLayer = waypoints.length * geoTracks.length > MAXIMUM_WAYPOINT_PAIR_COUNT;
+  const namedWaypoints = isMapLayer ? [] : waypoints.filter(({ name }) => name !== '');
   const knownIds = new Set(savedTracks.map(({ id }) => id));
   const recordedTracks = savedTracks.filter(({ isImported }) => !isImported);
   const newTracks: StoredTrack[] = [];
@@ -104,7 +131,7 @@ export function* planTrackImport(
     if (newTracks.length === MAXIMUM_IMPORTED_TRACK_COUNT) {
       break;
     }
-    const track = yield* convertTrack(geoTrack, context);
+    const track = yield* convertTrack(geoTrack, namedWaypoints, context);
     if (
       track === null ||
       knownIds.has(track.metadata.id) ||

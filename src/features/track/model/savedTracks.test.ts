@@ -1,3 +1,4 @@
+import { createHikeFile, HIKE_POINTS } from '../../../../test/support/data/hikeRoute';
 import { expectWithin } from '../../../../test/support/data/trailFixtures';
 import { readExportedFile } from '../../../../test/support/readExportedFile';
 import {
@@ -71,6 +72,35 @@ test('adds nothing to History when the user did not move during guidance', async
   await followFirstTrack(phone, 'to_start');
   phone.runtime.track.stopTrack();
   expect(phone.runtime.store.tracks.getValue()).toMatchObject([{ id: phone.trackId }]);
+});
+
+test('does not save a walk of 0 m', async () => {
+  const { runtime } = await startTrack();
+  runtime.track.stopTrack();
+  expect(runtime.store.tracks.getValue()).toEqual([]);
+});
+
+test('makes checkpoints of the waypoints beside a route, in the order of travel', async () => {
+  const phone = await startRuntime();
+  const waypoints = `<wpt lat="48.8541" lon="2.3055"><name>Bridge</name></wpt>
+    <wpt lat="48.86" lon="2.3055"><name>Elsewhere</name></wpt>
+    <wpt lat="48.853" lon="2.3056"><name>Gate</name></wpt>`;
+  await importFile(phone, createGpxFile(waypoints + formatRoute()));
+  expect(phone.runtime.store.checkpoints.getValue()).toMatchObject([
+    { index: 0, pointRef: 0, label: 'Gate' },
+    { index: 1, pointRef: 1, label: 'Bridge' },
+  ]);
+});
+
+test.each([
+  ['to_end', 'Seegrube'],
+  ['to_start', 'Arzler Alm'],
+])('halfway along a route %s, the next waypoint is %s', async (direction, expectedLabel) => {
+  const { lat, lon } = HIKE_POINTS[141];
+  const phone = await startRuntime({ position: { lat, lon } });
+  await importFile(phone, createHikeFile());
+  await followFirstTrack(phone, direction);
+  expect(phone.runtime.track.guidance.getValue().nextCheckpoint.label).toBe(expectedLabel);
 });
 
 test('saves only the walked part of a followed route', async () => {

@@ -11,6 +11,9 @@ import {
   type TrackMetadata,
 } from '../../../store/tracks';
 
+/** A shorter distance is displayed as 0 m. */
+const MINIMUM_SAVED_DISTANCE_M = 0.5;
+
 function removeCopiedPart(metadata: TrackMetadata, trail: Trail, part: CopiedPart): StoredTrack {
   // The two points after the copied part are the ends of the gap before the user's own trail.
   const startIndex = part.pointCount + 1;
@@ -31,7 +34,7 @@ function removeCopiedPart(metadata: TrackMetadata, trail: Trail, part: CopiedPar
   };
 }
 
-/** Returns null for a copy of a saved track to which the user added no distance. */
+/** Returns null if the user travelled no distance. */
 export function createFinishedTrack(
   track: StoredTrack,
   trail: Trail,
@@ -47,7 +50,7 @@ export function createFinishedTrack(
     // The saved track keeps the car.
     ...(copiedPart && track.metadata.parking && { parking: null }),
   };
-  if (copiedPart !== null && distanceM <= copiedPart.distanceM) {
+  if (distanceM - (copiedPart?.distanceM ?? 0) < MINIMUM_SAVED_DISTANCE_M) {
     return null;
   }
   return copiedPart === null || copiedPart.isRetained
@@ -56,8 +59,8 @@ export function createFinishedTrack(
 }
 
 /**
- * Moves a track whose points are stored to History. Returns false for a copy of a saved track to
- * which the user added no distance, which is deleted instead.
+ * Moves a track whose points are stored to History. Returns false for one on which the user
+ * travelled no distance, which is deleted instead.
  */
 export function storeFinishedTrack(
   store: AppStore,

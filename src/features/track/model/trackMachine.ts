@@ -103,9 +103,14 @@ function finishTrack(context: TrackContext, actions: Toast['actions']): void {
   track.storeEntrance();
   track.saveTrack();
   const metadata = track.getMetadata();
+  const { t } = localization.getValue();
+  const isRecording = metadata.copiedPart === null;
   if (storeFinishedTrack(store, metadata, track.trail)) {
-    const { t } = localization.getValue();
-    feedback.confirmSave({ message: t('track.saved', { name: metadata.name }), actions });
+    const isCarParked = metadata.parking && metadata.state !== 'returning';
+    const message = t(isCarParked ? 'track.car.saved' : 'track.saved', { name: metadata.name });
+    feedback.confirmSave({ message, actions });
+  } else if (isRecording) {
+    feedback.showToast({ tone: 'warning', message: t('track.notSaved') });
   }
 }
 

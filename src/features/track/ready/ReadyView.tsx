@@ -9,9 +9,11 @@ import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
+import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroupItem } from '../../../ui/components/ListGroup';
+import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
-import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
+import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
@@ -21,6 +23,8 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { PositionMarker } from '../../map/canvas/PositionMarker';
+import { CarCard } from '../car/CarCard';
+import { useParkedCar } from '../car/carHooks';
 import { createSquareBounds } from '../drawing/TrailCamera';
 import { createGridPath } from '../drawing/trailPaths';
 import { HistoryRow } from '../history/HistoryRow';
@@ -60,13 +64,12 @@ function PositionPicture(): ReactElement {
   );
 }
 
-function StartCard(): ReactElement {
+function StartCard({ hasPicture }: { readonly hasPicture: boolean }): ReactElement {
   const track = useTrackRecorder();
   const { t } = useLocalization();
-  const isLargeText = useIsLargeText();
   return (
     <Card style={styles.card}>
-      {!isLargeText && <PositionPicture />}
+      {hasPicture && <PositionPicture />}
       <View style={styles.content}>
         <AppText role="heading" variant="titleLarge" align="center">
           {t('track.ready.title')}
@@ -85,6 +88,24 @@ function StartCard(): ReactElement {
   );
 }
 
+function ImportCard(): ReactElement {
+  const { t } = useLocalization();
+  const navigation = useAppNavigation();
+  return (
+    <Card>
+      <ListRow
+        leading={<IconTile icon="map-marker-path" tone="primary" />}
+        title={t('track.ready.follow')}
+        subtitle={t('track.ready.followDetail')}
+        aria-label={t('track.ready.follow')}
+        accessibilityHint={t('track.ready.followDetail')}
+        hasChevron
+        onPress={() => navigation.navigate('ImportTargets')}
+      />
+    </Card>
+  );
+}
+
 function ExpectedSourceChip(): ReactElement {
   const { status, position } = usePositionState();
   const hasUsableFix =
@@ -98,7 +119,8 @@ function ExpectedSourceChip(): ReactElement {
 
 export function ReadyView(): ReactElement {
   const { t, formatter } = useLocalization();
-  const navigation = useAppNavigation();
+  const isCompact = useIsCompactLayout();
+  const car = useParkedCar();
   const tracks = useObservable(useRuntime().store.tracks);
   const history = useMemo(() => selectHistory(tracks), [tracks]);
   const count = history.length;
@@ -114,7 +136,9 @@ export function ReadyView(): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <View style={styles.header}>
-            <StartCard />
+            {car && <CarCard car={car} />}
+            <StartCard hasPicture={!isCompact && car === undefined} />
+            <ImportCard />
             <SectionHeader
               title={t('track.history.title')}
               detail={
@@ -130,22 +154,7 @@ export function ReadyView(): ReactElement {
             icon="history"
             title={t('track.history.emptyTitle')}
             message={t('track.history.emptyMessage')}
-            action={{
-              label: t('track.history.import'),
-              onPress: () => navigation.navigate('ImportTargets'),
-            }}
           />
-        }
-        ListFooterComponent={
-          count === 0 ? undefined : (
-            <Button
-              variant="text"
-              icon="tray-arrow-down"
-              label={t('targets.import.title')}
-              onPress={() => navigation.navigate('ImportTargets')}
-              style={styles.footer}
-            />
-          )
         }
         renderItem={({ item, index }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === count - 1}>
@@ -170,5 +179,4 @@ const styles = StyleSheet.create({
   button: { marginTop: 16 },
   list: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   header: { gap: 12 },
-  footer: { marginTop: 8 },
 });

@@ -2,6 +2,7 @@ import type { Localization } from '../../../../i18n/Localization';
 import { GuidanceAnnouncer, type SpokenGuidance } from '../../../../runtime/GuidanceAnnouncer';
 import type { Runtime } from '../../../../runtime/Runtime';
 import { describeTrailGuidance, getCheckpointName } from './describeTrailGuidance';
+import { isImmediate } from './selectManeuver';
 import type { Maneuver, TrailGuidance } from './TrailGuidance';
 
 /** Equal for two maneuvers that differ only in their distance or angle. */
@@ -14,10 +15,6 @@ function createManeuverKey(maneuver: Maneuver): string {
     default:
       return maneuver.kind;
   }
-}
-
-function isImmediate(maneuver: Maneuver): boolean {
-  return maneuver.kind === 'find_floor' || ('distanceM' in maneuver && maneuver.distanceM === 0);
 }
 
 function createSpokenGuidance(guidance: TrailGuidance, localization: Localization): SpokenGuidance {

@@ -15,7 +15,7 @@ export function getCheckpointName({ label, index }: Checkpoint, { t }: Localizat
   return label === '' ? t('track.checkpoint.defaultName', { number: index + 1 }) : label;
 }
 
-export function getDestinationName(
+function getDestinationName(
   { destinationName, direction }: TrailGuidance,
   { t }: Localization,
 ): string {
@@ -42,16 +42,12 @@ export function formatTrailDistance(
   return formatLegDistance({ distanceM, distanceCertainty }, localization);
 }
 
-/** Replaces the distance where there is none to state. Null while the user is on the way. */
-export function describeStatus(guidance: TrailGuidance, { t }: Localization): string | null {
-  const { status, isPositionUncertain } = guidance;
-  if (isPositionUncertain) {
-    return t('guidance.noPosition');
-  }
-  return status === 'arrived' || status === 'nearby' ? t(`guidance.${status}.title`) : null;
+/** For the maneuver `arrive`. */
+export function describeArrival({ status }: TrailGuidance, { t }: Localization): string {
+  return t(status === 'arrived' ? 'guidance.arrived.title' : 'guidance.nearby.title');
 }
 
-function describeCourse({ turnCertainty }: TrailGuidance, { t }: Localization): string {
+export function describeCourse({ turnCertainty }: TrailGuidance, { t }: Localization): string {
   return t(turnCertainty === 'exact' ? 'guidance.turn.ahead' : 'guidance.roughlyOnCourse');
 }
 
@@ -70,7 +66,8 @@ function describeResumePoint(
   if (direction === 'to_end' || !remainingFloorCount) {
     return action;
   }
-  const floor = t(`track.floors.${remainingFloorCount < 0 ? 'above' : 'below'}`, {
+  const reference = guidance.destinationName === null ? 'floors' : 'car';
+  const floor = t(`track.${reference}.${remainingFloorCount < 0 ? 'above' : 'below'}`, {
     count: Math.abs(remainingFloorCount),
   });
   return t('track.maneuver.onFloor', { action, floor });
@@ -156,7 +153,7 @@ export function describeTrailGuidance(guidance: TrailGuidance, localization: Loc
   const { maneuver, turnDeg, isOnCourse } = guidance;
   const instruction = describeManeuver(guidance, localization, 'spokenText');
   if (maneuver.kind === 'arrive') {
-    return `${describeStatus(guidance, localization)}. ${instruction}`;
+    return `${describeArrival(guidance, localization)}. ${instruction}`;
   }
   if (maneuver.kind === 'locate' || maneuver.kind === 'find_floor') {
     return `${instruction}. ${t(`track.${maneuver.kind === 'locate' ? 'uncertain' : 'unknownFloor'}.spoken`)}`;

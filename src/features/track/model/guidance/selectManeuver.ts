@@ -22,6 +22,10 @@ export function classifyTurn(angleDeg: number): TurnSide {
   return angleDeg > 0 ? 'right' : 'left';
 }
 
+export function isImmediate(maneuver: Maneuver): boolean {
+  return maneuver.kind === 'find_floor' || ('distanceM' in maneuver && maneuver.distanceM === 0);
+}
+
 /** A floor change of unknown height is no maneuver until the user is there. */
 function createFloorManeuver({ floorCount, distanceM }: UpcomingFloorChange): Maneuver {
   if (floorCount === null) {

@@ -11,6 +11,7 @@ import type { Runtime } from '../../../../runtime/Runtime';
 import { runSlice } from '../../../../runtime/Task';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import type { ActiveTrack } from '../ActiveTrack';
+import { getCarName } from '../parkedCar';
 import { GuidanceFeedback } from './GuidanceFeedback';
 import { type Facing, readFacing } from './readFacing';
 import { selectManeuver } from './selectManeuver';
@@ -20,7 +21,7 @@ const UPDATE_INTERVAL_MS = 200;
 /** Wider than for a distant target, because the aim point is only a few steps ahead. */
 const TRAIL_TOLERANCE: CourseTolerance = { enterDeg: 20, exitDeg: 35 };
 /** A checkpoint within 10 m of the entrance, or of where the recording stopped, names that place. */
-const SAME_PLACE_DISTANCE_M = 10;
+export const SAME_PLACE_DISTANCE_M = 10;
 
 function computeTurn(
   { bearingDeg, certainty }: RouteGuidance,
@@ -66,7 +67,6 @@ export function startGuidance(
     guide: TrailGuide,
     guidance: RouteGuidance & Pick<TrailGuidance, 'route' | 'progressM'>,
   ): TrailGuidance {
-    const { copiedPart, name, parking } = track.getMetadata();
     const { magneticNorthDeg } = track.status.getValue().state;
     const turn = computeTurn(guidance, readFacing(runtime, track), output.getValue());
     const upcoming = guidance.checkpoints.at(0);
@@ -78,7 +78,7 @@ export function startGuidance(
       ...turn,
       ...selectLeg(guidance),
       direction: guide.getState().direction,
-      destinationName: parking ? (copiedPart?.name ?? name) : null,
+      destinationName: getCarName(track.getMetadata()),
       magneticBearingDeg: normalizeDegrees(guidance.bearingDeg - magneticNorthDeg),
       maneuver: selectManeuver(guidance, {
         ...turn,
