@@ -12,14 +12,15 @@ import { FailureScreen } from './FailureScreen';
 
 /** Renders `children` once the store has loaded, and reports its read and write failures. */
 export function StoreGate({ children }: PropsWithChildren): ReactElement | null {
-  const { store } = useRuntime();
+  const { dataDeletion, store } = useRuntime();
   const { t } = useLocalization();
   const status = useObservable(store.status);
+  const isResumingDeletion = useObservable(dataDeletion.isResuming);
   switch (status.state) {
     case 'loading':
       return null;
     case 'ready':
-      return <WriteErrorFrame>{children}</WriteErrorFrame>;
+      return isResumingDeletion ? null : <WriteErrorFrame>{children}</WriteErrorFrame>;
     case 'unreadable':
       return (
         <FailureScreen

@@ -4,6 +4,7 @@ import { registerLinkDestinations } from '../features/link/model/linkDestination
 import type { LinkSession } from '../features/link/model/LinkSession';
 import { createMapModel, type MapModel } from '../features/map/model/MapModel';
 import { registerQiblaDestination } from '../features/qibla/model/qiblaDestination';
+import { QUARANTINE_DIRECTORY } from '../features/settings/model/quarantineDatabase';
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
 import { registerTargetDestinations } from '../features/targets/model/targetDestinations';
 import { registerTrailDestination } from '../features/track/model/guidance/trailDestination';
@@ -33,6 +34,7 @@ export function createRuntime(services: Services): AppRuntime {
   retryFailedWrites(runtime.store, services.ticker);
   void runtime.store.openDatabase();
   services.fileStorage.deletePath(TEMPORARY_DIRECTORY).catch(console.error);
+  runtime.dataDeletion.registerDirectory(QUARANTINE_DIRECTORY);
   const link = createLinkSession(runtime);
   const track = new TrackRecorder(runtime);
   registerTrailDestination(runtime, track.guidance);

@@ -10,6 +10,7 @@ import type { Services } from '../services/Services';
 import type { AppLifecycle } from '../services/system/lifecycle';
 import { type AppStore, createAppStore } from '../store/AppStore';
 import { BackgroundHolds } from './BackgroundHolds';
+import { DataDeletion } from './DataDeletion';
 import {
   createDestinationRegistry,
   type DestinationRegistry,
@@ -52,6 +53,7 @@ export interface Runtime extends SensorFusion {
   readonly services: Services;
   readonly store: AppStore;
   readonly localization: Observable<Localization>;
+  readonly dataDeletion: DataDeletion;
   readonly destinations: DestinationRegistry;
   readonly feedback: Feedback;
   /** The file that the user is offered to save or share; see `exportFile`. */
@@ -71,6 +73,7 @@ export function createSharedRuntime(services: Services): Runtime {
   const store = createAppStore(services);
   const permissions = new PermissionTracker(services);
   const localization = observeLocalization(store.settings, services);
+  const feedback = new Feedback(services, store, localization);
   const isForeground = observeForeground(services.appLifecycle);
   const motionSamples = createMotionSampleStream(services.motionSensors);
   const magneticFieldTracker = new MagneticFieldTracker(store, services);
@@ -95,8 +98,9 @@ export function createSharedRuntime(services: Services): Runtime {
     services,
     store,
     localization,
+    dataDeletion: new DataDeletion({ services, store, feedback, localization }),
     destinations: createDestinationRegistry(localization),
-    feedback: new Feedback(services, store, localization),
+    feedback,
     pendingExport: createObservable<ExportedFile | null>(null),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),

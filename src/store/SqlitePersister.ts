@@ -23,10 +23,11 @@ export interface SqlitePersister extends Pick<StoreOperations, 'queueStatements'
    */
   deferWrites(action: () => Promise<void>): Promise<void>;
   /**
-   * Leaves only `retainedValues` in the store and drops the unwritten changes. The next write
-   * replaces the database file, because SQLite keeps deleted rows in free pages.
+   * Leaves only `retainedValues` in the store and drops the unwritten changes. It replaces the
+   * database file, because SQLite keeps deleted rows in free pages. Rejects if the old file remains,
+   * which the next write then deletes first. A failure to write the new file only sets `writeError`.
    */
-  eraseContent(retainedValues: StoreChanges['values']): void;
+  eraseContent(retainedValues: StoreChanges['values']): Promise<void>;
 }
 
 /** Saves one SQL row per store row. An SQL transaction holds only whole store transactions. */
@@ -35,6 +36,7 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
   const writeError = createObservable<string | null>(null);
   let unwrittenStatements: SqlStatement[] = [];
   let isErasurePending = false;
+  let isMigrationPending = false;
   const deferrals = new Set<Promise<void>>();
 
   function queueStatements(statements: readonly SqlStatement[]): void {
@@ -48,8 +50,12 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
     }
     if (isErasurePending) {
       await database.deleteFile();
-      await migrateDatabase(database);
       isErasurePending = false;
+      isMigrationPending = true;
+    }
+    if (isMigrationPending) {
+      await migrateDatabase(database);
+      isMigrationPending = false;
       writeError.setValue(null);
     }
     const statements = unwrittenStatements;
@@ -106,7 +112,7 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
       return deferral;
     },
     queueStatements,
-    eraseContent(retainedValues) {
+    async eraseContent(retainedValues) {
       isErasurePending = true;
       unwrittenStatements = Object.entries(retainedValues).map(([key, value]) =>
         createValueStatement(key, value),
@@ -117,6 +123,10 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
           .delValues()
           .setValues(retainedValues as Values),
       );
+      await persister.save();
+      if (isErasurePending) {
+        throw new Error(`The database file was not deleted: ${writeError.getValue()}`);
+      }
     },
   };
 }

@@ -21,6 +21,7 @@ type DeviceOnlyName =
   | 'hasCompletedOnboarding'
   | 'hasRequestedTrackPermissions'
   | 'hiddenSkyLayers'
+  | 'isDeletionPending'
   | 'lastBackupTimeMs'
   | 'lastKnownPosition'
   | 'levelOffsets'

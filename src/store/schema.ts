@@ -66,6 +66,8 @@ export interface StoreSchema {
   readonly nextSatelliteRequestTimeMs: MutableObservable<number>;
   /** The direction for which the app restarted; null once that direction is in effect. */
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
+  /** True from the start of "Delete all data" until it replaces the database. */
+  readonly isDeletionPending: MutableObservable<boolean>;
   /** A `geo:` link that waits for onboarding to end, which can include a restart. */
   readonly pendingGeoLink: MutableObservable<string | null>;
 }
@@ -106,6 +108,7 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     skyPlace: createNullableValue(store, 'skyPlace'),
     nextSatelliteRequestTimeMs: createStoredValue(store, 'nextSatelliteRequestTimeMs', 0),
     pendingLayoutDirection: createNullableValue(store, 'pendingLayoutDirection'),
+    isDeletionPending: createStoredValue(store, 'isDeletionPending', false),
     pendingGeoLink: createNullableValue(store, 'pendingGeoLink'),
   };
 }

@@ -33,7 +33,7 @@ const FEATURE_DEPENDENCIES = {
   'map-screen': ['compass', 'map', 'targets', 'track'],
   incoming: ['compass', 'map', 'track'],
   tools: ['link'],
-  settings: ['backup', 'gnss', 'link', 'map', 'sky', 'track', 'watch'],
+  settings: ['backup', 'track', 'watch'],
 };
 
 const DEVICE_LIBRARIES = {

@@ -8,26 +8,11 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useNavigationLock } from '../../ui/navigation/useNavigationLock';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
 import { formatEntityCounts } from '../backup/formatEntityCounts';
-import { useGnssReceiver } from '../gnss/useGnssReceiver';
-import { useLinkSession } from '../link/useLinkSession';
-import { useMapModel } from '../map/useMapModel';
-import { useSatelliteCatalog } from '../sky/useSatelliteCatalog';
-import { useTrackRecorder } from '../track/useTrackRecorder';
-import { useWatchSync } from '../watch/useWatchSync';
-import { deleteAllData } from './model/deleteAllData';
 
 export function DeleteAllRow(): ReactElement {
-  const runtime = useRuntime();
-  const models = {
-    gnss: useGnssReceiver(),
-    link: useLinkSession(),
-    map: useMapModel(),
-    satelliteCatalog: useSatelliteCatalog(),
-    track: useTrackRecorder(),
-    watch: useWatchSync(),
-  };
+  const { dataDeletion, feedback, store } = useRuntime();
   const localization = useLocalization();
-  const { t } = localization;
+  const { t, formatter } = localization;
   const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
   const [failureCause, setFailureCause] = useState<string | null>(null);
@@ -36,8 +21,11 @@ export function DeleteAllRow(): ReactElement {
   async function deleteData(): Promise<void> {
     setIsDeleting(true);
     try {
-      await deleteAllData({ ...runtime, ...models });
-      runtime.feedback.showToast({ message: t('settings.deleteAll.done') });
+      await dataDeletion.deleteAllData();
+      const isWritable = store.writeError.getValue() === null;
+      feedback.showToast({
+        message: t(isWritable ? 'settings.deleteAll.done' : 'settings.deleteAll.doneButFull'),
+      });
     } catch (error) {
       setFailureCause(getErrorMessage(error));
     }
@@ -58,7 +46,7 @@ export function DeleteAllRow(): ReactElement {
           isDestructive
           icon="trash-can-outline"
           title={t('settings.deleteAll.question')}
-          message={t('settings.deleteAll.message', formatEntityCounts(runtime.store, localization))}
+          message={t('settings.deleteAll.message', formatEntityCounts(store, localization))}
           confirmLabel={t('settings.deleteAll.confirm')}
           onConfirm={deleteData}
           onDismiss={() => setIsConfirming(false)}
@@ -69,7 +57,7 @@ export function DeleteAllRow(): ReactElement {
           isDestructive
           icon="alert-circle-outline"
           title={t('settings.deleteAll.failed')}
-          message={failureCause}
+          message={t('settings.deleteAll.failedMessage', { cause: formatter.isolateText(failureCause) })}
           confirmLabel={t('common.actions.retry')}
           onConfirm={deleteData}
           onDismiss={() => setFailureCause(null)}

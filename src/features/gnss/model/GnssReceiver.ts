@@ -42,6 +42,7 @@ export class GnssReceiver {
 
   constructor(private readonly runtime: Runtime) {
     this.cache = new EphemerisCache(runtime.services.fileStorage);
+    runtime.dataDeletion.registerHandler(() => this.deleteData());
     this.sessionState.subscribe((state) => {
       this.mutableState.setValue(state);
       if (this.retainedState.getValue() !== null) {
@@ -123,8 +124,7 @@ export class GnssReceiver {
     this.stopReceiver();
     this.runtime.store.bluetoothReceiver.setValue(null);
     this.runtime.store.externalReceiver.setValue(null);
-    await this.deleteCorrectionSource();
-    await this.cache.deleteCache();
+    await Promise.all([this.deleteCorrectionSource(), this.cache.deleteCache()]);
   }
 
   private startReceiver(): void {

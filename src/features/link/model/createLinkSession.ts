@@ -36,6 +36,7 @@ export function createLinkSession(runtime: Runtime): LinkSession {
     releaseHold?.();
     releaseHold = group && keepRunningInBackground(runtime);
   });
+  runtime.dataDeletion.registerHandler(() => session.deleteData());
   resumeWhenStoreIsReady(runtime, session);
   return session;
 }

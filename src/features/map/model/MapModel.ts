@@ -5,6 +5,7 @@ import type {
   Place,
 } from '../../../runtime/destinations/Destination';
 import type { Runtime } from '../../../runtime/Runtime';
+import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { MapDownloader } from './download/MapDownloader';
 import { PlaceCatalog } from './PlaceCatalog';
 import { TerrainModel } from './TerrainModel';
@@ -36,8 +37,14 @@ export function createMapModel(runtime: Runtime): MapModel {
           },
         ],
   );
+  const downloader = new MapDownloader(runtime);
+  const { dataDeletion, services } = runtime;
+  dataDeletion.registerHandler(() => unsavedDestination.setValue(null));
+  dataDeletion.registerHandler(() => downloader.cancelDownload());
+  dataDeletion.registerHandler(() => services.mapRenderer.clearTileCache());
+  dataDeletion.registerDirectory(OFFLINE_MAP_DIRECTORY);
   return {
-    downloader: new MapDownloader(runtime),
+    downloader,
     terrain: new TerrainModel(runtime),
     places: new PlaceCatalog(runtime),
     unsavedDestination,

@@ -79,7 +79,9 @@ export class SatelliteCatalog {
   /** A download that could not be written. A retry stores it without another request. */
   private unsavedText: string | null = null;
 
-  constructor(private readonly runtime: Pick<Runtime, 'services' | 'store'>) {}
+  constructor(private readonly runtime: Pick<Runtime, 'dataDeletion' | 'services' | 'store'>) {
+    runtime.dataDeletion.registerHandler(() => this.deleteStoredElements());
+  }
 
   async downloadUpdate(): Promise<UpdateResult> {
     const { services, store } = this.runtime;

@@ -42,6 +42,7 @@ export class TrackRecorder {
         this.markCarReached();
       }
     });
+    runtime.dataDeletion.registerHandler(() => this.deleteAllTracks());
   }
 
   /** The first call starts the machine. */

@@ -16,6 +16,7 @@ export class WatchSync {
     this.publisher = new GuidancePublisher(runtime, this.channel);
     this.pairing = this.channel.pairing;
     runtime.store.status.subscribe(({ state }) => state === 'ready' && this.startSync());
+    runtime.dataDeletion.registerHandler(() => this.deleteData());
   }
 
   /** The system reports no event for some changes, such as a new watch that lacks the app. */
