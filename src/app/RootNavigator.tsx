@@ -35,6 +35,7 @@ import { OnboardingScreen } from '../features/onboarding/OnboardingScreen';
 import { QiblaScreen } from '../features/qibla/QiblaScreen';
 import { AboutScreen } from '../features/settings/about/AboutScreen';
 import { LicensesScreen } from '../features/settings/about/LicensesScreen';
+import { PrivacyScreen } from '../features/settings/about/PrivacyScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
 import { SkyObjectScreen } from '../features/sky/detail/SkyObjectScreen';
 import { SkyMapScreen } from '../features/sky/map/SkyMapScreen';
@@ -94,7 +95,12 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Navigator
         layout={({ children }) => <PrecisePositionFrame>{children}</PrecisePositionFrame>}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          animation: isMotionReduced ? 'none' : 'default',
+          // From iOS 26 the default is true, and the back gesture then competes with every pan.
+          fullScreenGestureEnabled: false,
+        }}
       >
         {hasCompletedOnboarding ? (
           <>
@@ -141,6 +147,7 @@ export function RootNavigator(): ReactElement {
 
             <Stack.Screen name="About" getComponent={() => AboutScreen} />
             <Stack.Screen name="Licenses" getComponent={() => LicensesScreen} />
+            <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
             <Stack.Screen name="SaveBackup" getComponent={() => SaveBackupScreen} />
             <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
             <Stack.Screen name="Watch" getComponent={() => WatchScreen} />

@@ -61,6 +61,7 @@ import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
 import { nativeBarometer } from './specs/NativeBarometer';
 import { nativeBluetoothSerial } from './specs/NativeBluetoothSerialAndroid';
 import { nativeDisplay } from './specs/NativeDisplayAndroid';
+import { nativeDisplayPanel } from './specs/NativeDisplayPanelIOS';
 import { nativeFileRange } from './specs/NativeFileRangeAndroid';
 import { nativeIncomingRequests } from './specs/NativeIncomingRequests';
 import { nativeLocation } from './specs/NativeLocation';
@@ -95,6 +96,8 @@ import { createClock, createTicker } from './system/time';
 import { createAppleWatchTransport } from './watch/createAppleWatchTransport';
 import { createWearTransport } from './watch/createWearTransport';
 
+const RESTART_REASON = 'layout_direction';
+
 /** Passes each native module and device library to its adapter. Adapters import only their types. */
 export function createNativeServices(): Services {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -103,10 +106,11 @@ export function createNativeServices(): Services {
     : createIosAppLifecycle(AppState);
   const dataDirectory = createDataDirectory(fileSystem, platform);
   const fileStorage = createFileStorage(fileSystem, base64, dataDirectory, nativeFileRange);
+  const peerDiscovery = createPeerDiscovery(() => new Zeroconf());
   const permissions =
     Platform.OS === 'android'
       ? createAndroidPermissions(permissionLibrary, PermissionsAndroid, Platform.Version)
-      : createIosPermissions(permissionLibrary);
+      : createIosPermissions(permissionLibrary, peerDiscovery);
   const { geocoderUrl } = BUILD_CONFIGURATION;
   const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
 
@@ -133,7 +137,7 @@ export function createNativeServices(): Services {
     cryptography: createCryptography(() => ({ createCipheriv, createDecipheriv, scrypt })),
     database: createDatabase(openConnection, dataDirectory, fileStorage),
     deviceLocale: createDeviceLocale(localize),
-    display: createDisplay(Dimensions, nativeDisplay),
+    display: createDisplay(Dimensions, nativeDisplay, nativeDisplayPanel),
     ephemerisDownloader: createEphemerisDownloader(BUILD_CONFIGURATION.ephemerisUrl),
     filePicker: createFilePicker({
       documentPicker,
@@ -158,7 +162,11 @@ export function createNativeServices(): Services {
       dataDirectory,
       decodeWithSkia,
     ),
-    incomingLinks: createIncomingLinks(Linking),
+    incomingLinks: createIncomingLinks(
+      Linking,
+      // A restart on Android starts a new process, with no launch link.
+      async () => platform === 'ios' && (await Restart.getReason()) === RESTART_REASON,
+    ),
     incomingRequests: createIncomingRequests({
       nativeModule: nativeIncomingRequests,
       fileSystem,
@@ -166,13 +174,13 @@ export function createNativeServices(): Services {
       permissions,
       platform,
     }),
-    layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart()),
+    layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart(RESTART_REASON)),
     locationProvider: createLocationProvider(nativeLocation, Linking, platform),
     mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
     nfc: createNfc(nfcLibrary, nativeTagEmulation, platform),
     notifications: createNotifications(nativeNotifications),
-    peerDiscovery: createPeerDiscovery(() => new Zeroconf()),
+    peerDiscovery,
     permissions,
     randomSource,
     rawGnss: createRawGnss(nativeRawGnss),

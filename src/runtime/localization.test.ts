@@ -37,3 +37,29 @@ test('does not restart while changes are unsaved', async () => {
 
   expect(simulator.getEventDetails('restart')).toEqual([]);
 });
+
+test('restarts once the changes that a full disk delayed are saved', async () => {
+  const { simulator, runtime } = await startRuntime();
+  simulator.setState({ isDiskFull: true });
+  runtime.store.updateSettings({ language: 'ar' });
+  await flushPromises();
+
+  simulator.setState({ isDiskFull: false });
+  await runtime.store.flushChanges();
+  await flushPromises();
+
+  expect(simulator.getEventDetails('restart')).toEqual(['rtl']);
+});
+
+test('restarts after a disk that filled between the two writes has space again', async () => {
+  const { simulator, runtime } = await startRuntime();
+  runtime.store.pendingLayoutDirection.subscribe(() => simulator.setState({ isDiskFull: true }));
+  runtime.store.updateSettings({ language: 'ar' });
+  await flushPromises();
+
+  simulator.setState({ isDiskFull: false });
+  await runtime.store.flushChanges();
+  await flushPromises();
+
+  expect(simulator.getEventDetails('restart')).toEqual(['rtl']);
+});

@@ -22,28 +22,33 @@ export function observeLocalization(
 
 /** Restarts the app when the language needs the other layout direction and all data is on disk. */
 export function syncLayoutDirection(store: AppStore, layoutDirection: LayoutDirection): void {
+  /** One restart per change: a device that ignores the request must not restart forever. */
+  let requestedDirection: 'ltr' | 'rtl' | null = null;
+
   async function applyDirection(): Promise<void> {
     if (store.status.getValue().state !== 'ready' || !(await store.flushChanges())) {
       return;
     }
     const isRightToLeft = isRightToLeftLanguage(store.settings.getValue().language);
-    const pendingDirection = store.pendingLayoutDirection.getValue();
     if (isRightToLeft === layoutDirection.isRightToLeft()) {
-      if (pendingDirection !== null) {
+      requestedDirection = null;
+      if (store.pendingLayoutDirection.getValue() !== null) {
         store.pendingLayoutDirection.setValue(null);
       }
       return;
     }
-    // One restart per change: a device that ignores the request must not restart forever.
     const direction = isRightToLeft ? 'rtl' : 'ltr';
-    if (pendingDirection !== direction) {
-      store.pendingLayoutDirection.setValue(direction);
-      if (await store.flushChanges()) {
-        layoutDirection.restartWithDirection(isRightToLeft);
-      }
+    store.pendingLayoutDirection.setValue(direction);
+    if ((await store.flushChanges()) && requestedDirection !== direction) {
+      requestedDirection = direction;
+      layoutDirection.restartWithDirection(isRightToLeft);
     }
   }
 
-  store.status.subscribe(() => void applyDirection());
+  store.status.subscribe(() => {
+    requestedDirection = store.pendingLayoutDirection.getValue();
+    void applyDirection();
+  });
   store.settings.subscribe(() => void applyDirection());
+  store.writeError.subscribe((cause) => cause === null && void applyDirection());
 }

@@ -3,6 +3,8 @@ import type { Simulator } from '../../simulator/Simulator';
 
 export function createFakePermissions(simulator: Simulator): Permissions {
   return {
+    requiresNeutralRationale: simulator.getState().requiresNeutralRationale,
+
     checkPermission: async (name) => simulator.getPermission(name),
 
     async requestPermission(name) {

@@ -6,6 +6,7 @@ import { PERMISSION_NAMES } from '../../browser/showPermissionPrompt';
 import { Card } from '../controls/Card';
 import type { Option } from '../controls/Option';
 import { Select } from '../controls/Select';
+import { StateSwitch } from '../controls/StateSwitch';
 import { formatIdentifier } from '../formatIdentifier';
 
 const ANSWERS: PermissionStatus[] = ['granted', 'approximate', 'denied', 'blocked'];
@@ -46,6 +47,9 @@ export function PermissionsSection({ simulator }: PreviewHandle): ReactElement {
             }
           />
         ))}
+      </Card>
+      <Card title="Before a prompt">
+        <StateSwitch simulator={simulator} restartsApp stateKey="requiresNeutralRationale" label="One Continue button, as on iOS" />
       </Card>
     </>
   );

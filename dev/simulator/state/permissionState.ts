@@ -7,6 +7,8 @@ export interface PermissionState {
   readonly permissions: PermissionStatuses;
   /** The answer to the next system prompt of each permission. An answer is used once. */
   readonly promptAnswers: PermissionStatuses;
+  /** As on iOS. */
+  readonly requiresNeutralRationale: boolean;
 }
 
-export const DEFAULT_PERMISSION_STATE: PermissionState = { permissions: {}, promptAnswers: {} };
+export const DEFAULT_PERMISSION_STATE: PermissionState = { permissions: {}, promptAnswers: {}, requiresNeutralRationale: false };

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import type { Language } from '../../core/locale/Language';
+import { NATIVE_LANGUAGE_NAMES } from '../../i18n/languageNames';
 import type { Action } from '../../ui/components/Action';
 import { StateView } from '../../ui/components/StateView';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -13,6 +15,30 @@ import { RestoreSession, type RestoreState } from './model/RestoreSession';
 import { RestorePreview } from './RestorePreview';
 import { BackupProgress, OutcomeView, StatusScreen } from './statusViews';
 import { UnlockForm } from './UnlockForm';
+
+function RestoredView({ backupLanguage }: { readonly backupLanguage: Language }): ReactElement {
+  const { store } = useRuntime();
+  const { t, formatter, language } = useLocalization();
+  const navigation = useAppNavigation();
+  const languageName = formatter.isolateText(NATIVE_LANGUAGE_NAMES[backupLanguage]);
+  const hasOtherLanguage = backupLanguage !== language;
+  const switchAction: Action = {
+    label: t('backup.restore.switchLanguage', { languageName }),
+    onPress: () => store.updateSettings({ language: backupLanguage }),
+  };
+  return (
+    <OutcomeView
+      icon="check"
+      tone="primary"
+      title={t('backup.restore.restoredTitle')}
+      message={t(
+        hasOtherLanguage ? 'backup.restore.otherLanguageMessage' : 'backup.restore.restoredMessage',
+      )}
+      primaryAction={{ label: t('common.actions.done'), onPress: navigation.goBack }}
+      secondaryAction={hasOtherLanguage ? switchAction : undefined}
+    />
+  );
+}
 
 interface RestoreStatusProps {
   readonly session: RestoreSession;
@@ -50,15 +76,7 @@ function RestoreStatus({ session, state }: RestoreStatusProps): ReactElement {
         />
       );
     case 'restored':
-      return (
-        <OutcomeView
-          icon="check"
-          tone="primary"
-          title={t('backup.restore.restoredTitle')}
-          message={t('backup.restore.restoredMessage')}
-          primaryAction={{ label: t('common.actions.done'), onPress: navigation.goBack }}
-        />
-      );
+      return <RestoredView backupLanguage={state.backupLanguage} />;
     case 'failed':
       return (
         <OutcomeView

@@ -8,6 +8,7 @@ import { Spinner } from '../../ui/components/progressIndicators';
 import { SkeletonList } from '../../ui/components/SkeletonList';
 import { StateView } from '../../ui/components/StateView';
 import { useEnableLocation } from '../../ui/hooks/useEnableLocation';
+import { useIsRationaleNeutral } from '../../ui/hooks/useIsRationaleNeutral';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { ScreenContent } from '../../ui/layout/Screen';
@@ -27,6 +28,8 @@ export function NoObserverView({
   const { t } = useLocalization();
   const { status } = usePositionState();
   const enableLocation = useEnableLocation(status);
+  const isNeutral = useIsRationaleNeutral(status);
+  const requestLabel = t(isNeutral ? 'common.actions.continue' : 'skyObjects.observer.allow');
   const chooseAction = { label: t('skyObjects.observer.chooseInstead'), onPress: onChoosePlace };
 
   if (status === 'denied' || status === 'blocked' || status === 'disabled') {
@@ -38,12 +41,10 @@ export function NoObserverView({
           title={t(`common.location.${status}.title`)}
           message={t('skyObjects.observer.locationNeeded')}
           primaryAction={{
-            label: t(
-              status === 'denied' ? 'skyObjects.observer.allow' : 'common.actions.openSettings',
-            ),
+            label: status === 'denied' ? requestLabel : t('common.actions.openSettings'),
             onPress: enableLocation,
           }}
-          secondaryAction={chooseAction}
+          secondaryAction={isNeutral ? undefined : chooseAction}
         />
       </ScreenContent>
     );

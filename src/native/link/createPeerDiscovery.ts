@@ -14,9 +14,9 @@ export function createPeerDiscovery(createZeroconf: () => Zeroconf): PeerDiscove
   const getZeroconf = (): Zeroconf => (instance ??= createZeroconf());
 
   return {
-    async requestAccess() {
+    async requestAccess(timeoutS = ACCESS_TIMEOUT_S) {
       // On Android, the `Permissions` service has already shown the prompt.
-      const options = { ...SERVICE_TYPE, timeout: ACCESS_TIMEOUT_S, request: false };
+      const options = { ...SERVICE_TYPE, timeout: timeoutS, request: false };
       return (await getZeroconf().checkLocalNetworkAccess(options)) !== 'denied';
     },
 

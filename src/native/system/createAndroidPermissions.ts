@@ -10,6 +10,7 @@ import { convertPermissionStatus } from './convertPermissionStatus';
 
 const ANDROID_12_API_LEVEL = 31;
 const ANDROID_13_API_LEVEL = 33;
+const ANDROID_14_API_LEVEL = 34;
 const ANDROID_17_API_LEVEL = 37;
 
 const BLUETOOTH_CONNECT = 'android.permission.BLUETOOTH_CONNECT';
@@ -66,6 +67,14 @@ export function createAndroidPermissions(
       : scanStatus;
   }
 
+  /** Only the `health` foreground service type needs it, which exists from Android 14. */
+  async function queryActivity(operation: Operation): Promise<PermissionStatus> {
+    if (apiLevel < ANDROID_14_API_LEVEL) {
+      return 'granted';
+    }
+    return querySingle(operation, 'android.permission.ACTIVITY_RECOGNITION');
+  }
+
   async function queryNearbyDevices(operation: Operation): Promise<PermissionStatus> {
     if (apiLevel >= ANDROID_13_API_LEVEL) {
       return querySingle(operation, 'android.permission.NEARBY_WIFI_DEVICES');
@@ -105,7 +114,7 @@ export function createAndroidPermissions(
   function queryStatus(operation: Operation, name: PermissionName): Promise<PermissionStatus> {
     switch (name) {
       case 'activity':
-        return querySingle(operation, 'android.permission.ACTIVITY_RECOGNITION');
+        return queryActivity(operation);
       case 'bluetooth':
         return queryBluetooth(operation);
       case 'camera':
@@ -124,6 +133,8 @@ export function createAndroidPermissions(
   }
 
   return {
+    requiresNeutralRationale: false,
+
     checkPermission: async (name) => {
       const status = await queryStatus('check', name);
       return status === 'denied' && blockedNames.has(name) ? 'blocked' : status;

@@ -43,3 +43,24 @@ test('asks for notifications with an alert and a sound', async () => {
   await createIosPermissions(library).requestPermission('notifications');
   expect(library.requestNotifications).toHaveBeenCalledWith(['alert', 'sound']);
 });
+
+async function refuseLocalNetwork() {
+  const requestAccess = jest.fn(async () => false);
+  const permissions = createIosPermissions({}, { requestAccess });
+  return { permissions, requestAccess, status: await permissions.checkPermission('localNetwork') };
+}
+
+test('reports a refused local network as blocked', async () => {
+  expect((await refuseLocalNetwork()).status).toBe('blocked');
+});
+
+test('a request does not clear a refusal of the local network', async () => {
+  const { permissions } = await refuseLocalNetwork();
+  expect(await permissions.requestPermission('localNetwork')).toBe('blocked');
+});
+
+test('a request detects that the local network was allowed in the settings', async () => {
+  const { permissions, requestAccess } = await refuseLocalNetwork();
+  requestAccess.mockResolvedValue(true);
+  expect(await permissions.requestPermission('localNetwork')).toBe('granted');
+});

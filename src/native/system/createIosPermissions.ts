@@ -1,5 +1,6 @@
 import type * as PermissionLibrary from 'react-native-permissions';
 
+import type { PeerDiscovery } from '../../services/link/localNetwork';
 import type {
   PermissionName,
   Permissions,
@@ -10,16 +11,17 @@ import { convertPermissionStatus } from './convertPermissionStatus';
 /** A key of NSLocationTemporaryUsageDescriptionDictionary in Info.plist. */
 const PRECISE_LOCATION_PURPOSE_KEY = 'PreciseNavigation';
 
+/** A refusal is known only when the probe times out. */
+const LOCAL_NETWORK_PROBE_TIMEOUT_S = 2;
+
 /** Each entry needs its handler in the Podfile's `setup_permissions`. Null needs no request. */
 const IOS_PERMISSIONS: Record<
-  Exclude<PermissionName, 'notifications'>,
+  Exclude<PermissionName, 'localNetwork' | 'notifications'>,
   PermissionLibrary.Permission | null
 > = {
   activity: 'ios.permission.MOTION',
   bluetooth: 'ios.permission.BLUETOOTH',
   camera: 'ios.permission.CAMERA',
-  // iOS prompts at the first local connection, and no API reports the answer.
-  localNetwork: null,
   location: 'ios.permission.LOCATION_WHEN_IN_USE',
   nearbyDevices: null,
   photoLocation: null,
@@ -36,11 +38,28 @@ export function createIosPermissions(
     | 'requestLocationAccuracy'
     | 'requestNotifications'
   >,
+  peerDiscovery: Pick<PeerDiscovery, 'requestAccess'>,
 ): Permissions {
+  let isLocalNetworkBlocked = false;
+
+  /**
+   * iOS prompts at the first local connection, and only a Bonjour probe reveals the answer. The
+   * probe also fails while that prompt is open, so a request runs it only after a known refusal.
+   */
+  async function queryLocalNetwork(operation: 'check' | 'request'): Promise<PermissionStatus> {
+    if (operation === 'check' || isLocalNetworkBlocked) {
+      isLocalNetworkBlocked = !(await peerDiscovery.requestAccess(LOCAL_NETWORK_PROBE_TIMEOUT_S));
+    }
+    return isLocalNetworkBlocked ? 'blocked' : 'granted';
+  }
+
   async function queryStatus(
     operation: 'check' | 'request',
     name: PermissionName,
   ): Promise<PermissionStatus> {
+    if (name === 'localNetwork') {
+      return queryLocalNetwork(operation);
+    }
     if (name === 'notifications') {
       const response = await (operation === 'check'
         ? library.checkNotifications()
@@ -59,6 +78,8 @@ export function createIosPermissions(
   }
 
   return {
+    requiresNeutralRationale: true,
+
     checkPermission: (name) => queryStatus('check', name),
 
     requestPermission: async (name) => {

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import type { Action } from '../components/Action';
 import { StateView } from '../components/StateView';
 import { useFailureToast } from '../hooks/useFailureToast';
+import { useIsRationaleNeutral } from '../hooks/useIsRationaleNeutral';
 import { useLocalization } from '../hooks/useLocalization';
 import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
@@ -25,6 +26,8 @@ export function CameraPermissionGate({
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const status = useObservable(permissions.observeStatus('camera'));
+  const isNeutral = useIsRationaleNeutral(status);
+  const requestLabel = t(isNeutral ? 'common.actions.continue' : 'camera.denied.allow');
   if (status === null) {
     return null;
   }
@@ -48,10 +51,10 @@ export function CameraPermissionGate({
           title={t('camera.denied.title')}
           message={message}
           primaryAction={{
-            label: t(status === 'blocked' ? 'common.actions.openSettings' : 'camera.denied.allow'),
+            label: status === 'blocked' ? t('common.actions.openSettings') : requestLabel,
             onPress: () => void permissions.requestOrOpenSettings('camera').catch(showFailure),
           }}
-          secondaryAction={secondaryAction}
+          secondaryAction={isNeutral ? undefined : secondaryAction}
         />
       )}
     </ScreenContent>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { Position, PositionState } from '../../runtime/position/PositionState';
 import { useAgeMs } from '../hooks/clockHooks';
 import { useEnableLocation } from '../hooks/useEnableLocation';
+import { useIsRationaleNeutral } from '../hooks/useIsRationaleNeutral';
 import { useLocalization } from '../hooks/useLocalization';
 import { Banner, type BannerProps } from './Banner';
 
@@ -24,6 +25,7 @@ export function LocationBanner({
   const { t } = useLocalization();
   const { status, position } = state;
   const enableLocation = useEnableLocation(status);
+  const isNeutral = useIsRationaleNeutral(status);
 
   if (status === 'active' || status === 'checking') {
     return null;
@@ -39,7 +41,7 @@ export function LocationBanner({
       action={
         status === 'searching'
           ? undefined
-          : { label: t(`common.location.${status}.action`), onPress: enableLocation }
+          : { label: t(isNeutral ? 'common.actions.continue' : `common.location.${status}.action`), onPress: enableLocation }
       }
       style={style}
     />

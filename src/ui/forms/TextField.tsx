@@ -14,6 +14,7 @@ const MINIMUM_MULTILINE_HEIGHT = 80;
 export const VERBATIM_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
+  smartInsertDelete: false,
   spellCheck: false,
 } as const;
 

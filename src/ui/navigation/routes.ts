@@ -80,6 +80,7 @@ export type StackRoutes = {
   RestoreBackup: ImportParams;
   About: undefined;
   Licenses: undefined;
+  Privacy: undefined;
   Watch: undefined;
 };
 

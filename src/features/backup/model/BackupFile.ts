@@ -11,7 +11,7 @@ import {
   HEADER_BYTE_COUNT,
   VERIFIER_BYTE_COUNT,
 } from '../../../core/backup/BackupHeader';
-import { normalizePassphrase } from '../../../core/backup/passphrase';
+import { listPassphraseVariants, normalizePassphrase } from '../../../core/backup/passphrase';
 import { computeFileByteCount, validateByteCount } from '../../../core/backup/payloadLayout';
 import type { PickedFile } from '../../../services/media/fileExchange';
 import type { Services } from '../../../services/Services';
@@ -36,11 +36,11 @@ export interface BackupFile extends LockedFile {
 /** All of `parameters` are the scrypt salt, so a change to any of them gives another key. */
 async function deriveBackupKey(
   cryptography: Cryptography,
-  passphrase: string,
+  normalizedPassphrase: string,
   parameters: EncryptionParameters,
 ): Promise<{ readonly key: Uint8Array; readonly verifier: Uint8Array }> {
   const bytes = await cryptography.deriveKey(
-    utf8ToBytes(normalizePassphrase(passphrase)),
+    utf8ToBytes(normalizedPassphrase),
     encodeParameters(parameters),
     KEY_BYTE_COUNT + VERIFIER_BYTE_COUNT,
     parameters.scrypt,
@@ -56,7 +56,7 @@ export async function createBackupFile(
   parameters: EncryptionParameters,
 ): Promise<BackupFile> {
   validateByteCount('file', computeFileByteCount(parameters));
-  const { key, verifier } = await deriveBackupKey(cryptography, passphrase, parameters);
+  const { key, verifier } = await deriveBackupKey(cryptography, normalizePassphrase(passphrase), parameters);
   const header = { ...parameters, verifier };
   await fileStorage.writeBytes(path, encodeHeader(header));
   return { path, header, key };
@@ -85,6 +85,11 @@ export async function unlockBackupFile(
   file: LockedFile,
   passphrase: string,
 ): Promise<BackupFile | null> {
-  const { key, verifier } = await deriveBackupKey(cryptography, passphrase, file.header);
-  return equalBytes(verifier, file.header.verifier) ? { ...file, key } : null;
+  for (const variant of listPassphraseVariants(passphrase)) {
+    const { key, verifier } = await deriveBackupKey(cryptography, variant, file.header);
+    if (equalBytes(verifier, file.header.verifier)) {
+      return { ...file, key };
+    }
+  }
+  return null;
 }

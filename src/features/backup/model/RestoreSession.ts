@@ -1,5 +1,6 @@
 import { BackupError } from '../../../core/backup/BackupError';
 import { MAXIMUM_BYTE_COUNTS } from '../../../core/backup/payloadLayout';
+import type { Language } from '../../../core/locale/Language';
 import { createObservable } from '../../../core/state/Observable';
 import { type TaskContext, TaskRunner } from '../../../runtime/Task';
 import type { PickedFile } from '../../../services/media/fileExchange';
@@ -20,10 +21,12 @@ export interface LockedState {
 }
 
 export type RestoreState =
-  | { readonly status: 'idle' | 'picking' | 'reading' | 'restoring' | 'restored' }
+  | { readonly status: 'idle' | 'picking' | 'reading' | 'restoring' }
   | LockedState
   /** The whole file is valid, and the store is still unchanged. */
   | { readonly status: 'opened'; readonly content: BackupContent }
+  /** A restore does not apply `backupLanguage`. */
+  | { readonly status: 'restored'; readonly backupLanguage: Language }
   | { readonly status: 'failed'; readonly failure: BackupFailure };
 
 /**
@@ -67,7 +70,7 @@ export class RestoreSession {
       await this.runStep('restoring', async () => {
         await commitRestore(this.runtime, state.content, mode);
         await this.deleteTemporaryFiles();
-        return { status: 'restored' };
+        return { status: 'restored', backupLanguage: state.content.manifest.values.settings.language };
       });
     }
   }

@@ -55,14 +55,18 @@ function resetDeviceState({ tables, values }: BackupData): BackupData {
   };
 }
 
-/** An unfinished local track is kept, because the user can depend on it for the way back. */
+/**
+ * An unfinished local track is kept, because the user can depend on it for the way back. The
+ * language is kept, because a change can restart the app before it reports the restore.
+ */
 function planReplacement(local: BackupData, backup: BackupData): RestorePlan {
   const unfinishedIds = collectIds(local.tables.tracks.filter(({ state }) => state !== 'finished'));
   const isReplaceable = ({ id }: TrackMetadata): boolean => !unfinishedIds.has(id);
+  const { language } = local.values.settings;
   return {
     deletedTables: { ...local.tables, ...selectTracks(local.tables, isReplaceable) },
     writtenTables: { ...backup.tables, ...selectTracks(backup.tables, isReplaceable) },
-    writtenValues: backup.values,
+    writtenValues: { ...backup.values, settings: { ...backup.values.settings, language } },
   };
 }
 

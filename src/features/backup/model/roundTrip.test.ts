@@ -120,6 +120,8 @@ test('restores a photo that spans several chunks', async () => {
 test.each([
   ['decomposed accents', PASSPHRASE, PASSPHRASE.normalize('NFD')],
   ['an Arabic ligature', 'سلام على الطريق', 'س\uFEFCم على الطريق'],
+  ['a curly apostrophe', "l'été au col", 'l’été au col'],
+  ['straight punctuation', '“it’s”—mine', `"it's"--mine`],
   ['a trailing space', PASSPHRASE, `${PASSPHRASE} `],
 ])('accepts the passphrase typed with %s', async (_name, passphrase, typedPassphrase) => {
   const phone = await startEmptyPhone();
@@ -127,6 +129,34 @@ test.each([
   const session = await openBackup(phone, await exportBackup(phone, passphrase), typedPassphrase);
 
   expect(session.state.getValue().status).toBe('opened');
+});
+
+test.each(['l’été au col', "l'été au col"])(
+  'opens a backup whose passphrase was not folded with %s',
+  async (typedPassphrase) => {
+    const phone = await startEmptyPhone();
+    const { cryptography } = phone.runtime.services;
+    const { deriveKey } = cryptography;
+    jest
+      .spyOn(cryptography, 'deriveKey')
+      .mockImplementationOnce((_foldedBytes, ...parameters) =>
+        deriveKey(new TextEncoder().encode('l’été au col'), ...parameters),
+      );
+    const file = await exportBackup(phone);
+
+    const session = await openBackup(phone, file, typedPassphrase);
+
+    expect(session.state.getValue().status).toBe('opened');
+  },
+);
+
+test('a new phone keeps its language and gets the other settings', async () => {
+  const source = await startPopulatedPhone();
+  source.runtime.store.updateSettings({ language: 'fr', coordinateFormat: 'utm' });
+
+  const { runtime } = await copyToNewPhone(source);
+
+  expect(runtime.store.settings.getValue()).toMatchObject({ language: 'en', coordinateFormat: 'utm' });
 });
 
 test('a restored target is not marked as synced to the watch', async () => {

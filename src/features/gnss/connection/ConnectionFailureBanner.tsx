@@ -7,29 +7,37 @@ import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 
-interface ConnectionFailureBannerProps extends Pick<BannerProps, 'title' | 'message' | 'action'> {
-  readonly host: string;
+type Failure = Pick<BannerProps, 'title' | 'message' | 'action'>;
+
+function FailureBanner(failure: Failure): ReactElement {
+  return <AnnouncedBanner tone="warning" icon="alert-outline" {...failure} />;
+}
+
+function LocalFailureBanner(failure: Failure): ReactElement {
+  const { permissions } = useRuntime();
+  const { t } = useLocalization();
+  const showFailure = useFailureToast();
+  const status = useLiveValue(permissions.observeStatus('localNetwork'));
+  if (status !== 'denied' && status !== 'blocked') {
+    return <FailureBanner {...failure} />;
+  }
+  return (
+    <FailureBanner
+      title={t('gnss.localNetwork.title')}
+      message={t('gnss.localNetwork.message')}
+      action={{
+        label: t(status === 'blocked' ? 'common.location.blocked.action' : 'common.actions.allow'),
+        onPress: () => void permissions.requestOrOpenSettings('localNetwork').catch(showFailure),
+      }}
+    />
+  );
 }
 
 /** Shows the given failure, unless the missing local network permission explains it. */
 export function ConnectionFailureBanner({
   host,
   ...failure
-}: ConnectionFailureBannerProps): ReactElement {
-  const { permissions } = useRuntime();
-  const { t } = useLocalization();
-  const showFailure = useFailureToast();
-  const status = useLiveValue(permissions.observeStatus('localNetwork'));
-  const lacksPermission = isLocalHost(host) && (status === 'denied' || status === 'blocked');
-  const content = lacksPermission
-    ? {
-        title: t('gnss.localNetwork.title'),
-        message: t('gnss.localNetwork.message'),
-        action: {
-          label: t('common.actions.allow'),
-          onPress: () => void permissions.requestOrOpenSettings('localNetwork').catch(showFailure),
-        },
-      }
-    : failure;
-  return <AnnouncedBanner tone="warning" icon="alert-outline" {...content} />;
+}: Failure & { readonly host: string }): ReactElement {
+  // Only a local host checks the permission, because that check can prompt on iOS.
+  return isLocalHost(host) ? <LocalFailureBanner {...failure} /> : <FailureBanner {...failure} />;
 }

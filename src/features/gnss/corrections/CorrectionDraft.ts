@@ -1,6 +1,7 @@
 import { string } from 'yup';
 
 import { DEFAULT_CASTER_PORTS } from '../../../core/gnss/ntrip/address';
+import { foldSmartPunctuation } from '../../../core/text/smartPunctuation';
 import {
   type CorrectionSource,
   correctionSourceSchema,
@@ -16,7 +17,12 @@ export interface CorrectionDraft extends Omit<CorrectionSource, 'port' | 'sendsP
 
 export const correctionDraftSchema = correctionSourceSchema
   .omit(['sendsPosition'])
-  .shape({ password: passwordSchema, positionRecipient: string().nullable().defined() });
+  .shape({ password: passwordSchema, positionRecipient: string().nullable().defined() })
+  .transform((draft: CorrectionDraft) => ({
+    ...draft,
+    user: foldSmartPunctuation(draft.user),
+    password: foldSmartPunctuation(draft.password),
+  }));
 
 export function createCorrectionDraft(
   source: CorrectionSource | null,

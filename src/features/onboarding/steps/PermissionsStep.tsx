@@ -23,7 +23,7 @@ const DEFERRED_PERMISSIONS = [
 ] as const;
 
 export function PermissionsStep(): ReactElement {
-  const { permissions } = useRuntime();
+  const { permissions, services } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
   const step = useOnboardingStep('PermissionsStep');
@@ -33,7 +33,9 @@ export function PermissionsStep(): ReactElement {
     permissions.requestPermission('location').then(step.completeStep).catch(showFailure);
   }
 
-  const footer = (
+  const footer = services.permissions.requiresNeutralRationale ? (
+    <Button label={t('common.actions.continue')} onPress={requestLocation} />
+  ) : (
     <>
       <Button variant="text" label={t('onboarding.permissions.skip')} onPress={step.completeStep} />
       <Button label={t('onboarding.permissions.allow')} onPress={requestLocation} />

@@ -44,7 +44,13 @@ export function AboutScreen(): ReactElement {
           title={t('settings.about.privacyTitle')}
           message={t('settings.about.privacyMessage')}
         />
-        <ListGroup style={styles.licenses}>
+        <ListGroup style={styles.documents}>
+          <ListRow
+            hasChevron
+            icon="shield-lock-outline"
+            title={t('settings.privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
           <ListRow
             hasChevron
             icon="scale-balance"
@@ -71,5 +77,5 @@ export function AboutScreen(): ReactElement {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', paddingTop: 8, paddingBottom: 24 },
   name: { marginTop: 16 },
-  licenses: { marginTop: 12 },
+  documents: { marginTop: 12 },
 });

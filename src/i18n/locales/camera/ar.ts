@@ -14,7 +14,7 @@ export const ar: Translation<typeof en> = {
   torch: { turnOn: 'تشغيل المصباح', turnOff: 'إطفاء المصباح' },
   qr: {
     code: 'رمز QR',
-    permission: 'اسمح باستخدام الكاميرا لمسح رمز QR. لا يُسجَّل أي شيء.',
+    permission: 'تُستخدم الكاميرا لمسح رمز QR. لا يُسجَّل أي شيء.',
     hint: 'وجّه الكاميرا نحو رمز QR',
     fromPicture: 'المسح من صورة',
     reading: 'جارٍ قراءة الصورة…',

@@ -11,7 +11,7 @@ export const en = {
   torch: { turnOn: 'Turn on the torch', turnOff: 'Turn off the torch' },
   qr: {
     code: 'QR code',
-    permission: 'Allow the camera to scan a QR code. Nothing is recorded.',
+    permission: 'The camera lets you scan a QR code. Nothing is recorded.',
     hint: 'Point the camera at a QR code',
     fromPicture: 'Scan from a picture',
     reading: 'Reading the picture…',

@@ -14,7 +14,7 @@ export const es: Translation<typeof en> = {
   torch: { turnOn: 'Encender la linterna', turnOff: 'Apagar la linterna' },
   qr: {
     code: 'Código QR',
-    permission: 'Permite la cámara para escanear un código QR. No se graba nada.',
+    permission: 'La cámara sirve para escanear un código QR. No se graba nada.',
     hint: 'Apunta a un código QR',
     fromPicture: 'Escanear una imagen',
     reading: 'Leyendo la imagen…',

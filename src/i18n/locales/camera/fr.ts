@@ -14,7 +14,7 @@ export const fr: Translation<typeof en> = {
   torch: { turnOn: 'Allumer la lampe', turnOff: 'Éteindre la lampe' },
   qr: {
     code: 'Code QR',
-    permission: 'Autorisez la caméra pour scanner un code QR. Rien n’est enregistré.',
+    permission: 'La caméra sert à scanner un code QR. Rien n’est enregistré.',
     hint: 'Visez un code QR',
     fromPicture: 'Scanner une image',
     reading: 'Lecture de l’image…',

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Camera view',
-  permission: 'Allow the camera to see your targets on the real scene.',
+  permission: 'The camera lets you see your targets on the real scene.',
   useCompass: 'Use the compass instead',
   noCompass:
     'This phone can’t tell where its camera points. You can still be guided to a target while you walk.',

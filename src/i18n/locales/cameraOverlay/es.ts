@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   title: 'Vista de cámara',
-  permission: 'Permite la cámara para ver tus destinos sobre la escena real.',
+  permission: 'La cámara sirve para ver tus destinos sobre la escena real.',
   useCompass: 'Usar la brújula',
   noCompass:
     'Este teléfono no sabe hacia dónde apunta su cámara. Aun así, puede guiarte a un destino mientras caminas.',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   title: 'Vue caméra',
-  permission: 'Autorisez la caméra pour voir vos repères dans le paysage.',
+  permission: 'La caméra sert à voir vos repères dans le paysage.',
   useCompass: 'Utiliser plutôt la boussole',
   noCompass:
     'Ce téléphone ne sait pas où pointe sa caméra. Il peut quand même vous guider vers un repère quand vous marchez.',

@@ -53,7 +53,7 @@ export const en = {
     no_wifi_to_host: {
       title: 'No Wi-Fi to share',
       message:
-        'This phone can’t create a network. Turn on Wi-Fi and connect to one, or let a friend with an Android phone host.',
+        'This phone can’t create a network. Turn on Wi-Fi and connect to one, or let a friend whose phone can create one host.',
     },
     no_wifi_to_join: {
       title: 'Connect to the host’s Wi-Fi first',
@@ -89,7 +89,7 @@ export const en = {
     unreachable: {
       title: 'Can’t reach the host',
       message:
-        'This Wi-Fi may keep phones apart. Ask a friend with an Android phone to host with “Create a Wi-Fi network” on.',
+        'This Wi-Fi may keep phones apart. Ask a friend whose phone offers “Create a Wi-Fi network” to host with it on.',
     },
     other_version: {
       title: 'Your apps don’t match',

@@ -54,7 +54,7 @@ export const es: Translation<typeof en> = {
     no_wifi_to_host: {
       title: 'No hay wifi que compartir',
       message:
-        'Este teléfono no puede crear una red. Activa el wifi y conéctate a una, o deja que cree la sesión alguien con Android.',
+        'Este teléfono no puede crear una red. Activa el wifi y conéctate a una, o deja que cree la sesión alguien cuyo teléfono sí pueda.',
     },
     no_wifi_to_join: {
       title: 'Conéctate primero al wifi del anfitrión',
@@ -92,7 +92,7 @@ export const es: Translation<typeof en> = {
     unreachable: {
       title: 'No se llega al anfitrión',
       message:
-        'Puede que este wifi aísle los teléfonos. Pide a alguien con Android que empiece con «Crear una red wifi».',
+        'Puede que este wifi aísle los teléfonos. Pide a alguien cuyo teléfono ofrezca «Crear una red wifi» que empiece con esa opción.',
     },
     other_version: {
       title: 'Las apps no coinciden',

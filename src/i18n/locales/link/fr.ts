@@ -59,7 +59,7 @@ export const fr: Translation<typeof en> = {
     no_wifi_to_host: {
       title: 'Aucun Wi-Fi à partager',
       message:
-        'Ce téléphone ne peut pas créer de réseau. Activez le Wi-Fi et connectez-vous, ou laissez un ami sous Android créer la session.',
+        'Ce téléphone ne peut pas créer de réseau. Activez le Wi-Fi et connectez-vous, ou laissez un ami dont le téléphone le peut créer la session.',
     },
     no_wifi_to_join: {
       title: 'Rejoignez d’abord le Wi-Fi de l’hôte',
@@ -97,7 +97,7 @@ export const fr: Translation<typeof en> = {
     unreachable: {
       title: 'Hôte injoignable',
       message:
-        'Ce Wi-Fi isole peut-être les téléphones. Demandez à un ami sous Android de démarrer avec « Créer un réseau Wi-Fi ».',
+        'Ce Wi-Fi isole peut-être les téléphones. Demandez à un ami dont le téléphone le permet de démarrer avec « Créer un réseau Wi-Fi ».',
     },
     other_version: {
       title: 'Vos applis diffèrent',

@@ -29,7 +29,7 @@ export const ar: Translation<typeof en> = {
     },
   },
   ar: {
-    cameraMessage: 'اسمح باستخدام الكاميرا لقياس المسافات والمساحات من حولك.',
+    cameraMessage: 'تُستخدم الكاميرا لقياس المسافات والمساحات من حولك.',
     useRuler: 'استخدام المسطرة بدلًا من ذلك',
     addPoint: 'إضافة نقطة',
     closeShape: 'إغلاق الشكل',

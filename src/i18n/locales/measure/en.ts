@@ -27,7 +27,7 @@ export const en = {
     },
   },
   ar: {
-    cameraMessage: 'Allow the camera to measure distances and areas around you.',
+    cameraMessage: 'The camera lets you measure distances and areas around you.',
     useRuler: 'Use the ruler instead',
     addPoint: 'Add point',
     closeShape: 'Close shape',

@@ -30,7 +30,7 @@ export const es: Translation<typeof en> = {
     },
   },
   ar: {
-    cameraMessage: 'Permite la cámara para medir distancias y áreas a tu alrededor.',
+    cameraMessage: 'La cámara sirve para medir distancias y áreas a tu alrededor.',
     useRuler: 'Usar la regla',
     addPoint: 'Punto',
     closeShape: 'Cerrar',

@@ -30,7 +30,7 @@ export const fr: Translation<typeof en> = {
     },
   },
   ar: {
-    cameraMessage: 'Autorisez la caméra pour mesurer les distances et les surfaces autour de vous.',
+    cameraMessage: 'La caméra sert à mesurer les distances et les surfaces autour de vous.',
     useRuler: 'Utiliser plutôt la règle',
     addPoint: 'Point',
     closeShape: 'Fermer',
