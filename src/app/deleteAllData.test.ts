@@ -13,8 +13,8 @@ import { startLinkScenario } from '../../test/support/scenarios/linkScenario';
 import { walkSteps } from '../../test/support/scenarios/startTrack';
 import { startWatch } from '../../test/support/scenarios/startWatch';
 import { flushPromises, launchRuntime } from '../../test/support/startRuntime';
-import { addTarget } from '../store/targets';
 import { importOfflineMap } from '../features/map/model/offlineMapFiles';
+import { addTarget } from '../store/targets';
 
 const DRAFT = { name: 'Refuge', lat: 45.85, lon: 6.83, source: 'coords' };
 const RETAINED_KEYS = [{ key: 'hasCompletedOnboarding' }, { key: 'settings' }];

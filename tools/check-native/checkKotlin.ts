@@ -30,7 +30,7 @@ function selectTestedFiles(
 /** Returns JUnit's count of tests. */
 function runModuleTests(
   moduleName: string,
-  junitClasspath: string,
+  libraryClasspath: string,
   temporaryDirectory: string,
 ): number {
   const testFiles = readSourceFiles(`android/${moduleName}/src/test/*.kt`);
@@ -43,7 +43,7 @@ function runModuleTests(
   runProgram('kotlinc', [
     ...sourcePaths,
     '-classpath',
-    junitClasspath,
+    libraryClasspath,
     '-include-runtime',
     '-d',
     jarPath,
@@ -52,7 +52,7 @@ function runModuleTests(
   const testClassNames = testFiles
     .filter((file) => getClassName(file).endsWith('Test'))
     .map((file) => `${listCaptures(file.text, /^package (\S+)/gm)[0]}.${getClassName(file)}`);
-  const classpath = [jarPath, junitClasspath].join(delimiter);
+  const classpath = [jarPath, libraryClasspath].join(delimiter);
   const output = runProgram('java', [
     '-classpath',
     classpath,
@@ -69,14 +69,16 @@ export function checkKotlinTests(temporaryDirectory: string): string {
   if (moduleNames.size === 0) {
     throw new Error('No Kotlin test exists in android/*/src/test');
   }
-  const junitClasspath = process.env.JUNIT_CLASSPATH;
-  if (junitClasspath === undefined) {
-    throw new Error('JUNIT_CLASSPATH must name the jar files of JUnit 4. See docs/building.md.');
+  const libraryClasspath = process.env.KOTLIN_TEST_CLASSPATH;
+  if (libraryClasspath === undefined) {
+    throw new Error(
+      'KOTLIN_TEST_CLASSPATH must name the jar files of JUnit 4 and Gson. See docs/building.md.',
+    );
   }
   return [...moduleNames]
     .map(
       (moduleName) =>
-        `${runModuleTests(moduleName, junitClasspath, temporaryDirectory)} in ${moduleName}`,
+        `${runModuleTests(moduleName, libraryClasspath, temporaryDirectory)} in ${moduleName}`,
     )
     .join(', ');
 }

@@ -49,7 +49,12 @@ export function PermissionsSection({ simulator }: PreviewHandle): ReactElement {
         ))}
       </Card>
       <Card title="Before a prompt">
-        <StateSwitch simulator={simulator} restartsApp stateKey="requiresNeutralRationale" label="One Continue button, as on iOS" />
+        <StateSwitch
+          simulator={simulator}
+          restartsApp
+          stateKey="requiresNeutralRationale"
+          label="One Continue button, as on iOS"
+        />
       </Card>
     </>
   );

@@ -11,4 +11,8 @@ export interface PermissionState {
   readonly requiresNeutralRationale: boolean;
 }
 
-export const DEFAULT_PERMISSION_STATE: PermissionState = { permissions: {}, promptAnswers: {}, requiresNeutralRationale: false };
+export const DEFAULT_PERMISSION_STATE: PermissionState = {
+  permissions: {},
+  promptAnswers: {},
+  requiresNeutralRationale: false,
+};

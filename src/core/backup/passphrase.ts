@@ -18,7 +18,9 @@ export function normalizePassphrase(passphrase: string): string {
  */
 export function listPassphraseVariants(passphrase: string): string[] {
   const foldedText = normalizePassphrase(passphrase);
-  return [...new Set([foldedText, normalizeUnicode(passphrase), applySmartPunctuation(foldedText)])];
+  return [
+    ...new Set([foldedText, normalizeUnicode(passphrase), applySmartPunctuation(foldedText)]),
+  ];
 }
 
 export function isPassphraseTooShort(passphrase: string): boolean {

@@ -57,7 +57,9 @@ export function DeleteAllRow(): ReactElement {
           isDestructive
           icon="alert-circle-outline"
           title={t('settings.deleteAll.failed')}
-          message={t('settings.deleteAll.failedMessage', { cause: formatter.isolateText(failureCause) })}
+          message={t('settings.deleteAll.failedMessage', {
+            cause: formatter.isolateText(failureCause),
+          })}
           confirmLabel={t('common.actions.retry')}
           onConfirm={deleteData}
           onDismiss={() => setFailureCause(null)}

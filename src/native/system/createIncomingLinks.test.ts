@@ -7,7 +7,9 @@ function subscribeToLinks(initialUrl, { wasReloaded = false } = {}) {
     addEventListener: jest.fn(() => ({ remove: () => {} })),
   };
   const urls = [];
-  const unsubscribe = createIncomingLinks(linking, async () => wasReloaded).subscribeToLinks((url) => urls.push(url));
+  const unsubscribe = createIncomingLinks(linking, async () => wasReloaded).subscribeToLinks(
+    (url) => urls.push(url),
+  );
   return { urls, unsubscribe, emitEvent: linking.addEventListener.mock.calls[0][1] };
 }
 

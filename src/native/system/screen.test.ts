@@ -23,14 +23,17 @@ test.each([
   ['13 mini with Display Zoom', 320, 693, 3, 3.375, 5.42],
   ['13 with Display Zoom', 320, 693, 3, 3.65625, 6.06],
   ['15', 393, 852, 3, 3, 6.12],
-])('gives the diagonal of an iPhone %s', (_model, width, height, scale, nativeScale, expectedInches) => {
-  const dimensions = { get: () => ({ width, height, scale }) };
-  const display = createDisplay(dimensions, null, { getNativeScale: () => nativeScale });
+])(
+  'gives the diagonal of an iPhone %s',
+  (_model, width, height, scale, nativeScale, expectedInches) => {
+    const dimensions = { get: () => ({ width, height, scale }) };
+    const display = createDisplay(dimensions, null, { getNativeScale: () => nativeScale });
 
-  const { widthPx, heightPx, reportedPxPerInch } = display.getMetrics();
+    const { widthPx, heightPx, reportedPxPerInch } = display.getMetrics();
 
-  expect(Math.hypot(widthPx, heightPx) / reportedPxPerInch / expectedInches).toBeCloseTo(1, 2);
-});
+    expect(Math.hypot(widthPx, heightPx) / reportedPxPerInch / expectedInches).toBeCloseTo(1, 2);
+  },
+);
 
 function acquireTwoLocks() {
   const screen = { isWakeLockHeld: false };

@@ -41,7 +41,10 @@ export function LocationBanner({
       action={
         status === 'searching'
           ? undefined
-          : { label: t(isNeutral ? 'common.actions.continue' : `common.location.${status}.action`), onPress: enableLocation }
+          : {
+              label: t(isNeutral ? 'common.actions.continue' : `common.location.${status}.action`),
+              onPress: enableLocation,
+            }
       }
       style={style}
     />

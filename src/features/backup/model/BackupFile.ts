@@ -56,7 +56,11 @@ export async function createBackupFile(
   parameters: EncryptionParameters,
 ): Promise<BackupFile> {
   validateByteCount('file', computeFileByteCount(parameters));
-  const { key, verifier } = await deriveBackupKey(cryptography, normalizePassphrase(passphrase), parameters);
+  const { key, verifier } = await deriveBackupKey(
+    cryptography,
+    normalizePassphrase(passphrase),
+    parameters,
+  );
   const header = { ...parameters, verifier };
   await fileStorage.writeBytes(path, encodeHeader(header));
   return { path, header, key };

@@ -70,7 +70,10 @@ export class RestoreSession {
       await this.runStep('restoring', async () => {
         await commitRestore(this.runtime, state.content, mode);
         await this.deleteTemporaryFiles();
-        return { status: 'restored', backupLanguage: state.content.manifest.values.settings.language };
+        return {
+          status: 'restored',
+          backupLanguage: state.content.manifest.values.settings.language,
+        };
       });
     }
   }

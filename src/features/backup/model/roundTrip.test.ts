@@ -156,7 +156,10 @@ test('a new phone keeps its language and gets the other settings', async () => {
 
   const { runtime } = await copyToNewPhone(source);
 
-  expect(runtime.store.settings.getValue()).toMatchObject({ language: 'en', coordinateFormat: 'utm' });
+  expect(runtime.store.settings.getValue()).toMatchObject({
+    language: 'en',
+    coordinateFormat: 'utm',
+  });
 });
 
 test('a restored target is not marked as synced to the watch', async () => {

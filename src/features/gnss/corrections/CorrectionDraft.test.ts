@@ -8,5 +8,7 @@ test('saves the credentials without smart punctuation', () => {
 });
 
 test('a subset of the schema also folds the credentials', () => {
-  expect(correctionDraftSchema.pick(['user', 'password']).cast(DRAFT)).toMatchObject(EXPECTED_CREDENTIALS);
+  expect(correctionDraftSchema.pick(['user', 'password']).cast(DRAFT)).toMatchObject(
+    EXPECTED_CREDENTIALS,
+  );
 });

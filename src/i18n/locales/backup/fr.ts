@@ -71,7 +71,8 @@ export const fr: Translation<typeof en> = {
     replaceConfirm: 'Remplacer',
     restoredTitle: 'Sauvegarde restaurée',
     restoredMessage: 'Vos données sont sur ce téléphone, prêtes à servir.',
-    otherLanguageMessage: 'Vos données et réglages sont maintenant sur ce téléphone. La sauvegarde utilisait une autre langue.',
+    otherLanguageMessage:
+      'Vos données et réglages sont maintenant sur ce téléphone. La sauvegarde utilisait une autre langue.',
     switchLanguage: 'Choisir {{languageName}}',
     unchanged: 'Rien n’a changé sur ce téléphone.',
   },

@@ -59,7 +59,8 @@ export const en = {
     done: 'All data deleted',
     doneButFull: 'All data deleted. Your phone is still too full to save anything new.',
     failed: 'Some data wasn’t deleted',
-    failedMessage: 'The phone refused part of the deletion. Try again, or restart it first.\n{{cause}}',
+    failedMessage:
+      'The phone refused part of the deletion. Try again, or restart it first.\n{{cause}}',
   },
   quarantine: {
     action: 'Start again without it',
@@ -70,26 +71,32 @@ export const en = {
   },
   privacy: {
     title: 'Privacy policy',
-    intro: 'There is no account, advertising or tracking. Your data leaves this phone only as described here, or when you share it.',
+    intro:
+      'There is no account, advertising or tracking. Your data leaves this phone only as described here, or when you share it.',
     storage: {
       title: 'On your phone',
-      message: 'Targets, walks, measurements, photos and maps are stored only in this app, and left out of your phone’s own backups. Location, motion and camera images are processed here. With the screen off, location is used only for something you started, such as a walk, guidance or a link session.',
+      message:
+        'Targets, walks, measurements, photos and maps are stored only in this app, and left out of your phone’s own backups. Location, motion and camera images are processed here. With the screen off, location is used only for something you started, such as a walk, guidance or a link session.',
     },
     internet: {
       title: 'When you go online',
-      message: 'Viewing or downloading a map tells the map provider the area, to about 2 km. Searching online or looking up a name sends that text or place. Satellite updates send nothing about you. A corrections provider gets your sign-in, and your position only if you agree. Each one sees your internet address.',
+      message:
+        'Viewing or downloading a map tells the map provider the area, to about 2 km. Searching online or looking up a name sends that text or place. Satellite updates send nothing about you. A corrections provider gets your sign-in, and your position only if you agree. Each one sees your internet address.',
     },
     nearby: {
       title: 'With people and devices nearby',
-      message: 'Members of a link session get your name, position and signals, encrypted, over Wi-Fi. Your watch gets names, distances and directions. A receiver that you connect can get your corrections.',
+      message:
+        'Members of a link session get your name, position and signals, encrypted, over Wi-Fi. Your watch gets names, distances and directions. A receiver that you connect can get your corrections.',
     },
     control: {
       title: 'You stay in control',
-      message: 'Your data stays until you delete it, choose “Delete all data” in Settings or remove the app. You can withdraw any permission in your phone’s settings.',
+      message:
+        'Your data stays until you delete it, choose “Delete all data” in Settings or remove the app. You can withdraw any permission in your phone’s settings.',
     },
     ar: {
       title: 'Measuring and tracking by camera',
-      message: 'These use Google Play Services for AR (ARCore). Google collects identifiers, usage and diagnostic data under its own policy.',
+      message:
+        'These use Google Play Services for AR (ARCore). Google collects identifiers, usage and diagnostic data under its own policy.',
     },
     contact: 'Questions? The developer’s contact is on the app’s store page.',
   },

@@ -61,9 +61,11 @@ export const es: Translation<typeof en> = {
       'Tus datos ({{targets}}, {{tracks}}, {{measurements}}), mapas sin conexión y ajustes se eliminarán de este teléfono. No se puede deshacer.',
     confirm: 'Eliminar todo',
     done: 'Se eliminaron todos los datos',
-    doneButFull: 'Se eliminaron todos los datos. El teléfono sigue demasiado lleno para guardar nada nuevo.',
+    doneButFull:
+      'Se eliminaron todos los datos. El teléfono sigue demasiado lleno para guardar nada nuevo.',
     failed: 'Algunos datos no se eliminaron',
-    failedMessage: 'El teléfono rechazó parte de la eliminación. Inténtalo de nuevo o reinícialo antes.\n{{cause}}',
+    failedMessage:
+      'El teléfono rechazó parte de la eliminación. Inténtalo de nuevo o reinícialo antes.\n{{cause}}',
   },
   quarantine: {
     action: 'Empezar de nuevo sin ellos',
@@ -74,26 +76,32 @@ export const es: Translation<typeof en> = {
   },
   privacy: {
     title: 'Política de privacidad',
-    intro: 'No hay cuenta, publicidad ni rastreo. Tus datos solo salen de este teléfono como se describe aquí, o cuando los compartes.',
+    intro:
+      'No hay cuenta, publicidad ni rastreo. Tus datos solo salen de este teléfono como se describe aquí, o cuando los compartes.',
     storage: {
       title: 'En tu teléfono',
-      message: 'Destinos, rutas, medidas, fotos y mapas se guardan solo en esta app, fuera de las copias del teléfono. La ubicación, el movimiento y las imágenes de la cámara se procesan aquí. Con la pantalla apagada, la ubicación solo se usa para algo que hayas iniciado, como una ruta, una guía o una sesión de grupo.',
+      message:
+        'Destinos, rutas, medidas, fotos y mapas se guardan solo en esta app, fuera de las copias del teléfono. La ubicación, el movimiento y las imágenes de la cámara se procesan aquí. Con la pantalla apagada, la ubicación solo se usa para algo que hayas iniciado, como una ruta, una guía o una sesión de grupo.',
     },
     internet: {
       title: 'Cuando te conectas',
-      message: 'Ver o descargar un mapa indica la zona a su proveedor, con unos 2 km de margen. Una búsqueda en línea envía ese texto o lugar. Actualizar los satélites no envía nada sobre ti. Un proveedor de correcciones recibe tus credenciales, y tu posición solo si lo aceptas. Todos ven tu dirección de internet.',
+      message:
+        'Ver o descargar un mapa indica la zona a su proveedor, con unos 2 km de margen. Una búsqueda en línea envía ese texto o lugar. Actualizar los satélites no envía nada sobre ti. Un proveedor de correcciones recibe tus credenciales, y tu posición solo si lo aceptas. Todos ven tu dirección de internet.',
     },
     nearby: {
       title: 'Con personas y dispositivos cercanos',
-      message: 'Los miembros de una sesión de grupo reciben tu nombre, posición y señales, cifrados, por wifi. Tu reloj recibe nombres, distancias y direcciones. Un receptor que conectes puede recibir tus correcciones.',
+      message:
+        'Los miembros de una sesión de grupo reciben tu nombre, posición y señales, cifrados, por wifi. Tu reloj recibe nombres, distancias y direcciones. Un receptor que conectes puede recibir tus correcciones.',
     },
     control: {
       title: 'Tú tienes el control',
-      message: 'Tus datos se conservan hasta que los elimines, elijas «Eliminar todos los datos» en Ajustes o desinstales la app. Puedes retirar cualquier permiso en los ajustes del teléfono.',
+      message:
+        'Tus datos se conservan hasta que los elimines, elijas «Eliminar todos los datos» en Ajustes o desinstales la app. Puedes retirar cualquier permiso en los ajustes del teléfono.',
     },
     ar: {
       title: 'Medición y seguimiento con la cámara',
-      message: 'Usan los Servicios de Google Play para RA (ARCore). Google recoge identificadores y datos de uso y diagnóstico según su propia política.',
+      message:
+        'Usan los Servicios de Google Play para RA (ARCore). Google recoge identificadores y datos de uso y diagnóstico según su propia política.',
     },
     contact: '¿Dudas? El contacto del desarrollador está en la ficha de la app en la tienda.',
   },

@@ -61,9 +61,11 @@ export const fr: Translation<typeof en> = {
       'Vos données ({{targets}}, {{tracks}}, {{measurements}}), cartes hors ligne et réglages seront supprimés de ce téléphone. Cette action est irréversible.',
     confirm: 'Tout supprimer',
     done: 'Toutes les données ont été supprimées',
-    doneButFull: 'Toutes les données ont été supprimées. Le téléphone reste trop plein pour en enregistrer d’autres.',
+    doneButFull:
+      'Toutes les données ont été supprimées. Le téléphone reste trop plein pour en enregistrer d’autres.',
     failed: 'Certaines données n’ont pas été supprimées',
-    failedMessage: 'Le téléphone a refusé une partie de la suppression. Réessayez, ou redémarrez-le d’abord.\n{{cause}}',
+    failedMessage:
+      'Le téléphone a refusé une partie de la suppression. Réessayez, ou redémarrez-le d’abord.\n{{cause}}',
   },
   quarantine: {
     action: 'Repartir sans ces données',
@@ -74,26 +76,32 @@ export const fr: Translation<typeof en> = {
   },
   privacy: {
     title: 'Confidentialité',
-    intro: 'Pas de compte, de publicité ni de pistage. Vos données ne quittent ce téléphone que dans les cas décrits ici, ou quand vous les partagez.',
+    intro:
+      'Pas de compte, de publicité ni de pistage. Vos données ne quittent ce téléphone que dans les cas décrits ici, ou quand vous les partagez.',
     storage: {
       title: 'Sur votre téléphone',
-      message: 'Repères, trajets, mesures, photos et cartes restent dans cette application, hors des sauvegardes du téléphone. La position, les mouvements et les images de la caméra sont traités sur place. Écran éteint, la position ne sert qu’à ce que vous avez lancé, comme un trajet, un guidage ou une session de groupe.',
+      message:
+        'Repères, trajets, mesures, photos et cartes restent dans cette application, hors des sauvegardes du téléphone. La position, les mouvements et les images de la caméra sont traités sur place. Écran éteint, la position ne sert qu’à ce que vous avez lancé, comme un trajet, un guidage ou une session de groupe.',
     },
     internet: {
       title: 'Quand vous êtes en ligne',
-      message: 'Afficher ou télécharger une carte indique la zone à son fournisseur, à 2 km près. Une recherche en ligne envoie le texte ou le lieu concerné. La mise à jour des satellites n’envoie rien sur vous. Un fournisseur de corrections reçoit vos identifiants, et votre position seulement si vous l’acceptez. Chacun voit votre adresse Internet.',
+      message:
+        'Afficher ou télécharger une carte indique la zone à son fournisseur, à 2 km près. Une recherche en ligne envoie le texte ou le lieu concerné. La mise à jour des satellites n’envoie rien sur vous. Un fournisseur de corrections reçoit vos identifiants, et votre position seulement si vous l’acceptez. Chacun voit votre adresse Internet.',
     },
     nearby: {
       title: 'Avec les proches et appareils voisins',
-      message: 'Les membres d’une session de groupe reçoivent vos nom, position et signaux, chiffrés, par Wi-Fi. Votre montre reçoit noms, distances et directions. Un récepteur que vous connectez peut recevoir vos corrections.',
+      message:
+        'Les membres d’une session de groupe reçoivent vos nom, position et signaux, chiffrés, par Wi-Fi. Votre montre reçoit noms, distances et directions. Un récepteur que vous connectez peut recevoir vos corrections.',
     },
     control: {
       title: 'Vous gardez la main',
-      message: 'Vos données restent jusqu’à ce que vous les supprimiez, une à une ou toutes dans les réglages, ou que vous désinstalliez l’application. Chaque autorisation se retire dans les réglages du téléphone.',
+      message:
+        'Vos données restent jusqu’à ce que vous les supprimiez, une à une ou toutes dans les réglages, ou que vous désinstalliez l’application. Chaque autorisation se retire dans les réglages du téléphone.',
     },
     ar: {
       title: 'Mesure et suivi par la caméra',
-      message: 'Ils utilisent les Services Google Play pour la RA (ARCore). Google collecte des identifiants et des données d’utilisation et de diagnostic, selon ses propres règles.',
+      message:
+        'Ils utilisent les Services Google Play pour la RA (ARCore). Google collecte des identifiants et des données d’utilisation et de diagnostic, selon ses propres règles.',
     },
     contact: 'Pour toute question, le contact du développeur figure sur la fiche de l’application.',
   },
