@@ -19,6 +19,11 @@ export interface UserTraits {
   readonly overrunDurationMs: number;
 }
 
+/** The tag of a scenario's user. */
+export function describeAttention({ attention, carryMode }: UserTraits): string {
+  return attention === 'listening' && carryMode !== 'in_view' ? 'listening_carried' : attention;
+}
+
 export function generateUserTraits(random: NoiseGenerator): UserTraits {
   const attention = random.chooseElement(['watching', 'glancing', 'listening']);
   const carryMode = random.chooseElement(CARRY_MODES);

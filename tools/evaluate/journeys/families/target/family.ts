@@ -4,7 +4,7 @@ import type { Target } from '../../../../../src/store/targets';
 import type { Family } from '../../Family';
 import type { Journey } from '../../Journey';
 import { type Cue, subscribeToSpokenCues } from '../../user/Cue';
-import { SimulatedUser } from '../../user/SimulatedUser';
+import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
 import {
   type Absence,
   generateScenario,
@@ -19,10 +19,6 @@ const LOCATING_TIMEOUT_MS = 60_000;
 const MARK_RETRY_DELAY_MS = 10_000;
 /** The attempts outlast the longest outage and a cold start. */
 const MAXIMUM_MARK_ATTEMPT_COUNT = 15;
-
-// The user gives up after three times the walk at 1.25 m/s, plus four minutes.
-const TIMEOUT_MS_PER_METER = 2400;
-const BASE_TIMEOUT_MS = 240_000;
 
 function scheduleSignalReturn(journey: Journey, delayMs: number): void {
   const returnTimeMs = journey.getTimeMs() + delayMs;
@@ -159,7 +155,7 @@ async function returnToTarget(
   } else {
     openNavigateScreen(journey, destinationId, handleCue);
   }
-  await user.followCues(BASE_TIMEOUT_MS + TIMEOUT_MS_PER_METER * neededDistanceM);
+  await user.followCues(computeTimeoutMs(neededDistanceM));
 }
 
 async function playScenario(scenario: TargetScenario, journey: Journey): Promise<void> {

@@ -3,7 +3,7 @@ import type { TravelMode } from '../../../../../dev/simulator/state/motionState'
 import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../../../src/core/units/time';
 import type { Scenario } from '../../Family';
 import { generateNoiseSeed, generatePhoneState } from '../../generatePhone';
-import { generateUserTraits, type UserTraits } from '../../user/UserTraits';
+import { describeAttention, generateUserTraits, type UserTraits } from '../../user/UserTraits';
 
 /** From opening the app to Mark here. */
 export interface Marking {
@@ -93,9 +93,7 @@ function generateOutage(random: NoiseGenerator): Outage {
 
 function listTags({ simulatorState, settings, user, marking, outage }: TargetConditions): string[] {
   return [
-    user.attention === 'listening' && user.carryMode !== 'in_view'
-      ? 'listening_carried'
-      : user.attention,
+    describeAttention(user),
     `marked_${marking.approachMode}`,
     marking.outageDurationMs !== null && 'marking_outage',
     outage !== null && 'return_outage',

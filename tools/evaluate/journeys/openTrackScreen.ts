@@ -1,0 +1,40 @@
+import { describeTrailGuidance } from '../../../src/features/track/model/guidance/describeTrailGuidance';
+import type { TrailGuidance } from '../../../src/features/track/model/guidance/TrailGuidance';
+import type { Localization } from '../../../src/i18n/Localization';
+import type { Journey } from './Journey';
+import { type Cue, parseSentence, subscribeToSpokenCues } from './user/Cue';
+import type { SimulatedUser } from './user/SimulatedUser';
+import type { Attention } from './user/UserTraits';
+
+/** Reads only what the guidance card draws: the arrow with the nearest distance, or else its text. */
+function readShownCue(guidance: TrailGuidance, localization: Localization): Cue | null {
+  const { maneuver, turnDeg, legDistanceM, nextFloorChange } = guidance;
+  if (turnDeg === null || maneuver.kind === 'arrive' || nextFloorChange?.distanceM === 0) {
+    return parseSentence(describeTrailGuidance(guidance, localization));
+  }
+  const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM;
+  return { kind: 'turn', turnDeg: Math.round(turnDeg), distanceM };
+}
+
+/** Passes what the Track screen shows or says to `user`, and an arrival also to the scorer. */
+export function openTrackScreen(journey: Journey, user: SimulatedUser, attention: Attention): void {
+  const { runtime, scorer, simulator } = journey;
+  function handleCue(cue: Cue | null): void {
+    if (cue !== null) {
+      user.perceiveCue(cue);
+    }
+    if (cue?.kind === 'arrived') {
+      scorer.recordArrival(cue.statedRadiusM);
+    }
+  }
+
+  if (attention === 'listening') {
+    subscribeToSpokenCues(simulator, handleCue);
+    return;
+  }
+  journey.openScreen(() =>
+    runtime.track.guidance.subscribe((guidance) =>
+      handleCue(guidance && readShownCue(guidance, runtime.localization.getValue())),
+    ),
+  );
+}
