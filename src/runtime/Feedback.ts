@@ -43,12 +43,16 @@ export class Feedback {
    * Returns whether `text` was announced.
    */
   announceGuidance(text: string): boolean {
-    const elapsedMs = this.services.clock.getMonotonicTimeMs() - this.lastAnnouncement.timestampMs;
-    if (elapsedMs < MINIMUM_GUIDANCE_INTERVAL_MS || text === this.lastAnnouncement.text) {
+    if (this.isGuidanceRateLimited() || text === this.lastAnnouncement.text) {
       return false;
     }
     this.announceEvent(text);
     return true;
+  }
+
+  isGuidanceRateLimited(): boolean {
+    const elapsedMs = this.services.clock.getMonotonicTimeMs() - this.lastAnnouncement.timestampMs;
+    return elapsedMs < MINIMUM_GUIDANCE_INTERVAL_MS;
   }
 
   /** Replaces the visible toast. */

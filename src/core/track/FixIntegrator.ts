@@ -16,6 +16,7 @@ import {
   measureTail,
   propagateAccuracy,
   rotateTrail,
+  scaleStart,
   spreadCorrection,
   type TrailTail,
   translateTail,
@@ -47,6 +48,8 @@ const CONVERGENCE_DISTANCE_M = 20;
 const CONVERGENCE_ACCURACY_RATIO = 0.9;
 /** A coarse fix contradicts the estimate at 1.5 times the gate, which is 3 times its radius. */
 const COARSE_GATE_FACTOR = 1.5;
+/** A change of the first point stores the whole trail again, so it is limited to about 2 km. */
+const MAXIMUM_RESCALED_POINT_COUNT = 3000;
 const DECLINATION_UPDATE_DISTANCE_M = 10_000;
 
 function computeDeclinationDeg(fix: LocationFix, unixTimeMs: number): number {
@@ -90,6 +93,7 @@ export class FixIntegrator {
     if (effect === 'corrected' || effect === 'relocated') {
       this.state.anchorIndex = this.trail.getPointCount() - 1;
       this.updateMagneticNorth(fix, unixTimeMs);
+      this.rescaleUnanchoredStart();
     }
     return effect;
   }
@@ -121,6 +125,7 @@ export class FixIntegrator {
     this.unconfirmedOriginFix = state.origin === null ? fix : null;
     this.originQuality = { accuracyM: fix.accuracyM, distanceM: state.distanceM };
     this.pedestrianTimestampMs = fix.timestampMs;
+    state.unanchoredStart = { endIndex: trail.getPointCount() - 1, stepLengthM: state.stepLengthM };
     state.magneticNorthDeg = declinationDeg;
     state.origin = convertToLatLon(
       fix,
@@ -283,6 +288,17 @@ export class FixIntegrator {
       isAfterGap,
     });
     return 'relocated';
+  }
+
+  /** A step length that is learned outdoors also applies to the walk before the first fix. */
+  private rescaleUnanchoredStart(): void {
+    const { trail, state } = this;
+    const { unanchoredStart: start, stepLengthM } = state;
+    const pointCount = trail.getPointCount();
+    if (start && start.stepLengthM !== stepLengthM && start.endIndex < pointCount && pointCount <= MAXIMUM_RESCALED_POINT_COUNT) {
+      scaleStart(trail, start.endIndex, stepLengthM / start.stepLengthM);
+      state.unanchoredStart = { ...start, stepLengthM };
+    }
   }
 
   private updateMagneticNorth(fix: LocationFix, unixTimeMs: number): void {

@@ -32,6 +32,8 @@ export interface TrackState extends TrackSettings {
   readonly stepCount: number;
   /** Index of the last corrected point. The next correction is spread over the points after it. */
   readonly anchorIndex: number;
+  /** The points before the first fix, and the step length that they assume. */
+  readonly unanchoredStart?: { readonly endIndex: number; readonly stepLengthM: number };
   /** The last reading. Null without a barometer. */
   readonly altimeter: (AltimeterReading & { readonly unixTimeMs: number }) | null;
   /** Time of the last sensor input. Null before it, and for an imported track. */
@@ -55,6 +57,7 @@ export const trackStateSchema: ObjectSchema<TrackState> = object({
   distanceM: number().required().min(0),
   stepCount: number().required().integer().min(0),
   anchorIndex: number().required().integer().min(0),
+  unanchoredStart: object({ endIndex: number().required().integer().min(0), stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M) }).optional().default(undefined),
   altimeter: object({
     heightM: number().required(),
     pressureAltitudeM: number().required(),

@@ -125,3 +125,12 @@ export function rotateTrail(trail: Trail, clockwiseDeg: number): void {
     trail.setPoint(index, { ...point, ...rotatePlaneVector(point, clockwiseDeg) });
   }
 }
+
+/** Scales the points before `endIndex` about the point at `endIndex`. */
+export function scaleStart(trail: Trail, endIndex: number, factor: number): void {
+  const end = trail.getPosition(endIndex);
+  for (let index = 0; index < endIndex; index++) {
+    const point = trail.getPoint(index);
+    trail.setPoint(index, { ...point, ...addPlaneVectors(end, subtractPlaneVectors(point, end), factor) });
+  }
+}

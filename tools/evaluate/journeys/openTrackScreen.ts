@@ -6,13 +6,13 @@ import { type Cue, parseSentence, subscribeToSpokenCues } from './user/Cue';
 import type { SimulatedUser } from './user/SimulatedUser';
 import type { Attention } from './user/UserTraits';
 
-/** Reads only what the guidance card draws: the arrow with the nearest distance, or else its text. */
+/** Reads only what the screen draws: the arrow and the distance to the next corner, or else a text. */
 function readShownCue(guidance: TrailGuidance, localization: Localization): Cue | null {
-  const { maneuver, turnDeg, legDistanceM, nextFloorChange } = guidance;
+  const { maneuver, turnDeg, legDistanceM, nextTurn, nextFloorChange } = guidance;
   if (turnDeg === null || maneuver.kind === 'arrive' || nextFloorChange?.distanceM === 0) {
     return parseSentence(describeTrailGuidance(guidance, localization));
   }
-  const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM;
+  const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : (nextTurn?.distanceM ?? legDistanceM);
   return { kind: 'turn', turnDeg: Math.round(turnDeg), distanceM };
 }
 

@@ -9,6 +9,7 @@ import { type Certainty, isRadiusExact } from '../../guidance/certainty';
 import { computeLengthM, ZERO_PLANE_VECTOR } from '../../math/planeVector';
 import type { TrackStatus } from '../TrackEstimator';
 import type { TrailPoint } from '../Trail';
+import type { RouteKind } from './GuideState';
 import { computeWalkingBearingDeg, findNextFloorChange, sumRemainingRiseM } from './instructions';
 import type { RouteGuidance, UpcomingEntrance } from './RouteGuidance';
 import { findLevel, findLevelVertexIndex, followsStop, type RouteLayout } from './RouteLayout';
@@ -21,8 +22,7 @@ interface FollowerOptions {
   readonly vertexIndex: number;
   /** In the order of travel. */
   readonly checkpointIndices: readonly number[];
-  /** Whether a user with a fix is led straight to the entrance. */
-  readonly takesShortcut: boolean;
+  readonly routeKind: RouteKind;
 }
 
 // The parameters are design choices.
@@ -173,6 +173,7 @@ export class RouteFollower {
   private isShortcutDue(match: Match): boolean {
     const entrance = this.findUpcomingEntrance(match);
     return (
+      this.options.routeKind === 'via_entrance' &&
       entrance !== null &&
       match.isAnchored &&
       match.status !== 'approaching' &&
@@ -181,8 +182,11 @@ export class RouteFollower {
   }
 
   private findUpcomingEntrance(match: Match): UpcomingEntrance | null {
-    const { entrance, route } = this.layout;
-    if (entrance === null || !this.options.takesShortcut) {
+    const { entrance, levels, route } = this.layout;
+    const { routeKind } = this.options;
+    // On another walk, only a floor change shows that the part without fixes is indoors.
+    const leadsIndoors = routeKind === 'via_entrance' || (routeKind === 'shortest' && entrance?.level !== levels.at(-1));
+    if (entrance === null || !leadsIndoors) {
       return null;
     }
     const { level, progressM } = entrance;
@@ -207,9 +211,8 @@ export class RouteFollower {
   private updateExitDistanceM(match: Match, reachM: number): number {
     const { level, errorM, isLost } = match;
     const distanceM = measureWayM(match, level.endM);
-    const searchRadiusM = this.layout.hasHeights
-      ? REACH_HYSTERESIS_FACTOR * (match.isAnchored ? errorM : reachM)
-      : UNKNOWN_FLOOR_REACH_M;
+    const indoorRadiusM = this.layout.hasHeights ? REACH_HYSTERESIS_FACTOR * reachM : UNKNOWN_FLOOR_REACH_M;
+    const searchRadiusM = Math.max(2 * errorM, match.isAnchored ? reachM : indoorRadiusM);
     const isReached = distanceM <= (this.exitLevelIndex === level.index ? searchRadiusM : reachM);
     this.exitLevelIndex = isReached && !isLost ? level.index : null;
     return isReached ? 0 : distanceM;

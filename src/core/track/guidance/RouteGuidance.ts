@@ -62,6 +62,6 @@ export interface RouteGuidance {
   readonly nextFloorChange: UpcomingFloorChange | null;
   /** The sum of the route's remaining floor changes, without terrain. Null without a barometer. */
   readonly remainingFloorCount: number | null;
-  /** The way into the car park, until it is passed. Null on any other route. */
+  /** The way into the building in which a return ends, until it is passed. */
   readonly entrance: UpcomingEntrance | null;
 }

@@ -44,6 +44,7 @@ type LevelBoundary = readonly [lastVertexIndex: number, firstVertexIndex: number
 const UNSETTLED_HEIGHT_DISTANCE_M = 4;
 /** A walker covers up to 60 m outdoors before a receiver's first fix after a cold start. */
 const COLD_START_DISTANCE_M = 60;
+const MEAN_ACQUISITION_DISTANCE_M = 22;
 /** The shortest elevator ride, of one floor, interrupts a walk for more than 4.5 s. */
 const MINIMUM_RIDE_DURATION_MS = 4500;
 /** Rides with at most 8 m of walking between them, as on escalators, are one floor change. */
@@ -66,7 +67,7 @@ export function followsStop(route: Route, vertexIndex: number): boolean {
 
 /**
  * Without a barometer, a route that ends indoors may change floors at its first stop there, which
- * can be an elevator, or else at its last fix. `level` is the whole route.
+ * can be an elevator, or else at its door. `level` is the whole route.
  */
 function findSuspectedBoundary(
   route: Route,
@@ -89,8 +90,9 @@ function findSuspectedBoundary(
   if (stopIndices.length > 0) {
     return [stopIndices[0], stopIndices[stopIndices.length - 1]];
   }
-  const isColdStart = route.getLengthM() - outdoorSection.endM <= COLD_START_DISTANCE_M;
-  return endsIndoors || !isColdStart ? [fixIndex, fixIndex + 1] : null;
+  const indoorLengthM = route.getLengthM() - outdoorSection.endM;
+  const doorIndex = route.findVertexIndex(outdoorSection.endM + Math.min(MEAN_ACQUISITION_DISTANCE_M, indoorLengthM / 2));
+  return endsIndoors || indoorLengthM > COLD_START_DISTANCE_M ? [doorIndex, doorIndex + 1] : null;
 }
 
 function* createLevels(route: Route, boundaries: readonly LevelBoundary[]): SlicedWork<Level[]> {

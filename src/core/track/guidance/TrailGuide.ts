@@ -31,7 +31,7 @@ import { RouteMatcher } from './RouteMatcher';
 import { projectOntoRoute } from './searchRoute';
 
 // The thresholds are design choices.
-/** A correction that moves the route's first point farther than this invalidates the route. */
+/** A correction that moves an end of the route farther than this invalidates the route. */
 const MAXIMUM_ROUTE_SHIFT_M = 1;
 /** Nobody follows a circular route to walk less than a fifth of it and less than 300 m. */
 const MINIMUM_CIRCUIT_WALK_FRACTION = 0.2;
@@ -209,9 +209,8 @@ export class TrailGuide {
   private *createFollower(route: Route, status: TrackStatus): SlicedWork<RouteFollower> {
     const { state } = this;
     const routeKind = getRouteKind(state);
-    const takesShortcut = routeKind === 'via_entrance';
     const hasHeights = status.state.altimeter !== null;
-    const layout = yield* createRouteLayout(route, { hasHeights, endsIndoors: takesShortcut });
+    const layout = yield* createRouteLayout(route, { hasHeights, endsIndoors: routeKind === 'via_entrance' });
     const start = restoreHypothesis(layout, state, status);
     const minimumWalkM = routeKind === 'full' ? computeMinimumWalkM(route) : 0;
     const matcher = new RouteMatcher(layout, start, status.position, minimumWalkM);
@@ -223,7 +222,7 @@ export class TrailGuide {
       checkpointIndices: state.checkpointIndices.filter((index) =>
         state.direction === 'to_start' ? index <= state.trailIndex : index >= state.trailIndex,
       ),
-      takesShortcut,
+      routeKind,
     });
   }
 
@@ -259,8 +258,10 @@ export class TrailGuide {
   }
 
   private hasMoved(route: Route): boolean {
-    const position = this.trail.getPosition(route.getTrailIndex(0));
-    return computePlaneDistanceM(position, route.vertices.getPosition(0)) > MAXIMUM_ROUTE_SHIFT_M;
+    return [0, route.getLastIndex()].some((vertexIndex) => {
+      const position = this.trail.getPosition(route.getTrailIndex(vertexIndex));
+      return computePlaneDistanceM(position, route.vertices.getPosition(vertexIndex)) > MAXIMUM_ROUTE_SHIFT_M;
+    });
   }
 
   /** Examines the points that were added since the previous call. */

@@ -29,8 +29,8 @@ import { type LoadedTrack, selectReturnKind } from './loadTrack';
 import { observeTrailHeading } from './observeTrailHeading';
 import { subscribeToSensors } from './subscribeToSensors';
 
-/** Applies while no point is added. New points are saved at the next tick. */
-const STANDSTILL_SAVE_INTERVAL_MS = 4000;
+/** In the foreground, new points are saved sooner, at the next tick. */
+const SAVE_INTERVAL_MS = 4000;
 
 /** One uninterrupted period of sensor input. */
 interface Recording {
@@ -198,7 +198,7 @@ export class ActiveTrack {
       // Further saves would grow the queue of failed writes without limit. The trail keeps them.
       return;
     }
-    if (hasNewPoints || elapsedMs >= STANDSTILL_SAVE_INTERVAL_MS) {
+    if ((hasNewPoints && this.runtime.isForeground.getValue()) || elapsedMs >= SAVE_INTERVAL_MS) {
       this.saveTrack();
       const { stepLengthM } = this.metadata;
       if (stepLengthM !== store.settings.getValue().stepLengthM) {

@@ -25,6 +25,7 @@ function removeCopiedPart(metadata: TrackMetadata, trail: Trail, part: CopiedPar
     ...state,
     distanceM: state.distanceM - part.distanceM,
     stepCount: state.stepCount - part.stepCount,
+    unanchoredStart: undefined,
     anchorIndex: Math.max(0, state.anchorIndex - startIndex),
   });
   return {

@@ -1,4 +1,4 @@
-import { normalizeDegrees, toRadians } from '../../../../../src/core/math/angles';
+import { normalizeDegrees } from '../../../../../src/core/math/angles';
 import { clampToRange } from '../../../../../src/core/math/numbers';
 import {
   addPlaneVectors,
@@ -21,6 +21,7 @@ const TURN_DURATION_MS = 800;
 const LANDING_STEP_COUNT = 3;
 const RAMP_SLOPE = 0.12;
 const ESCALATOR_RUN_PER_RISE = Math.sqrt(3);
+const SLOPE_BASELINE_M = 20;
 const WORLD_UPDATE_INTERVAL_MS = 500;
 const MOTION_TIMEOUT_MS = 120_000;
 
@@ -31,6 +32,9 @@ const MOTION_TIMEOUT_MS = 120_000;
 export class Garage implements Surroundings {
   /** The end of each leg. The last one is the connector on the car's floor. */
   readonly corners: PlaneVector[] = [];
+  /** False while the user is indoors elsewhere, or on a ride. */
+  hasStreetSignal = true;
+  private readonly streetAltitudeM: number;
   private readonly journey: Journey;
   private readonly site: Site;
   private readonly plan: GaragePlan;
@@ -44,6 +48,7 @@ export class Garage implements Surroundings {
     this.site = site;
     this.plan = plan;
     this.floorIndex = plan.carFloorIndex;
+    this.streetAltitudeM = journey.simulator.getState().altitudeM - plan.carFloorIndex * plan.floorHeightM;
     this.axisDeg = journey.simulator.getState().trueHeadingDeg;
     for (const { turnDeg, lengthM } of plan.legs) {
       this.axisDeg += turnDeg;
@@ -52,15 +57,16 @@ export class Garage implements Surroundings {
     }
   }
 
-  /** Sets the signal and the slope from the user's position, until the returned function is called. */
-  startWorld(): () => void {
+  /** Sets the signal and the slope from the user's position from now on. */
+  startWorld(): void {
     const { journey } = this;
-    return journey.simulator.subscribeToTicks(() => {
-      if (journey.getTimeMs() % WORLD_UPDATE_INTERVAL_MS === 0 && !this.isOnConnector) {
-        const northFraction = Math.cos(toRadians(journey.simulator.getState().trueHeadingDeg));
+    let updateTimeMs = -Infinity;
+    journey.simulator.subscribeToTicks(() => {
+      if (journey.getTimeMs() - updateTimeMs >= WORLD_UPDATE_INTERVAL_MS && !this.isOnConnector) {
+        updateTimeMs = journey.getTimeMs();
         journey.setState({
-          hasSatelliteSignal: !this.isUnderRoof(),
-          groundSlope: this.floorIndex === 0 ? this.plan.streetSlope * northFraction : 0,
+          hasSatelliteSignal: this.hasStreetSignal && !this.isUnderRoof(),
+          groundSlope: this.floorIndex === 0 ? this.computeStreetSlope() : 0,
         });
       }
     });
@@ -103,6 +109,14 @@ export class Garage implements Surroundings {
       journey.traceEvent(`user: reaches floor ${floorIndex} of the car's ${plan.carFloorIndex}`);
     }
     journey.setState({ travelMode: 'still' });
+  }
+
+  /** The slope that brings the user onto the street's plane after `SLOPE_BASELINE_M`. */
+  private computeStreetSlope(): number {
+    const { altitudeM, trueHeadingDeg } = this.journey.simulator.getState();
+    const ahead = addPlaneVectors(this.site.getUserPosition(), createPlaneVector(trueHeadingDeg, SLOPE_BASELINE_M));
+    const riseM = this.plan.streetSlope * (ahead.northM - this.getAccess().northM);
+    return (this.streetAltitudeM + riseM - altitudeM) / SLOPE_BASELINE_M;
   }
 
   private isOnParkingFloor(): boolean {

@@ -72,7 +72,7 @@ async function walkAway(journey: Journey, departure: Departure): Promise<void> {
 
 async function rideWithoutSignal(journey: Journey, durationMs: number): Promise<void> {
   if (durationMs > 0) {
-    journey.setState({ hasSatelliteSignal: false, travelMode: 'driving' });
+    journey.setState({ travelMode: 'driving' });
     await journey.advanceTime(durationMs);
     journey.setState({ travelMode: 'still' });
     await journey.advanceTime(BRAKING_DURATION_MS);
@@ -80,12 +80,13 @@ async function rideWithoutSignal(journey: Journey, durationMs: number): Promise<
   }
 }
 
-async function stayAway({ journey, user }: ParkingContext, absence: Absence): Promise<void> {
+async function stayAway({ journey, garage, user }: ParkingContext, absence: Absence): Promise<void> {
   user.lockPhone();
-  journey.setState({ hasSatelliteSignal: !absence.isIndoors, groundSlope: 0 });
+  garage.hasStreetSignal = !absence.isIndoors && absence.rideDurationMs === 0;
   await rideWithoutSignal(journey, absence.rideDurationMs);
   await journey.advanceRestTime(absence.restDurationMs);
   await rideWithoutSignal(journey, absence.rideDurationMs);
+  garage.hasStreetSignal = true;
 }
 
 async function startReturn({ journey, user }: ParkingContext, departure: Departure): Promise<void> {
@@ -113,14 +114,12 @@ async function playScenario(scenario: ParkingScenario, journey: Journey): Promis
   const context = { journey, site, garage, user };
   scorer.setDestination({ ...simulator.getState(), floorHeightM: Math.abs(plan.floorHeightM) });
 
-  const stopWorld = garage.startWorld();
+  garage.startWorld();
   await leaveGarage(context, departure);
   const exit = site.getUserPosition();
   await walkAway(journey, departure);
-  stopWorld();
   await stayAway(context, absence);
 
-  garage.startWorld();
   await startReturn(context, departure);
   openTrackScreen(journey, user, scenario.user.attention);
   const neededDistanceM = plan.legs.reduce((sumM, leg) => sumM + leg.lengthM, site.getDistanceM(exit));
