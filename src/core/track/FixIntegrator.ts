@@ -46,6 +46,9 @@ const MAXIMUM_WANDER_M = 60;
 // In the first 20 m, a fix that is 10% more accurate than the origin's replaces it.
 const CONVERGENCE_DISTANCE_M = 20;
 const CONVERGENCE_ACCURACY_RATIO = 0.9;
+// In the first 15 s, so does a jump of more than 15 m that lasts.
+const CONVERGENCE_DURATION_MS = 15_000;
+const MINIMUM_ORIGIN_SHIFT_M = 15;
 /** A coarse fix contradicts the estimate at 1.5 times the gate, which is 3 times its radius. */
 const COARSE_GATE_FACTOR = 1.5;
 /** A change of the first point stores the whole trail again, so it is limited to about 2 km. */
@@ -61,7 +64,8 @@ export class FixIntegrator {
   private readonly validator = new FixValidator();
   private readonly jumpDetector = new JumpDetector();
   /** The accuracy of the fix that set the origin, and the track's distance at that time. */
-  private originQuality = { accuracyM: 0, distanceM: 0 };
+  private originQuality = { accuracyM: 0, distanceM: 0, timestampMs: -Infinity };
+  private isOriginDisputed = false;
   private lastFix: LocationFix | null = null;
   /** The fix that set the origin, until another one agrees with it. */
   private unconfirmedOriginFix: LocationFix | null = null;
@@ -123,9 +127,9 @@ export class FixIntegrator {
     rotateTrail(trail, declinationDeg - state.magneticNorthDeg);
     propagateAccuracy(trail, fix.accuracyM, 'all');
     this.unconfirmedOriginFix = state.origin === null ? fix : null;
-    this.originQuality = { accuracyM: fix.accuracyM, distanceM: state.distanceM };
+    this.originQuality = { accuracyM: fix.accuracyM, distanceM: state.distanceM, timestampMs: fix.timestampMs };
     this.pedestrianTimestampMs = fix.timestampMs;
-    state.unanchoredStart = { endIndex: trail.getPointCount() - 1, stepLengthM: state.stepLengthM };
+    state.unanchoredStart = { endIndex: trail.getPointCount() - 1, stepLengthM: state.stepLengthM, errorFraction: state.stepErrorFraction };
     state.magneticNorthDeg = declinationDeg;
     state.origin = convertToLatLon(
       fix,
@@ -147,7 +151,14 @@ export class FixIntegrator {
     const tail = measureTail(this.trail, this.state.anchorIndex);
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (this.isReflection(fix, tail, distanceM, hasJumped)) {
+      this.isOriginDisputed ||= hasJumped && this.isConverging() && fix.timestampMs - this.originQuality.timestampMs <= CONVERGENCE_DURATION_MS;
       return 'reflected';
+    }
+    // A jump that does not end shows that the fixes before it were the reflected ones.
+    const wasOriginReflected = this.isOriginDisputed && distanceM > MINIMUM_ORIGIN_SHIFT_M && distanceM <= MAXIMUM_WANDER_M;
+    this.isOriginDisputed = false;
+    if (wasOriginReflected) {
+      return this.setOrigin(fix, unixTimeMs);
     }
     if (verdict === 'outlier') {
       return 'rejected';
@@ -211,13 +222,16 @@ export class FixIntegrator {
     return Math.min(fix.speedMps ?? 0, this.lastFix?.speedMps ?? 0) >= MINIMUM_MOVING_SPEED_MPS;
   }
 
+  private isConverging(): boolean {
+    return this.state.distanceM - this.originQuality.distanceM <= CONVERGENCE_DISTANCE_M;
+  }
+
   /** A receiver's first fix is its worst, and it alone would locate the walk before it. */
   private improvesOrigin(fix: LocationFix, tail: TrailTail): boolean {
-    const { accuracyM, distanceM } = this.originQuality;
     return (
       tail.lastGapIndex === null &&
-      fix.accuracyM < CONVERGENCE_ACCURACY_RATIO * accuracyM &&
-      this.state.distanceM - distanceM <= CONVERGENCE_DISTANCE_M
+      fix.accuracyM < CONVERGENCE_ACCURACY_RATIO * this.originQuality.accuracyM &&
+      this.isConverging()
     );
   }
 

@@ -35,6 +35,8 @@ export interface TrackStatus {
   readonly position: TrailPoint;
   /** Floors above the start. Null without a barometer. */
   readonly floorChange: number | null;
+  /** Unlike the source of `position`, it ends within a few steps indoors. */
+  readonly hasFreshFix: boolean;
   /** Null unless the user is walking. */
   readonly lastStep: Step | null;
   /** That of the last step, however old it is. */
@@ -65,6 +67,9 @@ const VEHICLE_TIMEOUT_MS = 10_000;
 const UNRECORDED_RIDE_TIMEOUT_MS = 31_000;
 /** 2 s after a step, which is reported up to 0.5 s late, the user has stopped. */
 const STEP_TIMEOUT_MS = 2000;
+/** A walker covers less than 2.5 m between two fixes of a guidance. */
+const MAXIMUM_FRESH_FIX_DISTANCE_M = 2.5;
+const ERROR_MEAN_STEP_COUNT = 100;
 
 /**
  * Maintains a trail from the sensors. docs/accuracy/track.md has the method. An instance covers one
@@ -204,6 +209,7 @@ export class TrackEstimator {
         source: this.isAnchored() ? point.source : 'dr',
       },
       floorChange: altimeter === null ? null : computeFloorChange(altimeter.heightM, floorHeightM),
+      hasFreshFix: this.isAnchored() && this.distanceSinceFixM <= MAXIMUM_FRESH_FIX_DISTANCE_M,
       lastStep: stepAgeMs <= STEP_TIMEOUT_MS ? this.lastStep : null,
       carryMode: this.lastStep?.carryMode ?? 'viewed',
       state: { ...this.state, unixTimeMs: this.getUnixTimeMs() },
@@ -267,6 +273,8 @@ export class TrackEstimator {
         createPlaneVector(step.magneticCourseDeg, lengthM),
       );
       const errorFraction = computeStepErrorFraction(step, this.state.stepLengthM);
+      const meanFraction = this.state.stepErrorFraction ?? errorFraction;
+      this.state.stepErrorFraction = meanFraction + (errorFraction - meanFraction) / Math.min(this.state.stepCount, ERROR_MEAN_STEP_COUNT);
       this.advancePosition(
         displacement,
         errorFraction,

@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { describeTrailGuidance } from '../../../src/features/track/model/guidance/describeTrailGuidance';
 import type { TrailGuidance } from '../../../src/features/track/model/guidance/TrailGuidance';
 import type { Localization } from '../../../src/i18n/Localization';
@@ -14,6 +16,13 @@ function readShownCue(guidance: TrailGuidance, localization: Localization): Cue 
   }
   const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : (nextTurn?.distanceM ?? legDistanceM);
   return { kind: 'turn', turnDeg: Math.round(turnDeg), distanceM };
+}
+
+/** Reading a track takes real time, so the simulated time stands still to keep a run repeatable. */
+export async function waitUntilTrackOpened({ runtime }: Journey): Promise<void> {
+  do {
+    await flushPromises();
+  } while (runtime.track.getPhase() === 'opening');
 }
 
 /** Passes what the Track screen shows or says to `user`, and an arrival also to the scorer. */

@@ -27,6 +27,8 @@ export interface GuideState {
   readonly heightOffsetM: number | null;
   /** The error of the user's position relative to the trail. Absent until the first update. */
   readonly errorM?: number;
+  /** Without a barometer, only the user's confirmation leads past a floor change. */
+  readonly hasChangedFloor?: boolean;
   readonly isPositionUncertain: boolean;
   /** The trail's length at the last update. A long gap after it makes the position uncertain. */
   readonly seenPointCount: number;
@@ -44,6 +46,7 @@ export const guideStateSchema: ObjectSchema<GuideState> = object({
   offset: object({ eastM: number().required(), northM: number().required() }).required(),
   heightOffsetM: number().nullable().defined(),
   errorM: number().min(0).optional(),
+  hasChangedFloor: boolean().optional(),
   isPositionUncertain: boolean().required(),
   seenPointCount: indexSchema.min(1),
   checkpointIndices: array(indexSchema).required(),

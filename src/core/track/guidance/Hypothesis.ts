@@ -43,6 +43,9 @@ export interface Observation {
   readonly course: PlaneVector;
   /** The barometric height, and 0 without a barometer. */
   readonly heightM: number;
+  readonly hasFreshFix: boolean;
+  /** The error per metre without a fix, of the way out and the way back together. */
+  readonly errorFraction: number;
 }
 
 // Parameters without a stated source are design choices.
@@ -53,8 +56,6 @@ const SEARCH_DISTANCE_M = 12;
 const MAXIMUM_DRIFT_FRACTION = 0.25;
 /** The user follows the route while the course is within 45° of it. */
 const MINIMUM_FOLLOWING_COSINE = Math.SQRT1_2;
-/** The error per metre without a fix, of the way out and the way back together. */
-const RELATIVE_ERROR_FRACTION = 0.15;
 
 /** 8 m exceeds the width of a corridor or of an aisle in a car park. */
 const MINIMUM_OFF_TRAIL_DISTANCE_M = 8;
@@ -67,7 +68,7 @@ const INDOOR_TOLERATED_SLOPE = 0.02;
 const OUTDOOR_TOLERATED_SLOPE = 0.1;
 const FIX_TOLERATED_SLOPE = 1;
 /** Near a floor change, only this share of its slope is tolerated, so that its climb is noticed. */
-const TRANSITION_SLOPE_FRACTION = 0.25;
+const TRANSITION_SLOPE_FRACTION = 0.4;
 
 // Costs per metre of travel.
 const POSITION_COST_FACTOR = 0.5;
@@ -98,13 +99,10 @@ export function getMatchedVertex(
 }
 
 /** The error of an offset that is the difference of two independently located positions. */
-export function computeAbsoluteErrorM(
-  layout: RouteLayout,
-  point: RoutePoint,
-  estimate: TrailPoint,
-): number {
-  const errorM = Math.hypot(estimate.accuracyM, getMatchedVertex(layout, point).accuracyM);
-  return Math.max(CORRIDOR_DEVIATION_M, errorM);
+export function computeAbsoluteErrorM(layout: RouteLayout, point: RoutePoint, { estimate, errorFraction }: Observation): number {
+  const unanchoredM = Math.max(0, point.progressM - (point.level.outdoorSection?.endM ?? Infinity));
+  const routeErrorM = Math.max(getMatchedVertex(layout, point).accuracyM, errorFraction * unanchoredM);
+  return Math.max(CORRIDOR_DEVIATION_M, Math.hypot(estimate.accuracyM, routeErrorM));
 }
 
 /** Whether a fix can be compared with this part of the route: it is outdoors and well located. */
@@ -199,19 +197,17 @@ function computeToleratedSlope(
   if (progressM < level.startM || progressM > level.endM) {
     return 0;
   }
-  const hasOutdoorFix = hasFix(observation.estimate) && level.outdoorSection !== null;
-  if (!hasOutdoorFix && !hasFix(getMatchedVertex(layout, hypothesis))) {
-    return isOnWrongFloor(layout, hypothesis, observation) ? 0 : INDOOR_TOLERATED_SLOPE;
+  const transitions = listNearbyTransitions(layout, hypothesis, getUserPosition(layout, hypothesis));
+  if (observation.hasFreshFix && level.outdoorSection !== null) {
+    return Math.min(FIX_TOLERATED_SLOPE, ...transitions.map(({ slope }) => TRANSITION_SLOPE_FRACTION * slope));
   }
-  const transitions = listNearbyTransitions(
-    layout,
-    hypothesis,
-    getUserPosition(layout, hypothesis),
-  );
-  return Math.min(
-    hasOutdoorFix ? FIX_TOLERATED_SLOPE : OUTDOOR_TOLERATED_SLOPE,
-    ...transitions.map(({ slope }) => TRANSITION_SLOPE_FRACTION * slope),
-  );
+  if (transitions.some(({ from }) => from === level)) {
+    return 0;
+  }
+  if (hasFix(getMatchedVertex(layout, hypothesis))) {
+    return OUTDOOR_TOLERATED_SLOPE;
+  }
+  return isOnWrongFloor(layout, hypothesis, observation) ? 0 : INDOOR_TOLERATED_SLOPE;
 }
 
 /** Shortens `offset` by up to `maximumM`. */
@@ -238,8 +234,8 @@ export function advanceOnLevel(
     ? estimate
     : addPlaneVectors(getUserPosition(layout, hypothesis), travel);
   const errorM = usesFix
-    ? computeAbsoluteErrorM(layout, hypothesis, estimate)
-    : computeGrownErrorM(hypothesis.errorM, travelM, RELATIVE_ERROR_FRACTION);
+    ? computeAbsoluteErrorM(layout, hypothesis, observation)
+    : computeGrownErrorM(hypothesis.errorM, travelM, observation.errorFraction);
   const deviationM = usesFix ? errorM : CORRIDOR_DEVIATION_M;
 
   const rangeM = status === 'approaching' ? 0 : SEARCH_DISTANCE_M + 2 * (travelM + deviationM);

@@ -78,10 +78,12 @@ export class RouteFollower {
     }));
   }
 
-  updateGuidance({ position: estimate, state: { floorHeightM } }: TrackStatus): RouteGuidance {
+  updateGuidance(trackStatus: TrackStatus): RouteGuidance {
+    const estimate = trackStatus.position;
+    const { floorHeightM } = trackStatus.state;
     const { layout } = this;
     const { route } = layout;
-    const match = this.updateMatch(estimate);
+    const match = this.updateMatch(trackStatus);
     const reachM = Math.max(MINIMUM_REACH_M, match.isAnchored ? estimate.accuracyM : 0);
     this.passCheckpoints(match, reachM);
     const exitDistanceM = this.updateExitDistanceM(match, reachM);
@@ -120,15 +122,18 @@ export class RouteFollower {
     };
   }
 
-  /** The user states that they have reached the next level. */
+  /** The user states that they are on the floor that they were told to go to. */
   confirmFloor(): void {
     const { layout, matcher } = this;
     const match = matcher.getMatch();
     const level = layout.levels.at(match.level.index + 1);
     if (level === undefined || this.exitLevelIndex !== match.level.index) {
+      if (match.isOnWrongFloor) {
+        matcher.moveToPoint({ level: match.level, progressM: match.progressM, offset: match.offset }, match.errorM);
+      }
       return;
     }
-    if (followsStop(layout.route, level.firstVertexIndex)) {
+    if (layout.hasHeights || followsStop(layout.route, level.firstVertexIndex)) {
       matcher.moveToPoint({ level, progressM: level.startM }, SUSPECTED_ELEVATOR_ERROR_M);
       return;
     }
@@ -146,9 +151,9 @@ export class RouteFollower {
     matcher.moveToPoint(nearPasses[nearPasses.length - 1], match.errorM);
   }
 
-  private updateMatch(estimate: TrailPoint): Match {
+  private updateMatch(status: TrackStatus): Match {
     const { layout, matcher } = this;
-    matcher.addEstimate(estimate);
+    matcher.addStatus(status);
     const match = matcher.getMatch();
     const gapVertexIndex = this.passGaps(match);
     if (gapVertexIndex !== undefined && !match.isAnchored) {

@@ -6,6 +6,8 @@ import {
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
 } from '../../math/planeVector';
+import type { TrackStatus } from '../TrackEstimator';
+import type { TrackState } from '../TrackState';
 import { hasFix, type TrailPoint } from '../Trail';
 import {
   advanceOnLevel,
@@ -67,6 +69,16 @@ const COURSE_DECAY_WITH_FIX = 0.8;
 /** A walker covers 0.75 m in an estimate's mean age of 0.6 s: detection delay plus half a step. */
 const LATENCY_DISTANCE_M = 0.75;
 
+/** The ± value of a step with the phone in view, relative to its length. */
+const DEFAULT_STEP_ERROR_FRACTION = 0.18;
+/** Matching removes a part of both walks' errors, and another part is common to them. */
+const REMAINING_ERROR_FRACTION = 0.6;
+
+function computeErrorFraction({ stepErrorFraction = DEFAULT_STEP_ERROR_FRACTION, unanchoredStart }: TrackState): number {
+  const outboundFraction = unanchoredStart?.errorFraction ?? stepErrorFraction;
+  return REMAINING_ERROR_FRACTION * Math.hypot(outboundFraction, stepErrorFraction);
+}
+
 /** Returns the likeliest distinct `candidates`, in ascending order of a cost that starts at 0. */
 function selectSurvivors(candidates: readonly Hypothesis[]): Hypothesis[] {
   const sorted = [...candidates].sort((a, b) => a.cost - b.cost);
@@ -106,9 +118,10 @@ export class RouteMatcher {
   constructor(
     private readonly layout: RouteLayout,
     start: Hypothesis,
-    estimate: TrailPoint,
+    status: TrackStatus,
     private readonly minimumWalkM: number,
   ) {
+    const estimate = status.position;
     this.hypotheses = [start];
     this.changedHeightM = this.getHeightM(estimate);
     this.observation = {
@@ -116,10 +129,12 @@ export class RouteMatcher {
       travel: ZERO_PLANE_VECTOR,
       course: ZERO_PLANE_VECTOR,
       heightM: this.changedHeightM,
+      hasFreshFix: status.hasFreshFix,
+      errorFraction: computeErrorFraction(status.state),
     };
   }
 
-  addEstimate(estimate: TrailPoint): void {
+  addStatus({ position: estimate, hasFreshFix, state }: TrackStatus): void {
     const heightM = this.getHeightM(estimate);
     const travel = subtractPlaneVectors(estimate, this.observation.estimate);
     const hasTravelled = computeLengthM(travel) >= MINIMUM_TRAVEL_M;
@@ -132,9 +147,12 @@ export class RouteMatcher {
     }
     const decay = hasFix(estimate) ? COURSE_DECAY_WITH_FIX : 0;
     const course = addPlaneVectors(travel, this.observation.course, decay);
-    this.observation = { estimate, travel, course, heightM };
+    this.observation = { estimate, travel, course, heightM, hasFreshFix, errorFraction: computeErrorFraction(state) };
     this.changedHeightM = climbM > 0 ? heightM : this.changedHeightM;
 
+    if (this.hasLeftBuilding()) {
+      this.entrySearch = { parent: this.hypotheses[0], minimumProgressM: 0 };
+    }
     if (hasFix(estimate) && this.enterRoute()) {
       return;
     }
@@ -212,6 +230,14 @@ export class RouteMatcher {
     this.hypotheses = [{ ...hypothesis, cost: 0 }];
     this.isLost = false;
     this.entrySearch = null;
+  }
+
+  /** A fix at another height than that of an indoor level contradicts it. */
+  private hasLeftBuilding(): boolean {
+    const [best] = this.hypotheses;
+    const { level, progressM } = best;
+    const isIndoors = level.outdoorSection === null && progressM > level.startM && !this.isLost;
+    return isIndoors && this.observation.hasFreshFix && isOnWrongFloor(this.layout, best, this.observation);
   }
 
   private isJumpAllowed(parent: Hypothesis, jump: Hypothesis): boolean {

@@ -5,7 +5,7 @@ import {
   ZERO_PLANE_VECTOR,
 } from '../../math/planeVector';
 import type { SlicedWork } from '../../state/SlicedWork';
-import { computeLoopErrorM } from '../positionError';
+import { ANCHOR_ACCURACY_LIMIT_M, computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import { hasFix, type Trail } from '../Trail';
 import { getRouteKind, type GuideState } from './GuideState';
@@ -61,8 +61,8 @@ function restoreHypothesis(
 ): Hypothesis {
   const { route } = layout;
   const vertexIndex = route.convertToVertexIndex(state.trailIndex);
-  const level = findLevel(layout, vertexIndex);
-  const startM = route.getProgressM(vertexIndex);
+  const level = layout.hasHeights ? findLevel(layout, vertexIndex) : layout.levels[state.hasChangedFloor ? layout.levels.length - 1 : 0];
+  const startM = Math.min(route.getProgressM(vertexIndex), level.endM);
   const endM = route.getProgressM(Math.min(vertexIndex + 1, level.lastVertexIndex));
   const position = addPlaneVectors(route.vertices.getPosition(vertexIndex), state.offset);
   const { progressM } = projectOntoRoute(
@@ -120,6 +120,9 @@ export class TrailGuide {
       follower = yield* this.createFollower(route, status);
       if (isEntering) {
         this.selectEntryPoint(follower);
+        // A coarse fix does not anchor the height, so the first accurate one selects again.
+        this.needsEntryPoint = !hasFix(status.position);
+        this.isLocatedAfterGap = false;
       }
     }
     if (routeKind !== 'full') {
@@ -189,7 +192,7 @@ export class TrailGuide {
     }
   }
 
-  /** The user states that they have completed a floor change whose `floorCount` is null. */
+  /** The user states that they have completed the due floor change, whatever the barometer says. */
   confirmFloor(): void {
     this.follower?.confirmFloor();
   }
@@ -213,7 +216,7 @@ export class TrailGuide {
     const layout = yield* createRouteLayout(route, { hasHeights, endsIndoors: routeKind === 'via_entrance' });
     const start = restoreHypothesis(layout, state, status);
     const minimumWalkM = routeKind === 'full' ? computeMinimumWalkM(route) : 0;
-    const matcher = new RouteMatcher(layout, start, status.position, minimumWalkM);
+    const matcher = new RouteMatcher(layout, start, status, minimumWalkM);
     if (state.isPositionUncertain) {
       matcher.losePosition();
     }
@@ -240,19 +243,19 @@ export class TrailGuide {
       matcher.enterRoute();
     }
     this.storeMatch(follower);
-    this.needsEntryPoint = false;
   }
 
   private storeMatch({ layout: { route }, matcher }: RouteFollower): void {
     const { level, progressM, position, heightOffsetM, errorM, isLost } = matcher.getMatch();
     const vertexIndex = findLevelVertexIndex(route, level, progressM);
-    this.needsEntryPoint &&= isLost;
+    this.needsEntryPoint &&= isLost || errorM >= ANCHOR_ACCURACY_LIMIT_M;
     this.state = {
       ...this.state,
       trailIndex: route.getTrailIndex(vertexIndex),
       offset: subtractPlaneVectors(position, route.vertices.getPosition(vertexIndex)),
       heightOffsetM,
       errorM,
+      hasChangedFloor: level.index > 0,
       isPositionUncertain: isLost,
     };
   }

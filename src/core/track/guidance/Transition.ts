@@ -16,6 +16,7 @@ export interface Transition {
 /** A design choice: a climb within 20 m plus twice the position error of a transition is on it. */
 const NEARBY_DISTANCE_M = 20;
 const NEARBY_ERROR_FACTOR = 2;
+const MAXIMUM_NEARBY_DISTANCE_M = 80;
 
 /** Returns the transition at the end of the level with `levelIndex`, or null if there is none. */
 export function getTransition(layout: RouteLayout, levelIndex: number): Transition | null {
@@ -36,7 +37,7 @@ export function listNearbyTransitions(
   { level, progressM, errorM }: RoutePoint & { readonly errorM: number },
   position: PlaneVector,
 ): Transition[] {
-  const radiusM = NEARBY_DISTANCE_M + NEARBY_ERROR_FACTOR * errorM;
+  const radiusM = Math.min(MAXIMUM_NEARBY_DISTANCE_M, NEARBY_DISTANCE_M + NEARBY_ERROR_FACTOR * errorM);
   return [getTransition(layout, level.index - 1), getTransition(layout, level.index)]
     .filter((transition) => transition !== null)
     .filter(({ from, to }) => {

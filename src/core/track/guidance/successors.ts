@@ -42,8 +42,9 @@ const HEIGHT_ERROR_M = 0.5;
 const JUMP_BASE_COST = 6;
 const JUMP_COST_FACTOR = 8;
 const JUMP_SCALE_M = 20;
-/** A user who is not on the trail is more likely to join it elsewhere. */
-const OFF_TRAIL_JUMP_COST_FRACTION = 0.4;
+// From 3 times the position error off the trail, the user is more likely to join it elsewhere.
+const OFF_TRAIL_JUMP_ERROR_FACTOR = 3;
+const MINIMUM_JUMP_COST_FRACTION = 0.4;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
 /** One fix has the weight of 8 m of travel. */
@@ -96,7 +97,8 @@ export function listClimbs(
 function computeJumpCost(parent: Hypothesis, progressM: number): number {
   const lengthM = Math.abs(progressM - parent.progressM);
   const cost = JUMP_BASE_COST + JUMP_COST_FACTOR * Math.log(1 + lengthM / JUMP_SCALE_M);
-  return parent.status === 'on_trail' ? cost : OFF_TRAIL_JUMP_COST_FRACTION * cost;
+  const nearness = (OFF_TRAIL_JUMP_ERROR_FACTOR * parent.errorM) / computeLengthM(parent.offset);
+  return cost * clampToRange(nearness, MINIMUM_JUMP_COST_FRACTION, 1);
 }
 
 /** Returns a copy of `parent` for each time that `level` passes `position`. */
@@ -163,7 +165,7 @@ export function moveToEstimate(
   const moved = {
     ...hypothesis,
     offset: subtractPlaneVectors(estimate, layout.route.getPositionAt(hypothesis.progressM)),
-    errorM: computeAbsoluteErrorM(layout, hypothesis, estimate),
+    errorM: computeAbsoluteErrorM(layout, hypothesis, observation),
   };
   return hasFix(estimate) ? anchorHeight(layout, moved, observation) : moved;
 }
@@ -178,7 +180,7 @@ export function listEntries(
   const request = { position: estimate, course: ZERO_PLANE_VECTOR, deviationM: estimate.accuracyM };
   return layout.levels
     .filter(({ outdoorSection }) => outdoorSection !== null)
-    .flatMap((level) => listPasses(layout, level, { ...parent, status: 'off_trail' }, request))
+    .flatMap((level) => listPasses(layout, level, parent, request))
     .filter((pass) => isLocatable(layout, pass))
     .map((pass) => {
       const entry = moveToEstimate(layout, pass, observation);
@@ -192,7 +194,7 @@ export function listEntries(
       return {
         ...entry,
         status: classifyOffset(entry.offset, entry.errorM, 'on_trail'),
-        cost: entry.cost + ENTRY_EVIDENCE_M * misfit,
+        cost: MINIMUM_JUMP_COST_FRACTION * entry.cost + ENTRY_EVIDENCE_M * misfit,
       };
     });
 }

@@ -230,6 +230,7 @@ export class ActiveTrack {
       position: this.trail.getPointCount() > 0 ? this.trail.getLastPoint() : START_POINT,
       floorChange:
         state.altimeter && computeFloorChange(state.altimeter.heightM, state.floorHeightM),
+      hasFreshFix: false,
       lastStep: null,
       carryMode: 'viewed',
       state,

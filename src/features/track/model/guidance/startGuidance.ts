@@ -88,6 +88,11 @@ export function startGuidance(
     };
   }
 
+  /** Reads the status at its first slice, so that it matches the trail. */
+  function* planRoute(guide: TrailGuide): SlicedWork {
+    yield* guide.planRoute(track.status.getValue());
+  }
+
   function updateGuidance(): void {
     const guide = track.getGuide();
     const { clock } = runtime.services;
@@ -98,9 +103,8 @@ export function startGuidance(
     if (planningWork !== null && !runSlice(planningWork, () => clock.getMonotonicTimeMs()).done) {
       return;
     }
-    const status = track.status.getValue();
-    const guidance = guide.updateGuidance(status);
-    planningWork = guidance === null ? guide.planRoute(status) : null;
+    const guidance = guide.updateGuidance(track.status.getValue());
+    planningWork = guidance === null ? planRoute(guide) : null;
     const routeProgress = guide.getRouteProgress();
     if (guidance !== null && routeProgress !== null) {
       const trailGuidance = createTrailGuidance(guide, { ...guidance, ...routeProgress });

@@ -1,7 +1,7 @@
 import { ZERO_PLANE_VECTOR } from '../../../../../src/core/math/planeVector';
 import type { Family } from '../../Family';
 import type { Journey } from '../../Journey';
-import { openTrackScreen } from '../../openTrackScreen';
+import { openTrackScreen, waitUntilTrackOpened } from '../../openTrackScreen';
 import { Site } from '../../Site';
 import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
 import { Garage } from './Garage';
@@ -11,7 +11,6 @@ const CABIN_DURATION_MS = 8000;
 const BRAKING_DURATION_MS = 8000;
 /** The ride back ends about 100 m per kilometre from where the first one began. */
 const RETURN_RIDE_TURN_DEG = 174;
-const OPENING_TIMEOUT_MS = 10_000;
 /** The user allows this much more time for elevators and stairs. */
 const FLOOR_TIMEOUT_MS = 60_000;
 
@@ -93,7 +92,7 @@ async function startReturn({ journey, user }: ParkingContext, departure: Departu
   await user.unlockPhone();
   if (departure.recording === 'killed') {
     await journey.restartApp();
-    await journey.waitUntil(() => journey.runtime.track.getPhase() === 'interrupted', OPENING_TIMEOUT_MS);
+    await waitUntilTrackOpened(journey);
   }
   const { store, track } = journey.runtime;
   if (departure.isMarkedAsCar) {
@@ -121,6 +120,7 @@ async function playScenario(scenario: ParkingScenario, journey: Journey): Promis
   await stayAway(context, absence);
 
   await startReturn(context, departure);
+  await waitUntilTrackOpened(journey);
   openTrackScreen(journey, user, scenario.user.attention);
   const neededDistanceM = plan.legs.reduce((sumM, leg) => sumM + leg.lengthM, site.getDistanceM(exit));
   scorer.startGuidance(neededDistanceM);

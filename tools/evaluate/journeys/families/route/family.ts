@@ -11,7 +11,7 @@ import { planTrackImport } from '../../../../../src/features/track/model/planTra
 import { putTrack } from '../../../../../src/store/tracks';
 import type { Family } from '../../Family';
 import type { Journey } from '../../Journey';
-import { openTrackScreen } from '../../openTrackScreen';
+import { openTrackScreen, waitUntilTrackOpened } from '../../openTrackScreen';
 import { Site } from '../../Site';
 import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
 import { type Deviation, generateScenario, type Join, type RouteScenario } from './generateScenario';
@@ -106,6 +106,7 @@ async function playScenario(scenario: RouteScenario, journey: Journey): Promise<
   journey.scorer.startGuidance(neededDistanceM);
   setDestination(journey, site, corners);
   journey.runtime.track.followTrack(importRoute(journey, site, scenario), scenario.direction);
+  await waitUntilTrackOpened(journey);
   openTrackScreen(journey, user, scenario.user.attention);
 
   const deadlineMs = journey.getTimeMs() + computeTimeoutMs(neededDistanceM);
