@@ -1,6 +1,7 @@
 import { MovingStatistics } from '../math/MovingStatistics';
-import { computeMedian } from '../math/statistics';
+import { computeMedian, computeSum } from '../math/statistics';
 import { MS_PER_HOUR, MS_PER_SECOND } from '../units/time';
+import { PressureStepFilter } from './PressureStepFilter';
 
 export interface PressureSample {
   /** Time of the measurement on the monotonic clock. */
@@ -32,17 +33,8 @@ const MAXIMUM_UNOBSERVED_DRIFT_M_PER_HOUR = 17;
 /** The ventilation of a building changes its pressure by up to 0.3 hPa, which equals 2.5 m. */
 const MAXIMUM_UNOBSERVED_STEP_M = 2.5;
 
-/** The thresholds below assume about one sample a second, so faster samples are dropped. */
+/** `PressureStepFilter` assumes about one sample a second, so faster samples are dropped. */
 const MINIMUM_SAMPLE_INTERVAL_MS = 750;
-/** A pressure step changes the altitude by at least 0.7 m between two samples. */
-const MINIMUM_STEP_M = 0.7;
-/** The number of samples before and after a suspected step that show whether it is part of a ride. */
-const CONTEXT_SAMPLE_COUNT = 3;
-/**
- * The largest change of the context, relative to a step of one and of two samples. The shortest
- * elevator ride has 1.5 and 0.4.
- */
-const MAXIMUM_CONTEXT_FRACTIONS = [0.5, 0.12];
 // An escalator, the slowest ride, climbs 2.5 m in 10 s.
 const RIDE_WINDOW_MS = 10_000;
 const MINIMUM_RIDE_M = 1.5;
@@ -55,43 +47,6 @@ export function computeFloorChange(heightChangeM: number, floorHeightM: number):
 /** The barometric formula of the International Standard Atmosphere's troposphere. */
 function computePressureAltitudeM(pressureHpa: number): number {
   return 44330 * (1 - (pressureHpa / 1013.25) ** 0.1903);
-}
-
-function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-/** Removes the steps that a fan or a door causes. No elevator starts and stops as abruptly. */
-class PressureStepFilter {
-  private previousChangesM: number[] = [];
-  /** An abrupt change and those after it, until they show whether the motion continues. */
-  private deferredChangesM: number[] = [];
-
-  /** `changeM` is the altitude change of one sample. Returns the change that is due to motion. */
-  filterChange(changeM: number): number {
-    const thresholdM = Math.max(MINIMUM_STEP_M, Math.abs(computeSum(this.previousChangesM)));
-    if (this.deferredChangesM.length === 0 && Math.abs(changeM) < thresholdM) {
-      return this.acceptChanges([changeM]);
-    }
-    this.deferredChangesM.push(changeM);
-    return this.deferredChangesM.length > CONTEXT_SAMPLE_COUNT
-      ? this.acceptChanges(this.removeStep(this.deferredChangesM.splice(0)))
-      : 0;
-  }
-
-  private removeStep(changesM: readonly number[]): number[] {
-    const lastStepIndex = MAXIMUM_CONTEXT_FRACTIONS.findIndex((fraction, index) => {
-      const stepM = computeSum(changesM.slice(0, index + 1));
-      const contextM = computeSum([...this.previousChangesM, ...changesM.slice(index + 1)]);
-      return Math.abs(contextM) <= fraction * Math.abs(stepM);
-    });
-    return changesM.slice(lastStepIndex + 1);
-  }
-
-  private acceptChanges(changesM: readonly number[]): number {
-    this.previousChangesM = [...this.previousChangesM, ...changesM].slice(-CONTEXT_SAMPLE_COUNT);
-    return computeSum(changesM);
-  }
 }
 
 interface AltitudeChange {

@@ -1,7 +1,11 @@
-// Each function returns NaN for an empty `values` array.
+export function computeSum(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+// Each function below returns NaN for an empty `values` array.
 
 export function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+  return computeSum(values) / values.length;
 }
 
 export function computeRootMeanSquare(values: readonly number[]): number {

@@ -1,3 +1,9 @@
+import { createCoarseFix } from '../../../dev/simulator/location/LocationReceiver';
+import { displacePosition } from '../../../dev/simulator/location/SatelliteFixModel';
+import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
+import { TrackEstimator } from './TrackEstimator';
+import { createTrackState } from './TrackState';
+import { Trail } from './Trail';
 import { expectWithin } from '../../../test/support/data/trailFixtures';
 import { SimulatedTrack } from '../../../test/support/scenarios/SimulatedTrack';
 import { computeDestination } from '../geodesy/bearing';
@@ -184,4 +190,48 @@ test('a walk after a drive into a car park starts after a gap', () => {
   track.walkSteps(10);
   expect(countGaps(track)).toBe(1);
   expect(track.getStatus().state.stepCount).toBe(10);
+});
+
+test('a multipath jump of 35 m for 10 s does not bend the trail', () => {
+  const track = new SimulatedTrack({ hasSatelliteSignal: true });
+  track.walkSteps(40);
+  track.simulator.setState({ fixOffsetM: { x: 35, y: 0, z: 0 } });
+  track.walkSteps(18);
+  track.simulator.setState({ fixOffsetM: { x: 0, y: 0, z: 0 } });
+  track.walkSteps(20);
+  expect(Math.max(...track.trail.getPoints().map(({ eastM }) => Math.abs(eastM)))).toBeLessThan(1);
+});
+
+test.each([
+  ['no speed', () => null],
+  ['a noisy speed', (index) => (index % 3 === 0 ? 0.9 : 0.2)],
+])('an hour of fixes at rest with 9 m of error and %s adds no point', (_name, getSpeedMps) => {
+  const noise = new NoiseGenerator(1);
+  const trail = new Trail();
+  const estimator = new TrackEstimator(trail, createTrackState(), { timestampMs: 0, unixTimeMs: 0 });
+  for (let index = 0; index < 120; index++) {
+    estimator.addFix({
+      ...createCoarseFix(displacePosition({ lat: 48, lon: 2 }, noise.generateVector(9)), 6, 30_000 * index),
+      speedMps: getSpeedMps(index),
+    });
+  }
+  expect([trail.getPointCount(), estimator.getStatus().state.distanceM]).toEqual([1, 0]);
+});
+
+test('a converging receiver relocates the walk before its first fix', () => {
+  const track = new SimulatedTrack();
+  track.walkSteps(20);
+  addFix(track, { eastErrorM: 12, accuracyM: 12 });
+  track.walkSteps(6);
+  addFix(track);
+  expect(computeDistanceM(track.getStatus().state.origin, track.startPosition)).toBeLessThan(1.5);
+});
+
+test('a step length that is learned outdoors rescales the walk before the first fix', () => {
+  const track = new SimulatedTrack({}, { stepLengthM: 0.6 });
+  track.walkSteps(40);
+  track.simulator.setState({ hasSatelliteSignal: true });
+  track.walkSteps(160);
+  const { stepLengthM } = track.getStatus().state;
+  expectWithin(track.trail.getPoint(30).northM - track.trail.getPoint(0).northM, 30 * stepLengthM, 1);
 });

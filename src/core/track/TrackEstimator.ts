@@ -39,8 +39,6 @@ export interface TrackStatus {
   readonly hasFreshFix: boolean;
   /** Null unless the user is walking. */
   readonly lastStep: Step | null;
-  /** That of the last step, however old it is. */
-  readonly carryMode: Step['carryMode'];
   readonly state: TrackState;
 }
 
@@ -211,7 +209,6 @@ export class TrackEstimator {
       floorChange: altimeter === null ? null : computeFloorChange(altimeter.heightM, floorHeightM),
       hasFreshFix: this.isAnchored() && this.distanceSinceFixM <= MAXIMUM_FRESH_FIX_DISTANCE_M,
       lastStep: stepAgeMs <= STEP_TIMEOUT_MS ? this.lastStep : null,
-      carryMode: this.lastStep?.carryMode ?? 'viewed',
       state: { ...this.state, unixTimeMs: this.getUnixTimeMs() },
     };
   }

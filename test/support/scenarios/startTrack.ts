@@ -1,3 +1,5 @@
+import { commitImport } from '../../../src/features/targets/model/commitImport';
+import { ImportSession } from '../../../src/features/targets/model/ImportSession';
 import { flushPromises, launchRuntime, startRuntime } from '../startRuntime';
 
 /** A recording with no fix, whose walker faces north. */
@@ -27,3 +29,19 @@ export async function relaunchApp(simulator) {
   await waitUntilOpened(runtime);
   return runtime;
 }
+
+export async function importTrackFile({ simulator, runtime }, file) {
+  const importSession = new ImportSession(runtime);
+  simulator.filesToPick.push(file);
+  await importSession.chooseFile();
+  const { plan } = importSession.state.getValue();
+  await commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
+  return plan;
+}
+
+export async function followFirstTrack({ simulator, runtime }, direction) {
+  runtime.track.followTrack(runtime.store.tracks.getValue()[0].id, direction);
+  await waitUntilOpened(runtime);
+  simulator.advanceTime(4000);
+}
+

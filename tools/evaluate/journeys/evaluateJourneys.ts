@@ -1,18 +1,21 @@
+import { availableParallelism } from 'node:os';
+
 import type { Figure } from '../../report/figures';
 import { listFamilyNames, loadFamily } from './loadFamily';
-import type { ScenarioResult } from './runScenario';
+import { runInWorkers } from './runInWorkers';
 import { createFigures, describeFailures, describeResult, isFailure } from './summarizeResults';
 
 const DEFAULT_SEED = 1;
 const DEFAULT_SCENARIO_COUNT = 200;
 
-export const JOURNEY_USAGE = 'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX]';
+export const JOURNEY_USAGE = 'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX] [--workers N]';
 
 export const JOURNEY_OPTIONS = {
   seed: { type: 'string' },
   family: { type: 'string' },
   count: { type: 'string' },
   scenario: { type: 'string' },
+  workers: { type: 'string' },
 } as const;
 
 export type JourneyArguments = Partial<Record<keyof typeof JOURNEY_OPTIONS, string>>;
@@ -50,13 +53,12 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
   const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
   const scenarioCount = parseInteger('count', values.count, 1) ?? DEFAULT_SCENARIO_COUNT;
   const familyNames = values.family === undefined ? listFamilyNames() : [values.family];
+  const workerCount = parseInteger('workers', values.workers, 1) ?? availableParallelism();
   const figures: Figure[] = [];
   for (const familyName of familyNames) {
-    const { family, runScenario } = await loadFamily(familyName);
-    const results: ScenarioResult[] = [];
-    for (let scenarioIndex = 0; scenarioIndex < scenarioCount; scenarioIndex += 1) {
-      results.push(await runScenario(family, { seed, familyName, scenarioIndex }));
-    }
+    const { family } = await loadFamily(familyName);
+    const ids = Array.from({ length: scenarioCount }, (_, scenarioIndex) => ({ seed, familyName, scenarioIndex }));
+    const results = await runInWorkers(familyName, ids, workerCount);
     describeFailures(results).forEach((line) => console.log(line));
     figures.push(...createFigures(familyName, family, results));
   }

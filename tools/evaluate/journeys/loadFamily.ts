@@ -19,7 +19,7 @@ export function listFamilyNames(): string[] {
  * Compiles a family, the simulator and the app into one script. Under tsx alone, each call to
  * another module goes through a getter, which adds about 30% to the time of a run.
  */
-export async function loadFamily(familyName: string): Promise<FamilyBundle> {
+export async function compileFamily(familyName: string): Promise<string> {
   const familyNames = listFamilyNames();
   if (!familyNames.includes(familyName)) {
     throw new Error(`--family must be one of ${familyNames.join(', ')}, received ${familyName}`);
@@ -35,7 +35,11 @@ export async function loadFamily(familyName: string): Promise<FamilyBundle> {
     packages: 'external',
     logLevel: 'silent',
   });
+  return outputFiles[0].text;
+}
+
+export async function loadFamily(familyName: string): Promise<FamilyBundle> {
   const bundleModule = { exports: {} };
-  compileFunction(outputFiles[0].text, ['module', 'require'])(bundleModule, require);
+  compileFunction(await compileFamily(familyName), ['module', 'require'])(bundleModule, require);
   return bundleModule.exports as FamilyBundle;
 }

@@ -251,7 +251,7 @@ export class RouteFollower {
       match.level.index === this.layout.levels.length - 1 &&
       this.gapVertexIndices.length === 0 &&
       !match.isOnWrongFloor &&
-      proximity.distanceM <= reachM * (wasAtEnd ? REACH_HYSTERESIS_FACTOR : 1);
+      proximity.distanceM <= (wasAtEnd ? Math.max(REACH_HYSTERESIS_FACTOR * reachM, match.errorM) : reachM);
     if (!isAtEnd) {
       return match.status;
     }

@@ -73,10 +73,12 @@ const LATENCY_DISTANCE_M = 0.75;
 const DEFAULT_STEP_ERROR_FRACTION = 0.18;
 /** Matching removes a part of both walks' errors, and another part is common to them. */
 const REMAINING_ERROR_FRACTION = 0.6;
+/** Walks with a larger error do not match each other. */
+const MAXIMUM_ERROR_FRACTION = 0.25;
 
 function computeErrorFraction({ stepErrorFraction = DEFAULT_STEP_ERROR_FRACTION, unanchoredStart }: TrackState): number {
   const outboundFraction = unanchoredStart?.errorFraction ?? stepErrorFraction;
-  return REMAINING_ERROR_FRACTION * Math.hypot(outboundFraction, stepErrorFraction);
+  return Math.min(MAXIMUM_ERROR_FRACTION, REMAINING_ERROR_FRACTION * Math.hypot(outboundFraction, stepErrorFraction));
 }
 
 /** Returns the likeliest distinct `candidates`, in ascending order of a cost that starts at 0. */
@@ -122,7 +124,6 @@ export class RouteMatcher {
     private readonly minimumWalkM: number,
   ) {
     const estimate = status.position;
-    this.hypotheses = [start];
     this.changedHeightM = this.getHeightM(estimate);
     this.observation = {
       estimate,
@@ -132,6 +133,9 @@ export class RouteMatcher {
       hasFreshFix: status.hasFreshFix,
       errorFraction: computeErrorFraction(status.state),
     };
+    this.hypotheses = [start];
+    // If `start` is from before the end of a climb, the first status completes that climb.
+    this.changedHeightM -= computeHeightErrorM(layout, start, this.observation);
   }
 
   addStatus({ position: estimate, hasFreshFix, state }: TrackStatus): void {

@@ -49,7 +49,8 @@ test('leads back through turns and an elevator', () => {
   track.walkSteps(20, 0);
   const guidances = startReturn(track);
   track.walkSteps(20, 180);
-  track.rideElevator(-6);
+  track.rideElevator(-3);
+  track.rideElevator(-3);
   walkFromElevatorToCar(track);
   expect(listStatuses(guidances)).toEqual(['on_trail', 'arrived']);
   expect([...new Set(guidances.map((guidance) => guidance.nextFloorChange?.floorCount))]).toEqual([

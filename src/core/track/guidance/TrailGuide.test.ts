@@ -259,3 +259,27 @@ describe('a saved track', () => {
     });
   });
 });
+
+describe('an out-and-back', () => {
+  function turnBackAt300M(endNorthM) {
+    const { resumeAt, followPoints } = startGuide([[0, 0], [0, 400], [0, 0]], { direction: 'to_end', values: SATELLITE });
+    resumeAt({ eastM: 0, northM: 0 });
+    return followPoints(createPathPoints([[0, 0], [0, 300], [0, endNorthM]], SATELLITE));
+  }
+
+  test('is not shortened by a few steps backward', () => {
+    expectWithin(turnBackAt300M(288).at(-1).remainingDistanceM, 512, 3);
+  });
+
+  test('leads home after a longer way back', () => {
+    expectWithin(turnBackAt300M(255).at(-1).remainingDistanceM, 255, 3);
+  });
+
+  test('is ambiguous in between', () => {
+    expect(turnBackAt300M(255).some(({ isAmbiguous }) => isAmbiguous)).toBe(true);
+  });
+});
+
+test('confirms no arrival after 600 m without a fix', () => {
+  expect(startGuide([[0, 0], [0, 600]]).walkAlong([[0, 600], [0, 0]])).toMatchObject({ status: 'nearby', certainty: 'approximate' });
+});

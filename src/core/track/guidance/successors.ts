@@ -42,8 +42,8 @@ const HEIGHT_ERROR_M = 0.5;
 const JUMP_BASE_COST = 6;
 const JUMP_COST_FACTOR = 8;
 const JUMP_SCALE_M = 20;
-// From 3 times the position error off the trail, the user is more likely to join it elsewhere.
-const OFF_TRAIL_JUMP_ERROR_FACTOR = 3;
+// From twice the position error off the trail, the user is more likely to join it elsewhere.
+const OFF_TRAIL_JUMP_ERROR_FACTOR = 2;
 const MINIMUM_JUMP_COST_FRACTION = 0.4;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;

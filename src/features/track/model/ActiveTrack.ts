@@ -232,7 +232,6 @@ export class ActiveTrack {
         state.altimeter && computeFloorChange(state.altimeter.heightM, state.floorHeightM),
       hasFreshFix: false,
       lastStep: null,
-      carryMode: 'viewed',
       state,
     };
   }

@@ -2,14 +2,13 @@ import { createHikeFile, HIKE_POINTS } from '../../../../test/support/data/hikeR
 import { expectWithin } from '../../../../test/support/data/trailFixtures';
 import { readExportedFile } from '../../../../test/support/readExportedFile';
 import {
+  followFirstTrack,
+  importTrackFile,
   startTrack,
-  waitUntilOpened,
   walkSteps,
 } from '../../../../test/support/scenarios/startTrack';
 import { startRuntime } from '../../../../test/support/startRuntime';
 import { trackMetadataSchema } from '../../../store/tracks';
-import { commitImport } from '../../targets/model/commitImport';
-import { ImportSession } from '../../targets/model/ImportSession';
 import { exportTrack } from './exportTrack';
 import { loadTrack } from './loadTrack';
 import { MAXIMUM_IMPORTED_TRACK_COUNT } from './planTrackImport';
@@ -21,21 +20,6 @@ function formatRoute(endLat = 48.854) {
 
 function createGpxFile(content) {
   return { name: 'Quay.gpx', bytes: new TextEncoder().encode(`<gpx>${content}</gpx>`) };
-}
-
-async function importFile({ simulator, runtime }, file) {
-  const importSession = new ImportSession(runtime);
-  simulator.filesToPick.push(file);
-  await importSession.chooseFile();
-  const { plan } = importSession.state.getValue();
-  await commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
-  return plan;
-}
-
-async function followFirstTrack({ simulator, runtime }, direction) {
-  runtime.track.followTrack(runtime.store.tracks.getValue()[0].id, direction);
-  await waitUntilOpened(runtime);
-  simulator.advanceTime(4000);
 }
 
 async function recordTrack(state) {
@@ -105,7 +89,7 @@ test.each([
 
 test('saves only the walked part of a followed route', async () => {
   const phone = await startRuntime({ trueHeadingDeg: 0 });
-  await importFile(phone, createGpxFile(formatRoute()));
+  await importTrackFile(phone, createGpxFile(formatRoute()));
   await followFirstTrack(phone, 'to_end');
   walkSteps(phone.simulator, 40);
   phone.runtime.track.stopTrack();
@@ -119,7 +103,7 @@ test('saves only the walked part of a followed route', async () => {
 
 test('locates a standing user at the start of a 5 km route within 4 s', async () => {
   const phone = await startRuntime();
-  await importFile(phone, createGpxFile(formatRoute(48.898)));
+  await importTrackFile(phone, createGpxFile(formatRoute(48.898)));
   await followFirstTrack(phone, 'to_end');
   expect(phone.runtime.track.guidance.getValue()).toMatchObject({
     status: 'on_trail',
@@ -129,22 +113,22 @@ test('locates a standing user at the start of a 5 km route within 4 s', async ()
 
 test('imports an unnamed route as a valid track with the name of its file', async () => {
   const phone = await startRuntime();
-  await importFile(phone, createGpxFile(formatRoute()));
+  await importTrackFile(phone, createGpxFile(formatRoute()));
   const [metadata] = phone.runtime.store.tracks.getValue();
   expect(trackMetadataSchema.validateSync(metadata, { strict: true }).name).toBe('Quay');
 });
 
 test('does not import a route twice', async () => {
   const phone = await startRuntime();
-  await importFile(phone, createGpxFile(formatRoute() + formatRoute()));
-  await importFile(phone, createGpxFile(formatRoute()));
+  await importTrackFile(phone, createGpxFile(formatRoute() + formatRoute()));
+  await importTrackFile(phone, createGpxFile(formatRoute()));
   expect(phone.runtime.store.tracks.getValue()).toHaveLength(1);
 });
 
 test('recognises the export of a recorded track as a duplicate', async () => {
   const phone = await recordTrack({ hasSatelliteSignal: true });
   await exportTrack(phone.runtime, phone.trackId);
-  const plan = await importFile(phone, await readExportedFile(phone.runtime));
+  const plan = await importTrackFile(phone, await readExportedFile(phone.runtime));
   expect(plan).toMatchObject({ newTracks: [], duplicateTrackCount: 1 });
 });
 
@@ -152,7 +136,7 @@ test('counts the tracks beyond the limit of one import', async () => {
   const routes = Array.from({ length: MAXIMUM_IMPORTED_TRACK_COUNT + 2 }, (_, index) =>
     formatRoute(49 + index / 1024),
   );
-  const plan = await importFile(await startRuntime(), createGpxFile(routes.join('')));
+  const plan = await importTrackFile(await startRuntime(), createGpxFile(routes.join('')));
   expect(plan.excessTrackCount).toBe(2);
 });
 

@@ -17,13 +17,13 @@ export interface Facing {
 function readPhoneHeading(runtime: Runtime, track: ActiveTrack): Facing | null {
   const estimate = runtime.orientation.getValue();
   const bearingDeg = track.headingDeg.getValue();
-  const { lastStep, carryMode } = track.status.getValue();
+  const { lastStep } = track.status.getValue();
   if (estimate === null || bearingDeg === null || !runtime.isForeground.getValue()) {
     return null;
   }
   const attitude = classifyAttitude(estimate);
-  const wasTakenOut = attitude === 'held' && lastStep === null;
-  if (attitude === 'carried' || (carryMode !== 'viewed' && !wasTakenOut)) {
+  const isInView = lastStep === null ? attitude === 'held' : attitude !== 'carried' && lastStep.carryMode === 'viewed';
+  if (!isInView) {
     return null;
   }
   // Without a magnetometer, the gyroscope still relates the heading to the recorded steps.

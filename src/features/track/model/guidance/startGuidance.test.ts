@@ -98,3 +98,42 @@ test('ends the guidance when the user keeps recording', async () => {
   track.cancelReturn();
   expect([track.getPhase(), track.guidance.getValue()]).toEqual(['recording', null]);
 });
+
+/** The way back leads 15 m east and, after a right turn, 15 m south. */
+async function startReturnAroundCorner() {
+  const { simulator, runtime } = await startTrack();
+  walkSteps(simulator, 20, 0);
+  walkSteps(simulator, 20, 270);
+  runtime.track.startReturn();
+  await flushPromises();
+  simulator.rotatePhone({ trueHeadingDeg: 90 });
+  const getAnnouncement = () => simulator.getEventDetails('announcement').at(-1);
+  return { simulator, runtime, getAnnouncement };
+}
+
+test('says straight ahead to a user who stops and turns as soon as the turn is spoken', async () => {
+  const { simulator, getAnnouncement } = await startReturnAroundCorner();
+  for (let stepCount = 0; stepCount < 20 && !getAnnouncement().startsWith('Turn right.'); stepCount++) {
+    simulator.walkSteps(1);
+  }
+  expect(getAnnouncement()).toMatch(/^Turn right\./);
+  simulator.rotatePhone({ trueHeadingDeg: 180 });
+  simulator.advanceTime(4000);
+  expect(getAnnouncement()).toMatch(/^Straight ahead/);
+});
+
+test('says turn around to a user who walks the wrong way with the screen off', async () => {
+  const { simulator, getAnnouncement } = await startReturnAroundCorner();
+  walkSteps(simulator, 14, 90);
+  simulator.setState({ isForeground: false });
+  simulator.rotatePhone({ trueHeadingDeg: 270 });
+  simulator.walkSteps(12);
+  expect(getAnnouncement()).toMatch(/^Turn around/);
+});
+
+test('gives no turn while the user stands with the phone in a pocket', async () => {
+  const { simulator, runtime } = await startReturnAroundCorner();
+  simulator.setState({ carryMode: 'front_pocket' });
+  simulator.advanceTime(4000);
+  expect(runtime.track.guidance.getValue()).toMatchObject({ turnDeg: null, maneuver: { kind: 'walk' } });
+});

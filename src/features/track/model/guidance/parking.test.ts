@@ -1,0 +1,256 @@
+import { expectWithin } from '../../../../../test/support/data/trailFixtures';
+import { relaunchApp, startTrack, waitUntilOpened, walkSteps } from '../../../../../test/support/scenarios/startTrack';
+import { flushPromises, startRuntime } from '../../../../../test/support/startRuntime';
+import { computeDistanceM } from '../../../../core/geodesy/distance';
+import { selectParkingTrack, trackMetadataSchema } from '../../../../store/tracks';
+import { describeTrailGuidance } from './describeTrailGuidance';
+
+const TWO_HOURS_MS = 2 * 3_600_000;
+
+/** 15 m north, 30 m east and 15 m north to the elevator, and 9 m up. */
+function walkOutOfGarage({ simulator }, { hasStreetSignal = true } = {}) {
+  walkSteps(simulator, 20, 0);
+  walkSteps(simulator, 40, 90);
+  walkSteps(simulator, 20, 0);
+  simulator.rideElevator(9);
+  simulator.setState({ hasSatelliteSignal: hasStreetSignal });
+  simulator.advanceTime(4000);
+}
+
+function rideDown({ simulator }) {
+  simulator.setState({ hasSatelliteSignal: false });
+  simulator.rideElevator(-9);
+  simulator.advanceTime(4000);
+}
+
+function walkToCar({ simulator }) {
+  walkSteps(simulator, 20, 180);
+  walkSteps(simulator, 40, 270);
+  walkSteps(simulator, 20, 180);
+}
+
+function readInstruction({ runtime }) {
+  return describeTrailGuidance(runtime.track.guidance.getValue(), runtime.localization.getValue());
+}
+
+async function startReturn({ simulator, runtime }) {
+  const { store, track } = runtime;
+  if (track.getPhase() === 'inactive') {
+    track.followTrack(store.tracks.getValue()[0].id, 'to_start');
+  } else {
+    track.startReturn();
+  }
+  await waitUntilOpened(runtime);
+  simulator.advanceTime(4000);
+}
+
+describe.each([
+  ['live', () => undefined],
+  ['paused', (track) => track.pauseTrack()],
+  ['saved', (track) => track.stopTrack()],
+])('on the street above the car, a %s track', (_name, endRecording) => {
+  test('leads to the elevator and then down', async () => {
+    const phone = await startTrack();
+    walkOutOfGarage(phone);
+    endRecording(phone.runtime.track);
+    walkSteps(phone.simulator, 60, 270);
+    await startReturn(phone);
+    walkSteps(phone.simulator, 40, 180);
+    walkSteps(phone.simulator, 20, 90);
+
+    const guidance = phone.runtime.track.guidance.getValue();
+    expect(guidance).toMatchObject({ legTarget: 'entrance', nextFloorChange: { floorCount: -3 } });
+    expect(phone.simulator.getEventDetails('announcement').join()).not.toContain('You’re here');
+  });
+});
+
+test('counts three floors at the elevator after 2 h at 1 hPa/h', async () => {
+  const phone = await startTrack({ pressureDriftHpaPerHour: 1 });
+  walkOutOfGarage(phone);
+  phone.runtime.track.stopTrack();
+  phone.simulator.skipTime(TWO_HOURS_MS);
+  await startReturn(phone);
+  expect(readInstruction(phone)).toMatch(/^Go down 3 floors\./);
+});
+
+test.each([
+  ['a lasting step of 0.3 hPa', 0, 0.3],
+  ['a start in a car whose fan adds 0.5 hPa', 0.5, 0],
+])('arrives after %s', async (_name, initialOffsetHpa, laterOffsetHpa) => {
+  const phone = await startTrack({ pressureOffsetHpa: initialOffsetHpa });
+  phone.simulator.setState({ pressureOffsetHpa: laterOffsetHpa });
+  walkOutOfGarage(phone);
+  await startReturn(phone);
+  rideDown(phone);
+  walkToCar(phone);
+  expect(readInstruction(phone)).toMatch(/^You’re here/);
+});
+
+describe('without a barometer', () => {
+  async function returnToElevator() {
+    const phone = await startTrack({ hasBarometer: false });
+    walkOutOfGarage(phone);
+    walkSteps(phone.simulator, 30, 0);
+    await startReturn(phone);
+    walkSteps(phone.simulator, 30, 180);
+    return phone;
+  }
+
+  test('says at the elevator that floors are unknown', async () => {
+    expect(readInstruction(await returnToElevator())).toMatch(/find your floor\. Floors are unknown/);
+  });
+
+  test('confirms no arrival on the street', async () => {
+    const phone = await returnToElevator();
+    walkToCar(phone);
+    expect(phone.simulator.getEventDetails('announcement').join()).not.toContain('You’re here');
+  });
+
+  test('arrives once the user has confirmed the floor', async () => {
+    const phone = await returnToElevator();
+    rideDown(phone);
+    phone.runtime.track.confirmFloor();
+    walkToCar(phone);
+    expect(readInstruction(phone)).toMatch(/^You’re here/);
+  });
+});
+
+describe('after a ride of 2.7 km', () => {
+  async function returnAfterRide(rideState) {
+    const phone = await startTrack({ hasSatelliteSignal: true, drivingSpeedMps: 27 });
+    const { simulator } = phone;
+    walkSteps(simulator, 20, 0);
+    simulator.setState({ ...rideState, travelMode: 'driving' });
+    simulator.advanceTime(100_000);
+    simulator.setState({ travelMode: 'still' });
+    simulator.advanceTime(12_000);
+    walkSteps(simulator, 20, 0);
+    await startReturn(phone);
+    walkSteps(simulator, 40, 180);
+    return phone.runtime.track.guidance.getValue();
+  }
+
+  test('with no fix, the position is uncertain', async () => {
+    expect((await returnAfterRide({ hasSatelliteSignal: false })).maneuver.kind).toBe('locate');
+  });
+
+  test('with fixes of ±16 m, the distance is from the coarse position', async () => {
+    const { remainingDistanceM } = await returnAfterRide({ fixAccuracyM: 16 });
+    expectWithin(remainingDistanceM, 2700, 150);
+  });
+});
+
+test('names the checkpoint and its floor, and gives no turn, on a walk that never had a fix', async () => {
+  const phone = await startTrack();
+  const { track } = phone.runtime;
+  walkOutOfGarage(phone, { hasStreetSignal: false });
+  track.getActiveTrack().addCheckpoint();
+  track.stopTrack();
+  walkSteps(phone.simulator, 100, 0);
+  await startReturn(phone);
+  expect(readInstruction(phone)).toMatch(/^Go to Checkpoint 1, 3 floors above the start\./);
+  expect(track.guidance.getValue().turnDeg).toBeNull();
+});
+
+describe('a parked car', () => {
+  /** The user ends 75 m east of the elevator. */
+  async function parkCar(prepareTrack = () => undefined) {
+    const phone = await startRuntime({ trueHeadingDeg: 0, hasSatelliteSignal: false });
+    phone.runtime.track.startParking('Van');
+    prepareTrack(phone.runtime.track);
+    await flushPromises();
+    phone.simulator.advanceTime(4000);
+    walkOutOfGarage(phone);
+    const elevator = phone.simulator.getState().position;
+    walkSteps(phone.simulator, 100, 90);
+    await flushPromises();
+    return { ...phone, elevator };
+  }
+
+  async function returnToCar({ simulator, runtime }) {
+    runtime.track.returnToCar();
+    await waitUntilOpened(runtime);
+    simulator.advanceTime(4000);
+    return runtime.track.guidance.getValue();
+  }
+
+  test('is saved by itself on the street, with its entrance and depth', async () => {
+    const { runtime, elevator } = await parkCar();
+    const car = selectParkingTrack(runtime.store.tracks.getValue());
+    expect(trackMetadataSchema.validateSync(car, { strict: true }).state).toBe('finished');
+    expect(computeDistanceM(car.parking.entrance, elevator)).toBeLessThan(3);
+    expectWithin(car.parking.heightM, -9, 0.6);
+  });
+
+  test('keeps recording if the user has asked for that', async () => {
+    const { runtime } = await parkCar((track) => track.keepParkingRecording());
+    expect(runtime.track.getPhase()).toBe('recording');
+  });
+
+  test('continues its recording from the toast', async () => {
+    const { simulator, runtime } = await parkCar();
+    runtime.feedback.toast.getValue().actions[0].onPress();
+    await waitUntilOpened(runtime);
+    walkSteps(simulator, 100, 90);
+    expect(runtime.store.tracks.getValue()).toMatchObject([{ name: 'Van', state: 'recording' }]);
+  });
+
+  test('is approached in a straight line to its entrance', async () => {
+    const phone = await parkCar();
+    walkSteps(phone.simulator, 100, 0);
+    const guidance = await returnToCar(phone);
+    expect(guidance).toMatchObject({ status: 'approaching', destinationName: 'Van' });
+    expectWithin(guidance.bearingDeg, 225, 3);
+  });
+
+  test('is approached along the trail once the shortcut is cancelled', async () => {
+    const phone = await parkCar((track) => track.keepParkingRecording());
+    walkSteps(phone.simulator, 100, 0);
+    await returnToCar(phone);
+    phone.runtime.track.cancelShortcut();
+    phone.simulator.advanceTime(1000);
+    expectWithin(phone.runtime.track.guidance.getValue().bearingDeg, 180, 5);
+  });
+
+  test('is forgotten once it is reached', async () => {
+    const phone = await parkCar();
+    await returnToCar(phone);
+    walkSteps(phone.simulator, 100, 270);
+    rideDown(phone);
+    walkToCar(phone);
+    phone.runtime.track.stopTrack();
+    expect(selectParkingTrack(phone.runtime.store.tracks.getValue())).toBeUndefined();
+  });
+
+  test('is kept when the guidance is stopped on the way', async () => {
+    const phone = await parkCar();
+    await returnToCar(phone);
+    walkSteps(phone.simulator, 20, 270);
+    phone.runtime.track.stopTrack();
+    expect(selectParkingTrack(phone.runtime.store.tracks.getValue()).name).toBe('Van');
+  });
+});
+
+test('resumes a return that version 1 stored below the elevator', async () => {
+  const phone = await startTrack();
+  const { simulator } = phone;
+  const { store } = phone.runtime;
+  walkOutOfGarage(phone, { hasStreetSignal: false });
+  await startReturn(phone);
+  rideDown(phone);
+  simulator.advanceTime(5000);
+  const [metadata] = store.tracks.getValue();
+  const { direction, lastIndex, seenPointCount } = metadata.guideState;
+  // Version 1 stored a point 2 m behind the user, which is on the floor above.
+  const guideState = { direction, lastIndex, seenPointCount, trailIndex: lastIndex, offset: { eastM: 0, northM: 0 }, heightOffsetM: 0, isPositionUncertain: false, checkpointIndices: [] };
+  store.tracks.putEntity({ ...metadata, guideState });
+  await store.flushChanges();
+
+  const runtime = await relaunchApp(simulator);
+  runtime.track.resumeTrack();
+  await flushPromises();
+  simulator.advanceTime(4000);
+  expect(runtime.track.guidance.getValue().nextFloorChange).toBeNull();
+  walkToCar(phone);
+  expect(readInstruction({ runtime })).toMatch(/^You’re here/);
+});
