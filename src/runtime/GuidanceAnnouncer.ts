@@ -38,7 +38,11 @@ export class GuidanceAnnouncer {
   /** Call it for each update: a later call announces a change that the rate limit has dropped. */
   announceChange(guidance: SpokenGuidance): void {
     const isDue = this.announced === null || isSignificantChange(this.announced, guidance);
-    if (isDue && !this.feedback.isGuidanceRateLimited() && this.feedback.announceGuidance(guidance.formatText())) {
+    if (
+      isDue &&
+      !this.feedback.isGuidanceRateLimited() &&
+      this.feedback.announceGuidance(guidance.formatText())
+    ) {
       this.announced = guidance;
     }
   }

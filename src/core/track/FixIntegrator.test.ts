@@ -1,13 +1,13 @@
 import { createCoarseFix } from '../../../dev/simulator/location/LocationReceiver';
 import { displacePosition } from '../../../dev/simulator/location/SatelliteFixModel';
 import { NoiseGenerator } from '../../../dev/simulator/NoiseGenerator';
-import { TrackEstimator } from './TrackEstimator';
-import { createTrackState } from './TrackState';
-import { Trail } from './Trail';
 import { expectWithin } from '../../../test/support/data/trailFixtures';
 import { SimulatedTrack } from '../../../test/support/scenarios/SimulatedTrack';
 import { computeDestination } from '../geodesy/bearing';
 import { computeDistanceM } from '../geodesy/distance';
+import { TrackEstimator } from './TrackEstimator';
+import { createTrackState } from './TrackState';
+import { Trail } from './Trail';
 
 /** Waits for a second, then delivers a fix `eastErrorM` east of the true position. */
 function addFix(track, { eastErrorM = 0, ageMs = 0, ...values } = {}) {
@@ -208,10 +208,17 @@ test.each([
 ])('an hour of fixes at rest with 9 m of error and %s adds no point', (_name, getSpeedMps) => {
   const noise = new NoiseGenerator(1);
   const trail = new Trail();
-  const estimator = new TrackEstimator(trail, createTrackState(), { timestampMs: 0, unixTimeMs: 0 });
+  const estimator = new TrackEstimator(trail, createTrackState(), {
+    timestampMs: 0,
+    unixTimeMs: 0,
+  });
   for (let index = 0; index < 120; index++) {
     estimator.addFix({
-      ...createCoarseFix(displacePosition({ lat: 48, lon: 2 }, noise.generateVector(9)), 6, 30_000 * index),
+      ...createCoarseFix(
+        displacePosition({ lat: 48, lon: 2 }, noise.generateVector(9)),
+        6,
+        30_000 * index,
+      ),
       speedMps: getSpeedMps(index),
     });
   }
@@ -233,5 +240,9 @@ test('a step length that is learned outdoors rescales the walk before the first 
   track.simulator.setState({ hasSatelliteSignal: true });
   track.walkSteps(160);
   const { stepLengthM } = track.getStatus().state;
-  expectWithin(track.trail.getPoint(30).northM - track.trail.getPoint(0).northM, 30 * stepLengthM, 1);
+  expectWithin(
+    track.trail.getPoint(30).northM - track.trail.getPoint(0).northM,
+    30 * stepLengthM,
+    1,
+  );
 });

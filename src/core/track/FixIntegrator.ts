@@ -127,9 +127,17 @@ export class FixIntegrator {
     rotateTrail(trail, declinationDeg - state.magneticNorthDeg);
     propagateAccuracy(trail, fix.accuracyM, 'all');
     this.unconfirmedOriginFix = state.origin === null ? fix : null;
-    this.originQuality = { accuracyM: fix.accuracyM, distanceM: state.distanceM, timestampMs: fix.timestampMs };
+    this.originQuality = {
+      accuracyM: fix.accuracyM,
+      distanceM: state.distanceM,
+      timestampMs: fix.timestampMs,
+    };
     this.pedestrianTimestampMs = fix.timestampMs;
-    state.unanchoredStart = { endIndex: trail.getPointCount() - 1, stepLengthM: state.stepLengthM, errorFraction: state.stepErrorFraction };
+    state.unanchoredStart = {
+      endIndex: trail.getPointCount() - 1,
+      stepLengthM: state.stepLengthM,
+      errorFraction: state.stepErrorFraction,
+    };
     state.magneticNorthDeg = declinationDeg;
     state.origin = convertToLatLon(
       fix,
@@ -151,11 +159,15 @@ export class FixIntegrator {
     const tail = measureTail(this.trail, this.state.anchorIndex);
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
     if (this.isReflection(fix, tail, distanceM, hasJumped)) {
-      this.isOriginDisputed ||= hasJumped && this.isConverging() && fix.timestampMs - this.originQuality.timestampMs <= CONVERGENCE_DURATION_MS;
+      this.isOriginDisputed ||=
+        hasJumped &&
+        this.isConverging() &&
+        fix.timestampMs - this.originQuality.timestampMs <= CONVERGENCE_DURATION_MS;
       return 'reflected';
     }
     // A jump that does not end shows that the fixes before it were the reflected ones.
-    const wasOriginReflected = this.isOriginDisputed && distanceM > MINIMUM_ORIGIN_SHIFT_M && distanceM <= MAXIMUM_WANDER_M;
+    const wasOriginReflected =
+      this.isOriginDisputed && distanceM > MINIMUM_ORIGIN_SHIFT_M && distanceM <= MAXIMUM_WANDER_M;
     this.isOriginDisputed = false;
     if (wasOriginReflected) {
       return this.setOrigin(fix, unixTimeMs);
@@ -309,7 +321,12 @@ export class FixIntegrator {
     const { trail, state } = this;
     const { unanchoredStart: start, stepLengthM } = state;
     const pointCount = trail.getPointCount();
-    if (start && start.stepLengthM !== stepLengthM && start.endIndex < pointCount && pointCount <= MAXIMUM_RESCALED_POINT_COUNT) {
+    if (
+      start &&
+      start.stepLengthM !== stepLengthM &&
+      start.endIndex < pointCount &&
+      pointCount <= MAXIMUM_RESCALED_POINT_COUNT
+    ) {
       scaleStart(trail, start.endIndex, stepLengthM / start.stepLengthM);
       state.unanchoredStart = { ...start, stepLengthM };
     }

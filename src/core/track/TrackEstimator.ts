@@ -271,7 +271,9 @@ export class TrackEstimator {
       );
       const errorFraction = computeStepErrorFraction(step, this.state.stepLengthM);
       const meanFraction = this.state.stepErrorFraction ?? errorFraction;
-      this.state.stepErrorFraction = meanFraction + (errorFraction - meanFraction) / Math.min(this.state.stepCount, ERROR_MEAN_STEP_COUNT);
+      this.state.stepErrorFraction =
+        meanFraction +
+        (errorFraction - meanFraction) / Math.min(this.state.stepCount, ERROR_MEAN_STEP_COUNT);
       this.advancePosition(
         displacement,
         errorFraction,

@@ -33,7 +33,11 @@ export interface TrackState extends TrackSettings {
   /** Index of the last corrected point. The next correction is spread over the points after it. */
   readonly anchorIndex: number;
   /** The points before the first fix, with the step length that they assume and its `stepErrorFraction`. */
-  readonly unanchoredStart?: { readonly endIndex: number; readonly stepLengthM: number; readonly errorFraction?: number };
+  readonly unanchoredStart?: {
+    readonly endIndex: number;
+    readonly stepLengthM: number;
+    readonly errorFraction?: number;
+  };
   /** The mean ± value of the recent steps, relative to their length. */
   readonly stepErrorFraction?: number;
   /** The last reading. Null without a barometer. */
@@ -59,7 +63,13 @@ export const trackStateSchema: ObjectSchema<TrackState> = object({
   distanceM: number().required().min(0),
   stepCount: number().required().integer().min(0),
   anchorIndex: number().required().integer().min(0),
-  unanchoredStart: object({ endIndex: number().required().integer().min(0), stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M), errorFraction: number().min(0).optional() }).optional().default(undefined),
+  unanchoredStart: object({
+    endIndex: number().required().integer().min(0),
+    stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M),
+    errorFraction: number().min(0).optional(),
+  })
+    .optional()
+    .default(undefined),
   stepErrorFraction: number().min(0).optional(),
   altimeter: object({
     heightM: number().required(),

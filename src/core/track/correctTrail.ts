@@ -131,6 +131,9 @@ export function scaleStart(trail: Trail, endIndex: number, factor: number): void
   const end = trail.getPosition(endIndex);
   for (let index = 0; index < endIndex; index++) {
     const point = trail.getPoint(index);
-    trail.setPoint(index, { ...point, ...addPlaneVectors(end, subtractPlaneVectors(point, end), factor) });
+    trail.setPoint(index, {
+      ...point,
+      ...addPlaneVectors(end, subtractPlaneVectors(point, end), factor),
+    });
   }
 }

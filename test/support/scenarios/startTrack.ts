@@ -44,4 +44,3 @@ export async function followFirstTrack({ simulator, runtime }, direction) {
   await waitUntilOpened(runtime);
   simulator.advanceTime(4000);
 }
-

@@ -40,7 +40,8 @@ export class Site {
     const getRemainder = (): PlaneVector => subtractPlaneVectors(position, this.getUserPosition());
     const direction = getRemainder();
     // A turn takes time, so a near position can be passed at its side.
-    const hasArrived = (): boolean => computeComponentM(getRemainder(), direction) <= STOPPING_DISTANCE_M;
+    const hasArrived = (): boolean =>
+      computeComponentM(getRemainder(), direction) <= STOPPING_DISTANCE_M;
     while (!hasArrived()) {
       const trueHeadingDeg = computePlaneBearingDeg(getRemainder());
       this.journey.setState({ trueHeadingDeg, travelMode: 'walking' });

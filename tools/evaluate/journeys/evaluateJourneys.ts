@@ -8,7 +8,8 @@ import { createFigures, describeFailures, describeResult, isFailure } from './su
 const DEFAULT_SEED = 1;
 const DEFAULT_SCENARIO_COUNT = 200;
 
-export const JOURNEY_USAGE = 'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX] [--workers N]';
+export const JOURNEY_USAGE =
+  'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX] [--workers N]';
 
 export const JOURNEY_OPTIONS = {
   seed: { type: 'string' },
@@ -57,7 +58,11 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
   const figures: Figure[] = [];
   for (const familyName of familyNames) {
     const { family } = await loadFamily(familyName);
-    const ids = Array.from({ length: scenarioCount }, (_, scenarioIndex) => ({ seed, familyName, scenarioIndex }));
+    const ids = Array.from({ length: scenarioCount }, (_, scenarioIndex) => ({
+      seed,
+      familyName,
+      scenarioIndex,
+    }));
     const results = await runInWorkers(familyName, ids, workerCount);
     describeFailures(results).forEach((line) => console.log(line));
     figures.push(...createFigures(familyName, family, results));

@@ -14,7 +14,8 @@ function readShownCue(guidance: TrailGuidance, localization: Localization): Cue 
   if (turnDeg === null || maneuver.kind === 'arrive' || nextFloorChange?.distanceM === 0) {
     return parseSentence(describeTrailGuidance(guidance, localization));
   }
-  const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : (nextTurn?.distanceM ?? legDistanceM);
+  const distanceM =
+    'distanceM' in maneuver ? maneuver.distanceM : (nextTurn?.distanceM ?? legDistanceM);
   return { kind: 'turn', turnDeg: Math.round(turnDeg), distanceM };
 }
 

@@ -99,9 +99,16 @@ export function getMatchedVertex(
 }
 
 /** The error of an offset that is the difference of two independently located positions. */
-export function computeAbsoluteErrorM(layout: RouteLayout, point: RoutePoint, { estimate, errorFraction }: Observation): number {
+export function computeAbsoluteErrorM(
+  layout: RouteLayout,
+  point: RoutePoint,
+  { estimate, errorFraction }: Observation,
+): number {
   const unanchoredM = Math.max(0, point.progressM - (point.level.outdoorSection?.endM ?? Infinity));
-  const routeErrorM = Math.max(getMatchedVertex(layout, point).accuracyM, errorFraction * unanchoredM);
+  const routeErrorM = Math.max(
+    getMatchedVertex(layout, point).accuracyM,
+    errorFraction * unanchoredM,
+  );
   return Math.max(CORRIDOR_DEVIATION_M, Math.hypot(estimate.accuracyM, routeErrorM));
 }
 
@@ -197,9 +204,16 @@ function computeToleratedSlope(
   if (progressM < level.startM || progressM > level.endM) {
     return 0;
   }
-  const transitions = listNearbyTransitions(layout, hypothesis, getUserPosition(layout, hypothesis));
+  const transitions = listNearbyTransitions(
+    layout,
+    hypothesis,
+    getUserPosition(layout, hypothesis),
+  );
   if (observation.hasFreshFix && level.outdoorSection !== null) {
-    return Math.min(FIX_TOLERATED_SLOPE, ...transitions.map(({ slope }) => TRANSITION_SLOPE_FRACTION * slope));
+    return Math.min(
+      FIX_TOLERATED_SLOPE,
+      ...transitions.map(({ slope }) => TRANSITION_SLOPE_FRACTION * slope),
+    );
   }
   if (transitions.some(({ from }) => from === level)) {
     return 0;

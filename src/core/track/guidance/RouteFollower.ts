@@ -87,7 +87,7 @@ export class RouteFollower {
     const reachM = Math.max(MINIMUM_REACH_M, match.isAnchored ? estimate.accuracyM : 0);
     this.passCheckpoints(match, reachM);
     const exitDistanceM = this.updateExitDistanceM(match, reachM);
-    const proximity = this.measureProximity(match, estimate);
+    const proximity = this.measureProximity(match, estimate, reachM);
     const status = this.selectStatus(match, proximity, reachM);
     this.previousStatus = status;
 
@@ -129,7 +129,10 @@ export class RouteFollower {
     const level = layout.levels.at(match.level.index + 1);
     if (level === undefined || this.exitLevelIndex !== match.level.index) {
       if (match.isOnWrongFloor) {
-        matcher.moveToPoint({ level: match.level, progressM: match.progressM, offset: match.offset }, match.errorM);
+        matcher.moveToPoint(
+          { level: match.level, progressM: match.progressM, offset: match.offset },
+          match.errorM,
+        );
       }
       return;
     }
@@ -190,7 +193,9 @@ export class RouteFollower {
     const { entrance, levels, route } = this.layout;
     const { routeKind } = this.options;
     // On another walk, only a floor change shows that the part without fixes is indoors.
-    const leadsIndoors = routeKind === 'via_entrance' || (routeKind === 'shortest' && entrance?.level !== levels.at(-1));
+    const leadsIndoors =
+      routeKind === 'via_entrance' ||
+      (routeKind === 'shortest' && entrance?.level !== levels.at(-1));
     if (entrance === null || !leadsIndoors) {
       return null;
     }
@@ -216,21 +221,23 @@ export class RouteFollower {
   private updateExitDistanceM(match: Match, reachM: number): number {
     const { level, errorM, isLost } = match;
     const distanceM = measureWayM(match, level.endM);
-    const indoorRadiusM = this.layout.hasHeights ? REACH_HYSTERESIS_FACTOR * reachM : UNKNOWN_FLOOR_REACH_M;
+    const indoorRadiusM = this.layout.hasHeights
+      ? REACH_HYSTERESIS_FACTOR * reachM
+      : UNKNOWN_FLOOR_REACH_M;
     const searchRadiusM = Math.max(2 * errorM, match.isAnchored ? reachM : indoorRadiusM);
     const isReached = distanceM <= (this.exitLevelIndex === level.index ? searchRadiusM : reachM);
     this.exitLevelIndex = isReached && !isLost ? level.index : null;
     return isReached ? 0 : distanceM;
   }
 
-  private measureProximity(match: Match, estimate: TrailPoint): Proximity {
+  private measureProximity(match: Match, estimate: TrailPoint, reachM: number): Proximity {
     const { route } = this.layout;
     // Beyond a gap, only the absolute accuracies relate the user to the destination.
     const hasGapAhead = this.gapVertexIndices.length > 0;
     return {
       distanceM: measureWayM(match, route.getLengthM()),
       positionAccuracyM: hasGapAhead ? estimate.accuracyM : match.errorM,
-      fixAccuracyM: match.isAnchored ? estimate.accuracyM : 0,
+      fixAccuracyM: reachM,
       destinationAccuracyM: hasGapAhead ? route.vertices.getLastPoint().accuracyM : null,
       isCurrent: !match.isLost,
       isSettling: match.isAmbiguous,
@@ -251,7 +258,8 @@ export class RouteFollower {
       match.level.index === this.layout.levels.length - 1 &&
       this.gapVertexIndices.length === 0 &&
       !match.isOnWrongFloor &&
-      proximity.distanceM <= (wasAtEnd ? Math.max(REACH_HYSTERESIS_FACTOR * reachM, match.errorM) : reachM);
+      proximity.distanceM <=
+        (wasAtEnd ? Math.max(REACH_HYSTERESIS_FACTOR * reachM, match.errorM) : reachM);
     if (!isAtEnd) {
       return match.status;
     }

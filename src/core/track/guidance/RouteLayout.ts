@@ -91,7 +91,9 @@ function findSuspectedBoundary(
     return [stopIndices[0], stopIndices[stopIndices.length - 1]];
   }
   const indoorLengthM = route.getLengthM() - outdoorSection.endM;
-  const doorIndex = route.findVertexIndex(outdoorSection.endM + Math.min(MEAN_ACQUISITION_DISTANCE_M, indoorLengthM / 2));
+  const doorIndex = route.findVertexIndex(
+    outdoorSection.endM + Math.min(MEAN_ACQUISITION_DISTANCE_M, indoorLengthM / 2),
+  );
   return endsIndoors || indoorLengthM > COLD_START_DISTANCE_M ? [doorIndex, doorIndex + 1] : null;
 }
 

@@ -76,9 +76,15 @@ const REMAINING_ERROR_FRACTION = 0.6;
 /** Walks with a larger error do not match each other. */
 const MAXIMUM_ERROR_FRACTION = 0.25;
 
-function computeErrorFraction({ stepErrorFraction = DEFAULT_STEP_ERROR_FRACTION, unanchoredStart }: TrackState): number {
+function computeErrorFraction({
+  stepErrorFraction = DEFAULT_STEP_ERROR_FRACTION,
+  unanchoredStart,
+}: TrackState): number {
   const outboundFraction = unanchoredStart?.errorFraction ?? stepErrorFraction;
-  return Math.min(MAXIMUM_ERROR_FRACTION, REMAINING_ERROR_FRACTION * Math.hypot(outboundFraction, stepErrorFraction));
+  return Math.min(
+    MAXIMUM_ERROR_FRACTION,
+    REMAINING_ERROR_FRACTION * Math.hypot(outboundFraction, stepErrorFraction),
+  );
 }
 
 /** Returns the likeliest distinct `candidates`, in ascending order of a cost that starts at 0. */
@@ -151,7 +157,14 @@ export class RouteMatcher {
     }
     const decay = hasFix(estimate) ? COURSE_DECAY_WITH_FIX : 0;
     const course = addPlaneVectors(travel, this.observation.course, decay);
-    this.observation = { estimate, travel, course, heightM, hasFreshFix, errorFraction: computeErrorFraction(state) };
+    this.observation = {
+      estimate,
+      travel,
+      course,
+      heightM,
+      hasFreshFix,
+      errorFraction: computeErrorFraction(state),
+    };
     this.changedHeightM = climbM > 0 ? heightM : this.changedHeightM;
 
     if (this.hasLeftBuilding()) {
@@ -241,7 +254,11 @@ export class RouteMatcher {
     const [best] = this.hypotheses;
     const { level, progressM } = best;
     const isIndoors = level.outdoorSection === null && progressM > level.startM && !this.isLost;
-    return isIndoors && this.observation.hasFreshFix && isOnWrongFloor(this.layout, best, this.observation);
+    return (
+      isIndoors &&
+      this.observation.hasFreshFix &&
+      isOnWrongFloor(this.layout, best, this.observation)
+    );
   }
 
   private isJumpAllowed(parent: Hypothesis, jump: Hypothesis): boolean {

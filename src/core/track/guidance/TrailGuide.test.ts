@@ -262,9 +262,25 @@ describe('a saved track', () => {
 
 describe('an out-and-back', () => {
   function turnBackAt300M(endNorthM) {
-    const { resumeAt, followPoints } = startGuide([[0, 0], [0, 400], [0, 0]], { direction: 'to_end', values: SATELLITE });
+    const { resumeAt, followPoints } = startGuide(
+      [
+        [0, 0],
+        [0, 400],
+        [0, 0],
+      ],
+      { direction: 'to_end', values: SATELLITE },
+    );
     resumeAt({ eastM: 0, northM: 0 });
-    return followPoints(createPathPoints([[0, 0], [0, 300], [0, endNorthM]], SATELLITE));
+    return followPoints(
+      createPathPoints(
+        [
+          [0, 0],
+          [0, 300],
+          [0, endNorthM],
+        ],
+        SATELLITE,
+      ),
+    );
   }
 
   test('is not shortened by a few steps backward', () => {
@@ -281,5 +297,13 @@ describe('an out-and-back', () => {
 });
 
 test('confirms no arrival after 600 m without a fix', () => {
-  expect(startGuide([[0, 0], [0, 600]]).walkAlong([[0, 600], [0, 0]])).toMatchObject({ status: 'nearby', certainty: 'approximate' });
+  expect(
+    startGuide([
+      [0, 0],
+      [0, 600],
+    ]).walkAlong([
+      [0, 600],
+      [0, 0],
+    ]),
+  ).toMatchObject({ status: 'nearby', certainty: 'approximate' });
 });

@@ -61,7 +61,9 @@ function restoreHypothesis(
 ): Hypothesis {
   const { route } = layout;
   const vertexIndex = route.convertToVertexIndex(state.trailIndex);
-  const level = layout.hasHeights ? findLevel(layout, vertexIndex) : layout.levels[state.hasChangedFloor ? layout.levels.length - 1 : 0];
+  const level = layout.hasHeights
+    ? findLevel(layout, vertexIndex)
+    : layout.levels[state.hasChangedFloor ? layout.levels.length - 1 : 0];
   const startM = Math.min(route.getProgressM(vertexIndex), level.endM);
   const endM = route.getProgressM(Math.min(vertexIndex + 1, level.lastVertexIndex));
   const position = addPlaneVectors(route.vertices.getPosition(vertexIndex), state.offset);
@@ -213,7 +215,10 @@ export class TrailGuide {
     const { state } = this;
     const routeKind = getRouteKind(state);
     const hasHeights = status.state.altimeter !== null;
-    const layout = yield* createRouteLayout(route, { hasHeights, endsIndoors: routeKind === 'via_entrance' });
+    const layout = yield* createRouteLayout(route, {
+      hasHeights,
+      endsIndoors: routeKind === 'via_entrance',
+    });
     const start = restoreHypothesis(layout, state, status);
     const minimumWalkM = routeKind === 'full' ? computeMinimumWalkM(route) : 0;
     const matcher = new RouteMatcher(layout, start, status, minimumWalkM);
@@ -263,7 +268,10 @@ export class TrailGuide {
   private hasMoved(route: Route): boolean {
     return [0, route.getLastIndex()].some((vertexIndex) => {
       const position = this.trail.getPosition(route.getTrailIndex(vertexIndex));
-      return computePlaneDistanceM(position, route.vertices.getPosition(vertexIndex)) > MAXIMUM_ROUTE_SHIFT_M;
+      return (
+        computePlaneDistanceM(position, route.vertices.getPosition(vertexIndex)) >
+        MAXIMUM_ROUTE_SHIFT_M
+      );
     });
   }
 

@@ -37,7 +37,10 @@ export function listNearbyTransitions(
   { level, progressM, errorM }: RoutePoint & { readonly errorM: number },
   position: PlaneVector,
 ): Transition[] {
-  const radiusM = Math.min(MAXIMUM_NEARBY_DISTANCE_M, NEARBY_DISTANCE_M + NEARBY_ERROR_FACTOR * errorM);
+  const radiusM = Math.min(
+    MAXIMUM_NEARBY_DISTANCE_M,
+    NEARBY_DISTANCE_M + NEARBY_ERROR_FACTOR * errorM,
+  );
   return [getTransition(layout, level.index - 1), getTransition(layout, level.index)]
     .filter((transition) => transition !== null)
     .filter(({ from, to }) => {

@@ -48,7 +48,10 @@ export function parseSentence(text: string): Cue | null {
   }
   const floorMatch = /go (up|down) (\d+) floors?\./i.exec(text);
   if (floorMatch !== null) {
-    return { kind: 'change_floor', floorCount: Number(floorMatch[2]) * (floorMatch[1] === 'up' ? 1 : -1) };
+    return {
+      kind: 'change_floor',
+      floorCount: Number(floorMatch[2]) * (floorMatch[1] === 'up' ? 1 : -1),
+    };
   }
   if (/find your floor/i.test(text)) {
     return { kind: 'find_floor' };

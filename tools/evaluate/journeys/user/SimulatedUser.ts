@@ -59,7 +59,12 @@ export class SimulatedUser {
   /** The newest cue that the user has not acted on. An arrival is never replaced. */
   private pendingCue: Cue | null = null;
 
-  constructor(controls: UserControls, traits: UserTraits, noiseSeed: number, surroundings?: Surroundings) {
+  constructor(
+    controls: UserControls,
+    traits: UserTraits,
+    noiseSeed: number,
+    surroundings?: Surroundings,
+  ) {
     this.surroundings = surroundings;
     this.controls = controls;
     this.traits = traits;
@@ -93,7 +98,10 @@ export class SimulatedUser {
       const cue = this.pendingCue;
       this.pendingCue = null;
       if (cue === null) {
-        await controls.waitUntil(() => this.pendingCue !== null || isDistracted(), deadlineMs - controls.getTimeMs());
+        await controls.waitUntil(
+          () => this.pendingCue !== null || isDistracted(),
+          deadlineMs - controls.getTimeMs(),
+        );
       } else {
         await this.advanceTime(traits.reactionDelayMs);
         await this.obeyCue(cue);

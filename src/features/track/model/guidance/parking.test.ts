@@ -1,5 +1,10 @@
 import { expectWithin } from '../../../../../test/support/data/trailFixtures';
-import { relaunchApp, startTrack, waitUntilOpened, walkSteps } from '../../../../../test/support/scenarios/startTrack';
+import {
+  relaunchApp,
+  startTrack,
+  waitUntilOpened,
+  walkSteps,
+} from '../../../../../test/support/scenarios/startTrack';
 import { flushPromises, startRuntime } from '../../../../../test/support/startRuntime';
 import { computeDistanceM } from '../../../../core/geodesy/distance';
 import { selectParkingTrack, trackMetadataSchema } from '../../../../store/tracks';
@@ -97,7 +102,9 @@ describe('without a barometer', () => {
   }
 
   test('says at the elevator that floors are unknown', async () => {
-    expect(readInstruction(await returnToElevator())).toMatch(/find your floor\. Floors are unknown/);
+    expect(readInstruction(await returnToElevator())).toMatch(
+      /find your floor\. Floors are unknown/,
+    );
   });
 
   test('confirms no arrival on the street', async () => {
@@ -242,7 +249,16 @@ test('resumes a return that version 1 stored below the elevator', async () => {
   const [metadata] = store.tracks.getValue();
   const { direction, lastIndex, seenPointCount } = metadata.guideState;
   // Version 1 stored a point 2 m behind the user, which is on the floor above.
-  const guideState = { direction, lastIndex, seenPointCount, trailIndex: lastIndex, offset: { eastM: 0, northM: 0 }, heightOffsetM: 0, isPositionUncertain: false, checkpointIndices: [] };
+  const guideState = {
+    direction,
+    lastIndex,
+    seenPointCount,
+    trailIndex: lastIndex,
+    offset: { eastM: 0, northM: 0 },
+    heightOffsetM: 0,
+    isPositionUncertain: false,
+    checkpointIndices: [],
+  };
   store.tracks.putEntity({ ...metadata, guideState });
   await store.flushChanges();
 

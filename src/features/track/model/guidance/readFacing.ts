@@ -22,7 +22,10 @@ function readPhoneHeading(runtime: Runtime, track: ActiveTrack): Facing | null {
     return null;
   }
   const attitude = classifyAttitude(estimate);
-  const isInView = lastStep === null ? attitude === 'held' : attitude !== 'carried' && lastStep.carryMode === 'viewed';
+  const isInView =
+    lastStep === null
+      ? attitude === 'held'
+      : attitude !== 'carried' && lastStep.carryMode === 'viewed';
   if (!isInView) {
     return null;
   }

@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
 
 import { expectWithin } from '../../../../../test/support/data/trailFixtures';
-import { followFirstTrack, importTrackFile, walkSteps } from '../../../../../test/support/scenarios/startTrack';
+import {
+  followFirstTrack,
+  importTrackFile,
+  walkSteps,
+} from '../../../../../test/support/scenarios/startTrack';
 import { startRuntime } from '../../../../../test/support/startRuntime';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/reported-inputs/routes';
@@ -10,7 +14,10 @@ const STEP_LENGTH_M = 0.75;
 
 async function followFile(name, position, direction) {
   const phone = await startRuntime({ position });
-  await importTrackFile(phone, { name, bytes: new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${name}`)) });
+  await importTrackFile(phone, {
+    name,
+    bytes: new Uint8Array(readFileSync(`${FIXTURE_DIRECTORY}/${name}`)),
+  });
   await followFirstTrack(phone, direction);
   return phone;
 }
@@ -32,7 +39,11 @@ test.each([
 });
 
 test('arrives at home after turning back 10 m before the end of an out-and-back', async () => {
-  const { simulator, runtime } = await followFile('early-turnaround.gpx', { lat: 46.2, lon: 7.3 }, 'to_end');
+  const { simulator, runtime } = await followFile(
+    'early-turnaround.gpx',
+    { lat: 46.2, lon: 7.3 },
+    'to_end',
+  );
   walkSteps(simulator, 200, 0);
   walkSteps(simulator, 200, 180);
   expect(runtime.track.guidance.getValue().status).toBe('arrived');

@@ -113,7 +113,11 @@ async function startReturnAroundCorner() {
 
 test('says straight ahead to a user who stops and turns as soon as the turn is spoken', async () => {
   const { simulator, getAnnouncement } = await startReturnAroundCorner();
-  for (let stepCount = 0; stepCount < 20 && !getAnnouncement().startsWith('Turn right.'); stepCount++) {
+  for (
+    let stepCount = 0;
+    stepCount < 20 && !getAnnouncement().startsWith('Turn right.');
+    stepCount++
+  ) {
     simulator.walkSteps(1);
   }
   expect(getAnnouncement()).toMatch(/^Turn right\./);
@@ -135,5 +139,8 @@ test('gives no turn while the user stands with the phone in a pocket', async () 
   const { simulator, runtime } = await startReturnAroundCorner();
   simulator.setState({ carryMode: 'front_pocket' });
   simulator.advanceTime(4000);
-  expect(runtime.track.guidance.getValue()).toMatchObject({ turnDeg: null, maneuver: { kind: 'walk' } });
+  expect(runtime.track.guidance.getValue()).toMatchObject({
+    turnDeg: null,
+    maneuver: { kind: 'walk' },
+  });
 });

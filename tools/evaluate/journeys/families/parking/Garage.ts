@@ -48,7 +48,8 @@ export class Garage implements Surroundings {
     this.site = site;
     this.plan = plan;
     this.floorIndex = plan.carFloorIndex;
-    this.streetAltitudeM = journey.simulator.getState().altitudeM - plan.carFloorIndex * plan.floorHeightM;
+    this.streetAltitudeM =
+      journey.simulator.getState().altitudeM - plan.carFloorIndex * plan.floorHeightM;
     this.axisDeg = journey.simulator.getState().trueHeadingDeg;
     for (const { turnDeg, lengthM } of plan.legs) {
       this.axisDeg += turnDeg;
@@ -84,7 +85,9 @@ export class Garage implements Surroundings {
     const { connector, floorHeightM, lastFloorIndex } = this.plan;
     // Only in an elevator does the user not consult the app at each floor.
     const count = connector === 'elevator' ? floorCount : Math.sign(floorCount);
-    await this.goToFloor(clampToRange(this.floorIndex + count * Math.sign(floorHeightM), 0, lastFloorIndex));
+    await this.goToFloor(
+      clampToRange(this.floorIndex + count * Math.sign(floorHeightM), 0, lastFloorIndex),
+    );
   }
 
   async findOwnFloor(): Promise<void> {
@@ -104,7 +107,9 @@ export class Garage implements Surroundings {
       await site.walkTo(access);
       this.isOnConnector = true;
       journey.setState({ travelMode: 'still', groundSlope: 0, hasSatelliteSignal: false });
-      await (plan.connector === 'elevator' ? this.rideElevator(floorIndex) : this.climbTo(floorIndex));
+      await (plan.connector === 'elevator'
+        ? this.rideElevator(floorIndex)
+        : this.climbTo(floorIndex));
       this.isOnConnector = false;
       journey.traceEvent(`user: reaches floor ${floorIndex} of the car's ${plan.carFloorIndex}`);
     }
@@ -114,7 +119,10 @@ export class Garage implements Surroundings {
   /** The slope that brings the user onto the street's plane after `SLOPE_BASELINE_M`. */
   private computeStreetSlope(): number {
     const { altitudeM, trueHeadingDeg } = this.journey.simulator.getState();
-    const ahead = addPlaneVectors(this.site.getUserPosition(), createPlaneVector(trueHeadingDeg, SLOPE_BASELINE_M));
+    const ahead = addPlaneVectors(
+      this.site.getUserPosition(),
+      createPlaneVector(trueHeadingDeg, SLOPE_BASELINE_M),
+    );
     const riseM = this.plan.streetSlope * (ahead.northM - this.getAccess().northM);
     return (this.streetAltitudeM + riseM - altitudeM) / SLOPE_BASELINE_M;
   }
@@ -123,9 +131,11 @@ export class Garage implements Surroundings {
     if (this.plan.carFloorIndex > 0) {
       return this.floorIndex > 0;
     }
-    const [user, ...corners] = [this.site.getUserPosition(), ZERO_PLANE_VECTOR, ...this.corners].map(
-      (position) => rotatePlaneVector(position, -this.axisDeg),
-    );
+    const [user, ...corners] = [
+      this.site.getUserPosition(),
+      ZERO_PLANE_VECTOR,
+      ...this.corners,
+    ].map((position) => rotatePlaneVector(position, -this.axisDeg));
     return (['eastM', 'northM'] as const).every((axis) => {
       const offsetsM = corners.map((corner) => corner[axis] - user[axis]);
       return Math.min(...offsetsM) <= ROOF_MARGIN_M && Math.max(...offsetsM) >= -ROOF_MARGIN_M;
@@ -143,9 +153,17 @@ export class Garage implements Surroundings {
   /** Where the connector meets the user's floor. */
   private getAccess(): PlaneVector {
     const { connector, floorHeightM } = this.plan;
-    const runPerRise = { elevator: 0, stairs: 0, escalator: ESCALATOR_RUN_PER_RISE, ramp: 1 / RAMP_SLOPE }[connector];
+    const runPerRise = {
+      elevator: 0,
+      stairs: 0,
+      escalator: ESCALATOR_RUN_PER_RISE,
+      ramp: 1 / RAMP_SLOPE,
+    }[connector];
     const runM = this.isOnOddFloor() ? runPerRise * Math.abs(floorHeightM) : 0;
-    return addPlaneVectors(this.corners[this.corners.length - 1], createPlaneVector(this.axisDeg, runM));
+    return addPlaneVectors(
+      this.corners[this.corners.length - 1],
+      createPlaneVector(this.axisDeg, runM),
+    );
   }
 
   private async finishMotion(): Promise<void> {
@@ -166,7 +184,9 @@ export class Garage implements Surroundings {
     const increment = Math.sign(floorIndex - this.floorIndex);
     while (this.floorIndex !== floorIndex) {
       const isReversed = this.isOnOddFloor() && this.plan.connector !== 'stairs';
-      this.journey.setState({ trueHeadingDeg: normalizeDegrees(this.axisDeg + (isReversed ? 180 : 0)) });
+      this.journey.setState({
+        trueHeadingDeg: normalizeDegrees(this.axisDeg + (isReversed ? 180 : 0)),
+      });
       await this.journey.advanceTime(TURN_DURATION_MS);
       this.floorIndex += increment;
       await this.climbOneFloor(increment * this.plan.floorHeightM);
@@ -181,7 +201,8 @@ export class Garage implements Surroundings {
       await this.finishMotion();
     } else if (this.plan.connector === 'ramp') {
       const endAltitudeM = simulator.getState().altitudeM + riseM;
-      const isAtEnd = (): boolean => (endAltitudeM - simulator.getState().altitudeM) / riseM <= 0.02;
+      const isAtEnd = (): boolean =>
+        (endAltitudeM - simulator.getState().altitudeM) / riseM <= 0.02;
       journey.setState({ travelMode: 'walking', groundSlope: Math.sign(riseM) * RAMP_SLOPE });
       await journey.waitUntil(isAtEnd, MOTION_TIMEOUT_MS);
       journey.setState({ travelMode: 'still', groundSlope: 0 });

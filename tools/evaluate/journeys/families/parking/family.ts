@@ -5,7 +5,12 @@ import { openTrackScreen, waitUntilTrackOpened } from '../../openTrackScreen';
 import { Site } from '../../Site';
 import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
 import { Garage } from './Garage';
-import { type Absence, type Departure, generateScenario, type ParkingScenario } from './generateScenario';
+import {
+  type Absence,
+  type Departure,
+  generateScenario,
+  type ParkingScenario,
+} from './generateScenario';
 
 const CABIN_DURATION_MS = 8000;
 const BRAKING_DURATION_MS = 8000;
@@ -21,7 +26,10 @@ interface ParkingContext {
   readonly user: SimulatedUser;
 }
 
-async function leaveGarage({ journey, site, garage, user }: ParkingContext, departure: Departure): Promise<void> {
+async function leaveGarage(
+  { journey, site, garage, user }: ParkingContext,
+  departure: Departure,
+): Promise<void> {
   const { track } = journey.runtime;
   journey.setState({ pressureOffsetHpa: departure.cabinPressureHpa });
   if (departure.isMarkedAsCar) {
@@ -79,7 +87,10 @@ async function rideWithoutSignal(journey: Journey, durationMs: number): Promise<
   }
 }
 
-async function stayAway({ journey, garage, user }: ParkingContext, absence: Absence): Promise<void> {
+async function stayAway(
+  { journey, garage, user }: ParkingContext,
+  absence: Absence,
+): Promise<void> {
   user.lockPhone();
   garage.hasStreetSignal = !absence.isIndoors && absence.rideDurationMs === 0;
   await rideWithoutSignal(journey, absence.rideDurationMs);
@@ -122,7 +133,10 @@ async function playScenario(scenario: ParkingScenario, journey: Journey): Promis
   await startReturn(context, departure);
   await waitUntilTrackOpened(journey);
   openTrackScreen(journey, user, scenario.user.attention);
-  const neededDistanceM = plan.legs.reduce((sumM, leg) => sumM + leg.lengthM, site.getDistanceM(exit));
+  const neededDistanceM = plan.legs.reduce(
+    (sumM, leg) => sumM + leg.lengthM,
+    site.getDistanceM(exit),
+  );
   scorer.startGuidance(neededDistanceM);
   if (absence.returnsOverCar && plan.carFloorIndex > 0) {
     await site.walkTo(ZERO_PLANE_VECTOR);

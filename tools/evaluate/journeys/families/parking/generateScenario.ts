@@ -70,15 +70,27 @@ function generateGaragePlan(random: NoiseGenerator): GaragePlan {
 }
 
 function generateDeparture(random: NoiseGenerator): Departure {
-  const recording = random.chooseElement(['finishes_itself', 'kept', 'paused', 'stopped', 'killed']);
+  const recording = random.chooseElement([
+    'finishes_itself',
+    'kept',
+    'paused',
+    'stopped',
+    'killed',
+  ]);
   return {
     isMarkedAsCar: random.generateBoolean(0.65) || recording === 'finishes_itself',
     cabinPressureHpa: random.generateBoolean(0.25) ? 0.5 : 0,
     isLocked: random.generateBoolean(0.6),
     stopDurationMs: random.generateBoolean(0.3) ? random.generateInRange([10_000, 40_000]) : 0,
     streetLegs: [
-      { turnDeg: random.generateInRange([-60, 60]), durationMs: random.generateInRange([60_000, 100_000]) },
-      { turnDeg: random.generateInRange([-100, 100]), durationMs: random.generateInRange([30_000, 90_000]) },
+      {
+        turnDeg: random.generateInRange([-60, 60]),
+        durationMs: random.generateInRange([60_000, 100_000]),
+      },
+      {
+        turnDeg: random.generateInRange([-100, 100]),
+        durationMs: random.generateInRange([30_000, 90_000]),
+      },
     ],
     recording,
   };
@@ -94,7 +106,13 @@ function generateAbsence(random: NoiseGenerator): Absence {
   };
 }
 
-function listTags({ simulatorState, user, garage, departure, absence }: ParkingConditions): string[] {
+function listTags({
+  simulatorState,
+  user,
+  garage,
+  departure,
+  absence,
+}: ParkingConditions): string[] {
   return [
     describeAttention(user),
     garage.carFloorIndex === 0 ? 'street_level' : garage.connector,

@@ -14,7 +14,12 @@ import type { Journey } from '../../Journey';
 import { openTrackScreen, waitUntilTrackOpened } from '../../openTrackScreen';
 import { Site } from '../../Site';
 import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
-import { type Deviation, generateScenario, type Join, type RouteScenario } from './generateScenario';
+import {
+  type Deviation,
+  generateScenario,
+  type Join,
+  type RouteScenario,
+} from './generateScenario';
 
 /** An out-and-back is joined on its way out. */
 const MAXIMUM_JOIN_FRACTIONS = { out_and_back: 0.3, other: 0.6 };
@@ -36,7 +41,11 @@ function createTrueRoute(corners: readonly PlaneVector[]): Route {
 }
 
 /** Negative on the last leg of a loop. */
-function computeJoinProgressM(route: Route, { kind, fraction }: Join, isOutAndBack: boolean): number {
+function computeJoinProgressM(
+  route: Route,
+  { kind, fraction }: Join,
+  isOutAndBack: boolean,
+): number {
   if (kind === 'last_leg') {
     return -(15 + 25 * fraction);
   }
@@ -44,7 +53,12 @@ function computeJoinProgressM(route: Route, { kind, fraction }: Join, isOutAndBa
   return kind === 'start' ? 0 : fraction * maximumFraction * route.getLengthM();
 }
 
-function planOwnWay(route: Route, deviation: Deviation, joinM: number, isOutAndBack: boolean): OwnWay {
+function planOwnWay(
+  route: Route,
+  deviation: Deviation,
+  joinM: number,
+  isOutAndBack: boolean,
+): OwnWay {
   const { kind, fraction, lengthM, detourBearingDeg } = deviation;
   const routeLengthM = route.getLengthM();
   const lastM = isOutAndBack ? routeLengthM / 2 - 10 : routeLengthM - lengthM - 30;
@@ -56,16 +70,25 @@ function planOwnWay(route: Route, deviation: Deviation, joinM: number, isOutAndB
   }
   if (kind === 'detour') {
     const detour = createPlaneVector(detourBearingDeg, lengthM / 2);
-    return { points: [0, 1, 0.5].map((factor) => addPlaneVectors(start, detour, factor)), extraDistanceM: lengthM };
+    return {
+      points: [0, 1, 0.5].map((factor) => addPlaneVectors(start, detour, factor)),
+      extraDistanceM: lengthM,
+    };
   }
   return {
-    points: Array.from({ length: 11 }, (_, index) => route.getPositionAt(startM - (index * lengthM) / 10)),
+    points: Array.from({ length: 11 }, (_, index) =>
+      route.getPositionAt(startM - (index * lengthM) / 10),
+    ),
     extraDistanceM: isOutAndBack ? 2 * startM - routeLengthM : 2 * Math.min(lengthM, startM),
   };
 }
 
 function importRoute({ runtime: { store } }: Journey, site: Site, scenario: RouteScenario): string {
-  const points = scenario.corners.map((corner) => ({ ...site.convertToLatLon(corner), alt: null, unixTimeMs: null }));
+  const points = scenario.corners.map((corner) => ({
+    ...site.convertToLatLon(corner),
+    alt: null,
+    unixTimeMs: null,
+  }));
   const segment = scenario.direction === 'to_end' ? points : points.reverse();
   const [track] = completeWork(
     planTrackImport(
@@ -83,7 +106,9 @@ function setDestination(journey: Journey, site: Site, corners: readonly PlaneVec
   const end = corners[corners.length - 1];
   const scoreAgainst = (position: PlaneVector): void =>
     scorer.setDestination({ ...simulator.getState(), position: site.convertToLatLon(position) });
-  const [farthest] = [...corners].sort((a, b) => computePlaneDistanceM(b, end) - computePlaneDistanceM(a, end));
+  const [farthest] = [...corners].sort(
+    (a, b) => computePlaneDistanceM(b, end) - computePlaneDistanceM(a, end),
+  );
   scoreAgainst(computePlaneDistanceM(corners[0], end) < 1 ? farthest : end);
   journey.scheduleAction(
     () => (scorer.getScore().distanceRatio ?? 0) >= MINIMUM_COMPLETED_FRACTION,

@@ -1,6 +1,13 @@
 import type { NoiseGenerator } from '../../../../../dev/simulator/NoiseGenerator';
-import { createPlaneVector, type PlaneVector, rotatePlaneVector } from '../../../../../src/core/math/planeVector';
-import { ROUTE_DIRECTIONS, type RouteDirection } from '../../../../../src/core/track/guidance/planRoute';
+import {
+  createPlaneVector,
+  type PlaneVector,
+  rotatePlaneVector,
+} from '../../../../../src/core/math/planeVector';
+import {
+  ROUTE_DIRECTIONS,
+  type RouteDirection,
+} from '../../../../../src/core/track/guidance/planRoute';
 import type { Scenario } from '../../Family';
 import { generateNoiseSeed, generatePhoneState } from '../../generatePhone';
 import { describeAttention, generateUserTraits, type UserTraits } from '../../user/UserTraits';
@@ -40,7 +47,11 @@ export type RouteScenario = Scenario & RouteConditions;
 
 function generateJoin(random: NoiseGenerator, shapeName: ShapeName): Join {
   const isLoop = shapeName === 'loop' || shapeName === 'figure_eight';
-  const kind = random.chooseElement<Join['kind']>(['start', 'midway', isLoop ? 'last_leg' : 'start']);
+  const kind = random.chooseElement<Join['kind']>([
+    'start',
+    'midway',
+    isLoop ? 'last_leg' : 'start',
+  ]);
   const offsetM = kind === 'last_leg' ? 0 : random.generateInRange([0, 20]);
   return {
     kind,
@@ -58,7 +69,14 @@ function generateDeviation(random: NoiseGenerator): Deviation {
   };
 }
 
-function listTags({ simulatorState, user, shapeName, direction, join, deviation }: RouteConditions): string[] {
+function listTags({
+  simulatorState,
+  user,
+  shapeName,
+  direction,
+  join,
+  deviation,
+}: RouteConditions): string[] {
   return [
     describeAttention(user),
     shapeName,
@@ -78,7 +96,9 @@ export function generateScenario(random: NoiseGenerator): RouteScenario {
     settings: {},
     user: generateUserTraits(random),
     shapeName,
-    corners: generateShape(random, shapeName).map((corner) => rotatePlaneVector(corner, rotationDeg)),
+    corners: generateShape(random, shapeName).map((corner) =>
+      rotatePlaneVector(corner, rotationDeg),
+    ),
     direction: random.chooseElement(ROUTE_DIRECTIONS),
     join: generateJoin(random, shapeName),
     deviation: random.generateBoolean(0.6) ? generateDeviation(random) : null,

@@ -7,7 +7,13 @@ import {
   ZERO_PLANE_VECTOR,
 } from '../../../../../src/core/math/planeVector';
 
-export const SHAPE_NAMES = ['one_way', 'loop', 'out_and_back', 'figure_eight', 'switchbacks'] as const;
+export const SHAPE_NAMES = [
+  'one_way',
+  'loop',
+  'out_and_back',
+  'figure_eight',
+  'switchbacks',
+] as const;
 export type ShapeName = (typeof SHAPE_NAMES)[number];
 
 function connectLegs(legs: readonly PlaneVector[]): PlaneVector[] {
@@ -40,7 +46,10 @@ function generateFigureEight(random: NoiseGenerator): PlaneVector[] {
   const startDeg = random.chooseElement([0, 90]);
   return Array.from({ length: 25 }, (_, index) => {
     const angleRad = toRadians(startDeg + 15 * index);
-    return { eastM: (lobeLengthM * Math.sin(2 * angleRad)) / 2, northM: lobeLengthM * Math.sin(angleRad) };
+    return {
+      eastM: (lobeLengthM * Math.sin(2 * angleRad)) / 2,
+      northM: lobeLengthM * Math.sin(angleRad),
+    };
   });
 }
 
@@ -48,7 +57,9 @@ function generateFigureEight(random: NoiseGenerator): PlaneVector[] {
 function generateSwitchbacks(random: NoiseGenerator): PlaneVector[] {
   const widthM = random.generateInRange([50, 110]);
   const northM = random.generateInRange([12.5, 30]);
-  return connectLegs(Array.from({ length: 6 }, (_, index) => ({ eastM: widthM * (-1) ** index, northM })));
+  return connectLegs(
+    Array.from({ length: 6 }, (_, index) => ({ eastM: widthM * (-1) ** index, northM })),
+  );
 }
 
 /** Returns the corners of a route of about 300–900 m. */
