@@ -92,7 +92,7 @@ function importRoute({ runtime: { store } }: Journey, site: Site, scenario: Rout
   const segment = scenario.direction === 'to_end' ? points : points.reverse();
   const [track] = completeWork(
     planTrackImport(
-      { tracks: [{ name: 'Route', note: '', segments: [segment] }], routes: [] },
+      { tracks: [{ name: 'Route', note: '', segments: [segment] }], routes: [], waypoints: [] },
       { savedTracks: [], defaultName: '', importUnixTimeMs: 0 },
     ),
   ).newTracks;
