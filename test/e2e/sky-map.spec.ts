@@ -152,7 +152,7 @@ test.describe('at another time', () => {
     await getButton(phone, /\d\d:\d\d, /).click();
     await getButton(phone, 'Show on sky map').click();
 
-    await expect(page.getByText(/^Facing \d+° · \d+° up/)).toBeVisible();
+    await expect(page.getByText(/^View \d+° · \d+° up/)).toBeVisible();
     await expect(locateMap(page, 'Space Station')).toBeVisible();
   });
 

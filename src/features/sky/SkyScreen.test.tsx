@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createElementFile } from '../../../test/support/data/satelliteElements';
 import { renderApp } from '../../../test/support/renderApp';
+import { MS_PER_HOUR } from '../../core/units/time';
 
 const TROMSO = { position: { lat: 69.6492, lon: 18.9553 }, timeZone: 'Europe/Oslo' };
 /** The bundled elements are expired at this time, whichever release refreshed them. */
@@ -34,6 +35,19 @@ test('Tonight follows a fix that arrives after a place was chosen in Qibla', asy
   await advanceTime(3000);
 
   expect(screen.getByText('Sunset 17:21')).toBeOnTheScreen();
+});
+
+test('the sky map asks where the user is after a journey without signal', async () => {
+  const { simulator, advanceTime } = await renderSky('2027-01-15T21:41+01:00');
+  await act(async () =>
+    simulator.setState({ hasSatelliteSignal: false, timeZone: 'America/New_York' }),
+  );
+  simulator.skipTime(9 * MS_PER_HOUR);
+  await advanceTime(2000);
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Sky map' }));
+
+  expect(screen.getByText('Where are you now?')).toBeOnTheScreen();
 });
 
 test('dates the first sunrise after the polar night', async () => {

@@ -101,6 +101,7 @@ export function SkyMap({
           <SkyMapHeader
             view={view}
             observer={observer}
+            isCompassUnreliable={headingProblem !== null}
             onShowLayers={() => setOpenSheet('layers')}
             onSearch={() => setOpenSheet('search')}
           />

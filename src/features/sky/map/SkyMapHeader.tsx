@@ -7,6 +7,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
 import { useAppNavigation } from '../../../ui/navigation/routes';
@@ -52,17 +53,19 @@ function NightThemeButton(): ReactElement {
 interface ViewDirectionProps {
   readonly view: SkyView;
   readonly observer: Observer;
+  readonly isCompassUnreliable: boolean;
 }
 
-function ViewDirection({ view, observer }: ViewDirectionProps): ReactElement {
+function ViewDirection({ view, observer, isCompassUnreliable }: ViewDirectionProps): ReactElement {
   const { t } = useLocalization();
   const { formatAltitude, formatAzimuth } = useSkyFormatter(observer);
+  const isFacingView = useObservable(view.isFollowingPhone) && !isCompassUnreliable;
   const text = useLiveReading(view.rotation, (rotation) => {
     if (rotation === null) {
       return t('compass.dial.starting.title');
     }
     const { azimuthDeg, altitudeDeg } = computeViewAngles(rotation);
-    return t('skyMap.facing', {
+    return t(isFacingView ? 'skyMap.facing' : 'skyMap.viewing', {
       azimuth: formatAzimuth(azimuthDeg).value,
       altitude: formatAltitude(altitudeDeg).text,
     });
@@ -80,10 +83,9 @@ interface SkyMapHeaderProps extends ViewDirectionProps {
 }
 
 export function SkyMapHeader({
-  view,
-  observer,
   onShowLayers,
   onSearch,
+  ...directionProps
 }: SkyMapHeaderProps): ReactElement {
   const { t } = useLocalization();
   const navigation = useAppNavigation();
@@ -106,7 +108,7 @@ export function SkyMapHeader({
           >
             {t('skyMap.title')}
           </AppText>
-          {!isStacked && <ViewDirection view={view} observer={observer} />}
+          {!isStacked && <ViewDirection {...directionProps} />}
         </View>
         <NightThemeButton />
         <IconButton icon="layers-outline" label={t('skyMap.layers.title')} onPress={onShowLayers} />
@@ -114,7 +116,7 @@ export function SkyMapHeader({
       </View>
       {isStacked && (
         <View style={styles.stackedDirection}>
-          <ViewDirection view={view} observer={observer} />
+          <ViewDirection {...directionProps} />
         </View>
       )}
     </>

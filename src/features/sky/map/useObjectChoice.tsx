@@ -11,7 +11,6 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { type StackRoutes, useAppNavigation } from '../../../ui/navigation/routes';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import type { Observer } from '../../observer/model/Observer';
-import { useStoredPlace } from '../../observer/useStoredPlace';
 import { useSatellites } from '../useSatelliteCatalog';
 import { computeResolvingFieldOfViewDeg } from './computeResolvingFieldOfViewDeg';
 import type { SkyView } from './SkyView';
@@ -37,7 +36,6 @@ export function useObjectChoice(
 ): ObjectChoiceControls {
   const { clock, motionSensors } = useRuntime().services;
   const navigation = useAppNavigation();
-  const isPlaceDoubtful = Boolean(useStoredPlace(observer)?.doubt);
   const { t } = useLocalization();
   const satellites = useSatellites();
   const [choice, setChoice] = useState<ObjectChoice | null>(null);
@@ -67,12 +65,8 @@ export function useObjectChoice(
   function isSunHazard(object: SkyObject): boolean {
     const nowMs = clock.getUnixTimeMs();
     const isSunUp = computeHorizontalPosition(getBody('sun'), observer, nowMs).altitudeDeg > 0;
-    // At a chosen time or a wrong place, any object can be in the direction of the real Sun.
-    return (
-      isPlaceDoubtful ||
-      (chosenTimeMs !== null && isSunUp) ||
-      needsSunWarning(object, observer, nowMs)
-    );
+    // At a chosen time, any object can be in the direction of the real Sun.
+    return (chosenTimeMs !== null && isSunUp) || needsSunWarning(object, observer, nowMs);
   }
 
   function requestGuidance(object: SkyObject): void {
@@ -100,7 +94,7 @@ export function useObjectChoice(
     }
   }, [routeObject, routeParams]);
 
-  const isNearSun = hazardousObject?.id !== 'sun' && chosenTimeMs === null && !isPlaceDoubtful;
+  const isNearSun = hazardousObject?.id !== 'sun' && chosenTimeMs === null;
   return {
     choice,
     identifyObject: (object) => setChoice(object && { object }),

@@ -10,7 +10,7 @@ export const ar: Translation<typeof en> = {
     title: 'أين أنت الآن؟',
     last: 'آخر مكان: {{name}}، {{age}}.',
     timeZone: 'تغيّرت منطقتك الزمنية منذ ذلك الحين.',
-    absence: 'إن كنت قد سافرت بعدها فاتجاه القبلة مختلف.',
+    absence: 'إن سافرت منذ ذلك الحين، فالاتجاهات مختلفة.',
     confirm: 'ما زلت هناك',
   },
   confirmed: {

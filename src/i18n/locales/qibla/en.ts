@@ -7,7 +7,7 @@ export const en = {
     title: 'Where are you now?',
     last: 'Last place: {{name}}, {{age}}.',
     timeZone: 'Your time zone has changed since then.',
-    absence: 'If you’ve travelled since, the Qibla is different.',
+    absence: 'If you’ve travelled since, directions are different.',
     confirm: 'I’m still there',
   },
   confirmed: {

@@ -10,7 +10,7 @@ export const es: Translation<typeof en> = {
     title: '¿Dónde estás ahora?',
     last: 'Último lugar: {{name}}, {{age}}.',
     timeZone: 'Tu zona horaria ha cambiado desde entonces.',
-    absence: 'Si has viajado desde entonces, la dirección es otra.',
+    absence: 'Si has viajado desde entonces, las direcciones son otras.',
     confirm: 'Sigo allí',
   },
   confirmed: {

@@ -10,7 +10,7 @@ export const fr: Translation<typeof en> = {
     title: 'Où êtes-vous maintenant ?',
     last: 'Dernier lieu : {{name}}, {{age}}.',
     timeZone: 'Votre fuseau horaire a changé depuis.',
-    absence: 'Si vous avez voyagé depuis, la Qibla est différente.',
+    absence: 'Si vous avez voyagé depuis, les directions ont changé.',
     confirm: 'J’y suis toujours',
   },
   confirmed: {

@@ -53,4 +53,5 @@ export const en = {
     nearSun:
       'The Sun is close to this object now and can damage your eyes for good. Don’t use binoculars or a telescope.',
   },
+  viewing: 'View {{azimuth}} · {{altitude}}',
 } as const;

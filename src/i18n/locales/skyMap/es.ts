@@ -56,4 +56,5 @@ export const es: Translation<typeof en> = {
     nearSun:
       'El Sol está ahora junto a este astro y puede dañarte la vista para siempre. No uses prismáticos ni telescopio.',
   },
+  viewing: 'Vista {{azimuth}} · {{altitude}}',
 };

@@ -56,4 +56,5 @@ export const fr: Translation<typeof en> = {
     nearSun:
       'Le Soleil est tout près de cet astre et peut abîmer vos yeux pour toujours. N’utilisez ni jumelles ni télescope.',
   },
+  viewing: 'Vue {{azimuth}} · {{altitude}}',
 };

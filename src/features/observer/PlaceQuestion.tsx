@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { AnnouncedStateView } from '../../ui/components/StateView';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../ui/layout/Screen';
-import type { Observer } from '../observer/model/Observer';
-import type { PlaceDoubt } from '../observer/model/placeDoubt';
-import { useObserverName } from '../observer/useObserver';
+import type { Observer } from './model/Observer';
+import type { PlaceDoubt } from './model/placeDoubt';
+import { useObserverName } from './useObserver';
 
 interface PlaceQuestionProps {
   readonly observer: Observer;
@@ -15,7 +15,7 @@ interface PlaceQuestionProps {
   readonly onChoosePlace: () => void;
 }
 
-/** Replaces the Qibla until a fix, a choice or a confirmation says where the user is. */
+/** Replaces a direction until a fix, a choice or a confirmation says where the user is. */
 export function PlaceQuestion({
   observer,
   doubt,
