@@ -5,6 +5,7 @@ import { createFakeLocationProvider } from './fakes/location/fakeLocationProvide
 import { createFakeRawGnss } from './fakes/location/fakeRawGnss';
 import { createFakeAugmentedReality } from './fakes/media/ar/fakeAugmentedReality';
 import { createFakeCamera } from './fakes/media/camera/fakeCamera';
+import { createFakeAudioOutput } from './fakes/media/fakeAudioOutput';
 import { createFakeFilePicker } from './fakes/media/fakeFilePicker';
 import { createFakeImageDecoder } from './fakes/media/fakeImageDecoder';
 import { createFakeShareSheet } from './fakes/media/fakeShareSheet';
@@ -45,6 +46,7 @@ export function createFakeServices(simulator: Simulator): Services {
   return {
     ...createFakeLinkServices(simulator),
     appLifecycle: createFakeAppLifecycle(simulator),
+    audioOutput: createFakeAudioOutput(simulator),
     augmentedReality: createFakeAugmentedReality(simulator, fileStorage),
     backgroundExecution: createFakeBackgroundExecution(simulator),
     barometer: createFakeBarometer(simulator),

@@ -6,6 +6,7 @@ import { Simulator, type SimulatorOptions } from '../simulator/Simulator';
 import type { SimulatorState } from '../simulator/SimulatorState';
 import { chooseFile, downloadFile } from './browserFiles';
 import { createCrossTabMedium } from './createCrossTabMedium';
+import { createLoudspeaker } from './createLoudspeaker';
 import { IndexedDbDisk } from './IndexedDbDisk';
 import { runInRealTime } from './runInRealTime';
 import { showPermissionPrompt } from './showPermissionPrompt';
@@ -77,6 +78,7 @@ export async function bootPhone(phoneName: string, setup: AppSetup | null): Prom
       disk: await IndexedDbDisk.openDisk(storageName),
       medium: createCrossTabMedium(),
       sqlJsConfig: { locateFile: () => sqlWasmUrl },
+      loudspeaker: createLoudspeaker(),
       getRandomBytes: (byteCount) => randomGenerator.randomBytes(byteCount),
       promptForPermission: showPermissionPrompt,
       chooseFile,

@@ -13,7 +13,9 @@ export type SimulatorEventType =
   | 'restart' // `rtl` or `ltr`.
   | 'ephemerisRequest' // The UTC date of the file.
   | 'satelliteRequest' // The outcome.
-  | 'settingsOpened' // `app`, `location`, `nfc` or `wifi`.
+  | 'settingsOpened' // `app`, `location`, `nfc`, `voices` or `wifi`.
+  | 'speech' // The text.
+  | 'tone' // The measured frequency and pan, such as `740 Hz, pan -0.75`.
   | 'watchHaptic' // The pattern.
   | 'watchOpened' // `app` or `storeListing`.
   | 'savedFile' // The file name.

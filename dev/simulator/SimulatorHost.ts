@@ -1,5 +1,6 @@
 import type { SqlJsConfig } from 'sql.js';
 
+import type { AudioOutput } from '../../src/services/media/AudioOutput';
 import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 import type { Disk } from './Disk';
 import { getSeededBytes } from './getSeededBytes';
@@ -11,12 +12,16 @@ export interface NamedFile {
   readonly bytes: Uint8Array;
 }
 
+export type Loudspeaker = Pick<AudioOutput, 'playSamples' | 'speakText' | 'stopAudio'>;
+
 /** The parts of the simulated operating system that differ between Jest and the browser. */
 export interface SimulatorHost {
   readonly disk: Disk;
   /** Phones that share it reach each other by Wi-Fi and NFC. */
   readonly medium: WirelessMedium;
   readonly sqlJsConfig: SqlJsConfig;
+  /** Without one, speech and tones are only recorded as events. */
+  readonly loudspeaker?: Loudspeaker;
   /** No two phones get the same bytes. */
   getRandomBytes(byteCount: number): Uint8Array;
   promptForPermission(name: PermissionName): Promise<PermissionStatus>;

@@ -40,6 +40,7 @@ import { createRawGnss } from './location/createRawGnss';
 import { createArView } from './media/ar/createArView';
 import { createAugmentedReality } from './media/ar/createAugmentedReality';
 import { createCamera } from './media/camera/createCamera';
+import { createAudioOutput } from './media/createAudioOutput';
 import { createFilePicker } from './media/createFilePicker';
 import { createImageDecoder } from './media/createImageDecoder';
 import { createShareSheet } from './media/createShareSheet';
@@ -56,6 +57,7 @@ import { createBarometer } from './sensors/createBarometer';
 import { createMotionSensors } from './sensors/createMotionSensors';
 import NativeArView, { Commands as arViewCommands } from './specs/ArViewNativeComponent';
 import { nativeAppVisibility } from './specs/NativeAppVisibilityAndroid';
+import { nativeAudio } from './specs/NativeAudio';
 import { nativeAugmentedReality } from './specs/NativeAugmentedReality';
 import { nativeBackgroundExecution } from './specs/NativeBackgroundExecution';
 import { nativeBarometer } from './specs/NativeBarometer';
@@ -116,6 +118,7 @@ export function createNativeServices(): Services {
 
   return {
     appLifecycle,
+    audioOutput: createAudioOutput({ nativeModule: nativeAudio, base64, linking: Linking, platform }),
     augmentedReality: createAugmentedReality({
       nativeModule: nativeAugmentedReality,
       ArView: createArView(NativeArView, arViewCommands, dataDirectory),

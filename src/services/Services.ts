@@ -2,6 +2,7 @@ import type { PeerDiscovery, TcpServer, Wifi } from './link/localNetwork';
 import type { Nfc } from './link/Nfc';
 import type { LocationProvider } from './location/LocationProvider';
 import type { RawGnss } from './location/RawGnss';
+import type { AudioOutput } from './media/AudioOutput';
 import type { AugmentedReality } from './media/AugmentedReality';
 import type { Camera, ImageDecoder } from './media/Camera';
 import type { FilePicker, ShareSheet } from './media/fileExchange';
@@ -32,6 +33,7 @@ import type { WatchTransport } from './watch/WatchTransport';
 /** Every device and network capability. An entry point creates the object and passes it in. */
 export interface Services {
   readonly appLifecycle: AppLifecycle;
+  readonly audioOutput: AudioOutput;
   readonly augmentedReality: AugmentedReality;
   readonly backgroundExecution: BackgroundExecution;
   readonly barometer: Barometer;

@@ -6,6 +6,7 @@ import type { MutableObservable } from '../core/state/Observable';
 import type { BluetoothDevice } from '../services/network/Bluetooth';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
+import type { ActiveGuidance, LockedBearing } from './guidanceState';
 import type { Measurement } from './measurements';
 import { createStoredValue, type MemoryStore } from './MemoryStore';
 import type { MapDownload, OfflineMap } from './offlineMaps';
@@ -42,6 +43,9 @@ export interface StoreSchema {
   // State of this device.
   readonly offlineMaps: Table<OfflineMap>;
   readonly mapDownload: MutableObservable<MapDownload | null>;
+  readonly activeGuidance: MutableObservable<ActiveGuidance | null>;
+  readonly lockedBearing: MutableObservable<LockedBearing | null>;
+  readonly hasRequestedGuidancePermission: MutableObservable<boolean>;
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
   readonly magnetometerCalibration: MutableObservable<MagnetometerCalibration | null>;
   readonly targetSortOrder: MutableObservable<TargetSortOrder>;
@@ -89,6 +93,13 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     mapDownload: createNullableValue(store, 'mapDownload'),
     correctionSource: createNullableValue(store, 'correctionSource'),
     externalReceiver: createNullableValue(store, 'externalReceiver'),
+    activeGuidance: createNullableValue(store, 'activeGuidance'),
+    lockedBearing: createNullableValue(store, 'lockedBearing'),
+    hasRequestedGuidancePermission: createStoredValue(
+      store,
+      'hasRequestedGuidancePermission',
+      false,
+    ),
     hasCompletedOnboarding: createStoredValue(store, 'hasCompletedOnboarding', false),
     magnetometerCalibration: createNullableValue(store, 'magnetometerCalibration'),
     targetSortOrder: createStoredValue<TargetSortOrder>(store, 'targetSortOrder', 'distance'),

@@ -5,8 +5,9 @@ export function createFakeDisplay(simulator: Simulator): Display {
   return { getMetrics: () => simulator.getState().displayMetrics };
 }
 
+/** Records each announcement, also while `isScreenReaderRunning` is false. */
 export function createFakeScreenReader(simulator: Simulator): ScreenReader {
-  return { announceText: (text) => simulator.recordEvent('announcement', text) };
+  return { isRunning: () => simulator.getState().isScreenReaderRunning, announceText: (text) => simulator.recordEvent('announcement', text) };
 }
 
 export function createFakeScreenWakeLock(simulator: Simulator): ScreenWakeLock {

@@ -11,6 +11,8 @@ export interface DeviceState {
   readonly isDiskFull: boolean;
   /** Every database call fails. The stored bytes do not change. */
   readonly isDatabaseUnreadable: boolean;
+  readonly isScreenReaderRunning: boolean;
+  readonly hasOfflineVoices: boolean;
   readonly clipboardText: string;
   readonly preferredLanguages: readonly string[];
   readonly isMetric: boolean;
@@ -33,6 +35,8 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   hasInternet: true,
   isDiskFull: false,
   isDatabaseUnreadable: false,
+  isScreenReaderRunning: false,
+  hasOfflineVoices: true,
   clipboardText: '',
   preferredLanguages: ['en'],
   isMetric: true,

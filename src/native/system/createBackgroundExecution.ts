@@ -3,13 +3,18 @@ import type { Spec } from '../specs/NativeBackgroundExecution';
 
 export function createBackgroundExecution(nativeModule: Spec): BackgroundExecution {
   return {
-    startExecution: ({ title, text, purposes }) =>
+    startExecution: ({ title, text, actionLabel = '', purposes }) =>
       nativeModule.startExecution(
         title,
         text,
+        actionLabel,
         purposes.includes('step_counting'),
         purposes.includes('device_connection'),
       ),
     stopExecution: () => nativeModule.stopExecution(),
+    subscribeToAction: (listener) => {
+      const subscription = nativeModule.onAction(listener);
+      return () => subscription.remove();
+    },
   };
 }

@@ -26,3 +26,15 @@ test('converts a double pulse to alternating off and on durations', () => {
   createHaptics({ androidVibrator, platform: 'android' }).playPattern('doublePulse');
   expect(androidVibrator.playWaveform).toHaveBeenCalledWith([0, 80, 100, 80]);
 });
+
+test.each(['android', 'ios'])('each pattern differs in the %s background', (platform) => {
+  const recordPattern = jest.fn();
+  const haptics = createHaptics({
+    androidVibrator: platform === 'android' ? { playWaveform: recordPattern } : null,
+    vibration: { vibrate: recordPattern },
+    appLifecycle: { isForeground: () => false },
+    platform,
+  });
+  ['pulse', 'doublePulse', 'longPulse', 'turnLeft', 'turnRight'].forEach(haptics.playPattern);
+  expect(new Set(recordPattern.mock.calls.map(String)).size).toBe(5);
+});

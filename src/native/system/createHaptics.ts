@@ -15,6 +15,8 @@ const HAPTIC_EVENTS: Record<HapticPattern, HapticFeedback.HapticEvent[]> = {
   pulse: [createPulse(0, 80)],
   doublePulse: [createPulse(0, 80), createPulse(180, 80)],
   longPulse: [createPulse(0, 500)],
+  turnLeft: [createPulse(0, 350), createPulse(500, 80)],
+  turnRight: [createPulse(0, 80), createPulse(230, 80), createPulse(460, 350)],
 };
 
 /** The delay before each iOS system vibration. One lasts about 400 ms, too long for a `tick`. */
@@ -22,6 +24,8 @@ const IOS_VIBRATION_DELAYS_MS: Record<Exclude<HapticPattern, 'tick'>, number[]> 
   pulse: [0],
   doublePulse: [0, 700],
   longPulse: [0, 400, 400],
+  turnLeft: [0, 400, 800],
+  turnRight: [0, 700, 700, 400],
 };
 
 /** Converts `events` to the alternating off and on durations of an Android waveform. */

@@ -50,9 +50,19 @@ export function createDisplay(
 }
 
 export function createScreenReader(
-  accessibilityInfo: Pick<typeof AccessibilityInfo, 'announceForAccessibility'>,
+  accessibilityInfo: Pick<
+    typeof AccessibilityInfo,
+    'addEventListener' | 'announceForAccessibility' | 'isScreenReaderEnabled'
+  >,
 ): ScreenReader {
+  let isRunning = false;
+  const setRunning = (isEnabled: boolean): void => {
+    isRunning = isEnabled;
+  };
+  accessibilityInfo.isScreenReaderEnabled().then(setRunning, console.error);
+  accessibilityInfo.addEventListener('screenReaderChanged', setRunning);
   return {
+    isRunning: () => isRunning,
     announceText: (text) => accessibilityInfo.announceForAccessibility(text),
   };
 }

@@ -1,4 +1,4 @@
-export type HapticPattern = 'tick' | 'pulse' | 'doublePulse' | 'longPulse';
+export type HapticPattern = 'tick' | 'pulse' | 'doublePulse' | 'longPulse' | 'turnLeft' | 'turnRight';
 
 export interface Haptics {
   playPattern(pattern: HapticPattern): void;

@@ -17,6 +17,8 @@ export interface BackgroundNotification {
 
 export interface BackgroundRequest extends BackgroundNotification {
   readonly purposes: readonly BackgroundPurpose[];
+  /** The label of the notification's button, if it has one. */
+  readonly actionLabel?: string;
 }
 
 /** Keeps sensors, fixes, sockets and `Ticker` running while the app is not visible. */
@@ -27,6 +29,8 @@ export interface BackgroundExecution {
    */
   startExecution(request: BackgroundRequest): Promise<void>;
   stopExecution(): void;
+  /** Calls `listener` when the user presses the notification's button. */
+  subscribeToAction(listener: () => void): Unsubscribe;
 }
 
 /** The `geo:` links that other apps open with this one. */

@@ -6,6 +6,7 @@ export interface Display {
 }
 
 export interface ScreenReader {
+  isRunning(): boolean;
   /** Has no effect while no screen reader is running. */
   announceText(text: string): void;
 }

@@ -51,6 +51,10 @@
         <intent>
             <action android:name="android.settings.panel.action.WIFI" />
         </intent>
+        <!-- TextToSpeech binds to the speech engine. -->
+        <intent>
+            <action android:name="android.intent.action.TTS_SERVICE" />
+        </intent>
     </queries>
 
     <application
