@@ -6,7 +6,7 @@ import type { SimulatorState } from './simulator/SimulatorState';
 
 /** The state of a phone and of the app on it, before the first screen renders. */
 export interface AppSetup {
-  /** When false or absent, onboarding is complete and the location permission is granted. */
+  /** When false or absent, onboarding is complete, location is granted and guidance shows no prompt. */
   readonly isFreshInstall?: boolean;
   /** The phone's language, which the app adopts. */
   readonly language?: Language;
@@ -46,6 +46,7 @@ export async function applyAppSetup(runtime: AppRuntime, setup: AppSetup): Promi
   }
   if (!setup.isFreshInstall) {
     store.hasCompletedOnboarding.setValue(true);
+    store.hasRequestedGuidancePermission.setValue(true);
   }
   if (setup.theme) {
     store.updateSettings({ theme: setup.theme });

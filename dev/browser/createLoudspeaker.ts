@@ -23,7 +23,11 @@ export function createLoudspeaker(): Loudspeaker {
 
     playSamples({ sampleRateHz, values }) {
       context ??= new AudioContext();
-      const buffer = context.createBuffer(CHANNEL_COUNT, values.length / CHANNEL_COUNT, sampleRateHz);
+      const buffer = context.createBuffer(
+        CHANNEL_COUNT,
+        values.length / CHANNEL_COUNT,
+        sampleRateHz,
+      );
       const channels = [buffer.getChannelData(0), buffer.getChannelData(1)];
       values.forEach((value, index) => {
         channels[index % CHANNEL_COUNT][Math.floor(index / CHANNEL_COUNT)] = value / FULL_SCALE;

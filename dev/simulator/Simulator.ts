@@ -1,6 +1,7 @@
 import { computeDestination } from '../../src/core/geodesy/bearing';
 import { createEventEmitter } from '../../src/core/state/EventStream';
 import type { NetworkState } from '../../src/services/network/Connectivity';
+import type { BackgroundRequest } from '../../src/services/system/lifecycle';
 import type { PermissionName, PermissionStatus } from '../../src/services/system/Permissions';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
 import { AppResources } from './AppResources';
@@ -35,6 +36,10 @@ export interface SimulatorOptions {
   readonly host?: SimulatorHost;
 }
 
+export interface OngoingNotification extends BackgroundRequest {
+  pressButton(): void;
+}
+
 /**
  * One phone's hardware and operating system. It outlives the app: the fakes read it, and tests and
  * the panel control it. Time passes only through its methods.
@@ -54,6 +59,8 @@ export class Simulator {
   readonly filesToPick: NamedFile[] = [];
   readonly sharedFiles: NamedFile[] = [];
   readonly savedFiles: NamedFile[] = [];
+  /** What Android shows while the app holds background execution. */
+  ongoingNotification: OngoingNotification | null = null;
   private readonly clock: SimulatedClock;
   private readonly events: SimulatorEvent[] = [];
   private readonly newEvents = createEventEmitter<SimulatorEvent>();

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { BearingLockContext } from '../features/compass/useBearingLock';
 import { GnssReceiverContext } from '../features/gnss/useGnssReceiver';
 import { LinkSessionContext } from '../features/link/useLinkSession';
 import { MapModelContext } from '../features/map/useMapModel';
+import { GuidanceSessionContext } from '../features/navigate/useGuidanceSession';
 import { SatelliteCatalogContext } from '../features/sky/useSatelliteCatalog';
 import { TrackRecorderContext } from '../features/track/useTrackRecorder';
 import { WatchSyncContext } from '../features/watch/useWatchSync';
@@ -21,7 +23,11 @@ export function RuntimeProvider({
           <SatelliteCatalogContext value={runtime.satelliteCatalog}>
             <TrackRecorderContext value={runtime.track}>
               <WatchSyncContext value={runtime.watch}>
-                <MapModelContext value={runtime.map}>{children}</MapModelContext>
+                <MapModelContext value={runtime.map}>
+                  <GuidanceSessionContext value={runtime.guidanceSession}>
+                    <BearingLockContext value={runtime.bearingLock}>{children}</BearingLockContext>
+                  </GuidanceSessionContext>
+                </MapModelContext>
               </WatchSyncContext>
             </TrackRecorderContext>
           </SatelliteCatalogContext>

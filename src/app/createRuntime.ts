@@ -1,8 +1,10 @@
+import { BearingLock } from '../features/compass/model/BearingLock';
 import { GnssReceiver } from '../features/gnss/model/GnssReceiver';
 import { createLinkSession } from '../features/link/model/createLinkSession';
 import { registerLinkDestinations } from '../features/link/model/linkDestinations';
 import type { LinkSession } from '../features/link/model/LinkSession';
 import { createMapModel, type MapModel } from '../features/map/model/MapModel';
+import { GuidanceSession } from '../features/navigate/model/GuidanceSession';
 import { registerQiblaDestination } from '../features/qibla/model/qiblaDestination';
 import { QUARANTINE_DIRECTORY } from '../features/settings/model/quarantineDatabase';
 import { SatelliteCatalog } from '../features/sky/model/SatelliteCatalog';
@@ -19,7 +21,9 @@ import { retryFailedWrites } from '../store/AppStore';
 
 /** The shared runtime and each feature's model. They work with no screen mounted. */
 export interface AppRuntime extends Runtime {
+  readonly bearingLock: BearingLock;
   readonly gnss: GnssReceiver;
+  readonly guidanceSession: GuidanceSession;
   readonly link: LinkSession;
   readonly map: MapModel;
   readonly track: TrackRecorder;
@@ -39,12 +43,15 @@ export function createRuntime(services: Services): AppRuntime {
   const track = new TrackRecorder(runtime);
   registerTrailDestination(runtime, track.guidance);
   registerCarDestination(runtime);
+  const bearingLock = new BearingLock(runtime);
   registerLinkDestinations(runtime, link);
   registerTargetDestinations(runtime);
   registerQiblaDestination(runtime);
   return {
     ...runtime,
+    bearingLock,
     gnss: new GnssReceiver(runtime),
+    guidanceSession: new GuidanceSession(runtime),
     link,
     map: createMapModel(runtime),
     satelliteCatalog: new SatelliteCatalog(runtime),

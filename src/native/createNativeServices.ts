@@ -118,7 +118,12 @@ export function createNativeServices(): Services {
 
   return {
     appLifecycle,
-    audioOutput: createAudioOutput({ nativeModule: nativeAudio, base64, linking: Linking, platform }),
+    audioOutput: createAudioOutput({
+      nativeModule: nativeAudio,
+      base64,
+      linking: Linking,
+      platform,
+    }),
     augmentedReality: createAugmentedReality({
       nativeModule: nativeAugmentedReality,
       ArView: createArView(NativeArView, arViewCommands, dataDirectory),

@@ -7,6 +7,7 @@ import type {
   BackgroundPurpose,
   BackgroundRequest,
 } from '../services/system/lifecycle';
+import type { Ticker } from '../services/system/time';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { PermissionTracker } from './PermissionTracker';
 
@@ -15,8 +16,10 @@ export type BackgroundStatus = 'idle' | 'starting' | 'active' | 'refused';
 
 export interface BackgroundHold {
   readonly purpose: BackgroundPurpose;
-  /** Called again when the language changes. */
+  /** Called again every second, so the text can have a live reading. */
   readonly createNotification: (localization: Localization) => BackgroundNotification;
+  /** Gives the notification a Stop button. Of several holds that have it, the newest is stopped. */
+  readonly stopGuidance?: () => void;
 }
 
 interface Dependencies {
@@ -24,6 +27,7 @@ interface Dependencies {
   readonly localization: Observable<Localization>;
   readonly isForeground: Observable<boolean>;
   readonly permissions: PermissionTracker;
+  readonly ticker: Ticker;
 }
 
 /** Keeps the app running in the background while at least one hold exists. */
@@ -35,6 +39,7 @@ export class BackgroundHolds {
   private readonly holds = new Set<BackgroundHold>();
   private unsubscribeFromInputs: Unsubscribe | null = null;
   private requestCount = 0;
+  private lastRequest: BackgroundRequest | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -56,8 +61,10 @@ export class BackgroundHolds {
   }
 
   private subscribeToInputs(): Unsubscribe {
-    const { isForeground, localization, permissions } = this.dependencies;
+    const { execution, isForeground, localization, permissions, ticker } = this.dependencies;
     return combineSubscriptions(
+      execution.subscribeToAction(() => this.findStoppableHold()?.stopGuidance?.()),
+      ticker.subscribeToTicks(this.refreshNotification),
       localization.subscribe(this.updateExecution),
       isForeground.subscribe((isVisible) => isVisible && this.updateExecution()),
       permissions.observeStatus('activity').subscribe(this.updateExecution),
@@ -65,6 +72,19 @@ export class BackgroundHolds {
       permissions.observeStatus('notifications').subscribe(this.updateExecution),
     );
   }
+
+  private findStoppableHold(): BackgroundHold | undefined {
+    return Array.from(this.holds)
+      .filter(({ stopGuidance }) => stopGuidance !== undefined)
+      .at(-1);
+  }
+
+  private readonly refreshNotification = (): void => {
+    const { title, text } = this.createRequest();
+    if (title !== this.lastRequest?.title || text !== this.lastRequest.text) {
+      this.updateExecution();
+    }
+  };
 
   private readonly updateExecution = (): void => {
     const { execution } = this.dependencies;
@@ -75,7 +95,8 @@ export class BackgroundHolds {
       }
     };
     if (this.holds.size > 0) {
-      execution.startExecution(this.createRequest()).then(
+      this.lastRequest = this.createRequest();
+      execution.startExecution(this.lastRequest).then(
         () => publishStatus('active'),
         () => publishStatus('refused'),
       );
@@ -95,6 +116,7 @@ export class BackgroundHolds {
       purposes: holds.map((hold) => hold.purpose),
       title: notifications.map(({ title }) => title).join(' · '),
       text: notifications.map(({ text }) => text).join('\n'),
+      actionLabel: this.findStoppableHold() && localization.t('guidance.stop'),
     };
   }
 }

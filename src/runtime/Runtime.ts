@@ -1,4 +1,5 @@
 import type { MagneticField } from '../core/geodesy/magneticField';
+import type { EventStream } from '../core/state/EventStream';
 import {
   createObservable,
   type MutableObservable,
@@ -17,6 +18,8 @@ import {
 } from './destinations/DestinationRegistry';
 import type { ExportedFile } from './exportFile';
 import { Feedback } from './Feedback';
+import { GuidanceOutput } from './guidance/GuidanceOutput';
+import { observeVoice } from './guidance/observeVoice';
 import { observeLocalization } from './localization';
 import {
   createMotionSampleStream,
@@ -28,7 +31,8 @@ import {
 import { type Heading, observeHeading } from './orientation/observeHeading';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
-import { createStepStream } from './position/createStepStream';
+import { createStepStream, type UserStep } from './position/createStepStream';
+import { DriveDetector } from './position/DriveDetector';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';
 import { observeLocationAccess } from './position/PositionState';
 import { PositionTracker } from './position/PositionTracker';
@@ -56,6 +60,7 @@ export interface Runtime extends SensorFusion {
   readonly dataDeletion: DataDeletion;
   readonly destinations: DestinationRegistry;
   readonly feedback: Feedback;
+  readonly guidanceOutput: GuidanceOutput;
   /** The file that the user is offered to save or share; see `exportFile`. */
   readonly pendingExport: MutableObservable<ExportedFile | null>;
   readonly permissions: PermissionTracker;
@@ -64,7 +69,10 @@ export interface Runtime extends SensorFusion {
   readonly background: BackgroundHolds;
   readonly network: Observable<NetworkState | null>;
   readonly motionSamples: MotionSampleStream;
+  readonly isMoving: Observable<boolean>;
+  readonly steps: EventStream<UserStep>;
   readonly position: PositionTracker;
+  readonly driveDetector: DriveDetector;
   readonly magneticField: Observable<MagneticField | null>;
   readonly heading: Observable<Heading | null>;
 }
@@ -84,16 +92,19 @@ export function createSharedRuntime(services: Services): Runtime {
     magneticField,
     calibration: store.magnetometerCalibration,
   });
+  const isMoving = observeMotion(motionSamples);
+  const steps = createStepStream({ motionBatches, magneticField, settings: store.settings });
   const position = new PositionTracker({
     services,
     settings: store.settings,
     access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
     isForeground,
     motionSamples,
-    isMoving: observeMotion(motionSamples),
-    steps: createStepStream({ motionBatches, magneticField, settings: store.settings }),
+    isMoving,
+    steps,
     magneticField: magneticFieldTracker,
   });
+  const feedback = new Feedback(services, store, localization);
   return {
     services,
     store,
@@ -101,6 +112,13 @@ export function createSharedRuntime(services: Services): Runtime {
     dataDeletion: new DataDeletion({ services, store, feedback, localization }),
     destinations: createDestinationRegistry(localization),
     feedback,
+    guidanceOutput: new GuidanceOutput({
+      services,
+      feedback,
+      settings: store.settings,
+      isForeground,
+      voice: observeVoice(services.audioOutput, localization, isForeground),
+    }),
     pendingExport: createObservable<ExportedFile | null>(null),
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),
@@ -110,10 +128,14 @@ export function createSharedRuntime(services: Services): Runtime {
       localization,
       isForeground,
       permissions,
+      ticker: services.ticker,
     }),
     network: observeNetwork(services.connectivity),
     motionSamples,
+    isMoving,
+    steps,
     position,
+    driveDetector: new DriveDetector(position.currentFix, services.clock),
     magneticField,
     orientation,
     motionBatches,

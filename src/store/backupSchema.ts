@@ -16,15 +16,18 @@ import { checkpointSchema, trackMetadataSchema } from './tracks';
 
 /** A backup omits these, and a restore leaves them unchanged. */
 type DeviceOnlyName =
+  | 'activeGuidance'
   | 'bluetoothReceiver'
   | 'hasAcceptedArNotice'
   | 'hasCompletedOnboarding'
+  | 'hasRequestedGuidancePermission'
   | 'hasRequestedTrackPermissions'
   | 'hiddenSkyLayers'
   | 'isDeletionPending'
   | 'lastBackupTimeMs'
   | 'lastKnownPosition'
   | 'levelOffsets'
+  | 'lockedBearing'
   | 'magnetometerCalibration'
   | 'mapDownload'
   | 'nextSatelliteRequestTimeMs'

@@ -31,6 +31,8 @@ export interface Settings {
   readonly northRef: NorthReference;
   readonly coordinateFormat: CoordinateFormat;
   readonly haptics: boolean;
+  readonly speaksDirections: boolean;
+  readonly playsDirectionTone: boolean;
   readonly refreshMode: RefreshMode;
   readonly fixedIntervalS: number;
   readonly stepLengthM: number;
@@ -51,6 +53,8 @@ export const settingsSchema: ObjectSchema<Settings> = object({
   northRef: string().required().oneOf(NORTH_REFERENCES),
   coordinateFormat: string().required().oneOf(COORDINATE_FORMATS),
   haptics: boolean().required(),
+  speaksDirections: boolean().required(),
+  playsDirectionTone: boolean().required(),
   refreshMode: string().required().oneOf(REFRESH_MODES),
   fixedIntervalS: fixedIntervalSchema,
   stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M).max(MAXIMUM_STEP_LENGTH_M),
@@ -65,6 +69,8 @@ export function createDefaultSettings(deviceLocale: DeviceLocale): Settings {
     northRef: 'true',
     coordinateFormat: 'decimal',
     haptics: true,
+    speaksDirections: false,
+    playsDirectionTone: false,
     refreshMode: 'auto',
     fixedIntervalS: 5,
     stepLengthM: DEFAULT_STEP_LENGTH_M,

@@ -21,3 +21,11 @@ export async function startRuntime(state: Partial<SimulatorState> = {}) {
   const simulator = new Simulator({ state: { permissions: { location: 'granted' }, ...state } });
   return { simulator, runtime: await launchRuntime(simulator) };
 }
+
+/** Applies `changes`, then advances the time. Promises settle before and after. */
+export async function simulateChanges(simulator: Simulator, changes: Partial<SimulatorState>, durationMs: number) {
+  simulator.setState(changes);
+  await flushPromises();
+  simulator.advanceTime(durationMs);
+  await flushPromises();
+}

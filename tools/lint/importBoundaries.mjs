@@ -29,7 +29,7 @@ const FEATURE_DEPENDENCIES = {
   qibla: ['map', 'observer', 'watch'],
   sky: ['observer', 'qibla'],
   'camera-overlay': ['sky'],
-  compass: ['track'],
+  compass: ['navigate', 'track', 'watch'],
   'map-screen': ['compass', 'map', 'targets', 'track'],
   incoming: ['compass', 'map', 'track'],
   tools: ['link'],

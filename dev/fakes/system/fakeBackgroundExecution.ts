@@ -1,3 +1,4 @@
+import { createEventEmitter } from '../../../src/core/state/EventStream';
 import type {
   BackgroundExecution,
   BackgroundPurpose,
@@ -14,25 +15,29 @@ function isPermitted(simulator: Simulator, purposes: readonly BackgroundPurpose[
 
 export function createFakeBackgroundExecution(simulator: Simulator): BackgroundExecution {
   let releaseResource: Unsubscribe | null = null;
-  let visibleTitle: string | null = null;
+  const buttonPresses = createEventEmitter<void>();
+  simulator.ongoingNotification = null;
 
   return {
-    async startExecution({ purposes, title }) {
+    async startExecution(request) {
+      const { purposes, title } = request;
       const canStart = simulator.getState().isForeground && isPermitted(simulator, purposes);
       if (releaseResource === null && !canStart) {
         throw new Error('Background execution needs a visible app and a granted permission');
       }
       releaseResource ??= simulator.resources.trackResource('backgroundExecution');
-      if (title !== visibleTitle) {
-        visibleTitle = title;
+      if (title !== simulator.ongoingNotification?.title) {
         simulator.recordEvent('notification', title);
       }
+      simulator.ongoingNotification = { ...request, pressButton: () => buttonPresses.emitEvent() };
     },
 
     stopExecution() {
       releaseResource?.();
       releaseResource = null;
-      visibleTitle = null;
+      simulator.ongoingNotification = null;
     },
+
+    subscribeToAction: buttonPresses.subscribe,
   };
 }

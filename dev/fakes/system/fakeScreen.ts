@@ -7,7 +7,10 @@ export function createFakeDisplay(simulator: Simulator): Display {
 
 /** Records each announcement, also while `isScreenReaderRunning` is false. */
 export function createFakeScreenReader(simulator: Simulator): ScreenReader {
-  return { isRunning: () => simulator.getState().isScreenReaderRunning, announceText: (text) => simulator.recordEvent('announcement', text) };
+  return {
+    isRunning: () => simulator.getState().isScreenReaderRunning,
+    announceText: (text) => simulator.recordEvent('announcement', text),
+  };
 }
 
 export function createFakeScreenWakeLock(simulator: Simulator): ScreenWakeLock {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PreviewHandle } from '../../browser/PreviewHandle';
+import { Button } from '../controls/Button';
 import { Card } from '../controls/Card';
 import { Field } from '../controls/Field';
 import { Segments } from '../controls/Segments';
@@ -9,6 +10,7 @@ import { OtherAppsCards } from './OtherAppsCards';
 
 export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
   const state = simulator.getState();
+  const notification = simulator.ongoingNotification;
 
   function setFontScale(fontScale: number): void {
     simulator.setState({ fontScale });
@@ -57,6 +59,8 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
           onChange={setFontScale}
         />
         <StateSwitch simulator={simulator} stateKey="isForeground" label="App in the foreground" />
+        <StateSwitch simulator={simulator} stateKey="isScreenReaderRunning" label="Screen reader" />
+        <StateSwitch simulator={simulator} stateKey="hasOfflineVoices" label="Offline voices" />
         <Field
           label="Clipboard"
           value={state.clipboardText}
@@ -64,6 +68,16 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
         />
       </Card>
       <OtherAppsCards simulator={simulator} />
+      {notification && (
+        <Card title="Ongoing notification">
+          <p className="hint">
+            {notification.title}: {notification.text}
+          </p>
+          {notification.actionLabel && (
+            <Button label={notification.actionLabel} onClick={() => notification.pressButton()} />
+          )}
+        </Card>
+      )}
       <Card title="Storage faults">
         <StateSwitch simulator={simulator} stateKey="isDiskFull" label="Disk full" />
         <StateSwitch

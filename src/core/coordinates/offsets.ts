@@ -122,9 +122,9 @@ function parseOffset(text: string, certainty: Certainty): TextOffset {
 }
 
 /** Solves the direct geodesic problem on WGS 84. The origin's name and altitude do not carry over. */
-function projectLocation(
+export function projectLocation(
   { lat, lon, isMapCenter }: ParsedLocation,
-  { distanceM, trueBearingDeg }: TextOffset,
+  { distanceM, trueBearingDeg }: Pick<TextOffset, 'distanceM' | 'trueBearingDeg'>,
 ): ParsedLocation {
   const { lat2 = NaN, lon2 = NaN } = Geodesic.WGS84.Direct(lat, lon, trueBearingDeg, distanceM);
   const offset = { origin: { lat, lon }, distanceM, trueBearingDeg };

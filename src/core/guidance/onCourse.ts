@@ -29,7 +29,9 @@ export function isWithinCourseTolerance(
   return Math.abs(turnDeg) <= (wasOnCourse ? exitDeg : enterDeg);
 }
 
-export function createSteering(turnDeg: number, isAligned: boolean, certainty: Certainty): Steering {
-  const alignment = certainty === 'exact' ? 'onCourse' : 'roughlyOnCourse';
-  return { turnDeg, alignment: isAligned ? alignment : 'turn' };
+export function classifyAlignment(isAligned: boolean, certainty: Certainty): Steering['alignment'] {
+  if (!isAligned) {
+    return 'turn';
+  }
+  return certainty === 'exact' ? 'onCourse' : 'roughlyOnCourse';
 }

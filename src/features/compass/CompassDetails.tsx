@@ -13,7 +13,10 @@ import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { ActiveGuidanceCard } from '../navigate/ActiveGuidanceCard';
+import { useGuidanceSession } from '../navigate/useGuidanceSession';
 import { CarCard } from '../track/car/CarCard';
+import { BearingCard, BearingInstruction } from './bearing/BearingDetails';
 import { PositionReadings } from './position/PositionReadings';
 import { TargetCard } from './targets/TargetCard';
 
@@ -58,8 +61,8 @@ interface CompassDetailsProps {
 
 /**
  * Everything between the dial and the buttons. One banner or a toast replaces the card, and a
- * second banner replaces the readings, so the dial never moves. The card of a parked car needs no
- * position, so it stays below a banner.
+ * second banner replaces the readings, so the dial never moves. The cards of a parked car and of a
+ * running guidance need no position, so they stay beside a banner.
  */
 export function CompassDetails({
   compass,
@@ -71,11 +74,18 @@ export function CompassDetails({
   bannerSlot,
   onShowPosition,
 }: CompassDetailsProps): ReactElement {
-  const hasToast = useLiveValue(useRuntime().feedback.toast) !== null;
+  const { feedback, store } = useRuntime();
+  const toast = useLiveValue(feedback.toast);
+  const isBearingLocked = useLiveValue(store.lockedBearing) !== null;
+  const activeGuide = useLiveValue(useGuidanceSession().activeGuide);
   const { position } = positionState;
-  const hasReadings =
-    bannerCount + (car ? 1 : 0) < 2 && (position !== null || magneticField !== null);
-  const hasCard = bannerCount === 0 && position !== null && !hasToast && car === undefined;
+  const isGuiding = isBearingLocked || activeGuide !== null;
+  const hasPermanentCard = isGuiding || car !== undefined;
+  // The actions of such a toast wrap to a second row, which would cover half of the readings.
+  const hasTallToast = (toast?.actions?.length ?? 0) > 2;
+  const hasSpaceForReadings = !isBearingLocked && !hasTallToast && bannerCount + Number(hasPermanentCard) < 2;
+  const hasReadings = hasSpaceForReadings && (position !== null || magneticField !== null);
+  const hasCard = bannerCount === 0 && position !== null && toast === null && !hasPermanentCard;
   return (
     <>
       {hasReadings && (
@@ -85,9 +95,16 @@ export function CompassDetails({
           onShowPosition={onShowPosition}
         />
       )}
-      <View style={[styles.bottom, !hasReadings && styles.inDialMargin]}>
+      {isBearingLocked && activeGuide === null && (
+        <View style={styles.instruction}>
+          <BearingInstruction />
+        </View>
+      )}
+      <View style={styles.bottom}>
+        {activeGuide && <ActiveGuidanceCard guide={activeGuide} />}
         {bannerCount > 0 && bannerSlot}
-        {car && !hasToast && <CarCard car={car} isCompact={bannerCount > 0} />}
+        {car && !isGuiding && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
+        {isBearingLocked && <BearingCard />}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
       </View>
@@ -96,6 +113,6 @@ export function CompassDetails({
 }
 
 const styles = StyleSheet.create({
+  instruction: { minHeight: 52, justifyContent: 'center' },
   bottom: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
-  inDialMargin: { marginTop: -20 },
 });

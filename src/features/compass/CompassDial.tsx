@@ -7,12 +7,16 @@ import {
 } from '../../runtime/orientation/observeCompassState';
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
+import { useObservable } from '../../ui/hooks/useObservable';
+import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { Dial } from '../../ui/instruments/dial/Dial';
 import { DialIndex } from '../../ui/instruments/dial/DialIndex';
 import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
 import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
+import { CourseLine } from './bearing/CourseLine';
+import { DeviationArc } from './bearing/DeviationArc';
 import { DialPins } from './dial/DialPins';
 import { DialRose } from './dial/DialRose';
 import { HereMarker } from './dial/HereMarker';
@@ -44,6 +48,7 @@ export function CompassDial({
 }: CompassDialProps): ReactElement {
   const openDestination = useOpenDestination();
   const { northRef } = useSettings();
+  const lock = useObservable(useRuntime().store.lockedBearing);
   const [listedIds, setListedIds] = useState<readonly string[]>([]);
   const hasHeading = useLiveReading(compass, (state) => state !== null);
   const [trueHeadingDeg, setTrueHeading] = useAnimatedAngle();
@@ -63,6 +68,7 @@ export function CompassDial({
 
   const partProps = { radius, trueHeadingDeg };
   const northBearingDeg = northRef === 'magnetic' ? (declinationDeg ?? 0) : 0;
+  const lockedBearingDeg = lock && lock.magneticBearingDeg + (declinationDeg ?? 0);
   const hereLegs = legs.filter(({ isHere }) => isHere);
   const listedLegs = legs.filter(({ destination }) => listedIds.includes(destination.id));
   return (
@@ -75,13 +81,22 @@ export function CompassDial({
           />
           <DialScale {...partProps} northBearingDeg={northBearingDeg} />
           <LiveIndex compass={compass} radius={radius} />
-          <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
-          {hereLegs.length > 0 ? (
-            <HereMarker radius={radius} legs={hereLegs} onPress={openLegs} />
+          {lockedBearingDeg === null ? (
+            <>
+              {hereLegs.length > 0 ? (
+                <HereMarker radius={radius} legs={hereLegs} onPress={openLegs} />
+              ) : (
+                <DialRose {...partProps} northBearingDeg={northBearingDeg} />
+              )}
+              <DialPins {...partProps} legs={legs} onPress={openLegs} />
+            </>
           ) : (
-            <DialRose {...partProps} northBearingDeg={northBearingDeg} />
+            <>
+              <CourseLine {...partProps} trueBearingDeg={lockedBearingDeg} />
+              <DeviationArc {...partProps} trueBearingDeg={lockedBearingDeg} />
+            </>
           )}
-          <DialPins {...partProps} legs={legs} onPress={openLegs} />
+          <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
         </Dial>
       ) : (
         <InactiveDial radius={radius} />

@@ -10,7 +10,7 @@ import { isHeadingExact } from '../../runtime/orientation/observeHeading';
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { Button, ButtonRow } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
-import { useIsScreenActive } from '../../ui/hooks/screenActivity';
+import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLiveListener, useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
@@ -22,15 +22,17 @@ import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
 import { MINIMUM_TOUCH_SIZE } from '../../ui/theme/metrics';
 import { CarCard } from '../track/car/CarCard';
 import { useParkedCar } from '../track/car/carHooks';
+import { LockButton } from './bearing/LockButton';
 import { CompassBanners, hasPositionProblem } from './CompassBanners';
 import { CompassDetails } from './CompassDetails';
 import { CompassDial } from './CompassDial';
+import { DialShortcut, DialShortcuts } from './DialShortcuts';
 import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
-import { MapShortcut } from './MapShortcut';
 import { selectCompassLegs, selectPinCandidates } from './model/compassLegs';
 import { PositionSheet } from './position/PositionSheet';
 import { MarkHereButton } from './targets/MarkHereButton';
+import { useBearingLock } from './useBearingLock';
 import { useCompassLayout } from './useCompassLayout';
 
 /** Plays a tick when the user turns the phone through north. */
@@ -76,7 +78,10 @@ export function CompassScreen(): ReactElement {
   const showPosition = (): void => setIsPositionSheetOpen(true);
   const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
   const bannerCount = Number(headingProblem !== null) + Number(hasPositionProblem(positionState));
+  const bearingLock = useBearingLock();
+  const isBearingLocked = useLiveValue(runtime.store.lockedBearing) !== null;
   useNorthHaptic();
+  useScreenWakeLock(isBearingLocked);
 
   const banners = (
     <CompassBanners
@@ -94,11 +99,20 @@ export function CompassScreen(): ReactElement {
   const buttons = (
     <ButtonRow>
       <MarkHereButton />
-      <Button
-        icon="plus"
-        label={t('compass.addTarget')}
-        onPress={() => navigation.navigate('AddTarget')}
-      />
+      {isBearingLocked ? (
+        <Button
+          variant="tonal"
+          icon="swap-vertical"
+          label={t('compass.bearing.reverse')}
+          onPress={() => bearingLock.reverseBearing()}
+        />
+      ) : (
+        <Button
+          icon="plus"
+          label={t('compass.addTarget')}
+          onPress={() => navigation.navigate('AddTarget')}
+        />
+      )}
     </ButtonRow>
   );
   // At a large text size, fixed buttons would hide everything below the dial.
@@ -112,13 +126,20 @@ export function CompassScreen(): ReactElement {
         {car && isCompact && <CarCard car={car} isCompact />}
         {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
         <HeadingReading compass={compass} isCompact={isCompact} />
-        <MapShortcut />
         <CompassDial
           compass={compass}
           radius={dialRadius}
           declinationDeg={magneticField?.declinationDeg ?? null}
           legs={legs}
         />
+        <DialShortcuts dialRadius={dialRadius}>
+          <LockButton />
+          <DialShortcut
+            icon="map-outline"
+            label={t('map.title')}
+            onPress={() => navigation.navigate('Map')}
+          />
+        </DialShortcuts>
         <CompassDetails
           compass={compass}
           positionState={positionState}

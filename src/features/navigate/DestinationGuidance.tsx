@@ -7,6 +7,7 @@ import { Button, ButtonRow } from '../../ui/components/Button';
 import { Card } from '../../ui/components/Card';
 import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
+import { GuidanceOutputSettings } from '../../ui/guidance/GuidanceOutputSettings';
 import { useRingSize } from '../../ui/guidance/useRingSize';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
@@ -17,28 +18,38 @@ import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { BottomSheet } from '../../ui/overlays/BottomSheet';
 import { DeleteTargetDialog } from '../targets/DeleteTargetDialog';
 import { useOpenOnWatch } from '../watch/OpenOnWatchButton';
 import { GuidanceBanner } from './GuidanceBanner';
 import { GuidanceView } from './GuidanceView';
 import { LEG_CARD_HEIGHT, LegCard } from './LegCard';
+import type { DestinationGuide } from './model/DestinationGuide';
 import { useGuidance } from './useGuidance';
+import { useGuidanceSession } from './useGuidanceSession';
 import { useStakeOutHandover } from './useStakeOutHandover';
 
 /** The app bar, the readout, the card and the footer, with their spacing. */
 const HEIGHT_WITHOUT_RING = 380;
 const CAPTION_HEIGHT = 28;
 
-function HapticsToggle(): ReactElement {
-  const { store } = useRuntime();
+function OutputSettingsButton(): ReactElement {
   const { t } = useLocalization();
-  const { haptics } = useSettings();
+  const { playsDirectionTone, speaksDirections } = useSettings();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <IconButton
-      icon={haptics ? 'vibrate' : 'vibrate-off'}
-      label={t(haptics ? 'navigate.disableHaptics' : 'navigate.enableHaptics')}
-      onPress={() => store.updateSettings({ haptics: !haptics })}
-    />
+    <>
+      <IconButton
+        icon={playsDirectionTone || speaksDirections ? 'volume-high' : 'volume-off'}
+        label={t('guidance.output.title')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <BottomSheet title={t('guidance.output.title')} onDismiss={() => setIsSheetOpen(false)}>
+          <GuidanceOutputSettings />
+        </BottomSheet>
+      )}
+    </>
   );
 }
 
@@ -57,10 +68,14 @@ function NoteCard({ note }: { readonly note: string }): ReactElement | null {
 
 interface DestinationGuidanceProps {
   readonly destination: LocatedDestination;
+  readonly guide: DestinationGuide;
 }
 
 /** A saved target also has the camera button, and on arrival its note and "Delete target". */
-export function DestinationGuidance({ destination }: DestinationGuidanceProps): ReactElement {
+export function DestinationGuidance({
+  destination,
+  guide,
+}: DestinationGuidanceProps): ReactElement {
   const { id: destinationId, caption } = destination;
   const target = useEntity(useRuntime().store.targets, parseTargetId(destinationId));
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -69,7 +84,8 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
   // Stacked buttons that stay fixed would hide the banner's action.
   const areButtonsFixed = !useIsLargeText();
-  const guidance = useGuidance(destinationId);
+  const guidance = useGuidance(guide);
+  const session = useGuidanceSession();
   const watchAction = useOpenOnWatch(destinationId);
   const hasArrived = guidance?.phase === 'arrived';
   useScreenWakeLock();
@@ -111,14 +127,19 @@ export function DestinationGuidance({ destination }: DestinationGuidanceProps): 
   ) : (
     <ButtonRow>
       {watchAction && <Button {...watchAction} variant="tonal" />}
-      <Button variant="tonal" icon="stop" label={t('navigate.stop')} onPress={navigation.goBack} />
+      <Button
+        variant="tonal"
+        icon="stop"
+        label={t('navigate.stop')}
+        onPress={() => session.stopGuidance()}
+      />
     </ButtonRow>
   );
 
   return (
     <Screen footer={areButtonsFixed && footer}>
-      <AppBar title={destination.name} navigationIcon="close">
-        <HapticsToggle />
+      <AppBar title={destination.name}>
+        <OutputSettingsButton />
         {target && (
           <IconButton
             icon="camera-outline"

@@ -6,10 +6,11 @@ import { formatLegDistance } from '../../runtime/destinations/Leg';
 import { AppText } from '../../ui/components/AppText';
 import { Reading } from '../../ui/components/Reading';
 import { getLegColor } from '../../ui/guidance/Guidance';
-import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
+import { InstructionLine, SteeringInstruction } from '../../ui/guidance/InstructionLine';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { GuidanceRing } from './GuidanceRing';
+import { selectSteering } from './model/Guidance';
 import type { DisplayedGuidance } from './useGuidance';
 
 interface GuidanceProps {
@@ -17,27 +18,23 @@ interface GuidanceProps {
 }
 
 function GuidanceInstruction({ guidance }: GuidanceProps): ReactElement {
-  const { phase, leg, turnDeg, turnCertainty } = guidance;
+  const { leg, turnCertainty } = guidance;
+  const steering = selectSteering(guidance);
   const { t } = useLocalization();
   const formatBearing = useBearingFormat();
   if (leg === null) {
     return <InstructionLine text={t('guidance.noPosition')} variant="muted" />;
   }
-  if (turnDeg === null) {
+  if (steering === null) {
     const variant = leg.bearingCertainty === 'exact' ? 'default' : 'muted';
     const bearing = formatBearing(leg.trueBearingDeg).text;
     return <InstructionLine text={t('guidance.head', { bearing })} variant={variant} />;
   }
-  if (phase === 'onCourse') {
-    return (
-      <InstructionLine icon="check-circle" text={t('guidance.onCourse')} variant="confirmed" />
-    );
-  }
-  if (phase === 'roughlyOnCourse') {
-    return <InstructionLine text={t('guidance.roughlyOnCourse')} variant="muted" />;
-  }
   return (
-    <TurnInstruction turnDeg={turnDeg} variant={turnCertainty === 'exact' ? 'default' : 'muted'} />
+    <SteeringInstruction
+      steering={steering}
+      turnVariant={turnCertainty === 'exact' ? 'default' : 'muted'}
+    />
   );
 }
 

@@ -10,11 +10,13 @@ import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { CarRedirect } from '../track/car/CarRedirect';
 import { DestinationGuidance } from './DestinationGuidance';
+import { useActiveGuide } from './useGuidance';
+import { useGuidanceSession } from './useGuidanceSession';
 
 function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
   return (
     <Screen>
-      <AppBar navigationIcon="close" />
+      <AppBar />
       <ScreenContent>
         <StateView {...props} tone="neutral" />
       </ScreenContent>
@@ -25,6 +27,8 @@ function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
 export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate'>): ReactElement {
   const { destinationId } = route.params;
   const { t } = useLocalization();
+  const session = useGuidanceSession();
+  const guide = useActiveGuide(destinationId, navigation.goBack);
   const destination = useLiveValue(useRuntime().destinations).find(
     ({ id }) => id === destinationId,
   );
@@ -55,12 +59,14 @@ export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate
     <DestinationGuidance
       key={`${destinationId} ${destination.revision}`}
       destination={destination}
+      guide={guide}
     />
   ) : (
     <NoDestinationView
       icon="crosshairs-question"
       title={t('link.follow.noFix.title', { name: destination.name })}
       message={t('link.follow.noFix.message')}
+      secondaryAction={{ label: t('navigate.stop'), onPress: () => session.stopGuidance() }}
     />
   );
 }

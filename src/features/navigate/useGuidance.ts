@@ -1,24 +1,39 @@
-import { useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
-import { useRuntime } from '../../ui/hooks/useRuntime';
-import { DestinationGuide } from './model/DestinationGuide';
+import type { DestinationGuide } from './model/DestinationGuide';
 import type { Guidance } from './model/Guidance';
+import { useGuidanceSession } from './useGuidanceSession';
 
 export interface DisplayedGuidance extends Guidance {
   /** Follows every sensor batch, and is not wrapped. `turnDeg` is in whole degrees. */
   readonly animatedTurnDeg: SharedValue<number>;
 }
 
-/** Runs a `DestinationGuide` while the screen is active. Null during the first render. */
-export function useGuidance(destinationId: string): DisplayedGuidance | null {
-  const runtime = useRuntime();
-  const guide = useMemo(
-    () => new DestinationGuide(runtime, destinationId),
-    [runtime, destinationId],
-  );
+/**
+ * Makes `destinationId` the active guidance whenever the screen has the focus and the user has not
+ * arrived. Calls `onStop` when that guidance is stopped, here or from the notification.
+ */
+export function useActiveGuide(destinationId: string, onStop: () => void): DestinationGuide {
+  const session = useGuidanceSession();
+  const guide = useMemo(() => session.getGuide(destinationId), [session, destinationId]);
+  const isFocused = useIsFocused();
+  const hasArrived = useLiveReading(guide.guidance, (value) => value?.phase === 'arrived');
+  useEffect(() => {
+    if (!isFocused || hasArrived) {
+      return undefined;
+    }
+    session.startGuidance(guide);
+    return session.stops.subscribe(onStop);
+  }, [guide, hasArrived, isFocused, onStop, session]);
+  return guide;
+}
+
+/** Null while the destination is missing or has no position. */
+export function useGuidance(guide: DestinationGuide): DisplayedGuidance | null {
   const [animatedTurnDeg, setAnimatedTurn] = useAnimatedAngle();
   useLiveListener(guide.guidance, (value) => {
     if (value !== null && value.turnDeg !== null) {

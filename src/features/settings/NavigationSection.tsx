@@ -4,7 +4,7 @@ import { NORTH_REFERENCES } from '../../store/settings';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
 import { SectionHeader } from '../../ui/components/SectionHeader';
-import { SwitchRow } from '../../ui/components/SwitchRow';
+import { GuidanceOutputSettings } from '../../ui/guidance/GuidanceOutputSettings';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
@@ -43,12 +43,6 @@ export function NavigationSection(): ReactElement {
           title={t('map.offlineMaps.title')}
           onPress={() => navigation.navigate('OfflineMaps')}
         />
-        <SwitchRow
-          icon="vibrate"
-          title={t('settings.haptics')}
-          isOn={settings.haptics}
-          onChange={(haptics) => store.updateSettings({ haptics })}
-        />
         <ListRow
           hasChevron
           icon="watch"
@@ -57,6 +51,8 @@ export function NavigationSection(): ReactElement {
           onPress={() => navigation.navigate('Watch')}
         />
       </ListGroup>
+      <SectionHeader title={t('guidance.output.title')} />
+      <GuidanceOutputSettings />
     </>
   );
 }

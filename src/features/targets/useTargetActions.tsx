@@ -93,6 +93,12 @@ export function useTargetActions(): TargetActions {
         onPress: () => setOpenDialog({ kind: 'move', target }),
       },
       {
+        icon: 'angle-acute',
+        label: t('targets.projection.action'),
+        onPress: () =>
+          navigation.navigate('AddTarget', { tab: 'projection', originTargetId: target.id }),
+      },
+      {
         icon: target.showOnWatch ? 'watch-export' : 'watch',
         label: t(target.showOnWatch ? 'watch.actions.remove' : 'watch.actions.send'),
         onPress: () => toggleWatch(target),

@@ -27,18 +27,21 @@ test('lists the default voice first', async () => {
 test.each([
   { endedCount: 1, expected: true },
   { endedCount: 2, expected: false },
-])('isSpeaking is $expected after $endedCount of 2 utterances', async ({ endedCount, expected }) => {
-  const resolvers = [];
-  const speakText = () => new Promise((resolve) => resolvers.push(resolve));
-  const audio = createAudioOutput({ nativeModule: { speakText } });
-  audio.speakText('Turn left', VOICE);
-  audio.speakText('On course', VOICE);
+])(
+  'isSpeaking is $expected after $endedCount of 2 utterances',
+  async ({ endedCount, expected }) => {
+    const resolvers = [];
+    const speakText = () => new Promise((resolve) => resolvers.push(resolve));
+    const audio = createAudioOutput({ nativeModule: { speakText } });
+    audio.speakText('Turn left', VOICE);
+    audio.speakText('On course', VOICE);
 
-  resolvers.slice(0, endedCount).forEach((resolve) => resolve());
-  await flushPromises();
+    resolvers.slice(0, endedCount).forEach((resolve) => resolve());
+    await flushPromises();
 
-  expect(audio.isSpeaking()).toBe(expected);
-});
+    expect(audio.isSpeaking()).toBe(expected);
+  },
+);
 
 test('passes samples as a 16-bit stereo WAV file', () => {
   const playWav = jest.fn();
@@ -50,5 +53,7 @@ test('passes samples as a 16-bit stereo WAV file', () => {
   });
 
   // Written by the `wave` module of Python 3.
-  expect(playWav).toHaveBeenCalledWith('UklGRigAAABXQVZFZm10IBAAAAABAAIAIlYAAIhYAQAEABAAZGF0YQQAAAABAP7/');
+  expect(playWav).toHaveBeenCalledWith(
+    'UklGRigAAABXQVZFZm10IBAAAAABAAIAIlYAAIhYAQAEABAAZGF0YQQAAAABAP7/',
+  );
 });

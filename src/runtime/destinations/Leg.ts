@@ -10,6 +10,7 @@ import {
   type Proximity,
 } from '../../core/guidance/arrival';
 import type { Certainty } from '../../core/guidance/certainty';
+import { computeHeightDifferenceM } from '../../core/guidance/heightDifference';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../i18n/Localization';
 import type { PositionState } from '../position/PositionState';
@@ -26,7 +27,7 @@ export interface Leg<End extends Place = LocatedDestination> extends Proximity {
   readonly trueBearingDeg: number;
   readonly distanceCertainty: Exclude<Certainty, 'unknown'>;
   readonly bearingCertainty: Certainty;
-  /** Positive when `destination` is higher. Null when either altitude is unknown. */
+  /** From `computeHeightDifferenceM`. Null without a current fix. */
   readonly heightDifferenceM: number | null;
   /** `destination` is too close for a pin or a marker. `formatHereLabel` gives its text. */
   readonly isHere: boolean;
@@ -40,7 +41,7 @@ export function computeLeg<End extends Place>(
   if (position === null) {
     return null;
   }
-  const { altitudeM = null, accuracyM = null, isCurrent = true } = destination;
+  const { accuracyM = null, isCurrent = true } = destination;
   const distanceM = computeDistanceM(position, destination);
   const proximity = {
     distanceM,
@@ -56,8 +57,7 @@ export function computeLeg<End extends Place>(
     trueBearingDeg: computeInitialBearingDeg(position, destination),
     distanceCertainty: classifyDistance(proximity),
     bearingCertainty: classifyBearing(proximity),
-    heightDifferenceM:
-      altitudeM === null || position.altitudeM === null ? null : altitudeM - position.altitudeM,
+    heightDifferenceM: status === 'active' ? computeHeightDifferenceM(position, destination) : null,
     isHere: distanceM <= computeHereRadiusM(position.accuracyM),
   };
 }

@@ -1,5 +1,9 @@
+import type { Steering } from '../../core/guidance/onCourse';
 import { normalizeSignedDegrees } from '../../core/math/angles';
 import type { Localization } from '../../i18n/Localization';
+
+/** A walker does not estimate or perform a turn more precisely than this. */
+const SPEECH_RESOLUTION_DEG = 5;
 
 export interface Instruction {
   readonly direction: 'left' | 'right' | 'ahead';
@@ -26,4 +30,32 @@ export function describeTurn(turnDeg: number, { t, formatter }: Localization): I
     text: t(`guidance.turn.${direction}`, { angle: angle.text }),
     spokenText: t(`guidance.spokenTurn.${direction}`, { angle: angle.spokenText }),
   };
+}
+
+/** The turn, "On course" or "Roughly this way". */
+export function describeSteering(
+  { alignment, turnDeg }: Steering,
+  localization: Localization,
+): Instruction {
+  if (alignment === 'turn') {
+    return describeTurn(turnDeg, localization);
+  }
+  const spokenKey = alignment === 'onCourse' ? 'spokenOnCourse' : 'spokenRoughlyOnCourse';
+  return {
+    direction: 'ahead',
+    text: localization.t(`guidance.${alignment}`),
+    spokenText: localization.t(`guidance.${spokenKey}`),
+  };
+}
+
+/** The first sentence of the app's own voice. Without `steering`, it asks the user to walk. */
+export function formatSteeringSpeech(
+  steering: Steering | null,
+  localization: Localization,
+): string {
+  if (steering === null) {
+    return localization.t('guidance.carried.title');
+  }
+  const turnDeg = Math.round(steering.turnDeg / SPEECH_RESOLUTION_DEG) * SPEECH_RESOLUTION_DEG;
+  return describeSteering({ ...steering, turnDeg }, localization).spokenText;
 }

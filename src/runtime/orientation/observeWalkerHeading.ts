@@ -1,7 +1,16 @@
-import { normalizeSignedDegrees, toRadians } from '../../core/math/angles';
+import {
+  type CourseTolerance,
+  DEFAULT_COURSE_TOLERANCE,
+  WALKING_COURSE_TOLERANCE,
+} from '../../core/guidance/onCourse';
+import { normalizeDegrees, normalizeSignedDegrees, toRadians } from '../../core/math/angles';
 import { rotateVector } from '../../core/math/quaternion';
 import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
-import { mapObservable, type Observable } from '../../core/state/Observable';
+import { FAST_INTERVAL_MS } from '../../core/position/refreshInterval';
+import { combineSubscriptions } from '../../core/state/EventStream';
+import { createObservable, type Observable, subscribeWhile } from '../../core/state/Observable';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import type { UserStep } from '../position/createStepStream';
 import type { Runtime } from '../Runtime';
 import { createCourseHeading, type Heading, WALKING_SPEED_MPS } from './observeHeading';
 
@@ -16,6 +25,9 @@ const MAXIMUM_DISAGREEMENT_DEG = 60;
 /** One fix can disagree during a turn. */
 const MINIMUM_DISAGREEING_FIX_COUNT = 2;
 
+/** Design value: the user may have turned or stopped since a fix or a step that is 3 s old. */
+const MAXIMUM_COURSE_AGE_MS = 3000;
+
 export function classifyAttitude({
   deviceToMagneticEnu,
 }: OrientationEstimate): 'held' | 'upright' | 'carried' {
@@ -28,15 +40,36 @@ export function classifyAttitude({
   return screenNormal.z >= MINIMUM_TILT_COSINE ? 'held' : 'upright';
 }
 
+export function selectCourseTolerance({ source }: Heading): CourseTolerance {
+  return source === 'course' ? WALKING_COURSE_TOLERANCE : DEFAULT_COURSE_TOLERANCE;
+}
+
+function createStepHeading(
+  { trueCourseDeg, courseErrorDeg }: UserStep,
+  declinationDeg: number | null,
+): Heading | null {
+  if (trueCourseDeg === null || declinationDeg === null) {
+    return null;
+  }
+  return {
+    source: 'course',
+    magneticHeadingDeg: normalizeDegrees(trueCourseDeg - declinationDeg),
+    trueHeadingDeg: normalizeDegrees(trueCourseDeg),
+    declinationDeg,
+    errorDeg: courseErrorDeg,
+  };
+}
+
 /**
- * The direction that the user faces. It is `runtime.heading` until its attitude or a walk shows that
- * the phone points elsewhere. It is then the direction of travel, or null while that is unknown.
+ * The direction that the user faces. It is `runtime.heading` while the phone is in use. Once the
+ * app is not visible, or the attitude or a walk shows that the phone points elsewhere, it is the
+ * direction of travel from fixes or else from steps, and null while that is unknown.
  */
-export function observeWalkerHeading({
-  heading,
-  orientation,
-  position,
-}: Pick<Runtime, 'heading' | 'orientation' | 'position'>): Observable<Heading | null> {
+export function observeWalkerHeading(runtime: Runtime): Observable<Heading | null> {
+  const { heading, isForeground, isMoving, orientation, position, services, steps } = runtime;
+  const walkerHeading = createObservable<Heading | null>(null, startSources);
+  const needsFastFixes = createObservable(false);
+  let lastStep: UserStep | null = null;
   let isCarried = false;
   let disagreeingFixCount = 0;
   let comparedFixTimestampMs: number | undefined;
@@ -55,23 +88,56 @@ export function observeWalkerHeading({
     comparedFixTimestampMs = fixTimestampMs;
   }
 
-  return mapObservable(heading, (value) => {
+  function isRecent(measurement: { readonly timestampMs: number } | null): boolean {
+    const ageMs = services.clock.getMonotonicTimeMs() - (measurement?.timestampMs ?? -Infinity);
+    return ageMs <= MAXIMUM_COURSE_AGE_MS;
+  }
+
+  function selectHeading(value: Heading | null): Heading | null {
     const estimate = orientation.getValue();
     if (value === null || value.source === 'course' || estimate === null) {
       return value;
     }
-    const course = createCourseHeading(
-      position.state.getValue(),
-      value.declinationDeg,
-      WALKING_SPEED_MPS,
-    );
+    const positionState = position.state.getValue();
+    const course = createCourseHeading(positionState, value.declinationDeg, WALKING_SPEED_MPS);
     countDisagreement(value, course);
-    const attitude = classifyAttitude(estimate);
+    const attitude = isForeground.getValue() ? classifyAttitude(estimate) : 'carried';
     if (attitude === 'held') {
       isCarried = disagreeingFixCount >= MINIMUM_DISAGREEING_FIX_COUNT;
     } else if (attitude === 'carried' || course !== null) {
       isCarried = true;
     }
-    return isCarried ? course : value;
-  });
+    if (!isCarried) {
+      return value;
+    }
+    if (course !== null && isRecent(positionState.position)) {
+      return course;
+    }
+    return lastStep && isRecent(lastStep)
+      ? createStepHeading(lastStep, value.declinationDeg)
+      : null;
+  }
+
+  function updateHeading(): void {
+    const value = selectHeading(heading.getValue());
+    walkerHeading.setValue(value);
+    // Without the compass, only a fix shows that the user has turned.
+    needsFastFixes.setValue(value === null ? isMoving.getValue() : value.source === 'course');
+  }
+
+  function startSources(): Unsubscribe {
+    const unsubscribe = combineSubscriptions(
+      heading.subscribe(updateHeading),
+      isForeground.subscribe(updateHeading),
+      isMoving.subscribe(updateHeading),
+      steps.subscribe((step) => (lastStep = step)),
+      subscribeWhile(needsFastFixes, Boolean, () =>
+        position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
+      ),
+    );
+    updateHeading();
+    return unsubscribe;
+  }
+
+  return walkerHeading;
 }

@@ -12,6 +12,11 @@ import type { Settings } from '../../store/settings';
 /** The error of a short walk with an uncalibrated step length; see docs/accuracy/track.md. */
 const MINIMUM_ERROR_FRACTION = 0.3;
 
+export interface UserStep extends StepDisplacement {
+  /** The ± value of `trueCourseDeg`. Infinity when that is unknown. */
+  readonly courseErrorDeg: number;
+}
+
 interface Dependencies {
   readonly motionBatches: EventStream<MotionBatch>;
   /** `motionBatches` keeps it current. */
@@ -24,8 +29,8 @@ export function createStepStream({
   motionBatches,
   magneticField,
   settings,
-}: Dependencies): EventStream<StepDisplacement> {
-  const stream = createEventEmitter<StepDisplacement>(startPedometer);
+}: Dependencies): EventStream<UserStep> {
+  const stream = createEventEmitter<UserStep>(startPedometer);
 
   function startPedometer(): Unsubscribe {
     const pedometer = new Pedometer();
@@ -43,6 +48,7 @@ export function createStepStream({
             isNorthKnown && step.courseErrorDeg !== null
               ? step.magneticCourseDeg + field.declinationDeg
               : null,
+          courseErrorDeg: step.courseErrorDeg ?? Infinity,
           errorM:
             lengthM * Math.max(MINIMUM_ERROR_FRACTION, computeStepErrorFraction(step, stepLengthM)),
         });

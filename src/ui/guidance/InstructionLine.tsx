@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Steering } from '../../core/guidance/onCourse';
 import { describeTurn } from '../../runtime/destinations/describeTurn';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
@@ -9,6 +10,7 @@ import { useLocalization } from '../hooks/useLocalization';
 const INSTRUCTION_COLORS = {
   default: { icon: 'primary', text: 'onSurface' },
   confirmed: { icon: 'primary', text: 'primary' },
+  warning: { icon: 'warning', text: 'onSurface' },
   muted: { icon: 'onSurfaceVariant', text: 'onSurfaceVariant' },
 } as const;
 
@@ -44,6 +46,28 @@ interface TurnInstructionProps extends Pick<InstructionLineProps, 'variant'> {
 export function TurnInstruction({ turnDeg, variant }: TurnInstructionProps): ReactElement {
   const { direction, text } = describeTurn(turnDeg, useLocalization());
   return <InstructionLine icon={TURN_ICONS[direction]} text={text} variant={variant} />;
+}
+
+interface SteeringInstructionProps {
+  readonly steering: Steering;
+  readonly turnVariant: InstructionLineProps['variant'];
+}
+
+export function SteeringInstruction({
+  steering,
+  turnVariant,
+}: SteeringInstructionProps): ReactElement {
+  const { t } = useLocalization();
+  switch (steering.alignment) {
+    case 'onCourse':
+      return (
+        <InstructionLine icon="check-circle" text={t('guidance.onCourse')} variant="confirmed" />
+      );
+    case 'roughlyOnCourse':
+      return <InstructionLine text={t('guidance.roughlyOnCourse')} variant="muted" />;
+    case 'turn':
+      return <TurnInstruction turnDeg={steering.turnDeg} variant={turnVariant} />;
+  }
 }
 
 const styles = StyleSheet.create({

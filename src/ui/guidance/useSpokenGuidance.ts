@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { GuidanceAnnouncer, type SpokenGuidance } from '../../runtime/GuidanceAnnouncer';
+import { GuidanceAnnouncer } from '../../runtime/guidance/GuidanceAnnouncer';
+import type { SpokenGuidance } from '../../runtime/guidance/GuidanceCue';
 import { useTickListener } from '../hooks/clockHooks';
 import { useRuntime } from '../hooks/useRuntime';
 

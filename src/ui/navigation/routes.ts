@@ -33,8 +33,8 @@ export type StackRoutes = {
   Calibration: undefined;
   Navigate: { destinationId: string };
 
-  /** `text` is any location text, such as a `geo:` link. */
-  AddTarget: { tab?: 'library'; text?: string; photo?: PickedPhoto } | undefined;
+  /** `text` is any location text, such as a `geo:` link. `originTargetId` is for a projection. */
+  AddTarget: { tab?: 'library' | 'projection'; text?: string; photo?: PickedPhoto; originTargetId?: string } | undefined;
   Collections: undefined;
   EditTarget: { targetId: string };
   ImportTargets: ImportParams;

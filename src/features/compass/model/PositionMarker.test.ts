@@ -131,3 +131,41 @@ test('saves the spot of the tap although the user walks on during the wait', asy
 
   expect(computeDistanceM(getTargets()[0], expected)).toBeLessThan(0.5);
 });
+
+describe('the name of a mark', () => {
+  test.each([
+    { activity: 'a hike', speedMps: 0, walkMs: 20_000, expected: 'Mark 1' },
+    { activity: 'a bicycle ride', speedMps: 6, walkMs: 0, expected: 'Mark 1' },
+    { activity: 'a drive', speedMps: 12, walkMs: 0, expected: 'Parked car' },
+    { activity: 'a walk away from the car', speedMps: 12, walkMs: 60_000, expected: 'Mark 1' },
+  ])('is "$expected" after $activity', async ({ speedMps, walkMs, expected }) => {
+    const { marker, simulateState, getTargets } = await startMarker();
+    await simulateState({ travelMode: 'driving', drivingSpeedMps: speedMps }, 45_000);
+    await simulateState({ travelMode: 'still' }, 10_000);
+    await simulateState({ travelMode: 'walking' }, walkMs);
+
+    marker.markPosition();
+    await simulateState({ travelMode: 'still' }, 3000);
+
+    expect(getTargets()).toMatchObject([{ name: expected }]);
+  });
+
+  test('has the next number', async () => {
+    const { marker, getTargets } = await startMarker();
+
+    marker.markPosition();
+    marker.markPosition();
+
+    expect(getTargets().map(({ name }) => name).sort()).toEqual(['Mark 1', 'Mark 2']);
+  });
+
+  test('becomes "Parked car" when the user says so', async () => {
+    const { marker, runtime, getTargets } = await startMarker();
+    marker.markPosition();
+    await flushPromises();
+
+    runtime.feedback.toast.getValue().actions.find(({ label }) => label === 'My car').onPress();
+
+    expect(getTargets()).toMatchObject([{ name: 'Parked car', icon: 'car' }]);
+  });
+});

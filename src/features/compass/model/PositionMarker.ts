@@ -8,8 +8,8 @@ import { MS_PER_SECOND } from '../../../core/units/time';
 import type { Position } from '../../../runtime/position/PositionState';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import type { AppStore } from '../../../store/AppStore';
-import { addTarget, type Target, TARGET_COLOURS } from '../../../store/targets';
+import { addTarget, type Target, updateTarget } from '../../../store/targets';
+import { createMarkAppearance } from './createMarkAppearance';
 
 /** Design value: in 3 s, a vehicle whose start went undetected covers only a few metres. */
 const MAXIMUM_FIX_AGE_MS = 3000;
@@ -60,27 +60,6 @@ function createCandidate(position: Position, waitMs: number): Position {
   };
 }
 
-/** Saves `position` as `baseName`, or as "`baseName` 2" and so on, each in the next colour. */
-function addMarkedTarget(store: AppStore, position: Position, baseName: string): Target {
-  const usedNames = new Set(store.targets.getValue().map((target) => target.name));
-  let name = baseName;
-  let duplicateCount = 0;
-  while (usedNames.has(name)) {
-    duplicateCount += 1;
-    name = `${baseName} ${duplicateCount + 1}`;
-  }
-  return addTarget(store, {
-    name,
-    lat: position.lat,
-    lon: position.lon,
-    alt: position.altitudeM,
-    accuracyM: position.accuracyM,
-    source: 'here',
-    icon: 'car',
-    colour: TARGET_COLOURS[duplicateCount % TARGET_COLOURS.length],
-  });
-}
-
 /** "Mark here": saves a fresh and exact position, and asks about any other. It needs no screen. */
 export class PositionMarker {
   private readonly mutableState = createObservable<MarkState>({ phase: 'idle' });
@@ -121,19 +100,16 @@ export class PositionMarker {
 
   /** "Save anyway" passes the `position` of the phase `stale` or `inaccurate`. */
   savePosition(position: Position): void {
-    const { feedback, localization, store } = this.runtime;
-    const { t } = localization.getValue();
-    const target = addMarkedTarget(store, position, t('compass.mark.defaultName'));
-    this.setState({ phase: 'marked', target });
-    const actions = [
-      {
-        label: t('common.actions.rename'),
-        onPress: () => this.setState({ phase: 'renaming', target }),
-      },
-      { label: t('common.actions.undo'), onPress: () => store.targets.deleteEntity(target.id) },
-    ];
-    const message = t('compass.mark.saved', { name: target.name });
-    feedback.confirmSave({ message, actions }, 'pulse');
+    const { driveDetector, store } = this.runtime;
+    const target = addTarget(store, {
+      ...createMarkAppearance(driveDetector.isAtCar() ? 'car' : 'spot', this.runtime),
+      lat: position.lat,
+      lon: position.lon,
+      alt: position.altitudeM,
+      accuracyM: position.accuracyM,
+      source: 'here',
+    });
+    this.confirmMark(target);
   }
 
   /** The outcome when no fresh fix has arrived. */
@@ -144,6 +120,29 @@ export class PositionMarker {
   /** Cancels the wait or the question, or ends the renaming. */
   resetState(): void {
     this.setState({ phase: 'idle' });
+  }
+
+  private convertToCar(target: Target): void {
+    const appearance = createMarkAppearance('car', this.runtime);
+    updateTarget(this.runtime.store, target.id, appearance);
+    this.confirmMark({ ...target, ...appearance });
+  }
+
+  private confirmMark(target: Target): void {
+    const { feedback, localization, store } = this.runtime;
+    const { t } = localization.getValue();
+    this.setState({ phase: 'marked', target });
+    const carAction = { label: t('compass.mark.myCar'), onPress: () => this.convertToCar(target) };
+    const actions = [
+      ...(target.icon === 'car' ? [] : [carAction]),
+      {
+        label: t('common.actions.rename'),
+        onPress: () => this.setState({ phase: 'renaming', target }),
+      },
+      { label: t('common.actions.undo'), onPress: () => store.targets.deleteEntity(target.id) },
+    ];
+    const message = t('compass.mark.saved', { name: target.name });
+    feedback.confirmSave({ message, actions }, 'pulse');
   }
 
   private setState(state: MarkState): void {

@@ -10,7 +10,6 @@ import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { DIAL_MARGIN } from '../../../ui/instruments/dial/dialGeometry';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
 
 function describeDeclination(declinationDeg: number, { t, formatter }: Localization): string {
@@ -84,7 +83,7 @@ export function PositionReadings({
     </Touchable>
   );
   return (
-    <View style={isLargeText ? styles.belowDial : styles.inDialCorners}>
+    <View style={isLargeText ? styles.largeTextContainer : styles.container}>
       <View style={styles.row}>
         <CornerReading
           align="start"
@@ -106,8 +105,8 @@ export function PositionReadings({
 }
 
 const styles = StyleSheet.create({
-  inDialCorners: { marginTop: -DIAL_MARGIN - 4, marginBottom: 4 },
-  belowDial: { marginBottom: 12 },
+  container: { marginBottom: 4 },
+  largeTextContainer: { marginBottom: 12 },
   row: { minHeight: MINIMUM_TOUCH_SIZE, flexDirection: 'row', paddingHorizontal: 4 },
   corner: { flex: 1 },
   button: {

@@ -57,11 +57,12 @@ export function MarkHereButton(): ReactElement {
   const { t } = useLocalization();
   const [marker] = useState(() => new PositionMarker(runtime));
   const isLocating = useObservable(marker.state).phase === 'locating';
+  const markIcon = runtime.driveDetector.isAtCar() ? 'car' : 'flag';
   return (
     <>
       <Button
         variant="tonal"
-        icon={isLocating ? 'crosshairs-gps' : 'car'}
+        icon={isLocating ? 'crosshairs-gps' : markIcon}
         label={t(isLocating ? 'compass.mark.locating' : 'compass.mark.action')}
         onPress={() => marker.markPosition()}
       />

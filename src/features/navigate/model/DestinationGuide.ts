@@ -3,19 +3,18 @@ import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable, subscribeWhile } from '../../../core/state/Observable';
 import { isLocated } from '../../../runtime/destinations/Destination';
 import { computeLeg, isFinalApproach } from '../../../runtime/destinations/Leg';
-import { GuidanceAnnouncer, type SpokenGuidance } from '../../../runtime/GuidanceAnnouncer';
+import type { GuidanceCue } from '../../../runtime/guidance/GuidanceCue';
+import type { GuidanceChannel } from '../../../runtime/guidance/GuidanceOutput';
 import type { Heading } from '../../../runtime/orientation/observeHeading';
 import { observeWalkerHeading } from '../../../runtime/orientation/observeWalkerHeading';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import { describeGuidance } from './describeGuidance';
-import { computeGuidance, type Guidance } from './Guidance';
-
-const CONFIRMATION_HAPTICS = { onCourse: 'doublePulse', arrived: 'longPulse' } as const;
+import { describeGuidance, formatGuidanceSpeech } from './describeGuidance';
+import { computeGuidance, type Guidance, selectSteering } from './Guidance';
 
 /**
  * Guides the user to one destination of the registry, which may move. While `guidance` has a
- * listener, it requests the fixes that it needs, vibrates and announces. It needs no screen.
+ * listener, it requests the fixes that it needs and reports to `GuidanceOutput`. It needs no screen.
  */
 export class DestinationGuide {
   private readonly mutableGuidance = createObservable<Guidance | null>(null, () =>
@@ -25,32 +24,33 @@ export class DestinationGuide {
   readonly guidance: Observable<Guidance | null> = this.mutableGuidance;
 
   private readonly needsFastFixes = createObservable(false);
-  private readonly announcer: GuidanceAnnouncer;
   private readonly heading: Observable<Heading | null>;
 
   constructor(
     private readonly runtime: Runtime,
-    private readonly destinationId: string,
+    readonly destinationId: string,
   ) {
-    this.announcer = new GuidanceAnnouncer(runtime.feedback);
     this.heading = observeWalkerHeading(runtime);
   }
 
   private startGuidance(): Unsubscribe {
-    const { destinations, position, services } = this.runtime;
+    const { destinations, guidanceOutput, position, services } = this.runtime;
+    const channel = guidanceOutput.openChannel();
+    const updateGuidance = (): void => this.updateGuidance(channel);
     const unsubscribe = combineSubscriptions(
-      position.state.subscribe(this.updateGuidance),
+      position.state.subscribe(updateGuidance),
       position.requireAdaptiveRefresh(),
       subscribeWhile(this.needsFastFixes, Boolean, () =>
         position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
       ),
       this.heading.retainSource(),
       // `this.heading` emits nothing while it stays null, although `notice` can change.
-      this.runtime.heading.subscribe(this.updateGuidance),
-      destinations.subscribe(this.updateGuidance),
-      services.ticker.subscribeToTicks(this.announceChange),
+      this.runtime.heading.subscribe(updateGuidance),
+      destinations.subscribe(updateGuidance),
+      services.ticker.subscribeToTicks(() => this.reportCue(channel)),
+      () => channel.closeChannel(),
     );
-    this.updateGuidance();
+    updateGuidance();
     return unsubscribe;
   }
 
@@ -75,47 +75,50 @@ export class DestinationGuide {
     return computeGuidance(inputs, isSamePlace ? previous?.phase : undefined);
   }
 
-  private readonly updateGuidance = (): void => {
+  private updateGuidance(channel: GuidanceChannel): void {
     const previous = this.guidance.getValue();
     const guidance = this.readGuidance(previous);
     this.mutableGuidance.setValue(guidance);
     if (guidance !== null && guidance.phase !== previous?.phase) {
-      this.confirmPhase(guidance);
+      this.confirmPhase(guidance, channel);
     }
-    // Without a compass, only a fix shows that the user has turned.
-    const isSteeredByFixes = this.heading.getValue()?.source === 'course';
     this.needsFastFixes.setValue(
-      guidance?.phase !== 'arrived' && (isFinalApproach(guidance?.leg ?? null) || isSteeredByFixes),
+      guidance?.phase !== 'arrived' && isFinalApproach(guidance?.leg ?? null),
     );
-  };
+  }
 
-  private confirmPhase(guidance: Guidance): void {
-    if (guidance.phase === 'onCourse' || guidance.phase === 'arrived') {
-      this.runtime.feedback.playHaptic(CONFIRMATION_HAPTICS[guidance.phase]);
-      this.announcer.announceEvent(this.createSpokenGuidance(guidance));
+  private confirmPhase(guidance: Guidance, channel: GuidanceChannel): void {
+    if (guidance.phase === 'arrived') {
+      channel.reportEvent(this.createCue(guidance), 'longPulse');
+    } else if (guidance.phase === 'onCourse' && this.heading.getValue()?.source === 'compass') {
+      channel.confirmCourse(this.createCue(guidance));
     }
   }
 
-  private readonly announceChange = (): void => {
+  private reportCue(channel: GuidanceChannel): void {
     const guidance = this.guidance.getValue();
-    if (guidance !== null) {
-      this.announcer.announceChange(this.createSpokenGuidance(guidance));
+    if (guidance !== null && guidance.phase !== 'arrived') {
+      channel.reportCue(this.createCue(guidance));
     }
-  };
+  }
 
-  private createSpokenGuidance(guidance: Guidance): SpokenGuidance {
+  private createCue(guidance: Guidance): GuidanceCue {
     const { phase, positionState, leg, turnDeg, notice } = guidance;
-    const formatText = (): string =>
-      describeGuidance(guidance, this.runtime.localization.getValue());
+    const localization = this.runtime.localization.getValue();
+    const outputs = {
+      steering: selectSteering(guidance),
+      formatText: () => describeGuidance(guidance, localization),
+      formatSpeech: () => formatGuidanceSpeech(guidance, localization),
+    };
     if (phase === 'arrived' || phase === 'nearby' || phase === 'noSignal') {
       // The value is constant, so each of these phases is announced once.
-      return { stateKey: phase, turnDeg: 0, formatText };
+      return { ...outputs, stateKey: phase, turnDeg: 0 };
     }
     return {
+      ...outputs,
       stateKey: [phase, positionState.status, leg?.isCurrent, notice].join(),
       turnDeg: phase === 'turn' ? (turnDeg ?? 0) : 0,
       distanceM: leg?.distanceM,
-      formatText,
     };
   }
 }

@@ -5,11 +5,16 @@ import {
   combineCertainties,
   isRadiusExact,
 } from '../../../core/guidance/certainty';
-import { isWithinCourseTolerance } from '../../../core/guidance/onCourse';
+import {
+  classifyAlignment,
+  isWithinCourseTolerance,
+  type Steering,
+} from '../../../core/guidance/onCourse';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import type { LocatedDestination } from '../../../runtime/destinations/Destination';
 import { isNearby, type Leg } from '../../../runtime/destinations/Leg';
 import type { Heading } from '../../../runtime/orientation/observeHeading';
+import { selectCourseTolerance } from '../../../runtime/orientation/observeWalkerHeading';
 import type { PositionState } from '../../../runtime/position/PositionState';
 
 /**
@@ -104,9 +109,8 @@ function selectInstruction(
   // Both angles refer to true north, so the `northRef` setting has no effect on the turn.
   const turnDeg = normalizeSignedDegrees(leg.trueBearingDeg - heading.trueHeadingDeg);
   const wasAligned = previousPhase === 'onCourse' || previousPhase === 'roughlyOnCourse';
-  const alignedPhase = turnCertainty === 'exact' ? 'onCourse' : 'roughlyOnCourse';
-  const phase = isWithinCourseTolerance(turnDeg, wasAligned) ? alignedPhase : 'turn';
-  return { phase, turnDeg, turnCertainty };
+  const isAligned = isWithinCourseTolerance(turnDeg, wasAligned, selectCourseTolerance(heading));
+  return { phase: classifyAlignment(isAligned, turnCertainty), turnDeg, turnCertainty };
 }
 
 /** `previousPhase` gives arrival and alignment their hysteresis. */
@@ -119,4 +123,10 @@ export function computeGuidance(inputs: GuidanceInputs, previousPhase?: Guidance
     ...selectInstruction(inputs, previousPhase),
     notice: selectNotice(inputs),
   };
+}
+
+export function selectSteering({ phase, turnDeg, turnCertainty }: Guidance): Steering | null {
+  return turnDeg === null
+    ? null
+    : { turnDeg, alignment: classifyAlignment(phase !== 'turn', turnCertainty) };
 }

@@ -1,19 +1,14 @@
 import { computeSearchRadiusM } from '../../../core/guidance/arrival';
 import type { Localization } from '../../../i18n/Localization';
-import { describeTurn } from '../../../runtime/destinations/describeTurn';
+import { describeSteering, formatSteeringSpeech } from '../../../runtime/destinations/describeTurn';
 import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
-import type { Guidance } from './Guidance';
+import { type Guidance, selectSteering } from './Guidance';
 
-function describeDirection({ phase, turnDeg }: Guidance, localization: Localization): string {
-  if (turnDeg === null) {
-    return localization.t('guidance.spokenNoHeading');
-  }
-  if (phase === 'turn') {
-    return describeTurn(turnDeg, localization).spokenText;
-  }
-  return localization.t(
-    phase === 'onCourse' ? 'guidance.spokenOnCourse' : 'guidance.spokenRoughlyOnCourse',
-  );
+function describeDirection(guidance: Guidance, localization: Localization): string {
+  const steering = selectSteering(guidance);
+  return steering === null
+    ? localization.t('guidance.spokenNoHeading')
+    : describeSteering(steering, localization).spokenText;
 }
 
 function describeLeg(guidance: Guidance, leg: Leg, localization: Localization): string {
@@ -46,4 +41,30 @@ export function describeGuidance(guidance: Guidance, localization: Localization)
     return `${t(`guidance.${phase}.title`)}. ${message}`;
   }
   return describeLeg(guidance, leg, localization);
+}
+
+/** The text of the app's own voice, such as "turn right 50 degrees. Parked car, 240 metres". */
+export function formatGuidanceSpeech(guidance: Guidance, localization: Localization): string {
+  const { phase, destination, leg } = guidance;
+  const steering = selectSteering(guidance);
+  const needsWalk = phase === 'bearing' && leg?.isCurrent === true;
+  if (leg === null || (steering === null && !needsWalk)) {
+    return describeGuidance(guidance, localization);
+  }
+  return localization.t('guidance.speech', {
+    instruction: formatSteeringSpeech(steering, localization),
+    name: destination.name,
+    distance: formatLegDistance(leg, localization).spokenText,
+  });
+}
+
+/** The distance, or the state that replaces it, such as "No signal". */
+export function describeProgress(guidance: Guidance | null, localization: Localization): string {
+  if (guidance === null || guidance.leg === null) {
+    return localization.t('guidance.noPosition');
+  }
+  const { phase, leg } = guidance;
+  return phase === 'arrived' || phase === 'nearby' || phase === 'noSignal'
+    ? localization.t(`guidance.${phase}.title`)
+    : formatLegDistance(leg, localization).text;
 }

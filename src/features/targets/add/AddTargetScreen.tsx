@@ -25,6 +25,8 @@ import { LibraryTab } from './LibraryTab';
 import { MapTab } from './MapTab';
 import { NoteTab } from './note/NoteTab';
 import { PhotoTab } from './PhotoTab';
+import { ProjectionSource } from './projection/ProjectionSource';
+import { useProjection } from './projection/useProjection';
 import { QrTab } from './QrTab';
 import { SearchSource } from './SearchSource';
 import { useSourceOptions } from './SourceGrid';
@@ -32,6 +34,7 @@ import { usePlaceForm } from './usePlaceForm';
 import {
   getPlaceSource,
   type SourceInputs,
+  type SourceTab,
   type SourceTabProps,
   useSourceInputs,
 } from './useSourceInputs';
@@ -51,7 +54,7 @@ function hasUnsavedInput({ coordinateText, noteText, pin, places }: SourceInputs
   return coordinateText !== '' || noteText !== '' || pin !== null || places.qr !== undefined;
 }
 
-/** The view of a tab that has no place yet. The search and Coordinates share the form's view. */
+/** The view of a tab that has no place yet. The tabs with typed input share the form's view. */
 function SourceView({
   pinColour,
   ...sources
@@ -69,6 +72,7 @@ function SourceView({
       return <LibraryTab {...sources} />;
     case 'search':
     case 'coords':
+    case 'projection':
       return null;
   }
 }
@@ -94,9 +98,14 @@ export function AddTargetScreen({
   );
   const typedPlace = 'location' in textResult ? textResult.location : null;
   const chosenPlace = inputs.places[tab];
-  const place: ChosenPlace | null =
-    chosenPlace ?? (tab === 'coords' || tab === 'search' ? typedPlace : null);
-  const isFormVisible = tab === 'coords' || place !== null;
+  const projection = useProjection(positionState, route.params?.originTargetId ?? null);
+  const derivedPlaces: Partial<Record<SourceTab, ChosenPlace | null>> = {
+    search: typedPlace,
+    coords: typedPlace,
+    projection: projection.place,
+  };
+  const place = chosenPlace ?? derivedPlaces[tab] ?? null;
+  const isFormVisible = tab === 'coords' || tab === 'projection' || place !== null;
 
   const form = usePlaceForm(place);
 
@@ -167,6 +176,9 @@ export function AddTargetScreen({
           {tab === 'coords' && (
             <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
           )}
+          {tab === 'projection' && (
+            <ProjectionSource projection={projection} colour={form.values.colour} />
+          )}
           {tab === 'search' && !chosenPlace && (
             <SearchSource {...sources} result={textResult} colour={form.values.colour} />
           )}
@@ -177,7 +189,12 @@ export function AddTargetScreen({
         <SourceView {...sources} pinColour={form.values.colour} />
       )}
       <DiscardGuard
-        hasUnsavedInput={hasUnsavedInput(inputs) || typedPlace !== null || form.isEdited}
+        hasUnsavedInput={
+          hasUnsavedInput(inputs) ||
+          typedPlace !== null ||
+          projection.form.isEdited ||
+          form.isEdited
+        }
       />
     </Screen>
   );

@@ -13,10 +13,11 @@ import { describeNearestPlace } from '../locationTexts';
 /** A position that a source has found, with its suggestions for the form. */
 export interface ChosenPlace extends LatLon {
   readonly alt?: number | null;
+  readonly accuracyM?: number | null;
   readonly name?: string;
   readonly note?: string;
   readonly icon?: TargetIcon;
-  /** Where the search field found the place. */
+  /** For a tab that is not a source itself. */
   readonly source?: 'coords' | 'note' | 'library' | 'map';
 }
 

@@ -23,6 +23,7 @@ const TAB_ICONS: Record<SourceOption['value'], IconName> = {
   qr: 'qrcode',
   note: 'note-text-outline',
   library: 'book-open-outline',
+  projection: 'angle-acute',
 };
 
 export function useSourceOptions(): SourceOption[] {

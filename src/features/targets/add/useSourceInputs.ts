@@ -20,7 +20,8 @@ export const SOURCE_TABS = [
   'qr',
   'note',
   'library',
-] as const satisfies TargetSource[];
+  'projection',
+] as const;
 /** `search` is the opening view, which leads to the others. */
 export type SourceTab = (typeof SOURCE_TABS)[number] | 'search';
 
@@ -48,8 +49,8 @@ export interface SourceTabProps {
   readonly attachPhoto: (tab: SourceTab, photo?: PickedPhoto) => void;
 }
 
-export function getPlaceSource(tab: SourceTab, place: ChosenPlace): Exclude<SourceTab, 'search'> {
-  return tab === 'search' ? (place.source ?? 'coords') : tab;
+export function getPlaceSource(tab: SourceTab, place: ChosenPlace): Extract<SourceTab, TargetSource> {
+  return tab === 'search' || tab === 'projection' ? (place.source ?? 'coords') : tab;
 }
 
 /** Opens the Note tab with `address` above the text that the note already has. */

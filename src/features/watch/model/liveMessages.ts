@@ -28,6 +28,7 @@ const WATCH_ICONS: Partial<Record<Destination['kind'], string>> = {
   peer: 'peer',
   'meeting-point': 'flag',
   trail: 'trail',
+  bearing: 'trail',
   qibla: 'qibla',
 };
 
@@ -53,7 +54,7 @@ export function findReadableDestination(runtime: Runtime, id: string): Destinati
 function createReference({ magneticField, position }: Runtime): HeadingReference {
   const declinationDeg = magneticField.getValue()?.declinationDeg ?? null;
   const course = createCourseHeading(position.state.getValue(), declinationDeg, WALKING_SPEED_MPS);
-  // Only a trail has a bearing without a declination. That bearing is magnetic, so 0 is exact.
+  // Without a declination, only a trail or a lock has a bearing. It is magnetic, so 0 is exact.
   return { declinationDeg: declinationDeg ?? 0, courseDeg: course?.trueHeadingDeg ?? null };
 }
 

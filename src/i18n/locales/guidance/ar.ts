@@ -22,8 +22,27 @@ export const ar: Translation<typeof en> = {
   summary: '{{name}}، {{distance}}، {{instruction}}',
   staleSummary: 'من آخر موقع لك: {{name}}، {{distance}}، {{instruction}}',
   stepSummary: 'بحسب خطواتك: {{name}}، {{distance}}، {{instruction}}',
+  speech: '{{instruction}}. {{name}}، {{distance}}',
   lastLeg: '{{distance}} باتجاه {{bearing}} من آخر موقع لك',
   noPosition: 'موقعك غير معروف بعد',
+  stop: 'إيقاف التوجيه',
+  bearingField: {
+    label: 'الاتجاه (بالدرجات)',
+    error: 'أدخل رقمًا من 0 إلى 360.',
+  },
+  output: {
+    title: 'الصوت والاهتزاز',
+    speech: 'التوجيه الصوتي',
+    speechHelp: 'يعمل دون اتصال والشاشة مطفأة',
+    tone: 'نغمة الاتجاه',
+    toneHelp: 'بالسماعات، استدر نحو النغمة. نغمتان تعنيان الاتجاه الصحيح.',
+    vibrationHelp: 'اليسار: طويل، قصير. اليمين: قصير، قصير، طويل.',
+    noVoice: {
+      title: 'لا يوجد صوت عربي يعمل دون اتصال',
+      message: 'أضف صوتًا من إعدادات النطق في هاتفك. النغمة والاهتزاز يعملان.',
+      action: 'إضافة',
+    },
+  },
   arrived: {
     title: 'لقد وصلت',
     message: 'تجد {{name}} في نطاق {{distance}} تقريبًا.',

@@ -19,8 +19,27 @@ export const en = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'From your last position: {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'Going by your steps: {{name}}, {{distance}}, {{instruction}}',
+  speech: '{{instruction}}. {{name}}, {{distance}}',
   lastLeg: '{{distance}} at {{bearing}} from your last position',
   noPosition: 'No position yet',
+  stop: 'Stop guidance',
+  bearingField: {
+    label: 'Bearing (°)',
+    error: 'Enter a number from 0 to 360.',
+  },
+  output: {
+    title: 'Sound and vibration',
+    speech: 'Spoken directions',
+    speechHelp: 'Works offline, with the screen off',
+    tone: 'Direction tone',
+    toneHelp: 'With headphones, turn toward the beep. Two notes mean on course.',
+    vibrationHelp: 'Left: long, short. Right: short, short, long.',
+    noVoice: {
+      title: 'No offline English voice',
+      message: 'Add one in your phone’s speech settings. The tone and vibration still work.',
+      action: 'Add',
+    },
+  },
   arrived: {
     title: 'You’re here',
     message: '{{name}} is within about {{distance}}.',

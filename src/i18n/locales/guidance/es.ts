@@ -22,8 +22,27 @@ export const es: Translation<typeof en> = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Desde tu última posición: {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'Según tus pasos: {{name}}, {{distance}}, {{instruction}}',
+  speech: '{{instruction}}. {{name}}, {{distance}}',
   lastLeg: 'A {{distance}}, {{bearing}}, de tu última posición',
   noPosition: 'Aún sin posición',
+  stop: 'Detener la guía',
+  bearingField: {
+    label: 'Rumbo (°)',
+    error: 'Escribe un número de 0 a 360.',
+  },
+  output: {
+    title: 'Sonido y vibración',
+    speech: 'Indicaciones por voz',
+    speechHelp: 'Sin conexión y con la pantalla apagada',
+    tone: 'Tono de dirección',
+    toneHelp: 'Con auriculares, gira hacia el pitido. Dos notas: vas bien.',
+    vibrationHelp: 'Izquierda: larga, corta. Derecha: corta, corta, larga.',
+    noVoice: {
+      title: 'No hay voz en español sin conexión',
+      message: 'Añade una en los ajustes de voz del teléfono. El tono y la vibración sí funcionan.',
+      action: 'Añadir',
+    },
+  },
   arrived: {
     title: 'Has llegado',
     message: '{{name}} está en un radio de unos {{distance}}.',

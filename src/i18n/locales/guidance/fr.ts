@@ -22,8 +22,28 @@ export const fr: Translation<typeof en> = {
   summary: '{{name}}, {{distance}}, {{instruction}}',
   staleSummary: 'Depuis votre dernière position : {{name}}, {{distance}}, {{instruction}}',
   stepSummary: 'D’après vos pas : {{name}}, {{distance}}, {{instruction}}',
+  speech: '{{instruction}}. {{name}}, {{distance}}',
   lastLeg: 'À {{distance}}, {{bearing}}, de votre dernière position',
   noPosition: 'Position inconnue',
+  stop: 'Arrêter le guidage',
+  bearingField: {
+    label: 'Cap (°)',
+    error: 'Saisissez un nombre de 0 à 360.',
+  },
+  output: {
+    title: 'Son et vibrations',
+    speech: 'Guidage vocal',
+    speechHelp: 'Hors ligne, même écran éteint',
+    tone: 'Bip de direction',
+    toneHelp: 'Au casque, tournez vers le bip. Deux notes : bonne direction.',
+    vibrationHelp: 'Gauche : long, court. Droite : court, court, long.',
+    noVoice: {
+      title: 'Aucune voix française hors ligne',
+      message:
+        'Ajoutez-en une dans les réglages vocaux du téléphone. Le bip et les vibrations fonctionnent.',
+      action: 'Ajouter',
+    },
+  },
   arrived: {
     title: 'Vous y êtes',
     message: '{{name}} est dans un rayon d’environ {{distance}}.',

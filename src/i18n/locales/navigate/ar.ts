@@ -6,8 +6,8 @@ export const ar: Translation<typeof en> = {
   height: 'فرق الارتفاع',
   walkingTime: 'سيرًا',
   stop: 'إيقاف',
-  disableHaptics: 'إيقاف الاهتزاز',
-  enableHaptics: 'تشغيل الاهتزاز',
+  activeTitle: 'إلى {{name}}',
+  lost: 'انتهى التوجيه. لم يعد موقع {{name}} متاحًا.',
   note: 'ملاحظتك',
   remove: {
     action: 'حذف الوجهة',

@@ -3,8 +3,8 @@ export const en = {
   height: 'Height',
   walkingTime: 'On foot',
   stop: 'Stop',
-  disableHaptics: 'Turn vibration off',
-  enableHaptics: 'Turn vibration on',
+  activeTitle: 'Going to {{name}}',
+  lost: 'Guidance ended. {{name}} is no longer available.',
   note: 'Your note',
   remove: {
     action: 'Delete target',

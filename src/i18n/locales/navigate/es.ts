@@ -6,8 +6,8 @@ export const es: Translation<typeof en> = {
   height: 'Desnivel',
   walkingTime: 'A pie',
   stop: 'Detener',
-  disableHaptics: 'Desactivar la vibración',
-  enableHaptics: 'Activar la vibración',
+  activeTitle: 'Hacia {{name}}',
+  lost: 'Guía finalizada. {{name}} ya no está disponible.',
   note: 'Tu nota',
   remove: {
     action: 'Eliminar destino',

@@ -6,8 +6,8 @@ export const fr: Translation<typeof en> = {
   height: 'Dénivelé',
   walkingTime: 'À pied',
   stop: 'Arrêter',
-  disableHaptics: 'Désactiver les vibrations',
-  enableHaptics: 'Activer les vibrations',
+  activeTitle: 'Vers {{name}}',
+  lost: 'Guidage terminé. {{name}} n’est plus disponible.',
   note: 'Votre note',
   remove: {
     action: 'Supprimer le repère',

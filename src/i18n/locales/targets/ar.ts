@@ -26,6 +26,7 @@ export const ar: Translation<typeof en> = {
       qr: 'امسح رمز مكان',
       note: 'من رسالة',
       library: 'تعمل دون اتصال',
+      projection: 'مسافة واتجاه من مكان',
     },
   },
   noCollection: 'بلا مجموعة',
@@ -131,6 +132,14 @@ export const ar: Translation<typeof en> = {
     message: 'ستُحذف «{{name}}» من هذا الهاتف. لا يمكن التراجع عن ذلك.',
     done: 'تم حذف «{{name}}»',
   },
+  projection: {
+    action: 'تحديد وجهة انطلاقًا منها',
+    origin: 'نقطة البداية',
+    noOrigin: 'موقعك الدقيق غير معروف. انتقل إلى مكان مكشوف أو ابدأ من وجهة.',
+    distance: 'المسافة ({{unit}})',
+    distanceError: 'أدخل رقمًا بسيطًا، مثل 1200، حتى {{maximum}}.',
+    caption: 'الموقع المحسوب',
+  },
   tabs: {
     map: 'الخريطة',
     coords: 'الإحداثيات',
@@ -138,6 +147,7 @@ export const ar: Translation<typeof en> = {
     qr: 'رمز QR',
     note: 'ملاحظة',
     library: 'المكتبة',
+    projection: 'اتجاه',
   },
   place: {
     near: 'قرب {{name}}',

@@ -23,6 +23,7 @@ export const en = {
       qr: 'Scan a shared place',
       note: 'From a message',
       library: 'Works offline',
+      projection: 'A distance and a direction from a place',
     },
   },
   noCollection: 'No collection',
@@ -128,6 +129,14 @@ export const en = {
     message: '“{{name}}” will be removed from this phone. You can’t undo this.',
     done: '“{{name}}” deleted',
   },
+  projection: {
+    action: 'Project a target',
+    origin: 'Starting from',
+    noOrigin: 'Your exact position isn’t known. Move under open sky or start from a target.',
+    distance: 'Distance ({{unit}})',
+    distanceError: 'Enter a plain number, such as 1200, up to {{maximum}}.',
+    caption: 'Projected position',
+  },
   tabs: {
     map: 'Map',
     coords: 'Coordinates',
@@ -135,6 +144,7 @@ export const en = {
     qr: 'QR code',
     note: 'Note',
     library: 'Library',
+    projection: 'Bearing',
   },
   place: {
     near: 'Near {{name}}',

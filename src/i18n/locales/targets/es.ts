@@ -26,6 +26,7 @@ export const es: Translation<typeof en> = {
       qr: 'Escanea un lugar',
       note: 'Desde un mensaje',
       library: 'Sin conexión',
+      projection: 'Distancia y dirección desde un lugar',
     },
   },
   noCollection: 'Sin colección',
@@ -132,6 +133,14 @@ export const es: Translation<typeof en> = {
     message: '«{{name}}» se eliminará de este teléfono. No se puede deshacer.',
     done: 'Se ha eliminado «{{name}}»',
   },
+  projection: {
+    action: 'Proyectar un destino',
+    origin: 'Punto de partida',
+    noOrigin: 'No se conoce tu posición exacta. Sal a cielo abierto o parte de un destino.',
+    distance: 'Distancia ({{unit}})',
+    distanceError: 'Escribe un número simple, como 1200, hasta {{maximum}}.',
+    caption: 'Posición proyectada',
+  },
   tabs: {
     map: 'Mapa',
     coords: 'Coordenadas',
@@ -139,6 +148,7 @@ export const es: Translation<typeof en> = {
     qr: 'Código QR',
     note: 'Nota',
     library: 'Biblioteca',
+    projection: 'Rumbo',
   },
   place: {
     near: 'Cerca de {{name}}',

@@ -26,6 +26,7 @@ export const fr: Translation<typeof en> = {
       qr: 'Scanner un lieu',
       note: 'Depuis un message',
       library: 'Même hors ligne',
+      projection: 'Distance et direction depuis un lieu',
     },
   },
   noCollection: 'Sans collection',
@@ -133,6 +134,15 @@ export const fr: Translation<typeof en> = {
     message: '« {{name}} » sera supprimé de ce téléphone. Cette action est irréversible.',
     done: 'Suppression de « {{name}} » effectuée',
   },
+  projection: {
+    action: 'Projeter un repère',
+    origin: 'Point de départ',
+    noOrigin:
+      'Votre position exacte est inconnue. Placez-vous à ciel ouvert ou partez d’un repère.',
+    distance: 'Distance ({{unit}})',
+    distanceError: 'Saisissez un nombre simple, comme 1200, jusqu’à {{maximum}}.',
+    caption: 'Position projetée',
+  },
   tabs: {
     map: 'Carte',
     coords: 'Coordonnées',
@@ -140,6 +150,7 @@ export const fr: Translation<typeof en> = {
     qr: 'Code QR',
     note: 'Note',
     library: 'Bibliothèque',
+    projection: 'Cap',
   },
   place: {
     near: '{{name}} (environs)',

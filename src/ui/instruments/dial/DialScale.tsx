@@ -18,6 +18,10 @@ const COMPACT_RADIUS = 156;
 const REGULAR_LABELS = { radiusRatio: 0.805, fontScale: 1 };
 const COMPACT_LABELS = { radiusRatio: 0.785, fontScale: 11 / 12 };
 
+export function selectLabelMetrics(radius: number): { radiusRatio: number; fontScale: number } {
+  return radius < COMPACT_RADIUS ? COMPACT_LABELS : REGULAR_LABELS;
+}
+
 interface ScaleLabelProps {
   readonly angleDeg: number;
   readonly fontScale: number;
@@ -58,7 +62,7 @@ export const DialScale = memo(function DialScale({
   trueHeadingDeg,
   northBearingDeg = 0,
 }: DialScaleProps): ReactElement {
-  const { radiusRatio, fontScale } = radius < COMPACT_RADIUS ? COMPACT_LABELS : REGULAR_LABELS;
+  const { radiusRatio, fontScale } = selectLabelMetrics(radius);
   return (
     <>
       <DialLayer trueBearingDeg={northBearingDeg} trueHeadingDeg={trueHeadingDeg}>

@@ -1,13 +1,19 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Circle, G, Path } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { Path } from 'react-native-svg';
 
 import { AppText } from '../../components/AppText';
 import { useAppTheme } from '../../theme/AppTheme';
-import type { RotatingPartProps } from './dialGeometry';
+import { computeFaceRadius, type RotatingPartProps } from './dialGeometry';
 import { DialDrawing, DialLayer, UprightMarker } from './DialLayer';
+import { selectLabelMetrics } from './DialScale';
 
-const MAGNETIC_MARKER_OFFSET = 14;
+// Lengths of the magnetic marker, in dp.
+const MARKER_SIZE = 16;
+/** From the face edge to its centre. */
+const MARKER_INSET = 4;
+/** From its centre to that of a scale label. It applies on a small dial. */
+const MINIMUM_LABEL_DISTANCE = 20;
 
 interface NorthMarkersProps extends RotatingPartProps {
   /** With null, true north is unknown: `trueHeadingDeg` is magnetic and the triangle is hollow. */
@@ -21,8 +27,11 @@ export const NorthMarkers = memo(function NorthMarkers({
   declinationDeg,
 }: NorthMarkersProps): ReactElement {
   const { colors } = useAppTheme();
-  const magneticNorth = { trueBearingDeg: declinationDeg ?? 0, trueHeadingDeg };
-  const orbitRadius = radius + MAGNETIC_MARKER_OFFSET;
+  const markerColors = { backgroundColor: colors.background, borderColor: colors.onSurface };
+  const orbitRadius = Math.min(
+    computeFaceRadius(radius) - MARKER_INSET,
+    selectLabelMetrics(radius).radiusRatio * radius - MINIMUM_LABEL_DISTANCE,
+  );
   return (
     <>
       <DialLayer trueHeadingDeg={trueHeadingDeg}>
@@ -38,23 +47,29 @@ export const NorthMarkers = memo(function NorthMarkers({
           />
         </DialDrawing>
       </DialLayer>
-      <DialLayer {...magneticNorth}>
-        <DialDrawing radius={radius}>
-          <G stroke={colors.onSurface} strokeWidth={1.25}>
-            <Path d={`M0 ${2 - radius}V${-orbitRadius}`} />
-            <Circle cy={-orbitRadius} r={8} fill={colors.background} />
-          </G>
-        </DialDrawing>
-      </DialLayer>
-      <UprightMarker {...magneticNorth} orbitRadius={orbitRadius}>
-        <AppText script="latin" weight={600} allowFontScaling={false} style={styles.letter}>
-          M
-        </AppText>
+      <UprightMarker
+        trueBearingDeg={declinationDeg ?? 0}
+        trueHeadingDeg={trueHeadingDeg}
+        orbitRadius={orbitRadius}
+      >
+        <View testID="magnetic-marker" style={[styles.marker, markerColors]}>
+          <AppText script="latin" weight={600} allowFontScaling={false} style={styles.letter}>
+            M
+          </AppText>
+        </View>
       </UprightMarker>
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  letter: { fontSize: 11, lineHeight: 14 },
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  letter: { fontSize: 10, lineHeight: 13 },
 });

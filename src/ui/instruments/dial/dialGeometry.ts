@@ -1,6 +1,6 @@
 import type { SharedValue } from 'react-native-reanimated';
 
-/** The space around the dial's radius, in dp, for the index and the magnetic north marker. */
+/** The space around the dial's radius, in dp, for the index and the lock pin. */
 export const DIAL_MARGIN = 24;
 
 export interface DialPartProps {

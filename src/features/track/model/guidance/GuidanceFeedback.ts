@@ -1,5 +1,7 @@
+import { classifyAlignment, type Steering } from '../../../../core/guidance/onCourse';
 import type { Localization } from '../../../../i18n/Localization';
-import { GuidanceAnnouncer, type SpokenGuidance } from '../../../../runtime/GuidanceAnnouncer';
+import type { GuidanceCue } from '../../../../runtime/guidance/GuidanceCue';
+import type { GuidanceChannel } from '../../../../runtime/guidance/GuidanceOutput';
 import type { Runtime } from '../../../../runtime/Runtime';
 import { describeTrailGuidance, getCheckpointName } from './describeTrailGuidance';
 import { isImmediate } from './selectManeuver';
@@ -17,9 +19,18 @@ function createManeuverKey(maneuver: Maneuver): string {
   }
 }
 
-function createSpokenGuidance(guidance: TrailGuidance, localization: Localization): SpokenGuidance {
+/** Null where the user should search or change floors instead of walking in a direction. */
+function selectSteering({ maneuver, turnDeg, isOnCourse, turnCertainty }: TrailGuidance): Steering | null {
+  const isAtFloorChange = maneuver.kind === 'change_floor' && isImmediate(maneuver);
+  return turnDeg === null || isAtFloorChange || ['arrive', 'locate', 'find_floor'].includes(maneuver.kind)
+    ? null
+    : { turnDeg, alignment: classifyAlignment(isOnCourse, turnCertainty) };
+}
+
+function createCue(guidance: TrailGuidance, localization: Localization): GuidanceCue {
   const { maneuver, legDistanceM, isOnCourse, status, turnDeg } = guidance;
   return {
+    steering: selectSteering(guidance),
     stateKey: `${createManeuverKey(maneuver)} ${status} ${turnDeg === null}`,
     turnDeg: isOnCourse ? 0 : (turnDeg ?? 0),
     distanceM: 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM,
@@ -27,25 +38,24 @@ function createSpokenGuidance(guidance: TrailGuidance, localization: Localizatio
   };
 }
 
-/** Converts changes of the guidance to haptics and screen-reader announcements. */
+/** Converts changes of the guidance to the cues and events of `channel`. */
 export class GuidanceFeedback {
   private previous: TrailGuidance | null = null;
-  private readonly announcer: GuidanceAnnouncer;
 
-  constructor(private readonly runtime: Pick<Runtime, 'feedback' | 'localization'>) {
-    this.announcer = new GuidanceAnnouncer(runtime.feedback);
-  }
+  constructor(
+    private readonly runtime: Pick<Runtime, 'localization'>,
+    private readonly channel: GuidanceChannel,
+  ) {}
 
   handleGuidance(guidance: TrailGuidance): void {
-    const { announcer, previous } = this;
-    const { feedback } = this.runtime;
+    const { channel, previous } = this;
     const { maneuver, nextCheckpoint, status } = guidance;
     if (guidance.isAmbiguous && previous !== null) {
       // The last instruction stands until the hypotheses agree on a new one.
       return;
     }
     const localization = this.runtime.localization.getValue();
-    const spokenGuidance = createSpokenGuidance(guidance, localization);
+    const cue = createCue(guidance, localization);
     this.previous = guidance;
     const passedCheckpoint =
       previous?.nextCheckpoint?.id === nextCheckpoint?.id ? null : previous?.nextCheckpoint;
@@ -53,21 +63,15 @@ export class GuidanceFeedback {
       previous === null || createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver);
 
     if (status === 'arrived' && previous?.status !== 'arrived') {
-      feedback.playHaptic('longPulse');
-      announcer.announceEvent(spokenGuidance);
+      channel.reportEvent(cue, 'longPulse');
     } else if (passedCheckpoint) {
       const name = getCheckpointName(passedCheckpoint, localization);
-      const text = `${localization.t('track.checkpoint.passed', { name })}. ${spokenGuidance.formatText()}`;
-      feedback.playHaptic('pulse');
-      announcer.announceEvent({ ...spokenGuidance, formatText: () => text });
+      const text = `${localization.t('track.checkpoint.passed', { name })}. ${cue.formatText()}`;
+      channel.reportEvent({ ...cue, formatText: () => text }, 'pulse');
     } else if (hasNewManeuver && (status === 'off_trail' || isImmediate(maneuver))) {
-      feedback.playHaptic('pulse');
-      announcer.announceEvent(spokenGuidance);
+      channel.reportEvent(cue);
     } else if (status !== 'arrived') {
-      if (guidance.isOnCourse && guidance.turnCertainty === 'exact' && !previous?.isOnCourse) {
-        feedback.playHaptic('doublePulse');
-      }
-      announcer.announceChange(spokenGuidance);
+      channel.reportCue(cue);
     }
   }
 }

@@ -59,7 +59,8 @@ export function startGuidance(
   track: ActiveTrack,
   output: MutableObservable<TrailGuidance | null>,
 ): Unsubscribe {
-  const feedback = new GuidanceFeedback(runtime);
+  const channel = runtime.guidanceOutput.openChannel();
+  const feedback = new GuidanceFeedback(runtime, channel);
   let planningWork: SlicedWork | null = null;
   let updateTimestampMs = -Infinity;
 
@@ -125,6 +126,7 @@ export function startGuidance(
         guidance?.isPositionUncertain === true || track.status.getValue().lastStep !== null,
       () => runtime.position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
     ),
+    () => channel.closeChannel(),
     () => output.setValue(null),
   );
 }

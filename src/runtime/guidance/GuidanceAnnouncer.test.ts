@@ -1,4 +1,4 @@
-import { startRuntime } from '../../test/support/startRuntime';
+import { startRuntime } from '../../../test/support/startRuntime';
 import { GuidanceAnnouncer } from './GuidanceAnnouncer';
 
 const GUIDANCE = { stateKey: 'turning', turnDeg: 0, distanceM: 240 };

@@ -1,0 +1,77 @@
+import type { AudioOutput, Voice } from '../../services/media/AudioOutput';
+import type { Clock } from '../../services/system/time';
+import { type ChangeThresholds, type GuidanceCue, isSignificantChange } from './GuidanceCue';
+
+// Design values, each measured from the end of the previous utterance.
+const MINIMUM_SILENCE_MS = 500;
+/** The time for the user to turn and for the direction of travel to show it. */
+const SILENCE_AFTER_TURN_MS = 3000;
+const TURN_REMINDER_INTERVAL_MS = 6000;
+const ON_COURSE_REMINDER_INTERVAL_MS = 60_000;
+
+const SPEECH_THRESHOLDS: ChangeThresholds = { turnDeg: 20, distanceM: 10, distanceRatio: 0.25 };
+
+/** An utterance that a call has interrupted may never report its end. */
+const UTTERANCE_TIMEOUT_MS = 15_000;
+
+/** Decides when the app's own voice speaks. Unlike a screen reader, it finishes each sentence. */
+export class GuidanceSpeaker {
+  private spokenCue: GuidanceCue | null = null;
+  private startTimestampMs = -Infinity;
+  private endTimestampMs = -Infinity;
+  private reminderCount = 0;
+
+  constructor(
+    private readonly audioOutput: AudioOutput,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Call it at least once a second. */
+  speakChange(cue: GuidanceCue, voice: Voice): void {
+    const nowMs = this.clock.getMonotonicTimeMs();
+    const silenceMs = nowMs - this.endTimestampMs;
+    if (this.audioOutput.isSpeaking() && nowMs - this.startTimestampMs < UTTERANCE_TIMEOUT_MS) {
+      this.endTimestampMs = nowMs;
+    } else if (this.isChangeDue(cue, silenceMs)) {
+      this.speakEvent(cue, voice);
+    } else if (silenceMs >= this.selectReminderIntervalMs(cue)) {
+      this.reminderCount += 1;
+      this.speakCue(cue, voice);
+    }
+  }
+
+  /** Interrupts the current utterance. */
+  speakEvent(cue: GuidanceCue, voice: Voice): void {
+    this.reminderCount = 0;
+    this.speakCue(cue, voice);
+  }
+
+  private speakCue(cue: GuidanceCue, voice: Voice): void {
+    this.spokenCue = cue;
+    this.startTimestampMs = this.clock.getMonotonicTimeMs();
+    this.endTimestampMs = this.startTimestampMs;
+    this.audioOutput.speakText((cue.formatSpeech ?? cue.formatText)(), voice);
+  }
+
+  private isChangeDue(cue: GuidanceCue, silenceMs: number): boolean {
+    const { spokenCue } = this;
+    if (spokenCue === null) {
+      return true;
+    }
+    const wasTurn = spokenCue.steering?.alignment === 'turn';
+    return (
+      silenceMs >= (wasTurn ? SILENCE_AFTER_TURN_MS : MINIMUM_SILENCE_MS) &&
+      isSignificantChange(spokenCue, cue, SPEECH_THRESHOLDS)
+    );
+  }
+
+  /** The interval doubles with each reminder, so a user who has stopped is soon left alone. */
+  private selectReminderIntervalMs({ steering }: GuidanceCue): number {
+    if (steering === null) {
+      return Infinity;
+    }
+    const intervalMs =
+      steering.alignment === 'turn' ? TURN_REMINDER_INTERVAL_MS : ON_COURSE_REMINDER_INTERVAL_MS;
+    return intervalMs * 2 ** this.reminderCount;
+  }
+}
