@@ -104,7 +104,6 @@ export function createSharedRuntime(services: Services): Runtime {
     steps,
     magneticField: magneticFieldTracker,
   });
-  const feedback = new Feedback(services, store, localization);
   return {
     services,
     store,

@@ -96,7 +96,7 @@ test('a count pin lists its targets, which open', async ({ openApp }) => {
 test('Undo removes the target of "Mark here"', async ({ openApp }) => {
   const { page } = await openApp();
   await getButton(page, 'Mark here').click();
-  await expect(getButton(page, 'Parked car, here')).toBeVisible();
+  await expect(getButton(page, 'Mark 1, here')).toBeVisible();
   await getButton(page, 'Undo').click();
   await expect(page.getByText('Save a place to find it again')).toBeVisible();
 });
@@ -105,7 +105,7 @@ test('a marked target survives a reload', async ({ openApp }) => {
   const phone = await openApp();
   await getButton(phone.page, 'Mark here').click();
   await phone.restartApp();
-  await expect(phone.page.getByTestId('target-card')).toContainText('Parked car');
+  await expect(phone.page.getByTestId('target-card')).toContainText('Mark 1');
 });
 
 test('two banners stack without moving the dial or scrolling', async ({ openApp }) => {
@@ -179,3 +179,48 @@ for (const [title, simulatorState] of [
     await expect(page.getByText(title)).toBeInViewport({ ratio: 1 });
   });
 }
+
+test('a locked bearing gives the turn back to it', async ({ openApp }) => {
+  const { page, simulator } = await openApp();
+  await expect(getDial(page)).toBeAttached();
+
+  await getButton(page, 'Lock').click();
+  await simulator.rotatePhone({ trueHeadingDeg: 336 });
+
+  await expect(page.getByText('Turn left 24°')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('a typed bearing can be reversed', async ({ openApp }) => {
+  const { page } = await openApp();
+  const card = page.getByTestId('bearing-card');
+  await expect(getDial(page)).toBeAttached();
+  await getButton(page, 'Lock').click();
+  await card.click();
+  await getButton(page, 'Type a bearing').click();
+  await page.getByRole('textbox', { name: 'Bearing' }).fill('245');
+  await getButton(page, 'Save').click();
+  await expect(card).toContainText('245°');
+
+  await getButton(page, 'Reverse').click();
+
+  await expect(card).toContainText(/Locked65°/);
+});
+
+test('a target can be projected from another one', async ({ openApp }) => {
+  const phone = await openApp(WITH_TARGETS);
+  const { page } = phone;
+  await getButton(page, 'Add target').click();
+  await getButton(page, 'Bearing').click();
+  await getButton(page, /^Starting from/).click();
+  await page.getByRole('radio', { name: 'Parked car' }).click();
+
+  // The car is 240 m away at 62°.
+  await page.getByRole('textbox', { name: 'Distance' }).fill('160');
+  await page.getByRole('textbox', { name: 'Bearing' }).fill('62');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Cache');
+  await getButton(page, phone.t('targets.form.save')).click();
+
+  await page.getByRole('tab', { name: 'Targets' }).click();
+  await expect(page.getByRole('button', { name: /^Cache/ }).last()).toContainText('400');
+});

@@ -1,7 +1,11 @@
 import { computeDestination } from '../../src/core/geodesy/bearing';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
-import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
+import {
+  openNavigateScreen,
+  PARKED_CAR,
+  returnToCompass,
+} from '../support/screens/openNavigateScreen';
 
 test.use({ defaultSetup: { sampleData: ['targets'], simulatorState: { trueHeadingDeg: 14 } } });
 
@@ -49,7 +53,10 @@ test('plays no haptic after vibration is turned off', async ({ openApp, page }) 
   const phone = await openApp();
   await openNavigateScreen(phone);
 
-  await page.getByRole('button', { name: 'Turn vibration off' }).click();
+  await page.getByRole('button', { name: 'Sound and vibration' }).click();
+  await page.getByRole('switch', { name: 'Vibration' }).click();
+  await page.keyboard.press('Escape');
+  await phone.simulator.clearEvents();
   await phone.simulator.rotatePhone({ trueHeadingDeg: PARKED_CAR.trueBearingDeg });
 
   await expect(page.getByText('On course')).toBeVisible();
@@ -61,7 +68,7 @@ test('holds the wake lock until guidance stops', async ({ openApp, page }) => {
   await openNavigateScreen(phone);
   await expect.poll(phone.simulator.getActiveResources).toContain('screenWakeLock');
 
-  await page.getByRole('button', { name: 'Stop' }).click();
+  await page.getByRole('button', { name: 'Stop', exact: true }).click();
 
   await expect.poll(phone.simulator.getActiveResources).not.toContain('screenWakeLock');
 });
@@ -74,4 +81,32 @@ test('removes the target after arrival and confirmation', async ({ openApp, page
 
   await expect(page.getByRole('button', { name: 'Hotel' })).toBeVisible();
   await expect(page.getByRole('button', { name: PARKED_CAR.name })).toHaveCount(0);
+});
+
+test('confirms the arrival of a walk through the target with a locked phone', async ({
+  openApp,
+}) => {
+  const { trueBearingDeg } = PARKED_CAR;
+  const position = computeDestination(PARKED_CAR.position, trueBearingDeg + 180, 30);
+  const phone = await openApp({ simulatorState: { position, trueHeadingDeg: trueBearingDeg } });
+  await openNavigateScreen(phone);
+
+  await phone.simulator.setState({ isForeground: false });
+  await phone.simulator.walkSteps(60);
+
+  expect(await phone.simulator.getEventDetails('haptic')).toContain('longPulse');
+});
+
+test('Compass shows the guidance until it is stopped there', async ({ openApp, page }) => {
+  const phone = await openApp();
+  await openNavigateScreen(phone);
+  await returnToCompass(phone);
+  await expect(page.getByTestId('active-guidance-card')).toContainText('Turn right 48°');
+
+  await page.getByRole('button', { name: 'Stop guidance' }).click();
+  await page.getByRole('tab', { name: 'Tools' }).click();
+
+  await expect
+    .poll(async () => (await phone.simulator.getActiveResources()).join())
+    .not.toMatch(/backgroundExecution|locationFixes|motionSensors/);
 });

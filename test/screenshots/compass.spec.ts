@@ -1,3 +1,4 @@
+import { computeDestination } from '../../src/core/geodesy/bearing';
 import type { OpenAppOptions } from '../support/fixtures';
 import { createOutdatedCalibration, setShowOnCompass } from '../support/screens/compassSetup';
 import { expect, test } from './fixtures';
@@ -110,4 +111,27 @@ test('hidden targets', async ({ openApp, captureScreen }) => {
   await setShowOnCompass(phone, false);
   await phone.page.getByText(phone.t('compass.card.hidden.title')).scrollIntoViewIfNeeded();
   await captureScreen('hidden-targets');
+});
+
+test('locked bearing', async ({ openApp, captureScreen }) => {
+  const { page, simulator, t } = await openApp({
+    settings: { refreshMode: 'fixed', fixedIntervalS: 1 },
+  });
+  await simulator.advanceTime(3000);
+  await page.getByRole('button', { name: t('compass.bearing.lock') }).click();
+  await simulator.advanceTime(3000);
+  await captureScreen('bearing-on-course');
+  const start = (await simulator.getState()).position;
+  await simulator.setState({
+    position: computeDestination(computeDestination(start, 312, 420), 42, 7.6),
+  });
+  await simulator.rotatePhone({ trueHeadingDeg: 336 });
+  await simulator.advanceTime(3000);
+  await page.getByTestId('bearing-card').scrollIntoViewIfNeeded();
+  await captureScreen('bearing-off-course');
+  await page.getByTestId('bearing-card').click();
+  await captureScreen('bearing-options');
+  await page.getByRole('button', { name: t('compass.bearing.type') }).click();
+  await page.getByRole('textbox').fill('400');
+  await captureScreen('bearing-typed');
 });

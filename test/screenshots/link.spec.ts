@@ -47,7 +47,7 @@ test('host', async ({ openApp, captureScreen }) => {
   ]) {
     await getButton(phone, peerName).click();
     await captureScreen(name);
-    await getButton(phone, t('common.actions.close')).click();
+    await getButton(phone, t('navigate.stop')).click();
   }
   await getButton(phone, t('link.showCompass')).click();
   await captureScreen('compass');
@@ -140,7 +140,7 @@ test('member', async ({ openApp, captureScreen }) => {
   await captureScreen('member-lost-peer');
   await getButton(phone, /Omar/).click();
   await captureScreen('member-follow-without-fix');
-  await getButton(phone, t('common.actions.close')).click();
+  await getButton(phone, t('navigate.stop')).click();
   await getButton(phone, t('link.invitation.show')).click();
   await captureScreen('member-invitation');
 });

@@ -1,5 +1,9 @@
 import type { SimulatorState } from '../../dev/simulator/SimulatorState';
-import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
+import {
+  openNavigateScreen,
+  PARKED_CAR,
+  returnToCompass,
+} from '../support/screens/openNavigateScreen';
 import { test } from './fixtures';
 
 const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
@@ -69,4 +73,21 @@ test('deleted target', async ({ openApp, captureScreen }) => {
   await openNavigateScreen(phone);
   await phone.evaluate(({ runtime }, id) => runtime.store.targets.deleteEntity(id), PARKED_CAR.id);
   await captureScreen('target-deleted');
+});
+
+test('guidance without looking', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { hasOfflineVoices: false },
+  });
+  const { page, t } = phone;
+  await openNavigateScreen(phone);
+  await page.getByRole('button', { name: t('guidance.output.title') }).click();
+  await page.getByRole('switch', { name: t('guidance.output.speech') }).click();
+  await page.getByText(t('guidance.output.noVoice.title')).scrollIntoViewIfNeeded();
+  await captureScreen('sound-without-voice');
+  await page.keyboard.press('Escape');
+  await returnToCompass(phone);
+  await page.getByTestId('active-guidance-card').scrollIntoViewIfNeeded();
+  await captureScreen('on-compass');
 });

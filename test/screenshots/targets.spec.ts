@@ -205,3 +205,18 @@ test('import', async ({ openApp, captureScreen }) => {
   await phone.page.getByText(phone.t('targets.import.truncated')).waitFor();
   await captureScreen('import-truncated');
 });
+
+test('projection', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({
+    sampleData: ['targets'],
+    simulatorState: { hasSatelliteSignal: false },
+  });
+  const { page, simulator, t } = phone;
+  await openAddTarget(phone, 'projection');
+  await captureScreen('projection-no-position');
+  await simulator.setState({ hasSatelliteSignal: true });
+  await page.getByRole('textbox').first().fill('120');
+  await page.getByRole('textbox', { name: t('guidance.bearingField.label') }).fill('245');
+  await page.getByText(t('targets.projection.caption')).waitFor();
+  await captureScreen('projection');
+});

@@ -23,7 +23,11 @@ export async function startRuntime(state: Partial<SimulatorState> = {}) {
 }
 
 /** Applies `changes`, then advances the time. Promises settle before and after. */
-export async function simulateChanges(simulator: Simulator, changes: Partial<SimulatorState>, durationMs: number) {
+export async function simulateChanges(
+  simulator: Simulator,
+  changes: Partial<SimulatorState>,
+  durationMs: number,
+) {
   simulator.setState(changes);
   await flushPromises();
   simulator.advanceTime(durationMs);

@@ -83,7 +83,8 @@ export function CompassDetails({
   const hasPermanentCard = isGuiding || car !== undefined;
   // The actions of such a toast wrap to a second row, which would cover half of the readings.
   const hasTallToast = (toast?.actions?.length ?? 0) > 2;
-  const hasSpaceForReadings = !isBearingLocked && !hasTallToast && bannerCount + Number(hasPermanentCard) < 2;
+  const hasSpaceForReadings =
+    !isBearingLocked && !hasTallToast && bannerCount + Number(hasPermanentCard) < 2;
   const hasReadings = hasSpaceForReadings && (position !== null || magneticField !== null);
   const hasCard = bannerCount === 0 && position !== null && toast === null && !hasPermanentCard;
   return (

@@ -193,7 +193,7 @@ describe('Mark here', () => {
     await markHere();
     await markHere();
 
-    expect(screen.getByText('Parked car 3 saved here')).toBeOnTheScreen();
+    expect(screen.getByText('Mark 2 saved here')).toBeOnTheScreen();
   });
 
   test('saves one target on a double tap', async () => {
@@ -210,7 +210,7 @@ describe('Mark here', () => {
 
     await markHere();
     await pressButton('Rename');
-    await fireEvent.changeText(screen.getByDisplayValue('Parked car'), ' Tent ');
+    await fireEvent.changeText(screen.getByDisplayValue('Mark 1'), ' Tent ');
     await pressButton('Save');
 
     expect(runtime.store.targets.getValue()).toMatchObject([{ name: 'Tent' }]);

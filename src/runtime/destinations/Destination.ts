@@ -25,7 +25,8 @@ export interface DestinationAppearance {
 export interface Destination extends DestinationAppearance {
   /** Unique across all kinds. The watch protocol carries it, so its format is fixed. */
   readonly id: string;
-  readonly kind: 'target' | 'landmark' | 'peer' | 'meeting-point' | 'car' | 'trail' | 'bearing' | 'qibla';
+  readonly kind:
+    'target' | 'landmark' | 'peer' | 'meeting-point' | 'car' | 'trail' | 'bearing' | 'qibla';
   readonly showOnCompass: boolean;
   readonly showOnWatch: boolean;
   /** Changes when another place takes over `id`, which restarts the guidance. */

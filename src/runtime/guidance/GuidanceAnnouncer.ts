@@ -14,7 +14,11 @@ export class GuidanceAnnouncer {
   announceChange(guidance: SpokenGuidance): void {
     const isDue =
       this.announced === null || isSignificantChange(this.announced, guidance, THRESHOLDS);
-    if (isDue && !this.feedback.isGuidanceRateLimited() && this.feedback.announceGuidance(guidance.formatText())) {
+    if (
+      isDue &&
+      !this.feedback.isGuidanceRateLimited() &&
+      this.feedback.announceGuidance(guidance.formatText())
+    ) {
       this.announced = guidance;
     }
   }

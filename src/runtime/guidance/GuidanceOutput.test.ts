@@ -5,7 +5,12 @@ const TONE = { playsDirectionTone: true };
 
 function createCue(turnDeg, alignment = 'turn') {
   const steering = turnDeg === null ? null : { turnDeg, alignment };
-  return { steering, stateKey: alignment, turnDeg: turnDeg ?? 0, formatText: () => `${alignment} ${turnDeg}` };
+  return {
+    steering,
+    stateKey: alignment,
+    turnDeg: turnDeg ?? 0,
+    formatText: () => `${alignment} ${turnDeg}`,
+  };
 }
 
 async function openChannel(settings = {}, state = {}) {
@@ -21,7 +26,13 @@ async function openChannel(settings = {}, state = {}) {
     }
   }
 
-  return { channel, runtime, simulator, repeatCue, getEvents: (type) => simulator.getEventDetails(type) };
+  return {
+    channel,
+    runtime,
+    simulator,
+    repeatCue,
+    getEvents: (type) => simulator.getEventDetails(type),
+  };
 }
 
 test('makes no sound by default', async () => {
@@ -43,11 +54,16 @@ describe('speech', () => {
 
     repeatCue(createCue(90));
 
-    expect(['speech', 'announcement'].filter((type) => getEvents(type).length > 0)).toEqual([expected]);
+    expect(['speech', 'announcement'].filter((type) => getEvents(type).length > 0)).toEqual([
+      expected,
+    ]);
   });
 
   test('finds a voice that was installed while the app was in the background', async () => {
-    const { runtime, simulator } = await openChannel({ ...SPEECH, language: 'fr' }, { hasOfflineVoices: false, isForeground: false });
+    const { runtime, simulator } = await openChannel(
+      { ...SPEECH, language: 'fr' },
+      { hasOfflineVoices: false, isForeground: false },
+    );
 
     simulator.setState({ hasOfflineVoices: true, isForeground: true });
     await flushPromises();

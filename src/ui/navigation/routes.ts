@@ -34,7 +34,14 @@ export type StackRoutes = {
   Navigate: { destinationId: string };
 
   /** `text` is any location text, such as a `geo:` link. `originTargetId` is for a projection. */
-  AddTarget: { tab?: 'library' | 'projection'; text?: string; photo?: PickedPhoto; originTargetId?: string } | undefined;
+  AddTarget:
+    | {
+        tab?: 'library' | 'projection';
+        text?: string;
+        photo?: PickedPhoto;
+        originTargetId?: string;
+      }
+    | undefined;
   Collections: undefined;
   EditTarget: { targetId: string };
   ImportTargets: ImportParams;

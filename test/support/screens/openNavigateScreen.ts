@@ -13,5 +13,14 @@ export async function openNavigateScreen({ page, t }: Phone): Promise<void> {
   await page.getByRole('tab', { name: t('common.tabs.targets') }).click();
   await page.getByRole('button', { name: PARKED_CAR.name }).click();
   await page.getByRole('button', { name: t('targets.detail.navigate'), exact: true }).click();
-  await page.getByRole('button', { name: t('common.actions.close') }).waitFor();
+  await page.getByRole('button', { name: t('guidance.output.title') }).waitFor();
+}
+
+/** Leaves the screen of `openNavigateScreen` without stopping its guidance. */
+export async function returnToCompass({ page, t }: Phone): Promise<void> {
+  const backButton = page.getByRole('button', { name: t('common.actions.back'), exact: true });
+  await backButton.click();
+  await page.getByRole('button', { name: t('targets.detail.navigate'), exact: true }).waitFor();
+  await backButton.click();
+  await page.getByRole('tab', { name: t('common.tabs.compass') }).click();
 }

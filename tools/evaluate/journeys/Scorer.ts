@@ -30,6 +30,8 @@ export interface Score {
   readonly distanceRatio: number | null;
   /** How often the app asked instead of confirming. It shows an app that is never wrong by doubting. */
   readonly questionCount: number;
+  /** For a journey along a line: the true distance from it at the end. Infinity if it did not end. */
+  readonly lineOffsetM?: number;
 }
 
 export function isFalseConfirmation({
@@ -58,6 +60,7 @@ export class Scorer {
   private neededDistanceM: number | null = null;
   private travelledDistanceM = 0;
   private questionCount = 0;
+  private lineOffsetM: number | undefined;
 
   /** Until `setDestination` is called, the destination is the start. */
   constructor(simulator: Simulator) {
@@ -107,11 +110,16 @@ export class Scorer {
     });
   }
 
+  recordLineOffset(offsetM: number): void {
+    this.lineOffsetM = offsetM;
+  }
+
   getScore(): Score {
     const { confirmations, questionCount, neededDistanceM, travelledDistanceM } = this;
     return {
       confirmations,
       questionCount,
+      lineOffsetM: this.lineOffsetM,
       distanceRatio: neededDistanceM === null ? null : travelledDistanceM / neededDistanceM,
     };
   }

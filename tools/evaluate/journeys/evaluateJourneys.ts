@@ -9,11 +9,12 @@ const DEFAULT_SEED = 1;
 const DEFAULT_SCENARIO_COUNT = 200;
 
 export const JOURNEY_USAGE =
-  'journeys [--seed N] [--family NAME] [--count N | --scenario INDEX] [--workers N]';
+  'journeys [--seed N] [--family NAME] [--user mixed|pocket] [--count N | --scenario INDEX] [--workers N]';
 
 export const JOURNEY_OPTIONS = {
   seed: { type: 'string' },
   family: { type: 'string' },
+  user: { type: 'string' },
   count: { type: 'string' },
   scenario: { type: 'string' },
   workers: { type: 'string' },
@@ -35,6 +36,14 @@ function parseInteger(
   return text === undefined ? undefined : Number(text);
 }
 
+/** The values of `isInPocket` that `--user` selects. */
+function parseUser(text: string | undefined): boolean[] {
+  if (text !== undefined && text !== 'mixed' && text !== 'pocket') {
+    throw new Error(`--user must be mixed or pocket, received ${text}`);
+  }
+  return text === undefined ? [false, true] : [text === 'pocket'];
+}
+
 /** Prints the conditions and events of the scenario `--scenario`. Resolves to whether it passed. */
 export async function traceJourney(values: JourneyArguments): Promise<boolean> {
   const seed = parseInteger('seed', values.seed, 0) ?? DEFAULT_SEED;
@@ -44,7 +53,12 @@ export async function traceJourney(values: JourneyArguments): Promise<boolean> {
   }
   const familyName = values.family;
   const { family, runScenario } = await loadFamily(familyName);
-  const result = await runScenario(family, { seed, familyName, scenarioIndex }, console.log);
+  const [isInPocket] = parseUser(values.user);
+  const result = await runScenario(
+    family,
+    { seed, familyName, scenarioIndex, isInPocket },
+    console.log,
+  );
   console.log(describeResult(result));
   return !isFailure(result);
 }
@@ -58,14 +72,14 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
   const figures: Figure[] = [];
   for (const familyName of familyNames) {
     const { family } = await loadFamily(familyName);
-    const ids = Array.from({ length: scenarioCount }, (_, scenarioIndex) => ({
-      seed,
-      familyName,
-      scenarioIndex,
-    }));
-    const results = await runInWorkers(familyName, ids, workerCount);
-    describeFailures(results).forEach((line) => console.log(line));
-    figures.push(...createFigures(familyName, family, results));
+    const familyCount = Math.ceil(scenarioCount * (family.scenarioFraction ?? 1));
+    for (const isInPocket of parseUser(values.user)) {
+      const ids = Array.from({ length: familyCount }, (_, scenarioIndex) => ({ seed, familyName, scenarioIndex, isInPocket }));
+      const results = await runInWorkers(familyName, ids, workerCount);
+      describeFailures(results).forEach((line) => console.log(line));
+      const label = isInPocket ? `${familyName}, in a pocket` : familyName;
+      figures.push(...createFigures(label, family, results));
+    }
   }
   return figures;
 }

@@ -6,6 +6,7 @@ import type { Localization } from '../../../src/i18n/Localization';
 import type { Journey } from './Journey';
 import { type Cue, parseSentence, subscribeToSpokenCues } from './user/Cue';
 import type { SimulatedUser } from './user/SimulatedUser';
+import { subscribeToPocketCues } from './user/subscribeToPocketCues';
 import type { Attention } from './user/UserTraits';
 
 /** Reads only what the screen draws: the arrow and the distance to the next corner, or else a text. */
@@ -38,6 +39,10 @@ export function openTrackScreen(journey: Journey, user: SimulatedUser, attention
     }
   }
 
+  if (attention === 'pocket') {
+    subscribeToPocketCues(simulator, handleCue);
+    return;
+  }
   if (attention === 'listening') {
     subscribeToSpokenCues(simulator, handleCue);
     return;

@@ -6,6 +6,7 @@ import { type Confirmation, hasTrueArrival, isFalseConfirmation, isSeverelyFalse
 
 const MAXIMUM_FALSE_CONFIRMATION_PERCENT = 0.5;
 const MAXIMUM_MEDIAN_RADIUS_M = 15;
+const MAXIMUM_LINE_OFFSET_M = 20;
 /** Any change of an estimate changes the user's path, and so the percentiles of a small run. */
 const PERCENTILE_BASELINE_TOLERANCE = 0.15;
 
@@ -16,6 +17,9 @@ function hasFalseConfirmation({ confirmations }: ScenarioResult): boolean {
 }
 
 export function isFailure(result: ScenarioResult): boolean {
+  if (result.lineOffsetM !== undefined) {
+    return result.lineOffsetM > MAXIMUM_LINE_OFFSET_M;
+  }
   return hasFalseConfirmation(result) || (result.isArrivalExpected && !hasTrueArrival(result));
 }
 
@@ -98,15 +102,31 @@ function createDistanceFigures(
   ];
 }
 
+function createLineFigures(targets: FamilyTargets, results: readonly ScenarioResult[]): Figure[] {
+  const offsetsM = results.flatMap(({ lineOffsetM }) => lineOffsetM ?? []);
+  return [
+    {
+      label: `ends within ${MAXIMUM_LINE_OFFSET_M} m of the line`,
+      value: computePercent(results, (result) => !isFailure(result)),
+      unit: '%',
+      minimum: targets.minimumSuccessPercent,
+    },
+    ...[50, 95].map((percent) => ({
+      ...createPercentileFigure('true distance from the line', offsetsM, percent),
+      unit: 'm',
+    })),
+  ];
+}
+
 export function createFigures(
   familyName: string,
   targets: FamilyTargets,
   results: readonly ScenarioResult[],
 ): Figure[] {
-  const figures = [
-    ...createOutcomeFigures(targets, results),
-    ...createDistanceFigures(targets, results),
-  ];
+  const isAlongLine = results.some(({ lineOffsetM }) => lineOffsetM !== undefined);
+  const figures = isAlongLine
+    ? createLineFigures(targets, results)
+    : [...createOutcomeFigures(targets, results), ...createDistanceFigures(targets, results)];
   return figures.map((figure) => ({ ...figure, label: `${familyName}: ${figure.label}` }));
 }
 
@@ -118,9 +138,11 @@ function describeConfirmation(confirmation: Confirmation): string {
 }
 
 export function describeResult(result: ScenarioResult): string {
-  const { id, confirmations, tags } = result;
+  const { id, confirmations, lineOffsetM, tags } = result;
   const outcomes = confirmations.map(describeConfirmation);
-  if (!confirmations.some(({ kind }) => kind === 'arrival')) {
+  if (lineOffsetM !== undefined) {
+    outcomes.push(`${lineOffsetM.toFixed(1)} m from the line`);
+  } else if (!confirmations.some(({ kind }) => kind === 'arrival')) {
     outcomes.push(result.isArrivalExpected ? 'NO ARRIVAL' : 'no arrival expected');
   }
   return `${formatScenarioId(id)}: ${outcomes.join(', ')} [${tags.join(' ')}]`;

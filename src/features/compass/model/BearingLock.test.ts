@@ -1,4 +1,8 @@
-import { launchRuntime, simulateChanges, startRuntime } from '../../../../test/support/startRuntime';
+import {
+  launchRuntime,
+  simulateChanges,
+  startRuntime,
+} from '../../../../test/support/startRuntime';
 import { computeDestination } from '../../../core/geodesy/bearing';
 import { MS_PER_HOUR } from '../../../core/units/time';
 import { createGuidance } from '../../watch/model/liveMessages';
@@ -8,7 +12,11 @@ const START = { lat: 48.853, lon: 2.3055 };
 
 /** Locks a true heading of 312°. */
 async function lockHeading(state = {}) {
-  const { simulator, runtime } = await startRuntime({ position: START, trueHeadingDeg: 312, ...state });
+  const { simulator, runtime } = await startRuntime({
+    position: START,
+    trueHeadingDeg: 312,
+    ...state,
+  });
   const { bearingLock } = runtime;
   runtime.store.updateSettings({ refreshMode: 'fixed', fixedIntervalS: 1, speaksDirections: true });
   const releaseHeading = runtime.heading.retainSource();
@@ -44,7 +52,10 @@ test('measures the distance walked and the offset', async () => {
 
   await moveUser(420, 6);
 
-  expect(getGuidance().progress).toMatchObject({ progressM: expect.closeTo(420, 0), offsetM: expect.closeTo(6, 0) });
+  expect(getGuidance().progress).toMatchObject({
+    progressM: expect.closeTo(420, 0),
+    offsetM: expect.closeTo(6, 0),
+  });
 });
 
 test('leads a user who walks parallel to the line back to it', async () => {
@@ -52,7 +63,9 @@ test('leads a user who walks parallel to the line back to it', async () => {
 
   await moveUser(420, 10);
 
-  expect(simulator.getEventDetails('speech').at(-1)).toBe('turn left 40 degrees. 10 metres right of the line');
+  expect(simulator.getEventDetails('speech').at(-1)).toBe(
+    'turn left 40 degrees. 10 metres right of the line',
+  );
 });
 
 test('the reverse bearing follows the same line', async () => {
@@ -62,7 +75,10 @@ test('the reverse bearing follows the same line', async () => {
   bearingLock.reverseBearing();
   await moveUser(320, 6);
 
-  expect(getGuidance().progress).toMatchObject({ progressM: expect.closeTo(100, 0), offsetM: expect.closeTo(-6, 0) });
+  expect(getGuidance().progress).toMatchObject({
+    progressM: expect.closeTo(100, 0),
+    offsetM: expect.closeTo(-6, 0),
+  });
 });
 
 test('starts no line at a coarse position', async () => {
@@ -74,7 +90,11 @@ test('starts no line at a coarse position', async () => {
 test('vibrates for a drifting walk with a locked phone', async () => {
   const { simulator } = await lockHeading();
 
-  await simulateChanges(simulator, { isForeground: false, travelMode: 'walking', courseOffsetDeg: -40 }, 6000);
+  await simulateChanges(
+    simulator,
+    { isForeground: false, travelMode: 'walking', courseOffsetDeg: -40 },
+    6000,
+  );
 
   expect(simulator.getEventDetails('haptic').at(-1)).toBe('turnRight');
 });

@@ -156,7 +156,11 @@ describe('the name of a mark', () => {
     marker.markPosition();
     marker.markPosition();
 
-    expect(getTargets().map(({ name }) => name).sort()).toEqual(['Mark 1', 'Mark 2']);
+    expect(
+      getTargets()
+        .map(({ name }) => name)
+        .sort(),
+    ).toEqual(['Mark 1', 'Mark 2']);
   });
 
   test('becomes "Parked car" when the user says so', async () => {
@@ -164,7 +168,10 @@ describe('the name of a mark', () => {
     marker.markPosition();
     await flushPromises();
 
-    runtime.feedback.toast.getValue().actions.find(({ label }) => label === 'My car').onPress();
+    runtime.feedback.toast
+      .getValue()
+      .actions.find(({ label }) => label === 'My car')
+      .onPress();
 
     expect(getTargets()).toMatchObject([{ name: 'Parked car', icon: 'car' }]);
   });

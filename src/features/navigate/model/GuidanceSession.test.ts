@@ -1,4 +1,8 @@
-import { launchRuntime, simulateChanges, startRuntime } from '../../../../test/support/startRuntime';
+import {
+  launchRuntime,
+  simulateChanges,
+  startRuntime,
+} from '../../../../test/support/startRuntime';
 import { computeDestination } from '../../../core/geodesy/bearing';
 import { MS_PER_HOUR } from '../../../core/units/time';
 import { formatTargetDestinationId } from '../../../runtime/destinations/Destination';
@@ -10,7 +14,11 @@ const LOCKED_WALK = { isForeground: false, travelMode: 'walking' };
 
 /** Guidance to a target 60 m ahead. */
 async function startSession(state = {}) {
-  const { simulator, runtime } = await startRuntime({ position: START, trueHeadingDeg: 62, ...state });
+  const { simulator, runtime } = await startRuntime({
+    position: START,
+    trueHeadingDeg: 62,
+    ...state,
+  });
   const session = runtime.guidanceSession;
   const target = addTarget(runtime.store, { name: 'Car', source: 'coords', ...END });
   const guide = session.getGuide(formatTargetDestinationId(target.id));
@@ -37,7 +45,9 @@ describe('a walk through the target with a locked phone', () => {
   });
 
   test('leaves one notification', () => {
-    expect(simulator.getEventDetails('notificationShown')).toEqual([expect.stringContaining('You’re here')]);
+    expect(simulator.getEventDetails('notificationShown')).toEqual([
+      expect.stringContaining('You’re here'),
+    ]);
   });
 
   test('lets the app be suspended only after the last sentence', async () => {
@@ -76,9 +86,17 @@ test('steers a locked phone by its steps without a signal', async () => {
 test('shows the current distance in the notification', async () => {
   const { simulator } = await startSession();
 
-  await simulateChanges(simulator, { isForeground: false, position: computeDestination(END, 0, 200) }, 32_000);
+  await simulateChanges(
+    simulator,
+    { isForeground: false, position: computeDestination(END, 0, 200) },
+    32_000,
+  );
 
-  expect(simulator.ongoingNotification).toMatchObject({ title: 'Going to Car', text: '200\u00a0m', actionLabel: 'Stop guidance' });
+  expect(simulator.ongoingNotification).toMatchObject({
+    title: 'Going to Car',
+    text: '200\u00a0m',
+    actionLabel: 'Stop guidance',
+  });
 });
 
 test.each([
@@ -91,7 +109,9 @@ test.each([
   endGuidance(context);
   await simulateChanges(simulator, {}, 0);
 
-  expect(simulator.getActiveResources().join()).not.toMatch(/backgroundExecution|locationFixes|motionSensors|ticker/);
+  expect(simulator.getActiveResources().join()).not.toMatch(
+    /backgroundExecution|locationFixes|motionSensors|ticker/,
+  );
 });
 
 test('says so when another destination disappears', async () => {
@@ -101,7 +121,9 @@ test('says so when another destination disappears', async () => {
 
   runtime.map.unsavedDestination.setValue(null);
 
-  expect(simulator.getEventDetails('speech').at(-1)).toBe('Guidance ended. Hut is no longer available.');
+  expect(simulator.getEventDetails('speech').at(-1)).toBe(
+    'Guidance ended. Hut is no longer available.',
+  );
 });
 
 test.each([
@@ -118,7 +140,9 @@ test.each([
 });
 
 test('asks for the notification permission only once', async () => {
-  const { simulator, session, guide } = await startSession({ promptAnswers: { notifications: 'denied' } });
+  const { simulator, session, guide } = await startSession({
+    promptAnswers: { notifications: 'denied' },
+  });
 
   session.stopGuidance();
   session.startGuidance(guide);

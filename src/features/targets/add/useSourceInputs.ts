@@ -49,7 +49,10 @@ export interface SourceTabProps {
   readonly attachPhoto: (tab: SourceTab, photo?: PickedPhoto) => void;
 }
 
-export function getPlaceSource(tab: SourceTab, place: ChosenPlace): Extract<SourceTab, TargetSource> {
+export function getPlaceSource(
+  tab: SourceTab,
+  place: ChosenPlace,
+): Extract<SourceTab, TargetSource> {
   return tab === 'search' || tab === 'projection' ? (place.source ?? 'coords') : tab;
 }
 

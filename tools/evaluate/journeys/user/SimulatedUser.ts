@@ -93,6 +93,8 @@ export class SimulatedUser {
     const deadlineMs = controls.getTimeMs() + timeoutMs;
     if (traits.attention === 'listening') {
       controls.setState({ carryMode: traits.carryMode });
+    } else if (traits.attention === 'pocket') {
+      this.lockPhone();
     }
     while (!this.hasArrived() && !isDistracted() && controls.getTimeMs() < deadlineMs) {
       const cue = this.pendingCue;

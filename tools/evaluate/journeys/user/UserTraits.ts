@@ -5,8 +5,9 @@ import { CARRY_MODES, type CarryMode } from '../../../../dev/simulator/state/mot
  * - `watching`: keeps the screen in view.
  * - `glancing`: reads the screen, then walks with the phone locked and put away.
  * - `listening`: hears the screen reader and never looks. The phone stays unlocked.
+ * - `pocket`: has only sound and vibration from a locked phone in a pocket; see `moveToPocket`.
  */
-export type Attention = 'watching' | 'glancing' | 'listening';
+export type Attention = 'watching' | 'glancing' | 'listening' | 'pocket';
 
 export interface UserTraits {
   readonly attention: Attention;

@@ -20,9 +20,16 @@ function createManeuverKey(maneuver: Maneuver): string {
 }
 
 /** Null where the user should search or change floors instead of walking in a direction. */
-function selectSteering({ maneuver, turnDeg, isOnCourse, turnCertainty }: TrailGuidance): Steering | null {
+function selectSteering({
+  maneuver,
+  turnDeg,
+  isOnCourse,
+  turnCertainty,
+}: TrailGuidance): Steering | null {
   const isAtFloorChange = maneuver.kind === 'change_floor' && isImmediate(maneuver);
-  return turnDeg === null || isAtFloorChange || ['arrive', 'locate', 'find_floor'].includes(maneuver.kind)
+  return turnDeg === null ||
+    isAtFloorChange ||
+    ['arrive', 'locate', 'find_floor'].includes(maneuver.kind)
     ? null
     : { turnDeg, alignment: classifyAlignment(isOnCourse, turnCertainty) };
 }

@@ -1,6 +1,6 @@
 import { expectWithin } from '../../../../../test/support/data/trailFixtures';
 import { startTrack, walkSteps } from '../../../../../test/support/scenarios/startTrack';
-import { flushPromises } from '../../../../../test/support/startRuntime';
+import { simulateChanges, flushPromises } from '../../../../../test/support/startRuntime';
 
 /** The trail leads 15 m north, 15 m east to a checkpoint, two floors up and 15 m north. */
 async function startReturnToCar() {
@@ -62,10 +62,17 @@ test('announces nothing while the user stands still', async () => {
   expect(simulator.getEventDetails('announcement')).toHaveLength(1);
 });
 
-test('plays a double pulse when the user faces the route', async () => {
+test('vibrates for the turn, and with a double pulse once the user faces the route', async () => {
   const { simulator } = await startReturnToCar();
   simulator.rotatePhone({ trueHeadingDeg: 180 });
-  expect(simulator.getEventDetails('haptic')).toEqual(['doublePulse']);
+  expect(simulator.getEventDetails('haptic')).toEqual(['turnRight', 'doublePulse']);
+});
+
+test.each(['speech', 'tone'])('guides by %s once that is switched on', async (eventType) => {
+  const { runtime, simulator } = await startReturnToCar();
+  runtime.store.updateSettings({ speaksDirections: true, playsDirectionTone: true });
+  await simulateChanges(simulator, {}, 1000);
+  expect(simulator.getEventDetails(eventType)).toHaveLength(1);
 });
 
 test('announces that the user has left the trail', async () => {

@@ -1,6 +1,6 @@
 import { createNoiseStream } from '../../../../../dev/simulator/NoiseGenerator';
 import { Journey } from '../../Journey';
-import { runScenario } from '../../runScenario';
+import { moveToPocket, runScenario } from '../../runScenario';
 import { hasTrueArrival, isSeverelyFalse } from '../../Scorer';
 import { family } from './family';
 
@@ -15,6 +15,7 @@ const USER = {
 /** Ideal sensors, and a target 54 m away. */
 const SIMPLE_SCENARIO = {
   noiseSeed: 1,
+  tags: [],
   simulatorState: {},
   settings: {},
   user: USER,
@@ -46,6 +47,16 @@ async function playScenario(changes, prepareJourney = () => {}) {
 
 test.each(['watching', 'glancing', 'listening'])('leads a %s user back', async (attention) => {
   expect(hasTrueArrival(await playScenario({ user: { ...USER, attention } }))).toBe(true);
+});
+
+test('leads a user with a locked phone back by sound', async () => {
+  expect(hasTrueArrival(await playScenario(moveToPocket(SIMPLE_SCENARIO)))).toBe(true);
+});
+
+test('a user with a locked phone learns nothing without sound and vibration', async () => {
+  const scenario = { ...moveToPocket(SIMPLE_SCENARIO), settings: { haptics: false } };
+
+  expect(hasTrueArrival(await playScenario(scenario))).toBe(false);
 });
 
 test('leads the user to a wrong spot when the fixes are wrong', async () => {

@@ -5,6 +5,7 @@ import type { Family } from '../../Family';
 import type { Journey } from '../../Journey';
 import { type Cue, subscribeToSpokenCues } from '../../user/Cue';
 import { computeTimeoutMs, SimulatedUser } from '../../user/SimulatedUser';
+import { subscribeToPocketCues } from '../../user/subscribeToPocketCues';
 import {
   type Absence,
   generateScenario,
@@ -151,6 +152,9 @@ async function returnToTarget(
   const destinationId = formatTargetDestinationId(target.id);
   if (scenario.user.attention === 'listening') {
     subscribeToSpokenCues(simulator, handleCue);
+    openNavigateScreen(journey, destinationId);
+  } else if (scenario.user.attention === 'pocket') {
+    subscribeToPocketCues(simulator, handleCue);
     openNavigateScreen(journey, destinationId);
   } else {
     openNavigateScreen(journey, destinationId, handleCue);

@@ -1,10 +1,9 @@
 import { combineSubscriptions } from '../../../../../src/core/state/EventStream';
 import { describeGuidance } from '../../../../../src/features/navigate/model/describeGuidance';
-import { DestinationGuide } from '../../../../../src/features/navigate/model/DestinationGuide';
 import type { Guidance } from '../../../../../src/features/navigate/model/Guidance';
 import type { Localization } from '../../../../../src/i18n/Localization';
 import type { Journey } from '../../Journey';
-import { type Cue, type CueListener, parseSentence } from '../../user/Cue';
+import { type Cue, type CueListener, parseSentence, subscribeToSpokenCues } from '../../user/Cue';
 
 /** Holds the sensors that the Compass screen does. */
 export function openCompassScreen(journey: Journey): void {
@@ -31,8 +30,11 @@ export function openNavigateScreen(
   destinationId: string,
   onShownCue?: CueListener,
 ): void {
-  const { runtime } = journey;
-  const guide = new DestinationGuide(runtime, destinationId);
+  const { runtime, simulator } = journey;
+  const guide = runtime.guidanceSession.getGuide(destinationId);
+  // The long vibration and a notification report an arrival while the phone is locked.
+  subscribeToSpokenCues(simulator, (cue) => cue.kind === 'arrived' && onShownCue?.(cue));
+  runtime.guidanceSession.startGuidance(guide);
   journey.openScreen(() =>
     guide.guidance.subscribe((guidance) => {
       const cue = guidance && readShownCue(guidance, runtime.localization.getValue());
