@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { pressButton, selectTab } from '../support/screens/measureSetup';
-import { openNavigateScreen } from '../support/screens/openNavigateScreen';
+import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
 import { openSkyMap } from '../support/screens/pointingScreens';
 
 /** Storage handles and listeners for system events, which use no sensor and no timer. */
@@ -31,7 +31,12 @@ const OPENERS_BY_SCREEN = {
     await phone.page.getByRole('button', { name: 'Compass accuracy' }).click();
   },
   Targets: (phone) => selectTab(phone, 'Targets'),
-  Navigate: openNavigateScreen,
+  // Before the arrival, the guidance keeps the sensors running; navigate.spec.ts covers its end.
+  'Navigate after the arrival': async (phone) => {
+    await phone.simulator.setState({ position: PARKED_CAR.position });
+    await openNavigateScreen(phone);
+    await phone.simulator.advanceTime(30_000);
+  },
   Track: (phone) => selectTab(phone, 'Track'),
   'Sky map': openSkyMap,
   Orbits: async (phone) => {

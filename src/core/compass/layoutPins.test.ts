@@ -108,3 +108,23 @@ test('labels do not cover other pins', () => {
     PROPERTY_OPTIONS,
   );
 });
+
+test('no label touches the magnetic marker', () => {
+  fc.assert(
+    fc.property(sceneArbitrary, (scene) => {
+      const radius = scene.faceRadius - 8;
+      const markerX = radius * Math.sin(toRadians(-scene.trueHeadingDeg));
+      const markerY = -radius * Math.cos(toRadians(scene.trueHeadingDeg));
+      const pins = layoutScene({ ...scene, magneticMarker: { bearingDeg: 0, radius } });
+
+      const touchingPins = pins.filter(
+        ({ x, labelY }) =>
+          labelY !== null &&
+          Math.abs(x - markerX) < scene.labelWidth / 2 + 8 &&
+          Math.abs(labelY - markerY) < 7 + 8,
+      );
+      expect(touchingPins).toEqual([]);
+    }),
+    PROPERTY_OPTIONS,
+  );
+});

@@ -9,6 +9,7 @@ import {
   LABEL_CLEARANCE,
   LABEL_HEIGHT,
   LABEL_OFFSET,
+  MAGNETIC_MARKER_SIZE,
   MINIMUM_PIN_DISTANCE,
   PIN_INSET,
   PIN_SIZE,
@@ -26,6 +27,7 @@ const SHIFTS_DEG = [0, 5, -5, 10, -10];
 /** The minimum horizontal gap, in dp, between a label and a neighbouring label or pin. */
 const LABEL_GAP = 4;
 const PIN_BOX_SIZE = { width: PIN_SIZE + LABEL_GAP, height: PIN_SIZE };
+const MARKER_BOX_SIZE = { width: MAGNETIC_MARKER_SIZE, height: MAGNETIC_MARKER_SIZE + LABEL_GAP };
 
 export interface LabelledPin extends Omit<SpreadPin<unknown>, 'items'> {
   readonly labelWidth: number;
@@ -48,15 +50,26 @@ interface Candidate {
   readonly boxes: readonly ScreenRectangle[];
 }
 
-interface DialView {
-  readonly trueHeadingDeg: number;
+type PolarPoint = Pick<PinPlacement, 'bearingDeg' | 'radius'>;
+
+export interface DialFace {
   readonly faceRadius: number;
+  /** The centre of the circled M, which no label touches. */
+  readonly magneticMarker?: PolarPoint;
+}
+
+interface DialView extends DialFace {
+  readonly trueHeadingDeg: number;
+}
+
+function convertToScreenPoint({ bearingDeg, radius }: PolarPoint, view: DialView): ScreenPoint {
+  const angleRad = toRadians(bearingDeg - view.trueHeadingDeg);
+  return { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
 }
 
 function createCandidate(placement: PinPlacement, labelWidth: number, view: DialView): Candidate {
-  const { bearingDeg, radius, labelOffsetY } = placement;
-  const angleRad = toRadians(bearingDeg - view.trueHeadingDeg);
-  const center = { x: radius * Math.sin(angleRad), y: -radius * Math.cos(angleRad) };
+  const { labelOffsetY } = placement;
+  const center = convertToScreenPoint(placement, view);
   const pinBox = createCenteredRectangle(center, PIN_BOX_SIZE);
   if (labelOffsetY === null) {
     return { placement, center, labelBox: null, boxes: [pinBox] };
@@ -76,10 +89,20 @@ function computeOverhang(labelBox: ScreenRectangle | null, faceRadius: number): 
   return Math.hypot(cornerX, cornerY) - (faceRadius - LABEL_CLEARANCE);
 }
 
-/** Moves the pin inward until its label clears the face edge. */
+function touchesMagneticMarker(labelBox: ScreenRectangle | null, view: DialView): boolean {
+  if (labelBox === null || view.magneticMarker === undefined) {
+    return false;
+  }
+  const center = convertToScreenPoint(view.magneticMarker, view);
+  return !isClearOf(labelBox, [createCenteredRectangle(center, MARKER_BOX_SIZE)]);
+}
+
+/** Moves the pin inward until its label clears the face edge and the magnetic marker. */
 function fitInsideFace(placement: PinPlacement, labelWidth: number, view: DialView): Candidate {
   const candidate = createCandidate(placement, labelWidth, view);
-  const overhang = computeOverhang(candidate.labelBox, view.faceRadius);
+  const overhang = touchesMagneticMarker(candidate.labelBox, view)
+    ? LABEL_GAP
+    : computeOverhang(candidate.labelBox, view.faceRadius);
   const radius = placement.radius - Math.ceil(overhang);
   return overhang > 0 && radius > 0
     ? fitInsideFace({ ...placement, radius }, labelWidth, view)

@@ -11,5 +11,7 @@ export const MINIMUM_PIN_DISTANCE = 48;
 /** The distance from the centre of a pin to the centre of its label. */
 export const LABEL_OFFSET = 26;
 export const LABEL_HEIGHT = 14;
-/** The minimum gap between a label and the face edge, where the magnetic marker passes. */
-export const LABEL_CLEARANCE = 17;
+/** The minimum gap between a label and the face edge. */
+export const LABEL_CLEARANCE = 5;
+
+export const MAGNETIC_MARKER_SIZE = 16;

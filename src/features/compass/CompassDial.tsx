@@ -88,7 +88,12 @@ export function CompassDial({
               ) : (
                 <DialRose {...partProps} northBearingDeg={northBearingDeg} />
               )}
-              <DialPins {...partProps} legs={legs} onPress={openLegs} />
+              <DialPins
+                {...partProps}
+                declinationDeg={declinationDeg ?? 0}
+                legs={legs}
+                onPress={openLegs}
+              />
             </>
           ) : (
             <>

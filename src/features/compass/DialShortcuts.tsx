@@ -13,6 +13,7 @@ import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 const BUTTON_WIDTH = 56;
 const BUTTON_HEIGHT = 52;
+const RING_GAP = 4;
 
 interface DialShortcutProps extends Required<Action> {
   readonly isOutlined?: boolean;
@@ -47,9 +48,9 @@ interface DialShortcutsProps extends PropsWithChildren {
 
 /** Follows the dial, and moves two buttons as far up into its lower corners as the ring allows. */
 export function DialShortcuts({ dialRadius, children }: DialShortcutsProps): ReactElement {
-  // The inner top corner of a button, from the centre of the dial. Its rounding provides the gap.
+  // The inner top corner of a button, from the centre of the dial.
   const cornerX = useSafeAreaFrame().width / 2 - SCREEN_MARGIN - BUTTON_WIDTH;
-  const ringY = Math.sqrt(Math.max(0, dialRadius ** 2 - cornerX ** 2));
+  const ringY = Math.sqrt(Math.max(0, (dialRadius + RING_GAP) ** 2 - cornerX ** 2));
   const cornerY = Math.max(ringY, dialRadius - BUTTON_HEIGHT);
   return (
     <View style={[styles.row, { marginTop: cornerY - dialRadius - DIAL_MARGIN }]}>{children}</View>
@@ -58,7 +59,7 @@ export function DialShortcuts({ dialRadius, children }: DialShortcutsProps): Rea
 
 const styles = StyleSheet.create({
   row: {
-    marginBottom: 6,
+    marginBottom: 4,
     flexDirection: 'row',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',

@@ -40,7 +40,7 @@ export function ActiveGuidanceCard({
     return null;
   }
   return (
-    <Card testID="active-guidance-card" fill="primaryContainer" style={styles.card}>
+    <Card testID="active-guidance-card" fill="surfaceVariant" style={styles.card}>
       <View style={styles.row}>
         <ListRow
           leading={<DestinationBadge destination={destination} size={44} />}

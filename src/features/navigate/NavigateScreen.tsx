@@ -24,7 +24,7 @@ function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
   );
 }
 
-export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate'>): ReactElement {
+function ActiveGuidanceScreen({ navigation, route }: StackScreenProps<'Navigate'>): ReactElement {
   const { destinationId } = route.params;
   const { t } = useLocalization();
   const session = useGuidanceSession();
@@ -52,9 +52,6 @@ export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate
       />
     );
   }
-  if (destination.kind === 'car') {
-    return <CarRedirect />;
-  }
   return isLocated(destination) ? (
     <DestinationGuidance
       key={`${destinationId} ${destination.revision}`}
@@ -69,4 +66,9 @@ export function NavigateScreen({ navigation, route }: StackScreenProps<'Navigate
       secondaryAction={{ label: t('navigate.stop'), onPress: () => session.stopGuidance() }}
     />
   );
+}
+
+export function NavigateScreen(props: StackScreenProps<'Navigate'>): ReactElement {
+  const destination = useRuntime().destinations.findDestination(props.route.params.destinationId);
+  return destination?.kind === 'car' ? <CarRedirect /> : <ActiveGuidanceScreen {...props} />;
 }

@@ -74,7 +74,12 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
     const { family } = await loadFamily(familyName);
     const familyCount = Math.ceil(scenarioCount * (family.scenarioFraction ?? 1));
     for (const isInPocket of parseUser(values.user)) {
-      const ids = Array.from({ length: familyCount }, (_, scenarioIndex) => ({ seed, familyName, scenarioIndex, isInPocket }));
+      const ids = Array.from({ length: familyCount }, (_, scenarioIndex) => ({
+        seed,
+        familyName,
+        scenarioIndex,
+        isInPocket,
+      }));
       const results = await runInWorkers(familyName, ids, workerCount);
       describeFailures(results).forEach((line) => console.log(line));
       const label = isInPocket ? `${familyName}, in a pocket` : familyName;

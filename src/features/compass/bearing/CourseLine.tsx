@@ -25,7 +25,7 @@ const BAND_WIDTH = 28;
 const END_INSET = 16;
 const USER_MARKER_SIZE = 28;
 /** The label lies behind the dashed leader, and needs this shift to clear the line. */
-const MINIMUM_LABELLED_SHIFT = 46;
+const MINIMUM_LABELLED_SHIFT = 38;
 const LABEL_SETBACK = 28;
 
 /** The user in the centre, and the locked line beside them by their offset. */

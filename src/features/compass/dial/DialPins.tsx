@@ -7,6 +7,7 @@ import {
   computeFaceRadius,
   type RotatingPartProps,
 } from '../../../ui/instruments/dial/dialGeometry';
+import { computeMagneticMarkerRadius } from '../../../ui/instruments/dial/NorthMarkers';
 import { DialPin } from './DialPin';
 import { usePinPlacements } from './usePinPlacements';
 
@@ -14,13 +15,20 @@ import { usePinPlacements } from './usePinPlacements';
 const LABEL_CHARACTER_WIDTH = 7.2;
 
 interface DialPinsProps extends RotatingPartProps {
+  readonly declinationDeg: number;
   /** Those that have `isHere` get no pin. */
   readonly legs: readonly Leg[];
   /** Receives one leg, or the legs of a count pin, shortest first. */
   readonly onPress: (legs: readonly Leg[]) => void;
 }
 
-export function DialPins({ radius, trueHeadingDeg, legs, onPress }: DialPinsProps): ReactElement {
+export function DialPins({
+  radius,
+  trueHeadingDeg,
+  declinationDeg,
+  legs,
+  onPress,
+}: DialPinsProps): ReactElement {
   const localization = useLocalization();
   const faceRadius = computeFaceRadius(radius);
   const pins = useMemo(() => {
@@ -32,7 +40,14 @@ export function DialPins({ radius, trueHeadingDeg, legs, onPress }: DialPinsProp
       return { ...pin, id: nearestLeg.destination.id, distance, labelWidth };
     });
   }, [faceRadius, legs, localization]);
-  const placements = usePinPlacements(pins, faceRadius);
+  const face = useMemo(
+    () => ({
+      faceRadius,
+      magneticMarker: { bearingDeg: declinationDeg, radius: computeMagneticMarkerRadius(radius) },
+    }),
+    [declinationDeg, faceRadius, radius],
+  );
+  const placements = usePinPlacements(pins, face);
   return (
     <>
       {pins.map((pin) => (

@@ -1,7 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import { type LabelledPin, layoutPins, type PinPlacement } from '../../../core/compass/layoutPins';
+import {
+  type DialFace,
+  type LabelledPin,
+  layoutPins,
+  type PinPlacement,
+} from '../../../core/compass/layoutPins';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -18,16 +23,16 @@ interface IdentifiedPin extends LabelledPin {
 function layoutPinsById(
   pins: readonly IdentifiedPin[],
   trueHeadingDeg: number,
-  faceRadius: number,
+  face: DialFace,
 ): PlacementsById {
-  const placements = layoutPins(pins, { trueHeadingDeg, faceRadius });
+  const placements = layoutPins(pins, { ...face, trueHeadingDeg });
   return Object.fromEntries(pins.map(({ id }, index) => [id, placements[index]]));
 }
 
 /** Keeps the placements of `pins` up to date with the heading, and causes no render. */
 export function usePinPlacements(
   pins: readonly IdentifiedPin[],
-  faceRadius: number,
+  face: DialFace,
 ): SharedValue<PlacementsById> {
   const placements = useSharedValue<PlacementsById>({});
   const layoutHeadingDegRef = useRef(0);
@@ -37,13 +42,13 @@ export function usePinPlacements(
     const turnDeg = normalizeSignedDegrees(trueHeadingDeg - layoutHeadingDegRef.current);
     if (Math.abs(turnDeg) >= LAYOUT_STEP_DEG) {
       layoutHeadingDegRef.current = trueHeadingDeg;
-      placements.set(layoutPinsById(pins, trueHeadingDeg, faceRadius));
+      placements.set(layoutPinsById(pins, trueHeadingDeg, face));
     }
   });
 
   useEffect(() => {
-    placements.set(layoutPinsById(pins, layoutHeadingDegRef.current, faceRadius));
-  }, [faceRadius, pins, placements]);
+    placements.set(layoutPinsById(pins, layoutHeadingDegRef.current, face));
+  }, [face, pins, placements]);
 
   return placements;
 }

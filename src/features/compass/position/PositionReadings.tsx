@@ -62,7 +62,7 @@ interface PositionReadingsProps {
   readonly onShowPosition: () => void;
 }
 
-/** The declination and the altitude in the lower corners of the dial, and the position button. */
+/** The declination and the altitude below the dial, and the position button. */
 export function PositionReadings({
   positionState: { status, position },
   magneticField,
@@ -113,9 +113,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     minHeight: MINIMUM_TOUCH_SIZE,
     paddingHorizontal: 4,
-    paddingBottom: 3,
     borderRadius: RADII.field,
-    justifyContent: 'flex-end',
+    justifyContent: 'center',
   },
   buttonContent: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -78,9 +78,15 @@ export class GuidanceSession {
     detectEnd();
   }
 
+  /** Lets the current sentence finish. */
+  endGuidance(): void {
+    this.runtime.store.activeGuidance.setValue(null);
+  }
+
+  /** The user's Stop. */
   stopGuidance(): void {
     this.runtime.services.audioOutput.stopAudio();
-    this.runtime.store.activeGuidance.setValue(null);
+    this.endGuidance();
     this.stopEmitter.emitEvent();
   }
 
@@ -99,14 +105,14 @@ export class GuidanceSession {
   }
 
   private detectEnd({ destinationId, guidance }: DestinationGuide, name: string): void {
-    const { destinations, store } = this.runtime;
+    const { destinations } = this.runtime;
     const localization = this.runtime.localization.getValue();
     const currentGuidance = guidance.getValue();
     if (currentGuidance?.phase === 'arrived') {
-      store.activeGuidance.setValue(null);
+      this.endGuidance();
       this.notifyEnd({ title: name, text: describeGuidance(currentGuidance, localization) });
     } else if (destinations.findDestination(destinationId) === undefined) {
-      store.activeGuidance.setValue(null);
+      this.endGuidance();
       // A target disappears only when the user deletes it.
       if (parseTargetId(destinationId) === null) {
         this.reportLoss({ title: name, text: localization.t('navigate.lost', { name }) });

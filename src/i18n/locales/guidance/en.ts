@@ -33,7 +33,7 @@ export const en = {
     speechHelp: 'Works offline, with the screen off',
     tone: 'Direction tone',
     toneHelp: 'With headphones, turn toward the beep. Two notes mean on course.',
-    vibrationHelp: 'Left: long, short. Right: short, short, long.',
+    vibrationHelp: 'Left: long, short\nRight: short, short, long',
     noVoice: {
       title: 'No offline English voice',
       message: 'Add one in your phone’s speech settings. The tone and vibration still work.',

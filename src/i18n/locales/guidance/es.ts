@@ -36,7 +36,7 @@ export const es: Translation<typeof en> = {
     speechHelp: 'Sin conexión y con la pantalla apagada',
     tone: 'Tono de dirección',
     toneHelp: 'Con auriculares, gira hacia el pitido. Dos notas: vas bien.',
-    vibrationHelp: 'Izquierda: larga, corta. Derecha: corta, corta, larga.',
+    vibrationHelp: 'Izquierda: larga, corta\nDerecha: corta, corta, larga',
     noVoice: {
       title: 'No hay voz en español sin conexión',
       message: 'Añade una en los ajustes de voz del teléfono. El tono y la vibración sí funcionan.',

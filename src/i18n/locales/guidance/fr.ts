@@ -36,7 +36,7 @@ export const fr: Translation<typeof en> = {
     speechHelp: 'Hors ligne, même écran éteint',
     tone: 'Bip de direction',
     toneHelp: 'Au casque, tournez vers le bip. Deux notes : bonne direction.',
-    vibrationHelp: 'Gauche : long, court. Droite : court, court, long.',
+    vibrationHelp: 'Gauche : long, court\nDroite : court, court, long',
     noVoice: {
       title: 'Aucune voix française hors ligne',
       message:

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { MAGNETIC_MARKER_SIZE } from '../../../core/compass/pinMetrics';
 import { AppText } from '../../components/AppText';
 import { useAppTheme } from '../../theme/AppTheme';
 import { computeFaceRadius, type RotatingPartProps } from './dialGeometry';
@@ -9,11 +10,18 @@ import { DialDrawing, DialLayer, UprightMarker } from './DialLayer';
 import { selectLabelMetrics } from './DialScale';
 
 // Lengths of the magnetic marker, in dp.
-const MARKER_SIZE = 16;
 /** From the face edge to its centre. */
 const MARKER_INSET = 4;
 /** From its centre to that of a scale label. It applies on a small dial. */
 const MINIMUM_LABEL_DISTANCE = 20;
+
+/** From the centre of a dial of `radius` to that of the circled M. */
+export function computeMagneticMarkerRadius(radius: number): number {
+  return Math.min(
+    computeFaceRadius(radius) - MARKER_INSET,
+    selectLabelMetrics(radius).radiusRatio * radius - MINIMUM_LABEL_DISTANCE,
+  );
+}
 
 interface NorthMarkersProps extends RotatingPartProps {
   /** With null, true north is unknown: `trueHeadingDeg` is magnetic and the triangle is hollow. */
@@ -28,10 +36,6 @@ export const NorthMarkers = memo(function NorthMarkers({
 }: NorthMarkersProps): ReactElement {
   const { colors } = useAppTheme();
   const markerColors = { backgroundColor: colors.background, borderColor: colors.onSurface };
-  const orbitRadius = Math.min(
-    computeFaceRadius(radius) - MARKER_INSET,
-    selectLabelMetrics(radius).radiusRatio * radius - MINIMUM_LABEL_DISTANCE,
-  );
   return (
     <>
       <DialLayer trueHeadingDeg={trueHeadingDeg}>
@@ -50,7 +54,7 @@ export const NorthMarkers = memo(function NorthMarkers({
       <UprightMarker
         trueBearingDeg={declinationDeg ?? 0}
         trueHeadingDeg={trueHeadingDeg}
-        orbitRadius={orbitRadius}
+        orbitRadius={computeMagneticMarkerRadius(radius)}
       >
         <View testID="magnetic-marker" style={[styles.marker, markerColors]}>
           <AppText script="latin" weight={600} allowFontScaling={false} style={styles.letter}>
@@ -64,9 +68,9 @@ export const NorthMarkers = memo(function NorthMarkers({
 
 const styles = StyleSheet.create({
   marker: {
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    borderRadius: MARKER_SIZE / 2,
+    width: MAGNETIC_MARKER_SIZE,
+    height: MAGNETIC_MARKER_SIZE,
+    borderRadius: MAGNETIC_MARKER_SIZE / 2,
     borderWidth: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,6 +1,6 @@
 import { expectWithin } from '../../../../../test/support/data/trailFixtures';
 import { startTrack, walkSteps } from '../../../../../test/support/scenarios/startTrack';
-import { simulateChanges, flushPromises } from '../../../../../test/support/startRuntime';
+import { flushPromises, simulateChanges } from '../../../../../test/support/startRuntime';
 
 /** The trail leads 15 m north, 15 m east to a checkpoint, two floors up and 15 m north. */
 async function startReturnToCar() {
