@@ -27,6 +27,15 @@ export function getCountryName(countryCode: string, language: Language): string 
   return name;
 }
 
+/** The ISO codes of a country, and its names and abbreviations in the app's languages. */
+export function listCountryNames(countryCode: string): string[] {
+  const names = LANGUAGES.flatMap((language) => [
+    getCountryName(countryCode, language),
+    ...(isoCountries.getName(countryCode, language, { select: 'all' }) ?? []),
+  ]);
+  return [countryCode, isoCountries.alpha2ToAlpha3(countryCode) ?? countryCode, ...names];
+}
+
 function listPrefixes(word: string): string[] {
   return Array.from(word, (_, index) => word.slice(0, index + 1));
 }
@@ -43,12 +52,8 @@ function buildCountryIndex(): CountryIndex {
     codesByWord: new Map(),
     codesByPrefix: new Map(),
   };
-  for (const [code, alpha3Code] of Object.entries(isoCountries.getAlpha2Codes())) {
-    const names = LANGUAGES.flatMap((language) => [
-      getCountryName(code, language),
-      ...(isoCountries.getName(code, language, { select: 'all' }) ?? []),
-    ]);
-    const words = [...new Set([code, alpha3Code, ...names].flatMap(splitWords))];
+  for (const code of Object.keys(isoCountries.getAlpha2Codes())) {
+    const words = [...new Set(listCountryNames(code).flatMap(splitWords))];
     index.wordsByCode.set(code, words);
     addCountryCode(index.codesByWord, words, code);
     addCountryCode(index.codesByPrefix, words.flatMap(listPrefixes), code);

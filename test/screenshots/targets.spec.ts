@@ -32,7 +32,7 @@ test('search', async ({ openApp, captureScreen }) => {
   await field.fill('https://www.google.com/maps/search/Mont+Saint-Michel/@48.8566,2.3522,12z');
   await page.getByText(t('targets.coordinates.mapCenter')).waitFor();
   await captureScreen('add-search-link');
-  await field.fill('W9P5+6W Saint-Denis');
+  await field.fill('W9P5+6W Dakar');
   await page.getByText(t('targets.coordinates.completedByPosition')).waitFor();
   await captureScreen('add-search-namesake');
   await field.fill('https://www.openstreetmap.org/#map=12/45.9237/6.8694');

@@ -1,39 +1,61 @@
-import type { Language, TranslatedName } from '../locale/Language';
+import type { LatLon } from '../geodesy/LatLon';
+import { type Language, LANGUAGES, type TranslatedName } from '../locale/Language';
+import type { TermIndex } from './TermIndex';
+
+const NAME_SEPARATOR = '|';
+
+/** The neighbouring places of the rows [`startIndex`, `endIndex`), around their centre. */
+export interface RowBlock extends LatLon {
+  readonly startIndex: number;
+  readonly endIndex: number;
+  /** No place of the block is farther from the centre, on the sphere. */
+  readonly radiusM: number;
+  readonly maximumImportance: number;
+}
+
+/** A landmark, mountain or holy site. Every other row is a city. */
+export interface CuratedRow {
+  readonly rowIndex: number;
+  /** An index into `LIBRARY_CATEGORIES`. */
+  readonly categoryIndex: number;
+  readonly altitudeM: number | null;
+}
+
+/** Countries and their regions. The area 0 has an empty name and stands for a disputed territory. */
+export interface AreaTable {
+  /** Results of `encodeName`. */
+  readonly names: readonly string[];
+  /** The area index of each area's country. That of a country is its own. */
+  readonly countryIndexes: readonly number[];
+  readonly terms: TermIndex;
+}
 
 /**
- * The format of `assets/library/places.json`. Each array has one element per place, most important
- * place first. Hermes stores such arrays of literals in its bytecode, so they need no parsing.
+ * The format of `assets/library/places.json`. Its first five arrays have one element per row.
+ * Hermes stores arrays of up to 65,535 literals in its bytecode, so they need no parsing.
  */
 export interface LibraryTable {
-  readonly ids: readonly string[];
-  /** Indexes into `LIBRARY_CATEGORIES`. */
-  readonly categoryIndexes: readonly number[];
+  /** Results of `encodeName`. */
+  readonly names: readonly string[];
   readonly latitudesDeg: readonly number[];
   readonly longitudesDeg: readonly number[];
-  /** Results of `createSearchKey`. */
-  readonly searchKeys: readonly string[];
-  /** An empty string stands for the English name. */
-  readonly names: Readonly<Record<Language, readonly string[]>>;
-  /** ISO 3166-1 codes separated by spaces. Empty in a disputed territory. */
-  readonly countryKeys: readonly string[];
-  readonly countryNamesByKey: Readonly<Partial<Record<string, TranslatedName>>>;
-  readonly regionNamesById: Readonly<Partial<Record<string, TranslatedName>>>;
-  readonly altitudesMById: Readonly<Partial<Record<string, number>>>;
+  /** At least 1, on the scale of a city's population in thousands. */
+  readonly importances: readonly number[];
+  readonly areaIndexes: readonly number[];
+  readonly curatedRows: readonly CuratedRow[];
+  readonly blocks: readonly RowBlock[];
+  readonly terms: TermIndex;
+  readonly areas: AreaTable;
 }
 
-// A search key holds every normalized name of a place: "| eiffel tower| tour eiffel|". A space
-// precedes each word and bars enclose each name, so each kind of match is one substring search.
-
-export function createSearchKey(normalizedNames: readonly string[]): string {
-  return `| ${normalizedNames.join('| ')}|`;
+/** Joins the names in the order of `LANGUAGES`, without the translations that equal the first. */
+export function encodeName(name: TranslatedName): string {
+  const [defaultName, ...translations] = LANGUAGES.map((language) => name[language]);
+  const distinctNames = translations.map((text) => (text === defaultName ? '' : text));
+  return [defaultName, ...distinctNames].join(NAME_SEPARATOR).replace(/\|+$/, '');
 }
 
-/** The substring of every search key that has a word starting with `normalizedPrefix`. */
-export function createPrefixPattern(normalizedPrefix: string): string {
-  return ` ${normalizedPrefix}`;
-}
-
-/** The substring of every search key that has `normalizedName` as a complete name. */
-export function createExactPattern(normalizedName: string): string {
-  return createSearchKey([normalizedName]);
+export function decodeName(encodedName: string, language: Language): string {
+  const names = encodedName.split(NAME_SEPARATOR);
+  return names[LANGUAGES.indexOf(language)] || names[0];
 }

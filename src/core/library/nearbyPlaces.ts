@@ -1,20 +1,33 @@
-import { computeSphericalDistanceM } from '../geodesy/distance';
-import { METRES_PER_DEGREE } from '../geodesy/earthModel';
+import { computeDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
-import { selectNearest } from '../geodesy/selectNearest';
 import type { Language } from '../locale/Language';
-import { getLibraryEntries, translateEntry } from './libraryEntries';
-import type { LibraryCategory, LibraryPlace } from './LibraryPlace';
+import { LIBRARY_CATEGORIES, type LibraryCategory, type LibraryPlace } from './LibraryPlace';
+import { createCategoryMask, translateRow } from './libraryRows';
+import { computeDistanceCost, selectRows } from './selectRows';
 
 interface NearestLibraryPlace {
   readonly place: LibraryPlace;
   readonly distanceM: number;
 }
 
+interface MajorPlaceQuery {
+  readonly center: LatLon;
+  readonly radiusM: number;
+  readonly categories: readonly LibraryCategory[];
+  readonly language: Language;
+  readonly limit: number;
+}
+
 /** The nearest place of any category, at any distance. */
 export function findNearestLibraryPlace(position: LatLon, language: Language): NearestLibraryPlace {
-  const [{ item, distanceM }] = selectNearest(position, getLibraryEntries(), 1);
-  return { place: translateEntry(item, language), distanceM };
+  const [rowIndex] = selectRows({
+    mask: createCategoryMask(LIBRARY_CATEGORIES),
+    origin: position,
+    computeCost: computeDistanceCost,
+    limit: 1,
+  });
+  const place = translateRow(rowIndex, language);
+  return { place, distanceM: computeDistanceM(position, place) };
 }
 
 /** The places of `categories` within the spherical distance `radiusM`, nearest first. */
@@ -24,14 +37,26 @@ export function listLibraryPlacesNear(
   categories: readonly LibraryCategory[],
   language: Language,
 ): LibraryPlace[] {
-  const radiusDeg = radiusM / METRES_PER_DEGREE;
-  const entries = getLibraryEntries().filter(
-    (entry) =>
-      Math.abs(entry.lat - position.lat) <= radiusDeg &&
-      categories.includes(entry.category) &&
-      computeSphericalDistanceM(position, entry) <= radiusM,
-  );
-  return selectNearest(position, entries, entries.length).map(({ item }) =>
-    translateEntry(item, language),
-  );
+  return selectRows({
+    mask: createCategoryMask(categories),
+    origin: position,
+    computeCost: (distanceM) => (distanceM <= radiusM ? distanceM : Infinity),
+    limit: Infinity,
+  }).map((rowIndex) => translateRow(rowIndex, language));
+}
+
+/** The most important places within the spherical distance `radiusM`, in that order. */
+export function listMajorLibraryPlaces({
+  center,
+  radiusM,
+  categories,
+  language,
+  limit,
+}: MajorPlaceQuery): LibraryPlace[] {
+  return selectRows({
+    mask: createCategoryMask(categories),
+    origin: center,
+    computeCost: (distanceM, importance) => (distanceM <= radiusM ? -importance : Infinity),
+    limit,
+  }).map((rowIndex) => translateRow(rowIndex, language));
 }

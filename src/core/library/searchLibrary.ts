@@ -1,19 +1,22 @@
-import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
 import { selectNearest } from '../geodesy/selectNearest';
 import type { Language } from '../locale/Language';
-import { LEADING_ARTICLE, normalizeSearchText } from '../text/normalizeSearchText';
-import { getLibraryEntries, type LibraryEntry, translateEntry } from './libraryEntries';
-import type { LibraryCategory, LibraryPlace } from './LibraryPlace';
-import { createExactPattern, createPrefixPattern, createSearchKey } from './LibraryTable';
+import { normalizeSearchText } from '../text/normalizeSearchText';
+import { LIBRARY_CATEGORIES, type LibraryCategory, type LibraryPlace } from './LibraryPlace';
+import { createCategoryMask, createMask, getLibraryTable, type IndexMask, translateRow } from './libraryRows';
+import { listSpellings, matchRows } from './matchRows';
+import { computeDistanceCost, type CostFunction, selectRows } from './selectRows';
+import { findByLeadingWords } from './TermIndex';
 
 export interface LibrarySearch {
   readonly query: string;
   /** Null or omitted for every category. */
   readonly category?: LibraryCategory | null;
   readonly language: Language;
-  /** Null or omitted to sort by importance instead of by distance. */
+  /** Null or omitted to sort by importance alone. */
   readonly origin?: LatLon | null;
+  /** The default, `relevance`, weighs the importance of a place against its distance. */
+  readonly order?: 'relevance' | 'distance';
   /** Maximum length of `places`. */
   readonly limit: number;
 }
@@ -24,115 +27,66 @@ export interface LibrarySearchResult {
   readonly totalCount: number;
 }
 
-/** Design decision: the library has no city boundaries, so a city extends 30 km from its centre. */
-const CITY_RADIUS_M = 30_000;
-const MAXIMUM_CITY_WORD_COUNT = 3;
-
-function includesEveryPattern(searchKey: string, patterns: readonly string[]): boolean {
-  return patterns.every((pattern) => searchKey.includes(pattern));
+interface RowSet {
+  readonly mask: IndexMask;
+  readonly rowCount: number;
 }
 
-function createAreaSearchKey(entry: LibraryEntry, language: Language): string {
-  const { regionName, countryName } = translateEntry(entry, language);
-  return createSearchKey([normalizeSearchText(`${regionName ?? ''} ${countryName ?? ''}`)]);
+/** Design value: a town next door ranks like a city of 100 times its size 5,000 km away. */
+const RELEVANCE_OFFSET_M = 50_000;
+
+const computeRelevanceCost: CostFunction = (distanceM, importance) =>
+  (distanceM + RELEVANCE_OFFSET_M) / importance;
+
+function createCategorySet(categories: readonly LibraryCategory[]): RowSet {
+  const { names, curatedRows } = getLibraryTable();
+  const mask = createCategoryMask(categories);
+  const cityCount = categories.includes('city') ? names.length - curatedRows.length : 0;
+  const curatedCount = curatedRows.filter(({ rowIndex }) => mask[rowIndex] === 1).length;
+  return { mask, rowCount: cityCount + curatedCount };
 }
 
-/** The entries that match `nameWords` and are in a city whose complete name is `cityWords`. */
-function filterByCity(
-  entries: readonly LibraryEntry[],
-  nameWords: readonly string[],
-  cityWords: readonly string[],
-): LibraryEntry[] {
-  const cityPattern = createExactPattern(cityWords.join(' '));
-  const cities = getLibraryEntries().filter(
-    (entry) => entry.category === 'city' && entry.searchKey.includes(cityPattern),
-  );
-  if (cities.length === 0) {
-    return [];
+/** Moves those of `rowIndexes` that are in `sourceMask` into a new set. */
+function extractRows(sourceMask: IndexMask, rowIndexes: readonly number[]): RowSet {
+  const mask = createMask([]);
+  let rowCount = 0;
+  for (const rowIndex of rowIndexes) {
+    if (sourceMask[rowIndex] === 1) {
+      sourceMask[rowIndex] = 0;
+      mask[rowIndex] = 1;
+      rowCount += 1;
+    }
   }
-  const namePatterns = nameWords.map(createPrefixPattern);
-  return entries.filter(
-    (entry) =>
-      includesEveryPattern(entry.searchKey, namePatterns) &&
-      cities.some((city) => computeSphericalDistanceM(city, entry) <= CITY_RADIUS_M),
-  );
-}
-
-/** Reads up to `MAXIMUM_CITY_WORD_COUNT` words at either end of `words` as the name of a city. */
-function filterByNameAndCity(
-  entries: readonly LibraryEntry[],
-  words: readonly string[],
-): LibraryEntry[] {
-  const matches: LibraryEntry[] = [];
-  const maximumWordCount = Math.min(MAXIMUM_CITY_WORD_COUNT, words.length - 1);
-  for (let wordCount = 1; wordCount <= maximumWordCount; wordCount++) {
-    matches.push(
-      ...filterByCity(entries, words.slice(0, -wordCount), words.slice(-wordCount)),
-      ...filterByCity(entries, words.slice(wordCount), words.slice(0, wordCount)),
-    );
-  }
-  return [...new Set(matches)];
-}
-
-function filterByQuery(
-  entries: readonly LibraryEntry[],
-  normalizedQuery: string,
-  language: Language,
-): readonly LibraryEntry[] {
-  const words = normalizedQuery.split(' ');
-  const [firstPattern, ...otherPatterns] = words.map(createPrefixPattern);
-  const candidates = entries.filter((entry) => entry.searchKey.includes(firstPattern));
-  const nameMatches = candidates.filter((entry) =>
-    includesEveryPattern(entry.searchKey, otherPatterns),
-  );
-  if (nameMatches.length > 0) {
-    return nameMatches;
-  }
-  const areaMatches = candidates.filter((entry) =>
-    includesEveryPattern(entry.searchKey + createAreaSearchKey(entry, language), otherPatterns),
-  );
-  const matches = areaMatches.length > 0 ? areaMatches : filterByNameAndCity(entries, words);
-  if (matches.length === 0 && LEADING_ARTICLE.test(normalizedQuery)) {
-    return filterByQuery(entries, normalizedQuery.replace(LEADING_ARTICLE, ''), language);
-  }
-  return matches;
-}
-
-function selectPlaces(
-  entries: readonly LibraryEntry[],
-  { language, origin, limit }: LibrarySearch,
-): LibraryPlace[] {
-  const selectedEntries = origin
-    ? selectNearest(origin, entries, limit).map(({ item }) => item)
-    : entries.slice(0, limit);
-  return selectedEntries.map((entry) => translateEntry(entry, language));
+  return { mask, rowCount };
 }
 
 /**
- * Finds the places in whose names, in any language, each word of `query` starts a word. If there is
- * none, words after the first may also match the region or country, as in "London, Canada"; then
- * the query may start or end with a city, as in "Eiffel Tower, Paris"; and then a leading article is
- * ignored, as in "the Louvre". Complete names come before partial matches.
- * A query without words matches every place.
+ * Finds places by the rules of `matchRows`, in any language. A query without words matches every
+ * place. Names that start with the query's complete words are the first to fill `limit`, and with
+ * the order `relevance` they also come first.
  */
 export function searchLibrary(search: LibrarySearch): LibrarySearchResult {
-  const { query, category, language, limit } = search;
-  const entries = category
-    ? getLibraryEntries().filter((entry) => entry.category === category)
-    : getLibraryEntries();
-  const normalizedQuery = normalizeSearchText(query);
-  if (normalizedQuery === '') {
-    return { places: selectPlaces(entries, search), totalCount: entries.length };
-  }
+  const { category, language, limit, order, origin = null } = search;
+  const normalizedQuery = normalizeSearchText(search.query);
+  const spellings = listSpellings(normalizedQuery);
+  const categoryRows = createCategorySet(category ? [category] : LIBRARY_CATEGORIES);
+  const matches =
+    normalizedQuery === '' ? categoryRows : extractRows(categoryRows.mask, matchRows(spellings));
+  const leadingMatches = extractRows(
+    matches.mask,
+    spellings.flatMap((spelling) => findByLeadingWords(getLibraryTable().terms, spelling)),
+  );
 
-  const matches = filterByQuery(entries, normalizedQuery, language);
-  const exactPattern = createExactPattern(normalizedQuery);
-  const exactMatches = matches.filter((entry) => entry.searchKey.includes(exactPattern));
-  const partialMatches = matches.filter((entry) => !exactMatches.includes(entry));
-  const exactPlaces = selectPlaces(exactMatches, search);
-  const partialPlaces = selectPlaces(partialMatches, {
-    ...search,
-    limit: limit - exactPlaces.length,
-  });
-  return { places: [...exactPlaces, ...partialPlaces], totalCount: matches.length };
+  const isByDistance = origin !== null && order === 'distance';
+  const computeCost = isByDistance ? computeDistanceCost : computeRelevanceCost;
+  const leadingCount = Math.min(limit, leadingMatches.rowCount);
+  const otherCount = Math.min(limit, matches.rowCount) - leadingCount;
+  const places = [
+    ...selectRows({ mask: leadingMatches.mask, origin, computeCost, limit: leadingCount }),
+    ...selectRows({ mask: matches.mask, origin, computeCost, limit: otherCount }),
+  ].map((rowIndex) => translateRow(rowIndex, language));
+  return {
+    places: isByDistance ? selectNearest(origin, places, limit).map(({ item }) => item) : places,
+    totalCount: matches.rowCount,
+  };
 }

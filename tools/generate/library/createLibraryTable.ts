@@ -1,70 +1,72 @@
+import { computeSphericalDistanceM } from '../../../src/core/geodesy/distance';
 import { LIBRARY_CATEGORIES } from '../../../src/core/library/LibraryPlace';
-import { createSearchKey, type LibraryTable } from '../../../src/core/library/LibraryTable';
-import type { Language, TranslatedName } from '../../../src/core/locale/Language';
-import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
-import { createTranslatedName } from './createTranslatedName';
-import { listSearchNames } from './listSearchNames';
+import { encodeName, type LibraryTable, type RowBlock } from '../../../src/core/library/LibraryTable';
+import { createAreaTable } from './createAreaTable';
+import { createTermIndex } from './createTermIndex';
 import type { SourcePlace } from './SourcePlace';
 
-/** CLDR's long names for these codes state a political status, as in "Hong Kong SAR China". */
-const SHORT_NAME_COUNTRY_CODES = ['HK', 'MO'];
+/** Near the square root of the row count, which balances sorting the blocks against reading one. */
+const MAXIMUM_BLOCK_SIZE = 256;
+const POPULATION_PER_IMPORTANCE = 1000;
 
-function getCountryName(countryCode: string, language: Language): string {
-  const style = SHORT_NAME_COUNTRY_CODES.includes(countryCode) ? 'short' : 'long';
-  const displayNames = new Intl.DisplayNames(language, { type: 'region', style, fallback: 'none' });
-  const countryName = displayNames.of(countryCode);
-  if (countryName === undefined) {
-    throw new Error(`countryCode must be an ISO 3166-1 code, received ${countryCode}`);
+function scaleImportance({ importance }: SourcePlace): number {
+  return Math.max(1, Math.round(importance / POPULATION_PER_IMPORTANCE));
+}
+
+function measureRangeDeg(
+  places: readonly SourcePlace[],
+  axis: 'lat' | 'lon',
+): { readonly middle: number; readonly extent: number } {
+  const anglesDeg = places.map((place) => place[axis]);
+  const [minimum, maximum] = [Math.min(...anglesDeg), Math.max(...anglesDeg)];
+  return { middle: Number(((minimum + maximum) / 2).toFixed(3)), extent: maximum - minimum };
+}
+
+/** Halves `places` across their longer extent, until each part fits into a block. */
+function splitIntoBlocks(places: readonly SourcePlace[]): (readonly SourcePlace[])[] {
+  if (places.length <= MAXIMUM_BLOCK_SIZE) {
+    return [places];
   }
-  return countryName;
+  const isWide = measureRangeDeg(places, 'lon').extent > measureRangeDeg(places, 'lat').extent;
+  const axis = isWide ? 'lon' : 'lat';
+  const sortedPlaces = [...places].sort((first, second) => first[axis] - second[axis]);
+  const middleIndex = Math.floor(places.length / 2);
+  return [sortedPlaces.slice(0, middleIndex), sortedPlaces.slice(middleIndex)].flatMap(splitIntoBlocks);
 }
 
-function translateCountryKey(countryKey: string): TranslatedName {
-  const countryCodes = countryKey.split(' ');
-  return createTranslatedName((language) =>
-    countryCodes.map((countryCode) => getCountryName(countryCode, language)).join(' / '),
-  );
-}
-
-/** The places that share their English name, category and country with another place. */
-function listHomonyms(places: readonly SourcePlace[]): SourcePlace[] {
-  const keys = places.map(({ name, category, countryKey }) =>
-    [normalizeSearchText(name.en), category, countryKey].join('|'),
-  );
-  return places.filter((_, index) => keys.indexOf(keys[index]) !== keys.lastIndexOf(keys[index]));
-}
-
-function listTranslations(places: readonly SourcePlace[], language: Language): string[] {
-  return places.map(({ name }) => (name[language] === name.en ? '' : name[language]));
+function createBlock(places: readonly SourcePlace[], startIndex: number): RowBlock {
+  const center = {
+    lat: measureRangeDeg(places, 'lat').middle,
+    lon: measureRangeDeg(places, 'lon').middle,
+  };
+  return {
+    ...center,
+    startIndex,
+    endIndex: startIndex + places.length,
+    radiusM: Math.ceil(Math.max(...places.map((place) => computeSphericalDistanceM(center, place)))),
+    maximumImportance: Math.max(...places.map(scaleImportance)),
+  };
 }
 
 export function createLibraryTable(sourcePlaces: readonly SourcePlace[]): LibraryTable {
-  const places = [...sourcePlaces].sort((first, second) => second.importance - first.importance);
-  const countryKeys = places.map((place) => place.countryKey);
-  const distinctCountryKeys = [...new Set(countryKeys)].filter((key) => key !== '').sort();
+  const places: SourcePlace[] = [];
+  const blocks: RowBlock[] = [];
+  for (const blockPlaces of splitIntoBlocks(sourcePlaces)) {
+    blocks.push(createBlock(blockPlaces, places.length));
+    places.push(...blockPlaces);
+  }
   return {
-    ids: places.map((place) => place.id),
-    categoryIndexes: places.map((place) => LIBRARY_CATEGORIES.indexOf(place.category)),
-    latitudesDeg: places.map((place) => place.lat),
-    longitudesDeg: places.map((place) => place.lon),
-    searchKeys: places.map(({ name, aliases }) =>
-      createSearchKey(listSearchNames([...Object.values(name), ...aliases])),
+    names: places.map(({ name }) => encodeName(name)),
+    latitudesDeg: places.map(({ lat }) => lat),
+    longitudesDeg: places.map(({ lon }) => lon),
+    importances: places.map(scaleImportance),
+    curatedRows: places.flatMap(({ category, altitudeM }, rowIndex) =>
+      category === 'city'
+        ? []
+        : [{ rowIndex, categoryIndex: LIBRARY_CATEGORIES.indexOf(category), altitudeM }],
     ),
-    names: {
-      en: places.map((place) => place.name.en),
-      ar: listTranslations(places, 'ar'),
-      fr: listTranslations(places, 'fr'),
-      es: listTranslations(places, 'es'),
-    },
-    countryKeys,
-    countryNamesByKey: Object.fromEntries(
-      distinctCountryKeys.map((key) => [key, translateCountryKey(key)]),
-    ),
-    regionNamesById: Object.fromEntries(
-      listHomonyms(places).flatMap(({ id, regionName }) => (regionName ? [[id, regionName]] : [])),
-    ),
-    altitudesMById: Object.fromEntries(
-      places.flatMap(({ id, altitudeM }) => (altitudeM === null ? [] : [[id, altitudeM]])),
-    ),
+    blocks,
+    terms: createTermIndex(places.map(({ name, aliases }) => [...Object.values(name), ...aliases])),
+    ...createAreaTable(places),
   };
 }

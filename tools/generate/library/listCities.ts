@@ -1,15 +1,14 @@
 import { type InferType, object, string } from 'yup';
 
-import { findRegionName } from '../../../server/import/geonames/regions';
-import type { TranslatedName } from '../../../src/core/locale/Language';
-import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
+import { abbreviateRegion, findRegionName } from '../../../server/import/geonames/regions';
+import { selectArabicNames } from './arabicNames';
 import { createTranslatedName } from './createTranslatedName';
 import { type GeoNamesCity, readGeoNamesCities } from './readGeoNamesCities';
 import { readSourceTable } from './readSourceTable';
 import type { Translations } from './readTranslations';
-import type { SourcePlace } from './SourcePlace';
+import type { SourcePlace, SourceRegion } from './SourcePlace';
 
-const POPULATION_THRESHOLD = 100_000;
+const MINIMUM_POPULATION = 5000;
 const CAPITAL_FEATURE_CODE = 'PPLC';
 const CAPITAL_IMPORTANCE_BONUS = 2_000_000;
 
@@ -28,12 +27,6 @@ const DISPUTED_REGION_CODES = [
 ];
 /** Jerusalem, West Jerusalem and East Jerusalem. */
 const DISPUTED_CITY_IDS = ['281184', '7498240', '7303419'];
-
-/** Excludes the letters that only Persian, Urdu and other languages of this script use. */
-const ARABIC_NAME = /^[\u0621-\u063a\u0641-\u0652 ]+$/;
-const ARABIC_LETTER = /[\u0621-\u064a]/;
-/** An Arabic comma and the region or country after it. */
-const ARABIC_REGION_SUFFIX = /\u060c.*/;
 
 const overrideSchema = object({
   geoNamesId: string().required(),
@@ -57,29 +50,19 @@ function isDisputed(city: GeoNamesCity): boolean {
   );
 }
 
-function getRegionName(city: GeoNamesCity, translations: Translations): TranslatedName | null {
-  const defaultName = findRegionName(city.regionCode);
+function createRegion(city: GeoNamesCity, translations: Translations): SourceRegion | null {
+  const { regionCode: code } = city;
+  const defaultName = findRegionName(code);
   if (defaultName === undefined || isDisputed(city)) {
     return null;
   }
-  return createTranslatedName(
-    (language) => translations.get(city.regionCode)?.[language] ?? defaultName,
-  );
-}
-
-/**
- * Where the catalogue has no Arabic name, it may hold a Latin one. The untagged `alternateNames` are
- * then used, provided that they agree.
- */
-function selectArabicName(
-  catalogName: string | undefined,
-  alternateNames: readonly string[],
-): string | undefined {
-  if (catalogName !== undefined && ARABIC_LETTER.test(catalogName)) {
-    return catalogName.replace(ARABIC_REGION_SUFFIX, '');
-  }
-  const spellingCount = new Set(alternateNames.map(normalizeSearchText)).size;
-  return spellingCount === 1 ? alternateNames[0] : undefined;
+  // The catalogue's English names are formal, as in "State of Maine".
+  const knownNames = { ...translations.get(code), en: defaultName };
+  return {
+    code,
+    name: createTranslatedName((language) => knownNames[language] ?? defaultName),
+    aliases: [defaultName, abbreviateRegion(code.split('.')[1], defaultName)],
+  };
 }
 
 function convertCity(
@@ -87,27 +70,27 @@ function convertCity(
   translations: Translations,
   override: CityOverride | undefined,
 ): SourcePlace {
-  const arabicNames = city.alternateNames.filter((name) => ARABIC_NAME.test(name));
-  const catalogNames = translations.get(city.geoNamesId);
-  const knownNames = { ...catalogNames, ar: selectArabicName(catalogNames?.ar, arabicNames) };
+  const { ar: arabicCatalogName, ...latinCatalogNames } = translations.get(city.geoNamesId) ?? {};
+  const latinNames = [city.name, ...Object.values(latinCatalogNames)];
+  const arabicNames = selectArabicNames(arabicCatalogName, city.alternateNames, latinNames);
+  const knownNames = { ...latinCatalogNames, ar: arabicNames.displayName };
   const defaultName = override?.en ?? knownNames.en ?? city.name;
   return {
-    id: city.geoNamesId,
     category: 'city',
     name: createTranslatedName(
       (language) => override?.[language] ?? knownNames[language] ?? defaultName,
     ),
-    aliases: [city.name, ...arabicNames, ...(override?.aliases?.split('|') ?? [])],
+    aliases: [city.name, ...arabicNames.aliases, ...(override?.aliases?.split('|') ?? [])],
     lat: city.lat,
     lon: city.lon,
     altitudeM: null,
     countryKey: isDisputed(city) ? '' : city.countryCode,
-    regionName: getRegionName(city, translations),
+    region: createRegion(city, translations),
     importance: city.population + (isCapital(city) ? CAPITAL_IMPORTANCE_BONUS : 0),
   };
 }
 
-/** Every capital, city above `POPULATION_THRESHOLD` and city of `city-overrides.csv`. */
+/** Every capital, place of `MINIMUM_POPULATION` or more, and city of `city-overrides.csv`. */
 export function listCities(translations: Translations): SourcePlace[] {
   const overrides = new Map(
     readSourceTable('city-overrides.csv', overrideSchema).map((row) => [row.geoNamesId, row]),
@@ -115,7 +98,7 @@ export function listCities(translations: Translations): SourcePlace[] {
   return readGeoNamesCities()
     .filter(
       (city) =>
-        isCapital(city) || city.population > POPULATION_THRESHOLD || overrides.has(city.geoNamesId),
+        isCapital(city) || city.population >= MINIMUM_POPULATION || overrides.has(city.geoNamesId),
     )
     .map((city) => convertCity(city, translations, overrides.get(city.geoNamesId)));
 }

@@ -1,17 +1,17 @@
-import { getLibraryEntries, translateEntry } from '../../../src/core/library/libraryEntries';
+import { getLibraryTable, translateRow } from '../../../src/core/library/libraryRows';
 import { LANGUAGES } from '../../../src/core/locale/Language';
 import { listCuratedPlaces } from './listCuratedPlaces';
 
-function indexById(places) {
-  return Object.fromEntries(
-    places.map(({ id, name, lat, lon, altitudeM }) => [id, { name, lat, lon, altitudeM }]),
-  );
+function summarizePlaces(places) {
+  return places
+    .map(({ name, category, lat, lon, altitudeM }) => [name, category, lat, lon, altitudeM].join())
+    .sort();
 }
 
 test.each(LANGUAGES)('places.json is up to date with the source tables in %s', (language) => {
-  const generatedPlaces = getLibraryEntries()
-    .filter((entry) => entry.category !== 'city')
-    .map((entry) => translateEntry(entry, language));
+  const generatedPlaces = getLibraryTable().curatedRows.map(({ rowIndex }) =>
+    translateRow(rowIndex, language),
+  );
   const expected = listCuratedPlaces().map((place) => ({ ...place, name: place.name[language] }));
-  expect(indexById(generatedPlaces)).toEqual(indexById(expected));
+  expect(summarizePlaces(generatedPlaces)).toEqual(summarizePlaces(expected));
 });

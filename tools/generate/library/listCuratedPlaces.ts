@@ -1,7 +1,6 @@
 import { number, object, string } from 'yup';
 
 import type { LibraryCategory } from '../../../src/core/library/LibraryPlace';
-import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 import { createTranslatedName } from './createTranslatedName';
 import { readSourceTable } from './readSourceTable';
 import type { SourcePlace } from './SourcePlace';
@@ -24,7 +23,6 @@ const rowSchema = object({
 
 function readPlaces(fileName: string, category: LibraryCategory): SourcePlace[] {
   return readSourceTable(fileName, rowSchema).map((row, rowIndex) => ({
-    id: normalizeSearchText(row.en).replaceAll(' ', '-'),
     category,
     name: createTranslatedName((language) => row[language]),
     aliases: row.aliases?.split('|') ?? [],
@@ -32,7 +30,7 @@ function readPlaces(fileName: string, category: LibraryCategory): SourcePlace[] 
     lon: row.lon,
     altitudeM: row.altitudeM ?? null,
     countryKey: row.countryCodes ?? '',
-    regionName: null,
+    region: null,
     importance: MAXIMUM_IMPORTANCE / Math.sqrt(rowIndex + 1),
   }));
 }

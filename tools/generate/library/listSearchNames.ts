@@ -1,3 +1,4 @@
+import { removeArabicArticles } from '../../../src/core/library/TermIndex';
 import { normalizeSearchText } from '../../../src/core/text/normalizeSearchText';
 
 /** People omit these rather than type a space: "xian", "st peters", "washington dc". */
@@ -10,8 +11,6 @@ const SPELLING_RULES: readonly (readonly [RegExp, string])[] = [
   [/^mount /, 'mt '],
   [/^mount /, ''],
   [/^fort /, 'ft '],
-  // The Arabic article is written as part of its noun.
-  [/(^| )\u0627\u0644(?=\S{3})/g, '$1'],
 ];
 
 /** The distinct normalized spellings by which a place with these `names` is found. */
@@ -24,5 +23,5 @@ export function listSearchNames(names: readonly string[]): string[] {
       searchNames.add(searchName.replace(pattern, replacement));
     }
   }
-  return [...searchNames];
+  return [...new Set([...searchNames, ...Array.from(searchNames, removeArabicArticles)])];
 }

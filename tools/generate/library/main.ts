@@ -15,7 +15,9 @@ function main(): void {
     throw new Error('Usage: tsx tools/generate/library/main.ts LIBGEONAMES_COMMON_DIRECTORY');
   }
   const places = [...listCuratedPlaces(), ...listCities(readTranslations(packageDirectory))];
-  writeFileSync(OUTPUT_PATH, `${JSON.stringify(createLibraryTable(places), null, 1)}\n`);
+  // One array per line keeps a change to one column out of the others' diff.
+  const json = JSON.stringify(createLibraryTable(places)).replaceAll('],"', '],\n"');
+  writeFileSync(OUTPUT_PATH, `${json}\n`);
   console.log(`Wrote ${places.length} places to ${OUTPUT_PATH}`);
 }
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { LIBRARY_CATEGORIES } from '../../../core/library/LibraryPlace';
-import { listLibraryPlacesNear } from '../../../core/library/nearbyPlaces';
+import { listMajorLibraryPlaces } from '../../../core/library/nearbyPlaces';
 import {
   createClearanceOverlay,
   createLandmarkOverlay,
@@ -85,8 +85,8 @@ export function useBackdropOverlays(backdrop: Backdrop): (MapOverlay | null)[] {
       return null;
     }
     const radiusM = LANDMARK_RADIUS_DP * computeMetresPerDp(camera);
-    const places = listLibraryPlacesNear(camera.center, radiusM, LIBRARY_CATEGORIES, language);
-    return createLandmarkOverlay(places.slice(0, MAXIMUM_LANDMARK_COUNT), palette);
+    const places = listMajorLibraryPlaces({ center: camera.center, radiusM, categories: LIBRARY_CATEGORIES, language, limit: MAXIMUM_LANDMARK_COUNT });
+    return createLandmarkOverlay(places, palette);
   }, [camera, hasLandmarks, language, palette]);
   return [land, grid, useRingOverlay(backdrop), landmarks];
 }

@@ -21,15 +21,17 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
   const { t, formatter } = useLocalization();
   const placeCount = plan.newWaypoints.length + plan.duplicateCount;
   const duplicateCount = plan.duplicateCount + plan.duplicateTrackCount;
+  const hasTracks = plan.newTracks.length + plan.duplicateTrackCount > 0;
+  const placeCountText = t('targets.library.count', {
+    count: placeCount,
+    value: formatter.formatNumber(placeCount),
+  });
   return (
     <ListGroup>
       <ListRow
         leading={<IconTile icon="file-marker-outline" tone="primary" />}
         title={fileName || plan.format.toUpperCase()}
-        subtitle={t('targets.library.count', {
-          count: placeCount,
-          value: formatter.formatNumber(placeCount),
-        })}
+        subtitle={placeCount === 0 && hasTracks ? undefined : placeCountText}
         maximumLineCount={2}
       />
       {duplicateCount > 0 && (

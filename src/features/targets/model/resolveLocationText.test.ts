@@ -14,7 +14,7 @@ test.each(['75007 Paris, France', 'París, Francia', 'باريس، فرنسا'])
   },
 );
 
-test.each(['Paris', 'Paris, Texas', 'Portland, ME, United States', 'Giverny, Paris', 'London'])(
+test.each(['Paris', 'Paris, Idaho', 'Portland, United States', 'Giverny, Paris', 'London'])(
   'offers candidates instead of guessing the locality %s',
   (locality) => {
     const result = resolveLocationText(`V75V+8Q ${locality}`, SYDNEY, 'en');
@@ -23,6 +23,12 @@ test.each(['Paris', 'Paris, Texas', 'Portland, ME, United States', 'Giverny, Par
     expect(result.candidates.length).toBeGreaterThan(0);
   },
 );
+
+test('resolves a short Plus Code by the abbreviation of a state', () => {
+  const { location } = resolveLocationText('MP5V+8Q Portland, ME, USA', SYDNEY, 'en');
+
+  expect(location.locality.regionName).toBe('Maine');
+});
 
 test('names the length as the cause for over-long text', () => {
   expect(resolveLocationText('48.85, 2.29'.padEnd(10_001), null, 'en')).toEqual({
@@ -47,8 +53,14 @@ test('resolves a short Plus Code whose town agrees with the position of the user
   });
 });
 
-test('offers the position near the user first for a town with a distant namesake', () => {
-  const { candidates } = resolveLocationText('W9P5+6W Saint-Denis', PARIS, 'en');
+test('chooses the town near the user over its larger namesake', () => {
+  const { location } = resolveLocationText('W9P5+6W Saint-Denis', PARIS, 'en');
+
+  expect(location).toMatchObject({ lat: expect.closeTo(48.9356, 3), lon: expect.closeTo(2.3598, 3) });
+});
+
+test('offers the position near the user first when the library has only a distant namesake', () => {
+  const { candidates } = resolveLocationText('W9P5+6W Dakar', PARIS, 'en');
 
   expect(candidates[0]).toMatchObject({
     lat: expect.closeTo(48.9356, 3),

@@ -8,15 +8,10 @@ import {
   parseLocation,
 } from '../../../core/coordinates/parseLocation';
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { selectNearest } from '../../../core/geodesy/selectNearest';
-import {
-  getLibraryEntries,
-  type LibraryEntry,
-  translateEntry,
-} from '../../../core/library/libraryEntries';
 import type { LibraryPlace } from '../../../core/library/LibraryPlace';
-import { createExactPattern } from '../../../core/library/LibraryTable';
-import { type Language, LANGUAGES } from '../../../core/locale/Language';
+import { findCitiesByName, isPlaceInArea } from '../../../core/library/namedPlaces';
+import { findNearestLibraryPlace } from '../../../core/library/nearbyPlaces';
+import type { Language } from '../../../core/locale/Language';
 import { normalizeSearchText } from '../../../core/text/normalizeSearchText';
 
 const MAXIMUM_CANDIDATE_COUNT = 5;
@@ -51,24 +46,6 @@ export function isPlainText({ error }: LocationTextError): boolean {
   return PLAIN_TEXT_ERRORS.includes(error);
 }
 
-function findCities(normalizedName: string): LibraryEntry[] {
-  const pattern = createExactPattern(normalizedName);
-  return getLibraryEntries().filter(
-    ({ category, searchKey }) => category === 'city' && searchKey.includes(pattern),
-  );
-}
-
-function isInArea(city: LibraryEntry, normalizedAreaName: string): boolean {
-  return LANGUAGES.map((language) => translateEntry(city, language))
-    .flatMap(({ countryName, regionName }) => [countryName, regionName])
-    .some((name) => name !== null && normalizeSearchText(name) === normalizedAreaName);
-}
-
-function isPositionInAreas(position: LatLon, normalizedAreaNames: readonly string[]): boolean {
-  const [{ item }] = selectNearest(position, getLibraryEntries(), 1);
-  return normalizedAreaNames.every((areaName) => isInArea(item, areaName));
-}
-
 function decodeShortPlusCode(shortPlusCode: string, reference: LatLon): ParsedLocation[] {
   const result = parseLocation(shortPlusCode, reference);
   return 'location' in result ? [result.location] : (result.candidates ?? []);
@@ -76,8 +53,8 @@ function decodeShortPlusCode(shortPlusCode: string, reference: LatLon): ParsedLo
 
 /**
  * A short code repeats every degree, so a namesake of the locality gives a wrong position, and the
- * library lacks most namesakes. One matching city is therefore certain only if the user's position
- * gives the same result, or if the address names a region or country that the user is not in.
+ * library lacks the villages. A matching city is therefore certain only if the user's position
+ * gives the same result, or if it is the only one in a named area that the user is not in.
  */
 function resolveShortPlusCode(
   error: LocationParseError,
@@ -85,31 +62,32 @@ function resolveShortPlusCode(
   language: Language,
 ): LocationTextResult {
   const { query = '', shortPlusCode = '' } = error;
-  const decodeNearCity = (city: LibraryEntry): ResolvedLocation[] =>
-    decodeShortPlusCode(shortPlusCode, city).map((location) => ({
-      ...location,
-      locality: translateEntry(city, language),
-    }));
+  const decodeNearCity = (city: LibraryPlace): ResolvedLocation[] =>
+    decodeShortPlusCode(shortPlusCode, city).map((location) => ({ ...location, locality: city }));
+  const findCities = (name: string): LibraryPlace[] => findCitiesByName(name, language);
   const [cityName = '', ...areaNames] = query
     .split(ADDRESS_SEPARATOR)
     .map((part) => normalizeSearchText(part.replace(/\d+/g, '')))
     .filter((name) => name !== '');
-  const matches = findCities(cityName)
-    .filter((city) => areaNames.every((areaName) => isInArea(city, areaName)))
-    .flatMap(decodeNearCity);
+  const isInAreas = (place: LibraryPlace): boolean =>
+    areaNames.every((areaName) => isPlaceInArea(place, areaName));
+  const matchingCities = findCities(cityName).filter(isInAreas);
+  const matches = matchingCities.flatMap(decodeNearCity);
   const nearbyLocations =
-    reference !== null && (matches.length === 0 || isPositionInAreas(reference, areaNames))
+    reference !== null && (matches.length === 0 || isInAreas(findNearestLibraryPlace(reference, language).place))
       ? decodeShortPlusCode(shortPlusCode, reference)
       : [];
   const isNearby = (location: LatLon): boolean =>
     nearbyLocations.some(({ lat, lon }) => lat === location.lat && lon === location.lon);
   const isInOtherArea = areaNames.length > 0 && nearbyLocations.length === 0;
-  if (matches.length === 1 && (isInOtherArea || isNearby(matches[0]))) {
-    return { location: matches[0] };
+  const certainMatch = matches.length === 1 && isInOtherArea ? matches[0] : matches.find(isNearby);
+  if (certainMatch !== undefined && nearbyLocations.length <= 1) {
+    return { location: certainMatch };
   }
 
-  const cities = new Set([cityName, ...areaNames].flatMap(findCities));
-  const cityCandidates = [...cities].slice(0, MAXIMUM_CANDIDATE_COUNT).flatMap(decodeNearCity);
+  const cities = matchingCities.length > 0 ? matchingCities : [cityName, ...areaNames].flatMap(findCities);
+  const distinctCities = new Map(cities.map((city) => [city.id, city])).values();
+  const cityCandidates = [...distinctCities].slice(0, MAXIMUM_CANDIDATE_COUNT).flatMap(decodeNearCity);
   return {
     ...error,
     candidates: [

@@ -29,3 +29,9 @@ test('finds a library place that a sentence mentions', () => {
 
   expect(places[0].name).toBe('Buenos Aires');
 });
+
+test('lists a mentioned city before the towns that are named like ordinary words', () => {
+  const query = 'Hope to see you at the central station in Oslo';
+
+  expect(findLibraryPlacesInText({ query, language: 'en', limit: 1 })[0].name).toBe('Oslo');
+});

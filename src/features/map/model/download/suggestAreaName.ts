@@ -1,7 +1,7 @@
 import { computeSphericalDistanceM } from '../../../../core/geodesy/distance';
 import {
   findNearestLibraryPlace,
-  listLibraryPlacesNear,
+  listMajorLibraryPlaces,
 } from '../../../../core/library/nearbyPlaces';
 import type { Language } from '../../../../core/locale/Language';
 import { computeBoundsCenter, type MapBounds } from '../../../../core/map/viewport';
@@ -11,19 +11,15 @@ import { MAXIMUM_MAP_NAME_LENGTH } from '../../../../store/offlineMaps';
 /** More than half the diagonal of the largest download. */
 const MAXIMUM_RADIUS_M = 100_000;
 
-/** The most central city of `bounds`, or else the nearest library place. It needs no network. */
+/** The largest city of `bounds`, or else the nearest library place. It needs no network. */
 export function suggestAreaName(bounds: MapBounds, language: Language): string {
   const center = computeBoundsCenter(bounds);
   const cornerDistanceM = computeSphericalDistanceM(center, {
     lat: bounds.north,
     lon: bounds.east,
   });
-  const cities = listLibraryPlacesNear(
-    center,
-    Math.min(cornerDistanceM, MAXIMUM_RADIUS_M),
-    ['city'],
-    language,
-  );
+  const radiusM = Math.min(cornerDistanceM, MAXIMUM_RADIUS_M);
+  const cities = listMajorLibraryPlaces({ center, radiusM, categories: ['city'], language, limit: 1 });
   const { name } = cities.at(0) ?? findNearestLibraryPlace(center, language).place;
   return truncateText(name, MAXIMUM_MAP_NAME_LENGTH);
 }
