@@ -1,6 +1,7 @@
 import { destination, type DestinationStream } from 'pino';
 
-const BUFFER_LENGTH_BYTES = 8192;
+/** Workers share standard output, and a pipe keeps a write whole only up to 4,096 bytes. */
+const BUFFER_LENGTH_BYTES = 3072;
 const FLUSH_INTERVAL_MS = 200;
 
 /** Buffers standard output, since a system call for each log line is costly under load. */

@@ -14,3 +14,7 @@ test.each([
 ])('names %s when it is %j', (variable, value) => {
   expect(() => readServerConfig({ DATABASE_URL, [variable]: value })).toThrow(variable);
 });
+
+test('divides the default database connections among the workers', () => {
+  expect(readServerConfig({ DATABASE_URL, WORKER_COUNT: '4' }).poolSize).toBe(5);
+});

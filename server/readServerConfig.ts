@@ -1,11 +1,17 @@
+import { availableParallelism } from 'node:os';
 import { number, type NumberSchema, object, string } from 'yup';
 
 type Environment = Readonly<Record<string, string | undefined>>;
+
+/** Shared among the workers by default. PostgreSQL allows 100 connections unless configured. */
+const DEFAULT_CONNECTION_COUNT = 20;
 
 export interface ServerConfig {
   readonly databaseUrl: string;
   readonly host: string;
   readonly port: number;
+  readonly workerCount: number;
+  /** For each worker. */
   readonly poolSize: number;
   readonly statementTimeoutMs: number;
   readonly rateLimitPerMinute: number;
@@ -26,7 +32,8 @@ function createIntegerSchema(minimum: number): NumberSchema {
 const environmentSchema = object({
   HOST: string().default('127.0.0.1'),
   PORT: createIntegerSchema(0).max(65_535).default(8080),
-  DATABASE_POOL_SIZE: createIntegerSchema(1).default(10),
+  WORKER_COUNT: createIntegerSchema(1).default(availableParallelism()),
+  DATABASE_POOL_SIZE: createIntegerSchema(1),
   STATEMENT_TIMEOUT_MS: createIntegerSchema(1).default(2000),
   RATE_LIMIT_PER_MINUTE: createIntegerSchema(1).default(600),
   TRUSTED_PROXIES: string().default(''),
@@ -55,7 +62,9 @@ export function readServerConfig(environment: Environment): ServerConfig {
     databaseUrl: readDatabaseUrl(environment),
     host: variables.HOST,
     port: variables.PORT,
-    poolSize: variables.DATABASE_POOL_SIZE,
+    workerCount: variables.WORKER_COUNT,
+    poolSize:
+      variables.DATABASE_POOL_SIZE ?? Math.ceil(DEFAULT_CONNECTION_COUNT / variables.WORKER_COUNT),
     statementTimeoutMs: variables.STATEMENT_TIMEOUT_MS,
     rateLimitPerMinute: variables.RATE_LIMIT_PER_MINUTE,
     trustedProxies: splitList(variables.TRUSTED_PROXIES),

@@ -40,8 +40,8 @@ describeWithDatabase('the HTTP server', () => {
     return { sendRequest: (path, headers = {}) => fetch(url + path, { headers }) };
   }
 
-  async function startServerProcess() {
-    const server = await startServer(database.url);
+  async function startServerProcess(environment = {}) {
+    const server = await startServer(database.url, environment);
     cleanupSteps.push(server.stopServer);
     return server;
   }
@@ -173,19 +173,29 @@ describeWithDatabase('the HTTP server', () => {
     expect([before, during, after].map(({ status }) => status)).toEqual([200, 503, 200]);
   });
 
-  test('finishes a request in progress after SIGTERM, then exits with code 0', async () => {
-    const server = await startServerProcess();
-    const lockClient = await lockPlaces();
-    const response = fetch(server.url + SEARCH_PATH);
-    const waitingQuery = `SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
-    while ((await lockClient.query(waitingQuery)).rowCount === 0) {
-      await setTimeout(10);
-    }
-    const exitCode = server.stopServer();
-    await server.waitForOutput(/Shutting down/);
-    await lockClient.query('COMMIT');
-    expect((await response).status).toBe(200);
-    expect(await exitCode).toBe(0);
+  test.each(['1', '2'])(
+    'with %s workers, finishes a request after SIGTERM and exits with code 0',
+    async (WORKER_COUNT) => {
+      const server = await startServerProcess({ WORKER_COUNT });
+      const lockClient = await lockPlaces();
+      const response = fetch(server.url + SEARCH_PATH);
+      const waitingQuery = `SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid))`;
+      while ((await lockClient.query(waitingQuery)).rowCount === 0) {
+        await setTimeout(10);
+      }
+      const exitCode = server.stopServer();
+      await server.waitForOutput(/Shutting down/);
+      await lockClient.query('COMMIT');
+      expect((await response).status).toBe(200);
+      expect(await exitCode).toBe(0);
+    },
+  );
+
+  test('exits when its workers cannot bind the port', async () => {
+    const { port: PORT } = new URL((await startServerProcess()).url);
+    await expect(startServerProcess({ PORT, WORKER_COUNT: '2' })).rejects.toThrow(
+      'A worker process exited with 1',
+    );
   });
 
   test('flushes its buffered log when it exits', async () => {

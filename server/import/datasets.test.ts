@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { Client } from 'pg';
 
 import {
   describeWithDatabase,
@@ -74,6 +75,22 @@ describeWithDatabase('the import command', () => {
     importProcess.child.kill('SIGKILL');
     await importProcess.exitCode;
     expect(await countPlaces()).toBe(16);
+  });
+
+  test('answers searches while a replacement waits for a long reader, and then completes it', async () => {
+    await runImport(database.url, OSM_FIXTURE_PATH, '--dataset', 'town');
+    const reader = new Client({ connectionString: database.url });
+    await reader.connect();
+    // pg_dump holds these locks until it ends.
+    await reader.query('BEGIN; LOCK TABLE datasets, places, words IN ACCESS SHARE MODE');
+
+    const importProcess = startImport(database.url, OSM_FIXTURE_PATH, '--dataset', 'town');
+    const resultCount = await importProcess
+      .waitForOutput(/Waiting for a long reader/)
+      .then(() => countResults('sydney'))
+      .finally(() => reader.end());
+
+    expect([resultCount, await importProcess.exitCode]).toEqual([1, 0]);
   });
 
   test('removes only the named dataset', async () => {

@@ -1,4 +1,5 @@
-import type { Client } from 'pg';
+import { setTimeout } from 'node:timers/promises';
+import { type Client, DatabaseError } from 'pg';
 
 import { TERM_MARKERS } from '../search/terms';
 import { COUNTRY_WORDS } from '../text/countries';
@@ -17,8 +18,10 @@ export interface Dataset {
 }
 
 const PROGRESS_INTERVAL_ROW_COUNT = 20_000;
-/** Searches queue behind a waiting DROP TABLE, so it must not wait for a long reader. */
-const DROP_LOCK_TIMEOUT_MS = 10_000;
+/** Searches queue behind a waiting DROP TABLE, so this is the longest delay that it causes. */
+const DROP_LOCK_TIMEOUT_MS = 50;
+const DROP_RETRY_INTERVAL_MS = 2000;
+const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
 
 /** Deletes the row of `datasets` and returns its ID, or null when `name` has none. */
 async function unregisterDataset(client: Client, name: string): Promise<number | null> {
@@ -29,11 +32,34 @@ async function unregisterDataset(client: Client, name: string): Promise<number |
   return rows.at(0)?.id ?? null;
 }
 
+/** Resolves to false, holding no new lock, when another session is still reading the tables. */
+async function tryDropPartitions(client: Client, datasetId: number): Promise<boolean> {
+  await client.query(`SAVEPOINT before_drop; SET LOCAL lock_timeout = ${DROP_LOCK_TIMEOUT_MS}`);
+  try {
+    // A search locks places before words, so the opposite order could deadlock.
+    await client.query(`DROP TABLE places_${datasetId}, words_${datasetId}`);
+    return true;
+  } catch (error) {
+    if (error instanceof DatabaseError && error.code === LOCK_NOT_AVAILABLE_SQLSTATE) {
+      await client.query('ROLLBACK TO before_drop; RELEASE before_drop');
+      return false;
+    }
+    throw error;
+  }
+}
+
 /** Blocks searches until the transaction ends, so it is the last step before COMMIT. */
-async function dropPartitions(client: Client, datasetId: number): Promise<void> {
-  await client.query(`SET LOCAL lock_timeout = ${DROP_LOCK_TIMEOUT_MS}`);
-  // A search locks places before words, so the opposite order could deadlock.
-  await client.query(`DROP TABLE places_${datasetId}, words_${datasetId}`);
+async function dropPartitions(
+  client: Client,
+  datasetId: number,
+  reportProgress: ProgressReporter,
+): Promise<void> {
+  for (let attemptCount = 1; !(await tryDropPartitions(client, datasetId)); attemptCount++) {
+    if (attemptCount === 1) {
+      reportProgress('Waiting for a long reader, such as pg_dump. The previous data still serves.');
+    }
+    await setTimeout(DROP_RETRY_INTERVAL_MS);
+  }
 }
 
 async function loadPlaces(
@@ -108,7 +134,7 @@ export async function importDataset(
     ALTER TABLE words ATTACH PARTITION words_${id} FOR VALUES IN (${id});
     ANALYZE places_${id} (terms), words_${id}`);
   if (previousId !== null) {
-    await dropPartitions(client, previousId);
+    await dropPartitions(client, previousId, reportProgress);
   }
   await client.query('COMMIT');
   // Index-only scans of the vocabulary need the visibility map.
@@ -116,13 +142,17 @@ export async function importDataset(
   return placeCount;
 }
 
-export async function removeDataset(client: Client, name: string): Promise<void> {
+export async function removeDataset(
+  client: Client,
+  name: string,
+  reportProgress: ProgressReporter,
+): Promise<void> {
   await client.query('BEGIN');
   const datasetId = await unregisterDataset(client, name);
   if (datasetId === null) {
     const { rows } = await client.query<{ name: string }>('SELECT name FROM datasets ORDER BY 1');
     throw new Error(`Dataset "${name}" is not one of: ${rows.map((row) => row.name).join(', ')}`);
   }
-  await dropPartitions(client, datasetId);
+  await dropPartitions(client, datasetId, reportProgress);
   await client.query('COMMIT');
 }

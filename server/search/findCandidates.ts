@@ -1,10 +1,18 @@
 import type { Pool } from 'pg';
 
-import { runQuery } from '../database/runQuery';
+import { createBatchedQuery } from '../database/createBatchedQuery';
 import { buildTermQueries } from './buildTermQueries';
 import type { Correction } from './findCorrections';
 import { PLACE_COLUMNS, type PlaceRow } from './PlaceRow';
 import type { QueryWord } from './QueryWord';
+
+interface CandidateRequest {
+  readonly termQueries: readonly string[];
+  /** One for each term query. */
+  readonly rowLimits: readonly number[];
+  readonly candidateLimit: number;
+  readonly correctableTexts: readonly string[];
+}
 
 interface Candidates {
   readonly places: readonly PlaceRow[];
@@ -21,7 +29,7 @@ const EXTRA_CANDIDATE_COUNT = 25;
 // The nested loop stops at the outer limit, so the later term queries run only when needed.
 const MATCH_QUERY = `
   SELECT *
-  FROM unnest($1::tsquery[], $2::integer[])
+  FROM unnest("termQueries", "rowLimits")
     WITH ORDINALITY AS term_queries (term_query, row_limit, query_number),
   LATERAL (
     SELECT *
@@ -31,23 +39,37 @@ const MATCH_QUERY = `
     ORDER BY importance DESC
     LIMIT row_limit
   ) AS sorted_matches
-  LIMIT $3`;
+  LIMIT "candidateLimit"`;
 
 // The later term queries also match the places of the first, so those duplicates are removed.
 const CANDIDATE_QUERY = `
   SELECT
     coalesce(json_agg(candidate), '[]') AS places,
-    CASE WHEN count(*) = 0 THEN find_corrections($4) END AS corrections
+    CASE WHEN count(*) = 0 THEN find_corrections("correctableTexts") END AS corrections
   FROM (
     SELECT ${PLACE_COLUMNS} FROM (${MATCH_QUERY}) AS matches
-    WHERE query_number = 1 OR NOT terms @@ $1[1]
+    WHERE query_number = 1 OR NOT terms @@ "termQueries"[1]
   ) AS candidate`;
+
+const queryCandidates = createBatchedQuery<CandidateRequest, Candidates>({
+  name: 'find_candidates',
+  text: `
+    SELECT candidates.*
+    FROM ROWS FROM (
+      json_to_recordset($1) AS (
+        "termQueries" tsquery[], "rowLimits" integer[], "candidateLimit" integer,
+        "correctableTexts" text[]
+      )
+    ) WITH ORDINALITY AS requests,
+    LATERAL (${CANDIDATE_QUERY}) AS candidates
+    ORDER BY requests.ordinality`,
+});
 
 /**
  * The most important places that can match `words`. When there are none, the same round trip
  * finds the corrections of `correctableTexts`.
  */
-export async function findCandidates(
+export function findCandidates(
   pool: Pool,
   words: readonly QueryWord[],
   resultLimit: number,
@@ -59,10 +81,5 @@ export async function findCandidates(
   const rowLimits = termQueries.map((_, index) =>
     index === 0 ? resultLimit + EXTRA_FULL_NAME_COUNT : candidateLimit,
   );
-  const [candidates] = await runQuery<Candidates>(pool, {
-    name: 'find_candidates',
-    text: CANDIDATE_QUERY,
-    values: [termQueries, rowLimits, candidateLimit, correctableTexts],
-  });
-  return candidates;
+  return queryCandidates(pool, { termQueries, rowLimits, candidateLimit, correctableTexts });
 }

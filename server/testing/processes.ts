@@ -73,6 +73,7 @@ export async function startServer(
     DATABASE_URL: databaseUrl,
     HOST: '127.0.0.1',
     PORT: '0',
+    WORKER_COUNT: '1',
     LOG_LEVEL: 'info',
     RATE_LIMIT_PER_MINUTE: '100000000',
     STATEMENT_TIMEOUT_MS: '60000',

@@ -7,7 +7,8 @@ export async function withTemporaryServer<Result>(
 ): Promise<Result> {
   const database = await createTemporaryDatabase();
   try {
-    const server = await startServer(database.url);
+    // The empty value selects the default: every core.
+    const server = await startServer(database.url, { WORKER_COUNT: '' });
     return await operation(server.url, database.url).finally(server.stopServer);
   } finally {
     await database.dropDatabase();

@@ -2,7 +2,7 @@ import type { Client } from 'pg';
 
 import { MEAN_EARTH_RADIUS_M } from '../../../src/core/geodesy/earthModel';
 import type { ProgressReporter } from '../datasets';
-import type { Place } from '../Place';
+import { EXTENTS_M, type Place } from '../Place';
 import { createOsmPlaces, type OsmFeature } from './createOsmPlaces';
 import { LOCALITY_TYPES } from './osmTags';
 import { stageOsmFeatures } from './stageOsmFeatures';
@@ -48,7 +48,8 @@ const DECLARE_CURSOR = `
       ) AS region,
       compute_unit_vector(places.lat, places.lon)
         <-> coalesce(settlement.centre, compute_unit_vector(feature.lat, feature.lon)) AS distance
-    FROM places WHERE dataset_id = ANY ($1) ORDER BY distance LIMIT 1
+    FROM places WHERE dataset_id = ANY ($1) AND extent_m = ${EXTENTS_M.locality}
+    ORDER BY distance LIMIT 1
   ) AS nearest ON distance <= ${MAXIMUM_REGION_DISTANCE_M / MEAN_EARTH_RADIUS_M}`;
 
 /** Streams the named places, streets and addresses of a PBF file. Runs inside a transaction. */

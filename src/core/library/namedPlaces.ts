@@ -25,7 +25,11 @@ export function isPlaceInArea({ areaIndex }: LibraryPlace, normalizedAreaName: s
 }
 
 /** The places whose complete names occur in `text`. Names of several words come first. */
-export function findMentionedPlaces(text: string, language: Language, limit: number): LibraryPlace[] {
+export function findMentionedPlaces(
+  text: string,
+  language: Language,
+  limit: number,
+): LibraryPlace[] {
   const { terms } = getLibraryTable();
   const singleWordRows: number[] = [];
   const phraseRows: number[] = [];
@@ -39,6 +43,9 @@ export function findMentionedPlaces(text: string, language: Language, limit: num
       (phrase === word ? singleWordRows : phraseRows).push(...findByName(terms, phrase));
     }
   }
-  const rowIndexes = new Set([...sortByImportance(phraseRows), ...sortByImportance(singleWordRows)]);
+  const rowIndexes = new Set([
+    ...sortByImportance(phraseRows),
+    ...sortByImportance(singleWordRows),
+  ]);
   return [...rowIndexes].slice(0, limit).map((rowIndex) => translateRow(rowIndex, language));
 }

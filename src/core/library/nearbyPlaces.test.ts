@@ -2,7 +2,11 @@ import fc from 'fast-check';
 
 import { selectNearest } from '../geodesy/selectNearest';
 import { getLibraryTable, getRowPosition } from './libraryRows';
-import { findNearestLibraryPlace, listLibraryPlacesNear, listMajorLibraryPlaces } from './nearbyPlaces';
+import {
+  findNearestLibraryPlace,
+  listLibraryPlacesNear,
+  listMajorLibraryPlaces,
+} from './nearbyPlaces';
 
 /** 0.001° of latitude, or 111 m, north of the tower. */
 const NEAR_EIFFEL_TOWER = { lat: 48.8593, lon: 2.29448 };

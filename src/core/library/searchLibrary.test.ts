@@ -130,7 +130,9 @@ test('lists any place first for its displayed name, from its own position', () =
   fc.assert(
     fc.property(fc.nat(rowCount - 1), fc.constantFrom(...LANGUAGES), (index, language) => {
       const place = translateRow(index, language);
-      expect(listPlaces(place.name, { language, origin: place, order: 'distance', limit: 1 })).toEqual([place]);
+      expect(
+        listPlaces(place.name, { language, origin: place, order: 'distance', limit: 1 }),
+      ).toEqual([place]);
     }),
     { seed: 1, numRuns: 300 },
   );

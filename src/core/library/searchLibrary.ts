@@ -3,7 +3,13 @@ import { selectNearest } from '../geodesy/selectNearest';
 import type { Language } from '../locale/Language';
 import { normalizeSearchText } from '../text/normalizeSearchText';
 import { LIBRARY_CATEGORIES, type LibraryCategory, type LibraryPlace } from './LibraryPlace';
-import { createCategoryMask, createMask, getLibraryTable, type IndexMask, translateRow } from './libraryRows';
+import {
+  createCategoryMask,
+  createMask,
+  getLibraryTable,
+  type IndexMask,
+  translateRow,
+} from './libraryRows';
 import { listSpellings, matchRows } from './matchRows';
 import { computeDistanceCost, type CostFunction, selectRows } from './selectRows';
 import { findByLeadingWords } from './TermIndex';

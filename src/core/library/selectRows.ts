@@ -52,7 +52,10 @@ export function selectRows({ mask, origin, computeCost, limit }: RowSelection): 
     const { startIndex, endIndex } = block;
     for (let rowIndex = startIndex; rowIndex < endIndex; rowIndex++) {
       // The bound spares most rows the trigonometry.
-      if (mask[rowIndex] === 1 && computeCost(minimumDistanceM, importances[rowIndex]) < cutoffCost) {
+      if (
+        mask[rowIndex] === 1 &&
+        computeCost(minimumDistanceM, importances[rowIndex]) < cutoffCost
+      ) {
         const cost = computeCost(measureDistanceM(getRowPosition(rowIndex)), importances[rowIndex]);
         if (cost < cutoffCost) {
           candidates.push({ rowIndex, cost });

@@ -10,13 +10,23 @@ const ARABIC_REGION_SUFFIX = /\u060c.*/;
 const ROMANIZED_ARTICLES = /\b[ae](l|d|dh|n|r|s|sh|ch|t|th|z) /g;
 
 /** The Latin and Arabic consonants that transliterations exchange. Vowels and h are ignored. */
-const CONSONANT_CLASSES = ['bpfvبفڢڨ', 'tdتدطضثذظ', 'szcxkqgjسصزشكقخغجچژگڭ', 'rر', 'lل', 'mم', 'nن'];
+const CONSONANT_CLASSES = [
+  'bpfvبفڢڨ',
+  'tdتدطضثذظ',
+  'szcxkqgjسصزشكقخغجچژگڭ',
+  'rر',
+  'lل',
+  'mم',
+  'nن',
+];
 /** Design value: 1 of 4 consonants may differ, but not 1 of 3. */
 const MINIMUM_SIMILARITY = 0.7;
 
 function listConsonantClasses(name: string): number[] {
   const text = removeArabicArticles(normalizeSearchText(name)).replace(ROMANIZED_ARTICLES, '');
-  return Array.from(text, (letter) => CONSONANT_CLASSES.findIndex((group) => group.includes(letter)))
+  return Array.from(text, (letter) =>
+    CONSONANT_CLASSES.findIndex((group) => group.includes(letter)),
+  )
     .filter((classIndex) => classIndex >= 0)
     .filter((classIndex, index, classIndexes) => classIndex !== classIndexes[index - 1]);
 }

@@ -51,7 +51,9 @@ export function createAreaTable(places: readonly SourcePlace[]): {
     areas: {
       names: areas.map(({ name }) => encodeName(name)),
       countryIndexes: areas.map(({ countryKey }) => keys.indexOf(countryKey)),
-      terms: createTermIndex(areas.map(({ name, aliases }) => [...Object.values(name), ...aliases])),
+      terms: createTermIndex(
+        areas.map(({ name, aliases }) => [...Object.values(name), ...aliases]),
+      ),
     },
   };
 }

@@ -1,6 +1,10 @@
 import { computeSphericalDistanceM } from '../../../src/core/geodesy/distance';
 import { LIBRARY_CATEGORIES } from '../../../src/core/library/LibraryPlace';
-import { encodeName, type LibraryTable, type RowBlock } from '../../../src/core/library/LibraryTable';
+import {
+  encodeName,
+  type LibraryTable,
+  type RowBlock,
+} from '../../../src/core/library/LibraryTable';
 import { createAreaTable } from './createAreaTable';
 import { createTermIndex } from './createTermIndex';
 import type { SourcePlace } from './SourcePlace';
@@ -31,7 +35,9 @@ function splitIntoBlocks(places: readonly SourcePlace[]): (readonly SourcePlace[
   const axis = isWide ? 'lon' : 'lat';
   const sortedPlaces = [...places].sort((first, second) => first[axis] - second[axis]);
   const middleIndex = Math.floor(places.length / 2);
-  return [sortedPlaces.slice(0, middleIndex), sortedPlaces.slice(middleIndex)].flatMap(splitIntoBlocks);
+  return [sortedPlaces.slice(0, middleIndex), sortedPlaces.slice(middleIndex)].flatMap(
+    splitIntoBlocks,
+  );
 }
 
 function createBlock(places: readonly SourcePlace[], startIndex: number): RowBlock {
@@ -43,7 +49,9 @@ function createBlock(places: readonly SourcePlace[], startIndex: number): RowBlo
     ...center,
     startIndex,
     endIndex: startIndex + places.length,
-    radiusM: Math.ceil(Math.max(...places.map((place) => computeSphericalDistanceM(center, place)))),
+    radiusM: Math.ceil(
+      Math.max(...places.map((place) => computeSphericalDistanceM(center, place))),
+    ),
     maximumImportance: Math.max(...places.map(scaleImportance)),
   };
 }

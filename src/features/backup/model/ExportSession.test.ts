@@ -41,9 +41,9 @@ test('the file contains no name or photo in plaintext', async () => {
 
 async function deliverBackup(method, simulatorState = {}) {
   const { runtime, simulator } = await startEmptyPhone();
-  simulator.setState(simulatorState);
   const session = new ExportSession(runtime);
   await session.exportBackup(PASSPHRASE);
+  simulator.setState(simulatorState);
   await session.deliverBackup(method);
   const getOutcome = () => ({
     status: session.state.getValue().status,
@@ -58,6 +58,7 @@ test.each([
   ['share', { shareOutcome: 'unknown' }, { status: 'unconfirmed', isRecorded: false }],
   ['save', {}, { status: 'saved', isRecorded: true }],
   ['save', { cancelsSaving: true }, { status: 'written', isRecorded: false }],
+  ['save', { isDiskFull: true }, { status: 'failed', isRecorded: false }],
 ])('the method %s with %j ends as %j', async (method, simulatorState, expected) => {
   const { getOutcome } = await deliverBackup(method, simulatorState);
 

@@ -85,7 +85,13 @@ export function useBackdropOverlays(backdrop: Backdrop): (MapOverlay | null)[] {
       return null;
     }
     const radiusM = LANDMARK_RADIUS_DP * computeMetresPerDp(camera);
-    const places = listMajorLibraryPlaces({ center: camera.center, radiusM, categories: LIBRARY_CATEGORIES, language, limit: MAXIMUM_LANDMARK_COUNT });
+    const places = listMajorLibraryPlaces({
+      center: camera.center,
+      radiusM,
+      categories: LIBRARY_CATEGORIES,
+      language,
+      limit: MAXIMUM_LANDMARK_COUNT,
+    });
     return createLandmarkOverlay(places, palette);
   }, [camera, hasLandmarks, language, palette]);
   return [land, grid, useRingOverlay(backdrop), landmarks];

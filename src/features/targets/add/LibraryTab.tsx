@@ -26,7 +26,8 @@ export function LibraryTab({ inputs, changeInputs, choosePlace }: SourceTabProps
   const query = useDebouncedText(inputs.libraryQuery);
   const category = inputs.libraryCategory;
   const { places, totalCount } = useMemo(
-    () => searchLibrary({ query, category, language, origin, order: 'distance', limit: RESULT_LIMIT }),
+    () =>
+      searchLibrary({ query, category, language, origin, order: 'distance', limit: RESULT_LIMIT }),
     [query, category, language, origin],
   );
   const value = formatter.formatNumber(totalCount);

@@ -56,7 +56,10 @@ test('resolves a short Plus Code whose town agrees with the position of the user
 test('chooses the town near the user over its larger namesake', () => {
   const { location } = resolveLocationText('W9P5+6W Saint-Denis', PARIS, 'en');
 
-  expect(location).toMatchObject({ lat: expect.closeTo(48.9356, 3), lon: expect.closeTo(2.3598, 3) });
+  expect(location).toMatchObject({
+    lat: expect.closeTo(48.9356, 3),
+    lon: expect.closeTo(2.3598, 3),
+  });
 });
 
 test('offers the position near the user first when the library has only a distant namesake', () => {

@@ -74,7 +74,8 @@ function resolveShortPlusCode(
   const matchingCities = findCities(cityName).filter(isInAreas);
   const matches = matchingCities.flatMap(decodeNearCity);
   const nearbyLocations =
-    reference !== null && (matches.length === 0 || isInAreas(findNearestLibraryPlace(reference, language).place))
+    reference !== null &&
+    (matches.length === 0 || isInAreas(findNearestLibraryPlace(reference, language).place))
       ? decodeShortPlusCode(shortPlusCode, reference)
       : [];
   const isNearby = (location: LatLon): boolean =>
@@ -85,9 +86,12 @@ function resolveShortPlusCode(
     return { location: certainMatch };
   }
 
-  const cities = matchingCities.length > 0 ? matchingCities : [cityName, ...areaNames].flatMap(findCities);
+  const cities =
+    matchingCities.length > 0 ? matchingCities : [cityName, ...areaNames].flatMap(findCities);
   const distinctCities = new Map(cities.map((city) => [city.id, city])).values();
-  const cityCandidates = [...distinctCities].slice(0, MAXIMUM_CANDIDATE_COUNT).flatMap(decodeNearCity);
+  const cityCandidates = [...distinctCities]
+    .slice(0, MAXIMUM_CANDIDATE_COUNT)
+    .flatMap(decodeNearCity);
   return {
     ...error,
     candidates: [

@@ -19,7 +19,13 @@ export function suggestAreaName(bounds: MapBounds, language: Language): string {
     lon: bounds.east,
   });
   const radiusM = Math.min(cornerDistanceM, MAXIMUM_RADIUS_M);
-  const cities = listMajorLibraryPlaces({ center, radiusM, categories: ['city'], language, limit: 1 });
+  const cities = listMajorLibraryPlaces({
+    center,
+    radiusM,
+    categories: ['city'],
+    language,
+    limit: 1,
+  });
   const { name } = cities.at(0) ?? findNearestLibraryPlace(center, language).place;
   return truncateText(name, MAXIMUM_MAP_NAME_LENGTH);
 }
