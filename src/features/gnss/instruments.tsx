@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import type { ScreenPoint } from '../../core/projection/screenGeometry';
+import { isolateRightToLeft } from '../../i18n/bidi';
 import { createTickPath, listTickAngles } from '../../ui/instruments/polarGeometry';
 import { BASELINE_OFFSET } from '../../ui/instruments/SkyGrid';
 import { useAppTheme } from '../../ui/theme/AppTheme';
@@ -49,7 +50,7 @@ export function PlotLabel({
         fontSize={TYPE_SCALE.labelMedium.fontSize}
         fill={colors[color]}
       >
-        {text}
+        {script === 'arabic' ? isolateRightToLeft(text) : text}
       </SvgText>
     </>
   );

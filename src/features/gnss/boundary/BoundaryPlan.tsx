@@ -136,6 +136,7 @@ function PlanDrawing({
   const { points, scale } = fitVertices(boundary.vertices, size);
   const corners = hasCorners && points.length <= MAXIMUM_NUMBERED_CORNER_COUNT ? points : [];
   const isCounterclockwise = computeSignedAreaM2(boundary.vertices) > 0;
+  const labelledSides = 'failure' in boundary ? [] : listSegments(corners, true);
   const color = targetColors.orange;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
@@ -148,7 +149,7 @@ function PlanDrawing({
         strokeWidth={3}
         strokeLinejoin="round"
       />
-      {listSegments(corners, corners.length > 2).map((side, index) => (
+      {labelledSides.map((side, index) => (
         <SideLabel
           key={index}
           {...side}

@@ -9,7 +9,7 @@ import { Button, ButtonRow } from '../../../ui/components/Button';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { TextField } from '../../../ui/forms/TextField';
 import { useForm } from '../../../ui/forms/useForm';
-import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -57,7 +57,7 @@ export function AveragePointScreen({
 }: StackScreenProps<'AveragePoint'>): ReactElement {
   const { feedback, store } = useRuntime();
   const { t } = useLocalization();
-  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const fixSource = useSurveyFixSource();
   const [averageSource, setAverageSource] = useState(() => observeAverage(fixSource));
   const average = useLiveValue(averageSource);
@@ -100,6 +100,30 @@ export function AveragePointScreen({
     }
   }
 
+  const fields = (
+    <>
+      <View style={isLargeText ? styles.content : styles.fieldRow}>
+        <View style={!isLargeText && styles.name}>
+          <TextField {...form.getFieldProps('name')} label={t('common.name')} selectTextOnFocus />
+        </View>
+        <View style={!isLargeText && styles.poleHeight}>
+          <TextField
+            {...form.getFieldProps('poleHeightM')}
+            label={t('gnss.point.poleHeight')}
+            script="latin"
+            inputMode="decimal"
+            selectTextOnFocus
+            trailing={
+              <AppText color="onSurfaceVariant" style={styles.unit}>
+                {pole.unit}
+              </AppText>
+            }
+          />
+        </View>
+      </View>
+      <CollectionField collectionId={collectionId} onChange={setChosenId} />
+    </>
+  );
   const footer = (
     <ButtonRow>
       <Button
@@ -125,29 +149,10 @@ export function AveragePointScreen({
       <ScreenContent style={styles.content}>
         <AverageBanner average={average} />
         <PointSummary
+          fields={fields}
           average={average}
           poleHeightM={pole.schema.isValidSync(poleText) ? pole.schema.cast(poleText) : null}
         />
-        <View style={isNarrow ? styles.content : styles.fieldRow}>
-          <View style={!isNarrow && styles.name}>
-            <TextField {...form.getFieldProps('name')} label={t('common.name')} selectTextOnFocus />
-          </View>
-          <View style={!isNarrow && styles.poleHeight}>
-            <TextField
-              {...form.getFieldProps('poleHeightM')}
-              label={t('gnss.point.poleHeight')}
-              script="latin"
-              inputMode="decimal"
-              selectTextOnFocus
-              trailing={
-                <AppText color="onSurfaceVariant" style={styles.unit}>
-                  {pole.unit}
-                </AppText>
-              }
-            />
-          </View>
-        </View>
-        <CollectionField collectionId={collectionId} onChange={setChosenId} />
       </ScreenContent>
       <DiscardGuard
         hasUnsavedInput={form.isEdited || (point?.sampleCount ?? 0) >= GUARDED_SAMPLE_COUNT}

@@ -21,11 +21,14 @@ interface PointSummaryProps {
   readonly average: Average;
   /** Null while the field is invalid. */
   readonly poleHeightM: number | null;
+  /** On a small screen they precede the position, so that the pole height is seen before saving. */
+  readonly fields: ReactElement;
 }
 
 export function PointSummary({
   average: { point, status },
   poleHeightM,
+  fields,
 }: PointSummaryProps): ReactElement {
   const { t, formatter } = useLocalization();
   const plotSize = useRingSize(HEIGHT_WITHOUT_PLOT);
@@ -67,6 +70,7 @@ export function PointSummary({
           )}
         </View>
       </View>
+      {isNarrow && fields}
       <ListGroup>
         <ReadingRow
           label={t('gnss.point.position')}
@@ -80,6 +84,7 @@ export function PointSummary({
           }
         />
       </ListGroup>
+      {!isNarrow && fields}
     </>
   );
 }

@@ -42,7 +42,7 @@ interface FaceProps {
 
 /** From `pole` forward or back, then sideways to an arrowhead before the point at the origin. */
 function createMovePath({ x, y }: ScreenPoint): string {
-  if (Math.abs(x) < ARROW_TIP_DISTANCE + CORNER_RADIUS) {
+  if (Math.abs(x) < ARROW_TIP_DISTANCE + ARROWHEAD_SIZE + CORNER_RADIUS) {
     return `M${x} ${y} V0 H0`;
   }
   const side = Math.sign(x);

@@ -1,3 +1,4 @@
+import { readExportedFile } from '../../../../test/support/readExportedFile';
 import { startRuntime } from '../../../../test/support/startRuntime';
 import { parseLocation } from '../../../core/coordinates/parseLocation';
 import { parseGeoFile } from '../../../core/geo-files/parseGeoFile';
@@ -27,9 +28,7 @@ test.each(EXPORT_FORMATS)(
     const target = addTarget(runtime.store, { ...CORNER, source: 'gnss' });
     await exportTargets(runtime, { name: 'Field', targets: [target], format });
     runtime.store.targets.deleteEntity(target.id);
-    const bytes = await runtime.services.fileStorage.readBytes(
-      runtime.pendingExport.getValue().path,
-    );
+    const { bytes } = await readExportedFile(runtime);
     const { waypoints } = completeWork(parseGeoFile(bytes));
     await commitImport(
       runtime.store,
