@@ -123,7 +123,11 @@ export function CompassScreen(): ReactElement {
   return (
     <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
-        {car && isCompact && <CarCard car={car} isCompact />}
+        {car && isCompact && (
+          <View style={styles.topBanners}>
+            <CarCard car={car} isCompact />
+          </View>
+        )}
         {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
         <HeadingReading compass={compass} isCompact={isCompact} />
         <CompassDial

@@ -9,7 +9,7 @@ import { DestinationBadge } from '../components/DestinationBadge';
 import { Icon } from '../components/Icon';
 import { Reading } from '../components/Reading';
 import { Touchable } from '../components/Touchable';
-import { useIsLargeText } from '../hooks/layoutHooks';
+import { useIsLargeText, useIsNarrowLayout } from '../hooks/layoutHooks';
 import { useLocalization } from '../hooks/useLocalization';
 import { getLegColor } from './Guidance';
 
@@ -41,12 +41,13 @@ export function DestinationCard({
 }: DestinationCardProps): ReactElement {
   const localization = useLocalization();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const lineCount = isLargeText ? maximumLineCount + 1 : maximumLineCount;
   const distanceReading = leg && (
     <View aria-hidden>
       <Reading
         quantity={formatLegDistance(leg, localization)}
-        size="medium"
+        size={isNarrow ? 'small' : 'medium'}
         color={getLegColor(leg)}
       />
     </View>
@@ -59,7 +60,7 @@ export function DestinationCard({
         onPress={onPress}
         style={[styles.row, isCompact && styles.compactRow]}
       >
-        <DestinationBadge destination={destination} size={isCompact ? 36 : 44} />
+        <DestinationBadge destination={destination} size={isCompact || isNarrow ? 36 : 44} />
         <View style={styles.texts}>
           <AppText variant="titleMedium" numberOfLines={lineCount}>
             {title}

@@ -6,8 +6,8 @@ import { Reading } from '../../../ui/components/Reading';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { describeFloorChange } from '../describeFloorChange';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import { describeFloorChange } from '../model/describeFloorChange';
 import { isHike } from '../model/hike';
 import { useIndoorFloorCount, useRecordedAscentM } from './liveHeights';
 

@@ -5,6 +5,7 @@ import { type Destination, isLocated } from '../../../runtime/destinations/Desti
 import { Card } from '../../../ui/components/Card';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { ListRow } from '../../../ui/components/ListRow';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DistanceAndArrow, type Viewpoint } from '../../../ui/instruments/DistanceAndArrow';
 import { TrackMenu } from '../TrackMenu';
@@ -16,11 +17,12 @@ interface CarRowProps extends Viewpoint {
 }
 
 /** The parked car in the list of targets. One tap starts the guidance. */
-export function CarRow({ car, ...viewpoint }: CarRowProps): ReactElement {
+export function CarRow({ car, positionState, trueHeadingDeg }: CarRowProps): ReactElement {
   const recorder = useTrackRecorder();
   const { t } = useLocalization();
   const returnToCar = useReturnToCar();
-  const hasDistance = isLocated(car) && viewpoint.positionState.status === 'active';
+  const isNarrow = useIsNarrowLayout();
+  const hasDistance = isLocated(car) && positionState.status === 'active';
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
@@ -29,7 +31,15 @@ export function CarRow({ car, ...viewpoint }: CarRowProps): ReactElement {
           title={car.name}
           subtitle={car.caption}
           maximumLineCount={2}
-          trailing={hasDistance && <DistanceAndArrow destination={car} {...viewpoint} />}
+          trailing={
+            hasDistance && (
+              <DistanceAndArrow
+                destination={car}
+                positionState={positionState}
+                trueHeadingDeg={isNarrow ? null : trueHeadingDeg}
+              />
+            )
+          }
           stacksTrailing
           accessibilityHint={t('track.car.return')}
           onPress={returnToCar}

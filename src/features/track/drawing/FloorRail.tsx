@@ -7,7 +7,7 @@ import { Icon } from '../../../ui/components/Icon';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
-import { describeFloorChange } from '../describeFloorChange';
+import { describeFloorChange } from '../model/describeFloorChange';
 
 /** Returns three floors from the highest down. Null stands for several omitted ones. */
 function listFloors(floorChange: number): (number | null)[] {

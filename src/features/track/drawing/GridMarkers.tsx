@@ -101,9 +101,13 @@ function Anchor({ position: { eastM, northM }, control, children }: AnchorProps)
   return <Animated.View style={[styles.anchor, style]}>{children}</Animated.View>;
 }
 
-/** During guidance only the next marker has a label, because the others could cover the route. */
-function hasLabel(marker: TrailMarker, { markers, route }: TrailScene, dpPerM: number): boolean {
-  if (route !== null) {
+/** In the heading-up view only the next marker has a label, because others could cover the route. */
+function hasLabel(
+  marker: TrailMarker,
+  { markers, isOverview }: TrailScene,
+  dpPerM: number,
+): boolean {
+  if (!isOverview) {
     return marker.state === 'next';
   }
   const isDistant = (other: TrailMarker): boolean =>

@@ -28,6 +28,8 @@ const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
 const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 76 };
 const MINIMUM_FIT_FRACTION = 0.5;
+/** Of the view's height. In a low view, the trail matters more than the labels. */
+const MAXIMUM_PADDING_FRACTION = 0.15;
 /** The scale changes in steps, so that the drawing does not shrink a little with each footstep. */
 const SCALE_STEPS_PER_DOUBLING = 4;
 
@@ -44,7 +46,9 @@ export function fitTrailCamera(
   size: ScreenSize,
   hasToolbar: boolean,
 ): TrailCamera {
-  const verticalPadding = hasToolbar ? FIT_PADDING.belowToolbar : FIT_PADDING.vertical;
+  const verticalPadding = hasToolbar
+    ? FIT_PADDING.belowToolbar
+    : Math.min(FIT_PADDING.vertical, MAXIMUM_PADDING_FRACTION * size.height);
   const extent = subtractPlaneVectors(northEast, southWest);
   const dpPerM = Math.min(
     DEFAULT_DP_PER_M,

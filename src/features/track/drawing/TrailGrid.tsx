@@ -111,6 +111,8 @@ function SizedGrid({
   );
   const metresPerDp = 1 / control.settledCamera.dpPerM;
   const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);
+  // The drawing of a saved track is at the top of its screen, where no toast covers it.
+  const Controls = scene.userPosition === null ? View : ToastAvoidingView;
   const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
   return (
     <>
@@ -127,7 +129,7 @@ function SizedGrid({
         {!(isLow && floorChange !== null) && <NorthIndicator upBearingDeg={control.upBearingDeg} />}
         {floorChange !== null && <FloorRail floorChange={floorChange} isCompact={isLow} />}
       </View>
-      <ToastAvoidingView style={styles.controls}>
+      <Controls style={styles.controls}>
         <View style={styles.scale}>
           <ScaleBar layout={scaleBar} />
         </View>
@@ -150,7 +152,7 @@ function SizedGrid({
           label={t('map.controls.zoomIn')}
           onPress={() => control.changeScale(2)}
         />
-      </ToastAvoidingView>
+      </Controls>
     </>
   );
 }

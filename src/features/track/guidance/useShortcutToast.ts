@@ -7,7 +7,7 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { useTrackRecorder } from '../useTrackRecorder';
 
-// Design choices.
+// The thresholds are design choices.
 /** A smaller saving is not worth an interruption. */
 const MINIMUM_SAVING_M = 100;
 /** Farther from the end of the recording, the user did not come along the trail. */

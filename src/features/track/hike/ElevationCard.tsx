@@ -28,6 +28,8 @@ const CHART_HEIGHT = 112;
 /** Room for the labels of the axes, and for a dot on the frame's edge. */
 const CHART_PADDING = { left: 46, top: 8, right: PROFILE_DOT_RADIUS + 2, bottom: 20 };
 const LABEL_SIZE = { width: 56, height: 16 };
+/** Rounding a step down multiplies these by up to 2.5, which still leaves room for each label. */
+const MINIMUM_STEP_COUNTS = { height: 1.7, distance: 2.2 };
 /** More dots would hide the line. */
 const MAXIMUM_DOT_COUNT = 12;
 /** The chart, the line above it and the padding. */
@@ -46,11 +48,10 @@ function listMultiples(step: number, minimum: number, maximum: number): number[]
   return Array.from({ length }, (_, index) => (firstFactor + index) * step);
 }
 
-/** Up to four round heights. */
 function listHeightLabels(frame: ProfileFrame, { formatter, units }: Localization): AxisLabel[] {
   const unitM = LENGTH_UNITS[units].metresPerSmall;
   const { bottomM, topM } = computeHeightRange(frame.profile);
-  const step = floorToPreferredNumber((topM - bottomM) / unitM / 1.7);
+  const step = floorToPreferredNumber((topM - bottomM) / unitM / MINIMUM_STEP_COUNTS.height);
   return listMultiples(step, bottomM / unitM, topM / unitM).map((value) => ({
     text: formatter.formatNumber(value),
     x: frame.left / 2 - 5,
@@ -58,11 +59,11 @@ function listHeightLabels(frame: ProfileFrame, { formatter, units }: Localizatio
   }));
 }
 
-/** Up to six round distances, the last of them with the unit. */
+/** The last label has the unit. */
 function listDistanceLabels(frame: ProfileFrame, { formatter, units }: Localization): AxisLabel[] {
   const { large: unitName, metresPerLarge: unitM } = LENGTH_UNITS[units];
   const length = frame.profile.lengthM / unitM;
-  const step = floorToPreferredNumber(length / 2.2);
+  const step = floorToPreferredNumber(length / MINIMUM_STEP_COUNTS.distance);
   const fractionDigitCount = step < 1 ? 1 : 0;
   return listMultiples(step, 0, length).map((value, index, values) => {
     const quantity = formatter.formatQuantity(value, unitName, { fractionDigitCount });

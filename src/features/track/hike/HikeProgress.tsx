@@ -16,7 +16,12 @@ import { AppText } from '../../../ui/components/AppText';
 import { Icon, type IconName } from '../../../ui/components/Icon';
 import { Reading } from '../../../ui/components/Reading';
 import { useUnixTimeMs } from '../../../ui/hooks/clockHooks';
-import { useIsCompactLayout, useIsLargeText, useViewSize } from '../../../ui/hooks/layoutHooks';
+import {
+  useIsCompactLayout,
+  useIsLargeText,
+  useIsNarrowLayout,
+  useViewSize,
+} from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { ColorToken } from '../../../ui/theme/colors';
@@ -117,6 +122,7 @@ export function HikeProgress({ track, guidance }: HikeProgressProps): ReactEleme
   const localization = useLocalization();
   const isCompact = useIsCompactLayout();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const nowMs = useUnixTimeMs(MS_PER_MINUTE);
   const { route, progressM, remainingDistanceM } = guidance;
   const elevation = useRouteElevation(track, route);
@@ -129,6 +135,7 @@ export function HikeProgress({ track, guidance }: HikeProgressProps): ReactEleme
   const arrivalTimeMs = walkingTimeMs === null ? null : nowMs + walkingTimeMs;
   const isAfterSunset =
     sunEvent?.kind === 'sunset' && arrivalTimeMs !== null && arrivalTimeMs > sunEvent.unixTimeMs;
+  const pairEndAlignment = isLargeText ? 'flex-end' : 'flex-start';
   return (
     <View style={styles.panel}>
       <View style={isLargeText ? styles.stackedPairs : styles.pairs}>
@@ -142,12 +149,19 @@ export function HikeProgress({ track, guidance }: HikeProgressProps): ReactEleme
           />
           <Reading
             size="small"
+            align={pairEndAlignment}
             label={t('track.hike.climbLeft')}
             quantity={ascentM === null ? null : formatter.formatLength(ascentM)}
           />
         </View>
         {!isLargeText && (
-          <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />
+          <View
+            style={[
+              styles.divider,
+              isNarrow && styles.narrowDivider,
+              { backgroundColor: colors.outlineVariant },
+            ]}
+          />
         )}
         <View style={styles.pair}>
           <Reading
@@ -159,6 +173,7 @@ export function HikeProgress({ track, guidance }: HikeProgressProps): ReactEleme
           {sunEvent && (
             <Reading
               size="small"
+              align={pairEndAlignment}
               label={t(`track.hike.${sunEvent.kind}`)}
               quantity={formatClockTime(sunEvent.unixTimeMs, localization)}
             />
@@ -182,10 +197,11 @@ export function HikeProgress({ track, guidance }: HikeProgressProps): ReactEleme
 
 const styles = StyleSheet.create({
   panel: { gap: 6 },
-  pairs: { flexDirection: 'row', paddingHorizontal: 4 },
+  pairs: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, paddingHorizontal: 4 },
   stackedPairs: { gap: 8, paddingHorizontal: 4 },
   pair: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between', gap: 8 },
-  divider: { width: 1, marginHorizontal: '5%', marginVertical: 2 },
+  divider: { width: 1, marginHorizontal: 14, marginVertical: 2 },
+  narrowDivider: { marginHorizontal: 5 },
   remark: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 4 },
   remarkText: { flexShrink: 1 },
   strip: { height: STRIP_HEIGHT },

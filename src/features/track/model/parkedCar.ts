@@ -5,6 +5,7 @@ import type { Localization } from '../../../i18n/Localization';
 import type { Destination, DestinationAppearance } from '../../../runtime/destinations/Destination';
 import type { Runtime } from '../../../runtime/Runtime';
 import { selectParkingTrack, type TrackMetadata } from '../../../store/tracks';
+import { describeFloorChange } from './describeFloorChange';
 
 /** The same as that of a first car that was marked outdoors. */
 export const CAR_APPEARANCE: DestinationAppearance = { name: '', icon: 'car', colour: 'blue' };
@@ -38,20 +39,13 @@ function selectParkedCar(tracks: readonly TrackMetadata[]): ParkedCar | null {
   };
 }
 
-/** Such as "3 floors down". `floorCount` is positive upward, and not 0. */
-export function describeFloorCount(floorCount: number, { t }: Pick<Localization, 't'>): string {
-  return t(floorCount > 0 ? 'track.floors.countUp' : 'track.floors.countDown', {
-    count: Math.abs(floorCount),
-  });
-}
-
 function describeCar(car: ParkedCar, localization: Localization): string {
   const { t, formatter } = localization;
   if (car.isRecording) {
     return t('track.car.recording');
   }
   return car.floorCount
-    ? describeFloorCount(car.floorCount, localization)
+    ? describeFloorChange(car.floorCount, localization).spokenText
     : t('track.car.parkedAt', { time: formatter.formatTime(Date.parse(car.startedAt)) });
 }
 
