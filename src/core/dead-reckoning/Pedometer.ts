@@ -6,7 +6,6 @@ import { CycleDetector } from './CycleDetector';
 import type { GaitCycle } from './GaitCycle';
 import type { CarryMode } from './GaitStatistics';
 import { createMotionFrames, type InertialSample } from './MotionFrame';
-import { HEADING_DEVIATION_FACTOR } from './stepError';
 import { StepLengthModel } from './StepLengthModel';
 import { StepValidator } from './StepValidator';
 
@@ -28,6 +27,8 @@ export interface Step {
 }
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
+/** Half of the heading's displayed ± value remains in the mean along a path. */
+export const HEADING_DEVIATION_FACTOR = 0.5;
 const LENGTH_ERROR_FRACTIONS: Record<CarryMode, number> = {
   viewed: 0.05,
   pocket: 0.12,

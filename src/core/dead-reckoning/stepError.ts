@@ -1,6 +1,6 @@
 import { toRadians } from '../math/angles';
 import type { OrientationEstimate } from '../orientation/OrientationFilter';
-import type { Step } from './Pedometer';
+import { HEADING_DEVIATION_FACTOR, type Step } from './Pedometer';
 import { DEFAULT_STEP_LENGTH_M } from './StepLengthLearner';
 
 // ± values of the walker's typical step length, relative to it.
@@ -10,8 +10,6 @@ const PERSONAL_LENGTH_ERROR_FRACTION = 0.05;
 
 /** A step with an unknown course may have the opposite direction. */
 const UNKNOWN_COURSE_ERROR_DEG = 180;
-/** Half of the heading's displayed ± value remains in the mean along a path. */
-export const HEADING_DEVIATION_FACTOR = 0.5;
 const CAMERA_SCALE_ERROR_FRACTION = 0.08;
 
 /**
