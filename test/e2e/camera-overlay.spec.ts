@@ -1,5 +1,10 @@
 import { expectAccessible } from '../support/expectAccessible';
-import { expect, test } from '../support/fixtures';
+import { expect, test as appTest } from '../support/fixtures';
+import {
+  MOUNTAIN_STATE,
+  storeMountainArea,
+  TILE_SERVER_FIXTURE,
+} from '../support/screens/mapSetup';
 import { openNavigateScreen, PARKED_CAR } from '../support/screens/openNavigateScreen';
 import {
   CAMERA_PERMISSIONS,
@@ -7,6 +12,8 @@ import {
   createCameraAttitude,
   openCameraView,
 } from '../support/screens/pointingScreens';
+
+const test = appTest.extend(TILE_SERVER_FIXTURE);
 
 const OFFLINE_STATE = { isAirplaneMode: true, permissions: CAMERA_PERMISSIONS };
 
@@ -77,6 +84,28 @@ test('saves a mountain in view as a target', async ({ openApp, page }) => {
   expect(await phone.evaluate(({ runtime }) => runtime.store.targets.getValue())).toMatchObject([
     { name: 'Mont Blanc', icon: 'mountain' },
   ]);
+});
+
+test('dragging the ridge line corrects the heading', async ({ openApp, page, tileServer }) => {
+  const phone = await openApp({
+    simulatorState: {
+      ...tileServer.createState(),
+      ...MOUNTAIN_STATE,
+      ...createCameraAttitude(35, 15),
+      permissions: CAMERA_PERMISSIONS,
+    },
+  });
+  await storeMountainArea(phone);
+  await openCameraView(phone);
+  await page.getByText('Drag the line onto the skyline').waitFor();
+
+  await page.mouse.move(100, 560);
+  await page.mouse.down();
+  await page.mouse.move(220, 560, { steps: 12 });
+  await page.mouse.up();
+
+  // 120 dp are 10.6°, of which the gesture's activation takes up to 2°.
+  await expect(page.getByRole('heading', { name: /^2[4-6]° NNE$/ })).toBeVisible();
 });
 
 test('starts after the camera permission is granted', async ({ openApp, page }) => {

@@ -10,19 +10,25 @@ import {
   openOfflineMaps,
   openSourceTab,
   searchMap,
+  storeMountainArea,
   TILE_SERVER_FIXTURE,
 } from '../support/screens/mapSetup';
+import { CAMERA_PERMISSIONS, createCameraAttitude } from '../support/screens/pointingScreens';
 import { TEST_PEAK } from '../support/servers/tileServer';
 
 const test = appTest.extend(TILE_SERVER_FIXTURE);
 
-test('a hut of a downloaded area is found and navigated to in airplane mode after a restart', async ({
+test('a downloaded area leads to a hut and names a peak in airplane mode after a restart', async ({
   openApp,
   tileServer,
 }) => {
   test.slow();
   const phone = await openApp({
-    simulatorState: { ...tileServer.createState(), ...MOUNTAIN_STATE },
+    simulatorState: {
+      ...tileServer.createState(),
+      ...MOUNTAIN_STATE,
+      permissions: CAMERA_PERMISSIONS,
+    },
   });
   const { page } = phone;
   await openMap(phone);
@@ -39,6 +45,10 @@ test('a hut of a downloaded area is found and navigated to in airplane mode afte
 
   await expect(page.getByRole('button', { name: 'Search the map' })).toBeHidden();
   await expect(page.getByText('Höttinger Alm').filter({ visible: true }).first()).toBeVisible();
+
+  await page.getByRole('button', { name: 'Camera view' }).click();
+  await phone.simulator.rotatePhone(createCameraAttitude(35, 15));
+  await expect(page.getByRole('button', { name: 'Gleirschspitze, 2,317 metres' })).toBeVisible();
 });
 
 test('Add target finds a peak of a downloaded area', async ({ openApp, tileServer }) => {
@@ -46,15 +56,7 @@ test('Add target finds a peak of a downloaded area', async ({ openApp, tileServe
     simulatorState: { ...tileServer.createState(), ...MOUNTAIN_STATE },
   });
   const { page } = phone;
-  await phone.evaluate(({ runtime }) =>
-    runtime.map.downloader.startDownload({
-      name: 'Nordkette',
-      area: { bounds: { west: 11.38, south: 47.29, east: 11.4, north: 47.31 }, route: null },
-      estimate: { streetByteCount: 0, terrainByteCount: 0 },
-      replacedMapId: null,
-    }),
-  );
-  await page.getByText('“Nordkette” is ready offline').waitFor();
+  await storeMountainArea(phone);
 
   await page.getByRole('button', { name: 'Add target' }).click();
   await page.getByRole('searchbox').fill('gleirsch');

@@ -8,12 +8,72 @@ import {
   setCompanionState,
 } from '../support/screens/linkScreens';
 import {
+  createTileServerFixture,
+  discardMissingTileErrors,
+  MOUNTAIN_STATE,
+  storeMountainArea,
+} from '../support/screens/mapSetup';
+import {
   CAMERA_PERMISSIONS,
   CHAMONIX,
   createCameraAttitude,
   openCameraView,
+  openSkyMap,
 } from '../support/screens/pointingScreens';
-import { test } from './fixtures';
+import { test as screenshotTest } from './fixtures';
+
+// With `MAP_ARCHIVE_DIRECTORY`, the pictures show real terrain, which must cover Innsbruck.
+const test = screenshotTest.extend(createTileServerFixture(process.env.MAP_ARCHIVE_DIRECTORY));
+
+test('terrain', async ({ openApp, captureScreen, tileServer, browserErrors }) => {
+  test.slow();
+  const phone = await openApp({
+    simulatorState: {
+      ...tileServer.createState(),
+      ...MOUNTAIN_STATE,
+      ...createCameraAttitude(200, 7),
+      permissions: CAMERA_PERMISSIONS,
+    },
+  });
+  const { page, simulator, t } = phone;
+  const toggleLayer = (layer) =>
+    page.getByRole('checkbox', { name: t(`cameraOverlay.layers.${layer}`) }).click();
+  await storeMountainArea(phone);
+  await openCameraView(phone);
+  await page.getByText(t('cameraOverlay.alignment.hint')).waitFor();
+  await simulator.advanceTime(3000);
+  await captureScreen('13-peaks');
+
+  await toggleLayer('sun');
+  await simulator.rotatePhone(createCameraAttitude(226, 7));
+  await captureScreen('14-sun-path');
+
+  await toggleLayer('sun');
+  await toggleLayer('moon');
+  await page.getByRole('button', { name: t('cameraOverlay.alignment.left') }).click();
+  await simulator.rotatePhone(createCameraAttitude(85, 7));
+  await captureScreen('15-moon-path-corrected');
+
+  await page.getByRole('button', { name: t('cameraOverlay.alignment.reset') }).click();
+  await toggleLayer('moon');
+  await simulator.rotatePhone({ trueHeadingDeg: 80, pitchDeg: 0, rollDeg: -94 });
+  await captureScreen('16-landscape');
+
+  await toggleLayer('sun');
+  await simulator.rotatePhone({ ...createCameraAttitude(135, 7), rollDeg: 0 });
+  await simulator.setState({ fixAccuracyM: 80 });
+  await simulator.advanceTime(60_000);
+  await captureScreen('17-inexact-position');
+
+  await simulator.setState({ fixAccuracyM: 4 });
+  await simulator.advanceTime(5000);
+  await page.getByRole('button', { name: t('common.actions.close') }).click();
+  await openSkyMap(phone);
+  await simulator.rotatePhone(createCameraAttitude(235, 10));
+  await simulator.advanceTime(3000);
+  await captureScreen('18-sky-map');
+  discardMissingTileErrors(browserErrors);
+});
 
 test('labels', async ({ openApp, captureScreen }) => {
   const phone = await openApp({

@@ -2,6 +2,7 @@ import { createPmtiles } from '../support/data/createPmtiles';
 import {
   addMapFile,
   createTileServerFixture,
+  discardMissingTileErrors,
   dropPin,
   getDownloadButton,
   MOUNTAIN_STATE,
@@ -13,7 +14,7 @@ import {
   waitForMissingTiles,
 } from '../support/screens/mapSetup';
 import { createStreetTile } from '../support/servers/tileServer';
-import { test as screenshotTest } from './fixtures';
+import { expect, test as screenshotTest } from './fixtures';
 
 // With `MAP_ARCHIVE_DIRECTORY`, the pictures show real tiles, which must cover Innsbruck.
 const test = screenshotTest.extend(createTileServerFixture(process.env.MAP_ARCHIVE_DIRECTORY));
@@ -46,9 +47,12 @@ test('download, search and selection', async ({
 
   let releaseTerrain;
   const terrainRelease = new Promise((resolve) => (releaseTerrain = resolve));
-  tileServer.behavior.interceptRequest = (path) => path.startsWith('/terrain/8/') && terrainRelease;
+  const countTerrainRequests = () =>
+    tileServer.requestedPaths.filter((path) => path.startsWith('/terrain/12/')).length;
+  tileServer.behavior.interceptRequest = (path) =>
+    path.startsWith('/terrain/12/') && countTerrainRequests() > 4 && terrainRelease;
   await getDownloadButton(phone).click();
-  await page.waitForRequest(/terrain\/8\//, { timeout: 60_000 });
+  await expect.poll(countTerrainRequests, { timeout: 60_000 }).toBeGreaterThan(4);
   await captureScreen('download-progress');
   releaseTerrain();
   await page.getByRole('button', { name: t('map.search.prompt') }).waitFor({ timeout: 60_000 });
@@ -71,8 +75,7 @@ test('download, search and selection', async ({
   await pressButton(t('common.actions.back'));
   await openOfflineMaps(phone);
   await captureScreen('areas');
-  // Real archives end before the horizon does, and Chromium logs each HTTP 404.
-  browserErrors.splice(0, Infinity, ...browserErrors.filter((text) => !text.includes('404')));
+  discardMissingTileErrors(browserErrors);
 });
 
 test('no tiles and failed downloads', async ({ openApp, captureScreen, tileServer }) => {

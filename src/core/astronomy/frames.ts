@@ -60,6 +60,12 @@ export function convertEnuToHorizontal(vectorEnu: Vector3): HorizontalPosition {
   };
 }
 
+/** The airless altitude of a sky object that appears at `apparentAltitudeDeg`, within 0.02°. */
+export function removeRefraction(apparentAltitudeDeg: number): number {
+  const estimateDeg = apparentAltitudeDeg - Refraction('normal', apparentAltitudeDeg);
+  return apparentAltitudeDeg - Refraction('normal', estimateDeg);
+}
+
 /** Rotates a vector of the equatorial frame of date by the Greenwich sidereal angle. */
 export function convertEquatorialToEcef({ x, y, z }: Vector3, siderealAngleRad: number): Vector3 {
   const cosine = Math.cos(siderealAngleRad);

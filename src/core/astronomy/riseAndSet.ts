@@ -31,8 +31,13 @@ export interface RiseAndSet extends HorizonCrossings {
   readonly isUp: boolean;
 }
 
+/** 0 for every object but the Sun and the Moon. */
+export function computeDiscRadiusDeg(object: NaturalObject, lineOfSightKm: Vector3): number {
+  return computeAngularRadiusDeg(RADII_KM[object.id] ?? 0, lineOfSightKm);
+}
+
 function computeLimbAltitudeDeg(object: NaturalObject, lineOfSightKm: Vector3): number {
-  const radiusDeg = computeAngularRadiusDeg(RADII_KM[object.id] ?? 0, lineOfSightKm);
+  const radiusDeg = computeDiscRadiusDeg(object, lineOfSightKm);
   return computeAirlessAltitudeDeg(lineOfSightKm) + radiusDeg + HORIZON_REFRACTION_DEG;
 }
 

@@ -13,6 +13,7 @@ import { createRectangleFeature } from './coverage';
 import { UNDERLAY_ANCHOR_ID } from './style/createMapStyle';
 import {
   computeMetresPerDp,
+  type MapBounds,
   MAXIMUM_LATITUDE_DEG,
   MAXIMUM_ZOOM,
   unwrapLongitudeDeg,
@@ -22,6 +23,7 @@ const DEFAULT_LINE_WIDTH_DP = 4;
 /** Added to the width of a line by the outline that separates it from the map. */
 const CASING_WIDTH_DP = 3;
 const ERROR_BAND_OPACITY = 0.11;
+const SHADE_OPACITY = 0.45;
 const GREAT_CIRCLE_STEP_M = 50_000;
 /** Dash and gap lengths are in line widths. The round caps add one width to each dash. */
 const PATTERN_PAINTS = {
@@ -171,6 +173,21 @@ export function createGraticuleOverlay(graticule: Graticule, color: string): Map
         },
       },
     ],
+  };
+}
+
+/** Dims the map within `areas`, and more where they overlap. */
+export function createShadeOverlay(areas: readonly MapBounds[], color: string): MapOverlay {
+  const id = 'shade';
+  // Antialiasing would draw a seam between adjacent areas.
+  const paint = { 'fill-color': color, 'fill-opacity': SHADE_OPACITY, 'fill-antialias': false };
+  return {
+    id,
+    data: {
+      type: 'FeatureCollection',
+      features: areas.map((area) => createRectangleFeature(area, {})),
+    },
+    layers: [{ id, type: 'fill', source: id, paint }],
   };
 }
 

@@ -2,7 +2,7 @@ import { MEAN_EARTH_RADIUS_M } from '../geodesy/earthModel';
 import { toDegrees } from '../math/angles';
 
 /** The curvature of a light ray near the ground as a fraction of the Earth's (Gauss's value). */
-const REFRACTION_COEFFICIENT = 0.13;
+export const REFRACTION_COEFFICIENT = 0.13;
 /** The Earth's curvature blocks almost every line of sight longer than 400 km. */
 const MAXIMUM_SIGHT_DISTANCE_M = 400_000;
 

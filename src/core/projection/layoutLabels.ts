@@ -29,6 +29,8 @@ export interface LabelRequest {
   readonly size: ScreenSize;
   /** Positions for the centre of the label, best first. */
   readonly candidates: readonly ScreenPoint[];
+  /** The start of a vertical stem to the label, which no other label may cover. */
+  readonly stemAnchor?: ScreenPoint;
 }
 
 export interface PlacedLabel<Request extends LabelRequest = LabelRequest> {
@@ -60,6 +62,10 @@ export function listCandidatesAround(
   }));
 }
 
+function createStemRectangle({ x, y }: ScreenPoint, labelCenter: ScreenPoint): ScreenRectangle {
+  return { left: x, right: x, top: Math.min(y, labelCenter.y), bottom: Math.max(y, labelCenter.y) };
+}
+
 /**
  * Gives each request, in order of priority, a candidate that is inside `bounds` and clear of
  * `obstacles` and of the earlier labels. A request that has none is omitted.
@@ -72,28 +78,36 @@ export function layoutLabels<Request extends LabelRequest>(
     previousLabels.map((label) => [label.request.id, label.candidateIndex]),
   );
   const occupiedRectangles = obstacles.slice();
+  const labelRectangles: ScreenRectangle[] = [];
 
-  function isFree(center: ScreenPoint, size: ScreenSize): boolean {
+  function isFree(center: ScreenPoint, { size, stemAnchor }: Request): boolean {
     const rectangle = createCenteredRectangle(center, size);
     return (
       containsRectangle(bounds, rectangle) &&
-      isClearOf(rectangle, occupiedRectangles, MINIMUM_LABEL_GAP_DP)
+      isClearOf(rectangle, occupiedRectangles, MINIMUM_LABEL_GAP_DP) &&
+      (!stemAnchor || isClearOf(createStemRectangle(stemAnchor, center), labelRectangles))
     );
   }
 
-  function findCandidateIndex({ id, size, candidates }: Request): number {
+  function findCandidateIndex(request: Request): number {
+    const { id, candidates } = request;
     const previousIndex = previousIndexes.get(id) ?? Infinity;
-    return previousIndex < candidates.length && isFree(candidates[previousIndex], size)
+    return previousIndex < candidates.length && isFree(candidates[previousIndex], request)
       ? previousIndex
-      : candidates.findIndex((center) => isFree(center, size));
+      : candidates.findIndex((center) => isFree(center, request));
   }
 
   const labels: PlacedLabel<Request>[] = [];
   for (const request of requests) {
     const candidateIndex = findCandidateIndex(request);
     if (candidateIndex >= 0) {
-      const rectangle = createCenteredRectangle(request.candidates[candidateIndex], request.size);
+      const center = request.candidates[candidateIndex];
+      const rectangle = createCenteredRectangle(center, request.size);
+      labelRectangles.push(rectangle);
       occupiedRectangles.push(rectangle);
+      if (request.stemAnchor) {
+        occupiedRectangles.push(createStemRectangle(request.stemAnchor, center));
+      }
       labels.push({ request, candidateIndex, rectangle });
     }
   }

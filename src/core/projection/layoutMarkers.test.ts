@@ -1,7 +1,10 @@
 import fc from 'fast-check';
 
 import { listOverlappingLabels } from '../../../test/support/browser/listOverlappingLabels';
+import { toRadians } from '../math/angles';
+import { createAxisRotation, multiplyQuaternions } from '../math/quaternion';
 import { layoutMarkers, type Marker } from './layoutMarkers';
+import { rotateRectangle } from './screenGeometry';
 import { createViewRotation } from './viewRotation';
 
 const VIEW = {
@@ -26,20 +29,22 @@ function createMarkers(...changes: Partial<Marker>[]): Marker[] {
 
 test('anchored and edge labels never overlap', () => {
   const changeArbitrary = fc.record({
-    kind: fc.constantFrom('place' as const, 'sky' as const),
+    kind: fc.constantFrom('place', 'sky', 'peak', 'time'),
     azimuthDeg: fc.integer({ min: 310, max: 390 }),
     altitudeDeg: fc.integer({ min: -30, max: 30 }),
   });
   fc.assert(
     fc.property(fc.array(changeArbitrary, { minLength: 10, maxLength: 50 }), (changes) => {
-      expect(listOverlappingLabels(layoutMarkers(createMarkers(...changes), VIEW))).toEqual([]);
+      expect(
+        listOverlappingLabels(layoutMarkers(createMarkers(...changes), VIEW).placedMarkers),
+      ).toEqual([]);
     }),
     { seed: 1, numRuns: 200 },
   );
 });
 
 test('labels each of four places in the same direction', () => {
-  expect(layoutMarkers(createMarkers({}, {}, {}, {}), VIEW)).toHaveLength(4);
+  expect(layoutMarkers(createMarkers({}, {}, {}, {}), VIEW).placedMarkers).toHaveLength(4);
 });
 
 test('a single place has a label in every direction', () => {
@@ -50,7 +55,7 @@ test('a single place has a label in every direction', () => {
   fc.assert(
     fc.property(
       anglesArbitrary,
-      (angles) => layoutMarkers(createMarkers(angles), VIEW).length === 1,
+      (angles) => layoutMarkers(createMarkers(angles), VIEW).placedMarkers.length === 1,
     ),
     { seed: 1, numRuns: 1000 },
   );
@@ -65,12 +70,69 @@ test.each([
 ])(
   'docks azimuth $azimuthDeg, altitude $altitudeDeg at the $expected edge',
   ({ expected, ...angles }) => {
-    expect(layoutMarkers(createMarkers(angles), VIEW)[0].request.edge).toBe(expected);
+    expect(layoutMarkers(createMarkers(angles), VIEW).placedMarkers[0].request.edge).toBe(expected);
   },
 );
 
 test('docks only the first three markers', () => {
   const markers = createMarkers(...Array.from({ length: 5 }, () => ({ azimuthDeg: 90 })));
 
-  expect(layoutMarkers(markers, VIEW).map(({ request }) => request.id)).toEqual(['0', '1', '2']);
+  expect(layoutMarkers(markers, VIEW).placedMarkers.map(({ request }) => request.id)).toEqual([
+    '0',
+    '1',
+    '2',
+  ]);
+});
+
+test('labels the aimed peak among more prominent ones', () => {
+  const peak = { kind: 'peak', edgeLabelSize: null };
+  const crowd = Array.from({ length: 30 }, (_, index) => ({
+    ...peak,
+    azimuthDeg: 342.75 + index / 2,
+  }));
+
+  const { placedMarkers } = layoutMarkers(createMarkers(...crowd, { ...peak, id: 'aimed' }), VIEW);
+
+  expect(placedMarkers.map(({ request }) => request.id)).toContain('aimed');
+});
+
+describe('on a rolled phone', () => {
+  /** The user sees the phone turn counterclockwise by `rollDeg`. */
+  function createRolledView(rollDeg: number) {
+    const roll = createAxisRotation({ x: 0, y: 0, z: 1 }, toRadians(rollDeg));
+    return { ...VIEW, rotation: multiplyQuaternions(VIEW.rotation, roll) };
+  }
+
+  test.each([
+    { rollDeg: 90, expectedEdge: 'bottom' },
+    { rollDeg: -90, expectedEdge: 'top' },
+    { rollDeg: 180, expectedEdge: 'left' },
+  ])(
+    'docks a place to the right at the $expectedEdge of the screen at $rollDeg°',
+    ({ rollDeg, expectedEdge }) => {
+      const { placedMarkers, rotationDeg } = layoutMarkers(
+        createMarkers({ azimuthDeg: 60 }),
+        createRolledView(rollDeg),
+      );
+
+      const screenRectangle = rotateRectangle(placedMarkers[0].rectangle, rotationDeg, VIEW.center);
+      expect(Math.abs(screenRectangle[expectedEdge] - VIEW.bounds[expectedEdge])).toBeLessThan(2);
+    },
+  );
+
+  test('keeps the horizon level in the upright frame', () => {
+    const { placedMarkers } = layoutMarkers(createMarkers({ azimuthDeg: 0 }), createRolledView(90));
+
+    // 195 + 650 × tan 10°.
+    expect(placedMarkers[0].request.anchor).toEqual({
+      x: expect.closeTo(309.6, 1),
+      y: expect.closeTo(422),
+    });
+  });
+
+  test('keeps the previous rotation near 45°', () => {
+    const previousLayout = layoutMarkers([], createRolledView(90));
+
+    expect(layoutMarkers([], createRolledView(42), previousLayout).rotationDeg).toBe(90);
+  });
 });

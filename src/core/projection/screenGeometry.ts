@@ -1,3 +1,5 @@
+import { toRadians } from '../math/angles';
+
 // Screen lengths are in dp. The origin is the top left corner in every language, and y points down.
 
 export interface ScreenPoint {
@@ -31,6 +33,35 @@ export function createBoundingSquare(center: ScreenPoint, radius: number): Scree
 /** SVG path data. */
 export function createPolylinePath(points: readonly ScreenPoint[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+}
+
+/** Clockwise about `center`. */
+export function rotatePoint(
+  point: ScreenPoint,
+  angleDeg: number,
+  center: ScreenPoint = { x: 0, y: 0 },
+): ScreenPoint {
+  const cosine = Math.cos(toRadians(angleDeg));
+  const sine = Math.sin(toRadians(angleDeg));
+  const x = point.x - center.x;
+  const y = point.y - center.y;
+  return { x: center.x + x * cosine - y * sine, y: center.y + x * sine + y * cosine };
+}
+
+/** Clockwise about `center`. `angleDeg` is a multiple of 90. */
+export function rotateRectangle(
+  { left, top, right, bottom }: ScreenRectangle,
+  angleDeg: number,
+  center: ScreenPoint,
+): ScreenRectangle {
+  const first = rotatePoint({ x: left, y: top }, angleDeg, center);
+  const second = rotatePoint({ x: right, y: bottom }, angleDeg, center);
+  return {
+    left: Math.min(first.x, second.x),
+    top: Math.min(first.y, second.y),
+    right: Math.max(first.x, second.x),
+    bottom: Math.max(first.y, second.y),
+  };
 }
 
 export function containsPoint(rectangle: ScreenRectangle, { x, y }: ScreenPoint): boolean {

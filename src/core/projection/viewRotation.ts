@@ -6,7 +6,7 @@ import {
   type Quaternion,
   rotateVector,
 } from '../math/quaternion';
-import type { Vector3 } from '../math/vector3';
+import { computeDotProduct, type Vector3 } from '../math/vector3';
 import { computeHeadingDeg } from '../orientation/heading';
 
 // A view rotation turns device coordinates into east-north-up (ENU) coordinates. The view is that
@@ -59,6 +59,13 @@ export function computeViewAngles(rotation: Quaternion): ViewAngles {
       ? normalizeDegrees(toDegrees(Math.atan2(x, y)))
       : computeHeadingDeg(rotation);
   return { azimuthDeg, altitudeDeg };
+}
+
+/** The direction in which altitude increases at the centre, clockwise from the top of the screen. */
+export function computeZenithScreenAngleDeg(rotation: Quaternion): number {
+  const { right, up } = computeViewAxes(rotation);
+  const levelUp = computeViewAxes(createViewRotation(computeViewAngles(rotation))).up;
+  return toDegrees(Math.atan2(computeDotProduct(levelUp, right), computeDotProduct(levelUp, up)));
 }
 
 /** Returns an ENU unit vector. */

@@ -1,6 +1,13 @@
+import { computeSphericalDistanceM } from '../geodesy/distance';
 import type { LatLon } from '../geodesy/LatLon';
 import { type PolylineSample, samplePolyline } from '../geodesy/samplePolyline';
-import { computeBoundsAround, listTiles, projectToTile, wrapTile } from '../map/tiles/tileGrid';
+import {
+  computeBoundsAround,
+  listTiles,
+  projectToTile,
+  unprojectFromTile,
+  wrapTile,
+} from '../map/tiles/tileGrid';
 import {
   type HeightTileReader,
   TERRAIN_TILE_SIZE_PX,
@@ -10,6 +17,8 @@ import {
 
 /** Consecutive samples of a profile share a grid of this extent. */
 const PROFILE_WINDOW: TileMargin = { zoom: TERRAIN_ZOOM, marginM: 500 };
+/** Keeps the pixels that interpolation reads inside a grid. */
+const EDGE_INSET_PX = 2;
 
 /** In pixels of the whole Web Mercator square at `zoom`. */
 export interface PixelWindow {
@@ -80,12 +89,36 @@ export function readGridAround(
   return readHeightGrid(readTile, { zoom, left, top, width, height });
 }
 
+/** The fractional column and row of `position`, which are integers at a pixel's centre. */
+export function projectToGrid(window: PixelWindow, position: LatLon): { x: number; y: number } {
+  const { x, y } = projectToTile(position, window.zoom);
+  return {
+    x: x * TERRAIN_TILE_SIZE_PX - 0.5 - window.left,
+    y: y * TERRAIN_TILE_SIZE_PX - 0.5 - window.top,
+  };
+}
+
+/** The radius around `position`, which is inside `window`, within which heights can be sampled. */
+export function computeEdgeDistanceM(window: PixelWindow, position: LatLon): number {
+  const { zoom, left, top, width, height } = window;
+  const unprojectPixel = (x: number, y: number): LatLon =>
+    unprojectFromTile({ zoom, x: x / TERRAIN_TILE_SIZE_PX, y: y / TERRAIN_TILE_SIZE_PX });
+  const corners = [
+    unprojectPixel(left + EDGE_INSET_PX, top + EDGE_INSET_PX),
+    unprojectPixel(left + width - EDGE_INSET_PX, top + height - EDGE_INSET_PX),
+  ];
+  return Math.min(
+    ...corners.flatMap(({ lat, lon }) => [
+      computeSphericalDistanceM(position, { lat, lon: position.lon }),
+      computeSphericalDistanceM(position, { lat: position.lat, lon }),
+    ]),
+  );
+}
+
 /** Interpolates bilinearly between pixel centres. Null outside `grid` and beside an unknown pixel. */
 export function sampleHeightM(grid: HeightGrid, position: LatLon): number | null {
   const { width, height, heightsM } = grid;
-  const tilePoint = projectToTile(position, grid.zoom);
-  const x = tilePoint.x * TERRAIN_TILE_SIZE_PX - 0.5 - grid.left;
-  const y = tilePoint.y * TERRAIN_TILE_SIZE_PX - 0.5 - grid.top;
+  const { x, y } = projectToGrid(grid, position);
   if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) {
     return null;
   }

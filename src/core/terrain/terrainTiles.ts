@@ -7,7 +7,7 @@ export const TERRAIN_ZOOM = 12;
 
 /** Values outside the range of land heights mark missing data. */
 const MINIMUM_HEIGHT_M = -500;
-const MAXIMUM_HEIGHT_M = 9000;
+export const MAXIMUM_HEIGHT_M = 9000;
 
 /** The tiles of `zoom` that lie within `marginM` of an area. */
 export interface TileMargin {

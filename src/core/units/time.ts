@@ -2,3 +2,7 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+
+export function roundTime(unixTimeMs: number, unitMs: number): number {
+  return Math.round(unixTimeMs / unitMs) * unitMs;
+}

@@ -1,24 +1,27 @@
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 
-import { rotateAzimuth } from '../../core/projection/viewRotation';
-import { observePointingCompass } from '../../runtime/orientation/observeCompassState';
+import { EMPTY_MARKER_LAYOUT } from '../../core/projection/layoutMarkers';
+import { createObservable } from '../../core/state/Observable';
+import { PATH_BODY_IDS } from '../../core/terrain/DailyPath';
+import { isPositionExact } from '../../runtime/position/PositionState';
 import type { CameraCapabilities, CameraOptics } from '../../services/media/Camera';
-import { AppText } from '../../ui/components/AppText';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
-import { useLiveListener, useLiveValue } from '../../ui/hooks/useLiveValue';
-import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
-import { useRuntime } from '../../ui/hooks/useRuntime';
-import { RotationAnimator } from '../../ui/orientation/RotationAnimator';
 import { SceneLayout } from '../../ui/orientation/SceneLayout';
+import { useTerrainView } from '../map/useTerrainView';
+import { CameraScene } from './CameraScene';
 import { ItemCard } from './ItemCard';
 import type { OverlayLayer } from './items/overlayItems';
 import { useOverlayItems } from './items/useOverlayItems';
 import { LayerChips } from './LayerChips';
-import { MarkerLayer } from './markers/MarkerLayer';
 import { OverlayBanner } from './OverlayBanner';
 import { OverlayHeader } from './OverlayHeader';
+import { PathCard } from './paths/PathCard';
+import { useDailyPaths } from './paths/useDailyPaths';
+import { TerrainControls } from './terrain/TerrainControls';
+import { useCameraHeading } from './terrain/useCameraHeading';
 
+const NO_PATHS = { paths: [], labels: [] } as const;
 /** A 4:3 main camera with the common focal length of 26 mm (35 mm equivalent). */
 const TYPICAL_OPTICS: CameraOptics = { verticalFieldOfViewDeg: 67, frameAspectRatio: 3 / 4 };
 
@@ -30,35 +33,44 @@ interface CameraOverlayProps {
 
 /** Everything in front of the camera image. It fills a `CameraPreview`. */
 export function CameraOverlay({ destinationId, capabilities }: CameraOverlayProps): ReactElement {
-  const runtime = useRuntime();
-  const { t } = useLocalization();
   const positionState = usePositionState();
-  const declinationDeg = useLiveValue(runtime.magneticField)?.declinationDeg ?? null;
-  const compass = useMemo(
-    () => observePointingCompass(runtime, declinationDeg),
-    [runtime, declinationDeg],
-  );
-  const [animator] = useState(() => new RotationAnimator());
-  useLiveListener(runtime.orientation, (estimate) => {
-    if (estimate !== null && estimate.headingErrorDeg !== null && declinationDeg !== null) {
-      animator.followSensor(rotateAzimuth(estimate.deviceToMagneticEnu, declinationDeg));
-    }
-  });
+  const { position } = positionState;
+  const isExact = isPositionExact(positionState);
+  const terrain = useTerrainView(position);
+  const heading = useCameraHeading();
+  const { compass, rotation } = heading;
+  const [layout] = useState(() => createObservable(EMPTY_MARKER_LAYOUT));
   useScreenWakeLock();
 
-  const [hiddenLayers, setHiddenLayers] = useState<readonly OverlayLayer[]>([]);
+  const [hiddenLayers, setHiddenLayers] = useState<readonly OverlayLayer[]>(PATH_BODY_IDS);
   const [selectedItemId, setSelectedItemId] = useState(destinationId ?? null);
   const toggleSelection = useCallback(
     (itemId: string) => setSelectedItemId((currentId) => (currentId === itemId ? null : itemId)),
     [],
   );
-  const items = useOverlayItems(positionState, hiddenLayers, selectedItemId);
+  const items = useOverlayItems(
+    positionState,
+    hiddenLayers,
+    selectedItemId,
+    terrain.view,
+    rotation,
+  );
   const markedItems = useMemo(
     () => items.filter((item) => item.kind === 'sky' || !item.leg.isHere),
     [items],
   );
   const selectedItem = items.find(({ id }) => id === selectedItemId);
-  const isEmpty = markedItems.length === 0 && !selectedItem;
+  const dailyPaths = useDailyPaths(terrain.view, isExact, hiddenLayers);
+  const { paths, labels } = (position && dailyPaths) ?? NO_PATHS;
+  const isRidgeShown = !hiddenLayers.includes('peak');
+
+  /** A path that is turned on takes the panel from the selected item. */
+  function changeLayers(nextHiddenLayers: readonly OverlayLayer[]): void {
+    if (PATH_BODY_IDS.some((id) => hiddenLayers.includes(id) && !nextHiddenLayers.includes(id))) {
+      setSelectedItemId(null);
+    }
+    setHiddenLayers(nextHiddenLayers);
+  }
 
   return (
     <SceneLayout
@@ -70,29 +82,39 @@ export function CameraOverlay({ destinationId, capabilities }: CameraOverlayProp
           isFieldOfViewAssumed={capabilities?.optics === null}
         />
       }
+      controls={
+        position && (
+          <TerrainControls status={terrain.status} heading={heading} isLayerShown={isRidgeShown} />
+        )
+      }
       panel={
-        positionState.position && (
+        position && (
           <>
-            <ItemCard
-              items={markedItems}
-              selectedItem={selectedItem}
-              rotation={animator.rotation}
-              onSelect={setSelectedItemId}
-            />
-            {isEmpty && (
-              <AppText variant="bodyMedium" color="onSurfaceVariant">
-                {t('cameraOverlay.empty')}
-              </AppText>
+            {dailyPaths && !selectedItem ? (
+              <PathCard dailyPaths={dailyPaths} rotation={rotation} />
+            ) : (
+              <ItemCard
+                items={markedItems}
+                selectedItem={selectedItem}
+                rotation={rotation}
+                layout={layout}
+                onSelect={setSelectedItemId}
+              />
             )}
-            <LayerChips hiddenLayers={hiddenLayers} onChange={setHiddenLayers} />
+            <LayerChips hiddenLayers={hiddenLayers} onChange={changeLayers} />
           </>
         )
       }
       renderScene={(size, bounds) => (
-        <MarkerLayer
+        <CameraScene
           items={markedItems}
+          pathLabels={labels}
           selectedItemId={selectedItemId}
-          rotation={animator.rotation}
+          layout={layout}
+          horizon={isRidgeShown && terrain.view ? terrain.view.horizon : null}
+          isPositionExact={isExact}
+          paths={paths}
+          heading={heading}
           optics={capabilities?.optics ?? TYPICAL_OPTICS}
           size={size}
           bounds={bounds}

@@ -3,13 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Quaternion } from '../../core/math/quaternion';
 import { computeAim } from '../../core/projection/aim';
+import type { MarkerLayout } from '../../core/projection/layoutMarkers';
 import { computeViewAngles, type ViewAngles } from '../../core/projection/viewRotation';
 import type { Observable } from '../../core/state/Observable';
+import { truncateText } from '../../core/text/unicode';
 import {
   formatTargetDestinationId,
   type LocatedDestination,
 } from '../../runtime/destinations/Destination';
-import { addTarget } from '../../store/targets';
+import { addTarget, MAXIMUM_TARGET_NAME_LENGTH } from '../../store/targets';
 import type { Action } from '../../ui/components/Action';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
@@ -42,7 +44,14 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
   const navigation = useAppNavigation();
 
   function saveLandmark({ name, lat, lon, altitudeM, icon }: LocatedDestination): void {
-    const target = addTarget(store, { name, lat, lon, alt: altitudeM, icon, source: 'library' });
+    const target = addTarget(store, {
+      name: truncateText(name, MAXIMUM_TARGET_NAME_LENGTH),
+      lat,
+      lon,
+      alt: altitudeM,
+      icon,
+      source: item.kind === 'peak' ? 'map' : 'library',
+    });
     onSelect(formatTargetDestinationId(target.id));
     feedback.confirmSave({
       message: t('cameraOverlay.saved', { name }),
@@ -62,6 +71,7 @@ function ItemButton({ item, onSelect }: ItemButtonProps): ReactElement {
           onPress: () => navigation.navigate('Navigate', { destinationId: item.id }, { pop: true }),
         };
       case 'landmark':
+      case 'peak':
         return {
           label: t('common.actions.save'),
           onPress: () => saveLandmark(item.leg.destination),
@@ -109,15 +119,18 @@ interface ItemCardProps extends Pick<ItemButtonProps, 'onSelect'> {
   readonly items: readonly OverlayItem[];
   readonly selectedItem: OverlayItem | undefined;
   readonly rotation: Observable<Quaternion | null>;
+  readonly layout: Observable<MarkerLayout>;
 }
 
-/** Shows `selectedItem`, or else the one of `items` that is nearest to the line of sight. */
+/** Shows `selectedItem`, or else the labelled one of `items` that is nearest to the line of sight. */
 export function ItemCard({
   items,
   selectedItem,
   rotation,
+  layout,
   onSelect,
-}: ItemCardProps): ReactElement | null {
+}: ItemCardProps): ReactElement {
+  const { t } = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const view = useLiveReading(rotation, (value) => {
     const angles = value && computeViewAngles(value);
@@ -128,9 +141,19 @@ export function ItemCard({
       }
     );
   });
-  const item = view && (selectedItem ?? findNearestToView(items, view));
+  const labelledIds = useLiveReading(layout, ({ placedMarkers }) =>
+    placedMarkers.map(({ request }) => request.id),
+  );
+  const labelledItems = items.filter(({ id }) => labelledIds.includes(id));
+  const item = view && (selectedItem ?? findNearestToView(labelledItems, view));
   if (!item) {
-    return null;
+    return (
+      <View style={styles.card}>
+        <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.texts}>
+          {t(items.length === 0 ? 'cameraOverlay.empty' : 'cameraOverlay.nothingInView')}
+        </AppText>
+      </View>
+    );
   }
   return (
     <View style={styles.card}>

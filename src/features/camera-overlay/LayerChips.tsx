@@ -8,7 +8,15 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { SCREEN_MARGIN } from '../../ui/theme/metrics';
 import type { OverlayLayer } from './items/overlayItems';
 
-const LAYERS: readonly OverlayLayer[] = ['target', 'link', 'landmark', 'sky'];
+const LAYERS: readonly OverlayLayer[] = [
+  'peak',
+  'sun',
+  'moon',
+  'target',
+  'link',
+  'landmark',
+  'sky',
+];
 
 interface LayerChipsProps {
   readonly hiddenLayers: readonly OverlayLayer[];

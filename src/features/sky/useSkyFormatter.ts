@@ -1,5 +1,5 @@
 import { computeEpochDay } from '../../core/astronomy/civilTime';
-import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from '../../core/units/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND, roundTime } from '../../core/units/time';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -23,10 +23,6 @@ export interface SkyFormatter {
   /** "38° up" or "12° below". */
   formatAltitude(altitudeDeg: number): Quantity;
   formatAzimuth(azimuthDeg: number): Quantity;
-}
-
-export function roundTime(unixTimeMs: number, unitMs: number): number {
-  return Math.round(unixTimeMs / unitMs) * unitMs;
 }
 
 export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {

@@ -1,4 +1,5 @@
 import type { FixType } from '../../core/gnss/model/Solution';
+import { classifyPosition } from '../../core/guidance/certainty';
 import type { LocationFix } from '../../core/position/LocationFix';
 import type { PositionEstimate } from '../../core/position/PositionEstimator';
 import { combineSubscriptions } from '../../core/state/EventStream';
@@ -35,6 +36,10 @@ export interface PositionState {
    * the first fix, and unless `status` is `active` or `searching`.
    */
   readonly position: Position | null;
+}
+
+export function isPositionExact({ status, position }: PositionState): boolean {
+  return position !== null && classifyPosition(position.accuracyM, status === 'active') === 'exact';
 }
 
 /** Whether the user has withheld even an approximate location from the app. */

@@ -89,7 +89,6 @@ export function SceneLayout({
       >
         <ToastAvoidingView>{controls}</ToastAvoidingView>
         <ToastAnchor style={[styles.anchor, !panel && { paddingBottom: insets.bottom }]}>
-          {' '}
           {panel && (
             <ScrollView
               alwaysBounceVertical={false}

@@ -42,6 +42,24 @@ export async function downloadArea(phone: Phone) {
     .waitFor({ timeout: 60_000 });
 }
 
+/** Downloads the area around `MOUNTAIN_STATE` without its screens. */
+export async function storeMountainArea(phone: Phone) {
+  await phone.evaluate(({ runtime }) =>
+    runtime.map.downloader.startDownload({
+      name: 'Nordkette',
+      area: { bounds: { west: 11.38, south: 47.29, east: 11.4, north: 47.31 }, route: null },
+      estimate: { streetByteCount: 0, terrainByteCount: 0 },
+      replacedMapId: null,
+    }),
+  );
+  await phone.page.getByText(phone.t('map.download.finished', { name: 'Nordkette' })).waitFor();
+}
+
+/** Real archives end before the horizon does, and Chromium logs each HTTP 404. */
+export function discardMissingTileErrors(browserErrors: string[]) {
+  browserErrors.splice(0, Infinity, ...browserErrors.filter((text) => !text.includes('404')));
+}
+
 export async function searchMap({ page, t }: Phone, text: string) {
   await page.getByRole('button', { name: t('map.search.prompt') }).click();
   await page.getByRole('searchbox').fill(text);

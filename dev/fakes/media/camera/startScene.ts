@@ -2,7 +2,8 @@ import { createQrMatrix } from '../../../../src/core/qr/encodeQrCode';
 import type { Unsubscribe } from '../../../../src/services/Unsubscribe';
 import type { Simulator } from '../../../simulator/Simulator';
 import { createCanvasContext } from './readLuminance';
-import { renderLandscape } from './renderLandscape';
+import { renderLandscape, type Ridge } from './renderLandscape';
+import { SimulatedSkyline } from './SimulatedSkyline';
 
 const REDRAW_INTERVAL_MS = 50;
 /** The landscape is ray-cast on the CPU, so it has a lower resolution than the frame. */
@@ -33,7 +34,9 @@ export function startScene(context: CanvasRenderingContext2D, simulator: Simulat
   const { width, height } = context.canvas;
   const landscape = new ImageData(width * LANDSCAPE_SCALE, height * LANDSCAPE_SCALE);
   const landscapeContext = createCanvasContext(landscape.width, landscape.height);
+  const skyline = new SimulatedSkyline(simulator);
   let drawnSceneKey = '';
+  let drawnRidges: readonly Ridge[] = [];
 
   function drawScene(): void {
     const { deviceToEnu } = simulator.motion.getKinematics();
@@ -42,11 +45,13 @@ export function startScene(context: CanvasRenderingContext2D, simulator: Simulat
       ...Object.values(deviceToEnu).map((value) => value.toFixed(3)),
       cameraQrText,
     ].join();
-    if (sceneKey === drawnSceneKey) {
+    const ridges = skyline.getRidges();
+    if (sceneKey === drawnSceneKey && ridges === drawnRidges) {
       return;
     }
     drawnSceneKey = sceneKey;
-    renderLandscape(landscape, deviceToEnu);
+    drawnRidges = ridges;
+    renderLandscape(landscape, deviceToEnu, ridges);
     landscapeContext.putImageData(landscape, 0, 0);
     context.drawImage(landscapeContext.canvas, 0, 0, width, height);
     if (cameraQrText !== '') {

@@ -1,9 +1,10 @@
 import type { LatLon } from '../../geodesy/LatLon';
 import { samplePolyline } from '../../geodesy/samplePolyline';
 import { listHorizonMargins, TERRAIN_ZOOM, type TileMargin } from '../../terrain/terrainTiles';
-import { computeBounds, type MapBounds } from '../viewport';
+import { computeBounds, type MapBounds, unwrapLongitudeDeg } from '../viewport';
 import {
   computeBoundsAround,
+  computeRangeBounds,
   computeTileRange,
   countTiles,
   expandBounds,
@@ -76,6 +77,31 @@ export function listTerrainTiles(area: DownloadArea): TileAddress[] {
     { zoom: TERRAIN_ZOOM, marginM: 0 },
     ...listHorizonMargins((south + north) / 2),
   ]);
+}
+
+/** The parts of `bounds` that those of `tiles` that have `zoom` cover. */
+export function clipTilesToBounds(
+  tiles: readonly TileAddress[],
+  zoom: number,
+  bounds: MapBounds,
+): MapBounds[] {
+  return tiles
+    .filter((tile) => tile.zoom === zoom)
+    .map(({ x, y }) => {
+      const { west, south, east, north } = computeRangeBounds({
+        zoom,
+        left: x,
+        top: y,
+        right: x,
+        bottom: y,
+      });
+      return {
+        west: Math.max(bounds.west, unwrapLongitudeDeg(west, bounds.west)),
+        south: Math.max(bounds.south, south),
+        east: Math.min(bounds.east, unwrapLongitudeDeg(east, bounds.west)),
+        north: Math.min(bounds.north, north),
+      };
+    });
 }
 
 export function exceedsTileLimit(area: DownloadArea): boolean {

@@ -28,6 +28,8 @@ export interface SkyFrameInputs {
   readonly hiddenLayers: readonly SkyLayer[];
   /** The true bearing of 0° on the horizon's scale: the declination for a magnetic scale. */
   readonly northBearingDeg: number;
+  /** A `Horizon`'s altitudes without refraction. By default the ground ends at 0°. */
+  readonly skylineDeg?: Float32Array;
   readonly rotation: Quaternion;
   /** The horizontal field of view, across `size.width`. */
   readonly fieldOfViewDeg: number;

@@ -21,11 +21,11 @@ export class SymbolProjector {
   /** The half-angle of a cone around the line of sight that contains `viewport`. */
   private readonly extentRad: number;
 
-  /** With a `zenith`, symbols below the horizon are omitted. */
+  /** Symbols whose direction satisfies `isHidden` are omitted. */
   constructor(
     private readonly projection: Projection,
     { width, height }: ScreenSize,
-    private readonly zenith: Vector3 | null,
+    private readonly isHidden: ((direction: Vector3) => boolean) | null,
   ) {
     const { center, focalLength } = projection;
     this.viewport = {
@@ -46,7 +46,7 @@ export class SymbolProjector {
     symbols: readonly SkySymbol<Subject>[],
     symbolCount = symbols.length,
   ): ProjectedSymbol<Subject>[] {
-    const { projection, viewport, zenith } = this;
+    const { projection, viewport, isHidden } = this;
     const { x: forwardX, y: forwardY, z: forwardZ } = projection.axes.forward;
     const { x: rightX, y: rightY, z: rightZ } = projection.axes.right;
     const minimumCosine = Math.cos(this.extentRad);
@@ -64,7 +64,7 @@ export class SymbolProjector {
       }
       const rightward = (x * rightX + y * rightY + z * rightZ) / (1 + cosine);
       const isBesideViewport = rightward > maximumRightward || rightward < minimumRightward;
-      if (isBesideViewport || (zenith !== null && computeDotProduct(direction, zenith) < 0)) {
+      if (isBesideViewport || isHidden?.(direction)) {
         continue;
       }
       const point = projectDirection(projection, direction);

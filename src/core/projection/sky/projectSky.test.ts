@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { listOverlappingLabels } from '../../../../test/support/browser/listOverlappingLabels';
 import { getBody } from '../../astronomy/SkyObject';
+import { HORIZON_RAY_COUNT } from '../../terrain/Horizon';
 import { createViewRotation } from '../viewRotation';
 import { findObjectAt } from './findObjectAt';
 import { layoutSkyLabels } from './layoutSkyLabels';
@@ -49,6 +50,16 @@ function layoutFrame(frame: SkyFrame) {
     measureLabel: () => ({ width: 70, height: 17 }),
   });
 }
+
+test('omits the stars behind the skyline', () => {
+  const skylineDeg = new Float32Array(HORIZON_RAY_COUNT).fill(30, 0, HORIZON_RAY_COUNT / 2);
+
+  const names = projectView(155, 30, { skylineDeg }).stars.map(({ object }) => object.names?.en);
+
+  expect(names.filter((name) => name === 'Sirius' || name === 'Betelgeuse')).toEqual([
+    'Betelgeuse',
+  ]);
+});
 
 // Polaris is 0.63° from the pole, which is 5 dp at this zoom.
 test.each([PARIS, { lat: 78.22, lon: 15.65 }])(

@@ -10,6 +10,7 @@ import {
   scaleVector,
   type Vector3,
 } from '../../math/vector3';
+import { sampleAltitudeDeg } from '../../terrain/Horizon';
 import { computeStereographicFocalLength, projectDirection, type Projection } from '../Projection';
 import { containsPoint, type ScreenPoint } from '../screenGeometry';
 import { computeViewAngles, computeViewAxes, convertAnglesToDirection } from '../viewRotation';
@@ -40,7 +41,11 @@ const MINIMUM_GROUND_OPACITY = 0.45;
 const FEATURED_RANK_PENALTY = 0.04;
 const TANGENT_STEP_RAD = 0.001;
 const NADIR: Vector3 = { x: 0, y: 0, z: -1 };
-const ZENITH: Vector3 = { x: 0, y: 0, z: 1 };
+const IDENTITY_AXES: SkyScene['enuAxes'] = {
+  east: { x: 1, y: 0, z: 0 },
+  north: { x: 0, y: 1, z: 0 },
+  up: { x: 0, y: 0, z: 1 },
+};
 const TICK_STEP_DEG = 5;
 
 /** The unit screen vector at `origin` along the great circle to `destination`. */
@@ -101,6 +106,24 @@ function projectSelection(projection: Projection, selection: SkySelection): Proj
     ...selection,
     point: projectDirection(projection, direction),
     screenAngleDeg: toDegrees(screenAngleRad),
+  };
+}
+
+/** Tests whether a unit vector in the frame of `east`, `north` and `up` points into the ground. */
+function createGroundTest(
+  { east, north, up }: SkyScene['enuAxes'],
+  { skylineDeg }: SkyFrameInputs,
+): (direction: Vector3) => boolean {
+  if (skylineDeg === undefined) {
+    return (direction) => computeDotProduct(direction, up) < 0;
+  }
+  return (direction) => {
+    const azimuthRad = Math.atan2(
+      computeDotProduct(direction, east),
+      computeDotProduct(direction, north),
+    );
+    const altitudeRad = Math.asin(computeDotProduct(direction, up));
+    return toDegrees(altitudeRad) < sampleAltitudeDeg(skylineDeg, toDegrees(azimuthRad));
   };
 }
 
@@ -172,11 +195,15 @@ export function projectSky(inputs: SkyFrameInputs): SkyFrame {
   };
   const groundOpacity = computeGroundOpacity(inputs);
   const isGroundOpaque = groundOpacity === 1;
-  const enuProjector = new SymbolProjector(projection, size, isGroundOpaque ? ZENITH : null);
+  const enuProjector = new SymbolProjector(
+    projection,
+    size,
+    isGroundOpaque ? createGroundTest(IDENTITY_AXES, inputs) : null,
+  );
   const equatorialProjector = new SymbolProjector(
     { ...projection, axes: equatorialAxes },
     size,
-    isGroundOpaque ? scene.enuAxes.up : null,
+    isGroundOpaque ? createGroundTest(scene.enuAxes, inputs) : null,
   );
   const magnitudeLimit =
     DEFAULT_MAGNITUDE_LIMIT +

@@ -17,6 +17,12 @@ export function describeDistance(item: OverlayItem, localization: Localization):
   return formatLegDistance(item.leg, localization);
 }
 
+/** Null for any other item, and for a peak whose height is not surveyed. */
+export function describePeakHeight(item: OverlayItem, { formatter }: Localization): Phrase | null {
+  const altitudeM = item.kind === 'peak' ? (item.leg.destination.altitudeM ?? null) : null;
+  return altitudeM === null ? null : formatter.formatLength(altitudeM);
+}
+
 function describeOffset(
   direction: 'left' | 'right' | 'ahead' | 'up' | 'down',
   angleDeg: number,
@@ -43,16 +49,21 @@ export function describeVerticalOffset(tiltDeg: number, localization: Localizati
     : describeOffset(tiltDeg > 0 ? 'up' : 'down', tiltDeg, localization);
 }
 
-/** "10.1 km · 7° right · 21° up". The last part is the elevation above the horizontal plane. */
+/**
+ * "10.1 km · 7° right · 21° up". The last part is the elevation above the horizontal plane. A peak
+ * starts with its height instead.
+ */
 export function describeItem(
   item: OverlayItem,
   viewAzimuthDeg: number,
   localization: Localization,
 ): Phrase {
   const hasDirection = item.kind === 'sky' || !item.leg.isHere;
-  const hasElevation = item.kind === 'sky' || (hasDirection && item.hasElevation);
+  const hasElevation =
+    item.kind === 'sky' || (item.kind !== 'peak' && hasDirection && item.hasElevation);
   const warnings = item.kind === 'sky' ? [] : (item.leg.destination.warnings ?? []);
   const phrases = [
+    describePeakHeight(item, localization),
     describeDistance(item, localization),
     hasDirection ? describeHorizontalOffset(item.azimuthDeg - viewAzimuthDeg, localization) : null,
     hasElevation ? describeVerticalOffset(item.altitudeDeg, localization) : null,

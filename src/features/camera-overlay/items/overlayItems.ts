@@ -5,17 +5,25 @@ import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { listLibraryPlacesNear } from '../../../core/library/nearbyPlaces';
 import type { Language } from '../../../core/locale/Language';
+import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { computeElevationAngleDeg } from '../../../core/projection/elevationAngle';
 import type { ViewAngles } from '../../../core/projection/viewRotation';
+import type { PathBodyId } from '../../../core/terrain/DailyPath';
+import { convertSlopeToDegrees } from '../../../core/terrain/Horizon';
+import { NEAR_FIELD_RADIUS_M, type Viewpoint } from '../../../core/terrain/Viewpoint';
+import type { VisiblePeak } from '../../../core/terrain/visiblePeaks';
 import type { Localization } from '../../../i18n/Localization';
 import type { LocatedDestination } from '../../../runtime/destinations/Destination';
-import { type Leg, selectNearestLegs } from '../../../runtime/destinations/Leg';
+import { computeLeg, type Leg, selectNearestLegs } from '../../../runtime/destinations/Leg';
 import type { Position, PositionState } from '../../../runtime/position/PositionState';
 import { formatSkyObjectName } from '../../sky/model/skyNames';
 
 const MAXIMUM_DOCKED_DISTANCE_M = 100_000;
 const MAXIMUM_TARGET_COUNT = 24;
 const MAXIMUM_LANDMARK_COUNT = 12;
+const MAXIMUM_PEAK_COUNT = 80;
+/** Half of the widest view, plus the turn until the next selection of peaks. */
+const PEAK_SECTOR_RADIUS_DEG = 50;
 const LANDMARK_RADIUS_M = 20_000;
 const MOUNTAIN_RADIUS_M = 200_000;
 /** A target this close to a library place stands for it. */
@@ -23,6 +31,12 @@ const DUPLICATE_RADIUS_M = 200;
 const FAINTEST_STAR_MAGNITUDE = 1;
 /** The end of civil twilight, when the brightest stars appear. */
 const STARLIGHT_SUN_ALTITUDE_DEG = -6;
+const LANDMARK_FIELDS = {
+  kind: 'landmark',
+  colour: 'gray',
+  showOnCompass: false,
+  showOnWatch: false,
+} as const;
 
 interface BaseItem extends ViewAngles {
   /** Unique across all kinds. A ground item has the ID of its destination. */
@@ -32,7 +46,7 @@ interface BaseItem extends ViewAngles {
 
 /** A destination in the scene. It has no marker while `leg.isHere`. */
 interface GroundItem extends BaseItem {
-  readonly kind: 'target' | 'link' | 'landmark';
+  readonly kind: 'target' | 'link' | 'landmark' | 'peak';
   readonly leg: Leg;
   /** When false, the height is unknown and `altitudeDeg` is 0. */
   readonly hasElevation: boolean;
@@ -47,8 +61,8 @@ interface SkyItem extends BaseItem {
 
 export type OverlayItem = GroundItem | SkyItem;
 
-/** Each kind of item is one layer. */
-export type OverlayLayer = OverlayItem['kind'];
+/** Each kind of item is one layer, as is each path. The peaks' layer includes the ridge line. */
+export type OverlayLayer = OverlayItem['kind'] | PathBodyId;
 
 /** Whether `item` has an edge marker without being selected. */
 export function isDockedByDefault(item: OverlayItem): boolean {
@@ -104,13 +118,16 @@ export function findNearbyLandmarks(position: LatLon, language: Language): Locat
     .flatMap((places) => places.slice(0, MAXIMUM_LANDMARK_COUNT))
     .map((place) => ({
       ...place,
+      ...LANDMARK_FIELDS,
       id: `landmark:${place.id}`,
-      kind: 'landmark',
-      colour: 'gray',
       icon: place.category,
-      showOnCompass: false,
-      showOnWatch: false,
     }));
+}
+
+function isMarked(place: LatLon, targetItems: readonly GroundItem[]): boolean {
+  return targetItems.some(
+    ({ leg }) => computeSphericalDistanceM(leg.destination, place) <= DUPLICATE_RADIUS_M,
+  );
 }
 
 /** Omits the `landmarks` that one of `targetItems` already marks. */
@@ -119,12 +136,66 @@ export function listLandmarkItems(
   landmarks: readonly LocatedDestination[],
   targetItems: readonly GroundItem[],
 ): GroundItem[] {
-  const unmarkedLandmarks = landmarks.filter((landmark) =>
-    targetItems.every(
-      ({ leg }) => computeSphericalDistanceM(leg.destination, landmark) > DUPLICATE_RADIUS_M,
-    ),
-  );
+  const unmarkedLandmarks = landmarks.filter((landmark) => !isMarked(landmark, targetItems));
   return listGroundItems('landmark', positionState, unmarkedLandmarks);
+}
+
+function formatPeakId({ place }: VisiblePeak): string {
+  return `peak:${place.lat},${place.lon},${place.name}`;
+}
+
+/** The first of `peaks` around `viewAzimuthDeg`, and the selected one in any direction. */
+export function selectPeaksInSector(
+  peaks: readonly VisiblePeak[],
+  viewAzimuthDeg: number,
+  selectedItemId: string | null,
+): VisiblePeak[] {
+  const sectorPeaks = peaks
+    .filter(
+      ({ azimuthDeg }) =>
+        Math.abs(normalizeSignedDegrees(azimuthDeg - viewAzimuthDeg)) <= PEAK_SECTOR_RADIUS_DEG,
+    )
+    .slice(0, MAXIMUM_PEAK_COUNT);
+  const selectedPeak = peaks.find((peak) => formatPeakId(peak) === selectedItemId);
+  return selectedPeak && !sectorPeaks.includes(selectedPeak)
+    ? [selectedPeak, ...sectorPeaks]
+    : sectorPeaks;
+}
+
+/** Omits the `peaks` that are saved as one of `targetItems`. */
+export function listPeakItems(
+  positionState: PositionState,
+  peaks: readonly VisiblePeak[],
+  targetItems: readonly GroundItem[],
+): GroundItem[] {
+  return peaks.flatMap((peak): GroundItem[] => {
+    const { place, azimuthDeg, altitudeDeg } = peak;
+    const { name } = place;
+    const id = formatPeakId(peak);
+    const leg = computeLeg(positionState, {
+      ...place,
+      ...LANDMARK_FIELDS,
+      id,
+      icon: 'mountain' as const,
+    });
+    const namesakes = targetItems.filter((item) => item.name === name);
+    return leg === null || isMarked(place, namesakes)
+      ? []
+      : [{ kind: 'peak', id, name, azimuthDeg, altitudeDeg, leg, hasElevation: true }];
+  });
+}
+
+/** Puts an item whose height is unknown on the terrain instead of at eye level. */
+export function placeOnTerrain(item: GroundItem, viewpoint: Viewpoint): GroundItem {
+  const point = item.hasElevation ? null : viewpoint.locatePoint(item.leg.destination);
+  if (point === null || point.distanceM < NEAR_FIELD_RADIUS_M) {
+    return item;
+  }
+  const slope = viewpoint.computeSlope(
+    point.distanceM,
+    item.leg.destination.altitudeM ?? point.heightM,
+  );
+  return { ...item, altitudeDeg: convertSlopeToDegrees(slope), hasElevation: true };
 }
 
 /** The Sun and the Moon while they are up, and after dusk the bright planets and stars. */

@@ -1,5 +1,8 @@
 import { useMemo } from 'react';
 
+import type { Quaternion } from '../../../core/math/quaternion';
+import type { Observable } from '../../../core/state/Observable';
+import { isBelowSkyline } from '../../../core/terrain/Horizon';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import { partitionDestinations } from '../../../runtime/destinations/Destination';
 import type { PositionState } from '../../../runtime/position/PositionState';
@@ -8,24 +11,34 @@ import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { TerrainView } from '../../map/model/TerrainViewLoader';
+import { useViewAzimuthDeg } from '../terrain/useCameraHeading';
+import { useVisiblePeaks } from '../terrain/useVisiblePeaks';
 import {
   findNearbyLandmarks,
   listGroundItems,
   listLandmarkItems,
+  listPeakItems,
   listSkyItems,
   listTargetItems,
   type OverlayItem,
   type OverlayLayer,
+  placeOnTerrain,
+  selectPeaksInSector,
 } from './overlayItems';
 
 /** The sky turns by 0.13° in this time. */
 const SKY_INTERVAL_MS = 30 * MS_PER_SECOND;
+/** A summit shows hundreds of peaks, so only a sector has labels. It turns in these steps. */
+const PEAK_SECTOR_STEP_DEG = 20;
 
 /** In order of label priority, with the selected item first. Empty without a position. */
 export function useOverlayItems(
   positionState: PositionState,
   hiddenLayers: readonly OverlayLayer[],
   selectedItemId: string | null,
+  terrainView: TerrainView | null,
+  rotation: Observable<Quaternion | null>,
 ): readonly OverlayItem[] {
   const { destinations, store } = useRuntime();
   const localization = useLocalization();
@@ -45,6 +58,12 @@ export function useOverlayItems(
     () => (coarsePosition ? listSkyItems(coarsePosition, unixTimeMs, localization) : []),
     [coarsePosition, unixTimeMs, localization],
   );
+  const visiblePeaks = useVisiblePeaks(terrainView);
+  const sectorAzimuthDeg = useViewAzimuthDeg(rotation, PEAK_SECTOR_STEP_DEG);
+  const peaks = useMemo(
+    () => selectPeaksInSector(visiblePeaks, sectorAzimuthDeg, selectedItemId),
+    [visiblePeaks, sectorAzimuthDeg, selectedItemId],
+  );
 
   return useMemo(() => {
     if (positionState.position === null) {
@@ -53,15 +72,38 @@ export function useOverlayItems(
     const shownOthers = others.filter(({ showOnCompass }) => showOnCompass);
     const shownTargets = hiddenLayers.includes('target') ? [] : targets;
     const targetItems = listTargetItems(positionState, shownTargets, selectedItemId);
+    // With terrain, the visible peaks replace the library's mountains, which may be hidden.
+    const shownLandmarks = landmarks.filter(
+      ({ icon }) => terrainView === null || icon !== 'mountain',
+    );
     const items = [
       ...listGroundItems('link', positionState, shownOthers),
       ...targetItems,
-      ...skyItems,
-      ...listLandmarkItems(positionState, landmarks, targetItems),
-    ].filter(({ kind }) => !hiddenLayers.includes(kind));
+      ...skyItems.filter(
+        (item) => terrainView === null || !isBelowSkyline(terrainView.horizon, item),
+      ),
+      ...listLandmarkItems(positionState, shownLandmarks, targetItems),
+      ...listPeakItems(positionState, peaks, targetItems),
+    ]
+      .filter(({ kind }) => !hiddenLayers.includes(kind))
+      .map((item) =>
+        terrainView === null || item.kind === 'sky'
+          ? item
+          : placeOnTerrain(item, terrainView.viewpoint),
+      );
     return [
       ...items.filter(({ id }) => id === selectedItemId),
       ...items.filter(({ id }) => id !== selectedItemId),
     ];
-  }, [positionState, targets, others, landmarks, skyItems, hiddenLayers, selectedItemId]);
+  }, [
+    positionState,
+    targets,
+    others,
+    landmarks,
+    peaks,
+    skyItems,
+    terrainView,
+    hiddenLayers,
+    selectedItemId,
+  ]);
 }

@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { describeDistance } from '../items/describeItem';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
+import { describeDistance, describePeakHeight } from '../items/describeItem';
 import { ItemBadge } from '../items/ItemBadge';
 import type { OverlayItem } from '../items/overlayItems';
 import { MarkerPill, type MarkerPillProps, MAXIMUM_MARKER_FONT_SCALE } from './MarkerPill';
@@ -14,12 +15,13 @@ export const MARKER_BADGE_SIZE = 32;
 interface LabelTextsProps {
   readonly title: string;
   readonly caption: string | undefined;
+  readonly isCentered: boolean;
 }
 
-export function LabelTexts({ title, caption }: LabelTextsProps): ReactElement {
+function LabelTexts({ title, caption, isCentered }: LabelTextsProps): ReactElement {
   const textProps = { numberOfLines: 1, maxFontSizeMultiplier: MAXIMUM_MARKER_FONT_SCALE };
   return (
-    <View style={styles.texts}>
+    <View style={[styles.texts, isCentered && styles.centeredTexts]}>
       <AppText variant="labelLarge" weight={600} {...textProps}>
         {title}
       </AppText>
@@ -44,22 +46,33 @@ export const AnchoredLabel = memo(function AnchoredLabel({
   onMeasure,
   ...pillProps
 }: AnchoredLabelProps): ReactElement {
-  const distance = describeDistance(item, useLocalization());
+  const localization = useLocalization();
+  const isPeak = item.kind === 'peak';
+  const caption = isPeak
+    ? describePeakHeight(item, localization)
+    : describeDistance(item, localization);
   return (
     <MarkerPill
       {...pillProps}
       itemId={item.id}
-      label={distance ? `${item.name}, ${distance.spokenText}` : item.name}
+      label={caption ? `${item.name}, ${caption.spokenText}` : item.name}
       onLayout={({ nativeEvent }) => onMeasure(item.id, nativeEvent.layout)}
-      style={styles.pill}
+      style={isPeak ? styles.peakPill : styles.pill}
     >
-      <ItemBadge item={item} size={MARKER_BADGE_SIZE} />
-      <LabelTexts title={item.name} caption={distance?.text} />
+      {!isPeak && <ItemBadge item={item} size={MARKER_BADGE_SIZE} />}
+      <LabelTexts title={item.name} caption={caption?.text} isCentered={isPeak} />
     </MarkerPill>
   );
 });
 
 const styles = StyleSheet.create({
   pill: { paddingEnd: 16 },
+  peakPill: {
+    paddingHorizontal: 9,
+    borderRadius: RADII.field,
+    minWidth: MINIMUM_TOUCH_SIZE,
+    justifyContent: 'center',
+  },
   texts: { flexShrink: 1 },
+  centeredTexts: { alignItems: 'center' },
 });

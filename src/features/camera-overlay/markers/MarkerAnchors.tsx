@@ -1,10 +1,17 @@
 import { Canvas, Group, Path } from '@shopify/react-native-skia';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
+import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
+import { toRadians } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/numbers';
-import { ANCHOR_RADII, type PlacedMarker } from '../../../core/projection/layoutMarkers';
+import {
+  ANCHOR_RADII,
+  type MarkerLayout,
+  type PlacedMarker,
+  STEM_INSET_DP,
+} from '../../../core/projection/layoutMarkers';
+import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
@@ -18,15 +25,14 @@ function createCirclePath({ request: { anchor, kind } }: PlacedMarker): string {
 }
 
 function createStemPath({ request: { anchor, kind }, rectangle }: PlacedMarker): string {
-  if (anchor === null) {
+  if (anchor === null || kind === 'time') {
     return '';
   }
   // A label at the side of the screen is not centred on its anchor, so its stem slants.
-  const cornerRadius = (rectangle.bottom - rectangle.top) / 2;
   const endX = clampToRange(
     anchor.x,
-    rectangle.left + cornerRadius,
-    rectangle.right - cornerRadius,
+    rectangle.left + STEM_INSET_DP,
+    rectangle.right - STEM_INSET_DP,
   );
   const endY = clampToRange(anchor.y, rectangle.top, rectangle.bottom);
   const startY = anchor.y + Math.sign(endY - anchor.y) * ANCHOR_RADII[kind];
@@ -36,14 +42,19 @@ function createStemPath({ request: { anchor, kind }, rectangle }: PlacedMarker):
 /** A dot on each place in view and a ring around each sky object, with stems to their labels. */
 export const MarkerAnchors = memo(function MarkerAnchors({
   layout,
+  size,
 }: {
-  readonly layout: Observable<readonly PlacedMarker[]>;
+  readonly layout: Observable<MarkerLayout>;
+  readonly size: ScreenSize;
 }): ReactElement {
   const { colors } = useAppTheme();
   const linePath = useSharedValue('');
   const dotPath = useSharedValue('');
-  useLiveListener(layout, (markers) => {
-    const places = markers.filter(({ request }) => request.kind === 'place');
+  const rotationRad = useSharedValue(0);
+  const transform = useDerivedValue(() => [{ rotate: rotationRad.get() }]);
+  useLiveListener(layout, ({ placedMarkers: markers, rotationDeg }) => {
+    rotationRad.set(toRadians(rotationDeg));
+    const places = markers.filter(({ request }) => request.kind !== 'sky');
     const skyObjects = markers.filter(({ request }) => request.kind === 'sky');
     linePath.set([...markers.map(createStemPath), ...skyObjects.map(createCirclePath)].join(''));
     dotPath.set(places.map(createCirclePath).join(''));
@@ -51,13 +62,15 @@ export const MarkerAnchors = memo(function MarkerAnchors({
   return (
     <View aria-hidden style={styles.layer}>
       <Canvas style={StyleSheet.absoluteFill}>
-        <Group style="stroke">
-          {/* Dark casings keep the lines visible against a bright sky. */}
-          <Path path={linePath} color={colors.background} opacity={0.3} strokeWidth={3.5} />
-          <Path path={linePath} color={colors.onSurface} strokeWidth={1.5} />
-          <Path path={dotPath} color={colors.background} strokeWidth={3} />
+        <Group origin={{ x: size.width / 2, y: size.height / 2 }} transform={transform}>
+          <Group style="stroke">
+            {/* Dark casings keep the lines visible against a bright sky. */}
+            <Path path={linePath} color={colors.background} opacity={0.3} strokeWidth={3.5} />
+            <Path path={linePath} color={colors.onSurface} strokeWidth={1.5} />
+            <Path path={dotPath} color={colors.background} strokeWidth={3} />
+          </Group>
+          <Path path={dotPath} color={colors.onSurface} />
         </Group>
-        <Path path={dotPath} color={colors.onSurface} />
       </Canvas>
     </View>
   );

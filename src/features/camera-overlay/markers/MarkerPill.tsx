@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { ScreenPoint } from '../../../core/projection/screenGeometry';
@@ -11,10 +11,37 @@ import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/them
 export const MAXIMUM_MARKER_FONT_SCALE = 1.3;
 /** 82% opaque, as a suffix of a `#RRGGBB` colour. */
 const PILL_ALPHA = 'D1';
-const OFF_SCREEN_OFFSET: ScreenPoint = { x: 0, y: -5000 };
+const OFF_SCREEN_OFFSET: MarkerOffset = { x: 0, y: -5000, rotationDeg: 0 };
 
-/** By item ID, the centre of each placed label relative to the centre of the view. */
-export type MarkerOffsets = Readonly<Partial<Record<string, ScreenPoint>>>;
+/** The centre of a label relative to the centre of the view, and its clockwise rotation. */
+interface MarkerOffset extends ScreenPoint {
+  readonly rotationDeg: number;
+}
+
+/** By marker ID. An unplaced marker has no entry. */
+export type MarkerOffsets = Readonly<Partial<Record<string, MarkerOffset>>>;
+
+/** Moves a view that its parent centres to its entry in `offsets`, or off the screen without one. */
+export function useMarkerPosition(
+  offsets: SharedValue<MarkerOffsets>,
+  markerId: string,
+): ReturnType<typeof useAnimatedStyle<ViewStyle>> {
+  return useAnimatedStyle<ViewStyle>(() => {
+    const { x, y, rotationDeg } = offsets.get()[markerId] ?? OFF_SCREEN_OFFSET;
+    return { transform: [{ translateX: x }, { translateY: y }, { rotate: `${rotationDeg}deg` }] };
+  });
+}
+
+/** The fill and outline of anything that floats on the camera image. */
+export function usePillColors(isSelected: boolean): ViewStyle {
+  const { colors, isNight } = useAppTheme();
+  const restingBorderColor = isNight ? colors.outlineVariant : 'transparent';
+  return {
+    backgroundColor: colors.background + PILL_ALPHA,
+    borderColor: isSelected ? colors.primary : restingBorderColor,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+  };
+}
 
 export interface MarkerPillProps {
   readonly offsets: SharedValue<MarkerOffsets>;
@@ -29,7 +56,7 @@ interface PillContentProps extends PropsWithChildren, Pick<ViewProps, 'onLayout'
   readonly isHidden?: boolean;
 }
 
-/** A button at its entry in `offsets`, or off the screen without one. Its parent centres it. */
+/** A button at its entry in `offsets`. */
 export function MarkerPill({
   itemId,
   label,
@@ -41,16 +68,8 @@ export function MarkerPill({
   style,
   children,
 }: MarkerPillProps & PillContentProps): ReactElement {
-  const { colors, isNight } = useAppTheme();
-  const positionStyle = useAnimatedStyle(() => {
-    const { x, y } = offsets.get()[itemId] ?? OFF_SCREEN_OFFSET;
-    return { transform: [{ translateX: x }, { translateY: y }] };
-  });
-  const restingBorderColor = isNight ? colors.outlineVariant : 'transparent';
-  const pillColors = {
-    backgroundColor: colors.background + PILL_ALPHA,
-    borderColor: isSelected ? colors.primary : restingBorderColor,
-  };
+  const positionStyle = useMarkerPosition(offsets, itemId);
+  const pillColors = usePillColors(isSelected);
   return (
     <Animated.View
       aria-hidden={isHidden}
@@ -74,7 +93,6 @@ const styles = StyleSheet.create({
   pill: {
     minHeight: MINIMUM_TOUCH_SIZE,
     borderRadius: RADII.full,
-    borderWidth: NIGHT_OUTLINE_WIDTH,
     paddingHorizontal: 6,
     flexDirection: 'row',
     alignItems: 'center',

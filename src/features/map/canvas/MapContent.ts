@@ -4,7 +4,7 @@ import type { LatLon } from '../../../core/geodesy/LatLon';
 import type { NamedPoint } from '../../../core/map/annotationOverlays';
 import type { MapPolyline } from '../../../core/map/overlays';
 import type { MapPlace } from '../../../core/map/places/MapPlace';
-import type { MapCamera } from '../../../core/map/viewport';
+import type { MapBounds, MapCamera } from '../../../core/map/viewport';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { DestinationAppearance } from '../../../runtime/destinations/Destination';
 import type { MapMarker } from '../../../services/media/MapRenderer';
@@ -32,6 +32,8 @@ export interface MapContent {
   readonly markers?: readonly (MapMarker & { readonly showsLabel?: boolean })[];
   /** Memoise it: a new array is sent to the renderer again. */
   readonly polylines?: readonly MapPolyline[];
+  /** Drawn dimmed. Memoise it, like `polylines`. */
+  readonly shadedAreas?: readonly MapBounds[];
   /** Without `fitPoints`, a map that opens with a pin starts there. */
   readonly pin?: LatLon | null;
   readonly pinColour?: TargetColour;

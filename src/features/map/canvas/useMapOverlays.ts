@@ -14,6 +14,7 @@ import {
   createGraticuleOverlay,
   createLandOverlay,
   createPolylineOverlay,
+  createShadeOverlay,
   type MapOverlay,
   sampleGreatCircle,
 } from '../../../core/map/overlays';
@@ -97,13 +98,17 @@ export function useBackdropOverlays(backdrop: Backdrop): (MapOverlay | null)[] {
   return [land, grid, useRingOverlay(backdrop), landmarks];
 }
 
-/** The lines of `content`, and the clearance of the map's labels around `markerLabels`. */
+/** The shade and the lines of `content`, and the clearance of the map's labels around `markerLabels`. */
 export function useContentOverlays(
-  { polylines, pin, guideLineEnd = pin, userPosition }: MapContent,
+  { polylines, shadedAreas, pin, guideLineEnd = pin, userPosition }: MapContent,
   markerLabels: readonly NamedPoint[] | null,
 ): (MapOverlay | null)[] {
   const { colors, name } = useAppTheme();
   const { routeCasing } = MAP_PALETTES[name];
+  const shade = useMemo(
+    () => (shadedAreas ? createShadeOverlay(shadedAreas, colors.background) : null),
+    [colors, shadedAreas],
+  );
   const lines = useMemo(
     () => (polylines ? createPolylineOverlay('polylines', polylines, routeCasing) : null),
     [polylines, routeCasing],
@@ -125,5 +130,5 @@ export function useContentOverlays(
     const labels: NamedPoint[] | null = JSON.parse(labelsJson);
     return labels && createClearanceOverlay(labels);
   }, [labelsJson]);
-  return [lines, guideLine, clearance];
+  return [shade, lines, guideLine, clearance];
 }

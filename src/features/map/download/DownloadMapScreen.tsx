@@ -25,6 +25,7 @@ import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MapCanvas } from '../canvas/MapCanvas';
 import { suggestAreaName } from '../model/download/suggestAreaName';
+import { usePendingAreas } from './downloadHooks';
 import { type DownloadRequest, EstimatePanel, ProgressPanel } from './downloadPanels';
 
 /** The frame then spans about 15 km, a day's walk. */
@@ -154,7 +155,13 @@ function listCorners({ west, south, east, north }: MapBounds): MapPolyline['poin
 }
 
 /** Shows an area that is already chosen. */
-function AreaPreview({ area }: { readonly area: DownloadArea }): ReactElement {
+function AreaPreview({
+  area,
+  isDownloading,
+}: {
+  readonly area: DownloadArea;
+  readonly isDownloading: boolean;
+}): ReactElement {
   const color = useAppTheme().colors.primary;
   const frameSize = useFrameSize();
   const polylines = useMemo(
@@ -165,12 +172,14 @@ function AreaPreview({ area }: { readonly area: DownloadArea }): ReactElement {
     ],
     [area, color],
   );
+  const pendingAreas = usePendingAreas(area);
   const extentPoints = listExtentPoints(area.bounds);
   return (
     <MapCanvas
       isFullScreen
       hasPanel
       polylines={polylines}
+      shadedAreas={isDownloading ? pendingAreas : undefined}
       fitPoints={extentPoints}
       initialCamera={fitCamera(extentPoints, frameSize, MAXIMUM_ZOOM)}
     />
@@ -207,7 +216,7 @@ export function DownloadMapScreen({
         navigationIcon={download ? 'back' : 'close'}
       />
       {area ? (
-        <AreaPreview key={download?.mapId} area={area} />
+        <AreaPreview key={download?.mapId} area={area} isDownloading={download !== null} />
       ) : (
         <AreaSelection startCamera={route.params?.camera} />
       )}

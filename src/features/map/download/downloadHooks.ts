@@ -1,6 +1,15 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
-import { type DownloadArea, exceedsTileLimit } from '../../../core/map/tiles/downloadArea';
+import {
+  clipTilesToBounds,
+  type DownloadArea,
+  exceedsTileLimit,
+  listStreetTiles,
+  listTerrainTiles,
+  STREET_ZOOM,
+} from '../../../core/map/tiles/downloadArea';
+import type { MapBounds } from '../../../core/map/viewport';
+import { TERRAIN_ZOOM } from '../../../core/terrain/terrainTiles';
 import { TileError, type TileFailure } from '../../../services/network/TileDownloader';
 import type { DownloadSize } from '../../../store/offlineMaps';
 import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
@@ -87,4 +96,23 @@ export function useEstimate(area: DownloadArea): Estimate & { readonly retryEsti
     problem: isOffline ? 'unreachable' : (currentResult?.problem ?? null),
     retryEstimate: () => setResult(null),
   };
+}
+
+/** The parts of `area`, which is being downloaded, that still lack their streets or their terrain. */
+export function usePendingAreas(area: DownloadArea): MapBounds[] {
+  const hasTerrain = Boolean(useRuntime().services.mapRenderer.onlineSource?.terrainTileUrl);
+  const { streetTileCount, terrainTileCount } = useDownloadProgress();
+  const streetTiles = useMemo(() => listStreetTiles(area), [area]);
+  const terrainTiles = useMemo(
+    () => (hasTerrain ? listTerrainTiles(area) : []),
+    [area, hasTerrain],
+  );
+  // The tiles are requested in the order of these lists.
+  return useMemo(
+    () => [
+      ...clipTilesToBounds(streetTiles.slice(streetTileCount), STREET_ZOOM, area.bounds),
+      ...clipTilesToBounds(terrainTiles.slice(terrainTileCount), TERRAIN_ZOOM, area.bounds),
+    ],
+    [area, streetTileCount, streetTiles, terrainTileCount, terrainTiles],
+  );
 }

@@ -7,11 +7,10 @@ import {
   readHeightM,
   readProfile,
 } from '../../../core/terrain/HeightGrid';
+import { readSurroundings } from '../../../core/terrain/surroundings';
 import {
   decodeTerrarium,
   type HeightTileReader,
-  listHorizonMargins,
-  TERRAIN_ZOOM,
   type TileMargin,
 } from '../../../core/terrain/terrainTiles';
 import type { Runtime } from '../../../runtime/Runtime';
@@ -21,7 +20,6 @@ import { openArchive } from './archiveFiles';
 
 /** A decoded tile takes 1 MB. The contours of one tile read nine. */
 const CACHED_TILE_COUNT = 12;
-const NEAREST_MARGIN: TileMargin = { zoom: TERRAIN_ZOOM, marginM: 4000 };
 
 /** Reads each tile from the first of `mapIds` that has it, through a least-recently-used cache. */
 export function createHeightTileReader(
@@ -77,16 +75,9 @@ export class TerrainModel {
     return readGridAround(this.getTileReader(), center, extent);
   }
 
-  /**
-   * Five squares centred on `position`, finest first, that extend about 4, 10, 30, 60 and 150 km
-   * and take 25 MB together. Where one has no height, the next may.
-   */
-  async readSurroundings(position: LatLon): Promise<HeightGrid[]> {
-    const grids: HeightGrid[] = [];
-    for (const margin of [NEAREST_MARGIN, ...listHorizonMargins(position.lat)]) {
-      grids.push(await this.readGrid(position, margin));
-    }
-    return grids;
+  /** The grids for a `Viewpoint` near `center`. Empty more than about 10 km from every area. */
+  readSurroundings(center: LatLon): Promise<HeightGrid[]> {
+    return readSurroundings(this.getTileReader(), center);
   }
 
   private getTileReader(): HeightTileReader {

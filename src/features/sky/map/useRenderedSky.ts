@@ -29,6 +29,7 @@ import { type RenderedSky, SkyRenderer } from './drawing/SkyRenderer';
 import { useLabelFonts } from './drawing/useLabelFonts';
 import type { SkyView } from './SkyView';
 import { useMapTimeMs } from './time/mapTimeHooks';
+import { useSkyline } from './useSkyline';
 import { SCENE_INTERVAL_MS, type TrackedObject } from './useTrackedObject';
 
 export interface SkyContent {
@@ -85,6 +86,7 @@ export function useRenderedSky({
   const unixTimeMs = useMapTimeMs(chosenTimeMs, SCENE_INTERVAL_MS);
   const scene = useMemo(() => createSkyScene(observer, unixTimeMs), [observer, unixTimeMs]);
   const northBearingDeg = useNorthBearingDeg(observer);
+  const skylineDeg = useSkyline(observer);
   const satellites = useSatellites();
   const selectedId = trackedObject?.object.id ?? null;
   const mappedSatellites = useMemo(
@@ -105,6 +107,7 @@ export function useRenderedSky({
       selection: createSelection(trackedObject),
       hiddenLayers,
       northBearingDeg,
+      skylineDeg,
       rotation,
       fieldOfViewDeg: view.fieldOfViewDeg.getValue(),
       size,
@@ -156,6 +159,7 @@ export function useRenderedSky({
       trackedObject,
       hiddenLayers,
       northBearingDeg,
+      skylineDeg,
       size,
       labelBounds,
     ],

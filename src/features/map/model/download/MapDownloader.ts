@@ -14,6 +14,8 @@ import { type DownloadProgress, writeMapFiles } from './writeMapFiles';
 const NO_PROGRESS: DownloadProgress = {
   stage: 'streets',
   fraction: 0,
+  streetTileCount: 0,
+  terrainTileCount: 0,
   streetByteCount: 0,
   terrainByteCount: 0,
 };

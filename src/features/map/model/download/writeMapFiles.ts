@@ -42,6 +42,8 @@ export interface DownloadProgress extends DownloadSize {
   readonly stage: keyof typeof STAGE_RANGES;
   /** Of all stages, in [0, 1]. */
   readonly fraction: number;
+  readonly streetTileCount: number;
+  readonly terrainTileCount: number;
 }
 
 interface DownloadContext {
@@ -91,6 +93,8 @@ export async function writeMapFiles(
         onProgress({
           stage,
           fraction: start + stageFraction * (end - start),
+          streetTileCount: streets.getTileCount(),
+          terrainTileCount: terrain.getTileCount(),
           streetByteCount: streets.getTileByteCount(),
           terrainByteCount: terrain.getTileByteCount(),
         }),

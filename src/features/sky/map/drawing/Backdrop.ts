@@ -21,6 +21,8 @@ import type { ViewAxes } from '../../../../core/projection/viewRotation';
 import type { SkyPalette } from './skyPalette';
 import { GROUND_SOURCE, SKY_SOURCE } from './skyShaders';
 
+const LEVEL_SKYLINE_DEG = Float32Array.of(0);
+
 function compileEffect(source: string): SkRuntimeEffect {
   const effect = Skia.RuntimeEffect.Make(source);
   if (effect === null) {
@@ -51,6 +53,34 @@ function createMilkyWayShader(): SkShader {
   );
 }
 
+/** One pixel for each altitude. Red and green are its two bytes, from -90° to 90°. */
+function createSkylineShader(skylineDeg: Float32Array): SkShader {
+  const pixels = new Uint8Array(4 * skylineDeg.length).fill(255);
+  const pixelView = new DataView(pixels.buffer);
+  skylineDeg.forEach((altitudeDeg, index) =>
+    pixelView.setUint16(4 * index, Math.round((altitudeDeg / 180 + 0.5) * 2 ** 16)),
+  );
+  const image = Skia.Image.MakeImage(
+    {
+      width: skylineDeg.length,
+      height: 1,
+      colorType: ColorType.RGBA_8888,
+      alphaType: AlphaType.Opaque,
+    },
+    Skia.Data.fromBytes(pixels),
+    pixels.length,
+  );
+  if (image === null) {
+    throw new Error('Skia.Image.MakeImage returned null for the skyline image');
+  }
+  return image.makeShaderOptions(
+    TileMode.Repeat,
+    TileMode.Clamp,
+    FilterMode.Nearest,
+    MipmapMode.None,
+  );
+}
+
 function flattenVector({ x, y, z }: Vector3): number[] {
   return [x, y, z];
 }
@@ -76,6 +106,8 @@ export class Backdrop {
   private readonly paint = Skia.Paint();
   private readonly skyColors: number[];
   private readonly groundColors: number[];
+  private skylineDeg: Float32Array = LEVEL_SKYLINE_DEG;
+  private skylineShader = createSkylineShader(LEVEL_SKYLINE_DEG);
 
   constructor(palette: SkyPalette) {
     const { zenith, lowSky, horizon, daylight, twilight, milkyWay } = palette;
@@ -102,9 +134,26 @@ export class Backdrop {
     this.fillCanvas(canvas, this.skyEffect.makeShaderWithChildren(uniforms, [this.milkyWayShader]));
   }
 
-  drawGround(canvas: SkCanvas, frame: SkyFrame): void {
-    const uniforms = [...listProjectionUniforms(frame), frame.groundOpacity, ...this.groundColors];
-    this.fillCanvas(canvas, this.groundEffect.makeShader(uniforms));
+  drawGround(
+    canvas: SkCanvas,
+    frame: SkyFrame,
+    { skylineDeg = LEVEL_SKYLINE_DEG }: SkyFrameInputs,
+  ): void {
+    if (skylineDeg !== this.skylineDeg) {
+      this.skylineShader.dispose();
+      this.skylineShader = createSkylineShader(skylineDeg);
+      this.skylineDeg = skylineDeg;
+    }
+    const uniforms = [
+      ...listProjectionUniforms(frame),
+      frame.groundOpacity,
+      skylineDeg.length,
+      ...this.groundColors,
+    ];
+    this.fillCanvas(
+      canvas,
+      this.groundEffect.makeShaderWithChildren(uniforms, [this.skylineShader]),
+    );
   }
 
   private fillCanvas(canvas: SkCanvas, shader: SkShader): void {

@@ -70,7 +70,7 @@ export class SkyRenderer {
     drawStars(context);
     drawBodies(context, inputs.scene.moonIlluminatedFraction);
     drawSatellites(context);
-    backdrop.drawGround(canvas, frame);
+    backdrop.drawGround(canvas, frame, inputs);
     drawHorizonTicks(context);
     drawSelection(context);
     labels.forEach((label) => labelPainter.drawLabel(context, label));

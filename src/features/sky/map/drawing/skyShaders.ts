@@ -80,15 +80,31 @@ half4 main(float2 point) {
 
 export const GROUND_SOURCE = `${UNPROJECTION_SOURCE}
 uniform float opacity;
+uniform float skylineWidth;
 uniform float3 groundColor;
 uniform float3 groundAtHorizonColor;
 uniform float3 lineColor;
+uniform shader skyline;
+
+const float PI = 3.14159265;
+
+// In radians.
+float readSkyline(float index) {
+  float2 bytes = floor(float2(skyline.eval(float2(index + 0.5, 0.5)).rg) * 255.0 + 0.5);
+  return ((256.0 * bytes.x + bytes.y) / 65536.0 - 0.5) * PI;
+}
 
 half4 main(float2 point) {
   float3 viewDirection = unprojectPoint(point);
-  float height = (viewToEnu * viewDirection).z;
+  float3 direction = viewToEnu * viewDirection;
+  float position = fract(atan(direction.x, direction.y) / (2.0 * PI)) * skylineWidth;
+  float startAltitude = readSkyline(floor(position));
+  float endAltitude = readSkyline(floor(position) + 1.0);
+  float slope = (endAltitude - startAltitude) * skylineWidth / (2.0 * PI);
+  float height = asin(clamp(direction.z, -1.0, 1.0)) - mix(startAltitude, endAltitude, fract(position));
   // In dp, positive in the sky.
-  float horizonDistance = height * 2.0 * focalLength / (1.0 + viewDirection.z);
+  float horizonDistance =
+    height * inversesqrt(1.0 + slope * slope) * 2.0 * focalLength / (1.0 + viewDirection.z);
   float3 color = mix(groundColor, groundAtHorizonColor, exp(-12.0 * abs(height)));
   float4 ground = float4(color, 1.0) * opacity * step(horizonDistance, 0.0);
   float lineCoverage = 1.0 - smoothstep(0.2, 0.9, abs(horizonDistance));

@@ -4,14 +4,14 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 
 import { computeDayInterval, computeEpochDay } from '../../../../core/astronomy/civilTime';
-import { MS_PER_HOUR, MS_PER_MINUTE } from '../../../../core/units/time';
+import { MS_PER_HOUR, MS_PER_MINUTE, roundTime } from '../../../../core/units/time';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import { computeScaleLabelOpacity } from '../../../../ui/orientation/computeScaleLabelOpacity';
 import { useAppTheme } from '../../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../../../ui/theme/metrics';
 import { getFontFamily, TYPE_SCALE } from '../../../../ui/theme/typography';
 import type { Observer } from '../../../observer/model/Observer';
-import { roundTime, useSkyFormatter } from '../../useSkyFormatter';
+import { useSkyFormatter } from '../../useSkyFormatter';
 
 const DP_PER_HOUR = 64;
 const HOUR_TICK_PATH = 'M0 6v14';

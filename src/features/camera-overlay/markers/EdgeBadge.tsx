@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { clampToRange } from '../../../core/math/numbers';
 import type { Quaternion } from '../../../core/math/quaternion';
 import type { ScreenEdge } from '../../../core/projection/layoutMarkers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
@@ -17,13 +16,10 @@ import {
 } from '../items/describeItem';
 import { ItemBadge } from '../items/ItemBadge';
 import type { OverlayItem } from '../items/overlayItems';
-import { LabelTexts, MARKER_BADGE_SIZE } from './AnchoredLabel';
-import { MarkerPill, type MarkerPillProps, MAXIMUM_MARKER_FONT_SCALE } from './MarkerPill';
+import { MARKER_BADGE_SIZE } from './AnchoredLabel';
+import { MarkerPill, type MarkerPillProps } from './MarkerPill';
 
-const TEXT_WIDTH = 84;
-/** The badge, the arrow and their spacing. */
-const FIXED_WIDTH = 78;
-const LABEL_HEIGHT = 48;
+export const EDGE_BADGE_SIZE: ScreenSize = { width: 62, height: 48 };
 const EDGE_ICONS = {
   left: 'chevron-left',
   right: 'chevron-right',
@@ -33,22 +29,15 @@ const EDGE_ICONS = {
 /** An edge is a physical direction, so this cancels the mirroring that `Icon` applies. */
 const RIGHT_TO_LEFT_EDGE_ICONS = { ...EDGE_ICONS, left: EDGE_ICONS.right, right: EDGE_ICONS.left };
 
-/** Constant, so that a changing angle does not move the label. */
-export function useEdgeLabelSize(): ScreenSize {
-  const fontScale = clampToRange(useWindowDimensions().fontScale, 1, MAXIMUM_MARKER_FONT_SCALE);
-  return { width: FIXED_WIDTH + TEXT_WIDTH * fontScale, height: LABEL_HEIGHT * fontScale };
-}
-
-interface EdgeLabelProps extends MarkerPillProps {
+interface EdgeBadgeProps extends MarkerPillProps {
   readonly item: OverlayItem;
   readonly edge: ScreenEdge;
   readonly rotation: Observable<Quaternion | null>;
 }
 
-/** Shows how far to turn or tilt toward an item that is out of view. */
-export function EdgeLabel({ item, edge, rotation, ...pillProps }: EdgeLabelProps): ReactElement {
+/** Points toward an item that is out of view. A screen reader also hears how far to turn. */
+export function EdgeBadge({ item, edge, rotation, ...pillProps }: EdgeBadgeProps): ReactElement {
   const localization = useLocalization();
-  const size = useEdgeLabelSize();
   const distance = describeDistance(item, localization);
   const offset = useLiveReading(rotation, (value) => {
     if (value === null) {
@@ -66,16 +55,15 @@ export function EdgeLabel({ item, edge, rotation, ...pillProps }: EdgeLabelProps
       {...pillProps}
       itemId={item.id}
       label={[item.name, distance?.spokenText, offset?.spokenText].filter(Boolean).join(', ')}
-      style={[size, styles.pill, isArrowAtStart && styles.reversed]}
+      style={[EDGE_BADGE_SIZE, styles.pill, isArrowAtStart && styles.reversed]}
     >
       <ItemBadge item={item} size={MARKER_BADGE_SIZE} />
-      <LabelTexts title={distance?.text ?? item.name} caption={offset?.text} />
-      <Icon name={icons[edge]} size={22} />
+      <Icon name={icons[edge]} size={20} />
     </MarkerPill>
   );
 }
 
 const styles = StyleSheet.create({
-  pill: { justifyContent: 'space-between', gap: 4 },
-  reversed: { flexDirection: 'row-reverse' },
+  pill: { paddingStart: 6, paddingEnd: 0, gap: 0 },
+  reversed: { flexDirection: 'row-reverse', paddingStart: 0, paddingEnd: 6 },
 });
