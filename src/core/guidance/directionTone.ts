@@ -45,13 +45,13 @@ function synthesizeNotes(frequenciesHz: readonly number[], pan: number): StereoS
 }
 
 /**
- * On course, two rising notes in the centre. Otherwise one note on the side of the turn, whose
- * pitch falls by an octave from ahead to behind.
+ * A sound on the side of the turn: two rising notes on course, and otherwise one note whose pitch
+ * falls by an octave from ahead to behind.
  */
 export function synthesizeDirectionTone({ turnDeg, alignment }: Steering): StereoSamples {
-  if (alignment === 'onCourse') {
-    return synthesizeNotes(ON_COURSE_FREQUENCIES_HZ, 0);
-  }
-  const frequencyHz = AHEAD_FREQUENCY_HZ * 2 ** (-Math.abs(turnDeg) / 180);
-  return synthesizeNotes([frequencyHz], clampToRange(turnDeg / FULL_PAN_TURN_DEG, -1, 1));
+  const frequenciesHz =
+    alignment === 'onCourse'
+      ? ON_COURSE_FREQUENCIES_HZ
+      : [AHEAD_FREQUENCY_HZ * 2 ** (-Math.abs(turnDeg) / 180)];
+  return synthesizeNotes(frequenciesHz, clampToRange(turnDeg / FULL_PAN_TURN_DEG, -1, 1));
 }

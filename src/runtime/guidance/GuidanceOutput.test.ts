@@ -89,6 +89,24 @@ describe('speech', () => {
     expect(getEvents('speech')).toEqual(['turn 90', 'turn -90']);
   });
 
+  test('an event does not repeat a turn that the user is about to make', async () => {
+    const { channel, getEvents } = await openChannel(SPEECH);
+
+    channel.reportCue(createCue(90));
+    channel.reportEvent(createCue(120));
+
+    expect(getEvents('speech')).toEqual(['turn 90']);
+  });
+
+  test('states no new distance in the last 15 m', async () => {
+    const { repeatCue, getEvents } = await openChannel(SPEECH);
+
+    repeatCue({ ...createCue(0, 'onCourse'), distanceM: 20 }, 10);
+    repeatCue({ ...createCue(0, 'onCourse'), distanceM: 6 });
+
+    expect(getEvents('speech')).toHaveLength(1);
+  });
+
   test('repeats an ignored turn after 6, 12, 24 and 48 s', async () => {
     const { repeatCue, getEvents } = await openChannel(SPEECH);
 

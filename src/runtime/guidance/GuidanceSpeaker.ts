@@ -1,3 +1,4 @@
+import { normalizeSignedDegrees } from '../../core/math/angles';
 import type { AudioOutput, Voice } from '../../services/media/AudioOutput';
 import type { Clock } from '../../services/system/time';
 import { type ChangeThresholds, type GuidanceCue, isSignificantChange } from './GuidanceCue';
@@ -11,8 +12,22 @@ const ON_COURSE_REMINDER_INTERVAL_MS = 60_000;
 
 const SPEECH_THRESHOLDS: ChangeThresholds = { turnDeg: 20, distanceM: 10, distanceRatio: 0.25 };
 
+/** Within 15 m, a sentence about the distance would delay the turn or the arrival that follows. */
+const MINIMUM_SPOKEN_DISTANCE_M = 15;
+/** A turn within 90° of the one just spoken is the same turn, which the user has yet to make. */
+const SAME_TURN_TOLERANCE_DEG = 90;
+
 /** An utterance that a call has interrupted may never report its end. */
 const UTTERANCE_TIMEOUT_MS = 15_000;
+
+/** Removes the changes that are not worth a sentence. */
+function simplifyCue(cue: GuidanceCue): GuidanceCue {
+  return {
+    ...cue,
+    turnDeg: cue.steering === null ? 0 : cue.turnDeg,
+    distanceM: Math.max(cue.distanceM ?? 0, MINIMUM_SPOKEN_DISTANCE_M),
+  };
+}
 
 /** Decides when the app's own voice speaks. Unlike a screen reader, it finishes each sentence. */
 export class GuidanceSpeaker {
@@ -40,10 +55,20 @@ export class GuidanceSpeaker {
     }
   }
 
-  /** Interrupts the current utterance. */
+  /** Interrupts the current utterance, unless `cue` would make the user turn twice. */
   speakEvent(cue: GuidanceCue, voice: Voice): void {
-    this.reminderCount = 0;
-    this.speakCue(cue, voice);
+    const turnChangeDeg = normalizeSignedDegrees(cue.turnDeg - (this.spokenCue?.turnDeg ?? 0));
+    const isSameTurn =
+      cue.steering?.alignment === 'turn' && Math.abs(turnChangeDeg) < SAME_TURN_TOLERANCE_DEG;
+    if (!(isSameTurn && this.isTurnInProgress())) {
+      this.reminderCount = 0;
+      this.speakCue(cue, voice);
+    }
+  }
+
+  private isTurnInProgress(): boolean {
+    const silenceMs = this.clock.getMonotonicTimeMs() - this.endTimestampMs;
+    return this.spokenCue?.steering?.alignment === 'turn' && silenceMs < SILENCE_AFTER_TURN_MS;
   }
 
   private speakCue(cue: GuidanceCue, voice: Voice): void {
@@ -58,10 +83,10 @@ export class GuidanceSpeaker {
     if (spokenCue === null) {
       return true;
     }
-    const wasTurn = spokenCue.steering?.alignment === 'turn';
     return (
-      silenceMs >= (wasTurn ? SILENCE_AFTER_TURN_MS : MINIMUM_SILENCE_MS) &&
-      isSignificantChange(spokenCue, cue, SPEECH_THRESHOLDS)
+      silenceMs >= MINIMUM_SILENCE_MS &&
+      !this.isTurnInProgress() &&
+      isSignificantChange(simplifyCue(spokenCue), simplifyCue(cue), SPEECH_THRESHOLDS)
     );
   }
 

@@ -7,6 +7,8 @@ import { createFigures, describeFailures, describeResult, isFailure } from './su
 
 const DEFAULT_SEED = 1;
 const DEFAULT_SCENARIO_COUNT = 200;
+/** The share of the scenarios that is repeated in a pocket, unless `--user` asks for all. */
+const DEFAULT_POCKET_FRACTION = 0.25;
 
 export const JOURNEY_USAGE =
   'journeys [--seed N] [--family NAME] [--user mixed|pocket] [--count N | --scenario INDEX] [--workers N]';
@@ -72,9 +74,10 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
   const figures: Figure[] = [];
   for (const familyName of familyNames) {
     const { family } = await loadFamily(familyName);
-    const familyCount = Math.ceil(scenarioCount * (family.scenarioFraction ?? 1));
+    const familyCount = scenarioCount * (family.scenarioFraction ?? 1);
     for (const isInPocket of parseUser(values.user)) {
-      const ids = Array.from({ length: familyCount }, (_, scenarioIndex) => ({
+      const fraction = isInPocket && values.user === undefined ? DEFAULT_POCKET_FRACTION : 1;
+      const ids = Array.from({ length: Math.ceil(familyCount * fraction) }, (_, scenarioIndex) => ({
         seed,
         familyName,
         scenarioIndex,

@@ -16,7 +16,7 @@ interface NoFixDialogProps {
   readonly onDismiss: () => void;
 }
 
-/** Offers to start a track at a place that "Mark here" cannot locate. */
+/** Offers to start a track at a place that "Mark here" cannot locate. The user says if it is their car. */
 export function NoFixDialog({
   title,
   message,
@@ -28,9 +28,13 @@ export function NoFixDialog({
   const navigation = useAppNavigation();
   const isTrackActive = track.getPhase() !== 'inactive';
 
-  function startTrack(): void {
+  function startTrack(isAtCar: boolean): void {
     track.stopTrack();
-    track.startParking(t('compass.mark.defaultName'));
+    if (isAtCar) {
+      track.startParking(t('compass.mark.defaultName'));
+    } else {
+      track.startTrack();
+    }
     navigation.navigate('Tabs', { screen: 'Track' });
   }
 
@@ -40,9 +44,15 @@ export function NoFixDialog({
         {isTrackActive ? `${message} ${t('track.offer.replaces')}` : message}
       </AppText>
       <Button
-        icon="shoe-print"
+        icon="car"
         label={t('track.offer.action')}
-        onPress={() => dismissAndRun(onDismiss, startTrack)}
+        onPress={() => dismissAndRun(onDismiss, () => startTrack(true))}
+      />
+      <Button
+        variant="tonal"
+        icon="shoe-print"
+        label={t('track.offer.otherPlace')}
+        onPress={() => dismissAndRun(onDismiss, () => startTrack(false))}
       />
       <ButtonRow>
         <Button variant="tonal" label={t('common.actions.cancel')} onPress={onDismiss} />

@@ -5,6 +5,7 @@ import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import type { Action } from '../../../ui/components/Action';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { SwitchRow } from '../../../ui/components/SwitchRow';
+import { GuidanceOutputSettings } from '../../../ui/guidance/GuidanceOutputSettings';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -72,6 +73,7 @@ function TrackOptionsSheet({
           />
         )}
       </ListGroup>
+      <GuidanceOutputSettings />
       <CheckpointList trackId={track.getMetadata().id} />
     </BottomSheet>
   );

@@ -248,7 +248,8 @@ export const ar: Translation<typeof en> = {
     replaces: 'التسجيل من هنا ينهي مسارك الحالي ويحفظه.',
     title: 'لا يتوفر موقع هنا',
     message: 'سجّل خطواتك من هذا المكان، وستعيدك إليه.',
-    action: 'تسجيل خطواتي',
+    action: 'سيارتي هنا',
+    otherPlace: 'تسجيل خطواتي',
   },
   import: {
     detail: 'تُضاف إلى السجل في تبويب المسار',

@@ -207,7 +207,8 @@ export const en = {
     replaces: 'Recording from here ends your current walk and saves it.',
     title: 'No position here',
     message: 'Record your steps from this spot instead, and they’ll lead you back to it.',
-    action: 'Record my steps',
+    action: 'I parked here',
+    otherPlace: 'Record my steps',
   },
   import: {
     detail: 'These go to History, on the Track tab',

@@ -222,7 +222,8 @@ export const es: Translation<typeof en> = {
     replaces: 'Grabar desde aquí termina tu ruta actual y la guarda.',
     title: 'Aquí no hay posición',
     message: 'Graba tus pasos desde este lugar y te traerán de vuelta.',
-    action: 'Grabar mis pasos',
+    action: 'Mi coche está aquí',
+    otherPlace: 'Grabar mis pasos',
   },
   import: {
     detail: 'Van al historial de la pestaña Ruta',

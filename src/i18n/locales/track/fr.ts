@@ -225,7 +225,8 @@ export const fr: Translation<typeof en> = {
     replaces: 'Enregistrer d’ici termine le trajet en cours et le conserve.',
     title: 'Pas de position ici',
     message: 'Enregistrez plutôt vos pas depuis cet endroit\u00A0: ils vous y ramèneront.',
-    action: 'Enregistrer mes pas',
+    action: 'Ma voiture est ici',
+    otherPlace: 'Enregistrer mes pas',
   },
   import: {
     detail: 'À retrouver dans l’historique de l’onglet Trajet',

@@ -11,8 +11,8 @@ const VIBRATION_TURNS_DEG: Partial<Record<string, number>> = { turnLeft: -30, tu
 /** The user does not notice a smaller difference between the ears. */
 const MINIMUM_AUDIBLE_PAN = 0.2;
 
-/** From the least to the most informative. The user relies on the best one that has occurred. */
-const SENSES: readonly SimulatorEvent['type'][] = ['haptic', 'tone', 'speech'];
+/** For this long, a sentence takes precedence over the tone, and the tone over a vibration. */
+const PRECEDENCE_DURATION_MS = 7000;
 
 /** The time until the end of the first sentences of `text` that have the meaning of `cue`. */
 function computeListeningDurationMs(text: string, cue: Cue): number {
@@ -35,7 +35,8 @@ function readTurnDeg({ type, detail }: SimulatorEvent): number | undefined {
  * vibration. A sentence takes time, and is lost if the next one interrupts it.
  */
 export function subscribeToPocketCues(simulator: Simulator, listener: CueListener): Unsubscribe {
-  let bestSenseIndex = 0;
+  let speechTimeMs = -Infinity;
+  let soundTimeMs = -Infinity;
   let utterance: { readonly cue: Cue; readonly understoodTimeMs: number } | null = null;
 
   function handleSpeech(text: string): void {
@@ -46,19 +47,24 @@ export function subscribeToPocketCues(simulator: Simulator, listener: CueListene
     utterance = cue && { cue, understoodTimeMs: simulator.getMonotonicTimeMs() + delayMs };
   }
 
-  function handleEvent(event: SimulatorEvent): void {
-    const senseIndex = SENSES.indexOf(event.type);
-    if (senseIndex < bestSenseIndex) {
-      return;
-    }
-    bestSenseIndex = senseIndex;
-    if (event.type === 'speech') {
-      handleSpeech(event.detail);
-      return;
-    }
+  function handleSignal(event: SimulatorEvent, betterCueTimeMs: number): void {
     const turnDeg = readTurnDeg(event);
-    if (turnDeg !== undefined) {
+    const isIgnored = simulator.getMonotonicTimeMs() - betterCueTimeMs < PRECEDENCE_DURATION_MS;
+    if (turnDeg !== undefined && !isIgnored) {
       listener({ kind: 'turn', turnDeg, distanceM: null });
+    }
+  }
+
+  function handleEvent(event: SimulatorEvent): void {
+    if (event.type === 'speech') {
+      speechTimeMs = simulator.getMonotonicTimeMs();
+      soundTimeMs = speechTimeMs;
+      handleSpeech(event.detail);
+    } else if (event.type === 'tone') {
+      soundTimeMs = simulator.getMonotonicTimeMs();
+      handleSignal(event, speechTimeMs);
+    } else if (event.type === 'haptic') {
+      handleSignal(event, soundTimeMs);
     }
   }
 

@@ -1,9 +1,14 @@
 import { classifyAlignment, type Steering } from '../../../../core/guidance/onCourse';
 import type { Localization } from '../../../../i18n/Localization';
+import { formatSteeringSpeech } from '../../../../runtime/destinations/describeTurn';
 import type { GuidanceCue } from '../../../../runtime/guidance/GuidanceCue';
 import type { GuidanceChannel } from '../../../../runtime/guidance/GuidanceOutput';
 import type { Runtime } from '../../../../runtime/Runtime';
-import { describeTrailGuidance, getCheckpointName } from './describeTrailGuidance';
+import {
+  describeManeuver,
+  describeTrailGuidance,
+  getCheckpointName,
+} from './describeTrailGuidance';
 import { isImmediate } from './selectManeuver';
 import type { Maneuver, TrailGuidance } from './TrailGuidance';
 
@@ -34,14 +39,22 @@ function selectSteering({
     : { turnDeg, alignment: classifyAlignment(isOnCourse, turnCertainty) };
 }
 
+function formatRejoinSpeech(guidance: TrailGuidance, localization: Localization): string {
+  const instruction = formatSteeringSpeech(selectSteering(guidance), localization);
+  return `${instruction}. ${describeManeuver(guidance, localization, 'spokenText')}`;
+}
+
 function createCue(guidance: TrailGuidance, localization: Localization): GuidanceCue {
   const { maneuver, legDistanceM, isOnCourse, status, turnDeg } = guidance;
+  const distanceM = 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM;
   return {
     steering: selectSteering(guidance),
     stateKey: `${createManeuverKey(maneuver)} ${status} ${turnDeg === null}`,
     turnDeg: isOnCourse ? 0 : (turnDeg ?? 0),
-    distanceM: 'distanceM' in maneuver ? maneuver.distanceM : legDistanceM,
+    distanceM: maneuver.kind === 'arrive' ? 0 : distanceM,
     formatText: () => describeTrailGuidance(guidance, localization),
+    formatSpeech:
+      maneuver.kind === 'rejoin' ? () => formatRejoinSpeech(guidance, localization) : undefined,
   };
 }
 
