@@ -58,3 +58,8 @@ test.each(['accuracy,source', 'accuracy_ft,fix_type'])('does not read %s as metr
   const { waypoints } = parseContent(`name,lat,lon,${headers}\nA,48.8,2.3,0.9,fixed`);
   expect(waypoints[0]).toMatchObject({ survey: undefined, note: expect.stringContaining('0.9') });
 });
+
+test('keeps an ambiguous reading count in the note', () => {
+  const { waypoints } = parseContent('lat;lon;accuracy_m;fix_type;readings\n48;2;1;fixed;1,000');
+  expect(waypoints[0]).toMatchObject({ note: 'readings: 1,000', survey: { readingCount: null } });
+});

@@ -26,15 +26,19 @@ function parseNonNegative(text: string): number | null {
   return Number.isFinite(value) && value >= 0 ? value : null;
 }
 
+/** Null for "1,000", which can be one or a thousand. */
+function parseCount(text: string): number | null {
+  return /^\d{1,9}(?:[.,]0)?$/.test(normalizeDigits(text)) ? parseNonNegative(text) : null;
+}
+
 /** A field whose text is empty or invalid is null. Returns undefined when every field is. */
 export function parseSurvey(getText: (field: keyof Survey) => string): Survey | undefined {
   const unixTimeMs = parseUnixTimeMs(getText('measuredAt'));
-  const readingCount = parseNonNegative(getText('readingCount'));
   const survey: Survey = {
     accuracyM: parseNonNegative(getText('accuracyM')),
     fixType: FIX_TYPES.find((fixType) => fixType === getText('fixType').toLowerCase()) ?? null,
     measuredAt: Number.isNaN(unixTimeMs) ? null : new Date(unixTimeMs).toISOString(),
-    readingCount: Number.isInteger(readingCount) ? readingCount : null,
+    readingCount: parseCount(getText('readingCount')),
     poleHeightM: parseNonNegative(getText('poleHeightM')),
   };
   return SURVEY_FIELDS.some((field) => survey[field] !== null) ? survey : undefined;
