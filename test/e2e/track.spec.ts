@@ -53,9 +53,7 @@ test('acceptance 7: Return points back about 15 m after 20 steps in airplane mod
 test('leads back to the car through turns, an elevator and a reload', async ({ openApp }) => {
   const phone = await openApp({ simulatorState: UNDERGROUND });
   const { page, simulator } = phone;
-  await pressButton(phone, 'compass.mark.action');
-  await pressButton(phone, 'track.offer.action');
-  await simulator.advanceTime(4000);
+  await startParking(phone);
   await walkSteps(phone, 20, 0);
   await walkSteps(phone, 20, 90);
   await addNamedCheckpoint(phone, 'Lift');

@@ -1,5 +1,6 @@
 import {
   addNamedCheckpoint,
+  FIX_TIMEOUT_MS,
   openTrackTab,
   pressButton,
   rideElevator,
@@ -103,6 +104,7 @@ test('on the map', async ({ openApp, captureScreen }) => {
 test('interruption', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ simulatorState: UNDERGROUND });
   await pressButton(phone, 'compass.mark.action');
+  await phone.simulator.advanceTime(FIX_TIMEOUT_MS);
   await captureScreen('mark-here-offer');
   await pressButton(phone, 'track.offer.action');
   await phone.simulator.advanceTime(4000);

@@ -9,6 +9,9 @@ export const UNDERGROUND = {
   permissions: { activity: 'granted', notifications: 'granted' },
 };
 
+/** Exceeds the time for which "Mark here" waits for a first fix. */
+export const FIX_TIMEOUT_MS = 11_000;
+
 export async function pressButton({ page, t }, key) {
   await page
     .getByRole('button', { name: t(key), exact: true })
@@ -67,7 +70,7 @@ export async function importRoute(phone, file) {
 /** Presses "Mark here" without a signal, and accepts the offer to record. */
 export async function startParking(phone) {
   await pressButton(phone, 'compass.mark.action');
-  await phone.simulator.advanceTime(11_000);
+  await phone.simulator.advanceTime(FIX_TIMEOUT_MS);
   await pressButton(phone, 'track.offer.action');
   await phone.simulator.advanceTime(4000);
 }
