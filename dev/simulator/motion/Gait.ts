@@ -18,6 +18,9 @@ import { convertBodyToEnu, NO_TRANSLATION, type Translation } from './Translatio
 const STAIR_RISE_M = 0.17;
 const STAIR_STEP = { lengthM: 0.29, durationMs: 580, intensity: 0.95 };
 
+/** In the recorded walks, the 3.3 m/s² of the viewed profiles belong to steps of 0.58 m. */
+const VIEWED_PROFILE_STEP_LENGTH_M = 0.58;
+
 // Relative standard deviations between steps.
 const DURATION_VARIATION = 0.03;
 const LENGTH_VARIATION = 0.03;
@@ -37,6 +40,13 @@ interface Step {
 
 function computeWalkingSpeedMps({ stepLengthM, stepDurationMs }: MotionState): number {
   return (stepLengthM * MS_PER_SECOND) / stepDurationMs;
+}
+
+/** The speed at which a profile has its own amplitude. */
+function computeProfileSpeedMps({ carryMode, hasRealisticSensors }: SimulatorState): number {
+  const isRecordedView = hasRealisticSensors && carryMode === 'in_view';
+  const stepLengthM = isRecordedView ? VIEWED_PROFILE_STEP_LENGTH_M : DEFAULT_MOTION_STATE.stepLengthM;
+  return computeWalkingSpeedMps({ ...DEFAULT_MOTION_STATE, stepLengthM });
 }
 
 /** A pedestrian who has the phone. A step that has started is always completed. */
@@ -113,7 +123,7 @@ export class Gait {
     const groundStep = {
       lengthM: varyValue(state.stepLengthM, LENGTH_VARIATION),
       durationMs: state.stepDurationMs,
-      intensity: computeWalkingSpeedMps(state) / computeWalkingSpeedMps(DEFAULT_MOTION_STATE),
+      intensity: computeWalkingSpeedMps(state) / computeProfileSpeedMps(state),
     };
     const { lengthM, durationMs, intensity } = stairRiseM === null ? groundStep : STAIR_STEP;
     const tickCount = Math.round(varyValue(durationMs, DURATION_VARIATION) / TICK_INTERVAL_MS);

@@ -51,7 +51,7 @@ export interface Match extends Hypothesis {
 // Parameters without a stated source are design choices.
 const MAXIMUM_HYPOTHESIS_COUNT = 4;
 /** A costlier hypothesis is dropped. A jump can create it again. */
-const MAXIMUM_COST_DIFFERENCE = 60;
+const MAXIMUM_COST_DIFFERENCE = 120;
 /** Two hypotheses that differ by less are both plausible. */
 const AMBIGUOUS_COST_DIFFERENCE = 2;
 /** Hypotheses of one level within 5 m of progress are the same. */

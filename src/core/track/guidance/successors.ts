@@ -45,6 +45,10 @@ const JUMP_SCALE_M = 20;
 // From twice the position error off the trail, the user is more likely to join it elsewhere.
 const OFF_TRAIL_JUMP_ERROR_FACTOR = 2;
 const MINIMUM_JUMP_COST_FRACTION = 0.4;
+// Skipping more than 200 m from within 60 m of the trail needs about 25 m more of evidence.
+const MINIMUM_CROSSING_LOOP_M = 200;
+const MAXIMUM_CROSSING_DISTANCE_M = 60;
+const CROSSING_COST = 60;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
 /** One fix has the weight of 8 m of travel. */
@@ -101,6 +105,16 @@ function computeJumpCost(parent: Hypothesis, progressM: number): number {
   return cost * clampToRange(nearness, MINIMUM_JUMP_COST_FRACTION, 1);
 }
 
+/** Where a route crosses itself, a user who strays near the other branch has not left their own. */
+function computeCrossingCost(parent: Hypothesis, jump: Hypothesis): number {
+  const isTurningBack = parent.status === 'on_trail' && parent.courseCosine < -Math.SQRT1_2;
+  const isCrossing =
+    jump.level === parent.level &&
+    jump.progressM - parent.progressM > MINIMUM_CROSSING_LOOP_M &&
+    computeLengthM(parent.offset) < MAXIMUM_CROSSING_DISTANCE_M;
+  return isCrossing && !isTurningBack ? CROSSING_COST : 0;
+}
+
 /** Returns a copy of `parent` for each time that `level` passes `position`. */
 export function listPasses(
   { route }: RouteLayout,
@@ -152,7 +166,8 @@ export function listJumps(
     .flatMap((level) =>
       listPasses(layout, level, parent, { position, course: observation.course, deviationM }),
     )
-    .filter(isReachable);
+    .filter(isReachable)
+    .map((jump) => ({ ...jump, cost: jump.cost + computeCrossingCost(parent, jump) }));
 }
 
 /** Declares that the user is at the estimate, and with a fix also on the level of `hypothesis`. */
