@@ -29,8 +29,9 @@ export function computeGrownErrorM(
   errorM: number,
   distanceM: number,
   errorFraction: number,
+  correlationLengthM = ERROR_CORRELATION_LENGTH_M,
 ): number {
-  const linearLimitM = errorFraction * ERROR_CORRELATION_LENGTH_M;
+  const linearLimitM = errorFraction * correlationLengthM;
   return errorM + errorFraction * distanceM * Math.min(1, linearLimitM / errorM);
 }
 

@@ -51,6 +51,8 @@ export interface Observation {
 // Parameters without a stated source are design choices.
 /** A user who follows a corridor or an aisle is about 2 m from the recorded line. */
 export const CORRIDOR_DEVIATION_M = 2;
+/** Each corner of the route removes some of the error, so it is correlated over only about 60 m. */
+const MATCHED_CORRELATION_LENGTH_M = 60;
 const SEARCH_DISTANCE_M = 12;
 /** Matching removes up to 0.25 m of drift per metre, which equals a course error of 14°. */
 const MAXIMUM_DRIFT_FRACTION = 0.25;
@@ -249,7 +251,7 @@ export function advanceOnLevel(
     : addPlaneVectors(getUserPosition(layout, hypothesis), travel);
   const errorM = usesFix
     ? computeAbsoluteErrorM(layout, hypothesis, observation)
-    : computeGrownErrorM(hypothesis.errorM, travelM, observation.errorFraction);
+    : computeGrownErrorM(hypothesis.errorM, travelM, observation.errorFraction, MATCHED_CORRELATION_LENGTH_M);
   const deviationM = usesFix ? errorM : CORRIDOR_DEVIATION_M;
 
   const rangeM = status === 'approaching' ? 0 : SEARCH_DISTANCE_M + 2 * (travelM + deviationM);

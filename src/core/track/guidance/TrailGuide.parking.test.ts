@@ -1,4 +1,4 @@
-import { expectWithin, getGuidance } from '../../../../test/support/data/trailFixtures';
+import { convertToPressureHpa, expectWithin, getGuidance } from '../../../../test/support/data/trailFixtures';
 import { SimulatedTrack } from '../../../../test/support/scenarios/SimulatedTrack';
 import { createGuideState, guideStateSchema } from './GuideState';
 import { TrailGuide } from './TrailGuide';
@@ -129,4 +129,22 @@ test('does not lengthen the way back by the noise of fixes', () => {
   const track = new SimulatedTrack({ hasSatelliteSignal: true, fixAccuracyM: 5, fixNoiseM: 3 });
   track.walkSteps(100);
   expectWithin(startReturn(track)[0].remainingDistanceM, 75, 7.5);
+});
+
+test('leads to the start after 240 m without a fix and 8 h of rest while recording', () => {
+  const restDurationMs = 8 * 3_600_000;
+  const track = new SimulatedTrack();
+  const { simulator } = track;
+  track.walkSteps(320);
+  const groundPressureHpa = convertToPressureHpa(simulator.getState().altitudeM);
+  for (let elapsedMs = 2000; elapsedMs <= restDurationMs; elapsedMs += 2000) {
+    track.estimator.addPressureSample({
+      timestampMs: simulator.getMonotonicTimeMs() + elapsedMs,
+      pressureHpa: groundPressureHpa + 3 * Math.sin((Math.PI * elapsedMs) / restDurationMs),
+    });
+  }
+  simulator.skipTime(restDurationMs);
+  const guidances = startReturn(track);
+  track.walkSteps(320, 180);
+  expect(listStatuses(guidances)).toEqual(['on_trail', 'arrived']);
 });

@@ -4,6 +4,9 @@ import type { Scenario } from '../../Family';
 import { generateNoiseSeed, generatePhoneState } from '../../generatePhone';
 import { describeAttention, generateUserTraits, type UserTraits } from '../../user/UserTraits';
 
+const MINIMUM_REST_MS = 10 * MS_PER_MINUTE;
+const MAXIMUM_REST_MS = 12 * MS_PER_HOUR;
+
 export interface GaragePlan {
   /** From the car to the connector. Each leg starts with a turn of 0° or ±90°. */
   readonly legs: readonly { readonly turnDeg: number; readonly lengthM: number }[];
@@ -96,10 +99,11 @@ function generateDeparture(random: NoiseGenerator): Departure {
   };
 }
 
-function generateAbsence(random: NoiseGenerator): Absence {
-  const logDurationRange = [Math.log(10 * MS_PER_MINUTE), Math.log(12 * MS_PER_HOUR)] as const;
+function generateAbsence(random: NoiseGenerator, { recording }: Departure): Absence {
+  // Every sample of a kept recording is simulated, so its long rests are rarer.
+  const exponent = random.generateInRange([0, 1]) ** (recording === 'kept' ? 4 : 1);
   return {
-    restDurationMs: Math.exp(random.generateInRange(logDurationRange)),
+    restDurationMs: MINIMUM_REST_MS * (MAXIMUM_REST_MS / MINIMUM_REST_MS) ** exponent,
     isIndoors: random.generateBoolean(0.5),
     rideDurationMs: random.generateBoolean(0.2) ? random.generateInRange([60_000, 200_000]) : 0,
     returnsOverCar: random.generateBoolean(0.35),
@@ -129,7 +133,7 @@ function listTags({
 }
 
 export function generateScenario(random: NoiseGenerator): ParkingScenario {
-  const conditions: ParkingConditions = {
+  const start = {
     noiseSeed: generateNoiseSeed(random),
     simulatorState: {
       ...generatePhoneState(random),
@@ -143,8 +147,8 @@ export function generateScenario(random: NoiseGenerator): ParkingScenario {
     user: generateUserTraits(random),
     garage: generateGaragePlan(random),
     departure: generateDeparture(random),
-    absence: generateAbsence(random),
-    isArrivalExpected: true,
   };
+  const absence = generateAbsence(random, start.departure);
+  const conditions: ParkingConditions = { ...start, absence, isArrivalExpected: true };
   return { ...conditions, tags: listTags(conditions) };
 }
