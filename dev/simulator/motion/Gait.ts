@@ -45,7 +45,9 @@ function computeWalkingSpeedMps({ stepLengthM, stepDurationMs }: MotionState): n
 /** The speed at which a profile has its own amplitude. */
 function computeProfileSpeedMps({ carryMode, hasRealisticSensors }: SimulatorState): number {
   const isRecordedView = hasRealisticSensors && carryMode === 'in_view';
-  const stepLengthM = isRecordedView ? VIEWED_PROFILE_STEP_LENGTH_M : DEFAULT_MOTION_STATE.stepLengthM;
+  const stepLengthM = isRecordedView
+    ? VIEWED_PROFILE_STEP_LENGTH_M
+    : DEFAULT_MOTION_STATE.stepLengthM;
   return computeWalkingSpeedMps({ ...DEFAULT_MOTION_STATE, stepLengthM });
 }
 

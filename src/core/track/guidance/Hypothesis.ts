@@ -251,7 +251,12 @@ export function advanceOnLevel(
     : addPlaneVectors(getUserPosition(layout, hypothesis), travel);
   const errorM = usesFix
     ? computeAbsoluteErrorM(layout, hypothesis, observation)
-    : computeGrownErrorM(hypothesis.errorM, travelM, observation.errorFraction, MATCHED_CORRELATION_LENGTH_M);
+    : computeGrownErrorM(
+        hypothesis.errorM,
+        travelM,
+        observation.errorFraction,
+        MATCHED_CORRELATION_LENGTH_M,
+      );
   const deviationM = usesFix ? errorM : CORRIDOR_DEVIATION_M;
 
   const rangeM = status === 'approaching' ? 0 : SEARCH_DISTANCE_M + 2 * (travelM + deviationM);

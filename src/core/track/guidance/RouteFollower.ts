@@ -12,7 +12,7 @@ import type { TrailPoint } from '../Trail';
 import type { RouteKind } from './GuideState';
 import { computeWalkingBearingDeg, findNextFloorChange, sumRemainingRiseM } from './instructions';
 import type { RouteGuidance, UpcomingEntrance } from './RouteGuidance';
-import { findLevel, findLevelVertexIndex, followsStop, type RouteLayout } from './RouteLayout';
+import { findLevel, findLevelVertexIndex, isAfterStop, type RouteLayout } from './RouteLayout';
 import type { Match, RouteMatcher } from './RouteMatcher';
 import { listPasses } from './successors';
 import { TurnFinder } from './TurnFinder';
@@ -136,7 +136,7 @@ export class RouteFollower {
       }
       return;
     }
-    if (layout.hasHeights || followsStop(layout.route, level.firstVertexIndex)) {
+    if (layout.hasHeights || isAfterStop(layout.route, level.firstVertexIndex)) {
       matcher.moveToPoint({ level, progressM: level.startM }, SUSPECTED_ELEVATOR_ERROR_M);
       return;
     }

@@ -57,7 +57,7 @@ const MINIMUM_STREET_LENGTH_M = 40;
 const MAXIMUM_LOBBY_LENGTH_M = 25;
 
 /** Whether the recording stood still between `vertexIndex` and the vertex before it. */
-export function followsStop(route: Route, vertexIndex: number): boolean {
+export function isAfterStop(route: Route, vertexIndex: number): boolean {
   const getTimeMs = (index: number): number => route.vertices.getPoint(index).unixTimeMs ?? NaN;
   return (
     vertexIndex > 0 &&
@@ -82,7 +82,7 @@ function findSuspectedBoundary(
   const stopIndices: number[] = [];
   let limitM = outdoorSection.endM + COLD_START_DISTANCE_M;
   for (let index = fixIndex; route.getProgressM(index) <= Math.min(limitM, searchEndM); index++) {
-    if (followsStop(route, index)) {
+    if (isAfterStop(route, index)) {
       stopIndices.push(index);
       limitM = route.getProgressM(index) + MAXIMUM_LANDING_LENGTH_M;
     }

@@ -1,4 +1,8 @@
-import { convertToPressureHpa, expectWithin, getGuidance } from '../../../../test/support/data/trailFixtures';
+import {
+  convertToPressureHpa,
+  expectWithin,
+  getGuidance,
+} from '../../../../test/support/data/trailFixtures';
 import { SimulatedTrack } from '../../../../test/support/scenarios/SimulatedTrack';
 import { createGuideState, guideStateSchema } from './GuideState';
 import { TrailGuide } from './TrailGuide';

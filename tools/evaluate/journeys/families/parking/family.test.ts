@@ -7,10 +7,37 @@ const SCENARIO = {
   noiseSeed: 1,
   simulatorState: { hasSatelliteSignal: false },
   settings: {},
-  user: { attention: 'listening', carryMode: 'in_view', reactionDelayMs: 1000, turnIntervalMs: 3000, overrunDurationMs: 0 },
-  garage: { legs: [{ turnDeg: 0, lengthM: 15 }], carFloorIndex: 2, lastFloorIndex: 3, floorHeightM: -5, connector: 'elevator', elevatorWaitMs: 2000, hasAisles: true, streetSlope: 0 },
-  departure: { isMarkedAsCar: true, cabinPressureHpa: 0, isLocked: false, stopDurationMs: 0, streetLegs: [{ turnDeg: 0, durationMs: 20_000 }], recording: 'killed' },
-  absence: { restDurationMs: 3_600_000, isIndoors: false, rideDurationMs: 0, returnsOverCar: false },
+  user: {
+    attention: 'listening',
+    carryMode: 'in_view',
+    reactionDelayMs: 1000,
+    turnIntervalMs: 3000,
+    overrunDurationMs: 0,
+  },
+  garage: {
+    legs: [{ turnDeg: 0, lengthM: 15 }],
+    carFloorIndex: 2,
+    lastFloorIndex: 3,
+    floorHeightM: -5,
+    connector: 'elevator',
+    elevatorWaitMs: 2000,
+    hasAisles: true,
+    streetSlope: 0,
+  },
+  departure: {
+    isMarkedAsCar: true,
+    cabinPressureHpa: 0,
+    isLocked: false,
+    stopDurationMs: 0,
+    streetLegs: [{ turnDeg: 0, durationMs: 20_000 }],
+    recording: 'killed',
+  },
+  absence: {
+    restDurationMs: 3_600_000,
+    isIndoors: false,
+    rideDurationMs: 0,
+    returnsOverCar: false,
+  },
 };
 
 test('corrects an elevator ride that high floors made too long', async () => {
