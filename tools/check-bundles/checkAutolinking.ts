@@ -3,15 +3,7 @@ import { join } from 'node:path';
 
 import type { PhonePlatform } from '../../src/native/PhonePlatform';
 import { assertNoProblems } from '../check-native/runChecks';
-import { runProgram } from '../check-native/runProgram';
-
-type PlatformConfigurations = Partial<Record<PhonePlatform, object | null>>;
-
-/** The output of `react-native config`, which Gradle and CocoaPods read. */
-interface AutolinkingConfiguration {
-  readonly project: PlatformConfigurations;
-  readonly dependencies: Partial<Record<string, { platforms: PlatformConfigurations }>>;
-}
+import type { LinkedLibrary } from './autolinking';
 
 /** react-native.config.js excludes these from the Android build. */
 const IOS_ONLY_LIBRARY_NAMES = ['react-native-image-picker', 'react-native-watch-connectivity'];
@@ -29,13 +21,9 @@ function listNativePlatforms(packageName: string): PhonePlatform[] {
   return platforms;
 }
 
-export function checkAutolinking(): string {
-  const configuration = JSON.parse(
-    runProgram('node_modules/.bin/react-native', ['config']),
-  ) as AutolinkingConfiguration;
-  if (!configuration.project.android || !configuration.project.ios) {
-    throw new Error('react-native config must find both the Android and the iOS project');
-  }
+export function checkAutolinking(libraries: readonly LinkedLibrary[]): string {
+  const isLinked = (name: string, platform: PhonePlatform): boolean =>
+    libraries.some((library) => library.name === name && library.platforms[platform]);
   const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
     dependencies: Record<string, string>;
   };
@@ -43,14 +31,14 @@ export function checkAutolinking(): string {
   assertNoProblems(
     libraryNames.flatMap((name) =>
       listNativePlatforms(name)
-        .filter((platform) => !configuration.dependencies[name]?.platforms[platform])
+        .filter((platform) => !isLinked(name, platform))
         .map((platform) => `${name} is not linked on ${platform}`),
     ),
   );
   assertNoProblems(
     IOS_ONLY_LIBRARY_NAMES.filter(
-      (name) => configuration.dependencies[name]?.platforms.android,
+      (name) => isLinked(name, 'android'),
     ).map((name) => `${name} must not be linked on android`),
   );
-  return `${Object.keys(configuration.dependencies).length} libraries`;
+  return `${libraries.length} libraries`;
 }

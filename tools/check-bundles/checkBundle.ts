@@ -23,7 +23,19 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 
 /** Metro writes one section per module. */
 interface IndexedSourceMap {
-  readonly sections: readonly { map: { sources: string[] } }[];
+  readonly sections: readonly { offset: { line: number }; map: { sources: string[] } }[];
+}
+
+export interface BundleModule {
+  /** Relative to the project root. */
+  readonly path: string;
+  readonly code: string;
+}
+
+export interface Bundle {
+  readonly platform: PhonePlatform;
+  readonly path: string;
+  readonly modules: readonly BundleModule[];
 }
 
 export function findForbiddenModules(modulePaths: readonly string[]): string[] {
@@ -52,11 +64,11 @@ function compileBytecode(bundlePath: string): number {
   return statSync(bytecodePath).size;
 }
 
-/** Builds the release bundle. `modulePaths` are relative to the project root. */
+/** Builds the release bundle. */
 export function bundleApp(
   platform: PhonePlatform,
   temporaryDirectory: string,
-): { bundlePath: string; modulePaths: string[] } {
+): Bundle {
   const bundlePath = join(temporaryDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   runProgram('node_modules/.bin/react-native', [
@@ -72,17 +84,21 @@ export function bundleApp(
   ]);
 
   const { sections } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as IndexedSourceMap;
-  const modulePaths = sections
-    .flatMap(({ map }) => map.sources)
-    .map((source) => relative('.', source));
-  if (!modulePaths.includes('index.js')) {
+  const lines = readFileSync(bundlePath, 'utf8').split(/\r\n?|[\n\u2028\u2029]/);
+  const modules = sections.flatMap(({ offset, map }, index) =>
+    map.sources.map((source) => ({
+      path: relative('.', source),
+      code: lines.slice(offset.line, sections[index + 1]?.offset.line).join('\n'),
+    })),
+  );
+  if (!modules.some(({ path }) => path === 'index.js')) {
     throw new Error('The source map lacks index.js, so its paths cannot be checked');
   }
-  return { bundlePath, modulePaths };
+  return { platform, path: bundlePath, modules };
 }
 
-export function checkBundle(platform: PhonePlatform, temporaryDirectory: string): string {
-  const { bundlePath, modulePaths } = bundleApp(platform, temporaryDirectory);
+export function checkBundle({ path: bundlePath, modules }: Bundle): string {
+  const modulePaths = modules.map(({ path }) => path);
   assertNoProblems(findForbiddenModules(modulePaths).map((path) => `The bundle contains ${path}`));
 
   const bytecodeSizeMb = compileBytecode(bundlePath) / 1e6;

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { getErrorMessage } from '../../src/core/errors/getErrorMessage';
 
 /** Returns a summary of what it verified, and throws on failure. All checks share the directory. */
-export type Check = (temporaryDirectory: string) => string;
+export type Check = (temporaryDirectory: string) => Promise<string> | string;
 
 export function assertNoProblems(problems: readonly string[]): void {
   if (problems.length > 0) {
@@ -14,12 +14,12 @@ export function assertNoProblems(problems: readonly string[]): void {
 }
 
 /** Runs every check, also after a failure, then throws if any failed. */
-export function runChecks(checks: Record<string, Check>): void {
+export async function runChecks(checks: Record<string, Check>): Promise<void> {
   const temporaryDirectory = mkdtempSync(join(tmpdir(), 'toolkit-check-'));
   const failedNames: string[] = [];
   for (const [name, check] of Object.entries(checks)) {
     try {
-      console.log(`PASS ${name}: ${check(temporaryDirectory)}`);
+      console.log(`PASS ${name}: ${await check(temporaryDirectory)}`);
     } catch (error) {
       failedNames.push(name);
       console.error(`FAIL ${name}:\n${getErrorMessage(error)}`);

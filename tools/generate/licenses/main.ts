@@ -41,8 +41,8 @@ function listBundledPackageDirectories(): string[] {
   const outputDirectory = mkdtempSync(path.join(tmpdir(), 'licenses-'));
   try {
     const directories = (['android', 'ios'] as const)
-      .flatMap((platform) => bundleApp(platform, outputDirectory).modulePaths)
-      .flatMap((modulePath) => PACKAGE_DIRECTORY_PATTERN.exec(modulePath)?.[0] ?? []);
+      .flatMap((platform) => bundleApp(platform, outputDirectory).modules)
+      .flatMap(({ path: modulePath }) => PACKAGE_DIRECTORY_PATTERN.exec(modulePath)?.[0] ?? []);
     return [...new Set(directories)];
   } finally {
     rmSync(outputDirectory, { recursive: true });
