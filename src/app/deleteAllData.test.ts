@@ -12,7 +12,8 @@ import {
 import { startLinkScenario } from '../../test/support/scenarios/linkScenario';
 import { walkSteps } from '../../test/support/scenarios/startTrack';
 import { startWatch } from '../../test/support/scenarios/startWatch';
-import { flushPromises, launchRuntime } from '../../test/support/startRuntime';
+import { flushPromises, launchRuntime, simulateChanges } from '../../test/support/startRuntime';
+import { UNSAVED_DESTINATION_ID } from '../features/map/model/MapModel';
 import { importOfflineMap } from '../features/map/model/offlineMapFiles';
 import { addTarget } from '../store/targets';
 
@@ -273,4 +274,29 @@ test('forgets a map place that was not saved', async () => {
   await runtime.dataDeletion.deleteAllData();
 
   expect(runtime.map.unsavedDestination.getValue()).toBeNull();
+});
+
+test('ends guidance without speaking of a lost destination', async () => {
+  const { runtime, simulator } = await startEmptyPhone();
+  const { guidanceSession } = runtime;
+  runtime.store.updateSettings({ speaksDirections: true });
+  runtime.map.unsavedDestination.setValue(DRAFT);
+  guidanceSession.startGuidance(guidanceSession.getGuide(UNSAVED_DESTINATION_ID));
+  expect(guidanceSession.activeGuide.getValue()).not.toBeNull();
+
+  await runtime.dataDeletion.deleteAllData();
+
+  expect(guidanceSession.activeGuide.getValue()).toBeNull();
+  expect(simulator.getEventDetails('speech')).not.toContainEqual(expect.stringContaining('Refuge'));
+});
+
+test('unlocks a bearing, which stores nothing afterwards', async () => {
+  const { runtime, simulator } = await startEmptyPhone();
+  runtime.bearingLock.lockBearing(40);
+  await simulateChanges(simulator, {}, 3000);
+
+  await runtime.dataDeletion.deleteAllData();
+  await simulateChanges(simulator, {}, 3000);
+
+  expect(await listStoredValueKeys(runtime)).toEqual(RETAINED_KEYS);
 });

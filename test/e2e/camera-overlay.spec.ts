@@ -108,6 +108,20 @@ test('dragging the ridge line corrects the heading', async ({ openApp, page, til
   await expect(page.getByRole('heading', { name: /^2[4-6]° NNE$/ })).toBeVisible();
 });
 
+test('on iOS, offers only Continue before the camera prompt', async ({ openApp, page }) => {
+  const permissions = { location: 'granted', camera: 'denied' };
+  const phone = await openApp({
+    simulatorState: { ...OFFLINE_STATE, permissions, requiresNeutralRationale: true },
+  });
+
+  await openCameraView(phone);
+
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeVisible();
+  await expect(page.getByRole('button', { name: phone.t('cameraOverlay.useCompass') })).toHaveCount(
+    0,
+  );
+});
+
 test('starts after the camera permission is granted', async ({ openApp, page }) => {
   const phone = await openApp({
     simulatorState: { ...OFFLINE_STATE, permissions: { location: 'granted', camera: 'denied' } },

@@ -44,6 +44,23 @@ test('requests only the location permission', async ({ openApp, page }) => {
   expect(await simulator.getEventDetails('permissionPrompt')).toEqual(['location']);
 });
 
+test('on iOS, the only way on is Continue, which shows the system prompt', async ({
+  openApp,
+  page,
+}) => {
+  const { simulator } = await openApp({
+    simulatorState: { requiresNeutralRationale: true, promptAnswers: { location: 'blocked' } },
+  });
+  await page.getByRole('button', { name: 'Continue' }).click();
+  await expect(page.getByText('2 of 3')).toBeVisible();
+  await expect(page.getByRole('button', { name: /Allow|Not now/ })).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByText('3 of 3')).toBeVisible();
+  expect(await simulator.getEventDetails('permissionPrompt')).toEqual(['location']);
+});
+
 test('has no accessibility violation in any step', async ({ openApp, page }) => {
   await openApp();
 

@@ -130,6 +130,31 @@ test('acceptance 12: after Delete all data, targets, tracks and measurements are
   await expect(page.getByText('No measurements yet')).toBeVisible();
 });
 
+test('a launch completes an interrupted deletion and says so', async ({ openApp }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await phone.evaluate(({ runtime: { store } }) => {
+    store.isDeletionPending.setValue(true);
+    return store.requireFlush();
+  });
+
+  await phone.restartApp();
+
+  await expect(phone.page.getByText('All data deleted')).toBeVisible();
+  await phone.page.getByRole('tab', { name: 'Targets' }).click();
+  await expect(phone.page.getByText('No targets yet')).toBeVisible();
+});
+
+test('on iOS, About and the privacy policy name no other platform', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { usesArCore: false } });
+  await openSettings(phone.page);
+  await pressButton(phone, 'settings.about.title');
+
+  await pressButton(phone, 'settings.privacy.title');
+
+  await expect(phone.page.getByRole('heading', { name: 'When you go online' })).toBeVisible();
+  await expect(phone.page.getByText(/Android|Google Play/)).toHaveCount(0);
+});
+
 test('the coordinate format applies at once', async ({ openApp }) => {
   const phone = await openApp({ sampleData: ['targets'] });
   const { page } = phone;

@@ -21,6 +21,15 @@ test('steps', async ({ openApp, captureScreen }) => {
   await captureScreen('calibration-succeeded');
 });
 
+test('permissions on iOS', async ({ openApp, captureScreen }) => {
+  const { page, t } = await openApp({
+    isFreshInstall: true,
+    simulatorState: { requiresNeutralRationale: true },
+  });
+  await page.getByRole('button', { name: t('common.actions.continue') }).click();
+  await captureScreen('permissions-ios');
+});
+
 test('calibration near metal', async ({ openApp, captureScreen }) => {
   const phone = await openApp(DISTURBED_SETUP);
   await openNavigateScreen(phone);

@@ -75,6 +75,30 @@ test('data and credits', async ({ openApp, captureScreen }) => {
   await captureScreen('license-text');
 });
 
+test('privacy policy', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { usesArCore: true } });
+  await openSettings(phone);
+  await pressButton(phone, 'settings.about.title');
+  await pressButton(phone, 'settings.privacy.title');
+  await captureScreen('privacy');
+  await phone.page.getByText(phone.t('settings.privacy.contact')).scrollIntoViewIfNeeded();
+  await captureScreen('privacy-end');
+});
+
+test('deletion during faults', async ({ openApp, captureScreen }) => {
+  const phone = await openApp();
+  await openSettings(phone);
+  await phone.simulator.setState({ isKeychainUnavailable: true });
+  await pressButton(phone, 'settings.deleteAll.title');
+  await pressButton(phone, 'settings.deleteAll.confirm');
+  await phone.page.getByText(phone.t('settings.deleteAll.failed')).waitFor();
+  await captureScreen('delete-all-failed');
+  await phone.simulator.setState({ isKeychainUnavailable: false, isDiskFull: true });
+  await pressButton(phone, 'common.actions.retry');
+  await phone.page.getByText(phone.t('settings.deleteAll.doneButFull')).waitFor();
+  await captureScreen('delete-all-disk-full');
+});
+
 test('backup and restore', async ({ openApp, captureScreen }) => {
   const phone = await openApp(SAMPLE_SETUP);
   const { page, simulator, t } = phone;
@@ -107,6 +131,8 @@ test('backup and restore', async ({ openApp, captureScreen }) => {
   await captureScreen('restore-replace');
   await pressButton(phone, 'backup.restore.replaceConfirm');
   await captureScreen('restore-done');
+  await phone.evaluate(({ runtime }) => runtime.store.updateSettings({ language: 'es' }));
+  await captureScreen('restore-other-language');
 });
 
 test('unfinished export', async ({ openApp, captureScreen }) => {

@@ -6,7 +6,10 @@ export interface LinkedLibrary {
   /** The package's directory. */
   readonly root: string;
   readonly platforms: {
-    readonly android?: { readonly sourceDir: string; readonly isPureCxxDependency?: boolean } | null;
+    readonly android?: {
+      readonly sourceDir: string;
+      readonly isPureCxxDependency?: boolean;
+    } | null;
     readonly ios?: object | null;
   };
 }

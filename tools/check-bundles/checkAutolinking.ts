@@ -36,9 +36,9 @@ export function checkAutolinking(libraries: readonly LinkedLibrary[]): string {
     ),
   );
   assertNoProblems(
-    IOS_ONLY_LIBRARY_NAMES.filter(
-      (name) => isLinked(name, 'android'),
-    ).map((name) => `${name} must not be linked on android`),
+    IOS_ONLY_LIBRARY_NAMES.filter((name) => isLinked(name, 'android')).map(
+      (name) => `${name} must not be linked on android`,
+    ),
   );
   return `${libraries.length} libraries`;
 }

@@ -65,10 +65,7 @@ function compileBytecode(bundlePath: string): number {
 }
 
 /** Builds the release bundle. */
-export function bundleApp(
-  platform: PhonePlatform,
-  temporaryDirectory: string,
-): Bundle {
+export function bundleApp(platform: PhonePlatform, temporaryDirectory: string): Bundle {
   const bundlePath = join(temporaryDirectory, `${platform}.bundle`);
   const sourceMapPath = `${bundlePath}.map`;
   runProgram('node_modules/.bin/react-native', [

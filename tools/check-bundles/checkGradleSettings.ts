@@ -48,7 +48,9 @@ export function findSettingProblems(script: string, properties: RootProperties):
     }
     return expressions
       .filter((expression) => resolveExpression(expression, properties) !== expected)
-      .map((expression) => `${name} must resolve to the root's ${expected}, received ${expression}`);
+      .map(
+        (expression) => `${name} must resolve to the root's ${expected}, received ${expression}`,
+      );
   });
 }
 

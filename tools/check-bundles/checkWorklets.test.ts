@@ -9,15 +9,18 @@ const PRELUDE = `
 
 const VALID_SOURCES = {
   'plain data': 'const size = { values: [1] }; useDerivedValue(() => size.values[0]);',
-  'a shared value': 'declare const x: SharedValue<number>; useDerivedValue(() => withTiming(x.get()));',
+  'a shared value':
+    'declare const x: SharedValue<number>; useDerivedValue(() => withTiming(x.get()));',
   'a worklet': `function getOne() { 'worklet'; return 1; } useDerivedValue(() => getOne());`,
   'a scheduled function': 'function onEnd() {} useDerivedValue(() => scheduleOnRN(onEnd));',
 };
 
 const INVALID_SOURCES = {
   'getOne although it is not': 'function getOne() {} useDerivedValue(() => getOne());',
-  'view although it is not': 'class View { x = 1 } const view = new View(); useDerivedValue(() => view.x);',
-  'props although it is not': 'const props = { x: 1, onEnd() {} }; useDerivedValue(() => ({ props }));',
+  'view although it is not':
+    'class View { x = 1 } const view = new View(); useDerivedValue(() => view.x);',
+  'props although it is not':
+    'const props = { x: 1, onEnd() {} }; useDerivedValue(() => ({ props }));',
   'count although its copy': 'let count = 1; useDerivedValue(() => count);',
   'getOne before its declaration': `function getTwo() { 'worklet'; getOne(); } function getOne() { 'worklet'; }`,
   'LIMIT in a default parameter': `const LIMIT = 1; function getLimit(limit = LIMIT) { 'worklet'; }`,

@@ -2,7 +2,6 @@
 // browser preview has one runtime, so a capture that fails on a phone works there.
 
 import { relative } from 'node:path';
-
 import ts from 'typescript';
 
 import { assertNoProblems } from '../check-native/runChecks';
@@ -12,7 +11,8 @@ import type { Bundle } from './checkBundle';
 const WORKLET_LIBRARY_PATTERN =
   /node_modules\/(react-native-(reanimated|worklets)|@shopify\/react-native-skia)\//;
 /** The Babel plugin converts the callbacks of these libraries to worklets. */
-const CALLBACK_LIBRARY_PATTERN = /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
+const CALLBACK_LIBRARY_PATTERN =
+  /node_modules\/react-native-(reanimated|worklets|gesture-handler)\//;
 /** The Babel plugin emits it once per worklet. */
 const WORKLET_MARKER = '.__workletHash = ';
 const COPYABLE_CLASS_PATTERN = /^(ArrayBuffer|RegExp|(Int|Uint|Float)\d+Array)$/;

@@ -53,12 +53,12 @@ function runModuleTests(
     .filter((file) => getClassName(file).endsWith('Test'))
     .map((file) => `${listCaptures(file.text, /^package (\S+)/gm)[0]}.${getClassName(file)}`);
   const classpath = [jarPath, libraryClasspath].join(delimiter);
-  const output = runProgram('java', [
-    '-classpath',
-    classpath,
-    'org.junit.runner.JUnitCore',
-    ...testClassNames,
-  ]);
+  // Gradle also runs a module's tests in that module's directory.
+  const output = runProgram(
+    'java',
+    ['-classpath', classpath, 'org.junit.runner.JUnitCore', ...testClassNames],
+    `android/${moduleName}`,
+  );
   return Number(listCaptures(output, /^OK \((\d+) test/gm)[0]);
 }
 

@@ -3,8 +3,13 @@ import { spawnSync } from 'node:child_process';
 const MAXIMUM_OUTPUT_BYTE_COUNT = 64 * 1024 * 1024;
 
 /** Returns the standard output. Throws, with both output streams, unless the exit code is 0. */
-export function runProgram(program: string, programArguments: readonly string[]): string {
+export function runProgram(
+  program: string,
+  programArguments: readonly string[],
+  workingDirectory = '.',
+): string {
   const { error, status, stdout, stderr } = spawnSync(program, programArguments, {
+    cwd: workingDirectory,
     encoding: 'utf8',
     maxBuffer: MAXIMUM_OUTPUT_BYTE_COUNT,
   });

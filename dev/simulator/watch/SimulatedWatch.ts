@@ -37,7 +37,10 @@ export class SimulatedWatch {
       isPhoneNearby: () => this.isPhoneNearby(),
       readCompass: () => this.readCompass(),
       loadList: () => simulator.getState().watchList,
-      saveList: (watchList) => simulator.setState({ watchList }),
+      saveList: (watchList) => {
+        simulator.setState({ watchList });
+        return true;
+      },
       playHaptic: (pattern) => simulator.recordEvent('watchHaptic', pattern),
       sendStatus: (status) => {
         const text = JSON.stringify({ version: this.getVersion(), ...status });

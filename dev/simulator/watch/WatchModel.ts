@@ -29,7 +29,8 @@ export interface WatchHost {
   isPhoneNearby(): boolean;
   readCompass(): CompassReading | null;
   loadList(): WatchList | null;
-  saveList(list: WatchList): void;
+  /** Returns false if `list` could not be written. */
+  saveList(list: WatchList): boolean;
   sendStatus(status: WatchStatus): void;
   playHaptic(pattern: 'onCourse' | 'arrival'): void;
 }
@@ -190,13 +191,13 @@ export class WatchModel {
       (other) => other.revision === revision && other.pageIndex !== pageIndex,
     );
     this.pages = [...otherPages, page].sort((first, second) => first.pageIndex - second.pageIndex);
-    if (this.pages.length === pageCount) {
-      this.host.saveList({
-        revision,
-        language,
-        entries: this.pages.flatMap(({ entries }) => entries),
-      });
-      this.pages = [];
+    if (this.pages.length < pageCount) {
+      return;
+    }
+    const entries = this.pages.flatMap((other) => other.entries);
+    this.pages = [];
+    // Without an acknowledgement the phone sends the list again.
+    if (this.host.saveList({ revision, language, entries })) {
       this.overview = null;
       this.sendStatus();
     }

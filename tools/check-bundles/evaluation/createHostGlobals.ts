@@ -44,6 +44,8 @@ export function createHostGlobals(
 ): Record<string, unknown> {
   return {
     ...createNullObjects(JSI_BINDING_NAMES),
+    // Without it, React Native installs a `Promise` whose unhandled rejections Node does not see.
+    HermesInternal: { hasPromise: () => true },
     RN$Bridgeless: true,
     RN$handleException: (error: unknown) => {
       onError(error);

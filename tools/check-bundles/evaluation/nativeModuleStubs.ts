@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import { combineSchemasInFileList } from '@react-native/codegen/lib/cli/combine/combine-js-to-schema';
 import type {
   NativeModuleFunctionTypeAnnotation,
@@ -8,6 +5,8 @@ import type {
   NativeModuleTypeAnnotation,
   Nullable,
 } from '@react-native/codegen/lib/CodegenSchema';
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import type { PhonePlatform } from '../../../src/native/PhonePlatform';
 
@@ -36,7 +35,10 @@ export function readModuleSchemas(
 }
 
 /** The simplest value of `type`. */
-function createValue(schema: NativeModuleSchema, type: Nullable<NativeModuleTypeAnnotation>): unknown {
+function createValue(
+  schema: NativeModuleSchema,
+  type: Nullable<NativeModuleTypeAnnotation>,
+): unknown {
   if (type.type === 'NullableTypeAnnotation') {
     return null;
   }
@@ -51,7 +53,10 @@ function createValue(schema: NativeModuleSchema, type: Nullable<NativeModuleType
   }
   if (type.type === 'ObjectTypeAnnotation') {
     return Object.fromEntries(
-      type.properties.map(({ name, typeAnnotation }) => [name, createValue(schema, typeAnnotation)]),
+      type.properties.map(({ name, typeAnnotation }) => [
+        name,
+        createValue(schema, typeAnnotation),
+      ]),
     );
   }
   const simpleValues: Partial<Record<typeof type.type, unknown>> = {

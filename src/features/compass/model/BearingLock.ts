@@ -38,7 +38,8 @@ export class BearingLock {
   readonly guidance: Observable<BearingGuidance | null> = this.mutableGuidance;
 
   constructor(private readonly runtime: Runtime) {
-    const { destinations, store } = runtime;
+    const { dataDeletion, destinations, store } = runtime;
+    dataDeletion.registerHandler(() => this.unlockBearing());
     destinations.registerSource(store.lockedBearing, (lock, localization) =>
       lock === null ? [] : [this.createDestination(localization)],
     );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AnnouncedBanner, Banner, type BannerProps } from '../../../ui/components/Banner';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
+import { useIsRationaleNeutral } from '../../../ui/hooks/useIsRationaleNeutral';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -13,13 +14,17 @@ export function BluetoothPermissionBanner(): ReactElement {
   const { permissions } = useRuntime();
   const { t } = useLocalization();
   const showFailure = useFailureToast();
+  const status = useLiveValue(permissions.observeStatus('bluetooth'));
+  const requestKey = useIsRationaleNeutral(status)
+    ? 'common.actions.continue'
+    : 'common.actions.allow';
   return (
     <Banner
       icon="bluetooth"
       title={t('gnss.bluetooth.permission.title')}
       message={t('gnss.bluetooth.permission.message')}
       action={{
-        label: t('common.actions.allow'),
+        label: t(status === 'blocked' ? 'common.location.blocked.action' : requestKey),
         onPress: () => void permissions.requestOrOpenSettings('bluetooth').catch(showFailure),
       }}
     />

@@ -32,9 +32,10 @@ export class GuidanceSession {
   private releaseGuide: Unsubscribe | null = null;
 
   constructor(private readonly runtime: Runtime) {
-    const { store } = runtime;
+    const { dataDeletion, store } = runtime;
     store.status.subscribe(({ state }) => state === 'ready' && this.resumeGuidance());
     store.activeGuidance.subscribe((value) => value === null && this.replaceGuide(null));
+    dataDeletion.registerHandler(() => this.stopGuidance());
   }
 
   /** The active guide if it leads to `destinationId`, and otherwise a new one that is not started. */
@@ -105,7 +106,7 @@ export class GuidanceSession {
   }
 
   private detectEnd({ destinationId, guidance }: DestinationGuide, name: string): void {
-    const { destinations } = this.runtime;
+    const { destinations, store } = this.runtime;
     const localization = this.runtime.localization.getValue();
     const currentGuidance = guidance.getValue();
     if (currentGuidance?.phase === 'arrived') {
@@ -114,7 +115,9 @@ export class GuidanceSession {
     } else if (destinations.findDestination(destinationId) === undefined) {
       this.endGuidance();
       // A target disappears only when the user deletes it.
-      if (parseTargetId(destinationId) === null) {
+      const wasDeleted =
+        parseTargetId(destinationId) !== null || store.isDeletionPending.getValue();
+      if (!wasDeleted) {
         this.reportLoss({ title: name, text: localization.t('navigate.lost', { name }) });
       }
     }

@@ -55,7 +55,11 @@ export function TrackNotice(): ReactElement | null {
     return car?.state === 'recording' && car.parking?.finishesOutdoors === true;
   });
   const { barometer, motionSensors } = services;
-  const allowLabel = t('common.actions.allow');
+  const allowLabel = t(
+    services.permissions.requiresNeutralRationale
+      ? 'common.actions.continue'
+      : 'common.actions.allow',
+  );
 
   function selectNotice(): BannerProps | null {
     const getTexts = (
