@@ -1,4 +1,5 @@
 import { findIosProblems } from './checkIosSpecs';
+import { parseNativeSpec } from './nativeSpecs';
 
 const SPEC = { kind: 'module', fileName: 'NativeBarometer', registeredName: 'ToolkitBarometer' };
 const PROVIDERS = { modulesProvider: { ToolkitBarometer: 'BarometerModule' } };
@@ -37,6 +38,16 @@ test('reports an event that is never emitted', () => {
   expect(findModuleProblems(MODULE_TEXT.replace('emitOnSample', 'print'))).toEqual([
     'BarometerModule.mm never uses emitOnSample',
   ]);
+});
+
+test('accepts that an event of Android is never emitted', () => {
+  const spec = parseNativeSpec({
+    path: 'NativeBarometer.ts',
+    text: `/** @platform android */ readonly onSample; TurboModuleRegistry.get<Spec>('ToolkitBarometer')`,
+  });
+  const file = { path: 'BarometerModule.mm', text: MODULE_TEXT.replace('emitOnSample', 'print') };
+
+  expect(findIosProblems(spec, HEADER_TEXT, PROVIDERS, [file])).toEqual([]);
 });
 
 test('reports an unregistered module', () => {

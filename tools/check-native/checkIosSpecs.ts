@@ -32,10 +32,14 @@ function listRequiredReferences(spec: NativeSpec, headerText: string): string[] 
   const baseClassName = `${spec.fileName}SpecBase`;
   const baseClass = findBlock(headerText, `@interface ${baseClassName}`) ?? '';
   const emitterNames = listCaptures(baseClass, /\(void\)(emit\w+)/g);
+  const androidEmitterNames = (spec.androidEventNames ?? []).map((name) =>
+    name.replace(/^on/, 'emitOn'),
+  );
+  const iosEmitterNames = emitterNames.filter((name) => !androidEmitterNames.includes(name));
   return [
     `@"${spec.registeredName}"`,
     `${spec.fileName}SpecJSI`,
-    ...(emitterNames.length > 0 ? [baseClassName, ...emitterNames] : []),
+    ...(emitterNames.length > 0 ? [baseClassName, ...iosEmitterNames] : []),
   ];
 }
 

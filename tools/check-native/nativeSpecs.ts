@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
 
 import type { PhonePlatform } from '../../src/native/PhonePlatform';
-import { readSourceFiles, type SourceFile } from './sourceFiles';
+import { listCaptures, readSourceFiles, type SourceFile } from './sourceFiles';
 
 export interface NativeSpec {
   readonly kind: 'module' | 'component';
@@ -10,6 +10,8 @@ export interface NativeSpec {
   /** The name that JavaScript looks up. */
   readonly registeredName: string;
   readonly platforms: readonly PhonePlatform[];
+  /** The events whose comment ends in `@platform android`. iOS never emits them. */
+  readonly androidEventNames?: readonly string[];
 }
 
 const PLATFORMS: readonly PhonePlatform[] = ['android', 'ios'];
@@ -43,7 +45,8 @@ export function parseNativeSpec({ path, text }: SourceFile): NativeSpec {
       `${path} must use TurboModuleRegistry.get: getEnforcing throws on the other platform`,
     );
   }
-  return { kind: 'module', fileName, registeredName, platforms };
+  const androidEventNames = listCaptures(text, /@platform android\s+\*\/\s+readonly (\w+)/g);
+  return { kind: 'module', fileName, registeredName, platforms, androidEventNames };
 }
 
 export function readNativeSpecs(platform: PhonePlatform): NativeSpec[] {

@@ -13,7 +13,7 @@ export interface Spec extends TurboModule {
     connectsToDevices: boolean,
   ): Promise<void>;
   stopExecution(): void;
-  /** The user has pressed the button of Android's notification. */
+  /** The user has pressed the button of the notification. @platform android */
   readonly onAction: CodegenTypes.EventEmitter<void>;
 }
 
