@@ -15,7 +15,7 @@ import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { type StackRoutes, useAppNavigation } from '../../ui/navigation/routes';
 import { useTrackRecorder } from '../track/useTrackRecorder';
-import { guideToCar } from './model/guideToCar';
+import { startCarGuidance } from './model/startCarGuidance';
 
 const GEO_SCHEME = /^geo:/i;
 
@@ -46,7 +46,7 @@ function useQuickActions(): (id: QuickActionId, timestampMs: number) => void {
   }, [hasCompletedOnboarding, services, t]);
 
   async function openCarGuidance(): Promise<void> {
-    const guidance = await guideToCar(store, track);
+    const guidance = await startCarGuidance(store, track);
     if (guidance === null) {
       feedback.showToast({ tone: 'error', message: t('incoming.noCar') });
     } else if (guidance.kind === 'trail') {

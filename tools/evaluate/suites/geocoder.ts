@@ -18,12 +18,13 @@ interface Failure extends SearchCase {
   readonly results: readonly GeocodedPlace[];
 }
 
-/** `landmark` has no minimum: the default dump has only populated places. */
 const MINIMUM_PERCENTS: Readonly<Partial<Record<string, number>>> = {
   city: 99,
   town: 95,
   qualified_city: 90,
   localized_city: 88,
+  // Most of these cases are museums, which only an OSM extract has.
+  landmark: 15,
 };
 const GENERATED_CASE_COUNT = 500;
 const GENERATED_CASE_SEED = 100;

@@ -36,8 +36,8 @@ export type MarkState =
 
 interface MarkRequest {
   readonly timestampMs: number;
-  /** How far the user had already walked from the place to mark at `timestampMs`. */
-  readonly walkedDistanceM: number;
+  /** How far the user had already moved from the place to mark at `timestampMs`. */
+  readonly priorTravelM: number;
   timeoutMs: number;
   /** The estimate at `timestampMs`. */
   readonly lastPosition: Position | null;
@@ -69,8 +69,8 @@ export class PositionMarker {
 
   constructor(private readonly runtime: Runtime) {}
 
-  /** Has no effect in the phase `locating`. `walkedDistanceM` widens the radius; see `MarkRequest`. */
-  markPosition(walkedDistanceM = 0): void {
+  /** Has no effect in the phase `locating`. `priorTravelM` widens the radius; see `MarkRequest`. */
+  markPosition(priorTravelM = 0): void {
     if (this.stopLocating !== null) {
       return;
     }
@@ -84,7 +84,7 @@ export class PositionMarker {
     const isTracking = status === 'active' && lastPosition !== null && isSatelliteFix(lastPosition);
     const request = {
       timestampMs: services.clock.getMonotonicTimeMs(),
-      walkedDistanceM,
+      priorTravelM,
       timeoutMs: isTracking ? TRACKING_TIMEOUT_MS : STARTUP_TIMEOUT_MS,
       lastPosition,
       candidate: null,
@@ -175,7 +175,7 @@ export class PositionMarker {
       return false;
     }
     const candidate = createCandidate(position, nowMs - request.timestampMs);
-    const accuracyM = candidate.accuracyM + request.walkedDistanceM;
+    const accuracyM = candidate.accuracyM + request.priorTravelM;
     if (accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
       request.candidate = { ...candidate, accuracyM };
     }

@@ -35,7 +35,7 @@ export function NoFixDialog({
     } else {
       track.startTrack();
     }
-    navigation.navigate('Tabs', { screen: 'Track' });
+    navigation.popTo('Tabs', { screen: 'Track' });
   }
 
   return (

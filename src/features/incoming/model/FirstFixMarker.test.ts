@@ -2,8 +2,8 @@ import { flushPromises, startRuntime } from '../../../../test/support/startRunti
 import { FirstFixMarker } from './FirstFixMarker';
 
 /** The quick action has just been tapped, and the receiver has no fix yet. */
-async function startMarking() {
-  const { runtime, simulator } = await startRuntime({ hasSatelliteSignal: false });
+async function startMarking(state = { hasSatelliteSignal: false }) {
+  const { runtime, simulator } = await startRuntime(state);
   const session = new FirstFixMarker(runtime);
   session.markPosition(simulator.getMonotonicTimeMs());
   async function simulateState(changes, durationMs) {
@@ -31,6 +31,26 @@ test('asks when the user has walked away before the first fix', async () => {
   await simulateState({ hasSatelliteSignal: true }, 5000);
 
   expect(getPhase()).toBe('inaccurate');
+});
+
+test('asks when the user is driving away at the first fix', async () => {
+  const { simulateState, getPhase } = await startMarking();
+
+  await simulateState({ travelMode: 'driving', drivingSpeedMps: 5 }, 20_000);
+  await simulateState({ hasSatelliteSignal: true }, 5000);
+
+  expect(getPhase()).toBe('inaccurate');
+});
+
+test('saves after an offline cold start with realistic sensors', async () => {
+  const { simulateState, getPhase } = await startMarking({
+    hasRealisticSensors: true,
+    hasInternet: false,
+  });
+
+  await simulateState({}, 55_000);
+
+  expect(getPhase()).toBe('marked');
 });
 
 test('asks after 45 s without a fix', async () => {

@@ -2,6 +2,7 @@ import { isSatelliteFix } from '../../../core/position/LocationFix';
 import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable } from '../../../core/state/Observable';
+import { MS_PER_SECOND } from '../../../core/units/time';
 import { createStepStream } from '../../../runtime/position/createStepStream';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
@@ -37,7 +38,7 @@ export class FirstFixMarker {
       }
       if (!this.isFixPending() || getAgeMs() > FIRST_FIX_TIMEOUT_MS) {
         this.stopWaiting();
-        this.marker.markPosition(this.walkedDistanceM);
+        this.marker.markPosition(this.estimateTravelM(getAgeMs()));
       }
     };
     const steps = createStepStream({ ...this.runtime, settings: store.settings });
@@ -68,6 +69,14 @@ export class FirstFixMarker {
     this.stopSources?.();
     this.stopSources = null;
     this.isWaiting.setValue(false);
+  }
+
+  /** The distance covered in `waitMs`. A ride has no steps, but its first fix has a course. */
+  private estimateTravelM(waitMs: number): number {
+    const { position } = this.runtime.position.state.getValue();
+    const speedMps =
+      position === null || position.courseDeg === null ? 0 : (position.speedMps ?? 0);
+    return Math.max(this.walkedDistanceM, (speedMps * waitMs) / MS_PER_SECOND);
   }
 
   private isFixPending(): boolean {

@@ -30,7 +30,7 @@ function listParkedCars(store: AppStore): ParkedCar[] {
 }
 
 /** Starts what leads to the most recently parked car, and tells where it shows. Null without a car. */
-export async function guideToCar(
+export async function startCarGuidance(
   store: AppStore,
   track: TrackRecorder,
 ): Promise<CarGuidance | null> {

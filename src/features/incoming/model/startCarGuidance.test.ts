@@ -1,14 +1,14 @@
 import { walkSteps } from '../../../../test/support/scenarios/startTrack';
 import { flushPromises, launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addTarget } from '../../../store/targets';
-import { guideToCar } from './guideToCar';
+import { startCarGuidance } from './startCarGuidance';
 
 function addMark({ runtime, simulator }, icon = 'car') {
   simulator.skipTime(1000);
   return addTarget(runtime.store, { name: 'Mark', lat: 48, lon: 2, source: 'here', icon });
 }
 
-async function parkUnderground({ runtime, simulator }) {
+async function recordParkingWalk({ runtime, simulator }) {
   simulator.skipTime(1000);
   runtime.track.startParking('Parked car');
   await flushPromises();
@@ -16,7 +16,7 @@ async function parkUnderground({ runtime, simulator }) {
 }
 
 const startPhone = () => startRuntime({ hasSatelliteSignal: false });
-const requestGuidance = ({ store, track }) => guideToCar(store, track);
+const requestGuidance = ({ store, track }) => startCarGuidance(store, track);
 
 test('finds no car among other targets', async () => {
   const phone = await startPhone();
@@ -38,7 +38,7 @@ test('leads to the later of two marked cars', async () => {
 
 test('prefers a marked car to an earlier walk from a car', async () => {
   const phone = await startPhone();
-  await parkUnderground(phone);
+  await recordParkingWalk(phone);
   addMark(phone);
 
   expect((await requestGuidance(phone.runtime)).kind).toBe('destination');
@@ -47,7 +47,7 @@ test('prefers a marked car to an earlier walk from a car', async () => {
 test('returns along the walk from the latest car after a restart', async () => {
   const phone = await startPhone();
   addMark(phone);
-  await parkUnderground(phone);
+  await recordParkingWalk(phone);
   await phone.runtime.store.flushChanges();
   const runtime = await launchRuntime(phone.simulator);
 
