@@ -49,6 +49,8 @@ export interface Place extends LatLon {
   readonly accuracyM?: number | null;
   /** False if the destination may have moved since the measurement. */
   readonly isCurrent?: boolean;
+  /** Replaces "Here" if the coordinates are only those of the way in. */
+  readonly hereLabel?: string;
 }
 
 export interface LocatedDestination extends Destination, Place {}

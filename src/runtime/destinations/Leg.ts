@@ -96,7 +96,7 @@ export function formatHereLabel(
   if (leg.distanceCertainty !== 'exact') {
     return formatLegDistance(leg, localization);
   }
-  const text = localization.t('compass.pins.here');
+  const text = leg.destination.hereLabel ?? localization.t('compass.pins.here');
   return { text, spokenText: text.toLowerCase() };
 }
 

@@ -21,7 +21,7 @@ interface MarkerSource {
 const NO_PROGRESS: MarkerProgress = { state: 'upcoming', distanceM: null };
 
 /** A named checkpoint on an end of the trail gives that end its name, and has no marker of its own. */
-function namesEndpoint(
+function isEndpointLabel(
   { label, pointRef }: Checkpoint,
   endpointIndices: readonly number[],
 ): boolean {
@@ -38,7 +38,7 @@ function createEndpointMarker(
   if (carName !== null) {
     return { ...marker, name: carName, symbol: 'car' };
   }
-  const label = checkpoints.find((checkpoint) => namesEndpoint(checkpoint, [trailIndex]))?.label;
+  const label = checkpoints.find((checkpoint) => isEndpointLabel(checkpoint, [trailIndex]))?.label;
   return {
     ...marker,
     name: label ?? localization.t(`track.destination.${direction}`),
@@ -52,7 +52,7 @@ function listCheckpointMarkers(
   getProgress: (checkpoint: Checkpoint) => MarkerProgress = () => NO_PROGRESS,
 ): TrailMarker[] {
   return checkpoints
-    .filter((checkpoint) => !namesEndpoint(checkpoint, endpointIndices))
+    .filter((checkpoint) => !isEndpointLabel(checkpoint, endpointIndices))
     .map((checkpoint) => ({
       ...getProgress(checkpoint),
       id: checkpoint.id,

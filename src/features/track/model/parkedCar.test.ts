@@ -5,7 +5,7 @@ import {
   walkSteps,
 } from '../../../../test/support/scenarios/startTrack';
 import { flushPromises, startRuntime } from '../../../../test/support/startRuntime';
-import { computeLeg } from '../../../runtime/destinations/Leg';
+import { computeLeg, formatHereLabel } from '../../../runtime/destinations/Leg';
 import { describeTurnCard } from './guidance/describeTurnCard';
 
 function findCar(runtime) {
@@ -61,6 +61,14 @@ test('the car is located at the entrance', async () => {
   runtime.position.state.retainSource();
   simulator.advanceTime(5000);
   expectWithin(computeLeg(runtime.position.state.getValue(), findCar(runtime)).distanceM, 75, 5);
+});
+
+test('the pin does not say "Here" three floors above the car', async () => {
+  const { runtime, simulator } = await reachStreet();
+  runtime.position.state.retainSource();
+  walkSteps(simulator, 100, 270);
+  const leg = computeLeg(runtime.position.state.getValue(), findCar(runtime));
+  expect(formatHereLabel(leg, runtime.localization.getValue()).text).toBe('Entrance');
 });
 
 test('the car keeps its floor after a restart', async () => {

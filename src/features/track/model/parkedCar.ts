@@ -53,7 +53,10 @@ function describeCar(car: ParkedCar, localization: Localization): string {
 function createCarDestination(car: ParkedCar, localization: Localization): Destination {
   return {
     ...CAR_APPEARANCE,
-    ...car.entrance,
+    ...(car.entrance && {
+      ...car.entrance,
+      hereLabel: localization.t('track.destination.entrance'),
+    }),
     id: 'car',
     kind: 'car',
     name: car.name,
