@@ -97,11 +97,11 @@ test('dragging the ridge line corrects the heading', async ({ openApp, page, til
   });
   await storeMountainArea(phone);
   await openCameraView(phone);
-  await page.getByText('Drag the line onto the skyline').waitFor();
+  await page.getByRole('button', { name: /^Gleirschspitze/ }).hover();
 
-  await page.mouse.move(100, 560);
+  await page.mouse.move(100, 280);
   await page.mouse.down();
-  await page.mouse.move(220, 560, { steps: 12 });
+  await page.mouse.move(220, 280, { steps: 12 });
   await page.mouse.up();
 
   // 120 dp are 10.6°, of which the gesture's activation takes up to 2°.

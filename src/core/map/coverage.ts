@@ -85,7 +85,7 @@ export function selectVisibleMaps<OfflineMap extends MapExtent>(
 }
 
 /** The parts of `view` outside `cover`. */
-function subtractBounds(view: MapBounds, cover: MapBounds): MapBounds[] {
+export function subtractBounds(view: MapBounds, cover: MapBounds): MapBounds[] {
   if (computeCoverage(cover, view) === 0) {
     return [view];
   }

@@ -3,7 +3,7 @@ import { computeDestination } from '../geodesy/bearing';
 import { completeWork } from '../state/SlicedWork';
 import { computeHorizon } from './Horizon';
 import { createViewpoint } from './surroundings';
-import { findVisiblePeaks, sightPeak } from './visiblePeaks';
+import { findVisiblePeaks, locateVisiblePeak } from './visiblePeaks';
 
 const ORIGIN = { lat: 47, lon: 11 };
 
@@ -38,13 +38,13 @@ test('lists the peak on the skyline before the one in front, and omits the hidde
 });
 
 test('a height in feet does not reveal a hidden peak', () => {
-  expect(sightPeak(viewpoint, { ...createPeak(RIDGES[1]), altitudeM: 3281 })).toBeNull();
+  expect(locateVisiblePeak(viewpoint, { ...createPeak(RIDGES[1]), altitudeM: 3281 })).toBeNull();
 });
 
 test('a peak without a surveyed height is on the terrain', () => {
   // atan(498 / 2000) is 14°.
   expect(
-    sightPeak(viewpoint, { ...createPeak(RIDGES[0]), altitudeM: null }).altitudeDeg,
+    locateVisiblePeak(viewpoint, { ...createPeak(RIDGES[0]), altitudeM: null }).altitudeDeg,
   ).toBeCloseTo(14, 0);
 });
 
@@ -53,5 +53,5 @@ test('omits a peak behind missing terrain', () => {
     northM > 3000 && northM < 6000 ? NaN : computeHeightM(eastM, northM),
   );
 
-  expect(sightPeak(createViewpoint(grids, ORIGIN), createPeak(RIDGES[2]))).toBeNull();
+  expect(locateVisiblePeak(createViewpoint(grids, ORIGIN), createPeak(RIDGES[2]))).toBeNull();
 });

@@ -18,7 +18,7 @@ export interface VisiblePeak extends ViewAngles {
 }
 
 /** Null when terrain hides `place`, or when the terrain up to it is not all known. */
-export function sightPeak(viewpoint: Viewpoint, place: MapPlace): VisiblePeak | null {
+export function locateVisiblePeak(viewpoint: Viewpoint, place: MapPlace): VisiblePeak | null {
   const point = viewpoint.locatePoint(place);
   if (point === null || point.distanceM <= SUMMIT_RADIUS_M) {
     return null;
@@ -57,7 +57,7 @@ export function* findVisiblePeaks(
 ): SlicedWork<VisiblePeak[]> {
   const entries: { peak: VisiblePeak; prominenceDeg: number }[] = [];
   for (let index = 0; index < places.length; index++) {
-    const peak = sightPeak(viewpoint, places[index]);
+    const peak = locateVisiblePeak(viewpoint, places[index]);
     if (peak !== null) {
       entries.push({ peak, prominenceDeg: computeProminenceDeg(peak, horizon) });
     }

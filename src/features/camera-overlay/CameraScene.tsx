@@ -36,12 +36,11 @@ export function CameraScene({
   const focalLength = computeCameraFocalLength(optics, size);
   const view = { rotation, focalLength, size };
   const panGesture = usePanGesture({
-    enabled: horizon !== null,
     runOnJS: true,
     maxPointers: 1,
     onUpdate: ({ changeX, changeY }) => {
       const currentRotation = rotation.getValue();
-      if (currentRotation !== null) {
+      if (horizon !== null && currentRotation !== null) {
         const zenithAngleDeg = computeZenithScreenAngleDeg(currentRotation);
         const rightwardDistance = rotatePoint({ x: changeX, y: changeY }, -zenithAngleDeg).x;
         addCorrection(-toDegrees(rightwardDistance / focalLength));

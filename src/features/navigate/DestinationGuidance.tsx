@@ -140,7 +140,7 @@ export function DestinationGuidance({
     <Screen footer={areButtonsFixed && footer}>
       <AppBar title={destination.name}>
         <OutputSettingsButton />
-        {target && (
+        {(target || destination.kind === 'landmark') && (
           <IconButton
             icon="camera-outline"
             label={t('cameraOverlay.title')}

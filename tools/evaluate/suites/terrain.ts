@@ -15,7 +15,7 @@ import { computeHorizon, sampleAltitudeDeg } from '../../../src/core/terrain/Hor
 import { createViewpoint, readSurroundings } from '../../../src/core/terrain/surroundings';
 import { decodeTerrarium, type HeightTileReader } from '../../../src/core/terrain/terrainTiles';
 import { Viewpoint } from '../../../src/core/terrain/Viewpoint';
-import { sightPeak } from '../../../src/core/terrain/visiblePeaks';
+import { locateVisiblePeak } from '../../../src/core/terrain/visiblePeaks';
 import type { TileReader } from '../../../src/features/map/model/archiveFiles';
 import { openArchiveDirectory } from '../../map/archiveTiles';
 import type { Figure } from '../../report/figures';
@@ -77,7 +77,7 @@ function evaluateHorizon(viewpoint: Viewpoint, references: readonly CsvRow[]): F
 
 function evaluateVisibility(viewpoint: Viewpoint, summits: readonly CsvRow[]): Figure[] {
   const isNamed = (row: CsvRow): boolean =>
-    sightPeak(viewpoint, {
+    locateVisiblePeak(viewpoint, {
       kind: 'peak',
       name: row.name,
       lat: getNumber(row, 'latitude'),

@@ -83,7 +83,7 @@ function sampleColor(
   if (depthDeg <= 0) {
     return sampleColor(ridges, azimuthIndex, elevationDeg, pixelSizeDeg, ridgeIndex + 1);
   }
-  const valleyFraction = Math.min(1, 0.35 + depthDeg / 12);
+  const valleyFraction = clampToRange(0.6 - elevationDeg / 14, 0, 1);
   const ridgeColor = mixColors(color, HAZE_COLOR, hazeFraction * valleyFraction);
   if (depthDeg >= pixelSizeDeg) {
     return ridgeColor;

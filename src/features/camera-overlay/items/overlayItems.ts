@@ -186,7 +186,7 @@ export function listPeakItems(
 }
 
 /** Puts an item whose height is unknown on the terrain instead of at eye level. */
-export function placeOnTerrain(item: GroundItem, viewpoint: Viewpoint): GroundItem {
+export function applyTerrainHeight(item: GroundItem, viewpoint: Viewpoint): GroundItem {
   const point = item.hasElevation ? null : viewpoint.locatePoint(item.leg.destination);
   if (point === null || point.distanceM < NEAR_FIELD_RADIUS_M) {
     return item;

@@ -15,6 +15,7 @@ import type { TerrainView } from '../../map/model/TerrainViewLoader';
 import { useViewAzimuthDeg } from '../terrain/useCameraHeading';
 import { useVisiblePeaks } from '../terrain/useVisiblePeaks';
 import {
+  applyTerrainHeight,
   findNearbyLandmarks,
   listGroundItems,
   listLandmarkItems,
@@ -23,7 +24,6 @@ import {
   listTargetItems,
   type OverlayItem,
   type OverlayLayer,
-  placeOnTerrain,
   selectPeaksInSector,
 } from './overlayItems';
 
@@ -69,7 +69,9 @@ export function useOverlayItems(
     if (positionState.position === null) {
       return [];
     }
-    const shownOthers = others.filter(({ showOnCompass }) => showOnCompass);
+    const shownOthers = others.filter(
+      ({ id, showOnCompass }) => showOnCompass || id === selectedItemId,
+    );
     const shownTargets = hiddenLayers.includes('target') ? [] : targets;
     const targetItems = listTargetItems(positionState, shownTargets, selectedItemId);
     // With terrain, the visible peaks replace the library's mountains, which may be hidden.
@@ -89,7 +91,7 @@ export function useOverlayItems(
       .map((item) =>
         terrainView === null || item.kind === 'sky'
           ? item
-          : placeOnTerrain(item, terrainView.viewpoint),
+          : applyTerrainHeight(item, terrainView.viewpoint),
       );
     return [
       ...items.filter(({ id }) => id === selectedItemId),

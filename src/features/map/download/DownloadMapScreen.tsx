@@ -25,7 +25,7 @@ import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MapCanvas } from '../canvas/MapCanvas';
 import { suggestAreaName } from '../model/download/suggestAreaName';
-import { usePendingAreas } from './downloadHooks';
+import { useShadedAreas } from './downloadHooks';
 import { type DownloadRequest, EstimatePanel, ProgressPanel } from './downloadPanels';
 
 /** The frame then spans about 15 km, a day's walk. */
@@ -172,14 +172,14 @@ function AreaPreview({
     ],
     [area, color],
   );
-  const pendingAreas = usePendingAreas(area);
+  const shadedAreas = useShadedAreas(area);
   const extentPoints = listExtentPoints(area.bounds);
   return (
     <MapCanvas
       isFullScreen
       hasPanel
       polylines={polylines}
-      shadedAreas={isDownloading ? pendingAreas : undefined}
+      shadedAreas={isDownloading ? shadedAreas : undefined}
       fitPoints={extentPoints}
       initialCamera={fitCamera(extentPoints, frameSize, MAXIMUM_ZOOM)}
     />

@@ -1,13 +1,15 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { subtractBounds } from '../../../core/map/coverage';
 import {
   clipTilesToBounds,
   type DownloadArea,
   exceedsTileLimit,
   listStreetTiles,
-  listTerrainTiles,
+  listTilesAtZoom,
   STREET_ZOOM,
 } from '../../../core/map/tiles/downloadArea';
+import { expandBounds } from '../../../core/map/tiles/tileGrid';
 import type { MapBounds } from '../../../core/map/viewport';
 import { TERRAIN_ZOOM } from '../../../core/terrain/terrainTiles';
 import { TileError, type TileFailure } from '../../../services/network/TileDownloader';
@@ -23,6 +25,9 @@ import { useMapModel } from '../useMapModel';
 
 /** The map must rest this long before the estimate requests its sample. */
 const ESTIMATE_DELAY_MS = 400;
+/** Each change of the shade redraws the map, which takes processor time from the download. */
+const SHADE_UPDATE_COUNT = 6;
+const SHADED_MARGIN_M = 300_000;
 
 export interface Estimate {
   readonly size: DownloadSize | null;
@@ -98,18 +103,29 @@ export function useEstimate(area: DownloadArea): Estimate & { readonly retryEsti
   };
 }
 
-/** The parts of `area`, which is being downloaded, that still lack their streets or their terrain. */
-export function usePendingAreas(area: DownloadArea): MapBounds[] {
+/** The surroundings of `area`, and its parts whose streets or terrain the download still lacks. */
+export function useShadedAreas(area: DownloadArea): MapBounds[] {
   const hasTerrain = Boolean(useRuntime().services.mapRenderer.onlineSource?.terrainTileUrl);
-  const { streetTileCount, terrainTileCount } = useDownloadProgress();
   const streetTiles = useMemo(() => listStreetTiles(area), [area]);
   const terrainTiles = useMemo(
-    () => (hasTerrain ? listTerrainTiles(area) : []),
+    () => (hasTerrain ? listTilesAtZoom(area, TERRAIN_ZOOM) : []),
     [area, hasTerrain],
+  );
+  const tilesPerUpdate = Math.ceil(streetTiles.length / SHADE_UPDATE_COUNT);
+  const { streetTileCount, terrainTileCount } = useLiveReading(
+    useMapModel().downloader.progress,
+    (progress) => ({
+      streetTileCount:
+        progress.stage === 'streets'
+          ? progress.streetTileCount - (progress.streetTileCount % tilesPerUpdate)
+          : streetTiles.length,
+      terrainTileCount: Math.min(progress.terrainTileCount, terrainTiles.length),
+    }),
   );
   // The tiles are requested in the order of these lists.
   return useMemo(
     () => [
+      ...subtractBounds(expandBounds(area.bounds, SHADED_MARGIN_M), area.bounds),
       ...clipTilesToBounds(streetTiles.slice(streetTileCount), STREET_ZOOM, area.bounds),
       ...clipTilesToBounds(terrainTiles.slice(terrainTileCount), TERRAIN_ZOOM, area.bounds),
     ],

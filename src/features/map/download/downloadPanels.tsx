@@ -8,12 +8,13 @@ import { Button } from '../../../ui/components/Button';
 import { Icon, type IconName } from '../../../ui/components/Icon';
 import { ProgressBar, Spinner } from '../../../ui/components/progressIndicators';
 import { Reading, UNKNOWN_VALUE } from '../../../ui/components/Reading';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { MapPanel } from '../MapPanel';
 import { RESERVED_BYTE_COUNT, sumByteCounts } from '../model/download/MapDownloader';
-import { describeArea, formatFileSize } from '../offline/describeOfflineMap';
+import { describeArea, formatFileSize, roundEstimate } from '../offline/describeOfflineMap';
 import { useMapModel } from '../useMapModel';
 import { DownloadFailureBanner } from './DownloadFailureBanner';
 import { useDownloadProgress, useEstimate, useFreeByteCount } from './downloadHooks';
@@ -27,7 +28,7 @@ function PanelHeading({
 }: PropsWithChildren<{ readonly title: string; readonly caption: string }>): ReactElement {
   return (
     <View style={styles.heading}>
-      <View style={styles.titles}>
+      <View style={useIsLargeText() ? styles.stackedTitles : styles.titles}>
         <AppText variant="titleLarge">{title}</AppText>
         <AppText variant="bodyMedium" color="onSurfaceVariant">
           {caption}
@@ -69,6 +70,7 @@ export function EstimatePanel({ request }: { readonly request: DownloadRequest }
   const localization = useLocalization();
   const { t } = localization;
   const { size, problem, retryEstimate } = useEstimate(request.area);
+  const shownSize = size && roundEstimate(size);
   const freeByteCount = useFreeByteCount() ?? Infinity;
   const missingByteCount =
     size === null ? 0 : sumByteCounts(size) + RESERVED_BYTE_COUNT - freeByteCount;
@@ -115,10 +117,13 @@ export function EstimatePanel({ request }: { readonly request: DownloadRequest }
     >
       <PanelHeading title={request.name} caption={describeArea(request.area, localization)}>
         {size === null && obstacle === null && <Spinner />}
-        {size && (
+        {shownSize && (
           <View style={styles.estimate}>
             <AppText color="onSurfaceVariant">{t('map.download.about')}</AppText>
-            <Reading size="large" quantity={formatFileSize(sumByteCounts(size), localization)} />
+            <Reading
+              size="large"
+              quantity={formatFileSize(sumByteCounts(shownSize), localization)}
+            />
           </View>
         )}
       </PanelHeading>
@@ -130,12 +135,12 @@ export function EstimatePanel({ request }: { readonly request: DownloadRequest }
             <SizeRow
               icon="map-outline"
               label={t('map.download.streets')}
-              byteCount={size?.streetByteCount}
+              byteCount={shownSize?.streetByteCount}
             />
             <SizeRow
               icon="image-filter-hdr"
               label={t('map.download.terrain')}
-              byteCount={size?.terrainByteCount}
+              byteCount={shownSize?.terrainByteCount}
             />
           </>
         )}
@@ -203,6 +208,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  stackedTitles: { width: '100%' },
   estimate: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
   // Every state has this height, so that the map and its frame do not move between them.
   details: { minHeight: 100, justifyContent: 'space-around', gap: 8 },

@@ -5,7 +5,7 @@ import { BYTES_PER_GIGABYTE, BYTES_PER_MEGABYTE } from '../../../core/units/data
 import { METRES_PER_KILOMETRE, METRES_PER_MILE } from '../../../core/units/length';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
-import type { OfflineMap } from '../../../store/offlineMaps';
+import type { DownloadSize, OfflineMap } from '../../../store/offlineMaps';
 
 const MINIMUM_STREET_ZOOM = 13;
 const MINIMUM_ROAD_ZOOM = 8;
@@ -20,6 +20,13 @@ export function formatFileSize(byteCount: number, { t, formatter }: Localization
   const unit = t(isLarge ? 'map.offlineMaps.gigabytes' : 'map.offlineMaps.megabytes');
   const text = `${value}\u00a0${unit}`;
   return { value, unit, text, spokenText: text };
+}
+
+/** Rounds each part up to whole megabytes, so that the displayed parts add up to their total. */
+export function roundEstimate({ streetByteCount, terrainByteCount }: DownloadSize): DownloadSize {
+  const roundUp = (byteCount: number): number =>
+    Math.ceil(byteCount / BYTES_PER_MEGABYTE) * BYTES_PER_MEGABYTE;
+  return { streetByteCount: roundUp(streetByteCount), terrainByteCount: roundUp(terrainByteCount) };
 }
 
 /** "15 × 20 km", or "Along a route". */
