@@ -73,15 +73,15 @@ function isWorklet(checker: ts.TypeChecker, node: ts.Node): node is ts.FunctionL
 }
 
 /** Whether `node` is a worklet, or a variable or `useCallback` call that holds one. */
-function resolvesToWorklet(checker: ts.TypeChecker, node?: ts.Node): boolean {
+function isWorkletValue(checker: ts.TypeChecker, node?: ts.Node): boolean {
   if (node === undefined) {
     return false;
   }
   if (ts.isVariableDeclaration(node)) {
-    return resolvesToWorklet(checker, node.initializer);
+    return isWorkletValue(checker, node.initializer);
   }
   if (ts.isCallExpression(node) && node.expression.getText() === 'useCallback') {
-    return resolvesToWorklet(checker, node.arguments[0]);
+    return isWorkletValue(checker, node.arguments[0]);
   }
   return isWorklet(checker, node);
 }
@@ -155,7 +155,7 @@ function describeCaptureProblem(
     return 'in a default parameter, which is evaluated before the closure is read';
   }
   // The plugin replaces the declaration of a worklet with a variable.
-  const isHoisted = ts.isFunctionDeclaration(binding) && !resolvesToWorklet(checker, binding);
+  const isHoisted = ts.isFunctionDeclaration(binding) && !isWorkletValue(checker, binding);
   const isInSameScope = getEnclosingFunction(binding) === getEnclosingFunction(worklet);
   if (isInSameScope && binding.pos > worklet.pos && !isHoisted) {
     return 'before its declaration';
@@ -168,7 +168,7 @@ function describeCaptureProblem(
     listReferences(checker, worklet).some(isMainRuntimeCallback) ||
     isScheduledOnMainRuntime(identifier) ||
     isDeclaredIn(WORKLET_LIBRARY_PATTERN, declaration) ||
-    resolvesToWorklet(checker, declaration) ||
+    isWorkletValue(checker, declaration) ||
     isCopyable(checker, checker.getTypeAtLocation(identifier));
   return isUsable ? null : 'although it is not plain data, a shared value or a worklet';
 }

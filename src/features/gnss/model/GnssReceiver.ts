@@ -92,6 +92,10 @@ export class GnssReceiver {
     }
     this.mutableEphemerisDownload.setValue('downloading');
     const result = await downloadCurrentEphemerides(this.runtime.services);
+    // `deleteData` discards a running download.
+    if (this.ephemerisDownload.getValue() === 'idle') {
+      return;
+    }
     if ('failure' in result) {
       this.mutableEphemerisDownload.setValue(result.failure);
       return;
@@ -122,6 +126,7 @@ export class GnssReceiver {
   /** Deletes the receivers, the caster, its password and the ephemeris cache. */
   async deleteData(): Promise<void> {
     this.stopReceiver();
+    this.mutableEphemerisDownload.setValue('idle');
     this.runtime.store.bluetoothReceiver.setValue(null);
     this.runtime.store.externalReceiver.setValue(null);
     await Promise.all([this.deleteCorrectionSource(), this.cache.deleteCache()]);

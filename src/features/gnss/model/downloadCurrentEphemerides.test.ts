@@ -1,4 +1,5 @@
 import { startGnss } from '../../../../test/support/scenarios/startGnss';
+import { flushPromises } from '../../../../test/support/startRuntime';
 
 async function startWithoutEphemerides(state = {}, utcHour = 12) {
   const gnss = await startGnss({ hasNavigationMessages: false, ...state });
@@ -53,4 +54,11 @@ test.each([
   const { runtime } = await startWithoutEphemerides(state);
   await runtime.gnss.downloadEphemerides();
   expect(runtime.gnss.ephemerisDownload.getValue()).toBe(expected);
+});
+
+test('does not cache a download that ends after a deletion', async () => {
+  const { runtime } = await startWithoutEphemerides();
+  await Promise.all([runtime.gnss.downloadEphemerides(), runtime.gnss.deleteData()]);
+  await flushPromises();
+  expect(await runtime.services.fileStorage.listFiles('gnss')).toEqual([]);
 });

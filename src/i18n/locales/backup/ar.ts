@@ -67,7 +67,7 @@ export const ar: Translation<typeof en> = {
     restoredTitle: 'تمت استعادة النسخة',
     restoredMessage: 'بياناتك الآن على هذا الهاتف وجاهزة للاستخدام.',
     otherLanguageMessage:
-      'بياناتك وإعداداتك الآن على هذا الهاتف. كانت النسخة الاحتياطية بلغة أخرى.',
+      'بياناتك الآن على هذا الهاتف. كانت النسخة الاحتياطية بلغة أخرى.',
     switchLanguage: 'التبديل إلى {{languageName}}',
     unchanged: 'لم يتغيّر شيء على هذا الهاتف.',
   },

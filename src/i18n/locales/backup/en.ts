@@ -64,7 +64,7 @@ export const en = {
     restoredTitle: 'Backup restored',
     restoredMessage: 'Your data is now on this phone.',
     otherLanguageMessage:
-      'Your data and settings are now on this phone. The backup used another language.',
+      'Your data is now on this phone. The backup used another language.',
     switchLanguage: 'Switch to {{languageName}}',
     unchanged: 'Nothing on this phone has changed.',
   },

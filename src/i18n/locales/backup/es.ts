@@ -71,7 +71,7 @@ export const es: Translation<typeof en> = {
     restoredTitle: 'Copia restaurada',
     restoredMessage: 'Tus datos ya están en este teléfono, listos para usar.',
     otherLanguageMessage:
-      'Tus datos y ajustes ya están en este teléfono. La copia usaba otro idioma.',
+      'Tus datos ya están en este teléfono. La copia usaba otro idioma.',
     switchLanguage: 'Cambiar a {{languageName}}',
     unchanged: 'No ha cambiado nada en este teléfono.',
   },

@@ -72,7 +72,7 @@ export const fr: Translation<typeof en> = {
     restoredTitle: 'Sauvegarde restaurée',
     restoredMessage: 'Vos données sont sur ce téléphone, prêtes à servir.',
     otherLanguageMessage:
-      'Vos données et réglages sont maintenant sur ce téléphone. La sauvegarde utilisait une autre langue.',
+      'Vos données sont maintenant sur ce téléphone. La sauvegarde utilisait une autre langue.',
     switchLanguage: 'Choisir {{languageName}}',
     unchanged: 'Rien n’a changé sur ce téléphone.',
   },

@@ -60,7 +60,7 @@ export const en = {
     doneButFull: 'All data deleted. Your phone is still too full to save anything new.',
     failed: 'Some data wasn’t deleted',
     failedMessage:
-      'The phone refused part of the deletion. Try again, or restart it first.\n{{cause}}',
+      'Try again, or restart your phone first.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Start again without it',
@@ -91,14 +91,14 @@ export const en = {
     control: {
       title: 'You stay in control',
       message:
-        'Your data stays until you delete it, choose “Delete all data” in Settings or remove the app. You can withdraw any permission in your phone’s settings.',
+        'Your data stays until you delete it. “Delete all data” in Settings removes everything, saved passwords too. You can withdraw any permission in your phone’s settings.',
     },
     ar: {
-      title: 'Measuring and tracking by camera',
+      title: 'Measuring and walks by camera',
       message:
         'These use Google Play Services for AR (ARCore). Google collects identifiers, usage and diagnostic data under its own policy.',
     },
-    contact: 'Questions? The developer’s contact is on the app’s store page.',
+    contact: 'Questions? Contact us from the app’s store page.',
   },
   about: {
     title: 'About and credits',

@@ -65,7 +65,7 @@ export const es: Translation<typeof en> = {
       'Se eliminaron todos los datos. El teléfono sigue demasiado lleno para guardar nada nuevo.',
     failed: 'Algunos datos no se eliminaron',
     failedMessage:
-      'El teléfono rechazó parte de la eliminación. Inténtalo de nuevo o reinícialo antes.\n{{cause}}',
+      'Inténtalo de nuevo o reinicia antes el teléfono.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Empezar de nuevo sin ellos',
@@ -96,7 +96,7 @@ export const es: Translation<typeof en> = {
     control: {
       title: 'Tú tienes el control',
       message:
-        'Tus datos se conservan hasta que los elimines, elijas «Eliminar todos los datos» en Ajustes o desinstales la app. Puedes retirar cualquier permiso en los ajustes del teléfono.',
+        'Tus datos se conservan hasta que los elimines. «Eliminar todos los datos», en Ajustes, lo borra todo, incluidas las contraseñas. Puedes retirar cualquier permiso en los ajustes del teléfono.',
     },
     ar: {
       title: 'Medición y seguimiento con la cámara',

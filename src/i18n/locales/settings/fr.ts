@@ -65,7 +65,7 @@ export const fr: Translation<typeof en> = {
       'Toutes les données ont été supprimées. Le téléphone reste trop plein pour en enregistrer d’autres.',
     failed: 'Certaines données n’ont pas été supprimées',
     failedMessage:
-      'Le téléphone a refusé une partie de la suppression. Réessayez, ou redémarrez-le d’abord.\n{{cause}}',
+      'Réessayez, ou redémarrez d’abord le téléphone.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Repartir sans ces données',
@@ -96,7 +96,7 @@ export const fr: Translation<typeof en> = {
     control: {
       title: 'Vous gardez la main',
       message:
-        'Vos données restent jusqu’à ce que vous les supprimiez, une à une ou toutes dans les réglages, ou que vous désinstalliez l’application. Chaque autorisation se retire dans les réglages du téléphone.',
+        'Vos données restent jusqu’à ce que vous les supprimiez. Les réglages permettent de tout supprimer, mots de passe compris. Chaque autorisation se retire dans les réglages du téléphone.',
     },
     ar: {
       title: 'Mesure et suivi par la caméra',
