@@ -60,8 +60,9 @@ export const DATA_CREDITS: readonly DataCredit[] = [
   {
     subject: 'skyPhotographs',
     sources: [
+      { name: 'M31: LEE ang HG731GZ', license: 'CC BY 3.0 (creativecommons.org/licenses/by/3.0)' },
       {
-        name: 'M31: LEE ang HG731GZ; M33, M42, M45: HG731GZ',
+        name: 'M33, M42, M45: HG731GZ',
         license: 'CC BY 3.0 (creativecommons.org/licenses/by/3.0)',
       },
       {

@@ -66,8 +66,7 @@ export const ar: Translation<typeof en> = {
     replaceConfirm: 'استبدال',
     restoredTitle: 'تمت استعادة النسخة',
     restoredMessage: 'بياناتك الآن على هذا الهاتف وجاهزة للاستخدام.',
-    otherLanguageMessage:
-      'بياناتك الآن على هذا الهاتف. كانت النسخة الاحتياطية بلغة أخرى.',
+    otherLanguageMessage: 'بياناتك الآن على هذا الهاتف. كانت النسخة الاحتياطية بلغة أخرى.',
     switchLanguage: 'التبديل إلى {{languageName}}',
     unchanged: 'لم يتغيّر شيء على هذا الهاتف.',
   },

@@ -63,8 +63,7 @@ export const en = {
     replaceConfirm: 'Replace',
     restoredTitle: 'Backup restored',
     restoredMessage: 'Your data is now on this phone.',
-    otherLanguageMessage:
-      'Your data is now on this phone. The backup used another language.',
+    otherLanguageMessage: 'Your data is now on this phone. The backup used another language.',
     switchLanguage: 'Switch to {{languageName}}',
     unchanged: 'Nothing on this phone has changed.',
   },

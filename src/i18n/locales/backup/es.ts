@@ -70,8 +70,7 @@ export const es: Translation<typeof en> = {
     replaceConfirm: 'Reemplazar',
     restoredTitle: 'Copia restaurada',
     restoredMessage: 'Tus datos ya están en este teléfono, listos para usar.',
-    otherLanguageMessage:
-      'Tus datos ya están en este teléfono. La copia usaba otro idioma.',
+    otherLanguageMessage: 'Tus datos ya están en este teléfono. La copia usaba otro idioma.',
     switchLanguage: 'Cambiar a {{languageName}}',
     unchanged: 'No ha cambiado nada en este teléfono.',
   },

@@ -59,8 +59,7 @@ export const en = {
     done: 'All data deleted',
     doneButFull: 'All data deleted. Your phone is still too full to save anything new.',
     failed: 'Some data wasn’t deleted',
-    failedMessage:
-      'Try again, or restart your phone first.\n\n{{cause}}',
+    failedMessage: 'Try again, or restart your phone first.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Start again without it',

@@ -64,8 +64,7 @@ export const es: Translation<typeof en> = {
     doneButFull:
       'Se eliminaron todos los datos. El teléfono sigue demasiado lleno para guardar nada nuevo.',
     failed: 'Algunos datos no se eliminaron',
-    failedMessage:
-      'Inténtalo de nuevo o reinicia antes el teléfono.\n\n{{cause}}',
+    failedMessage: 'Inténtalo de nuevo o reinicia antes el teléfono.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Empezar de nuevo sin ellos',

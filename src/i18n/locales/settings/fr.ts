@@ -64,8 +64,7 @@ export const fr: Translation<typeof en> = {
     doneButFull:
       'Toutes les données ont été supprimées. Le téléphone reste trop plein pour en enregistrer d’autres.',
     failed: 'Certaines données n’ont pas été supprimées',
-    failedMessage:
-      'Réessayez, ou redémarrez d’abord le téléphone.\n\n{{cause}}',
+    failedMessage: 'Réessayez, ou redémarrez d’abord le téléphone.\n\n{{cause}}',
   },
   quarantine: {
     action: 'Repartir sans ces données',
