@@ -48,13 +48,14 @@ export function CameraOverlay({ destinationId, capabilities }: CameraOverlayProp
     (itemId: string) => setSelectedItemId((currentId) => (currentId === itemId ? null : itemId)),
     [],
   );
-  const items = useOverlayItems(
+  const items = useOverlayItems({
     positionState,
     hiddenLayers,
+    destinationId,
     selectedItemId,
-    terrain.view,
+    terrainView: terrain.view,
     rotation,
-  );
+  });
   const markedItems = useMemo(
     () => items.filter((item) => item.kind === 'sky' || !item.leg.isHere),
     [items],

@@ -32,14 +32,25 @@ const SKY_INTERVAL_MS = 30 * MS_PER_SECOND;
 /** A summit shows hundreds of peaks, so only a sector has labels. It turns in these steps. */
 const PEAK_SECTOR_STEP_DEG = 20;
 
+interface OverlayInputs {
+  readonly positionState: PositionState;
+  readonly hiddenLayers: readonly OverlayLayer[];
+  /** The destination that the view was opened for. */
+  readonly destinationId: string | undefined;
+  readonly selectedItemId: string | null;
+  readonly terrainView: TerrainView | null;
+  readonly rotation: Observable<Quaternion | null>;
+}
+
 /** In order of label priority, with the selected item first. Empty without a position. */
-export function useOverlayItems(
-  positionState: PositionState,
-  hiddenLayers: readonly OverlayLayer[],
-  selectedItemId: string | null,
-  terrainView: TerrainView | null,
-  rotation: Observable<Quaternion | null>,
-): readonly OverlayItem[] {
+export function useOverlayItems({
+  positionState,
+  hiddenLayers,
+  destinationId,
+  selectedItemId,
+  terrainView,
+  rotation,
+}: OverlayInputs): readonly OverlayItem[] {
   const { destinations, store } = useRuntime();
   const localization = useLocalization();
   const destinationList = useLiveValue(destinations);
@@ -70,7 +81,7 @@ export function useOverlayItems(
       return [];
     }
     const shownOthers = others.filter(
-      ({ id, showOnCompass }) => showOnCompass || id === selectedItemId,
+      ({ id, showOnCompass }) => showOnCompass || id === destinationId,
     );
     const shownTargets = hiddenLayers.includes('target') ? [] : targets;
     const targetItems = listTargetItems(positionState, shownTargets, selectedItemId);
@@ -106,6 +117,7 @@ export function useOverlayItems(
     skyItems,
     terrainView,
     hiddenLayers,
+    destinationId,
     selectedItemId,
   ]);
 }

@@ -14,6 +14,7 @@ import {
   MAXIMUM_ZOOM,
 } from '../../../core/map/viewport';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useEntity, useObservable } from '../../../ui/hooks/useObservable';
@@ -34,6 +35,7 @@ const INITIAL_ZOOM = 10;
 const FRAME_SIDE_MARGIN = 72;
 /** The app bar, the panel and the margins above and below the frame. */
 const RESERVED_HEIGHT = 480;
+const LARGE_TEXT_RESERVED_HEIGHT = 530;
 const MINIMUM_FRAME_HEIGHT = 110;
 const CORNER_LENGTH = 24;
 
@@ -83,12 +85,13 @@ function SelectionFrame({
 /** Depends only on the window, so that a panel that grows does not change the area that it describes. */
 function useFrameSize(): ScreenSize {
   const { width, height } = useWindowDimensions();
+  const reservedHeight = useIsLargeText() ? LARGE_TEXT_RESERVED_HEIGHT : RESERVED_HEIGHT;
   return useMemo(
     () => ({
       width: width - 2 * FRAME_SIDE_MARGIN,
-      height: Math.max(MINIMUM_FRAME_HEIGHT, height - RESERVED_HEIGHT),
+      height: Math.max(MINIMUM_FRAME_HEIGHT, height - reservedHeight),
     }),
-    [width, height],
+    [width, height, reservedHeight],
   );
 }
 
