@@ -2,9 +2,9 @@ import { computeDestination } from '../../src/core/geodesy/bearing';
 import { expectAccessible } from '../support/expectAccessible';
 import { expect, test } from '../support/fixtures';
 import {
+  leaveNavigateScreen,
   openNavigateScreen,
   PARKED_CAR,
-  returnToCompass,
 } from '../support/screens/openNavigateScreen';
 
 test.use({ defaultSetup: { sampleData: ['targets'], simulatorState: { trueHeadingDeg: 14 } } });
@@ -100,7 +100,7 @@ test('confirms the arrival of a walk through the target with a locked phone', as
 test('Compass shows the guidance until it is stopped there', async ({ openApp, page }) => {
   const phone = await openApp();
   await openNavigateScreen(phone);
-  await returnToCompass(phone);
+  await leaveNavigateScreen(phone);
   await expect(page.getByTestId('active-guidance-card')).toContainText('Turn right 48°');
 
   await page.getByRole('button', { name: 'Stop guidance' }).click();

@@ -1,8 +1,8 @@
 import type { SimulatorState } from '../../dev/simulator/SimulatorState';
 import {
+  leaveNavigateScreen,
   openNavigateScreen,
   PARKED_CAR,
-  returnToCompass,
 } from '../support/screens/openNavigateScreen';
 import { test } from './fixtures';
 
@@ -87,7 +87,7 @@ test('guidance without looking', async ({ openApp, captureScreen }) => {
   await page.getByText(t('guidance.output.noVoice.title')).scrollIntoViewIfNeeded();
   await captureScreen('sound-without-voice');
   await page.keyboard.press('Escape');
-  await returnToCompass(phone);
+  await leaveNavigateScreen(phone);
   await page.getByTestId('active-guidance-card').scrollIntoViewIfNeeded();
   await captureScreen('on-compass');
 });

@@ -13,11 +13,10 @@ import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
-import { ActiveGuidanceCard } from '../navigate/ActiveGuidanceCard';
-import { useGuidanceSession } from '../navigate/useGuidanceSession';
 import { CarCard } from '../track/car/CarCard';
-import { BearingCard, BearingInstruction } from './bearing/BearingDetails';
+import { BearingCard } from './bearing/BearingDetails';
 import { PositionReadings } from './position/PositionReadings';
+import { RunningGuidance } from './RunningGuidance';
 import { TargetCard } from './targets/TargetCard';
 
 /** Explains how to get a first pin: by saving a target, or by showing a hidden one. */
@@ -53,6 +52,7 @@ interface CompassDetailsProps {
   readonly legs: readonly Leg[];
   /** Its card replaces that of the targets. */
   readonly car: Destination | undefined;
+  readonly showsGuidance: boolean;
   readonly bannerCount: number;
   /** Replaces the card while `bannerCount` is positive. */
   readonly bannerSlot: ReactElement;
@@ -70,6 +70,7 @@ export function CompassDetails({
   magneticField,
   legs,
   car,
+  showsGuidance,
   bannerCount,
   bannerSlot,
   onShowPosition,
@@ -77,10 +78,8 @@ export function CompassDetails({
   const { feedback, store } = useRuntime();
   const toast = useLiveValue(feedback.toast);
   const isBearingLocked = useLiveValue(store.lockedBearing) !== null;
-  const activeGuide = useLiveValue(useGuidanceSession().activeGuide);
   const { position } = positionState;
-  const isGuiding = isBearingLocked || activeGuide !== null;
-  const hasPermanentCard = isGuiding || car !== undefined;
+  const hasPermanentCard = showsGuidance || isBearingLocked || car !== undefined;
   // The actions of such a toast wrap to a second row, which would cover half of the readings.
   const hasTallToast = (toast?.actions?.length ?? 0) > 2;
   const hasSpaceForReadings =
@@ -96,15 +95,10 @@ export function CompassDetails({
           onShowPosition={onShowPosition}
         />
       )}
-      {isBearingLocked && activeGuide === null && (
-        <View style={styles.instruction}>
-          <BearingInstruction />
-        </View>
-      )}
       <View style={styles.bottom}>
-        {activeGuide && <ActiveGuidanceCard guide={activeGuide} />}
+        {showsGuidance && <RunningGuidance />}
         {bannerCount > 0 && bannerSlot}
-        {car && !isGuiding && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
+        {car && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
         {isBearingLocked && <BearingCard />}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
@@ -114,6 +108,5 @@ export function CompassDetails({
 }
 
 const styles = StyleSheet.create({
-  instruction: { minHeight: 52, justifyContent: 'center' },
   bottom: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
 });

@@ -31,6 +31,7 @@ import { HeadingReading } from './heading/HeadingReading';
 import { NorthReferenceChip } from './heading/NorthReferenceChip';
 import { selectCompassLegs, selectPinCandidates } from './model/compassLegs';
 import { PositionSheet } from './position/PositionSheet';
+import { RunningGuidance, useIsGuiding } from './RunningGuidance';
 import { MarkHereButton } from './targets/MarkHereButton';
 import { useBearingLock } from './useBearingLock';
 import { useCompassLayout } from './useCompassLayout';
@@ -68,7 +69,9 @@ export function CompassScreen(): ReactElement {
   const lastMagneticField = useLiveValue(runtime.magneticField);
   const magneticField = isLocationOff(positionState.status) ? null : lastMagneticField;
   const destinations = useLiveValue(runtime.destinations);
-  const car = useParkedCar();
+  const isGuiding = useIsGuiding();
+  const parkedCar = useParkedCar();
+  const car = isGuiding ? undefined : parkedCar;
   const candidates = useMemo(() => selectPinCandidates(destinations), [destinations]);
   const legs = useMemo(
     () => selectCompassLegs(positionState, candidates),
@@ -123,6 +126,7 @@ export function CompassScreen(): ReactElement {
   return (
     <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
+        {isGuiding && isCompact && <RunningGuidance />}
         {car && isCompact && (
           <View style={styles.topBanners}>
             <CarCard car={car} isCompact />
@@ -150,6 +154,7 @@ export function CompassScreen(): ReactElement {
           magneticField={magneticField}
           legs={legs}
           car={isCompact ? undefined : car}
+          showsGuidance={isGuiding && !isCompact}
           bannerCount={bannerCount}
           bannerSlot={areBannersOnTop ? chips : banners}
           onShowPosition={showPosition}

@@ -51,7 +51,7 @@ export function DialShortcuts({ dialRadius, children }: DialShortcutsProps): Rea
   // The inner top corner of a button, from the centre of the dial.
   const cornerX = useSafeAreaFrame().width / 2 - SCREEN_MARGIN - BUTTON_WIDTH;
   const ringY = Math.sqrt(Math.max(0, (dialRadius + RING_GAP) ** 2 - cornerX ** 2));
-  const cornerY = Math.max(ringY, dialRadius - BUTTON_HEIGHT);
+  const cornerY = Math.max(ringY, dialRadius + RING_GAP - BUTTON_HEIGHT);
   return (
     <View style={[styles.row, { marginTop: cornerY - dialRadius - DIAL_MARGIN }]}>{children}</View>
   );

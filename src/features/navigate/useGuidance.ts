@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
 import { useAnimatedAngle } from '../../ui/hooks/useAnimatedAngle';
 import { useLiveListener, useLiveReading } from '../../ui/hooks/useLiveValue';
 import type { DestinationGuide } from './model/DestinationGuide';
@@ -14,21 +15,24 @@ export interface DisplayedGuidance extends Guidance {
 }
 
 /**
- * Makes `destinationId` the active guidance whenever the screen has the focus and the user has not
+ * Makes `destinationId` the active guidance whenever the screen is active and the user has not
  * arrived. Calls `onStop` when that guidance is stopped, here or from the notification.
  */
 export function useActiveGuide(destinationId: string, onStop: () => void): DestinationGuide {
   const session = useGuidanceSession();
   const guide = useMemo(() => session.getGuide(destinationId), [session, destinationId]);
   const isFocused = useIsFocused();
+  const isScreenActive = useIsScreenActive();
   const hasArrived = useLiveReading(guide.guidance, (value) => value?.phase === 'arrived');
   useEffect(() => {
-    if (!isFocused || hasArrived) {
-      return undefined;
+    if (isScreenActive && !hasArrived) {
+      session.startGuidance(guide);
     }
-    session.startGuidance(guide);
-    return session.stops.subscribe(onStop);
-  }, [guide, hasArrived, isFocused, onStop, session]);
+  }, [guide, hasArrived, isScreenActive, session]);
+  useEffect(
+    () => (isFocused ? session.stops.subscribe(onStop) : undefined),
+    [isFocused, onStop, session],
+  );
   return guide;
 }
 

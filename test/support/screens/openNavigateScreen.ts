@@ -16,8 +16,8 @@ export async function openNavigateScreen({ page, t }: Phone): Promise<void> {
   await page.getByRole('button', { name: t('guidance.output.title') }).waitFor();
 }
 
-/** Leaves the screen of `openNavigateScreen` without stopping its guidance. */
-export async function returnToCompass({ page, t }: Phone): Promise<void> {
+/** Goes from the screen of `openNavigateScreen` to Compass without stopping its guidance. */
+export async function leaveNavigateScreen({ page, t }: Phone): Promise<void> {
   const backButton = page.getByRole('button', { name: t('common.actions.back'), exact: true });
   await backButton.click();
   await page.getByRole('button', { name: t('targets.detail.navigate'), exact: true }).waitFor();
