@@ -1,4 +1,9 @@
-import { findReferenceProblems, findTranslationProblems, findXmlProblems } from './checkResources';
+import {
+  findKeepRuleProblems,
+  findReferenceProblems,
+  findTranslationProblems,
+  findXmlProblems,
+} from './checkResources';
 
 test('reports an unclosed XML element', () => {
   expect(findXmlProblems({ path: 'Info.plist', text: '<dict><key>Name</dict>' })).not.toEqual([]);
@@ -21,4 +26,12 @@ test.each(['@xml/rules', 'getString(R.string.title)', 'android:name=".track.Trac
 
 test('ignores a reference to a system resource', () => {
   expect(findReferenceProblems([{ path: 'source', text: 'android.R.string.ok' }], [])).toEqual([]);
+});
+
+test.each([
+  ['main/res/values/wear.xml', 1],
+  ['main/res/raw/wear_keep.xml', 0],
+])('a keep rule in %s has %i problems', (path, problemCount) => {
+  const text = '<resources tools:keep="@array/names" />';
+  expect(findKeepRuleProblems({ path, text })).toHaveLength(problemCount);
 });

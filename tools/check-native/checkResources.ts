@@ -68,6 +68,12 @@ export function findReferenceProblems(
   );
 }
 
+/** The resource shrinker reads `tools:keep` only from the files in `res/raw`. */
+export function findKeepRuleProblems({ path, text }: SourceFile): string[] {
+  const isIgnored = text.includes('tools:keep=') && !path.includes('/res/raw/');
+  return isIgnored ? [`${path} has a tools:keep attribute outside res/raw`] : [];
+}
+
 export function checkResources(): string {
   const xmlFiles = readSourceFiles(
     'android/*.xml',
@@ -82,6 +88,7 @@ export function checkResources(): string {
   );
   assertNoProblems([
     ...xmlFiles.flatMap(findXmlProblems),
+    ...xmlFiles.flatMap(findKeepRuleProblems),
     ...findTranslationProblems(stringFiles),
     ...moduleDirectories.flatMap((directory) =>
       findReferenceProblems(

@@ -44,6 +44,11 @@ test('asks for notifications with an alert and a sound', async () => {
   expect(library.requestNotifications).toHaveBeenCalledWith(['alert', 'sound']);
 });
 
+test('grants Bluetooth that the user allows while the radio is off', async () => {
+  const library = { request: async () => 'unavailable', check: async () => 'granted' };
+  expect(await createIosPermissions(library).requestPermission('bluetooth')).toBe('granted');
+});
+
 async function refuseLocalNetwork() {
   const requestAccess = jest.fn(async () => false);
   const permissions = createIosPermissions({}, { requestAccess });

@@ -87,7 +87,9 @@ export function createIosPermissions(
       if (name === 'location' && (await queryStatus('check', name)) === 'approximate') {
         await library.requestLocationAccuracy({ purposeKey: PRECISE_LOCATION_PURPOSE_KEY });
       }
-      return queryStatus('request', name);
+      const status = await queryStatus('request', name);
+      // While the radio is off, the library answers a request with `unavailable`, and a check correctly.
+      return name === 'bluetooth' ? queryStatus('check', name) : status;
     },
 
     openSettings: () => library.openSettings(),
