@@ -106,6 +106,7 @@ export function createNativeServices(): Services {
   const appLifecycle = nativeAppVisibility
     ? createAndroidAppLifecycle(nativeAppVisibility)
     : createIosAppLifecycle(AppState);
+  const clock = createClock(nativeMonotonicClock);
   const dataDirectory = createDataDirectory(fileSystem, platform);
   const fileStorage = createFileStorage(fileSystem, base64, dataDirectory, nativeFileRange);
   const peerDiscovery = createPeerDiscovery(() => new Zeroconf());
@@ -115,6 +116,7 @@ export function createNativeServices(): Services {
       : createIosPermissions(permissionLibrary, peerDiscovery);
   const { geocoderUrl } = BUILD_CONFIGURATION;
   const randomSource = createRandomSource((byteCount) => randomBytes(byteCount));
+  const ticker = createTicker(nativeTicker);
 
   return {
     appLifecycle,
@@ -130,7 +132,7 @@ export function createNativeServices(): Services {
       linking: Linking,
       platform,
     }),
-    backgroundExecution: createBackgroundExecution(nativeBackgroundExecution),
+    backgroundExecution: createBackgroundExecution(nativeBackgroundExecution, Linking),
     barometer: createBarometer(nativeBarometer, platform),
     bluetooth: createBluetooth({
       manager: BleManager,
@@ -140,7 +142,7 @@ export function createNativeServices(): Services {
     }),
     camera: createCamera(),
     clipboard: createClipboard(Clipboard),
-    clock: createClock(nativeMonotonicClock),
+    clock,
     connectivity: createConnectivity(netInfo, platform),
     cryptography: createCryptography(() => ({ createCipheriv, createDecipheriv, scrypt })),
     database: createDatabase(openConnection, dataDirectory, fileStorage),
@@ -183,7 +185,13 @@ export function createNativeServices(): Services {
       platform,
     }),
     layoutDirection: createLayoutDirection(I18nManager, () => Restart.restart(RESTART_REASON)),
-    locationProvider: createLocationProvider(nativeLocation, Linking, platform),
+    locationProvider: createLocationProvider({
+      nativeModule: nativeLocation,
+      linking: Linking,
+      clock,
+      ticker,
+      platform,
+    }),
     mapRenderer: createMapRenderer(BUILD_CONFIGURATION.onlineMap),
     motionSensors: createMotionSensors(nativeMotionSensors, platform),
     nfc: createNfc(nfcLibrary, nativeTagEmulation, platform),
@@ -199,7 +207,7 @@ export function createNativeServices(): Services {
     shareSheet: createShareSheet(Share, fileStorage, platform),
     tcpClient: createTcpClient(nativeTcpSockets, base64),
     tcpServer: createTcpServer(nativeTcpSockets, base64),
-    ticker: createTicker(nativeTicker),
+    ticker,
     tileDownloader: createTileDownloader(fetch),
     watchTransport: nativeWearDataLayer
       ? createWearTransport(nativeWearDataLayer)

@@ -64,6 +64,7 @@ export class BackgroundHolds {
     const { execution, isForeground, localization, permissions, ticker } = this.dependencies;
     return combineSubscriptions(
       execution.subscribeToAction(() => this.findStoppableHold()?.stopGuidance?.()),
+      execution.subscribeToInterruption(() => this.mutableStatus.setValue('refused')),
       ticker.subscribeToTicks(this.refreshNotification),
       localization.subscribe(this.updateExecution),
       isForeground.subscribe((isVisible) => isVisible && this.updateExecution()),

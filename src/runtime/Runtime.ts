@@ -11,6 +11,7 @@ import type { Services } from '../services/Services';
 import type { AppLifecycle } from '../services/system/lifecycle';
 import { type AppStore, createAppStore } from '../store/AppStore';
 import { BackgroundHolds } from './BackgroundHolds';
+import { BackgroundMonitor } from './BackgroundMonitor';
 import { DataDeletion } from './DataDeletion';
 import {
   createDestinationRegistry,
@@ -21,13 +22,8 @@ import { Feedback } from './Feedback';
 import { GuidanceOutput } from './guidance/GuidanceOutput';
 import { observeVoice } from './guidance/observeVoice';
 import { observeLocalization } from './localization';
-import {
-  createMotionSampleStream,
-  createSensorFusion,
-  type MotionSampleStream,
-  observeMotion,
-  type SensorFusion,
-} from './orientation/motion';
+import { createSensorFusion, observeMotion, type SensorFusion } from './orientation/motion';
+import { MotionSampler } from './orientation/MotionSampler';
 import { type Heading, observeHeading } from './orientation/observeHeading';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
@@ -67,8 +63,9 @@ export interface Runtime extends SensorFusion {
   readonly photos: PhotoStorage;
   readonly isForeground: Observable<boolean>;
   readonly background: BackgroundHolds;
+  readonly backgroundMonitor: BackgroundMonitor;
   readonly network: Observable<NetworkState | null>;
-  readonly motionSamples: MotionSampleStream;
+  readonly motionSampler: MotionSampler;
   readonly isMoving: Observable<boolean>;
   readonly steps: EventStream<UserStep>;
   readonly position: PositionTracker;
@@ -83,26 +80,33 @@ export function createSharedRuntime(services: Services): Runtime {
   const localization = observeLocalization(store.settings, services);
   const feedback = new Feedback(services, store, localization);
   const isForeground = observeForeground(services.appLifecycle);
-  const motionSamples = createMotionSampleStream(services.motionSensors);
+  const motionSampler = new MotionSampler(services.motionSensors, isForeground);
   const magneticFieldTracker = new MagneticFieldTracker(store, services);
   const magneticField = magneticFieldTracker.field;
   const { orientation, motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,
-    motionSamples,
+    motionSampler,
     magneticField,
     calibration: store.magnetometerCalibration,
   });
-  const isMoving = observeMotion(motionSamples);
+  const isMoving = observeMotion(motionSampler.accelerometerSamples);
   const steps = createStepStream({ motionBatches, magneticField, settings: store.settings });
   const position = new PositionTracker({
     services,
     settings: store.settings,
     access: observeLocationAccess(permissions.observeStatus('location'), services.locationProvider),
     isForeground,
-    motionSamples,
+    motionSamples: motionSampler.accelerometerSamples,
     isMoving,
     steps,
     magneticField: magneticFieldTracker,
+  });
+  const background = new BackgroundHolds({
+    execution: services.backgroundExecution,
+    localization,
+    isForeground,
+    permissions,
+    ticker: services.ticker,
   });
   return {
     services,
@@ -122,15 +126,15 @@ export function createSharedRuntime(services: Services): Runtime {
     permissions,
     photos: new PhotoStorage(store, services.fileStorage),
     isForeground,
-    background: new BackgroundHolds({
-      execution: services.backgroundExecution,
-      localization,
+    background,
+    backgroundMonitor: new BackgroundMonitor({
+      services,
+      status: background.status,
       isForeground,
-      permissions,
-      ticker: services.ticker,
+      localization,
     }),
     network: observeNetwork(services.connectivity),
-    motionSamples,
+    motionSampler,
     isMoving,
     steps,
     position,

@@ -15,6 +15,7 @@ const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
   'roughly-on-course': { fixAccuracyM: 80, trueHeadingDeg: PARKED_CAR.trueBearingDeg },
   nearby: { fixAccuracyM: 500 },
   'no-compass': { hasMagnetometer: false },
+  'battery-saver': { isBatterySaverOn: true },
   searching: { hasSatelliteSignal: false },
   'location-denied': { permissions: { location: 'denied' } },
   'location-blocked': { permissions: { location: 'blocked' } },

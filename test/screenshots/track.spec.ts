@@ -168,3 +168,18 @@ test('permissions and camera', async ({ openApp, captureScreen }) => {
   await phone.simulator.advanceTime(2000);
   await captureScreen('camera');
 });
+
+test('background restrictions', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: { ...OUTDOORS, isBatterySaverOn: true } });
+  await openTrackTab(phone);
+  await captureScreen('battery-saver');
+  await phone.simulator.setState({ isBatterySaverOn: false, isBackgroundRestricted: true });
+  await startRecording(phone);
+  await walkSteps(phone, 20, 0);
+  await captureScreen('background-restricted');
+  await phone.simulator.setState({ isForeground: false });
+  await phone.simulator.advanceTime(70_000);
+  await phone.simulator.setState({ isForeground: true });
+  await walkSteps(phone, 10, 90);
+  await captureScreen('background-interrupted');
+});

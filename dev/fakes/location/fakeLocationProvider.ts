@@ -21,7 +21,8 @@ function convertToApproximateFix({ lat, lon, timestampMs }: LocationFix): Locati
 function isLocationAllowed(simulator: Simulator): boolean {
   const permission = simulator.getPermission('location');
   const isPermitted = permission === 'granted' || permission === 'approximate';
-  return isPermitted && simulator.getState().isLocationEnabled;
+  const { isBatterySaverOn, isForeground, isLocationEnabled } = simulator.getState();
+  return isPermitted && isLocationEnabled && (isForeground || !isBatterySaverOn);
 }
 
 /** Whether a test or the panel set the position or the accuracy between two ticks. */

@@ -59,6 +59,12 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
           onChange={setFontScale}
         />
         <StateSwitch simulator={simulator} stateKey="isForeground" label="App in the foreground" />
+        <StateSwitch simulator={simulator} stateKey="isBatterySaverOn" label="Battery Saver" />
+        <StateSwitch
+          simulator={simulator}
+          stateKey="isBackgroundRestricted"
+          label="Background use restricted"
+        />
         <StateSwitch simulator={simulator} stateKey="isScreenReaderRunning" label="Screen reader" />
         <StateSwitch simulator={simulator} stateKey="hasOfflineVoices" label="Offline voices" />
         <Field

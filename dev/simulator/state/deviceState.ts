@@ -1,5 +1,9 @@
 export interface DeviceState {
   readonly isForeground: boolean;
+  /** Stops the fixes while the app is in the background. */
+  readonly isBatterySaverOn: boolean;
+  /** Ends background execution one minute after the app has left the foreground. */
+  readonly isBackgroundRestricted: boolean;
   readonly isAirplaneMode: boolean;
   /** Has no effect in airplane mode, which switches every radio off. */
   readonly isWifiEnabled: boolean;
@@ -29,6 +33,8 @@ export interface DeviceState {
 
 export const DEFAULT_DEVICE_STATE: DeviceState = {
   isForeground: true,
+  isBatterySaverOn: false,
+  isBackgroundRestricted: false,
   isAirplaneMode: false,
   isWifiEnabled: true,
   hasWifiNetwork: true,

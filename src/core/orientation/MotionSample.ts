@@ -15,3 +15,20 @@ export interface MotionSample extends Vector3 {
   /** Time of the measurement on the monotonic clock. */
   readonly timestampMs: number;
 }
+
+/** The estimators take one orientation for the samples of 40 ms. */
+export const FUSION_INTERVAL_MS = 40;
+
+/** Splits `samples`, which are in time order, into groups shorter than `FUSION_INTERVAL_MS`. */
+export function splitSamples(samples: readonly MotionSample[]): MotionSample[][] {
+  const groups: MotionSample[][] = [];
+  for (const sample of samples) {
+    const group = groups.at(-1);
+    if (group !== undefined && sample.timestampMs - group[0].timestampMs < FUSION_INTERVAL_MS) {
+      group.push(sample);
+    } else {
+      groups.push([sample]);
+    }
+  }
+  return groups;
+}

@@ -1,7 +1,7 @@
 import { MS_PER_SECOND } from '../units/time';
 import type { LocationFix } from './LocationFix';
 
-const GNSS_PROVIDER = 'gps';
+export const GNSS_PROVIDER = 'gps';
 
 /** Design value: another provider replaces GNSS once its fix is 10 s later than `intervalMs`. */
 const GNSS_TIMEOUT_MS = 10_000;

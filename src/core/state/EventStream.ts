@@ -75,7 +75,7 @@ export function createEventEmitter<Event>(startSource?: SourceStarter): EventEmi
   };
 }
 
-/** Returns one function that calls each of `stopFunctions`. */
+/** Returns one function that calls each of `stopFunctions`. A second call has no effect. */
 export function combineSubscriptions(...stopFunctions: (() => void)[]): () => void {
-  return () => stopFunctions.forEach((stop) => stop());
+  return () => stopFunctions.splice(0).forEach((stop) => stop());
 }

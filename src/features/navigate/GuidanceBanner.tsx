@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { selectLargestErrorM } from '../../core/guidance/arrival';
 import type { Action } from '../../ui/components/Action';
+import { useBackgroundNotice } from '../../ui/components/BackgroundBanner';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -31,6 +32,7 @@ export function GuidanceBanner({
 }: GuidanceBannerProps): ReactElement | null {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
+  const backgroundNotice = useBackgroundNotice();
   if (leg === null || positionState.status !== 'active') {
     return <LocationBanner state={positionState} style={style} />;
   }
@@ -46,7 +48,7 @@ export function GuidanceBanner({
     );
   }
   if (notice === null) {
-    return fallback ?? null;
+    return backgroundNotice ? <Banner {...backgroundNotice} style={style} /> : (fallback ?? null);
   }
   const distance = formatter.formatDistance(selectLargestErrorM(leg)).text;
   const calibrateAction: Action = {

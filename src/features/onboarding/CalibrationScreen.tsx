@@ -24,7 +24,7 @@ function MeasuredCalibration(): ReactElement {
 }
 
 function UnsupportedCalibration(): ReactElement {
-  const { motionSamples, services } = useRuntime();
+  const { motionSampler, services } = useRuntime();
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const reason = services.motionSensors.hasSensor('magnetometer') ? 'systemOnly' : 'noMagnetometer';
@@ -32,8 +32,8 @@ function UnsupportedCalibration(): ReactElement {
   // The operating system's own calibration needs the magnetometer to be running.
   const isSampling = useIsScreenActive() && reason === 'systemOnly';
   useEffect(
-    () => (isSampling ? motionSamples.retainSource() : undefined),
-    [isSampling, motionSamples],
+    () => (isSampling ? motionSampler.allSamples.retainSource() : undefined),
+    [isSampling, motionSampler],
   );
 
   return (

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackgroundBanner } from '../../ui/components/BackgroundBanner';
 import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
 import { AnnouncedStateView } from '../../ui/components/StateView';
@@ -73,6 +74,7 @@ export function WatchScreen(): ReactElement {
         )}
       </AppBar>
       <ScreenContent style={styles.content}>
+        <BackgroundBanner />
         <AnnouncedStateView {...appearance} title={title} message={message} />
         {(state === 'connected' || state === 'outOfRange') && <SyncSummary />}
       </ScreenContent>

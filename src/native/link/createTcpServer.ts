@@ -1,6 +1,8 @@
+import { combineSubscriptions } from '../../core/state/EventStream';
 import type { TcpServer } from '../../services/link/localNetwork';
 import { type Base64Codec, wrapNativeConnection } from '../network/wrapNativeConnection';
 import type { Spec } from '../specs/NativeTcpSockets';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 const ANY_PORT = 0;
 
@@ -8,14 +10,14 @@ export function createTcpServer(nativeModule: Spec, base64: Base64Codec): TcpSer
   return {
     startListening(preferredPort, listener) {
       let isActive = true;
-      const subscriptions = [
-        nativeModule.onListenerFailure(listener.onFailure),
-        nativeModule.onIncomingConnection(({ connectionId, remoteAddress }) => {
+      const unsubscribe = combineSubscriptions(
+        subscribeToEvent(nativeModule.onListenerFailure, listener.onFailure),
+        subscribeToEvent(nativeModule.onIncomingConnection, ({ connectionId, remoteAddress }) => {
           const connection = wrapNativeConnection(nativeModule, base64, connectionId);
           nativeModule.acceptConnection(connectionId);
           listener.onConnection(connection, remoteAddress);
         }),
-      ];
+      );
 
       async function bindSocket(): Promise<void> {
         for (const port of [preferredPort, ANY_PORT]) {
@@ -32,11 +34,10 @@ export function createTcpServer(nativeModule: Spec, base64: Base64Codec): TcpSer
       }
 
       void bindSocket();
-      return () => {
+      return combineSubscriptions(unsubscribe, () => {
         isActive = false;
-        subscriptions.forEach((subscription) => subscription.remove());
         nativeModule.stopListening();
-      };
+      });
     },
   };
 }

@@ -1,9 +1,11 @@
 import type { Linking } from 'react-native';
 
+import { combineSubscriptions } from '../../core/state/EventStream';
 import type { Wifi } from '../../services/link/localNetwork';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeWifi';
 import type { Spec as DiscoverySpec } from '../specs/NativeWifiDirectDiscoveryAndroid';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 const OWNER_SERVICE_TYPE = '_ontowner._tcp';
 /** The instance name of an owner: its peer ID and its member count. */
@@ -36,17 +38,17 @@ export function createWifi(
     joinNetwork: ({ networkName, passphrase }) => nativeModule.joinNetwork(networkName, passphrase),
     leaveNetwork: () => nativeModule.leaveNetwork(),
     startOwnerDiscovery({ peerId, memberCount }, listener) {
-      const subscription = discoveryModule?.onServiceFound(({ instanceName }) => {
+      if (!discoveryModule) {
+        return () => undefined;
+      }
+      const unsubscribe = subscribeToEvent(discoveryModule.onServiceFound, ({ instanceName }) => {
         const match = OWNER_NAME_PATTERN.exec(instanceName);
         if (match !== null) {
           listener({ peerId: match[1], memberCount: Number(match[2]) });
         }
       });
-      discoveryModule?.startDiscovery(`${peerId}-${memberCount}`, OWNER_SERVICE_TYPE);
-      return () => {
-        subscription?.remove();
-        discoveryModule?.stopDiscovery();
-      };
+      discoveryModule.startDiscovery(`${peerId}-${memberCount}`, OWNER_SERVICE_TYPE);
+      return combineSubscriptions(unsubscribe, () => discoveryModule.stopDiscovery());
     },
     openSettings:
       platform === 'android'

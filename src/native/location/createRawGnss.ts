@@ -1,5 +1,7 @@
+import { combineSubscriptions } from '../../core/state/EventStream';
 import type { RawGnss } from '../../services/location/RawGnss';
 import type { Spec } from '../specs/NativeRawGnssAndroid';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 const UNSUPPORTED_RAW_GNSS: RawGnss = {
   hasMeasurements: () => false,
@@ -14,17 +16,20 @@ export function createRawGnss(nativeModule: Spec | null | undefined): RawGnss {
   return {
     hasMeasurements: () => nativeModule.getSupport().hasMeasurements ?? null,
     subscribeToMeasurements: (listener) => {
-      const subscriptions = [
-        nativeModule.onEpoch(({ timestampMs, ...epoch }) => listener.onEpoch(epoch, timestampMs)),
-        nativeModule.onNavigationMessage((message) => listener.onNavigationMessage(message)),
-        nativeModule.onSatelliteStatus(({ satellites }) => listener.onSatelliteStatus(satellites)),
-        nativeModule.onUnsupported(() => listener.onUnsupported()),
-      ];
+      const unsubscribe = combineSubscriptions(
+        subscribeToEvent(nativeModule.onEpoch, ({ timestampMs, ...epoch }) =>
+          listener.onEpoch(epoch, timestampMs),
+        ),
+        subscribeToEvent(nativeModule.onNavigationMessage, (message) =>
+          listener.onNavigationMessage(message),
+        ),
+        subscribeToEvent(nativeModule.onSatelliteStatus, ({ satellites }) =>
+          listener.onSatelliteStatus(satellites),
+        ),
+        subscribeToEvent(nativeModule.onUnsupported, () => listener.onUnsupported()),
+      );
       nativeModule.startUpdates();
-      return () => {
-        subscriptions.forEach((subscription) => subscription.remove());
-        nativeModule.stopUpdates();
-      };
+      return combineSubscriptions(unsubscribe, () => nativeModule.stopUpdates());
     },
   };
 }

@@ -54,7 +54,7 @@ export function createAudioOutput({
   linking,
   platform,
 }: AudioDependencies): AudioOutput {
-  let pendingUtteranceCount = 0;
+  const pendingUtterances = new Set<Promise<void>>();
 
   return {
     async listOfflineVoices() {
@@ -65,15 +65,16 @@ export function createAudioOutput({
         .map(({ id, languageTag }) => ({ id, languageTag }));
     },
     speakText(text, voice) {
-      pendingUtteranceCount += 1;
-      nativeModule
-        .speakText(text, voice.id)
-        .finally(() => (pendingUtteranceCount -= 1))
-        .catch(console.error);
+      const utterance = nativeModule.speakText(text, voice.id);
+      pendingUtterances.add(utterance);
+      utterance.finally(() => pendingUtterances.delete(utterance)).catch(console.error);
     },
-    isSpeaking: () => pendingUtteranceCount > 0,
+    isSpeaking: () => pendingUtterances.size > 0,
     playSamples: (samples) => nativeModule.playWav(base64.fromByteArray(encodeWav(samples))),
-    stopAudio: () => nativeModule.stopAudio(),
+    stopAudio() {
+      pendingUtterances.clear();
+      nativeModule.stopAudio();
+    },
     openVoiceSettings:
       platform === 'android' ? () => linking.sendIntent(INSTALL_VOICE_ACTION) : undefined,
   };

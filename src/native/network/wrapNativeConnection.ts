@@ -6,6 +6,7 @@ import {
   createConnection,
 } from '../../services/network/Connection';
 import type { Spec } from '../specs/NativeTcpSockets';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 export type Base64Codec = Pick<typeof Base64, 'fromByteArray' | 'toByteArray'>;
 
@@ -18,17 +19,17 @@ export function wrapNativeConnection(
   const { connection, emitData, emitClose } = createConnection({
     writeBytes: (bytes) => nativeModule.writeBytes(connectionId, base64.fromByteArray(bytes)),
     releaseSocket: () => {
-      dataSubscription.remove();
-      closeSubscription.remove();
+      unsubscribeFromData();
+      unsubscribeFromClose();
       nativeModule.closeConnection(connectionId);
     },
   });
-  const dataSubscription = nativeModule.onData((event) => {
+  const unsubscribeFromData = subscribeToEvent(nativeModule.onData, (event) => {
     if (event.connectionId === connectionId) {
       emitData(base64.toByteArray(event.base64));
     }
   });
-  const closeSubscription = nativeModule.onClose((event) => {
+  const unsubscribeFromClose = subscribeToEvent(nativeModule.onClose, (event) => {
     if (event.connectionId === connectionId) {
       emitClose(CLOSE_REASONS.find((reason) => reason === event.reason) ?? 'closed');
     }

@@ -1,8 +1,10 @@
+import { combineSubscriptions } from '../../core/state/EventStream';
 import type { Barometer } from '../../services/sensors/sensors';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeBarometer';
+import { subscribeToEvent } from '../subscribeToEvent';
 
-const SAMPLING_INTERVAL_MS = 500;
+const SAMPLING_INTERVAL_MS = 1000;
 const HPA_PER_KPA = 10;
 
 export function createBarometer(nativeModule: Spec, platform: PhonePlatform): Barometer {
@@ -14,14 +16,11 @@ export function createBarometer(nativeModule: Spec, platform: PhonePlatform): Ba
     isAvailable: () => nativeModule.isAvailable(),
 
     subscribeToSamples: (listener) => {
-      const subscription = nativeModule.onSample(({ timestampMs, pressure }) =>
+      const unsubscribe = subscribeToEvent(nativeModule.onSample, ({ timestampMs, pressure }) =>
         listener({ timestampMs, pressureHpa: pressure * pressureScale }),
       );
       nativeModule.startUpdates(SAMPLING_INTERVAL_MS);
-      return () => {
-        subscription.remove();
-        nativeModule.stopUpdates();
-      };
+      return combineSubscriptions(unsubscribe, () => nativeModule.stopUpdates());
     },
   };
 }

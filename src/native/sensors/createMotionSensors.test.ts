@@ -65,8 +65,15 @@ test('queries a sensor by its native code', () => {
   expect(nativeModule.hasSensor).toHaveBeenCalledWith(3);
 });
 
-test('stops the sensors when the subscription ends', () => {
-  const { nativeModule, unsubscribe } = startSensors('android');
+test('changes the request of running sensors, with the threshold in the unit of iOS', () => {
+  const { nativeModule, sensors } = startSensors('ios');
+  sensors.setRequest({ sensors: ['gyroscope'], batchIntervalMs: 900, flushThresholdMps2: 9.80665 });
+  expect(nativeModule.startUpdates).toHaveBeenLastCalledWith([1], 20, 900, 1);
+});
+
+test('starts no sensor for a request without a subscription', () => {
+  const { nativeModule, sensors, unsubscribe } = startSensors('android');
   unsubscribe();
-  expect(nativeModule.stopUpdates).toHaveBeenCalledTimes(1);
+  sensors.setRequest({ sensors: ['gyroscope'], batchIntervalMs: 900, flushThresholdMps2: null });
+  expect(nativeModule.startUpdates).toHaveBeenCalledTimes(1);
 });

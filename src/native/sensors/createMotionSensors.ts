@@ -1,10 +1,11 @@
 import type { MotionSample, MotionSensorType } from '../../core/orientation/MotionSample';
-import type { MotionSensors } from '../../services/sensors/sensors';
+import { combineSubscriptions } from '../../core/state/EventStream';
+import { DEFAULT_MOTION_REQUEST, type MotionSensors } from '../../services/sensors/sensors';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { Spec } from '../specs/NativeMotionSensors';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 const SAMPLING_INTERVAL_MS = 20;
-const BATCH_INTERVAL_MS = 40;
 const VALUES_PER_SAMPLE = 5;
 
 /** Core Motion reports acceleration in g, and z is -1 with the screen up. */
@@ -41,22 +42,41 @@ function isMeasurement({ sensor, x, y, z }: MotionSample): boolean {
 
 export function createMotionSensors(nativeModule: Spec, platform: PhonePlatform): MotionSensors {
   const accelerationScale = platform === 'ios' ? IOS_ACCELERATION_SCALE : 1;
+  let request = DEFAULT_MOTION_REQUEST;
+  let isRunning = false;
+
+  function startUpdates(): void {
+    nativeModule.startUpdates(
+      request.sensors.map((sensor) => SENSOR_TYPES.indexOf(sensor)),
+      SAMPLING_INTERVAL_MS,
+      request.batchIntervalMs,
+      (request.flushThresholdMps2 ?? 0) / Math.abs(accelerationScale),
+    );
+  }
 
   return {
     hasSensor: (sensor) => nativeModule.hasSensor(SENSOR_TYPES.indexOf(sensor)),
 
+    setRequest: (newRequest) => {
+      request = newRequest;
+      if (isRunning) {
+        startUpdates();
+      }
+    },
+
     subscribeToSamples: (listener) => {
-      const subscription = nativeModule.onSampleBatch(({ values }) => {
+      const unsubscribe = subscribeToEvent(nativeModule.onSampleBatch, ({ values }) => {
         const samples = decodeSamples(values, accelerationScale).filter(isMeasurement);
         if (samples.length > 0) {
           listener(samples.sort((first, second) => first.timestampMs - second.timestampMs));
         }
       });
-      nativeModule.startUpdates(SAMPLING_INTERVAL_MS, BATCH_INTERVAL_MS);
-      return () => {
-        subscription.remove();
+      isRunning = true;
+      startUpdates();
+      return combineSubscriptions(unsubscribe, () => {
+        isRunning = false;
         nativeModule.stopUpdates();
-      };
+      });
     },
   };
 }

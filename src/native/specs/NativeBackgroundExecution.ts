@@ -13,6 +13,14 @@ export interface Spec extends TurboModule {
     connectsToDevices: boolean,
   ): Promise<void>;
   stopExecution(): void;
+  /** `ActivityManager.isBackgroundRestricted`. False on iOS. */
+  isBackgroundRestricted(): boolean;
+  /** `PowerManager.getLocationPowerSaveMode`, which is 0 while Battery Saver is off. 0 on iOS. */
+  getLocationPowerSaveMode(): number;
+  /** Battery Saver has been switched on or off. @platform android */
+  readonly onPowerSaveChange: CodegenTypes.EventEmitter<void>;
+  /** The service has been destroyed without a call of `stopExecution`. @platform android */
+  readonly onInterruption: CodegenTypes.EventEmitter<void>;
   /** The user has pressed the button of the notification. @platform android */
   readonly onAction: CodegenTypes.EventEmitter<void>;
 }

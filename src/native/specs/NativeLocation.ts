@@ -26,10 +26,12 @@ export interface Spec extends TurboModule {
   /** Starts `onEnabledChange` events, which can repeat a value. Further calls have no effect. */
   startEnabledUpdates(): void;
   /**
-   * Emits the cached fixes and then new ones, replacing an earlier request. iOS ignores
-   * `intervalMs` and emits about one fix a second.
+   * Emits the cached fixes and then new ones, replacing an earlier request. Android runs only the
+   * `gps` provider. iOS also emits a fix before `intervalMs` ends if it more than halves the error.
    */
   startUpdates(intervalMs: number): void;
+  /** Adds Android's `network` and `fused` providers to the current request, or removes them. */
+  setFallbackEnabled(isEnabled: boolean): void;
   stopUpdates(): void;
   readonly onFix: CodegenTypes.EventEmitter<NativeFix>;
   readonly onEnabledChange: CodegenTypes.EventEmitter<NativeEnabledChange>;

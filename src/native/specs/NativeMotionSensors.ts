@@ -11,8 +11,17 @@ export type NativeSampleBatch = {
 /** Sensor codes: 0 accelerometer, 1 gyroscope, 2 magnetometer, 3 uncalibrated magnetometer. */
 export interface Spec extends TurboModule {
   hasSensor(sensorCode: number): boolean;
-  /** Starts every available sensor, replacing an earlier request. */
-  startUpdates(samplingIntervalMs: number, batchIntervalMs: number): void;
+  /**
+   * Runs the available sensors of `sensorCodes` and stops the others. A sensor that is running
+   * continues unchanged, and pending samples are emitted. A positive `flushThreshold`, in the
+   * platform's unit, ends a batch at an acceleration that is farther than that from its first one.
+   */
+  startUpdates(
+    sensorCodes: number[],
+    samplingIntervalMs: number,
+    batchIntervalMs: number,
+    flushThreshold: number,
+  ): void;
   stopUpdates(): void;
   readonly onSampleBatch: CodegenTypes.EventEmitter<NativeSampleBatch>;
 }

@@ -2,16 +2,15 @@ import type { AppState } from 'react-native';
 
 import type { AppLifecycle } from '../../services/system/lifecycle';
 import type { Spec } from '../specs/NativeAppVisibilityAndroid';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 /** `AppState` is unsuitable on Android: it reports `background` behind a permission prompt. */
 export function createAndroidAppLifecycle(nativeModule: Spec): AppLifecycle {
   return {
     isForeground: () => nativeModule.isVisible(),
 
-    subscribeToForeground: (listener) => {
-      const subscription = nativeModule.onVisibilityChange(({ isVisible }) => listener(isVisible));
-      return () => subscription.remove();
-    },
+    subscribeToForeground: (listener) =>
+      subscribeToEvent(nativeModule.onVisibilityChange, ({ isVisible }) => listener(isVisible)),
   };
 }
 

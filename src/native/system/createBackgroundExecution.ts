@@ -1,7 +1,19 @@
+import type { Linking } from 'react-native';
+
 import type { BackgroundExecution } from '../../services/system/lifecycle';
 import type { Spec } from '../specs/NativeBackgroundExecution';
+import { subscribeToEvent } from '../subscribeToEvent';
 
-export function createBackgroundExecution(nativeModule: Spec): BackgroundExecution {
+/**
+ * The location modes of Battery Saver that, with the screen off, disable GNSS (1), disable every
+ * provider (2) or throttle the requests (4). Mode 3, foreground only, serves a foreground service.
+ */
+const RESTRICTIVE_LOCATION_MODES = [1, 2, 4];
+
+export function createBackgroundExecution(
+  nativeModule: Spec,
+  linking: Pick<typeof Linking, 'openSettings' | 'sendIntent'>,
+): BackgroundExecution {
   return {
     startExecution: ({ title, text, actionLabel = '', purposes }) =>
       nativeModule.startExecution(
@@ -12,9 +24,20 @@ export function createBackgroundExecution(nativeModule: Spec): BackgroundExecuti
         purposes.includes('device_connection'),
       ),
     stopExecution: () => nativeModule.stopExecution(),
-    subscribeToAction: (listener) => {
-      const subscription = nativeModule.onAction(listener);
-      return () => subscription.remove();
+    subscribeToAction: (listener) => subscribeToEvent(nativeModule.onAction, listener),
+    subscribeToInterruption: (listener) => subscribeToEvent(nativeModule.onInterruption, listener),
+    getRestriction: () => {
+      if (nativeModule.isBackgroundRestricted()) {
+        return 'background_restricted';
+      }
+      const locationMode = nativeModule.getLocationPowerSaveMode();
+      return RESTRICTIVE_LOCATION_MODES.includes(locationMode) ? 'battery_saver' : null;
     },
+    subscribeToBatterySaver: (listener) =>
+      subscribeToEvent(nativeModule.onPowerSaveChange, listener),
+    openSettings: (restriction) =>
+      restriction === 'battery_saver'
+        ? linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS')
+        : linking.openSettings(),
   };
 }

@@ -10,6 +10,7 @@ import type { Permissions } from '../../services/system/Permissions';
 import type { PhonePlatform } from '../PhonePlatform';
 import type { NativeIncomingRequest, Spec } from '../specs/NativeIncomingRequests';
 import type { DataDirectory } from '../storage/createDataDirectory';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 /** With a `file:` URI, an Android app could name one of this app's private files. */
 const URI_PREFIXES = { android: 'content://', ios: 'file://' };
@@ -51,9 +52,9 @@ export function createIncomingRequests({
           }
         }
       }
-      const subscription = nativeModule.onRequestQueued(deliverRequests);
+      const unsubscribe = subscribeToEvent(nativeModule.onRequestQueued, deliverRequests);
       deliverRequests();
-      return () => subscription.remove();
+      return unsubscribe;
     },
 
     async copyFile({ uri, mimeType }, path, maximumByteCount) {

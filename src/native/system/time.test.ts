@@ -23,16 +23,18 @@ test('delivers a tick to each subscription', () => {
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
-test('keeps the timer running when one subscription ends twice', () => {
+test('keeps the timer running when one subscription ends twice', async () => {
   const { nativeModule, unsubscribeFirst } = subscribeTwice();
   unsubscribeFirst();
   unsubscribeFirst();
+  await Promise.resolve();
   expect(nativeModule.stopTicks).not.toHaveBeenCalled();
 });
 
-test('stops the timer when the last subscription ends', () => {
+test('stops the timer when the last subscription ends', async () => {
   const { nativeModule, unsubscribeFirst, unsubscribeSecond } = subscribeTwice();
   unsubscribeFirst();
   unsubscribeSecond();
+  await Promise.resolve();
   expect(nativeModule.stopTicks).toHaveBeenCalledTimes(1);
 });

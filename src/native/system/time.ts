@@ -1,6 +1,8 @@
+import { createEventEmitter, type EventEmitter } from '../../core/state/EventStream';
 import type { Clock, Ticker } from '../../services/system/time';
 import type { Spec as ClockSpec } from '../specs/NativeMonotonicClock';
 import type { Spec as TickerSpec } from '../specs/NativeTicker';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 const TICK_INTERVAL_MS = 1000;
 
@@ -11,23 +13,15 @@ export function createClock(nativeModule: ClockSpec): Clock {
   };
 }
 
+/** All listeners share one native subscription, so a tick is one call into JavaScript. */
 export function createTicker(nativeModule: TickerSpec): Ticker {
-  const subscriptions = new Set<ReturnType<TickerSpec['onTick']>>();
-
-  return {
-    subscribeToTicks: (listener) => {
-      const subscription = nativeModule.onTick(listener);
-      subscriptions.add(subscription);
-      if (subscriptions.size === 1) {
-        nativeModule.startTicks(TICK_INTERVAL_MS);
-      }
-      return () => {
-        subscription.remove();
-        subscriptions.delete(subscription);
-        if (subscriptions.size === 0) {
-          nativeModule.stopTicks();
-        }
-      };
-    },
-  };
+  const ticks: EventEmitter<void> = createEventEmitter(() => {
+    const unsubscribe = subscribeToEvent(nativeModule.onTick, () => ticks.emitEvent());
+    nativeModule.startTicks(TICK_INTERVAL_MS);
+    return () => {
+      unsubscribe();
+      nativeModule.stopTicks();
+    };
+  });
+  return { subscribeToTicks: ticks.subscribe };
 }

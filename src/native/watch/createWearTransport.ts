@@ -1,5 +1,6 @@
 import type { WatchTransport } from '../../services/watch/WatchTransport';
 import type { Spec } from '../specs/NativeWearDataLayerAndroid';
+import { subscribeToEvent } from '../subscribeToEvent';
 
 interface Nodes {
   readonly hasAppNode: boolean;
@@ -57,17 +58,15 @@ export function createWearTransport(dataLayer: Spec): WatchTransport {
     },
 
     subscribeToConnectionChanges(listener) {
-      const subscription = dataLayer.onCapabilityChange(() => listener());
-      return () => subscription.remove();
+      return subscribeToEvent(dataLayer.onCapabilityChange, () => listener());
     },
 
     subscribeToMessages(listener) {
-      const subscription = dataLayer.onMessage(({ nodeId, text }) => {
+      return subscribeToEvent(dataLayer.onMessage, ({ nodeId, text }) => {
         if (selectedNodeId === undefined || nodeId === selectedNodeId) {
           listener(text);
         }
       });
-      return () => subscription.remove();
     },
 
     async sendMessage(text) {

@@ -1,7 +1,6 @@
 import type { MagneticField } from '../../core/geodesy/magneticField';
 import type { MagnetometerCalibration } from '../../core/orientation/MagnetometerCalibration';
 import { MotionDetector } from '../../core/orientation/MotionDetector';
-import type { MotionSample } from '../../core/orientation/MotionSample';
 import {
   type MotionBatch,
   type OrientationEstimate,
@@ -10,34 +9,40 @@ import {
 import {
   combineSubscriptions,
   createEventEmitter,
-  type EventEmitter,
   type EventStream,
 } from '../../core/state/EventStream';
 import { createObservable, type Observable } from '../../core/state/Observable';
 import type { MotionSensors } from '../../services/sensors/sensors';
+import type { MotionSampler, MotionSampleStream } from './MotionSampler';
 
 interface Dependencies {
   readonly motionSensors: MotionSensors;
-  readonly motionSamples: MotionSampleStream;
+  readonly motionSampler: Pick<MotionSampler, 'allSamples' | 'requireLowLatency'>;
   readonly magneticField: Observable<MagneticField | null>;
   readonly calibration: Observable<MagnetometerCalibration | null>;
 }
 
 export interface SensorFusion {
+  /** A listener receives it without delay, also in the background, as guidance requires. */
   readonly orientation: Observable<OrientationEstimate | null>;
-  /** Emits each batch after the listeners of `orientation` have received its estimate. */
+  /**
+   * Emits each batch after the listeners of `orientation` have received its estimate. While there
+   * are none and the app is in the background, batches arrive late and in bursts.
+   */
   readonly motionBatches: EventStream<MotionBatch>;
 }
 
 /** Runs one orientation filter while either member of the result is in use. */
 export function createSensorFusion({
   motionSensors,
-  motionSamples,
+  motionSampler,
   magneticField,
   calibration,
 }: Dependencies): SensorFusion {
-  const orientation = createObservable<OrientationEstimate | null>(null, startFilter);
-  const motionBatches = createEventEmitter<MotionBatch>(orientation.retainSource);
+  const motionBatches = createEventEmitter<MotionBatch>(startFilter);
+  const orientation = createObservable<OrientationEstimate | null>(null, () =>
+    combineSubscriptions(motionSampler.requireLowLatency(), motionBatches.retainSource()),
+  );
 
   function startFilter(): () => void {
     const filter = new OrientationFilter({ hasGyroscope: motionSensors.hasSensor('gyroscope') });
@@ -46,7 +51,7 @@ export function createSensorFusion({
     return combineSubscriptions(
       magneticField.subscribe((field) => filter.setExpectedField(field)),
       calibration.subscribe((newCalibration) => filter.setCalibration(newCalibration)),
-      motionSamples.subscribe((samples) => {
+      motionSampler.allSamples.subscribe((samples) => {
         const batch = filter.fuseSamples(samples);
         if (batch !== null) {
           orientation.setValue(batch.orientation);
@@ -58,16 +63,6 @@ export function createSensorFusion({
   }
 
   return { orientation, motionBatches };
-}
-
-export type MotionSampleStream = EventStream<readonly MotionSample[]>;
-
-/** Shares the one sensor subscription among any number of listeners. */
-export function createMotionSampleStream(motionSensors: MotionSensors): MotionSampleStream {
-  const stream: EventEmitter<readonly MotionSample[]> = createEventEmitter(() =>
-    motionSensors.subscribeToSamples(stream.emitEvent),
-  );
-  return stream;
 }
 
 /** Whether the accelerometer shows that the user is moving. */

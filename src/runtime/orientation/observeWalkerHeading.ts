@@ -130,6 +130,7 @@ export function observeWalkerHeading(runtime: Runtime): Observable<Heading | nul
       heading.subscribe(updateHeading),
       isForeground.subscribe(updateHeading),
       isMoving.subscribe(updateHeading),
+      position.requireSteps(),
       steps.subscribe((step) => (lastStep = step)),
       subscribeWhile(needsFastFixes, Boolean, () =>
         position.requireAdaptiveRefresh(FAST_INTERVAL_MS),

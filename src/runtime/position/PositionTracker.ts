@@ -9,7 +9,7 @@ import { MS_PER_SECOND } from '../../core/units/time';
 import type { Services } from '../../services/Services';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { Settings } from '../../store/settings';
-import type { MotionSampleStream } from '../orientation/motion';
+import type { MotionSampleStream } from '../orientation/MotionSampler';
 import type { MagneticFieldTracker } from './MagneticFieldTracker';
 import type { LocationAccess, Position, PositionState, PreciseFix } from './PositionState';
 
@@ -19,6 +19,8 @@ const FIX_TIMEOUT_MS = 15_000;
 const MAXIMUM_UNOBSERVED_MS = 5000;
 /** Design value: a network fix with more than 1.5 times the estimate's radius adds nothing to it. */
 const MAXIMUM_NETWORK_RADIUS_RATIO = 1.5;
+/** Design value: a fix that is 2 s late indicates a loss of the signal. */
+const SIGNAL_LOSS_DELAY_MS = 2000;
 
 interface Dependencies {
   readonly services: Pick<Services, 'clock' | 'locationProvider' | 'ticker'>;
@@ -73,6 +75,7 @@ export class PositionTracker {
   private fixSubscription: { intervalMs: number; unsubscribe: Unsubscribe } | null = null;
   private readonly needsSteps = createObservable(false);
   private readonly refreshRequests = new Set<{ readonly maximumIntervalMs: number }>();
+  private readonly stepRequests = new Set<object>();
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -108,6 +111,13 @@ export class PositionTracker {
       this.updateTracking();
     }
     return () => void this.refreshRequests.delete(request);
+  }
+
+  /** Advances the estimate by steps in the background too, until the returned function is called. */
+  requireSteps(): Unsubscribe {
+    const token = {};
+    this.stepRequests.add(token);
+    return () => void this.stepRequests.delete(token);
   }
 
   /** The time by which the running receiver is late with its next fix. Negative before it is due. */
@@ -214,12 +224,23 @@ export class PositionTracker {
   private readonly updateTracking = (): void => {
     const access = this.dependencies.access.getValue();
     const canReceiveFixes = access === 'granted' || access === 'approximate';
-    // Steps need the orientation filter, which is too costly for a position that is only shared.
-    const isGuiding = this.dependencies.isForeground.getValue() || this.refreshRequests.size > 0;
-    this.needsSteps.setValue(access === 'granted' && isGuiding);
+    this.needsSteps.setValue(access === 'granted' && this.areStepsNeeded());
     this.setFixInterval(canReceiveFixes ? this.selectIntervalMs(this.findCurrentFix()) : null);
     this.publishState(access);
   };
+
+  /**
+   * Steps need the gyroscope and the magnetometer. In the background, a position that is only
+   * shared does without them, and one with a refresh request uses them to bridge a signal loss.
+   */
+  private areStepsNeeded(): boolean {
+    const isSignalLost = this.lastFix !== null && this.getFixDelayMs() > SIGNAL_LOSS_DELAY_MS;
+    return (
+      this.dependencies.isForeground.getValue() ||
+      this.stepRequests.size > 0 ||
+      (this.refreshRequests.size > 0 && isSignalLost)
+    );
+  }
 
   private findCurrentFix(): Position | null {
     const nowMs = this.getTimeMs();

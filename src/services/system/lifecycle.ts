@@ -21,6 +21,13 @@ export interface BackgroundRequest extends BackgroundNotification {
   readonly actionLabel?: string;
 }
 
+/**
+ * An Android setting that defeats background execution. iOS has none.
+ * - `battery_saver`: Battery Saver stops or throttles location while the screen is off.
+ * - `background_restricted`: the app's battery use is restricted, so its service gets stopped.
+ */
+export type BackgroundRestriction = 'battery_saver' | 'background_restricted';
+
 /** Keeps sensors, fixes, sockets and `Ticker` running while the app is not visible. */
 export interface BackgroundExecution {
   /**
@@ -31,6 +38,13 @@ export interface BackgroundExecution {
   stopExecution(): void;
   /** Calls `listener` when the user presses the notification's button. */
   subscribeToAction(listener: () => void): Unsubscribe;
+  /** Calls `listener` when the system ends the execution, and not for `stopExecution`. */
+  subscribeToInterruption(listener: () => void): Unsubscribe;
+  getRestriction(): BackgroundRestriction | null;
+  /** Calls `listener` when Battery Saver is switched. The other restriction has no event. */
+  subscribeToBatterySaver(listener: () => void): Unsubscribe;
+  /** Opens the system screen on which the user can remove `restriction`. */
+  openSettings(restriction: BackgroundRestriction): Promise<void>;
 }
 
 /** The `geo:` links that other apps open with this one. */

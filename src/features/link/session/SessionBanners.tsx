@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import type { PositionState } from '../../../runtime/position/PositionState';
+import { BackgroundBanner } from '../../../ui/components/BackgroundBanner';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
@@ -43,6 +44,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
         />
       )}
       <LocationBanner state={positionState} message={t('link.locationNeeded')} />
+      <BackgroundBanner />
       {backgroundStatus === 'refused' && (
         <Banner
           icon="cellphone-off"

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackgroundBanner } from '../../../ui/components/BackgroundBanner';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
@@ -17,6 +18,7 @@ export function SetupLayout({ tabs, submitButton, children }: SetupLayoutProps):
       <AppBar title={t('tools.link.title')} />
       <ScreenContent style={styles.content}>
         {tabs}
+        <BackgroundBanner />
         {children}
       </ScreenContent>
     </Screen>

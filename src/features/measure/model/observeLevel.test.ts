@@ -15,13 +15,15 @@ function addGyroscopeBias(sample) {
 async function startLevel(state = {}) {
   const { simulator, runtime } = await startRuntime(state);
   const { services, store, magneticField } = runtime;
-  const motionSamples = {
+  const allSamples = {
     subscribe: (listener) =>
-      runtime.motionSamples.subscribe((samples) => listener(samples.map(addGyroscopeBias))),
+      runtime.motionSampler.allSamples.subscribe((samples) =>
+        listener(samples.map(addGyroscopeBias)),
+      ),
   };
   const { motionBatches } = createSensorFusion({
     motionSensors: services.motionSensors,
-    motionSamples,
+    motionSampler: { allSamples },
     magneticField,
     calibration: store.magnetometerCalibration,
   });

@@ -16,7 +16,7 @@ export interface Calibration {
 
 /** Runs a calibration while the screen is active. Only a successful fit replaces the stored one. */
 export function useCalibration(): Calibration {
-  const { feedback, motionSamples, store } = useRuntime();
+  const { feedback, motionSampler, store } = useRuntime();
   const localization = useLocalization();
   const [session, setSession] = useState(() => new CalibrationSession());
   const [status, setStatus] = useState(() => session.getStatus());
@@ -41,14 +41,14 @@ export function useCalibration(): Calibration {
     if (!isCollecting) {
       return undefined;
     }
-    return motionSamples.subscribe((samples) => {
+    return motionSampler.allSamples.subscribe((samples) => {
       const previousStatus = session.getStatus();
       samples.forEach((sample) => session.addSample(sample));
       if (session.getStatus() !== previousStatus) {
         handleStatusChange(session.getStatus());
       }
     });
-  }, [isCollecting, motionSamples, session]);
+  }, [isCollecting, motionSampler, session]);
 
   function restartCalibration(): void {
     const newSession = new CalibrationSession();

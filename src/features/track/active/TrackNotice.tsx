@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { classifyHeadingAccuracy } from '../../../core/orientation/heading';
 import { isLocationOff } from '../../../runtime/position/PositionState';
 import { selectParkingTrack } from '../../../store/tracks';
+import { useBackgroundNotice } from '../../../ui/components/BackgroundBanner';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
@@ -38,6 +39,7 @@ export function TrackNotice(): ReactElement | null {
   const positionState = usePositionState();
   const enableLocation = useEnableLocation(positionState.status);
   const backgroundStatus = useObservable(background.status);
+  const backgroundNotice = useBackgroundNotice();
   const activityStatus = useLiveValue(permissions.observeStatus('activity'));
   const uncertainDirection = useLiveReading(track.guidance, (guidance) =>
     guidance?.isPositionUncertain ? guidance.direction : null,
@@ -90,6 +92,9 @@ export function TrackNotice(): ReactElement | null {
         ? { label: allowLabel, onPress: enableLocation }
         : undefined;
       return { ...getTexts('screenOn'), icon: 'cellphone-lock', tone: 'warning', action };
+    }
+    if (backgroundNotice !== null) {
+      return backgroundNotice;
     }
     const isActivityDenied = activityStatus === 'denied' || activityStatus === 'blocked';
     if (isActivityDenied && barometer.requiresActivityPermission && barometer.isAvailable()) {

@@ -31,6 +31,11 @@ import { subscribeToSensors } from './subscribeToSensors';
 
 /** In the foreground, new points are saved sooner, at the next tick. */
 const SAVE_INTERVAL_MS = 4000;
+/**
+ * While the sensors batch, a save directly follows a batch, so that it includes the latest steps.
+ * The third batch is the first after 3 s. A tick saves only if the batches have stopped.
+ */
+const BATCHING_SAVE_INTERVALS_MS = { batch: 3000, tick: 4500 };
 
 /** One uninterrupted period of sensor input. */
 interface Recording {
@@ -97,7 +102,7 @@ export class ActiveTrack {
   }
 
   startRecording(): void {
-    const { services, store } = this.runtime;
+    const { motionSampler, services, store } = this.runtime;
     this.saveTimestampMs = services.clock.getMonotonicTimeMs();
     const estimator = new TrackEstimator(this.trail, this.metadata.estimatorState, {
       timestampMs: this.saveTimestampMs,
@@ -110,7 +115,16 @@ export class ActiveTrack {
     applyStepSettings();
     const unsubscribe = combineSubscriptions(
       subscribeToSensors(this.runtime, estimator, () => this.publishStatus()),
-      services.ticker.subscribeToTicks(() => this.saveIfDue()),
+      motionSampler.batchEnds.subscribe(() => {
+        if (motionSampler.isBatching()) {
+          this.saveIfDue(BATCHING_SAVE_INTERVALS_MS.batch);
+        }
+      }),
+      services.ticker.subscribeToTicks(() =>
+        this.saveIfDue(
+          motionSampler.isBatching() ? BATCHING_SAVE_INTERVALS_MS.tick : SAVE_INTERVAL_MS,
+        ),
+      ),
       store.settings.subscribe(applyStepSettings),
     );
     this.recording = { estimator, unsubscribe };
@@ -190,7 +204,7 @@ export class ActiveTrack {
     }
   }
 
-  private saveIfDue(): void {
+  private saveIfDue(intervalMs: number): void {
     const { services, store } = this.runtime;
     const elapsedMs = services.clock.getMonotonicTimeMs() - this.saveTimestampMs;
     const hasNewPoints = this.trail.getPointCount() > this.metadata.pointCount;
@@ -198,12 +212,14 @@ export class ActiveTrack {
       // Further saves would grow the queue of failed writes without limit. The trail keeps them.
       return;
     }
-    if ((hasNewPoints && this.runtime.isForeground.getValue()) || elapsedMs >= SAVE_INTERVAL_MS) {
-      this.saveTrack();
-      const { stepLengthM } = this.metadata;
-      if (stepLengthM !== store.settings.getValue().stepLengthM) {
-        store.updateSettings({ stepLengthM });
-      }
+    if ((hasNewPoints && this.runtime.isForeground.getValue()) || elapsedMs >= intervalMs) {
+      store.runTransaction(() => {
+        this.saveTrack();
+        const { stepLengthM } = this.metadata;
+        if (stepLengthM !== store.settings.getValue().stepLengthM) {
+          store.updateSettings({ stepLengthM });
+        }
+      });
     }
   }
 

@@ -1,6 +1,7 @@
 import { expectWithin } from '../../../../test/support/data/trailFixtures';
 import { relaunchApp, startTrack, walkSteps } from '../../../../test/support/scenarios/startTrack';
 import { flushPromises } from '../../../../test/support/startRuntime';
+import { BACKGROUND_BATCH_INTERVAL_MS } from '../../../runtime/orientation/MotionSampler';
 import {
   checkpointSchema,
   MAXIMUM_CHECKPOINT_COUNT,
@@ -84,6 +85,7 @@ test('records with the app in the background', async () => {
   const { simulator, runtime } = await startTrack();
   simulator.setState({ isForeground: false });
   walkSteps(simulator, 20);
+  simulator.advanceTime(BACKGROUND_BATCH_INTERVAL_MS);
   expect(getStatus(runtime).state.stepCount).toBe(20);
 });
 

@@ -22,33 +22,43 @@ async function walkUntilTermination(simulator, durationMs) {
   }
 }
 
-test('loses nothing older than 5 s at 200 seeded termination points', async () => {
-  const durationsMs = fc.sample(fc.noBias(fc.integer({ min: 20, max: 12_000 })), {
-    seed: 4,
-    numRuns: TERMINATION_COUNT,
-  });
-  const phone = await startTrack();
-  const { simulator } = phone;
-  let { runtime } = phone;
-  simulator.setState({ travelMode: 'walking' });
+test.each([
+  ['on', true],
+  ['off', false],
+])(
+  'loses nothing older than 5 s at 200 seeded terminations with the screen %s',
+  async (_screenState, isForeground) => {
+    const durationsMs = fc.sample(fc.noBias(fc.integer({ min: 20, max: 12_000 })), {
+      seed: 4,
+      numRuns: TERMINATION_COUNT,
+    });
+    const phone = await startTrack();
+    const { simulator } = phone;
+    let { runtime } = phone;
+    simulator.setState({ travelMode: 'walking' });
 
-  for (const durationMs of durationsMs) {
-    const expectedStepCount =
-      getStepCount(runtime) + Math.max(0, durationMs - MAXIMUM_LOSS_MS) / STEP_DURATION_MS;
-    await walkUntilTermination(simulator, durationMs);
-    const { trail } = runtime.track.getActiveTrack();
-    runtime = await relaunchApp(simulator);
+    for (const durationMs of durationsMs) {
+      const expectedStepCount =
+        getStepCount(runtime) + Math.max(0, durationMs - MAXIMUM_LOSS_MS) / STEP_DURATION_MS;
+      await flushPromises();
+      simulator.setState({ isForeground });
+      await walkUntilTermination(simulator, durationMs);
+      const { trail } = runtime.track.getActiveTrack();
+      simulator.terminateApp();
+      simulator.setState({ isForeground: true });
+      runtime = await relaunchApp(simulator);
 
-    const lostPoints = trail.getPoints(runtime.track.getActiveTrack().trail.getPointCount());
-    const lossMs = Math.max(
-      0,
-      ...lostPoints.map(({ unixTimeMs }) => simulator.getUnixTimeMs() - unixTimeMs),
-    );
-    expect(lossMs).toBeLessThanOrEqual(MAXIMUM_LOSS_MS);
-    expect(getStepCount(runtime)).toBeGreaterThanOrEqual(expectedStepCount);
-    runtime.track.resumeTrack();
-  }
-});
+      const lostPoints = trail.getPoints(runtime.track.getActiveTrack().trail.getPointCount());
+      const lossMs = Math.max(
+        0,
+        ...lostPoints.map(({ unixTimeMs }) => simulator.getUnixTimeMs() - unixTimeMs),
+      );
+      expect(lossMs).toBeLessThanOrEqual(MAXIMUM_LOSS_MS);
+      expect(getStepCount(runtime)).toBeGreaterThanOrEqual(expectedStepCount);
+      runtime.track.resumeTrack();
+    }
+  },
+);
 
 test('saves the points of a period with a full disk once space is free', async () => {
   const { simulator, runtime } = await startTrack();

@@ -6,6 +6,7 @@ import { ZERO_PLANE_VECTOR } from '../../../core/math/planeVector';
 import { ANCHOR_ACCURACY_LIMIT_M } from '../../../core/track/positionError';
 import { selectHistory } from '../../../store/tracks';
 import { AppText } from '../../../ui/components/AppText';
+import { BackgroundBanner } from '../../../ui/components/BackgroundBanner';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
@@ -137,6 +138,7 @@ export function ReadyView(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             {car && <CarCard car={car} />}
+            <BackgroundBanner />
             <StartCard hasPicture={!isCompact && car === undefined} />
             <ImportCard />
             <SectionHeader

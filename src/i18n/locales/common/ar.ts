@@ -82,6 +82,22 @@ export const ar: Translation<typeof en> = {
       message: 'آخر موقع {{age}}',
     },
   },
+  background: {
+    action: 'الإعدادات',
+    battery_saver: {
+      title: 'توفير البطارية مفعّل',
+      message: 'يوقف تحديد الموقع عند إطفاء الشاشة. أوقف تشغيله.',
+    },
+    background_restricted: {
+      title: 'العمل في الخلفية مقيّد',
+      message: 'يتوقف التطبيق عند إطفاء الشاشة. اضبط استخدامه للبطارية على «غير مقيّد».',
+    },
+    interrupted: {
+      title: 'أوقف الهاتف التطبيق مؤقتًا',
+      message: 'توقف أثناء إطفاء الشاشة. اضبط استخدامه للبطارية على «غير مقيّد».',
+      notification: 'توقف التسجيل والإرشاد والمشاركة. اضغط للمتابعة.',
+    },
+  },
   storage: {
     writeFailedTitle: 'لم تُحفظ التغييرات بعد',
     writeFailedMessage: 'أفرغ بعض المساحة وأبقِ التطبيق مفتوحًا.',

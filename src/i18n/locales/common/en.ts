@@ -79,6 +79,22 @@ export const en = {
       message: 'Last position {{age}}',
     },
   },
+  background: {
+    action: 'Settings',
+    battery_saver: {
+      title: 'Battery Saver is on',
+      message: 'It stops location while the screen is off. Turn it off.',
+    },
+    background_restricted: {
+      title: 'Background use is restricted',
+      message: 'The app stops while the screen is off. Set its battery use to Unrestricted.',
+    },
+    interrupted: {
+      title: 'Your phone paused the app',
+      message: 'It stopped while the screen was off. Set its battery use to Unrestricted.',
+      notification: 'Recording, guidance and sharing have stopped. Tap to continue.',
+    },
+  },
   storage: {
     writeFailedTitle: 'Changes aren’t saved yet',
     writeFailedMessage: 'Free some space and keep the app open.',

@@ -82,6 +82,24 @@ export const es: Translation<typeof en> = {
       message: 'Última posición {{age}}',
     },
   },
+  background: {
+    action: 'Ajustes',
+    battery_saver: {
+      title: 'Ahorro de batería activado',
+      message: 'Detiene la ubicación con la pantalla apagada. Desactívalo.',
+    },
+    background_restricted: {
+      title: 'Uso en segundo plano restringido',
+      message:
+        'La app se detiene con la pantalla apagada. Pon su uso de batería en «Sin restricciones».',
+    },
+    interrupted: {
+      title: 'El teléfono pausó la app',
+      message: 'Se detuvo con la pantalla apagada. Pon su uso de batería en «Sin restricciones».',
+      notification:
+        'La grabación, la guía y el envío de tu posición se han detenido. Toca para continuar.',
+    },
+  },
   storage: {
     writeFailedTitle: 'Los cambios no se han guardado',
     writeFailedMessage: 'Libera espacio sin cerrar la app.',

@@ -82,6 +82,25 @@ export const fr: Translation<typeof en> = {
       message: 'Dernière position {{age}}',
     },
   },
+  background: {
+    action: 'Réglages',
+    battery_saver: {
+      title: 'Économiseur de batterie activé',
+      message: 'Il coupe la localisation quand l’écran est éteint. Désactivez-le.',
+    },
+    background_restricted: {
+      title: 'Arrière-plan restreint',
+      message:
+        'L’application s’arrête quand l’écran est éteint. Réglez sa batterie sur « Non restreinte ».',
+    },
+    interrupted: {
+      title: 'Le téléphone a suspendu l’application',
+      message:
+        'Elle s’est arrêtée quand l’écran était éteint. Réglez sa batterie sur « Non restreinte ».',
+      notification:
+        'L’enregistrement, le guidage et le partage sont arrêtés. Touchez pour reprendre.',
+    },
+  },
   storage: {
     writeFailedTitle: 'Modifications non enregistrées',
     writeFailedMessage: 'Libérez de l’espace sans fermer l’application.',

@@ -1,6 +1,8 @@
+import { combineSubscriptions } from '../../../core/state/EventStream';
 import type { Bluetooth, ScanListener, ScanStatus } from '../../../services/network/Bluetooth';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { Spec } from '../../specs/NativeBluetoothSerialAndroid';
+import { subscribeToEvent } from '../../subscribeToEvent';
 import { type Base64Codec, wrapNativeConnection } from '../wrapNativeConnection';
 import { type LowEnergyRadio, openLowEnergyConnection } from './openLowEnergyConnection';
 
@@ -50,15 +52,20 @@ function scanDevices(
     }
   }
 
-  const subscriptions = [
-    manager.onDidUpdateState(({ state }) => setStatus(SCAN_STATUSES[state])),
-    manager.onDiscoverPeripheral(({ id, name: cachedName, advertising }) => {
-      const name = advertising.localName || cachedName;
-      if (name && advertising.isConnectable !== false) {
-        listener.onDevice({ id, name, transport: 'le' });
-      }
-    }),
-  ];
+  const unsubscribe = combineSubscriptions(
+    subscribeToEvent(manager.onDidUpdateState.bind(manager), ({ state }) =>
+      setStatus(SCAN_STATUSES[state]),
+    ),
+    subscribeToEvent(
+      manager.onDiscoverPeripheral.bind(manager),
+      ({ id, name: cachedName, advertising }) => {
+        const name = advertising.localName || cachedName;
+        if (name && advertising.isConnectable !== false) {
+          listener.onDevice({ id, name, transport: 'le' });
+        }
+      },
+    ),
+  );
   startManager()
     .then(() => manager.checkState())
     .then(
@@ -66,14 +73,13 @@ function scanDevices(
       () => setStatus('failed'),
     );
 
-  return () => {
+  return combineSubscriptions(unsubscribe, () => {
     isStopped = true;
-    subscriptions.forEach((subscription) => subscription.remove());
     if (status !== null) {
       // `stopScan` rejects while the radio is off, which has already ended the scan.
       manager.stopScan().catch(() => undefined);
     }
-  };
+  });
 }
 
 export function createBluetooth({

@@ -1,8 +1,10 @@
 import type BleManager from 'react-native-ble-manager';
 import type { Characteristic } from 'react-native-ble-manager';
 
+import { combineSubscriptions } from '../../../core/state/EventStream';
 import { type Connection, createConnection } from '../../../services/network/Connection';
 import type { PhonePlatform } from '../../PhonePlatform';
+import { subscribeToEvent } from '../../subscribeToEvent';
 
 export interface LowEnergyRadio {
   readonly manager: typeof BleManager;
@@ -95,7 +97,7 @@ export function openLowEnergyConnection(radio: LowEnergyRadio, deviceId: string)
     },
     releaseSocket() {
       isReleased = true;
-      subscriptions.forEach((subscription) => subscription.remove());
+      unsubscribe();
       // `disconnect` rejects for a peripheral that never connected, which needs no release.
       radio
         .startManager()
@@ -104,19 +106,22 @@ export function openLowEnergyConnection(radio: LowEnergyRadio, deviceId: string)
     },
   });
 
-  const subscriptions = [
-    manager.onDidUpdateValueForCharacteristic(({ peripheral, value }) => {
-      if (peripheral === deviceId) {
-        emitData(Uint8Array.from(value));
-      }
-    }),
-    manager.onDisconnectPeripheral(({ peripheral }) => {
+  const unsubscribe = combineSubscriptions(
+    subscribeToEvent(
+      manager.onDidUpdateValueForCharacteristic.bind(manager),
+      ({ peripheral, value }) => {
+        if (peripheral === deviceId) {
+          emitData(Uint8Array.from(value));
+        }
+      },
+    ),
+    subscribeToEvent(manager.onDisconnectPeripheral.bind(manager), ({ peripheral }) => {
       // Before `port` is set, the event can belong to the previous connection.
       if (peripheral === deviceId && port !== null) {
         reportFailure();
       }
     }),
-  ];
+  );
 
   function reportFailure(): void {
     emitClose(port === null ? 'unreachable' : 'closed');
