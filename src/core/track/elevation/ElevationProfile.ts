@@ -12,7 +12,7 @@ interface NoiseFilter {
   readonly minimumClimbM: number;
 }
 
-/** Design values; docs/accuracy/track.md has their measured errors. */
+/** Design values; docs/accuracy/elevation.md has their measured errors. */
 const NOISE_FILTERS: Readonly<Record<HeightSource, NoiseFilter>> = {
   barometer: { smoothingRadiusM: 10, minimumClimbM: 3 },
   terrain_model: { smoothingRadiusM: 30, minimumClimbM: 5 },
