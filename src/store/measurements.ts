@@ -1,8 +1,10 @@
 import { array, number, object, type ObjectSchema, string } from 'yup';
 
+import type { PlaneVector } from '../core/math/planeVector';
 import type { Vector3 } from '../core/math/vector3';
 import type { ArCamera } from '../core/measure/ArFrame';
 import { MAXIMUM_POINT_COUNT } from '../core/measure/outline';
+import { MAXIMUM_VERTEX_COUNT } from '../core/survey/boundary';
 import { createNameSchema, idSchema, photoUriSchema, timestampSchema } from './fieldSchemas';
 import type { Entity, StoreOperations, Table } from './Table';
 
@@ -23,6 +25,8 @@ export interface Measurement extends Entity {
   readonly points: Vector3[];
   /** Set for a surveyed boundary, which has no `points` when it has too many corners. */
   readonly perimeterM?: number;
+  /** The simplified shape of a surveyed boundary that has no `points`. It is only drawn. */
+  readonly planVertices?: PlaneVector[];
   /** Null unless `kind` is `level`; see `TiltAngles` for the signs. */
   readonly pitchDeg: number | null;
   readonly rollDeg: number | null;
@@ -48,6 +52,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
   unit: string().required().oneOf(Object.values(UNITS)),
   points: array(object(vectorShape)).required().max(MAXIMUM_POINT_COUNT),
   perimeterM: number().min(0).optional(),
+  planVertices: array(object({ eastM: number().required(), northM: number().required() })).max(MAXIMUM_VERTEX_COUNT).optional(),
   pitchDeg: tiltSchema,
   rollDeg: tiltSchema,
   photoUri: photoUriSchema,
@@ -62,7 +67,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
 });
 
 export type MeasurementDraft = Pick<Measurement, 'name' | 'kind' | 'value'> &
-  Partial<Pick<Measurement, 'points' | 'perimeterM' | 'pitchDeg' | 'rollDeg'>>;
+  Partial<Pick<Measurement, 'points' | 'perimeterM' | 'planVertices' | 'pitchDeg' | 'rollDeg'>>;
 
 export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft): Measurement {
   const measurement: Measurement = {
@@ -73,6 +78,7 @@ export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft)
     unit: UNITS[draft.kind],
     points: draft.points ?? [],
     perimeterM: draft.perimeterM,
+    planVertices: draft.planVertices,
     pitchDeg: draft.pitchDeg ?? null,
     rollDeg: draft.rollDeg ?? null,
     photoUri: null,

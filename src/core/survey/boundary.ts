@@ -13,7 +13,7 @@ import type { SlicedWork } from '../state/SlicedWork';
 import { simplifyPolyline } from '../track/drawing/simplifyPolyline';
 
 /** Bounds the search for crossings, which is quadratic. */
-const MAXIMUM_VERTEX_COUNT = 5000;
+export const MAXIMUM_VERTEX_COUNT = 5000;
 /** Within this distance of its origin, the tangent plane changes an area by less than 0.004%. */
 const MAXIMUM_EXTENT_M = 50_000;
 const MINIMUM_AREA_M2 = 0.005;

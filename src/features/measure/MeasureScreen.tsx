@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { EMPTY_OUTLINE } from '../../core/measure/outline';
-import { ArGate } from '../../ui/ar/ArGate';
+import { ArGate, useIsArReady } from '../../ui/ar/ArGate';
 import { useArAvailability } from '../../ui/ar/useArAvailability';
 import { CameraFailureView } from '../../ui/camera/CameraFailureView';
 import { IconButton } from '../../ui/components/IconButton';
-import { TopTabs } from '../../ui/components/TopTabs';
+import { TabPanel, TopTabs } from '../../ui/components/TopTabs';
 import { DiscardGuard } from '../../ui/forms/DiscardGuard';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -13,24 +13,18 @@ import { AppBar } from '../../ui/layout/AppBar';
 import { Screen } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { ConfirmDialog } from '../../ui/overlays/ConfirmDialog';
-import { ArSessionView, type ArSessionViewProps } from './ar/ArSessionView';
+import { DarkThemeScope } from '../../ui/theme/DarkThemeScope';
+import { ArSessionView } from './ar/ArSessionView';
 import { LevelTab } from './level/LevelTab';
 import { RulerTab } from './ruler/RulerTab';
 
 type TabName = 'ar' | 'ruler' | 'level';
 
-/** Distance and area. After a failure, "Try again" starts a new AR session. */
-function ArTab(props: Omit<ArSessionViewProps, 'onError'>): ReactElement {
-  const [error, setError] = useState<Error | null>(null);
-  if (error === null) {
-    return <ArSessionView {...props} onError={setError} />;
-  }
-  return <CameraFailureView cause={error.message} onRetry={() => setError(null)} />;
-}
-
 export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): ReactElement {
   const { t } = useLocalization();
   const arCheck = useArAvailability();
+  const isArReady = useIsArReady(arCheck);
+  const [arError, setArError] = useState<Error | null>(null);
   const [requestedTab, setRequestedTab] = useState<TabName>('ar');
   const [unconfirmedTab, setUnconfirmedTab] = useState<TabName | null>(null);
   const [outline, setOutline] = useState(EMPTY_OUTLINE);
@@ -39,6 +33,7 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
   const tabs: TabName[] =
     arCheck.availability === 'unsupported' ? ['ruler', 'level'] : ['ar', 'ruler', 'level'];
   const selectedTab = tabs.includes(requestedTab) ? requestedTab : tabs[0];
+  const isCameraVisible = selectedTab === 'ar' && isArReady && arError === null;
   const hasUnsavedPoints = outline.anchors.length > 1;
 
   // The points belong to the AR session, which ends when its tab closes.
@@ -47,11 +42,12 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
       setUnconfirmedTab(tab);
     } else {
       setRequestedTab(tab);
+      setArError(null);
     }
   }
 
-  return (
-    <Screen>
+  const header = (
+    <>
       <AppBar title={t('tools.measure.title')}>
         <IconButton
           icon="history"
@@ -62,19 +58,36 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
       <TopTabs
         options={tabs.map((value) => ({ value, label: t(`measure.tabs.${value}`) }))}
         selectedValue={selectedTab}
+        isOverScene={isCameraVisible}
         onSelect={requestTab}
       />
-      {selectedTab === 'ar' && (
-        <ArGate
-          check={arCheck}
-          cameraMessage={t('measure.ar.cameraMessage')}
-          secondaryAction={{ label: t('measure.ar.useRuler'), onPress: () => requestTab('ruler') }}
-        >
-          <ArTab outline={outline} onChangeOutline={setOutline} />
-        </ArGate>
+    </>
+  );
+
+  return (
+    <>
+      {isCameraVisible ? (
+        <DarkThemeScope>
+          <ArSessionView header={header} outline={outline} onChangeOutline={setOutline} onError={setArError} />
+        </DarkThemeScope>
+      ) : (
+        <Screen>
+          {header}
+          <TabPanel key={selectedTab}>
+            {selectedTab === 'ar' && (
+              <ArGate
+                check={arCheck}
+                cameraMessage={t('measure.ar.cameraMessage')}
+                secondaryAction={{ label: t('measure.ar.useRuler'), onPress: () => requestTab('ruler') }}
+              >
+                {arError && <CameraFailureView cause={arError.message} onRetry={() => setArError(null)} />}
+              </ArGate>
+            )}
+            {selectedTab === 'ruler' && <RulerTab />}
+            {selectedTab === 'level' && <LevelTab />}
+          </TabPanel>
+        </Screen>
       )}
-      {selectedTab === 'ruler' && <RulerTab />}
-      {selectedTab === 'level' && <LevelTab />}
       <DiscardGuard hasUnsavedInput={hasUnsavedPoints} />
       {unconfirmedTab !== null && (
         <ConfirmDialog
@@ -87,6 +100,6 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
           onDismiss={() => setUnconfirmedTab(null)}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '../../ui/components/Chip';
 import { IconButton } from '../../ui/components/IconButton';
-import { TopTabs } from '../../ui/components/TopTabs';
+import { TabPanel, TopTabs } from '../../ui/components/TopTabs';
 import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { TabHeader } from '../../ui/layout/AppBar';
@@ -82,7 +82,7 @@ export function SkyScreen(): ReactElement {
         selectedValue={tab}
         onSelect={setTab}
       />
-      <TabContent tab={tab} />
+      <TabPanel key={tab}><TabContent tab={tab} /></TabPanel>
       {isChoosingPlace && (
         <PlaceChooser purpose="planning" onDismiss={() => setIsChoosingPlace(false)} />
       )}

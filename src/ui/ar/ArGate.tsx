@@ -65,6 +65,19 @@ function NoticeState({ needsInstall }: { readonly needsInstall: boolean }): Reac
   );
 }
 
+function useNeedsNotice(): boolean {
+  const { services, store } = useRuntime();
+  const hasAcceptedNotice = useObservable(store.hasAcceptedArNotice);
+  return services.augmentedReality.requiresPrivacyNotice && !hasAcceptedNotice;
+}
+
+/** Whether an `ArGate` with `check` renders its children. */
+export function useIsArReady(check: ArAvailabilityCheck): boolean {
+  const cameraStatus = useObservable(useRuntime().permissions.observeStatus('camera'));
+  const needsNotice = useNeedsNotice();
+  return check.availability === 'available' && !needsNotice && cameraStatus === 'granted';
+}
+
 /** Renders `children` once AR is installed, its notice is accepted and the camera is allowed. */
 export function ArGate({
   check: { availability, repeatCheck },
@@ -72,10 +85,8 @@ export function ArGate({
   secondaryAction,
   children,
 }: ArGateProps): ReactElement {
-  const { services, store } = useRuntime();
   const { t } = useLocalization();
-  const hasAcceptedNotice = useObservable(store.hasAcceptedArNotice);
-  const needsNotice = services.augmentedReality.requiresPrivacyNotice && !hasAcceptedNotice;
+  const needsNotice = useNeedsNotice();
 
   if (availability === 'available' && !needsNotice) {
     return (

@@ -6,6 +6,8 @@ import { type Tone, TONE_COLORS } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { Icon, type IconName } from './Icon';
 
+export const TILE_SIZE = 40;
+
 interface IconTileProps {
   readonly icon: IconName;
   readonly tone?: Tone;
@@ -31,8 +33,8 @@ export function IconTile({
 
 const styles = StyleSheet.create({
   tile: {
-    width: 40,
-    height: 40,
+    width: TILE_SIZE,
+    height: TILE_SIZE,
     borderRadius: RADII.field,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,11 @@
-import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
+import {
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactElement,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useLocalization } from '../hooks/useLocalization';
@@ -6,21 +13,28 @@ import { useAppTheme } from '../theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
-import { TabIndicator } from './motion';
+import { FadeInView, TabIndicator } from './motion';
 import type { SelectionProps } from './Option';
 import { TAB_LIST_PROPS, Touchable } from './Touchable';
+
+interface TopTabsProps<Value> extends SelectionProps<Value> {
+  /** Over a camera image, the tabs have no divider and no muted label. */
+  readonly isOverScene?: boolean;
+}
 
 /** Tabs below a screen's title. They share the width, and scroll when they do not fit. */
 export function TopTabs<Value>({
   options,
   selectedValue,
+  isOverScene = false,
   onSelect,
-}: SelectionProps<Value>): ReactElement {
+}: TopTabsProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const { isRightToLeft } = useLocalization();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewWidth, setViewWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
+  const unselectedColor = isOverScene ? 'onSurface' : 'onSurfaceVariant';
   const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
   const scrollOffset =
     Math.max(0, contentWidth - viewWidth) * (selectedIndex / Math.max(1, options.length - 1));
@@ -33,7 +47,7 @@ export function TopTabs<Value>({
   }, [isRightToLeft, scrollOffset]);
 
   return (
-    <View style={[styles.bar, { borderColor: colors.outlineVariant }]}>
+    <View style={[styles.bar, { borderColor: isOverScene ? 'transparent' : colors.outlineVariant }]}>
       <ScrollView
         ref={scrollViewRef}
         horizontal
@@ -46,7 +60,7 @@ export function TopTabs<Value>({
       >
         {options.map(({ value, label, icon }) => {
           const isSelected = value === selectedValue;
-          const color = isSelected ? 'primary' : 'onSurfaceVariant';
+          const color = isSelected ? 'primary' : unselectedColor;
           return (
             <Touchable
               key={label}
@@ -70,7 +84,13 @@ export function TopTabs<Value>({
   );
 }
 
+/** The content below `TopTabs`. With the selected tab as its `key`, it fades in on each change. */
+export function TabPanel({ children }: PropsWithChildren): ReactElement {
+  return <FadeInView style={styles.panel}>{children}</FadeInView>;
+}
+
 const styles = StyleSheet.create({
+  panel: { flex: 1 },
   bar: { borderBottomWidth: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: 4 },
   tab: {

@@ -22,7 +22,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openOverlayCount } from '../overlays/overlayState';
-import { ToastAnchor, ToastHost } from '../overlays/ToastHost';
+import { ToastFreeArea, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
@@ -87,13 +87,13 @@ export function Screen({ children, footer, bottomInsetColor }: ScreenProps): Rea
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <ToastHost>
-          {children}
-          {footer ? (
-            <ToastAnchor style={[styles.footer, { paddingBottom: getBottomMargin(paddingBottom) }]}>
-              {footer}
-            </ToastAnchor>
-          ) : null}
+          <ToastFreeArea>{children}</ToastFreeArea>
         </ToastHost>
+        {footer ? (
+          <View style={[styles.footer, { paddingBottom: getBottomMargin(paddingBottom) }]}>
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
       {bottomInsetColor && (
         <View

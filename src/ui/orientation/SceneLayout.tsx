@@ -44,7 +44,7 @@ interface SceneLayoutProps {
   readonly controls?: ReactNode;
   readonly panel: ReactNode;
   /** The scene covers the screen. `labelBounds` is the part that the other views leave free. */
-  readonly renderScene: (size: ScreenSize, labelBounds: ScreenRectangle) => ReactNode;
+  readonly renderScene?: (size: ScreenSize, labelBounds: ScreenRectangle) => ReactNode;
 }
 
 /** The frame of a full-screen sky or camera view. */
@@ -75,7 +75,7 @@ export function SceneLayout({
   const panelColors = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
     <ToastHost style={styles.container} onLayout={handleLayout}>
-      {size && labelBounds && renderScene(size, labelBounds)}
+      {size && labelBounds && renderScene?.(size, labelBounds)}
       {headerSize && <HeaderScrim {...headerSize} />}
       <View style={styles.top} onLayout={handleTopLayout}>
         <View style={{ paddingTop: insets.top }} onLayout={handleHeaderLayout}>

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactElement, useCallback, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } from 'react';
 import { PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,10 +15,12 @@ import { Overlay } from './Overlay';
 const SLIDE_DISTANCE = 160;
 const DISMISS_DRAG_DISTANCE = 80;
 
-interface BottomSheetProps extends PropsWithChildren {
+interface BottomSheetProps {
   readonly title: string;
   readonly subtitle?: string;
   readonly onDismiss: () => void;
+  /** `closeSheet` slides the sheet out and then calls `onDismiss`. */
+  readonly children?: ReactNode | ((closeSheet: () => void) => ReactNode);
 }
 
 /** Visible while mounted. The backdrop, the back action and a downward drag slide it out. */
@@ -86,7 +88,7 @@ export function BottomSheet({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
         >
-          {children}
+          {typeof children === 'function' ? children(closeSheet) : children}
         </ScrollView>
       </Animated.View>
     </Overlay>

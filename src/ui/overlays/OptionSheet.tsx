@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import type { SelectionProps } from '../components/Option';
 import { RadioRow } from '../components/RadioRow';
 import { BottomSheet } from './BottomSheet';
-import { dismissAndRun } from './overlayState';
 
 interface OptionSheetProps<Value> extends SelectionProps<Value>, PropsWithChildren {
   readonly title: string;
-  /** Called whenever the sheet closes, also just before `onSelect`. */
+  /** Called once the sheet has slid out. `onSelect` runs before that, so it must open no overlay. */
   readonly onDismiss: () => void;
 }
 
@@ -23,18 +22,20 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
-      <View role="radiogroup">
+      {(closeSheet) => (<>
+<View role="radiogroup">
         {options.map(({ value, label, description }) => (
           <RadioRow
             key={String(value)}
             title={label}
             subtitle={description}
             isSelected={value === selectedValue}
-            onPress={() => dismissAndRun(onDismiss, () => onSelect(value))}
+            onPress={() => { onSelect(value); closeSheet(); }}
           />
         ))}
       </View>
       {children}
+</>)}
     </BottomSheet>
   );
 }

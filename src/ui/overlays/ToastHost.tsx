@@ -22,13 +22,13 @@ import { Dialog } from './Dialog';
 import { ToastCard } from './ToastCard';
 import { useScreenToast } from './useScreenToast';
 
-const FOOTER_GAP = 8;
+const VERTICAL_MARGIN = 8;
 const SLIDE_DISTANCE = 24;
 
 interface ToastLayout {
   /** The total height of the screen's `ToastAnchor` views. */
   readonly anchorHeight: MutableObservable<number>;
-  /** Includes `FOOTER_GAP`. It is 0 while there is no toast. */
+  /** Includes both vertical margins. It is 0 while there is no toast. */
   readonly toastHeight: MutableObservable<number>;
 }
 
@@ -52,7 +52,7 @@ function useHeightReport(
   return ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height));
 }
 
-/** A footer or panel at the bottom of a screen. The toast appears above it. */
+/** A panel at the bottom of a screen. The toast floats above it, over the map or scene. */
 export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {
   const handleLayout = useHeightReport(useContext(ToastLayoutContext).anchorHeight);
   return <View {...viewProps} onLayout={handleLayout} />;
@@ -65,6 +65,24 @@ export function ToastAvoidingView({ style, ...viewProps }: ViewProps): ReactElem
     transform: [{ translateY: withTiming(-toastHeight, SLIDE_TIMING) }],
   }));
   return <Animated.View {...viewProps} style={[styles.passThrough, style, slideStyle]} />;
+}
+
+/** Takes the toast's space in a column, so that the views before it end above the toast. */
+export function ToastSpacer(): ReactElement {
+  const toastHeight = useObservable(useContext(ToastLayoutContext).toastHeight);
+  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(toastHeight, SLIDE_TIMING) }));
+  return <Animated.View style={heightStyle} />;
+}
+
+/** Shortens `children` by the height of the toast, unless they contain a `ToastAnchor`. */
+export function ToastFreeArea({ children }: PropsWithChildren): ReactElement {
+  const hasAnchor = useObservable(useContext(ToastLayoutContext).anchorHeight) > 0;
+  return (
+    <>
+      <View style={styles.fill}>{children}</View>
+      {!hasAnchor && <ToastSpacer />}
+    </>
+  );
 }
 
 interface SlideTransitionProps extends PropsWithChildren {
@@ -152,7 +170,7 @@ export function ToastHost({ style, children, ...viewProps }: ViewProps): ReactEl
   const [details, setDetails] = useState<string | null>(null);
   return (
     <ToastLayoutContext value={layout}>
-      <View {...viewProps} style={[styles.host, style]}>
+      <View {...viewProps} style={[styles.fill, style]}>
         {children}
         <ScreenToast onShowDetails={setDetails} />
       </View>
@@ -173,12 +191,13 @@ export function ToastHost({ style, children, ...viewProps }: ViewProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  host: { flex: 1 },
+  fill: { flex: 1 },
   toast: {
     position: 'absolute',
     start: SCREEN_MARGIN,
     end: SCREEN_MARGIN,
-    paddingBottom: FOOTER_GAP,
+    paddingVertical: VERTICAL_MARGIN,
+    pointerEvents: 'box-none',
   },
   inert: { pointerEvents: 'none' },
   passThrough: { pointerEvents: 'box-none' },

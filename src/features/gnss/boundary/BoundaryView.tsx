@@ -5,6 +5,7 @@ import { SURVEY_ACCURACY_M } from '../../../core/guidance/arrival';
 import { MAXIMUM_POINT_COUNT } from '../../../core/measure/outline';
 import type { BoundaryResult } from '../../../core/survey/boundary';
 import { truncateText } from '../../../core/text/unicode';
+import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
 import { METRES_PER_FOOT } from '../../../core/units/length';
 import { MAXIMUM_MEASUREMENT_NAME_LENGTH } from '../../../store/measurements';
 import { AppText } from '../../../ui/components/AppText';
@@ -16,8 +17,8 @@ import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../ui/layout/Screen';
+import { AreaPlan } from '../../measure/plan/AreaPlan';
 import { useSaveMeasurement } from '../../measure/useSaveMeasurement';
-import { BoundaryPlan } from './BoundaryPlan';
 
 /** `landUnitM2` is a hectare or an acre. */
 const AREA_UNITS = {
@@ -30,6 +31,8 @@ const AREA_UNITS = {
 } as const;
 /** From this area, even centimetre corners leave no significant decimal. */
 const WHOLE_NUMBER_AREA_M2 = 100;
+/** Of the perimeter. It is about 1 dp in a plan. */
+const PLAN_TOLERANCE_RATIO = 0.001;
 
 function AreaReading({ areaM2 }: { readonly areaM2: number }): ReactElement {
   const { t, formatter, units } = useLocalization();
@@ -75,15 +78,15 @@ export function SaveBoundaryButton({
   }
   const { areaM2, perimeterM, vertices } = boundary;
   // A measurement's y axis points up, so north is -z.
-  const points =
+  const shape =
     vertices.length > MAXIMUM_POINT_COUNT
-      ? []
-      : vertices.map(({ eastM, northM }) => ({ x: eastM, y: 0, z: -northM }));
+      ? { planVertices: simplifyPolyline(vertices, PLAN_TOLERANCE_RATIO * perimeterM) }
+      : { points: vertices.map(({ eastM, northM }) => ({ x: eastM, y: 0, z: -northM })) };
   const draft = {
     name: truncateText(name, MAXIMUM_MEASUREMENT_NAME_LENGTH),
     value: areaM2,
     perimeterM,
-    points,
+    ...shape,
   };
   return (
     <InlineButton
@@ -104,9 +107,11 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
   const { t, formatter } = useLocalization();
   const fractionDigitCount = (accuracyM ?? 0) <= SURVEY_ACCURACY_M ? 2 : 0;
   const plan = (
-    <BoundaryPlan
-      fractionDigitCount={fractionDigitCount}
-      boundary={boundary}
+    <AreaPlan
+      vertices={boundary.vertices}
+      isSurveyed
+      hasArea={!('failure' in boundary)}
+      formatLength={(lengthM) => formatter.formatLength(lengthM, { fractionDigitCount })}
       hasCorners={source === 'collection'}
     />
   );

@@ -5,9 +5,10 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import type { AveragedPoint } from '../../../core/gnss/averaging/PointAverager';
 import { METRES_PER_FOOT, METRES_PER_INCH, type UnitSystem } from '../../../core/units/length';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { PlotLabel } from '../../../ui/instruments/PlotLabel';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { BezelTicks, createCrossPath, PlotLabel } from '../instruments';
+import { BezelTicks, createCrossPath } from '../instruments';
 
 /** The distances between two rings that have round labels. */
 const RING_STEPS_M: Readonly<Record<UnitSystem, readonly number[]>> = {

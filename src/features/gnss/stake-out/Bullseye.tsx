@@ -12,6 +12,7 @@ import type { ScreenPoint } from '../../../core/projection/screenGeometry';
 import { Icon } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { PlotLabel } from '../../../ui/instruments/PlotLabel';
 import {
   computePolarPoint,
   createCenteredViewBox,
@@ -19,7 +20,7 @@ import {
   listTickAngles,
 } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { BezelTicks, createCrossPath, PlotLabel } from '../instruments';
+import { BezelTicks, createCrossPath } from '../instruments';
 import type { StakeOut } from '../model/observeStakeOut';
 
 const BEZEL_WIDTH = 22;

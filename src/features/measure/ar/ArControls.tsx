@@ -1,18 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { canCloseOutline, type Outline } from '../../../core/measure/outline';
 import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
-import { Card } from '../../../ui/components/Card';
 import { IconButton } from '../../../ui/components/IconButton';
 import { Reading } from '../../../ui/components/Reading';
 import { SegmentedControl } from '../../../ui/components/SegmentedControl';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { ToastAnchor } from '../../../ui/overlays/ToastHost';
-import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';
 
 const MINIMUM_REGULAR_WIDTH_DP = 360;
@@ -26,7 +22,7 @@ interface ArControlsProps {
   readonly onSave: () => void;
 }
 
-/** Its height does not depend on `reading`, because a resized camera view moves the reticle. */
+/** Its height does not depend on `reading`, so the buttons stay in position while the user aims. */
 export function ArControls({
   outline,
   reading,
@@ -36,16 +32,12 @@ export function ArControls({
   onSave,
 }: ArControlsProps): ReactElement {
   const { t } = useLocalization();
-  const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
   const isNarrow = useWindowDimensions().width < MINIMUM_REGULAR_WIDTH_DP;
   const isValueLong = (reading.quantity?.value.length ?? 0) > (isNarrow || isLargeText ? 4 : 5);
   const isClosing = reading.pointAction === 'close';
-  // The panel extends behind the home indicator.
-  const insetStyle = { marginBottom: -insets.bottom, paddingBottom: insets.bottom + 8 };
   return (
-    <ToastAnchor>
-      <Card style={[styles.panel, insetStyle]}>
+<View style={styles.controls}>
         <AppText
           variant="labelMedium"
           color="onSurfaceVariant"
@@ -94,20 +86,12 @@ export function ArControls({
             style={styles.saveButton}
           />
         </View>
-      </Card>
-    </ToastAnchor>
+</View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    borderRadius: RADII.sheet,
-    borderBottomLeftRadius: 0,
-    borderBottomRightRadius: 0,
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingTop: 16,
-    gap: 2,
-  },
+  controls: { gap: 2 },
   caption: { paddingStart: 4 },
   row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12 },
   reading: { flex: 1, paddingStart: 4 },

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ArFrame } from '../../../core/measure/ArFrame';
@@ -12,13 +12,13 @@ import {
 } from '../../../core/measure/outline';
 import { createObservable } from '../../../core/state/Observable';
 import type { ArViewHandle } from '../../../services/media/AugmentedReality';
-import { useViewSize } from '../../../ui/hooks/layoutHooks';
+import { useIsLargeText, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
 import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import { SceneLayout } from '../../../ui/orientation/SceneLayout';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { RADII } from '../../../ui/theme/metrics';
 import { attachSnapshot, createOutlineDraft } from '../model/outlineMeasurement';
 import { useSaveMeasurement } from '../useSaveMeasurement';
 import { ArControls } from './ArControls';
@@ -27,15 +27,17 @@ import { describeArReading } from './describeArReading';
 import { LiveOverlay } from './LiveOverlay';
 import { SurfaceSearchHint } from './SurfaceSearchHint';
 
-export interface ArSessionViewProps {
+interface ArSessionViewProps {
+  readonly header: ReactNode;
   readonly outline: Outline;
   /** Must keep its identity. It receives an empty outline when the session ends. */
   readonly onChangeOutline: (outline: Outline) => void;
   readonly onError: (error: Error) => void;
 }
 
-/** One AR session: the camera image, the overlay and the controls. */
+/** One AR session: the full-screen camera image, the overlay and the controls. */
 export function ArSessionView({
+  header,
   outline,
   onChangeOutline,
   onError,
@@ -43,7 +45,8 @@ export function ArSessionView({
   const runtime = useRuntime();
   const { ArView } = runtime.services.augmentedReality;
   const localization = useLocalization();
-  const { isNight } = useAppTheme();
+  const { colors, isNight } = useAppTheme();
+  const isLargeText = useIsLargeText();
   const isScreenActive = useIsScreenActive();
   const saveMeasurement = useSaveMeasurement();
   const viewRef = useRef<ArViewHandle>(null);
@@ -79,8 +82,8 @@ export function ArSessionView({
   }
 
   return (
-    <>
-      <View style={styles.camera} onLayout={handleLayout}>
+    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+      <View style={[styles.camera, isLargeText && styles.shortCamera]} onLayout={handleLayout}>
         <ArView
           ref={viewRef}
           isActive={isScreenActive}
@@ -98,21 +101,28 @@ export function ArSessionView({
           />
         )}
         {isScreenActive && reading.isSearching && <SurfaceSearchHint />}
-        <ArStatusBar reading={reading} />
       </View>
-      <ArControls
-        outline={outline}
-        reading={reading}
-        onAddPoint={addPoint}
-        onUndo={() => onChangeOutline(undoLastChange(outline))}
-        onChangeClosed={(isClosed) => onChangeOutline(setOutlineClosed(outline, isClosed))}
-        onSave={saveOutline}
+      <SceneLayout
+        header={header}
+        banner={<ArStatusBar reading={reading} />}
+        panel={
+          <ArControls
+            outline={outline}
+            reading={reading}
+            onAddPoint={addPoint}
+            onUndo={() => onChangeOutline(undoLastChange(outline))}
+            onChangeClosed={(isClosed) => onChangeOutline(setOutlineClosed(outline, isClosed))}
+            onSave={saveOutline}
+          />
+        }
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // The image continues behind the rounded corners of the controls.
-  camera: { flex: 1, marginBottom: -RADII.sheet, overflow: 'hidden' },
+  screen: { flex: 1 },
+  camera: { position: 'absolute', width: '100%', height: '100%', overflow: 'hidden' },
+  // Keeps the reticle, at the centre of the image, above the taller panel of a large text size.
+  shortCamera: { height: '85%' },
 });

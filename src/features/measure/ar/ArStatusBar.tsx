@@ -8,7 +8,6 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { ArReading } from './describeArReading';
 
 /** ARCore's terms require that its notice stays easy to find. */
@@ -58,5 +57,5 @@ export function ArStatusBar({ reading }: { readonly reading: ArReading }): React
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: SCREEN_MARGIN, flexDirection: 'row', justifyContent: 'center', gap: 8 },
+  bar: { paddingTop: 4, flexDirection: 'row', justifyContent: 'center', gap: 8 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Measurement } from '../../../store/measurements';
 import { Button, ButtonRow } from '../../../ui/components/Button';
@@ -7,6 +7,7 @@ import { ListGroup } from '../../../ui/components/ListGroup';
 import { Reading } from '../../../ui/components/Reading';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { StateView } from '../../../ui/components/StateView';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useEntity } from '../../../ui/hooks/useObservable';
@@ -14,8 +15,10 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { formatMeasurement } from '../formatMeasurement';
+import { formatArLength, formatMeasurement } from '../formatMeasurement';
 import { attachPickedPhoto } from '../model/attachPickedPhoto';
+import { AreaPlan } from '../plan/AreaPlan';
+import { isSurveyedBoundary, listPlanVertices } from '../plan/planGeometry';
 import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
@@ -25,9 +28,12 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
   const runtime = useRuntime();
   const localization = useLocalization();
   const showFailure = useFailureToast();
+  const isNarrow = useIsNarrowLayout();
   const { t, formatter } = localization;
   const { name, photoUri, createdAt } = measurement;
   const properties = listProperties(measurement, localization);
+  const quantity = formatMeasurement(measurement, localization);
+  const vertices = listPlanVertices(measurement);
 
   const footer = (
     <ButtonRow>
@@ -54,11 +60,22 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
       </AppBar>
       <ScreenContent style={styles.content}>
         <Reading
-          size="hero"
+          size={quantity.value.length > (isNarrow ? 5 : 7) ? 'large' : 'hero'}
           align="center"
           label={formatter.formatDayAndTime(Date.parse(createdAt))}
-          quantity={formatMeasurement(measurement, localization)}
+          quantity={quantity}
         />
+        {vertices.length > 0 && (
+          <View style={styles.plan}>
+          <AreaPlan
+            vertices={vertices}
+            isSurveyed={isSurveyedBoundary(measurement)}
+            hasArea
+            hasCorners={measurement.points.length > 0}
+            formatLength={(lengthM) => formatArLength(lengthM, localization)}
+          />
+          </View>
+        )}
         {photoUri !== null && (
           <MeasurementPhoto key={photoUri} measurement={measurement} photoUri={photoUri} />
         )}
@@ -99,4 +116,5 @@ export function MeasurementDetailScreen({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 8, gap: 16 },
+  plan: { width: '100%', aspectRatio: 1.2 },
 });

@@ -3,10 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { CSV_MIME_TYPE } from '../../../core/geo-files/csvText';
 import { exportFile } from '../../../runtime/exportFile';
-import type { Measurement, MeasurementKind } from '../../../store/measurements';
+import type { Measurement } from '../../../store/measurements';
 import { Button } from '../../../ui/components/Button';
-import type { IconName } from '../../../ui/components/Icon';
-import { IconTile } from '../../../ui/components/IconTile';
 import { ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { Reading } from '../../../ui/components/Reading';
@@ -22,12 +20,7 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { formatMeasurement } from '../formatMeasurement';
 import { formatMeasurementsCsv } from './formatMeasurementsCsv';
-
-const KIND_ICONS: Record<MeasurementKind, IconName> = {
-  distance: 'ruler',
-  area: 'vector-square',
-  level: 'spirit-level',
-};
+import { MeasurementThumbnail } from './MeasurementThumbnail';
 
 function sortNewestFirst(measurements: readonly Measurement[]): Measurement[] {
   return [...measurements]
@@ -40,7 +33,7 @@ function MeasurementRow({ measurement }: { readonly measurement: Measurement }):
   const navigation = useAppNavigation();
   return (
     <ListRow
-      leading={<IconTile icon={KIND_ICONS[measurement.kind]} tone="primary" />}
+      leading={<MeasurementThumbnail measurement={measurement} />}
       title={measurement.name}
       subtitle={localization.formatter.formatDayAndTime(Date.parse(measurement.createdAt))}
       trailing={<Reading size="small" quantity={formatMeasurement(measurement, localization)} />}

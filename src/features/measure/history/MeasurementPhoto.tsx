@@ -18,6 +18,9 @@ import { formatArLength } from '../formatMeasurement';
 import { listSegmentLengthsM } from './describeMeasurement';
 import { RemovePhotoButton } from './RemovePhotoButton';
 
+/** Crops a full-screen snapshot to about the part that the header and the panel left visible. */
+const MINIMUM_FRAME_ASPECT_RATIO = 0.7;
+
 interface SavedOverlayProps {
   readonly measurement: Measurement;
   readonly camera: ArCamera;
@@ -49,6 +52,7 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
   const [viewSize, handleLayout] = useViewSize();
   const [hasFailed, setHasFailed] = useState(false);
   const camera = measurement.photoCamera;
+  const aspectRatio = camera ? computeAspectRatio(camera) : 1;
   const removeButton = <RemovePhotoButton measurement={measurement} />;
 
   if (hasFailed) {
@@ -63,10 +67,8 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
     );
   }
   return (
-    <Card
-      style={[styles.frame, { aspectRatio: camera ? computeAspectRatio(camera) : 1 }]}
-      onLayout={handleLayout}
-    >
+    <Card style={[styles.frame, { aspectRatio: Math.max(aspectRatio, MINIMUM_FRAME_ASPECT_RATIO) }]}>
+<View style={[styles.photo, { aspectRatio }]} onLayout={handleLayout}>
       <Image
         accessible
         aria-label={t('measure.photo.label')}
@@ -79,12 +81,14 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
       {camera && viewSize && (
         <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
       )}
+</View>
       <View style={styles.removeButton}>{removeButton}</View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { isolation: 'isolate' },
+  frame: { justifyContent: 'center' },
+  photo: { position: 'absolute', width: '100%', isolation: 'isolate' },
   removeButton: { position: 'absolute', top: 8, end: 8 },
 });

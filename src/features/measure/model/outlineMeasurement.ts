@@ -43,6 +43,6 @@ export async function attachSnapshot(
   } catch (error) {
     const { t } = localization.getValue();
     const message = t('measure.ar.photoFailed');
-    feedback.showToast({ tone: 'warning', message, details: getErrorMessage(error) });
+    feedback.confirmSave({ tone: 'warning', message, details: getErrorMessage(error) });
   }
 }

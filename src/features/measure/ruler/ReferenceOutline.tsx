@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ReferenceObject } from '../../../core/measure/rulerScale';
+import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII } from '../../../ui/theme/metrics';
@@ -10,10 +11,11 @@ import { ZERO_OFFSET_DP } from './Caliper';
 interface ReferenceOutlineProps {
   readonly reference: ReferenceObject;
   readonly heightDp: number;
+  readonly hint?: string;
 }
 
 /** Shows where the object lies. A card is wider than most phones, so it continues past one edge. */
-export function ReferenceOutline({ reference, heightDp }: ReferenceOutlineProps): ReactElement {
+export function ReferenceOutline({ reference, heightDp, hint }: ReferenceOutlineProps): ReactElement {
   const { colors } = useAppTheme();
   const isCard = reference === 'card';
   return (
@@ -29,6 +31,11 @@ export function ReferenceOutline({ reference, heightDp }: ReferenceOutlineProps)
         size={56}
         color="primary"
       />
+      {hint !== undefined && (
+        <AppText variant="bodyMedium" align="center" maxFontSizeMultiplier={1.4} style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -40,6 +47,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  card: { marginStart: 96, marginEnd: -RADII.card, borderRadius: RADII.card },
+  hint: { padding: 12 },
+  card: { marginStart: 96, marginEnd: -RADII.card, paddingEnd: RADII.card, borderRadius: RADII.card },
   coin: { alignSelf: 'center', aspectRatio: 1, borderRadius: RADII.full },
 });

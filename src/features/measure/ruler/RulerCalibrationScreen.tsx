@@ -14,6 +14,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
 import { SelectField } from '../../../ui/forms/SelectField';
+import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../../ui/hooks/screenActivity';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -39,8 +40,12 @@ export function RulerCalibrationScreen({
   const [isReset, setIsReset] = useState(false);
   const [reference, setReference] = useState<ReferenceObject>('card');
   const [isChoosingReference, setIsChoosingReference] = useState(false);
+  const isCompact = useIsCompactLayout();
   useScreenWakeLock();
 
+  // A compact layout has no room for both the header and the two lines around a card.
+  const hasHeader = !(isCompact && reference === 'card');
+  const hint = t(`measure.calibration.${reference === 'card' ? 'cardHint' : 'coinHint'}`);
   const display = services.display.getMetrics();
   const defaultDpPerMm = computeRulerScale(display, null).dpPerMm;
   const spanDp = REFERENCE_SIZES_MM[reference] * dpPerMm;
@@ -81,8 +86,17 @@ export function RulerCalibrationScreen({
 
   return (
     <Screen footer={footer}>
-      <AppBar title={t('measure.calibration.title')} navigationIcon="close" />
+      <AppBar title={t('measure.calibration.title')} navigationIcon="close">
+        {!hasHeader && (
+          <IconButton
+            icon="circle-multiple-outline"
+            label={t('measure.calibration.useCoin')}
+            onPress={() => setIsChoosingReference(true)}
+          />
+        )}
+      </AppBar>
       <ScrollView alwaysBounceVertical={false}>
+        {hasHeader && (
         <View style={styles.header}>
           <SelectField
             label={t('measure.calibration.reference')}
@@ -90,9 +104,10 @@ export function RulerCalibrationScreen({
             onPress={() => setIsChoosingReference(true)}
           />
           <AppText variant="bodyMedium" color="onSurfaceVariant">
-            {t(`measure.calibration.${reference === 'card' ? 'cardHint' : 'coinHint'}`)}
+            {hint}
           </AppText>
         </View>
+        )}
         <View
           style={[styles.caliper, { height: ZERO_OFFSET_DP + spanDp + MARKER_BAND_HEIGHT_DP / 2 }]}
         >
@@ -104,9 +119,8 @@ export function RulerCalibrationScreen({
             onDrag={moveMarker}
             onStep={(direction) => moveMarker(direction * FINE_STEP_DP)}
           >
-            <ReferenceOutline reference={reference} heightDp={spanDp} />
+            <ReferenceOutline reference={reference} heightDp={spanDp} hint={hasHeader ? undefined : hint} />
           </Caliper>
-        </View>
         <View style={styles.stepper}>
           <IconButton
             variant="tonal"
@@ -114,9 +128,6 @@ export function RulerCalibrationScreen({
             label={t('measure.calibration.smaller')}
             onPress={() => moveMarker(-FINE_STEP_DP)}
           />
-          <AppText variant="titleMedium" align="center" style={styles.scale}>
-            {scaleText}
-          </AppText>
           <IconButton
             variant="tonal"
             icon="plus"
@@ -124,6 +135,10 @@ export function RulerCalibrationScreen({
             onPress={() => moveMarker(FINE_STEP_DP)}
           />
         </View>
+        </View>
+          <AppText variant="titleMedium" align="center">
+            {scaleText}
+          </AppText>
       </ScrollView>
       {isChoosingReference && (
         <OptionSheet
@@ -144,12 +159,6 @@ export function RulerCalibrationScreen({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, gap: 12 },
   caliper: { overflow: 'hidden' },
-  stepper: {
-    paddingHorizontal: SCREEN_MARGIN,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-  },
-  scale: { flexShrink: 1, minWidth: 128 },
+  // Beside the object and above the handle.
+  stepper: { position: 'absolute', top: ZERO_OFFSET_DP + 6, start: 12, gap: 6 },
 });

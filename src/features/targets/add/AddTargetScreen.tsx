@@ -7,7 +7,7 @@ import type { PositionState } from '../../../runtime/position/PositionState';
 import { addTarget, type Target, type TargetColour } from '../../../store/targets';
 import { Button } from '../../../ui/components/Button';
 import { IconButton } from '../../../ui/components/IconButton';
-import { TopTabs } from '../../../ui/components/TopTabs';
+import { TabPanel, TopTabs } from '../../../ui/components/TopTabs';
 import { DiscardGuard } from '../../../ui/forms/DiscardGuard';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
@@ -171,8 +171,9 @@ export function AddTargetScreen({
           onSelect={(newTab) => changeInputs({ tab: newTab })}
         />
       )}
+<TabPanel key={tab}>
       {isFormVisible || tab === 'search' ? (
-        <ScreenContent key={tab} style={[styles.content, tab === 'search' && styles.searchContent]}>
+        <ScreenContent style={[styles.content, tab === 'search' && styles.searchContent]}>
           {tab === 'coords' && (
             <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
           )}
@@ -188,6 +189,7 @@ export function AddTargetScreen({
       ) : (
         <SourceView {...sources} pinColour={form.values.colour} />
       )}
+</TabPanel>
       <DiscardGuard
         hasUnsavedInput={
           hasUnsavedInput(inputs) ||

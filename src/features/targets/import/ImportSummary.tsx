@@ -12,6 +12,10 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { MAXIMUM_IMPORTED_TRACK_COUNT } from '../../track/model/planTrackImport';
 import type { ImportPlan } from '../model/planImport';
 
+function EntryCount({ count }: { readonly count: number }): ReactElement {
+  return <AppText variant="reading">{useLocalization().formatter.formatNumber(count)}</AppText>;
+}
+
 interface ImportSummaryProps {
   readonly fileName: string;
   readonly plan: ImportPlan;
@@ -39,7 +43,7 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
           leading={<IconTile icon="check-all" />}
           title={t('targets.import.duplicates')}
           subtitle={t('targets.import.duplicatesDetail')}
-          value={formatter.formatNumber(duplicateCount)}
+          trailing={<EntryCount count={duplicateCount} />}
         />
       )}
       {plan.newTracks.length > 0 && (
@@ -47,7 +51,7 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
           leading={<IconTile icon="map-marker-path" />}
           title={t('targets.import.tracks')}
           subtitle={t('track.import.detail')}
-          value={formatter.formatNumber(plan.newTracks.length)}
+          trailing={<EntryCount count={plan.newTracks.length} />}
         />
       )}
       {plan.excessTrackCount > 0 && (
@@ -57,7 +61,7 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
           subtitle={t('track.import.excessDetail', {
             maximum: formatter.formatNumber(MAXIMUM_IMPORTED_TRACK_COUNT),
           })}
-          value={formatter.formatNumber(plan.excessTrackCount)}
+          trailing={<EntryCount count={plan.excessTrackCount} />}
         />
       )}
     </ListGroup>

@@ -63,6 +63,7 @@ export const ar: Translation<typeof en> = {
   calibration: {
     title: 'معايرة المسطرة',
     reference: 'أداة المعايرة',
+    useCoin: 'استخدام عملة معدنية',
     references: {
       card: 'بطاقة مصرفية',
       oneEuro: 'عملة 1 يورو',

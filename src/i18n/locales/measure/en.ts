@@ -57,6 +57,7 @@ export const en = {
   calibration: {
     title: 'Calibrate ruler',
     reference: 'Object',
+    useCoin: 'Use a coin instead',
     references: {
       card: 'Bank card',
       oneEuro: '1 euro coin',
@@ -66,7 +67,7 @@ export const en = {
       tenPesos: 'Mexican 10 peso coin',
       oneRiyal: 'Saudi 1 riyal coin',
     },
-    cardHint: 'Lay a long edge of the card on the top line. Drag the lower line to its other edge.',
+    cardHint: 'Lay a long edge of a bank card on the top line. Drag the lower line to its other edge.',
     coinHint: 'Lay the coin on the circle, touching the top line. Drag the lower line to its edge.',
     marker: 'Lower line',
     scale: 'Scale {{percentage}}%',

@@ -61,6 +61,7 @@ export const es: Translation<typeof en> = {
   calibration: {
     title: 'Calibrar la regla',
     reference: 'Objeto',
+    useCoin: 'Usar una moneda',
     references: {
       card: 'Tarjeta bancaria',
       oneEuro: 'Moneda de 1 euro',

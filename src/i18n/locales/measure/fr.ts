@@ -61,6 +61,7 @@ export const fr: Translation<typeof en> = {
   calibration: {
     title: 'Étalonner la règle',
     reference: 'Objet',
+    useCoin: 'Utiliser plutôt une pièce',
     references: {
       card: 'Carte bancaire',
       oneEuro: 'Pièce de 1 euro',

@@ -7,48 +7,34 @@ import { toDegrees } from '../../../core/math/angles';
 import type { PlaneVector } from '../../../core/math/planeVector';
 import { listSegments, type Segment } from '../../../core/measure/polyline';
 import type { ScreenPoint, ScreenSize } from '../../../core/projection/screenGeometry';
-import { type BoundaryResult, computeSignedAreaM2 } from '../../../core/survey/boundary';
+import { computeSignedAreaM2 } from '../../../core/survey/boundary';
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { estimateLabelWidth, PlotLabel } from '../../../ui/instruments/PlotLabel';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { PlotLabel } from '../instruments';
+import { fitVertices } from './planGeometry';
 
 /** Around the outline, for the labels, the scale bar and the north mark. */
-const MARGIN = 44;
+const MARGIN = 48;
 const CORNER_RADIUS = 11;
-const SIDE_LABEL_OFFSET = 14;
-const MINIMUM_LABELLED_SIDE_LENGTH = 76;
+const DIMENSION_OFFSET = 20;
+/** Of a dimension line, on each side of its label. */
+const MINIMUM_ARM_LENGTH = 4;
 const MAXIMUM_NUMBERED_CORNER_COUNT = 30;
-const MINIMUM_EXTENT_M = 2;
+const MINIMUM_GRID_EXTENT_M = 2;
 const MAXIMUM_GRID_STEP = 64;
 const LEGEND_INSET = 12;
 
-interface BoundaryPlanProps {
-  readonly boundary: BoundaryResult;
-  /** Numbers the vertices and labels the sides. */
+interface AreaPlanProps {
+  readonly vertices: readonly PlaneVector[];
+  /** Adds the grid, the scale bar and the north mark. */
+  readonly isSurveyed: boolean;
+  /** False for a line that encloses no valid area. It gets no fill and no dimensions. */
+  readonly hasArea: boolean;
+  /** Numbers the vertices and dimensions the sides. */
   readonly hasCorners: boolean;
-  /** Of the sides' lengths. */
-  readonly fractionDigitCount: number;
-}
-
-/** Centres `vertices` in `size`, north up. `scale` is in dp per metre. */
-function fitVertices(
-  vertices: readonly PlaneVector[],
-  { width, height }: ScreenSize,
-): { points: ScreenPoint[]; scale: number } {
-  const eastsM = vertices.map(({ eastM }) => eastM);
-  const northsM = vertices.map(({ northM }) => northM);
-  const [westEdgeM, eastEdgeM] = [Math.min(...eastsM), Math.max(...eastsM)];
-  const [southEdgeM, northEdgeM] = [Math.min(...northsM), Math.max(...northsM)];
-  const scale = Math.min(
-    (width - 2 * MARGIN) / Math.max(eastEdgeM - westEdgeM, MINIMUM_EXTENT_M),
-    (height - 2 * MARGIN) / Math.max(northEdgeM - southEdgeM, MINIMUM_EXTENT_M),
-  );
-  const points = vertices.map(({ eastM, northM }) => ({
-    x: width / 2 + (eastM - (westEdgeM + eastEdgeM) / 2) * scale,
-    y: height / 2 - (northM - (southEdgeM + northEdgeM) / 2) * scale,
-  }));
-  return { points, scale };
+  readonly formatLength: (lengthM: number) => Quantity;
 }
 
 /** A grid whose cell is as wide as its scale bar, and the north mark. */
@@ -91,71 +77,76 @@ function PlanGrid({ width, height, scale }: ScreenSize & { readonly scale: numbe
   );
 }
 
-interface SideLabelProps
-  extends Segment<ScreenPoint>, Pick<BoundaryPlanProps, 'fractionDigitCount'> {
+interface DimensionLineProps extends Segment<ScreenPoint>, Pick<AreaPlanProps, 'formatLength'> {
   readonly scale: number;
   readonly isCounterclockwise: boolean;
 }
 
-/** The length of a side, upright along it and outside the outline. */
-function SideLabel({
+/** The length of a side, upright along it and outside the outline. Omitted where it does not fit. */
+function DimensionLine({
   start,
   end,
   scale,
   isCounterclockwise,
-  fractionDigitCount,
-}: SideLabelProps): ReactElement | null {
-  const { formatter } = useLocalization();
+  formatLength,
+}: DimensionLineProps): ReactElement | null {
+  const { colors } = useAppTheme();
   const length = Math.hypot(end.x - start.x, end.y - start.y);
-  if (length < MINIMUM_LABELLED_SIDE_LENGTH) {
+  const { text } = formatLength(length / scale);
+  const armLength = (length - estimateLabelWidth(text)) / 2;
+  if (armLength < MINIMUM_ARM_LENGTH) {
     return null;
   }
   const isLeftward = end.x < start.x;
   const angleDeg = toDegrees(Math.atan2(end.y - start.y, end.x - start.x)) + (isLeftward ? 180 : 0);
+  const y = isLeftward === isCounterclockwise ? -DIMENSION_OFFSET : DIMENSION_OFFSET;
+  const armPaths = [-1, 1].map((sign) => `M${(sign * length) / 2} ${y - 4} v8 m0 -4 h${-sign * armLength}`);
   return (
     <G
       transform={`translate(${(start.x + end.x) / 2} ${(start.y + end.y) / 2}) rotate(${angleDeg})`}
     >
-      <PlotLabel
-        x={0}
-        y={isLeftward === isCounterclockwise ? -SIDE_LABEL_OFFSET : SIDE_LABEL_OFFSET}
-        text={formatter.formatLength(length / scale, { fractionDigitCount }).text}
-        color="onSurface"
-      />
+      <Path d={armPaths.join(' ')} fill="none" stroke={colors.outline} />
+      <PlotLabel x={0} y={y} text={text} color="onSurface" />
     </G>
   );
 }
 
 function PlanDrawing({
-  boundary,
+  vertices,
+  isSurveyed,
+  hasArea,
   hasCorners,
-  fractionDigitCount,
+  formatLength,
   size,
-}: BoundaryPlanProps & { readonly size: ScreenSize }): ReactElement {
+}: AreaPlanProps & { readonly size: ScreenSize }): ReactElement {
   const { colors, targetColors, isNight } = useAppTheme();
-  const { points, scale } = fitVertices(boundary.vertices, size);
+  const { points, scale } = fitVertices(vertices, {
+    ...size,
+    margin: MARGIN,
+    minimumExtentM: isSurveyed ? MINIMUM_GRID_EXTENT_M : undefined,
+  });
   const corners = hasCorners && points.length <= MAXIMUM_NUMBERED_CORNER_COUNT ? points : [];
-  const isCounterclockwise = computeSignedAreaM2(boundary.vertices) > 0;
-  const labelledSides = 'failure' in boundary ? [] : listSegments(corners, true);
-  const color = targetColors.orange;
+  const isCounterclockwise = computeSignedAreaM2(vertices) > 0;
+  const labelledSides = hasArea ? listSegments(corners, true) : [];
+  const color = isSurveyed ? targetColors.orange : colors.primary;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
-      <PlanGrid {...size} scale={scale} />
+      {isSurveyed && <PlanGrid {...size} scale={scale} />}
       <Polygon
         points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
         fill={color}
-        fillOpacity={'failure' in boundary ? 0 : 0.14}
+        fillOpacity={hasArea ? 0.14 : 0}
         stroke={color}
         strokeWidth={3}
         strokeLinejoin="round"
       />
       {labelledSides.map((side, index) => (
-        <SideLabel
+        <DimensionLine
           key={index}
           {...side}
           scale={scale}
           isCounterclockwise={isCounterclockwise}
-          fractionDigitCount={fractionDigitCount}
+          formatLength={formatLength}
         />
       ))}
       {corners.map(({ x, y }, index) => (
@@ -180,11 +171,11 @@ function PlanDrawing({
   );
 }
 
-/** A plan of the boundary that fills the free height. */
-export function BoundaryPlan(props: BoundaryPlanProps): ReactElement {
+/** A scale drawing of an area that fills the free height. */
+export function AreaPlan(props: AreaPlanProps): ReactElement {
   const { t } = useLocalization();
   const [size, handleLayout] = useViewSize();
-  const canDraw = size !== null && size.width > 2 * MARGIN && props.boundary.vertices.length > 0;
+  const canDraw = size !== null && size.width > 2 * MARGIN && props.vertices.length > 0;
   return (
     <View
       accessible
