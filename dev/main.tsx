@@ -1,5 +1,6 @@
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitWasmUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
+import { Appearance } from 'react-native';
 
 import './browser/phone.css';
 import { bootPhone } from './browser/bootPhone';
@@ -19,7 +20,7 @@ async function startPreview(): Promise<void> {
     LoadSkiaWeb({ locateFile: () => canvasKitWasmUrl }),
   ]);
 
-  const { isRightToLeft, fontScale } = simulator.getState();
+  const { isRightToLeft, fontScale, systemTheme } = simulator.getState();
   supportDirectionStyle();
   makeScrollViewsFocusable();
   if (isRightToLeft) {
@@ -27,6 +28,9 @@ async function startPreview(): Promise<void> {
   }
   if (fontScale !== 1) {
     emulateFontScale(fontScale);
+  }
+  if (systemTheme !== 'browser') {
+    Object.assign(Appearance, { getColorScheme: () => systemTheme });
   }
 
   // Skia reads CanvasKit, and libraries read the layout direction, when they are imported.

@@ -53,6 +53,7 @@ import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { TrackDetailScreen } from '../features/track/history/TrackDetailScreen';
 import { ResumePrompt } from '../features/track/ResumePrompt';
 import { TrackScreen } from '../features/track/TrackScreen';
+import { TripPreparationScreen } from '../features/trip/TripPreparationScreen';
 import { WatchScreen } from '../features/watch/WatchScreen';
 import { useObservable } from '../ui/hooks/useObservable';
 import { useRuntime } from '../ui/hooks/useRuntime';
@@ -119,6 +120,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="OfflineMaps" getComponent={() => OfflineMapsScreen} />
             <Stack.Screen name="TargetDetail" getComponent={() => TargetDetailScreen} />
             <Stack.Screen name="TargetMap" getComponent={() => TargetMapScreen} />
+            <Stack.Screen name="TripPreparation" getComponent={() => TripPreparationScreen} />
 
             <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailScreen} />
 

@@ -52,7 +52,9 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
   unit: string().required().oneOf(Object.values(UNITS)),
   points: array(object(vectorShape)).required().max(MAXIMUM_POINT_COUNT),
   perimeterM: number().min(0).optional(),
-  planVertices: array(object({ eastM: number().required(), northM: number().required() })).max(MAXIMUM_VERTEX_COUNT).optional(),
+  planVertices: array(object({ eastM: number().required(), northM: number().required() }))
+    .max(MAXIMUM_VERTEX_COUNT)
+    .optional(),
   pitchDeg: tiltSchema,
   rollDeg: tiltSchema,
   photoUri: photoUriSchema,

@@ -83,10 +83,11 @@ test('saving a calibration does not save a measurement', async ({ openApp }) => 
   expect(await phone.evaluate(({ runtime }) => runtime.store.measurements.getValue())).toEqual([]);
 });
 
-test('Continue does not skip the location step', async ({ openApp, page }) => {
+test('Got it does not skip the location step', async ({ openApp, page }) => {
   const phone = await openApp({ isFreshInstall: true });
+  await page.getByRole('button', { name: 'Continue' }).click();
 
-  await doubleTapButton(phone, 'Continue');
+  await doubleTapButton(phone, 'Got it');
 
   await expect(page.getByRole('button', { name: 'Allow location' })).toBeVisible();
 });

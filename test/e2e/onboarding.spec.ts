@@ -6,8 +6,9 @@ import { expect, test } from '../support/fixtures';
 
 test.use({ defaultSetup: { isFreshInstall: true } });
 
-async function skipLanguageAndPermissions(page: Page) {
+async function skipToCalibration(page: Page) {
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Got it' }).click();
   await page.getByRole('button', { name: 'Not now' }).click();
 }
 
@@ -38,9 +39,10 @@ test('requests only the location permission', async ({ openApp, page }) => {
   });
 
   await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Got it' }).click();
   await page.getByRole('button', { name: 'Allow location' }).click();
 
-  await expect(page.getByText('3 of 3')).toBeVisible();
+  await expect(page.getByText('4 of 4')).toBeVisible();
   expect(await simulator.getEventDetails('permissionPrompt')).toEqual(['location']);
 });
 
@@ -52,19 +54,20 @@ test('on iOS, the only way on is Continue, which shows the system prompt', async
     simulatorState: { requiresNeutralRationale: true, promptAnswers: { location: 'blocked' } },
   });
   await page.getByRole('button', { name: 'Continue' }).click();
-  await expect(page.getByText('2 of 3')).toBeVisible();
+  await page.getByRole('button', { name: 'Got it' }).click();
+  await expect(page.getByText('3 of 4')).toBeVisible();
   await expect(page.getByRole('button', { name: /Allow|Not now/ })).toHaveCount(0);
 
   await page.getByRole('button', { name: 'Continue' }).click();
 
-  await expect(page.getByText('3 of 3')).toBeVisible();
+  await expect(page.getByText('4 of 4')).toBeVisible();
   expect(await simulator.getEventDetails('permissionPrompt')).toEqual(['location']);
 });
 
 test('has no accessibility violation in any step', async ({ openApp, page }) => {
   await openApp();
 
-  for (const buttonName of ['Continue', 'Not now', 'Skip for now']) {
+  for (const buttonName of ['Continue', 'Got it', 'Not now', 'Skip for now']) {
     const button = page.getByRole('button', { name: buttonName });
     await button.waitFor();
     await expectAccessible(page);
@@ -75,7 +78,7 @@ test('has no accessibility violation in any step', async ({ openApp, page }) => 
 test('stores the hard-iron offset that a figure eight measures', async ({ openApp, page }) => {
   const hardIronOffsetUt = { x: 20, y: -40, z: 90 };
   const phone = await openApp({ simulatorState: { hardIronOffsetUt } });
-  await skipLanguageAndPermissions(page);
+  await skipToCalibration(page);
 
   await performCalibration(phone);
 
@@ -88,7 +91,7 @@ test('stores the hard-iron offset that a figure eight measures', async ({ openAp
 
 test('offers a retry in place of storing a disturbed calibration', async ({ openApp, page }) => {
   const phone = await openApp({ simulatorState: { hasMagneticDisturbance: true } });
-  await skipLanguageAndPermissions(page);
+  await skipToCalibration(page);
   await performCalibration(phone);
   expect(await getStoredCalibration(phone)).toBeNull();
 
@@ -102,14 +105,14 @@ test('offers a retry in place of storing a disturbed calibration', async ({ open
 test('omits calibration on a phone without a magnetometer', async ({ openApp, page }) => {
   await openApp({ simulatorState: { hasMagnetometer: false } });
 
-  await skipLanguageAndPermissions(page);
+  await skipToCalibration(page);
 
   await expect(page.getByRole('tab', { name: 'Compass' })).toBeVisible();
 });
 
 test('does not return after a restart', async ({ openApp, page }) => {
   const phone = await openApp();
-  await skipLanguageAndPermissions(page);
+  await skipToCalibration(page);
   await page.getByRole('button', { name: 'Skip for now' }).click();
 
   await phone.restartApp();

@@ -63,6 +63,15 @@ test('mark here', async ({ openApp, captureScreen }) => {
   await captureScreen('rename');
 });
 
+test('locating', async ({ openApp, captureScreen }) => {
+  const { page, simulator, t } = await openApp({
+    simulatorState: { hasSatelliteSignal: false, timeScale: 0 },
+  });
+  await simulator.advanceTime(2000);
+  await page.getByRole('button', { name: t('compass.mark.action') }).click();
+  await captureScreen('locating');
+});
+
 test('signal lost', async ({ openApp, captureScreen }) => {
   const { page, simulator, t } = await openApp(WITH_TARGETS);
   await expect(page.getByTestId('target-card')).toBeAttached();

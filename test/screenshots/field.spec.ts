@@ -5,6 +5,7 @@ import {
   storeField,
 } from '../support/screens/fieldScreens';
 import { advanceSeconds, pressButton } from '../support/screens/gnssScreens';
+import { openTrackTab } from '../support/screens/trackScreens';
 import { test } from './fixtures';
 
 const CORNERS_M = [
@@ -60,6 +61,20 @@ test('boundary', async ({ openApp, captureScreen }) => {
   await captureScreen('boundary-crossing');
   await pressButton(phone, 'gnss.boundary.export');
   await captureScreen('export');
+});
+
+test('walked boundary', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['tracks'], simulatorState: { timeScale: 0 } });
+  const { page, t } = phone;
+  await openTrackTab(phone);
+  await page.getByRole('button', { name: 'River loop' }).click();
+  await pressButton(phone, 'common.actions.more');
+  await page.getByRole('menuitem', { name: t('gnss.boundary.action') }).click();
+  await page.getByRole('img', { name: t('gnss.boundary.plan') }).waitFor();
+  await captureScreen('walked-boundary');
+  await pressButton(phone, 'common.actions.save');
+  await pressButton(phone, 'measure.view');
+  await captureScreen('saved-boundary');
 });
 
 test('stake-out', async ({ openApp, captureScreen }) => {

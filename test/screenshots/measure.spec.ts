@@ -26,6 +26,33 @@ test('distance and area', async ({ openApp, captureScreen }) => {
   await captureScreen('detail-with-photo');
 });
 
+test('imperial lengths', async ({ openApp, captureScreen }) => {
+  const phone = await openMeasureScreen(openApp);
+  const { page, t } = phone;
+  await phone.evaluate(({ runtime }) => runtime.store.updateSettings({ units: 'imperial' }));
+  await addPoints(phone, RUG_CORNERS_M);
+  await aimCamera(phone, RUG_VIEWPOINT_M);
+  await captureScreen('imperial-length');
+  await page.getByRole('radio', { name: t('measure.kinds.area') }).click();
+  await pressButton(phone, t('common.actions.save'));
+  await pressButton(phone, t('measure.view'));
+  await captureScreen('imperial-detail');
+});
+
+test('zeroed level', async ({ openApp, captureScreen }) => {
+  const phone = await openMeasureScreen(openApp, {
+    simulatorState: { arAvailability: 'unsupported', pitchDeg: 1.8, rollDeg: -2.4 },
+  });
+  await phone.evaluate(({ runtime }) =>
+    runtime.store.levelOffsets.setValue({ back: { pitchDeg: 1.2, rollDeg: 0.9 } }),
+  );
+  await selectTab(phone, phone.t('measure.tabs.level'));
+  await phone.simulator.advanceTime(1000);
+  await captureScreen('bubble-zeroed');
+  await pressButton(phone, phone.t('common.actions.save'));
+  await captureScreen('bubble-saved');
+});
+
 test('tracking states', async ({ openApp, captureScreen }) => {
   const phone = await openMeasureScreen(openApp, {
     simulatorState: { arTrackingState: 'initializing', pitchDeg: 70 },
@@ -74,7 +101,10 @@ test('ruler', async ({ openApp, captureScreen }) => {
   await dragMarker(phone, 285);
   await pressButton(phone, t('measure.ruler.calibrate'));
   await captureScreen('calibration-card');
-  await page.getByRole('button', { name: t('measure.calibration.references.card') }).click();
+  await page
+    .getByRole('button', { name: t('measure.calibration.references.card') })
+    .or(page.getByRole('button', { name: t('measure.calibration.useCoin') }))
+    .click();
   await page.getByRole('radio', { name: t('measure.calibration.references.twoEuros') }).click();
   await captureScreen('calibration-coin');
   await pressButton(phone, t('common.actions.save'));

@@ -13,6 +13,7 @@ const SIMULATOR_STATES: Record<string, Partial<SimulatorState>> = {
   'poor-compass': { hasMagneticDisturbance: true },
   'poor-fix': { fixAccuracyM: 80 },
   'roughly-on-course': { fixAccuracyM: 80, trueHeadingDeg: PARKED_CAR.trueBearingDeg },
+  'in-pocket': { rollDeg: 80 },
   nearby: { fixAccuracyM: 500 },
   'no-compass': { hasMagnetometer: false },
   'battery-saver': { isBatterySaverOn: true },
@@ -31,6 +32,17 @@ for (const [name, simulatorState] of Object.entries(SIMULATOR_STATES)) {
     await captureScreen(name);
   });
 }
+
+test('approximate pin', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ sampleData: ['targets'] });
+  await phone.evaluate(
+    ({ runtime }, id) => runtime.store.targets.updateEntity(id, { accuracyM: 90 }),
+    PARKED_CAR.id,
+  );
+  await openNavigateScreen(phone);
+  await phone.page.getByText(phone.t('guidance.poorDestination.title')).waitFor();
+  await captureScreen('approximate-pin');
+});
 
 test('signal lost', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ sampleData: ['targets'] });

@@ -11,6 +11,8 @@ test('steps', async ({ openApp, captureScreen }) => {
   const { page, simulator, t } = phone;
   await captureScreen('language');
   await page.getByRole('button', { name: t('common.actions.continue') }).click();
+  await captureScreen('way-back');
+  await page.getByRole('button', { name: t('onboarding.wayBack.next') }).click();
   await captureScreen('permissions');
   await page.getByRole('button', { name: t('onboarding.permissions.skip') }).click();
   await page.getByRole('progressbar').waitFor();
@@ -27,6 +29,7 @@ test('permissions on iOS', async ({ openApp, captureScreen }) => {
     simulatorState: { requiresNeutralRationale: true },
   });
   await page.getByRole('button', { name: t('common.actions.continue') }).click();
+  await page.getByRole('button', { name: t('onboarding.wayBack.next') }).click();
   await captureScreen('permissions-ios');
 });
 

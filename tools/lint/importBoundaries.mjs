@@ -33,6 +33,7 @@ const FEATURE_DEPENDENCIES = {
   'map-screen': ['compass', 'map', 'targets', 'track'],
   incoming: ['compass', 'map', 'track'],
   tools: ['link'],
+  trip: ['gnss', 'map', 'sky'],
   settings: ['backup', 'track', 'watch'],
 };
 

@@ -12,8 +12,8 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
   const state = simulator.getState();
   const notification = simulator.ongoingNotification;
 
-  function setFontScale(fontScale: number): void {
-    simulator.setState({ fontScale });
+  function restartWithState(changes: Partial<typeof state>): void {
+    simulator.setState(changes);
     simulator.host.restartApp();
   }
 
@@ -56,7 +56,17 @@ export function DeviceSection({ simulator }: PreviewHandle): ReactElement {
             { value: 1, label: '100%' },
             { value: 2, label: '200%' },
           ]}
-          onChange={setFontScale}
+          onChange={(fontScale) => restartWithState({ fontScale })}
+        />
+        <Segments
+          label="Theme"
+          value={state.systemTheme}
+          options={[
+            { value: 'browser', label: 'Browser' },
+            { value: 'light', label: 'Light' },
+            { value: 'dark', label: 'Dark' },
+          ]}
+          onChange={(systemTheme) => restartWithState({ systemTheme })}
         />
         <StateSwitch simulator={simulator} stateKey="isForeground" label="App in the foreground" />
         <StateSwitch simulator={simulator} stateKey="isBatterySaverOn" label="Battery Saver" />

@@ -27,6 +27,8 @@ export interface DeviceState {
   readonly isRightToLeft: boolean;
   /** The system text size. The browser preview reads it when the app starts. */
   readonly fontScale: number;
+  /** A change needs an app restart. */
+  readonly systemTheme: 'browser' | 'light' | 'dark';
   /** Simulated seconds per real second in the browser. At 0, only the methods advance the time. */
   readonly timeScale: number;
 }
@@ -50,5 +52,6 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   timeZone: 'Europe/Paris',
   isRightToLeft: false,
   fontScale: 1,
+  systemTheme: 'browser',
   timeScale: 1,
 };

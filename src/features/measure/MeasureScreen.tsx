@@ -68,7 +68,12 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
     <>
       {isCameraVisible ? (
         <DarkThemeScope>
-          <ArSessionView header={header} outline={outline} onChangeOutline={setOutline} onError={setArError} />
+          <ArSessionView
+            header={header}
+            outline={outline}
+            onChangeOutline={setOutline}
+            onError={setArError}
+          />
         </DarkThemeScope>
       ) : (
         <Screen>
@@ -78,9 +83,14 @@ export function MeasureScreen({ navigation }: StackScreenProps<'Measure'>): Reac
               <ArGate
                 check={arCheck}
                 cameraMessage={t('measure.ar.cameraMessage')}
-                secondaryAction={{ label: t('measure.ar.useRuler'), onPress: () => requestTab('ruler') }}
+                secondaryAction={{
+                  label: t('measure.ar.useRuler'),
+                  onPress: () => requestTab('ruler'),
+                }}
               >
-                {arError && <CameraFailureView cause={arError.message} onRetry={() => setArError(null)} />}
+                {arError && (
+                  <CameraFailureView cause={arError.message} onRetry={() => setArError(null)} />
+                )}
               </ArGate>
             )}
             {selectedTab === 'ruler' && <RulerTab />}

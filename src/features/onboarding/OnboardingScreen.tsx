@@ -6,6 +6,7 @@ import { CalibrationStep } from './steps/CalibrationStep';
 import { LanguageStep } from './steps/LanguageStep';
 import { PermissionsStep } from './steps/PermissionsStep';
 import type { OnboardingRoutes } from './steps/useOnboardingStep';
+import { WayBackStep } from './steps/WayBackStep';
 
 const Stack = createNativeStackNavigator<OnboardingRoutes>();
 
@@ -17,6 +18,7 @@ export function OnboardingScreen(): ReactElement {
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
     >
       <Stack.Screen name="LanguageStep" component={LanguageStep} />
+      <Stack.Screen name="WayBackStep" component={WayBackStep} />
       <Stack.Screen name="PermissionsStep" component={PermissionsStep} />
       <Stack.Screen name="CalibrationStep" component={CalibrationStep} />
     </Stack.Navigator>

@@ -82,7 +82,9 @@ export function SkyScreen(): ReactElement {
         selectedValue={tab}
         onSelect={setTab}
       />
-      <TabPanel key={tab}><TabContent tab={tab} /></TabPanel>
+      <TabPanel key={tab}>
+        <TabContent tab={tab} />
+      </TabPanel>
       {isChoosingPlace && (
         <PlaceChooser purpose="planning" onDismiss={() => setIsChoosingPlace(false)} />
       )}

@@ -43,6 +43,13 @@ export function ToolsScreen(): ReactElement {
         </View>
         <ListGroup>
           <ListRow
+            leading={<IconTile icon="cloud-download-outline" />}
+            title={t('trip.title')}
+            subtitle={t('trip.description')}
+            hasChevron
+            onPress={() => navigation.navigate('TripPreparation')}
+          />
+          <ListRow
             leading={<IconTile icon="map-outline" />}
             title={t('map.title')}
             subtitle={t('map.description')}

@@ -19,6 +19,7 @@ import { ar as skyObjects } from './skyObjects/ar';
 import { ar as targets } from './targets/ar';
 import { ar as tools } from './tools/ar';
 import { ar as track } from './track/ar';
+import { ar as trip } from './trip/ar';
 import { ar as units } from './units/ar';
 import { ar as watch } from './watch/ar';
 
@@ -44,6 +45,7 @@ export const ar = {
   targets,
   tools,
   track,
+  trip,
   units,
   watch,
 };

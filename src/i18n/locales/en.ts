@@ -19,6 +19,7 @@ import { en as skyObjects } from './skyObjects/en';
 import { en as targets } from './targets/en';
 import { en as tools } from './tools/en';
 import { en as track } from './track/en';
+import { en as trip } from './trip/en';
 import { en as units } from './units/en';
 import { en as watch } from './watch/en';
 
@@ -44,6 +45,7 @@ export const en = {
   targets,
   tools,
   track,
+  trip,
   units,
   watch,
 };

@@ -19,6 +19,7 @@ import { es as skyObjects } from './skyObjects/es';
 import { es as targets } from './targets/es';
 import { es as tools } from './tools/es';
 import { es as track } from './track/es';
+import { es as trip } from './trip/es';
 import { es as units } from './units/es';
 import { es as watch } from './watch/es';
 
@@ -44,6 +45,7 @@ export const es = {
   targets,
   tools,
   track,
+  trip,
   units,
   watch,
 };

@@ -19,6 +19,7 @@ import { fr as skyObjects } from './skyObjects/fr';
 import { fr as targets } from './targets/fr';
 import { fr as tools } from './tools/fr';
 import { fr as track } from './track/fr';
+import { fr as trip } from './trip/fr';
 import { fr as units } from './units/fr';
 import { fr as watch } from './watch/fr';
 
@@ -44,6 +45,7 @@ export const fr = {
   targets,
   tools,
   track,
+  trip,
   units,
   watch,
 };

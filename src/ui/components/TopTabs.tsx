@@ -47,7 +47,9 @@ export function TopTabs<Value>({
   }, [isRightToLeft, scrollOffset]);
 
   return (
-    <View style={[styles.bar, { borderColor: isOverScene ? 'transparent' : colors.outlineVariant }]}>
+    <View
+      style={[styles.bar, { borderColor: isOverScene ? 'transparent' : colors.outlineVariant }]}
+    >
       <ScrollView
         ref={scrollViewRef}
         horizontal

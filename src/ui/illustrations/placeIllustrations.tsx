@@ -135,3 +135,61 @@ export function OfflineMapIllustration(): ReactElement {
     </Illustration>
   );
 }
+
+interface CarShapeProps {
+  readonly fill: string;
+  readonly outline: string;
+  /** An SVG transform that positions the middle of the ground line. */
+  readonly transform: string;
+}
+
+function CarShape({ fill, outline, transform }: CarShapeProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <G transform={transform} stroke={outline} strokeWidth={1.5}>
+      <Path d="M-23-5V-13L-17-15L-11-23H6L14-15L23-12V-5Z" fill={fill} />
+      <Path d="M-12-15L-9-20H-3V-15ZM0-15V-20H5L10-15Z" fill={colors.surface} stroke="none" />
+      <Circle cx={-13} cy={-5} r={4.5} fill={colors.surface} />
+      <Circle cx={13} cy={-5} r={4.5} fill={colors.surface} />
+    </G>
+  );
+}
+
+/** A section through a car park, with the trail from the street down to a car on the second level. */
+export function CarParkIllustration(): ReactElement {
+  const theme = useAppTheme();
+  const { colors } = theme;
+  const otherCarColors = { fill: colors.surfaceVariant, outline: colors.outline };
+  return (
+    <Illustration>
+      <G stroke={colors.outlineVariant} strokeWidth={1.5} fill={colors.surface}>
+        <Path d="M14 60V16H52V60M52 60V2H98V60M98 60V28H130V60" />
+        <Path
+          d="M24 28H44M24 44H44M63 14H90M63 29H90M63 44H90M106 44H124"
+          strokeWidth={6}
+          strokeLinecap="butt"
+          strokeDasharray="6 4"
+        />
+        <Path d="M2 60H298V182Q298 198 282 198H18Q2 198 2 182Z" />
+        <Path d="M76 60V122M144 60V122M2 186H298" />
+      </G>
+      <Path
+        d="M2 60H196M298 60H268v12h-13v13h-13v12h-13v13h-13v12H176v13h-13v13h-13v12h-13v13h-13v13M2 122H128"
+        stroke={colors.outline}
+        strokeWidth={2.5}
+      />
+      <CarShape {...otherCarColors} transform="translate(39 120)" />
+      <CarShape {...otherCarColors} transform="translate(200 185)" />
+      <CarShape {...otherCarColors} transform="translate(260 185)" />
+      <Circle cx={44} cy={164} r={31} fill={theme.targetColors.blue} fillOpacity={0.16} />
+      <CarShape {...getPinColors('blue', theme)} transform="translate(44 185) scale(1.15)" />
+      <Path
+        d="M254 54L206 106H168L114 170H80"
+        stroke={colors.primary}
+        strokeWidth={4.5}
+        strokeDasharray="0.1 10"
+      />
+      <ArrowShape transform="translate(272 35) rotate(-137) scale(0.85)" />
+    </Illustration>
+  );
+}

@@ -68,6 +68,8 @@ export type StackRoutes = {
     | { camera?: MapCamera; preset?: Pick<MapDownload, 'name' | 'area' | 'replacedMapId'> }
     | undefined;
   OfflineMaps: ImportParams;
+  TripPreparation: undefined;
+
   Measure: undefined;
   MeasurementDetail: { measurementId: string };
   MeasurementHistory: undefined;

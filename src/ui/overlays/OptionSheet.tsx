@@ -22,20 +22,25 @@ export function OptionSheet<Value>({
 }: OptionSheetProps<Value>): ReactElement {
   return (
     <BottomSheet title={title} onDismiss={onDismiss}>
-      {(closeSheet) => (<>
-<View role="radiogroup">
-        {options.map(({ value, label, description }) => (
-          <RadioRow
-            key={String(value)}
-            title={label}
-            subtitle={description}
-            isSelected={value === selectedValue}
-            onPress={() => { onSelect(value); closeSheet(); }}
-          />
-        ))}
-      </View>
-      {children}
-</>)}
+      {(closeSheet) => (
+        <>
+          <View role="radiogroup">
+            {options.map(({ value, label, description }) => (
+              <RadioRow
+                key={String(value)}
+                title={label}
+                subtitle={description}
+                isSelected={value === selectedValue}
+                onPress={() => {
+                  onSelect(value);
+                  closeSheet();
+                }}
+              />
+            ))}
+          </View>
+          {children}
+        </>
+      )}
     </BottomSheet>
   );
 }

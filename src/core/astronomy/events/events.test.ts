@@ -149,13 +149,20 @@ describe('the path of the eclipse of 2027-08-02', () => {
   });
 });
 
+test('the path of the annular eclipse of 2027-02-06 crosses Chile and Argentina', () => {
+  const cities = completeWork(traceCentralPath(Date.parse('2027-02-06T16:00Z'), 'en'));
+  expect(cities.map(({ countryName }) => countryName)).toEqual(
+    expect.arrayContaining(['Chile', 'Argentina']),
+  );
+});
+
 describe('meteor showers', () => {
   const findShower = (showerId, year, location = PARIS) =>
     runSearch(findMeteorShowers, location, `${year}-01-01`, `${year + 1}-01-01`).find(
       (shower) => shower.showerId === showerId,
     );
 
-  // From the International Meteor Organization's calendars, which give whole hours.
+  // Whole hours, model-recalled from the International Meteor Organization's calendars and unverified.
   test.each([
     ['geminids', 2023, '2023-12-14T19:00Z'],
     ['quadrantids', 2024, '2024-01-04T09:00Z'],

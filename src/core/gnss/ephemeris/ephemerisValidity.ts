@@ -1,5 +1,12 @@
 import { computeNorm } from '../../math/vector3';
-import { type GpsTime, subtractTimes, toGpsSeconds } from '../model/GpsTime';
+import {
+  addSeconds,
+  convertGpsTimeToUnixMs,
+  convertUnixMsToGpsTime,
+  type GpsTime,
+  subtractTimes,
+  toGpsSeconds,
+} from '../model/GpsTime';
 import {
   getSatelliteSystem,
   parseSatelliteId,
@@ -17,6 +24,9 @@ const MAXIMUM_AGES_S: Readonly<Record<SatelliteSystem, number>> = {
   qzss: 7260,
 };
 
+/** The size of a constellation that covers the whole Earth. */
+const MINIMUM_GLOBAL_SATELLITE_COUNT = 24;
+
 /** The limits enclose all orbits, from GLONASS at 25,500 km to the QZSS apogee at 45,500 km. */
 const MINIMUM_ORBIT_RADIUS_M = 2e7;
 const MAXIMUM_ORBIT_RADIUS_M = 5e7;
@@ -33,6 +43,28 @@ export function isEphemerisCurrent(ephemeris: Ephemeris, time: GpsTime): boolean
   return (
     getEphemerisAgeS(ephemeris, time) <= MAXIMUM_AGES_S[getSatelliteSystem(ephemeris.satelliteId)]
   );
+}
+
+/**
+ * The Unix time until which `ephemerides` are current for `MINIMUM_GLOBAL_SATELLITE_COUNT`
+ * satellites. Null when they are current for fewer at `unixTimeMs`.
+ */
+export function computeValidityEndMs(
+  ephemerides: readonly Ephemeris[],
+  unixTimeMs: number,
+): number | null {
+  const time = convertUnixMsToGpsTime(unixTimeMs);
+  const endTimesMs = new Map<SatelliteId, number>();
+  for (const ephemeris of ephemerides) {
+    if (isEphemerisCurrent(ephemeris, time)) {
+      const { satelliteId, referenceTime } = ephemeris;
+      const maximumAgeS = MAXIMUM_AGES_S[getSatelliteSystem(satelliteId)];
+      const endTimeMs = convertGpsTimeToUnixMs(addSeconds(referenceTime, maximumAgeS));
+      endTimesMs.set(satelliteId, Math.max(endTimeMs, endTimesMs.get(satelliteId) ?? 0));
+    }
+  }
+  const latestFirst = Array.from(endTimesMs.values()).sort((first, second) => second - first);
+  return latestFirst.at(MINIMUM_GLOBAL_SATELLITE_COUNT - 1) ?? null;
 }
 
 export function isEphemerisHealthy(ephemeris: Ephemeris): boolean {

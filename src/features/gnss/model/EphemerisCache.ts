@@ -17,10 +17,14 @@ export class EphemerisCache {
   /** The engine itself ignores expired records. */
   loadEphemerides(engine: PositioningEngine): void {
     this.enqueueCacheAccess(async () => {
-      const bytes = await this.fileStorage.readBytes(CACHE_PATH);
-      const ephemerides: Ephemeris[] = JSON.parse(strFromU8(bytes));
+      const ephemerides = await this.readCacheFile();
       ephemerides.forEach((ephemeris) => engine.addEphemeris(ephemeris));
     });
+  }
+
+  /** Includes expired records. Resolves to none after a cache miss. */
+  readEphemerides(): Promise<Ephemeris[]> {
+    return this.enqueueOperation(() => this.readCacheFile()).catch(() => []);
   }
 
   /** `listEphemerides` is called after the earlier operations, so its result includes a pending load. */
@@ -32,6 +36,10 @@ export class EphemerisCache {
 
   deleteCache(): Promise<void> {
     return this.enqueueOperation(() => this.fileStorage.deletePath(CACHE_PATH));
+  }
+
+  private async readCacheFile(): Promise<Ephemeris[]> {
+    return JSON.parse(strFromU8(await this.fileStorage.readBytes(CACHE_PATH)));
   }
 
   private enqueueCacheAccess(operation: () => Promise<void>): void {

@@ -1,3 +1,4 @@
+import type { Ephemeris } from '../../../core/gnss/ephemeris/Ephemeris';
 import { combineSubscriptions } from '../../../core/state/EventStream';
 import { createObservable, type Observable, subscribeWhile } from '../../../core/state/Observable';
 import type { Runtime } from '../../../runtime/Runtime';
@@ -49,6 +50,7 @@ export class GnssReceiver {
         this.mutableRetainedState.setValue(state);
       }
     });
+    runtime.store.status.subscribe(({ state }) => state === 'ready' && this.restoreReceiver());
   }
 
   stopReceiver(): void {
@@ -105,6 +107,10 @@ export class GnssReceiver {
     this.mutableEphemerisDownload.setValue('idle');
   }
 
+  readCachedEphemerides(): Promise<Ephemeris[]> {
+    return this.cache.readEphemerides();
+  }
+
   saveExternalReceiver(receiver: ExternalReceiver): void {
     const { store } = this.runtime;
     const previousSession = this.session;
@@ -143,6 +149,14 @@ export class GnssReceiver {
       subscribeWhile(isForeground, Boolean, () => position.state.subscribe(this.updateSession)),
     );
     this.updateSession();
+  }
+
+  /** Reconnects an external receiver at launch, so that a resumed track or guidance keeps it. */
+  private restoreReceiver(): void {
+    if (this.getSelectedRover() !== 'phone') {
+      this.startReceiver();
+      this.mutableRetainedState.setValue(this.state.getValue());
+    }
   }
 
   private retainOrStopReceiver(): void {

@@ -4,6 +4,7 @@ import {
   SIMULATED_RECEIVER_NMEA_PORT,
 } from '../../../../dev/simulator/gnss/simulatedServers';
 import { startGnss } from '../../../../test/support/scenarios/startGnss';
+import { launchRuntime } from '../../../../test/support/startRuntime';
 import { computeDistanceM } from '../../../core/geodesy/distance';
 import { loadTrack } from '../../track/model/loadTrack';
 import { observeAverage } from './observeAverage';
@@ -52,6 +53,18 @@ function startStakeOut({ surveyFix, simulator }) {
 }
 
 describe('NMEA receiver', () => {
+  test('reconnects after an app restart, with no screen open', async () => {
+    const { runtime, simulator, advanceSeconds } = await startFixedReceiver();
+    await runtime.store.flushChanges();
+    runtime.gnss.stopReceiver();
+
+    const { position } = await launchRuntime(simulator);
+    await advanceSeconds(2);
+    await advanceSeconds(8);
+
+    expect(position.state.getValue().position.fixType).toBe('fixed');
+  });
+
   test('fixes over Bluetooth on the forwarded corrections', async () => {
     const { getState, simulator } = await startFixedReceiver();
     expect(getState().fix.fixType).toBe('fixed');

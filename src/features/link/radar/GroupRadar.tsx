@@ -12,9 +12,10 @@ import { DialDrawing, DialLayer } from '../../../ui/instruments/dial/DialLayer';
 import type { Viewpoint } from '../../../ui/instruments/DistanceAndArrow';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { BEZEL_WIDTH, RadarFace } from './RadarFace';
+import { BEZEL_WIDTH, RadarFace, RING_FRACTIONS } from './RadarFace';
 import { type RadarPoint, selectRangeM, spreadPins } from './radarLayout';
 import { RadarPin } from './RadarPin';
+import { RingLabel } from './RingLabel';
 
 const MAXIMUM_RADIUS = 148;
 const RADIUS_PER_WINDOW_HEIGHT = 0.21;
@@ -91,10 +92,18 @@ export function GroupRadar({
       <RadarFace
         radius={radius}
         trueHeadingDeg={trueHeadingDeg}
-        rangeM={rangeM}
         hasHeading={viewpoint.trueHeadingDeg !== null}
         isSharing={isSharing}
       />
+      {RING_FRACTIONS.map((fraction) => (
+        <RingLabel
+          key={fraction}
+          distanceM={fraction * rangeM}
+          offsetY={Math.min(fraction * faceRadius, faceRadius - 12)}
+          pinPoints={pinPoints}
+          trueHeadingDeg={trueHeadingDeg}
+        />
+      ))}
       <DialLayer trueHeadingDeg={trueHeadingDeg}>
         <DialDrawing radius={radius}>
           {highlightedId === null &&

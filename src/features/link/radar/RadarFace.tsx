@@ -1,5 +1,4 @@
 import { memo, type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Circle, Defs, G, Path, RadialGradient, Stop } from 'react-native-svg';
 
 import { AppText } from '../../../ui/components/AppText';
@@ -14,28 +13,26 @@ import {
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 
 export const BEZEL_WIDTH = 20;
-const RING_FRACTIONS = [1 / 3, 2 / 3, 1];
+export const RING_FRACTIONS = [1 / 3, 2 / 3, 1];
 const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 const CONE_HALF_ANGLE_DEG = 30;
 const USER_ARROW_PATH = 'M0 -7.5L5.5 6L0 3.2L-5.5 6Z';
 
 interface RadarFaceProps extends RotatingPartProps {
-  readonly rangeM: number;
   /** Without a heading, north is up and nothing marks the direction of the phone. */
   readonly hasHeading: boolean;
   readonly isSharing: boolean;
 }
 
-/** Everything of the radar but its pins. `radius` is that of the bezel. */
+/** Everything of the radar but its pins and ring labels. `radius` is that of the bezel. */
 export const RadarFace = memo(function RadarFace({
   radius,
   trueHeadingDeg,
-  rangeM,
   hasHeading,
   isSharing,
 }: RadarFaceProps): ReactElement {
   const { colors, isNight } = useAppTheme();
-  const { t, formatter } = useLocalization();
+  const { t } = useLocalization();
   const gradientId = useId();
   const faceRadius = radius - BEZEL_WIDTH;
   const coneColor = isSharing ? colors.primary : colors.outline;
@@ -114,27 +111,6 @@ export const RadarFace = memo(function RadarFace({
           </AppText>
         </UprightMarker>
       ))}
-      {RING_FRACTIONS.map((fraction) => (
-        <View
-          key={fraction}
-          style={[
-            styles.ringLabel,
-            {
-              backgroundColor: colors.background,
-              transform: [{ translateY: Math.min(fraction * faceRadius, faceRadius - 12) }],
-            },
-          ]}
-        >
-          <AppText color="onSurfaceVariant" allowFontScaling={false} style={styles.ringText}>
-            {formatter.formatDistance(fraction * rangeM).text}
-          </AppText>
-        </View>
-      ))}
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  ringLabel: { position: 'absolute', paddingHorizontal: 3, borderRadius: 7 },
-  ringText: { fontSize: 11, lineHeight: 15 },
 });

@@ -67,13 +67,13 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
         />
         {vertices.length > 0 && (
           <View style={styles.plan}>
-          <AreaPlan
-            vertices={vertices}
-            isSurveyed={isSurveyedBoundary(measurement)}
-            hasArea
-            hasCorners={measurement.points.length > 0}
-            formatLength={(lengthM) => formatArLength(lengthM, localization)}
-          />
+            <AreaPlan
+              vertices={vertices}
+              isSurveyed={isSurveyedBoundary(measurement)}
+              hasArea
+              hasCorners={measurement.points.length > 0}
+              formatLength={(lengthM) => formatArLength(lengthM, localization)}
+            />
           </View>
         )}
         {photoUri !== null && (

@@ -67,21 +67,23 @@ export function MeasurementPhoto({ measurement, photoUri }: MeasurementPhotoProp
     );
   }
   return (
-    <Card style={[styles.frame, { aspectRatio: Math.max(aspectRatio, MINIMUM_FRAME_ASPECT_RATIO) }]}>
-<View style={[styles.photo, { aspectRatio }]} onLayout={handleLayout}>
-      <Image
-        accessible
-        aria-label={t('measure.photo.label')}
-        source={{ uri: fileStorage.getUri(photoUri) }}
-        resizeMode="contain"
-        style={StyleSheet.absoluteFill}
-        onError={() => setHasFailed(true)}
-      />
-      <NightFilter />
-      {camera && viewSize && (
-        <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
-      )}
-</View>
+    <Card
+      style={[styles.frame, { aspectRatio: Math.max(aspectRatio, MINIMUM_FRAME_ASPECT_RATIO) }]}
+    >
+      <View style={[styles.photo, { aspectRatio }]} onLayout={handleLayout}>
+        <Image
+          accessible
+          aria-label={t('measure.photo.label')}
+          source={{ uri: fileStorage.getUri(photoUri) }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+          onError={() => setHasFailed(true)}
+        />
+        <NightFilter />
+        {camera && viewSize && (
+          <SavedOverlay measurement={measurement} camera={camera} viewSize={viewSize} />
+        )}
+      </View>
       <View style={styles.removeButton}>{removeButton}</View>
     </Card>
   );

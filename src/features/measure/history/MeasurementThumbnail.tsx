@@ -19,7 +19,11 @@ const KIND_ICONS: Record<MeasurementKind, IconName> = {
 };
 
 /** The shape of an area, or else the icon of the measurement's kind. */
-export function MeasurementThumbnail({ measurement }: { readonly measurement: Measurement }): ReactElement {
+export function MeasurementThumbnail({
+  measurement,
+}: {
+  readonly measurement: Measurement;
+}): ReactElement {
   const { colors } = useAppTheme();
   const vertices = listPlanVertices(measurement);
   if (vertices.length === 0) {

@@ -5,7 +5,7 @@ import type { Inclination } from '../../../core/measure/inclination';
 import { Card } from '../../../ui/components/Card';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { Reading } from '../../../ui/components/Reading';
-import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
+import { useIsLargeText, useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -26,6 +26,7 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
       })
     : t('measure.zeroing.action');
   const isLargeText = useIsLargeText();
+  const hasShortLabels = useIsNarrowLayout() && !isLargeText;
   return (
     <Card style={[styles.card, !isLargeText && styles.row]}>
       {(['pitch', 'roll'] as const).map((axis) => (
@@ -33,7 +34,9 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
           <Reading
             size="small"
             align="center"
-            label={t(`measure.level.${axis}`)}
+            label={t(
+              hasShortLabels ? `measure.level.shortLabels.${axis}` : `measure.level.${axis}`,
+            )}
             quantity={reading && formatTilt(reading[`${axis}Deg`], formatter)}
           />
         </View>

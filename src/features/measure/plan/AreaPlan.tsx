@@ -100,7 +100,9 @@ function DimensionLine({
   const isLeftward = end.x < start.x;
   const angleDeg = toDegrees(Math.atan2(end.y - start.y, end.x - start.x)) + (isLeftward ? 180 : 0);
   const y = isLeftward === isCounterclockwise ? -DIMENSION_OFFSET : DIMENSION_OFFSET;
-  const armPaths = [-1, 1].map((sign) => `M${(sign * length) / 2} ${y - 4} v8 m0 -4 h${-sign * armLength}`);
+  const armPaths = [-1, 1].map(
+    (sign) => `M${(sign * length) / 2} ${y - 4} v8 m0 -4 h${-sign * armLength}`,
+  );
   return (
     <G
       transform={`translate(${(start.x + end.x) / 2} ${(start.y + end.y) / 2}) rotate(${angleDeg})`}

@@ -34,7 +34,10 @@ function flattenPolygon(pointsM: readonly Vector3[], viewerM: Vector3): PlaneVec
   }
   const isFloor = Math.abs(planeNormal.y) > Math.SQRT1_2;
   const towardViewer = isFloor ? UP : subtractVectors(viewerM, centroidM);
-  const normal = scaleVector(planeNormal, computeDotProduct(planeNormal, towardViewer) < 0 ? -1 : 1);
+  const normal = scaleVector(
+    planeNormal,
+    computeDotProduct(planeNormal, towardViewer) < 0 ? -1 : 1,
+  );
   const rightward = isFloor ? getLongestSideDirection(pointsM) : computeCrossProduct(UP, normal);
   const upAxis = normalizeVector(computeCrossProduct(normal, rightward));
   const rightAxis = computeCrossProduct(upAxis, normal);
@@ -87,4 +90,3 @@ export function fitVertices(
   }));
   return { points, scale };
 }
-

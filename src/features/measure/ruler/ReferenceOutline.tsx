@@ -15,7 +15,11 @@ interface ReferenceOutlineProps {
 }
 
 /** Shows where the object lies. A card is wider than most phones, so it continues past one edge. */
-export function ReferenceOutline({ reference, heightDp, hint }: ReferenceOutlineProps): ReactElement {
+export function ReferenceOutline({
+  reference,
+  heightDp,
+  hint,
+}: ReferenceOutlineProps): ReactElement {
   const { colors } = useAppTheme();
   const isCard = reference === 'card';
   return (
@@ -32,7 +36,12 @@ export function ReferenceOutline({ reference, heightDp, hint }: ReferenceOutline
         color="primary"
       />
       {hint !== undefined && (
-        <AppText variant="bodyMedium" align="center" maxFontSizeMultiplier={1.4} style={styles.hint}>
+        <AppText
+          variant="bodyMedium"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+          style={styles.hint}
+        >
           {hint}
         </AppText>
       )}
@@ -48,6 +57,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   hint: { padding: 12 },
-  card: { marginStart: 96, marginEnd: -RADII.card, paddingEnd: RADII.card, borderRadius: RADII.card },
+  card: {
+    marginStart: 96,
+    marginEnd: -RADII.card,
+    paddingEnd: RADII.card,
+    borderRadius: RADII.card,
+  },
   coin: { alignSelf: 'center', aspectRatio: 1, borderRadius: RADII.full },
 });

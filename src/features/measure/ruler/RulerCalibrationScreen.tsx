@@ -97,16 +97,16 @@ export function RulerCalibrationScreen({
       </AppBar>
       <ScrollView alwaysBounceVertical={false}>
         {hasHeader && (
-        <View style={styles.header}>
-          <SelectField
-            label={t('measure.calibration.reference')}
-            value={t(`measure.calibration.references.${reference}`)}
-            onPress={() => setIsChoosingReference(true)}
-          />
-          <AppText variant="bodyMedium" color="onSurfaceVariant">
-            {hint}
-          </AppText>
-        </View>
+          <View style={styles.header}>
+            <SelectField
+              label={t('measure.calibration.reference')}
+              value={t(`measure.calibration.references.${reference}`)}
+              onPress={() => setIsChoosingReference(true)}
+            />
+            <AppText variant="bodyMedium" color="onSurfaceVariant">
+              {hint}
+            </AppText>
+          </View>
         )}
         <View
           style={[styles.caliper, { height: ZERO_OFFSET_DP + spanDp + MARKER_BAND_HEIGHT_DP / 2 }]}
@@ -119,26 +119,30 @@ export function RulerCalibrationScreen({
             onDrag={moveMarker}
             onStep={(direction) => moveMarker(direction * FINE_STEP_DP)}
           >
-            <ReferenceOutline reference={reference} heightDp={spanDp} hint={hasHeader ? undefined : hint} />
+            <ReferenceOutline
+              reference={reference}
+              heightDp={spanDp}
+              hint={hasHeader ? undefined : hint}
+            />
           </Caliper>
-        <View style={styles.stepper}>
-          <IconButton
-            variant="tonal"
-            icon="minus"
-            label={t('measure.calibration.smaller')}
-            onPress={() => moveMarker(-FINE_STEP_DP)}
-          />
-          <IconButton
-            variant="tonal"
-            icon="plus"
-            label={t('measure.calibration.larger')}
-            onPress={() => moveMarker(FINE_STEP_DP)}
-          />
+          <View style={styles.stepper}>
+            <IconButton
+              variant="tonal"
+              icon="minus"
+              label={t('measure.calibration.smaller')}
+              onPress={() => moveMarker(-FINE_STEP_DP)}
+            />
+            <IconButton
+              variant="tonal"
+              icon="plus"
+              label={t('measure.calibration.larger')}
+              onPress={() => moveMarker(FINE_STEP_DP)}
+            />
+          </View>
         </View>
-        </View>
-          <AppText variant="titleMedium" align="center">
-            {scaleText}
-          </AppText>
+        <AppText variant="titleMedium" align="center">
+          {scaleText}
+        </AppText>
       </ScrollView>
       {isChoosingReference && (
         <OptionSheet

@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 
-export type StepName = 'LanguageStep' | 'PermissionsStep' | 'CalibrationStep';
+export type StepName = 'LanguageStep' | 'WayBackStep' | 'PermissionsStep' | 'CalibrationStep';
 export type OnboardingRoutes = Record<StepName, undefined>;
 
 export interface OnboardingStep {
@@ -17,8 +17,8 @@ export function useOnboardingStep(stepName: StepName): OnboardingStep {
   const { services, store } = useRuntime();
   const navigation = useNavigation<NativeStackNavigationProp<OnboardingRoutes>>();
   const stepNames: StepName[] = services.motionSensors.hasSensor('magnetometer_uncalibrated')
-    ? ['LanguageStep', 'PermissionsStep', 'CalibrationStep']
-    : ['LanguageStep', 'PermissionsStep'];
+    ? ['LanguageStep', 'WayBackStep', 'PermissionsStep', 'CalibrationStep']
+    : ['LanguageStep', 'WayBackStep', 'PermissionsStep'];
   const stepIndex = stepNames.indexOf(stepName);
 
   function completeStep(): void {

@@ -171,25 +171,25 @@ export function AddTargetScreen({
           onSelect={(newTab) => changeInputs({ tab: newTab })}
         />
       )}
-<TabPanel key={tab}>
-      {isFormVisible || tab === 'search' ? (
-        <ScreenContent style={[styles.content, tab === 'search' && styles.searchContent]}>
-          {tab === 'coords' && (
-            <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
-          )}
-          {tab === 'projection' && (
-            <ProjectionSource projection={projection} colour={form.values.colour} />
-          )}
-          {tab === 'search' && !chosenPlace && (
-            <SearchSource {...sources} result={textResult} colour={form.values.colour} />
-          )}
-          {chosenPlace && <ChosenPlaceSummary {...sources} place={chosenPlace} form={form} />}
-          {isFormVisible && <TargetFields form={form} />}
-        </ScreenContent>
-      ) : (
-        <SourceView {...sources} pinColour={form.values.colour} />
-      )}
-</TabPanel>
+      <TabPanel key={tab}>
+        {isFormVisible || tab === 'search' ? (
+          <ScreenContent style={[styles.content, tab === 'search' && styles.searchContent]}>
+            {tab === 'coords' && (
+              <CoordinateSource {...sources} result={textResult} colour={form.values.colour} />
+            )}
+            {tab === 'projection' && (
+              <ProjectionSource projection={projection} colour={form.values.colour} />
+            )}
+            {tab === 'search' && !chosenPlace && (
+              <SearchSource {...sources} result={textResult} colour={form.values.colour} />
+            )}
+            {chosenPlace && <ChosenPlaceSummary {...sources} place={chosenPlace} form={form} />}
+            {isFormVisible && <TargetFields form={form} />}
+          </ScreenContent>
+        ) : (
+          <SourceView {...sources} pinColour={form.values.colour} />
+        )}
+      </TabPanel>
       <DiscardGuard
         hasUnsavedInput={
           hasUnsavedInput(inputs) ||

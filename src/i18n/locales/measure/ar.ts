@@ -85,6 +85,7 @@ export const ar: Translation<typeof en> = {
   level: {
     pitch: 'الميل الأمامي',
     roll: 'الميل الجانبي',
+    shortLabels: { pitch: 'أمامي', roll: 'جانبي' },
     lock: 'تثبيت',
     unlock: 'إلغاء التثبيت',
     locked: 'مثبّت · {{hint}}',

@@ -67,7 +67,8 @@ export const en = {
       tenPesos: 'Mexican 10 peso coin',
       oneRiyal: 'Saudi 1 riyal coin',
     },
-    cardHint: 'Lay a long edge of a bank card on the top line. Drag the lower line to its other edge.',
+    cardHint:
+      'Lay a long edge of a bank card on the top line. Drag the lower line to its other edge.',
     coinHint: 'Lay the coin on the circle, touching the top line. Drag the lower line to its edge.',
     marker: 'Lower line',
     scale: 'Scale {{percentage}}%',
@@ -79,6 +80,7 @@ export const en = {
   level: {
     pitch: 'Pitch · front to back',
     roll: 'Roll · side to side',
+    shortLabels: { pitch: 'Pitch', roll: 'Roll' },
     lock: 'Lock',
     unlock: 'Unlock',
     locked: 'Locked · {{hint}}',

@@ -85,6 +85,7 @@ export const es: Translation<typeof en> = {
   level: {
     pitch: 'De delante a atrás',
     roll: 'De lado a lado',
+    shortLabels: { pitch: 'Frontal', roll: 'Lateral' },
     lock: 'Fijar',
     unlock: 'Soltar',
     locked: 'Fijado · {{hint}}',

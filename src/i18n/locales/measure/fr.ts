@@ -85,6 +85,7 @@ export const fr: Translation<typeof en> = {
   level: {
     pitch: 'Avant-arrière',
     roll: 'Gauche-droite',
+    shortLabels: { pitch: 'Tangage', roll: 'Roulis' },
     lock: 'Figer',
     unlock: 'Reprendre',
     locked: 'Figé · {{hint}}',

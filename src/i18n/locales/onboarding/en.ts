@@ -11,6 +11,19 @@ export const en = {
       es: 'Spanish',
     },
   },
+  wayBack: {
+    title: 'Find your way back,\neven underground',
+    message: 'With no signal, the app follows your steps.',
+    car: {
+      title: 'Parked underground?',
+      message: 'Tap {{action}} at your car, and it records the way back.',
+    },
+    trip: {
+      title: 'Going out of range?',
+      message: 'Get your map first, in {{tab}}, under “{{screen}}”.',
+    },
+    next: 'Got it',
+  },
   permissions: {
     title: 'Your places stay\non your phone',
     message: 'Nothing is shared unless you choose to.',

@@ -14,6 +14,19 @@ export const es: Translation<typeof en> = {
       es: 'Español',
     },
   },
+  wayBack: {
+    title: 'Vuelve sobre tus pasos,\nincluso bajo tierra',
+    message: 'Sin señal, la app sigue tus pasos.',
+    car: {
+      title: '¿Aparcas bajo tierra?',
+      message: 'Toca {{action}} junto al coche y se graba el camino de vuelta.',
+    },
+    trip: {
+      title: '¿Te quedarás sin cobertura?',
+      message: 'Descarga el mapa en {{tab}}, en «{{screen}}».',
+    },
+    next: 'Entendido',
+  },
   permissions: {
     title: 'Tus lugares se quedan\nen tu teléfono',
     message: 'No se comparte nada si tú no quieres.',

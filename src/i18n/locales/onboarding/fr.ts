@@ -14,6 +14,19 @@ export const fr: Translation<typeof en> = {
       es: 'Espagnol',
     },
   },
+  wayBack: {
+    title: 'Revenez sur vos pas,\nmême en sous-sol',
+    message: 'Sans signal, l’appli suit vos pas.',
+    car: {
+      title: 'Garé en sous-sol ?',
+      message: 'Touchez {{action}} près de la voiture pour enregistrer le retour.',
+    },
+    trip: {
+      title: 'Bientôt sans réseau ?',
+      message: 'Téléchargez la carte dans {{tab}}, sous « {{screen}} ».',
+    },
+    next: 'Compris',
+  },
   permissions: {
     title: 'Vos lieux restent\nsur votre téléphone',
     message: 'Rien n’est partagé sans votre accord.',
