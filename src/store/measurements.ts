@@ -25,6 +25,8 @@ export interface Measurement extends Entity {
   readonly points: Vector3[];
   /** Set for a surveyed boundary, which has no `points` when it has too many corners. */
   readonly perimeterM?: number;
+  /** Of a surveyed boundary's positions, when it is known. */
+  readonly accuracyM?: number;
   /** The simplified shape of a surveyed boundary that has no `points`. It is only drawn. */
   readonly planVertices?: PlaneVector[];
   /** Null unless `kind` is `level`; see `TiltAngles` for the signs. */
@@ -52,6 +54,7 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
   unit: string().required().oneOf(Object.values(UNITS)),
   points: array(object(vectorShape)).required().max(MAXIMUM_POINT_COUNT),
   perimeterM: number().min(0).optional(),
+  accuracyM: number().min(0).optional(),
   planVertices: array(object({ eastM: number().required(), northM: number().required() }))
     .max(MAXIMUM_VERTEX_COUNT)
     .optional(),
@@ -68,8 +71,17 @@ export const measurementSchema: ObjectSchema<Measurement> = object({
   createdAt: timestampSchema,
 });
 
+export function isSurveyedBoundary({ perimeterM }: Measurement): boolean {
+  return perimeterM !== undefined;
+}
+
 export type MeasurementDraft = Pick<Measurement, 'name' | 'kind' | 'value'> &
-  Partial<Pick<Measurement, 'points' | 'perimeterM' | 'planVertices' | 'pitchDeg' | 'rollDeg'>>;
+  Partial<
+    Pick<
+      Measurement,
+      'points' | 'perimeterM' | 'accuracyM' | 'planVertices' | 'pitchDeg' | 'rollDeg'
+    >
+  >;
 
 export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft): Measurement {
   const measurement: Measurement = {
@@ -80,6 +92,7 @@ export function addMeasurement(store: MeasurementStore, draft: MeasurementDraft)
     unit: UNITS[draft.kind],
     points: draft.points ?? [],
     perimeterM: draft.perimeterM,
+    accuracyM: draft.accuracyM,
     planVertices: draft.planVertices,
     pitchDeg: draft.pitchDeg ?? null,
     rollDeg: draft.rollDeg ?? null,

@@ -1,3 +1,4 @@
+import { SURVEY_ACCURACY_M } from '../../core/guidance/arrival';
 import { roundToDecimals } from '../../core/math/numbers';
 import {
   METRES_PER_FOOT,
@@ -7,10 +8,12 @@ import {
 } from '../../core/units/length';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { Formatter, Localization } from '../../i18n/Localization';
-import type { Measurement } from '../../store/measurements';
+import { isSurveyedBoundary, type Measurement } from '../../store/measurements';
 
 const MM_PER_CM = 10;
 const INCHES_PER_FOOT = 12;
+/** From this area, even centimetre corners leave no significant decimal. */
+export const WHOLE_NUMBER_AREA_M2 = 100;
 
 /** "5.9 in" below one foot, and otherwise "6 ft 6.7 in", as on a tape measure. */
 function formatFeetAndInches(lengthM: number, formatter: Formatter): Quantity {
@@ -32,11 +35,33 @@ export function formatArLength(lengthM: number, { formatter, units }: Localizati
     : formatFeetAndInches(lengthM, formatter);
 }
 
+/** Shows no decimals unless `accuracyM`, that of the corners, is survey-grade or unknown. */
+export function formatBoundaryLength(
+  lengthM: number,
+  accuracyM: number | null,
+  formatter: Formatter,
+): Quantity {
+  const fractionDigitCount = (accuracyM ?? 0) <= SURVEY_ACCURACY_M ? 2 : 0;
+  return formatter.formatLength(lengthM, { fractionDigitCount });
+}
+
+/** Formats a side or the perimeter of `measurement` as the tool that measured it does. */
+export function formatSavedLength(
+  lengthM: number,
+  measurement: Measurement,
+  localization: Localization,
+): Quantity {
+  return isSurveyedBoundary(measurement)
+    ? formatBoundaryLength(lengthM, measurement.accuracyM ?? null, localization.formatter)
+    : formatArLength(lengthM, localization);
+}
+
 export function formatArea(areaM2: number, { formatter, units }: Localization): Quantity {
+  const hasDecimals = areaM2 < WHOLE_NUMBER_AREA_M2;
   return units === 'metric'
-    ? formatter.formatQuantity(areaM2, 'squareMetre', { fractionDigitCount: 2 })
+    ? formatter.formatQuantity(areaM2, 'squareMetre', { fractionDigitCount: hasDecimals ? 2 : 0 })
     : formatter.formatQuantity(areaM2 / METRES_PER_FOOT ** 2, 'squareFoot', {
-        fractionDigitCount: 1,
+        fractionDigitCount: hasDecimals ? 1 : 0,
       });
 }
 

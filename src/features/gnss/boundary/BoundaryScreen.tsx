@@ -50,7 +50,11 @@ function WalkedBoundary({ trackId }: { readonly trackId: string }): ReactElement
   return (
     <Screen>
       <AppBar title={name}>
-        <SaveBoundaryButton name={name} boundary={result?.boundary ?? null} />
+        <SaveBoundaryButton
+          name={name}
+          boundary={result?.boundary ?? null}
+          accuracyM={result?.accuracyM ?? null}
+        />
       </AppBar>
       {result?.boundary ? (
         <BoundaryView boundary={result.boundary} source="track" accuracyM={result.accuracyM} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SURVEY_ACCURACY_M } from '../../../core/guidance/arrival';
 import { MAXIMUM_POINT_COUNT } from '../../../core/measure/outline';
 import type { BoundaryResult } from '../../../core/survey/boundary';
 import { truncateText } from '../../../core/text/unicode';
@@ -17,6 +16,7 @@ import { ReadingRow } from '../../../ui/components/ReadingRow';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../ui/layout/Screen';
+import { formatBoundaryLength, WHOLE_NUMBER_AREA_M2 } from '../../measure/formatMeasurement';
 import { AreaPlan } from '../../measure/plan/AreaPlan';
 import { useSaveMeasurement } from '../../measure/useSaveMeasurement';
 
@@ -29,8 +29,6 @@ const AREA_UNITS = {
     landUnitM2: 43_560 * METRES_PER_FOOT ** 2,
   },
 } as const;
-/** From this area, even centimetre corners leave no significant decimal. */
-const WHOLE_NUMBER_AREA_M2 = 100;
 /** Of the perimeter. It is about 1 dp in a plan. */
 const PLAN_TOLERANCE_RATIO = 0.001;
 
@@ -64,12 +62,14 @@ function AreaReading({ areaM2 }: { readonly areaM2: number }): ReactElement {
 interface SaveBoundaryButtonProps {
   readonly name: string;
   readonly boundary: BoundaryResult | null;
+  readonly accuracyM: number | null;
 }
 
 /** An app bar action. Renders nothing while there is no area. */
 export function SaveBoundaryButton({
   name,
   boundary,
+  accuracyM,
 }: SaveBoundaryButtonProps): ReactElement | null {
   const { t } = useLocalization();
   const saveMeasurement = useSaveMeasurement();
@@ -86,6 +86,7 @@ export function SaveBoundaryButton({
     name: truncateText(name, MAXIMUM_MEASUREMENT_NAME_LENGTH),
     value: areaM2,
     perimeterM,
+    accuracyM: accuracyM ?? undefined,
     ...shape,
   };
   return (
@@ -105,13 +106,12 @@ interface BoundaryViewProps {
 
 export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const fractionDigitCount = (accuracyM ?? 0) <= SURVEY_ACCURACY_M ? 2 : 0;
   const plan = (
     <AreaPlan
       vertices={boundary.vertices}
       isSurveyed
       hasArea={!('failure' in boundary)}
-      formatLength={(lengthM) => formatter.formatLength(lengthM, { fractionDigitCount })}
+      formatLength={(lengthM) => formatBoundaryLength(lengthM, accuracyM, formatter)}
       hasCorners={source === 'collection'}
     />
   );
@@ -137,7 +137,7 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
       <ListGroup>
         <ReadingRow
           label={t('measure.detail.perimeter')}
-          value={formatter.formatLength(boundary.perimeterM, { fractionDigitCount })}
+          value={formatBoundaryLength(boundary.perimeterM, accuracyM, formatter)}
         />
         <ReadingRow
           label={t(`gnss.boundary.accuracy.${source}`)}

@@ -107,7 +107,11 @@ export function CollectionBoundary({
   return (
     <Screen footer={footer}>
       <AppBar title={name}>
-        <SaveBoundaryButton name={name} boundary={tab === 'boundary' ? boundary : null} />
+        <SaveBoundaryButton
+          name={name}
+          boundary={tab === 'boundary' ? boundary : null}
+          accuracyM={findWorstAccuracyM(points)}
+        />
       </AppBar>
       <View style={styles.inset}>
         <SegmentedControl

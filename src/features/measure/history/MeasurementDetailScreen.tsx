@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Measurement } from '../../../store/measurements';
+import { isSurveyedBoundary, type Measurement } from '../../../store/measurements';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { Reading } from '../../../ui/components/Reading';
@@ -15,10 +15,10 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { formatArLength, formatMeasurement } from '../formatMeasurement';
+import { formatMeasurement, formatSavedLength } from '../formatMeasurement';
 import { attachPickedPhoto } from '../model/attachPickedPhoto';
 import { AreaPlan } from '../plan/AreaPlan';
-import { isSurveyedBoundary, listPlanVertices } from '../plan/planGeometry';
+import { listPlanVertices } from '../plan/planGeometry';
 import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
@@ -72,7 +72,7 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
               isSurveyed={isSurveyedBoundary(measurement)}
               hasArea
               hasCorners={measurement.points.length > 0}
-              formatLength={(lengthM) => formatArLength(lengthM, localization)}
+              formatLength={(lengthM) => formatSavedLength(lengthM, measurement, localization)}
             />
           </View>
         )}

@@ -6,7 +6,7 @@ import {
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
 import type { Measurement } from '../../../store/measurements';
-import { formatArLength, formatMeasurement, formatTilt } from '../formatMeasurement';
+import { formatMeasurement, formatSavedLength, formatTilt } from '../formatMeasurement';
 
 interface MeasurementProperty {
   readonly label: string;
@@ -36,10 +36,10 @@ export function listProperties(
   }
   const sides = listSegmentLengthsM(measurement).map((lengthM, index) => ({
     label: t('measure.detail.side', { number: index + 1 }),
-    value: formatArLength(lengthM, localization),
+    value: formatSavedLength(lengthM, measurement, localization),
   }));
   if (kind === 'area') {
-    const perimeter = formatArLength(getPerimeterM(measurement), localization);
+    const perimeter = formatSavedLength(getPerimeterM(measurement), measurement, localization);
     return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...sides];
   }
   return sides.length > 1 ? sides : [];

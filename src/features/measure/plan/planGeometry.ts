@@ -13,7 +13,7 @@ import { MINIMUM_POLYGON_POINT_COUNT } from '../../../core/measure/computePolygo
 import { fitPlaneNormal } from '../../../core/measure/planes';
 import { computeSegmentLengthM, listSegments } from '../../../core/measure/polyline';
 import type { ScreenPoint, ScreenSize } from '../../../core/projection/screenGeometry';
-import type { Measurement } from '../../../store/measurements';
+import { isSurveyedBoundary, type Measurement } from '../../../store/measurements';
 
 const UP: Vector3 = { x: 0, y: 1, z: 0 };
 
@@ -45,10 +45,6 @@ function flattenPolygon(pointsM: readonly Vector3[], viewerM: Vector3): PlaneVec
     eastM: computeDotProduct(point, rightAxis),
     northM: computeDotProduct(point, upAxis),
   }));
-}
-
-export function isSurveyedBoundary({ perimeterM }: Measurement): boolean {
-  return perimeterM !== undefined;
 }
 
 /**

@@ -30,7 +30,10 @@ export function WayBackStep(): ReactElement {
           <ListRow
             leading={<IconTile icon="car" tone="primary" />}
             title={t('onboarding.wayBack.car.title')}
-            subtitle={t('onboarding.wayBack.car.message', { action: t('compass.mark.action') })}
+            subtitle={t('onboarding.wayBack.car.message', {
+              action: t('compass.mark.action'),
+              confirmation: t('track.offer.action'),
+            })}
           />
           <ListRow
             leading={<IconTile icon="cloud-download-outline" tone="primary" />}

@@ -1,23 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 
 import { displayName } from '../../../../app.json';
 import { version } from '../../../../package.json';
 import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
+import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
+import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { AppMark } from './AppMark';
-import { DATA_CREDITS, type DataSource, PUBLIC_DOMAIN } from './dataCredits';
+import { DATA_CREDITS, type DataSource, LICENSE_URLS, PUBLIC_DOMAIN } from './dataCredits';
 
 export function AboutScreen(): ReactElement {
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
+  const showFailure = useFailureToast();
 
   function formatSource({ name, license }: DataSource): string {
     const nameText = formatter.isolateText(name);
@@ -66,6 +69,17 @@ export function AboutScreen(): ReactElement {
               accessible
               title={t(`settings.about.subjects.${subject}`)}
               subtitle={sources.map(formatSource).join('\n')}
+            />
+          ))}
+        </ListGroup>
+        <ListGroup style={styles.documents}>
+          {Object.entries(LICENSE_URLS).map(([license, url]) => (
+            <ListRow
+              key={license}
+              role="link"
+              title={license}
+              trailing={<Icon name="open-in-new" size={20} color="onSurfaceVariant" />}
+              onPress={() => void Linking.openURL(url).catch(showFailure)}
             />
           ))}
         </ListGroup>

@@ -60,14 +60,14 @@ export const DATA_CREDITS: readonly DataCredit[] = [
   {
     subject: 'skyPhotographs',
     sources: [
-      { name: 'M31: LEE ang HG731GZ', license: 'CC BY 3.0 (creativecommons.org/licenses/by/3.0)' },
+      { name: 'M31: LEE ang HG731GZ', license: 'CC BY 3.0' },
       {
         name: 'M33, M42, M45: HG731GZ',
-        license: 'CC BY 3.0 (creativecommons.org/licenses/by/3.0)',
+        license: 'CC BY 3.0',
       },
       {
         name: 'M83: TRAPPIST/E. Jehin/ESO',
-        license: 'CC BY 4.0 (creativecommons.org/licenses/by/4.0)',
+        license: 'CC BY 4.0',
       },
       { name: 'M44: Giuseppe Donatiello', license: 'CC0' },
       { name: 'M8, M17, M94, M104: Dylan O’Donnell', license: PUBLIC_DOMAIN },
@@ -85,3 +85,11 @@ export const DATA_CREDITS: readonly DataCredit[] = [
     ],
   },
 ];
+
+/** The licences of `DATA_CREDITS` that require a link to their terms. */
+export const LICENSE_URLS = {
+  'CC BY 3.0': 'https://creativecommons.org/licenses/by/3.0/',
+  'CC BY 4.0': 'https://creativecommons.org/licenses/by/4.0/',
+  'CC BY-SA 4.0': 'https://creativecommons.org/licenses/by-sa/4.0/',
+  'ODbL 1.0': 'https://opendatacommons.org/licenses/odbl/1-0/',
+};

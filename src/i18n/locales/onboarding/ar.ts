@@ -19,7 +19,7 @@ export const ar: Translation<typeof en> = {
     message: 'عند غياب الإشارة، يتتبّع التطبيق خطواتك.',
     car: {
       title: 'ركنت تحت الأرض؟',
-      message: 'اضغط «{{action}}» عند سيارتك ليُسجَّل طريق العودة.',
+      message: 'عند سيارتك، اضغط «{{action}}» ثم «{{confirmation}}».',
     },
     trip: {
       title: 'ستخرج من التغطية؟',

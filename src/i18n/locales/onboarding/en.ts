@@ -16,11 +16,11 @@ export const en = {
     message: 'With no signal, the app follows your steps.',
     car: {
       title: 'Parked underground?',
-      message: 'Tap {{action}} at your car, and it records the way back.',
+      message: 'At your car, tap “{{action}}”, then “{{confirmation}}”.',
     },
     trip: {
       title: 'Going out of range?',
-      message: 'Get your map first, in {{tab}}, under “{{screen}}”.',
+      message: '“{{screen}}”, in {{tab}}, shows what to download first.',
     },
     next: 'Got it',
   },

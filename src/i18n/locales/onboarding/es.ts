@@ -19,7 +19,7 @@ export const es: Translation<typeof en> = {
     message: 'Sin señal, la app sigue tus pasos.',
     car: {
       title: '¿Aparcas bajo tierra?',
-      message: 'Toca {{action}} junto al coche y se graba el camino de vuelta.',
+      message: 'Junto al coche, toca «{{action}}» y luego «{{confirmation}}».',
     },
     trip: {
       title: '¿Te quedarás sin cobertura?',

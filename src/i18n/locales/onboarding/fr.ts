@@ -19,7 +19,7 @@ export const fr: Translation<typeof en> = {
     message: 'Sans signal, l’appli suit vos pas.',
     car: {
       title: 'Garé en sous-sol ?',
-      message: 'Touchez {{action}} près de la voiture pour enregistrer le retour.',
+      message: 'Près de la voiture, touchez « {{action}} », puis « {{confirmation}} ».',
     },
     trip: {
       title: 'Bientôt sans réseau ?',

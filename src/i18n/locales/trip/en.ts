@@ -1,8 +1,7 @@
 export const en = {
   title: 'Before a trip',
   description: 'What to download while online',
-  message:
-    'The compass, targets and tracks need no download. Get these while you have a connection.',
+  message: 'The compass, targets and tracks need no download. Get these while you’re online.',
   offline: 'Go online to download. What you already have still works.',
   missing: 'Not downloaded',
   map: {
