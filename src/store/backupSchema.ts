@@ -39,7 +39,8 @@ type DeviceOnlyName =
   | 'surveyCollectionId'
   | 'targetSortOrder'
   | 'themeBeforeNight'
-  | 'trailBackdrop';
+  | 'trailBackdrop'
+  | 'unsavedDestination';
 
 export type BackupTableName = Exclude<TableName, DeviceOnlyName>;
 export type BackupValueName = Exclude<ValueName, DeviceOnlyName>;

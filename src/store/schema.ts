@@ -6,7 +6,7 @@ import type { MutableObservable } from '../core/state/Observable';
 import type { BluetoothDevice } from '../services/network/Bluetooth';
 import type { Collection } from './collections';
 import type { CorrectionSource, ExternalReceiver } from './correctionSource';
-import type { ActiveGuidance, LockedBearing } from './guidanceState';
+import type { ActiveGuidance, LockedBearing, UnsavedDestination } from './guidanceState';
 import type { Measurement } from './measurements';
 import { createStoredValue, type MemoryStore } from './MemoryStore';
 import type { MapDownload, OfflineMap } from './offlineMaps';
@@ -44,6 +44,7 @@ export interface StoreSchema {
   readonly offlineMaps: Table<OfflineMap>;
   readonly mapDownload: MutableObservable<MapDownload | null>;
   readonly activeGuidance: MutableObservable<ActiveGuidance | null>;
+  readonly unsavedDestination: MutableObservable<UnsavedDestination | null>;
   readonly lockedBearing: MutableObservable<LockedBearing | null>;
   readonly hasRequestedGuidancePermission: MutableObservable<boolean>;
   readonly hasCompletedOnboarding: MutableObservable<boolean>;
@@ -94,6 +95,7 @@ export function bindSchema(store: MemoryStore, defaultSettings: Settings): Store
     correctionSource: createNullableValue(store, 'correctionSource'),
     externalReceiver: createNullableValue(store, 'externalReceiver'),
     activeGuidance: createNullableValue(store, 'activeGuidance'),
+    unsavedDestination: createNullableValue(store, 'unsavedDestination'),
     lockedBearing: createNullableValue(store, 'lockedBearing'),
     hasRequestedGuidancePermission: createStoredValue(
       store,

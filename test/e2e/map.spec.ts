@@ -51,6 +51,23 @@ test('a downloaded area leads to a hut and names a peak in airplane mode after a
   await expect(page.getByRole('button', { name: 'Gleirschspitze, 2,317 metres' })).toBeVisible();
 });
 
+test('guidance to a dropped pin continues after the map is closed', async ({ openApp }) => {
+  const phone = await openApp();
+  const { page } = phone;
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  await openMap(phone);
+  await page.getByRole('img', { name: 'Scale: 200 metres' }).waitFor();
+  await dropPin(phone, 0.25, 0.5);
+  await page.getByRole('button', { name: 'Navigate' }).click();
+  await page.getByRole('button', { name: 'Camera view' }).waitFor();
+
+  await backButton.click();
+  await page.getByRole('button', { name: 'Search the map' }).waitFor();
+  await backButton.click();
+
+  await expect(page.getByTestId('active-guidance-card')).toBeVisible();
+});
+
 test('Add target finds a peak of a downloaded area', async ({ openApp, tileServer }) => {
   const phone = await openApp({
     simulatorState: { ...tileServer.createState(), ...MOUNTAIN_STATE },

@@ -13,8 +13,7 @@ import { Screen } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { MapCanvas } from '../map/canvas/MapCanvas';
 import type { MapViewState } from '../map/canvas/MapContent';
-import { UNSAVED_DESTINATION_ID } from '../map/model/MapModel';
-import { useMapModel } from '../map/useMapModel';
+import { releaseUnsavedDestination, UNSAVED_DESTINATION_ID } from '../map/model/unsavedDestination';
 import type { TrailContent } from '../track/drawing/TrailMap';
 import { useActiveTrack } from '../track/useTrackRecorder';
 import { MapSearch } from './MapSearch';
@@ -32,7 +31,6 @@ const NEAR_RESULT_DISTANCE_M = 2500;
 
 export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): ReactElement {
   const { destinations, position, services, store } = useRuntime();
-  const { unsavedDestination } = useMapModel();
   const localization = useLocalization();
   const insets = useSafeAreaInsets();
   const [view, setView] = useState<MapViewState | null>(null);
@@ -44,7 +42,7 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
     const offlineMap = store.offlineMaps.getEntity(route.params?.offlineMapId ?? '');
     return offlineMap && listExtentPoints(offlineMap);
   });
-  useEffect(() => () => unsavedDestination.setValue(null), [unsavedDestination]);
+  useEffect(() => () => releaseUnsavedDestination(store), [store]);
 
   const allDestinations = useLiveValue(destinations);
   const targets = useMemo(

@@ -18,7 +18,7 @@ import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useTask } from '../../ui/hooks/useTask';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { MapPanel } from '../map/MapPanel';
-import { UNSAVED_DESTINATION_ID } from '../map/model/MapModel';
+import { setUnsavedDestination, UNSAVED_DESTINATION_ID } from '../map/model/unsavedDestination';
 import { useMapModel } from '../map/useMapModel';
 import { suggestPlaceName } from '../targets/add/ChosenPlace';
 import type { MapSelection } from './MapSelection';
@@ -49,7 +49,6 @@ function SelectionButtons({
   onSave,
 }: Omit<SelectionPanelProps, 'onClose'>): ReactElement {
   const { feedback, store } = useRuntime();
-  const { unsavedDestination } = useMapModel();
   const navigation = useAppNavigation();
   const localization = useLocalization();
   const { t } = localization;
@@ -73,7 +72,9 @@ function SelectionButtons({
   }
 
   function startNavigation(): void {
-    unsavedDestination.setValue(selection.id === undefined ? selection : null);
+    if (selection.id === undefined) {
+      setUnsavedDestination(store, selection);
+    }
     navigation.navigate('Navigate', { destinationId: selection.id ?? UNSAVED_DESTINATION_ID });
   }
 

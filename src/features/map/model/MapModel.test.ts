@@ -19,7 +19,6 @@ import { projectToTile } from '../../../core/map/tiles/tileGrid';
 import { sampleHeightM } from '../../../core/terrain/HeightGrid';
 import { getOfflineMapPath } from '../../../store/offlineMaps';
 import { openArchive } from './archiveFiles';
-import { deleteOfflineMap } from './offlineMapFiles';
 
 const AREA = { bounds: { west: 11.37, south: 47.29, east: 11.4, north: 47.31 }, route: null };
 const REQUEST = {
@@ -266,6 +265,21 @@ test('a failed update keeps the map', async () => {
 test('a deleted map leaves no file', async () => {
   const { runtime } = await startStreetRuntime();
   await downloadArea(runtime);
-  await deleteOfflineMap(runtime, runtime.store.offlineMaps.getValue()[0].id);
+  await runtime.map.deleteMap(runtime.store.offlineMaps.getValue()[0].id);
   expect(await runtime.services.fileStorage.listFiles('maps')).toEqual([]);
+});
+
+test('a map that is deleted during its paused update stays deleted', async () => {
+  const { runtime, simulator } = await startStreetRuntime();
+  await downloadArea(runtime);
+  const [{ id }] = runtime.store.offlineMaps.getValue();
+  simulator.setState({ isAirplaneMode: true });
+  await downloadArea(runtime, { replacedMapId: id });
+
+  await runtime.map.deleteMap(id);
+  simulator.setState({ isAirplaneMode: false });
+  await flushPromises();
+  await waitForOutcome(runtime);
+
+  expect(runtime.store.offlineMaps.getValue()).toEqual([]);
 });

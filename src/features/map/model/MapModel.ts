@@ -1,45 +1,23 @@
-import { createObservable, type MutableObservable } from '../../../core/state/Observable';
-import type {
-  DestinationAppearance,
-  LocatedDestination,
-  Place,
-} from '../../../runtime/destinations/Destination';
 import type { Runtime } from '../../../runtime/Runtime';
 import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { MapDownloader } from './download/MapDownloader';
+import { deleteOfflineMap } from './offlineMapFiles';
 import { PlaceCatalog } from './PlaceCatalog';
 import { TerrainModel } from './TerrainModel';
-
-export const UNSAVED_DESTINATION_ID = 'map-place';
-
-type UnsavedDestination = Place & DestinationAppearance;
+import { registerUnsavedDestination } from './unsavedDestination';
 
 export interface MapModel {
   readonly downloader: MapDownloader;
   readonly terrain: TerrainModel;
   readonly places: PlaceCatalog;
-  /** A place that the user navigates to without saving it, as `UNSAVED_DESTINATION_ID`. */
-  readonly unsavedDestination: MutableObservable<UnsavedDestination | null>;
+  /** Also cancels an unfinished update of the map, which would otherwise add it again. */
+  readonly deleteMap: (mapId: string) => Promise<void>;
 }
 
 export function createMapModel(runtime: Runtime): MapModel {
-  const unsavedDestination = createObservable<UnsavedDestination | null>(null);
-  runtime.destinations.registerSource(unsavedDestination, (place): LocatedDestination[] =>
-    place === null
-      ? []
-      : [
-          {
-            ...place,
-            id: UNSAVED_DESTINATION_ID,
-            kind: 'landmark',
-            showOnCompass: false,
-            showOnWatch: false,
-          },
-        ],
-  );
+  const { dataDeletion, services, store } = runtime;
   const downloader = new MapDownloader(runtime);
-  const { dataDeletion, services } = runtime;
-  dataDeletion.registerHandler(() => unsavedDestination.setValue(null));
+  registerUnsavedDestination(runtime);
   dataDeletion.registerHandler(() => downloader.cancelDownload());
   dataDeletion.registerHandler(() => services.mapRenderer.clearTileCache());
   dataDeletion.registerDirectory(OFFLINE_MAP_DIRECTORY);
@@ -47,6 +25,11 @@ export function createMapModel(runtime: Runtime): MapModel {
     downloader,
     terrain: new TerrainModel(runtime),
     places: new PlaceCatalog(runtime),
-    unsavedDestination,
+    async deleteMap(mapId) {
+      if (store.mapDownload.getValue()?.replacedMapId === mapId) {
+        await downloader.cancelDownload();
+      }
+      await deleteOfflineMap(runtime, mapId);
+    },
   };
 }

@@ -16,13 +16,14 @@ import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ActionMenu, type MenuAction } from '../../../ui/overlays/ActionMenu';
 import { ConfirmDialog } from '../../../ui/overlays/ConfirmDialog';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
-import { deleteOfflineMap } from '../model/offlineMapFiles';
+import { useMapModel } from '../useMapModel';
 import { describeOfflineMap, formatFileSize } from './describeOfflineMap';
 import { MapThumbnail } from './MapThumbnail';
 
 /** Opens the map on its area. Its menu renames, updates and deletes it. */
 export function OfflineMapRow({ map }: { readonly map: OfflineMap }): ReactElement {
-  const runtime = useRuntime();
+  const { store } = useRuntime();
+  const { deleteMap } = useMapModel();
   const navigation = useAppNavigation();
   const localization = useLocalization();
   const { t } = localization;
@@ -86,7 +87,7 @@ export function OfflineMapRow({ map }: { readonly map: OfflineMap }): ReactEleme
           initialText={name}
           schema={mapNameSchema}
           characterLimit={MAXIMUM_MAP_NAME_LENGTH}
-          onSubmit={(newName) => runtime.store.offlineMaps.updateEntity(id, { name: newName })}
+          onSubmit={(newName) => store.offlineMaps.updateEntity(id, { name: newName })}
           onDismiss={() => setDialog(null)}
         />
       )}
@@ -97,7 +98,7 @@ export function OfflineMapRow({ map }: { readonly map: OfflineMap }): ReactEleme
           title={t('map.offlineMaps.deleteTitle', { name })}
           message={t('map.offlineMaps.deleteMessage', { size })}
           confirmLabel={t('common.actions.delete')}
-          onConfirm={() => void deleteOfflineMap(runtime, id).catch(showFailure)}
+          onConfirm={() => void deleteMap(id).catch(showFailure)}
           onDismiss={() => setDialog(null)}
         />
       )}
