@@ -9,6 +9,7 @@ const STEP_MS = 250;
 export async function startLinkScenario(state: Partial<SimulatorState> = {}) {
   const { simulator, runtime } = await startRuntime({ hasInternet: false, ...state });
   const { link } = runtime;
+  runtime.store.hasCompletedOnboarding.setValue(true);
   const companions = new CompanionGroup(simulator, link);
 
   async function advanceTime(durationMs: number) {

@@ -83,6 +83,16 @@ test('does not resume a session that the user has left', async () => {
   expect(getGroup(await restartApp())).toBeNull();
 });
 
+test('deletes the session that a previous installation left in the keychain', async () => {
+  const scenario = await hostWithMember();
+  await scenario.runtime.store.eraseContent({});
+  const runtime = await scenario.restartApp();
+  expect([getGroup(runtime) !== null, await readSecret({ runtime }, 'linkSession')]).toEqual([
+    false,
+    null,
+  ]);
+});
+
 test('starts without a session if the stored one is damaged', async () => {
   const { runtime, restartApp } = await startLinkScenario();
   await runtime.services.secretStorage.writeSecret('linkSession', 'AgAA');

@@ -15,9 +15,15 @@ function keepRunningInBackground({ background, permissions }: Runtime): Unsubscr
 /** The store supplies the language of the notice, and without it no screen could end the session. */
 function resumeWhenStoreIsReady({ store }: Runtime, session: LinkSession): void {
   const unsubscribe = store.status.subscribe(({ state }) => {
-    if (state === 'ready') {
-      unsubscribe();
+    if (state !== 'ready') {
+      return;
+    }
+    unsubscribe();
+    if (store.hasCompletedOnboarding.getValue()) {
       session.resumeSession().catch(console.error);
+    } else {
+      // On iOS the keychain outlives the app's removal. An unavailable one has nothing to resume.
+      session.deleteData().catch(() => undefined);
     }
   });
 }
