@@ -148,11 +148,18 @@ test.each([
   ['name,easting,northing\nHut,412345,4512345', 'missing_zone'],
   ['name,x,y\nHut,412345,4512345', 'missing_zone'],
   ['zone,easting,northing,datum\n30T,412345,4512345,ED50', 'unsupported_crs'],
+  ['name,lat,lon,datum\nGate,35.6586,139.7454,Tokyo', 'unsupported_crs'],
+  ['name,lat,lon,geodeticDatum\nWell,37.5,-122.1,NAD 27', 'unsupported_crs'],
+  ['name,utm,map datum\nWell,30T 412345 4512345,European 1950', 'unsupported_crs'],
   ['lat,lon,lat,lon\n1,2,3,4', 'duplicate_columns'],
   ['lat_deg,lat_min,lon_deg,lon_min\n1,2,3,4', 'duplicate_columns'],
   ['name,lat,lon\n"Hut,1,2\nCamp,3,4', 'unclosed_quote'],
 ])('refuses %j as %s', (text, code) => {
   expect(captureParseError(text).code).toBe(code);
+});
+
+test.each(['WGS 84', 'Mai 2026'])('reads degrees beside the "Datum" %j', (datum) => {
+  expect(parseContent(`Name;Breite;Länge;Datum\nAlm;47,3;11,4;${datum}`).waypoints).toHaveLength(1);
 });
 
 // The expected position is from GeoConvert.

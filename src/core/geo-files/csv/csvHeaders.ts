@@ -17,7 +17,7 @@ const HEADER_NAMES = {
   zone: 'utm zone|zone utm|zona utm|zone number|zone|huso|fuseau|zona',
   band: 'utm ch|utm band|zone letter|latitude band|band|banda|bande',
   hemisphere: 'utm hemisphere|hemisphere|hemisferio',
-  datum: 'map datum|datum',
+  datum: 'map datum|geodetic datum|datum',
   location:
     'coordinates|coords|lat lon|lat long|lat lng|latitude longitude|latlng|latlon|coordonnées|coordenadas|الإحداثيات|إحداثيات|geo point|geo point 2d|wkt|geometry|gps|mgrs|utm|plus code|position|location|ubicación|الموقع|url|link',
   altitude:

@@ -1,4 +1,4 @@
-import { isWgs84Compatible } from '../../geodesy/datum';
+import { isRegionalDatum, isWgs84Compatible } from '../../geodesy/datum';
 import { normalizeDigits } from '../../text/unicode';
 import { MS_PER_SECOND } from '../../units/time';
 import { unescapeFormula } from '../csvText';
@@ -61,12 +61,16 @@ export function isGridRow(row: CsvRow, layout: CsvLayout): boolean {
   return !hasAxisColumns(columnIndices) || EASTING.test(getCell(row, layout, 'easting'));
 }
 
-function readUtmPosition(row: CsvRow, layout: CsvLayout): PositionResult {
+/** In German, the column "Datum" holds a date. Beside degrees, only a known name counts as a datum. */
+function checkDatum(row: CsvRow, layout: CsvLayout): void {
   const datumName = getValueCell(row, layout, 'datum');
-  // In German, the column "Datum" holds a date.
-  if (/^[a-z]/i.test(datumName) && !isWgs84Compatible(datumName)) {
+  const isOtherName = /^[a-z]/i.test(datumName) && !isWgs84Compatible(datumName);
+  if (isOtherName && (isGridRow(row, layout) || isRegionalDatum(datumName))) {
     throw new GeoFileError('unsupported_crs', `datum must be WGS 84, received "${datumName}"`);
   }
+}
+
+function readUtmPosition(row: CsvRow, layout: CsvLayout): PositionResult {
   const hemisphere =
     getCell(row, layout, 'hemisphere') || getCell(row, layout, 'latitudeHemisphere');
   // The letter S alone could also be the latitude band.
@@ -81,6 +85,7 @@ function readUtmPosition(row: CsvRow, layout: CsvLayout): PositionResult {
 }
 
 function readPosition(row: CsvRow, layout: CsvLayout): PositionResult {
+  checkDatum(row, layout);
   if (isGridRow(row, layout)) {
     return readUtmPosition(row, layout);
   }
