@@ -13,8 +13,8 @@ import { startLinkScenario } from '../../test/support/scenarios/linkScenario';
 import { walkSteps } from '../../test/support/scenarios/startTrack';
 import { startWatch } from '../../test/support/scenarios/startWatch';
 import { flushPromises, launchRuntime, simulateChanges } from '../../test/support/startRuntime';
-import { UNSAVED_DESTINATION_ID } from '../features/map/model/MapModel';
 import { importOfflineMap } from '../features/map/model/offlineMapFiles';
+import { UNSAVED_DESTINATION_ID } from '../features/map/model/unsavedDestination';
 import { addTarget } from '../store/targets';
 
 const DRAFT = { name: 'Refuge', lat: 45.85, lon: 6.83, source: 'coords' };

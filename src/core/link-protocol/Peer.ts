@@ -45,12 +45,3 @@ export interface Peer {
   readonly lastSeenAgeMs: number;
   readonly fix: PeerFix | null;
 }
-
-export interface LocatedPeer extends Peer {
-  readonly fix: PeerFix;
-}
-
-/** The peers that instruments point to: those in the session that have a position. */
-export function selectLocatedPeers(peers: readonly Peer[]): LocatedPeer[] {
-  return peers.filter((peer): peer is LocatedPeer => peer.status !== 'lost' && peer.fix !== null);
-}

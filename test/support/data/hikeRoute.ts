@@ -1,7 +1,7 @@
 import { interpolateNumbers } from '../../../src/core/math/numbers';
 
 /** Approximate places above Innsbruck. The line between them is generated, and is no real path. */
-export const HIKE_WAYPOINTS = [
+const HIKE_WAYPOINTS = [
   { name: 'Hungerburg', lat: 47.2863, lon: 11.4, altitudeM: 868 },
   { name: 'Arzler Alm', lat: 47.2965, lon: 11.403, altitudeM: 1067 },
   { name: 'Seegrube', lat: 47.3063, lon: 11.3797, altitudeM: 1905 },

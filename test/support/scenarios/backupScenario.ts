@@ -43,7 +43,7 @@ export async function storePhoto({ photos, services }, bytes: Uint8Array) {
 }
 
 /** Gives every table and value that a backup holds some content. */
-export async function storeEveryEntityKind(runtime) {
+async function storeEveryEntityKind(runtime) {
   const { store } = runtime;
   await loadSampleData(runtime, ['targets', 'measurements', 'tracks']);
   store.targets.updateEntity('hotel', {

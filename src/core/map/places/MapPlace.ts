@@ -78,7 +78,7 @@ export function listFeatureClasses(...kinds: PlaceKind[]): string[] {
   return kinds.flatMap((kind) => FEATURE_CLASSES[kind]);
 }
 
-export function classifyFeature(properties: FeatureProperties): PlaceKind {
+function classifyFeature(properties: FeatureProperties): PlaceKind {
   return (
     KINDS_BY_CLASS.get(properties.subclass) ??
     KINDS_BY_CLASS.get(properties.class ?? properties.kind) ??

@@ -85,11 +85,11 @@ export function AveragePointScreen({
       return;
     }
     const target = saveAveragedPoint(store, point, { ...values, collectionId });
-    const viewTarget = (): void => navigation.navigate('TargetDetail', { targetId: target.id });
+    const openTarget = (): void => navigation.navigate('TargetDetail', { targetId: target.id });
     feedback.confirmSave(
       {
         message: t('gnss.point.saved', { name: target.name }),
-        actions: [{ label: t('gnss.point.view'), onPress: viewTarget }],
+        actions: [{ label: t('gnss.point.view'), onPress: openTarget }],
       },
       'pulse',
     );
