@@ -46,6 +46,9 @@
     <!-- Linking.sendIntent resolves its action first, which needs package visibility from Android 11. -->
     <queries>
         <intent>
+            <action android:name="android.settings.BATTERY_SAVER_SETTINGS" />
+        </intent>
+        <intent>
             <action android:name="android.settings.LOCATION_SOURCE_SETTINGS" />
         </intent>
         <intent>
