@@ -25,6 +25,7 @@ function createLowEnergyAdapter() {
       ...methodNames,
       'onDidUpdateState',
       'onDiscoverPeripheral',
+      'onStopScan',
       'onDidUpdateValueForCharacteristic',
       'onDisconnectPeripheral',
     ),

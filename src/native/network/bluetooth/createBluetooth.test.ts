@@ -15,13 +15,16 @@ function createAdapter({ platform = 'android', state = 'on', characteristics = [
   const events = {
     state: createNativeEvent(),
     discovery: createNativeEvent(),
+    scanEnd: createNativeEvent(),
     value: createNativeEvent(),
     disconnection: createNativeEvent(),
     serialData: createNativeEvent(),
   };
+  let currentState = state;
+  events.state((event) => (currentState = event.state));
   const manager = {
     start: jest.fn().mockResolvedValue(),
-    checkState: async () => state,
+    checkState: async () => currentState,
     scan: jest.fn().mockResolvedValue(),
     stopScan: jest.fn().mockResolvedValue(),
     connect: jest.fn().mockResolvedValue(),
@@ -34,6 +37,7 @@ function createAdapter({ platform = 'android', state = 'on', characteristics = [
     writeWithoutResponse: jest.fn().mockResolvedValue(),
     onDidUpdateState: events.state,
     onDiscoverPeripheral: events.discovery,
+    onStopScan: events.scanEnd,
     onDidUpdateValueForCharacteristic: events.value,
     onDisconnectPeripheral: events.disconnection,
   };
@@ -78,6 +82,7 @@ describe('scan', () => {
     events.discovery.emitEvent({ id: 'A', advertising: { localName: 'Rover' } });
     events.discovery.emitEvent({ id: 'C', advertising: {} });
     events.discovery.emitEvent({ id: 'D', name: 'Beacon', advertising: { isConnectable: false } });
+    events.discovery.emitEvent({ id: 'E', name: 'Beacon', advertising: { isConnectable: 0 } });
     expect(onDevice.mock.calls.flat()).toEqual([
       { id: 'B', name: 'Paired', transport: 'spp' },
       { id: 'A', name: 'Rover', transport: 'le' },
@@ -91,6 +96,15 @@ describe('scan', () => {
     expect(manager.scan).toHaveBeenCalledTimes(1);
   });
 
+  test.each([
+    [0, 'scanning'],
+    [2, 'failed'],
+  ])('maps the stop status %i to %s', async (status, expected) => {
+    const { events, onStatus } = await startScan();
+    events.scanEnd.emitEvent({ status });
+    expect(onStatus).toHaveBeenLastCalledWith(expected);
+  });
+
   test('does not start after it was stopped', async () => {
     const { bluetooth, manager } = createAdapter();
     const stopScan = bluetooth.scanDevices({ onStatus: jest.fn(), onDevice: jest.fn() });
@@ -101,6 +115,30 @@ describe('scan', () => {
 });
 
 describe('Low Energy connection', () => {
+  test('connects only after iOS has reported that the radio is on', async () => {
+    const { events, manager } = await openConnection({ platform: 'ios', state: 'unknown' });
+    expect(manager.connect).not.toHaveBeenCalled();
+    events.state.emitEvent({ state: 'on' });
+    await flushPromises();
+    expect(manager.connect).toHaveBeenCalledWith('A');
+  });
+
+  test('does not connect if it was closed while the radio state was unknown', async () => {
+    const { connection, events, manager } = await openConnection({
+      platform: 'ios',
+      state: 'unknown',
+    });
+    connection.closeConnection();
+    events.state.emitEvent({ state: 'on' });
+    await flushPromises();
+    expect(manager.connect).not.toHaveBeenCalled();
+  });
+
+  test('is unreachable while the radio is off', async () => {
+    const { onClose } = await openConnection({ state: 'off' });
+    expect(onClose).toHaveBeenCalledWith('unreachable');
+  });
+
   test('delivers the notifications of its own peripheral', async () => {
     const { events, onData } = await openConnection();
     events.value.emitEvent({ peripheral: 'other', value: [9] });
@@ -114,9 +152,13 @@ describe('Low Energy connection', () => {
     expect(manager.write).toHaveBeenCalledWith('A', UART_SERVICE, UART_WRITE, [1, 2], 244);
   });
 
-  test('finds a 16-bit service that iOS reports in upper case', async () => {
+  test('uses unacknowledged writes for a 16-bit service that offers no others', async () => {
     const characteristics = [
-      { service: 'FFE0', characteristic: 'FFE1', properties: ['WriteWithoutResponse'] },
+      {
+        service: 'ffe0',
+        characteristic: 'ffe1',
+        properties: { WriteWithoutResponse: 'WriteWithoutResponse' },
+      },
     ];
     const { connection, manager } = await openConnection({ platform: 'ios', characteristics });
     connection.writeBytes(Uint8Array.of(1));

@@ -20,6 +20,27 @@ const SCAN_STATUSES: Readonly<Partial<Record<string, ScanStatus>>> = {
   unauthorized: 'failed',
 };
 
+/** Android's `SCAN_MODE_LOW_LATENCY`. The default mode listens only part of the time. */
+const LOW_LATENCY_SCAN_MODE = 2;
+/** The status of `onStopScan` after `stopScan`. Android reports a failed scan with another one. */
+const SCAN_STOPPED_STATUS = 0;
+
+/** On iOS the state is `unknown` just after `start`, and Core Bluetooth ignores every command. */
+async function waitForKnownState(manager: LowEnergyRadio['manager']): Promise<void> {
+  let unsubscribe: Unsubscribe | undefined;
+  await new Promise<void>((resolve, reject) => {
+    function handleState(state: string): void {
+      if (state !== 'unknown') {
+        resolve();
+      }
+    }
+    unsubscribe = subscribeToEvent(manager.onDidUpdateState.bind(manager), ({ state }) =>
+      handleState(state),
+    );
+    manager.checkState().then(handleState, reject);
+  }).finally(() => unsubscribe?.());
+}
+
 function scanDevices(
   { manager, startManager }: LowEnergyRadio,
   serialModule: Spec | null,
@@ -43,7 +64,7 @@ function scanDevices(
     // The scan has no filter, because a receiver need not advertise its serial service.
     const [pairedDevices = []] = await Promise.all([
       serialModule?.listPairedDevices(),
-      manager.scan(),
+      manager.scan({ scanMode: LOW_LATENCY_SCAN_MODE }),
     ]);
     if (!isStopped) {
       pairedDevices.forEach(({ address, name }) =>
@@ -56,11 +77,17 @@ function scanDevices(
     subscribeToEvent(manager.onDidUpdateState.bind(manager), ({ state }) =>
       setStatus(SCAN_STATUSES[state]),
     ),
+    subscribeToEvent(manager.onStopScan.bind(manager), (event) => {
+      if (event.status !== SCAN_STOPPED_STATUS) {
+        setStatus('failed');
+      }
+    }),
     subscribeToEvent(
       manager.onDiscoverPeripheral.bind(manager),
       ({ id, name: cachedName, advertising }) => {
         const name = advertising.localName || cachedName;
-        if (name && advertising.isConnectable !== false) {
+        // iOS passes Core Bluetooth's NSNumber, which can arrive as 0 or 1.
+        if (name && (advertising.isConnectable ?? true)) {
           listener.onDevice({ id, name, transport: 'le' });
         }
       },
@@ -76,7 +103,7 @@ function scanDevices(
   return combineSubscriptions(unsubscribe, () => {
     isStopped = true;
     if (status !== null) {
-      // `stopScan` rejects while the radio is off, which has already ended the scan.
+      // `stopScan` rejects on a phone without Bluetooth, where no scan has started.
       manager.stopScan().catch(() => undefined);
     }
   });
@@ -94,7 +121,8 @@ export function createBluetooth({
     manager,
     platform,
     // Not at launch, because starting shows the permission prompt on iOS.
-    startManager: () => (managerStart ??= manager.start({ showAlert: false })),
+    startManager: () =>
+      (managerStart ??= manager.start({ showAlert: false }).then(() => waitForKnownState(manager))),
   };
   return {
     scanDevices: (listener) => scanDevices(radio, serialModule, listener),

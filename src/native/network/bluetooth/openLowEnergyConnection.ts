@@ -53,10 +53,9 @@ function findSerialService(
         service.toLowerCase() === profile.service && characteristic.toLowerCase() === profile.write,
     );
     if (writeCharacteristic !== undefined) {
-      // `properties` is an object on Android and an array on iOS.
       return {
         profile,
-        acknowledgesWrites: Object.values(writeCharacteristic.properties).includes('Write'),
+        acknowledgesWrites: 'Write' in writeCharacteristic.properties,
       };
     }
   }
@@ -144,6 +143,14 @@ export function openLowEnergyConnection(radio: LowEnergyRadio, deviceId: string)
 
   async function openPort(): Promise<void> {
     await radio.startManager();
+    // While the radio is off, `connect` never settles on iOS.
+    const state: string = await manager.checkState();
+    if (state !== 'on') {
+      throw new Error(`The radio state is "${state}", expected "on"`);
+    }
+    if (isReleased) {
+      return;
+    }
     await manager.connect(deviceId);
     if (isReleased) {
       return;
