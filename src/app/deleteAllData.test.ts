@@ -269,18 +269,18 @@ test('rejects when the database file cannot be deleted', async () => {
 
 test('forgets a map place that was not saved', async () => {
   const { runtime } = await startEmptyPhone();
-  runtime.map.unsavedDestination.setValue(DRAFT);
+  runtime.store.unsavedDestination.setValue(DRAFT);
 
   await runtime.dataDeletion.deleteAllData();
 
-  expect(runtime.map.unsavedDestination.getValue()).toBeNull();
+  expect(runtime.store.unsavedDestination.getValue()).toBeNull();
 });
 
 test('ends guidance without speaking of a lost destination', async () => {
   const { runtime, simulator } = await startEmptyPhone();
   const { guidanceSession } = runtime;
   runtime.store.updateSettings({ speaksDirections: true });
-  runtime.map.unsavedDestination.setValue(DRAFT);
+  runtime.store.unsavedDestination.setValue(DRAFT);
   guidanceSession.startGuidance(guidanceSession.getGuide(UNSAVED_DESTINATION_ID));
   expect(guidanceSession.activeGuide.getValue()).not.toBeNull();
 

@@ -116,10 +116,10 @@ test.each([
 
 test('says so when another destination disappears', async () => {
   const { simulator, runtime, session } = await startSession();
-  runtime.map.unsavedDestination.setValue({ ...END, name: 'Hut', colour: null, icon: null });
+  runtime.store.unsavedDestination.setValue({ ...END, name: 'Hut', colour: null, icon: null });
   session.startGuidance(session.getGuide('map-place'));
 
-  runtime.map.unsavedDestination.setValue(null);
+  runtime.store.unsavedDestination.setValue(null);
 
   expect(simulator.getEventDetails('speech').at(-1)).toBe(
     'Guidance ended. Hut is no longer available.',
