@@ -104,3 +104,12 @@ test('writes points and their metadata together while other writes are pending',
   );
   expect(transactions.find((sql) => sql.includes('trail_chunks'))).toContain('store_rows');
 });
+
+test('commits at most once in 4 s with the screen off', async () => {
+  const { simulator, runtime } = await startTrack();
+  await flushPromises();
+  simulator.setState({ isForeground: false, travelMode: 'walking' });
+  const executeTransaction = jest.spyOn(runtime.services.database, 'executeTransaction');
+  await walkUntilTermination(simulator, 120_000);
+  expect(executeTransaction.mock.calls.length).toBeLessThanOrEqual(30);
+});

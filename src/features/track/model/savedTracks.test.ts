@@ -69,7 +69,7 @@ test('makes checkpoints of the waypoints beside a route, in the order of travel'
   const waypoints = `<wpt lat="48.8541" lon="2.3055"><name>Bridge</name></wpt>
     <wpt lat="48.86" lon="2.3055"><name>Elsewhere</name></wpt>
     <wpt lat="48.853" lon="2.3056"><name>Gate</name></wpt>`;
-  await importFile(phone, createGpxFile(waypoints + formatRoute()));
+  await importTrackFile(phone, createGpxFile(waypoints + formatRoute()));
   expect(phone.runtime.store.checkpoints.getValue()).toMatchObject([
     { index: 0, pointRef: 0, label: 'Gate' },
     { index: 1, pointRef: 1, label: 'Bridge' },
@@ -82,7 +82,7 @@ test.each([
 ])('halfway along a route %s, the next waypoint is %s', async (direction, expectedLabel) => {
   const { lat, lon } = HIKE_POINTS[141];
   const phone = await startRuntime({ position: { lat, lon } });
-  await importFile(phone, createHikeFile());
+  await importTrackFile(phone, createHikeFile());
   await followFirstTrack(phone, direction);
   expect(phone.runtime.track.guidance.getValue().nextCheckpoint.label).toBe(expectedLabel);
 });

@@ -83,15 +83,15 @@ export const en = {
     action: 'Settings',
     battery_saver: {
       title: 'Battery Saver is on',
-      message: 'It stops location while the screen is off. Turn it off.',
+      message: 'Turn it off, or keep the screen on.',
     },
     background_restricted: {
-      title: 'Background use is restricted',
-      message: 'The app stops while the screen is off. Set its battery use to Unrestricted.',
+      title: 'Battery use restricted',
+      message: 'Choose Unrestricted, or keep the app open.',
     },
     interrupted: {
       title: 'Your phone paused the app',
-      message: 'It stopped while the screen was off. Set its battery use to Unrestricted.',
+      message: 'Set its battery use to Unrestricted.',
       notification: 'Recording, guidance and sharing have stopped. Tap to continue.',
     },
   },

@@ -86,16 +86,15 @@ export const es: Translation<typeof en> = {
     action: 'Ajustes',
     battery_saver: {
       title: 'Ahorro de batería activado',
-      message: 'Detiene la ubicación con la pantalla apagada. Desactívalo.',
+      message: 'Desactívalo o deja la pantalla encendida.',
     },
     background_restricted: {
-      title: 'Uso en segundo plano restringido',
-      message:
-        'La app se detiene con la pantalla apagada. Pon su uso de batería en «Sin restricciones».',
+      title: 'Batería restringida',
+      message: 'Elige «Sin restricciones» o deja la app abierta.',
     },
     interrupted: {
       title: 'El teléfono pausó la app',
-      message: 'Se detuvo con la pantalla apagada. Pon su uso de batería en «Sin restricciones».',
+      message: 'Pon su uso de batería en «Sin restricciones».',
       notification:
         'La grabación, la guía y el envío de tu posición se han detenido. Toca para continuar.',
     },

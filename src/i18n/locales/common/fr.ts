@@ -86,17 +86,15 @@ export const fr: Translation<typeof en> = {
     action: 'Réglages',
     battery_saver: {
       title: 'Économiseur de batterie activé',
-      message: 'Il coupe la localisation quand l’écran est éteint. Désactivez-le.',
+      message: 'Désactivez-le ou gardez l’écran allumé.',
     },
     background_restricted: {
-      title: 'Arrière-plan restreint',
-      message:
-        'L’application s’arrête quand l’écran est éteint. Réglez sa batterie sur « Non restreinte ».',
+      title: 'Batterie restreinte',
+      message: 'Choisissez « Non restreinte » ou gardez l’application ouverte.',
     },
     interrupted: {
       title: 'Le téléphone a suspendu l’application',
-      message:
-        'Elle s’est arrêtée quand l’écran était éteint. Réglez sa batterie sur « Non restreinte ».',
+      message: 'Réglez sa batterie sur « Non restreinte ».',
       notification:
         'L’enregistrement, le guidage et le partage sont arrêtés. Touchez pour reprendre.',
     },
