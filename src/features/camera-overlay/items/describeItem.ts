@@ -6,6 +6,11 @@ import type { OverlayItem } from './overlayItems';
 
 type Phrase = Pick<Quantity, 'text' | 'spokenText'>;
 
+/** False for a destination within the error of the position, which can be in any direction. */
+export function hasKnownDirection(item: OverlayItem): boolean {
+  return item.kind === 'sky' || (!item.leg.isHere && item.leg.bearingCertainty !== 'unknown');
+}
+
 /** Null for a sky object. */
 export function describeDistance(item: OverlayItem, localization: Localization): Phrase | null {
   if (item.kind === 'sky') {
@@ -58,7 +63,7 @@ export function describeItem(
   viewAzimuthDeg: number,
   localization: Localization,
 ): Phrase {
-  const hasDirection = item.kind === 'sky' || !item.leg.isHere;
+  const hasDirection = hasKnownDirection(item);
   const hasElevation =
     item.kind === 'sky' || (item.kind !== 'peak' && hasDirection && item.hasElevation);
   const warnings = item.kind === 'sky' ? [] : (item.leg.destination.warnings ?? []);

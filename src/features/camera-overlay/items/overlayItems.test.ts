@@ -2,6 +2,7 @@ import { startRuntime } from '../../../../test/support/startRuntime';
 import { computeDestination } from '../../../core/geodesy/bearing';
 import { addTarget } from '../../../store/targets';
 import { createTargetDestination } from '../../targets/model/targetDestinations';
+import { describeItem } from './describeItem';
 import {
   findNearbyLandmarks,
   listLandmarkItems,
@@ -73,4 +74,15 @@ test('labels no planet or star by day', async () => {
   );
 
   expect(listNames(items)).toEqual(['Sun', 'Moon']);
+});
+
+test('states no angle for a target that is 100 m from a 500 m fix', async () => {
+  const { runtime } = await startRuntime();
+  const position = { ...POSITION_STATE.position, accuracyM: 500 };
+  const targets = await createTargets([computeDestination(PARIS, 90, 100)]);
+  const [item] = listTargetItems({ ...POSITION_STATE, position }, targets, null);
+
+  const { spokenText } = describeItem(item, 0, runtime.localization.getValue());
+
+  expect(spokenText).toBe('about 100 metres');
 });

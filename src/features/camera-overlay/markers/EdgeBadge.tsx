@@ -13,6 +13,7 @@ import {
   describeDistance,
   describeHorizontalOffset,
   describeVerticalOffset,
+  hasKnownDirection,
 } from '../items/describeItem';
 import { ItemBadge } from '../items/ItemBadge';
 import type { OverlayItem } from '../items/overlayItems';
@@ -40,7 +41,7 @@ export function EdgeBadge({ item, edge, rotation, ...pillProps }: EdgeBadgeProps
   const localization = useLocalization();
   const distance = describeDistance(item, localization);
   const offset = useLiveReading(rotation, (value) => {
-    if (value === null) {
+    if (value === null || !hasKnownDirection(item)) {
       return null;
     }
     const view = computeViewAngles(value);
