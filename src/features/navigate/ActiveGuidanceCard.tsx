@@ -32,7 +32,7 @@ export function ActiveGuidanceCard({
     ({ id }) => id === destinationId,
   );
   const subtitle = useLiveReading(guide.guidance, (guidance) => {
-    const progress = describeProgress(guidance, localization);
+    const progress = describeProgress(guidance, destination?.name ?? '', localization);
     const steering = guidance && selectSteering(guidance);
     return steering ? `${progress} · ${describeSteering(steering, localization).text}` : progress;
   });

@@ -25,6 +25,13 @@ export function createArrivalNotice(
   return createNotice('arrived', t('watch.captions.within', { distance }));
 }
 
+/** "No position yet", or the setting that prevents a position, such as "Location is blocked". */
+export function describeMissingPosition({ status }: PositionState, { t }: Localization): string {
+  return status === 'checking' || status === 'searching' || status === 'active'
+    ? t('guidance.noPosition')
+    : t(`common.location.${status}.title`);
+}
+
 /** Why `leg` is approximate. */
 function describeDoubt(leg: Leg, { status, position }: PositionState, { t }: Localization): string {
   if (status !== 'active') {

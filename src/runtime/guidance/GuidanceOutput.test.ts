@@ -164,3 +164,26 @@ test('a newer channel mutes an older one until it is closed', async () => {
 
   expect(getEvents('haptic')).toEqual(['turnRight']);
 });
+
+test.each([
+  { kind: 'a turn', cue: createCue(-90), expected: [] },
+  { kind: 'no direction', cue: createCue(null), expected: ['pulse'] },
+])('an event with $kind on a muted channel plays $expected', async ({ cue, expected }) => {
+  const { channel, runtime, getEvents } = await openChannel();
+  runtime.guidanceOutput.openChannel();
+
+  channel.reportEvent(cue);
+
+  expect(getEvents('haptic')).toEqual(expected);
+});
+
+test('an unmuted channel does not interrupt the last sentence of the closed one', async () => {
+  const { channel, runtime, getEvents } = await openChannel(SPEECH);
+  const newerChannel = runtime.guidanceOutput.openChannel();
+  newerChannel.reportEvent(createCue(null, 'arrived'));
+  newerChannel.closeChannel();
+
+  channel.reportCue(createCue(90));
+
+  expect(getEvents('speech')).toEqual(['arrived null']);
+});

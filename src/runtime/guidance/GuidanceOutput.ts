@@ -8,7 +8,7 @@ import type { Settings } from '../../store/settings';
 import type { Feedback } from '../Feedback';
 import { GuidanceAnnouncer } from './GuidanceAnnouncer';
 import type { GuidanceCue } from './GuidanceCue';
-import { GuidanceSpeaker } from './GuidanceSpeaker';
+import { GuidanceSpeaker, SpeechOutput } from './GuidanceSpeaker';
 import type { VoiceState } from './observeVoice';
 
 // Design values. Each interval is 100 ms short of whole seconds, to absorb the jitter of `Ticker`.
@@ -51,10 +51,11 @@ export class GuidanceChannel {
   constructor(
     private readonly dependencies: Dependencies,
     private readonly openChannels: Set<GuidanceChannel>,
+    speechOutput: SpeechOutput,
   ) {
     const { feedback, services } = dependencies;
     this.announcer = new GuidanceAnnouncer(feedback);
-    this.speaker = new GuidanceSpeaker(services.audioOutput, services.clock);
+    this.speaker = new GuidanceSpeaker(speechOutput, services.clock);
   }
 
   /** Call it at least once a second. The channel decides which outputs are due. */
@@ -73,10 +74,13 @@ export class GuidanceChannel {
   }
 
   /**
-   * For a moment that the user must not miss, such as the arrival. A newer channel does not mute
-   * it. `pattern` defaults to that of the turn, or else to a pulse.
+   * For a moment that the user must not miss, such as the arrival. A newer channel mutes it only if
+   * `cue` has a direction. `pattern` defaults to that of the turn, or else to a pulse.
    */
   reportEvent(cue: GuidanceCue, pattern = selectTurnPattern(cue.steering) ?? 'pulse'): void {
+    if (this.isMuted() && cue.steering !== null) {
+      return;
+    }
     this.playPattern(pattern);
     // The pattern of the steering would otherwise follow at once.
     this.playedPattern = selectSteeringPattern(cue.steering);
@@ -90,9 +94,7 @@ export class GuidanceChannel {
 
   /** Confirms at once, because a user who turns on the spot is past the course within a second. */
   confirmCourse(cue: GuidanceCue): void {
-    if (!this.isMuted()) {
-      this.reportEvent(cue, 'doublePulse');
-    }
+    this.reportEvent(cue, 'doublePulse');
   }
 
   closeChannel(): void {
@@ -162,16 +164,18 @@ export class GuidanceChannel {
 export class GuidanceOutput {
   readonly voice: Observable<VoiceState>;
   private readonly openChannels = new Set<GuidanceChannel>();
+  private readonly speechOutput: SpeechOutput;
 
   constructor(private readonly dependencies: Dependencies) {
-    const { settings, voice } = dependencies;
+    const { services, settings, voice } = dependencies;
     this.voice = voice;
+    this.speechOutput = new SpeechOutput(services.audioOutput, services.clock);
     subscribeWhile(settings, ({ speaksDirections }) => speaksDirections, voice.retainSource);
   }
 
   /** Mutes the cues of earlier channels until it is closed, so that the user gets one direction. */
   openChannel(): GuidanceChannel {
-    const channel = new GuidanceChannel(this.dependencies, this.openChannels);
+    const channel = new GuidanceChannel(this.dependencies, this.openChannels, this.speechOutput);
     this.openChannels.add(channel);
     return channel;
   }

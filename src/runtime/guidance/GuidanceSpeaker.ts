@@ -29,15 +29,34 @@ function simplifyCue(cue: GuidanceCue): GuidanceCue {
   };
 }
 
+/** The app's own voice. All speakers share it, so that each waits for the others' utterances. */
+export class SpeechOutput {
+  private startTimestampMs = -Infinity;
+
+  constructor(
+    private readonly audioOutput: AudioOutput,
+    private readonly clock: Clock,
+  ) {}
+
+  isSpeaking(): boolean {
+    const elapsedMs = this.clock.getMonotonicTimeMs() - this.startTimestampMs;
+    return this.audioOutput.isSpeaking() && elapsedMs < UTTERANCE_TIMEOUT_MS;
+  }
+
+  speakText(text: string, voice: Voice): void {
+    this.startTimestampMs = this.clock.getMonotonicTimeMs();
+    this.audioOutput.speakText(text, voice);
+  }
+}
+
 /** Decides when the app's own voice speaks. Unlike a screen reader, it finishes each sentence. */
 export class GuidanceSpeaker {
   private spokenCue: GuidanceCue | null = null;
-  private startTimestampMs = -Infinity;
   private endTimestampMs = -Infinity;
   private reminderCount = 0;
 
   constructor(
-    private readonly audioOutput: AudioOutput,
+    private readonly speechOutput: SpeechOutput,
     private readonly clock: Clock,
   ) {}
 
@@ -45,7 +64,7 @@ export class GuidanceSpeaker {
   speakChange(cue: GuidanceCue, voice: Voice): void {
     const nowMs = this.clock.getMonotonicTimeMs();
     const silenceMs = nowMs - this.endTimestampMs;
-    if (this.audioOutput.isSpeaking() && nowMs - this.startTimestampMs < UTTERANCE_TIMEOUT_MS) {
+    if (this.speechOutput.isSpeaking()) {
       this.endTimestampMs = nowMs;
     } else if (this.isChangeDue(cue, silenceMs)) {
       this.speakEvent(cue, voice);
@@ -73,9 +92,8 @@ export class GuidanceSpeaker {
 
   private speakCue(cue: GuidanceCue, voice: Voice): void {
     this.spokenCue = cue;
-    this.startTimestampMs = this.clock.getMonotonicTimeMs();
-    this.endTimestampMs = this.startTimestampMs;
-    this.audioOutput.speakText((cue.formatSpeech ?? cue.formatText)(), voice);
+    this.endTimestampMs = this.clock.getMonotonicTimeMs();
+    this.speechOutput.speakText((cue.formatSpeech ?? cue.formatText)(), voice);
   }
 
   private isChangeDue(cue: GuidanceCue, silenceMs: number): boolean {

@@ -134,3 +134,15 @@ test.each([
 
   expect(bearingLock.guidance.getValue()?.progress.progressM).toEqual(expected);
 });
+
+test('a lock releases the sensors after 3 h at rest in the background', async () => {
+  const { simulator } = await lockHeading();
+  await simulateChanges(simulator, { isForeground: false }, 1000);
+
+  simulator.skipTime(3 * MS_PER_HOUR);
+  await simulateChanges(simulator, {}, 2000);
+
+  expect(simulator.getActiveResources().join()).not.toMatch(
+    /backgroundExecution|locationFixes|motionSensors|ticker/,
+  );
+});

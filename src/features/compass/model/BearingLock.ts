@@ -7,6 +7,7 @@ import { createObservable, type Observable, subscribeWhile } from '../../../core
 import type { DestinationReading } from '../../../core/watch-protocol/messages';
 import type { Localization } from '../../../i18n/Localization';
 import type { Destination } from '../../../runtime/destinations/Destination';
+import { describeMissingPosition } from '../../../runtime/destinations/readDestination';
 import { acquireGuidanceHold } from '../../../runtime/guidance/acquireGuidanceHold';
 import type { GuidanceCue } from '../../../runtime/guidance/GuidanceCue';
 import type { GuidanceChannel } from '../../../runtime/guidance/GuidanceOutput';
@@ -181,7 +182,8 @@ export class BearingLock {
     const progress = guidance && describeLineProgress(guidance, localization, 'text');
     return {
       title: t('guidance.head', { bearing: formatter.formatBearing(bearingDeg).text }),
-      text: progress ?? t('guidance.noPosition'),
+      text:
+        progress ?? describeMissingPosition(this.runtime.position.state.getValue(), localization),
     };
   }
 

@@ -9,7 +9,7 @@ import type { Heading } from '../../../runtime/orientation/observeHeading';
 import { observeWalkerHeading } from '../../../runtime/orientation/observeWalkerHeading';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
-import { describeGuidance, formatGuidanceSpeech } from './describeGuidance';
+import { describeGuidance, describeProgress, formatGuidanceSpeech } from './describeGuidance';
 import { computeGuidance, type Guidance, selectSteering } from './Guidance';
 
 /**
@@ -97,8 +97,20 @@ export class DestinationGuide {
 
   private reportCue(channel: GuidanceChannel): void {
     const guidance = this.guidance.getValue();
-    if (guidance !== null && guidance.phase !== 'arrived') {
+    if (guidance === null) {
+      this.reportUnlocatedDestination(channel);
+    } else if (guidance.phase !== 'arrived') {
       channel.reportCue(this.createCue(guidance));
+    }
+  }
+
+  /** Without this cue, the user would take the silence after "on course" as a confirmation. */
+  private reportUnlocatedDestination(channel: GuidanceChannel): void {
+    const { destinations, localization } = this.runtime;
+    const name = destinations.findDestination(this.destinationId)?.name;
+    if (name !== undefined) {
+      const formatText = (): string => describeProgress(null, name, localization.getValue());
+      channel.reportCue({ stateKey: 'unlocated', turnDeg: 0, steering: null, formatText });
     }
   }
 

@@ -4,9 +4,11 @@ import {
   startRuntime,
 } from '../../../../test/support/startRuntime';
 import { computeDestination } from '../../../core/geodesy/bearing';
+import { createObservable } from '../../../core/state/Observable';
 import { MS_PER_HOUR } from '../../../core/units/time';
 import { formatTargetDestinationId } from '../../../runtime/destinations/Destination';
 import { addTarget } from '../../../store/targets';
+import { registerLinkDestinations } from '../../link/model/linkDestinations';
 
 const START = { lat: 48.853, lon: 2.3055 };
 const END = computeDestination(START, 62, 60);
@@ -149,4 +151,99 @@ test('asks for the notification permission only once', async () => {
   await simulateChanges(simulator, {}, 0);
 
   expect(simulator.getEventDetails('permissionPrompt')).toEqual(['notifications']);
+});
+
+test('the notification names the cause when the location is switched off', async () => {
+  const { simulator } = await startSession();
+
+  await simulateChanges(simulator, { isLocationEnabled: false }, 2000);
+
+  expect(simulator.ongoingNotification.text).toBe('Phone location is off');
+});
+
+describe('the idle timeout', () => {
+  async function skipHours(durationHours, state) {
+    const context = await startSession();
+    await simulateChanges(context.simulator, state, 3000);
+    context.simulator.skipTime(durationHours * MS_PER_HOUR);
+    await simulateChanges(context.simulator, {}, 2000);
+    return context;
+  }
+
+  test.each([
+    { durationHours: 3, state: { isForeground: false }, expected: false },
+    { durationHours: 2, state: { isForeground: false }, expected: true },
+    { durationHours: 3, state: { isForeground: true }, expected: true },
+  ])(
+    'after $durationHours h at rest with $state, guidance is active: $expected',
+    async ({ durationHours, state, expected }) => {
+      const { session } = await skipHours(durationHours, state);
+
+      expect(session.activeGuide.getValue() !== null).toBe(expected);
+    },
+  );
+
+  test('restarts when the user moves', async () => {
+    const { simulator, session } = await skipHours(2, { isForeground: false });
+    await simulateChanges(simulator, LOCKED_WALK, 4000);
+    await simulateChanges(simulator, { travelMode: 'still' }, 0);
+
+    simulator.skipTime(2 * MS_PER_HOUR);
+    await simulateChanges(simulator, {}, 15_000);
+
+    expect(session.activeGuide.getValue()).not.toBeNull();
+  });
+
+  test('leaves a notification', async () => {
+    const { simulator } = await skipHours(3, { isForeground: false });
+
+    expect(simulator.getEventDetails('notificationShown')).toEqual([
+      expect.stringContaining('Guidance ended'),
+    ]);
+  });
+});
+
+describe('guidance to a peer', () => {
+  const LIVE_FIX = { ...END, accuracyM: 5, altitudeM: null, ageMs: 0, isCurrent: true };
+  const LIVE_PEER = { id: 'a', name: 'Lina', status: 'live', lastSeenAgeMs: 0, fix: LIVE_FIX };
+  const LOST_FIX = { ...LIVE_FIX, ageMs: 1_200_000, isCurrent: false };
+  const LOST_PEER = { ...LIVE_PEER, status: 'lost', lastSeenAgeMs: 1_200_000, fix: LOST_FIX };
+
+  /** Starts the guidance to `LIVE_PEER`, then replaces it with `peer`. */
+  async function changePeer(peer, state = {}) {
+    const { simulator, runtime, session } = await startSession(state);
+    const peers = createObservable([LIVE_PEER]);
+    session.stopGuidance();
+    await simulateChanges(simulator, {}, 0);
+    registerLinkDestinations(runtime, { peers, meetingPoint: createObservable(null) });
+    session.startGuidance(session.getGuide('peer:a'));
+    await simulateChanges(simulator, {}, 5000);
+    peers.setValue([peer]);
+    await simulateChanges(simulator, {}, 5000);
+    return simulator;
+  }
+
+  test('speaks the age of an outdated position', async () => {
+    const simulator = await changePeer(LOST_PEER);
+
+    expect(simulator.getEventDetails('speech').at(-1)).toMatch(/metres\. Last seen 20\smin ago$/);
+  });
+
+  test('does not attribute that age to the position of the user', async () => {
+    const simulator = await changePeer(LOST_PEER, { isScreenReaderRunning: true });
+
+    expect(simulator.getEventDetails('announcement').at(-1)).toMatch(/^Lina, .*Last seen/);
+  });
+
+  test('states that age on reaching the position', async () => {
+    const simulator = await changePeer({ ...LOST_PEER, fix: { ...LOST_FIX, ...START } });
+
+    expect(simulator.getEventDetails('speech').at(-1)).toMatch(/^In this area\. .*Last seen/);
+  });
+
+  test('says so when the peer loses its position', async () => {
+    const simulator = await changePeer({ ...LIVE_PEER, fix: null });
+
+    expect(simulator.getEventDetails('speech').at(-1)).toBe('Lina has no position');
+  });
 });

@@ -5,7 +5,10 @@ import {
 } from '../../../core/state/EventStream';
 import { createObservable, type Observable } from '../../../core/state/Observable';
 import { parseTargetId } from '../../../runtime/destinations/Destination';
-import { acquireGuidanceHold } from '../../../runtime/guidance/acquireGuidanceHold';
+import {
+  acquireGuidanceHold,
+  END_NOTIFICATION_TAG,
+} from '../../../runtime/guidance/acquireGuidanceHold';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { BackgroundNotification } from '../../../services/system/lifecycle';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
@@ -13,7 +16,6 @@ import { isResumable } from '../../../store/guidanceState';
 import { describeGuidance, describeProgress } from './describeGuidance';
 import { DestinationGuide } from './DestinationGuide';
 
-const END_NOTIFICATION_TAG = 'guidance-end';
 /** The time for the last sentence and vibration, which end when the app is suspended. */
 const FINAL_OUTPUT_DURATION_MS = 10_000;
 
@@ -54,7 +56,6 @@ export class GuidanceSession {
     if (guide === this.activeGuide.getValue() || destination === undefined) {
       return;
     }
-    services.notifications.removeNotification(END_NOTIFICATION_TAG);
     store.activeGuidance.setValue({
       destinationId,
       startUnixTimeMs: services.clock.getUnixTimeMs(),
@@ -71,7 +72,7 @@ export class GuidanceSession {
       acquireGuidanceHold(this.runtime, {
         createNotification: (localization) => ({
           title: localization.t('navigate.activeTitle', { name: getName() }),
-          text: describeProgress(guide.guidance.getValue(), localization),
+          text: describeProgress(guide.guidance.getValue(), getName(), localization),
         }),
         stopGuidance: () => this.stopGuidance(),
       }),

@@ -2,7 +2,13 @@ import { computeSearchRadiusM } from '../../../core/guidance/arrival';
 import type { Localization } from '../../../i18n/Localization';
 import { describeSteering, formatSteeringSpeech } from '../../../runtime/destinations/describeTurn';
 import { formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
+import { describeMissingPosition } from '../../../runtime/destinations/readDestination';
 import { type Guidance, selectSteering } from './Guidance';
+
+/** Appends the age of an outdated destination to `text`, such as "Last seen 20 min ago". */
+function appendWarnings(text: string, { destination: { warnings = [] } }: Guidance): string {
+  return warnings.length === 0 ? text : [text.replace(/\.$/, ''), ...warnings].join('. ');
+}
 
 function describeDirection(guidance: Guidance, localization: Localization): string {
   const steering = selectSteering(guidance);
@@ -17,7 +23,7 @@ function describeLeg(guidance: Guidance, leg: Leg, localization: Localization): 
   const isFollowingSteps =
     positionState.status === 'searching' && positionState.position?.isFollowingSteps;
   const outdatedKey = isFollowingSteps ? 'guidance.stepSummary' : 'guidance.staleSummary';
-  const summary = t(leg.isCurrent ? 'guidance.summary' : outdatedKey, {
+  const summary = t(positionState.status === 'active' ? 'guidance.summary' : outdatedKey, {
     name: destination.name,
     distance: formatLegDistance(leg, localization).spokenText,
     instruction: describeDirection(guidance, localization),
@@ -38,32 +44,40 @@ export function describeGuidance(guidance: Guidance, localization: Localization)
   if (phase === 'arrived' || phase === 'nearby' || phase === 'noSignal') {
     const distance = formatter.formatDistance(computeSearchRadiusM(leg)).spokenText;
     const message = t(`guidance.${phase}.message`, { name: destination.name, distance });
-    return `${t(`guidance.${phase}.title`)}. ${message}`;
+    return appendWarnings(`${t(`guidance.${phase}.title`)}. ${message}`, guidance);
   }
-  return describeLeg(guidance, leg, localization);
+  return appendWarnings(describeLeg(guidance, leg, localization), guidance);
 }
 
 /** The text of the app's own voice, such as "turn right 50 degrees. Parked car, 240 metres". */
 export function formatGuidanceSpeech(guidance: Guidance, localization: Localization): string {
-  const { phase, destination, leg } = guidance;
+  const { phase, destination, positionState, leg } = guidance;
   const steering = selectSteering(guidance);
-  const needsWalk = phase === 'bearing' && leg?.isCurrent === true;
+  const needsWalk = phase === 'bearing' && positionState.status === 'active';
   if (leg === null || (steering === null && !needsWalk)) {
     return describeGuidance(guidance, localization);
   }
-  return localization.t('guidance.speech', {
+  const speech = localization.t('guidance.speech', {
     instruction: formatSteeringSpeech(steering, localization),
     name: destination.name,
     distance: formatLegDistance(leg, localization).spokenText,
   });
+  return appendWarnings(speech, guidance);
 }
 
-/** The distance, or the state that replaces it, such as "No signal". */
-export function describeProgress(guidance: Guidance | null, localization: Localization): string {
-  if (guidance === null || guidance.leg === null) {
-    return localization.t('guidance.noPosition');
+/** The distance, or the state that replaces it, such as "No signal" or "Lina has no position". */
+export function describeProgress(
+  guidance: Guidance | null,
+  destinationName: string,
+  localization: Localization,
+): string {
+  if (guidance === null) {
+    return localization.t('link.follow.noFix.title', { name: destinationName });
   }
-  const { phase, leg } = guidance;
+  const { phase, positionState, leg } = guidance;
+  if (leg === null) {
+    return describeMissingPosition(positionState, localization);
+  }
   return phase === 'arrived' || phase === 'nearby' || phase === 'noSignal'
     ? localization.t(`guidance.${phase}.title`)
     : formatLegDistance(leg, localization).text;

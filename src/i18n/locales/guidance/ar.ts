@@ -26,6 +26,7 @@ export const ar: Translation<typeof en> = {
   lastLeg: '{{distance}} باتجاه {{bearing}} من آخر موقع لك',
   noPosition: 'موقعك غير معروف بعد',
   stop: 'إيقاف التوجيه',
+  idleTimeout: 'انتهى التوجيه لأن هاتفك لم يتحرك منذ ساعات.',
   bearingField: {
     label: 'الاتجاه (بالدرجات)',
     error: 'أدخل رقمًا من 0 إلى 360.',

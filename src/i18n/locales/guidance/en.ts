@@ -23,6 +23,7 @@ export const en = {
   lastLeg: '{{distance}} at {{bearing}} from your last position',
   noPosition: 'No position yet',
   stop: 'Stop guidance',
+  idleTimeout: 'Guidance ended because your phone hasn’t moved for hours.',
   bearingField: {
     label: 'Bearing (°)',
     error: 'Enter a number from 0 to 360.',

@@ -26,6 +26,7 @@ export const es: Translation<typeof en> = {
   lastLeg: 'A {{distance}}, {{bearing}}, de tu última posición',
   noPosition: 'Aún sin posición',
   stop: 'Detener la guía',
+  idleTimeout: 'Guía finalizada porque tu teléfono lleva horas sin moverse.',
   bearingField: {
     label: 'Rumbo (°)',
     error: 'Escribe un número de 0 a 360.',

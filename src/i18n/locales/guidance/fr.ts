@@ -26,6 +26,7 @@ export const fr: Translation<typeof en> = {
   lastLeg: 'À {{distance}}, {{bearing}}, de votre dernière position',
   noPosition: 'Position inconnue',
   stop: 'Arrêter le guidage',
+  idleTimeout: 'Guidage terminé, car votre téléphone n’a pas bougé depuis des heures.',
   bearingField: {
     label: 'Cap (°)',
     error: 'Saisissez un nombre de 0 à 360.',
