@@ -142,3 +142,24 @@ test('Navigate hands over to stake-out 4.5 m from a centimetre point', async ({ 
   await expect(phone.page.getByText('Pole height').last()).toBeVisible();
   expect(await phone.simulator.getEventDetails('haptic')).not.toContain('longPulse');
 });
+
+test('stake-out without a compass states the accuracy of a coarse point on arrival', async ({
+  openApp,
+}) => {
+  const phone = await openReceiverScreen(openApp, { hasMagnetometer: false });
+  const { page } = phone;
+  await connectBluetoothReceiver(phone);
+  await storeField(phone, CORNERS_M);
+  await phone.evaluate(({ runtime }) =>
+    runtime.store.targets.updateEntity('corner1', { accuracyM: 5 }),
+  );
+  await pressButton(phone, 'common.actions.done');
+  await page.getByRole('button', { name: 'North field' }).click();
+  await page.getByText('Points · 4').click();
+  await page.getByRole('button', { name: 'Corner 1' }).click();
+
+  await movePole(phone, CORNERS_M[0]);
+
+  await expect(page.getByText('On the point')).toBeVisible();
+  await expect(page.getByText(/^This point was measured to/)).toBeVisible();
+});

@@ -53,7 +53,7 @@ function LimitBanner({ stakeOut, target, hasHeading }: LimitBannerProps): ReactE
   if (stakeOut.fix.isAccuracyAssumed) {
     return <AssumedAccuracyBanner />;
   }
-  if (!hasHeading) {
+  if (!hasHeading && !stakeOut.isOnPoint) {
     return <Banner icon="compass-off-outline" title={t('gnss.stakeOut.northUp')} />;
   }
   if (!stakeOut.canConfirm) {
