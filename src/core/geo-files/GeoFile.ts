@@ -44,6 +44,7 @@ export interface GeoRoute extends GeoLabels {
 /** docs/formats/waypoint-files.md states the condition of each reason. */
 export type SkipReason =
   | 'missing_coordinates'
+  | 'viewport_only'
   | 'invalid_coordinates'
   | 'ambiguous_coordinates'
   | 'missing_hemisphere'

@@ -221,3 +221,11 @@ test('reads quoted line breaks and counts rows across chunk boundaries', () => {
 test('reads a short log with a row of totals as a track', () => {
   expect(parseContent('time,lat,lon\n08:00,1,2\n08:01,1,3\nTotal,2,5').tracks).toHaveLength(1);
 });
+
+test('skips a row whose link has only a viewport', () => {
+  const file = parseContent(
+    'name,location\nHut,"45.8326, 6.8652"\nValley,https://osm.org/#map=9/46.01/7.72',
+  );
+
+  expect(file.skippedEntries).toMatchObject([{ name: 'Valley', reason: 'viewport_only' }]);
+});

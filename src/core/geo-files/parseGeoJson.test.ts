@@ -66,6 +66,18 @@ test('reads a Google Takeout pin from its link', () => {
   expect(file.waypoints).toMatchObject([{ lat: 45.8326, lon: 6.8652 }]);
 });
 
+test('skips a Google Takeout pin whose link has only a viewport', () => {
+  const features = ['?q=45.8326,6.8652', '@46.01,7.72,9z'].map((path) => ({
+    type: 'Feature',
+    geometry: { type: 'Point', coordinates: [0, 0] },
+    properties: { google_maps_url: `https://www.google.com/maps/${path}` },
+  }));
+
+  const file = parseContent(JSON.stringify({ type: 'FeatureCollection', features }));
+
+  expect(file.skippedEntries).toMatchObject([{ entryNumber: 2, reason: 'viewport_only' }]);
+});
+
 test('reads newline-delimited features', () => {
   const line = '{"type":"Feature","geometry":{"type":"Point","coordinates":[2,1]}}\n';
 

@@ -42,7 +42,7 @@ export function parseLocationCell(cell: string): PositionResult {
   }
   const result = parseLocation(cell);
   if ('location' in result) {
-    return result.location;
+    return result.location.isMapCenter ? 'viewport_only' : result.location;
   }
   switch (result.error) {
     case 'out_of_range':

@@ -331,6 +331,7 @@ export const ar: Translation<typeof en> = {
     },
     reasons: {
       missing_coordinates: 'خط العرض أو خط الطول مفقود.',
+      viewport_only: 'يعرض الرابط خريطة لكنه لا يحدد أي مكان.',
       invalid_coordinates: 'تتعذّر قراءة الإحداثيات.',
       ambiguous_coordinates: 'قد تشير الإحداثيات إلى أكثر من مكان.',
       missing_hemisphere: 'تحتاج منطقة UTM إلى حرفها أو نصف الكرة، مثل 30T.',

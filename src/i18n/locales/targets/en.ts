@@ -313,6 +313,7 @@ export const en = {
     },
     reasons: {
       missing_coordinates: 'The latitude or longitude is missing.',
+      viewport_only: 'The link shows a map but marks no place.',
       invalid_coordinates: 'The coordinates can’t be read.',
       ambiguous_coordinates: 'The coordinates could mean more than one place.',
       missing_hemisphere: 'The UTM zone needs its letter or hemisphere, like 30T.',

@@ -322,6 +322,7 @@ export const es: Translation<typeof en> = {
     },
     reasons: {
       missing_coordinates: 'Falta la latitud o la longitud.',
+      viewport_only: 'El enlace muestra un mapa, pero no marca ningún lugar.',
       invalid_coordinates: 'No se pueden leer las coordenadas.',
       ambiguous_coordinates: 'Las coordenadas pueden indicar más de un lugar.',
       missing_hemisphere: 'A la zona UTM le falta la letra o el hemisferio, como 30T.',

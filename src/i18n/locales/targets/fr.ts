@@ -326,6 +326,7 @@ export const fr: Translation<typeof en> = {
     },
     reasons: {
       missing_coordinates: 'Il manque la latitude ou la longitude.',
+      viewport_only: 'Le lien affiche une carte, mais ne marque aucun lieu.',
       invalid_coordinates: 'Les coordonnées sont illisibles.',
       ambiguous_coordinates: 'Les coordonnées peuvent désigner plusieurs lieux.',
       missing_hemisphere: 'Il manque la lettre ou l’hémisphère de la zone UTM, comme 30T.',
