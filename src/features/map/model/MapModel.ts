@@ -1,7 +1,7 @@
 import type { Runtime } from '../../../runtime/Runtime';
 import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { MapDownloader } from './download/MapDownloader';
-import { deleteOfflineMap } from './offlineMapFiles';
+import { deleteOfflineMap, deleteUnreferencedMapFiles } from './offlineMapFiles';
 import { PlaceCatalog } from './PlaceCatalog';
 import { TerrainModel } from './TerrainModel';
 import { registerUnsavedDestination } from './unsavedDestination';
@@ -21,6 +21,12 @@ export function createMapModel(runtime: Runtime): MapModel {
   dataDeletion.registerHandler(() => downloader.cancelDownload());
   dataDeletion.registerHandler(() => services.mapRenderer.clearTileCache());
   dataDeletion.registerDirectory(OFFLINE_MAP_DIRECTORY);
+  // A store that failed to load looks empty, so nothing is deleted before `ready`.
+  store.status.subscribe(({ state }) => {
+    if (state === 'ready') {
+      deleteUnreferencedMapFiles(runtime).catch(console.error);
+    }
+  });
   return {
     downloader,
     terrain: new TerrainModel(runtime),

@@ -1,6 +1,8 @@
+import { DATABASE_KEY } from '../../../../dev/fakes/storage/fakeDatabase';
 import { createPmtiles } from '../../../../test/support/data/createPmtiles';
 import { launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { getOfflineMapPath } from '../../../store/offlineMaps';
+import { JOURNAL_SUFFIX } from './archiveFiles';
 import { deleteOfflineMap, importOfflineMap } from './offlineMapFiles';
 
 const PARIS_FILE = { name: 'Paris.pmtiles', bytes: createPmtiles() };
@@ -50,4 +52,29 @@ test('deletes a map with its file', async () => {
   await deleteOfflineMap(runtime, result.map.id);
   expect(runtime.store.offlineMaps.getValue()).toEqual([]);
   expect(await fileStorage.listFiles('maps')).toEqual([]);
+});
+
+test.each([
+  ['the file of a map that is not listed', () => getOfflineMapPath('replaced', 'terrain')],
+  ['the journal of a finished map', (mapPath) => mapPath + JOURNAL_SUFFIX],
+])('a launch deletes %s', async (_description, getUnreferencedPath) => {
+  const { simulator, runtime, result, fileStorage } = await startWithImport();
+  const mapPath = getOfflineMapPath(result.map.id);
+  await fileStorage.writeBytes(getUnreferencedPath(mapPath), Uint8Array.of(1));
+  await runtime.store.flushChanges();
+
+  const { services } = await launchRuntime(simulator);
+
+  expect(await services.fileStorage.listFiles('maps')).toEqual([mapPath]);
+});
+
+test('a launch with an unreadable database deletes no map file', async () => {
+  const { simulator, runtime } = await startWithImport();
+  await runtime.store.flushChanges();
+  await simulator.host.disk.writeEntry(DATABASE_KEY, new Uint8Array(4096).fill(7));
+
+  const { services, store } = await launchRuntime(simulator);
+
+  expect(store.status.getValue().state).toBe('unreadable');
+  expect(await services.fileStorage.listFiles('maps')).toHaveLength(1);
 });

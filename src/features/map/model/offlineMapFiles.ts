@@ -3,12 +3,14 @@ import { truncateText } from '../../../core/text/unicode';
 import type { Runtime } from '../../../runtime/Runtime';
 import type { PickedFile } from '../../../services/media/fileExchange';
 import type { FileStorage } from '../../../services/storage/FileStorage';
+import type { AppStore } from '../../../store/AppStore';
 import {
   getOfflineMapPath,
   MAXIMUM_MAP_NAME_LENGTH,
   OFFLINE_MAP_DIRECTORY,
   type OfflineMap,
 } from '../../../store/offlineMaps';
+import { JOURNAL_SUFFIX } from './archiveFiles';
 
 /** More than an archive of the whole planet, which has about 120 GB. */
 export const MAXIMUM_MAP_BYTE_COUNT = 200e9;
@@ -75,9 +77,13 @@ export async function importOfflineMap(runtime: Dependencies): Promise<MapImport
   return pickResult.status === 'picked' ? importMapFile(runtime, pickResult.file) : pickResult;
 }
 
+function isFileOfMap(path: string, mapId: string): boolean {
+  return path.startsWith(`${OFFLINE_MAP_DIRECTORY}/${mapId}.`);
+}
+
 export async function listMapFiles(fileStorage: FileStorage, mapId: string): Promise<string[]> {
   const paths = await fileStorage.listFiles(OFFLINE_MAP_DIRECTORY);
-  return paths.filter((path) => path.startsWith(`${OFFLINE_MAP_DIRECTORY}/${mapId}.`));
+  return paths.filter((path) => isFileOfMap(path, mapId));
 }
 
 export async function deleteMapFiles(fileStorage: FileStorage, mapId: string): Promise<void> {
@@ -93,4 +99,27 @@ export async function deleteOfflineMap(
 ): Promise<void> {
   await deleteMapFiles(services.fileStorage, mapId);
   store.offlineMaps.deleteEntity(mapId);
+}
+
+/** Only an unfinished download needs its journals. */
+function isFileReferenced(store: AppStore, path: string): boolean {
+  const download = store.mapDownload.getValue();
+  if (download !== null && isFileOfMap(path, download.mapId)) {
+    return true;
+  }
+  const maps = store.offlineMaps.getValue();
+  return !path.endsWith(JOURNAL_SUFFIX) && maps.some(({ id }) => isFileOfMap(path, id));
+}
+
+/** Deletes what an interrupted update, import or cancellation left. `store` must be `ready`. */
+export async function deleteUnreferencedMapFiles({
+  services: { fileStorage },
+  store,
+}: Dependencies): Promise<void> {
+  const paths = await fileStorage.listFiles(OFFLINE_MAP_DIRECTORY);
+  const unreferencedPaths = paths.filter((path) => !isFileReferenced(store, path));
+  // Until the store is written, the database can still refer to these files.
+  if (unreferencedPaths.length > 0 && (await store.flushChanges())) {
+    await Promise.all(unreferencedPaths.map((path) => fileStorage.deletePath(path)));
+  }
 }

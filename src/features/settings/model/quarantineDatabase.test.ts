@@ -12,6 +12,7 @@ async function quarantineCorruptDatabase() {
   const { simulator } = await startPopulatedPhone();
   await simulator.host.disk.writeEntry(DATABASE_KEY, CORRUPT_BYTES.slice());
   const runtime = await launchRuntime(simulator);
+  await runtime.services.fileStorage.writeBytes('maps/alps.pmtiles', Uint8Array.of(1));
   await quarantineDatabase(runtime);
   await flushPromises();
   return { simulator, runtime, quarantinedKeys: await listStoredFiles(simulator, 'quarantine') };
@@ -35,6 +36,12 @@ test('keeps the photos that the corrupt file referred to', async () => {
   const { quarantinedKeys } = await quarantineCorruptDatabase();
 
   expect(quarantinedKeys.filter((key) => key.endsWith('.jpg'))).toHaveLength(2);
+});
+
+test('keeps the map files', async () => {
+  const { quarantinedKeys } = await quarantineCorruptDatabase();
+
+  expect(quarantinedKeys.filter((key) => key.endsWith('maps/alps.pmtiles'))).toHaveLength(1);
 });
 
 test('refuses to move a readable database', async () => {

@@ -15,7 +15,7 @@ export async function quarantineDatabase({
     throw new Error(`The store state must be unreadable, received ${state}`);
   }
   const destinationDirectory = `${QUARANTINE_DIRECTORY}/${store.createId()}`;
-  // The files move first: beside an empty database, `PhotoStorage` would delete every photo.
+  // The files move first: beside an empty database, they would be deleted as unreferenced.
   for (const directory of [PHOTO_DIRECTORY, OFFLINE_MAP_DIRECTORY]) {
     for (const path of await fileStorage.listFiles(directory)) {
       await fileStorage.moveFile(path, `${destinationDirectory}/${path}`);
