@@ -1,4 +1,4 @@
-import { createObservable } from '../core/state/Observable';
+import { createObservable, type Observable } from '../core/state/Observable';
 import type { SlicedWork } from '../core/state/SlicedWork';
 
 /** Shorter than a frame at 60 Hz, so that instruments keep moving. */
@@ -46,6 +46,32 @@ export async function runInSlices<Result>(
     }
     onProgress?.(step.value);
     await new Promise<void>((resolve) => setTimeout(resolve, 0));
+  }
+}
+
+/** Resolves on the next turn of the event loop, or when `isForeground` changes before it. */
+function waitForNextSlice(isForeground: Observable<boolean>): Promise<void> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(endWait, 0);
+    const unsubscribe = isForeground.subscribe(endWait);
+
+    function endWait(): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve();
+    }
+  });
+}
+
+/** For `work` that must also finish in the background. It pauses only while `isForeground` is true. */
+export async function completeInSlices(
+  work: SlicedWork,
+  isForeground: Observable<boolean>,
+): Promise<void> {
+  while (!runSlice(work, Date.now).done) {
+    if (isForeground.getValue()) {
+      await waitForNextSlice(isForeground);
+    }
   }
 }
 

@@ -19,7 +19,7 @@ export interface SqlitePersister extends Pick<StoreOperations, 'queueStatements'
   flushChanges(): Promise<boolean>;
   /**
    * Writes nothing until `action` settles, so that its store transactions share one SQL transaction.
-   * `action` must not wait for `flushChanges`.
+   * `action` must not wait for `flushChanges`, or for a JavaScript timer in the background.
    */
   deferWrites(action: () => Promise<void>): Promise<void>;
   /**

@@ -35,7 +35,7 @@ export async function importTrackFile({ simulator, runtime }, file) {
   simulator.filesToPick.push(file);
   await importSession.chooseFile();
   const { plan } = importSession.state.getValue();
-  await commitImport(runtime.store, plan, { kind: 'collection', collectionId: null });
+  await commitImport(runtime, plan, { kind: 'collection', collectionId: null });
   return plan;
 }
 

@@ -82,7 +82,7 @@ export function ImportPreview({
   plan,
   onChooseAnother,
 }: ImportPreviewProps): ReactElement {
-  const { feedback, store } = useRuntime();
+  const { feedback, isForeground, store } = useRuntime();
   const localization = useLocalization();
   const { t, formatter } = localization;
   const navigation = useAppNavigation();
@@ -119,7 +119,7 @@ export function ImportPreview({
   async function saveImport(): Promise<void> {
     setIsSaving(true);
     await commitImport(
-      store,
+      { isForeground, store },
       plan,
       collectionId === FILE_GROUPS
         ? { kind: 'fileGroups', defaultName }

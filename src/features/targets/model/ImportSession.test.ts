@@ -1,5 +1,5 @@
 import { readExportedFile } from '../../../../test/support/readExportedFile';
-import { launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
+import { flushPromises, launchRuntime, startRuntime } from '../../../../test/support/startRuntime';
 import { addCollection, collectionSchema } from '../../../store/collections';
 import { addTarget, targetSchema } from '../../../store/targets';
 import { commitImport, getDefaultCollectionName } from './commitImport';
@@ -17,6 +17,8 @@ beforeEach(async () => {
   session = new ImportSession(runtime);
 });
 
+afterEach(() => jest.useRealTimers());
+
 async function chooseFile(content) {
   simulator.filesToPick.push({ name: 'Trip.csv', bytes: Buffer.from(content) });
   await session.chooseFile();
@@ -25,7 +27,7 @@ async function chooseFile(content) {
 
 async function importRows(rows) {
   const { plan } = await chooseFile(HEADER + rows);
-  await commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName: 'Trip' });
+  await commitImport(runtime, plan, { kind: 'fileGroups', defaultName: 'Trip' });
   await runtime.store.flushChanges();
   return runtime.store.targets.getValue();
 }
@@ -97,6 +99,23 @@ test('writes the collections and targets of an import in one SQL transaction', a
   expect((await launchRuntime(simulator)).store.targets.getValue()).toHaveLength(rows.length);
 });
 
+test('writes an import while the background stops JavaScript timers', async () => {
+  const rows = Array.from({ length: 600 }, (_, index) => `Hut ${index},1,2`);
+  const { plan } = await chooseFile(HEADER + rows.join('\n'));
+  const executeTransaction = jest.spyOn(runtime.services.database, 'executeTransaction');
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  // Each batch exceeds the duration of a slice.
+  runtime.store.targets.subscribe(() => jest.setSystemTime(Date.now() + 20));
+  void commitImport(runtime, plan, { kind: 'collection', collectionId: null });
+  await flushPromises();
+
+  simulator.setState({ isForeground: false });
+  await flushPromises();
+
+  expect(runtime.store.targets.getValue()).toHaveLength(rows.length);
+  expect(executeTransaction).toHaveBeenCalledTimes(1);
+});
+
 test('returns to idle when reading is cancelled', async () => {
   session.state.subscribe(({ status }) => status === 'reading' && session.cancelReading());
 
@@ -132,7 +151,7 @@ test.each(EXPORT_FORMATS)(
     const { plan, fileName } = await chooseFile((await readExportedFile(runtime)).bytes);
 
     const defaultName = getDefaultCollectionName(plan, fileName);
-    await commitImport(runtime.store, plan, { kind: 'fileGroups', defaultName });
+    await commitImport(runtime, plan, { kind: 'fileGroups', defaultName });
 
     expect(runtime.store.targets.getValue()).toMatchObject([{ name: 'Hut', collectionId: null }]);
   },

@@ -1,7 +1,8 @@
 import type { Waypoint } from '../../../core/geo-files/GeoFile';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
-import { runInSlices } from '../../../runtime/Task';
+import type { Runtime } from '../../../runtime/Runtime';
+import { completeInSlices } from '../../../runtime/Task';
 import type { AppStore } from '../../../store/AppStore';
 import { findOrAddCollection, MAXIMUM_COLLECTION_NAME_LENGTH } from '../../../store/collections';
 import { addTarget, type Target, TARGET_COLOURS } from '../../../store/targets';
@@ -86,12 +87,12 @@ export function getDefaultCollectionName(plan: ImportPlan, fileName: string): st
  * or none does.
  */
 export function commitImport(
-  store: AppStore,
+  { isForeground, store }: Pick<Runtime, 'isForeground' | 'store'>,
   plan: ImportPlan,
   destination: ImportDestination,
 ): Promise<void> {
   return store.deferWrites(async () => {
-    await runInSlices(addWaypoints(store, plan.newWaypoints, destination));
+    await completeInSlices(addWaypoints(store, plan.newWaypoints, destination), isForeground);
     store.runTransaction(() => plan.newTracks.forEach((track) => putTrack(store, track)));
   });
 }

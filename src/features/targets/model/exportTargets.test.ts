@@ -31,7 +31,7 @@ test.each(EXPORT_FORMATS)(
     const { bytes } = await readExportedFile(runtime);
     const { waypoints } = completeWork(parseGeoFile(bytes));
     await commitImport(
-      runtime.store,
+      runtime,
       { newWaypoints: waypoints, newTracks: [] },
       { kind: 'collection', collectionId: null },
     );
