@@ -1,6 +1,7 @@
 import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import type { Survey } from '../core/geo-files/GeoFile';
+import { SURVEY_FIELDS } from '../core/geo-files/surveyFields';
 import type { LatLon } from '../core/geodesy/LatLon';
 import { FIX_TYPES, type FixType } from '../core/gnss/model/Solution';
 import {
@@ -121,7 +122,7 @@ export const NO_SURVEY: Survey = {
   poleHeightM: null,
 };
 
-/** Undefined unless the position of `target` was measured. */
+/** Undefined when `target` has none of `SURVEY_FIELDS`. */
 export function getTargetSurvey(target: Target): Survey | undefined {
   const {
     accuracyM,
@@ -130,7 +131,7 @@ export function getTargetSurvey(target: Target): Survey | undefined {
     readingCount = null,
     poleHeightM = null,
   } = target;
-  const isMeasured = accuracyM !== null || fixType !== null || readingCount !== null;
+  const isMeasured = SURVEY_FIELDS.some((field) => (target[field] ?? null) !== null);
   return isMeasured ? { accuracyM, fixType, measuredAt, readingCount, poleHeightM } : undefined;
 }
 

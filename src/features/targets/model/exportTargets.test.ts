@@ -4,7 +4,7 @@ import { parseLocation } from '../../../core/coordinates/parseLocation';
 import { parseGeoFile } from '../../../core/geo-files/parseGeoFile';
 import { computeDistanceM } from '../../../core/geodesy/distance';
 import { completeWork } from '../../../core/state/SlicedWork';
-import { addTarget, targetSchema } from '../../../store/targets';
+import { addTarget, NO_SURVEY, targetSchema } from '../../../store/targets';
 import { commitImport } from './commitImport';
 import { EXPORT_FORMATS, exportTargets, formatTargetMessage } from './exportTargets';
 
@@ -38,6 +38,18 @@ test.each(EXPORT_FORMATS)(
     expect(runtime.store.targets.getValue()).toMatchObject([CORNER]);
   },
 );
+
+describe.each(EXPORT_FORMATS)('a %s export', (format) => {
+  test.each(['measuredAt', 'poleHeightM'])('keeps %s as the only survey field', async (field) => {
+    const { runtime } = await startRuntime();
+    const survey = { ...NO_SURVEY, [field]: CORNER[field] };
+    const draft = { name: 'Corner 1', lat: 1, lon: 2, source: 'file', ...survey };
+    const targets = [addTarget(runtime.store, draft)];
+    await exportTargets(runtime, { name: 'Field', targets, format });
+    const { bytes } = await readExportedFile(runtime);
+    expect(completeWork(parseGeoFile(bytes)).waypoints).toMatchObject([{ survey }]);
+  });
+});
 
 test("the backup's schema keeps the survey fields", async () => {
   const { runtime } = await startRuntime();
