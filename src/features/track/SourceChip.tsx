@@ -6,6 +6,7 @@ import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import type { ActiveTrack } from './model/ActiveTrack';
+import { useTrackRecorder } from './useTrackRecorder';
 
 const SOURCE_ICONS = {
   gnss: 'satellite-variant',
@@ -15,7 +16,7 @@ const SOURCE_ICONS = {
 
 interface SourceChipProps {
   readonly source: PositionSource;
-  /** Null before a recording without a fix. */
+  /** Null shows only the source. */
   readonly accuracyM: number | null;
   /** Shows only the icon and the accuracy, as a narrow layout always does. */
   readonly isCompact?: boolean;
@@ -47,10 +48,12 @@ interface LiveSourceChipProps extends Pick<SourceChipProps, 'isCompact'> {
   readonly track: ActiveTrack;
 }
 
+/** On arrival it omits the accuracy, because the card shows a radius relative to the trail instead. */
 export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): ReactElement {
   const reading = useLiveReading(track.status, ({ position }) => ({
     source: position.source,
     accuracyM: Math.max(1, Math.round(position.accuracyM)),
   }));
-  return <SourceChip {...reading} isCompact={isCompact} />;
+  const isArriving = useLiveReading(useTrackRecorder().guidance, (guidance) => guidance?.maneuver.kind === 'arrive');
+  return <SourceChip source={reading.source} accuracyM={isArriving ? null : reading.accuracyM} isCompact={isCompact} />;
 }

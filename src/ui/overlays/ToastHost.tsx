@@ -37,6 +37,8 @@ function createToastLayout(): ToastLayout {
 }
 
 const ToastLayoutContext = createContext(createToastLayout());
+/** False where a `ToastFreeArea` has already made room for the toast. */
+const IsToastFloatingContext = createContext(true);
 
 /** Returns an `onLayout` handler that adds its view's height to `total` while `isCounted`. */
 function useHeightReport(
@@ -61,8 +63,9 @@ export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>): ReactElemen
 /** Floating controls just above the footer. They move up while there is a toast. */
 export function ToastAvoidingView({ style, ...viewProps }: ViewProps): ReactElement {
   const toastHeight = useObservable(useContext(ToastLayoutContext).toastHeight);
+  const offsetY = useContext(IsToastFloatingContext) ? -toastHeight : 0;
   const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(-toastHeight, SLIDE_TIMING) }],
+    transform: [{ translateY: withTiming(offsetY, SLIDE_TIMING) }],
   }));
   return <Animated.View {...viewProps} style={[styles.passThrough, style, slideStyle]} />;
 }
@@ -78,10 +81,10 @@ export function ToastSpacer(): ReactElement {
 export function ToastFreeArea({ children }: PropsWithChildren): ReactElement {
   const hasAnchor = useObservable(useContext(ToastLayoutContext).anchorHeight) > 0;
   return (
-    <>
+    <IsToastFloatingContext value={hasAnchor}>
       <View style={styles.fill}>{children}</View>
       {!hasAnchor && <ToastSpacer />}
-    </>
+    </IsToastFloatingContext>
   );
 }
 

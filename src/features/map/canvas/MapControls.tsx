@@ -19,10 +19,8 @@ import { ToastAvoidingView } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { MapContent, MissingTileCause } from './MapContent';
-import type { MapCameraControl } from './useMapCamera';
+import { type MapCameraControl, MINIMUM_REGULAR_HEIGHT } from './useMapCamera';
 
-/** A lower map has no room for a banner above a column of buttons, so it has one row at its top. */
-const MINIMUM_REGULAR_HEIGHT = 380;
 /** With less free height, the buttons of a full-screen map form a row. */
 const MINIMUM_COLUMN_HEIGHT = 210;
 const NORTH_BUTTON_HEIGHT = 58;

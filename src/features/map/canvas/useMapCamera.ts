@@ -3,10 +3,13 @@ import { useState } from 'react';
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import {
   computeCenterDistanceDp,
+  computeDpPerDegree,
   fitCamera,
   type MapCamera,
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
+  projectLatitudeDeg,
+  unprojectLatitudeDeg,
 } from '../../../core/map/viewport';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/numbers';
@@ -25,6 +28,10 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
 const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
 /** The part of each side of the view that fitted points may occupy, clear of the controls. */
 const FIT_FRACTIONS = { width: 0.56, height: 0.56 };
+/** A lower map has no room for a banner above a column of buttons, so it has one row at its top. */
+export const MINIMUM_REGULAR_HEIGHT = 380;
+/** In dp. A path stays below that row, with room for a pin's name, and above the scale bar. */
+const LOW_MAP_INSETS = { top: 104, bottom: 36 };
 /** Smaller changes of the fit are sensor noise, and the view does not follow them. */
 const MINIMUM_SHIFT_DP = 16;
 const MINIMUM_ZOOM_CHANGE = 0.2;
@@ -61,6 +68,15 @@ function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
   );
 }
 
+function fitPathBelowButtons(points: readonly LatLon[], { width, height }: ScreenSize, maximumZoom: number): MapCamera {
+  const { top, bottom } = LOW_MAP_INSETS;
+  const fitSize = { width: width * FIT_FRACTIONS.width, height: Math.max(height / 4, height - top - bottom) };
+  const { center, zoom } = fitCamera(points, fitSize, maximumZoom);
+  const shiftDeg = (top - bottom) / 2 / computeDpPerDegree(zoom);
+  const lat = unprojectLatitudeDeg(projectLatitudeDeg(center.lat) + shiftDeg);
+  return { center: { ...center, lat }, zoom };
+}
+
 /** Keeps `content.fitPoints`, or else the user, in view until the user moves the map. */
 export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraControl {
   const { fitPoints, focusPoints, pin, maximumFitZoom = DEFAULT_MAXIMUM_FIT_ZOOM } = content;
@@ -70,6 +86,10 @@ export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraCo
   const followedPoints = fitPoints ?? (userCenter ? [userCenter] : []);
 
   function fitPointsInView(points: readonly LatLon[]): MapCamera {
+    const hasTopButtons = !content.isStatic && !content.isFullScreen && size.height < MINIMUM_REGULAR_HEIGHT;
+    if (hasTopButtons && points.length > 2) {
+      return fitPathBelowButtons(points, size, maximumFitZoom);
+    }
     // The fit is centred, so `topInset` is kept free at the bottom too.
     const freeHeight = Math.max(size.height / 2, size.height - 2 * (content.topInset ?? 0));
     const fitSize = {

@@ -25,6 +25,8 @@ import type { RouteParts, TrailMarker, TrailScene } from './TrailScene';
 const LABEL_WIDTH = 128;
 /** From the centre of the marker to the centre of its label. */
 const LABEL_OFFSET = MARKER_SIZE / 2 + 16;
+/** The user's marker covers a label whose centre is closer than this vertically. */
+const USER_CLEARANCE_DP = 24;
 /** Several steps, because the direction of a single step is noisy. */
 const APPROACH_LENGTH_M = 3;
 /** A route within 60° of the top of the view would pass under a label below the marker. */
@@ -44,18 +46,26 @@ function computeApproachBearingDeg(
 }
 
 interface MarkerLabelProps
-  extends Pick<TrailScene, 'route'>, Pick<TrailCameraControl, 'upBearingDeg'> {
+  extends Pick<TrailScene, 'route' | 'userPosition'>, Pick<TrailCameraControl, 'liveCamera' | 'upBearingDeg'> {
   readonly marker: TrailMarker;
 }
 
-/** The name of `marker`: below it, or above it while the route arrives from below. */
-function MarkerLabel({ marker, route, upBearingDeg }: MarkerLabelProps): ReactElement {
+/**
+ * The name of `marker`: below it, or above it while the route arrives from below. Near the user's
+ * marker, it takes the side away from that.
+ */
+function MarkerLabel({ marker, route, userPosition, liveCamera, upBearingDeg }: MarkerLabelProps): ReactElement {
   const { colors } = useAppTheme();
   const approachBearingDeg = route && computeApproachBearingDeg(route, marker.position);
+  const userOffset = userPosition && subtractPlaneVectors(userPosition, marker.position);
   const offsetStyle = useAnimatedStyle(() => {
-    const isAbove =
+    const { dpPerM } = liveCamera.get();
+    const userPoint = userOffset && rotateScreenVector(userOffset.eastM * dpPerM, -userOffset.northM * dpPerM, -upBearingDeg.get());
+    const isNearUser = userPoint && Math.abs(userPoint.x) < LABEL_WIDTH / 2 && Math.abs(Math.abs(userPoint.y) - LABEL_OFFSET) < USER_CLEARANCE_DP;
+    const arrivesFromBelow =
       approachBearingDeg !== null &&
       Math.cos(toRadians(approachBearingDeg - upBearingDeg.get())) > MINIMUM_UPWARD_COSINE;
+    const isAbove = isNearUser ? userPoint.y > 0 : arrivesFromBelow;
     return { transform: [{ translateY: isAbove ? -LABEL_OFFSET : LABEL_OFFSET }] };
   });
   return (
@@ -135,7 +145,7 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
         <Anchor key={marker.id} position={marker.position} control={control}>
           <MarkerBadge {...marker} />
           {hasLabel(marker, scene, settledCamera.dpPerM) && (
-            <MarkerLabel marker={marker} route={scene.route} upBearingDeg={upBearingDeg} />
+            <MarkerLabel marker={marker} route={scene.route} userPosition={scene.userPosition} liveCamera={control.liveCamera} upBearingDeg={upBearingDeg} />
           )}
         </Anchor>
       ))}
