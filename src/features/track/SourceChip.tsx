@@ -54,6 +54,15 @@ export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): React
     source: position.source,
     accuracyM: Math.max(1, Math.round(position.accuracyM)),
   }));
-  const isArriving = useLiveReading(useTrackRecorder().guidance, (guidance) => guidance?.maneuver.kind === 'arrive');
-  return <SourceChip source={reading.source} accuracyM={isArriving ? null : reading.accuracyM} isCompact={isCompact} />;
+  const isArriving = useLiveReading(
+    useTrackRecorder().guidance,
+    (guidance) => guidance?.maneuver.kind === 'arrive',
+  );
+  return (
+    <SourceChip
+      source={reading.source}
+      accuracyM={isArriving ? null : reading.accuracyM}
+      isCompact={isCompact}
+    />
+  );
 }

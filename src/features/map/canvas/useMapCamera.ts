@@ -68,9 +68,16 @@ function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
   );
 }
 
-function fitPathBelowButtons(points: readonly LatLon[], { width, height }: ScreenSize, maximumZoom: number): MapCamera {
+function fitPathBelowButtons(
+  points: readonly LatLon[],
+  { width, height }: ScreenSize,
+  maximumZoom: number,
+): MapCamera {
   const { top, bottom } = LOW_MAP_INSETS;
-  const fitSize = { width: width * FIT_FRACTIONS.width, height: Math.max(height / 4, height - top - bottom) };
+  const fitSize = {
+    width: width * FIT_FRACTIONS.width,
+    height: Math.max(height / 4, height - top - bottom),
+  };
   const { center, zoom } = fitCamera(points, fitSize, maximumZoom);
   const shiftDeg = (top - bottom) / 2 / computeDpPerDegree(zoom);
   const lat = unprojectLatitudeDeg(projectLatitudeDeg(center.lat) + shiftDeg);
@@ -86,7 +93,8 @@ export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraCo
   const followedPoints = fitPoints ?? (userCenter ? [userCenter] : []);
 
   function fitPointsInView(points: readonly LatLon[]): MapCamera {
-    const hasTopButtons = !content.isStatic && !content.isFullScreen && size.height < MINIMUM_REGULAR_HEIGHT;
+    const hasTopButtons =
+      !content.isStatic && !content.isFullScreen && size.height < MINIMUM_REGULAR_HEIGHT;
     if (hasTopButtons && points.length > 2) {
       return fitPathBelowButtons(points, size, maximumFitZoom);
     }

@@ -111,6 +111,8 @@ describe('photos', () => {
     const view = { captureSnapshot: () => Promise.reject(new Error('ENOSPC')) };
 
     await attachSnapshot(runtime, { measurementId: measurement.id, view, camera: CAMERA });
+    await runtime.store.flushChanges();
+    await flushPromises();
 
     expect(runtime.feedback.toast.getValue()).toMatchObject({
       message: 'Saved without a photo',

@@ -46,7 +46,9 @@ function computeApproachBearingDeg(
 }
 
 interface MarkerLabelProps
-  extends Pick<TrailScene, 'route' | 'userPosition'>, Pick<TrailCameraControl, 'liveCamera' | 'upBearingDeg'> {
+  extends
+    Pick<TrailScene, 'route' | 'userPosition'>,
+    Pick<TrailCameraControl, 'liveCamera' | 'upBearingDeg'> {
   readonly marker: TrailMarker;
 }
 
@@ -54,14 +56,29 @@ interface MarkerLabelProps
  * The name of `marker`: below it, or above it while the route arrives from below. Near the user's
  * marker, it takes the side away from that.
  */
-function MarkerLabel({ marker, route, userPosition, liveCamera, upBearingDeg }: MarkerLabelProps): ReactElement {
+function MarkerLabel({
+  marker,
+  route,
+  userPosition,
+  liveCamera,
+  upBearingDeg,
+}: MarkerLabelProps): ReactElement {
   const { colors } = useAppTheme();
   const approachBearingDeg = route && computeApproachBearingDeg(route, marker.position);
   const userOffset = userPosition && subtractPlaneVectors(userPosition, marker.position);
   const offsetStyle = useAnimatedStyle(() => {
     const { dpPerM } = liveCamera.get();
-    const userPoint = userOffset && rotateScreenVector(userOffset.eastM * dpPerM, -userOffset.northM * dpPerM, -upBearingDeg.get());
-    const isNearUser = userPoint && Math.abs(userPoint.x) < LABEL_WIDTH / 2 && Math.abs(Math.abs(userPoint.y) - LABEL_OFFSET) < USER_CLEARANCE_DP;
+    const userPoint =
+      userOffset &&
+      rotateScreenVector(
+        userOffset.eastM * dpPerM,
+        -userOffset.northM * dpPerM,
+        -upBearingDeg.get(),
+      );
+    const isNearUser =
+      userPoint &&
+      Math.abs(userPoint.x) < LABEL_WIDTH / 2 &&
+      Math.abs(Math.abs(userPoint.y) - LABEL_OFFSET) < USER_CLEARANCE_DP;
     const arrivesFromBelow =
       approachBearingDeg !== null &&
       Math.cos(toRadians(approachBearingDeg - upBearingDeg.get())) > MINIMUM_UPWARD_COSINE;
@@ -145,7 +162,13 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
         <Anchor key={marker.id} position={marker.position} control={control}>
           <MarkerBadge {...marker} />
           {hasLabel(marker, scene, settledCamera.dpPerM) && (
-            <MarkerLabel marker={marker} route={scene.route} userPosition={scene.userPosition} liveCamera={control.liveCamera} upBearingDeg={upBearingDeg} />
+            <MarkerLabel
+              marker={marker}
+              route={scene.route}
+              userPosition={scene.userPosition}
+              liveCamera={control.liveCamera}
+              upBearingDeg={upBearingDeg}
+            />
           )}
         </Anchor>
       ))}
