@@ -106,7 +106,7 @@ export function OfflineMapsScreen(): ReactElement {
     setIsImporting(true);
     const result = await pendingResult.finally(() => setIsImporting(false));
     if (result.status === 'added') {
-      runtime.feedback.showToast({
+      runtime.feedback.confirmSave({
         message: t('map.offlineMaps.added', { name: result.map.name }),
       });
     } else if (result.status !== 'cancelled') {
