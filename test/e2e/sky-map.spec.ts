@@ -52,6 +52,23 @@ test('guides to a planet by speech and vibration', async ({ openApp }) => {
   expect(await simulator.getEventDetails('haptic')).toEqual(['pulse']);
 });
 
+test('confirms no planet under magnetic interference', async ({ openApp, page }) => {
+  const phone = await openApp({ simulatorState: createCameraAttitude(88, 40) });
+  const { simulator } = phone;
+  await openSkyMap(phone);
+  await searchSkyMap(phone, 'Jupiter');
+  await simulator.setState({ hasMagneticDisturbance: true });
+  await expect(async () => {
+    await simulator.advanceTime(3000);
+    await expect(page.getByText('Magnetic interference')).toBeVisible({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+
+  await simulator.rotatePhone(createCameraAttitude(88, 17));
+
+  await expect(page.getByText('Near here: Jupiter', { exact: true })).toBeVisible();
+  expect(await simulator.getEventDetails('haptic')).toEqual([]);
+});
+
 test('warns before it guides to the Sun', async ({ openApp, page }) => {
   const phone = await openApp();
   const guidance = page.getByText(/Sun: \d+° away, below the horizon/);

@@ -18,7 +18,8 @@ export interface SkySelection {
   readonly object: SkyObject;
   /** An airless ENU unit vector. */
   readonly direction: Vector3;
-  readonly state: 'identified' | 'guiding' | 'found';
+  /** `near`: the object is at the reticle, but the compass is too unreliable to confirm it. */
+  readonly state: 'identified' | 'guiding' | 'near' | 'found';
 }
 
 export interface SkyFrameInputs {

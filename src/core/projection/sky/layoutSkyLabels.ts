@@ -16,7 +16,7 @@ import type { HorizonTick, ProjectedSymbol, SkyFrame } from './SkyFrame';
 import type { SkyLayer } from './SkyScene';
 
 export const RETICLE_RADIUS = 26;
-export const SELECTION_RADII = { identified: 18, guiding: 18, found: 36 };
+export const SELECTION_RADII = { identified: 18, guiding: 18, near: 18, found: 36 };
 
 const SYMBOL_LABEL_GAP_DP = 6;
 const HORIZON_LABEL_DISTANCE_DP = 22;

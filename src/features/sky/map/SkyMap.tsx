@@ -87,9 +87,10 @@ export function SkyMap({
   const panelTimeMs = useDeferredValue(unixTimeMs);
   const view = useSkyView(observer);
   const headingProblem = useHeadingProblem(view);
+  const isCompassUnreliable = headingProblem !== null;
   const { choice, identifyObject, locateObject, requestGuidance, sunWarningDialog } =
     useObjectChoice(routeParams, observer, view, chosenTimeMs);
-  const trackedObject = useTrackedObject(choice, observer, view, chosenTimeMs);
+  const trackedObject = useTrackedObject(choice, observer, view, chosenTimeMs, isCompassUnreliable);
   const [openSheet, setOpenSheet] = useState<'layers' | 'search' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   useScreenWakeLock();
@@ -101,7 +102,7 @@ export function SkyMap({
           <SkyMapHeader
             view={view}
             observer={observer}
-            isCompassUnreliable={headingProblem !== null}
+            isCompassUnreliable={isCompassUnreliable}
             onShowLayers={() => setOpenSheet('layers')}
             onSearch={() => setOpenSheet('search')}
           />
@@ -134,7 +135,7 @@ export function SkyMap({
               trackedObject={trackedObject}
               observer={observer}
               nowMs={panelTimeMs}
-              isCompassUnreliable={headingProblem !== null}
+              isCompassUnreliable={isCompassUnreliable}
               onGuide={requestGuidance}
               onClose={() => identifyObject(null)}
             />

@@ -41,6 +41,7 @@ export function useTrackedObject(
   observer: LatLon,
   view: SkyView,
   chosenTimeMs: number | null,
+  isCompassUnreliable: boolean,
 ): TrackedObject | null {
   const unixTimeMs = useMapTimeMs(
     chosenTimeMs,
@@ -68,7 +69,8 @@ export function useTrackedObject(
   useEffect(() => handlePositionChange(), [position]);
 
   return useMemo(() => {
-    const guidedState = isFound ? 'found' : 'guiding';
+    const alignedState = isCompassUnreliable ? 'near' : 'found';
+    const guidedState = isFound ? alignedState : 'guiding';
     return (
       choice && {
         object: choice.object,
@@ -77,5 +79,5 @@ export function useTrackedObject(
         state: choice.aim ? guidedState : 'identified',
       }
     );
-  }, [aim, choice, isFound, position]);
+  }, [aim, choice, isCompassUnreliable, isFound, position]);
 }

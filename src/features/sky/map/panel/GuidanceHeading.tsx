@@ -16,8 +16,19 @@ import { EMBLEM_SIZE, PanelHeading } from './PanelHeading';
 
 const ARROW_ROTATIONS = { higher: '0deg', right: '90deg', lower: '180deg', left: '270deg' };
 
-function AimEmblem({ instruction }: { readonly instruction: AimInstruction }): ReactElement {
+function AimEmblem({
+  instruction,
+}: {
+  readonly instruction: AimInstruction | 'near';
+}): ReactElement {
   const theme = useAppTheme();
+  if (instruction === 'near') {
+    return (
+      <GuidanceDisc size={EMBLEM_SIZE} isFilled={false}>
+        <Icon name="crosshairs-question" size={28} color="onSurfaceVariant" />
+      </GuidanceDisc>
+    );
+  }
   if (instruction === 'found') {
     return (
       <GuidanceDisc size={EMBLEM_SIZE} isFilled>
@@ -56,14 +67,16 @@ export function GuidanceHeading({
   const { feedback } = useRuntime();
   const localization = useLocalization();
   const { t, formatter } = localization;
-  const { instruction, separationDeg } = aim;
+  const { separationDeg } = aim;
+  const isAligned = aim.instruction === 'found';
+  const instruction = isAligned && isCompassUnreliable ? 'near' : aim.instruction;
   const isFound = instruction === 'found';
   const name = formatSkyObjectName(object, localization);
   const separation = formatter.formatAngle(separationDeg);
-  const title = t(`skyMap.aim.${isFound && isCompassUnreliable ? 'near' : instruction}`, { name });
+  const title = t(`skyMap.aim.${instruction}`, { name });
 
   function formatSubtitle(angle: string): string {
-    if (isFound) {
+    if (isAligned) {
       return isBelowHorizon ? t('sky.tonight.belowHorizon') : description;
     }
     return t(isBelowHorizon ? 'skyMap.awayBelowHorizon' : 'skyMap.away', { name, angle });
@@ -72,10 +85,10 @@ export function GuidanceHeading({
   useSpokenGuidance(
     {
       stateKey: instruction,
-      turnDeg: isFound ? 0 : separationDeg,
+      turnDeg: isAligned ? 0 : separationDeg,
       formatText: () => `${title}. ${formatSubtitle(separation.spokenText)}`,
     },
-    isFound ? 'onCourse' : null,
+    isAligned ? 'onCourse' : null,
   );
   useEffect(() => {
     if (isFound) {
