@@ -144,3 +144,11 @@ test('locked bearing', async ({ openApp, captureScreen }) => {
   await page.getByRole('textbox').fill('400');
   await captureScreen('bearing-typed');
 });
+
+test('bearing lock with Battery Saver', async ({ openApp, captureScreen }) => {
+  const { page, simulator, t } = await openApp({ simulatorState: { isBatterySaverOn: true } });
+  await simulator.advanceTime(3000);
+  await page.getByRole('button', { name: t('compass.bearing.lock') }).click();
+  await simulator.advanceTime(3000);
+  await captureScreen('bearing-battery-saver');
+});

@@ -121,3 +121,10 @@ test('location denied', async ({ openApp, captureScreen }) => {
   await openPrecisePosition(openApp, { permissions: { location: 'denied' } });
   await captureScreen('denied');
 });
+
+test('status with Battery Saver', async ({ openApp, captureScreen }) => {
+  const phone = await openPrecisePosition(openApp);
+  await phone.simulator.setState({ isBatterySaverOn: true });
+  await advanceSeconds(phone, 2);
+  await captureScreen('battery-saver');
+});

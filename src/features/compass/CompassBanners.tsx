@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isRadiusExact } from '../../core/guidance/certainty';
 import type { HeadingProblem } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
-import { Banner } from '../../ui/components/Banner';
+import { AnnouncedBanner, Banner, type BannerProps } from '../../ui/components/Banner';
 import { Card } from '../../ui/components/Card';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -20,13 +20,15 @@ export function hasPositionProblem({ status, position }: PositionState): boolean
 interface CompassBannersProps {
   readonly headingProblem: HeadingProblem | null;
   readonly positionState: PositionState;
+  readonly backgroundNotice: BannerProps | null;
   readonly onShowPosition: () => void;
 }
 
-/** At most one banner about the heading and one about the position, joined into one shape. */
+/** At most one banner each about the heading, the position and background use, in one shape. */
 export function CompassBanners({
   headingProblem,
   positionState,
+  backgroundNotice,
   onShowPosition,
 }: CompassBannersProps): ReactElement {
   const { t, formatter } = useLocalization();
@@ -51,6 +53,7 @@ export function CompassBanners({
           style={styles.banner}
         />
       )}
+      {backgroundNotice && <AnnouncedBanner {...backgroundNotice} style={styles.banner} />}
     </Card>
   );
 }

@@ -272,3 +272,13 @@ describe('My position', () => {
     ]);
   });
 });
+
+test('warns about Battery Saver only while a bearing is locked', async () => {
+  const { t } = await renderCompass({ simulatorState: { isBatterySaverOn: true } });
+  const title = t('common.background.battery_saver.title');
+  expect(screen.queryByText(title)).toBeNull();
+
+  await fireEvent.press(screen.getByRole('button', { name: t('compass.bearing.lock') }));
+
+  expect(screen.getByText(title)).toBeOnTheScreen();
+});

@@ -8,6 +8,7 @@ import {
 } from '../../runtime/orientation/observeCompassState';
 import { isHeadingExact } from '../../runtime/orientation/observeHeading';
 import { isLocationOff } from '../../runtime/position/PositionState';
+import { useBackgroundNotice } from '../../ui/components/BackgroundBanner';
 import { Button, ButtonRow } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
@@ -80,9 +81,14 @@ export function CompassScreen(): ReactElement {
   const [isPositionSheetOpen, setIsPositionSheetOpen] = useState(false);
   const showPosition = (): void => setIsPositionSheetOpen(true);
   const headingProblem = useLiveReading(compass, (state) => state?.problem ?? null);
-  const bannerCount = Number(headingProblem !== null) + Number(hasPositionProblem(positionState));
   const bearingLock = useBearingLock();
   const isBearingLocked = useLiveValue(runtime.store.lockedBearing) !== null;
+  const backgroundNotice = useBackgroundNotice();
+  const hasBackgroundProblem = isBearingLocked && backgroundNotice !== null;
+  const bannerCount =
+    Number(headingProblem !== null) +
+    Number(hasPositionProblem(positionState)) +
+    Number(hasBackgroundProblem);
   useNorthHaptic();
   useScreenWakeLock(isBearingLocked);
 
@@ -90,6 +96,7 @@ export function CompassScreen(): ReactElement {
     <CompassBanners
       headingProblem={headingProblem}
       positionState={positionState}
+      backgroundNotice={hasBackgroundProblem ? backgroundNotice : null}
       onShowPosition={showPosition}
     />
   );

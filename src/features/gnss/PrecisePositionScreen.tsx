@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { BackgroundBanner } from '../../ui/components/BackgroundBanner';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -39,6 +40,7 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
     <>
       <AccuracyCard roverFix={fix} positionState={positionState} />
       <StatusBanner state={state} />
+      <BackgroundBanner />
       <SurveyCollectionCard />
       <SkyPlot satellites={satellites} />
       {satellites.length > 0 && <SignalChart satellites={satellites} />}
