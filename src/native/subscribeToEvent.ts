@@ -19,3 +19,11 @@ export function subscribeToEvent<Event>(
     subscription.remove();
   };
 }
+
+/** `subscribeToEvent` for a library whose `addListener` returns the removal function itself. */
+export function subscribeToLibraryEvent<Event>(
+  addListener: (listener: (event: Event) => void) => Unsubscribe,
+  listener: (event: Event) => void,
+): Unsubscribe {
+  return subscribeToEvent<Event>((onEvent) => ({ remove: addListener(onEvent) }), listener);
+}

@@ -60,12 +60,19 @@ function createFakeNfc(radio: WifiRadio): Nfc {
     canEmulateTag: () => isAndroid(simulator) && simulator.getState().nfcStatus !== 'unsupported',
     readsInSystemSheet: () => !isAndroid(simulator),
     readStatus: async () => simulator.getState().nfcStatus,
-    startReading: (_sheetMessage, { onText }) =>
-      radio.receivePackets('nfcReader', (packet) => {
-        if (packet.type === 'nfc-text' && isEnabled()) {
-          onText(packet.text);
+    startReading(_sheetMessage, { onText }) {
+      const stopReading = radio.receivePackets('nfcReader', (packet) => {
+        if (packet.type !== 'nfc-text' || !isEnabled()) {
+          return;
         }
-      }),
+        onText(packet.text);
+        // The system sheet of iOS closes after one tag.
+        if (!isAndroid(simulator)) {
+          stopReading();
+        }
+      });
+      return stopReading;
+    },
     startEmulating(text) {
       simulator.resources.assertInactive('nfcTag');
       return radio.receivePackets('nfcTag', (packet) => {

@@ -1,5 +1,5 @@
 import type { ShareSheet } from '../../../src/services/media/fileExchange';
-import type { FileStorage } from '../../../src/services/storage/FileStorage';
+import { type FileStorage, TEMPORARY_DIRECTORY } from '../../../src/services/storage/FileStorage';
 import type { Simulator } from '../../simulator/Simulator';
 
 export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStorage): ShareSheet {
@@ -7,6 +7,9 @@ export function createFakeShareSheet(simulator: Simulator, fileStorage: FileStor
     shareText: async (text) => simulator.recordEvent('sharedText', text),
 
     async shareFile(path, mimeType, caption) {
+      if (!path.startsWith(`${TEMPORARY_DIRECTORY}/`)) {
+        throw new Error(`path must be below ${TEMPORARY_DIRECTORY}/, received "${path}"`);
+      }
       const { shareOutcome } = simulator.getState();
       if (shareOutcome === 'cancelled') {
         return shareOutcome;

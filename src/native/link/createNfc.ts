@@ -1,5 +1,6 @@
 import type * as NfcLibrary from 'react-native-nfc-manager';
 
+import { combineSubscriptions } from '../../core/state/EventStream';
 import type { Nfc, NfcListener } from '../../services/link/Nfc';
 import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { PhonePlatform } from '../PhonePlatform';
@@ -23,10 +24,10 @@ function startReaderMode(library: Library, listener: NfcListener): Unsubscribe {
   );
   const readerModeFlags = NfcAdapter.FLAG_READER_NFC_A | NfcAdapter.FLAG_READER_NFC_B;
   manager.registerTagEvent({ isReaderModeEnabled: true, readerModeFlags }).catch(listener.onError);
-  return () => {
-    manager.setEventListener(NfcEvents.DiscoverTag, null);
-    manager.unregisterTagEvent().catch(console.error);
-  };
+  return combineSubscriptions(
+    () => manager.setEventListener(NfcEvents.DiscoverTag, null),
+    () => void manager.unregisterTagEvent().catch(console.error),
+  );
 }
 
 /** A tag reader session, because the App Store rejects the entitlement of an NDEF reader session. */
@@ -88,7 +89,8 @@ export function createNfc(
         : startReaderMode(library, listener),
     startEmulating(text) {
       tagEmulation?.startEmulation(library.Ndef.encodeMessage([library.Ndef.textRecord(text)]));
-      return () => tagEmulation?.stopEmulation();
+      // A repeated call must not stop a later emulation.
+      return combineSubscriptions(() => tagEmulation?.stopEmulation());
     },
     async openSettings() {
       await manager.goToNfcSetting();

@@ -16,11 +16,12 @@ function createDiscovery(overrides = {}) {
   return { zeroconf, discovery: createPeerDiscovery(() => zeroconf) };
 }
 
-test('reads an advertisement that it has published', () => {
+test('reads an advertisement that it has published', async () => {
   const { zeroconf, discovery } = createDiscovery();
   const listener = jest.fn();
   discovery.startAdvertising(ADVERTISEMENT, jest.fn());
   discovery.startBrowsing(listener);
+  await flushPromises();
   const [[, emitResolved]] = zeroconf.subscribe.mock.calls;
   emitResolved({ ...zeroconf.publishService.mock.calls[0][0], ipv4: ['192.0.2.1'] });
   expect(listener.mock.calls).toEqual([[{ ...ADVERTISEMENT, address: '192.0.2.1' }]]);

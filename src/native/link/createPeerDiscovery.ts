@@ -1,6 +1,10 @@
 import type Zeroconf from 'react-native-zeroconf';
 
-import type { PeerDiscovery } from '../../services/link/localNetwork';
+import { createOperationQueue } from '../../core/state/createOperationQueue';
+import { combineSubscriptions } from '../../core/state/EventStream';
+import type { DiscoveredPeer, PeerDiscovery } from '../../services/link/localNetwork';
+import type { Unsubscribe } from '../../services/Unsubscribe';
+import { subscribeToLibraryEvent } from '../subscribeToEvent';
 
 /** `_ontlink._tcp`, which NSBonjourServices in Info.plist must list. */
 const SERVICE_TYPE = { type: 'ontlink', protocol: 'tcp' };
@@ -8,10 +12,22 @@ const SERVICE_TYPE = { type: 'ontlink', protocol: 'tcp' };
 /** iOS reports the same error during its prompt as after a refusal, so the check has to wait. */
 const ACCESS_TIMEOUT_S = 12;
 
+function subscribeToPeers(
+  zeroconf: Zeroconf,
+  listener: (peer: DiscoveredPeer) => void,
+): Unsubscribe {
+  return zeroconf.subscribe('resolved', ({ ipv4, port, txt }) => {
+    const { session: sessionId = '', peer: peerId = '' } = txt;
+    ipv4.forEach((address) => listener({ sessionId, peerId, address, port }));
+  });
+}
+
 /** `createZeroconf` is called at the first use. One instance runs one scan at a time. */
 export function createPeerDiscovery(createZeroconf: () => Zeroconf): PeerDiscovery {
   let instance: Zeroconf | undefined;
   const getZeroconf = (): Zeroconf => (instance ??= createZeroconf());
+  // A withdrawal identifies its service by name, so it must precede the next publication.
+  const enqueueOperation = createOperationQueue();
 
   return {
     async requestAccess(timeoutS = ACCESS_TIMEOUT_S) {
@@ -23,32 +39,34 @@ export function createPeerDiscovery(createZeroconf: () => Zeroconf): PeerDiscove
     startAdvertising({ sessionId, peerId, port }, onFailure) {
       const zeroconf = getZeroconf();
       const txt = { session: sessionId, peer: peerId };
-      const publication = zeroconf.publishService({ ...SERVICE_TYPE, name: peerId, port, txt });
+      const publication = enqueueOperation(() =>
+        zeroconf.publishService({ ...SERVICE_TYPE, name: peerId, port, txt }),
+      );
       let isActive = true;
       publication.catch(() => isActive && onFailure());
       return () => {
+        if (!isActive) {
+          return;
+        }
         isActive = false;
         // The system renames a service after a conflict. A failed publication needs no withdrawal.
-        publication
-          .then(
+        enqueueOperation(() =>
+          publication.then(
             ({ name }) => zeroconf.unpublishService(name),
             () => undefined,
-          )
-          .catch(console.error);
+          ),
+        ).catch(console.error);
       };
     },
 
     startBrowsing(listener) {
       const zeroconf = getZeroconf();
-      const unsubscribe = zeroconf.subscribe('resolved', ({ ipv4, port, txt }) => {
-        const { session: sessionId = '', peer: peerId = '' } = txt;
-        ipv4.forEach((address) => listener({ sessionId, peerId, address, port }));
-      });
+      const unsubscribe = subscribeToLibraryEvent(
+        (onPeer) => subscribeToPeers(zeroconf, onPeer),
+        listener,
+      );
       zeroconf.scan(SERVICE_TYPE);
-      return () => {
-        unsubscribe();
-        zeroconf.stop();
-      };
+      return combineSubscriptions(unsubscribe, () => zeroconf.stop());
     },
   };
 }

@@ -2,6 +2,7 @@ import type * as NetInfo from '@react-native-community/netinfo';
 
 import type { Connectivity, NetworkState } from '../../services/network/Connectivity';
 import type { PhonePlatform } from '../PhonePlatform';
+import { subscribeToLibraryEvent } from '../subscribeToEvent';
 
 function convertState(state: NetInfo.NetInfoState, platform: PhonePlatform): NetworkState {
   const isConnected = state.isConnected === true;
@@ -25,6 +26,8 @@ export function createConnectivity(
 
   return {
     subscribeToState: (listener) =>
-      netInfo.addEventListener((state) => listener(convertState(state, platform))),
+      subscribeToLibraryEvent(netInfo.addEventListener, (state) =>
+        listener(convertState(state, platform)),
+      ),
   };
 }

@@ -62,6 +62,10 @@ export function createCryptography(getLibrary: () => CryptoLibrary): Cryptograph
     },
 
     decryptBytes(key, nonce, ciphertext) {
+      // `setAuthTag` throws for some shorter tags, and accepts others.
+      if (ciphertext.length < TAG_BYTE_COUNT) {
+        return null;
+      }
       const decipher = getLibrary().createDecipheriv(ALGORITHM, key, nonce);
       decipher.setAuthTag(ciphertext.subarray(-TAG_BYTE_COUNT));
       const plaintext = decipher.update(ciphertext.subarray(0, -TAG_BYTE_COUNT));

@@ -1,6 +1,7 @@
 import type * as FileSystem from '@dr.pogodin/react-native-fs';
 import type * as Base64 from 'react-native-quick-base64';
 
+import { createOperationQueue } from '../../core/state/createOperationQueue';
 import type { ByteRange, FileStorage } from '../../services/storage/FileStorage';
 import type { Spec as FileRangeModule } from '../specs/NativeFileRangeAndroid';
 import type { DataDirectory } from './createDataDirectory';
@@ -28,6 +29,9 @@ export function createFileStorage(
   { ensureCreated, resolvePath }: DataDirectory,
   androidFileRange: FileRangeModule | null | undefined,
 ): FileStorage {
+  // A mutation is several native calls, so a later deletion could otherwise precede a write.
+  const enqueueMutation = createOperationQueue();
+
   async function createParentDirectory(path: string): Promise<void> {
     await ensureCreated();
     await fileSystem.mkdir(getParentPath(resolvePath(path)));
@@ -61,10 +65,25 @@ export function createFileStorage(
     }
   }
 
+  async function moveFile(sourcePath: string, destinationPath: string): Promise<void> {
+    if ((await getByteCount(sourcePath)) === null) {
+      throw new Error(`No file exists at sourcePath "${sourcePath}"`);
+    }
+    if (resolvePath(sourcePath) === resolvePath(destinationPath)) {
+      return;
+    }
+    await createParentDirectory(destinationPath);
+    // iOS does not move onto an existing file.
+    if ((await getByteCount(destinationPath)) !== null) {
+      await deletePath(destinationPath);
+    }
+    await fileSystem.moveFile(resolvePath(sourcePath), resolvePath(destinationPath));
+  }
+
   return {
     getUri: (path) => convertPathToUri(resolvePath(path)),
     getByteCount,
-    deletePath,
+    deletePath: (path) => enqueueMutation(() => deletePath(path)),
 
     readBytes: async (path, range) =>
       range === undefined
@@ -73,35 +92,29 @@ export function createFileStorage(
 
     writeBytes: async (path, bytes) => {
       const content = base64.fromByteArray(bytes);
-      await createParentDirectory(path);
-      await fileSystem.writeFile(resolvePath(path), content, 'base64');
+      await enqueueMutation(async () => {
+        await createParentDirectory(path);
+        await fileSystem.writeFile(resolvePath(path), content, 'base64');
+      });
     },
 
     appendBytes: async (path, bytes) => {
       const content = base64.fromByteArray(bytes);
-      await createParentDirectory(path);
-      await fileSystem.appendFile(resolvePath(path), content, 'base64');
+      await enqueueMutation(async () => {
+        await createParentDirectory(path);
+        await fileSystem.appendFile(resolvePath(path), content, 'base64');
+      });
     },
 
-    writeBytesAt: (path, offset, bytes) =>
-      fileSystem.write(resolvePath(path), base64.fromByteArray(bytes), offset, 'base64'),
+    writeBytesAt: async (path, offset, bytes) => {
+      const content = base64.fromByteArray(bytes);
+      await enqueueMutation(() => fileSystem.write(resolvePath(path), content, offset, 'base64'));
+    },
 
     getFreeByteCount: async () => (await fileSystem.getFSInfo()).freeSpace,
 
-    moveFile: async (sourcePath, destinationPath) => {
-      if ((await getByteCount(sourcePath)) === null) {
-        throw new Error(`No file exists at sourcePath "${sourcePath}"`);
-      }
-      if (resolvePath(sourcePath) === resolvePath(destinationPath)) {
-        return;
-      }
-      await createParentDirectory(destinationPath);
-      // iOS does not move onto an existing file.
-      if ((await getByteCount(destinationPath)) !== null) {
-        await deletePath(destinationPath);
-      }
-      await fileSystem.moveFile(resolvePath(sourcePath), resolvePath(destinationPath));
-    },
+    moveFile: (sourcePath, destinationPath) =>
+      enqueueMutation(() => moveFile(sourcePath, destinationPath)),
 
     listFiles: async (directoryPath) => {
       if (!(await fileSystem.exists(resolvePath(directoryPath)))) {

@@ -19,7 +19,11 @@ export function createIncomingLinks(
           listener(url);
         }
       }, console.error);
-      const subscription = linking.addEventListener('url', ({ url }) => listener(url));
+      const subscription = linking.addEventListener('url', ({ url }) => {
+        if (isSubscribed) {
+          listener(url);
+        }
+      });
       return () => {
         isSubscribed = false;
         subscription.remove();

@@ -1,7 +1,9 @@
 import type * as WatchConnectivity from 'react-native-watch-connectivity';
 
 import { combineSubscriptions } from '../../core/state/EventStream';
+import type { Unsubscribe } from '../../services/Unsubscribe';
 import type { WatchTransport } from '../../services/watch/WatchTransport';
+import { subscribeToLibraryEvent } from '../subscribeToEvent';
 
 /** The application context holds about 262,000 bytes, and a UTF-16 code unit takes up to two. */
 const MAXIMUM_CONTEXT_LENGTH = 125_000;
@@ -18,6 +20,22 @@ type Library = Pick<
 
 /** Messages travel as JSON text, because a WatchConnectivity dictionary cannot contain null. */
 export function createAppleWatchTransport(library: Library): WatchTransport {
+  function addConnectionListener(listener: () => void): Unsubscribe {
+    return combineSubscriptions(
+      library.watchEvents.addListener('paired', listener),
+      library.watchEvents.addListener('installed', listener),
+      library.watchEvents.addListener('reachability', listener),
+    );
+  }
+
+  function addMessageListener(listener: (text: string) => void): Unsubscribe {
+    return library.watchEvents.addListener('message', ({ text }) => {
+      if (typeof text === 'string') {
+        listener(text);
+      }
+    });
+  }
+
   return {
     platform: 'watchOs',
 
@@ -32,18 +50,9 @@ export function createAppleWatchTransport(library: Library): WatchTransport {
     },
 
     subscribeToConnectionChanges: (listener) =>
-      combineSubscriptions(
-        library.watchEvents.addListener('paired', listener),
-        library.watchEvents.addListener('installed', listener),
-        library.watchEvents.addListener('reachability', listener),
-      ),
+      subscribeToLibraryEvent<void>(addConnectionListener, listener),
 
-    subscribeToMessages: (listener) =>
-      library.watchEvents.addListener('message', ({ text }) => {
-        if (typeof text === 'string') {
-          listener(text);
-        }
-      }),
+    subscribeToMessages: (listener) => subscribeToLibraryEvent(addMessageListener, listener),
 
     // The library always requests a reply, so the watch app answers each message with an empty one.
     sendMessage: (text) =>

@@ -11,7 +11,8 @@ export interface ByteRange {
 /**
  * The app's private files, which system backups exclude. A `path` is relative, such as
  * `photos/1f.jpg`, because the absolute location changes between iOS app updates. Writing creates
- * missing parent directories. Every failure rejects with an error that names the cause.
+ * missing parent directories. Writes, moves and deletions run in call order; a read does not wait
+ * for them. Every failure rejects with an error that names the cause.
  */
 export interface FileStorage {
   /** A URI that native views such as `Image` can load. It must not be stored. */

@@ -33,9 +33,13 @@ export function defineSubscriptionTests(createFixture, expectedEvent) {
 /** The rules of a subscription that runs hardware. A fixture also has `isRunning`. */
 export function defineSourceTests(createFixture, expectedEvent) {
   defineSubscriptionTests(createFixture, expectedEvent);
+  defineReleaseTests(createFixture);
+}
 
+/** The rules of the function that `subscribe` returns. A fixture has `subscribe` and `isRunning`. */
+export function defineReleaseTests(createFixture) {
   test('stops its source when the subscription ends', async () => {
-    const { subscribe, isRunning } = createFixture();
+    const { subscribe, isRunning } = await createFixture();
     const unsubscribe = subscribe(jest.fn());
     await flushPromises();
     unsubscribe();
@@ -44,7 +48,7 @@ export function defineSourceTests(createFixture, expectedEvent) {
   });
 
   test('keeps its source running when an earlier subscription is ended again', async () => {
-    const { subscribe, isRunning } = createFixture();
+    const { subscribe, isRunning } = await createFixture();
     const unsubscribe = subscribe(jest.fn());
     await flushPromises();
     unsubscribe();
