@@ -51,8 +51,7 @@ test('a downloaded area leads to a hut and names a peak in airplane mode after a
   await expect(page.getByRole('button', { name: 'Gleirschspitze, 2,317 metres' })).toBeVisible();
 });
 
-test('guidance to a dropped pin continues after the map is closed', async ({ openApp }) => {
-  const phone = await openApp();
+async function startPinGuidanceAndCloseMap(phone) {
   const { page } = phone;
   const backButton = page.getByRole('button', { name: 'Back', exact: true });
   await openMap(phone);
@@ -64,8 +63,24 @@ test('guidance to a dropped pin continues after the map is closed', async ({ ope
   await backButton.click();
   await page.getByRole('button', { name: 'Search the map' }).waitFor();
   await backButton.click();
+}
 
-  await expect(page.getByTestId('active-guidance-card')).toBeVisible();
+test('guidance to a dropped pin continues after the map is closed', async ({ openApp }) => {
+  const phone = await openApp();
+
+  await startPinGuidanceAndCloseMap(phone);
+
+  await expect(phone.page.getByTestId('active-guidance-card')).toBeVisible();
+});
+
+test('the reopened map has the dropped pin that guidance leads to', async ({ openApp }) => {
+  const phone = await openApp();
+  const { page } = phone;
+  await startPinGuidanceAndCloseMap(phone);
+
+  await openMap(phone);
+
+  await expect(page.getByRole('button', { name: 'Dropped pin', exact: true })).toBeVisible();
 });
 
 test('Add target finds a peak of a downloaded area', async ({ openApp, tileServer }) => {

@@ -8,6 +8,7 @@ import { listExtentPoints } from '../../core/map/viewport';
 import { isLocated } from '../../runtime/destinations/Destination';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { Screen } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
@@ -28,6 +29,14 @@ import { useSelectionMarkers } from './useSelectionMarkers';
 const INITIAL_ZOOM = 14;
 /** The view of a nearer search result includes the user, and still has paths and contours. */
 const NEAR_RESULT_DISTANCE_M = 2500;
+
+/** The unsaved place that guidance leads to, or null. */
+function useGuidedPlace(): MapSelection | null {
+  const { store } = useRuntime();
+  const place = useObservable(store.unsavedDestination);
+  const isGuided = useObservable(store.activeGuidance)?.destinationId === UNSAVED_DESTINATION_ID;
+  return place !== null && isGuided ? { ...place, colour: null } : null;
+}
 
 export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): ReactElement {
   const { destinations, position, services, store } = useRuntime();
@@ -53,7 +62,9 @@ export function MapScreen({ navigation, route }: StackScreenProps<'Map'>): React
     typeof choice === 'string' ? (targets.find(({ id }) => id === choice) ?? null) : choice;
   const activeTrack = useActiveTrack();
   const [trail, setTrail] = useState<TrailContent | null>(null);
-  const selectionMarkers = useSelectionMarkers(selection, searchResults, view?.camera, setChoice);
+  const guidedPlace = useGuidedPlace();
+  const pinnedPlaces = guidedPlace ? [...searchResults, guidedPlace] : searchResults;
+  const selectionMarkers = useSelectionMarkers(selection, pinnedPlaces, view?.camera, setChoice);
   const openDownload = services.mapRenderer.onlineSource
     ? () => navigation.navigate('DownloadMap', { camera: view?.camera })
     : undefined;

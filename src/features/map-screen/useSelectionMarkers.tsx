@@ -16,7 +16,7 @@ import type { MapSelection } from './MapSelection';
 
 const HALO_SIZE = 60;
 const SELECTED_PIN_SIZE = 40;
-const RESULT_PIN_SIZE = 28;
+const PIN_SIZE = 28;
 const MINIMUM_LABELLED_LENGTH_DP = 130;
 const SELECTION_Z_INDEX = 3;
 
@@ -28,7 +28,7 @@ function PlacePin({
   readonly isSelected: boolean;
 }): ReactElement {
   const { colors, isNight } = useAppTheme();
-  const size = isSelected ? SELECTED_PIN_SIZE : RESULT_PIN_SIZE;
+  const size = isSelected ? SELECTED_PIN_SIZE : PIN_SIZE;
   const [backgroundColor, borderColor] = isNight
     ? [colors.background, colors.primary]
     : [colors.primary, colors.onPrimary];
@@ -86,20 +86,20 @@ function useDistanceMarker(
   };
 }
 
-/** The search results, the selection's distance and, unless it is a destination with a badge, its pin. */
+/** `pinnedPlaces`, the selection's distance and, unless it is a destination with a badge, its pin. */
 export function useSelectionMarkers(
   selection: MapSelection | null,
-  searchResults: readonly MapSelection[],
+  pinnedPlaces: readonly MapSelection[],
   camera: MapCamera | undefined,
-  onSelect: (result: MapSelection) => void,
+  onSelect: (place: MapSelection) => void,
 ): MapMarker[] {
   const distanceMarker = useDistanceMarker(selection, camera);
-  const markers = searchResults.map((result, index): MapMarker => ({
-    id: `result-${index}`,
-    position: result,
-    label: result.name,
-    onPress: () => onSelect(result),
-    content: <PlacePin place={result} isSelected={false} />,
+  const markers = pinnedPlaces.map((place, index): MapMarker => ({
+    id: `place-${index}`,
+    position: place,
+    label: place.name,
+    onPress: () => onSelect(place),
+    content: <PlacePin place={place} isSelected={false} />,
   }));
   if (selection !== null && selection.id === undefined) {
     markers.push({
