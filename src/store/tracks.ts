@@ -186,7 +186,7 @@ export function selectParkingTrack(tracks: readonly TrackMetadata[]): TrackMetad
 }
 
 /** The tracks stay in History as ordinary walks. */
-export function forgetParkedCars(store: TrackStore): void {
+export function clearParkingMetadata(store: TrackStore): void {
   store.runTransaction(() => {
     for (const { id } of store.tracks.getValue().filter(({ parking }) => parking)) {
       store.tracks.updateEntity(id, { parking: null });

@@ -5,7 +5,7 @@ import { createObservable, type Observable } from '../../../core/state/Observabl
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import { NEW_PARKING } from '../../../core/track/parking';
 import type { Runtime } from '../../../runtime/Runtime';
-import { deleteTrack, forgetParkedCars, selectParkingTrack } from '../../../store/tracks';
+import { clearParkingMetadata, deleteTrack, selectParkingTrack } from '../../../store/tracks';
 import type { ActiveTrack } from './ActiveTrack';
 import type { TrailGuidance } from './guidance/TrailGuidance';
 import { trackMachine } from './trackMachine';
@@ -122,7 +122,7 @@ export class TrackRecorder {
     }
     store.runTransaction(() => {
       [car, activeTrack].forEach((track) => track && deleteTrack(store, track.id));
-      forgetParkedCars(store);
+      clearParkingMetadata(store);
     });
   }
 
@@ -176,7 +176,7 @@ export class TrackRecorder {
       (this.getActiveParkingTrack() && this.guidance.getValue()?.maneuver.kind === 'arrive');
     this.getActor().send({ type: 'STOP' });
     if (hasReachedCar) {
-      forgetParkedCars(this.runtime.store);
+      clearParkingMetadata(this.runtime.store);
     }
   }
 

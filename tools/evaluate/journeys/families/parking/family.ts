@@ -87,7 +87,7 @@ async function rideWithoutSignal(journey: Journey, durationMs: number): Promise<
   }
 }
 
-async function stayAway(
+async function simulateAbsence(
   { journey, garage, user }: ParkingContext,
   absence: Absence,
 ): Promise<void> {
@@ -128,7 +128,7 @@ async function playScenario(scenario: ParkingScenario, journey: Journey): Promis
   await leaveGarage(context, departure);
   const exit = site.getUserPosition();
   await walkAway(journey, departure);
-  await stayAway(context, absence);
+  await simulateAbsence(context, absence);
 
   await startReturn(context, departure);
   await waitUntilTrackOpened(journey);
