@@ -1,5 +1,6 @@
 import { normalizeDegrees, normalizeSignedDegrees } from '../math/angles';
 import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
+import { UP } from '../math/vector3';
 import { computeHeadingDeg } from '../orientation/heading';
 import type { GaitCycle } from './GaitCycle';
 import { type CarryMode, GaitStatistics } from './GaitStatistics';
@@ -50,7 +51,7 @@ const YAW_DELAY_STEP_COUNTS: Record<CarryMode, number> = {
 };
 
 function hasViewingTilt(deviceToEnu: Quaternion): boolean {
-  const deviceUp = rotateVector(invertQuaternion(deviceToEnu), { x: 0, y: 0, z: 1 });
+  const deviceUp = rotateVector(invertQuaternion(deviceToEnu), UP);
   return (
     deviceUp.z >= MINIMUM_VIEWED_UP_Z &&
     Math.abs(deviceUp.x) <= MAXIMUM_VIEWED_UP_X &&

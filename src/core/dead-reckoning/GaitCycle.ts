@@ -6,7 +6,7 @@ import {
   rotateVector,
 } from '../math/quaternion';
 import { computeMean } from '../math/statistics';
-import { computeDotProduct, computeNorm, type Vector3 } from '../math/vector3';
+import { computeDotProduct, computeNorm, UP, type Vector3 } from '../math/vector3';
 import type { MotionFrame } from './MotionFrame';
 import type { AccelerationPeak } from './PeakDetector';
 
@@ -48,7 +48,6 @@ export interface GaitCycle extends CycleTiming {
 }
 
 const STEPS_PER_STRIDE = 2;
-const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
 // Chosen on the evaluation recordings (docs/accuracy/track.md).
 /** At the stride frequency, a limb swings with at least 0.1 (rad/s)², and the trunk with 0.03. */

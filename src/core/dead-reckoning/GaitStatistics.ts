@@ -6,6 +6,7 @@ import {
   computeDotProduct,
   interpolateVectors,
   normalizeVector,
+  NORTH,
   type Vector3,
 } from '../math/vector3';
 import { type GaitCycle, isArmSwing, isLimbSwing } from './GaitCycle';
@@ -17,8 +18,6 @@ import { type GaitCycle, isArmSwing, isLimbSwing } from './GaitCycle';
  * - `swinging`: swings with an arm.
  */
 export type CarryMode = 'viewed' | 'trunk' | 'pocket' | 'swinging';
-
-const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 /** With a decay of 0.97 per step, the circular means cover about the last 30 steps. */

@@ -35,6 +35,11 @@ export function normalizeVector(vector: Vector3): Vector3 {
 
 export const ZERO_VECTOR: Vector3 = { x: 0, y: 0, z: 0 };
 
+// The unit vectors of an east-north-up frame.
+export const EAST: Vector3 = { x: 1, y: 0, z: 0 };
+export const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
+export const UP: Vector3 = { x: 0, y: 0, z: 1 };
+
 /** Returns `from` at a `fraction` of 0 and `to` at 1. */
 export function interpolateVectors(from: Vector3, to: Vector3, fraction: number): Vector3 {
   return {

@@ -2,6 +2,7 @@ import { addVectors, scaleVector, type Vector3 } from '../math/vector3';
 import {
   createBoundingSquare,
   createCenteredRectangle,
+  createCirclePath,
   isClearOf,
   type ScreenPoint,
   type ScreenSize,
@@ -64,15 +65,6 @@ function createPolygonPath(vertices: readonly ScreenPoint[]): string {
 
 function createSegmentPath(segment: Segment<ScreenPoint> | null): string {
   return segment ? `M${formatPoint(segment.start)}L${formatPoint(segment.end)}` : '';
-}
-
-function createCirclePath(center: ScreenPoint | null, radius: number): string {
-  if (center === null) {
-    return '';
-  }
-  const arc = `a${radius} ${radius} 0 1 0`;
-  const start = formatPoint({ x: center.x - radius, y: center.y });
-  return `M${start}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
 }
 
 function listReticleVerticesM({ positionM, normal }: SurfaceHit, camera: ArCamera): Vector3[] {

@@ -8,7 +8,7 @@ import {
   type Quaternion,
   rotateVector,
 } from '../math/quaternion';
-import { subtractVectors, type Vector3 } from '../math/vector3';
+import { EAST, NORTH, subtractVectors, UP, type Vector3 } from '../math/vector3';
 
 // State indices.
 /** Anticlockwise rotation from the level frame to magnetic east-north-up, in rad. */
@@ -43,10 +43,6 @@ const MAXIMUM_OFFSET_WALK_UT = 1;
 
 /** A rotation below 2° may be noise of the orientation estimate. */
 const MINIMUM_ROTATION_RAD = toRadians(2);
-
-const EAST: Vector3 = { x: 1, y: 0, z: 0 };
-const NORTH: Vector3 = { x: 0, y: 1, z: 0 };
-const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
 /** An extended Kalman filter for the rotation from the level frame to magnetic north. */
 export class HeadingModel {

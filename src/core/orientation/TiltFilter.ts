@@ -15,6 +15,7 @@ import {
   interpolateVectors,
   scaleVector,
   subtractVectors,
+  UP,
   type Vector3,
   ZERO_VECTOR,
 } from '../math/vector3';
@@ -113,7 +114,7 @@ export class TiltFilter {
 
   /** The heading filter estimates the drift about the vertical; it must not be corrected twice. */
   private computeHorizontalBias(): Vector3 {
-    const up = rotateVector(invertQuaternion(this.deviceToLevel), { x: 0, y: 0, z: 1 });
+    const up = rotateVector(invertQuaternion(this.deviceToLevel), UP);
     return subtractVectors(
       this.biasRadPerS,
       scaleVector(up, computeDotProduct(up, this.biasRadPerS)),

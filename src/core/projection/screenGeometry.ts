@@ -35,6 +35,16 @@ export function createPolylinePath(points: readonly ScreenPoint[]): string {
   return `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
 }
 
+/** SVG path data. Empty when `center` is null. */
+export function createCirclePath(center: ScreenPoint | null, radius: number): string {
+  if (center === null) {
+    return '';
+  }
+  const arc = `a${radius} ${radius} 0 1 0`;
+  const start = createPolylinePath([{ x: center.x - radius, y: center.y }]);
+  return `${start}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}
+
 /** Clockwise about `center`. */
 export function rotatePoint(
   point: ScreenPoint,

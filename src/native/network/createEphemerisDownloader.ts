@@ -1,9 +1,8 @@
 import { MS_PER_DAY } from '../../core/units/time';
 import type { EphemerisDownloader } from '../../services/network/EphemerisDownloader';
-import { fetchBytes } from './httpRequests';
+import { fetchBytes, HTTP_OK } from './httpRequests';
 
 const DEFAULT_TIMEOUT_MS = 90_000;
-const HTTP_OK = 200;
 
 function formatFileUrl(urlTemplate: string, unixTimeMs: number): string {
   const year = new Date(unixTimeMs).getUTCFullYear();

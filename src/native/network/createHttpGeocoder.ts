@@ -1,15 +1,17 @@
 import type { Language } from '../../core/locale/Language';
 import { replaceUnpairedSurrogates } from '../../core/text/unicode';
 import { type GeocodedPlace, type Geocoder, GeocoderError } from '../../services/network/Geocoder';
-import { fetchJsonText, type HttpResponse } from './httpRequests';
+import {
+  fetchJsonText,
+  HTTP_NOT_FOUND,
+  HTTP_OK,
+  HTTP_TOO_MANY_REQUESTS,
+  type HttpResponse,
+} from './httpRequests';
 
 const DEFAULT_TIMEOUT_MS = 8000;
 /** About 10 cm. */
 const COORDINATE_DECIMAL_COUNT = 6;
-
-const HTTP_OK = 200;
-const HTTP_NOT_FOUND = 404;
-const HTTP_TOO_MANY_REQUESTS = 429;
 
 async function sendRequest(url: string, timeoutMs: number): Promise<HttpResponse> {
   const response = await fetchJsonText(url, timeoutMs);

@@ -2,10 +2,9 @@ import {
   SATELLITE_ELEMENTS_URL,
   type SatelliteDownloader,
 } from '../../services/network/SatelliteDownloader';
-import { fetchJsonText } from './httpRequests';
+import { fetchJsonText, HTTP_OK } from './httpRequests';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const HTTP_OK = 200;
 const RATE_LIMIT_STATUSES = [403, 429];
 
 export function createSatelliteDownloader(

@@ -1,13 +1,12 @@
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 import { type TileDownloader, TileError } from '../../services/network/TileDownloader';
+import { HTTP_NOT_FOUND, HTTP_TOO_MANY_REQUESTS } from './httpRequests';
 
 /** OpenFreeMap's terms require a User-Agent that identifies the app. */
 const USER_AGENT = 'OfflineNavigationToolkit/1.0 (org.offlinenavigation.toolkit)';
 const DEFAULT_TIMING = { timeoutMs: 30_000, retryDelaysMs: [1000, 4000] };
 /** A longer `Retry-After` fails the request instead of delaying it. */
 const MAXIMUM_RETRY_AFTER_MS = 30_000;
-const HTTP_NOT_FOUND = 404;
-const HTTP_TOO_MANY_REQUESTS = 429;
 
 type FetchFunction = (url: string, options: RequestInit) => Promise<Response>;
 type Attempt =

@@ -1,5 +1,9 @@
 import { getErrorMessage } from '../../core/errors/getErrorMessage';
 
+export const HTTP_OK = 200;
+export const HTTP_NOT_FOUND = 404;
+export const HTTP_TOO_MANY_REQUESTS = 429;
+
 export interface HttpResponse<Body = string> {
   readonly status: number;
   readonly body: Body;

@@ -4,15 +4,13 @@ import { Circle, Path, Text as SvgText } from 'react-native-svg';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { getFontFamily, TYPE_SCALE } from '../theme/typography';
-import { computePolarPoint, createTickPath, listTickAngles } from './polarGeometry';
+import { CARDINALS, computePolarPoint, createTickPath, listTickAngles } from './polarGeometry';
 
 const BEZEL_WIDTH = 10;
 /** From the horizon to the edge of the drawing: the bezel and the cardinal letters. */
 export const GRID_MARGIN = 30;
 /** Moves the baseline so that a digit or capital is centred on its point. */
 export const BASELINE_OFFSET = 4;
-
-const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 
 /** The horizon and the circles of 30° and 60° of elevation, as elements of an `Svg`. */
 export const SkyGrid = memo(function SkyGrid({

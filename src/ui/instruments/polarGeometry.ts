@@ -36,3 +36,6 @@ export function createTickPath(
     })
     .join('');
 }
+
+/** The keys of `units.cardinals`, at 0°, 90°, 180° and 270°. */
+export const CARDINALS = ['north', 'east', 'south', 'west'] as const;

@@ -11,14 +11,13 @@ import {
   normalizeVector,
   scaleVector,
   subtractVectors,
+  UP,
   type Vector3,
 } from '../../../src/core/math/vector3';
 import { convertFieldToEnu, type ExpectedField } from '../../../src/core/orientation/ExpectedField';
 import type { MotionSample } from '../../../src/core/orientation/MotionSample';
 import type { TimedOrientation } from './parseSensorLog';
 import { findNearestInTime } from './scoreOrientations';
-
-const UP: Vector3 = { x: 0, y: 0, z: 1 };
 
 const DISTURBANCE_START_MS = 30_000;
 const DISTURBANCE_END_MS = 100_000;

@@ -11,17 +11,13 @@ import {
   type PlacedMarker,
   STEM_INSET_DP,
 } from '../../../core/projection/layoutMarkers';
-import type { ScreenSize } from '../../../core/projection/screenGeometry';
+import { createCirclePath, type ScreenSize } from '../../../core/projection/screenGeometry';
 import type { Observable } from '../../../core/state/Observable';
 import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 
-function createCirclePath({ request: { anchor, kind } }: PlacedMarker): string {
-  const radius = ANCHOR_RADII[kind];
-  const arc = `a${radius} ${radius} 0 1 0`;
-  return anchor
-    ? `M${anchor.x - radius} ${anchor.y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`
-    : '';
+function createAnchorPath({ request: { anchor, kind } }: PlacedMarker): string {
+  return createCirclePath(anchor, ANCHOR_RADII[kind]);
 }
 
 function createStemPath({ request: { anchor, kind }, rectangle }: PlacedMarker): string {
@@ -56,8 +52,8 @@ export const MarkerAnchors = memo(function MarkerAnchors({
     rotationRad.set(toRadians(rotationDeg));
     const places = markers.filter(({ request }) => request.kind !== 'sky');
     const skyObjects = markers.filter(({ request }) => request.kind === 'sky');
-    linePath.set([...markers.map(createStemPath), ...skyObjects.map(createCirclePath)].join(''));
-    dotPath.set(places.map(createCirclePath).join(''));
+    linePath.set([...markers.map(createStemPath), ...skyObjects.map(createAnchorPath)].join(''));
+    dotPath.set(places.map(createAnchorPath).join(''));
   });
   return (
     <View aria-hidden style={styles.layer}>

@@ -6,6 +6,7 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import type { RotatingPartProps } from '../../../ui/instruments/dial/dialGeometry';
 import { DialDrawing, DialLayer, UprightMarker } from '../../../ui/instruments/dial/DialLayer';
 import {
+  CARDINALS,
   computePolarPoint,
   createTickPath,
   listTickAngles,
@@ -14,7 +15,6 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 
 export const BEZEL_WIDTH = 20;
 export const RING_FRACTIONS = [1 / 3, 2 / 3, 1];
-const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 const CONE_HALF_ANGLE_DEG = 30;
 const USER_ARROW_PATH = 'M0 -7.5L5.5 6L0 3.2L-5.5 6Z';
 

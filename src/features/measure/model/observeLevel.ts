@@ -1,4 +1,5 @@
 import { invertQuaternion, rotateVector } from '../../../core/math/quaternion';
+import { UP } from '../../../core/math/vector3';
 import { GravityAverager } from '../../../core/measure/GravityAverager';
 import {
   computeInclination,
@@ -13,7 +14,6 @@ import { createObservable, type Observable } from '../../../core/state/Observabl
 import type { EnglishResources } from '../../../i18n/resources';
 import type { Runtime } from '../../../runtime/Runtime';
 
-const UP = { x: 0, y: 0, z: 1 };
 // The exit threshold is larger, so that noise does not repeat the haptic.
 const LEVEL_ENTRY_DEG = 0.15;
 const LEVEL_EXIT_DEG = 0.35;

@@ -15,7 +15,7 @@ import { computeSegmentLengthM, listSegments } from '../../../core/measure/polyl
 import type { ScreenPoint, ScreenSize } from '../../../core/projection/screenGeometry';
 import { isSurveyedBoundary, type Measurement } from '../../../store/measurements';
 
-const UP: Vector3 = { x: 0, y: 1, z: 0 };
+const AR_WORLD_UP: Vector3 = { x: 0, y: 1, z: 0 };
 
 function getLongestSideDirection(pointsM: readonly Vector3[]): Vector3 {
   const [{ start, end }] = listSegments(pointsM, true).sort(
@@ -33,12 +33,14 @@ function flattenPolygon(pointsM: readonly Vector3[], viewerM: Vector3): PlaneVec
     return [];
   }
   const isFloor = Math.abs(planeNormal.y) > Math.SQRT1_2;
-  const towardViewer = isFloor ? UP : subtractVectors(viewerM, centroidM);
+  const towardViewer = isFloor ? AR_WORLD_UP : subtractVectors(viewerM, centroidM);
   const normal = scaleVector(
     planeNormal,
     computeDotProduct(planeNormal, towardViewer) < 0 ? -1 : 1,
   );
-  const rightward = isFloor ? getLongestSideDirection(pointsM) : computeCrossProduct(UP, normal);
+  const rightward = isFloor
+    ? getLongestSideDirection(pointsM)
+    : computeCrossProduct(AR_WORLD_UP, normal);
   const upAxis = normalizeVector(computeCrossProduct(normal, rightward));
   const rightAxis = computeCrossProduct(upAxis, normal);
   return centeredPointsM.map((point) => ({

@@ -3,13 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { useLocalization } from '../../hooks/useLocalization';
 import { useAppTheme } from '../../theme/AppTheme';
-import { listTickAngles } from '../polarGeometry';
+import { CARDINALS, listTickAngles } from '../polarGeometry';
 import type { RotatingPartProps } from './dialGeometry';
 import { DialLayer, UprightMarker } from './DialLayer';
 import { DialTicks } from './DialTicks';
 
 const LABEL_ANGLES_DEG = listTickAngles(30);
-const CARDINALS = ['north', 'east', 'south', 'west'] as const;
 const CARDINAL_FONT_SIZES = { latin: 20, arabic: 16 };
 const NUMERAL_FONT_SIZE = 12;
 
