@@ -61,6 +61,10 @@ function startStreetRuntime() {
   });
 }
 
+function rejectDatabaseWrites({ services: { database } }) {
+  return jest.spyOn(database, 'executeTransaction').mockRejectedValue(new Error('disk I/O error'));
+}
+
 function runAtRequest(requestNumber, action) {
   server.behavior.interceptRequest = (_path, response) =>
     server.requestedPaths.length === requestNumber && action(response);
@@ -249,6 +253,29 @@ test('an update replaces the map and its files', async () => {
   expect((await runtime.services.fileStorage.listFiles('maps')).join()).not.toContain(
     replacedMapId,
   );
+});
+
+test('a launch deletes the files that an update kept after a failed database write', async () => {
+  const { runtime, simulator } = await startStreetRuntime();
+  await downloadArea(runtime);
+  const [{ id: replacedMapId }] = runtime.store.offlineMaps.getValue();
+  const executeTransaction = rejectDatabaseWrites(runtime);
+  await downloadArea(runtime, { replacedMapId });
+  executeTransaction.mockRestore();
+  await runtime.store.flushChanges();
+
+  const { services } = await launchRuntime(simulator);
+
+  expect((await services.fileStorage.listFiles('maps')).join()).not.toContain(replacedMapId);
+});
+
+test('a download is not confirmed when its database write fails', async () => {
+  const { runtime } = await startStreetRuntime();
+  rejectDatabaseWrites(runtime);
+
+  await downloadArea(runtime);
+
+  expect(runtime.feedback.toast.getValue()).toMatchObject({ tone: 'error' });
 });
 
 test('a failed update keeps the map', async () => {

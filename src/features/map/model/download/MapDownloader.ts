@@ -143,7 +143,7 @@ export class MapDownloader {
       }
       store.mapDownload.setValue(null);
     });
-    feedback.showToast({ message: localization.getValue().t('map.download.finished', { name }) });
+    feedback.confirmSave({ message: localization.getValue().t('map.download.finished', { name }) });
   }
 
   private async measureMapFiles(mapId: string): Promise<number> {
@@ -163,7 +163,10 @@ export class MapDownloader {
       services: { fileStorage },
       store,
     } = this.runtime;
-    await store.requireFlush();
+    if (!(await store.flushChanges())) {
+      // `deleteUnreferencedMapFiles` deletes them at a later launch.
+      return;
+    }
     const paths = await listMapFiles(fileStorage, mapId);
     for (const journalPath of paths.filter((path) => path.endsWith(JOURNAL_SUFFIX))) {
       await fileStorage.deletePath(journalPath);
