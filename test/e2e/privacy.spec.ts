@@ -73,7 +73,7 @@ async function visitOfflineMaps(phone) {
   await openSettings(phone);
   await pressButton(phone, 'map.offlineMaps.title');
   await addMapFile(phone);
-  await phone.page.locator('.maplibregl-canvas').waitFor();
+  await phone.page.getByText('Added “Paris”').waitFor();
   await leaveScreen(phone);
   await leaveScreen(phone);
 }

@@ -192,7 +192,7 @@ test.describe('a target from an RTK fix', () => {
   test('shows eight decimals, the accuracy, the fix type and the altitude', async ({ openApp }) => {
     const { page } = await openFixedTarget(openApp);
 
-    for (const text of ['48.85123456, 2.30654321', '±0.02', 'Fix type: Fixed', '35.42']) {
+    for (const text of ['48.85123456, 2.30654321', '±2.0 cm', 'Fix type: Fixed', '35.42']) {
       await expect(page.getByText(text)).toBeVisible();
     }
   });
