@@ -5,8 +5,10 @@ import {
   walkSteps,
 } from '../../../../test/support/scenarios/startTrack';
 import { flushPromises, startRuntime } from '../../../../test/support/startRuntime';
+import { createObservable } from '../../../core/state/Observable';
 import { computeLeg, formatHereLabel } from '../../../runtime/destinations/Leg';
 import { describeTurnCard } from './guidance/describeTurnCard';
+import { registerTrailDestination } from './guidance/trailDestination';
 
 function findCar(runtime) {
   return runtime.destinations.findDestination('car');
@@ -167,4 +169,27 @@ describe('the turn card', () => {
       note: { text: 'Parked car' },
     });
   });
+});
+
+test('a car on the level of its entrance shows the date of parking', async () => {
+  const { runtime, simulator } = await walkFromCar();
+  simulator.setState({ hasSatelliteSignal: true });
+  walkSteps(simulator, 120, 90);
+
+  expect(findCar(runtime).caption).toMatch(/^Parked 15 Jan, 21:4\d$/);
+});
+
+test('the watch marks the distance as approximate when the phone does', async () => {
+  const phone = await reachStreet();
+  await startReturn(phone);
+  const { runtime } = phone;
+  const guidance = createObservable(null);
+  const registerSource = jest.fn();
+  registerTrailDestination({ ...runtime, destinations: { registerSource } }, guidance);
+  guidance.setValue({ ...runtime.track.guidance.getValue(), certainty: 'approximate' });
+
+  const [, listDestinations] = registerSource.mock.lastCall;
+  const [trail] = listDestinations('return', runtime.localization.getValue());
+
+  expect(trail.readGuidance().distance.text).toMatch(/^~/);
 });

@@ -44,9 +44,13 @@ function describeCar(car: ParkedCar, localization: Localization): string {
   if (car.isRecording) {
     return t('track.car.recording');
   }
+  const parkedTimeMs = Date.parse(car.startedAt);
   return car.floorCount
     ? describeFloorChange(car.floorCount, localization).spokenText
-    : t('track.car.parkedAt', { time: formatter.formatTime(Date.parse(car.startedAt)) });
+    : t('track.car.parkedAt', {
+        date: formatter.formatDateTime(parkedTimeMs, { day: 'numeric', month: 'short' }),
+        time: formatter.formatTime(parkedTimeMs),
+      });
 }
 
 /** Its coordinates are those of the entrance, because no straight line leads to the car itself. */

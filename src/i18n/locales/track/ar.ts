@@ -89,7 +89,7 @@ export const ar: Translation<typeof en> = {
   car: {
     return: 'العودة إلى سيارتك',
     recording: 'جارٍ تسجيل طريق خروجك',
-    parkedAt: 'رُكنت عند {{time}}',
+    parkedAt: 'رُكنت في {{date}}، {{time}}',
     saved: '«{{name}}» على بوصلتك الآن',
     walkOut: {
       title: 'اخرج كالمعتاد',

@@ -76,7 +76,7 @@ export const en = {
   car: {
     return: 'Back to your car',
     recording: 'Recording your way out',
-    parkedAt: 'Parked at {{time}}',
+    parkedAt: 'Parked {{date}}, {{time}}',
     saved: '{{name}} is on your compass',
     walkOut: {
       title: 'Walk out as usual',

@@ -78,7 +78,7 @@ export const es: Translation<typeof en> = {
   car: {
     return: 'Volver al coche',
     recording: 'Grabando tu salida',
-    parkedAt: 'Aparcado: {{time}}',
+    parkedAt: 'Aparcado: {{date}}, {{time}}',
     saved: '«{{name}}» está en tu brújula',
     walkOut: {
       title: 'Sal como siempre',

@@ -79,7 +79,7 @@ export const fr: Translation<typeof en> = {
   car: {
     return: 'Retour à la voiture',
     recording: 'Sortie en cours de tracé',
-    parkedAt: 'Garée à {{time}}',
+    parkedAt: 'Garée le {{date}} à {{time}}',
     saved: '«\u00A0{{name}}\u00A0» est sur la boussole',
     walkOut: {
       title: 'Sortez comme d’habitude',

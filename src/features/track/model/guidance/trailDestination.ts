@@ -6,14 +6,14 @@ import type { Localization } from '../../../../i18n/Localization';
 import type { Destination } from '../../../../runtime/destinations/Destination';
 import { createArrivalNotice } from '../../../../runtime/destinations/readDestination';
 import type { Runtime } from '../../../../runtime/Runtime';
-import { describeManeuver } from './describeTrailGuidance';
+import { describeManeuver, formatTrailDistance } from './describeTrailGuidance';
 import type { TrailGuidance } from './TrailGuidance';
 
 export const TRAIL_DESTINATION_ID = 'trail';
 
 function readTrail(guidance: TrailGuidance, runtime: Runtime): DestinationReading {
   const localization = runtime.localization.getValue();
-  const { t, formatter } = localization;
+  const { t } = localization;
   if (guidance.status === 'arrived') {
     return createArrivalNotice(guidance.searchRadiusM, localization);
   }
@@ -21,7 +21,7 @@ function readTrail(guidance: TrailGuidance, runtime: Runtime): DestinationReadin
   const hasMagnetometer = runtime.services.motionSensors.hasSensor('magnetometer');
   const declinationDeg = runtime.magneticField.getValue()?.declinationDeg ?? 0;
   const reading = {
-    distance: formatter.formatDistance(guidance.remainingDistanceM),
+    distance: formatTrailDistance(guidance.remainingDistanceM, guidance, localization),
     trueBearingDeg: hasMagnetometer
       ? normalizeDegrees(guidance.magneticBearingDeg + declinationDeg)
       : null,
