@@ -57,12 +57,14 @@ interface AltitudeChange {
 
 /** Measures height with a barometer. A change counts only during travel or at the rate of a ride. */
 export class Altimeter {
-  private readonly stepFilter = new PressureStepFilter();
   private readonly smoothedChangeM = new MovingStatistics(SMOOTHING_TIME_CONSTANT_MS);
-  private recentPressuresHpa: number[] = [];
+  /** The last `MEDIAN_SAMPLE_COUNT` altitudes, without pressure steps. */
+  private recentAltitudesM: number[] = [];
   /** Those of the last `RIDE_WINDOW_MS`, oldest first. */
   private recentChanges: AltitudeChange[] = [];
   private timestampMs = -Infinity;
+  /** Null, like `reading`, until the first median, because the first sample can be stale. */
+  private stepFilter: PressureStepFilter | null = null;
   private reading: AltimeterReading | null = null;
   private driftWindowStart = { timestampMs: -Infinity, heightM: Infinity };
 
@@ -82,24 +84,27 @@ export class Altimeter {
       return this.reading;
     }
     this.timestampMs = timestampMs;
-    this.recentPressuresHpa = [...this.recentPressuresHpa, pressureHpa].slice(-MEDIAN_SAMPLE_COUNT);
-    if (this.recentPressuresHpa.length < MEDIAN_SAMPLE_COUNT) {
-      return null;
+    const pressureAltitudeM = computePressureAltitudeM(pressureHpa);
+    const earlierAltitudesM = this.recentAltitudesM;
+    const altitudeM = this.stepFilter?.filterAltitude(pressureAltitudeM) ?? pressureAltitudeM;
+    this.recentAltitudesM = [...earlierAltitudesM, altitudeM].slice(-MEDIAN_SAMPLE_COUNT);
+    const medianM = computeMedian(this.recentAltitudesM);
+    if (this.reading !== null) {
+      const climbM = this.countClimbM(medianM - computeMedian(earlierAltitudesM), isTravelling);
+      const heightM = this.removeDrift(this.reading.heightM + climbM);
+      this.reading = { heightM, pressureAltitudeM };
+    } else if (this.recentAltitudesM.length === MEDIAN_SAMPLE_COUNT) {
+      this.stepFilter = new PressureStepFilter(medianM);
+      const heightM = this.removeDrift(this.computeInitialHeightM(medianM));
+      this.reading = { heightM, pressureAltitudeM: medianM };
     }
-    const pressureAltitudeM = computePressureAltitudeM(computeMedian(this.recentPressuresHpa));
-    const previous = this.reading ?? {
-      pressureAltitudeM,
-      heightM: this.computeInitialHeightM(pressureAltitudeM),
-    };
-    const climbM = this.countClimbM(pressureAltitudeM - previous.pressureAltitudeM, isTravelling);
-    this.reading = { heightM: this.removeDrift(previous.heightM + climbM), pressureAltitudeM };
     return this.reading;
   }
 
   /** The changes at the start of a ride are counted late, once they show it to be one. */
   private countClimbM(altitudeChangeM: number, isTravelling: boolean): number {
     const { timestampMs } = this;
-    this.smoothedChangeM.addValue(this.stepFilter.filterChange(altitudeChangeM), timestampMs);
+    this.smoothedChangeM.addValue(altitudeChangeM, timestampMs);
     this.recentChanges = [
       ...this.recentChanges.filter((change) => timestampMs - change.timestampMs < RIDE_WINDOW_MS),
       { timestampMs, changeM: this.smoothedChangeM.getMean(), isCounted: false },

@@ -1,95 +1,165 @@
-import { computeMedian, computeSum } from '../math/statistics';
+import { computeMean, computeSum } from '../math/statistics';
 
 // The thresholds are design choices for about one sample a second.
-/** A pressure step changes the altitude by at least 0.7 m between two samples. */
-const MINIMUM_STEP_M = 0.7;
-/** With a noisy barometer, a smaller multiple of the noise can be part of a ride. */
-const MINIMUM_STEP_NOISE_RATIO = 10;
-/** The median filter removes no noise during a climb, so a step has to be larger there. */
-const CLIMB_STEP_FACTOR = 1.3;
-const INITIAL_NOISE_M = 0.05;
+/** A pressure step changes the altitude by at least 0.6 m, and by 6.3 times the noise. */
+const MINIMUM_STEP_M = 0.6;
+const MINIMUM_STEP_NOISE_RATIO = 6.3;
+/** Noise can hide a part of a step, so a change of 0.7 times the minimum is examined. */
+const ABRUPT_CHANGE_FRACTION = 0.7;
+/** A step over two samples resembles a ride of one floor, so it has to be 2.7 times as large. */
+const TWO_SAMPLE_STEP_FACTOR = 2.7;
+// The share of the surrounding change that a step has within one sample, and within two. The
+// shortest elevator ride has 0.5 and 0.7.
+const MINIMUM_ONE_SAMPLE_FRACTION = 0.72;
+const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
+/** An elevator's change in one sample exceeds the mean of its neighbours by at most 0.9 m. */
+const MAXIMUM_ELEVATOR_PEAK_M = 0.9;
+/** Stairs and escalators climb less than 0.4 m a sample. */
+const MAXIMUM_SLOW_CLIMB_M = 0.4;
+
+// The samples on each side of an abrupt change that show whether it is part of a climb.
+const EARLIER_SAMPLE_COUNT = 8;
+const LATER_SAMPLE_COUNT = 4;
+/** The last samples before an abrupt change can be the start of a ride. */
+const RIDE_START_SAMPLE_COUNT = 2;
+
+const INITIAL_NOISE_M = 0.18;
 const NOISE_GAIN = 0.03;
-const MAXIMUM_REST_CHANGE_M = 0.1;
-/** The number of samples before and after a suspected step that show whether it is part of a ride. */
-const CONTEXT_SAMPLE_COUNT = 3;
-/**
- * The largest change of the context, relative to a step of one and of two samples. The shortest
- * elevator ride has 1.5 and 0.4.
- */
-const MAXIMUM_CONTEXT_FRACTIONS = [0.45, 0.08];
-/** Steps are not sought in an elevator, which climbs more than 0.5 m a sample. */
-const MAXIMUM_WALKED_CHANGE_M = 0.5;
-/** A walk up a ramp gains about 0.5 m in `CONTEXT_SAMPLE_COUNT` samples. */
-const MINIMUM_TREND_M = 0.25;
+/** The mean magnitude of the second difference of white noise, over its standard deviation. */
+const SECOND_DIFFERENCE_NOISE_RATIO = 1.95;
+/** A larger deviation is motion or an outlier. */
+const MAXIMUM_NOISE_M = 0.7;
+
+/** Returns the least-squares change per sample that all of `series` have in common. */
+function fitTrendM(...series: (readonly number[])[]): number {
+  const points = series.flatMap((altitudesM) =>
+    altitudesM.map((altitudeM, index) => ({
+      altitudeM,
+      centredIndex: index - (altitudesM.length - 1) / 2,
+    })),
+  );
+  return (
+    computeSum(points.map(({ altitudeM, centredIndex }) => altitudeM * centredIndex)) /
+    computeSum(points.map(({ centredIndex }) => centredIndex ** 2))
+  );
+}
+
+/** Returns how much more than `trendM` a sample the consecutive `earlierM` and `laterM` differ. */
+function computeOffsetM(
+  earlierM: readonly number[],
+  laterM: readonly number[],
+  trendM: number,
+): number {
+  const centreDistance = (earlierM.length + laterM.length) / 2;
+  return computeMean(laterM) - computeMean(earlierM) - trendM * centreDistance;
+}
+
+/** Finds a step on a level, on stairs, on a ramp or on an escalator. */
+function findSlowMotionStepM(
+  earlierM: readonly number[],
+  laterM: readonly number[],
+  minimumStepM: number,
+): number | null {
+  const trendM = fitTrendM(earlierM, laterM);
+  const stepM = computeOffsetM(earlierM, laterM, trendM);
+  const earlierTrendM = fitTrendM(earlierM.slice(0, -RIDE_START_SAMPLE_COUNT));
+  const isAbrupt = [0, earlierTrendM].some(
+    (rateM) =>
+      computeOffsetM(earlierM.slice(-1), laterM.slice(0, 1), rateM) /
+        computeOffsetM(earlierM.slice(-LATER_SAMPLE_COUNT), laterM, rateM) >=
+      MINIMUM_ONE_SAMPLE_FRACTION,
+  );
+  return isAbrupt && Math.abs(stepM) >= minimumStepM && Math.abs(trendM) <= MAXIMUM_SLOW_CLIMB_M
+    ? stepM
+    : null;
+}
+
+/** Finds the first half of a step that the sensor's own filter has spread over two samples. */
+function findTwoSampleStepM(
+  earlierM: readonly number[],
+  laterM: readonly number[],
+  minimumStepM: number,
+): number | null {
+  const stepM = computeOffsetM(earlierM, laterM.slice(2), 0);
+  const fraction = computeOffsetM(earlierM.slice(-1), laterM.slice(1, 2), 0) / stepM;
+  return fraction >= MINIMUM_TWO_SAMPLE_FRACTION &&
+    Math.abs(stepM) >= TWO_SAMPLE_STEP_FACTOR * minimumStepM
+    ? laterM[0] - earlierM[earlierM.length - 1]
+    : null;
+}
+
+/** Finds a change of one sample that an elevator's acceleration cannot explain. */
+function findElevatorStepM(
+  earlierM: readonly number[],
+  laterM: readonly number[],
+  minimumStepM: number,
+): number | null {
+  const [firstM, secondM] = earlierM.slice(-2);
+  const changeBeforeM = secondM - firstM;
+  const changeAfterM = laterM[1] - laterM[0];
+  const peakM = laterM[0] - secondM - (changeBeforeM + changeAfterM) / 2;
+  // Around an outlier, the two changes differ by two thirds of the peak or more.
+  const isSteady = Math.abs(changeAfterM - changeBeforeM) <= Math.abs(peakM) / 2;
+  return isSteady && Math.abs(peakM) >= MAXIMUM_ELEVATOR_PEAK_M + minimumStepM ? peakM : null;
+}
 
 /** Removes the steps that a fan or a door causes. No elevator starts and stops as abruptly. */
 export class PressureStepFilter {
-  private previousChangesM: number[] = [];
-  /** An abrupt change and those after it, until they show whether the motion continues. */
-  private deferredChangesM: number[] = [];
-  /** The mean magnitude of the changes at rest. */
+  /** The last `EARLIER_SAMPLE_COUNT` results, oldest first. */
+  private filteredAltitudesM: number[];
+  /** The samples since an abrupt change, until they show whether it was motion. */
+  private readonly pendingAltitudesM: number[] = [];
+  private stepSumM = 0;
+  /** The standard deviation of one sample. */
   private noiseM = INITIAL_NOISE_M;
 
-  /** `changeM` is the altitude change of one sample. Returns the change that is due to motion. */
-  filterChange(changeM: number): number {
-    const meanChangeM =
-      computeSum(this.previousChangesM.slice(-CONTEXT_SAMPLE_COUNT)) / CONTEXT_SAMPLE_COUNT;
-    if (Math.abs(meanChangeM) < MAXIMUM_REST_CHANGE_M) {
-      this.noiseM +=
-        NOISE_GAIN * (Math.min(Math.abs(changeM), MAXIMUM_WALKED_CHANGE_M) - this.noiseM);
+  constructor(initialAltitudeM: number) {
+    this.filteredAltitudesM = Array.from({ length: EARLIER_SAMPLE_COUNT }, () => initialAltitudeM);
+  }
+
+  /** Returns the altitude without steps. After an abrupt change, it is up to three samples old. */
+  filterAltitude(altitudeM: number): number {
+    const { pendingAltitudesM } = this;
+    pendingAltitudesM.push(altitudeM);
+    while (pendingAltitudesM.length > 0) {
+      const laterM = pendingAltitudesM.map((pendingM) => pendingM - this.stepSumM);
+      const changeM = Math.abs(laterM[0] - this.getLastAltitudeM());
+      const isAbrupt = changeM >= ABRUPT_CHANGE_FRACTION * this.getMinimumStepM();
+      if (isAbrupt && laterM.length < LATER_SAMPLE_COUNT) {
+        break;
+      }
+      const stepM = isAbrupt ? this.findStepM(laterM) : 0;
+      this.stepSumM += stepM;
+      this.appendAltitude(laterM[0] - stepM);
+      pendingAltitudesM.shift();
     }
-    const isAbrupt =
-      Math.abs(meanChangeM) <= MAXIMUM_WALKED_CHANGE_M &&
-      Math.abs(changeM - meanChangeM) >= this.getMinimumStepM();
-    if (this.deferredChangesM.length === 0 && !isAbrupt) {
-      return this.acceptChanges([changeM]);
-    }
-    this.deferredChangesM.push(changeM);
-    return this.deferredChangesM.length > CONTEXT_SAMPLE_COUNT
-      ? this.acceptChanges(this.removeStep(this.deferredChangesM.splice(0)))
-      : 0;
+    return this.getLastAltitudeM();
+  }
+
+  private getLastAltitudeM(): number {
+    return this.filteredAltitudesM[EARLIER_SAMPLE_COUNT - 1];
   }
 
   private getMinimumStepM(): number {
     return Math.max(MINIMUM_STEP_M, MINIMUM_STEP_NOISE_RATIO * this.noiseM);
   }
 
-  /** Returns the change per sample of a climb that was under way well before `laterChangesM`, or 0. */
-  private estimateTrendM(laterChangesM: readonly number[]): number {
-    const { previousChangesM } = this;
-    const sumsM = [
-      previousChangesM.slice(0, -CONTEXT_SAMPLE_COUNT),
-      previousChangesM.slice(-CONTEXT_SAMPLE_COUNT),
-      laterChangesM,
-    ].map(computeSum);
-    const isClimb = Math.min(...sumsM) >= MINIMUM_TREND_M || Math.max(...sumsM) <= -MINIMUM_TREND_M;
-    return isClimb ? computeMedian(sumsM) / CONTEXT_SAMPLE_COUNT : 0;
-  }
-
-  private removeStep(changesM: readonly number[]): number[] {
-    const trendM = this.estimateTrendM(changesM.slice(1));
-    const computeExcessM = (values: readonly number[]): number =>
-      Math.abs(computeSum(values) - values.length * trendM);
-    // During a climb, two abrupt samples can be the next ride of an elevator.
-    const fractions = MAXIMUM_CONTEXT_FRACTIONS.slice(0, trendM === 0 ? 2 : 1);
-    const lastStepIndex = fractions.findIndex((fraction, index) => {
-      const stepM = computeExcessM(changesM.slice(0, index + 1));
-      const contextM = computeExcessM([
-        ...this.previousChangesM.slice(-CONTEXT_SAMPLE_COUNT),
-        ...changesM.slice(index + 1),
-      ]);
-      return (
-        stepM >= this.getMinimumStepM() * (trendM === 0 ? 1 : CLIMB_STEP_FACTOR) &&
-        contextM <= fraction * stepM
-      );
-    });
-    return changesM.map((changeM, index) => (index <= lastStepIndex ? trendM : changeM));
-  }
-
-  private acceptChanges(changesM: readonly number[]): number {
-    this.previousChangesM = [...this.previousChangesM, ...changesM].slice(
-      -2 * CONTEXT_SAMPLE_COUNT,
+  /** Returns the step just before the first of `laterM`, or 0. */
+  private findStepM(laterM: readonly number[]): number {
+    const earlierM = this.filteredAltitudesM;
+    const minimumStepM = this.getMinimumStepM();
+    return (
+      findSlowMotionStepM(earlierM, laterM, minimumStepM) ??
+      findTwoSampleStepM(earlierM, laterM, minimumStepM) ??
+      findElevatorStepM(earlierM, laterM, minimumStepM) ??
+      0
     );
-    return computeSum(changesM);
+  }
+
+  private appendAltitude(altitudeM: number): void {
+    const [firstM, secondM] = this.filteredAltitudesM.slice(-2);
+    const deviationM = Math.abs(altitudeM - 2 * secondM + firstM) / SECOND_DIFFERENCE_NOISE_RATIO;
+    this.noiseM += NOISE_GAIN * (Math.min(deviationM, MAXIMUM_NOISE_M) - this.noiseM);
+    this.filteredAltitudesM = [...this.filteredAltitudesM.slice(1), altitudeM];
   }
 }
