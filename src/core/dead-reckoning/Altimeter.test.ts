@@ -63,6 +63,22 @@ describe.each([true, false])('with isTravelling %s', (isTravelling) => {
   });
 });
 
+test.each([
+  ['a ramp', 0.15],
+  ['an escalator', 0.25],
+  ['an elevator', 1],
+])('ignores a step of 0.3 hPa halfway up %s', (_name, speedMps) => {
+  const reading = readAltimeter(150, (timeS) => {
+    const heightM = clampToRange(speedMps * (timeS - 60), 0, 10);
+    return convertToPressureHpa(heightM) + (heightM > 5 ? 0.3 : 0);
+  });
+  expectWithin(reading.heightM, 10, 0.8);
+});
+
+test('ignores a single outlier', () => {
+  expectWithin(readAltimeter(25, (timeS) => (timeS === 12 ? 1001 : 1000)).heightM, 0, 0.5);
+});
+
 test('ignores a stale first sample', () => {
   expectWithin(readAltimeter(10, (timeS) => (timeS === 0 ? 997 : 1000)).heightM, 0, 0.5);
 });

@@ -17,7 +17,8 @@ import { type GaitCycle, isArmSwing, isLimbSwing } from './GaitCycle';
  * - `pocket`: swings with a thigh.
  * - `swinging`: swings with an arm.
  */
-export type CarryMode = 'viewed' | 'trunk' | 'pocket' | 'swinging';
+export const GAIT_CARRY_MODES = ['viewed', 'trunk', 'pocket', 'swinging'] as const;
+export type CarryMode = (typeof GAIT_CARRY_MODES)[number];
 
 // Parameters without a stated source were chosen on the recordings of docs/accuracy/track.md.
 /** With a decay of 0.97 per step, the circular means cover about the last 30 steps. */

@@ -97,7 +97,6 @@ export class FixIntegrator {
     if (effect === 'corrected' || effect === 'relocated') {
       this.state.anchorIndex = this.trail.getPointCount() - 1;
       this.updateMagneticNorth(fix, unixTimeMs);
-      this.rescaleUnanchoredStart();
     }
     return effect;
   }
@@ -120,6 +119,26 @@ export class FixIntegrator {
     return isContradiction ? this.appendFix(position, fix, unixTimeMs, true) : 'rejected';
   }
 
+  /**
+   * A step length that is learned outdoors also applies to the walk before the first fix, if the
+   * carry mode is the same: the length includes the error of that mode's `StepLengthModel`.
+   */
+  rescaleUnanchoredStart(): void {
+    const { trail, state } = this;
+    const { unanchoredStart: start, stepLengthM } = state;
+    const pointCount = trail.getPointCount();
+    if (
+      start &&
+      start.stepLengthM !== stepLengthM &&
+      start.carryMode === state.carryMode &&
+      start.endIndex < pointCount &&
+      pointCount <= MAXIMUM_RESCALED_POINT_COUNT
+    ) {
+      scaleStart(trail, start.endIndex, stepLengthM / start.stepLengthM);
+      state.unanchoredStart = { ...start, stepLengthM };
+    }
+  }
+
   /** Turns the trail to true north and chooses the origin that puts its last point at `fix`. */
   private setOrigin(fix: LocationFix, unixTimeMs: number): FixEffect {
     const { trail, state } = this;
@@ -137,6 +156,7 @@ export class FixIntegrator {
       endIndex: trail.getPointCount() - 1,
       stepLengthM: state.stepLengthM,
       errorFraction: state.stepErrorFraction,
+      carryMode: state.carryMode,
     };
     state.magneticNorthDeg = declinationDeg;
     state.origin = convertToLatLon(
@@ -158,6 +178,10 @@ export class FixIntegrator {
     const distanceM = computeLengthM(innovation);
     const tail = measureTail(this.trail, this.state.anchorIndex);
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
+    // The fixes of a converging receiver jump too, so this precedes the test for a reflection.
+    if (this.improvesOrigin(fix, tail, distanceM)) {
+      return this.setOrigin(fix, unixTimeMs);
+    }
     if (this.isReflection(fix, tail, distanceM, hasJumped)) {
       this.isOriginDisputed ||=
         hasJumped &&
@@ -189,9 +213,6 @@ export class FixIntegrator {
     if (this.wasTravelWithoutSteps) {
       this.state.distanceM += computePlaneDistanceM(point, fixPosition);
       return this.appendFix(fixPosition, fix, unixTimeMs, false);
-    }
-    if (!isJump && this.improvesOrigin(fix, tail)) {
-      return this.setOrigin(fix, unixTimeMs);
     }
     const isExplained =
       distanceM <= 2 * tail.lengthM + computeGateM(point.accuracyM, fix.accuracyM);
@@ -239,9 +260,11 @@ export class FixIntegrator {
   }
 
   /** A receiver's first fix is its worst, and it alone would locate the walk before it. */
-  private improvesOrigin(fix: LocationFix, tail: TrailTail): boolean {
+  private improvesOrigin(fix: LocationFix, tail: TrailTail, distanceM: number): boolean {
     return (
       tail.lastGapIndex === null &&
+      (fix.speedMps ?? 0) < MINIMUM_VEHICLE_SPEED_MPS &&
+      distanceM <= computeGateM(this.originQuality.accuracyM, fix.accuracyM) &&
       fix.accuracyM < CONVERGENCE_ACCURACY_RATIO * this.originQuality.accuracyM &&
       this.isConverging()
     );
@@ -314,22 +337,6 @@ export class FixIntegrator {
       isAfterGap,
     });
     return 'relocated';
-  }
-
-  /** A step length that is learned outdoors also applies to the walk before the first fix. */
-  private rescaleUnanchoredStart(): void {
-    const { trail, state } = this;
-    const { unanchoredStart: start, stepLengthM } = state;
-    const pointCount = trail.getPointCount();
-    if (
-      start &&
-      start.stepLengthM !== stepLengthM &&
-      start.endIndex < pointCount &&
-      pointCount <= MAXIMUM_RESCALED_POINT_COUNT
-    ) {
-      scaleStart(trail, start.endIndex, stepLengthM / start.stepLengthM);
-      state.unanchoredStart = { ...start, stepLengthM };
-    }
   }
 
   private updateMagneticNorth(fix: LocationFix, unixTimeMs: number): void {

@@ -173,7 +173,7 @@ export class TrackEstimator {
     this.heightIntegrator.addFix(fix);
     const position = convertToTrailFrame(state.origin, fix);
     if (effect === 'corrected' && state.learnsStepLength) {
-      state.stepLengthM = this.stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
+      this.learnStepLength(fix, position);
     } else {
       this.stepLengthLearner.startBaseline(position);
     }
@@ -258,8 +258,19 @@ export class TrackEstimator {
     return this.wasLastFixInVehicle() && this.getFixAgeMs() <= VEHICLE_TIMEOUT_MS;
   }
 
+  private learnStepLength(fix: LocationFix, position: PlaneVector): void {
+    const { state, stepLengthLearner } = this;
+    const previousLengthM = state.stepLengthM;
+    state.stepLengthM = stepLengthLearner.addSpeed(fix, state.stepLengthM);
+    state.stepLengthM = stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
+    if (state.stepLengthM !== previousLengthM) {
+      this.fixIntegrator.rescaleUnanchoredStart();
+    }
+  }
+
   private addStep(step: Step, orientation: OrientationEstimate): void {
     this.state.stepCount++;
+    this.state.carryMode = step.carryMode;
     this.lastStep = step;
     this.hasUnrecordedRide = false;
     this.stepLengthLearner.addStep(step);

@@ -1,6 +1,7 @@
-import { boolean, number, object, type ObjectSchema } from 'yup';
+import { boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import { type AltimeterReading, DEFAULT_FLOOR_HEIGHT_M } from '../dead-reckoning/Altimeter';
+import { type CarryMode, GAIT_CARRY_MODES } from '../dead-reckoning/GaitStatistics';
 import {
   DEFAULT_STEP_LENGTH_M,
   MAXIMUM_STEP_LENGTH_M,
@@ -32,14 +33,17 @@ export interface TrackState extends TrackSettings {
   readonly stepCount: number;
   /** Index of the last corrected point. The next correction is spread over the points after it. */
   readonly anchorIndex: number;
-  /** The points before the first fix, with the step length that they assume and its `stepErrorFraction`. */
+  /** The points before the first fix, with the step length, `stepErrorFraction` and `carryMode` of that time. */
   readonly unanchoredStart?: {
     readonly endIndex: number;
     readonly stepLengthM: number;
     readonly errorFraction?: number;
+    readonly carryMode?: CarryMode;
   };
   /** The mean ± value of the recent steps, relative to their length. */
   readonly stepErrorFraction?: number;
+  /** Of the last step. */
+  readonly carryMode?: CarryMode;
   /** The last reading. Null without a barometer. */
   readonly altimeter: (AltimeterReading & { readonly unixTimeMs: number }) | null;
   /** Time of the last sensor input. Null before it, and for an imported track. */
@@ -67,10 +71,12 @@ export const trackStateSchema: ObjectSchema<TrackState> = object({
     endIndex: number().required().integer().min(0),
     stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M),
     errorFraction: number().min(0).optional(),
+    carryMode: string().oneOf(GAIT_CARRY_MODES).optional(),
   })
     .optional()
     .default(undefined),
   stepErrorFraction: number().min(0).optional(),
+  carryMode: string().oneOf(GAIT_CARRY_MODES).optional(),
   altimeter: object({
     heightM: number().required(),
     pressureAltitudeM: number().required(),

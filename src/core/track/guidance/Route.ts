@@ -38,12 +38,16 @@ export class Route {
   /** The number of trail points between the first vertex and each vertex. It ascends in both directions. */
   private readonly trailOffsets: number[] = [];
   private readonly trailIndices: number[] = [];
+  /** The number of trail points that cut loops have removed before each vertex. */
+  private readonly omittedPointCounts: number[] = [];
   private lastVertex: TrailPoint | null = null;
   private endsInStandstill = false;
 
   /** Of consecutive points at one position, only the first and last become vertices. */
   appendVertex(point: TrailPoint, trailIndex: number): void {
     const previous = this.lastVertex;
+    const skippedCount = Math.abs(trailIndex - (this.trailIndices.at(-1) ?? trailIndex)) - 1;
+    const omittedPointCount = (this.omittedPointCounts.at(-1) ?? 0) + Math.max(0, skippedCount);
     const isStandstill = previous !== null && !point.isAfterGap && isSamePosition(previous, point);
     if (isStandstill && this.endsInStandstill) {
       this.vertices.setPoint(this.getLastIndex(), point);
@@ -55,6 +59,7 @@ export class Route {
     }
     const vertexIndex = this.getLastIndex();
     this.trailIndices[vertexIndex] = trailIndex;
+    this.omittedPointCounts[vertexIndex] = omittedPointCount;
     this.trailOffsets[vertexIndex] = Math.abs(trailIndex - this.trailIndices[0]);
     if (previous !== null && isLongGap(previous, point)) {
       this.longGapVertexIndices.push(vertexIndex);
@@ -77,6 +82,11 @@ export class Route {
 
   getTrailIndex(vertexIndex: number): number {
     return this.trailIndices[vertexIndex];
+  }
+
+  /** Returns the number of trail points in the loops that are cut after `vertexIndex`. */
+  countOmittedPoints(vertexIndex: number): number {
+    return this.omittedPointCounts[this.getLastIndex()] - this.omittedPointCounts[vertexIndex];
   }
 
   /** Returns the last vertex at or before `progressM`, and 0 for a negative value. */

@@ -1,4 +1,5 @@
 import { computeFloorChange } from '../../dead-reckoning/Altimeter';
+import { DEFAULT_STEP_LENGTH_M } from '../../dead-reckoning/StepLengthLearner';
 import {
   classifyDistance,
   computeSearchRadiusM,
@@ -7,12 +8,27 @@ import {
 } from '../../guidance/arrival';
 import { type Certainty, isRadiusExact } from '../../guidance/certainty';
 import { computeLengthM, ZERO_PLANE_VECTOR } from '../../math/planeVector';
+import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
-import type { TrailPoint } from '../Trail';
+import { hasFix, type TrailPoint } from '../Trail';
+import type { FloorVerifier } from './FloorVerifier';
 import type { RouteKind } from './GuideState';
-import { computeWalkingBearingDeg, findNextFloorChange, sumRemainingRiseM } from './instructions';
-import type { RouteGuidance, UpcomingEntrance } from './RouteGuidance';
-import { findLevel, findLevelVertexIndex, isAfterStop, type RouteLayout } from './RouteLayout';
+import {
+  computeWalkingBearingDeg,
+  findEntrancePoint,
+  findNextFloorChange,
+  findUpcomingEntrance,
+  measureWayM,
+  sumRemainingRiseM,
+} from './instructions';
+import type { RouteGuidance, UpcomingFloorChange } from './RouteGuidance';
+import {
+  findLevel,
+  findLevelVertexIndex,
+  isAfterStop,
+  type RouteLayout,
+  type RoutePoint,
+} from './RouteLayout';
 import type { Match, RouteMatcher } from './RouteMatcher';
 import { listPasses } from './successors';
 import { TurnFinder } from './TurnFinder';
@@ -23,6 +39,8 @@ interface FollowerOptions {
   /** In the order of travel. */
   readonly checkpointIndices: readonly number[];
   readonly routeKind: RouteKind;
+  /** It outlives the follower, because a new route does not correct the barometer. */
+  readonly floorVerifier: FloorVerifier;
 }
 
 // The parameters are design choices.
@@ -35,14 +53,22 @@ const UNKNOWN_FLOOR_REACH_M = 60;
 /** The error of a position that rests on a stop which is only probably the elevator. */
 const SUSPECTED_ELEVATOR_ERROR_M = 5;
 
-/** Returns the length of the way from the user to `progressM`. */
-function measureWayM(
-  { progressM: userProgressM, offset, status }: Match,
-  progressM: number,
-): number {
-  const routeDistanceM = Math.max(0, progressM - userProgressM);
-  const offsetM = computeLengthM(offset);
-  return status === 'on_trail' ? Math.hypot(routeDistanceM, offsetM) : routeDistanceM + offsetM;
+/** Drift can close a loop that the user never walked, whose ends are then farther apart than usual. */
+const LOOP_ERROR_FACTOR = 2;
+
+const FLOOR_QUESTION: UpcomingFloorChange = { distanceM: 0, floorCount: null, heightChangeM: null };
+
+/** The drift of the loops that the route omits after its last fix or floor change. */
+function computeOmittedLoopErrorM({ route, levels }: RouteLayout): number {
+  const { outdoorSection, firstVertexIndex } = levels[levels.length - 1];
+  if (levels.length === 1 && outdoorSection === null) {
+    // The initial error of the match includes it.
+    return 0;
+  }
+  const anchorIndex =
+    outdoorSection === null ? firstVertexIndex : route.findVertexIndex(outdoorSection.endM);
+  const loopLengthM = DEFAULT_STEP_LENGTH_M * route.countOmittedPoints(anchorIndex);
+  return LOOP_ERROR_FACTOR * computeLoopErrorM(loopLengthM);
 }
 
 function classifyMatch({ isLost, isAmbiguous }: Match, proximity: Proximity): Certainty {
@@ -88,7 +114,8 @@ export class RouteFollower {
     this.passCheckpoints(match, reachM);
     const exitDistanceM = this.updateExitDistanceM(match, reachM);
     const proximity = this.measureProximity(match, estimate, reachM);
-    const status = this.selectStatus(match, proximity, reachM);
+    const isFloorUncertain = this.updateFloorUncertainty(match, trackStatus);
+    const status = isFloorUncertain ? match.status : this.selectStatus(match, proximity, reachM);
     this.previousStatus = status;
 
     const turn =
@@ -101,6 +128,7 @@ export class RouteFollower {
       certainty: status === 'arrived' ? 'exact' : classifyMatch(match, proximity),
       isAmbiguous: match.isAmbiguous,
       isPositionUncertain: match.isLost,
+      isFloorUncertain,
       position: match.position,
       bearingDeg: computeWalkingBearingDeg(route, match, nextTurn),
       remainingDistanceM: proximity.distanceM,
@@ -114,11 +142,13 @@ export class RouteFollower {
         distanceM: measureWayM(match, route.getProgressM(vertexIndex)),
       })),
       nextTurn,
-      nextFloorChange: findNextFloorChange(layout, match, { floorHeightM, exitDistanceM }),
+      nextFloorChange: isFloorUncertain
+        ? FLOOR_QUESTION
+        : findNextFloorChange(layout, match, { floorHeightM, exitDistanceM }),
       remainingFloorCount: layout.hasHeights
         ? computeFloorChange(sumRemainingRiseM(layout, match.level.index), floorHeightM)
         : null,
-      entrance: this.findUpcomingEntrance(match),
+      entrance: findUpcomingEntrance(layout, match, this.options.routeKind),
     };
   }
 
@@ -127,13 +157,9 @@ export class RouteFollower {
     const { layout, matcher } = this;
     const match = matcher.getMatch();
     const level = layout.levels.at(match.level.index + 1);
+    this.options.floorVerifier.clearUncertainty();
     if (level === undefined || this.exitLevelIndex !== match.level.index) {
-      if (match.isOnWrongFloor) {
-        matcher.moveToPoint(
-          { level: match.level, progressM: match.progressM, offset: match.offset },
-          match.errorM,
-        );
-      }
+      matcher.confirmLevel();
       return;
     }
     if (layout.hasHeights || isAfterStop(layout.route, level.firstVertexIndex)) {
@@ -154,20 +180,47 @@ export class RouteFollower {
     matcher.moveToPoint(nearPasses[nearPasses.length - 1], match.errorM);
   }
 
+  /** The user knows only the destination's floor, so the question waits for the last floor change. */
+  private updateFloorUncertainty(match: Match, { position, state }: TrackStatus): boolean {
+    const { layout, options } = this;
+    const isUncertain = options.floorVerifier.addMatch(
+      layout,
+      match,
+      position.heightM ?? 0,
+      state.unixTimeMs ?? 0,
+    );
+    const dueLevelIndex = match.level.index + (this.exitLevelIndex === null ? 0 : 1);
+    return isUncertain && dueLevelIndex >= layout.levels.length - 1;
+  }
+
   private updateMatch(status: TrackStatus): Match {
     const { layout, matcher } = this;
     matcher.addStatus(status);
     const match = matcher.getMatch();
     const gapVertexIndex = this.passGaps(match);
+    const entrance = findEntrancePoint(layout, match, this.options.routeKind);
+    const gapEndM = this.findCurrentGapEndM(match);
     if (gapVertexIndex !== undefined && !match.isAnchored) {
       const progressM = layout.route.getProgressM(gapVertexIndex);
       matcher.losePosition({ level: findLevel(layout, gapVertexIndex), progressM });
-    } else if (layout.entrance !== null && this.isShortcutDue(match)) {
-      matcher.approachPoint(layout.entrance);
+    } else if (entrance !== null && this.isShortcutDue(match, entrance)) {
+      matcher.approachPoint(entrance);
+    } else if (gapEndM !== null && hasFix(status.position) && this.options.routeKind !== 'full') {
+      // Nobody walked the line across a gap, so it is no better than the direct way.
+      matcher.skipToProgress(gapEndM);
     } else {
       return match;
     }
     return matcher.getMatch();
+  }
+
+  /** Returns the end of the long gap that the user has reached, or null if there is none. */
+  private findCurrentGapEndM({ progressM }: Match): number | null {
+    const { route } = this.layout;
+    const endIndex = this.gapVertexIndices.at(0);
+    return endIndex !== undefined && progressM >= route.getProgressM(endIndex - 1)
+      ? route.getProgressM(endIndex)
+      : null;
   }
 
   /** Returns the last gap that the user has just crossed. */
@@ -178,31 +231,14 @@ export class RouteFollower {
     return passedIndex;
   }
 
-  private isShortcutDue(match: Match): boolean {
-    const entrance = this.findUpcomingEntrance(match);
+  private isShortcutDue(match: Match, entrance: RoutePoint): boolean {
     return (
       this.options.routeKind === 'via_entrance' &&
-      entrance !== null &&
       match.isAnchored &&
       match.status !== 'approaching' &&
-      (match.status === 'off_trail' || entrance.distanceM > REACH_HYSTERESIS_FACTOR * match.errorM)
+      (match.status === 'off_trail' ||
+        measureWayM(match, entrance.progressM) > REACH_HYSTERESIS_FACTOR * match.errorM)
     );
-  }
-
-  private findUpcomingEntrance(match: Match): UpcomingEntrance | null {
-    const { entrance, levels, route } = this.layout;
-    const { routeKind } = this.options;
-    // On another walk, only a floor change shows that the part without fixes is indoors.
-    const leadsIndoors =
-      routeKind === 'via_entrance' ||
-      (routeKind === 'shortest' && entrance?.level !== levels.at(-1));
-    if (entrance === null || !leadsIndoors) {
-      return null;
-    }
-    const { level, progressM } = entrance;
-    return match.level.index <= level.index && match.progressM <= progressM
-      ? { position: route.getPositionAt(progressM), distanceM: measureWayM(match, progressM) }
-      : null;
   }
 
   /** A checkpoint on a later level is not reached, however near it is on the plan. */
@@ -225,7 +261,10 @@ export class RouteFollower {
       ? REACH_HYSTERESIS_FACTOR * reachM
       : UNKNOWN_FLOOR_REACH_M;
     const searchRadiusM = Math.max(2 * errorM, match.isAnchored ? reachM : indoorRadiusM);
-    const isReached = distanceM <= (this.exitLevelIndex === level.index ? searchRadiusM : reachM);
+    // Without a barometer, a user who loses the signal beside the route has found another way in.
+    const hasGoneIn = !this.layout.hasHeights && !match.isAnchored && match.status !== 'on_trail';
+    const isSearching = this.exitLevelIndex === level.index || hasGoneIn;
+    const isReached = distanceM <= (isSearching ? searchRadiusM : reachM);
     this.exitLevelIndex = isReached && !isLost ? level.index : null;
     return isReached ? 0 : distanceM;
   }
@@ -238,7 +277,9 @@ export class RouteFollower {
       distanceM: measureWayM(match, route.getLengthM()),
       positionAccuracyM: hasGapAhead ? estimate.accuracyM : match.errorM,
       fixAccuracyM: reachM,
-      destinationAccuracyM: hasGapAhead ? route.vertices.getLastPoint().accuracyM : null,
+      destinationAccuracyM: hasGapAhead
+        ? route.vertices.getLastPoint().accuracyM
+        : computeOmittedLoopErrorM(this.layout),
       isCurrent: !match.isLost,
       isSettling: match.isAmbiguous,
     };

@@ -19,7 +19,7 @@ export interface UpcomingTurn {
 export interface UpcomingFloorChange {
   /** 0 at the stairs or elevator, and while the user is on the wrong floor. */
   readonly distanceM: number;
-  /** Positive is up, and never 0. Without a barometer it is null, and `confirmFloor` completes the change. */
+  /** Positive is up, and never 0. Null if no barometer can count it; then `confirmFloor` completes the change. */
   readonly floorCount: number | null;
   readonly heightChangeM: number | null;
 }
@@ -45,6 +45,8 @@ export interface RouteGuidance {
    * `confirmPosition` ends this state.
    */
   readonly isPositionUncertain: boolean;
+  /** The barometer puts the user between two floors. There is no arrival until `confirmFloor`. */
+  readonly isFloorUncertain: boolean;
   /** Where to draw the user: the estimate without the drift that matching has revealed. */
   readonly position: PlaneVector;
   /** The direction to walk, in the trail frame. Off the trail, it leads back to it. */

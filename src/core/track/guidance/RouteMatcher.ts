@@ -72,9 +72,9 @@ const LATENCY_DISTANCE_M = 0.75;
 /** The ± value of a step with the phone in view, relative to its length. */
 const DEFAULT_STEP_ERROR_FRACTION = 0.18;
 /** Matching removes a part of both walks' errors, and another part is common to them. */
-const REMAINING_ERROR_FRACTION = 0.6;
+const REMAINING_ERROR_FRACTION = 0.5;
 /** Walks with a larger error do not match each other. */
-const MAXIMUM_ERROR_FRACTION = 0.25;
+const MAXIMUM_ERROR_FRACTION = 0.2;
 
 function computeErrorFraction({
   stepErrorFraction = DEFAULT_STEP_ERROR_FRACTION,
@@ -206,11 +206,11 @@ export class RouteMatcher {
   }
 
   /** After `losePosition`, locates the user by the estimate. Returns false if that is impossible. */
-  enterRoute(): boolean {
-    if (this.entrySearch === null) {
+  enterRoute(search = this.entrySearch): boolean {
+    if (search === null) {
       return false;
     }
-    const { parent, minimumProgressM } = this.entrySearch;
+    const { parent, minimumProgressM } = search;
     const entry = selectSurvivors(
       listEntries(this.layout, parent, this.observation).filter(
         (candidate) =>
@@ -222,9 +222,14 @@ export class RouteMatcher {
     }
     this.hypotheses = [entry];
     this.isLost = false;
-    this.entrySearch = entry.status === 'on_trail' ? null : this.entrySearch;
+    this.entrySearch = entry.status === 'on_trail' ? null : search;
     this.observation = { ...this.observation, course: ZERO_PLANE_VECTOR };
     return true;
+  }
+
+  /** Leads a user who has a fix to the nearest part of the route from `minimumProgressM` on. */
+  skipToProgress(minimumProgressM: number): void {
+    this.enterRoute({ parent: this.hypotheses[0], minimumProgressM });
   }
 
   /** Declares that the user is at the estimate, and is to walk straight to `point`. */
@@ -237,6 +242,11 @@ export class RouteMatcher {
   moveToPoint(point: RoutePoint & Partial<Hypothesis>, errorM = CORRIDOR_DEVIATION_M): void {
     const hypothesis = createHypothesis({ ...point, errorM });
     this.replaceHypotheses(anchorHeight(this.layout, hypothesis, this.observation));
+  }
+
+  /** Declares that the user is at the height of the matched level. */
+  confirmLevel(): void {
+    this.hypotheses = [anchorHeight(this.layout, this.hypotheses[0], this.observation)];
   }
 
   private getHeightM(estimate: TrailPoint): number {

@@ -32,6 +32,37 @@ describe('floors', () => {
     expectWithin(nextFloorChange.distanceM, 30, 1);
   });
 
+  test('announces a ramp with a level section of 10 m as one floor change', () => {
+    const ramp = [
+      [0, 0, 0],
+      [0, 20, 0],
+      [0, 35, 1.7],
+      [0, 45, 1.7],
+      [0, 60, 3.4],
+      [0, 80, 3.4],
+    ];
+    expect(startGuide(ramp).readGuidance().nextFloorChange.floorCount).toBe(-1);
+  });
+
+  test('widens the search radius for a loop that is cut after the elevator', () => {
+    const elevator = [
+      [0, 10, 0],
+      [0, 10, 6],
+      [30, 10, 6],
+    ];
+    const loop = [
+      [0, 5, 0],
+      [20, 5, 0],
+      [20, -15, 0],
+      [-10, -15, 0],
+      [-10, 5, 0],
+      [0, 5, 0],
+    ];
+    const readRadiusM = (corners) =>
+      startGuide([[0, 0, 0], ...corners]).walkAlong([...elevator].reverse()).searchRadiusM;
+    expect(readRadiusM([...loop, ...elevator])).toBeGreaterThan(readRadiusM(elevator) + 3);
+  });
+
   test('does not announce a hill as floors', () => {
     expect(
       startGuide(

@@ -8,6 +8,7 @@ import type { SlicedWork } from '../../state/SlicedWork';
 import { ANCHOR_ACCURACY_LIMIT_M, computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import { hasFix, type Trail } from '../Trail';
+import { FloorVerifier } from './FloorVerifier';
 import { getRouteKind, type GuideState } from './GuideState';
 import {
   classifyOffset,
@@ -91,6 +92,7 @@ function restoreHypothesis(
 
 /** Leads the user along a trail, on which a `TrackEstimator` keeps recording. */
 export class TrailGuide {
+  private readonly floorVerifier = new FloorVerifier();
   private follower: RouteFollower | null = null;
   /** The user may be anywhere, so the next fix selects the part of the trail to plan from. */
   private needsEntryPoint: boolean;
@@ -231,6 +233,7 @@ export class TrailGuide {
         state.direction === 'to_start' ? index <= state.trailIndex : index >= state.trailIndex,
       ),
       routeKind,
+      floorVerifier: this.floorVerifier,
     });
   }
 

@@ -26,6 +26,13 @@ const MINIMUM_OUTDOOR_SLOPE = 1;
 const TERRAIN_MARGIN_M = 10;
 /** Flights of stairs with a landing this long between them are one floor change. */
 const MAXIMUM_LANDING_LENGTH_M = 5;
+// Noise divides a ramp of 5–30% into parts. Those of 0.6 m or more within 25 m are joined.
+const MINIMUM_RAMP_SLOPE = 0.05;
+const MAXIMUM_RAMP_SLOPE = 0.3;
+const MINIMUM_RAMP_PART_M = 0.6;
+const MAXIMUM_RAMP_GAP_M = 25;
+/** The detected ends of a ramp can be this far inside its true ones. */
+const RAMP_MARGIN_M = 6;
 /** A floor change that has this share of its rise at one position is an elevator. */
 const MINIMUM_ELEVATOR_RISE_FRACTION = 0.7;
 
@@ -60,6 +67,51 @@ function appendRise(changes: FloorChange[], rise: FloorChange): void {
   } else {
     changes.push(rise);
   }
+}
+
+function isRampPart(part: FloorChange): boolean {
+  return (
+    !isSteep(part, MAXIMUM_RAMP_SLOPE) || Math.abs(computeRiseM(part)) < MINIMUM_FLOOR_CHANGE_M
+  );
+}
+
+function continuesRamp(previous: FloorChange, next: FloorChange): boolean {
+  const gapM = next.start.progressM - previous.end.progressM;
+  return (
+    computeRiseM(previous) * computeRiseM(next) > 0 &&
+    gapM <= MAXIMUM_RAMP_GAP_M &&
+    isSteep({ start: previous.end, end: next.end }, MINIMUM_RAMP_SLOPE) &&
+    isSteep({ start: previous.start, end: next.start }, MINIMUM_RAMP_SLOPE) &&
+    [previous, next].every(isRampPart)
+  );
+}
+
+function joinRampParts(parts: readonly FloorChange[]): FloorChange[] {
+  const changes: FloorChange[] = [];
+  for (const part of parts.filter(
+    (change) => Math.abs(computeRiseM(change)) >= MINIMUM_RAMP_PART_M,
+  )) {
+    const previous = changes.at(-1);
+    if (previous !== undefined && continuesRamp(previous, part)) {
+      changes[changes.length - 1] = { start: previous.start, end: part.end };
+    } else {
+      changes.push(part);
+    }
+  }
+  return changes;
+}
+
+function reachesOtherFloor(route: Route, change: FloorChange): boolean {
+  const getHeightM = (progressM: number): number => route.getVertexAt(progressM).heightM ?? 0;
+  const riseM = Math.abs(computeRiseM(change));
+  const outerRiseM = Math.abs(
+    getHeightM(change.end.progressM + RAMP_MARGIN_M) -
+      getHeightM(change.start.progressM - RAMP_MARGIN_M),
+  );
+  return (
+    riseM >= MINIMUM_FLOOR_CHANGE_M ||
+    (outerRiseM >= MINIMUM_FLOOR_CHANGE_M && riseM > outerRiseM / 2)
+  );
 }
 
 function isTerrain(route: Route, rise: FloorChange): boolean {
@@ -117,7 +169,7 @@ export function* findFloorChanges(route: Route): SlicedWork<FloorChange[]> {
       yield index / (route.getLastIndex() + 1);
     }
   }
-  return changes
+  return joinRampParts(changes)
     .map((change) => narrowToElevator(route, change))
-    .filter((change) => Math.abs(computeRiseM(change)) >= MINIMUM_FLOOR_CHANGE_M);
+    .filter((change) => reachesOtherFloor(route, change));
 }

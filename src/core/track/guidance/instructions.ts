@@ -1,16 +1,19 @@
-// What a matched user has to do: the direction to walk in, and the floors to change.
+// What a matched user has to do: the direction to walk in, the entrance, and the floors to change.
 
 import { computeFloorChange } from '../../dead-reckoning/Altimeter';
 import {
   addPlaneVectors,
+  computeLengthM,
   computePlaneBearingDeg,
   createPlaneVector,
   type PlaneVector,
   subtractPlaneVectors,
 } from '../../math/planeVector';
+import type { RouteKind } from './GuideState';
+import { isLocatable } from './Hypothesis';
 import type { Route } from './Route';
-import type { UpcomingFloorChange, UpcomingTurn } from './RouteGuidance';
-import { getLevelHeightM, type RouteLayout } from './RouteLayout';
+import type { UpcomingEntrance, UpcomingFloorChange, UpcomingTurn } from './RouteGuidance';
+import { getLevelHeightM, type RouteLayout, type RoutePoint } from './RouteLayout';
 import type { Match } from './RouteMatcher';
 import { getTransition } from './Transition';
 import { getChordLengthM } from './TurnFinder';
@@ -67,6 +70,52 @@ export function computeWalkingBearingDeg(
 ): number {
   return computePlaneBearingDeg(
     subtractPlaneVectors(findAimPoint(route, match, nextTurn), match.position),
+  );
+}
+
+/** Returns the length of the way from the user to `progressM`. */
+export function measureWayM(
+  { progressM: userProgressM, offset, status }: Match,
+  progressM: number,
+): number {
+  const routeDistanceM = Math.max(0, progressM - userProgressM);
+  const offsetM = computeLengthM(offset);
+  return status === 'on_trail' ? Math.hypot(routeDistanceM, offsetM) : routeDistanceM + offsetM;
+}
+
+/** Returns null once the user has gone indoors. */
+export function findEntrancePoint(
+  layout: RouteLayout,
+  match: Match,
+  routeKind: RouteKind,
+): RoutePoint | null {
+  const { entrance, levels } = layout;
+  const hasFloorChange = entrance?.level !== levels.at(-1);
+  // On another walk, only a floor change shows that the part without fixes is indoors.
+  const leadsIndoors = routeKind === 'via_entrance' || (routeKind === 'shortest' && hasFloorChange);
+  if (entrance === null || !leadsIndoors || match.level.index > entrance.level.index) {
+    return null;
+  }
+  if (match.progressM <= entrance.progressM) {
+    return entrance;
+  }
+  // Fixes beyond the recording's first one show that its receiver was still starting there.
+  const floorChange = { level: entrance.level, progressM: entrance.level.endM };
+  const isAhead = hasFloorChange && match.progressM <= floorChange.progressM;
+  return isAhead && match.isAnchored && isLocatable(layout, floorChange) ? floorChange : null;
+}
+
+export function findUpcomingEntrance(
+  layout: RouteLayout,
+  match: Match,
+  routeKind: RouteKind,
+): UpcomingEntrance | null {
+  const point = findEntrancePoint(layout, match, routeKind);
+  return (
+    point && {
+      position: layout.route.getPositionAt(point.progressM),
+      distanceM: measureWayM(match, point.progressM),
+    }
   );
 }
 

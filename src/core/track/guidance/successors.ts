@@ -25,7 +25,12 @@ import {
   WRONG_FLOOR_COST,
 } from './Hypothesis';
 import type { Level, RouteLayout } from './RouteLayout';
-import { findPasses, type ProjectionRequest, projectOntoRoute } from './searchRoute';
+import {
+  findPasses,
+  type ProjectionRequest,
+  projectOntoRoute,
+  type RouteSection,
+} from './searchRoute';
 import { listNearbyTransitions, type Transition } from './Transition';
 
 // The parameters are design choices.
@@ -115,17 +120,18 @@ function computeCrossingCost(parent: Hypothesis, jump: Hypothesis): number {
   return isCrossing && !isTurningBack ? CROSSING_COST : 0;
 }
 
-/** Returns a copy of `parent` for each time that `level` passes `position`. */
+/** Returns a copy of `parent` for each time that `section` of `level` passes `position`. */
 export function listPasses(
   { route }: RouteLayout,
   level: Level,
   parent: Hypothesis,
   request: ProjectionRequest,
+  section: RouteSection = level,
 ): Hypothesis[] {
   const { position, deviationM } = request;
   const previousStatus = parent.status === 'on_trail' ? 'on_trail' : 'off_trail';
-  return findPasses(route, level, position).map((section) => {
-    const projection = projectOntoRoute(route, section, request);
+  return findPasses(route, section, position).map((pass) => {
+    const projection = projectOntoRoute(route, pass, request);
     const offset = subtractPlaneVectors(position, route.getPositionAt(projection.progressM));
     return {
       ...parent,
@@ -193,23 +199,33 @@ export function listEntries(
 ): Hypothesis[] {
   const { estimate } = observation;
   const request = { position: estimate, course: ZERO_PLANE_VECTOR, deviationM: estimate.accuracyM };
-  return layout.levels
-    .filter(({ outdoorSection }) => outdoorSection !== null)
-    .flatMap((level) => listPasses(layout, level, parent, request))
-    .filter((pass) => isLocatable(layout, pass))
-    .map((pass) => {
-      const entry = moveToEstimate(layout, pass, observation);
-      const distanceM = computeLengthM(entry.offset);
-      // A level with another height, such as a roof, counts as being that far away.
-      const isOtherFloor = pass.level !== parent.level && isOnWrongFloor(layout, pass, observation);
-      const misfit = computeDistanceCost(
-        distanceM + (isOtherFloor ? OTHER_TERRAIN_DISTANCE_M : 0),
-        entry.errorM,
+
+  /** If the nearest parts of `level` are poorly located, the part between its fixes replaces them. */
+  function listLocatablePasses(level: Level): Hypothesis[] {
+    for (const section of level.outdoorSection === null ? [] : [level, level.outdoorSection]) {
+      const passes = listPasses(layout, level, parent, request, section).filter((pass) =>
+        isLocatable(layout, pass),
       );
-      return {
-        ...entry,
-        status: classifyOffset(entry.offset, entry.errorM, 'on_trail'),
-        cost: MINIMUM_JUMP_COST_FRACTION * entry.cost + ENTRY_EVIDENCE_M * misfit,
-      };
-    });
+      if (passes.length > 0) {
+        return passes;
+      }
+    }
+    return [];
+  }
+
+  return layout.levels.flatMap(listLocatablePasses).map((pass) => {
+    const entry = moveToEstimate(layout, pass, observation);
+    const distanceM = computeLengthM(entry.offset);
+    // A level with another height, such as a roof, counts as being that far away.
+    const isOtherFloor = pass.level !== parent.level && isOnWrongFloor(layout, pass, observation);
+    const misfit = computeDistanceCost(
+      distanceM + (isOtherFloor ? OTHER_TERRAIN_DISTANCE_M : 0),
+      entry.errorM,
+    );
+    return {
+      ...entry,
+      status: classifyOffset(entry.offset, entry.errorM, 'on_trail'),
+      cost: MINIMUM_JUMP_COST_FRACTION * entry.cost + ENTRY_EVIDENCE_M * misfit,
+    };
+  });
 }

@@ -17,6 +17,7 @@ import { usePositionState } from '../../../ui/hooks/usePositionState';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { selectFloorQuestion } from '../model/guidance/selectManeuver';
 import { useTrackRecorder } from '../useTrackRecorder';
 
 /** Announces a warning once, also if its condition ends and recurs, as compass accuracy does indoors. */
@@ -44,10 +45,7 @@ export function TrackNotice(): ReactElement | null {
   const uncertainDirection = useLiveReading(track.guidance, (guidance) =>
     guidance?.isPositionUncertain ? guidance.direction : null,
   );
-  const isFloorUnknown = useLiveReading(
-    track.guidance,
-    (guidance) => guidance?.maneuver.kind === 'find_floor',
-  );
+  const floorQuestion = useLiveReading(track.guidance, selectFloorQuestion);
   const isCompassPoor = useLiveReading(
     heading,
     (value) => value?.source === 'compass' && classifyHeadingAccuracy(value.errorDeg) === 'poor',
@@ -79,11 +77,11 @@ export function TrackNotice(): ReactElement | null {
         action: { label: t('track.uncertain.action'), onPress: () => track.confirmPosition() },
       };
     }
-    if (isFloorUnknown) {
+    if (floorQuestion !== null) {
       return {
         icon: 'stairs',
-        title: t('track.unknownFloor.title'),
-        message: t('track.unknownFloor.message'),
+        title: t(`track.${floorQuestion}.title`),
+        message: t(`track.${floorQuestion}.message`),
         action: { label: t('track.uncertain.action'), onPress: () => track.confirmFloor() },
       };
     }

@@ -172,6 +172,7 @@ export const ar: Translation<typeof en> = {
     goToBeginning: 'اذهب إلى حيث يبدأ المسار',
     onFloor: '{{action}}، {{floor}}',
     findFloor: 'ادخل وتوجّه إلى طابقك',
+    checkFloor: 'تحقّق من طابقك',
     inDistance: '{{action}} بعد {{distance}}',
     rejoin: 'أنت على بعد {{distance}} من المسار',
     search: 'ابحث في نطاق {{distance}} تقريبًا',
@@ -187,6 +188,15 @@ export const ar: Translation<typeof en> = {
     title: 'الطوابق غير معروفة',
     message: 'لا يستطيع هذا الهاتف عدّها. أخبره عند وصولك إلى الطابق الصحيح.',
     spoken: 'الطوابق غير معروفة. أكّد طابقك في شاشة المسار',
+  },
+  uncertainFloor: {
+    title: 'هل أنت في الطابق الصحيح؟',
+    message: 'تغيّر ضغط الهواء، فقد يخطئ العدّ بطابق واحد.',
+    spoken: 'الطابق غير مؤكد. أكّد طابقك في شاشة المسار',
+  },
+  dueFloor: {
+    title: 'هل وصلت إلى ذلك الطابق؟',
+    message: 'قد يُغفل العدّ طابقًا.',
   },
   interrupted: {
     recording: 'استئناف التسجيل؟',

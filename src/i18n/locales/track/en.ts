@@ -135,6 +135,7 @@ export const en = {
     goToBeginning: 'Go to where the trail begins',
     onFloor: '{{action}}, {{floor}}',
     findFloor: 'Go in and find your floor',
+    checkFloor: 'Check your floor',
     inDistance: '{{action}} in {{distance}}',
     rejoin: 'You’re {{distance}} off the trail',
     search: 'Look within about {{distance}}',
@@ -150,6 +151,15 @@ export const en = {
     title: 'Floors are unknown',
     message: 'This phone can’t count them. Tell it when you’re on the right floor.',
     spoken: 'Floors are unknown. Confirm yours on the Track screen',
+  },
+  uncertainFloor: {
+    title: 'Are you on the right floor?',
+    message: 'The air pressure changed, so the count may be one floor off.',
+    spoken: 'The floor is uncertain. Confirm yours on the Track screen',
+  },
+  dueFloor: {
+    title: 'Already on that floor?',
+    message: 'The count can miss a floor.',
   },
   interrupted: {
     recording: 'Resume recording?',

@@ -143,6 +143,7 @@ export const es: Translation<typeof en> = {
     goToBeginning: 'Ve a donde empieza la ruta',
     onFloor: '{{action}}, {{floor}}',
     findFloor: 'Entra y ve a tu planta',
+    checkFloor: 'Comprueba tu planta',
     inDistance: '{{action}} en {{distance}}',
     rejoin: 'Estás a {{distance}} de la ruta',
     search: 'Busca en un radio de unos {{distance}}',
@@ -158,6 +159,15 @@ export const es: Translation<typeof en> = {
     title: 'Plantas desconocidas',
     message: 'Este teléfono no puede contarlas. Avisa cuando estés en la planta correcta.',
     spoken: 'Plantas desconocidas. Confirma la tuya en la pantalla Ruta',
+  },
+  uncertainFloor: {
+    title: '¿Estás en la planta correcta?',
+    message: 'La presión cambió y el recuento puede fallar por una planta.',
+    spoken: 'La planta es incierta. Confirma la tuya en la pantalla Ruta',
+  },
+  dueFloor: {
+    title: '¿Ya estás en esa planta?',
+    message: 'El recuento puede saltarse una planta.',
   },
   interrupted: {
     recording: '¿Reanudar la grabación?',

@@ -144,6 +144,7 @@ export const fr: Translation<typeof en> = {
     goToBeginning: 'Allez au début du tracé',
     onFloor: '{{action}}, {{floor}}',
     findFloor: 'Entrez et rejoignez votre étage',
+    checkFloor: 'Vérifiez votre étage',
     inDistance: '{{action}} dans {{distance}}',
     rejoin: 'Vous êtes à {{distance}} du tracé',
     search: 'Cherchez dans un rayon d’environ {{distance}}',
@@ -159,6 +160,15 @@ export const fr: Translation<typeof en> = {
     title: 'Étages inconnus',
     message: 'Ce téléphone ne peut pas les compter. Indiquez quand vous êtes au bon étage.',
     spoken: 'Étages inconnus. Confirmez le vôtre sur l’écran Trajet',
+  },
+  uncertainFloor: {
+    title: 'Êtes-vous au bon étage\u00A0?',
+    message: 'La pression a changé\u00A0: le compte peut être faux d’un étage.',
+    spoken: 'Étage incertain. Confirmez le vôtre sur l’écran Trajet',
+  },
+  dueFloor: {
+    title: 'Déjà à cet étage\u00A0?',
+    message: 'Le compte peut manquer un étage.',
   },
   interrupted: {
     recording: 'Reprendre l’enregistrement\u00A0?',

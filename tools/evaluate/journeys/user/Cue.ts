@@ -53,7 +53,7 @@ export function parseSentence(text: string): Cue | null {
       floorCount: Number(floorMatch[2]) * (floorMatch[1] === 'up' ? 1 : -1),
     };
   }
-  if (/find your floor/i.test(text)) {
+  if (/(find|check) your floor/i.test(text)) {
     return { kind: 'find_floor' };
   }
   const turnDeg = parseTurnDeg(text);

@@ -19,7 +19,7 @@ export type Maneuver =
   | { readonly kind: 'turn'; readonly side: TurnSide; readonly distanceM: number }
   /** `floorCount` is positive upward. */
   | { readonly kind: 'change_floor'; readonly floorCount: number; readonly distanceM: number }
-  /** Without a barometer, the user finds the floor and confirms it with `confirmFloor`. */
+  /** No barometer can count the floors, so the user finds the floor and confirms it with `confirmFloor`. */
   | { readonly kind: 'find_floor' };
 
 export type TurnSide = 'left' | 'right' | 'around';

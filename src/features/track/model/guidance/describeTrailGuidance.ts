@@ -97,7 +97,7 @@ export function describeManeuver(
     case 'locate':
       return describeResumePoint(guidance, maneuver.checkpoint, localization);
     case 'find_floor':
-      return t('track.maneuver.findFloor');
+      return t(`track.maneuver.${guidance.isFloorUncertain ? 'checkFloor' : 'findFloor'}`);
     case 'rejoin':
       return t('track.maneuver.rejoin', { distance: formatDistance(maneuver.distanceM) });
     case 'rotate':
@@ -155,8 +155,11 @@ export function describeTrailGuidance(guidance: TrailGuidance, localization: Loc
   if (maneuver.kind === 'arrive') {
     return `${describeArrival(guidance, localization)}. ${instruction}`;
   }
-  if (maneuver.kind === 'locate' || maneuver.kind === 'find_floor') {
-    return `${instruction}. ${t(`track.${maneuver.kind === 'locate' ? 'uncertain' : 'unknownFloor'}.spoken`)}`;
+  if (maneuver.kind === 'locate') {
+    return `${instruction}. ${t('track.uncertain.spoken')}`;
+  }
+  if (maneuver.kind === 'find_floor') {
+    return `${instruction}. ${t(`track.${guidance.isFloorUncertain ? 'uncertainFloor' : 'unknownFloor'}.spoken`)}`;
   }
   if (maneuver.kind === 'rejoin') {
     if (turnDeg === null) {

@@ -9,6 +9,7 @@ import { flushPromises, startRuntime } from '../../../../../test/support/startRu
 import { computeDistanceM } from '../../../../core/geodesy/distance';
 import { selectParkingTrack, trackMetadataSchema } from '../../../../store/tracks';
 import { describeTrailGuidance } from './describeTrailGuidance';
+import { selectFloorQuestion } from './selectManeuver';
 
 const TWO_HOURS_MS = 2 * 3_600_000;
 
@@ -89,6 +90,84 @@ test.each([
   rideDown(phone);
   walkToCar(phone);
   expect(readInstruction(phone)).toMatch(/^You’re here/);
+});
+
+describe('after a ride that the barometer measures 1.2 m too short', () => {
+  async function rideBetweenFloors() {
+    const phone = await startTrack();
+    walkOutOfGarage(phone);
+    await startReturn(phone);
+    phone.simulator.setState({ hasSatelliteSignal: false });
+    phone.simulator.rideElevator(-7.8);
+    phone.simulator.advanceTime(12_000);
+    return phone;
+  }
+
+  test('asks for the floor', async () => {
+    expect(readInstruction(await rideBetweenFloors())).toMatch(/^Check your floor\./);
+  });
+
+  test('confirms no arrival without an answer', async () => {
+    const phone = await rideBetweenFloors();
+    walkToCar(phone);
+    expect(phone.simulator.getEventDetails('announcement').join()).not.toContain('You’re here');
+  });
+
+  test('arrives once the user has confirmed the floor', async () => {
+    const phone = await rideBetweenFloors();
+    phone.runtime.track.confirmFloor();
+    walkToCar(phone);
+    expect(readInstruction(phone)).toMatch(/^You’re here/);
+  });
+});
+
+describe('after a ride that the barometer misses', () => {
+  async function missRide() {
+    const phone = await startTrack();
+    walkOutOfGarage(phone, { hasStreetSignal: false });
+    await startReturn(phone);
+    return phone;
+  }
+
+  test('offers to confirm the floor', async () => {
+    const { runtime } = await missRide();
+    expect(selectFloorQuestion(runtime.track.guidance.getValue())).toBe('dueFloor');
+  });
+
+  test('arrives once the user has confirmed the floor', async () => {
+    const phone = await missRide();
+    phone.runtime.track.confirmFloor();
+    walkToCar(phone);
+    expect(readInstruction(phone)).toMatch(/^You’re here/);
+  });
+});
+
+test('does not lead along two gaps that end near their start', async () => {
+  const phone = await startTrack({ hasSatelliteSignal: true, drivingSpeedMps: 20 });
+  const { simulator } = phone;
+  walkSteps(simulator, 20, 0);
+  for (const trueHeadingDeg of [0, 175]) {
+    simulator.setState({ hasSatelliteSignal: false, trueHeadingDeg, travelMode: 'driving' });
+    simulator.advanceTime(50_000);
+    simulator.setState({ travelMode: 'still' });
+    simulator.advanceTime(12_000);
+    simulator.setState({ hasSatelliteSignal: true });
+    simulator.advanceTime(40_000);
+  }
+  await startReturn(phone);
+  expect(phone.runtime.track.guidance.getValue().remainingDistanceM).toBeLessThan(200);
+});
+
+test('counts down to an elevator that lies beyond the first fix of the recording', async () => {
+  const phone = await startTrack();
+  const { simulator } = phone;
+  walkOutOfGarage(phone, { hasStreetSignal: false });
+  walkSteps(simulator, 60, 0);
+  simulator.setState({ hasSatelliteSignal: true });
+  walkSteps(simulator, 20, 0);
+  await startReturn(phone);
+  walkSteps(simulator, 60, 180);
+  expectWithin(phone.runtime.track.guidance.getValue().legDistanceM, 15, 4);
 });
 
 describe('without a barometer', () => {

@@ -73,3 +73,15 @@ export function selectManeuver(
     ? { kind: 'continue' }
     : createFloorManeuver(nextFloorChange);
 }
+
+/** Returns why the user may need `confirmFloor`, or null if no floor change is due. */
+export function selectFloorQuestion(
+  guidance: TrailGuidance | null,
+): 'unknownFloor' | 'uncertainFloor' | 'dueFloor' | null {
+  if (guidance?.maneuver.kind === 'find_floor') {
+    return guidance.isFloorUncertain ? 'uncertainFloor' : 'unknownFloor';
+  }
+  return guidance?.maneuver.kind === 'change_floor' && isImmediate(guidance.maneuver)
+    ? 'dueFloor'
+    : null;
+}

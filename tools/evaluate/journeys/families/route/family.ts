@@ -30,6 +30,8 @@ const MINIMUM_COMPLETED_FRACTION = 0.7;
 /** A deviation's way, from where it leaves the route to where the user obeys the app again. */
 interface OwnWay {
   readonly points: readonly PlaneVector[];
+  /** The progress at the first point. */
+  readonly startM: number;
   /** The length that it adds to the route. Negative if it saves some. */
   readonly extraDistanceM: number;
 }
@@ -66,16 +68,22 @@ function planOwnWay(
   const start = route.getPositionAt(startM);
   if (kind === 'shortcut') {
     const end = route.getPositionAt(startM + lengthM);
-    return { points: [start, end], extraDistanceM: computePlaneDistanceM(start, end) - lengthM };
+    return {
+      startM,
+      points: [start, end],
+      extraDistanceM: computePlaneDistanceM(start, end) - lengthM,
+    };
   }
   if (kind === 'detour') {
     const detour = createPlaneVector(detourBearingDeg, lengthM / 2);
     return {
+      startM,
       points: [0, 1, 0.5].map((factor) => addPlaneVectors(start, detour, factor)),
       extraDistanceM: lengthM,
     };
   }
   return {
+    startM,
     points: Array.from({ length: 11 }, (_, index) =>
       route.getPositionAt(startM - (index * lengthM) / 10),
     ),
@@ -135,8 +143,12 @@ async function playScenario(scenario: RouteScenario, journey: Journey): Promise<
   openTrackScreen(journey, user, scenario.user.attention);
 
   const deadlineMs = journey.getTimeMs() + computeTimeoutMs(neededDistanceM);
+  const getWalkedM = (): number => (journey.scorer.getScore().distanceRatio ?? 0) * neededDistanceM;
+  // A figure eight passes its crossing twice, and a deviation belongs to one of the passes.
   const isDeviationDue = (): boolean =>
-    ownWay !== null && site.getDistanceM(ownWay.points[0]) <= DEVIATION_START_RADIUS_M;
+    ownWay !== null &&
+    site.getDistanceM(ownWay.points[0]) <= DEVIATION_START_RADIUS_M &&
+    getWalkedM() >= (ownWay.startM - joinM) / 2;
   await user.followCues(deadlineMs - journey.getTimeMs(), isDeviationDue);
   if (ownWay !== null && isDeviationDue()) {
     journey.traceEvent(`user: starts the ${deviation?.kind}`);
