@@ -12,6 +12,8 @@ const TWO_SAMPLE_STEP_FACTOR = 2.7;
 // shortest elevator ride has 0.5 and 0.7.
 const MINIMUM_ONE_SAMPLE_FRACTION = 0.72;
 const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
+/** A change that is larger than 1.7 times the lasting one is an outlier. */
+const MAXIMUM_STEP_FRACTION = 1.7;
 /** An elevator's change in one sample exceeds the mean of its neighbours by at most 0.9 m. */
 const MAXIMUM_ELEVATOR_PEAK_M = 0.9;
 /** Stairs and escalators climb less than 0.4 m a sample. */
@@ -54,6 +56,10 @@ function computeOffsetM(
   return computeMean(laterM) - computeMean(earlierM) - trendM * centreDistance;
 }
 
+function isStepFraction(fraction: number, minimumFraction: number): boolean {
+  return fraction >= minimumFraction && fraction <= MAXIMUM_STEP_FRACTION;
+}
+
 /** Finds a step on a level, on stairs, on a ramp or on an escalator. */
 function findSlowMotionStepM(
   earlierM: readonly number[],
@@ -63,12 +69,11 @@ function findSlowMotionStepM(
   const trendM = fitTrendM(earlierM, laterM);
   const stepM = computeOffsetM(earlierM, laterM, trendM);
   const earlierTrendM = fitTrendM(earlierM.slice(0, -RIDE_START_SAMPLE_COUNT));
-  const isAbrupt = [0, earlierTrendM].some(
-    (rateM) =>
-      computeOffsetM(earlierM.slice(-1), laterM.slice(0, 1), rateM) /
-        computeOffsetM(earlierM.slice(-LATER_SAMPLE_COUNT), laterM, rateM) >=
-      MINIMUM_ONE_SAMPLE_FRACTION,
-  );
+  const isAbrupt = [0, earlierTrendM].some((rateM) => {
+    const jumpM = computeOffsetM(earlierM.slice(-1), laterM.slice(0, 1), rateM);
+    const lastingChangeM = computeOffsetM(earlierM.slice(-LATER_SAMPLE_COUNT), laterM, rateM);
+    return isStepFraction(jumpM / lastingChangeM, MINIMUM_ONE_SAMPLE_FRACTION);
+  });
   return isAbrupt && Math.abs(stepM) >= minimumStepM && Math.abs(trendM) <= MAXIMUM_SLOW_CLIMB_M
     ? stepM
     : null;
@@ -82,7 +87,7 @@ function findTwoSampleStepM(
 ): number | null {
   const stepM = computeOffsetM(earlierM, laterM.slice(2), 0);
   const fraction = computeOffsetM(earlierM.slice(-1), laterM.slice(1, 2), 0) / stepM;
-  return fraction >= MINIMUM_TWO_SAMPLE_FRACTION &&
+  return isStepFraction(fraction, MINIMUM_TWO_SAMPLE_FRACTION) &&
     Math.abs(stepM) >= TWO_SAMPLE_STEP_FACTOR * minimumStepM
     ? laterM[0] - earlierM[earlierM.length - 1]
     : null;

@@ -116,9 +116,16 @@ export function computeAbsoluteErrorM(
 
 /** Whether a fix can be compared with this part of the route: it is outdoors and well located. */
 export function isLocatable(layout: RouteLayout, point: RoutePoint): boolean {
-  return (
-    point.level.outdoorSection !== null && isRadiusExact(getMatchedVertex(layout, point).accuracyM)
-  );
+  const { route } = layout;
+  const { outdoorSection } = point.level;
+  if (outdoorSection === null) {
+    return false;
+  }
+  const isCutOffFromFixes = route.longGapVertexIndices.some((index) => {
+    const gapEndM = route.getProgressM(index);
+    return gapEndM > outdoorSection.endM && gapEndM <= point.progressM;
+  });
+  return !isCutOffFromFixes && isRadiusExact(getMatchedVertex(layout, point).accuracyM);
 }
 
 export function isFollowing({ status, courseCosine }: Hypothesis): boolean {

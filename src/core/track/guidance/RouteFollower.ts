@@ -260,7 +260,10 @@ export class RouteFollower {
     const indoorRadiusM = this.layout.hasHeights
       ? REACH_HYSTERESIS_FACTOR * reachM
       : UNKNOWN_FLOOR_REACH_M;
-    const searchRadiusM = Math.max(2 * errorM, match.isAnchored ? reachM : indoorRadiusM);
+    // With fixes, a user who has walked past the entrance is led back before it is out of sight.
+    const searchRadiusM = match.isAnchored
+      ? Math.max(errorM, reachM + MINIMUM_REACH_M)
+      : Math.max(2 * errorM, indoorRadiusM);
     // Without a barometer, a user who loses the signal beside the route has found another way in.
     const hasGoneIn = !this.layout.hasHeights && !match.isAnchored && match.status !== 'on_trail';
     const isSearching = this.exitLevelIndex === level.index || hasGoneIn;
