@@ -14,9 +14,10 @@ const MINIMUM_ONE_SAMPLE_FRACTION = 0.72;
 const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
 /** A change that is larger than 1.7 times the lasting one is an outlier. */
 const MAXIMUM_STEP_FRACTION = 1.7;
-/** An elevator's change in one sample exceeds the mean of its neighbours by at most 0.9 m. */
-const MAXIMUM_ELEVATOR_PEAK_M = 0.9;
-/** Stairs and escalators climb less than 0.4 m a sample. */
+/**
+ * Stairs and escalators climb less than 0.4 m a sample. No step is sought in an elevator, where a
+ * lost or repeated sample looks like one.
+ */
 const MAXIMUM_SLOW_CLIMB_M = 0.4;
 
 // The samples on each side of an abrupt change that show whether it is part of a climb.
@@ -93,21 +94,6 @@ function findTwoSampleStepM(
     : null;
 }
 
-/** Finds a change of one sample that an elevator's acceleration cannot explain. */
-function findElevatorStepM(
-  earlierM: readonly number[],
-  laterM: readonly number[],
-  minimumStepM: number,
-): number | null {
-  const [firstM, secondM] = earlierM.slice(-2);
-  const changeBeforeM = secondM - firstM;
-  const changeAfterM = laterM[1] - laterM[0];
-  const peakM = laterM[0] - secondM - (changeBeforeM + changeAfterM) / 2;
-  // Around an outlier, the two changes differ by two thirds of the peak or more.
-  const isSteady = Math.abs(changeAfterM - changeBeforeM) <= Math.abs(peakM) / 2;
-  return isSteady && Math.abs(peakM) >= MAXIMUM_ELEVATOR_PEAK_M + minimumStepM ? peakM : null;
-}
-
 /** Removes the steps that a fan or a door causes. No elevator starts and stops as abruptly. */
 export class PressureStepFilter {
   /** The last `EARLIER_SAMPLE_COUNT` results, oldest first. */
@@ -156,7 +142,6 @@ export class PressureStepFilter {
     return (
       findSlowMotionStepM(earlierM, laterM, minimumStepM) ??
       findTwoSampleStepM(earlierM, laterM, minimumStepM) ??
-      findElevatorStepM(earlierM, laterM, minimumStepM) ??
       0
     );
   }
