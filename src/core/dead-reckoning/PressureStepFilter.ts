@@ -9,8 +9,9 @@ const ABRUPT_CHANGE_FRACTION = 0.7;
 /** A step over two samples resembles a ride of one floor, so it has to be 2.7 times as large. */
 const TWO_SAMPLE_STEP_FACTOR = 2.7;
 // The share of the surrounding change that a step has within one sample, and within two. The
-// shortest elevator ride has 0.5 and 0.7.
-const MINIMUM_ONE_SAMPLE_FRACTION = 0.72;
+// shortest elevator ride has 0.5 and 0.7. The limits favour the ride, because a missed step shows as
+// a height between floors, and a missed ride does not.
+const MINIMUM_ONE_SAMPLE_FRACTION = 0.82;
 const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
 /** A change that is larger than 1.7 times the lasting one is an outlier. */
 const MAXIMUM_STEP_FRACTION = 1.7;

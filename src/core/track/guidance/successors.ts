@@ -50,10 +50,13 @@ const JUMP_SCALE_M = 20;
 // From twice the position error off the trail, the user is more likely to join it elsewhere.
 const OFF_TRAIL_JUMP_ERROR_FACTOR = 2;
 const MINIMUM_JUMP_COST_FRACTION = 0.4;
-// Skipping more than 200 m from within 60 m of the trail needs about 25 m more of evidence.
+// Skipping more than 200 m from within 60 m of the trail needs about 30 m more of evidence.
 const MINIMUM_CROSSING_LOOP_M = 200;
 const MAXIMUM_CROSSING_DISTANCE_M = 60;
-const CROSSING_COST = 60;
+const CROSSING_COST = 80;
+// Two parts of a route are the same path if they are within 25 m of each other after 40 m.
+const RETRACE_LENGTH_M = 40;
+const MAXIMUM_RETRACE_SEPARATION_M = 25;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
 /** One fix has the weight of 8 m of travel. */
@@ -110,14 +113,22 @@ function computeJumpCost(parent: Hypothesis, progressM: number): number {
   return cost * clampToRange(nearness, MINIMUM_JUMP_COST_FRACTION, 1);
 }
 
+/** Whether the user walks backward where the route after `jump` retraces their way so far. */
+function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothesis): boolean {
+  const separationM = computePlaneDistanceM(
+    route.getPositionAt(parent.progressM - RETRACE_LENGTH_M),
+    route.getPositionAt(jump.progressM + RETRACE_LENGTH_M),
+  );
+  return parent.status === 'on_trail' && parent.courseCosine < -Math.SQRT1_2 && separationM < MAXIMUM_RETRACE_SEPARATION_M;
+}
+
 /** Where a route crosses itself, a user who strays near the other branch has not left their own. */
-function computeCrossingCost(parent: Hypothesis, jump: Hypothesis): number {
-  const isTurningBack = parent.status === 'on_trail' && parent.courseCosine < -Math.SQRT1_2;
+function computeCrossingCost(layout: RouteLayout, parent: Hypothesis, jump: Hypothesis): number {
   const isCrossing =
     jump.level === parent.level &&
     jump.progressM - parent.progressM > MINIMUM_CROSSING_LOOP_M &&
     computeLengthM(parent.offset) < MAXIMUM_CROSSING_DISTANCE_M;
-  return isCrossing && !isTurningBack ? CROSSING_COST : 0;
+  return isCrossing && !isTurningBack(layout, parent, jump) ? CROSSING_COST : 0;
 }
 
 /** Returns a copy of `parent` for each time that `section` of `level` passes `position`. */
@@ -173,7 +184,7 @@ export function listJumps(
       listPasses(layout, level, parent, { position, course: observation.course, deviationM }),
     )
     .filter(isReachable)
-    .map((jump) => ({ ...jump, cost: jump.cost + computeCrossingCost(parent, jump) }));
+    .map((jump) => ({ ...jump, cost: jump.cost + computeCrossingCost(layout, parent, jump) }));
 }
 
 /** Declares that the user is at the estimate, and with a fix also on the level of `hypothesis`. */
