@@ -44,7 +44,8 @@ type LevelBoundary = readonly [lastVertexIndex: number, firstVertexIndex: number
 const UNSETTLED_HEIGHT_DISTANCE_M = 4;
 /** A walker covers up to 60 m outdoors before a receiver's first fix after a cold start. */
 const COLD_START_DISTANCE_M = 60;
-const MEAN_ACQUISITION_DISTANCE_M = 22;
+/** The door is anywhere within that distance, so it is in sight from the middle. */
+const ASSUMED_DOOR_DISTANCE_M = COLD_START_DISTANCE_M / 2;
 /** The shortest elevator ride, of one floor, interrupts a walk for more than 4.5 s. */
 const MINIMUM_RIDE_DURATION_MS = 4500;
 /** Rides with at most 8 m of walking between them, as on escalators, are one floor change. */
@@ -92,7 +93,7 @@ function findSuspectedBoundary(
   }
   const indoorLengthM = route.getLengthM() - outdoorSection.endM;
   const doorIndex = route.findVertexIndex(
-    outdoorSection.endM + Math.min(MEAN_ACQUISITION_DISTANCE_M, indoorLengthM / 2),
+    outdoorSection.endM + Math.min(ASSUMED_DOOR_DISTANCE_M, indoorLengthM / 2),
   );
   return endsIndoors || indoorLengthM > COLD_START_DISTANCE_M ? [doorIndex, doorIndex + 1] : null;
 }

@@ -307,3 +307,23 @@ test('confirms no arrival after 600 m without a fix', () => {
     ]),
   ).toMatchObject({ status: 'nearby', certainty: 'approximate' });
 });
+
+test('keeps the second lobe of a figure eight after a detour at its crossing', () => {
+  const firstLobe = [
+    [0, 0],
+    [-70, -70],
+    [70, -70],
+    [0, 0],
+  ];
+  const secondLobe = [
+    [-100, 100],
+    [100, 100],
+    [0, 0],
+  ];
+  const { walkAlong } = startGuide([...firstLobe, ...secondLobe], {
+    direction: 'to_end',
+    values: { source: 'gnss', accuracyM: 6 },
+  });
+  const guidance = walkAlong([...firstLobe, [10, -10], [30, 20], [0, 0]]);
+  expectWithin(guidance.remainingDistanceM, 483, 15);
+});

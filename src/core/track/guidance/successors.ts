@@ -119,7 +119,11 @@ function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothe
     route.getPositionAt(parent.progressM - RETRACE_LENGTH_M),
     route.getPositionAt(jump.progressM + RETRACE_LENGTH_M),
   );
-  return parent.status === 'on_trail' && parent.courseCosine < -Math.SQRT1_2 && separationM < MAXIMUM_RETRACE_SEPARATION_M;
+  return (
+    parent.status === 'on_trail' &&
+    parent.courseCosine < -Math.SQRT1_2 &&
+    separationM < MAXIMUM_RETRACE_SEPARATION_M
+  );
 }
 
 /** Where a route crosses itself, a user who strays near the other branch has not left their own. */
