@@ -3,7 +3,8 @@ import { isNumber } from '../text/splitWords';
 import type { QueryWord } from './QueryWord';
 import { createTerm, type NameTier, type TermKind } from './terms';
 
-type WordSpan = readonly [startIndex: number, endIndex: number];
+/** The tsquery texts that a place must all match. */
+export type TermQuery = readonly string[];
 
 /** A shorter prefix matches too many index entries, so it is looked up as a complete word. */
 const MINIMUM_PREFIX_LENGTHS = { majorWord: 1, minorWord: 2, addressWord: 2 };
@@ -18,83 +19,98 @@ function listWordTerms(kind: TermKind, word: QueryWord, isPrefix: boolean): stri
   );
 }
 
-function listQualifierTerms(word: QueryWord): string[] {
+function buildQualifierQuery(word: QueryWord): string {
   const countryCodes = new Set([
     ...[...word.qualityByWord.keys()].flatMap(findCountryCodes),
     ...(word.isQualifierPrefix ? findCountryCodesByPrefix(word.text) : []),
   ]);
-  return [
+  return joinAlternatives([
     ...listWordTerms('areaWord', word, word.isQualifierPrefix),
     ...Array.from(countryCodes, (code) => createTerm('countryCode', code)),
-  ];
+  ]);
 }
 
-function listFullNameTerms(nameWords: readonly QueryWord[]): string[] {
+function buildNameQuery(nameWords: readonly QueryWord[]): string {
   if (nameWords.length === 1) {
-    return listWordTerms('fullName', nameWords[0], false);
+    return joinAlternatives(listWordTerms('fullName', nameWords[0], false));
   }
   const term = createTerm('fullName', nameWords.map((word) => word.text).join(''));
   // The last word of "del r" is too short to be a prefix on its own, but "delr" is not.
   const { isPrefix, text } = nameWords[nameWords.length - 1];
-  return [isPrefix && text.length < MINIMUM_PREFIX_LENGTHS.minorWord ? `${term}:*` : term];
+  return isPrefix && text.length < MINIMUM_PREFIX_LENGTHS.minorWord ? `${term}:*` : term;
 }
 
-/** The words in [startIndex, endIndex) are a complete name, and the others are qualifiers. */
-function buildSpanQuery(
-  words: readonly QueryWord[],
-  qualifierTerms: string[][],
-  [startIndex, endIndex]: WordSpan,
-): string {
-  const nameTerms = listFullNameTerms(words.slice(startIndex, endIndex));
-  const qualifiers = qualifierTerms.toSpliced(startIndex, endIndex - startIndex);
-  return [nameTerms, ...qualifiers].map(joinAlternatives).join('&');
-}
-
-/** The leading or the trailing words are a complete name. */
-function buildFullNameQuery(words: readonly QueryWord[], qualifierTerms: string[][]): string {
-  const spans: WordSpan[] = [[0, words.length]];
-  for (let splitIndex = 1; splitIndex < words.length; splitIndex++) {
-    spans.push([0, splitIndex], [splitIndex, words.length]);
+/** The leading words are a complete name. `qualifiers` has one tsquery text for each word. */
+function buildLeadingNameQuery(words: readonly QueryWord[], qualifiers: readonly string[]): string {
+  if (words.length === 1) {
+    return buildNameQuery(words);
   }
-  return joinAlternatives(spans.map((span) => buildSpanQuery(words, qualifierTerms, span)));
+  const shorterQuery = buildLeadingNameQuery(words.slice(0, -1), qualifiers.slice(0, -1));
+  return joinAlternatives([buildNameQuery(words), `${shorterQuery}&${qualifiers.at(-1)}`]);
+}
+
+/** The trailing words, after at least one qualifier, are a complete name. */
+function buildTrailingNameQuery(
+  words: readonly QueryWord[],
+  qualifiers: readonly string[],
+): string {
+  const remainingWords = words.slice(1);
+  const alternatives = [buildNameQuery(remainingWords)];
+  if (remainingWords.length > 1) {
+    alternatives.push(buildTrailingNameQuery(remainingWords, qualifiers.slice(1)));
+  }
+  return `${qualifiers[0]}&${joinAlternatives(alternatives)}`;
+}
+
+/** Nests the alternatives, since PostgreSQL reads the index for every occurrence of a term. */
+function buildFullNameQuery(words: readonly QueryWord[], qualifiers: readonly string[]): TermQuery {
+  const alternatives = [buildLeadingNameQuery(words, qualifiers)];
+  if (words.length > 1) {
+    alternatives.push(buildTrailingNameQuery(words, qualifiers));
+  }
+  return [joinAlternatives(alternatives)];
 }
 
 /** Every word is in a name or is a qualifier, and at least one is in a name. */
 function buildWordQuery(
   tier: NameTier,
   words: readonly QueryWord[],
-  qualifierTerms: string[][],
-): string {
+  qualifiers: readonly string[],
+): TermQuery {
   const nameTerms = words.map((word) =>
     listWordTerms(tier, word, word.isPrefix && word.text.length >= MINIMUM_PREFIX_LENGTHS[tier]),
   );
   if (words.length === 1) {
-    return joinAlternatives(nameTerms[0]);
+    return [joinAlternatives(nameTerms[0])];
   }
-  const wordTerms = nameTerms.map((terms, index) => [...terms, ...qualifierTerms[index]]);
-  // The operand with every name term is last, since PostgreSQL stops at the first that fails.
-  return [...wordTerms, nameTerms.flat()].map(joinAlternatives).join('&');
+  // The last word is a qualifier only when an earlier word is in a name.
+  const earlierName = joinAlternatives(nameTerms.slice(0, -1).flat());
+  return nameTerms.map((terms, index) => {
+    const qualifier = qualifiers[index];
+    const isLast = index === words.length - 1;
+    return joinAlternatives([...terms, isLast ? `${qualifier}&${earlierName}` : qualifier]);
+  });
 }
 
-/** The tsquery texts that find the candidates for `queryWords`, the most promising first. */
-export function buildTermQueries(queryWords: readonly QueryWord[]): string[] {
+/** The queries that find the candidates for `queryWords`, the most promising first. */
+export function buildTermQueries(queryWords: readonly QueryWord[]): TermQuery[] {
   const words = queryWords.filter((word) => !word.isOptional);
   if (words.length === 0) {
     return [];
   }
-  const qualifierTerms = words.length === 1 ? [[]] : words.map(listQualifierTerms);
-  const queries = [buildFullNameQuery(words, qualifierTerms)];
+  const qualifiers = words.length === 1 ? [] : words.map(buildQualifierQuery);
+  const queries = [buildFullNameQuery(words, qualifiers)];
 
   const houseNumberTerms = queryWords
     .filter((word) => isNumber(word.text))
     .map((word) => createTerm('addressWord', word.text));
   if (houseNumberTerms.length > 0 && houseNumberTerms.length < queryWords.length) {
-    const streetQuery = buildWordQuery('addressWord', words, qualifierTerms);
-    queries.push(`${joinAlternatives(houseNumberTerms)}&${streetQuery}`);
+    const streetQuery = buildWordQuery('addressWord', words, qualifiers);
+    queries.push([...streetQuery, joinAlternatives(houseNumberTerms)]);
   }
   return [
     ...queries,
-    buildWordQuery('majorWord', words, qualifierTerms),
-    buildWordQuery('minorWord', words, qualifierTerms),
+    buildWordQuery('majorWord', words, qualifiers),
+    buildWordQuery('minorWord', words, qualifiers),
   ];
 }

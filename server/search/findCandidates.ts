@@ -1,13 +1,14 @@
 import type { Pool } from 'pg';
 
 import { createBatchedQuery } from '../database/createBatchedQuery';
-import { buildTermQueries } from './buildTermQueries';
+import { buildTermQueries, type TermQuery } from './buildTermQueries';
 import type { Correction } from './findCorrections';
 import { PLACE_COLUMNS, type PlaceRow } from './PlaceRow';
 import type { QueryWord } from './QueryWord';
 
 interface CandidateRequest {
-  readonly termQueries: readonly string[];
+  /** `SCAN_KEY_COUNT` tsquery texts for each term query. */
+  readonly scanKeys: readonly (readonly string[])[];
   /** One for each term query. */
   readonly rowLimits: readonly number[];
   readonly candidateLimit: number;
@@ -26,15 +27,27 @@ const MAXIMUM_SORTED_ROW_COUNT = 20_000;
 const EXTRA_FULL_NAME_COUNT = 15;
 const EXTRA_CANDIDATE_COUNT = 25;
 
+/**
+ * A GIN scan skips to the next match of its most selective key (`terms @@ ...`). With a single key,
+ * it would evaluate the whole tsquery for every place that has a common word such as "san".
+ */
+const SCAN_KEY_COUNT = 5;
+/** Fills the unused scan keys. No place has the term X. */
+const MATCH_ALL_KEY = '!X';
+
+const MATCH_CONDITION = Array.from(
+  { length: SCAN_KEY_COUNT },
+  (_, keyIndex) => `terms @@ "scanKeys"[query_number][${keyIndex + 1}]`,
+).join(' AND ');
+
 // The nested loop stops at the outer limit, so the later term queries run only when needed.
 const MATCH_QUERY = `
   SELECT *
-  FROM unnest("termQueries", "rowLimits")
-    WITH ORDINALITY AS term_queries (term_query, row_limit, query_number),
+  FROM unnest("rowLimits") WITH ORDINALITY AS term_queries (row_limit, query_number),
   LATERAL (
     SELECT *
     FROM (
-      SELECT * FROM places WHERE terms @@ term_query LIMIT ${MAXIMUM_SORTED_ROW_COUNT}
+      SELECT * FROM places WHERE ${MATCH_CONDITION} LIMIT ${MAXIMUM_SORTED_ROW_COUNT}
     ) AS unsorted_matches
     ORDER BY importance DESC
     LIMIT row_limit
@@ -48,7 +61,7 @@ const CANDIDATE_QUERY = `
     CASE WHEN count(*) = 0 THEN find_corrections("correctableTexts") END AS corrections
   FROM (
     SELECT ${PLACE_COLUMNS} FROM (${MATCH_QUERY}) AS matches
-    WHERE query_number = 1 OR NOT terms @@ "termQueries"[1]
+    WHERE query_number = 1 OR NOT terms @@ "scanKeys"[1][1]
   ) AS candidate`;
 
 const queryCandidates = createBatchedQuery<CandidateRequest, Candidates>({
@@ -57,13 +70,20 @@ const queryCandidates = createBatchedQuery<CandidateRequest, Candidates>({
     SELECT candidates.*
     FROM ROWS FROM (
       json_to_recordset($1) AS (
-        "termQueries" tsquery[], "rowLimits" integer[], "candidateLimit" integer,
+        "scanKeys" tsquery[][], "rowLimits" integer[], "candidateLimit" integer,
         "correctableTexts" text[]
       )
     ) WITH ORDINALITY AS requests,
     LATERAL (${CANDIDATE_QUERY}) AS candidates
     ORDER BY requests.ordinality`,
 });
+
+function createScanKeys(termQuery: TermQuery): string[] {
+  return Array.from({ length: SCAN_KEY_COUNT }, (_, keyIndex) => {
+    const operands = termQuery.filter((_operand, index) => index % SCAN_KEY_COUNT === keyIndex);
+    return operands.length === 0 ? MATCH_ALL_KEY : operands.join('&');
+  });
+}
 
 /**
  * The most important places that can match `words`. When there are none, the same round trip
@@ -81,5 +101,6 @@ export function findCandidates(
   const rowLimits = termQueries.map((_, index) =>
     index === 0 ? resultLimit + EXTRA_FULL_NAME_COUNT : candidateLimit,
   );
-  return queryCandidates(pool, { termQueries, rowLimits, candidateLimit, correctableTexts });
+  const scanKeys = termQueries.map(createScanKeys);
+  return queryCandidates(pool, { scanKeys, rowLimits, candidateLimit, correctableTexts });
 }

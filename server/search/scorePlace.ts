@@ -90,12 +90,34 @@ function computeQualifierQualities(words: readonly QueryWord[], place: PlaceRow)
   );
 }
 
+/**
+ * A necessary condition for either alignment. It allocates nothing, and rejects most of a city's
+ * alternate names.
+ */
+function canNameMatch(words: readonly QueryWord[], searchName: string): boolean {
+  for (const word of words) {
+    // A name that differs in spaces contains no query word, but starts as one does.
+    if (searchName.charCodeAt(0) === word.text.charCodeAt(0)) {
+      return true;
+    }
+    for (const indexedWord of word.qualityByWord.keys()) {
+      if (searchName.includes(indexedWord)) {
+        return true;
+      }
+    }
+  }
+  return false;
+}
+
 /** Returns 0 unless a required word is in `searchName` and every word is accounted for. */
 function computeNameQuality(
   words: readonly QueryWord[],
   searchName: string,
   qualifierQualities: readonly number[],
 ): number {
+  if (!canNameMatch(words, searchName)) {
+    return 0;
+  }
   const nameWords = searchName.split(' ');
   const { queryQualities, isNameWordMatched } =
     alignJoinedWords(words, nameWords) ?? alignWords(words, nameWords);

@@ -45,6 +45,11 @@ describeWithDatabase("the app's client against a server with GeoNames and OSM da
     ]);
   });
 
+  test.each([
+    ['Paris Texas United States of America', 'Paris, Texas'],
+    ['United States of America Texas Paris', 'Paris, Texas'],
+  ])('matches %s, which has more words than the index scan has keys', expectFirstLabel);
+
   test('returns at most limit results', async () => {
     expect(await searchLabels('paris', 1)).toHaveLength(1);
   });
