@@ -55,6 +55,7 @@ const MATCH_QUERY = `
   LIMIT "candidateLimit"`;
 
 // The later term queries also match the places of the first, so those duplicates are removed.
+// The first term query uses only its first scan key.
 const CANDIDATE_QUERY = `
   SELECT
     coalesce(json_agg(candidate), '[]') AS places,
