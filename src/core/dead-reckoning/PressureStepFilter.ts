@@ -115,8 +115,7 @@ export class PressureStepFilter {
     pendingAltitudesM.push(altitudeM);
     while (pendingAltitudesM.length > 0) {
       const laterM = pendingAltitudesM.map((pendingM) => pendingM - this.stepSumM);
-      const changeM = Math.abs(laterM[0] - this.getLastAltitudeM());
-      const isAbrupt = changeM >= ABRUPT_CHANGE_FRACTION * this.getMinimumStepM();
+      const isAbrupt = this.isAbruptChange(laterM[0]);
       if (isAbrupt && laterM.length < LATER_SAMPLE_COUNT) {
         break;
       }
@@ -134,6 +133,16 @@ export class PressureStepFilter {
 
   private getMinimumStepM(): number {
     return Math.max(MINIMUM_STEP_M, MINIMUM_STEP_NOISE_RATIO * this.noiseM);
+  }
+
+  /** False once an elevator is clearly under way, so that its ride is not delayed. */
+  private isAbruptChange(altitudeM: number): boolean {
+    const trendM = fitTrendM(this.filteredAltitudesM.slice(-1 - RIDE_START_SAMPLE_COUNT));
+    const changeM = Math.abs(altitudeM - this.getLastAltitudeM());
+    return (
+      Math.abs(trendM) <= 2 * MAXIMUM_SLOW_CLIMB_M &&
+      changeM >= ABRUPT_CHANGE_FRACTION * this.getMinimumStepM()
+    );
   }
 
   /** Returns the step just before the first of `laterM`, or 0. */
