@@ -1,11 +1,8 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { computeSphericalDistanceM } from '../../../core/geodesy/distance';
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { samplePolyline } from '../../../core/geodesy/samplePolyline';
 import { createRouteArea } from '../../../core/map/tiles/downloadArea';
 import { convertToLatLon } from '../../../core/track/trailFrame';
-import type { OfflineMap } from '../../../store/offlineMaps';
 import { Icon } from '../../../ui/components/Icon';
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
@@ -13,13 +10,11 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { hasOfflinePaths } from '../model/hike';
+import { isRouteDownloaded } from '../model/hike';
 import type { LoadedTrack } from '../model/loadTrack';
 
 /** Small beside the margin of the downloaded corridor. */
 const TOLERANCE_M = 20;
-/** Bounds the time of the coverage test. Up to 100 km, the samples are closer than a tile is wide. */
-const COVERAGE_SAMPLE_COUNT = 100;
 
 function listRoutePositions({ metadata, simplifier }: LoadedTrack): LatLon[] | null {
   const { origin } = metadata.estimatorState;
@@ -30,17 +25,6 @@ function listRoutePositions({ metadata, simplifier }: LoadedTrack): LatLon[] | n
     .getPolylines(TOLERANCE_M)
     .flatMap(({ points }) => points.map((point) => convertToLatLon(origin, point)));
   return positions.length > 0 ? positions : [origin];
-}
-
-function isRouteDownloaded(maps: readonly OfflineMap[], route: readonly LatLon[]): boolean {
-  const lengthM = route
-    .slice(1)
-    .reduce((sumM, position, index) => sumM + computeSphericalDistanceM(route[index], position), 0);
-  const mapsWithTerrain = maps.filter(({ hasTerrain }) => hasTerrain);
-  const spacingM = Math.max(TOLERANCE_M, lengthM / COVERAGE_SAMPLE_COUNT);
-  return samplePolyline(route, spacingM).every((sample) =>
-    hasOfflinePaths(mapsWithTerrain, sample),
-  );
 }
 
 interface DownloadRouteRowProps {

@@ -5,9 +5,10 @@ import {
 } from '../../../../test/support/data/trailFixtures';
 import { startTrack, walkSteps } from '../../../../test/support/scenarios/startTrack';
 import { samplePolyline } from '../../../core/geodesy/samplePolyline';
+import { createRouteArea } from '../../../core/map/tiles/downloadArea';
 import { countIndoorFloors, findOutdoorHeightM } from '../../../core/track/countIndoorFloors';
 import { createTrackState } from '../../../core/track/TrackState';
-import { findNextSunEvent } from './hike';
+import { findNextSunEvent, isRouteDownloaded } from './hike';
 import { loadElevation } from './loadElevation';
 
 const INNSBRUCK = { lat: 47.27, lon: 11.39 };
@@ -106,4 +107,22 @@ test.each([
 
 test('a polar day has no event of the Sun', () => {
   expect(findNextSunEvent({ lat: 78.2, lon: 15.6 }, Date.parse('2027-06-21T12:00Z'))).toBeNull();
+});
+
+describe('isRouteDownloaded', () => {
+  const route = [INNSBRUCK, { lat: 47.3, lon: 11.39 }];
+  const area = createRouteArea(route);
+  const map = { ...area.bounds, area, hasTerrain: true, maximumZoom: 14, schema: 'openmaptiles' };
+
+  test('accepts the download along the route', () => {
+    expect(isRouteDownloaded([map], route)).toBe(true);
+  });
+
+  test('rejects a route that leaves the download between its ends', () => {
+    expect(isRouteDownloaded([map], [route[0], { lat: 47.28, lon: 11.6 }, route[1]])).toBe(false);
+  });
+
+  test('rejects a download without terrain', () => {
+    expect(isRouteDownloaded([{ ...map, hasTerrain: false }], route)).toBe(false);
+  });
 });
