@@ -62,6 +62,7 @@ test('sheets', async ({ openApp, captureScreen }) => {
   await captureScreen('10-search');
 
   await page.keyboard.press('Escape');
+  await page.getByRole('dialog').first().waitFor({ state: 'hidden' });
   await page.mouse.move(100, 300);
   await page.mouse.down();
   await page.mouse.move(160, 300, { steps: 3 });
