@@ -192,7 +192,7 @@ test('opens a route that another app sends for the second time', async ({ openAp
   await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
   await pressButton(phone, 'common.actions.back');
   await phone.sendFile(file);
-  await pressButton(phone, 'targets.import.openRoute');
+  await pressButton(phone, 'targetImport.openRoute');
   await expect(phone.page.getByRole('heading', { name: 'Quay' })).toBeVisible();
 });
 
@@ -232,7 +232,7 @@ test('follows an imported route', async ({ openApp }) => {
   await phone.queueFileToPick({ name: 'quay.gpx', bytes: new TextEncoder().encode(ROUTE_GPX) });
   await openTrackTab(phone);
   await pressButton(phone, 'track.ready.follow');
-  await pressButton(phone, 'targets.import.choose');
+  await pressButton(phone, 'targetImport.choose');
   await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
   const guidance = await startGuidance(phone, 'track.actions.follow');
   await expect(guidance).toHaveAccessibleName('Straight ahead. 111 metres to End');

@@ -182,7 +182,7 @@ test('import', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ sampleData: ['targets'] });
   await openTargetList(phone);
   await pressButton(phone, 'common.actions.more');
-  await phone.page.getByRole('menuitem', { name: phone.t('targets.import.title') }).click();
+  await phone.page.getByRole('menuitem', { name: phone.t('targetImport.title') }).click();
   await captureScreen('import');
   await phone.evaluate(({ simulator }) => {
     const malformedText = `<gpx><trk>${'<trkpt lat="1" lon="2"/>'.repeat(900_000)}</gpx>`;
@@ -191,18 +191,18 @@ test('import', async ({ openApp, captureScreen }) => {
       bytes: new TextEncoder().encode(malformedText),
     });
   });
-  await pressButton(phone, 'targets.import.choose');
+  await pressButton(phone, 'targetImport.choose');
   await captureScreen('import-reading');
-  await phone.page.getByText(phone.t('targets.import.refused')).waitFor();
+  await phone.page.getByText(phone.t('targetImport.refused')).waitFor();
   await captureScreen('import-refused');
   await phone.queueFileToPick({ name: 'Chamonix 2027.csv', bytes: Buffer.from(CSV_TEXT) });
-  await pressButton(phone, 'targets.import.chooseAnother');
+  await pressButton(phone, 'targetImport.chooseAnother');
   await captureScreen('import-preview');
-  const confirmLabel = phone.t('targets.import.confirm', { count: 4, value: '4' });
+  const confirmLabel = phone.t('targetImport.confirm', { count: 4, value: '4' });
   await phone.page.getByRole('button', { name: confirmLabel }).click();
   await captureScreen('import-done');
   await previewImport(phone, 'Morning walk.gpx', TRUNCATED_GPX_TEXT);
-  await phone.page.getByText(phone.t('targets.import.truncated')).waitFor();
+  await phone.page.getByText(phone.t('targetImport.truncated')).waitFor();
   await captureScreen('import-truncated');
 });
 

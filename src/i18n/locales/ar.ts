@@ -16,6 +16,7 @@ import { ar as settings } from './settings/ar';
 import { ar as sky } from './sky/ar';
 import { ar as skyMap } from './skyMap/ar';
 import { ar as skyObjects } from './skyObjects/ar';
+import { ar as targetImport } from './targetImport/ar';
 import { ar as targets } from './targets/ar';
 import { ar as tools } from './tools/ar';
 import { ar as track } from './track/ar';
@@ -42,6 +43,7 @@ export const ar = {
   sky,
   skyMap,
   skyObjects,
+  targetImport,
   targets,
   tools,
   track,

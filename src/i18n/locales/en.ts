@@ -16,6 +16,7 @@ import { en as settings } from './settings/en';
 import { en as sky } from './sky/en';
 import { en as skyMap } from './skyMap/en';
 import { en as skyObjects } from './skyObjects/en';
+import { en as targetImport } from './targetImport/en';
 import { en as targets } from './targets/en';
 import { en as tools } from './tools/en';
 import { en as track } from './track/en';
@@ -42,6 +43,7 @@ export const en = {
   sky,
   skyMap,
   skyObjects,
+  targetImport,
   targets,
   tools,
   track,

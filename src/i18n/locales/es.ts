@@ -16,6 +16,7 @@ import { es as settings } from './settings/es';
 import { es as sky } from './sky/es';
 import { es as skyMap } from './skyMap/es';
 import { es as skyObjects } from './skyObjects/es';
+import { es as targetImport } from './targetImport/es';
 import { es as targets } from './targets/es';
 import { es as tools } from './tools/es';
 import { es as track } from './track/es';
@@ -42,6 +43,7 @@ export const es = {
   sky,
   skyMap,
   skyObjects,
+  targetImport,
   targets,
   tools,
   track,

@@ -16,6 +16,7 @@ import { fr as settings } from './settings/fr';
 import { fr as sky } from './sky/fr';
 import { fr as skyMap } from './skyMap/fr';
 import { fr as skyObjects } from './skyObjects/fr';
+import { fr as targetImport } from './targetImport/fr';
 import { fr as targets } from './targets/fr';
 import { fr as tools } from './tools/fr';
 import { fr as track } from './track/fr';
@@ -42,6 +43,7 @@ export const fr = {
   sky,
   skyMap,
   skyObjects,
+  targetImport,
   targets,
   tools,
   track,

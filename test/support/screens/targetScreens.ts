@@ -22,7 +22,7 @@ export async function openAddTarget(phone: Phone, tab: string) {
 /** Goes from the target list to the preview of a file that contains `text`. */
 export async function previewImport(phone: Phone, name: string, text: string) {
   await pressButton(phone, 'common.actions.more');
-  await phone.page.getByRole('menuitem', { name: phone.t('targets.import.title') }).click();
+  await phone.page.getByRole('menuitem', { name: phone.t('targetImport.title') }).click();
   await phone.queueFileToPick({ name, bytes: Buffer.from(text) });
-  await pressButton(phone, 'targets.import.choose');
+  await pressButton(phone, 'targetImport.choose');
 }

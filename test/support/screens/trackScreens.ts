@@ -62,7 +62,7 @@ export async function importRoute(phone, file) {
   await phone.queueFileToPick(file);
   await openTrackTab(phone);
   await pressButton(phone, 'track.ready.follow');
-  await pressButton(phone, 'targets.import.choose');
+  await pressButton(phone, 'targetImport.choose');
   await pressButton(phone, 'track.import.confirmAll');
   await phone.page.getByRole('button', { name: phone.t('track.actions.reverse') }).waitFor();
 }

@@ -44,7 +44,7 @@ interface EntryRowProps {
 
 function EntryRow({ entry, format, isIsolated }: EntryRowProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const reference = t(`targets.import.entries.${ENTRY_KINDS[format]}`, {
+  const reference = t(`targetImport.entries.${ENTRY_KINDS[format]}`, {
     number: entry.entryNumber,
   });
   const referenceAndName = entry.name === '' ? reference : `${reference} · ${entry.name}`;
@@ -63,7 +63,7 @@ function EntryRow({ entry, format, isIsolated }: EntryRowProps): ReactElement {
     <ListRow
       leading={<IconTile icon="alert-outline" tone="warning" />}
       title={referenceAndName}
-      subtitle={t(`targets.import.reasons.${entry.reason}`, {
+      subtitle={t(`targetImport.reasons.${entry.reason}`, {
         maximum: formatter.formatNumber(MAXIMUM_NOTE_LENGTH),
       })}
       maximumLineCount={4}
@@ -96,15 +96,15 @@ export function ImportPreview({
   const defaultName = getDefaultCollectionName(plan, fileName);
   const hasGroups = newWaypoints.some(({ group }) => group !== '');
   const fileGroupsLabel =
-    hasGroups || defaultName === '' ? t('targets.import.fileGroups') : defaultName;
+    hasGroups || defaultName === '' ? t('targetImport.fileGroups') : defaultName;
   const sections: {
     key: string;
     title: string;
     data: readonly (ParsedWaypoint | SkippedEntry)[];
   }[] = [
-    { key: 'isolated', title: t('targets.import.isolated'), data: plan.isolatedWaypoints },
-    { key: 'skipped', title: t('targets.import.skipped'), data: skippedEntries },
-    { key: 'new', title: t('targets.import.new'), data: newWaypoints },
+    { key: 'isolated', title: t('targetImport.isolated'), data: plan.isolatedWaypoints },
+    { key: 'skipped', title: t('targetImport.skipped'), data: skippedEntries },
+    { key: 'new', title: t('targetImport.new'), data: newWaypoints },
   ];
 
   /** A single route opens ready to follow. */
@@ -137,8 +137,8 @@ export function ImportPreview({
 
   const emptyAction =
     soleTrackId === null
-      ? { label: t('targets.import.chooseAnother'), onPress: onChooseAnother }
-      : { label: t('targets.import.openRoute'), onPress: showContent };
+      ? { label: t('targetImport.chooseAnother'), onPress: onChooseAnother }
+      : { label: t('targetImport.openRoute'), onPress: showContent };
   return (
     <Screen
       footer={
@@ -146,14 +146,14 @@ export function ImportPreview({
           <Button {...emptyAction} />
         ) : (
           <Button
-            label={isSaving ? t('targets.import.saving') : confirmLabel}
+            label={isSaving ? t('targetImport.saving') : confirmLabel}
             isDisabled={isSaving}
             onPress={() => void saveImport().catch(showFailure)}
           />
         )
       }
     >
-      <AppBar title={t('targets.import.title')} navigationIcon="close" />
+      <AppBar title={t('targetImport.title')} navigationIcon="close" />
       <SectionList
         sections={sections.filter(({ data }) => data.length > 0)}
         stickySectionHeadersEnabled={false}
@@ -168,12 +168,12 @@ export function ImportPreview({
                 <Banner
                   icon="file-alert-outline"
                   tone="warning"
-                  title={t('targets.import.truncated')}
-                  message={t('targets.import.truncatedDetail')}
+                  title={t('targetImport.truncated')}
+                  message={t('targetImport.truncatedDetail')}
                 />
               )}
               {isEmpty && (
-                <Banner icon="information-outline" title={t('targets.import.nothingNew')} />
+                <Banner icon="information-outline" title={t('targetImport.nothingNew')} />
               )}
               {newWaypoints.length > 0 && (
                 <CollectionField

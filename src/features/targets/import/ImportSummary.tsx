@@ -41,15 +41,15 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
       {duplicateCount > 0 && (
         <ListRow
           leading={<IconTile icon="check-all" />}
-          title={t('targets.import.duplicates')}
-          subtitle={t('targets.import.duplicatesDetail')}
+          title={t('targetImport.duplicates')}
+          subtitle={t('targetImport.duplicatesDetail')}
           trailing={<EntryCount count={duplicateCount} />}
         />
       )}
       {plan.newTracks.length > 0 && (
         <ListRow
           leading={<IconTile icon="map-marker-path" />}
-          title={t('targets.import.tracks')}
+          title={t('targetImport.tracks')}
           subtitle={t('track.import.detail')}
           trailing={<EntryCount count={plan.newTracks.length} />}
         />
@@ -74,12 +74,12 @@ export function ColumnUses({ columns }: { readonly columns: readonly CsvColumn[]
   const uses = new Set(columns.map(({ use }) => use));
   return (
     <View>
-      <SectionHeader title={t('targets.import.columns')} />
+      <SectionHeader title={t('targetImport.columns')} />
       <Card style={styles.columnCard}>
         {Array.from(uses, (use) => (
           <View key={use} accessible style={styles.columnRow}>
             <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.use}>
-              {t(`targets.import.uses.${use}`)}
+              {t(`targetImport.uses.${use}`)}
             </AppText>
             <AppText variant="bodyMedium" style={styles.headers}>
               {columns

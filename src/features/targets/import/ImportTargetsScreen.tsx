@@ -21,7 +21,7 @@ function ReadingProgress({ session }: { readonly session: ImportSession }): Reac
   return (
     <>
       <View style={styles.progress}>
-        <ProgressBar label={t('targets.import.reading')} fraction={progress} />
+        <ProgressBar label={t('targetImport.reading')} fraction={progress} />
       </View>
       <Button
         variant="text"
@@ -47,9 +47,9 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
         <StateView
           icon="tray-arrow-down"
           tone="primary"
-          title={t('targets.import.introTitle')}
-          message={t('targets.import.introMessage')}
-          primaryAction={{ icon: 'file-outline', label: t('targets.import.choose'), onPress }}
+          title={t('targetImport.introTitle')}
+          message={t('targetImport.introMessage')}
+          primaryAction={{ icon: 'file-outline', label: t('targetImport.choose'), onPress }}
         />
       );
     case 'reading':
@@ -57,7 +57,7 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
         <StateView
           icon="file-search-outline"
           tone="neutral"
-          title={t('targets.import.reading')}
+          title={t('targetImport.reading')}
           message={state.fileName}
         >
           <ReadingProgress session={session} />
@@ -69,14 +69,14 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
         <AnnouncedStateView
           icon="file-alert-outline"
           tone="error"
-          title={t('targets.import.refused')}
+          title={t('targetImport.refused')}
           message={
             state.status === 'refused'
               ? describeRefusal(state, localization)
               : t('common.actionFailed')
           }
           details={state.status === 'failed' ? state.cause : undefined}
-          primaryAction={{ label: t('targets.import.chooseAnother'), onPress }}
+          primaryAction={{ label: t('targetImport.chooseAnother'), onPress }}
         />
       );
   }
@@ -101,7 +101,7 @@ export function ImportTargetsScreen(): ReactElement {
   }
   return (
     <Screen>
-      <AppBar title={t('targets.import.title')} navigationIcon="close" />
+      <AppBar title={t('targetImport.title')} navigationIcon="close" />
       <ScreenContent>
         <ImportStatus session={session} state={state} />
       </ScreenContent>

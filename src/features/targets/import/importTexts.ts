@@ -18,10 +18,10 @@ export function describeImport(
     count: length,
     value: formatter.formatNumber(length),
   }));
-  const targetsDone = t('targets.import.done', targetCount);
+  const targetsDone = t('targetImport.done', targetCount);
   const tracksDone = t('track.import.done', trackCount);
   if (newTracks.length === 0) {
-    return { confirmLabel: t('targets.import.confirm', targetCount), doneMessage: targetsDone };
+    return { confirmLabel: t('targetImport.confirm', targetCount), doneMessage: targetsDone };
   }
   if (newWaypoints.length === 0) {
     return { confirmLabel: t('track.import.confirm', trackCount), doneMessage: tracksDone };
@@ -37,7 +37,7 @@ export function describeRefusal(
   { t, formatter }: Localization,
 ): string {
   const key = code === 'malformed' && lineNumber !== null ? 'malformedLine' : code;
-  return t(`targets.import.errors.${key}`, {
+  return t(`targetImport.errors.${key}`, {
     line: lineNumber ?? '',
     megabytes: MAXIMUM_GEO_FILE_BYTE_COUNT / BYTES_PER_MEGABYTE,
     fitMegabytes: MAXIMUM_FIT_BYTE_COUNT / BYTES_PER_MEGABYTE,

@@ -72,7 +72,7 @@ export function TargetsScreen(): ReactElement {
   const exportActions = useExportActions(t('targets.title'), targets);
   const importAction: Action = {
     icon: 'tray-arrow-down',
-    label: t('targets.import.title'),
+    label: t('targetImport.title'),
     onPress: () => navigation.navigate('ImportTargets'),
   };
   const addAction: Action = {

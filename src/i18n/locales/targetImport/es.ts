@@ -1,0 +1,85 @@
+import type { Translation } from '../../Translation';
+import type { en } from './en';
+
+export const es: Translation<typeof en> = {
+  title: 'Importar un archivo',
+  introTitle: 'Trae tus lugares',
+  introMessage: 'GPX, KML, KMZ, GeoJSON, TCX, FIT o CSV. Verás su contenido antes de guardar nada.',
+  choose: 'Elegir un archivo',
+  chooseAnother: 'Elegir otro archivo',
+  reading: 'Leyendo el archivo',
+  saving: 'Guardando…',
+  new: 'Destinos nuevos',
+  skipped: 'No se pueden importar',
+  isolated: 'Revisa: lejos de todos los demás',
+  truncated: 'Este archivo está incompleto',
+  truncatedDetail: 'Le falta el final. Puedes importar lo anterior.',
+  columns: 'Uso de las columnas',
+  uses: {
+    name: 'Nombre',
+    latitude: 'Latitud',
+    longitude: 'Longitud',
+    position: 'Posición',
+    altitude: 'Altitud',
+    time: 'Hora',
+    group: 'Colección',
+    note: 'Nota',
+    survey: 'Datos de la medición',
+    unused: 'No se importa',
+  },
+  openRoute: 'Abrir la ruta',
+  nothingNew: 'No hay nada nuevo que importar',
+  duplicates: 'Ya guardados o repetidos',
+  duplicatesDetail: 'No se añaden otra vez',
+  tracks: 'Recorridos y rutas',
+  fileGroups: 'Como en el archivo',
+  confirm_one: 'Importar {{value}} destino',
+  confirm_many: 'Importar {{value}} de destinos',
+  confirm_other: 'Importar {{value}} destinos',
+  done_one: '{{value}} destino importado',
+  done_many: '{{value}} de destinos importados',
+  done_other: '{{value}} destinos importados',
+  entries: {
+    line: 'Línea {{number}}',
+    row: 'Fila {{number}}',
+    item: 'Elemento {{number}}',
+  },
+  reasons: {
+    missing_coordinates: 'Falta la latitud o la longitud.',
+    viewport_only: 'El enlace muestra un mapa, pero no marca ningún lugar.',
+    invalid_coordinates: 'No se pueden leer las coordenadas.',
+    ambiguous_coordinates: 'Las coordenadas pueden indicar más de un lugar.',
+    missing_hemisphere: 'A la zona UTM le falta la letra o el hemisferio, como 30T.',
+    latitude_out_of_range: 'La latitud no está entre −90 y 90.',
+    longitude_out_of_range: 'La longitud no está entre −180 y 180.',
+    invalid_altitude: 'La altitud no es un número claro.',
+    extra_cells: 'Hay más valores que columnas. Pon entre comillas los que tengan una coma.',
+    network_link: 'Solo es un enlace a un mapa en línea. Exporta ese mapa sin enlace de red.',
+    note_too_long: 'Su nota supera los {{maximum}} caracteres.',
+  },
+  refused: 'No se puede importar este archivo',
+  errors: {
+    too_large: 'Contiene más de {{megabytes}} MB. Exporta una parte más pequeña.',
+    too_many_points:
+      'Tiene más de {{places}} lugares o {{points}} de puntos. Exporta una parte más pequeña.',
+    fit_too_large: 'Un archivo FIT admite hasta {{fitMegabytes}} MB. Expórtalo como GPX.',
+    too_complex: 'Tiene demasiados elementos para un teléfono. Exporta una parte más pequeña.',
+    missing_zone:
+      'Sus coordenadas de cuadrícula no tienen zona. Para UTM, añade una columna «zona» con valores como 30T. Exporta otras cuadrículas como latitud y longitud.',
+    too_deep: 'Su contenido tiene más de {{depth}} niveles anidados.',
+    empty: 'El archivo está vacío.',
+    not_utf8:
+      'No es texto UTF-8. Expórtalo como GPX o KML, o guarda la hoja de cálculo como «CSV UTF-8».',
+    unsupported_format:
+      'No es GPX, KML, KMZ, GeoJSON, TCX, FIT ni CSV. Guarda antes la hoja de cálculo como «CSV UTF-8».',
+    unsupported_crs:
+      'Sus coordenadas no están en WGS 84, el sistema del GPS. Expórtalo como EPSG:4326.',
+    missing_columns: 'No es GPX, KML ni GeoJSON, y no tiene columnas «latitud» y «longitud».',
+    duplicate_columns:
+      'La fila {{line}} tiene varias columnas de latitud o longitud. Deja una de cada.',
+    unclosed_quote: 'Unas comillas de la fila {{line}} están mal puestas o sin cerrar.',
+    malformed: 'Está dañado o incompleto. Expórtalo o descárgalo otra vez.',
+    malformedLine:
+      'Está dañado o incompleto en la línea {{line}}. Expórtalo o descárgalo otra vez.',
+  },
+};
