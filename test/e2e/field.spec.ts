@@ -18,7 +18,7 @@ const CORNERS_M = [
 
 async function saveFirstCorner(phone) {
   const { page } = phone;
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 4);
   await page.getByLabel('Name', { exact: true }).fill('Corner 1');
   await page.getByLabel('Pole height').fill('2,0');
@@ -26,7 +26,7 @@ async function saveFirstCorner(phone) {
   await pressButton(phone, 'targets.form.newCollection');
   await page.getByRole('dialog').getByLabel('Name').fill('North field');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'survey.point.save');
 }
 
 test('logs a field with a Bluetooth receiver, measures it, stakes out and exports', async ({
@@ -48,9 +48,9 @@ test('logs a field with a Bluetooth receiver, measures it, stakes out and export
     await page.getByRole('button', { name: 'North field' }).click();
     for (const offsetM of CORNERS_M.slice(1)) {
       await movePole(phone, offsetM);
-      await pressButton(phone, 'gnss.boundary.addPoint');
+      await pressButton(phone, 'survey.boundary.addPoint');
       await advanceSeconds(phone, 4);
-      await pressButton(phone, 'gnss.point.save');
+      await pressButton(phone, 'survey.point.save');
     }
   });
 
@@ -84,7 +84,7 @@ test('logs a field with a Bluetooth receiver, measures it, stakes out and export
   });
 
   await test.step('export', async () => {
-    await pressButton(phone, 'gnss.boundary.export');
+    await pressButton(phone, 'survey.boundary.export');
     await page.getByRole('menuitem', { name: 'GeoJSON' }).click();
     const { features } = JSON.parse(Buffer.from((await phone.shareExport()).bytes).toString());
     expect(features).toMatchObject(
@@ -105,18 +105,18 @@ test('logs a field with a Bluetooth receiver, measures it, stakes out and export
 
 test('saves a point on a phone without raw measurements', async ({ openApp }) => {
   const phone = await openPrecisePosition(openApp, { rawGnssSupport: 'unsupported' });
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 3);
-  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'survey.point.save');
   await expect(phone.page.getByText('“Point 1” saved to your targets')).toBeVisible();
 });
 
 test('does not confirm a point that did not reach the disk', async ({ openApp }) => {
   const phone = await openPrecisePosition(openApp, { rawGnssSupport: 'unsupported' });
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 3);
   await phone.simulator.setState({ isDiskFull: true });
-  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'survey.point.save');
   await expect(phone.page.getByText(phone.t('common.storage.notSaved'))).toBeVisible();
 });
 

@@ -46,10 +46,10 @@ test('falls back from fixed to single with a toast', async ({ openApp }) => {
 
 test('saves an averaged point with its accuracy and fix type', async ({ openApp }) => {
   const phone = await reachFixed(openApp);
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 3);
   await expectAccessible(phone.page);
-  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'survey.point.save');
   expect(await phone.evaluate(({ runtime }) => runtime.store.targets.getValue())).toMatchObject([
     {
       name: 'Point 1',
@@ -63,10 +63,10 @@ test('saves an averaged point with its accuracy and fix type', async ({ openApp 
 
 test('opens a saved point from its toast', async ({ openApp }) => {
   const phone = await reachFixed(openApp);
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 1);
-  await pressButton(phone, 'gnss.point.save');
-  await pressButton(phone, 'gnss.point.view');
+  await pressButton(phone, 'survey.point.save');
+  await pressButton(phone, 'survey.point.view');
   await expect(phone.page.getByRole('heading', { name: 'Point 1' })).toBeVisible();
 });
 
@@ -85,7 +85,7 @@ test('shows no bar while moving between its own screens', async ({ openApp }) =>
   await phone.evaluate(({ runtime }) => {
     runtime.gnss.retainedState.subscribe(() => (window.wasRetained = true));
   });
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await pressButton(phone, 'common.actions.close');
   await expect(phone.page.getByRole('img', { name: 'Fix type: Single' })).toBeVisible();
   expect(await phone.evaluate(() => window.wasRetained)).toBeUndefined();

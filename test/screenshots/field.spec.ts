@@ -48,18 +48,18 @@ test('boundary', async ({ openApp, captureScreen }) => {
   await captureScreen('boundary-incomplete');
   await storeField(phone, CORNERS_M.slice(0, 5));
   await movePole(phone, CORNERS_M[5]);
-  await pressButton(phone, 'gnss.boundary.addPoint');
+  await pressButton(phone, 'survey.boundary.addPoint');
   await phone.simulator.advanceTime(47_000);
   await captureScreen('point-averaging');
   await phone.simulator.walkSteps(8);
   await captureScreen('point-departed');
-  await pressButton(phone, 'gnss.point.save');
-  await phone.page.getByRole('button', { name: phone.t('gnss.point.view') }).waitFor();
+  await pressButton(phone, 'survey.point.save');
+  await phone.page.getByRole('button', { name: phone.t('survey.point.view') }).waitFor();
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await captureScreen('boundary');
   await storeField(phone, [CORNERS_M[1], CORNERS_M[0]]);
   await captureScreen('boundary-crossing');
-  await pressButton(phone, 'gnss.boundary.export');
+  await pressButton(phone, 'survey.boundary.export');
   await captureScreen('export');
 });
 
@@ -69,8 +69,8 @@ test('walked boundary', async ({ openApp, captureScreen }) => {
   await openTrackTab(phone);
   await page.getByRole('button', { name: 'River loop' }).click();
   await pressButton(phone, 'common.actions.more');
-  await page.getByRole('menuitem', { name: t('gnss.boundary.action') }).click();
-  await page.getByRole('img', { name: t('gnss.boundary.plan') }).waitFor();
+  await page.getByRole('menuitem', { name: t('survey.boundary.action') }).click();
+  await page.getByRole('img', { name: t('survey.boundary.plan') }).waitFor();
   await captureScreen('walked-boundary');
   await pressButton(phone, 'common.actions.save');
   await pressButton(phone, 'measure.view');
@@ -80,7 +80,7 @@ test('walked boundary', async ({ openApp, captureScreen }) => {
 test('stake-out', async ({ openApp, captureScreen }) => {
   test.slow();
   const phone = await openField(openApp, CORNERS_M);
-  await phone.page.getByText(`${phone.t('gnss.boundary.points')} · 6`).click();
+  await phone.page.getByText(`${phone.t('survey.boundary.points')} · 6`).click();
   await captureScreen('points');
   await phone.page.getByRole('button', { name: 'Corner 3' }).click();
   await movePole(phone, [22, 58]);

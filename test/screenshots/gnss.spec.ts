@@ -24,10 +24,10 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
   await captureScreen('fixed');
   await page.getByRole('img', { name: 'Galileo' }).scrollIntoViewIfNeeded();
   await captureScreen('signal');
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await simulator.advanceTime(24_000);
   await captureScreen('averaging');
-  await pressButton(phone, 'gnss.point.save');
+  await pressButton(phone, 'survey.point.save');
   await page.getByText(t('gnss.capabilities.navigationMessages')).scrollIntoViewIfNeeded();
   await captureScreen('capabilities');
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
@@ -46,13 +46,13 @@ test('from no fix to a saved point', async ({ openApp, captureScreen }) => {
 test('paused average', async ({ openApp, captureScreen }) => {
   const phone = await openPrecisePosition(openApp);
   await advanceSeconds(phone, 8);
-  await pressButton(phone, 'gnss.point.action');
+  await pressButton(phone, 'survey.point.action');
   await advanceSeconds(phone, 3);
   await phone.simulator.setState({ hasSatelliteSignal: false });
   await advanceSeconds(phone, 6);
   await captureScreen('averaging-paused');
-  await pressButton(phone, 'gnss.point.save');
-  await pressButton(phone, 'gnss.point.view');
+  await pressButton(phone, 'survey.point.save');
+  await pressButton(phone, 'survey.point.view');
   await captureScreen('saved-point');
 });
 

@@ -111,7 +111,7 @@ export function DestinationGuidance({
       {target?.fixType === 'fixed' && (
         <Button
           variant="tonal"
-          label={t('gnss.stakeOut.action')}
+          label={t('survey.stakeOut.action')}
           onPress={() => navigation.replace('StakeOut', { targetId: target.id })}
         />
       )}

@@ -105,7 +105,7 @@ export function useTargetActions(): TargetActions {
       },
       {
         icon: 'bullseye',
-        label: t('gnss.stakeOut.action'),
+        label: t('survey.stakeOut.action'),
         onPress: () => navigation.navigate('StakeOut', { targetId: target.id }),
       },
       createVisibilityAction(target.showOnCompass, toggleVisibility, t),

@@ -17,6 +17,7 @@ import { ar as sky } from './sky/ar';
 import { ar as skyMap } from './skyMap/ar';
 import { ar as skyObjects } from './skyObjects/ar';
 import { ar as targetImport } from './targetImport/ar';
+import { ar as survey } from './survey/ar';
 import { ar as targets } from './targets/ar';
 import { ar as tools } from './tools/ar';
 import { ar as track } from './track/ar';
@@ -44,6 +45,7 @@ export const ar = {
   skyMap,
   skyObjects,
   targetImport,
+  survey,
   targets,
   tools,
   track,

@@ -17,6 +17,7 @@ import { en as sky } from './sky/en';
 import { en as skyMap } from './skyMap/en';
 import { en as skyObjects } from './skyObjects/en';
 import { en as targetImport } from './targetImport/en';
+import { en as survey } from './survey/en';
 import { en as targets } from './targets/en';
 import { en as tools } from './tools/en';
 import { en as track } from './track/en';
@@ -44,6 +45,7 @@ export const en = {
   skyMap,
   skyObjects,
   targetImport,
+  survey,
   targets,
   tools,
   track,

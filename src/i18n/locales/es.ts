@@ -17,6 +17,7 @@ import { es as sky } from './sky/es';
 import { es as skyMap } from './skyMap/es';
 import { es as skyObjects } from './skyObjects/es';
 import { es as targetImport } from './targetImport/es';
+import { es as survey } from './survey/es';
 import { es as targets } from './targets/es';
 import { es as tools } from './tools/es';
 import { es as track } from './track/es';
@@ -44,6 +45,7 @@ export const es = {
   skyMap,
   skyObjects,
   targetImport,
+  survey,
   targets,
   tools,
   track,

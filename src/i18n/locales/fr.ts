@@ -17,6 +17,7 @@ import { fr as sky } from './sky/fr';
 import { fr as skyMap } from './skyMap/fr';
 import { fr as skyObjects } from './skyObjects/fr';
 import { fr as targetImport } from './targetImport/fr';
+import { fr as survey } from './survey/fr';
 import { fr as targets } from './targets/fr';
 import { fr as tools } from './tools/fr';
 import { fr as track } from './track/fr';
@@ -44,6 +45,7 @@ export const fr = {
   skyMap,
   skyObjects,
   targetImport,
+  survey,
   targets,
   tools,
   track,

@@ -42,7 +42,7 @@ function WalkedBoundary({ trackId }: { readonly trackId: string }): ReactElement
       <Banner
         tone="warning"
         icon="map-marker-off-outline"
-        title={t('gnss.boundary.noCoordinates')}
+        title={t('survey.boundary.noCoordinates')}
       />
     );
   }

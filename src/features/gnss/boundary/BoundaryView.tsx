@@ -50,7 +50,7 @@ function AreaReading({ areaM2 }: { readonly areaM2: number }): ReactElement {
       />
       {!isSmall && (
         <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t(`gnss.boundary.landArea.${units}`, {
+          {t(`survey.boundary.landArea.${units}`, {
             value: formatter.formatNumber(areaM2 / landUnitM2, 2),
           })}
         </AppText>
@@ -121,9 +121,9 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
         <Banner
           icon="vector-polygon"
           tone={boundary.failure === 'too_few_points' ? undefined : 'warning'}
-          title={t(`gnss.boundary.failures.${boundary.failure}`)}
+          title={t(`survey.boundary.failures.${boundary.failure}`)}
           message={
-            boundary.failure === 'too_large' ? undefined : t(`gnss.boundary.advice.${source}`)
+            boundary.failure === 'too_large' ? undefined : t(`survey.boundary.advice.${source}`)
           }
         />
         {plan}
@@ -140,10 +140,10 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
           value={formatBoundaryLength(boundary.perimeterM, accuracyM, formatter)}
         />
         <ReadingRow
-          label={t(`gnss.boundary.accuracy.${source}`)}
+          label={t(`survey.boundary.accuracy.${source}`)}
           value={
             accuracyM === null
-              ? t('gnss.boundary.accuracy.unknown')
+              ? t('survey.boundary.accuracy.unknown')
               : formatter.formatPreciseAccuracy(accuracyM)
           }
         />

@@ -58,7 +58,7 @@ function PointList({ points }: { readonly points: readonly Target[] }): ReactEle
             }
             title={point.name}
             subtitle={describeQuality(point)}
-            value={t('gnss.stakeOut.action')}
+            value={t('survey.stakeOut.action')}
             hasChevron
             onPress={() => navigation.navigate('StakeOut', { targetId: point.id })}
           />
@@ -93,13 +93,13 @@ export function CollectionBoundary({
       <Button
         variant="tonal"
         icon="tray-arrow-up"
-        label={t('gnss.boundary.export')}
+        label={t('survey.boundary.export')}
         isDisabled={points.length === 0}
         onPress={() => setIsExporting(true)}
       />
       <Button
         icon="plus"
-        label={t('gnss.boundary.addPoint')}
+        label={t('survey.boundary.addPoint')}
         onPress={() => navigation.navigate('AveragePoint', { collectionId })}
       />
     </ButtonRow>
@@ -118,9 +118,9 @@ export function CollectionBoundary({
           options={[
             {
               value: 'points',
-              label: `${t('gnss.boundary.points')} · ${formatter.formatNumber(points.length)}`,
+              label: `${t('survey.boundary.points')} · ${formatter.formatNumber(points.length)}`,
             },
-            { value: 'boundary', label: t('gnss.boundary.title') },
+            { value: 'boundary', label: t('survey.boundary.title') },
           ]}
           disabledValues={points.length === 0 ? ['points'] : []}
           selectedValue={tab}

@@ -21,7 +21,7 @@ export function SurveyCollectionCard(): ReactElement | null {
       <ListRow
         icon="vector-polygon"
         title={collection.name}
-        subtitle={t('gnss.boundary.description')}
+        subtitle={t('survey.boundary.description')}
         hasChevron
         onPress={() => navigation.navigate('Boundary', { collectionId: collection.id })}
       />

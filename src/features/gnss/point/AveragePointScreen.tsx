@@ -40,8 +40,8 @@ function AverageBanner({
       <AnnouncedBanner
         tone="warning"
         icon={status === 'departed' ? 'walk' : 'pause-circle-outline'}
-        title={t(`gnss.point.${status}.title`)}
-        message={t(`gnss.point.${status}.message`)}
+        title={t(`survey.point.${status}.title`)}
+        message={t(`survey.point.${status}.message`)}
       />
     );
   }
@@ -66,7 +66,7 @@ export function AveragePointScreen({
   );
   const collectionId = useEntity(store.collections, chosenId)?.id ?? null;
   const suggestedName = useMemo(
-    () => suggestPointName(store.targets.getValue(), collectionId, t('gnss.point.firstName')),
+    () => suggestPointName(store.targets.getValue(), collectionId, t('survey.point.firstName')),
     [store, collectionId, t],
   );
   const pole = usePoleHeight();
@@ -88,8 +88,8 @@ export function AveragePointScreen({
     const openTarget = (): void => navigation.navigate('TargetDetail', { targetId: target.id });
     feedback.confirmSave(
       {
-        message: t('gnss.point.saved', { name: target.name }),
-        actions: [{ label: t('gnss.point.view'), onPress: openTarget }],
+        message: t('survey.point.saved', { name: target.name }),
+        actions: [{ label: t('survey.point.view'), onPress: openTarget }],
       },
       'pulse',
     );
@@ -109,7 +109,7 @@ export function AveragePointScreen({
         <View style={!isLargeText && styles.poleHeight}>
           <TextField
             {...form.getFieldProps('poleHeightM')}
-            label={t('gnss.point.poleHeight')}
+            label={t('survey.point.poleHeight')}
             script="latin"
             inputMode="decimal"
             selectTextOnFocus
@@ -129,12 +129,12 @@ export function AveragePointScreen({
       <Button
         variant="tonal"
         icon="restart"
-        label={t('gnss.point.restart')}
+        label={t('survey.point.restart')}
         onPress={() => setAverageSource(observeAverage(fixSource))}
       />
       <Button
         icon="check"
-        label={t('gnss.point.save')}
+        label={t('survey.point.save')}
         isDisabled={point === null}
         onPress={savePoint}
       />
@@ -143,7 +143,7 @@ export function AveragePointScreen({
 
   return (
     <Screen footer={footer}>
-      <AppBar title={t('gnss.point.title')} navigationIcon="close">
+      <AppBar title={t('survey.point.title')} navigationIcon="close">
         <FixChip fix={average.fix} />
       </AppBar>
       <ScreenContent style={styles.content}>

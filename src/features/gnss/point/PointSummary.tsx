@@ -48,7 +48,7 @@ export function PointSummary({
         <View style={[styles.captions, !isNarrow && styles.cornerCaptions]}>
           <View accessible>
             <AppText variant="labelMedium" color="onSurfaceVariant">
-              {t('gnss.point.samples')}
+              {t('survey.point.samples')}
             </AppText>
             <AppText variant="titleMedium">
               {formatter.formatNumber(point?.sampleCount ?? 0)}
@@ -57,14 +57,14 @@ export function PointSummary({
           {(status === 'averaging' || status === 'moving') && (
             <View accessible>
               <AppText variant="labelMedium" color="onSurfaceVariant" align="end">
-                {t(`gnss.point.${status}`)}
+                {t(`survey.point.${status}`)}
               </AppText>
               <AnnouncedText
                 variant="titleMedium"
                 color={status === 'moving' ? 'warning' : 'onSurface'}
                 align="end"
               >
-                {t('gnss.point.holdStill')}
+                {t('survey.point.holdStill')}
               </AnnouncedText>
             </View>
           )}
@@ -73,12 +73,12 @@ export function PointSummary({
       {isNarrow && fields}
       <ListGroup>
         <ReadingRow
-          label={t('gnss.point.position')}
+          label={t('survey.point.position')}
           value={point && formatPreciseCoordinates(point, formatter)}
           script="latin"
         />
         <ReadingRow
-          label={t(poleHeightM === 0 ? 'gnss.point.altitude' : 'gnss.point.groundAltitude')}
+          label={t(poleHeightM === 0 ? 'survey.point.altitude' : 'survey.point.groundAltitude')}
           value={
             altitudeM === null ? null : formatter.formatLength(altitudeM, { fractionDigitCount })
           }

@@ -46,7 +46,7 @@ export function ScatterPlot({ point, isLive, size }: ScatterPlotProps): ReactEle
     .filter(({ cx, cy }) => Math.hypot(cx, cy) < radius);
   const latestDot = dots.at(-1);
   return (
-    <View accessible role="img" aria-label={t('gnss.point.scatter')}>
+    <View accessible role="img" aria-label={t('survey.point.scatter')}>
       <Svg width={size} height={size} viewBox={createCenteredViewBox(size)}>
         <Circle r={radius} fill={colors.surface} stroke={colors.outlineVariant} />
         <BezelTicks radius={radius - 4} />

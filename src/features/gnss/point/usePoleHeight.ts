@@ -47,6 +47,6 @@ export function usePoleHeight(): PoleHeight {
     text: String(roundToDecimals(poleHeightM / metresPerUnit, DECIMAL_COUNT)),
     schema,
     unit: maximum.unit,
-    invalidMessage: t('gnss.point.invalidPoleHeight', { maximum: maximum.text }),
+    invalidMessage: t('survey.point.invalidPoleHeight', { maximum: maximum.text }),
   };
 }

@@ -30,7 +30,7 @@ export function StakeOutCard({ stakeOut }: { readonly stakeOut: StakeOut | null 
         ? formatter.formatShortLength(lengthM)
         : formatter.formatLength(lengthM, { fractionDigitCount: 2 });
     const direction =
-      value === '0' ? '' : ` ${t(differenceM > 0 ? 'gnss.stakeOut.up' : 'gnss.stakeOut.down')}`;
+      value === '0' ? '' : ` ${t(differenceM > 0 ? 'survey.stakeOut.up' : 'survey.stakeOut.down')}`;
     return { value, unit: unit + direction, spokenText: spokenText + direction };
   }
 
@@ -40,7 +40,7 @@ export function StakeOutCard({ stakeOut }: { readonly stakeOut: StakeOut | null 
         <Reading
           size="small"
           align="center"
-          label={t('gnss.stakeOut.distance')}
+          label={t('survey.stakeOut.distance')}
           quantity={hasDistance ? formatStakeOutDistance(stakeOut, formatter) : null}
         />
       </View>
@@ -48,27 +48,27 @@ export function StakeOutCard({ stakeOut }: { readonly stakeOut: StakeOut | null 
         <Reading
           size="small"
           align="center"
-          label={t('gnss.stakeOut.height')}
+          label={t('survey.stakeOut.height')}
           quantity={heightDifferenceM === null ? null : formatHeight(heightDifferenceM)}
         />
       </View>
       <Touchable
-        aria-label={`${t('gnss.point.poleHeight')}, ${poleHeight.spokenText}`}
+        aria-label={`${t('survey.point.poleHeight')}, ${poleHeight.spokenText}`}
         onPress={() => setIsEditingPole(true)}
         style={styles.cell}
       >
         <Reading
           size="small"
           align="center"
-          label={t('gnss.point.poleHeight')}
+          label={t('survey.point.poleHeight')}
           quantity={poleHeight}
         />
         <Icon name="pencil-outline" size={16} color="onSurfaceVariant" />
       </Touchable>
       {isEditingPole && (
         <TextPromptDialog
-          title={t('gnss.point.poleHeight')}
-          label={`${t('gnss.stakeOut.height')} (${pole.unit})`}
+          title={t('survey.point.poleHeight')}
+          label={`${t('survey.stakeOut.height')} (${pole.unit})`}
           initialText={pole.text}
           inputMode="decimal"
           schema={pole.schema}

@@ -42,7 +42,7 @@ function MoveReadings({ moves }: { readonly moves: readonly Move[] }): ReactElem
   const size = isNarrow || moves.some(({ lengthM }) => lengthM >= 1) ? 'large' : 'hero';
   const readings = moves.map(({ direction, lengthM }) => ({
     quantity: formatter.formatShortLength(lengthM),
-    label: t(`gnss.stakeOut.directions.${direction}`),
+    label: t(`survey.stakeOut.directions.${direction}`),
     angleDeg: DIRECTION_ANGLES_DEG[direction],
   }));
   useGuidanceAnnouncement(
@@ -80,7 +80,7 @@ function OnPointMessage(): ReactElement {
   useEffect(() => feedback.playHaptic('doublePulse'), [feedback]);
   return (
     <AnnouncedText variant="displayMedium" color="primary" align="center">
-      {t('gnss.stakeOut.onPoint')}
+      {t('survey.stakeOut.onPoint')}
     </AnnouncedText>
   );
 }
@@ -98,7 +98,7 @@ export function StakeOutReadout({ stakeOut, trueHeadingDeg }: StakeOutReadoutPro
   if (stakeOut.isWithinError) {
     return (
       <AppText variant="headlineMedium" color="onSurfaceVariant" align="center">
-        {t('gnss.stakeOut.within', { distance: formatSearchRadius(stakeOut, formatter).text })}
+        {t('survey.stakeOut.within', { distance: formatSearchRadius(stakeOut, formatter).text })}
       </AppText>
     );
   }

@@ -54,17 +54,17 @@ function LimitBanner({ stakeOut, target, hasHeading }: LimitBannerProps): ReactE
     return <AssumedAccuracyBanner />;
   }
   if (!hasHeading && !stakeOut.isOnPoint) {
-    return <Banner icon="compass-off-outline" title={t('gnss.stakeOut.northUp')} />;
+    return <Banner icon="compass-off-outline" title={t('survey.stakeOut.northUp')} />;
   }
   if (!stakeOut.canConfirm) {
     return (
       <Banner
         tone="warning"
         icon="alert-outline"
-        title={t('gnss.stakeOut.coarseFix.title')}
-        message={t('gnss.stakeOut.coarseFix.message')}
+        title={t('survey.stakeOut.coarseFix.title')}
+        message={t('survey.stakeOut.coarseFix.message')}
         action={{
-          label: t('gnss.stakeOut.coarseFix.action'),
+          label: t('survey.stakeOut.coarseFix.action'),
           onPress: () => navigation.push('PrecisePosition'),
         }}
       />
@@ -73,7 +73,7 @@ function LimitBanner({ stakeOut, target, hasHeading }: LimitBannerProps): ReactE
   if (target.accuracyM !== null && target.accuracyM > ON_POINT_TOLERANCE_M) {
     const accuracy = formatter.formatPreciseAccuracy(target.accuracyM).text;
     return (
-      <Banner icon="information-outline" title={t('gnss.stakeOut.coarsePoint', { accuracy })} />
+      <Banner icon="information-outline" title={t('survey.stakeOut.coarsePoint', { accuracy })} />
     );
   }
   return null;
@@ -115,7 +115,7 @@ function TargetStakeOut({ target }: { readonly target: Target }): ReactElement {
         <Button
           variant="tonal"
           icon="skip-next"
-          label={t('gnss.stakeOut.next')}
+          label={t('survey.stakeOut.next')}
           onPress={() => navigation.setParams({ targetId: nextPoint.id })}
         />
       )}

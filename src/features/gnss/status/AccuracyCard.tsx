@@ -43,7 +43,7 @@ export function AccuracyCard({ roverFix, positionState }: AccuracyCardProps): Re
       {fix && (
         <View style={isLargeText ? styles.stackedAction : styles.cornerAction}>
           <InlineButton
-            label={t('gnss.point.action')}
+            label={t('survey.point.action')}
             onPress={() => navigation.navigate('AveragePoint')}
           />
         </View>

@@ -61,7 +61,7 @@ export function UnsupportedView(): ReactElement {
         title={t('gnss.unsupported.title')}
         message={t('gnss.unsupported.message')}
         primaryAction={{
-          label: t('gnss.point.action'),
+          label: t('survey.point.action'),
           onPress: () => navigation.navigate('AveragePoint'),
         }}
         secondaryAction={{

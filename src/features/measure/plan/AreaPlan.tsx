@@ -182,7 +182,7 @@ export function AreaPlan(props: AreaPlanProps): ReactElement {
     <View
       accessible
       role="img"
-      aria-label={t('gnss.boundary.plan')}
+      aria-label={t('survey.boundary.plan')}
       onLayout={handleLayout}
       style={styles.plan}
     >

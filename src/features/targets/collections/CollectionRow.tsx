@@ -65,7 +65,7 @@ export function CollectionRow({
       createVisibilityAction(!isHidden, () => setCollectionVisibility(store, id, isHidden), t),
     {
       icon: 'vector-polygon',
-      label: t('gnss.boundary.action'),
+      label: t('survey.boundary.action'),
       onPress: () => navigation.navigate('Boundary', { collectionId: id }),
     },
     ...exportActions,

@@ -69,7 +69,7 @@ export function TargetProperties({ target }: { readonly target: Target }): React
       )}
       {readingCount !== null && (
         <ReadingRow
-          label={t('gnss.point.samples')}
+          label={t('survey.point.samples')}
           value={formatter.formatNumber(readingCount)}
           caption={
             target.measuredAt
@@ -80,7 +80,7 @@ export function TargetProperties({ target }: { readonly target: Target }): React
       )}
       {poleHeightM !== null && poleHeightM > 0 && (
         <ReadingRow
-          label={t('gnss.point.poleHeight')}
+          label={t('survey.point.poleHeight')}
           value={formatter.formatLength(poleHeightM, { fractionDigitCount: 2 })}
         />
       )}

@@ -33,7 +33,7 @@ export function TrackActions({ metadata }: { readonly metadata: TrackMetadata })
       otherActions={[
         {
           icon: 'vector-polygon',
-          label: t('gnss.boundary.action'),
+          label: t('survey.boundary.action'),
           onPress: () => navigation.navigate('Boundary', { trackId: metadata.id }),
         },
         {
