@@ -38,12 +38,14 @@ export function CompassBanners({
     <Card style={styles.stack}>
       {headingProblem && <HeadingProblemBanner problem={headingProblem} style={styles.banner} />}
       <LocationBanner
+        isCollapsible
         state={positionState}
         lostSignalAction={detailsAction}
         style={styles.banner}
       />
       {status === 'active' && position && !isRadiusExact(position.accuracyM) && (
         <Banner
+          isCollapsible
           icon="crosshairs-question"
           title={t('guidance.poorFix.title')}
           message={t('guidance.poorFix.message', {

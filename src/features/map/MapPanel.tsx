@@ -18,29 +18,28 @@ export function MapPanel({ footer, children }: MapPanelProps): ReactElement {
   const { colors } = useAppTheme();
   const { height } = useWindowDimensions();
   return (
-    <ToastAnchor>
-      <View
-        style={[
-          styles.panel,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        ]}
+    <View
+      style={[
+        styles.panel,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={{ maxHeight: height * MAXIMUM_CONTENT_HEIGHT_FRACTION }}
+        contentContainerStyle={styles.content}
       >
-        <ScrollView
-          alwaysBounceVertical={false}
-          style={{ maxHeight: height * MAXIMUM_CONTENT_HEIGHT_FRACTION }}
-          contentContainerStyle={styles.content}
-        >
-          {children}
-        </ScrollView>
-        {footer}
-      </View>
-    </ToastAnchor>
+        {children}
+      </ScrollView>
+      <ToastAnchor style={styles.footer}>
+        <View style={styles.buttons}>{footer}</View>
+      </ToastAnchor>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   panel: {
-    gap: 12,
     padding: SCREEN_MARGIN,
     paddingBottom: 8,
     // The side borders lie outside the screen, and only the top edge shows.
@@ -50,5 +49,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     borderBottomWidth: 0,
   },
+  footer: { paddingTop: 12 },
+  buttons: { gap: 12 },
   content: { gap: 8, paddingHorizontal: 4 },
 });

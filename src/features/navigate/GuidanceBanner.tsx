@@ -34,11 +34,12 @@ export function GuidanceBanner({
   const navigation = useAppNavigation();
   const backgroundNotice = useBackgroundNotice();
   if (leg === null || positionState.status !== 'active') {
-    return <LocationBanner state={positionState} style={style} />;
+    return <LocationBanner isCollapsible={leg !== null} state={positionState} style={style} />;
   }
   if (leg.destination.isCurrent === false) {
     return (
       <Banner
+        isCollapsible
         icon="clock-alert-outline"
         tone="warning"
         title={leg.destination.warnings?.[0] ?? leg.destination.name}
@@ -57,6 +58,7 @@ export function GuidanceBanner({
   };
   return (
     <Banner
+      isCollapsible
       {...NOTICE_APPEARANCES[notice]}
       title={t(`guidance.${notice}.title`)}
       message={t(`guidance.${notice}.message`, { distance })}

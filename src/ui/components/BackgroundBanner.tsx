@@ -18,6 +18,7 @@ export function useBackgroundNotice(): BannerProps | null {
   return {
     icon: 'battery-alert-variant-outline',
     tone: 'warning',
+    isCollapsible: true,
     title: t(`common.background.${problem}.title`),
     message: t(`common.background.${problem}.message`),
     action: {

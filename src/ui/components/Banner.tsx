@@ -1,19 +1,24 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useIsLargeText } from '../hooks/layoutHooks';
+import { useIsCompactLayout, useIsLargeText } from '../hooks/layoutHooks';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useLocalization } from '../hooks/useLocalization';
+import { Dialog } from '../overlays/Dialog';
+import { dismissAndRun } from '../overlays/overlayState';
 import { useAppTheme } from '../theme/AppTheme';
-import { type Tone, TONE_COLORS } from '../theme/colors';
-import { RADII } from '../theme/metrics';
+import { type ColorToken, type Tone, TONE_COLORS } from '../theme/colors';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../theme/metrics';
 import type { Action } from './Action';
 import { AppText } from './AppText';
+import { Button, ButtonRow } from './Button';
 import { getSurfaceStyle } from './Card';
 import { Icon, type IconName } from './Icon';
 import { InlineButton } from './InlineButton';
 import { FadeInView } from './motion';
 import { Spinner } from './progressIndicators';
 import { TechnicalDetails } from './TechnicalDetails';
+import { Touchable } from './Touchable';
 
 export interface BannerProps {
   /** `pending` shows a spinner. */
@@ -24,11 +29,76 @@ export interface BannerProps {
   readonly details?: string;
   readonly tone?: Tone;
   readonly action?: Action;
+  /**
+   * For a banner beside an instrument. On a short screen or at a large text size it shows only its
+   * title, and a tap opens the message and the action in a dialog.
+   */
+  readonly isCollapsible?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
-/** Reports a state while the rest of the screen keeps working. */
-export function Banner({
+function BannerIcon({ icon, tone = 'neutral' }: Pick<BannerProps, 'icon' | 'tone'>): ReactElement {
+  return icon === 'pending' ? <Spinner /> : <Icon name={icon} color={getIconColor(tone)} />;
+}
+
+function getIconColor(tone: Tone): ColorToken {
+  return tone === 'neutral' ? 'onSurfaceVariant' : TONE_COLORS[tone].content;
+}
+
+function BannerDialog({
+  icon,
+  title,
+  message,
+  details,
+  tone = 'neutral',
+  action,
+  onDismiss,
+}: BannerProps & { readonly onDismiss: () => void }): ReactElement {
+  const { t } = useLocalization();
+  return (
+    <Dialog
+      title={title}
+      icon={icon === 'pending' ? undefined : icon}
+      iconColor={getIconColor(tone)}
+      onDismiss={onDismiss}
+    >
+      {message !== undefined && (
+        <AppText color="onSurfaceVariant" align="center">
+          {message}
+        </AppText>
+      )}
+      {details !== undefined && <TechnicalDetails text={details} />}
+      <ButtonRow>
+        <Button variant="tonal" label={t('common.actions.close')} onPress={onDismiss} />
+        {action && (
+          <Button label={action.label} onPress={() => dismissAndRun(onDismiss, action.onPress)} />
+        )}
+      </ButtonRow>
+    </Dialog>
+  );
+}
+
+function CollapsedBanner(props: BannerProps): ReactElement {
+  const { icon, title, tone = 'neutral', style } = props;
+  const theme = useAppTheme();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <FadeInView
+      style={[styles.collapsedBanner, getSurfaceStyle(theme, TONE_COLORS[tone].container), style]}
+    >
+      <Touchable onPress={() => setIsDialogOpen(true)} style={styles.collapsedRow}>
+        <BannerIcon icon={icon} tone={tone} />
+        <AppText variant="labelLarge" weight={600} style={styles.collapsedTitle}>
+          {title}
+        </AppText>
+        <Icon name="chevron-right" size={20} color={getIconColor(tone)} />
+      </Touchable>
+      {isDialogOpen && <BannerDialog {...props} onDismiss={() => setIsDialogOpen(false)} />}
+    </FadeInView>
+  );
+}
+
+function FullBanner({
   icon,
   title,
   message,
@@ -45,11 +115,7 @@ export function Banner({
   return (
     <FadeInView style={[styles.banner, getSurfaceStyle(theme, container), style]}>
       <View style={isLargeText && styles.firstLineIcon}>
-        {icon === 'pending' ? (
-          <Spinner />
-        ) : (
-          <Icon name={icon} color={isNeutral ? 'onSurfaceVariant' : content} />
-        )}
+        <BannerIcon icon={icon} tone={tone} />{' '}
       </View>
       <View style={styles.texts}>
         <AppText variant="labelLarge" weight={600}>
@@ -65,6 +131,16 @@ export function Banner({
       </View>
       {!isLargeText && button}
     </FadeInView>
+  );
+}
+
+/** Reports a state while the rest of the screen keeps working. */
+export function Banner(props: BannerProps): ReactElement {
+  const isCompact = useIsCompactLayout();
+  return props.isCollapsible && isCompact ? (
+    <CollapsedBanner {...props} />
+  ) : (
+    <FullBanner {...props} />
   );
 }
 
@@ -87,6 +163,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
   },
+  collapsedBanner: { borderRadius: RADII.banner, overflow: 'hidden' },
+  collapsedRow: {
+    minHeight: MINIMUM_TOUCH_SIZE,
+    paddingStart: 12,
+    paddingEnd: 8,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+  },
+  collapsedTitle: { flex: 1, paddingVertical: 4 },
   firstLineIcon: { alignSelf: 'flex-start', marginTop: 16 },
   texts: { flex: 1, paddingVertical: 10, paddingStart: 12, paddingEnd: 6 },
   stackedAction: { alignItems: 'flex-end' },

@@ -7,7 +7,7 @@ import { useIsRationaleNeutral } from '../hooks/useIsRationaleNeutral';
 import { useLocalization } from '../hooks/useLocalization';
 import { Banner, type BannerProps } from './Banner';
 
-interface LocationBannerProps extends Pick<BannerProps, 'style'> {
+interface LocationBannerProps extends Pick<BannerProps, 'isCollapsible' | 'style'> {
   readonly state: PositionState;
   /** Offered while the signal is lost and a last position exists. */
   readonly lostSignalAction?: BannerProps['action'];
@@ -20,7 +20,7 @@ export function LocationBanner({
   state,
   lostSignalAction,
   message,
-  style,
+  ...layoutProps
 }: LocationBannerProps): ReactElement | null {
   const { t } = useLocalization();
   const { status, position } = state;
@@ -31,7 +31,7 @@ export function LocationBanner({
     return null;
   }
   if (position !== null) {
-    return <LostSignalBanner position={position} action={lostSignalAction} style={style} />;
+    return <LostSignalBanner position={position} action={lostSignalAction} {...layoutProps} />;
   }
   return (
     <Banner
@@ -46,16 +46,16 @@ export function LocationBanner({
               onPress: enableLocation,
             }
       }
-      style={style}
+      {...layoutProps}
     />
   );
 }
 
-interface LostSignalBannerProps extends Pick<BannerProps, 'action' | 'style'> {
+interface LostSignalBannerProps extends Pick<BannerProps, 'action' | 'isCollapsible' | 'style'> {
   readonly position: Position;
 }
 
-function LostSignalBanner({ position, action, style }: LostSignalBannerProps): ReactElement {
+function LostSignalBanner({ position, ...bannerProps }: LostSignalBannerProps): ReactElement {
   const { t, formatter } = useLocalization();
   const ageMs = useAgeMs(position.timestampMs);
   if (position.isFollowingSteps) {
@@ -65,8 +65,7 @@ function LostSignalBanner({ position, action, style }: LostSignalBannerProps): R
         icon="shoe-print"
         title={t('guidance.steps.title')}
         message={t('guidance.steps.message', { distance })}
-        action={action}
-        style={style}
+        {...bannerProps}
       />
     );
   }
@@ -75,8 +74,7 @@ function LostSignalBanner({ position, action, style }: LostSignalBannerProps): R
       icon="crosshairs-question"
       title={t('common.location.lost.title')}
       message={t('common.location.lost.message', { age: formatter.formatAge(ageMs) })}
-      action={action}
-      style={style}
+      {...bannerProps}
     />
   );
 }

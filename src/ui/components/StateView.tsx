@@ -80,6 +80,8 @@ function IconEmblem({ icon, tone }: Pick<StateViewProps, 'icon' | 'tone'>): Reac
 export function StateView(props: StateViewProps | IllustratedStateViewProps): ReactElement {
   const { title, message, details, primaryAction, secondaryAction, children } = props;
   const isCompact = useIsCompactLayout();
+  // In a compact layout the actions can be scrolled out of view, where a toast would not be seen.
+  const Footer = primaryAction && !isCompact ? ToastAnchor : View;
   return (
     <View style={styles.container}>
       <View style={[styles.body, isCompact ? styles.compactPadding : styles.regularPadding]}>
@@ -102,10 +104,12 @@ export function StateView(props: StateViewProps | IllustratedStateViewProps): Re
         {children}
         {details !== undefined && <TechnicalDetails text={details} />}
       </View>
-      <ToastAnchor style={styles.actions}>
-        {secondaryAction && <Button {...secondaryAction} variant="text" />}
-        {primaryAction && <Button {...primaryAction} />}
-      </ToastAnchor>
+      <Footer style={styles.footer}>
+        <View style={styles.actions}>
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+          {primaryAction && <Button {...primaryAction} />}
+        </View>
+      </Footer>
     </View>
   );
 }
@@ -120,7 +124,8 @@ export function AnnouncedStateView(
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
-  actions: { paddingTop: 16, gap: 8 },
+  footer: { paddingTop: 16 },
+  actions: { gap: 8 },
   body: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8 },
   regularPadding: { paddingHorizontal: 16, paddingTop: 24, paddingBottom: 8 },
   compactPadding: { paddingTop: 12 },

@@ -38,3 +38,17 @@ export function useViewSize(): [ScreenSize | null, (event: LayoutChangeEvent) =>
 
   return [size, handleLayout];
 }
+
+/** As `useViewSize`, but it ignores a loss of height at the same width, such as a toast causes. */
+export function useTallestViewSize(): ReturnType<typeof useViewSize> {
+  const [size, handleLayout] = useViewSize();
+
+  function handleTallerLayout(event: LayoutChangeEvent): void {
+    const { width, height } = event.nativeEvent.layout;
+    if (width !== size?.width || height > size.height) {
+      handleLayout(event);
+    }
+  }
+
+  return [size, handleTallerLayout];
+}

@@ -22,7 +22,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { openOverlayCount } from '../overlays/overlayState';
-import { ToastFreeArea, ToastHost } from '../overlays/ToastHost';
+import { ToastAnchor, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import type { ColorToken } from '../theme/colors';
 import { SCREEN_MARGIN } from '../theme/metrics';
@@ -87,13 +87,13 @@ export function Screen({ children, footer, bottomInsetColor }: ScreenProps): Rea
       {/* Edge-to-edge Android does not resize the window, so both platforms need the padding. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         <ToastHost>
-          <ToastFreeArea>{children}</ToastFreeArea>
+          <View style={styles.fill}>{children}</View>
+          {footer ? (
+            <ToastAnchor style={[styles.footer, { paddingBottom: getBottomMargin(paddingBottom) }]}>
+              <View style={styles.footerButtons}>{footer}</View>
+            </ToastAnchor>
+          ) : null}
         </ToastHost>
-        {footer ? (
-          <View style={[styles.footer, { paddingBottom: getBottomMargin(paddingBottom) }]}>
-            {footer}
-          </View>
-        ) : null}
       </KeyboardAvoidingView>
       {bottomInsetColor && (
         <View
@@ -131,5 +131,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   bottomInset: { position: 'absolute', bottom: 0, width: '100%' },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12, gap: 12 },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 12 },
+  footerButtons: { gap: 12 },
 });

@@ -14,6 +14,7 @@ export function HeadingProblemBanner({ problem, style }: HeadingProblemBannerPro
   const navigation = useAppNavigation();
   return (
     <Banner
+      isCollapsible
       tone="warning"
       icon={problem === 'disturbed' ? 'magnet-on' : 'alert-outline'}
       title={t(`compass.banners.${problem}.title`)}

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useId, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import type { ScreenRectangle, ScreenSize } from '../../core/projection/screenGeometry';
 import { useViewSize } from '../hooks/layoutHooks';
-import { ToastAnchor, ToastAvoidingView, ToastHost } from '../overlays/ToastHost';
+import { ToastAnchor, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 
@@ -61,6 +61,8 @@ export function SceneLayout({
   const [headerSize, handleHeaderLayout] = useViewSize();
   const [topSize, handleTopLayout] = useViewSize();
   const [bottomHeight, setBottomHeight] = useState(0);
+  const [controlsHeight, setControlsHeight] = useState(0);
+  const maximumPanelHeight = useWindowDimensions().height / 2 - controlsHeight;
   const labelBounds = useMemo(
     () =>
       size &&
@@ -77,31 +79,35 @@ export function SceneLayout({
     <ToastHost style={styles.container} onLayout={handleLayout}>
       {size && labelBounds && renderScene?.(size, labelBounds)}
       {headerSize && <HeaderScrim {...headerSize} />}
-      <View style={styles.top} onLayout={handleTopLayout}>
+      <View style={styles.passThrough} onLayout={handleTopLayout}>
         <View style={{ paddingTop: insets.top }} onLayout={handleHeaderLayout}>
           {header}
         </View>
         <View style={styles.banner}>{banner}</View>
       </View>
       <View
-        style={styles.bottom}
+        style={styles.passThrough}
         onLayout={({ nativeEvent }) => setBottomHeight(nativeEvent.layout.height)}
       >
-        <ToastAvoidingView>{controls}</ToastAvoidingView>
-        <ToastAnchor style={[styles.anchor, !panel && { paddingBottom: insets.bottom }]}>
-          {panel && (
-            <ScrollView
-              alwaysBounceVertical={false}
-              style={[styles.panel, panelColors]}
-              contentContainerStyle={[
-                styles.panelContent,
-                { paddingBottom: Math.max(insets.bottom, 12) },
-              ]}
-            >
-              {panel}
-            </ScrollView>
-          )}
-        </ToastAnchor>
+        <View
+          style={styles.passThrough}
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        >
+          {controls}
+        </View>
+        <ToastAnchor style={[styles.toastAnchor, !panel && { paddingBottom: insets.bottom }]} />
+        {panel && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={[styles.panel, panelColors, { maxHeight: maximumPanelHeight }]}
+            contentContainerStyle={[
+              styles.panelContent,
+              { paddingBottom: Math.max(insets.bottom, 12) },
+            ]}
+          >
+            {panel}
+          </ScrollView>
+        )}
       </View>
     </ToastHost>
   );
@@ -110,10 +116,9 @@ export function SceneLayout({
 const styles = StyleSheet.create({
   container: { justifyContent: 'space-between', overflow: 'hidden' },
   scrim: { position: 'absolute', top: 0, pointerEvents: 'none' },
-  top: { pointerEvents: 'box-none' },
+  passThrough: { pointerEvents: 'box-none' },
   banner: { paddingTop: 4, paddingHorizontal: SCREEN_MARGIN, gap: 8, pointerEvents: 'box-none' },
-  bottom: { maxHeight: '50%', pointerEvents: 'box-none' },
-  anchor: { flexShrink: 1 },
+  toastAnchor: { paddingHorizontal: SCREEN_MARGIN, pointerEvents: 'box-none' },
   panel: {
     flexGrow: 0,
     // Moves the side borders off the screen.

@@ -39,7 +39,7 @@ export function ToastCard({
   };
   return (
     <View role="status" style={[styles.card, cardColors]}>
-      <Pressable onPress={handlePress} style={[styles.message, isLargeText && styles.fullWidth]}>
+      <Pressable onPress={handlePress} style={[styles.message, isLargeText && styles.largeMessage]}>
         <Icon {...TONE_ICONS[tone]} size={20} />
         <AppText variant="labelLarge" color="inverseOnSurface" style={styles.text}>
           {message}
@@ -74,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 10,
   },
-  fullWidth: { flexBasis: '100%' },
+  // The actions take a row of their own unless they fit beside the unwrapped text.
+  largeMessage: { flexBasis: 'auto', flexShrink: 1 },
   text: { flexShrink: 1, paddingVertical: 8, paddingEnd: 6 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, justifyContent: 'flex-end' },
 });

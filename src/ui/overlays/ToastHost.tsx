@@ -4,112 +4,57 @@ import {
   type ReactElement,
   useContext,
   useEffect,
+  useId,
+  useMemo,
   useState,
 } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { createObservable, type MutableObservable } from '../../core/state/Observable';
 import type { Toast } from '../../runtime/Feedback';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { SLIDE_TIMING } from '../components/motion';
+import { useViewSize } from '../hooks/layoutHooks';
 import { useLocalization } from '../hooks/useLocalization';
-import { useObservable } from '../hooks/useObservable';
 import { useRuntime } from '../hooks/useRuntime';
 import { SCREEN_MARGIN } from '../theme/metrics';
 import { Dialog } from './Dialog';
 import { ToastCard } from './ToastCard';
 import { useScreenToast } from './useScreenToast';
 
-const VERTICAL_MARGIN = 8;
-const SLIDE_DISTANCE = 24;
+const TOAST_MARGIN = 8;
 
-interface ToastLayout {
-  /** The total height of the screen's `ToastAnchor` views. */
-  readonly anchorHeight: MutableObservable<number>;
-  /** Includes both vertical margins. It is 0 while there is no toast. */
-  readonly toastHeight: MutableObservable<number>;
+interface ToastHostValue {
+  /** The mounted `ToastAnchor` views, oldest first. The last one shows the toast. */
+  readonly anchorIds: readonly string[];
+  readonly setAnchorIds: (update: (anchorIds: readonly string[]) => readonly string[]) => void;
+  readonly showDetails: (details: string) => void;
 }
 
-function createToastLayout(): ToastLayout {
-  return { anchorHeight: createObservable(0), toastHeight: createObservable(0) };
-}
-
-const ToastLayoutContext = createContext(createToastLayout());
-/** False where a `ToastFreeArea` has already made room for the toast. */
-const IsToastFloatingContext = createContext(true);
-
-/** Returns an `onLayout` handler that adds its view's height to `total` while `isCounted`. */
-function useHeightReport(
-  total: MutableObservable<number>,
-  isCounted = true,
-): ViewProps['onLayout'] {
-  const [height, setHeight] = useState(0);
-  const countedHeight = isCounted ? height : 0;
-  useEffect(() => {
-    total.setValue(total.getValue() + countedHeight);
-    return () => total.setValue(total.getValue() - countedHeight);
-  }, [countedHeight, total]);
-  return ({ nativeEvent }) => setHeight(Math.round(nativeEvent.layout.height));
-}
-
-/** A panel at the bottom of a screen. The toast floats above it, over the map or scene. */
-export function ToastAnchor(viewProps: Omit<ViewProps, 'onLayout'>): ReactElement {
-  const handleLayout = useHeightReport(useContext(ToastLayoutContext).anchorHeight);
-  return <View {...viewProps} onLayout={handleLayout} />;
-}
-
-/** Floating controls just above the footer. They move up while there is a toast. */
-export function ToastAvoidingView({ style, ...viewProps }: ViewProps): ReactElement {
-  const toastHeight = useObservable(useContext(ToastLayoutContext).toastHeight);
-  const offsetY = useContext(IsToastFloatingContext) ? -toastHeight : 0;
-  const slideStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: withTiming(offsetY, SLIDE_TIMING) }],
-  }));
-  return <Animated.View {...viewProps} style={[styles.passThrough, style, slideStyle]} />;
-}
-
-/** Takes the toast's space in a column, so that the views before it end above the toast. */
-export function ToastSpacer(): ReactElement {
-  const toastHeight = useObservable(useContext(ToastLayoutContext).toastHeight);
-  const heightStyle = useAnimatedStyle(() => ({ height: withTiming(toastHeight, SLIDE_TIMING) }));
-  return <Animated.View style={heightStyle} />;
-}
-
-/** Shortens `children` by the height of the toast, unless they contain a `ToastAnchor`. */
-export function ToastFreeArea({ children }: PropsWithChildren): ReactElement {
-  const hasAnchor = useObservable(useContext(ToastLayoutContext).anchorHeight) > 0;
-  return (
-    <IsToastFloatingContext value={hasAnchor}>
-      <View style={styles.fill}>{children}</View>
-      {!hasAnchor && <ToastSpacer />}
-    </IsToastFloatingContext>
-  );
-}
+const ToastHostContext = createContext<ToastHostValue | null>(null);
 
 interface SlideTransitionProps extends PropsWithChildren {
   readonly isVisible: boolean;
+  readonly style?: StyleProp<ViewStyle>;
 }
 
-function SlideTransition({ isVisible, children }: SlideTransitionProps): ReactElement {
-  const layout = useContext(ToastLayoutContext);
-  const bottom = useObservable(layout.anchorHeight);
-  const handleLayout = useHeightReport(layout.toastHeight, isVisible);
-  const progress = useSharedValue(0);
-  useEffect(() => progress.set(withTiming(isVisible ? 1 : 0, SLIDE_TIMING)), [isVisible, progress]);
-  const slideStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
-  }));
+/** Grows to the height of `children`, which slide up from its bottom edge. */
+function SlideTransition({ isVisible, style, children }: SlideTransitionProps): ReactElement {
+  const [size, handleLayout] = useViewSize();
+  const targetHeight = isVisible && size ? size.height : 0;
+  const height = useSharedValue(0);
+  useEffect(() => height.set(withTiming(targetHeight, SLIDE_TIMING)), [height, targetHeight]);
+  const heightStyle = useAnimatedStyle(() => ({ height: height.get() }));
   return (
-    <View
+    <Animated.View
       aria-hidden={!isVisible}
-      onLayout={handleLayout}
-      style={[styles.toast, !isVisible && styles.inert, { bottom }]}
+      style={[styles.clip, !isVisible && styles.inert, heightStyle]}
     >
-      <Animated.View style={slideStyle}>{children}</Animated.View>
-    </View>
+      <View onLayout={handleLayout} style={[styles.toast, style]}>
+        {children}
+      </View>
+    </Animated.View>
   );
 }
 
@@ -130,11 +75,11 @@ function useRenderedToast(toast: Toast | null): Toast | null {
   return renderedToast;
 }
 
-function ScreenToast({
-  onShowDetails,
-}: {
+interface ScreenToastProps extends Pick<SlideTransitionProps, 'style'> {
   readonly onShowDetails: (details: string) => void;
-}): ReactElement | null {
+}
+
+function ScreenToast({ style, onShowDetails }: ScreenToastProps): ReactElement | null {
   const { feedback } = useRuntime();
   const { t } = useLocalization();
   const toast = useScreenToast();
@@ -155,7 +100,7 @@ function ScreenToast({
     },
   }));
   return (
-    <SlideTransition isVisible={toast !== null}>
+    <SlideTransition isVisible={toast !== null} style={style}>
       <ToastCard
         message={message}
         tone={tone}
@@ -166,16 +111,39 @@ function ScreenToast({
   );
 }
 
-/** A view that fills a screen and shows the toast of `Feedback` above its `ToastAnchor` views. */
+/**
+ * The footer of a screen. The toast takes its own space inside it, above `children`, so it covers
+ * nothing and the footer's buttons stay where they are. A `gap` belongs on a view in `children`.
+ */
+export function ToastAnchor({ children, ...viewProps }: ViewProps): ReactElement {
+  const host = useContext(ToastHostContext);
+  const setAnchorIds = host?.setAnchorIds;
+  const anchorId = useId();
+  useEffect(() => {
+    setAnchorIds?.((ids) => [...ids, anchorId]);
+    return () => setAnchorIds?.((ids) => ids.filter((id) => id !== anchorId));
+  }, [anchorId, setAnchorIds]);
+  return (
+    <View {...viewProps}>
+      {host?.anchorIds.at(-1) === anchorId && <ScreenToast onShowDetails={host.showDetails} />}
+      {children}
+    </View>
+  );
+}
+
+/** Fills a screen, and shows the toast of `Feedback` in its `ToastAnchor` or else below `children`. */
 export function ToastHost({ style, children, ...viewProps }: ViewProps): ReactElement {
   const { t } = useLocalization();
-  const [layout] = useState(createToastLayout);
+  const [anchorIds, setAnchorIds] = useState<readonly string[]>([]);
   const [details, setDetails] = useState<string | null>(null);
+  const host = useMemo(() => ({ anchorIds, setAnchorIds, showDetails: setDetails }), [anchorIds]);
   return (
-    <ToastLayoutContext value={layout}>
+    <>
       <View {...viewProps} style={[styles.fill, style]}>
-        {children}
-        <ScreenToast onShowDetails={setDetails} />
+        <ToastHostContext value={host}>{children}</ToastHostContext>
+        {anchorIds.length === 0 && (
+          <ScreenToast style={styles.unanchoredToast} onShowDetails={setDetails} />
+        )}
       </View>
       {details !== null && (
         <Dialog title={t('common.actions.details')} onDismiss={() => setDetails(null)}>
@@ -189,19 +157,14 @@ export function ToastHost({ style, children, ...viewProps }: ViewProps): ReactEl
           />
         </Dialog>
       )}
-    </ToastLayoutContext>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  toast: {
-    position: 'absolute',
-    start: SCREEN_MARGIN,
-    end: SCREEN_MARGIN,
-    paddingVertical: VERTICAL_MARGIN,
-    pointerEvents: 'box-none',
-  },
+  clip: { overflow: 'hidden' },
+  toast: { position: 'absolute', top: 0, start: 0, end: 0, paddingBottom: TOAST_MARGIN },
+  unanchoredToast: { paddingHorizontal: SCREEN_MARGIN, paddingTop: TOAST_MARGIN },
   inert: { pointerEvents: 'none' },
-  passThrough: { pointerEvents: 'box-none' },
 });

@@ -15,7 +15,6 @@ import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { ToastAvoidingView } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { MapContent, MissingTileCause } from './MapContent';
@@ -206,7 +205,6 @@ export function MapControls({
   const columnHeight = MINIMUM_COLUMN_HEIGHT + (isRotated ? NORTH_BUTTON_HEIGHT : 0);
   const isLow = height < (isFullScreen ? topInset + columnHeight : MINIMUM_REGULAR_HEIGHT);
   const isAtTop = isLow && !isFullScreen;
-  const ButtonGroup = isAtTop ? View : ToastAvoidingView;
   const isMarkerAtCenter = markers.some(
     ({ position }) => computeCenterDistanceDp(position, idleCamera) < MARKER_RADIUS_DP,
   );
@@ -226,7 +224,7 @@ export function MapControls({
           />
         </View>
       )}
-      <ButtonGroup
+      <View
         style={[
           styles.buttons,
           isLow && styles.buttonRow,
@@ -256,7 +254,7 @@ export function MapControls({
             onPress={onDropPinAtCenter}
           />
         )}
-      </ButtonGroup>
+      </View>
     </View>
   );
 }

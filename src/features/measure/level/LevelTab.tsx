@@ -13,7 +13,6 @@ import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue'
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ScreenContent } from '../../../ui/layout/Screen';
-import { ToastSpacer } from '../../../ui/overlays/ToastHost';
 import { formatTilt } from '../formatMeasurement';
 import { type LevelReading, observeLevel, selectLevelHint } from '../model/observeLevel';
 import { TabFooter } from '../TabFooter';
@@ -123,7 +122,6 @@ export function LevelTab(): ReactElement {
           <TiltCard reading={reading} onRequestZero={() => setIsZeroing(true)} />
         </ScreenContent>
       </View>
-      <ToastSpacer />
       <TabFooter>
         <Button
           variant="tonal"

@@ -7,7 +7,7 @@ import { AppText } from '../../../ui/components/AppText';
 import { Button } from '../../../ui/components/Button';
 import { Chip } from '../../../ui/components/Chip';
 import { Reading } from '../../../ui/components/Reading';
-import { useViewSize } from '../../../ui/hooks/layoutHooks';
+import { useTallestViewSize, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { formatRulerLength } from '../formatMeasurement';
@@ -31,7 +31,8 @@ export function RulerTab(): ReactElement {
   const navigation = useAppNavigation();
   const saveMeasurement = useSaveMeasurement();
   const { dpPerMm, isCalibrated } = useRulerScale();
-  const [viewSize, handleLayout] = useViewSize();
+  // A toast shortens the view, which must not move the marker.
+  const [viewSize, handleLayout] = useTallestViewSize();
   const [readoutSize, handleReadoutLayout] = useViewSize();
   const [requestedLengthMm, setRequestedLengthMm] = useState(INITIAL_LENGTH_MM);
 

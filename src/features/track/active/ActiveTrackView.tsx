@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useArAvailability } from '../../../ui/ar/useArAvailability';
 import type { Action } from '../../../ui/components/Action';
@@ -129,9 +129,9 @@ export function ActiveTrackView({ track, phase }: ActiveTrackViewProps): ReactEl
           showsWholeRoute={isReturning && showsWholeRoute}
           toolbar={isReturning ? undefined : recordingToolbar}
         />
-        <ToastAnchor style={[styles.panel, panelColors]}>
+        <View style={[styles.panel, panelColors]}>
           {isReturning ? <RouteProgress track={track} /> : <LiveReadings track={track} />}
-        </ToastAnchor>
+        </View>
       </ScrollView>
       <ToastAnchor style={[styles.buttons, panelColors]}>
         {isReturning ? (

@@ -12,7 +12,6 @@ import { Card } from '../../../ui/components/Card';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
-import { ToastAvoidingView } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { MapButton } from '../../map/canvas/MapControls';
@@ -111,8 +110,6 @@ function SizedGrid({
   );
   const metresPerDp = 1 / control.settledCamera.dpPerM;
   const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);
-  // The drawing of a saved track is at the top of its screen, where no toast covers it.
-  const Controls = scene.userPosition === null ? View : ToastAvoidingView;
   const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
   return (
     <>
@@ -129,7 +126,7 @@ function SizedGrid({
         {!(isLow && floorChange !== null) && <NorthIndicator upBearingDeg={control.upBearingDeg} />}
         {floorChange !== null && <FloorRail floorChange={floorChange} isCompact={isLow} />}
       </View>
-      <Controls style={styles.controls}>
+      <View style={styles.controls}>
         <View style={styles.scale}>
           <ScaleBar layout={scaleBar} />
         </View>
@@ -152,7 +149,7 @@ function SizedGrid({
           label={t('map.controls.zoomIn')}
           onPress={() => control.changeScale(2)}
         />
-      </Controls>
+      </View>
     </>
   );
 }
