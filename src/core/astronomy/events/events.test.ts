@@ -162,15 +162,24 @@ describe('meteor showers', () => {
       (shower) => shower.showerId === showerId,
     );
 
-  // Whole hours, model-recalled from the International Meteor Organization's calendars and unverified.
+  // The UTC dates of Table 5 in the International Meteor Organization's 2026 Meteor Shower Calendar.
   test.each([
-    ['geminids', 2023, '2023-12-14T19:00Z'],
-    ['quadrantids', 2024, '2024-01-04T09:00Z'],
-    ['lyrids', 2024, '2024-04-22T07:00Z'],
-  ])('the %s of %d peak within an hour of %s', (showerId, year, expected) => {
-    expect(Math.abs(findShower(showerId, year).timeMs - Date.parse(expected))).toBeLessThan(
-      3_600_000,
-    );
+    ['quadrantids', '2026-01-03'],
+    ['lyrids', '2026-04-22'],
+    ['etaAquariids', '2026-05-06'],
+    ['deltaAquariids', '2026-07-31'],
+    ['perseids', '2026-08-13'],
+    ['orionids', '2026-10-21'],
+    ['leonids', '2026-11-17'],
+    ['geminids', '2026-12-14'],
+    ['ursids', '2026-12-22'],
+  ])('the %s peak on %s', (showerId, expected) => {
+    expect(formatUtcDate(findShower(showerId, 2026))).toBe(expected);
+  });
+
+  test('the Ursids of 2026 peak within 30 min of 22:00 UTC, the hour in that calendar', () => {
+    const errorMs = findShower('ursids', 2026).timeMs - Date.parse('2026-12-22T22:00Z');
+    expect(Math.abs(errorMs)).toBeLessThan(1_800_000);
   });
 
   test('the Perseids of 2026, at new moon, have no moonlight', () => {

@@ -23,7 +23,7 @@ type ShowerRecord = readonly [
   zenithalHourlyRate: number,
 ];
 
-/** The major showers of the International Meteor Organization's working list. Angles are J2000. */
+/** From Table 5 of the International Meteor Organization's 2026 calendar. Angles are J2000. */
 const SHOWERS: readonly ShowerRecord[] = [
   ['quadrantids', 1, 283.15, 'Boo', 230, 49, 80],
   ['lyrids', 4, 32.32, 'Lyr', 271, 34, 18],
