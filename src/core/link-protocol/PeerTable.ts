@@ -6,7 +6,7 @@ import { MAXIMUM_PEER_COUNT } from './protocolConstants';
 const STALE_AGE_MS = 30_000;
 export const LOST_AGE_MS = 5 * MS_PER_MINUTE;
 /** A phone at rest takes one fix every 30 s; the other 15 s allow for delays. */
-const MAXIMUM_CURRENT_FIX_AGE_MS = 45_000;
+export const MAXIMUM_CURRENT_FIX_AGE_MS = 45_000;
 /** Three missed records. A shorter interruption needs no repair and is not reported. */
 export const MINIMUM_INTERRUPTION_MS = 6000;
 /** Counts lost and departed peers too. 100 records fit in `MAXIMUM_FRAME_BYTE_COUNT`. */

@@ -50,14 +50,15 @@ export class SignalTable {
   }
 
   removeSignalsOf(senderId: string): void {
-    this.entries.forEach((entry, key) => entry.senderId === senderId && this.entries.delete(key));
-    this.cachedLocalEntries = null;
+    this.removeEntries((entry) => entry.senderId === senderId);
+  }
+
+  removeExpiredSignals(nowMs: number): void {
+    this.removeEntries(({ timestampMs }) => nowMs - timestampMs >= SESSION_TIMEOUT_MS);
   }
 
   listSignals(nowMs: number): Signal[] {
-    return Array.from(this.entries.values(), (entry) => createSignal(entry, nowMs)).filter(
-      ({ ageMs }) => ageMs < SESSION_TIMEOUT_MS,
-    );
+    return Array.from(this.entries.values(), (entry) => createSignal(entry, nowMs));
   }
 
   /** The signals that are new or have gained a receipt since the previous call. */
@@ -80,5 +81,14 @@ export class SignalTable {
           second.timestampMs - first.timestampMs || second.sequenceNumber - first.sequenceNumber,
       );
     return this.cachedLocalEntries;
+  }
+
+  private removeEntries(shouldRemove: (entry: SignalEntry) => boolean): void {
+    this.entries.forEach((entry, key) => {
+      if (shouldRemove(entry)) {
+        this.entries.delete(key);
+        this.cachedLocalEntries = null;
+      }
+    });
   }
 }

@@ -2,7 +2,7 @@ import { MS_PER_DAY } from '../units/time';
 
 export const PROTOCOL_VERSION = 2;
 
-/** The size of a session ID or a peer ID. Both are random, and hexadecimal outside a frame. */
+/** The size of a session ID or a peer ID. Outside a frame, an ID is hexadecimal text. */
 export const ID_BYTE_COUNT = 8;
 export const SECRET_BYTE_COUNT = 32;
 

@@ -17,15 +17,19 @@ export interface ConnectionKeys {
   readonly serverKey: Uint8Array;
 }
 
+function createRunId(hello: Hello, challenge: Pick<Challenge, 'nonce'>): Uint8Array {
+  return concatBytes(hello.nonce, challenge.nonce);
+}
+
 export function createCpaceInput(
   password: Uint8Array,
   hello: Hello,
-  { sessionId, nonce }: Pick<Challenge, 'sessionId' | 'nonce'>,
+  challenge: Pick<Challenge, 'sessionId' | 'nonce'>,
 ): CpaceInput {
   return {
     password,
-    channelId: utf8ToBytes(`ontlink/${PROTOCOL_VERSION}/${hello.purpose}/${sessionId}`),
-    runId: concatBytes(hello.nonce, nonce),
+    channelId: utf8ToBytes(`ontlink/${PROTOCOL_VERSION}/${hello.purpose}/${challenge.sessionId}`),
+    runId: createRunId(hello, challenge),
   };
 }
 
@@ -37,7 +41,7 @@ export function deriveConnectionKeys(
   clientShare: Uint8Array,
 ): ConnectionKeys {
   const intermediateKey = computeIntermediateKey(sharedPoint, {
-    runId: concatBytes(hello.nonce, challenge.nonce),
+    runId: createRunId(hello, challenge),
     initiator: { share: challenge.share, associatedData: hexToBytes(challenge.peerId) },
     responder: { share: clientShare, associatedData: hexToBytes(hello.peerId) },
   });

@@ -125,12 +125,13 @@ export class JoinAttempt {
 
   private handleJoinResponse(message: LinkMessage, sessionId: string): void {
     if (message.type === 'welcome') {
+      const { secret, hostedNetwork, sessionAgeMs, records } = message;
       const localPeerId = derivePeerId(this.profile.deviceKey, sessionId);
-      const localRecord = message.records.find(({ peerId }) => peerId === localPeerId);
+      const localRecord = records.find(({ peerId }) => peerId === localPeerId);
       if (localRecord === undefined) {
         throw new Error(`The welcome message has no record of peer ${localPeerId}`);
       }
-      const membership = { ...EMPTY_SESSION_CONTENT, ...message, sessionId, localRecord };
+      const membership: Membership = { ...EMPTY_SESSION_CONTENT, sessionId, secret, hostedNetwork, sessionAgeMs, localRecord, records };
       this.finishAttempt({ type: 'admitted', membership });
     } else if (message.type === 'full') {
       this.finishAttempt({ type: 'failed', failure: 'full' });

@@ -1,3 +1,4 @@
+import { createFakeServices } from '../../../../dev/createFakeServices';
 import { GATE } from '../../../../test/support/data/linkFixtures';
 import {
   describePeers,
@@ -6,6 +7,8 @@ import {
   hostWithMember,
   startLinkScenario,
 } from '../../../../test/support/scenarios/linkScenario';
+import { flushPromises } from '../../../../test/support/startRuntime';
+import { createRuntime } from '../../../app/createRuntime';
 import { MS_PER_HOUR } from '../../../core/units/time';
 import { getPeerAppearance } from './linkDestinations';
 
@@ -59,6 +62,31 @@ describe('a launch without Wi-Fi, 23 hours after the last contact,', () => {
 
   test('reports that Wi-Fi is off', () => {
     expect(getGroupState(runtime).problem).toBe('wifi_off');
+  });
+});
+
+describe('a launch that cannot read the Wi-Fi state', () => {
+  async function restartWithWifiReader(readState) {
+    const { simulator } = await hostWithMember();
+    simulator.terminateApp();
+    const services = createFakeServices(simulator);
+    const runtime = createRuntime({ ...services, wifi: { ...services.wifi, readState } });
+    await runtime.store.openDatabase();
+    await flushPromises();
+    return runtime;
+  }
+
+  test('does not say that the session has resumed', async () => {
+    const runtime = await restartWithWifiReader(() => Promise.reject(new Error('No service')));
+    const { failure } = runtime.link.actor.getValue().getSnapshot().context;
+    expect([failure, getToastMessage(runtime)]).toEqual(['unexpected', undefined]);
+  });
+
+  test('deletes the session if the user cancels its resumption', async () => {
+    const runtime = await restartWithWifiReader(() => new Promise(() => undefined));
+    runtime.link.endSession();
+    await flushPromises();
+    expect(await readSecret({ runtime }, 'linkSession')).toBeNull();
   });
 });
 

@@ -4,6 +4,7 @@ import {
   hostWithMember,
   setPhoneStates,
 } from '../../../../test/support/scenarios/linkScenario';
+import { MS_PER_DAY } from '../../../core/units/time';
 import { listSignalReceipts } from './signalReceipts';
 
 let scenario;
@@ -37,6 +38,15 @@ async function setOutOfRange(phones, isOutOfRange, durationMs = 15_000) {
 }
 
 describe('a signal', () => {
+  test('is no longer shown after 24 hours of a continuing session', async () => {
+    await sendSignal(lina, 'come_to_me');
+    for (let halfDayCount = 0; halfDayCount < 2; halfDayCount++) {
+      [scenario, lina, omar].forEach(({ simulator }) => simulator.skipTime(MS_PER_DAY / 2));
+      await scenario.advanceTime(31_000);
+    }
+    expect(getGroupState(scenario)).toMatchObject({ signals: [], unreadSignal: null });
+  });
+
   test('reaches a locked phone as one notification with the position of its sender', async () => {
     await sendSignal(lina, 'come_to_me');
     expect(listNotifications()).toEqual([

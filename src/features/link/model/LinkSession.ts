@@ -68,7 +68,6 @@ export class LinkSession {
     } else {
       const { name } = membership.localRecord;
       this.startSession({ name, method: { type: 'resume', membership } });
-      this.eventEmitter.emitEvent({ type: 'resumed' });
     }
   }
 
@@ -82,8 +81,8 @@ export class LinkSession {
     this.stopWatchingWifi?.();
     const actor = createActor(linkMachine, { input: { dependencies, storage, request } });
     actor.subscribe((snapshot) => {
-      this.setGroup(snapshot.matches('active') ? snapshot.context.group : null);
       const { failure, network } = snapshot.context;
+      this.setGroup(snapshot.matches('active') ? snapshot.context.group : null, request);
       if (snapshot.matches('ended') && failure === null) {
         this.mutableActor.setValue(undefined);
       } else if (failure !== null && WIFI_FAILURES.includes(failure)) {
@@ -97,7 +96,8 @@ export class LinkSession {
 
   /** Leaves the session, cancels its start or dismisses its failure. `peers` is emptied at once. */
   endSession(): void {
-    const wasMember = this.group.getValue() !== null;
+    const isResuming = this.actor.getValue()?.getSnapshot().context.request.method.type === 'resume';
+    const wasMember = isResuming || this.group.getValue() !== null;
     this.dismissFailure();
     this.actor.getValue()?.send({ type: 'end' });
     if (wasMember) {
@@ -133,7 +133,7 @@ export class LinkSession {
     this.eventEmitter.emitEvent(event);
   }
 
-  private setGroup(group: LinkGroup | null): void {
+  private setGroup(group: LinkGroup | null, { method }: LinkRequest): void {
     if (group === this.group.getValue()) {
       return;
     }
@@ -146,6 +146,9 @@ export class LinkSession {
       );
     this.publishState(group?.state.getValue());
     this.mutableGroup.setValue(group);
+    if (group !== null && method.type === 'resume') {
+      this.eventEmitter.emitEvent({ type: 'resumed' });
+    }
   }
 
   private publishState(state: GroupState | undefined): void {

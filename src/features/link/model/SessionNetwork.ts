@@ -66,7 +66,7 @@ export class SessionNetwork {
       () => void wifi.readState().then(this.state.setValue, console.error),
     );
     if (method.type === 'resume') {
-      // The group shows its last positions and waits for a network, so nothing can fail here.
+      // The group shows its last positions and waits for a network, so it needs none to start.
       return null;
     }
     const credentials = await this.selectNetwork(method);

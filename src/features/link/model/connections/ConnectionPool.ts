@@ -8,6 +8,7 @@ import type { Connection } from '../../../../services/network/Connection';
 import type { LinkServices } from '../LinkDependencies';
 import { SecureConnection } from './SecureConnection';
 
+/** With this many open connections, an incoming one is closed at once. */
 const MAXIMUM_CONNECTION_COUNT = 80;
 /** Bounds the processor time that devices without a password can consume. */
 const MAXIMUM_HANDSHAKES_PER_TICK = 5;

@@ -12,7 +12,7 @@ export class ContactMonitor {
 
   /** Call it once per tick. */
   takeLostPeers(peers: readonly Peer[]): Peer[] {
-    peers.forEach(({ id, status }) => status === 'live' && this.monitoredPeerIds.add(id));
+    peers.filter(({ status }) => status === 'live').forEach(({ id }) => this.monitoredPeerIds.add(id));
     const silentPeers = peers.filter(
       ({ id, lastSeenAgeMs }) =>
         lastSeenAgeMs >= CONTACT_TIMEOUT_MS - GROUPING_INTERVAL_MS && this.monitoredPeerIds.has(id),

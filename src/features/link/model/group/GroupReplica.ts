@@ -126,6 +126,10 @@ export class GroupReplica implements PoolDelegate {
     createSignalMessages(signals).forEach((message) => this.delegate.broadcastMessage(message));
   }
 
+  removeExpiredSignals(): void {
+    this.signalTable.removeExpiredSignals(this.clock.getMonotonicTimeMs());
+  }
+
   sendSignal(kind: SignalKind, addresseeId: string | null): void {
     const recipients = this.listPeers()
       .filter(({ id }) => addresseeId === null || id === addresseeId)
@@ -201,8 +205,10 @@ export class GroupReplica implements PoolDelegate {
 
   /** Each member forwards a newer point to all, so its sender receives it back as a receipt. */
   private mergeMeetingPoint(point: MeetingPoint): void {
-    const isOutdated = this.meetingPoint !== null && isNewerMeetingPoint(this.meetingPoint, point);
-    this.isMeetingPointPending &&= isOutdated;
+    if (this.meetingPoint !== null && isNewerMeetingPoint(this.meetingPoint, point)) {
+      return;
+    }
+    this.isMeetingPointPending = false;
     if (isNewerMeetingPoint(point, this.meetingPoint)) {
       this.meetingPoint = point;
       this.delegate.broadcastMessage({ type: 'meeting-point', point });

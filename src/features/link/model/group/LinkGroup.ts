@@ -6,8 +6,8 @@ import type { PeerRecord } from '../../../../core/link-protocol/Peer';
 import { MINIMUM_INTERRUPTION_MS } from '../../../../core/link-protocol/PeerTable';
 import type { SignalKind } from '../../../../core/link-protocol/Signal';
 import type { SignalEntry } from '../../../../core/link-protocol/SignalTable';
-import { combineSubscriptions, createEventEmitter } from '../../../../core/state/EventStream';
-import { createObservable, type MutableObservable } from '../../../../core/state/Observable';
+import { combineSubscriptions, createEventEmitter, type EventStream } from '../../../../core/state/EventStream';
+import { createObservable, type MutableObservable, type Observable } from '../../../../core/state/Observable';
 import type { Connection } from '../../../../services/network/Connection';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import { AdvertisedListener } from '../connections/AdvertisedListener';
@@ -35,9 +35,11 @@ export interface GroupOptions extends Pick<LinkDependencies, 'positionState'> {
 /** This phone's part in a session, from its admission or resumption until it leaves. */
 export class LinkGroup {
   /** Changes once per tick, and with each event. */
-  readonly state: MutableObservable<GroupState>;
-  readonly events = createEventEmitter<GroupEvent>();
+  readonly state: Observable<GroupState>;
+  readonly events: EventStream<GroupEvent>;
   readonly localPeerId: string;
+  private readonly mutableState: MutableObservable<GroupState>;
+  private readonly eventEmitter = createEventEmitter<GroupEvent>();
   private readonly member: LocalMember;
   private readonly replica: GroupReplica;
   private readonly pool: ConnectionPool;
@@ -83,7 +85,9 @@ export class LinkGroup {
       },
     );
     const records = this.listMemberRecords();
-    this.state = createObservable(this.createState(records));
+    this.mutableState = createObservable(this.createState(records));
+    this.state = this.mutableState;
+    this.events = this.eventEmitter;
     this.unsubscribe = combineSubscriptions(
       services.ticker.subscribeToTicks(() => this.handleTick()),
       network.subscribeToState(() => this.handleWifiState()),
@@ -135,7 +139,7 @@ export class LinkGroup {
   private handleTick(): void {
     const allRecords = this.replica.listRecords();
     if (isSessionExpired(this.replica.getSessionAgeMs(), allRecords)) {
-      this.events.emitEvent({ type: 'expired' });
+      this.eventEmitter.emitEvent({ type: 'expired' });
       return;
     }
     this.tickCount += 1;
@@ -147,12 +151,13 @@ export class LinkGroup {
       this.replica.broadcastRecords(this.topology.getRole() === 'owner');
     }
     if (this.tickCount % TICKS_PER_SAVE === 0) {
+      this.replica.removeExpiredSignals();
       this.scheduleSave();
     }
     this.replica.broadcastChangedSignals();
     const records = allRecords.filter(({ hasLeft }) => !hasLeft);
     this.topology.maintainConnections(records, this.code.isOnScreen);
-    this.state.setValue(this.createState(records));
+    this.mutableState.setValue(this.createState(records));
     const lostPeers = this.contactMonitor.takeLostPeers(this.state.getValue().peers);
     if (lostPeers.length > 0) {
       this.reportEvent({ type: 'contact_lost', peers: lostPeers });
@@ -167,7 +172,7 @@ export class LinkGroup {
 
   private reportEvent(event: GroupEvent): void {
     this.commitChange();
-    this.events.emitEvent(event);
+    this.eventEmitter.emitEvent(event);
   }
 
   private commitChange(): void {
@@ -194,7 +199,7 @@ export class LinkGroup {
     } catch {
       if (!this.hasSaveFailed) {
         this.hasSaveFailed = true;
-        this.events.emitEvent({ type: 'save_failed' });
+        this.eventEmitter.emitEvent({ type: 'save_failed' });
       }
     }
   }
@@ -259,6 +264,6 @@ export class LinkGroup {
   }
 
   private publishState(): void {
-    this.state.setValue(this.createState(this.listMemberRecords()));
+    this.mutableState.setValue(this.createState(this.listMemberRecords()));
   }
 }
