@@ -12,15 +12,14 @@ import { WatchIllustration } from '../../ui/illustrations/toolIllustrations';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { PairingState } from './model/WatchChannel';
-import { SyncSummary } from './SyncSummary';
+import { WatchTargetList } from './WatchTargetList';
 import { usePairing } from './usePairing';
 import { useWatchSync } from './useWatchSync';
 import { WatchTargetSheet } from './WatchTargetSheet';
 
-const NEUTRAL_APPEARANCE = { icon: 'watch', tone: 'neutral' } as const;
 const ILLUSTRATED_APPEARANCE = { illustration: <WatchIllustration /> };
 const APPEARANCES = {
-  checking: NEUTRAL_APPEARANCE,
+  checking: { icon: 'watch', tone: 'neutral' },
   noWatch: ILLUSTRATED_APPEARANCE,
   notInstalled: ILLUSTRATED_APPEARANCE,
   outOfRange: { icon: 'bluetooth-off', tone: 'warning' },
@@ -57,7 +56,7 @@ export function WatchScreen(): ReactElement {
   const { platform } = services.watchTransport;
   // An Apple Watch is `outOfRange` whenever its app is closed, which needs no warning.
   const appearance =
-    platform === 'watchOs' && state === 'outOfRange' ? NEUTRAL_APPEARANCE : APPEARANCES[state];
+    platform === 'watchOs' && state === 'outOfRange' ? ILLUSTRATED_APPEARANCE : APPEARANCES[state];
 
   useEffect(
     () => services.ticker.subscribeToTicks(() => watch.refreshPairing()),
@@ -76,7 +75,7 @@ export function WatchScreen(): ReactElement {
       <ScreenContent style={styles.content}>
         <BackgroundBanner />
         <AnnouncedStateView {...appearance} title={title} message={message} />
-        {(state === 'connected' || state === 'outOfRange') && <SyncSummary />}
+        {(state === 'connected' || state === 'outOfRange') && <WatchTargetList />}
       </ScreenContent>
       {isChoosingTargets && <WatchTargetSheet onDismiss={() => setIsChoosingTargets(false)} />}
     </Screen>

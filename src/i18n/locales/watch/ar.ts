@@ -3,10 +3,6 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   title: 'الساعة',
-  platforms: {
-    wearOs: 'Wear OS',
-    watchOs: 'Apple Watch',
-  },
   beta: 'تجريبي',
   pairing: {
     checking: {
@@ -53,6 +49,7 @@ export const ar: Translation<typeof en> = {
     },
   },
   syncedTargets: 'الوجهات على ساعتك',
+  syncedCount: '{{current}} من {{total}}',
   synced: 'على ساعتك',
   pending: 'بانتظار الإرسال',
   limit: {

@@ -1,9 +1,5 @@
 export const en = {
   title: 'Watch',
-  platforms: {
-    wearOs: 'Wear OS',
-    watchOs: 'Apple Watch',
-  },
   beta: 'Beta',
   pairing: {
     checking: {
@@ -52,6 +48,7 @@ export const en = {
     },
   },
   syncedTargets: 'Targets on your watch',
+  syncedCount: '{{current}} of {{total}}',
   synced: 'On your watch',
   pending: 'Waiting to be sent',
   limit: {

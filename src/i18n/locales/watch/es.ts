@@ -3,10 +3,6 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   title: 'Reloj',
-  platforms: {
-    wearOs: 'Wear OS',
-    watchOs: 'Apple Watch',
-  },
   beta: 'Beta',
   pairing: {
     checking: {
@@ -55,6 +51,7 @@ export const es: Translation<typeof en> = {
     },
   },
   syncedTargets: 'Destinos en el reloj',
+  syncedCount: '{{current}} de {{total}}',
   synced: 'En tu reloj',
   pending: 'Pendiente de envío',
   limit: {

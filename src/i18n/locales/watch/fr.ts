@@ -3,10 +3,6 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   title: 'Montre',
-  platforms: {
-    wearOs: 'Wear OS',
-    watchOs: 'Apple Watch',
-  },
   beta: 'Bêta',
   pairing: {
     checking: {
@@ -57,6 +53,7 @@ export const fr: Translation<typeof en> = {
     },
   },
   syncedTargets: 'Repères sur la montre',
+  syncedCount: '{{current}} sur {{total}}',
   synced: 'Sur votre montre',
   pending: 'En attente d’envoi',
   limit: {
