@@ -175,7 +175,7 @@ test('answers a signal on the compass and is guided to its sender', async ({ ope
 test('follows a peer from its pin on the radar', async ({ openApp }) => {
   const { phone, page } = await openHost(openApp);
   await addJoiningCompanions(phone, {});
-  await getButton(phone, 'Hide the invitation').click();
+  await getButton(phone, 'Show the radar').click();
   await expectAccessible(page);
   await page.getByTestId('radar-pin').click();
   await expect(page.getByRole('heading', { name: 'Lina' })).toBeVisible();
@@ -204,7 +204,7 @@ test('stops emulating the NFC tag when the invitation is hidden', async ({ openA
   const { phone } = await openHost(openApp);
   await addJoiningCompanions(phone, {});
   await expect.poll(() => phone.simulator.getActiveResources()).toContain('nfcTag');
-  await getButton(phone, 'Hide the invitation').click();
+  await getButton(phone, 'Show the radar').click();
   await expect.poll(() => phone.simulator.getActiveResources()).not.toContain('nfcTag');
 });
 

@@ -60,7 +60,7 @@ test('group', async ({ openApp, captureScreen }) => {
   await openLinkScreen(phone, 'host');
   await hostSession(phone);
   await addJoiningCompanions(phone, {}, {}, {}, {});
-  await getButton(phone, t('link.invitation.hide')).click();
+  await getButton(phone, t('link.invitation.showRadar')).click();
   await sendCompanionMeetingPoint(phone);
   await setCompanionState(phone, 3, { isOutOfRange: true });
   await simulator.advanceTime(40_000);

@@ -49,7 +49,7 @@ const FAILURE_APPEARANCES: Record<FullScreenFailure, FailureAppearance> = {
 
 interface FailureViewProps {
   readonly failure: FullScreenFailure;
-  readonly errorMessage: string;
+  readonly errorMessage: string | undefined;
   readonly request: LinkRequest;
 }
 
@@ -107,7 +107,7 @@ export function FailureView({ failure, errorMessage, request }: FailureViewProps
           message={t(`link.failures.${failure}.message`, {
             maximum: MAXIMUM_PEER_COUNT,
           })}
-          details={errorMessage || undefined}
+          details={errorMessage}
           primaryAction={primaryAction}
           secondaryAction={recovery === 'back' ? undefined : secondaryAction}
         />

@@ -1,5 +1,6 @@
 import type { MeetingPoint } from '../../../core/link-protocol/MeetingPoint';
 import type { Peer } from '../../../core/link-protocol/Peer';
+import { MAXIMUM_CURRENT_FIX_AGE_MS } from '../../../core/link-protocol/PeerTable';
 import type { Localization } from '../../../i18n/Localization';
 import {
   type Destination,
@@ -14,8 +15,6 @@ import type { LinkSession } from './LinkSession';
 
 export const MEETING_POINT_DESTINATION_ID = 'meeting-point';
 const MEETING_POINT_APPEARANCE = { colour: 'yellow', icon: 'flag' } as const;
-/** A fix that precedes the last contact by at most 45 s gets no warning of its own. */
-const MAXIMUM_IMPLIED_FIX_DELAY_MS = 45_000;
 
 /** Why the position of `peer` may be wrong: the last contact, the age of its fix, both or neither. */
 function describeOutdatedPeer(
@@ -29,9 +28,10 @@ function describeOutdatedPeer(
   if (fix === null) {
     return lines;
   }
+  // A fix that was current at the last contact gets no warning of its own.
   const isFixOutdated = isLive
     ? !fix.isCurrent
-    : fix.ageMs - lastSeenAgeMs > MAXIMUM_IMPLIED_FIX_DELAY_MS;
+    : fix.ageMs - lastSeenAgeMs > MAXIMUM_CURRENT_FIX_AGE_MS;
   return isFixOutdated
     ? [...lines, t('link.peers.fixAge', { age: formatter.formatAge(fix.ageMs) })]
     : lines;
@@ -52,6 +52,7 @@ export function getPeerAppearance({ name, joinIndex, status }: Peer): Destinatio
 
 export function createPeerDestination(peer: Peer, localization: Localization): Destination {
   const { t, formatter } = localization;
+  const warnings = describeOutdatedPeer(peer, localization);
   const destination: Destination = {
     ...getPeerAppearance(peer),
     id: formatPeerDestinationId(peer.id),
@@ -59,15 +60,13 @@ export function createPeerDestination(peer: Peer, localization: Localization): D
     showOnCompass: peer.status !== 'lost',
     // A lost peer is included: its last position is where a search starts.
     showOnWatch: peer.fix !== null,
-    warnings: describeOutdatedPeer(peer, localization),
+    warnings,
   };
   if (peer.fix === null) {
     return destination;
   }
-  const caption = t('link.peers.freshness', {
-    seenAge: formatter.formatAge(peer.lastSeenAgeMs),
-    fixAge: formatter.formatAge(peer.fix.ageMs),
-  });
+  // A warning already states the age.
+  const caption = warnings.length === 0 ? t('link.peers.updated', { age: formatter.formatAge(peer.fix.ageMs) }) : undefined;
   return { ...destination, ...peer.fix, caption };
 }
 

@@ -23,7 +23,7 @@ interface LinkContext extends GroupOptions {
   /** Set in the state `ended` if the session did not start. */
   readonly failure: LinkFailure | null;
   /** The technical cause of the failure `unexpected`. */
-  readonly errorMessage: string;
+  readonly errorMessage: string | undefined;
 }
 
 interface LinkInput {
@@ -114,7 +114,7 @@ export const linkMachine = setup({
     network: new SessionNetwork(dependencies),
     group: null,
     failure: null,
-    errorMessage: '',
+    errorMessage: undefined,
   }),
   invoke: { src: 'trackPosition', input: selectContext },
   initial: 'preparing',
@@ -136,10 +136,11 @@ export const linkMachine = setup({
         ],
         onError: {
           target: 'ended',
-          actions: assign(({ event: { error } }) => ({
-            failure: error instanceof LinkError ? error.code : 'unexpected',
-            errorMessage: getErrorMessage(error),
-          })),
+          actions: assign(({ event: { error } }) =>
+            error instanceof LinkError
+              ? { failure: error.code }
+              : { failure: 'unexpected', errorMessage: getErrorMessage(error) },
+          ),
         },
       },
       on: { end: 'ended' },

@@ -41,6 +41,7 @@ export function RadarPin({
   const color = getDestinationColor(destination, theme);
   const isHighlighted = highlightedId === destination.id;
   const isDimmed = highlightedId !== null && !isHighlighted;
+  const isOutdated = (destination.warnings ?? []).length > 0;
   const { trueBearingDeg, radius } = point;
   const positionStyle = useAnimatedStyle(() => {
     const { x, y } = computePolarPoint(trueBearingDeg - trueHeadingDeg.get(), radius);
@@ -65,14 +66,14 @@ export function RadarPin({
           </View>
         )}
         <DestinationBadge
-          destination={destination}
+          destination={isOutdated ? { ...destination, outline: 'dashed' } : destination}
           size={isHighlighted ? HIGHLIGHTED_PIN_SIZE : size}
         />
         {hasLabel && highlightedId === null && (
           <View style={styles.label}>
             <AppText
               variant="labelMedium"
-              color={destination.outline === 'dashed' ? 'onSurfaceVariant' : 'onSurface'}
+              color={isOutdated ? 'onSurfaceVariant' : 'onSurface'}
               align="center"
               numberOfLines={1}
               allowFontScaling={false}

@@ -110,8 +110,8 @@ export function InvitationCard({
       {state.peers.length > 0 && (
         <Button
           variant="text"
-          icon="chevron-up"
-          label={t('link.invitation.hide')}
+          icon="radar"
+          label={t('link.invitation.showRadar')}
           onPress={onHide}
         />
       )}

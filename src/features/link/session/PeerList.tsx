@@ -53,9 +53,9 @@ function PeerRow({ peer, viewpoint }: PeerRowProps): ReactElement {
   const warning = destination.warnings?.at(-1);
   const leg = peer.fix && computeLeg(viewpoint.positionState, peer.fix);
   const bearing = leg && !leg.isHere ? formatBearing(leg.trueBearingDeg).text : null;
-  const direction = peer.fix === null ? t('link.peers.noFix') : bearing;
   const age = formatter.formatAge(peer.lastSeenAgeMs);
-  const statusText = direction === null ? age : `${direction} · ${age}`;
+  const contactText = bearing === null ? t('link.peers.updated', { age }) : `${bearing} · ${age}`;
+  const statusText = peer.fix === null ? t('link.peers.noFix') : contactText;
   return (
     <DestinationRow
       destination={destination}

@@ -31,7 +31,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
   const showFailure = useFailureToast();
   const backgroundStatus = useObservable(background.status);
   const notificationStatus = useLiveValue(permissions.observeStatus('notifications'));
-  const wifiAction = useWifiSettingsAction(t('link.problems.wifiAction'));
+  const wifiAction = useWifiSettingsAction(t(problem === 'wifi_off' ? 'link.problems.turnOn' : 'link.problems.chooseWifi'));
   useAnnouncement(problem && t(`link.problems.${problem}.title`));
   return (
     <>
@@ -59,7 +59,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
           title={t('link.problems.notifications.title')}
           message={t('link.problems.notifications.message')}
           action={{
-            label: t('link.problems.notifications.action'),
+            label: t('link.problems.turnOn'),
             onPress: () =>
               void permissions.requestOrOpenSettings('notifications').catch(showFailure),
           }}

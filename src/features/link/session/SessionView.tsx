@@ -110,7 +110,8 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
       <AppBar title={t('tools.link.title')}>
         {!isLargeText && <View style={styles.status}>{statusChip}</View>}
       </AppBar>
-      <ScreenContent>
+      {/* The key resets the scroll offset, so that the invitation opens in view. */}
+      <ScreenContent key={isInviting ? 'invitation' : 'radar'}>
         <View style={styles.cards}>
           {isLargeText && <View style={styles.status}>{statusChip}</View>}
           {isInviting && invitationText !== null ? (

@@ -36,7 +36,6 @@ export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElemen
       {hasRoomForEmblem && <GroupIllustration />}
       <EmblemHeading title={t('link.host.title')} message={t('link.host.message')} />
       <TextField {...fieldProps} />
-      <RangeNotice />
       {services.wifi.supportsWifiDirect() && (
         <ListGroup>
           <SwitchRow
@@ -47,6 +46,7 @@ export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElemen
           />
         </ListGroup>
       )}
+      <RangeNotice />
     </SetupLayout>
   );
 }

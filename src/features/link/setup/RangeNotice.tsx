@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { METRES_PER_FOOT, type UnitSystem } from '../../../core/units/length';
-import { Banner } from '../../../ui/components/Banner';
+import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useSettings } from '../../../ui/hooks/useSettings';
 
@@ -15,10 +16,17 @@ export function RangeNotice(): ReactElement {
   const { t, formatter } = useLocalization();
   const distance = formatter.formatDistance(TYPICAL_RANGE_M[useSettings().units]).text;
   return (
-    <Banner
-      icon="signal-distance-variant"
-      title={t('link.range.title', { distance })}
-      message={t('link.range.message')}
-    />
+    <View accessible style={styles.notice}>
+      <AppText variant="labelLarge" color="onSurfaceVariant" align="center">
+        {t('link.range.title', { distance })}
+      </AppText>
+      <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
+        {t('link.range.message')}
+      </AppText>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: 16 },
+});

@@ -114,7 +114,7 @@ export const ar: Translation<typeof en> = {
     networkName: 'اسم الشبكة',
     passphrase: 'كلمة المرور',
     show: 'دعوة',
-    hide: 'إخفاء الدعوة',
+    showRadar: 'عرض الرادار',
   },
   peers: {
     title: 'معك',
@@ -126,7 +126,7 @@ export const ar: Translation<typeof en> = {
     lastSeen: 'آخر ظهور {{age}}',
     fixAge: 'حُدّد الموقع {{age}}',
     noFix: 'لا يوجد موقع',
-    freshness: 'آخر اتصال: {{seenAge}} · الموقع: {{fixAge}}',
+    updated: 'آخر تحديث {{age}}',
   },
   meetingPoint: {
     title: 'نقطة اللقاء',
@@ -178,11 +178,11 @@ export const ar: Translation<typeof en> = {
     wifi_off: { title: 'الواي فاي متوقف', message: 'تعود المشاركة عند تشغيله.' },
     no_wifi: { title: 'لا يوجد اتصال واي فاي', message: 'تعود المشاركة عند رجوعك إلى النطاق.' },
     reconnecting: { title: 'جارٍ إعادة الاتصال', message: 'لا أحد في النطاق الآن.' },
-    wifiAction: 'واي فاي',
+    turnOn: 'تشغيل',
+    chooseWifi: 'اختيار',
     notifications: {
       title: 'الإشعارات متوقفة',
       message: 'لن تنبّهك الإشارات والهاتف مقفل.',
-      action: 'تشغيل',
     },
     background: { title: 'أبقِ التطبيق مفتوحًا', message: 'تتوقف المشاركة عند إطفاء الشاشة.' },
   },

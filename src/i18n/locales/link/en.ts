@@ -123,7 +123,7 @@ export const en = {
     networkName: 'Wi-Fi name',
     passphrase: 'Password',
     show: 'Invite',
-    hide: 'Hide the invitation',
+    showRadar: 'Show the radar',
   },
   peers: {
     title: 'With you',
@@ -135,7 +135,7 @@ export const en = {
     lastSeen: 'Last seen {{age}}',
     fixAge: 'Position from {{age}}',
     noFix: 'No position',
-    freshness: 'Last contact: {{seenAge}} · Position: {{fixAge}}',
+    updated: 'Updated {{age}}',
   },
   meetingPoint: {
     title: 'Meeting point',
@@ -190,11 +190,11 @@ export const en = {
       message: 'Sharing resumes when you’re back in range.',
     },
     reconnecting: { title: 'Reconnecting', message: 'Nobody is in reach right now.' },
-    wifiAction: 'Wi-Fi',
+    turnOn: 'Turn on',
+    chooseWifi: 'Choose',
     notifications: {
       title: 'Notifications are off',
       message: 'Signals won’t reach you while the phone is locked.',
-      action: 'Turn on',
     },
     background: { title: 'Keep the app open', message: 'Sharing pauses while the screen is off.' },
   },

@@ -125,7 +125,7 @@ export const es: Translation<typeof en> = {
     networkName: 'Nombre del wifi',
     passphrase: 'Contraseña',
     show: 'Invitar',
-    hide: 'Ocultar la invitación',
+    showRadar: 'Ver el radar',
   },
   peers: {
     title: 'Contigo',
@@ -137,7 +137,7 @@ export const es: Translation<typeof en> = {
     lastSeen: 'Contacto {{age}}',
     fixAge: 'Posición de {{age}}',
     noFix: 'Sin posición',
-    freshness: 'Contacto: {{seenAge}} · Posición: {{fixAge}}',
+    updated: 'Actualizado {{age}}',
   },
   meetingPoint: {
     title: 'Punto de encuentro',
@@ -195,11 +195,11 @@ export const es: Translation<typeof en> = {
       message: 'Volverás a compartir cuando haya cobertura.',
     },
     reconnecting: { title: 'Reconectando', message: 'Ahora no hay nadie al alcance.' },
-    wifiAction: 'Wifi',
+    turnOn: 'Activar',
+    chooseWifi: 'Elegir',
     notifications: {
       title: 'Notificaciones desactivadas',
       message: 'No verás las señales con el teléfono bloqueado.',
-      action: 'Activar',
     },
     background: {
       title: 'Mantén la app abierta',

@@ -131,7 +131,7 @@ export const fr: Translation<typeof en> = {
     networkName: 'Nom du Wi-Fi',
     passphrase: 'Mot de passe',
     show: 'Inviter',
-    hide: 'Masquer l’invitation',
+    showRadar: 'Voir le radar',
   },
   peers: {
     title: 'Avec vous',
@@ -143,7 +143,7 @@ export const fr: Translation<typeof en> = {
     lastSeen: 'Contact {{age}}',
     fixAge: 'Position {{age}}',
     noFix: 'Pas de position',
-    freshness: 'Contact : {{seenAge}} · Position : {{fixAge}}',
+    updated: 'Mis à jour {{age}}',
   },
   meetingPoint: {
     title: 'Point de rendez-vous',
@@ -201,11 +201,11 @@ export const fr: Translation<typeof en> = {
       message: 'Le partage reprendra à portée du réseau.',
     },
     reconnecting: { title: 'Reconnexion', message: 'Personne n’est à portée pour le moment.' },
-    wifiAction: 'Wi-Fi',
+    turnOn: 'Activer',
+    chooseWifi: 'Choisir',
     notifications: {
       title: 'Notifications désactivées',
       message: 'Aucun signal ne vous alertera si le téléphone est verrouillé.',
-      action: 'Activer',
     },
     background: {
       title: 'Gardez l’appli ouverte',
