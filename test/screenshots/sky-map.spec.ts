@@ -90,8 +90,8 @@ test('an eclipse at a chosen place', async ({ openApp, captureScreen }) => {
   const { page, t } = phone;
   await choosePlace(phone, { ...LUXOR, name: 'Luxor', purpose: 'planning' });
   await selectSkyTab(phone, 'events');
-  await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
-  await getButton(phone, t('sky.events.solarEclipse.total')).click();
+  await page.getByRole('checkbox', { name: t('skyEvents.filters.eclipses') }).click();
+  await getButton(phone, t('skyEvents.solarEclipse.total')).click();
   await getButton(phone, t('sky.showOnMap')).click();
   await page.getByRole('img', { name: t('skyObjects.bodies.sun') }).waitFor();
   await captureScreen('14-eclipse');

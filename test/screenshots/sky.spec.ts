@@ -19,7 +19,7 @@ test('tabs', async ({ openApp, captureScreen }) => {
   await selectSkyTab(phone, 'moon');
   await captureScreen('02-moon');
   await selectSkyTab(phone, 'events');
-  await expect(page.getByText(t('sky.events.laterIn', { year: 2027 }))).toBeAttached();
+  await expect(page.getByText(t('skyEvents.laterIn', { year: 2027 }))).toBeAttached();
   await captureScreen('03-events');
   await selectSkyTab(phone, 'orbits');
   await captureScreen('04-orbits');
@@ -58,19 +58,19 @@ test('satellites', async ({ openApp, captureScreen }) => {
     simulatorState: { isAirplaneMode: true, satelliteElementAgeDays: 20 },
   });
   const { page, t, simulator } = phone;
-  await getButton(phone, t('sky.satellites.open')).click();
+  await getButton(phone, t('skySatellites.open')).click();
   await phone.queueFileToPick({ name: 'notes.txt', bytes: Buffer.from('notes') });
-  await getButton(phone, t('sky.satellites.import')).click();
+  await getButton(phone, t('skySatellites.import')).click();
   await captureScreen('13-satellites-expired-offline-refused');
   await simulator.setState({ isAirplaneMode: false });
-  await getButton(phone, t('sky.satellites.update')).click();
+  await getButton(phone, t('skySatellites.update')).click();
   await expect(getButton(phone, /\d\d:\d\d, /)).toBeAttached();
   await captureScreen('14-satellites-stale');
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await getButton(phone, /\d\d:\d\d, /).click();
   await captureScreen('15-pass');
   await page.keyboard.press('Escape');
-  await getButton(phone, t('sky.satellites.all')).click();
+  await getButton(phone, t('skySatellites.all')).click();
   await getButton(phone, t('skyObjects.satellites.iss')).click();
   await captureScreen('16-satellite');
 });
@@ -80,14 +80,14 @@ test('next pass', async ({ openApp, captureScreen }) => {
     ...WITH_SATELLITES,
     unixTimeMs: Date.parse('2027-01-15T17:30+01:00'),
   });
-  await getButton(phone, phone.t('sky.satellites.open')).click();
+  await getButton(phone, phone.t('skySatellites.open')).click();
   await phone.page.getByTestId('pass-countdown').waitFor();
   await captureScreen('33-next-pass');
 });
 
 test('an August afternoon', async ({ openApp, captureScreen }) => {
   const phone = await openSkyTab(openApp, { unixTimeMs: Date.parse('2027-08-03T15:00+02:00') });
-  const shower = getButton(phone, phone.t('sky.meteors.names.perseids'));
+  const shower = getButton(phone, phone.t('skyEvents.meteors.names.perseids'));
   await captureScreen('34-tonight-by-day');
   await selectSkyTab(phone, 'events');
   await shower.waitFor();
@@ -105,16 +105,16 @@ test('eclipses', async ({ openApp, captureScreen }) => {
   await getButton(phone, /°/).click();
   await captureScreen('17-conjunction');
   await getButton(phone, t('common.actions.done')).click();
-  await page.getByRole('checkbox', { name: t('sky.events.filters.eclipses') }).click();
+  await page.getByRole('checkbox', { name: t('skyEvents.filters.eclipses') }).click();
   await captureScreen('18-eclipses');
-  await getButton(phone, t('sky.events.notVisible')).click();
-  await getButton(phone, t('sky.events.solarEclipse.annular')).click();
+  await getButton(phone, t('skyEvents.notVisible')).click();
+  await getButton(phone, t('skyEvents.solarEclipse.annular')).click();
   await captureScreen('28-hidden-eclipse');
   await getButton(phone, t('common.actions.done')).click();
-  await getButton(phone, t('sky.events.solarEclipse.total')).click();
+  await getButton(phone, t('skyEvents.solarEclipse.total')).click();
   await captureScreen('19-solar-eclipse');
   await getButton(phone, t('common.actions.done')).click();
-  await getButton(phone, t('sky.events.lunarEclipse.partial')).click();
+  await getButton(phone, t('skyEvents.lunarEclipse.partial')).click();
   await captureScreen('20-lunar-eclipse');
 });
 

@@ -46,7 +46,7 @@ export function OrbitsCard(): ReactElement {
   }
 
   const downloadAction = {
-    label: t(ephemerides?.length ? 'sky.satellites.update' : 'gnss.noOrbits.action'),
+    label: t(ephemerides?.length ? 'skySatellites.update' : 'gnss.noOrbits.action'),
     onPress: () => void gnss.downloadEphemerides().catch(showFailure),
   };
   return (

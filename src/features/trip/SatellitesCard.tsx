@@ -34,7 +34,7 @@ export function SatellitesCard(): ReactElement {
     <DownloadCard
       content="satellites"
       status={getStatus()}
-      action={isBusy ? null : { label: t('sky.satellites.update'), onPress: downloadUpdate }}
+      action={isBusy ? null : { label: t('skySatellites.update'), onPress: downloadUpdate }}
     >
       {banner && !isBusy && <Banner {...banner} />}
     </DownloadCard>

@@ -12,9 +12,9 @@ import { WatchIllustration } from '../../ui/illustrations/toolIllustrations';
 import { AppBar } from '../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import type { PairingState } from './model/WatchChannel';
-import { WatchTargetList } from './WatchTargetList';
 import { usePairing } from './usePairing';
 import { useWatchSync } from './useWatchSync';
+import { WatchTargetList } from './WatchTargetList';
 import { WatchTargetSheet } from './WatchTargetSheet';
 
 const ILLUSTRATED_APPEARANCE = { illustration: <WatchIllustration /> };

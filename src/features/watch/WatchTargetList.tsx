@@ -39,7 +39,12 @@ export function WatchTargetList(): ReactElement | null {
   const { t, formatter } = useLocalization();
   const allTargets = useObservable(store.targets);
   const targets = useMemo(
-    () => sortTargets(allTargets.filter(({ showOnWatch }) => showOnWatch), 'newest', null),
+    () =>
+      sortTargets(
+        allTargets.filter(({ showOnWatch }) => showOnWatch),
+        'newest',
+        null,
+      ),
     [allTargets],
   );
   if (targets.length === 0) {

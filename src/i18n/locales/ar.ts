@@ -14,10 +14,12 @@ import { ar as onboarding } from './onboarding/ar';
 import { ar as qibla } from './qibla/ar';
 import { ar as settings } from './settings/ar';
 import { ar as sky } from './sky/ar';
+import { ar as skyEvents } from './skyEvents/ar';
 import { ar as skyMap } from './skyMap/ar';
 import { ar as skyObjects } from './skyObjects/ar';
-import { ar as targetImport } from './targetImport/ar';
+import { ar as skySatellites } from './skySatellites/ar';
 import { ar as survey } from './survey/ar';
+import { ar as targetImport } from './targetImport/ar';
 import { ar as targets } from './targets/ar';
 import { ar as tools } from './tools/ar';
 import { ar as track } from './track/ar';
@@ -42,8 +44,10 @@ export const ar = {
   qibla,
   settings,
   sky,
+  skyEvents,
   skyMap,
   skyObjects,
+  skySatellites,
   targetImport,
   survey,
   targets,

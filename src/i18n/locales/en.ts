@@ -14,10 +14,12 @@ import { en as onboarding } from './onboarding/en';
 import { en as qibla } from './qibla/en';
 import { en as settings } from './settings/en';
 import { en as sky } from './sky/en';
+import { en as skyEvents } from './skyEvents/en';
 import { en as skyMap } from './skyMap/en';
 import { en as skyObjects } from './skyObjects/en';
-import { en as targetImport } from './targetImport/en';
+import { en as skySatellites } from './skySatellites/en';
 import { en as survey } from './survey/en';
+import { en as targetImport } from './targetImport/en';
 import { en as targets } from './targets/en';
 import { en as tools } from './tools/en';
 import { en as track } from './track/en';
@@ -42,8 +44,10 @@ export const en = {
   qibla,
   settings,
   sky,
+  skyEvents,
   skyMap,
   skyObjects,
+  skySatellites,
   targetImport,
   survey,
   targets,

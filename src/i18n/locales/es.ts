@@ -14,10 +14,12 @@ import { es as onboarding } from './onboarding/es';
 import { es as qibla } from './qibla/es';
 import { es as settings } from './settings/es';
 import { es as sky } from './sky/es';
+import { es as skyEvents } from './skyEvents/es';
 import { es as skyMap } from './skyMap/es';
 import { es as skyObjects } from './skyObjects/es';
-import { es as targetImport } from './targetImport/es';
+import { es as skySatellites } from './skySatellites/es';
 import { es as survey } from './survey/es';
+import { es as targetImport } from './targetImport/es';
 import { es as targets } from './targets/es';
 import { es as tools } from './tools/es';
 import { es as track } from './track/es';
@@ -42,8 +44,10 @@ export const es = {
   qibla,
   settings,
   sky,
+  skyEvents,
   skyMap,
   skyObjects,
+  skySatellites,
   targetImport,
   survey,
   targets,

@@ -14,10 +14,12 @@ import { fr as onboarding } from './onboarding/fr';
 import { fr as qibla } from './qibla/fr';
 import { fr as settings } from './settings/fr';
 import { fr as sky } from './sky/fr';
+import { fr as skyEvents } from './skyEvents/fr';
 import { fr as skyMap } from './skyMap/fr';
 import { fr as skyObjects } from './skyObjects/fr';
-import { fr as targetImport } from './targetImport/fr';
+import { fr as skySatellites } from './skySatellites/fr';
 import { fr as survey } from './survey/fr';
+import { fr as targetImport } from './targetImport/fr';
 import { fr as targets } from './targets/fr';
 import { fr as tools } from './tools/fr';
 import { fr as track } from './track/fr';
@@ -42,8 +44,10 @@ export const fr = {
   qibla,
   settings,
   sky,
+  skyEvents,
   skyMap,
   skyObjects,
+  skySatellites,
   targetImport,
   survey,
   targets,

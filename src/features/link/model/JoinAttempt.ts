@@ -131,7 +131,15 @@ export class JoinAttempt {
       if (localRecord === undefined) {
         throw new Error(`The welcome message has no record of peer ${localPeerId}`);
       }
-      const membership: Membership = { ...EMPTY_SESSION_CONTENT, sessionId, secret, hostedNetwork, sessionAgeMs, localRecord, records };
+      const membership: Membership = {
+        ...EMPTY_SESSION_CONTENT,
+        sessionId,
+        secret,
+        hostedNetwork,
+        sessionAgeMs,
+        localRecord,
+        records,
+      };
       this.finishAttempt({ type: 'admitted', membership });
     } else if (message.type === 'full') {
       this.finishAttempt({ type: 'failed', failure: 'full' });

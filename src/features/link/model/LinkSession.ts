@@ -96,7 +96,8 @@ export class LinkSession {
 
   /** Leaves the session, cancels its start or dismisses its failure. `peers` is emptied at once. */
   endSession(): void {
-    const isResuming = this.actor.getValue()?.getSnapshot().context.request.method.type === 'resume';
+    const isResuming =
+      this.actor.getValue()?.getSnapshot().context.request.method.type === 'resume';
     const wasMember = isResuming || this.group.getValue() !== null;
     this.dismissFailure();
     this.actor.getValue()?.send({ type: 'end' });

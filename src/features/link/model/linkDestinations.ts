@@ -66,7 +66,10 @@ export function createPeerDestination(peer: Peer, localization: Localization): D
     return destination;
   }
   // A warning already states the age.
-  const caption = warnings.length === 0 ? t('link.peers.updated', { age: formatter.formatAge(peer.fix.ageMs) }) : undefined;
+  const caption =
+    warnings.length === 0
+      ? t('link.peers.updated', { age: formatter.formatAge(peer.fix.ageMs) })
+      : undefined;
   return { ...destination, ...peer.fix, caption };
 }
 

@@ -31,7 +31,9 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
   const showFailure = useFailureToast();
   const backgroundStatus = useObservable(background.status);
   const notificationStatus = useLiveValue(permissions.observeStatus('notifications'));
-  const wifiAction = useWifiSettingsAction(t(problem === 'wifi_off' ? 'link.problems.turnOn' : 'link.problems.chooseWifi'));
+  const wifiAction = useWifiSettingsAction(
+    t(problem === 'wifi_off' ? 'link.problems.turnOn' : 'link.problems.chooseWifi'),
+  );
   useAnnouncement(problem && t(`link.problems.${problem}.title`));
   return (
     <>

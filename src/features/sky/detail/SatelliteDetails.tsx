@@ -43,8 +43,12 @@ function WeekPasses({ satellite, observer, nowMs }: SatelliteDetailsProps): Reac
     return (
       <Banner
         icon="eye-off-outline"
-        title={t('sky.passes.none')}
-        message={t(isInLowOrbit(satellite) ? 'sky.passes.explanation' : 'sky.passes.tooHigh')}
+        title={t('skySatellites.passes.none')}
+        message={t(
+          isInLowOrbit(satellite)
+            ? 'skySatellites.passes.explanation'
+            : 'skySatellites.passes.tooHigh',
+        )}
       />
     );
   }
@@ -85,8 +89,8 @@ export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
     state === 'fresh'
       ? null
       : {
-          title: t(`sky.satellites.${state}.title`),
-          message: t(`sky.satellites.${state}.message`),
+          title: t(`skySatellites.${state}.title`),
+          message: t(`skySatellites.${state}.message`),
         };
   return (
     <>
@@ -96,7 +100,7 @@ export function SatelliteDetails(props: SatelliteDetailsProps): ReactElement {
           <PositionReadings object={satellite} observer={observer} />
         </Card>
       )}
-      {hasPosition && <SectionHeader title={t('sky.passes.week')} />}
+      {hasPosition && <SectionHeader title={t('skySatellites.passes.week')} />}
       {hasPosition && <WeekPasses {...props} />}
       <ListGroup style={skyStyles.block}>
         <ReadingRow

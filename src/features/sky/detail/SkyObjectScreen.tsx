@@ -37,9 +37,9 @@ export function SkyObjectScreen({
             icon="satellite-variant"
             tone="neutral"
             title={t('sky.detail.missingTitle')}
-            message={t('sky.satellites.expired.message')}
+            message={t('skySatellites.expired.message')}
             primaryAction={{
-              label: t('sky.satellites.update'),
+              label: t('skySatellites.update'),
               onPress: () => navigation.navigate('Satellites'),
             }}
           />

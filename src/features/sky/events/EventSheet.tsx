@@ -50,8 +50,8 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
     ...contact,
     title: t(
       name === 'centralStart' || name === 'centralEnd'
-        ? `sky.events.${centralPhase}.${name}`
-        : `sky.events.contacts.${name}`,
+        ? `skyEvents.${centralPhase}.${name}`
+        : `skyEvents.contacts.${name}`,
     ),
   }));
 
@@ -73,7 +73,7 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         <AppText variant="titleLarge">{formatEventExtent(event, localization)}</AppText>
         {centralDurationMs !== null && (
           <AppText variant="bodyMedium">
-            {t(`sky.events.${centralPhase}.duration`, {
+            {t(`skyEvents.${centralPhase}.duration`, {
               duration: formatMinutesAndSeconds(centralDurationMs, formatter),
             })}
           </AppText>
@@ -116,7 +116,7 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
       )}
       {event.viewing === null && (
         <AppText color="onSurfaceVariant" align="center">
-          {t(`sky.events.hiddenReasons.${event.kind}`)}
+          {t(`skyEvents.hiddenReasons.${event.kind}`)}
         </AppText>
       )}
       <Button variant="tonal" label={t('common.actions.done')} onPress={onDismiss} />

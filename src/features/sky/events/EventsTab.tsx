@@ -123,7 +123,7 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
       <>
         {isFirst && (
           <SectionHeader
-            title={year === formatYear(nowMs) ? t('sky.events.laterIn', { year }) : year}
+            title={year === formatYear(nowMs) ? t('skyEvents.laterIn', { year }) : year}
           />
         )}
         <ListGroupItem isFirst={isFirst} isLast={year !== years[index + 1]}>
@@ -150,7 +150,7 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
           }
         >
           <AppText variant="labelMedium" color="primary">
-            {t('sky.events.next', {
+            {t('skyEvents.next', {
               day: formatRelativeDay((nextEvent.viewing ?? nextEvent).timeMs, nowMs),
             })}
           </AppText>
@@ -172,7 +172,7 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
         <ListGroup>
           <ListRow
             icon="eye-off-outline"
-            title={t('sky.events.notVisible')}
+            title={t('skyEvents.notVisible')}
             value={localization.formatter.formatNumber(hiddenEvents.length)}
             trailing={
               <Icon
@@ -195,13 +195,13 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
         </ListGroup>
       )}
       {isSearching && hasLoadingDelayElapsed && (
-        <Banner icon="pending" title={t('sky.events.searching')} />
+        <Banner icon="pending" title={t('skyEvents.searching')} />
       )}
       {events === null && <SkeletonList rowCount={6} />}
       {!isSearching && (
         <Button
           variant="tonal"
-          label={t('sky.events.addYear')}
+          label={t('skyEvents.addYear')}
           onPress={() => setYearCount(yearCount + 1)}
         />
       )}
@@ -210,7 +210,7 @@ export function EventsTab({ observer, nowMs }: SkyViewProps): ReactElement {
   return (
     <>
       <FilterChips
-        options={FILTERS.map((value) => ({ value, label: t(`sky.events.filters.${value}`) }))}
+        options={FILTERS.map((value) => ({ value, label: t(`skyEvents.filters.${value}`) }))}
         selectedValue={filter}
         onSelect={setFilter}
       />

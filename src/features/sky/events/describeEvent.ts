@@ -34,18 +34,18 @@ export function formatMoonlight({ moonlightFraction }: MeteorViewing, t: TFuncti
 export function formatEventTitle(event: SkyEvent, t: TFunction): string {
   switch (event.kind) {
     case 'meteorShower':
-      return t(`sky.meteors.names.${event.showerId}`);
+      return t(`skyEvents.meteors.names.${event.showerId}`);
     case 'solarEclipse':
-      return t(`sky.events.solarEclipse.${event.viewing?.type ?? event.type}`);
+      return t(`skyEvents.solarEclipse.${event.viewing?.type ?? event.type}`);
     case 'lunarEclipse':
-      return t(`sky.events.lunarEclipse.${event.type}`);
+      return t(`skyEvents.lunarEclipse.${event.type}`);
     case 'planet':
-      return t(`sky.events.planet.${event.type}`, {
+      return t(`skyEvents.planet.${event.type}`, {
         planet: t(`skyObjects.bodies.${event.planetId}`),
       });
     case 'conjunction': {
       const [first, second] = event.bodyIds.map((id) => t(`skyObjects.bodies.${id}`));
-      return t('sky.events.conjunction', { first, second });
+      return t('skyEvents.conjunction', { first, second });
     }
   }
 }
@@ -55,24 +55,24 @@ export function formatEventExtent(event: SkyEvent, { t, formatter }: Localizatio
   switch (event.kind) {
     case 'meteorShower':
       return event.viewing
-        ? t('sky.meteors.rate', { value: roundHourlyRate(event.viewing.hourlyRate) })
-        : t('sky.meteors.title');
+        ? t('skyEvents.meteors.rate', { value: roundHourlyRate(event.viewing.hourlyRate) })
+        : t('skyEvents.meteors.title');
     case 'solarEclipse':
       return event.viewing
-        ? t('sky.events.covered', {
+        ? t('skyEvents.covered', {
             percent: convertObscurationToPercent(event.viewing.obscuration),
           })
-        : t('sky.events.elsewhere');
+        : t('skyEvents.elsewhere');
     case 'lunarEclipse':
       return event.type === 'penumbral'
-        ? t('sky.events.slightDimming')
-        : t('sky.events.shadowed', { percent: convertObscurationToPercent(event.obscuration) });
+        ? t('skyEvents.slightDimming')
+        : t('skyEvents.shadowed', { percent: convertObscurationToPercent(event.obscuration) });
     case 'planet':
       return event.type === 'opposition'
-        ? t('sky.events.oppositeSun')
-        : t('sky.events.elongation', { angle: formatter.formatAngle(event.elongationDeg).text });
+        ? t('skyEvents.oppositeSun')
+        : t('skyEvents.elongation', { angle: formatter.formatAngle(event.elongationDeg).text });
     case 'conjunction':
-      return t('sky.events.separation', {
+      return t('skyEvents.separation', {
         angle: formatter.formatAngle((event.viewing ?? event).separationDeg, 1).text,
       });
   }
@@ -91,19 +91,19 @@ export function formatEventSummary(
   const time = formatTime(event.viewing.timeMs);
   switch (event.kind) {
     case 'solarEclipse':
-      return t('sky.events.solarSummary', {
+      return t('skyEvents.solarSummary', {
         time,
         percent: convertObscurationToPercent(event.viewing.obscuration),
       });
     case 'lunarEclipse':
       return t(
         event.viewing.timeMs === event.timeMs
-          ? 'sky.events.lunarSummary'
-          : 'sky.events.partlyVisibleSummary',
+          ? 'skyEvents.lunarSummary'
+          : 'skyEvents.partlyVisibleSummary',
         { time },
       );
     case 'planet':
-      return t('sky.events.bestTime', { time });
+      return t('skyEvents.bestTime', { time });
     case 'meteorShower':
     case 'conjunction':
       return `${time} · ${formatEventExtent(event, localization)}`;
@@ -112,10 +112,10 @@ export function formatEventSummary(
 
 export function formatEventVisibility(event: SkyEvent, t: TFunction): string {
   if (event.viewing === null) {
-    return t('sky.events.notVisible');
+    return t('skyEvents.notVisible');
   }
   const isPeakHidden = event.kind === 'lunarEclipse' && event.viewing.timeMs !== event.timeMs;
-  return t(isPeakHidden ? 'sky.events.partlyVisible' : 'sky.events.visible');
+  return t(isPeakHidden ? 'skyEvents.partlyVisible' : 'skyEvents.visible');
 }
 
 /** The best hours of a shower, the visible part of an eclipse, or half an hour at the best time. */

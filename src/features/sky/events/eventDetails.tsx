@@ -56,7 +56,7 @@ export function MeteorConditions({
   return (
     <ListGroup>
       <ReadingRow
-        label={t('sky.meteors.bestHours')}
+        label={t('skyEvents.meteors.bestHours')}
         value={t('sky.timeRange', {
           start: formatTime(bestHours.startTimeMs),
           end: formatTime(bestHours.endTimeMs),
@@ -65,13 +65,15 @@ export function MeteorConditions({
       <ReadingRow
         label={t('sky.moonlight.title')}
         value={formatMoonlight(viewing, t)}
-        caption={moonlightFraction > BRIGHT_MOON_FRACTION ? t('sky.meteors.brightMoon') : undefined}
+        caption={
+          moonlightFraction > BRIGHT_MOON_FRACTION ? t('skyEvents.meteors.brightMoon') : undefined
+        }
       />
       <PositionRow
         object={radiant}
         timeMs={timeMs}
         observer={observer}
-        subtitle={t('sky.meteors.radiant', { time: formatTime(timeMs) })}
+        subtitle={t('skyEvents.meteors.radiant', { time: formatTime(timeMs) })}
       />
     </ListGroup>
   );
@@ -88,14 +90,14 @@ export function CentralPathBanner({ type, greatestTimeMs }: CentralPathBannerPro
   const { result: cities } = useTask(
     useCallback(() => traceCentralPath(greatestTimeMs, language), [greatestTimeMs, language]),
   );
-  const title = t(`sky.events.${type}.path`);
+  const title = t(`skyEvents.${type}.path`);
   if (cities === null) {
     return <Banner icon="pending" title={title} />;
   }
   const countryNames = Array.from(new Set(cities.flatMap(({ countryName }) => countryName ?? [])));
   const message =
     countryNames.length > 0
-      ? t('sky.events.pathCountries', { names: countryNames.join(t('skyMap.nameSeparator')) })
-      : t('sky.events.remotePath');
+      ? t('skyEvents.pathCountries', { names: countryNames.join(t('skyMap.nameSeparator')) })
+      : t('skyEvents.remotePath');
   return <Banner icon="earth" title={title} message={message} />;
 }

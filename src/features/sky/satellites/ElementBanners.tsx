@@ -25,14 +25,14 @@ export function describeElementWarning(
     const { epochTimeMs } = outdatedSatellite;
     return {
       title: `${formatSkyObjectName(outdatedSatellite, localization)} · ${describeElementAge(epochTimeMs, nowMs, localization)}`,
-      message: t(`sky.satellites.${classifyEpoch(epochTimeMs, nowMs)}.message`),
+      message: t(`skySatellites.${classifyEpoch(epochTimeMs, nowMs)}.message`),
     };
   }
   return freshness === 'fresh'
     ? null
     : {
-        title: t(`sky.satellites.${freshness}.title`),
-        message: t(`sky.satellites.${freshness}.message`),
+        title: t(`skySatellites.${freshness}.title`),
+        message: t(`skySatellites.${freshness}.message`),
       };
 }
 
@@ -52,7 +52,7 @@ export function ElementBanners({ warning, actions }: ElementBannersProps): React
           {...warning}
           icon="alert-outline"
           tone="warning"
-          action={{ label: t('sky.satellites.update'), onPress: downloadUpdate }}
+          action={{ label: t('skySatellites.update'), onPress: downloadUpdate }}
           style={skyStyles.block}
         />
       )}

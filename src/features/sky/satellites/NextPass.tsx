@@ -51,7 +51,7 @@ export function NextPass({ pass, observer }: NextPassProps): ReactElement {
   return (
     <View style={styles.container}>
       <AppText variant="titleMedium" align="center">
-        {t(`sky.passes.countdown.${nextStage}`, {
+        {t(`skySatellites.passes.countdown.${nextStage}`, {
           name: formatSkyObjectName(pass.satellite, localization),
         })}
       </AppText>
@@ -72,7 +72,7 @@ export function NextPass({ pass, observer }: NextPassProps): ReactElement {
             key={stage}
             size="small"
             align="center"
-            label={t(`sky.passes.stages.${stage}`)}
+            label={t(`skySatellites.passes.stages.${stage}`)}
             quantity={quantity}
           />
         ))}

@@ -21,7 +21,7 @@ interface PassRowProps {
 export function usePassPathText({ start, peak, end }: SatellitePass, observer: Observer): string {
   const { t, formatter } = useLocalization();
   const { formatAzimuth } = useSkyFormatter(observer);
-  return t('sky.passes.spokenPath', {
+  return t('skySatellites.passes.spokenPath', {
     from: formatAzimuth(start.azimuthDeg).spokenText,
     to: formatAzimuth(end.azimuthDeg).spokenText,
     angle: formatter.formatAngle(peak.altitudeDeg).spokenText,
@@ -39,7 +39,7 @@ export function PassRow({ pass, observer, title, timeText, onPress }: PassRowPro
   const flags =
     classifyEpoch(satellite.epochTimeMs, start.timeMs) === 'fresh'
       ? []
-      : [t('sky.passes.staleFlag')];
+      : [t('skySatellites.passes.staleFlag')];
   return (
     <ListRow
       aria-label={[title, timeText, duration.spokenText, spokenPath, ...flags].join(', ')}
@@ -48,11 +48,11 @@ export function PassRow({ pass, observer, title, timeText, onPress }: PassRowPro
       subtitle={[timeText, duration.text, ...flags].join(' · ')}
       trailing={
         <RowValue
-          value={t('sky.passes.peak', { angle: peakAngle.text })}
+          value={t('skySatellites.passes.peak', { angle: peakAngle.text })}
           detail={
             from.unit === to.unit
               ? from.unit
-              : t('sky.passes.path', { from: from.unit, to: to.unit })
+              : t('skySatellites.passes.path', { from: from.unit, to: to.unit })
           }
         />
       }

@@ -41,7 +41,7 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
       <Timeline
         observer={observer}
         entries={stages.map((stage) => ({
-          title: t(`sky.passes.stages.${stage}`),
+          title: t(`skySatellites.passes.stages.${stage}`),
           timeMs: pass[stage].timeMs,
           position: pass[stage],
         }))}

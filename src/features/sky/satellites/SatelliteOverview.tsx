@@ -46,13 +46,13 @@ function EmptyPassList({ progress }: { readonly progress: number | null }): Reac
   return progress === null ? (
     <Banner
       icon="eye-off-outline"
-      title={t('sky.passes.none')}
-      message={t('sky.passes.explanation')}
+      title={t('skySatellites.passes.none')}
+      message={t('skySatellites.passes.explanation')}
     />
   ) : (
     <Banner
       icon="pending"
-      title={t('sky.passes.searching')}
+      title={t('skySatellites.passes.searching')}
       message={t('sky.percent', { percent: Math.round(100 * progress) })}
     />
   );
@@ -61,27 +61,27 @@ function EmptyPassList({ progress }: { readonly progress: number | null }): Reac
 function ExpiredElementsView({ actions }: Pick<SatelliteOverviewProps, 'actions'>): ReactElement {
   const { t } = useLocalization();
   const isOffline = useLiveValue(useRuntime().network)?.isOnline === false;
-  const importAction = { label: t('sky.satellites.import'), onPress: actions.importFile };
+  const importAction = { label: t('skySatellites.import'), onPress: actions.importFile };
   return (
     <ScreenContent>
       {isOffline ? (
         <StateView
           icon="cloud-off-outline"
           tone="neutral"
-          title={t('sky.satellites.expired.title')}
-          message={`${t('sky.satellites.offline.title')}. ${t('sky.satellites.offline.message')}`}
+          title={t('skySatellites.expired.title')}
+          message={`${t('skySatellites.offline.title')}. ${t('skySatellites.offline.message')}`}
           primaryAction={importAction}
         />
       ) : (
         <StateView
           icon="satellite-variant"
           tone="primary"
-          title={t('sky.satellites.expired.title')}
-          message={`${t('sky.satellites.expired.message')} ${t('sky.satellites.privacy')}`}
+          title={t('skySatellites.expired.title')}
+          message={`${t('skySatellites.expired.message')} ${t('skySatellites.privacy')}`}
           primaryAction={
             actions.isBusy
               ? undefined
-              : { label: t('sky.satellites.update'), onPress: actions.downloadUpdate }
+              : { label: t('skySatellites.update'), onPress: actions.downloadUpdate }
           }
           secondaryAction={importAction}
         />
@@ -131,7 +131,7 @@ export function SatelliteOverview({
       {isCompact && passActions && <View style={skyStyles.block}>{passActions}</View>}
       <ListGroup style={skyStyles.block}>
         <ListRow
-          title={t('sky.satellites.all')}
+          title={t('skySatellites.all')}
           value={formatter.formatNumber(usableCount)}
           hasChevron
           onPress={() => navigation.navigate('SkySearch', { kind: 'satellite' })}
@@ -139,17 +139,19 @@ export function SatelliteOverview({
       </ListGroup>
       {passes.length > 0 && (
         <SectionHeader
-          title={t('sky.passes.day')}
-          detail={usableCount > maximum ? t('sky.passes.limited', { maximum }) : undefined}
+          title={t('skySatellites.passes.day')}
+          detail={
+            usableCount > maximum ? t('skySatellites.passes.limited', { maximum }) : undefined
+          }
         />
       )}
     </>
   );
   const footer = (
     <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.note}>
-      {`${describeElementAge(summary.epochTimeMs, nowMs, localization)}. ${t('sky.satellites.fresh.message')} ${t('sky.satellites.privacy')}`}
+      {`${describeElementAge(summary.epochTimeMs, nowMs, localization)}. ${t('skySatellites.fresh.message')} ${t('skySatellites.privacy')}`}
       {summary.expiredCount > 0 &&
-        ` ${t('sky.satellites.omitted', { value: formatter.formatNumber(summary.expiredCount) })}`}
+        ` ${t('skySatellites.omitted', { value: formatter.formatNumber(summary.expiredCount) })}`}
     </AppText>
   );
   return (

@@ -18,16 +18,16 @@ export function SatellitesScreen(): ReactElement {
   const actions = useElementActions();
   return (
     <Screen>
-      <AppBar title={t('sky.satellites.title')}>
+      <AppBar title={t('skySatellites.title')}>
         <IconButton
           icon="file-import-outline"
-          label={t('sky.satellites.import')}
+          label={t('skySatellites.import')}
           isDisabled={actions.isBusy}
           onPress={actions.importFile}
         />
         <IconButton
           icon="refresh"
-          label={t('sky.satellites.update')}
+          label={t('skySatellites.update')}
           isDisabled={actions.isBusy}
           onPress={actions.downloadUpdate}
         />

@@ -12,13 +12,13 @@ export function describeElementAge(
 ): string {
   const count = Math.trunc((nowMs - epochTimeMs) / MS_PER_DAY);
   if (count < 0 || count > MAXIMUM_DISPLAYED_DAY_COUNT) {
-    return t('sky.satellites.age.date', { date: formatter.formatDate(epochTimeMs) });
+    return t('skySatellites.age.date', { date: formatter.formatDate(epochTimeMs) });
   }
   if (count === 0) {
-    return t('sky.satellites.age.underOneDay');
+    return t('skySatellites.age.underOneDay');
   }
-  const age = t('sky.satellites.age.days', { count });
+  const age = t('skySatellites.age.days', { count });
   return classifyEpoch(epochTimeMs, nowMs) === 'fresh'
     ? age
-    : t('sky.satellites.age.outdated', { age });
+    : t('skySatellites.age.outdated', { age });
 }

@@ -40,8 +40,8 @@ export function useElementActions(): ElementActions {
         return selectUsableSatellites(result.satellites, services.clock.getUnixTimeMs()).length > 0
           ? null
           : createErrorBanner(
-              t('sky.satellites.unusable.title'),
-              t('sky.satellites.unusable.message'),
+              t('skySatellites.unusable.title'),
+              t('skySatellites.unusable.message'),
             );
       case 'refused': {
         const { entryNumber = 0, field = '' } = result.error.location;
@@ -50,18 +50,18 @@ export function useElementActions(): ElementActions {
           maximum: formatter.formatNumber(MAXIMUM_SATELLITE_COUNT),
         };
         return createErrorBanner(
-          t('sky.satellites.importFailed'),
-          t(`sky.satellites.fileErrors.${result.error.code}`, { entryNumber, field, ...limits }),
+          t('skySatellites.importFailed'),
+          t(`skySatellites.fileErrors.${result.error.code}`, { entryNumber, field, ...limits }),
         );
       }
       default: {
         const time = formatter.formatTime(
           Math.ceil(result.retryTimeMs / MS_PER_MINUTE) * MS_PER_MINUTE,
         );
-        const message = t(`sky.satellites.updateErrors.${result.status}`, { time });
+        const message = t(`skySatellites.updateErrors.${result.status}`, { time });
         return result.status === 'too_soon'
-          ? { icon: 'clock-outline', title: t('sky.satellites.tooSoon'), message }
-          : createErrorBanner(t('sky.satellites.updateFailed'), message);
+          ? { icon: 'clock-outline', title: t('skySatellites.tooSoon'), message }
+          : createErrorBanner(t('skySatellites.updateFailed'), message);
       }
     }
   }
@@ -86,12 +86,12 @@ export function useElementActions(): ElementActions {
         const count = result.satellites.length;
         feedback.showToast({
           tone: 'success',
-          message: t('sky.satellites.stored', { count, value: formatter.formatNumber(count) }),
+          message: t('skySatellites.stored', { count, value: formatter.formatNumber(count) }),
         });
       }
     } catch (error) {
       showOutcome({
-        ...createErrorBanner(t('sky.satellites.saveFailed'), t('sky.satellites.saveHint')),
+        ...createErrorBanner(t('skySatellites.saveFailed'), t('skySatellites.saveHint')),
         details: getErrorMessage(error),
         action: {
           label: t('common.actions.retry'),
@@ -105,8 +105,8 @@ export function useElementActions(): ElementActions {
     banner,
     isBusy: banner?.icon === 'pending',
     downloadUpdate: () =>
-      void runAction(t('sky.satellites.updating'), () => satelliteCatalog.downloadUpdate()),
+      void runAction(t('skySatellites.updating'), () => satelliteCatalog.downloadUpdate()),
     importFile: () =>
-      void runAction(t('sky.satellites.importing'), () => satelliteCatalog.importPickedFile()),
+      void runAction(t('skySatellites.importing'), () => satelliteCatalog.importPickedFile()),
   };
 }

@@ -42,7 +42,9 @@ export function SatelliteSection({
   const { passes } = useVisiblePasses(featuredSatellites, SEARCH_DAY_COUNT, { observer, nowMs });
   const actions = useElementActions();
   const warning = describeElementWarning(summarizeElements(satellites, nowMs), nowMs, localization);
-  const noPassText = t(passes === null ? 'sky.passes.searching' : 'sky.passes.noneSoon');
+  const noPassText = t(
+    passes === null ? 'skySatellites.passes.searching' : 'skySatellites.passes.noneSoon',
+  );
 
   function renderRow(satellite: Satellite, index: number): ReactElement | null {
     const pass = passes?.find((candidate) => candidate.satellite.id === satellite.id);
@@ -59,7 +61,9 @@ export function SatelliteSection({
         {...rowProps}
         pass={pass}
         observer={observer}
-        timeText={t('sky.passes.next', { time: formatNearTime(pass.start.timeMs, nowMs) })}
+        timeText={t('skySatellites.passes.next', {
+          time: formatNearTime(pass.start.timeMs, nowMs),
+        })}
       />
     ) : (
       <ListRow
@@ -80,14 +84,14 @@ export function SatelliteSection({
   return (
     <>
       <SectionHeader
-        title={t('sky.satellites.title')}
+        title={t('skySatellites.title')}
         detail={describeElementAge(satellites[0].epochTimeMs, nowMs, localization)}
       />
       <ListGroup>
         {featuredSatellites.map(renderRow)}
         <ListRow
           leading={<IconTile icon="orbit" tone="neutral" />}
-          title={t('sky.satellites.open')}
+          title={t('skySatellites.open')}
           hasChevron
           onPress={() => navigation.navigate('Satellites')}
         />

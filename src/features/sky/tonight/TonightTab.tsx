@@ -96,7 +96,7 @@ function HighlightSection({
             object={object}
             timeMs={timeMs}
             observer={observer}
-            subtitle={t('sky.events.bestTime', { time: formatTime(timeMs) })}
+            subtitle={t('skyEvents.bestTime', { time: formatTime(timeMs) })}
             onPress={() => navigation.navigate('SkyObject', { objectId: object.id })}
           />
         ))}

@@ -12,7 +12,9 @@ export class ContactMonitor {
 
   /** Call it once per tick. */
   takeLostPeers(peers: readonly Peer[]): Peer[] {
-    peers.filter(({ status }) => status === 'live').forEach(({ id }) => this.monitoredPeerIds.add(id));
+    peers
+      .filter(({ status }) => status === 'live')
+      .forEach(({ id }) => this.monitoredPeerIds.add(id));
     const silentPeers = peers.filter(
       ({ id, lastSeenAgeMs }) =>
         lastSeenAgeMs >= CONTACT_TIMEOUT_MS - GROUPING_INTERVAL_MS && this.monitoredPeerIds.has(id),

@@ -6,8 +6,16 @@ import type { PeerRecord } from '../../../../core/link-protocol/Peer';
 import { MINIMUM_INTERRUPTION_MS } from '../../../../core/link-protocol/PeerTable';
 import type { SignalKind } from '../../../../core/link-protocol/Signal';
 import type { SignalEntry } from '../../../../core/link-protocol/SignalTable';
-import { combineSubscriptions, createEventEmitter, type EventStream } from '../../../../core/state/EventStream';
-import { createObservable, type MutableObservable, type Observable } from '../../../../core/state/Observable';
+import {
+  combineSubscriptions,
+  createEventEmitter,
+  type EventStream,
+} from '../../../../core/state/EventStream';
+import {
+  createObservable,
+  type MutableObservable,
+  type Observable,
+} from '../../../../core/state/Observable';
 import type { Connection } from '../../../../services/network/Connection';
 import type { Unsubscribe } from '../../../../services/Unsubscribe';
 import { AdvertisedListener } from '../connections/AdvertisedListener';
