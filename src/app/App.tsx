@@ -1,5 +1,5 @@
-import { type ReactElement, useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { type ReactElement, useEffect, useMemo } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -13,8 +13,12 @@ import { RootNavigator } from './RootNavigator';
 import { RuntimeProvider } from './RuntimeProvider';
 import { StoreGate } from './StoreGate';
 
+const COLOR_SCHEMES = { system: 'auto', dark: 'dark', light: 'light', night: 'dark' } as const;
+
 export function App({ runtime }: { readonly runtime: AppRuntime }): ReactElement {
   const settings = useObservable(runtime.store.settings);
+  // Android starts with a dark override (MainApplication.kt), which hides the phone's own scheme.
+  useEffect(() => Appearance.setColorScheme(COLOR_SCHEMES[settings.theme]), [settings.theme]);
   const systemThemeName = useColorScheme() === 'light' ? 'light' : 'dark';
   const themeName = settings.theme === 'system' ? systemThemeName : settings.theme;
   const theme = useMemo(
