@@ -42,6 +42,7 @@ async function startPhoneWithEveryFile() {
   await runtime.gnss.saveCorrectionSource(CORRECTION_SOURCE, 'centimetre');
   await runtime.services.fileStorage.writeBytes('gnss/ephemerides.json', Uint8Array.of(1));
   await runtime.services.fileStorage.writeBytes('quarantine/1/database.sqlite', Uint8Array.of(1));
+  await runtime.services.fileStorage.writeBytes('deferred/Hike.gpx.1', Uint8Array.of(1));
   await exportBackup(phone);
   return phone;
 }
@@ -76,7 +77,7 @@ test('the data after a restart is that of a new installation', async () => {
 
 test('leaves no file or keychain item but the database', async () => {
   const { runtime, simulator } = await startPhoneWithEveryFile();
-  expect(await simulator.host.disk.listKeys()).toHaveLength(9);
+  expect(await simulator.host.disk.listKeys()).toHaveLength(10);
 
   await runtime.dataDeletion.deleteAllData();
 
@@ -248,6 +249,29 @@ test('succeeds on a disk that stays full, and leaves nothing', async () => {
 
   expect(await simulator.host.disk.listKeys()).toEqual([]);
 });
+
+test('on a full disk, a killed deletion leaves no file behind an empty app', async () => {
+  let changeCount = 0;
+  let erasureCount = 0;
+  let wasInterrupted = true;
+  while (wasInterrupted) {
+    const phone = await startPhoneWithEveryFile();
+    const { simulator } = phone;
+    await flushPromises();
+    simulator.setState({ isDiskFull: true });
+    wasInterrupted = await interruptDeletion(phone, ++changeCount);
+    simulator.setState({ isDiskFull: false });
+
+    const runtime = await restartApp(simulator);
+
+    if (runtime.store.targets.getValue().length === 0) {
+      erasureCount++;
+      await flushPromises();
+      expect(await simulator.host.disk.listKeys()).toEqual([DATABASE_KEY]);
+    }
+  }
+  expect(erasureCount).toBeGreaterThan(1);
+}, 60_000);
 
 test('on a full disk, deletes the targets before their photos', async () => {
   const { runtime, simulator } = await startPopulatedPhone();

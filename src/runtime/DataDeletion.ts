@@ -4,10 +4,17 @@ import type { Localization } from '../i18n/Localization';
 import type { Services } from '../services/Services';
 import { DEFERRED_DIRECTORY, TEMPORARY_DIRECTORY } from '../services/storage/FileStorage';
 import type { AppStore } from '../store/AppStore';
+import { OFFLINE_MAP_DIRECTORY } from '../store/offlineMaps';
 import { createDefaultSettings } from '../store/settings';
 import type { StoreChanges } from '../store/StoreChanges';
 import type { Feedback } from './Feedback';
 import { PHOTO_DIRECTORY } from './photos';
+
+/**
+ * Each launch deletes the files in these that the store does not refer to. Only these may outlast
+ * the database, because a full disk can prevent the write of `isDeletionPending`.
+ */
+const GARBAGE_COLLECTED_DIRECTORIES = [PHOTO_DIRECTORY, OFFLINE_MAP_DIRECTORY, TEMPORARY_DIRECTORY];
 
 type DeletionStep = () => Promise<void> | void;
 
@@ -33,10 +40,10 @@ export class DataDeletion {
   readonly isResuming: Observable<boolean> = this.mutableIsResuming;
 
   private readonly handlers: DeletionStep[] = [];
-  private readonly directories = [PHOTO_DIRECTORY, DEFERRED_DIRECTORY, TEMPORARY_DIRECTORY];
 
   constructor(private readonly dependencies: Dependencies) {
     const { store } = dependencies;
+    this.registerDirectory(DEFERRED_DIRECTORY);
     store.status.subscribe(({ state }) => {
       if (state === 'ready' && store.isDeletionPending.getValue()) {
         void this.resumeDeletion();
@@ -46,15 +53,15 @@ export class DataDeletion {
 
   /**
    * `handler` stops a model's activity before its first `await`, then deletes what the model keeps
-   * outside the store. It runs before the directories and the store are deleted, and can run twice.
+   * outside the store. It runs before the store and its files are deleted, and can run twice.
    */
   registerHandler(handler: DeletionStep): void {
     this.handlers.push(handler);
   }
 
-  /** `directory` is a `FileStorage` path. */
+  /** `directory` is a `FileStorage` path to which the store does not refer. */
   registerDirectory(directory: string): void {
-    this.directories.push(directory);
+    this.registerHandler(() => this.dependencies.services.fileStorage.deletePath(directory));
   }
 
   /** Every step runs even if another fails. Rejects, with each cause, only if data can remain. */
@@ -70,7 +77,7 @@ export class DataDeletion {
       // The last step repeats the erasure and reports its failure.
       await runSteps([() => this.eraseStore({ isDeletionPending: true })]);
     }
-    const directorySteps = this.directories.map(
+    const directorySteps = GARBAGE_COLLECTED_DIRECTORIES.map(
       (directory) => () => services.fileStorage.deletePath(directory),
     );
     causes.push(...(await runSteps(directorySteps)));

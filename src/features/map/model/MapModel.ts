@@ -1,5 +1,4 @@
 import type { Runtime } from '../../../runtime/Runtime';
-import { OFFLINE_MAP_DIRECTORY } from '../../../store/offlineMaps';
 import { MapDownloader } from './download/MapDownloader';
 import { deleteOfflineMap, deleteUnreferencedMapFiles } from './offlineMapFiles';
 import { PlaceCatalog } from './PlaceCatalog';
@@ -20,7 +19,6 @@ export function createMapModel(runtime: Runtime): MapModel {
   registerUnsavedDestination(runtime);
   dataDeletion.registerHandler(() => downloader.cancelDownload());
   dataDeletion.registerHandler(() => services.mapRenderer.clearTileCache());
-  dataDeletion.registerDirectory(OFFLINE_MAP_DIRECTORY);
   // A store that failed to load looks empty, so nothing is deleted before `ready`.
   store.status.subscribe(({ state }) => {
     if (state === 'ready') {
