@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CM_PER_METRE } from '../../../src/core/units/length';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { PreviewHandle } from '../../browser/PreviewHandle';
 import { CARRY_MODES } from '../../simulator/state/motionState';
@@ -14,7 +15,6 @@ import { HeadingDial } from './HeadingDial';
 
 const STEP_COUNT = 20;
 const FLOOR_HEIGHT_M = 3;
-const CENTIMETERS_PER_METER = 100;
 
 const CARRY_MODE_OPTIONS = CARRY_MODES.map((value) => ({ value, label: value.replace('_', ' ') }));
 
@@ -135,10 +135,8 @@ function RealismCard({ simulator }: PreviewHandle): ReactElement {
         unit=" cm"
         minimum={50}
         maximum={95}
-        value={state.stepLengthM * CENTIMETERS_PER_METER}
-        onChange={(lengthCm) =>
-          simulator.setState({ stepLengthM: lengthCm / CENTIMETERS_PER_METER })
-        }
+        value={state.stepLengthM * CM_PER_METRE}
+        onChange={(lengthCm) => simulator.setState({ stepLengthM: lengthCm / CM_PER_METRE })}
       />
       <Slider
         label="Step time"

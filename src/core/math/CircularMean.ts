@@ -5,7 +5,6 @@ export class CircularMean {
   private sineSum = 0;
   private cosineSum = 0;
   private weightSum = 0;
-  private effectiveCount = 0;
 
   /** Each new angle multiplies the weight of the earlier ones by `decay`, in (0, 1]. */
   constructor(private readonly decay: number) {}
@@ -14,7 +13,6 @@ export class CircularMean {
     this.sineSum = this.decay * this.sineSum + weight * Math.sin(toRadians(angleDeg));
     this.cosineSum = this.decay * this.cosineSum + weight * Math.cos(toRadians(angleDeg));
     this.weightSum = this.decay * this.weightSum + weight;
-    this.effectiveCount = this.decay * this.effectiveCount + 1;
   }
 
   getMeanDeg(): number {
@@ -24,10 +22,5 @@ export class CircularMean {
   /** Returns 1 when all angles are equal, and 0 when they cancel or have no weight. */
   getConcentration(): number {
     return this.weightSum === 0 ? 0 : Math.hypot(this.sineSum, this.cosineSum) / this.weightSum;
-  }
-
-  /** Returns the length of the mean vector, in the unit of the weights. */
-  getMagnitude(): number {
-    return Math.hypot(this.sineSum, this.cosineSum) / Math.max(1, this.effectiveCount);
   }
 }

@@ -25,7 +25,7 @@ export const CORRECTION_SOURCE = {
 export const NODE_CRYPTOGRAPHY = createCryptography(() => nodeCrypto);
 
 /** Derives every key at a cost of 2, whatever the header states. */
-export const FAST_CRYPTOGRAPHY = {
+const FAST_CRYPTOGRAPHY = {
   ...NODE_CRYPTOGRAPHY,
   deriveKey: (password, salt, byteCount, parameters) =>
     NODE_CRYPTOGRAPHY.deriveKey(password, salt, byteCount, { ...parameters, cost: 2 }),

@@ -6,7 +6,7 @@ import { MINIMUM_INTERRUPTION_MS } from '../../../src/core/link-protocol/PeerTab
 import { SIGNAL_KINDS } from '../../../src/core/link-protocol/Signal';
 import { MS_PER_SECOND } from '../../../src/core/units/time';
 import type { GroupEvent } from '../../../src/features/link/model/group/GroupState';
-import { type SignalCounts, SignalLedger } from './SignalLedger';
+import { type SignalCounts, DeliveryCounter } from './DeliveryCounter';
 import { SimulatedPhone } from './SimulatedPhone';
 import type { Environment, NetworkType } from './SimulatedRadio';
 import { SimulatedTransport } from './SimulatedTransport';
@@ -52,7 +52,7 @@ export interface SimulationResult extends SignalCounts {
 export class GroupSimulation {
   private readonly environment: Environment;
   private readonly transport = new SimulatedTransport();
-  private readonly ledger = new SignalLedger();
+  private readonly deliveryCounter = new DeliveryCounter();
   private readonly phones: readonly SimulatedPhone[];
   private readonly recoveries: Recovery[] = [];
   private duplicateListingCount = 0;
@@ -85,7 +85,7 @@ export class GroupSimulation {
     await this.runEvent('recharge', FINAL_DURATION_S, 0);
     await this.runEvent('reunion', FINAL_DURATION_S, 0);
     const { recoveries, duplicateListingCount } = this;
-    return { ...this.ledger.countSignals(), recoveries, duplicateListingCount };
+    return { ...this.deliveryCounter.countSignals(), recoveries, duplicateListingCount };
   }
 
   private async formGroup(): Promise<void> {
@@ -219,7 +219,7 @@ export class GroupSimulation {
     const recipients = addressee ? [addressee] : this.phones.filter((phone) => phone !== sender);
     for (const { name } of recipients) {
       const route = { senderName: sender.name, recipientName: name, kind, isForAll: !addressee };
-      this.ledger.recordSending(route, timeS * MS_PER_SECOND);
+      this.deliveryCounter.recordSending(route, timeS * MS_PER_SECOND);
     }
     group.sendSignal(kind, addressee?.id ?? null);
   }
@@ -233,7 +233,7 @@ export class GroupSimulation {
         kind: signal.kind,
         isForAll: signal.addresseeId === null,
       };
-      this.ledger.recordDisplay(route, signal, this.environment.timeS * MS_PER_SECOND);
+      this.deliveryCounter.recordDisplay(route, signal, this.environment.timeS * MS_PER_SECOND);
     }
   }
 }

@@ -9,7 +9,7 @@ import {
 } from './Handshake';
 
 export const NONCE_BYTE_COUNT = 16;
-export const TAG_BYTE_COUNT = 32;
+const TAG_BYTE_COUNT = 32;
 
 /** "ONTL" in ASCII. In every protocol version, a handshake frame starts with it and the version. */
 const MAGIC_NUMBER = 0x4f4e544c;

@@ -6,6 +6,7 @@ import {
   LENGTH_PREFIX_BYTE_COUNT,
   validateByteCount,
 } from '../../../core/backup/payloadLayout';
+import { computeSum } from '../../../core/math/statistics';
 import { type TaskContext, throwIfAborted } from '../../../runtime/Task';
 import type { Services } from '../../../services/Services';
 import { type BackupFile, type BackupServices, createBackupFile } from './BackupFile';
@@ -92,10 +93,6 @@ interface WriteRequest {
   readonly passphrase: string;
 }
 
-function sumByteCounts(byteCounts: readonly number[]): number {
-  return byteCounts.reduce((sum, byteCount) => sum + byteCount, 0);
-}
-
 /** After a rejection, the caller deletes the partial file. */
 export async function writeBackup(
   services: Pick<Services, 'cryptography' | 'fileStorage' | 'randomSource'>,
@@ -106,7 +103,7 @@ export async function writeBackup(
   const trailChunks = content.trails.flat();
   const trailByteCounts = trailChunks.map(({ bytes }) => bytes.length);
   validateByteCount('manifest', manifestBytes.length);
-  validateByteCount('trails', sumByteCounts(trailByteCounts));
+  validateByteCount('trails', computeSum(trailByteCounts));
   const entryByteCounts = [
     manifestBytes.length,
     ...trailByteCounts,
@@ -117,7 +114,7 @@ export async function writeBackup(
     scrypt: SCRYPT_PARAMETERS,
     chunkByteCount: CHUNK_BYTE_COUNT,
     payloadByteCount:
-      sumByteCounts(entryByteCounts) + entryByteCounts.length * LENGTH_PREFIX_BYTE_COUNT,
+      computeSum(entryByteCounts) + entryByteCounts.length * LENGTH_PREFIX_BYTE_COUNT,
     salt: services.randomSource.getRandomBytes(SALT_BYTE_COUNT),
   });
   const writer = new PayloadWriter(services, file, context);

@@ -22,7 +22,7 @@ function formatRoute({ senderName, recipientName, kind, isForAll }: Route): stri
 }
 
 /** Compares what was sent with what was shown. It identifies a signal by the time of its sending. */
-export class SignalLedger {
+export class DeliveryCounter {
   /** The sending times of the signals that are not shown yet, oldest first. */
   private readonly pendingTimesByRoute = new Map<string, number[]>();
   private expectedCount = 0;
