@@ -51,7 +51,9 @@ export class NoiseGenerator {
   }
 
   private generateUniform(): number {
-    this.state = (this.state * MULTIPLIER) % MODULUS;
+    const product = this.state * MULTIPLIER;
+    // Equals `product % MODULUS`, which V8 computes far more slowly for a product above 2³¹.
+    this.state = product - Math.floor(product / MODULUS) * MODULUS;
     return this.state / MODULUS;
   }
 }

@@ -185,6 +185,15 @@ describe('motion', () => {
     });
   });
 
+  test('keeps the attitude of a phone that is put down', () => {
+    const simulator = createSimulator({ isPutDown: true });
+    const expected = simulator.motion.getKinematics().deviceToEnu;
+
+    simulator.advanceTime(5000);
+
+    expect(simulator.motion.getKinematics().deviceToEnu).toEqual(expected);
+  });
+
   test('keeps the course when the phone is put in a pocket', () => {
     const simulator = createSimulator({ travelMode: 'walking', trueHeadingDeg: 40 });
 

@@ -10,6 +10,10 @@ import type { SensorLogRow } from '../../simulator/replay/readLogRows';
 import { TICK_INTERVAL_MS } from '../../simulator/SimulatedClock';
 import type { Simulator } from '../../simulator/Simulator';
 
+function isAcceleration({ sensor }: MotionSample): boolean {
+  return sensor === 'accelerometer';
+}
+
 function exceedsFlushThreshold(
   batch: readonly MotionSample[],
   { flushThresholdMps2 }: MotionRequest,
@@ -17,9 +21,9 @@ function exceedsFlushThreshold(
   if (flushThresholdMps2 === null) {
     return false;
   }
-  const [first, ...later] = batch.filter(({ sensor }) => sensor === 'accelerometer');
-  const last = later.at(-1);
-  return last !== undefined && computeNorm(subtractVectors(last, first)) > flushThresholdMps2;
+  const first = batch.find(isAcceleration);
+  const last = batch.findLast(isAcceleration);
+  return !!first && !!last && computeNorm(subtractVectors(last, first)) > flushThresholdMps2;
 }
 
 export function createFakeMotionSensors(simulator: Simulator): MotionSensors {

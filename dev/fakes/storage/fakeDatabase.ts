@@ -1,8 +1,9 @@
 import initSqlJs, { type Database as Connection } from 'sql.js';
 
-import type { Database, SqlStatement, SqlValue } from '../../../src/services/storage/Database';
+import type { Database, SqlValue } from '../../../src/services/storage/Database';
 import type { Simulator } from '../../simulator/Simulator';
 import { createStorageQueue } from './createStorageQueue';
+import { runStatement, runTransaction } from './sqlStatements';
 
 /** The `Disk` key of the SQLite file. */
 export const DATABASE_KEY = 'database.sqlite';
@@ -10,31 +11,6 @@ export const DATABASE_KEY = 'database.sqlite';
 const SELECT_PATTERN = /^\s*SELECT\b/i;
 /** `export` reopens the connection, which resets these. */
 const CONNECTION_PRAGMAS = ['foreign_keys', 'secure_delete', 'synchronous'];
-
-function runStatement(connection: Connection, { sql, parameters = [] }: SqlStatement): unknown[] {
-  const statement = connection.prepare(sql);
-  try {
-    statement.bind([...parameters]);
-    const rows: unknown[] = [];
-    while (statement.step()) {
-      rows.push(statement.getAsObject());
-    }
-    return rows;
-  } finally {
-    statement.free();
-  }
-}
-
-function runTransaction(connection: Connection, statements: readonly SqlStatement[]): void {
-  connection.run('BEGIN');
-  try {
-    statements.forEach((statement) => runStatement(connection, statement));
-    connection.run('COMMIT');
-  } catch (error) {
-    connection.run('ROLLBACK');
-    throw error;
-  }
-}
 
 function exportFile(connection: Connection): Uint8Array {
   const assignments = CONNECTION_PRAGMAS.map(

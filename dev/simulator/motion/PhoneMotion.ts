@@ -37,6 +37,17 @@ export interface Kinematics extends Translation {
   readonly courseDeg: number | null;
 }
 
+function createRestKinematics(deviceToEnu: Quaternion): Kinematics {
+  return {
+    deviceToEnu,
+    angularVelocityRadPerS: ZERO_VECTOR,
+    velocityMps: ZERO_VECTOR,
+    accelerationMps2: ZERO_VECTOR,
+    speedMps: 0,
+    courseDeg: null,
+  };
+}
+
 function computeAngularVelocity(previous: Quaternion, current: Quaternion): Vector3 {
   const change = multiplyQuaternions(invertQuaternion(previous), current);
   const halfAngleSine = computeNorm(change);
@@ -81,13 +92,7 @@ export class PhoneMotion {
     this.heading = new AngleSpring(state.trueHeadingDeg);
     this.pitch = new AngleSpring(isInView ? state.pitchDeg : 0);
     this.roll = new AngleSpring(isInView ? state.rollDeg : 0);
-    this.kinematics = {
-      ...NO_TRANSLATION,
-      deviceToEnu: this.advanceMeanRotation(state),
-      angularVelocityRadPerS: ZERO_VECTOR,
-      speedMps: 0,
-      courseDeg: null,
-    };
+    this.kinematics = createRestKinematics(this.advanceMeanRotation(state));
   }
 
   getKinematics(): Kinematics {
@@ -109,6 +114,15 @@ export class PhoneMotion {
   }
 
   advanceTick(state: SimulatorState): Kinematics {
+    const isLyingStill =
+      state.isPutDown && state.travelMode === 'still' && this.kinematics.speedMps === 0;
+    this.kinematics = isLyingStill
+      ? createRestKinematics(this.kinematics.deviceToEnu)
+      : this.advanceMotions(state);
+    return this.kinematics;
+  }
+
+  private advanceMotions(state: SimulatorState): Kinematics {
     const meanRotation = this.advanceMeanRotation(state);
     const forwardDeg = this.heading.angleDeg + state.courseOffsetDeg;
     const { velocityMps, accelerationMps2 } = this.advanceTranslation(state, forwardDeg);
@@ -116,7 +130,7 @@ export class PhoneMotion {
     const deviceToEnu = multiplyQuaternions(swayRotation, meanRotation);
     const speedMps = Math.sqrt(velocityMps.x * velocityMps.x + velocityMps.y * velocityMps.y);
     const courseDeg = normalizeDegrees(toDegrees(Math.atan2(velocityMps.x, velocityMps.y)));
-    this.kinematics = {
+    return {
       deviceToEnu,
       angularVelocityRadPerS: computeAngularVelocity(this.kinematics.deviceToEnu, deviceToEnu),
       velocityMps,
@@ -124,7 +138,6 @@ export class PhoneMotion {
       speedMps,
       courseDeg: speedMps > 0 ? courseDeg : null,
     };
-    return this.kinematics;
   }
 
   private advanceMeanRotation(state: SimulatorState): Quaternion {
@@ -155,10 +168,10 @@ export class PhoneMotion {
   }
 
   private advanceVibration(): Translation {
-    const isOnMachinery = this.elevator.isMoving() || this.escalator.isMoving();
+    const isOnConveyor = this.elevator.isMoving() || this.escalator.isMoving();
     return {
       velocityMps: ZERO_VECTOR,
-      accelerationMps2: this.vibration.advanceTick(this.vehicle.getSpeedMps(), isOnMachinery),
+      accelerationMps2: this.vibration.advanceTick(this.vehicle.getSpeedMps(), isOnConveyor),
     };
   }
 }

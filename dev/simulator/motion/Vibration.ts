@@ -9,7 +9,7 @@ const BOUNCE_CORRELATION: Correlation = { correlationTimeS: 0.5, smoothingTimeS:
 /** The standard deviation at `REFERENCE_SPEED_MPS`. The variance is proportional to the speed. */
 const BOUNCE_MPS2 = 0.4;
 const REFERENCE_SPEED_MPS = 14;
-const MACHINERY_VIBRATION_MPS2 = 0.04;
+const CONVEYOR_VIBRATION_MPS2 = 0.04;
 
 /** The acceleration that a road, an elevator or an escalator adds with realistic sensors. */
 export class Vibration {
@@ -22,10 +22,10 @@ export class Vibration {
     this.bounceAmplitude = new CorrelatedNoise(this.noise);
   }
 
-  advanceTick(vehicleSpeedMps: number, isOnMachinery: boolean): Vector3 {
+  advanceTick(vehicleSpeedMps: number, isOnConveyor: boolean): Vector3 {
     return addVectors(
       vehicleSpeedMps > 0 ? this.generateBounceMps2(vehicleSpeedMps) : ZERO_VECTOR,
-      isOnMachinery ? this.noise.generateVector(MACHINERY_VIBRATION_MPS2) : ZERO_VECTOR,
+      isOnConveyor ? this.noise.generateVector(CONVEYOR_VIBRATION_MPS2) : ZERO_VECTOR,
     );
   }
 

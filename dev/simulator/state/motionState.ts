@@ -27,6 +27,8 @@ export interface MotionState extends Attitude {
   readonly travelMode: TravelMode;
   /** Except `in_view`, a mode has its own attitude, and `trueHeadingDeg` is where the user faces. */
   readonly carryMode: CarryMode;
+  /** While `travelMode` is `still`, the phone lies on a table and does not sway. */
+  readonly isPutDown: boolean;
   /** Selects one of the two recordings of each carry mode. */
   readonly gaitProfileIndex: 0 | 1;
   /** Scales the acceleration of a step, which is also proportional to the walking speed. */
@@ -54,6 +56,7 @@ export const DEFAULT_MOTION_STATE: MotionState = {
   rollDeg: 0,
   travelMode: 'still',
   carryMode: 'in_view',
+  isPutDown: false,
   gaitProfileIndex: 0,
   gaitIntensity: 1,
   stepLengthM: 0.75,

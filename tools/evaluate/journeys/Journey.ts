@@ -8,13 +8,15 @@ import { type AppRuntime, createRuntime } from '../../../src/app/createRuntime';
 import { normalizeDegrees } from '../../../src/core/math/angles';
 import type { SourceStarter } from '../../../src/core/state/EventStream';
 import { subscribeWhile } from '../../../src/core/state/Observable';
-import { MS_PER_SECOND } from '../../../src/core/units/time';
+import { MS_PER_MINUTE, MS_PER_SECOND } from '../../../src/core/units/time';
 import type { Unsubscribe } from '../../../src/services/Unsubscribe';
 import type { Settings } from '../../../src/store/settings';
+import { MemoryDatabase } from './MemoryDatabase';
 import { Scorer } from './Scorer';
 
 /** The app's promises settle, and conditions are tested, at this interval of simulated time. */
 const POLL_INTERVAL_MS = 200;
+const CARRIED_REST_DURATION_MS = 20 * MS_PER_MINUTE;
 
 export interface JourneySetup {
   /** Seeds the errors of the sensors and of the user. */
@@ -31,28 +33,26 @@ export class Journey {
   readonly scorer: Scorer;
   /** `restartApp` replaces it. */
   runtime: AppRuntime;
+  private readonly database: MemoryDatabase;
   private readonly writeTrace: TraceWriter | undefined;
   private readonly startTimeMs: number;
   private readonly actionCancellations: Unsubscribe[] = [];
   private closeScreen: Unsubscribe | null = null;
 
-  private constructor(setup: JourneySetup, writeTrace?: TraceWriter) {
+  private constructor(setup: JourneySetup, database: MemoryDatabase, writeTrace?: TraceWriter) {
     this.simulator = new Simulator({ seed: setup.noiseSeed, state: createInitialState(setup) });
     this.scorer = new Scorer(this.simulator);
-    this.runtime = createRuntime(createFakeServices(this.simulator));
+    this.database = database;
+    this.runtime = this.startProcess();
     this.writeTrace = writeTrace;
     this.startTimeMs = this.getTimeMs();
-    this.simulator.subscribeToEvents(({ type, detail }) => this.traceEvent(`${type}: ${detail}`));
-    for (const key of ['hasSatelliteSignal', 'isForeground', 'travelMode', 'carryMode'] as const) {
-      this.simulator.subscribeToState(
-        (state) => state[key],
-        (value) => this.traceEvent(`${key}: ${value}`),
-      );
+    if (writeTrace !== undefined) {
+      this.traceSimulator();
     }
   }
 
   static async startJourney(setup: JourneySetup, writeTrace?: TraceWriter): Promise<Journey> {
-    const journey = new Journey(setup, writeTrace);
+    const journey = new Journey(setup, await MemoryDatabase.openDatabase(), writeTrace);
     await applyAppSetup(journey.runtime, setup);
     return journey;
   }
@@ -113,10 +113,15 @@ export class Journey {
     this.traceEvent('app terminated');
   }
 
+  endJourney(): void {
+    this.terminateApp();
+    this.database.closeDatabase();
+  }
+
   /** Starts a new process on the same disk, in the foreground and with no screen. */
   async restartApp(): Promise<void> {
     this.simulator.setState({ isForeground: true });
-    this.runtime = createRuntime(createFakeServices(this.simulator));
+    this.runtime = this.startProcess();
     await this.runtime.store.openDatabase();
   }
 
@@ -137,12 +142,33 @@ export class Journey {
     await this.waitUntil(() => false, durationMs);
   }
 
-  /** For hours of rest. Simulates each sample that the app receives, and skips once it is suspended. */
+  /**
+   * For hours of rest. Simulates each sample that the app receives, and skips once it is suspended.
+   * The user puts the phone down after `CARRIED_REST_DURATION_MS`, and picks it up at the end.
+   */
   async advanceRestTime(durationMs: number): Promise<void> {
     const { simulator } = this;
     const endTimeMs = this.getTimeMs() + Math.ceil(durationMs);
     const canSkip = (): boolean => simulator.isAppSuspended() && this.isAtRest();
-    await this.waitUntil(canSkip, durationMs);
+    await this.waitUntil(canSkip, Math.min(durationMs, CARRIED_REST_DURATION_MS));
+    this.setState({ isPutDown: true });
+    await this.waitUntil(canSkip, endTimeMs - this.getTimeMs());
     simulator.skipTime(endTimeMs - this.getTimeMs());
+    this.setState({ isPutDown: false });
+  }
+
+  private startProcess(): AppRuntime {
+    const services = createFakeServices(this.simulator);
+    return createRuntime({ ...services, database: this.database.createService(this.simulator) });
+  }
+
+  private traceSimulator(): void {
+    this.simulator.subscribeToEvents(({ type, detail }) => this.traceEvent(`${type}: ${detail}`));
+    for (const key of ['hasSatelliteSignal', 'isForeground', 'travelMode', 'carryMode'] as const) {
+      this.simulator.subscribeToState(
+        (state) => state[key],
+        (value) => this.traceEvent(`${key}: ${value}`),
+      );
+    }
   }
 }

@@ -75,15 +75,19 @@ export async function evaluateJourneys(values: JourneyArguments): Promise<Figure
   for (const familyName of familyNames) {
     const { family } = await loadFamily(familyName);
     const familyCount = scenarioCount * (family.scenarioFraction ?? 1);
-    for (const isInPocket of parseUser(values.user)) {
+    const pocketValues = parseUser(values.user);
+    const ids = pocketValues.flatMap((isInPocket) => {
       const fraction = isInPocket && values.user === undefined ? DEFAULT_POCKET_FRACTION : 1;
-      const ids = Array.from({ length: Math.ceil(familyCount * fraction) }, (_, scenarioIndex) => ({
+      return Array.from({ length: Math.ceil(familyCount * fraction) }, (_, scenarioIndex) => ({
         seed,
         familyName,
         scenarioIndex,
         isInPocket,
       }));
-      const results = await runInWorkers(familyName, ids, workerCount);
+    });
+    const familyResults = await runInWorkers(familyName, ids, workerCount);
+    for (const isInPocket of pocketValues) {
+      const results = familyResults.filter(({ id }) => id.isInPocket === isInPocket);
       describeFailures(results).forEach((line) => console.log(line));
       const label = isInPocket ? `${familyName}, in a pocket` : familyName;
       figures.push(...createFigures(label, family, results));

@@ -31,6 +31,8 @@ export async function compileFamily(familyName: string): Promise<string> {
     stdin: { contents: entrySource, resolveDir: __dirname },
     bundle: true,
     write: false,
+    // Inlines numeric constants, which a bundle otherwise reads from variables.
+    minifySyntax: true,
     platform: 'node',
     packages: 'external',
     logLevel: 'silent',

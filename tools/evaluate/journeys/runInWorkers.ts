@@ -10,6 +10,9 @@ const WORKER_SOURCE = `
     parentPort.postMessage(await module.exports.runScenario(module.exports.family, id));
   });`;
 
+/** Each sample allocates short-lived vectors, which a larger young generation collects less often. */
+const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 192 };
+
 /** Runs scenarios of one family on up to `workerCount` threads. The results are in the order of `ids`. */
 export async function runInWorkers(
   familyName: string,
@@ -21,7 +24,11 @@ export async function runInWorkers(
   const pendingEntries = ids.entries();
 
   async function runWorker(): Promise<void> {
-    const worker = new Worker(`(() => {${source}})()`, { eval: true, execArgv: [] });
+    const worker = new Worker(`(() => {${source}})()`, {
+      eval: true,
+      execArgv: [],
+      resourceLimits: RESOURCE_LIMITS,
+    });
     try {
       for (const [index, id] of pendingEntries) {
         worker.postMessage(id);

@@ -57,7 +57,7 @@ export async function runScenario(
       cause: error,
     });
   } finally {
-    journey.terminateApp();
+    journey.endJourney();
   }
   const { tags, isArrivalExpected } = scenario;
   return { id, tags, isArrivalExpected, ...journey.scorer.getScore() };

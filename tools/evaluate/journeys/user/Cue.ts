@@ -1,4 +1,5 @@
 import type { Simulator } from '../../../../dev/simulator/Simulator';
+import { METRES_PER_KILOMETRE } from '../../../../src/core/units/length';
 import type { Unsubscribe } from '../../../../src/services/Unsubscribe';
 
 /**
@@ -17,11 +18,9 @@ export type Cue =
 
 export type CueListener = (cue: Cue) => void;
 
-const METERS_PER_KILOMETER = 1000;
-
 function parseDistanceM(text: string): number | null {
   const match = /(\d[\d,.]*) (kilo)?metres?/.exec(text);
-  return match && Number(match[1].replaceAll(',', '')) * (match[2] ? METERS_PER_KILOMETER : 1);
+  return match && Number(match[1].replaceAll(',', '')) * (match[2] ? METRES_PER_KILOMETRE : 1);
 }
 
 function parseTurnDeg(text: string): number | null {

@@ -25,11 +25,11 @@ const MAXIMUM_UNGUIDED_DURATION_MS = 45_000;
 const ASSUMED_SPEED_MPS = 1.3;
 
 // The user gives up after three times the walk at 1.25 m/s, plus four minutes.
-const TIMEOUT_MS_PER_METER = 2400;
+const TIMEOUT_MS_PER_METRE = 2400;
 const BASE_TIMEOUT_MS = 240_000;
 
 export function computeTimeoutMs(neededDistanceM: number): number {
-  return BASE_TIMEOUT_MS + TIMEOUT_MS_PER_METER * neededDistanceM;
+  return BASE_TIMEOUT_MS + TIMEOUT_MS_PER_METRE * neededDistanceM;
 }
 
 /** A building around the user, which limits and extends what they can do. */
