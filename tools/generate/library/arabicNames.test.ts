@@ -4,6 +4,7 @@ test.each([
   ['Cairo', 'القاهرة'],
   ['Ash Shihr', 'الشحر'],
   ['Tromsø', 'ترومسو'],
+  ['Chico', 'تشيكو'],
 ])('accepts a transliteration of %s', (latinName, expected) => {
   expect(selectArabicNames(expected, [], [latinName]).displayName).toBe(expected);
 });

@@ -47,9 +47,14 @@ function measureCommonSubsequence(first: readonly number[], second: readonly num
 
 /** Whether the two names share most of their consonants, in the same order. */
 function isTransliteration(arabicName: string, latinName: string): boolean {
-  const [first, second] = [arabicName, latinName].map(listConsonantClasses);
-  const meanLength = (first.length + second.length) / 2;
-  return measureCommonSubsequence(first, second) >= MINIMUM_SIMILARITY * meanLength;
+  const latinClasses = listConsonantClasses(latinName);
+  // Arabic writes the sound of "ch" with two letters.
+  return [arabicName, arabicName.replaceAll('تش', 'ش')]
+    .map(listConsonantClasses)
+    .some((classes) => {
+      const meanLength = (classes.length + latinClasses.length) / 2;
+      return measureCommonSubsequence(classes, latinClasses) >= MINIMUM_SIMILARITY * meanLength;
+    });
 }
 
 /**
