@@ -19,6 +19,8 @@ export const NEAR_FIELD_RADIUS_M = 100;
 const STEP_PER_CLEARANCE = 0.5;
 const MINIMUM_STEP_PX = 0.5;
 const GAP_STEP_PX = 8;
+/** Higher above the terrain, the height only sets the step, so one pixel replaces the interpolation. */
+const INTERPOLATED_CLEARANCE_PX = 2;
 
 export interface Ray {
   readonly azimuthDeg: number;
@@ -133,6 +135,7 @@ export class Viewpoint {
     const quadraticX = (mercatorGrowthPerM * sine * cosine) / pixelSizeM;
     const quadraticY = (mercatorGrowthPerM * (sine * sine - 0.5)) / pixelSizeM;
     const minimumStepM = MINIMUM_STEP_PX * pixelSizeM;
+    const interpolatedClearanceM = INTERPOLATED_CLEARANCE_PX * pixelSizeM;
     let { slope } = result;
     let stepM = minimumStepM;
     // `sampleHeightM` and `computeHeightM` are inlined: an interpreter runs this 200,000 times.
@@ -142,12 +145,15 @@ export class Viewpoint {
       const column = x | 0;
       const row = y | 0;
       const index = row * width + column;
+      const sightHeightM = altitudeM + (slope + CURVATURE_PER_M * distanceM) * distanceM;
       const upperLeftM = heightsM[index];
-      const lowerLeftM = heightsM[index + width];
-      const upperM = upperLeftM + (x - column) * (heightsM[index + 1] - upperLeftM);
-      const lowerM = lowerLeftM + (x - column) * (heightsM[index + width + 1] - lowerLeftM);
-      const heightM = upperM + (y - row) * (lowerM - upperM);
-      const clearanceM = altitudeM + (slope + CURVATURE_PER_M * distanceM) * distanceM - heightM;
+      let clearanceM = sightHeightM - upperLeftM;
+      if (clearanceM < interpolatedClearanceM) {
+        const lowerLeftM = heightsM[index + width];
+        const upperM = upperLeftM + (x - column) * (heightsM[index + 1] - upperLeftM);
+        const lowerM = lowerLeftM + (x - column) * (heightsM[index + width + 1] - lowerLeftM);
+        clearanceM = sightHeightM - upperM - (y - row) * (lowerM - upperM);
+      }
       if (stepM > minimumStepM && (clearanceM < 0 || clearanceM < slope * stepM)) {
         // The terrain is higher than one end of the step, which may have passed a cliff's edge.
         distanceM -= stepM;
@@ -164,7 +170,7 @@ export class Viewpoint {
         }
         stepM = minimumStepM;
       } else if (level !== levels[levels.length - 1]) {
-        // `heightM` is NaN.
+        // `clearanceM` is NaN.
         return distanceM;
       } else {
         result.gapDistanceM ??= distanceM;
