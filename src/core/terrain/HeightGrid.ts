@@ -39,31 +39,31 @@ export interface ProfilePoint extends PolylineSample {
   readonly heightM: number | null;
 }
 
-/** Copies the parts of the tiles that `window` overlaps into one array. */
+/** Copies the parts of the tiles that `window` overlaps into one array. A tile is `tileSize` pixels wide. */
 export async function readHeightGrid(
   readTile: HeightTileReader,
   window: PixelWindow,
+  tileSize = TERRAIN_TILE_SIZE_PX,
 ): Promise<HeightGrid> {
   const { zoom, left, top, width, height } = window;
-  const size = TERRAIN_TILE_SIZE_PX;
   const heightsM = new Float32Array(width * height).fill(NaN);
   const tiles = listTiles({
     zoom,
-    left: Math.floor(left / size),
-    top: Math.max(0, Math.floor(top / size)),
-    right: Math.floor((left + width - 1) / size),
-    bottom: Math.min(2 ** zoom - 1, Math.floor((top + height - 1) / size)),
+    left: Math.floor(left / tileSize),
+    top: Math.max(0, Math.floor(top / tileSize)),
+    right: Math.floor((left + width - 1) / tileSize),
+    bottom: Math.min(2 ** zoom - 1, Math.floor((top + height - 1) / tileSize)),
   });
   for (const tile of tiles) {
     const tileHeightsM = await readTile(wrapTile(tile));
     if (tileHeightsM === null) {
       continue;
     }
-    const startX = Math.max(left, tile.x * size);
-    const columnCount = Math.min(left + width, (tile.x + 1) * size) - startX;
-    const endY = Math.min(top + height, (tile.y + 1) * size);
-    for (let y = Math.max(top, tile.y * size); y < endY; y++) {
-      const offset = (y - tile.y * size) * size + startX - tile.x * size;
+    const startX = Math.max(left, tile.x * tileSize);
+    const columnCount = Math.min(left + width, (tile.x + 1) * tileSize) - startX;
+    const endY = Math.min(top + height, (tile.y + 1) * tileSize);
+    for (let y = Math.max(top, tile.y * tileSize); y < endY; y++) {
+      const offset = (y - tile.y * tileSize) * tileSize + startX - tile.x * tileSize;
       heightsM.set(
         tileHeightsM.subarray(offset, offset + columnCount),
         (y - top) * width + startX - left,

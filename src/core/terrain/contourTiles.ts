@@ -10,8 +10,13 @@ import {
   VALUE_FIELDS,
 } from '../map/tiles/vectorTileFormat';
 import type { SlicedWork } from '../state/SlicedWork';
-import type { HeightGrid, PixelWindow } from './HeightGrid';
-import { TERRAIN_TILE_SIZE_PX, TERRAIN_ZOOM } from './terrainTiles';
+import { readHeightGrid } from './HeightGrid';
+import {
+  cacheHeightTiles,
+  type HeightTileReader,
+  TERRAIN_TILE_SIZE_PX,
+  TERRAIN_ZOOM,
+} from './terrainTiles';
 import { type Contour, type SampleGrid, traceContours } from './traceContours';
 
 /** Its features have `ele`, in metres, and `isIndex`. */
@@ -25,30 +30,45 @@ const INDEX_PERIOD = 5;
 const TILE_EXTENT = 8192;
 /** Pixels of the neighbouring tiles, so that lines meet at the tile's edges. */
 const PADDING_PX = 6;
+/** A sample is the mean of 2 × 2 pixels, which is about the 30 m resolution of the source data. */
+const SAMPLES_PER_SIDE = TERRAIN_TILE_SIZE_PX / 2;
+const PADDING_SAMPLE_COUNT = PADDING_PX / 2;
+/** Three rows of an area 60 km wide at a latitude of 50°, so that each tile is decoded once. 8 MB. */
+const CACHED_TILE_COUNT = 32;
 
-export function computeContourWindow({ zoom, x, y }: TileAddress): PixelWindow {
-  const size = TERRAIN_TILE_SIZE_PX + 2 * PADDING_PX;
-  return {
-    zoom,
-    left: x * TERRAIN_TILE_SIZE_PX - PADDING_PX,
-    top: y * TERRAIN_TILE_SIZE_PX - PADDING_PX,
-    width: size,
-    height: size,
-  };
+export interface ContourGrid extends SampleGrid {
+  readonly zoom: number;
 }
 
-/** Averages blocks of 2 × 2 pixels, which leaves about the 30 m resolution of the source data. */
-function downsampleGrid({ width, heightsM: pixels }: HeightGrid): SampleGrid {
-  const size = width / 2;
-  const heightsM = new Float32Array(size * size);
-  for (let row = 0; row < size; row++) {
-    for (let column = 0; column < size; column++) {
+function downsampleTile(pixels: Float32Array): Float32Array {
+  const width = TERRAIN_TILE_SIZE_PX;
+  const heightsM = new Float32Array(SAMPLES_PER_SIDE ** 2);
+  for (let row = 0; row < SAMPLES_PER_SIDE; row++) {
+    for (let column = 0; column < SAMPLES_PER_SIDE; column++) {
       const index = 2 * (row * width + column);
-      heightsM[row * size + column] =
+      heightsM[row * SAMPLES_PER_SIDE + column] =
         (pixels[index] + pixels[index + 1] + pixels[index + width] + pixels[index + width + 1]) / 4;
     }
   }
-  return { size, heightsM };
+  return heightsM;
+}
+
+/** The returned function reads the samples of a tile and of its padding. */
+export function createContourGridReader(
+  readTile: HeightTileReader,
+): (tile: TileAddress) => Promise<ContourGrid> {
+  const readSamples = cacheHeightTiles(async (tile) => {
+    const pixels = await readTile(tile);
+    return pixels && downsampleTile(pixels);
+  }, CACHED_TILE_COUNT);
+  return async ({ zoom, x, y }) => {
+    const size = SAMPLES_PER_SIDE + 2 * PADDING_SAMPLE_COUNT;
+    const left = x * SAMPLES_PER_SIDE - PADDING_SAMPLE_COUNT;
+    const top = y * SAMPLES_PER_SIDE - PADDING_SAMPLE_COUNT;
+    const window = { zoom, left, top, width: size, height: size };
+    const { heightsM } = await readHeightGrid(readSamples, window, SAMPLES_PER_SIDE);
+    return { zoom, size, heightsM };
+  };
 }
 
 /** Writes the midpoints of the segments of `lines`, which smooths them, in tile units. */
@@ -104,10 +124,10 @@ function writeLayer(contours: readonly Contour[], indexIntervalM: number, writer
   });
 }
 
-/** A vector tile from the heights in `computeContourWindow`. It has no bytes on level ground. */
-export function* encodeContourTile(grid: HeightGrid): SlicedWork<Uint8Array> {
+/** The vector tile has no bytes on level ground. */
+export function* encodeContourTile(grid: ContourGrid): SlicedWork<Uint8Array> {
   const intervalM = grid.zoom === TERRAIN_ZOOM ? DETAILED_INTERVAL_M : OVERVIEW_INTERVAL_M;
-  const contours = (yield* traceContours(downsampleGrid(grid), intervalM))
+  const contours = (yield* traceContours(grid, intervalM))
     // A line of one segment has only one midpoint.
     .map(({ heightM, lines }) => ({ heightM, lines: lines.filter((line) => line.length > 4) }))
     // The contour of 0 m would trace the noise of the sea surface.

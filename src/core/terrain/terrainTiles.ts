@@ -1,4 +1,4 @@
-import type { TileAddress } from '../map/tiles/tileGrid';
+import { formatTileKey, type TileAddress } from '../map/tiles/tileGrid';
 import { toRadians } from '../math/angles';
 
 export const TERRAIN_TILE_SIZE_PX = 512;
@@ -37,13 +37,34 @@ export function listHorizonMargins(latitudeDeg: number): TileMargin[] {
   return HORIZON_MARGINS.map(({ zoom, marginM }) => ({ zoom, marginM: marginM * scale }));
 }
 
-/** Converts RGBA pixels in Terrarium encoding to metres above mean sea level; NaN is unknown. */
+/** Adds a least-recently-used cache of `capacity` tiles to `readTile`. */
+export function cacheHeightTiles(readTile: HeightTileReader, capacity: number): HeightTileReader {
+  const cache = new Map<string, Float32Array>();
+  return async (tile) => {
+    const key = formatTileKey(tile);
+    const heightsM = cache.get(key) ?? (await readTile(tile));
+    if (heightsM !== null) {
+      cache.delete(key);
+      cache.set(key, heightsM);
+    }
+    if (cache.size > capacity) {
+      const [oldestKey] = cache.keys();
+      cache.delete(oldestKey);
+    }
+    return heightsM;
+  };
+}
+
+/**
+ * Converts RGBA pixels in Terrarium encoding to metres above mean sea level; NaN is unknown. The
+ * result overwrites `rgba`, because a pixel and a height both take four bytes.
+ */
 export function decodeTerrarium(rgba: Uint8Array): Float32Array {
   const pixelCount = TERRAIN_TILE_SIZE_PX ** 2;
   if (rgba.length !== 4 * pixelCount) {
     throw new Error(`rgba must have ${4 * pixelCount} bytes, received ${rgba.length}`);
   }
-  const heightsM = new Float32Array(pixelCount);
+  const heightsM = new Float32Array(rgba.buffer, rgba.byteOffset, pixelCount);
   for (let index = 0; index < pixelCount; index++) {
     const offset = 4 * index;
     const heightM = rgba[offset] * 256 + rgba[offset + 1] + rgba[offset + 2] / 256 - 32_768;

@@ -1,7 +1,5 @@
 import type { SlicedWork } from '../state/SlicedWork';
 
-const NO_EDGE = -1;
-
 /** A square of heights, row by row. NaN is unknown. */
 export interface SampleGrid {
   readonly size: number;
@@ -54,14 +52,15 @@ function* groupCellsByLevel(
 }
 
 /**
- * Stores in `nextEdges` the edge through which the contour leaves each cell, and returns the edges
- * through which it enters. Edge 2i joins sample i to its right neighbour, and 2i + 1 to its lower.
+ * Returns the edges through which the contour enters a cell, and stores in `exitOffsets` the
+ * difference from each to the edge through which it leaves. Edge 2i joins sample i to its right
+ * neighbour, and 2i + 1 to its lower.
  */
 function linkEdges(
   { size, heightsM }: SampleGrid,
   cells: readonly number[],
   levelM: number,
-  nextEdges: Int32Array,
+  exitOffsets: Int16Array,
 ): number[] {
   // Clockwise from the top left. Side k joins corners k and k + 1.
   const cornerOffsets = [0, 1, size + 1, size, 0];
@@ -78,7 +77,7 @@ function linkEdges(
           exitSide = (exitSide + 1) % 4;
         }
         const entryEdge = 2 * cell + edgeOffsets[side];
-        nextEdges[entryEdge] = 2 * cell + edgeOffsets[exitSide];
+        exitOffsets[entryEdge] = edgeOffsets[exitSide] - edgeOffsets[side];
         entryEdges.push(entryEdge);
       }
     }
@@ -86,16 +85,17 @@ function linkEdges(
   return entryEdges;
 }
 
-/** Follows `nextEdges` from `firstEdge`, and clears each link that it uses. */
+/** Follows `exitOffsets` from `firstEdge`, and clears each link that it uses. */
 function followLine(
   { size, heightsM }: SampleGrid,
   firstEdge: number,
   levelM: number,
-  nextEdges: Int32Array,
+  exitOffsets: Int16Array,
 ): number[] {
   const line: number[] = [];
   let edge = firstEdge;
-  while (edge !== NO_EDGE) {
+  let exitOffset: number;
+  do {
     const isVertical = edge % 2 === 1;
     const index = edge >> 1;
     const column = index % size;
@@ -103,29 +103,30 @@ function followLine(
     const endHeightM = heightsM[isVertical ? index + size : index + 1];
     const fraction = (levelM - heightsM[index]) / (endHeightM - heightsM[index]);
     line.push(isVertical ? column : column + fraction, isVertical ? row + fraction : row);
-    const nextEdge = nextEdges[edge];
-    nextEdges[edge] = NO_EDGE;
-    edge = nextEdge;
-  }
+    exitOffset = exitOffsets[edge];
+    exitOffsets[edge] = 0;
+    edge += exitOffset;
+  } while (exitOffset !== 0);
   return line;
 }
 
 /** Marching squares, for every multiple of the integer `intervalM`. A line ends where heights are unknown. */
 export function* traceContours(grid: SampleGrid, intervalM: number): SlicedWork<Contour[]> {
   const cellsByLevel = yield* groupCellsByLevel(grid, intervalM);
-  const nextEdges = new Int32Array(2 * grid.heightsM.length).fill(NO_EDGE);
-  /** By edge, the height of the last contour that left a cell through it. */
-  const exitHeightsM = new Float32Array(nextEdges.length).fill(NaN);
+  const exitOffsets = new Int16Array(2 * grid.heightsM.length);
+  /** 1 for an edge through which the current contour leaves a cell. */
+  const exitFlags = new Uint8Array(exitOffsets.length);
   const contours: Contour[] = [];
   for (const [heightM, cells] of cellsByLevel) {
-    const entryEdges = linkEdges(grid, cells, heightM, nextEdges);
-    entryEdges.forEach((edge) => (exitHeightsM[nextEdges[edge]] = heightM));
-    const openLineStarts = entryEdges.filter((edge) => exitHeightsM[edge] !== heightM);
+    const entryEdges = linkEdges(grid, cells, heightM, exitOffsets);
+    entryEdges.forEach((edge) => (exitFlags[edge + exitOffsets[edge]] = 1));
+    const openLineStarts = entryEdges.filter((edge) => exitFlags[edge] === 0);
+    entryEdges.forEach((edge) => (exitFlags[edge + exitOffsets[edge]] = 0));
     const lines: number[][] = [];
     // The links that remain after the open lines form closed lines.
     openLineStarts.concat(entryEdges).forEach((edge) => {
-      if (nextEdges[edge] !== NO_EDGE) {
-        lines.push(followLine(grid, edge, heightM, nextEdges));
+      if (exitOffsets[edge] !== 0) {
+        lines.push(followLine(grid, edge, heightM, exitOffsets));
       }
     });
     contours.push({ heightM, lines });

@@ -15,12 +15,12 @@ const UPDATE_DISTANCE_M = 50;
 /** The terrain within each radius is one layer of the picture. */
 const LAYER_RADII_M = [500, 1500, 3000, 5000, 8000, 14_000, Infinity];
 
-/** The place index is written after the terrain, so these maps' terrain archives are complete. */
+/** The contours are written after the terrain, so these maps' terrain archives are complete. */
 async function listDownloadedMapIds(fileStorage: FileStorage): Promise<string[]> {
   const paths = await fileStorage.listFiles(OFFLINE_MAP_DIRECTORY);
   return paths.flatMap((path) => {
     const [mapId] = path.slice(OFFLINE_MAP_DIRECTORY.length + 1).split('.');
-    return path === getOfflineMapPath(mapId, 'places') ? [mapId] : [];
+    return path === getOfflineMapPath(mapId, 'contours') ? [mapId] : [];
   });
 }
 

@@ -56,6 +56,18 @@ export function createPlaceIndex(places: readonly IndexedPlace[]): PlaceIndex {
   };
 }
 
+export function concatenatePlaceIndexes(indexes: readonly PlaceIndex[]): PlaceIndex {
+  return {
+    names: indexes.flatMap(({ names }) => names),
+    searchTexts: indexes.flatMap(({ searchTexts }) => searchTexts),
+    kinds: indexes.flatMap(({ kinds }) => kinds),
+    latitudesDeg: indexes.flatMap(({ latitudesDeg }) => latitudesDeg),
+    longitudesDeg: indexes.flatMap(({ longitudesDeg }) => longitudesDeg),
+    altitudesM: indexes.flatMap(({ altitudesM }) => altitudesM),
+    translations: indexes.flatMap(({ translations }) => translations),
+  };
+}
+
 function listSearchTerms(text: string): string[] {
   return normalizeSearchText(text)
     .split(' ')

@@ -187,6 +187,22 @@ test('a download continues after the app was terminated, with the tiles on disk'
   );
 });
 
+test('a resumed download indexes the places of its first attempt', async () => {
+  const { runtime, simulator } = await startRuntime(server.createState());
+  runAtRequest(listStreetTiles(AREA).length + 1, () =>
+    simulator.setState({ isAirplaneMode: true }),
+  );
+  await downloadArea(runtime);
+
+  simulator.setState({ isAirplaneMode: false });
+  await flushPromises();
+  await waitForOutcome(runtime);
+
+  expect(
+    await runtime.map.places.searchPlaces({ text: '', kinds: ['hut'], origin: TEST_HUT, limit: 5 }),
+  ).toMatchObject([{ name: TEST_HUT.name }]);
+});
+
 test('a download that filled the disk finishes once there is space', async () => {
   const { runtime, simulator } = await startStreetRuntime();
   runAtRequest(10, () => simulator.setState({ isDiskFull: true }));

@@ -6,9 +6,9 @@ import {
   type PlaceQuery,
   searchPlaces,
 } from '../../../core/map/places/PlaceIndex';
-import { decodeUtf8 } from '../../../core/text/unicode';
 import type { Runtime } from '../../../runtime/Runtime';
 import { getOfflineMapPath } from '../../../store/offlineMaps';
+import { readPlaceIndex } from './placeIndexFiles';
 
 /** The named places of all downloaded areas, in the app's language. It makes no request. */
 export class PlaceCatalog {
@@ -41,10 +41,7 @@ export class PlaceCatalog {
     }
   }
 
-  private async readIndex(mapId: string): Promise<PlaceIndex> {
-    const bytes = await this.runtime.services.fileStorage.readBytes(
-      getOfflineMapPath(mapId, 'places'),
-    );
-    return JSON.parse(decodeUtf8(bytes));
+  private readIndex(mapId: string): Promise<PlaceIndex> {
+    return readPlaceIndex(this.runtime.services.fileStorage, getOfflineMapPath(mapId, 'places'));
   }
 }

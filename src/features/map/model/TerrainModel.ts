@@ -1,5 +1,4 @@
 import type { LatLon } from '../../../core/geodesy/LatLon';
-import { formatTileKey, type TileAddress } from '../../../core/map/tiles/tileGrid';
 import {
   type HeightGrid,
   type ProfilePoint,
@@ -9,6 +8,7 @@ import {
 } from '../../../core/terrain/HeightGrid';
 import { readSurroundings } from '../../../core/terrain/surroundings';
 import {
+  cacheHeightTiles,
   decodeTerrarium,
   type HeightTileReader,
   type TileMargin,
@@ -18,18 +18,16 @@ import type { Services } from '../../../services/Services';
 import { getOfflineMapPath, type OfflineMap } from '../../../store/offlineMaps';
 import { openArchive } from './archiveFiles';
 
-/** A decoded tile takes 1 MB. The contours of one tile read nine. */
+/** A decoded tile takes 1 MB. */
 const CACHED_TILE_COUNT = 12;
 
-/** Reads each tile from the first of `mapIds` that has it, through a least-recently-used cache. */
+/** Decodes each tile from the first of `mapIds` that has it. */
 export function createHeightTileReader(
   { fileStorage, imageDecoder }: Pick<Services, 'fileStorage' | 'imageDecoder'>,
   mapIds: readonly string[],
 ): HeightTileReader {
   const archives = mapIds.map((id) => openArchive(fileStorage, getOfflineMapPath(id, 'terrain')));
-  const cache = new Map<string, Float32Array>();
-
-  async function decodeTile(tile: TileAddress): Promise<Float32Array | null> {
+  return async (tile) => {
     for (const readTile of archives) {
       const bytes = await readTile(tile);
       if (bytes !== null) {
@@ -37,20 +35,6 @@ export function createHeightTileReader(
       }
     }
     return null;
-  }
-
-  return async (tile) => {
-    const key = formatTileKey(tile);
-    const heightsM = cache.get(key) ?? (await decodeTile(tile));
-    if (heightsM !== null) {
-      cache.delete(key);
-      cache.set(key, heightsM);
-    }
-    if (cache.size > CACHED_TILE_COUNT) {
-      const [oldestKey] = cache.keys();
-      cache.delete(oldestKey);
-    }
-    return heightsM;
   };
 }
 
@@ -84,7 +68,8 @@ export class TerrainModel {
     const maps = this.runtime.store.offlineMaps.getValue();
     if (this.reader?.maps !== maps) {
       const mapIds = maps.filter(({ hasTerrain }) => hasTerrain).map(({ id }) => id);
-      this.reader = { maps, readTile: createHeightTileReader(this.runtime.services, mapIds) };
+      const readTile = createHeightTileReader(this.runtime.services, mapIds);
+      this.reader = { maps, readTile: cacheHeightTiles(readTile, CACHED_TILE_COUNT) };
     }
     return this.reader.readTile;
   }

@@ -14,7 +14,7 @@ export const JOURNAL_SUFFIX = '.journal';
 /** A journal record is three 64-bit floats: `tileId`, `offset` and `length`. */
 const RECORD_FIELD_COUNT = 3;
 const RECORD_BYTE_COUNT = RECORD_FIELD_COUNT * Float64Array.BYTES_PER_ELEMENT;
-/** Tiles are written in batches of this size, which is the most that a terminated app loses. */
+/** Tiles are written in batches of up to this size, which is the most that a terminated app loses. */
 const BATCH_BYTE_COUNT = 1e6;
 
 /** Resolves to null when the archive lacks the tile. */
@@ -58,7 +58,9 @@ function decodeJournal(bytes: Uint8Array): TileEntry[] {
 export class ArchiveWriter {
   private readonly enqueueOperation = createOperationQueue();
   private readonly tileIds: Set<number>;
-  private readonly pendingTiles: { tileId: number; bytes: Uint8Array }[] = [];
+  /** Starts with the bytes of `pendingEntries`. Every batch reuses it. */
+  private batchBuffer = new Uint8Array(0);
+  private readonly pendingEntries: TileEntry[] = [];
   private writtenByteCount: number;
   private pendingByteCount = 0;
 
@@ -99,14 +101,20 @@ export class ArchiveWriter {
   }
 
   /** Empty `bytes` record that the tile does not exist. */
-  async addTile({ zoom, x, y }: TileAddress, bytes: Uint8Array): Promise<void> {
-    const tileId = zxyToTileId(zoom, x, y);
-    this.tileIds.add(tileId);
-    this.pendingTiles.push({ tileId, bytes });
-    this.pendingByteCount += bytes.length;
-    if (this.pendingByteCount >= BATCH_BYTE_COUNT) {
-      await this.flushTiles();
-    }
+  addTile({ zoom, x, y }: TileAddress, bytes: Uint8Array): Promise<void> {
+    return this.enqueueOperation(async () => {
+      if (this.pendingByteCount + bytes.length > this.batchBuffer.length) {
+        await this.writePendingTiles();
+      }
+      if (bytes.length > this.batchBuffer.length) {
+        this.batchBuffer = new Uint8Array(Math.max(BATCH_BYTE_COUNT, bytes.length));
+      }
+      const tileId = zxyToTileId(zoom, x, y);
+      this.tileIds.add(tileId);
+      this.pendingEntries.push({ tileId, offset: this.getTileByteCount(), length: bytes.length });
+      this.batchBuffer.set(bytes, this.pendingByteCount);
+      this.pendingByteCount += bytes.length;
+    });
   }
 
   flushTiles(): Promise<void> {
@@ -126,31 +134,25 @@ export class ArchiveWriter {
   }
 
   private async writePendingTiles(): Promise<void> {
-    const { fileStorage, path, entries, pendingTiles, writtenByteCount } = this;
-    if (pendingTiles.length === 0) {
+    const { fileStorage, path, entries, pendingEntries } = this;
+    if (pendingEntries.length === 0) {
       return;
     }
-    const batch = new Uint8Array(this.pendingByteCount);
-    const newEntries: TileEntry[] = [];
-    let batchOffset = 0;
-    for (const { tileId, bytes } of pendingTiles) {
-      batch.set(bytes, batchOffset);
-      newEntries.push({ tileId, offset: writtenByteCount + batchOffset, length: bytes.length });
-      batchOffset += bytes.length;
-    }
     const records = Float64Array.from(
-      newEntries.flatMap(({ tileId, offset, length }) => [tileId, offset, length]),
+      pendingEntries.flatMap(({ tileId, offset, length }) => [tileId, offset, length]),
     );
-    await fileStorage.writeBytesAt(path, TILE_DATA_OFFSET + writtenByteCount, batch);
+    await fileStorage.writeBytesAt(
+      path,
+      TILE_DATA_OFFSET + this.writtenByteCount,
+      this.batchBuffer.subarray(0, this.pendingByteCount),
+    );
     await fileStorage.writeBytesAt(
       path + JOURNAL_SUFFIX,
       entries.length * RECORD_BYTE_COUNT,
       new Uint8Array(records.buffer),
     );
-    // Tiles that were added during the writes stay pending.
-    pendingTiles.splice(0, newEntries.length);
-    entries.push(...newEntries);
-    this.pendingByteCount -= batch.length;
-    this.writtenByteCount += batch.length;
+    entries.push(...pendingEntries.splice(0));
+    this.writtenByteCount += this.pendingByteCount;
+    this.pendingByteCount = 0;
   }
 }

@@ -4,27 +4,30 @@ import type { OnlineMapSource } from '../../../../core/map/style/createMapStyle'
 import {
   DOWNLOAD_LIMITS,
   exceedsTileLimit,
+  listPeakTiles,
   listStreetTiles,
   listTerrainTiles,
+  listTilesAtZoom,
   STREET_ZOOM,
 } from '../../../../core/map/tiles/downloadArea';
 import { expandBounds, formatTileUrl, type TileAddress } from '../../../../core/map/tiles/tileGrid';
 import { OUTERMOST_MARGIN, TERRAIN_ZOOM } from '../../../../core/terrain/terrainTiles';
-import type { TaskContext } from '../../../../runtime/Task';
+import { type TaskContext, throwIfAborted } from '../../../../runtime/Task';
 import type { Services } from '../../../../services/Services';
 import {
   type DownloadSize,
   getOfflineMapPath,
   type MapDownload,
 } from '../../../../store/offlineMaps';
-import { ArchiveWriter } from '../archiveFiles';
-import { writeContours, writePlaceIndex } from './deriveMapFiles';
+import { ArchiveWriter, openArchive, type TileReader } from '../archiveFiles';
+import { PlaceIndexWriter } from '../placeIndexFiles';
 import {
   AreaError,
   processInParallel,
   requestStreetTile,
   requestTerrainTile,
 } from './requestTiles';
+import { writeContours } from './writeContours';
 
 /** No request starts above this size, which leaves 1 MB for each request that is still running. */
 export const MAXIMUM_STREET_BYTE_COUNT =
@@ -72,6 +75,24 @@ async function addMissingTiles(
   }
 }
 
+/** Reads the `tiles` that `writer` lacks: the coarse ones, and those of an earlier attempt. */
+async function indexMissingTiles(
+  writer: PlaceIndexWriter,
+  tiles: readonly TileAddress[],
+  { signal, onProgress }: TaskContext,
+  readTile: TileReader,
+): Promise<void> {
+  const missingTiles = tiles.filter((tile) => !writer.hasTile(tile));
+  for (const [index, tile] of missingTiles.entries()) {
+    throwIfAborted(signal);
+    const bytes = await readTile(tile);
+    if (bytes !== null) {
+      await writer.addTile(tile, bytes);
+    }
+    onProgress((index + 1) / missingTiles.length);
+  }
+}
+
 /** Writes every file of `download`. After a rejection, another call continues where it stopped. */
 export async function writeMapFiles(
   download: MapDownload,
@@ -84,6 +105,7 @@ export async function writeMapFiles(
   }
   const streets = await ArchiveWriter.openWriter(fileStorage, getOfflineMapPath(mapId));
   const terrain = await ArchiveWriter.openWriter(fileStorage, getOfflineMapPath(mapId, 'terrain'));
+  const places = await PlaceIndexWriter.openWriter(fileStorage, getOfflineMapPath(mapId, 'places'));
 
   function createStageContext(stage: DownloadProgress['stage']): TaskContext {
     const [start, end] = STAGE_RANGES[stage];
@@ -109,7 +131,12 @@ export async function writeMapFiles(
       if (streets.getTileByteCount() > MAXIMUM_STREET_BYTE_COUNT) {
         throw new AreaError('too_large');
       }
-      return requestStreetTile(tileDownloader, formatTileUrl(tileUrl, tile), signal);
+      const bytes = await requestStreetTile(tileDownloader, formatTileUrl(tileUrl, tile), signal);
+      // Indexing a tile on arrival overlaps the other requests, and saves reading it back.
+      if (tile.zoom === STREET_ZOOM) {
+        await places.addTile(tile, bytes);
+      }
+      return bytes;
     },
   );
   if (streets.getTileByteCount() === 0) {
@@ -134,7 +161,12 @@ export async function writeMapFiles(
     maximumZoom: TERRAIN_ZOOM,
   });
 
-  await writePlaceIndex(services, download, createStageContext('places'));
+  await indexMissingTiles(
+    places,
+    [...listTilesAtZoom(area, STREET_ZOOM), ...listPeakTiles(area)],
+    createStageContext('places'),
+    openArchive(fileStorage, getOfflineMapPath(mapId)),
+  );
   const hasTerrain = terrain.getTileByteCount() > 0;
   if (hasTerrain) {
     await writeContours(services, download, createStageContext('contours'));

@@ -4,14 +4,15 @@ import { PbfReader } from 'pbf';
 import { computeSphericalDistanceM } from '../../geodesy/distance';
 import type { LatLon } from '../../geodesy/LatLon';
 import { LANGUAGES } from '../../locale/Language';
+import { STREET_ZOOM } from '../tiles/downloadArea';
 import { type TileAddress, unprojectFromTile } from '../tiles/tileGrid';
 import { LAYER_FIELD, LAYER_FIELDS } from '../tiles/vectorTileFormat';
 import { createMapPlace, type FeatureProperties, isPlaceFeature, type PlaceKind } from './MapPlace';
-import { createPlaceIndex, type IndexedPlace, type PlaceIndex } from './PlaceIndex';
+import type { IndexedPlace } from './PlaceIndex';
 
 /** OpenMapTiles layers. */
-export const PEAK_LAYER_NAMES = ['mountain_peak'];
-export const NAMED_LAYER_NAMES = [
+const PEAK_LAYER_NAMES = ['mountain_peak'];
+const NAMED_LAYER_NAMES = [
   ...PEAK_LAYER_NAMES,
   'place',
   'poi',
@@ -78,35 +79,40 @@ function readTranslations(properties: FeatureProperties): IndexedPlace['translat
     : Object.fromEntries(keys.map((key) => [key, String(properties[key])]));
 }
 
-/** Collects the places of vector tiles. Of duplicates it keeps the first, so add detailed tiles first. */
-export class PlaceIndexBuilder {
-  private readonly placesByKindAndName = new Map<string, IndexedPlace[]>();
+/** Reads the places of vector tiles, and omits the duplicates of those that it has returned. */
+export class PlaceExtractor {
+  private readonly positionsByKindAndName = new Map<string, LatLon[]>();
 
-  addTile(tile: TileAddress, bytes: Uint8Array, layerNames: readonly string[]): void {
+  /** A tile below `STREET_ZOOM` gives only its peaks. */
+  extractNewPlaces(tile: TileAddress, bytes: Uint8Array): IndexedPlace[] {
+    const layerNames = tile.zoom < STREET_ZOOM ? PEAK_LAYER_NAMES : NAMED_LAYER_NAMES;
+    const places: IndexedPlace[] = [];
     for (const layer of readLayers(bytes, layerNames)) {
       for (let index = 0; index < layer.length; index++) {
-        this.addFeature(layer.feature(index), tile);
+        const place = this.extractNewPlace(layer.feature(index), tile);
+        if (place !== null) {
+          places.push(place);
+        }
       }
     }
+    return places;
   }
 
-  buildIndex(): PlaceIndex {
-    return createPlaceIndex(Array.from(this.placesByKindAndName.values()).flat());
-  }
-
-  private addFeature(feature: VectorTileFeature, tile: TileAddress): void {
+  private extractNewPlace(feature: VectorTileFeature, tile: TileAddress): IndexedPlace | null {
     const { properties } = feature;
     const position = isPlaceFeature(properties) ? locateFeature(feature, tile) : null;
     if (position === null) {
-      return;
+      return null;
     }
     const place = createMapPlace(properties, position);
     const key = `${place.kind} ${place.name}`;
-    const homonyms = this.placesByKindAndName.get(key) ?? [];
+    const positions = this.positionsByKindAndName.get(key) ?? [];
     const mergeDistanceM = MERGE_DISTANCES_M[place.kind] ?? DEFAULT_MERGE_DISTANCE_M;
-    if (homonyms.every((other) => computeSphericalDistanceM(place, other) > mergeDistanceM)) {
-      homonyms.push(Object.assign(place, { translations: readTranslations(properties) }));
-      this.placesByKindAndName.set(key, homonyms);
+    if (positions.some((other) => computeSphericalDistanceM(position, other) <= mergeDistanceM)) {
+      return null;
     }
+    positions.push(position);
+    this.positionsByKindAndName.set(key, positions);
+    return Object.assign(place, { translations: readTranslations(properties) });
   }
 }
