@@ -6,6 +6,12 @@ const DISTURBED_SETUP = {
   simulatorState: { hasMagneticDisturbance: true },
 } as const;
 
+/** Presses the action of Navigate's banner, which a compact layout keeps in a dialog. */
+async function openCalibration({ page, t }) {
+  await page.getByText(t('compass.banners.poor.title')).last().click();
+  await page.getByRole('button', { name: t('guidance.poorCompass.action'), exact: true }).click();
+}
+
 test('steps', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ isFreshInstall: true, simulatorState: { timeScale: 0 } });
   const { page, simulator, t } = phone;
@@ -36,7 +42,7 @@ test('permissions on iOS', async ({ openApp, captureScreen }) => {
 test('calibration near metal', async ({ openApp, captureScreen }) => {
   const phone = await openApp(DISTURBED_SETUP);
   await openNavigateScreen(phone);
-  await phone.page.getByRole('button', { name: phone.t('guidance.poorCompass.action') }).click();
+  await openCalibration(phone);
   await captureScreen('recalibration');
   await phone.simulator.waveFigureEight();
   await captureScreen('recalibration-rejected');
@@ -55,7 +61,7 @@ for (const [name, availableSensors] of Object.entries(AVAILABLE_SENSORS)) {
     await phone.evaluate(({ services }, sensors) => {
       services.motionSensors.hasSensor = (sensor) => sensors.includes(sensor);
     }, availableSensors);
-    await phone.page.getByRole('button', { name: phone.t('guidance.poorCompass.action') }).click();
+    await openCalibration(phone);
     await captureScreen(name);
   });
 }

@@ -16,7 +16,7 @@ test('tools and settings', async ({ openApp, captureScreen }) => {
   const { page, t } = await openApp();
   await page.getByRole('tab', { name: t('common.tabs.tools') }).click();
   await captureScreen('tools');
-  await page.getByRole('button', { name: t('tools.settings.title') }).click();
+  await page.getByRole('button', { name: t('settings.title') }).click();
   await captureScreen('settings');
   await page.getByRole('button', { name: t('settings.coordinates.title') }).click();
   await captureScreen('coordinate-format');
@@ -69,6 +69,8 @@ test('data and credits', async ({ openApp, captureScreen }) => {
   await captureScreen('about');
   await phone.page.getByText('CelesTrak').scrollIntoViewIfNeeded();
   await captureScreen('credits');
+  await phone.page.getByRole('link').last().scrollIntoViewIfNeeded();
+  await captureScreen('license-links');
   await pressButton(phone, 'settings.about.licenses');
   await captureScreen('licenses');
   await phone.page.getByRole('button', { name: '@babel/runtime' }).click();

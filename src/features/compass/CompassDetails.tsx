@@ -54,8 +54,8 @@ interface CompassDetailsProps {
   readonly car: Destination | undefined;
   readonly showsGuidance: boolean;
   readonly bannerCount: number;
-  /** Replaces the card while `bannerCount` is positive. */
-  readonly bannerSlot: ReactElement;
+  /** They replace the card while `bannerCount` is positive. Null while they are above the dial. */
+  readonly banners: ReactElement | null;
   readonly onShowPosition: () => void;
 }
 
@@ -72,7 +72,7 @@ export function CompassDetails({
   car,
   showsGuidance,
   bannerCount,
-  bannerSlot,
+  banners,
   onShowPosition,
 }: CompassDetailsProps): ReactElement {
   const { feedback, store } = useRuntime();
@@ -97,7 +97,7 @@ export function CompassDetails({
       )}
       <View style={styles.bottom}>
         {showsGuidance && <RunningGuidance />}
-        {bannerCount > 0 && bannerSlot}
+        {bannerCount > 0 && banners}
         {car && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
         {isBearingLocked && <BearingCard />}
         {hasCard &&

@@ -14,7 +14,7 @@ import { Dial } from '../../ui/instruments/dial/Dial';
 import { DialIndex } from '../../ui/instruments/dial/DialIndex';
 import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
-import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
+import { MagneticNorthMarker, TrueNorthMarker } from '../../ui/instruments/dial/NorthMarkers';
 import { CourseLine } from './bearing/CourseLine';
 import { DeviationArc } from './bearing/DeviationArc';
 import { DialPins } from './dial/DialPins';
@@ -101,7 +101,8 @@ export function CompassDial({
               <DeviationArc {...partProps} trueBearingDeg={lockedBearingDeg} />
             </>
           )}
-          <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
+          <TrueNorthMarker {...partProps} declinationDeg={declinationDeg} />
+          <MagneticNorthMarker {...partProps} declinationDeg={declinationDeg} />
         </Dial>
       ) : (
         <InactiveDial radius={radius} />

@@ -9,6 +9,7 @@ import {
 import { isHeadingExact } from '../../runtime/orientation/observeHeading';
 import { isLocationOff } from '../../runtime/position/PositionState';
 import { useBackgroundNotice } from '../../ui/components/BackgroundBanner';
+import { CollapsedBannerContext } from '../../ui/components/Banner';
 import { Button, ButtonRow } from '../../ui/components/Button';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
@@ -17,6 +18,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
+import { DIAL_MARGIN } from '../../ui/instruments/dial/dialGeometry';
 import { Screen, ScreenContent } from '../../ui/layout/Screen';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { AccuracyChip } from '../../ui/orientation/AccuracyChip';
@@ -127,34 +129,42 @@ export function CompassScreen(): ReactElement {
   );
   // At a large text size, fixed buttons would hide everything below the dial.
   const areButtonsFixed = !(isCompact && isLargeText);
-  // A short screen has no room below the dial, so the banners and the chips exchange positions.
-  const areBannersOnTop = isCompact && bannerCount > 0;
+  // A short screen or a locked bearing leaves no room below the dial, so the banners and the chips
+  // exchange positions.
+  const areBannersOnTop = (isCompact || isBearingLocked) && bannerCount > 0;
+  const areShortcutsOnTop = isCompact && !isLargeText;
 
   return (
     <Screen footer={areButtonsFixed && buttons}>
       <ScreenContent style={styles.content}>
         {isGuiding && isCompact && <RunningGuidance />}
         {car && isCompact && (
-          <View style={styles.topBanners}>
+          <View style={styles.topCard}>
             <CarCard car={car} isCompact />
           </View>
         )}
-        {areBannersOnTop ? <View style={styles.topBanners}>{banners}</View> : chips}
+        {areBannersOnTop ? (
+          <CollapsedBannerContext value={true}>{banners}</CollapsedBannerContext>
+        ) : (
+          chips
+        )}
         <HeadingReading compass={compass} isCompact={isCompact} />
-        <CompassDial
-          compass={compass}
-          radius={dialRadius}
-          declinationDeg={magneticField?.declinationDeg ?? null}
-          legs={legs}
-        />
-        <DialShortcuts dialRadius={dialRadius}>
-          <LockButton />
-          <DialShortcut
-            icon="map-outline"
-            label={t('map.title')}
-            onPress={() => navigation.navigate('Map')}
+        <View style={areShortcutsOnTop && !isBearingLocked && styles.tightDial}>
+          <CompassDial
+            compass={compass}
+            radius={dialRadius}
+            declinationDeg={magneticField?.declinationDeg ?? null}
+            legs={legs}
           />
-        </DialShortcuts>
+          <DialShortcuts dialRadius={dialRadius} isAtTop={areShortcutsOnTop}>
+            <LockButton />
+            <DialShortcut
+              icon="map-outline"
+              label={t('map.title')}
+              onPress={() => navigation.navigate('Map')}
+            />
+          </DialShortcuts>
+        </View>
         <CompassDetails
           compass={compass}
           positionState={positionState}
@@ -163,9 +173,10 @@ export function CompassScreen(): ReactElement {
           car={isCompact ? undefined : car}
           showsGuidance={isGuiding && !isCompact}
           bannerCount={bannerCount}
-          bannerSlot={areBannersOnTop ? chips : banners}
+          banners={areBannersOnTop ? null : banners}
           onShowPosition={showPosition}
         />
+        {areBannersOnTop && <View style={styles.bottomChips}>{chips}</View>}
         {!areButtonsFixed && <View style={styles.scrollingButtons}>{buttons}</View>}
       </ScreenContent>
       {isPositionSheetOpen && positionState.position && (
@@ -187,7 +198,10 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  topBanners: { marginVertical: 4 },
+  topCard: { marginVertical: 4 },
+  // Only the lock pin needs the margin below the dial.
+  tightDial: { marginBottom: 4 - DIAL_MARGIN },
+  bottomChips: { marginTop: 4 },
   stackedChips: { flexDirection: 'column', alignItems: 'center' },
   scrollingButtons: { paddingVertical: 12 },
 });

@@ -13,7 +13,9 @@ import { RADII, SCREEN_MARGIN } from '../../ui/theme/metrics';
 
 const BUTTON_WIDTH = 56;
 const BUTTON_HEIGHT = 52;
-const RING_GAP = 4;
+const BUTTON_RADIUS = RADII.banner;
+/** From the tick ring, so it includes the 3 dp of the bezel. */
+const RING_GAP = 15;
 
 interface DialShortcutProps extends Required<Action> {
   readonly isOutlined?: boolean;
@@ -44,31 +46,38 @@ export function DialShortcut({
 
 interface DialShortcutsProps extends PropsWithChildren {
   readonly dialRadius: number;
+  /** Uses the upper corners of the dial, which a short screen keeps in view. */
+  readonly isAtTop: boolean;
 }
 
-/** Follows the dial, and moves two buttons as far up into its lower corners as the ring allows. */
-export function DialShortcuts({ dialRadius, children }: DialShortcutsProps): ReactElement {
-  // The inner top corner of a button, from the centre of the dial.
-  const cornerX = useSafeAreaFrame().width / 2 - SCREEN_MARGIN - BUTTON_WIDTH;
-  const ringY = Math.sqrt(Math.max(0, (dialRadius + RING_GAP) ** 2 - cornerX ** 2));
-  const cornerY = Math.max(ringY, dialRadius + RING_GAP - BUTTON_HEIGHT);
-  return (
-    <View style={[styles.row, { marginTop: cornerY - dialRadius - DIAL_MARGIN }]}>{children}</View>
-  );
+/** The vertical distance from the dial's centre to the nearest edge of a button in its corner. */
+function computeButtonOffset(dialRadius: number, screenWidth: number): number {
+  // Both are measured to the centre of the button's rounded inner corner.
+  const cornerX = screenWidth / 2 - SCREEN_MARGIN - BUTTON_WIDTH + BUTTON_RADIUS;
+  const cornerDistance = dialRadius + RING_GAP + BUTTON_RADIUS;
+  const cornerY = Math.sqrt(Math.max(0, cornerDistance ** 2 - cornerX ** 2));
+  return Math.max(cornerY - BUTTON_RADIUS, dialRadius + 4 - BUTTON_HEIGHT);
+}
+
+/** Follows the dial in their common parent, and puts two buttons as far into its corners as the ring allows. */
+export function DialShortcuts({ dialRadius, isAtTop, children }: DialShortcutsProps): ReactElement {
+  const offset = computeButtonOffset(dialRadius, useSafeAreaFrame().width);
+  const edgeDistance = dialRadius + DIAL_MARGIN - offset;
+  const positionStyle = isAtTop
+    ? [styles.topRow, { top: edgeDistance - BUTTON_HEIGHT }]
+    : [styles.bottomRow, { marginTop: -edgeDistance }];
+  return <View style={[styles.row, positionStyle]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  row: {
-    marginBottom: 4,
-    flexDirection: 'row',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
+  row: { flexDirection: 'row', justifyContent: 'space-between', pointerEvents: 'box-none' },
+  topRow: { position: 'absolute', start: 0, end: 0 },
+  bottomRow: { marginBottom: 8 },
   button: {
     minWidth: BUTTON_WIDTH,
     height: BUTTON_HEIGHT,
     paddingHorizontal: 4,
-    borderRadius: RADII.banner,
+    borderRadius: BUTTON_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },

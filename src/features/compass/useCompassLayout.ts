@@ -13,7 +13,7 @@ const MINIMUM_REGULAR_DIAL_RADIUS = 140;
 const MINIMUM_DIAL_RADIUS = 128;
 const MAXIMUM_DIAL_RADIUS = 220;
 /** The chips, heading, readings, card, buttons and tab bar at the default text size. */
-const SURROUNDING_HEIGHT = 435;
+const SURROUNDING_HEIGHT = 443;
 /** The part of `SURROUNDING_HEIGHT` that grows with the text size. */
 const SCALABLE_HEIGHT = 160;
 /** Arabic lines are taller. */

@@ -12,7 +12,7 @@ import { useRingSize } from '../../ui/guidance/useRingSize';
 import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
-import { useEntity } from '../../ui/hooks/useObservable';
+import { useEntity, useObservable } from '../../ui/hooks/useObservable';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { AppBar } from '../../ui/layout/AppBar';
@@ -85,6 +85,8 @@ export function DestinationGuidance({
   // Stacked buttons that stay fixed would hide the banner's action.
   const areButtonsFixed = !useIsLargeText();
   const guidance = useGuidance(guide);
+  // A toast takes the space of the card, so that the ring and the instruction stay in view.
+  const hasToast = useObservable(useRuntime().feedback.toast) !== null;
   const session = useGuidanceSession();
   const watchAction = useOpenOnWatch(destinationId);
   const hasArrived = guidance?.phase === 'arrived';
@@ -99,7 +101,7 @@ export function DestinationGuidance({
       guidance && (
         <GuidanceBanner
           guidance={guidance}
-          fallback={guidance.leg && <LegCard leg={guidance.leg} />}
+          fallback={hasToast ? null : guidance.leg && <LegCard leg={guidance.leg} />}
           style={styles.card}
         />
       )
@@ -150,7 +152,7 @@ export function DestinationGuidance({
       </AppBar>
       <ScreenContent style={styles.content}>
         {guidance && <GuidanceView guidance={guidance} ringSize={ringSize} />}
-        <View style={styles.card}>{renderCard()}</View>
+        <View style={!hasToast && styles.card}>{renderCard()}</View>
         {caption !== undefined && (
           <AppText
             variant="bodyMedium"

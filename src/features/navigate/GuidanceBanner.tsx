@@ -26,7 +26,7 @@ interface GuidanceBannerProps extends Pick<BannerProps, 'style'> {
 
 /** Reports the one condition that limits `guidance` most. */
 export function GuidanceBanner({
-  guidance: { positionState, leg, notice },
+  guidance: { positionState, leg, notice, phase },
   fallback,
   style,
 }: GuidanceBannerProps): ReactElement | null {
@@ -52,6 +52,7 @@ export function GuidanceBanner({
     return backgroundNotice ? <Banner {...backgroundNotice} style={style} /> : (fallback ?? null);
   }
   const distance = formatter.formatDistance(selectLargestErrorM(leg)).text;
+  const isArrowWithheld = notice === 'poorCompass' && phase === 'bearing';
   const calibrateAction: Action = {
     label: t('guidance.poorCompass.action'),
     onPress: () => navigation.navigate('Calibration'),
@@ -60,7 +61,7 @@ export function GuidanceBanner({
     <Banner
       isCollapsible
       {...NOTICE_APPEARANCES[notice]}
-      title={t(`guidance.${notice}.title`)}
+      title={t(isArrowWithheld ? 'compass.banners.poor.title' : `guidance.${notice}.title`)}
       message={t(`guidance.${notice}.message`, { distance })}
       action={notice === 'poorCompass' ? calibrateAction : undefined}
       style={style}

@@ -60,7 +60,8 @@ function DiscContent({ guidance, scale }: DiscContentProps): ReactElement {
     return <Icon name="crosshairs-question" size={iconSize} color="outline" />;
   }
   if (phase === 'bearing') {
-    const icon = notice === 'noCompass' ? 'walk' : 'compass-outline';
+    // A compass icon with a needle would read as a direction.
+    const icon = notice === 'noCompass' || notice === 'carried' ? 'walk' : 'compass-off-outline';
     return <Icon name={icon} size={iconSize} color="outline" />;
   }
   const offCourseColor = turnCertainty === 'exact' ? 'onSurface' : 'outline';

@@ -15,6 +15,7 @@ interface LegCardProps {
   readonly leg: Leg;
 }
 
+/** Omits a height or a walking time that is unknown. */
 export function LegCard({ leg }: LegCardProps): ReactElement {
   const { t, formatter } = useLocalization();
   const formatBearing = useBearingFormat();
@@ -33,7 +34,7 @@ export function LegCard({ leg }: LegCardProps): ReactElement {
       label: t('navigate.walkingTime'),
       quantity: walkingTimeMs === null ? null : formatter.formatDuration(walkingTimeMs),
     },
-  ];
+  ].filter(({ quantity }) => quantity !== null);
   return (
     <Card style={styles.card}>
       {readings.map((reading) => (

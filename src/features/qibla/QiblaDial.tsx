@@ -13,7 +13,7 @@ import { DialIndex } from '../../ui/instruments/dial/DialIndex';
 import { UprightMarker } from '../../ui/instruments/dial/DialLayer';
 import { DialScale } from '../../ui/instruments/dial/DialScale';
 import { InactiveDial } from '../../ui/instruments/dial/InactiveDial';
-import { NorthMarkers } from '../../ui/instruments/dial/NorthMarkers';
+import { TrueNorthMarker } from '../../ui/instruments/dial/NorthMarkers';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { KaabaPicture } from './KaabaPicture';
 import { TurnSector } from './TurnSector';
@@ -50,7 +50,7 @@ export function QiblaDial({ guidance, radius }: QiblaDialProps): ReactElement {
     <View accessible role="img" aria-label={describeQibla(guidance, localization)}>
       <Dial radius={radius}>
         <DialScale {...partProps} northBearingDeg={northRef === 'magnetic' ? declinationDeg : 0} />
-        <NorthMarkers {...partProps} declinationDeg={declinationDeg} />
+        <TrueNorthMarker {...partProps} declinationDeg={declinationDeg} />
         <DialIndex radius={radius} errorDeg={0} />
         {alignment === 'confirmed' ? (
           <View style={styles.disc}>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../ui/components/AppText';
 import { Banner } from '../../ui/components/Banner';
-import { Icon } from '../../ui/components/Icon';
+import { IconEmblem } from '../../ui/components/StateView';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
 import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -82,7 +82,7 @@ export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElem
     <View style={styles.container}>
       {hasUnusableCompass(guidance) && (
         <View style={styles.illustration}>
-          <Icon name="compass-off-outline" size={88} color="outline" />
+          <IconEmblem icon="compass-off-outline" tone="neutral" />
         </View>
       )}
       <Instruction guidance={guidance} />
@@ -92,6 +92,6 @@ export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  illustration: { alignSelf: 'center', marginTop: 12 },
+  illustration: { alignSelf: 'center', marginTop: 12, marginBottom: 4 },
   container: { flexGrow: 1, minHeight: 76, justifyContent: 'center', gap: 8, paddingBottom: 8 },
 });

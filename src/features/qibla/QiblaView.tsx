@@ -6,7 +6,7 @@ import type { ScreenSize } from '../../core/projection/screenGeometry';
 import { Button } from '../../ui/components/Button';
 import { IconButton } from '../../ui/components/IconButton';
 import { LocationBanner } from '../../ui/components/LocationBanner';
-import { StateView } from '../../ui/components/StateView';
+import { StateEmblem, StateView } from '../../ui/components/StateView';
 import { useViewSize } from '../../ui/hooks/layoutHooks';
 import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -21,6 +21,7 @@ import { PlaceQuestion } from '../observer/PlaceQuestion';
 import { useObserver } from '../observer/useObserver';
 import { useStoredPlace } from '../observer/useStoredPlace';
 import { OpenOnWatchButton } from '../watch/OpenOnWatchButton';
+import { KaabaPicture } from './KaabaPicture';
 import { QIBLA_DESTINATION_ID } from './model/qiblaDestination';
 import { QiblaCard } from './QiblaCard';
 import { QiblaDial } from './QiblaDial';
@@ -34,10 +35,16 @@ const MAXIMUM_DIAL_RADIUS = 220;
 /** The instruction, a banner and the card with their spacing, at the default text size. */
 const TEXT_HEIGHT = 244;
 const OBSERVER_BANNER_HEIGHT = 68;
-const SINGULARITY_ICONS = {
-  atKaaba: 'kaaba',
-  nearKaaba: 'crosshairs-question',
-  antipode: 'earth',
+const SINGULARITY_PICTURES = {
+  atKaaba: {
+    illustration: (
+      <StateEmblem tone="primary">
+        <KaabaPicture size={116} />
+      </StateEmblem>
+    ),
+  },
+  nearKaaba: { icon: 'crosshairs-question', tone: 'neutral' },
+  antipode: { icon: 'earth', tone: 'neutral' },
 } as const;
 
 interface QiblaFinderProps {
@@ -100,13 +107,12 @@ function QiblaCompass({ observer, size, guidance, onShowMap }: QiblaCompassProps
             </View>
           )}
           <QiblaInstruction guidance={guidance} />
-          {isCompassUnusable && <Button {...mapAction} style={styles.mapAction} />}
           <QiblaCard guidance={guidance} position={observer} />
+          {isCompassUnusable && <Button {...mapAction} style={styles.mapAction} />}
         </>
       ) : (
         <StateView
-          icon={SINGULARITY_ICONS[singularity]}
-          tone={singularity === 'atKaaba' ? 'primary' : 'neutral'}
+          {...SINGULARITY_PICTURES[singularity]}
           title={t(`qibla.${singularity}.title`)}
           message={t(`qibla.${singularity}.message`)}
         />
@@ -170,7 +176,7 @@ const styles = StyleSheet.create({
   container: { flex: 1 },
   dial: { marginTop: 12 },
   mapButton: { position: 'absolute', top: 0, start: -4 },
-  mapAction: { marginBottom: 12 },
+  mapAction: { marginTop: 12 },
   watchButton: { position: 'absolute', top: 0, end: -4 },
   banner: { marginTop: 8 },
 });

@@ -12,7 +12,7 @@ import { formatEntityCounts } from '../backup/formatEntityCounts';
 export function DeleteAllRow(): ReactElement {
   const { dataDeletion, feedback, store } = useRuntime();
   const localization = useLocalization();
-  const { t, formatter } = localization;
+  const { t } = localization;
   const [isConfirming, setIsConfirming] = useState(false);
   const [isDeleting, setIsDeleting] = useState(false);
   const [failureCause, setFailureCause] = useState<string | null>(null);
@@ -57,9 +57,8 @@ export function DeleteAllRow(): ReactElement {
           isDestructive
           icon="alert-circle-outline"
           title={t('settings.deleteAll.failed')}
-          message={t('settings.deleteAll.failedMessage', {
-            cause: formatter.isolateText(failureCause),
-          })}
+          message={t('settings.deleteAll.failedMessage')}
+          details={failureCause}
           confirmLabel={t('common.actions.retry')}
           onConfirm={deleteData}
           onDismiss={() => setFailureCause(null)}

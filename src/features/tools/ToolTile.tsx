@@ -42,5 +42,5 @@ export function ToolTile({ tool, status, onPress, children }: ToolTileProps): Re
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, borderRadius: RADII.card, padding: 16, gap: 2 },
-  illustration: { paddingTop: 8, paddingBottom: 16 },
+  illustration: { paddingBottom: 8 },
 });

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '../../ui/components/IconButton';
 import { IconTile } from '../../ui/components/IconTile';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -25,7 +26,13 @@ export function ToolsScreen(): ReactElement {
   const linkStatus = linkGroup === null ? undefined : t('tools.link.active');
   return (
     <Screen>
-      <TabHeader title={t('tools.title')} />
+      <TabHeader title={t('tools.title')}>
+        <IconButton
+          icon="cog-outline"
+          label={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </TabHeader>
       <ScreenContent>
         <View style={styles.grid}>
           <ToolTile tool="link" status={linkStatus} onPress={() => navigation.navigate('Link')}>
@@ -62,13 +69,6 @@ export function ToolsScreen(): ReactElement {
             subtitle={t('tools.qibla.description')}
             hasChevron
             onPress={() => navigation.navigate('Qibla')}
-          />
-          <ListRow
-            leading={<IconTile icon="cog-outline" />}
-            title={t('tools.settings.title')}
-            subtitle={t('tools.settings.description')}
-            hasChevron
-            onPress={() => navigation.navigate('Settings')}
           />
         </ListGroup>
       </ScreenContent>

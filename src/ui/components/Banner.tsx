@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { createContext, type ReactElement, useContext, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useIsCompactLayout, useIsLargeText } from '../hooks/layoutHooks';
@@ -19,6 +19,9 @@ import { FadeInView } from './motion';
 import { Spinner } from './progressIndicators';
 import { TechnicalDetails } from './TechnicalDetails';
 import { Touchable } from './Touchable';
+
+/** While it is true, a collapsible banner is collapsed on a screen of any size. */
+export const CollapsedBannerContext = createContext(false);
 
 export interface BannerProps {
   /** `pending` shows a spinner. */
@@ -115,7 +118,7 @@ function FullBanner({
   return (
     <FadeInView style={[styles.banner, getSurfaceStyle(theme, container), style]}>
       <View style={isLargeText && styles.firstLineIcon}>
-        <BannerIcon icon={icon} tone={tone} />{' '}
+        <BannerIcon icon={icon} tone={tone} />
       </View>
       <View style={styles.texts}>
         <AppText variant="labelLarge" weight={600}>
@@ -137,7 +140,8 @@ function FullBanner({
 /** Reports a state while the rest of the screen keeps working. */
 export function Banner(props: BannerProps): ReactElement {
   const isCompact = useIsCompactLayout();
-  return props.isCollapsible && isCompact ? (
+  const isSpaceShort = useContext(CollapsedBannerContext) || isCompact;
+  return props.isCollapsible && isSpaceShort ? (
     <CollapsedBanner {...props} />
   ) : (
     <FullBanner {...props} />

@@ -13,7 +13,8 @@ import type { ColorToken } from '../theme/colors';
 export type IconName = MaterialDesignIconsIconName | 'kaaba';
 
 const KAABA_PATH =
-  'M3 5.2 9 3V5.8L3 7.6ZM10 3 21 5.2V7.6L10 5.8ZM3 9.4 9 7.8V21L3 20ZM10 7.8 21 9.4V20L10 21ZM15 13V18.6L18 18.4V13.2Z';
+  'M3 5 12 2 21 5V7.4L12 4.6 3 7.4ZM3 9 12 6.2 21 9V19.6L12 22 3 19.6ZM15 13V19L18 18.4V13.4Z' +
+  'M4.4 10.2V11.5L7.2 10.7V9.4ZM8.4 9V10.3L11.3 9.5V8.2ZM12.7 8.2V9.5L15.6 10.3V9ZM16.8 9.4V10.7L19.6 11.5V10.2Z';
 
 /** These follow the reading direction. Turn and bearing arrows are physical and never mirror. */
 const MIRRORED_ICONS: readonly IconName[] = ['arrow-left', 'chevron-left', 'chevron-right', 'undo'];

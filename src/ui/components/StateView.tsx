@@ -64,7 +64,7 @@ interface IllustratedStateViewProps extends StateContentProps {
   readonly illustration: ReactNode;
 }
 
-function IconEmblem({ icon, tone }: Pick<StateViewProps, 'icon' | 'tone'>): ReactElement {
+export function IconEmblem({ icon, tone }: Pick<StateViewProps, 'icon' | 'tone'>): ReactElement {
   const isCompact = useIsCompactLayout();
   return (
     <StateEmblem tone={tone} size={isCompact ? COMPACT_RING_SIZE : RING_SIZE}>

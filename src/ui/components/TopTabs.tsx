@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: MINIMUM_TOUCH_SIZE,
     minWidth: MINIMUM_TOUCH_SIZE,
-    paddingHorizontal: 8,
+    paddingHorizontal: 6,
     paddingTop: 8,
     paddingBottom: 10,
     alignItems: 'center',

@@ -22,7 +22,7 @@ interface PinShapeProps {
   readonly transform: string;
 }
 
-function PinShape({ colour, glyph, transform }: PinShapeProps): ReactElement {
+export function PinShape({ colour, glyph, transform }: PinShapeProps): ReactElement {
   const colors = getPinColors(colour, useAppTheme());
   return (
     <G transform={transform}>

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../components/AppText';
 import { Button, ButtonRow } from '../components/Button';
 import type { IconName } from '../components/Icon';
+import { TechnicalDetails } from '../components/TechnicalDetails';
 import { useLocalization } from '../hooks/useLocalization';
 import { Dialog } from './Dialog';
 import { dismissAndRun } from './overlayState';
@@ -13,6 +14,8 @@ interface ConfirmDialogProps {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;
+  /** A technical cause, such as an exception's message. It is shown behind "Details". */
+  readonly details?: string;
   readonly confirmLabel: string;
   readonly isDestructive?: boolean;
   /** For a risk to the user's safety or privacy. */
@@ -26,6 +29,7 @@ export function ConfirmDialog({
   icon,
   title,
   message,
+  details,
   confirmLabel,
   isDestructive = false,
   isCaution = false,
@@ -40,6 +44,7 @@ export function ConfirmDialog({
       <AppText color="onSurfaceVariant" align="center">
         {message}
       </AppText>
+      {details !== undefined && <TechnicalDetails text={details} />}
       <ButtonRow>
         <Button variant="tonal" label={t('common.actions.cancel')} onPress={onDismiss} />
         <Button

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Icon, type IconName } from '../components/Icon';
+import { useIsNarrowLayout } from '../hooks/layoutHooks';
 import type { ColorToken } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { Overlay } from './Overlay';
@@ -23,8 +24,13 @@ export function Dialog({
   onDismiss,
   children,
 }: DialogProps): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   return (
-    <Overlay label={title} onDismiss={onDismiss} style={styles.overlay}>
+    <Overlay
+      label={title}
+      onDismiss={onDismiss}
+      style={[styles.overlay, isNarrow && styles.narrowOverlay]}
+    >
       <Card style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -46,6 +52,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   overlay: { justifyContent: 'center', padding: 24 },
+  narrowOverlay: { paddingHorizontal: 12 },
   dialog: { flexShrink: 1, borderRadius: RADII.sheet },
   content: { padding: 24, gap: 16 },
   header: { alignItems: 'center', gap: 12 },

@@ -82,7 +82,7 @@ export async function dropPin({ page, t }: Phone, xFraction: number, yFraction: 
 
 export async function openOfflineMaps({ page, t }: Phone) {
   await page.getByRole('tab', { name: t('common.tabs.tools') }).click();
-  await page.getByRole('button', { name: t('tools.settings.title') }).click();
+  await page.getByRole('button', { name: t('settings.title') }).click();
   await page.getByRole('button', { name: t('map.offlineMaps.title') }).click();
 }
 

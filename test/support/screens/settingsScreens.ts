@@ -6,7 +6,7 @@ const PASSPHRASE = 'four unrelated words here';
 
 export async function openSettings(phone: Phone) {
   await phone.page.getByRole('tab', { name: phone.t('common.tabs.tools') }).click();
-  await openSettingsRow(phone, 'tools.settings.title');
+  await openSettingsRow(phone, 'settings.title');
 }
 
 /** For a row whose name also contains its value. */

@@ -5,6 +5,7 @@ import { NORTH_REFERENCES } from '../../../store/settings';
 import { Banner } from '../../../ui/components/Banner';
 import { Chip } from '../../../ui/components/Chip';
 import { Icon } from '../../../ui/components/Icon';
+import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useSettings } from '../../../ui/hooks/useSettings';
@@ -24,6 +25,7 @@ export function NorthReferenceChip({ magneticField }: NorthReferenceChipProps): 
   const { store } = useRuntime();
   const { t } = useLocalization();
   const { northRef } = useSettings();
+  const isNarrow = useIsNarrowLayout();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (magneticField === null) {
     return <Chip tone="neutral" icon="magnet" label={t('compass.north.magneticOnly')} />;
@@ -33,7 +35,7 @@ export function NorthReferenceChip({ magneticField }: NorthReferenceChipProps): 
       <Chip
         label={t(`compass.north.${northRef}`)}
         leading={<Icon {...NORTH_ICONS[northRef]} />}
-        trailingIcon="chevron-down"
+        trailingIcon={isNarrow ? undefined : 'chevron-down'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

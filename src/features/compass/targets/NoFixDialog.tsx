@@ -39,7 +39,7 @@ export function NoFixDialog({
   }
 
   return (
-    <Dialog icon="crosshairs-question" title={title} onDismiss={onDismiss}>
+    <Dialog icon="crosshairs-question" iconColor="warning" title={title} onDismiss={onDismiss}>
       <AppText color="onSurfaceVariant" align="center">
         {isTrackActive ? `${message} ${t('track.offer.replaces')}` : message}
       </AppText>

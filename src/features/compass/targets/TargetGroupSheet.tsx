@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { formatHereLabel, formatLegDistance, type Leg } from '../../../runtime/destinations/Leg';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { ListRow } from '../../../ui/components/ListRow';
+import { Reading } from '../../../ui/components/Reading';
 import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
@@ -37,7 +38,12 @@ export function TargetGroupSheet({ legs, onDismiss }: TargetGroupSheetProps): Re
                 ? formatHereLabel(leg, localization).text
                 : formatBearing(leg.trueBearingDeg).text
             }
-            value={leg.isHere ? undefined : formatLegDistance(leg, localization).text}
+            trailing={
+              !leg.isHere && (
+                <Reading size="small" quantity={formatLegDistance(leg, localization)} />
+              )
+            }
+            stacksTrailing
             maximumLineCount={2}
             hasChevron
             onPress={() => {

@@ -26,13 +26,13 @@ export function LanguageStep(): ReactElement {
   return (
     <Screen
       footer={
-        <View>
-          <Button label={t('common.actions.continue')} onPress={step.completeStep} />
+        <View style={styles.actions}>
           <Button
             variant="text"
             label={t('backup.restore.title')}
             onPress={() => navigation.navigate('RestoreBackup')}
           />
+          <Button label={t('common.actions.continue')} onPress={step.completeStep} />
         </View>
       }
     >
@@ -73,4 +73,5 @@ export function LanguageStep(): ReactElement {
 
 const styles = StyleSheet.create({
   list: { marginTop: 32 },
+  actions: { marginTop: -8, gap: 4 },
 });

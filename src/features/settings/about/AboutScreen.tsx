@@ -72,7 +72,8 @@ export function AboutScreen(): ReactElement {
             />
           ))}
         </ListGroup>
-        <ListGroup style={styles.documents}>
+        <SectionHeader title={t('settings.about.licenseTerms')} />
+        <ListGroup>
           {Object.entries(LICENSE_URLS).map(([license, url]) => (
             <ListRow
               key={license}

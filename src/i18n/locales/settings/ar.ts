@@ -66,7 +66,7 @@ export const ar: Translation<typeof en> = {
     done: 'حُذفت كل البيانات',
     doneButFull: 'حُذفت كل البيانات. ما زال هاتفك ممتلئًا ولا يمكنه حفظ شيء جديد.',
     failed: 'لم تُحذف بعض البيانات',
-    failedMessage: 'أعد المحاولة، أو أعد تشغيل الهاتف أولًا.\n\n{{cause}}',
+    failedMessage: 'أعد المحاولة، أو أعد تشغيل الهاتف أولًا.',
   },
   quarantine: {
     action: 'البدء من جديد من دونها',
@@ -113,6 +113,7 @@ export const ar: Translation<typeof en> = {
     privacyMessage:
       'لا يتصل التطبيق بالإنترنت إلا لما تفتحه: الخرائط والبحث عن الأماكن وتحديث الأقمار والتصحيحات.',
     credits: 'البيانات والخطوط',
+    licenseTerms: 'نصوص التراخيص',
     licenses: 'تراخيص المصادر المفتوحة',
     publicDomain: 'ملكية عامة',
     subjects: {

@@ -59,7 +59,7 @@ export const en = {
     done: 'All data deleted',
     doneButFull: 'All data deleted. Your phone is still too full to save anything new.',
     failed: 'Some data wasn’t deleted',
-    failedMessage: 'Try again, or restart your phone first.\n\n{{cause}}',
+    failedMessage: 'Try again, or restart your phone first.',
   },
   quarantine: {
     action: 'Start again without it',
@@ -106,6 +106,7 @@ export const en = {
     privacyMessage:
       'The app goes online only for what you open: maps, place search, satellite updates and corrections.',
     credits: 'Data and fonts',
+    licenseTerms: 'Licence terms',
     licenses: 'Open-source licences',
     publicDomain: 'Public domain',
     subjects: {

@@ -64,7 +64,7 @@ export const es: Translation<typeof en> = {
     doneButFull:
       'Se eliminaron todos los datos. El teléfono sigue demasiado lleno para guardar nada nuevo.',
     failed: 'Algunos datos no se eliminaron',
-    failedMessage: 'Inténtalo de nuevo o reinicia antes el teléfono.\n\n{{cause}}',
+    failedMessage: 'Inténtalo de nuevo o reinicia antes el teléfono.',
   },
   quarantine: {
     action: 'Empezar de nuevo sin ellos',
@@ -111,6 +111,7 @@ export const es: Translation<typeof en> = {
     privacyMessage:
       'La app solo se conecta para lo que abres: mapas, búsqueda de lugares, actualización de satélites y correcciones.',
     credits: 'Datos y fuentes',
+    licenseTerms: 'Texto de las licencias',
     licenses: 'Licencias de código abierto',
     publicDomain: 'Dominio público',
     subjects: {

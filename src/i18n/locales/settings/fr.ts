@@ -64,7 +64,7 @@ export const fr: Translation<typeof en> = {
     doneButFull:
       'Toutes les données ont été supprimées. Le téléphone reste trop plein pour en enregistrer d’autres.',
     failed: 'Certaines données n’ont pas été supprimées',
-    failedMessage: 'Réessayez, ou redémarrez d’abord le téléphone.\n\n{{cause}}',
+    failedMessage: 'Réessayez, ou redémarrez d’abord le téléphone.',
   },
   quarantine: {
     action: 'Repartir sans ces données',
@@ -111,6 +111,7 @@ export const fr: Translation<typeof en> = {
     privacyMessage:
       'L’application ne se connecte que pour ce que vous ouvrez : cartes, recherche de lieux, mise à jour des satellites et corrections.',
     credits: 'Données et polices',
+    licenseTerms: 'Texte des licences',
     licenses: 'Licences open source',
     publicDomain: 'Domaine public',
     subjects: {

@@ -24,8 +24,4 @@ export const ar: Translation<typeof en> = {
     title: 'القبلة',
     description: 'اتجاه الكعبة',
   },
-  settings: {
-    title: 'الإعدادات',
-    description: 'الوحدات واللغة والساعة والنسخ الاحتياطي',
-  },
 };

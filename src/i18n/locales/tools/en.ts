@@ -21,8 +21,4 @@ export const en = {
     title: 'Qibla',
     description: 'The direction of the Kaaba',
   },
-  settings: {
-    title: 'Settings',
-    description: 'Units, language, watch, backup',
-  },
 } as const;

@@ -24,8 +24,4 @@ export const es: Translation<typeof en> = {
     title: 'Alquibla',
     description: 'La dirección de la Kaaba',
   },
-  settings: {
-    title: 'Ajustes',
-    description: 'Unidades, idioma, reloj, copias',
-  },
 };

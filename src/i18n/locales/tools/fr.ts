@@ -24,8 +24,4 @@ export const fr: Translation<typeof en> = {
     title: 'Qibla',
     description: 'La direction de la Kaaba',
   },
-  settings: {
-    title: 'Réglages',
-    description: 'Unités, langue, montre, sauvegarde',
-  },
 };

@@ -23,46 +23,55 @@ export function computeMagneticMarkerRadius(radius: number): number {
   );
 }
 
-interface NorthMarkersProps extends RotatingPartProps {
+interface NorthMarkerProps extends RotatingPartProps {
   /** With null, true north is unknown: `trueHeadingDeg` is magnetic and the triangle is hollow. */
   readonly declinationDeg: number | null;
 }
 
-/** The triangle at true north and the circled M at magnetic north. */
-export const NorthMarkers = memo(function NorthMarkers({
+/** The triangle in the tick ring. */
+export const TrueNorthMarker = memo(function TrueNorthMarker({
   radius,
   trueHeadingDeg,
   declinationDeg,
-}: NorthMarkersProps): ReactElement {
+}: NorthMarkerProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <DialLayer trueHeadingDeg={trueHeadingDeg}>
+      <DialDrawing radius={radius}>
+        {/* Hides the tick under the triangle. */}
+        <Path d={`M0 ${1 - radius}v16`} stroke={colors.surface} strokeWidth={4} />
+        <Path
+          d={`M0 ${3 - radius}l7.5 14h-15Z`}
+          fill={declinationDeg === null ? colors.surface : colors.primary}
+          stroke={colors.primary}
+          strokeWidth={1.5}
+          strokeLinejoin="round"
+        />
+      </DialDrawing>
+    </DialLayer>
+  );
+});
+
+/** The circled M at the edge of the face. */
+export const MagneticNorthMarker = memo(function MagneticNorthMarker({
+  radius,
+  trueHeadingDeg,
+  declinationDeg,
+}: NorthMarkerProps): ReactElement {
   const { colors } = useAppTheme();
   const markerColors = { backgroundColor: colors.background, borderColor: colors.onSurface };
   return (
-    <>
-      <DialLayer trueHeadingDeg={trueHeadingDeg}>
-        <DialDrawing radius={radius}>
-          {/* Hides the tick under the triangle. */}
-          <Path d={`M0 ${1 - radius}v16`} stroke={colors.surface} strokeWidth={4} />
-          <Path
-            d={`M0 ${3 - radius}l7.5 14h-15Z`}
-            fill={declinationDeg === null ? colors.surface : colors.primary}
-            stroke={colors.primary}
-            strokeWidth={1.5}
-            strokeLinejoin="round"
-          />
-        </DialDrawing>
-      </DialLayer>
-      <UprightMarker
-        trueBearingDeg={declinationDeg ?? 0}
-        trueHeadingDeg={trueHeadingDeg}
-        orbitRadius={computeMagneticMarkerRadius(radius)}
-      >
-        <View testID="magnetic-marker" style={[styles.marker, markerColors]}>
-          <AppText script="latin" weight={600} allowFontScaling={false} style={styles.letter}>
-            M
-          </AppText>
-        </View>
-      </UprightMarker>
-    </>
+    <UprightMarker
+      trueBearingDeg={declinationDeg ?? 0}
+      trueHeadingDeg={trueHeadingDeg}
+      orbitRadius={computeMagneticMarkerRadius(radius)}
+    >
+      <View style={[styles.marker, markerColors]}>
+        <AppText script="latin" weight={600} allowFontScaling={false} style={styles.letter}>
+          M
+        </AppText>
+      </View>
+    </UprightMarker>
   );
 });
 
