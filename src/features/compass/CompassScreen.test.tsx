@@ -262,6 +262,7 @@ describe('My position', () => {
     simulator.skipTime(2 * MS_PER_HOUR);
     await runSensors(2000);
 
+    await pressButton('No satellite signal');
     await pressButton('Details');
     await pressButton('Share');
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { isLocated, parseTargetId } from '../../runtime/destinations/Destination';
+import { Button } from '../../ui/components/Button';
 import { StateView, type StateViewProps } from '../../ui/components/StateView';
 import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -13,10 +14,19 @@ import { DestinationGuidance } from './DestinationGuidance';
 import { useActiveGuide } from './useGuidance';
 import { useGuidanceSession } from './useGuidanceSession';
 
-function NoDestinationView(props: Omit<StateViewProps, 'tone'>): ReactElement {
+interface NoDestinationViewProps extends Omit<StateViewProps, 'tone'> {
+  readonly screenTitle?: string;
+  readonly footer?: ReactElement;
+}
+
+function NoDestinationView({
+  screenTitle,
+  footer,
+  ...props
+}: NoDestinationViewProps): ReactElement {
   return (
-    <Screen>
-      <AppBar />
+    <Screen footer={footer}>
+      <AppBar title={screenTitle} />
       <ScreenContent>
         <StateView {...props} tone="neutral" />
       </ScreenContent>
@@ -63,7 +73,15 @@ function ActiveGuidanceScreen({ navigation, route }: StackScreenProps<'Navigate'
       icon="crosshairs-question"
       title={t('link.follow.noFix.title', { name: destination.name })}
       message={t('link.follow.noFix.message')}
-      secondaryAction={{ label: t('navigate.stop'), onPress: () => session.stopGuidance() }}
+      screenTitle={destination.name}
+      footer={
+        <Button
+          variant="tonal"
+          icon="stop"
+          label={t('navigate.stop')}
+          onPress={() => session.stopGuidance()}
+        />
+      }
     />
   );
 }

@@ -41,7 +41,15 @@ export interface BannerProps {
 }
 
 function BannerIcon({ icon, tone = 'neutral' }: Pick<BannerProps, 'icon' | 'tone'>): ReactElement {
-  return icon === 'pending' ? <Spinner /> : <Icon name={icon} color={getIconColor(tone)} />;
+  return icon === 'pending' ? (
+    <Spinner color={getAccentColor(tone)} />
+  ) : (
+    <Icon name={icon} color={getIconColor(tone)} />
+  );
+}
+
+function getAccentColor(tone: Tone): ColorToken {
+  return tone === 'neutral' ? 'primary' : TONE_COLORS[tone].content;
 }
 
 function getIconColor(tone: Tone): ColorToken {
@@ -112,9 +120,8 @@ function FullBanner({
 }: BannerProps): ReactElement {
   const theme = useAppTheme();
   const isLargeText = useIsLargeText();
-  const { content, container } = TONE_COLORS[tone];
-  const isNeutral = tone === 'neutral';
-  const button = action && <InlineButton {...action} color={isNeutral ? 'primary' : content} />;
+  const { container } = TONE_COLORS[tone];
+  const button = action && <InlineButton {...action} color={getAccentColor(tone)} />;
   return (
     <FadeInView style={[styles.banner, getSurfaceStyle(theme, container), style]}>
       <View style={isLargeText && styles.firstLineIcon}>

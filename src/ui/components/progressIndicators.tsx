@@ -4,21 +4,27 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
+import type { ColorToken } from '../theme/colors';
 import { RADII } from '../theme/metrics';
 import { Icon } from './Icon';
 
 /** iOS has only a small and a large indicator. */
 const MINIMUM_LARGE_SIZE = 32;
 
-export function Spinner({ size = 24 }: { readonly size?: number }): ReactElement {
+interface SpinnerProps {
+  readonly size?: number;
+  readonly color?: ColorToken;
+}
+
+export function Spinner({ size = 24, color = 'primary' }: SpinnerProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
   return useReducedMotion() ? (
-    <Icon name="progress-clock" size={size} color="primary" />
+    <Icon name="progress-clock" size={size} color={color} />
   ) : (
     <ActivityIndicator
       size={size < MINIMUM_LARGE_SIZE ? 'small' : 'large'}
-      color={colors.primary}
+      color={colors[color]}
       style={{ width: size, height: size }}
       aria-label={t('common.loading')}
     />

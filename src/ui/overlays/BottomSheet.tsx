@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../components/AppText';
 import { getSurfaceStyle } from '../components/Card';
 import { SLIDE_TIMING } from '../components/motion';
-import { useViewSize } from '../hooks/layoutHooks';
+import { useIsCompactLayout, useViewSize } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { Overlay } from './Overlay';
@@ -18,6 +18,8 @@ const DISMISS_DRAG_DISTANCE = 80;
 interface BottomSheetProps {
   readonly title: string;
   readonly subtitle?: string;
+  /** Buttons that stay below the scrolling content. In a compact layout they scroll with it. */
+  readonly footer?: ReactNode;
   readonly onDismiss: () => void;
   /** `closeSheet` slides the sheet out and then calls `onDismiss`. */
   readonly children?: ReactNode | ((closeSheet: () => void) => ReactNode);
@@ -27,11 +29,14 @@ interface BottomSheetProps {
 export function BottomSheet({
   title,
   subtitle,
+  footer,
   onDismiss,
   children,
 }: BottomSheetProps): ReactElement {
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
+  const isFooterFixed = !useIsCompactLayout() && Boolean(footer);
+  const bottomPadding = { paddingBottom: insets.bottom + SCREEN_MARGIN };
   const [size, handleLayout] = useViewSize();
   const height = size?.height ?? SLIDE_DISTANCE;
   const backdropOpacity = useSharedValue(1);
@@ -86,10 +91,14 @@ export function BottomSheet({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
+          contentContainerStyle={[styles.content, !isFooterFixed && bottomPadding]}
         >
           {typeof children === 'function' ? children(closeSheet) : children}
+          {!isFooterFixed && footer}
         </ScrollView>
+        {isFooterFixed && (
+          <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
+        )}
       </Animated.View>
     </Overlay>
   );
@@ -101,4 +110,5 @@ const styles = StyleSheet.create({
   header: { alignItems: 'center', gap: 4, padding: SCREEN_MARGIN, paddingTop: 12 },
   handle: { width: 32, height: 4, borderRadius: 2, marginBottom: 14 },
   content: { paddingHorizontal: SCREEN_MARGIN, gap: 12 },
+  footer: { paddingTop: 12 },
 });

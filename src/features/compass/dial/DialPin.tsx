@@ -14,11 +14,15 @@ import { useBearingFormat } from '../../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { DialLayer } from '../../../ui/instruments/dial/DialLayer';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
-import { MINIMUM_TOUCH_SIZE } from '../../../ui/theme/metrics';
+import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { MINIMUM_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
 import { PinBadge } from './PinBadge';
 import { PinLeader } from './PinLeader';
 import type { PlacementsById } from './usePinPlacements';
 import { usePinPose } from './usePinPose';
+
+/** The fill hides a leader that passes under the label. Two hexadecimal digits. */
+const LABEL_FILL_ALPHA = 'CC';
 
 /** `id` and `distance` are those of the nearest destination of `items`. */
 interface Pin extends SpreadPin<Leg> {
@@ -44,6 +48,7 @@ export function DialPin({
 }: DialPinProps): ReactElement {
   const handlePress = useGuardedPress(onPress);
   const { t } = useLocalization();
+  const { colors } = useAppTheme();
   const formatBearing = useBearingFormat();
   const [nearestLeg] = pin.items;
   const spokenText =
@@ -90,6 +95,10 @@ export function DialPin({
               align="center"
               color={getLegColor(nearestLeg)}
               allowFontScaling={false}
+              style={[
+                styles.labelText,
+                { backgroundColor: `${colors.background}${LABEL_FILL_ALPHA}` },
+              ]}
             >
               {pin.distance.text}
             </AppText>
@@ -111,4 +120,5 @@ const styles = StyleSheet.create({
   },
   pressed: { transform: [{ scale: 0.88 }] },
   label: { position: 'absolute', width: 96, pointerEvents: 'none' },
+  labelText: { alignSelf: 'center', borderRadius: RADII.full },
 });
