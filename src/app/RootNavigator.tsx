@@ -51,6 +51,7 @@ import { ImportTargetsScreen } from '../features/targets/import/ImportTargetsScr
 import { TargetsScreen } from '../features/targets/list/TargetsScreen';
 import { ToolsScreen } from '../features/tools/ToolsScreen';
 import { TrackDetailScreen } from '../features/track/history/TrackDetailScreen';
+import { TrackMapScreen } from '../features/track/history/TrackMapScreen';
 import { ResumePrompt } from '../features/track/ResumePrompt';
 import { TrackScreen } from '../features/track/TrackScreen';
 import { TripPreparationScreen } from '../features/trip/TripPreparationScreen';
@@ -123,6 +124,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="TripPreparation" getComponent={() => TripPreparationScreen} />
 
             <Stack.Screen name="TrackDetail" getComponent={() => TrackDetailScreen} />
+            <Stack.Screen name="TrackMap" getComponent={() => TrackMapScreen} />
 
             <Stack.Screen name="CameraOverlay" getComponent={() => CameraOverlayScreen} />
             <Stack.Screen name="Qibla" getComponent={() => QiblaScreen} />

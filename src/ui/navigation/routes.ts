@@ -49,6 +49,7 @@ export type StackRoutes = {
   TargetMap: { targetId: string };
 
   TrackDetail: { trackId: string };
+  TrackMap: { trackId: string };
 
   Satellites: undefined;
   SkySearch: { kind?: 'star' | 'deepSky' | 'satellite' } | undefined;
