@@ -142,7 +142,10 @@ test('the tab bar shows a recording from another tab', async ({ openApp, page })
 });
 
 test('pans the drawing with a drag', async ({ openApp }) => {
-  const { page } = await openSampleTrack(openApp);
+  const phone = await openSampleTrack(openApp);
+  const { page } = phone;
+  await pressButton(phone, 'targets.detail.expandMap');
+  await page.getByRole('button', { name: 'Zoom in' }).click({ trial: true });
   const label = page.getByRole('img', { name: 'Drawing of the trail' }).getByText('Entrance');
   const { x, y } = await label.boundingBox();
   await page.mouse.move(x, y);
@@ -236,4 +239,82 @@ test('follows an imported route', async ({ openApp }) => {
   await phone.page.getByRole('button', { name: 'Import 1 track' }).click();
   const guidance = await startGuidance(phone, 'track.actions.follow');
   await expect(guidance).toHaveAccessibleName('Straight ahead. 111 metres to End');
+});
+
+for (const backdrop of ['grid', 'map']) {
+  test.describe(`the ${backdrop} of a way back that leads east`, () => {
+    async function returnEastward(openApp) {
+      const phone = await openApp({ simulatorState: { ...UNDERGROUND, hasSatelliteSignal: true } });
+      await phone.evaluate(
+        ({ runtime }, value) => runtime.store.trailBackdrop.setValue(value),
+        backdrop,
+      );
+      await startRecording(phone);
+      await walkSteps(phone, 30, 270);
+      await phone.simulator.rotatePhone({ trueHeadingDeg: 90 });
+      await startGuidance(phone);
+      return phone;
+    }
+
+    /** Where the name of the start is, from the middle of the window's width. */
+    async function measureStartOffsetDp({ page }) {
+      const { x, width } = await page.getByText('Start', { exact: true }).first().boundingBox();
+      return x + width / 2 - page.viewportSize().width / 2;
+    }
+
+    test('has the start straight ahead', async ({ openApp }) => {
+      const phone = await returnEastward(openApp);
+      await expect.poll(async () => Math.abs(await measureStartOffsetDp(phone))).toBeLessThan(15);
+    });
+
+    test('has the start on the right once north is up', async ({ openApp }) => {
+      const phone = await returnEastward(openApp);
+      await pressButton(phone, 'map.controls.stopHeadingUp');
+      await expect.poll(() => measureStartOffsetDp(phone)).toBeGreaterThan(40);
+    });
+
+    test('keeps turning with the user after a zoom', async ({ openApp }) => {
+      const phone = await returnEastward(openApp);
+      await pressButton(phone, 'map.controls.zoomIn');
+      await expect(phone.page.getByRole('button', { name: 'Stop turning the map' })).toBeVisible();
+    });
+  });
+}
+
+test.describe('at the elevator down to the car', () => {
+  async function returnToElevator(openApp) {
+    const phone = await openApp({ simulatorState: UNDERGROUND });
+    await startParking(phone);
+    await leaveGarage(phone);
+    const guidance = await startGuidance(phone);
+    await phone.simulator.setState({ hasSatelliteSignal: false });
+    return { phone, guidance };
+  }
+
+  test('“I’m there” overrules the floor count', async ({ openApp }) => {
+    const { phone, guidance } = await returnToElevator(openApp);
+    await phone.page.getByText('Already on that floor?').waitFor();
+    await pressButton(phone, 'track.uncertain.action');
+    await phone.simulator.advanceTime(1000);
+    await expect(guidance).not.toHaveAccessibleName(/floors/);
+  });
+
+  test('“I’m there” ends the question after a ride that stops between floors', async ({
+    openApp,
+  }) => {
+    const { phone, guidance } = await returnToElevator(openApp);
+    await rideElevator(phone, -7.8);
+    await phone.simulator.advanceTime(9000);
+    await phone.page.getByText('Are you on the right floor?').waitFor();
+    await pressButton(phone, 'track.uncertain.action');
+    await phone.simulator.advanceTime(1000);
+    await expect(guidance).not.toHaveAccessibleName(/Check your floor/);
+  });
+});
+
+test('shows no distance along a saved track while the position is unknown', async ({ openApp }) => {
+  const phone = await openSampleTrack(openApp);
+  await startGuidance(phone);
+  const name = `Start, ${phone.t('common.unknownValue')}`;
+  await expect(phone.page.getByRole('group', { name })).toBeVisible();
 });

@@ -1,6 +1,10 @@
 import { computeInitialBearingDeg } from '../../src/core/geodesy/bearing';
 import { createHikeFile, HIKE_POINTS } from '../support/data/hikeRoute';
-import { createTileServerFixture, getDownloadButton } from '../support/screens/mapSetup';
+import {
+  createTileServerFixture,
+  discardMissingTileErrors,
+  getDownloadButton,
+} from '../support/screens/mapSetup';
 import {
   importRoute,
   pressButton,
@@ -40,6 +44,7 @@ test('a route that gets its heights from the map', async ({
   openApp,
   captureScreen,
   tileServer,
+  browserErrors,
 }) => {
   test.slow();
   const phone = await openApp({
@@ -54,6 +59,9 @@ test('a route that gets its heights from the map', async ({
   await captureScreen('detail-map');
   await startGuidance(phone, 'track.actions.follow');
   await captureScreen('following-map');
+  await pressButton(phone, 'track.hike.wholeRoute');
+  await captureScreen('whole-route-map');
+  discardMissingTileErrors(browserErrors);
 });
 
 test('recording uphill', async ({ openApp, captureScreen }) => {

@@ -61,6 +61,8 @@ test('from the car to the street and back, hours later', async ({ openApp, captu
 test('a shortcut without a barometer', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ simulatorState: { ...UNDERGROUND, hasBarometer: false } });
   await startParking(phone);
+  // On a short screen the banner is collapsed, and its dialog has the action.
+  await phone.page.getByText(phone.t('track.car.walkOut.title')).click();
   await pressButton(phone, 'track.car.walkOut.action');
   await leaveGarage(phone);
   await walkSteps(phone, 130, 90);
@@ -70,4 +72,17 @@ test('a shortcut without a barometer', async ({ openApp, captureScreen }) => {
   await captureScreen('shortcut');
   await walkSteps(phone, 100, 180);
   await captureScreen('unknown-floor');
+});
+
+test('a ride that ends between two floors', async ({ openApp, captureScreen }) => {
+  const phone = await openApp({ simulatorState: UNDERGROUND });
+  await startParking(phone);
+  await leaveGarage(phone);
+  await startGuidance(phone);
+  await captureScreen('due-floor');
+  await phone.simulator.setState({ hasSatelliteSignal: false });
+  await rideElevator(phone, -7.8);
+  await phone.simulator.advanceTime(9000);
+  await phone.page.getByText(phone.t('track.uncertainFloor.title')).waitFor();
+  await captureScreen('uncertain-floor');
 });

@@ -22,7 +22,10 @@ test('history', async ({ openApp, captureScreen }) => {
   await captureScreen('ready');
   await phone.page.getByRole('button', { name: 'Market hall' }).click();
   await captureScreen('detail');
-  await phone.page.getByText(phone.t('track.options.map'), { exact: true }).click();
+  await pressButton(phone, 'targets.detail.expandMap');
+  await captureScreen('detail-expanded');
+  await pressButton(phone, 'common.actions.back');
+  await phone.page.getByRole('radio', { name: phone.t('track.options.map') }).click();
   await phone.page.getByRole('img', { name: 'Entrance' }).scrollIntoViewIfNeeded();
   await captureScreen('detail-map');
   await phone.page.getByRole('button', { name: 'Flower stall' }).scrollIntoViewIfNeeded();

@@ -4,6 +4,7 @@ import type { Feature, GeoJsonProperties } from 'geojson';
 import { computeDestination } from '../geodesy/bearing';
 import type { LatLon } from '../geodesy/LatLon';
 import { createLineFeature, type MapOverlay, unwrapCoordinates } from './overlays';
+import type { NameSide } from './selectNameSides';
 import { UNDERLAY_ANCHOR_ID } from './style/createMapStyle';
 import { createLabelPaint, FONT_STACK_NAME } from './style/labelLayers';
 import type { MapPalette } from './style/MapPalette';
@@ -22,7 +23,8 @@ export interface NamedPoint extends LatLon {
 export interface DistanceRings {
   readonly center: LatLon;
   readonly spacingM: number;
-  /** One for each ring, from the innermost. */
+  readonly ringCount: number;
+  /** For the inner rings, from the innermost. */
   readonly distanceLabels: readonly string[];
   /** North, east, south and west. */
   readonly cardinalLabels: readonly string[];
@@ -65,13 +67,13 @@ function createNameOverlay(
 }
 
 export function createRingOverlay(
-  { center, spacingM, distanceLabels, cardinalLabels }: DistanceRings,
+  { center, spacingM, ringCount, distanceLabels, cardinalLabels }: DistanceRings,
   palette: MapPalette,
 ): MapOverlay {
   const id = 'distance-rings';
   const locatePoint = (bearingDeg: number, ringNumber: number): LatLon =>
     computeDestination(center, bearingDeg, ringNumber * spacingM);
-  const rings = distanceLabels.map((_label, index) => {
+  const rings = Array.from({ length: ringCount }, (_ring, index) => {
     const points = Array.from({ length: 360 / RING_STEP_DEG + 1 }, (_, step) =>
       locatePoint(step * RING_STEP_DEG, index + 1),
     );
@@ -129,9 +131,18 @@ export function createLandmarkOverlay(
   return { ...overlay, beforeId: UNDERLAY_ANCHOR_ID };
 }
 
+export interface MarkerLabel extends NamedPoint {
+  /** Null for a marker whose name is not shown. */
+  readonly side: NameSide | null;
+}
+
 /** Invisible symbols below the markers and their names, which make the map's labels yield to them. */
-export function createClearanceOverlay(markers: readonly NamedPoint[]): MapOverlay {
-  return createNameOverlay('marker-clearance', markers, {
+export function createClearanceOverlay(labels: readonly MarkerLabel[]): MapOverlay {
+  const id = 'marker-clearance';
+  const features = labels.map((label) =>
+    createPointFeature(label, { name: label.side === null ? '' : label.name, side: label.side }),
+  );
+  const layer = createNameLayer(id, {
     layout: {
       'icon-image': 'dot',
       'icon-size': 1.5,
@@ -139,8 +150,20 @@ export function createClearanceOverlay(markers: readonly NamedPoint[]): MapOverl
       'text-allow-overlap': true,
       'text-size': 15,
       'text-max-width': 30,
-      'text-offset': [0, -2.1],
+      'text-anchor': [
+        'match',
+        ['get', 'side'],
+        'right',
+        'left',
+        'left',
+        'right',
+        'bottom',
+        'top',
+        'bottom',
+      ],
+      'text-radial-offset': 1.5,
     },
     paint: { 'icon-opacity': 0, 'text-opacity': 0 },
   });
+  return { id, data: { type: 'FeatureCollection', features }, layers: [layer] };
 }

@@ -101,7 +101,7 @@ export function MapSearch({ mapCenter, onShow, onClose }: MapSearchProps): React
 
   return (
     <Overlay label={t('map.search.prompt')} backdropColor="background" onDismiss={onClose}>
-      <View style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <View style={[styles.page, { paddingBottom: Math.max(insets.bottom, 8) }]}>
         <SearchCapsule onBack={onClose}>
           <PlainTextInput
             autoFocus

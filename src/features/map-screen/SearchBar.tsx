@@ -10,7 +10,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme/metrics';
-import { ControlSurface } from '../map/canvas/MapControls';
+import { ControlSurface } from '../map/canvas/MapButton';
 
 export const SEARCH_BAR_HEIGHT = 56;
 

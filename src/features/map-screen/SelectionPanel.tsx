@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '../../ui/components/Button';
 import { CoordinateText } from '../../ui/components/CoordinateText';
 import { IconButton } from '../../ui/components/IconButton';
 import { Reading } from '../../ui/components/Reading';
+import { getLegColor } from '../../ui/guidance/Guidance';
 import { useAnnouncement } from '../../ui/hooks/useAnnouncement';
 import { useBearingFormat } from '../../ui/hooks/useBearingFormat';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -148,12 +149,16 @@ export function SelectionPanel({ selection, onSave, onClose }: SelectionPanelPro
         <Reading
           size={altitudeM === null ? 'large' : 'small'}
           label={t('map.panel.distance')}
+          color={getLegColor(leg)}
           quantity={distance}
         />
         <Reading
           size="small"
           label={t('map.panel.direction')}
-          quantity={leg && !leg.isHere ? formatBearing(leg.trueBearingDeg) : null}
+          color={getLegColor(leg)}
+          quantity={
+            leg && leg.bearingCertainty !== 'unknown' ? formatBearing(leg.trueBearingDeg) : null
+          }
         />
       </View>
     </MapPanel>

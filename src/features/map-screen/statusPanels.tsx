@@ -20,7 +20,7 @@ export function PositionPanel(): ReactElement {
   const color = status === 'active' ? 'onSurface' : 'onSurfaceVariant';
   return (
     <MapPanel>
-      <LocationBanner state={positionState} />
+      <LocationBanner state={positionState} isCollapsible />
       {position && (
         <View style={styles.position}>
           <View style={styles.readings}>
@@ -60,7 +60,7 @@ export function MissingMapPanel({ cause, onDownload }: MissingMapPanelProps): Re
         )
       }
     >
-      <LocationBanner state={positionState} />
+      <LocationBanner state={positionState} isCollapsible />
       <AnnouncedBanner
         icon={isOffline ? 'cloud-off-outline' : 'map-outline'}
         title={t(`map.noTiles.${cause}`)}

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { MAXIMUM_FLOOR_HEIGHT_M, MINIMUM_FLOOR_HEIGHT_M } from '../../core/track/TrackState';
 import { METRES_PER_FOOT } from '../../core/units/length';
 import { AppText } from '../../ui/components/AppText';
+import { SectionHeader } from '../../ui/components/SectionHeader';
 import { SegmentedControl } from '../../ui/components/SegmentedControl';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useObservable } from '../../ui/hooks/useObservable';
@@ -51,13 +53,16 @@ export function BackdropControl({
     );
   }
   return (
-    <SegmentedControl
-      options={(['auto', 'grid', 'map'] as const).map((value) => ({
-        value,
-        label: t(`track.options.${value}`),
-      }))}
-      selectedValue={backdrop}
-      onSelect={trailBackdrop.setValue}
-    />
+    <View>
+      <SectionHeader title={t('track.options.backdrop')} />
+      <SegmentedControl
+        options={(['auto', 'grid', 'map'] as const).map((value) => ({
+          value,
+          label: t(`track.options.${value}`),
+        }))}
+        selectedValue={backdrop}
+        onSelect={trailBackdrop.setValue}
+      />
+    </View>
   );
 }

@@ -42,8 +42,8 @@ export async function downloadArea(phone: Phone) {
     .waitFor({ timeout: 60_000 });
 }
 
-/** Downloads the area around `MOUNTAIN_STATE` without its screens. */
-export async function storeMountainArea(phone: Phone) {
+/** Starts to download the area around `MOUNTAIN_STATE` without its screens. */
+export async function startMountainDownload(phone: Phone) {
   await phone.evaluate(({ runtime }) =>
     runtime.map.downloader.startDownload({
       name: 'Nordkette',
@@ -52,6 +52,10 @@ export async function storeMountainArea(phone: Phone) {
       replacedMapId: null,
     }),
   );
+}
+
+export async function storeMountainArea(phone: Phone) {
+  await startMountainDownload(phone);
   await phone.page.getByText(phone.t('map.download.finished', { name: 'Nordkette' })).waitFor();
 }
 

@@ -17,8 +17,8 @@ const EDGE_MARGIN = 12;
 const LABEL_BAND_HEIGHT = 28;
 /** Half the width of the longest longitude label. */
 const SIDE_CLEARANCE = 36;
-const TOP_CLEARANCE = 24;
-const NOTICE_CLEARANCE = 120;
+/** The height of the notice of missing tiles. */
+const TOP_CLEARANCE = 120;
 /** The height of the longitude labels and the scale bar. */
 const BOTTOM_CLEARANCE = 64;
 
@@ -28,8 +28,6 @@ interface GraticuleLabelsProps {
   readonly size: ScreenSize;
   /** The part of `size.height` that no panel covers. */
   readonly visibleHeight: number;
-  /** Whether a notice covers the top of the map. */
-  readonly hasNotice: boolean;
 }
 
 /** With a decimal point in every language, like all coordinates in the app. */
@@ -43,15 +41,13 @@ export function GraticuleLabels({
   liveCamera,
   size,
   visibleHeight,
-  hasNotice,
 }: GraticuleLabelsProps): ReactElement {
   const { colors } = useAppTheme();
   const camera = useObservable(liveCamera);
-  const topClearance = hasNotice ? NOTICE_CLEARANCE : TOP_CLEARANCE;
   const parallels = graticule.parallels
     .map((line) => ({ line, y: projectPosition({ lat: line.angleDeg, lon: 0 }, camera, size).y }))
     .filter(
-      ({ line, y }) => line.isMajor && y > topClearance && y < visibleHeight - BOTTOM_CLEARANCE,
+      ({ line, y }) => line.isMajor && y > TOP_CLEARANCE && y < visibleHeight - BOTTOM_CLEARANCE,
     );
   const meridians = graticule.meridians
     .map((line) => ({ line, x: projectPosition({ lat: 0, lon: line.angleDeg }, camera, size).x }))

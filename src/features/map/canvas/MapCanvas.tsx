@@ -65,7 +65,7 @@ export function MapCanvas({ style, children, ...content }: MapCanvasProps): Reac
       onLayout={handleLayout}
       style={[
         isStatic ? styles.card : styles.fill,
-        content.hasPanel && styles.belowPanel,
+        content.hasPanel && !hasFailed && styles.belowPanel,
         { borderColor: colors.outlineVariant },
         style,
       ]}

@@ -14,6 +14,13 @@ export interface MapTarget extends DestinationAppearance, LatLon {
   readonly id: string;
 }
 
+export interface NamableMarker extends MapMarker {
+  /** Shows `label` beside the marker where there is room. */
+  readonly showsLabel?: boolean;
+}
+
+export type MapOrientation = 'northUp' | 'headingUp' | 'fixedNorthUp';
+
 export type MissingTileCause = 'offline' | 'slow' | 'uncovered';
 
 export interface MapViewState {
@@ -28,8 +35,8 @@ export interface MapContent {
   /** Any number; the 40 nearest to the centre of the view are drawn. */
   readonly targets?: readonly MapTarget[];
   readonly onPressTarget?: (targetId: string) => void;
-  /** Other views on the map, such as checkpoints. `showsLabel` names one where there is room. */
-  readonly markers?: readonly (MapMarker & { readonly showsLabel?: boolean })[];
+  /** Other views on the map, such as checkpoints. */
+  readonly markers?: readonly NamableMarker[];
   /** Memoise it: a new array is sent to the renderer again. */
   readonly polylines?: readonly MapPolyline[];
   /** Drawn dimmed. Memoise it, like `polylines`. */
@@ -49,6 +56,8 @@ export interface MapContent {
   readonly fitPoints?: readonly LatLon[];
   /** Limits how closely points are fitted. The default, 15, shows a few streets. */
   readonly maximumFitZoom?: number;
+  /** `headingUp` and `northUp`, the default, can be toggled by the user. */
+  readonly orientation?: MapOrientation;
   /** The map opens here instead of on `fitPoints`. */
   readonly initialCamera?: MapCamera;
   /** The view moves to these points whenever the array's identity changes. */
@@ -64,6 +73,6 @@ export interface MapContent {
   readonly topInset?: number;
   /** A small picture of the map, without gestures, buttons or a banner. */
   readonly isStatic?: boolean;
-  /** The screen reports missing tiles itself, and the locate button also toggles heading-up. */
+  /** The screen reports missing tiles itself. */
   readonly isFullScreen?: boolean;
 }

@@ -1,155 +1,26 @@
-import type { ComponentProps, PropsWithChildren, ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { computeCenterDistanceDp } from '../../../core/map/viewport';
 import type { MapMarker } from '../../../services/media/MapRenderer';
-import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Chip } from '../../../ui/components/Chip';
 import { Icon } from '../../../ui/components/Icon';
-import { IconButton } from '../../../ui/components/IconButton';
-import { Touchable } from '../../../ui/components/Touchable';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
-import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useObservable } from '../../../ui/hooks/useObservable';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { CameraButtons, computeColumnHeight } from './CameraButtons';
+import { MapButton } from './MapButton';
 import type { MapContent, MissingTileCause } from './MapContent';
-import { type MapCameraControl, MINIMUM_REGULAR_HEIGHT } from './useMapCamera';
+import type { MapCameraControl } from './useMapCamera';
 
-/** With less free height, the buttons of a full-screen map form a row. */
-const MINIMUM_COLUMN_HEIGHT = 210;
-const NORTH_BUTTON_HEIGHT = 58;
+/** The attribution is below the buttons. */
+const BOTTOM_MARGIN = 36;
+const MINIMUM_TOP_MARGIN = 4;
+/** A banner of two lines with its margins. */
+const NOTICE_HEIGHT = 84;
 const MARKER_RADIUS_DP = 18;
-
-interface CameraProps {
-  readonly cameraControl: MapCameraControl;
-}
-
-interface MapControlsProps extends CameraProps {
-  readonly content: MapContent;
-  readonly markers: readonly MapMarker[];
-  readonly height: number;
-  /** Null shows no notice. */
-  readonly missingTileCause: MissingTileCause | null;
-  readonly onDropPinAtCenter?: () => void;
-}
-
-/** Its outline separates it from map colours that resemble its fill. */
-export function ControlSurface({
-  style,
-  children,
-}: PropsWithChildren<{ readonly style?: StyleProp<ViewStyle> }>): ReactElement {
-  const { colors, isNight } = useAppTheme();
-  const borderColor = isNight ? colors.outline : colors.outlineVariant;
-  return (
-    <View style={[styles.surface, { backgroundColor: colors.surface, borderColor }, style]}>
-      {children}
-    </View>
-  );
-}
-
-export function MapButton(props: ComponentProps<typeof IconButton>): ReactElement {
-  return (
-    <ControlSurface>
-      <IconButton {...props} />
-    </ControlSurface>
-  );
-}
-
-/** Points north on a rotated map. */
-function NorthButton({ cameraControl }: CameraProps): ReactElement {
-  const { t, formatter } = useLocalization();
-  const { bearingDeg = 0 } = useObservable(cameraControl.liveCamera);
-  return (
-    <ControlSurface>
-      <Touchable
-        role="button"
-        aria-label={t('map.controls.northUp')}
-        onPress={cameraControl.turnNorthUp}
-        style={styles.northButton}
-      >
-        <AppText variant="labelLarge" weight={600} allowFontScaling={false}>
-          {formatter.formatBearing(0).unit}
-        </AppText>
-        <View style={[styles.needle, { transform: [{ rotate: `${-bearingDeg}deg` }] }]}>
-          <Icon name="triangle" size={10} color="primary" />
-        </View>
-      </Touchable>
-    </ControlSurface>
-  );
-}
-
-/** Centres the map on the user, and from there toggles heading-up. */
-function LocateButton({ cameraControl }: CameraProps): ReactElement {
-  const { t } = useLocalization();
-  const hasHeading = useLiveReading(
-    useRuntime().heading,
-    (value) => typeof value?.trueHeadingDeg === 'number',
-  );
-  if (cameraControl.mode === 'headingUp') {
-    return (
-      <MapButton
-        icon="navigation"
-        color="primary"
-        label={t('map.controls.stopHeadingUp')}
-        onPress={cameraControl.turnNorthUp}
-      />
-    );
-  }
-  return cameraControl.mode === 'following' && hasHeading ? (
-    <MapButton
-      icon="crosshairs-gps"
-      color="primary"
-      label={t('map.controls.headingUp')}
-      onPress={cameraControl.followHeading}
-    />
-  ) : (
-    <RecenterButton cameraControl={cameraControl} />
-  );
-}
-
-function RecenterButton({ cameraControl }: CameraProps): ReactElement {
-  const { t } = useLocalization();
-  return (
-    <MapButton
-      icon="crosshairs-gps"
-      label={t('map.controls.recenter')}
-      onPress={cameraControl.resumeFollowing}
-    />
-  );
-}
-
-function ZoomButtons({
-  cameraControl,
-  isRow,
-}: CameraProps & { readonly isRow: boolean }): ReactElement {
-  const { t } = useLocalization();
-  const { colors } = useAppTheme();
-  return (
-    <ControlSurface style={[styles.zoomButtons, isRow && styles.row]}>
-      <IconButton
-        icon="plus"
-        label={t('map.controls.zoomIn')}
-        onPress={() => cameraControl.changeZoom(1)}
-      />
-      <View
-        style={[
-          isRow ? styles.columnDivider : styles.rowDivider,
-          { backgroundColor: colors.outlineVariant },
-        ]}
-      />
-      <IconButton
-        icon="minus"
-        label={t('map.controls.zoomOut')}
-        onPress={() => cameraControl.changeZoom(-1)}
-      />
-    </ControlSurface>
-  );
-}
 
 interface MissingTileNoticeProps {
   readonly cause: MissingTileCause;
@@ -189,9 +60,19 @@ function MissingTileNotice({ cause, size, message }: MissingTileNoticeProps): Re
   }
 }
 
-/** The notice and the one group of buttons of an interactive map. */
+interface MapControlsProps {
+  readonly content: MapContent;
+  readonly cameraControl: MapCameraControl;
+  readonly markers: readonly MapMarker[];
+  readonly height: number;
+  /** Null shows no notice. */
+  readonly missingTileCause: MissingTileCause | null;
+  readonly onDropPinAtCenter?: () => void;
+}
+
+/** The notice and the buttons of an interactive map. On a low map, the notice is one more button. */
 export function MapControls({
-  content: { subject, fitPoints, userPosition, topInset = 0, isFullScreen = false },
+  content: { subject, topInset = 0 },
   cameraControl,
   markers,
   height,
@@ -200,13 +81,14 @@ export function MapControls({
 }: MapControlsProps): ReactElement {
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
-  const { idleCamera } = cameraControl;
-  const isRotated = Boolean(idleCamera.bearingDeg);
-  const columnHeight = MINIMUM_COLUMN_HEIGHT + (isRotated ? NORTH_BUTTON_HEIGHT : 0);
-  const isLow = height < (isFullScreen ? topInset + columnHeight : MINIMUM_REGULAR_HEIGHT);
-  const isAtTop = isLow && !isFullScreen;
+  const freeHeight = height - Math.max(topInset, MINIMUM_TOP_MARGIN) - BOTTOM_MARGIN;
+  // With the locate button and the north button.
+  const buttonCount = 2 + Number(Boolean(subject)) + Number(Boolean(onDropPinAtCenter));
+  const hasNoticeButton =
+    missingTileCause !== null && freeHeight < computeColumnHeight(buttonCount) + NOTICE_HEIGHT;
   const isMarkerAtCenter = markers.some(
-    ({ position }) => computeCenterDistanceDp(position, idleCamera) < MARKER_RADIUS_DP,
+    ({ position }) =>
+      computeCenterDistanceDp(position, cameraControl.idleCamera) < MARKER_RADIUS_DP,
   );
   return (
     <View style={styles.container}>
@@ -215,8 +97,8 @@ export function MapControls({
           <Icon name="plus" size={20} />
         </View>
       )}
-      {missingTileCause && !isLow && (
-        <View style={styles.notice}>
+      {missingTileCause && !hasNoticeButton && (
+        <View style={[styles.notice, { paddingTop: topInset }]}>
           <MissingTileNotice
             cause={missingTileCause}
             size={isLargeText ? 'chip' : 'banner'}
@@ -224,16 +106,7 @@ export function MapControls({
           />
         </View>
       )}
-      <View
-        style={[
-          styles.buttons,
-          isLow && styles.buttonRow,
-          isAtTop ? styles.atTop : styles.atBottom,
-        ]}
-      >
-        {missingTileCause && isLow && <MissingTileNotice cause={missingTileCause} size="button" />}
-        {isRotated && <NorthButton cameraControl={cameraControl} />}
-        <ZoomButtons cameraControl={cameraControl} isRow={isLow} />
+      <CameraButtons commands={cameraControl} bottom={BOTTOM_MARGIN} height={freeHeight}>
         {subject && (
           <MapButton
             icon="map-marker-radius"
@@ -241,11 +114,7 @@ export function MapControls({
             onPress={() => cameraControl.showPoints([subject])}
           />
         )}
-        {isFullScreen && userPosition && !fitPoints ? (
-          <LocateButton cameraControl={cameraControl} />
-        ) : (
-          <RecenterButton cameraControl={cameraControl} />
-        )}
+        {hasNoticeButton && <MissingTileNotice cause={missingTileCause} size="button" />}
         {onDropPinAtCenter && (
           <MapButton
             icon="map-marker-plus"
@@ -254,7 +123,7 @@ export function MapControls({
             onPress={onDropPinAtCenter}
           />
         )}
-      </View>
+      </CameraButtons>
     </View>
   );
 }
@@ -276,29 +145,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   banner: { flex: 1 },
-  surface: { borderRadius: RADII.full, borderWidth: 1 },
-  northButton: {
-    width: MINIMUM_TOUCH_SIZE,
-    height: MINIMUM_TOUCH_SIZE,
-    borderRadius: RADII.full,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  needle: { position: 'absolute', inset: 0, paddingTop: 3, alignItems: 'center' },
-  zoomButtons: { alignItems: 'center' },
-  row: { flexDirection: 'row' },
-  rowDivider: { width: 24, height: 1 },
-  columnDivider: { width: 1, height: 24 },
-  // The latitude labels and the scale bar are on the left in every language.
-  buttons: {
-    direction: 'ltr',
-    marginHorizontal: SCREEN_MARGIN,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    gap: 8,
-    pointerEvents: 'box-none',
-  },
-  buttonRow: { flexDirection: 'row', marginHorizontal: 8, gap: 4 },
-  atTop: { marginTop: 8 },
-  atBottom: { marginTop: 'auto', marginBottom: MINIMUM_TOUCH_SIZE },
 });

@@ -14,15 +14,8 @@ import { MapCreditsSheet } from './MapCreditsSheet';
 
 const MAXIMUM_BAR_WIDTH = 96;
 
-interface ScaleBarProps {
-  readonly layout: ScaleBarLayout;
-  readonly hasBackdrop?: boolean;
-}
-
-export function ScaleBar({
-  layout: { value, unitName, widthDp },
-  hasBackdrop,
-}: ScaleBarProps): ReactElement {
+export function ScaleBar({ layout }: { readonly layout: ScaleBarLayout }): ReactElement {
+  const { value, unitName, widthDp } = layout;
   const { t, formatter } = useLocalization();
   const { colors } = useAppTheme();
   const distance = formatter.formatQuantity(value, unitName);
@@ -31,7 +24,7 @@ export function ScaleBar({
       accessible
       role="img"
       aria-label={t('map.scale', { distance: distance.spokenText })}
-      style={[styles.scale, hasBackdrop && { backgroundColor: colors.surface }]}
+      style={[styles.scale, { backgroundColor: colors.surface }]}
     >
       <AppText variant="labelMedium" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
         {distance.text}
@@ -96,7 +89,7 @@ export function MapLegend({
   const AttributionView = isStatic ? Attribution : CreditsButton;
   return (
     <View style={[styles.legend, hasGridLabels && styles.aboveLabels]}>
-      <ScaleBar layout={computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units)} hasBackdrop />
+      <ScaleBar layout={computeScaleBar(metresPerDp, MAXIMUM_BAR_WIDTH, units)} />
       {attribution !== '' && <AttributionView text={attribution} />}
     </View>
   );

@@ -13,6 +13,7 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { RADII } from '../../../ui/theme/metrics';
+import { createNameFrame } from './createNameFrame';
 import { GraticuleLabels } from './GraticuleLabels';
 import type { MapContent, MapViewState } from './MapContent';
 import { MapControls } from './MapControls';
@@ -59,13 +60,21 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
     missingTileCause && userPosition && containsPosition(visibleBounds, userPosition)
       ? userPosition
       : null;
-  const hasGrid = !hasLand && !(isFullScreen && ringCenter);
+  // Rings over a grid are hard to read, so only a map for choosing coordinates has both.
+  const choosesCoordinates = onDropPin !== undefined && !isFullScreen;
+  const hasGrid = !hasLand && (ringCenter === null || choosesCoordinates);
   const graticule = useMemo(
     () => (hasGrid && !baseMap.hostedStyle ? computeGraticule(camera, size) : null),
     [baseMap.hostedStyle, camera, hasGrid, size],
   );
-  const hasGridLabels = graticule !== null && !hasTiles && !camera.bearingDeg;
-  const { markers, labels } = useMapMarkers(content, cameraControl);
+  const hasGridLabels = graticule !== null && !hasTiles && !isStatic && !camera.bearingDeg;
+  const visibleHeight = size.height - (content.hasPanel ? RADII.sheet : 0);
+  const nameFrame = createNameFrame(size, {
+    topInset: content.topInset ?? 0,
+    bottomInset: size.height - visibleHeight,
+    isStatic,
+  });
+  const { markers, labels } = useMapMarkers(content, cameraControl, nameFrame);
   const overlays = [
     ...useBackdropOverlays({
       camera,
@@ -77,8 +86,6 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
     // A hosted style lacks the font and the icon of the clearance.
     ...useContentOverlays(content, baseMap.hostedStyle ? null : labels),
   ];
-
-  const visibleHeight = size.height - (content.hasPanel ? RADII.sheet : 0);
 
   function dropPin(position: LatLon): void {
     if (onDropPin) {
@@ -125,7 +132,6 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
             liveCamera={liveCamera}
             size={size}
             visibleHeight={visibleHeight}
-            hasNotice={!isStatic}
           />
         )}
         <MapLegend
@@ -142,7 +148,7 @@ export function MapScene({ content, size, onError }: MapSceneProps): ReactElemen
             height={visibleHeight}
             missingTileCause={isFullScreen ? null : missingTileCause}
             onDropPinAtCenter={
-              onDropPin && !isFullScreen ? () => dropPin(liveCamera.getValue().center) : undefined
+              choosesCoordinates ? () => dropPin(liveCamera.getValue().center) : undefined
             }
           />
         )}

@@ -1,18 +1,12 @@
 import { type ReactElement, useId } from 'react';
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import type { MapCamera } from '../../../core/map/viewport';
-import type { Observable } from '../../../core/state/Observable';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
-import { useLiveListener } from '../../../ui/hooks/useLiveValue';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
+import type { CameraCommands } from './CameraButtons';
 
 const CONE_RADIUS = 64;
 const MARKER_SIZE = 2 * CONE_RADIUS;
@@ -27,14 +21,10 @@ export function PositionMarker(): ReactElement {
 
 /** A `PositionMarker` that turns with the map, because markers stay upright on the screen. */
 export function MapPositionMarker({
-  liveCamera,
-}: {
-  readonly liveCamera: Observable<MapCamera>;
-}): ReactElement {
-  const bearingDeg = useSharedValue(liveCamera.getValue().bearingDeg ?? 0);
-  useLiveListener(liveCamera, (camera) => bearingDeg.set(camera.bearingDeg ?? 0));
+  upBearingDeg,
+}: Pick<CameraCommands, 'upBearingDeg'>): ReactElement {
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-bearingDeg.get()}deg` }],
+    transform: [{ rotate: `${-upBearingDeg.get()}deg` }],
   }));
   return (
     <Animated.View style={rotationStyle}>

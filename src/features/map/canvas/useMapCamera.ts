@@ -1,49 +1,35 @@
 import { useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import {
   computeCenterDistanceDp,
-  computeDpPerDegree,
-  fitCamera,
   type MapCamera,
   MAXIMUM_ZOOM,
   MINIMUM_ZOOM,
-  projectLatitudeDeg,
-  unprojectLatitudeDeg,
 } from '../../../core/map/viewport';
 import { normalizeSignedDegrees } from '../../../core/math/angles';
 import { clampToRange } from '../../../core/math/numbers';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import {
-  createObservable,
-  type MutableObservable,
-  type Observable,
-} from '../../../core/state/Observable';
-import { useLiveReading } from '../../../ui/hooks/useLiveValue';
+import { createObservable, type MutableObservable } from '../../../core/state/Observable';
+import { selectUsableTrueHeadingDeg } from '../../../runtime/orientation/observeHeading';
+import { useLiveListener, useLiveReading } from '../../../ui/hooks/useLiveValue';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
+import type { CameraCommands } from './CameraButtons';
+import { fitHeadingUpZoom, fitNorthUp, shiftCameraAhead } from './fitMapCamera';
 import type { MapContent } from './MapContent';
+import { useFollowMode } from './useFollowMode';
 
-const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
 const DEFAULT_MAXIMUM_FIT_ZOOM = 15;
-/** The part of each side of the view that fitted points may occupy, clear of the controls. */
-const FIT_FRACTIONS = { width: 0.56, height: 0.56 };
-/** A lower map has no room for a banner above a column of buttons, so it has one row at its top. */
-export const MINIMUM_REGULAR_HEIGHT = 380;
-/** In dp. A path stays below that row, with room for a pin's name, and above the scale bar. */
-const LOW_MAP_INSETS = { top: 104, bottom: 36 };
 /** Smaller changes of the fit are sensor noise, and the view does not follow them. */
 const MINIMUM_SHIFT_DP = 16;
 const MINIMUM_ZOOM_CHANGE = 0.2;
 const MINIMUM_TURN_DEG = 2;
-/** Takes the place of the heading while the map is north-up, so that no sensor runs for it. */
-const NO_HEADING: Observable<{ readonly trueHeadingDeg: number | null } | null> =
-  createObservable(null);
+/** Takes the place of the heading on a map that cannot turn, so that no sensor runs for it. */
+const NO_HEADING = createObservable(null);
 
-type CameraMode = 'free' | 'following' | 'headingUp';
-
-export interface MapCameraControl {
-  readonly mode: CameraMode;
+export interface MapCameraControl extends CameraCommands {
   /** Where the view was last told to move. */
   readonly requestedCamera: MapCamera;
   /** Where the view last came to rest. */
@@ -52,11 +38,7 @@ export interface MapCameraControl {
   readonly liveCamera: MutableObservable<MapCamera>;
   readonly handleCameraIdle: (camera: MapCamera) => void;
   readonly stopFollowing: () => void;
-  readonly resumeFollowing: () => void;
-  readonly followHeading: () => void;
-  readonly turnNorthUp: () => void;
   readonly showPoints: (points: readonly LatLon[]) => void;
-  readonly changeZoom: (levelCount: number) => void;
 }
 
 function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
@@ -68,74 +50,86 @@ function isSignificantChange(from: MapCamera, to: MapCamera): boolean {
   );
 }
 
-function fitPathBelowButtons(
-  points: readonly LatLon[],
-  { width, height }: ScreenSize,
-  maximumZoom: number,
-): MapCamera {
-  const { top, bottom } = LOW_MAP_INSETS;
-  const fitSize = {
-    width: width * FIT_FRACTIONS.width,
-    height: Math.max(height / 4, height - top - bottom),
-  };
-  const { center, zoom } = fitCamera(points, fitSize, maximumZoom);
-  const shiftDeg = (top - bottom) / 2 / computeDpPerDegree(zoom);
-  const lat = unprojectLatitudeDeg(projectLatitudeDeg(center.lat) + shiftDeg);
-  return { center: { ...center, lat }, zoom };
+/** The bearing of the top of a following view. Null while the map cannot turn. */
+function useFollowedBearing(
+  { userPosition, isStatic, orientation }: MapContent,
+  turnsWithUser: boolean,
+): number | null {
+  const { heading } = useRuntime();
+  const mayTurn = userPosition && !isStatic && orientation !== 'fixedNorthUp';
+  const bearingDeg = useLiveReading(mayTurn ? heading : NO_HEADING, (value) => {
+    const headingDeg = selectUsableTrueHeadingDeg(value);
+    if (headingDeg === null) {
+      return null;
+    }
+    return turnsWithUser ? Math.round(headingDeg) : 0;
+  });
+  return mayTurn ? bearingDeg : null;
 }
 
 /** Keeps `content.fitPoints`, or else the user, in view until the user moves the map. */
 export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraControl {
-  const { fitPoints, focusPoints, pin, maximumFitZoom = DEFAULT_MAXIMUM_FIT_ZOOM } = content;
-  const { heading, store } = useRuntime();
-  const lastKnownPosition = useObservable(store.lastKnownPosition);
-  const userCenter = content.userPosition ?? lastKnownPosition;
+  const { fitPoints, focusPoints, pin, userPosition, topInset = 0 } = content;
+  const lastKnownPosition = useObservable(useRuntime().store.lastKnownPosition);
+  const userCenter = userPosition ?? lastKnownPosition;
   const followedPoints = fitPoints ?? (userCenter ? [userCenter] : []);
-
-  function fitPointsInView(points: readonly LatLon[]): MapCamera {
-    const hasTopButtons =
-      !content.isStatic && !content.isFullScreen && size.height < MINIMUM_REGULAR_HEIGHT;
-    if (hasTopButtons && points.length > 2) {
-      return fitPathBelowButtons(points, size, maximumFitZoom);
-    }
-    // The fit is centred, so `topInset` is kept free at the bottom too.
-    const freeHeight = Math.max(size.height / 2, size.height - 2 * (content.topInset ?? 0));
-    const fitSize = {
-      width: size.width * FIT_FRACTIONS.width,
-      height: freeHeight * FIT_FRACTIONS.height,
-    };
-    return points.length > 0 ? fitCamera(points, fitSize, maximumFitZoom) : WORLD_CAMERA;
-  }
+  const frame = {
+    ...size,
+    topInset,
+    maximumZoom: content.maximumFitZoom ?? DEFAULT_MAXIMUM_FIT_ZOOM,
+  };
 
   const initialPoints = focusPoints ?? (pin && !fitPoints ? [pin] : undefined);
-  const initialCamera = content.initialCamera ?? (initialPoints && fitPointsInView(initialPoints));
-  const fittedCamera = fitPointsInView(followedPoints);
-  const [mode, setMode] = useState<CameraMode>(initialCamera ? 'free' : 'following');
-  const [requestedCamera, setRequestedCamera] = useState(initialCamera ?? fittedCamera);
+  const initialCamera =
+    content.initialCamera ?? (initialPoints && fitNorthUp(initialPoints, frame));
+  const [{ isFollowing, isHeadingUp, chosenZoom }, changeMode] = useFollowMode(
+    content.orientation === 'headingUp',
+    initialCamera === undefined,
+  );
+  const bearingDeg = useFollowedBearing(content, isFollowing && isHeadingUp);
+  const isTurning = isHeadingUp && bearingDeg !== null;
+
+  function computeFollowingCamera(zoom: number | null): MapCamera {
+    if (isTurning && userPosition) {
+      const camera = {
+        center: userPosition,
+        zoom: zoom ?? fitHeadingUpZoom(userPosition, followedPoints, frame),
+        bearingDeg,
+      };
+      return shiftCameraAhead(camera, frame);
+    }
+    const camera = fitNorthUp(followedPoints, frame);
+    return { ...camera, zoom: zoom ?? camera.zoom };
+  }
+
+  const followingCamera = computeFollowingCamera(chosenZoom);
+  const [requestedCamera, setRequestedCamera] = useState(initialCamera ?? followingCamera);
   const [idleCamera, setIdleCamera] = useState(requestedCamera);
   const [liveCamera] = useState(() => createObservable(requestedCamera));
   const [shownFocusPoints, setShownFocusPoints] = useState(focusPoints);
-  /** The zoom that the user chose while the view follows one point. */
-  const [chosenZoom, setChosenZoom] = useState<number | null>(null);
-  const bearingDeg = useLiveReading(mode === 'headingUp' ? heading : NO_HEADING, (value) =>
-    Math.round(value?.trueHeadingDeg ?? 0),
-  );
+  const upBearingDeg = useSharedValue(0);
+  useLiveListener(liveCamera, (camera) => upBearingDeg.set(camera.bearingDeg ?? 0));
 
   function showPoints(points: readonly LatLon[]): void {
-    setMode('free');
-    setRequestedCamera(fitPointsInView(points));
+    changeMode({ isFollowing: false });
+    setRequestedCamera(fitNorthUp(points, frame));
   }
 
-  const followingCamera = { ...fittedCamera, zoom: chosenZoom ?? fittedCamera.zoom, bearingDeg };
   if (focusPoints && focusPoints !== shownFocusPoints) {
     setShownFocusPoints(focusPoints);
     showPoints(focusPoints);
-  } else if (mode !== 'free' && isSignificantChange(requestedCamera, followingCamera)) {
+  } else if (isFollowing && isSignificantChange(requestedCamera, followingCamera)) {
     setRequestedCamera(followingCamera);
   }
 
+  const followingMode = isTurning ? 'headingUp' : 'northUp';
+  // Between several points, a view that the user zooms has nothing to stay centred on.
+  const followsOnePoint = isTurning || followedPoints.length === 1;
   return {
-    mode,
+    mode: isFollowing ? followingMode : 'free',
+    canTurn: bearingDeg !== null,
+    isRotated: (isFollowing && isTurning) || Boolean(idleCamera.bearingDeg),
+    upBearingDeg,
     requestedCamera,
     idleCamera,
     liveCamera,
@@ -144,22 +138,23 @@ export function useMapCamera(content: MapContent, size: ScreenSize): MapCameraCo
       liveCamera.setValue(camera);
       setIdleCamera(camera);
     },
-    stopFollowing: () => setMode('free'),
+    stopFollowing: () => changeMode({ isFollowing: false }),
     resumeFollowing() {
-      setMode('following');
-      setChosenZoom(null);
-      setRequestedCamera({ ...fittedCamera });
+      changeMode({ isFollowing: true, chosenZoom: null });
+      setRequestedCamera(computeFollowingCamera(null));
     },
-    followHeading: () => setMode('headingUp'),
+    followHeading: () => changeMode({ isHeadingUp: true }),
     turnNorthUp() {
-      setMode(mode === 'headingUp' ? 'following' : mode);
+      changeMode({
+        isHeadingUp: false,
+        chosenZoom: followedPoints.length === 1 ? chosenZoom : null,
+      });
       setRequestedCamera({ ...liveCamera.getValue(), bearingDeg: 0 });
     },
     changeZoom(levelCount) {
       const camera = liveCamera.getValue();
       const zoom = clampToRange(camera.zoom + levelCount, MINIMUM_ZOOM, MAXIMUM_ZOOM);
-      setMode(followedPoints.length === 1 ? mode : 'free');
-      setChosenZoom(zoom);
+      changeMode({ isFollowing: isFollowing && followsOnePoint, chosenZoom: zoom });
       setRequestedCamera({ ...camera, zoom });
     },
   };

@@ -4,17 +4,19 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { LatLon } from '../../../core/geodesy/LatLon';
 import { selectNearest } from '../../../core/geodesy/selectNearest';
-import type { NamedPoint } from '../../../core/map/annotationOverlays';
-import { MARKER_NAME_LAYOUT, selectNamedMarkers } from '../../../core/map/selectNamedMarkers';
+import type { MarkerLabel } from '../../../core/map/annotationOverlays';
+import { type NameFrame, type NameSide, selectNameSides } from '../../../core/map/selectNameSides';
+import { type MapCamera, projectPosition, unwrapLongitudeDeg } from '../../../core/map/viewport';
+import { rotatePoint, type ScreenPoint } from '../../../core/projection/screenGeometry';
 import type { MapMarker } from '../../../services/media/MapRenderer';
 import type { TargetColour } from '../../../store/targets';
-import { AppText } from '../../../ui/components/AppText';
 import { DestinationBadge } from '../../../ui/components/DestinationBadge';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
 import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, NIGHT_OUTLINE_WIDTH, RADII } from '../../../ui/theme/metrics';
-import type { MapContent, MapTarget } from './MapContent';
+import type { MapContent, MapTarget, NamableMarker } from './MapContent';
+import { MarkerName } from './MarkerName';
 import { MapPositionMarker } from './PositionMarker';
 import type { MapCameraControl } from './useMapCamera';
 
@@ -39,105 +41,77 @@ function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement
   );
 }
 
-function MarkerName({ name }: { readonly name: string }): ReactElement {
+function TargetPin({ target }: { readonly target: MapTarget }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View aria-hidden style={styles.nameFrame}>
-      <AppText
-        variant="labelLarge"
-        numberOfLines={1}
-        allowFontScaling={false}
-        style={[
-          styles.name,
-          { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
-        ]}
-      >
-        {name}
-      </AppText>
+    <View style={[styles.halo, { backgroundColor: colors.background }]}>
+      <DestinationBadge destination={target} size={32} />
     </View>
   );
 }
 
-function TargetPin({
-  target,
-  hasName,
-}: {
-  readonly target: MapTarget;
-  readonly hasName: boolean;
-}): ReactElement {
-  const { colors } = useAppTheme();
-  return (
+/** In dp from the centre of the view, which may be rotated. */
+function projectToView({ lat, lon }: LatLon, camera: MapCamera): ScreenPoint {
+  const position = { lat, lon: unwrapLongitudeDeg(lon, camera.center.lon) };
+  const northUpPoint = projectPosition(position, camera, { width: 0, height: 0 });
+  return rotatePoint(northUpPoint, -(camera.bearingDeg ?? 0));
+}
+
+function addName(marker: MapMarker, side: NameSide | null): MapMarker {
+  const content = (
     <View style={styles.touchTarget}>
-      <View style={[styles.halo, { backgroundColor: colors.background }]}>
-        <DestinationBadge destination={target} size={32} />
-      </View>
-      {hasName && <MarkerName name={target.name} />}
+      {marker.content}
+      {side !== null && <MarkerName name={marker.label} side={side} />}
     </View>
   );
+  return { ...marker, content };
 }
 
-/** The markers of `content`, and for each its position and the name that it shows, if any. */
+/** The markers of `content`, and where each shows its name. */
 export function useMapMarkers(
-  {
-    targets,
-    onPressTarget,
-    markers = [],
-    pin,
-    pinColour = 'pink',
-    userPosition,
-    isStatic,
-  }: MapContent,
-  { idleCamera, liveCamera }: MapCameraControl,
-): { readonly markers: MapMarker[]; readonly labels: NamedPoint[] } {
+  content: MapContent,
+  { idleCamera, upBearingDeg }: MapCameraControl,
+  nameFrame: NameFrame,
+): { readonly markers: MapMarker[]; readonly labels: MarkerLabel[] } {
+  const { targets, onPressTarget, polylines, pin, pinColour = 'pink', userPosition } = content;
   const { t } = useLocalization();
   const { center } = idleCamera;
   const nearestTargets = useMemo(
     () => selectNearest(center, targets ?? [], MAXIMUM_TARGET_COUNT).map(({ item }) => item),
     [center, targets],
   );
-  const candidates = [
-    ...nearestTargets.map((target) => ({ name: target.name, position: target })),
-    ...markers
-      .filter(({ showsLabel }) => showsLabel)
-      .map(({ label, position }) => ({ name: label, position })),
-  ].map(({ name, position }) => ({ name, position, lat: position.lat, lon: position.lon }));
-  const namedCandidates = isStatic
-    ? []
-    : selectNamedMarkers(candidates, userPosition ? [userPosition] : [], idleCamera);
-  const namedPositions = new Set<LatLon>(namedCandidates.map(({ position }) => position));
+  const lines = useMemo(
+    () =>
+      (polylines ?? []).map(({ points }) =>
+        points.map((point) => projectToView(point, idleCamera)),
+      ),
+    [idleCamera, polylines],
+  );
 
-  function addName(marker: MapMarker): MapMarker {
-    const content = (
-      <View style={styles.touchTarget}>
-        {marker.content}
-        {namedPositions.has(marker.position) && <MarkerName name={marker.label} />}
-      </View>
-    );
-    return { ...marker, content };
-  }
-
-  const allMarkers = nearestTargets
-    .map((target): MapMarker => ({
+  const markers = nearestTargets
+    .map((target): NamableMarker => ({
       id: `target-${target.id}`,
       position: target,
       label: target.name,
+      // The screen around a static map already names its target.
+      showsLabel: !content.isStatic,
       zIndex: TARGET_Z_INDEX,
       onPress: onPressTarget && (() => onPressTarget(target.id)),
-      content: <TargetPin target={target} hasName={namedPositions.has(target)} />,
+      content: <TargetPin target={target} />,
     }))
     // A stable order keeps React from moving the native views after each pan.
     .sort((first, second) => (first.id < second.id ? -1 : 1))
-    .concat(markers.map((marker) => (marker.showsLabel ? addName(marker) : marker)));
+    .concat(content.markers ?? []);
   if (userPosition) {
-    allMarkers.push({
+    markers.push({
       id: 'user',
       position: userPosition,
       label: t('map.yourPosition'),
-      content: <MapPositionMarker liveCamera={liveCamera} />,
+      content: <MapPositionMarker upBearingDeg={upBearingDeg} />,
     });
   }
   if (pin) {
-    allMarkers.push({
+    markers.push({
       id: 'pin',
       position: pin,
       label: t('map.droppedPin'),
@@ -145,12 +119,26 @@ export function useMapMarkers(
       content: <DroppedPin colour={pinColour} />,
     });
   }
-  const labels = allMarkers.map(({ position, label }) => ({
-    lat: position.lat,
-    lon: position.lon,
-    name: namedPositions.has(position) ? label : '',
-  }));
-  return { markers: allMarkers, labels };
+
+  const sides = selectNameSides(
+    markers.map(({ position, label, showsLabel }) => ({
+      ...projectToView(position, idleCamera),
+      name: showsLabel ? label : null,
+    })),
+    lines,
+    nameFrame,
+  );
+  return {
+    markers: markers.map((marker, index) =>
+      marker.showsLabel ? addName(marker, sides[index]) : marker,
+    ),
+    labels: markers.map(({ position: { lat, lon }, label }, index) => ({
+      lat,
+      lon,
+      name: label,
+      side: sides[index],
+    })),
+  };
 }
 
 const styles = StyleSheet.create({
@@ -161,19 +149,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   halo: { padding: 2, borderRadius: RADII.full },
-  nameFrame: {
-    position: 'absolute',
-    top: (MINIMUM_TOUCH_SIZE - MARKER_NAME_LAYOUT.height) / 2 - MARKER_NAME_LAYOUT.offset,
-    width: MARKER_NAME_LAYOUT.maximumWidth,
-    alignItems: 'center',
-    pointerEvents: 'none',
-  },
-  name: {
-    fontSize: 13,
-    lineHeight: MARKER_NAME_LAYOUT.height - 2,
-    paddingHorizontal: 8,
-    borderRadius: MARKER_NAME_LAYOUT.height / 2,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
 });

@@ -7,7 +7,7 @@ import {
   createClearanceOverlay,
   createLandmarkOverlay,
   createRingOverlay,
-  type NamedPoint,
+  type MarkerLabel,
 } from '../../../core/map/annotationOverlays';
 import type { Graticule } from '../../../core/map/computeGraticule';
 import {
@@ -28,6 +28,8 @@ import { MAP_PALETTES } from './mapPalettes';
 const GUIDE_LINE_WIDTH_DP = 3;
 const MAXIMUM_RING_SPACING_DP = 110;
 const RING_COUNT = 8;
+/** The labels of further rings would reach the scale bar. */
+const LABELLED_RING_COUNT = 4;
 const LANDMARK_RADIUS_DP = 600;
 const MAXIMUM_LANDMARK_COUNT = 40;
 
@@ -57,8 +59,9 @@ function useRingOverlay({ camera, ringCenter }: Backdrop): MapOverlay | null {
     const rings = {
       center: ringCenter,
       spacingM: widthDp * metresPerDp,
+      ringCount: RING_COUNT,
       distanceLabels: Array.from(
-        { length: RING_COUNT },
+        { length: LABELLED_RING_COUNT },
         (_, index) => formatter.formatQuantity(value * (index + 1), unitName).text,
       ),
       cardinalLabels: [0, 90, 180, 270].map(
@@ -101,7 +104,7 @@ export function useBackdropOverlays(backdrop: Backdrop): (MapOverlay | null)[] {
 /** The shade and the lines of `content`, and the clearance of the map's labels around `markerLabels`. */
 export function useContentOverlays(
   { polylines, shadedAreas, pin, guideLineEnd = pin, userPosition }: MapContent,
-  markerLabels: readonly NamedPoint[] | null,
+  markerLabels: readonly MarkerLabel[] | null,
 ): (MapOverlay | null)[] {
   const { colors, name } = useAppTheme();
   const { routeCasing } = MAP_PALETTES[name];
@@ -127,7 +130,7 @@ export function useContentOverlays(
   // Compared by value, because each render creates the markers anew.
   const labelsJson = JSON.stringify(markerLabels);
   const clearance = useMemo(() => {
-    const labels: NamedPoint[] | null = JSON.parse(labelsJson);
+    const labels: MarkerLabel[] | null = JSON.parse(labelsJson);
     return labels && createClearanceOverlay(labels);
   }, [labelsJson]);
   return [shade, lines, guideLine, clearance];

@@ -31,7 +31,6 @@ export function DownloadFailureBanner({
       icon={code === 'unreachable' ? 'cloud-off-outline' : 'alert-outline'}
       title={t(`map.download.failures.${code}.title`)}
       message={t(`map.download.failures.${code}.message`, {
-        kept: formatFileSize(keptByteCount, localization).text,
         needed: formatFileSize(missingByteCount + RESERVED_BYTE_COUNT, localization).text,
       })}
       action={

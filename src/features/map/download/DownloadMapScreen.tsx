@@ -26,6 +26,7 @@ import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { MapCanvas } from '../canvas/MapCanvas';
 import { suggestAreaName } from '../model/download/suggestAreaName';
+import { useMapModel } from '../useMapModel';
 import { useShadedAreas } from './downloadHooks';
 import { type DownloadRequest, EstimatePanel, ProgressPanel } from './downloadPanels';
 
@@ -120,6 +121,7 @@ function AreaSelection({
       <MapCanvas
         isFullScreen
         hasPanel
+        orientation="fixedNorthUp"
         initialCamera={
           startCamera && {
             center: startCamera.center,
@@ -181,6 +183,7 @@ function AreaPreview({
     <MapCanvas
       isFullScreen
       hasPanel
+      orientation="fixedNorthUp"
       polylines={polylines}
       shadedAreas={isDownloading ? shadedAreas : undefined}
       fitPoints={extentPoints}
@@ -210,12 +213,14 @@ export function DownloadMapScreen({
   }, [hasFinished, isScreenActive, navigation]);
 
   const download = hasFinished ? lastDownload : currentDownload;
+  const isPaused = useObservable(useMapModel().downloader.failure) !== null;
+  const stateTitle = t(isPaused ? 'map.download.paused' : 'map.download.running');
   const preset = route.params?.preset;
   const area = (download ?? preset)?.area;
   return (
     <Screen bottomInsetColor="surface">
       <AppBar
-        title={t(download ? 'map.download.running' : 'map.download.title')}
+        title={download ? stateTitle : t('map.download.title')}
         navigationIcon={download ? 'back' : 'close'}
       />
       {area ? (

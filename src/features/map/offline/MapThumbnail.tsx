@@ -96,6 +96,7 @@ const styles = StyleSheet.create({
   thumbnail: {
     width: SIZE,
     height: SIZE,
+    marginVertical: 14,
     borderRadius: RADII.field,
     alignItems: 'center',
     justifyContent: 'center',

@@ -11,6 +11,7 @@ import { IconButton } from '../../../ui/components/IconButton';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
+import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ActionMenu, type MenuAction } from '../../../ui/overlays/ActionMenu';
@@ -34,6 +35,8 @@ export function OfflineMapRow({ map }: { readonly map: OfflineMap }): ReactEleme
   const { id, name, area } = map;
   const size = formatFileSize(map.byteCount, localization).text;
 
+  // One download runs at a time.
+  const isDownloading = useObservable(store.mapDownload) !== null;
   const updateAction: MenuAction | undefined = area && {
     icon: 'refresh',
     label: t('map.offlineMaps.update'),
@@ -46,7 +49,7 @@ export function OfflineMapRow({ map }: { readonly map: OfflineMap }): ReactEleme
       label: t('common.actions.rename'),
       onPress: () => setDialog('rename'),
     },
-    ...(updateAction ? [updateAction] : []),
+    ...(updateAction && !isDownloading ? [updateAction] : []),
     {
       icon: 'trash-can-outline',
       label: t('common.actions.delete'),

@@ -70,7 +70,12 @@ function UnfinishedDownload({ download }: { readonly download: MapDownload }): R
       <SectionHeader title={t('map.offlineMaps.unfinished')} />
       <Card>
         <ListRow
-          leading={<IconTile icon={isPaused ? 'pause' : 'download'} tone="primary" />}
+          leading={
+            <IconTile
+              icon={isPaused ? 'pause' : 'download'}
+              tone={isPaused ? 'neutral' : 'primary'}
+            />
+          }
           title={download.name}
           subtitle={`${status} · ${formatFileSize(sumByteCounts(progress), localization).text}`}
           hasChevron
@@ -173,12 +178,14 @@ export function OfflineMapsScreen(): ReactElement {
                 <OfflineMapRow key={map.id} map={map} />
               ))}
             </ListGroup>
-            <ListRow
-              icon="information-outline"
-              title={t('map.credits.title')}
-              hasChevron
-              onPress={() => setAreCreditsOpen(true)}
-            />
+            <View style={styles.credits}>
+              <ListRow
+                icon="information-outline"
+                title={t('map.credits.title')}
+                hasChevron
+                onPress={() => setAreCreditsOpen(true)}
+              />
+            </View>
           </View>
         )}
       </ScreenContent>
@@ -190,11 +197,13 @@ export function OfflineMapsScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { gap: 8 },
   summary: {
+    paddingTop: 8,
     paddingHorizontal: 4,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
+  credits: { marginTop: 12 },
   progress: { gap: 12, paddingHorizontal: 16, paddingBottom: 16 },
 });

@@ -60,13 +60,17 @@ function getDetailLevel(maximumZoom: number): 'streets' | 'roads' | 'overview' {
   return maximumZoom >= MINIMUM_ROAD_ZOOM ? 'roads' : 'overview';
 }
 
-/** "15 × 20 km · terrain", or "File · Every street". */
+/** "15 × 20 km · terrain", or for an imported file "Every street · no search or terrain". */
 export function describeOfflineMap(
   { area, hasTerrain, maximumZoom }: OfflineMap,
   localization: Localization,
 ): string {
   const { t } = localization;
-  return area
-    ? `${describeArea(area, localization)} · ${t(hasTerrain ? 'map.offlineMaps.terrain' : 'map.offlineMaps.noTerrain')}`
-    : `${t('map.offlineMaps.file')} · ${t(`map.offlineMaps.detail.${getDetailLevel(maximumZoom)}`)}`;
+  const parts = area
+    ? [
+        describeArea(area, localization),
+        t(hasTerrain ? 'map.offlineMaps.terrain' : 'map.offlineMaps.noTerrain'),
+      ]
+    : [t(`map.offlineMaps.detail.${getDetailLevel(maximumZoom)}`), t('map.offlineMaps.fileLimits')];
+  return parts.join(' · ');
 }

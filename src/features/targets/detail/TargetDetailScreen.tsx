@@ -15,12 +15,14 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
 import { OverflowMenu } from '../../../ui/overlays/ActionMenu';
+import { ExpandButton } from '../../map/canvas/ExpandButton';
 import { createTargetDestination } from '../model/targetDestinations';
 import { TargetPhoto } from '../TargetPhoto';
 import { useRouteTarget } from '../useRouteTarget';
 import { useTargetActions } from '../useTargetActions';
 import { ShareTargetSheet } from './ShareTargetSheet';
 import { TargetMap } from './TargetMap';
+import { TargetMeasurements } from './TargetMeasurements';
 import { TargetProperties } from './TargetProperties';
 import { TargetReadings } from './TargetReadings';
 
@@ -73,14 +75,7 @@ export function TargetDetailScreen({
           </View>
         </View>
         <TargetMap target={target} isStatic>
-          <View style={styles.expandButton}>
-            <IconButton
-              variant="tonal"
-              icon="arrow-expand"
-              label={t('targets.detail.expandMap')}
-              onPress={() => navigation.navigate('TargetMap', { targetId })}
-            />
-          </View>
+          <ExpandButton onPress={() => navigation.navigate('TargetMap', { targetId })} />
         </TargetMap>
         <LocationBanner state={positionState} />
         <TargetReadings leg={computeLeg(positionState, destination)} />
@@ -100,6 +95,7 @@ export function TargetDetailScreen({
             onPress={() => setIsSharing(true)}
           />
         </ButtonRow>
+        <TargetMeasurements target={target} />
       </ScreenContent>
       {dialog}
       {isSharing && <ShareTargetSheet target={target} onDismiss={() => setIsSharing(false)} />}
@@ -111,5 +107,4 @@ const styles = StyleSheet.create({
   content: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: 4 },
   titles: { flex: 1 },
-  expandButton: { position: 'absolute', top: 8, end: 8 },
 });

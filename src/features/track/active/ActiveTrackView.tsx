@@ -15,7 +15,7 @@ import { dismissAndRun } from '../../../ui/overlays/overlayState';
 import { ToastAnchor } from '../../../ui/overlays/ToastHost';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { MapButton } from '../../map/canvas/MapControls';
+import { MapButton } from '../../map/canvas/MapButton';
 import { CheckpointList } from '../CheckpointList';
 import { GuidanceCard } from '../guidance/GuidanceCard';
 import { ReturnButtons } from '../guidance/ReturnButtons';

@@ -1,6 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ArFrame } from '../../../core/measure/ArFrame';
 import { ArGate } from '../../../ui/ar/ArGate';
@@ -76,13 +75,12 @@ function CameraRow({
 export function CameraAid(props: CameraAidProps): ReactElement {
   const { t } = useLocalization();
   const { colors } = useAppTheme();
-  const { top } = useSafeAreaInsets();
   const check = useArAvailability();
   const [isSetUp, setIsSetUp] = useState(false);
   return (
     <View
       accessibilityViewIsModal={!isSetUp}
-      style={!isSetUp && [styles.setup, { top, backgroundColor: colors.background }]}
+      style={!isSetUp && [styles.setup, { backgroundColor: colors.background }]}
     >
       <ArGate
         check={check}
@@ -106,7 +104,7 @@ export function CameraAid(props: CameraAidProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  setup: { position: 'absolute', start: 0, end: 0, bottom: 0, zIndex: 1 },
+  setup: { position: 'absolute', inset: 0, zIndex: 1 },
   close: { position: 'absolute', top: 4, end: SCREEN_MARGIN },
   row: {
     marginHorizontal: SCREEN_MARGIN,

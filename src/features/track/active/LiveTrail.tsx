@@ -99,8 +99,6 @@ export function LiveTrail({ track, showsWholeRoute, toolbar }: LiveTrailProps): 
   const hasFloors = !(scene.isOutdoorRoute && floorCount === 0);
   return (
     <TrailView
-      // A new view also discards a camera that the user has moved.
-      key={String(showsWholeRoute)}
       scene={scene}
       headingDeg={headingDeg}
       floorChange={hasFloors ? floorCount : null}

@@ -7,6 +7,7 @@ import { selectParkingTrack } from '../../../store/tracks';
 import { useBackgroundNotice } from '../../../ui/components/BackgroundBanner';
 import { Banner, type BannerProps } from '../../../ui/components/Banner';
 import { LocationBanner } from '../../../ui/components/LocationBanner';
+import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
 import { useAnnouncement } from '../../../ui/hooks/useAnnouncement';
 import { useEnableLocation } from '../../../ui/hooks/useEnableLocation';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
@@ -35,6 +36,7 @@ export function TrackNotice(): ReactElement | null {
   const { background, heading, permissions, services, store } = useRuntime();
   const track = useTrackRecorder();
   const { t } = useLocalization();
+  const isCompact = useIsCompactLayout();
   const navigation = useAppNavigation();
   const showFailure = useFailureToast();
   const positionState = usePositionState();
@@ -134,13 +136,23 @@ export function TrackNotice(): ReactElement | null {
   // The spoken guidance already reports an uncertain position.
   useWarningAnnouncement(uncertainDirection === null ? notice : null);
   if (notice !== null) {
-    return <Banner {...notice} style={styles.banner} />;
+    // The answer to a question takes one tap, so its banner drops the message instead of collapsing.
+    const isQuestion = uncertainDirection !== null || floorQuestion !== null;
+    return (
+      <Banner
+        {...notice}
+        message={isQuestion && isCompact ? undefined : notice.message}
+        isCollapsible={!isQuestion}
+        style={styles.banner}
+      />
+    );
   }
   // The source chip already shows a missing signal, which is normal indoors.
   return positionState.status === 'searching' ? null : (
     <LocationBanner
       state={positionState}
       message={t('track.notices.noLocation')}
+      isCollapsible
       style={styles.banner}
     />
   );

@@ -9,6 +9,9 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 import { describeFloorChange } from '../model/describeFloorChange';
 
+/** In dp, with a margin above. */
+export const FLOOR_RAIL_HEIGHTS = { compact: 90, regular: 158 };
+
 /** Returns three floors from the highest down. Null stands for several omitted ones. */
 function listFloors(floorChange: number): (number | null)[] {
   if (Math.abs(floorChange) <= 1) {

@@ -1,107 +1,32 @@
-import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   type SharedValue,
+  useAnimatedReaction,
   useAnimatedStyle,
   useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
-import { toRadians } from '../../../core/math/angles';
-import {
-  computePlaneBearingDeg,
-  computePlaneDistanceM,
-  type PlaneVector,
-  subtractPlaneVectors,
-} from '../../../core/math/planeVector';
-import { AppText } from '../../../ui/components/AppText';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { type NameFrame, type NameSide, selectNameSides } from '../../../core/map/selectNameSides';
+import type { PlaneVector } from '../../../core/math/planeVector';
+import type { ScreenPoint } from '../../../core/projection/screenGeometry';
+import { MarkerName } from '../../map/canvas/MarkerName';
 import { HeadingMarker } from '../../map/canvas/PositionMarker';
-import { getMarkerColor, MARKER_SIZE, MarkerBadge } from './MarkerBadge';
-import { MOVE_TIMING, rotateScreenVector, type TrailCameraControl } from './TrailCamera';
-import type { RouteParts, TrailMarker, TrailScene } from './TrailScene';
+import { getMarkerColor, MarkerBadge } from './MarkerBadge';
+import {
+  computeDrawnBounds,
+  MOVE_TIMING,
+  rotateScreenVector,
+  type TrailCameraControl,
+} from './TrailCamera';
+import { listTrailPolylines, type TrailScene } from './TrailScene';
 
-const LABEL_WIDTH = 128;
-/** From the centre of the marker to the centre of its label. */
-const LABEL_OFFSET = MARKER_SIZE / 2 + 16;
-/** The user's marker covers a label whose centre is closer than this vertically. */
-const USER_CLEARANCE_DP = 24;
-/** Several steps, because the direction of a single step is noisy. */
-const APPROACH_LENGTH_M = 3;
-/** A route within 60° of the top of the view would pass under a label below the marker. */
-const MINIMUM_UPWARD_COSINE = 0.5;
-
-/** Returns the direction in which the current leg reaches `position`, or null if it is too short. */
-function computeApproachBearingDeg(
-  { currentLeg, shortcut }: RouteParts,
-  position: PlaneVector,
-): number | null {
-  const approachStart = (shortcut ?? currentLeg.at(-1))
-    ?.filter((point) => computePlaneDistanceM(point, position) >= APPROACH_LENGTH_M)
-    .at(-1);
-  return approachStart
-    ? computePlaneBearingDeg(subtractPlaneVectors(position, approachStart))
-    : null;
-}
-
-interface MarkerLabelProps
-  extends
-    Pick<TrailScene, 'route' | 'userPosition'>,
-    Pick<TrailCameraControl, 'liveCamera' | 'upBearingDeg'> {
-  readonly marker: TrailMarker;
-}
-
-/**
- * The name of `marker`: below it, or above it while the route arrives from below. Near the user's
- * marker, it takes the side away from that.
- */
-function MarkerLabel({
-  marker,
-  route,
-  userPosition,
-  liveCamera,
-  upBearingDeg,
-}: MarkerLabelProps): ReactElement {
-  const { colors } = useAppTheme();
-  const approachBearingDeg = route && computeApproachBearingDeg(route, marker.position);
-  const userOffset = userPosition && subtractPlaneVectors(userPosition, marker.position);
-  const offsetStyle = useAnimatedStyle(() => {
-    const { dpPerM } = liveCamera.get();
-    const userPoint =
-      userOffset &&
-      rotateScreenVector(
-        userOffset.eastM * dpPerM,
-        -userOffset.northM * dpPerM,
-        -upBearingDeg.get(),
-      );
-    const isNearUser =
-      userPoint &&
-      Math.abs(userPoint.x) < LABEL_WIDTH / 2 &&
-      Math.abs(Math.abs(userPoint.y) - LABEL_OFFSET) < USER_CLEARANCE_DP;
-    const arrivesFromBelow =
-      approachBearingDeg !== null &&
-      Math.cos(toRadians(approachBearingDeg - upBearingDeg.get())) > MINIMUM_UPWARD_COSINE;
-    const isAbove = isNearUser ? userPoint.y > 0 : arrivesFromBelow;
-    return { transform: [{ translateY: isAbove ? -LABEL_OFFSET : LABEL_OFFSET }] };
-  });
-  return (
-    <Animated.View style={[styles.frame, offsetStyle]}>
-      <AppText
-        variant="labelLarge"
-        color={getMarkerColor(marker)}
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.2}
-        style={[styles.label, { backgroundColor: `${colors.background}D0` }]}
-      >
-        {marker.name}
-      </AppText>
-    </Animated.View>
-  );
-}
-
-/** A marker that is closer than this to another has no label. */
-const MINIMUM_LABEL_SPACING_DP = 56;
+/** The names are laid out again after the view has turned this far. */
+const LAYOUT_STEP_DEG = 20;
+const LINE_TOLERANCE_DP = 4;
 
 interface AnchorProps extends PropsWithChildren {
   readonly position: PlaneVector;
@@ -128,47 +53,77 @@ function Anchor({ position: { eastM, northM }, control, children }: AnchorProps)
   return <Animated.View style={[styles.anchor, style]}>{children}</Animated.View>;
 }
 
-/** In the heading-up view only the next marker has a label, because others could cover the route. */
-function hasLabel(
-  marker: TrailMarker,
-  { markers, isOverview }: TrailScene,
-  dpPerM: number,
-): boolean {
-  if (!isOverview) {
-    return marker.state === 'next';
-  }
-  const isDistant = (other: TrailMarker): boolean =>
-    computePlaneDistanceM(other.position, marker.position) * dpPerM >= MINIMUM_LABEL_SPACING_DP;
-  return markers.every((other) => other === marker || isDistant(other));
+/** Follows `upBearingDeg` in steps, so that a turning view renders only now and then. */
+function useLayoutBearing({ upBearingDeg }: TrailCameraControl): number {
+  const [layoutBearingDeg, setLayoutBearing] = useState(0);
+  useAnimatedReaction(
+    () => upBearingDeg.get(),
+    (bearingDeg) => {
+      if (Math.abs(bearingDeg - layoutBearingDeg) >= LAYOUT_STEP_DEG) {
+        scheduleOnRN(setLayoutBearing, bearingDeg);
+      }
+    },
+  );
+  return layoutBearingDeg;
+}
+
+/** For each marker of `scene`. During guidance only the next one has a name. */
+function useNameSides({ scene, control, nameFrame }: GridMarkersProps): (NameSide | null)[] {
+  const { markers, userPosition, route, isOverview } = scene;
+  const camera = control.settledCamera;
+  const upBearingDeg = useLayoutBearing(control);
+  const projectToView = ({ eastM, northM }: PlaneVector): ScreenPoint =>
+    rotateScreenVector(
+      (eastM - camera.eastM) * camera.dpPerM,
+      (camera.northM - northM) * camera.dpPerM,
+      -upBearingDeg,
+    );
+  const screenMarkers = markers.map(({ position, name, state }) => ({
+    ...projectToView(position),
+    name: isOverview || state === 'next' ? name : null,
+  }));
+  const userMarkers = userPosition ? [{ ...projectToView(userPosition), name: null }] : [];
+  const { left, top, right, bottom } = nameFrame.view;
+  const bounds = computeDrawnBounds(camera, { width: right - left, height: bottom - top });
+  const lines = [
+    ...listTrailPolylines(scene, LINE_TOLERANCE_DP / camera.dpPerM, bounds).map(
+      ({ points }) => points,
+    ),
+    route?.shortcut ?? [],
+  ];
+  return selectNameSides(
+    [...screenMarkers, ...userMarkers],
+    lines.map((points) => points.map(projectToView)),
+    nameFrame,
+  );
 }
 
 interface GridMarkersProps {
   readonly scene: TrailScene;
   readonly control: TrailCameraControl;
   readonly headingDeg: SharedValue<number> | null;
+  readonly nameFrame: NameFrame;
 }
 
-export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): ReactElement {
-  const { upBearingDeg, settledCamera } = control;
+export function GridMarkers(props: GridMarkersProps): ReactElement {
+  const { scene, control, headingDeg } = props;
+  const { upBearingDeg } = control;
   const screenHeadingDeg = useDerivedValue(() => (headingDeg?.get() ?? 0) - upBearingDeg.get());
+  const nameSides = useNameSides(props);
   // The next marker is drawn last, above any that it overlaps.
-  const markers = [
-    ...scene.markers.filter(({ state }) => state !== 'next'),
-    ...scene.markers.filter(({ state }) => state === 'next'),
-  ];
+  const entries = scene.markers
+    .map((marker, index) => ({ marker, side: nameSides[index] }))
+    .sort(
+      (first, second) =>
+        Number(first.marker.state === 'next') - Number(second.marker.state === 'next'),
+    );
   return (
     <>
-      {markers.map((marker) => (
+      {entries.map(({ marker, side }) => (
         <Anchor key={marker.id} position={marker.position} control={control}>
           <MarkerBadge {...marker} />
-          {hasLabel(marker, scene, settledCamera.dpPerM) && (
-            <MarkerLabel
-              marker={marker}
-              route={scene.route}
-              userPosition={scene.userPosition}
-              liveCamera={control.liveCamera}
-              upBearingDeg={upBearingDeg}
-            />
+          {side !== null && (
+            <MarkerName name={marker.name} side={side} color={getMarkerColor(marker)} />
           )}
         </Anchor>
       ))}
@@ -186,7 +141,5 @@ export function GridMarkers({ scene, control, headingDeg }: GridMarkersProps): R
 }
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute', width: LABEL_WIDTH, alignItems: 'center' },
-  label: { maxWidth: LABEL_WIDTH, paddingHorizontal: 5, borderRadius: 6, overflow: 'hidden' },
   anchor: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

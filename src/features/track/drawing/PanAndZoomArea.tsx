@@ -12,11 +12,17 @@ import { rotateScreenVector, scaleCamera, type TrailCameraControl } from './Trai
 
 interface PanAndZoomAreaProps extends PropsWithChildren {
   readonly control: TrailCameraControl;
+  readonly isEnabled: boolean;
   /** Describes `children` to a screen reader. */
   readonly label: string;
 }
 
-export function PanAndZoomArea({ control, label, children }: PanAndZoomAreaProps): ReactElement {
+export function PanAndZoomArea({
+  control,
+  isEnabled,
+  label,
+  children,
+}: PanAndZoomAreaProps): ReactElement {
   const { liveCamera, upBearingDeg, settleCamera } = control;
 
   function reportCamera(): void {
@@ -25,6 +31,7 @@ export function PanAndZoomArea({ control, label, children }: PanAndZoomAreaProps
   }
 
   const panGesture = usePanGesture({
+    enabled: isEnabled,
     averageTouches: true,
     onActivate: reportCamera,
     onDeactivate: reportCamera,
@@ -36,6 +43,7 @@ export function PanAndZoomArea({ control, label, children }: PanAndZoomAreaProps
     },
   });
   const pinchGesture = usePinchGesture({
+    enabled: isEnabled,
     onActivate: reportCamera,
     onDeactivate: reportCamera,
     onUpdate: ({ scaleChange }) => {

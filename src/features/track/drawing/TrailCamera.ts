@@ -15,6 +15,8 @@ import {
 } from '../../../core/math/planeVector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
+import type { CameraCommands } from '../../map/canvas/CameraButtons';
+import { useFollowMode } from '../../map/canvas/useFollowMode';
 
 /** The centre of the view in the trail frame, and its scale. */
 export interface TrailCamera extends PlaneVector {
@@ -26,7 +28,7 @@ const MAXIMUM_DP_PER_M = 64;
 /** Shows about 50 m across a phone. */
 const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
-const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 76 };
+const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 88 };
 const MINIMUM_FIT_FRACTION = 0.5;
 /** Of the view's height. In a low view, the trail matters more than the labels. */
 const MAXIMUM_PADDING_FRACTION = 0.15;
@@ -90,31 +92,38 @@ export function rotateScreenVector(
 
 export const MOVE_TIMING = { duration: 250 };
 
-export interface TrailCameraControl {
+export interface TrailCameraControl extends CameraCommands {
   /** Changes on each frame of a movement. */
   readonly liveCamera: SharedValue<TrailCamera>;
   /** Where the view rests or is moving to. */
   readonly settledCamera: TrailCamera;
-  /** The bearing, in the trail frame, of the top of the view. */
-  readonly upBearingDeg: Pick<SharedValue<number>, 'get'>;
-  readonly isFollowing: boolean;
   /** Stops following. */
   readonly settleCamera: (camera: TrailCamera) => void;
-  readonly changeScale: (factor: number) => void;
-  readonly resumeFollowing: () => void;
 }
 
-/** Follows `followedCamera` until the user moves the view. A null `headingDeg` keeps north up. */
-export function useTrailCamera(
-  followedCamera: TrailCamera,
-  headingDeg: SharedValue<number> | null,
-): TrailCameraControl {
+interface TrailCameraInput {
+  readonly fittedCamera: TrailCamera;
+  /** `fittedCamera` is centred on the user, so the view starts heading-up and follows at any zoom. */
+  readonly isOnUser: boolean;
+  /** In the trail frame. Null keeps north up. */
+  readonly headingDeg: SharedValue<number> | null;
+}
+
+/** Follows `fittedCamera` until the user moves the view. */
+export function useTrailCamera({
+  fittedCamera,
+  isOnUser,
+  headingDeg,
+}: TrailCameraInput): TrailCameraControl {
+  const [{ isFollowing, isHeadingUp, chosenZoom }, changeMode] = useFollowMode(isOnUser);
+  const [manualCamera, setManualCamera] = useState(fittedCamera);
+  const followedCamera = { ...fittedCamera, dpPerM: chosenZoom ?? fittedCamera.dpPerM };
+  const settledCamera = isFollowing ? followedCamera : manualCamera;
   const { eastM, northM, dpPerM } = followedCamera;
   const liveCamera = useSharedValue(followedCamera);
-  const upBearingDeg = useDerivedValue(() => headingDeg?.get() ?? 0);
-  const [manualCamera, setManualCamera] = useState<TrailCamera | null>(null);
-  const isFollowing = manualCamera === null;
-  const settledCamera = manualCamera ?? followedCamera;
+  const canTurn = isOnUser && headingDeg !== null;
+  const isRotated = canTurn && isHeadingUp;
+  const upBearingDeg = useDerivedValue(() => (isRotated ? headingDeg.get() : 0));
 
   useEffect(() => {
     if (isFollowing) {
@@ -122,17 +131,31 @@ export function useTrailCamera(
     }
   }, [dpPerM, eastM, isFollowing, liveCamera, northM]);
 
+  function settleCamera(camera: TrailCamera): void {
+    setManualCamera(camera);
+    changeMode({ isFollowing: false });
+  }
+
+  const followingMode = isRotated ? 'headingUp' : 'northUp';
   return {
+    mode: isFollowing ? followingMode : 'free',
+    canTurn,
+    isRotated,
+    upBearingDeg,
     liveCamera,
     settledCamera,
-    upBearingDeg,
-    isFollowing,
-    settleCamera: setManualCamera,
-    changeScale(factor) {
-      const camera = scaleCamera(settledCamera, factor);
-      liveCamera.set(withTiming({ ...camera }, MOVE_TIMING));
-      setManualCamera(camera);
+    settleCamera,
+    changeZoom(levelCount) {
+      const camera = scaleCamera(settledCamera, 2 ** levelCount);
+      if (isFollowing && isOnUser) {
+        changeMode({ chosenZoom: camera.dpPerM });
+      } else {
+        liveCamera.set(withTiming({ ...camera }, MOVE_TIMING));
+        settleCamera(camera);
+      }
     },
-    resumeFollowing: () => setManualCamera(null),
+    resumeFollowing: () => changeMode({ isFollowing: true, chosenZoom: null }),
+    followHeading: () => changeMode({ isHeadingUp: true }),
+    turnNorthUp: () => changeMode({ isHeadingUp: false }),
   };
 }

@@ -1,60 +1,25 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
-import Svg, { Path } from 'react-native-svg';
+import type { SharedValue } from 'react-native-reanimated';
 
 import { computeScaleBar } from '../../../core/map/scaleBar';
 import { computePlaneDistanceM } from '../../../core/math/planeVector';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
 import type { PlaneBounds } from '../../../core/track/drawing/PlaneBounds';
-import { AppText } from '../../../ui/components/AppText';
-import { Card } from '../../../ui/components/Card';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
-import { MapButton } from '../../map/canvas/MapControls';
+import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { CameraButtons } from '../../map/canvas/CameraButtons';
+import { createNameFrame } from '../../map/canvas/createNameFrame';
 import { ScaleBar } from '../../map/canvas/MapLegend';
-import { FloorRail } from './FloorRail';
+import { FLOOR_RAIL_HEIGHTS, FloorRail } from './FloorRail';
 import { GridMarkers } from './GridMarkers';
 import { PanAndZoomArea } from './PanAndZoomArea';
-import {
-  createSquareBounds,
-  fitTrailCamera,
-  type TrailCameraControl,
-  useTrailCamera,
-} from './TrailCamera';
+import { createSquareBounds, fitTrailCamera, useTrailCamera } from './TrailCamera';
 import { TrailCanvas } from './TrailCanvas';
 import type { TrailScene } from './TrailScene';
 
-const INDICATOR_SIZE = 48;
-const POINTER_PATH = 'M0 -20L4.5 -12H-4.5Z';
-
-function NorthIndicator({ upBearingDeg }: Pick<TrailCameraControl, 'upBearingDeg'>): ReactElement {
-  const { colors } = useAppTheme();
-  const { t } = useLocalization();
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${-upBearingDeg.get()}deg` }],
-  }));
-  return (
-    <Card aria-hidden style={styles.disc}>
-      <Animated.View style={[styles.pointer, rotationStyle]}>
-        <Svg
-          width={INDICATOR_SIZE}
-          height={INDICATOR_SIZE}
-          viewBox={createCenteredViewBox(INDICATOR_SIZE)}
-        >
-          <Path d={POINTER_PATH} fill={colors.primary} />
-        </Svg>
-      </Animated.View>
-      <AppText variant="labelLarge" weight={600} allowFontScaling={false}>
-        {t('units.cardinals.north')}
-      </AppText>
-    </Card>
-  );
-}
-
+const BOTTOM_MARGIN = 8;
 const MAXIMUM_SCALE_BAR_WIDTH = 88;
 /** A lower view has room for the current floor and the minimum guidance radius only. */
 const MINIMUM_REGULAR_HEIGHT = 290;
@@ -69,6 +34,10 @@ export interface TrailGridProps {
   /** In the trail frame. */
   readonly headingDeg: SharedValue<number> | null;
   readonly floorChange: number | null;
+  /** A picture, without gestures or buttons. */
+  readonly isStatic?: boolean;
+  /** The height in dp that a toolbar covers at the top. */
+  readonly topInset: number;
 }
 
 function computeFollowedBounds(
@@ -99,62 +68,61 @@ function SizedGrid({
   scene,
   headingDeg,
   floorChange,
+  isStatic = false,
+  topInset,
   size,
 }: TrailGridProps & { readonly size: ScreenSize }): ReactElement {
   const { t, formatter, units } = useLocalization();
   const isLow = size.height < MINIMUM_REGULAR_HEIGHT;
-  const isRecording = scene.route === null && scene.userPosition !== null;
-  const control = useTrailCamera(
-    fitTrailCamera(computeFollowedBounds(scene, isLow), size, isRecording),
-    scene.isOverview ? null : headingDeg,
-  );
+  const control = useTrailCamera({
+    fittedCamera: fitTrailCamera(computeFollowedBounds(scene, isLow), size, topInset > 0),
+    isOnUser: !scene.isOverview,
+    headingDeg,
+  });
   const metresPerDp = 1 / control.settledCamera.dpPerM;
   const scaleBar = computeScaleBar(metresPerDp, MAXIMUM_SCALE_BAR_WIDTH, units);
+  const freeHeight = size.height - topInset - BOTTOM_MARGIN;
+  // While recording, the panel shows the floors too.
+  const hasFloorRail = floorChange !== null && !(isLow && topInset > 0);
   const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
+  const railHeight = isLow ? FLOOR_RAIL_HEIGHTS.compact : FLOOR_RAIL_HEIGHTS.regular;
+  const nameFrame = createNameFrame(size, {
+    topInset,
+    isStatic,
+    instrumentHeight: hasFloorRail ? railHeight : 0,
+  });
   return (
     <>
-      <PanAndZoomArea control={control} label={t('track.drawing', { distance })}>
+      <PanAndZoomArea
+        control={control}
+        isEnabled={!isStatic}
+        label={t('track.drawing', { distance })}
+      >
         <TrailCanvas
           scene={scene}
           size={size}
           control={control}
           gridSpacingM={scaleBar.widthDp * metresPerDp}
         />
-        <GridMarkers scene={scene} control={control} headingDeg={headingDeg} />
+        <GridMarkers
+          scene={scene}
+          control={control}
+          headingDeg={headingDeg}
+          nameFrame={nameFrame}
+        />
       </PanAndZoomArea>
-      <View style={styles.instruments}>
-        {!(isLow && floorChange !== null) && <NorthIndicator upBearingDeg={control.upBearingDeg} />}
-        {floorChange !== null && <FloorRail floorChange={floorChange} isCompact={isLow} />}
-      </View>
-      <View style={styles.controls}>
+      <View style={[styles.instruments, { paddingTop: topInset || 8 }]}>
+        {hasFloorRail && <FloorRail floorChange={floorChange} isCompact={isLow} />}
         <View style={styles.scale}>
           <ScaleBar layout={scaleBar} />
         </View>
-        {!control.isFollowing && (
-          <>
-            <MapButton
-              icon="crosshairs-gps"
-              label={t('map.controls.recenter')}
-              onPress={control.resumeFollowing}
-            />
-            <MapButton
-              icon="minus"
-              label={t('map.controls.zoomOut')}
-              onPress={() => control.changeScale(0.5)}
-            />
-          </>
-        )}
-        <MapButton
-          icon={control.isFollowing ? 'magnify-plus-outline' : 'plus'}
-          label={t('map.controls.zoomIn')}
-          onPress={() => control.changeScale(2)}
-        />
       </View>
+      {!isStatic && <CameraButtons commands={control} bottom={BOTTOM_MARGIN} height={freeHeight} />}
     </>
   );
 }
 
-/** The trail on a grid. It is north-up, or heading-up while the scene has a route. */
+/** The trail on a grid. It is north-up in an overview, and starts heading-up during guidance. */
 export function TrailGrid(props: TrailGridProps): ReactElement {
   const [size, handleLayout] = useViewSize();
   return (
@@ -165,24 +133,15 @@ export function TrailGrid(props: TrailGridProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    width: INDICATOR_SIZE,
-    height: INDICATOR_SIZE,
-    borderRadius: RADII.full,
-    borderWidth: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  pointer: { position: 'absolute' },
-  instruments: { position: 'absolute', top: 8, end: SCREEN_MARGIN, gap: 12 },
-  controls: {
+  // As on a map, the instruments are on the left in every language.
+  instruments: {
     position: 'absolute',
-    bottom: 8,
-    start: SCREEN_MARGIN,
-    end: SCREEN_MARGIN,
-    flexDirection: 'row',
-    gap: 8,
-    pointerEvents: 'box-none',
+    inset: 0,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: BOTTOM_MARGIN,
+    direction: 'ltr',
+    alignItems: 'flex-start',
+    pointerEvents: 'none',
   },
-  scale: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', pointerEvents: 'none' },
+  scale: { marginTop: 'auto' },
 });

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 
 import { isSamePosition } from '../../../core/track/elevators';
-import { POSITION_SOURCES } from '../../../core/track/Trail';
 import { AppText } from '../../../ui/components/AppText';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
@@ -14,18 +13,20 @@ const SAMPLE_SCALE = 0.62;
 /** Coarse, to limit the vertex count. Simplification keeps every change of line style. */
 const STYLE_SCAN_TOLERANCE_M = 1000;
 
+/** Explains the line styles that the trail has. */
 export function TrailLegend({ simplifier }: Pick<TrailScene, 'simplifier'>): ReactElement {
   const { colors } = useAppTheme();
   const { t } = useLocalization();
-  const hasVisibleGap = simplifier
+  const drawnStyles = simplifier
     .getPolylines(STYLE_SCAN_TOLERANCE_M)
-    .some(
+    .filter(
       ({ style, points }) =>
-        style === 'gap' && !isSamePosition(points[0], points[points.length - 1]),
-    );
+        style !== 'gap' || !isSamePosition(points[0], points[points.length - 1]),
+    )
+    .map(({ style }) => style);
   return (
     <View aria-hidden style={styles.legend}>
-      {(hasVisibleGap ? LINE_STYLE_NAMES : POSITION_SOURCES).map((name) => {
+      {LINE_STYLE_NAMES.filter((name) => drawnStyles.includes(name)).map((name) => {
         const { color, widthDp, dashDp } = LINE_STYLES[name];
         return (
           <View key={name} style={styles.entry}>
@@ -60,10 +61,12 @@ const styles = StyleSheet.create({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-evenly',
-    columnGap: 8,
-    paddingTop: 4,
-    paddingBottom: 12,
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: 16,
+    minHeight: 32,
+    paddingHorizontal: 12,
+    paddingVertical: 4,
   },
   entry: { flexDirection: 'row', alignItems: 'center', gap: 4 },
 });

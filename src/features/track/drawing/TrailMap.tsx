@@ -21,7 +21,6 @@ import {
   SHORTCUT_STROKE,
 } from './lineStyles';
 import { MarkerBadge } from './MarkerBadge';
-import { createSquareBounds } from './TrailCamera';
 import { listTrailPolylines, type TrailScene } from './TrailScene';
 
 /** Shows single buildings. */
@@ -30,8 +29,9 @@ const MAXIMUM_FIT_ZOOM = 18;
 const TOLERANCE_PER_DISTANCE = 1 / 20_000;
 const MINIMUM_TOLERANCE_M = 0.5;
 const CURRENT_LEG_MAP_WIDTH_DP = 8;
-/** Covers the next turn, which is announced from 100 m. */
-const LOOKAHEAD_RADIUS_M = 150;
+/** About 1 m per dp. It covers the next turn, which is announced from 100 m. */
+const LOOKAHEAD_ZOOM = 15.5;
+const NEAR_MARKER_DISTANCE_M = 150;
 
 export type TrailContent = Required<Pick<MapContent, 'polylines' | 'markers'>>;
 
@@ -69,7 +69,11 @@ function createPolylines(scene: TrailScene, origin: LatLon, colors: Palette): Ma
   return [
     ...trailLines,
     ...convertLegs(route.laterLegs, colors.onSurface, LATER_LEGS_WIDTH_DP),
-    ...convertLegs(route.currentLeg, legColor, CURRENT_LEG_MAP_WIDTH_DP),
+    ...convertLegs(
+      route.currentLeg,
+      legColor,
+      scene.isOverview ? LINE_STYLES.gnss.widthDp : CURRENT_LEG_MAP_WIDTH_DP,
+    ),
     {
       points: convertPoints(route.shortcut ?? []),
       pattern: 'dashed',
@@ -79,27 +83,20 @@ function createPolylines(scene: TrailScene, origin: LatLon, colors: Palette): Ma
   ];
 }
 
-/** During guidance, the view has the user and the next marker, or only the way just ahead. */
-function listFitPoints(scene: TrailScene): PlaneVector[] {
+/** During guidance, the view has the user and a next marker that is near, or else the way just ahead. */
+function selectFit(scene: TrailScene): { points: PlaneVector[]; maximumZoom: number } {
   const { markers, route, simplifier, userPosition, isOverview } = scene;
   const nextMarker = markers.find(({ state }) => state === 'next');
   if (isOverview || userPosition === null || nextMarker === undefined) {
     const { southWest, northEast } = simplifier.getBounds();
-    return [southWest, northEast];
+    return { points: [southWest, northEast], maximumZoom: MAXIMUM_FIT_ZOOM };
   }
-  if (
+  const includesMarker =
     route?.shortcut ||
-    computePlaneDistanceM(userPosition, nextMarker.position) < LOOKAHEAD_RADIUS_M
-  ) {
-    return [userPosition, nextMarker.position];
-  }
-  const { southWest, northEast } = createSquareBounds(userPosition, LOOKAHEAD_RADIUS_M);
-  return [southWest, northEast];
-}
-
-interface TrailMapProps {
-  readonly scene: TrailScene;
-  readonly origin: LatLon;
+    computePlaneDistanceM(userPosition, nextMarker.position) < NEAR_MARKER_DISTANCE_M;
+  return includesMarker
+    ? { points: [userPosition, nextMarker.position], maximumZoom: MAXIMUM_FIT_ZOOM }
+    : { points: [userPosition], maximumZoom: LOOKAHEAD_ZOOM };
 }
 
 /** What any map needs to draw a trail. */
@@ -120,22 +117,32 @@ export function createTrailContent(
   };
 }
 
-export function TrailMap({ scene, origin }: TrailMapProps): ReactElement {
+interface TrailMapProps extends Pick<MapContent, 'isStatic' | 'topInset'> {
+  readonly scene: TrailScene;
+  readonly origin: LatLon;
+}
+
+export function TrailMap({ scene, origin, ...mapProps }: TrailMapProps): ReactElement {
   const { colors } = useAppTheme();
   const content = useMemo(() => createTrailContent(scene, origin, colors), [colors, origin, scene]);
+  const fit = selectFit(scene);
   return (
     <MapCanvas
       {...content}
+      {...mapProps}
       userPosition={scene.userPosition && convertToLatLon(origin, scene.userPosition)}
-      fitPoints={listFitPoints(scene).map((point) => convertToLatLon(origin, point))}
-      maximumFitZoom={MAXIMUM_FIT_ZOOM}
+      fitPoints={fit.points.map((point) => convertToLatLon(origin, point))}
+      maximumFitZoom={fit.maximumZoom}
+      orientation={scene.isOverview ? 'northUp' : 'headingUp'}
       hasPanel={scene.route !== null}
-      style={scene.route !== null && styles.belowTurnCard}
+      style={[styles.map, scene.route !== null && styles.belowTurnCard]}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // Also a static map fills its parent, which draws the frame.
+  map: { flex: 1, borderWidth: 0, borderRadius: 0 },
   belowTurnCard: {
     marginTop: 8,
     borderTopLeftRadius: RADII.sheet,

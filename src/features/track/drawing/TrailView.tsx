@@ -11,12 +11,13 @@ import { TrailLegend } from './TrailLegend';
 import { TrailMap } from './TrailMap';
 import type { TrailScene } from './TrailScene';
 
-const MINIMUM_GRID_HEIGHT = 152;
-/** Includes the toolbar. */
-const MINIMUM_MAP_HEIGHT = 240;
+/** Room for the zoom buttons and, on a map, the attribution. */
+const MINIMUM_HEIGHTS = { grid: 108, map: 148 };
+/** One button and the margins above and below it. */
+const TOOLBAR_HEIGHT = MINIMUM_TOUCH_SIZE + 16;
 
-interface TrailViewProps extends TrailGridProps {
-  /** Controls that form a column in the grid's top corner, or a row above the map. */
+interface TrailViewProps extends Omit<TrailGridProps, 'topInset'> {
+  /** Controls in a row over the top of the drawing. */
   readonly toolbar?: ReactNode;
   /** Explains the line styles. */
   readonly hasLegend: boolean;
@@ -37,18 +38,19 @@ function useMapOrigin({ state: { origin }, isOutdoorRoute }: TrailScene): LatLon
 
 /** The trail on the grid or on the map. */
 export function TrailView({ toolbar, hasLegend, ...gridProps }: TrailViewProps): ReactElement {
-  const { scene } = gridProps;
+  const { scene, isStatic } = gridProps;
   const mapOrigin = useMapOrigin(scene);
+  const topInset = toolbar === undefined ? 0 : TOOLBAR_HEIGHT;
+  const minHeight = topInset + MINIMUM_HEIGHTS[mapOrigin === null ? 'grid' : 'map'];
   return (
     <>
-      <View style={mapOrigin === null ? styles.grid : styles.map}>
-        {mapOrigin === null && <TrailGrid {...gridProps} />}
-        {toolbar !== undefined && (
-          <View style={[styles.toolbar, mapOrigin === null ? styles.column : styles.row]}>
-            {toolbar}
-          </View>
+      <View style={[styles.drawing, { minHeight }]}>
+        {mapOrigin === null ? (
+          <TrailGrid {...gridProps} topInset={topInset} />
+        ) : (
+          <TrailMap scene={scene} origin={mapOrigin} isStatic={isStatic} topInset={topInset} />
         )}
-        {mapOrigin !== null && <TrailMap scene={scene} origin={mapOrigin} />}
+        {toolbar !== undefined && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
       {hasLegend && <TrailLegend simplifier={scene.simplifier} />}
     </>
@@ -56,14 +58,16 @@ export function TrailView({ toolbar, hasLegend, ...gridProps }: TrailViewProps):
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, minHeight: MINIMUM_GRID_HEIGHT },
-  map: { flex: 1, minHeight: MINIMUM_MAP_HEIGHT },
+  drawing: { flex: 1 },
   toolbar: {
-    paddingHorizontal: SCREEN_MARGIN,
-    paddingVertical: 8,
+    position: 'absolute',
+    top: 8,
+    start: SCREEN_MARGIN,
+    end: SCREEN_MARGIN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 8,
     pointerEvents: 'box-none',
   },
-  column: { marginEnd: MINIMUM_TOUCH_SIZE + 8, alignItems: 'flex-start' },
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

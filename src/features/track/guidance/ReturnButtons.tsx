@@ -118,9 +118,13 @@ export function ReturnButtons({
       </ButtonRow>
     );
   }
-  if (hasArrived) {
+  if (hasArrived || otherActions[0] === watchAction) {
     return (
-      <CompactButtonRow variant="filled" labelledAction={stopAction} iconActions={otherActions} />
+      <CompactButtonRow
+        variant={hasArrived ? 'filled' : 'tonal'}
+        labelledAction={stopAction}
+        iconActions={otherActions}
+      />
     );
   }
   const [labelledAction, ...iconActions] = [...otherActions, stopAction];

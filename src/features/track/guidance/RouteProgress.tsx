@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
+import type { Localization } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
 import { Icon } from '../../../ui/components/Icon';
+import { UNKNOWN_VALUE } from '../../../ui/components/Reading';
 import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
@@ -11,6 +14,7 @@ import { getMarkerColor, MARKER_SIZE, MarkerBadge } from '../drawing/MarkerBadge
 import type { TrailMarker } from '../drawing/TrailScene';
 import { HikeProgress } from '../hike/HikeProgress';
 import type { ActiveTrack } from '../model/ActiveTrack';
+import { formatTrailDistance } from '../model/guidance/describeTrailGuidance';
 import type { TrailGuidance } from '../model/guidance/TrailGuidance';
 import { isHike } from '../model/hike';
 
@@ -46,22 +50,39 @@ function LegLine({
   return <View style={{ flex, height: isCurrent ? 4 : 2, backgroundColor }} />;
 }
 
-interface MarkerColumnProps {
+/** As on the turn card: unknown until the user is located, and with "~" unless it is exact. */
+function formatMarkerDistance(
+  { distanceM }: TrailMarker,
+  guidance: TrailGuidance,
+  localization: Localization,
+): Pick<Quantity, 'text' | 'spokenText'> {
+  const { t } = localization;
+  if (distanceM === null) {
+    return { text: t('track.guidance.passed'), spokenText: t('track.guidance.passed') };
+  }
+  return guidance.isPositionUncertain
+    ? { text: UNKNOWN_VALUE, spokenText: t('common.unknownValue') }
+    : formatTrailDistance(distanceM, guidance, localization);
+}
+
+interface MarkerProps {
   readonly marker: TrailMarker;
+  readonly guidance: TrailGuidance;
+}
+
+interface MarkerColumnProps extends MarkerProps {
   readonly isFirst: boolean;
   readonly isLast: boolean;
 }
 
-function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElement {
-  const { t, formatter } = useLocalization();
-  const { name, state, distanceM } = marker;
-  const distance = distanceM === null ? null : formatter.formatDistance(distanceM);
-  const passedText = t('track.guidance.passed');
+function MarkerColumn({ marker, guidance, isFirst, isLast }: MarkerColumnProps): ReactElement {
+  const { name, state } = marker;
+  const distance = formatMarkerDistance(marker, guidance, useLocalization());
   return (
     <View
       accessible
       role="group"
-      aria-label={`${name}, ${distance?.spokenText ?? passedText}`}
+      aria-label={`${name}, ${distance.spokenText}`}
       style={styles.column}
     >
       <View style={styles.track}>
@@ -80,22 +101,24 @@ function MarkerColumn({ marker, isFirst, isLast }: MarkerColumnProps): ReactElem
       >
         {name}
       </AppText>
-      <AppText variant="titleMedium" color={distance === null ? 'onSurfaceVariant' : 'onSurface'}>
-        {distance?.text ?? passedText}
+      <AppText variant="titleMedium" color={state === 'passed' ? 'onSurfaceVariant' : 'onSurface'}>
+        {distance.text}
       </AppText>
     </View>
   );
 }
 
-interface DestinationLineProps {
-  readonly marker: TrailMarker;
-  /** The part of the route behind the user, from 0 to 1. */
-  readonly passedFraction: number;
+/** The part of the route behind the user, from 0 to 1. */
+function computePassedFraction({ status, progressM, route }: TrailGuidance): number {
+  return status === 'arrived' || progressM >= route.getLengthM()
+    ? 1
+    : progressM / route.getLengthM();
 }
 
-function DestinationLine({ marker, passedFraction }: DestinationLineProps): ReactElement {
-  const { name, distanceM, isUnconfirmed } = marker;
-  const distance = useLocalization().formatter.formatDistance(distanceM ?? 0);
+function DestinationLine({ marker, guidance }: MarkerProps): ReactElement {
+  const { name, isUnconfirmed } = marker;
+  const distance = formatMarkerDistance(marker, guidance, useLocalization());
+  const passedFraction = computePassedFraction(guidance);
   return (
     <View
       accessible
@@ -117,12 +140,6 @@ function DestinationLine({ marker, passedFraction }: DestinationLineProps): Reac
   );
 }
 
-function computePassedFraction({ status, progressM, route }: TrailGuidance): number {
-  return status === 'arrived' || progressM >= route.getLengthM()
-    ? 1
-    : progressM / route.getLengthM();
-}
-
 /**
  * The figures of a hike, or else the markers along the route. After arrival and in a narrow layout,
  * the destination is the only marker.
@@ -138,12 +155,7 @@ export function RouteProgress({ track }: { readonly track: ActiveTrack }): React
   }
   const visibleMarkers = selectVisibleMarkers(markers);
   if (isNarrow || visibleMarkers.length === 1 || guidance.status === 'arrived') {
-    return (
-      <DestinationLine
-        marker={markers[markers.length - 1]}
-        passedFraction={computePassedFraction(guidance)}
-      />
-    );
+    return <DestinationLine marker={markers[markers.length - 1]} guidance={guidance} />;
   }
   return (
     <View style={styles.row}>
@@ -156,6 +168,7 @@ export function RouteProgress({ track }: { readonly track: ActiveTrack }): React
         <MarkerColumn
           key={marker.id}
           marker={marker}
+          guidance={guidance}
           isFirst={index === 0}
           isLast={index === visibleMarkers.length - 1}
         />

@@ -38,6 +38,7 @@ export function DownloadRouteRow({ name, track }: DownloadRouteRowProps): ReactE
   const navigation = useAppNavigation();
   const { t } = useLocalization();
   const offlineMaps = useObservable(store.offlineMaps);
+  const download = useObservable(store.mapDownload);
   const route = useMemo(() => listRoutePositions(track), [track]);
   const isDownloaded = useMemo(
     () => route !== null && isRouteDownloaded(offlineMaps, route),
@@ -50,6 +51,20 @@ export function DownloadRouteRow({ name, track }: DownloadRouteRowProps): ReactE
     navigation.navigate('DownloadMap', {
       preset: { name, area: createRouteArea(route), replacedMapId: null },
     });
+  if (download !== null && !isDownloaded) {
+    // One download runs at a time, and it can be that of another area.
+    return (
+      <ListGroup>
+        <ListRow
+          icon="progress-download"
+          title={t('track.hike.unfinishedMap')}
+          subtitle={download.name}
+          hasChevron
+          onPress={() => navigation.navigate('DownloadMap')}
+        />
+      </ListGroup>
+    );
+  }
   return (
     <ListGroup>
       {isDownloaded ? (

@@ -40,6 +40,7 @@ export function useSavedTrack(trackId: string): SavedTrackState {
 interface SavedTrailProps extends SavedTrackState {
   /** Unlike `track.metadata`, it follows changes such as a new name. */
   readonly metadata: TrackMetadata;
+  readonly isStatic?: boolean;
 }
 
 /** Draws the points of a finished track. */
@@ -48,6 +49,7 @@ export function SavedTrail({
   track,
   failureCause,
   retryLoading,
+  isStatic,
 }: SavedTrailProps): ReactElement {
   const localization = useLocalization();
   const checkpoints = useCheckpoints(metadata.id);
@@ -68,7 +70,8 @@ export function SavedTrail({
         scene={scene}
         headingDeg={null}
         floorChange={null}
-        hasLegend={!metadata.isImported}
+        isStatic={isStatic}
+        hasLegend={!metadata.isImported && !isStatic}
       />
     );
   }

@@ -16,6 +16,7 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { type StackScreenProps, useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { ExpandButton } from '../../map/canvas/ExpandButton';
 import { CheckpointList, useCheckpoints } from '../CheckpointList';
 import { ElevationCard } from '../hike/ElevationCard';
 import { useElevation } from '../hike/useElevation';
@@ -105,6 +106,7 @@ function RecordingFacts({ metadata }: { readonly metadata: TrackMetadata }): Rea
 
 function TrackDetails({ metadata }: { readonly metadata: TrackMetadata }): ReactElement {
   const { height } = useWindowDimensions();
+  const navigation = useAppNavigation();
   const { id, distanceM, estimatorState } = metadata;
   const savedTrack = useSavedTrack(id);
   const checkpoints = useCheckpoints(id);
@@ -128,7 +130,8 @@ function TrackDetails({ metadata }: { readonly metadata: TrackMetadata }): React
         fill="background"
         style={[styles.drawing, { minHeight: height * DRAWING_HEIGHT_FRACTION }]}
       >
-        <SavedTrail {...savedTrack} metadata={metadata} />
+        <SavedTrail {...savedTrack} metadata={metadata} isStatic />
+        {track && <ExpandButton onPress={() => navigation.navigate('TrackMap', { trackId: id })} />}
       </Card>
       <TrackSummary metadata={metadata} ascentM={elevation?.profile?.ascentM ?? null} />
       {hasProfile && <ElevationCard elevation={elevation} checkpoints={checkpoints} />}

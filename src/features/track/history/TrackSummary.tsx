@@ -58,9 +58,10 @@ export function TrackSummary({ metadata, ascentM }: TrackSummaryProps): ReactEle
   const { t, formatter } = useLocalization();
   const isNarrow = useIsNarrowLayout();
   const { distanceM, isImported } = metadata;
+  const hasAscent = isHike(metadata, distanceM);
   const durationMs = isImported ? estimateWalkingTimeMs(distanceM, ascentM) : metadata.durationMs;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, !hasAscent && styles.pair]}>
       <View style={!isNarrow && styles.largeReading}>
         <Reading
           size={isNarrow ? 'small' : 'large'}
@@ -68,7 +69,7 @@ export function TrackSummary({ metadata, ascentM }: TrackSummaryProps): ReactEle
           quantity={formatter.formatDistance(distanceM)}
         />
       </View>
-      {isHike(metadata, distanceM) && (
+      {hasAscent && (
         <Reading
           size="small"
           label={t('track.hike.ascent')}
@@ -95,6 +96,7 @@ const styles = StyleSheet.create({
     columnGap: 12,
     rowGap: 8,
   },
+  pair: { justifyContent: 'flex-start', columnGap: 48 },
   // Puts its value on the baseline of the smaller ones.
   largeReading: { marginBottom: -4 },
   parts: { flexDirection: 'row', gap: 6 },

@@ -103,10 +103,10 @@ export const ar: Translation<typeof en> = {
     failures: {
       unreachable: {
         title: 'انقطع الاتصال',
-        message: 'حُفظ {{kept}}. يتابع التنزيل عند عودة الاتصال.',
+        message: 'حُفظ ما نُزِّل. يتابع التنزيل عند عودة الاتصال.',
       },
-      rate_limited: { title: 'خادم الخرائط مشغول', message: 'حُفظ {{kept}}. حاول بعد بضع دقائق.' },
-      http_error: { title: 'في خادم الخرائط مشكلة', message: 'حُفظ {{kept}}. حاول لاحقًا.' },
+      rate_limited: { title: 'خادم الخرائط مشغول', message: 'حُفظ ما نُزِّل. حاول بعد بضع دقائق.' },
+      http_error: { title: 'في خادم الخرائط مشكلة', message: 'حُفظ ما نُزِّل. حاول لاحقًا.' },
       too_large: { title: 'أكبر من تنزيل واحد', message: 'اختر منطقة أصغر، ثم نزّل الباقي بعدها.' },
       no_data: {
         title: 'لا توجد خريطة لهذه المنطقة',
@@ -127,7 +127,7 @@ export const ar: Translation<typeof en> = {
     ready: 'جاهزة دون اتصال',
     terrain: 'تضاريس',
     noTerrain: 'دون تضاريس',
-    file: 'ملف',
+    fileLimits: 'دون بحث أو تضاريس',
     update: 'تحديث',
     name: 'الاسم',
     menu: 'خيارات {{name}}',

@@ -101,15 +101,15 @@ export const en = {
     failures: {
       unreachable: {
         title: 'Connection lost',
-        message: '{{kept}} kept. It continues when you’re back online.',
+        message: 'Your progress is kept. It continues when you’re back online.',
       },
       rate_limited: {
         title: 'The map server is busy',
-        message: '{{kept}} kept. Try again in a few minutes.',
+        message: 'Your progress is kept. Try again in a few minutes.',
       },
       http_error: {
         title: 'The map server has a problem',
-        message: '{{kept}} kept. Try again later.',
+        message: 'Your progress is kept. Try again later.',
       },
       too_large: {
         title: 'Too large for one download',
@@ -137,7 +137,7 @@ export const en = {
     ready: 'Ready offline',
     terrain: 'terrain',
     noTerrain: 'no terrain',
-    file: 'File',
+    fileLimits: 'no search or terrain',
     update: 'Update',
     name: 'Name',
     menu: 'Options for {{name}}',

@@ -104,15 +104,15 @@ export const es: Translation<typeof en> = {
     failures: {
       unreachable: {
         title: 'Se ha perdido la conexión',
-        message: 'Guardado: {{kept}}. Seguirá cuando vuelva la conexión.',
+        message: 'No se pierde nada. Seguirá cuando vuelva la conexión.',
       },
       rate_limited: {
         title: 'El servidor de mapas está ocupado',
-        message: 'Guardado: {{kept}}. Prueba dentro de unos minutos.',
+        message: 'No se pierde nada. Prueba dentro de unos minutos.',
       },
       http_error: {
         title: 'El servidor de mapas tiene un problema',
-        message: 'Guardado: {{kept}}. Prueba más tarde.',
+        message: 'No se pierde nada. Prueba más tarde.',
       },
       too_large: {
         title: 'Demasiado grande para una descarga',
@@ -140,7 +140,7 @@ export const es: Translation<typeof en> = {
     ready: 'Listos sin conexión',
     terrain: 'relieve',
     noTerrain: 'sin relieve',
-    file: 'Archivo',
+    fileLimits: 'sin búsqueda ni relieve',
     update: 'Actualizar',
     name: 'Nombre',
     menu: 'Opciones de {{name}}',

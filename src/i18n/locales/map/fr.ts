@@ -104,15 +104,15 @@ export const fr: Translation<typeof en> = {
     failures: {
       unreachable: {
         title: 'Connexion perdue',
-        message: 'Déjà reçu : {{kept}}. Reprise dès le retour du réseau.',
+        message: 'Rien n’est perdu. Reprise dès le retour du réseau.',
       },
       rate_limited: {
         title: 'Le serveur de cartes est occupé',
-        message: 'Déjà reçu : {{kept}}. Réessayez dans quelques minutes.',
+        message: 'Rien n’est perdu. Réessayez dans quelques minutes.',
       },
       http_error: {
         title: 'Le serveur de cartes a un problème',
-        message: 'Déjà reçu : {{kept}}. Réessayez plus tard.',
+        message: 'Rien n’est perdu. Réessayez plus tard.',
       },
       too_large: {
         title: 'Zone trop grande',
@@ -140,7 +140,7 @@ export const fr: Translation<typeof en> = {
     ready: 'Disponibles hors ligne',
     terrain: 'relief',
     noTerrain: 'sans relief',
-    file: 'Fichier',
+    fileLimits: 'sans recherche ni relief',
     update: 'Mettre à jour',
     name: 'Nom',
     menu: 'Options de {{name}}',

@@ -76,6 +76,7 @@ export const ar: Translation<typeof en> = {
     sunrise: 'الشروق',
     afterSunset: 'ستصل بعد الغروب',
     levelGround: 'لا ارتفاعات: الوقت لا يشمل الصعود',
+    unfinishedMap: 'تنزيل خريطة لم يكتمل بعد',
     mapSaved: 'خريطة هذا المسار محفوظة',
     wholeRoute: 'المسار كاملًا',
     followMe: 'تتبّع موقعي',
@@ -214,6 +215,7 @@ export const ar: Translation<typeof en> = {
   },
   options: {
     title: 'خيارات المسار',
+    backdrop: 'الخلفية',
     auto: 'تلقائي',
     grid: 'شبكة',
     map: 'خريطة',
@@ -262,7 +264,7 @@ export const ar: Translation<typeof en> = {
     otherPlace: 'تسجيل خطواتي',
   },
   import: {
-    detail: 'تُضاف إلى السجل في تبويب المسار',
+    detail: 'في تبويب المسار',
     excess: 'مسارات لن تُستورد',
     excessDetail: 'الحد الأقصى في كل استيراد هو {{maximum}}',
     confirmAll: 'استيراد الكل',

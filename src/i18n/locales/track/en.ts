@@ -63,6 +63,7 @@ export const en = {
     sunrise: 'Sunrise',
     afterSunset: 'You’ll arrive after sunset',
     levelGround: 'No heights: the time leaves out any climb',
+    unfinishedMap: 'A map download isn’t finished',
     mapSaved: 'Map saved for this route',
     wholeRoute: 'Whole route',
     followMe: 'Follow me',
@@ -177,6 +178,7 @@ export const en = {
   },
   options: {
     title: 'Track options',
+    backdrop: 'Background',
     auto: 'Auto',
     grid: 'Grid',
     map: 'Map',
@@ -221,7 +223,7 @@ export const en = {
     otherPlace: 'Record my steps',
   },
   import: {
-    detail: 'These go to History, on the Track tab',
+    detail: 'For the Track tab',
     excess: 'Tracks left out',
     excessDetail: 'One import adds up to {{maximum}}',
     confirmAll: 'Import all',

@@ -64,6 +64,7 @@ export const es: Translation<typeof en> = {
     sunrise: 'Amanecer',
     afterSunset: 'Llegarás después del ocaso',
     levelGround: 'Sin altitudes, la hora no cuenta las subidas',
+    unfinishedMap: 'Hay una descarga de mapa sin terminar',
     mapSaved: 'Mapa de la ruta guardado',
     wholeRoute: 'Ruta completa',
     followMe: 'Seguirme',
@@ -191,6 +192,7 @@ export const es: Translation<typeof en> = {
   },
   options: {
     title: 'Opciones de la ruta',
+    backdrop: 'Fondo',
     auto: 'Auto',
     grid: 'Cuadrícula',
     map: 'Mapa',
@@ -236,7 +238,7 @@ export const es: Translation<typeof en> = {
     otherPlace: 'Grabar mis pasos',
   },
   import: {
-    detail: 'Van al historial de la pestaña Ruta',
+    detail: 'Para la pestaña Ruta',
     excess: 'Recorridos omitidos',
     excessDetail: 'Cada importación añade hasta {{maximum}}',
     confirmAll: 'Importar todo',

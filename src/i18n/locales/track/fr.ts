@@ -65,6 +65,7 @@ export const fr: Translation<typeof en> = {
     sunrise: 'Lever',
     afterSunset: 'Arrivée après le coucher du soleil',
     levelGround: 'Sans altitudes, l’heure ignore les montées',
+    unfinishedMap: 'Un téléchargement de carte est inachevé',
     mapSaved: 'Carte du tracé enregistrée',
     wholeRoute: 'Tout le tracé',
     followMe: 'Me suivre',
@@ -193,6 +194,7 @@ export const fr: Translation<typeof en> = {
   },
   options: {
     title: 'Options du trajet',
+    backdrop: 'Fond',
     auto: 'Auto',
     grid: 'Grille',
     map: 'Carte',
@@ -239,7 +241,7 @@ export const fr: Translation<typeof en> = {
     otherPlace: 'Enregistrer mes pas',
   },
   import: {
-    detail: 'À retrouver dans l’historique de l’onglet Trajet',
+    detail: 'Pour l’onglet Trajet',
     excess: 'Traces non importées',
     excessDetail: 'Un import en ajoute au plus {{maximum}}',
     confirmAll: 'Tout importer',
