@@ -124,7 +124,7 @@ test('note and library', async ({ openApp, captureScreen }) => {
   await simulator.setState({ geocoderOutcome: 'rate_limited' });
   await field.fill('12 rue Cler');
   await pressButton(phone, 'targets.note.search');
-  await page.getByRole('button', { name: t('targets.library.browse') }).waitFor();
+  await page.getByRole('button', { name: t('targets.note.enterCoordinates') }).waitFor();
   await captureScreen('add-note-unavailable');
   await selectSourceTab(phone, 'library');
   await page.getByRole('searchbox').fill('xyzzy');

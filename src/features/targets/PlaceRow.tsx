@@ -5,6 +5,7 @@ import type { LatLon } from '../../core/geodesy/LatLon';
 import type { IconName } from '../../ui/components/Icon';
 import { IconTile } from '../../ui/components/IconTile';
 import { ListRow, type ListRowProps } from '../../ui/components/ListRow';
+import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { DistanceAndArrow } from '../../ui/instruments/DistanceAndArrow';
 import type { Tone } from '../../ui/theme/colors';
@@ -26,10 +27,12 @@ export function PlaceRow({
   ...rowProps
 }: PlaceRowProps): ReactElement {
   const positionState = usePositionState();
+  // Between a tile and the distance, each text would wrap to several lines.
+  const isNarrow = useIsNarrowLayout();
   return (
     <ListRow
       {...rowProps}
-      leading={<IconTile icon={icon} tone={tone} />}
+      leading={!isNarrow && <IconTile icon={icon} tone={tone} />}
       stacksTrailing
       trailing={
         <DistanceAndArrow

@@ -29,7 +29,8 @@ export function highlightMatch(name: string, query: string): ReactNode {
 
 export function LibraryPlaceRow({ place, query, ...rowProps }: LibraryPlaceRowProps): ReactElement {
   const { t, isRightToLeft } = useLocalization();
-  const details = [t(`targets.icons.${place.category}`), place.regionName, place.countryName];
+  // A region identifies a town better than its category, which the icon shows, and both would wrap.
+  const details = [place.regionName || t(`targets.icons.${place.category}`), place.countryName];
   return (
     <PlaceRow
       {...rowProps}

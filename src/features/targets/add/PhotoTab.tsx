@@ -9,6 +9,7 @@ import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { ScreenContent } from '../../../ui/layout/Screen';
+import { PhotoIllustration } from '../targetIllustrations';
 import { convertPhoto } from './ChosenPlace';
 import type { SourceTabProps } from './useSourceInputs';
 
@@ -83,8 +84,7 @@ function PhotoState({
   }
   return (
     <StateView
-      icon="image-marker-outline"
-      tone="primary"
+      illustration={<PhotoIllustration />}
       title={t('targets.photo.title')}
       message={t('targets.photo.message')}
       primaryAction={

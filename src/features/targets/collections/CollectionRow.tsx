@@ -7,7 +7,6 @@ import {
 } from '../../../store/collections';
 import type { Target } from '../../../store/targets';
 import { Icon } from '../../../ui/components/Icon';
-import { IconTile } from '../../../ui/components/IconTile';
 import { ListRow } from '../../../ui/components/ListRow';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -18,6 +17,7 @@ import { formatTargetCount } from '../formatTargetCount';
 import { useExportActions } from '../useExportActions';
 import { createVisibilityAction } from '../useTargetActions';
 import { CollectionNameDialog } from './CollectionNameDialog';
+import { CollectionTile } from './CollectionTile';
 import { DeleteCollectionDialog } from './DeleteCollectionDialog';
 
 interface CollectionRowProps {
@@ -80,7 +80,7 @@ export function CollectionRow({
   return (
     <>
       <ListRow
-        leading={<IconTile icon="folder-outline" />}
+        leading={<CollectionTile targets={targets} />}
         title={name}
         subtitle={isHidden ? `${countText} · ${t('targets.list.hidden')}` : countText}
         trailing={<Icon name="dots-vertical" color="onSurfaceVariant" />}

@@ -34,10 +34,10 @@ export function TargetReadings({ leg }: { readonly leg: Leg | null }): ReactElem
     heightDifferenceM === null ? null : formatHeightDifference(heightDifferenceM, localization);
   const readingProps = { size: 'medium', color: getLegColor(leg) } as const;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, height === null && styles.pair]}>
       <Reading {...readingProps} label={t('targets.detail.distance')} quantity={distance} />
       <Reading {...readingProps} label={t('targets.detail.direction')} quantity={bearing} />
-      <Reading {...readingProps} label={t('targets.detail.height')} quantity={height} />
+      {height && <Reading {...readingProps} label={t('targets.detail.height')} quantity={height} />}
     </View>
   );
 }
@@ -52,4 +52,5 @@ const styles = StyleSheet.create({
     paddingEnd: 24,
     paddingVertical: 4,
   },
+  pair: { justifyContent: 'flex-start', columnGap: 48 },
 });

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../ui/components/AppText';
 import type { SelectionProps } from '../../../ui/components/Option';
 import { Touchable } from '../../../ui/components/Touchable';
 import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { MINIMUM_TOUCH_SIZE, RADII } from '../../../ui/theme/metrics';
+import { MINIMUM_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 
 const SWATCH_SIZE = 36;
 
@@ -25,6 +25,8 @@ export function SwatchPicker<Value>({
   renderGlyph,
 }: SwatchPickerProps<Value>): ReactElement {
   const { colors } = useAppTheme();
+  const rowWidth = useWindowDimensions().width - 2 * SCREEN_MARGIN;
+  const columnCount = Math.min(options.length, Math.floor(rowWidth / MINIMUM_TOUCH_SIZE));
   const selectedOption = options.find(({ value }) => value === selectedValue);
   return (
     <View>
@@ -35,7 +37,10 @@ export function SwatchPicker<Value>({
         {options.map((option) => {
           const isSelected = option === selectedOption;
           return (
-            <View key={option.label} style={styles.cell}>
+            <View
+              key={option.label}
+              style={[styles.cell, { width: Math.floor(rowWidth / columnCount) }]}
+            >
               <Touchable
                 role="radio"
                 aria-label={option.label}
@@ -58,7 +63,7 @@ export function SwatchPicker<Value>({
 const styles = StyleSheet.create({
   label: { marginHorizontal: 16, marginBottom: 6 },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  cell: { flexGrow: 1, maxWidth: 64, alignItems: 'center' },
+  cell: { alignItems: 'center' },
   ring: {
     width: MINIMUM_TOUCH_SIZE,
     height: MINIMUM_TOUCH_SIZE,

@@ -3,6 +3,8 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import type { GeoFileFormat, ParsedWaypoint, SkippedEntry } from '../../../core/geo-files/GeoFile';
 import { MAXIMUM_NOTE_LENGTH } from '../../../store/targets';
+import type { StoredTrack } from '../../../store/tracks';
+import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { Button } from '../../../ui/components/Button';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
@@ -17,6 +19,7 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { TrackThumbnail } from '../../track/history/TrackThumbnail';
 import { CollectionField } from '../form/CollectionField';
 import { commitImport, getDefaultCollectionName } from '../model/commitImport';
 import type { ImportPlan } from '../model/planImport';
@@ -35,6 +38,23 @@ const ENTRY_KINDS = {
   tcx: 'line',
   fit: 'item',
 } as const;
+
+type PreviewItem = ParsedWaypoint | SkippedEntry | StoredTrack;
+
+function TrackRow({ metadata }: Pick<StoredTrack, 'metadata'>): ReactElement {
+  const { t, formatter } = useLocalization();
+  return (
+    <ListRow
+      stacksTrailing
+      leading={<TrackThumbnail thumbnail={metadata.thumbnail} />}
+      title={metadata.name}
+      subtitle={t('track.import.detail')}
+      trailing={
+        <AppText variant="titleMedium">{formatter.formatDistance(metadata.distanceM).text}</AppText>
+      }
+    />
+  );
+}
 
 interface EntryRowProps {
   readonly entry: ParsedWaypoint | SkippedEntry;
@@ -100,10 +120,11 @@ export function ImportPreview({
   const sections: {
     key: string;
     title: string;
-    data: readonly (ParsedWaypoint | SkippedEntry)[];
+    data: readonly PreviewItem[];
   }[] = [
     { key: 'isolated', title: t('targetImport.isolated'), data: plan.isolatedWaypoints },
     { key: 'skipped', title: t('targetImport.skipped'), data: skippedEntries },
+    { key: 'tracks', title: t('targetImport.tracks'), data: plan.newTracks },
     { key: 'new', title: t('targetImport.new'), data: newWaypoints },
   ];
 
@@ -194,7 +215,11 @@ export function ImportPreview({
         )}
         renderItem={({ item, index, section }) => (
           <ListGroupItem isFirst={index === 0} isLast={index === section.data.length - 1}>
-            <EntryRow entry={item} format={plan.format} isIsolated={section.key === 'isolated'} />
+            {'metadata' in item ? (
+              <TrackRow metadata={item.metadata} />
+            ) : (
+              <EntryRow entry={item} format={plan.format} isIsolated={section.key === 'isolated'} />
+            )}
           </ListGroupItem>
         )}
       />

@@ -35,7 +35,7 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
       <ListRow
         leading={<IconTile icon="file-marker-outline" tone="primary" />}
         title={fileName || plan.format.toUpperCase()}
-        subtitle={placeCount === 0 && hasTracks ? undefined : placeCountText}
+        subtitle={placeCount === 0 && hasTracks ? plan.format.toUpperCase() : placeCountText}
         maximumLineCount={2}
       />
       {duplicateCount > 0 && (
@@ -44,14 +44,6 @@ export function ImportSummary({ fileName, plan }: ImportSummaryProps): ReactElem
           title={t('targetImport.duplicates')}
           subtitle={t('targetImport.duplicatesDetail')}
           trailing={<EntryCount count={duplicateCount} />}
-        />
-      )}
-      {plan.newTracks.length > 0 && (
-        <ListRow
-          leading={<IconTile icon="map-marker-path" />}
-          title={t('targetImport.tracks')}
-          subtitle={t('track.import.detail')}
-          trailing={<EntryCount count={plan.newTracks.length} />}
         />
       )}
       {plan.excessTrackCount > 0 && (

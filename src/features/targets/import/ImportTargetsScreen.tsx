@@ -12,6 +12,7 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import { useRouteFile } from '../../../ui/navigation/useRouteFile';
 import { ImportSession, type ImportState } from '../model/ImportSession';
+import { ImportIllustration } from '../targetIllustrations';
 import { ImportPreview } from './ImportPreview';
 import { describeRefusal } from './importTexts';
 
@@ -45,8 +46,7 @@ function ImportStatus({ session, state }: ImportStatusProps): ReactElement {
     case 'idle':
       return (
         <StateView
-          icon="tray-arrow-down"
-          tone="primary"
+          illustration={<ImportIllustration />}
           title={t('targetImport.introTitle')}
           message={t('targetImport.introMessage')}
           primaryAction={{ icon: 'file-outline', label: t('targetImport.choose'), onPress }}

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   title: 'استيراد ملف',
-  introTitle: 'أحضر أماكنك معك',
+  introTitle: 'أحضر أماكنك ومساراتك',
   introMessage:
     'ملف GPX أو KML أو KMZ أو GeoJSON أو TCX أو FIT أو CSV. سترى محتواه قبل حفظ أي شيء.',
   choose: 'اختيار ملف',

@@ -1,6 +1,6 @@
 export const en = {
   title: 'Import a file',
-  introTitle: 'Bring your places along',
+  introTitle: 'Bring your places and routes',
   introMessage:
     'GPX, KML, KMZ, GeoJSON, TCX, FIT or CSV. You’ll see what’s in it before anything is saved.',
   choose: 'Choose a file',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   title: 'Importar un archivo',
-  introTitle: 'Trae tus lugares',
+  introTitle: 'Trae tus lugares y rutas',
   introMessage: 'GPX, KML, KMZ, GeoJSON, TCX, FIT o CSV. Verás su contenido antes de guardar nada.',
   choose: 'Elegir un archivo',
   chooseAnother: 'Elegir otro archivo',

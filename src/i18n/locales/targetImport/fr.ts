@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   title: 'Importer un fichier',
-  introTitle: 'Retrouvez tous vos lieux',
+  introTitle: 'Retrouvez vos lieux et vos parcours',
   introMessage:
     'GPX, KML, KMZ, GeoJSON, TCX, FIT ou CSV. Vous verrez son contenu avant tout enregistrement.',
   choose: 'Choisir un fichier',

@@ -232,7 +232,7 @@ export const ar: Translation<typeof en> = {
     count_other: '{{value}} مكان',
     partialCount: 'الأماكن: {{shown}} من أصل {{value}}',
     emptyTitle: 'غير موجود في المكتبة',
-    emptyMessage: 'تضم المدن الكبرى والمعالم والجبال والأماكن المقدسة.',
+    emptyMessage: 'تضم البلدات التي يسكنها 5000 نسمة فأكثر والمعالم والجبال والأماكن المقدسة.',
   },
   count_zero: 'لا وجهات',
   count_one: 'وجهة واحدة',

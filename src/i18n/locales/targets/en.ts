@@ -226,7 +226,7 @@ export const en = {
     count_other: '{{value}} places',
     partialCount: '{{shown}} of {{value}} places',
     emptyTitle: 'Not in the library',
-    emptyMessage: 'It has large cities, landmarks, mountains and holy sites.',
+    emptyMessage: 'It has towns of 5,000 people or more, landmarks, mountains and holy sites.',
   },
   count_one: '{{value}} target',
   count_other: '{{value}} targets',

@@ -231,7 +231,8 @@ export const es: Translation<typeof en> = {
     count_other: '{{value}} lugares',
     partialCount: '{{shown}} de {{value}} lugares',
     emptyTitle: 'No está en la biblioteca',
-    emptyMessage: 'Incluye grandes ciudades, monumentos, montañas y lugares sagrados.',
+    emptyMessage:
+      'Incluye localidades de 5000 habitantes o más, monumentos, montañas y lugares sagrados.',
   },
   count_one: '{{value}} destino',
   count_many: '{{value}} de destinos',

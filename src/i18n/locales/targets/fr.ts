@@ -235,7 +235,7 @@ export const fr: Translation<typeof en> = {
     partialCount: '{{shown}} lieux sur {{value}}',
     emptyTitle: 'Absent de la bibliothèque',
     emptyMessage:
-      'Elle contient les grandes villes, des monuments, des montagnes et des lieux saints.',
+      'Elle contient les villes d’au moins 5 000 habitants, des monuments, des montagnes et des lieux saints.',
   },
   count_one: '{{value}} repère',
   count_many: '{{value}} de repères',

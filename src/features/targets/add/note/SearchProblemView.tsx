@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAXIMUM_GEOCODER_QUERY_LENGTH } from '../../../../services/network/Geocoder';
 import { AnnouncedBanner } from '../../../../ui/components/Banner';
+import { Button } from '../../../../ui/components/Button';
 import type { IconName } from '../../../../ui/components/Icon';
 import { AnnouncedStateView } from '../../../../ui/components/StateView';
 import { useIsCompactLayout } from '../../../../ui/hooks/layoutHooks';
@@ -20,7 +21,7 @@ const PROBLEM_ICONS: Record<SearchProblem, IconName> = {
 
 interface SearchProblemViewProps {
   readonly problem: SearchProblem;
-  /** Shows a banner in place of the full-screen state. */
+  /** Shows a banner in place of the full-screen state, as a short screen always does. */
   readonly hasOtherResults: boolean;
   readonly onOpenTab: (tab: SourceTab) => void;
 }
@@ -38,32 +39,27 @@ export function SearchProblemView({
     title: t(`targets.note.${problem}.title`),
     message: t(`targets.note.${problem}.message`, { maximum: MAXIMUM_GEOCODER_QUERY_LENGTH }),
   } as const;
-  return (
-    <View
-      style={hasOtherResults ? styles.banner : [styles.state, !isCompact && styles.regularState]}
-    >
-      {hasOtherResults ? (
+  const coordinatesAction = {
+    label: t('targets.note.enterCoordinates'),
+    onPress: () => onOpenTab('coords'),
+  };
+  if (hasOtherResults || isCompact) {
+    return (
+      <View style={styles.banner}>
         <AnnouncedBanner {...content} />
-      ) : (
-        <AnnouncedStateView
-          {...content}
-          primaryAction={{
-            label: t('targets.note.enterCoordinates'),
-            onPress: () => onOpenTab('coords'),
-          }}
-          secondaryAction={{
-            label: t('targets.library.browse'),
-            onPress: () => onOpenTab('library'),
-          }}
-        />
-      )}
-    </View>
+        {!hasOtherResults && <Button {...coordinatesAction} />}
+      </View>
+    );
+  }
+  return (
+    <AnnouncedStateView
+      {...content}
+      primaryAction={coordinatesAction}
+      secondaryAction={{ label: t('targets.library.browse'), onPress: () => onOpenTab('library') }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginTop: 12 },
-  state: { flexGrow: 1 },
-  // Cancels the bottom padding of `StateView`, which would make the screen scroll.
-  regularState: { marginBottom: -56 },
+  banner: { marginTop: 12, gap: 12 },
 });

@@ -80,6 +80,8 @@ export function TextSearchResults({
 
   const mapPlaces = usePlaceSearch({ text: libraryQuery, origin, limit: MAP_RESULT_LIMIT }) ?? [];
   const hasOfflineResults = locations.length + mapPlaces.length + libraryPlaces.length > 0;
+  // The results replace the button, so that they start where the user is looking.
+  const isSearchOffered = state.status === 'idle' || state.status === 'problem';
 
   return (
     <>
@@ -121,12 +123,12 @@ export function TextSearchResults({
           />
         </ResultSection>
       )}
-      {startSearch && (
+      {startSearch && isSearchOffered && (
         <Button
           variant={state.status === 'idle' && !hasOfflineResults ? 'filled' : 'tonal'}
           icon="magnify"
           label={t('targets.note.search')}
-          isDisabled={text.trim() === '' || state.status === 'searching'}
+          isDisabled={text.trim() === ''}
           onPress={() => {
             Keyboard.dismiss();
             void startSearch();
