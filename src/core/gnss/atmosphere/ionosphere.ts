@@ -15,6 +15,12 @@ export const DEFAULT_IONOSPHERE_PARAMETERS: IonosphereParameters = {
   periodCoefficients: [110_000, 0, -200_000, 0],
 };
 
+/** Only the constant part of the model. */
+export const NIGHT_IONOSPHERE_PARAMETERS: IonosphereParameters = {
+  amplitudeCoefficients: [0, 0, 0, 0],
+  periodCoefficients: [0, 0, 0, 0],
+};
+
 const NIGHT_DELAY_S = 5e-9;
 const PEAK_LOCAL_TIME_S = 50_400;
 const MINIMUM_PERIOD_S = 72_000;
@@ -49,6 +55,10 @@ export function computeIonosphereDelayM(
   time: GpsTime,
 ): number {
   const elevationSc = Math.max(elevationRad, 0) / Math.PI;
+  const slantFactor = 1 + 16 * (0.53 - elevationSc) ** 3;
+  if (parameters === NIGHT_IONOSPHERE_PARAMETERS) {
+    return SPEED_OF_LIGHT_MPS * slantFactor * NIGHT_DELAY_S;
+  }
   // The pierce point is where the signal crosses the ionosphere.
   const centralAngleSc = 0.0137 / (elevationSc + 0.11) - 0.022;
   const pierceLatitudeSc = clampToRange(
@@ -75,6 +85,5 @@ export function computeIonosphereDelayM(
   const phaseRad = (2 * Math.PI * (localTimeS - PEAK_LOCAL_TIME_S)) / periodS;
   const dayDelayS =
     Math.abs(phaseRad) < 1.57 ? amplitudeS * (1 - phaseRad ** 2 / 2 + phaseRad ** 4 / 24) : 0;
-  const slantFactor = 1 + 16 * (0.53 - elevationSc) ** 3;
   return SPEED_OF_LIGHT_MPS * slantFactor * (NIGHT_DELAY_S + dayDelayS);
 }

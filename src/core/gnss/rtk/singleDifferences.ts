@@ -1,7 +1,7 @@
 import { toRadians } from '../../math/angles';
 import { computeNorm, subtractVectors, type Vector3 } from '../../math/vector3';
+import { NIGHT_IONOSPHERE_PARAMETERS } from '../atmosphere/ionosphere';
 import { computeTroposphereSlantFactor } from '../atmosphere/troposphere';
-import type { IonosphereParameters } from '../ephemeris/Ephemeris';
 import { subtractTimes } from '../model/GpsTime';
 import { getSatelliteSystem } from '../model/SatelliteId';
 import { getBand } from '../model/signals';
@@ -36,15 +36,6 @@ export interface PhaseDifference extends SingleDifference {
 const ELEVATION_MASK_DEG = 10;
 /** The zenith troposphere delay decreases by 0.3 mm for each metre of height. */
 const ZENITH_DELAY_HEIGHT_GRADIENT = -3e-4;
-
-/**
- * The constant part of the broadcast model. Its daytime part starts and ends with a step of
- * decimetres, which reaches the two receivers at different times.
- */
-const NIGHT_IONOSPHERE: IonosphereParameters = {
-  amplitudeCoefficients: [0, 0, 0, 0],
-  periodCoefficients: [0, 0, 0, 0],
-};
 
 export function hasCarrierPhase(difference: SingleDifference): difference is PhaseDifference {
   return difference.carrierPhaseM !== null;
@@ -82,7 +73,8 @@ export function computeSingleDifferences(
     computeSignalResiduals(satellites[receiver], {
       site: sites[receiver],
       time: times[receiver],
-      ionosphere: NIGHT_IONOSPHERE,
+      // The daytime part starts and ends with a step of decimetres, at different times for the two.
+      ionosphere: NIGHT_IONOSPHERE_PARAMETERS,
     }),
   );
   const separation = {

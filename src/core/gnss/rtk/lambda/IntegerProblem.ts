@@ -11,7 +11,8 @@ type Transformation =
 /** The Lovász parameter: a swap must reduce a conditional variance to 90%, which bounds the swaps. */
 const SWAP_VARIANCE_FRACTION = 0.9;
 
-function swapElements<T>(elements: T[], index: number, otherIndex: number): void {
+/** Only for numbers: once it has seen an array of objects, V8 boxes the numbers of every array. */
+function swapElements(elements: number[], index: number, otherIndex: number): void {
   const element = elements[index];
   elements[index] = elements[otherIndex];
   elements[otherIndex] = element;
@@ -140,7 +141,10 @@ export class IntegerProblem {
 
   private swapEstimates(index: number, otherIndex: number): void {
     swapElements(this.estimates, index, otherIndex);
-    swapElements(this.regressionRows, index, otherIndex);
+    const rows = this.regressionRows;
+    const row = rows[index];
+    rows[index] = rows[otherIndex];
+    rows[otherIndex] = row;
     this.transformations.push({ kind: 'swap', index, otherIndex });
   }
 }
