@@ -71,6 +71,22 @@ test('stops permanently after 2 s away from the point', () => {
   expect(point).toMatchObject({ outcome: 'departed', sampleCount: 1, fixType: 'single' });
 });
 
+test('keeps the point when a better fix follows a gap somewhere else', () => {
+  const laterSamples = [60, 61, 62].map((timeS) => ({
+    eastM: 50,
+    fixType: 'fixed',
+    timestampMs: timeS * 1000,
+  }));
+  expect(averageSamples({}, ...laterSamples)).toMatchObject({ outcome: 'departed', eastM: 0 });
+});
+
+test('restarts for a better fix that follows a gap at the same point', () => {
+  expect(averageSamples({}, { eastM: 1, fixType: 'fixed', timestampMs: 60_000 })).toMatchObject({
+    outcome: 'averaging',
+    fixType: 'fixed',
+  });
+});
+
 test('stops for a walk that stays within the accuracy', () => {
   const walk = [1, 2, 3].map((eastM) => ({ eastM, accuracyM: 5, speedMps: 1 }));
   expect(averageSamples({ accuracyM: 5 }, ...walk)).toMatchObject({

@@ -17,6 +17,8 @@ const DEPARTURE_ACCURACY_RATIO = 3;
 const MINIMUM_DEPARTURE_M = 0.1;
 /** Design value: a shorter excursion is treated as outliers. */
 const DEPARTURE_DURATION_MS = 2000;
+/** Design value: in a longer gap between samples at the point, the antenna can have been moved. */
+const MAXIMUM_GAP_MS = 2500;
 
 export interface AveragedPoint
   extends LatLon, Pick<SurveyFix, 'ellipsoidHeightM' | 'fixType' | 'isAccuracyAssumed'> {
@@ -111,9 +113,10 @@ export class PointAverager {
   private mean: WeightedMean | null = null;
   private point: AveragedPoint | null = null;
   private movementStartTimestampMs: number | null = null;
+  private latestRestTimestampMs = -Infinity;
   private hasDeparted = false;
 
-  /** A better fix type restarts the mean. */
+  /** A better fix type restarts the mean, unless it is away from the point after a gap. */
   addSample(sample: SurveyFix): SampleOutcome {
     const { mean, point } = this;
     if (this.hasDeparted) {
@@ -122,18 +125,24 @@ export class PointAverager {
     if ((sample.speedMps ?? 0) > MAXIMUM_REST_SPEED_MPS) {
       return this.recordMovement(sample.timestampMs);
     }
-    if (mean === null || point === null || getFixRank(sample.fixType) > getFixRank(point.fixType)) {
-      return this.acceptMean(new WeightedMean(sample));
+    if (mean === null || point === null) {
+      return this.acceptMean(new WeightedMean(sample), sample);
     }
-    if (isAwayFromPoint(sample, point)) {
+    const rankChange = getFixRank(sample.fixType) - getFixRank(point.fixType);
+    const isContinuous = sample.timestampMs - this.latestRestTimestampMs <= MAXIMUM_GAP_MS;
+    const correctsPoint = rankChange > 0 && isContinuous;
+    if (!correctsPoint && isAwayFromPoint(sample, point)) {
       return this.recordMovement(sample.timestampMs);
     }
-    if (getFixRank(sample.fixType) < getFixRank(point.fixType)) {
-      this.movementStartTimestampMs = null;
+    if (rankChange > 0) {
+      return this.acceptMean(new WeightedMean(sample), sample);
+    }
+    if (rankChange < 0) {
+      this.recordRest(sample);
       return 'degraded';
     }
     mean.addSample(sample);
-    return this.acceptMean(mean);
+    return this.acceptMean(mean, sample);
   }
 
   /** Null before the first sample at rest. */
@@ -141,11 +150,16 @@ export class PointAverager {
     return this.point;
   }
 
-  private acceptMean(mean: WeightedMean): SampleOutcome {
+  private acceptMean(mean: WeightedMean, latestSample: SurveyFix): SampleOutcome {
     this.mean = mean;
     this.point = mean.computePoint();
-    this.movementStartTimestampMs = null;
+    this.recordRest(latestSample);
     return 'averaging';
+  }
+
+  private recordRest({ timestampMs }: SurveyFix): void {
+    this.latestRestTimestampMs = timestampMs;
+    this.movementStartTimestampMs = null;
   }
 
   private recordMovement(timestampMs: number): SampleOutcome {
