@@ -31,17 +31,23 @@ test('terrain', async ({ openApp, captureScreen, tileServer, browserErrors }) =>
     simulatorState: {
       ...tileServer.createState(),
       ...MOUNTAIN_STATE,
-      ...createCameraAttitude(200, 7),
+      ...createCameraAttitude(35, 15),
       permissions: CAMERA_PERMISSIONS,
     },
   });
   const { page, simulator, t } = phone;
   const toggleLayer = (layer) =>
     page.getByRole('checkbox', { name: t(`cameraOverlay.layers.${layer}`) }).click();
+  await openCameraView(phone);
+  await page.getByText(t('cameraOverlay.terrain.no_terrain')).waitFor();
+  await captureScreen('19-no-terrain');
+
+  await page.getByRole('button', { name: t('common.actions.close') }).click();
   await storeMountainArea(phone);
   await openCameraView(phone);
   await page.getByText(t('cameraOverlay.alignment.hint')).waitFor();
-  await simulator.advanceTime(3000);
+  await page.getByRole('button', { name: /^Gleirschspitze/ }).waitFor();
+  await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await captureScreen('13-peaks');
 
   await toggleLayer('sun');

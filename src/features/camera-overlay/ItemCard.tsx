@@ -15,6 +15,7 @@ import { addTarget, MAXIMUM_TARGET_NAME_LENGTH } from '../../store/targets';
 import type { Action } from '../../ui/components/Action';
 import { AppText } from '../../ui/components/AppText';
 import { Button } from '../../ui/components/Button';
+import { IconTile } from '../../ui/components/IconTile';
 import { useSpokenGuidance } from '../../ui/guidance/useSpokenGuidance';
 import { useIsLargeText, useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading } from '../../ui/hooks/useLiveValue';
@@ -149,6 +150,7 @@ export function ItemCard({
   if (!item) {
     return (
       <View style={styles.card}>
+        {!isNarrow && <IconTile icon="binoculars" />}
         <AppText variant="bodyMedium" color="onSurfaceVariant" style={styles.texts}>
           {t(items.length === 0 ? 'cameraOverlay.empty' : 'cameraOverlay.nothingInView')}
         </AppText>
@@ -166,7 +168,14 @@ export function ItemCard({
 
 const styles = StyleSheet.create({
   // Two lines of description fit, so that the panel keeps its height while the angles change.
-  card: { minHeight: 62, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  card: {
+    minHeight: 62,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    gap: 12,
+  },
   texts: { flex: 1 },
   button: { minWidth: 104 },
   stackedButton: { width: '100%' },

@@ -35,6 +35,7 @@ export function OverlayBanner({
     const distance = formatter.formatDistance(position.accuracyM).text;
     return (
       <Banner
+        isCollapsible
         icon="crosshairs-question"
         title={t('guidance.poorFix.title')}
         message={t('guidance.poorFix.message', { distance })}
@@ -43,6 +44,7 @@ export function OverlayBanner({
   }
   return isFieldOfViewAssumed && !isOpticsNoticeClosed ? (
     <Banner
+      isCollapsible
       icon="camera-outline"
       title={t('cameraOverlay.unknownOptics.title')}
       message={t('cameraOverlay.unknownOptics.message')}

@@ -63,12 +63,17 @@ export function describeItem(
   viewAzimuthDeg: number,
   localization: Localization,
 ): Phrase {
+  const { t } = localization;
+  const height = describePeakHeight(item, localization);
   const hasDirection = hasKnownDirection(item);
   const hasElevation =
     item.kind === 'sky' || (item.kind !== 'peak' && hasDirection && item.hasElevation);
   const warnings = item.kind === 'sky' ? [] : (item.leg.destination.warnings ?? []);
   const phrases = [
-    describePeakHeight(item, localization),
+    height && {
+      text: t('cameraOverlay.peakHeight', { height: height.text }),
+      spokenText: t('cameraOverlay.peakHeight', { height: height.spokenText }),
+    },
     describeDistance(item, localization),
     hasDirection ? describeHorizontalOffset(item.azimuthDeg - viewAzimuthDeg, localization) : null,
     hasElevation ? describeVerticalOffset(item.altitudeDeg, localization) : null,

@@ -62,6 +62,12 @@ test('lists both intervals of a day on which a peak hides the Sun at noon', () =
   );
 });
 
+test('gives no end time for a Moon that stays in view past midnight', () => {
+  const path = computeDailyPath('moon', INNSBRUCK, DAY, createHorizon(1));
+
+  expect(describePaths([path], 70, format).captions[1]).toMatch(/^In view .*from 1\d:\d\d$/);
+});
+
 test('reports a day on which the Sun stays behind the ridge', () => {
   expect(describeSun(createHorizon(30), 180).title).toBe('The Sun stays hidden all day');
 });

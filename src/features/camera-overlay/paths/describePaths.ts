@@ -10,6 +10,23 @@ export interface PathDescription {
   readonly captions: readonly string[];
 }
 
+/** An end at midnight is omitted, because the body stays in view beyond it. */
+function formatInterval(
+  { startTimeMs, endTimeMs }: DailyPath['clearIntervals'][number],
+  { points }: DailyPath,
+  format: PathTimeFormat,
+): string {
+  const { t } = format.localization;
+  const start = formatPathTime(startTimeMs, format);
+  const end = formatPathTime(endTimeMs, format);
+  if (startTimeMs === points[0].timeMs) {
+    return t('cameraOverlay.path.until', { end });
+  }
+  return endTimeMs === points.at(-1)?.timeMs
+    ? t('cameraOverlay.path.from', { start })
+    : t('cameraOverlay.path.interval', { start, end });
+}
+
 /** "Direct sun 09:12–16:18". Null unless the terrain and the position support every part of it. */
 function describeClearIntervals(path: DailyPath, format: PathTimeFormat): string | null {
   if (!path.isTerrainKnown || !format.isPositionExact) {
@@ -17,12 +34,7 @@ function describeClearIntervals(path: DailyPath, format: PathTimeFormat): string
   }
   const { t } = format.localization;
   const times = path.clearIntervals
-    .map(({ startTimeMs, endTimeMs }) =>
-      t('cameraOverlay.path.interval', {
-        start: formatPathTime(startTimeMs, format),
-        end: formatPathTime(endTimeMs, format),
-      }),
-    )
+    .map((interval) => formatInterval(interval, path, format))
     .join(t('skyMap.nameSeparator'));
   return t(`cameraOverlay.path.${path.bodyId}.inView`, { times });
 }

@@ -15,6 +15,11 @@ import { MAXIMUM_MARKER_FONT_SCALE, usePillColors } from '../markers/MarkerPill'
 import type { CameraHeading } from './useCameraHeading';
 
 const CORRECTION_STEP_DEG = 0.5;
+const TEXT_PROPS = {
+  variant: 'labelMedium',
+  align: 'center',
+  maxFontSizeMultiplier: MAXIMUM_MARKER_FONT_SCALE,
+} as const;
 
 /** Explains the drag, and offers buttons in its place. */
 function AlignmentBar({ heading }: { readonly heading: CameraHeading }): ReactElement {
@@ -32,15 +37,18 @@ function AlignmentBar({ heading }: { readonly heading: CameraHeading }): ReactEl
         isRepeatable
         onPress={() => heading.addCorrection(CORRECTION_STEP_DEG)}
       />
-      <AppText
-        variant="labelMedium"
-        maxFontSizeMultiplier={MAXIMUM_MARKER_FONT_SCALE}
-        style={styles.text}
-      >
-        {correctionDeg === 0
-          ? t('cameraOverlay.alignment.hint')
-          : t('cameraOverlay.alignment.corrected', { angle })}
-      </AppText>
+      <View accessible style={styles.texts}>
+        <AppText {...TEXT_PROPS}>
+          {correctionDeg === 0
+            ? t('cameraOverlay.alignment.hint')
+            : t('cameraOverlay.alignment.corrected', { angle })}
+        </AppText>
+        {correctionDeg !== 0 && (
+          <AppText {...TEXT_PROPS} weight={400}>
+            {t('cameraOverlay.alignment.scope')}
+          </AppText>
+        )}
+      </View>
       {correctionDeg !== 0 && (
         <IconButton
           icon="restore"
@@ -107,12 +115,12 @@ const styles = StyleSheet.create({
   // The width is fixed, so that the buttons stay under the finger while the text changes.
   bar: {
     width: '100%',
-    maxWidth: 320,
+    maxWidth: 340,
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.full,
   },
   // Left and right are physical directions.
   unmirrored: { flexDirection: 'row-reverse' },
-  text: { flex: 1, textAlign: 'center' },
+  texts: { flex: 1, paddingVertical: 4 },
 });

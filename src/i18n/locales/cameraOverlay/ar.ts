@@ -15,6 +15,7 @@ export const ar: Translation<typeof en> = {
   empty: 'لا يوجد ما يُعرض هنا. أضف وجهة أو فعّل طبقات أخرى.',
   nothingInView: 'لا يوجد ما يُعرض في هذا الاتجاه. استدر لترى ما حولك.',
   saved: 'أُضيف {{name}} إلى وجهاتك',
+  peakHeight: 'ارتفاعها {{height}}',
   layers: {
     peak: 'القمم',
     sun: 'مسار الشمس',
@@ -33,6 +34,7 @@ export const ar: Translation<typeof en> = {
   alignment: {
     hint: 'اسحب الخط ليطابق الأفق',
     corrected: 'صُحّح الاتجاه {{angle}}',
+    scope: 'في هذا العرض فقط',
     reset: 'إزالة التصحيح',
     left: 'حرّك الخط يسارًا',
     right: 'حرّك الخط يمينًا',
@@ -41,6 +43,8 @@ export const ar: Translation<typeof en> = {
     previousDay: 'اليوم السابق',
     nextDay: 'اليوم التالي',
     interval: 'من {{start}} إلى {{end}}',
+    from: 'من {{start}}',
+    until: 'حتى {{end}}',
     spokenApproximate: 'نحو {{time}}',
     levelHorizon: 'على أفق مستوٍ. التضاريس مجهولة في ذلك الاتجاه.',
     unknown: 'التضاريس لا تكفي لتحديد وقت',

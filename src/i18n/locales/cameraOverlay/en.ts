@@ -12,6 +12,7 @@ export const en = {
   empty: 'Nothing to label. Add a target or turn on a layer.',
   nothingInView: 'Nothing to label in this direction. Turn to look around.',
   saved: '{{name}} added to your targets',
+  peakHeight: '{{height}} high',
   layers: {
     peak: 'Peaks',
     sun: 'Sun path',
@@ -30,6 +31,7 @@ export const en = {
   alignment: {
     hint: 'Drag the line onto the skyline',
     corrected: 'Heading corrected {{angle}}',
+    scope: 'In this view only',
     reset: 'Remove the correction',
     left: 'Move the line left',
     right: 'Move the line right',
@@ -38,6 +40,8 @@ export const en = {
     previousDay: 'Previous day',
     nextDay: 'Next day',
     interval: '{{start}}–{{end}}',
+    from: 'from {{start}}',
+    until: 'until {{end}}',
     spokenApproximate: 'about {{time}}',
     levelHorizon: 'On a level horizon. The terrain that way is unknown.',
     unknown: 'Not enough terrain to give a time',

@@ -15,6 +15,7 @@ export const es: Translation<typeof en> = {
   empty: 'No hay nada que mostrar aquí. Añade un destino o activa más capas.',
   nothingInView: 'No hay nada que mostrar en esta dirección. Mira a tu alrededor.',
   saved: 'Destino añadido: {{name}}',
+  peakHeight: '{{height}} de altitud',
   layers: {
     peak: 'Cumbres',
     sun: 'Ruta del Sol',
@@ -33,6 +34,7 @@ export const es: Translation<typeof en> = {
   alignment: {
     hint: 'Arrastra la línea hasta las crestas',
     corrected: 'Rumbo corregido {{angle}}',
+    scope: 'Solo en esta vista',
     reset: 'Quitar la corrección',
     left: 'Mover la línea a la izquierda',
     right: 'Mover la línea a la derecha',
@@ -41,6 +43,8 @@ export const es: Translation<typeof en> = {
     previousDay: 'Día anterior',
     nextDay: 'Día siguiente',
     interval: '{{start}}–{{end}}',
+    from: 'desde {{start}}',
+    until: 'hasta {{end}}',
     spokenApproximate: 'hacia las {{time}}',
     levelHorizon: 'Con horizonte llano. No se conoce el relieve por ese lado.',
     unknown: 'Falta relieve para dar una hora',

@@ -15,6 +15,7 @@ export const fr: Translation<typeof en> = {
   empty: 'Rien à afficher ici. Ajoutez un repère ou activez d’autres calques.',
   nothingInView: 'Rien à afficher dans cette direction. Regardez autour de vous.',
   saved: 'Repère ajouté\u00A0: {{name}}',
+  peakHeight: '{{height}} d’altitude',
   layers: {
     peak: 'Sommets',
     sun: 'Trajet du Soleil',
@@ -33,6 +34,7 @@ export const fr: Translation<typeof en> = {
   alignment: {
     hint: 'Glissez la ligne sur les crêtes',
     corrected: 'Cap corrigé de {{angle}}',
+    scope: 'Dans cette vue seulement',
     reset: 'Annuler la correction',
     left: 'Déplacer la ligne à gauche',
     right: 'Déplacer la ligne à droite',
@@ -41,6 +43,8 @@ export const fr: Translation<typeof en> = {
     previousDay: 'Jour précédent',
     nextDay: 'Jour suivant',
     interval: '{{start}}–{{end}}',
+    from: 'dès {{start}}',
+    until: 'jusqu’à {{end}}',
     spokenApproximate: 'vers {{time}}',
     levelHorizon: 'Sur un horizon plat. Le relief est inconnu de ce côté.',
     unknown: 'Relief insuffisant pour donner une heure',
