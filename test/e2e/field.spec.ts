@@ -48,7 +48,7 @@ test('logs a field with a Bluetooth receiver, measures it, stakes out and export
     await page.getByRole('button', { name: 'North field' }).click();
     for (const offsetM of CORNERS_M.slice(1)) {
       await movePole(phone, offsetM);
-      await pressButton(phone, 'survey.boundary.addPoint');
+      await pressButton(phone, 'survey.point.action');
       await advanceSeconds(phone, 4);
       await pressButton(phone, 'survey.point.save');
     }

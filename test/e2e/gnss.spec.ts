@@ -162,7 +162,7 @@ test('uses an external receiver on an unsupported phone', async ({ openApp }) =>
     rawGnssSupport: 'unsupported',
     promptAnswers: { localNetwork: 'granted' },
   });
-  await expect(phone.page.getByText('Metres with this phone alone')).toBeVisible();
+  await expect(phone.page.getByText('Centimetres need a receiver')).toBeVisible();
   await connectReceiver(phone);
   await advanceSeconds(phone, 5);
   await expect(phone.page.getByRole('img', { name: 'Fix type: Single' })).toBeVisible();

@@ -48,7 +48,7 @@ test('boundary', async ({ openApp, captureScreen }) => {
   await captureScreen('boundary-incomplete');
   await storeField(phone, CORNERS_M.slice(0, 5));
   await movePole(phone, CORNERS_M[5]);
-  await pressButton(phone, 'survey.boundary.addPoint');
+  await pressButton(phone, 'survey.point.action');
   await phone.simulator.advanceTime(47_000);
   await captureScreen('point-averaging');
   await phone.simulator.walkSteps(8);

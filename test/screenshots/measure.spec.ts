@@ -51,6 +51,8 @@ test('zeroed level', async ({ openApp, captureScreen }) => {
   await captureScreen('bubble-zeroed');
   await pressButton(phone, phone.t('common.actions.save'));
   await captureScreen('bubble-saved');
+  await pressButton(phone, phone.t('measure.view'));
+  await captureScreen('tilt-detail');
 });
 
 test('tracking states', async ({ openApp, captureScreen }) => {
@@ -108,6 +110,7 @@ test('ruler', async ({ openApp, captureScreen }) => {
   await page.getByRole('radio', { name: t('measure.calibration.references.twoEuros') }).click();
   await captureScreen('calibration-coin');
   await pressButton(phone, t('common.actions.save'));
+  await captureScreen('ruler-calibrated');
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await captureScreen('ruler');
 });

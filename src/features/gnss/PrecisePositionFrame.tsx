@@ -32,13 +32,11 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
       >
         <Icon name="satellite-variant" size={20} color="primary" />
         {!isNarrow && (
-          <AppText variant="labelLarge" numberOfLines={1} style={styles.title}>
+          <AppText variant="bodyMedium" numberOfLines={1} style={styles.title}>
             {t('tools.gnss.title')}
           </AppText>
         )}
-        <AppText variant="bodyMedium" color="onSurfaceVariant">
-          {accuracy?.text ?? UNKNOWN_VALUE}
-        </AppText>
+        <AppText variant="labelLarge">{accuracy?.text ?? UNKNOWN_VALUE}</AppText>
       </Touchable>
       <InlineButton label={t('gnss.stop')} onPress={() => gnss.stopReceiver()} />
     </Card>

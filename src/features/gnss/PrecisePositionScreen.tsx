@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackgroundBanner } from '../../ui/components/BackgroundBanner';
+import { Button } from '../../ui/components/Button';
 import { Chip } from '../../ui/components/Chip';
 import { ListGroup } from '../../ui/components/ListGroup';
 import { ListRow } from '../../ui/components/ListRow';
@@ -33,6 +34,7 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
   const navigation = useAppNavigation();
   const positionState = usePositionState();
   const rover = useSelectedRover();
+  const isNarrow = useIsNarrowLayout();
   const correctionLabel = useStreamLabel(state.correctionStream);
   const { fix, satellites, baselineM } = state;
   useScreenWakeLock();
@@ -42,34 +44,32 @@ function ReceiverStatus({ state }: { readonly state: GnssState }): ReactElement 
       <StatusBanner state={state} />
       <BackgroundBanner />
       <SurveyCollectionCard />
+      <ListGroup>
+        <ListRow
+          icon="antenna"
+          title={t('gnss.receiver.title')}
+          value={getRoverName(rover, t)}
+          hasChevron
+          onPress={() => navigation.navigate('Receiver')}
+        />
+        <ListRow
+          icon="access-point"
+          title={t('gnss.corrections.title')}
+          {...(isNarrow ? { subtitle: correctionLabel } : { value: correctionLabel })}
+          hasChevron
+          onPress={() => navigation.navigate('Corrections')}
+        />
+        {baselineM !== null && (
+          <ReadingRow
+            label={t('gnss.corrections.baseline')}
+            caption={baselineM > DISTANT_BASE_M ? t('gnss.corrections.distantBase') : undefined}
+            value={formatter.formatDistance(baselineM)}
+          />
+        )}
+      </ListGroup>
       <SkyPlot satellites={satellites} />
       {satellites.length > 0 && <SignalChart satellites={satellites} />}
-      <View>
-        <ListGroup>
-          <ListRow
-            icon="antenna"
-            title={t('gnss.receiver.title')}
-            value={getRoverName(rover, t)}
-            hasChevron
-            onPress={() => navigation.navigate('Receiver')}
-          />
-          <ListRow
-            icon="access-point"
-            title={t('gnss.corrections.title')}
-            value={correctionLabel}
-            hasChevron
-            onPress={() => navigation.navigate('Corrections')}
-          />
-          {baselineM !== null && (
-            <ReadingRow
-              label={t('gnss.corrections.baseline')}
-              caption={baselineM > DISTANT_BASE_M ? t('gnss.corrections.distantBase') : undefined}
-              value={formatter.formatDistance(baselineM)}
-            />
-          )}
-        </ListGroup>
-        <ReceiverSection state={state} />
-      </View>
+      <ReceiverSection state={state} />
     </>
   );
 }
@@ -93,9 +93,17 @@ function SupportBadge({ state }: { readonly state: GnssState }): ReactElement | 
 export function PrecisePositionScreen(): ReactElement {
   const { t } = useLocalization();
   const isNarrow = useIsNarrowLayout();
+  const navigation = useAppNavigation();
   const state = useLiveValue(useGnssReceiver().state);
+  const footer = (
+    <Button
+      icon="plus"
+      label={t('survey.point.action')}
+      onPress={() => navigation.navigate('AveragePoint')}
+    />
+  );
   return (
-    <Screen>
+    <Screen footer={footer}>
       <AppBar title={t('tools.gnss.title')}>
         {!isNarrow && (
           <View style={styles.badge}>

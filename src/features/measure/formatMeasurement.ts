@@ -1,19 +1,13 @@
 import { SURVEY_ACCURACY_M } from '../../core/guidance/arrival';
 import { roundToDecimals } from '../../core/math/numbers';
-import {
-  METRES_PER_FOOT,
-  MM_PER_INCH,
-  MM_PER_METRE,
-  type UnitSystem,
-} from '../../core/units/length';
+import { MM_PER_INCH, MM_PER_METRE, type UnitSystem } from '../../core/units/length';
 import type { Quantity } from '../../i18n/formatters/NumberFormatter';
 import type { Formatter, Localization } from '../../i18n/Localization';
 import { isSurveyedBoundary, type Measurement } from '../../store/measurements';
+import { formatArea, getSavedArea } from './formatArea';
 
 const MM_PER_CM = 10;
 const INCHES_PER_FOOT = 12;
-/** From this area, even centimetre corners leave no significant decimal. */
-export const WHOLE_NUMBER_AREA_M2 = 100;
 
 /** "5.9 in" below one foot, and otherwise "6 ft 6.7 in", as on a tape measure. */
 function formatFeetAndInches(lengthM: number, formatter: Formatter): Quantity {
@@ -56,15 +50,6 @@ export function formatSavedLength(
     : formatArLength(lengthM, localization);
 }
 
-export function formatArea(areaM2: number, { formatter, units }: Localization): Quantity {
-  const hasDecimals = areaM2 < WHOLE_NUMBER_AREA_M2;
-  return units === 'metric'
-    ? formatter.formatQuantity(areaM2, 'squareMetre', { fractionDigitCount: hasDecimals ? 2 : 0 })
-    : formatter.formatQuantity(areaM2 / METRES_PER_FOOT ** 2, 'squareFoot', {
-        fractionDigitCount: hasDecimals ? 1 : 0,
-      });
-}
-
 export function formatRulerLength(
   lengthMm: number,
   units: UnitSystem,
@@ -81,14 +66,12 @@ export function formatTilt(angleDeg: number, formatter: Formatter): Quantity {
 }
 
 /** Formats `value` as the tool that measured it does. */
-export function formatMeasurement(
-  { kind, value, points }: Measurement,
-  localization: Localization,
-): Quantity {
+export function formatMeasurement(measurement: Measurement, localization: Localization): Quantity {
+  const { kind, value, points } = measurement;
   const { formatter, units } = localization;
   switch (kind) {
     case 'area':
-      return formatArea(value, localization);
+      return formatArea(getSavedArea(measurement), localization);
     case 'level':
       return formatTilt(value, formatter);
     case 'distance':

@@ -33,7 +33,7 @@ export const LENGTH_UNITS = {
 const SMALL_UNIT_LIMIT = 1000;
 /** From this value, one fraction digit would round to "100.0". */
 const FRACTION_DIGIT_LIMIT = 99.95;
-const MINIMUM_ACCURACY_M = 0.01;
+export const MINIMUM_ACCURACY_M = 0.01;
 
 export function createLengthFormatter(
   unitSystem: UnitSystem,

@@ -42,8 +42,10 @@ export async function addPoints(phone: Phone, pointsM: readonly Vector3[]) {
 
 /** A positive `distanceDp` drags down. */
 export async function dragMarker({ page }: Phone, distanceDp: number) {
-  const { x, y, width, height } = await page.getByRole('slider').boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
+  const marker = page.getByRole('slider');
+  // Waits for the end of the double tap guard, which can cover the marker.
+  await marker.hover();
+  const { x, y, width, height } = await marker.boundingBox();
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + 1, y + height / 2);
   await page.mouse.move(x + width / 2, y + height / 2 + distanceDp, { steps: 4 });

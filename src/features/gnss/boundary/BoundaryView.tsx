@@ -1,63 +1,25 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { MAXIMUM_POINT_COUNT } from '../../../core/measure/outline';
 import type { BoundaryResult } from '../../../core/survey/boundary';
 import { truncateText } from '../../../core/text/unicode';
 import { simplifyPolyline } from '../../../core/track/drawing/simplifyPolyline';
-import { METRES_PER_FOOT } from '../../../core/units/length';
 import { MAXIMUM_MEASUREMENT_NAME_LENGTH } from '../../../store/measurements';
-import { AppText } from '../../../ui/components/AppText';
 import { Banner } from '../../../ui/components/Banner';
 import { InlineButton } from '../../../ui/components/InlineButton';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { Reading } from '../../../ui/components/Reading';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
-import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { ScreenContent } from '../../../ui/layout/Screen';
-import { formatBoundaryLength, WHOLE_NUMBER_AREA_M2 } from '../../measure/formatMeasurement';
+import { estimateAreaErrorM2, formatArea, formatLandArea } from '../../measure/formatArea';
+import { formatBoundaryLength } from '../../measure/formatMeasurement';
+import { MeasurementReading } from '../../measure/MeasurementReading';
 import { AreaPlan } from '../../measure/plan/AreaPlan';
 import { useSaveMeasurement } from '../../measure/useSaveMeasurement';
 
-/** `landUnitM2` is a hectare or an acre. */
-const AREA_UNITS = {
-  metric: { name: 'squareMetre', unitM2: 1, landUnitM2: 10_000 },
-  imperial: {
-    name: 'squareFoot',
-    unitM2: METRES_PER_FOOT ** 2,
-    landUnitM2: 43_560 * METRES_PER_FOOT ** 2,
-  },
-} as const;
 /** Of the perimeter. It is about 1 dp in a plan. */
 const PLAN_TOLERANCE_RATIO = 0.001;
-
-function AreaReading({ areaM2 }: { readonly areaM2: number }): ReactElement {
-  const { t, formatter, units } = useLocalization();
-  const isNarrow = useIsNarrowLayout();
-  const { name, unitM2, landUnitM2 } = AREA_UNITS[units];
-  const isSmall = areaM2 < WHOLE_NUMBER_AREA_M2;
-  const quantity = formatter.formatQuantity(areaM2 / unitM2, name, {
-    fractionDigitCount: isSmall ? 1 : 0,
-  });
-  return (
-    <View>
-      <Reading
-        size={isNarrow || quantity.value.length > 6 ? 'large' : 'hero'}
-        align="center"
-        label={t('measure.kinds.area')}
-        quantity={quantity}
-      />
-      {!isSmall && (
-        <AppText variant="bodyMedium" color="onSurfaceVariant" align="center">
-          {t(`survey.boundary.landArea.${units}`, {
-            value: formatter.formatNumber(areaM2 / landUnitM2, 2),
-          })}
-        </AppText>
-      )}
-    </View>
-  );
-}
 
 interface SaveBoundaryButtonProps {
   readonly name: string;
@@ -105,7 +67,8 @@ interface BoundaryViewProps {
 }
 
 export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps): ReactElement {
-  const { t, formatter } = useLocalization();
+  const localization = useLocalization();
+  const { t, formatter } = localization;
   const plan = (
     <AreaPlan
       vertices={boundary.vertices}
@@ -119,6 +82,7 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
     return (
       <ScreenContent style={styles.content}>
         <Banner
+          isCollapsible
           icon="vector-polygon"
           tone={boundary.failure === 'too_few_points' ? undefined : 'warning'}
           title={t(`survey.boundary.failures.${boundary.failure}`)}
@@ -130,9 +94,17 @@ export function BoundaryView({ boundary, source, accuracyM }: BoundaryViewProps)
       </ScreenContent>
     );
   }
+  const area = {
+    areaM2: boundary.areaM2,
+    errorM2: estimateAreaErrorM2(boundary.perimeterM, accuracyM),
+  };
   return (
     <ScreenContent style={styles.content}>
-      <AreaReading areaM2={boundary.areaM2} />
+      <MeasurementReading
+        label={t('measure.kinds.area')}
+        quantity={formatArea(area, localization)}
+        caption={formatLandArea(area, localization)}
+      />
       {plan}
       <ListGroup>
         <ReadingRow

@@ -16,7 +16,8 @@ import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen } from '../../../ui/layout/Screen';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { ActionSheet } from '../../../ui/overlays/ActionSheet';
-import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
+import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
+import { NIGHT_OUTLINE_WIDTH, RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { formatTargetCount } from '../../targets/formatTargetCount';
 import { useExportActions } from '../../targets/useExportActions';
 import { listCollectionPoints } from '../model/surveyPoints';
@@ -29,6 +30,24 @@ function findWorstAccuracyM(points: readonly Target[]): number | null {
     0,
   );
   return Number.isFinite(worstM) ? worstM : null;
+}
+
+/** Matches the numbered corner of the plan. */
+function CornerBadge({ cornerNumber }: { readonly cornerNumber: number }): ReactElement {
+  const { fill, outline, glyph } = getPinColors('orange', useAppTheme());
+  return (
+    <View style={[styles.badge, { backgroundColor: fill, borderColor: outline }]}>
+      <AppText
+        variant="labelLarge"
+        weight={600}
+        script="latin"
+        allowFontScaling={false}
+        style={{ color: glyph }}
+      >
+        {cornerNumber}
+      </AppText>
+    </View>
+  );
 }
 
 /** A tap stakes a point out. */
@@ -51,11 +70,7 @@ function PointList({ points }: { readonly points: readonly Target[] }): ReactEle
       renderItem={({ item: point, index }) => (
         <ListGroupItem isFirst={index === 0} isLast={index === points.length - 1}>
           <ListRow
-            leading={
-              <AppText variant="titleMedium" color="onSurfaceVariant">
-                {formatter.formatNumber(index + 1)}
-              </AppText>
-            }
+            leading={<CornerBadge cornerNumber={index + 1} />}
             title={point.name}
             subtitle={describeQuality(point)}
             value={t('survey.stakeOut.action')}
@@ -99,7 +114,7 @@ export function CollectionBoundary({
       />
       <Button
         icon="plus"
-        label={t('survey.boundary.addPoint')}
+        label={t('survey.point.action')}
         onPress={() => navigation.navigate('AveragePoint', { collectionId })}
       />
     </ButtonRow>
@@ -149,4 +164,13 @@ export function CollectionBoundary({
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: 12 },
+  badge: {
+    minWidth: 32,
+    minHeight: 32,
+    paddingHorizontal: 6,
+    borderRadius: RADII.full,
+    borderWidth: NIGHT_OUTLINE_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -38,6 +38,7 @@ function AverageBanner({
   if (status === 'degraded' || status === 'departed') {
     return (
       <AnnouncedBanner
+        isCollapsible
         tone="warning"
         icon={status === 'departed' ? 'walk' : 'pause-circle-outline'}
         title={t(`survey.point.${status}.title`)}

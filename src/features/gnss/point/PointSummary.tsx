@@ -15,7 +15,7 @@ import { formatPreciseCoordinates } from '../status/PreciseCoordinates';
 import { ScatterPlot } from './ScatterPlot';
 
 /** The app bar, the accuracy, the card, the fields and the footer, with their spacing. */
-const HEIGHT_WITHOUT_PLOT = 530;
+const HEIGHT_WITHOUT_PLOT = 534;
 
 interface PointSummaryProps {
   readonly average: Average;
@@ -90,7 +90,7 @@ export function PointSummary({
 }
 
 const styles = StyleSheet.create({
-  instrument: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  instrument: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
   captions: {
     alignSelf: 'stretch',
     paddingHorizontal: 4,
@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  cornerCaptions: { marginTop: -24 },
+  cornerCaptions: { marginTop: -28 },
 });

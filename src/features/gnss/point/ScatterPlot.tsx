@@ -4,6 +4,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import type { AveragedPoint } from '../../../core/gnss/averaging/PointAverager';
 import { METRES_PER_FOOT, METRES_PER_INCH, type UnitSystem } from '../../../core/units/length';
+import { MINIMUM_ACCURACY_M } from '../../../i18n/formatters/LengthFormatter';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { PlotLabel } from '../../../ui/instruments/PlotLabel';
 import { computePolarPoint, createCenteredViewBox } from '../../../ui/instruments/polarGeometry';
@@ -34,7 +35,7 @@ export function ScatterPlot({ point, isLive, size }: ScatterPlotProps): ReactEle
   const { t, formatter, units } = useLocalization();
   const { colors } = useAppTheme();
   const radius = size / 2 - 1;
-  const accuracyM = point?.accuracyM ?? 0;
+  const accuracyM = Math.max(point?.accuracyM ?? 0, MINIMUM_ACCURACY_M);
   const stepM =
     RING_STEPS_M[units].find((candidateM) => candidateM * RING_NUMBERS.length >= accuracyM) ??
     accuracyM;

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { ListGroup } from '../../../ui/components/ListGroup';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
@@ -27,7 +28,7 @@ function CapabilityRow({ name, isAvailable }: CapabilityRowProps): ReactElement 
     <ReadingRow
       label={t(`gnss.capabilities.${name}`)}
       value={t(`gnss.capabilities.${isAvailable === null ? 'unknown' : answer}`)}
-      color={isAvailable ? 'onSurface' : 'onSurfaceVariant'}
+      color={isAvailable === null ? 'onSurfaceVariant' : 'onSurface'}
     />
   );
 }
@@ -39,7 +40,7 @@ export function ReceiverSection({ state }: { readonly state: GnssState }): React
   const { capabilities, fix, hasNmea } = state;
   const rawNames = !hasNmea || capabilities.rawSignals ? RAW_CAPABILITY_NAMES : [];
   return (
-    <>
+    <View>
       <SectionHeader
         title={t(isPhone ? 'gnss.capabilities.phone' : 'gnss.capabilities.external')}
       />
@@ -52,6 +53,6 @@ export function ReceiverSection({ state }: { readonly state: GnssState }): React
           <CapabilityRow key={name} name={name} isAvailable={capabilities[name]} />
         ))}
       </ListGroup>
-    </>
+    </View>
   );
 }

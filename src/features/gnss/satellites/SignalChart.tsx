@@ -26,6 +26,8 @@ const SYSTEM_NAMES: Readonly<Record<SatelliteSystem, string>> = {
 const CHART_HEIGHT = 96;
 const MINIMUM_BAR_HEIGHT = 4;
 const AXIS_LABEL_HEIGHT = 16;
+/** Four systems then fit side by side. */
+const MAXIMUM_LEGEND_FONT_SCALE = 1.3;
 const MINIMUM_CN0_DB_HZ = 10;
 const MAXIMUM_CN0_DB_HZ = 50;
 const GRID_VALUES_DB_HZ = [50, 35, 20];
@@ -70,12 +72,21 @@ function BarGroup({ system, satellites }: BarGroupProps): ReactElement {
           />
         ))}
       </View>
-      <AppText variant="labelMedium" script="latin">
+      <AppText
+        variant="labelMedium"
+        script="latin"
+        maxFontSizeMultiplier={MAXIMUM_LEGEND_FONT_SCALE}
+      >
         {name}
       </AppText>
       <View style={styles.count}>
         <MarkerIcon system={system} variant="key" />
-        <AppText variant="labelMedium" weight={400} color="onSurfaceVariant">
+        <AppText
+          variant="labelMedium"
+          weight={400}
+          color="onSurfaceVariant"
+          maxFontSizeMultiplier={MAXIMUM_LEGEND_FONT_SCALE}
+        >
           {t('gnss.sky.count', counts)}
         </AppText>
       </View>

@@ -23,9 +23,11 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { BezelTicks, createCrossPath } from '../instruments';
 import type { StakeOut } from '../model/observeStakeOut';
 
-const BEZEL_WIDTH = 22;
+const BEZEL_WIDTH = 24;
 const RING_FRACTIONS = [0.8, 0.6, 0.4, 0.2];
 const LABELLED_RING_FRACTIONS = [0.4, 0.8];
+/** A smaller face has room only for the outer label. */
+const MINIMUM_FULLY_LABELLED_RADIUS = 100;
 const POLE_RADIUS = 13;
 const POINT_RADIUS = 9;
 const CORNER_RADIUS = 14;
@@ -62,6 +64,9 @@ function RangeFace({ radius, rangeM, offset, accuracyM, color }: FaceProps): Rea
   const pole = { x: (-offset.eastM / rangeM) * radius, y: (offset.northM / rangeM) * radius };
   // The labels are on the side that the pole and its path leave free.
   const labelAngleDeg = pole.x > 0 ? 225 : 135;
+  const labelledFractions = LABELLED_RING_FRACTIONS.slice(
+    radius < MINIMUM_FULLY_LABELLED_RADIUS ? -1 : 0,
+  );
   return (
     <>
       {RING_FRACTIONS.map((fraction) => (
@@ -75,7 +80,7 @@ function RangeFace({ radius, rangeM, offset, accuracyM, color }: FaceProps): Rea
         />
       ))}
       <Path d={createCrossPath(radius)} stroke={colors.outline} strokeOpacity={0.5} />
-      {LABELLED_RING_FRACTIONS.map((fraction) => (
+      {labelledFractions.map((fraction) => (
         <PlotLabel
           key={fraction}
           {...computePolarPoint(labelAngleDeg, radius * fraction)}
@@ -165,7 +170,7 @@ export function Bullseye({ stakeOut, upBearingDeg, color, size }: BullseyeProps)
           stroke={isOnPoint ? colors.primary : colors.outlineVariant}
         />
         <PlotLabel
-          {...computePolarPoint(-upBearingDeg, faceRadius + 7)}
+          {...computePolarPoint(-upBearingDeg, faceRadius + 8)}
           text={t('units.cardinals.north')}
           color="onSurface"
         />

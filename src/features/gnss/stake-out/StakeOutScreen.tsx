@@ -59,6 +59,7 @@ function LimitBanner({ stakeOut, target, hasHeading }: LimitBannerProps): ReactE
   if (!stakeOut.canConfirm) {
     return (
       <Banner
+        isCollapsible
         tone="warning"
         icon="alert-outline"
         title={t('survey.stakeOut.coarseFix.title')}
@@ -153,5 +154,6 @@ export function StakeOutScreen({ route }: StackScreenProps<'StakeOut'>): ReactEl
 const styles = StyleSheet.create({
   content: { paddingTop: 8, paddingBottom: 4, gap: 8 },
   readout: { flexGrow: 1, justifyContent: 'center' },
-  chip: { alignItems: 'center' },
+  // The padding balances the chip's margin for the app bar.
+  chip: { alignItems: 'center', paddingStart: 12 },
 });

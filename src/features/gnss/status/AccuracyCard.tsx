@@ -3,11 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { PositionState } from '../../../runtime/position/PositionState';
 import { Card } from '../../../ui/components/Card';
-import { InlineButton } from '../../../ui/components/InlineButton';
 import { Reading } from '../../../ui/components/Reading';
 import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useAppNavigation } from '../../../ui/navigation/routes';
 import { getSystemPosition } from '../model/getSystemPosition';
 import type { RoverFix } from '../model/GnssState';
 import { formatFixAccuracy } from './fixDisplay';
@@ -22,7 +20,6 @@ interface AccuracyCardProps {
 /** Shows the rover's fix or, without one, the chipset's position. */
 export function AccuracyCard({ roverFix, positionState }: AccuracyCardProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   const fix = roverFix ?? getSystemPosition(positionState);
   return (
@@ -40,14 +37,6 @@ export function AccuracyCard({ roverFix, positionState }: AccuracyCardProps): Re
         )}
       </View>
       <FixProgress currentStep={roverFix?.fixType ?? 'none'} />
-      {fix && (
-        <View style={isLargeText ? styles.stackedAction : styles.cornerAction}>
-          <InlineButton
-            label={t('survey.point.action')}
-            onPress={() => navigation.navigate('AveragePoint')}
-          />
-        </View>
-      )}
     </Card>
   );
 }
@@ -61,6 +50,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   coordinates: { paddingBottom: 4 },
-  cornerAction: { position: 'absolute', top: 0, end: 6 },
-  stackedAction: { alignItems: 'flex-end' },
 });

@@ -31,12 +31,7 @@ export function PreciseCoordinates({
 }): ReactElement {
   const { formatter } = useLocalization();
   return (
-    <AppText
-      variant="bodyMedium"
-      color="onSurfaceVariant"
-      script="latin"
-      align={useIsLargeText() ? 'start' : 'end'}
-    >
+    <AppText variant="bodyMedium" script="latin" align={useIsLargeText() ? 'start' : 'end'}>
       {formatPreciseCoordinates(position, formatter)}
     </AppText>
   );

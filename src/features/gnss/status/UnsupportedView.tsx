@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
 import type { Position } from '../../../runtime/position/PositionState';
+import { Button } from '../../../ui/components/Button';
 import { Card } from '../../../ui/components/Card';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { IconButton } from '../../../ui/components/IconButton';
@@ -55,30 +56,31 @@ export function UnsupportedView(): ReactElement {
   const position = getSystemPosition(positionState);
   return (
     <>
-      <StateView
-        icon="satellite-variant"
-        tone="neutral"
-        title={t('gnss.unsupported.title')}
-        message={t('gnss.unsupported.message')}
-        primaryAction={{
-          label: t('survey.point.action'),
-          onPress: () => navigation.navigate('AveragePoint'),
-        }}
-        secondaryAction={{
-          label: t('gnss.receiver.enable'),
-          onPress: () => navigation.navigate('Receiver'),
-        }}
-      />
       {position ? (
         <SystemPositionCard position={position} />
       ) : (
         <LocationBanner state={positionState} />
       )}
       <SurveyCollectionCard />
+      <StateView
+        icon="satellite-variant"
+        tone="neutral"
+        title={t('gnss.unsupported.title')}
+        message={t('gnss.unsupported.message')}
+      >
+        <Button
+          variant="tonal"
+          icon="antenna"
+          label={t('gnss.receiver.enable')}
+          onPress={() => navigation.navigate('Receiver')}
+          style={styles.receiverButton}
+        />
+      </StateView>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   copyButton: { marginEnd: -12 },
+  receiverButton: { alignSelf: 'stretch', marginTop: 12 },
 });

@@ -14,7 +14,8 @@ import { listLabelledSegments } from '../../../core/measure/projectOverlay';
 import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import type { Localization } from '../../../i18n/Localization';
 import type { IconName } from '../../../ui/components/Icon';
-import { formatArea, formatArLength } from '../formatMeasurement';
+import { formatArea } from '../formatArea';
+import { formatArLength } from '../formatMeasurement';
 
 const TRACKING_PROBLEMS = {
   insufficient_light: { icon: 'lightbulb-outline', key: 'tooDark' },
@@ -108,5 +109,5 @@ export function describeArReading(
     const status = frame?.camera ? areaStatus : trackingStatus;
     return { ...lengthReading, status, caption, quantity: null, canSave: false };
   }
-  return { ...lengthReading, caption, quantity: formatArea(area.areaM2, localization) };
+  return { ...lengthReading, caption, quantity: formatArea(area, localization) };
 }

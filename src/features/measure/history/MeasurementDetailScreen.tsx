@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { isSurveyedBoundary, type Measurement } from '../../../store/measurements';
 import { Button, ButtonRow } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
-import { Reading } from '../../../ui/components/Reading';
 import { ReadingRow } from '../../../ui/components/ReadingRow';
-import { StateView } from '../../../ui/components/StateView';
-import { useIsNarrowLayout } from '../../../ui/hooks/layoutHooks';
+import { IconEmblem, StateView } from '../../../ui/components/StateView';
 import { useFailureToast } from '../../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useEntity } from '../../../ui/hooks/useObservable';
@@ -15,25 +13,28 @@ import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { AppBar } from '../../../ui/layout/AppBar';
 import { Screen, ScreenContent } from '../../../ui/layout/Screen';
 import type { StackScreenProps } from '../../../ui/navigation/routes';
+import { formatLandArea, getSavedArea } from '../formatArea';
 import { formatMeasurement, formatSavedLength } from '../formatMeasurement';
+import { MeasurementReading } from '../MeasurementReading';
 import { attachPickedPhoto } from '../model/attachPickedPhoto';
 import { AreaPlan } from '../plan/AreaPlan';
 import { listPlanVertices } from '../plan/planGeometry';
 import { listProperties } from './describeMeasurement';
 import { MeasurementActions } from './MeasurementActions';
 import { MeasurementPhoto } from './MeasurementPhoto';
+import { KIND_ICONS } from './MeasurementThumbnail';
 import { shareMeasurement } from './shareMeasurement';
 
 function MeasurementDetail({ measurement }: { readonly measurement: Measurement }): ReactElement {
   const runtime = useRuntime();
   const localization = useLocalization();
   const showFailure = useFailureToast();
-  const isNarrow = useIsNarrowLayout();
   const { t, formatter } = localization;
   const { name, photoUri, createdAt } = measurement;
   const properties = listProperties(measurement, localization);
-  const quantity = formatMeasurement(measurement, localization);
+  const isSurveyed = isSurveyedBoundary(measurement);
   const vertices = listPlanVertices(measurement);
+  const hasPicture = vertices.length > 0 || photoUri !== null;
 
   const footer = (
     <ButtonRow>
@@ -58,26 +59,27 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
       <AppBar title={name}>
         <MeasurementActions measurement={measurement} />
       </AppBar>
-      <ScreenContent style={styles.content}>
-        <Reading
-          size={quantity.value.length > (isNarrow ? 5 : 7) ? 'large' : 'hero'}
-          align="center"
+      <ScreenContent style={[styles.content, !hasPicture && styles.centered]}>
+        {!hasPicture && (
+          <View style={styles.emblem}>
+            <IconEmblem icon={KIND_ICONS[measurement.kind]} tone="primary" />
+          </View>
+        )}
+        <MeasurementReading
           label={formatter.formatDayAndTime(Date.parse(createdAt))}
-          quantity={quantity}
+          quantity={formatMeasurement(measurement, localization)}
+          caption={isSurveyed ? formatLandArea(getSavedArea(measurement), localization) : null}
         />
         {vertices.length > 0 && (
           <View style={styles.plan}>
             <AreaPlan
               vertices={vertices}
-              isSurveyed={isSurveyedBoundary(measurement)}
+              isSurveyed={isSurveyed}
               hasArea
               hasCorners={measurement.points.length > 0}
               formatLength={(lengthM) => formatSavedLength(lengthM, measurement, localization)}
             />
           </View>
-        )}
-        {photoUri !== null && (
-          <MeasurementPhoto key={photoUri} measurement={measurement} photoUri={photoUri} />
         )}
         {properties.length > 0 && (
           <ListGroup>
@@ -85,6 +87,9 @@ function MeasurementDetail({ measurement }: { readonly measurement: Measurement 
               <ReadingRow key={label} label={label} value={value} />
             ))}
           </ListGroup>
+        )}
+        {photoUri !== null && (
+          <MeasurementPhoto key={photoUri} measurement={measurement} photoUri={photoUri} />
         )}
       </ScreenContent>
     </Screen>
@@ -116,5 +121,7 @@ export function MeasurementDetailScreen({
 
 const styles = StyleSheet.create({
   content: { paddingTop: 8, gap: 16 },
+  centered: { justifyContent: 'center' },
+  emblem: { alignItems: 'center' },
   plan: { width: '100%', aspectRatio: 1.2 },
 });

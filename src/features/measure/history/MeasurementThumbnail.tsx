@@ -12,7 +12,7 @@ import { fitVertices, listPlanVertices } from '../plan/planGeometry';
 
 const SIZE = { width: TILE_SIZE, height: TILE_SIZE };
 
-const KIND_ICONS: Record<MeasurementKind, IconName> = {
+export const KIND_ICONS: Record<MeasurementKind, IconName> = {
   distance: 'ruler',
   area: 'vector-square',
   level: 'spirit-level',

@@ -27,7 +27,7 @@ export function listProperties(
   localization: Localization,
 ): MeasurementProperty[] {
   const { t, formatter } = localization;
-  const { kind, pitchDeg, rollDeg } = measurement;
+  const { kind, pitchDeg, rollDeg, accuracyM } = measurement;
   if (pitchDeg !== null && rollDeg !== null) {
     return [
       { label: t('measure.level.pitch'), value: formatTilt(pitchDeg, formatter) },
@@ -40,7 +40,16 @@ export function listProperties(
   }));
   if (kind === 'area') {
     const perimeter = formatSavedLength(getPerimeterM(measurement), measurement, localization);
-    return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...sides];
+    const accuracy =
+      accuracyM === undefined
+        ? []
+        : [
+            {
+              label: t('measure.detail.accuracy'),
+              value: formatter.formatPreciseAccuracy(accuracyM),
+            },
+          ];
+    return [{ label: t('measure.detail.perimeter'), value: perimeter }, ...accuracy, ...sides];
   }
   return sides.length > 1 ? sides : [];
 }

@@ -25,7 +25,7 @@ import { ZeroingDialog } from './ZeroingDialog';
 /** The reading, the hint and the card, with their spacing, for each size of the reading. */
 const HEIGHTS_WITHOUT_INSTRUMENT = { hero: 232, large: 188 };
 /** The part of those heights that grows with the text size. */
-const SCALABLE_HEIGHT = 110;
+const SCALABLE_HEIGHT = 130;
 const MINIMUM_HERO_PAGE_HEIGHT = 440;
 const MINIMUM_INSTRUMENT_SIZE = 176;
 const INSTRUMENT_MARGIN = 20;

@@ -26,11 +26,11 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
       })
     : t('measure.zeroing.action');
   const isLargeText = useIsLargeText();
-  const hasShortLabels = useIsNarrowLayout() && !isLargeText;
+  const hasShortLabels = useIsNarrowLayout();
   return (
-    <Card style={[styles.card, !isLargeText && styles.row]}>
+    <Card style={[styles.card, isLargeText && styles.wrappingCard]}>
       {(['pitch', 'roll'] as const).map((axis) => (
-        <View key={axis} style={!isLargeText && styles.cell}>
+        <View key={axis} style={isLargeText ? styles.halfCell : styles.cell}>
           <Reading
             size="small"
             align="center"
@@ -47,7 +47,8 @@ export function TiltCard({ reading, onRequestZero }: TiltCardProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 14, paddingHorizontal: 4, alignItems: 'center', gap: 8 },
-  row: { flexDirection: 'row', gap: 0 },
+  card: { paddingVertical: 14, paddingHorizontal: 4, flexDirection: 'row', alignItems: 'center' },
+  wrappingCard: { paddingBottom: 4, flexWrap: 'wrap', justifyContent: 'center' },
+  halfCell: { width: '50%' },
   cell: { flexGrow: 1, flexShrink: 1 },
 });

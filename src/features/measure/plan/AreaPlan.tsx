@@ -30,7 +30,7 @@ interface AreaPlanProps {
   readonly vertices: readonly PlaneVector[];
   /** Adds the grid, the scale bar and the north mark. */
   readonly isSurveyed: boolean;
-  /** False for a line that encloses no valid area. It gets no fill and no dimensions. */
+  /** Without a valid area there is no fill, and only a single side gets its dimension. */
   readonly hasArea: boolean;
   /** Numbers the vertices and dimensions the sides. */
   readonly hasCorners: boolean;
@@ -129,7 +129,7 @@ function PlanDrawing({
   });
   const corners = hasCorners && points.length <= MAXIMUM_NUMBERED_CORNER_COUNT ? points : [];
   const isCounterclockwise = computeSignedAreaM2(vertices) > 0;
-  const labelledSides = hasArea ? listSegments(corners, true) : [];
+  const labelledSides = hasArea || corners.length === 2 ? listSegments(corners, hasArea) : [];
   const color = isSurveyed ? targetColors.orange : colors.primary;
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>

@@ -7,9 +7,9 @@ export const en = {
   supported: 'Supported',
   unsupported: {
     badge: 'Unsupported',
-    title: 'Metres with this phone alone',
+    title: 'Centimetres need a receiver',
     message:
-      'It doesn’t share detailed satellite signals. You can still save points, or connect a receiver for centimetres.',
+      'This phone doesn’t share detailed satellite signals. You can still save points to a few metres.',
   },
   fix: {
     label: 'Fix type: {{name}}',

@@ -10,9 +10,9 @@ export const es: Translation<typeof en> = {
   supported: 'Compatible',
   unsupported: {
     badge: 'Incompatible',
-    title: 'Metros con solo este teléfono',
+    title: 'Para centímetros hace falta un receptor',
     message:
-      'No comparte las señales detalladas de los satélites. Aun así puedes guardar puntos, o conectar un receptor para llegar al centímetro.',
+      'Este teléfono no comparte las señales detalladas de los satélites. Aun así puedes guardar puntos con unos metros de margen.',
   },
   fix: {
     label: 'Tipo de solución: {{name}}',

@@ -10,9 +10,9 @@ export const fr: Translation<typeof en> = {
   supported: 'Compatible',
   unsupported: {
     badge: 'Incompatible',
-    title: 'Quelques mètres avec ce téléphone seul',
+    title: 'Pour le centimètre, il faut un récepteur',
     message:
-      'Il ne partage pas les signaux détaillés des satellites. Vous pouvez relever des points, ou connecter un récepteur pour atteindre le centimètre.',
+      'Ce téléphone ne partage pas les signaux détaillés des satellites. Vous pouvez relever des points à quelques mètres près.',
   },
   fix: {
     label: 'Type de solution : {{name}}',

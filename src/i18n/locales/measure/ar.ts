@@ -127,6 +127,7 @@ export const ar: Translation<typeof en> = {
   },
   detail: {
     perimeter: 'المحيط',
+    accuracy: 'دقة المواقع',
     side: 'الضلع {{number}}',
     separator: ': ',
     deleteTitle: 'هل تريد حذف «{{name}}»؟',

@@ -122,6 +122,7 @@ export const en = {
   },
   detail: {
     perimeter: 'Perimeter',
+    accuracy: 'Position accuracy',
     side: 'Side {{number}}',
     separator: ': ',
     deleteTitle: 'Delete “{{name}}”?',

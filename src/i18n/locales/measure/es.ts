@@ -129,6 +129,7 @@ export const es: Translation<typeof en> = {
   },
   detail: {
     perimeter: 'Perímetro',
+    accuracy: 'Precisión de las posiciones',
     side: 'Lado {{number}}',
     separator: ': ',
     deleteTitle: '¿Eliminar «{{name}}»?',

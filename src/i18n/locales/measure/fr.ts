@@ -129,6 +129,7 @@ export const fr: Translation<typeof en> = {
   },
   detail: {
     perimeter: 'Périmètre',
+    accuracy: 'Précision des positions',
     side: 'Côté {{number}}',
     separator: ' : ',
     deleteTitle: 'Supprimer « {{name}} » ?',

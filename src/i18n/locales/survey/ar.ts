@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const ar: Translation<typeof en> = {
   point: {
-    action: 'حفظ نقطة',
+    action: 'إضافة نقطة',
     title: 'حفظ نقطة',
     averaging: 'حساب المتوسط',
     position: 'الموقع',
@@ -63,7 +63,6 @@ export const ar: Translation<typeof en> = {
     points: 'النقاط',
     plan: 'مخطط الحدود والشمال في الأعلى',
     export: 'تصدير',
-    addPoint: 'إضافة نقطة',
     noCoordinates: 'لا مواقع أقمار في هذا المسار لقياسها',
     landArea: {
       metric: '{{value}} هكتار',

@@ -1,6 +1,6 @@
 export const en = {
   point: {
-    action: 'Save point',
+    action: 'Add point',
     title: 'Save a point',
     averaging: 'Averaging',
     position: 'Position',
@@ -38,8 +38,8 @@ export const en = {
     northUp: 'No compass reading: north is up',
     coarsePoint: 'This point was measured to {{accuracy}}',
     coarseFix: {
-      title: 'Too rough to mark the point',
-      message: 'That takes a receiver with corrections and open sky.',
+      title: 'Not accurate enough',
+      message: 'Marking a point takes a receiver, corrections and open sky.',
       action: 'Set up',
     },
     directions: {
@@ -60,7 +60,6 @@ export const en = {
     points: 'Points',
     plan: 'Plan of the boundary, north up',
     export: 'Export',
-    addPoint: 'Add point',
     noCoordinates: 'This track has no satellite positions to measure',
     landArea: {
       metric: '{{value}} ha',

@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const es: Translation<typeof en> = {
   point: {
-    action: 'Guardar punto',
+    action: 'Añadir punto',
     title: 'Guardar un punto',
     averaging: 'Promediando',
     position: 'Posición',
@@ -63,7 +63,6 @@ export const es: Translation<typeof en> = {
     points: 'Puntos',
     plan: 'Plano del contorno, con el norte arriba',
     export: 'Exportar',
-    addPoint: 'Añadir punto',
     noCoordinates: 'Este recorrido no tiene posiciones de satélite que medir',
     landArea: {
       metric: '{{value}} ha',

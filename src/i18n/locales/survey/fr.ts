@@ -3,7 +3,7 @@ import type { en } from './en';
 
 export const fr: Translation<typeof en> = {
   point: {
-    action: 'Relever un point',
+    action: 'Ajouter un point',
     title: 'Relever un point',
     averaging: 'Moyenne',
     position: 'Position',
@@ -63,7 +63,6 @@ export const fr: Translation<typeof en> = {
     points: 'Points',
     plan: 'Plan du contour, nord en haut',
     export: 'Exporter',
-    addPoint: 'Ajouter un point',
     noCoordinates: 'Ce tracé n’a aucune position satellite à mesurer',
     landArea: {
       metric: '{{value}} ha',
