@@ -1,4 +1,3 @@
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { ChunkedDecoder } from '../../../src/core/gnss/ntrip/ChunkedDecoder';
@@ -9,7 +8,7 @@ import { parseRinexObservations } from '../../gnss/parseRinexObservations';
 import { readGnssText } from '../../gnss/readGnssText';
 import { readEphemerides } from '../../gnss/readRecording';
 import { createExactFigure, type Figure } from '../../report/figures';
-import { listFiles, readPackets } from '../gnss/dataFiles';
+import { findDataFile, listFiles, readPackets } from '../gnss/dataFiles';
 import {
   addSlipsAfterGaps,
   compareEphemerides,
@@ -24,10 +23,6 @@ interface FrameCounts {
   readonly frame_count: number;
   readonly unframed_byte_count: number;
   readonly frame_count_by_type: Readonly<Record<string, number>>;
-}
-
-function findFile(filePath: string): string | undefined {
-  return [filePath, `${filePath}.gz`].find((candidate) => existsSync(candidate));
 }
 
 function countFrames(packets: readonly Uint8Array[]): FrameCounts {
@@ -64,8 +59,9 @@ function evaluateFrames(name: string, actual: FrameCounts, expected: FrameCounts
 }
 
 function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Figure[] {
-  const observationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.obs'));
-  const navigationPath = findFile(streamPath.replace(/rtcm3$/, 'expected.nav'));
+  const { dir: directoryPath, base: name } = path.parse(streamPath);
+  const observationPath = findDataFile(directoryPath, name.replace(/rtcm3$/, 'expected.obs'));
+  const navigationPath = findDataFile(directoryPath, name.replace(/rtcm3$/, 'expected.nav'));
   const expectedEpochs = observationPath
     ? readGnssText(observationPath, parseRinexObservations)
     : [];
@@ -81,7 +77,6 @@ function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Fi
     event.kind === 'ephemeris' ? event.ephemeris : [],
   );
   const expected = addSlipsAfterGaps(epochs, expectedEpochs);
-  const name = path.basename(streamPath);
   return [
     ...reportComparison(`${name}, observations`, compareEpochs(epochs, expected.epochs)),
     { label: `${name}, slips after gaps that convbin omits`, value: expected.addedSlipCount },
@@ -93,13 +88,13 @@ function evaluateContent(streamPath: string, packets: readonly Uint8Array[]): Fi
 }
 
 function evaluateStreams(directoryPath: string): Figure[] {
-  const countsPath = findFile(path.join(directoryPath, 'expected_frame_counts.json'));
+  const countsPath = findDataFile(directoryPath, 'expected_frame_counts.json');
   const expectedCounts: Record<string, FrameCounts> = countsPath
     ? readGnssText(countsPath, JSON.parse)
     : {};
   return Object.entries(expectedCounts).flatMap(([name, expected]) => {
     const streamPath = path.join(directoryPath, name);
-    const packets = readPackets(findFile(streamPath) ?? streamPath);
+    const packets = readPackets(findDataFile(directoryPath, name) ?? streamPath);
     return [
       ...evaluateFrames(name, countFrames(packets), expected),
       ...evaluateContent(streamPath, packets),
