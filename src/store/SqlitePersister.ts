@@ -8,9 +8,9 @@ import type { MemoryStore } from './MemoryStore';
 import { migrateDatabase } from './migrations';
 import type { StoreChanges } from './StoreChanges';
 import { createChangeStatements, createValueStatement, readStoreContent } from './storeStatements';
-import type { StoreOperations } from './Table';
+import type { StatementQueue } from './Table';
 
-export interface SqlitePersister extends Pick<StoreOperations, 'queueStatements'> {
+export interface SqlitePersister extends StatementQueue {
   /** The cause of the last failed write; null while every change is on disk or being written. */
   readonly writeError: Observable<string | null>;
   /** Migrates and loads the database, then saves each change. After a rejection it saves nothing. */
@@ -58,19 +58,13 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
       isMigrationPending = false;
       writeError.setValue(null);
     }
-    const statements = unwrittenStatements;
-    if (statements.length === 0) {
-      return;
-    }
-    unwrittenStatements = [];
-    try {
-      await database.executeTransaction(statements);
+    // During the write, the queue can grow, and `eraseContent` can replace it.
+    const queue = unwrittenStatements;
+    const statementCount = queue.length;
+    if (statementCount > 0) {
+      await database.executeTransaction([...queue]);
+      queue.splice(0, statementCount);
       writeError.setValue(null);
-    } catch (error) {
-      if (!isErasurePending) {
-        unwrittenStatements = statements.concat(unwrittenStatements);
-      }
-      throw error;
     }
   }
 
@@ -112,6 +106,7 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
       return deferral;
     },
     queueStatements,
+    listUnwrittenStatements: () => [...unwrittenStatements],
     async eraseContent(retainedValues) {
       isErasurePending = true;
       unwrittenStatements = Object.entries(retainedValues).map(([key, value]) =>

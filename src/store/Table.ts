@@ -21,14 +21,19 @@ export interface Table<TableEntity extends Entity> extends Observable<readonly T
 }
 
 /** What the functions of an entity need from `AppStore` besides their tables. */
-export interface StoreOperations {
-  /** Listeners see the writes of `action` together, and they reach the disk together. */
-  runTransaction<Result>(action: () => Result): Result;
+export interface StatementQueue {
   /**
    * Adds statements for SQL tables outside TinyBase to the next write. Inside a store transaction
    * they commit together with that transaction; otherwise call `flushChanges`.
    */
   queueStatements(statements: readonly SqlStatement[]): void;
+  /** The statements that are not known to be on disk, oldest first. Some can be in progress. */
+  listUnwrittenStatements(): SqlStatement[];
+}
+
+export interface StoreOperations extends StatementQueue {
+  /** Listeners see the writes of `action` together, and they reach the disk together. */
+  runTransaction<Result>(action: () => Result): Result;
   /** A random entity ID, unique across devices. */
   createId(): string;
   /** The current time in ISO 8601 format. */

@@ -33,7 +33,7 @@ beforeAll(async () => {
     tables: readBackupTables(store),
     values: readBackupValues(store),
   });
-  const chunks = await readChunks(services.database, 'sample-track-car-park');
+  const chunks = await readChunks(services.database, store, 'sample-track-car-park');
   trailChunks = chunks.map(({ bytes }) => bytes);
   validFile = encodeBackupFile(listEntries(manifestText));
 });

@@ -42,14 +42,12 @@ async function readTracks(runtime: ExportDependencies): Promise<StoredTrack[]> {
   const { services, store } = runtime;
   const activeTrack = captureActiveTrack(runtime);
   const { tracks: trackRows, checkpoints } = readBackupTables(store);
-  // After a failed write, the database can lack the chunks of a track.
-  await store.requireFlush();
   const tracks: StoredTrack[] = [];
   for (const metadata of trackRows) {
     if (metadata.id === activeTrack?.metadata.id) {
       tracks.push(activeTrack);
     } else {
-      const chunks = await readChunks(services.database, metadata.id);
+      const chunks = await readChunks(services.database, store, metadata.id);
       tracks.push({ metadata, checkpoints: selectCheckpoints(checkpoints, metadata.id), chunks });
     }
   }

@@ -56,8 +56,7 @@ export async function loadTrack(
   if (metadata === undefined) {
     throw new Error(`No track has the trackId ${trackId}`);
   }
-  await store.flushChanges();
-  const chunks = await readChunks(services.database, trackId);
+  const chunks = await readChunks(services.database, store, trackId);
   return runInSlices(decodeTrack(metadata, chunks), { signal });
 }
 
