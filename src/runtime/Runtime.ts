@@ -28,10 +28,10 @@ import { type Heading, observeHeading } from './orientation/observeHeading';
 import { PermissionTracker } from './PermissionTracker';
 import { PhotoStorage } from './photos';
 import { createStepStream, type UserStep } from './position/createStepStream';
-import { DriveDetector } from './position/DriveDetector';
 import { MagneticFieldTracker } from './position/MagneticFieldTracker';
 import { observeLocationAccess } from './position/PositionState';
 import { PositionTracker } from './position/PositionTracker';
+import { RideEndDetector } from './position/RideEndDetector';
 
 function observeForeground(appLifecycle: AppLifecycle): Observable<boolean> {
   const isForeground = createObservable(appLifecycle.isForeground());
@@ -69,7 +69,7 @@ export interface Runtime extends SensorFusion {
   readonly isMoving: Observable<boolean>;
   readonly steps: EventStream<UserStep>;
   readonly position: PositionTracker;
-  readonly driveDetector: DriveDetector;
+  readonly rideEndDetector: RideEndDetector;
   readonly magneticField: Observable<MagneticField | null>;
   readonly heading: Observable<Heading | null>;
 }
@@ -138,7 +138,7 @@ export function createSharedRuntime(services: Services): Runtime {
     isMoving,
     steps,
     position,
-    driveDetector: new DriveDetector(position.currentFix, services.clock),
+    rideEndDetector: new RideEndDetector(position.currentFix, services.clock),
     magneticField,
     orientation,
     motionBatches,

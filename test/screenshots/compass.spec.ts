@@ -63,6 +63,16 @@ test('mark here', async ({ openApp, captureScreen }) => {
   await captureScreen('rename');
 });
 
+test('mark after a ride', async ({ openApp, captureScreen }) => {
+  const { page, simulator, t } = await openApp({ simulatorState: { travelMode: 'driving' } });
+  await simulator.advanceTime(10_000);
+  await simulator.setState({ travelMode: 'still' });
+  await simulator.advanceTime(7000);
+  await page.getByRole('button', { name: t('compass.mark.action') }).click();
+  await page.getByText(t('compass.mark.carQuestion.message')).waitFor();
+  await captureScreen('mark-car-question');
+});
+
 test('locating', async ({ openApp, captureScreen }) => {
   const { page, simulator, t } = await openApp({
     simulatorState: { hasSatelliteSignal: false, timeScale: 0 },

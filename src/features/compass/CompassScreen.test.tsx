@@ -205,6 +205,19 @@ describe('Mark here', () => {
     expect(runtime.store.targets.getValue()).toHaveLength(1);
   });
 
+  test('names the mark after the car when the user confirms that they parked', async () => {
+    const { markHere, runtime, simulator, runSensors } = await renderCompass({ sampleData: [] });
+    simulator.setState({ travelMode: 'driving' });
+    await runSensors(10_000);
+    simulator.setState({ travelMode: 'still' });
+    await runSensors(7000);
+
+    await markHere();
+    await pressButton('Yes');
+
+    expect(runtime.store.targets.getValue()).toMatchObject([{ name: 'Parked car' }]);
+  });
+
   test('renames the target from the toast', async () => {
     const { markHere, runtime } = await renderCompass({ sampleData: [] });
 

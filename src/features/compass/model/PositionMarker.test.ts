@@ -132,24 +132,58 @@ test('saves the spot of the tap although the user walks on during the wait', asy
   expect(computeDistanceM(getTargets()[0], expected)).toBeLessThan(0.5);
 });
 
-describe('the name of a mark', () => {
-  test.each([
-    { activity: 'a hike', speedMps: 0, walkMs: 20_000, expected: 'Mark 1' },
-    { activity: 'a bicycle ride', speedMps: 6, walkMs: 0, expected: 'Mark 1' },
-    { activity: 'a drive', speedMps: 12, walkMs: 0, expected: 'Parked car' },
-    { activity: 'a walk away from the car', speedMps: 12, walkMs: 60_000, expected: 'Mark 1' },
-  ])('is "$expected" after $activity', async ({ speedMps, walkMs, expected }) => {
-    const { marker, simulateState, getTargets } = await startMarker();
+describe('the question whether the mark is the car', () => {
+  async function markAfterRide(speedMps = 12, walkMs = 0) {
+    const context = await startMarker();
+    const { marker, simulateState } = context;
     await simulateState({ travelMode: 'driving', drivingSpeedMps: speedMps }, 45_000);
     await simulateState({ travelMode: 'still' }, 10_000);
     await simulateState({ travelMode: 'walking' }, walkMs);
-
     marker.markPosition();
     await simulateState({ travelMode: 'still' }, 3000);
+    return context;
+  }
 
-    expect(getTargets()).toMatchObject([{ name: expected }]);
+  test.each([
+    { activity: 'a hike', speedMps: 0, walkMs: 20_000, expected: false },
+    { activity: 'a bicycle ride', speedMps: 6, walkMs: 0, expected: false },
+    { activity: 'a ride in a vehicle', speedMps: 12, walkMs: 0, expected: true },
+    { activity: 'a walk away from the vehicle', speedMps: 12, walkMs: 60_000, expected: false },
+  ])('asksAboutCar is $expected after $activity', async ({ speedMps, walkMs, expected }) => {
+    const { marker } = await markAfterRide(speedMps, walkMs);
+
+    expect(marker.state.getValue()).toMatchObject({ phase: 'marked', asksAboutCar: expected });
   });
 
+  test('saves a numbered mark before the answer, since the vehicle may be a bus', async () => {
+    const { getTargets } = await markAfterRide();
+
+    expect(getTargets()).toMatchObject([{ name: 'Mark 1', icon: 'flag' }]);
+  });
+
+  test.each([
+    { isCar: true, expected: { name: 'Parked car', icon: 'car' } },
+    { isCar: false, expected: { name: 'Mark 1', icon: 'flag' } },
+  ])('the answer $isCar gives "$expected.name"', async ({ isCar, expected }) => {
+    const { marker, getTargets } = await markAfterRide();
+
+    marker.answerCarQuestion(isCar);
+
+    expect(getTargets()).toMatchObject([expected]);
+  });
+
+  test('is asked once for a ride', async () => {
+    const { marker, simulateState } = await markAfterRide();
+    marker.answerCarQuestion(false);
+
+    marker.markPosition();
+    await simulateState({}, 3000);
+
+    expect(marker.state.getValue()).toMatchObject({ phase: 'marked', asksAboutCar: false });
+  });
+});
+
+describe('the name of a mark', () => {
   test('has the next number', async () => {
     const { marker, getTargets } = await startMarker();
 

@@ -27,12 +27,14 @@ const TRAVEL_ERROR_FRACTION = 0.5;
 /**
  * - `locating`: waiting for a fresh fix.
  * - `noPosition`, `stale`, `inaccurate`: nothing was saved, and the user is asked what to do.
- * - `marked`, `renaming`: `target` is in the store.
+ * - `marked`, `renaming`: `target` is in the store. With `asksAboutCar`, the user has just left a
+ *   vehicle, and is asked whether they parked it there.
  */
 export type MarkState =
   | { readonly phase: 'idle' | 'locating' | 'noPosition' }
   | { readonly phase: 'stale' | 'inaccurate'; readonly position: Position; readonly ageMs: number }
-  | { readonly phase: 'marked' | 'renaming'; readonly target: Target };
+  | { readonly phase: 'marked'; readonly target: Target; readonly asksAboutCar: boolean }
+  | { readonly phase: 'renaming'; readonly target: Target };
 
 interface MarkRequest {
   readonly timestampMs: number;
@@ -100,16 +102,35 @@ export class PositionMarker {
 
   /** "Save anyway" passes the `position` of the phase `stale` or `inaccurate`. */
   savePosition(position: Position): void {
-    const { driveDetector, store } = this.runtime;
+    const { feedback, rideEndDetector, store } = this.runtime;
     const target = addTarget(store, {
-      ...createMarkAppearance(driveDetector.isAtCar() ? 'car' : 'spot', this.runtime),
+      ...createMarkAppearance('spot', this.runtime),
       lat: position.lat,
       lon: position.lon,
       alt: position.altitudeM,
       accuracyM: position.accuracyM,
       source: 'here',
     });
-    this.confirmMark(target);
+    if (rideEndDetector.isAtRideEnd()) {
+      this.setState({ phase: 'marked', target, asksAboutCar: true });
+      feedback.confirmSave({ message: this.describeSave(target) }, 'pulse');
+    } else {
+      this.confirmMark(target);
+    }
+  }
+
+  /** Has no effect unless the state has `asksAboutCar`. */
+  answerCarQuestion(isCar: boolean): void {
+    const state = this.state.getValue();
+    if (state.phase !== 'marked' || !state.asksAboutCar) {
+      return;
+    }
+    this.runtime.rideEndDetector.clearRide();
+    if (isCar) {
+      this.convertToCar(state.target);
+    } else {
+      this.confirmMark(state.target);
+    }
   }
 
   /** The outcome when no fresh fix has arrived. */
@@ -131,7 +152,7 @@ export class PositionMarker {
   private confirmMark(target: Target): void {
     const { feedback, localization, store } = this.runtime;
     const { t } = localization.getValue();
-    this.setState({ phase: 'marked', target });
+    this.setState({ phase: 'marked', target, asksAboutCar: false });
     const carAction = { label: t('compass.mark.myCar'), onPress: () => this.convertToCar(target) };
     const actions = [
       ...(target.icon === 'car' ? [] : [carAction]),
@@ -141,8 +162,11 @@ export class PositionMarker {
       },
       { label: t('common.actions.undo'), onPress: () => store.targets.deleteEntity(target.id) },
     ];
-    const message = t('compass.mark.saved', { name: target.name });
-    feedback.confirmSave({ message, actions }, 'pulse');
+    feedback.confirmSave({ message: this.describeSave(target), actions }, 'pulse');
+  }
+
+  private describeSave({ name }: Target): string {
+    return this.runtime.localization.getValue().t('compass.mark.saved', { name });
   }
 
   private setState(state: MarkState): void {

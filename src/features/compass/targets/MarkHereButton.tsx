@@ -7,6 +7,7 @@ import { useObservable } from '../../../ui/hooks/useObservable';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { TextPromptDialog } from '../../../ui/overlays/TextPromptDialog';
 import { PositionMarker } from '../model/PositionMarker';
+import { CarQuestionDialog } from './CarQuestionDialog';
 import { NoFixDialog } from './NoFixDialog';
 
 /** The questions of `marker`, and its rename dialog. */
@@ -36,6 +37,12 @@ export function MarkDialogs({ marker }: { readonly marker: PositionMarker }): Re
           onDismiss={resetState}
         />
       )}
+      {state.phase === 'marked' && state.asksAboutCar && (
+        <CarQuestionDialog
+          markName={state.target.name}
+          onAnswer={(isCar) => marker.answerCarQuestion(isCar)}
+        />
+      )}
       {state.phase === 'renaming' && (
         <TextPromptDialog
           title={t('compass.mark.renameTitle')}
@@ -57,12 +64,11 @@ export function MarkHereButton(): ReactElement {
   const { t } = useLocalization();
   const [marker] = useState(() => new PositionMarker(runtime));
   const isLocating = useObservable(marker.state).phase === 'locating';
-  const markIcon = runtime.driveDetector.isAtCar() ? 'car' : 'flag';
   return (
     <>
       <Button
         variant="tonal"
-        icon={isLocating ? 'crosshairs-gps' : markIcon}
+        icon={isLocating ? 'crosshairs-gps' : 'flag'}
         label={t(isLocating ? 'compass.mark.locating' : 'compass.mark.action')}
         onPress={() => marker.markPosition()}
       />

@@ -84,6 +84,13 @@ export const en = {
     saved: '{{name}} saved here',
     renameTitle: 'Rename target',
     saveAnyway: 'Save anyway',
+    carQuestion: {
+      title: 'Is {{name}} where you parked?',
+      message:
+        'It looks like you just arrived in a vehicle. If it’s your car, the app can lead you back to it.',
+      yes: 'Yes',
+      no: 'No',
+    },
     stale: {
       title: 'Save your last position?',
       message:

@@ -95,6 +95,13 @@ export const es: Translation<typeof en> = {
     saved: 'Guardado: {{name}}',
     renameTitle: 'Renombrar destino',
     saveAnyway: 'Guardar igualmente',
+    carQuestion: {
+      title: '¿Has aparcado en «{{name}}»?',
+      message:
+        'Parece que acabas de llegar en un vehículo. Si es tu coche, la aplicación puede llevarte de vuelta a él.',
+      yes: 'Sí',
+      no: 'No',
+    },
     stale: {
       title: '¿Guardar tu última posición?',
       message: 'Se midió {{age}}. Si te has movido desde entonces, el destino quedará mal situado.',

@@ -92,6 +92,13 @@ export const fr: Translation<typeof en> = {
     saved: 'Enregistré : {{name}}',
     renameTitle: 'Renommer le repère',
     saveAnyway: 'Enregistrer quand même',
+    carQuestion: {
+      title: 'Votre voiture est-elle garée à « {{name}} » ?',
+      message:
+        'Vous semblez descendre d’un véhicule. Si c’est votre voiture, l’application peut vous y ramener.',
+      yes: 'Oui',
+      no: 'Non',
+    },
     stale: {
       title: 'Enregistrer votre dernière position ?',
       message: 'Elle a été mesurée {{age}}. Si vous avez bougé depuis, le repère sera mal placé.',

@@ -7,16 +7,19 @@ import type { Clock } from '../../services/system/time';
 
 // Design values.
 /** 29 km/h, which a runner does not reach and a cyclist rarely does. */
-const MINIMUM_DRIVING_SPEED_MPS = 8;
+const MINIMUM_RIDE_SPEED_MPS = 8;
 /** The speed of a single fix can be an outlier. */
-const MINIMUM_DRIVING_FIX_COUNT = 3;
-const PARKING_TIMEOUT_MS = 10 * MS_PER_MINUTE;
-const MAXIMUM_DISTANCE_FROM_CAR_M = 50;
+const MINIMUM_RIDE_FIX_COUNT = 3;
+const RIDE_END_TIMEOUT_MS = 10 * MS_PER_MINUTE;
+const MAXIMUM_DISTANCE_FROM_VEHICLE_M = 50;
 
-/** Infers from the fixes that the app receives anyway whether the user is at their car. */
-export class DriveDetector {
-  private consecutiveDrivingFixCount = 0;
-  private drivingTimestampMs = -Infinity;
+/**
+ * Infers from the fixes that the app receives anyway whether the user has just left a vehicle. Its
+ * speed does not tell their own car from a bus, a train or a taxi.
+ */
+export class RideEndDetector {
+  private consecutiveRideFixCount = 0;
+  private rideTimestampMs = -Infinity;
   /** The last fix above walking speed, such as one in a car park. */
   private lastFastFix: LocationFix | null = null;
   private lastFix: LocationFix | null = null;
@@ -28,15 +31,20 @@ export class DriveDetector {
     fixes.subscribe((fix) => fix && this.addFix(fix));
   }
 
-  /** Whether the user drove in the last 10 minutes and has not walked away since. */
-  isAtCar(): boolean {
+  /** Whether the user rode in the last 10 minutes and has not walked away since. */
+  isAtRideEnd(): boolean {
     const { lastFastFix, lastFix } = this;
     return (
       lastFastFix !== null &&
       lastFix !== null &&
-      this.clock.getMonotonicTimeMs() - this.drivingTimestampMs <= PARKING_TIMEOUT_MS &&
-      computeDistanceM(lastFastFix, lastFix) <= MAXIMUM_DISTANCE_FROM_CAR_M
+      this.clock.getMonotonicTimeMs() - this.rideTimestampMs <= RIDE_END_TIMEOUT_MS &&
+      computeDistanceM(lastFastFix, lastFix) <= MAXIMUM_DISTANCE_FROM_VEHICLE_M
     );
+  }
+
+  /** `isAtRideEnd` is false until the next ride. */
+  clearRide(): void {
+    this.rideTimestampMs = -Infinity;
   }
 
   private addFix(fix: LocationFix): void {
@@ -45,10 +53,10 @@ export class DriveDetector {
     if (speedMps >= MINIMUM_FAST_SPEED_MPS) {
       this.lastFastFix = fix;
     }
-    this.consecutiveDrivingFixCount =
-      speedMps >= MINIMUM_DRIVING_SPEED_MPS ? this.consecutiveDrivingFixCount + 1 : 0;
-    if (this.consecutiveDrivingFixCount >= MINIMUM_DRIVING_FIX_COUNT) {
-      this.drivingTimestampMs = fix.timestampMs;
+    this.consecutiveRideFixCount =
+      speedMps >= MINIMUM_RIDE_SPEED_MPS ? this.consecutiveRideFixCount + 1 : 0;
+    if (this.consecutiveRideFixCount >= MINIMUM_RIDE_FIX_COUNT) {
+      this.rideTimestampMs = fix.timestampMs;
     }
   }
 }
