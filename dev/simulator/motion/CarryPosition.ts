@@ -1,8 +1,5 @@
-import {
-  IDENTITY_QUATERNION,
-  normalizeQuaternion,
-  type Quaternion,
-} from '../../../src/core/math/quaternion';
+import { IDENTITY_QUATERNION, type Quaternion } from '../../../src/core/math/quaternion';
+import { interpolateRotations } from '../../../src/core/projection/viewRotation';
 import { TICK_INTERVAL_S } from '../SimulatedClock';
 import type { SimulatorState } from '../SimulatorState';
 import type { Attitude } from '../state/motionState';
@@ -18,18 +15,6 @@ function getCarriedAttitude(state: SimulatorState): Attitude | null {
 
 function convertToRotation(attitude: Attitude | null): Quaternion {
   return attitude === null ? IDENTITY_QUATERNION : convertAttitudeToQuaternion(attitude);
-}
-
-/** Follows the shorter arc. */
-function interpolateRotations(from: Quaternion, to: Quaternion, fraction: number): Quaternion {
-  const dotProduct = from.x * to.x + from.y * to.y + from.z * to.z + from.w * to.w;
-  const fromWeight = dotProduct < 0 ? fraction - 1 : 1 - fraction;
-  return normalizeQuaternion({
-    x: fromWeight * from.x + fraction * to.x,
-    y: fromWeight * from.y + fraction * to.y,
-    z: fromWeight * from.z + fraction * to.z,
-    w: fromWeight * from.w + fraction * to.w,
-  });
 }
 
 /** Turns the phone to the mean attitude of its carry mode, as when it is put in a pocket. */
