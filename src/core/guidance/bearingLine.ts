@@ -1,17 +1,22 @@
 import { computeDestination } from '../geodesy/bearing';
 import { METRES_PER_DEGREE } from '../geodesy/earthModel';
 import type { LatLon } from '../geodesy/LatLon';
-import { normalizeDegrees, normalizeSignedDegrees, toRadians } from '../math/angles';
+import { normalizeDegrees, normalizeSignedDegrees, toDegrees, toRadians } from '../math/angles';
 import { clampToRange } from '../math/numbers';
 import { rotatePlaneVector } from '../math/planeVector';
+import type { CourseTolerance } from './onCourse';
 
 // Design values. A correction starts beyond 8 m, twice the error of a fix under open sky, and
 // ends within 2 m, which a walker covers while reacting.
 const CORRECTION_START_OFFSET_M = 8;
 const CORRECTION_END_OFFSET_M = 2;
-/** The correction grows with the offset, so that it overcomes a bias of the compass. */
-const CORRECTION_DEG_PER_METRE = 4;
-const MINIMUM_CORRECTION_DEG = 25;
+/**
+ * The correction aims at the line 80 m ahead, which is a minute's walk. A steeper angle would take a
+ * user who does not look in that time farther off on the other side.
+ */
+const AIM_DISTANCE_M = 80;
+/** The correction is at least 1.25 times the course tolerance, so that it gives a turn. */
+const MINIMUM_TOLERANCE_RATIO = 1.25;
 const MAXIMUM_CORRECTION_DEG = 60;
 
 /** The rhumb line through `origin`. */
@@ -58,6 +63,7 @@ export function computeCorrectionDeg(
   offsetM: number,
   accuracyM: number,
   previousCorrectionDeg: number,
+  { exitDeg }: CourseTolerance,
 ): number {
   const distanceM = Math.abs(offsetM);
   const isReturning = previousCorrectionDeg * offsetM < 0;
@@ -67,8 +73,7 @@ export function computeCorrectionDeg(
   if (distanceM <= limitM) {
     return 0;
   }
-  const angleDeg = CORRECTION_DEG_PER_METRE * distanceM;
-  return (
-    -Math.sign(offsetM) * clampToRange(angleDeg, MINIMUM_CORRECTION_DEG, MAXIMUM_CORRECTION_DEG)
-  );
+  const angleDeg = toDegrees(Math.atan(distanceM / AIM_DISTANCE_M));
+  const minimumDeg = MINIMUM_TOLERANCE_RATIO * exitDeg;
+  return -Math.sign(offsetM) * clampToRange(angleDeg, minimumDeg, MAXIMUM_CORRECTION_DEG);
 }

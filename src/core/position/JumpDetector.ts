@@ -9,7 +9,7 @@ import {
   ZERO_PLANE_VECTOR,
 } from '../math/planeVector';
 import { MS_PER_SECOND } from '../units/time';
-import { isSatelliteFix, type LocationFix } from './LocationFix';
+import { computeVelocity, isSatelliteFix, type LocationFix } from './LocationFix';
 
 // Design values. Reflected signals displace fixes by 10 to 40 m for up to 20 s.
 const MINIMUM_JUMP_M = 10;
@@ -17,11 +17,6 @@ const MAXIMUM_JUMP_M = 40;
 const MAXIMUM_JUMP_DURATION_MS = 20_000;
 /** The 30 s refresh interval at rest, plus a margin. Velocities predict nothing over a longer gap. */
 const MAXIMUM_FIX_INTERVAL_S = 35;
-
-/** The displacement in one second. */
-function computeVelocity({ speedMps, courseDeg }: LocationFix): PlaneVector {
-  return courseDeg === null ? ZERO_PLANE_VECTOR : createPlaneVector(courseDeg, speedMps ?? 0);
-}
 
 /** How far ordinary error moves a fix. It decorrelates in about 35 s, and scales with `accuracyM`. */
 function computeScatterM(previous: LocationFix, fix: LocationFix, intervalS: number): number {

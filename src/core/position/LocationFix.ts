@@ -1,4 +1,5 @@
 import type { LatLon } from '../geodesy/LatLon';
+import { createPlaneVector, type PlaneVector, ZERO_PLANE_VECTOR } from '../math/planeVector';
 
 export interface LocationFix extends LatLon {
   /** Time of the measurement on the monotonic clock that sensor samples use. */
@@ -17,4 +18,9 @@ export interface LocationFix extends LatLon {
 /** A fix from Wi-Fi or cell towers has no speed. */
 export function isSatelliteFix(fix: LocationFix): boolean {
   return fix.speedMps !== null;
+}
+
+/** The displacement in one second. */
+export function computeVelocity({ speedMps, courseDeg }: LocationFix): PlaneVector {
+  return courseDeg === null ? ZERO_PLANE_VECTOR : createPlaneVector(courseDeg, speedMps ?? 0);
 }

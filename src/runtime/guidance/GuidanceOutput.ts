@@ -1,5 +1,6 @@
 import { synthesizeDirectionTone } from '../../core/guidance/directionTone';
 import type { Steering } from '../../core/guidance/onCourse';
+import { createEventEmitter, type EventStream } from '../../core/state/EventStream';
 import { type Observable, subscribeWhile } from '../../core/state/Observable';
 import type { Voice } from '../../services/media/AudioOutput';
 import type { Services } from '../../services/Services';
@@ -52,6 +53,7 @@ export class GuidanceChannel {
     private readonly dependencies: Dependencies,
     private readonly openChannels: Set<GuidanceChannel>,
     speechOutput: SpeechOutput,
+    private readonly onArrival: () => void,
   ) {
     const { feedback, services } = dependencies;
     this.announcer = new GuidanceAnnouncer(feedback);
@@ -74,7 +76,7 @@ export class GuidanceChannel {
   }
 
   /**
-   * For a moment that the user must not miss, such as the arrival. A newer channel mutes it only if
+   * For a moment that the user must not miss, such as a turn. A newer channel mutes it only if
    * `cue` has a direction. `pattern` defaults to that of the turn, or else to a pulse.
    */
   reportEvent(cue: GuidanceCue, pattern = selectTurnPattern(cue.steering) ?? 'pulse'): void {
@@ -89,6 +91,13 @@ export class GuidanceChannel {
       this.announcer.announceEvent(cue);
     } else {
       this.speaker.speakEvent(cue, voice);
+    }
+  }
+
+  reportArrival(cue: GuidanceCue): void {
+    this.reportEvent(cue, 'longPulse');
+    if (!this.isMuted()) {
+      this.onArrival();
     }
   }
 
@@ -163,6 +172,9 @@ export class GuidanceChannel {
 /** The non-visual output of Navigate, the bearing lock, Return and Follow. */
 export class GuidanceOutput {
   readonly voice: Observable<VoiceState>;
+  private readonly arrivalEmitter = createEventEmitter<void>();
+  /** Emits when the guidance that mutes all others has reached its destination. */
+  readonly arrivals: EventStream<void> = this.arrivalEmitter;
   private readonly openChannels = new Set<GuidanceChannel>();
   private readonly speechOutput: SpeechOutput;
 
@@ -175,7 +187,12 @@ export class GuidanceOutput {
 
   /** Mutes the cues of earlier channels until it is closed, so that the user gets one direction. */
   openChannel(): GuidanceChannel {
-    const channel = new GuidanceChannel(this.dependencies, this.openChannels, this.speechOutput);
+    const channel = new GuidanceChannel(
+      this.dependencies,
+      this.openChannels,
+      this.speechOutput,
+      this.arrivalEmitter.emitEvent,
+    );
     this.openChannels.add(channel);
     return channel;
   }

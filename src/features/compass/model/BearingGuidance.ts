@@ -6,6 +6,7 @@ import {
 import { classifyAngle, classifyPosition } from '../../../core/guidance/certainty';
 import {
   classifyAlignment,
+  DEFAULT_COURSE_TOLERANCE,
   isWithinCourseTolerance,
   type Steering,
 } from '../../../core/guidance/onCourse';
@@ -27,7 +28,7 @@ export interface BearingGuidance {
   readonly progress: LineProgress | null;
   /** Added to the bearing to lead the user back to the line. 0 near the line. */
   readonly correctionDeg: number;
-  /** Includes `correctionDeg`. Null while the direction that the user faces is unknown. */
+  /** Includes `correctionDeg` and the drift. Null while the direction that the user faces is unknown. */
   readonly steering: Steering | null;
 }
 
@@ -46,7 +47,7 @@ function computeProgress(
 }
 
 function computeSteering(
-  magneticCourseDeg: number,
+  requiredHeadingDeg: number,
   heading: Heading | null,
   previous: Steering | null,
 ): Steering | null {
@@ -54,17 +55,21 @@ function computeSteering(
   if (heading === null || certainty === 'unknown') {
     return null;
   }
-  const turnDeg = normalizeSignedDegrees(magneticCourseDeg - heading.magneticHeadingDeg);
+  const turnDeg = normalizeSignedDegrees(requiredHeadingDeg - heading.magneticHeadingDeg);
   const wasAligned = previous !== null && previous.alignment !== 'turn';
   const isAligned = isWithinCourseTolerance(turnDeg, wasAligned, selectCourseTolerance(heading));
   return { turnDeg, alignment: classifyAlignment(isAligned, certainty) };
 }
 
-/** `previous` gives the correction and the alignment their hysteresis. */
+/**
+ * `driftDeg` is that of `DriftEstimator`, which a compass heading must make up for. `previous` gives
+ * the correction and the alignment their hysteresis.
+ */
 export function computeBearingGuidance(
   lock: LockedBearing,
   positionState: PositionState,
   heading: Heading | null,
+  driftDeg: number,
   previous: BearingGuidance | null,
 ): BearingGuidance {
   const { magneticBearingDeg } = lock;
@@ -75,10 +80,12 @@ export function computeBearingGuidance(
           progress.offsetM,
           progress.positionAccuracyM,
           previous?.correctionDeg ?? 0,
+          heading === null ? DEFAULT_COURSE_TOLERANCE : selectCourseTolerance(heading),
         )
       : 0;
   const magneticCourseDeg = magneticBearingDeg + correctionDeg;
-  const steering = computeSteering(magneticCourseDeg, heading, previous?.steering ?? null);
+  const requiredHeadingDeg = magneticCourseDeg - (heading?.source === 'compass' ? driftDeg : 0);
+  const steering = computeSteering(requiredHeadingDeg, heading, previous?.steering ?? null);
   return { magneticBearingDeg, progress, correctionDeg, steering };
 }
 

@@ -4,7 +4,11 @@ import {
   startRuntime,
 } from '../../../../test/support/startRuntime';
 import { computeDestination } from '../../../core/geodesy/bearing';
+import { computeDistanceM } from '../../../core/geodesy/distance';
+import { ZERO_VECTOR } from '../../../core/math/vector3';
 import { MS_PER_HOUR } from '../../../core/units/time';
+import { formatTargetDestinationId } from '../../../runtime/destinations/Destination';
+import { addTarget } from '../../../store/targets';
 import { createGuidance } from '../../watch/model/liveMessages';
 import { BEARING_DESTINATION_ID } from './BearingLock';
 
@@ -64,8 +68,34 @@ test('leads a user who walks parallel to the line back to it', async () => {
   await moveUser(420, 10);
 
   expect(simulator.getEventDetails('speech').at(-1)).toBe(
-    'turn left 40 degrees. 10 metres right of the line',
+    'turn left 10 degrees. 10 metres right of the line',
   );
+});
+
+test('makes up for a walk that drifts from where the phone points', async () => {
+  const { simulator, getGuidance } = await lockHeading();
+
+  await simulateChanges(simulator, { travelMode: 'walking', courseOffsetDeg: 15 }, 10_000);
+
+  expect(getGuidance().steering).toEqual({ alignment: 'turn', turnDeg: expect.closeTo(-15, -1) });
+});
+
+test('does not steer after a multipath jump', async () => {
+  const { simulator, getGuidance } = await lockHeading();
+  await simulateChanges(simulator, { travelMode: 'walking' }, 30_000);
+
+  await simulateChanges(simulator, { fixOffsetM: { x: 20, y: 20, z: 0 } }, 25_000);
+
+  expect(getGuidance().progress.offsetM).toBeCloseTo(0, 0);
+});
+
+test('moves the line to the true start after a lock during a multipath jump', async () => {
+  const { simulator, runtime } = await lockHeading({ fixOffsetM: { x: 20, y: 20, z: 0 } });
+
+  await simulateChanges(simulator, { travelMode: 'walking', fixOffsetM: ZERO_VECTOR }, 40_000);
+
+  const { origin } = runtime.store.lockedBearing.getValue().line;
+  expect(computeDistanceM(origin, START)).toBeLessThan(2);
 });
 
 test('the reverse bearing follows the same line', async () => {
@@ -106,9 +136,48 @@ test('sends the corrected bearing to the watch', async () => {
 
   expect(createGuidance(runtime, BEARING_DESTINATION_ID, false)).toMatchObject({
     state: 'guiding',
-    trueBearingDeg: expect.closeTo(272, -1),
+    trueBearingDeg: expect.closeTo(302, -1),
     distance: { value: '420' },
     caption: '10\u00a0m right of the line',
+  });
+});
+
+describe('Navigate during a lock', () => {
+  /** Starts the guidance to a target 100 m to the right of the line. */
+  async function startNavigate() {
+    const context = await lockHeading();
+    const { guidanceSession, store } = context.runtime;
+    const position = computeDestination(START, 42, 100);
+    const target = addTarget(store, { name: 'Hut', source: 'coords', ...position });
+    guidanceSession.startGuidance(guidanceSession.getGuide(formatTargetDestinationId(target.id)));
+    await simulateChanges(context.simulator, {}, 2000);
+    return context;
+  }
+
+  test('the arrival is the last sentence', async () => {
+    const { simulator, moveUser } = await startNavigate();
+
+    await moveUser(0, 100);
+    await simulateChanges(simulator, {}, 20_000);
+
+    expect(simulator.getEventDetails('speech').at(-1)).toMatch(/^You’re here/);
+  });
+
+  test('the arrival unlocks the bearing', async () => {
+    const { moveUser, getGuidance } = await startNavigate();
+
+    await moveUser(0, 100);
+
+    expect(getGuidance()).toBeNull();
+  });
+
+  test('Stop returns to the bearing', async () => {
+    const { runtime, simulator, moveUser } = await startNavigate();
+
+    runtime.guidanceSession.stopGuidance();
+    await moveUser(420, 20);
+
+    expect(simulator.getEventDetails('speech').at(-1)).toMatch(/right of the line$/);
   });
 });
 

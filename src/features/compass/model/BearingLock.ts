@@ -1,5 +1,4 @@
 import { reverseLine } from '../../../core/guidance/bearingLine';
-import { isRadiusExact } from '../../../core/guidance/certainty';
 import { normalizeDegrees } from '../../../core/math/angles';
 import { FAST_INTERVAL_MS } from '../../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../../core/state/EventStream';
@@ -26,20 +25,24 @@ import {
   formatBearingSpeech,
   formatWalkedDistance,
 } from './BearingGuidance';
+import { LineTracker } from './LineTracker';
 
 export const BEARING_DESTINATION_ID = 'bearing';
 
 /**
  * Guides the user along a bearing on every screen, in the background and across a restart, until
- * `unlockBearing`.
+ * `unlockBearing` or the arrival of a later guidance, which has led the user away from the line.
  */
 export class BearingLock {
   private readonly mutableGuidance = createObservable<BearingGuidance | null>(null);
   /** Changes with each sensor batch. Null while no bearing is locked. */
   readonly guidance: Observable<BearingGuidance | null> = this.mutableGuidance;
 
+  private readonly tracker: LineTracker;
+
   constructor(private readonly runtime: Runtime) {
     const { dataDeletion, destinations, store } = runtime;
+    this.tracker = new LineTracker(runtime);
     dataDeletion.registerHandler(() => this.unlockBearing());
     destinations.registerSource(store.lockedBearing, (lock, localization) =>
       lock === null ? [] : [this.createDestination(localization)],
@@ -60,19 +63,21 @@ export class BearingLock {
       line: null,
       startUnixTimeMs: services.clock.getUnixTimeMs(),
     });
+    this.tracker.resetEstimates();
   }
 
   /** Leads back along the same line. */
   reverseBearing(): void {
     const { lockedBearing } = this.runtime.store;
     const lock = lockedBearing.getValue();
-    const { position } = this.runtime.position.state.getValue();
+    const { position } = this.tracker.getPositionState();
     if (lock !== null) {
       lockedBearing.setValue({
         ...lock,
         magneticBearingDeg: normalizeDegrees(lock.magneticBearingDeg + 180),
         line: lock.line && reverseLine(lock.line, position ?? lock.line.origin),
       });
+      this.tracker.resetEstimates();
     }
   }
 
@@ -101,16 +106,21 @@ export class BearingLock {
 
   private startGuidance(): Unsubscribe {
     const { guidanceOutput, isMoving, position, services, store } = this.runtime;
+    this.tracker.resetEstimates();
     const channel = guidanceOutput.openChannel();
     const heading = observeWalkerHeading(this.runtime);
     const updateGuidance = (): void => this.updateGuidance(heading.getValue(), channel);
+    const requireFastFixes = (): Unsubscribe => position.requireAdaptiveRefresh(FAST_INTERVAL_MS);
     const stopSources = combineSubscriptions(
       position.state.subscribe(updateGuidance),
       position.requireAdaptiveRefresh(),
       // The offset changes by up to 6 m in the 5 s between two fixes of a walk.
-      subscribeWhile(isMoving, Boolean, () => position.requireAdaptiveRefresh(FAST_INTERVAL_MS)),
+      subscribeWhile(isMoving, Boolean, requireFastFixes),
+      subscribeWhile(this.tracker.isLocatingOrigin, Boolean, requireFastFixes),
       heading.subscribe(updateGuidance),
       store.lockedBearing.subscribe(updateGuidance),
+      // Unlike `unlockBearing`, this lets the sentence of the arrival finish.
+      guidanceOutput.arrivals.subscribe(() => store.lockedBearing.setValue(null)),
       services.ticker.subscribeToTicks(() => this.handleTick(channel)),
     );
     updateGuidance();
@@ -126,11 +136,19 @@ export class BearingLock {
   }
 
   private updateGuidance(heading: Heading | null, channel: GuidanceChannel): void {
-    const { position, store } = this.runtime;
-    const lock = store.lockedBearing.getValue();
+    const { tracker } = this;
+    tracker.readFix(heading);
+    const lock = this.runtime.store.lockedBearing.getValue();
     const previous = this.guidance.getValue();
     const guidance =
-      lock && computeBearingGuidance(lock, position.state.getValue(), heading, previous);
+      lock &&
+      computeBearingGuidance(
+        lock,
+        tracker.getPositionState(),
+        heading,
+        tracker.getDriftDeg(),
+        previous,
+      );
     this.mutableGuidance.setValue(guidance);
     if (
       guidance?.steering?.alignment === 'onCourse' &&
@@ -142,26 +160,10 @@ export class BearingLock {
   }
 
   private handleTick(channel: GuidanceChannel): void {
-    this.startLine();
+    this.tracker.updateLine();
     const guidance = this.guidance.getValue();
     if (guidance !== null) {
       channel.reportCue(this.createCue(guidance));
-    }
-  }
-
-  /** The line starts at the first exact position after the lock. */
-  private startLine(): void {
-    const { magneticField, store } = this.runtime;
-    const { status, position } = this.runtime.position.state.getValue();
-    const lock = store.lockedBearing.getValue();
-    const field = magneticField.getValue();
-    if (lock === null || lock.line !== null || position === null || field === null) {
-      return;
-    }
-    if (status === 'active' && isRadiusExact(position.accuracyM) && !position.isSettling) {
-      const origin = { lat: position.lat, lon: position.lon };
-      const trueBearingDeg = normalizeDegrees(lock.magneticBearingDeg + field.declinationDeg);
-      store.lockedBearing.setValue({ ...lock, line: { origin, trueBearingDeg } });
     }
   }
 

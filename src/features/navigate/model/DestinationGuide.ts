@@ -89,7 +89,7 @@ export class DestinationGuide {
 
   private confirmPhase(guidance: Guidance, channel: GuidanceChannel): void {
     if (guidance.phase === 'arrived') {
-      channel.reportEvent(this.createCue(guidance), 'longPulse');
+      channel.reportArrival(this.createCue(guidance));
     } else if (guidance.phase === 'onCourse' && this.heading.getValue()?.source === 'compass') {
       channel.confirmCourse(this.createCue(guidance));
     }

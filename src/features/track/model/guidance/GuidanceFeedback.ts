@@ -83,7 +83,7 @@ export class GuidanceFeedback {
       previous === null || createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver);
 
     if (status === 'arrived' && previous?.status !== 'arrived') {
-      channel.reportEvent(cue, 'longPulse');
+      channel.reportArrival(cue);
     } else if (passedCheckpoint) {
       const name = getCheckpointName(passedCheckpoint, localization);
       const text = `${localization.t('track.checkpoint.passed', { name })}. ${cue.formatText()}`;
