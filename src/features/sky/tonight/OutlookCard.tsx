@@ -6,7 +6,7 @@ import { findNightfallTimeMs } from '../../../core/astronomy/nightOutlook';
 import { toRadians } from '../../../core/math/angles';
 import { computeStereographicFocalLength } from '../../../core/projection/Projection';
 import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import { findRichestAzimuthDeg } from '../../../core/projection/sky/findRichestAzimuthDeg';
+import { findBrightestAzimuthDeg } from '../../../core/projection/sky/findBrightestAzimuthDeg';
 import { createNakedEyeScene, type SkyScene } from '../../../core/projection/sky/SkyScene';
 import { createViewRotation } from '../../../core/projection/viewRotation';
 import { AppText } from '../../../ui/components/AppText';
@@ -60,7 +60,7 @@ export function OutlookCard({
   const [size, handleLayout] = useViewSize();
   const unixTimeMs = Math.max(nowMs, findNightfallTimeMs(night));
   const scene = useMemo(() => createNakedEyeScene(observer, unixTimeMs), [observer, unixTimeMs]);
-  const azimuthDeg = findRichestAzimuthDeg(scene);
+  const azimuthDeg = findBrightestAzimuthDeg(scene);
   const view = useMemo(
     () => size && createHorizonView(scene, azimuthDeg, size),
     [scene, azimuthDeg, size],

@@ -20,7 +20,7 @@ const AZIMUTH_STEP_DEG = 5;
 const VIEW_LIMITS_DEG = { halfWidth: 46, lowest: 5, highest: 50 };
 
 /** The azimuth toward which a view of the horizon has the most bright objects near its middle. */
-export function findRichestAzimuthDeg({ bodies, enuAxes }: SkyScene): number {
+export function findBrightestAzimuthDeg({ bodies, enuAxes }: SkyScene): number {
   const stars = getNamedStars()
     .slice(0, BRIGHT_STAR_COUNT)
     .map((star) => ({
