@@ -6,11 +6,15 @@ import {
   importContent,
   OSM_FIXTURE_PATH,
 } from '../../test/support/servers/geocoderServer';
+import { listCuratedPlaces } from '../../tools/generate/library/listCuratedPlaces';
 import { createPool } from '../database/createPool';
 import { searchPlaces } from '../search/searchPlaces';
 import { FIXTURE_DUMP } from '../testing/geoNamesFixture';
 import { runImport, startImport } from '../testing/processes';
 import { createTemporaryDatabase } from '../testing/temporaryDatabase';
+
+/** The fixture's 16, and the landmarks. */
+const PLACE_COUNT = 16 + listCuratedPlaces().length;
 
 describeWithDatabase('the import command', () => {
   let database;
@@ -41,6 +45,10 @@ describeWithDatabase('the import command', () => {
     expect([await countResults('floe'), await countResults('iceberg')]).toEqual([0, 1]);
   });
 
+  test('keeps the landmarks when a dump replaces the default dataset', async () => {
+    expect(await countResults('eiffel tower')).toBe(1);
+  });
+
   test('answers every search during a replacement', async () => {
     let isImporting = true;
     const importOutput = importContent(database.url, 'cities500.txt', FIXTURE_DUMP).finally(() => {
@@ -48,7 +56,7 @@ describeWithDatabase('the import command', () => {
     });
     const resultCounts = new Set();
     while (isImporting) {
-      resultCounts.add(await countResults('sydney'));
+      resultCounts.add(await countResults('parisot'));
     }
     await importOutput;
     expect([...resultCounts]).toEqual([1]);
@@ -66,7 +74,7 @@ describeWithDatabase('the import command', () => {
     ],
   ])('keeps the previous dataset after rejecting %s', async (_, fileName, content, expected) => {
     await expect(importContent(database.url, fileName, content)).rejects.toThrow(expected);
-    expect(await countPlaces()).toBe(16);
+    expect(await countPlaces()).toBe(PLACE_COUNT);
   });
 
   test('keeps the previous dataset when the default import is killed', async () => {
@@ -74,7 +82,7 @@ describeWithDatabase('the import command', () => {
     await importProcess.waitForOutput(/Read \d+ places/);
     importProcess.child.kill('SIGKILL');
     await importProcess.exitCode;
-    expect(await countPlaces()).toBe(16);
+    expect(await countPlaces()).toBe(PLACE_COUNT);
   });
 
   test('answers searches while a replacement waits for a long reader, and then completes it', async () => {
@@ -87,7 +95,7 @@ describeWithDatabase('the import command', () => {
     const importProcess = startImport(database.url, OSM_FIXTURE_PATH, '--dataset', 'town');
     const resultCount = await importProcess
       .waitForOutput(/Waiting for a long reader/)
-      .then(() => countResults('sydney'))
+      .then(() => countResults('parisot'))
       .finally(() => reader.end());
 
     expect([resultCount, await importProcess.exitCode]).toEqual([1, 0]);
@@ -96,7 +104,7 @@ describeWithDatabase('the import command', () => {
   test('removes only the named dataset', async () => {
     await runImport(database.url, OSM_FIXTURE_PATH, '--dataset', 'town');
     await runImport(database.url, '--remove', 'town');
-    expect(await countPlaces()).toBe(16);
+    expect(await countPlaces()).toBe(PLACE_COUNT);
   });
 
   test('rejects a database that is not in UTF-8', async () => {

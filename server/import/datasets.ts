@@ -5,7 +5,7 @@ import { TERM_MARKERS } from '../search/terms';
 import { COUNTRY_WORDS } from '../text/countries';
 import { copyRows } from './copyRows';
 import { createPlaceRow, PLACE_COPY_COLUMNS } from './createPlaceRow';
-import type { PlaceSource } from './Place';
+import type { Place, PlaceSource } from './Place';
 
 // After an error, the caller closes the connection, which rolls the open transaction back.
 
@@ -15,6 +15,8 @@ export interface Dataset {
   readonly name: string;
   readonly format: 'geonames' | 'osm';
   readonly source: PlaceSource;
+  /** Added unless `source` is empty, which fails the import. */
+  readonly extraPlaces?: Iterable<Place>;
 }
 
 const PROGRESS_INTERVAL_ROW_COUNT = 20_000;
@@ -103,7 +105,7 @@ async function loadWords(client: Client, datasetId: number): Promise<void> {
  */
 export async function importDataset(
   client: Client,
-  { name, format, source }: Dataset,
+  { name, format, source, extraPlaces = [] }: Dataset,
   reportProgress: ProgressReporter,
 ): Promise<number> {
   await client.query('BEGIN');
@@ -121,10 +123,11 @@ export async function importDataset(
     CREATE TABLE places_${id} (LIKE places, CHECK (dataset_id = ${id}));
     CREATE TABLE words_${id} (LIKE words, CHECK (dataset_id = ${id}))`);
 
-  const placeCount = await loadPlaces(client, id, source, reportProgress);
-  if (placeCount === 0) {
+  const sourceCount = await loadPlaces(client, id, source, reportProgress);
+  if (sourceCount === 0) {
     throw new Error('The file contains no places');
   }
+  const placeCount = sourceCount + (await loadPlaces(client, id, [extraPlaces], reportProgress));
   await client.query('UPDATE datasets SET place_count = $1 WHERE id = $2', [placeCount, id]);
 
   reportProgress(`Indexing ${placeCount} places`);

@@ -7,6 +7,7 @@ test.each([
   ['Eiffel Tower', 'Paris'],
   ['Big Ben', 'Londres'],
   ['Kaaba', 'مكة المكرمة'],
+  ['Mount Rushmore', 'South Dakota'],
   ['Everest', 'Nepal'],
 ])('qualifies %s by %s', (name, expected) => {
   expect(getLandmark(name).qualifiers).toContain(expected);

@@ -1,6 +1,6 @@
 import type { LatLon } from '../../src/core/geodesy/LatLon';
-import { listMajorLibraryPlaces } from '../../src/core/library/nearbyPlaces';
-import { LANGUAGES } from '../../src/core/locale/Language';
+import { listLibraryPlacesNear, listMajorLibraryPlaces } from '../../src/core/library/nearbyPlaces';
+import { type Language, LANGUAGES } from '../../src/core/locale/Language';
 import { listCuratedPlaces } from '../../tools/generate/library/listCuratedPlaces';
 import { listCountryNames } from '../text/countries';
 import { computeImportance } from './importance';
@@ -9,17 +9,22 @@ import { EXTENTS_M, parseCountryCode, type Place } from './Place';
 // Design values: a query can qualify a landmark by one of the largest cities around it.
 const CITY_RADIUS_M = 25_000;
 const CITY_COUNT = 3;
+const REGION_RADIUS_M = 150_000;
 
-function listCityAndRegionNames(center: LatLon): string[] {
-  return LANGUAGES.flatMap((language) =>
-    listMajorLibraryPlaces({
-      center,
-      radiusM: CITY_RADIUS_M,
-      categories: ['city'],
-      language,
-      limit: CITY_COUNT,
-    }),
-  ).flatMap(({ name, regionName }) => [name, regionName ?? '']);
+/** A remote landmark has only the region of the nearest town. */
+function listCityAndRegionNames(center: LatLon, language: Language): string[] {
+  const cities = listMajorLibraryPlaces({
+    center,
+    radiusM: CITY_RADIUS_M,
+    categories: ['city'],
+    language,
+    limit: CITY_COUNT,
+  });
+  if (cities.length > 0) {
+    return cities.flatMap(({ name, regionName }) => [name, regionName ?? '']);
+  }
+  const nearestTown = listLibraryPlacesNear(center, REGION_RADIUS_M, ['city'], language).at(0);
+  return [nearestTown?.regionName ?? ''];
 }
 
 /** The landmarks, mountains and holy sites of the app's library. */
@@ -38,7 +43,7 @@ export function listLandmarks(): Place[] {
       isAddress: false,
       labelAreas: [],
       qualifiers: [
-        ...listCityAndRegionNames({ lat, lon }),
+        ...LANGUAGES.flatMap((language) => listCityAndRegionNames({ lat, lon }, language)),
         ...borderCountryCodes.flatMap(listCountryNames),
       ],
       countryCode: parseCountryCode(countryKey),

@@ -9,6 +9,7 @@ import type { Place } from '../../../server/import/Place';
 import { getCountryName } from '../../../server/text/countries';
 import type { LatLon } from '../../../src/core/geodesy/LatLon';
 import { LANGUAGES } from '../../../src/core/locale/Language';
+import { listCuratedPlaces } from '../../generate/library/listCuratedPlaces';
 
 /** Passes when one of the first `maximumRank` results is within `toleranceM` of `expected`. */
 export interface SearchCase {
@@ -34,6 +35,7 @@ interface CaseKind {
 }
 
 const TOLERANCE_M = 5000;
+const LANDMARK_TOLERANCE_M = 100;
 const MINIMUM_NAME_LENGTH = 5;
 const PREFIX_FRACTION = 0.7;
 
@@ -83,6 +85,19 @@ function addTypo(name: string, [indexSeed, kindSeed, letterSeed]: number[]): str
   const [current, next] = [name[index], name[index + 1]];
   const edits = [next, letter + current + next, letter + next, next + current];
   return name.slice(0, index) + edits[kindSeed % edits.length] + name.slice(index + 2);
+}
+
+/** Every name and alias of the library's landmarks, mountains and holy sites. */
+export function listLandmarkCases(): SearchCase[] {
+  return listCuratedPlaces().flatMap(({ name, aliases, lat, lon }) =>
+    Array.from(new Set([...Object.values(name), ...aliases]), (query) => ({
+      category: 'library landmark',
+      query,
+      expected: { lat, lon },
+      toleranceM: LANDMARK_TOLERANCE_M,
+      maximumRank: 1,
+    })),
+  );
 }
 
 /** The places of the default dump. */

@@ -8,6 +8,7 @@ import type { GeocodedPlace } from '../../../src/services/network/Geocoder';
 import type { Figure } from '../../report/figures';
 import {
   generateSearchCases,
+  listLandmarkCases,
   readDefaultPlaces,
   type SearchCase,
 } from '../geocoder/generateSearchCases';
@@ -23,8 +24,9 @@ const MINIMUM_PERCENTS: Readonly<Partial<Record<string, number>>> = {
   town: 95,
   qualified_city: 90,
   localized_city: 88,
-  // Most of these cases are museums, which only an OSM extract has.
+  // The library has 3 of these 20. The others need an OSM extract.
   landmark: 15,
+  'library landmark': 100,
 };
 const GENERATED_CASE_COUNT = 500;
 const GENERATED_CASE_SEED = 100;
@@ -56,6 +58,7 @@ async function findFailures(serverUrl: string, cases: readonly SearchCase[]): Pr
 export async function evaluateSuite(context: SuiteContext): Promise<Figure[]> {
   const cases = [
     ...readSearchCases(path.join(context.dataDirectory, 'geocoder/search_cases.csv')),
+    ...listLandmarkCases(),
     ...generateSearchCases(await readDefaultPlaces(), GENERATED_CASE_COUNT, GENERATED_CASE_SEED),
   ];
   const failures = await withTemporaryServer(async (serverUrl, databaseUrl) => {
