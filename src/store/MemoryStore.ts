@@ -1,4 +1,4 @@
-import { createStore, type Store, type Value } from 'tinybase';
+import { type Content, createStore, type Store, type Value } from 'tinybase';
 
 import { createObservable, type MutableObservable } from '../core/state/Observable';
 
@@ -9,6 +9,7 @@ import { createObservable, type MutableObservable } from '../core/state/Observab
 export class MemoryStore {
   readonly tinybase: Store = createStore();
   private readonly notifications: (() => void)[] = [];
+  private readonly replacementListeners: (() => void)[] = [];
   private writeDepth = 0;
 
   queueNotification(notify: () => void): void {
@@ -30,6 +31,17 @@ export class MemoryStore {
 
   runTransaction<Result>(action: () => Result): Result {
     return this.runWrite(() => this.tinybase.transaction(action));
+  }
+
+  /** `listener` runs before each `replaceContent`. */
+  addReplacementListener(listener: () => void): void {
+    this.replacementListeners.push(listener);
+  }
+
+  /** The only way to change rows other than through their `Table`. */
+  replaceContent(content: Content): void {
+    this.replacementListeners.forEach((listener) => listener());
+    this.runWrite(() => this.tinybase.setContent(content));
   }
 }
 

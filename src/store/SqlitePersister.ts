@@ -85,7 +85,7 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
       // `persister.load` is not used, because it resolves after a read error.
       const content = await readStoreContent(database);
       store.runWrite(() => {
-        tinybase.setContent(content);
+        store.replaceContent(content);
         // Queued at once, so that an earlier write cannot commit only a part of a transaction.
         tinybase.addDidFinishTransactionListener(() =>
           queueStatements(createChangeStatements(tinybase, tinybase.getTransactionChanges())),
@@ -112,12 +112,7 @@ export function createSqlitePersister(store: MemoryStore, database: Database): S
       unwrittenStatements = Object.entries(retainedValues).map(([key, value]) =>
         createValueStatement(key, value),
       );
-      store.runTransaction(() =>
-        tinybase
-          .delTables()
-          .delValues()
-          .setValues(retainedValues as Values),
-      );
+      store.replaceContent([{}, retainedValues as Values]);
       await persister.save();
       if (isErasurePending) {
         throw new Error(`The database file was not deleted: ${writeError.getValue()}`);

@@ -90,8 +90,11 @@ export function createTable<TableEntity extends Entity>(
     return () => void tinybase.delListener(listenerId);
   });
 
-  // Listeners run when a transaction ends, so each write also invalidates its row at once.
-  tinybase.addRowListener(tableName, null, (_store, _tableName, id) => invalidateCache(id));
+  // A TinyBase row listener would double the time of loading.
+  store.addReplacementListener(() => {
+    cachedEntities.clear();
+    cachedList = null;
+  });
 
   return {
     ...stream,

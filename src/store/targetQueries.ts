@@ -23,12 +23,23 @@ function sortByKey(
   return indices.map((index) => targets[index]);
 }
 
-/** Ignores case and accents, and puts "Camp 2" before "Camp 10". */
-function computeNameKey({ name }: Target): string {
-  return normalizeSearchText(name).replace(/\d+/g, (digits) =>
-    digits.padStart(PADDED_DIGIT_COUNT, '0'),
-  );
+/** A target keeps its identity until it changes, so an entry is never stale. */
+function cacheByTarget(computeText: (target: Target) => string): (target: Target) => string {
+  const texts = new WeakMap<Target, string>();
+  return (target) => {
+    let text = texts.get(target);
+    if (text === undefined) {
+      text = computeText(target);
+      texts.set(target, text);
+    }
+    return text;
+  };
 }
+
+/** Ignores case and accents, and puts "Camp 2" before "Camp 10". */
+const getNameKey = cacheByTarget(({ name }) =>
+  normalizeSearchText(name).replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0')),
+);
 
 /** Without an `origin`, `distance` sorts by name. */
 export function sortTargets(
@@ -42,20 +53,10 @@ export function sortTargets(
   if (order === 'distance' && origin !== null) {
     return sortByKey(targets, (target) => computeSphericalDistanceM(origin, target));
   }
-  return sortByKey(targets, computeNameKey);
+  return sortByKey(targets, getNameKey);
 }
 
-/** A target keeps its identity until it changes, so an entry is never stale. */
-const searchTexts = new WeakMap<Target, string>();
-
-function getSearchText(target: Target): string {
-  let searchText = searchTexts.get(target);
-  if (searchText === undefined) {
-    searchText = normalizeSearchText(`${target.name} ${target.note}`);
-    searchTexts.set(target, searchText);
-  }
-  return searchText;
-}
+const getSearchText = cacheByTarget(({ name, note }) => normalizeSearchText(`${name} ${note}`));
 
 /** Normalizes the texts in advance, which the first `searchTargets` call would otherwise do. */
 export function* prepareTargetSearch(targets: readonly Target[]): SlicedWork {
