@@ -7,6 +7,11 @@ export interface GeoPoint extends LatLon {
   readonly unixTimeMs: number | null;
 }
 
+/** An array of points, or a range of a `PointBuffer`. */
+export interface PointSequence extends Iterable<GeoPoint> {
+  readonly length: number;
+}
+
 /** Plain, trimmed text. A field that the file lacks is empty. */
 export interface GeoLabels {
   readonly name: string;
@@ -34,11 +39,11 @@ export interface Waypoint extends GeoPoint, GeoLabels {
 
 export interface GeoTrack extends GeoLabels {
   /** No segment is empty, but a track can have no segment. */
-  readonly segments: readonly (readonly GeoPoint[])[];
+  readonly segments: readonly PointSequence[];
 }
 
 export interface GeoRoute extends GeoLabels {
-  readonly points: readonly GeoPoint[];
+  readonly points: PointSequence;
 }
 
 /** docs/formats/waypoint-files.md states the condition of each reason. */

@@ -1,3 +1,4 @@
+import { truncateText } from '../text/unicode';
 import type {
   CsvColumn,
   GeoFile,
@@ -7,16 +8,19 @@ import type {
   GeoRoute,
   GeoTrack,
   ParsedWaypoint,
+  PointSequence,
   SkippedEntry,
   SkipReason,
 } from './GeoFile';
 import {
-  checkPointCount,
   GeoFileError,
   MAXIMUM_GEO_FILE_BYTE_COUNT,
+  MAXIMUM_POINT_COUNT,
   MAXIMUM_POLYLINE_COUNT,
+  MAXIMUM_SKIPPED_COUNT,
   MAXIMUM_WAYPOINT_COUNT,
 } from './GeoFileError';
+import { PointBuffer } from './PointBuffer';
 
 /** A GPX point, KML placemark, GeoJSON feature or CSV row, without its geometry. */
 export type FileEntry = Omit<ParsedWaypoint, keyof GeoPoint>;
@@ -27,6 +31,14 @@ export type PointResult = GeoPoint | SkipReason;
 /** Of all waypoints, at two bytes per character. A shared label can multiply a file's text. */
 const MAXIMUM_LABEL_CHARACTER_COUNT = MAXIMUM_GEO_FILE_BYTE_COUNT / 2;
 
+/** A skipped entry's name only identifies it in the preview. */
+const MAXIMUM_SKIPPED_NAME_LENGTH = 60;
+
+/** A substring can share, and so retain, the whole chunk of text that it comes from. */
+function copyText(text: string): string {
+  return text === '' ? text : JSON.parse(JSON.stringify(text));
+}
+
 /** Collects what a parser finds, and enforces the limits on counts. */
 export class GeoFileBuilder {
   columns: readonly CsvColumn[] = [];
@@ -36,8 +48,8 @@ export class GeoFileBuilder {
   private readonly tracks: GeoTrack[] = [];
   private readonly routes: GeoRoute[] = [];
   private readonly skippedEntries: SkippedEntry[] = [];
-  private readonly openPoints: GeoPoint[] = [];
-  private readonly openSegments: GeoPoint[][] = [];
+  private readonly polylinePoints = new PointBuffer();
+  private readonly openSegments: PointSequence[] = [];
   private pointCount = 0;
   private polylineCount = 0;
   private labelCharacterCount = 0;
@@ -58,20 +70,31 @@ export class GeoFileBuilder {
       );
     }
     const { lat, lon, alt, unixTimeMs } = result;
-    this.waypoints.push({ entryNumber, name, note, group, lat, lon, alt, unixTimeMs, survey });
+    this.waypoints.push({
+      entryNumber,
+      name: copyText(name),
+      note: copyText(note),
+      group: copyText(group),
+      lat,
+      lon,
+      alt,
+      unixTimeMs,
+      survey,
+    });
   }
 
   /** Appends to the polyline that the next `endSegment`, `endTrack` or `endRoute` completes. */
   addPolylinePoint(entry: Omit<SkippedEntry, 'reason'>, result: PointResult): void {
     if (this.acceptPoint(entry, result)) {
-      this.openPoints.push(result);
+      this.polylinePoints.appendPoint(result);
     }
   }
 
   endSegment(): void {
-    if (this.openPoints.length > 0) {
+    const points = this.polylinePoints.endSequence();
+    if (points.length > 0) {
       this.countPolyline();
-      this.openSegments.push(this.openPoints.splice(0));
+      this.openSegments.push(points);
     }
   }
 
@@ -83,7 +106,7 @@ export class GeoFileBuilder {
 
   endRoute({ name, note }: GeoLabels): void {
     this.countPolyline();
-    this.routes.push({ name, note, points: this.openPoints.splice(0) });
+    this.routes.push({ name, note, points: this.polylinePoints.endSequence() });
   }
 
   buildFile(format: GeoFileFormat): GeoFile {
@@ -110,10 +133,15 @@ export class GeoFileBuilder {
     result: PointResult,
   ): result is GeoPoint {
     this.pointCount += 1;
-    checkPointCount(this.pointCount);
+    if (this.pointCount > MAXIMUM_POINT_COUNT) {
+      throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
+    }
     if (typeof result === 'string') {
-      const { entryNumber, name } = entry;
-      this.skippedEntries.push({ entryNumber, name, reason: result });
+      const name = copyText(truncateText(entry.name, MAXIMUM_SKIPPED_NAME_LENGTH));
+      const { entryNumber } = entry;
+      if (this.skippedEntries.push({ entryNumber, name, reason: result }) > MAXIMUM_SKIPPED_COUNT) {
+        throw new GeoFileError('too_complex', `More than ${MAXIMUM_SKIPPED_COUNT} skipped entries`);
+      }
       return false;
     }
     return true;

@@ -5,6 +5,8 @@ export const MAXIMUM_GEO_FILE_BYTE_COUNT = 50_000_000;
 /** The FIT decoder keeps every message in memory. A day at one record per second has about 3 MB. */
 export const MAXIMUM_FIT_BYTE_COUNT = 5_000_000;
 export const MAXIMUM_WAYPOINT_COUNT = 50_000;
+/** Entries without a usable position. */
+export const MAXIMUM_SKIPPED_COUNT = 200_000;
 /** Tracks, track segments and routes together. */
 export const MAXIMUM_POLYLINE_COUNT = 200_000;
 /** Waypoints, track points, route points and skipped entries together. */
@@ -38,11 +40,5 @@ export class GeoFileError extends CodedError<GeoFileErrorCode> {
     readonly lineNumber: number | null = null,
   ) {
     super(code, message);
-  }
-}
-
-export function checkPointCount(pointCount: number): void {
-  if (pointCount > MAXIMUM_POINT_COUNT) {
-    throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
   }
 }

@@ -1,92 +1,88 @@
 import { decodeXML } from 'entities/lib/decode.js';
 
+import { CHUNK_BYTE_COUNT, decodeText, findTextBoundary } from './decodeText';
 import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
-
-export interface XmlElement {
-  /** Without its namespace prefix. */
-  readonly name: string;
-  readonly qualifiedName: string;
-  /** The unparsed part of the start tag after the name. */
-  readonly attributeText: string;
-  /** Index of the start tag in the document. */
-  readonly offset: number;
-  readonly parent: XmlElement | null;
-  readonly children: XmlElement[];
-  /** The reader's count of retained nodes before the start tag. */
-  readonly precedingNodeCount: number;
-  /** The decoded character data before the first child element. */
-  text: string;
-}
+import type { XmlElement } from './XmlElement';
 
 /** Elements, text sections and entity references in memory at one time, of about 200 bytes each. */
 const MAXIMUM_NODE_COUNT = 250_000;
-/** Longer text is a list of coordinates, whose line endings are not worth a copy. */
-const MAXIMUM_NORMALIZED_TEXT_LENGTH = 1_000_000;
-
-const ATTRIBUTE = /\s+([^\s=]+)\s*=\s*(?:"([^"]*)"|'([^']*)')/y;
 
 const START_TAG = /<([^\s<>/]+)((?:\s[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*){0,500})?\/?)>/y;
 
-/** The values are not decoded, because no attribute that the formats need has an entity. */
-export function parseAttributes({ attributeText }: XmlElement): Map<string, string> {
-  const attributes = new Map<string, string>();
-  ATTRIBUTE.lastIndex = 0;
-  for (let match = ATTRIBUTE.exec(attributeText); match; match = ATTRIBUTE.exec(attributeText)) {
-    attributes.set(match[1], match[2] ?? match[3]);
+const AMPERSAND = 0x26;
+const LESS_THAN = 0x3c;
+const GREATER_THAN = 0x3e;
+/** Longer than an entity reference, and than the end of a CDATA section or a comment. */
+const LOOKAHEAD_BYTE_COUNT = 32;
+
+type TextConverter = (characters: string) => string;
+
+/** An end for the chunk at `startIndex` that splits no tag, entity reference or section end. */
+function findChunkEnd(bytes: Uint8Array, startIndex: number): number {
+  const minimumIndex = startIndex + CHUNK_BYTE_COUNT;
+  const markupOffset = bytes
+    .subarray(minimumIndex, minimumIndex + CHUNK_BYTE_COUNT)
+    .indexOf(LESS_THAN);
+  if (markupOffset !== -1) {
+    return minimumIndex + markupOffset;
   }
-  return attributes;
-}
-
-export function findChild(element: XmlElement, name: string): XmlElement | undefined {
-  return element.children.find((child) => child.name === name);
-}
-
-/** Trimmed. Empty when there is no such child. */
-export function getChildText(element: XmlElement, name: string): string {
-  return findChild(element, name)?.text.trim() ?? '';
-}
-
-/** Returns a function from an index of `text` to its line, from 1. Indices must not decrease. */
-export function createLineCounter(text: string): (offset: number) => number {
-  const lineEnding = text.includes('\n') ? '\n' : '\r';
-  let lineNumber = 1;
-  let lineEnd = text.indexOf(lineEnding);
-  return (offset) => {
-    while (lineEnd !== -1 && lineEnd < offset) {
-      lineNumber += 1;
-      lineEnd = text.indexOf(lineEnding, lineEnd + 1);
-    }
-    return lineNumber;
-  };
+  // Without a `<`, this is long character data.
+  const textIndex = minimumIndex + CHUNK_BYTE_COUNT;
+  const lookaheadBytes = bytes.subarray(textIndex, textIndex + LOOKAHEAD_BYTE_COUNT + 1);
+  const delimiterOffset = lookaheadBytes.findIndex(
+    (byte) => byte === AMPERSAND || byte === LESS_THAN || byte === GREATER_THAN,
+  );
+  if (delimiterOffset === -1) {
+    return findTextBoundary(bytes, textIndex + LOOKAHEAD_BYTE_COUNT / 2);
+  }
+  return textIndex + delimiterOffset + (lookaheadBytes[delimiterOffset] === GREATER_THAN ? 1 : 0);
 }
 
 function normalizeLineEndings(characters: string): string {
-  return characters.length <= MAXIMUM_NORMALIZED_TEXT_LENGTH && characters.includes('\r')
-    ? characters.replace(/\r\n?/g, '\n')
-    : characters;
+  return characters.includes('\r') ? characters.replace(/\r\n?/g, '\n') : characters;
+}
+
+function unescapeText(characters: string): string {
+  const text = normalizeLineEndings(characters);
+  return text.includes('&') ? decodeXML(text) : text;
+}
+
+function deferText(element: XmlElement, getPart: () => string): void {
+  element.deferredTexts ??= [];
+  element.deferredTexts.push(getPart);
 }
 
 /**
- * A pull parser. Unlike a DOM parser it can pause between elements, and it keeps no element that it
- * has returned. It expands no entity that a document declares, and loads no external resource.
+ * A pull parser. Unlike a DOM parser it can pause between elements, it keeps no element that it has
+ * returned, and it decodes one chunk at a time. It expands no entity that a document declares, and
+ * loads no external resource.
  */
 export class XmlReader {
-  private root: XmlElement | null = null;
+  /** The document up to its last `>`. What follows is truncated. */
+  private readonly bytes: Uint8Array;
+  private chunkStart = 0;
+  private chunkEnd = 0;
+  /** The decoded chunk. */
+  private text = '';
+  /** An index of `text`. */
   private offset = 0;
+  private lineEnding: string | null = null;
+  private lineNumber = 1;
+  /** The index in `text` of the end of line `lineNumber`, or -1. */
+  private lineEnd = -1;
+  private root: XmlElement | null = null;
   private depth = 0;
   private nodeCount = 0;
   private openElement: XmlElement | null = null;
   private isBeforeFirstChild = false;
-  /** A tag that starts after this index is truncated. */
-  private readonly lastTagEnd: number;
 
-  constructor(private readonly text: string) {
-    this.lastTagEnd = text.lastIndexOf('>');
+  constructor(bytes: Uint8Array) {
+    this.bytes = bytes.subarray(0, bytes.lastIndexOf(GREATER_THAN) + 1);
   }
 
   /** The fraction of the document that has been read. */
   getProgress(): number {
-    return this.offset / this.text.length;
+    return (this.chunkStart + this.offset) / this.bytes.length;
   }
 
   /** Reads up to the root's start tag. */
@@ -128,18 +124,58 @@ export class XmlReader {
     return elements;
   }
 
-  /** Reads the character data before the next `<`. Returns false when there is no more markup. */
-  private skipToMarkup(): boolean {
-    const markupStart = this.text.indexOf('<', this.offset);
-    if (markupStart === -1 || markupStart > this.lastTagEnd) {
+  /** Returns false at the end of the document. */
+  private readChunk(): boolean {
+    this.offset = this.text.length;
+    if (this.chunkEnd === this.bytes.length) {
       return false;
     }
-    if (this.isBeforeFirstChild) {
-      const characters = normalizeLineEndings(this.text.slice(this.offset, markupStart));
-      this.appendText(characters.includes('&') ? this.decodeEntities(characters) : characters);
-    }
-    this.offset = markupStart;
+    this.countLines();
+    this.chunkStart = this.chunkEnd;
+    this.chunkEnd = findChunkEnd(this.bytes, this.chunkStart);
+    this.text = decodeText(this.bytes.subarray(this.chunkStart, this.chunkEnd));
+    this.offset = 0;
+    this.lineEnding ??= this.text.includes('\r') && !this.text.includes('\n') ? '\r' : '\n';
+    this.lineEnd = this.text.indexOf(this.lineEnding);
     return true;
+  }
+
+  /** Returns the number of the line at `offset`. */
+  private countLines(): number {
+    while (this.lineEnd !== -1 && this.lineEnd < this.offset) {
+      this.lineNumber += 1;
+      this.lineEnd = this.text.indexOf(this.text[this.lineEnd], this.lineEnd + 1);
+    }
+    return this.lineNumber;
+  }
+
+  /**
+   * Advances to the next `delimiter`, or returns false at the end of the document. With
+   * `convertText`, the characters before it are text of the open element.
+   */
+  private skipTo(delimiter: string, convertText?: TextConverter): boolean {
+    do {
+      const delimiterIndex = this.text.indexOf(delimiter, this.offset);
+      if (convertText !== undefined && this.isBeforeFirstChild) {
+        this.appendText(delimiterIndex === -1 ? this.text.length : delimiterIndex, convertText);
+      }
+      if (delimiterIndex !== -1) {
+        this.offset = delimiterIndex;
+        return true;
+      }
+    } while (this.readChunk());
+    return false;
+  }
+
+  private skipToMarkup(): boolean {
+    return this.skipTo('<', unescapeText);
+  }
+
+  private skipSection(opening: string, closing: string, convertText?: TextConverter): void {
+    this.offset += opening.length;
+    if (this.skipTo(closing, convertText)) {
+      this.offset += closing.length;
+    }
   }
 
   /** Returns the element that the markup ends, if any. */
@@ -148,7 +184,7 @@ export class XmlReader {
       case '/':
         return this.readEndTag();
       case '?':
-        this.readSection('<?', '?>');
+        this.skipSection('<?', '?>');
         return null;
       case '!':
         this.readDeclaration();
@@ -160,11 +196,15 @@ export class XmlReader {
 
   private readDeclaration(): void {
     if (this.text.startsWith('<![CDATA[', this.offset)) {
-      this.appendText(normalizeLineEndings(this.readSection('<![CDATA[', ']]>')));
+      this.skipSection('<![CDATA[', ']]>', normalizeLineEndings);
     } else if (this.text.startsWith('<!--', this.offset)) {
-      this.readSection('<!--', '-->');
-    } else if (this.readSection('<!', '>').includes('ENTITY')) {
+      this.skipSection('<!--', '-->');
+    } else if (this.text.startsWith('<!ENTITY', this.offset)) {
       throw this.createError('Entity declarations are not supported');
+    } else {
+      // The rest of a DOCTYPE is skipped like text, which leaves its own declarations to be read.
+      this.offset += '<!'.length;
+      this.skipTo('<');
     }
   }
 
@@ -179,11 +219,12 @@ export class XmlReader {
       name: qualifiedName.slice(qualifiedName.indexOf(':') + 1),
       qualifiedName,
       attributeText: match[2],
-      offset: this.offset,
+      lineNumber: this.countLines(),
       parent: this.openElement,
       children: [],
       precedingNodeCount: this.nodeCount,
       text: '',
+      deferredTexts: null,
     };
     this.root ??= element;
     this.offset = START_TAG.lastIndex;
@@ -201,39 +242,38 @@ export class XmlReader {
   }
 
   private readEndTag(): XmlElement {
-    const qualifiedName = this.readSection('</', '>').trimEnd();
+    const tagEnd = this.text.indexOf('>', this.offset);
+    const qualifiedName = this.text.slice(this.offset + '</'.length, tagEnd).trimEnd();
     const element = this.openElement;
-    if (element?.qualifiedName !== qualifiedName) {
+    if (tagEnd === -1 || element?.qualifiedName !== qualifiedName) {
       throw this.createError('An end tag does not match its start tag');
     }
+    this.offset = tagEnd + 1;
     this.openElement = element.parent;
     this.depth -= 1;
     this.isBeforeFirstChild = false;
     return element;
   }
 
-  /** The text between `opening`, at the current offset, and `closing`. Empty if it is truncated. */
-  private readSection(opening: string, closing: string): string {
-    const contentStart = this.offset + opening.length;
-    const contentEnd = this.text.indexOf(closing, contentStart);
-    if (contentEnd === -1) {
-      this.offset = this.text.length;
-      return '';
+  /** Appends the characters from `offset` to `endOffset` to the open element. */
+  private appendText(endOffset: number, convertText: TextConverter): void {
+    const element = this.openElement;
+    if (element === null || endOffset === this.offset) {
+      return;
     }
-    this.offset = contentEnd + closing.length;
-    return this.text.slice(contentStart, contentEnd);
-  }
-
-  private appendText(characters: string): void {
-    if (this.openElement !== null && this.isBeforeFirstChild) {
-      this.openElement.text += characters;
-      this.countNodes(1);
+    if (endOffset - this.offset === this.text.length) {
+      const chunk = this.bytes.subarray(this.chunkStart, this.chunkEnd);
+      deferText(element, () => convertText(decodeText(chunk)));
+      return;
     }
-  }
-
-  private decodeEntities(characters: string): string {
-    this.countNodes(characters.split('&', MAXIMUM_NODE_COUNT + 1).length);
-    return decodeXML(characters);
+    const characters = this.text.slice(this.offset, endOffset);
+    const text = convertText(characters);
+    this.countNodes(text === characters ? 1 : characters.split('&').length);
+    if (element.deferredTexts === null) {
+      element.text += text;
+    } else {
+      deferText(element, () => text);
+    }
   }
 
   private countNodes(addedCount: number): void {
@@ -244,6 +284,6 @@ export class XmlReader {
   }
 
   private createError(message: string): GeoFileError {
-    return new GeoFileError('malformed', message, createLineCounter(this.text)(this.offset));
+    return new GeoFileError('malformed', message, this.countLines());
   }
 }

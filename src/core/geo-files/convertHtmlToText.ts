@@ -1,7 +1,7 @@
 import { decodeHTML } from 'entities/lib/decode.js';
 
 /** Bounds the memory of the replacements. It leaves room for an embedded photo. */
-const MAXIMUM_HTML_LENGTH = 2_000_000;
+export const MAXIMUM_HTML_LENGTH = 2_000_000;
 
 /** Text such as "depth <3 m" or "<name@example.org>" has none of these tags, and stays as it is. */
 const COMMON_TAG = /<\/?(?:a|b|br|div|em|font|h\d|html|i|img|li|p|span|strong|table|u)[\s/>]/i;

@@ -1,4 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js';
 import { Unzip, type UnzipFileInfo, UnzipInflate, unzipSync } from 'fflate';
 
 import { getErrorMessage } from '../errors/getErrorMessage';
@@ -47,18 +46,23 @@ function* inflateEntries(archive: Uint8Array): SlicedWork<Uint8Array[]> {
   checkUnzippedSize(declaredByteCount);
 
   const paths = new Set(entries.map(({ name }) => name));
-  const chunksByFile: Uint8Array[][] = [];
+  const content = new Uint8Array(declaredByteCount);
+  const fileRanges: { end: number; length: number }[] = [];
   let byteCount = 0;
   const unzip = new Unzip((file) => {
     if (paths.has(file.name)) {
-      const chunks: Uint8Array[] = [];
-      chunksByFile.push(chunks);
+      const range = { end: 0, length: 0 };
+      fileRanges.push(range);
       file.ondata = (error, chunk) => {
         if (error) {
           throw error;
         }
-        chunks.push(chunk);
+        if (byteCount + chunk.length <= declaredByteCount) {
+          content.set(chunk, byteCount);
+        }
         byteCount += chunk.length;
+        range.end = byteCount;
+        range.length += chunk.length;
       };
       file.start();
     }
@@ -80,7 +84,7 @@ function* inflateEntries(archive: Uint8Array): SlicedWork<Uint8Array[]> {
       `Unzipped ${byteCount} bytes, expected ${declaredByteCount}`,
     );
   }
-  return chunksByFile.map((chunks) => concatBytes(...chunks));
+  return fileRanges.map(({ end, length }) => content.subarray(end - length, end));
 }
 
 /** Unzips the waypoint files of a ZIP or KMZ. Attachments stay zipped, and nothing is written to disk. */

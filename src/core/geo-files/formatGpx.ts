@@ -59,7 +59,7 @@ function formatWaypoint(waypoint: Waypoint): string {
 function formatTrack(track: GeoTrack): string {
   const segments = track.segments.map(
     (points) =>
-      `<trkseg>\n${points.map((point) => formatPoint('trkpt', point)).join('\n')}\n</trkseg>\n`,
+      `<trkseg>\n${Array.from(points, (point) => formatPoint('trkpt', point)).join('\n')}\n</trkseg>\n`,
   );
   return `<trk>${formatLabels(track)}\n${segments.join('')}</trk>`;
 }

@@ -7,13 +7,11 @@ import { getCell, readRowPoint } from './csv/readRowPoint';
 import { unescapeFormula } from './csvText';
 import type { Survey } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
-import { GeoFileError, MAXIMUM_WAYPOINT_COUNT } from './GeoFileError';
+import { GeoFileError, MAXIMUM_SKIPPED_COUNT } from './GeoFileError';
 import { parseDecimal } from './pointFields';
 import { parseSurvey, SURVEY_FIELDS } from './surveyFields';
 
 const SAMPLE_ROW_COUNT = 200;
-/** Bounds the time: a row without a position is tried in every notation, and as a header. */
-const MAXIMUM_UNREAD_ROW_COUNT = 4 * MAXIMUM_WAYPOINT_COUNT;
 const TOTAL_LABEL =
   /^(?:(?:grand )?totals?|total g[ée]n[ée]ral|sum|somme|suma|المجموع|الإجمالي):?$/i;
 /** Accepts a sum of latitudes that a spreadsheet has rounded to two decimals. */
@@ -120,12 +118,12 @@ function endTable(table: CsvTable | null, builder: GeoFileBuilder): void {
 }
 
 /** Reads one point from each row below the header. A further header starts a new table. */
-export function* parseCsv(text: string, builder: GeoFileBuilder): SlicedWork {
+export function* parseCsv(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork {
   const isTotalRow = createTotalRowDetector();
-  let layout = findCsvLayout(text);
+  let layout = findCsvLayout(bytes);
   let table: CsvTable | null = null;
   let unreadRowCount = 0;
-  for (const { rows, progress } of readCsvChunks(text, layout.delimiter)) {
+  for (const { rows, progress } of readCsvChunks(bytes, layout.delimiter)) {
     yield progress;
     for (let index = 0; index < rows.length; index++) {
       const row = rows[index];
@@ -136,10 +134,11 @@ export function* parseCsv(text: string, builder: GeoFileBuilder): SlicedWork {
       const point = readRowPoint(row.cells, layout, table.decimalMark);
       const isUnread = typeof point === 'string';
       unreadRowCount += isUnread ? 1 : 0;
-      if (unreadRowCount > MAXIMUM_UNREAD_ROW_COUNT) {
+      // This also counts repeated headers, each of which is first tried in every notation.
+      if (unreadRowCount > MAXIMUM_SKIPPED_COUNT) {
         throw new GeoFileError(
           'too_many_points',
-          `More than ${MAXIMUM_UNREAD_ROW_COUNT} rows have no position`,
+          `More than ${MAXIMUM_SKIPPED_COUNT} rows have no position`,
         );
       }
       const nextLayout = isUnread ? findNextLayout(row, layout) : null;

@@ -47,7 +47,8 @@ test.each([
   ],
   ['too many empty tracks', `<gpx>${'<trk/>'.repeat(200_001)}</gpx>`, 'too_complex'],
   ['too many children', `<gpx><wpt>${'<a/>'.repeat(250_001)}</wpt></gpx>`, 'too_complex'],
-  ['too many JSON objects', `[${'{},'.repeat(1_100_000)}{}]`, 'too_complex'],
+  ['too many skipped entries', `<gpx>${'<wpt/>'.repeat(200_001)}</gpx>`, 'too_complex'],
+  ['too many JSON members', `{${'"a":{},'.repeat(400_000)}"a":{}}`, 'too_complex'],
   ['deeply nested JSON', '['.repeat(100_000), 'too_deep'],
   ['a FIT file with a wrong checksum', readFixture('fit.fit').fill(7, 300, 301), 'malformed'],
   [

@@ -1,5 +1,4 @@
 import type { SlicedWork } from '../state/SlicedWork';
-import { decodeUtf8 } from '../text/unicode';
 import { extractArchiveFiles } from './extractArchiveFiles';
 import type { GeoFile, GeoFileFormat } from './GeoFile';
 import { GeoFileBuilder } from './GeoFileBuilder';
@@ -13,8 +12,11 @@ import { parseTcx } from './parseTcx';
 import { XmlReader } from './XmlReader';
 
 const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
+/** Whitespace, and the bytes of a byte order mark. */
+const BLANK_BYTES = new Set([0x09, 0x0a, 0x0d, 0x20, 0xef, 0xbb, 0xbf]);
+const DETECTION_BYTE_COUNT = 1024;
 /** A CSV file can also start with a bracket, as in the header "[Site]". */
-const JSON_START = /^\s*(?:\{|\[\s*[[\]{])/;
+const JSON_START = /^(?:\{|\[\s*[[\]{])/;
 const TEXT_PARSERS = {
   gpx: parseGpx,
   kml: parseKml,
@@ -23,26 +25,24 @@ const TEXT_PARSERS = {
   csv: parseCsv,
 };
 
-function decodeText(bytes: Uint8Array): string {
-  try {
-    return decodeUtf8(bytes);
-  } catch {
-    throw new GeoFileError('not_utf8', 'The file is not valid UTF-8');
-  }
-}
-
-function detectTextFormat(text: string): keyof typeof TEXT_PARSERS {
-  const firstCharacter = /\S/.exec(text)?.[0];
-  if (firstCharacter === undefined) {
+/** The start of the text, one character for each byte, from the first that is not blank. */
+function readFirstText(bytes: Uint8Array): string {
+  const startIndex = bytes.findIndex((byte) => !BLANK_BYTES.has(byte));
+  if (startIndex === -1) {
     throw new GeoFileError('empty', 'The file is empty');
   }
+  return String.fromCharCode(...bytes.subarray(startIndex, startIndex + DETECTION_BYTE_COUNT));
+}
+
+function detectTextFormat(bytes: Uint8Array): keyof typeof TEXT_PARSERS {
+  const text = readFirstText(bytes);
   if (JSON_START.test(text)) {
     return 'geojson';
   }
-  if (firstCharacter !== '<') {
+  if (!text.startsWith('<')) {
     return 'csv';
   }
-  const rootName = new XmlReader(text).readRoot().name;
+  const rootName = new XmlReader(bytes).readRoot().name;
   if (rootName === 'TrainingCenterDatabase') {
     return 'tcx';
   }
@@ -58,9 +58,8 @@ function* parseSingleFile(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWor
     yield* parseFit(bytes, builder);
     return 'fit';
   }
-  const text = decodeText(bytes);
-  const format = detectTextFormat(text);
-  yield* TEXT_PARSERS[format](text, builder);
+  const format = detectTextFormat(bytes);
+  yield* TEXT_PARSERS[format](bytes, builder);
   return format;
 }
 

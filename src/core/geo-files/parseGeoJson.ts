@@ -1,10 +1,10 @@
-import { getErrorMessage } from '../errors/getErrorMessage';
 import type { SlicedWork } from '../state/SlicedWork';
-import { findExceededJsonLimit, type JsonLimits } from '../text/findExceededJsonLimit';
 import { parseLocationCell } from './csv/parseCells';
 import type { Survey } from './GeoFile';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
-import { GeoFileError, MAXIMUM_NESTING_DEPTH } from './GeoFileError';
+import { GeoFileError } from './GeoFileError';
+import { indexJson } from './indexJson';
+import { JsonReader, LazyArray } from './JsonReader';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
 import { parseSurvey, SURVEY_FIELD_NAMES } from './surveyFields';
 
@@ -14,7 +14,7 @@ interface FeatureContext {
   readonly builder: GeoFileBuilder;
   readonly entry: FileEntry;
   readonly properties: JsonObject;
-  readonly progress: number;
+  readonly reader: JsonReader;
 }
 
 // Property names in lower case, most specific first.
@@ -22,10 +22,6 @@ const NAME_KEYS = ['name', 'title', 'label', 'nom', 'nombre', 'الاسم'];
 const NOTE_KEYS = ['description', 'desc', 'note', 'notes', 'comment', 'cmt', 'address'];
 const GROUP_KEYS = ['collection', 'group', 'folder'];
 const TIME_KEYS = ['time', 'timestamp'];
-
-/** About 750,000 positions, or 50,000 features with 15 properties each. */
-const JSON_LIMITS: JsonLimits = { depth: MAXIMUM_NESTING_DEPTH, memoryByteCount: 80_000_000 };
-const DOCUMENT_BOUNDARY = /\}(?:\r\n?|\n)\{/g;
 
 const WGS84_NAME = /CRS:?84h?$|\b(?:4326|4979)$/i;
 
@@ -35,6 +31,15 @@ function toObject(value: unknown): JsonObject {
 
 function toArray(value: unknown): readonly unknown[] {
   return Array.isArray(value) ? value : [];
+}
+
+function isList(value: unknown): value is Iterable<unknown> {
+  return Array.isArray(value) || value instanceof LazyArray;
+}
+
+/** For an array that can be large. */
+function toList(value: unknown): Iterable<unknown> {
+  return isList(value) ? value : [];
 }
 
 function toText(value: unknown): string {
@@ -88,45 +93,42 @@ function addWaypoint(position: unknown, { builder, entry, properties }: FeatureC
 }
 
 function* addPositions(line: unknown, times: unknown, context: FeatureContext): SlicedWork {
-  const positions = toArray(line);
-  for (let index = 0; index < positions.length; index++) {
-    const point = readPosition(positions[index], toArray(times)[index]);
+  const timeIterator = toList(times)[Symbol.iterator]();
+  for (const position of toList(line)) {
+    const point = readPosition(position, timeIterator.next().value);
     context.builder.addPolylinePoint(context.entry, point);
-    yield context.progress;
+    yield context.reader.getProgress();
   }
 }
 
-function* addRoutes(
-  lines: readonly unknown[],
-  times: unknown,
-  context: FeatureContext,
-): SlicedWork {
-  for (const line of lines) {
+function* addRoutes(lines: unknown, times: unknown, context: FeatureContext): SlicedWork {
+  for (const line of toList(lines)) {
     yield* addPositions(line, times, context);
     context.builder.endRoute(context.entry);
   }
 }
 
-function* addTracks(
-  lines: readonly unknown[],
-  times: unknown,
-  context: FeatureContext,
-): SlicedWork {
-  for (let index = 0; index < lines.length; index++) {
-    yield* addPositions(lines[index], toArray(times)[index], context);
+function* addTracks(lines: unknown, times: unknown, context: FeatureContext): SlicedWork {
+  const timeIterator = toList(times)[Symbol.iterator]();
+  for (const line of toList(lines)) {
+    yield* addPositions(line, timeIterator.next().value, context);
     context.builder.endTrack(context.entry);
   }
 }
 
 function* addGeometry(geometry: JsonObject, context: FeatureContext): SlicedWork {
-  const coordinates = toArray(geometry.coordinates);
+  const { coordinates } = geometry;
   const { coordtimes, coordinateproperties } = context.properties;
   const times = coordtimes ?? toObject(coordinateproperties).times;
+  yield context.reader.getProgress();
   switch (geometry.type) {
     case 'Point':
       return addWaypoint(coordinates, context);
     case 'MultiPoint':
-      return coordinates.forEach((position) => addWaypoint(position, context));
+      for (const position of toList(coordinates)) {
+        yield* addGeometry({ type: 'Point', coordinates: position }, context);
+      }
+      return;
     case 'LineString':
       return yield* addRoutes([coordinates], times, context);
     case 'MultiLineString':
@@ -134,9 +136,12 @@ function* addGeometry(geometry: JsonObject, context: FeatureContext): SlicedWork
     case 'Polygon':
       return yield* addRoutes(coordinates, null, context);
     case 'MultiPolygon':
-      return yield* addRoutes(coordinates.flat(), null, context);
+      for (const rings of toList(coordinates)) {
+        yield* addGeometry({ type: 'Polygon', coordinates: rings }, context);
+      }
+      return;
     case 'GeometryCollection':
-      for (const member of toArray(geometry.geometries)) {
+      for (const member of toList(geometry.geometries)) {
         yield* addGeometry(toObject(member), context);
       }
       return;
@@ -145,66 +150,60 @@ function* addGeometry(geometry: JsonObject, context: FeatureContext): SlicedWork
   }
 }
 
-/** One document, or one per line in newline-delimited GeoJSON. */
-function* parseDocuments(text: string): SlicedWork<unknown[]> {
-  const exceededLimit = yield* findExceededJsonLimit(text, JSON_LIMITS);
-  if (exceededLimit !== null) {
-    const message = `The JSON exceeds the ${exceededLimit} limit of ${JSON_LIMITS[exceededLimit]}`;
-    throw new GeoFileError(exceededLimit === 'depth' ? 'too_deep' : 'too_complex', message);
+/** `object` is a feature collection, a feature or a geometry. */
+function listFeatures(object: JsonObject): Iterable<unknown> {
+  const crsName = findText(toObject(toObject(object.crs).properties), ['name', 'code', 'href']);
+  if (crsName !== '' && !WGS84_NAME.test(crsName)) {
+    throw new GeoFileError('unsupported_crs', `crs must be WGS 84, received "${crsName}"`);
   }
-  try {
-    return text.search(DOCUMENT_BOUNDARY) === -1
-      ? [JSON.parse(text)]
-      : JSON.parse(`[${text.replace(DOCUMENT_BOUNDARY, '},{')}]`);
-  } catch (error) {
-    throw new GeoFileError('malformed', `Invalid JSON: ${getErrorMessage(error)}`);
+  if (isList(object.features)) {
+    return object.features;
   }
+  if (object.type === 'Feature') {
+    return [object];
+  }
+  if ('type' in object && ('coordinates' in object || 'geometries' in object)) {
+    return [{ geometry: object }];
+  }
+  throw new GeoFileError('unsupported_format', 'The JSON document is not GeoJSON');
 }
 
-/** Each document is a feature collection, a feature, a geometry, or an array of these. */
-function listFeatures(documents: readonly unknown[]): unknown[] {
-  const objects = documents.flat().map(toObject);
-  return objects.flatMap((object) => {
-    const crsName = findText(toObject(toObject(object.crs).properties), ['name', 'code', 'href']);
-    if (crsName !== '' && !WGS84_NAME.test(crsName)) {
-      throw new GeoFileError('unsupported_crs', `crs must be WGS 84, received "${crsName}"`);
-    }
-    if (Array.isArray(object.features)) {
-      return object.features;
-    }
-    if (object.type === 'Feature') {
-      return [object];
-    }
-    if ('type' in object && ('coordinates' in object || 'geometries' in object)) {
-      return [{ geometry: object }];
-    }
-    throw new GeoFileError('unsupported_format', 'The JSON document is not GeoJSON');
-  });
+/** GDAL and QGIS write the layer's name in the feature collection. */
+function readListName([firstDocument, secondDocument]: Iterable<unknown>): string {
+  const { type, name } = toObject(firstDocument);
+  return type === 'FeatureCollection' && secondDocument === undefined ? toText(name) : '';
 }
 
 /**
- * Reads RFC 7946. As in GPSBabel, a `LineString` and each ring of a polygon is a route, and each
- * line of a `MultiLineString` is a track.
+ * Reads RFC 7946: one document, an array of them, or one on each line. As in GPSBabel, a
+ * `LineString` and each ring of a polygon is a route, and each line of a `MultiLineString` a track.
  */
-export function* parseGeoJson(text: string, builder: GeoFileBuilder): SlicedWork {
-  const documents = yield* parseDocuments(text);
-  const features = listFeatures(documents);
-  // GDAL and QGIS write the layer's name in the feature collection.
-  const { type, name } = toObject(documents[0]);
-  const listName = type === 'FeatureCollection' && documents.length === 1 ? toText(name) : '';
-  for (let index = 0; index < features.length; index++) {
-    const feature = toObject(features[index]);
+export function* parseGeoJson(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork {
+  const reader = new JsonReader(bytes);
+  const documents = reader.readArray(yield* indexJson(bytes));
+  const listName = readListName(documents);
+  let featureCount = 0;
+
+  function addFeature(feature: JsonObject): SlicedWork {
     const properties = readProperties(feature);
+    featureCount += 1;
     const entry: FileEntry = {
-      entryNumber: index + 1,
+      entryNumber: featureCount,
       name: findText(properties, NAME_KEYS),
       note: findText(properties, NOTE_KEYS),
       group: findText(properties, GROUP_KEYS) || listName,
       survey: readSurvey(properties),
     };
     builder.hasExplicitGroups ||= 'collection' in properties;
-    const progress = index / features.length;
-    yield* addGeometry(toObject(feature.geometry), { builder, entry, properties, progress });
-    yield progress;
+    return addGeometry(toObject(feature.geometry), { builder, entry, properties, reader });
+  }
+
+  for (const document of documents) {
+    for (const object of isList(document) ? document : [document]) {
+      for (const feature of listFeatures(toObject(object))) {
+        yield* addFeature(toObject(feature));
+      }
+      yield reader.getProgress();
+    }
   }
 }

@@ -4,14 +4,8 @@ import type { GeoLabels, Survey } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { parsePoint } from './pointFields';
 import { parseSurvey, SURVEY_FIELD_NAMES } from './surveyFields';
-import {
-  createLineCounter,
-  findChild,
-  getChildText,
-  parseAttributes,
-  type XmlElement,
-  XmlReader,
-} from './XmlReader';
+import { findChild, getChildText, parseAttributes, type XmlElement } from './XmlElement';
+import { XmlReader } from './XmlReader';
 
 const RECORD_NAMES = new Set(['wpt', 'rtept', 'rpt', 'rte', 'trkpt', 'trkseg', 'trk']);
 
@@ -54,10 +48,9 @@ function readListName(root: XmlElement): string {
 }
 
 /** Reads GPX 1.0 and 1.1. */
-export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
-  const reader = new XmlReader(text);
+export function* parseGpx(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork {
+  const reader = new XmlReader(bytes);
   const root = reader.readRoot();
-  const getLineNumber = createLineCounter(text);
   const isOwnExport = parseAttributes(root).get('creator') === GPX_CREATOR;
   builder.hasExplicitGroups ||= isOwnExport;
   let listName = isOwnExport ? '' : null;
@@ -67,7 +60,7 @@ export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
     listName ??= readListName(root);
     const { name, note } = readLabels(element);
     const group = getChildText(element, 'type') || listName;
-    const entryNumber = getLineNumber(element.offset);
+    const entryNumber = element.lineNumber;
     builder.addWaypoint(
       { entryNumber, name, note, group, survey: readSurvey(element) },
       readPoint(element),
@@ -76,7 +69,7 @@ export function* parseGpx(text: string, builder: GeoFileBuilder): SlicedWork {
 
   function addPolylinePoint(element: XmlElement): void {
     const entry = {
-      entryNumber: getLineNumber(element.offset),
+      entryNumber: element.lineNumber,
       name: getChildText(element, 'name'),
     };
     builder.addPolylinePoint(entry, readPoint(element));

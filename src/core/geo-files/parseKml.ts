@@ -1,19 +1,15 @@
 import type { SlicedWork } from '../state/SlicedWork';
 import { convertHtmlToText } from './convertHtmlToText';
 import type { FileEntry, GeoFileBuilder, PointResult } from './GeoFileBuilder';
-import { checkPointCount, MAXIMUM_POINT_COUNT } from './GeoFileError';
 import { createPoint, parseDecimal, parseUnixTimeMs } from './pointFields';
-import {
-  createLineCounter,
-  findChild,
-  getChildText,
-  type XmlElement,
-  XmlReader,
-} from './XmlReader';
+import { TextList } from './TextList';
+import { findChild, getChildText, getText, iterateTextParts, type XmlElement } from './XmlElement';
+import { XmlReader } from './XmlReader';
 
 const FEATURE_NAMES = ['Placemark', 'PhotoOverlay', 'NetworkLink'];
 /** A `gx:Track` has one of each per point, so only their texts are retained. */
-const SERIES_NAMES = ['coord', 'when'];
+const SERIES_NAMES = ['coord', 'when'] as const;
+type SeriesName = (typeof SERIES_NAMES)[number];
 /** Numerous and unused. As records, they are not retained. */
 const DISCARDED_NAMES = [
   'Style',
@@ -29,22 +25,28 @@ const GEOMETRY_NAMES = new Set(['Point', 'LineString', 'LinearRing', 'Track']);
 
 /** The standard allows no space inside a tuple, but Google Earth does. */
 const TUPLE = /[^\s,]+(?:\s*,\s*[^\s,]*){0,999}/g;
+/** Only this much of a tuple at the end of a chunk is kept. A valid one is far shorter. */
+const MAXIMUM_TUPLE_LENGTH = 1000;
 /** Some apps append a zoom level. The decimal points rule out the decimal commas of "2,29,48,85". */
 const TUPLE_WITH_ZOOM = /^(?:[^,.]*\.[^,]*,){2}[^,]*,\s*\d+$/;
 
 /** The texts of the `coord` and `when` children of the elements of one feature. */
 class SeriesTexts {
-  private readonly textsByParent = new Map<XmlElement | null, Record<string, string[]>>();
+  private readonly textsByParent = {
+    coord: new WeakMap<XmlElement, TextList>(),
+    when: new WeakMap<XmlElement, TextList>(),
+  };
 
-  addElement({ parent, name, text }: XmlElement): void {
-    const texts = this.textsByParent.get(parent) ?? { coord: [], when: [] };
-    texts[name].push(text.trim());
-    checkPointCount(texts[name].length);
-    this.textsByParent.set(parent, texts);
+  addElement(name: SeriesName, element: XmlElement): void {
+    if (element.parent !== null) {
+      const texts = this.textsByParent[name].get(element.parent) ?? new TextList();
+      texts.appendText(getText(element).slice(0, MAXIMUM_TUPLE_LENGTH));
+      this.textsByParent[name].set(element.parent, texts);
+    }
   }
 
-  listTexts(parent: XmlElement, name: 'coord' | 'when'): readonly string[] {
-    return this.textsByParent.get(parent)?.[name] ?? [];
+  listTexts(parent: XmlElement, name: SeriesName): Iterable<string> {
+    return this.textsByParent[name].get(parent) ?? [];
   }
 }
 
@@ -78,13 +80,33 @@ function hasRemoteLink(networkLink: XmlElement): boolean {
   return networkLink.children.some((child) => getChildText(child, 'href').includes('://'));
 }
 
+/** The last tuple of a part can continue in the next. */
+function* splitTuples(textParts: Iterable<string>): Generator<string> {
+  let remainder = '';
+  for (const part of textParts) {
+    const text = remainder + part;
+    let lastMatch: RegExpExecArray | null = null;
+    for (const match of text.matchAll(TUPLE)) {
+      if (lastMatch !== null) {
+        yield lastMatch[0];
+      }
+      lastMatch = match;
+    }
+    remainder = lastMatch
+      ? text.slice(lastMatch.index, lastMatch.index + MAXIMUM_TUPLE_LENGTH)
+      : '';
+  }
+  yield* remainder.match(TUPLE) ?? [];
+}
+
 /** Each tuple is "longitude,latitude[,altitude]". They are not listed, as there can be millions. */
 function* iterateTuples(geometry: XmlElement, series: SeriesTexts): Generator<string> {
   for (const coordinateText of series.listTexts(geometry, 'coord')) {
     yield coordinateText.split(/[\s,]+/, 4).join(',');
   }
-  for (const match of getChildText(geometry, 'coordinates').matchAll(TUPLE)) {
-    yield match[0];
+  const coordinates = findChild(geometry, 'coordinates');
+  if (coordinates !== undefined) {
+    yield* splitTuples(iterateTextParts(coordinates));
   }
 }
 
@@ -108,18 +130,6 @@ function parseTuple(tuple: string, altitudeMode: string, timeText = ''): PointRe
   );
 }
 
-/** Refuses a line with too many tuples before its points take any memory. */
-function* checkTupleCount(geometry: XmlElement, progress: number): SlicedWork {
-  const text = getChildText(geometry, 'coordinates');
-  if (text.length > MAXIMUM_POINT_COUNT) {
-    const matches = text.matchAll(TUPLE);
-    for (let tupleCount = 1; !matches.next().done; tupleCount++) {
-      checkPointCount(tupleCount);
-      yield progress;
-    }
-  }
-}
-
 function readWaypoint(
   placemark: XmlElement,
   geometry: XmlElement,
@@ -127,16 +137,15 @@ function readWaypoint(
 ): PointResult {
   const [tuple = '', secondTuple] = iterateTuples(geometry, series);
   const timestamp = findChild(placemark, 'TimeStamp');
-  const timeText = timestamp && series.listTexts(timestamp, 'when')[0];
+  const [timeText] = timestamp ? series.listTexts(timestamp, 'when') : [];
   return secondTuple === undefined
     ? parseTuple(tuple, getChildText(geometry, 'altitudeMode'), timeText)
     : 'invalid_coordinates';
 }
 
 /** Reads KML 2.x. Each `LineString`, `LinearRing` and `gx:Track` is one track. */
-export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
-  const reader = new XmlReader(text);
-  const getLineNumber = createLineCounter(text);
+export function* parseKml(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork {
+  const reader = new XmlReader(bytes);
   const groupNames = new WeakMap<XmlElement, string>();
   let series = new SeriesTexts();
 
@@ -149,12 +158,11 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
   }
 
   function* addTrack(entry: FileEntry, geometry: XmlElement): SlicedWork {
-    yield* checkTupleCount(geometry, reader.getProgress());
-    const timeTexts = series.listTexts(geometry, 'when');
+    const timeTexts = series.listTexts(geometry, 'when')[Symbol.iterator]();
     const altitudeMode = getChildText(geometry, 'altitudeMode');
     let tupleCount = 0;
     for (const tuple of iterateTuples(geometry, series)) {
-      builder.addPolylinePoint(entry, parseTuple(tuple, altitudeMode, timeTexts[tupleCount]));
+      builder.addPolylinePoint(entry, parseTuple(tuple, altitudeMode, timeTexts.next().value));
       tupleCount += 1;
       yield reader.getProgress();
     }
@@ -166,7 +174,7 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
 
   function* addFeature(feature: XmlElement): SlicedWork {
     const entry: FileEntry = {
-      entryNumber: getLineNumber(feature.offset),
+      entryNumber: feature.lineNumber,
       name: getChildText(feature, 'name'),
       note: convertHtmlToText(getChildText(feature, 'description')),
       group: findGroupName(feature, groupNames),
@@ -186,8 +194,8 @@ export function* parseKml(text: string, builder: GeoFileBuilder): SlicedWork {
 
   let record: XmlElement | null;
   while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
-    if (SERIES_NAMES.includes(record.name)) {
-      series.addElement(record);
+    if (record.name === 'coord' || record.name === 'when') {
+      series.addElement(record.name, record);
     } else if (FEATURE_NAMES.includes(record.name)) {
       yield* addFeature(record);
       series = new SeriesTexts();

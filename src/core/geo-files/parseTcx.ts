@@ -2,13 +2,8 @@ import type { SlicedWork } from '../state/SlicedWork';
 import type { GeoLabels } from './GeoFile';
 import type { GeoFileBuilder, PointResult } from './GeoFileBuilder';
 import { parsePoint } from './pointFields';
-import {
-  createLineCounter,
-  findChild,
-  getChildText,
-  type XmlElement,
-  XmlReader,
-} from './XmlReader';
+import { findChild, getChildText, type XmlElement } from './XmlElement';
+import { XmlReader } from './XmlReader';
 
 const TRACK_NAMES = ['Activity', 'Course'];
 const RECORD_NAMES = new Set(['Trackpoint', 'CoursePoint', ...TRACK_NAMES]);
@@ -31,22 +26,18 @@ function readPoint(element: XmlElement): PointResult {
 }
 
 /** Reads Training Center XML. Each activity or course is a track, and each course point a waypoint. */
-export function* parseTcx(text: string, builder: GeoFileBuilder): SlicedWork {
-  const reader = new XmlReader(text);
-  const getLineNumber = createLineCounter(text);
+export function* parseTcx(bytes: Uint8Array, builder: GeoFileBuilder): SlicedWork {
+  const reader = new XmlReader(bytes);
   let record: XmlElement | null;
   while ((record = reader.readRecord(RECORD_NAMES)) !== null) {
     if (TRACK_NAMES.includes(record.name)) {
       builder.endTrack(readLabels(record));
     } else if (record.name === 'CoursePoint') {
-      const entryNumber = getLineNumber(record.offset);
+      const entryNumber = record.lineNumber;
       builder.addWaypoint({ ...readLabels(record), entryNumber, group: '' }, readPoint(record));
     } else if (findChild(record, 'Position') !== undefined) {
       // A track point without a position is a sample of another sensor, such as the heart rate.
-      builder.addPolylinePoint(
-        { entryNumber: getLineNumber(record.offset), name: '' },
-        readPoint(record),
-      );
+      builder.addPolylinePoint({ entryNumber: record.lineNumber, name: '' }, readPoint(record));
     }
     yield reader.getProgress();
   }

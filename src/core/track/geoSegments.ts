@@ -1,51 +1,58 @@
-import type { GeoPoint } from '../geo-files/GeoFile';
+import type { GeoPoint, PointSequence } from '../geo-files/GeoFile';
 import { computeSphericalDistanceM } from '../geodesy/distance';
+import type { LatLon } from '../geodesy/LatLon';
 import type { SlicedWork } from '../state/SlicedWork';
 import { createTrackState, type TrackState } from './TrackState';
-import { CHUNK_POINT_COUNT, Trail } from './Trail';
+import { CHUNK_POINT_COUNT, type Trail, type TrailPoint } from './Trail';
 import { convertToLatLon, convertToTrailFrame } from './trailFrame';
 
 /** Imported files state no accuracy. 5 m is that of a phone's fix under open sky. */
 const IMPORTED_ACCURACY_M = 5;
 
-/** Converts a track's segments, or a route as one segment. Returns null if there is no point. */
+export function countPoints(segments: readonly PointSequence[]): number {
+  return segments.reduce((count, segment) => count + segment.length, 0);
+}
+
+/**
+ * Converts a track's segments, or a route as one segment, and returns the track's state. The points
+ * go to `addChunk` one storage chunk at a time, because a whole `Trail` takes seven times the memory.
+ */
 export function* importGeoSegments(
-  segments: readonly (readonly GeoPoint[])[],
-): SlicedWork<{ trail: Trail; state: TrackState } | null> {
-  const pointCount = segments.reduce((count, segment) => count + segment.length, 0);
-  const firstPoint = segments.find((segment) => segment.length > 0)?.[0];
-  if (firstPoint === undefined) {
-    return null;
-  }
-  const origin = { lat: firstPoint.lat, lon: firstPoint.lon };
-  const trail = new Trail();
+  segments: readonly PointSequence[],
+  { lat, lon }: LatLon,
+  addChunk: (points: readonly TrailPoint[]) => void,
+): SlicedWork<TrackState> {
+  const origin = { lat, lon };
+  const pointCount = countPoints(segments);
+  const chunkPoints: TrailPoint[] = [];
+  let convertedCount = 0;
   let altitudeM: number | null = null;
   let distanceM = 0;
   for (const segment of segments) {
-    for (let index = 0; index < segment.length; index++) {
-      const point = segment[index];
+    let previousPoint: GeoPoint | null = null;
+    for (const point of segment) {
       const { eastM, northM } = convertToTrailFrame(origin, point);
       altitudeM ??= point.alt;
-      distanceM += index === 0 ? 0 : computeSphericalDistanceM(segment[index - 1], point);
-      trail.appendPoint({
+      distanceM += previousPoint === null ? 0 : computeSphericalDistanceM(previousPoint, point);
+      chunkPoints.push({
         eastM,
         northM,
         unixTimeMs: point.unixTimeMs,
         heightM: point.alt === null || altitudeM === null ? null : point.alt - altitudeM,
         accuracyM: IMPORTED_ACCURACY_M,
         source: 'gnss',
-        isAfterGap: index === 0 && trail.getPointCount() > 0,
+        isAfterGap: previousPoint === null && convertedCount > 0,
       });
-      if (trail.getPointCount() % CHUNK_POINT_COUNT === 0) {
-        yield trail.getPointCount() / pointCount;
+      previousPoint = point;
+      convertedCount += 1;
+      if (chunkPoints.length === CHUNK_POINT_COUNT || convertedCount === pointCount) {
+        addChunk(chunkPoints.splice(0));
+        yield convertedCount / pointCount;
       }
     }
   }
   const startAltitude = altitudeM === null ? null : { altitudeM, accuracyM: 0 };
-  return {
-    trail,
-    state: { ...createTrackState(), origin, startAltitude, distanceM, anchorIndex: pointCount - 1 },
-  };
+  return { ...createTrackState(), origin, startAltitude, distanceM, anchorIndex: pointCount - 1 };
 }
 
 /** Returns one segment for each part between gaps, or null if the track has no coordinates. */

@@ -63,7 +63,8 @@ function createColumnReader(readByte: () => number, scale: number): () => number
   };
 }
 
-function encodePoints(points: readonly TrailPoint[]): Uint8Array {
+/** The bytes of one chunk. */
+export function encodePoints(points: readonly TrailPoint[]): Uint8Array {
   const bytes = [FORMAT_VERSION];
   const writeEast = createColumnWriter(bytes, CM_PER_METRE);
   const writeNorth = createColumnWriter(bytes, CM_PER_METRE);

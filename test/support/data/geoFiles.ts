@@ -3,8 +3,17 @@ import fc from 'fast-check';
 import { parseGeoFile } from '../../../src/core/geo-files/parseGeoFile';
 import { completeWork } from '../../../src/core/state/SlicedWork';
 
+/** The points of tracks and routes are arrays, so that matchers can compare them. */
 export function parseContent(content: string | Uint8Array) {
-  return completeWork(parseGeoFile(Buffer.from(content)));
+  const file = completeWork(parseGeoFile(Buffer.from(content)));
+  return {
+    ...file,
+    tracks: file.tracks.map((track) => ({
+      ...track,
+      segments: track.segments.map((points) => [...points]),
+    })),
+    routes: file.routes.map((route) => ({ ...route, points: [...route.points] })),
+  };
 }
 
 /** The error that parsing `content` throws, or undefined. */

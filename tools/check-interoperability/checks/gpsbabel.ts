@@ -114,7 +114,9 @@ export async function runCheck(): Promise<void> {
   // GPSBabel 1.8 takes a GeoJSON altitude from the fourth coordinate, so that is not compared.
   deepStrictEqual({ ...(await convertCorner('geojson', 'geojson')), alt: CORNER.alt }, CORNER);
 
-  deepStrictEqual(convertFile(formatGpx({ name: 'Track', tracks: [TRACK] }), 'gpx', 'gpx').tracks, [
-    TRACK,
-  ]);
+  const { tracks } = convertFile(formatGpx({ name: 'Track', tracks: [TRACK] }), 'gpx', 'gpx');
+  deepStrictEqual(
+    tracks.map((track) => ({ ...track, segments: track.segments.map((points) => [...points]) })),
+    [TRACK],
+  );
 }

@@ -20,8 +20,8 @@ function summarizePoint(point: Partial<Waypoint> | undefined): object | undefine
 }
 
 function summarizeFile({ waypoints, routes, tracks }: GeoFile): object {
-  const routePoints = routes.flatMap(({ points }) => points);
-  const trackPoints = tracks.flatMap(({ segments }) => segments.flat());
+  const routePoints = routes.flatMap(({ points }) => [...points]);
+  const trackPoints = tracks.flatMap(({ segments }) => segments).flatMap((points) => [...points]);
   return {
     waypointCount: waypoints.length,
     routeCount: routes.length,

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { decodeChunks } from '../decodeText';
 import { GeoFileError } from '../GeoFileError';
 import {
   type ColumnIndices,
@@ -12,8 +13,7 @@ import {
 import { type CsvRow, normalizeCsvText, type NumberedRow } from './readCsvChunks';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-/** The header row must be within this many characters of the start, and within this many rows. */
-const HEADER_SEARCH_LENGTH = 65_536;
+/** The header row must be in the first chunk, and within this many rows. */
 const HEADER_SEARCH_ROW_COUNT = 50;
 
 /** A column that continues the angle on its left. The header is empty under a merged cell. */
@@ -108,8 +108,9 @@ export function findNextLayout(
  * Finds the delimiter and the header row: the first row that names both axes or, failing that, the
  * row with the most known names. A title such as "Coordinates" is therefore not taken for a header.
  */
-export function findCsvLayout(text: string): CsvLayout {
-  const firstText = normalizeCsvText(text.slice(0, HEADER_SEARCH_LENGTH));
+export function findCsvLayout(bytes: Uint8Array): CsvLayout {
+  const [firstChunk] = decodeChunks(bytes);
+  const firstText = normalizeCsvText(firstChunk.text);
   const rowsByDelimiter = DELIMITERS.map((delimiter) => {
     const options = { delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT } as const;
     return {

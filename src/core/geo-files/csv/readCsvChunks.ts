@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
+import { decodeChunks } from '../decodeText';
 import { GeoFileError } from '../GeoFileError';
 
-const CHUNK_LENGTH = 65_536;
 const MAXIMUM_ROW_LENGTH = 1_000_000;
 const CELL_CHARACTER = /[^\s,;|]/;
 
@@ -40,21 +40,17 @@ function splitRows(text: string, delimiter: string): Papa.ParseStepResult<string
   return results;
 }
 
-/** Splits `text` a chunk at a time, because all its cells at once take ten times its memory. */
-export function* readCsvChunks(text: string, delimiter: string): Generator<CsvChunk> {
+/** Splits the text a chunk at a time, because all its cells at once take ten times its memory. */
+export function* readCsvChunks(bytes: Uint8Array, delimiter: string): Generator<CsvChunk> {
   let pendingText = '';
   let rowCount = 0;
-  let endIndex = 0;
-  while (endIndex < text.length) {
-    const startIndex = endIndex;
-    // A chunk never ends between CR and LF.
-    endIndex += text[startIndex + CHUNK_LENGTH] === '\n' ? CHUNK_LENGTH + 1 : CHUNK_LENGTH;
-    pendingText += normalizeCsvText(text.slice(startIndex, endIndex));
+  for (const { text, progress } of decodeChunks(bytes)) {
+    pendingText += normalizeCsvText(text);
     const rows: NumberedRow[] = [];
     if (CELL_CHARACTER.test(pendingText)) {
       const results = splitRows(pendingText, delimiter);
       // The last row continues in the next chunk.
-      const completeResults = endIndex < text.length ? results.slice(0, -1) : results;
+      const completeResults = progress < 1 ? results.slice(0, -1) : results;
       let consumedLength = 0;
       for (const { data: cells, errors, meta } of completeResults) {
         rowCount += 1;
@@ -78,6 +74,6 @@ export function* readCsvChunks(text: string, delimiter: string): Generator<CsvCh
       const code = pendingText.includes('"') ? 'unclosed_quote' : 'too_complex';
       throw new GeoFileError(code, `A row exceeds ${MAXIMUM_ROW_LENGTH} characters`, rowCount + 1);
     }
-    yield { rows, progress: Math.min(1, endIndex / text.length) };
+    yield { rows, progress };
   }
 }

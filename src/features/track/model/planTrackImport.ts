@@ -2,13 +2,14 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 
 import { formatCoordinates } from '../../../core/coordinates/formatCoordinates';
-import type { GeoFile, GeoTrack, Waypoint } from '../../../core/geo-files/GeoFile';
+import type { GeoFile, GeoTrack, PointSequence, Waypoint } from '../../../core/geo-files/GeoFile';
 import type { SlicedWork } from '../../../core/state/SlicedWork';
 import { truncateText } from '../../../core/text/unicode';
 import { createThumbnail } from '../../../core/track/drawing/createThumbnail';
-import { importGeoSegments } from '../../../core/track/geoSegments';
-import { matchWaypoints, type WaypointMatch } from '../../../core/track/matchWaypoints';
-import { encodeTrailChunks, type TrailChunk } from '../../../core/track/trailCodec';
+import { countPoints, importGeoSegments } from '../../../core/track/geoSegments';
+import { Trail, type TrailPoint } from '../../../core/track/Trail';
+import { encodePoints, type TrailChunk } from '../../../core/track/trailCodec';
+import { type WaypointMatch, WaypointMatcher } from '../../../core/track/WaypointMatcher';
 import { MS_PER_SECOND } from '../../../core/units/time';
 import {
   type Checkpoint,
@@ -26,6 +27,9 @@ export const MAXIMUM_IMPORTED_TRACK_COUNT = 1000;
 /** Of waypoints times tracks. A file with more is a map layer, whose points belong to no one line. */
 const MAXIMUM_WAYPOINT_PAIR_COUNT = 100_000;
 const ID_BYTE_COUNT = 12;
+const OUTLINE_POINT_COUNT = 10_000;
+/** A thumbnail stores each segment, and startup parses it. More segments are joined. */
+const MAXIMUM_OUTLINE_SEGMENT_COUNT = 200;
 
 export interface TrackImportPlan {
   readonly newTracks: readonly StoredTrack[];
@@ -62,27 +66,47 @@ function createCheckpoints(
   }));
 }
 
-/** The track's ID is a hash of the points, so equal tracks have equal IDs. */
+/** A sample of the points that `appendToOutline` receives, with the first and the last. */
+function createOutline(segments: readonly PointSequence[]): {
+  readonly outline: Trail;
+  appendToOutline(point: TrailPoint): void;
+} {
+  const outline = new Trail();
+  const pointCount = countPoints(segments);
+  const stride = Math.ceil(pointCount / OUTLINE_POINT_COUNT);
+  const keepsGaps = segments.length <= MAXIMUM_OUTLINE_SEGMENT_COUNT;
+  let index = 0;
+  function appendToOutline(point: TrailPoint): void {
+    const isAfterGap = keepsGaps && point.isAfterGap;
+    if (isAfterGap || index % stride === 0 || index === pointCount - 1) {
+      outline.appendPoint(isAfterGap === point.isAfterGap ? point : { ...point, isAfterGap });
+    }
+    index += 1;
+  }
+  return { outline, appendToOutline };
+}
+
+/** `segments` has at least one point. The track's ID is a hash of the points, so equal tracks have equal IDs. */
 function* convertTrack(
   { name, segments }: GeoTrack,
   waypoints: readonly Waypoint[],
   { defaultName, importUnixTimeMs }: TrackImportContext,
-): SlicedWork<StoredTrack | null> {
-  const imported = yield* importGeoSegments(segments);
-  if (imported === null) {
-    return null;
-  }
-  const { trail, state } = imported;
-  const originText = formatCoordinates(segments[0][0], 'decimal');
+): SlicedWork<StoredTrack> {
+  const [origin] = segments[0];
+  const originText = formatCoordinates(origin, 'decimal');
   const hash = sha256.create().update(utf8ToBytes(originText));
+  const matcher = new WaypointMatcher(origin, waypoints);
   const chunks: TrailChunk[] = [];
-  for (const chunk of encodeTrailChunks(trail)) {
-    hash.update(chunk.bytes);
-    chunks.push(chunk);
-    yield 1;
-  }
-  const startTimeMs = trail.getPoint(0).unixTimeMs;
-  const endTimeMs = trail.getLastPoint().unixTimeMs;
+  const { outline, appendToOutline } = createOutline(segments);
+  const state = yield* importGeoSegments(segments, origin, (points) => {
+    const bytes = encodePoints(points);
+    hash.update(bytes);
+    matcher.appendPoints(points);
+    points.forEach(appendToOutline);
+    chunks.push({ chunkIndex: chunks.length, bytes });
+  });
+  const startTimeMs = outline.getPoint(0).unixTimeMs;
+  const endTimeMs = outline.getLastPoint().unixTimeMs;
   const metadata = createTrackMetadata({
     id: bytesToHex(hash.digest().subarray(0, ID_BYTE_COUNT)),
     name: fitName(name || defaultName || originText, MAXIMUM_TRACK_NAME_LENGTH),
@@ -91,11 +115,11 @@ function* convertTrack(
     startedAt: new Date(startTimeMs ?? importUnixTimeMs).toISOString(),
     endedAt: new Date(endTimeMs ?? importUnixTimeMs).toISOString(),
     durationMs: startTimeMs === null || endTimeMs === null ? 0 : Math.abs(endTimeMs - startTimeMs),
-    thumbnail: createThumbnail(trail),
-    ...summarizeTrail(trail, state),
+    thumbnail: createThumbnail(outline),
+    ...summarizeTrail(outline, state),
+    pointCount: countPoints(segments),
   });
-  const matches = yield* matchWaypoints(trail, segments[0][0], waypoints);
-  return { metadata, checkpoints: createCheckpoints(metadata.id, matches), chunks };
+  return { metadata, checkpoints: createCheckpoints(metadata.id, matcher.listMatches()), chunks };
 }
 
 function isExportOf(imported: TrackMetadata, recorded: TrackMetadata): boolean {
@@ -133,7 +157,6 @@ export function* planTrackImport(
     }
     const track = yield* convertTrack(geoTrack, namedWaypoints, context);
     if (
-      track === null ||
       knownIds.has(track.metadata.id) ||
       recordedTracks.some((recorded) => isExportOf(track.metadata, recorded))
     ) {
@@ -142,7 +165,7 @@ export function* planTrackImport(
       knownIds.add(track.metadata.id);
       newTracks.push(track);
     }
-    if (track !== null && knownIds.has(track.metadata.id)) {
+    if (knownIds.has(track.metadata.id)) {
       trackIds.add(track.metadata.id);
     }
   }
