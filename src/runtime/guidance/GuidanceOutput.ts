@@ -101,9 +101,14 @@ export class GuidanceChannel {
     }
   }
 
-  /** Confirms at once, because a user who turns on the spot is past the course within a second. */
+  /**
+   * Confirms at once, because a user who turns on the spot is past the course within a second. Has
+   * no effect if no other cue has followed the last confirmation.
+   */
   confirmCourse(cue: GuidanceCue): void {
-    this.reportEvent(cue, 'doublePulse');
+    if (this.playedPattern !== 'doublePulse') {
+      this.reportEvent(cue, 'doublePulse');
+    }
   }
 
   closeChannel(): void {

@@ -6,6 +6,7 @@ import {
 import { normalizeDegrees, normalizeSignedDegrees, toRadians } from '../../core/math/angles';
 import { rotateVector } from '../../core/math/quaternion';
 import type { OrientationEstimate } from '../../core/orientation/OrientationFilter';
+import { StrideSmoother } from '../../core/orientation/StrideSmoother';
 import { FAST_INTERVAL_MS } from '../../core/position/refreshInterval';
 import { combineSubscriptions } from '../../core/state/EventStream';
 import { createObservable, type Observable, subscribeWhile } from '../../core/state/Observable';
@@ -60,15 +61,25 @@ function createStepHeading(
   };
 }
 
+function rotateHeading(heading: Heading, angleDeg: number): Heading {
+  const { magneticHeadingDeg, trueHeadingDeg } = heading;
+  return {
+    ...heading,
+    magneticHeadingDeg: normalizeDegrees(magneticHeadingDeg + angleDeg),
+    trueHeadingDeg: trueHeadingDeg === null ? null : normalizeDegrees(trueHeadingDeg + angleDeg),
+  };
+}
+
 /**
- * The direction that the user faces. It is `runtime.heading` while the phone is in use. Once the
- * app is not visible, or the attitude or a walk shows that the phone points elsewhere, it is the
- * direction of travel from fixes or else from steps, and null while that is unknown.
+ * The direction that the user faces. It is `runtime.heading`, without the sway of a walk, while the
+ * phone is in use. Once the app is not visible, or the attitude or a walk shows that the phone points
+ * elsewhere, it is the direction of travel from fixes or else from steps, and null while that is unknown.
  */
 export function observeWalkerHeading(runtime: Runtime): Observable<Heading | null> {
   const { heading, isForeground, isMoving, orientation, position, services, steps } = runtime;
   const walkerHeading = createObservable<Heading | null>(null, startSources);
   const needsFastFixes = createObservable(false);
+  const strideSmoother = new StrideSmoother();
   let lastStep: UserStep | null = null;
   let isCarried = false;
   let disagreeingFixCount = 0;
@@ -108,7 +119,8 @@ export function observeWalkerHeading(runtime: Runtime): Observable<Heading | nul
       isCarried = true;
     }
     if (!isCarried) {
-      return value;
+      const swayDeg = strideSmoother.measureSwayDeg(value.magneticHeadingDeg, estimate.timestampMs);
+      return swayDeg === 0 ? value : rotateHeading(value, -swayDeg);
     }
     if (course !== null && isRecent(positionState.position)) {
       return course;
@@ -131,7 +143,10 @@ export function observeWalkerHeading(runtime: Runtime): Observable<Heading | nul
       isForeground.subscribe(updateHeading),
       isMoving.subscribe(updateHeading),
       position.requireSteps(),
-      steps.subscribe((step) => (lastStep = step)),
+      steps.subscribe((step) => {
+        lastStep = step;
+        strideSmoother.addStep(step.timestampMs);
+      }),
       subscribeWhile(needsFastFixes, Boolean, () =>
         position.requireAdaptiveRefresh(FAST_INTERVAL_MS),
       ),

@@ -72,6 +72,18 @@ test('leads a user who walks parallel to the line back to it', async () => {
   );
 });
 
+test.each([0, 1])(
+  'does not confirm the course at each stride of gait %i',
+  async (gaitProfileIndex) => {
+    const { simulator } = await lockHeading({ hasRealisticSensors: true, gaitProfileIndex });
+    simulator.clearEvents();
+
+    await simulateChanges(simulator, { travelMode: 'walking' }, 56_000);
+
+    expect(simulator.getEventDetails('haptic').length).toBeLessThanOrEqual(5);
+  },
+);
+
 test('makes up for a walk that drifts from where the phone points', async () => {
   const { simulator, getGuidance } = await lockHeading();
 

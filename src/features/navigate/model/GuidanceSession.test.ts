@@ -30,6 +30,23 @@ async function startSession(state = {}) {
   return { simulator, runtime, session, target, guide };
 }
 
+test.each([0, 1])(
+  'does not confirm the course at each stride of gait %i',
+  async (gaitProfileIndex) => {
+    const { simulator } = await startSession({
+      hasRealisticSensors: true,
+      gaitProfileIndex,
+      position: computeDestination(END, 242, 1000),
+    });
+    await simulateChanges(simulator, {}, 20_000);
+    simulator.clearEvents();
+
+    await simulateChanges(simulator, { travelMode: 'walking' }, 56_000);
+
+    expect(simulator.getEventDetails('haptic').length).toBeLessThanOrEqual(5);
+  },
+);
+
 describe('a walk through the target with a locked phone', () => {
   let simulator;
 
