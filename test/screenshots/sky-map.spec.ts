@@ -109,7 +109,7 @@ test('sensor states', async ({ openApp, captureScreen }) => {
   await simulator.setState({ hasSatelliteSignal: true, hasMagneticDisturbance: true });
   await page.getByRole('button', { name: t('skyMap.layers.title') }).waitFor();
   await simulator.advanceTime(10_000);
-  await getButton(phone, t('compass.banners.calibrate')).waitFor();
+  await page.getByText(t('compass.banners.disturbed.title')).waitFor();
   // The disturbed heading would otherwise keep the map drawing.
   await simulator.setState({ timeScale: 0 });
   await captureScreen('16-poor-accuracy-by-day');

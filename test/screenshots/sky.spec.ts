@@ -47,6 +47,10 @@ test('search and detail', async ({ openApp, captureScreen }) => {
     await page.getByRole('searchbox').fill(query);
     await getButton(phone, /, /).click();
     await captureScreen(name);
+    if (query === 'M31') {
+      await page.getByText('CC BY 3.0').scrollIntoViewIfNeeded();
+      await captureScreen('38-galaxy-end');
+    }
     await getButton(phone, t('common.actions.back')).click();
   }
   await page.getByRole('searchbox').fill('zzz');
@@ -63,6 +67,9 @@ test('satellites', async ({ openApp, captureScreen }) => {
   await getButton(phone, t('skySatellites.import')).click();
   await captureScreen('13-satellites-expired-offline-refused');
   await simulator.setState({ isAirplaneMode: false });
+  await getButton(phone, t('common.actions.back')).click();
+  await getButton(phone, t('skySatellites.open')).click();
+  await captureScreen('37-satellites-first-use');
   await getButton(phone, t('skySatellites.update')).click();
   await expect(getButton(phone, /\d\d:\d\d, /)).toBeAttached();
   await captureScreen('14-satellites-stale');

@@ -57,3 +57,11 @@ test('after moonset, today keeps its own rise and set', () => {
   expect(Math.abs(details.riseTimeMs - Date.parse('2027-01-11T10:25+01:00'))).toBeLessThan(60_000);
   expect(Math.abs(details.setTimeMs - Date.parse('2027-01-11T21:11+01:00'))).toBeLessThan(60_000);
 });
+
+test('in the evening, today has the set of the Moon that is up, which is after midnight', () => {
+  const nowMs = Date.parse('2027-01-15T21:41+01:00');
+
+  const details = computeMoonDetails(FIRST_EPOCH_DAY + 14, PARIS, 'Europe/Paris', nowMs);
+
+  expect(Math.abs(details.setTimeMs - Date.parse('2027-01-16T01:58+01:00'))).toBeLessThan(60_000);
+});

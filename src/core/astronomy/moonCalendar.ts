@@ -2,7 +2,7 @@ import { MoonPhase as computePhaseLongitudeDeg } from 'astronomy-engine';
 
 import type { LatLon } from '../geodesy/LatLon';
 import { normalizeDegrees, toRadians } from '../math/angles';
-import { MS_PER_DAY } from '../units/time';
+import { MS_PER_DAY, MS_PER_MINUTE } from '../units/time';
 import { computeDayInterval, computeDayStartTimeMs, computeEpochDay } from './civilTime';
 import {
   computeMoonPhase,
@@ -91,7 +91,10 @@ export function findMoonPhaseName(unixTimeMs: number, timeZone: string): MoonPha
   return computeMoonDay(epochDay, computeDayInterval(epochDay, timeZone)).phase.name;
 }
 
-/** The rise and set within `epochDay`. Phase and age are those of `nowMs`, or of another day's middle. */
+/**
+ * The rise and set within `epochDay`; once the Moon has risen today, the set that follows that rise.
+ * Phase and age are those of `nowMs`, or of another day's middle.
+ */
 export function computeMoonDetails(
   epochDay: number,
   location: LatLon,
@@ -104,8 +107,12 @@ export function computeMoonDetails(
   const isToday = containsTime(interval, nowMs);
   const timeMs = isToday ? nowMs : (startTimeMs + endTimeMs) / 2;
   const day = computeMoonDay(epochDay, interval);
+  const crossings = findRiseAndSetWithin(moon, location, interval);
+  const hasRisenToday = isToday && crossings.riseTimeMs !== null && crossings.riseTimeMs <= nowMs;
   return {
-    ...findRiseAndSetWithin(moon, location, interval),
+    ...(hasRisenToday
+      ? findRiseAndSetWithin(moon, location, { startTimeMs: crossings.riseTimeMs - MS_PER_MINUTE, endTimeMs: crossings.riseTimeMs + MS_PER_DAY })
+      : crossings),
     phase: { ...computeMoonPhase(timeMs), name: day.phase.name },
     ageDays:
       day.quarter === 'new'

@@ -4,7 +4,6 @@ import { formatUtcOffset } from '../../core/astronomy/civilTime';
 import { MS_PER_MINUTE } from '../../core/units/time';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
 import { useUnixTimeMs } from '../../ui/hooks/clockHooks';
-import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import type { Observer } from './model/Observer';
 import { PlaceChooser } from './PlaceChooser';
@@ -33,10 +32,7 @@ export function ObserverBanner({
   const unixTimeMs = useUnixTimeMs(MS_PER_MINUTE);
   const [isChoosing, setIsChoosing] = useState(false);
   const name = useObserverName(observer);
-  const utcOffset = formatUtcOffset(unixTimeMs, timeZone);
-  const zone = formatter.isolateText(
-    useIsNarrowLayout() ? utcOffset : `${timeZone.replace(/_/g, ' ')}, ${utcOffset}`,
-  );
+  const zone = formatter.isolateText(formatUtcOffset(unixTimeMs, timeZone));
   const storedPlace = useStoredPlace(observer);
   const lastFix = source === 'lastKnown' ? storedPlace : null;
   const details = [

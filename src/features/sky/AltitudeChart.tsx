@@ -112,14 +112,6 @@ export function AltitudeChart({
           </Defs>
           <Rect width={width} height={height} fill={mapColor(NIGHT_SKY_COLOR)} />
           <Rect width={width} height={height} fill={`url(#${gradientId})`} />
-          {variant === 'detail' && (
-            <AltitudeGrid
-              width={width}
-              rangeDeg={rangeDeg}
-              curveDeg={curves[0]}
-              computeY={computeY}
-            />
-          )}
           {plottedCurves.map(({ object, color, points }) => (
             <Path
               key={object.id}
@@ -147,6 +139,7 @@ export function AltitudeChart({
                 stroke={mapColor(NIGHT_SKY_COLOR)}
               />
             ))}
+          {variant === 'detail' && <AltitudeGrid width={width} rangeDeg={rangeDeg} computeY={computeY} />}
           {variant === 'overview' && (
             <CurveLabels
               curves={plottedCurves}

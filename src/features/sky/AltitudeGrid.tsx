@@ -1,47 +1,33 @@
 import type { ReactElement } from 'react';
-import { G, Path, Text as SvgText } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
-import { useAppTheme } from '../../ui/theme/AppTheme';
-import { getFontFamily } from '../../ui/theme/typography';
-import { STARLIGHT_COLOR } from './glyphs/glyphColors';
+import { isolateLeftToRight } from '../../i18n/bidi';
+import { STARLIGHT_COLOR, useSceneColor } from './glyphs/glyphColors';
+import { SceneCaption } from './glyphs/SceneCaption';
 
 const GRID_ALTITUDES_DEG = [30, 60];
-const EDGE_LABEL_X = 17;
-const LABEL_BASELINE_OFFSET = 13;
+/** From the right edge of the chart to the centre of a label, and to the end of its line. */
+const LABEL_INSET = 16;
+const LINE_INSET = 32;
 
 interface AltitudeGridProps {
   readonly width: number;
   readonly rangeDeg: number;
-  /** The altitudes of the plotted object, at equal steps across the width. */
-  readonly curveDeg: readonly number[];
   readonly computeY: (altitudeDeg: number) => number;
 }
 
-export function AltitudeGrid({
-  width,
-  rangeDeg,
-  curveDeg,
-  computeY,
-}: AltitudeGridProps): ReactElement {
-  const { colors, isNight } = useAppTheme();
-  const color = isNight ? colors.onSurface : STARLIGHT_COLOR;
-  // The labels go where the curve is lower, so that it does not cross them.
-  const isLowerAtEdge = curveDeg[0] < curveDeg[Math.floor(curveDeg.length / 2)];
+export function AltitudeGrid({ width, rangeDeg, computeY }: AltitudeGridProps): ReactElement {
+  const color = useSceneColor()(STARLIGHT_COLOR);
   return (
     <>
       {GRID_ALTITUDES_DEG.filter((altitudeDeg) => altitudeDeg <= rangeDeg).map((altitudeDeg) => (
         <G key={altitudeDeg} transform={`translate(0 ${computeY(altitudeDeg)})`}>
-          <Path d={`M0 0H${width}`} stroke={color} strokeOpacity={0.14} />
-          <SvgText
-            x={isLowerAtEdge ? EDGE_LABEL_X : width / 2}
-            y={LABEL_BASELINE_OFFSET}
-            textAnchor="middle"
-            fontFamily={getFontFamily('latin', 400)}
-            fontSize={11}
-            fill={color}
-          >
-            {`\u200E${altitudeDeg}°`}
-          </SvgText>
+          <Path d={`M0 0H${width - LINE_INSET}`} stroke={color} strokeOpacity={0.14} />
+          <SceneCaption
+            text={isolateLeftToRight(`${altitudeDeg}°`)}
+            center={{ x: width - LABEL_INSET, y: 0 }}
+            color={color}
+          />
         </G>
       ))}
     </>

@@ -10,22 +10,32 @@ export function useStackedPhrases(text: string): string {
   return useIsNarrowLayout() ? text.replace(/ · /g, '\n') : text;
 }
 
+/** The set that follows a future rise needs no day of its own. */
+export function formatSetTime(
+  setTimeMs: number,
+  isUp: boolean,
+  nowMs: number,
+  { formatTime, formatNearTime }: SkyFormatter,
+): string {
+  return isUp ? formatNearTime(setTimeMs, nowMs) : formatTime(setTimeMs);
+}
+
 /** "Rose 11:23 · sets 01:58", or the reason that a time is missing. */
 export function describeRiseAndSet(
   object: NaturalObject,
   { isUp, riseTimeMs, setTimeMs }: RiseAndSet,
   nowMs: number,
   t: TFunction,
-  { formatTime, formatNearTime }: SkyFormatter,
+  skyFormatter: SkyFormatter,
 ): string {
+  const { formatNearTime } = skyFormatter;
   const state = isUp ? 'up' : 'down';
   if (riseTimeMs !== null) {
     const rise = formatNearTime(riseTimeMs, nowMs);
     if (setTimeMs === null) {
       return t(`sky.horizon.${state}.riseOnly`, { rise });
     }
-    // The set that follows a future rise needs no day of its own.
-    const set = isUp ? formatNearTime(setTimeMs, nowMs) : formatTime(setTimeMs);
+    const set = formatSetTime(setTimeMs, isUp, nowMs, skyFormatter);
     return t(`sky.horizon.${state}.riseAndSet`, { rise, set });
   }
   if (setTimeMs !== null) {

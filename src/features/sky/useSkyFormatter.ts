@@ -73,11 +73,12 @@ export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {
     formatAltitude(altitudeDeg) {
       const side = Math.round(altitudeDeg) < 0 ? 'below' : 'above';
       const angle = formatter.formatAngle(Math.abs(altitudeDeg));
-      const text = t(`skyObjects.position.${side}`, { angle: angle.text });
+      const value = t(`skyObjects.position.${side}.value`, { angle: angle.text });
+      const unit = t(`skyObjects.position.${side}.unit`);
       return {
-        value: text,
-        unit: '',
-        text,
+        value,
+        unit,
+        text: `${value} ${unit}`.trim(),
         spokenText: t(`sky.spokenAltitude.${side}`, { angle: angle.spokenText }),
       };
     },

@@ -9,6 +9,7 @@ import {
 import {
   containsPoint,
   createBoundingSquare,
+  type ScreenPoint,
   type ScreenRectangle,
   type ScreenSize,
 } from '../screenGeometry';
@@ -16,7 +17,7 @@ import type { HorizonTick, ProjectedSymbol, SkyFrame } from './SkyFrame';
 import type { SkyLayer } from './SkyScene';
 
 export const RETICLE_RADIUS = 26;
-export const SELECTION_RADII = { identified: 18, guiding: 18, near: 18, found: 36 };
+export const SELECTION_RADII = { identified: 21, guiding: 21, near: 21, found: 36 };
 
 const SYMBOL_LABEL_GAP_DP = 6;
 const HORIZON_LABEL_DISTANCE_DP = 22;
@@ -25,6 +26,10 @@ const STAR_NAME_MAGNITUDE_MARGIN = 4;
 const DEEP_SKY_NAME_MAGNITUDE_MARGIN = 1.5;
 /** A label may cover a star whose radius is below 1.6 dp, that is, fainter than magnitude 2.8. */
 const MINIMUM_OBSTACLE_RADIUS_DP = 1.6;
+/** From a constellation's label point, in label widths and heights, best first. */
+const CONSTELLATION_LABEL_OFFSETS: readonly ScreenPoint[] = [0, -0.25, 0.25].flatMap((x) =>
+  [0, 1, -1, 2, -2].map((y) => ({ x, y })),
+);
 
 export type SkyLabelContent =
   | {
@@ -51,16 +56,24 @@ export function getSkyLabelId(content: SkyLabelContent): string {
   return `${content.style}/${'object' in content ? content.object.id : content.azimuthDeg}`;
 }
 
+/** A long name that moved aside by half its width would lie on the neighbouring figure. */
+function listConstellationCandidates({ x, y }: ScreenPoint, size: ScreenSize): ScreenPoint[] {
+  return CONSTELLATION_LABEL_OFFSETS.map((offset) => ({
+    x: x + offset.x * size.width,
+    y: y + offset.y * size.height,
+  }));
+}
+
 function createSymbolRequest(
   symbol: ProjectedSymbol,
   content: SkyLabelContent,
   { measureLabel }: SkyLabelOptions,
 ): SkyLabelRequest {
   const size = measureLabel(content);
-  const candidates = listCandidatesAround(symbol, symbol.radius + SYMBOL_LABEL_GAP_DP, size);
-  if (content.style === 'constellation') {
-    candidates.unshift(symbol);
-  }
+  const candidates =
+    content.style === 'constellation'
+      ? listConstellationCandidates(symbol, size)
+      : listCandidatesAround(symbol, symbol.radius + SYMBOL_LABEL_GAP_DP, size);
   return { id: getSkyLabelId(content), content, size, candidates };
 }
 
@@ -98,9 +111,8 @@ function getSelectionSymbol({ selection }: SkyFrame): ProjectedSymbol | null {
     : null;
 }
 
-function listObstacles(frame: SkyFrame): ScreenRectangle[] {
-  const brightStars = frame.stars.filter(({ radius }) => radius >= MINIMUM_OBSTACLE_RADIUS_DP);
-  const symbols = [...frame.bodies, ...frame.deepSkyObjects, ...brightStars];
+/** The areas of `symbols`, of the selection and of the reticle. */
+function listObstacles(frame: SkyFrame, symbols: readonly ProjectedSymbol[]): ScreenRectangle[] {
   const obstacles = [...symbols, getSelectionSymbol(frame)]
     .filter((symbol) => symbol !== null)
     .map((symbol) => createBoundingSquare(symbol, symbol.radius));
@@ -110,7 +122,14 @@ function listObstacles(frame: SkyFrame): ScreenRectangle[] {
   return obstacles;
 }
 
-/** Priority: the selection, compass points, bodies, stars, deep sky, constellations, azimuths. */
+function isBodyRequest({ content }: SkyLabelRequest): boolean {
+  return 'object' in content && content.object.kind === 'body';
+}
+
+/**
+ * Priority: the selection, compass points, bodies, stars, deep sky, constellations, azimuths.
+ * Only the name of a body that has no other position covers a bright star.
+ */
 export function layoutSkyLabels(frame: SkyFrame, options: SkyLabelOptions): SkyLabel[] {
   const { bounds, hiddenLayers, previousLabels } = options;
   const horizonRequests = frame.horizonTicks
@@ -136,5 +155,19 @@ export function layoutSkyLabels(frame: SkyFrame, options: SkyLabelOptions): SkyL
       createSymbolRequest(selectionSymbol, { style, object: selectionSymbol.object }, options),
     );
   }
-  return layoutLabels(requests, { bounds, previousLabels, obstacles: listObstacles(frame) });
+  const brightStars = frame.stars.filter(({ radius }) => radius >= MINIMUM_OBSTACLE_RADIUS_DP);
+  const labels = layoutLabels(requests, {
+    bounds,
+    previousLabels,
+    obstacles: listObstacles(frame, [...frame.bodies, ...frame.deepSkyObjects, ...brightStars]),
+  });
+  const omittedBodyRequests = requests
+    .filter(isBodyRequest)
+    .filter((request) => !labels.some((label) => label.request === request));
+  const bodyLabels = layoutLabels(omittedBodyRequests, {
+    bounds,
+    previousLabels,
+    obstacles: [...listObstacles(frame, frame.bodies), ...labels.map(({ rectangle }) => rectangle)],
+  });
+  return [...labels, ...bodyLabels];
 }

@@ -127,6 +127,30 @@ test('sky labels never overlap in any direction or zoom', () => {
   );
 });
 
+test('the name of a constellation always spans its label point', () => {
+  const frame = projectView(146, 33, { fieldOfViewDeg: 110 });
+
+  const displacedLabels = layoutFrame(frame).filter(({ request, rectangle }) =>
+    frame.constellations.some(
+      ({ object, x }) => request.id.endsWith(object.id) && (x < rectangle.left || x > rectangle.right),
+    ),
+  );
+
+  expect(displacedLabels).toEqual([]);
+});
+
+test('names a planet that bright stars surround', () => {
+  const frame = projectView(88, 17);
+  const jupiter = frame.bodies.find(({ object }) => object.id === 'jupiter');
+  const stars = [-20, 0, 20].flatMap((offsetX) =>
+    [-20, 0, 20].map((offsetY) => ({ ...frame.stars[0], x: jupiter.x + offsetX, y: jupiter.y + offsetY, radius: 3 })),
+  );
+
+  const labels = layoutFrame({ ...frame, stars: stars.map((star) => ({ ...star, object: { ...star.object, names: null } })) });
+
+  expect(labels.map(({ request }) => request.id)).toContain('object/jupiter');
+});
+
 test('a tap 15 dp from Sirius identifies it', () => {
   const frame = projectView(146, 33);
   const { x, y, object } = getStar(frame, 'Sirius');

@@ -39,16 +39,18 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
     <>
       {problem !== null && (
         <Banner
+ isCollapsible
           {...PROBLEM_APPEARANCES[problem]}
           title={t(`link.problems.${problem}.title`)}
           message={t(`link.problems.${problem}.message`)}
           action={problem === 'reconnecting' ? undefined : wifiAction}
         />
       )}
-      <LocationBanner state={positionState} message={t('link.locationNeeded')} />
+      <LocationBanner isCollapsible state={positionState} message={t('link.locationNeeded')} />
       <BackgroundBanner />
       {backgroundStatus === 'refused' && (
         <Banner
+ isCollapsible
           icon="cellphone-off"
           tone="warning"
           title={t('link.problems.background.title')}
@@ -57,6 +59,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
       )}
       {(notificationStatus === 'denied' || notificationStatus === 'blocked') && (
         <Banner
+ isCollapsible
           icon="bell-off-outline"
           title={t('link.problems.notifications.title')}
           message={t('link.problems.notifications.message')}

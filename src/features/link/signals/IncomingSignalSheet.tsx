@@ -102,7 +102,7 @@ export function IncomingSignalSheet({
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SCREEN_MARGIN }]}
       >
         <View style={styles.message}>
-          <DestinationBadge destination={destination} size={56} />
+          {!isCompact && <DestinationBadge destination={destination} size={56} />}
           <AppText variant="titleMedium" align="center">{`${sender.name} · ${age}`}</AppText>
           <AppText
             role="heading"

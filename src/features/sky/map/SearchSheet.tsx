@@ -71,7 +71,12 @@ export function SearchSheet({
         }
         title={formatSkyObjectName(object, localization)}
         subtitle={formatSkyObjectType(object, localization)}
-        value={position ? formatAltitude(position.altitudeDeg).text : UNKNOWN_VALUE}
+        trailing={
+          <AppText variant="titleMedium">
+            {position ? formatAltitude(position.altitudeDeg).text : UNKNOWN_VALUE}
+          </AppText>
+        }
+        stacksTrailing
         onPress={() => dismissAndRun(onDismiss, () => onChoose(object))}
       />
     );

@@ -13,6 +13,7 @@ test.each([
   ['Messier 110', 'en', 'messier:110'],
   ['ngc224', 'en', 'messier:31'],
   ['orion', 'en', 'constellation:Ori'],
+  ['or', 'en', 'messier:42'],
   ['north star', 'en', 'star:11767'],
   ['ISS', 'en', 'satellite:25544'],
   ['International Space Station', 'en', 'satellite:25544'],

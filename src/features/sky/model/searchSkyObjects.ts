@@ -14,7 +14,7 @@ import { formatSkyObjectName, formatSkyObjectType } from './skyNames';
 
 interface SearchEntry {
   readonly object: SkyObject;
-  /** Each normalized name between two `|`. */
+  /** Each normalized name between two `|`, the displayed one first. */
   readonly nameKey: string;
   readonly typeKey: string;
 }
@@ -68,7 +68,7 @@ function listCatalogNames(object: SkyObject): string[] {
 function createEntry(object: SkyObject, localization: Localization): SearchEntry {
   const aliasKey = ALIAS_KEYS[object.id];
   const aliases = aliasKey ? localization.t(`skyObjects.aliases.${aliasKey}`).split(',') : [];
-  const names = listCatalogNames(object).concat(formatSkyObjectName(object, localization), aliases);
+  const names = [formatSkyObjectName(object, localization), ...listCatalogNames(object), ...aliases];
   return {
     object,
     nameKey: `|${names.map(normalizeName).join('|')}|`,
@@ -125,17 +125,25 @@ function matchesType({ nameKey, typeKey }: SearchEntry, text: string): boolean {
   );
 }
 
-/** Exact names first, then prefixes, substrings and types. An empty `query` matches every object. */
+/**
+ * Exact names first, then prefixes of the displayed name, other prefixes, substrings and types.
+ * An empty `query` matches every object.
+ */
 export function searchSkyObjects(index: SkySearchIndex, query: string): SkyObject[] {
   const text = normalizeName(query);
   if (text === '') {
     return index.map(({ object }) => object);
   }
   const bareText = normalizeName(normalizeSearchText(query).replace(LEADING_ARTICLE, ''));
-  const patterns = new Set([`|${text}|`, `|${bareText}|`, `|${text}`, `|${bareText}`, text]);
-  const nameMatches = Array.from(patterns).flatMap((pattern) =>
-    index.filter(({ nameKey }) => nameKey.includes(pattern)),
-  );
+  const findMatches = (patterns: readonly string[]): SearchEntry[] =>
+    Array.from(new Set(patterns)).flatMap((pattern) =>
+      index.filter(({ nameKey }) => nameKey.includes(pattern)),
+    );
+  const nameMatches = [
+    ...findMatches([`|${text}|`, `|${bareText}|`]),
+    ...index.filter(({ nameKey }) => nameKey.startsWith(`|${text}`)),
+    ...findMatches([`|${text}`, `|${bareText}`, text]),
+  ];
   const typeMatches = index.filter((entry) => matchesType(entry, bareText));
   return Array.from(new Set(nameMatches.concat(typeMatches)), ({ object }) => object);
 }

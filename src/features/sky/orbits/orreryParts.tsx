@@ -80,7 +80,7 @@ export function PlanetLabel({
     return { opacity: label ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
-    <Animated.View style={[styles.part, positionStyle]}>
+    <Animated.View style={[styles.part, styles.label, { backgroundColor: colors.background }, positionStyle]}>
       <AppText
         variant="labelMedium"
         style={{ color: isNight ? colors.onSurface : BODY_COLORS[planetId] }}
@@ -95,4 +95,5 @@ export function PlanetLabel({
 const styles = StyleSheet.create({
   // The parent centres each part, and the transform moves it from there.
   part: { position: 'absolute' },
+  label: { paddingHorizontal: 2, borderRadius: 8 },
 });

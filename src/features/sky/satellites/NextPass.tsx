@@ -82,7 +82,7 @@ export function NextPass({ pass, observer }: NextPassProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  container: { paddingTop: 8 },
+  container: { paddingTop: 12 },
   countdown: { flexDirection: 'row', justifyContent: 'center', gap: 12 },
   readings: {
     marginTop: 4,

@@ -30,6 +30,7 @@ import { describeElementAge } from './describeElementAge';
 import { describeElementWarning, ElementBanners } from './ElementBanners';
 import { NextPass } from './NextPass';
 import { PassActions } from './PassActions';
+import { PassIllustration } from './PassIllustration';
 import { PassRow } from './PassRow';
 import { PassSheet } from './PassSheet';
 import type { ElementActions } from './useElementActions';
@@ -74,8 +75,7 @@ function ExpiredElementsView({ actions }: Pick<SatelliteOverviewProps, 'actions'
         />
       ) : (
         <StateView
-          icon="satellite-variant"
-          tone="primary"
+          illustration={<PassIllustration />}
           title={t('skySatellites.expired.title')}
           message={`${t('skySatellites.expired.message')} ${t('skySatellites.privacy')}`}
           primaryAction={

@@ -26,7 +26,7 @@ import { describeDarkness, describeMoonlight } from './describeNight';
 const FIELD_OF_VIEW_DEG = 104;
 /** A low line of sight keeps the horizon nearly straight, so that the skyline covers it. */
 const VIEW_ALTITUDE_DEG = 14;
-const HORIZON_INSET = 8;
+const HORIZON_INSET = 4;
 /** The figures that are easy to recognize. All 88 would crowd so small a view. */
 const LANDMARK_CONSTELLATIONS = 'Ori UMa Cas Cyg Lyr Aql Leo Gem Tau Sco Sgr Cru Boo Peg'.split(
   ' ',

@@ -49,9 +49,9 @@ export const en = {
   detailsHint: 'Opens its details',
   sunWarning: {
     title: 'Never look at the Sun',
-    sun: 'It can damage your eyes for good, above all through binoculars or a telescope. Look only at the screen.',
+    sun: 'It can damage your eyes permanently, especially through binoculars or a telescope. Look only at the screen.',
     nearSun:
-      'The Sun is close to this object now and can damage your eyes for good. Don’t use binoculars or a telescope.',
+      'The Sun is close to this object now and can damage your eyes permanently. Don’t use binoculars or a telescope.',
   },
   viewing: 'View {{azimuth}} · {{altitude}}',
 } as const;

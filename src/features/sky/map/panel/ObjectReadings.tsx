@@ -9,7 +9,7 @@ import { AppText } from '../../../../ui/components/AppText';
 import { useIsLargeText } from '../../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../../ui/hooks/useLocalization';
 import type { SkyViewProps } from '../../ObserverGate';
-import { describeRiseAndSet } from '../../riseAndSetText';
+import { describeRiseAndSet, formatSetTime } from '../../riseAndSetText';
 import { describeElementAge } from '../../satellites/describeElementAge';
 import { useSkyFormatter } from '../../useSkyFormatter';
 
@@ -67,7 +67,7 @@ function RiseAndSetTimes({
       />
       <LabelledValue
         label={t('skyObjects.position.sets')}
-        text={skyFormatter.formatNearTime(setTimeMs, nowMs)}
+        text={formatSetTime(setTimeMs, isUp, nowMs, skyFormatter)}
       />
     </>
   );
