@@ -140,6 +140,38 @@ test.describe('a phone that has typed a code without Wi-Fi', () => {
   });
 });
 
+test('keeps the choice to create a network after a failed start', async ({ openApp }) => {
+  const phone = await openApp({ simulatorState: { hasWifiDirectFault: true } });
+  const networkSwitch = phone.page.getByRole('switch', { name: /Create a Wi-Fi network/ });
+  await openLinkScreen(phone, 'host');
+  await networkSwitch.click();
+  await getButton(phone, 'Start session').click();
+  await phone.page.getByText('Couldn’t create a network').waitFor();
+
+  await getButton(phone, 'Back').last().click();
+
+  await expect(networkSwitch).toBeChecked();
+});
+
+test('does not say Sharing while location is off', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+
+  await phone.simulator.setState({ isLocationEnabled: false });
+
+  await expect(page.getByText('Paused', { exact: true })).toBeVisible();
+});
+
+test('opens the invitation in view after the list was scrolled', async ({ openApp }) => {
+  const { phone, page } = await openHost(openApp);
+  await addJoiningCompanions(phone, {}, {}, {}, {}, {}, {});
+  await getButton(phone, 'Show the radar').click();
+  await getButton(phone, 'Invite').evaluate((button) => button.scrollIntoView());
+
+  await getButton(phone, 'Invite').click();
+
+  await expect(page.getByTestId('session-code')).toBeInViewport();
+});
+
 test('resumes after a restart and says so', async ({ openApp }) => {
   const { host, guest, digits } = await openTwoPhones(openApp);
   await joinByCode(guest, digits);

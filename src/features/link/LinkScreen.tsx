@@ -30,6 +30,7 @@ export function LinkScreen(): ReactElement {
   const snapshot = useSelector(useObservable(link.actor), (value) => value);
   const [tab, setTab] = useState<SetupTab>('host');
   const [digits, setDigits] = useState('');
+  const [createsNetwork, setCreatesNetwork] = useState(false);
   useEffect(() => () => link.dismissFailure(), [link]);
 
   const progressState = PROGRESS_STATES.find((state) => snapshot?.matches(state));
@@ -47,7 +48,11 @@ export function LinkScreen(): ReactElement {
 
   const tabs = <SetupTabs selectedValue={tab} onSelect={setTab} />;
   return tab === 'host' ? (
-    <HostForm tabs={tabs} />
+    <HostForm
+      tabs={tabs}
+      createsNetwork={createsNetwork}
+      onChangeCreatesNetwork={setCreatesNetwork}
+    />
   ) : (
     <JoinForm
       tabs={tabs}

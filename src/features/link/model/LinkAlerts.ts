@@ -117,6 +117,9 @@ export class LinkAlerts {
     if (leg === null) {
       return t('link.alerts.positionTime', { time });
     }
+    if (leg.isHere) {
+      return t('link.alerts.positionHere', { time });
+    }
     return t('link.alerts.position', {
       time,
       distance: formatLegDistance(leg, localization).text,

@@ -139,6 +139,13 @@ describe('a loss of contact', () => {
     ]);
   });
 
+  test('at the user’s own position gives no direction', async () => {
+    lina.simulator.setState({ position: scenario.simulator.getState().position });
+    await scenario.advanceTime(40_000);
+    await setOutOfRange([lina], true, 70_000);
+    expect(listNotifications()).toEqual([expect.stringContaining('Last position: near you, at ')]);
+  });
+
   test('with several peers at once gives one alert', async () => {
     await setOutOfRange([scenario], true, 70_000);
     expect(listNotificationTitles()).toEqual(['Lost contact with 2 friends']);

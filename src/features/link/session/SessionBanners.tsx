@@ -39,7 +39,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
     <>
       {problem !== null && (
         <Banner
- isCollapsible
+          isCollapsible
           {...PROBLEM_APPEARANCES[problem]}
           title={t(`link.problems.${problem}.title`)}
           message={t(`link.problems.${problem}.message`)}
@@ -50,7 +50,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
       <BackgroundBanner />
       {backgroundStatus === 'refused' && (
         <Banner
- isCollapsible
+          isCollapsible
           icon="cellphone-off"
           tone="warning"
           title={t('link.problems.background.title')}
@@ -59,7 +59,7 @@ export function SessionBanners({ problem, positionState }: SessionBannersProps):
       )}
       {(notificationStatus === 'denied' || notificationStatus === 'blocked') && (
         <Banner
- isCollapsible
+          isCollapsible
           icon="bell-off-outline"
           title={t('link.problems.notifications.title')}
           message={t('link.problems.notifications.message')}

@@ -91,12 +91,12 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
   ];
   const livePeerCount = peers.filter(({ status }) => status === 'live').length;
   const endsNetwork = state.ownsNetwork && !state.hasSuccessor;
-  const statusChip =
-    problem === null ? (
-      <Chip icon="access-point" tone="primary" label={t('link.status.sharing')} />
-    ) : (
-      <Chip icon="access-point-off" tone="warning" label={t('link.status.interrupted')} />
-    );
+  const isSharing = problem === null && viewpoint.positionState.position !== null;
+  const statusChip = isSharing ? (
+    <Chip icon="access-point" tone="primary" label={t('link.status.sharing')} />
+  ) : (
+    <Chip icon="access-point-off" tone="warning" label={t('link.status.interrupted')} />
+  );
   const buttons = (
     <SessionButtons
       state={state}
@@ -125,13 +125,13 @@ export function SessionView({ group, isHost }: SessionViewProps): ReactElement {
             <GroupRadar
               destinations={destinations}
               viewpoint={viewpoint}
-              isSharing={problem === null}
+              isSharing={isSharing}
               highlightedId={unreadSignal && formatPeerDestinationId(unreadSignal.senderId)}
             />
           )}
           <SessionBanners problem={problem} positionState={viewpoint.positionState} />
         </View>
-        <View style={styles.listHeader}>
+        <View style={[styles.listHeader, isLargeText && styles.largeListHeader]}>
           <AppText role="heading" variant="labelLarge" color="onSurfaceVariant">
             {peers.length === 0
               ? t('link.peers.title')
@@ -196,5 +196,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: 12,
   },
+  largeListHeader: { paddingVertical: 8 },
   privacy: { marginTop: 12 },
 });

@@ -62,6 +62,7 @@ export function CodeField({ digits, errorText, onChangeDigits }: CodeFieldProps)
           onBlur={() => setIsFocused(false)}
           inputMode="numeric"
           autoComplete="off"
+          autoCorrect={false}
           keyboardAppearance={dark ? 'dark' : 'light'}
           caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
   groupStart: { marginStart: 10 },
   caret: { width: 2, height: 28 },
   // iOS sends no touch to a view with an opacity below 0.01. The tiny font keeps the caret at the end.
-  input: { opacity: 0.02, fontSize: 1, padding: 0 },
+  input: { opacity: 0.02, color: 'transparent', fontSize: 1, padding: 0 },
   error: { marginTop: 8 },
 });

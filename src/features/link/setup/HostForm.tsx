@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { Button } from '../../../ui/components/Button';
 import { ListGroup } from '../../../ui/components/ListGroup';
@@ -13,13 +13,22 @@ import { RangeNotice } from './RangeNotice';
 import { SetupLayout } from './SetupLayout';
 import { useNameField } from './useNameField';
 
-export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElement {
+interface HostFormProps {
+  readonly tabs: ReactElement;
+  readonly createsNetwork: boolean;
+  readonly onChangeCreatesNetwork: (createsNetwork: boolean) => void;
+}
+
+export function HostForm({
+  tabs,
+  createsNetwork,
+  onChangeCreatesNetwork,
+}: HostFormProps): ReactElement {
   const { services } = useRuntime();
   const link = useLinkSession();
   const { t } = useLocalization();
   const { fieldProps, validateName } = useNameField();
   const hasRoomForEmblem = useHasRoomForEmblem();
-  const [createsNetwork, setCreatesNetwork] = useState(false);
 
   function hostSession(): void {
     const name = validateName();
@@ -42,7 +51,7 @@ export function HostForm({ tabs }: { readonly tabs: ReactElement }): ReactElemen
             title={t('link.host.ownNetwork')}
             subtitle={t('link.host.ownNetworkDetail')}
             isOn={createsNetwork}
-            onChange={setCreatesNetwork}
+            onChange={onChangeCreatesNetwork}
           />
         </ListGroup>
       )}

@@ -128,7 +128,7 @@ export function SignalSheet({ group, state, onDismiss }: SignalSheetProps): Reac
 }
 
 const styles = StyleSheet.create({
-  chipScroller: { marginHorizontal: -SCREEN_MARGIN, marginTop: -6 },
+  chipScroller: { marginHorizontal: -SCREEN_MARGIN },
   chips: { paddingHorizontal: SCREEN_MARGIN, gap: 8 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   tile: { borderRadius: RADII.card, borderWidth: 2, alignItems: 'center', gap: 8 },

@@ -166,6 +166,7 @@ export const ar: Translation<typeof en> = {
     lostOne: 'انقطع الاتصال مع {{name}}',
     lostSeveral: 'انقطع الاتصال مع {{total}} من الأصدقاء',
     position: 'آخر موقع: {{distance}} {{direction}}، في {{time}}',
+    positionHere: 'آخر موقع: بالقرب منك، في {{time}}',
     positionTime: 'آخر موقع في {{time}}',
   },
   privacy: 'لا يراك إلا من في هذه الجلسة.',

@@ -175,6 +175,7 @@ export const en = {
     lostOne: 'Lost contact with {{name}}',
     lostSeveral: 'Lost contact with {{total}} friends',
     position: 'Last position: {{distance}} {{direction}}, at {{time}}',
+    positionHere: 'Last position: near you, at {{time}}',
     positionTime: 'Last position from {{time}}',
   },
   privacy: 'Only people in this session can see you.',

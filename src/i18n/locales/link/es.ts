@@ -177,6 +177,7 @@ export const es: Translation<typeof en> = {
     lostOne: 'Se perdió el contacto con {{name}}',
     lostSeveral: 'Se perdió el contacto con {{total}} amigos',
     position: 'Última posición: {{distance}} {{direction}} ({{time}})',
+    positionHere: 'Última posición: cerca de ti ({{time}})',
     positionTime: 'Hora de la última posición: {{time}}',
   },
   privacy: 'Solo te ven las personas de esta sesión.',

@@ -183,6 +183,7 @@ export const fr: Translation<typeof en> = {
     lostOne: 'Contact perdu avec {{name}}',
     lostSeveral: 'Contact perdu avec {{total}} amis',
     position: 'Dernière position : {{distance}} {{direction}}, à {{time}}',
+    positionHere: 'Dernière position : près de vous, à {{time}}',
     positionTime: 'Dernière position à {{time}}',
   },
   privacy: 'Seuls les membres de cette session vous voient.',
