@@ -82,6 +82,21 @@ test('warns before it guides to the Sun', async ({ openApp, page }) => {
   await expect(guidance).toBeVisible();
 });
 
+test('warns when the Sun rises beside the object of a running guidance', async ({
+  openApp,
+  page,
+}) => {
+  // Jupiter is 12° from the Sun, which rises at 06:45.
+  const phone = await openApp({ unixTimeMs: Date.parse('2027-08-15T05:00+02:00') });
+  await openSkyMap(phone);
+  await searchSkyMap(phone, 'Jupiter');
+  await page.getByText(/Jupiter: \d+° away/).waitFor();
+
+  await phone.simulator.setUnixTime(Date.parse('2027-08-15T08:00+02:00'));
+
+  await expect(page.getByText('Never look at the Sun')).toBeVisible();
+});
+
 test('warns of the real Sun while a distant place is chosen for planning', async ({
   openApp,
   page,
@@ -148,7 +163,7 @@ test.describe('at another time', () => {
   async function openClosePair(phone: Phone): Promise<void> {
     await selectSkyTab(phone, 'events');
     await getButton(phone, 'Moon near Jupiter').click();
-    await getButton(phone, 'Show on sky map').click();
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Sky map' }).click();
   }
 
   test('shows both bodies of a close pair', async ({ openApp, page }) => {
@@ -167,7 +182,7 @@ test.describe('at another time', () => {
     await getButton(phone, 'Space Station').click();
 
     await getButton(phone, /\d\d:\d\d, /).click();
-    await getButton(phone, 'Show on sky map').click();
+    await phone.page.getByRole('dialog').getByRole('button', { name: 'Sky map' }).click();
 
     await expect(page.getByText(/^View \d+° · \d+° up/)).toBeVisible();
     await expect(locateMap(page, 'Space Station')).toBeVisible();

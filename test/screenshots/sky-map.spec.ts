@@ -1,7 +1,20 @@
 import { LUXOR } from '../support/data/skySites';
 import { createCameraAttitude, openSkyMap, searchSkyMap } from '../support/screens/pointingScreens';
-import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
+import {
+  choosePlace,
+  closeSheet,
+  getButton,
+  openSkyTab,
+  selectSkyTab,
+} from '../support/screens/skyScreens';
 import { test } from './fixtures';
+
+function showEventOnMap({ page, t }) {
+  return page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('sky.openMap') })
+    .click();
+}
 
 test('guidance', async ({ openApp, captureScreen }) => {
   const phone = await openApp({ simulatorState: createCameraAttitude(146, 33) });
@@ -61,8 +74,7 @@ test('sheets', async ({ openApp, captureScreen }) => {
   await page.getByRole('button', { name: t('skyMap.search.title') }).click();
   await captureScreen('10-search');
 
-  await page.keyboard.press('Escape');
-  await page.getByRole('dialog').first().waitFor({ state: 'hidden' });
+  await closeSheet(phone);
   await page.mouse.move(100, 300);
   await page.mouse.down();
   await page.mouse.move(160, 300, { steps: 3 });
@@ -77,7 +89,7 @@ test('a close pair at its time', async ({ openApp, captureScreen }) => {
   const { page, t } = phone;
   await selectSkyTab(phone, 'events');
   await getButton(phone, /°/).click();
-  await getButton(phone, t('sky.showOnMap')).click();
+  await showEventOnMap(phone);
   await page.getByRole('img', { name: t('skyObjects.bodies.jupiter') }).waitFor();
   await captureScreen('12-close-pair');
 
@@ -92,7 +104,7 @@ test('an eclipse at a chosen place', async ({ openApp, captureScreen }) => {
   await selectSkyTab(phone, 'events');
   await page.getByRole('checkbox', { name: t('skyEvents.filters.eclipses') }).click();
   await getButton(phone, t('skyEvents.solarEclipse.total')).click();
-  await getButton(phone, t('sky.showOnMap')).click();
+  await showEventOnMap(phone);
   await page.getByRole('img', { name: t('skyObjects.bodies.sun') }).waitFor();
   await captureScreen('14-eclipse');
 });

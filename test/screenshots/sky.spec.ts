@@ -1,5 +1,11 @@
 import { LONGYEARBYEN, LUXOR, SYDNEY } from '../support/data/skySites';
-import { choosePlace, getButton, openSkyTab, selectSkyTab } from '../support/screens/skyScreens';
+import {
+  choosePlace,
+  closeSheet,
+  getButton,
+  openSkyTab,
+  selectSkyTab,
+} from '../support/screens/skyScreens';
 import { expect, test } from './fixtures';
 
 const WITH_SATELLITES = {
@@ -61,7 +67,7 @@ test('satellites', async ({ openApp, captureScreen }) => {
   const phone = await openSkyTab(openApp, {
     simulatorState: { isAirplaneMode: true, satelliteElementAgeDays: 20 },
   });
-  const { page, t, simulator } = phone;
+  const { t, simulator } = phone;
   await getButton(phone, t('skySatellites.open')).click();
   await phone.queueFileToPick({ name: 'notes.txt', bytes: Buffer.from('notes') });
   await getButton(phone, t('skySatellites.import')).click();
@@ -76,7 +82,7 @@ test('satellites', async ({ openApp, captureScreen }) => {
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await getButton(phone, /\d\d:\d\d, /).click();
   await captureScreen('15-pass');
-  await page.keyboard.press('Escape');
+  await closeSheet(phone);
   await getButton(phone, t('skySatellites.all')).click();
   await getButton(phone, t('skyObjects.satellites.iss')).click();
   await captureScreen('16-satellite');
@@ -111,16 +117,16 @@ test('eclipses', async ({ openApp, captureScreen }) => {
   await selectSkyTab(phone, 'events');
   await getButton(phone, /°/).click();
   await captureScreen('17-conjunction');
-  await getButton(phone, t('common.actions.done')).click();
+  await closeSheet(phone);
   await page.getByRole('checkbox', { name: t('skyEvents.filters.eclipses') }).click();
   await captureScreen('18-eclipses');
   await getButton(phone, t('skyEvents.notVisible')).click();
   await getButton(phone, t('skyEvents.solarEclipse.annular')).click();
   await captureScreen('28-hidden-eclipse');
-  await getButton(phone, t('common.actions.done')).click();
+  await closeSheet(phone);
   await getButton(phone, t('skyEvents.solarEclipse.total')).click();
   await captureScreen('19-solar-eclipse');
-  await getButton(phone, t('common.actions.done')).click();
+  await closeSheet(phone);
   await getButton(phone, t('skyEvents.lunarEclipse.partial')).click();
   await captureScreen('20-lunar-eclipse');
 });

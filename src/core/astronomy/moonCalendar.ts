@@ -111,7 +111,10 @@ export function computeMoonDetails(
   const hasRisenToday = isToday && crossings.riseTimeMs !== null && crossings.riseTimeMs <= nowMs;
   return {
     ...(hasRisenToday
-      ? findRiseAndSetWithin(moon, location, { startTimeMs: crossings.riseTimeMs - MS_PER_MINUTE, endTimeMs: crossings.riseTimeMs + MS_PER_DAY })
+      ? findRiseAndSetWithin(moon, location, {
+          startTimeMs: crossings.riseTimeMs - MS_PER_MINUTE,
+          endTimeMs: crossings.riseTimeMs + MS_PER_DAY,
+        })
       : crossings),
     phase: { ...computeMoonPhase(timeMs), name: day.phase.name },
     ageDays:

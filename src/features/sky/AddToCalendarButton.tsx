@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useContext } from 'react';
 
 import {
   CALENDAR_MIME_TYPE,
@@ -6,7 +6,7 @@ import {
   formatCalendarFile,
 } from '../../core/astronomy/formatCalendarFile';
 import { exportFile } from '../../runtime/exportFile';
-import { Button } from '../../ui/components/Button';
+import { Button, DenseButtonContext } from '../../ui/components/Button';
 import { useFailureToast } from '../../ui/hooks/useFailureToast';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -31,6 +31,7 @@ export function AddToCalendarButton({
   const runtime = useRuntime();
   const localization = useLocalization();
   const showFailure = useFailureToast();
+  const isDense = useContext(DenseButtonContext);
 
   function exportEntry(): void {
     const placeName = formatObserverName(observer, localization);
@@ -50,7 +51,7 @@ export function AddToCalendarButton({
     <Button
       variant={variant}
       icon="calendar-plus"
-      label={localization.t('sky.addToCalendar')}
+      label={localization.t(isDense ? 'sky.addToCalendarShort' : 'sky.addToCalendar')}
       onPress={() => (onDismiss ? dismissAndRun(onDismiss, exportEntry) : exportEntry())}
     />
   );

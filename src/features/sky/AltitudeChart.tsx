@@ -139,7 +139,9 @@ export function AltitudeChart({
                 stroke={mapColor(NIGHT_SKY_COLOR)}
               />
             ))}
-          {variant === 'detail' && <AltitudeGrid width={width} rangeDeg={rangeDeg} computeY={computeY} />}
+          {variant === 'detail' && (
+            <AltitudeGrid width={width} rangeDeg={rangeDeg} computeY={computeY} />
+          )}
           {variant === 'overview' && (
             <CurveLabels
               curves={plottedCurves}

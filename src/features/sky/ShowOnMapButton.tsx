@@ -20,8 +20,8 @@ export function ShowOnMapButton({ onDismiss, ...params }: ShowOnMapButtonProps):
   const openMap = (): void => navigation.navigate('SkyMap', params, { pop: true });
   return (
     <Button
-      icon={isGuidance ? 'target' : undefined}
-      label={t(isGuidance ? 'sky.detail.point' : 'sky.showOnMap')}
+      icon={isGuidance ? 'target' : 'telescope'}
+      label={t(isGuidance ? 'sky.detail.point' : 'sky.openMap')}
       onPress={() => (onDismiss ? dismissAndRun(onDismiss, openMap) : openMap())}
     />
   );

@@ -7,7 +7,10 @@ import type { SkyFormatter } from './useSkyFormatter';
 
 /** In a narrow layout, puts each of the phrases that " · " separates in `text` on its own line. */
 export function useStackedPhrases(text: string): string {
-  return useIsNarrowLayout() ? text.replace(/ · /g, '\n') : text;
+  // Only a Latin initial becomes a capital: a star's Greek letter must stay as it is.
+  return useIsNarrowLayout()
+    ? text.replace(/ · ([a-zà-ÿ]?)/g, (_match, initial: string) => `\n${initial.toUpperCase()}`)
+    : text;
 }
 
 /** The set that follows a future rise needs no day of its own. */

@@ -17,6 +17,11 @@ export function getButton({ page }: Phone, name: string | RegExp) {
   return page.getByRole('button', { name }).first();
 }
 
+export async function closeSheet({ page }: Phone) {
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').first().waitFor({ state: 'hidden' });
+}
+
 export function choosePlace(phone: Phone, place: Omit<SkyPlace, 'unixTimeMs'>) {
   return phone.evaluate(
     ({ runtime: { services, store } }, value) =>

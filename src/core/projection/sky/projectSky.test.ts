@@ -132,7 +132,8 @@ test('the name of a constellation always spans its label point', () => {
 
   const displacedLabels = layoutFrame(frame).filter(({ request, rectangle }) =>
     frame.constellations.some(
-      ({ object, x }) => request.id.endsWith(object.id) && (x < rectangle.left || x > rectangle.right),
+      ({ object, x }) =>
+        request.id.endsWith(object.id) && (x < rectangle.left || x > rectangle.right),
     ),
   );
 
@@ -143,10 +144,18 @@ test('names a planet that bright stars surround', () => {
   const frame = projectView(88, 17);
   const jupiter = frame.bodies.find(({ object }) => object.id === 'jupiter');
   const stars = [-20, 0, 20].flatMap((offsetX) =>
-    [-20, 0, 20].map((offsetY) => ({ ...frame.stars[0], x: jupiter.x + offsetX, y: jupiter.y + offsetY, radius: 3 })),
+    [-20, 0, 20].map((offsetY) => ({
+      ...frame.stars[0],
+      x: jupiter.x + offsetX,
+      y: jupiter.y + offsetY,
+      radius: 3,
+    })),
   );
 
-  const labels = layoutFrame({ ...frame, stars: stars.map((star) => ({ ...star, object: { ...star.object, names: null } })) });
+  const labels = layoutFrame({
+    ...frame,
+    stars: stars.map((star) => ({ ...star, object: { ...star.object, names: null } })),
+  });
 
   expect(labels.map(({ request }) => request.id)).toContain('object/jupiter');
 });

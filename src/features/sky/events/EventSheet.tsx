@@ -11,7 +11,7 @@ import {
 import { MS_PER_SECOND } from '../../../core/units/time';
 import type { Formatter } from '../../../i18n/Localization';
 import { AppText } from '../../../ui/components/AppText';
-import { Button, ButtonRow } from '../../../ui/components/Button';
+import { ButtonRow } from '../../../ui/components/Button';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { BottomSheet } from '../../../ui/overlays/BottomSheet';
 import { formatObserverName, type Observer } from '../../observer/model/Observer';
@@ -68,6 +68,22 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         time: formatTime(timeMs),
       })}
       onDismiss={onDismiss}
+      footer={
+        <ButtonRow>
+          <AddToCalendarButton
+            onDismiss={onDismiss}
+            entry={createEventEntry(event, localization)}
+            observer={observer}
+          />
+          {event.viewing && (
+            <ShowOnMapButton
+              objectId={getMainObjectId(event)}
+              unixTimeMs={event.viewing.timeMs}
+              onDismiss={onDismiss}
+            />
+          )}
+        </ButtonRow>
+      }
     >
       <EventCard event={event} latitudeDeg={observer.lat}>
         <AppText variant="titleLarge">{formatEventExtent(event, localization)}</AppText>
@@ -83,26 +99,9 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
         </AppText>
       </EventCard>
       {event.viewing && event.kind === 'solarEclipse' && <SunWarning />}
-      {event.kind === 'solarEclipse' && event.type !== 'partial' && (
-        <CentralPathBanner type={event.type} greatestTimeMs={event.timeMs} />
-      )}
       {event.viewing && event.kind === 'meteorShower' && (
         <MeteorConditions radiant={event.radiant} viewing={event.viewing} observer={observer} />
       )}
-      <ButtonRow>
-        <AddToCalendarButton
-          onDismiss={onDismiss}
-          entry={createEventEntry(event, localization)}
-          observer={observer}
-        />
-        {event.viewing && (
-          <ShowOnMapButton
-            objectId={getMainObjectId(event)}
-            unixTimeMs={event.viewing.timeMs}
-            onDismiss={onDismiss}
-          />
-        )}
-      </ButtonRow>
       {contacts.length > 0 && <Timeline entries={timelineEntries} observer={observer} />}
       {event.viewing && event.kind === 'conjunction' && (
         <BodyPositions bodyIds={event.bodyIds} timeMs={event.viewing.timeMs} observer={observer} />
@@ -119,7 +118,9 @@ export function EventSheet({ event, observer, onDismiss }: EventSheetProps): Rea
           {t(`skyEvents.hiddenReasons.${event.kind}`)}
         </AppText>
       )}
-      <Button variant="tonal" label={t('common.actions.done')} onPress={onDismiss} />
+      {event.kind === 'solarEclipse' && event.type !== 'partial' && (
+        <CentralPathBanner type={event.type} greatestTimeMs={event.timeMs} />
+      )}
     </BottomSheet>
   );
 }

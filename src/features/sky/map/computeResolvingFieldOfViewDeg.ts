@@ -7,7 +7,7 @@ import {
 import type { SkyScene } from '../../../core/projection/sky/SkyScene';
 
 /** Two enlarged bodies that are this fraction of the view's width apart do not overlap. */
-const RESOLVED_WIDTH_FRACTION = 0.1;
+const RESOLVED_WIDTH_FRACTION = 0.12;
 
 /** The default field of view, narrowed until the body `objectId` is clear of the nearest other. */
 export function computeResolvingFieldOfViewDeg({ bodies }: SkyScene, objectId: string): number {

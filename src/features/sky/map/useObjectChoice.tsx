@@ -6,6 +6,7 @@ import { getBody, type SkyObject } from '../../../core/astronomy/SkyObject';
 import type { Aim } from '../../../core/projection/aim';
 import { createSkyScene, needsSunWarning } from '../../../core/projection/sky/SkyScene';
 import { createObservable } from '../../../core/state/Observable';
+import { useTickListener } from '../../../ui/hooks/clockHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
 import { type StackRoutes, useAppNavigation } from '../../../ui/navigation/routes';
@@ -57,8 +58,8 @@ export function useObjectChoice(
     );
   }
 
-  function startGuidance(object: SkyObject): void {
-    setChoice({ object, aim: createObservable<Aim | null>(null) });
+  function startGuidance(object: SkyObject, isSunWarningConfirmed: boolean): void {
+    setChoice({ object, aim: createObservable<Aim | null>(null), isSunWarningConfirmed });
     view.followPhone();
   }
 
@@ -78,9 +79,17 @@ export function useObjectChoice(
     } else if (isSunHazard(object)) {
       setHazardousObject(object);
     } else {
-      startGuidance(object);
+      startGuidance(object, false);
     }
   }
+
+  // The Sun can rise, or a satellite can approach it, after guidance has started.
+  useTickListener(() => {
+    if (choice?.aim && !choice.isSunWarningConfirmed && isSunHazard(choice.object)) {
+      setChoice({ object: choice.object });
+      setHazardousObject(choice.object);
+    }
+  });
 
   const routeObject = routeParams?.objectId
     ? findSkyObject(routeParams.objectId, satellites ?? [])
@@ -108,7 +117,7 @@ export function useObjectChoice(
         title={t('skyMap.sunWarning.title')}
         message={t(`skyMap.sunWarning.${isNearSun ? 'nearSun' : 'sun'}`)}
         confirmLabel={t('common.actions.continue')}
-        onConfirm={() => startGuidance(hazardousObject)}
+        onConfirm={() => startGuidance(hazardousObject, true)}
         onDismiss={() => setHazardousObject(null)}
       />
     ),

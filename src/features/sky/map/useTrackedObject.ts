@@ -26,6 +26,8 @@ export interface ObjectChoice {
   readonly object: SkyObject;
   /** Absent for an object that the user only tapped to learn its name. */
   readonly aim?: MutableObservable<Aim | null>;
+  /** The user has confirmed the Sun warning for this guidance. */
+  readonly isSunWarningConfirmed?: boolean;
 }
 
 export interface TrackedObject extends Pick<SkySelection, 'object' | 'state'> {

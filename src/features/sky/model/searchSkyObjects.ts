@@ -68,7 +68,11 @@ function listCatalogNames(object: SkyObject): string[] {
 function createEntry(object: SkyObject, localization: Localization): SearchEntry {
   const aliasKey = ALIAS_KEYS[object.id];
   const aliases = aliasKey ? localization.t(`skyObjects.aliases.${aliasKey}`).split(',') : [];
-  const names = [formatSkyObjectName(object, localization), ...listCatalogNames(object), ...aliases];
+  const names = [
+    formatSkyObjectName(object, localization),
+    ...listCatalogNames(object),
+    ...aliases,
+  ];
   return {
     object,
     nameKey: `|${names.map(normalizeName).join('|')}|`,

@@ -80,7 +80,9 @@ export function PlanetLabel({
     return { opacity: label ? 1 : 0, transform: [{ translateX: x }, { translateY: y }] };
   });
   return (
-    <Animated.View style={[styles.part, styles.label, { backgroundColor: colors.background }, positionStyle]}>
+    <Animated.View
+      style={[styles.part, styles.label, { backgroundColor: colors.background }, positionStyle]}
+    >
       <AppText
         variant="labelMedium"
         style={{ color: isNight ? colors.onSurface : BODY_COLORS[planetId] }}

@@ -23,10 +23,13 @@ interface NextPassProps {
   readonly observer: Observer;
 }
 
-/** Hours and minutes, or minutes and seconds below one hour. */
+/** The two largest units, or only the seconds in the last minute. */
 function formatCountdown(durationMs: number, { formatQuantity }: Formatter): Quantity[] {
   const secondCount = Math.max(0, Math.ceil(durationMs / MS_PER_SECOND));
   const minuteCount = Math.floor(secondCount / 60);
+  if (minuteCount === 0) {
+    return [formatQuantity(secondCount, 'second')];
+  }
   return minuteCount < 60
     ? [formatQuantity(minuteCount, 'minute'), formatQuantity(secondCount % 60, 'second')]
     : [
@@ -43,6 +46,8 @@ export function NextPass({ pass, observer }: NextPassProps): ReactElement {
   const isCompact = useIsCompactLayout();
   const nowMs = useUnixTimeMs(MS_PER_SECOND);
   const nextStage = nowMs < pass.start.timeMs ? 'start' : 'end';
+  // The screen replaces a pass only at the next whole minute.
+  const isOver = nowMs >= pass.end.timeMs;
   const readings = [
     { stage: 'start', quantity: formatAzimuth(pass.start.azimuthDeg) },
     { stage: 'peak', quantity: formatter.formatAngle(pass.peak.altitudeDeg) },
@@ -51,7 +56,7 @@ export function NextPass({ pass, observer }: NextPassProps): ReactElement {
   return (
     <View style={styles.container}>
       <AppText variant="titleMedium" align="center">
-        {t(`skySatellites.passes.countdown.${nextStage}`, {
+        {t(`skySatellites.passes.countdown.${isOver ? 'over' : nextStage}`, {
           name: formatSkyObjectName(pass.satellite, localization),
         })}
       </AppText>

@@ -20,7 +20,11 @@ export function PassIllustration(): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Illustration>
-      <Path d="M14 176A136 148 0 0 1 286 176Z" fill={colors.surface} stroke={colors.outlineVariant} />
+      <Path
+        d="M14 176A136 148 0 0 1 286 176Z"
+        fill={colors.surface}
+        stroke={colors.outlineVariant}
+      />
       <G fill={colors.onSurfaceVariant}>
         {STARS.map(([x, y, radius]) => (
           <Circle key={x} cx={x} cy={y} r={radius} />

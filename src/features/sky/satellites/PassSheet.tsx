@@ -36,6 +36,7 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
       title={formatSkyObjectName(satellite, localization)}
       subtitle={`${formatDay(pass.start.timeMs)} · ${describeElementAge(satellite.epochTimeMs, nowMs, localization)}`}
       onDismiss={onDismiss}
+      footer={<PassActions pass={pass} observer={observer} nowMs={nowMs} onDismiss={onDismiss} />}
     >
       <PassPlot pass={pass} observer={observer} size={248} />
       <Timeline
@@ -46,7 +47,6 @@ export function PassSheet({ pass, observer, onDismiss }: PassSheetProps): ReactE
           position: pass[stage],
         }))}
       />
-      <PassActions pass={pass} observer={observer} nowMs={nowMs} onDismiss={onDismiss} />
     </BottomSheet>
   );
 }

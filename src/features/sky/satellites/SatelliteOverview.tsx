@@ -13,7 +13,7 @@ import { ListGroup, ListGroupItem } from '../../../ui/components/ListGroup';
 import { ListRow } from '../../../ui/components/ListRow';
 import { SectionHeader } from '../../../ui/components/SectionHeader';
 import { StateView } from '../../../ui/components/StateView';
-import { useIsCompactLayout } from '../../../ui/hooks/layoutHooks';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLiveValue } from '../../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useRuntime } from '../../../ui/hooks/useRuntime';
@@ -76,8 +76,8 @@ function ExpiredElementsView({ actions }: Pick<SatelliteOverviewProps, 'actions'
       ) : (
         <StateView
           illustration={<PassIllustration />}
-          title={t('skySatellites.expired.title')}
-          message={`${t('skySatellites.expired.message')} ${t('skySatellites.privacy')}`}
+          title={t('skySatellites.introduction.title')}
+          message={`${t('skySatellites.introduction.message')} ${t('skySatellites.privacy')}`}
           primaryAction={
             actions.isBusy
               ? undefined
@@ -101,7 +101,7 @@ export function SatelliteOverview({
   const { t, formatter } = localization;
   const navigation = useAppNavigation();
   const { formatNearTime } = useSkyFormatter(observer);
-  const isCompact = useIsCompactLayout();
+  const isLargeText = useIsLargeText();
   const search = useVisiblePasses(satellites, 1, { observer, nowMs });
   const [selectedPass, setSelectedPass] = useState<SatellitePass | null>(null);
   const nextPass = selectLeadingPass(search.passes ?? []);
@@ -128,7 +128,7 @@ export function SatelliteOverview({
           <EmptyPassList progress={search.progress} />
         </View>
       )}
-      {isCompact && passActions && <View style={skyStyles.block}>{passActions}</View>}
+      {isLargeText && passActions && <View style={skyStyles.block}>{passActions}</View>}
       <ListGroup style={skyStyles.block}>
         <ListRow
           title={t('skySatellites.all')}
@@ -175,7 +175,9 @@ export function SatelliteOverview({
           </ListGroupItem>
         )}
       />
-      {!isCompact && passActions && <ToastAnchor style={styles.actions}>{passActions}</ToastAnchor>}
+      {!isLargeText && passActions && (
+        <ToastAnchor style={styles.actions}>{passActions}</ToastAnchor>
+      )}
       {selectedPass && (
         <PassSheet
           pass={selectedPass}

@@ -17,7 +17,9 @@ import { useIsCompactLayout, useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../../ui/navigation/routes';
 import { DarkThemeScope } from '../../../ui/theme/DarkThemeScope';
+import { NIGHT_SKY_COLOR, useSceneColor } from '../glyphs/glyphColors';
 import type { SkyViewProps } from '../ObserverGate';
+import { useStackedPhrases } from '../riseAndSetText';
 import { Skyline, SkyStill, type SkyStillView } from '../SkyStill';
 import { skyStyles } from '../skyStyles';
 import { useSkyFormatter } from '../useSkyFormatter';
@@ -56,6 +58,7 @@ export function OutlookCard({
   const { t, formatter } = useLocalization();
   const skyFormatter = useSkyFormatter(observer);
   const navigation = useAppNavigation();
+  const mapColor = useSceneColor();
   const isCompact = useIsCompactLayout();
   const [size, handleLayout] = useViewSize();
   const unixTimeMs = Math.max(nowMs, findNightfallTimeMs(night));
@@ -78,6 +81,7 @@ export function OutlookCard({
       skyFormatter,
     ),
   ];
+  const detailText = useStackedPhrases(details.join(' · '));
   return (
     <DarkThemeScope isFullScreen={false}>
       <Card style={skyStyles.block}>
@@ -92,7 +96,10 @@ export function OutlookCard({
         >
           <View
             onLayout={handleLayout}
-            style={{ height: SKY_HEIGHTS[isCompact ? 'compact' : 'regular'] }}
+            style={{
+              height: SKY_HEIGHTS[isCompact ? 'compact' : 'regular'],
+              backgroundColor: mapColor(NIGHT_SKY_COLOR),
+            }}
           >
             {view && <SkyStill view={view} />}
             <Skyline />
@@ -103,7 +110,7 @@ export function OutlookCard({
                 {describeDarkness(night, nowMs, t, skyFormatter)}
               </AppText>
               <AppText variant="bodyMedium" color="onSurfaceVariant">
-                {details.join(' · ')}
+                {detailText}
               </AppText>
             </View>
             <Icon name="arrow-expand" size={20} color="onSurfaceVariant" />

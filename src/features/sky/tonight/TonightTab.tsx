@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 
 import type { NaturalObject } from '../../../core/astronomy/ephemeris';
 import { findNight } from '../../../core/astronomy/night';
@@ -111,6 +111,8 @@ export const TonightTab = memo(function TonightTab({
 }: SkyViewProps): ReactElement {
   const { t } = useLocalization();
   const satellites = useSatellites();
+  // The sections that start out of view follow in an interruptible render.
+  const hasLowerSections = useDeferredValue(true, false);
   const night = findNight(observer, nowMs);
   const { nakedEyeBodies, brightStars, binocularObjects, bodiesBelowHorizon } =
     selectTonightObjects(observer, nowMs);
@@ -152,25 +154,31 @@ export const TonightTab = memo(function TonightTab({
           observer={observer}
         />
       )}
-      {satellites && <SatelliteSection satellites={satellites} observer={observer} nowMs={nowMs} />}
-      <ObjectSection
-        title={t('sky.tonight.stars')}
-        objects={brightStars}
-        observer={observer}
-        catalogKind="star"
-      />
-      <ObjectSection
-        title={t('sky.tonight.binoculars')}
-        objects={binocularObjects}
-        observer={observer}
-        catalogKind="deepSky"
-      />
-      <ObjectSection
-        title={t('sky.tonight.belowHorizon')}
-        objects={bodiesBelowHorizon.filter(({ id }) => id !== 'moon')}
-        observer={observer}
-      />
-      <TwilightSection night={night} observer={observer} />
+      {hasLowerSections && (
+        <>
+          {satellites && (
+            <SatelliteSection satellites={satellites} observer={observer} nowMs={nowMs} />
+          )}
+          <ObjectSection
+            title={t('sky.tonight.stars')}
+            objects={brightStars}
+            observer={observer}
+            catalogKind="star"
+          />
+          <ObjectSection
+            title={t('sky.tonight.binoculars')}
+            objects={binocularObjects}
+            observer={observer}
+            catalogKind="deepSky"
+          />
+          <ObjectSection
+            title={t('sky.tonight.belowHorizon')}
+            objects={bodiesBelowHorizon.filter(({ id }) => id !== 'moon')}
+            observer={observer}
+          />
+          <TwilightSection night={night} observer={observer} />
+        </>
+      )}
     </ScreenContent>
   );
 });

@@ -166,6 +166,7 @@ export const ar: Translation<typeof en> = {
     },
   },
   addToCalendar: 'أضف إلى التقويم',
+  addToCalendarShort: 'التقويم',
   timeRange: 'من {{start}} إلى {{end}}',
   darkness: {
     darkFrom: 'ظلام من {{time}}',

@@ -151,6 +151,7 @@ export const en = {
     },
   },
   addToCalendar: 'Add to calendar',
+  addToCalendarShort: 'Calendar',
   timeRange: '{{start}} to {{end}}',
   darkness: {
     darkFrom: 'Dark from {{time}}',

@@ -158,6 +158,7 @@ export const es: Translation<typeof en> = {
     },
   },
   addToCalendar: 'Añadir al calendario',
+  addToCalendarShort: 'Calendario',
   timeRange: 'de {{start}} a {{end}}',
   darkness: {
     darkFrom: 'Oscuro desde las {{time}}',

@@ -159,6 +159,7 @@ export const fr: Translation<typeof en> = {
     },
   },
   addToCalendar: 'Ajouter à l’agenda',
+  addToCalendarShort: 'Agenda',
   timeRange: 'de {{start}} à {{end}}',
   darkness: {
     darkFrom: 'Nuit noire dès {{time}}',

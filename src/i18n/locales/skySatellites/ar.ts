@@ -23,6 +23,10 @@ export const ar: Translation<typeof en> = {
     title: 'عمر المدارات أكثر من 14 يومًا',
     message: 'قد تختلف أوقات العبور بدقائق.',
   },
+  introduction: {
+    title: 'اعرف متى تعبر الأقمار الصناعية',
+    message: 'المدارات المحفوظة على هذا الهاتف قديمة جدًا. حدّثها لتجد محطة الفضاء وغيرها.',
+  },
   expired: {
     title: 'المدارات أقدم من أن تُستخدم',
     message: 'حدّثها لرؤية المواقع وأوقات العبور.',
@@ -100,6 +104,7 @@ export const ar: Translation<typeof en> = {
     countdown: {
       start: '{{name}}: الظهور بعد',
       end: '{{name}}: الاختفاء بعد',
+      over: 'انتهى عبور {{name}}',
     },
   },
 };

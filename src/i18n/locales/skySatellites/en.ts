@@ -16,6 +16,11 @@ export const en = {
     title: 'Orbits are over 14 days old',
     message: 'Passes may be minutes off.',
   },
+  introduction: {
+    title: 'See when satellites pass over',
+    message:
+      'The orbits on this phone are too old. Update them to find the Space Station and others.',
+  },
   expired: {
     title: 'Orbits are too old to use',
     message: 'Update to see positions and passes.',
@@ -91,6 +96,7 @@ export const en = {
     countdown: {
       start: '{{name}} appears in',
       end: '{{name}} is in view for',
+      over: '{{name}} has gone',
     },
   },
 } as const;

@@ -20,6 +20,11 @@ export const es: Translation<typeof en> = {
     title: 'Las órbitas tienen más de 14 días',
     message: 'Los pasos pueden variar varios minutos.',
   },
+  introduction: {
+    title: 'Mira cuándo pasan los satélites',
+    message:
+      'Las órbitas de este teléfono son demasiado antiguas. Actualízalas para encontrar la Estación Espacial y los demás.',
+  },
   expired: {
     title: 'Las órbitas son demasiado antiguas',
     message: 'Actualiza para ver posiciones y pasos.',
@@ -97,6 +102,7 @@ export const es: Translation<typeof en> = {
     countdown: {
       start: '{{name}} aparece en',
       end: '{{name}} se ve durante',
+      over: '{{name}}: paso terminado',
     },
   },
 };

@@ -20,6 +20,11 @@ export const fr: Translation<typeof en> = {
     title: 'Les orbites ont plus de 14 jours',
     message: 'Les heures peuvent être décalées de plusieurs minutes.',
   },
+  introduction: {
+    title: 'Voyez passer les satellites',
+    message:
+      'Les orbites de ce téléphone sont trop anciennes. Actualisez-les pour trouver la Station spatiale et les autres.',
+  },
   expired: {
     title: 'Les orbites sont trop anciennes',
     message: 'Actualisez pour voir positions et passages.',
@@ -97,6 +102,7 @@ export const fr: Translation<typeof en> = {
     countdown: {
       start: '{{name}} apparaît dans',
       end: '{{name}} reste visible',
+      over: '{{name}} : passage terminé',
     },
   },
 };
