@@ -22,6 +22,11 @@
   scrollbar-width: none;
 }
 
+/* On a phone, a double tap or a drag selects only an input or a text that is `selectable`. */
+body {
+  user-select: none;
+}
+
 /* A phone's text input has no intrinsic width and no focus ring; its frame shows the focus. */
 input,
 textarea {

@@ -56,6 +56,7 @@ function WriteErrorFrame({ children }: PropsWithChildren): ReactElement {
       {hasWriteError && (
         <View style={{ paddingTop: insets.top, paddingHorizontal: SCREEN_MARGIN }}>
           <AnnouncedBanner
+            isCollapsible
             tone="error"
             icon="content-save-alert-outline"
             title={t('common.storage.writeFailedTitle')}

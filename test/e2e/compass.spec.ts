@@ -134,6 +134,8 @@ test('allowing location turns a magnetic-only dial into one with pins', async ({
 test('the location banner is in view on a small screen', async ({ openApp, page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await openApp({ simulatorState: { permissions: { location: 'denied' } } });
+  await expect(getButton(page, 'Location is off')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Location is off').click();
   await expect(getButton(page, 'Allow')).toBeInViewport({ ratio: 1 });
 });
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { dragMarker, openMeasureScreen, pressButton } from '../support/screens/measureSetup';
+import { openSettings, openSettingsRow } from '../support/screens/settingsScreens';
 
 const RULER_SETUP = { simulatorState: { arAvailability: 'unsupported' } } as const;
 
@@ -78,4 +79,23 @@ test('a technical cause is behind Details', async ({ openApp, page }) => {
   await pressButton(phone, 'Details');
 
   await expect(page.getByRole('dialog')).toContainText('ENOSPC');
+});
+
+test('a toast is scrolled into view with the action of a full-screen state', async ({
+  openApp,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const phone = await openApp({ simulatorState: { fontScale: 2 } });
+  await openSettings(phone);
+  await openSettingsRow(phone, 'backup.restore.title');
+  const button = page.getByRole('button', { name: 'Choose a file' });
+  await button.waitFor();
+
+  await phone.evaluate(({ runtime }) =>
+    runtime.feedback.showToast({ tone: 'error', message: 'The file picker did not open' }),
+  );
+
+  await expect(page.getByRole('status')).toBeInViewport({ ratio: 1 });
+  await expect(button).toBeInViewport({ ratio: 1 });
 });

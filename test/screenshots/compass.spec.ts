@@ -121,8 +121,8 @@ test('count pin', async ({ openApp, captureScreen }) => {
   const countPin = locatePin(4).or(locatePin(5));
   await expect(countPin).toBeVisible();
   await captureScreen('count-pin');
-  // A retry of `click` would scroll the clipped corners of the dial into view.
-  await countPin.dispatchEvent('click');
+  // A retried click would scroll the clipped corners of the dial into view.
+  await countPin.click({ force: true });
   await captureScreen('count-pin-list');
 });
 

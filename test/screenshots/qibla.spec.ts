@@ -76,6 +76,9 @@ test('after a journey without signal', async ({ openApp, captureScreen }) => {
 
   await phone.page.getByRole('button', { name: phone.t('qibla.place.confirm') }).click();
   await captureScreen('12-last-position');
+
+  await phone.page.getByRole('button', { name: phone.t('qibla.map.open') }).click();
+  await captureScreen('15-map-from-last-position');
 });
 
 test('under strong interference', async ({ openApp, captureScreen }) => {

@@ -1,7 +1,10 @@
 import { normalizeSignedDegrees } from '../math/angles';
 
-/** Design value: after a crossing, `headingDeg` must be 3° from north before another one counts. */
-const HYSTERESIS_DEG = 3;
+/**
+ * `headingDeg` must be this far from north before a crossing counts. It exceeds the sway of a
+ * hand-held phone, which would otherwise cross north at each step of a walk to the north.
+ */
+const HYSTERESIS_DEG = 20;
 
 export class NorthCrossingDetector {
   /** The last offset from north beyond the hysteresis. Null at the start and after a crossing. */

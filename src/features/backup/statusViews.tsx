@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Observable } from '../../core/state/Observable';
 import { AppText } from '../../ui/components/AppText';
-import { Button } from '../../ui/components/Button';
 import { ProgressBar, Spinner } from '../../ui/components/progressIndicators';
 import { AnnouncedStateView, StateView, type StateViewProps } from '../../ui/components/StateView';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
@@ -64,11 +63,11 @@ export function BackupProgress({ title, progress, onCancel }: BackupProgressProp
       tone="neutral"
       title={title}
       message={t('backup.keepOpen')}
+      secondaryAction={onCancel && { label: t('common.actions.cancel'), onPress: onCancel }}
     >
       <View style={styles.indicator}>
         {fraction === null ? <Spinner /> : <ProgressBar label={title} fraction={fraction} />}
       </View>
-      {onCancel && <Button variant="text" label={t('common.actions.cancel')} onPress={onCancel} />}
     </StateView>
   );
 }

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isRadiusExact } from '../../core/guidance/certainty';
 import type { HeadingProblem } from '../../runtime/orientation/observeCompassState';
 import type { PositionState } from '../../runtime/position/PositionState';
 import { AnnouncedBanner, Banner, type BannerProps } from '../../ui/components/Banner';
-import { Card } from '../../ui/components/Card';
 import { LocationBanner } from '../../ui/components/LocationBanner';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
-import { RADII } from '../../ui/theme/metrics';
 
 export function hasPositionProblem({ status, position }: PositionState): boolean {
   return status === 'active'
@@ -24,7 +22,7 @@ interface CompassBannersProps {
   readonly onShowPosition: () => void;
 }
 
-/** At most one banner each about the heading, the position and background use, in one shape. */
+/** At most one banner each about the heading, the position and background use. */
 export function CompassBanners({
   headingProblem,
   positionState,
@@ -35,14 +33,9 @@ export function CompassBanners({
   const { status, position } = positionState;
   const detailsAction = { label: t('compass.banners.details'), onPress: onShowPosition };
   return (
-    <Card style={styles.stack}>
-      {headingProblem && <HeadingProblemBanner problem={headingProblem} style={styles.banner} />}
-      <LocationBanner
-        isCollapsible
-        state={positionState}
-        lostSignalAction={detailsAction}
-        style={styles.banner}
-      />
+    <View style={styles.stack}>
+      {headingProblem && <HeadingProblemBanner problem={headingProblem} />}
+      <LocationBanner isCollapsible state={positionState} lostSignalAction={detailsAction} />
       {status === 'active' && position && !isRadiusExact(position.accuracyM) && (
         <Banner
           isCollapsible
@@ -52,15 +45,13 @@ export function CompassBanners({
             distance: formatter.formatDistance(position.accuracyM).text,
           })}
           action={detailsAction}
-          style={styles.banner}
         />
       )}
-      {backgroundNotice && <AnnouncedBanner {...backgroundNotice} style={styles.banner} />}
-    </Card>
+      {backgroundNotice && <AnnouncedBanner {...backgroundNotice} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { borderRadius: RADII.banner },
-  banner: { borderRadius: 0, borderWidth: 0 },
+  stack: { gap: 4 },
 });

@@ -13,6 +13,7 @@ import { useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
 import { useAppNavigation } from '../../ui/navigation/routes';
+import { useGuidanceSession } from '../navigate/useGuidanceSession';
 import { CarCard } from '../track/car/CarCard';
 import { BearingCard } from './bearing/BearingDetails';
 import { PositionReadings } from './position/PositionReadings';
@@ -78,6 +79,7 @@ export function CompassDetails({
   const { feedback, store } = useRuntime();
   const toast = useLiveValue(feedback.toast);
   const isBearingLocked = useLiveValue(store.lockedBearing) !== null;
+  const isNavigating = useLiveValue(useGuidanceSession().activeGuide) !== null;
   const { position } = positionState;
   const hasPermanentCard = showsGuidance || isBearingLocked || car !== undefined;
   // The actions of such a toast wrap to a second row, which would cover half of the readings.
@@ -99,7 +101,7 @@ export function CompassDetails({
         {showsGuidance && <RunningGuidance />}
         {bannerCount > 0 && banners}
         {car && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
-        {isBearingLocked && <BearingCard />}
+        {isBearingLocked && !isNavigating && <BearingCard />}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}
       </View>

@@ -277,6 +277,8 @@ describe('My position', () => {
 
     await pressButton('No satellite signal');
     await pressButton('Details');
+    // On iOS the action of a dialog waits until the dialog has closed.
+    await act(async () => jest.runOnlyPendingTimers());
     await pressButton('Share');
 
     expect(simulator.getEventDetails('sharedText')[0].split('\n').slice(1, -1)).toEqual([

@@ -11,7 +11,7 @@ import { isLocationOff } from '../../runtime/position/PositionState';
 import { useBackgroundNotice } from '../../ui/components/BackgroundBanner';
 import { CollapsedBannerContext } from '../../ui/components/Banner';
 import { Button, ButtonRow } from '../../ui/components/Button';
-import { useIsLargeText } from '../../ui/hooks/layoutHooks';
+import { useIsCrampedLayout, useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useIsScreenActive, useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLiveListener, useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
@@ -66,6 +66,7 @@ export function CompassScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { t } = useLocalization();
   const isLargeText = useIsLargeText();
+  const areButtonsFixed = !useIsCrampedLayout();
   const { dialRadius, isCompact } = useCompassLayout();
   const compass = useMemo(() => observeCompassState(runtime), [runtime]);
   const positionState = usePositionState();
@@ -127,8 +128,6 @@ export function CompassScreen(): ReactElement {
       )}
     </ButtonRow>
   );
-  // At a large text size, fixed buttons would hide everything below the dial.
-  const areButtonsFixed = !(isCompact && isLargeText);
   // A short screen or a locked bearing leaves no room below the dial, so the banners and the chips
   // exchange positions.
   const areBannersOnTop = (isCompact || isBearingLocked) && bannerCount > 0;

@@ -6,7 +6,7 @@ import { Card } from '../../ui/components/Card';
 import { DestinationBadge } from '../../ui/components/DestinationBadge';
 import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
-import { useIsLargeText } from '../../ui/hooks/layoutHooks';
+import { useIsLargeText, useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLiveReading, useLiveValue } from '../../ui/hooks/useLiveValue';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useRuntime } from '../../ui/hooks/useRuntime';
@@ -28,6 +28,7 @@ export function ActiveGuidanceCard({
   const localization = useLocalization();
   const { t } = localization;
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const destination = useLiveValue(useRuntime().destinations).find(
     ({ id }) => id === destinationId,
   );
@@ -43,10 +44,10 @@ export function ActiveGuidanceCard({
     <Card testID="active-guidance-card" fill="surfaceVariant" style={styles.card}>
       <View style={styles.row}>
         <ListRow
-          leading={<DestinationBadge destination={destination} size={44} />}
+          leading={!isNarrow && <DestinationBadge destination={destination} size={44} />}
           title={t('navigate.activeTitle', { name: destination.name })}
           subtitle={subtitle}
-          maximumLineCount={isLargeText ? 3 : 1}
+          maximumLineCount={isLargeText ? 4 : 2}
           onPress={() => navigation.navigate('Navigate', { destinationId })}
         />
       </View>

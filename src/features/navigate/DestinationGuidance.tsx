@@ -9,7 +9,7 @@ import { IconButton } from '../../ui/components/IconButton';
 import { ListRow } from '../../ui/components/ListRow';
 import { GuidanceOutputSettings } from '../../ui/guidance/GuidanceOutputSettings';
 import { useRingSize } from '../../ui/guidance/useRingSize';
-import { useIsLargeText } from '../../ui/hooks/layoutHooks';
+import { useIsCrampedLayout } from '../../ui/hooks/layoutHooks';
 import { useScreenWakeLock } from '../../ui/hooks/screenActivity';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useEntity, useObservable } from '../../ui/hooks/useObservable';
@@ -82,8 +82,7 @@ export function DestinationGuidance({
   const { t } = useLocalization();
   const navigation = useAppNavigation();
   const ringSize = useRingSize(HEIGHT_WITHOUT_RING + (caption === undefined ? 0 : CAPTION_HEIGHT));
-  // Stacked buttons that stay fixed would hide the banner's action.
-  const areButtonsFixed = !useIsLargeText();
+  const areButtonsFixed = !useIsCrampedLayout();
   const guidance = useGuidance(guide);
   // A toast takes the space of the card, so that the ring and the instruction stay in view.
   const hasToast = useObservable(useRuntime().feedback.toast) !== null;

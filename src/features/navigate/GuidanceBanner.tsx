@@ -5,6 +5,7 @@ import type { Action } from '../../ui/components/Action';
 import { useBackgroundNotice } from '../../ui/components/BackgroundBanner';
 import { Banner, type BannerProps } from '../../ui/components/Banner';
 import { LocationBanner } from '../../ui/components/LocationBanner';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppNavigation } from '../../ui/navigation/routes';
 import type { Guidance, GuidanceNotice } from './model/Guidance';
@@ -33,23 +34,28 @@ export function GuidanceBanner({
   const { t, formatter } = useLocalization();
   const navigation = useAppNavigation();
   const backgroundNotice = useBackgroundNotice();
+  // At the default text size a full banner fits the space of the card that it replaces.
+  const layoutProps = { isCollapsible: useIsLargeText(), style };
   if (leg === null || positionState.status !== 'active') {
-    return <LocationBanner isCollapsible={leg !== null} state={positionState} style={style} />;
+    return <LocationBanner {...layoutProps} state={positionState} />;
   }
   if (leg.destination.isCurrent === false) {
     return (
       <Banner
-        isCollapsible
+        {...layoutProps}
         icon="clock-alert-outline"
         tone="warning"
         title={leg.destination.warnings?.[0] ?? leg.destination.name}
         message={t('link.follow.outdated')}
-        style={style}
       />
     );
   }
   if (notice === null) {
-    return backgroundNotice ? <Banner {...backgroundNotice} style={style} /> : (fallback ?? null);
+    return backgroundNotice ? (
+      <Banner {...backgroundNotice} {...layoutProps} />
+    ) : (
+      (fallback ?? null)
+    );
   }
   const distance = formatter.formatDistance(selectLargestErrorM(leg)).text;
   const isArrowWithheld = notice === 'poorCompass' && phase === 'bearing';
@@ -59,12 +65,11 @@ export function GuidanceBanner({
   };
   return (
     <Banner
-      isCollapsible
+      {...layoutProps}
       {...NOTICE_APPEARANCES[notice]}
       title={t(isArrowWithheld ? 'compass.banners.poor.title' : `guidance.${notice}.title`)}
       message={t(`guidance.${notice}.message`, { distance })}
       action={notice === 'poorCompass' ? calibrateAction : undefined}
-      style={style}
     />
   );
 }

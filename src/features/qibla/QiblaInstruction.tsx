@@ -5,7 +5,7 @@ import { AppText } from '../../ui/components/AppText';
 import { Banner } from '../../ui/components/Banner';
 import { IconEmblem } from '../../ui/components/StateView';
 import { InstructionLine, TurnInstruction } from '../../ui/guidance/InstructionLine';
-import { useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
+import { useIsCompactLayout, useIsNarrowLayout } from '../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useSettings } from '../../ui/hooks/useSettings';
 import { HeadingProblemBanner } from '../../ui/orientation/HeadingProblemBanner';
@@ -78,9 +78,10 @@ function Hint({ guidance }: QiblaInstructionProps): ReactElement | null {
 
 /** What to do, above a hint or the condition that limits the arrow. */
 export function QiblaInstruction({ guidance }: QiblaInstructionProps): ReactElement {
+  const isCompact = useIsCompactLayout();
   return (
     <View style={styles.container}>
-      {hasUnusableCompass(guidance) && (
+      {hasUnusableCompass(guidance) && !isCompact && (
         <View style={styles.illustration}>
           <IconEmblem icon="compass-off-outline" tone="neutral" />
         </View>

@@ -5,8 +5,10 @@ import type { LatLon } from '../../core/geodesy/LatLon';
 import { KAABA_POSITION } from '../../core/geodesy/qibla';
 import { canConfirmQibla, listQiblaLinePoints } from '../../core/guidance/qiblaGuidance';
 import type { MapPolyline } from '../../core/map/overlays';
+import type { MapMarker } from '../../services/media/MapRenderer';
 import { AppText } from '../../ui/components/AppText';
 import { IconButton } from '../../ui/components/IconButton';
+import { IconTile } from '../../ui/components/IconTile';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MapCanvas } from '../map/canvas/MapCanvas';
@@ -17,6 +19,16 @@ const LINE_WIDTH_DP = 5;
 /** Close enough to show the walls of buildings. */
 const STREET_ZOOM = 17;
 const KAABA_MARKER = { id: 'kaaba', position: KAABA_POSITION, content: <KaabaPicture size={44} /> };
+
+/** Marks the start of the line where the map has no current position to draw. */
+function createPlaceMarker(position: LatLon, label: string): MapMarker {
+  return {
+    id: 'place',
+    position,
+    label,
+    content: <IconTile icon="map-marker" tone="primary" isFilled />,
+  };
+}
 
 interface QiblaMapProps {
   readonly guidance: QiblaGuidance;
@@ -47,6 +59,7 @@ export function QiblaMap({ guidance, onShowCompass }: QiblaMapProps): ReactEleme
     ],
     [lat, lon, pattern, colors],
   );
+  const kaabaMarker = { ...KAABA_MARKER, label: t('qibla.title') };
   const sentences = [
     t(pattern === 'solid' ? 'qibla.map.hint' : 'qibla.unconfirmed.message'),
     place && t('qibla.place.last', { name: place.name, age: formatter.formatAge(place.ageMs) }),
@@ -55,7 +68,9 @@ export function QiblaMap({ guidance, onShowCompass }: QiblaMapProps): ReactEleme
     <>
       <MapCanvas
         polylines={polylines}
-        markers={[{ ...KAABA_MARKER, label: t('qibla.title') }]}
+        markers={
+          place ? [kaabaMarker, createPlaceMarker(guidance.origin, place.name)] : [kaabaMarker]
+        }
         fitPoints={fitPoints}
         maximumFitZoom={STREET_ZOOM}
       />

@@ -176,6 +176,7 @@ const styles = StyleSheet.create({
   },
   collapsedBanner: { borderRadius: RADII.banner, overflow: 'hidden' },
   collapsedRow: {
+    flexGrow: 1,
     minHeight: MINIMUM_TOUCH_SIZE,
     paddingStart: 12,
     paddingEnd: 8,

@@ -46,6 +46,13 @@ const NIGHT_BUTTON_COLORS: Record<ButtonVariant, ButtonColors> = {
   destructive: { content: 'error', fill: 'errorContainer', border: 'error' },
 };
 
+const THEME_BUTTON_COLORS = {
+  dark: BUTTON_COLORS,
+  // A fill in the warning colour of the light theme reads as brown.
+  light: { ...BUTTON_COLORS, caution: NIGHT_BUTTON_COLORS.caution },
+  night: NIGHT_BUTTON_COLORS,
+};
+
 const BUTTON_HEIGHT = 52;
 
 /** Two French labels with their icons need a window of this width. */
@@ -68,10 +75,11 @@ export function Button({
   isDisabled = false,
   style,
 }: ButtonProps): ReactElement {
-  const { colors, isNight } = useAppTheme();
+  const { colors, name: themeName } = useAppTheme();
   const isDense = useContext(DenseButtonContext);
-  const iconSize = useIsLargeText() ? 28 : 20;
-  const enabledColors = (isNight ? NIGHT_BUTTON_COLORS : BUTTON_COLORS)[variant];
+  // At a large text size the icon would make the label wrap.
+  const hasIcon = !useIsLargeText() && !isDense;
+  const enabledColors = THEME_BUTTON_COLORS[themeName][variant];
   const { content, fill, border }: ButtonColors = isDisabled
     ? { content: 'outline', fill: enabledColors.fill && 'surfaceVariant' }
     : enabledColors;
@@ -89,7 +97,7 @@ export function Button({
         style,
       ]}
     >
-      {icon && !isDense && <Icon name={icon} size={iconSize} color={content} />}
+      {icon && hasIcon && <Icon name={icon} size={20} color={content} />}
       <AppText
         variant="titleMedium"
         color={content}

@@ -10,6 +10,14 @@ import { Divider } from 'react-native-paper';
 
 import { Card } from './Card';
 
+// Plain objects, like the `borderWidth` of `Card` that they override.
+const JOINED_ABOVE_STYLE = { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 };
+const JOINED_BELOW_STYLE = {
+  borderBottomLeftRadius: 0,
+  borderBottomRightRadius: 0,
+  borderBottomWidth: 0,
+};
+
 export function RowDivider(): ReactElement {
   return <Divider bold style={styles.divider} />;
 }
@@ -37,7 +45,7 @@ interface ListGroupItemProps extends PropsWithChildren {
 /** One row of a virtualized list, drawn so that consecutive rows look like one `ListGroup`. */
 export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps): ReactElement {
   return (
-    <Card style={[!isFirst && styles.joinedAbove, !isLast && styles.joinedBelow]}>
+    <Card style={[!isFirst && JOINED_ABOVE_STYLE, !isLast && JOINED_BELOW_STYLE]}>
       {!isFirst && <RowDivider />}
       {children}
     </Card>
@@ -46,6 +54,4 @@ export function ListGroupItem({ isFirst, isLast, children }: ListGroupItemProps)
 
 const styles = StyleSheet.create({
   divider: { marginHorizontal: 16 },
-  joinedAbove: { borderTopLeftRadius: 0, borderTopRightRadius: 0, borderTopWidth: 0 },
-  joinedBelow: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, borderBottomWidth: 0 },
 });

@@ -9,7 +9,7 @@ import {
   createTickPath,
   listTickAngles,
 } from '../instruments/polarGeometry';
-import { ToastAnchor } from '../overlays/ToastHost';
+import { ScrollingFooter } from '../layout/Screen';
 import { useAppTheme } from '../theme/AppTheme';
 import { type Tone, TONE_COLORS } from '../theme/colors';
 import type { Action } from './Action';
@@ -80,8 +80,7 @@ export function IconEmblem({ icon, tone }: Pick<StateViewProps, 'icon' | 'tone'>
 export function StateView(props: StateViewProps | IllustratedStateViewProps): ReactElement {
   const { title, message, details, primaryAction, secondaryAction, children } = props;
   const isCompact = useIsCompactLayout();
-  // In a compact layout the actions can be scrolled out of view, where a toast would not be seen.
-  const Footer = primaryAction && !isCompact ? ToastAnchor : View;
+  const Footer = primaryAction ? ScrollingFooter : View;
   return (
     <View style={styles.container}>
       <View style={[styles.body, isCompact ? styles.compactPadding : styles.regularPadding]}>

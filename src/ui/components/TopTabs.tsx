@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/layoutHooks';
 import { useLocalization } from '../hooks/useLocalization';
 import { useAppTheme } from '../theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE } from '../theme/metrics';
@@ -31,6 +32,7 @@ export function TopTabs<Value>({
 }: TopTabsProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   const { isRightToLeft } = useLocalization();
+  const isLargeText = useIsLargeText();
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [viewWidth, setViewWidth] = useState(0);
   const [contentWidth, setContentWidth] = useState(0);
@@ -69,7 +71,7 @@ export function TopTabs<Value>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(value)}
-              style={styles.tab}
+              style={[styles.tab, isLargeText && styles.largeTextTab]}
             >
               {icon && <Icon name={icon} size={22} color={color} />}
               <AppText variant={icon ? 'labelMedium' : 'labelLarge'} color={color}>
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
   panel: { flex: 1 },
   bar: { borderBottomWidth: 1 },
   tabs: { flexGrow: 1, paddingHorizontal: 4 },
+  largeTextTab: { paddingHorizontal: 12 },
   tab: {
     flexGrow: 1,
     minHeight: MINIMUM_TOUCH_SIZE,

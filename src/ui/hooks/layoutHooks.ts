@@ -13,6 +13,12 @@ export function useIsCompactLayout(): boolean {
   return useIsLargeText() || height < MINIMUM_REGULAR_HEIGHT;
 }
 
+/** Whether large text in a short window makes a fixed footer hide too much of the content. */
+export function useIsCrampedLayout(): boolean {
+  const { height } = useWindowDimensions();
+  return useIsLargeText() && height < MINIMUM_REGULAR_HEIGHT;
+}
+
 /** Whether the system text size is so large that side-by-side content must stack. */
 export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale >= MINIMUM_LARGE_FONT_SCALE;

@@ -21,7 +21,7 @@ async function showKeyboard({ inputBottom, containsInput = true }) {
 }
 
 test('scrolls a covered input and its error line above the keyboard', async () => {
-  expect(await showKeyboard({ inputBottom: 600 })).toHaveBeenCalledWith({ y: 340 });
+  expect(await showKeyboard({ inputBottom: 600 })).toHaveBeenCalledWith({ y: 340, animated: true });
 });
 
 test('does not scroll for a visible input', async () => {

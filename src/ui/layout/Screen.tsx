@@ -1,5 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
+  createContext,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -17,10 +18,13 @@ import {
   StyleSheet,
   TextInput,
   View,
+  type ViewInstance,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useRuntime } from '../hooks/useRuntime';
 import { openOverlayCount } from '../overlays/overlayState';
 import { ToastAnchor, ToastHost } from '../overlays/ToastHost';
 import { useAppTheme } from '../theme/AppTheme';
@@ -32,6 +36,16 @@ const INPUT_BOTTOM_MARGIN = 40;
 
 /** Completes a bottom panel's margin on a phone with no home bar. */
 const MINIMUM_PANEL_INSET = 8;
+
+const ScrollViewRefContext = createContext<RefObject<ScrollViewInstance | null> | null>(null);
+
+/** Scrolls just enough to show the content that is now at `windowY`, if that is below the view. */
+function scrollDownTo(scrollView: ScrollViewInstance, windowY: number, isAnimated = true): void {
+  const hiddenHeight = windowY - scrollView.getBoundingClientRect().bottom;
+  if (hiddenHeight > 0) {
+    scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight, animated: isAnimated });
+  }
+}
 
 /**
  * Returns the ref for a `ScrollView` that the keyboard shortens. iOS does not itself scroll a
@@ -47,11 +61,7 @@ export function useScrollToFocusedInput(): RefObject<ScrollViewInstance | null> 
       if (!input || !scrollView?.contains(input) || openOverlayCount.getValue() > 0) {
         return;
       }
-      const requiredBottom = input.getBoundingClientRect().bottom + INPUT_BOTTOM_MARGIN;
-      const hiddenHeight = requiredBottom - scrollView.getBoundingClientRect().bottom;
-      if (hiddenHeight > 0) {
-        scrollView.scrollTo({ y: scrollView.scrollTop + hiddenHeight });
-      }
+      scrollDownTo(scrollView, input.getBoundingClientRect().bottom + INPUT_BOTTOM_MARGIN);
     });
     return () => subscription.remove();
   }, []);
@@ -122,8 +132,33 @@ export function ScreenContent({ children, style }: ScreenContentProps): ReactEle
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingBottom }, style]}
     >
-      {children}
+      <ScrollViewRefContext value={scrollViewRef}>{children}</ScrollViewRefContext>
     </ScrollView>
+  );
+}
+
+/**
+ * A footer that is the last part of a `ScreenContent`. It is scrolled into view while it shows a
+ * toast. In any other parent it is a plain view.
+ */
+export function ScrollingFooter(viewProps: ViewProps): ReactElement {
+  const { feedback } = useRuntime();
+  const scrollViewRef = useContext(ScrollViewRefContext);
+  const footerRef = useRef<ViewInstance>(null);
+
+  function revealToast(): void {
+    if (feedback.toast.getValue() !== null && scrollViewRef?.current && footerRef.current) {
+      const { bottom } = footerRef.current.getBoundingClientRect();
+      scrollDownTo(scrollViewRef.current, bottom + SCREEN_MARGIN, false);
+    }
+  }
+
+  return scrollViewRef === null ? (
+    <View {...viewProps} />
+  ) : (
+    <View ref={footerRef} onLayout={revealToast}>
+      <ToastAnchor {...viewProps} />
+    </View>
   );
 }
 

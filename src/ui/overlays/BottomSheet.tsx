@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '../components/AppText';
 import { getSurfaceStyle } from '../components/Card';
 import { SLIDE_TIMING } from '../components/motion';
-import { useIsCompactLayout, useViewSize } from '../hooks/layoutHooks';
+import { useViewSize } from '../hooks/layoutHooks';
 import { useAppTheme } from '../theme/AppTheme';
 import { RADII, SCREEN_MARGIN } from '../theme/metrics';
 import { Overlay } from './Overlay';
@@ -18,7 +18,7 @@ const DISMISS_DRAG_DISTANCE = 80;
 interface BottomSheetProps {
   readonly title: string;
   readonly subtitle?: string;
-  /** Buttons that stay below the scrolling content. In a compact layout they scroll with it. */
+  /** Buttons that stay below the scrolling content. */
   readonly footer?: ReactNode;
   readonly onDismiss: () => void;
   /** `closeSheet` slides the sheet out and then calls `onDismiss`. */
@@ -35,7 +35,6 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const theme = useAppTheme();
   const insets = useSafeAreaInsets();
-  const isFooterFixed = !useIsCompactLayout() && Boolean(footer);
   const bottomPadding = { paddingBottom: insets.bottom + SCREEN_MARGIN };
   const [size, handleLayout] = useViewSize();
   const height = size?.height ?? SLIDE_DISTANCE;
@@ -91,12 +90,11 @@ export function BottomSheet({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, !isFooterFixed && bottomPadding]}
+          contentContainerStyle={[styles.content, !footer && bottomPadding]}
         >
           {typeof children === 'function' ? children(closeSheet) : children}
-          {!isFooterFixed && footer}
         </ScrollView>
-        {isFooterFixed && (
+        {Boolean(footer) && (
           <View style={[styles.content, styles.footer, bottomPadding]}>{footer}</View>
         )}
       </Animated.View>

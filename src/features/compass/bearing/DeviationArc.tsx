@@ -9,7 +9,12 @@ import { useLiveReading } from '../../../ui/hooks/useLiveValue';
 import type { RotatingPartProps } from '../../../ui/instruments/dial/dialGeometry';
 import { DialDrawing, UprightMarker } from '../../../ui/instruments/dial/DialLayer';
 import { computePolarPoint } from '../../../ui/instruments/polarGeometry';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import {
+  type AppTheme,
+  getPinColors,
+  type PinColors,
+  useAppTheme,
+} from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 import { useBearingLock } from '../useBearingLock';
 
@@ -58,16 +63,31 @@ function Arc({
   );
 }
 
+function selectLockColors(
+  isOnCourse: boolean,
+  theme: AppTheme,
+): PinColors & { readonly line: string } {
+  const { background, primary, warning } = theme.colors;
+  const line = isOnCourse ? primary : warning;
+  if (theme.isNight) {
+    return { line, ...getPinColors(null, theme) };
+  }
+  // A fill in the warning colour of the light theme reads as brown.
+  return theme.dark || isOnCourse
+    ? { line, fill: line, outline: line, glyph: background }
+    : { line: theme.targetColors.orange, ...getPinColors('orange', theme) };
+}
+
 /** The arc from the index to the locked bearing, which ends in the lock pin. */
 export function DeviationArc({ radius, ...angles }: LockedPartProps): ReactElement {
-  const { colors, isNight } = useAppTheme();
+  const theme = useAppTheme();
   const isOnCourse = useLiveReading(
     useBearingLock().guidance,
     (guidance) => guidance?.steering?.alignment === 'onCourse' && guidance.correctionDeg === 0,
   );
-  const color = isOnCourse ? colors.primary : colors.warning;
+  const { line: color, fill, outline, glyph } = selectLockColors(isOnCourse, theme);
   const arcRadius = radius + ARC_OFFSET;
-  const pinColors = { backgroundColor: isNight ? colors.background : color, borderColor: color };
+  const pinColors = { backgroundColor: fill, borderColor: outline };
   return (
     <>
       <DialDrawing radius={radius}>
@@ -82,7 +102,7 @@ export function DeviationArc({ radius, ...angles }: LockedPartProps): ReactEleme
       </DialDrawing>
       <UprightMarker {...angles} orbitRadius={arcRadius}>
         <View testID="lock-pin" style={[styles.pin, pinColors]}>
-          <Icon name="lock" size={16} tint={isNight ? color : colors.background} />
+          <Icon name="lock" size={16} tint={glyph} />
         </View>
       </UprightMarker>
     </>

@@ -53,7 +53,7 @@ export function HeadingReading({ compass, isCompact }: HeadingReadingProps): Rea
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', marginBottom: -4 },
-  compactRow: { marginTop: -6, marginBottom: -12 },
+  compactRow: { marginTop: -4, marginBottom: -12 },
   side: { flex: 1, justifyContent: 'flex-end' },
   startSide: { alignItems: 'flex-end' },
   endSide: { alignItems: 'flex-start' },
