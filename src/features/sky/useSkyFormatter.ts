@@ -73,12 +73,13 @@ export function useSkyFormatter({ source, timeZone }: Observer): SkyFormatter {
     formatAltitude(altitudeDeg) {
       const side = Math.round(altitudeDeg) < 0 ? 'below' : 'above';
       const angle = formatter.formatAngle(Math.abs(altitudeDeg));
-      const value = t(`skyObjects.position.${side}.value`, { angle: angle.text });
-      const unit = t(`skyObjects.position.${side}.unit`);
+      const text = t(`skyObjects.position.${side}`, { angle: angle.text });
+      // A language has either a word after the angle, or a sign before it.
+      const [value, ...unitWords] = text.split(' ');
       return {
         value,
-        unit,
-        text: `${value} ${unit}`.trim(),
+        unit: unitWords.join(' '),
+        text,
         spokenText: t(`sky.spokenAltitude.${side}`, { angle: angle.spokenText }),
       };
     },

@@ -69,15 +69,15 @@ export const fr: Translation<typeof en> = {
     title: 'Crépuscule',
     civil: {
       title: 'Crépuscule civil',
-      meaning: 'Les planètes apparaissent',
+      meaning: 'Planètes visibles',
     },
     nautical: {
       title: 'Crépuscule nautique',
-      meaning: 'Les constellations se dessinent',
+      meaning: 'Constellations visibles',
     },
     astronomical: {
       title: 'Nuit noire',
-      meaning: 'Les objets faibles se voient',
+      meaning: 'Objets faibles visibles',
     },
     allDay: 'Toute la journée',
     notReached: 'Pas cette nuit',
@@ -159,7 +159,7 @@ export const fr: Translation<typeof en> = {
     },
   },
   addToCalendar: 'Ajouter à l’agenda',
-  addToCalendarShort: 'Agenda',
+  addToCalendarShort: 'Calendrier',
   timeRange: 'de {{start}} à {{end}}',
   darkness: {
     darkFrom: 'Nuit noire dès {{time}}',

@@ -63,8 +63,8 @@ export const ar: Translation<typeof en> = {
   position: {
     height: 'الارتفاع',
     direction: 'الاتجاه',
-    above: { value: '{{angle}}', unit: 'فوق' },
-    below: { value: '{{angle}}', unit: 'تحت' },
+    above: '{{angle}} فوق',
+    below: '{{angle}} تحت',
     rose: 'الشروق',
     rises: 'الشروق',
     set: 'الغروب',

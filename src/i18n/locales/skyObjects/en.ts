@@ -60,8 +60,8 @@ export const en = {
   position: {
     height: 'Height',
     direction: 'Direction',
-    above: { value: '{{angle}}', unit: 'up' },
-    below: { value: '{{angle}}', unit: 'below' },
+    above: '{{angle}} up',
+    below: '{{angle}} below',
     rose: 'Rose',
     rises: 'Rises',
     set: 'Set',

@@ -67,8 +67,8 @@ export const es: Translation<typeof en> = {
   position: {
     height: 'Altura',
     direction: 'Dirección',
-    above: { value: '+{{angle}}', unit: '' },
-    below: { value: '−{{angle}}', unit: '' },
+    above: '+{{angle}}',
+    below: '−{{angle}}',
     rose: 'Salió',
     rises: 'Sale',
     set: 'Se puso',

@@ -63,8 +63,8 @@ export const fr: Translation<typeof en> = {
   position: {
     height: 'Hauteur',
     direction: 'Direction',
-    above: { value: '+{{angle}}', unit: '' },
-    below: { value: '−{{angle}}', unit: '' },
+    above: '+{{angle}}',
+    below: '−{{angle}}',
     rose: 'Lever',
     rises: 'Lever',
     set: 'Coucher',
