@@ -31,12 +31,16 @@ export type PointResult = GeoPoint | SkipReason;
 /** Of all waypoints, at two bytes per character. A shared label can multiply a file's text. */
 const MAXIMUM_LABEL_CHARACTER_COUNT = MAXIMUM_GEO_FILE_BYTE_COUNT / 2;
 
-/** A skipped entry's name only identifies it in the preview. */
-const MAXIMUM_SKIPPED_NAME_LENGTH = 60;
+/** Of a polyline or a skipped entry. The app shows no more. */
+const SHORT_LABEL_LENGTH = 60;
 
 /** A substring can share, and so retain, the whole chunk of text that it comes from. */
 function copyText(text: string): string {
   return text === '' ? text : JSON.parse(JSON.stringify(text));
+}
+
+function shortenLabel(text: string): string {
+  return copyText(truncateText(text, SHORT_LABEL_LENGTH));
 }
 
 /** Collects what a parser finds, and enforces the limits on counts. */
@@ -101,12 +105,20 @@ export class GeoFileBuilder {
   endTrack({ name, note }: GeoLabels): void {
     this.endSegment();
     this.countPolyline();
-    this.tracks.push({ name, note, segments: this.openSegments.splice(0) });
+    this.tracks.push({
+      name: shortenLabel(name),
+      note: shortenLabel(note),
+      segments: this.openSegments.splice(0),
+    });
   }
 
   endRoute({ name, note }: GeoLabels): void {
     this.countPolyline();
-    this.routes.push({ name, note, points: this.polylinePoints.endSequence() });
+    this.routes.push({
+      name: shortenLabel(name),
+      note: shortenLabel(note),
+      points: this.polylinePoints.endSequence(),
+    });
   }
 
   buildFile(format: GeoFileFormat): GeoFile {
@@ -137,7 +149,7 @@ export class GeoFileBuilder {
       throw new GeoFileError('too_many_points', `More than ${MAXIMUM_POINT_COUNT} points`);
     }
     if (typeof result === 'string') {
-      const name = copyText(truncateText(entry.name, MAXIMUM_SKIPPED_NAME_LENGTH));
+      const name = shortenLabel(entry.name);
       const { entryNumber } = entry;
       if (this.skippedEntries.push({ entryNumber, name, reason: result }) > MAXIMUM_SKIPPED_COUNT) {
         throw new GeoFileError('too_complex', `More than ${MAXIMUM_SKIPPED_COUNT} skipped entries`);

@@ -6,6 +6,8 @@ import type { XmlElement } from './XmlElement';
 
 /** Elements, text sections and entity references in memory at one time, of about 200 bytes each. */
 const MAXIMUM_NODE_COUNT = 250_000;
+/** Long text counts as a node for each of this many characters. */
+const CHARACTERS_PER_NODE = 100;
 
 const START_TAG = /<([^\s<>/]+)((?:\s[^"'<>]*(?:(?:"[^"<]*"|'[^'<]*')[^"'<>]*){0,500})?\/?)>/y;
 
@@ -268,7 +270,8 @@ export class XmlReader {
     }
     const characters = this.text.slice(this.offset, endOffset);
     const text = convertText(characters);
-    this.countNodes(text === characters ? 1 : characters.split('&').length);
+    const entityCount = text === characters ? 0 : characters.split('&').length - 1;
+    this.countNodes(Math.ceil(characters.length / CHARACTERS_PER_NODE) + entityCount);
     if (element.deferredTexts === null) {
       element.text += text;
     } else {
