@@ -61,6 +61,7 @@ test('adopts a displacement that lasts', () => {
 test.each([
   { kind: 'after a gap of 10 s', timeS: 70, changes: { errorM: 20 } },
   { kind: 'that is 60 m off', timeS: 61, changes: { errorM: 60 } },
+  { kind: 'of a vehicle', timeS: 61, changes: { errorM: 20, speedMps: 6 } },
   { kind: 'of RTK', timeS: 61, changes: { errorM: 3, accuracyM: 0.02 } },
   { kind: 'of the network', timeS: 61, changes: { errorM: 20, speedMps: null, courseDeg: null } },
 ])('does not correct a fix $kind', ({ timeS, changes }) => {

@@ -10,10 +10,11 @@ import {
 import { computeMedian, computeSum } from '../math/statistics';
 import { convertToLatLon, convertToTrailFrame } from '../track/trailFrame';
 import { MS_PER_SECOND } from '../units/time';
-import { computeVelocity, isSatelliteFix, type LocationFix } from './LocationFix';
+import { computeVelocity, type LocationFix } from './LocationFix';
+import { MINIMUM_FAST_SPEED_MPS } from './refreshInterval';
 
-// The error of the summed velocities grows with the time and the distance. The window ends before it
-// exceeds that of one fix; see docs/accuracy/position.md.
+// The error of the summed velocities grows with the time and the distance. At the end of this window
+// it is about that of one fix under open sky; see docs/accuracy/position.md.
 const WINDOW_DURATION_MS = 180_000;
 const WINDOW_DISTANCE_M = 250;
 
@@ -35,6 +36,11 @@ interface WindowEntry {
   readonly distanceM: number;
   /** The time since the previous entry, if the user moved in it and `fix` has no course. */
   readonly unmeasuredMotionMs: number;
+}
+
+/** A network fix has no velocity, and smoothing made the recorded fixes of a car worse. */
+function isPedestrianFix({ speedMps }: LocationFix): boolean {
+  return speedMps !== null && speedMps < MINIMUM_FAST_SPEED_MPS;
 }
 
 function createFirstEntry(fix: LocationFix): WindowEntry {
@@ -107,8 +113,8 @@ export class FixSmoother {
       [...this.entries, entry].map((element) => element.unmeasuredMotionMs),
     );
     return (
-      isSatelliteFix(previousFix) &&
-      isSatelliteFix(fix) &&
+      isPedestrianFix(previousFix) &&
+      isPedestrianFix(fix) &&
       fix.accuracyM >= MINIMUM_SMOOTHED_ACCURACY_M &&
       fix.timestampMs - previousFix.timestampMs <= MAXIMUM_FIX_INTERVAL_MS &&
       unmeasuredMotionMs <= MAXIMUM_UNMEASURED_MOTION_MS &&
