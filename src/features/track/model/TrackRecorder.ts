@@ -52,6 +52,7 @@ export class TrackRecorder {
         runtime: this.runtime,
         guidance: this.mutableGuidance,
         onReachStreet: () => this.finishParking(),
+        onStopGuidance: () => this.stopTrack(),
       },
     }).start();
     return this.actor;
@@ -229,6 +230,8 @@ export class TrackRecorder {
       return;
     }
     store.hasRequestedTrackPermissions.setValue(true);
+    // The guidance hold would otherwise open a second prompt during the first.
+    store.hasRequestedGuidancePermission.setValue(true);
     try {
       await permissions.requestPermission('activity');
       await permissions.requestPermission('notifications');

@@ -5,8 +5,11 @@ import { combineSubscriptions } from '../../../core/state/EventStream';
 import { type MutableObservable, subscribeWhile } from '../../../core/state/Observable';
 import type { RouteDirection } from '../../../core/track/guidance/planRoute';
 import { StreetDetector } from '../../../core/track/parking';
+import type { Localization } from '../../../i18n/Localization';
 import type { Toast } from '../../../runtime/Feedback';
+import { acquireGuidanceHold } from '../../../runtime/guidance/acquireGuidanceHold';
 import type { Runtime } from '../../../runtime/Runtime';
+import type { BackgroundNotification } from '../../../services/system/lifecycle';
 import type { Unsubscribe } from '../../../services/Unsubscribe';
 import type { RecordingState } from '../../../store/tracks';
 import { ActiveTrack } from './ActiveTrack';
@@ -26,6 +29,8 @@ interface TrackInput {
   readonly guidance: MutableObservable<TrailGuidance | null>;
   /** Called once per period of recording. See `StreetDetector`. */
   readonly onReachStreet: () => void;
+  /** Called by the notification's Stop button and by the idle timeout. */
+  readonly onStopGuidance: () => void;
 }
 
 interface TrackContext extends TrackInput {
@@ -58,24 +63,22 @@ interface OpenInput {
   readonly event: OpenEvent;
 }
 
-/** Acquires a background hold, and keeps the display on while the system refuses that. */
-function preventSuspension(
-  { background, services }: Runtime,
+function createNotification(
+  { t }: Localization,
   state: 'recording' | 'returning',
-): Unsubscribe {
-  return combineSubscriptions(
-    background.acquireHold({
-      purpose: 'step_counting',
-      createNotification: ({ t }) => ({
-        title: t(`track.notification.${state}.title`),
-        text: t(`track.notification.${state}.text`),
-      }),
-    }),
-    subscribeWhile(
-      background.status,
-      (status) => status === 'refused',
-      () => services.screenWakeLock.acquireLock(),
-    ),
+): BackgroundNotification {
+  return {
+    title: t(`track.notification.${state}.title`),
+    text: t(`track.notification.${state}.text`),
+  };
+}
+
+/** Keeps the display on while the system refuses the background hold. */
+function preventSuspension({ background, services }: Runtime): Unsubscribe {
+  return subscribeWhile(
+    background.status,
+    (status) => status === 'refused',
+    () => services.screenWakeLock.acquireLock(),
   );
 }
 
@@ -138,11 +141,22 @@ export const trackMachine = setup({
         : loadTrack(runtime, event.trackId, signal),
     ),
     runRecording: fromCallback<TrackEvent, TrackContext>(({ input }) =>
-      combineSubscriptions(preventSuspension(input.runtime, 'recording'), watchForStreet(input)),
+      combineSubscriptions(
+        input.runtime.background.acquireHold({
+          purpose: 'step_counting',
+          createNotification: (localization) => createNotification(localization, 'recording'),
+        }),
+        preventSuspension(input.runtime),
+        watchForStreet(input),
+      ),
     ),
     runGuidance: fromCallback<TrackEvent, TrackContext>(({ input }) =>
       combineSubscriptions(
-        preventSuspension(input.runtime, 'returning'),
+        acquireGuidanceHold(input.runtime, {
+          createNotification: (localization) => createNotification(localization, 'returning'),
+          stopGuidance: input.onStopGuidance,
+        }),
+        preventSuspension(input.runtime),
         startGuidance(input.runtime, getTrack(input), input.guidance),
       ),
     ),

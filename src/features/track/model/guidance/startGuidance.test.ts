@@ -1,6 +1,7 @@
 import { expectWithin } from '../../../../../test/support/data/trailFixtures';
 import { startTrack, walkSteps } from '../../../../../test/support/scenarios/startTrack';
 import { flushPromises, simulateChanges } from '../../../../../test/support/startRuntime';
+import { MS_PER_HOUR } from '../../../../core/units/time';
 
 /** The trail leads 15 m north, 15 m east to a checkpoint, two floors up and 15 m north. */
 async function startReturnToCar() {
@@ -150,4 +151,20 @@ test('gives no turn while the user stands with the phone in a pocket', async () 
     turnDeg: null,
     maneuver: { kind: 'walk' },
   });
+});
+
+test('releases the sensors after 3 h at rest in the background', async () => {
+  const { simulator } = await startReturnToCar();
+  await simulateChanges(simulator, { isForeground: false }, 1000);
+  simulator.skipTime(3 * MS_PER_HOUR);
+  await simulateChanges(simulator, {}, 2000);
+  expect(simulator.getActiveResources().join()).not.toMatch(
+    /backgroundExecution|barometer|locationFixes|motionSensors|ticker/,
+  );
+});
+
+test('saves the walk when the notification’s Stop is pressed', async () => {
+  const { simulator, runtime } = await startReturnToCar();
+  simulator.ongoingNotification.pressButton();
+  expect(runtime.store.tracks.getValue()).toMatchObject([{ state: 'finished' }]);
 });
