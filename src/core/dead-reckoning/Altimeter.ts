@@ -67,6 +67,7 @@ export class Altimeter {
   private stepFilter: PressureStepFilter | null = null;
   private reading: AltimeterReading | null = null;
   private driftWindowStart = { timestampMs: -Infinity, heightM: Infinity };
+  private isAmbiguous = false;
 
   /** Continues from `previousReading`, which was taken `gapDurationMs` before the first sample. */
   constructor(
@@ -74,11 +75,16 @@ export class Altimeter {
     private readonly gapDurationMs = 0,
   ) {}
 
-  /** `isTravelling` is true while the user walks or drives. Returns null before the third plausible sample. */
+  /**
+   * `isTravelling` is true while the user walks or drives. `canBeInElevator` is false if the
+   * accelerometer excludes that. Returns null before the third plausible sample.
+   */
   addSample(
     { timestampMs, pressureHpa }: PressureSample,
     isTravelling: boolean,
+    canBeInElevator = true,
   ): AltimeterReading | null {
+    this.isAmbiguous = false;
     const isPlausible = pressureHpa >= MINIMUM_PRESSURE_HPA && pressureHpa <= MAXIMUM_PRESSURE_HPA;
     if (!isPlausible || timestampMs - this.timestampMs < MINIMUM_SAMPLE_INTERVAL_MS) {
       return this.reading;
@@ -86,19 +92,28 @@ export class Altimeter {
     this.timestampMs = timestampMs;
     const pressureAltitudeM = computePressureAltitudeM(pressureHpa);
     const earlierAltitudesM = this.recentAltitudesM;
-    const altitudeM = this.stepFilter?.filterAltitude(pressureAltitudeM) ?? pressureAltitudeM;
+    const altitudeM =
+      this.stepFilter?.filterAltitude(pressureAltitudeM, canBeInElevator) ?? pressureAltitudeM;
     this.recentAltitudesM = [...earlierAltitudesM, altitudeM].slice(-MEDIAN_SAMPLE_COUNT);
     const medianM = computeMedian(this.recentAltitudesM);
     if (this.reading !== null) {
       const climbM = this.countClimbM(medianM - computeMedian(earlierAltitudesM), isTravelling);
       const heightM = this.removeDrift(this.reading.heightM + climbM);
       this.reading = { heightM, pressureAltitudeM };
+      this.isAmbiguous = this.stepFilter?.isResultAmbiguous() ?? false;
     } else if (this.recentAltitudesM.length === MEDIAN_SAMPLE_COUNT) {
       this.stepFilter = new PressureStepFilter(medianM);
       const heightM = this.removeDrift(this.computeInitialHeightM(medianM));
+      const gapChangeM = medianM - (this.previousReading?.pressureAltitudeM ?? medianM);
       this.reading = { heightM, pressureAltitudeM: medianM };
+      this.isAmbiguous = Math.abs(gapChangeM) >= MINIMUM_RIDE_M;
     }
     return this.reading;
+  }
+
+  /** Whether the last sample showed a change of about a floor that can be either a climb or air pressure. */
+  isChangeAmbiguous(): boolean {
+    return this.isAmbiguous;
   }
 
   /** The changes at the start of a ride are counted late, once they show it to be one. */

@@ -1,18 +1,21 @@
 import { computeMean, computeSum } from '../math/statistics';
 
 // The thresholds are design choices for about one sample a second.
-/** A pressure step changes the altitude by at least 0.6 m, and by 6.3 times the noise. */
+/** A pressure step changes the altitude by at least 0.6 m, and by 5.5 times the noise. */
 const MINIMUM_STEP_M = 0.6;
-const MINIMUM_STEP_NOISE_RATIO = 6.3;
+const MINIMUM_STEP_NOISE_RATIO = 5.5;
 /** Noise can hide a part of a step, so a change of 0.7 times the minimum is examined. */
 const ABRUPT_CHANGE_FRACTION = 0.7;
-/** A step over two samples resembles a ride of one floor, so it has to be 2.7 times as large. */
-const TWO_SAMPLE_STEP_FACTOR = 2.7;
+/** A step over two samples resembles a ride of one floor, so it has to be 3 times as large. */
+const TWO_SAMPLE_STEP_FACTOR = 3;
 // The share of the surrounding change that a step has within one sample, and within two. The
-// shortest elevator ride has 0.5 and 0.7. The limits favour the ride, because a missed step shows as
-// a height between floors, and a missed ride does not.
+// shortest elevator ride has 0.5 and 0.7.
 const MINIMUM_ONE_SAMPLE_FRACTION = 0.82;
 const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
+// The start of stairs or an escalator resembles a step of less than 1.3 m, so without an elevator a
+// larger one may be less abrupt.
+const MAXIMUM_CLIMB_START_M = 1.3;
+const MINIMUM_LARGE_STEP_FRACTION = 0.55;
 /** A change that is larger than 1.7 times the lasting one is an outlier. */
 const MAXIMUM_STEP_FRACTION = 1.7;
 /**
@@ -20,6 +23,8 @@ const MAXIMUM_STEP_FRACTION = 1.7;
  * lost or repeated sample looks like one.
  */
 const MAXIMUM_SLOW_CLIMB_M = 0.4;
+/** In a ride, a change that differs from its neighbours by 1.5 m can be a step of one floor. */
+const MINIMUM_IRREGULAR_CHANGE_M = 1.5;
 
 // The samples on each side of an abrupt change that show whether it is part of a climb.
 const EARLIER_SAMPLE_COUNT = 8;
@@ -67,14 +72,19 @@ function findSlowMotionStepM(
   earlierM: readonly number[],
   laterM: readonly number[],
   minimumStepM: number,
+  canBeInElevator: boolean,
 ): number | null {
   const trendM = fitTrendM(earlierM, laterM);
   const stepM = computeOffsetM(earlierM, laterM, trendM);
   const earlierTrendM = fitTrendM(earlierM.slice(0, -RIDE_START_SAMPLE_COUNT));
+  const isTooLargeForClimb = !canBeInElevator && Math.abs(stepM) >= MAXIMUM_CLIMB_START_M;
+  const minimumFraction = isTooLargeForClimb
+    ? MINIMUM_LARGE_STEP_FRACTION
+    : MINIMUM_ONE_SAMPLE_FRACTION;
   const isAbrupt = [0, earlierTrendM].some((rateM) => {
     const jumpM = computeOffsetM(earlierM.slice(-1), laterM.slice(0, 1), rateM);
     const lastingChangeM = computeOffsetM(earlierM.slice(-LATER_SAMPLE_COUNT), laterM, rateM);
-    return isStepFraction(jumpM / lastingChangeM, MINIMUM_ONE_SAMPLE_FRACTION);
+    return isStepFraction(jumpM / lastingChangeM, minimumFraction);
   });
   return isAbrupt && Math.abs(stepM) >= minimumStepM && Math.abs(trendM) <= MAXIMUM_SLOW_CLIMB_M
     ? stepM
@@ -104,14 +114,18 @@ export class PressureStepFilter {
   private stepSumM = 0;
   /** The standard deviation of one sample. */
   private noiseM = INITIAL_NOISE_M;
+  private canBeInElevator = true;
+  private isAmbiguous = false;
 
   constructor(initialAltitudeM: number) {
     this.filteredAltitudesM = Array.from({ length: EARLIER_SAMPLE_COUNT }, () => initialAltitudeM);
   }
 
   /** Returns the altitude without steps. After an abrupt change, it is up to three samples old. */
-  filterAltitude(altitudeM: number): number {
+  filterAltitude(altitudeM: number, canBeInElevator: boolean): number {
     const { pendingAltitudesM } = this;
+    this.canBeInElevator = canBeInElevator;
+    this.isAmbiguous = false;
     pendingAltitudesM.push(altitudeM);
     while (pendingAltitudesM.length > 0) {
       const laterM = pendingAltitudesM.map((pendingM) => pendingM - this.stepSumM);
@@ -122,9 +136,15 @@ export class PressureStepFilter {
       const stepM = isAbrupt ? this.findStepM(laterM) : 0;
       this.stepSumM += stepM;
       this.appendAltitude(laterM[0] - stepM);
+      this.isAmbiguous ||= (canBeInElevator && stepM !== 0) || this.isRideIrregular();
       pendingAltitudesM.shift();
     }
     return this.getLastAltitudeM();
+  }
+
+  /** Whether the last result may omit a ride or include a step, and so be wrong by a floor. */
+  isResultAmbiguous(): boolean {
+    return this.isAmbiguous;
   }
 
   private getLastAltitudeM(): number {
@@ -133,6 +153,17 @@ export class PressureStepFilter {
 
   private getMinimumStepM(): number {
     return Math.max(MINIMUM_STEP_M, MINIMUM_STEP_NOISE_RATIO * this.noiseM);
+  }
+
+  private isRideIrregular(): boolean {
+    const [firstM, secondM, thirdM, fourthM] = this.filteredAltitudesM.slice(-4);
+    const expectedChangeM = (secondM - firstM + fourthM - thirdM) / 2;
+    const isRepeatedSample = thirdM === secondM;
+    return (
+      !isRepeatedSample &&
+      (this.canBeInElevator || Math.abs(expectedChangeM) > 2 * MAXIMUM_SLOW_CLIMB_M) &&
+      Math.abs(thirdM - secondM - expectedChangeM) >= MINIMUM_IRREGULAR_CHANGE_M
+    );
   }
 
   /** False once an elevator is clearly under way, so that its ride is not delayed. */
@@ -150,7 +181,7 @@ export class PressureStepFilter {
     const earlierM = this.filteredAltitudesM;
     const minimumStepM = this.getMinimumStepM();
     return (
-      findSlowMotionStepM(earlierM, laterM, minimumStepM) ??
+      findSlowMotionStepM(earlierM, laterM, minimumStepM, this.canBeInElevator) ??
       findTwoSampleStepM(earlierM, laterM, minimumStepM) ??
       0
     );

@@ -6,9 +6,6 @@ import {
   type PlaneVector,
   ZERO_PLANE_VECTOR,
 } from '../math/planeVector';
-import { computeMedian, computeSum } from '../math/statistics';
-import type { LocationFix } from '../position/LocationFix';
-import { MS_PER_SECOND } from '../units/time';
 import type { Step } from './Pedometer';
 
 export const DEFAULT_STEP_LENGTH_M = 0.75;
@@ -25,53 +22,23 @@ const LEARNING_RATE = 0.4;
 /** The default is less accurate than one baseline, and a learned length has a smaller ± value. */
 const FIRST_LEARNING_RATE = 0.75;
 
-// A walk is steady if it had 7 steps in the last 6 s. Its speed is then compared with 5 fixes'.
-const STEADY_STEP_COUNT = 7;
-const STEADY_DURATION_MS = 6000;
-const SPEED_FIX_COUNT = 5;
-
 /** Returns `stepLengthM`, moved towards `measuredM` if that is plausible. */
 function blendStepLengthM(stepLengthM: number, measuredM: number, rate: number): number {
   const isPlausible = measuredM >= MINIMUM_STEP_LENGTH_M && measuredM <= MAXIMUM_STEP_LENGTH_M;
   return isPlausible ? stepLengthM + rate * (measuredM - stepLengthM) : stepLengthM;
 }
 
-/**
- * Learns the walker's typical step length from baselines: straight paths between two fixes. A
- * baseline takes a minute or more, so the speeds of the first fixes give an earlier estimate.
- */
+/** Learns the walker's typical step length from baselines: straight paths between two fixes. */
 export class StepLengthLearner {
-  private recentSteps: Step[] = [];
-  /** The step length that the speed of each of the first fixes implies. */
-  private readonly speedLengthsM: number[] = [];
   private startPosition: PlaneVector | null = null;
   // Since `startPosition`, for a step length of 1 m.
   private unitDisplacement = ZERO_PLANE_VECTOR;
   private unitPathLength = 0;
 
-  addStep(step: Step): void {
-    const { magneticCourseDeg, lengthFactor } = step;
-    this.recentSteps = [...this.recentSteps, step].slice(-STEADY_STEP_COUNT);
+  addStep({ magneticCourseDeg, lengthFactor }: Step): void {
     const unitStep = createPlaneVector(magneticCourseDeg, lengthFactor);
     this.unitDisplacement = addPlaneVectors(this.unitDisplacement, unitStep);
     this.unitPathLength += lengthFactor;
-  }
-
-  /** Returns `stepLengthM`, moved towards the measured length at the last of the first fixes. */
-  addSpeed({ speedMps, timestampMs }: LocationFix, stepLengthM: number): number {
-    const { recentSteps, speedLengthsM } = this;
-    const isSteady =
-      recentSteps.length === STEADY_STEP_COUNT &&
-      timestampMs - recentSteps[0].timestampMs <= STEADY_DURATION_MS;
-    if (speedMps === null || !isSteady || speedLengthsM.length === SPEED_FIX_COUNT) {
-      return stepLengthM;
-    }
-    const [first, ...steps] = recentSteps;
-    const durationS = (steps[steps.length - 1].timestampMs - first.timestampMs) / MS_PER_SECOND;
-    speedLengthsM.push((speedMps * durationS) / computeSum(steps.map((step) => step.lengthFactor)));
-    return speedLengthsM.length === SPEED_FIX_COUNT
-      ? blendStepLengthM(stepLengthM, computeMedian(speedLengthsM), FIRST_LEARNING_RATE)
-      : stepLengthM;
   }
 
   /** Returns `stepLengthM`, moved towards the measured length if the fix completes a baseline. */

@@ -35,8 +35,14 @@ export class CourseSmoother {
   /** Oldest first. All were recorded in the level frame that began at `frameStartTimestampMs`. */
   private segments: Segment[] = [];
   private frameStartTimestampMs: number | null = null;
+  private lastCorrectionDeg = 0;
 
   constructor(private readonly trail: Trail) {}
+
+  /** Returns the clockwise rotation that the last segment got when it was added. */
+  getLastCorrectionDeg(): number {
+    return this.lastCorrectionDeg;
+  }
 
   /**
    * Call this after appending a segment whose course came from `orientation`. The points up to
@@ -90,5 +96,6 @@ export class CourseSmoother {
       segment.appliedBearingDeg = meanBearingDeg;
     }
     rotateSegments(this.trail, clockwiseDegByIndex);
+    this.lastCorrectionDeg = clockwiseDegByIndex.get(this.trail.getPointCount() - 1) ?? 0;
   }
 }

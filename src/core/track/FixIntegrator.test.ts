@@ -64,7 +64,7 @@ describe('re-anchoring', () => {
   test('reports the first point that it changed', () => {
     const track = walkFromFix(10);
     addFix(track);
-    track.walkSteps(20);
+    track.walkSteps(30);
     track.trail.takeFirstChangedIndex();
     addFix(track, { eastErrorM: 4 });
     expect(track.trail.takeFirstChangedIndex()).toBe(11);
@@ -234,35 +234,20 @@ test('a converging receiver relocates the walk before its first fix', () => {
   expect(computeDistanceM(track.getStatus().state.origin, track.startPosition)).toBeLessThan(1.5);
 });
 
-test('a step length that is learned outdoors rescales the walk before the first fix', () => {
-  const track = new SimulatedTrack({}, { stepLengthM: 0.6 });
-  track.walkSteps(40);
-  track.simulator.setState({ hasSatelliteSignal: true });
-  track.walkSteps(160);
-  const { stepLengthM } = track.getStatus().state;
-  expectWithin(
-    track.trail.getPoint(30).northM - track.trail.getPoint(0).northM,
-    30 * stepLengthM,
-    1,
-  );
+test('two reflected first fixes do not displace the walk before them', () => {
+  const track = new SimulatedTrack();
+  for (const eastErrorM of [25, 25, 0, 0, 0]) {
+    track.walkSteps(9);
+    addFix(track, { eastErrorM });
+  }
+  expect(computeDistanceM(track.getStatus().state.origin, track.startPosition)).toBeLessThan(2);
 });
 
-test('a step length that is learned in another carry mode keeps the walk before the first fix', () => {
-  const track = new SimulatedTrack({}, { stepLengthM: 0.6 });
-  track.walkSteps(40);
-  track.simulator.advanceTime(10_000);
-  addFix(track);
-  const start = track.trail.getPosition(0);
-  track.simulator.setState({ carryMode: 'front_pocket' });
-  track.walkSteps(20);
-  track.simulator.setState({ hasSatelliteSignal: true });
-  track.walkSteps(40);
-  expect(track.getStatus().state.stepLengthM).not.toBe(0.6);
-  expect(track.trail.getPosition(0)).toEqual(start);
-});
-
-test('the speeds of the first fixes correct the step length within 30 steps', () => {
-  const track = new SimulatedTrack({ hasSatelliteSignal: true }, { stepLengthM: 0.6 });
-  track.walkSteps(30);
-  expectWithin(track.getStatus().state.stepLengthM, 0.75, 0.05);
+test('the errors of the first fixes are averaged', () => {
+  const track = new SimulatedTrack();
+  for (const eastErrorM of [7, 3, -3, -7]) {
+    track.walkSteps(9);
+    addFix(track, { eastErrorM, accuracyM: 8 });
+  }
+  expect(computeDistanceM(track.getStatus().state.origin, track.startPosition)).toBeLessThan(2);
 });

@@ -15,17 +15,18 @@ import { isSatelliteFix, type LocationFix } from '../position/LocationFix';
 import {
   measureTail,
   propagateAccuracy,
-  rotateTrail,
-  scaleStart,
   spreadCorrection,
   type TrailTail,
+  transformTrail,
   translateTail,
 } from './correctTrail';
 import { findStandstillStartIndex } from './elevators';
 import { computeGateM, FIX_TIMEOUT_MS, FixValidator } from './FixValidator';
+import { OriginEstimator } from './OriginEstimator';
+import type { StepRevision } from './StepOdometer';
 import type { MutableTrackState } from './TrackState';
 import type { Trail } from './Trail';
-import { convertToLatLon, convertToTrailBearingDeg, convertToTrailFrame } from './trailFrame';
+import { convertToTrailBearingDeg, convertToTrailFrame } from './trailFrame';
 
 /**
  * - `reflected`: the fix shows that the user is outdoors, but multipath has displaced it.
@@ -41,18 +42,17 @@ export const MINIMUM_VEHICLE_SPEED_MPS = 4;
 const MINIMUM_MOVING_SPEED_MPS = 0.6;
 /** 4 s exceeds the time in which `StepValidator` confirms the first steps of a walk. */
 const MINIMUM_STEPLESS_DURATION_MS = 4000;
-/** The fixes of a receiver at rest wander by up to 60 m between buildings. */
-const MAXIMUM_WANDER_M = 60;
-// In the first 20 m, a fix that is 10% more accurate than the origin's replaces it.
-const CONVERGENCE_DISTANCE_M = 20;
-const CONVERGENCE_ACCURACY_RATIO = 0.9;
-// In the first 15 s, so does a jump of more than 15 m that lasts.
-const CONVERGENCE_DURATION_MS = 15_000;
-const MINIMUM_ORIGIN_SHIFT_M = 15;
+/** The fixes of a receiver at rest drift by up to 60 m between buildings. */
+const MAXIMUM_FIX_DRIFT_M = 60;
+// The first fixes locate the trail as a whole: at most 60 of them, within 60 m of walking, and until
+// 15 m pass without one. Their errors are correlated over about 40 s, so more would gain little.
+const MAXIMUM_ORIGIN_FIX_COUNT = 60;
+const MAXIMUM_ORIGIN_DISTANCE_M = 60;
+const MAXIMUM_ORIGIN_OUTAGE_M = 15;
 /** A coarse fix contradicts the estimate at 1.5 times the gate, which is 3 times its radius. */
 const COARSE_GATE_FACTOR = 1.5;
 /** A change of the first point stores the whole trail again, so it is limited to about 2 km. */
-const MAXIMUM_RESCALED_POINT_COUNT = 3000;
+const MAXIMUM_REVISED_POINT_COUNT = 3000;
 const DECLINATION_UPDATE_DISTANCE_M = 10_000;
 
 function computeDeclinationDeg(fix: LocationFix, unixTimeMs: number): number {
@@ -63,12 +63,9 @@ function computeDeclinationDeg(fix: LocationFix, unixTimeMs: number): number {
 export class FixIntegrator {
   private readonly validator = new FixValidator();
   private readonly jumpDetector = new JumpDetector();
-  /** The accuracy of the fix that set the origin, and the track's distance at that time. */
-  private originQuality = { accuracyM: 0, distanceM: 0, timestampMs: -Infinity };
-  private isOriginDisputed = false;
+  /** Set while the first fixes locate the trail. `endDistanceM` is the track's distance at the end of that. */
+  private originSearch: { estimator: OriginEstimator; endDistanceM: number } | null = null;
   private lastFix: LocationFix | null = null;
-  /** The fix that set the origin, until another one agrees with it. */
-  private unconfirmedOriginFix: LocationFix | null = null;
   /** Time of the last fix at which the user stood still or had walked. */
   private pedestrianTimestampMs = -Infinity;
   private wasTravelWithoutSteps = false;
@@ -89,7 +86,7 @@ export class FixIntegrator {
     const hasJumped = this.jumpDetector.addFix(fix) > 0;
     const effect =
       origin === null
-        ? this.setOrigin(fix, unixTimeMs)
+        ? this.applyFirstFix(fix, unixTimeMs)
         : this.applyFix(fix, unixTimeMs, origin, hasJumped);
     if (effect !== 'rejected') {
       this.lastFix = fix;
@@ -119,51 +116,59 @@ export class FixIntegrator {
     return isContradiction ? this.appendFix(position, fix, unixTimeMs, true) : 'rejected';
   }
 
-  /**
-   * A step length that is learned outdoors also applies to the walk before the first fix, if the
-   * carry mode is the same: the length includes the error of that mode's `StepLengthModel`.
-   */
-  rescaleUnanchoredStart(): void {
-    const { trail, state } = this;
-    const { unanchoredStart: start, stepLengthM } = state;
-    const pointCount = trail.getPointCount();
-    if (
-      start &&
-      start.stepLengthM !== stepLengthM &&
-      start.carryMode === state.carryMode &&
-      start.endIndex < pointCount &&
-      pointCount <= MAXIMUM_RESCALED_POINT_COUNT
-    ) {
-      scaleStart(trail, start.endIndex, stepLengthM / start.stepLengthM);
-      state.unanchoredStart = { ...start, stepLengthM };
+  /** While the first fixes locate the trail, all of it is dead reckoning, which a calibration improves. */
+  reviseStart({ clockwiseDeg, lengthFactor, errorFraction }: StepRevision): void {
+    const { originSearch, trail, state } = this;
+    if (originSearch !== null && trail.getPointCount() <= MAXIMUM_REVISED_POINT_COUNT) {
+      transformTrail(trail, clockwiseDeg, lengthFactor);
+      state.origin = originSearch.estimator.estimateOrigin().origin;
+      state.unanchoredStart = { errorFraction };
     }
   }
 
   /** Turns the trail to true north and chooses the origin that puts its last point at `fix`. */
-  private setOrigin(fix: LocationFix, unixTimeMs: number): FixEffect {
+  private applyFirstFix(fix: LocationFix, unixTimeMs: number): FixEffect {
     const { trail, state } = this;
     const declinationDeg = computeDeclinationDeg(fix, unixTimeMs);
-    rotateTrail(trail, declinationDeg - state.magneticNorthDeg);
+    transformTrail(trail, declinationDeg - state.magneticNorthDeg);
     propagateAccuracy(trail, fix.accuracyM, 'all');
-    this.unconfirmedOriginFix = state.origin === null ? fix : null;
-    this.originQuality = {
-      accuracyM: fix.accuracyM,
-      distanceM: state.distanceM,
-      timestampMs: fix.timestampMs,
-    };
+    const estimator = new OriginEstimator(trail);
+    estimator.addFix(fix);
+    this.originSearch = { estimator, endDistanceM: state.distanceM + MAXIMUM_ORIGIN_DISTANCE_M };
     this.pedestrianTimestampMs = fix.timestampMs;
-    state.unanchoredStart = {
-      endIndex: trail.getPointCount() - 1,
-      stepLengthM: state.stepLengthM,
-      errorFraction: state.stepErrorFraction,
-      carryMode: state.carryMode,
-    };
+    state.unanchoredStart = { errorFraction: state.stepErrorFraction };
     state.magneticNorthDeg = declinationDeg;
-    state.origin = convertToLatLon(
-      fix,
-      subtractPlaneVectors(ZERO_PLANE_VECTOR, trail.getLastPoint()),
-    );
+    state.origin = estimator.estimateOrigin().origin;
     return 'relocated';
+  }
+
+  /** Moves the origin instead of the trail. Returns false if `fix` is not one of the first fixes. */
+  private refineOrigin(fix: LocationFix, tail: TrailTail, distanceM: number): boolean {
+    const { originSearch, trail, state } = this;
+    if (originSearch === null) {
+      return false;
+    }
+    const { estimator, endDistanceM } = originSearch;
+    const isFirstWalk =
+      estimator.getFixCount() < MAXIMUM_ORIGIN_FIX_COUNT &&
+      state.distanceM <= endDistanceM &&
+      tail.lengthM <= MAXIMUM_ORIGIN_OUTAGE_M &&
+      tail.lastGapIndex === null;
+    // Without a speed, a distant fix can be travel. A single first fix can be wrong by any distance.
+    const isError =
+      fix.speedMps === null
+        ? distanceM <= computeGateM(trail.getLastPoint().accuracyM, fix.accuracyM)
+        : distanceM <= MAXIMUM_FIX_DRIFT_M || !estimator.estimateOrigin().isConfirmed;
+    if (!isFirstWalk || !isError || this.isTravelWithoutSteps(fix, tail, distanceM, false)) {
+      return false;
+    }
+    // A moving user whose steps await confirmation is not at the trail's last point.
+    if (tail.lengthM > 0 || !this.isSpeedSustained(fix)) {
+      estimator.addFix(fix);
+      state.origin = estimator.estimateOrigin().origin;
+    }
+    propagateAccuracy(trail, fix.accuracyM, 'improved');
+    return true;
   }
 
   private applyFix(
@@ -178,37 +183,20 @@ export class FixIntegrator {
     const distanceM = computeLengthM(innovation);
     const tail = measureTail(this.trail, this.state.anchorIndex);
     const verdict = this.validator.classifyFix(fix, innovation, point.accuracyM, this.lastFix);
-    // The fixes of a converging receiver jump too, so this precedes the test for a reflection.
-    if (this.improvesOrigin(fix, tail, distanceM)) {
-      return this.setOrigin(fix, unixTimeMs);
+    if (tail.lengthM > 0 || (fix.speedMps ?? Infinity) < MINIMUM_MOVING_SPEED_MPS) {
+      this.pedestrianTimestampMs = fix.timestampMs;
+    }
+    if (this.refineOrigin(fix, tail, distanceM)) {
+      return 'corrected';
     }
     if (this.isReflection(fix, tail, distanceM, hasJumped)) {
-      this.isOriginDisputed ||=
-        hasJumped &&
-        this.isConverging() &&
-        fix.timestampMs - this.originQuality.timestampMs <= CONVERGENCE_DURATION_MS;
       return 'reflected';
-    }
-    // A jump that does not end shows that the fixes before it were the reflected ones.
-    const wasOriginReflected =
-      this.isOriginDisputed && distanceM > MINIMUM_ORIGIN_SHIFT_M && distanceM <= MAXIMUM_WANDER_M;
-    this.isOriginDisputed = false;
-    if (wasOriginReflected) {
-      return this.setOrigin(fix, unixTimeMs);
     }
     if (verdict === 'outlier') {
       return 'rejected';
     }
+    this.originSearch = null;
     const isJump = verdict === 'confirmed_jump';
-    const originAgeMs = fix.timestampMs - (this.unconfirmedOriginFix?.timestampMs ?? -Infinity);
-    if (isJump && originAgeMs <= 2 * FIX_TIMEOUT_MS) {
-      return this.setOrigin(fix, unixTimeMs);
-    }
-    this.unconfirmedOriginFix = null;
-
-    if (tail.lengthM > 0 || (fix.speedMps ?? Infinity) < MINIMUM_MOVING_SPEED_MPS) {
-      this.pedestrianTimestampMs = fix.timestampMs;
-    }
     this.wasTravelWithoutSteps = this.isTravelWithoutSteps(fix, tail, distanceM, isJump);
     if (this.wasTravelWithoutSteps) {
       this.state.distanceM += computePlaneDistanceM(point, fixPosition);
@@ -227,7 +215,7 @@ export class FixIntegrator {
     return isExplained && tail.lastGapIndex === null ? 'corrected' : 'relocated';
   }
 
-  /** Steps or rest predict a pedestrian's position better than a fix that has jumped or wandered. */
+  /** Steps or rest predict a pedestrian's position better than a fix that has jumped or drifted. */
   private isReflection(
     fix: LocationFix,
     tail: TrailTail,
@@ -238,7 +226,7 @@ export class FixIntegrator {
     if (
       tail.lastGapIndex !== null ||
       speedMps >= MINIMUM_VEHICLE_SPEED_MPS ||
-      distanceM > MAXIMUM_WANDER_M
+      distanceM > MAXIMUM_FIX_DRIFT_M
     ) {
       return false;
     }
@@ -253,21 +241,6 @@ export class FixIntegrator {
   /** One fix at rest can report a walking speed. */
   private isSpeedSustained(fix: LocationFix): boolean {
     return Math.min(fix.speedMps ?? 0, this.lastFix?.speedMps ?? 0) >= MINIMUM_MOVING_SPEED_MPS;
-  }
-
-  private isConverging(): boolean {
-    return this.state.distanceM - this.originQuality.distanceM <= CONVERGENCE_DISTANCE_M;
-  }
-
-  /** A receiver's first fix is its worst, and it alone would locate the walk before it. */
-  private improvesOrigin(fix: LocationFix, tail: TrailTail, distanceM: number): boolean {
-    return (
-      tail.lastGapIndex === null &&
-      (fix.speedMps ?? 0) < MINIMUM_VEHICLE_SPEED_MPS &&
-      distanceM <= computeGateM(this.originQuality.accuracyM, fix.accuracyM) &&
-      fix.accuracyM < CONVERGENCE_ACCURACY_RATIO * this.originQuality.accuracyM &&
-      this.isConverging()
-    );
   }
 
   /** Detects driving, and slower travel with no steps, as in a wheelchair or a traffic queue. */
@@ -328,6 +301,7 @@ export class FixIntegrator {
     isAfterGap: boolean,
   ): FixEffect {
     const heightM = this.state.altimeter?.heightM ?? null;
+    this.originSearch = null;
     this.trail.appendPoint({
       ...position,
       unixTimeMs,

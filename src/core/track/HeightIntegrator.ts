@@ -31,6 +31,8 @@ export class HeightIntegrator {
   /** The earlier heights came from fixes or a file, so a pressure cannot be related to them. */
   private readonly ignoresPressure: boolean;
   private lastTravel: { readonly distanceM: number; readonly timestampMs: number };
+  /** Such a fix has anchored the height after any change that the next reading reveals. */
+  private hasFixSinceReading = false;
   private matchedBoardingIndex: number | null = null;
 
   constructor(
@@ -42,7 +44,7 @@ export class HeightIntegrator {
       state.altimeter === null && state.distanceM > MAXIMUM_LEVEL_START_DISTANCE_M;
   }
 
-  addPressureSample(sample: PressureSample, unixTimeMs: number): void {
+  addPressureSample(sample: PressureSample, unixTimeMs: number, canBeInElevator: boolean): void {
     const { trail, state } = this;
     if (
       this.altimeter === null ||
@@ -56,7 +58,9 @@ export class HeightIntegrator {
       this.lastTravel = { distanceM: state.distanceM, timestampMs: sample.timestampMs };
     }
     const isTravelling = sample.timestampMs - this.lastTravel.timestampMs < TRAVEL_TIMEOUT_MS;
-    const reading = this.ignoresPressure ? null : this.altimeter.addSample(sample, isTravelling);
+    const reading = this.ignoresPressure
+      ? null
+      : this.altimeter.addSample(sample, isTravelling, canBeInElevator);
     if (reading === null) {
       return;
     }
@@ -64,11 +68,22 @@ export class HeightIntegrator {
       trail.getPoints().forEach((point, index) => trail.setPoint(index, { ...point, heightM: 0 }));
     }
     state.altimeter = { ...reading, unixTimeMs };
+    if (this.altimeter.isChangeAmbiguous() && !this.hasFixSinceReading) {
+      // A point of its own orders the change after a fix or a confirmation at the same position.
+      state.ambiguousHeightIndices = [
+        ...(state.ambiguousHeightIndices ?? []),
+        trail.getPointCount(),
+      ];
+      trail.appendPoint({ ...trail.getLastPoint(), isAfterGap: false });
+    }
+    this.hasFixSinceReading = false;
   }
 
   /** `fix` must describe the trail's last point. */
   addFix(fix: LocationFix): void {
     const { trail, state } = this;
+    this.hasFixSinceReading = true;
+    state.lastFixIndex = trail.getPointCount() - 1;
     if (fix.ellipsoidHeightM === null || !Number.isFinite(fix.ellipsoidHeightM)) {
       return;
     }

@@ -1,28 +1,30 @@
 import { computeFloorChange, type PressureSample } from '../dead-reckoning/Altimeter';
 import { CameraOdometer, type CameraPose } from '../dead-reckoning/CameraOdometer';
 import { Pedometer, type Step } from '../dead-reckoning/Pedometer';
-import { computeCameraErrorFraction, computeStepErrorFraction } from '../dead-reckoning/stepError';
+import { computeCameraErrorFraction } from '../dead-reckoning/stepError';
 import { StepLengthLearner } from '../dead-reckoning/StepLengthLearner';
+import type { LatLon } from '../geodesy/LatLon';
 import {
   addPlaneVectors,
   computeLengthM,
-  createPlaneVector,
   type PlaneVector,
   rotatePlaneVector,
 } from '../math/planeVector';
 import type { MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import type { LocationFix } from '../position/LocationFix';
+import { appendGap } from './appendGap';
 import { CourseSmoother } from './CourseSmoother';
 import { MINIMUM_FLOOR_CHANGE_M } from './elevators';
 import { FixIntegrator, MINIMUM_VEHICLE_SPEED_MPS } from './FixIntegrator';
 import { FIX_TIMEOUT_MS } from './FixValidator';
 import { HeightIntegrator } from './HeightIntegrator';
-import { ANCHOR_ACCURACY_LIMIT_M, computeGapErrorM, ErrorAccumulator } from './positionError';
+import { ANCHOR_ACCURACY_LIMIT_M, ErrorAccumulator } from './positionError';
 import { RideDetector } from './RideDetector';
+import { StepOdometer } from './StepOdometer';
 import type { MutableTrackState, TrackSettings, TrackState } from './TrackState';
 import type { Trail, TrailPoint } from './Trail';
-import { convertToTrailFrame } from './trailFrame';
+import { convertToTrailBearingDeg, convertToTrailFrame } from './trailFrame';
 
 /** One instant on the monotonic clock and on the wall clock. */
 export interface ClockReading {
@@ -67,7 +69,6 @@ const UNRECORDED_RIDE_TIMEOUT_MS = 31_000;
 const STEP_TIMEOUT_MS = 2000;
 /** A walker covers less than 2.5 m between two fixes of a guidance. */
 const MAXIMUM_FRESH_FIX_DISTANCE_M = 2.5;
-const ERROR_MEAN_STEP_COUNT = 100;
 
 /**
  * Maintains a trail from the sensors. docs/accuracy/track.md has the method. An instance covers one
@@ -80,6 +81,7 @@ export class TrackEstimator {
   private readonly rideDetector = new RideDetector();
   private readonly stepLengthLearner = new StepLengthLearner();
   private readonly errorAccumulator = new ErrorAccumulator();
+  private readonly stepOdometer: StepOdometer;
   private readonly courseSmoother: CourseSmoother;
   private readonly fixIntegrator: FixIntegrator;
   private readonly heightIntegrator: HeightIntegrator;
@@ -102,11 +104,12 @@ export class TrackEstimator {
     if (trail.getPointCount() === 0) {
       trail.appendPoint({ ...START_POINT, unixTimeMs });
     } else {
-      this.appendGap(state.unixTimeMs, unixTimeMs);
+      appendGap(trail, state.unixTimeMs, unixTimeMs);
     }
     const anchorIndex = Math.min(state.anchorIndex, trail.getPointCount() - 1);
     this.timestampMs = timestampMs;
     this.state = { ...state, anchorIndex };
+    this.stepOdometer = new StepOdometer(this.state);
     this.courseSmoother = new CourseSmoother(trail);
     this.fixIntegrator = new FixIntegrator(trail, this.state);
     this.heightIntegrator = new HeightIntegrator(trail, this.state);
@@ -130,7 +133,8 @@ export class TrackEstimator {
 
   addPressureSample(sample: PressureSample): void {
     this.advanceTime(sample.timestampMs);
-    this.heightIntegrator.addPressureSample(sample, this.getUnixTimeMs());
+    const canBeInElevator = this.rideDetector.canBeInElevator(sample.timestampMs);
+    this.heightIntegrator.addPressureSample(sample, this.getUnixTimeMs(), canBeInElevator);
     if (this.isInVehicle()) {
       return;
     }
@@ -167,13 +171,14 @@ export class TrackEstimator {
     this.distanceSinceFixM = 0;
     this.fixHeightM = state.altimeter?.heightM ?? 0;
     this.hasUnrecordedRide = isVehicleFix;
+    this.calibrateSteps(fix, state.origin);
     if (effect === 'reflected') {
       return;
     }
     this.heightIntegrator.addFix(fix);
     const position = convertToTrailFrame(state.origin, fix);
     if (effect === 'corrected' && state.learnsStepLength) {
-      this.learnStepLength(fix, position);
+      state.stepLengthM = this.stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
     } else {
       this.stepLengthLearner.startBaseline(position);
     }
@@ -219,7 +224,7 @@ export class TrackEstimator {
       this.timestampMs = timestampMs;
     }
     if (intervalMs > MOTION_TIMEOUT_MS && this.orientation !== null) {
-      this.appendGap(this.getUnixTimeMs() - Math.round(intervalMs), this.getUnixTimeMs());
+      appendGap(this.trail, this.getUnixTimeMs() - Math.round(intervalMs), this.getUnixTimeMs());
       this.orientation = null;
     }
   }
@@ -258,13 +263,17 @@ export class TrackEstimator {
     return this.wasLastFixInVehicle() && this.getFixAgeMs() <= VEHICLE_TIMEOUT_MS;
   }
 
-  private learnStepLength(fix: LocationFix, position: PlaneVector): void {
-    const { state, stepLengthLearner } = this;
-    const previousLengthM = state.stepLengthM;
-    state.stepLengthM = stepLengthLearner.addSpeed(fix, state.stepLengthM);
-    state.stepLengthM = stepLengthLearner.addFix(position, fix.accuracyM, state.stepLengthM);
-    if (state.stepLengthM !== previousLengthM) {
-      this.fixIntegrator.rescaleUnanchoredStart();
+  /** A reflection displaces a fix and keeps its velocity. */
+  private calibrateSteps(fix: LocationFix, origin: LatLon): void {
+    const { timestampMs, speedMps, courseDeg } = fix;
+    if (speedMps === null || courseDeg === null) {
+      return;
+    }
+    const magneticCourseDeg =
+      convertToTrailBearingDeg(origin, fix, courseDeg) - this.state.magneticNorthDeg;
+    const revision = this.stepOdometer.addVelocity({ timestampMs, speedMps, magneticCourseDeg });
+    if (revision !== null) {
+      this.fixIntegrator.reviseStart(revision);
     }
   }
 
@@ -273,25 +282,22 @@ export class TrackEstimator {
     this.state.carryMode = step.carryMode;
     this.lastStep = step;
     this.hasUnrecordedRide = false;
+    this.rideDetector.addStep(step.timestampMs);
     this.stepLengthLearner.addStep(step);
-    if (!this.cameraOdometer.wasTrackingAt(step.timestampMs)) {
-      const lengthM = step.lengthFactor * this.state.stepLengthM;
-      const displacement = addPlaneVectors(
-        this.cameraOdometer.takePendingDisplacement(),
-        createPlaneVector(step.magneticCourseDeg, lengthM),
-      );
-      const errorFraction = computeStepErrorFraction(step, this.state.stepLengthM);
-      const meanFraction = this.state.stepErrorFraction ?? errorFraction;
-      this.state.stepErrorFraction =
-        meanFraction +
-        (errorFraction - meanFraction) / Math.min(this.state.stepCount, ERROR_MEAN_STEP_COUNT);
-      this.advancePosition(
-        displacement,
-        errorFraction,
-        orientation,
-        this.timestampMs - step.timestampMs,
-      );
+    if (this.cameraOdometer.wasTrackingAt(step.timestampMs)) {
+      return;
     }
+    const { magneticDisplacement, errorFraction } = this.stepOdometer.addStep(
+      step,
+      orientation,
+      this.courseSmoother.getLastCorrectionDeg(),
+    );
+    this.advancePosition(
+      addPlaneVectors(this.cameraOdometer.takePendingDisplacement(), magneticDisplacement),
+      errorFraction,
+      orientation,
+      this.timestampMs - step.timestampMs,
+    );
   }
 
   /** `magneticDisplacement` has magnetic north and ended `ageMs` ago. */
@@ -305,7 +311,7 @@ export class TrackEstimator {
     const unixTimeMs = Math.max(Math.round(this.getUnixTimeMs() - ageMs), lastUnixTimeMs ?? 0);
     if (this.wasLastFixInVehicle() && this.distanceSinceFixM === 0) {
       // The vehicle lost the satellites before it stopped.
-      this.appendGap(lastUnixTimeMs, unixTimeMs);
+      appendGap(this.trail, lastUnixTimeMs, unixTimeMs);
       this.distanceSinceFixM = Infinity;
     }
     const point = this.trail.getLastPoint();
@@ -332,20 +338,9 @@ export class TrackEstimator {
   private appendRideGapIfDue(): void {
     const startUnixTimeMs = this.trail.getLastPoint().unixTimeMs;
     if (this.getUnixTimeMs() - (startUnixTimeMs ?? 0) >= UNRECORDED_RIDE_TIMEOUT_MS) {
-      this.appendGap(startUnixTimeMs, this.getUnixTimeMs());
+      appendGap(this.trail, startUnixTimeMs, this.getUnixTimeMs());
       this.distanceSinceFixM = Infinity;
       this.hasUnrecordedRide = false;
     }
-  }
-
-  /** Appends a point for each end of the gap, so that their times give its duration. */
-  private appendGap(startUnixTimeMs: number | null, endUnixTimeMs: number): void {
-    const start = { ...this.trail.getLastPoint(), unixTimeMs: startUnixTimeMs, isAfterGap: false };
-    const end: TrailPoint = { ...start, unixTimeMs: endUnixTimeMs, source: 'dr', isAfterGap: true };
-    this.trail.appendPoint(start);
-    this.trail.appendPoint({
-      ...end,
-      accuracyM: Math.hypot(start.accuracyM, computeGapErrorM(start, end)),
-    });
   }
 }

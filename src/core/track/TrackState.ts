@@ -1,4 +1,4 @@
-import { boolean, number, object, type ObjectSchema, string } from 'yup';
+import { array, boolean, number, object, type ObjectSchema, string } from 'yup';
 
 import { type AltimeterReading, DEFAULT_FLOOR_HEIGHT_M } from '../dead-reckoning/Altimeter';
 import { type CarryMode, GAIT_CARRY_MODES } from '../dead-reckoning/GaitStatistics';
@@ -20,6 +20,12 @@ export interface TrackSettings {
   readonly floorHeightM: number;
 }
 
+export interface StepCalibration {
+  readonly stepLengthM: number;
+  /** The true course minus that of the steps. */
+  readonly courseOffsetDeg: number;
+}
+
 /** Everything besides the points that describes a track and resumes its recording. It is JSON. */
 export interface TrackState extends TrackSettings {
   /** Coordinates of the trail frame's (0, 0). Null until the first fix. */
@@ -33,13 +39,16 @@ export interface TrackState extends TrackSettings {
   readonly stepCount: number;
   /** Index of the last corrected point. The next correction is spread over the points after it. */
   readonly anchorIndex: number;
-  /** The points before the first fix, with the step length, `stepErrorFraction` and `carryMode` of that time. */
-  readonly unanchoredStart?: {
-    readonly endIndex: number;
-    readonly stepLengthM: number;
-    readonly errorFraction?: number;
-    readonly carryMode?: CarryMode;
-  };
+  /** Unlike `anchorIndex`, it is never set by an elevator. */
+  readonly lastFixIndex?: number;
+  /** The points, in ascending order, after which the heights can be wrong by a floor. */
+  readonly ambiguousHeightIndices?: number[];
+  /** The `stepErrorFraction` of the walk before the first fix. */
+  readonly unanchoredStart?: { readonly errorFraction?: number };
+  /** The means of the last `fixCount` comparisons of the steps with a fix's velocity. */
+  readonly stepCalibrations?: Partial<
+    Record<CarryMode, StepCalibration & { readonly fixCount: number }>
+  >;
   /** The mean ± value of the recent steps, relative to their length. */
   readonly stepErrorFraction?: number;
   /** Of the last step. */
@@ -49,6 +58,14 @@ export interface TrackState extends TrackSettings {
   /** Time of the last sensor input. Null before it, and for an imported track. */
   readonly unixTimeMs: number | null;
 }
+
+const stepCalibrationSchema = object({
+  stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M).max(MAXIMUM_STEP_LENGTH_M),
+  courseOffsetDeg: number().required().min(-180).max(180),
+  fixCount: number().required().integer().min(1),
+})
+  .optional()
+  .default(undefined);
 
 export const trackStateSchema: ObjectSchema<TrackState> = object({
   stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M).max(MAXIMUM_STEP_LENGTH_M),
@@ -67,11 +84,16 @@ export const trackStateSchema: ObjectSchema<TrackState> = object({
   distanceM: number().required().min(0),
   stepCount: number().required().integer().min(0),
   anchorIndex: number().required().integer().min(0),
-  unanchoredStart: object({
-    endIndex: number().required().integer().min(0),
-    stepLengthM: number().required().min(MINIMUM_STEP_LENGTH_M),
-    errorFraction: number().min(0).optional(),
-    carryMode: string().oneOf(GAIT_CARRY_MODES).optional(),
+  lastFixIndex: number().integer().min(0).optional(),
+  ambiguousHeightIndices: array(number().required().integer().min(0)).optional(),
+  unanchoredStart: object({ errorFraction: number().min(0).optional() })
+    .optional()
+    .default(undefined),
+  stepCalibrations: object({
+    viewed: stepCalibrationSchema,
+    trunk: stepCalibrationSchema,
+    pocket: stepCalibrationSchema,
+    swinging: stepCalibrationSchema,
   })
     .optional()
     .default(undefined),

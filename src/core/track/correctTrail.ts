@@ -1,6 +1,9 @@
 import {
   addPlaneVectors,
+  computeLengthM,
+  computePlaneBearingDeg,
   computePlaneDistanceM,
+  createPlaneVector,
   type PlaneVector,
   rotatePlaneVector,
   subtractPlaneVectors,
@@ -118,22 +121,14 @@ export function rotateSegments(
   }
 }
 
-/** Rotates every point about (0, 0). */
-export function rotateTrail(trail: Trail, clockwiseDeg: number): void {
+/** Rotates and scales every point about (0, 0). */
+export function transformTrail(trail: Trail, clockwiseDeg: number, lengthFactor = 1): void {
   for (let index = 0; index < trail.getPointCount(); index++) {
     const point = trail.getPoint(index);
-    trail.setPoint(index, { ...point, ...rotatePlaneVector(point, clockwiseDeg) });
-  }
-}
-
-/** Scales the points before `endIndex` about the point at `endIndex`. */
-export function scaleStart(trail: Trail, endIndex: number, factor: number): void {
-  const end = trail.getPosition(endIndex);
-  for (let index = 0; index < endIndex; index++) {
-    const point = trail.getPoint(index);
-    trail.setPoint(index, {
-      ...point,
-      ...addPlaneVectors(end, subtractPlaneVectors(point, end), factor),
-    });
+    const position = createPlaneVector(
+      computePlaneBearingDeg(point) + clockwiseDeg,
+      lengthFactor * computeLengthM(point),
+    );
+    trail.setPoint(index, { ...point, ...position });
   }
 }

@@ -29,6 +29,8 @@ export interface GuideState {
   readonly errorM?: number;
   /** Without a barometer, only the user's confirmation leads past a floor change. */
   readonly hasChangedFloor?: boolean;
+  /** The trail's last point when the user last confirmed that they are on the destination's floor. */
+  readonly floorConfirmationIndex?: number;
   readonly isPositionUncertain: boolean;
   /** The trail's length at the last update. A long gap after it makes the position uncertain. */
   readonly seenPointCount: number;
@@ -47,6 +49,7 @@ export const guideStateSchema: ObjectSchema<GuideState> = object({
   heightOffsetM: number().nullable().defined(),
   errorM: number().min(0).optional(),
   hasChangedFloor: boolean().optional(),
+  floorConfirmationIndex: indexSchema.optional(),
   isPositionUncertain: boolean().required(),
   seenPointCount: indexSchema.min(1),
   checkpointIndices: array(indexSchema).required(),

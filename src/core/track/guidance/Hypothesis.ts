@@ -25,6 +25,8 @@ export interface Hypothesis extends RoutePoint {
   readonly courseCosine: number;
   /** The vector from the route at `progressM` to the user. */
   readonly offset: PlaneVector;
+  /** The sum of what matching has removed from `offset` since the last fix or floor change. */
+  readonly removedDrift: PlaneVector;
   /** The estimated height minus the user's height on the route's scale. */
   readonly heightOffsetM: number;
   /** The error of `offset`, as a radius of 68% confidence. */
@@ -56,6 +58,8 @@ const MATCHED_CORRELATION_LENGTH_M = 60;
 const SEARCH_DISTANCE_M = 12;
 /** Matching removes up to 0.25 m of drift per metre, which equals a course error of 14°. */
 const MAXIMUM_DRIFT_FRACTION = 0.25;
+/** What matching takes for drift can be the user's own deviation, so most of it counts as an error. */
+const DRIFT_ERROR_FRACTION = 0.8;
 /** The user follows the route while the course is within 45° of it. */
 const MINIMUM_FOLLOWING_COSINE = Math.SQRT1_2;
 
@@ -81,6 +85,7 @@ export function createHypothesis(values: RoutePoint & Partial<Hypothesis>): Hypo
   return {
     courseCosine: 0,
     offset: ZERO_PLANE_VECTOR,
+    removedDrift: ZERO_PLANE_VECTOR,
     heightOffsetM: 0,
     errorM: CORRIDOR_DEVIATION_M,
     status: 'on_trail',
@@ -121,8 +126,8 @@ export function isLocatable(layout: RouteLayout, point: RoutePoint): boolean {
   if (outdoorSection === null) {
     return false;
   }
-  const isCutOffFromFixes = route.longGapVertexIndices.some((index) => {
-    const gapEndM = route.getProgressM(index);
+  const isCutOffFromFixes = route.longGaps.some(({ vertexIndex }) => {
+    const gapEndM = route.getProgressM(vertexIndex);
     return gapEndM > outdoorSection.endM && gapEndM <= point.progressM;
   });
   return !isCutOffFromFixes && isRadiusExact(getMatchedVertex(layout, point).accuracyM);
@@ -280,11 +285,21 @@ export function advanceOnLevel(
       history: { progressM, travelM },
     }),
   };
+  const measuredOffset = subtractPlaneVectors(position, route.getPositionAt(moved.progressM));
   const offset = removeDrift(
-    subtractPlaneVectors(position, route.getPositionAt(moved.progressM)),
+    measuredOffset,
     isFollowing(moved) && !usesFix ? MAXIMUM_DRIFT_FRACTION * travelM : 0,
   );
-  const matched = { ...moved, offset, errorM, status: classifyOffset(offset, deviationM, status) };
+  const removedDrift = usesFix
+    ? ZERO_PLANE_VECTOR
+    : addPlaneVectors(hypothesis.removedDrift, subtractPlaneVectors(measuredOffset, offset));
+  const matched = {
+    ...moved,
+    offset,
+    removedDrift,
+    errorM: Math.max(errorM, DRIFT_ERROR_FRACTION * computeLengthM(removedDrift)),
+    status: classifyOffset(offset, deviationM, status),
+  };
 
   const slope = computeToleratedSlope(layout, matched, observation);
   return anchorHeight(layout, matched, observation, slope * travelM);

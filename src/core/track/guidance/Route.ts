@@ -2,7 +2,7 @@ import { isRadiusExact } from '../../guidance/certainty';
 import { computePlaneDistanceM, type PlaneVector } from '../../math/planeVector';
 import { isSamePosition } from '../elevators';
 import { computeGapErrorM } from '../positionError';
-import { Trail, type TrailPoint } from '../Trail';
+import { hasFix, Trail, type TrailPoint } from '../Trail';
 
 /** After a long gap, the user may be out of sight of `previous`. */
 export function isLongGap(previous: TrailPoint, point: TrailPoint): boolean {
@@ -29,11 +29,18 @@ function findLastIndexUpTo(values: readonly number[], limit: number): number {
   return lowIndex;
 }
 
+export interface LongGap {
+  /** The first vertex after the gap. */
+  readonly vertexIndex: number;
+  /** The progress of the last vertex with a fix before the gap, or 0. */
+  readonly lastFixM: number;
+}
+
 /** The polyline to follow. A `progressM` is a horizontal distance along it from its first vertex. */
 export class Route {
   readonly vertices = new Trail();
-  /** The first vertex after each long gap, in ascending order. */
-  readonly longGapVertexIndices: number[] = [];
+  /** In the order of travel. */
+  readonly longGaps: LongGap[] = [];
   private readonly progressesM: number[] = [];
   /** The number of trail points between the first vertex and each vertex. It ascends in both directions. */
   private readonly trailOffsets: number[] = [];
@@ -41,6 +48,7 @@ export class Route {
   /** The number of trail points that cut loops have removed before each vertex. */
   private readonly omittedPointCounts: number[] = [];
   private lastVertex: TrailPoint | null = null;
+  private lastFixM = 0;
   private endsInStandstill = false;
 
   /** Of consecutive points at one position, only the first and last become vertices. */
@@ -62,8 +70,9 @@ export class Route {
     this.omittedPointCounts[vertexIndex] = omittedPointCount;
     this.trailOffsets[vertexIndex] = Math.abs(trailIndex - this.trailIndices[0]);
     if (previous !== null && isLongGap(previous, point)) {
-      this.longGapVertexIndices.push(vertexIndex);
+      this.longGaps.push({ vertexIndex, lastFixM: this.lastFixM });
     }
+    this.lastFixM = hasFix(point) ? this.getLengthM() : this.lastFixM;
     this.lastVertex = point;
     this.endsInStandstill = isStandstill;
   }
@@ -97,11 +106,6 @@ export class Route {
   /** Returns the last vertex that the route passes before or at `trailIndex`. */
   convertToVertexIndex(trailIndex: number): number {
     return findLastIndexUpTo(this.trailOffsets, Math.abs(trailIndex - this.trailIndices[0]));
-  }
-
-  /** Returns the progress at which the route passes `trailIndex`. */
-  findProgressM(trailIndex: number): number {
-    return this.progressesM[this.convertToVertexIndex(trailIndex)];
   }
 
   getVertexAt(progressM: number): TrailPoint {

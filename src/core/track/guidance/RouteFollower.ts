@@ -7,7 +7,7 @@ import {
   type Proximity,
 } from '../../guidance/arrival';
 import { type Certainty, isRadiusExact } from '../../guidance/certainty';
-import { computeLengthM, ZERO_PLANE_VECTOR } from '../../math/planeVector';
+import { computeLengthM } from '../../math/planeVector';
 import { computeLoopErrorM } from '../positionError';
 import type { TrackStatus } from '../TrackEstimator';
 import { hasFix, type TrailPoint } from '../Trail';
@@ -21,16 +21,11 @@ import {
   measureWayM,
   sumRemainingRiseM,
 } from './instructions';
+import type { LongGap } from './Route';
 import type { RouteGuidance, UpcomingFloorChange } from './RouteGuidance';
-import {
-  findLevel,
-  findLevelVertexIndex,
-  isAfterStop,
-  type RouteLayout,
-  type RoutePoint,
-} from './RouteLayout';
+import { findLevel, findLevelVertexIndex, type RouteLayout, type RoutePoint } from './RouteLayout';
 import type { Match, RouteMatcher } from './RouteMatcher';
-import { listPasses } from './successors';
+import { locateOnConfirmedLevel } from './successors';
 import { TurnFinder } from './TurnFinder';
 
 interface FollowerOptions {
@@ -50,8 +45,6 @@ const MINIMUM_REACH_M = 3;
 const REACH_HYSTERESIS_FACTOR = 3;
 /** Without a barometer, the user may walk this far from the suspected floor change to find it. */
 const UNKNOWN_FLOOR_REACH_M = 60;
-/** The error of a position that rests on a stop which is only probably the elevator. */
-const SUSPECTED_ELEVATOR_ERROR_M = 5;
 
 /** Drift can close a loop that the user never walked, whose ends are then farther apart than usual. */
 const LOOP_ERROR_FACTOR = 2;
@@ -82,8 +75,8 @@ function classifyMatch({ isLost, isAmbiguous }: Match, proximity: Proximity): Ce
 export class RouteFollower {
   private readonly turnFinder: TurnFinder;
   private checkpoints: { trailIndex: number; vertexIndex: number }[];
-  /** The first vertex after each long gap ahead. */
-  private gapVertexIndices: number[];
+  /** Those ahead of the user. */
+  private gaps: LongGap[];
   /** The level whose end the user has reached. */
   private exitLevelIndex: number | null = null;
   private previousStatus: RouteGuidance['status'] = 'on_trail';
@@ -95,9 +88,7 @@ export class RouteFollower {
   ) {
     const { route } = layout;
     this.turnFinder = new TurnFinder(route);
-    this.gapVertexIndices = route.longGapVertexIndices.filter(
-      (index) => index > options.vertexIndex,
-    );
+    this.gaps = route.longGaps.filter(({ vertexIndex }) => vertexIndex > options.vertexIndex);
     this.checkpoints = options.checkpointIndices.map((trailIndex) => ({
       trailIndex,
       vertexIndex: route.convertToVertexIndex(trailIndex),
@@ -157,40 +148,21 @@ export class RouteFollower {
     const { layout, matcher } = this;
     const match = matcher.getMatch();
     const level = layout.levels.at(match.level.index + 1);
-    this.options.floorVerifier.clearUncertainty();
+    this.options.floorVerifier.clearMeasurements();
     if (level === undefined || this.exitLevelIndex !== match.level.index) {
       matcher.confirmLevel();
-      return;
+    } else {
+      matcher.moveToPoint(locateOnConfirmedLevel(layout, match, level));
     }
-    if (layout.hasHeights || isAfterStop(layout.route, level.firstVertexIndex)) {
-      matcher.moveToPoint({ level, progressM: level.startM }, SUSPECTED_ELEVATOR_ERROR_M);
-      return;
-    }
-    // The flights of a stairwell overlap, and the user has passed all of them.
-    const request = {
-      position: match.position,
-      course: ZERO_PLANE_VECTOR,
-      deviationM: match.errorM,
-    };
-    const passes = listPasses(layout, level, match, request);
-    const nearestM = Math.min(...passes.map(({ offset }) => computeLengthM(offset)));
-    const nearPasses = passes.filter(
-      ({ offset }) => computeLengthM(offset) <= nearestM + match.errorM,
-    );
-    matcher.moveToPoint(nearPasses[nearPasses.length - 1], match.errorM);
   }
 
   /** The user knows only the destination's floor, so the question waits for the last floor change. */
-  private updateFloorUncertainty(match: Match, { position, state }: TrackStatus): boolean {
+  private updateFloorUncertainty(match: Match, status: TrackStatus): boolean {
     const { layout, options } = this;
-    const isUncertain = options.floorVerifier.addMatch(
-      layout,
-      match,
-      position.heightM ?? 0,
-      state.unixTimeMs ?? 0,
-    );
+    const isUncertain = options.floorVerifier.addMatch(layout, match, status);
     const dueLevelIndex = match.level.index + (this.exitLevelIndex === null ? 0 : 1);
-    return isUncertain && dueLevelIndex >= layout.levels.length - 1;
+    const isNearRoute = isRadiusExact(computeLengthM(match.offset));
+    return isUncertain && isNearRoute && dueLevelIndex >= layout.levels.length - 1;
   }
 
   private updateMatch(status: TrackStatus): Match {
@@ -214,21 +186,23 @@ export class RouteFollower {
     return matcher.getMatch();
   }
 
-  /** Returns the end of the long gap that the user has reached, or null if there is none. */
-  private findCurrentGapEndM({ progressM }: Match): number | null {
+  /** Returns the end of the next long gap if the route has no more fixes before it, or else null. */
+  private findCurrentGapEndM({ level, progressM }: Match): number | null {
     const { route } = this.layout;
-    const endIndex = this.gapVertexIndices.at(0);
-    return endIndex !== undefined && progressM >= route.getProgressM(endIndex - 1)
-      ? route.getProgressM(endIndex)
+    const userIndex = findLevelVertexIndex(route, level, progressM);
+    // A jump can lead back onto a gap that was passed.
+    const gap = route.longGaps.find(({ vertexIndex }) => vertexIndex > userIndex);
+    return gap !== undefined && progressM >= gap.lastFixM - MINIMUM_REACH_M
+      ? route.getProgressM(gap.vertexIndex)
       : null;
   }
 
-  /** Returns the last gap that the user has just crossed. */
+  /** Returns the first vertex after the last gap that the user has just crossed. */
   private passGaps({ level, progressM }: Match): number | undefined {
-    const vertexIndex = findLevelVertexIndex(this.layout.route, level, progressM);
-    const passedIndex = this.gapVertexIndices.filter((index) => index <= vertexIndex).at(-1);
-    this.gapVertexIndices = this.gapVertexIndices.filter((index) => index > vertexIndex);
-    return passedIndex;
+    const userIndex = findLevelVertexIndex(this.layout.route, level, progressM);
+    const passedGap = this.gaps.filter(({ vertexIndex }) => vertexIndex <= userIndex).at(-1);
+    this.gaps = this.gaps.filter(({ vertexIndex }) => vertexIndex > userIndex);
+    return passedGap?.vertexIndex;
   }
 
   private isShortcutDue(match: Match, entrance: RoutePoint): boolean {
@@ -265,8 +239,9 @@ export class RouteFollower {
       ? Math.max(errorM, reachM + MINIMUM_REACH_M)
       : Math.max(2 * errorM, indoorRadiusM);
     // Without a barometer, a user who loses the signal beside the route has found another way in.
-    const hasGoneIn = !this.layout.hasHeights && !match.isAnchored && match.status !== 'on_trail';
-    const isSearching = this.exitLevelIndex === level.index || hasGoneIn;
+    const hasEnteredBuilding =
+      !this.layout.hasHeights && !match.isAnchored && match.status !== 'on_trail';
+    const isSearching = this.exitLevelIndex === level.index || hasEnteredBuilding;
     const isReached = distanceM <= (isSearching ? searchRadiusM : reachM);
     this.exitLevelIndex = isReached && !isLost ? level.index : null;
     return isReached ? 0 : distanceM;
@@ -275,7 +250,7 @@ export class RouteFollower {
   private measureProximity(match: Match, estimate: TrailPoint, reachM: number): Proximity {
     const { route } = this.layout;
     // Beyond a gap, only the absolute accuracies relate the user to the destination.
-    const hasGapAhead = this.gapVertexIndices.length > 0;
+    const hasGapAhead = this.gaps.length > 0;
     return {
       distanceM: measureWayM(match, route.getLengthM()),
       positionAccuracyM: hasGapAhead ? estimate.accuracyM : match.errorM,
@@ -300,7 +275,7 @@ export class RouteFollower {
     const wasAtEnd = hadArrived || this.previousStatus === 'nearby';
     const isAtEnd =
       match.level.index === this.layout.levels.length - 1 &&
-      this.gapVertexIndices.length === 0 &&
+      this.gaps.length === 0 &&
       !match.isOnWrongFloor &&
       proximity.distanceM <=
         (wasAtEnd ? Math.max(REACH_HYSTERESIS_FACTOR * reachM, match.errorM) : reachM);

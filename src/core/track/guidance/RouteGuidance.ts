@@ -45,7 +45,7 @@ export interface RouteGuidance {
    * `confirmPosition` ends this state.
    */
   readonly isPositionUncertain: boolean;
-  /** The barometer puts the user between two floors. There is no arrival until `confirmFloor`. */
+  /** The barometer can be wrong by a floor. There is no arrival until `confirmFloor`. */
   readonly isFloorUncertain: boolean;
   /** Where to draw the user: the estimate without the drift that matching has revealed. */
   readonly position: PlaneVector;

@@ -14,7 +14,6 @@ import {
   anchorHeight,
   computeHeightErrorM,
   computeMisfit,
-  CORRIDOR_DEVIATION_M,
   createHypothesis,
   getUserPosition,
   type Hypothesis,
@@ -58,6 +57,8 @@ const AMBIGUOUS_COST_DIFFERENCE = 2;
 const MERGE_DISTANCE_M = 5;
 /** A jump becomes a hypothesis only if it explains each metre better by this cost. */
 const MINIMUM_MISFIT_GAIN = 0.3;
+/** A user who is 100 m from the route through a building is not in that building. */
+const MAXIMUM_BUILDING_DISTANCE_M = 100;
 
 const MINIMUM_TRAVEL_M = 0.2;
 /** 0.3 m exceeds the height noise of a phone's barometer. */
@@ -88,24 +89,24 @@ function computeErrorFraction({
 }
 
 /** Returns the likeliest distinct `candidates`, in ascending order of a cost that starts at 0. */
-function selectSurvivors(candidates: readonly Hypothesis[]): Hypothesis[] {
+function pruneHypotheses(candidates: readonly Hypothesis[]): Hypothesis[] {
   const sorted = [...candidates].sort((a, b) => a.cost - b.cost);
-  const survivors: Hypothesis[] = [];
+  const keptHypotheses: Hypothesis[] = [];
   for (const candidate of sorted) {
     const cost = candidate.cost - sorted[0].cost;
-    const isDuplicate = survivors.some(
+    const isDuplicate = keptHypotheses.some(
       ({ level, progressM }) =>
         level === candidate.level && Math.abs(progressM - candidate.progressM) < MERGE_DISTANCE_M,
     );
     if (
       !isDuplicate &&
       cost <= MAXIMUM_COST_DIFFERENCE &&
-      survivors.length < MAXIMUM_HYPOTHESIS_COUNT
+      keptHypotheses.length < MAXIMUM_HYPOTHESIS_COUNT
     ) {
-      survivors.push({ ...candidate, cost });
+      keptHypotheses.push({ ...candidate, cost });
     }
   }
-  return survivors;
+  return keptHypotheses;
 }
 
 /**
@@ -211,10 +212,9 @@ export class RouteMatcher {
       return false;
     }
     const { parent, minimumProgressM } = search;
-    const entry = selectSurvivors(
-      listEntries(this.layout, parent, this.observation).filter(
-        (candidate) =>
-          candidate.progressM >= minimumProgressM && this.isJumpAllowed(parent, candidate),
+    const entry = pruneHypotheses(
+      listEntries(this.layout, parent, this.observation, minimumProgressM).filter((candidate) =>
+        this.isJumpAllowed(parent, candidate),
       ),
     ).at(0);
     if (entry === undefined) {
@@ -238,10 +238,9 @@ export class RouteMatcher {
     this.replaceHypotheses(moveToEstimate(this.layout, hypothesis, this.observation));
   }
 
-  /** Declares that the user is at `point`, within `errorM`, and at its height. */
-  moveToPoint(point: RoutePoint & Partial<Hypothesis>, errorM = CORRIDOR_DEVIATION_M): void {
-    const hypothesis = createHypothesis({ ...point, errorM });
-    this.replaceHypotheses(anchorHeight(this.layout, hypothesis, this.observation));
+  /** Declares that the user is at `point`, and at its height. */
+  moveToPoint(point: RoutePoint & Partial<Hypothesis>): void {
+    this.replaceHypotheses(anchorHeight(this.layout, createHypothesis(point), this.observation));
   }
 
   /** Declares that the user is at the height of the matched level. */
@@ -259,7 +258,7 @@ export class RouteMatcher {
     this.entrySearch = null;
   }
 
-  /** A fix at another height than that of an indoor level contradicts it. */
+  /** A fix at another height than that of an indoor level, or far from it, contradicts it. */
   private hasLeftBuilding(): boolean {
     const [best] = this.hypotheses;
     const { level, progressM } = best;
@@ -267,7 +266,8 @@ export class RouteMatcher {
     return (
       isIndoors &&
       this.observation.hasFreshFix &&
-      isOnWrongFloor(this.layout, best, this.observation)
+      (isOnWrongFloor(this.layout, best, this.observation) ||
+        computeLengthM(best.offset) > MAXIMUM_BUILDING_DISTANCE_M)
     );
   }
 
@@ -291,9 +291,10 @@ export class RouteMatcher {
         ...successor,
         cost: successor.cost + evidenceM * computeMisfit(layout, successor, observation),
       }));
-    const survivors = selectSurvivors(successors);
-    const jumps = this.listBetterJumps(survivors[0]);
-    this.hypotheses = jumps.length > 0 ? selectSurvivors([...survivors, ...jumps]) : survivors;
+    const keptHypotheses = pruneHypotheses(successors);
+    const jumps = this.listBetterJumps(keptHypotheses[0]);
+    this.hypotheses =
+      jumps.length > 0 ? pruneHypotheses([...keptHypotheses, ...jumps]) : keptHypotheses;
     if (this.hypotheses[0].status === 'on_trail') {
       this.entrySearch = null;
     }

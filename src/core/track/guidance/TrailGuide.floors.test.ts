@@ -44,6 +44,93 @@ describe('floors', () => {
     expect(startGuide(ramp).readGuidance().nextFloorChange.floorCount).toBe(-1);
   });
 
+  test('announces a ramp of 2.4 m that noise interrupts', () => {
+    const ramp = [
+      [0, 0, 0],
+      [0, 60, 0],
+      [0, 68, 1.2],
+      [0, 71, 0.6],
+      [0, 81, 2.4],
+      [0, 120, 2.4],
+    ];
+    expect(startGuide(ramp).readGuidance().nextFloorChange.floorCount).toBe(-1);
+  });
+
+  test('announces a ramp at its top, below a street with a slope of 4%', () => {
+    const corners = [
+      [0, 0, 0],
+      [0, 20, 0],
+      [0, 70, 6],
+      [0, 120, 8],
+    ];
+    expectWithin(startGuide(corners).readGuidance().nextFloorChange.distanceM, 50, 5);
+  });
+
+  test('does not join a pressure step on the street to the stairs 20 m beyond it', () => {
+    const corners = [
+      [0, 0, 0],
+      [0, 20, 0],
+      [0, 56, 9],
+      [0, 76, 9],
+      [0, 78, 10.4],
+      [0, 106, 10.4],
+    ];
+    expectWithin(startGuide(corners).readGuidance().nextFloorChange.distanceM, 50, 3);
+  });
+
+  test('stays on a ramp that passes the height of a distant level', () => {
+    const ramp = [
+      [0, 0, 0],
+      [0, 20, 0],
+      [0, 120, 12],
+    ];
+    const street = [
+      [200, 120, 12],
+      [200, 120, 6],
+    ];
+    const guidance = startGuide([...ramp, ...street]).walkAlong([
+      ...[...street].reverse(),
+      [0, 120, 12],
+      [0, 65, 5.4],
+    ]);
+    expectWithin(guidance.remainingDistanceM, 65, 8);
+  });
+
+  test('counts the way to the floor below as a detour after a ramp', () => {
+    const ramp = [
+      [0, 0, 0],
+      [0, 60, 0],
+      [0, 90, 3.6],
+      [0, 110, 3.6],
+    ];
+    const guidance = startGuide(ramp).walkAlong([
+      [0, 110, 3.6],
+      [0, 90, 3.6],
+      [0, 60, 0],
+      [0, 90, -3.6],
+      [0, 60, 0],
+    ]);
+    expectWithin(guidance.remainingDistanceM, 60, 6);
+  });
+
+  test('does not return to the elevator for a recorded height error near the start', () => {
+    const corners = [
+      [0, 0, 1.8],
+      [0, 6, 1.8],
+      [0, 8, 0],
+      [20, 8, 0],
+      [20, 8, 6],
+    ];
+    const guidance = startGuide(corners).walkAlong([
+      [20, 8, 6],
+      [20, 8, 0],
+      [0, 8, 0],
+      [0, 5, 0],
+      [0, 4, -0.4],
+    ]);
+    expect(guidance.remainingDistanceM).toBeLessThan(10);
+  });
+
   test('widens the search radius for a loop that is cut after the elevator', () => {
     const elevator = [
       [0, 10, 0],

@@ -123,6 +123,14 @@ test('stays on the trail when the first fix arrives on the way back', () => {
   expect(listStatuses(guidances)).toEqual(['on_trail', 'arrived']);
 });
 
+test('widens the search radius by a deviation that matching has taken for drift', () => {
+  const track = new SimulatedTrack();
+  track.walkSteps(100);
+  const guidances = startReturn(track);
+  track.walkSteps(100, 193);
+  expect(guidances.at(-1).searchRadiusM).toBeGreaterThan(15);
+});
+
 test('announces no turn on a straight walk with noisy fixes', () => {
   const track = new SimulatedTrack({ hasSatelliteSignal: true, fixAccuracyM: 5, fixNoiseM: 3 });
   track.walkSteps(100);

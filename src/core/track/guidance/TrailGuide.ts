@@ -92,7 +92,7 @@ function restoreHypothesis(
 
 /** Leads the user along a trail, on which a `TrackEstimator` keeps recording. */
 export class TrailGuide {
-  private readonly floorVerifier = new FloorVerifier();
+  private readonly floorVerifier = new FloorVerifier(() => this.state);
   private follower: RouteFollower | null = null;
   /** The user may be anywhere, so the next fix selects the part of the trail to plan from. */
   private needsEntryPoint: boolean;
@@ -198,7 +198,15 @@ export class TrailGuide {
 
   /** The user states that they have completed the due floor change, whatever the barometer says. */
   confirmFloor(): void {
-    this.follower?.confirmFloor();
+    const { follower } = this;
+    if (follower === null) {
+      return;
+    }
+    follower.confirmFloor();
+    this.storeMatch(follower);
+    if (follower.matcher.getMatch().level === follower.layout.levels.at(-1)) {
+      this.state = { ...this.state, floorConfirmationIndex: this.trail.getPointCount() - 1 };
+    }
   }
 
   /** Returns the planned route and the user's progress along it, or null while there is none. */
@@ -248,6 +256,7 @@ export class TrailGuide {
     if (entrance !== null && isLocatable(layout, entrance)) {
       matcher.approachPoint(entrance);
     } else {
+      matcher.losePosition();
       matcher.enterRoute();
     }
     this.storeMatch(follower);

@@ -44,7 +44,9 @@ export function listNearbyTransitions(
   return [getTransition(layout, level.index - 1), getTransition(layout, level.index)]
     .filter((transition) => transition !== null)
     .filter(({ from, to }) => {
-      const nearest = layout.route.getPositionAt(clampToRange(progressM, from.endM, to.startM));
-      return computePlaneDistanceM(position, nearest) <= radiusM;
+      // The user of a long ramp can be near its middle before their progress shows that.
+      return [clampToRange(progressM, from.endM, to.startM), (from.endM + to.startM) / 2].some(
+        (pointM) => computePlaneDistanceM(position, layout.route.getPositionAt(pointM)) <= radiusM,
+      );
     });
 }

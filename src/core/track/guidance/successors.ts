@@ -9,6 +9,7 @@ import {
 } from '../../math/planeVector';
 import { SAME_FLOOR_TOLERANCE_M } from '../elevators';
 import { hasFix } from '../Trail';
+import { isAfterStop } from './findSuspectedFloorChange';
 import {
   anchorHeight,
   classifyOffset,
@@ -24,7 +25,7 @@ import {
   type Observation,
   WRONG_FLOOR_COST,
 } from './Hypothesis';
-import type { Level, RouteLayout } from './RouteLayout';
+import type { Level, RouteLayout, RoutePoint } from './RouteLayout';
 import {
   findPasses,
   type ProjectionRequest,
@@ -43,6 +44,11 @@ const BAROMETER_LAG_DISTANCE_M = 4;
 /** The error of a height difference between two walks. */
 const HEIGHT_ERROR_M = 0.5;
 
+// A floor change that only the user confirms has an error of at least 5 m, and of 60% of the way by
+// which it moves them, because it may be another one than that of the route.
+const CONFIRMED_CLIMB_ERROR_M = 5;
+const CONFIRMED_CLIMB_ERROR_FRACTION = 0.6;
+
 // A jump costs 6 + 8 ln(1 + length / 20 m): 12 for 20 m of the route, and 37 for 1 km.
 const JUMP_BASE_COST = 6;
 const JUMP_COST_FACTOR = 8;
@@ -59,6 +65,8 @@ const RETRACE_LENGTH_M = 40;
 const MAXIMUM_RETRACE_SEPARATION_M = 25;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
+/** Without a fix, another level must also be within 20 m plus twice the position error. */
+const OTHER_LEVEL_DISTANCE_M = 20;
 /** One fix has the weight of 8 m of travel. */
 const ENTRY_EVIDENCE_M = 8;
 
@@ -80,11 +88,22 @@ export function moveOntoTransition(
     ),
     courseCosine: 0,
     offset: ZERO_PLANE_VECTOR,
+    removedDrift: ZERO_PLANE_VECTOR,
     heightOffsetM: hypothesis.heightOffsetM,
     errorM: Math.hypot(CORRIDOR_DEVIATION_M, HEIGHT_ERROR_M / slope),
     status: 'on_trail',
     cost: hypothesis.cost + (fraction < 0 || fraction > 1 ? WRONG_FLOOR_COST : 0),
   };
+}
+
+/** A user who has passed their floor is beyond the transition, whose way says nothing about theirs. */
+function hasEnteredTransition(
+  { level, heightOffsetM }: Hypothesis,
+  { from, startHeightM, riseM }: Transition,
+  observation: Observation,
+): boolean {
+  const climbedM = Math.sign(riseM) * (observation.heightM - heightOffsetM - startHeightM);
+  return (level === from ? climbedM : Math.abs(riseM) - climbedM) >= MINIMUM_CLIMB_M;
 }
 
 /** For a changing height: a user who has left the level near a transition is on that transition. */
@@ -98,7 +117,7 @@ export function listClimbs(
   }
   const position = getUserPosition(layout, hypothesis);
   return listNearbyTransitions(layout, hypothesis, position)
-    .filter(({ riseM }) => riseM !== 0)
+    .filter((transition) => hasEnteredTransition(hypothesis, transition, observation))
     .map((transition) => {
       const climb = moveOntoTransition(hypothesis, transition, observation);
       const distanceM = computePlaneDistanceM(position, getUserPosition(layout, climb));
@@ -136,7 +155,7 @@ function computeCrossingCost(layout: RouteLayout, parent: Hypothesis, jump: Hypo
 }
 
 /** Returns a copy of `parent` for each time that `section` of `level` passes `position`. */
-export function listPasses(
+function listPasses(
   { route }: RouteLayout,
   level: Level,
   parent: Hypothesis,
@@ -157,6 +176,28 @@ export function listPasses(
       cost: parent.cost + computeJumpCost(parent, projection.progressM),
     };
   });
+}
+
+/** Returns where the user of `parent` is once they state that they have reached the next `level`. */
+export function locateOnConfirmedLevel(
+  layout: RouteLayout,
+  parent: Hypothesis,
+  level: Level,
+): RoutePoint & Partial<Hypothesis> {
+  const position = getUserPosition(layout, parent);
+  if (layout.hasHeights || isAfterStop(layout.route, level.firstVertexIndex)) {
+    const shiftM = computePlaneDistanceM(position, layout.route.getPositionAt(level.startM));
+    const errorM = Math.max(CONFIRMED_CLIMB_ERROR_M, CONFIRMED_CLIMB_ERROR_FRACTION * shiftM);
+    return { level, progressM: level.startM, errorM };
+  }
+  // The flights of a stairwell overlap, and the user has passed all of them.
+  const request = { position, course: ZERO_PLANE_VECTOR, deviationM: parent.errorM };
+  const passes = listPasses(layout, level, parent, request);
+  const nearestM = Math.min(...passes.map(({ offset }) => computeLengthM(offset)));
+  const nearPasses = passes.filter(
+    ({ offset }) => computeLengthM(offset) <= nearestM + parent.errorM,
+  );
+  return nearPasses[nearPasses.length - 1];
 }
 
 /**
@@ -180,7 +221,7 @@ export function listJumps(
     const hasSameHeight = layout.hasHeights && !isOnWrongFloor(layout, jump, observation);
     return hasFix(observation.estimate)
       ? isLocatable(layout, jump) && (hasSameHeight || isOnOtherTerrain)
-      : hasSameHeight;
+      : hasSameHeight && computeLengthM(jump.offset) <= OTHER_LEVEL_DISTANCE_M + 2 * parent.errorM;
   }
 
   return layout.levels
@@ -206,18 +247,22 @@ export function moveToEstimate(
   return hasFix(estimate) ? anchorHeight(layout, moved, observation) : moved;
 }
 
-/** The outdoor points at which a user who was last seen at `parent` may join the route. */
+/** The outdoor points from `minimumProgressM` on at which a user last seen at `parent` may join the route. */
 export function listEntries(
   layout: RouteLayout,
   parent: Hypothesis,
   observation: Observation,
+  minimumProgressM: number,
 ): Hypothesis[] {
   const { estimate } = observation;
   const request = { position: estimate, course: ZERO_PLANE_VECTOR, deviationM: estimate.accuracyM };
 
   /** If the nearest parts of `level` are poorly located, the part between its fixes replaces them. */
   function listLocatablePasses(level: Level): Hypothesis[] {
-    for (const section of level.outdoorSection === null ? [] : [level, level.outdoorSection]) {
+    const sections = (level.outdoorSection === null ? [] : [level, level.outdoorSection])
+      .map(({ startM, endM }) => ({ startM: Math.max(startM, minimumProgressM), endM }))
+      .filter(({ startM, endM }) => startM <= endM);
+    for (const section of sections) {
       const passes = listPasses(layout, level, parent, request, section).filter((pass) =>
         isLocatable(layout, pass),
       );

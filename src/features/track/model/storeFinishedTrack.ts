@@ -26,6 +26,10 @@ function removeCopiedPart(metadata: TrackMetadata, trail: Trail, part: CopiedPar
     distanceM: state.distanceM - part.distanceM,
     stepCount: state.stepCount - part.stepCount,
     unanchoredStart: undefined,
+    lastFixIndex: undefined,
+    ambiguousHeightIndices: state.ambiguousHeightIndices
+      ?.map((index) => index - startIndex)
+      .filter((index) => index >= 0),
     anchorIndex: Math.max(0, state.anchorIndex - startIndex),
   });
   return {

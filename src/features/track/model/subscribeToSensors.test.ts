@@ -1,9 +1,12 @@
 import { startTrack, walkSteps } from '../../../../test/support/scenarios/startTrack';
 import { simulateChanges } from '../../../../test/support/startRuntime';
+import { addPlaneVectors } from '../../../core/math/planeVector';
+import { convertToTrailFrame } from '../../../core/track/trailFrame';
 
 /** Returns the status after a walk with two turns, stairs and a rest of `restDurationMs`. */
 async function recordWalk({ isForeground, restDurationMs, ...state }) {
   const { simulator, runtime } = await startTrack(state);
+  const start = simulator.getState().position;
   await simulateChanges(simulator, { isForeground }, 0);
   walkSteps(simulator, 30, 0);
   simulator.advanceTime(restDurationMs);
@@ -11,7 +14,10 @@ async function recordWalk({ isForeground, restDurationMs, ...state }) {
   simulator.climbStairs(3);
   walkSteps(simulator, 30, 180);
   simulator.advanceTime(3000);
-  return runtime.track.getActiveTrack().status.getValue();
+  const { position, state: trackState } = runtime.track.getActiveTrack().status.getValue();
+  // The first fixes move the origin, so the position is made relative to the true start.
+  const origin = convertToTrailFrame(start, trackState.origin ?? start);
+  return { position: { ...position, ...addPlaneVectors(position, origin) }, state: trackState };
 }
 
 describe.each([

@@ -1,4 +1,5 @@
 import { classifyAlignment, type Steering } from '../../../../core/guidance/onCourse';
+import { MINIMUM_FLOOR_CHANGE_M } from '../../../../core/track/elevators';
 import type { Localization } from '../../../../i18n/Localization';
 import { formatSteeringSpeech } from '../../../../runtime/destinations/describeTurn';
 import type { GuidanceCue } from '../../../../runtime/guidance/GuidanceCue';
@@ -11,6 +12,17 @@ import {
 } from './describeTrailGuidance';
 import { isImmediate } from './selectManeuver';
 import type { Maneuver, TrailGuidance } from './TrailGuidance';
+
+/** Floors can be lower than the setting, so a climb of one can leave the count unchanged. */
+function hasClimbedFloor(announced: TrailGuidance | null, guidance: TrailGuidance): boolean {
+  const [announcedM, remainingM] = [announced, guidance].map(
+    (value) => value?.nextFloorChange?.heightChangeM ?? NaN,
+  );
+  return (
+    guidance.maneuver.kind === 'change_floor' &&
+    Math.abs(remainingM - announcedM) >= MINIMUM_FLOOR_CHANGE_M
+  );
+}
 
 /** Equal for two maneuvers that differ only in their distance or angle. */
 function createManeuverKey(maneuver: Maneuver): string {
@@ -61,6 +73,8 @@ function createCue(guidance: TrailGuidance, localization: Localization): Guidanc
 /** Converts changes of the guidance to the cues and events of `channel`. */
 export class GuidanceFeedback {
   private previous: TrailGuidance | null = null;
+  /** The guidance at the start of the current maneuver, or at its last repetition. */
+  private announced: TrailGuidance | null = null;
 
   constructor(
     private readonly runtime: Pick<Runtime, 'localization'>,
@@ -80,7 +94,10 @@ export class GuidanceFeedback {
     const passedCheckpoint =
       previous?.nextCheckpoint?.id === nextCheckpoint?.id ? null : previous?.nextCheckpoint;
     const hasNewManeuver =
-      previous === null || createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver);
+      previous === null ||
+      createManeuverKey(previous.maneuver) !== createManeuverKey(maneuver) ||
+      hasClimbedFloor(this.announced, guidance);
+    this.announced = hasNewManeuver ? guidance : this.announced;
 
     if (status === 'arrived' && previous?.status !== 'arrived') {
       channel.reportArrival(cue);

@@ -99,9 +99,8 @@ function generateDeparture(random: NoiseGenerator): Departure {
   };
 }
 
-function generateAbsence(random: NoiseGenerator, { recording }: Departure): Absence {
-  // Every sample of a kept recording is simulated, so its long rests are rarer.
-  const exponent = random.generateInRange([0, 1]) ** (recording === 'kept' ? 4 : 1);
+function generateAbsence(random: NoiseGenerator): Absence {
+  const exponent = random.generateInRange([0, 1]);
   return {
     restDurationMs: MINIMUM_REST_MS * (MAXIMUM_REST_MS / MINIMUM_REST_MS) ** exponent,
     isIndoors: random.generateBoolean(0.5),
@@ -148,7 +147,7 @@ export function generateScenario(random: NoiseGenerator): ParkingScenario {
     garage: generateGaragePlan(random),
     departure: generateDeparture(random),
   };
-  const absence = generateAbsence(random, start.departure);
+  const absence = generateAbsence(random);
   const conditions: ParkingConditions = { ...start, absence, isArrivalExpected: true };
   return { ...conditions, tags: listTags(conditions) };
 }
