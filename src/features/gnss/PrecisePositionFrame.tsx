@@ -26,7 +26,7 @@ function RetainedReceiverBar({ top }: { readonly top: number }): ReactElement {
   return (
     <Card fill="primaryContainer" style={[styles.bar, { top }]}>
       <Touchable
-        aria-label={`${t('tools.gnss.title')}, ${accuracy?.spokenText ?? t('gnss.fix.none')}`}
+        aria-label={`${t('tools.gnss.title')}, ${accuracy?.spokenText ?? t('gnss.fix.missing')}`}
         onPress={() => navigation.navigate('PrecisePosition')}
         style={styles.status}
       >

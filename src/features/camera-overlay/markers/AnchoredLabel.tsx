@@ -73,6 +73,6 @@ const styles = StyleSheet.create({
     minWidth: MINIMUM_TOUCH_SIZE,
     justifyContent: 'center',
   },
-  texts: { flexShrink: 1 },
+  texts: { flexShrink: 1, paddingVertical: 3 },
   centeredTexts: { alignItems: 'center' },
 });

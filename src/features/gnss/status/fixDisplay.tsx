@@ -29,7 +29,7 @@ interface FixChipProps {
 
 export function FixChip({ fix, showsAccuracy = false }: FixChipProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const fixName = fix === null ? 'none' : (fix.fixType ?? 'standard');
+  const fixName = fix === null ? 'missing' : (fix.fixType ?? 'standard');
   const accuracy = showsAccuracy && fix ? ` · ${formatFixAccuracy(fix, formatter).text}` : '';
   const label = t(`gnss.fix.${fixName}`) + accuracy;
   return (

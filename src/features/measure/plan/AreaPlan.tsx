@@ -12,12 +12,12 @@ import type { Quantity } from '../../../i18n/formatters/NumberFormatter';
 import { useViewSize } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { estimateLabelWidth, PlotLabel } from '../../../ui/instruments/PlotLabel';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
+import { getPinColors, useAppTheme } from '../../../ui/theme/AppTheme';
 import { fitVertices } from './planGeometry';
 
 /** Around the outline, for the labels, the scale bar and the north mark. */
 const MARGIN = 48;
-const CORNER_RADIUS = 11;
+const CORNER_RADIUS = 10;
 const DIMENSION_OFFSET = 20;
 /** Of a dimension line, on each side of its label. */
 const MINIMUM_ARM_LENGTH = 4;
@@ -113,6 +113,27 @@ function DimensionLine({
   );
 }
 
+interface CornerMarkerProps extends ScreenPoint, Pick<AreaPlanProps, 'isSurveyed'> {
+  readonly cornerNumber: number;
+}
+
+/** A surveyed corner is a target, so it has a pin's bright fill in the light theme too. */
+function CornerMarker({ x, y, cornerNumber, isSurveyed }: CornerMarkerProps): ReactElement {
+  const theme = useAppTheme();
+  const { colors, isNight } = theme;
+  const isPin = isSurveyed || isNight;
+  const glyphColor = isPin && theme.name !== 'dark' ? 'onSurface' : 'background';
+  const { fill, outline } = isPin
+    ? getPinColors('orange', theme)
+    : { fill: colors.primary, outline: colors.primary };
+  return (
+    <>
+      <Circle cx={x} cy={y} r={CORNER_RADIUS} fill={fill} stroke={outline} strokeWidth={1.5} />
+      <PlotLabel x={x} y={y} text={String(cornerNumber)} color={glyphColor} />
+    </>
+  );
+}
+
 function PlanDrawing({
   vertices,
   isSurveyed,
@@ -121,7 +142,7 @@ function PlanDrawing({
   formatLength,
   size,
 }: AreaPlanProps & { readonly size: ScreenSize }): ReactElement {
-  const { colors, targetColors, isNight } = useAppTheme();
+  const { colors, targetColors } = useAppTheme();
   const { points, scale } = fitVertices(vertices, {
     ...size,
     margin: MARGIN,
@@ -152,22 +173,7 @@ function PlanDrawing({
         />
       ))}
       {corners.map(({ x, y }, index) => (
-        <G key={index}>
-          <Circle
-            cx={x}
-            cy={y}
-            r={CORNER_RADIUS}
-            fill={isNight ? colors.background : color}
-            stroke={isNight ? color : colors.background}
-            strokeWidth={2}
-          />
-          <PlotLabel
-            x={x}
-            y={y}
-            text={String(index + 1)}
-            color={isNight ? 'onSurface' : 'background'}
-          />
-        </G>
+        <CornerMarker key={index} x={x} y={y} cornerNumber={index + 1} isSurveyed={isSurveyed} />
       ))}
     </Svg>
   );

@@ -16,6 +16,7 @@ export const ar: Translation<typeof en> = {
   fix: {
     label: 'نوع الحل: {{name}}',
     none: 'لا حل',
+    missing: 'لا موقع',
     single: 'منفرد',
     float: 'عائم',
     refining: 'عائم · يتحسّن',
@@ -196,7 +197,7 @@ export const ar: Translation<typeof en> = {
     },
     unusable_data: {
       title: 'لا يمكن استخدام هذا البث',
-      message: 'اختر نقطة بث RTCM 3 تتضمن الأرصاد وموقع المحطة.',
+      message: 'اختر نقطة بث RTCM\u00A03 تتضمن الأرصاد وموقع المحطة.',
     },
     keychain: {
       title: 'تعذّرت قراءة كلمة المرور',
@@ -217,14 +218,14 @@ export const ar: Translation<typeof en> = {
     description: 'هوائيّه هو السبيل الموثوق لدقة السنتيمترات على أي هاتف.',
     host: 'عنوان المستقبِل',
     instructions:
-      'اتصل بشبكة الواي فاي نفسها التي عليها المستقبِل. في إعداداته، فعّل خادم TCP بمخرجات NMEA (رسائل GGA وGST وRMC) أو RTCM 3 (رسائل MSM7)، مرة في الثانية على الأقل.',
+      'اتصل بشبكة الواي فاي نفسها التي عليها المستقبِل. في إعداداته، فعّل خادم TCP بمخرجات NMEA (رسائل GGA وGST وRMC) أو RTCM\u00A03 (رسائل MSM7)، مرة في الثانية على الأقل.',
     unreachable: {
       title: 'لا بيانات من المستقبِل',
       message: 'تحقق من تشغيله ومن الشبكة والعنوان والمنفذ.',
     },
     unusable: {
       title: 'لا يرسل المستقبِل بيانات صالحة',
-      message: 'أعد تشغيله واضبط مخرجاته على NMEA مع GGA، أو RTCM 3 مع MSM7.',
+      message: 'أعد تشغيله واضبط مخرجاته على NMEA مع GGA، أو RTCM\u00A03 مع MSM7.',
     },
     wifi: 'واي فاي',
     wifiTitle: 'مستقبِل واي فاي',

@@ -14,6 +14,8 @@ export const en = {
   fix: {
     label: 'Fix type: {{name}}',
     none: 'No fix',
+    /** For a chip. `none` is a step beside the other fix types, where a shorter word serves. */
+    missing: 'No fix',
     single: 'Single',
     float: 'Float',
     refining: 'Float · refining',
@@ -196,7 +198,7 @@ export const en = {
     },
     unusable_data: {
       title: 'This stream can’t be used',
-      message: 'Choose an RTCM 3 mountpoint with observations and a station position.',
+      message: 'Choose an RTCM\u00A03 mountpoint with observations and a station position.',
     },
     keychain: {
       title: 'Your password can’t be read',
@@ -217,14 +219,14 @@ export const en = {
     description: 'Its antenna is the reliable way to centimetres, on any phone.',
     host: 'Receiver address',
     instructions:
-      'Join the same Wi-Fi as the receiver. In its settings, turn on a TCP server with NMEA output (GGA, GST and RMC) or RTCM 3 output (MSM7), at least once a second.',
+      'Join the same Wi-Fi as the receiver. In its settings, turn on a TCP server with NMEA output (GGA, GST and RMC) or RTCM\u00A03 output (MSM7), at least once a second.',
     unreachable: {
       title: 'Nothing from the receiver',
       message: 'Check its power, your Wi-Fi, the address and the port.',
     },
     unusable: {
       title: 'The receiver sends nothing usable',
-      message: 'Restart it, and set its output to NMEA with GGA, or to RTCM 3 with MSM7.',
+      message: 'Restart it, and set its output to NMEA with GGA, or to RTCM\u00A03 with MSM7.',
     },
     wifi: 'Wi-Fi',
     wifiTitle: 'Wi-Fi receiver',

@@ -17,6 +17,7 @@ export const es: Translation<typeof en> = {
   fix: {
     label: 'Tipo de solución: {{name}}',
     none: 'Ninguna',
+    missing: 'Sin posición',
     single: 'Simple',
     float: 'Flotante',
     refining: 'Flotante',
@@ -199,7 +200,7 @@ export const es: Translation<typeof en> = {
     },
     unusable_data: {
       title: 'Este flujo no se puede usar',
-      message: 'Elige un punto de montaje RTCM 3 con observaciones y posición de la estación.',
+      message: 'Elige un punto de montaje RTCM\u00A03 con observaciones y posición de la estación.',
     },
     keychain: {
       title: 'No se puede leer tu contraseña',
@@ -220,14 +221,14 @@ export const es: Translation<typeof en> = {
     description: 'Su antena es la forma fiable de llegar al centímetro, con cualquier teléfono.',
     host: 'Dirección del receptor',
     instructions:
-      'Conéctate al mismo wifi que el receptor. En sus ajustes, activa un servidor TCP con salida NMEA (GGA, GST y RMC) o RTCM 3 (MSM7), al menos una vez por segundo.',
+      'Conéctate al mismo wifi que el receptor. En sus ajustes, activa un servidor TCP con salida NMEA (GGA, GST y RMC) o RTCM\u00A03 (MSM7), al menos una vez por segundo.',
     unreachable: {
       title: 'El receptor no envía nada',
       message: 'Revisa su alimentación, el wifi, la dirección y el puerto.',
     },
     unusable: {
       title: 'El receptor no envía nada utilizable',
-      message: 'Reinícialo y configura su salida en NMEA con GGA, o RTCM 3 con MSM7.',
+      message: 'Reinícialo y configura su salida en NMEA con GGA, o RTCM\u00A03 con MSM7.',
     },
     wifi: 'Wifi',
     wifiTitle: 'Receptor wifi',

@@ -17,6 +17,7 @@ export const fr: Translation<typeof en> = {
   fix: {
     label: 'Type de solution : {{name}}',
     none: 'Aucune',
+    missing: 'Pas de position',
     single: 'Simple',
     float: 'Flottante',
     refining: 'Flottante',
@@ -200,7 +201,8 @@ export const fr: Translation<typeof en> = {
     },
     unusable_data: {
       title: 'Ce flux est inutilisable',
-      message: 'Choisissez un point de montage RTCM 3 avec observations et position de la station.',
+      message:
+        'Choisissez un point de montage RTCM\u00A03 avec observations et position de la station.',
     },
     keychain: {
       title: 'Mot de passe illisible',
@@ -221,14 +223,14 @@ export const fr: Translation<typeof en> = {
     description: 'Son antenne est le moyen fiable d’atteindre le centimètre, sur tout téléphone.',
     host: 'Adresse du récepteur',
     instructions:
-      'Rejoignez le même Wi-Fi que le récepteur. Dans ses réglages, activez un serveur TCP en NMEA (GGA, GST et RMC) ou en RTCM 3 (MSM7), au moins une fois par seconde.',
+      'Rejoignez le même Wi-Fi que le récepteur. Dans ses réglages, activez un serveur TCP en NMEA (GGA, GST et RMC) ou en RTCM\u00A03 (MSM7), au moins une fois par seconde.',
     unreachable: {
       title: 'Le récepteur n’envoie rien',
       message: 'Vérifiez son alimentation, le Wi-Fi, l’adresse et le port.',
     },
     unusable: {
       title: 'Le récepteur n’envoie rien d’exploitable',
-      message: 'Redémarrez-le et réglez sa sortie sur NMEA avec GGA, ou RTCM 3 avec MSM7.',
+      message: 'Redémarrez-le et réglez sa sortie sur NMEA avec GGA, ou RTCM\u00A03 avec MSM7.',
     },
     wifi: 'Wi-Fi',
     wifiTitle: 'Récepteur Wi-Fi',
