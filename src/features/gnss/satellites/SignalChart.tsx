@@ -47,7 +47,7 @@ interface BarGroupProps extends SignalChartProps {
 
 function BarGroup({ system, satellites }: BarGroupProps): ReactElement {
   const { t, formatter } = useLocalization();
-  const { colors } = useAppTheme();
+  const { colors, isNight } = useAppTheme();
   const name = SYSTEM_NAMES[system];
   const counts = countSatellites(satellites);
   const strength = formatter.formatNumber(computeMean(satellites.map(({ cn0DbHz }) => cn0DbHz)));
@@ -66,7 +66,7 @@ function BarGroup({ system, satellites }: BarGroupProps): ReactElement {
               styles.bar,
               { height: computeBarHeight(cn0DbHz) },
               isUsed
-                ? { backgroundColor: colors.primary }
+                ? [{ backgroundColor: colors.primary }, isNight && styles.dimmedBar]
                 : [styles.unusedBar, { borderColor: colors.onSurfaceVariant }],
             ]}
           />
@@ -179,6 +179,7 @@ const styles = StyleSheet.create({
     gap: 2,
   },
   bar: { flexGrow: 1, width: 4, maxWidth: 10, borderRadius: 3 },
+  dimmedBar: { opacity: 0.55 },
   unusedBar: { borderWidth: 1 },
   count: { flexDirection: 'row', alignItems: 'center', gap: 5 },
 });
