@@ -46,3 +46,23 @@ test('the large error of a first fix is no jump', () => {
 
   expect(detector.addFix(firstFix)).toBe(0);
 });
+
+test.each([
+  { fixes: 'that span 5 s', accuraciesM: [8, 8], expected: true },
+  { fixes: 'that span 10 s', accuraciesM: [8, 8, 8], expected: false },
+  { fixes: 'after a coarse one', accuraciesM: [25, 8, 8], expected: true },
+  { fixes: 'under open sky', accuraciesM: [4], expected: false },
+])('isUnverified is $expected for fixes $fixes', ({ accuraciesM, expected }) => {
+  const detector = new JumpDetector();
+  const fixes = accuraciesM.map((accuracyM, index) => ({
+    ...ORIGIN,
+    timestampMs: index * 5000,
+    accuracyM,
+    speedMps: 0,
+    courseDeg: null,
+  }));
+
+  fixes.forEach((fix) => detector.addFix(fix));
+
+  expect(detector.isUnverified(fixes.at(-1))).toBe(expected);
+});

@@ -34,12 +34,15 @@ export interface PositionEstimate extends LocationFix {
   readonly isFollowingSteps?: boolean;
   /** Whether the next fixes will probably be better, as after a first fix, a network fix or a jump. */
   readonly isSettling?: boolean;
+  /** `unverified`: the last fix may have a multipath jump that only the next fixes can show. */
+  readonly jumpStatus?: 'none' | 'unverified' | 'detected';
 }
 
 interface FixHistory {
   readonly previousFix?: LocationFix | null;
-  /** The result of `JumpDetector`. */
+  // The results of `JumpDetector`.
   readonly jumpM?: number;
+  readonly isUnverified?: boolean;
 }
 
 export interface StepDisplacement {
@@ -78,12 +81,15 @@ export class PositionEstimator {
 
   private readonly jumpM: number;
   private readonly isSettling: boolean;
+  private readonly jumpStatus: PositionEstimate['jumpStatus'];
 
   constructor(
     private readonly fix: LocationFix,
-    { previousFix = null, jumpM = 0 }: FixHistory = {},
+    { previousFix = null, jumpM = 0, isUnverified = false }: FixHistory = {},
   ) {
+    const statusWithoutJump = isUnverified ? 'unverified' : 'none';
     this.jumpM = jumpM;
+    this.jumpStatus = jumpM > 0 ? 'detected' : statusWithoutJump;
     this.isSettling = jumpM > 0 || !isSatelliteFix(fix) || isAccuracyChanging(previousFix, fix);
     this.position = fix;
     this.reportTimestampMs = fix.timestampMs;
@@ -128,9 +134,9 @@ export class PositionEstimator {
   }
 
   getEstimate(nowMs: number): PositionEstimate {
-    const { fix, jumpM, position, stepErrorM } = this;
+    const { fix, isSettling, jumpM, jumpStatus, position, stepErrorM } = this;
     const ageMs = nowMs - fix.timestampMs;
-    const estimate = { ...fix, fixAccuracyM: fix.accuracyM, isSettling: this.isSettling };
+    const estimate = { ...fix, fixAccuracyM: fix.accuracyM, isSettling, jumpStatus };
     if (ageMs <= FRESH_FIX_AGE_MS) {
       return { ...estimate, accuracyM: Math.hypot(fix.accuracyM, jumpM) };
     }

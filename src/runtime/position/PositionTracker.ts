@@ -212,6 +212,7 @@ export class PositionTracker {
     this.estimator = new PositionEstimator(fix, {
       previousFix: this.findCurrentFix(),
       jumpM: this.jumpDetector.addFix(fix),
+      isUnverified: this.jumpDetector.isUnverified(fix),
     });
     this.lastFix = createPosition(fix);
     this.dueTimestampMs = this.getTimeMs() + this.selectIntervalMs(fix);

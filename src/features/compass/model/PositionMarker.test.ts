@@ -1,5 +1,6 @@
 import { flushPromises, startRuntime } from '../../../../test/support/startRuntime';
 import { computeDistanceM } from '../../../core/geodesy/distance';
+import { ZERO_VECTOR } from '../../../core/math/vector3';
 import { PositionMarker } from './PositionMarker';
 
 const DRIVING_UNDERGROUND = {
@@ -107,6 +108,33 @@ test('waits for a receiver that is settling', async () => {
   await simulateState({ fixAccuracyM: 4 }, 2000);
 
   expect(getTargets()).toMatchObject([{ accuracyM: 7 }]);
+});
+
+describe('the first fixes after a minute, in a city', () => {
+  async function markAfterGap(fixOffsetM) {
+    const context = await startMarker({ refreshMode: 'fixed', fixedIntervalS: 300 });
+    await context.simulateState({ fixAccuracyM: 7 }, 60_000);
+    await context.simulateState({ fixOffsetM }, 0);
+    context.marker.markPosition();
+    return context;
+  }
+
+  test('are saved once they have agreed for 10 s', async () => {
+    const { simulateState, getTargets } = await markAfterGap(ZERO_VECTOR);
+
+    await simulateState({}, 11_000);
+
+    expect(getTargets()).toMatchObject([{ accuracyM: 12.25 }]);
+  });
+
+  test('lead to a question if they end with a jump', async () => {
+    const { marker, simulateState } = await markAfterGap({ x: 30, y: 0, z: 0 });
+    await simulateState({}, 5000);
+
+    await simulateState({ fixOffsetM: ZERO_VECTOR }, 12_000);
+
+    expect(marker.state.getValue().phase).toBe('inaccurate');
+  });
 });
 
 test('saves the best fix so far when the phone is locked during the wait', async () => {

@@ -200,13 +200,15 @@ export class PositionMarker {
     }
     const candidate = createCandidate(position, nowMs - request.timestampMs);
     const accuracyM = candidate.accuracyM + request.priorTravelM;
-    if (accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
+    // A jump leaves open which side of it is right, so the radius from before it does not hold.
+    const isRefuted = position.jumpStatus === 'detected';
+    if (isRefuted || accuracyM < (request.candidate?.accuracyM ?? Infinity)) {
       request.candidate = { ...candidate, accuracyM };
     }
     if (isSatelliteFix(position)) {
       request.timeoutMs = SETTLING_TIMEOUT_MS;
     }
-    return !position.isSettling;
+    return !position.isSettling && position.jumpStatus !== 'unverified';
   }
 
   private evaluateRequest(request: MarkRequest): void {
