@@ -22,7 +22,7 @@ import { OpenFileScreen } from '../features/incoming/OpenFileScreen';
 import { LinkScreen } from '../features/link/LinkScreen';
 import { ScanInvitationScreen } from '../features/link/setup/ScanInvitationScreen';
 import { IncomingSignalHost } from '../features/link/signals/IncomingSignalHost';
-import { DownloadMapScreen } from '../features/map/download/DownloadMapScreen';
+import { DownloadMapScreen } from '../features/map-screen/DownloadMapScreen';
 import { OfflineMapsScreen } from '../features/map/offline/OfflineMapsScreen';
 import { MapScreen } from '../features/map-screen/MapScreen';
 import { MeasurementDetailScreen } from '../features/measure/history/MeasurementDetailScreen';

@@ -65,6 +65,30 @@ async function startPinGuidanceAndCloseMap(phone) {
   await backButton.click();
 }
 
+test('a search moves the download’s frame to a distant town', async ({ openApp, tileServer }) => {
+  const phone = await openApp({ simulatorState: tileServer.createState() });
+  const { page } = phone;
+  await openMap(phone);
+  await openDownload(phone);
+
+  await page.getByRole('button', { name: 'Find a place' }).click();
+  await page.getByRole('searchbox').fill('Innsbruck');
+  await page
+    .getByRole('button', { name: /Innsbruck.*Austria/ })
+    .first()
+    .click();
+  await getDownloadButton(phone).click();
+
+  await expect
+    .poll(() =>
+      phone.evaluate(
+        ({ runtime: { store } }) =>
+          (store.mapDownload.getValue() ?? store.offlineMaps.getValue()[0])?.name,
+      ),
+    )
+    .toBe('Innsbruck');
+});
+
 test('guidance to a dropped pin continues after the map is closed', async ({ openApp }) => {
   const phone = await openApp();
 

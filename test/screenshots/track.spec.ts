@@ -26,7 +26,9 @@ test('history', async ({ openApp, captureScreen }) => {
   await captureScreen('detail-expanded');
   await pressButton(phone, 'common.actions.back');
   await phone.page.getByRole('radio', { name: phone.t('track.options.map') }).click();
-  await phone.page.getByRole('img', { name: 'Entrance' }).scrollIntoViewIfNeeded();
+  await phone.page
+    .getByRole('button', { name: phone.t('targets.detail.expandMap') })
+    .scrollIntoViewIfNeeded();
   await captureScreen('detail-map');
   await phone.page.getByRole('button', { name: 'Flower stall' }).scrollIntoViewIfNeeded();
   await captureScreen('detail-checkpoints');

@@ -33,11 +33,16 @@ test('moves a name that would cover another marker', () => {
 });
 
 test('gives markers at one position different sides', () => {
-  expect(selectNameSides([HUT, HUT], [], FRAME)).toEqual(['top', 'right']);
+  expect(selectNameSides([HUT, { ...HUT, name: 'Spring' }], [], FRAME)).toEqual(['top', 'right']);
+});
+
+test('names a place once when it has two markers', () => {
+  expect(selectNameSides([HUT, HUT], [], FRAME)).toEqual(['top', null]);
 });
 
 test('omits a name when each side is occupied', () => {
-  expect(selectNameSides(Array(5).fill(HUT), [], FRAME).at(-1)).toBeNull();
+  const markers = ['A', 'B', 'C', 'D', 'E'].map((name) => ({ ...HUT, name }));
+  expect(selectNameSides(markers, [], FRAME).at(-1)).toBeNull();
 });
 
 test('keeps a name clear of a control', () => {

@@ -18,6 +18,8 @@ const MARKER_RADIUS_DP = 16;
 /** Estimates of a name's width, which is not measured. */
 const CHARACTER_WIDTH_DP = 7;
 const NAME_PADDING_DP = 18;
+/** A name may cross a line, but not lie along it. */
+const MAXIMUM_HIDDEN_LENGTH_DP = 40;
 
 export interface ScreenMarker extends ScreenPoint {
   /** Null for a marker that needs no name. */
@@ -67,6 +69,14 @@ function measureCoveredLength([start, end]: Segment, rectangle: ScreenRectangle)
     : 0;
 }
 
+/** An imported waypoint, for example, is both a target and a checkpoint. */
+function isSamePlace(first: ScreenMarker, second: ScreenMarker): boolean {
+  return (
+    first.name === second.name &&
+    Math.hypot(first.x - second.x, first.y - second.y) < 2 * MARKER_RADIUS_DP
+  );
+}
+
 function isBeside([start, end]: Segment, { left, top, right, bottom }: ScreenRectangle): boolean {
   return (
     Math.max(start.x, end.x) < left ||
@@ -103,9 +113,13 @@ export function selectNameSides(
     ...controlAreas,
     ...markers.map((marker) => createBoundingSquare(marker, MARKER_RADIUS_DP)),
   ];
-  return markers.map((marker) => {
+  return markers.map((marker, index) => {
     const { name } = marker;
-    if (name === null || !containsPoint(view, marker)) {
+    if (
+      name === null ||
+      !containsPoint(view, marker) ||
+      markers.slice(0, index).some((other) => isSamePlace(other, marker))
+    ) {
       return null;
     }
     const best = NAME_SIDES.map((side) => ({
@@ -117,6 +131,7 @@ export function selectNameSides(
           containsRectangle(view, rectangle) && isClearOf(rectangle, occupiedRectangles),
       )
       .map((candidate) => ({ ...candidate, cost: sumCoveredLengths(lines, candidate.rectangle) }))
+      .filter(({ cost }) => cost <= MAXIMUM_HIDDEN_LENGTH_DP)
       .sort((first, second) => first.cost - second.cost)
       .at(0);
     if (best === undefined) {

@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { computeSphericalDistanceM } from '../../core/geodesy/distance';
 import type { LatLon } from '../../core/geodesy/LatLon';
 import type { LibraryCategory } from '../../core/library/LibraryPlace';
 import { searchLibrary } from '../../core/library/searchLibrary';
@@ -26,6 +27,7 @@ import { Overlay } from '../../ui/overlays/Overlay';
 import { MINIMUM_TOUCH_SIZE, SCREEN_MARGIN } from '../../ui/theme/metrics';
 import { PLACE_ICON_NAMES } from '../map/places/placeIcons';
 import { usePlaceSearch } from '../map/places/usePlaceSearch';
+import { describeLibraryPlace } from '../targets/add/LibraryPlaceRow';
 import { MapPlaceRow } from '../targets/MapPlaceRow';
 import { useCoarsePosition } from '../targets/useCoarsePosition';
 import { type MapSelection, selectMapPlace } from './MapSelection';
@@ -33,6 +35,8 @@ import { SearchCapsule } from './SearchBar';
 
 const MAP_RESULT_LIMIT = 30;
 const LIBRARY_RESULT_LIMIT = 5;
+/** The map and the library put a large city's centre a few kilometres apart. */
+const SAME_PLACE_DISTANCE_M = 10_000;
 const CATEGORIES: readonly PlaceCategory[] = ['peaks', 'huts', 'water', 'towns'];
 const LIBRARY_KINDS: Record<LibraryCategory, PlaceKind> = {
   landmark: 'sight',
@@ -48,9 +52,14 @@ interface MapSearchProps {
   readonly onClose: () => void;
 }
 
+interface SearchResult extends MapPlace {
+  /** Tells a library place from its namesakes in other regions. */
+  readonly subtitle?: string;
+}
+
 /** Built-in places, with which the user can reach an area that is not downloaded yet. */
-function useLibraryPlaces(query: string, origin: LatLon | null): MapPlace[] {
-  const { language } = useLocalization();
+function useLibraryPlaces(query: string, origin: LatLon | null): SearchResult[] {
+  const localization = useLocalization();
   return useMemo(() => {
     if (query.trim() === '') {
       return [];
@@ -58,12 +67,22 @@ function useLibraryPlaces(query: string, origin: LatLon | null): MapPlace[] {
     const { places } = searchLibrary({
       query,
       category: null,
-      language,
+      language: localization.language,
       origin,
       limit: LIBRARY_RESULT_LIMIT,
     });
-    return places.map((place) => ({ ...place, kind: LIBRARY_KINDS[place.category] }));
-  }, [language, origin, query]);
+    return places.map((place) => ({
+      ...place,
+      kind: LIBRARY_KINDS[place.category],
+      subtitle: describeLibraryPlace(place, localization),
+    }));
+  }, [localization, origin, query]);
+}
+
+function isSamePlace(first: MapPlace, second: MapPlace): boolean {
+  return (
+    first.name === second.name && computeSphericalDistanceM(first, second) < SAME_PLACE_DISTANCE_M
+  );
 }
 
 function EmptySearch({ hasQuery }: { readonly hasQuery: boolean }): ReactElement {
@@ -90,9 +109,9 @@ export function MapSearch({ mapCenter, onShow, onClose }: MapSearchProps): React
   const text = useDebouncedText(typedText);
   const mapPlaces = usePlaceSearch({ text, category, origin, limit: MAP_RESULT_LIMIT }) ?? [];
   const libraryPlaces = useLibraryPlaces(category ? '' : text, origin).filter(
-    ({ name }) => !mapPlaces.some((place) => place.name === name),
+    (libraryPlace) => !mapPlaces.some((place) => isSamePlace(place, libraryPlace)),
   );
-  const places = [...mapPlaces, ...libraryPlaces];
+  const places: SearchResult[] = [...mapPlaces, ...libraryPlaces];
   const insets = useSafeAreaInsets();
 
   function showPlaces(chosenPlaces: readonly MapPlace[]): void {
@@ -153,6 +172,7 @@ export function MapSearch({ mapCenter, onShow, onClose }: MapSearchProps): React
               <MapPlaceRow
                 place={item}
                 query={text}
+                subtitle={item.subtitle}
                 trueHeadingDeg={trueHeadingDeg}
                 onPress={() => showPlaces([item])}
               />

@@ -12,6 +12,7 @@ import { useLocalization } from '../../ui/hooks/useLocalization';
 import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
+import type { NamableMarker } from '../map/canvas/MapContent';
 import type { MapSelection } from './MapSelection';
 
 const HALO_SIZE = 60;
@@ -92,12 +93,13 @@ export function useSelectionMarkers(
   pinnedPlaces: readonly MapSelection[],
   camera: MapCamera | undefined,
   onSelect: (place: MapSelection) => void,
-): MapMarker[] {
+): NamableMarker[] {
   const distanceMarker = useDistanceMarker(selection, camera);
-  const markers = pinnedPlaces.map((place, index): MapMarker => ({
+  const markers = pinnedPlaces.map((place, index): NamableMarker => ({
     id: `place-${index}`,
     position: place,
     label: place.name,
+    showsLabel: true,
     onPress: () => onSelect(place),
     content: <PlacePin place={place} isSelected={false} />,
   }));

@@ -10,10 +10,17 @@ import { PlaceRow, type PlaceRowProps } from './PlaceRow';
 interface MapPlaceRowProps extends Pick<PlaceRowProps, 'trueHeadingDeg' | 'onPress'> {
   readonly place: MapPlace;
   readonly query: string;
+  /** Replaces the kind and the height. */
+  readonly subtitle?: string;
 }
 
 /** A search result from a downloaded area. */
-export function MapPlaceRow({ place, query, ...rowProps }: MapPlaceRowProps): ReactElement {
+export function MapPlaceRow({
+  place,
+  query,
+  subtitle,
+  ...rowProps
+}: MapPlaceRowProps): ReactElement {
   const localization = useLocalization();
   const name = getPlaceName(place, localization);
   return (
@@ -22,7 +29,7 @@ export function MapPlaceRow({ place, query, ...rowProps }: MapPlaceRowProps): Re
       icon={PLACE_ICON_NAMES[place.kind]}
       position={place}
       title={localization.isRightToLeft ? name : highlightMatch(name, query)}
-      subtitle={describePlace(place, localization)}
+      subtitle={subtitle ?? describePlace(place, localization)}
     />
   );
 }

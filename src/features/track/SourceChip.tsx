@@ -48,8 +48,8 @@ interface LiveSourceChipProps extends Pick<SourceChipProps, 'isCompact'> {
   readonly track: ActiveTrack;
 }
 
-/** On arrival it omits the accuracy, because the card shows a radius relative to the trail instead. */
-export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): ReactElement {
+/** Renders nothing on arrival, because the card shows a radius relative to the trail instead. */
+export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): ReactElement | null {
   const reading = useLiveReading(track.status, ({ position }) => ({
     source: position.source,
     accuracyM: Math.max(1, Math.round(position.accuracyM)),
@@ -58,11 +58,5 @@ export function LiveSourceChip({ track, isCompact }: LiveSourceChipProps): React
     useTrackRecorder().guidance,
     (guidance) => guidance?.maneuver.kind === 'arrive',
   );
-  return (
-    <SourceChip
-      source={reading.source}
-      accuracyM={isArriving ? null : reading.accuracyM}
-      isCompact={isCompact}
-    />
-  );
+  return isArriving ? null : <SourceChip {...reading} isCompact={isCompact} />;
 }

@@ -70,7 +70,7 @@ interface MapControlsProps {
   readonly onDropPinAtCenter?: () => void;
 }
 
-/** The notice and the buttons of an interactive map. On a low map, the notice is one more button. */
+/** The notice and the buttons of an interactive map. On a low map or below a toolbar, the notice is one more button. */
 export function MapControls({
   content: { subject, topInset = 0 },
   cameraControl,
@@ -84,8 +84,9 @@ export function MapControls({
   const freeHeight = height - Math.max(topInset, MINIMUM_TOP_MARGIN) - BOTTOM_MARGIN;
   // With the locate button and the north button.
   const buttonCount = 2 + Number(Boolean(subject)) + Number(Boolean(onDropPinAtCenter));
-  const hasNoticeButton =
-    missingTileCause !== null && freeHeight < computeColumnHeight(buttonCount) + NOTICE_HEIGHT;
+  const hasRoomForNotice =
+    topInset === 0 && freeHeight >= computeColumnHeight(buttonCount) + NOTICE_HEIGHT;
+  const hasNoticeButton = missingTileCause !== null && !hasRoomForNotice;
   const isMarkerAtCenter = markers.some(
     ({ position }) =>
       computeCenterDistanceDp(position, cameraControl.idleCamera) < MARKER_RADIUS_DP,
@@ -98,7 +99,7 @@ export function MapControls({
         </View>
       )}
       {missingTileCause && !hasNoticeButton && (
-        <View style={[styles.notice, { paddingTop: topInset }]}>
+        <View style={styles.notice}>
           <MissingTileNotice
             cause={missingTileCause}
             size={isLargeText ? 'chip' : 'banner'}

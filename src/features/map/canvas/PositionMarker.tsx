@@ -8,7 +8,7 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 import type { CameraCommands } from './CameraButtons';
 
-const CONE_RADIUS = 64;
+export const CONE_RADIUS = 64;
 const MARKER_SIZE = 2 * CONE_RADIUS;
 /** A sector of 60° that points up. */
 const CONE_PATH = 'M0 0L-32 -55.4A64 64 0 0 1 32 -55.4Z';

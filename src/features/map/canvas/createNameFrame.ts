@@ -12,7 +12,7 @@ interface ViewLayout {
   readonly bottomInset?: number;
   /** It has only the button that expands it. */
   readonly isStatic: boolean;
-  /** The height of an instrument in the top left corner. */
+  /** The height of an instrument above the scale bar. */
   readonly instrumentHeight?: number;
 }
 
@@ -50,6 +50,6 @@ export function createNameFrame(
     top: bottom - SCALE_BAR_AREA.height,
     right: left + SCALE_BAR_AREA.width,
   };
-  const instrument = { ...view, right: left + COLUMN_WIDTH, bottom: top + instrumentHeight };
+  const instrument = { ...view, right: left + COLUMN_WIDTH, top: scaleBar.top - instrumentHeight };
   return { view, controlAreas: [scaleBar, instrument, ...listButtonAreas()] };
 }

@@ -37,6 +37,8 @@ export interface BaseMap {
   readonly streetLayerIds: string[] | null;
   readonly labelLayerIds: string[];
   readonly attribution: string;
+  /** The server or an offline map should have tiles for the view, which take time to load. */
+  readonly expectsTiles: boolean;
   /** Applies while no tile is drawn. */
   readonly missingTileCause: MissingTileCause;
 }
@@ -170,6 +172,7 @@ export function useBaseMap(
     hostedStyle,
     needsLandUnderlay: hostedStyle === null && (usesServer || visibleMaps.length === 0),
     attribution: [...new Set(attributions)].join(' '),
+    expectsTiles: usesServer || visibleMaps.length > 0,
     missingTileCause: isOffline ? 'offline' : causeWhileOnline,
   };
 }

@@ -7,8 +7,7 @@ import type { BaseMap } from './useBaseMap';
 
 const POLL_INTERVALS_MS = { loading: 250, drawn: 1500, missing: 500 };
 /** Consecutive polls without a tile after which tiles count as missing: 3 s and 0.75 s. */
-const NETWORK_POLL_LIMIT = 12;
-const STORAGE_POLL_LIMIT = 3;
+const POLL_LIMITS = { expected: 12, cached: 3 };
 /** A query returns every feature that it finds, so a larger area is tried only after a miss. */
 const QUERY_SIZE_FRACTIONS = [0.05, 0.3, 1];
 
@@ -37,12 +36,18 @@ async function hasTiles(
 /** Polls the renderer, because MapLibre React Native has no event for a tile that fails to load. */
 export function useTileStatus(
   mapViewRef: RefObject<MapViewHandle | null>,
-  { streetLayerIds, missingTileCause }: BaseMap,
+  { streetLayerIds, expectsTiles }: BaseMap,
   size: ScreenSize,
 ): TileStatus {
   const isScreenActive = useIsScreenActive();
   const [status, setStatus] = useState<TileStatus>('loading');
-  const pollLimit = missingTileCause === 'slow' ? NETWORK_POLL_LIMIT : STORAGE_POLL_LIMIT;
+  const pollLimit = expectsTiles ? POLL_LIMITS.expected : POLL_LIMITS.cached;
+  const [didExpectTiles, setDidExpectTiles] = useState(expectsTiles);
+  if (expectsTiles !== didExpectTiles) {
+    setDidExpectTiles(expectsTiles);
+    // A view that has entered a downloaded area must not report a missing map while that loads.
+    setStatus(expectsTiles && status === 'missing' ? 'loading' : status);
+  }
 
   useEffect(() => {
     if (!isScreenActive || streetLayerIds === null || streetLayerIds.length === 0) {

@@ -9,7 +9,7 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import { NIGHT_OUTLINE_WIDTH } from '../../../ui/theme/metrics';
 import { describeFloorChange } from '../model/describeFloorChange';
 
-/** In dp, with a margin above. */
+/** In dp, with its margin. */
 export const FLOOR_RAIL_HEIGHTS = { compact: 90, regular: 158 };
 
 /** Returns three floors from the highest down. Null stands for several omitted ones. */

@@ -14,7 +14,7 @@ import { type NameFrame, type NameSide, selectNameSides } from '../../../core/ma
 import type { PlaneVector } from '../../../core/math/planeVector';
 import type { ScreenPoint } from '../../../core/projection/screenGeometry';
 import { MarkerName } from '../../map/canvas/MarkerName';
-import { HeadingMarker } from '../../map/canvas/PositionMarker';
+import { CONE_RADIUS, HeadingMarker } from '../../map/canvas/PositionMarker';
 import { getMarkerColor, MarkerBadge } from './MarkerBadge';
 import {
   computeDrawnBounds,
@@ -91,9 +91,13 @@ function useNameSides({ scene, control, nameFrame }: GridMarkersProps): (NameSid
     ),
     route?.shortcut ?? [],
   ];
+  // The user's cone, which points up in a turning view, would be drawn over a name.
+  const cones = control.isRotated
+    ? userMarkers.map((user) => [user, { x: user.x, y: user.y - CONE_RADIUS }])
+    : [];
   return selectNameSides(
     [...screenMarkers, ...userMarkers],
-    lines.map((points) => points.map(projectToView)),
+    [...cones, ...lines.map((points) => points.map(projectToView))],
     nameFrame,
   );
 }

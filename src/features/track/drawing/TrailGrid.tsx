@@ -85,7 +85,9 @@ function SizedGrid({
   // While recording, the panel shows the floors too.
   const hasFloorRail = floorChange !== null && !(isLow && topInset > 0);
   const distance = formatter.formatDistance(scene.state.distanceM).spokenText;
-  const railHeight = isLow ? FLOOR_RAIL_HEIGHTS.compact : FLOOR_RAIL_HEIGHTS.regular;
+  // During guidance, the way to the side matters more than the other floors.
+  const isRailCompact = isLow || !scene.isOverview;
+  const railHeight = isRailCompact ? FLOOR_RAIL_HEIGHTS.compact : FLOOR_RAIL_HEIGHTS.regular;
   const nameFrame = createNameFrame(size, {
     topInset,
     isStatic,
@@ -111,11 +113,9 @@ function SizedGrid({
           nameFrame={nameFrame}
         />
       </PanAndZoomArea>
-      <View style={[styles.instruments, { paddingTop: topInset || 8 }]}>
-        {hasFloorRail && <FloorRail floorChange={floorChange} isCompact={isLow} />}
-        <View style={styles.scale}>
-          <ScaleBar layout={scaleBar} />
-        </View>
+      <View style={styles.instruments}>
+        {hasFloorRail && <FloorRail floorChange={floorChange} isCompact={isRailCompact} />}
+        <ScaleBar layout={scaleBar} />
       </View>
       {!isStatic && <CameraButtons commands={control} bottom={BOTTOM_MARGIN} height={freeHeight} />}
     </>
@@ -141,7 +141,8 @@ const styles = StyleSheet.create({
     paddingBottom: BOTTOM_MARGIN,
     direction: 'ltr',
     alignItems: 'flex-start',
+    justifyContent: 'flex-end',
+    gap: 6,
     pointerEvents: 'none',
   },
-  scale: { marginTop: 'auto' },
 });

@@ -85,6 +85,7 @@ export const ar: Translation<typeof en> = {
   },
   download: {
     title: 'تنزيل خريطة',
+    findPlace: 'ابحث عن مكان',
     thisArea: 'تنزيل هذه المنطقة',
     forRoute: 'تنزيل خريطة هذا المسار',
     alongRoute: 'على طول مسار',

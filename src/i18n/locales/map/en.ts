@@ -83,6 +83,7 @@ export const en = {
   },
   download: {
     title: 'Download a map',
+    findPlace: 'Find a place',
     thisArea: 'Download this area',
     forRoute: 'Download map for this route',
     alongRoute: 'Along a route',

@@ -86,6 +86,7 @@ export const es: Translation<typeof en> = {
   },
   download: {
     title: 'Descargar un mapa',
+    findPlace: 'Buscar un lugar',
     thisArea: 'Descargar esta zona',
     forRoute: 'Descargar el mapa de esta ruta',
     alongRoute: 'A lo largo de una ruta',

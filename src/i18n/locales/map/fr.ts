@@ -86,6 +86,7 @@ export const fr: Translation<typeof en> = {
   },
   download: {
     title: 'Télécharger une carte',
+    findPlace: 'Chercher un lieu',
     thisArea: 'Télécharger cette zone',
     forRoute: 'Télécharger la carte de ce trajet',
     alongRoute: 'Le long d’un trajet',

@@ -2,8 +2,9 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import type { MapPolyline } from '../../../core/map/overlays';
-import { type DownloadArea, ROUTE_MARGIN_M } from '../../../core/map/tiles/downloadArea';
+import type { LatLon } from '../../core/geodesy/LatLon';
+import type { MapPolyline } from '../../core/map/overlays';
+import { type DownloadArea, ROUTE_MARGIN_M } from '../../core/map/tiles/downloadArea';
 import {
   computeCenterDistanceDp,
   computeVisibleBounds,
@@ -12,23 +13,25 @@ import {
   type MapBounds,
   type MapCamera,
   MAXIMUM_ZOOM,
-} from '../../../core/map/viewport';
-import type { ScreenSize } from '../../../core/projection/screenGeometry';
-import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
-import { useIsScreenActive } from '../../../ui/hooks/screenActivity';
-import { useLocalization } from '../../../ui/hooks/useLocalization';
-import { useEntity, useObservable } from '../../../ui/hooks/useObservable';
-import { usePositionState } from '../../../ui/hooks/usePositionState';
-import { useRuntime } from '../../../ui/hooks/useRuntime';
-import { AppBar } from '../../../ui/layout/AppBar';
-import { Screen } from '../../../ui/layout/Screen';
-import type { StackScreenProps } from '../../../ui/navigation/routes';
-import { useAppTheme } from '../../../ui/theme/AppTheme';
-import { MapCanvas } from '../canvas/MapCanvas';
-import { suggestAreaName } from '../model/download/suggestAreaName';
-import { useMapModel } from '../useMapModel';
-import { useShadedAreas } from './downloadHooks';
-import { type DownloadRequest, EstimatePanel, ProgressPanel } from './downloadPanels';
+} from '../../core/map/viewport';
+import type { ScreenSize } from '../../core/projection/screenGeometry';
+import { IconButton } from '../../ui/components/IconButton';
+import { useIsLargeText } from '../../ui/hooks/layoutHooks';
+import { useIsScreenActive } from '../../ui/hooks/screenActivity';
+import { useLocalization } from '../../ui/hooks/useLocalization';
+import { useEntity, useObservable } from '../../ui/hooks/useObservable';
+import { usePositionState } from '../../ui/hooks/usePositionState';
+import { useRuntime } from '../../ui/hooks/useRuntime';
+import { AppBar } from '../../ui/layout/AppBar';
+import { Screen } from '../../ui/layout/Screen';
+import type { StackScreenProps } from '../../ui/navigation/routes';
+import { useAppTheme } from '../../ui/theme/AppTheme';
+import { MapCanvas } from '../map/canvas/MapCanvas';
+import { suggestAreaName } from '../map/model/download/suggestAreaName';
+import { useMapModel } from '../map/useMapModel';
+import { useShadedAreas } from '../map/download/downloadHooks';
+import { type DownloadRequest, EstimatePanel, ProgressPanel } from '../map/download/downloadPanels';
+import { MapSearch } from './MapSearch';
 
 /** The frame then spans about 15 km, a day's walk. */
 const INITIAL_ZOOM = 10;
@@ -96,13 +99,15 @@ function useFrameSize(): ScreenSize {
   );
 }
 
-/** The user moves the map below a fixed frame. */
+/** The user moves the map below a fixed frame, or searches for where the trip goes. */
 function AreaSelection({
   startCamera,
 }: {
   readonly startCamera: MapCamera | undefined;
 }): ReactElement {
-  const { language } = useLocalization();
+  const { t, language } = useLocalization();
+  const [isSearching, setIsSearching] = useState(false);
+  const [focusPoints, setFocusPoints] = useState<readonly LatLon[]>();
   const { position } = usePositionState();
   const frameSize = useFrameSize();
   const [camera, setCamera] = useState<MapCamera | null>(null);
@@ -116,8 +121,21 @@ function AreaSelection({
       }
     );
   }, [camera, frameSize, language]);
+
+  function showSearchResults(results: readonly LatLon[]): void {
+    setIsSearching(false);
+    setFocusPoints(results);
+  }
+
   return (
     <>
+      <AppBar title={t('map.download.title')} navigationIcon="close">
+        <IconButton
+          icon="magnify"
+          label={t('map.download.findPlace')}
+          onPress={() => setIsSearching(true)}
+        />
+      </AppBar>
       <MapCanvas
         isFullScreen
         hasPanel
@@ -129,6 +147,7 @@ function AreaSelection({
           }
         }
         fitPoints={position ? [position] : undefined}
+        focusPoints={focusPoints}
         maximumFitZoom={INITIAL_ZOOM}
         onViewChange={(view) => {
           if (camera === null || !isSameView(camera, view.camera)) {
@@ -138,6 +157,13 @@ function AreaSelection({
         renderCover={(mapSize) => <SelectionFrame mapSize={mapSize} frameSize={frameSize} />}
       />
       {request && <EstimatePanel request={request} />}
+      {isSearching && (
+        <MapSearch
+          mapCenter={camera?.center ?? null}
+          onShow={showSearchResults}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
     </>
   );
 }
@@ -217,17 +243,20 @@ export function DownloadMapScreen({
   const stateTitle = t(isPaused ? 'map.download.paused' : 'map.download.running');
   const preset = route.params?.preset;
   const area = (download ?? preset)?.area;
+  if (area === undefined) {
+    return (
+      <Screen bottomInsetColor="surface">
+        <AreaSelection startCamera={route.params?.camera} />
+      </Screen>
+    );
+  }
   return (
     <Screen bottomInsetColor="surface">
       <AppBar
         title={download ? stateTitle : t('map.download.title')}
         navigationIcon={download ? 'back' : 'close'}
       />
-      {area ? (
-        <AreaPreview key={download?.mapId} area={area} isDownloading={download !== null} />
-      ) : (
-        <AreaSelection startCamera={route.params?.camera} />
-      )}
+      <AreaPreview key={download?.mapId} area={area} isDownloading={download !== null} />
       {download ? (
         <ProgressPanel download={download} />
       ) : (
