@@ -13,13 +13,13 @@ import { usePositionState } from '../../ui/hooks/usePositionState';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MINIMUM_TOUCH_SIZE, RADII } from '../../ui/theme/metrics';
 import type { NamableMarker } from '../map/canvas/MapContent';
+import { Z_INDICES } from '../map/canvas/useMapMarkers';
 import type { MapSelection } from './MapSelection';
 
 const HALO_SIZE = 60;
 const SELECTED_PIN_SIZE = 40;
 const PIN_SIZE = 28;
 const MINIMUM_LABELLED_LENGTH_DP = 130;
-const SELECTION_Z_INDEX = 3;
 
 function PlacePin({
   place,
@@ -73,6 +73,7 @@ function useDistanceMarker(
     id: 'distance',
     position: computeDestination(position, leg.trueBearingDeg, leg.distanceM / 2),
     label: distance.spokenText,
+    zIndex: Z_INDICES.user,
     content: (
       <View style={styles.distanceFrame}>
         <AppText
@@ -100,6 +101,7 @@ export function useSelectionMarkers(
     position: place,
     label: place.name,
     showsLabel: true,
+    zIndex: Z_INDICES.target,
     onPress: () => onSelect(place),
     content: <PlacePin place={place} isSelected={false} />,
   }));
@@ -108,7 +110,7 @@ export function useSelectionMarkers(
       id: 'selection',
       position: selection,
       label: selection.name,
-      zIndex: SELECTION_Z_INDEX,
+      zIndex: Z_INDICES.selection,
       content: <PlacePin place={selection} isSelected />,
     });
   }

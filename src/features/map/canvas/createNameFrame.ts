@@ -4,6 +4,7 @@ import { SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import { BUTTON_PITCH, computeColumnHeight } from './CameraButtons';
 
 const SCALE_BAR_AREA = { width: 120, height: 36 };
+const ATTRIBUTION_AREA = { width: 220, height: 26 };
 const COLUMN_WIDTH = SCREEN_MARGIN + BUTTON_PITCH;
 
 interface ViewLayout {
@@ -50,6 +51,11 @@ export function createNameFrame(
     top: bottom - SCALE_BAR_AREA.height,
     right: left + SCALE_BAR_AREA.width,
   };
+  const attribution = {
+    ...view,
+    top: bottom - ATTRIBUTION_AREA.height,
+    left: right - ATTRIBUTION_AREA.width,
+  };
   const instrument = { ...view, right: left + COLUMN_WIDTH, top: scaleBar.top - instrumentHeight };
-  return { view, controlAreas: [scaleBar, instrument, ...listButtonAreas()] };
+  return { view, controlAreas: [scaleBar, attribution, instrument, ...listButtonAreas()] };
 }

@@ -26,8 +26,8 @@ const PIN_PATH = 'M0 0C-5 -7 -15 -18 -15 -28A15 15 0 0 1 15 -28C15 -18 5 -7 0 0Z
 
 /** Each marker is a native view that moves on every frame. */
 const MAXIMUM_TARGET_COUNT = 40;
-const TARGET_Z_INDEX = 1;
-const PIN_Z_INDEX = 2;
+/** The user is above a trail's markers, and below those that can be pressed. */
+export const Z_INDICES = { user: 1, target: 2, pin: 3, selection: 4 };
 
 function DroppedPin({ colour }: { readonly colour: TargetColour }): ReactElement {
   const theme = useAppTheme();
@@ -95,7 +95,7 @@ export function useMapMarkers(
       label: target.name,
       // The screen around a static map already names its target.
       showsLabel: !content.isStatic,
-      zIndex: TARGET_Z_INDEX,
+      zIndex: Z_INDICES.target,
       onPress: onPressTarget && (() => onPressTarget(target.id)),
       content: <TargetPin target={target} />,
     }))
@@ -107,6 +107,7 @@ export function useMapMarkers(
       id: 'user',
       position: userPosition,
       label: t('map.yourPosition'),
+      zIndex: Z_INDICES.user,
       content: <MapPositionMarker upBearingDeg={upBearingDeg} />,
     });
   }
@@ -115,7 +116,7 @@ export function useMapMarkers(
       id: 'pin',
       position: pin,
       label: t('map.droppedPin'),
-      zIndex: PIN_Z_INDEX,
+      zIndex: Z_INDICES.pin,
       content: <DroppedPin colour={pinColour} />,
     });
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { MapDownload } from '../../../store/offlineMaps';
 import { AnnouncedBanner } from '../../../ui/components/Banner';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { useObservable } from '../../../ui/hooks/useObservable';
 import { RESERVED_BYTE_COUNT, sumByteCounts } from '../model/download/MapDownloader';
@@ -18,6 +19,7 @@ export function DownloadFailureBanner({
   const { downloader } = useMapModel();
   const localization = useLocalization();
   const { t } = localization;
+  const isLargeText = useIsLargeText();
   const code = useObservable(downloader.failure);
   const keptByteCount = sumByteCounts(useDownloadProgress());
   if (code === null) {
@@ -33,6 +35,7 @@ export function DownloadFailureBanner({
       message={t(`map.download.failures.${code}.message`, {
         needed: formatFileSize(missingByteCount + RESERVED_BYTE_COUNT, localization).text,
       })}
+      isCollapsible={isLargeText}
       action={
         canResume
           ? { label: t('map.download.resume'), onPress: () => downloader.resumeDownload() }

@@ -70,6 +70,7 @@ export function EstimatePanel({ request }: { readonly request: DownloadRequest }
   const localization = useLocalization();
   const { t } = localization;
   const { size, problem, retryEstimate } = useEstimate(request.area);
+  const isLargeText = useIsLargeText();
   const shownSize = size && roundEstimate(size);
   const freeByteCount = useFreeByteCount() ?? Infinity;
   const missingByteCount =
@@ -129,7 +130,7 @@ export function EstimatePanel({ request }: { readonly request: DownloadRequest }
       </PanelHeading>
       <View style={styles.details}>
         {obstacle ? (
-          <AnnouncedBanner {...obstacle} />
+          <AnnouncedBanner {...obstacle} isCollapsible={isLargeText} />
         ) : (
           <>
             <SizeRow

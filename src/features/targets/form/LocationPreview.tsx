@@ -9,6 +9,7 @@ import { Card } from '../../../ui/components/Card';
 import { CoordinateText } from '../../../ui/components/CoordinateText';
 import { Icon } from '../../../ui/components/Icon';
 import { GuidanceArrow } from '../../../ui/guidance/GuidanceArrow';
+import { useIsLargeText } from '../../../ui/hooks/layoutHooks';
 import { useAnimatedTrueHeading } from '../../../ui/hooks/useAnimatedAngle';
 import { useLocalization } from '../../../ui/hooks/useLocalization';
 import { usePositionState } from '../../../ui/hooks/usePositionState';
@@ -92,6 +93,7 @@ function LocationTexts({ location, caption }: LocationTextsProps): ReactElement 
 /** Shows how the input was read and where that place lies, so that a mistake is visible. */
 export function LocationPreview({ location, colour, caption }: LocationPreviewProps): ReactElement {
   const localization = useLocalization();
+  const isLargeText = useIsLargeText();
   const remarks = location === null ? [] : listDerivationTexts(location, localization);
   if (location?.isMapCenter) {
     remarks.unshift(localization.t('targets.coordinates.mapCenterRemark'));
@@ -99,7 +101,7 @@ export function LocationPreview({ location, colour, caption }: LocationPreviewPr
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <PreviewDial location={location} colour={colour} />
+        {!isLargeText && <PreviewDial location={location} colour={colour} />}
         <View style={styles.texts}>
           {location === null ? (
             <EmptyTexts />
