@@ -28,7 +28,7 @@ const MAXIMUM_DP_PER_M = 64;
 /** Shows about 50 m across a phone. */
 const DEFAULT_DP_PER_M = 8;
 /** Room for the controls and the marker labels, on each side. */
-const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 88 };
+const FIT_PADDING = { horizontal: 80, vertical: 44, belowToolbar: 110 };
 const MINIMUM_FIT_FRACTION = 0.5;
 /** Of the view's height. In a low view, the trail matters more than the labels. */
 const MAXIMUM_PADDING_FRACTION = 0.15;

@@ -22,7 +22,7 @@ import type { TrailScene } from './TrailScene';
 const BOTTOM_MARGIN = 8;
 const MAXIMUM_SCALE_BAR_WIDTH = 88;
 /** A lower view has room for the current floor and the minimum guidance radius only. */
-const MINIMUM_REGULAR_HEIGHT = 290;
+const MINIMUM_REGULAR_HEIGHT = 260;
 /** The heading-up view shows at least this far around the user. */
 const MINIMUM_GUIDANCE_RADIUS_M = 16;
 /** The heading-up view widens up to this radius to include the next marker. */
