@@ -85,16 +85,11 @@ function* splitTuples(textParts: Iterable<string>): Generator<string> {
   let remainder = '';
   for (const part of textParts) {
     const text = remainder + part;
-    let lastMatch: RegExpExecArray | null = null;
-    for (const match of text.matchAll(TUPLE)) {
-      if (lastMatch !== null) {
-        yield lastMatch[0];
-      }
-      lastMatch = match;
-    }
-    remainder = lastMatch
-      ? text.slice(lastMatch.index, lastMatch.index + MAXIMUM_TUPLE_LENGTH)
-      : '';
+    const tuples = text.match(TUPLE) ?? [];
+    const lastTuple = tuples.pop();
+    const lastIndex = lastTuple === undefined ? text.length : text.lastIndexOf(lastTuple);
+    remainder = text.slice(lastIndex, lastIndex + MAXIMUM_TUPLE_LENGTH);
+    yield* tuples;
   }
   yield* remainder.match(TUPLE) ?? [];
 }
