@@ -136,6 +136,14 @@ test('ignores a final row of totals', () => {
   );
 });
 
+test('ignores a row of totals under a single row', () => {
+  expect(parseContent('name,lat,lon\nA,10.5,1\nTotal,10.5,1\n').waypoints).toHaveLength(1);
+});
+
+test('keeps a place named Total that is near the only other place', () => {
+  expect(parseContent('name,lat,lon\nA,10.5,1\nTotal,10.503,1\n').waypoints).toHaveLength(2);
+});
+
 test('keeps a place that is named Total', () => {
   expect(parseContent('name,lat,lon\nA,10.5,1\nB,20.25,2\nTotal,20.5,3\n').waypoints).toHaveLength(
     3,

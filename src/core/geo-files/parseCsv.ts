@@ -86,7 +86,9 @@ function createTotalRowDetector(): (cells: CsvRow, layout: CsvLayout) => boolean
   let latitudeSumDeg = 0;
   return (cells, layout) => {
     const latitudeDeg = parseDecimal(getCell(cells, layout, 'latitude'));
-    const isSum = latitudeCount > 1 && Math.abs(latitudeDeg - latitudeSumDeg) < TOTAL_TOLERANCE_DEG;
+    // A neighbour of a single place is within the tolerance, so that sum must be exact.
+    const toleranceDeg = latitudeCount > 1 ? TOTAL_TOLERANCE_DEG : 0;
+    const isSum = Math.abs(latitudeDeg - latitudeSumDeg) <= toleranceDeg;
     if (Number.isFinite(latitudeDeg)) {
       latitudeCount += 1;
       latitudeSumDeg += latitudeDeg;
