@@ -6,6 +6,8 @@ import {
   downloadArea,
   dropPin,
   MOUNTAIN_STATE,
+  getDownloadButton,
+  openDownload,
   openMap,
   openOfflineMaps,
   openSourceTab,

@@ -27,10 +27,10 @@ import { Screen } from '../../ui/layout/Screen';
 import type { StackScreenProps } from '../../ui/navigation/routes';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MapCanvas } from '../map/canvas/MapCanvas';
-import { suggestAreaName } from '../map/model/download/suggestAreaName';
-import { useMapModel } from '../map/useMapModel';
 import { useShadedAreas } from '../map/download/downloadHooks';
 import { type DownloadRequest, EstimatePanel, ProgressPanel } from '../map/download/downloadPanels';
+import { suggestAreaName } from '../map/model/download/suggestAreaName';
+import { useMapModel } from '../map/useMapModel';
 import { MapSearch } from './MapSearch';
 
 /** The frame then spans about 15 km, a day's walk. */

@@ -105,15 +105,15 @@ export const es: Translation<typeof en> = {
     failures: {
       unreachable: {
         title: 'Se ha perdido la conexión',
-        message: 'No se pierde nada. Seguirá cuando vuelva la conexión.',
+        message: 'Se conserva el progreso. Seguirá cuando vuelva la conexión.',
       },
       rate_limited: {
         title: 'El servidor de mapas está ocupado',
-        message: 'No se pierde nada. Prueba dentro de unos minutos.',
+        message: 'Se conserva el progreso. Prueba dentro de unos minutos.',
       },
       http_error: {
         title: 'El servidor de mapas tiene un problema',
-        message: 'No se pierde nada. Prueba más tarde.',
+        message: 'Se conserva el progreso. Prueba más tarde.',
       },
       too_large: {
         title: 'Demasiado grande para una descarga',

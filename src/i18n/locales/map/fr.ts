@@ -105,15 +105,15 @@ export const fr: Translation<typeof en> = {
     failures: {
       unreachable: {
         title: 'Connexion perdue',
-        message: 'Rien n’est perdu. Reprise dès le retour du réseau.',
+        message: 'La progression est gardée. Reprise dès le retour du réseau.',
       },
       rate_limited: {
         title: 'Le serveur de cartes est occupé',
-        message: 'Rien n’est perdu. Réessayez dans quelques minutes.',
+        message: 'La progression est gardée. Réessayez dans quelques minutes.',
       },
       http_error: {
         title: 'Le serveur de cartes a un problème',
-        message: 'Rien n’est perdu. Réessayez plus tard.',
+        message: 'La progression est gardée. Réessayez plus tard.',
       },
       too_large: {
         title: 'Zone trop grande',
