@@ -101,6 +101,7 @@ export function GroupRadar({
           distanceM={fraction * rangeM}
           offsetY={Math.min(fraction * faceRadius, faceRadius - 12)}
           pinPoints={pinPoints}
+          arePinsNamed={hasRoomForLabels}
           trueHeadingDeg={trueHeadingDeg}
         />
       ))}

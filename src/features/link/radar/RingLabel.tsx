@@ -9,7 +9,8 @@ import { useAppTheme } from '../../../ui/theme/AppTheme';
 import type { RadarPoint } from './radarLayout';
 
 /** The distances in dp from a pin's centre at which a label touches the pin or its name. */
-const CONTACT_DISTANCES = { beside: 40, above: 25, below: 41 };
+const NAMED_PIN_DISTANCES = { beside: 40, above: 25, below: 41 };
+const UNNAMED_PIN_DISTANCES = { beside: 30, above: 21, below: 21 };
 const FADE_DISTANCE = 4;
 
 interface RingLabelProps {
@@ -17,6 +18,7 @@ interface RingLabelProps {
   /** Below the centre of the radar. */
   readonly offsetY: number;
   readonly pinPoints: readonly RadarPoint[];
+  readonly arePinsNamed: boolean;
   readonly trueHeadingDeg: SharedValue<number>;
 }
 
@@ -25,19 +27,21 @@ export function RingLabel({
   distanceM,
   offsetY,
   pinPoints,
+  arePinsNamed,
   trueHeadingDeg,
 }: RingLabelProps): ReactElement {
   const { colors } = useAppTheme();
   const { formatter } = useLocalization();
+  const contactDistances = arePinsNamed ? NAMED_PIN_DISTANCES : UNNAMED_PIN_DISTANCES;
   const fadeStyle = useAnimatedStyle(() => {
     let minimumGap = FADE_DISTANCE;
     for (const { trueBearingDeg, radius } of pinPoints) {
       const { x, y } = computePolarPoint(trueBearingDeg - trueHeadingDeg.get(), radius);
       const gap = Math.max(
         0,
-        Math.abs(x) - CONTACT_DISTANCES.beside,
-        y - offsetY - CONTACT_DISTANCES.above,
-        offsetY - y - CONTACT_DISTANCES.below,
+        Math.abs(x) - contactDistances.beside,
+        y - offsetY - contactDistances.above,
+        offsetY - y - contactDistances.below,
       );
       minimumGap = Math.min(minimumGap, gap);
     }

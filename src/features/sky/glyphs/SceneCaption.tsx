@@ -10,12 +10,13 @@ import { NIGHT_SKY_COLOR, useSceneColor } from './glyphColors';
 interface SceneCaptionProps {
   readonly text: string;
   readonly center: ScreenPoint;
+  /** The night theme replaces it with its text colour, because a dim red is illegible. */
   readonly color: string;
 }
 
 /** A label inside an `Svg`, with a dark halo that separates it from lines and stars. */
 export function SceneCaption({ text, center, color }: SceneCaptionProps): ReactElement {
-  const { script } = useAppTheme();
+  const { colors, isNight, script } = useAppTheme();
   const mapColor = useSceneColor();
   const textProps = {
     x: center.x,
@@ -35,7 +36,7 @@ export function SceneCaption({ text, center, color }: SceneCaptionProps): ReactE
       >
         {text}
       </SvgText>
-      <SvgText {...textProps} fill={color}>
+      <SvgText {...textProps} fill={isNight ? colors.onSurface : color}>
         {text}
       </SvgText>
     </>

@@ -146,7 +146,7 @@ export const fr: Translation<typeof en> = {
     updated: 'Mis à jour {{age}}',
   },
   meetingPoint: {
-    title: 'Point de rendez-vous',
+    title: 'Rendez-vous',
     send: 'Envoyer un rendez-vous',
     sendHint: 'Chacun y sera guidé',
     change: 'Changer de rendez-vous',

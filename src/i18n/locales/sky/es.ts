@@ -102,7 +102,7 @@ export const es: Translation<typeof en> = {
     clearFilter: 'Buscar en todo',
   },
   detail: {
-    point: 'Localizar en el cielo',
+    point: 'Guiarme',
     culmination: 'Altura máxima: {{angle}} ({{time}})',
     millions: '{{value}} millones de {{unit}}',
     orbit: 'Órbita',

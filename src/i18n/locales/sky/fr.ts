@@ -102,7 +102,7 @@ export const fr: Translation<typeof en> = {
     clearFilter: 'Chercher partout',
   },
   detail: {
-    point: 'Trouver dans le ciel',
+    point: 'Me guider',
     culmination: 'Culmine à {{angle}} vers {{time}}',
     millions: '{{value}} millions de {{unit}}',
     orbit: 'Orbite',
