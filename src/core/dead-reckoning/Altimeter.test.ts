@@ -74,6 +74,17 @@ test.each([
   expectWithin(reading.heightM, 10, 0.8);
 });
 
+test('measures an escalator ride whose height a pressure step cancels', () => {
+  const altimeter = new Altimeter();
+  let reading = null;
+  for (let timeS = 0; timeS <= 40; timeS++) {
+    const heightM = clampToRange(0.25 * (timeS - 20), 0, 2.6) - (timeS > 22 ? 2 : 0);
+    const sample = { timestampMs: timeS * 1000, pressureHpa: convertToPressureHpa(heightM) };
+    reading = altimeter.addSample(sample, false, false);
+  }
+  expectWithin(reading.heightM, 2.6, 0.6);
+});
+
 test('ignores a single outlier', () => {
   expectWithin(readAltimeter(25, (timeS) => (timeS === 12 ? 1001 : 1000)).heightM, 0, 0.5);
 });

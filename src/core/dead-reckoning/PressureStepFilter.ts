@@ -1,4 +1,4 @@
-import { computeMean, computeSum } from '../math/statistics';
+import { computeMean, computeMedian, computeSum } from '../math/statistics';
 
 // The thresholds are design choices for about one sample a second.
 /** A pressure step changes the altitude by at least 0.6 m, and by 5.5 times the noise. */
@@ -12,10 +12,8 @@ const TWO_SAMPLE_STEP_FACTOR = 3;
 // shortest elevator ride has 0.5 and 0.7.
 const MINIMUM_ONE_SAMPLE_FRACTION = 0.82;
 const MINIMUM_TWO_SAMPLE_FRACTION = 0.88;
-// The start of stairs or an escalator resembles a step of less than 1.3 m, so without an elevator a
-// larger one may be less abrupt.
+/** The start of stairs or an escalator resembles a step of less than 1.3 m. */
 const MAXIMUM_CLIMB_START_M = 1.3;
-const MINIMUM_LARGE_STEP_FRACTION = 0.55;
 /** A change that is larger than 1.7 times the lasting one is an outlier. */
 const MAXIMUM_STEP_FRACTION = 1.7;
 /**
@@ -67,41 +65,47 @@ function isStepFraction(fraction: number, minimumFraction: number): boolean {
   return fraction >= minimumFraction && fraction <= MAXIMUM_STEP_FRACTION;
 }
 
+interface PressureStep {
+  readonly sizeM: number;
+  /** Otherwise only its size shows that it is no motion. */
+  readonly isAbrupt: boolean;
+}
+
 /** Finds a step on a level, on stairs, on a ramp or on an escalator. */
-function findSlowMotionStepM(
+function findSlowMotionStep(
   earlierM: readonly number[],
   laterM: readonly number[],
   minimumStepM: number,
   canBeInElevator: boolean,
-): number | null {
+): PressureStep | null {
   const trendM = fitTrendM(earlierM, laterM);
-  const stepM = computeOffsetM(earlierM, laterM, trendM);
+  const sizeM = computeOffsetM(earlierM, laterM, trendM);
   const earlierTrendM = fitTrendM(earlierM.slice(0, -RIDE_START_SAMPLE_COUNT));
-  const isTooLargeForClimb = !canBeInElevator && Math.abs(stepM) >= MAXIMUM_CLIMB_START_M;
-  const minimumFraction = isTooLargeForClimb
-    ? MINIMUM_LARGE_STEP_FRACTION
-    : MINIMUM_ONE_SAMPLE_FRACTION;
   const isAbrupt = [0, earlierTrendM].some((rateM) => {
     const jumpM = computeOffsetM(earlierM.slice(-1), laterM.slice(0, 1), rateM);
     const lastingChangeM = computeOffsetM(earlierM.slice(-LATER_SAMPLE_COUNT), laterM, rateM);
-    return isStepFraction(jumpM / lastingChangeM, minimumFraction);
+    return isStepFraction(jumpM / lastingChangeM, MINIMUM_ONE_SAMPLE_FRACTION);
   });
-  return isAbrupt && Math.abs(stepM) >= minimumStepM && Math.abs(trendM) <= MAXIMUM_SLOW_CLIMB_M
-    ? stepM
-    : null;
+  // The median keeps a single outlier from counting.
+  const lastingSizeM = sizeM + computeMedian(laterM) - computeMean(laterM);
+  const isStep =
+    (isAbrupt && Math.abs(sizeM) >= minimumStepM) ||
+    (!canBeInElevator &&
+      Math.min(Math.abs(sizeM), Math.abs(lastingSizeM)) >= MAXIMUM_CLIMB_START_M);
+  return isStep && Math.abs(trendM) <= MAXIMUM_SLOW_CLIMB_M ? { sizeM, isAbrupt } : null;
 }
 
 /** Finds the first half of a step that the sensor's own filter has spread over two samples. */
-function findTwoSampleStepM(
+function findTwoSampleStep(
   earlierM: readonly number[],
   laterM: readonly number[],
   minimumStepM: number,
-): number | null {
+): PressureStep | null {
   const stepM = computeOffsetM(earlierM, laterM.slice(2), 0);
   const fraction = computeOffsetM(earlierM.slice(-1), laterM.slice(1, 2), 0) / stepM;
   return isStepFraction(fraction, MINIMUM_TWO_SAMPLE_FRACTION) &&
     Math.abs(stepM) >= TWO_SAMPLE_STEP_FACTOR * minimumStepM
-    ? laterM[0] - earlierM[earlierM.length - 1]
+    ? { sizeM: laterM[0] - earlierM[earlierM.length - 1], isAbrupt: true }
     : null;
 }
 
@@ -133,10 +137,11 @@ export class PressureStepFilter {
       if (isAbrupt && laterM.length < LATER_SAMPLE_COUNT) {
         break;
       }
-      const stepM = isAbrupt ? this.findStepM(laterM) : 0;
-      this.stepSumM += stepM;
-      this.appendAltitude(laterM[0] - stepM);
-      this.isAmbiguous ||= (canBeInElevator && stepM !== 0) || this.isRideIrregular();
+      const step = isAbrupt ? this.findStep(laterM) : null;
+      this.stepSumM += step?.sizeM ?? 0;
+      this.appendAltitude(laterM[0] - (step?.sizeM ?? 0));
+      const isStepDoubtful = step !== null && (canBeInElevator || !step.isAbrupt);
+      this.isAmbiguous ||= isStepDoubtful || this.isRideIrregular();
       pendingAltitudesM.shift();
     }
     return this.getLastAltitudeM();
@@ -161,7 +166,8 @@ export class PressureStepFilter {
     const isRepeatedSample = thirdM === secondM;
     return (
       !isRepeatedSample &&
-      (this.canBeInElevator || Math.abs(expectedChangeM) > 2 * MAXIMUM_SLOW_CLIMB_M) &&
+      (this.canBeInElevator ||
+        Math.abs(fitTrendM(this.filteredAltitudesM)) > MAXIMUM_SLOW_CLIMB_M) &&
       Math.abs(thirdM - secondM - expectedChangeM) >= MINIMUM_IRREGULAR_CHANGE_M
     );
   }
@@ -176,15 +182,12 @@ export class PressureStepFilter {
     );
   }
 
-  /** Returns the step just before the first of `laterM`, or 0. */
-  private findStepM(laterM: readonly number[]): number {
+  /** Returns the step just before the first of `laterM`. */
+  private findStep(laterM: readonly number[]): PressureStep | null {
     const earlierM = this.filteredAltitudesM;
     const minimumStepM = this.getMinimumStepM();
-    return (
-      findSlowMotionStepM(earlierM, laterM, minimumStepM, this.canBeInElevator) ??
-      findTwoSampleStepM(earlierM, laterM, minimumStepM) ??
-      0
-    );
+    const step = findSlowMotionStep(earlierM, laterM, minimumStepM, this.canBeInElevator);
+    return step?.isAbrupt ? step : (findTwoSampleStep(earlierM, laterM, minimumStepM) ?? step);
   }
 
   private appendAltitude(altitudeM: number): void {

@@ -24,9 +24,9 @@ export interface StepRevision {
 }
 
 // The parameters are design choices.
-// A calibration leaves 6° of course error besides the heading's, and 10% of length error.
-const CALIBRATED_COURSE_ERROR_DEG = 6;
-const CALIBRATED_LENGTH_ERROR_FRACTION = 0.1;
+// A calibration leaves 5° of course error besides the heading's, and 9% of length error.
+const CALIBRATED_COURSE_ERROR_DEG = 5;
+const CALIBRATED_LENGTH_ERROR_FRACTION = 0.09;
 const ERROR_MEAN_STEP_COUNT = 100;
 /** Keeps the few steps before the gait shows the course from dominating a mean. */
 const MAXIMUM_AVERAGED_ERROR_FRACTION = 0.5;

@@ -58,8 +58,8 @@ const MATCHED_CORRELATION_LENGTH_M = 60;
 const SEARCH_DISTANCE_M = 12;
 /** Matching removes up to 0.25 m of drift per metre, which equals a course error of 14°. */
 const MAXIMUM_DRIFT_FRACTION = 0.25;
-/** What matching takes for drift can be the user's own deviation, so most of it counts as an error. */
-const DRIFT_ERROR_FRACTION = 0.8;
+/** What matching takes for drift can be the user's own deviation, so a part of it counts as an error. */
+const DRIFT_ERROR_FRACTION = 0.65;
 /** The user follows the route while the course is within 45° of it. */
 const MINIMUM_FOLLOWING_COSINE = Math.SQRT1_2;
 
@@ -131,6 +131,11 @@ export function isLocatable(layout: RouteLayout, point: RoutePoint): boolean {
     return gapEndM > outdoorSection.endM && gapEndM <= point.progressM;
   });
   return !isCutOffFromFixes && isRadiusExact(getMatchedVertex(layout, point).accuracyM);
+}
+
+/** The error of the user's position relative to the route. */
+export function computeTotalErrorM({ errorM, removedDrift }: Hypothesis): number {
+  return Math.hypot(errorM, DRIFT_ERROR_FRACTION * computeLengthM(removedDrift));
 }
 
 export function isFollowing({ status, courseCosine }: Hypothesis): boolean {
@@ -297,7 +302,7 @@ export function advanceOnLevel(
     ...moved,
     offset,
     removedDrift,
-    errorM: Math.max(errorM, DRIFT_ERROR_FRACTION * computeLengthM(removedDrift)),
+    errorM,
     status: classifyOffset(offset, deviationM, status),
   };
 

@@ -1,7 +1,6 @@
 import {
   addPlaneVectors,
   computeLengthM,
-  computePlaneDistanceM,
   type PlaneVector,
   subtractPlaneVectors,
   ZERO_PLANE_VECTOR,
@@ -14,6 +13,7 @@ import {
   anchorHeight,
   computeHeightErrorM,
   computeMisfit,
+  computeTotalErrorM,
   createHypothesis,
   getUserPosition,
   type Hypothesis,
@@ -24,14 +24,12 @@ import {
 } from './Hypothesis';
 import type { RouteLayout, RoutePoint } from './RouteLayout';
 import {
+  findElevatorRider,
   listClimbs,
   listEntries,
   listJumps,
-  MAXIMUM_WALKED_SLOPE,
-  moveOntoTransition,
   moveToEstimate,
 } from './successors';
-import { getTransition } from './Transition';
 
 /** The likeliest hypothesis, and what follows from it. */
 export interface Match extends Hypothesis {
@@ -177,7 +175,10 @@ export class RouteMatcher {
     if (!this.isLost) {
       this.advanceHypotheses(climbM);
     } else if (climbM > 0 && !hasTravelled) {
-      this.detectElevatorRide(climbM);
+      const rider = findElevatorRider(this.layout, this.hypotheses[0], this.observation, climbM);
+      if (rider !== null) {
+        this.replaceHypotheses(rider);
+      }
     }
   }
 
@@ -189,6 +190,7 @@ export class RouteMatcher {
     return {
       ...best,
       progressM: Math.min(best.progressM + leadM, Math.max(best.progressM, best.level.endM)),
+      errorM: computeTotalErrorM(best),
       position: getUserPosition(layout, best),
       heightErrorM: computeHeightErrorM(layout, best, observation),
       isAnchored: usesFix,
@@ -311,27 +313,5 @@ export class RouteMatcher {
         this.isJumpAllowed(parent, jump) &&
         computeMisfit(layout, jump, observation) < maximumMisfit,
     );
-  }
-
-  /** A ride with the height of the route's next elevator locates a lost user. */
-  private detectElevatorRide(climbM: number): void {
-    const { layout, observation } = this;
-    const [hypothesis] = this.hypotheses;
-    const elevator = getTransition(layout, hypothesis.level.index);
-    if (elevator === null || elevator.slope <= MAXIMUM_WALKED_SLOPE) {
-      return;
-    }
-    const rider = moveOntoTransition(hypothesis, elevator, observation);
-    const distanceM = computePlaneDistanceM(
-      getUserPosition(layout, hypothesis),
-      getUserPosition(layout, rider),
-    );
-    // The whole height at once is a change during the gap, which can have happened anywhere.
-    const wasObserved = climbM < Math.abs(elevator.riseM) / 2;
-    const hasReachedFloor =
-      rider.level === elevator.to && !isOnWrongFloor(layout, rider, observation);
-    if (wasObserved && hasReachedFloor && distanceM <= observation.estimate.accuracyM) {
-      this.replaceHypotheses(rider);
-    }
   }
 }

@@ -114,6 +114,29 @@ test('the first accurate fix after a coarse one anchors the height again', () =>
   expect(nextFloorChange.floorCount).toBe(-3);
 });
 
+test('a lost user on a street that slopes down to the car’s floor stays lost', () => {
+  const { followPoints } = startReturn([
+    ...createPathPoints([
+      [0, 0, 0],
+      [0, 30, 0],
+      [0, 30, 3],
+    ]),
+    ...createPathPoints(
+      [
+        [0, 31, 3],
+        [0, 100, 0.8],
+      ],
+      SATELLITE,
+    ),
+  ]);
+  const values = { northM: 100, unixTimeMs: HOUR_MS, accuracyM: 100 };
+  const guidance = followPoints([
+    createPoint({ ...values, heightM: 0.8, isAfterGap: true }),
+    createPoint({ ...values, heightM: 0.4 }),
+  ]);
+  expect(guidance.isPositionUncertain).toBe(true);
+});
+
 describe('without a barometer', () => {
   /** The first fix is 55 m after `indoorPoints`, which end at (0, 0). */
   function startReturnAfterColdStart(indoorPoints) {

@@ -50,7 +50,9 @@ function reachesOtherFloor(route: Route, range: VertexRange): boolean {
   ]);
   return (
     riseM >= MINIMUM_FLOOR_CHANGE_M ||
-    (riseM >= MINIMUM_STEEP_RISE_M && Math.abs(outerRiseM) >= MINIMUM_FLOOR_CHANGE_M)
+    (riseM >= MINIMUM_STEEP_RISE_M &&
+      riseM < MAXIMUM_RAMP_SLOPE * computeRunM(route, range) &&
+      Math.abs(outerRiseM) >= MINIMUM_FLOOR_CHANGE_M)
   );
 }
 

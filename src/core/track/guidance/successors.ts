@@ -32,13 +32,13 @@ import {
   projectOntoRoute,
   type RouteSection,
 } from './searchRoute';
-import { listNearbyTransitions, type Transition } from './Transition';
+import { getTransition, listNearbyTransitions, type Transition } from './Transition';
 
 // The parameters are design choices.
 /** A user has left a level at half of the lowest floor height, 2.5 m. */
 const MINIMUM_CLIMB_M = 1.25;
 /** A steeper transition is ridden. Stairs are flatter, because their steps count at full length. */
-export const MAXIMUM_WALKED_SLOPE = 0.5;
+const MAXIMUM_WALKED_SLOPE = 0.5;
 /** The barometer lags by about 2 m of walking, both on the way out and on the way back. */
 const BAROMETER_LAG_DISTANCE_M = 4;
 /** The error of a height difference between two walks. */
@@ -71,7 +71,7 @@ const OTHER_LEVEL_DISTANCE_M = 20;
 const ENTRY_EVIDENCE_M = 8;
 
 /** Puts the user at the point of `transition` that has their height. */
-export function moveOntoTransition(
+function moveOntoTransition(
   hypothesis: Hypothesis,
   { from, to, startHeightM, riseM, slope }: Transition,
   observation: Observation,
@@ -123,6 +123,32 @@ export function listClimbs(
       const distanceM = computePlaneDistanceM(position, getUserPosition(layout, climb));
       return { ...climb, cost: climb.cost + computeDistanceCost(distanceM, hypothesis.errorM) };
     });
+}
+
+/** A ride with the height of the route's next elevator locates a lost user. Returns null for any other climb. */
+export function findElevatorRider(
+  layout: RouteLayout,
+  hypothesis: Hypothesis,
+  observation: Observation,
+  climbM: number,
+): Hypothesis | null {
+  const elevator = getTransition(layout, hypothesis.level.index);
+  if (elevator === null || elevator.slope <= MAXIMUM_WALKED_SLOPE) {
+    return null;
+  }
+  const rider = moveOntoTransition(hypothesis, elevator, observation);
+  const distanceM = computePlaneDistanceM(
+    getUserPosition(layout, hypothesis),
+    getUserPosition(layout, rider),
+  );
+  // The whole height at once is a change during the gap, which can have happened anywhere.
+  const wasObserved = climbM < Math.abs(elevator.riseM) / 2;
+  // A sloping street can have the height of the floor below, without any ride.
+  const hasRidden = isOnWrongFloor(layout, hypothesis, observation);
+  const hasReachedFloor =
+    rider.level === elevator.to && !isOnWrongFloor(layout, rider, observation);
+  const isNear = distanceM <= observation.estimate.accuracyM;
+  return wasObserved && hasRidden && hasReachedFloor && isNear ? rider : null;
 }
 
 function computeJumpCost(parent: Hypothesis, progressM: number): number {
@@ -197,7 +223,8 @@ export function locateOnConfirmedLevel(
   const nearPasses = passes.filter(
     ({ offset }) => computeLengthM(offset) <= nearestM + parent.errorM,
   );
-  return nearPasses[nearPasses.length - 1];
+  // The `errorM` of a match already includes its drift.
+  return { ...nearPasses[nearPasses.length - 1], removedDrift: ZERO_PLANE_VECTOR };
 }
 
 /**
@@ -242,6 +269,7 @@ export function moveToEstimate(
   const moved = {
     ...hypothesis,
     offset: subtractPlaneVectors(estimate, layout.route.getPositionAt(hypothesis.progressM)),
+    removedDrift: ZERO_PLANE_VECTOR,
     errorM: computeAbsoluteErrorM(layout, hypothesis, observation),
   };
   return hasFix(estimate) ? anchorHeight(layout, moved, observation) : moved;
