@@ -56,7 +56,7 @@ const JUMP_SCALE_M = 20;
 // From twice the position error off the trail, the user is more likely to join it elsewhere.
 const OFF_TRAIL_JUMP_ERROR_FACTOR = 2;
 const MINIMUM_JUMP_COST_FRACTION = 0.4;
-// Skipping more than 200 m from within 60 m of the trail needs about 30 m more of evidence.
+// Skipping or repeating more than 200 m from within 60 m of the trail needs about 30 m more of evidence.
 const MINIMUM_CROSSING_LOOP_M = 200;
 const MAXIMUM_CROSSING_DISTANCE_M = 60;
 const CROSSING_COST = 80;
@@ -175,7 +175,7 @@ function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothe
 function computeCrossingCost(layout: RouteLayout, parent: Hypothesis, jump: Hypothesis): number {
   const isCrossing =
     jump.level === parent.level &&
-    jump.progressM - parent.progressM > MINIMUM_CROSSING_LOOP_M &&
+    Math.abs(jump.progressM - parent.progressM) > MINIMUM_CROSSING_LOOP_M &&
     computeLengthM(parent.offset) < MAXIMUM_CROSSING_DISTANCE_M;
   return isCrossing && !isTurningBack(layout, parent, jump) ? CROSSING_COST : 0;
 }

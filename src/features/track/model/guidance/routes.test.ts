@@ -7,6 +7,7 @@ import {
   walkSteps,
 } from '../../../../../test/support/scenarios/startTrack';
 import { startRuntime } from '../../../../../test/support/startRuntime';
+import { convertToLatLon } from '../../../../core/track/trailFrame';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/reported-inputs/routes';
 const CASES = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/expected.json`, 'utf8'));
@@ -47,4 +48,26 @@ test('arrives at home after turning back 10 m before the end of an out-and-back'
   walkSteps(simulator, 200, 0);
   walkSteps(simulator, 200, 180);
   expect(runtime.track.guidance.getValue().status).toBe('arrived');
+});
+
+test('does not repeat a loop for a user who strays onto its first branch at the crossing', async () => {
+  const locatePoint = ([eastM, northM]) =>
+    convertToLatLon({ lat: 46.2, lon: 7.3 }, { eastM, northM });
+  const points = [
+    [0, -60],
+    [0, 100],
+    [-100, 100],
+    [-100, 0],
+    [100, 0],
+  ].map(locatePoint);
+  const elements = points.map(({ lat, lon }) => `<rtept lat="${lat}" lon="${lon}"/>`);
+  const bytes = new TextEncoder().encode(`<gpx><rte>${elements.join('')}</rte></gpx>`);
+  const phone = await startRuntime({ position: locatePoint([-60, 0]) });
+  await importTrackFile(phone, { name: 'crossing.gpx', bytes });
+  await followFirstTrack(phone, 'to_end');
+
+  walkSteps(phone.simulator, 80, 90);
+  walkSteps(phone.simulator, 36, 0);
+
+  expectWithin(phone.runtime.track.guidance.getValue().remainingDistanceM, 125, 20);
 });
