@@ -46,7 +46,7 @@ test('terrain', async ({ openApp, captureScreen, tileServer, browserErrors }) =>
   await storeMountainArea(phone);
   await openCameraView(phone);
   await page.getByText(t('cameraOverlay.alignment.hint')).waitFor();
-  await page.getByRole('button', { name: /^Gleirschspitze/ }).waitFor();
+  await page.getByRole('button', { name: t('common.actions.save') }).waitFor();
   await phone.evaluate(({ runtime }) => runtime.feedback.dismissToast());
   await captureScreen('13-peaks');
 

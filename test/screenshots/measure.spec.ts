@@ -23,6 +23,10 @@ test('distance and area', async ({ openApp, captureScreen }) => {
   await pressButton(phone, t('common.actions.save'));
   await captureScreen('saved');
   await pressButton(phone, t('measure.view'));
+  await page
+    .getByRole('img', { name: t('measure.photo.label') })
+    .first()
+    .scrollIntoViewIfNeeded();
   await captureScreen('detail-with-photo');
 });
 
