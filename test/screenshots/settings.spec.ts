@@ -133,8 +133,11 @@ test('backup and restore', async ({ openApp, captureScreen }) => {
   await captureScreen('restore-replace');
   await pressButton(phone, 'backup.restore.replaceConfirm');
   await captureScreen('restore-done');
-  await phone.evaluate(({ runtime }) => runtime.store.updateSettings({ language: 'es' }));
-  await captureScreen('restore-other-language');
+  // Arabic is the only right-to-left language, and a change of direction restarts the app.
+  if (!(await simulator.getState()).isRightToLeft) {
+    await phone.evaluate(({ runtime }) => runtime.store.updateSettings({ language: 'es' }));
+    await captureScreen('restore-other-language');
+  }
 });
 
 test('unfinished export', async ({ openApp, captureScreen }) => {

@@ -62,7 +62,7 @@ interface CompassDetailsProps {
 
 /**
  * Everything between the dial and the buttons. One banner or a toast replaces the card, and a
- * second banner replaces the readings, so the dial never moves. The cards of a parked car and of a
+ * second one replaces the readings, so the dial never moves. The cards of a parked car and of a
  * running guidance need no position, so they stay beside a banner.
  */
 export function CompassDetails({
@@ -81,11 +81,12 @@ export function CompassDetails({
   const isBearingLocked = useLiveValue(store.lockedBearing) !== null;
   const isNavigating = useLiveValue(useGuidanceSession().activeGuide) !== null;
   const { position } = positionState;
-  const hasPermanentCard = showsGuidance || isBearingLocked || car !== undefined;
+  const hasCarCard = car !== undefined && toast === null;
+  const hasPermanentCard = showsGuidance || isBearingLocked || hasCarCard;
+  const rowCount = bannerCount + Number(hasPermanentCard) + Number(toast !== null);
   // The actions of such a toast wrap to a second row, which would cover half of the readings.
   const hasTallToast = (toast?.actions?.length ?? 0) > 2;
-  const hasSpaceForReadings =
-    !isBearingLocked && !hasTallToast && bannerCount + Number(hasPermanentCard) < 2;
+  const hasSpaceForReadings = !isBearingLocked && !hasTallToast && rowCount < 2;
   const hasReadings = hasSpaceForReadings && (position !== null || magneticField !== null);
   const hasCard = bannerCount === 0 && position !== null && toast === null && !hasPermanentCard;
   return (
@@ -100,7 +101,7 @@ export function CompassDetails({
       <View style={styles.bottom}>
         {showsGuidance && <RunningGuidance />}
         {bannerCount > 0 && banners}
-        {car && toast === null && <CarCard car={car} isCompact={bannerCount > 0} />}
+        {hasCarCard && <CarCard car={car} isCompact={bannerCount > 0} />}
         {isBearingLocked && !isNavigating && <BearingCard />}
         {hasCard &&
           (legs.length > 0 ? <TargetCard compass={compass} legs={legs} /> : <NoTargetCard />)}

@@ -200,7 +200,7 @@ const styles = StyleSheet.create({
   topCard: { marginVertical: 4 },
   // Only the lock pin needs the margin below the dial.
   tightDial: { marginBottom: 4 - DIAL_MARGIN },
-  bottomChips: { marginTop: 4 },
+  bottomChips: { marginTop: 12 },
   stackedChips: { flexDirection: 'column', alignItems: 'center' },
   scrollingButtons: { paddingVertical: 12 },
 });

@@ -8,7 +8,6 @@ import type { MapPolyline } from '../../core/map/overlays';
 import type { MapMarker } from '../../services/media/MapRenderer';
 import { AppText } from '../../ui/components/AppText';
 import { IconButton } from '../../ui/components/IconButton';
-import { IconTile } from '../../ui/components/IconTile';
 import { useLocalization } from '../../ui/hooks/useLocalization';
 import { useAppTheme } from '../../ui/theme/AppTheme';
 import { MapCanvas } from '../map/canvas/MapCanvas';
@@ -19,16 +18,6 @@ const LINE_WIDTH_DP = 5;
 /** Close enough to show the walls of buildings. */
 const STREET_ZOOM = 17;
 const KAABA_MARKER = { id: 'kaaba', position: KAABA_POSITION, content: <KaabaPicture size={44} /> };
-
-/** Marks the start of the line where the map has no current position to draw. */
-function createPlaceMarker(position: LatLon, label: string): MapMarker {
-  return {
-    id: 'place',
-    position,
-    label,
-    content: <IconTile icon="map-marker" tone="primary" isFilled />,
-  };
-}
 
 interface QiblaMapProps {
   readonly guidance: QiblaGuidance;
@@ -59,7 +48,12 @@ export function QiblaMap({ guidance, onShowCompass }: QiblaMapProps): ReactEleme
     ],
     [lat, lon, pattern, colors],
   );
-  const kaabaMarker = { ...KAABA_MARKER, label: t('qibla.title') };
+  const markers: MapMarker[] = [{ ...KAABA_MARKER, label: t('qibla.title') }];
+  if (place) {
+    // A chosen place has no position marker, so the line needs a start of its own.
+    const content = <View style={[styles.origin, { backgroundColor: colors.primary }]} />;
+    markers.push({ id: 'origin', position: { lat, lon }, label: place.name, content });
+  }
   const sentences = [
     t(pattern === 'solid' ? 'qibla.map.hint' : 'qibla.unconfirmed.message'),
     place && t('qibla.place.last', { name: place.name, age: formatter.formatAge(place.ageMs) }),
@@ -68,9 +62,7 @@ export function QiblaMap({ guidance, onShowCompass }: QiblaMapProps): ReactEleme
     <>
       <MapCanvas
         polylines={polylines}
-        markers={
-          place ? [kaabaMarker, createPlaceMarker(guidance.origin, place.name)] : [kaabaMarker]
-        }
+        markers={markers}
         fitPoints={fitPoints}
         maximumFitZoom={STREET_ZOOM}
       />
@@ -109,5 +101,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
     paddingVertical: 12,
   },
+  origin: { width: 16, height: 16, borderRadius: 8 },
   texts: { flex: 1, gap: 2 },
 });

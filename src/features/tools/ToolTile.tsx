@@ -28,7 +28,7 @@ export function ToolTile({ tool, status, onPress, children }: ToolTileProps): Re
       style={[styles.tile, getSurfaceStyle(theme, 'surface'), { flexBasis }]}
     >
       <View aria-hidden style={styles.illustration}>
-        <Svg width="100%" height={100} viewBox="-66 -50 132 100">
+        <Svg width="100%" height={92} viewBox="-66 -50 132 100">
           {children}
         </Svg>
       </View>

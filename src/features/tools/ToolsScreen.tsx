@@ -50,11 +50,11 @@ export function ToolsScreen(): ReactElement {
         </View>
         <ListGroup>
           <ListRow
-            leading={<IconTile icon="cloud-download-outline" />}
-            title={t('trip.title')}
-            subtitle={t('trip.description')}
+            leading={<IconTile icon="kaaba" />}
+            title={t('tools.qibla.title')}
+            subtitle={t('tools.qibla.description')}
             hasChevron
-            onPress={() => navigation.navigate('TripPreparation')}
+            onPress={() => navigation.navigate('Qibla')}
           />
           <ListRow
             leading={<IconTile icon="map-outline" />}
@@ -64,11 +64,11 @@ export function ToolsScreen(): ReactElement {
             onPress={() => navigation.navigate('Map')}
           />
           <ListRow
-            leading={<IconTile icon="kaaba" />}
-            title={t('tools.qibla.title')}
-            subtitle={t('tools.qibla.description')}
+            leading={<IconTile icon="cloud-download-outline" />}
+            title={t('trip.title')}
+            subtitle={t('trip.description')}
             hasChevron
-            onPress={() => navigation.navigate('Qibla')}
+            onPress={() => navigation.navigate('TripPreparation')}
           />
         </ListGroup>
       </ScreenContent>

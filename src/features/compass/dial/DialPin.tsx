@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { PIN_INSET } from '../../../core/compass/pinMetrics';
@@ -20,9 +20,6 @@ import { PinBadge } from './PinBadge';
 import { PinLeader } from './PinLeader';
 import type { PlacementsById } from './usePinPlacements';
 import { usePinPose } from './usePinPose';
-
-/** The fill hides a leader that passes under the label. Two hexadecimal digits. */
-const LABEL_FILL_ALPHA = 'CC';
 
 /** `id` and `distance` are those of the nearest destination of `items`. */
 interface Pin extends SpreadPin<Leg> {
@@ -90,18 +87,17 @@ export function DialPin({
         >
           <PinBadge legs={pin.items} />
           <Animated.View style={[styles.label, labelStyle]}>
-            <AppText
-              variant="labelMedium"
-              align="center"
-              color={getLegColor(nearestLeg)}
-              allowFontScaling={false}
-              style={[
-                styles.labelText,
-                { backgroundColor: `${colors.background}${LABEL_FILL_ALPHA}` },
-              ]}
-            >
-              {pin.distance.text}
-            </AppText>
+            <View style={styles.labelContent}>
+              <View style={[styles.labelFill, { backgroundColor: colors.background }]} />
+              <AppText
+                variant="labelMedium"
+                align="center"
+                color={getLegColor(nearestLeg)}
+                allowFontScaling={false}
+              >
+                {pin.distance.text}
+              </AppText>
+            </View>
           </Animated.View>
         </Pressable>
       </Animated.View>
@@ -120,5 +116,14 @@ const styles = StyleSheet.create({
   },
   pressed: { transform: [{ scale: 0.88 }] },
   label: { position: 'absolute', width: 96, pointerEvents: 'none' },
-  labelText: { alignSelf: 'center', borderRadius: RADII.full },
+  labelContent: { alignSelf: 'center', justifyContent: 'center' },
+  // Hides a leader that passes under the label.
+  labelFill: {
+    position: 'absolute',
+    start: -3,
+    end: -3,
+    height: 15,
+    borderRadius: RADII.full,
+    opacity: 0.8,
+  },
 });

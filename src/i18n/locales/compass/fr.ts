@@ -85,7 +85,7 @@ export const fr: Translation<typeof en> = {
   },
   mark: {
     action: 'Marquer ici',
-    locating: 'Localisation…',
+    locating: 'Attente…',
     defaultName: 'Voiture',
     numberedName: 'Repère {{number}}',
     myCar: 'Ma voiture',
