@@ -1,5 +1,7 @@
 import type { Vector3 } from '../math/vector3';
 
+export const GRAVITY_MPS2 = 9.81;
+
 /**
  * - `accelerometer`: m/s², gravity included (z is +9.81 with the screen up).
  * - `gyroscope`: rad/s.

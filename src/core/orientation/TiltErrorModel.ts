@@ -2,6 +2,7 @@ import { KalmanFilter } from '../math/KalmanFilter';
 import { clampToRange } from '../math/numbers';
 import { invertQuaternion, type Quaternion, rotateVector } from '../math/quaternion';
 import type { Vector3 } from '../math/vector3';
+import { GRAVITY_MPS2 } from './MotionSample';
 
 /** The values to add to the integrated state. */
 export interface TiltCorrection {
@@ -24,8 +25,6 @@ const BIAS_Z = 6;
 const STATE_COUNT = 7;
 const VELOCITY_X_JACOBIAN = [0, 0, 1, 0, 0, 0, 0];
 const VELOCITY_Y_JACOBIAN = [0, 0, 0, 1, 0, 0, 0];
-
-const GRAVITY_MPS2 = 9.81;
 
 // Standard deviations of the priors. They and the noise densities were chosen on the evaluation
 // recordings (docs/accuracy/orientation.md).

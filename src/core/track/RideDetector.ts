@@ -1,10 +1,8 @@
 import { LowPassFilter } from '../math/LowPassFilter';
 import { rotateVector } from '../math/quaternion';
-import type { MotionSample } from '../orientation/MotionSample';
+import { GRAVITY_MPS2, type MotionSample } from '../orientation/MotionSample';
 import type { OrientationEstimate } from '../orientation/OrientationFilter';
 import { MS_PER_SECOND } from '../units/time';
-
-const GRAVITY_MPS2 = 9.81;
 
 // The thresholds are design choices. A bus or a train starts with about 1 m/s².
 const CUTOFF_HZ = 0.3;
