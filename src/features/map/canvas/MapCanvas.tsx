@@ -18,10 +18,10 @@ import { RADII, SCREEN_MARGIN } from '../../../ui/theme/metrics';
 import type { MapContent } from './MapContent';
 import { MapScene } from './MapScene';
 
-const STATIC_MAP_HEIGHT = 220;
+const STATIC_MAP_HEIGHT = 204;
 
 interface MapCanvasProps extends MapContent, PropsWithChildren {
-  /** By default the map fills its parent, and a static map is a card of 220 dp. */
+  /** By default the map fills its parent, and a static map is a card of a fixed height. */
   readonly style?: StyleProp<ViewStyle>;
 }
 

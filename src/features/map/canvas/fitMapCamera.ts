@@ -14,7 +14,7 @@ const WORLD_CAMERA: MapCamera = { center: { lat: 25, lon: 10 }, zoom: 0.5 };
 /** Room for the buttons and half a marker, on each side of the fitted points. */
 const HORIZONTAL_PADDING_DP = 88;
 const MINIMUM_WIDTH_FRACTION = 0.45;
-const HEIGHT_FRACTIONS = { minimum: 0.4, maximum: 0.7 };
+const HEIGHT_FRACTIONS = { minimum: 0.4, maximum: 0.6 };
 /** Room for a marker and its name, above and below the fitted points. */
 const VERTICAL_PADDING_DP = 52;
 /** How far below the centre a heading-up view puts the user, as a fraction of the free height. */
