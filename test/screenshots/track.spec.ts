@@ -99,6 +99,7 @@ test('on the map', async ({ openApp, captureScreen }) => {
   await pressButton(phone, 'track.options.title');
   await page.getByRole('radio', { name: t('track.options.map') }).click();
   await page.keyboard.press('Escape');
+  await page.getByRole('radio', { name: t('track.options.map') }).waitFor({ state: 'detached' });
   // After a key press, the browser draws a focus ring that a phone does not have.
   await page.getByRole('button', { name: t('track.options.title') }).blur();
   await captureScreen('recording-map');

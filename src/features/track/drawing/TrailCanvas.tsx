@@ -7,7 +7,6 @@ import {
   Rect,
 } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { toRadians } from '../../../core/math/angles';
@@ -205,8 +204,9 @@ export function TrailCanvas({
     { translateY: liveCamera.get().northM },
   ]);
 
+  // The parent centres the canvas like the markers, so both stay aligned while `size` lags a resize.
   return (
-    <Canvas style={StyleSheet.absoluteFill}>
+    <Canvas style={{ position: 'absolute', width, height }}>
       <Group transform={transform}>
         <Stroke {...gridStroke} path={createGridPath(bounds, gridSpacingM / 2)} opacity={0.35} />
         <Stroke {...gridStroke} path={createGridPath(bounds, gridSpacingM)} opacity={0.7} />
