@@ -103,6 +103,13 @@ test('200% text on a small screen', async ({ openApp, captureScreen, page }) => 
   await captureScreen('small-large-text-scrolled');
 });
 
+test('Arabic on a small screen', async ({ openApp, captureScreen, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp({ ...WITH_TARGETS, language: 'ar' });
+  await expect(page.getByTestId('target-card')).toBeAttached();
+  await captureScreen('small-arabic');
+});
+
 test('sheets', async ({ openApp, captureScreen }) => {
   const { page, t } = await openApp(WITH_TARGETS);
   await page.getByRole('button', { name: t('compass.position.title'), exact: true }).click();

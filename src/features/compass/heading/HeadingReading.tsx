@@ -41,7 +41,10 @@ export function HeadingReading({ compass, isCompact }: HeadingReadingProps): Rea
             variant={isCompact || isRightToLeft ? 'titleMedium' : 'titleLarge'}
             color="onSurfaceVariant"
             maxFontSizeMultiplier={1.2}
-            style={[styles.compassPoint, isCompact && styles.compactCompassPoint]}
+            style={[
+              styles.compassPoint,
+              isCompact && (isRightToLeft ? styles.raisedCompassPoint : styles.compactCompassPoint),
+            ]}
           >
             {formatter.formatBearing(headingDeg).unit}
           </AppText>
@@ -64,4 +67,6 @@ const styles = StyleSheet.create({
   },
   compassPoint: { marginStart: 4, marginBottom: 7 },
   compactCompassPoint: { marginBottom: 4 },
+  // Arabic writes the point in full, which reaches the button in the corner of the dial.
+  raisedCompassPoint: { marginBottom: 17 },
 });
