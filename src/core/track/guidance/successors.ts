@@ -60,6 +60,8 @@ const MINIMUM_JUMP_COST_FRACTION = 0.4;
 const MINIMUM_CROSSING_LOOP_M = 200;
 const MAXIMUM_CROSSING_DISTANCE_M = 60;
 const CROSSING_COST = 80;
+/** A user turns back within 25° of the route. At a wider angle, they leave it on a detour. */
+const MAXIMUM_BACKWARD_COSINE = -0.9;
 // Two parts of a route are the same path if they are within 25 m of each other after 40 m.
 const RETRACE_LENGTH_M = 40;
 const MAXIMUM_RETRACE_SEPARATION_M = 25;
@@ -166,7 +168,7 @@ function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothe
   );
   return (
     parent.status === 'on_trail' &&
-    parent.courseCosine < -Math.SQRT1_2 &&
+    parent.courseCosine < MAXIMUM_BACKWARD_COSINE &&
     separationM < MAXIMUM_RETRACE_SEPARATION_M
   );
 }

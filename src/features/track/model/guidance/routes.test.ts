@@ -71,3 +71,15 @@ test('does not repeat a loop for a user who strays onto its first branch at the 
 
   expectWithin(phone.runtime.track.guidance.getValue().remainingDistanceM, 125, 20);
 });
+
+test('keeps the far end of an out-and-back after a detour that starts obliquely backward', async () => {
+  const { simulator, runtime } = await followFile(
+    'early-turnaround.gpx',
+    { lat: 46.2, lon: 7.3 },
+    'to_end',
+  );
+  simulator.setState({ fixAccuracyM: 9 });
+  walkSteps(simulator, 75, 0);
+  walkSteps(simulator, 60, 148);
+  expect(runtime.track.guidance.getValue().remainingDistanceM).toBeGreaterThan(250);
+});
