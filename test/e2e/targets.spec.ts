@@ -135,7 +135,7 @@ test('saves a library place in airplane mode', async ({ openApp, page }) => {
 
   await pressButton(phone, 'targets.library.browse');
   await page.getByRole('searchbox').fill('montreal');
-  await page.getByRole('button', { name: /^Montr[ée]al City/ }).click();
+  await page.getByRole('button', { name: /^Montr[ée]al Qu[ée]bec · Canada/ }).click();
 
   expect(await saveTarget(phone)).toMatchObject({ lat: expect.closeTo(45.5, 1), icon: 'city' });
 });

@@ -250,27 +250,32 @@ for (const backdrop of ['grid', 'map']) {
         backdrop,
       );
       await startRecording(phone);
+      await walkSteps(phone, 20, 270);
+      await pressButton(phone, 'track.checkpoint.add');
       await walkSteps(phone, 30, 270);
       await phone.simulator.rotatePhone({ trueHeadingDeg: 90 });
       await startGuidance(phone);
       return phone;
     }
 
-    /** Where the name of the start is, from the middle of the window's width. */
-    async function measureStartOffsetDp({ page }) {
-      const { x, width } = await page.getByText('Start', { exact: true }).first().boundingBox();
+    /** Where the checkpoint's marker is, from the middle of the window's width. */
+    async function measureMarkerOffsetDp({ page }) {
+      const { x, width } = await page
+        .getByRole('img', { name: /^(Checkpoint 1|Drawing of the trail)/ })
+        .getByText('1', { exact: true })
+        .evaluate((badge) => badge.getBoundingClientRect().toJSON());
       return x + width / 2 - page.viewportSize().width / 2;
     }
 
-    test('has the start straight ahead', async ({ openApp }) => {
+    test('has the checkpoint straight ahead', async ({ openApp }) => {
       const phone = await returnEastward(openApp);
-      await expect.poll(async () => Math.abs(await measureStartOffsetDp(phone))).toBeLessThan(15);
+      await expect.poll(async () => Math.abs(await measureMarkerOffsetDp(phone))).toBeLessThan(15);
     });
 
-    test('has the start on the right once north is up', async ({ openApp }) => {
+    test('has the checkpoint on the right once north is up', async ({ openApp }) => {
       const phone = await returnEastward(openApp);
       await pressButton(phone, 'map.controls.stopHeadingUp');
-      await expect.poll(() => measureStartOffsetDp(phone)).toBeGreaterThan(40);
+      await expect.poll(() => measureMarkerOffsetDp(phone)).toBeGreaterThan(40);
     });
 
     test('keeps turning with the user after a zoom', async ({ openApp }) => {
@@ -290,6 +295,14 @@ test.describe('at the elevator down to the car', () => {
     await phone.simulator.setState({ hasSatelliteSignal: false });
     return { phone, guidance };
   }
+
+  test('the entrance is no longer ahead after the ride', async ({ openApp }) => {
+    const { phone } = await returnToElevator(openApp);
+    const entrance = phone.page.getByRole('group', { name: /^Entrance/ });
+    await entrance.waitFor();
+    await rideElevator(phone, -9);
+    await expect(entrance).toHaveCount(0);
+  });
 
   test('“I’m there” overrules the floor count', async ({ openApp }) => {
     const { phone, guidance } = await returnToElevator(openApp);

@@ -18,6 +18,9 @@ function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | 
   return (
     previous.route !== current.route ||
     previous.status !== current.status ||
+    previous.legTarget !== current.legTarget ||
+    previous.isPositionUncertain !== current.isPositionUncertain ||
+    (previous.entrance === null) !== (current.entrance === null) ||
     previous.certainty !== current.certainty ||
     isGuidanceConfirmed(previous) !== isGuidanceConfirmed(current) ||
     previous.checkpoints.length !== current.checkpoints.length ||
@@ -25,7 +28,7 @@ function hasProgressed(previous: TrailGuidance | null, current: TrailGuidance | 
   );
 }
 
-/** The returned `guidance` changes when the user moves or gets on or off course. */
+/** The returned `guidance` changes when the user moves, changes floor, or gets on or off course. */
 export function useTrailMarkers(track: ActiveTrack): {
   guidance: TrailGuidance | null;
   markers: TrailMarker[];
