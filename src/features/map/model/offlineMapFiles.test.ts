@@ -54,6 +54,23 @@ test('deletes a map with its file', async () => {
   expect(await fileStorage.listFiles('maps')).toEqual([]);
 });
 
+test('a deletion that is killed after the files leaves no listed map', async () => {
+  const { simulator, runtime, result, fileStorage } = await startWithImport();
+  await runtime.store.flushChanges();
+  const deletePath = fileStorage.deletePath.bind(fileStorage);
+  await new Promise((resolve) => {
+    jest.spyOn(fileStorage, 'deletePath').mockImplementation(async (path) => {
+      resolve(await deletePath(path));
+      return new Promise(() => {});
+    });
+    void deleteOfflineMap(runtime, result.map.id);
+  });
+
+  const { store } = await launchRuntime(simulator);
+
+  expect(store.offlineMaps.getValue()).toEqual([]);
+});
+
 test.each([
   ['the file of a map that is not listed', () => getOfflineMapPath('replaced', 'terrain')],
   ['the journal of a finished map', (mapPath) => mapPath + JOURNAL_SUFFIX],

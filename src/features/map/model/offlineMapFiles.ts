@@ -92,13 +92,15 @@ export async function deleteMapFiles(fileStorage: FileStorage, mapId: string): P
   }
 }
 
-/** When a file cannot be deleted, the map stays listed. */
+/** The row is deleted first, because a launch deletes the files that an interruption leaves. */
 export async function deleteOfflineMap(
   { services, store }: Dependencies,
   mapId: string,
 ): Promise<void> {
-  await deleteMapFiles(services.fileStorage, mapId);
   store.offlineMaps.deleteEntity(mapId);
+  // On a full disk the write fails. Deleting the files frees the space for its repetition.
+  await store.flushChanges();
+  await deleteMapFiles(services.fileStorage, mapId);
 }
 
 /** Only an unfinished download needs its journals. */
