@@ -73,7 +73,7 @@ export interface StoreSchema {
   readonly pendingLayoutDirection: MutableObservable<'ltr' | 'rtl' | null>;
   /** True from the start of "Delete all data" until it replaces the database. */
   readonly isDeletionPending: MutableObservable<boolean>;
-  /** A `geo:` link that waits for onboarding to end, which can include a restart. */
+  /** A `geo:` link or shared text that waits for the end of onboarding, even across a restart. */
   readonly pendingGeoLink: MutableObservable<string | null>;
 }
 

@@ -15,7 +15,7 @@ export const ar: Translation<typeof en> = {
     second: 'ث',
     minute: 'د',
     hour: 'س',
-    day: 'يوم',
+    day: 'ي',
   },
   spoken: {
     centimetre_zero: '{{value}} سنتيمتر',
