@@ -24,6 +24,7 @@ import {
 } from './Hypothesis';
 import type { RouteLayout, RoutePoint } from './RouteLayout';
 import {
+  computeCrossingCost,
   findElevatorRider,
   listClimbs,
   listEntries,
@@ -215,9 +216,9 @@ export class RouteMatcher {
     }
     const { parent, minimumProgressM } = search;
     const entry = pruneHypotheses(
-      listEntries(this.layout, parent, this.observation, minimumProgressM).filter((candidate) =>
-        this.isJumpAllowed(parent, candidate),
-      ),
+      listEntries(this.layout, parent, this.observation, minimumProgressM)
+        .filter((candidate) => this.isJumpAllowed(parent, candidate))
+        .map((candidate) => this.addSkipCost(candidate, minimumProgressM)),
     ).at(0);
     if (entry === undefined) {
       return false;
@@ -275,6 +276,15 @@ export class RouteMatcher {
 
   private isJumpAllowed(parent: Hypothesis, jump: Hypothesis): boolean {
     return parent.progressM + this.layout.route.getLengthM() - jump.progressM >= this.minimumWalkM;
+  }
+
+  /** A user who strays on the way to an entry does not skip the loop that starts there. */
+  private addSkipCost(candidate: Hypothesis, minimumProgressM: number): Hypothesis {
+    const [entry] = this.hypotheses;
+    const hasEntry = !this.isLost && entry.progressM >= minimumProgressM;
+    return hasEntry && candidate.progressM > entry.progressM
+      ? { ...candidate, cost: candidate.cost + computeCrossingCost(this.layout, entry, candidate) }
+      : candidate;
   }
 
   private advanceHypotheses(climbM: number): void {

@@ -177,6 +177,23 @@ describe('without a barometer', () => {
     expectWithin(readGuidance().nextFloorChange.distanceM, 100, 10);
   });
 
+  test('a floor that is confirmed at the recorded stop keeps a part of the position error', () => {
+    const { guide, readGuidance, followPoints } = startReturnAfterColdStart([
+      ...createPathPoints([
+        [0, -20],
+        [0, -1],
+      ]),
+      createPoint({ unixTimeMs: 20_000 }),
+    ]);
+    const wayBack = [
+      [0, 100],
+      [0, 0],
+    ];
+    followPoints(createPathPoints(wayBack, { ...SATELLITE, accuracyM: 14 }));
+    guide.confirmFloor();
+    expect(readGuidance().searchRadiusM).toBeGreaterThan(8);
+  });
+
   test('a floor that is confirmed 25 m from the recorded stop widens the search radius', () => {
     const { guide, readGuidance, followPoints } = startReturnAfterColdStart([
       ...createPathPoints([

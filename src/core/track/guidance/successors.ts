@@ -62,8 +62,9 @@ const MAXIMUM_CROSSING_DISTANCE_M = 60;
 const CROSSING_COST = 80;
 /** A user turns back within 25° of the route. At a wider angle, they leave it on a detour. */
 const MAXIMUM_BACKWARD_COSINE = -0.9;
-// Two parts of a route are the same path if they are within 25 m of each other after 40 m.
-const RETRACE_LENGTH_M = 40;
+// Two parts of a route are the same path if they are within 25 m of each other after 40 m and
+// after 80 m. One of those distances alone can be that of a crossing.
+const RETRACE_LENGTHS_M = [40, 80];
 const MAXIMUM_RETRACE_SEPARATION_M = 25;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
@@ -162,19 +163,25 @@ function computeJumpCost(parent: Hypothesis, progressM: number): number {
 
 /** Whether the user walks backward where the route after `jump` retraces their way so far. */
 function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothesis): boolean {
-  const separationM = computePlaneDistanceM(
-    route.getPositionAt(parent.progressM - RETRACE_LENGTH_M),
-    route.getPositionAt(jump.progressM + RETRACE_LENGTH_M),
+  const separationsM = RETRACE_LENGTHS_M.map((lengthM) =>
+    computePlaneDistanceM(
+      route.getPositionAt(parent.progressM - lengthM),
+      route.getPositionAt(jump.progressM + lengthM),
+    ),
   );
   return (
     parent.status === 'on_trail' &&
     parent.courseCosine < MAXIMUM_BACKWARD_COSINE &&
-    separationM < MAXIMUM_RETRACE_SEPARATION_M
+    Math.max(...separationsM) < MAXIMUM_RETRACE_SEPARATION_M
   );
 }
 
 /** Where a route crosses itself, a user who strays near the other branch has not left their own. */
-function computeCrossingCost(layout: RouteLayout, parent: Hypothesis, jump: Hypothesis): number {
+export function computeCrossingCost(
+  layout: RouteLayout,
+  parent: Hypothesis,
+  jump: Hypothesis,
+): number {
   const isCrossing =
     jump.level === parent.level &&
     Math.abs(jump.progressM - parent.progressM) > MINIMUM_CROSSING_LOOP_M &&
@@ -215,7 +222,9 @@ export function locateOnConfirmedLevel(
   const position = getUserPosition(layout, parent);
   if (layout.hasHeights || isAfterStop(layout.route, level.firstVertexIndex)) {
     const shiftM = computePlaneDistanceM(position, layout.route.getPositionAt(level.startM));
-    const errorM = Math.max(CONFIRMED_CLIMB_ERROR_M, CONFIRMED_CLIMB_ERROR_FRACTION * shiftM);
+    // Without heights, the recorded stop may be no elevator, and then it does not locate the user.
+    const mismatchM = layout.hasHeights ? shiftM : Math.hypot(shiftM, parent.errorM);
+    const errorM = Math.max(CONFIRMED_CLIMB_ERROR_M, CONFIRMED_CLIMB_ERROR_FRACTION * mismatchM);
     return { level, progressM: level.startM, errorM };
   }
   // The flights of a stairwell overlap, and the user has passed all of them.
