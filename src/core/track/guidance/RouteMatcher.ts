@@ -22,9 +22,9 @@ import {
   isOnWrongFloor,
   type Observation,
 } from './Hypothesis';
+import { addLoopSkipCosts, findEarliestEntry } from './jumpCosts';
 import type { RouteLayout, RoutePoint } from './RouteLayout';
 import {
-  computeCrossingCost,
   findElevatorRider,
   listClimbs,
   listEntries,
@@ -215,11 +215,13 @@ export class RouteMatcher {
       return false;
     }
     const { parent, minimumProgressM } = search;
-    const entry = pruneHypotheses(
-      listEntries(this.layout, parent, this.observation, minimumProgressM)
-        .filter((candidate) => this.isJumpAllowed(parent, candidate))
-        .map((candidate) => this.addSkipCost(candidate, minimumProgressM)),
-    ).at(0);
+    const [best] = this.hypotheses;
+    const candidates = listEntries(this.layout, parent, this.observation, minimumProgressM).filter(
+      (candidate) => this.isJumpAllowed(parent, candidate),
+    );
+    const hasEntry = !this.isLost && best.progressM >= minimumProgressM;
+    const earliestEntry = hasEntry ? best : findEarliestEntry(parent, candidates);
+    const entry = pruneHypotheses(addLoopSkipCosts(this.layout, earliestEntry, candidates)).at(0);
     if (entry === undefined) {
       return false;
     }
@@ -276,15 +278,6 @@ export class RouteMatcher {
 
   private isJumpAllowed(parent: Hypothesis, jump: Hypothesis): boolean {
     return parent.progressM + this.layout.route.getLengthM() - jump.progressM >= this.minimumWalkM;
-  }
-
-  /** A user who strays on the way to an entry does not skip the loop that starts there. */
-  private addSkipCost(candidate: Hypothesis, minimumProgressM: number): Hypothesis {
-    const [entry] = this.hypotheses;
-    const hasEntry = !this.isLost && entry.progressM >= minimumProgressM;
-    return hasEntry && candidate.progressM > entry.progressM
-      ? { ...candidate, cost: candidate.cost + computeCrossingCost(this.layout, entry, candidate) }
-      : candidate;
   }
 
   private advanceHypotheses(climbM: number): void {

@@ -25,6 +25,12 @@ import {
   type Observation,
   WRONG_FLOOR_COST,
 } from './Hypothesis';
+import {
+  computeCrossingCost,
+  computeJumpCost,
+  computeReversalCost,
+  MINIMUM_JUMP_COST_FRACTION,
+} from './jumpCosts';
 import type { Level, RouteLayout, RoutePoint } from './RouteLayout';
 import {
   findPasses,
@@ -49,23 +55,6 @@ const HEIGHT_ERROR_M = 0.5;
 const CONFIRMED_CLIMB_ERROR_M = 5;
 const CONFIRMED_CLIMB_ERROR_FRACTION = 0.6;
 
-// A jump costs 6 + 8 ln(1 + length / 20 m): 12 for 20 m of the route, and 37 for 1 km.
-const JUMP_BASE_COST = 6;
-const JUMP_COST_FACTOR = 8;
-const JUMP_SCALE_M = 20;
-// From twice the position error off the trail, the user is more likely to join it elsewhere.
-const OFF_TRAIL_JUMP_ERROR_FACTOR = 2;
-const MINIMUM_JUMP_COST_FRACTION = 0.4;
-// Skipping or repeating more than 200 m from within 60 m of the trail needs about 30 m more of evidence.
-const MINIMUM_CROSSING_LOOP_M = 200;
-const MAXIMUM_CROSSING_DISTANCE_M = 60;
-const CROSSING_COST = 80;
-/** A user turns back within 25° of the route. At a wider angle, they leave it on a detour. */
-const MAXIMUM_BACKWARD_COSINE = -0.9;
-// Two parts of a route are the same path if they are within 25 m of each other after 40 m and
-// after 80 m. One of those distances alone can be that of a crossing.
-const RETRACE_LENGTHS_M = [40, 80];
-const MAXIMUM_RETRACE_SEPARATION_M = 25;
 /** A fix this far from its level can be on any outdoor level, because the terrain is unknown. */
 const OTHER_TERRAIN_DISTANCE_M = 100;
 /** Without a fix, another level must also be within 20 m plus twice the position error. */
@@ -154,41 +143,6 @@ export function findElevatorRider(
   return wasObserved && hasRidden && hasReachedFloor && isNear ? rider : null;
 }
 
-function computeJumpCost(parent: Hypothesis, progressM: number): number {
-  const lengthM = Math.abs(progressM - parent.progressM);
-  const cost = JUMP_BASE_COST + JUMP_COST_FACTOR * Math.log(1 + lengthM / JUMP_SCALE_M);
-  const nearness = (OFF_TRAIL_JUMP_ERROR_FACTOR * parent.errorM) / computeLengthM(parent.offset);
-  return cost * clampToRange(nearness, MINIMUM_JUMP_COST_FRACTION, 1);
-}
-
-/** Whether the user walks backward where the route after `jump` retraces their way so far. */
-function isTurningBack({ route }: RouteLayout, parent: Hypothesis, jump: Hypothesis): boolean {
-  const separationsM = RETRACE_LENGTHS_M.map((lengthM) =>
-    computePlaneDistanceM(
-      route.getPositionAt(parent.progressM - lengthM),
-      route.getPositionAt(jump.progressM + lengthM),
-    ),
-  );
-  return (
-    parent.status === 'on_trail' &&
-    parent.courseCosine < MAXIMUM_BACKWARD_COSINE &&
-    Math.max(...separationsM) < MAXIMUM_RETRACE_SEPARATION_M
-  );
-}
-
-/** Where a route crosses itself, a user who strays near the other branch has not left their own. */
-export function computeCrossingCost(
-  layout: RouteLayout,
-  parent: Hypothesis,
-  jump: Hypothesis,
-): number {
-  const isCrossing =
-    jump.level === parent.level &&
-    Math.abs(jump.progressM - parent.progressM) > MINIMUM_CROSSING_LOOP_M &&
-    computeLengthM(parent.offset) < MAXIMUM_CROSSING_DISTANCE_M;
-  return isCrossing && !isTurningBack(layout, parent, jump) ? CROSSING_COST : 0;
-}
-
 /** Returns a copy of `parent` for each time that `section` of `level` passes `position`. */
 function listPasses(
   { route }: RouteLayout,
@@ -267,7 +221,11 @@ export function listJumps(
       listPasses(layout, level, parent, { position, course: observation.course, deviationM }),
     )
     .filter(isReachable)
-    .map((jump) => ({ ...jump, cost: jump.cost + computeCrossingCost(layout, parent, jump) }));
+    .map((jump) => ({
+      ...jump,
+      cost:
+        jump.cost + computeCrossingCost(layout, parent, jump) + computeReversalCost(parent, jump),
+    }));
 }
 
 /** Declares that the user is at the estimate, and with a fix also on the level of `hypothesis`. */

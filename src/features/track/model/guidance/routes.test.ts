@@ -50,6 +50,17 @@ test('arrives at home after turning back 10 m before the end of an out-and-back'
   expect(runtime.track.guidance.getValue().status).toBe('arrived');
 });
 
+test('keeps the far end of an out-and-back for a user who walks back 25 m', async () => {
+  const { simulator, runtime } = await followFile(
+    'early-turnaround.gpx',
+    { lat: 46.2, lon: 7.3 },
+    'to_end',
+  );
+  walkSteps(simulator, 130, 0);
+  walkSteps(simulator, 34, 180);
+  expectWithin(runtime.track.guidance.getValue().remainingDistanceM, 248, 10);
+});
+
 describe('on a route that crosses itself', () => {
   function locatePoint([eastM, northM]) {
     return convertToLatLon({ lat: 46.2, lon: 7.3 }, { eastM, northM });
@@ -80,6 +91,13 @@ describe('on a route that crosses itself', () => {
     walkSteps(simulator, 36, 0);
 
     expectWithin(runtime.track.guidance.getValue().remainingDistanceM, 125, 20);
+  });
+
+  test('starts before the loop for a user who joins at the crossing', async () => {
+    const corners = [[0, -200], ...LOOP_CORNERS, [500, 0]];
+    const { runtime } = await followCorners(corners, [20, 0]);
+
+    expectWithin(runtime.track.guidance.getValue().remainingDistanceM, 910, 25);
   });
 
   test('does not take a few steps backward at the crossing for turning back', async () => {
