@@ -79,6 +79,9 @@ test('a search moves the download’s frame to a distant town', async ({ openApp
     .getByRole('button', { name: /Innsbruck.*Austria/ })
     .first()
     .click();
+  // Until the map has moved, the panel offers the previous area.
+  await expect(page.getByRole('searchbox')).toBeHidden();
+  await page.getByText('Innsbruck', { exact: true }).waitFor();
   await getDownloadButton(phone).click();
 
   await expect

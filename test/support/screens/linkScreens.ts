@@ -42,6 +42,14 @@ export async function joinByCode({ page, t }: Phone, digits: string) {
 export async function addHostingCompanion(phone: Phone, state: Partial<SimulatorState> = {}) {
   await phone.evaluate(({ companions }, hostState) => void companions.addHost(hostState), state);
   await advanceNetworkTime(phone, 2);
+  // A host without Wi-Fi has no invitation until its own network is up.
+  await expect
+    .poll(() =>
+      phone.evaluate(
+        ({ companions }) => companions.listCompanions()[0].getGroupState()?.invitationText,
+      ),
+    )
+    .toBeTruthy();
   return phone.evaluate(({ companions }) => {
     const { code, invitationText } = companions.listCompanions()[0].getGroupState();
     return {
